@@ -1,0 +1,120 @@
+import type * as core from '@countersign/core';
+import type { z } from 'zod';
+import { createTransport, type Connection } from './transport';
+import { upload, type UploadOptions } from './upload';
+
+/** The request that a write is meant for, as the person last saw it. */
+export interface Target {
+  id: string;
+  version: number;
+  /** Send the same key again with a retry, and the change is made only once. */
+  key?: string;
+}
+
+export type Api = ReturnType<typeof createApi>;
+
+export function createApi(connection: Connection) {
+  const transport = createTransport(connection);
+  const { call, endpoint } = transport;
+  const at = (path: string, id: string) => `${path}/${encodeURIComponent(id)}`;
+
+  const list =
+    <Item, Query = core.PageQuery>(path: string) =>
+    (params: Partial<Query> = {}) =>
+      call<core.Page<Item>>('GET', path, { params });
+
+  const write = (method: string, { id, version, key }: Target, path: string, body: object) =>
+    call<core.RequestDetail>(method, at('/requests', id) + path, { key, data: { ...body, version } });
+
+  const action =
+    <Schema extends z.ZodType<unknown, object>>(path: string) =>
+    (target: Target, body: z.input<Schema>) =>
+      write('POST', target, path, body);
+
+  const voiding = (path: string) => (target: Target, itemId: string, body: z.input<typeof core.CommentInput>) =>
+    write('POST', target, `${at(path, itemId)}/void`, body);
+
+  const records = <Item, Query, Input extends z.ZodType, Change extends z.ZodType>(path: string) => ({
+    list: list<Item, Query>(path),
+    create: (data: z.input<Input>) => call<Item>('POST', path, { data }),
+    update: (id: string, data: z.input<Change>) => call<Item>('PATCH', at(path, id), { data }),
+  });
+
+  return {
+    installation: () => call<core.Installation>('GET', '/installation'),
+    me: () => call<core.Me>('GET', '/me'),
+    home: () => call<core.Home>('GET', '/home'),
+
+    sessions: {
+      open: (data: core.SessionInput) => call<core.SignedIn>('POST', '/auth/session', { data }),
+      list: list<core.Session>('/sessions'),
+      revoke: (id: string) => call<undefined>('DELETE', at('/sessions', id)),
+      revokeOthers: () => call<undefined>('DELETE', '/sessions', { params: { others: true } }),
+      signOut: () => call<undefined>('DELETE', '/sessions/current'),
+      saveDeviceToken: (data: core.DeviceTokenInput) => call<undefined>('PUT', '/device-token', { data }),
+    },
+
+    requests: {
+      list: list<core.RequestRow, core.RequestQuery>('/requests'),
+      get: (id: string) => call<core.RequestDetail>('GET', at('/requests', id)),
+      submit: (data: z.input<typeof core.RequestInput>, key?: string) =>
+        call<core.RequestDetail>('POST', '/requests', { data, key }),
+      resubmit: (target: Target, body: z.input<typeof core.RequestInput>) => write('PUT', target, '', body),
+      decide: action<typeof core.DecisionInput>('/decisions'),
+      cancel: action<typeof core.CommentInput>('/cancel'),
+      addOffer: action<typeof core.OfferInput>('/offers'),
+      changeOffer: (target: Target, offerId: string, body: z.input<typeof core.OfferChange>) =>
+        write('PATCH', target, at('/offers', offerId), body),
+      selectOffer: action<typeof core.SelectionInput>('/select-offer'),
+      recordDelivery: action<typeof core.DeliveryInput>('/deliveries'),
+      voidDelivery: voiding('/deliveries'),
+      recordInvoice: action<typeof core.InvoiceInput>('/invoices'),
+      voidInvoice: voiding('/invoices'),
+      recordPayment: action<typeof core.PaymentInput>('/payments'),
+      voidPayment: voiding('/payments'),
+      acceptOverrun: action<typeof core.CommentInput>('/accept-overrun'),
+      closeFinance: action<typeof core.CommentInput>('/close-finance'),
+      evaluate: action<typeof core.EvaluationInput>('/evaluation'),
+    },
+
+    files: {
+      list: list<core.ListedFile, core.FileQuery>('/files'),
+      /** The form holds `file`, and optionally `requestId` and `name`. */
+      upload: (form: FormData, options?: UploadOptions) => upload<core.FileItem>(transport, '/files', form, options),
+      remove: (id: string) => call<undefined>('DELETE', at('/files', id)),
+      uploadEndpoint: () => endpoint('/files'),
+      downloadEndpoint: (id: string) => endpoint(at('/files', id)),
+    },
+
+    notifications: {
+      list: list<core.Notification, core.NotificationQuery>('/notifications'),
+      markRead: (id: string) => call<undefined>('POST', `${at('/notifications', id)}/read`, { data: {} }),
+      markAllRead: () => call<undefined>('POST', '/notifications/read-all', { data: {} }),
+      streamEndpoint: () => endpoint('/events'),
+    },
+
+    users: records<core.User, core.UserQuery, typeof core.UserInput, typeof core.UserChange>('/users'),
+    suppliers: {
+      ...records<core.Supplier, core.SupplierQuery, typeof core.SupplierInput, typeof core.SupplierChange>(
+        '/suppliers',
+      ),
+      get: (id: string) => call<core.Supplier>('GET', at('/suppliers', id)),
+    },
+    costCentres: records<
+      core.CostCentre,
+      core.CostCentreQuery,
+      typeof core.CostCentreInput,
+      typeof core.CostCentreChange
+    >('/cost-centres'),
+    exchangeRates: {
+      list: list<core.ExchangeRate>('/exchange-rates'),
+      set: (currency: string, data: z.input<typeof core.RateInput>) =>
+        call<core.ExchangeRate>('PUT', at('/exchange-rates', currency), { data }),
+    },
+    company: {
+      get: () => call<core.Company>('GET', '/company'),
+      update: (data: z.input<typeof core.CompanyChange>) => call<core.Company>('PATCH', '/company', { data }),
+      audit: list<core.AuditEntry>('/audit'),
+    },
+  };
+}

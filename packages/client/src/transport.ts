@@ -1,0 +1,61 @@
+import { SAME_SITE_HEADER } from '@countersign/core';
+import { create, isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
+import { ApiError } from './api-error';
+
+export const TIMEOUT_MS = 15_000;
+
+export interface Connection {
+  serverUrl: () => string;
+  /** Null when signed out, and in a browser, whose session is a cookie. */
+  token: () => string | null;
+  /** Hears how each call ended: with nothing on success. This is how a 401 or a lost server is noticed. */
+  onOutcome?: (error?: ApiError) => void;
+}
+
+/** For transfers that the platform makes itself, such as a download to a file. */
+export interface Endpoint {
+  url: string;
+  headers: Record<string, string>;
+}
+
+function toApiError(failure: unknown): ApiError {
+  if (!isAxiosError(failure)) throw failure;
+  if (failure.response) return ApiError.fromReply(failure.response.data);
+  return failure.code === 'ETIMEDOUT' ? ApiError.timeout() : ApiError.unreachable();
+}
+
+export function createTransport({ serverUrl, token, onOutcome }: Connection) {
+  const http = create({ timeout: TIMEOUT_MS, transitional: { clarifyTimeoutError: true } });
+
+  function endpoint(path: string): Endpoint {
+    const bearer = token();
+    const headers = { [SAME_SITE_HEADER]: 'countersign', ...(bearer && { authorization: `Bearer ${bearer}` }) };
+    return { url: serverUrl() + path, headers };
+  }
+
+  async function call<Reply>(
+    method: string,
+    path: string,
+    { key, ...config }: Omit<AxiosRequestConfig, 'headers'> & { key?: string } = {},
+  ): Promise<Reply> {
+    const { url, headers } = endpoint(path);
+    try {
+      const { data } = await http.request<Reply>({
+        ...config,
+        method,
+        url,
+        headers: { ...headers, 'idempotency-key': key },
+      });
+      onOutcome?.();
+      return data;
+    } catch (failure) {
+      if (isCancel(failure)) throw failure;
+      const error = toApiError(failure);
+      onOutcome?.(error);
+      throw error;
+    }
+  }
+
+  return { endpoint, call };
+}
+export type Transport = ReturnType<typeof createTransport>;

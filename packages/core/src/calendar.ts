@@ -1,0 +1,52 @@
+/** A calendar day, `YYYY-MM-DD`. It has no time zone, and days compare as text. */
+export type Day = string;
+
+/** Milliseconds since 1970. */
+export type Instant = number;
+
+export const MINUTE = 60_000;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+const dayFormats = new Map<string, Intl.DateTimeFormat>();
+
+function dayFormat(timeZone: string): Intl.DateTimeFormat {
+  return new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
+}
+
+export function isTimeZone(name: string): boolean {
+  try {
+    dayFormat(name);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export function dayIn(timeZone: string, instant: Instant): Day {
+  const format = dayFormats.get(timeZone) ?? dayFormat(timeZone);
+  dayFormats.set(timeZone, format);
+  const parts = format.formatToParts(instant);
+  return ['year', 'month', 'day'].map((type) => parts.find((part) => part.type === type)?.value).join('-');
+}
+
+export function addDays(day: Day, days: number): Day {
+  return toTimestamp(Date.parse(day) + days * DAY).slice(0, 10);
+}
+
+export function daysBetween(from: Day, to: Day): number {
+  return (Date.parse(to) - Date.parse(from)) / DAY;
+}
+
+export function yearOf(day: Day): number {
+  return Number(day.slice(0, 4));
+}
+
+/** A financial year is named after the calendar year in which it starts. */
+export function financialYearOf(day: Day, startMonth: number): number {
+  return Number(day.slice(5, 7)) < startMonth ? yearOf(day) - 1 : yearOf(day);
+}
+
+export function toTimestamp(instant: Instant): string {
+  return new Date(instant).toISOString();
+}

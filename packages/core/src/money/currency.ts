@@ -1,0 +1,24 @@
+import { data as iso4217 } from 'currency-codes';
+
+export interface Currency {
+  code: string;
+  name: string;
+  digits: number;
+}
+
+// ISO 4217 files metals, test codes and "no currency" under made-up countries that start with ZZ.
+export const CURRENCIES: readonly Currency[] = iso4217
+  .filter(({ countries }) => !/^zz/i.test(countries[0] ?? ''))
+  .map(({ code, currency, digits }) => ({ code, name: currency, digits }));
+
+const DIGITS = new Map(CURRENCIES.map(({ code, digits }) => [code, digits]));
+
+export function isCurrency(code: string): boolean {
+  return DIGITS.has(code);
+}
+
+export function currencyDigits(code: string): number {
+  const digits = DIGITS.get(code);
+  if (digits === undefined) throw new RangeError(`${code} is not a currency`);
+  return digits;
+}

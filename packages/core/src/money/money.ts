@@ -1,0 +1,73 @@
+import Big from 'big.js';
+import { currencyDigits } from './currency';
+
+/** A number written out with a point and no exponent, such as `-1234.5`. */
+export type Decimal = string;
+
+/** An exact amount, in whole minor units such as cents. */
+export interface Money {
+  readonly minor: number;
+  readonly currency: string;
+}
+
+/** Money as it travels over HTTP. */
+export interface Amount {
+  amount: Decimal;
+  currency: string;
+}
+
+const TRILLION = new Big('1e12');
+
+/** Why a number cannot be an amount of this currency, if it cannot. */
+export function amountProblem(value: Decimal | Big, currency: string): string | undefined {
+  const digits = currencyDigits(currency);
+  const amount = new Big(value);
+  if (!amount.round(digits).eq(amount)) {
+    return digits === 0
+      ? `${currency} amounts have no decimals`
+      : `${currency} amounts have at most ${digits} decimals`;
+  }
+  if (amount.abs().gte(TRILLION) || !Number.isSafeInteger(money(amount, currency).minor)) {
+    return 'The amount is too large';
+  }
+  return undefined;
+}
+
+/** Rounds half up to the currency's digits. */
+export function money(value: Decimal | Big, currency: string): Money {
+  const minor = new Big(value).times(10 ** currencyDigits(currency)).round(0, Big.roundHalfUp);
+  return { minor: minor.toNumber() || 0, currency };
+}
+
+export function toBig({ minor, currency }: Money): Big {
+  return new Big(`${minor}e-${currencyDigits(currency)}`);
+}
+
+export function toDecimal(amount: Money): Decimal {
+  return toBig(amount).toFixed(currencyDigits(amount.currency));
+}
+
+export function toAmount(amount: Money): Amount {
+  return { amount: toDecimal(amount), currency: amount.currency };
+}
+
+export function sum(amounts: readonly Money[], currency: string): Money {
+  let minor = 0;
+  for (const amount of amounts) {
+    if (amount.currency !== currency) throw new RangeError(`Cannot add ${amount.currency} to ${currency}`);
+    minor += amount.minor;
+  }
+  return { minor, currency };
+}
+
+export function negate({ minor, currency }: Money): Money {
+  return { minor: 0 - minor, currency };
+}
+
+export function subtract(from: Money, amount: Money): Money {
+  return sum([from, negate(amount)], from.currency);
+}
+
+export function scale(amount: Money, factor: Big): Money {
+  return money(toBig(amount).times(factor), amount.currency);
+}

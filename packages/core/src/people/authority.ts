@@ -1,0 +1,44 @@
+import Big from 'big.js';
+import { currencyDigits } from '../money/currency';
+import { convert, exchange, rateBetween, type Rates } from '../money/exchange';
+import { toAmount, type Money } from '../money/money';
+import { refuse, type Verdict } from '../refusal';
+import type { Authority } from '../schemas/timeline';
+import type { Person } from './person';
+
+/**
+ * The most that a person may approve in a currency, in its minor units: the largest amount
+ * that converts and rounds to no more than their limit. Null when a rate is missing.
+ */
+export function approvalCeiling({ approvalLimit }: Person, currency: string, rates: Rates): number | null {
+  if (approvalLimit === null) return Number.MAX_SAFE_INTEGER;
+  if (approvalLimit.currency === currency) return approvalLimit.minor;
+
+  const firstTooMuch = new Big(approvalLimit.minor)
+    .plus(0.5)
+    .times(`1e${currencyDigits(currency) - currencyDigits(approvalLimit.currency)}`);
+  const converted = exchange(firstTooMuch, approvalLimit.currency, currency, rates);
+  if (!converted) return null;
+  if (approvalLimit.minor === 0) return 0;
+  return Math.min(converted.round(0, Big.roundUp).toNumber() - 1, Number.MAX_SAFE_INTEGER);
+}
+
+export function checkLimit(person: Person, amount: Money, rates: Rates): Verdict {
+  const ceiling = approvalCeiling(person, amount.currency, rates);
+  if (ceiling !== null) return amount.minor > ceiling ? refuse('above_limit') : undefined;
+  const missing = amount.currency in rates ? person.approvalLimit?.currency : amount.currency;
+  return refuse('no_exchange_rate', {
+    message: `There is no exchange rate for ${missing ?? amount.currency}. Ask an administrator to enter one`,
+  });
+}
+
+/** The amount, rate and limit in force, as a decision keeps them. */
+export function authorityUsed(person: Person, amount: Money, rates: Rates): Authority {
+  const limitCurrency = person.approvalLimit?.currency ?? amount.currency;
+  const converted = convert(amount, limitCurrency, rates);
+  return {
+    limit: person.approvalLimit && toAmount(person.approvalLimit),
+    rate: rateBetween(limitCurrency, amount.currency, rates),
+    converted: converted && toAmount(converted),
+  };
+}

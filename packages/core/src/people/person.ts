@@ -1,0 +1,33 @@
+import type { Money } from '../money/money';
+
+export const ROLES = ['requester', 'pre_approver', 'buyer', 'final_approver', 'finance', 'admin'] as const;
+export type Role = (typeof ROLES)[number];
+
+export const ROLE_NAMES: Record<Role, string> = {
+  requester: 'Requester',
+  pre_approver: 'Pre-approver',
+  buyer: 'Buyer',
+  final_approver: 'Final approver',
+  finance: 'Finance',
+  admin: 'Administrator',
+};
+
+export interface Person {
+  id: string;
+  name: string;
+  email: string;
+  department: string;
+  roles: readonly Role[];
+  /** Null is unlimited. */
+  approvalLimit: Money | null;
+  active: boolean;
+}
+
+export function holds(person: Person, role: Role): boolean {
+  return person.active && person.roles.includes(role);
+}
+
+/** Someone with a part in other people's purchases, as opposed to one who only requests. */
+export function isOfficer(person: Person): boolean {
+  return person.active && person.roles.some((role) => role !== 'requester');
+}

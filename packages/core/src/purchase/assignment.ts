@@ -1,0 +1,78 @@
+import { toTimestamp, type Day } from '../calendar';
+import { formatAmount } from '../money/format';
+import { toAmount } from '../money/money';
+import { checkLimit } from '../people/authority';
+import { holds, ROLE_NAMES, type Person } from '../people/person';
+import type { WaitingFor } from '../schemas/request-views';
+import type { Purchase } from './purchase';
+import { isInDepartment } from './routing';
+import type { CompanyFacts, Facts } from './situation';
+import { openTasks, type Task, type TaskAction } from './tasks';
+
+function isDue({ opensOn, closesAfter }: Task, today: Day): boolean {
+  return (opensOn ?? today) <= today && today <= (closesAfter ?? today);
+}
+
+function isAddressedTo(person: Person, task: Task): boolean {
+  return (
+    (task.role ? holds(person, task.role) : person.active) &&
+    (task.personId ?? person.id) === person.id &&
+    task.excludedId !== person.id &&
+    isInDepartment(person, task.department)
+  );
+}
+
+export function canDo(person: Person, task: Task, { today, rates }: CompanyFacts): boolean {
+  return isDue(task, today) && isAddressedTo(person, task) && !(task.amount && checkLimit(person, task.amount, rates));
+}
+
+/** One thing that is due today, and everyone who can do it. */
+export interface Assignment {
+  task: Task;
+  people: Person[];
+}
+
+export function assignmentsOf(purchase: Purchase, facts: Facts): Assignment[] {
+  const candidates = [facts.requester, ...facts.officers.filter(({ id }) => id !== facts.requester.id)];
+  const byAction = new Map<TaskAction, Assignment>();
+  for (const task of openTasks(purchase, facts).filter((each) => isDue(each, facts.today))) {
+    const earlier = byAction.get(task.action)?.people ?? [];
+    const people = candidates.filter((person) => earlier.includes(person) || canDo(person, task, facts));
+    byAction.set(task.action, { task, people });
+  }
+  return [...byAction.values()];
+}
+
+/** The step that nobody can take. A lack of buyers stops nothing while there is an offer to select. */
+export function unattended(assignments: readonly Assignment[]): Task | undefined {
+  const selectable = assignments.some(({ task }) => task.action === 'select_offer');
+  return assignments.find(({ task, people }) => people.length === 0 && !(selectable && task.action === 'add_offer'))
+    ?.task;
+}
+
+export function whyUnattended(task: Task, { officers, rates }: CompanyFacts): string {
+  const { amount, role, excludedId } = task;
+  if (!role || task.personId) return 'Its requester can no longer change it';
+
+  const addressed = officers.filter((officer) => isAddressedTo(officer, task));
+  if (!amount || addressed.length === 0) {
+    const excluded = officers.some((officer) => officer.id === excludedId && holds(officer, role));
+    return `Nobody ${excluded ? 'but the requester ' : ''}has the role ${ROLE_NAMES[role]}`;
+  }
+  const noRate = addressed
+    .map((officer) => checkLimit(officer, amount, rates))
+    .find((refusal) => refusal?.code === 'no_exchange_rate');
+  return noRate?.message ?? `No final approver’s limit covers ${formatAmount(toAmount(amount))}`;
+}
+
+export function waitingFor(purchase: Purchase, facts: Facts): WaitingFor {
+  const assignments = assignmentsOf(purchase, facts);
+  const stuckOn = unattended(assignments);
+  return {
+    people: [...new Set(assignments.flatMap(({ people }) => people))].map(({ id, name }) => ({ id, name })),
+    roles: [...new Set(assignments.flatMap(({ task, people }) => (task.role && people.length > 0 ? [task.role] : [])))],
+    since:
+      assignments.length > 0 ? toTimestamp(Math.min(facts.now, ...assignments.map(({ task }) => task.since))) : null,
+    stuck: stuckOn ? whyUnattended(stuckOn, facts) : null,
+  };
+}

@@ -1,0 +1,117 @@
+import { formatAmount } from '../money/format';
+import { toAmount } from '../money/money';
+import { holds, type Person } from '../people/person';
+import type { NotificationKind, NotificationTopic } from '../schemas/notifications';
+import type { TimelineEntry } from '../schemas/timeline';
+import { unattended, whyUnattended, type Assignment } from './assignment';
+import { ledgerOf } from './ledger';
+import { totalOf, type Purchase } from './purchase';
+import type { Facts } from './situation';
+import type { Task, TaskAction } from './tasks';
+import type { Stage, TimelineKind } from './vocabulary';
+
+export interface Notice {
+  person: Person;
+  kind: NotificationKind;
+  topic: NotificationTopic;
+  title: string;
+  body: string;
+}
+
+/** A purchase before and after it changed, or after the company changed around it, in which case there is no event. */
+export interface Handover {
+  purchase: Purchase;
+  facts: Facts;
+  event?: TimelineEntry;
+  before: readonly Assignment[];
+  after: readonly Assignment[];
+}
+
+type Headline = Pick<Notice, 'kind' | 'topic' | 'title'>;
+
+const EVENT_NEWS: Partial<Record<TimelineKind, Headline>> = {
+  pre_approved: { kind: 'decided', topic: 'approved', title: 'Your request was pre-approved' },
+  offer_selected: { kind: 'decided', topic: 'offer', title: 'An offer was selected' },
+  approved: { kind: 'decided', topic: 'approved', title: 'Your request was approved' },
+  overrun_accepted: { kind: 'decided', topic: 'finance', title: 'The overrun was accepted' },
+  rejected: { kind: 'decided', topic: 'rejected', title: 'Your request was rejected' },
+  returned: { kind: 'decided', topic: 'returned', title: 'Returned for changes' },
+  cancelled: { kind: 'decided', topic: 'cancelled', title: 'Your request was cancelled' },
+};
+
+const STAGE_NEWS: Partial<Record<Stage, string>> = {
+  finance: 'Delivered and moved to Finance',
+  evaluation: 'Settled and moved to Evaluation',
+  done: 'Your request is done',
+};
+
+const CALLS_TO_ACTION: Record<TaskAction, string> = {
+  edit: 'Changes needed',
+  pre_approve: 'Pre-approval needed',
+  add_offer: 'Offers needed',
+  select_offer: 'Offer selection needed',
+  final_approve: 'Final approval needed',
+  record_delivery: 'Approved and awaiting delivery',
+  record_invoice: 'Invoice needed',
+  accept_overrun: 'Overrun decision needed',
+  record_payment: 'Payment needed',
+  evaluate: 'Evaluation needed',
+};
+
+export function isMailed({ kind }: Notice): boolean {
+  return kind !== 'stage_changed';
+}
+
+function summary(purchase: Purchase, task?: Task): string {
+  return `${purchase.title} · ${formatAmount(toAmount(task?.amount ?? totalOf(purchase)))}`;
+}
+
+function callToAction({ action, stage }: Task, purchase: Purchase): string {
+  if (action === 'add_offer' && stage === 'final_approval') return 'The selected offer is no longer valid';
+  if (action === 'record_payment' && ledgerOf(purchase).outstanding.minor < 0) return 'Refund due';
+  return CALLS_TO_ACTION[action];
+}
+
+function toRequester({ purchase, facts, event }: Handover): Notice[] {
+  if (!event) return [];
+  const moved = event.stage === purchase.stage ? undefined : STAGE_NEWS[purchase.stage];
+  const headline = moved
+    ? { kind: 'stage_changed' as const, topic: purchase.stage, title: moved }
+    : EVENT_NEWS[event.kind];
+  if (!headline) return [];
+
+  const body =
+    event.comment && !moved
+      ? `${event.actor.name}: “${event.comment.replace(/\s+/g, ' ')}”\n${purchase.number} · ${purchase.title}`
+      : `${summary(purchase)}\n${purchase.number} by ${event.actor.name}`;
+  return [{ ...headline, person: facts.requester, body }];
+}
+
+/** Only when work is new or changes hands altogether, so that a new colleague is not sent the whole backlog. */
+function toNewAssignees({ purchase, facts, before, after }: Handover): Notice[] {
+  return after.flatMap(({ task, people }) => {
+    const earlier = before.find((assignment) => assignment.task.action === task.action)?.people ?? [];
+    if (earlier.some(({ id }) => people.some((person) => person.id === id))) return [];
+    const title = callToAction(task, purchase);
+    const body = `${summary(purchase, task)}\n${purchase.number} from ${facts.requester.name}`;
+    return people.map((person) => ({ person, kind: 'action_needed' as const, topic: task.stage, title, body }));
+  });
+}
+
+function toAdministrators({ purchase, facts, before, after }: Handover): Notice[] {
+  const task = unattended(after);
+  if (!task || task.action === unattended(before)?.action) return [];
+  const body = `${whyUnattended(task, facts)}\n${purchase.number} · ${purchase.title}`;
+  return facts.officers
+    .filter((officer) => holds(officer, 'admin'))
+    .map((person) => ({ person, kind: 'action_needed', topic: 'stuck', title: 'Nobody can act on a request', body }));
+}
+
+/** People hear of one change once, and not of what they did themselves, unless it left the request with nobody. */
+export function noticesFor(handover: Handover): Notice[] {
+  const told = new Set([handover.event?.actor.id]);
+  const personal = [...toRequester(handover), ...toNewAssignees(handover)].filter(
+    ({ person }) => person.active && !told.has(person.id) && told.add(person.id),
+  );
+  return [...personal, ...toAdministrators(handover)];
+}

@@ -1,0 +1,80 @@
+import { holds } from '../people/person';
+import { toAmount } from '../money/money';
+import { refuse, type Refusal } from '../refusal';
+import { withAttachments, type Attachments } from './attachments';
+import { applyStep, type Change } from './change';
+import { checkAction } from './permission';
+import type { Purchase } from './purchase';
+import { step, type Facts, type Situation } from './situation';
+import { checkContent, submittedFields, type RequestContent } from './steps/requesting';
+import { TRANSITIONS, type ActionInputs, type Transition } from './transitions';
+import type { ActionName } from './vocabulary';
+
+export interface Command<Name extends ActionName> {
+  name: Name;
+  version: number;
+  itemId?: string;
+  input: ActionInputs[Name];
+  attachments?: Attachments;
+}
+
+/** Refusals come in the order in which the API promises them: missing, stale, not yours, against a rule. */
+export function perform<Name extends ActionName>(
+  { purchase, actor, facts }: Situation,
+  { name, version, itemId, input, attachments = [] }: Command<Name>,
+): Change | Refusal {
+  const { on, decides, effect }: Transition<ActionInputs[Name]> = TRANSITIONS[name];
+  if (on && !purchase[on].some(({ id }) => id === itemId)) return refuse('not_found');
+  if (version !== purchase.version) return refuse('stale_version');
+
+  const situation = { purchase, actor, facts, itemId };
+  const outcome = checkAction(name, situation) ?? effect(situation, input);
+  const done = outcome.ok ? withAttachments(situation, outcome, attachments) : outcome;
+  if (!done.ok) return done;
+
+  const evidence = decides && {
+    files: purchase.files.map((file) => (file.decidedOn ? file : { ...file, decidedOn: true })),
+  };
+  return applyStep(situation, step(done.event, { ...done.set, ...evidence, version: version + 1 }));
+}
+
+export interface Submission {
+  id: string;
+  number: string;
+  content: RequestContent;
+  attachments?: Attachments;
+}
+
+export function submit(facts: Facts, { id, number, content, attachments = [] }: Submission): Change | Refusal {
+  const { requester, now } = facts;
+  const refusal = holds(requester, 'requester') ? checkContent(content, facts) : refuse('not_allowed');
+  if (refusal) return refusal;
+
+  const fields = submittedFields(content, requester, facts);
+  const draft: Purchase = {
+    ...fields,
+    id,
+    number,
+    requesterId: requester.id,
+    stage: 'request',
+    status: 'draft',
+    stageSince: now,
+    reachedOffer: false,
+    selectedOfferId: null,
+    financeId: null,
+    acceptedTotal: null,
+    version: 1,
+    createdAt: now,
+    updatedAt: now,
+    offers: [],
+    deliveries: [],
+    invoices: [],
+    payments: [],
+    evaluation: null,
+    files: [],
+  };
+  const situation = { purchase: draft, actor: requester, facts };
+  const submitted = step({ kind: 'submitted', amount: toAmount(fields.estimatedTotal) }, fields);
+  const done = withAttachments(situation, submitted, attachments);
+  return done.ok ? applyStep(situation, done) : done;
+}

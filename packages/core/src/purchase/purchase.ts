@@ -1,0 +1,143 @@
+import type { Day, Instant } from '../calendar';
+import type { StoredFile } from '../files';
+import type { Decimal, Money } from '../money/money';
+import type { Criterion, DeliveryStatus, OfferStatus, Stage, Status } from './vocabulary';
+
+export interface Line {
+  id: string;
+  description: string;
+  quantity: Decimal;
+  unit: string;
+  estUnitPrice: Decimal;
+}
+
+export interface Offer {
+  id: string;
+  supplierId: string;
+  /** The total payable, tax and freight included. */
+  amount: Money;
+  recoverableTax: Money | null;
+  leadTimeDays: number;
+  validUntil: Day;
+  notes: string | null;
+  status: OfferStatus;
+  createdBy: string;
+  createdAt: Instant;
+}
+
+/** Entries are never edited: a wrong one is voided and entered again. */
+export interface Entry {
+  id: string;
+  recordedBy: string;
+  recordedAt: Instant;
+  voidedAt: Instant | null;
+}
+
+export interface ReceivedLine {
+  lineId: string;
+  receivedQty: Decimal;
+}
+
+export interface Delivery extends Entry {
+  deliveredOn: Day;
+  noteNumber: string;
+  status: DeliveryStatus;
+  lines: readonly ReceivedLine[];
+  comment: string | null;
+}
+
+export interface Invoice extends Entry {
+  number: string;
+  amount: Money;
+  recoverableTax: Money | null;
+  dueDate: Day;
+  shared: boolean;
+}
+
+export interface Payment extends Entry {
+  paidOn: Day;
+  amount: Money;
+  reference: string;
+}
+
+export interface Evaluation extends Record<Criterion, number> {
+  id: string;
+  supplierId: string;
+  averageTenths: number;
+  comment: string | null;
+  evaluatorId: string;
+}
+
+/** A request with everything that has happened to it. Rules make a new one and never change the old. */
+export interface Purchase {
+  id: string;
+  number: string;
+  title: string;
+  requesterId: string;
+  /** The requester's on submitting. */
+  department: string;
+  costCentre: string;
+  neededBy: Day;
+  justification: string;
+  estimatedTotal: Money;
+  stage: Stage;
+  status: Status;
+  stageSince: Instant;
+  /** Stays true after a return. */
+  reachedOffer: boolean;
+  selectedOfferId: string | null;
+  /** The finance record's id, from final approval on. */
+  financeId: string | null;
+  /** The invoiced total that was last accepted as an overrun. */
+  acceptedTotal: Money | null;
+  version: number;
+  createdAt: Instant;
+  updatedAt: Instant;
+  lines: readonly Line[];
+  offers: readonly Offer[];
+  deliveries: readonly Delivery[];
+  invoices: readonly Invoice[];
+  payments: readonly Payment[];
+  evaluation: Evaluation | null;
+  files: readonly StoredFile[];
+}
+
+export function requestNumber(year: number, serial: number): string {
+  return `PR-${year}-${String(serial).padStart(4, '0')}`;
+}
+
+export function isApproved({ status }: Pick<Purchase, 'status'>): boolean {
+  return status === 'approved' || status === 'closed';
+}
+
+/** Rejecting and cancelling leave the stage as it was and end all further action. */
+export function isStopped({ status }: Pick<Purchase, 'status'>): boolean {
+  return status === 'rejected' || status === 'cancelled';
+}
+
+export function findSelectedOffer({ offers, selectedOfferId }: Purchase): Offer | undefined {
+  return offers.find(({ id }) => id === selectedOfferId);
+}
+
+/** For an id that is already known to be in the list. */
+export function itemOf<Item extends { id: string }>(items: readonly Item[], id: string | null | undefined): Item {
+  const item = items.find((each) => each.id === id);
+  if (!item) throw new RangeError(`There is no item ${String(id)}`);
+  return item;
+}
+
+export function selectedOffer(purchase: Purchase): Offer {
+  return itemOf(purchase.offers, purchase.selectedOfferId);
+}
+
+export function totalOf(purchase: Purchase): Money {
+  return findSelectedOffer(purchase)?.amount ?? purchase.estimatedTotal;
+}
+
+export function standing<Item extends Entry>(entries: readonly Item[]): Item[] {
+  return entries.filter(({ voidedAt }) => voidedAt === null);
+}
+
+export function replacing<Item extends { id: string }>(items: readonly Item[], changed: Item): Item[] {
+  return items.map((item) => (item.id === changed.id ? changed : item));
+}

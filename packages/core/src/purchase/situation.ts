@@ -1,0 +1,55 @@
+import type { Day, Instant } from '../calendar';
+import type { Rates } from '../money/exchange';
+import type { Decimal } from '../money/money';
+import type { Person } from '../people/person';
+import type { Refusal, Verdict } from '../refusal';
+import type { TimelineEntry } from '../schemas/timeline';
+import type { Purchase } from './purchase';
+
+export interface SupplierFacts {
+  id: string;
+  name: string;
+  active: boolean;
+  avgScore: Decimal | null;
+  evaluationCount: number;
+}
+
+/** How the company stands at one moment. */
+export interface CompanyFacts {
+  now: Instant;
+  today: Day;
+  currency: string;
+  rates: Rates;
+  invoiceTolerancePercent: Decimal;
+  officers: readonly Person[];
+}
+
+/** All that the rules need to know beyond the purchase, since they look nothing up. */
+export interface Facts extends CompanyFacts {
+  requester: Person;
+  /** Those that the purchase or the input names. */
+  suppliers: readonly SupplierFacts[];
+  newId: () => string;
+}
+
+export interface Situation {
+  purchase: Purchase;
+  actor: Person;
+  facts: Facts;
+  /** The offer, delivery, invoice or payment that is acted on. */
+  itemId?: string;
+}
+
+/** What an action does: the fields that it sets, and what the timeline says of it. */
+export interface Step {
+  ok: true;
+  set: Partial<Purchase>;
+  event: Omit<TimelineEntry, 'stage' | 'actor' | 'at' | 'comment'> & { comment?: string | null };
+}
+
+export function step(event: Step['event'], set: Step['set']): Step {
+  return { ok: true, set, event };
+}
+
+export type Guard = (situation: Situation) => Verdict;
+export type Effect<Input> = (situation: Situation, input: Input) => Step | Refusal;

@@ -1,0 +1,138 @@
+import { money, toAmount, toDecimal } from '../../money/money';
+import { invalid, refuse, type Refusal, type Verdict } from '../../refusal';
+import type { OfferChange, OfferInput, SelectionInput } from '../../schemas/request-inputs';
+import { compareOffers, isCheapest, isExpired, isOpenOffer, supplierOf } from '../comparison';
+import { itemOf, replacing, type Offer } from '../purchase';
+import { step, type Effect, type Facts, type Guard } from '../situation';
+import type { OfferStatus, TimelineKind } from '../vocabulary';
+import { checkAmount, checkNotPast, checkRecoverableTax } from './checks';
+
+export function aboutOffer(offer: Offer, facts: Facts) {
+  const { id, amount, validUntil } = offer;
+  return { itemId: id, subject: supplierOf(offer, facts).name, amount: toAmount(amount), validUntil };
+}
+
+export function declined(offer: Offer): Offer {
+  return offer.status === 'declined' ? offer : { ...offer, status: 'declined' };
+}
+
+function checkSupplier(supplierId: string, { suppliers }: Facts): Verdict {
+  const supplier = suppliers.find(({ id }) => id === supplierId);
+  if (!supplier) return invalid('supplierId', 'Choose a supplier from the list');
+  if (supplier.active) return undefined;
+  return refuse('supplier_inactive', {
+    path: 'supplierId',
+    message: `${supplier.name} is no longer an active supplier`,
+  });
+}
+
+export function checkUsable(offer: Offer, facts: Facts): Verdict {
+  return isExpired(offer, facts.today) ? refuse('offer_expired') : checkSupplier(offer.supplierId, facts);
+}
+
+export const addOffer: Effect<OfferInput> = ({ purchase, actor, facts }, input) => {
+  const refusal =
+    checkSupplier(input.supplierId, facts) ??
+    checkNotPast('validUntil', input.validUntil, facts.today) ??
+    checkRecoverableTax(input.recoverableTax, input.amount, input.currency);
+  if (refusal) return refusal;
+
+  const offer: Offer = {
+    id: facts.newId(),
+    supplierId: input.supplierId,
+    amount: money(input.amount, input.currency),
+    recoverableTax: input.recoverableTax ? money(input.recoverableTax, input.currency) : null,
+    leadTimeDays: input.leadTimeDays,
+    validUntil: input.validUntil,
+    notes: input.notes ?? null,
+    status: 'received',
+    createdBy: actor.id,
+    createdAt: facts.now,
+  };
+  return step({ kind: 'offer_added', ...aboutOffer(offer, facts) }, { offers: [...purchase.offers, offer] });
+};
+
+export const offerIs =
+  (...statuses: OfferStatus[]): Guard =>
+  ({ purchase, itemId }) => {
+    const { status } = itemOf(purchase.offers, itemId);
+    if (statuses.includes(status)) return undefined;
+    return status === 'selected'
+      ? refuse('offer_locked')
+      : refuse('wrong_offer_status', { message: `This offer is ${status}` });
+  };
+
+function withChange(offer: Offer, change: OfferChange, facts: Facts): Offer | Refusal {
+  const {
+    supplierId = offer.supplierId,
+    currency = offer.amount.currency,
+    amount = toDecimal(offer.amount),
+    recoverableTax = offer.recoverableTax && toDecimal(offer.recoverableTax),
+    leadTimeDays = offer.leadTimeDays,
+    validUntil = offer.validUntil,
+    notes = offer.notes,
+    status = offer.status,
+  } = change;
+  const offeredAnew = supplierId !== offer.supplierId || (offer.status === 'declined' && status !== 'declined');
+
+  return (
+    (offeredAnew ? checkSupplier(supplierId, facts) : undefined) ??
+    (validUntil === offer.validUntil ? undefined : checkNotPast('validUntil', validUntil, facts.today)) ??
+    checkAmount('amount', amount, currency) ??
+    checkRecoverableTax(recoverableTax, amount, currency) ?? {
+      ...offer,
+      supplierId,
+      amount: money(amount, currency),
+      recoverableTax: recoverableTax ? money(recoverableTax, currency) : null,
+      leadTimeDays,
+      validUntil,
+      notes,
+      status,
+    }
+  );
+}
+
+const termsOf = ({ supplierId, amount, recoverableTax, leadTimeDays, notes }: Offer) =>
+  JSON.stringify([supplierId, amount.minor, amount.currency, recoverableTax?.minor, leadTimeDays, notes]);
+
+export const changeOffer =
+  (kind: TimelineKind): Effect<OfferChange> =>
+  ({ purchase, facts, itemId }, change) => {
+    const before = itemOf(purchase.offers, itemId);
+    const offer = withChange(before, change, facts);
+    if ('code' in offer) return offer;
+    if (before.status === 'selected' && termsOf(offer) !== termsOf(before)) return refuse('offer_locked');
+    return step({ kind, ...aboutOffer(offer, facts) }, { offers: replacing(purchase.offers, offer) });
+  };
+
+/** At `offer` the button stays in sight, to say what is missing; later it needs an alternative to appear. */
+export const selectionIsOpen: Guard = ({ purchase, itemId }) => {
+  if (itemId === undefined) {
+    return purchase.stage === 'offer' || purchase.offers.some(isOpenOffer) ? undefined : refuse('no_offer');
+  }
+  const offer = itemOf(purchase.offers, itemId);
+  return isOpenOffer(offer)
+    ? undefined
+    : refuse('wrong_offer_status', { message: `This offer is already ${offer.status}` });
+};
+
+export const offerIsSelectable: Guard = ({ purchase, facts, itemId }) => {
+  const candidates = itemId === undefined ? purchase.offers.filter(isOpenOffer) : [itemOf(purchase.offers, itemId)];
+  const objections = candidates.map((offer) => checkUsable(offer, facts));
+  return objections.includes(undefined) ? undefined : (objections[0] ?? refuse('no_offer'));
+};
+
+export const selectOffer: Effect<Pick<SelectionInput, 'reason'>> = ({ purchase, facts, itemId }, { reason }) => {
+  const chosen = itemOf(purchase.offers, itemId);
+  if (!reason && !isCheapest(chosen, compareOffers(purchase, facts)))
+    return refuse('reason_required', { path: 'reason' });
+
+  return step(
+    { kind: 'offer_selected', comment: reason, ...aboutOffer(chosen, facts) },
+    {
+      stage: 'final_approval',
+      selectedOfferId: chosen.id,
+      offers: purchase.offers.map((offer) => (offer === chosen ? { ...offer, status: 'selected' } : declined(offer))),
+    },
+  );
+};

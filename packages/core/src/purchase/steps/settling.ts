@@ -1,0 +1,39 @@
+import { toAmount } from '../../money/money';
+import { authorityUsed, checkLimit } from '../../people/authority';
+import { refuse } from '../../refusal';
+import type { CommentInput } from '../../schemas/request-inputs';
+import { isHeld, ledgerOf } from '../ledger';
+import type { Purchase } from '../purchase';
+import { step, type Effect, type Guard } from '../situation';
+import { requireComment } from './checks';
+
+/** A new entry that brings the balance to 0 ends the finance stage. Voiding never does: the right entry is yet to come. */
+export function withEntry(
+  purchase: Purchase,
+  set: Pick<Purchase, 'invoices'> | Pick<Purchase, 'payments'>,
+): Partial<Purchase> {
+  const settled = purchase.stage === 'finance' && ledgerOf({ ...purchase, ...set }).outstanding.minor === 0;
+  return settled ? { ...set, stage: 'evaluation' } : set;
+}
+
+export const hasOverrun: Guard = ({ purchase, facts }) =>
+  isHeld(purchase, facts.invoiceTolerancePercent) ? undefined : refuse('no_overrun');
+
+export const overrunWithinLimit: Guard = ({ purchase, actor, facts }) =>
+  checkLimit(actor, ledgerOf(purchase).invoiced, facts.rates);
+
+export const acceptOverrun: Effect<CommentInput> = ({ purchase, actor, facts }, { comment }) => {
+  const { invoiced } = ledgerOf(purchase);
+  const authority = authorityUsed(actor, invoiced, facts.rates);
+  return (
+    requireComment(comment, 'Say why the higher total is right') ??
+    step({ kind: 'overrun_accepted', comment, amount: toAmount(invoiced), authority }, { acceptedTotal: invoiced })
+  );
+};
+
+export const nothingOutstanding: Guard = ({ purchase }) =>
+  ledgerOf(purchase).outstanding.minor === 0 ? undefined : refuse('balance_open');
+
+export const closeFinance: Effect<CommentInput> = (_, { comment }) =>
+  requireComment(comment, 'Say why no further invoice will come') ??
+  step({ kind: 'finance_closed', comment }, { stage: 'evaluation' });

@@ -1,0 +1,115 @@
+import { addDays, type Day, type Instant } from '../calendar';
+import type { Money } from '../money/money';
+import type { Role } from '../people/person';
+import { isOpenOffer, supplierOf } from './comparison';
+import { isHeld, ledgerOf } from './ledger';
+import { isApproved, isStopped, selectedOffer, type Purchase } from './purchase';
+import { preApprovingDepartment } from './routing';
+import type { Facts } from './situation';
+import { TRANSITIONS } from './transitions';
+import type { RequestAction, WorkingStage } from './vocabulary';
+
+export type TaskAction = Exclude<RequestAction, 'reject' | 'return' | 'cancel' | 'close_finance'>;
+
+/**
+ * A way to move a purchase on, and who may take it. It names no limit, rate or role holder,
+ * so it can be stored and still follow changes to those at once.
+ */
+export interface Task {
+  action: TaskAction;
+  stage: WorkingStage;
+  role: Role | null;
+  personId: string | null;
+  department: string | null;
+  excludedId: string | null;
+  /** What the person's limit must cover. */
+  amount: Money | null;
+  opensOn: Day | null;
+  closesAfter: Day | null;
+  since: Instant;
+}
+
+type Terms = Pick<Task, 'action'> & Partial<Task>;
+
+function selection(purchase: Purchase, facts: Facts, from: Partial<Task> = {}): Terms[] {
+  const offers = purchase.offers.filter((offer) => isOpenOffer(offer) && supplierOf(offer, facts).active);
+  const closesAfter = offers
+    .map(({ validUntil }) => validUntil)
+    .sort()
+    .at(-1);
+  if (!closesAfter) return [];
+  const since = Math.max(from.since ?? purchase.stageSince, Math.min(...offers.map(({ createdAt }) => createdAt)));
+  return [{ action: 'select_offer', role: 'final_approver', ...from, closesAfter, since }];
+}
+
+/** Once the selected offer lapses or loses its supplier, sourcing opens again within the stage. */
+function finalApproval(purchase: Purchase, facts: Facts): Terms[] {
+  const offer = selectedOffer(purchase);
+  if (!supplierOf(offer, facts).active) return [{ action: 'add_offer', role: 'buyer' }, ...selection(purchase, facts)];
+
+  const opensOn = addDays(offer.validUntil, 1);
+  const lapse = { opensOn, since: Date.parse(opensOn) };
+  return [
+    { action: 'final_approve', role: 'final_approver', amount: offer.amount, closesAfter: offer.validUntil },
+    { action: 'add_offer', role: 'buyer', ...lapse },
+    ...selection(purchase, facts, lapse),
+  ];
+}
+
+function stageWork(purchase: Purchase, facts: Facts): Terms[] {
+  switch (purchase.stage) {
+    case 'request':
+      return [{ action: 'edit', role: 'requester', personId: purchase.requesterId }];
+    case 'pre_approval':
+      return [
+        { action: 'pre_approve', role: 'pre_approver', department: preApprovingDepartment(purchase, facts.officers) },
+      ];
+    case 'offer':
+      return [{ action: 'add_offer', role: 'buyer' }, ...selection(purchase, facts)];
+    case 'final_approval':
+      return finalApproval(purchase, facts);
+    case 'delivery':
+      return [
+        { action: 'record_delivery', personId: purchase.requesterId },
+        { action: 'record_delivery', role: 'buyer' },
+      ];
+    case 'evaluation':
+      return [{ action: 'evaluate', role: 'buyer' }];
+    case 'finance':
+    case 'done':
+      return [];
+  }
+}
+
+/** An open balance is finance's work at any stage after approval. */
+function financeWork(purchase: Purchase, facts: Facts): Terms[] {
+  if (!isApproved(purchase)) return [];
+  const { outstanding, invoiced } = ledgerOf(purchase);
+  if (outstanding.minor === 0)
+    return purchase.stage === 'finance' ? [{ action: 'record_invoice', role: 'finance' }] : [];
+
+  const since = Math.max(
+    ...purchase.invoices.map(({ recordedAt, voidedAt }) => voidedAt ?? recordedAt),
+    ...purchase.payments.map(({ voidedAt }) => voidedAt ?? 0),
+  );
+  if (outstanding.minor > 0 && isHeld(purchase, facts.invoiceTolerancePercent)) {
+    return [{ action: 'accept_overrun', stage: 'finance', role: 'final_approver', amount: invoiced, since }];
+  }
+  return [{ action: 'record_payment', stage: 'finance', role: 'finance', since }];
+}
+
+export function openTasks(purchase: Purchase, facts: Facts): Task[] {
+  if (isStopped(purchase)) return [];
+  return [...stageWork(purchase, facts), ...financeWork(purchase, facts)].map((terms) => ({
+    stage: purchase.stage === 'done' ? 'finance' : purchase.stage,
+    role: null,
+    personId: null,
+    department: null,
+    excludedId: TRANSITIONS[terms.action].decides ? purchase.requesterId : null,
+    amount: null,
+    opensOn: null,
+    closesAfter: null,
+    since: purchase.stageSince,
+    ...terms,
+  }));
+}

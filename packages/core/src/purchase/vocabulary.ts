@@ -1,0 +1,103 @@
+/** The stages at which a request can wait for someone, in order. */
+export const WORKING_STAGES = [
+  'request',
+  'pre_approval',
+  'offer',
+  'final_approval',
+  'delivery',
+  'finance',
+  'evaluation',
+] as const;
+export type WorkingStage = (typeof WORKING_STAGES)[number];
+
+export const STAGES = [...WORKING_STAGES, 'done'] as const;
+export type Stage = (typeof STAGES)[number];
+
+export const STATUSES = ['draft', 'pending', 'approved', 'rejected', 'cancelled', 'closed'] as const;
+export type Status = (typeof STATUSES)[number];
+
+export const OUTCOMES = ['approved', 'rejected', 'returned'] as const;
+export type Outcome = (typeof OUTCOMES)[number];
+
+export const OFFER_STATUSES = ['received', 'shortlisted', 'selected', 'declined'] as const;
+export type OfferStatus = (typeof OFFER_STATUSES)[number];
+
+export const DELIVERY_STATUSES = ['partial', 'complete'] as const;
+export type DeliveryStatus = (typeof DELIVERY_STATUSES)[number];
+
+export const FINANCE_STATUSES = ['awaiting_invoice', 'invoiced', 'part_paid', 'paid'] as const;
+export type FinanceStatus = (typeof FINANCE_STATUSES)[number];
+
+export const CRITERIA = ['quality', 'timeliness', 'price', 'communication'] as const;
+export type Criterion = (typeof CRITERIA)[number];
+
+/** The buttons of the request as a whole. */
+export const REQUEST_ACTIONS = [
+  'edit',
+  'pre_approve',
+  'reject',
+  'return',
+  'add_offer',
+  'select_offer',
+  'final_approve',
+  'record_delivery',
+  'record_invoice',
+  'accept_overrun',
+  'record_payment',
+  'close_finance',
+  'evaluate',
+  'cancel',
+] as const;
+export type RequestAction = (typeof REQUEST_ACTIONS)[number];
+
+/** The buttons of one offer, delivery, invoice or payment. */
+export const ITEM_ACTIONS = {
+  offers: [
+    'select_offer',
+    'correct_offer',
+    'extend_offer',
+    'shortlist_offer',
+    'unshortlist_offer',
+    'decline_offer',
+    'reinstate_offer',
+  ],
+  deliveries: ['void_delivery'],
+  invoices: ['void_invoice'],
+  payments: ['void_payment'],
+} as const;
+export type ItemKind = keyof typeof ITEM_ACTIONS;
+
+export type ActionName = RequestAction | (typeof ITEM_ACTIONS)[ItemKind][number];
+
+export const TIMELINE_KINDS = [
+  'submitted',
+  'resubmitted',
+  'pre_approved',
+  'rejected',
+  'returned',
+  'cancelled',
+  'offer_added',
+  'offer_corrected',
+  'offer_extended',
+  'offer_shortlisted',
+  'offer_unshortlisted',
+  'offer_declined',
+  'offer_reinstated',
+  'offer_selected',
+  'approved',
+  'part_delivered',
+  'delivered',
+  'delivery_voided',
+  'invoice_recorded',
+  'credit_note_recorded',
+  'invoice_voided',
+  'payment_recorded',
+  'refund_recorded',
+  'payment_voided',
+  'overrun_accepted',
+  'finance_closed',
+  'evaluated',
+  'file_attached',
+  'file_deleted',
+] as const;
+export type TimelineKind = (typeof TIMELINE_KINDS)[number];

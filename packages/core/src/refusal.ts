@@ -1,0 +1,57 @@
+/** Every reason for which a rule says no, with the sentence that people read. */
+const SENTENCES = {
+  invalid: 'Check what you entered',
+  not_found: 'This does not exist, or is not yours to see',
+  stale_version: 'Changed by someone else',
+  own_request: 'You cannot decide on your own request',
+  not_allowed: 'Your roles do not allow this',
+  above_limit: 'Above your limit',
+  own_authority: 'Ask another administrator to raise your own roles or limit',
+  wrong_stage: 'This cannot be done at this stage',
+  comment_required: 'Add a comment',
+  unknown_cost_centre: 'Choose one of the company’s active cost centres',
+  no_offer: 'There is no offer to select yet',
+  offer_expired: 'Offer expired',
+  offer_locked: 'Only the validity date of a selected offer can change',
+  wrong_offer_status: 'The offer’s status does not allow this',
+  supplier_inactive: 'The supplier is no longer active',
+  reason_required: 'Say why you chose this offer',
+  no_exchange_rate: 'An exchange rate is missing',
+  no_invoice: 'Record the invoice first',
+  duplicate_invoice: 'This invoice is already recorded',
+  credit_exceeds_invoices: 'Credit notes cannot come to more than the invoices',
+  overpayment: 'This is more than the outstanding balance',
+  no_refund_due: 'No refund is due',
+  payment_held: 'Payments are held until a final approver accepts the overrun',
+  no_overrun: 'The invoices are within what was approved',
+  balance_open: 'The balance must be 0 before the step is closed',
+  already_voided: 'This entry is already voided',
+  too_many_entries: 'This request cannot take more of these',
+  too_many_files: 'There are too many files',
+  file_too_large: 'A file can be at most 25 MB',
+  file_type_not_allowed: 'Only PDFs, images and office documents can be attached',
+  last_administrator: 'The company needs at least one active administrator',
+  already_exists: 'This already exists',
+  idempotency_key_reused: 'This Idempotency-Key was already used for another action',
+} as const;
+
+export type RefusalCode = keyof typeof SENTENCES;
+
+export interface Refusal {
+  ok: false;
+  code: RefusalCode;
+  message: string;
+  /** The input field at fault, such as `lines.0.receivedQty`. */
+  path?: string;
+}
+
+/** A guard's answer: nothing, or its objection. */
+export type Verdict = Refusal | undefined;
+
+export function refuse(code: RefusalCode, details: { message?: string; path?: string } = {}): Refusal {
+  return { ok: false, code, message: details.message ?? SENTENCES[code], path: details.path };
+}
+
+export function invalid(path: string, message: string): Refusal {
+  return refuse('invalid', { path, message });
+}

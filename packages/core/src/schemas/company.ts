@@ -1,0 +1,98 @@
+import { z } from 'zod';
+import { isTimeZone } from '../calendar';
+import { flagParameter, Named, PageQuery, searchParameter } from './common';
+import * as field from './fields';
+
+const companyName = field.requiredLine(120, 'Enter the company’s name');
+const timeZone = field.line(60, 'Choose a time zone').refine(isTimeZone, 'Use a time zone such as Europe/Berlin');
+
+export const SetupInput = z.object({
+  company: companyName,
+  currency: field.currency,
+  timeZone,
+  adminName: field.requiredLine(120, 'Enter a name'),
+  adminEmail: field.email,
+});
+export type SetupInput = z.infer<typeof SetupInput>;
+
+export const Company = z.object({
+  name: z.string(),
+  currency: z.string(),
+  timeZone: z.string(),
+  invoiceTolerancePercent: z.string(),
+  financialYearStartMonth: z.number(),
+  version: z.number(),
+});
+export type Company = z.infer<typeof Company>;
+
+const MONTHS = 'Use a month from 1 to 12';
+
+export const CompanyChange = z
+  .strictObject(
+    {
+      name: companyName,
+      timeZone,
+      invoiceTolerancePercent: field
+        .fine(field.notNegative('Enter a percentage'), 2)
+        .refine((percent) => Number(percent) <= 100, 'Enter at most 100'),
+      financialYearStartMonth: z.int(MONTHS).min(1, MONTHS).max(12, MONTHS),
+      version: field.version,
+    },
+    // A policy that was silently ignored would be believed to be in force.
+    { error: (issue) => (issue.code === 'unrecognized_keys' ? `${issue.keys.join(', ')} cannot be set` : undefined) },
+  )
+  .partial();
+export type CompanyChange = z.infer<typeof CompanyChange>;
+
+export const CostCentre = z.object({
+  id: z.string(),
+  code: z.string(),
+  name: z.string(),
+  department: z.string().nullable(),
+  /** This financial year's, in the company's currency. Null for people who are only requesters. */
+  budget: z.string().nullable(),
+  active: z.boolean(),
+  version: z.number(),
+});
+export type CostCentre = z.infer<typeof CostCentre>;
+
+export const CostCentreQuery = PageQuery.extend({ q: searchParameter, active: flagParameter });
+export type CostCentreQuery = z.infer<typeof CostCentreQuery>;
+
+export const CostCentreInput = z.object({
+  code: field.requiredLine(60, 'Enter a code'),
+  name: field.requiredLine(120, 'Enter a name'),
+  department: field.clearable(field.line(80)),
+  budget: field.notNegative('Enter a budget').nullish(),
+  active: field.flag.optional(),
+});
+export type CostCentreInput = z.infer<typeof CostCentreInput>;
+
+export const CostCentreChange = CostCentreInput.extend({ version: field.version }).partial();
+export type CostCentreChange = z.infer<typeof CostCentreChange>;
+
+/** `rate` is how many units of `currency` one unit of the company's buys. */
+export const ExchangeRate = z.object({ currency: z.string(), rate: z.string(), updatedAt: z.string() });
+export type ExchangeRate = z.infer<typeof ExchangeRate>;
+
+export const CurrencyParameter = z.object({ currency: field.currency });
+
+export const RateInput = z.object({ rate: field.fine(field.positive('Enter a rate'), 12) });
+export type RateInput = z.infer<typeof RateInput>;
+
+export const AUDIT_SUBJECTS = ['company', 'user', 'supplier', 'cost_centre', 'exchange_rate'] as const;
+
+const auditedValues = z.record(z.string(), z.json());
+
+export const AuditEntry = z.object({
+  at: z.string(),
+  /** Null when it was done with the server's own command. */
+  actor: Named.nullable(),
+  subject: z.enum(AUDIT_SUBJECTS),
+  subjectId: z.string(),
+  subjectName: z.string(),
+  /** Only the fields that changed. Null for a new record. */
+  before: auditedValues.nullable(),
+  after: auditedValues,
+});
+export type AuditEntry = z.infer<typeof AuditEntry>;

@@ -1,0 +1,90 @@
+import Big from 'big.js';
+import { z } from 'zod';
+import { isCurrency } from '../money/currency';
+import { FINE_DECIMALS } from '../money/format';
+import { amountProblem, type Decimal } from '../money/money';
+
+function trimmedText(max: number, missing: string, tidy: (text: string) => string) {
+  return z
+    .string({ error: ({ input }) => (input === undefined || input === null ? missing : 'This must be text') })
+    .overwrite(tidy)
+    .trim()
+    .max(max, `Use at most ${max} characters`)
+    .refine((text) => !/[^\P{Cc}\n\t]/u.test(text), 'Remove the invisible control characters');
+}
+
+/** One line of text. Pasted line breaks and tabs become spaces. */
+export const line = (max: number, missing = 'Fill this in') =>
+  trimmedText(max, missing, (text) => text.replace(/[\t\r\n]+/g, ' '));
+
+export const requiredLine = (max: number, missing: string) => line(max, missing).min(1, missing);
+
+export const paragraph = (max = 2000) => trimmedText(max, 'Fill this in', (text) => text.replace(/\r\n?/g, '\n'));
+
+/** Null or empty text clears a field; leaving it out leaves it alone. */
+export const clearable = (text: z.ZodString) =>
+  text
+    .nullable()
+    .transform((value) => value || null)
+    .optional();
+
+export const id = (missing = 'This is not a valid id') => z.guid(missing).toLowerCase();
+
+export const day = (missing = 'Choose a date') =>
+  z.iso
+    .date({ error: ({ input }) => (input ? 'Give a real date as YYYY-MM-DD' : missing), abort: true })
+    .refine((value) => value >= '2000' && value < '2200', 'Check the year');
+
+export const currency = z
+  .string('Choose a currency')
+  .trim()
+  .toUpperCase()
+  .refine(isCurrency, 'Use an ISO 4217 currency code, such as EUR');
+
+export const email = requiredLine(254, 'Enter an e-mail address')
+  .toLowerCase()
+  .refine((value) => value === '' || z.regexes.html5Email.test(value), 'This is not an e-mail address');
+
+export const flag = z.boolean('Use true or false');
+
+export const version = z
+  .int('Send the version that you last loaded')
+  .min(0)
+  .max(2 ** 31 - 1);
+
+const DECIMAL = /^-?\d{1,30}(\.\d{1,30})?$/;
+
+/** Takes a string or a number, and gives the shortest exact spelling. */
+export const decimal = (missing: string) =>
+  z.union([z.string(), z.number()], missing).transform((value, context): Decimal => {
+    const text = typeof value === 'number' ? new Big(value).toFixed() : value.trim();
+    if (DECIMAL.test(text)) return new Big(text).toFixed();
+    context.addIssue(text === '' ? missing : 'This is not a number');
+    return z.NEVER;
+  });
+
+export const positive = (missing: string) => decimal(missing).refine((value) => Number(value) > 0, 'Enter more than 0');
+
+export const notNegative = (missing: string) =>
+  decimal(missing).refine((value) => Number(value) >= 0, 'Enter 0 or more');
+
+export const notZero = (missing: string) =>
+  decimal(missing).refine((value) => Number(value) !== 0, 'The amount cannot be 0');
+
+/** For quantities, unit prices and rates, which are finer than amounts. */
+export const fine = (number: ReturnType<typeof decimal>, decimals = FINE_DECIMALS) =>
+  number
+    .refine((value) => new Big(value).round(decimals).eq(value), `Use at most ${decimals} decimals`)
+    .refine((value) => new Big(value).lt(1e12), 'This number is too large');
+
+/** Holds an object's amounts to the digits of its own `currency` field. */
+export function amountsInCurrency<Field extends string>(...fields: Field[]) {
+  return (value: { currency?: string } & Partial<Record<Field, Decimal | null>>, context: z.RefinementCtx) => {
+    if (!value.currency || !isCurrency(value.currency)) return;
+    for (const field of fields) {
+      const amount = value[field];
+      const message = amount ? amountProblem(amount, value.currency) : undefined;
+      if (message) context.addIssue({ code: 'custom', path: [field], message });
+    }
+  };
+}

@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { buttonsNamed } from './buttons';
+import { Named, PageQuery, parameter, searchParameter } from './common';
+import { id, requiredLine } from './fields';
+
+export const FileItem = z.object({
+  id: z.string(),
+  requestId: z.string().nullable(),
+  /** The offer, delivery or invoice that it belongs to. */
+  attachedTo: z.string().nullable(),
+  ownerId: z.string(),
+  owner: Named,
+  name: z.string(),
+  mimeType: z.string(),
+  sizeBytes: z.number(),
+  sha256: z.string(),
+  uploadedAt: z.string(),
+  /** Deleted by its owner after a decision. Only administrators still see it. */
+  hidden: z.boolean(),
+  actions: buttonsNamed(['delete_file']),
+});
+export type FileItem = z.infer<typeof FileItem>;
+
+/** Private files come first, then each request's, newest request first. */
+export const ListedFile = FileItem.extend({
+  request: z.object({ id: z.string(), number: z.string(), title: z.string() }).nullable(),
+});
+export type ListedFile = z.infer<typeof ListedFile>;
+
+export const FileQuery = PageQuery.extend({ q: searchParameter, requestId: parameter(id()) });
+export type FileQuery = z.infer<typeof FileQuery>;
+
+/** `name` replaces the file part's own, since phones upload from a copy under another name. */
+export const UploadFields = z.object({ requestId: parameter(id()), name: requiredLine(255, 'The file needs a name') });
+export type UploadFields = z.infer<typeof UploadFields>;

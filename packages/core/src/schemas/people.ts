@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { ROLES } from '../people/person';
+import { flagParameter, PageQuery, parameter, searchParameter } from './common';
+import * as field from './fields';
+
+export const User = z.object({
+  id: z.string(),
+  authSubject: z.string(),
+  name: z.string(),
+  email: z.string(),
+  /** Shown only to the person and to administrators. */
+  phone: z.string().nullable(),
+  department: z.string(),
+  roles: z.array(z.enum(ROLES)),
+  /** Null is unlimited. */
+  approvalLimit: z.string().nullable(),
+  currency: z.string(),
+  active: z.boolean(),
+  version: z.number(),
+});
+export type User = z.infer<typeof User>;
+
+export const Me = User.extend({
+  company: z.object({ name: z.string(), currency: z.string(), timeZone: z.string(), today: z.string() }),
+});
+export type Me = z.infer<typeof Me>;
+
+export const UserQuery = PageQuery.extend({
+  q: searchParameter,
+  active: flagParameter,
+  role: parameter(z.enum(ROLES)),
+});
+export type UserQuery = z.infer<typeof UserQuery>;
+
+export const UserInput = z.object({
+  name: field.requiredLine(120, 'Enter a name'),
+  email: field.email,
+  phone: field.clearable(field.line(30).regex(/^(\+?[\d ()./-]{5,})?$/, 'This is not a phone number')),
+  department: field.line(80).optional(),
+  roles: z
+    .array(z.enum(ROLES, `Use ${ROLES.join(', ')}`), 'Give a list of roles')
+    .min(1, 'Choose at least one role')
+    .transform((chosen) => ROLES.filter((role) => chosen.includes(role)))
+    .optional(),
+  approvalLimit: field.notNegative('Enter a limit').nullish(),
+  currency: field.currency.optional(),
+  active: field.flag.optional(),
+});
+export type UserInput = z.infer<typeof UserInput>;
+
+/** With `version`, an edit made on stale data is refused. */
+export const UserChange = UserInput.extend({ version: field.version }).partial();
+export type UserChange = z.infer<typeof UserChange>;

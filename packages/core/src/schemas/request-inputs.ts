@@ -1,0 +1,134 @@
+import { z } from 'zod';
+import { MAX_FILES_PER_REQUEST } from '../files';
+import { isCurrency } from '../money/currency';
+import { estimateFits } from '../purchase/estimate';
+import { DELIVERY_STATUSES, OUTCOMES, STAGES, STATUSES } from '../purchase/vocabulary';
+import { flagParameter, PageQuery, parameter, searchParameter } from './common';
+import * as field from './fields';
+
+export const MAX_LINES = 100;
+
+const fileIds = z
+  .array(field.id(), 'Give a list of file ids')
+  .max(MAX_FILES_PER_REQUEST, `A request can have at most ${MAX_FILES_PER_REQUEST} files`)
+  .optional();
+const comment = field.clearable(field.paragraph());
+
+export const RequestQuery = PageQuery.extend({
+  status: parameter(z.enum(STATUSES)),
+  stage: parameter(z.enum(STAGES)),
+  q: searchParameter,
+  waiting: flagParameter,
+  mine: flagParameter,
+});
+export type RequestQuery = z.infer<typeof RequestQuery>;
+
+export const LineInput = z.object({
+  description: field.requiredLine(500, 'Describe the item'),
+  quantity: field.fine(field.positive('Enter a quantity')),
+  unit: field.line(30).default(''),
+  estUnitPrice: field.fine(field.notNegative('Enter a price')),
+});
+export type LineInput = z.infer<typeof LineInput>;
+
+export const RequestInput = z
+  .object({
+    title: field.line(120, 'Enter a title').min(3, 'Use at least 3 characters'),
+    neededBy: field.day(),
+    costCentre: field.requiredLine(60, 'Enter a cost centre'),
+    currency: field.currency,
+    justification: field.paragraph(4000).default(''),
+    lines: z
+      .array(LineInput, 'Add at least one line')
+      .min(1, 'Add at least one line')
+      .max(MAX_LINES, `A request can have at most ${MAX_LINES} lines`),
+    fileIds,
+  })
+  .refine(({ lines, currency }) => !isCurrency(currency) || estimateFits(lines, currency), {
+    path: ['lines'],
+    message: 'The total is too large',
+  });
+export type RequestInput = z.infer<typeof RequestInput>;
+
+export const CommentInput = z.object({ comment });
+export type CommentInput = z.infer<typeof CommentInput>;
+
+export const DecisionInput = z.object({ outcome: z.enum(OUTCOMES, 'Use approved, rejected or returned'), comment });
+export type DecisionInput = z.infer<typeof DecisionInput>;
+
+const LEAD_TIMES = 'Enter whole days, from 0 to 365';
+
+const OfferFields = z.object({
+  supplierId: field.id('Choose a supplier'),
+  amount: field.positive('Enter the amount'),
+  currency: field.currency,
+  leadTimeDays: field
+    .decimal(LEAD_TIMES)
+    .transform(Number)
+    .pipe(z.int(LEAD_TIMES).min(0, LEAD_TIMES).max(365, LEAD_TIMES)),
+  validUntil: field.day(),
+  recoverableTax: field.notNegative('Enter the tax').nullish(),
+  notes: comment,
+  fileIds,
+});
+
+export const OfferInput = OfferFields.superRefine(field.amountsInCurrency('amount', 'recoverableTax'));
+export type OfferInput = z.infer<typeof OfferInput>;
+
+export const OfferChange = OfferFields.partial().extend({
+  status: z.enum(['received', 'shortlisted', 'declined'], 'Use received, shortlisted or declined').optional(),
+});
+export type OfferChange = z.infer<typeof OfferChange>;
+
+export const SelectionInput = z.object({ offerId: field.id('Choose an offer'), reason: comment });
+export type SelectionInput = z.infer<typeof SelectionInput>;
+
+export const DeliveryInput = z.object({
+  deliveredOn: field.day(),
+  noteNumber: field.line(80).default(''),
+  status: z.enum(DELIVERY_STATUSES, 'Choose partial or complete'),
+  lines: z
+    .array(
+      z.object({ lineId: field.id(), receivedQty: field.fine(field.notNegative('Enter a quantity')) }),
+      'List the received quantities',
+    )
+    .max(MAX_LINES, `A delivery can have at most ${MAX_LINES} lines`),
+  comment,
+  fileIds,
+});
+export type DeliveryInput = z.infer<typeof DeliveryInput>;
+
+/** A negative amount is a credit note. */
+export const InvoiceInput = z.object({
+  invoiceNumber: field.requiredLine(80, 'Enter the number'),
+  invoiceAmount: field.notZero('Enter the amount'),
+  dueDate: field.day(),
+  recoverableTax: field.decimal('Enter the tax').nullish(),
+  sharedInvoice: field.flag.optional(),
+  fileIds,
+});
+export type InvoiceInput = z.infer<typeof InvoiceInput>;
+
+/** A negative amount is a refund. */
+export const PaymentInput = z.object({
+  paidOn: field.day(),
+  amount: field.notZero('Enter the amount'),
+  reference: field.line(140).default(''),
+});
+export type PaymentInput = z.infer<typeof PaymentInput>;
+
+const SCORES = 'Give 1 to 5 stars';
+const score = z.int(SCORES).min(1, SCORES).max(5, SCORES);
+
+export const EvaluationInput = z.object({
+  quality: score,
+  timeliness: score,
+  price: score,
+  communication: score,
+  comment,
+});
+export type EvaluationInput = z.infer<typeof EvaluationInput>;
+
+/** What every write to an existing request carries besides its own fields. */
+export const Versioned = z.object({ version: field.version });
+export type Versioned = z.infer<typeof Versioned>;

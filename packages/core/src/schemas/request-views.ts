@@ -1,0 +1,186 @@
+import { z } from 'zod';
+import {
+  DELIVERY_STATUSES,
+  FINANCE_STATUSES,
+  ITEM_ACTIONS,
+  OFFER_STATUSES,
+  REQUEST_ACTIONS,
+  STAGES,
+  STATUSES,
+  WORKING_STAGES,
+} from '../purchase/vocabulary';
+import { ROLES } from '../people/person';
+import { buttonsNamed } from './buttons';
+import { AmountSchema, Named } from './common';
+import { FileItem } from './files';
+import { TimelineEntry } from './timeline';
+
+export const RequestRow = z.object({
+  id: z.string(),
+  number: z.string(),
+  title: z.string(),
+  requesterId: z.string(),
+  requester: Named,
+  costCentre: z.string(),
+  currency: z.string(),
+  neededBy: z.string(),
+  stage: z.enum(STAGES),
+  status: z.enum(STATUSES),
+  estimatedTotal: z.string(),
+  /** The estimate until an offer is selected, then that offer's amount. */
+  total: AmountSchema,
+  selectedOfferId: z.string().nullable(),
+  version: z.number(),
+  createdAt: z.string(),
+  updatedAt: z.string(),
+});
+export type RequestRow = z.infer<typeof RequestRow>;
+
+export const LineView = z.object({
+  id: z.string(),
+  requestId: z.string(),
+  description: z.string(),
+  quantity: z.string(),
+  unit: z.string(),
+  estUnitPrice: z.string(),
+  total: z.string(),
+  receivedQty: z.string(),
+  outstandingQty: z.string(),
+});
+export type LineView = z.infer<typeof LineView>;
+
+export const OfferView = z.object({
+  id: z.string(),
+  requestId: z.string(),
+  supplierId: z.string(),
+  supplier: Named.extend({ active: z.boolean(), avgScore: z.string().nullable(), evaluationCount: z.number() }),
+  amount: z.string(),
+  currency: z.string(),
+  recoverableTax: z.string().nullable(),
+  /** The amount in the company's currency; null without a rate. */
+  converted: z.string().nullable(),
+  leadTimeDays: z.number(),
+  validUntil: z.string(),
+  notes: z.string().nullable(),
+  status: z.enum(OFFER_STATUSES),
+  createdBy: z.string(),
+  cheapest: z.boolean(),
+  /** How much more than the cheapest it costs, recoverable tax aside. Null where it is not compared. */
+  aboveCheapest: AmountSchema.nullable(),
+  expired: z.boolean(),
+  actions: buttonsNamed(ITEM_ACTIONS.offers),
+});
+export type OfferView = z.infer<typeof OfferView>;
+
+export const DeliveryView = z.object({
+  id: z.string(),
+  requestId: z.string(),
+  deliveredOn: z.string(),
+  noteNumber: z.string(),
+  status: z.enum(DELIVERY_STATUSES),
+  lines: z.array(z.object({ lineId: z.string(), receivedQty: z.string() })),
+  comment: z.string().nullable(),
+  recordedBy: z.string(),
+  voided: z.boolean(),
+  actions: buttonsNamed(ITEM_ACTIONS.deliveries),
+});
+export type DeliveryView = z.infer<typeof DeliveryView>;
+
+export const InvoiceView = z.object({
+  id: z.string(),
+  invoiceNumber: z.string(),
+  invoiceAmount: z.string(),
+  recoverableTax: z.string().nullable(),
+  dueDate: z.string(),
+  /** What is left of it once payments and credit notes have covered those due earlier. */
+  outstanding: z.string(),
+  sharedInvoice: z.boolean(),
+  voided: z.boolean(),
+  actions: buttonsNamed(ITEM_ACTIONS.invoices),
+});
+export type InvoiceView = z.infer<typeof InvoiceView>;
+
+export const PaymentView = z.object({
+  id: z.string(),
+  financeId: z.string(),
+  paidOn: z.string(),
+  amount: z.string(),
+  reference: z.string(),
+  voided: z.boolean(),
+  actions: buttonsNamed(ITEM_ACTIONS.payments),
+});
+export type PaymentView = z.infer<typeof PaymentView>;
+
+export const FinanceView = z.object({
+  id: z.string(),
+  requestId: z.string(),
+  invoiceNumber: z.string().nullable(),
+  invoiceAmount: z.string(),
+  dueDate: z.string().nullable(),
+  /** The due date of the first invoice that is not covered yet. */
+  nextDueDate: z.string().nullable(),
+  status: z.enum(FINANCE_STATUSES),
+  currency: z.string(),
+  approved: z.string(),
+  /** The approved amount times the share delivered so far. */
+  received: z.string(),
+  paid: z.string(),
+  /** Below 0 when a refund is due. */
+  outstanding: z.string(),
+  held: z.boolean(),
+  invoices: z.array(InvoiceView),
+  payments: z.array(PaymentView),
+});
+export type FinanceView = z.infer<typeof FinanceView>;
+
+export const EvaluationView = z.object({
+  id: z.string(),
+  requestId: z.string(),
+  supplierId: z.string(),
+  quality: z.number(),
+  timeliness: z.number(),
+  price: z.number(),
+  communication: z.number(),
+  average: z.string(),
+  comment: z.string().nullable(),
+  evaluatorId: z.string(),
+});
+export type EvaluationView = z.infer<typeof EvaluationView>;
+
+export const WaitingFor = z.object({
+  people: z.array(Named),
+  roles: z.array(z.enum(ROLES)),
+  /** Null once nothing is left to do. */
+  since: z.string().nullable(),
+  /** Why nobody can take the next step, when that is so. */
+  stuck: z.string().nullable(),
+});
+export type WaitingFor = z.infer<typeof WaitingFor>;
+
+export const RequestDetail = RequestRow.extend({
+  department: z.string(),
+  justification: z.string(),
+  lines: z.array(LineView),
+  offers: z.array(OfferView),
+  /** Currencies that lack a rate, so that no offer is marked as the cheapest. */
+  missingRates: z.array(z.string()),
+  deliveries: z.array(DeliveryView),
+  finance: FinanceView.nullable(),
+  evaluation: EvaluationView.nullable(),
+  files: z.array(FileItem),
+  timeline: z.array(TimelineEntry),
+  actions: buttonsNamed(REQUEST_ACTIONS),
+  waitingFor: WaitingFor,
+});
+export type RequestDetail = z.infer<typeof RequestDetail>;
+
+export const Home = z.object({
+  /** By the stage of the work: a prepayment counts under `finance` while its request is in `delivery`. */
+  waiting: z.record(z.enum(WORKING_STAGES), z.number()),
+  /** Counts a request once even if it needs this person for two things. */
+  waitingTotal: z.number(),
+  oldestWaitingSince: z.string().nullable(),
+  recent: z.array(RequestRow),
+  unread: z.number(),
+});
+export type Home = z.infer<typeof Home>;

@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { requiredLine, flag } from './fields';
+import { Me } from './people';
+
+/** The app's own URL scheme, to which the sign-in page may hand back. */
+export const APP_SCHEME = 'app.countersign.mobile';
+
+/** A browser sends this header with every write, which a form on another site cannot do. */
+export const SAME_SITE_HEADER = 'x-requested-with';
+
+/** What anyone may know before signing in. `company` is null until the installation is set up. */
+export const Installation = z.object({
+  product: z.literal('countersign'),
+  company: z.string().nullable(),
+  url: z.string(),
+});
+export type Installation = z.infer<typeof Installation>;
+
+const platform = requiredLine(30, 'Name the platform');
+
+export const SessionInput = z.object({
+  code: requiredLine(200, 'Send the code from the redirect'),
+  codeVerifier: z.string('Send the PKCE verifier').regex(/^[\w.~-]{43,128}$/, 'Use 43 to 128 URL-safe characters'),
+  deviceName: requiredLine(120, 'Name the device'),
+  platform,
+  cookie: flag.optional(),
+});
+export type SessionInput = z.infer<typeof SessionInput>;
+
+/** `token` is left out when the session went into a cookie. */
+export const SignedIn = z.object({ token: z.string().optional(), user: Me });
+export type SignedIn = z.infer<typeof SignedIn>;
+
+export const Session = z.object({
+  id: z.string(),
+  userId: z.string(),
+  deviceName: z.string(),
+  platform: z.string(),
+  lastActiveAt: z.string(),
+  current: z.boolean(),
+});
+export type Session = z.infer<typeof Session>;
+
+export const DeviceTokenInput = z.object({ token: requiredLine(500, 'Send the token'), platform });
+export type DeviceTokenInput = z.infer<typeof DeviceTokenInput>;

@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import { STAGES, TIMELINE_KINDS } from '../purchase/vocabulary';
+import { AmountSchema, Named } from './common';
+
+export const Authority = z.object({
+  /** Null is unlimited. */
+  limit: AmountSchema.nullable(),
+  /** How many units of the amount's currency one unit of `converted`'s bought. */
+  rate: z.string().nullable(),
+  converted: AmountSchema.nullable(),
+});
+export type Authority = z.infer<typeof Authority>;
+
+export const TimelineEntry = z.object({
+  kind: z.enum(TIMELINE_KINDS),
+  /** The stage in which it happened. */
+  stage: z.enum(STAGES),
+  actor: Named,
+  at: z.string(),
+  comment: z.string().optional(),
+  /** The offer, delivery, invoice or payment concerned. */
+  itemId: z.string().optional(),
+  /** What people call that item: its supplier, number or reference. */
+  subject: z.string().optional(),
+  amount: AmountSchema.optional(),
+  validUntil: z.string().optional(),
+  authority: Authority.optional(),
+  sharedInvoice: z.boolean().optional(),
+  average: z.string().optional(),
+  files: z.array(z.object({ id: z.string(), name: z.string(), sha256: z.string() })).optional(),
+});
+export type TimelineEntry = z.infer<typeof TimelineEntry>;

@@ -1,0 +1,22 @@
+// Letters that carry their accent inside, so that decomposing leaves them as they are.
+const PLAIN_LETTERS: Record<string, string> = { ı: 'i', ß: 'ss', ø: 'o', ł: 'l', đ: 'd', æ: 'ae', œ: 'oe', ς: 'σ' };
+
+/** What search compares: text without case or accents, in any script. */
+export function fold(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/\p{M}/gu, '')
+    .replace(/[ıßøłđæœς]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
+    .replace(/\s+/g, ' ');
+}
+
+/** How e-mail addresses, departments and codes are matched. Accents still count. */
+export function caseless(text: string): string {
+  return text.normalize('NFC').toUpperCase().toLowerCase();
+}
+
+/** Invoice and tax numbers are the same whatever their case and spacing. */
+export function referenceKey(reference: string): string {
+  return caseless(reference).replace(/\s/g, '');
+}
