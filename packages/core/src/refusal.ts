@@ -1,6 +1,9 @@
 /** Every reason for which a rule says no, with the sentence that people read. */
 const SENTENCES = {
   invalid: 'Check what you entered',
+  not_signed_in: 'Your session has ended. Sign in again',
+  sign_in_failed: 'The sign-in could not be completed. Try again',
+  cross_site: 'This call did not come from Countersign’s own pages',
   not_found: 'This does not exist, or is not yours to see',
   stale_version: 'Changed by someone else',
   own_request: 'You cannot decide on your own request',

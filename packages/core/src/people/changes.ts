@@ -10,18 +10,23 @@ function raisesAuthority(before: Person, after: Person, rates: Rates): boolean {
 }
 
 interface PersonChange {
-  actor: Person;
+  /** Nobody, when it is done with the server's own command. */
+  actorId: string | undefined;
   before: Person;
   after: Person;
   officers: readonly Person[];
   rates: Rates;
 }
 
-export function checkPersonChange({ actor, before, after, officers, rates }: PersonChange): Verdict {
+export function checkPersonChange({ actorId, before, after, officers, rates }: PersonChange): Verdict {
   const anotherAdministrator = officers.some((officer) => officer.id !== before.id && holds(officer, 'admin'));
   if (holds(before, 'admin') && !holds(after, 'admin') && !anotherAdministrator) return refuse('last_administrator');
-  if (actor.id === before.id && anotherAdministrator && raisesAuthority(before, after, rates)) {
+  if (actorId === before.id && anotherAdministrator && raisesAuthority(before, after, rates)) {
     return refuse('own_authority');
   }
   return undefined;
+}
+
+export function checkAdministrator(person: Person): Verdict {
+  return holds(person, 'admin') ? undefined : refuse('not_allowed', { message: 'Only administrators can do this' });
 }

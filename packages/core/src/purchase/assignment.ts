@@ -32,15 +32,20 @@ export interface Assignment {
   people: Person[];
 }
 
-export function assignmentsOf(purchase: Purchase, facts: Facts): Assignment[] {
+export function assign(tasks: readonly Task[], facts: CompanyFacts & Pick<Facts, 'requester'>): Assignment[] {
   const candidates = [facts.requester, ...facts.officers.filter(({ id }) => id !== facts.requester.id)];
   const byAction = new Map<TaskAction, Assignment>();
-  for (const task of openTasks(purchase, facts).filter((each) => isDue(each, facts.today))) {
+  for (const task of tasks.filter((each) => isDue(each, facts.today))) {
     const earlier = byAction.get(task.action)?.people ?? [];
     const people = candidates.filter((person) => earlier.includes(person) || canDo(person, task, facts));
     byAction.set(task.action, { task, people });
   }
   return [...byAction.values()];
+}
+
+/** Whether work has passed altogether to other people, from nobody or to nobody included. */
+export function changesHands(from: readonly Person[], to: readonly Person[]): boolean {
+  return from.length + to.length > 0 && from.every(({ id }) => to.every((person) => person.id !== id));
 }
 
 /** The step that nobody can take. A lack of buyers stops nothing while there is an offer to select. */
@@ -66,7 +71,7 @@ export function whyUnattended(task: Task, { officers, rates }: CompanyFacts): st
 }
 
 export function waitingFor(purchase: Purchase, facts: Facts): WaitingFor {
-  const assignments = assignmentsOf(purchase, facts);
+  const assignments = assign(openTasks(purchase, facts), facts);
   const stuckOn = unattended(assignments);
   return {
     people: [...new Set(assignments.flatMap(({ people }) => people))].map(({ id, name }) => ({ id, name })),

@@ -3,7 +3,7 @@ import { toAmount } from '../money/money';
 import { holds, type Person } from '../people/person';
 import type { NotificationKind, NotificationTopic } from '../schemas/notifications';
 import type { TimelineEntry } from '../schemas/timeline';
-import { unattended, whyUnattended, type Assignment } from './assignment';
+import { changesHands, unattended, whyUnattended, type Assignment } from './assignment';
 import { ledgerOf } from './ledger';
 import { totalOf, type Purchase } from './purchase';
 import type { Facts } from './situation';
@@ -91,7 +91,7 @@ function toRequester({ purchase, facts, event }: Handover): Notice[] {
 function toNewAssignees({ purchase, facts, before, after }: Handover): Notice[] {
   return after.flatMap(({ task, people }) => {
     const earlier = before.find((assignment) => assignment.task.action === task.action)?.people ?? [];
-    if (earlier.some(({ id }) => people.some((person) => person.id === id))) return [];
+    if (!changesHands(earlier, people)) return [];
     const title = callToAction(task, purchase);
     const body = `${summary(purchase, task)}\n${purchase.number} from ${facts.requester.name}`;
     return people.map((person) => ({ person, kind: 'action_needed' as const, topic: task.stage, title, body }));

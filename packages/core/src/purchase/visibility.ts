@@ -32,3 +32,17 @@ export function scopeOf(person: Person): Scope {
     reaches: reachesSeenBy(person),
   };
 }
+
+/** All that decides who sees a request. */
+export interface Audience {
+  requesterId: string;
+  /** In its caseless spelling. */
+  departmentKey: string;
+  reach: Reach;
+  routedTo: readonly string[];
+}
+
+export function isInScope({ personId, preApprovesFor, reaches }: Scope, audience: Audience): boolean {
+  if (audience.requesterId === personId || reaches.includes(audience.reach)) return true;
+  return preApprovesFor !== null && (audience.departmentKey === preApprovesFor || audience.routedTo.includes(personId));
+}

@@ -45,6 +45,10 @@ export const email = requiredLine(254, 'Enter an e-mail address')
   .toLowerCase()
   .refine((value) => value === '' || z.regexes.html5Email.test(value), 'This is not an e-mail address');
 
+/** Counts before it checks any item, so that an oversized list is refused at once. */
+export const list = <Item extends z.ZodType>(item: Item, max: number, messages: { missing: string; tooMany: string }) =>
+  z.array(z.custom<z.input<Item>>(), messages.missing).max(max, messages.tooMany).pipe(z.array(item));
+
 export const flag = z.boolean('Use true or false');
 
 export const version = z

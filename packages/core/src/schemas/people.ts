@@ -37,9 +37,12 @@ export const UserInput = z.object({
   email: field.email,
   phone: field.clearable(field.line(30).regex(/^(\+?[\d ()./-]{5,})?$/, 'This is not a phone number')),
   department: field.line(80).optional(),
-  roles: z
-    .array(z.enum(ROLES, `Use ${ROLES.join(', ')}`), 'Give a list of roles')
-    .min(1, 'Choose at least one role')
+  roles: field
+    .list(z.enum(ROLES, `Use ${ROLES.join(', ')}`), 20, {
+      missing: 'Give a list of roles',
+      tooMany: 'Name each role once',
+    })
+    .refine((chosen) => chosen.length > 0, 'Choose at least one role')
     .transform((chosen) => ROLES.filter((role) => chosen.includes(role)))
     .optional(),
   approvalLimit: field.notNegative('Enter a limit').nullish(),

@@ -8,10 +8,13 @@ import * as field from './fields';
 
 export const MAX_LINES = 100;
 
-const fileIds = z
-  .array(field.id(), 'Give a list of file ids')
-  .max(MAX_FILES_PER_REQUEST, `A request can have at most ${MAX_FILES_PER_REQUEST} files`)
+const fileIds = field
+  .list(field.id(), MAX_FILES_PER_REQUEST, {
+    missing: 'Give a list of file ids',
+    tooMany: `A request can have at most ${MAX_FILES_PER_REQUEST} files`,
+  })
   .optional();
+const tooManyLines = `A request can have at most ${MAX_LINES} lines`;
 const comment = field.clearable(field.paragraph());
 
 export const RequestQuery = PageQuery.extend({
@@ -38,10 +41,9 @@ export const RequestInput = z
     costCentre: field.requiredLine(60, 'Enter a cost centre'),
     currency: field.currency,
     justification: field.paragraph(4000).default(''),
-    lines: z
-      .array(LineInput, 'Add at least one line')
-      .min(1, 'Add at least one line')
-      .max(MAX_LINES, `A request can have at most ${MAX_LINES} lines`),
+    lines: field
+      .list(LineInput, MAX_LINES, { missing: 'Add at least one line', tooMany: tooManyLines })
+      .refine((lines) => lines.length > 0, 'Add at least one line'),
     fileIds,
   })
   .refine(({ lines, currency }) => !isCurrency(currency) || estimateFits(lines, currency), {
@@ -83,16 +85,16 @@ export type OfferChange = z.infer<typeof OfferChange>;
 export const SelectionInput = z.object({ offerId: field.id('Choose an offer'), reason: comment });
 export type SelectionInput = z.infer<typeof SelectionInput>;
 
+const ReceivedLineInput = z.object({
+  lineId: field.id(),
+  receivedQty: field.fine(field.notNegative('Enter a quantity')),
+});
+
 export const DeliveryInput = z.object({
   deliveredOn: field.day(),
   noteNumber: field.line(80).default(''),
   status: z.enum(DELIVERY_STATUSES, 'Choose partial or complete'),
-  lines: z
-    .array(
-      z.object({ lineId: field.id(), receivedQty: field.fine(field.notNegative('Enter a quantity')) }),
-      'List the received quantities',
-    )
-    .max(MAX_LINES, `A delivery can have at most ${MAX_LINES} lines`),
+  lines: field.list(ReceivedLineInput, MAX_LINES, { missing: 'List the received quantities', tooMany: tooManyLines }),
   comment,
   fileIds,
 });

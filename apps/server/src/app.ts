@@ -1,0 +1,58 @@
+import { auditRoutes } from './audit/routes';
+import { costCentreRoutes } from './company/cost-centre-routes';
+import { watchCalendar } from './company/new-day';
+import { companyRoutes, installationRoutes } from './company/routes';
+import { fileRoutes } from './files/routes';
+import { eventStreamRoute } from './notifications/event-stream';
+import { notificationRoutes } from './notifications/routes';
+import { APP_BUILD } from './paths';
+import { peopleRoutes } from './people/routes';
+import { createHttpServer } from './platform/http/server';
+import { serveWebApp } from './platform/http/web-app';
+import { actionRoutes } from './requests/action-routes';
+import { requestRoutes } from './requests/routes';
+import type { Services } from './services';
+import { requireSession } from './sign-in/caller';
+import { signInRoutes } from './sign-in/routes';
+import { sessionRoutes } from './sign-in/session-routes';
+import { supplierRoutes } from './suppliers/routes';
+
+const PUBLIC_ROUTES = [installationRoutes, signInRoutes];
+
+const SIGNED_IN_ROUTES = [
+  sessionRoutes,
+  peopleRoutes,
+  companyRoutes,
+  costCentreRoutes,
+  supplierRoutes,
+  requestRoutes,
+  actionRoutes,
+  fileRoutes,
+  notificationRoutes,
+  eventStreamRoute,
+  auditRoutes,
+];
+
+/** Puts the server together without listening. Closing it closes the mailer and the database too. */
+export function buildApp(services: Services) {
+  const { db, mailer, log, publicUrl, trustedProxies, signInRedirects } = services;
+  const formTargets = signInRedirects.filter((uri) => !uri.startsWith(publicUrl)).map((uri) => new URL(uri).protocol);
+  const app = createHttpServer({ log, trustedProxies, formTargets: [...new Set(formTargets)] });
+
+  app.addHook('onClose', async () => {
+    await mailer?.close();
+    await db.close();
+  });
+  watchCalendar(app, services);
+
+  app.register((open) => {
+    open.get('/', (_, reply) => reply.redirect(`${publicUrl}/app/`));
+    serveWebApp(open, { prefix: '/app', folder: APP_BUILD, publicUrl });
+    for (const routes of PUBLIC_ROUTES) open.register((scope) => routes(scope, services));
+  });
+  app.register((signedIn) => {
+    requireSession(signedIn, services);
+    for (const routes of SIGNED_IN_ROUTES) signedIn.register((scope) => routes(scope, services));
+  });
+  return app;
+}

@@ -1,0 +1,51 @@
+import { checkAdministrator, type Person } from '@countersign/core';
+import { audit, type Audited } from '../audit/log';
+import { announce } from '../notifications/announcements';
+import { loadPerson } from '../people/users';
+import { enforce } from '../platform/http/refused';
+import { newId } from '../platform/ids';
+import { reroute, type Changed } from '../requests/rerouting';
+import type { Services } from '../services';
+import { currentStanding, COMPANY_LOCK, type Standing } from './standing';
+
+export interface Administration {
+  services: Services;
+  /** Null for the server's own commands and jobs. */
+  actor: Person | null;
+  /** As it stood before. */
+  company: Standing;
+  audit: (change: Audited) => Promise<void>;
+  changed: Changed;
+}
+
+/** The one way to change people, suppliers, rates or policy. Waiting work follows the change in the same transaction. */
+export function administer<Result>(
+  services: Services,
+  caller: { person: Person } | null,
+  work: (administration: Administration) => Promise<Result>,
+): Promise<Result> {
+  const { db } = services;
+  return db.write(async () => {
+    await db.lock(COMPANY_LOCK);
+    const actor = caller && (await loadPerson(db, caller.person.id));
+    if (actor) enforce(checkAdministrator(actor));
+
+    const before = await currentStanding(services);
+    const changed: Changed = { people: [], supplierIds: [] };
+    const result = await work({
+      services,
+      actor,
+      company: before,
+      changed,
+      audit: (change) => audit(services, actor, change),
+    });
+
+    await db.query.updateTable('company').set({ revision: newId() }).execute();
+    const after = await currentStanding(services);
+    const { day } = await db.query.selectFrom('routedDay').select('day').executeTakeFirstOrThrow();
+    await reroute(services, { ...before, today: day }, after, changed);
+    await db.query.updateTable('routedDay').set({ day: after.today }).execute();
+    announce(db, { type: 'everything' });
+    return result;
+  });
+}

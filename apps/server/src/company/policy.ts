@@ -1,0 +1,21 @@
+import { Company, type CompanyChange } from '@countersign/core';
+import type { Audited } from '../audit/log';
+import { enforce } from '../platform/http/refused';
+import type { Administration } from './administration';
+import { checkVersion } from './records';
+
+export function auditedPolicy(before: Company | null, after: Company): Audited {
+  return { subject: 'company', subjectId: 'company', subjectName: after.name, before, after };
+}
+
+export async function changePolicy(
+  { services, company, audit }: Administration,
+  change: CompanyChange,
+): Promise<Company> {
+  enforce(checkVersion(company, change));
+  const before = Company.parse(company);
+  const after = { ...before, ...change, version: before.version + 1 };
+  await services.db.query.updateTable('company').set(after).execute();
+  await audit(auditedPolicy(before, after));
+  return after;
+}

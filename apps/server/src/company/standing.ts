@@ -1,0 +1,45 @@
+import { dayIn, type CompanyFacts } from '@countersign/core';
+import { toPerson } from '../people/users';
+import type { Database } from '../platform/database/database';
+import type { Row } from '../platform/database/tables';
+import type { Services } from '../services';
+
+type Stored = Row<'company'> & Pick<CompanyFacts, 'officers' | 'rates'>;
+
+/** The company's policy, officers and rates as they stand now. Nearly every call needs them. */
+export type Standing = Stored & CompanyFacts;
+
+/** Administration holds it alone, and writes to requests share it, so that none acts on a limit that is just being lowered. */
+export const COMPANY_LOCK = 'company';
+
+const lastRead = new WeakMap<Database, Stored>();
+
+async function readStored(db: Database): Promise<Stored> {
+  const company = await db.query.selectFrom('company').selectAll().executeTakeFirstOrThrow();
+  const officers = await db.query.selectFrom('users').selectAll().where('officer', '=', 1).orderBy('sortKey').execute();
+  const rates = await db.query.selectFrom('exchangeRates').select(['currency', 'rate']).execute();
+  return {
+    ...company,
+    officers: officers.map(toPerson),
+    rates: { [company.currency]: '1', ...Object.fromEntries(rates.map(({ currency, rate }) => [currency, rate])) },
+  };
+}
+
+/** The last reading is used only while it bears the revision just seen in the database, so it is never stale. */
+export async function standingAt({ db, now }: Services, revision: string): Promise<Standing> {
+  const known = lastRead.get(db);
+  const stored = known?.revision === revision ? known : await readStored(db);
+  lastRead.set(db, stored);
+  const instant = now();
+  return { ...stored, now: instant, today: dayIn(stored.timeZone, instant) };
+}
+
+export async function currentStanding(services: Services): Promise<Standing> {
+  const { revision } = await services.db.query.selectFrom('company').select('revision').executeTakeFirstOrThrow();
+  return standingAt(services, revision);
+}
+
+/** Undefined until the installation is set up. */
+export async function companyName(db: Database): Promise<string | undefined> {
+  return (await db.query.selectFrom('company').select('name').executeTakeFirst())?.name;
+}

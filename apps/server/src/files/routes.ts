@@ -1,0 +1,44 @@
+import { open } from 'node:fs/promises';
+import { fileItem, FileItem, FileQuery, ListedFile, pageOf } from '@countersign/core';
+import multipart from '@fastify/multipart';
+import { create as attachmentNamed } from 'content-disposition';
+import { ById } from '../platform/http/params';
+import type { Http } from '../platform/http/server';
+import type { Services } from '../services';
+import { keepUpload, loadVisibleFile, removeFile } from './keeping';
+import { listFiles } from './listing';
+import { receiveUpload } from './receiving';
+
+export function fileRoutes(app: Http, services: Services): void {
+  const { db, fileStore } = services;
+  app.register(multipart);
+
+  app.get(
+    '/files',
+    { schema: { querystring: FileQuery, response: { 200: pageOf(ListedFile) } } },
+    ({ caller, query }) => listFiles(db, caller, query),
+  );
+
+  app.post('/files', { schema: { response: { 200: FileItem } } }, async (request) => {
+    const file = await receiveUpload(request, fileStore, (upload) => keepUpload(services, request.caller, upload));
+    return fileItem(file, request.caller.person);
+  });
+
+  app.get('/files/:id', { schema: { params: ById } }, async ({ caller, params }, reply) => {
+    const file = await loadVisibleFile(db, caller, params.id);
+    const content = await open(fileStore.locate(file.storagePath));
+    return reply
+      .headers({
+        'content-type': file.mimeType,
+        'content-length': file.sizeBytes,
+        'content-disposition': attachmentNamed(file.name),
+        'content-security-policy': "sandbox; default-src 'none'",
+      })
+      .send(content.createReadStream());
+  });
+
+  app.delete('/files/:id', { schema: { params: ById } }, async ({ caller, params }, reply) => {
+    await removeFile(services, caller, params.id);
+    return reply.code(204).send();
+  });
+}

@@ -1,0 +1,22 @@
+#!/usr/bin/env node
+import { existsSync } from 'node:fs';
+import { Command } from 'commander';
+import { version } from '../package.json';
+import { serve } from './commands/serve';
+import { setup } from './commands/setup';
+import { OperatorError } from './platform/operator-error';
+
+if (existsSync('.env')) process.loadEnvFile();
+
+const program = new Command('countersign')
+  .description('Purchase approval that a company runs on its own server. Settings come from the environment or .env.')
+  .version(version)
+  .addCommand(serve)
+  .addCommand(setup);
+
+try {
+  await program.parseAsync();
+} catch (failure) {
+  if (!(failure instanceof OperatorError)) throw failure;
+  program.error(failure.message);
+}

@@ -1,0 +1,57 @@
+import { AsyncLocalStorage } from 'node:async_hooks';
+import { Kysely, Migrator } from 'kysely';
+import type { Dialect } from './dialect';
+import { migrations } from './migrations';
+import type { Tables } from './tables';
+
+interface OpenWrite {
+  transaction: Kysely<Tables>;
+  afterCommit: (() => void)[];
+}
+
+export class Database {
+  private readonly root: Kysely<Tables>;
+  private readonly openWrite = new AsyncLocalStorage<OpenWrite>();
+
+  constructor(readonly dialect: Dialect) {
+    this.root = new Kysely({ dialect: dialect.kysely });
+  }
+
+  /** Inside `write` this is its transaction: a query on the outer handle would wait for it forever. */
+  get query(): Kysely<Tables> {
+    return this.openWrite.getStore()?.transaction ?? this.root;
+  }
+
+  /** Await nothing but the database in here: on SQLite everyone else waits meanwhile. */
+  async write<Result>(work: () => Promise<Result>): Promise<Result> {
+    if (this.openWrite.getStore()) return work();
+    const afterCommit: OpenWrite['afterCommit'] = [];
+    const result = await this.root
+      .transaction()
+      .execute((transaction) => this.openWrite.run({ transaction, afterCommit }, work));
+    for (const effect of afterCommit) effect();
+    return result;
+  }
+
+  afterCommit(effect: () => void): void {
+    const write = this.openWrite.getStore();
+    if (write) write.afterCommit.push(effect);
+    else effect();
+  }
+
+  /** Makes writes that take the same lock run one after another. Shared holders keep out only an exclusive one. */
+  async lock(name: string, mode: 'exclusive' | 'shared' = 'exclusive'): Promise<void> {
+    await this.dialect.lock?.(name, mode).execute(this.query);
+  }
+
+  async migrate(): Promise<void> {
+    const provider = { getMigrations: () => Promise.resolve(migrations(this.dialect)) };
+    const { error } = await new Migrator({ db: this.root, provider }).migrateToLatest();
+    if (error instanceof Error) throw error;
+  }
+
+  async close(): Promise<void> {
+    await this.dialect.channel.close();
+    await this.root.destroy();
+  }
+}

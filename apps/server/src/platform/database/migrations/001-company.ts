@@ -1,0 +1,69 @@
+import type { SchemaStep } from './tools';
+
+const listed = { id: 'text', name: 'text', active: 'bit', sortKey: 'text', search: 'text', version: 'number' } as const;
+
+export const company: SchemaStep = async ({ createTable, makeAppendOnly }) => {
+  await createTable('company', {
+    columns: {
+      id: 'number',
+      name: 'text',
+      currency: 'text',
+      timeZone: 'text',
+      invoiceTolerancePercent: 'text',
+      financialYearStartMonth: 'number',
+      version: 'number',
+      revision: 'text',
+    },
+    key: ['id'],
+    checks: ['id = 1'],
+  });
+  await createTable('routedDay', { columns: { day: 'text' }, key: ['day'] });
+  await createTable('users', {
+    columns: {
+      ...listed,
+      authSubject: 'text',
+      email: 'text',
+      phone: 'text?',
+      department: 'text',
+      roles: 'text',
+      officer: 'bit',
+      approvalLimit: 'number?',
+      currency: 'text',
+    },
+    key: ['id'],
+    unique: ['email', 'authSubject'],
+    checks: ['"approvalLimit" >= 0'],
+    indexes: ['sortKey, id', 'officer, sortKey'],
+  });
+  await createTable('suppliers', {
+    columns: {
+      ...listed,
+      taxNumber: 'text',
+      taxKey: 'text?',
+      category: 'text',
+      email: 'text?',
+      scoreTenths: 'number',
+      evaluationCount: 'number',
+    },
+    key: ['id'],
+    unique: ['taxKey'],
+    indexes: ['sortKey, id, active, search'],
+  });
+  await createTable('costCentres', {
+    columns: { ...listed, code: 'text', codeKey: 'text', department: 'text?' },
+    key: ['id'],
+    unique: ['codeKey'],
+    indexes: ['sortKey, id'],
+  });
+  await createTable('budgets', {
+    columns: { costCentreId: 'text -> costCentres.id', year: 'number', amount: 'number' },
+    key: ['costCentreId', 'year'],
+    checks: ['amount >= 0'],
+  });
+  await createTable('exchangeRates', {
+    columns: { currency: 'text', rate: 'text', updatedAt: 'number' },
+    key: ['currency'],
+  });
+  await createTable('audit', { columns: { position: 'serial', text: 'text', seal: 'text' }, key: ['position'] });
+  await makeAppendOnly('audit');
+};

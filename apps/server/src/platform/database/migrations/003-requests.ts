@@ -1,0 +1,137 @@
+import type { SchemaStep } from './tools';
+
+const ofRequest = { requestSeq: 'number -> requests.seq', position: 'number' } as const;
+const item = { ...ofRequest, id: 'text' } as const;
+const entry = { ...item, recordedBy: 'text -> users.id', recordedAt: 'number', voidedAt: 'number?' } as const;
+const key = ['requestSeq', 'position'];
+
+export const requests: SchemaStep = async ({ createTable, makeAppendOnly, makeSearchable }) => {
+  await createTable('requestCounters', { columns: { year: 'number', last: 'number' }, key: ['year'] });
+  await createTable('requests', {
+    columns: {
+      seq: 'serial',
+      id: 'text',
+      number: 'text',
+      title: 'text',
+      search: 'text',
+      requesterId: 'text -> users.id',
+      department: 'text',
+      departmentKey: 'text',
+      costCentre: 'text',
+      currency: 'text',
+      neededBy: 'text',
+      estimatedTotal: 'number',
+      total: 'number',
+      totalCurrency: 'text',
+      stage: 'text',
+      status: 'text',
+      reach: 'text',
+      stageSince: 'number',
+      selectedOfferId: 'text?',
+      financeId: 'text?',
+      acceptedTotal: 'number?',
+      hasFiles: 'bit',
+      version: 'number',
+      createdAt: 'number',
+      updatedAt: 'number',
+      justification: 'text',
+    },
+    key: ['seq'],
+    unique: ['id', 'number'],
+    checks: ['"estimatedTotal" >= 0', `(reach = 'approved') = ("financeId" is not null)`],
+    // Each way of seeing a request has its own indexes, so that no list reads rows that its viewer cannot see.
+    indexes: [
+      'requesterId, seq, status, stage, hasFiles, search',
+      'departmentKey, seq',
+      'departmentKey, status, seq',
+      'departmentKey, stage, seq, status',
+      'departmentKey, hasFiles, seq where "hasFiles" = 1',
+      'reach, seq',
+      'reach, status, seq',
+      'reach, stage, seq, status',
+      'reach, hasFiles, seq where "hasFiles" = 1',
+    ],
+  });
+  await makeSearchable('requests');
+
+  await createTable('requestLines', {
+    columns: { ...item, description: 'text', quantity: 'text', unit: 'text', estUnitPrice: 'text' },
+    key,
+  });
+  await createTable('offers', {
+    columns: {
+      ...item,
+      supplierId: 'text -> suppliers.id',
+      amount: 'number',
+      currency: 'text',
+      recoverableTax: 'number?',
+      leadTimeDays: 'number',
+      validUntil: 'text',
+      notes: 'text?',
+      status: 'text',
+      createdBy: 'text -> users.id',
+      createdAt: 'number',
+    },
+    key,
+    checks: ['amount > 0'],
+  });
+  await createTable('deliveries', {
+    columns: { ...entry, deliveredOn: 'text', noteNumber: 'text', status: 'text', comment: 'text?' },
+    key,
+  });
+  await createTable('deliveryLines', {
+    columns: { ...ofRequest, deliveryId: 'text', lineId: 'text', receivedQty: 'text' },
+    key,
+  });
+  await createTable('invoices', {
+    columns: {
+      ...entry,
+      supplierId: 'text -> suppliers.id',
+      number: 'text',
+      numberKey: 'text',
+      amount: 'number',
+      recoverableTax: 'number?',
+      dueDate: 'text',
+      shared: 'bit',
+    },
+    key,
+    checks: ['amount <> 0'],
+    indexes: ['supplierId, numberKey'],
+  });
+  await createTable('payments', {
+    columns: { ...entry, paidOn: 'text', amount: 'number', reference: 'text' },
+    key,
+    checks: ['amount <> 0'],
+  });
+  await createTable('evaluations', {
+    columns: {
+      ...item,
+      supplierId: 'text -> suppliers.id',
+      quality: 'number',
+      timeliness: 'number',
+      price: 'number',
+      communication: 'number',
+      averageTenths: 'number',
+      comment: 'text?',
+      evaluatorId: 'text -> users.id',
+    },
+    key,
+    checks: ['"averageTenths" between 10 and 50'],
+  });
+
+  await createTable('decisions', {
+    columns: {
+      requestSeq: 'number -> requests.seq',
+      id: 'text',
+      stage: 'text',
+      actorId: 'text -> users.id',
+      outcome: 'text',
+      comment: 'text?',
+      at: 'number',
+    },
+    key: ['requestSeq', 'id'],
+  });
+  await makeAppendOnly('decisions');
+  await createTable('timeline', { columns: { ...ofRequest, seal: 'text', text: 'text' }, key });
+  await makeAppendOnly('timeline');
+};

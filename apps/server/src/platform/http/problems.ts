@@ -1,0 +1,56 @@
+import { STATUS_CODES } from 'node:http';
+import type { Problem, RefusalCode } from '@countersign/core';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { ZodError } from 'zod';
+import { Refused } from './refused';
+
+/** Any other refusal is a 422. */
+const STATUSES: Partial<Record<RefusalCode, number>> = {
+  not_signed_in: 401,
+  sign_in_failed: 401,
+  cross_site: 403,
+  own_request: 403,
+  not_allowed: 403,
+  above_limit: 403,
+  own_authority: 403,
+  not_found: 404,
+  stale_version: 409,
+  file_too_large: 413,
+  file_type_not_allowed: 415,
+};
+
+const MOST_ERRORS = 50;
+
+function describe(failure: FastifyError | Refused | ZodError): Problem {
+  if (failure instanceof Refused) {
+    const { code, message, path } = failure.refusal;
+    return { status: STATUSES[code] ?? 422, code, detail: message, errors: path ? [{ path, message }] : undefined };
+  }
+  if (failure instanceof ZodError) {
+    const errors = failure.issues.slice(0, MOST_ERRORS).map(({ path, message }) => ({ path: path.join('.'), message }));
+    const [detail = ''] = errors.map(({ path, message }) => (path ? `${message} (${path})` : message));
+    return { status: 422, code: 'invalid', detail, errors };
+  }
+  const status = failure.statusCode ?? 500;
+  if (status === 413) return { status, code: 'too_large', detail: 'The body is larger than the server accepts' };
+  if (status === 415) return { status, code: 'unsupported_type', detail: 'Send the body as application/json' };
+  if (status < 500) return { status: 422, code: 'invalid', detail: failure.message };
+  return { status: 500, code: 'server_error', detail: 'Something went wrong on the server. Try again in a moment' };
+}
+
+export function sendProblem(
+  failure: FastifyError | Refused | ZodError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const problem = describe(failure);
+  // The pattern, not the URL, which may hold a secret or what someone searched for.
+  const call = { method: request.method, route: request.routeOptions.url, ip: request.ip };
+  if (problem.status === 500) request.log.error({ ...call, err: failure }, 'A call failed');
+  else request.log.info({ ...call, userId: request.callerId, status: problem.status, code: problem.code }, 'Refused');
+
+  void reply
+    .code(problem.status)
+    .type('application/problem+json; charset=utf-8')
+    .send(JSON.stringify({ title: STATUS_CODES[problem.status], ...problem }));
+}

@@ -1,0 +1,73 @@
+import { refuse } from '@countersign/core';
+import cookie from '@fastify/cookie';
+import helmet from '@fastify/helmet';
+import Fastify, { LogController } from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { ZodType } from 'zod';
+import type { Log } from '../log';
+import { sendProblem } from './problems';
+import { Refused } from './refused';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** For the log, once the call is known to be someone's. */
+    callerId?: string;
+  }
+}
+
+interface HttpSettings {
+  log: Log;
+  trustedProxies: string[];
+  /** Where a form may redirect to. Browsers hold that to `form-action` too. */
+  formTargets: string[];
+}
+
+export type Http = ReturnType<typeof createHttpServer>;
+
+export function createHttpServer({ log, trustedProxies, formTargets }: HttpSettings) {
+  const http = Fastify({
+    loggerInstance: log,
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: trustedProxies.length > 0 && trustedProxies,
+    frameworkErrors: sendProblem,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  http.setValidatorCompiler<ZodType>(({ schema }) => (input) => {
+    const { data, error } = schema.safeParse(input ?? {});
+    return error ? { error } : { value: data };
+  });
+  // Parsing drops whatever a reply's schema does not declare.
+  http.setSerializerCompiler<ZodType>(
+    ({ schema }) =>
+      (reply) =>
+        JSON.stringify(schema.parse(reply)),
+  );
+  http.setErrorHandler(sendProblem);
+  http.setNotFoundHandler((request, reply) => sendProblem(new Refused(refuse('not_found')), request, reply));
+
+  http.addHook('onRequest', (_, reply, done) => {
+    void reply.header('cache-control', 'no-store');
+    done();
+  });
+  http.register(cookie);
+  http.register(helmet, {
+    crossOriginOpenerPolicy: false,
+    referrerPolicy: { policy: 'same-origin' },
+    strictTransportSecurity: { maxAge: 365 * 24 * 3600, includeSubDomains: false },
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        connectSrc: ["'self'", 'data:', 'blob:'],
+        frameSrc: ['blob:'],
+        objectSrc: ["'none'"],
+        baseUri: ["'none'"],
+        frameAncestors: ["'none'"],
+        formAction: ["'self'", ...formTargets],
+      },
+    },
+  });
+  return http;
+}

@@ -1,0 +1,28 @@
+/** What a mail says. Every part is plain text; the layout is added when it is sent. */
+export interface Letter {
+  to: { name: string; email: string };
+  subject: string;
+  /** Who it comes from, shown beside the logo. */
+  sender: string;
+  heading: string;
+  paragraphs: string[];
+  /** A sign-in code. Such letters go ahead of all others. */
+  code?: string;
+  link?: { label: string; url: string };
+  footnote: string;
+}
+
+export interface Mailer {
+  /** Returns at once and never throws: mail must not fail or slow what caused it. */
+  send(letter: Letter): void;
+  /** Gives letters that are under way a moment to leave. */
+  close(): Promise<void>;
+}
+
+export interface SmtpSettings {
+  url: string;
+  from: string;
+}
+
+/** Hears of each try that fails. */
+export type MailFailureReport = (reason: string) => void;

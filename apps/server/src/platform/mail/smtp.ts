@@ -1,0 +1,79 @@
+import { setMaxListeners } from 'node:events';
+import { readFileSync } from 'node:fs';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { createTransport } from 'nodemailer';
+import limit from 'p-limit';
+import retry from 'p-retry';
+import { LOGO_IMAGE } from '../../paths';
+import { isLoopback } from '../loopback';
+import { letterHtml, letterText, LOGO_CID } from './layout';
+import type { Letter, Mailer, MailFailureReport, SmtpSettings } from './mailer';
+
+const CONNECTIONS = 4;
+const MOST_WAITING = 20_000;
+const CLOSING_GRACE_MS = 5000;
+/** About ten minutes in all, the life of a sign-in code. */
+const RETRIES = { retries: 8, minTimeout: 1000, factor: 2.4, unref: true };
+
+/** Clear text is allowed only on this machine, or when the URL ends in `?requireTLS=false`. */
+function requiresTls(url: string): boolean {
+  const { hostname, searchParams } = new URL(url);
+  const stated = searchParams.get('requireTLS');
+  return stated === null ? !isLoopback(hostname) : stated !== 'false';
+}
+
+function isPermanent(failure: Error): boolean {
+  return 'responseCode' in failure && Number(failure.responseCode) >= 500;
+}
+
+export function smtpMailer({ url, from }: SmtpSettings, report: MailFailureReport): Mailer {
+  const logo = { cid: LOGO_CID, filename: 'countersign.png', content: readFileSync(LOGO_IMAGE) };
+  const sender = from.includes('<') ? from : { name: 'Countersign', address: from };
+
+  function openLane() {
+    const transport = createTransport({ url, pool: true, maxConnections: CONNECTIONS, requireTLS: requiresTls(url) });
+    // A letter is small until it is laid out, so that happens only when a connection is free.
+    const inTurn = limit(CONNECTIONS);
+    const post = (letter: Letter) =>
+      inTurn(() =>
+        transport.sendMail({
+          from: sender,
+          to: { name: letter.to.name, address: letter.to.email },
+          subject: letter.subject,
+          text: letterText(letter),
+          html: letterHtml(letter),
+          attachments: [logo],
+          headers: { 'Auto-Submitted': 'auto-generated' },
+        }),
+      );
+    return { post, close: () => transport.close() };
+  }
+
+  const [codes, others] = [openLane(), openLane()];
+  const waiting = new Set<Promise<unknown>>();
+  const closing = new AbortController();
+  setMaxListeners(0, closing.signal);
+
+  return {
+    send(letter) {
+      if (waiting.size >= MOST_WAITING && !letter.code) return report('Too many mails are waiting');
+      const delivery: Promise<unknown> = Promise.allSettled([
+        retry(() => (letter.code ? codes : others).post(letter), {
+          ...RETRIES,
+          signal: closing.signal,
+          shouldRetry(failure) {
+            report(failure.message);
+            return !isPermanent(failure);
+          },
+        }),
+      ]).then(() => waiting.delete(delivery));
+      waiting.add(delivery);
+    },
+    async close() {
+      await Promise.race([Promise.all(waiting), sleep(CLOSING_GRACE_MS, undefined, { signal: closing.signal })]);
+      closing.abort();
+      codes.close();
+      others.close();
+    },
+  };
+}

@@ -1,0 +1,84 @@
+import * as core from '@countersign/core';
+import { z } from 'zod';
+import { lookUpCostCentre } from '../company/cost-centres';
+import { pathId } from '../platform/http/params';
+import type { Http } from '../platform/http/server';
+import type { Services } from '../services';
+import { act, type ActionBody, type Intent } from './act';
+import type { OpenRequest } from './changing';
+import { requestsWithInvoice } from './duplicate-invoices';
+import { IdempotencyHeader } from './idempotency';
+
+const params = z.object({ id: pathId, itemId: pathId });
+const version = core.Versioned.shape;
+const Comment = core.CommentInput.extend(version);
+
+export function actionRoutes(app: Http, services: Services): void {
+  const { db } = services;
+
+  function route<Body extends ActionBody, Name extends core.ActionName>(
+    method: 'POST' | 'PUT' | 'PATCH',
+    path: string,
+    schema: z.ZodType<Body>,
+    intent: (input: Body, itemId: string, request: OpenRequest) => Intent<Name> | Promise<Intent<Name>>,
+  ) {
+    app.route({
+      method,
+      url: `/requests/:id${path}`,
+      schema: { params, headers: IdempotencyHeader, body: schema, response: { 200: core.RequestDetail } },
+      handler(call) {
+        const { id, itemId } = call.params;
+        const body = call.body as Body;
+        return act(services, call.caller, {
+          requestId: id,
+          key: call.headers['idempotency-key'],
+          operation: id + path.replace(':itemId', itemId),
+          body,
+          intent: (request) => intent(body, itemId, request),
+        });
+      },
+    });
+  }
+
+  const plain =
+    <Name extends core.ActionName>(name: Name) =>
+    (input: core.ActionInputs[Name]) => ({ name, input });
+  const onItem =
+    <Name extends core.ActionName>(name: Name) =>
+    (input: core.ActionInputs[Name], itemId: string) => ({ name, input, itemId });
+
+  route('PUT', '', core.RequestInput.safeExtend(version), async (input) => ({
+    name: 'edit',
+    input: { ...input, costCentres: await lookUpCostCentre(db, input.costCentre) },
+  }));
+  route('POST', '/cancel', Comment, plain('cancel'));
+  route('POST', '/decisions', core.DecisionInput.extend(version), (input, _, request) => ({
+    name: core.decisionAction(request, input.outcome),
+    input,
+  }));
+
+  route('POST', '/offers', core.OfferInput.safeExtend(version), plain('add_offer'));
+  route('PATCH', '/offers/:itemId', core.OfferChange.extend(version), (input, itemId, request) => ({
+    name: core.offerAction(request, itemId, input),
+    input,
+    itemId,
+  }));
+  route('POST', '/select-offer', core.SelectionInput.extend(version), (input) =>
+    onItem('select_offer')(input, input.offerId),
+  );
+
+  route('POST', '/deliveries', core.DeliveryInput.extend(version), plain('record_delivery'));
+  route('POST', '/deliveries/:itemId/void', Comment, onItem('void_delivery'));
+
+  route('POST', '/invoices', core.InvoiceInput.extend(version), async (input, _, request) => ({
+    name: 'record_invoice',
+    input: { ...input, alreadyOn: await requestsWithInvoice(db, request, input.invoiceNumber) },
+  }));
+  route('POST', '/invoices/:itemId/void', Comment, onItem('void_invoice'));
+  route('POST', '/accept-overrun', Comment, plain('accept_overrun'));
+  route('POST', '/payments', core.PaymentInput.extend(version), plain('record_payment'));
+  route('POST', '/payments/:itemId/void', Comment, onItem('void_payment'));
+  route('POST', '/close-finance', Comment, plain('close_finance'));
+
+  route('POST', '/evaluation', core.EvaluationInput.extend(version), plain('evaluate'));
+}

@@ -1,0 +1,61 @@
+import {
+  assign,
+  openTasks,
+  refuse,
+  requestDetail,
+  type Change,
+  type Refusal,
+  type RequestDetail,
+  type Situation,
+} from '@countersign/core';
+import { COMPANY_LOCK, currentStanding } from '../company/standing';
+import { loadPerson } from '../people/users';
+import type { Database } from '../platform/database/database';
+import { accepted, Refused } from '../platform/http/refused';
+import type { Services } from '../services';
+import type { Caller } from '../sign-in/caller';
+import { loadVisible, type Loaded } from './loading';
+import { react } from './reactions';
+import { updatePurchase } from './saving';
+import { readTimeline } from './timeline';
+
+export type OpenRequest = Loaded & Situation;
+
+export async function detailOf(db: Database, request: OpenRequest): Promise<RequestDetail> {
+  return requestDetail(request, await readTimeline(db, request.seq));
+}
+
+/** Opens a transaction in which the caller's roles and limit are current and stay so. */
+export function writeAs<Result>(
+  services: Services,
+  asked: Caller,
+  work: (caller: Caller) => Promise<Result>,
+): Promise<Result> {
+  const { db } = services;
+  return db.write(async () => {
+    await db.lock(COMPANY_LOCK, 'shared');
+    const company = await currentStanding(services);
+    const person = company.revision === asked.company.revision ? asked.person : await loadPerson(db, asked.person.id);
+    if (!person.active) throw new Refused(refuse('not_signed_in'));
+    return work({ person, company });
+  });
+}
+
+/** Inside `writeAs`: loads a request that the caller sees, and keeps other writers off it. */
+export async function openForChange(db: Database, caller: Caller, requestId: string): Promise<OpenRequest> {
+  await db.lock(`request ${requestId}`);
+  return loadVisible(db, caller, requestId);
+}
+
+/** Saves what core made of a request, with all that follows from it, or throws core's refusal. */
+export async function commitChange(
+  services: Services,
+  request: OpenRequest,
+  outcome: Change | Refusal,
+): Promise<OpenRequest> {
+  const { purchase, event } = accepted(outcome);
+  const { seq, facts } = request;
+  await updatePurchase(services.db, seq, request.purchase, purchase);
+  await react(services, { seq, facts, purchase, event, before: assign(openTasks(request.purchase, facts), facts) });
+  return { ...request, purchase };
+}

@@ -1,0 +1,87 @@
+import { isInScope, scopeOf, type Facts, type Purchase, type Situation } from '@countersign/core';
+import type { Standing } from '../company/standing';
+import { filesOfRequest } from '../files/records';
+import { loadPerson } from '../people/users';
+import type { Database } from '../platform/database/database';
+import type { Row } from '../platform/database/tables';
+import { found } from '../platform/http/refused';
+import { newId } from '../platform/ids';
+import type { Caller } from '../sign-in/caller';
+import { loadSuppliers } from '../suppliers/suppliers';
+import { readParts } from './parts';
+import { routedTo } from './routings';
+
+export interface Loaded {
+  seq: number;
+  purchase: Purchase;
+  facts: Facts & Standing;
+}
+
+const optionalMoney = (minor: number | null, currency: string) => (minor === null ? null : { minor, currency });
+
+async function readSourcing(db: Database, { seq, reach }: Row<'requests'>): Promise<Purchase['offers']> {
+  if (reach === 'submitted') return [];
+  return (await readParts(db, 'offers', seq)).map(({ currency, ...offer }) => ({
+    ...offer,
+    amount: { minor: offer.amount, currency },
+    recoverableTax: optionalMoney(offer.recoverableTax, currency),
+  }));
+}
+
+async function readFulfilment(db: Database, { seq, reach, stage, totalCurrency: currency }: Row<'requests'>) {
+  if (reach !== 'approved') return { deliveries: [], invoices: [], payments: [], evaluation: null };
+  const deliveries = await readParts(db, 'deliveries', seq);
+  const received = deliveries.length > 0 ? await readParts(db, 'deliveryLines', seq) : [];
+  return {
+    deliveries: deliveries.map((delivery) => ({
+      ...delivery,
+      lines: received.filter((line) => line.deliveryId === delivery.id),
+    })),
+    invoices: (await readParts(db, 'invoices', seq)).map((invoice) => ({
+      ...invoice,
+      amount: { minor: invoice.amount, currency },
+      recoverableTax: optionalMoney(invoice.recoverableTax, currency),
+      shared: invoice.shared === 1,
+    })),
+    payments: (await readParts(db, 'payments', seq)).map((payment) => ({
+      ...payment,
+      amount: { minor: payment.amount, currency },
+    })),
+    evaluation: stage === 'done' ? ((await readParts(db, 'evaluations', seq))[0] ?? null) : null,
+  };
+}
+
+/** The request's own row is read before its parts, so a read that races a write bears the older version and cannot be acted on. */
+export async function loadPurchase(db: Database, row: Row<'requests'>, company: Standing): Promise<Loaded> {
+  const { seq } = row;
+  const purchase: Purchase = {
+    ...row,
+    estimatedTotal: { minor: row.estimatedTotal, currency: row.currency },
+    acceptedTotal: optionalMoney(row.acceptedTotal, row.totalCurrency),
+    reachedOffer: row.reach !== 'submitted',
+    lines: await readParts(db, 'requestLines', seq),
+    offers: await readSourcing(db, row),
+    ...(await readFulfilment(db, row)),
+    files: row.hasFiles ? await filesOfRequest(db, seq) : [],
+  };
+  const requester = await loadPerson(db, row.requesterId);
+  const suppliers = await loadSuppliers(
+    db,
+    purchase.offers.map(({ supplierId }) => supplierId),
+  );
+  return { seq, purchase, facts: { ...company, requester, suppliers, newId } };
+}
+
+async function sees(db: Database, { person }: Caller, row: Row<'requests'>): Promise<boolean> {
+  const scope = scopeOf(person);
+  return (
+    isInScope(scope, { ...row, routedTo: [] }) || isInScope(scope, { ...row, routedTo: await routedTo(db, row.seq) })
+  );
+}
+
+/** A request that is not the caller's to see is as missing as one that does not exist. */
+export async function loadVisible(db: Database, caller: Caller, id: string): Promise<Loaded & Situation> {
+  const row = await db.query.selectFrom('requests').selectAll().where('id', '=', id).executeTakeFirst();
+  const visible = found(row && (await sees(db, caller, row)) ? row : undefined);
+  return { ...(await loadPurchase(db, visible, caller.company)), actor: caller.person };
+}

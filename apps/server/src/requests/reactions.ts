@@ -1,0 +1,17 @@
+import { assign, openTasks } from '@countersign/core';
+import { notify } from '../notifications/notify';
+import type { Services } from '../services';
+import { scoreSupplier } from '../suppliers/scoring';
+import { recordRouting } from './routings';
+import type { Reaction, Saved } from './saved';
+import { storeTasks } from './task-store';
+import { appendToTimeline, recordDecision } from './timeline';
+
+const REACTIONS: Reaction[] = [appendToTimeline, recordDecision, storeTasks, recordRouting, scoreSupplier, notify];
+
+/** Does everything that follows from a change to a purchase. */
+export async function react(services: Services, change: Omit<Saved, 'tasks' | 'after'>): Promise<void> {
+  const tasks = openTasks(change.purchase, change.facts);
+  const saved = { ...change, tasks, after: assign(tasks, change.facts) };
+  for (const reaction of REACTIONS) await reaction(services, saved);
+}

@@ -1,0 +1,119 @@
+import { isDeepStrictEqual } from 'node:util';
+import {
+  assign,
+  canDo,
+  changesHands,
+  preApprovingDepartment,
+  ROLES,
+  type CompanyFacts,
+  type Person,
+  type Role,
+  type Task,
+} from '@countersign/core';
+import type { Standing } from '../company/standing';
+import type { Database } from '../platform/database/database';
+import type { Services } from '../services';
+import { loadPurchase } from './loading';
+import { react } from './reactions';
+import { queueOf, toTask } from './task-store';
+
+/** What an act of administration changed that the company's standing does not show. */
+export interface Changed {
+  /** As they were before. */
+  people: Person[];
+  /** Those that were activated or deactivated. */
+  supplierIds: string[];
+}
+
+/** The roles whose tasks may have other takers now. */
+function affectedRoles(before: CompanyFacts, after: CompanyFacts): Role[] {
+  const terms = (role: Role, { officers, rates, today }: CompanyFacts) => [
+    officers
+      .filter(({ roles }) => roles.includes(role))
+      .map(({ id, department, approvalLimit }) => [
+        id,
+        role === 'pre_approver' && department,
+        role === 'final_approver' && approvalLimit,
+      ]),
+    role === 'final_approver' && [rates, today],
+  ];
+  return ROLES.filter(
+    (role) => role !== 'requester' && role !== 'admin' && !isDeepStrictEqual(terms(role, before), terms(role, after)),
+  );
+}
+
+/** Judged from the stored tasks alone, because loading every open purchase would hold up the server. */
+async function withOtherOfficers(db: Database, before: CompanyFacts, after: CompanyFacts) {
+  const roles = affectedRoles(before, after);
+  if (roles.length === 0) return [];
+  const rows = await db.query
+    .selectFrom('tasks')
+    .crossJoin('requests')
+    .whereRef('seq', '=', 'requestSeq')
+    .selectAll('tasks')
+    .select(['requesterId', 'requests.department as origin'])
+    .where('role', 'in', roles)
+    .execute();
+
+  const takers = (task: Task, facts: CompanyFacts) => facts.officers.filter((officer) => canDo(officer, task, facts));
+  return rows.filter(({ requesterId, origin, ...row }) => {
+    const task = toTask(row);
+    const former = takers(task, before);
+    if (task.action !== 'pre_approve') return changesHands(former, takers(task, after));
+
+    // Any new pre-approver matters, not only a change of hands: being sent a request lets them see it.
+    const department = preApprovingDepartment({ requesterId, department: origin }, after.officers);
+    return (
+      department !== task.department || takers(task, after).some(({ id }) => former.every((person) => person.id !== id))
+    );
+  });
+}
+
+async function affectedRequests(
+  db: Database,
+  before: CompanyFacts,
+  after: CompanyFacts,
+  changed: Changed,
+): Promise<Set<number>> {
+  const tasks = db.query.selectFrom('tasks').select('tasks.requestSeq');
+  const groups: { requestSeq: number }[][] = [await withOtherOfficers(db, before, after)];
+  for (const { id } of changed.people)
+    groups.push(await tasks.where('queue', '=', queueOf({ personId: id })).execute());
+  if (changed.supplierIds.length > 0) {
+    const suppliers = new Set(changed.supplierIds);
+    const offers = await tasks
+      .crossJoin('offers')
+      .whereRef('offers.requestSeq', '=', 'tasks.requestSeq')
+      .select('supplierId')
+      .where('queue', '=', queueOf({ role: 'buyer' }))
+      .where('action', '=', 'add_offer')
+      .execute();
+    groups.push(offers.filter(({ supplierId }) => suppliers.has(supplierId)));
+  }
+  if (before.invoiceTolerancePercent !== after.invoiceTolerancePercent) {
+    groups.push(await tasks.where('action', 'in', ['record_payment', 'accept_overrun']).execute());
+  }
+  return new Set(groups.flat().map(({ requestSeq }) => requestSeq));
+}
+
+/** Lets waiting work follow a change in the company: its new takers are told, or the administrators if it has none. */
+export async function reroute(
+  services: Services,
+  before: CompanyFacts,
+  after: Standing,
+  changed: Changed,
+): Promise<void> {
+  const { db } = services;
+  for (const seq of await affectedRequests(db, before, after, changed)) {
+    const row = await db.query.selectFrom('requests').selectAll().where('seq', '=', seq).executeTakeFirstOrThrow();
+    const stored = await db.query
+      .selectFrom('tasks')
+      .selectAll()
+      .where('requestSeq', '=', seq)
+      .orderBy('position')
+      .execute();
+    const loaded = await loadPurchase(db, row, after);
+    const requester = changed.people.find(({ id }) => id === row.requesterId) ?? loaded.facts.requester;
+    await react(services, { ...loaded, before: assign(stored.map(toTask), { ...before, requester }) });
+  }
+}

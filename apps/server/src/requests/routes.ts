@@ -1,0 +1,39 @@
+import { Home, pageOf, RequestDetail, RequestInput, RequestQuery, RequestRow } from '@countersign/core';
+import { countUnread } from '../notifications/inbox';
+import { ById } from '../platform/http/params';
+import type { Http } from '../platform/http/server';
+import type { Services } from '../services';
+import { submitRequest } from './act';
+import { detailOf } from './changing';
+import { IdempotencyHeader } from './idempotency';
+import { listRequests } from './listing';
+import { loadVisible } from './loading';
+import { countWaiting } from './waiting';
+
+const RECENT_REQUESTS = 5;
+
+export function requestRoutes(app: Http, services: Services): void {
+  const { db } = services;
+
+  app.get('/home', { schema: { response: { 200: Home } } }, async ({ caller }) => ({
+    ...(await countWaiting(db, caller)),
+    recent: (await listRequests(db, caller, { mine: true, limit: RECENT_REQUESTS })).items,
+    unread: await countUnread(db, caller.person.id),
+  }));
+
+  app.get(
+    '/requests',
+    { schema: { querystring: RequestQuery, response: { 200: pageOf(RequestRow) } } },
+    ({ caller, query }) => listRequests(db, caller, query),
+  );
+
+  app.get('/requests/:id', { schema: { params: ById, response: { 200: RequestDetail } } }, async ({ caller, params }) =>
+    detailOf(db, await loadVisible(db, caller, params.id)),
+  );
+
+  app.post(
+    '/requests',
+    { schema: { headers: IdempotencyHeader, body: RequestInput, response: { 200: RequestDetail } } },
+    ({ caller, body, headers }) => submitRequest(services, caller, body, headers['idempotency-key']),
+  );
+}

@@ -1,0 +1,120 @@
+import {
+  caseless,
+  fold,
+  reachOf,
+  referenceKey,
+  selectedOffer,
+  totalOf,
+  type Entry,
+  type Purchase,
+} from '@countersign/core';
+import { saveRequestFiles } from '../files/records';
+import type { Database } from '../platform/database/database';
+import { bit, type Row } from '../platform/database/tables';
+import { writeParts } from './parts';
+
+function toRow(purchase: Purchase): Omit<Row<'requests'>, 'seq'> {
+  const total = totalOf(purchase);
+  return {
+    id: purchase.id,
+    number: purchase.number,
+    title: purchase.title,
+    search: fold(`${purchase.number} ${purchase.title}`),
+    requesterId: purchase.requesterId,
+    department: purchase.department,
+    departmentKey: caseless(purchase.department),
+    costCentre: purchase.costCentre,
+    currency: purchase.estimatedTotal.currency,
+    neededBy: purchase.neededBy,
+    justification: purchase.justification,
+    estimatedTotal: purchase.estimatedTotal.minor,
+    total: total.minor,
+    totalCurrency: total.currency,
+    stage: purchase.stage,
+    status: purchase.status,
+    reach: reachOf(purchase),
+    stageSince: purchase.stageSince,
+    selectedOfferId: purchase.selectedOfferId,
+    financeId: purchase.financeId,
+    acceptedTotal: purchase.acceptedTotal?.minor ?? null,
+    hasFiles: bit(purchase.files.length > 0),
+    version: purchase.version,
+    createdAt: purchase.createdAt,
+    updatedAt: purchase.updatedAt,
+  };
+}
+
+const entryColumns = ({ id, recordedBy, recordedAt, voidedAt }: Entry) => ({ id, recordedBy, recordedAt, voidedAt });
+
+async function saveParts(db: Database, seq: number, earlier: Purchase | undefined, purchase: Purchase): Promise<void> {
+  const both = <Part>(partsOf: (version: Purchase) => readonly Part[]) => ({
+    before: earlier ? partsOf(earlier) : [],
+    after: partsOf(purchase),
+  });
+
+  await writeParts(db, 'requestLines', seq, { ...both(({ lines }) => lines), toRow: (line) => line });
+  await writeParts(db, 'offers', seq, {
+    ...both(({ offers }) => offers),
+    toRow: ({ amount, recoverableTax, ...offer }) => ({
+      ...offer,
+      amount: amount.minor,
+      currency: amount.currency,
+      recoverableTax: recoverableTax?.minor ?? null,
+    }),
+  });
+  await writeParts(db, 'deliveries', seq, {
+    ...both(({ deliveries }) => deliveries),
+    toRow: ({ deliveredOn, noteNumber, status, comment, ...entry }) => ({
+      ...entryColumns(entry),
+      deliveredOn,
+      noteNumber,
+      status,
+      comment,
+    }),
+  });
+  const deliveryOf = new Map(purchase.deliveries.flatMap(({ id, lines }) => lines.map((line) => [line, id] as const)));
+  await writeParts(db, 'deliveryLines', seq, {
+    ...both(({ deliveries }) => deliveries.flatMap(({ lines }) => lines)),
+    toRow: (line) => ({ ...line, deliveryId: String(deliveryOf.get(line)) }),
+  });
+  await writeParts(db, 'invoices', seq, {
+    ...both(({ invoices }) => invoices),
+    toRow: (invoice) => ({
+      ...invoice,
+      supplierId: selectedOffer(purchase).supplierId,
+      numberKey: referenceKey(invoice.number),
+      amount: invoice.amount.minor,
+      recoverableTax: invoice.recoverableTax?.minor ?? null,
+      shared: bit(invoice.shared),
+    }),
+  });
+  await writeParts(db, 'payments', seq, {
+    ...both(({ payments }) => payments),
+    toRow: (payment) => ({ ...payment, amount: payment.amount.minor }),
+  });
+  await writeParts(db, 'evaluations', seq, {
+    ...both(({ evaluation }) => (evaluation ? [evaluation] : [])),
+    toRow: (evaluation) => evaluation,
+  });
+  await saveRequestFiles(db, seq, earlier?.files ?? [], purchase.files);
+}
+
+export async function insertPurchase(db: Database, purchase: Purchase): Promise<number> {
+  const { seq } = await db.query
+    .insertInto('requests')
+    .values(toRow(purchase))
+    .returning('seq')
+    .executeTakeFirstOrThrow();
+  await saveParts(db, seq, undefined, purchase);
+  return seq;
+}
+
+export async function updatePurchase(db: Database, seq: number, earlier: Purchase, purchase: Purchase): Promise<void> {
+  // Naming a column rewrites its indexes even if its value is the same.
+  const stored: Record<string, unknown> = toRow(earlier);
+  const changes = Object.entries(toRow(purchase)).filter(
+    ([column, value]) => column === 'updatedAt' || value !== stored[column],
+  );
+  await db.query.updateTable('requests').set(Object.fromEntries(changes)).where('seq', '=', seq).execute();
+  await saveParts(db, seq, earlier, purchase);
+}

@@ -1,0 +1,20 @@
+import type { Instant } from '@countersign/core';
+import type { Database } from './platform/database/database';
+import type { FileStore } from './platform/file-store';
+import type { Log } from './platform/log';
+import type { Mailer } from './platform/mail/mailer';
+
+/** The outside things that the server is put together from. */
+export interface Services {
+  db: Database;
+  now: () => Instant;
+  /** Missing until a mail server is named, and then nobody can sign in. */
+  mailer: Mailer | undefined;
+  fileStore: FileStore;
+  log: Log;
+  publicUrl: string;
+  secretKey: string;
+  trustedProxies: string[];
+  /** The exact addresses to which the sign-in page may hand back. */
+  signInRedirects: string[];
+}

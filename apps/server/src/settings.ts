@@ -1,0 +1,62 @@
+import { resolve } from 'node:path';
+import { z } from 'zod';
+import { OperatorError } from './platform/operator-error';
+
+const PORTS = 'must be a port number from 1 to 65535';
+const ADDRESS =
+  'must be the address at which people reach this server, with no path, such as https://purchasing.example.com';
+const PROXIES = 'must list IP addresses or ranges, separated by commas';
+
+const Environment = z
+  .object({
+    PORT: z.coerce.number(PORTS).int(PORTS).min(1, PORTS).max(65_535, PORTS).default(4000),
+    HOST: z.string().default('127.0.0.1'),
+    PUBLIC_URL: z
+      .url({ protocol: /^https?$/, error: ADDRESS })
+      .transform((address) => new URL(address))
+      .refine(({ href, origin }) => href === `${origin}/`, ADDRESS)
+      .optional(),
+    DATA_DIR: z.string().default('data'),
+    DATABASE_URL: z
+      .string()
+      .regex(/^postgres(ql)?:\/\//, 'must start with postgres://, or be left out to use SQLite')
+      .optional(),
+    SECRET_KEY: z.string().min(32, 'must be at least 32 characters long').optional(),
+    SMTP_URL: z
+      .url({ protocol: /^smtps?$/, hostname: /./, error: 'must look like smtp://user:password@mail.example.com:587' })
+      .optional(),
+    MAIL_FROM: z
+      .string()
+      .regex(/^([^\s<>@]+@[^\s<>@]+|[^<>\r\n]*<[^\s<>@]+@[^\s<>@]+>)$/, 'must be an e-mail address')
+      .optional(),
+    TRUST_PROXY: z
+      .string()
+      .transform((list) => list.split(/[\s,]+/))
+      .pipe(z.array(z.union([z.ipv4(PROXIES), z.ipv6(), z.cidrv4(), z.cidrv6()], PROXIES)))
+      .default([]),
+  })
+  .refine(({ SMTP_URL, MAIL_FROM }) => !SMTP_URL || MAIL_FROM, {
+    path: ['MAIL_FROM'],
+    message: 'must be set along with SMTP_URL, to the address that mail is sent from',
+  });
+
+export type Settings = ReturnType<typeof readSettings>;
+
+export function readSettings(environment: Record<string, string | undefined>) {
+  const given = Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]);
+  const { data, error } = Environment.safeParse(Object.fromEntries(given));
+  if (error) {
+    const [sentence] = error.issues.map(({ path, message }) => `${String(path[0])} ${message}.`);
+    throw new OperatorError(sentence);
+  }
+  return {
+    port: data.PORT,
+    host: data.HOST,
+    publicUrl: (data.PUBLIC_URL ?? new URL(`http://localhost:${data.PORT}`)).origin,
+    dataDir: resolve(data.DATA_DIR),
+    databaseUrl: data.DATABASE_URL,
+    secretKey: data.SECRET_KEY,
+    smtp: data.SMTP_URL && data.MAIL_FROM ? { url: data.SMTP_URL, from: data.MAIL_FROM } : undefined,
+    trustedProxies: data.TRUST_PROXY,
+  };
+}

@@ -1,0 +1,107 @@
+import { randomInt } from 'node:crypto';
+import { DAY, HOUR, MINUTE } from '@countersign/core';
+import { findUser } from '../people/users';
+import type { Database } from '../platform/database/database';
+import type { Row } from '../platform/database/tables';
+import { digest, newSecret, sign } from '../platform/secrets';
+import type { Services } from '../services';
+
+export const CODE_DIGITS = 8;
+export const CODE_MINUTES = 10;
+const MOST_TRIES = 5;
+
+/** Per hour. Only codes that nobody used count, and an address is never shut out by one other machine. */
+const MOST_UNUSED = { byEmailAndIp: 5, byEmail: 20, byIp: 500 };
+
+type Asker = Pick<Row<'signInAttempts'>, 'email' | 'ip'>;
+type Wish = Asker & Pick<Row<'signInAttempts'>, 'redirectUri' | 'state' | 'codeChallenge'>;
+
+async function isFlooded({ db, now }: Services, { email, ip }: Asker): Promise<boolean> {
+  const unused = await db.query
+    .selectFrom('signInAttempts')
+    .select(['email', 'ip'])
+    .where((eb) => eb.or({ email, ip }))
+    .where('createdAt', '>', now() - HOUR)
+    .where('redeemedAt', 'is', null)
+    .execute();
+  const byEmail = unused.filter((attempt) => attempt.email === email);
+  const fromHere = (attempts: Asker[]) => attempts.filter((attempt) => attempt.ip === ip).length;
+  return (
+    fromHere(byEmail) >= MOST_UNUSED.byEmailAndIp ||
+    byEmail.length >= MOST_UNUSED.byEmail ||
+    fromHere(unused) >= MOST_UNUSED.byIp
+  );
+}
+
+const sealCode = (key: string, attempt: string, code: string) => sign(key, 'sign-in code', attempt, code);
+
+/** An unknown address gets an attempt too, with no recipient, so that it looks and counts the same. Undefined when flooded. */
+export function issueCode(services: Services, wish: Wish) {
+  const { db, now, secretKey } = services;
+  return db.write(async () => {
+    await db.lock(`sign-in ${wish.email}`);
+    if (await isFlooded(services, wish)) return undefined;
+
+    const user = await findUser(db, 'email', wish.email);
+    const recipient = user?.active ? user : undefined;
+    const attempt = newSecret();
+    const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
+    await db.query
+      .insertInto('signInAttempts')
+      .values({
+        ...wish,
+        digest: digest(attempt),
+        userId: recipient?.id,
+        codeSeal: sealCode(secretKey, attempt, code),
+        tries: 0,
+        createdAt: now(),
+      })
+      .execute();
+    return { attempt, code, recipient };
+  });
+}
+
+export type CodeResult =
+  | { outcome: 'unknown' }
+  | { outcome: 'wrong' | 'spent'; attempt: Row<'signInAttempts'> }
+  | { outcome: 'right'; attempt: Row<'signInAttempts'>; handOff: string };
+
+export function redeemCode(
+  { db, now, secretKey }: Services,
+  attemptSecret: string,
+  typed: string,
+): Promise<CodeResult> {
+  const key = digest(attemptSecret);
+  return db.write(async () => {
+    await db.lock(`code ${key}`);
+    const attempt = await db.query
+      .selectFrom('signInAttempts')
+      .selectAll()
+      .where('digest', '=', key)
+      .executeTakeFirst();
+    if (!attempt) return { outcome: 'unknown' };
+    const late = now() >= attempt.createdAt + CODE_MINUTES * MINUTE;
+    if (late || attempt.redeemedAt !== null || attempt.tries >= MOST_TRIES) return { outcome: 'spent', attempt };
+
+    const tries = attempt.tries + 1;
+    const update = db.query.updateTable('signInAttempts').set({ tries }).where('digest', '=', key);
+    if (!attempt.userId || attempt.codeSeal !== sealCode(secretKey, attemptSecret, typed.replace(/\s/g, ''))) {
+      await update.execute();
+      return { outcome: tries < MOST_TRIES ? 'wrong' : 'spent', attempt };
+    }
+    const handOff = newSecret();
+    await update.set({ redeemedAt: now(), handOffDigest: digest(handOff) }).execute();
+    return { outcome: 'right', attempt, handOff };
+  });
+}
+
+export async function cancelCodes(db: Database, email: string): Promise<void> {
+  await db.query.updateTable('signInAttempts').set({ userId: null }).where('email', '=', email).execute();
+}
+
+export async function forgetOldAttempts({ db, now }: Services): Promise<void> {
+  await db.query
+    .deleteFrom('signInAttempts')
+    .where('createdAt', '<', now() - DAY)
+    .execute();
+}

@@ -1,0 +1,68 @@
+import { DAY, holds, HOUR, MINUTE, type Instant, type Person } from '@countersign/core';
+import { announce } from '../notifications/announcements';
+import { toPerson } from '../people/users';
+import type { Database } from '../platform/database/database';
+import type { Row } from '../platform/database/tables';
+import { newId } from '../platform/ids';
+import { digest, newSecret } from '../platform/secrets';
+import type { Services } from '../services';
+
+const IDLE_LIMIT = 14 * DAY;
+export const SESSION_LIFE = 30 * DAY;
+const ADMINISTRATOR_BROWSER_LIFE = 12 * HOUR;
+
+export function isLive(
+  session: Pick<Row<'sessions'>, 'inBrowser' | 'createdAt' | 'lastActiveAt'>,
+  person: Person,
+  now: Instant,
+): boolean {
+  const life = session.inBrowser && holds(person, 'admin') ? ADMINISTRATOR_BROWSER_LIFE : SESSION_LIFE;
+  return person.active && now < session.createdAt + life && now < session.lastActiveAt + IDLE_LIMIT;
+}
+
+export async function openSession(
+  { db, now }: Services,
+  device: Pick<Row<'sessions'>, 'userId' | 'deviceName' | 'platform' | 'inBrowser'>,
+) {
+  const [id, token] = [newId(), newSecret()];
+  await db.query
+    .insertInto('sessions')
+    .values({ ...device, id, tokenDigest: digest(token), createdAt: now(), lastActiveAt: now() })
+    .execute();
+  return { id, token };
+}
+
+/** Looked up on every call, which is what makes revoking and role changes bite at once. */
+export async function findSession({ db, now }: Services, token: string) {
+  const row = await db.query
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'userId')
+    .selectAll('users')
+    .select(['sessions.id as sessionId', 'inBrowser', 'createdAt', 'lastActiveAt'])
+    .select((eb) => eb.selectFrom('company').select('revision').$asScalar().$notNull().as('revision'))
+    .where('tokenDigest', '=', digest(token))
+    .executeTakeFirst();
+  return row && isLive(row, toPerson(row), now()) ? row : undefined;
+}
+
+/** Once a minute is exact enough, and keeps reads from being writes. */
+export async function noteActivity({ db, now }: Services, id: string, lastActiveAt: Instant): Promise<void> {
+  if (now() - lastActiveAt < MINUTE) return;
+  await db.query.updateTable('sessions').set({ lastActiveAt: now() }).where('id', '=', id).execute();
+}
+
+/** Ends all of a person's sessions, or `only` one, or all `except` one, and says how many that was. */
+export function endSessions(
+  db: Database,
+  { userId, only, except }: { userId: string; only?: string; except?: string },
+): Promise<number> {
+  return db.write(async () => {
+    const all = await db.query.selectFrom('sessions').select('id').where('userId', '=', userId).execute();
+    const ids = all.map(({ id }) => id).filter((id) => id === (only ?? id) && id !== except);
+    if (ids.length === 0) return 0;
+    await db.query.deleteFrom('deviceTokens').where('sessionId', 'in', ids).execute();
+    await db.query.deleteFrom('sessions').where('id', 'in', ids).execute();
+    announce(db, { type: 'sessions', userId });
+    return ids.length;
+  });
+}

@@ -1,0 +1,14 @@
+import { supplierScore, type Supplier } from '@countersign/core';
+import type { Database } from '../platform/database/database';
+import type { Row } from '../platform/database/tables';
+
+export function toSupplier(row: Row<'suppliers'>): Supplier {
+  const { id, name, taxNumber, category, email, evaluationCount, version } = row;
+  const avgScore = supplierScore(row.scoreTenths, evaluationCount);
+  return { id, name, taxNumber, category, email, active: row.active === 1, avgScore, evaluationCount, version };
+}
+
+export async function loadSuppliers(db: Database, ids: string[]): Promise<Supplier[]> {
+  if (ids.length === 0) return [];
+  return (await db.query.selectFrom('suppliers').selectAll().where('id', 'in', ids).execute()).map(toSupplier);
+}
