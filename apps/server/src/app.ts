@@ -9,12 +9,14 @@ import { APP_BUILD } from './paths';
 import { peopleRoutes } from './people/routes';
 import { createHttpServer } from './platform/http/server';
 import { serveWebApp } from './platform/http/web-app';
+import { reportRoutes } from './reports/routes';
 import { actionRoutes } from './requests/action-routes';
 import { requestRoutes } from './requests/routes';
 import type { Services } from './services';
 import { requireSession } from './sign-in/caller';
 import { signInRoutes } from './sign-in/routes';
 import { sessionRoutes } from './sign-in/session-routes';
+import { spreadsheetRoutes } from './spreadsheets/routes';
 import { supplierRoutes } from './suppliers/routes';
 
 const PUBLIC_ROUTES = [installationRoutes, signInRoutes];
@@ -31,6 +33,8 @@ const SIGNED_IN_ROUTES = [
   notificationRoutes,
   eventStreamRoute,
   auditRoutes,
+  reportRoutes,
+  spreadsheetRoutes,
 ];
 
 /** Puts the server together without listening. Closing it closes the mailer and the database too. */
@@ -41,6 +45,7 @@ export function buildApp(services: Services) {
 
   app.addHook('onClose', async () => {
     await mailer?.close();
+    await services.heavyWork.close();
     await db.close();
   });
   watchCalendar(app, services);

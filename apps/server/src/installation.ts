@@ -1,6 +1,7 @@
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import { Database } from './platform/database/database';
+import { inThisThread } from './heavy-work/jobs';
+import { connect } from './platform/database/connect';
 import { folderStore } from './platform/file-store';
 import type { Log } from './platform/log';
 import { usingSetting } from './platform/operator-error';
@@ -9,17 +10,6 @@ import type { Services } from './services';
 import type { Settings } from './settings';
 import { allowedRedirects } from './sign-in/hand-off';
 
-/** Only the driver in use is loaded. */
-async function openDatabase({ databaseUrl, dataDir }: Settings, log: Log): Promise<Database> {
-  const db = new Database(
-    databaseUrl
-      ? (await import('./platform/database/postgres')).postgresDialect(databaseUrl, log)
-      : (await import('./platform/database/sqlite')).sqliteDialect(join(dataDir, 'countersign.sqlite')),
-  );
-  await db.migrate();
-  return db;
-}
-
 /** Opens, and on first use creates, what the settings name. Whoever sends mail adds the mailer. */
 export async function openInstallation(settings: Settings, log: Log): Promise<Services> {
   const { dataDir, publicUrl } = settings;
@@ -27,8 +17,14 @@ export async function openInstallation(settings: Settings, log: Log): Promise<Se
     await mkdir(dataDir, { recursive: true, mode: 0o700 });
     return settings.secretKey ?? storedKey(dataDir);
   });
+  const db = await usingSetting(settings.databaseUrl ? 'DATABASE_URL' : 'DATA_DIR', async () => {
+    const database = await connect(settings, log);
+    await database.migrate();
+    return database;
+  });
   return {
-    db: await usingSetting(settings.databaseUrl ? 'DATABASE_URL' : 'DATA_DIR', () => openDatabase(settings, log)),
+    db,
+    heavyWork: inThisThread(db),
     now: Date.now,
     mailer: undefined,
     fileStore: folderStore(join(dataDir, 'files')),

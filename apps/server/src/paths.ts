@@ -5,4 +5,5 @@ const near = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 
 export const LOGO_IMAGE = near('../assets/logo.png');
 export const MAIL_THREAD = near('../dist/mail-thread.js');
+export const HEAVY_WORK_THREAD = near('../dist/heavy-work-thread.js');
 export const APP_BUILD = near('../../mobile/dist');

@@ -1,4 +1,5 @@
 import type { Instant } from '@countersign/core';
+import type { HeavyWork } from './heavy-work/jobs';
 import type { Database } from './platform/database/database';
 import type { FileStore } from './platform/file-store';
 import type { Log } from './platform/log';
@@ -11,6 +12,7 @@ export interface Services {
   /** Missing until a mail server is named, and then nobody can sign in. */
   mailer: Mailer | undefined;
   fileStore: FileStore;
+  heavyWork: HeavyWork;
   log: Log;
   publicUrl: string;
   secretKey: string;

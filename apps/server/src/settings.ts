@@ -37,7 +37,7 @@ const Environment = z
   })
   .refine(({ SMTP_URL, MAIL_FROM }) => !SMTP_URL || MAIL_FROM, {
     path: ['MAIL_FROM'],
-    message: 'must be set along with SMTP_URL, to the address that mail is sent from',
+    error: 'must be set along with SMTP_URL, to the address that mail is sent from',
   });
 
 export type Settings = ReturnType<typeof readSettings>;

@@ -1,5 +1,7 @@
 import type * as core from '@countersign/core';
 import type { z } from 'zod';
+import { reportCalls } from './reports';
+import { spreadsheetCalls } from './spreadsheets';
 import { createTransport, type Connection } from './transport';
 import { upload, type UploadOptions } from './upload';
 
@@ -92,6 +94,9 @@ export function createApi(connection: Connection) {
       markAllRead: () => call<undefined>('POST', '/notifications/read-all', { data: {} }),
       streamEndpoint: () => endpoint('/events'),
     },
+
+    reports: reportCalls(transport),
+    spreadsheets: spreadsheetCalls(transport),
 
     users: records<core.User, core.UserQuery, typeof core.UserInput, typeof core.UserChange>('/users'),
     suppliers: {

@@ -2,6 +2,7 @@ import { Command } from 'commander';
 import { pino } from 'pino';
 import { buildApp } from '../app';
 import { companyName } from '../company/standing';
+import { inOtherThreads } from '../heavy-work/threaded';
 import { openInstallation } from '../installation';
 import { threadedMailer } from '../platform/mail/threaded';
 import { usingSetting } from '../platform/operator-error';
@@ -15,7 +16,7 @@ export const serve = new Command('serve')
     const log = pino();
     const mailer =
       settings.smtp && threadedMailer(settings.smtp, (reason) => log.warn({ reason }, 'A mail could not be sent'));
-    const services = { ...(await openInstallation(settings, log)), mailer };
+    const services = { ...(await openInstallation(settings, log)), mailer, heavyWork: inOtherThreads(settings) };
     const company = await companyName(services.db);
 
     const app = buildApp(services);

@@ -1,7 +1,6 @@
 import { fold, type Attachments, type Person, type StoredFile } from '@countersign/core';
 import type { Database } from '../platform/database/database';
 import { bit, type Row } from '../platform/database/tables';
-import type { Services } from '../services';
 
 export const selectFiles = (db: Database) =>
   db.query

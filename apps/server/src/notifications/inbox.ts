@@ -44,11 +44,11 @@ const markingRead = (db: Database, userId: string) =>
   db.query.updateTable('notifications').set({ read: 1 }).where('userId', '=', userId);
 
 export async function markRead(db: Database, userId: string, id: string): Promise<void> {
-  found(await markingRead(db, userId).where('id', '=', id).returning('id').executeTakeFirst());
+  found(await db.write(() => markingRead(db, userId).where('id', '=', id).returning('id').executeTakeFirst()));
   announce(db, { type: 'notifications', userId });
 }
 
 export async function markAllRead(db: Database, userId: string): Promise<void> {
-  await markingRead(db, userId).where(isUnread).execute();
+  await db.write(() => markingRead(db, userId).where(isUnread).execute());
   announce(db, { type: 'notifications', userId });
 }

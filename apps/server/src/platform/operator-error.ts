@@ -7,9 +7,9 @@ export function reasonOf(failure: unknown): string {
 }
 
 /** Blames a setting for whatever goes wrong while it is first used. */
-export async function usingSetting<Result>(name: string, use: () => Result | Promise<Result>): Promise<Result> {
+export async function usingSetting<Result>(name: string, attempt: () => Result | Promise<Result>): Promise<Result> {
   try {
-    return await use();
+    return await attempt();
   } catch (cause) {
     throw cause instanceof OperatorError
       ? cause

@@ -100,8 +100,10 @@ export async function cancelCodes(db: Database, email: string): Promise<void> {
 }
 
 export async function forgetOldAttempts({ db, now }: Services): Promise<void> {
-  await db.query
-    .deleteFrom('signInAttempts')
-    .where('createdAt', '<', now() - DAY)
-    .execute();
+  await db.write(() =>
+    db.query
+      .deleteFrom('signInAttempts')
+      .where('createdAt', '<', now() - DAY)
+      .execute(),
+  );
 }

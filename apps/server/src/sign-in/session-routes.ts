@@ -53,11 +53,13 @@ export function sessionRoutes(app: Http, { db, now, publicUrl }: Services): void
 
   app.put('/device-token', { schema: { body: DeviceTokenInput } }, async ({ caller, body }, reply) => {
     const row = { ...body, sessionId: caller.sessionId, userId: caller.person.id, updatedAt: now() };
-    await db.query
-      .insertInto('deviceTokens')
-      .values(row)
-      .onConflict((conflict) => conflict.column('sessionId').doUpdateSet(row))
-      .execute();
+    await db.write(() =>
+      db.query
+        .insertInto('deviceTokens')
+        .values(row)
+        .onConflict((conflict) => conflict.column('sessionId').doUpdateSet(row))
+        .execute(),
+    );
     return reply.code(204).send();
   });
 }

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY, holds, HOUR, MINUTE, type Instant, type Person } from '@countersign/core';
 import { announce } from '../notifications/announcements';
 import { toPerson } from '../people/users';
@@ -7,6 +8,7 @@ import { newId } from '../platform/ids';
 import { digest, newSecret } from '../platform/secrets';
 import type { Services } from '../services';
 
+const LONGEST_WAIT_MS = 30;
 const IDLE_LIMIT = 14 * DAY;
 export const SESSION_LIFE = 30 * DAY;
 const ADMINISTRATOR_BROWSER_LIFE = 12 * HOUR;
@@ -45,10 +47,13 @@ export async function findSession({ db, now }: Services, token: string) {
   return row && isLive(row, toPerson(row), now()) ? row : undefined;
 }
 
-/** Once a minute is exact enough, and keeps reads from being writes. */
-export async function noteActivity({ db, now }: Services, id: string, lastActiveAt: Instant): Promise<void> {
+/** Once a minute is exact enough. A read does not wait long for it, since an import may be holding up all writes. */
+export async function noteActivity({ db, now, log }: Services, id: string, lastActiveAt: Instant): Promise<void> {
   if (now() - lastActiveAt < MINUTE) return;
-  await db.query.updateTable('sessions').set({ lastActiveAt: now() }).where('id', '=', id).execute();
+  const noted = db
+    .write(() => db.query.updateTable('sessions').set({ lastActiveAt: now() }).where('id', '=', id).execute())
+    .catch((err: unknown) => log.warn({ err }, 'A session’s activity could not be noted'));
+  await Promise.race([noted, sleep(LONGEST_WAIT_MS)]);
 }
 
 /** Ends all of a person's sessions, or `only` one, or all `except` one, and says how many that was. */

@@ -48,7 +48,7 @@ export const RequestInput = z
   })
   .refine(({ lines, currency }) => !isCurrency(currency) || estimateFits(lines, currency), {
     path: ['lines'],
-    message: 'The total is too large',
+    error: 'The total is too large',
   });
 export type RequestInput = z.infer<typeof RequestInput>;
 

@@ -11,18 +11,20 @@ interface OpenWrite {
 
 export class Database {
   private readonly root: Kysely<Tables>;
+  private readonly reader: Kysely<Tables> | undefined;
   private readonly openWrite = new AsyncLocalStorage<OpenWrite>();
 
   constructor(readonly dialect: Dialect) {
     this.root = new Kysely({ dialect: dialect.kysely });
+    this.reader = dialect.reader && new Kysely({ dialect: dialect.reader });
   }
 
-  /** Inside `write` this is its transaction: a query on the outer handle would wait for it forever. */
+  /** Inside `write` this is its transaction. Outside, it can only read. */
   get query(): Kysely<Tables> {
-    return this.openWrite.getStore()?.transaction ?? this.root;
+    return this.openWrite.getStore()?.transaction ?? this.reader ?? this.root;
   }
 
-  /** Await nothing but the database in here: on SQLite everyone else waits meanwhile. */
+  /** Await nothing but the database in here: on SQLite every other write waits meanwhile. */
   async write<Result>(work: () => Promise<Result>): Promise<Result> {
     if (this.openWrite.getStore()) return work();
     const afterCommit: OpenWrite['afterCommit'] = [];
@@ -52,6 +54,7 @@ export class Database {
 
   async close(): Promise<void> {
     await this.dialect.channel.close();
+    await this.reader?.destroy();
     await this.root.destroy();
   }
 }

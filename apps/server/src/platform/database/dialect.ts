@@ -3,6 +3,8 @@ import { sql, type CreateTableBuilder, type Dialect as KyselyDialect, type RawBu
 /** Everything in which SQLite and PostgreSQL differ. Queries and migrations are written once against this. */
 export interface Dialect {
   kysely: KyselyDialect;
+  /** A second connection for what is outside a write, where one connection would make reads wait for a long one. */
+  reader?: KyselyDialect;
   /** `text` sorts by code point, and `serial` is a whole number that counts up by itself. */
   types: Record<'text' | 'serial', RawBuilder<unknown>>;
   /** Stores rows in the order of their primary key, where the database can. */

@@ -60,6 +60,11 @@ export function sqliteDialect(path: string): Dialect {
       createDriver: () => new WriterFirstDriver(config),
       createAdapter: () => new TransactionalSchemaAdapter(),
     }),
+    reader: connection.memory
+      ? undefined
+      : new SqliteDialect({
+          database: () => Promise.resolve(withStatementCache(new Sqlite(path, { readonly: true }))),
+        }),
     types: { text: sql`text`, serial: sql`integer` },
     clustered: (table) => table.modifyEnd(sql`without rowid`),
     appendOnly: (table) =>

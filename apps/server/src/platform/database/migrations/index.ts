@@ -4,6 +4,7 @@ import { company } from './001-company';
 import { signIn } from './002-sign-in';
 import { requests } from './003-requests';
 import { work } from './004-work';
+import { reports } from './005-reports';
 import { schemaTools, type SchemaStep } from './tools';
 
 const STEPS: Record<string, SchemaStep> = {
@@ -11,6 +12,7 @@ const STEPS: Record<string, SchemaStep> = {
   '002-sign-in': signIn,
   '003-requests': requests,
   '004-work': work,
+  '005-reports': reports,
 };
 
 export function migrations(dialect: Dialect): Record<string, Migration> {

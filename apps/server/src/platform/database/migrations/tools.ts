@@ -42,7 +42,10 @@ export function schemaTools<Schema>(db: Kysely<Schema>, dialect: Dialect) {
   }
 
   async function createTable(name: string, { columns, key, unique = [], checks = [], indexes = [] }: Table) {
-    let table = Object.entries(columns).reduce<CreateTableBuilder<string, string>>(addColumn, db.schema.createTable(name));
+    let table = Object.entries(columns).reduce<CreateTableBuilder<string, string>>(
+      addColumn,
+      db.schema.createTable(name),
+    );
     table = table.addPrimaryKeyConstraint(`${name}_key`, key);
     for (const column of unique) table = table.addUniqueConstraint(`${name}_${column}_unique`, [column]);
     for (const [index, check] of checks.entries())

@@ -1,0 +1,17 @@
+import { join } from 'node:path';
+import type { Log } from '../log';
+import { Database } from './database';
+
+export interface Location {
+  databaseUrl: string | undefined;
+  dataDir: string;
+}
+
+/** Only the driver in use is loaded. */
+export async function connect({ databaseUrl, dataDir }: Location, log: Log): Promise<Database> {
+  return new Database(
+    databaseUrl
+      ? (await import('./postgres')).postgresDialect(databaseUrl, log)
+      : (await import('./sqlite')).sqliteDialect(join(dataDir, 'countersign.sqlite')),
+  );
+}

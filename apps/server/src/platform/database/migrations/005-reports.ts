@@ -1,0 +1,3 @@
+import type { SchemaStep } from './tools';
+
+export const reports: SchemaStep = () => Promise.resolve();

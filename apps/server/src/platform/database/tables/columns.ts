@@ -1,0 +1,16 @@
+// Amounts are whole minor units. A `…Key` column holds the spelling that is matched, and `search` folded text.
+
+/** SQLite has no boolean. */
+export type Bit = 0 | 1;
+export const bit = (value: boolean): Bit => (value ? 1 : 0);
+
+export interface OfRequest {
+  requestSeq: number;
+  position: number;
+}
+
+export interface ChainLink {
+  position: number;
+  text: string;
+  seal: string;
+}

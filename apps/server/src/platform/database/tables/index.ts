@@ -1,0 +1,11 @@
+import type { Selectable } from 'kysely';
+import type { CompanyTables } from './company';
+import type { ReportTables } from './reports';
+import type { RequestTables } from './requests';
+import type { SignInTables } from './sign-in';
+import type { WorkTables } from './work';
+
+export { bit, type Bit } from './columns';
+
+export type Tables = CompanyTables & SignInTables & RequestTables & WorkTables & ReportTables;
+export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;

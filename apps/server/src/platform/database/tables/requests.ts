@@ -1,0 +1,97 @@
+import type {
+  Criterion,
+  Day,
+  Decimal,
+  DeliveryStatus,
+  Instant,
+  OfferStatus,
+  Outcome,
+  Reach,
+  Stage,
+  Status,
+} from '@countersign/core';
+import type { Generated } from 'kysely';
+import type { Bit, ChainLink, OfRequest } from './columns';
+
+interface Entry extends OfRequest {
+  id: string;
+  recordedBy: string;
+  recordedAt: Instant;
+  voidedAt: Instant | null;
+}
+
+export interface RequestTables {
+  requestCounters: { year: number; last: number };
+  requests: {
+    seq: Generated<number>;
+    id: string;
+    number: string;
+    title: string;
+    search: string;
+    requesterId: string;
+    department: string;
+    departmentKey: string;
+    costCentre: string;
+    currency: string;
+    neededBy: Day;
+    justification: string;
+    estimatedTotal: number;
+    total: number;
+    totalCurrency: string;
+    stage: Stage;
+    status: Status;
+    reach: Reach;
+    stageSince: Instant;
+    selectedOfferId: string | null;
+    financeId: string | null;
+    acceptedTotal: number | null;
+    hasFiles: Bit;
+    version: number;
+    createdAt: Instant;
+    updatedAt: Instant;
+  };
+  requestLines: OfRequest & { id: string; description: string; quantity: Decimal; unit: string; estUnitPrice: Decimal };
+  offers: OfRequest & {
+    id: string;
+    supplierId: string;
+    amount: number;
+    currency: string;
+    recoverableTax: number | null;
+    leadTimeDays: number;
+    validUntil: Day;
+    notes: string | null;
+    status: OfferStatus;
+    createdBy: string;
+    createdAt: Instant;
+  };
+  deliveries: Entry & { deliveredOn: Day; noteNumber: string; status: DeliveryStatus; comment: string | null };
+  deliveryLines: OfRequest & { deliveryId: string; lineId: string; receivedQty: Decimal };
+  invoices: Entry & {
+    supplierId: string;
+    number: string;
+    numberKey: string;
+    amount: number;
+    recoverableTax: number | null;
+    dueDate: Day;
+    shared: Bit;
+  };
+  payments: Entry & { paidOn: Day; amount: number; reference: string };
+  evaluations: OfRequest &
+    Record<Criterion, number> & {
+      id: string;
+      supplierId: string;
+      averageTenths: number;
+      comment: string | null;
+      evaluatorId: string;
+    };
+  decisions: {
+    requestSeq: number;
+    id: string;
+    stage: Stage;
+    actorId: string;
+    outcome: Outcome;
+    comment: string | null;
+    at: Instant;
+  };
+  timeline: ChainLink & { requestSeq: number };
+}

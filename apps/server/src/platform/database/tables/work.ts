@@ -1,0 +1,66 @@
+import type {
+  Day,
+  Instant,
+  NotificationKind,
+  NotificationTopic,
+  Role,
+  TaskAction,
+  WorkingStage,
+} from '@countersign/core';
+import type { Generated } from 'kysely';
+import type { Bit, OfRequest } from './columns';
+
+export interface WorkTables {
+  tasks: OfRequest & {
+    /** The person, role or role in a department under which it is looked up. */
+    queue: string;
+    action: TaskAction;
+    stage: WorkingStage;
+    role: Role | null;
+    personId: string | null;
+    department: string | null;
+    excludedId: string | null;
+    amount: number | null;
+    currency: string | null;
+    opensOn: Day | null;
+    closesAfter: Day | null;
+    since: Instant;
+  };
+  /** Every pre-approver that a request has waited for. */
+  routings: {
+    requestSeq: number;
+    userId: string;
+    /** The person's own department may not show it, so their list has to look here. */
+    fromElsewhere: Bit;
+  };
+  idempotencyKeys: { userId: string; key: string; operation: string; requestId: string; createdAt: Instant };
+
+  files: {
+    id: string;
+    requestSeq: number | null;
+    attachedTo: string | null;
+    ownerId: string;
+    name: string;
+    search: string;
+    mimeType: string;
+    sizeBytes: number;
+    sha256: string;
+    storagePath: string;
+    uploadedAt: Instant;
+    decidedOn: Bit;
+    hidden: Bit;
+  };
+  notifications: {
+    seq: Generated<number>;
+    id: string;
+    userId: string;
+    requestId: string;
+    requestNumber: string;
+    kind: NotificationKind;
+    topic: NotificationTopic;
+    title: string;
+    body: string;
+    read: Bit;
+    createdAt: Instant;
+  };
+}

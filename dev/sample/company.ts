@@ -1,0 +1,39 @@
+export const COMPANY = { company: 'Halden Instruments', currency: 'EUR', timeZone: 'Europe/Berlin' };
+
+export const RATES = { USD: '1.087', GBP: '0.8547', CHF: '0.941' };
+
+export const COST_CENTRES = [
+  { code: 'CC-110', name: 'Operations', department: 'Operations', budget: '320000' },
+  { code: 'CC-120', name: 'Facilities', department: 'IT', budget: '80000' },
+  { code: 'CC-210', name: 'Product design', department: 'Product design', budget: '180000' },
+  { code: 'CC-220', name: 'Test lab', department: 'Test lab', budget: '210000' },
+  { code: 'CC-310', name: 'Marketing', department: 'Marketing', budget: '150000' },
+  { code: 'CC-410', name: 'Support', department: 'Support', budget: '60000' },
+] as const;
+export type CostCentreCode = (typeof COST_CENTRES)[number]['code'];
+
+/** By category. Each quotes in euros unless its name is followed by a currency. */
+const SUPPLIERS_BY_CATEGORY = {
+  'IT hardware': ['Kestrel IT', 'Brightline Systems/USD', 'Alder & Finch/GBP', 'Nordbyte'],
+  'Lab equipment': ['Lumen Labs', 'Messwerk Jena', 'Präzis Aarau/CHF', 'Corvane Scientific'],
+  Warehouse: ['Ostrava Racking', 'Norvik Handling', 'Verpakt BV'],
+  Safety: ['Marlow Safety', 'Schutzwerk Kassel', 'Sécurité Lyonnaise'],
+  'Print and events': ['Pinewood Print', 'Messebau Adler', 'Studio Ferrante'],
+  Furniture: ['Møbelhuset Aarhus', 'Formo Office', 'Biuro Łódź'],
+  Tooling: ['Calloway Tools', 'Feinwerk Solingen', 'Officine Brescia'],
+  Software: ['Tessellate Software', 'Quillon Licensing'],
+};
+export type Category = keyof typeof SUPPLIERS_BY_CATEGORY;
+
+export const SUPPLIERS = Object.entries(SUPPLIERS_BY_CATEGORY)
+  .flatMap(([category, entries]) => entries.map((entry) => ({ category, entry })))
+  .map(({ category, entry }, index) => {
+    const [name = entry, currency = COMPANY.currency] = entry.split('/');
+    return {
+      name,
+      category,
+      currency,
+      taxNumber: `EU${String(101 + index).padStart(9, '0')}`,
+      email: `sales@supplier-${index + 1}.example`,
+    };
+  });

@@ -1,0 +1,74 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const TESTS = ['**/*.test.{ts,tsx}', '**/test/**', '*.config.ts'];
+const APPS = ['apps/server', 'apps/mobile', 'apps/console'];
+const TOOLING = ['dev', 'test', 'bench', 'scripts'];
+
+/** Imports point one way: apps → client → core. Nothing that ships imports the tooling. */
+const boundaries = [
+  { target: 'packages/core', from: ['packages/client', 'packages/design'] },
+  { target: 'packages/design', from: ['packages/client', 'packages/core'] },
+  { target: 'packages', from: ['apps', ...TOOLING] },
+  ...APPS.map((app) => ({ target: app, from: [...APPS.filter((other) => other !== app), ...TOOLING] })),
+];
+
+export default defineConfig(
+  globalIgnores([
+    '**/dist',
+    '**/.expo',
+    '**/expo-env.d.ts',
+    'apps/mobile/{ios,android}',
+    'data',
+    'dev/.sample',
+    'test-results',
+  ]),
+  expo,
+  {
+    languageOptions: { globals: globals.node },
+    settings: {
+      'import/resolver': {
+        typescript: { project: ['tsconfig.json', 'apps/*/tsconfig.json'], noWarnOnMultipleProjects: true },
+      },
+      'import/ignore': ['node_modules'],
+    },
+    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      // A schema and its type share one name, and the compiler already checks names and exports.
+      '@typescript-eslint/no-redeclare': 'off',
+      'import/export': 'off',
+      'import/namespace': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
+    rules: {
+      ...Object.assign({}, ...typescript.configs.strictTypeChecked.map(({ rules }) => rules)),
+      '@typescript-eslint/no-confusing-void-expression': 'off',
+      // A zod transform gives up by returning `z.NEVER`.
+      '@typescript-eslint/no-unsafe-never': 'off',
+      '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
+      'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: boundaries }],
+    },
+  },
+  {
+    files: ['packages/core/src/**'],
+    ignores: TESTS,
+    rules: {
+      'import/no-nodejs-modules': 'error',
+      'no-restricted-properties': ['error', { object: 'Date', property: 'now', message: 'Core is handed the time.' }],
+    },
+  },
+  {
+    // The server's pages are Preact, drawn once to a string, with HTML's own attribute names.
+    files: ['apps/server/**/*.tsx'],
+    rules: { 'react/jsx-key': 'off', 'react/no-unknown-property': 'off' },
+  },
+);

@@ -1,0 +1,5 @@
+import type { Transport } from './transport';
+
+export function reportCalls(_transport: Transport) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Transport } from './transport';
+
+export function spreadsheetCalls(_transport: Transport) {
+  return {};
+}

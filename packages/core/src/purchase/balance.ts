@@ -1,0 +1,34 @@
+import { money, subtract, type Decimal, type Money } from '../money/money';
+import type { FinanceView } from '../schemas/request-views';
+
+/** Credit notes and refunds are the entries below 0. */
+export function isNegative(amount: Decimal): boolean {
+  return Number(amount) < 0;
+}
+
+export function isRefundDue({ outstanding }: FinanceView): boolean {
+  return isNegative(outstanding);
+}
+
+/** What must still be paid, or come back, as a positive amount. */
+export function amountToSettle({ outstanding, currency }: FinanceView): Money {
+  return { minor: Math.abs(money(outstanding, currency).minor), currency };
+}
+
+export function settlesBalance(payment: Decimal, { outstanding, currency }: FinanceView): boolean {
+  return money(payment, currency).minor === money(outstanding, currency).minor;
+}
+
+/** From 0 to 1, for drawing a bar. */
+export function sharePaid({ paid, invoiceAmount }: FinanceView): number {
+  return Number(invoiceAmount) > 0 ? Math.min(1, Math.max(0, Number(paid) / Number(invoiceAmount))) : 0;
+}
+
+/** How far what was received falls short of the order, and how far the invoices exceed it. Null for no gap. */
+export function matchGaps({ approved, received, invoiceAmount, currency }: FinanceView) {
+  function excess(amount: Decimal, over: Decimal): Money | null {
+    const gap = subtract(money(amount, currency), money(over, currency));
+    return gap.minor > 0 ? gap : null;
+  }
+  return { undelivered: excess(approved, received), overInvoiced: excess(invoiceAmount, approved) };
+}

@@ -1,0 +1,23 @@
+import Big from 'big.js';
+import type { Decimal } from '../money/money';
+import * as field from './fields';
+import { InvoiceInput, PaymentInput } from './request-inputs';
+
+const signed = (amount: Decimal, negative: boolean) => (negative ? new Big(0).minus(amount).toFixed() : amount);
+
+/** People type a credit note's amounts as positive numbers, and say that it is one. */
+export const TypedInvoice = InvoiceInput.extend({
+  credit: field.flag,
+  invoiceAmount: field.positive('Enter the amount'),
+  recoverableTax: field.notNegative('Enter the tax').nullish(),
+}).transform(({ credit, invoiceAmount, recoverableTax, ...invoice }): InvoiceInput => ({
+  ...invoice,
+  invoiceAmount: signed(invoiceAmount, credit),
+  recoverableTax: recoverableTax && signed(recoverableTax, credit),
+}));
+
+/** Likewise a refund. */
+export const TypedPayment = PaymentInput.extend({
+  refund: field.flag,
+  amount: field.positive('Enter the amount'),
+}).transform(({ refund, amount, ...payment }): PaymentInput => ({ ...payment, amount: signed(amount, refund) }));

@@ -1,0 +1,20 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { startMailCatcher } from '../../dev/mail-catcher';
+
+/** Polls until the probe gives something. */
+export async function eventually(what, probe) {
+  for (const deadline = Date.now() + 20_000; Date.now() < deadline; await sleep(10)) {
+    const found = await probe();
+    if (found) return found;
+  }
+  throw new Error(`Gave up waiting for ${what}`);
+}
+
+export async function openMailbox() {
+  const all = [];
+  const catcher = await startMailCatcher((mail) => all.push(mail));
+  const to = (address) => all.filter((mail) => mail.to === address);
+  const waitFor = (address, matches = () => true) =>
+    eventually(`a mail to ${address}`, () => to(address).find(matches));
+  return { ...catcher, all, to, waitFor };
+}

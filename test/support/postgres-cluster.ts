@@ -1,0 +1,46 @@
+import { execFileSync, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { chownSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { freePort } from '../../dev/free-port';
+import { eventually } from './mailbox';
+import { findPostgres } from './programs';
+
+const NOBODY = 65_534;
+
+/** A throwaway cluster on loopback. It skips syncing, since it never has to survive a crash. */
+export default async function startCluster({ provide }) {
+  const programs = findPostgres();
+  const folder = mkdtempSync(join(tmpdir(), 'countersign-postgres-'));
+  // PostgreSQL refuses to run as root.
+  const account = process.getuid?.() === 0 ? { uid: NOBODY, gid: NOBODY } : {};
+  if (account.uid) chownSync(folder, NOBODY, NOBODY);
+  const options = { ...account, cwd: folder };
+
+  execFileSync(
+    join(programs, 'initdb'),
+    ['-D', folder, '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync'],
+    options,
+  );
+  const port = await freePort();
+  const settings = ['fsync=off', 'full_page_writes=off', 'autovacuum=off', 'max_connections=300'].flatMap((setting) => [
+    '-c',
+    setting,
+  ]);
+  const server = spawn(
+    join(programs, 'postgres'),
+    ['-D', folder, '-h', '127.0.0.1', '-p', String(port), '-k', '', ...settings],
+    options,
+  );
+  let ready = false;
+  server.stderr.on('data', (text) => (ready ||= text.includes('ready to accept connections')));
+  await eventually('PostgreSQL to start', () => ready);
+
+  provide('postgresUrl', `postgres://postgres@127.0.0.1:${port}`);
+  return async () => {
+    server.kill('SIGQUIT');
+    await once(server, 'exit');
+    rmSync(folder, { recursive: true });
+  };
+}

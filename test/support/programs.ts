@@ -1,0 +1,20 @@
+import { existsSync, readdirSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+const onPath = (name) => (process.env.PATH ?? '').split(delimiter).map((folder) => join(folder, name));
+
+/** Debian keeps the server's programs off the PATH, in one folder a version. */
+export function findPostgres() {
+  const debian = '/usr/lib/postgresql';
+  const versions = existsSync(debian) ? readdirSync(debian).sort((a, b) => Number(b) - Number(a)) : [];
+  const initdb = [...versions.map((version) => join(debian, version, 'bin/initdb')), ...onPath('initdb')].find(
+    existsSync,
+  );
+  return initdb && join(initdb, '..');
+}
+
+export function findChromium(playwrightsOwn) {
+  const installed = ['chromium', 'chromium-browser', 'google-chrome'].flatMap(onPath);
+  const onMac = '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome';
+  return [process.env.CHROMIUM, ...installed, onMac, playwrightsOwn].find((path) => path && existsSync(path));
+}
