@@ -1,0 +1,83 @@
+import type { Me } from '@countersign/core';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { SignInScreen } from '@/components/sign-in/SignInScreen';
+import { ToastProvider } from '@/components/ui/Toast';
+import { AccountProvider, useAccount, UserContext } from '@/context/account';
+import { useConnectionWatch } from '@/context/online';
+import { ServicesContext, type Services } from '@/context/services';
+import { ThemeProvider } from '@/context/theme';
+import { proposedServer } from '@/environment/server-address';
+import '@/i18n';
+import { createQueryClient, openCache } from '@/queries/cache';
+import { useCostCentres } from '@/queries/company';
+import { useNotifications } from '@/queries/notifications';
+import { useFreshUser } from '@/queries/people';
+import { useFetchAhead } from '@/queries/requests';
+import { useLastLink } from './linking';
+import { Screens } from './Screens';
+
+export function App(services: Services) {
+  return (
+    <ServicesContext value={services}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <AccountProvider>
+              <ThemeProvider>
+                <Entrance />
+              </ThemeProvider>
+            </AccountProvider>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ServicesContext>
+  );
+}
+
+function Entrance() {
+  const { starting, user } = useAccount();
+  const link = useLastLink();
+  useConnectionWatch();
+
+  if (starting || link === undefined) return null;
+  return user ? <Inside key={user.id} user={user} link={link} /> : <Outside link={link} />;
+}
+
+function Outside({ link }: { link: string | null }) {
+  const [client] = useState(createQueryClient);
+  const proposed = proposedServer(link);
+  return (
+    <QueryClientProvider client={client}>
+      <SignInScreen key={proposed} proposed={proposed} />
+    </QueryClientProvider>
+  );
+}
+
+/** Everything in here belongs to one person, and is thrown away when they leave. */
+function Inside({ user, link }: { user: Me; link: string | null }) {
+  const [cache] = useState(() => openCache(user.id));
+  return (
+    <UserContext value={user}>
+      <PersistQueryClientProvider {...cache}>
+        <ToastProvider>
+          <Screens firstLink={link} />
+        </ToastProvider>
+        <KeepFresh />
+      </PersistQueryClientProvider>
+    </UserContext>
+  );
+}
+
+/** Loads what must be at hand offline, whichever screen is open. */
+function KeepFresh() {
+  useFreshUser();
+  useFetchAhead();
+  useNotifications();
+  useCostCentres();
+  return null;
+}

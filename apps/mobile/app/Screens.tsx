@@ -1,0 +1,101 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { NavigationContainer, useIsFocused } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useState, type PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { DeliveryEditorScreen } from '@/components/delivery/DeliveryEditor';
+import { RequestDetailScreen } from '@/components/detail/RequestDetail';
+import { EditRequestScreen, NewRequestScreen } from '@/components/editor/RequestEditor';
+import { EvaluationFormScreen } from '@/components/evaluation/EvaluationForm';
+import { FilesScreen } from '@/components/files/FilesScreen';
+import { FinanceScreen } from '@/components/finance/FinanceScreen';
+import { HomeScreen } from '@/components/home/HomeScreen';
+import { Desk } from '@/components/navigation/Desk';
+import { TabBar } from '@/components/navigation/TabBar';
+import { NotificationsScreen } from '@/components/notifications/NotificationsScreen';
+import { OfferComparisonScreen } from '@/components/offers/OfferComparison';
+import { OfferEditorScreen } from '@/components/offers/OfferEditor';
+import { CompanyScreen } from '@/components/profile/CompanyScreen';
+import { ProfileScreen } from '@/components/profile/ProfileScreen';
+import { SessionsScreen } from '@/components/profile/SessionsScreen';
+import { ThemeScreen } from '@/components/profile/ThemeScreen';
+import { RequestListScreen } from '@/components/requests/RequestList';
+import { useTheme } from '@/context/theme';
+import { dotted } from '@/i18n/format';
+import { useLayout } from '@/theme/layout';
+import { navigationTheme } from '@/theme/library-themes';
+import { linkingFrom } from './linking';
+import type { StackRoutes, TabRoutes } from './routes';
+
+const Stack = createStackNavigator<StackRoutes>();
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+function Tabs() {
+  const { t } = useTranslation();
+  const { desk } = useLayout();
+  return (
+    <Tab.Navigator
+      backBehavior="fullHistory"
+      tabBar={(props) => (desk ? null : <TabBar {...props} />)}
+      screenOptions={({ route }) => ({ headerShown: false, title: t(`tabs.${route.name}`) })}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+    >
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Requests" component={RequestListScreen} />
+      <Tab.Screen name="Notifications" component={NotificationsScreen} />
+      <Tab.Screen name="Profile" component={ProfileScreen} />
+    </Tab.Navigator>
+  );
+}
+
+/** A browser only stacks the other tabs underneath, where the keyboard would still reach them. */
+function TabScene({ children }: PropsWithChildren) {
+  return <View className={useIsFocused() ? 'flex-1' : 'flex-1 web:invisible'}>{children}</View>;
+}
+
+export function Screens({ firstLink }: { firstLink: string | null }) {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const still = useReducedMotion();
+  const [linking] = useState(() => linkingFrom(firstLink));
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={navigationTheme(theme)}
+      documentTitle={{ formatter: (options?: { title?: string }) => dotted(options?.title, t('common.product')) }}
+    >
+      <Stack.Navigator
+        layout={({ state, children }) => <Desk state={state}>{children}</Desk>}
+        screenOptions={{ headerShown: false, cardStyle: { flex: 1 }, ...(still && { animation: 'none' }) }}
+      >
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="NewRequest" component={NewRequestScreen} options={{ title: t('editor.new') }} />
+        <Stack.Screen name="RequestDetail" component={RequestDetailScreen} options={{ title: t('detail.title') }} />
+        <Stack.Screen name="EditRequest" component={EditRequestScreen} options={{ title: t('action.edit') }} />
+        <Stack.Screen name="OfferEditor" component={OfferEditorScreen} options={{ title: t('stage.offer') }} />
+        <Stack.Screen
+          name="OfferComparison"
+          component={OfferComparisonScreen}
+          options={{ title: t('comparison.title') }}
+        />
+        <Stack.Screen
+          name="DeliveryEditor"
+          component={DeliveryEditorScreen}
+          options={{ title: t('action.record_delivery') }}
+        />
+        <Stack.Screen name="Finance" component={FinanceScreen} options={{ title: t('stage.finance') }} />
+        <Stack.Screen
+          name="EvaluationForm"
+          component={EvaluationFormScreen}
+          options={{ title: t('evaluation.title') }}
+        />
+        <Stack.Screen name="Files" component={FilesScreen} options={{ title: t('files.title') }} />
+        <Stack.Screen name="Sessions" component={SessionsScreen} options={{ title: t('sessions.title') }} />
+        <Stack.Screen name="Theme" component={ThemeScreen} options={{ title: t('theme.title') }} />
+        <Stack.Screen name="Company" component={CompanyScreen} options={{ title: t('company.title') }} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,56 @@
+import { APP_SCHEME } from '@countersign/core';
+import type { LinkingOptions } from '@react-navigation/native';
+import * as Linking from 'expo-linking';
+import { useEffect, useState } from 'react';
+import { useAccount } from '@/context/account';
+import { BASE_PATH } from '@/device/shell';
+import type { StackRoutes } from './routes';
+
+const config: LinkingOptions<StackRoutes>['config'] = {
+  path: BASE_PATH || undefined,
+  initialRouteName: 'Tabs',
+  screens: {
+    Tabs: { screens: { Home: '', Requests: 'requests', Notifications: 'notifications', Profile: 'profile' } },
+    NewRequest: 'requests/new',
+    RequestDetail: 'requests/:id',
+    EditRequest: 'requests/:id/edit',
+    OfferEditor: 'requests/:id/offer',
+    OfferComparison: 'requests/:id/offers',
+    DeliveryEditor: 'requests/:id/delivery',
+    Finance: 'requests/:id/finance',
+    EvaluationForm: 'requests/:id/evaluation',
+    Files: 'files',
+    Sessions: 'sessions',
+    Theme: 'theme',
+    Company: 'company',
+  },
+};
+
+/** A browser starts from its address bar, and a phone from `firstLink`. */
+export function linkingFrom(firstLink: string | null): LinkingOptions<StackRoutes> {
+  return { prefixes: [Linking.createURL('/'), `${APP_SCHEME}://`], config, getInitialURL: () => firstLink };
+}
+
+/**
+ * The last link that opened the app, held so that it can be followed after signing in. Signing out drops it.
+ * Undefined until it is known.
+ */
+export function useLastLink(): string | null | undefined {
+  const { user, expired } = useAccount();
+  const [link, setLink] = useState<string | null>();
+  const [lastUser, setLastUser] = useState(user);
+
+  if (user !== lastUser) {
+    setLastUser(user);
+    if (!user && !expired) setLink(null);
+  }
+
+  useEffect(() => {
+    const hold = (url: string | null) => setLink((held) => (url && !url.includes('signed-in') ? url : (held ?? null)));
+    void Linking.getInitialURL().then(hold);
+    const subscription = Linking.addEventListener('url', ({ url }) => hold(url));
+    return () => subscription.remove();
+  }, []);
+
+  return link;
+}

@@ -1,0 +1,82 @@
+import { outstandingQty, stepQuantity, surplusQty, type LineView } from '@countersign/core';
+import { useController, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+import { FieldError } from '@/components/form/Field';
+import { Badge, Badges } from '@/components/ui/Badge';
+import { IconButton } from '@/components/ui/IconButton';
+import { Spread } from '@/components/ui/Row';
+import { Note, Text } from '@/components/ui/Text';
+import { useTheme } from '@/context/theme';
+import { FONT_FAMILY } from '@/device/shell';
+import { showNumber, showQuantity, toTyped } from '@/i18n/format';
+import { progressWith, typedQuantity, type DeliveryValues } from './typed-receipts';
+
+interface ReceiptRowProps {
+  form: UseFormReturn<DeliveryValues>;
+  line: LineView;
+  index: number;
+}
+
+/** One line of a delivery, with a stepper whose number can also be typed. */
+export function ReceiptRow({ form: { control }, line, index }: ReceiptRowProps) {
+  const { t } = useTranslation();
+  const { fontSize } = useTheme().fonts.section;
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({ control, name: `lines.${index}.receivedQty` });
+  const [progress = line] = progressWith([line], [{ lineId: line.id, receivedQty: value }]);
+  const step = (by: 1 | -1) => onChange(toTyped(stepQuantity(typedQuantity(value), by)));
+  const item = line.description;
+
+  return (
+    <View className="gap-1 py-3">
+      <Spread className="gap-y-2">
+        <View className="shrink grow basis-36">
+          <Text strong>{item}</Text>
+          <Note>
+            {t('delivery.soFar', {
+              ordered: showQuantity(line.quantity, line.unit),
+              received: showNumber(line.receivedQty),
+            })}
+          </Note>
+          <Badges className="pt-1.5">
+            <Remainder line={progress} />
+          </Badges>
+        </View>
+        <View className="max-w-full flex-row items-center gap-1">
+          <IconButton
+            icon="minus"
+            look="tint"
+            label={t('delivery.fewer', { item })}
+            disabled={typedQuantity(value) === '0'}
+            onPress={() => step(-1)}
+          />
+          <TextInput
+            ref={ref}
+            aria-label={t('delivery.quantity', { item })}
+            value={value}
+            onChangeText={onChange}
+            inputMode="decimal"
+            selectTextOnFocus
+            className="min-h-touch min-w-touch shrink rounded-banner border-2 border-transparent p-0 text-center font-bold text-text focus:border-ink"
+            style={{ fontFamily: FONT_FAMILY, fontSize, width: (value.length + 1) * fontSize * 0.7 }}
+          />
+          <IconButton icon="plus" look="tint" label={t('delivery.oneMore', { item })} onPress={() => step(1)} />
+        </View>
+      </Spread>
+      <FieldError message={error?.message} />
+    </View>
+  );
+}
+
+function Remainder({ line }: { line: LineView }) {
+  const { t } = useTranslation();
+  const [missing, surplus] = [outstandingQty(line), surplusQty(line)];
+  if (missing !== '0')
+    return <Badge tone="amber" icon="clock-outline" label={t('delivery.toCome', { quantity: showNumber(missing) })} />;
+  if (surplus !== '0')
+    return <Badge tone="amber" icon="alert-outline" label={t('delivery.surplus', { quantity: showNumber(surplus) })} />;
+  return <Badge tone="green" icon="check" label={t('delivery.allHere')} />;
+}

@@ -1,0 +1,93 @@
+import {
+  checkDecisionComment,
+  requireComment,
+  type CommentInput,
+  type Outcome,
+  type RequestDetail,
+  type Verdict,
+} from '@countersign/core';
+import type { Tone } from '@countersign/design';
+import { t } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import { showConverted } from '@/components/offers/offer-words';
+import { chosenOffer } from '@/components/requests/facts';
+import { permitFor } from '@/components/requests/permits';
+import { useUser } from '@/context/account';
+import { dotted, firstName, showAmount } from '@/i18n/format';
+import type { RequestWrite } from '@/queries/requests';
+import { ACTION_ICONS } from './action-looks';
+import { CommentSheet } from './CommentSheet';
+
+interface Decision {
+  tone: Tone;
+  write: RequestWrite<CommentInput>;
+  check?: (input: CommentInput) => Verdict;
+}
+
+export type DecisionName =
+  'pre_approve' | 'final_approve' | 'reject' | 'return' | 'cancel' | 'accept_overrun' | 'close_finance';
+
+const deciding = (outcome: Outcome, tone: Tone): Decision => ({
+  tone,
+  write: (requests, target, input) => requests.decide(target, { ...input, outcome }),
+  check: (input) => checkDecisionComment({ ...input, outcome }),
+});
+
+const DECISIONS: Record<DecisionName, Decision> = {
+  pre_approve: deciding('approved', 'green'),
+  final_approve: deciding('approved', 'green'),
+  reject: deciding('rejected', 'red'),
+  return: deciding('returned', 'amber'),
+  cancel: { tone: 'red', write: (requests, target, input) => requests.cancel(target, input) },
+  accept_overrun: {
+    tone: 'amber',
+    write: (requests, target, input) => requests.acceptOverrun(target, input),
+    check: ({ comment }) => requireComment(comment, t('decision.overrunReason')),
+  },
+  close_finance: {
+    tone: 'pink',
+    write: (requests, target, input) => requests.closeFinance(target, input),
+    check: ({ comment }) => requireComment(comment, t('decision.closingReason')),
+  },
+};
+
+interface DecisionSheetProps {
+  request: RequestDetail;
+  decision: DecisionName;
+  onClose: () => void;
+}
+
+export function DecisionSheet({ request, decision, onClose }: DecisionSheetProps) {
+  const { t } = useTranslation();
+  const { currency } = useUser().company;
+  const { tone, ...rules } = DECISIONS[decision];
+  const { finance, requester } = request;
+  const offer = chosenOffer(request);
+  const overrun = decision === 'accept_overrun' &&
+    finance && { amount: finance.invoiceAmount, currency: finance.currency };
+  return (
+    <CommentSheet
+      {...rules}
+      request={request}
+      title={t(`decision.question.${decision}`)}
+      text={t(`decision.effect.${decision}`, { name: requester.name, approved: showAmount(request.total) })}
+      mark={{ tone, icon: ACTION_ICONS[decision] }}
+      summary={{
+        title: request.title,
+        note: dotted(request.number, offer?.supplier.name, offer && !overrun && showConverted(offer, currency)),
+        value: showAmount(overrun ? overrun : request.total),
+      }}
+      placeholder={
+        decision === 'reject' || decision === 'return'
+          ? t('decision.sayWhy', { name: firstName(requester.name) })
+          : undefined
+      }
+      submit={{
+        label: t(`action.${decision}`),
+        look: tone === 'red' ? 'destructive' : 'primary',
+        permit: permitFor(request, decision),
+      }}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,144 @@
+import { isStopped, type RequestAction, type RequestDetail } from '@countersign/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAppNavigation, type ScreenProps } from '@/app/routes';
+import { showConverted } from '@/components/offers/offer-words';
+import { chosenOffer, estimateOf } from '@/components/requests/facts';
+import { RequestScreen } from '@/components/requests/RequestScreen';
+import { RequestDetailSkeleton } from '@/components/Skeleton/Skeletons';
+import { Badges, StageBadge, StatusBadge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Icon, MarkIcon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Row';
+import { Body } from '@/components/ui/Screen';
+import { Heading, Note, Text } from '@/components/ui/Text';
+import { useUser } from '@/context/account';
+import { dotted, showAmount, showDay } from '@/i18n/format';
+import { useLayout } from '@/theme/layout';
+import { DecisionSheet, type DecisionName } from './DecisionSheet';
+import { Holder } from './Holder';
+import { LastWord } from './LastWord';
+import { Records } from './Records';
+import { RequestActions, RequestMenu } from './RequestActions';
+import { Timeline } from './Timeline';
+
+export function RequestDetailScreen({ route, navigation }: ScreenProps<'RequestDetail'>) {
+  const { t } = useTranslation();
+  const { id } = route.params;
+  const [sheet, setSheet] = useState<'menu' | DecisionName>();
+  const close = () => setSheet(undefined);
+
+  function start(action: RequestAction) {
+    close();
+    switch (action) {
+      case 'edit':
+        return navigation.navigate('EditRequest', { id });
+      case 'add_offer':
+        return navigation.navigate('OfferEditor', { id });
+      case 'select_offer':
+        return navigation.navigate('OfferComparison', { id });
+      case 'record_delivery':
+        return navigation.navigate('DeliveryEditor', { id });
+      case 'record_invoice':
+        return navigation.navigate('Finance', { id, record: 'invoice' });
+      case 'record_payment':
+        return navigation.navigate('Finance', { id, record: 'payment' });
+      case 'evaluate':
+        return navigation.navigate('EvaluationForm', { id });
+      default:
+        return setSheet(action);
+    }
+  }
+
+  return (
+    <RequestScreen
+      id={id}
+      skeleton={<RequestDetailSkeleton />}
+      control={() => (
+        <IconButton icon="dots-horizontal" look="grey" label={t('detail.more')} onPress={() => setSheet('menu')} />
+      )}
+    >
+      {(request) => (
+        <>
+          <Body>
+            <Overview request={request} />
+            <LastWord request={request} />
+            <Holder request={request} />
+            <SelectedOffer request={request} />
+            <Timeline request={request} />
+            <Records request={request} />
+          </Body>
+          <RequestActions request={request} onStart={start} />
+          {sheet === 'menu' ? (
+            <RequestMenu request={request} onStart={start} onClose={close} />
+          ) : (
+            sheet && <DecisionSheet request={request} decision={sheet} onClose={close} />
+          )}
+        </>
+      )}
+    </RequestScreen>
+  );
+}
+
+function Overview({ request }: { request: RequestDetail }) {
+  const { t } = useTranslation();
+  const { title, stage, status, requester, neededBy, costCentre, department, total, justification } = request;
+  return (
+    <View className="gap-1">
+      <Badges className="pb-1">
+        <StageBadge stage={stage} stopped={isStopped(request)} />
+        <StatusBadge status={status} />
+      </Badges>
+      <Heading variant="title" colour="text">
+        {title}
+      </Heading>
+      <View>
+        <Note>{dotted(requester.name, t('detail.neededBy', { day: showDay(neededBy) }))}</Note>
+        <Note>{dotted(department, t('detail.costCentre', { code: costCentre }))}</Note>
+      </View>
+      <View className="flex-row flex-wrap items-baseline gap-x-2">
+        <Text variant="amount">{showAmount(total)}</Text>
+        <Note>
+          {request.selectedOfferId
+            ? t('detail.estimateWas', { amount: showAmount(estimateOf(request)) })
+            : t('detail.estimated')}
+        </Note>
+      </View>
+      {justification !== '' && (
+        <Text selectable variant="small">
+          {justification}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function SelectedOffer({ request }: { request: RequestDetail }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { stacked } = useLayout();
+  const { currency } = useUser().company;
+  const offer = chosenOffer(request);
+  if (!offer) return null;
+  return (
+    <Card className="px-3.5 py-0.5" onPress={() => navigation.navigate('OfferComparison', { id: request.id })}>
+      <Row
+        leading={<MarkIcon icon="tag-check-outline" tone="blue" />}
+        title={offer.supplier.name}
+        note={dotted(t('detail.selectedFrom', { count: request.offers.length }), showConverted(offer, currency))}
+        trailing={
+          <View className="flex-row items-center">
+            {!stacked && (
+              <Text strong variant="small" colour="ink">
+                {t('detail.compare')}
+              </Text>
+            )}
+            <Icon name="chevron-right" />
+          </View>
+        }
+      />
+    </Card>
+  );
+}

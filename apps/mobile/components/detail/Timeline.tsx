@@ -1,0 +1,128 @@
+import {
+  isStopped,
+  STAGES,
+  WORKING_STAGES,
+  type RequestDetail,
+  type TimelineEntry,
+  type TimelineKind,
+} from '@countersign/core';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { LinkButton } from '@/components/ui/Button';
+import { Icon, MarkIcon } from '@/components/ui/Icon';
+import { Spread } from '@/components/ui/Row';
+import { Section } from '@/components/ui/Section';
+import { Note, Text } from '@/components/ui/Text';
+import { dotted, showAmount, showMoment, showShortDay, toTyped } from '@/i18n/format';
+import type { Mark } from '@/theme/marks';
+import { useHolder } from './Holder';
+
+const SETBACKS: Partial<Record<TimelineKind, Mark>> = {
+  rejected: { icon: 'close', tone: 'red' },
+  returned: { icon: 'undo-variant', tone: 'amber' },
+  cancelled: { icon: 'cancel', tone: 'grey' },
+  offer_declined: { icon: 'close', tone: 'grey' },
+  delivery_voided: { icon: 'cancel', tone: 'grey' },
+  invoice_voided: { icon: 'cancel', tone: 'grey' },
+  payment_voided: { icon: 'cancel', tone: 'grey' },
+  file_attached: { icon: 'paperclip', tone: 'grey' },
+  file_deleted: { icon: 'trash-can-outline', tone: 'grey' },
+};
+
+/** A purchase with many part deliveries and payments has hundreds of entries. */
+const ENTRIES_AT_FIRST = 15;
+
+export function Timeline({ request }: { request: RequestDetail }) {
+  const { t } = useTranslation();
+  const holder = useHolder(request);
+  const [whole, setWhole] = useState(false);
+  const hidden = whole ? 0 : Math.max(0, request.timeline.length - ENTRIES_AT_FIRST);
+  const entries = request.timeline.slice(hidden);
+  const [now, ...later] = isStopped(request) ? [] : WORKING_STAGES.slice(STAGES.indexOf(request.stage));
+
+  return (
+    <Section
+      title={t('timeline.title')}
+      aside={
+        hidden > 0 && <LinkButton label={t('timeline.earlier', { count: hidden })} onPress={() => setWhole(true)} />
+      }
+    >
+      <View role="list" aria-label={t('timeline.title')}>
+        {entries.map((entry, index) => (
+          <Happened key={hidden + index} entry={entry} last={!now && index === entries.length - 1} />
+        ))}
+        {now && (
+          <Stop dot={<Dot outer="bg-soft" inner="bg-ink" />} rail={later.length > 0 && 'bg-line'}>
+            <Spread>
+              <Text strong colour="ink">
+                {t(`stage.${now}`)}
+              </Text>
+              <Note variant="caption">{t('timeline.now')}</Note>
+            </Spread>
+            {holder && <Note>{holder.sentence}</Note>}
+          </Stop>
+        )}
+        {later.map((stage, index) => (
+          <Stop
+            key={stage}
+            dot={<Dot outer="bg-field" inner="bg-outline opacity-40" />}
+            rail={index < later.length - 1 && 'bg-line'}
+          >
+            <Text colour="muted">{t(`stage.${stage}`)}</Text>
+          </Stop>
+        ))}
+      </View>
+    </Section>
+  );
+}
+
+function Happened({ entry, last }: { entry: TimelineEntry; last: boolean }) {
+  const { t } = useTranslation();
+  const { kind, actor, at, comment, subject, amount, average, sharedInvoice, validUntil, files = [] } = entry;
+  const mark = SETBACKS[kind];
+  const particulars = dotted(
+    subject,
+    amount && (subject !== undefined || entry.stage !== 'pre_approval') && showAmount(amount),
+    average && t('evaluation.outOfFive', { score: toTyped(average) }),
+    kind === 'offer_extended' && validUntil && t('offer.validUntilDay', { day: showShortDay(validUntil) }),
+    sharedInvoice && t('invoice.shared'),
+    ...files.map(({ name }) => name),
+  );
+  const tick = (
+    <View className="h-6 w-6 items-center justify-center rounded-full bg-end">
+      <Icon name="check" size={14} colour="white" />
+    </View>
+  );
+  return (
+    <Stop dot={mark ? <MarkIcon {...mark} size={24} /> : tick} rail={!last && 'bg-end'}>
+      <Spread>
+        <Text strong>{t(`timeline.kinds.${kind}`)}</Text>
+        <Note variant="caption">{showMoment(at)}</Note>
+      </Spread>
+      <Note selectable>{comment ? t('timeline.said', { name: actor.name, comment }) : actor.name}</Note>
+      {particulars !== '' && <Note>{particulars}</Note>}
+    </Stop>
+  );
+}
+
+function Dot({ outer, inner }: { outer: string; inner: string }) {
+  return (
+    <View className={`h-6 w-6 items-center justify-center rounded-full ${outer}`}>
+      <View className={`h-3 w-3 rounded-full ${inner}`} />
+    </View>
+  );
+}
+
+/** `rail` is the colour of the line down to the next stop. */
+function Stop({ dot, rail, children }: PropsWithChildren<{ dot: ReactNode; rail: string | false }>) {
+  return (
+    <View role="listitem" className="flex-row gap-3 px-1">
+      <View className="items-center">
+        {dot}
+        {rail && <View className={`w-0.5 flex-1 ${rail}`} />}
+      </View>
+      <View className={`flex-1 pt-px ${rail ? 'pb-3' : ''}`}>{children}</View>
+    </View>
+  );
+}

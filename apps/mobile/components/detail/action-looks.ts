@@ -1,0 +1,53 @@
+import { isRefundDue, type ActionName, type RequestAction, type RequestDetail, type Stage } from '@countersign/core';
+import { t } from 'i18next';
+import type { IconName } from '@/components/ui/Icon';
+
+export const ACTION_ICONS: Record<ActionName, IconName> = {
+  edit: 'pencil-outline',
+  cancel: 'cancel',
+  pre_approve: 'check',
+  final_approve: 'check',
+  reject: 'close-circle-outline',
+  return: 'undo-variant',
+  add_offer: 'plus',
+  select_offer: 'tag-check-outline',
+  correct_offer: 'pencil-outline',
+  extend_offer: 'calendar-arrow-right',
+  shortlist_offer: 'flag-outline',
+  unshortlist_offer: 'flag-off-outline',
+  decline_offer: 'close-circle-outline',
+  reinstate_offer: 'restore',
+  record_delivery: 'truck-outline',
+  void_delivery: 'cancel',
+  record_invoice: 'receipt',
+  void_invoice: 'cancel',
+  accept_overrun: 'check',
+  record_payment: 'plus',
+  void_payment: 'cancel',
+  close_finance: 'check-all',
+  evaluate: 'star-outline',
+};
+
+/** While a refund is due, the only payment that can be recorded is that refund. */
+export function actionLabel(name: RequestAction, { finance }: RequestDetail): string {
+  return name === 'record_payment' && finance && isRefundDue(finance)
+    ? t('payment.kinds.refund.title')
+    : t(`action.${name}`);
+}
+
+/** Which actions deserve the bar at each stage, the most likely first. Any others go in the menu. */
+const BAR_ORDER: Record<Stage, RequestAction[]> = {
+  request: ['edit'],
+  pre_approval: ['pre_approve', 'return', 'reject'],
+  offer: ['select_offer', 'add_offer', 'reject'],
+  final_approval: ['final_approve', 'select_offer', 'add_offer', 'reject'],
+  delivery: ['accept_overrun', 'record_delivery', 'record_payment', 'record_invoice'],
+  finance: ['accept_overrun', 'record_payment', 'record_invoice', 'close_finance'],
+  evaluation: ['accept_overrun', 'evaluate', 'record_payment'],
+  done: ['accept_overrun', 'record_payment'],
+};
+
+/** Those of `names` that the server offers this person, in that order. */
+export function offeredActions({ actions, stage }: RequestDetail, names = BAR_ORDER[stage]) {
+  return names.flatMap((name) => actions.filter((action) => action.name === name));
+}

@@ -1,0 +1,72 @@
+import { estimateFits, invalid, LineInput, lineTotal, type PricedLine } from '@countersign/core';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useCheckedForm, useSubmission } from '@/components/form/checked-form';
+import { FormSheet } from '@/components/form/FormSheet';
+import { TextField } from '@/components/form/TextField';
+import { LinkButton } from '@/components/ui/Button';
+import { Fact } from '@/components/ui/Row';
+import { SideBySide } from '@/components/ui/Section';
+import { fromTyped, showMoney, toTyped } from '@/i18n/format';
+
+interface LineSheetProps {
+  /** Undefined for a new one. */
+  line?: LineInput;
+  currency: string;
+  onSave: (line: LineInput) => void;
+  onRemove: () => void;
+  onClose: () => void;
+}
+
+const Priced = LineInput.pick({ quantity: true, estUnitPrice: true });
+
+const readNumbers = ({ quantity, estUnitPrice }: PricedLine) => ({
+  quantity: fromTyped(quantity),
+  estUnitPrice: fromTyped(estUnitPrice),
+});
+
+export function LineSheet({ line, currency, onSave, onRemove, onClose }: LineSheetProps) {
+  const { t } = useTranslation();
+  const form = useCheckedForm<LineInput, LineInput>({
+    start: line
+      ? { ...line, quantity: toTyped(line.quantity), estUnitPrice: toTyped(line.estUnitPrice) }
+      : { description: '', quantity: '1', unit: t('line.usualUnit'), estUnitPrice: '' },
+    read: (values) => ({ ...values, ...readNumbers(values) }),
+    schema: LineInput,
+    check: (input) => (estimateFits([input], currency) ? undefined : invalid('estUnitPrice', t('line.tooLarge'))),
+  });
+  const submission = useSubmission(form, onSave);
+  const [quantity, estUnitPrice] = useWatch({ control: form.control, name: ['quantity', 'estUnitPrice'] });
+  const priced = Priced.safeParse(readNumbers({ quantity, estUnitPrice })).data;
+
+  return (
+    <FormSheet
+      title={line ? t('line.edit') : t('line.add')}
+      edited={form.formState.isDirty}
+      onClose={onClose}
+      submit={{ label: t('line.save'), icon: 'check', local: true, submission }}
+    >
+      <TextField form={form} name="description" label={t('line.description')} />
+      <SideBySide>
+        <TextField form={form} name="quantity" label={t('line.quantity')} inputMode="decimal" />
+        <TextField form={form} name="unit" label={t('line.unit')} autoCapitalize="none" />
+      </SideBySide>
+      <TextField
+        form={form}
+        name="estUnitPrice"
+        label={t('line.price')}
+        inputMode="decimal"
+        unit={currency}
+        onSubmitEditing={submission.run}
+      />
+      <View className="px-1">
+        <Fact
+          label={t('line.total')}
+          value={priced && estimateFits([priced], currency) ? showMoney(lineTotal(priced, currency)) : '–'}
+        />
+      </View>
+      {line && <LinkButton icon="trash-can-outline" colour="red" label={t('line.remove')} onPress={onRemove} />}
+    </FormSheet>
+  );
+}

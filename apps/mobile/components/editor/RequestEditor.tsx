@@ -1,0 +1,57 @@
+import { LineInput, type RequestDetail, type RequestInput } from '@countersign/core';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '@/app/routes';
+import { RequestScreen } from '@/components/requests/RequestScreen';
+import { Screen } from '@/components/ui/Screen';
+import { useUser } from '@/context/account';
+import { randomId } from '@/device/random';
+import { useStoredDraft } from '@/queries/drafts';
+import { useRequestWrite, useSubmitRequest } from '@/queries/requests';
+import { RequestForm } from './RequestForm';
+
+export function NewRequestScreen({ route, navigation }: ScreenProps<'NewRequest'>) {
+  const id = route.params?.draft;
+  // With the draft named in the address, a reload finds it again.
+  useEffect(() => {
+    if (!id) navigation.setParams({ draft: randomId() });
+  }, [id, navigation]);
+  return <Screen>{id && <NewRequest key={id} id={id} />}</Screen>;
+}
+
+function NewRequest({ id }: { id: string }) {
+  const { currency } = useUser().company;
+  const draft = useStoredDraft(id);
+  const send = useSubmitRequest(id);
+  if (draft.isPending) return null;
+
+  const blank = { title: '', neededBy: '', costCentre: '', currency, justification: '', lines: [] };
+  return <RequestForm id={id} original={blank} draft={draft.data} send={send} />;
+}
+
+export function EditRequestScreen({ route }: ScreenProps<'EditRequest'>) {
+  const { t } = useTranslation();
+  return (
+    <RequestScreen id={route.params.id} title={t('action.edit')}>
+      {(request) => <ReturnedRequest request={request} />}
+    </RequestScreen>
+  );
+}
+
+function ReturnedRequest({ request }: { request: RequestDetail }) {
+  const draft = useStoredDraft(request.id);
+  const send = useRequestWrite<RequestInput>(request, (requests, target, input) => requests.resubmit(target, input));
+  if (draft.isPending) return null;
+
+  const { title, neededBy, costCentre, currency, justification } = request;
+  const lines = request.lines.map((line) => LineInput.parse(line));
+  return (
+    <RequestForm
+      id={request.id}
+      returned={request}
+      original={{ title, neededBy, costCentre, currency, justification, lines }}
+      draft={draft.data?.basedOn === request.version ? draft.data : null}
+      send={send}
+    />
+  );
+}

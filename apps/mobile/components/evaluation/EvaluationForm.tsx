@@ -1,0 +1,104 @@
+import {
+  averageTenths,
+  CRITERIA,
+  daysBetween,
+  EvaluationInput,
+  matchGaps,
+  tenthsToDecimal,
+  type RequestDetail,
+} from '@countersign/core';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { ScreenProps } from '@/app/routes';
+import { useCheckedForm } from '@/components/form/checked-form';
+import { TextField } from '@/components/form/TextField';
+import { showReputation } from '@/components/offers/offer-words';
+import { chosenOffer, notVoided } from '@/components/requests/facts';
+import { permitFor } from '@/components/requests/permits';
+import { RequestScreen } from '@/components/requests/RequestScreen';
+import { StepForm } from '@/components/requests/StepForm';
+import { Avatar } from '@/components/ui/Avatar';
+import { Badge, Badges } from '@/components/ui/Badge';
+import { Card, Panel, RowsCard } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { showMoney, toTyped } from '@/i18n/format';
+import { SCORES, Stars } from './Stars';
+
+export function EvaluationFormScreen({ route }: ScreenProps<'EvaluationForm'>) {
+  const { t } = useTranslation();
+  return (
+    <RequestScreen id={route.params.id} title={t('evaluation.title')}>
+      {(request) => <EvaluationForm request={request} />}
+    </RequestScreen>
+  );
+}
+
+function EvaluationForm({ request }: { request: RequestDetail }) {
+  const { t } = useTranslation();
+  const form = useCheckedForm({
+    start: { quality: 0, timeliness: 0, price: 0, communication: 0, comment: '' },
+    schema: EvaluationInput,
+  });
+  const scores = EvaluationInput.safeParse({ ...useWatch({ control: form.control }), comment: null }).data;
+  return (
+    <StepForm
+      request={request}
+      form={form}
+      write={(requests, target, input) => requests.evaluate(target, input)}
+      submit={{ label: t('evaluation.save'), icon: 'check-all', permit: permitFor(request, 'evaluate') }}
+    >
+      <TrackRecord request={request} />
+      <RowsCard>
+        {CRITERIA.map((criterion) => (
+          <Stars key={criterion} form={form} criterion={criterion} />
+        ))}
+      </RowsCard>
+      <Panel>
+        <Row
+          colour="ink"
+          title={t('evaluation.average')}
+          note={t('evaluation.averageNote')}
+          trailing={
+            <View role="status" aria-label={t('evaluation.average')} className="flex-row items-baseline gap-1">
+              <Text variant="amount" colour="ink">
+                {scores ? toTyped(tenthsToDecimal(averageTenths(scores))) : '–'}
+              </Text>
+              <Text colour="muted">/ {SCORES.length}</Text>
+            </View>
+          }
+        />
+      </Panel>
+      <TextField form={form} name="comment" label={t('common.comment')} multiline />
+    </StepForm>
+  );
+}
+
+/** The supplier, and what there is to remember of this purchase. */
+function TrackRecord({ request }: { request: RequestDetail }) {
+  const { t } = useTranslation();
+  const supplier = chosenOffer(request)?.supplier;
+  if (!supplier || !request.finance) return null;
+
+  const deliveries = notVoided(request.deliveries);
+  const daysLate = daysBetween(request.neededBy, deliveries.at(-1)?.deliveredOn ?? request.neededBy);
+  const { undelivered, overInvoiced } = matchGaps(request.finance);
+  return (
+    <Card className="px-3.5 pb-3 pt-0.5">
+      <Row
+        leading={<Avatar pale name={supplier.name} size={48} />}
+        title={supplier.name}
+        note={showReputation(supplier)}
+      />
+      <Badges>
+        <Badge tone="grey" icon="truck-outline" label={t('evaluation.parts', { count: deliveries.length })} />
+        {daysLate > 0 && <Badge tone="amber" icon="clock-outline" label={t('evaluation.late', { count: daysLate })} />}
+        {undelivered && <Badge tone="amber" icon="alert-outline" label={t('evaluation.short')} />}
+        {overInvoiced && (
+          <Badge tone="amber" icon="alert-outline" label={t('evaluation.over', { amount: showMoney(overInvoiced) })} />
+        )}
+      </Badges>
+    </Card>
+  );
+}

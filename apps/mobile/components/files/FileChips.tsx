@@ -1,0 +1,95 @@
+import { MAX_FILES_PER_REQUEST, type FileItem, type RequestDetail } from '@countersign/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { FieldError } from '@/components/form/Field';
+import { Button, LinkButton } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Spinner } from '@/components/ui/Progress';
+import { Section } from '@/components/ui/Section';
+import { Note, Text } from '@/components/ui/Text';
+import { useTheme } from '@/context/theme';
+import { dotted, showPercent } from '@/i18n/format';
+import { Attach } from './Attach';
+import { fileMark } from './file-kinds';
+import { FileMenu } from './FileMenu';
+import { RemoveUpload, RetryUpload, showUploadFailure, type UploadProps } from './UploadRow';
+import type { Uploads } from './uploads';
+
+/** The files of a request that is being written: those it already has, and those picked since. */
+export function FileChips({ uploads, request }: { uploads: Uploads; request?: RequestDetail }) {
+  const { t } = useTranslation();
+  const tally = uploads.count > 0 && t('files.countOf', { count: uploads.count, most: MAX_FILES_PER_REQUEST });
+  return (
+    <Section
+      title={dotted(t('files.title'), tally)}
+      aside={
+        <Attach uploads={uploads}>
+          {(open) => <LinkButton icon="paperclip" label={t('files.attach')} onPress={open} />}
+        </Attach>
+      }
+    >
+      <View className="flex-row flex-wrap items-start gap-2">
+        {request?.files.map((file) => (
+          <FileChip key={file.id} file={file} />
+        ))}
+        {uploads.items.map((upload) => (
+          <UploadChip key={upload.file.id} upload={upload} uploads={uploads} />
+        ))}
+        {uploads.count === 0 && <Note>{t('files.suggestion')}</Note>}
+      </View>
+      <FieldError message={uploads.problem} />
+    </Section>
+  );
+}
+
+function UploadChip(props: UploadProps) {
+  const { fill } = useTheme();
+  const { file, progress, failure } = props.upload;
+  const failed = failure !== undefined;
+  const tone = failed ? 'red' : 'ink';
+  return (
+    <View className="max-w-full flex-row items-center rounded-sheet pl-3.5" style={{ backgroundColor: fill(tone) }}>
+      {progress === undefined ? (
+        <Icon name={failed ? 'alert-circle-outline' : fileMark(file).icon} size={18} colour={tone} />
+      ) : (
+        <Spinner size={18} />
+      )}
+      <View className="shrink py-1 pl-1.5 pr-1">
+        <Text strong variant="small" colour={tone}>
+          {dotted(file.name, progress !== undefined && showPercent(progress))}
+        </Text>
+        {failed && (
+          <Text role="alert" variant="caption" colour="red">
+            {showUploadFailure(failure)}
+          </Text>
+        )}
+      </View>
+      {failed && <RetryUpload {...props} />}
+      <RemoveUpload {...props} />
+    </View>
+  );
+}
+
+function FileChip({ file }: { file: FileItem }) {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Button small look="tint" icon={fileMark(file).icon} label={file.name} onPress={() => setOpen(true)} />
+      {open && <FileMenu file={file} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+/** The files that belong to one offer, delivery or invoice. */
+export function FilesOf({ request, itemId }: { request: RequestDetail; itemId: string }) {
+  const files = request.files.filter(({ attachedTo }) => attachedTo === itemId);
+  if (files.length === 0) return null;
+  return (
+    <View className="flex-row flex-wrap gap-x-2 pb-1">
+      {files.map((file) => (
+        <FileChip key={file.id} file={file} />
+      ))}
+    </View>
+  );
+}

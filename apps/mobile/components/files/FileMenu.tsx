@@ -1,0 +1,116 @@
+import { FILE_TYPES, type FileItem } from '@countersign/core';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, Modal, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ConfirmSheet } from '@/components/form/FormSheet';
+import { permitFor } from '@/components/requests/permits';
+import { FailureBanner } from '@/components/ui/Banner';
+import { IconButton } from '@/components/ui/IconButton';
+import { Menu, MenuItem } from '@/components/ui/Menu';
+import { Sheet } from '@/components/ui/Sheet';
+import { Heading } from '@/components/ui/Text';
+import { useToast } from '@/components/ui/Toast';
+import { useOnline } from '@/context/online';
+import { ThemeScope } from '@/context/theme';
+import { PdfViewer } from '@/device/PdfViewer';
+import { transfers } from '@/device/transfers';
+import { dotted, showSize } from '@/i18n/format';
+import { useFileCalls } from '@/queries/files';
+import { fileMark, isPicture } from './file-kinds';
+
+type Use = 'preview' | 'download' | 'share';
+
+export function FileMenu({ file, onClose }: { file: FileItem; onClose: () => void }) {
+  const { t } = useTranslation();
+  const calls = useFileCalls();
+  const online = useOnline();
+  const toast = useToast();
+  const [previewUri, setPreviewUri] = useState<string>();
+  const [deleting, setDeleting] = useState(false);
+  const shownHere = isPicture(file) || (file.mimeType === FILE_TYPES.pdf && PdfViewer !== null);
+
+  const { mutate, variables, isPending, error } = useMutation({
+    async mutationFn(purpose: Use) {
+      const uri = await calls.download(file);
+      if (purpose === 'preview' && shownHere) return setPreviewUri(uri);
+      if (purpose !== 'download') await transfers.share?.(uri, file);
+      else if (await transfers.save(uri, file)) toast(t('files.downloaded', { name: file.name }));
+      onClose();
+    },
+  });
+  const item = (purpose: Use) => ({ onPress: () => mutate(purpose), busy: isPending && variables === purpose });
+
+  if (previewUri) return <FilePreview file={file} uri={previewUri} onClose={onClose} />;
+  if (deleting) {
+    return (
+      <ConfirmSheet
+        icon="trash-can-outline"
+        title={t('files.deleteTitle')}
+        text={
+          file.requestId
+            ? t('files.deleteFromRequest', { name: file.name })
+            : t('files.deleteForGood', { name: file.name })
+        }
+        label={t('common.delete')}
+        onConfirm={() => calls.remove(file)}
+        onClose={onClose}
+      />
+    );
+  }
+  return (
+    <Sheet
+      title={file.name}
+      text={dotted(showSize(file.sizeBytes), file.owner.name)}
+      mark={fileMark(file)}
+      onClose={onClose}
+    >
+      <FailureBanner failure={error} onRetry={variables && (() => mutate(variables))} />
+      <Menu>
+        {(shownHere || transfers.share) && (
+          <MenuItem icon="eye-outline" label={t('files.preview')} {...item('preview')} />
+        )}
+        <MenuItem icon="tray-arrow-down" label={t('files.download')} {...item('download')} />
+        {transfers.share && <MenuItem icon="share-variant-outline" label={t('files.share')} {...item('share')} />}
+        {permitFor(file, 'delete_file').enabled && (
+          <MenuItem
+            danger
+            icon="trash-can-outline"
+            label={t('common.delete')}
+            disabled={!online}
+            onPress={() => setDeleting(true)}
+          />
+        )}
+      </Menu>
+    </Sheet>
+  );
+}
+
+function FilePreview({ file, uri, onClose }: { file: FileItem; uri: string; onClose: () => void }) {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={file.name}
+      onRequestClose={onClose}
+      supportedOrientations={['portrait', 'landscape']}
+    >
+      <ThemeScope>
+        <View className="flex-1 bg-page" style={{ paddingTop: top, paddingBottom: bottom }}>
+          <View className="flex-row items-center gap-3 px-4 py-2.5">
+            <Heading className="flex-1">{file.name}</Heading>
+            <IconButton icon="close" look="grey" label={t('common.close')} onPress={onClose} />
+          </View>
+          {isPicture(file) ? (
+            <Image aria-label={file.name} source={{ uri }} resizeMode="contain" className="flex-1 bg-field" />
+          ) : (
+            PdfViewer && <PdfViewer uri={uri} name={file.name} />
+          )}
+        </View>
+      </ThemeScope>
+    </Modal>
+  );
+}

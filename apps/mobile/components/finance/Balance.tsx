@@ -1,0 +1,122 @@
+import { daysBetween, matchGaps, sharePaid, type Day, type Decimal, type FinanceView } from '@countersign/core';
+import { RADII } from '@countersign/design';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { notVoided } from '@/components/requests/facts';
+import { StatusBadge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Gradient } from '@/components/ui/Gradient';
+import { Icon } from '@/components/ui/Icon';
+import { ProgressBar } from '@/components/ui/Progress';
+import { Spread } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { useToday } from '@/context/account';
+import { useTheme } from '@/context/theme';
+import { showAmount, showMoney } from '@/i18n/format';
+import { useLayout } from '@/theme/layout';
+import type { Books } from './Entries';
+import { balanceOf } from './finance-words';
+
+export function Balance({ finance }: { finance: FinanceView }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { label, value } = balanceOf(finance);
+  const show = (amount: Decimal) => showAmount({ amount, currency: finance.currency });
+
+  function showDue(day: Day) {
+    const days = daysBetween(today, day);
+    if (days === 0) return t('finance.dueToday');
+    return days > 0 ? t('finance.dueIn', { count: days }) : t('finance.overdue', { count: -days });
+  }
+
+  return (
+    <View className="gap-2 rounded-card bg-end p-4">
+      <Gradient radius={RADII.card} />
+      <View>
+        <Spread>
+          <Text strong variant="small" colour="white">
+            {label}
+          </Text>
+          <StatusBadge status={finance.status} />
+        </Spread>
+        <Text variant="amount" colour="white">
+          {value}
+        </Text>
+      </View>
+      <ProgressBar onAccent label={t('finance.paidSoFar')} share={sharePaid(finance)} />
+      <Spread>
+        <Text variant="small" colour="white">
+          {t('finance.paidOf', { paid: show(finance.paid), invoiced: show(finance.invoiceAmount) })}
+        </Text>
+        {finance.nextDueDate && (
+          <Text variant="small" colour="white">
+            {showDue(finance.nextDueDate)}
+          </Text>
+        )}
+      </Spread>
+    </View>
+  );
+}
+
+/** Ordered, received and invoiced side by side, with any gap in amber. */
+export function Match({ request, finance }: Books) {
+  const { t } = useTranslation();
+  const { stacked, roomy } = useLayout();
+  const { fill } = useTheme();
+  const { undelivered, overInvoiced } = matchGaps(finance);
+  const show = (amount: Decimal) => showAmount({ amount, currency: finance.currency });
+  const invoiceCount = notVoided(finance.invoices).length;
+
+  const cells = [
+    {
+      icon: 'cart-outline',
+      label: t('finance.ordered'),
+      value: show(finance.approved),
+      note: t('finance.lines', { count: request.lines.length }),
+      gap: null,
+    },
+    {
+      icon: 'truck-outline',
+      label: t('finance.received'),
+      value: show(finance.received),
+      note: t('finance.inFull'),
+      gap: undelivered && t('finance.short', { amount: showMoney(undelivered) }),
+    },
+    {
+      icon: 'receipt',
+      label: t('finance.invoiced'),
+      value: show(finance.invoiceAmount),
+      note: invoiceCount > 0 ? t('finance.documents', { count: invoiceCount }) : t('detail.none'),
+      gap: overInvoiced && t('finance.over', { amount: showMoney(overInvoiced) }),
+    },
+  ] as const;
+  const inRow = !stacked && (roomy || cells.every(({ value }) => value.length <= 11));
+
+  return (
+    <Card className={`overflow-hidden ${inRow ? 'flex-row' : ''}`}>
+      {cells.map(({ icon, label, value, note, gap }, index) => (
+        <View
+          key={label}
+          className={`items-center border-line px-1 py-3 ${inRow ? 'flex-1' : ''}`}
+          style={[
+            index > 0 && (inRow ? { borderLeftWidth: 1 } : { borderTopWidth: 1 }),
+            gap !== null && { backgroundColor: fill('amber') },
+          ]}
+        >
+          <View className="flex-row items-center gap-1">
+            <Icon name={gap ? 'alert-outline' : icon} size={14} colour={gap ? 'amber' : 'muted'} />
+            <Text variant="caption" colour={gap ? 'amber' : 'muted'}>
+              {label}
+            </Text>
+          </View>
+          <Text strong colour={gap ? 'amber' : 'text'}>
+            {value}
+          </Text>
+          <Text variant="caption" strong={gap !== null} colour={gap ? 'amber' : 'muted'} className="text-center">
+            {gap ?? note}
+          </Text>
+        </View>
+      ))}
+    </Card>
+  );
+}

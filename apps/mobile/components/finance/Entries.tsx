@@ -1,0 +1,97 @@
+import { isNegative, type FinanceView, type InvoiceView, type RequestDetail } from '@countersign/core';
+import { useTranslation } from 'react-i18next';
+import { VoidButton } from '@/components/detail/VoidButton';
+import { FilesOf } from '@/components/files/FileChips';
+import { Badge, Badges, StatusBadge } from '@/components/ui/Badge';
+import { Card, RowsCard } from '@/components/ui/Card';
+import { MarkIcon } from '@/components/ui/Icon';
+import { Fact, Row, Spread } from '@/components/ui/Row';
+import { Section } from '@/components/ui/Section';
+import { Note } from '@/components/ui/Text';
+import { dotted, showAmount, showDay } from '@/i18n/format';
+import { useLayout } from '@/theme/layout';
+
+/** A request that has passed final approval, with its finance record. */
+export interface Books {
+  request: RequestDetail;
+  finance: FinanceView;
+}
+
+const counted = (title: string, entries: unknown[]) => dotted(title, entries.length > 0 && String(entries.length));
+
+export function Invoices(books: Books) {
+  const { t } = useTranslation();
+  const { invoices } = books.finance;
+  return (
+    <Section title={counted(t('finance.invoices'), invoices)}>
+      {invoices.map((invoice) => (
+        <InvoiceCard key={invoice.id} {...books} invoice={invoice} />
+      ))}
+      {invoices.length === 0 && <Note>{t('finance.noInvoices')}</Note>}
+    </Section>
+  );
+}
+
+function InvoiceCard({ request, finance: { currency }, invoice }: Books & { invoice: InvoiceView }) {
+  const { t } = useTranslation();
+  const { invoiceNumber, invoiceAmount, recoverableTax, dueDate, sharedInvoice, voided } = invoice;
+  const kind = isNegative(invoiceAmount) ? 'credit' : 'invoice';
+  const value = showAmount({ amount: invoiceAmount, currency });
+  return (
+    <Card flat={voided} className="px-4 py-2">
+      <Fact label={t(`invoice.kinds.${kind}.number`)} value={invoiceNumber} />
+      <Fact label={t(`invoice.kinds.${kind}.amount`)} value={value} />
+      {recoverableTax && <Fact label={t('common.tax')} value={showAmount({ amount: recoverableTax, currency })} />}
+      <Fact label={t(`invoice.kinds.${kind}.date`)} value={showDay(dueDate)} />
+      <FilesOf request={request} itemId={invoice.id} />
+      <Spread>
+        <Badges className={voided || sharedInvoice ? 'py-1.5' : ''}>
+          {voided && <StatusBadge status="voided" />}
+          {sharedInvoice && <Badge tone="blue" icon="call-split" label={t('invoice.shared')} />}
+        </Badges>
+        <VoidButton
+          request={request}
+          action="void_invoice"
+          entry={invoice}
+          summary={{ title: invoiceNumber, note: showDay(dueDate), value }}
+        />
+      </Spread>
+    </Card>
+  );
+}
+
+export function Payments({ request, finance: { payments, currency } }: Books) {
+  const { t } = useTranslation();
+  const { stacked } = useLayout();
+  return (
+    <Section title={counted(t('finance.payments'), payments)}>
+      {payments.length === 0 ? (
+        <Note>{t('finance.noPayments')}</Note>
+      ) : (
+        <RowsCard>
+          {payments.map((payment) => {
+            const refund = isNegative(payment.amount);
+            const summary = {
+              title: showAmount({ amount: payment.amount, currency }),
+              note: dotted(refund && t('payment.refund'), showDay(payment.paidOn), payment.reference),
+            };
+            return (
+              <Row
+                key={payment.id}
+                {...summary}
+                struck={payment.voided}
+                leading={
+                  !stacked && (
+                    <MarkIcon icon={refund ? 'cash-refund' : 'bank-outline'} tone={payment.voided ? 'grey' : 'ink'} />
+                  )
+                }
+                trailing={payment.voided && <StatusBadge status="voided" />}
+                control={<VoidButton request={request} action="void_payment" entry={payment} summary={summary} />}
+              />
+            );
+          })}
+        </RowsCard>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,15 @@
+import { amountToSettle, isRefundDue, type FinanceView } from '@countersign/core';
+import { t } from 'i18next';
+import { showMoney } from '@/i18n/format';
+
+export function showFinanceStatus(finance: FinanceView): string {
+  return isRefundDue(finance) ? t('finance.refundDue') : t(`status.${finance.status}`);
+}
+
+/** What is still to be paid, or to come back. */
+export function balanceOf(finance: FinanceView): { label: string; value: string } {
+  return {
+    label: isRefundDue(finance) ? t('finance.refundDue') : t('finance.outstanding'),
+    value: showMoney(amountToSettle(finance)),
+  };
+}

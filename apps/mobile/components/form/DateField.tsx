@@ -1,0 +1,36 @@
+import { useState } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { DateInput } from '@/device/DateInput';
+import type { DateInputProps } from '@/device/types';
+import { showDay } from '@/i18n/format';
+import { Field, PickedValue, type FieldProps } from './Field';
+
+type DateFieldProps<Values extends FieldValues> = FieldProps<Values> & Pick<DateInputProps, 'earliest' | 'latest'>;
+
+export function DateField<Values extends FieldValues>({ form, name, label, hint, ...range }: DateFieldProps<Values>) {
+  const { t } = useTranslation();
+  const {
+    field: { value, onChange },
+    fieldState: { error, invalid },
+  } = useController({ control: form.control, name });
+  const [focused, setFocused] = useState(false);
+  return (
+    <Field label={label} hint={hint} error={error?.message} focused={focused}>
+      <DateInput
+        {...range}
+        label={label}
+        value={value}
+        invalid={invalid}
+        onChange={onChange}
+        onFocusChange={setFocused}
+      >
+        <PickedValue
+          value={value === '' ? '' : showDay(value)}
+          placeholder={t('common.choose')}
+          icon="calendar-month-outline"
+        />
+      </DateInput>
+    </Field>
+  );
+}

@@ -1,0 +1,77 @@
+import type { PropsWithChildren } from 'react';
+import type { FieldPathByValue, FieldValues, UseFormReturn } from 'react-hook-form';
+import { View } from 'react-native';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Note, Text } from '@/components/ui/Text';
+import { useTheme } from '@/context/theme';
+
+export interface FieldProps<Values extends FieldValues> {
+  form: Pick<UseFormReturn<Values>, 'control'>;
+  name: FieldPathByValue<Values, string>;
+  label: string;
+  hint?: string;
+}
+
+export function FieldLabel({ children }: PropsWithChildren) {
+  return (
+    <Text strong variant="small" className="px-1">
+      {children}
+    </Text>
+  );
+}
+
+export function FieldError({ message, id }: { message?: string; id?: string }) {
+  if (!message) return null;
+  return (
+    <View role="alert" aria-live="assertive" className="flex-row gap-1.5 px-1 pt-0.5">
+      <View className="pt-px">
+        <Icon name="alert-circle" size={16} colour="red" />
+      </View>
+      <Text id={id} strong variant="small" colour="red" className="flex-1">
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+interface FrameProps extends PropsWithChildren {
+  label: string;
+  hint?: string;
+  error?: string;
+  errorId?: string;
+  focused?: boolean;
+  multiline?: boolean;
+}
+
+/** A label, a filled pill around the control, and the error or hint below. */
+export function Field({ label, hint, error, errorId, focused, multiline, children }: FrameProps) {
+  const { colour } = useTheme();
+  const ring = error ? 'red' : focused && 'ink';
+  const shape = multiline ? 'rounded-card' : 'rounded-sheet';
+  return (
+    <View className="gap-1">
+      <FieldLabel>{label}</FieldLabel>
+      <View className={`min-h-12 flex-row items-center ${shape} ${ring ? 'bg-card' : 'bg-field'}`}>
+        {children}
+        <View
+          className={`pointer-events-none absolute inset-0 ${shape}`}
+          style={{ borderWidth: ring ? 2 : 1, borderColor: colour(ring ? ring : 'line') }}
+        />
+      </View>
+      <FieldError message={error} id={errorId} />
+      {hint && !error ? <Note className="px-1">{hint}</Note> : null}
+    </View>
+  );
+}
+
+/** The face of a field whose value is picked, not typed. */
+export function PickedValue({ value, placeholder, icon }: { value: string; placeholder: string; icon: IconName }) {
+  return (
+    <View className="min-h-12 flex-row items-center gap-1 py-2 pl-4 pr-3.5">
+      <Text colour={value ? 'text' : 'muted'} className="flex-1">
+        {value || placeholder}
+      </Text>
+      <Icon name={icon} />
+    </View>
+  );
+}

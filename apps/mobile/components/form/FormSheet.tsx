@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import type { IconName } from '@/components/ui/Icon';
+import { Sheet, type SheetProps } from '@/components/ui/Sheet';
+import { useAttempt } from './checked-form';
+import { DiscardSheet } from './LeaveGuard';
+import { SubmitControl, type SubmitControlProps } from './SubmitControl';
+
+interface FormSheetProps extends Omit<SheetProps, 'footer' | 'tall'> {
+  submit: Omit<SubmitControlProps, 'beside'>;
+  /** Something is typed, so a stray tap outside the sheet asks first. */
+  edited?: boolean;
+}
+
+/** A sheet that ends in "Go back" and one action. */
+export function FormSheet({ submit, edited, onClose, children, ...sheet }: FormSheetProps) {
+  const { t } = useTranslation();
+  const [asking, setAsking] = useState(false);
+  const { busy } = submit.submission;
+
+  function dismiss() {
+    if (busy) return;
+    if (edited) setAsking(true);
+    else onClose();
+  }
+
+  return (
+    <Sheet
+      {...sheet}
+      onClose={dismiss}
+      footer={
+        <SubmitControl
+          {...submit}
+          beside={<Button look="quiet" label={t('common.goBack')} disabled={busy} onPress={onClose} />}
+        />
+      }
+    >
+      {children}
+      {asking && <DiscardSheet onKeep={() => setAsking(false)} onDiscard={onClose} />}
+    </Sheet>
+  );
+}
+
+interface ConfirmSheetProps
+  extends Pick<SheetProps, 'title' | 'text' | 'onClose'>, Pick<SubmitControlProps, 'label' | 'local'> {
+  icon: IconName;
+  onConfirm: () => unknown;
+}
+
+/** Asks before something that cannot be undone. */
+export function ConfirmSheet({ icon, label, local, onConfirm, ...sheet }: ConfirmSheetProps) {
+  const submission = useAttempt(async () => {
+    await onConfirm();
+    sheet.onClose();
+  });
+  return (
+    <FormSheet {...sheet} mark={{ icon, tone: 'red' }} submit={{ label, local, submission, look: 'destructive' }} />
+  );
+}

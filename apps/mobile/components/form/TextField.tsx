@@ -1,0 +1,68 @@
+import { useId, useState } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { TextInput, type TextInputProps } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import { useTheme } from '@/context/theme';
+import { FONT_FAMILY } from '@/device/shell';
+import { Field, type FieldProps } from './Field';
+
+type InputOptions = Pick<
+  TextInputProps,
+  'placeholder' | 'multiline' | 'inputMode' | 'autoCapitalize' | 'autoCorrect' | 'onSubmitEditing'
+>;
+
+interface TextFieldProps<Values extends FieldValues> extends FieldProps<Values>, InputOptions {
+  /** Stands at the end of the field, such as "days". */
+  unit?: string;
+}
+
+export function TextField<Values extends FieldValues>({
+  form,
+  name,
+  label,
+  hint,
+  unit,
+  ...input
+}: TextFieldProps<Values>) {
+  const { colours, fonts } = useTheme();
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({ control: form.control, name });
+  const [focused, setFocused] = useState(false);
+  const errorId = useId();
+  return (
+    <Field
+      label={label}
+      hint={hint}
+      error={error?.message}
+      errorId={errorId}
+      focused={focused}
+      multiline={input.multiline}
+    >
+      <TextInput
+        ref={ref}
+        aria-label={label}
+        aria-invalid={error !== undefined}
+        aria-describedby={error && errorId}
+        value={value}
+        onChangeText={onChange}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        autoComplete="off"
+        placeholderTextColor={colours.muted}
+        selectionColor={colours.soft}
+        textAlignVertical={input.multiline ? 'top' : 'center'}
+        className={`min-w-0 flex-1 pl-4 text-text ${unit ? 'pr-1' : 'pr-4'} ${input.multiline ? 'min-h-[88px] py-3' : 'min-h-12'}`}
+        // On iOS a line height pushes a single line off centre.
+        style={input.multiline ? fonts.body : { fontFamily: FONT_FAMILY, fontSize: fonts.body.fontSize }}
+        {...input}
+      />
+      {unit && (
+        <Text colour="muted" className="pr-4">
+          {unit}
+        </Text>
+      )}
+    </Field>
+  );
+}

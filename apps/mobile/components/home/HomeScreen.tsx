@@ -1,0 +1,99 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppNavigation } from '@/app/routes';
+import { Drafts } from '@/components/requests/Drafts';
+import { RequestCard } from '@/components/requests/RequestCard';
+import { HomeSkeleton } from '@/components/Skeleton/Skeletons';
+import { Avatar } from '@/components/ui/Avatar';
+import { StaleBanner } from '@/components/ui/Banner';
+import { Button, LinkButton } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Loaded } from '@/components/ui/Loaded';
+import { Body, Column, Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { Heading, Note } from '@/components/ui/Text';
+import { useUser } from '@/context/account';
+import { useTheme } from '@/context/theme';
+import { firstName } from '@/i18n/format';
+import { useHome } from '@/queries/home';
+import { useLayout } from '@/theme/layout';
+import { WaitingCounts } from './WaitingCounts';
+
+export function HomeScreen() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const home = useHome();
+  const open = (id: string) => navigation.navigate('RequestDetail', { id });
+  const seeAll = () => navigation.navigate('Tabs', { screen: 'Requests', params: { mine: true } });
+  return (
+    <Screen>
+      <Greeting waiting={home.data?.waitingTotal} />
+      <StaleBanner query={home} />
+      <Body>
+        <Loaded query={home} skeleton={<HomeSkeleton />}>
+          {(data) => (
+            <>
+              <WaitingCounts home={data} />
+              <Drafts />
+              <Section
+                title={t('home.recent')}
+                aside={data.recent.length > 0 && <LinkButton label={t('home.seeAll')} onPress={seeAll} />}
+              >
+                {data.recent.map((request) => (
+                  <RequestCard key={request.id} request={request} anonymous onOpen={open} />
+                ))}
+                {data.recent.length === 0 && (
+                  <Card flat>
+                    <Note className="text-center">{t('home.noRecent')}</Note>
+                  </Card>
+                )}
+              </Section>
+            </>
+          )}
+        </Loaded>
+      </Body>
+    </Screen>
+  );
+}
+
+function partOfDay() {
+  const hour = new Date().getHours();
+  if (hour < 12) return 'morning';
+  return hour < 18 ? 'afternoon' : 'evening';
+}
+
+function Greeting({ waiting }: { waiting?: number }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { name, company } = useUser();
+  const { shadows, mode } = useTheme();
+  const { stacked } = useLayout();
+  const { top } = useSafeAreaInsets();
+  const workload = waiting ? t('home.needYou', { count: waiting }) : t('home.allClear');
+  return (
+    <View
+      className={`z-10 mb-3 rounded-b-sheet bg-card ${mode === 'dark' ? 'border-b border-line' : ''}`}
+      style={[shadows.card, { paddingTop: top + 16 }]}
+    >
+      <Column className="flex-row flex-wrap items-center gap-x-2 gap-y-1 pb-4">
+        <View className={`flex-row items-center gap-3 ${stacked ? 'w-full' : 'flex-1'}`}>
+          <Avatar name={name} size={48} />
+          <View className="flex-1">
+            <Heading level={1} colour="text">
+              {t(`home.greeting.${partOfDay()}`, { name: firstName(name) })}
+            </Heading>
+            <Note>{waiting === undefined ? company.name : workload}</Note>
+          </View>
+        </View>
+        <Button
+          small
+          look="tint"
+          icon="folder-outline"
+          label={t('files.title')}
+          onPress={() => navigation.navigate('Files')}
+        />
+      </Column>
+    </View>
+  );
+}

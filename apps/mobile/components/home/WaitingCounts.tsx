@@ -1,0 +1,62 @@
+import { WORKING_STAGES, type Home, type WorkingStage } from '@countersign/core';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAppNavigation } from '@/app/routes';
+import { useNewRequest } from '@/components/requests/new-request';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { MarkIcon } from '@/components/ui/Icon';
+import { Section } from '@/components/ui/Section';
+import { Note, Text } from '@/components/ui/Text';
+import { showDuration, showNumber } from '@/i18n/format';
+import { useLayout } from '@/theme/layout';
+import { STAGE_MARKS } from '@/theme/marks';
+
+export function WaitingCounts({ home: { waiting, oldestWaitingSince } }: { home: Home }) {
+  const { t } = useTranslation();
+  const { stacked } = useLayout();
+  const newRequest = useNewRequest();
+  const cell = `justify-center px-1.5 ${stacked ? 'w-full' : 'w-1/2'}`;
+  return (
+    <Section
+      title={t('home.waiting')}
+      aside={oldestWaitingSince && <Note>{t('home.oldest', { duration: showDuration(oldestWaitingSince) })}</Note>}
+    >
+      <View className="-mx-1.5 flex-row flex-wrap gap-y-2">
+        {WORKING_STAGES.map((stage) => (
+          <View key={stage} className={cell}>
+            <Count stage={stage} count={waiting[stage]} />
+          </View>
+        ))}
+        {newRequest && (
+          <View className={cell}>
+            <Button {...newRequest} />
+          </View>
+        )}
+      </View>
+    </Section>
+  );
+}
+
+function Count({ stage, count }: { stage: WorkingStage; count: number }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const name = t(`stage.${stage}`);
+  const idle = count === 0;
+  return (
+    <Card
+      flat={idle}
+      aria-label={t('home.count', { name, count })}
+      onPress={() => navigation.navigate('Tabs', { screen: 'Requests', params: { waiting: true, stage } })}
+      className="min-h-[60px] grow flex-row items-center gap-2.5 px-3 py-1.5"
+    >
+      <MarkIcon size={36} {...STAGE_MARKS[stage]} {...(idle && { tone: 'grey', ground: 'field' })} />
+      <View className="flex-1">
+        <Text variant="title" colour={idle ? 'muted' : 'text'} style={idle && { fontWeight: '400' }}>
+          {showNumber(String(count))}
+        </Text>
+        <Note>{name}</Note>
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,77 @@
+import { CommonActions, StackActions, type NavigationState } from '@react-navigation/native';
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { z } from 'zod';
+import { FilterParams, useAppNavigation, type TabRoutes } from '@/app/routes';
+import { RequestList } from '@/components/requests/RequestList';
+import { Logo } from '@/components/ui/Logo';
+import type { RequestFilter } from '@/queries/requests';
+import { useLayout } from '@/theme/layout';
+import { TabButton, TABS } from './TabButton';
+
+const RequestParams = z.object({ id: z.string() });
+
+/** In a wide window, puts the side rail beside every screen, and the request list beside an open request. */
+export function Desk({ state, children }: PropsWithChildren<{ state: NavigationState }>) {
+  const { t } = useTranslation();
+  const { desk } = useLayout();
+  const { top } = useSafeAreaInsets();
+  const navigation = useAppNavigation();
+
+  const tabs = state.routes[0]?.state;
+  const openId = RequestParams.safeParse(state.routes.at(-1)?.params).data?.id;
+  const activeTab = openId ? 'Requests' : (tabs?.routes[tabs.index ?? 0]?.name ?? 'Home');
+  const filter = FilterParams.parse(tabs?.routes.find(({ name }) => name === 'Requests')?.params);
+
+  function openTab(screen: keyof TabRoutes, params?: RequestFilter) {
+    navigation.dispatch(StackActions.popTo('Tabs', { screen, params }));
+  }
+
+  /** Takes the place of the request that is open, so that Back leads to the list. */
+  function openRequest(id: string) {
+    navigation.dispatch((stack) =>
+      CommonActions.reset({
+        ...stack,
+        index: 1,
+        routes: [...stack.routes.slice(0, 1), { key: id, name: 'RequestDetail', params: { id } }],
+      }),
+    );
+  }
+
+  return (
+    <View className="flex-1 flex-row bg-page">
+      {desk && (
+        <View
+          role="navigation"
+          className="w-28 items-center gap-6 border-r border-line bg-card"
+          style={{ paddingTop: top + 20 }}
+        >
+          <Logo size={36} colour="ink" />
+          <View role="tablist" aria-orientation="vertical" className="gap-3">
+            {TABS.map((tab) => (
+              <TabButton
+                key={tab}
+                tab={tab}
+                active={tab === activeTab}
+                onPress={() => openTab(tab, tab === 'Requests' ? filter : undefined)}
+              />
+            ))}
+          </View>
+        </View>
+      )}
+      {desk && activeTab === 'Requests' && (
+        <View role="complementary" aria-label={t('tabs.Requests')} className="w-[400px] border-r border-line">
+          <RequestList
+            filter={filter}
+            openId={openId}
+            onFilter={(next) => openTab('Requests', next)}
+            onOpen={openRequest}
+          />
+        </View>
+      )}
+      <View className="flex-1">{children}</View>
+    </View>
+  );
+}

@@ -1,0 +1,119 @@
+import type { Notification, NotificationTopic } from '@countersign/core';
+import { isToday } from 'date-fns/isToday';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAppNavigation } from '@/app/routes';
+import { RowsSkeleton } from '@/components/Skeleton/Skeletons';
+import { FailureBanner, StaleBanner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { BandHeader } from '@/components/ui/Header';
+import { MarkIcon } from '@/components/ui/Icon';
+import { PagedList } from '@/components/ui/Loaded';
+import { Spread } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { Heading, Note, Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useOnline } from '@/context/online';
+import { dotted, showDate, showTime, showWhen } from '@/i18n/format';
+import { useHome } from '@/queries/home';
+import { useMarkRead, useNotifications } from '@/queries/notifications';
+import { useLayout } from '@/theme/layout';
+import { STAGE_MARKS, STATUS_MARKS, type Mark } from '@/theme/marks';
+
+const TOPIC_MARKS: Record<NotificationTopic, Mark> = {
+  ...STAGE_MARKS,
+  approved: { icon: 'check-circle-outline', tone: 'green' },
+  rejected: STATUS_MARKS.rejected,
+  cancelled: STATUS_MARKS.cancelled,
+  returned: { icon: 'undo-variant', tone: 'amber' },
+  stuck: { icon: 'account-alert-outline', tone: 'amber' },
+};
+
+export function NotificationsScreen() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const online = useOnline();
+  const notifications = useNotifications();
+  const unread = useHome().data?.unread ?? 0;
+  const markOne = useMarkRead();
+  const markAll = useMarkRead();
+  const groupOf = ({ createdAt }: Notification) =>
+    isToday(createdAt) ? t('notifications.today') : t('notifications.earlier');
+
+  function open(notification: Notification) {
+    if (!notification.read && online) markOne.mutate(notification);
+    navigation.navigate('RequestDetail', { id: notification.requestId });
+  }
+
+  const markAllButton = (
+    <Button
+      small
+      look="outline"
+      icon="check-all"
+      label={t('notifications.markAll')}
+      disabled={!online || unread === 0}
+      busy={markAll.isPending}
+      onPress={() => markAll.mutate('all')}
+    />
+  );
+
+  return (
+    <Screen onAccent>
+      <BandHeader
+        title={dotted(t('tabs.Notifications'), unread > 0 && t('notifications.unreadCount', { count: unread }))}
+      />
+      <StaleBanner query={notifications} />
+      <PagedList
+        query={notifications}
+        skeleton={<RowsSkeleton />}
+        header={<FailureBanner failure={markAll.error} onRetry={() => markAll.mutate('all')} />}
+        empty={<EmptyState icon="bell-outline" title={t('notifications.empty')} text={t('notifications.emptyText')} />}
+      >
+        {(notification, { before }) => (
+          <>
+            {(!before || groupOf(before) !== groupOf(notification)) && (
+              <Spread className="mb-1 min-h-touch">
+                <Heading>{groupOf(notification)}</Heading>
+                {!before && markAllButton}
+              </Spread>
+            )}
+            <NotificationRow notification={notification} onPress={() => open(notification)} />
+          </>
+        )}
+      </PagedList>
+    </Screen>
+  );
+}
+
+function NotificationRow({
+  notification: { topic, title, body, read, createdAt },
+  onPress,
+}: {
+  notification: Notification;
+  onPress: () => void;
+}) {
+  const { t } = useTranslation();
+  const { stacked } = useLayout();
+  return (
+    <Touchable
+      aria-label={dotted(!read && t('notifications.unread'), title, body, showWhen(createdAt))}
+      onPress={onPress}
+      className={`mb-2 flex-row gap-3 rounded-card p-3 ${read ? '' : 'bg-tint'}`}
+    >
+      {!stacked && <MarkIcon {...TOPIC_MARKS[topic]} {...(!read && { tone: 'ink', ground: 'card' })} />}
+      <View className="flex-1">
+        <View className="flex-row items-start gap-2">
+          <Text className="flex-1" style={!read && { fontWeight: '700' }}>
+            {title}
+          </Text>
+          <View className="flex-row items-center gap-1.5 pt-0.5">
+            <Note variant="caption">{isToday(createdAt) ? showTime(createdAt) : showDate(createdAt)}</Note>
+            {!read && <View className="h-2 w-2 rounded-full bg-ink" />}
+          </View>
+        </View>
+        <Note>{body}</Note>
+      </View>
+    </Touchable>
+  );
+}

@@ -1,0 +1,139 @@
+import {
+  amountProblem,
+  checkNotPast,
+  checkRecoverableTax,
+  convert,
+  field,
+  money,
+  OfferInput,
+  type OfferView,
+  type RequestDetail,
+} from '@countersign/core';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { ScreenProps } from '@/app/routes';
+import { FilesOf } from '@/components/files/FileChips';
+import { FileField } from '@/components/files/FileFields';
+import { useUploads } from '@/components/files/uploads';
+import { useCheckedForm } from '@/components/form/checked-form';
+import { CurrencyField } from '@/components/form/CurrencyField';
+import { DateField } from '@/components/form/DateField';
+import { TaxField } from '@/components/form/TaxField';
+import { TextField } from '@/components/form/TextField';
+import { permitFor } from '@/components/requests/permits';
+import { RequestScreen } from '@/components/requests/RequestScreen';
+import { StepForm } from '@/components/requests/StepForm';
+import { Banner } from '@/components/ui/Banner';
+import { SideBySide } from '@/components/ui/Section';
+import { Note } from '@/components/ui/Text';
+import { useToday, useUser } from '@/context/account';
+import { fromTyped, showMoney, toTyped } from '@/i18n/format';
+import { useRates } from '@/queries/company';
+import { showRate } from './offer-words';
+import { SupplierField } from './SupplierField';
+
+export function OfferEditorScreen({ route: { params } }: ScreenProps<'OfferEditor'>) {
+  const { t } = useTranslation();
+  return (
+    <RequestScreen id={params.id} title={params.offer ? t('action.correct_offer') : t('action.add_offer')}>
+      {(request) => {
+        const offer = request.offers.find(({ id }) => id === params.offer);
+        return <OfferForm key={offer?.id} request={request} offer={offer} />;
+      }}
+    </RequestScreen>
+  );
+}
+
+function OfferForm({ request, offer }: { request: RequestDetail; offer?: OfferView }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const uploads = useUploads({ request });
+  const form = useCheckedForm({
+    start: {
+      supplierId: offer?.supplierId ?? '',
+      amount: toTyped(offer?.amount ?? ''),
+      currency: offer?.currency ?? request.currency,
+      recoverableTax: toTyped(offer?.recoverableTax ?? ''),
+      leadTimeDays: String(offer?.leadTimeDays ?? ''),
+      validUntil: offer?.validUntil ?? '',
+      notes: offer?.notes ?? '',
+    },
+    read: (values) => ({
+      ...values,
+      amount: fromTyped(values.amount),
+      recoverableTax: fromTyped(values.recoverableTax) || null,
+      leadTimeDays: fromTyped(values.leadTimeDays),
+    }),
+    schema: OfferInput,
+    check: ({ validUntil, recoverableTax, amount, currency }) =>
+      (validUntil === offer?.validUntil ? undefined : checkNotPast('validUntil', validUntil, today)) ??
+      checkRecoverableTax(recoverableTax, amount, currency),
+  });
+  const [amount, currency] = useWatch({ control: form.control, name: ['amount', 'currency'] });
+
+  return (
+    <StepForm
+      request={request}
+      form={form}
+      uploads={uploads}
+      write={(requests, target, input) =>
+        offer ? requests.changeOffer(target, offer.id, input) : requests.addOffer(target, input)
+      }
+      submit={{
+        label: t('offer.save'),
+        permit: offer ? permitFor(offer, 'correct_offer') : permitFor(request, 'add_offer'),
+      }}
+    >
+      <SupplierField form={form} name="supplierId" start={offer?.supplier} />
+      <View className="gap-1">
+        <SideBySide shares={[5, 3]}>
+          <TextField form={form} name="amount" label={t('common.amount')} inputMode="decimal" />
+          <CurrencyField form={form} name="currency" />
+        </SideBySide>
+        <Note className="px-1">{t('common.totalPayable')}</Note>
+      </View>
+      <Conversion typed={amount} currency={currency} />
+      <SideBySide shares={[3, 4]}>
+        <TextField
+          form={form}
+          name="leadTimeDays"
+          label={t('offer.leadTime')}
+          unit={t('offer.dayUnit')}
+          inputMode="numeric"
+        />
+        <DateField form={form} name="validUntil" label={t('offer.validUntil')} earliest={today} />
+      </SideBySide>
+      <TextField form={form} name="notes" label={t('offer.notes')} multiline />
+      <FileField label={t('offer.quotation')} invitation={t('offer.attach')} uploads={uploads}>
+        {offer && <FilesOf request={request} itemId={offer.id} />}
+      </FileField>
+      <TaxField form={form} name="recoverableTax" currency={currency} />
+    </StepForm>
+  );
+}
+
+/** What an amount in another currency comes to, as it is typed. */
+function Conversion({ typed, currency }: { typed: string; currency: string }) {
+  const { t } = useTranslation();
+  const { company } = useUser();
+  const { rates, entered } = useRates();
+  if (currency === company.currency) return null;
+
+  const rate = entered.find((candidate) => candidate.currency === currency);
+  if (!rate) {
+    return (
+      <Banner tone="amber" icon="swap-horizontal">
+        {t('offer.noRate', { currency })}
+      </Banner>
+    );
+  }
+  const amount = field.positive('').safeParse(fromTyped(typed)).data;
+  const converted =
+    amount && !amountProblem(amount, currency) ? convert(money(amount, currency), company.currency, rates) : null;
+  return (
+    <Banner tone="ink" icon="swap-horizontal" lead={converted ? `≈ ${showMoney(converted)} ·` : undefined}>
+      {showRate(rate, company.currency)}
+    </Banner>
+  );
+}

@@ -1,0 +1,213 @@
+import { addDays, type OfferView, type RequestDetail } from '@countersign/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, ScrollView, View, type ViewStyle } from 'react-native';
+import { permitFor } from '@/components/requests/permits';
+import { StatusBadge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Note, Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useToday, useUser } from '@/context/account';
+import { useTheme } from '@/context/theme';
+import { showAmount, showShortDay, toTyped } from '@/i18n/format';
+import { showConverted } from './offer-words';
+
+interface OfferTableProps {
+  request: RequestDetail;
+  pickedId?: string | null;
+  /** Without it the table is only read. */
+  onPick?: (id: string) => void;
+}
+
+interface Figure {
+  value: string;
+  notes?: (string | false | null | undefined)[];
+  caution?: string | false;
+}
+
+function useFigures({ neededBy, stage }: RequestDetail): { label: string; of: (offer: OfferView) => Figure }[] {
+  const { t } = useTranslation();
+  const { currency } = useUser().company;
+  const today = useToday();
+  const undecided = stage === 'offer' || stage === 'final_approval';
+  return [
+    {
+      label: t('common.amount'),
+      of(offer) {
+        const converted = showConverted(offer, currency);
+        const { aboveCheapest, recoverableTax } = offer;
+        return {
+          value: converted ?? showAmount(offer),
+          notes: [
+            converted && showAmount(offer),
+            recoverableTax && t('comparison.taxBack', { amount: showAmount({ ...offer, amount: recoverableTax }) }),
+            aboveCheapest && !offer.cheapest && t('comparison.more', { amount: showAmount(aboveCheapest) }),
+          ],
+        };
+      },
+    },
+    {
+      label: t('offer.leadTime'),
+      of({ leadTimeDays }) {
+        const late = addDays(today, leadTimeDays) > neededBy;
+        return {
+          value: t('offer.days', { count: leadTimeDays }),
+          notes: [undecided && !late && t('comparison.inTime')],
+          caution: undecided && late && t('comparison.misses', { day: showShortDay(neededBy) }),
+        };
+      },
+    },
+    { label: t('offer.validUntil'), of: ({ validUntil }) => ({ value: showShortDay(validUntil) }) },
+    {
+      label: t('comparison.score'),
+      of: ({ supplier: { avgScore, evaluationCount } }) =>
+        avgScore === null
+          ? { value: '–', notes: [t('offer.unrated')] }
+          : { value: `★ ${toTyped(avgScore)}`, notes: [t('comparison.evaluations', { count: evaluationCount })] },
+    },
+  ];
+}
+
+/** A column for each offer. Past three, or with long amounts, it scrolls sideways. */
+export function OfferTable({ request, pickedId, onPick }: OfferTableProps) {
+  const { t } = useTranslation();
+  const { colours, fill, fonts } = useTheme();
+  const { currency } = useUser().company;
+  const figures = useFigures(request);
+  const [room, setRoom] = useState(0);
+
+  const offers = [...request.offers].sort((a, b) => Number(a.status === 'declined') - Number(b.status === 'declined'));
+  const longestAmount = Math.max(
+    11,
+    ...offers.map((offer) => (showConverted(offer, currency) ?? showAmount(offer)).length - 1),
+  );
+  // A fourth column peeps in, to show that there is more.
+  const width = Math.max(
+    room / Math.min(offers.length, 3.25),
+    longestAmount * fonts.body.fontSize * (offers.length > 3 ? 0.66 : 0.7),
+  );
+  const pickedAt = offers.findIndex(({ id }) => id === pickedId);
+
+  function cellStyle({ id, cheapest }: OfferView): ViewStyle {
+    if (id === pickedId) return { width, backgroundColor: colours.tint };
+    return { width, backgroundColor: cheapest ? `${fill('green')}80` : undefined };
+  }
+  const picker = (offer: OfferView) =>
+    onPick && permitFor(offer, 'select_offer').enabled ? () => onPick(offer.id) : undefined;
+
+  return (
+    <Card className="overflow-hidden">
+      <ScrollView horizontal tabIndex={0} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}>
+        <View role="table" aria-label={t('detail.offers')}>
+          <View role="row" className="flex-row">
+            {offers.map((offer) => (
+              <View key={offer.id} role="columnheader" style={cellStyle(offer)}>
+                <OfferHead
+                  offer={offer}
+                  picked={offer.id === pickedId}
+                  choosing={onPick !== undefined}
+                  onPick={picker(offer)}
+                />
+              </View>
+            ))}
+          </View>
+          {figures.map(({ label, of }) => (
+            <View key={label} role="row" className="flex-row border-t border-line">
+              {offers.map((offer) => (
+                <Pressable
+                  key={offer.id}
+                  role="cell"
+                  tabIndex={-1}
+                  onPress={picker(offer)}
+                  className="items-center px-1 py-2.5"
+                  style={cellStyle(offer)}
+                >
+                  <Cell label={label} figure={of(offer)} faded={offer.expired || offer.status === 'declined'} />
+                </Pressable>
+              ))}
+            </View>
+          ))}
+        </View>
+        {pickedAt >= 0 && (
+          <View
+            className="pointer-events-none absolute inset-y-0 rounded-[15px] border-2 border-ink"
+            style={{ left: pickedAt * width, width }}
+          />
+        )}
+      </ScrollView>
+    </Card>
+  );
+}
+
+function Cell({
+  label,
+  figure: { value, notes = [], caution },
+  faded,
+}: {
+  label: string;
+  figure: Figure;
+  faded: boolean;
+}) {
+  const note = notes.filter(Boolean).join('\n');
+  return (
+    <>
+      <Note variant="caption">{label}</Note>
+      <Text strong colour={faded ? 'muted' : 'text'} className="text-center">
+        {value}
+      </Text>
+      {note !== '' && (
+        <Note variant="caption" className="text-center">
+          {note}
+        </Note>
+      )}
+      {caution && (
+        <Text strong variant="caption" colour="amber" className="text-center">
+          {caution}
+        </Text>
+      )}
+    </>
+  );
+}
+
+function OfferHead({
+  offer,
+  picked,
+  choosing,
+  onPick,
+}: {
+  offer: OfferView;
+  picked: boolean;
+  choosing: boolean;
+  onPick?: () => void;
+}) {
+  const layout = 'grow items-center gap-1.5 px-0.5 py-2.5';
+  const contents = (
+    <>
+      <View className="max-w-full grow justify-center px-1">
+        <Text strong className="text-center">
+          {offer.supplier.name}
+        </Text>
+      </View>
+      {offer.cheapest && <StatusBadge status="cheapest" />}
+      {offer.expired && <StatusBadge status="expired" />}
+      {!offer.supplier.active && <StatusBadge status="inactive" />}
+      {(offer.status !== 'received' || !(offer.cheapest || offer.expired)) && <StatusBadge status={offer.status} />}
+    </>
+  );
+  if (!choosing) return <View className={layout}>{contents}</View>;
+
+  const unpicked = onPick ? 'circle-outline' : 'cancel';
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={picked}
+      disabled={!onPick}
+      onPress={() => onPick?.()}
+      className={`${layout} rounded-card`}
+    >
+      <Icon name={picked ? 'check-circle' : unpicked} size={28} colour={picked ? 'ink' : 'outline'} />
+      {contents}
+    </Touchable>
+  );
+}

@@ -1,0 +1,67 @@
+import type { OfferView, RequestDetail } from '@countersign/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAppNavigation } from '@/app/routes';
+import { FilesOf } from '@/components/files/FileChips';
+import { Badges, StatusBadge } from '@/components/ui/Badge';
+import { LinkButton } from '@/components/ui/Button';
+import { Divided } from '@/components/ui/Card';
+import { MoreButton, Row } from '@/components/ui/Row';
+import { Note, Text } from '@/components/ui/Text';
+import { useUser } from '@/context/account';
+import { dotted, showAmount, showShortDay } from '@/i18n/format';
+import { showConverted } from './offer-words';
+import { OfferMenu } from './OfferMenu';
+
+export function Offers({ request }: { request: RequestDetail }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  if (request.offers.length === 0) return <Note>{t('offer.notYet')}</Note>;
+  return (
+    <>
+      <Divided>
+        {request.offers.map((offer) => (
+          <OfferRow key={offer.id} request={request} offer={offer} />
+        ))}
+      </Divided>
+      <LinkButton
+        icon="compare-horizontal"
+        label={t('comparison.title')}
+        onPress={() => navigation.navigate('OfferComparison', { id: request.id })}
+      />
+    </>
+  );
+}
+
+function OfferRow({ request, offer }: { request: RequestDetail; offer: OfferView }) {
+  const { t } = useTranslation();
+  const { currency } = useUser().company;
+  const [menuOpen, setMenuOpen] = useState(false);
+  return (
+    <View>
+      <Row
+        title={offer.supplier.name}
+        control={
+          offer.actions.length > 0 && <MoreButton about={offer.supplier.name} onPress={() => setMenuOpen(true)} />
+        }
+      >
+        <Text>{dotted(showAmount(offer), showConverted(offer, currency))}</Text>
+        <Note>
+          {dotted(
+            t('offer.days', { count: offer.leadTimeDays }),
+            t('offer.validUntilDay', { day: showShortDay(offer.validUntil) }),
+          )}
+        </Note>
+        {offer.notes && <Note>{offer.notes}</Note>}
+        <Badges className="pt-1.5">
+          <StatusBadge status={offer.status} />
+          {offer.cheapest && <StatusBadge status="cheapest" />}
+          {offer.expired && <StatusBadge status="expired" />}
+        </Badges>
+      </Row>
+      <FilesOf request={request} itemId={offer.id} />
+      {menuOpen && <OfferMenu request={request} offer={offer} onClose={() => setMenuOpen(false)} />}
+    </View>
+  );
+}

@@ -1,0 +1,18 @@
+import type { ExchangeRate, OfferView, Supplier } from '@countersign/core';
+import { t } from 'i18next';
+import { showAmount, showDate, toTyped } from '@/i18n/format';
+
+/** "≈ €10,948.00", for an offer in another currency that has a rate. */
+export function showConverted({ converted, currency }: OfferView, companyCurrency: string): string | undefined {
+  if (converted === null || currency === companyCurrency) return undefined;
+  return `≈ ${showAmount({ amount: converted, currency: companyCurrency })}`;
+}
+
+export function showReputation({ avgScore, evaluationCount }: Pick<Supplier, 'avgScore' | 'evaluationCount'>): string {
+  if (avgScore === null) return t('offer.unrated');
+  return t('offer.rated', { score: toTyped(avgScore), count: evaluationCount });
+}
+
+export function showRate({ currency, rate, updatedAt }: ExchangeRate, companyCurrency: string): string {
+  return t('offer.rate', { base: companyCurrency, rate: toTyped(rate), currency, day: showDate(updatedAt) });
+}

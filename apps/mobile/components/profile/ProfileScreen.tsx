@@ -1,0 +1,133 @@
+import type { Me } from '@countersign/core';
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppNavigation } from '@/app/routes';
+import { Avatar } from '@/components/ui/Avatar';
+import { Badge, Badges } from '@/components/ui/Badge';
+import { StaleBanner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Backdrop } from '@/components/ui/Gradient';
+import { Icon } from '@/components/ui/Icon';
+import { Menu, MenuItem } from '@/components/ui/Menu';
+import { Chevron } from '@/components/ui/Row';
+import { Column, Screen, usePullToRefresh } from '@/components/ui/Screen';
+import { Heading, Note, Text } from '@/components/ui/Text';
+import { useAccount, useUser } from '@/context/account';
+import { usePreferences } from '@/context/theme';
+import { dotted } from '@/i18n/format';
+import { useHome } from '@/queries/home';
+import { useSessions } from '@/queries/sessions';
+import { useLayout } from '@/theme/layout';
+import { showLimit } from './person-words';
+
+export function ProfileScreen() {
+  const { t } = useTranslation();
+  const user = useUser();
+  const { signOut } = useAccount();
+  const { top } = useSafeAreaInsets();
+  const sessions = useSessions();
+  return (
+    <Screen onAccent>
+      <View className="bg-start" style={{ height: top }} />
+      <ScrollView refreshControl={usePullToRefresh()}>
+        <View className="h-32">
+          <Backdrop />
+        </View>
+        <View className="-mt-6 rounded-t-sheet bg-page pb-6">
+          <Column className="-mt-12 items-center gap-0.5 pb-3">
+            <View className="mb-1 rounded-full bg-page p-1">
+              <Avatar pale name={user.name} size={88} />
+            </View>
+            <Heading level={1} colour="text" className="text-center">
+              {user.name}
+            </Heading>
+            <Note selectable className="text-center">
+              {user.email}
+            </Note>
+            <Badges className="justify-center pt-2">
+              {user.roles.map((role) => (
+                <Badge key={role} tone="ink" label={t(`role.${role}`)} />
+              ))}
+            </Badges>
+          </Column>
+          <StaleBanner query={useHome()} />
+          <Column className="gap-3">
+            <Standing user={user} />
+            <Links sessionCount={sessions.data?.length} />
+            <Button look="danger" icon="logout" label={t('profile.signOut')} onPress={signOut} />
+          </Column>
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+function Standing({ user }: { user: Me }) {
+  const { t } = useTranslation();
+  const { stacked } = useLayout();
+  const facts = [
+    { icon: 'domain', label: t('profile.department'), value: user.department || '–' },
+    { icon: 'shield-check-outline', label: t('profile.limit'), value: showLimit(user) },
+  ] as const;
+  return (
+    <View className={`gap-3 rounded-card bg-end p-3 ${stacked ? '' : 'flex-row'}`}>
+      {facts.map(({ icon, label, value }, index) => (
+        <Fragment key={label}>
+          {index > 0 && <View className="min-h-px min-w-px bg-white/30" />}
+          <View className={`items-center gap-0.5 ${stacked ? '' : 'flex-1'}`}>
+            <Icon name={icon} size={22} colour="white" />
+            <Text variant="small" colour="white">
+              {label}
+            </Text>
+            <Text variant="section" colour="white" className="text-center">
+              {value}
+            </Text>
+          </View>
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
+function Links({ sessionCount }: { sessionCount?: number }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { stacked } = useLayout();
+  const { themeMode, accent } = usePreferences().preferences;
+  const links = [
+    { screen: 'Files', icon: 'folder-outline', label: t('files.title'), note: undefined },
+    {
+      screen: 'Sessions',
+      icon: 'devices',
+      label: t('sessions.title'),
+      note: sessionCount ? t('profile.activeSessions', { count: sessionCount }) : undefined,
+    },
+    {
+      screen: 'Theme',
+      icon: 'palette-outline',
+      label: t('theme.title'),
+      note: dotted(t(`theme.modes.${themeMode}`), t(`theme.accents.${accent}`)),
+    },
+    { screen: 'Company', icon: 'store-outline', label: t('company.title'), note: t('profile.viewOnly') },
+  ] as const;
+  return (
+    <Menu>
+      {links.map(({ screen, note, ...link }) => (
+        <MenuItem
+          key={screen}
+          {...link}
+          note={stacked ? note : undefined}
+          trailing={
+            <>
+              {!stacked && <Note>{note}</Note>}
+              <Chevron />
+            </>
+          }
+          onPress={() => navigation.navigate(screen)}
+        />
+      ))}
+    </Menu>
+  );
+}

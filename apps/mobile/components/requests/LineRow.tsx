@@ -1,0 +1,24 @@
+import { lineTotal, type LineInput } from '@countersign/core';
+import { memo } from 'react';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { showAmount, showMoney, showQuantity } from '@/i18n/format';
+
+interface LineRowProps {
+  line: LineInput;
+  currency: string;
+  index: number;
+  onEdit?: (index: number) => void;
+}
+
+export const LineRow = memo(function LineRow({ line, currency, index, onEdit }: LineRowProps) {
+  return (
+    <Row
+      title={line.description}
+      note={`${showQuantity(line.quantity, line.unit)} × ${showAmount({ amount: line.estUnitPrice, currency })}`}
+      value={showMoney(lineTotal(line, currency))}
+      trailing={onEdit && <Icon name="pencil-outline" />}
+      onPress={onEdit && (() => onEdit(index))}
+    />
+  );
+});

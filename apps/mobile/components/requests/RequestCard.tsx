@@ -1,0 +1,50 @@
+import { isStopped, type RequestRow } from '@countersign/core';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badges, StageBadge, StatusBadge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Spread } from '@/components/ui/Row';
+import { Note, Text } from '@/components/ui/Text';
+import { useUser } from '@/context/account';
+import { dotted, showAge, showAmount } from '@/i18n/format';
+
+type Shown = Pick<RequestRow, 'id' | 'number' | 'title' | 'requester' | 'stage' | 'status' | 'total' | 'createdAt'>;
+
+interface RequestCardProps {
+  request: Shown;
+  /** Leaves out the requester, where all rows are one person's. */
+  anonymous?: boolean;
+  chosen?: boolean;
+  onOpen?: (id: string) => void;
+}
+
+export function RequestCard({ request, anonymous, chosen, onOpen }: RequestCardProps) {
+  return (
+    <Card chosen={chosen} onPress={onOpen && (() => onOpen(request.id))} className="gap-0.5 px-4 py-3">
+      <Contents request={request} anonymous={anonymous} />
+    </Card>
+  );
+}
+
+const Contents = memo(function Contents({ request, anonymous }: Pick<RequestCardProps, 'request' | 'anonymous'>) {
+  const { t } = useTranslation();
+  const { number, title, requester, stage, status, total, createdAt } = request;
+  const who = requester.id === useUser().id ? t('common.you') : requester.name;
+  const stopped = isStopped(request);
+  return (
+    <>
+      <Spread>
+        <Note>{number}</Note>
+        <Badges>
+          <StageBadge stage={stage} stopped={stopped} />
+          {stopped && <StatusBadge status={status} />}
+        </Badges>
+      </Spread>
+      <Text strong>{title}</Text>
+      <Spread>
+        <Note>{dotted(!anonymous && who, showAge(createdAt))}</Note>
+        <Text strong>{showAmount(total)}</Text>
+      </Spread>
+    </>
+  );
+});

@@ -1,0 +1,95 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { FilterParams, useAppNavigation, type TabProps } from '@/app/routes';
+import { RequestListSkeleton } from '@/components/Skeleton/Skeletons';
+import { StaleBanner } from '@/components/ui/Banner';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { BandHeader } from '@/components/ui/Header';
+import { FloatingButton } from '@/components/ui/IconButton';
+import { PagedList } from '@/components/ui/Loaded';
+import { Screen } from '@/components/ui/Screen';
+import { SearchPill } from '@/components/ui/SearchPill';
+import { useRequests } from '@/queries/requests';
+import { useLayout } from '@/theme/layout';
+import { Drafts } from './Drafts';
+import { FilterChips, type Filtering } from './FilterChips';
+import { useNewRequest } from './new-request';
+import { RequestCard } from './RequestCard';
+
+export function RequestListScreen({ route, navigation: tab }: TabProps<'Requests'>) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { desk } = useLayout();
+  // At a desk the list stands beside the screens, and this one waits for a request to be opened.
+  return (
+    <Screen onAccent={!desk}>
+      {desk ? (
+        <EmptyState icon="arrow-left" title={t('list.choose')} text={t('list.chooseText')} />
+      ) : (
+        <RequestList
+          filter={FilterParams.parse(route.params)}
+          onFilter={(filter) => tab.replaceParams(filter)}
+          onOpen={(id) => navigation.navigate('RequestDetail', { id })}
+        />
+      )}
+    </Screen>
+  );
+}
+
+interface RequestListProps extends Filtering {
+  openId?: string;
+  onOpen: (id: string) => void;
+}
+
+export function RequestList({ filter, onFilter, openId, onOpen }: RequestListProps) {
+  const { t } = useTranslation();
+  const requests = useRequests(filter);
+  const newRequest = useNewRequest();
+  const filtered = Object.values(filter).some(Boolean);
+  const nothingYet = !filtered && requests.data?.length === 0;
+  return (
+    <>
+      <BandHeader
+        title={t('tabs.Requests')}
+        search={
+          <SearchPill
+            hint={t('list.search')}
+            value={filter.q ?? ''}
+            onSearch={(q) => onFilter(FilterParams.parse({ ...filter, q }))}
+          />
+        }
+      />
+      <FilterChips filter={filter} onFilter={(next) => onFilter(FilterParams.parse(next))} />
+      <StaleBanner query={requests} />
+      <PagedList
+        query={requests}
+        skeleton={<RequestListSkeleton />}
+        header={!filtered && <Drafts nextTitle={nothingYet ? undefined : t('list.submitted')} />}
+        empty={
+          filtered ? (
+            <EmptyState
+              icon="magnify"
+              title={t('list.noMatches')}
+              text={t('list.noMatchesText')}
+              action={{ label: t('common.showAll'), look: 'outline', onPress: () => onFilter({}) }}
+            />
+          ) : (
+            <EmptyState
+              icon="plus"
+              title={t('list.empty')}
+              text={newRequest ? t('list.emptyText') : t('list.emptyForOfficers')}
+              action={newRequest}
+            />
+          )
+        }
+      >
+        {(request) => (
+          <View className="pb-3">
+            <RequestCard request={request} chosen={request.id === openId} onOpen={onOpen} />
+          </View>
+        )}
+      </PagedList>
+      {newRequest && !nothingYet && <FloatingButton {...newRequest} />}
+    </>
+  );
+}

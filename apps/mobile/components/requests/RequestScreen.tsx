@@ -1,0 +1,42 @@
+import type { RequestDetail } from '@countersign/core';
+import { Fragment, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormSkeleton } from '@/components/Skeleton/Skeletons';
+import { StaleBanner } from '@/components/ui/Banner';
+import { LoadFailed } from '@/components/ui/EmptyState';
+import { Header } from '@/components/ui/Header';
+import { Body, Screen } from '@/components/ui/Screen';
+import { dotted } from '@/i18n/format';
+import { hasStatus } from '@/queries/failures';
+import { useRequest } from '@/queries/requests';
+
+interface RequestScreenProps {
+  id: string;
+  /** Without one, the screen is named after the request's number. */
+  title?: string;
+  skeleton?: ReactNode;
+  control?: (request: RequestDetail) => ReactNode;
+  children: (request: RequestDetail) => ReactNode;
+}
+
+/** Any screen about one request: its header, and its loading, failed and offline states. */
+export function RequestScreen({ id, title, skeleton = <FormSkeleton />, control, children }: RequestScreenProps) {
+  const { t } = useTranslation();
+  const query = useRequest(id);
+  const request = hasStatus(query.error, 404) ? undefined : query.data;
+  return (
+    <Screen>
+      <Header
+        title={title ?? request?.number ?? t('detail.title')}
+        subtitle={title && request && dotted(request.number, request.title)}
+        control={request && control?.(request)}
+      />
+      <StaleBanner query={query} />
+      {request ? (
+        <Fragment key={id}>{children(request)}</Fragment>
+      ) : (
+        <Body>{query.error ? <LoadFailed failure={query.error} /> : skeleton}</Body>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import type { RequestDetail } from '@countersign/core';
+import { useEffect, useState, type PropsWithChildren } from 'react';
+import { useFormState, type FieldValues } from 'react-hook-form';
+import { useAppNavigation } from '@/app/routes';
+import type { Uploads } from '@/components/files/uploads';
+import { useSubmission, type CheckedForm } from '@/components/form/checked-form';
+import { LeaveGuard } from '@/components/form/LeaveGuard';
+import { SubmitControl, type SubmitControlProps } from '@/components/form/SubmitControl';
+import { ActionBar, FormBody } from '@/components/ui/Screen';
+import { useRequestWrite, type RequestWrite } from '@/queries/requests';
+
+interface StepFormProps<Values extends FieldValues, Input> extends PropsWithChildren {
+  request: RequestDetail;
+  form: CheckedForm<Values, Input>;
+  /** Sent first, and then named in the input's `fileIds`. */
+  uploads?: Uploads;
+  write: RequestWrite<Input>;
+  submit: Omit<SubmitControlProps, 'submission'>;
+}
+
+/** A screen's form for one step of a request. Saving leads back to the request; leaving sooner asks first. */
+export function StepForm<Values extends FieldValues, Input>({
+  request,
+  form,
+  uploads,
+  write,
+  submit,
+  children,
+}: StepFormProps<Values, Input>) {
+  const navigation = useAppNavigation();
+  const send = useRequestWrite(request, write);
+  const { isDirty } = useFormState({ control: form.control });
+  const [saved, setSaved] = useState(false);
+
+  const submission = useSubmission(form, async (input) => {
+    await send(uploads ? { ...input, fileIds: await uploads.sendAll() } : input);
+    setSaved(true);
+  });
+
+  // Only once the guard has stood down.
+  useEffect(() => {
+    if (saved) navigation.popTo('RequestDetail', { id: request.id });
+  }, [saved, navigation, request.id]);
+
+  return (
+    <>
+      <FormBody>{children}</FormBody>
+      <ActionBar>
+        <SubmitControl icon="check" {...submit} submission={{ ...submission, busy: submission.busy || saved }} />
+      </ActionBar>
+      <LeaveGuard unsaved={!saved && (isDirty || Boolean(uploads?.items.length))} />
+    </>
+  );
+}

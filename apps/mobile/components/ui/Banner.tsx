@@ -1,0 +1,95 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useOnline } from '@/context/online';
+import { useTheme } from '@/context/theme';
+import { showWhen } from '@/i18n/format';
+import { useRefresh } from '@/queries/cache';
+import { hasStatus, isWorthRetrying, messageOf } from '@/queries/failures';
+import { useLayout } from '@/theme/layout';
+import type { Mark } from '@/theme/marks';
+import { LinkButton } from './Button';
+import { Icon } from './Icon';
+import { Spinner } from './Progress';
+import { Column } from './Screen';
+import { Text } from './Text';
+
+interface BannerProps extends Mark, PropsWithChildren {
+  /** The opening words, in bold. */
+  lead?: string;
+  action?: { label: string; onPress: () => void; busy?: boolean };
+  /** Screen readers announce it as it appears. */
+  urgent?: boolean;
+}
+
+export function Banner({ tone, icon, lead, action, urgent, children }: BannerProps) {
+  const { fill } = useTheme();
+  const { stacked } = useLayout();
+  return (
+    <View
+      role={urgent ? 'alert' : undefined}
+      aria-live={urgent ? 'assertive' : undefined}
+      className="min-h-touch flex-row items-center gap-2.5 rounded-banner px-3"
+      style={{ backgroundColor: fill(tone) }}
+    >
+      {!(stacked && action) && <Icon name={icon} colour={tone} />}
+      <Text variant="small" colour={tone} className="flex-1 py-2.5">
+        {lead && (
+          <Text strong variant="small" colour={tone}>
+            {lead}
+            {children ? ' ' : ''}
+          </Text>
+        )}
+        {children}
+      </Text>
+      {action?.busy ? (
+        <Spinner colour={tone} />
+      ) : (
+        action && <LinkButton underlined colour={tone} label={action.label} onPress={action.onPress} />
+      )}
+    </View>
+  );
+}
+
+/** Amber for a conflict and red for anything else, with Retry where that may help. */
+export function FailureBanner({ failure, onRetry }: { failure: unknown; onRetry?: () => void }) {
+  const { t } = useTranslation();
+  if (!failure) return null;
+  if (hasStatus(failure, 409)) {
+    return (
+      <Banner urgent tone="amber" icon="account-edit-outline" lead={t('connection.conflict')}>
+        {t('connection.reloaded')}
+      </Banner>
+    );
+  }
+  const retry = onRetry && isWorthRetrying(failure) ? { label: t('common.retry'), onPress: onRetry } : undefined;
+  return (
+    <Banner urgent tone="red" icon="alert-circle-outline" action={retry}>
+      {messageOf(failure)}
+    </Banner>
+  );
+}
+
+export type Freshness = Pick<UseQueryResult, 'dataUpdatedAt' | 'error'>;
+
+/** Says how old a screen's data is, when it cannot be brought up to date. */
+export function StaleBanner({ query: { dataUpdatedAt, error } }: { query: Freshness }) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const { refresh, refreshing } = useRefresh();
+  if (dataUpdatedAt === 0 || (online && !isWorthRetrying(error))) return null;
+  return (
+    <Column className="pb-2">
+      <Banner
+        urgent
+        tone={online ? 'red' : 'grey'}
+        icon={online ? 'alert-circle-outline' : 'cloud-off-outline'}
+        lead={online ? `${messageOf(error)}.` : t('connection.offline')}
+        action={{ label: t('common.retry'), onPress: refresh, busy: refreshing }}
+      >
+        {t('connection.lastUpdated', { when: showWhen(dataUpdatedAt) })}
+      </Banner>
+    </Column>
+  );
+}

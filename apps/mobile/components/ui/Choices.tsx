@@ -1,0 +1,75 @@
+import { View } from 'react-native';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ToggleProps {
+  label: string;
+  on: boolean;
+  onPress: () => void;
+}
+
+export function Chip({ label, on, onPress }: ToggleProps) {
+  return (
+    <Touchable role="checkbox" aria-checked={on} onPress={onPress} className="min-h-touch justify-center rounded-full">
+      <View
+        className={`min-h-[34px] flex-row items-center gap-1 rounded-full border px-3.5 ${on ? 'border-end bg-end pl-2.5' : 'border-ink'}`}
+      >
+        {on && <Icon name="check" size={16} colour="white" />}
+        <Text variant="small" strong={on} colour={on ? 'white' : 'ink'}>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+export function Checkbox({ label, on, onPress }: ToggleProps) {
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={on}
+      onPress={onPress}
+      className="min-h-touch flex-row items-center gap-2.5 rounded-banner"
+    >
+      <Icon name={on ? 'checkbox-marked' : 'checkbox-blank-outline'} size={24} colour={on ? 'ink' : 'outline'} />
+      <Text className="flex-1">{label}</Text>
+    </Touchable>
+  );
+}
+
+interface SegmentedProps<Value> {
+  label: string;
+  options: readonly Value[];
+  nameOf: (option: Value) => string;
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function Segmented<Value extends string>({ label, options, nameOf, value, onChange }: SegmentedProps<Value>) {
+  return (
+    <View role="radiogroup" aria-label={label} className="flex-row rounded-full bg-field p-0.5">
+      {options.map((option) => {
+        const on = option === value;
+        return (
+          <Touchable
+            key={option}
+            role="radio"
+            aria-checked={on}
+            onPress={() => onChange(option)}
+            className="flex-1 rounded-full p-0.5"
+          >
+            <View
+              className={`min-h-10 grow flex-row items-center justify-center gap-1.5 rounded-full px-2 ${on ? 'bg-end' : ''}`}
+            >
+              {on && <Icon name="check" size={18} colour="white" />}
+              <Text strong={on} colour={on ? 'white' : 'text'} className="shrink text-center">
+                {nameOf(option)}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppNavigation } from '@/app/routes';
+import { CAN_PULL_TO_REFRESH } from '@/device/shell';
+import { useRefresh } from '@/queries/cache';
+import { Gradient } from './Gradient';
+import { IconButton } from './IconButton';
+import { Column } from './Screen';
+import { Heading, Note } from './Text';
+
+type Look = 'grey' | 'onAccent';
+
+function BackButton({ look }: { look: Look }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return <IconButton icon="chevron-left" look={look} label={t('common.back')} onPress={() => navigation.goBack()} />;
+}
+
+/** Stands in for pulling, where a list cannot be pulled. */
+export function RefreshButton({ look = 'grey' }: { look?: Look }) {
+  const { t } = useTranslation();
+  const { refresh, refreshing } = useRefresh();
+  if (CAN_PULL_TO_REFRESH) return null;
+  return <IconButton icon="refresh" look={look} label={t('common.refresh')} onPress={refresh} busy={refreshing} />;
+}
+
+export function Header({ title, subtitle, control }: { title: string; subtitle?: string; control?: ReactNode }) {
+  const { top } = useSafeAreaInsets();
+  return (
+    <Column className="flex-row items-center gap-2 pb-2" style={{ paddingTop: top + 10 }}>
+      <BackButton look="grey" />
+      <View className="flex-1">
+        <Heading level={1} className="text-center">
+          {title}
+        </Heading>
+        {subtitle && (
+          <Note variant="caption" numberOfLines={1} className="text-center">
+            {subtitle}
+          </Note>
+        )}
+      </View>
+      <View className="w-touch">{control}</View>
+    </Column>
+  );
+}
+
+interface BandHeaderProps {
+  title: string;
+  withBack?: boolean;
+  /** Lies across the band's lower edge. */
+  search?: ReactNode;
+}
+
+export function BandHeader({ title, withBack, search }: BandHeaderProps) {
+  const { top } = useSafeAreaInsets();
+  return (
+    <View className="z-10 pb-2">
+      <View className={`bg-end ${search ? 'pb-9' : 'pb-3'}`} style={{ paddingTop: top + 12 }}>
+        <Gradient />
+        <Column className="min-h-touch flex-row items-center gap-2">
+          <View className="w-touch">{withBack && <BackButton look="onAccent" />}</View>
+          <Heading level={1} colour="white" className="flex-1 text-center">
+            {title}
+          </Heading>
+          <View className="w-touch">
+            <RefreshButton look="onAccent" />
+          </View>
+        </Column>
+      </View>
+      {search && <Column className="-mt-6">{search}</Column>}
+    </View>
+  );
+}

@@ -1,0 +1,36 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { View } from 'react-native';
+import { useTheme } from '@/context/theme';
+import type { Mark } from '@/theme/marks';
+import type { Colour } from '@/theme/theme';
+
+export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+
+/** Always beside a word or inside a labelled control, so screen readers skip it. */
+export function Icon({ name, size = 20, colour = 'ink' }: { name: IconName; size?: number; colour?: Colour }) {
+  const theme = useTheme();
+  return (
+    <View aria-hidden style={{ width: size, height: size }}>
+      <MaterialCommunityIcons name={name} size={size} color={theme.colour(colour)} />
+    </View>
+  );
+}
+
+interface MarkIconProps extends Mark {
+  size?: number;
+  square?: boolean;
+  /** Replaces the tone's own fill. */
+  ground?: Colour;
+}
+
+export function MarkIcon({ icon, tone, size = 40, square, ground }: MarkIconProps) {
+  const { fill, colour } = useTheme();
+  return (
+    <View
+      className={`items-center justify-center ${square ? 'rounded-banner' : 'rounded-full'}`}
+      style={{ width: size, height: size, backgroundColor: ground ? colour(ground) : fill(tone) }}
+    >
+      <Icon name={icon} colour={tone} size={Math.round(size * 0.55)} />
+    </View>
+  );
+}

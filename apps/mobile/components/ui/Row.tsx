@@ -1,0 +1,87 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type ViewProps } from 'react-native';
+import type { Colour } from '@/theme/theme';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Note, Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface RowProps extends PropsWithChildren {
+  title: string;
+  note?: string | null;
+  /** Stands opposite the title, or under it when there is no room. */
+  value?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** A button of its own, outside what `onPress` covers. */
+  control?: ReactNode;
+  colour?: Colour;
+  struck?: boolean;
+  onPress?: () => void;
+}
+
+export function Row({ title, note, value, leading, trailing, control, colour, struck, onPress, children }: RowProps) {
+  const look = struck ? ({ colour: 'muted', className: 'line-through' } as const) : { colour };
+  const layout = 'min-h-touch flex-1 flex-row items-center gap-3 rounded-banner py-2.5';
+  const content = (
+    <>
+      {leading}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+        <View className="shrink grow basis-32">
+          <Text strong {...look}>
+            {title}
+          </Text>
+          {note ? <Note>{note}</Note> : null}
+          {children}
+        </View>
+        {value ? (
+          <Text strong {...look}>
+            {value}
+          </Text>
+        ) : null}
+      </View>
+      {trailing}
+    </>
+  );
+  return (
+    <View className="flex-row items-center gap-1">
+      {onPress ? (
+        <Touchable onPress={onPress} className={layout}>
+          {content}
+        </Touchable>
+      ) : (
+        <View className={layout}>{content}</View>
+      )}
+      {control}
+    </View>
+  );
+}
+
+/** Two things at opposite ends of a line, which wraps when they do not fit. */
+export function Spread({ className = '', ...props }: ViewProps) {
+  return <View {...props} className={`flex-row flex-wrap items-center justify-between gap-x-3 ${className}`} />;
+}
+
+export function Fact({ label, value }: { label: string; value: string }) {
+  return (
+    <Spread className="py-1">
+      <Text colour="muted">{label}</Text>
+      <Text strong>{value}</Text>
+    </Spread>
+  );
+}
+
+/** A row's ⋮ button, drawn into the card's padding. */
+export function MoreButton({ about, onPress }: { about: string; onPress: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <View className="-mr-2.5">
+      <IconButton icon="dots-vertical" label={t('common.actionsFor', { name: about })} onPress={onPress} />
+    </View>
+  );
+}
+
+export function Chevron() {
+  return <Icon name="chevron-right" colour="outline" />;
+}

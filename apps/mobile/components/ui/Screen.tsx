@@ -1,0 +1,76 @@
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { use, type PropsWithChildren } from 'react';
+import { RefreshControl, ScrollView, View, type ViewProps } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '@/context/theme';
+import { CAN_PULL_TO_REFRESH } from '@/device/shell';
+import { useRefresh } from '@/queries/cache';
+
+/** `onAccent` says that the gradient lies under the status bar. */
+export function Screen({ children, onAccent }: PropsWithChildren<{ onAccent?: boolean }>) {
+  const { mode } = useTheme();
+  const { left, right } = useSafeAreaInsets();
+  const focused = useIsFocused();
+  return (
+    <View role="main" className="flex-1 bg-page" style={{ paddingLeft: left, paddingRight: right }}>
+      {focused && <StatusBar style={onAccent || mode === 'dark' ? 'light' : 'dark'} />}
+      {children}
+    </View>
+  );
+}
+
+/** Keeps content inside the gutters, and to a readable width in a wide window. */
+export function Column({ className = '', ...props }: ViewProps) {
+  return <View {...props} className={`w-full max-w-readable self-center px-4 ${className}`} />;
+}
+
+/** The room that the home bar needs, unless the tab bar has already made it. */
+export function useBottomInset(): number {
+  const { bottom } = useSafeAreaInsets();
+  return use(TabBarLayoutContext) === undefined ? bottom : 0;
+}
+
+export function usePullToRefresh() {
+  const { colours } = useTheme();
+  const { refresh, refreshing } = useRefresh();
+  if (!CAN_PULL_TO_REFRESH) return undefined;
+  return <RefreshControl refreshing={refreshing} onRefresh={refresh} tintColor={colours.ink} colors={[colours.end]} />;
+}
+
+/** A screen's scrolling content. */
+export function Body({ children }: PropsWithChildren) {
+  const paddingBottom = useBottomInset() + 24;
+  return (
+    <ScrollView refreshControl={usePullToRefresh()} tabIndex={0}>
+      <Column className="gap-3 pt-1" style={{ paddingBottom }}>
+        {children}
+      </Column>
+    </ScrollView>
+  );
+}
+
+/** Keeps the field that is being typed in above the keyboard. */
+export function FormBody({ children }: PropsWithChildren) {
+  return (
+    <KeyboardAwareScrollView bottomOffset={48} keyboardShouldPersistTaps="handled">
+      <Column className="gap-3 pb-6 pt-1">{children}</Column>
+    </KeyboardAwareScrollView>
+  );
+}
+
+/** Sticks to the bottom of a screen. */
+export function ActionBar({ children }: PropsWithChildren) {
+  const { shadows, mode } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View
+      className={`rounded-t-sheet bg-card ${mode === 'dark' ? 'border-t border-line' : ''}`}
+      style={[shadows.bar, { paddingBottom: Math.max(bottom, 14) }]}
+    >
+      <Column className="gap-2 pt-3.5">{children}</Column>
+    </View>
+  );
+}

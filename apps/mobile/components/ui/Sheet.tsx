@@ -1,0 +1,100 @@
+import { MOTION_MS } from '@countersign/design';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ThemeScope } from '@/context/theme';
+import { useLayout } from '@/theme/layout';
+import type { Mark } from '@/theme/marks';
+import { MarkIcon } from './Icon';
+import { IconButton } from './IconButton';
+import { Heading, Note } from './Text';
+
+export interface SheetProps extends PropsWithChildren {
+  title: string;
+  /** What will happen. */
+  text?: string;
+  mark?: Mark;
+  footer?: ReactNode;
+  /** The content is a list that scrolls by itself, in a sheet of full height. */
+  tall?: boolean;
+  onClose: () => void;
+}
+
+/** Open for as long as it is rendered. */
+export function Sheet({ title, text, mark, footer, tall, onClose, children }: SheetProps) {
+  const { t } = useTranslation();
+  const { roomy, stacked } = useLayout();
+  const { top, bottom } = useSafeAreaInsets();
+  const drop = useSharedValue(48);
+  const rising = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
+  useEffect(() => drop.set(withTiming(0, { duration: MOTION_MS })), [drop]);
+
+  const heading = (
+    <View className="flex-row items-center gap-3 pb-1">
+      {mark && !stacked && <MarkIcon {...mark} size={48} />}
+      <View className="flex-1">
+        <Heading variant="title" colour="text">
+          {title}
+        </Heading>
+        {text && <Note>{text}</Note>}
+      </View>
+      {!footer && <IconButton icon="close" look="grey" label={t('common.close')} onPress={onClose} />}
+    </View>
+  );
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+      supportedOrientations={['portrait', 'landscape']}
+    >
+      <ThemeScope>
+        <View
+          aria-hidden
+          className="absolute inset-0 bg-black/50"
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+        <KeyboardAvoidingView behavior="padding" style={[styles.stage, roomy && styles.centred, { marginTop: top }]}>
+          <Animated.View style={[styles.sheet, tall && styles.tall, roomy && styles.dialog, rising]}>
+            <View
+              tabIndex={-1}
+              className={`shrink grow bg-card web:outline-none ${roomy ? 'rounded-sheet pt-5' : 'rounded-t-sheet'}`}
+              style={{ paddingBottom: Math.max(bottom, 16) }}
+            >
+              {!roomy && <View className="mb-3.5 mt-2.5 h-1 w-10 self-center rounded-full bg-outline opacity-40" />}
+              {tall ? (
+                <>
+                  <View className="px-5 pb-2">{heading}</View>
+                  {children}
+                </>
+              ) : (
+                <ScrollView keyboardShouldPersistTaps="handled">
+                  <View className="gap-3 px-5 pb-1">
+                    {heading}
+                    {children}
+                  </View>
+                </ScrollView>
+              )}
+              {footer && <View className="gap-2 px-5 pt-3">{footer}</View>}
+            </View>
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </ThemeScope>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, justifyContent: 'flex-end', paddingTop: 24, pointerEvents: 'box-none' },
+  centred: { justifyContent: 'center', paddingBottom: 24 },
+  sheet: { flexShrink: 1, width: '100%' },
+  dialog: { maxWidth: 520, alignSelf: 'center' },
+  tall: { flexBasis: 640 },
+});

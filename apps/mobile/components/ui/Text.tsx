@@ -1,0 +1,34 @@
+import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+import { useTheme } from '@/context/theme';
+import type { Colour, TextVariant } from '@/theme/theme';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  colour?: Colour;
+  strong?: boolean;
+}
+
+const styles = StyleSheet.create({
+  // Makes a browser lay text out in a row as a phone does.
+  text: { flexShrink: 0, minWidth: 0, maxWidth: '100%' },
+  strong: { fontWeight: '600' },
+});
+
+export function Text({ variant = 'body', colour = 'text', strong, style, ...props }: TextProps) {
+  const theme = useTheme();
+  return (
+    <NativeText
+      {...props}
+      style={[styles.text, theme.fonts[variant], strong && styles.strong, { color: theme.colour(colour) }, style]}
+    />
+  );
+}
+
+export function Heading({ level = 2, ...props }: TextProps & { level?: 1 | 2 }) {
+  return <Text role="heading" aria-level={level} variant={level === 1 ? 'title' : 'section'} colour="ink" {...props} />;
+}
+
+/** The small grey line under something. */
+export function Note(props: TextProps) {
+  return <Text variant="small" colour="muted" {...props} />;
+}

@@ -1,0 +1,37 @@
+import { RADII } from '@countersign/design';
+import { createContext, useState, type PropsWithChildren } from 'react';
+import { StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { useProvided } from '@/context/provided';
+import { Text } from './Text';
+
+const ToastContext = createContext<((message: string) => void) | null>(null);
+
+/** Says in passing that something worked, where the screen does not show it by itself. */
+export const useToast = () => useProvided(ToastContext);
+
+export function ToastProvider({ children }: PropsWithChildren) {
+  const [message, setMessage] = useState<string>();
+  return (
+    <ToastContext value={setMessage}>
+      {children}
+      {message && (
+        <Snackbar
+          key={message}
+          visible
+          duration={3000}
+          onDismiss={() => setMessage(undefined)}
+          wrapperStyle={styles.place}
+          style={styles.toast}
+        >
+          <Text colour="page">{message}</Text>
+        </Snackbar>
+      )}
+    </ToastContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: { bottom: 84, alignItems: 'center', paddingHorizontal: 16 },
+  toast: { width: '100%', maxWidth: 420, borderRadius: RADII.banner, pointerEvents: 'none' },
+});

@@ -1,0 +1,144 @@
+import { Installation, Me } from '@countersign/core';
+import { t } from 'i18next';
+import { resetAddress } from '@/device/shell';
+import { signInBrowser } from '@/device/sign-in-browser';
+import { store } from '@/device/store';
+import { tokenVault } from '@/device/token-vault';
+import { transfers } from '@/device/transfers';
+import type { SignInReturn } from '@/device/types';
+import { loadServerAddress, readServerAddress, saveServerAddress } from '@/environment/server-address';
+import { wipeCaches } from '@/queries/cache';
+import { redeemSignIn, visitSignInPage } from './hand-off';
+import type { Services } from './services';
+
+const USER_KEY = 'user';
+
+export interface AccountState {
+  /** True until the device has been asked who was here last. */
+  starting: boolean;
+  serverUrl: string | null;
+  user: Me | null;
+  signingIn: boolean;
+  /** Why the last sign-in failed. */
+  failure: unknown;
+  /** The server ended the session, as opposed to the person. */
+  expired: boolean;
+}
+
+export type AccountStore = ReturnType<typeof createAccountStore>;
+
+/** Who is signed in, and to which server. The device remembers both, so the app opens without waiting for a call. */
+export function createAccountStore(services: Services) {
+  const { api, connection } = services;
+  const listeners = new Set<() => void>();
+  let state: AccountState = {
+    starting: true,
+    serverUrl: null,
+    user: null,
+    signingIn: false,
+    failure: null,
+    expired: false,
+  };
+
+  function update(change: Partial<AccountState>) {
+    state = { ...state, ...change };
+    listeners.forEach((listener) => listener());
+  }
+
+  async function wipe() {
+    await wipeCaches();
+    transfers.wipeDownloads();
+  }
+
+  /** A browser's tabs share one cookie, so the server may name someone other than who was here. */
+  async function setUser(user: Me) {
+    if (user.id !== state.user?.id) await wipe();
+    update({ user });
+    await store.setItem(USER_KEY, JSON.stringify(user));
+  }
+
+  async function forget({ expired }: { expired: boolean }) {
+    connection.setToken(null);
+    update({ user: null, expired });
+    await Promise.all([tokenVault.save(null), store.removeItem(USER_KEY), wipe()]);
+  }
+
+  async function signInWith(visit: Promise<SignInReturn | null> | SignInReturn) {
+    update({ signingIn: true, failure: null, expired: false });
+    try {
+      const returned = await visit;
+      if (!returned) return;
+      const { token = null, user } = await redeemSignIn(services, returned);
+      await tokenVault.save(token);
+      connection.setToken(token);
+      await setUser(user);
+    } catch (failure) {
+      update({ failure });
+    } finally {
+      update({ signingIn: false });
+    }
+  }
+
+  async function restore() {
+    const [address, token, lastUser] = await Promise.all([
+      loadServerAddress(),
+      tokenVault.load(),
+      store.getItem(USER_KEY),
+    ]);
+    if (!address) return;
+    connection.setServerUrl(address);
+    update({ serverUrl: address });
+
+    const returned = signInBrowser.takeReturn();
+    const user = Me.safeParse(JSON.parse(lastUser ?? 'null')).data;
+    if (returned) await signInWith(returned);
+    else if (user && (token !== null || tokenVault.usesCookie)) {
+      connection.setToken(token);
+      update({ user });
+    }
+  }
+
+  return {
+    state: () => state,
+    subscribe: (listener: () => void) => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+
+    /** Gives the function that stops it. */
+    start: () => {
+      void restore()
+        .catch((failure: unknown) => update({ failure }))
+        .finally(() => update({ starting: false }));
+      return connection.subscribe((error) => {
+        if (error?.status === 401 && state.user) void forget({ expired: true });
+      });
+    },
+
+    /** Keeps the address by which the server knows itself, since its sign-in page answers under that name. */
+    chooseServer: async (typed: string) => {
+      try {
+        connection.setServerUrl(readServerAddress(typed));
+        const installation = Installation.safeParse(await api.installation().catch(() => null)).data;
+        if (!installation) throw new Error(t('server.notFound'));
+        const serverUrl = readServerAddress(installation.url);
+        await saveServerAddress(serverUrl);
+        update({ serverUrl, failure: null });
+      } finally {
+        connection.setServerUrl(state.serverUrl ?? '');
+      }
+    },
+
+    signIn: () => void signInWith(visitSignInPage(services)),
+    refreshUser: (user: Me) => {
+      if (state.user) void setUser(user);
+    },
+
+    /** Does not wait for the server, so it also works offline. */
+    signOut: () => {
+      api.sessions.signOut().catch(() => undefined);
+      void forget({ expired: false });
+      resetAddress();
+    },
+  };
+}

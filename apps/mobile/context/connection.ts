@@ -1,0 +1,32 @@
+import type { ApiError, Connection } from '@countersign/client';
+
+type Listener = (error?: ApiError) => void;
+
+/** What the API client reads before each call and reports to after it. The app fills it in as it learns. */
+export interface AppConnection extends Required<Connection> {
+  setServerUrl: (url: string) => void;
+  setToken: (token: string | null) => void;
+  /** Hears how each call ended. Gives the function that stops listening. */
+  subscribe: (listener: Listener) => () => void;
+}
+
+export function createConnection(): AppConnection {
+  const listeners = new Set<Listener>();
+  let serverUrl = '';
+  let token: string | null = null;
+  return {
+    serverUrl: () => serverUrl,
+    token: () => token,
+    onOutcome: (error) => listeners.forEach((listener) => listener(error)),
+    setServerUrl(url) {
+      serverUrl = url;
+    },
+    setToken(next) {
+      token = next;
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

@@ -1,0 +1,15 @@
+import type { Api } from '@countersign/client';
+import { createContext } from 'react';
+import type { AppConnection } from './connection';
+import { useProvided } from './provided';
+
+/** What the app is handed when it starts. */
+export interface Services {
+  api: Api;
+  connection: AppConnection;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export const useServices = () => useProvided(ServicesContext);
+export const useApi = () => useServices().api;

@@ -1,0 +1,30 @@
+import { FILE_TYPES } from '@countersign/core';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { t } from 'i18next';
+import { showFileStamp } from '@/i18n/format';
+import { randomId } from './random';
+import { sizeOf } from './transfers';
+import type { LocalFile, Photo } from './types';
+
+/** Enough to read a delivery note, at a fraction of a camera's file size. */
+const LONGEST_SIDE = 2000;
+
+export async function shrinkPhoto({ uri, width, height, fileName }: Photo): Promise<LocalFile> {
+  const editing = ImageManipulator.manipulate(uri);
+  if (Math.max(width, height) > LONGEST_SIDE) {
+    editing.resize(width > height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE });
+  }
+  const image = await editing.renderAsync();
+  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 });
+  editing.release();
+  image.release();
+
+  const name = fileName?.replace(/\.\w+$/, '') ?? t('files.photoName', { time: showFileStamp(Date.now()) });
+  return {
+    id: randomId(),
+    uri: saved.uri,
+    name: `${name}.jpg`,
+    mimeType: FILE_TYPES.jpg,
+    sizeBytes: await sizeOf(saved.uri),
+  };
+}

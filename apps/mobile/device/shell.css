@@ -1,0 +1,25 @@
+html {
+  color-scheme: light dark;
+  -webkit-font-smoothing: antialiased;
+}
+
+* {
+  scrollbar-width: thin;
+}
+
+/* Two rings, so that one of them stands out on the gradient as well as on the page. */
+:focus-visible {
+  outline: 2px solid var(--ink);
+  outline-offset: -2px;
+}
+
+button:focus-visible {
+  outline-offset: 1px;
+  box-shadow: 0 0 0 5px var(--page);
+}
+
+/* A field's frame shows its focus. */
+input:focus-visible,
+textarea:focus-visible {
+  outline: none;
+}

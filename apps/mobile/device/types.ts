@@ -1,0 +1,93 @@
+import type { Api, UploadOptions } from '@countersign/client';
+import type { Day, FileItem } from '@countersign/core';
+import type { ReactNode } from 'react';
+
+/** What a module and its `.web` sibling have in common. */
+
+export interface Store {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
+  getAllKeys: () => Promise<string[]>;
+}
+
+export interface TokenVault {
+  /** Asks the server for a cookie in place of a token. */
+  usesCookie: boolean;
+  load: () => Promise<string | null>;
+  save: (token: string | null) => Promise<void>;
+}
+
+export interface SignInAttempt {
+  state: string;
+  codeVerifier: string;
+}
+
+export interface SignInReturn extends SignInAttempt {
+  /** Where the company's page redirected to. */
+  url: string;
+}
+
+export interface SignInBrowser {
+  redirectUri: (publicUrl: string) => string;
+  /** Null when the person comes back without having signed in. */
+  open: (pageUrl: string, redirectUri: string, attempt: SignInAttempt) => Promise<SignInReturn | null>;
+  /** The sign-in that started the app anew, if one did. */
+  takeReturn: () => SignInReturn | null;
+}
+
+export interface Photo {
+  uri: string;
+  width: number;
+  height: number;
+  fileName?: string | null;
+}
+
+export interface CameraAccess {
+  /** Null when the person closes the camera. Throws a sentence fit to show when it may not be used. */
+  takePhoto: () => Promise<Photo | null>;
+  viewfinder: ReactNode;
+}
+
+/** A file on this device that the server does not have yet. */
+export interface LocalFile {
+  id: string;
+  uri: string;
+  name: string;
+  mimeType: string;
+  sizeBytes: number;
+}
+
+export interface DraftFiles {
+  /** Copies a picked file to where it survives a restart. */
+  keep: (file: LocalFile) => Promise<void>;
+  /** Gives the kept copy's present address. */
+  reopen: (file: LocalFile) => Promise<LocalFile>;
+  drop: (file: LocalFile) => Promise<void>;
+}
+
+export interface Transfers {
+  upload: (api: Api, file: LocalFile, requestId: string | undefined, options: UploadOptions) => Promise<FileItem>;
+  /** Gives the address of a temporary copy. */
+  download: (api: Api, file: FileItem) => Promise<string>;
+  /** Puts that copy among the person's own files. False when they change their mind. */
+  save: (uri: string, file: FileItem) => Promise<boolean>;
+  /** Opens the system's sheet, which also shows what the app cannot. */
+  share?: (uri: string, file: FileItem) => Promise<void>;
+  wipeDownloads: () => void;
+}
+
+export interface DateInputProps {
+  label: string;
+  /** Empty until a day is chosen. */
+  value: Day;
+  earliest?: Day;
+  latest?: Day;
+  invalid: boolean;
+  onChange: (day: Day) => void;
+  onFocusChange: (focused: boolean) => void;
+  /** How the field looks at rest. */
+  children: ReactNode;
+}
+
+export type DocumentViewer = ((props: { uri: string; name: string }) => ReactNode) | null;

@@ -1,0 +1,23 @@
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { account } from './en/account';
+import { common } from './en/common';
+import { files } from './en/files';
+import { purchasing } from './en/purchasing';
+import { requests } from './en/requests';
+
+const en = { translation: { ...common, ...account, ...requests, ...purchasing, ...files } };
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: typeof en;
+  }
+}
+
+void i18next.use(initReactI18next).init({
+  lng: 'en',
+  resources: { en },
+  initAsync: false,
+  // React draws text as text.
+  interpolation: { escapeValue: false },
+});

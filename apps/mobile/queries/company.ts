@@ -1,0 +1,27 @@
+import type { ExchangeRate, Rates } from '@countersign/core';
+import { useQuery } from '@tanstack/react-query';
+import { useUser } from '@/context/account';
+import { useApi } from '@/context/services';
+import { everyPage } from './paging';
+
+export function useInstallation(serverUrl: string) {
+  const api = useApi();
+  return useQuery({ queryKey: ['installation', serverUrl], queryFn: api.installation });
+}
+
+export function useCostCentres() {
+  const { costCentres } = useApi();
+  return useQuery({ queryKey: ['cost-centres'], queryFn: () => everyPage(costCentres.list) });
+}
+
+/** The company's rates as core takes them, and as they were entered. */
+export function useRates(): { rates: Rates; entered: ExchangeRate[] } {
+  const { exchangeRates } = useApi();
+  const { company } = useUser();
+  const { data: entered = [] } = useQuery({
+    queryKey: ['exchange-rates'],
+    queryFn: () => everyPage(exchangeRates.list),
+  });
+  const rates = Object.fromEntries(entered.map(({ currency, rate }) => [currency, rate]));
+  return { rates: { ...rates, [company.currency]: '1' }, entered };
+}

@@ -1,0 +1,75 @@
+import type { Instant, Me, RequestInput } from '@countersign/core';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useUser } from '@/context/account';
+import { draftFiles } from '@/device/draft-files';
+import { store } from '@/device/store';
+import type { LocalFile } from '@/device/types';
+import { PASSING } from './cache';
+
+export type DraftValues = Omit<RequestInput, 'fileIds'>;
+
+/** A request as far as it has been typed. It lives on the device, for its author alone. */
+export interface Draft {
+  id: string;
+  /** On changes to a returned request, whose id the draft shares: the version that they started from. */
+  basedOn?: number;
+  values: DraftValues;
+  files: LocalFile[];
+  savedAt: Instant;
+}
+
+const LIST_KEY = ['drafts', 'list'];
+
+const prefixFor = ({ id }: Me) => `draft/${id}/`;
+
+async function read(key: string): Promise<Draft | null> {
+  return JSON.parse((await store.getItem(key)) ?? 'null') as Draft | null;
+}
+
+/** Copying a file takes a while, so reads and writes queue up to stay in order. */
+let lastTurn: Promise<unknown> = Promise.resolve();
+
+function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+  const turn = lastTurn.then(work, work);
+  lastTurn = turn;
+  return turn;
+}
+
+async function write(key: string, draft: Draft | null): Promise<void> {
+  const [before, after] = [(await read(key))?.files ?? [], draft?.files ?? []];
+  const missingFrom = (files: LocalFile[]) => (file: LocalFile) => !files.some(({ id }) => id === file.id);
+  await Promise.all(after.filter(missingFrom(before)).map(draftFiles.keep));
+  await (draft ? store.setItem(key, JSON.stringify(draft)) : store.removeItem(key));
+  await Promise.all(before.filter(missingFrom(after)).map(draftFiles.drop));
+}
+
+/** The drafts of new requests, newest first. */
+export function useDrafts(): Draft[] {
+  const prefix = prefixFor(useUser());
+  async function readAll() {
+    const keys = (await store.getAllKeys()).filter((key) => key.startsWith(prefix));
+    const drafts = (await Promise.all(keys.map(read))).filter((draft) => draft !== null);
+    return drafts.filter(({ basedOn }) => basedOn === undefined).sort((a, b) => b.savedAt - a.savedAt);
+  }
+  return useQuery({ queryKey: LIST_KEY, queryFn: () => inTurn(readAll), ...PASSING }).data ?? [];
+}
+
+/** The draft as an editor finds it on opening, or null. */
+export function useStoredDraft(id: string) {
+  const key = prefixFor(useUser()) + id;
+  async function open() {
+    const draft = await read(key);
+    return draft && { ...draft, files: await Promise.all(draft.files.map(draftFiles.reopen)) };
+  }
+  return useQuery({ queryKey: ['drafts', 'opened', id], queryFn: () => inTurn(open), staleTime: 'static', ...PASSING });
+}
+
+/** Saves a draft, or with null deletes it and its files. */
+export function useWriteDraft() {
+  const prefix = prefixFor(useUser());
+  const queryClient = useQueryClient();
+  return async (id: string, draft: Omit<Draft, 'id' | 'savedAt'> | null) => {
+    await inTurn(() => write(prefix + id, draft && { ...draft, id, savedAt: Date.now() }));
+    await queryClient.invalidateQueries({ queryKey: LIST_KEY });
+  };
+}

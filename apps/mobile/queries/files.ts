@@ -1,0 +1,58 @@
+import { ApiError, type UploadOptions } from '@countersign/client';
+import type { FileItem } from '@countersign/core';
+import { keepPreviousData, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useApi, useServices } from '@/context/services';
+import { transfers } from '@/device/transfers';
+import type { LocalFile } from '@/device/types';
+import { hasStatus } from './failures';
+import { pagedQuery } from './paging';
+import { requestKeys } from './requests';
+
+export const FILES_KEY = ['files'];
+
+export function useFiles(q: string) {
+  return useInfiniteQuery({
+    ...pagedQuery(FILES_KEY, useApi().files.list, { q }),
+    placeholderData: keepPreviousData,
+    refetchOnMount: 'always',
+  });
+}
+
+export function useFileCalls() {
+  const { t } = useTranslation();
+  const { api, connection } = useServices();
+  const queryClient = useQueryClient();
+
+  /** The device makes transfers itself, so the client does not hear of a lost session or server. */
+  function report(failure: unknown): never {
+    if (failure instanceof ApiError) connection.onOutcome(failure);
+    throw failure;
+  }
+
+  function showChanged({ requestId }: FileItem) {
+    const keys = requestId ? [FILES_KEY, requestKeys.detail(requestId)] : [FILES_KEY];
+    return Promise.all(keys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+  }
+
+  return {
+    upload: async (file: LocalFile, requestId: string | undefined, options: Required<UploadOptions>) => {
+      const saved = await transfers.upload(api, file, requestId, options).catch((failure: unknown) => {
+        if (options.signal.aborted) throw new Error(t('files.stopped'));
+        return report(failure);
+      });
+      await showChanged(saved);
+      return saved;
+    },
+
+    download: (file: FileItem) => transfers.download(api, file).catch(report),
+
+    remove: async (file: FileItem) => {
+      await api.files.remove(file.id).catch((failure: unknown) => {
+        // It is already gone when the reply to a first try was lost.
+        if (!hasStatus(failure, 404)) throw failure;
+      });
+      await showChanged(file);
+    },
+  };
+}

@@ -1,0 +1,23 @@
+import type { Notification } from '@countersign/core';
+import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
+import { useApi } from '@/context/services';
+import { HOME_KEY } from './home';
+import { pagedQuery } from './paging';
+
+export const NOTIFICATIONS_KEY = ['notifications'];
+
+export function useNotifications() {
+  return useInfiniteQuery(pagedQuery(NOTIFICATIONS_KEY, useApi().notifications.list, {}));
+}
+
+/** Marks one notification as read, or all of them. */
+export function useMarkRead() {
+  const { notifications } = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (which: Notification | 'all') =>
+      which === 'all' ? notifications.markAllRead() : notifications.markRead(which.id),
+    onSuccess: () =>
+      Promise.all([NOTIFICATIONS_KEY, HOME_KEY].map((queryKey) => queryClient.invalidateQueries({ queryKey }))),
+  });
+}

@@ -1,0 +1,20 @@
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useAccount } from '@/context/account';
+import { useApi } from '@/context/services';
+import { PASSING } from './cache';
+import { pagedQuery } from './paging';
+
+export function usePeople(q: string) {
+  return useInfiniteQuery({ ...pagedQuery(['people'], useApi().users.list, { q }), placeholderData: keepPreviousData });
+}
+
+/** Follows changes to this person's roles, limit and company. */
+export function useFreshUser(): void {
+  const api = useApi();
+  const { refreshUser } = useAccount();
+  const { data } = useQuery({ queryKey: ['me'], queryFn: api.me, ...PASSING });
+  useEffect(() => {
+    if (data) refreshUser(data);
+  }, [data, refreshUser]);
+}

@@ -1,0 +1,135 @@
+import type { Api, Target } from '@countersign/client';
+import { WORKING_STAGES, type RequestDetail, type RequestInput, type RequestQuery } from '@countersign/core';
+import {
+  keepPreviousData,
+  queryOptions,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+} from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+import { useOnline } from '@/context/online';
+import { useApi } from '@/context/services';
+import { randomId } from '@/device/random';
+import { hasStatus } from './failures';
+import { HOME_KEY, useHome } from './home';
+import { NOTIFICATIONS_KEY } from './notifications';
+import { pagedQuery } from './paging';
+
+export type RequestFilter = Partial<Pick<RequestQuery, 'status' | 'stage' | 'waiting' | 'mine' | 'q'>>;
+
+export const requestKeys = {
+  lists: ['requests', 'list'],
+  detail: (id: string) => ['requests', 'detail', id],
+};
+
+const detailQuery = (api: Api, id: string) =>
+  queryOptions({ queryKey: requestKeys.detail(id), queryFn: () => api.requests.get(id) });
+
+export function useRequests(filter: RequestFilter) {
+  const api = useApi();
+  return useInfiniteQuery({
+    ...pagedQuery(requestKeys.lists, api.requests.list, filter),
+    placeholderData: filter.q ? keepPreviousData : undefined,
+  });
+}
+
+export function useRequest(id: string) {
+  return useQuery({ ...detailQuery(useApi(), id), refetchOnMount: 'always' });
+}
+
+/** Fetches what waits for this person, and their recent requests, so that those can be read offline. */
+export function useFetchAhead(): void {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const online = useOnline();
+  const { data: waiting } = useRequests({ waiting: true });
+  const home = useHome().data;
+  const [counts, recent] = [home?.waiting, home?.recent];
+
+  useEffect(() => {
+    if (!online || !waiting || !counts || !recent) return undefined;
+    const outdated = [...waiting, ...recent].filter(
+      ({ id, updatedAt }) => queryClient.getQueryData(detailQuery(api, id).queryKey)?.updatedAt !== updatedAt,
+    );
+    const filters: RequestFilter[] = [
+      {},
+      ...WORKING_STAGES.filter((stage) => counts[stage] > 0).map((stage) => ({ waiting: true, stage })),
+    ];
+    const queue = [
+      ...filters.map(
+        (filter) => () => queryClient.infiniteQuery(pagedQuery(requestKeys.lists, api.requests.list, filter)),
+      ),
+      ...outdated.map(
+        ({ id }) =>
+          () =>
+            queryClient.query(detailQuery(api, id)),
+      ),
+    ];
+
+    // One at a time, so that what the person asks for is never behind a crowd.
+    void (async () => {
+      while (queue.length > 0)
+        await queue
+          .shift()?.()
+          .catch(() => undefined);
+    })();
+    return () => {
+      queue.length = 0;
+    };
+  }, [api, queryClient, online, waiting, counts, recent]);
+}
+
+/** Every write answers with the whole request, and may change any list or count. */
+function showChanged(queryClient: QueryClient, request: RequestDetail): void {
+  const detailKey = requestKeys.detail(request.id);
+  void queryClient.cancelQueries({ queryKey: detailKey });
+  queryClient.setQueryData(detailKey, request);
+  for (const queryKey of [requestKeys.lists, HOME_KEY, NOTIFICATIONS_KEY])
+    void queryClient.invalidateQueries({ queryKey });
+}
+
+/** The draft's id is the idempotency key, so one draft never becomes two requests. */
+export function useSubmitRequest(draftId: string) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return async (input: RequestInput) => {
+    const request = await api.requests.submit(input, draftId);
+    showChanged(queryClient, request);
+    return request;
+  };
+}
+
+export type RequestWrite<Input> = (requests: Api['requests'], target: Target, input: Input) => Promise<RequestDetail>;
+
+/**
+ * Writes to the request as it stood when the form opened, whatever has been fetched since, so that nobody
+ * decides on something that they have not seen. After a conflict it writes to the reloaded request.
+ */
+export function useRequestWrite<Input>({ id, version }: RequestDetail, write: RequestWrite<Input>) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const seenVersion = useRef(version);
+  const unanswered = useRef<{ content: string; key: string }>(undefined);
+
+  return async (input: Input) => {
+    const content = JSON.stringify(input);
+    const key = unanswered.current?.content === content ? unanswered.current.key : randomId();
+    unanswered.current = { content, key };
+    try {
+      const request = await write(api.requests, { id, version: seenVersion.current, key }, input);
+      unanswered.current = undefined;
+      seenVersion.current = request.version;
+      showChanged(queryClient, request);
+      return request;
+    } catch (failure) {
+      if (hasStatus(failure, 409)) {
+        seenVersion.current = (await queryClient.query({ ...detailQuery(api, id), staleTime: 0 })).version;
+      } else if (hasStatus(failure, 403)) {
+        void queryClient.invalidateQueries({ queryKey: requestKeys.detail(id) });
+      }
+      throw failure;
+    }
+  };
+}

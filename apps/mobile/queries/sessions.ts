@@ -1,0 +1,20 @@
+import type { Session } from '@countersign/core';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useApi } from '@/context/services';
+import { everyPage } from './paging';
+
+const SESSIONS_KEY = ['sessions'];
+
+export function useSessions() {
+  const { sessions } = useApi();
+  return useQuery({ queryKey: SESSIONS_KEY, queryFn: () => everyPage(sessions.list), refetchOnMount: 'always' });
+}
+
+export function useRevokeSession() {
+  const { sessions } = useApi();
+  const queryClient = useQueryClient();
+  return (which: Session | 'others') =>
+    (which === 'others' ? sessions.revokeOthers() : sessions.revoke(which.id)).finally(() => {
+      void queryClient.invalidateQueries({ queryKey: SESSIONS_KEY });
+    });
+}

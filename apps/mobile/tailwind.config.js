@@ -1,0 +1,19 @@
+const { palette, RADII, TOUCH_AREA } = require('@countersign/design');
+
+const mapValues = (values, to) =>
+  Object.fromEntries(Object.entries(values).map(([name, value]) => [name, to(name, value)]));
+
+/** Colours are variables, which `ThemeScope` sets from the person's preferences. */
+module.exports = {
+  content: ['./{app,components,context,device}/**/*.tsx'],
+  presets: [require('nativewind/preset')],
+  darkMode: 'class',
+  theme: {
+    extend: {
+      colors: mapValues(palette('light'), (name) => `var(--${name})`),
+      borderRadius: mapValues(RADII, (_, radius) => `${radius}px`),
+      spacing: { touch: `${TOUCH_AREA}px` },
+      maxWidth: { readable: '720px', sheet: '520px' },
+    },
+  },
+};

@@ -1,0 +1,48 @@
+import {
+  palette,
+  SHADOWS,
+  toneColours,
+  TYPE_SCALE,
+  type Accent,
+  type ColourMode,
+  type Palette,
+  type TextSize,
+  type Tone,
+} from '@countersign/design';
+import { StyleSheet, type ViewStyle } from 'react-native';
+import { FONT_FAMILY } from '@/device/shell';
+
+export type Colour = keyof Palette | Tone | 'white';
+export type TextVariant = keyof typeof TYPE_SCALE;
+export type Theme = ReturnType<typeof createTheme>;
+
+function fontsFor(textSize: TextSize) {
+  function font(variant: TextVariant) {
+    const [fontSize, lineHeight] = TYPE_SCALE[variant][textSize];
+    return { fontFamily: FONT_FAMILY, fontSize, lineHeight };
+  }
+  return StyleSheet.create({
+    amount: { ...font('amount'), fontWeight: '700' },
+    title: { ...font('title'), fontWeight: '700' },
+    section: { ...font('section'), fontWeight: '700' },
+    body: font('body'),
+    small: font('small'),
+    caption: font('caption'),
+  });
+}
+
+export function createTheme(mode: ColourMode, accent: Accent, textSize: TextSize) {
+  const colours = { ...palette(mode, accent), white: '#FFFFFF' };
+  const isTone = (name: Colour): name is Tone => !(name in colours);
+  const shadow = (boxShadow: string): ViewStyle => (mode === 'light' ? { boxShadow } : {});
+  return {
+    mode,
+    textSize,
+    colours,
+    fonts: fontsFor(textSize),
+    shadows: { card: shadow(SHADOWS.card), bar: shadow(SHADOWS.bar), accent: shadow(`0 4px 12px ${colours.end}55`) },
+    colour: (name: Colour) => (isTone(name) ? toneColours(mode, name).text : colours[name]),
+    /** The pale ground on which text of that colour stands. */
+    fill: (name: Tone | 'ink') => (name === 'ink' ? colours.tint : toneColours(mode, name).fill),
+  };
+}
