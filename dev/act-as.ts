@@ -4,6 +4,7 @@ import { openSession } from '../apps/server/src/sign-in/sessions';
 
 /** A client signed in as someone, without a mailed code. It takes the server's own database handle. */
 export async function actAs(services: Services, url: string, userId: string): Promise<Api> {
-  const { token } = await openSession(services, { userId, deviceName: 'Script', platform: 'node', inBrowser: 0 });
+  const device = { userId, deviceName: 'Script', platform: 'node', inBrowser: 0 } as const;
+  const { token } = await services.db.write(() => openSession(services, device));
   return createApi({ serverUrl: () => url, token: () => token });
 }
