@@ -58,11 +58,13 @@ export async function createSampleCompany(installation: Services): Promise<void>
   for (const { id, code } of (await costCentres.list()).items) {
     await costCentres.update(id, { budget: COST_CENTRES.find((costCentre) => costCentre.code === code)?.budget });
   }
-  await db.query
-    .updateTable('notifications')
-    .set({ read: 1 })
-    .where('createdAt', '<', end - 3 * DAY)
-    .execute();
-  await db.query.deleteFrom('sessions').execute();
+  await db.write(async () => {
+    await db.query
+      .updateTable('notifications')
+      .set({ read: 1 })
+      .where('createdAt', '<', end - 3 * DAY)
+      .execute();
+    await db.query.deleteFrom('sessions').execute();
+  });
   await app.close();
 }
