@@ -9,6 +9,7 @@ process.chdir(join(import.meta.dirname, '..'));
 
 const BUILDS = [
   { workspace: 'apps/server', what: 'the server' },
+  { workspace: 'apps/console', what: 'the console', served: true },
   { workspace: 'apps/mobile', what: 'the app for the browser (a minute or two)', served: true },
 ];
 

@@ -5,7 +5,7 @@ import { companyRoutes, installationRoutes } from './company/routes';
 import { fileRoutes } from './files/routes';
 import { eventStreamRoute } from './notifications/event-stream';
 import { notificationRoutes } from './notifications/routes';
-import { APP_BUILD } from './paths';
+import { APP_BUILD, CONSOLE_BUILD } from './paths';
 import { peopleRoutes } from './people/routes';
 import { createHttpServer } from './platform/http/server';
 import { serveWebApp } from './platform/http/web-app';
@@ -53,6 +53,7 @@ export function buildApp(services: Services) {
   app.register((open) => {
     open.get('/', (_, reply) => reply.redirect(`${publicUrl}/app/`));
     serveWebApp(open, { prefix: '/app', folder: APP_BUILD, publicUrl });
+    serveWebApp(open, { prefix: '/console', folder: CONSOLE_BUILD, publicUrl });
     for (const routes of PUBLIC_ROUTES) open.register((scope) => routes(scope, services));
   });
   app.register((signedIn) => {

@@ -7,3 +7,4 @@ export const LOGO_IMAGE = near('../assets/logo.png');
 export const MAIL_THREAD = near('../dist/mail-thread.js');
 export const HEAVY_WORK_THREAD = near('../dist/heavy-work-thread.js');
 export const APP_BUILD = near('../../mobile/dist');
+export const CONSOLE_BUILD = near('../../console/dist');

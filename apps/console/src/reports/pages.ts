@@ -1,0 +1,3 @@
+import type { ConsolePage } from '../shell/page';
+
+export const REPORT_PAGES: ConsolePage[] = [];

@@ -1,0 +1,32 @@
+import { refuse } from '@countersign/core';
+import { Button } from '@mantine/core';
+import { useQuery } from '@tanstack/react-query';
+import { useLocation } from 'react-router';
+import { Banner } from '../ui/Banner';
+import { ErrorState } from '../ui/states';
+import { Doorway } from './Doorway';
+import { leaveForSignIn } from './hand-off';
+import { installationQuery } from './me';
+
+export function SignIn({ failed = false }: { failed?: boolean }) {
+  const { data: installation, error, refetch } = useQuery(installationQuery);
+  const { pathname, search } = useLocation();
+
+  if (!installation) return error && <ErrorState error={error} onRetry={refetch} />;
+  if (!installation.company) {
+    return (
+      <Doorway
+        title="Not set up yet"
+        lead="To name the company, open the link that the server printed in its terminal when it started."
+      />
+    );
+  }
+  return (
+    <Doorway title={installation.company} lead="The console for purchasing reports and administration.">
+      {failed && <Banner tone="red">{refuse('sign_in_failed').message}</Banner>}
+      <Button size="md" onClick={() => leaveForSignIn(installation.url, failed ? '/' : pathname + search)}>
+        Sign in
+      </Button>
+    </Doorway>
+  );
+}

@@ -1,0 +1,33 @@
+import { handOffCode, signInPageUrl } from '@countersign/client';
+import { replace, type LoaderFunctionArgs } from 'react-router';
+import { z } from 'zod';
+import { api, queryClient } from '../api';
+import { sessionQuery } from './me';
+
+const KEY = 'console-sign-in';
+
+const Departure = z.object({ state: z.string(), codeVerifier: z.string(), from: z.string() });
+
+export const DEVICE = { deviceName: 'Web console', platform: 'web' };
+
+const randomText = () =>
+  Array.from(crypto.getRandomValues(new Uint8Array(32)), (byte) => byte.toString(16).padStart(2, '0')).join('');
+
+export function leaveForSignIn(publicUrl: string, from: string): void {
+  // The attempt is kept by this origin, so it can only be finished here.
+  if (location.origin !== publicUrl) return location.assign(publicUrl + location.pathname + location.search);
+  const attempt = { state: randomText(), codeVerifier: randomText() };
+  sessionStorage.setItem(KEY, JSON.stringify({ ...attempt, from }));
+  location.assign(signInPageUrl(publicUrl, `${publicUrl}/console/signed-in`, attempt));
+}
+
+/** Trades the sign-in page's code for the session cookie, and goes back to where the person was. */
+export async function finishSignIn({ request }: LoaderFunctionArgs): Promise<Response> {
+  const departure = Departure.parse(JSON.parse(sessionStorage.getItem(KEY) ?? 'null'));
+  sessionStorage.removeItem(KEY);
+  const code = handOffCode(location.origin, request.url, departure);
+  if (!code) throw new Error('The sign-in page answered another attempt');
+  const { user } = await api.sessions.open({ code, codeVerifier: departure.codeVerifier, cookie: true, ...DEVICE });
+  queryClient.setQueryData(sessionQuery.queryKey, user);
+  return replace(departure.from);
+}

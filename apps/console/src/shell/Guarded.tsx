@@ -1,0 +1,45 @@
+import { Button } from '@mantine/core';
+import { mdiAlertCircleOutline, mdiLockOutline, mdiMapMarkerQuestionOutline } from '@mdi/js';
+import { Suspense } from 'react';
+import { Link } from 'react-router';
+import { useMe } from '../session/me';
+import { EmptyState, PageSkeleton } from '../ui/states';
+import { mayOpen, type ConsolePage } from './page';
+
+const toOverview = (
+  <Button component={Link} to="/">
+    Go to the overview
+  </Button>
+);
+
+export function Guarded({ page }: { page: ConsolePage }) {
+  if (!mayOpen(useMe(), page)) {
+    return (
+      <EmptyState wholePage icon={mdiLockOutline} title="Your roles do not open this page" action={toOverview}>
+        Ask an administrator if you need it.
+      </EmptyState>
+    );
+  }
+  return (
+    <Suspense fallback={<PageSkeleton />}>
+      <page.component />
+    </Suspense>
+  );
+}
+
+export function NotFound() {
+  return (
+    <EmptyState wholePage icon={mdiMapMarkerQuestionOutline} title="There is no such page" action={toOverview}>
+      Check the address, or start again from the overview.
+    </EmptyState>
+  );
+}
+
+export function Crashed() {
+  const reload = <Button onClick={() => location.reload()}>Reload</Button>;
+  return (
+    <EmptyState wholePage icon={mdiAlertCircleOutline} title="This page could not be shown" action={reload}>
+      The connection may have dropped, or Countersign was just updated.
+    </EmptyState>
+  );
+}

@@ -1,0 +1,144 @@
+.shell {
+  display: grid;
+  grid-template-columns: 240px minmax(0, 1fr);
+}
+
+.content {
+  display: flex;
+  flex-direction: column;
+  gap: 16px;
+  min-height: 100dvh;
+  padding: 24px 32px;
+}
+
+.bar {
+  position: sticky;
+  top: 0;
+  display: flex;
+  flex-direction: column;
+  height: 100dvh;
+  padding: 24px 16px 16px;
+  overflow: hidden auto;
+  border-radius: 0 24px 24px 0;
+  background: var(--cs-gradient);
+  color: white;
+
+  & :focus-visible {
+    outline: 2px solid white;
+    outline-offset: 2px;
+  }
+}
+
+.skip {
+  color: inherit;
+
+  &:not(:focus) {
+    position: absolute;
+    clip-path: inset(50%);
+  }
+}
+
+.brand,
+.account {
+  display: flex;
+  align-items: center;
+  gap: 10px;
+  padding-left: 5px;
+}
+
+.brand b {
+  font-size: 19px;
+  line-height: 25px;
+  font-weight: 700;
+}
+
+.account {
+  margin-top: 8px;
+  padding-top: 16px;
+  border-top: 1px solid rgb(255 255 255 / 25%);
+}
+
+.words {
+  flex: 1;
+  min-width: 0;
+
+  & > * {
+    display: block;
+    overflow: hidden;
+    text-overflow: ellipsis;
+    white-space: nowrap;
+  }
+
+  & small {
+    font-size: 12px;
+  }
+}
+
+.pages {
+  display: grid;
+  gap: 2px;
+  margin: 24px 0 auto;
+  padding-bottom: 8px;
+}
+
+.entry {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  padding: 4px 5px;
+  border-radius: 24px;
+  color: inherit;
+  font-size: 15px;
+  font-weight: 500;
+  text-decoration: none;
+
+  &[aria-current] {
+    background: white;
+    color: var(--cs-end);
+    font-weight: 600;
+
+    & .disc {
+      background: var(--cs-gradient);
+      color: white;
+    }
+  }
+}
+
+.disc {
+  display: grid;
+  flex: none;
+  place-items: center;
+  width: 36px;
+  height: 36px;
+  border-radius: 50%;
+}
+
+.entry:not([aria-current]):hover,
+button.disc:hover {
+  background: rgb(0 0 0 / 14%);
+}
+
+@media (width < 1100px) {
+  .shell {
+    grid-template-columns: 70px minmax(0, 1fr);
+  }
+
+  .content {
+    padding: 24px 16px;
+  }
+
+  .bar {
+    padding-inline: 12px;
+  }
+
+  .words {
+    position: absolute;
+    width: 1px;
+    clip-path: inset(50%);
+  }
+
+  .account {
+    flex-direction: column;
+    padding-left: 0;
+  }
+}

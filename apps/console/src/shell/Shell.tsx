@@ -1,0 +1,31 @@
+import { useQuery } from '@tanstack/react-query';
+import { Outlet, ScrollRestoration } from 'react-router';
+import { MeContext, sessionQuery } from '../session/me';
+import { NoAccess } from '../session/NoAccess';
+import { SignIn } from '../session/SignIn';
+import { ErrorState } from '../ui/states';
+import { mayOpen, REPORT_READERS } from './page';
+import classes from './Shell.module.css';
+import { SideBar } from './SideBar';
+
+export function Shell() {
+  const { data: me, error, refetch } = useQuery(sessionQuery);
+  if (me === undefined) return error && <ErrorState error={error} onRetry={refetch} />;
+  if (me === null) return <SignIn />;
+
+  return (
+    <MeContext value={me}>
+      {mayOpen(me, { roles: REPORT_READERS }) ? (
+        <div className={classes.shell}>
+          <SideBar />
+          <main id="content" className={classes.content}>
+            <Outlet />
+          </main>
+          <ScrollRestoration />
+        </div>
+      ) : (
+        <NoAccess />
+      )}
+    </MeContext>
+  );
+}

@@ -1,0 +1,73 @@
+import { ROLE_NAMES } from '@countersign/core';
+import { Tooltip, UnstyledButton, useComputedColorScheme, useMantineColorScheme } from '@mantine/core';
+import { mdiCellphone, mdiLogout, mdiWeatherNight, mdiWhiteBalanceSunny } from '@mdi/js';
+import { NavLink } from 'react-router';
+import { useMe } from '../session/me';
+import { useSignOut } from '../session/useSignOut';
+import { Icon } from '../ui/Icon';
+import { Logo } from '../ui/Logo';
+import { Avatar } from '../ui/Person';
+import { mayOpen } from './page';
+import { PAGES } from './pages';
+import classes from './Shell.module.css';
+
+function Entry({ icon, label }: { icon: string; label: string }) {
+  return (
+    <>
+      <span className={classes.disc} title={label}>
+        <Icon path={icon} size={20} />
+      </span>
+      <span className={classes.words}>{label}</span>
+    </>
+  );
+}
+
+export function SideBar() {
+  const me = useMe();
+  const signOut = useSignOut();
+  const { toggleColorScheme } = useMantineColorScheme();
+  const dark = useComputedColorScheme() === 'dark';
+  const pages = PAGES.filter((page) => page.order !== undefined && mayOpen(me, page)).sort(
+    (one, other) => Number(one.order) - Number(other.order),
+  );
+
+  return (
+    <header className={classes.bar}>
+      <a href="#content" className={classes.skip}>
+        Skip to the page
+      </a>
+      <div className={classes.brand}>
+        <Logo size={36} />
+        <div className={classes.words}>
+          <b>Countersign</b>
+          <small>{me.company.name}</small>
+        </div>
+      </div>
+      <nav aria-label="Console" className={classes.pages}>
+        {pages.map(({ path, icon, label }) => (
+          <NavLink key={path} to={path} end={path === '/'} className={classes.entry}>
+            <Entry icon={icon} label={label} />
+          </NavLink>
+        ))}
+      </nav>
+      <a href="/app/" className={classes.entry}>
+        <Entry icon={mdiCellphone} label="Open the app" />
+      </a>
+      <UnstyledButton className={classes.entry} onClick={toggleColorScheme}>
+        <Entry icon={dark ? mdiWhiteBalanceSunny : mdiWeatherNight} label={dark ? 'Light theme' : 'Dark theme'} />
+      </UnstyledButton>
+      <div className={classes.account}>
+        <Avatar name={me.name} size={36} />
+        <div className={classes.words}>
+          <b>{me.name}</b>
+          <small>{ROLE_NAMES[me.roles.at(-1) ?? 'requester']}</small>
+        </div>
+        <Tooltip label="Sign out">
+          <UnstyledButton aria-label="Sign out" className={classes.disc} onClick={signOut.run}>
+            <Icon path={mdiLogout} size={22} />
+          </UnstyledButton>
+        </Tooltip>
+      </div>
+    </header>
+  );
+}

@@ -1,0 +1,31 @@
+import { createBrowserRouter } from 'react-router';
+import { finishSignIn } from '../session/hand-off';
+import { SignIn } from '../session/SignIn';
+import { Crashed, Guarded, NotFound } from './Guarded';
+import { PAGES } from './pages';
+import { Shell } from './Shell';
+
+export const router = createBrowserRouter(
+  [
+    {
+      path: '/signed-in',
+      loader: finishSignIn,
+      element: null,
+      hydrateFallbackElement: <div />,
+      errorElement: <SignIn failed />,
+    },
+    {
+      element: <Shell />,
+      errorElement: <Crashed />,
+      children: [
+        ...PAGES.map((page) => ({
+          path: page.path,
+          element: <Guarded key={page.path} page={page} />,
+          errorElement: <Crashed />,
+        })),
+        { path: '*', element: <NotFound /> },
+      ],
+    },
+  ],
+  { basename: import.meta.env.BASE_URL },
+);

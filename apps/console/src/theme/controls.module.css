@@ -1,0 +1,81 @@
+.button {
+  font-weight: 600;
+
+  &[data-size='sm'] {
+    --button-height-sm: 40px;
+  }
+
+  &[data-size='xs'] {
+    --button-height-xs: 32px;
+    font-size: 13px;
+  }
+
+  &[data-variant='filled']:not(:disabled) {
+    box-shadow: var(--cs-bar-shadow);
+  }
+}
+
+.buttonSection {
+  &[data-position='left'] {
+    margin-inline-end: 6px;
+  }
+
+  &[data-position='right'] {
+    margin-inline-start: 4px;
+  }
+}
+
+.inputWrapper {
+  --input-height-sm: 40px;
+  --input-padding: 16px;
+  --input-bg: var(--cs-field);
+  --input-bd: var(--cs-line);
+  --input-bd-focus: var(--cs-ink);
+  --input-section-color: var(--cs-muted);
+
+  &[data-error] {
+    --input-bd: var(--cs-red-text);
+    --input-bd-focus: var(--cs-red-text);
+    --input-color: var(--cs-text);
+  }
+}
+
+.input {
+  &:focus,
+  &:focus-within,
+  &[data-error] {
+    box-shadow: inset 0 0 0 1px var(--input-bd-focus);
+    background: var(--cs-card);
+  }
+}
+
+.label {
+  margin: 0 4px 4px;
+  font-size: 13px;
+  font-weight: 600;
+}
+
+.note {
+  margin: 6px 4px 0;
+  font-size: 12px;
+  line-height: 16px;
+}
+
+.checkbox:not(:checked, [data-indeterminate]) {
+  border: 2px solid var(--cs-outline);
+  background: transparent;
+}
+
+.dialogTitle {
+  font-size: 19px;
+  line-height: 25px;
+  font-weight: 700;
+  overflow-wrap: anywhere;
+}
+
+.dropdown {
+  border-color: var(--cs-line);
+  border-radius: 12px;
+  background: var(--cs-card);
+  box-shadow: var(--cs-bar-shadow);
+}

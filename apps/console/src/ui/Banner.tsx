@@ -1,0 +1,31 @@
+import { Box, Group } from '@mantine/core';
+import { mdiAlertCircleOutline, mdiAlertOutline, mdiCheckCircleOutline, mdiInformationOutline } from '@mdi/js';
+import type { ReactNode } from 'react';
+import { Icon } from './Icon';
+import { toned } from './tones';
+
+const ICONS = {
+  ink: mdiInformationOutline,
+  green: mdiCheckCircleOutline,
+  amber: mdiAlertOutline,
+  red: mdiAlertCircleOutline,
+};
+
+interface Props {
+  tone?: keyof typeof ICONS;
+  action?: ReactNode;
+  children: ReactNode;
+}
+
+export function Banner({ tone = 'ink', action, children }: Props) {
+  const role = tone === 'red' || tone === 'amber' ? 'alert' : 'status';
+  return (
+    <Group role={role} gap={8} wrap="nowrap" px={12} py={10} bdrs="md" fz={13} {...toned(tone)}>
+      <Icon path={ICONS[tone]} size={20} />
+      <Box flex={1} style={{ overflowWrap: 'anywhere' }}>
+        {children}
+      </Box>
+      {action}
+    </Group>
+  );
+}

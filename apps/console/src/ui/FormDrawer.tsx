@@ -1,0 +1,73 @@
+import { ActionIcon, Box, Button, Drawer, Group, Text } from '@mantine/core';
+import { useModals } from '@mantine/modals';
+import { mdiCheck, mdiClose } from '@mdi/js';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Banner } from './Banner';
+import classes from './FormDrawer.module.css';
+import { Icon } from './Icon';
+import { confirmDiscard, useLeaveGuard } from './useLeaveGuard';
+import type { FormState } from './useSavingForm';
+
+interface Props {
+  title: string;
+  subtitle?: ReactNode;
+  /** An `<Avatar>` or an `<IconDisc>`. */
+  picture?: ReactNode;
+  /** From `useSavingForm`. */
+  form: FormState;
+  submitLabel: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Open for as long as it is rendered. */
+export function FormDrawer({ title, subtitle, picture, form, submitLabel, onClose, children }: Props) {
+  const asking = useModals().modals.length > 0;
+  const [opener] = useState(document.activeElement);
+  useLeaveGuard(form.dirty);
+  useEffect(
+    () => () => {
+      if (opener instanceof HTMLElement) opener.focus({ preventScroll: true });
+    },
+    [opener],
+  );
+
+  function close() {
+    if (form.dirty) void confirmDiscard().then((yes) => yes && onClose());
+    else onClose();
+  }
+
+  return (
+    <Drawer.Root opened position="right" size={420} onClose={close} closeOnEscape={!asking} returnFocus={false}>
+      <Drawer.Overlay className={classes.overlay} backgroundOpacity={0.5} />
+      <Drawer.Content classNames={{ content: classes.sheet }}>
+        <form className={classes.form} noValidate onSubmit={form.submit}>
+          <Group gap={12} wrap="nowrap">
+            {picture}
+            <Box flex={1} style={{ overflowWrap: 'anywhere' }}>
+              <Drawer.Title fz="xl" fw={700} lh={1.3}>
+                {title}
+              </Drawer.Title>
+              <Text fz={13} c="dimmed">
+                {subtitle}
+              </Text>
+            </Box>
+            <ActionIcon size={40} aria-label="Close" onClick={close}>
+              <Icon path={mdiClose} size={20} />
+            </ActionIcon>
+          </Group>
+          {form.problem && <Banner tone={form.problem.tone}>{form.problem.message}</Banner>}
+          <div className={classes.fields}>{children}</div>
+          <Group grow gap={8}>
+            <Button variant="default" onClick={close}>
+              Cancel
+            </Button>
+            <Button type="submit" loading={form.busy} leftSection={<Icon path={mdiCheck} />}>
+              {submitLabel}
+            </Button>
+          </Group>
+        </form>
+      </Drawer.Content>
+    </Drawer.Root>
+  );
+}

@@ -1,0 +1,120 @@
+import { CURRENCIES, readTypedNumber, toTypedNumber } from '@countersign/core';
+import { Autocomplete, Select, Textarea, TextInput, type ComboboxItem } from '@mantine/core';
+import { mdiChevronDown } from '@mdi/js';
+import { useState, type ReactNode } from 'react';
+import { get, useController, type Control, type FieldValues, type Path } from 'react-hook-form';
+import { DECIMAL_SEPARATOR } from './format';
+import { Icon } from './Icon';
+
+interface FieldProps<Values extends FieldValues, Input> {
+  control: Control<Values, unknown, Input>;
+  name: Path<Values>;
+  label: string;
+  description?: ReactNode;
+  placeholder?: string;
+  disabled?: boolean;
+  /** Takes the focus when its drawer opens. */
+  first?: boolean;
+}
+
+const chevron = {
+  rightSection: <Icon path={mdiChevronDown} size={20} colour="var(--cs-ink)" />,
+  rightSectionPointerEvents: 'none',
+} as const;
+
+const asText = (value: unknown) => (typeof value === 'string' || typeof value === 'number' ? String(value) : '');
+
+function useField<Values extends FieldValues, Input>({
+  control,
+  name,
+  description,
+  first,
+  ...shown
+}: FieldProps<Values, Input>) {
+  const { field, fieldState, formState } = useController({ control, name });
+  const stored = asText(get(formState.defaultValues, name));
+  const [storedAtFirst] = useState(stored);
+  const value = asText(field.value);
+  const contested = stored !== storedAtFirst && stored !== value;
+  return {
+    ...field,
+    ...shown,
+    value,
+    error: fieldState.error?.message,
+    description: contested ? `Someone else changed this to “${stored}”.` : description,
+    'data-autofocus': first,
+    autoComplete: 'off',
+  };
+}
+
+export function TextField<Values extends FieldValues, Input>({
+  type,
+  ...props
+}: FieldProps<Values, Input> & { type?: 'email' | 'tel' | 'date' }) {
+  return <TextInput {...useField(props)} type={type} />;
+}
+
+export function ParagraphField<Values extends FieldValues, Input>(props: FieldProps<Values, Input>) {
+  return <Textarea {...useField(props)} rows={4} />;
+}
+
+/** Free text, with the usual answers on offer. */
+export function SuggestingField<Values extends FieldValues, Input>({
+  suggestions,
+  ...props
+}: FieldProps<Values, Input> & { suggestions: string[] }) {
+  return <Autocomplete {...useField(props)} {...(suggestions.length > 0 && chevron)} data={suggestions} limit={50} />;
+}
+
+/** Typed as the person's locale has it. The form holds a plain decimal, or the text itself if that is no number. */
+export function NumberField<Values extends FieldValues, Input>({
+  unit,
+  whenEmpty = '',
+  ...props
+}: FieldProps<Values, Input> & { unit?: string; whenEmpty?: '' | null }) {
+  const field = useField(props);
+  const [typed, setTyped] = useState('');
+  const read = (text: string) => readTypedNumber(text, DECIMAL_SEPARATOR) ?? text.trim();
+  return (
+    <TextInput
+      {...field}
+      inputMode="decimal"
+      rightSection={unit}
+      rightSectionWidth={unit && 56}
+      rightSectionPointerEvents="none"
+      value={read(typed) === field.value ? typed : toTypedNumber(field.value, DECIMAL_SEPARATOR)}
+      onChange={({ target }) => {
+        setTyped(target.value);
+        field.onChange(read(target.value) || whenEmpty);
+      }}
+    />
+  );
+}
+
+interface Choices {
+  options: readonly { value: string | number; label: string }[];
+  searchable?: boolean;
+}
+
+export function SelectField<Values extends FieldValues, Input>({
+  options,
+  searchable,
+  ...props
+}: FieldProps<Values, Input> & Choices) {
+  const field = useField(props);
+  return (
+    <Select
+      {...field}
+      {...chevron}
+      data={options.map(({ value, label }): ComboboxItem => ({ value: String(value), label }))}
+      searchable={searchable}
+      selectFirstOptionOnChange={searchable}
+      allowDeselect={false}
+      nothingFoundMessage="Nothing matches"
+      onFocus={({ target }) => searchable && target.select()}
+      onChange={(chosen) => field.onChange(options.find(({ value }) => String(value) === chosen)?.value)}
+    />
+  );
+}
+
+export const CURRENCY_OPTIONS = CURRENCIES.map(({ code, name }) => ({ value: code, label: `${code} · ${name}` }));

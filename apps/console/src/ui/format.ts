@@ -1,0 +1,31 @@
+import {
+  formatAmount,
+  formatNumber,
+  type Amount,
+  type Day,
+  type Decimal,
+  type DecimalSeparator,
+} from '@countersign/core';
+
+const LOCALE = new Intl.NumberFormat().resolvedOptions().locale;
+
+export const DECIMAL_SEPARATOR: DecimalSeparator = formatNumber('1.5', LOCALE).includes(',') ? ',' : '.';
+
+/** Stands in an empty cell. */
+export const NOTHING = '–';
+
+export const formatMoney = (amount: Amount) => formatAmount(amount, LOCALE);
+
+export const formatDecimal = (value: Decimal | number) => formatNumber(String(value), LOCALE);
+
+/** "1 request", "1,200 requests". */
+export const formatCount = (count: number, one: string, many = `${one}s`) =>
+  `${formatDecimal(count)} ${count === 1 ? one : many}`;
+
+const days = new Intl.DateTimeFormat(LOCALE, { dateStyle: 'medium', timeZone: 'UTC' });
+
+export const formatDay = (day: Day) => days.format(Date.parse(day));
+
+/** Give it the company's time zone, so that everyone reads the same time. */
+export const formatMoment = (timestamp: string, timeZone: string) =>
+  new Date(timestamp).toLocaleString(LOCALE, { dateStyle: 'medium', timeStyle: 'short', timeZone });

@@ -1,0 +1,61 @@
+import type { Page, PageQuery } from '@countersign/core';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useLocation } from 'react-router';
+import { z } from 'zod';
+import { useUrlParams } from './useUrlParams';
+
+const View = z.object({
+  page: z.coerce.number().int().min(1).default(1),
+  sort: z.string().optional(),
+  order: z.enum(['asc', 'desc']).default('asc'),
+});
+
+/** The cursors of the pages between the first and this one. They live in the browser's history entry. */
+const Trail = z.array(z.string()).catch([]);
+
+interface Source<Query, Reply> {
+  /** Names the list in the cache. */
+  name: string;
+  schema: z.ZodType<Query>;
+  /** As they would stand in the address, such as `{ active: 'true', sort: 'name' }`. */
+  defaults?: Record<string, string>;
+  fetch: (query: Query) => Promise<Reply>;
+}
+
+export type PagedList<Query extends PageQuery, Reply extends Page<unknown>> = ReturnType<
+  typeof usePagedList<Query, Reply>
+>;
+
+/** A list that the server searches, sorts (`sort`, `order`) and pages, with all of that kept in the address. */
+export function usePagedList<Query extends PageQuery, Reply extends Page<unknown>>({
+  name,
+  schema,
+  defaults,
+  fetch,
+}: Source<Query, Reply>) {
+  const { params, set } = useUrlParams(schema, defaults);
+  const { page, sort, order } = useUrlParams(View, defaults).params;
+  const trail = Trail.parse(useLocation().state);
+  const query = useQuery({ queryKey: [name, params], queryFn: () => fetch(params), placeholderData: keepPreviousData });
+  const nextCursor = query.isPlaceholderData ? null : query.data?.nextCursor;
+
+  return {
+    params,
+    set,
+    query,
+    sorting: {
+      sort,
+      order,
+      sortBy: (key: string) => set({ sort: key, order: key === sort && order === 'asc' ? 'desc' : 'asc' }),
+    },
+    paging: {
+      skipped: (page - 1) * params.limit,
+      hasPrevious: params.cursor !== undefined,
+      hasNext: Boolean(query.data?.nextCursor),
+      previous: () => set({ cursor: trail.at(-1), page: trail.length > 0 ? page - 1 : undefined }, trail.slice(0, -1)),
+      next: () => {
+        if (nextCursor) set({ cursor: nextCursor, page: page + 1 }, params.cursor ? [...trail, params.cursor] : []);
+      },
+    },
+  };
+}
