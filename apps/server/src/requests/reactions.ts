@@ -1,5 +1,7 @@
 import { assign, openTasks } from '@countersign/core';
+import { storeFigures } from '../budgets/figures';
 import { notify } from '../notifications/notify';
+import { recordStageStay } from '../reports/stage-stays';
 import type { Services } from '../services';
 import { scoreSupplier } from '../suppliers/scoring';
 import { recordRouting } from './routings';
@@ -7,7 +9,17 @@ import type { Reaction, Saved } from './saved';
 import { storeTasks } from './task-store';
 import { appendToTimeline, recordDecision } from './timeline';
 
-const REACTIONS: Reaction[] = [appendToTimeline, recordDecision, storeTasks, recordRouting, scoreSupplier, notify];
+// The figures come last: a cost centre's running total stays locked from then until the commit.
+const REACTIONS: Reaction[] = [
+  appendToTimeline,
+  recordDecision,
+  storeTasks,
+  recordRouting,
+  scoreSupplier,
+  notify,
+  recordStageStay,
+  storeFigures,
+];
 
 /** Does everything that follows from a change to a purchase. */
 export async function react(services: Services, change: Omit<Saved, 'tasks' | 'after'>): Promise<void> {

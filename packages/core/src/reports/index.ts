@@ -1,1 +1,7 @@
-export {};
+export * from './budget';
+export * from './figures';
+export * from './month-end';
+export * from './periods';
+export * from './queries';
+export * from './rules';
+export * from './views';

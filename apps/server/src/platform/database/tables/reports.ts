@@ -1,1 +1,39 @@
-export type ReportTables = object;
+import type {
+  BalanceSpell,
+  BudgetUse,
+  CompanyFigures,
+  Day,
+  Instant,
+  Month,
+  RatedFigures,
+  Stage,
+} from '@countersign/core';
+import type { OfRequest } from './columns';
+
+export interface ReportTables {
+  /** One row for each request. */
+  figures: RatedFigures &
+    CompanyFigures & {
+      requestSeq: number;
+      /** A code and not an id, so that a cost centre which is listed later finds what was typed before. */
+      costCentreKey: string;
+      supplierId: string | null;
+      submittedOn: Day;
+      approvedOn: Day | null;
+      /** Tenths of a day from submitting to final approval. */
+      approvalTenths: number | null;
+      dueOn: Day | null;
+      /** The day of the delivery that completed it. */
+      deliveredOn: Day | null;
+      /** The day on which the finance step ended. */
+      settledOn: Day | null;
+    };
+  /** Running sums of `figures`. They go by month, so they hold whenever the financial year starts. */
+  budgetTotals: BudgetUse & { costCentreKey: string; month: Month };
+  /** Each time that a request left a stage, with the tenths of a day that it had been there. */
+  stageStays: { requestSeq: number; version: number; stage: Stage; leftAt: Instant; leftOn: Day; tenths: number };
+  balanceSpells: BalanceSpell & { requestSeq: number };
+  /** `position` is the invoice's, and `follows` that of the one which a payment covers just before it. */
+  openInvoices: OfRequest & { follows: number | null; outstanding: number };
+  manualReminders: { requestSeq: number; remindedAt: Instant };
+}

@@ -1,0 +1,113 @@
+import {
+  addDays,
+  balanceSpells,
+  caseless,
+  companyFigures,
+  findSelectedOffer,
+  isApproved,
+  ownFigures,
+  selectedOffer,
+  standing,
+  tenthsOfDays,
+  totalOf,
+  uncoveredInvoices,
+  type TimelineKind,
+} from '@countersign/core';
+import type { Database } from '../platform/database/database';
+import type { Row } from '../platform/database/tables';
+import type { Reaction, Saved } from '../requests/saved';
+import { moveTotals } from './totals';
+
+type Figures = Row<'figures'>;
+
+const CHANGES_NO_FIGURE = new Set<TimelineKind>([
+  'pre_approved',
+  'offer_added',
+  'offer_corrected',
+  'offer_extended',
+  'offer_shortlisted',
+  'offer_unshortlisted',
+  'offer_declined',
+  'offer_reinstated',
+  'overrun_accepted',
+  'evaluated',
+  'file_attached',
+  'file_deleted',
+]);
+
+/** What final approval fixes for good. */
+function approvalOf({ purchase, facts }: Saved, stored: Figures | undefined) {
+  if (stored?.approvedOn) {
+    const { approvedOn, approvalTenths, dueOn, rate, estimateRate } = stored;
+    return { approvedOn, approvalTenths, dueOn, rate, estimateRate };
+  }
+  if (!isApproved(purchase))
+    return { approvedOn: null, approvalTenths: null, dueOn: null, rate: null, estimateRate: null };
+  const { amount, leadTimeDays } = selectedOffer(purchase);
+  return {
+    approvedOn: facts.today,
+    approvalTenths: tenthsOfDays(facts.now - purchase.createdAt),
+    dueOn: addDays(facts.today, leadTimeDays),
+    rate: facts.rates[amount.currency] ?? null,
+    estimateRate: facts.rates[purchase.estimatedTotal.currency] ?? null,
+  };
+}
+
+function figuresOf(saved: Saved, stored: Figures | undefined): Figures {
+  const { seq, purchase, facts } = saved;
+  const figures = {
+    requestSeq: seq,
+    costCentreKey: caseless(purchase.costCentre),
+    supplierId: findSelectedOffer(purchase)?.supplierId ?? null,
+    submittedOn: stored?.submittedOn ?? facts.today,
+    deliveredOn: standing(purchase.deliveries).find(({ status }) => status === 'complete')?.deliveredOn ?? null,
+    settledOn: stored?.settledOn ?? (purchase.stage === 'evaluation' ? facts.today : null),
+    currency: totalOf(purchase).currency,
+    estimateCurrency: purchase.estimatedTotal.currency,
+    ownEstimate: purchase.estimatedTotal.minor,
+    ...approvalOf(saved, stored),
+    ...ownFigures(purchase),
+  };
+  return { ...figures, ...companyFigures(figures, facts.currency) };
+}
+
+async function storeBalances(db: Database, { seq, purchase, facts }: Saved, { settledOn }: Figures): Promise<void> {
+  const spells = balanceSpells(purchase, facts.timeZone, settledOn).map((spell) => ({ ...spell, requestSeq: seq }));
+  await db.query.deleteFrom('balanceSpells').where('requestSeq', '=', seq).execute();
+  if (spells.length > 0) await db.query.insertInto('balanceSpells').values(spells).execute();
+  if (purchase.invoices.length === 0) return;
+
+  const open = uncoveredInvoices(purchase)
+    .map(({ invoice, outstanding }) => ({
+      position: purchase.invoices.indexOf(invoice),
+      outstanding: outstanding.minor,
+    }))
+    .map((invoice, index, all) => ({ ...invoice, requestSeq: seq, follows: all[index - 1]?.position ?? null }));
+  await db.query.deleteFrom('openInvoices').where('requestSeq', '=', seq).execute();
+  if (open.length > 0) await db.query.insertInto('openInvoices').values(open).execute();
+}
+
+/** Keeps what budgets and reports add up, so that neither has to load a purchase. */
+export const storeFigures: Reaction = async ({ db }, saved) => {
+  const { seq, event, facts } = saved;
+  if (!event || CHANGES_NO_FIGURE.has(event.kind)) return;
+
+  if (event.kind === 'submitted') {
+    const figures = figuresOf(saved, undefined);
+    await db.query.insertInto('figures').values(figures).execute();
+    return moveTotals(db, facts.currency, { before: [], after: [figures] });
+  }
+
+  const stored = await db.query
+    .selectFrom('figures')
+    .selectAll()
+    .where('requestSeq', '=', seq)
+    .executeTakeFirstOrThrow();
+  const figures = figuresOf(saved, stored);
+  const former: Record<string, unknown> = stored;
+  const changes = Object.entries(figures).filter(([column, value]) => value !== former[column]);
+  if (changes.length > 0)
+    await db.query.updateTable('figures').set(Object.fromEntries(changes)).where('requestSeq', '=', seq).execute();
+  if (stored.approvedOn) await storeBalances(db, saved, figures);
+  await moveTotals(db, facts.currency, { before: [stored], after: [figures] });
+};

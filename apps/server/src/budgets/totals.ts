@@ -1,0 +1,87 @@
+import { budgetStanding, caseless, financialYear, monthOf, type Budget } from '@countersign/core';
+import { sql } from 'kysely';
+import type { Standing } from '../company/standing';
+import type { Database } from '../platform/database/database';
+import type { Row } from '../platform/database/tables';
+
+type Figures = Row<'figures'>;
+type Total = Row<'budgetTotals'>;
+
+/** Stands for the month of requests that have no final approval yet. */
+const UNDECIDED = '';
+const ROWS_PER_STATEMENT = 500;
+
+function shareOf(figures: Figures, companyCurrency: string): Total {
+  return {
+    costCentreKey: figures.costCentreKey,
+    month: figures.approvedOn ? monthOf(figures.approvedOn) : UNDECIDED,
+    currency: figures.rate === null ? figures.currency : companyCurrency,
+    spent: figures.spent ?? figures.ownSpent,
+    committed: figures.committed ?? figures.ownCommitted,
+    pending: figures.ownPending,
+  };
+}
+
+interface Move {
+  before: readonly Figures[];
+  after: readonly Figures[];
+}
+
+/** In the order of their keys, so that two writes never hold a row that the other waits for. */
+function differences({ before, after }: Move, companyCurrency: string): Total[] {
+  const sums = new Map<string, Total>();
+  function add(figures: Figures, sign: 1 | -1) {
+    const share = shareOf(figures, companyCurrency);
+    const key = `${share.month} ${share.currency} ${share.costCentreKey}`;
+    const total = sums.get(key) ?? { ...share, spent: 0, committed: 0, pending: 0 };
+    total.spent += sign * share.spent;
+    total.committed += sign * share.committed;
+    total.pending += sign * share.pending;
+    sums.set(key, total);
+  }
+  for (const figures of before) add(figures, -1);
+  for (const figures of after) add(figures, 1);
+  return [...sums]
+    .sort(([a], [b]) => (a < b ? -1 : 1))
+    .map(([, total]) => total)
+    .filter(({ spent, committed, pending }) => spent !== 0 || committed !== 0 || pending !== 0);
+}
+
+/** Takes purchases' former figures out of the running totals and puts their new ones in. */
+export async function moveTotals(db: Database, companyCurrency: string, move: Move): Promise<void> {
+  const rows = differences(move, companyCurrency);
+  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
+    await db.query
+      .insertInto('budgetTotals')
+      .values(rows.slice(start, start + ROWS_PER_STATEMENT))
+      .onConflict((conflict) =>
+        conflict.columns(['costCentreKey', 'month', 'currency']).doUpdateSet({
+          spent: sql`"budgetTotals".spent + excluded.spent`,
+          committed: sql`"budgetTotals".committed + excluded.committed`,
+          pending: sql`"budgetTotals".pending + excluded.pending`,
+        }),
+      )
+      .execute();
+  }
+}
+
+/** One cost centre's budget in a financial year, by default the current one. It reads a dozen rows or so. */
+export async function budgetOf(db: Database, company: Standing, costCentre: string, inYear?: number): Promise<Budget> {
+  const { year, current, from, to } = financialYear(company, inYear);
+  const key = caseless(costCentre);
+  const budget = await db.query
+    .selectFrom('costCentres')
+    .innerJoin('budgets', 'costCentreId', 'id')
+    .select('amount')
+    .where('codeKey', '=', key)
+    .where('year', '=', year)
+    .executeTakeFirst();
+  const totals = await db.query
+    .selectFrom('budgetTotals')
+    .select(['month', 'currency', 'spent', 'committed', 'pending'])
+    .where('costCentreKey', '=', key)
+    .where((eb) => eb.between('month', monthOf(from), monthOf(to)).or('month', '=', UNDECIDED))
+    .execute();
+  const uses = totals.filter(({ month }) => current || month !== UNDECIDED);
+  return budgetStanding(budget?.amount ?? null, uses, company);
+}

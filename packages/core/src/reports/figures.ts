@@ -1,0 +1,73 @@
+import { daysBetween, type Day } from '../calendar';
+import { convert } from '../money/exchange';
+import { money, subtract, sum, toBig, type Decimal, type Money } from '../money/money';
+import { ledgerOf } from '../purchase/ledger';
+import { findSelectedOffer, isApproved, selectedOffer, standing, type Purchase } from '../purchase/purchase';
+
+/** What a purchase means to a budget: minor units of its total's currency, without the tax that comes back. */
+export interface OwnFigures {
+  ownPending: number;
+  ownApproved: number;
+  ownSpent: number;
+  ownCommitted: number;
+}
+
+function netOf({ amount, recoverableTax }: { amount: Money; recoverableTax: Money | null }): Money {
+  return recoverableTax ? subtract(amount, recoverableTax) : amount;
+}
+
+export function ownFigures(purchase: Purchase): OwnFigures {
+  if (!isApproved(purchase)) {
+    const selected = findSelectedOffer(purchase);
+    const { minor } = selected ? netOf(selected) : purchase.estimatedTotal;
+    return { ownPending: purchase.status === 'pending' ? minor : 0, ownApproved: 0, ownSpent: 0, ownCommitted: 0 };
+  }
+
+  const offer = selectedOffer(purchase);
+  const ledger = ledgerOf(purchase);
+  const approved = netOf(offer);
+  const invoiced = sum(standing(purchase.invoices).map(netOf), approved.currency);
+  // Money can be out while no invoice stands. Then only the offer says how much of it is tax.
+  const [net, whole] = ledger.invoiced.minor > 0 ? [invoiced, ledger.invoiced] : [approved, offer.amount];
+  const spent = money(toBig(ledger.paid).times(net.minor).div(whole.minor), approved.currency).minor;
+
+  const pastFinance = purchase.stage === 'evaluation' || purchase.stage === 'done';
+  const cost = pastFinance ? invoiced.minor : Math.max(approved.minor, invoiced.minor);
+  return { ownPending: 0, ownApproved: approved.minor, ownSpent: spent, ownCommitted: cost - spent };
+}
+
+/** The rates are those of the final approval, and null until there is one. */
+export interface RatedFigures extends OwnFigures {
+  currency: string;
+  rate: Decimal | null;
+  ownEstimate: number;
+  estimateCurrency: string;
+  estimateRate: Decimal | null;
+}
+
+export function atFixedRate(amount: Money, rate: Decimal | null, companyCurrency: string): number | null {
+  if (rate === null) return null;
+  return convert(amount, companyCurrency, { [companyCurrency]: '1', [amount.currency]: rate })?.minor ?? null;
+}
+
+/** In minor units of the company's currency. Null where the rate is missing. */
+export type CompanyFigures = Record<'approved' | 'spent' | 'committed' | 'estimate', number | null>;
+
+export function companyFigures(figures: RatedFigures, companyCurrency: string): CompanyFigures {
+  const { currency, rate, ownEstimate, estimateCurrency, estimateRate } = figures;
+  const converted = (minor: number) => atFixedRate({ minor, currency }, rate, companyCurrency);
+  const spent = converted(figures.ownSpent);
+  // Converted as one sum, so that rounding never lets a payment change what is left of a budget.
+  const cost = converted(figures.ownSpent + figures.ownCommitted);
+  return {
+    approved: converted(figures.ownApproved),
+    spent,
+    committed: cost === null || spent === null ? null : cost - spent,
+    estimate: atFixedRate({ minor: ownEstimate, currency: estimateCurrency }, estimateRate, companyCurrency),
+  };
+}
+
+/** Until the delivery is complete, lateness grows by the day. */
+export function daysLate({ dueOn, deliveredOn }: { dueOn: Day | null; deliveredOn: Day | null }, today: Day): number {
+  return dueOn === null ? 0 : Math.max(0, daysBetween(dueOn, deliveredOn ?? today));
+}

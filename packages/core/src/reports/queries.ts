@@ -1,0 +1,105 @@
+import { z } from 'zod';
+import { STAGES, STATUSES } from '../purchase/vocabulary';
+import { flagParameter, parameter, searchParameter, type PageQuery } from '../schemas/common';
+import * as field from '../schemas/fields';
+import { PaymentInput } from '../schemas/request-inputs';
+
+const YEARS = 'Use a year such as 2027';
+const day = parameter(field.day());
+const order = parameter(z.enum(['asc', 'desc']));
+
+/** A financial year goes by the calendar year in which it starts. */
+export const YearQuery = z.object({
+  year: parameter(z.coerce.number(YEARS).int(YEARS).min(2000, YEARS).max(2198, YEARS)),
+});
+export type YearQuery = z.infer<typeof YearQuery>;
+
+export const PeriodQuery = z
+  .object({ from: day, to: day })
+  .refine(({ from, to }) => !from || !to || from <= to, { path: ['to'], message: 'The period ends before it starts' });
+export type PeriodQuery = z.infer<typeof PeriodQuery>;
+
+export const SPEND_GROUPINGS = ['month', 'costCentre', 'department', 'supplier'] as const;
+export type SpendGrouping = (typeof SPEND_GROUPINGS)[number];
+
+export const SpendQuery = PeriodQuery.safeExtend({ by: parameter(z.enum(SPEND_GROUPINGS)) });
+export type SpendQuery = z.infer<typeof SpendQuery>;
+
+export const TIMED_STAGES = ['pre_approval', 'offer', 'final_approval', 'delivery', 'finance', 'evaluation'] as const;
+
+export const REQUEST_SORTS = [
+  'number',
+  'title',
+  'requester',
+  'costCentre',
+  'supplier',
+  'stage',
+  'total',
+  'approvedOn',
+  'dueOn',
+  'saving',
+] as const;
+export type RequestSort = (typeof REQUEST_SORTS)[number];
+
+export const RequestFilter = PeriodQuery.safeExtend({
+  /**
+   * Which day must lie between `from` and `to`: that of submitting, of final approval, or of leaving a stage.
+   * With `late`, any day on which the delivery was overdue.
+   */
+  dated: parameter(z.enum(['submitted', 'approved', ...TIMED_STAGES, 'late'])),
+  q: searchParameter,
+  status: parameter(z.enum([...STATUSES, 'open'])),
+  stage: parameter(z.enum(STAGES)),
+  costCentre: parameter(field.line(60)),
+  department: parameter(field.line(80)),
+  noDepartment: flagParameter,
+  supplierId: parameter(field.id()),
+  /** Only requests with an amount that waits for this currency's rate. */
+  unrated: parameter(field.currency),
+  sort: parameter(z.enum(REQUEST_SORTS)),
+  order,
+});
+export type RequestFilter = z.infer<typeof RequestFilter>;
+
+export const BALANCE_REPORTS = ['received-not-invoiced', 'invoiced-not-paid'] as const;
+export type BalanceReportName = (typeof BALANCE_REPORTS)[number];
+
+export const BalanceFilter = z.object({ asOf: day, supplierId: parameter(field.id()) });
+export type BalanceFilter = z.infer<typeof BalanceFilter>;
+
+export const OPEN_INVOICE_SORTS = ['dueDate', 'supplier', 'number'] as const;
+
+export const OpenInvoiceFilter = z.object({
+  q: searchParameter,
+  dueBy: day,
+  sort: parameter(z.enum(OPEN_INVOICE_SORTS)),
+  order,
+});
+export type OpenInvoiceFilter = z.infer<typeof OpenInvoiceFilter>;
+
+export type Paged<Filter> = Filter & PageQuery;
+
+export const MOST_RUN_PAYMENTS = 500;
+
+const RunPayment = z.object({
+  requestId: field.id(),
+  version: field.version,
+  invoiceIds: field.list(field.id(), 500, { missing: 'Name the invoices', tooMany: 'Name at most 500 invoices' }),
+  /** All that is outstanding on those invoices. */
+  amount: field.positive('Enter the amount'),
+});
+export type RunPayment = z.infer<typeof RunPayment>;
+
+export const PaymentRunInput = PaymentInput.omit({ amount: true }).extend({
+  payments: field
+    .list(RunPayment, MOST_RUN_PAYMENTS, {
+      missing: 'Tick the invoices that were paid',
+      tooMany: `One run can pay at most ${MOST_RUN_PAYMENTS} requests`,
+    })
+    .refine((payments) => payments.length > 0, 'Tick the invoices that were paid')
+    .refine(
+      (payments) => new Set(payments.map(({ requestId }) => requestId)).size === payments.length,
+      'Name each request once',
+    ),
+});
+export type PaymentRunInput = z.infer<typeof PaymentRunInput>;

@@ -1,0 +1,166 @@
+import { z } from 'zod';
+import { STAGES, STATUSES } from '../purchase/vocabulary';
+import { AmountSchema, Named, pageOf } from '../schemas/common';
+import { WaitingFor } from '../schemas/request-views';
+import { TIMED_STAGES } from './queries';
+
+// A bare decimal is in the company's currency.
+const decimal = z.string();
+const day = z.string();
+const count = z.number();
+const period = { from: day, to: day };
+const counted = <Item extends z.ZodType>(item: Item) => pageOf(item).extend({ total: count });
+
+const Use = z.object({ currency: z.string(), spent: decimal, committed: decimal, pending: decimal });
+
+export const Budget = Use.extend({
+  /** Null, like `left`, when no budget is set. */
+  amount: decimal.nullable(),
+  left: decimal.nullable(),
+  /** What is in none of the figures above, because its currency has no rate. */
+  unrated: z.array(Use),
+});
+export type Budget = z.infer<typeof Budget>;
+
+export const BudgetReport = z.object({
+  ...period,
+  year: z.number(),
+  total: Budget,
+  /** `name` is null for free text that matches no listed cost centre. */
+  items: z.array(Budget.extend({ code: z.string(), name: z.string().nullable() })),
+});
+export type BudgetReport = z.infer<typeof BudgetReport>;
+
+const Median = z.object({ days: z.number().nullable(), count });
+
+export const OverviewReport = z.object({
+  ...period,
+  year: z.number(),
+  /** The financial year of the first request. */
+  firstYear: z.number(),
+  budget: Budget,
+  openRequests: count,
+  waitingLong: count,
+  submittedToApproved: Median,
+});
+export type OverviewReport = z.infer<typeof OverviewReport>;
+
+/** `key` is a month, a code, a department or a supplier's id. */
+const group = { key: z.string(), name: z.string() };
+
+const Spend = z.object({ requests: count, spent: decimal, committed: decimal, total: decimal });
+
+export const SpendReport = z.object({
+  ...period,
+  total: Spend,
+  items: z.array(Spend.extend(group)),
+  unrated: z.array(AmountSchema),
+});
+export type SpendReport = z.infer<typeof SpendReport>;
+
+const Saving = z.object({ requests: count, estimate: decimal, approved: decimal, saving: decimal });
+
+export const SavingsReport = z.object({
+  ...period,
+  total: Saving,
+  items: z.array(Saving.extend(group)),
+  /** The approved amounts that cannot be compared with their estimates for want of a rate. */
+  unrated: z.array(AmountSchema),
+});
+export type SavingsReport = z.infer<typeof SavingsReport>;
+
+export const StageTimesReport = z.object({ ...period, items: z.array(Median.extend({ stage: z.enum(TIMED_STAGES) })) });
+export type StageTimesReport = z.infer<typeof StageTimesReport>;
+
+const RequestName = z.object({ id: z.string(), number: z.string(), title: z.string() });
+
+export const ReportedRequest = RequestName.extend({
+  requester: Named,
+  department: z.string(),
+  costCentre: z.string(),
+  supplier: Named.nullable(),
+  stage: z.enum(STAGES),
+  status: z.enum(STATUSES),
+  total: AmountSchema,
+  submittedOn: day,
+  neededBy: day,
+  approvedOn: day.nullable(),
+  dueOn: day.nullable(),
+  deliveredOn: day.nullable(),
+  daysLate: count,
+  estimate: decimal.nullable(),
+  approved: decimal.nullable(),
+  saving: decimal.nullable(),
+  spent: decimal.nullable(),
+  committed: decimal.nullable(),
+});
+export type ReportedRequest = z.infer<typeof ReportedRequest>;
+
+/** `spent` and `committed` are summed over all pages. */
+export const RequestsReport = counted(ReportedRequest).extend({ spent: decimal, committed: decimal });
+export type RequestsReport = z.infer<typeof RequestsReport>;
+
+export const WaitingRequest = ReportedRequest.extend({
+  waitingFor: WaitingFor,
+  daysWaiting: count,
+  /** Whether a reminder went out too recently for another. */
+  reminded: z.boolean(),
+});
+export type WaitingRequest = z.infer<typeof WaitingRequest>;
+
+export const WaitingReport = counted(WaitingRequest);
+export type WaitingReport = z.infer<typeof WaitingReport>;
+
+/** Nobody, when they were reminded a short while ago. */
+export const Reminded = z.object({ people: z.array(Named) });
+export type Reminded = z.infer<typeof Reminded>;
+
+const Lateness = z.object({ late: count, stillOpen: count });
+
+export const LateDeliveriesReport = z.object({ ...period, total: Lateness, items: z.array(Lateness.extend(group)) });
+export type LateDeliveriesReport = z.infer<typeof LateDeliveriesReport>;
+
+export const OpenBalance = ReportedRequest.extend({ balance: AmountSchema, converted: decimal.nullable() });
+export type OpenBalance = z.infer<typeof OpenBalance>;
+
+export const BalanceReport = counted(OpenBalance).extend({
+  asOf: day,
+  amount: decimal,
+  suppliers: z.array(z.object({ ...group, requests: count, amount: decimal })),
+  unrated: z.array(AmountSchema),
+});
+export type BalanceReport = z.infer<typeof BalanceReport>;
+
+export const AttentionReport = z.object({
+  /** The first few, oldest first. */
+  stuck: z.array(RequestName.extend({ reason: z.string() })),
+  stuckCount: count,
+  missingRates: z.array(z.object({ currency: z.string(), requests: count })),
+  oldRates: z.array(z.object({ currency: z.string(), updatedAt: z.string() })),
+  /** Only administrators are told. */
+  mailProblem: z.string().nullable(),
+});
+export type AttentionReport = z.infer<typeof AttentionReport>;
+
+export const OpenInvoice = z.object({
+  id: z.string(),
+  number: z.string(),
+  supplier: Named,
+  request: RequestName.extend({ version: z.number() }),
+  dueDate: day,
+  amount: AmountSchema,
+  outstanding: AmountSchema,
+  held: z.boolean(),
+  /** The open invoice of the same request that a payment covers just before this one. */
+  follows: z.object({ id: z.string(), number: z.string() }).nullable(),
+});
+export type OpenInvoice = z.infer<typeof OpenInvoice>;
+
+export const OpenInvoicesReport = counted(OpenInvoice).extend({ outstanding: z.array(AmountSchema) });
+export type OpenInvoicesReport = z.infer<typeof OpenInvoicesReport>;
+
+export const PaymentRunResult = z.object({
+  recorded: z.array(z.object({ requestId: z.string(), number: z.string(), amount: AmountSchema })),
+  refused: z.array(z.object({ requestId: z.string(), code: z.string(), detail: z.string() })),
+});
+export type PaymentRunResult = z.infer<typeof PaymentRunResult>;
