@@ -1,1 +1,38 @@
-export const REPORT_JOBS = {};
+import { budgetReport } from '../budgets/report';
+import { attentionReport } from './attention';
+import { balanceReport, describeBalances, findBalances } from './balances';
+import { bookedInvoices, bookedPayments, findBooked } from './books';
+import { lateDeliveriesReport } from './late-deliveries';
+import { describeOpenInvoices, findOpenInvoices, openInvoicesReport } from './open-invoices';
+import { overviewReport } from './overview';
+import { describeRequests, findRequests, requestsReport } from './request-list';
+import { savingsReport, spendReport } from './spend';
+import { stageTimesReport } from './stage-times';
+import { describeWaiting, findWaiting, waitingReport } from './waiting';
+
+export const REPORT_JOBS = {
+  attentionReport,
+  balanceReport,
+  budgetReport,
+  lateDeliveriesReport,
+  openInvoicesReport,
+  overviewReport,
+  requestsReport,
+  savingsReport,
+  spendReport,
+  stageTimesReport,
+  waitingReport,
+
+  // An export finds its rows' keys once, then fetches the rows a batch at a time.
+  findBalances,
+  describeBalances,
+  findBooked,
+  bookedInvoices,
+  bookedPayments,
+  findOpenInvoices,
+  describeOpenInvoices,
+  findRequests,
+  describeRequests,
+  findWaiting,
+  describeWaiting,
+};

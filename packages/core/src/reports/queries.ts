@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { STAGES, STATUSES } from '../purchase/vocabulary';
-import { flagParameter, parameter, searchParameter, type PageQuery } from '../schemas/common';
+import { flagParameter, PageQuery, parameter, searchParameter } from '../schemas/common';
 import * as field from '../schemas/fields';
 import { PaymentInput } from '../schemas/request-inputs';
 
@@ -77,7 +77,13 @@ export const OpenInvoiceFilter = z.object({
 });
 export type OpenInvoiceFilter = z.infer<typeof OpenInvoiceFilter>;
 
+export const PagedRequests = RequestFilter.safeExtend(PageQuery.shape);
+export const PagedBalances = BalanceFilter.extend(PageQuery.shape);
+export const PagedOpenInvoices = OpenInvoiceFilter.extend(PageQuery.shape);
 export type Paged<Filter> = Filter & PageQuery;
+
+/** A report names this many suppliers, departments or cost centres at most. Its totals and its export cover all. */
+export const MOST_GROUPS = 100;
 
 export const MOST_RUN_PAYMENTS = 500;
 

@@ -1,0 +1,25 @@
+import type { Day, LateDeliveriesReport, Period, PeriodQuery } from '@countersign/core';
+import { sql, type RawBuilder } from 'kysely';
+import type { Database } from '../platform/database/database';
+import { added, periodOf, rowCount, seenFigures, type Asked } from './scope';
+import { GROUPINGS } from './spend';
+
+export function wasOverdueIn({ from, to }: Period, today: Day): RawBuilder<boolean> {
+  const lastDay = sql`coalesce("deliveredOn", ${today})`;
+  return sql`("dueOn" < ${lastDay} and "dueOn" < ${to} and ${lastDay} >= ${from})`;
+}
+
+export async function lateDeliveriesReport(db: Database, asked: Asked<PeriodQuery>): Promise<LateDeliveriesReport> {
+  const period = periodOf(asked);
+  const { key, name } = GROUPINGS.supplier;
+  const items = await seenFigures(db, asked)
+    .where(wasOverdueIn(period, asked.company.today))
+    .select([key.as('key'), name.as('name'), rowCount.as('late')])
+    .select(sql<number>`count(*) - count("deliveredOn")`.as('stillOpen'))
+    .groupBy(key)
+    .orderBy('late', 'desc')
+    .orderBy('name')
+    .execute();
+  const total = { late: added(items, ({ late }) => late), stillOpen: added(items, ({ stillOpen }) => stillOpen) };
+  return { ...period, total, items };
+}

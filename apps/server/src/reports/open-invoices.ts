@@ -1,0 +1,98 @@
+import { fold, referenceKey, scopeOf, toAmount, type OpenInvoice, type OpenInvoiceFilter } from '@countersign/core';
+import { sql } from 'kysely';
+import type { Database } from '../platform/database/database';
+import { contains } from '../platform/database/dialect';
+import type { Bit } from '../platform/database/tables';
+import type { OfRequest } from '../platform/database/tables/columns';
+import { isVisible } from '../requests/finding';
+import { perCurrency, added, rowCount, sumOf, type Asked, type Window } from './scope';
+
+const SORT_COLUMNS = {
+  dueDate: 'invoices.dueDate',
+  supplier: 'suppliers.sortKey',
+  number: 'invoices.numberKey',
+} as const;
+
+function matching(db: Database, { person, query: { q, dueBy } }: Asked<OpenInvoiceFilter>) {
+  let found = db.query
+    .selectFrom('openInvoices as open')
+    .crossJoin('invoices')
+    .crossJoin('requests')
+    .crossJoin('suppliers')
+    .whereRef('invoices.requestSeq', '=', 'open.requestSeq')
+    .whereRef('invoices.position', '=', 'open.position')
+    .whereRef('requests.seq', '=', 'open.requestSeq')
+    .whereRef('suppliers.id', '=', 'invoices.supplierId')
+    .where(isVisible(scopeOf(person)));
+  if (dueBy) found = found.where('invoices.dueDate', '<=', dueBy);
+  if (!q) return found;
+  return found.where((eb) =>
+    eb.or([
+      contains('invoices.numberKey', referenceKey(q)),
+      contains('suppliers.sortKey', fold(q)),
+      contains('requests.search', fold(q)),
+    ]),
+  );
+}
+
+export function findOpenInvoices(
+  db: Database,
+  asked: Asked<OpenInvoiceFilter & Partial<Window>>,
+): Promise<OfRequest[]> {
+  const { sort = 'dueDate', order = 'asc', offset = 0, limit } = asked.query;
+  const found = matching(db, asked)
+    .select(['open.requestSeq', 'open.position'])
+    .orderBy(SORT_COLUMNS[sort], order)
+    .orderBy('invoices.dueDate')
+    .orderBy('open.requestSeq')
+    .orderBy('open.position');
+  return (limit === undefined ? found : found.limit(limit).offset(offset)).execute();
+}
+
+/** Core gives a purchase this task for as long as its payments are held. */
+const isHeld = sql<Bit>`case when exists (
+  select 1 from tasks where tasks."requestSeq" = requests.seq and action = 'accept_overrun') then 1 else 0 end`;
+
+const keyOf = ({ requestSeq, position }: OfRequest) => `${requestSeq} ${position}`;
+
+export async function describeOpenInvoices(db: Database, asked: Asked<OfRequest[]>): Promise<OpenInvoice[]> {
+  const requests = asked.query.map(({ requestSeq }) => requestSeq);
+  if (requests.length === 0) return [];
+  const rows = await matching(db, { ...asked, query: {} })
+    .leftJoin('invoices as earlier', (join) =>
+      join.onRef('earlier.requestSeq', '=', 'open.requestSeq').onRef('earlier.position', '=', 'open.follows'),
+    )
+    .select(['open.requestSeq', 'open.position', 'outstanding', 'totalCurrency as currency', isHeld.as('held')])
+    .select(['invoices.id', 'invoices.number', 'invoices.amount', 'invoices.dueDate'])
+    .select(['invoices.supplierId', 'suppliers.name', 'earlier.id as earlierId', 'earlier.number as earlierNumber'])
+    .select(['requests.id as requestId', 'requests.number as requestNumber', 'title', 'requests.version'])
+    .where('open.requestSeq', 'in', requests)
+    .execute();
+
+  const byKey = new Map(rows.map((row) => [keyOf(row), row]));
+  return asked.query
+    .flatMap((key) => byKey.get(keyOf(key)) ?? [])
+    .map(({ id, number, dueDate, currency, earlierId, earlierNumber, ...row }) => ({
+      id,
+      number,
+      dueDate,
+      supplier: { id: row.supplierId, name: row.name },
+      request: { id: row.requestId, number: row.requestNumber, title: row.title, version: row.version },
+      amount: toAmount({ minor: row.amount, currency }),
+      outstanding: toAmount({ minor: row.outstanding, currency }),
+      held: row.held === 1,
+      follows: earlierId && earlierNumber ? { id: earlierId, number: earlierNumber } : null,
+    }));
+}
+
+export async function openInvoicesReport(db: Database, asked: Asked<OpenInvoiceFilter & Window>) {
+  const sums = await matching(db, asked)
+    .select(['totalCurrency as currency', sumOf('outstanding').as('minor'), rowCount.as('count')])
+    .groupBy('totalCurrency')
+    .execute();
+  return {
+    total: added(sums, ({ count }) => count),
+    outstanding: perCurrency(sums),
+    items: await describeOpenInvoices(db, { ...asked, query: await findOpenInvoices(db, asked) }),
+  };
+}

@@ -1,0 +1,40 @@
+import {
+  DAY,
+  financialYearOf,
+  LONG_WAIT_DAYS,
+  medianDays,
+  type OverviewReport,
+  type YearQuery,
+} from '@countersign/core';
+import { budgetReport } from '../budgets/report';
+import type { Database } from '../platform/database/database';
+import { isOpen } from './request-list';
+import { approvedIn, rowCount, seenFigures, type Asked } from './scope';
+import { dueTasks } from './waiting';
+
+export async function overviewReport(db: Database, asked: Asked<YearQuery>): Promise<OverviewReport> {
+  const { now, today, financialYearStartMonth } = asked.company;
+  const { year, from, to, total } = await budgetReport(db, asked);
+  const first = await seenFigures(db, asked).select('submittedOn').orderBy('requestSeq').limit(1).executeTakeFirst();
+  const open = await seenFigures(db, asked).where(isOpen).select(rowCount.as('count')).executeTakeFirstOrThrow();
+  const waitingLong = await dueTasks(db, asked)
+    .where(isOpen)
+    .where('since', '<=', now - LONG_WAIT_DAYS * DAY)
+    .select((eb) => eb.fn.count<number>('seq').distinct().as('count'))
+    .executeTakeFirstOrThrow();
+  const approvalTimes = await approvedIn(db, asked, { from, to })
+    .select((eb) => [eb.ref('approvalTenths').$notNull().as('tenths'), rowCount.as('count')])
+    .groupBy('approvalTenths')
+    .orderBy('approvalTenths')
+    .execute();
+  return {
+    year,
+    from,
+    to,
+    firstYear: financialYearOf(first?.submittedOn ?? today, financialYearStartMonth),
+    budget: total,
+    openRequests: open.count,
+    waitingLong: waitingLong.count,
+    submittedToApproved: medianDays(approvalTimes),
+  };
+}

@@ -1,0 +1,88 @@
+import {
+  financialYear,
+  scopeOf,
+  toAmount,
+  toDecimal,
+  type Amount,
+  type Decimal,
+  type Money,
+  type Period,
+  type PeriodQuery,
+} from '@countersign/core';
+import { sql, type RawBuilder } from 'kysely';
+import type { Database } from '../platform/database/database';
+import { isVisible } from '../requests/finding';
+import type { Caller } from '../sign-in/caller';
+
+/** What every report is given. It is plain data, so it can cross to another thread. */
+export interface Asked<Query> extends Caller {
+  query: Query;
+}
+
+export function asking<Query>({ person, company }: Caller, query: Query): Asked<Query> {
+  return { person, company, query };
+}
+
+/** A stretch of a sorted list. */
+export interface Window {
+  offset: number;
+  limit: number;
+}
+
+/** The requests that the caller sees, with their figures. */
+export function seenFigures(db: Database, { person }: Caller) {
+  return db.query
+    .selectFrom('figures')
+    .crossJoin('requests')
+    .whereRef('requests.seq', '=', 'figures.requestSeq')
+    .where(isVisible(scopeOf(person)));
+}
+
+export function approvedIn(db: Database, caller: Caller, period: Period) {
+  return seenFigures(db, caller).where(within('approvedOn', period));
+}
+
+export function within(column: string, { from, to }: Period): RawBuilder<boolean> {
+  return sql`${sql.ref(column)} between ${from} and ${to}`;
+}
+
+/** A missing end is that of a financial year: the current one, unless the other end lies beyond it. */
+export function periodOf({ company, query: { from, to } }: Asked<PeriodQuery>): Period {
+  const yearAround = (today: string) => financialYear({ ...company, today });
+  return {
+    from: from ?? yearAround(to && to < company.today ? to : company.today).from,
+    to: to ?? yearAround(from && from > company.today ? from : company.today).to,
+  };
+}
+
+/** For lists, in which a missing end is open. */
+export function openPeriod({ from = '0000-01-01', to = '9999-12-31' }: PeriodQuery): Period {
+  return { from, to };
+}
+
+export const sumOf = (column: string) => sql<number>`coalesce(sum(${sql.ref(column)}), 0)`;
+export const rowCount = sql<number>`count(*)`;
+
+export function added<Item>(items: readonly Item[], valueOf: (item: Item) => number): number {
+  return items.reduce((total, item) => total + valueOf(item), 0);
+}
+
+export function grouped<Item, Key>(items: readonly Item[], keyOf: (item: Item) => Key): Map<Key, [Item, ...Item[]]> {
+  const groups = new Map<Key, [Item, ...Item[]]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (!groups.get(key)?.push(item)) groups.set(key, [item]);
+  }
+  return groups;
+}
+
+export function perCurrency(amounts: readonly Money[]): Amount[] {
+  return [...grouped(amounts, ({ currency }) => currency)]
+    .map(([currency, same]) => toAmount({ currency, minor: added(same, ({ minor }) => minor) }))
+    .sort((a, b) => a.currency.localeCompare(b.currency));
+}
+
+export const inCompanyCurrency =
+  ({ company: { currency } }: Caller) =>
+  (minor: number): Decimal =>
+    toDecimal({ minor, currency });
