@@ -2,6 +2,7 @@
 import { existsSync } from 'node:fs';
 import { Command } from 'commander';
 import { version } from '../package.json';
+import { importList } from './commands/import';
 import { serve } from './commands/serve';
 import { setup } from './commands/setup';
 import { OperatorError } from './platform/operator-error';
@@ -12,7 +13,8 @@ const program = new Command('countersign')
   .description('Purchase approval that a company runs on its own server. Settings come from the environment or .env.')
   .version(version)
   .addCommand(serve)
-  .addCommand(setup);
+  .addCommand(setup)
+  .addCommand(importList);
 
 try {
   await program.parseAsync();

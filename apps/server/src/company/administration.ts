@@ -1,43 +1,61 @@
 import { checkAdministrator, type Person } from '@countersign/core';
 import { audit, type Audited } from '../audit/log';
 import { announce } from '../notifications/announcements';
+import { accessLetters, type AccessChange } from '../people/access-mail';
 import { loadPerson } from '../people/users';
 import { enforce } from '../platform/http/refused';
 import { newId } from '../platform/ids';
+import type { Letter } from '../platform/mail/mailer';
+import { batchesOf, inTurns } from '../platform/turns';
 import { reroute, type Changed } from '../requests/rerouting';
 import type { Services } from '../services';
 import { currentStanding, COMPANY_LOCK, type Standing } from './standing';
 
-export interface Administration {
+export interface Circumstances {
   services: Services;
   /** Null for the server's own commands and jobs. */
   actor: Person | null;
   /** As it stood before. */
   company: Standing;
-  audit: (change: Audited) => Promise<void>;
+}
+
+export interface Administration extends Circumstances {
+  audit: (...changes: Audited[]) => Promise<void>;
   changed: Changed;
+  /** Mailed after the commit. */
+  accessChanges: AccessChange[];
+}
+
+async function post({ mailer }: Services, letters: Iterable<Letter>): Promise<void> {
+  for await (const batch of inTurns(batchesOf(letters))) for (const letter of batch) mailer?.send(letter);
 }
 
 /** The one way to change people, suppliers, rates or policy. Waiting work follows the change in the same transaction. */
-export function administer<Result>(
+export async function administer<Result>(
   services: Services,
   caller: { person: Person } | null,
   work: (administration: Administration) => Promise<Result>,
 ): Promise<Result> {
   const { db } = services;
-  return db.write(async () => {
+  let posting: Promise<void> | undefined;
+  const outcome = await db.write(async () => {
     await db.lock(COMPANY_LOCK);
     const actor = caller && (await loadPerson(db, caller.person.id));
     if (actor) enforce(checkAdministrator(actor));
 
     const before = await currentStanding(services);
     const changed: Changed = { people: [], supplierIds: [] };
+    const accessChanges: AccessChange[] = [];
     const result = await work({
       services,
       actor,
       company: before,
       changed,
-      audit: (change) => audit(services, actor, change),
+      accessChanges,
+      audit: (...changes) => audit(services, actor, ...changes),
+    });
+    db.afterCommit(() => {
+      posting = post(services, accessLetters(accessChanges, actor, before));
     });
 
     await db.query.updateTable('company').set({ revision: newId() }).execute();
@@ -48,4 +66,6 @@ export function administer<Result>(
     announce(db, { type: 'everything' });
     return result;
   });
+  await posting;
+  return outcome;
 }

@@ -8,8 +8,6 @@ import {
   type CostCentre,
   type CostCentreChange,
   type CostCentreInput,
-  type CostCentreQuery,
-  type Page,
   type RequestContent,
 } from '@countersign/core';
 import type { Database } from '../platform/database/database';
@@ -17,7 +15,8 @@ import type { Row } from '../platform/database/tables';
 import { enforce, found } from '../platform/http/refused';
 import { newId } from '../platform/ids';
 import type { Administration } from './administration';
-import { checkVersion, listed, listedColumns, toListedPage } from './records';
+import { checkVersion, listedColumns } from './records';
+import { overwriting, saveOne, type Edit, type OpenRegister } from './register';
 import type { Standing } from './standing';
 
 const budgetYear = ({ today, financialYearStartMonth }: Standing) => financialYearOf(today, financialYearStartMonth);
@@ -40,16 +39,6 @@ async function loadCostCentre({ services, company }: Administration, id: string)
   return toCostCentre(found(await withBudgets(services.db, company).where('id', '=', id).executeTakeFirst()), company);
 }
 
-export async function listCostCentres(
-  db: Database,
-  company: Standing,
-  query: CostCentreQuery,
-): Promise<Page<CostCentre>> {
-  return toListedPage(await withBudgets(db, company).$call(listed(query)).execute(), query, (row) =>
-    toCostCentre(row, company),
-  );
-}
-
 const findByCode = (db: Database, code: string) =>
   db.query.selectFrom('costCentres').selectAll().where('codeKey', '=', caseless(code)).executeTakeFirst();
 
@@ -59,50 +48,66 @@ export async function lookUpCostCentre(db: Database, code: string): Promise<Requ
   return { listed: any !== undefined, activeCode: match?.active ? match.code : undefined };
 }
 
-async function save(
-  administration: Administration,
-  before: CostCentre | null,
-  wanted: CostCentre,
-): Promise<CostCentre> {
-  const { services, company, audit } = administration;
+async function save({ services, company, audit }: Administration, edits: readonly Edit<CostCentre>[]): Promise<void> {
   const { query } = services.db;
-  const { id, code, name, department, budget } = wanted;
-  enforce(checkAmount('budget', budget ?? '0', company.currency));
-  const holder = await findByCode(services.db, code);
-  if (holder && holder.id !== id)
-    enforce(refuse('already_exists', { path: 'code', message: `${holder.name} already has this code` }));
-
-  const row = { ...listedColumns(wanted, [code, name]), code, codeKey: caseless(code), department };
+  const rows = edits.map(({ after }) => {
+    const { code, name, department } = after;
+    return { code, codeKey: caseless(code), department, ...listedColumns(after, [code, name]) };
+  });
   await query
     .insertInto('costCentres')
-    .values(row)
-    .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
+    .values(rows)
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(overwriting(rows)))
     .execute();
-  const thisYear = { costCentreId: id, year: budgetYear(company) };
-  await query
-    .deleteFrom('budgets')
-    .where((eb) => eb.and(thisYear))
-    .execute();
-  if (budget !== null)
-    await query
-      .insertInto('budgets')
-      .values({ ...thisYear, amount: money(budget, company.currency).minor })
-      .execute();
 
-  const after = await loadCostCentre(administration, id);
-  await audit({ subject: 'cost_centre', subjectId: id, subjectName: `${code} ${name}`, before, after });
-  return after;
+  const year = budgetYear(company);
+  const ids = rows.map(({ id }) => id);
+  const budgets = edits.flatMap(({ after: { id, budget } }) =>
+    budget === null ? [] : { costCentreId: id, year, amount: money(budget, company.currency).minor },
+  );
+  await query.deleteFrom('budgets').where('costCentreId', 'in', ids).where('year', '=', year).execute();
+  if (budgets.length > 0) await query.insertInto('budgets').values(budgets).execute();
+
+  await audit(
+    ...edits.map(({ before, after }) => ({
+      subject: 'cost_centre' as const,
+      subjectId: after.id,
+      subjectName: `${after.code} ${after.name}`,
+      before,
+      after,
+    })),
+  );
 }
 
+export const costCentreRegister: OpenRegister<CostCentre, CostCentreInput> = ({ services: { db }, company }) => {
+  const byCode = new Map<string, CostCentre>();
+  return {
+    save,
+    async load(inputs) {
+      const codeKeys = inputs.map(({ code }) => caseless(code));
+      for (const row of await withBudgets(db, company).where('codeKey', 'in', codeKeys).execute())
+        if (!byCode.has(row.codeKey)) byCode.set(row.codeKey, toCostCentre(row, company));
+    },
+    find: ({ code }) => byCode.get(caseless(code)) ?? null,
+    propose(before, input) {
+      const after = before
+        ? { ...before, ...input, version: before.version + 1 }
+        : { id: newId(), department: null, budget: null, active: true, version: 1, ...input };
+      const badBudget = checkAmount('budget', after.budget ?? '0', company.currency);
+      if (badBudget) return badBudget;
+      const holder = byCode.get(caseless(after.code));
+      if (holder && holder.id !== after.id)
+        return refuse('already_exists', { path: 'code', message: `${holder.name} already has this code` });
+
+      after.budget &&= toDecimal(money(after.budget, company.currency));
+      byCode.set(caseless(after.code), after);
+      return { ok: true, before, after };
+    },
+  };
+};
+
 export function createCostCentre(administration: Administration, input: CostCentreInput): Promise<CostCentre> {
-  return save(administration, null, {
-    id: newId(),
-    department: null,
-    budget: null,
-    active: true,
-    version: 1,
-    ...input,
-  });
+  return saveOne(administration, costCentreRegister, null, input);
 }
 
 export async function changeCostCentre(
@@ -112,5 +117,5 @@ export async function changeCostCentre(
 ): Promise<CostCentre> {
   const before = await loadCostCentre(administration, id);
   enforce(checkVersion(before, change));
-  return save(administration, before, { ...before, ...change, version: before.version + 1 });
+  return saveOne(administration, costCentreRegister, before, { ...before, ...change });
 }

@@ -1,44 +1,51 @@
-import { invalid, toTimestamp, type Decimal, type ExchangeRate, type Page, type PageQuery } from '@countersign/core';
-import { z } from 'zod';
-import type { Database } from '../platform/database/database';
-import type { Row } from '../platform/database/tables';
-import { readCursor, toPage } from '../platform/http/paging';
-import { enforce } from '../platform/http/refused';
+import { invalid, toTimestamp, type Decimal, type ExchangeRate } from '@countersign/core';
+import { rateWaitingAmounts } from '../budgets/rating';
 import type { Administration } from './administration';
+import { saveOne, type Edit, type OpenRegister } from './register';
 
-const toRate = (row: Row<'exchangeRates'>): ExchangeRate => ({ ...row, updatedAt: toTimestamp(row.updatedAt) });
+type Quote = Pick<ExchangeRate, 'currency' | 'rate'>;
 
-export async function listRates(db: Database, query: PageQuery): Promise<Page<ExchangeRate>> {
-  const rows = await db.query
-    .selectFrom('exchangeRates')
-    .selectAll()
-    .where('currency', '>', readCursor(query, z.string().regex(/^[A-Z]{3}$/)) ?? '')
-    .orderBy('currency')
-    .limit(query.limit + 1)
-    .execute();
-  return toPage(rows, query, ({ currency }) => currency, toRate);
+async function save(
+  { services: { db }, company, audit }: Administration,
+  edits: readonly Edit<Quote>[],
+): Promise<void> {
+  for (const { before, after } of edits) {
+    const { currency, rate } = after;
+    const row = { currency, rate, updatedAt: company.now };
+    await db.query
+      .insertInto('exchangeRates')
+      .values(row)
+      .onConflict((conflict) => conflict.column('currency').doUpdateSet(row))
+      .execute();
+    await rateWaitingAmounts(db, currency, rate);
+    await audit({
+      subject: 'exchange_rate',
+      subjectId: currency,
+      subjectName: currency,
+      before: before && { rate: before.rate },
+      after: { rate },
+    });
+  }
 }
 
-export async function setRate(
-  { services, company, audit }: Administration,
-  currency: string,
-  rate: Decimal,
-): Promise<ExchangeRate> {
-  if (currency === company.currency) enforce(invalid('currency', `${currency} is the company’s own currency`));
-  const row = { currency, rate, updatedAt: company.now };
-  await services.db.query
-    .insertInto('exchangeRates')
-    .values(row)
-    .onConflict((conflict) => conflict.column('currency').doUpdateSet(row))
-    .execute();
+export const rateRegister: OpenRegister<Quote, Quote> = ({ company }) => {
+  const quotes = new Map(Object.entries(company.rates).map(([currency, rate]) => [currency, { currency, rate }]));
+  return {
+    save,
+    load: () => Promise.resolve(),
+    find: ({ currency }) => quotes.get(currency) ?? null,
+    propose(before, after) {
+      if (after.currency === company.currency)
+        return invalid('currency', `${after.currency} is the company’s own currency`);
+      quotes.set(after.currency, after);
+      return { ok: true, before, after };
+    },
+  };
+};
 
-  const former = company.rates[currency];
-  await audit({
-    subject: 'exchange_rate',
-    subjectId: currency,
-    subjectName: currency,
-    before: former ? { rate: former } : null,
-    after: { rate },
-  });
-  return toRate(row);
+export async function setRate(administration: Administration, currency: string, rate: Decimal): Promise<ExchangeRate> {
+  const { rates, now } = administration.company;
+  const former = rates[currency];
+  await saveOne(administration, rateRegister, former ? { currency, rate: former } : null, { currency, rate });
+  return { currency, rate, updatedAt: toTimestamp(now) };
 }

@@ -1,5 +1,6 @@
 import { formatAmount, holds, ROLE_NAMES, toAmount, type Person } from '@countersign/core';
-import type { Administration } from '../company/administration';
+import type { Standing } from '../company/standing';
+import type { Letter } from '../platform/mail/mailer';
 
 const ACCESS: Record<string, (person: Person) => string> = {
   Roles: ({ roles }) => roles.map((role) => ROLE_NAMES[role]).join(', '),
@@ -7,25 +8,54 @@ const ACCESS: Record<string, (person: Person) => string> = {
   'E-mail address': ({ email }) => email,
 };
 
-/** Tells the person, at their old address too, and the other administrators, so that no access changes unseen. */
-export function mailAccessChange({ services, actor, company }: Administration, before: Person, after: Person): void {
-  const paragraphs = Object.entries(ACCESS)
-    .filter(([, describe]) => describe(before) !== describe(after))
-    .map(([label, describe]) => `${label}: now ${describe(after)}; was ${describe(before)}.`);
-  if (paragraphs.length === 0) return;
+const MOST_LISTED = 200;
 
-  const administrators = company.officers.filter((officer) => holds(officer, 'admin') && officer.id !== actor?.id);
-  const people = [before, after, ...administrators].filter(({ id }) => after.active || id !== after.id);
-  const heading = `${after.name}’s access was changed`;
-  for (const { name, email } of new Map(people.map((person) => [person.email, person])).values()) {
-    const letter = {
-      to: { name, email },
-      subject: heading,
-      sender: company.name,
-      heading,
-      paragraphs,
-      footnote: `Changed ${actor ? `by ${actor.name}` : 'on the server'}. If this looks wrong, tell an administrator.`,
-    };
-    services.db.afterCommit(() => services.mailer?.send(letter));
+export interface AccessChange {
+  person: Person;
+  formerEmail: string;
+  sentences: string[];
+}
+
+export function accessChange(before: Person, after: Person): AccessChange | undefined {
+  const sentences = Object.entries(ACCESS).flatMap(([label, describe]) => {
+    const [was, now] = [describe(before), describe(after)];
+    return was === now ? [] : `${label}: now ${now}; was ${was}.`;
+  });
+  return sentences.length > 0 ? { person: after, formerEmail: before.email, sentences } : undefined;
+}
+
+function wordingOf(changes: readonly AccessChange[]): Pick<Letter, 'heading' | 'paragraphs'> {
+  const [first, second] = changes;
+  if (first && !second) return { heading: `${first.person.name}’s access was changed`, paragraphs: first.sentences };
+  const paragraphs = changes
+    .slice(0, MOST_LISTED)
+    .map(({ person, sentences }) => `${person.name}. ${sentences.join(' ')}`);
+  if (changes.length > MOST_LISTED) paragraphs.push('The audit log lists the others.');
+  return { heading: `${changes.length} people’s access was changed`, paragraphs };
+}
+
+/**
+ * Tells each person, at their old address too, and the other administrators, so that no access changes unseen.
+ * An administrator gets one letter, however many people an import changed.
+ */
+export function* accessLetters(
+  changes: readonly AccessChange[],
+  actor: Person | null,
+  company: Standing,
+): Generator<Letter> {
+  const footnote = `Changed ${actor ? `by ${actor.name}` : 'on the server'}. If this looks wrong, tell an administrator.`;
+  const letter = (to: Letter['to'], about: readonly AccessChange[]): Letter => {
+    const wording = wordingOf(about);
+    return { ...wording, to, subject: wording.heading, sender: company.name, footnote };
+  };
+
+  for (const { id, name, email } of company.officers.filter((officer) => holds(officer, 'admin'))) {
+    const ofOthers = changes.filter(({ person }) => person.id !== id);
+    if (id !== actor?.id && ofOthers.length > 0) yield letter({ name, email }, ofOthers);
+  }
+  for (const change of changes) {
+    const { person, formerEmail } = change;
+    if (!person.active) continue;
+    for (const email of new Set([formerEmail, person.email])) yield letter({ name: person.name, email }, [change]);
   }
 }

@@ -2,94 +2,148 @@ import {
   caseless,
   checkAmount,
   checkPersonChange,
+  holds,
   isOfficer,
   money,
   refuse,
+  toDecimal,
+  type Person,
   type User,
   type UserChange,
   type UserInput,
+  type Verdict,
 } from '@countersign/core';
 import type { Administration } from '../company/administration';
 import { checkVersion, listedColumns } from '../company/records';
+import { overwriting, saveOne, type Edit, type OpenRegister } from '../company/register';
 import { bit, type Row } from '../platform/database/tables';
 import { enforce, found } from '../platform/http/refused';
 import { newId } from '../platform/ids';
 import { keepRoutedVisible } from '../requests/routings';
+import { queueOf } from '../requests/task-store';
 import { cancelCodes } from '../sign-in/codes';
 import { endSessions } from '../sign-in/sessions';
-import { mailAccessChange } from './access-mail';
-import { findUser, toPerson, toUser } from './users';
+import { accessChange } from './access-mail';
+import { findUser, toUser } from './users';
 
-async function toRow({ services }: Administration, user: User): Promise<Row<'users'>> {
-  const { authSubject, email, phone, department, approvalLimit, currency } = user;
-  enforce(checkAmount('approvalLimit', approvalLimit ?? '0', currency));
-  const holder = await findUser(services.db, 'email', email);
-  if (holder && holder.id !== user.id) {
-    enforce(refuse('already_exists', { path: 'email', message: `${holder.name} already has this e-mail address` }));
-  }
+const limitOf = ({ approvalLimit, currency }: User) => (approvalLimit === null ? null : money(approvalLimit, currency));
+const personOf = (user: User): Person => ({ ...user, approvalLimit: limitOf(user) });
+
+function toRow(user: User): Row<'users'> {
+  const { authSubject, email, phone, department, currency } = user;
   return {
-    ...listedColumns(user, [user.name, email, department]),
     authSubject,
     email,
     phone,
     department,
     roles: user.roles.join(' '),
     officer: bit(isOfficer(user)),
-    approvalLimit: approvalLimit === null ? null : money(approvalLimit, currency).minor,
+    approvalLimit: limitOf(user)?.minor ?? null,
     currency,
+    ...listedColumns(user, [user.name, email, department]),
   };
 }
 
-export async function createUser(administration: Administration, input: UserInput): Promise<User> {
-  const { services, company } = administration;
-  const row = await toRow(administration, {
+function newUser(input: UserInput, currency: string): User {
+  return {
     id: newId(),
     authSubject: newId(),
     phone: null,
     department: '',
     roles: ['requester'],
     approvalLimit: '0',
-    currency: company.currency,
+    currency,
     active: true,
     version: 1,
     ...input,
-  });
-  await services.db.query.insertInto('users').values(row).execute();
-  const user = toUser(row);
-  await administration.audit({
-    subject: 'user',
-    subjectId: user.id,
-    subjectName: user.name,
-    before: null,
-    after: user,
-  });
-  return user;
+  };
+}
+
+/** What follows from changing people who were already there. */
+async function followUp({ services: { db }, changed, accessChanges }: Administration, edits: readonly Edit<User>[]) {
+  const changes = edits.flatMap(({ before, after }) =>
+    before ? { before: personOf(before), after: personOf(after), queue: queueOf({ personId: after.id }) } : [],
+  );
+  if (changes.length === 0) return;
+  const queues = changes.map(({ queue }) => queue);
+  const waiting = await db.query.selectFrom('tasks').select('queue').distinct().where('queue', 'in', queues).execute();
+
+  for (const { before, after, queue } of changes) {
+    const left = before.active && !after.active;
+    if (left) await endSessions(db, { userId: after.id });
+    if (left || after.email !== before.email) await cancelCodes(db, before.email);
+    if (caseless(after.department) !== caseless(before.department)) await keepRoutedVisible(db, before);
+    if (waiting.some((task) => task.queue === queue)) changed.people.push(before);
+    const access = accessChange(before, after);
+    if (access) accessChanges.push(access);
+  }
+}
+
+async function save(administration: Administration, edits: readonly Edit<User>[]): Promise<void> {
+  const rows = edits.map(({ after }) => toRow(after));
+  await administration.services.db.query
+    .insertInto('users')
+    .values(rows)
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(overwriting(rows)))
+    .execute();
+  await followUp(administration, edits);
+  await administration.audit(
+    ...edits.map(({ before, after }) => ({
+      subject: 'user' as const,
+      subjectId: after.id,
+      subjectName: after.name,
+      before,
+      after,
+    })),
+  );
+}
+
+export const userRegister: OpenRegister<User, UserInput> = ({ services: { db }, actor, company }) => {
+  const byEmail = new Map<string, User>();
+  const atFirst = company.officers.filter((officer) => holds(officer, 'admin'));
+  const administrators = new Map(atFirst.map((person) => [person.id, person]));
+
+  function checkChange(before: Person, after: Person): Verdict {
+    // Raising one's own authority is judged without the edits so far, or a file could clear its own way.
+    const stepsDown = holds(before, 'admin') && !holds(after, 'admin');
+    const officers = stepsDown ? [...administrators.values()] : atFirst;
+    return checkPersonChange({ actorId: actor?.id, before, after, officers, rates: company.rates });
+  }
+
+  return {
+    save,
+    async load(inputs) {
+      const emails = inputs.map(({ email }) => email);
+      for (const row of await db.query.selectFrom('users').selectAll().where('email', 'in', emails).execute())
+        if (!byEmail.has(row.email)) byEmail.set(row.email, toUser(row));
+    },
+    find: ({ email }) => byEmail.get(email) ?? null,
+    propose(before, input) {
+      const after = before ? { ...before, ...input, version: before.version + 1 } : newUser(input, company.currency);
+      const badLimit = checkAmount('approvalLimit', after.approvalLimit ?? '0', after.currency);
+      if (badLimit) return badLimit;
+      const holder = byEmail.get(after.email);
+      if (holder && holder.id !== after.id)
+        return refuse('already_exists', { path: 'email', message: `${holder.name} already has this e-mail address` });
+      const person = personOf(after);
+      const refusal = before && checkChange(personOf(before), person);
+      if (refusal) return refusal;
+
+      after.approvalLimit = person.approvalLimit && toDecimal(person.approvalLimit);
+      byEmail.set(after.email, after);
+      if (holds(person, 'admin')) administrators.set(person.id, person);
+      else administrators.delete(person.id);
+      return { ok: true, before, after };
+    },
+  };
+};
+
+export function createUser(administration: Administration, input: UserInput): Promise<User> {
+  return saveOne(administration, userRegister, null, input);
 }
 
 export async function changeUser(administration: Administration, id: string, change: UserChange): Promise<User> {
-  const { services, actor, company } = administration;
-  const { db } = services;
-  const stored = found(await findUser(db, 'id', id));
-  enforce(checkVersion(stored, change));
-
-  const row = await toRow(administration, { ...toUser(stored), ...change, version: stored.version + 1 });
-  const [before, after] = [toPerson(stored), toPerson(row)];
-  enforce(checkPersonChange({ actorId: actor?.id, before, after, officers: company.officers, rates: company.rates }));
-  await db.query.updateTable('users').set(row).where('id', '=', id).execute();
-
-  if (!after.active) await endSessions(db, { userId: id });
-  if (!after.active || after.email !== before.email) await cancelCodes(db, before.email);
-  if (caseless(after.department) !== caseless(before.department)) await keepRoutedVisible(db, before);
-  administration.changed.people.push(before);
-  mailAccessChange(administration, before, after);
-
-  const user = toUser(row);
-  await administration.audit({
-    subject: 'user',
-    subjectId: id,
-    subjectName: user.name,
-    before: toUser(stored),
-    after: user,
-  });
-  return user;
+  const before = toUser(found(await findUser(administration.services.db, 'id', id)));
+  enforce(checkVersion(before, change));
+  return saveOne(administration, userRegister, before, { ...before, ...change });
 }

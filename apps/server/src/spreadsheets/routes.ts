@@ -1,4 +1,84 @@
+import {
+  checkAdministrator,
+  checkImporter,
+  IMPORT_KINDS,
+  ImportFields,
+  ImportQuery,
+  invalid,
+  LIST_KINDS,
+  MAX_FILE_BYTES,
+  refuse,
+  SHEET_FORMATS,
+  type ImportKind,
+} from '@countersign/core';
+import multipart from '@fastify/multipart';
+import type { FastifyRequest } from 'fastify';
+import { enforce, Refused } from '../platform/http/refused';
 import type { Http } from '../platform/http/server';
 import type { Services } from '../services';
+import { importFile } from './importing';
+import { longJson } from './long-json';
+import { listTable, problemTable, templateTable } from './tables';
+import { sendTable } from './writing';
 
-export function spreadsheetRoutes(_app: Http, _services: Services): void {}
+// One byte past the limit is let through, which is how a file that is too large shows itself.
+const FORM = {
+  throwFileSizeLimit: false,
+  limits: { fileSize: MAX_FILE_BYTES + 1, files: 1, fields: 10, fieldSize: 16_384 },
+};
+
+async function readForm(request: FastifyRequest) {
+  const malformed = new Refused(invalid('file', 'Send one file as the part “file” of a multipart form'));
+  const fields: Record<string, unknown> = {};
+  let bytes: Buffer | undefined;
+  try {
+    for await (const part of request.parts(FORM)) {
+      if (part.type === 'field') fields[part.fieldname] = part.value;
+      else bytes = await part.toBuffer();
+    }
+  } catch {
+    throw malformed;
+  }
+  if (!bytes) throw malformed;
+  if (bytes.length > MAX_FILE_BYTES) enforce(refuse('file_too_large', { path: 'file' }));
+  return { bytes, ...ImportFields.parse(fields) };
+}
+
+export function spreadsheetRoutes(app: Http, services: Services): void {
+  app.register(multipart);
+
+  async function importUpload(request: FastifyRequest, kind: ImportKind, query: ImportQuery) {
+    const { person } = request.caller;
+    enforce(checkImporter(person, kind));
+    return importFile(services, person, { ...query, ...(await readForm(request)), kind });
+  }
+
+  for (const kind of IMPORT_KINDS) {
+    app.post(`/imports/${kind}`, { schema: { querystring: ImportQuery } }, async (request, reply) => {
+      const { preview, ...result } = await importUpload(request, kind, request.query);
+      const answer = request.query.preview ? { ...result, preview } : result;
+      return reply.type('application/json; charset=utf-8').send(longJson(answer));
+    });
+
+    for (const format of SHEET_FORMATS) {
+      app.get(`/imports/${kind}/template.${format}`, ({ caller }, reply) => {
+        enforce(checkImporter(caller.person, kind));
+        return sendTable(reply, format, templateTable(kind));
+      });
+
+      app.post(`/imports/${kind}/problems.${format}`, async (request, reply) => {
+        const { preview } = await importUpload(request, kind, { dryRun: true });
+        return sendTable(reply, format, problemTable(kind, preview));
+      });
+    }
+  }
+
+  for (const kind of LIST_KINDS) {
+    for (const format of SHEET_FORMATS) {
+      app.get(`/exports/${kind}.${format}`, ({ caller, query }, reply) => {
+        enforce(checkAdministrator(caller.person));
+        return sendTable(reply, format, listTable(services.db, caller, kind, query));
+      });
+    }
+  }
+}

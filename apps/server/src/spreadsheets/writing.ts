@@ -3,6 +3,7 @@ import { setImmediate as otherCalls } from 'node:timers/promises';
 import { guardFormula, type SheetFormat } from '@countersign/core';
 import { create as attachmentNamed } from 'content-disposition';
 import type { FastifyReply } from 'fastify';
+import { ITEMS_PER_TURN } from '../platform/turns';
 
 /** A number may be a decimal such as `"80.00"`, and a date is `YYYY-MM-DD`. */
 type Value = string | number | null | undefined;
@@ -24,7 +25,8 @@ export interface Table<Row> {
   rows: AsyncIterable<Row> | Iterable<Row>;
 }
 
-const ROWS_PER_TURN = 200;
+/** Whatever is not spelled as its column's type, such as “Unlimited” among numbers, is written as text. */
+const SPELLINGS = { text: /^/, number: /^-?\d+(\.\d+)?$/, date: /^\d{4}-\d\d-\d\d$/ };
 
 async function* cellsOf<Row, Cell>(
   { columns, rows }: Table<Row>,
@@ -34,9 +36,9 @@ async function* cellsOf<Row, Cell>(
   for await (const row of rows) {
     yield columns.map(({ type = 'text', value }) => {
       const text = String(value(row) ?? '');
-      return text === '' ? null : toCell[type](text);
+      return text === '' ? null : toCell[SPELLINGS[type].test(text) ? type : 'text'](text);
     });
-    if (++count % ROWS_PER_TURN === 0) await otherCalls();
+    if (++count % ITEMS_PER_TURN === 0) await otherCalls();
   }
 }
 
@@ -70,7 +72,8 @@ async function toXlsx<Row>(table: Table<Row>): Promise<Readable> {
     header,
     width: Math.max(width, header.length + 2),
   }));
-  return Readable.fromWeb(writeXlsxStream(cells, { name: 'Countersign', columns, freezePane: { rows: 1 } }));
+  const bytes = writeXlsxStream(cells, { name: 'Countersign', columns, freezePane: { rows: 1 } });
+  return Readable.from(bytes, { objectMode: false });
 }
 
 const FORMATS = {

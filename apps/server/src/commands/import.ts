@@ -1,0 +1,116 @@
+import { createReadStream } from 'node:fs';
+import { buffer } from 'node:stream/consumers';
+import { pipeline } from 'node:stream/promises';
+import {
+  formatNumber,
+  ImportFields,
+  LIST_KINDS,
+  MAX_FILE_BYTES,
+  refuse,
+  type ImportResult,
+  type ListKind,
+  type SheetOutline,
+} from '@countersign/core';
+import { Argument, Command } from 'commander';
+import { pino } from 'pino';
+import { companyName } from '../company/standing';
+import { openInstallation } from '../installation';
+import { Refused } from '../platform/http/refused';
+import { threadedMailer } from '../platform/mail/threaded';
+import { OperatorError, usingSetting } from '../platform/operator-error';
+import { readSettings } from '../settings';
+import { importFile } from '../spreadsheets/importing';
+import { longJson } from '../spreadsheets/long-json';
+import { SETUP_EXAMPLE } from './setup';
+
+interface Options {
+  dryRun?: boolean;
+  skipProblems?: boolean;
+  json?: boolean;
+  columns?: string;
+}
+
+const EXAMPLES = `
+Examples:
+  countersign import users staff.xlsx --dry-run
+  countersign import suppliers vendors.csv --columns '{"name": "Creditor"}'
+  countersign import exchange-rates eurofxref.csv --json
+
+The exit code is 1 when there are problems.`;
+
+const MOST_PROBLEMS_SHOWN = 50;
+
+const counted = (count: number) => formatNumber(String(count));
+
+async function readAtMost(path: string): Promise<Buffer> {
+  // `end` is inclusive, so a file that is too large shows itself by one byte.
+  const bytes = await usingSetting(path, () => buffer(createReadStream(path, { end: MAX_FILE_BYTES })));
+  if (bytes.length > MAX_FILE_BYTES) throw new OperatorError(`${refuse('file_too_large').message}.`);
+  return bytes;
+}
+
+/** Rewrites one line of a terminal, and keeps out of logs and pipes. */
+function showProgress(text: string): void {
+  if (!process.stderr.isTTY) return;
+  process.stderr.cursorTo(0);
+  process.stderr.write(text);
+  process.stderr.clearLine(1);
+}
+
+function* report(result: ImportResult, { headers, columns }: SheetOutline, { dryRun }: Options) {
+  const { saved, created, updated, unchanged, problems } = result;
+  const ignored = headers.filter((header) => !Object.values(columns).includes(header));
+  if (ignored.length > 0 && ignored.length < headers.length) yield `Columns left out: ${ignored.join(', ')}.`;
+  for (const { row, column, message } of problems.slice(0, MOST_PROBLEMS_SHOWN))
+    yield `Row ${row}${column ? `, ${column}` : ''}: ${message}.`;
+  if (problems.length > MOST_PROBLEMS_SHOWN) yield 'Add --json to see the other problems.';
+
+  const problemCount = `${counted(problems.length)} problem${problems.length === 1 ? '' : 's'}`;
+  yield `${counted(created)} new, ${counted(updated)} updated, ${counted(unchanged)} unchanged, ${problemCount}.`;
+  if (saved) yield problems.length > 0 ? 'Saved, without the rows that have problems.' : 'Saved.';
+  else yield dryRun ? 'Nothing was saved, because this is a dry run.' : 'Nothing was saved.';
+}
+
+export const importList = new Command('import')
+  .description('add or update people, suppliers, cost centres or exchange rates from a spreadsheet')
+  .addArgument(new Argument('<kind>', 'what the file lists').choices(LIST_KINDS))
+  .argument('<file>', 'a CSV or XLSX file')
+  .option('--dry-run', 'check the file and count the changes, but save nothing')
+  .option('--skip-problems', 'save the good rows even if others have problems')
+  .option('--columns <json>', 'match fields to headers that are not recognised')
+  .option('--json', 'print the result as JSON')
+  .addHelpText('after', EXAMPLES)
+  .action(async (kind: ListKind, path: string, options: Options) => {
+    const { data: fields, error } = ImportFields.safeParse(options);
+    if (error) throw new OperatorError(error.issues.map(({ message }) => `--columns: ${message}.`).join('\n'));
+    const bytes = await readAtMost(path);
+
+    const settings = readSettings(process.env);
+    const mailer =
+      settings.smtp && threadedMailer(settings.smtp, (reason) => console.error(`A mail could not be sent: ${reason}`));
+    const services = { ...(await openInstallation(settings, pino({ level: 'warn' }, process.stderr))), mailer };
+    try {
+      if (!(await companyName(services.db)))
+        throw new OperatorError(`This installation is empty. Create the company first:\n\n  ${SETUP_EXAMPLE}`);
+      showProgress('Reading the file…');
+      const { preview, ...result } = await importFile(services, null, {
+        ...options,
+        kind,
+        bytes,
+        columns: fields.columns,
+        onProgress: (share) =>
+          showProgress(`${options.dryRun ? 'Checking' : 'Importing'}… ${Math.round(share * 100)}%`),
+      }).finally(() => showProgress(''));
+
+      if (options.json) await pipeline(longJson(result), process.stdout, { end: false });
+      // Headers come from the file, and must not be able to steer the terminal.
+      const lines = options.json ? [''] : report(result, preview, options);
+      for (const line of lines) console.log(line.replace(/\p{Cc}/gu, ' '));
+      if (result.problems.length > 0) process.exitCode = 1;
+    } catch (failure) {
+      throw failure instanceof Refused ? new OperatorError(`${failure.message}.`) : failure;
+    } finally {
+      await mailer?.close();
+      await services.db.close();
+    }
+  });

@@ -1,0 +1,45 @@
+import type { Refusal } from '@countersign/core';
+import { sql } from 'kysely';
+import { accepted } from '../platform/http/refused';
+import type { Administration, Circumstances } from './administration';
+
+export interface Edit<Kept> {
+  ok: true;
+  before: Kept | null;
+  after: Kept;
+}
+
+/**
+ * Holds the rules for saving one kind of record, whether one is edited or a file of them is imported.
+ * Only `save` writes, so a dry run is the same work without it.
+ */
+export interface Register<Kept, Input> {
+  /** Reads the stored records that these inputs could mean or clash with. It comes before anything else. */
+  load(inputs: readonly Input[]): Promise<void>;
+  /** The record that an imported row means. */
+  find(input: Input): Kept | null;
+  /** Once an edit is accepted, later ones are judged as if it were saved. */
+  propose(before: Kept | null, input: Input): Edit<Kept> | Refusal;
+  save(administration: Administration, edits: readonly Edit<Kept>[]): Promise<void>;
+}
+
+export type OpenRegister<Kept, Input> = (circumstances: Circumstances) => Register<Kept, Input>;
+
+export async function saveOne<Kept, Input>(
+  administration: Administration,
+  open: OpenRegister<Kept, Input>,
+  before: NoInfer<Kept> | null,
+  input: NoInfer<Input>,
+): Promise<Kept> {
+  const register = open(administration);
+  await register.load([input]);
+  const edit = accepted(register.propose(before, input));
+  await register.save(administration, [edit]);
+  return edit.after;
+}
+
+/** For `doUpdateSet`: a row that is already stored takes the new values of all these rows' columns. */
+export function overwriting([row = {}]: readonly object[]) {
+  const columns = Object.keys(row).filter((column) => column !== 'id');
+  return Object.fromEntries(columns.map((column) => [column, sql.ref<never>(`excluded.${column}`)]));
+}

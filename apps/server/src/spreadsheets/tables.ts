@@ -1,0 +1,90 @@
+import {
+  CostCentreQuery,
+  isNumeric,
+  RateQuery,
+  recordFields,
+  SupplierQuery,
+  UserQuery,
+  valuesOf,
+  writeCell,
+  type ImportKind,
+  type ImportPreview,
+  type ListKind,
+  type Page,
+  type PageQuery,
+  type RejectedRow,
+} from '@countersign/core';
+import type { z } from 'zod';
+import { listCostCentres } from '../company/cost-centre-listing';
+import { listRates } from '../company/rate-listing';
+import { listUsers } from '../people/listing';
+import type { Database } from '../platform/database/database';
+import type { Caller } from '../sign-in/caller';
+import { listSuppliers } from '../suppliers/listing';
+import type { Column, Table } from './writing';
+
+const PAGE_SIZE = 1000;
+
+type Rows = (db: Database, caller: Caller, filters: unknown) => AsyncIterable<object>;
+
+function everyPage<Query extends PageQuery>(
+  schema: z.ZodType<Query>,
+  list: (db: Database, caller: Caller, query: Query) => Promise<Page<object>>,
+): Rows {
+  async function* rows(db: Database, caller: Caller, query: Query) {
+    let cursor: string | undefined;
+    do {
+      const { items, nextCursor } = await list(db, caller, { ...query, limit: PAGE_SIZE, cursor, total: false });
+      yield* items;
+      cursor = nextCursor ?? undefined;
+    } while (cursor);
+  }
+  // The filters are checked before the download begins.
+  return (db, caller, filters) => rows(db, caller, schema.parse(filters));
+}
+
+const LISTS: Record<ListKind, Rows> = {
+  users: everyPage(UserQuery, listUsers),
+  suppliers: everyPage(SupplierQuery, (db, _, query) => listSuppliers(db, query)),
+  'cost-centres': everyPage(CostCentreQuery, listCostCentres),
+  'exchange-rates': everyPage(RateQuery, (db, _, query) => listRates(db, query)),
+};
+
+function columnsOf(kind: ImportKind): Column<object>[] {
+  return recordFields(kind).map((field) => ({
+    header: field.label,
+    type: isNumeric(field) ? 'number' : 'text',
+    value: (record) => writeCell(field, valuesOf(record)[field.name]),
+  }));
+}
+
+export function listTable(db: Database, caller: Caller, kind: ListKind, filters: unknown): Table<object> {
+  return { name: `${kind}-${caller.company.today}`, columns: columnsOf(kind), rows: LISTS[kind](db, caller, filters) };
+}
+
+/** It has no example row, which would end up being imported. */
+export function templateTable(kind: ImportKind): Table<object> {
+  return { name: `${kind}-template`, columns: columnsOf(kind), rows: [] };
+}
+
+/** The rows as they were, so that they can be corrected and imported in their turn. */
+export function problemTable(kind: ImportKind, { headers, rejected }: ImportPreview): Table<RejectedRow> {
+  const width = rejected.reduce((most, { cells }) => Math.max(most, cells.length), headers.length);
+  return {
+    name: `${kind}-problems`,
+    rows: rejected,
+    columns: [
+      { header: 'Row', type: 'number', width: 6, value: ({ row }) => row },
+      {
+        header: 'Problem',
+        width: 60,
+        value: ({ problems }) =>
+          problems.map(({ column, message }) => (column ? `${column}: ${message}` : message)).join('. '),
+      },
+      ...Array.from({ length: width }, (_, position): Column<RejectedRow> => ({
+        header: headers[position] ?? '',
+        value: ({ cells }) => cells[position],
+      })),
+    ],
+  };
+}

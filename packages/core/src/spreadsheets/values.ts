@@ -1,0 +1,87 @@
+import Big from 'big.js';
+import { ROLE_NAMES, ROLES } from '../people/person';
+import { referenceKey } from '../text';
+import type { SheetField } from './kinds';
+import { numbersIn, unmistakable } from './number-cells';
+import type { DecimalSeparator } from '../money/typed-number';
+import type { FieldValue, RowValues } from './schemas';
+import type { Cell } from './sheet';
+import { cellText, meansNothing, readFlag, readRoles, tidyText } from './text-cells';
+
+const UNLIMITED = /^(unlimited|∞|unbegrenzt|illimitée?)$/i;
+const SHORTENED = /^\d[.,]\d+E\+\d+$/;
+
+export const isNumeric = ({ type }: SheetField) => type === 'number' || type === 'amount' || type === 'limit';
+
+/** What an empty cell gives. Where that is undefined, the field is left alone. */
+function emptyValue({ name, type, use }: SheetField): FieldValue | undefined {
+  if (type === 'limit') return '0';
+  if (type === 'amount') return null;
+  return type === 'flag' || type === 'roles' || name === 'currency' || use === 'required' ? undefined : '';
+}
+
+type Reading = { value: FieldValue | undefined } | { problem: string };
+
+function readNumber(cell: Cell, separator: DecimalSeparator | undefined): Reading {
+  const [value, other] = numbersIn(cell, separator).sort((a, b) => Number(b) - Number(a));
+  if (value === undefined) return { problem: 'This is not a number' };
+  if (other === undefined) return { value };
+  return {
+    problem: `${cellText(cell)} could be read two ways, with a thousands or a decimal separator. Write ${value} or ${unmistakable(other)}`,
+  };
+}
+
+export function readCell(field: SheetField, cell: Cell, separator: DecimalSeparator | undefined): Reading {
+  const text = cellText(cell);
+  const mayBeAName = field.use === 'required' && !isNumeric(field) && text !== '' && text !== 'NULL';
+  if (meansNothing(text) && !mayBeAName) return { value: emptyValue(field) };
+
+  const or = (value: FieldValue | undefined, problem: string) => (value === undefined ? { problem } : { value });
+  switch (field.type) {
+    case 'text':
+      return { value: text };
+    case 'code':
+      return or(SHORTENED.test(text) ? undefined : text, 'A spreadsheet has cut digits off. Format the column as text');
+    case 'flag':
+      return or(readFlag(text), 'Use Yes or No');
+    case 'roles':
+      return or(readRoles(text), `Use these roles: ${Object.values(ROLE_NAMES).join(', ')}`);
+    default:
+      return field.type === 'limit' && UNLIMITED.test(text) ? { value: null } : readNumber(cell, separator);
+  }
+}
+
+/** A value as an export writes it, which `readCell` reads back. */
+export function writeCell(field: SheetField, value: FieldValue | undefined): string {
+  if (value === null && field.type === 'limit') return 'Unlimited';
+  if (value === null || value === undefined) return '';
+  if (typeof value === 'boolean') return value ? 'Yes' : 'No';
+  if (typeof value === 'string') return isNumeric(field) ? unmistakable(value) : value;
+  return ROLES.flatMap((role) => (value.includes(role) ? ROLE_NAMES[role] : [])).join(', ');
+}
+
+function comparable(field: SheetField, value: FieldValue | undefined): string {
+  if (typeof value !== 'string') return String(value ?? '');
+  if (isNumeric(field)) return new Big(value).toFixed();
+  const text = tidyText(value);
+  if (meansNothing(text)) return '';
+  return field.type === 'code' ? referenceKey(text) : text;
+}
+
+/** A record seen by the names of its sheet's fields. */
+export const valuesOf = (record: object) => record as RowValues;
+
+/** The names of the fields in which a row says something else than its record. Another spelling of the same is no change. */
+export function changedFields(fields: readonly SheetField[], record: RowValues, values: RowValues): string[] {
+  const differs = (field: SheetField, value = values[field.name], stored = record[field.name]) =>
+    value !== undefined && value !== stored && comparable(field, value) !== comparable(field, stored);
+  return fields.filter((field) => differs(field)).map(({ name }) => name);
+}
+
+/** A column called "Name" may hold the whole name, or be the other half of "First name" or "Surname". */
+export function joinedName({ name, firstName, lastName }: RowValues): string {
+  const [whole = '', first = '', last = ''] = [name, firstName, lastName].map((part) => String(part ?? ''));
+  if (whole && firstName !== undefined && lastName !== undefined) return whole;
+  const unlessSaid = (part: string) => (` ${whole.replace(',', ' ')} `.includes(` ${part} `) ? '' : part);
+  return [unlessSaid(first), whole, unlessSaid(last)].filter(Boolean).join(' ');
+}
