@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { createServer } from 'node:net';
 import pg from 'pg';
 import { inject, onTestFinished } from 'vitest';
+import { foundCompany } from '../../apps/server/src/company/founding';
+import { FOUNDING } from './company';
 import { openTestInstallation, withCompany } from './installation';
 
 /** An empty database in the tests' own cluster, or undefined when this run is on SQLite. */
@@ -24,4 +28,23 @@ export async function startInstallation(parts = {}) {
 
 export async function startCompany(parts) {
   return withCompany(await startInstallation(parts));
+}
+
+/** A company of one administrator, who has not signed in yet. */
+export async function startFounded(parts) {
+  const installation = await startInstallation(parts);
+  await foundCompany(installation.services, FOUNDING);
+  return installation;
+}
+
+/** Takes connections and never says a word. */
+export async function startSilentServer() {
+  const sockets = [];
+  const server = createServer((socket) => sockets.push(socket.on('error', () => undefined))).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  onTestFinished(() => {
+    server.close();
+    for (const socket of sockets) socket.destroy();
+  });
+  return { port: server.address().port, sockets };
 }

@@ -39,7 +39,8 @@ const sealCode = (key: string, attempt: string, code: string) => sign(key, 'sign
 export function issueCode(services: Services, wish: Wish) {
   const { db, now, secretKey } = services;
   return db.write(async () => {
-    await db.lock(`sign-in ${wish.email}`);
+    await db.lock(`sign-in as ${wish.email}`);
+    await db.lock(`sign-in from ${wish.ip}`);
     if (await isFlooded(services, wish)) return undefined;
 
     const user = await findUser(db, 'email', wish.email);

@@ -14,6 +14,7 @@ import { CODE_MINUTES, forgetOldAttempts, issueCode, redeemCode } from './codes'
 import { sessionCookie } from './cookie';
 import { exchangeHandOff } from './hand-off';
 import { codePage, deadEndPage, emailPage, spentCodePage, type Destination } from './pages';
+import { forgetOldSessions } from './sessions';
 
 const BAD_LINK = 'This sign-in link is not valid. Go back to Countersign and start again.';
 
@@ -28,6 +29,11 @@ const DestinationFields = z.object({
 const typedText = z.string().max(1000).catch('');
 const EmailForm = z.looseObject({ email: typedText });
 const CodeForm = z.object({ attempt: typedText, code: typedText });
+
+const LONGEST_ADDRESS = 47;
+
+/** A proxy may forward any text. Some add the port, which would make each connection a new asker. */
+const bareAddress = (ip: string) => ip.slice(0, LONGEST_ADDRESS).replace(/(\.\d+|]):\d*$/, '$1');
 
 async function prepare({ db, mailer, signInRedirects }: Services, fields: unknown) {
   const { data } = DestinationFields.safeParse(fields);
@@ -66,6 +72,7 @@ export function signInRoutes(app: Http, services: Services): void {
   const cookie = sessionCookie(publicUrl);
   app.register(formBody);
   repeatWhileServing(app, HOUR, () => forgetOldAttempts(services));
+  repeatWhileServing(app, HOUR, () => forgetOldSessions(services));
 
   app.get('/auth/sign-in', async ({ query }, reply) => {
     const start = await prepare(services, query);
@@ -82,7 +89,7 @@ export function signInRoutes(app: Http, services: Services): void {
 
     const { data: email } = field.email.safeParse(body.email);
     if (!email) return again(422, 'This is not an e-mail address.');
-    const issued = await issueCode(services, { ...destination, email, ip });
+    const issued = await issueCode(services, { ...destination, email, ip: bareAddress(ip) });
     if (!issued) {
       log.warn({ ip }, 'Too many sign-in codes were asked for');
       return again(429, 'Too many codes were asked for. Use one that you have, or try again in an hour.');

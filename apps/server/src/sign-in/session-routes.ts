@@ -6,12 +6,13 @@ import { Refused } from '../platform/http/refused';
 import type { Http } from '../platform/http/server';
 import type { Services } from '../services';
 import { sessionCookie } from './cookie';
-import { endSessions, isLive } from './sessions';
+import { endSessions, isLive, saveDeviceToken } from './sessions';
 
 const OneSession = z.object({ id: z.union([z.literal('current'), pathId]) });
 const OtherSessions = z.object({ others: z.literal('true', 'Add others=true to revoke all other sessions') });
 
-export function sessionRoutes(app: Http, { db, now, publicUrl }: Services): void {
+export function sessionRoutes(app: Http, services: Services): void {
+  const { db, now, publicUrl } = services;
   const cookie = sessionCookie(publicUrl);
 
   app.get(
@@ -52,14 +53,7 @@ export function sessionRoutes(app: Http, { db, now, publicUrl }: Services): void
   });
 
   app.put('/device-token', { schema: { body: DeviceTokenInput } }, async ({ caller, body }, reply) => {
-    const row = { ...body, sessionId: caller.sessionId, userId: caller.person.id, updatedAt: now() };
-    await db.write(() =>
-      db.query
-        .insertInto('deviceTokens')
-        .values(row)
-        .onConflict((conflict) => conflict.column('sessionId').doUpdateSet(row))
-        .execute(),
-    );
+    await saveDeviceToken(services, { ...body, userId: caller.person.id, sessionId: caller.sessionId });
     return reply.code(204).send();
   });
 }

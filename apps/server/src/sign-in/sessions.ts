@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { DAY, holds, HOUR, MINUTE, type Instant, type Person } from '@countersign/core';
+import { DAY, holds, HOUR, MINUTE, type DeviceTokenInput, type Instant, type Person } from '@countersign/core';
 import { announce } from '../notifications/announcements';
 import { toPerson } from '../people/users';
 import type { Database } from '../platform/database/database';
@@ -56,12 +56,36 @@ export async function noteActivity({ db, now, log }: Services, id: string, lastA
   await Promise.race([noted, sleep(LONGEST_WAIT_MS)]);
 }
 
+const lockSessions = (db: Database, userId: string) => db.lock(`sessions of ${userId}`);
+
+/** A phone that changes hands keeps its token, which must then stop getting the former holder's messages. */
+export function saveDeviceToken(
+  { db, now }: Services,
+  device: DeviceTokenInput & { userId: string; sessionId: string },
+): Promise<void> {
+  const { userId, sessionId, token } = device;
+  return db.write(async () => {
+    await lockSessions(db, userId);
+    const stillOpen = await db.query.selectFrom('sessions').select('id').where('id', '=', sessionId).executeTakeFirst();
+    if (!stillOpen) return;
+    await db.query
+      .deleteFrom('deviceTokens')
+      .where((eb) => eb.or({ sessionId, token }))
+      .execute();
+    await db.query
+      .insertInto('deviceTokens')
+      .values({ ...device, updatedAt: now() })
+      .execute();
+  });
+}
+
 /** Ends all of a person's sessions, or `only` one, or all `except` one, and says how many that was. */
 export function endSessions(
   db: Database,
   { userId, only, except }: { userId: string; only?: string; except?: string },
 ): Promise<number> {
   return db.write(async () => {
+    await lockSessions(db, userId);
     const all = await db.query.selectFrom('sessions').select('id').where('userId', '=', userId).execute();
     const ids = all.map(({ id }) => id).filter((id) => id === (only ?? id) && id !== except);
     if (ids.length === 0) return 0;
@@ -69,5 +93,17 @@ export function endSessions(
     await db.query.deleteFrom('sessions').where('id', 'in', ids).execute();
     announce(db, { type: 'sessions', userId });
     return ids.length;
+  });
+}
+
+/** However a session lapsed, it has been idle since, so this finds them all in time. */
+export function forgetOldSessions({ db, now }: Services): Promise<void> {
+  return db.write(async () => {
+    const idle = db.query
+      .selectFrom('sessions')
+      .select('id')
+      .where('lastActiveAt', '<', now() - IDLE_LIMIT);
+    await db.query.deleteFrom('deviceTokens').where('sessionId', 'in', idle).execute();
+    await db.query.deleteFrom('sessions').where('id', 'in', idle).execute();
   });
 }
