@@ -21,13 +21,19 @@ const STATUSES: Partial<Record<RefusalCode, number>> = {
 
 const MOST_ERRORS = 50;
 
+function fieldOf(issue: ZodError['issues'][number]): string {
+  return [...issue.path, ...(issue.code === 'unrecognized_keys' ? issue.keys.slice(0, 1) : [])].join('.');
+}
+
 function describe(failure: FastifyError | Refused | ZodError): Problem {
   if (failure instanceof Refused) {
     const { code, message, path } = failure.refusal;
     return { status: STATUSES[code] ?? 422, code, detail: message, errors: path ? [{ path, message }] : undefined };
   }
   if (failure instanceof ZodError) {
-    const errors = failure.issues.slice(0, MOST_ERRORS).map(({ path, message }) => ({ path: path.join('.'), message }));
+    const errors = failure.issues
+      .slice(0, MOST_ERRORS)
+      .map((issue) => ({ path: fieldOf(issue), message: issue.message }));
     const [detail = ''] = errors.map(({ path, message }) => (path ? `${message} (${path})` : message));
     return { status: 422, code: 'invalid', detail, errors };
   }

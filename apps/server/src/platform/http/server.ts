@@ -5,6 +5,7 @@ import Fastify, { LogController } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { ZodType } from 'zod';
 import type { Log } from '../log';
+import { dropSilentConnections } from './connections';
 import { sendProblem } from './problems';
 import { Refused } from './refused';
 
@@ -32,6 +33,12 @@ export function createHttpServer({ log, trustedProxies, formTargets }: HttpSetti
     frameworkErrors: sendProblem,
   }).withTypeProvider<ZodTypeProvider>();
 
+  // Scripts often name JSON on every call, also on those that have no body.
+  const parseJson = http.getDefaultJsonParser('error', 'error');
+  http.removeAllContentTypeParsers();
+  http.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {
+    void parseJson(request, body || '{}', done);
+  });
   http.setValidatorCompiler<ZodType>(({ schema }) => (input) => {
     const { data, error } = schema.safeParse(input ?? {});
     return error ? { error } : { value: data };
@@ -49,6 +56,7 @@ export function createHttpServer({ log, trustedProxies, formTargets }: HttpSetti
     void reply.header('cache-control', 'no-store');
     done();
   });
+  dropSilentConnections(http);
   http.register(cookie);
   http.register(helmet, {
     crossOriginOpenerPolicy: false,

@@ -1,0 +1,28 @@
+import { expect, test } from 'vitest';
+import { startCompany } from '../../../../test/support/server';
+
+test('notifications are listed newest first, and each person reads only their own', async () => {
+  const { requester, head, hire, submitted } = await startCompany();
+  const otherHead = await hire('Olga Other', ['pre_approver']);
+  const [first, second, third] = [await submitted(), await submitted(), await submitted()];
+  const unreadOf = async (person) => (await person.home()).unread;
+
+  const { items, nextCursor } = await head.notifications.list({ limit: 2 });
+  expect(items).toMatchObject(
+    [third, second].map(({ id }) => ({ requestId: id, userId: head.id, kind: 'action_needed', read: false })),
+  );
+  const rest = await head.notifications.list({ limit: 2, cursor: nextCursor });
+  expect(rest).toMatchObject({ items: [{ requestId: first.id }], nextCursor: null });
+
+  await expect(requester.notifications.markRead(items[0].id)).rejects.toMatchObject({ status: 404 });
+  await head.notifications.markRead(items[1].id);
+  await head.notifications.markRead(items[1].id);
+  const unread = await head.notifications.list({ unread: true });
+  expect(unread.items).toMatchObject([{ requestId: third.id }, { requestId: first.id }]);
+  expect(await unreadOf(head)).toBe(2);
+
+  // As a script would send it: its usual headers, and no body.
+  const reply = await head.fetch('POST', '/notifications/read-all', undefined, { 'content-type': 'application/json' });
+  expect(reply.status).toBe(204);
+  expect([await unreadOf(head), await unreadOf(otherHead)]).toEqual([0, 3]);
+});
