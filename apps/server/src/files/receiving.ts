@@ -24,6 +24,9 @@ const FORM = {
 
 const isSystemError = (failure: unknown) => failure instanceof Error && 'syscall' in failure;
 
+/** Browsers escape quotes and line breaks in a file's name, and nothing else. */
+const nameAsChosen = (sent = '') => sent.replace(/%(22|0D|0A)/g, decodeURIComponent);
+
 /** Streams an upload into the store and hands it to `keep`. If anything goes wrong, nothing stays on disk. */
 export async function receiveUpload<Kept>(
   request: FastifyRequest,
@@ -40,7 +43,7 @@ export async function receiveUpload<Kept>(
     for await (const part of request.parts(FORM)) {
       if (part.type === 'field') fields[part.fieldname] = part.value;
       else {
-        fields.name ??= part.filename;
+        fields.name ??= nameAsChosen(part.filename);
         saved.push(await store.save(part.file));
       }
     }

@@ -1,4 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { createWriteStream } from 'node:fs';
 import { mkdir, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
@@ -34,6 +35,8 @@ export function folderStore(folder: string): FileStore {
 
     await mkdir(dirname(locate(storagePath)), { recursive: true, mode: 0o700 });
     const target = createWriteStream(locate(storagePath), { flags: 'wx', mode: 0o600, flush: true });
+    // Otherwise content that fails at once would be cleared away before its file appears.
+    await once(target, 'open');
     try {
       await pipeline(content, hashed, target);
     } catch (failure) {

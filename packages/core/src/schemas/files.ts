@@ -30,6 +30,9 @@ export type ListedFile = z.infer<typeof ListedFile>;
 export const FileQuery = PageQuery.extend({ q: searchParameter, requestId: parameter(id()) });
 export type FileQuery = z.infer<typeof FileQuery>;
 
+// A download is saved under this name, so it must not lead into another folder.
+const fileName = requiredLine(255, 'The file needs a name').overwrite((name) => name.replace(/[/\\]/g, '_'));
+
 /** `name` replaces the file part's own, since phones upload from a copy under another name. */
-export const UploadFields = z.object({ requestId: parameter(id()), name: requiredLine(255, 'The file needs a name') });
+export const UploadFields = z.object({ requestId: parameter(id()), name: fileName });
 export type UploadFields = z.infer<typeof UploadFields>;
