@@ -1,5 +1,6 @@
-import { mkdir } from 'node:fs/promises';
+import { access, constants, mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
+import retry from 'p-retry';
 import { inThisThread } from './heavy-work/jobs';
 import { connect } from './platform/database/connect';
 import { folderStore } from './platform/file-store';
@@ -10,15 +11,24 @@ import type { Services } from './services';
 import type { Settings } from './settings';
 import { allowedRedirects } from './sign-in/hand-off';
 
+/** SQLite does not wait for another process that is switching a new file to WAL at the same moment. */
+const WHILE_BUSY = {
+  retries: 3,
+  minTimeout: 50,
+  shouldRetry: (failure: Error) => 'code' in failure && failure.code === 'SQLITE_BUSY',
+};
+
 /** Opens, and on first use creates, what the settings name. Whoever sends mail adds the mailer. */
 export async function openInstallation(settings: Settings, log: Log): Promise<Services> {
   const { dataDir, publicUrl } = settings;
+  const filesFolder = join(dataDir, 'files');
   const secretKey = await usingSetting('DATA_DIR', async () => {
-    await mkdir(dataDir, { recursive: true, mode: 0o700 });
+    await mkdir(filesFolder, { recursive: true, mode: 0o700 });
+    await access(filesFolder, constants.W_OK);
     return settings.secretKey ?? storedKey(dataDir);
   });
   const db = await usingSetting(settings.databaseUrl ? 'DATABASE_URL' : 'DATA_DIR', async () => {
-    const database = await connect(settings, log);
+    const database = await retry(() => connect(settings, log), WHILE_BUSY);
     await database.migrate();
     return database;
   });
@@ -27,7 +37,7 @@ export async function openInstallation(settings: Settings, log: Log): Promise<Se
     heavyWork: inThisThread(db),
     now: Date.now,
     mailer: undefined,
-    fileStore: folderStore(join(dataDir, 'files')),
+    fileStore: folderStore(filesFolder),
     log,
     publicUrl,
     secretKey,

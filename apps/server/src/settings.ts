@@ -1,6 +1,7 @@
 import { resolve } from 'node:path';
 import { z } from 'zod';
 import { OperatorError } from './platform/operator-error';
+import { SHORTEST_KEY } from './platform/secrets';
 
 const PORTS = 'must be a port number from 1 to 65535';
 const ADDRESS =
@@ -21,9 +22,13 @@ const Environment = z
       .string()
       .regex(/^postgres(ql)?:\/\//, 'must start with postgres://, or be left out to use SQLite')
       .optional(),
-    SECRET_KEY: z.string().min(32, 'must be at least 32 characters long').optional(),
+    SECRET_KEY: z.string().min(SHORTEST_KEY, `must be at least ${SHORTEST_KEY} characters long`).optional(),
     SMTP_URL: z
       .url({ protocol: /^smtps?$/, hostname: /./, error: 'must look like smtp://user:password@mail.example.com:587' })
+      .regex(
+        /^\w+:\/\/[^/?#]+\/?(\?\w[\w.]*=[^#]*)?$/,
+        'must have / ? and # in its password written as %2F, %3F and %23',
+      )
       .optional(),
     MAIL_FROM: z
       .string()
@@ -31,7 +36,8 @@ const Environment = z
       .optional(),
     TRUST_PROXY: z
       .string()
-      .transform((list) => list.split(/[\s,]+/))
+      .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+      .refine((ranges) => !ranges.some((range) => range.endsWith('/0')), 'must name your proxies, not every address')
       .pipe(z.array(z.union([z.ipv4(PROXIES), z.ipv6(), z.cidrv4(), z.cidrv6()], PROXIES)))
       .default([]),
   })

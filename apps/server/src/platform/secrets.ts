@@ -3,6 +3,8 @@ import { existsSync } from 'node:fs';
 import { link, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
+export const SHORTEST_KEY = 32;
+
 /** 256 random bits. */
 export function newSecret(): string {
   return randomBytes(32).toString('base64url');
@@ -26,5 +28,7 @@ export async function storedKey(dataDir: string): Promise<string> {
     await Promise.allSettled([link(candidate, path)]);
     await rm(candidate);
   }
-  return (await readFile(path, 'utf8')).trim();
+  const key = (await readFile(path, 'utf8')).trim();
+  if (key.length < SHORTEST_KEY) throw new Error(`${path} is damaged and must be restored from a backup`);
+  return key;
 }
