@@ -1,19 +1,32 @@
 // Letters that carry their accent inside, so that decomposing leaves them as they are.
-const PLAIN_LETTERS: Record<string, string> = { ı: 'i', ß: 'ss', ø: 'o', ł: 'l', đ: 'd', æ: 'ae', œ: 'oe', ς: 'σ' };
+const PLAIN_LETTERS: Record<string, string> = {
+  ı: 'i',
+  ß: 'ss',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ħ: 'h',
+  æ: 'ae',
+  œ: 'oe',
+  ς: 'σ',
+};
 
-/** What search compares: text without case or accents, in any script. */
+/** What search compares: text without case or accents, in any script, and without the curl that phones give quotes. */
 export function fold(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
     .replace(/\p{M}/gu, '')
-    .replace(/[ıßøłđæœς]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
+    .replace(/[ıßøłđħæœς]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”„]/g, '"')
     .replace(/\s+/g, ' ');
 }
 
 /** How e-mail addresses, departments and codes are matched. Accents still count. */
 export function caseless(text: string): string {
-  return text.normalize('NFC').toUpperCase().toLowerCase();
+  // The Turkish İ lowers to an i with a second dot.
+  return text.normalize('NFC').toUpperCase().toLowerCase().replaceAll('i\u0307', 'i');
 }
 
 /** Invoice and tax numbers are the same whatever their case and spacing. */

@@ -16,7 +16,8 @@ export function convert(amount: Money, currency: string, rates: Rates): Money | 
   return value && money(value, currency);
 }
 
-/** How many units of `to` one unit of `from` buys. */
+/** How many units of `to` one unit of `from` buys: the rate as it was entered, or else one derived to 12 digits. */
 export function rateBetween(from: string, to: string, rates: Rates): Decimal | null {
+  if (rates[from] === '1') return rates[to] ?? null;
   return exchange(new Big(1), from, to, rates)?.prec(12).toFixed() ?? null;
 }

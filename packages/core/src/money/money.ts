@@ -40,7 +40,7 @@ export function money(value: Decimal | Big, currency: string): Money {
 }
 
 export function toBig({ minor, currency }: Money): Big {
-  return new Big(`${minor}e-${currencyDigits(currency)}`);
+  return new Big(minor).times(`1e-${currencyDigits(currency)}`);
 }
 
 export function toDecimal(amount: Money): Decimal {

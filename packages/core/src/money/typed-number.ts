@@ -4,11 +4,12 @@ export type DecimalSeparator = '.' | ',';
 
 const GROUPED = /^[1-9]\d{0,2}(?:([.,])(?:\d{2,3}\1)*\d{3})$/;
 
-/** Arabic, Persian and full-width keyboards have their own digits and signs. */
+/** Full-width, Arabic, Persian, Devanagari and Bengali keyboards have their own digits and signs. */
 function withLatinDigits(text: string): string {
   return text
-    .normalize('NFKC')
+    .replace(/[\uff0c-\uff19]/g, (wide) => wide.normalize('NFKC'))
     .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/[\u0966-\u096f\u09e6-\u09ef]/g, (digit) => String((digit.charCodeAt(0) % 16) - 6))
     .replace(/\u2212/g, '-');
 }
 

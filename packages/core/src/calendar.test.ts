@@ -1,0 +1,35 @@
+import { expect, test } from 'vitest';
+import { addDays, dayIn, daysBetween, financialYearOf, isTimeZone } from './calendar';
+
+test.each([
+  ['Europe/Berlin', '2030-12-31T22:59:59.999Z', '2030-12-31'],
+  ['Europe/Berlin', '2030-12-31T23:00:00Z', '2031-01-01'],
+  ['Europe/Berlin', '2030-06-30T22:00:00Z', '2030-07-01'],
+  ['Asia/Kathmandu', '2030-06-30T18:14:00Z', '2030-06-30'],
+  ['Asia/Kathmandu', '2030-06-30T18:15:00Z', '2030-07-01'],
+  ['Pacific/Kiritimati', '2030-06-30T10:30:00Z', '2030-07-01'],
+  ['Pacific/Pago_Pago', '2030-06-30T10:30:00Z', '2030-06-29'],
+])('in %s, %s falls on %s', (timeZone, instant, day) => {
+  expect(dayIn(timeZone, Date.parse(instant))).toBe(day);
+});
+
+test.each([
+  ['2028-02-28', 1, '2028-02-29'],
+  ['2100-02-28', 1, '2100-03-01'],
+  ['2030-03-30', 2, '2030-04-01'],
+  ['2030-10-26', 2, '2030-10-28'],
+  ['2031-01-01', -1, '2030-12-31'],
+])('%s and %i days is %s', (from, days, to) => {
+  expect(addDays(from, days)).toBe(to);
+  expect(daysBetween(from, to)).toBe(days);
+});
+
+test('a financial year is named after the year in which it starts', () => {
+  expect(financialYearOf('2030-03-31', 4)).toBe(2029);
+  expect(financialYearOf('2030-04-01', 4)).toBe(2030);
+  expect(financialYearOf('2030-01-01', 1)).toBe(2030);
+});
+
+test('only real time zones pass', () => {
+  expect(['UTC', 'America/Sao_Paulo', 'Berlin', ''].map(isTimeZone)).toEqual([true, true, false, false]);
+});
