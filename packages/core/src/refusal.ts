@@ -25,6 +25,7 @@ const SENTENCES = {
   credit_exceeds_invoices: 'Credit notes cannot come to more than the invoices',
   overpayment: 'This is more than the outstanding balance',
   no_refund_due: 'No refund is due',
+  refund_exceeds_payments: 'Void its refund first',
   payment_held: 'Payments are held until a final approver accepts the overrun',
   no_overrun: 'The invoices are within what was approved',
   balance_open: 'The balance must be 0 before the step is closed',

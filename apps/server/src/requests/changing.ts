@@ -35,7 +35,7 @@ export function writeAs<Result>(
   return db.write(async () => {
     await db.lock(COMPANY_LOCK, 'shared');
     const company = await currentStanding(services);
-    const person = company.revision === asked.company.revision ? asked.person : await loadPerson(db, asked.person.id);
+    const person = company.officers.find(({ id }) => id === asked.person.id) ?? (await loadPerson(db, asked.person.id));
     if (!person.active) throw new Refused(refuse('not_signed_in'));
     return work({ person, company });
   });

@@ -35,7 +35,8 @@ function affectedRoles(before: CompanyFacts, after: CompanyFacts): Role[] {
         role === 'pre_approver' && department,
         role === 'final_approver' && approvalLimit,
       ]),
-    role === 'final_approver' && [rates, today],
+    role === 'final_approver' && rates,
+    (role === 'final_approver' || role === 'buyer') && today,
   ];
   return ROLES.filter(
     (role) => role !== 'requester' && role !== 'admin' && !isDeepStrictEqual(terms(role, before), terms(role, after)),

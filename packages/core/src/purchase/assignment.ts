@@ -2,7 +2,7 @@ import { toTimestamp, type Day } from '../calendar';
 import { formatAmount } from '../money/format';
 import { toAmount } from '../money/money';
 import { checkLimit } from '../people/authority';
-import { holds, ROLE_NAMES, type Person } from '../people/person';
+import { holds, ROLE_NAMES, type Person, type Role } from '../people/person';
 import type { WaitingFor } from '../schemas/request-views';
 import type { Purchase } from './purchase';
 import { isInDepartment } from './routing';
@@ -70,12 +70,16 @@ export function whyUnattended(task: Task, { officers, rates }: CompanyFacts): st
   return noRate?.message ?? `No final approver’s limit covers ${formatAmount(toAmount(amount))}`;
 }
 
+function rolesAtHand({ task: { role }, people }: Assignment): Role[] {
+  return role && people.some((person) => holds(person, role)) ? [role] : [];
+}
+
 export function waitingFor(purchase: Purchase, facts: Facts): WaitingFor {
   const assignments = assign(openTasks(purchase, facts), facts);
   const stuckOn = unattended(assignments);
   return {
     people: [...new Set(assignments.flatMap(({ people }) => people))].map(({ id, name }) => ({ id, name })),
-    roles: [...new Set(assignments.flatMap(({ task, people }) => (task.role && people.length > 0 ? [task.role] : [])))],
+    roles: [...new Set(assignments.flatMap(rolesAtHand))],
     since:
       assignments.length > 0 ? toTimestamp(Math.min(facts.now, ...assignments.map(({ task }) => task.since))) : null,
     stuck: stuckOn ? whyUnattended(stuckOn, facts) : null,

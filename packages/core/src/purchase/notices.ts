@@ -110,7 +110,9 @@ function toAdministrators({ purchase, facts, before, after }: Handover): Notice[
 /** People hear of one change once, and not of what they did themselves, unless it left the request with nobody. */
 export function noticesFor(handover: Handover): Notice[] {
   const told = new Set([handover.event?.actor.id]);
-  const personal = [...toRequester(handover), ...toNewAssignees(handover)].filter(
+  const news = toRequester(handover);
+  // News that is not mailed gives way to a call to act, which is.
+  const personal = [...news.filter(isMailed), ...toNewAssignees(handover), ...news].filter(
     ({ person }) => person.active && !told.has(person.id) && told.add(person.id),
   );
   return [...personal, ...toAdministrators(handover)];

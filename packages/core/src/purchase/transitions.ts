@@ -21,8 +21,16 @@ import {
 import { hasRoomFor, stillStands } from './steps/entries';
 import { evaluate } from './steps/evaluating';
 import { leavesNoCreditBehind, recordInvoice, voidInvoice, type InvoiceContent } from './steps/invoicing';
-import { addOffer, changeOffer, offerIs, offerIsSelectable, selectionIsOpen, selectOffer } from './steps/offering';
-import { notSettled, payable, recordPayment, voidPayment } from './steps/paying';
+import {
+  addOffer,
+  changeOffer,
+  offerIs,
+  offerIsSelectable,
+  selectionIsOpen,
+  selectOffer,
+  supplierStillActive,
+} from './steps/offering';
+import { leavesNoRefundBehind, notSettled, payable, recordPayment, voidPayment } from './steps/paying';
 import { recordDelivery, voidDelivery } from './steps/receiving';
 import { cancel, resubmit, type RequestContent } from './steps/requesting';
 import { acceptOverrun, closeFinance, hasOverrun, nothingOutstanding, overrunWithinLimit } from './steps/settling';
@@ -114,7 +122,12 @@ export const TRANSITIONS: { [Name in ActionName]: Transition<ActionInputs[Name]>
   shortlist_offer: { ...offerUpkeep, when: offerIs('received'), effect: changeOffer('offer_shortlisted') },
   unshortlist_offer: { ...offerUpkeep, when: offerIs('shortlisted'), effect: changeOffer('offer_unshortlisted') },
   decline_offer: { ...offerUpkeep, when: offerIs('received', 'shortlisted'), effect: changeOffer('offer_declined') },
-  reinstate_offer: { ...offerUpkeep, when: offerIs('declined'), effect: changeOffer('offer_reinstated') },
+  reinstate_offer: {
+    ...offerUpkeep,
+    when: offerIs('declined'),
+    guards: [supplierStillActive],
+    effect: changeOffer('offer_reinstated'),
+  },
   select_offer: {
     by: whileSourcing(finalApprover),
     decides: true,
@@ -159,7 +172,13 @@ export const TRANSITIONS: { [Name in ActionName]: Transition<ActionInputs[Name]>
     guards: [payable, hasRoomFor('payments')],
     effect: recordPayment,
   },
-  void_payment: { by: onceApproved(finance), on: 'payments', when: stillStands('payments'), effect: voidPayment },
+  void_payment: {
+    by: onceApproved(finance),
+    on: 'payments',
+    when: stillStands('payments'),
+    guards: [leavesNoRefundBehind],
+    effect: voidPayment,
+  },
   close_finance: { by: { finance }, when: nothingOutstanding, effect: closeFinance },
 
   evaluate: { by: { evaluation: buyer }, effect: evaluate },

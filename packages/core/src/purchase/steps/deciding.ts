@@ -36,8 +36,9 @@ export const selectionStillUsable: Guard = ({ purchase, facts }) => checkUsable(
 export const finalApprove: Effect<CommentInput> = ({ purchase, actor, facts }, { comment }) => {
   const offer = selectedOffer(purchase);
   const authority = authorityUsed(actor, offer.amount, facts.rates);
+  const offers = purchase.offers.map((each) => (each === offer ? each : declined(each)));
   return step(
     { kind: 'approved', comment, authority, ...aboutOffer(offer, facts) },
-    { stage: 'delivery', status: 'approved', financeId: facts.newId() },
+    { stage: 'delivery', status: 'approved', financeId: facts.newId(), offers },
   );
 };

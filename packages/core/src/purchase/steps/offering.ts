@@ -62,6 +62,9 @@ export const offerIs =
       : refuse('wrong_offer_status', { message: `This offer is ${status}` });
   };
 
+export const supplierStillActive: Guard = ({ purchase, facts, itemId }) =>
+  checkSupplier(itemOf(purchase.offers, itemId).supplierId, facts);
+
 function withChange(offer: Offer, change: OfferChange, facts: Facts): Offer | Refusal {
   const {
     supplierId = offer.supplierId,
@@ -73,10 +76,9 @@ function withChange(offer: Offer, change: OfferChange, facts: Facts): Offer | Re
     notes = offer.notes,
     status = offer.status,
   } = change;
-  const offeredAnew = supplierId !== offer.supplierId || (offer.status === 'declined' && status !== 'declined');
 
   return (
-    (offeredAnew ? checkSupplier(supplierId, facts) : undefined) ??
+    (supplierId === offer.supplierId ? undefined : checkSupplier(supplierId, facts)) ??
     (validUntil === offer.validUntil ? undefined : checkNotPast('validUntil', validUntil, facts.today)) ??
     checkAmount('amount', amount, currency) ??
     checkRecoverableTax(recoverableTax, amount, currency) ?? {

@@ -66,3 +66,8 @@ export const voidPayment: Effect<CommentInput> = ({ purchase, facts, itemId }, {
     )
   );
 };
+
+export const leavesNoRefundBehind: Guard = ({ purchase, itemId }) => {
+  if (ledgerOf(purchase).paid.minor >= itemOf(purchase.payments, itemId).amount.minor) return undefined;
+  return refuse('refund_exceeds_payments');
+};
