@@ -1,5 +1,7 @@
 export const COMPANY = { company: 'Halden Instruments', currency: 'EUR', timeZone: 'Europe/Berlin' };
 
+export const ADDRESS = 'Am Messfeld 12\n07745 Jena\nGermany';
+
 export const RATES = { USD: '1.087', GBP: '0.8547', CHF: '0.941' };
 
 export const COST_CENTRES = [

@@ -1,10 +1,11 @@
 import { DAY, dayIn, type Role } from '@countersign/core';
 import { buildApp } from '../../apps/server/src/app';
 import { foundCompany } from '../../apps/server/src/company/founding';
+import { markWelcomed } from '../../apps/server/src/people/welcome';
 import type { Services } from '../../apps/server/src/services';
 import { actAs } from '../act-as';
 import { seededChance } from './chance';
-import { COMPANY, COST_CENTRES, RATES, SUPPLIERS } from './company';
+import { ADDRESS, COMPANY, COST_CENTRES, RATES, SUPPLIERS } from './company';
 import { ADMINISTRATOR, PEOPLE } from './people';
 import type { World } from './story';
 import { playYear } from './year';
@@ -33,6 +34,13 @@ export async function createSampleCompany(installation: Services): Promise<void>
   const admin = await as(founder.id);
   const people = [await admin.users.update(founder.id, ADMINISTRATOR)];
   for (const person of PEOPLE.filter((each) => each !== ADMINISTRATOR)) people.push(await admin.users.create(person));
+  await db.write(() =>
+    markWelcomed(
+      services,
+      people.map(({ id }) => id),
+    ),
+  );
+  await admin.company.update({ address: ADDRESS });
   for (const costCentre of COST_CENTRES) await admin.costCentres.create(costCentre);
   const suppliers = [];
   for (const supplier of SUPPLIERS) suppliers.push({ ...supplier, ...(await admin.suppliers.create(supplier)) });

@@ -1,11 +1,14 @@
 import { auditRoutes } from './audit/routes';
 import { costCentreRoutes } from './company/cost-centre-routes';
+import { firstRunRoute } from './company/first-run';
+import { watchMail } from './company/mail-health';
 import { watchCalendar } from './company/new-day';
 import { companyRoutes, installationRoutes } from './company/routes';
 import { fileRoutes } from './files/routes';
 import { eventStreamRoute } from './notifications/event-stream';
 import { notificationRoutes } from './notifications/routes';
 import { APP_BUILD, CONSOLE_BUILD } from './paths';
+import { accountRoutes } from './people/account-routes';
 import { peopleRoutes } from './people/routes';
 import { createHttpServer } from './platform/http/server';
 import { serveWebApp } from './platform/http/web-app';
@@ -19,11 +22,12 @@ import { sessionRoutes } from './sign-in/session-routes';
 import { spreadsheetRoutes } from './spreadsheets/routes';
 import { supplierRoutes } from './suppliers/routes';
 
-const PUBLIC_ROUTES = [installationRoutes, signInRoutes];
+const PUBLIC_ROUTES = [installationRoutes, firstRunRoute, signInRoutes];
 
 const SIGNED_IN_ROUTES = [
   sessionRoutes,
   peopleRoutes,
+  accountRoutes,
   companyRoutes,
   costCentreRoutes,
   supplierRoutes,
@@ -43,7 +47,9 @@ export function buildApp(services: Services) {
   const formTargets = signInRedirects.filter((uri) => !uri.startsWith(publicUrl)).map((uri) => new URL(uri).protocol);
   const app = createHttpServer({ log, trustedProxies, formTargets: [...new Set(formTargets)] });
 
+  const mailWatch = watchMail(services);
   app.addHook('onClose', async () => {
+    await mailWatch.stop();
     await mailer?.close();
     await services.heavyWork.close();
     await db.close();

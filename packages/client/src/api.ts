@@ -23,7 +23,7 @@ export function createApi(connection: Connection) {
   const list =
     <Item, Query = core.PageQuery>(path: string) =>
     (params: Partial<Query> = {}) =>
-      call<core.Page<Item>>('GET', path, { params });
+      call<core.CountedPage<Item>>('GET', path, { params });
 
   const write = (method: string, { id, version, key }: Target, path: string, body: object) =>
     call<core.RequestDetail>(method, at('/requests', id) + path, { key, data: { ...body, version } });
@@ -38,12 +38,14 @@ export function createApi(connection: Connection) {
 
   const records = <Item, Query, Input extends z.ZodType, Change extends z.ZodType>(path: string) => ({
     list: list<Item, Query>(path),
+    get: (id: string) => call<Item>('GET', at(path, id)),
     create: (data: z.input<Input>) => call<Item>('POST', path, { data }),
     update: (id: string, data: z.input<Change>) => call<Item>('PATCH', at(path, id), { data }),
   });
 
   return {
     installation: () => call<core.Installation>('GET', '/installation'),
+    setUp: (data: core.FirstRunInput) => call<core.Me>('POST', '/setup', { data }),
     me: () => call<core.Me>('GET', '/me'),
     home: () => call<core.Home>('GET', '/home'),
 
@@ -98,12 +100,20 @@ export function createApi(connection: Connection) {
     reports: reportCalls(transport),
     spreadsheets: spreadsheetCalls(transport),
 
-    users: records<core.User, core.UserQuery, typeof core.UserInput, typeof core.UserChange>('/users'),
+    users: {
+      ...records<core.User, core.UserQuery, typeof core.UserInput, typeof core.UserChange>('/users'),
+      activity: (id: string) => call<core.UserActivity>('GET', `${at('/users', id)}/activity`),
+      /** The waiting requests that the change would leave with nobody. */
+      previewChange: (id: string, data: z.input<typeof core.UserChange>) =>
+        call<core.SomeRequests>('POST', `${at('/users', id)}/preview`, { data }),
+      signOutEverywhere: (id: string) => call<undefined>('DELETE', `${at('/users', id)}/sessions`),
+      welcome: (data: core.WelcomeInput) => call<core.Welcomed>('POST', '/welcome-mails', { data }),
+    },
     suppliers: {
       ...records<core.Supplier, core.SupplierQuery, typeof core.SupplierInput, typeof core.SupplierChange>(
         '/suppliers',
       ),
-      get: (id: string) => call<core.Supplier>('GET', at('/suppliers', id)),
+      scores: (id: string) => call<core.SupplierScores>('GET', `${at('/suppliers', id)}/scores`),
     },
     costCentres: records<
       core.CostCentre,
@@ -112,14 +122,17 @@ export function createApi(connection: Connection) {
       typeof core.CostCentreChange
     >('/cost-centres'),
     exchangeRates: {
-      list: list<core.ExchangeRate>('/exchange-rates'),
-      set: (currency: string, data: z.input<typeof core.RateInput>) =>
+      list: list<core.ExchangeRate, core.RateQuery>('/exchange-rates'),
+      set: (currency: string, data: z.input<typeof core.RateChange>) =>
         call<core.ExchangeRate>('PUT', at('/exchange-rates', currency), { data }),
     },
     company: {
       get: () => call<core.Company>('GET', '/company'),
       update: (data: z.input<typeof core.CompanyChange>) => call<core.Company>('PATCH', '/company', { data }),
-      audit: list<core.AuditEntry>('/audit'),
+      audit: list<core.AuditEntry, core.AuditQuery>('/audit'),
+      summary: () => call<core.CompanySummary>('GET', '/company/summary'),
+      sendTestMail: () => call<core.MailHealth>('POST', '/company/test-mail', { data: {} }),
+      logoUrl: (logoId: string) => endpoint(`/company/logo?id=${logoId}`).url,
     },
   };
 }

@@ -1,28 +1,16 @@
-import { AuditEntry, checkAdministrator, pageOf, PageQuery } from '@countersign/core';
-import { readCursor, sequence, toPage } from '../platform/http/paging';
+import { AuditEntry, AuditQuery, checkAdministrator, pageOf } from '@countersign/core';
 import { enforce } from '../platform/http/refused';
 import type { Http } from '../platform/http/server';
 import type { Services } from '../services';
+import { listAudit } from './listing';
 
 export function auditRoutes(app: Http, { db }: Services): void {
   app.get(
     '/audit',
-    { schema: { querystring: PageQuery, response: { 200: pageOf(AuditEntry) } } },
-    async ({ caller, query }) => {
+    { schema: { querystring: AuditQuery, response: { 200: pageOf(AuditEntry) } } },
+    ({ caller, query }) => {
       enforce(checkAdministrator(caller.person));
-      const rows = await db.query
-        .selectFrom('audit')
-        .selectAll()
-        .where('position', '<', readCursor(query, sequence) ?? Number.MAX_SAFE_INTEGER)
-        .orderBy('position', 'desc')
-        .limit(query.limit + 1)
-        .execute();
-      return toPage(
-        rows,
-        query,
-        ({ position }) => position,
-        ({ text }) => JSON.parse(text) as AuditEntry,
-      );
+      return listAudit(db, query);
     },
   );
 }

@@ -1,7 +1,7 @@
 import { Command } from 'commander';
 import { pino } from 'pino';
 import { buildApp } from '../app';
-import { companyName } from '../company/standing';
+import { issueSetupLink } from '../company/first-run';
 import { inOtherThreads } from '../heavy-work/threaded';
 import { openInstallation } from '../installation';
 import { threadedMailer } from '../platform/mail/threaded';
@@ -9,26 +9,33 @@ import { usingSetting } from '../platform/operator-error';
 import { readSettings } from '../settings';
 import { SETUP_EXAMPLE } from './setup';
 
+const setupAdvice = (link: string) => `
+This installation is empty. To create the company and its first administrator, open this link within an hour:
+
+  ${link}
+
+Or run:
+
+  npx ${SETUP_EXAMPLE}
+`;
+
 export const serve = new Command('serve')
-  .description('migrate the database, then serve the API and the app')
+  .description('migrate the database, then serve the API, the app and the console')
   .action(async () => {
     const settings = readSettings(process.env);
     const log = pino();
     const mailer =
       settings.smtp && threadedMailer(settings.smtp, (reason) => log.warn({ reason }, 'A mail could not be sent'));
     const services = { ...(await openInstallation(settings, log)), mailer, heavyWork: inOtherThreads(settings) };
-    const company = await companyName(services.db);
+    const setupLink = await issueSetupLink(services);
 
     const app = buildApp(services);
     await app.ready();
     await usingSetting('HOST or PORT', () => app.listen({ host: settings.host, port: settings.port }));
     for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void app.close());
 
-    console.log(`Countersign is at ${settings.publicUrl}/app/`);
-    if (!company)
-      console.log(
-        `\nThis installation is empty. Create the company and its first administrator with:\n\n  npx ${SETUP_EXAMPLE}\n`,
-      );
+    console.log(`Countersign is at ${settings.publicUrl}/app/\nIts console is at ${settings.publicUrl}/console/`);
+    if (setupLink) console.log(setupAdvice(setupLink));
     if (!mailer)
       console.log('Nobody can sign in until SMTP_URL and MAIL_FROM are set, because sign-in codes go by mail.');
   });

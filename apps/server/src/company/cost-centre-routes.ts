@@ -1,22 +1,24 @@
-import { CostCentre, CostCentreChange, CostCentreInput, CostCentreQuery, pageOf, seesBudgets } from '@countersign/core';
+import { CostCentre, CostCentreChange, CostCentreInput, CostCentreQuery, countedPageOf } from '@countersign/core';
 import { ById } from '../platform/http/params';
+import { enforce, found } from '../platform/http/refused';
 import type { Http } from '../platform/http/server';
 import type { Services } from '../services';
 import { administer } from './administration';
-import { changeCostCentre, createCostCentre, listCostCentres } from './cost-centres';
+import { checkCodeChange } from './cost-centre-codes';
+import { findCostCentre, listCostCentres } from './cost-centre-listing';
+import { changeCostCentre, createCostCentre } from './cost-centres';
 
 export function costCentreRoutes(app: Http, services: Services): void {
   const response = { 200: CostCentre };
 
   app.get(
     '/cost-centres',
-    { schema: { querystring: CostCentreQuery, response: { 200: pageOf(CostCentre) } } },
-    async ({ caller, query }) => {
-      const page = await listCostCentres(services.db, caller.company, query);
-      return seesBudgets(caller.person)
-        ? page
-        : { ...page, items: page.items.map((item) => ({ ...item, budget: null })) };
-    },
+    { schema: { querystring: CostCentreQuery, response: { 200: countedPageOf(CostCentre) } } },
+    ({ caller, query }) => listCostCentres(services.db, caller, query),
+  );
+
+  app.get('/cost-centres/:id', { schema: { params: ById, response } }, async ({ caller, params }) =>
+    found(await findCostCentre(services.db, caller, params.id)),
   );
 
   app.post('/cost-centres', { schema: { body: CostCentreInput, response } }, ({ caller, body }) =>
@@ -27,6 +29,9 @@ export function costCentreRoutes(app: Http, services: Services): void {
     '/cost-centres/:id',
     { schema: { params: ById, body: CostCentreChange, response } },
     ({ caller, params, body }) =>
-      administer(services, caller, (administration) => changeCostCentre(administration, params.id, body)),
+      administer(services, caller, async (administration) => {
+        if (body.code) enforce(await checkCodeChange(services.db, params.id, body.code));
+        return changeCostCentre(administration, params.id, body);
+      }),
   );
 }

@@ -14,7 +14,16 @@ export function foundCompany(services: Services, input: SetupInput): Promise<Use
     await db.lock(COMPANY_LOCK);
     if (await companyName(db)) return undefined;
 
-    const policy = { name, currency, timeZone, invoiceTolerancePercent: '5', financialYearStartMonth: 1, version: 1 };
+    const policy = {
+      name,
+      address: '',
+      logoId: null,
+      currency,
+      timeZone,
+      invoiceTolerancePercent: '5',
+      financialYearStartMonth: 1,
+      version: 1,
+    };
     await db.query
       .insertInto('company')
       .values({ ...policy, id: 1, revision: newId() })

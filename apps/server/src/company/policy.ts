@@ -2,6 +2,7 @@ import { Company, type CompanyChange } from '@countersign/core';
 import type { Audited } from '../audit/log';
 import { enforce } from '../platform/http/refused';
 import type { Administration } from './administration';
+import { replaceLogo, type Logo } from './logo';
 import { checkVersion } from './records';
 
 export function auditedPolicy(before: Company | null, after: Company): Audited {
@@ -10,11 +11,12 @@ export function auditedPolicy(before: Company | null, after: Company): Audited {
 
 export async function changePolicy(
   { services, company, audit }: Administration,
-  change: CompanyChange,
+  { logo, ...change }: Omit<CompanyChange, 'logo'> & { logo?: Logo | null },
 ): Promise<Company> {
   enforce(checkVersion(company, change));
   const before = Company.parse(company);
-  const after = { ...before, ...change, version: before.version + 1 };
+  const logoId = logo === undefined ? before.logoId : await replaceLogo(services.db, logo);
+  const after = { ...before, ...change, logoId, version: before.version + 1 };
   await services.db.query.updateTable('company').set(after).execute();
   await audit(auditedPolicy(before, after));
   return after;

@@ -21,6 +21,13 @@ export function listedColumns({ id, name, active, version }: Listed, words: [str
 
 const Position = z.tuple([z.string().refine((key) => !key.includes('\0')), field.id()]);
 
+export const filtered =
+  ({ q, active }: { q?: string; active?: boolean }) =>
+  <Schema, Table extends keyof Schema, Found>(all: SelectQueryBuilder<Schema, Table, Found>) => {
+    const some = q ? all.where(contains('search', fold(q))) : all;
+    return active === undefined ? some : some.where(sql<boolean>`active = ${bit(active)}`);
+  };
+
 export const listed =
   (query: PageQuery & { q?: string; active?: boolean }) =>
   <Schema, Table extends keyof Schema, Found>(all: SelectQueryBuilder<Schema, Table, Found>) => {
@@ -30,9 +37,7 @@ export const listed =
       .orderBy(sql.ref('id'))
       .limit(query.limit + 1);
     if (after) some = some.where(sql<boolean>`("sortKey", id) > (${sql.join(after)})`);
-    if (query.q) some = some.where(contains('search', fold(query.q)));
-    if (query.active !== undefined) some = some.where(sql<boolean>`active = ${bit(query.active)}`);
-    return some;
+    return some.$call(filtered(query));
   };
 
 export function toListedPage<Found extends { sortKey: string; id: string }, Item>(

@@ -1,19 +1,28 @@
 import {
+  checkAdministrator,
   Company,
   CompanyChange,
+  CompanySummary,
+  countedPageOf,
   CurrencyParameter,
   ExchangeRate,
   Installation,
-  pageOf,
-  PageQuery,
-  RateInput,
+  MailHealth,
+  RateChange,
+  RateQuery,
+  refuse,
 } from '@countersign/core';
+import { enforce, found } from '../platform/http/refused';
 import type { Http } from '../platform/http/server';
 import type { Services } from '../services';
 import { administer } from './administration';
-import { listRates, setRate } from './exchange-rates';
+import { setRate } from './exchange-rates';
+import { loadLogo, readLogo } from './logo';
+import { sendTestMail } from './mail-health';
 import { changePolicy } from './policy';
+import { listRates } from './rate-listing';
 import { companyName } from './standing';
+import { summarise } from './summary';
 
 export function installationRoutes(app: Http, { db, publicUrl }: Services): void {
   app.get('/health', async () => ({ status: 'ok', setUp: (await companyName(db)) !== undefined }));
@@ -28,20 +37,41 @@ export function installationRoutes(app: Http, { db, publicUrl }: Services): void
 export function companyRoutes(app: Http, services: Services): void {
   app.get('/company', { schema: { response: { 200: Company } } }, ({ caller }) => caller.company);
 
-  app.patch('/company', { schema: { body: CompanyChange, response: { 200: Company } } }, ({ caller, body }) =>
-    administer(services, caller, (administration) => changePolicy(administration, body)),
-  );
+  app.patch('/company', { schema: { body: CompanyChange, response: { 200: Company } } }, async ({ caller, body }) => {
+    enforce(checkAdministrator(caller.person));
+    const logo = typeof body.logo === 'string' ? await readLogo(body.logo) : body.logo;
+    return administer(services, caller, (administration) => changePolicy(administration, { ...body, logo }));
+  });
+
+  app.get('/company/logo', async (_, reply) => {
+    const { mimeType, content } = found(await loadLogo(services.db));
+    return reply.type(mimeType).header('content-security-policy', "sandbox; default-src 'none'").send(content);
+  });
+
+  app.get('/company/summary', { schema: { response: { 200: CompanySummary } } }, ({ caller }) => {
+    enforce(checkAdministrator(caller.person));
+    return summarise(services, caller.company);
+  });
+
+  app.post('/company/test-mail', { schema: { response: { 200: MailHealth } } }, ({ caller }) => {
+    enforce(checkAdministrator(caller.person));
+    return sendTestMail(services, caller);
+  });
 
   app.get(
     '/exchange-rates',
-    { schema: { querystring: PageQuery, response: { 200: pageOf(ExchangeRate) } } },
+    { schema: { querystring: RateQuery, response: { 200: countedPageOf(ExchangeRate) } } },
     ({ query }) => listRates(services.db, query),
   );
 
   app.put(
     '/exchange-rates/:currency',
-    { schema: { params: CurrencyParameter, body: RateInput, response: { 200: ExchangeRate } } },
+    { schema: { params: CurrencyParameter, body: RateChange, response: { 200: ExchangeRate } } },
     ({ caller, params, body }) =>
-      administer(services, caller, (administration) => setRate(administration, params.currency, body.rate)),
+      administer(services, caller, (administration) => {
+        const stored = administration.company.rates[params.currency] ?? null;
+        if (body.replaces !== undefined && body.replaces !== stored) enforce(refuse('stale_version'));
+        return setRate(administration, params.currency, body.rate);
+      }),
   );
 }

@@ -1,25 +1,25 @@
-import { Me, pageOf, User, UserChange, UserInput, UserQuery } from '@countersign/core';
+import { countedPageOf, Me, User, UserChange, UserInput, UserQuery } from '@countersign/core';
 import { administer } from '../company/administration';
-import { listed, toListedPage } from '../company/records';
-import { contains } from '../platform/database/dialect';
 import { ById } from '../platform/http/params';
+import { found } from '../platform/http/refused';
 import type { Http } from '../platform/http/server';
 import type { Services } from '../services';
+import { listUsers } from './listing';
 import { toMe } from './me';
 import { changeUser, createUser } from './saving';
-import { userSeenBy } from './users';
+import { findUser, userSeenBy } from './users';
 
 export function peopleRoutes(app: Http, services: Services): void {
   app.get('/me', { schema: { response: { 200: Me } } }, ({ caller }) => toMe(caller.user, caller.company));
 
   app.get(
     '/users',
-    { schema: { querystring: UserQuery, response: { 200: pageOf(User) } } },
-    async ({ caller, query }) => {
-      const users = services.db.query.selectFrom('users').selectAll().$call(listed(query));
-      const rows = await (query.role ? users.where(contains('roles', query.role)) : users).execute();
-      return toListedPage(rows, query, (row) => userSeenBy(caller.person, row));
-    },
+    { schema: { querystring: UserQuery, response: { 200: countedPageOf(User) } } },
+    ({ caller, query }) => listUsers(services.db, caller, query),
+  );
+
+  app.get('/users/:id', { schema: { params: ById, response: { 200: User } } }, async ({ caller, params }) =>
+    userSeenBy(caller.person, found(await findUser(services.db, 'id', params.id))),
   );
 
   app.post('/users', { schema: { body: UserInput, response: { 200: User } } }, ({ caller, body }) =>

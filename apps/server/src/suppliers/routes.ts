@@ -1,12 +1,20 @@
-import { pageOf, Supplier, SupplierChange, SupplierInput, SupplierQuery } from '@countersign/core';
+import {
+  checkAdministrator,
+  countedPageOf,
+  Supplier,
+  SupplierChange,
+  SupplierInput,
+  SupplierQuery,
+  SupplierScores,
+} from '@countersign/core';
 import { administer } from '../company/administration';
-import { listed, toListedPage } from '../company/records';
 import { ById } from '../platform/http/params';
-import { found } from '../platform/http/refused';
+import { enforce, found } from '../platform/http/refused';
 import type { Http } from '../platform/http/server';
 import type { Services } from '../services';
+import { listSuppliers, scoresOf } from './listing';
 import { changeSupplier, createSupplier } from './saving';
-import { loadSuppliers, toSupplier } from './suppliers';
+import { loadSuppliers } from './suppliers';
 
 export function supplierRoutes(app: Http, services: Services): void {
   const { db } = services;
@@ -14,17 +22,21 @@ export function supplierRoutes(app: Http, services: Services): void {
 
   app.get(
     '/suppliers',
-    { schema: { querystring: SupplierQuery, response: { 200: pageOf(Supplier) } } },
-    async ({ query }) =>
-      toListedPage(
-        await db.query.selectFrom('suppliers').selectAll().$call(listed(query)).execute(),
-        query,
-        toSupplier,
-      ),
+    { schema: { querystring: SupplierQuery, response: { 200: countedPageOf(Supplier) } } },
+    ({ query }) => listSuppliers(db, query),
   );
 
   app.get('/suppliers/:id', { schema: { params: ById, response } }, async ({ params }) =>
     found((await loadSuppliers(db, [params.id]))[0]),
+  );
+
+  app.get(
+    '/suppliers/:id/scores',
+    { schema: { params: ById, response: { 200: SupplierScores } } },
+    async ({ caller, params }) => {
+      enforce(checkAdministrator(caller.person));
+      return scoresOf(db, found((await loadSuppliers(db, [params.id]))[0]));
+    },
   );
 
   app.post('/suppliers', { schema: { body: SupplierInput, response } }, ({ caller, body }) =>

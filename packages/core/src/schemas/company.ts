@@ -1,7 +1,10 @@
+import Big from 'big.js';
 import { z } from 'zod';
 import { isTimeZone } from '../calendar';
-import { flagParameter, Named, PageQuery, searchParameter } from './common';
+import type { Decimal } from '../money/money';
+import { flagParameter, Named, PageQuery, parameter, searchParameter } from './common';
 import * as field from './fields';
+import { sortedBy } from './lists';
 
 const companyName = field.requiredLine(120, 'Enter the company’s name');
 const timeZone = field.line(60, 'Choose a time zone').refine(isTimeZone, 'Use a time zone such as Europe/Berlin');
@@ -17,6 +20,9 @@ export type SetupInput = z.infer<typeof SetupInput>;
 
 export const Company = z.object({
   name: z.string(),
+  address: z.string(),
+  /** Changes with the picture at `/company/logo`. Null while there is none. */
+  logoId: z.string().nullable(),
   currency: z.string(),
   timeZone: z.string(),
   invoiceTolerancePercent: z.string(),
@@ -25,12 +31,20 @@ export const Company = z.object({
 });
 export type Company = z.infer<typeof Company>;
 
+const MOST_LOGO_KB = 512;
+
 const MONTHS = 'Use a month from 1 to 12';
 
 export const CompanyChange = z
   .strictObject(
     {
       name: companyName,
+      address: field.paragraph(400),
+      /** Null removes it. */
+      logo: z
+        .base64('Send a PNG or JPEG file in base64')
+        .max(Math.ceil((MOST_LOGO_KB * 1024) / 3) * 4, `A logo can be at most ${MOST_LOGO_KB} kB`)
+        .nullable(),
       timeZone,
       invoiceTolerancePercent: field
         .fine(field.notNegative('Enter a percentage'), 2)
@@ -56,7 +70,11 @@ export const CostCentre = z.object({
 });
 export type CostCentre = z.infer<typeof CostCentre>;
 
-export const CostCentreQuery = PageQuery.extend({ q: searchParameter, active: flagParameter });
+export const CostCentreQuery = PageQuery.extend({
+  q: searchParameter,
+  active: flagParameter,
+  ...sortedBy('code', 'name', 'department', 'budget'),
+});
 export type CostCentreQuery = z.infer<typeof CostCentreQuery>;
 
 export const CostCentreInput = z.object({
@@ -75,12 +93,34 @@ export type CostCentreChange = z.infer<typeof CostCentreChange>;
 export const ExchangeRate = z.object({ currency: z.string(), rate: z.string(), updatedAt: z.string() });
 export type ExchangeRate = z.infer<typeof ExchangeRate>;
 
+export const RateQuery = PageQuery.extend({ q: searchParameter, ...sortedBy('currency', 'rate', 'updatedAt') });
+export type RateQuery = z.infer<typeof RateQuery>;
+
 export const CurrencyParameter = z.object({ currency: field.currency });
 
 export const RateInput = z.object({ rate: field.fine(field.positive('Enter a rate'), 12) });
 export type RateInput = z.infer<typeof RateInput>;
 
+/** With `replaces`, the rate as last seen or null for none, an edit made on stale data is refused. */
+export const RateChange = RateInput.extend({ replaces: field.decimal('Send the rate that you last loaded').nullish() });
+export type RateChange = z.infer<typeof RateChange>;
+
+export const RATE_JUMP_PERCENT = 10;
+
+/** A move this large is more often a slip, or a rate typed the wrong way round, than the market. */
+export function isRateJump(from: Decimal, to: Decimal): boolean {
+  return new Big(to).minus(from).abs().times(100).gt(new Big(from).times(RATE_JUMP_PERCENT));
+}
+
 export const AUDIT_SUBJECTS = ['company', 'user', 'supplier', 'cost_centre', 'exchange_rate'] as const;
+
+export const AuditQuery = PageQuery.extend({
+  /** Looks in the record's name, the actor's name and the old and new values. */
+  q: searchParameter,
+  subject: parameter(z.enum(AUDIT_SUBJECTS)),
+  subjectId: parameter(field.line(60)),
+});
+export type AuditQuery = z.infer<typeof AuditQuery>;
 
 const auditedValues = z.record(z.string(), z.json());
 

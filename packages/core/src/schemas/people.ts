@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { ROLES } from '../people/person';
+import { STAGES } from '../purchase/vocabulary';
 import { flagParameter, PageQuery, parameter, searchParameter } from './common';
 import * as field from './fields';
+import { sortedBy } from './lists';
 
 export const User = z.object({
   id: z.string(),
@@ -29,6 +31,7 @@ export const UserQuery = PageQuery.extend({
   q: searchParameter,
   active: flagParameter,
   role: parameter(z.enum(ROLES)),
+  ...sortedBy('name', 'department', 'approvalLimit'),
 });
 export type UserQuery = z.infer<typeof UserQuery>;
 
@@ -54,3 +57,47 @@ export type UserInput = z.infer<typeof UserInput>;
 /** With `version`, an edit made on stale data is refused. */
 export const UserChange = UserInput.extend({ version: field.version }).partial();
 export type UserChange = z.infer<typeof UserChange>;
+
+/** How many there are, and the oldest few. */
+export const SomeRequests = z.object({
+  total: z.number(),
+  items: z.array(
+    z.object({
+      id: z.string(),
+      number: z.string(),
+      title: z.string(),
+      stage: z.enum(STAGES),
+      /** In the preview of a change: why nobody could act. */
+      reason: z.string().optional(),
+    }),
+  ),
+});
+export type SomeRequests = z.infer<typeof SomeRequests>;
+
+export const UserActivity = z.object({
+  sessions: z.number(),
+  lastActiveAt: z.string().nullable(),
+  welcomedAt: z.string().nullable(),
+  waiting: SomeRequests,
+});
+export type UserActivity = z.infer<typeof UserActivity>;
+
+export const MOST_WELCOMES = 2000;
+
+/** `'new'` is everyone active who was never welcomed, is not signed in and has raised no request. */
+export const WelcomeInput = z.object({
+  to: z.union(
+    [
+      z.literal('new'),
+      field.list(field.id(), MOST_WELCOMES, {
+        missing: 'Give a list of ids',
+        tooMany: `Name at most ${MOST_WELCOMES} people`,
+      }),
+    ],
+    'Give a list of ids, or “new”',
+  ),
+});
+export type WelcomeInput = z.infer<typeof WelcomeInput>;
+
+export const Welcomed = z.object({ sent: z.number() });
+export type Welcomed = z.infer<typeof Welcomed>;

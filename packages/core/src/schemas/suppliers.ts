@@ -1,6 +1,8 @@
 import { z } from 'zod';
+import { CRITERIA } from '../purchase/vocabulary';
 import { flagParameter, PageQuery, searchParameter } from './common';
 import * as field from './fields';
+import { sortedBy } from './lists';
 
 export const Supplier = z.object({
   id: z.string(),
@@ -15,7 +17,15 @@ export const Supplier = z.object({
 });
 export type Supplier = z.infer<typeof Supplier>;
 
-export const SupplierQuery = PageQuery.extend({ q: searchParameter, active: flagParameter });
+/** The mean of each criterion over all of a supplier's evaluations. Null until there is one. */
+export const SupplierScores = z.record(z.enum(CRITERIA), z.string().nullable());
+export type SupplierScores = z.infer<typeof SupplierScores>;
+
+export const SupplierQuery = PageQuery.extend({
+  q: searchParameter,
+  active: flagParameter,
+  ...sortedBy('name', 'category', 'avgScore'),
+});
 export type SupplierQuery = z.infer<typeof SupplierQuery>;
 
 export const SupplierInput = z.object({

@@ -12,9 +12,16 @@ export interface Letter {
   footnote: string;
 }
 
+/** The mail server's complaint, or null if it took the letter. */
+export type MailOutcome = string | null;
+
 export interface Mailer {
   /** Returns at once and never throws: mail must not fail or slow what caused it. */
   send(letter: Letter): void;
+  /** Tries once, ahead of the queue, for someone who waits to hear how it went. */
+  sendNow(letter: Letter): Promise<MailOutcome>;
+  /** Names who hears how each try ends. Left out by a mailer that cannot tell. */
+  watch?(hear: (outcome: MailOutcome) => void): void;
   /** Gives letters that are under way a moment to leave. */
   close(): Promise<void>;
 }

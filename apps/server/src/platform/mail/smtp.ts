@@ -7,11 +7,13 @@ import retry from 'p-retry';
 import { LOGO_IMAGE } from '../../paths';
 import { isLoopback } from '../loopback';
 import { letterHtml, letterText, LOGO_CID } from './layout';
-import type { Letter, Mailer, MailFailureReport, SmtpSettings } from './mailer';
+import type { Letter, Mailer, MailFailureReport, MailOutcome, SmtpSettings } from './mailer';
 
 const CONNECTIONS = 4;
 const MOST_WAITING = 20_000;
 const CLOSING_GRACE_MS = 5000;
+/** Shorter than a client waits for its answer. */
+const IMPATIENT = { connectionTimeout: 10_000, greetingTimeout: 10_000, socketTimeout: 10_000, dnsTimeout: 3000 };
 /** About ten minutes in all, the life of a sign-in code. */
 const RETRIES = { retries: 8, minTimeout: 1000, factor: 2.4, unref: true };
 
@@ -29,23 +31,24 @@ function isPermanent(failure: Error): boolean {
 export function smtpMailer({ url, from }: SmtpSettings, report: MailFailureReport): Mailer {
   const logo = { cid: LOGO_CID, filename: 'countersign.png', content: readFileSync(LOGO_IMAGE) };
   const sender = from.includes('<') ? from : { name: 'Countersign', address: from };
+  const server = { url, requireTLS: requiresTls(url) };
+  let hear: ((outcome: MailOutcome) => void) | undefined;
+
+  const layOut = (letter: Letter) => ({
+    from: sender,
+    to: { name: letter.to.name, address: letter.to.email },
+    subject: letter.subject,
+    text: letterText(letter),
+    html: letterHtml(letter),
+    attachments: [logo],
+    headers: { 'Auto-Submitted': 'auto-generated' },
+  });
 
   function openLane() {
-    const transport = createTransport({ url, pool: true, maxConnections: CONNECTIONS, requireTLS: requiresTls(url) });
+    const transport = createTransport({ ...server, pool: true, maxConnections: CONNECTIONS });
     // A letter is small until it is laid out, so that happens only when a connection is free.
     const inTurn = limit(CONNECTIONS);
-    const post = (letter: Letter) =>
-      inTurn(() =>
-        transport.sendMail({
-          from: sender,
-          to: { name: letter.to.name, address: letter.to.email },
-          subject: letter.subject,
-          text: letterText(letter),
-          html: letterHtml(letter),
-          attachments: [logo],
-          headers: { 'Auto-Submitted': 'auto-generated' },
-        }),
-      );
+    const post = (letter: Letter) => inTurn(() => transport.sendMail(layOut(letter))).then(() => hear?.(null));
     return { post, close: () => transport.close() };
   }
 
@@ -63,12 +66,24 @@ export function smtpMailer({ url, from }: SmtpSettings, report: MailFailureRepor
           signal: closing.signal,
           shouldRetry(failure) {
             report(failure.message);
+            hear?.(failure.message);
             return !isPermanent(failure);
           },
         }),
       ]).then(() => waiting.delete(delivery));
       waiting.add(delivery);
     },
+    async sendNow(letter) {
+      const outcome = await createTransport({ ...server, ...IMPATIENT })
+        .sendMail(layOut(letter))
+        .then(
+          () => null,
+          (failure: unknown) => (failure instanceof Error ? failure.message : String(failure)),
+        );
+      hear?.(outcome);
+      return outcome;
+    },
+    watch: (listener) => (hear = listener),
     async close() {
       await Promise.race([Promise.all(waiting), sleep(CLOSING_GRACE_MS, undefined, { signal: closing.signal })]);
       closing.abort();

@@ -7,6 +7,8 @@ export const company: SchemaStep = async ({ createTable, makeAppendOnly }) => {
     columns: {
       id: 'number',
       name: 'text',
+      address: 'text',
+      logoId: 'text?',
       currency: 'text',
       timeZone: 'text',
       invoiceTolerancePercent: 'text',
@@ -14,6 +16,13 @@ export const company: SchemaStep = async ({ createTable, makeAppendOnly }) => {
       version: 'number',
       revision: 'text',
     },
+    key: ['id'],
+    checks: ['id = 1'],
+  });
+  await createTable('logos', { columns: { id: 'text', mimeType: 'text', base64: 'text' }, key: ['id'] });
+  await createTable('setupLinks', { columns: { digest: 'text', expiresAt: 'number' }, key: ['digest'] });
+  await createTable('mailHealth', {
+    columns: { id: 'number', problem: 'text?', at: 'number' },
     key: ['id'],
     checks: ['id = 1'],
   });
@@ -35,6 +44,7 @@ export const company: SchemaStep = async ({ createTable, makeAppendOnly }) => {
     checks: ['"approvalLimit" >= 0'],
     indexes: ['sortKey, id', 'officer, sortKey'],
   });
+  await createTable('welcomes', { columns: { userId: 'text -> users.id', sentAt: 'number' }, key: ['userId'] });
   await createTable('suppliers', {
     columns: {
       ...listed,

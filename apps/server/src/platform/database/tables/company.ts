@@ -15,6 +15,8 @@ export interface CompanyTables {
   company: {
     id: 1;
     name: string;
+    address: string;
+    logoId: string | null;
     currency: string;
     timeZone: string;
     invoiceTolerancePercent: Decimal;
@@ -23,6 +25,11 @@ export interface CompanyTables {
     /** Changes with every act of administration. */
     revision: string;
   };
+  /** Apart from `company`, which nearly every call reads. */
+  logos: { id: string; mimeType: string; base64: string };
+  setupLinks: { digest: string; expiresAt: Instant };
+  /** One row: how the last try at sending mail ended. */
+  mailHealth: { id: 1; problem: string | null; at: Instant };
   /** One row: the last day for which people were told of work that changed hands. */
   routedDay: { day: Day };
   users: Listed & {
@@ -36,6 +43,7 @@ export interface CompanyTables {
     approvalLimit: number | null;
     currency: string;
   };
+  welcomes: { userId: string; sentAt: Instant };
   suppliers: Listed & {
     taxNumber: string;
     taxKey: string | null;

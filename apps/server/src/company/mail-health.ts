@@ -1,0 +1,69 @@
+import { AsyncResource } from 'node:async_hooks';
+import { MINUTE, toTimestamp, type MailHealth } from '@countersign/core';
+import type { MailOutcome } from '../platform/mail/mailer';
+import type { Services } from '../services';
+import type { Caller } from '../sign-in/caller';
+
+const NOT_CONFIGURED: MailHealth = {
+  state: 'not_configured',
+  problem: 'No mail server is named. Set SMTP_URL and MAIL_FROM on the server, then restart it',
+  at: null,
+};
+
+/** Whether mail last worked or is failing, and why. `problem` is null while nothing needs attention. */
+export async function mailHealth({ db, mailer }: Pick<Services, 'db' | 'mailer'>): Promise<MailHealth> {
+  if (!mailer) return NOT_CONFIGURED;
+  const last = await db.query.selectFrom('mailHealth').selectAll().executeTakeFirst();
+  if (!last) return { state: 'untried', problem: null, at: null };
+  return { state: last.problem === null ? 'working' : 'failing', problem: last.problem, at: toTimestamp(last.at) };
+}
+
+async function record({ db, now }: Services, outcome: MailOutcome): Promise<void> {
+  const row = { id: 1, problem: outcome && outcome.replace(/\p{Cc}+/gu, ' ').slice(0, 500), at: now() } as const;
+  await db.write(() =>
+    db.query
+      .insertInto('mailHealth')
+      .values(row)
+      .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
+      .execute(),
+  );
+}
+
+/** Notes at once when mail starts or stops working, and otherwise once a minute, so that mail adds next to no writes. */
+export function watchMail(services: Services): { stop: () => Promise<void> } {
+  const { mailer, now, log } = services;
+  let last: { works: boolean; at: number } | undefined;
+  let recorded = Promise.resolve();
+
+  // Bound, so that it never runs as part of the transaction that caused the mail.
+  const hear = AsyncResource.bind((outcome: MailOutcome) => {
+    const works = outcome === null;
+    if (last?.works === works && now() - last.at < MINUTE) return;
+    last = { works, at: now() };
+    recorded = recorded
+      .then(() => record(services, outcome))
+      .catch((err: unknown) => log.warn({ err }, 'The state of mail could not be noted'));
+  });
+  mailer?.watch?.(hear);
+
+  return {
+    stop() {
+      mailer?.watch?.(() => undefined);
+      return recorded;
+    },
+  };
+}
+
+export async function sendTestMail(services: Services, { person, company }: Caller): Promise<MailHealth> {
+  if (!services.mailer) return NOT_CONFIGURED;
+  const outcome = await services.mailer.sendNow({
+    to: { name: person.name, email: person.email },
+    subject: 'Mail from Countersign works',
+    sender: company.name,
+    heading: 'Mail works',
+    paragraphs: ['Sign-in codes and notifications will reach people in the same way as this message.'],
+    footnote: 'You asked for this test in the console.',
+  });
+  await record(services, outcome);
+  return mailHealth(services);
+}

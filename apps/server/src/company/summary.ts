@@ -1,0 +1,44 @@
+import { caseless, unstaffedRoles, type CompanySummary } from '@countersign/core';
+import { sql } from 'kysely';
+import { countNewPeople } from '../people/welcome';
+import type { Database } from '../platform/database/database';
+import { isLoopback } from '../platform/loopback';
+import type { Services } from '../services';
+import { mailHealth } from './mail-health';
+import type { Standing } from './standing';
+
+const MOST_SUGGESTIONS = 500;
+
+function count(db: Database, table: 'users' | 'suppliers' | 'costCentres') {
+  return db.query
+    .selectFrom(table)
+    .select([sql<number>`count(*)`.as('total'), sql<number>`coalesce(sum(active), 0)`.as('active')])
+    .executeTakeFirstOrThrow();
+}
+
+async function wordsInUse(db: Database, table: 'users' | 'suppliers', column: 'department' | 'category') {
+  const rows = await db.query
+    .selectFrom(table)
+    .select(sql.ref<string>(column).as('word'))
+    .distinct()
+    .limit(MOST_SUGGESTIONS)
+    .execute();
+  const spellings = new Map(rows.filter(({ word }) => word).map(({ word }) => [caseless(word), word]));
+  return [...spellings.values()].sort((one, other) => one.localeCompare(other));
+}
+
+export async function summarise(services: Services, { officers }: Standing): Promise<CompanySummary> {
+  const { db, publicUrl } = services;
+  return {
+    mail: await mailHealth(services),
+    users: { ...(await count(db, 'users')), notWelcomed: await countNewPeople(db) },
+    suppliers: await count(db, 'suppliers'),
+    costCentres: await count(db, 'costCentres'),
+    unstaffedRoles: unstaffedRoles(officers),
+    hasRequests: (await db.query.selectFrom('requests').select('seq').limit(1).execute()).length > 0,
+    departments: await wordsInUse(db, 'users', 'department'),
+    categories: await wordsInUse(db, 'suppliers', 'category'),
+    appUrl: `${publicUrl}/app/`,
+    appUrlIsLocal: isLoopback(new URL(publicUrl).hostname),
+  };
+}

@@ -1,0 +1,27 @@
+import { currencyDigits, type CountedPage, type Rates, type User, type UserQuery } from '@countersign/core';
+import { sql } from 'kysely';
+import { byNumber, byText, sortedPage, type Ranking } from '../company/sorted-page';
+import type { Database } from '../platform/database/database';
+import { contains } from '../platform/database/dialect';
+import type { Caller } from '../sign-in/caller';
+import { userSeenBy } from './users';
+
+/** By worth in the company's currency. Unlimited ranks highest; a limit with no rate, then one with no role to use it, lowest. */
+function byLimit(rates: Rates): Ranking {
+  const divisors = Object.entries(rates).map(
+    ([currency, rate]) =>
+      sql`when ${currency} then cast(${Number(rate) * 10 ** currencyDigits(currency)} as double precision)`,
+  );
+  return byNumber(sql`case
+    when not (${contains('roles', 'final_approver')}) then -2
+    when "approvalLimit" is null then 1e100
+    else "approvalLimit" / case currency ${sql.join(divisors, sql` `)} end
+  end`);
+}
+
+export function listUsers(db: Database, { person, company }: Caller, query: UserQuery): Promise<CountedPage<User>> {
+  const everyone = db.query.selectFrom('users').selectAll();
+  const rankings = { name: undefined, department: byText('department'), approvalLimit: byLimit(company.rates) };
+  const holders = query.role ? everyone.where(contains('roles', query.role)) : everyone;
+  return sortedPage(holders, query, rankings[query.sort ?? 'name'], (row) => userSeenBy(person, row));
+}

@@ -1,0 +1,99 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+import {
+  assign,
+  isOfficer,
+  preApprovingDepartment,
+  unattended,
+  whyUnattended,
+  type CompanyFacts,
+  type Person,
+  type SomeRequests,
+  type Task,
+} from '@countersign/core';
+import type { Database } from '../platform/database/database';
+import type { Row } from '../platform/database/tables';
+import { toTask } from '../requests/task-store';
+import { canBeDoneBy, queuesOf } from '../requests/waiting';
+import type { Caller } from '../sign-in/caller';
+import { toPerson } from './users';
+
+const SHOWN = 20;
+const BATCH = 200;
+
+/** Oldest first. */
+async function waitingFor(db: Database, holder: Caller): Promise<number[]> {
+  const rows = await db.query
+    .selectFrom('tasks')
+    .select('requestSeq')
+    .where('queue', 'in', queuesOf(holder))
+    .where(canBeDoneBy(holder))
+    .execute();
+  return [...new Set(rows.map(({ requestSeq }) => requestSeq))].sort((one, other) => one - other);
+}
+
+async function describe(db: Database, seqs: number[], reasons?: Map<number, string>): Promise<SomeRequests> {
+  if (seqs.length === 0) return { total: 0, items: [] };
+  const rows = await db.query
+    .selectFrom('requests')
+    .select(['seq', 'id', 'number', 'title', 'stage'])
+    .where('seq', 'in', seqs.slice(0, SHOWN))
+    .orderBy('seq')
+    .execute();
+  return { total: seqs.length, items: rows.map(({ seq, ...request }) => ({ ...request, reason: reasons?.get(seq) })) };
+}
+
+export async function workloadOf(db: Database, holder: Caller): Promise<SomeRequests> {
+  return describe(db, await waitingFor(db, holder));
+}
+
+interface OpenRequest extends Pick<Row<'requests'>, 'seq' | 'department'> {
+  requester: Person;
+  tasks: Task[];
+}
+
+async function loadOpen(db: Database, seqs: number[]): Promise<OpenRequest[]> {
+  const tasks = await db.query
+    .selectFrom('tasks')
+    .selectAll()
+    .where('requestSeq', 'in', seqs)
+    .orderBy('position')
+    .execute();
+  const requests = await db.query
+    .selectFrom('requests')
+    .innerJoin('users', 'users.id', 'requesterId')
+    .selectAll('users')
+    .select(['seq', 'requests.department as origin'])
+    .where('seq', 'in', seqs)
+    .orderBy('seq')
+    .execute();
+  return requests.map(({ seq, origin, ...requester }) => ({
+    seq,
+    department: origin,
+    requester: toPerson(requester),
+    tasks: tasks.filter(({ requestSeq }) => requestSeq === seq).map(toTask),
+  }));
+}
+
+function stuckOn({ tasks, department, requester }: OpenRequest, company: CompanyFacts): Task | undefined {
+  const deciding = preApprovingDepartment({ department, requesterId: requester.id }, company.officers);
+  const routed = tasks.map((task) => (task.action === 'pre_approve' ? { ...task, department: deciding } : task));
+  return unattended(assign(routed, { ...company, requester }));
+}
+
+/** The requests that wait for a person now, and that nobody could act on if the person became `changed`. */
+export async function strandedBy(db: Database, holder: Caller, changed: Person): Promise<SomeRequests> {
+  const { company } = holder;
+  const officers = [...company.officers.filter(({ id }) => id !== changed.id), changed].filter(isOfficer);
+  const after = { ...company, officers };
+
+  const waiting = await waitingFor(db, holder);
+  const reasons = new Map<number, string>();
+  for (let from = 0; from < waiting.length; from += BATCH) {
+    for (const request of await loadOpen(db, waiting.slice(from, from + BATCH))) {
+      const task = stuckOn(request.requester.id === changed.id ? { ...request, requester: changed } : request, after);
+      if (task && !stuckOn(request, company)) reasons.set(request.seq, whyUnattended(task, after));
+    }
+    await letOthersRun();
+  }
+  return describe(db, [...reasons.keys()], reasons);
+}
