@@ -52,6 +52,16 @@
   font-weight: 700;
 }
 
+.logo {
+  flex: none;
+  height: 52px;
+  margin: 16px 0 -8px;
+  padding: 8px;
+  border-radius: 12px;
+  background: white;
+  object-fit: contain;
+}
+
 .account {
   margin-top: 8px;
   padding-top: 16px;
@@ -129,6 +139,10 @@ button.disc:hover {
 
   .bar {
     padding-inline: 12px;
+  }
+
+  .logo {
+    display: none;
   }
 
   .words {

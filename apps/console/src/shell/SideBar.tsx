@@ -2,6 +2,8 @@ import { ROLE_NAMES } from '@countersign/core';
 import { Tooltip, UnstyledButton, useComputedColorScheme, useMantineColorScheme } from '@mantine/core';
 import { mdiCellphone, mdiLogout, mdiWeatherNight, mdiWhiteBalanceSunny } from '@mdi/js';
 import { NavLink } from 'react-router';
+import { api } from '../api';
+import { useCompany } from '../company/queries';
 import { useMe } from '../session/me';
 import { useSignOut } from '../session/useSignOut';
 import { Icon } from '../ui/Icon';
@@ -24,6 +26,7 @@ function Entry({ icon, label }: { icon: string; label: string }) {
 
 export function SideBar() {
   const me = useMe();
+  const logoId = useCompany().data?.logoId;
   const signOut = useSignOut();
   const { toggleColorScheme } = useMantineColorScheme();
   const dark = useComputedColorScheme() === 'dark';
@@ -43,6 +46,7 @@ export function SideBar() {
           <small>{me.company.name}</small>
         </div>
       </div>
+      {logoId && <img src={api.company.logoUrl(logoId)} alt="" className={classes.logo} />}
       <nav aria-label="Console" className={classes.pages}>
         {pages.map(({ path, icon, label }) => (
           <NavLink key={path} to={path} end={path === '/'} className={classes.entry}>

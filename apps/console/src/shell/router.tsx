@@ -1,3 +1,4 @@
+import { lazy } from 'react';
 import { createBrowserRouter } from 'react-router';
 import { finishSignIn } from '../session/hand-off';
 import { SignIn } from '../session/SignIn';
@@ -14,6 +15,7 @@ export const router = createBrowserRouter(
       hydrateFallbackElement: <div />,
       errorElement: <SignIn failed />,
     },
+    { path: '/setup', Component: lazy(() => import('../session/FirstRun')), errorElement: <Crashed /> },
     {
       element: <Shell />,
       errorElement: <Crashed />,

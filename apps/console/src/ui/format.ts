@@ -1,6 +1,9 @@
 import {
+  DAY,
   formatAmount,
   formatNumber,
+  HOUR,
+  MINUTE,
   type Amount,
   type Day,
   type Decimal,
@@ -29,3 +32,11 @@ export const formatDay = (day: Day) => days.format(Date.parse(day));
 /** Give it the company's time zone, so that everyone reads the same time. */
 export const formatMoment = (timestamp: string, timeZone: string) =>
   new Date(timestamp).toLocaleString(LOCALE, { dateStyle: 'medium', timeStyle: 'short', timeZone });
+
+/** "just now", "5 minutes ago", "3 days ago". */
+export function formatAgo(timestamp: string): string {
+  const elapsed = Date.now() - Date.parse(timestamp);
+  const [unit, length] =
+    Object.entries({ day: DAY, hour: HOUR, minute: MINUTE }).find(([, each]) => elapsed >= 2 * each) ?? [];
+  return unit && length ? `${formatCount(Math.floor(elapsed / length), unit)} ago` : 'just now';
+}

@@ -1,0 +1,75 @@
+import { ROLE_NAMES, ROLES, type AuditEntry } from '@countersign/core';
+import { mdiAccountOutline, mdiCogOutline, mdiStoreOutline, mdiSwapHorizontal, mdiWalletOutline } from '@mdi/js';
+import { MONTH_OPTIONS } from '../company/options';
+import { formatCount, formatDecimal, formatMoney } from '../ui/format';
+
+export const SUBJECTS: Record<AuditEntry['subject'], { one: string; many: string; icon: string }> = {
+  user: { one: 'User', many: 'Users', icon: mdiAccountOutline },
+  supplier: { one: 'Supplier', many: 'Suppliers', icon: mdiStoreOutline },
+  cost_centre: { one: 'Cost centre', many: 'Cost centres', icon: mdiWalletOutline },
+  exchange_rate: { one: 'Exchange rate', many: 'Exchange rates', icon: mdiSwapHorizontal },
+  company: { one: 'Company', many: 'Settings', icon: mdiCogOutline },
+};
+
+type Values = AuditEntry['after'];
+
+/** Kept with a new record, but set by nobody. */
+const UNSPOKEN = ['authSubject', 'avgScore', 'evaluationCount'];
+
+/** Any other field is called what it is named: `taxNumber` is "Tax number". */
+const LABELS: Record<string, string> = {
+  email: 'E-mail address',
+  active: 'Status',
+  logoId: 'Logo',
+  invoiceTolerancePercent: 'Invoice tolerance',
+  financialYearStartMonth: 'Financial year starts in',
+};
+
+const labelOf = (field: string) =>
+  LABELS[field] ?? field.charAt(0).toUpperCase() + field.slice(1).replace(/[A-Z]/g, ' $&').toLowerCase();
+
+function inWords(field: string, values: Values, ownCurrency: string): string | undefined {
+  const value = values[field];
+  if (value === null && field === 'approvalLimit') return 'Unlimited';
+  if (value === null || value === undefined || value === '') return undefined;
+  const text = typeof value === 'string' ? value : JSON.stringify(value);
+
+  switch (field) {
+    case 'roles':
+      return ROLES.filter((role) => Array.isArray(value) && value.includes(role))
+        .map((role) => ROLE_NAMES[role])
+        .join(', ');
+    case 'active':
+      return value ? 'Active' : 'Deactivated';
+    case 'approvalLimit':
+      return formatDecimal(text);
+    case 'budget':
+      return formatMoney({ amount: text, currency: ownCurrency });
+    case 'invoiceTolerancePercent':
+      return `${formatDecimal(text)}%`;
+    case 'financialYearStartMonth':
+      return MONTH_OPTIONS.find((month) => month.value === value)?.label;
+    case 'logoId':
+      return `Picture ${text.slice(0, 6)}`;
+    case 'sessions':
+      return value ? formatCount(Number(value), 'session') : 'Signed out everywhere';
+    default:
+      return text.replaceAll('\n', ', ');
+  }
+}
+
+export interface ChangeInWords {
+  label: string;
+  /** Left out for a new record. */
+  was?: string;
+  now: string;
+}
+
+export function changesOf({ before, after }: AuditEntry, ownCurrency: string): ChangeInWords[] {
+  return Object.keys(after).flatMap((field): ChangeInWords[] => {
+    const [label, now] = [labelOf(field), inWords(field, after, ownCurrency)];
+    if (before) return [{ label, was: inWords(field, before, ownCurrency) ?? 'None', now: now ?? 'None' }];
+    const goesWithoutSaying = UNSPOKEN.includes(field) || field === 'name' || now === 'Active';
+    return now === undefined || goesWithoutSaying ? [] : [{ label, now }];
+  });
+}

@@ -1,0 +1,30 @@
+import type { CompanySummary } from '@countersign/core';
+import { palette, RADII } from '@countersign/design';
+import { Anchor, Stack, Text } from '@mantine/core';
+import { QRCodeSVG } from 'qrcode.react';
+
+// Scanners need dark on light, in either theme.
+const { text, line } = palette('light');
+
+export function AppAddress({ appUrl, appUrlIsLocal }: CompanySummary) {
+  return (
+    <Stack gap={8} align="center" ta="center">
+      <QRCodeSVG
+        value={appUrl}
+        title="QR code of the app’s address"
+        size={148}
+        marginSize={3}
+        fgColor={text}
+        style={{ borderRadius: RADII.banner, border: `1px solid ${line}` }}
+      />
+      <Anchor href={appUrl} style={{ overflowWrap: 'anywhere' }}>
+        {appUrl}
+      </Anchor>
+      <Text size="xs" c={appUrlIsLocal ? 'var(--cs-amber-text)' : 'dimmed'}>
+        {appUrlIsLocal
+          ? 'This address works only on the server’s own machine. Set PUBLIC_URL and HOST so that phones can reach it.'
+          : 'People open it on their phones, and sign in with their e-mail address.'}
+      </Text>
+    </Stack>
+  );
+}

@@ -1,0 +1,89 @@
+import { Anchor, Button, Checkbox } from '@mantine/core';
+import { mdiMagnify, mdiPlus, mdiTrayArrowUp } from '@mdi/js';
+import type { ReactNode } from 'react';
+import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
+import { Link } from 'react-router';
+import { FilterChip } from '../ui/filters';
+import { formatCount, formatDecimal } from '../ui/format';
+import { Icon } from '../ui/Icon';
+import { EmptyState } from '../ui/states';
+import type { ParamChanges } from '../ui/useUrlParams';
+
+// What the lists of people, suppliers, cost centres and rates have in common.
+
+export function describeCounts(counts: { total: number; active: number } | undefined, one: string, many?: string) {
+  return counts && `${formatCount(counts.total, one, many)} · ${formatDecimal(counts.active)} active`;
+}
+
+interface ActionProps {
+  kind: 'users' | 'suppliers' | 'cost-centres' | 'exchange-rates';
+  addLabel: string;
+  onAdd: () => void;
+}
+
+export function ListActions({ kind, addLabel, onAdd }: ActionProps) {
+  return (
+    <>
+      <Button
+        component={Link}
+        to={`/import?kind=${kind}`}
+        variant="outline"
+        leftSection={<Icon path={mdiTrayArrowUp} />}
+      >
+        Import
+      </Button>
+      <Button leftSection={<Icon path={mdiPlus} />} onClick={onAdd}>
+        {addLabel}
+      </Button>
+    </>
+  );
+}
+
+export function ActiveChips({ params, set }: { params: { active?: boolean }; set: (changes: ParamChanges) => void }) {
+  return [true, false].map((active) => (
+    <FilterChip
+      key={String(active)}
+      label={active ? 'Active' : 'Deactivated'}
+      on={params.active === active}
+      onChange={(on) => set({ active: on ? active : undefined })}
+    />
+  ));
+}
+
+export function NothingMatches() {
+  return (
+    <EmptyState icon={mdiMagnify} title="Nothing matches">
+      Try other words, or turn a filter off.
+    </EmptyState>
+  );
+}
+
+interface ActiveProps<Values extends FieldValues, Input> {
+  control: Control<Values, unknown, Input>;
+  name: Path<Values>;
+  description: ReactNode;
+}
+
+export function ActiveField<Values extends FieldValues, Input>({
+  control,
+  name,
+  description,
+}: ActiveProps<Values, Input>) {
+  const { value, ...field } = useController({ control, name }).field;
+  return <Checkbox {...field} mt={8} checked={Boolean(value)} label="Active" description={description} />;
+}
+
+export function HistoryLink({ subjectId }: { subjectId: string }) {
+  return (
+    <Anchor
+      component={Link}
+      to={`/audit?subjectId=${subjectId}`}
+      fz={13}
+      mt="auto"
+      py={4}
+      style={{ alignSelf: 'start' }}
+    >
+      History in the audit log
+    </Anchor>
+  );
+}

@@ -1,0 +1,7 @@
+import { useQuery } from '@tanstack/react-query';
+import { api } from '../api';
+
+export const useCompany = () => useQuery({ queryKey: ['company'], queryFn: api.company.get });
+
+/** For administrators only. */
+export const useSummary = () => useQuery({ queryKey: ['company', 'summary'], queryFn: api.company.summary });

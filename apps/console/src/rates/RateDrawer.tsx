@@ -1,0 +1,100 @@
+import { CurrencyParameter, isRateJump, RATE_JUMP_PERCENT, RateInput, type ExchangeRate } from '@countersign/core';
+import { Stack, Text } from '@mantine/core';
+import { mdiSwapHorizontal } from '@mdi/js';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import type { z } from 'zod';
+import { api } from '../api';
+import { HistoryLink } from '../company/list-parts';
+import { useMe } from '../session/me';
+import { confirm } from '../ui/confirm';
+import { CURRENCY_OPTIONS, NumberField, SelectField } from '../ui/fields';
+import { formatAgo } from '../ui/format';
+import { FormDrawer } from '../ui/FormDrawer';
+import { IconDisc } from '../ui/IconDisc';
+import { toast } from '../ui/toast';
+import { toned } from '../ui/tones';
+import { useSavingForm } from '../ui/useSavingForm';
+import { bothWays, currencyName } from './wording';
+
+const Quote = RateInput.extend(CurrencyParameter.shape);
+type Quote = z.infer<typeof Quote>;
+
+function BothWays({ own, quote, label }: { own: string; quote: Quote; label?: string }) {
+  const { forth, back } = bothWays(own, quote);
+  return (
+    <Stack gap={2} px={16} py={12} bdrs="md" {...toned('ink')}>
+      {label && <Text size="xs">{label}</Text>}
+      <Text size="lg" fw={700}>
+        {forth}
+      </Text>
+      <Text size="lg" fw={700}>
+        {back}
+      </Text>
+    </Stack>
+  );
+}
+
+const confirmJump = (own: string, from: Quote, to: Quote) =>
+  confirm({
+    title: `Change ${to.currency} by more than ${RATE_JUMP_PERCENT}%?`,
+    confirmLabel: 'Save this rate',
+    body: (
+      <Stack gap={8}>
+        <Text mb={8}>Check that it is the right way round. Approval limits follow it at once.</Text>
+        <BothWays own={own} quote={from} label="Until now" />
+        <BothWays own={own} quote={to} label="From now on" />
+      </Stack>
+    ),
+  });
+
+async function loadRate(currency: string): Promise<ExchangeRate | undefined> {
+  const { items } = await api.exchangeRates.list({ q: currency, limit: 100 });
+  return items.find((each) => each.currency === currency);
+}
+
+export function RateDrawer({ opened, onClose }: { opened: ExchangeRate | undefined; onClose: () => void }) {
+  const own = useMe().company.currency;
+  const [stored, setStored] = useState(opened);
+  const form = useSavingForm({
+    schema: Quote,
+    values: { currency: stored?.currency ?? '', rate: stored?.rate ?? '' },
+    async save(quote) {
+      // A currency that is added may turn out to have a rate already.
+      const former = stored ?? (await loadRate(quote.currency));
+      if (former && isRateJump(former.rate, quote.rate) && !(await confirmJump(own, former, quote))) return;
+      await api.exchangeRates.set(quote.currency, { rate: quote.rate, replaces: former?.rate ?? null });
+      toast(`The rate for ${quote.currency} is saved`);
+      onClose();
+    },
+    reload: stored && (() => loadRate(stored.currency).then(setStored)),
+  });
+  const { control } = form;
+  const typed = useWatch({ control });
+  const quote = Quote.safeParse(typed).data;
+
+  return (
+    <FormDrawer
+      title={stored ? currencyName(stored.currency) : 'New exchange rate'}
+      subtitle={stored ? `Updated ${formatAgo(stored.updatedAt)}` : `Against ${own}`}
+      picture={<IconDisc icon={mdiSwapHorizontal} size={48} />}
+      form={form}
+      submitLabel="Save rate"
+      onClose={onClose}
+    >
+      {!stored && (
+        <SelectField
+          control={control}
+          name="currency"
+          label="Currency"
+          options={CURRENCY_OPTIONS.filter(({ value }) => value !== own)}
+          searchable
+          first
+        />
+      )}
+      <NumberField control={control} name="rate" label={`1 ${own} buys`} unit={typed.currency} first />
+      <div aria-live="polite">{quote && <BothWays own={own} quote={quote} />}</div>
+      {stored && <HistoryLink subjectId={stored.currency} />}
+    </FormDrawer>
+  );
+}

@@ -1,0 +1,43 @@
+import type { Company } from '@countersign/core';
+import { Grid, Stack } from '@mantine/core';
+import { useState } from 'react';
+import { AppAddress } from '../checklist/AppAddress';
+import { MailState, TestMailButton } from '../checklist/mail';
+import { useCompany, useSummary } from '../company/queries';
+import { Card } from '../ui/Card';
+import { PageHeader } from '../ui/PageHeader';
+import { Loaded } from '../ui/states';
+import { CompanyForm } from './CompanyForm';
+
+export default function SettingsPage() {
+  const company = useCompany();
+  const summary = useSummary();
+  const [saved, setSaved] = useState<Company>();
+
+  return (
+    <>
+      <PageHeader title="Settings" subtitle="Every change goes into the audit log" />
+      <Grid>
+        <Grid.Col span={{ base: 12, md: 8 }}>
+          <Loaded query={company}>
+            {(loaded) => <CompanyForm key={saved?.version} opened={saved ?? loaded} onSaved={setSaved} />}
+          </Loaded>
+        </Grid.Col>
+        <Grid.Col span={{ base: 12, md: 4 }}>
+          <Loaded query={summary}>
+            {(loaded) => (
+              <Stack>
+                <Card title="Mail" aside={<TestMailButton {...loaded.mail} />}>
+                  <MailState {...loaded.mail} />
+                </Card>
+                <Card title="The app’s address">
+                  <AppAddress {...loaded} />
+                </Card>
+              </Stack>
+            )}
+          </Loaded>
+        </Grid.Col>
+      </Grid>
+    </>
+  );
+}

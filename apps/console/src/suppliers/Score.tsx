@@ -1,0 +1,20 @@
+import type { Decimal } from '@countersign/core';
+import { Group, Text } from '@mantine/core';
+import { mdiStar } from '@mdi/js';
+import { DECIMAL_SEPARATOR, formatCount, NOTHING } from '../ui/format';
+import { Icon } from '../ui/Icon';
+
+export const formatScore = (score: Decimal) => score.replace('.', DECIMAL_SEPARATOR);
+
+export function Score({ avgScore, evaluationCount }: { avgScore: Decimal | null; evaluationCount: number }) {
+  if (avgScore === null) return NOTHING;
+  return (
+    <Group gap={4} wrap="nowrap">
+      <Icon path={mdiStar} size={16} colour="var(--cs-ink)" />
+      <b>{formatScore(avgScore)}</b>
+      <Text span size="xs" c="dimmed" ml={4}>
+        {formatCount(evaluationCount, 'evaluation')}
+      </Text>
+    </Group>
+  );
+}

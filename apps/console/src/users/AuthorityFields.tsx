@@ -1,0 +1,83 @@
+import { CURRENCIES, ROLE_NAMES, ROLES, type Role, type User, type UserInput } from '@countersign/core';
+import { Checkbox, Grid, Group, Text } from '@mantine/core';
+import { useController, type Control } from 'react-hook-form';
+import type { z } from 'zod';
+import { NumberField, SelectField } from '../ui/fields';
+import { formatMoney } from '../ui/format';
+
+const DUTIES: Record<Role, string> = {
+  requester: 'Raises requests',
+  pre_approver: 'Accepts, returns or rejects',
+  buyer: 'Offers, deliveries, evaluations',
+  final_approver: 'Approves the spend',
+  finance: 'Invoices and payments',
+  admin: 'Manages people and settings',
+};
+
+const CURRENCY_CODES = CURRENCIES.map(({ code }) => ({ value: code, label: code }));
+
+export const formatLimit = ({ approvalLimit, currency }: User) =>
+  approvalLimit === null ? 'Unlimited' : formatMoney({ amount: approvalLimit, currency });
+
+interface Props {
+  control: Control<z.input<typeof UserInput>, unknown, UserInput>;
+  stored: User | undefined;
+}
+
+export function AuthorityFields({ control, stored }: Props) {
+  const roles = useController({ control, name: 'roles' });
+  const limit = useController({ control, name: 'approvalLimit' });
+  const chosen = roles.field.value ?? [];
+  const unlimited = limit.field.value === null;
+
+  return (
+    <>
+      <Checkbox.Group
+        label="Roles"
+        labelProps={{ fz: 'lg', fw: 700, c: 'var(--cs-ink)', mx: 0 }}
+        mt={4}
+        value={chosen}
+        onChange={(values) => roles.field.onChange(ROLES.filter((role) => values.includes(role)))}
+        error={roles.fieldState.error?.message}
+        description={
+          stored && roles.fieldState.isDirty && `Was ${stored.roles.map((role) => ROLE_NAMES[role]).join(', ')}.`
+        }
+      >
+        {ROLES.map((role) => (
+          <Group key={role} justify="space-between" wrap="nowrap" mih={34}>
+            <Checkbox value={role} label={ROLE_NAMES[role]} fw={chosen.includes(role) ? 600 : 400} />
+            <Text size="xs" c="dimmed">
+              {DUTIES[role]}
+            </Text>
+          </Group>
+        ))}
+      </Checkbox.Group>
+      <Grid gap={8}>
+        <Grid.Col span={8}>
+          <NumberField
+            control={control}
+            name="approvalLimit"
+            label="Approval limit"
+            disabled={unlimited}
+            description={
+              stored && limit.fieldState.isDirty
+                ? `Was ${formatLimit(stored)}.`
+                : 'The most that they may finally approve.'
+            }
+          />
+        </Grid.Col>
+        <Grid.Col span={4}>
+          <SelectField control={control} name="currency" label="Currency" options={CURRENCY_CODES} searchable />
+          <Checkbox
+            label="Unlimited"
+            size="xs"
+            mt={6}
+            ml={4}
+            checked={unlimited}
+            onChange={({ target }) => limit.field.onChange(target.checked ? null : (stored?.approvalLimit ?? '0'))}
+          />
+        </Grid.Col>
+      </Grid>
+    </>
+  );
+}

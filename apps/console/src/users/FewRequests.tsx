@@ -1,0 +1,25 @@
+import type { SomeRequests } from '@countersign/core';
+import { Anchor, Box, Group, Stack, Text } from '@mantine/core';
+import { StageBadge } from '../ui/badges';
+import { formatDecimal } from '../ui/format';
+
+export function FewRequests({ total, items }: SomeRequests) {
+  return (
+    <Stack gap={12} mah={320} p={4} m={-4} style={{ overflowY: 'auto', overflowWrap: 'anywhere' }}>
+      {items.map(({ id, number, title, stage, reason }) => (
+        <Group key={id} wrap="nowrap">
+          <Box flex={1}>
+            <Anchor href={`/app/requests/${id}`} target="_blank">
+              {title}
+            </Anchor>
+            <Text size="xs" c="dimmed">
+              {[number, reason].filter(Boolean).join(' · ')}
+            </Text>
+          </Box>
+          <StageBadge stage={stage} />
+        </Group>
+      ))}
+      {total > items.length && <Text c="dimmed">and {formatDecimal(total - items.length)} more</Text>}
+    </Stack>
+  );
+}

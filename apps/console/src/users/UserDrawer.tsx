@@ -1,0 +1,112 @@
+import { UserInput, type User, type UserActivity } from '@countersign/core';
+import { Checkbox, SimpleGrid } from '@mantine/core';
+import { mdiAccountPlusOutline } from '@mdi/js';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { api } from '../api';
+import { HistoryLink } from '../company/list-parts';
+import { useSummary } from '../company/queries';
+import { useMe } from '../session/me';
+import { SuggestingField, TextField } from '../ui/fields';
+import { formatAgo, formatCount } from '../ui/format';
+import { FormDrawer } from '../ui/FormDrawer';
+import { IconDisc } from '../ui/IconDisc';
+import { Avatar } from '../ui/Person';
+import { toast, toastFailure } from '../ui/toast';
+import { useSavingForm } from '../ui/useSavingForm';
+import { AccountActions } from './AccountActions';
+import { AuthorityFields } from './AuthorityFields';
+import { confirmChange } from './confirmChange';
+
+function describePresence({ active }: User, { lastActiveAt, sessions }: UserActivity): string {
+  if (!active) return 'Deactivated';
+  return lastActiveAt ? `Active ${formatAgo(lastActiveAt)} · ${formatCount(sessions, 'session')}` : 'Not signed in';
+}
+
+/** Adds a person, or edits the one that was opened. */
+export function UserDrawer({ opened, onClose }: { opened: User | undefined; onClose: () => void }) {
+  const { company } = useMe();
+  const summary = useSummary().data;
+  const [user, setUser] = useState(opened);
+  const [welcome, setWelcome] = useState(false);
+  const { data: activity } = useQuery({
+    queryKey: ['user-activity', user?.id],
+    queryFn: user ? () => api.users.activity(user.id) : skipToken,
+  });
+
+  async function save(input: UserInput) {
+    if (user) {
+      const change = { ...input, version: user.version };
+      if (!(await confirmChange(user, change))) return;
+      await api.users.update(user.id, change);
+    } else {
+      const { id } = await api.users.create(input);
+      if (welcome) await api.users.welcome({ to: [id] }).catch(toastFailure);
+    }
+    toast(`${input.name} is saved`);
+    onClose();
+  }
+
+  async function toggleActive(stored: User) {
+    const change = { active: !stored.active, version: stored.version };
+    if (await confirmChange(stored, change)) setUser(await api.users.update(stored.id, change));
+  }
+
+  const form = useSavingForm({
+    schema: UserInput,
+    values: {
+      name: user?.name ?? '',
+      department: user?.department ?? '',
+      email: user?.email ?? '',
+      roles: user?.roles ?? ['requester'],
+      approvalLimit: user ? user.approvalLimit : '0',
+      currency: (user ?? company).currency,
+    },
+    save,
+    reload: user && (() => api.users.get(user.id).then(setUser)),
+  });
+  const { control } = form;
+
+  return (
+    <FormDrawer
+      title={user?.name ?? 'New user'}
+      subtitle={user ? activity && describePresence(user, activity) : 'They sign in with a code sent by mail'}
+      picture={
+        user ? <Avatar name={user.name} size={48} strong /> : <IconDisc icon={mdiAccountPlusOutline} size={48} />
+      }
+      form={form}
+      submitLabel={user ? 'Save changes' : 'Add user'}
+      onClose={onClose}
+    >
+      <SimpleGrid cols={2} spacing={8}>
+        <TextField control={control} name="name" label="Name" first />
+        <SuggestingField
+          control={control}
+          name="department"
+          label="Department"
+          suggestions={summary?.departments ?? []}
+        />
+      </SimpleGrid>
+      <TextField control={control} name="email" label="E-mail address" type="email" />
+      <AuthorityFields control={control} stored={user} />
+      {user ? (
+        <>
+          <AccountActions
+            user={user}
+            activity={activity}
+            onToggleActive={() => void form.attempt(() => toggleActive(user))}
+          />
+          <HistoryLink subjectId={user.id} />
+        </>
+      ) : (
+        <Checkbox
+          mt={8}
+          label="Send a welcome mail"
+          description="With their roles, the app’s address and how to sign in."
+          checked={welcome}
+          onChange={({ target }) => setWelcome(target.checked)}
+        />
+      )}
+    </FormDrawer>
+  );
+}

@@ -1,0 +1,42 @@
+import { Button } from '@mantine/core';
+import { mdiEmailOutline } from '@mdi/js';
+import { api } from '../api';
+import { useSummary } from '../company/queries';
+import { Banner } from '../ui/Banner';
+import { confirm } from '../ui/confirm';
+import { formatCount } from '../ui/format';
+import { Icon } from '../ui/Icon';
+import { toast } from '../ui/toast';
+import { useAction } from '../ui/useAction';
+
+const people = (count: number) => formatCount(count, 'person', 'people');
+
+/** Offers the welcome mail for as long as anyone new has not had it. */
+export function WelcomeBanner() {
+  const count = useSummary().data?.users.notWelcomed ?? 0;
+  const welcome = useAction(
+    async () => toast(`The welcome mail is on its way to ${people((await api.users.welcome({ to: 'new' })).sent)}`),
+    () =>
+      confirm({
+        title: `Welcome ${people(count)}?`,
+        body: 'Each gets one mail with their roles, the app’s address and how to sign in.',
+        confirmLabel: 'Send',
+      }),
+  );
+  if (count === 0) return null;
+
+  const send = (
+    <Button
+      size="xs"
+      variant="outline"
+      leftSection={<Icon path={mdiEmailOutline} size={16} />}
+      loading={welcome.busy}
+      onClick={welcome.run}
+    >
+      Send welcome mail
+    </Button>
+  );
+  return (
+    <Banner action={send}>{formatCount(count, 'new person has', 'new people have')} not had a welcome mail.</Banner>
+  );
+}
