@@ -18,6 +18,7 @@ import { useCostCentres } from '@/queries/company';
 import { useNotifications } from '@/queries/notifications';
 import { useFreshUser } from '@/queries/people';
 import { useFetchAhead } from '@/queries/requests';
+import { CrashGuard } from './CrashGuard';
 import { useLastLink } from './linking';
 import { Screens } from './Screens';
 
@@ -65,7 +66,9 @@ function Inside({ user, link }: { user: Me; link: string | null }) {
     <UserContext value={user}>
       <PersistQueryClientProvider {...cache}>
         <ToastProvider>
-          <Screens firstLink={link} />
+          <CrashGuard onRetry={() => void cache.client.resetQueries()}>
+            <Screens firstLink={link} />
+          </CrashGuard>
         </ToastProvider>
         <KeepFresh />
       </PersistQueryClientProvider>

@@ -1,5 +1,5 @@
 import { APP_SCHEME } from '@countersign/core';
-import type { LinkingOptions } from '@react-navigation/native';
+import { getPathFromState, type LinkingOptions } from '@react-navigation/native';
 import * as Linking from 'expo-linking';
 import { useEffect, useState } from 'react';
 import { useAccount } from '@/context/account';
@@ -26,9 +26,20 @@ const config: LinkingOptions<StackRoutes>['config'] = {
   },
 };
 
+/** Home keeps its closing slash, so that every address lies inside the app's folder. */
+const addressOf: LinkingOptions<StackRoutes>['getPathFromState'] = (state, options) => {
+  const path = getPathFromState(state, options);
+  return path === BASE_PATH ? `${path}/` : path;
+};
+
 /** A browser starts from its address bar, and a phone from `firstLink`. */
 export function linkingFrom(firstLink: string | null): LinkingOptions<StackRoutes> {
-  return { prefixes: [Linking.createURL('/'), `${APP_SCHEME}://`], config, getInitialURL: () => firstLink };
+  return {
+    prefixes: [Linking.createURL('/'), `${APP_SCHEME}://`],
+    config,
+    getInitialURL: () => firstLink,
+    getPathFromState: addressOf,
+  };
 }
 
 /**

@@ -3,11 +3,11 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 import { z } from 'zod';
-import type { RequestFilter } from '@/queries/requests';
+import type { ListFilter } from '@/queries/requests';
 
 export type TabRoutes = {
   Home: undefined;
-  Requests: RequestFilter | undefined;
+  Requests: ListFilter | undefined;
   Notifications: undefined;
   Profile: undefined;
 };
@@ -49,4 +49,4 @@ export const FilterParams = z
     q: z.string().min(1).optional().catch(undefined),
   })
   .catch({})
-  .transform((filter): RequestFilter => Object.fromEntries(Object.entries(filter).filter(([, value]) => value)));
+  .transform((filter): ListFilter => Object.fromEntries(Object.entries(filter).filter(([, value]) => value)));

@@ -8,10 +8,12 @@ import { transfers } from '@/device/transfers';
 import type { SignInReturn } from '@/device/types';
 import { loadServerAddress, readServerAddress, saveServerAddress } from '@/environment/server-address';
 import { wipeCaches } from '@/queries/cache';
+import { hasStatus } from '@/queries/failures';
 import { redeemSignIn, visitSignInPage } from './hand-off';
 import type { Services } from './services';
 
 const USER_KEY = 'user';
+const UNFINISHED_KEY = 'unfinished-sign-out';
 
 export interface AccountState {
   /** True until the device has been asked who was here last. */
@@ -40,6 +42,8 @@ export function createAccountStore(services: Services) {
     expired: false,
   };
 
+  let signOutOwed = false;
+
   function update(change: Partial<AccountState>) {
     state = { ...state, ...change };
     listeners.forEach((listener) => listener());
@@ -63,13 +67,23 @@ export function createAccountStore(services: Services) {
     await Promise.all([tokenVault.save(null), store.removeItem(USER_KEY), wipe()]);
   }
 
+  /** Only the server can clear a browser's cookie, so a sign-out that did not reach it is made up for. */
+  async function endSession() {
+    signOutOwed = false;
+    signOutOwed = await api.sessions.signOut().then(
+      () => false,
+      (failure: unknown) => tokenVault.usesCookie && hasStatus(failure, 0),
+    );
+    await (signOutOwed ? store.setItem(UNFINISHED_KEY, 'true') : store.removeItem(UNFINISHED_KEY));
+  }
+
   async function signInWith(visit: Promise<SignInReturn | null> | SignInReturn) {
     update({ signingIn: true, failure: null, expired: false });
     try {
       const returned = await visit;
       if (!returned) return;
       const { token = null, user } = await redeemSignIn(services, returned);
-      await tokenVault.save(token);
+      await Promise.all([tokenVault.save(token), store.removeItem(UNFINISHED_KEY)]);
       connection.setToken(token);
       await setUser(user);
     } catch (failure) {
@@ -95,7 +109,7 @@ export function createAccountStore(services: Services) {
     else if (user && (token !== null || tokenVault.usesCookie)) {
       connection.setToken(token);
       update({ user });
-    }
+    } else signOutOwed = (await store.getItem(UNFINISHED_KEY)) !== null;
   }
 
   return {
@@ -112,6 +126,7 @@ export function createAccountStore(services: Services) {
         .finally(() => update({ starting: false }));
       return connection.subscribe((error) => {
         if (error?.status === 401 && state.user) void forget({ expired: true });
+        if (!error && signOutOwed) void endSession();
       });
     },
 
@@ -136,7 +151,7 @@ export function createAccountStore(services: Services) {
 
     /** Does not wait for the server, so it also works offline. */
     signOut: () => {
-      api.sessions.signOut().catch(() => undefined);
+      void endSession();
       void forget({ expired: false });
       resetAddress();
     },

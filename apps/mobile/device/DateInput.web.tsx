@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 import { useTheme } from '@/context/theme';
-import { FONT_FAMILY } from './shell';
 import type { DateInputProps } from './types';
 
 /** The browser's own date field lies over ours, and shows itself while it is being typed in. */
@@ -14,7 +13,7 @@ export function DateInput({
   onFocusChange,
   children,
 }: DateInputProps) {
-  const { fonts } = useTheme();
+  const { inputFont } = useTheme();
   return (
     <View className="flex-1">
       <View aria-hidden>{children}</View>
@@ -29,8 +28,8 @@ export function DateInput({
         onClick={({ currentTarget }) => currentTarget.showPicker()}
         onFocus={() => onFocusChange(true)}
         onBlur={() => onFocusChange(false)}
-        className="absolute inset-0 h-full w-full cursor-pointer rounded-full bg-card px-4 text-text opacity-0 focus-within:opacity-100"
-        style={{ fontFamily: FONT_FAMILY, fontSize: fonts.body.fontSize }}
+        className="absolute inset-0 h-full w-full cursor-pointer rounded-full bg-card px-4 opacity-0 focus-within:opacity-100"
+        style={inputFont}
       />
     </View>
   );

@@ -23,3 +23,8 @@ input:focus-visible,
 textarea:focus-visible {
   outline: none;
 }
+
+/* Grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}

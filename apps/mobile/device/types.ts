@@ -1,4 +1,4 @@
-import type { Api, UploadOptions } from '@countersign/client';
+import type { Api, SignInAttempt, UploadOptions } from '@countersign/client';
 import type { Day, FileItem } from '@countersign/core';
 import type { ReactNode } from 'react';
 
@@ -16,11 +16,6 @@ export interface TokenVault {
   usesCookie: boolean;
   load: () => Promise<string | null>;
   save: (token: string | null) => Promise<void>;
-}
-
-export interface SignInAttempt {
-  state: string;
-  codeVerifier: string;
 }
 
 export interface SignInReturn extends SignInAttempt {

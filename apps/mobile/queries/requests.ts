@@ -17,7 +17,7 @@ import { HOME_KEY, useHome } from './home';
 import { NOTIFICATIONS_KEY } from './notifications';
 import { pagedQuery } from './paging';
 
-export type RequestFilter = Partial<Pick<RequestQuery, 'status' | 'stage' | 'waiting' | 'mine' | 'q'>>;
+export type ListFilter = Partial<Pick<RequestQuery, 'status' | 'stage' | 'waiting' | 'mine' | 'q'>>;
 
 export const requestKeys = {
   lists: ['requests', 'list'],
@@ -27,7 +27,7 @@ export const requestKeys = {
 const detailQuery = (api: Api, id: string) =>
   queryOptions({ queryKey: requestKeys.detail(id), queryFn: () => api.requests.get(id) });
 
-export function useRequests(filter: RequestFilter) {
+export function useRequests(filter: ListFilter) {
   const api = useApi();
   return useInfiniteQuery({
     ...pagedQuery(requestKeys.lists, api.requests.list, filter),
@@ -53,7 +53,7 @@ export function useFetchAhead(): void {
     const outdated = [...waiting, ...recent].filter(
       ({ id, updatedAt }) => queryClient.getQueryData(detailQuery(api, id).queryKey)?.updatedAt !== updatedAt,
     );
-    const filters: RequestFilter[] = [
+    const filters: ListFilter[] = [
       {},
       ...WORKING_STAGES.filter((stage) => counts[stage] > 0).map((stage) => ({ waiting: true, stage })),
     ];

@@ -43,7 +43,7 @@ export const STATUS_MARKS: Record<AnyStatus, Mark> = {
   partial: waiting,
   complete: good,
   awaiting_invoice: waiting,
-  invoiced: { tone: 'blue', icon: 'receipt' },
+  invoiced: { tone: 'blue', icon: 'receipt-text-outline' },
   part_paid: { tone: 'violet', icon: 'circle-half-full' },
   paid: good,
   voided: withdrawn,

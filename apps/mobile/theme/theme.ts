@@ -40,6 +40,8 @@ export function createTheme(mode: ColourMode, accent: Accent, textSize: TextSize
     textSize,
     colours,
     fonts: fontsFor(textSize),
+    /** For typed text. It has no line height, which on iOS would push a single line off centre. */
+    inputFont: { fontFamily: FONT_FAMILY, fontSize: TYPE_SCALE.body[textSize][0], color: colours.text },
     shadows: { card: shadow(SHADOWS.card), bar: shadow(SHADOWS.bar), accent: shadow(`0 4px 12px ${colours.end}55`) },
     colour: (name: Colour) => (isTone(name) ? toneColours(mode, name).text : colours[name]),
     /** The pale ground on which text of that colour stands. */

@@ -22,7 +22,8 @@ export function Bones({ bones }: { bones: Bone[] }) {
       foregroundColor={colours.field}
     >
       {bones.map(([x, y, width, tall]) => (
-        <Rect key={`${x} ${y}`} {...{ x, y, width }} height={tall} rx={Math.min(tall / 2, 20)} />
+        // eslint-disable-next-line @typescript-eslint/no-deprecated -- on a rectangle these are its own place, not the old transform
+        <Rect key={`${x} ${y}`} x={x} y={y} width={width} height={tall} rx={Math.min(tall / 2, 20)} />
       ))}
     </ContentLoader>
   );

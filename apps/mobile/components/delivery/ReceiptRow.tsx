@@ -8,7 +8,6 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Spread } from '@/components/ui/Row';
 import { Note, Text } from '@/components/ui/Text';
 import { useTheme } from '@/context/theme';
-import { FONT_FAMILY } from '@/device/shell';
 import { showNumber, showQuantity, toTyped } from '@/i18n/format';
 import { progressWith, typedQuantity, type DeliveryValues } from './typed-receipts';
 
@@ -21,7 +20,7 @@ interface ReceiptRowProps {
 /** One line of a delivery, with a stepper whose number can also be typed. */
 export function ReceiptRow({ form: { control }, line, index }: ReceiptRowProps) {
   const { t } = useTranslation();
-  const { fontSize } = useTheme().fonts.section;
+  const { inputFont } = useTheme();
   const {
     field: { ref, value, onChange },
     fieldState: { error },
@@ -60,8 +59,12 @@ export function ReceiptRow({ form: { control }, line, index }: ReceiptRowProps) 
             onChangeText={onChange}
             inputMode="decimal"
             selectTextOnFocus
-            className="min-h-touch min-w-touch shrink rounded-banner border-2 border-transparent p-0 text-center font-bold text-text focus:border-ink"
-            style={{ fontFamily: FONT_FAMILY, fontSize, width: (value.length + 1) * fontSize * 0.7 }}
+            className="min-h-touch min-w-touch shrink rounded-banner border-2 border-transparent p-0 font-bold focus:border-ink"
+            style={{
+              ...inputFont,
+              textAlign: 'center',
+              width: (value.length + 1) * inputFont.fontSize * 0.7,
+            }}
           />
           <IconButton icon="plus" look="tint" label={t('delivery.oneMore', { item })} onPress={() => step(1)} />
         </View>

@@ -13,7 +13,7 @@ import { Icon, MarkIcon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Body } from '@/components/ui/Screen';
-import { Heading, Note, Text } from '@/components/ui/Text';
+import { Heading, MainAmount, Note, Text } from '@/components/ui/Text';
 import { useUser } from '@/context/account';
 import { dotted, showAmount, showDay } from '@/i18n/format';
 import { useLayout } from '@/theme/layout';
@@ -99,7 +99,7 @@ function Overview({ request }: { request: RequestDetail }) {
         <Note>{dotted(department, t('detail.costCentre', { code: costCentre }))}</Note>
       </View>
       <View className="flex-row flex-wrap items-baseline gap-x-2">
-        <Text variant="amount">{showAmount(total)}</Text>
+        <MainAmount>{showAmount(total)}</MainAmount>
         <Note>
           {request.selectedOfferId
             ? t('detail.estimateWas', { amount: showAmount(estimateOf(request)) })

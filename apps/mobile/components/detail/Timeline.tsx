@@ -1,4 +1,5 @@
 import {
+  DECISION_OUTCOMES,
   isStopped,
   STAGES,
   WORKING_STAGES,
@@ -30,27 +31,32 @@ const SETBACKS: Partial<Record<TimelineKind, Mark>> = {
   file_deleted: { icon: 'trash-can-outline', tone: 'grey' },
 };
 
-/** A purchase with many part deliveries and payments has hundreds of entries. */
-const ENTRIES_AT_FIRST = 15;
+/** Past this many entries, the timeline starts with those that ended a stage, and the latest. */
+const SHORT_TIMELINE = 12;
 
 export function Timeline({ request }: { request: RequestDetail }) {
   const { t } = useTranslation();
   const holder = useHolder(request);
   const [whole, setWhole] = useState(false);
-  const hidden = whole ? 0 : Math.max(0, request.timeline.length - ENTRIES_AT_FIRST);
-  const entries = request.timeline.slice(hidden);
+  const { timeline } = request;
+  const entries =
+    whole || timeline.length <= SHORT_TIMELINE
+      ? timeline
+      : timeline.filter(({ kind, stage }, index) => kind in DECISION_OUTCOMES || stage !== timeline[index + 1]?.stage);
   const [now, ...later] = isStopped(request) ? [] : WORKING_STAGES.slice(STAGES.indexOf(request.stage));
 
   return (
     <Section
       title={t('timeline.title')}
       aside={
-        hidden > 0 && <LinkButton label={t('timeline.earlier', { count: hidden })} onPress={() => setWhole(true)} />
+        entries.length < timeline.length && (
+          <LinkButton label={t('timeline.showAll', { count: timeline.length })} onPress={() => setWhole(true)} />
+        )
       }
     >
       <View role="list" aria-label={t('timeline.title')}>
         {entries.map((entry, index) => (
-          <Happened key={hidden + index} entry={entry} last={!now && index === entries.length - 1} />
+          <Happened key={index} entry={entry} last={!now && index === entries.length - 1} />
         ))}
         {now && (
           <Stop dot={<Dot outer="bg-soft" inner="bg-ink" />} rail={later.length > 0 && 'bg-line'}>

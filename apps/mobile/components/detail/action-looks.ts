@@ -19,7 +19,7 @@ export const ACTION_ICONS: Record<ActionName, IconName> = {
   reinstate_offer: 'restore',
   record_delivery: 'truck-outline',
   void_delivery: 'cancel',
-  record_invoice: 'receipt',
+  record_invoice: 'receipt-text-outline',
   void_invoice: 'cancel',
   accept_overrun: 'check',
   record_payment: 'plus',
@@ -47,7 +47,7 @@ const BAR_ORDER: Record<Stage, RequestAction[]> = {
   done: ['accept_overrun', 'record_payment'],
 };
 
-/** Those of `names` that the server offers this person, in that order. */
+/** Those of `names` that the server offers this person, in that order. A payment waits out of sight for its invoice. */
 export function offeredActions({ actions, stage }: RequestDetail, names = BAR_ORDER[stage]) {
-  return names.flatMap((name) => actions.filter((action) => action.name === name));
+  return names.flatMap((name) => actions.filter((action) => action.name === name && action.code !== 'no_invoice'));
 }

@@ -1,4 +1,4 @@
-import { checkNotPast, estimatedTotal, RequestInput, type LineInput, type RequestDetail } from '@countersign/core';
+import { caseless, checkNotPast, estimatedTotal, LineInput, RequestInput, type RequestDetail } from '@countersign/core';
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,7 @@ import { CurrencyField } from '@/components/form/CurrencyField';
 import { DateField } from '@/components/form/DateField';
 import { ConfirmSheet } from '@/components/form/FormSheet';
 import { OptionList, PickerField } from '@/components/form/PickerField';
-import { SubmitControl } from '@/components/form/SubmitControl';
+import { FaultNotice, SubmitControl } from '@/components/form/SubmitControl';
 import { TextField } from '@/components/form/TextField';
 import { permitFor } from '@/components/requests/permits';
 import { Banner } from '@/components/ui/Banner';
@@ -40,6 +40,17 @@ interface RequestFormProps {
   send: (input: RequestInput) => Promise<RequestDetail>;
 }
 
+/** Differs between what was sent and the reply when an earlier try, thought lost, had gone through. */
+const contentOf = ({ title, neededBy, costCentre, currency, justification, lines }: DraftValues) =>
+  JSON.stringify([
+    title,
+    neededBy,
+    caseless(costCentre),
+    currency,
+    justification,
+    lines.map((line) => LineInput.parse(line)),
+  ]);
+
 export function RequestForm({ id, original, draft, returned, send }: RequestFormProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -52,7 +63,7 @@ export function RequestForm({ id, original, draft, returned, send }: RequestForm
 
   const form = useCheckedForm<HeaderValues, RequestInput>({
     start,
-    read: (values) => ({ ...values, lines }),
+    held: { lines },
     schema: RequestInput,
     check: ({ neededBy }) => checkNotPast('neededBy', neededBy, today),
   });
@@ -63,6 +74,7 @@ export function RequestForm({ id, original, draft, returned, send }: RequestForm
   const submission = useSubmission(form, async (input) => {
     const request = await send({ ...input, fileIds: await uploads.sendAll() });
     keeper.discard();
+    if (contentOf(request) !== contentOf(input)) toast(t('editor.sentEarlier'));
     if (returned) navigation.popTo('RequestDetail', { id: request.id });
     else navigation.replace('RequestDetail', { id: request.id });
   });
@@ -124,6 +136,7 @@ export function RequestForm({ id, original, draft, returned, send }: RequestForm
             {t('drafts.notSaved')}
           </Banner>
         )}
+        <FaultNotice form={form} />
         <SubmitControl
           label={t('editor.submit')}
           icon="send-outline"

@@ -33,7 +33,9 @@ export function FileField({ invitation, children, ...props }: FileFieldProps & {
       <Attach uploads={props.uploads}>
         {(open) =>
           props.uploads.items.length > 0 ? (
-            <LinkButton icon="paperclip" label={t('files.attachAnother')} onPress={open} />
+            <View className="-mb-3 items-start px-1">
+              <LinkButton icon="paperclip" label={t('files.attachAnother')} onPress={open} />
+            </View>
           ) : (
             <AddTile icon="paperclip" label={invitation} onPress={open} />
           )

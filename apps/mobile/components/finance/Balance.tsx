@@ -9,7 +9,7 @@ import { Gradient } from '@/components/ui/Gradient';
 import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/Progress';
 import { Spread } from '@/components/ui/Row';
-import { Text } from '@/components/ui/Text';
+import { MainAmount, Text } from '@/components/ui/Text';
 import { useToday } from '@/context/account';
 import { useTheme } from '@/context/theme';
 import { showAmount, showMoney } from '@/i18n/format';
@@ -39,9 +39,7 @@ export function Balance({ finance }: { finance: FinanceView }) {
           </Text>
           <StatusBadge status={finance.status} />
         </Spread>
-        <Text variant="amount" colour="white">
-          {value}
-        </Text>
+        <MainAmount colour="white">{value}</MainAmount>
       </View>
       <ProgressBar onAccent label={t('finance.paidSoFar')} share={sharePaid(finance)} />
       <Spread>
@@ -83,7 +81,7 @@ export function Match({ request, finance }: Books) {
       gap: undelivered && t('finance.short', { amount: showMoney(undelivered) }),
     },
     {
-      icon: 'receipt',
+      icon: 'receipt-text-outline',
       label: t('finance.invoiced'),
       value: show(finance.invoiceAmount),
       note: invoiceCount > 0 ? t('finance.documents', { count: invoiceCount }) : t('detail.none'),

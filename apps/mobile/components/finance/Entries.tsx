@@ -1,4 +1,4 @@
-import { isNegative, type FinanceView, type InvoiceView, type RequestDetail } from '@countersign/core';
+import { isNegative, money, type FinanceView, type InvoiceView, type RequestDetail } from '@countersign/core';
 import { useTranslation } from 'react-i18next';
 import { VoidButton } from '@/components/detail/VoidButton';
 import { FilesOf } from '@/components/files/FileChips';
@@ -8,8 +8,9 @@ import { MarkIcon } from '@/components/ui/Icon';
 import { Fact, Row, Spread } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Note } from '@/components/ui/Text';
-import { dotted, showAmount, showDay } from '@/i18n/format';
+import { dotted, showAmount, showDay, showMoney } from '@/i18n/format';
 import { useLayout } from '@/theme/layout';
+import { STATUS_MARKS } from '@/theme/marks';
 
 /** A request that has passed final approval, with its finance record. */
 export interface Books {
@@ -45,8 +46,8 @@ function InvoiceCard({ request, finance: { currency }, invoice }: Books & { invo
       <Fact label={t(`invoice.kinds.${kind}.date`)} value={showDay(dueDate)} />
       <FilesOf request={request} itemId={invoice.id} />
       <Spread>
-        <Badges className={voided || sharedInvoice ? 'py-1.5' : ''}>
-          {voided && <StatusBadge status="voided" />}
+        <Badges className="py-1.5">
+          <Standing invoice={invoice} currency={currency} />
           {sharedInvoice && <Badge tone="blue" icon="call-split" label={t('invoice.shared')} />}
         </Badges>
         <VoidButton
@@ -58,6 +59,22 @@ function InvoiceCard({ request, finance: { currency }, invoice }: Books & { invo
       </Spread>
     </Card>
   );
+}
+
+function Standing({
+  invoice: { voided, invoiceAmount, outstanding },
+  currency,
+}: {
+  invoice: InvoiceView;
+  currency: string;
+}) {
+  const { t } = useTranslation();
+  if (voided) return <StatusBadge status="voided" />;
+  if (isNegative(invoiceAmount))
+    return <Badge tone="violet" icon="cash-refund" label={t('invoice.kinds.credit.name')} />;
+  const open = money(outstanding, currency);
+  if (open.minor === 0) return <StatusBadge status="paid" />;
+  return <Badge {...STATUS_MARKS.pending} label={t('invoice.open', { amount: showMoney(open) })} />;
 }
 
 export function Payments({ request, finance: { payments, currency } }: Books) {
@@ -85,9 +102,15 @@ export function Payments({ request, finance: { payments, currency } }: Books) {
                     <MarkIcon icon={refund ? 'cash-refund' : 'bank-outline'} tone={payment.voided ? 'grey' : 'ink'} />
                   )
                 }
-                trailing={payment.voided && <StatusBadge status="voided" />}
+
                 control={<VoidButton request={request} action="void_payment" entry={payment} summary={summary} />}
-              />
+              >
+                {payment.voided && (
+                  <Badges className="pt-1">
+                    <StatusBadge status="voided" />
+                  </Badges>
+                )}
+              </Row>
             );
           })}
         </RowsCard>

@@ -66,7 +66,7 @@ export function InvoiceSheet({ request, finance, onClose }: Books & { onClose: (
     <FormSheet
       title={t(`invoice.kinds.${kind}.title`)}
       text={dotted(chosenOffer(request)?.supplier.name, t('invoice.approved', { amount: showAmount(request.total) }))}
-      mark={{ icon: 'receipt', tone: 'blue' }}
+      mark={{ icon: 'receipt-text-outline', tone: 'blue' }}
       edited={form.formState.isDirty || uploads.items.length > 0}
       onClose={onClose}
       submit={{ label: t(`invoice.kinds.${kind}.save`), permit: permitFor(request, 'record_invoice'), submission }}

@@ -42,8 +42,8 @@ export function PaymentSheet({ request, finance, onClose }: Books & { onClose: (
     schema: TypedPayment,
     check: ({ amount, paidOn }) => checkAmount('amount', amount, currency) ?? checkNotFuture('paidOn', paidOn, today),
   });
-  const submission = useSubmission(form, async (input) => {
-    if (!settling && settlesBalance(input.amount, finance)) return setSettling(input);
+  const submission = useSubmission(form, async (input, { repeated }) => {
+    if (!settling && !repeated && settlesBalance(input.amount, finance)) return setSettling(input);
     try {
       await send(input);
       onClose();

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FailureBanner } from '@/components/ui/Banner';
@@ -52,5 +53,18 @@ export function Tally({ label, value }: { label: string; value: string }) {
       <Note>{label}</Note>
       <Text variant="title">{value}</Text>
     </View>
+  );
+}
+
+/** Stands by the button of a long form, whose faulty field may be scrolled out of sight. */
+export function FaultNotice<Values extends FieldValues>({ form: { control } }: { form: UseFormReturn<Values> }) {
+  const { t } = useTranslation();
+  const count = Object.keys(useFormState({ control }).errors).length;
+  return (
+    count > 0 && (
+      <Note colour="red" className="text-center">
+        {t('common.faults', { count })}
+      </Note>
+    )
   );
 }

@@ -3,7 +3,6 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { TextInput, type TextInputProps } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/context/theme';
-import { FONT_FAMILY } from '@/device/shell';
 import { Field, type FieldProps } from './Field';
 
 type InputOptions = Pick<
@@ -24,7 +23,7 @@ export function TextField<Values extends FieldValues>({
   unit,
   ...input
 }: TextFieldProps<Values>) {
-  const { colours, fonts } = useTheme();
+  const { colours, inputFont } = useTheme();
   const {
     field: { ref, value, onChange },
     fieldState: { error },
@@ -53,9 +52,8 @@ export function TextField<Values extends FieldValues>({
         placeholderTextColor={colours.muted}
         selectionColor={colours.soft}
         textAlignVertical={input.multiline ? 'top' : 'center'}
-        className={`min-w-0 flex-1 pl-4 text-text ${unit ? 'pr-1' : 'pr-4'} ${input.multiline ? 'min-h-[88px] py-3' : 'min-h-12'}`}
-        // On iOS a line height pushes a single line off centre.
-        style={input.multiline ? fonts.body : { fontFamily: FONT_FAMILY, fontSize: fonts.body.fontSize }}
+        className={`min-w-0 flex-1 pl-4 ${unit ? 'pr-1' : 'pr-4'} ${input.multiline ? 'max-h-60 min-h-[88px] py-3' : 'min-h-12'}`}
+        style={inputFont}
         {...input}
       />
       {unit && (

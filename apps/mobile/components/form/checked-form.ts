@@ -9,6 +9,8 @@ import { isWorthRetrying } from '@/queries/failures';
 
 interface FormRules<Values, Input> {
   start: DefaultValues<Values> & Values;
+  /** Entered values that the screen holds by itself. */
+  held?: object;
   /** Turns what was typed into what the schema takes. */
   read?: (values: Values) => unknown;
   /** From core, so the form and the server agree. */
@@ -19,23 +21,30 @@ interface FormRules<Values, Input> {
 
 export type CheckedForm<Values extends FieldValues, Input> = UseFormReturn<Values> & {
   parse: (values: Values) => Input;
+  /** Differs whenever anything entered does. */
+  fingerprint: () => string;
 };
 
 export function useCheckedForm<Values extends FieldValues, Input>({
   start,
+  held,
   read = (values) => values,
   schema,
   check,
 }: FormRules<Values, Input>): CheckedForm<Values, Input> {
   const rules = z
-    .transform(read)
+    .transform((values: Values) => read({ ...values, ...held }))
     .pipe(schema)
     .superRefine((input, context) => {
       const refusal = check?.(input);
       if (refusal) context.addIssue({ code: 'custom', path: refusal.path?.split('.'), message: refusal.message });
     });
   const form = useForm<Values>({ defaultValues: start, resolver: zodResolver(rules, undefined, { raw: true }) });
-  return { ...form, parse: (values) => rules.parse(values) };
+  return {
+    ...form,
+    parse: (values) => rules.parse(values),
+    fingerprint: () => JSON.stringify([form.getValues(), held]),
+  };
 }
 
 export interface Submission {
@@ -54,7 +63,7 @@ export function useAttempt(work: () => Promise<unknown>): Submission {
 /** Checks the form and sends it. A refusal that concerns a field goes under that field. */
 export function useSubmission<Values extends FieldValues, Input>(
   form: CheckedForm<Values, Input>,
-  send: (input: Input) => unknown,
+  send: (input: Input, attempt: { repeated: boolean }) => unknown,
 ): Submission {
   const [state, setState] = useState<Omit<Submission, 'run'>>({ busy: false, failure: null });
   const sending = useRef(false);
@@ -62,14 +71,14 @@ export function useSubmission<Values extends FieldValues, Input>(
 
   const isField = (path: string): path is FieldPath<Values> => path in form.getValues();
 
-  async function attempt(input: Input) {
+  async function attempt(input: Input, repeated = false) {
     if (sending.current) return;
-    const typed = JSON.stringify(form.getValues());
+    const typed = form.fingerprint();
     sending.current = true;
     unanswered.current = undefined;
     setState({ busy: true, failure: null });
     try {
-      await send(input);
+      await send(input, { repeated });
       setState({ busy: false, failure: null });
     } catch (failure) {
       const errors = failure instanceof ApiError ? failure.errors : [];
@@ -85,7 +94,7 @@ export function useSubmission<Values extends FieldValues, Input>(
 
   function run() {
     // The first try may have been saved, after which the checks would refuse the very same input.
-    if (unanswered.current?.typed === JSON.stringify(form.getValues())) void attempt(unanswered.current.input);
+    if (unanswered.current?.typed === form.fingerprint()) void attempt(unanswered.current.input, true);
     else void form.handleSubmit((values) => attempt(form.parse(values)))();
   }
 

@@ -9,6 +9,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { StaleBanner } from '@/components/ui/Banner';
 import { Button, LinkButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
 import { Loaded } from '@/components/ui/Loaded';
 import { Body, Column, Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
@@ -70,29 +71,27 @@ function Greeting({ waiting }: { waiting?: number }) {
   const { shadows, mode } = useTheme();
   const { stacked } = useLayout();
   const { top } = useSafeAreaInsets();
+  const files = {
+    look: 'tint',
+    icon: 'folder-outline',
+    label: t('files.title'),
+    onPress: () => navigation.navigate('Files'),
+  } as const;
   const workload = waiting ? t('home.needYou', { count: waiting }) : t('home.allClear');
   return (
     <View
       className={`z-10 mb-3 rounded-b-sheet bg-card ${mode === 'dark' ? 'border-b border-line' : ''}`}
       style={[shadows.card, { paddingTop: top + 16 }]}
     >
-      <Column className="flex-row flex-wrap items-center gap-x-2 gap-y-1 pb-4">
-        <View className={`flex-row items-center gap-3 ${stacked ? 'w-full' : 'flex-1'}`}>
-          <Avatar name={name} size={48} />
-          <View className="flex-1">
-            <Heading level={1} colour="text">
-              {t(`home.greeting.${partOfDay()}`, { name: firstName(name) })}
-            </Heading>
-            <Note>{waiting === undefined ? company.name : workload}</Note>
-          </View>
+      <Column className="flex-row items-center gap-3 pb-4">
+        {!stacked && <Avatar name={name} size={48} />}
+        <View className="flex-1">
+          <Heading level={1} colour="text">
+            {t(`home.greeting.${partOfDay()}`, { name: firstName(name) })}
+          </Heading>
+          <Note>{waiting === undefined ? company.name : workload}</Note>
         </View>
-        <Button
-          small
-          look="tint"
-          icon="folder-outline"
-          label={t('files.title')}
-          onPress={() => navigation.navigate('Files')}
-        />
+        {stacked ? <IconButton {...files} /> : <Button small {...files} />}
       </Column>
     </View>
   );

@@ -42,16 +42,17 @@ function Count({ stage, count }: { stage: WorkingStage; count: number }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const name = t(`stage.${stage}`);
+  const { stacked } = useLayout();
   const idle = count === 0;
   return (
     <Card
       flat={idle}
       aria-label={t('home.count', { name, count })}
       onPress={() => navigation.navigate('Tabs', { screen: 'Requests', params: { waiting: true, stage } })}
-      className="min-h-[60px] grow flex-row items-center gap-2.5 px-3 py-1.5"
+      className="grow flex-row items-center gap-2.5 px-3 py-2"
     >
       <MarkIcon size={36} {...STAGE_MARKS[stage]} {...(idle && { tone: 'grey', ground: 'field' })} />
-      <View className="flex-1">
+      <View className={`flex-1 ${stacked ? 'flex-row-reverse items-center justify-between' : ''}`}>
         <Text variant="title" colour={idle ? 'muted' : 'text'} style={idle && { fontWeight: '400' }}>
           {showNumber(String(count))}
         </Text>

@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { FilterParams, useAppNavigation, type TabRoutes } from '@/app/routes';
 import { RequestList } from '@/components/requests/RequestList';
 import { Logo } from '@/components/ui/Logo';
-import type { RequestFilter } from '@/queries/requests';
+import type { ListFilter } from '@/queries/requests';
 import { useLayout } from '@/theme/layout';
 import { TabButton, TABS } from './TabButton';
 
@@ -21,23 +21,18 @@ export function Desk({ state, children }: PropsWithChildren<{ state: NavigationS
   const navigation = useAppNavigation();
 
   const tabs = state.routes[0]?.state;
-  const openId = RequestParams.safeParse(state.routes.at(-1)?.params).data?.id;
+  const openId = RequestParams.safeParse(state.routes[state.index]?.params).data?.id;
   const activeTab = openId ? 'Requests' : (tabs?.routes[tabs.index ?? 0]?.name ?? 'Home');
   const filter = FilterParams.parse(tabs?.routes.find(({ name }) => name === 'Requests')?.params);
 
-  function openTab(screen: keyof TabRoutes, params?: RequestFilter) {
+  function openTab(screen: keyof TabRoutes, params?: ListFilter) {
     navigation.dispatch(StackActions.popTo('Tabs', { screen, params }));
   }
 
   /** Takes the place of the request that is open, so that Back leads to the list. */
   function openRequest(id: string) {
-    navigation.dispatch((stack) =>
-      CommonActions.reset({
-        ...stack,
-        index: 1,
-        routes: [...stack.routes.slice(0, 1), { key: id, name: 'RequestDetail', params: { id } }],
-      }),
-    );
+    const routes = [...state.routes.slice(0, 1), { key: id, name: 'RequestDetail', params: { id } }];
+    navigation.dispatch({ ...CommonActions.reset({ ...state, index: 1, routes }), target: state.key });
   }
 
   return (

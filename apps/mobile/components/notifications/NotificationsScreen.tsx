@@ -99,7 +99,7 @@ function NotificationRow({
     <Touchable
       aria-label={dotted(!read && t('notifications.unread'), title, body, showWhen(createdAt))}
       onPress={onPress}
-      className={`mb-2 flex-row gap-3 rounded-card p-3 ${read ? '' : 'bg-tint'}`}
+      className={`flex-row gap-3 rounded-card p-3 ${read ? '' : 'my-1 bg-tint'}`}
     >
       {!stacked && <MarkIcon {...TOPIC_MARKS[topic]} {...(!read && { tone: 'ink', ground: 'card' })} />}
       <View className="flex-1">
@@ -113,6 +113,7 @@ function NotificationRow({
           </View>
         </View>
         <Note>{body}</Note>
+        {read && <View className="absolute inset-x-0 -bottom-3 h-px bg-line" />}
       </View>
     </Touchable>
   );

@@ -62,14 +62,13 @@ function SelectionForm({ request, wanted }: OfferedProps) {
   const first = selectable.length === 1 ? selectable[0] : selectable.find(({ id }) => id === wanted);
   const [offerId, setOfferId] = useState(first?.id);
   const picked = request.offers.find(({ id }) => id === offerId);
-  const form = useCheckedForm({ start: { offerId, reason: '' }, schema: SelectionInput });
+  const form = useCheckedForm({ start: { reason: '' }, held: { offerId }, schema: SelectionInput });
   const overall = permitFor(request, 'select_offer');
   const unpicked = overall.enabled ? { enabled: false, reason: t('comparison.pickOne') } : overall;
 
   function pick(id: string) {
     setOfferId(id);
-    // A pick alone is not worth a question on leaving.
-    form.reset({ offerId: id, reason: '' }, { keepDirtyValues: true });
+    form.clearErrors();
   }
 
   return (

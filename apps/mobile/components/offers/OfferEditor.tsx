@@ -132,7 +132,8 @@ function Conversion({ typed, currency }: { typed: string; currency: string }) {
   const converted =
     amount && !amountProblem(amount, currency) ? convert(money(amount, currency), company.currency, rates) : null;
   return (
-    <Banner tone="ink" icon="swap-horizontal" lead={converted ? `≈ ${showMoney(converted)} ·` : undefined}>
+    <Banner tone="ink" icon="swap-horizontal" lead={converted ? `≈ ${showMoney(converted)}` : undefined}>
+      {converted && '\n'}
       {showRate(rate, company.currency)}
     </Banner>
   );

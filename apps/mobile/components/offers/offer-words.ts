@@ -5,7 +5,7 @@ import { showAmount, showDate, toTyped } from '@/i18n/format';
 /** "≈ €10,948.00", for an offer in another currency that has a rate. */
 export function showConverted({ converted, currency }: OfferView, companyCurrency: string): string | undefined {
   if (converted === null || currency === companyCurrency) return undefined;
-  return `≈ ${showAmount({ amount: converted, currency: companyCurrency })}`;
+  return `≈\u00a0${showAmount({ amount: converted, currency: companyCurrency })}`;
 }
 
 export function showReputation({ avgScore, evaluationCount }: Pick<Supplier, 'avgScore' | 'evaluationCount'>): string {

@@ -3,12 +3,12 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Chip } from '@/components/ui/Choices';
-import type { RequestFilter } from '@/queries/requests';
+import type { ListFilter } from '@/queries/requests';
 import { useLayout } from '@/theme/layout';
 
 export interface Filtering {
-  filter: RequestFilter;
-  onFilter: (filter: RequestFilter) => void;
+  filter: ListFilter;
+  onFilter: (filter: ListFilter) => void;
 }
 
 const LISTED_STATUSES = ['pending', 'approved', 'rejected'] as const;
@@ -19,7 +19,7 @@ export function FilterChips({ filter, onFilter }: Filtering) {
   const scroller = useRef<ScrollView>(null);
   const { desk } = useLayout();
 
-  function chip<Key extends keyof RequestFilter>(label: string, key: Key, value: RequestFilter[Key]) {
+  function chip<Key extends keyof ListFilter>(label: string, key: Key, value: ListFilter[Key]) {
     const on = filter[key] === value;
     return { label, on, onPress: () => onFilter({ ...filter, [key]: on ? undefined : value }) };
   }

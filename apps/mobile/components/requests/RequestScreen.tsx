@@ -1,6 +1,7 @@
 import type { RequestDetail } from '@countersign/core';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '@/app/routes';
 import { FormSkeleton } from '@/components/Skeleton/Skeletons';
 import { StaleBanner } from '@/components/ui/Banner';
 import { LoadFailed } from '@/components/ui/EmptyState';
@@ -9,6 +10,7 @@ import { Body, Screen } from '@/components/ui/Screen';
 import { dotted } from '@/i18n/format';
 import { hasStatus } from '@/queries/failures';
 import { useRequest } from '@/queries/requests';
+import { useLayout } from '@/theme/layout';
 
 interface RequestScreenProps {
   id: string;
@@ -22,14 +24,22 @@ interface RequestScreenProps {
 /** Any screen about one request: its header, and its loading, failed and offline states. */
 export function RequestScreen({ id, title, skeleton = <FormSkeleton />, control, children }: RequestScreenProps) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { stacked, roomy } = useLayout();
   const query = useRequest(id);
   const request = hasStatus(query.error, 404) ? undefined : query.data;
   return (
     <Screen>
       <Header
         title={title ?? request?.number ?? t('detail.title')}
-        subtitle={title && request && dotted(request.number, request.title)}
+        subtitle={
+          title &&
+          request &&
+          dotted(request.number, !stacked && request.title.length <= (roomy ? 80 : 48) && request.title)
+        }
         control={request && control?.(request)}
+        // Also after a reload, when the request's own screen is not underneath.
+        onBack={title ? () => navigation.popTo('RequestDetail', { id }) : undefined}
       />
       <StaleBanner query={query} />
       {request ? (

@@ -5,7 +5,7 @@ import { useAppNavigation } from '@/app/routes';
 import type { Uploads } from '@/components/files/uploads';
 import { useSubmission, type CheckedForm } from '@/components/form/checked-form';
 import { LeaveGuard } from '@/components/form/LeaveGuard';
-import { SubmitControl, type SubmitControlProps } from '@/components/form/SubmitControl';
+import { FaultNotice, SubmitControl, type SubmitControlProps } from '@/components/form/SubmitControl';
 import { ActionBar, FormBody } from '@/components/ui/Screen';
 import { useRequestWrite, type RequestWrite } from '@/queries/requests';
 
@@ -46,6 +46,7 @@ export function StepForm<Values extends FieldValues, Input>({
     <>
       <FormBody>{children}</FormBody>
       <ActionBar>
+        <FaultNotice form={form} />
         <SubmitControl icon="check" {...submit} submission={{ ...submission, busy: submission.busy || saved }} />
       </ActionBar>
       <LeaveGuard unsaved={!saved && (isDirty || Boolean(uploads?.items.length))} />

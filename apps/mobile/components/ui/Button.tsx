@@ -51,8 +51,9 @@ export function Button({
     <Touchable
       aria-label={spokenLabel}
       aria-busy={busy}
-      disabled={disabled || busy}
-      onPress={onPress}
+      disabled={disabled}
+      // A busy button is not disabled, or it would lose the keyboard's focus.
+      onPress={() => !busy && onPress()}
       className="min-h-touch max-w-full justify-center rounded-full"
     >
       <View

@@ -12,10 +12,17 @@ import { Heading, Note } from './Text';
 
 type Look = 'grey' | 'onAccent';
 
-function BackButton({ look }: { look: Look }) {
+function BackButton({ look, onBack }: { look: Look; onBack?: () => void }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  return <IconButton icon="chevron-left" look={look} label={t('common.back')} onPress={() => navigation.goBack()} />;
+  return (
+    <IconButton
+      icon="chevron-left"
+      look={look}
+      label={t('common.back')}
+      onPress={onBack ?? (() => navigation.goBack())}
+    />
+  );
 }
 
 /** Stands in for pulling, where a list cannot be pulled. */
@@ -26,17 +33,24 @@ export function RefreshButton({ look = 'grey' }: { look?: Look }) {
   return <IconButton icon="refresh" look={look} label={t('common.refresh')} onPress={refresh} busy={refreshing} />;
 }
 
-export function Header({ title, subtitle, control }: { title: string; subtitle?: string; control?: ReactNode }) {
+interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  control?: ReactNode;
+  onBack?: () => void;
+}
+
+export function Header({ title, subtitle, control, onBack }: HeaderProps) {
   const { top } = useSafeAreaInsets();
   return (
     <Column className="flex-row items-center gap-2 pb-2" style={{ paddingTop: top + 10 }}>
-      <BackButton look="grey" />
+      <BackButton look="grey" onBack={onBack} />
       <View className="flex-1">
         <Heading level={1} className="text-center">
           {title}
         </Heading>
         {subtitle && (
-          <Note variant="caption" numberOfLines={1} className="text-center">
+          <Note variant="caption" className="text-center">
             {subtitle}
           </Note>
         )}

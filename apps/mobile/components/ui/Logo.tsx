@@ -1,4 +1,5 @@
 import { LOGO } from '@countersign/design';
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '@/context/theme';
 import type { Colour } from '@/theme/theme';
@@ -6,14 +7,16 @@ import type { Colour } from '@/theme/theme';
 export function Logo({ size, colour = 'white' }: { size: number; colour?: Colour }) {
   const theme = useTheme();
   return (
-    <Svg aria-hidden width={size} height={size} viewBox={LOGO.viewBox} fill="none">
-      <Path
-        d={LOGO.path}
-        stroke={theme.colour(colour)}
-        strokeWidth={LOGO.strokeWidth}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      />
-    </Svg>
+    <View aria-hidden>
+      <Svg width={size} height={size} viewBox={LOGO.viewBox} fill="none">
+        <Path
+          d={LOGO.path}
+          stroke={theme.colour(colour)}
+          strokeWidth={LOGO.strokeWidth}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      </Svg>
+    </View>
   );
 }

@@ -60,7 +60,12 @@ export function Row({ title, note, value, leading, trailing, control, colour, st
 
 /** Two things at opposite ends of a line, which wraps when they do not fit. */
 export function Spread({ className = '', ...props }: ViewProps) {
-  return <View {...props} className={`flex-row flex-wrap items-center justify-between gap-x-3 ${className}`} />;
+  return (
+    <View
+      {...props}
+      className={`flex-row flex-wrap content-center items-center justify-between gap-x-3 ${className}`}
+    />
+  );
 }
 
 export function Fact({ label, value }: { label: string; value: string }) {

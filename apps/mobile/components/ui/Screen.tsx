@@ -44,7 +44,7 @@ export function usePullToRefresh() {
 export function Body({ children }: PropsWithChildren) {
   const paddingBottom = useBottomInset() + 24;
   return (
-    <ScrollView refreshControl={usePullToRefresh()} tabIndex={0}>
+    <ScrollView refreshControl={usePullToRefresh()} keyboardShouldPersistTaps="handled" tabIndex={0}>
       <Column className="gap-3 pt-1" style={{ paddingBottom }}>
         {children}
       </Column>

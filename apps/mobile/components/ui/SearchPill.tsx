@@ -2,7 +2,6 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { useTheme } from '@/context/theme';
-import { FONT_FAMILY } from '@/device/shell';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -18,7 +17,7 @@ interface SearchPillProps {
 
 export function SearchPill({ hint, value, onSearch }: SearchPillProps) {
   const { t } = useTranslation();
-  const { colours, fonts, shadows } = useTheme();
+  const { colours, inputFont, shadows } = useTheme();
   const [typed, setTyped] = useState(value);
   const [lastValue, setLastValue] = useState(value);
   const [focused, setFocused] = useState(false);
@@ -54,8 +53,8 @@ export function SearchPill({ hint, value, onSearch }: SearchPillProps) {
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"
-        className="min-h-touch min-w-0 flex-1 pl-4 text-text"
-        style={{ fontFamily: FONT_FAMILY, fontSize: fonts.body.fontSize }}
+        className="min-h-touch min-w-0 flex-1 pl-4"
+        style={inputFont}
       />
       {typed ? (
         <IconButton icon="close" look="tint" label={t('common.clearSearch')} onPress={() => setTyped('')} />

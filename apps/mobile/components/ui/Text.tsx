@@ -1,5 +1,6 @@
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 import { useTheme } from '@/context/theme';
+import { useLayout } from '@/theme/layout';
 import type { Colour, TextVariant } from '@/theme/theme';
 
 export interface TextProps extends NativeTextProps {
@@ -31,4 +32,14 @@ export function Heading({ level = 2, ...props }: TextProps & { level?: 1 | 2 }) 
 /** The small grey line under something. */
 export function Note(props: TextProps) {
   return <Text variant="small" colour="muted" {...props} />;
+}
+
+/** A screen's main amount. A very long one is set smaller rather than broken between its digits. */
+export function MainAmount({ children, colour }: { children: string; colour?: Colour }) {
+  const { stacked } = useLayout();
+  return (
+    <Text variant={children.length > (stacked ? 13 : 18) ? 'title' : 'amount'} colour={colour}>
+      {children}
+    </Text>
+  );
 }

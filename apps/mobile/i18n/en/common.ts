@@ -30,6 +30,9 @@ export const common = {
     close: 'Close',
     product: 'Countersign',
     unexpected: 'Something went wrong',
+    faults_one: 'Check the marked field',
+    faults_other: 'Check the {{count}} marked fields',
+    crashed: 'Your requests and drafts are safe.',
   },
   time: {
     todayAt: 'today at {{time}}',

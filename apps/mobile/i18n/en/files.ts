@@ -2,7 +2,7 @@ export const files = {
   files: {
     title: 'Files',
     attachOne: 'Attach a file',
-    allowed: 'PDFs, images and office documents, up to {{size}}.',
+    allowed: 'PDF, image or office file, up to {{size}}',
     pick: 'Pick a file',
     choosePhoto: 'Choose a photo',
     takePhoto: 'Take photo',
@@ -30,7 +30,7 @@ export const files = {
     failed: 'Upload failed',
     remove: 'Remove {{name}}',
     retry: 'Retry {{name}}',
-    notAllSent: 'A file could not be uploaded. Retry it or remove it.',
+    notAllSent: 'A file did not upload. Retry or remove it.',
     photoName: 'Photo {{time}}',
     photosDenied: 'Your photos cannot be opened. You can still pick a file.',
     gone: 'The file is no longer on this device. Attach it again.',

@@ -119,6 +119,7 @@ export const purchasing = {
     kind: 'Kind of document',
     creditHint: 'It is taken off the invoiced total.',
     file: 'File',
+    open: '{{amount}} to pay',
   },
   payment: {
     kinds: {

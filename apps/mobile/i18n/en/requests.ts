@@ -51,6 +51,7 @@ export const requests = {
     submit: 'Submit',
     saveDraft: 'Save draft',
     costCentre: 'Cost centre',
+    sentEarlier: 'This was already submitted, without your later changes',
   },
   line: {
     usualUnit: 'pcs',
@@ -137,9 +138,9 @@ export const requests = {
       file_deleted: 'File deleted',
     },
     title: 'Timeline',
-    earlier: 'Show {{count}} earlier',
     now: 'Now',
     said: '{{name}}: “{{comment}}”',
+    showAll: 'Show all {{count}} entries',
   },
   decision: {
     question: {
@@ -156,7 +157,7 @@ export const requests = {
     },
     effect: {
       pre_approve: 'It goes to the buyers, who collect offers.',
-      final_approve: 'This commits the money, and the order can go out.',
+      final_approve: 'The order can then go to the supplier.',
       reject: 'This ends it. {{name}} will be told.',
       return: '{{name}} can change it and submit it again, for a fresh pre-approval.',
       cancel: 'This ends it. It cannot be reopened.',
