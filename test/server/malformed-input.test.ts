@@ -1,0 +1,177 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { startCompanyWithRoutes } from '../support/routes';
+import { askForCode, postForm } from '../support/signing-in';
+
+const NEVER_RIGHT = {
+  'an object': { toString: 1 },
+  'nested lists': [[[]]],
+  'a NUL': 'abc\0def',
+  'a long text': 'x'.repeat(5000),
+  'many digits': '9'.repeat(5000),
+  'a huge number': 1e308,
+  'a huge list': Array(5000).fill(0),
+};
+
+/** Right for some fields and wrong for others. The ligature grows eighteenfold when it is folded for search. */
+const AWKWARD = [
+  null,
+  '',
+  ' ',
+  -1,
+  0.1,
+  1e-320,
+  2 ** 53,
+  '999999999999.999999',
+  '2027-02-30',
+  '9999-12-31',
+  '0000-01',
+  '__proto__',
+  'abc\ud800',
+  '\u0301\u0301\u0301',
+  'ﷺ'.repeat(120),
+];
+const awkwardValue = fc.oneof(
+  { arbitrary: fc.constantFrom(...AWKWARD), weight: 4 },
+  fc.string({ unit: 'binary' }),
+  fc.jsonValue({ maxDepth: 2 }),
+);
+
+const ID = '00000000-0000-4000-8000-000000000000';
+const POSITIONS = [
+  -1,
+  0.5,
+  2 ** 53 - 1,
+  1e30,
+  '\0',
+  null,
+  {},
+  [],
+  ['\0', ID],
+  ['\ud800', ID],
+  [2 ** 53 - 1, ID],
+  [1e30, 1e30],
+];
+
+/** They answer people, with pages. */
+const PAGE_FORMS = ['POST /auth/sign-in', 'POST /auth/code'];
+
+const fieldsOf = (schema) => Object.keys((schema?.in ?? schema)?.shape ?? {});
+
+function pathsIn(value) {
+  if (typeof value !== 'object') return [];
+  return Object.entries(value).flatMap(([key, inner]) => [key, ...pathsIn(inner).map((path) => `${key}.${path}`)]);
+}
+
+function withValueAt(path, value, whole) {
+  const [key, ...rest] = path.split('.');
+  const inner = rest.length > 0 ? withValueAt(rest.join('.'), value, whole[key]) : value;
+  return Object.assign(structuredClone(whole), { [key]: inner });
+}
+
+const bodyFields = ({ schema }, { body }) => [...new Set([...fieldsOf(schema.body), ...pathsIn(body)])];
+const takesJson = ({ name, schema }) => schema.body && !PAGE_FORMS.includes(name);
+
+/** Each XLSX route reads its input with the code of its CSV twin. */
+const routesToTry = async () => (await startCompanyWithRoutes()).routes.filter(({ url }) => !url.endsWith('.xlsx'));
+
+function expectNamed({ status, errors = [] }, field, what) {
+  const named = errors.some(({ path }) => `${path}.`.startsWith(`${field}.`) || path === field.replace(/\.\d+$/, ''));
+  expect.soft({ status, named }, `${what} as ${field}`).toEqual({ status: 422, named: true });
+}
+
+test('a value that no field takes is refused with the name of its field, in bodies and queries', async () => {
+  const routes = await routesToTry();
+  for (const route of routes) {
+    const call = await route.prepare();
+    for (const [what, value] of Object.entries(NEVER_RIGHT)) {
+      for (const field of takesJson(route) ? bodyFields(route, call) : []) {
+        const body = withValueAt(field, value, call.body ?? {});
+        expectNamed(await route.send({ ...call, body }), field, `${route.name}: ${what}`);
+      }
+      for (const field of typeof value === 'string' ? fieldsOf(route.schema.querystring) : []) {
+        const query = { ...call.query, [field]: value };
+        expectNamed(await route.send({ ...call, query }), field, `${route.name}: ${what}`);
+      }
+    }
+  }
+});
+
+test('awkward values are taken or refused, and never break the server', async () => {
+  const routes = await routesToTry();
+  for (const [seed, route] of routes.entries()) {
+    let call = await route.prepare();
+    const places = [
+      ...(takesJson(route) ? bodyFields(route, call) : []).map((field) => ['body', field]),
+      ...fieldsOf(route.schema.querystring).map((field) => ['query', field]),
+    ];
+    if (places.length === 0) continue;
+
+    const tries = fc.sample(fc.tuple(fc.constantFrom(...places), awkwardValue), { seed, numRuns: 5 * places.length });
+    for (const [[part, field], value] of tries) {
+      const { status } = await route.send({ ...call, [part]: withValueAt(field, value, call[part] ?? {}) });
+      expect.soft(status, `${route.name}: ${JSON.stringify(value)} as ${field}`).toBeLessThan(500);
+      if (status < 300 && route.method !== 'GET') call = await route.prepare();
+    }
+  }
+});
+
+test('broken JSON, cursors, ids and headers are refused on every route', async () => {
+  const routes = await routesToTry();
+  for (const route of routes) {
+    const { name, url, schema } = route;
+    const call = await route.prepare();
+    async function expectStatus(allowed, change) {
+      const { status } = await route.send({ ...call, ...change });
+      expect.soft(allowed, `${name}: ${JSON.stringify(change).slice(0, 120)}`).toContain(status);
+    }
+
+    if (takesJson(route)) {
+      const headers = { 'content-type': 'application/json' };
+      for (const body of ['{"a":', '[]', '7', '{"__proto__":{}}', '['.repeat(50_000) + ']'.repeat(50_000)])
+        await expectStatus([422], { body, headers });
+      await expectStatus([413], { body: { name: 'x'.repeat(2 ** 20) } });
+      for (const type of ['text/plain', 'application/xml', ';'])
+        await expectStatus([415], { body: '{}', headers: { 'content-type': type } });
+    }
+    if (fieldsOf(schema.querystring).includes('cursor'))
+      for (const position of POSITIONS) {
+        const cursor = Buffer.from(JSON.stringify(position)).toString('base64url');
+        await expectStatus([200, 422], { query: { ...call.query, cursor } });
+      }
+    for (const [, param] of url.matchAll(/:(\w+)/g))
+      for (const value of [ID, '1', '%00', '%', '%ED%A0%80', "'--", 'constructor', '..%2F..', 'x'.repeat(500)])
+        await expectStatus([404, 422], { params: { ...call.params, [param]: value } });
+    if (url.endsWith('*'))
+      for (const path of ['..%2Fpackage.json', '%00.js', '%.js', `${'x'.repeat(5000)}.js`])
+        await expectStatus([404, 422], { params: { '*': path } });
+    for (const header of fieldsOf(schema.headers))
+      for (const value of ['x'.repeat(5000), 'é'])
+        expectNamed(await route.send({ ...call, headers: { [header]: value } }), header, name);
+  }
+});
+
+test('the sign-in forms answer anything with a page, and broken credentials are no session', async () => {
+  const { url, admin } = await startCompanyWithRoutes({ trustedProxies: ['127.0.0.1'] });
+  const { attempt } = await askForCode({ url }, admin.email);
+
+  for (const value of ['', 'abc\0def', 'abc\ud800', 'x'.repeat(100_000)]) {
+    for (const field of ['email', 'state', 'redirect_uri', 'code_challenge']) {
+      const { status, page } = await askForCode({ url }, admin.email, { [field]: value });
+      expect([status, page.slice(0, 15)]).toEqual([field === 'email' ? 422 : 400, '<!doctype html>']);
+    }
+    expect((await postForm(`${url}/auth/code`, { attempt, code: value })).status).toBe(422);
+    expect((await postForm(`${url}/auth/code`, { attempt: value, code: '12345678' })).status).toBe(400);
+  }
+
+  const [noAddress] = fc.sample(fc.base64String({ minLength: 8000, maxLength: 8000 }), { seed: 1, numRuns: 1 });
+  expect((await askForCode({ url }, admin.email, { headers: { 'x-forwarded-for': noAddress } })).status).toBe(200);
+
+  for (const headers of [
+    ...['Bearer', 'Bearer a b', `Basic ${admin.token}`, `Bearer ${'é'.repeat(5000)}`].map((authorization) => ({
+      authorization,
+    })),
+    ...['countersign=%', 'countersign=%00', '=;;='].map((cookie) => ({ cookie })),
+  ])
+    expect((await fetch(`${url}/me?token=${admin.token}`, { headers })).status).toBe(401);
+});
