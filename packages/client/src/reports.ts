@@ -19,6 +19,7 @@ export function reportCalls({ call }: Transport) {
     invoicedNotPaid: report<core.BalanceReport, core.Paged<core.BalanceFilter>>('invoiced-not-paid'),
     attention: report<core.AttentionReport>('attention'),
     requests: report<core.RequestsReport, core.Paged<core.RequestFilter>>('requests'),
+    filters: report<core.FilterChoices>('filters'),
     waiting: report<core.WaitingReport, core.PageQuery>('waiting'),
     openInvoices: report<core.OpenInvoicesReport, core.Paged<core.OpenInvoiceFilter>>('open-invoices'),
 

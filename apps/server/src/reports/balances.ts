@@ -2,6 +2,7 @@ import {
   atFixedRate,
   scopeOf,
   toAmount,
+  totalsPerCurrency,
   type BalanceFilter,
   type BalanceReportName,
   type Money,
@@ -10,7 +11,7 @@ import {
 import type { Database } from '../platform/database/database';
 import { isVisible } from '../requests/finding';
 import { describeRequests } from './request-list';
-import { added, grouped, inCompanyCurrency, perCurrency, type Asked, type Window } from './scope';
+import { added, grouped, inCompanyCurrency, type Asked, type Window } from './scope';
 
 const COLUMNS = { 'received-not-invoiced': 'uninvoiced', 'invoiced-not-paid': 'unpaid' } as const;
 
@@ -64,7 +65,7 @@ export async function balanceReport(db: Database, asked: Asked<Query & Window>) 
     asOf,
     total: balances.length,
     amount: amountOf(rated),
-    unrated: perCurrency(balances.filter(({ converted }) => converted === null)),
+    unrated: totalsPerCurrency(balances.filter(({ converted }) => converted === null)),
     suppliers: [...grouped(rated, ({ supplierId }) => supplierId)]
       .map(([key, some]) => ({ key, name: some[0].supplierName, requests: some.length, amount: amountOf(some) }))
       .sort((a, b) => Number(b.amount) - Number(a.amount)),

@@ -2,6 +2,7 @@ import { budgetReport } from '../budgets/report';
 import { attentionReport } from './attention';
 import { balanceReport, describeBalances, findBalances } from './balances';
 import { bookedInvoices, bookedPayments, findBooked } from './books';
+import { filterChoices } from './filter-choices';
 import { lateDeliveriesReport } from './late-deliveries';
 import { describeOpenInvoices, findOpenInvoices, openInvoicesReport } from './open-invoices';
 import { overviewReport } from './overview';
@@ -14,6 +15,7 @@ export const REPORT_JOBS = {
   attentionReport,
   balanceReport,
   budgetReport,
+  filterChoices,
   lateDeliveriesReport,
   openInvoicesReport,
   overviewReport,

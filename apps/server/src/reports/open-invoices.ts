@@ -1,11 +1,19 @@
-import { fold, referenceKey, scopeOf, toAmount, type OpenInvoice, type OpenInvoiceFilter } from '@countersign/core';
+import {
+  fold,
+  referenceKey,
+  scopeOf,
+  toAmount,
+  totalsPerCurrency,
+  type OpenInvoice,
+  type OpenInvoiceFilter,
+} from '@countersign/core';
 import { sql } from 'kysely';
 import type { Database } from '../platform/database/database';
 import { contains } from '../platform/database/dialect';
 import type { Bit } from '../platform/database/tables';
 import type { OfRequest } from '../platform/database/tables/columns';
 import { isVisible } from '../requests/finding';
-import { perCurrency, added, rowCount, sumOf, type Asked, type Window } from './scope';
+import { added, rowCount, sumOf, type Asked, type Window } from './scope';
 
 const SORT_COLUMNS = {
   dueDate: 'invoices.dueDate',
@@ -92,7 +100,7 @@ export async function openInvoicesReport(db: Database, asked: Asked<OpenInvoiceF
     .execute();
   return {
     total: added(sums, ({ count }) => count),
-    outstanding: perCurrency(sums),
+    outstanding: totalsPerCurrency(sums),
     items: await describeOpenInvoices(db, { ...asked, query: await findOpenInvoices(db, asked) }),
   };
 }

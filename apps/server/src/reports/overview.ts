@@ -1,11 +1,4 @@
-import {
-  DAY,
-  financialYearOf,
-  LONG_WAIT_DAYS,
-  medianDays,
-  type OverviewReport,
-  type YearQuery,
-} from '@countersign/core';
+import { DAY, LONG_WAIT_DAYS, medianDays, type OverviewReport, type YearQuery } from '@countersign/core';
 import { budgetReport } from '../budgets/report';
 import type { Database } from '../platform/database/database';
 import { isOpen } from './request-list';
@@ -13,9 +6,8 @@ import { approvedIn, rowCount, seenFigures, type Asked } from './scope';
 import { dueTasks } from './waiting';
 
 export async function overviewReport(db: Database, asked: Asked<YearQuery>): Promise<OverviewReport> {
-  const { now, today, financialYearStartMonth } = asked.company;
+  const { now } = asked.company;
   const { year, from, to, total } = await budgetReport(db, asked);
-  const first = await seenFigures(db, asked).select('submittedOn').orderBy('requestSeq').limit(1).executeTakeFirst();
   const open = await seenFigures(db, asked).where(isOpen).select(rowCount.as('count')).executeTakeFirstOrThrow();
   const waitingLong = await dueTasks(db, asked)
     .where(isOpen)
@@ -31,7 +23,6 @@ export async function overviewReport(db: Database, asked: Asked<YearQuery>): Pro
     year,
     from,
     to,
-    firstYear: financialYearOf(first?.submittedOn ?? today, financialYearStartMonth),
     budget: total,
     openRequests: open.count,
     waitingLong: waitingLong.count,

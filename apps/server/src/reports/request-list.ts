@@ -32,11 +32,17 @@ function awaitsRateOf(currency: string, { rates }: Standing): RawBuilder<boolean
     or "ownPending" <> 0 and figures.currency = ${currency})`;
 }
 
+function mentions(term: string): RawBuilder<boolean> {
+  return sql`(${contains('requests.search', term)}
+    or "requesterId" in (select id from users where ${contains('users.sortKey', term)})
+    or "supplierId" in (select id from suppliers where ${contains('suppliers.sortKey', term)}))`;
+}
+
 function matching(db: Database, asked: Asked<RequestFilter>) {
   const { q, status, stage, costCentre, department, noDepartment, supplierId, unrated } = asked.query;
   const conditions = [
     isDated(asked),
-    q && contains('requests.search', fold(q)),
+    q && mentions(fold(q)),
     status && (status === 'open' ? isOpen : sql`requests.status = ${status}`),
     stage && sql`requests.stage = ${stage}`,
     costCentre && sql`"costCentreKey" = ${caseless(costCentre)}`,

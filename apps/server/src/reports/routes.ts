@@ -1,4 +1,5 @@
 import * as core from '@countersign/core';
+import { mailHealth } from '../company/mail-health';
 import { readCursor, sequence, toPage } from '../platform/http/paging';
 import { ById } from '../platform/http/params';
 import { enforce } from '../platform/http/refused';
@@ -82,11 +83,15 @@ export function reportRoutes(app: Http, services: Services): void {
 
   app.get('/reports/attention', { schema: { response: { 200: core.AttentionReport } } }, async ({ caller }) => ({
     ...(await heavyWork.run('attentionReport', asking(caller, {}))),
-    mailProblem: null,
+    mailProblem: core.holds(caller.person, 'admin') ? (await mailHealth(services)).problem : null,
   }));
 
   app.get('/reports/requests', answering(core.PagedRequests, core.RequestsReport), ({ caller, query }) =>
     paged(query, (window) => heavyWork.run('requestsReport', asking(caller, { ...query, ...window }))),
+  );
+
+  app.get('/reports/filters', { schema: { response: { 200: core.FilterChoices } } }, ({ caller }) =>
+    heavyWork.run('filterChoices', asking(caller, {})),
   );
 
   app.get('/reports/waiting', answering(core.PageQuery, core.WaitingReport), ({ caller, query }) =>

@@ -1,14 +1,4 @@
-import {
-  financialYear,
-  scopeOf,
-  toAmount,
-  toDecimal,
-  type Amount,
-  type Decimal,
-  type Money,
-  type Period,
-  type PeriodQuery,
-} from '@countersign/core';
+import { reportPeriod, scopeOf, toDecimal, type Decimal, type Period, type PeriodQuery } from '@countersign/core';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../platform/database/database';
 import { isVisible } from '../requests/finding';
@@ -46,14 +36,7 @@ export function within(column: string, { from, to }: Period): RawBuilder<boolean
   return sql`${sql.ref(column)} between ${from} and ${to}`;
 }
 
-/** A missing end is that of a financial year: the current one, unless the other end lies beyond it. */
-export function periodOf({ company, query: { from, to } }: Asked<PeriodQuery>): Period {
-  const yearAround = (today: string) => financialYear({ ...company, today });
-  return {
-    from: from ?? yearAround(to && to < company.today ? to : company.today).from,
-    to: to ?? yearAround(from && from > company.today ? from : company.today).to,
-  };
-}
+export const periodOf = ({ company, query }: Asked<PeriodQuery>) => reportPeriod(company, query);
 
 /** For lists, in which a missing end is open. */
 export function openPeriod({ from = '0000-01-01', to = '9999-12-31' }: PeriodQuery): Period {
@@ -74,12 +57,6 @@ export function grouped<Item, Key>(items: readonly Item[], keyOf: (item: Item) =
     if (!groups.get(key)?.push(item)) groups.set(key, [item]);
   }
   return groups;
-}
-
-export function perCurrency(amounts: readonly Money[]): Amount[] {
-  return [...grouped(amounts, ({ currency }) => currency)]
-    .map(([currency, same]) => toAmount({ currency, minor: added(same, ({ minor }) => minor) }))
-    .sort((a, b) => a.currency.localeCompare(b.currency));
 }
 
 export const inCompanyCurrency =

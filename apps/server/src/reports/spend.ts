@@ -1,5 +1,6 @@
 import {
   monthsIn,
+  totalsPerCurrency,
   type Period,
   type SavingsReport,
   type SpendGrouping,
@@ -8,7 +9,7 @@ import {
 } from '@countersign/core';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../platform/database/database';
-import { added, approvedIn, inCompanyCurrency, perCurrency, periodOf, rowCount, sumOf, type Asked } from './scope';
+import { added, approvedIn, inCompanyCurrency, periodOf, rowCount, sumOf, type Asked } from './scope';
 
 const month = sql<string>`substr("approvedOn", 1, 7)`;
 
@@ -32,8 +33,8 @@ interface Measure {
   only?: RawBuilder<boolean>;
   /** Whether a purchase has the rates that it needs to be counted. */
   rated: RawBuilder<boolean>;
-  /** What is listed apart when it has not, in its own currency. */
-  apart: RawBuilder<number>;
+  /** What is listed apart when it has not. */
+  apart: { minor: RawBuilder<number>; currency: RawBuilder<string> };
   size: (sums: Sums) => number;
 }
 
@@ -57,14 +58,15 @@ async function addUp(db: Database, asked: Asked<SpendQuery>, { only = sql`true`,
     .execute();
   const unrated = await purchases
     .where(sql<boolean>`not (${rated})`)
-    .select(['figures.currency', sql<number>`sum(${apart})`.as('minor')])
-    .groupBy('figures.currency')
+    .select([apart.currency.as('currency'), sql<number>`sum(${apart.minor})`.as('minor')])
+    .groupBy(apart.currency)
     .execute();
 
   const totalOf = (name: keyof Sums) => added(groups, (group) => group[name]);
   return {
     ...period,
-    unrated: perCurrency(unrated),
+    by,
+    unrated: totalsPerCurrency(unrated),
     items: by === 'month' ? everyMonth(groups, period, asked.company.today) : groups.sort((a, b) => size(b) - size(a)),
     total: {
       requests: totalOf('requests'),
@@ -87,7 +89,7 @@ export async function spendReport(db: Database, asked: Asked<SpendQuery>): Promi
   });
   const report = await addUp(db, asked, {
     rated: sql`rate is not null`,
-    apart: sql`"ownSpent" + "ownCommitted"`,
+    apart: { minor: sql`"ownSpent" + "ownCommitted"`, currency: sql`figures.currency` },
     size,
   });
   const items = report.items.map(({ key, name, ...sums }) => ({ key, name, ...view(sums) }));
@@ -103,8 +105,12 @@ export async function savingsReport(db: Database, asked: Asked<SpendQuery>): Pro
     approved: written(sums.approved),
     saving: written(size(sums)),
   });
+  const apart = {
+    minor: sql<number>`case when rate is null then "ownApproved" else "ownEstimate" end`,
+    currency: sql<string>`case when rate is null then figures.currency else "estimateCurrency" end`,
+  };
   const rated = sql<boolean>`rate is not null and "estimateRate" is not null`;
-  const report = await addUp(db, asked, { rated, apart: sql`"ownApproved"`, size, only: hasEstimate });
+  const report = await addUp(db, asked, { rated, apart, size, only: hasEstimate });
   const items = report.items.map(({ key, name, ...sums }) => ({ key, name, ...view(sums) }));
   return { ...report, items, total: view(report.total) };
 }

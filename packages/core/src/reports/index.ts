@@ -1,6 +1,7 @@
 export * from './budget';
 export * from './figures';
 export * from './month-end';
+export * from './payment-run';
 export * from './periods';
 export * from './queries';
 export * from './rules';

@@ -33,12 +33,26 @@ export interface FinancialYear extends Period {
   current: boolean;
 }
 
+interface Calendar {
+  today: Day;
+  financialYearStartMonth: number;
+}
+
 /** The current one, unless another is named. */
-export function financialYear(company: { today: Day; financialYearStartMonth: number }, named?: number): FinancialYear {
+export function financialYear(company: Calendar, named?: number): FinancialYear {
   const thisYear = financialYearOf(company.today, company.financialYearStartMonth);
   const year = named ?? thisYear;
   const first = addMonths(`${year}-01`, company.financialYearStartMonth - 1);
   return { year, current: year === thisYear, ...daysOfMonths(first, 12) };
+}
+
+/** A missing end is that of a financial year: the current one, unless the other end lies beyond it. */
+export function reportPeriod(company: Calendar, { from, to }: Partial<Period>): Period {
+  const yearAround = (today: Day) => financialYear({ ...company, today });
+  return {
+    from: from ?? yearAround(to && to < company.today ? to : company.today).from,
+    to: to ?? yearAround(from && from > company.today ? from : company.today).to,
+  };
 }
 
 export function tenthsOfDays(milliseconds: number): number {

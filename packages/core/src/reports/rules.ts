@@ -1,15 +1,10 @@
 import { DAY, type Instant } from '../calendar';
-import { formatAmount } from '../money/format';
-import { sum, toAmount, toBig } from '../money/money';
 import type { Person, Role } from '../people/person';
 import { assign } from '../purchase/assignment';
-import { uncoveredInvoices } from '../purchase/ledger';
 import { noticesFor, type Notice } from '../purchase/notices';
-import { isApproved, type Purchase } from '../purchase/purchase';
 import type { Situation } from '../purchase/situation';
 import { openTasks } from '../purchase/tasks';
-import { invalid, refuse, type Verdict } from '../refusal';
-import type { RunPayment } from './queries';
+import { refuse, type Verdict } from '../refusal';
 
 export const REPORT_ROLES: readonly Role[] = ['buyer', 'final_approver', 'finance', 'admin'];
 
@@ -35,25 +30,4 @@ export function reminderNotices({ purchase, actor, facts }: Situation): Notice[]
   return noticesFor({ purchase, facts, before: [], after })
     .filter(({ person }) => person.id !== actor.id)
     .map((notice) => ({ ...notice, title: `Reminder from ${actor.name}: ${notice.title}` }));
-}
-
-/** A payment covers invoices in the order of their due dates, so it can stand only for those that are due first. */
-export function checkRunPayment(purchase: Purchase, { version, invoiceIds, amount }: RunPayment): Verdict {
-  if (version !== purchase.version) return refuse('stale_version');
-  const open = isApproved(purchase) ? uncoveredInvoices(purchase) : [];
-  const named = open.filter(({ invoice }) => invoiceIds.includes(invoice.id));
-  const [first] = named;
-  if (!first || named.length < invoiceIds.length)
-    return invalid('invoiceIds', 'Name each of the request’s open invoices at most once');
-
-  const skipped = open.slice(0, named.length).find((each) => !named.includes(each));
-  if (skipped)
-    return invalid('invoiceIds', `Invoice ${skipped.invoice.number} is due first, so a payment covers it first`);
-
-  const outstanding = sum(
-    named.map((each) => each.outstanding),
-    first.outstanding.currency,
-  );
-  if (toBig(outstanding).eq(amount)) return undefined;
-  return invalid('amount', `${formatAmount(toAmount(outstanding))} is outstanding on these invoices`);
 }

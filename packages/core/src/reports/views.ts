@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { STAGES, STATUSES } from '../purchase/vocabulary';
 import { AmountSchema, Named, pageOf } from '../schemas/common';
 import { WaitingFor } from '../schemas/request-views';
-import { TIMED_STAGES } from './queries';
+import { SPEND_GROUPINGS, TIMED_STAGES } from './queries';
 
 // A bare decimal is in the company's currency.
 const decimal = z.string();
@@ -36,8 +36,6 @@ const Median = z.object({ days: z.number().nullable(), count });
 export const OverviewReport = z.object({
   ...period,
   year: z.number(),
-  /** The financial year of the first request. */
-  firstYear: z.number(),
   budget: Budget,
   openRequests: count,
   waitingLong: count,
@@ -48,10 +46,15 @@ export type OverviewReport = z.infer<typeof OverviewReport>;
 /** `key` is a month, a code, a department or a supplier's id. */
 const group = { key: z.string(), name: z.string() };
 
+/** What the requests that someone sees can be narrowed to. */
+export const FilterChoices = z.object({ costCentres: z.array(z.object(group)), departments: z.array(z.object(group)) });
+export type FilterChoices = z.infer<typeof FilterChoices>;
+
 const Spend = z.object({ requests: count, spent: decimal, committed: decimal, total: decimal });
 
 export const SpendReport = z.object({
   ...period,
+  by: z.enum(SPEND_GROUPINGS),
   total: Spend,
   items: z.array(Spend.extend(group)),
   unrated: z.array(AmountSchema),
@@ -62,9 +65,10 @@ const Saving = z.object({ requests: count, estimate: decimal, approved: decimal,
 
 export const SavingsReport = z.object({
   ...period,
+  by: z.enum(SPEND_GROUPINGS),
   total: Saving,
   items: z.array(Saving.extend(group)),
-  /** The approved amounts that cannot be compared with their estimates for want of a rate. */
+  /** The approved amounts, or else the estimates, that cannot be compared for want of a rate. */
   unrated: z.array(AmountSchema),
 });
 export type SavingsReport = z.infer<typeof SavingsReport>;

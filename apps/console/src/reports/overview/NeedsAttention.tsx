@@ -1,0 +1,123 @@
+import { OLD_RATE_DAYS } from '@countersign/core';
+import { Anchor, Box, Button, Group, Stack, Text } from '@mantine/core';
+import { mdiAccountAlertOutline, mdiClockAlertOutline, mdiEmailAlertOutline, mdiSwapHorizontal } from '@mdi/js';
+import { useState, type ReactNode } from 'react';
+import { Link } from 'react-router';
+import { api } from '../../api';
+import { useMe } from '../../session/me';
+import { Card } from '../../ui/Card';
+import { formatCount } from '../../ui/format';
+import { IconDisc } from '../../ui/IconDisc';
+import { ErrorState } from '../../ui/states';
+import { requestAddress, requestsLink } from '../links';
+import { useReport } from '../useReport';
+import { formatList } from '../wording';
+
+const STUCK_AT_FIRST = 3;
+const BUTTON = { size: 'xs', h: 32, variant: 'outline' } as const;
+
+interface ItemProps {
+  icon: string;
+  tone: 'red' | 'amber';
+  title: string;
+  detail: string;
+  children?: ReactNode;
+}
+
+function Item({ icon, tone, title, detail, children }: ItemProps) {
+  return (
+    <Group component="li" gap={12}>
+      <IconDisc icon={icon} tone={tone} size={36} />
+      <Box flex="1 1 200px" style={{ overflowWrap: 'anywhere' }}>
+        <Text fw={600} lh={1.3}>
+          {title}
+        </Text>
+        <Text fz={13} c="dimmed">
+          {detail}
+        </Text>
+      </Box>
+      {children}
+    </Group>
+  );
+}
+
+/** Takes no room while all is well. */
+export function NeedsAttention() {
+  const administers = useMe().roles.includes('admin');
+  const [expanded, setExpanded] = useState(false);
+  const { data, error, refetch } = useReport('attention', api.reports.attention, {});
+  if (!data)
+    return (
+      error && (
+        <Card title="Needs attention">
+          <ErrorState error={error} onRetry={refetch} />
+        </Card>
+      )
+    );
+
+  const { stuck, stuckCount, missingRates, oldRates, mailProblem } = data;
+  if (!mailProblem && stuckCount + missingRates.length + oldRates.length === 0) return null;
+
+  const toRates = (label: string) =>
+    administers && (
+      <Button {...BUTTON} component={Link} to="/exchange-rates">
+        {label}
+      </Button>
+    );
+  const toggle = stuckCount > STUCK_AT_FIRST && (
+    <Anchor component="button" fz={13} aria-expanded={expanded} onClick={() => setExpanded(!expanded)}>
+      {expanded ? 'Show fewer' : `Show more of the ${formatCount(stuckCount, 'request')} that nobody can act on`}
+    </Anchor>
+  );
+  return (
+    <Card title="Needs attention" aside={toggle}>
+      <Stack component="ul" aria-label="Needs attention" gap={12} m={0} p={0}>
+        {mailProblem && (
+          <Item
+            icon={mdiEmailAlertOutline}
+            tone="red"
+            title="Mail is not going out, so nobody can get a sign-in code"
+            detail={mailProblem}
+          />
+        )}
+        {(expanded ? stuck : stuck.slice(0, STUCK_AT_FIRST)).map((request) => (
+          <Item
+            key={request.id}
+            icon={mdiAccountAlertOutline}
+            tone="red"
+            title={`Nobody can act on ${request.number}, ${request.title}`}
+            detail={request.reason}
+          >
+            <Button {...BUTTON} component="a" href={requestAddress(request)}>
+              Open the request
+            </Button>
+          </Item>
+        ))}
+        {missingRates.map(({ currency, requests }) => (
+          <Item
+            key={currency}
+            icon={mdiSwapHorizontal}
+            tone="amber"
+            title={`${currency} has no exchange rate`}
+            detail={`${formatCount(requests, 'request')} cannot be counted in full until it has one`}
+          >
+            <Button {...BUTTON} component={Link} to={requestsLink({ unrated: currency })}>
+              See the requests
+            </Button>
+            {toRates('Enter a rate')}
+          </Item>
+        ))}
+        {oldRates.length > 0 && (
+          <Item
+            icon={mdiClockAlertOutline}
+            tone="amber"
+            title={`${formatCount(oldRates.length, 'exchange rate is', 'exchange rates are')} over ${OLD_RATE_DAYS} days old`}
+            detail={formatList(oldRates.map(({ currency }) => currency))}
+          >
+            {toRates('Update rates')}
+          </Item>
+        )}
+      </Stack>
+    </Card>
+  );
+}

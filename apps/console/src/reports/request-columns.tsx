@@ -1,0 +1,70 @@
+import { isStopped, type ReportedRequest } from '@countersign/core';
+import { Anchor, Text } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { StageBadge, StatusBadge } from '../ui/badges';
+import { formatDay, formatMoney, NOTHING } from '../ui/format';
+import type { Column } from '../ui/Table';
+import { requestAddress } from './links';
+
+type Identified = Pick<ReportedRequest, 'id' | 'number'>;
+
+export function RequestLink({ request }: { request: Identified }) {
+  return (
+    <Anchor href={requestAddress(request)} c="dimmed" fw={400} style={{ whiteSpace: 'nowrap' }}>
+      {request.number}
+    </Anchor>
+  );
+}
+
+export function TwoLines({ main, below }: { main: ReactNode; below: ReactNode }) {
+  return (
+    <>
+      <div>{main}</div>
+      <Text size="xs" c="dimmed">
+        {below}
+      </Text>
+    </>
+  );
+}
+
+/** Spread into a table whose rows are requests. */
+export const OPENS_REQUESTS = {
+  rowKey: ({ id }: Identified) => id,
+  open: {
+    label: ({ number }: Identified) => `Open ${number}`,
+    run: (request: Identified) => location.assign(requestAddress(request)),
+  },
+};
+
+const dayOrNothing = (day: string | null) => (day ? formatDay(day) : NOTHING);
+
+export const REQUEST_COLUMNS = {
+  number: { header: 'Number', sort: 'number', cell: (request) => <RequestLink request={request} /> },
+  title: { header: 'Title', sort: 'title', cell: ({ title }) => <b>{title}</b> },
+  requester: {
+    header: 'Requester',
+    sort: 'requester',
+    cell: ({ requester, department }) => <TwoLines main={requester.name} below={department} />,
+  },
+  costCentre: { header: 'Cost centre', sort: 'costCentre', cell: ({ costCentre }) => costCentre },
+  supplier: { header: 'Supplier', sort: 'supplier', cell: ({ supplier }) => supplier?.name ?? NOTHING },
+  stage: {
+    header: 'Stage',
+    sort: 'stage',
+    cell: (request) =>
+      isStopped(request) ? <StatusBadge status={request.status} /> : <StageBadge stage={request.stage} />,
+  },
+  approvedOn: {
+    header: 'Approved',
+    sort: 'approvedOn',
+    nowrap: true,
+    cell: ({ approvedOn }) => dayOrNothing(approvedOn),
+  },
+  dueOn: { header: 'Due', sort: 'dueOn', nowrap: true, cell: ({ dueOn }) => dayOrNothing(dueOn) },
+  total: { header: 'Total', sort: 'total', align: 'right', cell: ({ total }) => <b>{formatMoney(total)}</b> },
+} satisfies Record<string, Column<ReportedRequest>>;
+
+export const unsortable = (column: Column<ReportedRequest>): Column<ReportedRequest> => ({
+  ...column,
+  sort: undefined,
+});

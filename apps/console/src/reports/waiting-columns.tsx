@@ -1,0 +1,90 @@
+import { ROLE_NAMES, type WaitingRequest } from '@countersign/core';
+import { Button, Group } from '@mantine/core';
+import { mdiAccountMultipleOutline, mdiAlertOutline, mdiBellOutline, mdiCheck, mdiCheckAll } from '@mdi/js';
+import { api } from '../api';
+import { useMe } from '../session/me';
+import { Badge } from '../ui/badges';
+import { formatCount } from '../ui/format';
+import { Icon } from '../ui/Icon';
+import { IconDisc } from '../ui/IconDisc';
+import { Person } from '../ui/Person';
+import { EmptyState } from '../ui/states';
+import type { Column } from '../ui/Table';
+import { toast } from '../ui/toast';
+import { useAction } from '../ui/useAction';
+import { REQUEST_COLUMNS, TwoLines, unsortable } from './request-columns';
+import { formatList } from './wording';
+
+const MOST_NAMES = 3;
+
+function WhoHasIt({ waitingFor: { people, roles, stuck } }: Pick<WaitingRequest, 'waitingFor'>) {
+  const [first] = people;
+  if (!first)
+    return (
+      <span title={stuck ?? undefined}>
+        <Badge tone="red" icon={mdiAlertOutline} label="Nobody" />
+      </span>
+    );
+  if (people.length === 1) return <Person name={first.name} />;
+  return (
+    <Group gap={10} wrap="nowrap" title={formatList(people.map(({ name }) => name))}>
+      <IconDisc icon={mdiAccountMultipleOutline} tone="violet" size={32} />
+      <div>
+        <TwoLines
+          main={roles.map((role) => ROLE_NAMES[role]).join(', ')}
+          below={formatCount(people.length, 'person', 'people')}
+        />
+      </div>
+    </Group>
+  );
+}
+
+function RemindButton({ request }: { request: WaitingRequest }) {
+  const me = useMe();
+  const remind = useAction(async () => {
+    const names = (await api.reports.remind(request.id)).people.map(({ name }) => name);
+    if (names.length === 0) toast('They were already reminded in the last 24 hours');
+    else toast(`Reminded ${names.length > MOST_NAMES ? `${names.length} people` : formatList(names)}`);
+  });
+  if (request.waitingFor.people.every(({ id }) => id === me.id)) return null;
+  if (request.reminded) return <Badge tone="grey" icon={mdiCheck} label="Reminded" />;
+  return (
+    <Button
+      size="xs"
+      h={32}
+      variant="outline"
+      aria-label={`Remind about ${request.number}`}
+      leftSection={<Icon path={mdiBellOutline} size={16} />}
+      loading={remind.busy}
+      onClick={remind.run}
+    >
+      Remind
+    </Button>
+  );
+}
+
+const { number, title, stage, total } = REQUEST_COLUMNS;
+
+export const WAITING_COLUMNS: Column<WaitingRequest>[] = [
+  ...[number, title, stage].map(unsortable),
+  { header: 'Who has it', cell: ({ waitingFor }) => <WhoHasIt waitingFor={waitingFor} /> },
+  {
+    header: 'For',
+    nowrap: true,
+    cell: ({ daysWaiting }) => (daysWaiting > 0 ? formatCount(daysWaiting, 'day') : 'Under a day'),
+  },
+  unsortable(total),
+  {
+    header: 'Remind',
+    heading: null,
+    align: 'right',
+    width: 160,
+    cell: (request) => <RemindButton request={request} />,
+  },
+];
+
+export const nothingWaits = (
+  <EmptyState icon={mdiCheckAll} title="Nothing is waiting">
+    Requests that wait for someone are listed here, the oldest first.
+  </EmptyState>
+);

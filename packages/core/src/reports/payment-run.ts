@@ -1,0 +1,48 @@
+import { formatAmount } from '../money/format';
+import { money, sum, toAmount, toBig, type Amount, type Money } from '../money/money';
+import { uncoveredInvoices } from '../purchase/ledger';
+import { isApproved, type Purchase } from '../purchase/purchase';
+import { invalid, refuse, type Verdict } from '../refusal';
+import type { RunPayment } from './queries';
+import type { OpenInvoice } from './views';
+
+export function totalsPerCurrency(amounts: readonly (Money | Amount)[]): Amount[] {
+  const totals = new Map<string, number>();
+  for (const each of amounts) {
+    const { minor, currency } = 'minor' in each ? each : money(each.amount, each.currency);
+    totals.set(currency, (totals.get(currency) ?? 0) + minor);
+  }
+  return [...totals].sort(([a], [b]) => a.localeCompare(b)).map(([currency, minor]) => toAmount({ minor, currency }));
+}
+
+/** One payment for each request, of all that is outstanding on those of its invoices that were paid. */
+export function runPayments(paid: readonly OpenInvoice[]): RunPayment[] {
+  return [...new Set(paid.map(({ request }) => request.id))].flatMap((requestId) => {
+    const invoices = paid.filter(({ request }) => request.id === requestId);
+    const version = Math.min(...invoices.map(({ request }) => request.version));
+    const invoiceIds = invoices.map(({ id }) => id);
+    const totals = totalsPerCurrency(invoices.map(({ outstanding }) => outstanding));
+    return totals.map(({ amount }) => ({ requestId, version, invoiceIds, amount }));
+  });
+}
+
+/** A payment covers invoices in the order of their due dates, so it can stand only for those that are due first. */
+export function checkRunPayment(purchase: Purchase, { version, invoiceIds, amount }: RunPayment): Verdict {
+  if (version !== purchase.version) return refuse('stale_version');
+  const open = isApproved(purchase) ? uncoveredInvoices(purchase) : [];
+  const named = open.filter(({ invoice }) => invoiceIds.includes(invoice.id));
+  const [first] = named;
+  if (!first || named.length < invoiceIds.length)
+    return invalid('invoiceIds', 'Name each of the request’s open invoices at most once');
+
+  const skipped = open.slice(0, named.length).find((each) => !named.includes(each));
+  if (skipped)
+    return invalid('invoiceIds', `Invoice ${skipped.invoice.number} is due first, so a payment covers it first`);
+
+  const outstanding = sum(
+    named.map((each) => each.outstanding),
+    first.outstanding.currency,
+  );
+  if (toBig(outstanding).eq(amount)) return undefined;
+  return invalid('amount', `${formatAmount(toAmount(outstanding))} is outstanding on these invoices`);
+}

@@ -1,0 +1,93 @@
+// What reports should say, worked out from requests' details in whole numbers, with none of the product's arithmetic.
+
+export const minor = (decimal) => BigInt((decimal ?? '0').replace('.', ''));
+export const total = (items, valueOf) => items.reduce((sum, item) => sum + valueOf(item), 0n);
+export const dayOf = (timestamp) => new Date(timestamp).toLocaleDateString('sv', { timeZone: 'Europe/Berlin' });
+
+const DIGITS = { EUR: 2n, USD: 2n, JPY: 0n, KWD: 3n };
+
+function divide(top, bottom) {
+  return top < 0n ? -divide(-top, bottom) : (2n * top + bottom) / (2n * bottom);
+}
+
+/** Rates have at most four decimals. */
+export function toCents(amount, currency, rate) {
+  return rate ? divide(amount * 1_000_000n, BigInt(Math.round(rate * 10_000)) * 10n ** DIGITS[currency]) : null;
+}
+
+const standing = (entries) => entries.filter(({ voided }) => !voided);
+
+/** `rates` are those of the approval, or else the first that were entered. */
+export function sumsOf(request, rates) {
+  const offer = request.offers.find(({ id }) => id === request.selectedOfferId);
+  const { currency } = request.total;
+  const net = minor(request.total.amount) - minor(offer?.recoverableTax);
+  if (!request.finance) return { request, currency, pending: request.status === 'pending' ? net : 0n };
+
+  const [invoices, payments] = [standing(request.finance.invoices), standing(request.finance.payments)];
+  const invoicedBy = (day) =>
+    total(
+      invoices.filter(({ id }) => dayOf(request.timeline.find(({ itemId }) => itemId === id).at) <= day),
+      (each) => minor(each.invoiceAmount),
+    );
+  const paidBy = (day) =>
+    total(
+      payments.filter(({ paidOn }) => paidOn <= day),
+      ({ amount }) => minor(amount),
+    );
+  const [invoiced, paid] = [invoicedBy('9'), paidBy('9')];
+  const invoicedNet = invoiced - total(invoices, ({ recoverableTax }) => minor(recoverableTax));
+  const settled = ['evaluation', 'done'].includes(request.stage);
+  const settledOn = settled ? dayOf(request.timeline.findLast(({ stage }) => stage === 'finance').at) : '9';
+  const ownSpent = invoiced > 0n ? divide(paid * invoicedNet, invoiced) : divide(paid * net, minor(offer.amount));
+  const ownCost = settled || invoicedNet > net ? invoicedNet : net;
+  const approval = request.timeline.find(({ kind }) => kind === 'approved');
+  const convert = (amount) => toCents(amount, currency, rates[currency]);
+
+  function receivedBy(day) {
+    const price = (lineId) => BigInt(Number(request.lines.find(({ id }) => id === lineId).estUnitPrice));
+    const arrived = standing(request.deliveries).flatMap(({ deliveredOn, lines }) => (deliveredOn <= day ? lines : []));
+    const ordered = total(request.lines, ({ id, quantity }) => BigInt(quantity) * price(id));
+    return divide(
+      minor(offer.amount) * total(arrived, ({ lineId, receivedQty }) => BigInt(receivedQty) * price(lineId)),
+      ordered,
+    );
+  }
+
+  return {
+    request,
+    currency,
+    convert,
+    ownCost,
+    ownSpent,
+    pending: 0n,
+    supplierId: offer.supplierId,
+    approvedOn: dayOf(approval.at),
+    tookToApprove: Date.parse(approval.at) - Date.parse(request.createdAt),
+    dueOn: new Date(Date.parse(dayOf(approval.at)) + offer.leadTimeDays * 86_400_000).toISOString().slice(0, 10),
+    deliveredOn: request.deliveries.find(({ status }) => status === 'complete')?.deliveredOn,
+    spent: convert(ownSpent),
+    cost: convert(ownCost),
+    approved: convert(net),
+    estimate: toCents(minor(request.estimatedTotal), request.currency, rates[request.currency]),
+    unpaidOn: (day) => invoicedBy(day) - paidBy(day),
+    uninvoicedOn: (day) =>
+      day < settledOn && receivedBy(day) > invoicedBy(day) ? receivedBy(day) - invoicedBy(day) : 0n,
+  };
+}
+
+/** Each time that a request left a stage, from its timeline. */
+export function staysOf({ timeline, stage }) {
+  const moves = timeline.filter((entry, index) => entry.stage !== (timeline[index + 1]?.stage ?? stage));
+  return moves.slice(1).map((move, index) => ({
+    stage: move.stage,
+    on: dayOf(move.at),
+    took: Date.parse(move.at) - Date.parse(moves[index].at),
+  }));
+}
+
+export function medianOf(milliseconds) {
+  const tenths = milliseconds.map((each) => Math.round(each / 8_640_000)).sort((a, b) => a - b);
+  const count = tenths.length;
+  return { count, days: count === 0 ? null : Math.round((tenths[(count - 1) >> 1] + tenths[count >> 1]) / 2) / 10 };
+}
