@@ -1,8 +1,9 @@
-import { field, type CountedPage, type PageQuery } from '@countersign/core';
+import { field, fold, type CountedPage, type PageQuery } from '@countersign/core';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
+import { contains } from '../platform/database/dialect';
+import { bit } from '../platform/database/tables';
 import { readCursor, toPage } from '../platform/http/paging';
-import { filtered } from './records';
 
 const text = z.string().refine((key) => !key.includes('\0'));
 
@@ -36,7 +37,10 @@ export async function sortedPage<
   ranking: Ranking | undefined,
   toItem: (row: Found) => Item,
 ): Promise<CountedPage<Item>> {
-  const matching = all.$call(filtered(query));
+  let matching = all;
+  if (query.q) matching = matching.where(contains('search', fold(query.q)));
+  if (query.active !== undefined) matching = matching.where(sql<boolean>`active = ${bit(query.active)}`);
+
   const keys = [...(ranking ? [ranking.value] : []), sql.ref('sortKey'), sql.ref('id')];
   const after = readCursor<unknown[]>(
     query,
