@@ -1,0 +1,161 @@
+import { randomAmount, written } from './amounts';
+import { isCheapest, selection } from './oracle';
+
+/** Nearly always today or a little later. */
+const dayAhead = ({ today }, dice) => today + (dice.chance(8) ? -1 : dice.pick([0, 0, 1, 5]));
+
+export const randomComment = (dice) => (dice.chance(85) ? 'As discussed' : dice.pick([undefined, '  ']));
+export const isGiven = (text) => Boolean(text?.trim());
+
+/** What submitting sends, and how it leaves the request, the first time and after a return alike. */
+export function randomSubmission({ company, person }, dice) {
+  const neededBy = dayAhead(company, dice);
+  const lines = [1 + dice.below(90), dice.below(3)].map((price) => ({ quantity: dice.below(20), price }));
+  return {
+    malformed: lines.some(({ quantity }) => quantity === 0),
+    valid: neededBy >= company.today,
+    body: {
+      title: 'Bench vices',
+      neededBy: company.date(neededBy),
+      costCentre: 'WS',
+      currency: randomAmount(dice).currency,
+      lines: lines.map(({ quantity, price }) => ({ description: 'Vice', quantity, unit: 'pcs', estUnitPrice: price })),
+    },
+    fields: (detail) => ({
+      stage: 'pre_approval',
+      status: 'pending',
+      department: person.department,
+      lines: lines.map((line, index) => ({ ...line, id: detail.lines[index].id })),
+    }),
+  };
+}
+
+function declineAllBut({ offers }, chosen) {
+  for (const offer of offers) offer.status = offer === chosen ? 'selected' : 'declined';
+}
+
+const decision =
+  (outcome, effect) =>
+  ({ request }, dice) => {
+    const comment = randomComment(dice);
+    return {
+      valid: outcome === 'approved' || isGiven(comment),
+      call: ['decide', { outcome, comment }],
+      apply: () => effect(request),
+    };
+  };
+
+/** `from` leaves out the statuses in which the same call means another button. */
+const offerStatus = (status, from) => ({
+  on: 'offers',
+  fits: ({ item }) => from.includes(item.status),
+  attempt: ({ item }) => ({
+    valid: true,
+    call: ['changeOffer', item.id, { status }],
+    apply: () => (item.status = status),
+  }),
+});
+
+export const APPROVAL_MOVES = [
+  {
+    name: 'edit',
+    weight: 20,
+    attempt(scene, dice) {
+      const { body, fields, ...verdict } = randomSubmission(scene, dice);
+      return { ...verdict, call: ['resubmit', body], apply: (detail) => Object.assign(scene.request, fields(detail)) };
+    },
+  },
+  {
+    name: 'cancel',
+    weight: 1,
+    attempt: ({ request }) => ({ valid: true, call: ['cancel', {}], apply: () => (request.status = 'cancelled') }),
+  },
+  {
+    name: 'pre_approve',
+    weight: 30,
+    fits: ({ request }) => request.stage !== 'final_approval',
+    attempt: decision('approved', (request) => Object.assign(request, { stage: 'offer', reachedOffer: true })),
+  },
+  { name: 'reject', weight: 1, attempt: decision('rejected', (request) => (request.status = 'rejected')) },
+  {
+    name: 'return',
+    weight: 2,
+    attempt: decision('returned', (request) => {
+      Object.assign(request, { stage: 'request', status: 'draft' });
+      declineAllBut(request, undefined);
+    }),
+  },
+  {
+    name: 'add_offer',
+    weight: 14,
+    attempt({ company, request }, dice) {
+      const { minor, currency } = randomAmount(dice);
+      const [supplier, validUntil] = [dice.pick(company.suppliers), dayAhead(company, dice)];
+      const terms = {
+        amount: written(minor, currency),
+        currency,
+        leadTimeDays: 7,
+        validUntil: company.date(validUntil),
+      };
+      return {
+        valid: supplier.active && validUntil >= company.today,
+        call: ['addOffer', { supplierId: supplier.id, ...terms }],
+        apply: ({ offers }) =>
+          request.offers.push({ id: offers.at(-1).id, supplier, minor, currency, validUntil, status: 'received' }),
+      };
+    },
+  },
+  {
+    name: 'correct_offer',
+    weight: 4,
+    on: 'offers',
+    attempt({ item }, dice) {
+      const minor = dice.pick([item.minor - 1, item.minor + 1, item.minor * 2, 0]);
+      const call = ['changeOffer', item.id, { amount: written(minor, item.currency) }];
+      return { malformed: minor === 0, valid: true, call, apply: () => (item.minor = minor) };
+    },
+  },
+  {
+    name: 'extend_offer',
+    weight: 6,
+    on: 'offers',
+    fits: ({ item }) => ['selected', 'declined'].includes(item.status),
+    attempt({ company, item }, dice) {
+      const validUntil = dayAhead(company, dice);
+      return {
+        valid: validUntil >= company.today || validUntil === item.validUntil,
+        call: ['changeOffer', item.id, { validUntil: company.date(validUntil) }],
+        apply: () => (item.validUntil = validUntil),
+      };
+    },
+  },
+  { name: 'shortlist_offer', weight: 8, ...offerStatus('shortlisted', ['received', 'selected']) },
+  { name: 'unshortlist_offer', weight: 20, ...offerStatus('received', ['shortlisted', 'selected']) },
+  { name: 'decline_offer', weight: 4, ...offerStatus('declined', ['received', 'shortlisted', 'selected', 'declined']) },
+  { name: 'reinstate_offer', weight: 6, ...offerStatus('received', ['declined']) },
+  {
+    name: 'select_offer',
+    weight: 30,
+    on: 'offers',
+    attempt({ company, request, item }, dice) {
+      const reason = dice.chance(60) ? 'Arrives sooner' : undefined;
+      return {
+        valid: isGiven(reason) || isCheapest(company, request, item),
+        call: ['selectOffer', { offerId: item.id, reason }],
+        apply() {
+          request.stage = 'final_approval';
+          declineAllBut(request, item);
+        },
+      };
+    },
+  },
+  {
+    name: 'final_approve',
+    weight: 50,
+    fits: ({ request }) => request.stage !== 'pre_approval',
+    attempt: decision('approved', (request) => {
+      Object.assign(request, { stage: 'delivery', status: 'approved' });
+      declineAllBut(request, selection(request));
+    }),
+  },
+];

@@ -1,0 +1,94 @@
+import { expect } from 'vitest';
+import { ids, listed, outcome } from '../../support/stories';
+import { written } from './amounts';
+import { MOVES, scenesFor } from './moves';
+import { invoiced, isHeld, isUnfinished, MAY, paid, sees, selection, waitsUnder } from './oracle';
+
+function enabledButtons({ id, actions, offers, deliveries, finance }) {
+  const holders = [
+    { id, actions },
+    ...offers,
+    ...deliveries,
+    ...(finance?.invoices ?? []),
+    ...(finance?.payments ?? []),
+  ];
+  return holders.flatMap((holder) =>
+    holder.actions.filter(({ enabled }) => enabled).map(({ name }) => `${name} ${holder.id}`),
+  );
+}
+
+function dueButtons(company, person, request) {
+  const due = MOVES.flatMap((move) =>
+    scenesFor(move, company, [person], request)
+      .filter(MAY[move.name])
+      .map(({ item = request }) => `${move.name} ${item.id}`),
+  );
+  return due.some((button) => button.startsWith('select_offer')) ? [...due, `select_offer ${request.id}`] : due;
+}
+
+const takers = (company, request) => company.people.filter((person) => waitsUnder(company, person, request).length > 0);
+
+export function checkDetail({ company, person, request }, detail) {
+  const { number, stage, status, version, offers } = request;
+  const { currency } = selection(request) ?? {};
+  expect(detail).toMatchObject({
+    number,
+    stage,
+    status,
+    version,
+    selectedOfferId: selection(request)?.id ?? null,
+    offers: offers.map((offer) => ({ status: offer.status, amount: written(offer.minor, offer.currency) })),
+    finance: ['approved', 'closed'].includes(status)
+      ? {
+          invoiceAmount: written(invoiced(request), currency),
+          paid: written(paid(request), currency),
+          held: isHeld(company, request),
+        }
+      : null,
+  });
+  expect(detail.timeline).toHaveLength(version);
+  expect(enabledButtons(detail).sort(), `${person.name}’s buttons on ${number}`).toEqual(
+    dueButtons(company, person, request).sort(),
+  );
+
+  const { people, stuck } = detail.waitingFor;
+  expect(ids(people).sort(), `who ${number} waits for`).toEqual(ids(takers(company, request)).sort());
+  if (people.length === 0) expect(stuck !== null, `whether ${number} is stuck`).toBe(isUnfinished(request));
+}
+
+/** Gives the detail, if the person may see it. */
+export async function checkOpening(scene) {
+  const { person, request } = scene;
+  const opening = person.api.requests.get(request.id);
+  const visible = sees(person, request);
+  expect(await outcome(opening), `${person.name} opens ${request.number}`).toBe(visible ? 'ok' : '404 not_found');
+  if (!visible) return undefined;
+  checkDetail(scene, await opening);
+  return opening;
+}
+
+export async function checkLists(company, person, dice) {
+  const { api, name } = person;
+  const requests = company.requests.toReversed();
+  const visible = requests.filter((request) => sees(person, request));
+  expect(await listed(api, { limit: 100, q: dice.pick(['', 'vices']) }), `${name}’s list`).toEqual(ids(visible));
+
+  const waitingUnder = (stage) =>
+    requests.filter((request) => waitsUnder(company, person, request).some((each) => each === (stage ?? each)));
+  const { waiting, waitingTotal } = await api.home();
+  const stages = Object.keys(waiting);
+  expect({ waiting, waitingTotal }, `${name}’s Home`).toEqual({
+    waiting: Object.fromEntries(stages.map((stage) => [stage, waitingUnder(stage).length])),
+    waitingTotal: waitingUnder().length,
+  });
+
+  const stage = dice.chance(25) ? dice.pick(stages) : undefined;
+  expect(await listed(api, { limit: 100, waiting: true, stage }), `${name}’s work`).toEqual(ids(waitingUnder(stage)));
+}
+
+export async function checkAlarms(company) {
+  const { items } = await company.admin.notifications.list({ limit: 100 });
+  const stuck = company.requests.filter((request) => isUnfinished(request) && takers(company, request).length === 0);
+  const reported = items.filter(({ topic }) => topic === 'stuck').map(({ requestId }) => requestId);
+  expect(reported, 'the stuck requests that were reported').toEqual(expect.arrayContaining(ids(stuck)));
+}

@@ -1,0 +1,11 @@
+/** Choices that are drawn from fast-check's stream of numbers, so that each can depend on what has happened so far. */
+export function diceFrom(numbers) {
+  const below = (bound) => numbers.next().value % bound;
+  const pick = (choices) => choices[below(choices.length)];
+  return {
+    below,
+    pick,
+    chance: (percent) => below(100) < percent,
+    weighted: (choices) => pick(choices.flatMap((choice) => Array(choice.weight).fill(choice))),
+  };
+}

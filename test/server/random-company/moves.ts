@@ -1,0 +1,15 @@
+import { APPROVAL_MOVES } from './approval-moves';
+import { FULFILMENT_MOVES } from './fulfilment-moves';
+
+/**
+ * One move for each button. `on` names the list that holds its item, and `fits` rules out the scenes in which its call
+ * would mean another button. `attempt` draws an input, and gives whether that is `malformed` or else `valid` by the
+ * rules, the client's `call`, and how to `apply` a success to the test's record.
+ */
+export const MOVES = [...APPROVAL_MOVES, ...FULFILMENT_MOVES];
+
+/** Every way in which these people could try a move on a request. */
+export function scenesFor({ on, fits = () => true }, company, people, request) {
+  const items = on ? request[on] : [undefined];
+  return people.flatMap((person) => items.map((item) => ({ company, person, request, item }))).filter(fits);
+}
