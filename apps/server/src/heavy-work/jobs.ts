@@ -13,7 +13,8 @@ export type JobResult<Name extends JobName> = Promise<Awaited<ReturnType<(typeof
  * are plain data, since they may cross threads. That goes for a refusal too: return it, do not throw it.
  */
 export interface HeavyWork {
-  run<Name extends JobName>(name: Name, input: JobInput<Name>): JobResult<Name>;
+  /** A `large` job needs much memory, so it gets a thread that ends with it. */
+  run<Name extends JobName>(name: Name, input: JobInput<Name>, size?: { large: boolean }): JobResult<Name>;
   close(): Promise<void>;
 }
 

@@ -14,6 +14,8 @@ import type { Services } from '../services';
 import { enterRows, type Tally } from './entering';
 import { unpack, type PackedSheet } from './jobs';
 
+const LARGE_FILE_BYTES = 256 * 1024;
+
 interface ImportOrder extends Omit<ImportQuery, 'preview'> {
   kind: ImportKind;
   bytes: Uint8Array;
@@ -61,7 +63,8 @@ export async function importFile(
 ): Promise<PreviewedImport> {
   const { kind, bytes, columns, dryRun, skipProblems, onProgress } = order;
   const { currency } = await currentStanding(services);
-  const sheet = accepted(await services.heavyWork.run('readSpreadsheet', { kind, bytes, columns, currency }));
+  const size = { large: bytes.length > LARGE_FILE_BYTES };
+  const sheet = accepted(await services.heavyWork.run('readSpreadsheet', { kind, bytes, columns, currency }, size));
   if (kind === 'lines' || sheet.problem) return resultOf(sheet, onlyRead(sheet));
 
   let batchesDone = 0;

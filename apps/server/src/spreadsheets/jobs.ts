@@ -23,10 +23,12 @@ async function readSpreadsheet(
   _: Database,
   { bytes, ...options }: ReadingOptions & { bytes: Uint8Array },
 ): Promise<PackedSheet | Refusal> {
-  const { openSheet } = await import('./opening');
+  const { isZip, openSheet } = await import('./opening');
   try {
     const content = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
     const { rows, ...outline } = readSheet(await openSheet(content, rowsWorthReading(options.kind)), options);
+    if (outline.problem && isZip(content) && Object.keys(outline.columns).length === 0)
+      outline.problem.message += ' (only a workbook’s first sheet is read)';
     return { ok: true, ...outline, batches: Array.from(batchesOf(rows), (batch) => JSON.stringify(batch)) };
   } catch (failure) {
     if (failure instanceof Refused) return failure.refusal;

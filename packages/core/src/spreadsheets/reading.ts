@@ -1,3 +1,4 @@
+import { isCurrency } from '../money/currency';
 import { formatNumber } from '../money/format';
 import { listBankRates } from './bank-rates';
 import { findTable, matchingProblem, type Table } from './headers';
@@ -57,7 +58,8 @@ function* readRows(table: Table, outline: SheetOutline, { kind, currency }: Read
     const position = table.positions.get(field.name);
     if (position === undefined) return [];
     const numbers = isNumeric(field) ? table.rows.map(({ cells }) => cells[position] ?? '') : [];
-    return { field, position, separator: separatorOf(numbers) };
+    const headed = table.headers[position]?.match(/\b[A-Z]{3}\b/g)?.find(isCurrency);
+    return { field, position, headed, separator: separatorOf(numbers) };
   });
   const joinsName = columns.some(({ field }) => field.use === 'part');
   const amounts = columns.filter(({ field }) => field.type === 'amount' || field.type === 'limit');
@@ -76,9 +78,11 @@ function* readRows(table: Table, outline: SheetOutline, { kind, currency }: Read
       if ('problem' in reading) faults.set(field.name, reading.problem);
       else if (reading.value !== undefined) values[field.name] = reading.value;
     }
-    for (const { field, position } of amounts) {
-      const [stated, meant] = [currencyIn(cells[position]), String(values.currency ?? currency).toUpperCase()];
-      if (values[field.name] && stated && stated !== meant) faults.set(field.name, `Give this amount in ${meant}`);
+    for (const { field, position, headed } of amounts) {
+      const meant = String(values.currency ?? currency).toUpperCase();
+      const stated = currencyIn(cells[position]) ?? headed ?? meant;
+      if (Number(values[field.name]) > 0 && stated !== meant)
+        faults.set(field.name, `Give this amount in ${meant}, not ${stated}`);
     }
     if (joinsName) values.name = joinedName(values);
 

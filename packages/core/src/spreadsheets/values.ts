@@ -35,6 +35,8 @@ export function readCell(field: SheetField, cell: Cell, separator: DecimalSepara
   const text = cellText(cell);
   const mayBeAName = field.use === 'required' && !isNumeric(field) && text !== '' && text !== 'NULL';
   if (meansNothing(text) && !mayBeAName) return { value: emptyValue(field) };
+  if (text.includes('\ufffd'))
+    return { problem: 'Some letters could not be read. Save the file as XLSX or as CSV UTF-8' };
 
   const or = (value: FieldValue | undefined, problem: string) => (value === undefined ? { problem } : { value });
   switch (field.type) {

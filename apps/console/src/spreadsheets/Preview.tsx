@@ -1,0 +1,104 @@
+import { RATE_JUMP_PERCENT, type PreviewedImport } from '@countersign/core';
+import { Button, Text } from '@mantine/core';
+import { mdiCheck } from '@mdi/js';
+import { useMemo } from 'react';
+import { Banner } from '../ui/Banner';
+import { confirm } from '../ui/confirm';
+import { formatCount } from '../ui/format';
+import { Icon } from '../ui/Icon';
+import { ActionBar } from './ActionBar';
+import { Figures } from './Figures';
+import { rateJumps, type PreviewRow } from './preview-columns';
+import { PreviewTable } from './PreviewTable';
+import type { StepProps } from './useImport';
+import { KINDS } from './wording';
+import { Working } from './Working';
+
+/** What needs a look comes first. */
+function rowsOf({ rows, preview }: PreviewedImport): PreviewRow[] {
+  const read = preview.outcomes.map((outcome, key) => ({ key, values: rows[key] ?? {}, ...outcome }));
+  return [
+    ...preview.rejected.map((row, index) => ({ key: read.length + index, outcome: 'rejected' as const, ...row })),
+    ...['updated', 'created', 'unchanged'].flatMap((wanted) => read.filter(({ outcome }) => outcome === wanted)),
+  ];
+}
+
+function Readiness({ ready, rejected }: Record<'ready' | 'rejected', number>) {
+  const later =
+    rejected === 1
+      ? 'Fix the problem row and import it later.'
+      : `Fix the ${formatCount(rejected, 'problem row')} and import them later.`;
+  const instead = rejected > 0 ? 'Fix the problems, then replace the file.' : 'Everything in this file is up to date.';
+  return (
+    <>
+      <Text span fw={600} c="var(--cs-text)">
+        {ready > 0 ? `${formatCount(ready, 'row is', 'rows are')} ready.` : 'Nothing to import.'}
+      </Text>{' '}
+      {ready === 0 ? instead : rejected > 0 && later}
+    </>
+  );
+}
+
+export function Preview({ kind, importing: { saving, save, uploaded, goTo, problemRows }, result }: StepProps) {
+  const rows = useMemo(() => rowsOf(result), [result]);
+  const ready = result.created + result.updated;
+  const rejected = result.preview.rejected.length;
+  const failure =
+    saving.error?.message ??
+    (saving.data && 'Nothing was saved, because the records changed meanwhile. Check the rows again');
+
+  async function confirmAndSave() {
+    const jumps = rows.flatMap((row) =>
+      row.outcome === 'updated' && rateJumps(row) ? String(row.values.currency) : [],
+    );
+    const question = {
+      title: `${formatCount(jumps.length, 'rate moves', 'rates move')} by over ${RATE_JUMP_PERCENT}%`,
+      body: `Check ${jumps.join(', ')}. Approval limits are compared at these rates as soon as they are saved.`,
+      confirmLabel: 'Import anyway',
+    };
+    if (jumps.length === 0 || (await confirm(question))) save();
+  }
+
+  const idle = failure ? <Banner tone="red">{failure}.</Banner> : <Readiness ready={ready} rejected={rejected} />;
+  return (
+    <>
+      <Figures
+        counts={{ ...result, rejected }}
+        notes={{
+          created: 'Will be added',
+          updated: `Matched by ${KINDS[kind].matchedBy}`,
+          unchanged: 'Already up to date',
+          rejected: 'Will be skipped',
+        }}
+      />
+      <PreviewTable kind={kind} outline={result.preview} rows={rows} />
+      <ActionBar
+        status={
+          saving.isPending ? <Working uploaded={uploaded} task={`Importing ${formatCount(ready, 'row')}…`} /> : idle
+        }
+      >
+        <Button variant="default" disabled={saving.isPending} onClick={() => goTo('columns')}>
+          Back
+        </Button>
+        {rejected > 0 && (
+          <Button
+            variant="outline"
+            loading={problemRows.busy}
+            disabled={saving.isPending}
+            onClick={problemRows.download}
+          >
+            Download problem rows
+          </Button>
+        )}
+        <Button
+          leftSection={<Icon path={mdiCheck} />}
+          disabled={ready === 0}
+          loading={saving.isPending}
+          onClick={() => void confirmAndSave()}
+        >
+          Import {ready > 0 && formatCount(ready, 'row')}
+        </Button>
+      </ActionBar>
+    </>
+  );
+}

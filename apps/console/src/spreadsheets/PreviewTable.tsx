@@ -1,0 +1,69 @@
+import type { ListKind, SheetOutline } from '@countersign/core';
+import { ActionIcon, Group, Text } from '@mantine/core';
+import { mdiChevronLeft, mdiChevronRight } from '@mdi/js';
+import { useState } from 'react';
+import { Card } from '../ui/Card';
+import { FilterChip } from '../ui/filters';
+import { formatDecimal } from '../ui/format';
+import { Icon } from '../ui/Icon';
+import { Table } from '../ui/Table';
+import { RESULTS, type RowResult } from './Figures';
+import { previewColumns, type PreviewRow } from './preview-columns';
+
+const PAGE_SIZE = 50;
+
+interface Props {
+  kind: ListKind;
+  outline: SheetOutline;
+  rows: PreviewRow[];
+}
+
+export function PreviewTable({ kind, outline, rows }: Props) {
+  const [{ only, skipped }, show] = useState<{ only?: RowResult; skipped: number }>({ skipped: 0 });
+  const results = [...new Set(rows.map(({ outcome }) => outcome))];
+  const matching = only ? rows.filter(({ outcome }) => outcome === only) : rows;
+  const page = matching.slice(skipped, skipped + PAGE_SIZE);
+
+  return (
+    <Card flush>
+      <Group gap={8} px={20} py={10}>
+        <FilterChip label={`All ${formatDecimal(rows.length)}`} on={!only} onChange={() => show({ skipped: 0 })} />
+        {results.length > 1 &&
+          results.map((result) => (
+            <FilterChip
+              key={result}
+              label={RESULTS[result].plural}
+              on={only === result}
+              onChange={(on) => show({ only: on ? result : undefined, skipped: 0 })}
+            />
+          ))}
+        <Text fz={13} c="dimmed" ml="auto" aria-live="polite">
+          {matching.length > PAGE_SIZE
+            ? `${formatDecimal(skipped + 1)}–${formatDecimal(skipped + page.length)} of ${formatDecimal(matching.length)}`
+            : !only && results.includes('rejected') && 'Problems are listed first'}
+        </Text>
+        {matching.length > PAGE_SIZE && (
+          <>
+            <ActionIcon
+              variant="light"
+              aria-label="Previous page"
+              disabled={skipped === 0}
+              onClick={() => show({ only, skipped: skipped - PAGE_SIZE })}
+            >
+              <Icon path={mdiChevronLeft} size={20} />
+            </ActionIcon>
+            <ActionIcon
+              variant="light"
+              aria-label="Next page"
+              disabled={skipped + PAGE_SIZE >= matching.length}
+              onClick={() => show({ only, skipped: skipped + PAGE_SIZE })}
+            >
+              <Icon path={mdiChevronRight} size={20} />
+            </ActionIcon>
+          </>
+        )}
+      </Group>
+      <Table label="Rows of the file" columns={previewColumns(kind, outline)} rows={page} rowKey={({ key }) => key} />
+    </Card>
+  );
+}

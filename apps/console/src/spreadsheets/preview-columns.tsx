@@ -1,0 +1,107 @@
+import {
+  isNumeric,
+  isRateJump,
+  RATE_JUMP_PERCENT,
+  recordFields,
+  writeCell,
+  type FieldValue,
+  type ListKind,
+  type RejectedRow,
+  type RowOutcome,
+  type RowValues,
+  type SheetField,
+  type SheetOutline,
+  toTypedNumber,
+} from '@countersign/core';
+import { Text } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { Badge } from '../ui/badges';
+import { DECIMAL_SEPARATOR, formatDecimal, NOTHING } from '../ui/format';
+import type { Column } from '../ui/Table';
+import { RESULTS } from './Figures';
+import classes from './Import.module.css';
+
+type ReadRow = RowOutcome & { values: RowValues };
+export type PreviewRow = (ReadRow | (RejectedRow & { outcome: 'rejected' })) & { key: number };
+
+export const rateJumps = ({ before, values }: ReadRow) =>
+  typeof before?.rate === 'string' && isRateJump(before.rate, String(values.rate));
+
+function shown(field: SheetField, value: FieldValue | undefined): string {
+  if (typeof value !== 'string' || !isNumeric(field)) return writeCell(field, value);
+  // A rate has more decimals than an amount's format would show.
+  return field.type === 'number' ? toTypedNumber(value, DECIMAL_SEPARATOR) : formatDecimal(value);
+}
+
+function readCell(field: SheetField, { values, before = {} }: ReadRow): ReactNode {
+  const now = shown(field, values[field.name]);
+  if (!(field.name in before))
+    return (
+      now || (
+        <Text span c="dimmed">
+          {NOTHING}
+        </Text>
+      )
+    );
+  const was = shown(field, before[field.name]);
+  return (
+    <Text span fw={400}>
+      <Text component={was ? 'del' : 'span'} c="dimmed" td={was && 'line-through'}>
+        {was || 'Empty'}
+      </Text>
+      {' → '}
+      <Text component="ins" fw={600} td="none">
+        {now || 'Empty'}
+      </Text>
+    </Text>
+  );
+}
+
+function rejectedCell(
+  { name }: SheetField,
+  { cells, problems }: RejectedRow,
+  { headers, columns }: SheetOutline,
+): ReactNode {
+  const sources = columns[name] ? [columns[name]] : [columns.firstName, columns.lastName];
+  const text = sources
+    .map((header = '') => cells[headers.indexOf(header)])
+    .join(' ')
+    .trim()
+    .slice(0, 200);
+  return problems.some(({ field }) => field === name) ? <span className={classes.fault}>{text || 'Empty'}</span> : text;
+}
+
+const DEACTIVATED: Partial<Record<ListKind, string>> = {
+  users: 'Can no longer sign in',
+  suppliers: 'Hidden from new offers',
+  'cost-centres': 'Hidden from new requests',
+};
+
+function noteOn(row: PreviewRow, kind: ListKind): ReactNode {
+  if (row.outcome === 'rejected')
+    return row.problems.map(({ field, message }) => (
+      <Text key={field} c="var(--cs-red-text)" miw={180}>
+        {message}
+      </Text>
+    ));
+  if (rateJumps(row)) return <Badge tone="amber" label={`Moves by over ${RATE_JUMP_PERCENT}%`} />;
+  return row.before?.active === true && <Text c="dimmed">{DEACTIVATED[kind]}</Text>;
+}
+
+export function previewColumns(kind: ListKind, outline: SheetOutline): Column<PreviewRow>[] {
+  const fields = recordFields(kind).filter(({ name, use }) => use === 'required' || outline.columns[name]);
+  return [
+    { header: 'Row', width: 64, nowrap: true, cell: ({ row }) => <Text c="dimmed">{row}</Text> },
+    { header: 'Result', width: 124, cell: ({ outcome }) => <Badge {...RESULTS[outcome]} /> },
+    ...fields.map((field, position): Column<PreviewRow> => ({
+      header: field.label,
+      align: isNumeric(field) ? 'right' : undefined,
+      cell: (row) => (
+        <Text fw={position === 0 ? 600 : undefined}>
+          {row.outcome === 'rejected' ? rejectedCell(field, row, outline) : readCell(field, row)}
+        </Text>
+      ),
+    })),
+    { header: 'Note', cell: (row) => noteOn(row, kind) },
+  ];
+}

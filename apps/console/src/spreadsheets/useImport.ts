@@ -1,0 +1,124 @@
+import { MAX_FILE_BYTES, refuse, type ColumnChoices, type ListKind, type PreviewedImport } from '@countersign/core';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { api, refreshAll } from '../api';
+import { toastFailure } from '../ui/toast';
+
+export const STEPS = ['file', 'columns', 'preview', 'done'] as const;
+export type Step = (typeof STEPS)[number];
+
+export const ACCEPTED_FILES = '.xlsx,.csv,.tsv,.txt';
+
+interface Upload {
+  file: File;
+  choices: ColumnChoices;
+}
+
+interface Checked extends Upload {
+  kind: ListKind;
+  result: PreviewedImport;
+}
+
+function formOf({ file, choices }: Upload): FormData {
+  const form = new FormData();
+  form.append('columns', JSON.stringify(choices));
+  form.append('file', file);
+  return form;
+}
+
+/** What is imported must be what was previewed, even if the file on disk changes meanwhile. */
+async function copyOf(file: File): Promise<File> {
+  if (file.size > MAX_FILE_BYTES) throw new Error(refuse('file_too_large').message);
+  return new File([await file.arrayBuffer()], file.name);
+}
+
+function download(name: string, bytes: ArrayBuffer): void {
+  const href = URL.createObjectURL(new Blob([bytes]));
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+  URL.revokeObjectURL(href);
+}
+
+/** A problem with the file as a whole, which leaves no rows to show. */
+export const sheetProblem = ({ problems, preview }: PreviewedImport) =>
+  preview.rejected.length === 0 ? problems[0]?.message : undefined;
+
+export const ignoredHeaders = ({ preview: { headers, columns } }: PreviewedImport) =>
+  headers.filter((header) => !Object.values(columns).includes(header));
+
+export function useImport(kind: ListKind) {
+  const [reached, goTo] = useState<Step>('file');
+  const [lastChecked, setChecked] = useState<Checked>();
+  // A link can change the kind at any step, and a file is never imported as another kind than it was previewed as.
+  const checked = lastChecked?.kind === kind ? lastChecked : undefined;
+  const step: Step = checked ? reached : 'file';
+  const [uploaded, setUploaded] = useState(0);
+  const watching = { onProgress: setUploaded };
+  const onMutate = () => setUploaded(0);
+
+  async function check(upload: Upload) {
+    const result = await api.spreadsheets.preview(kind, formOf(upload), watching);
+    if (result.preview.headers.length === 0) throw new Error(sheetProblem(result));
+    return { ...upload, kind, result };
+  }
+
+  const matching = useMutation({ mutationFn: check, onMutate, onError: toastFailure, gcTime: 0 });
+  const saving = useMutation({
+    mutationFn: (seen: Checked) =>
+      api.spreadsheets.import(kind, formOf(seen), { skipProblems: seen.result.problems.length > 0 }, watching),
+    onMutate,
+    async onSuccess({ saved }, seen) {
+      if (!saved) return setChecked(await check(seen));
+      goTo('done');
+      void refreshAll();
+    },
+    gcTime: 0,
+  });
+  const opening = useMutation({
+    mutationFn: async (file: File) => check({ file: await copyOf(file), choices: {} }),
+    onMutate,
+    onSuccess(next) {
+      setChecked(next);
+      goTo(sheetProblem(next.result) || ignoredHeaders(next.result).length > 0 ? 'columns' : 'preview');
+    },
+    gcTime: 0,
+  });
+  const downloading = useMutation({
+    mutationFn: (upload: Upload) => api.spreadsheets.problemRows(kind, 'xlsx', formOf(upload)),
+    onSuccess: (bytes) => download(`${kind}-problems.xlsx`, bytes),
+    onError: toastFailure,
+  });
+
+  function startOver() {
+    for (const mutation of [opening, matching, saving]) mutation.reset();
+    setChecked(undefined);
+    goTo('file');
+  }
+
+  return {
+    step,
+    goTo,
+    startOver,
+    checked,
+    uploaded,
+    opening,
+    matching,
+    saving,
+    open: (file: File) => {
+      startOver();
+      opening.mutate(file);
+    },
+    // Only the latest call's `onSuccess` runs, so a slow answer cannot replace a newer one.
+    match: (choices: ColumnChoices) =>
+      checked && matching.mutate({ file: checked.file, choices }, { onSuccess: setChecked }),
+    save: () => checked && saving.mutate(checked),
+    problemRows: { download: () => checked && downloading.mutate(checked), busy: downloading.isPending },
+  };
+}
+
+export type Importing = ReturnType<typeof useImport>;
+
+export interface StepProps {
+  kind: ListKind;
+  importing: Importing;
+  result: PreviewedImport;
+}

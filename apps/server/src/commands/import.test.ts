@@ -1,0 +1,45 @@
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { expect, onTestFinished, test } from 'vitest';
+import { openCommandFolder, SETUP_ARGUMENTS } from '../../../../test/support/command';
+import { FOUNDING } from '../../../../test/support/company';
+import { SAMPLES } from '../../../../test/support/sample-files';
+import { newDatabaseUrl } from '../../../../test/support/server';
+import { signIn } from '../../../../test/support/signing-in';
+import { importing } from '../../../../test/support/spreadsheets';
+
+test('the command imports beside a running server, and answers as the route does', async () => {
+  const installation = await openCommandFolder({ DATABASE_URL: await newDatabaseUrl() });
+  onTestFinished(installation.close);
+  const { run, folder, mail } = installation;
+  async function importUsers(content, ...flags) {
+    await writeFile(join(folder, 'staff.csv'), content);
+    return run(['import', 'users', 'staff.csv', ...flags]);
+  }
+  const failure = (words) => ({ exitCode: 1, stdout: '', stderr: expect.stringContaining(words) });
+  const staff = 'Name;E-mail;Desk\nKim;kim@aldergate.test;4\nLee;nobody;5';
+
+  expect(await importUsers(staff)).toEqual(failure('Create the company first'));
+  await run(SETUP_ARGUMENTS);
+  await installation.serve();
+  const admin = await signIn(installation, FOUNDING.adminEmail);
+
+  expect(await run(['import', 'users', 'missing.csv'])).toEqual(failure('missing.csv cannot be used'));
+  expect(await importUsers(SAMPLES.png)).toEqual(failure('This file is not a spreadsheet'));
+  expect(await importUsers(staff)).toEqual({
+    exitCode: 1,
+    stderr: '',
+    stdout:
+      'Columns left out: Desk.\nRow 3, E-mail: This is not an e-mail address.\n1 new, 0 updated, 0 unchanged, 1 problem.\nNothing was saved.\n',
+  });
+
+  const corrected = staff.replace('nobody', 'lee@aldergate.test');
+  const dry = await importUsers(corrected, '--dry-run', '--json');
+  expect(dry.exitCode).toBe(0);
+  expect(await importing(admin, 'users', corrected)).toEqual({ ...JSON.parse(dry.stdout), saved: true, created: 2 });
+
+  const promotion = await importUsers('Name,Email,May\nKim,kim@aldergate.test,Buyer', '--columns', '{"roles":"May"}');
+  expect(promotion).toMatchObject({ exitCode: 0, stdout: '0 new, 1 updated, 0 unchanged, 0 problems.\nSaved.\n' });
+  expect((await admin.company.audit()).items[0]).toMatchObject({ actor: null, after: { roles: ['buyer'] } });
+  expect((await mail.waitFor('kim@aldergate.test')).subject).toBe('Kim’s access was changed');
+});
