@@ -28,6 +28,8 @@ async function busyCompany(seed) {
   const owner = await hire('Olga Owner', ['final_approver'], { approvalLimit: null });
   const requesters = [company.requester, await hire('Lena Lab', ['requester'], { department: 'Lab' })];
   const suppliers = [company.supplier, await admin.suppliers.create({ name: 'Cedar Tools' })];
+  // Everyone has signed in, and hundreds of further mails would only slow the test.
+  company.services.mailer = undefined;
   const comment = 'As agreed';
   const rates = { now: { EUR: '1' }, first: { EUR: '1' } };
 
@@ -70,17 +72,11 @@ async function busyCompany(seed) {
     const status = lines.some(({ receivedQty }) => receivedQty > 0) ? pick(['partial', 'complete']) : 'complete';
     const deliver = () => company.deliver(request, { lines, status, comment, deliveredOn: day(1 - upTo(2)) });
     const voids = [
-      [request.deliveries, buyer.requests.voidDelivery, () => request.stage === 'delivery'],
-      [invoices, finance.requests.voidInvoice, (invoice) => minor(invoice.invoiceAmount) <= invoiced],
-      [payments, finance.requests.voidPayment, () => true],
-    ].flatMap(([entries, call, may]) =>
-      entries
-        .filter((entry) => !entry.voided && may(entry))
-        .map(
-          ({ id }) =>
-            () =>
-              call(request, id, { comment }),
-        ),
+      [request.stage === 'delivery' ? request.deliveries : [], buyer.requests.voidDelivery],
+      [invoices.filter((invoice) => minor(invoice.invoiceAmount) <= invoiced), finance.requests.voidInvoice],
+      [payments.filter((payment) => minor(payment.amount) <= invoiced - owed), finance.requests.voidPayment],
+    ].flatMap(([entries, call]) =>
+      entries.filter(({ voided }) => !voided).map((entry) => () => call(request, entry.id, { comment })),
     );
     const settle = owed > 0 && held ? () => owner.requests.acceptOverrun(request, { comment }) : pay;
     return pick([

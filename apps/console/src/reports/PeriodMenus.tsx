@@ -1,8 +1,19 @@
-import { addMonths, daysOfMonths, financialYear, monthOf, reportPeriod, type PeriodQuery } from '@countersign/core';
+import {
+  addMonths,
+  daysOfMonths,
+  financialYear,
+  monthOf,
+  reportPeriod,
+  type PeriodQuery,
+  type YearQuery,
+} from '@countersign/core';
+import { Button, Menu } from '@mantine/core';
+import { mdiCalendarMonthOutline, mdiCheck, mdiChevronDown } from '@mdi/js';
 import { useQuery } from '@tanstack/react-query';
 import { api } from '../api';
 import { useMe } from '../session/me';
 import { FilterMenu } from '../ui/filters';
+import { Icon } from '../ui/Icon';
 import { DayRange } from './DayFilter';
 
 const EARLIER_YEARS = 5;
@@ -12,23 +23,39 @@ export function useCalendar() {
   return { today: useMe().company.today, financialYearStartMonth: data?.financialYearStartMonth ?? 1 };
 }
 
-export function YearMenu({ year, onChange }: { year?: number; onChange: (change: { year?: string }) => void }) {
+export function YearMenu({ year, onChange }: YearQuery & { onChange: (query: YearQuery) => void }) {
   const calendar = useCalendar();
   const thisYear = financialYear(calendar).year;
-  const earlier = Array.from({ length: EARLIER_YEARS }, (_, back) => thisYear - 1 - back);
-  const options = [...new Set([...earlier, year ?? thisYear])]
-    .filter((each) => each !== thisYear)
-    .map((each) => ({
-      value: String(each),
-      label: calendar.financialYearStartMonth === 1 ? String(each) : `${each}–${each + 1}`,
-    }));
+  const chosen = year ?? thisYear;
+  const years = Array.from({ length: 1 + EARLIER_YEARS }, (_, back) => thisYear - back);
+
+  function nameOf(each: number) {
+    if (each === thisYear) return 'This year';
+    return calendar.financialYearStartMonth === 1 ? String(each) : `${each}–${each + 1}`;
+  }
   return (
-    <FilterMenu
-      anyLabel="This year"
-      options={options}
-      value={year?.toString()}
-      onChange={(chosen) => onChange({ year: chosen })}
-    />
+    <Menu position="bottom-end" withinPortal={false} withInitialFocusPlaceholder={false}>
+      <Menu.Target>
+        <Button
+          variant="outline"
+          leftSection={<Icon path={mdiCalendarMonthOutline} />}
+          rightSection={<Icon path={mdiChevronDown} />}
+        >
+          {nameOf(chosen)}
+        </Button>
+      </Menu.Target>
+      <Menu.Dropdown miw={180}>
+        {years.map((each) => (
+          <Menu.Item
+            key={each}
+            rightSection={each === chosen && <Icon path={mdiCheck} size={16} />}
+            onClick={() => onChange({ year: each === thisYear ? undefined : each })}
+          >
+            {nameOf(each)}
+          </Menu.Item>
+        ))}
+      </Menu.Dropdown>
+    </Menu>
   );
 }
 

@@ -32,7 +32,7 @@ function WhoHasIt({ waitingFor: { people, roles, stuck } }: Pick<WaitingRequest,
       <div>
         <TwoLines
           main={roles.map((role) => ROLE_NAMES[role]).join(', ')}
-          below={formatCount(people.length, 'person', 'people')}
+          below={`${first.name} and ${people.length - 1} more`}
         />
       </div>
     </Group>

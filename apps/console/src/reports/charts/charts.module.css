@@ -14,6 +14,11 @@
 
 .soft {
   background: var(--cs-soft);
+
+  /* On a dark card the soft shade would be hard to tell from the empty track. */
+  [data-mantine-color-scheme='dark'] & {
+    background: var(--cs-start);
+  }
 }
 
 .rest {

@@ -14,3 +14,7 @@
 html:has(.bar) {
   scroll-padding-bottom: 96px;
 }
+
+.tick:has(:disabled) {
+  opacity: 0.3;
+}

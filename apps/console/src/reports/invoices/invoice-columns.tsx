@@ -5,6 +5,7 @@ import { Badge } from '../../ui/badges';
 import { formatCount, formatDay, formatMoney } from '../../ui/format';
 import type { Column } from '../../ui/Table';
 import { RequestLink, TwoLines } from '../request-columns';
+import classes from './OpenInvoices.module.css';
 import type { Ticks } from './useTicks';
 
 function dueIn(days: number) {
@@ -63,6 +64,7 @@ export function tickColumn(ticks: Ticks, onPage: OpenInvoice[]): Column<OpenInvo
     width: 1,
     heading: (
       <Checkbox
+        className={classes.tick}
         aria-label="Tick all on this page"
         checked={some && !more}
         indeterminate={some && more}
@@ -72,6 +74,7 @@ export function tickColumn(ticks: Ticks, onPage: OpenInvoice[]): Column<OpenInvo
     ),
     cell: (invoice) => (
       <Checkbox
+        className={classes.tick}
         aria-label={`Paid: ${invoice.number} from ${invoice.supplier.name}`}
         checked={ticks.has(invoice)}
         disabled={!ticks.has(invoice) && !ticks.canAddFrom([invoice])}

@@ -38,18 +38,18 @@ function SavingsFigures(report: SavingsReport) {
         <FigureCard
           icon={mdiCalculatorVariantOutline}
           label="Estimated"
-          value={money.whole(total.estimate)}
+          value={money.exact(total.estimate)}
           note={formatCount(total.requests, 'purchase')}
         />
         <FigureCard
           icon={mdiFileSign}
           label="Approved"
-          value={money.whole(total.approved)}
+          value={money.exact(total.approved)}
           note="The selected offers"
         />
         <FigureCard
           {...outcome}
-          value={money.whole(gap)}
+          value={money.exact(gap)}
           note={`${formatShare(gap / Number(total.estimate) || 0)} of the estimates`}
         />
       </SimpleGrid>

@@ -32,17 +32,17 @@ function SpendFigures(report: SpendReport) {
   return (
     <>
       <SimpleGrid cols={{ base: 1, sm: 3 }}>
-        <FigureCard icon={mdiCashMultiple} label="Spent" value={money.whole(total.spent)} note="Paid so far" />
+        <FigureCard icon={mdiCashMultiple} label="Spent" value={money.exact(total.spent)} note="Paid so far" />
         <FigureCard
           icon={mdiFileSign}
           label="Committed"
-          value={money.whole(total.committed)}
+          value={money.exact(total.committed)}
           note="Approved, not yet paid"
         />
         <FigureCard
           icon={mdiSigma}
           label="Together"
-          value={money.whole(total.total)}
+          value={money.exact(total.total)}
           note={formatCount(total.requests, 'purchase')}
         />
       </SimpleGrid>
