@@ -7,6 +7,7 @@ const NEVER_RIGHT = {
   'an object': { toString: 1 },
   'nested lists': [[[]]],
   'a NUL': 'abc\0def',
+  'half a character': 'abc\ud800',
   'a long text': 'x'.repeat(5000),
   'many digits': '9'.repeat(5000),
   'a huge number': 1e308,
@@ -27,7 +28,7 @@ const AWKWARD = [
   '9999-12-31',
   '0000-01',
   '__proto__',
-  'abc\ud800',
+  '🔧🔧🔧',
   '\u0301\u0301\u0301',
   'ﷺ'.repeat(120),
 ];
@@ -89,7 +90,7 @@ test('a value that no field takes is refused with the name of its field, in bodi
         const body = withValueAt(field, value, call.body ?? {});
         expectNamed(await route.send({ ...call, body }), field, `${route.name}: ${what}`);
       }
-      for (const field of typeof value === 'string' ? fieldsOf(route.schema.querystring) : []) {
+      for (const field of value.isWellFormed?.() ? fieldsOf(route.schema.querystring) : []) {
         const query = { ...call.query, [field]: value };
         expectNamed(await route.send({ ...call, query }), field, `${route.name}: ${what}`);
       }

@@ -8,6 +8,7 @@ import type { Log } from '../log';
 import { dropSilentConnections } from './connections';
 import { sendProblem } from './problems';
 import { Refused } from './refused';
+import { validate } from './validation';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -39,10 +40,11 @@ export function createHttpServer({ log, trustedProxies, formTargets }: HttpSetti
   http.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {
     void parseJson(request, body || '{}', done);
   });
-  http.setValidatorCompiler<ZodType>(({ schema }) => (input) => {
-    const { data, error } = schema.safeParse(input ?? {});
-    return error ? { error } : { value: data };
-  });
+  http.setValidatorCompiler<ZodType>(
+    ({ schema }) =>
+      (input) =>
+        validate(schema, input),
+  );
   // Parsing drops whatever a reply's schema does not declare.
   http.setSerializerCompiler<ZodType>(
     ({ schema }) =>
