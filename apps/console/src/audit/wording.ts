@@ -1,7 +1,8 @@
 import { ROLE_NAMES, ROLES, type AuditEntry } from '@countersign/core';
 import { mdiAccountOutline, mdiCogOutline, mdiStoreOutline, mdiSwapHorizontal, mdiWalletOutline } from '@mdi/js';
 import { MONTH_OPTIONS } from '../company/options';
-import { formatCount, formatDecimal, formatMoney } from '../ui/format';
+import { bothWays } from '../rates/wording';
+import { formatCount, formatDecimal, formatForTyping, formatMoney } from '../ui/format';
 
 export const SUBJECTS: Record<AuditEntry['subject'], { one: string; many: string; icon: string }> = {
   user: { one: 'User', many: 'Users', icon: mdiAccountOutline },
@@ -28,7 +29,7 @@ const LABELS: Record<string, string> = {
 const labelOf = (field: string) =>
   LABELS[field] ?? field.charAt(0).toUpperCase() + field.slice(1).replace(/[A-Z]/g, ' $&').toLowerCase();
 
-function inWords(field: string, values: Values, ownCurrency: string): string | undefined {
+function inWords(field: string, values: Values, subjectId: string, ownCurrency: string): string | undefined {
   const value = values[field];
   if (value === null && field === 'approvalLimit') return 'Unlimited';
   if (value === null || value === undefined || value === '') return undefined;
@@ -42,7 +43,12 @@ function inWords(field: string, values: Values, ownCurrency: string): string | u
     case 'active':
       return value ? 'Active' : 'Deactivated';
     case 'approvalLimit':
-      return formatDecimal(text);
+      // An entry holds the limit's currency only if that changed too.
+      return typeof values.currency === 'string'
+        ? formatMoney({ amount: text, currency: values.currency })
+        : formatForTyping(text);
+    case 'rate':
+      return bothWays(ownCurrency, { currency: subjectId, rate: text }).forth;
     case 'budget':
       return formatMoney({ amount: text, currency: ownCurrency });
     case 'invoiceTolerancePercent':
@@ -65,10 +71,10 @@ export interface ChangeInWords {
   now: string;
 }
 
-export function changesOf({ before, after }: AuditEntry, ownCurrency: string): ChangeInWords[] {
+export function changesOf({ subjectId, before, after }: AuditEntry, ownCurrency: string): ChangeInWords[] {
   return Object.keys(after).flatMap((field): ChangeInWords[] => {
-    const [label, now] = [labelOf(field), inWords(field, after, ownCurrency)];
-    if (before) return [{ label, was: inWords(field, before, ownCurrency) ?? 'None', now: now ?? 'None' }];
+    const [label, now] = [labelOf(field), inWords(field, after, subjectId, ownCurrency)];
+    if (before) return [{ label, was: inWords(field, before, subjectId, ownCurrency) ?? 'None', now: now ?? 'None' }];
     const goesWithoutSaying = UNSPOKEN.includes(field) || field === 'name' || now === 'Active';
     return now === undefined || goesWithoutSaying ? [] : [{ label, now }];
   });

@@ -1,8 +1,10 @@
+import type { ListKind } from '@countersign/core';
 import { Anchor, Button, Checkbox } from '@mantine/core';
 import { mdiMagnify, mdiPlus, mdiTrayArrowUp } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { Link } from 'react-router';
+import { ExportButton } from '../spreadsheets/ExportButton';
 import { FilterChip } from '../ui/filters';
 import { formatCount, formatDecimal } from '../ui/format';
 import { Icon } from '../ui/Icon';
@@ -16,14 +18,16 @@ export function describeCounts(counts: { total: number; active: number } | undef
 }
 
 interface ActionProps {
-  kind: 'users' | 'suppliers' | 'cost-centres' | 'exchange-rates';
+  kind: ListKind;
+  filters: object;
   addLabel: string;
   onAdd: () => void;
 }
 
-export function ListActions({ kind, addLabel, onAdd }: ActionProps) {
+export function ListActions({ kind, filters, addLabel, onAdd }: ActionProps) {
   return (
     <>
+      <ExportButton name={kind} filters={filters} />
       <Button
         component={Link}
         to={`/import?kind=${kind}`}

@@ -4,7 +4,7 @@ import { mdiWalletOutline } from '@mdi/js';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { api } from '../api';
-import { ActiveChips, describeCounts, ListActions, NothingMatches } from '../company/list-parts';
+import { ActiveChips, ListActions, NothingMatches } from '../company/list-parts';
 import { useSummary } from '../company/queries';
 import { useMe } from '../session/me';
 import { StatusBadge } from '../ui/badges';
@@ -66,15 +66,17 @@ export default function CostCentresPage() {
     { header: 'Committed', align: 'right', cell: (centre) => money(budgetOf(centre)?.committed) },
     { header: 'Left', align: 'right', cell: (centre) => left(budgetOf(centre)?.left) },
   ];
-  const period = year && `budgets for ${formatDay(year.from)} to ${formatDay(year.to)}`;
+  const period = year && `Budgets for ${formatDay(year.from)} to ${formatDay(year.to)}`;
 
   return (
     <>
-      <PageHeader
-        title="Cost centres"
-        subtitle={[describeCounts(counts, 'cost centre'), period].filter(Boolean).join(' · ')}
-      >
-        <ListActions kind="cost-centres" addLabel="Add cost centre" onAdd={() => setEditing({})} />
+      <PageHeader title="Cost centres" subtitle={period}>
+        <ListActions
+          kind="cost-centres"
+          filters={list.params}
+          addLabel="Add cost centre"
+          onAdd={() => setEditing({})}
+        />
       </PageHeader>
       <FilterBar>
         <SearchBox placeholder="Code or name" value={list.params.q} onChange={(q) => list.set({ q })} />

@@ -63,8 +63,8 @@ export default function RatesPage() {
 
   return (
     <>
-      <PageHeader title="Exchange rates" subtitle={`They convert other currencies to ${own} for limits and budgets`}>
-        <ListActions kind="exchange-rates" addLabel="Add rate" onAdd={() => setEditing({})} />
+      <PageHeader title="Exchange rates" subtitle={`Against ${own}, for limits and budgets`}>
+        <ListActions kind="exchange-rates" filters={list.params} addLabel="Add rate" onAdd={() => setEditing({})} />
       </PageHeader>
       <FilterBar>
         <SearchBox placeholder="Currency code or name" value={list.params.q} onChange={(q) => list.set({ q })} />

@@ -5,6 +5,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useParams } from 'react-router';
 import { api } from '../api';
+import { SupplierPurchases } from '../reports/SupplierPurchases';
 import { StatusBadge } from '../ui/badges';
 import { Card } from '../ui/Card';
 import { formatCount, NOTHING } from '../ui/format';
@@ -115,6 +116,7 @@ export default function SupplierPage() {
               <Scores {...supplier} />
             </Card>
           </SimpleGrid>
+          <SupplierPurchases supplierId={supplier.id} />
           {editing && <SupplierDrawer opened={supplier} onClose={() => setEditing(false)} />}
         </>
       )}

@@ -55,7 +55,7 @@ export default function SuppliersPage() {
   return (
     <>
       <PageHeader title="Suppliers" subtitle={describeCounts(counts, 'supplier')}>
-        <ListActions kind="suppliers" addLabel="Add supplier" onAdd={() => setAdding(true)} />
+        <ListActions kind="suppliers" filters={list.params} addLabel="Add supplier" onAdd={() => setAdding(true)} />
       </PageHeader>
       <FilterBar>
         <SearchBox placeholder="Name, tax number or category" value={list.params.q} onChange={(q) => list.set({ q })} />

@@ -15,6 +15,11 @@
   }
 }
 
+/* Mantine centres it by its transition, which is skipped when the person asks for less motion. */
+.buttonLoader {
+  transform: translate(-50%, -50%);
+}
+
 .buttonSection {
   &[data-position='left'] {
     margin-inline-end: 6px;
@@ -41,6 +46,10 @@
 }
 
 .input {
+  &:is(textarea) {
+    padding-block: 10px;
+  }
+
   &:focus,
   &:focus-within,
   &[data-error] {
@@ -59,6 +68,10 @@
   margin: 6px 4px 0;
   font-size: 12px;
   line-height: 16px;
+}
+
+.checkboxNote {
+  margin-inline: 0;
 }
 
 .checkbox:not(:checked, [data-indeterminate]) {

@@ -104,7 +104,7 @@ export const theme = createTheme({
   components: {
     Button: {
       defaultProps: { radius: 'xl', size: 'sm', variant: 'filled' },
-      classNames: { root: classes.button, section: classes.buttonSection },
+      classNames: { root: classes.button, section: classes.buttonSection, loader: classes.buttonLoader },
     },
     ActionIcon: { defaultProps: { radius: 'xl', size: 32, variant: 'default' } },
     Anchor: { defaultProps: { fw: 600 } },
@@ -114,11 +114,21 @@ export const theme = createTheme({
       classNames: { label: classes.label, description: classes.note, error: classes.note },
     },
     Textarea: { defaultProps: { radius: 'lg' } },
-    Checkbox: { defaultProps: { radius: 6 }, classNames: { input: classes.checkbox } },
+    Checkbox: {
+      defaultProps: { radius: 6 },
+      classNames: { input: classes.checkbox, description: classes.checkboxNote },
+    },
     Popover: { classNames: { dropdown: classes.dropdown } },
     Menu: { classNames: { dropdown: classes.dropdown } },
     Modal: {
-      defaultProps: { radius: 'xl', padding: 24, centered: true, withCloseButton: false, zIndex: 250 },
+      defaultProps: {
+        radius: 'xl',
+        padding: 24,
+        centered: true,
+        withCloseButton: false,
+        zIndex: 250,
+        overlayProps: { backgroundOpacity: 0.5 },
+      },
       classNames: { title: classes.dialogTitle },
     },
     // A dialog's header is not the page's banner.

@@ -1,7 +1,7 @@
 import { ActionIcon, Box, Button, Drawer, Group, Text } from '@mantine/core';
 import { useModals } from '@mantine/modals';
 import { mdiCheck, mdiClose } from '@mdi/js';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactNode } from 'react';
 import { Banner } from './Banner';
 import classes from './FormDrawer.module.css';
 import { Icon } from './Icon';
@@ -22,7 +22,8 @@ interface Props {
 
 /** Open for as long as it is rendered. */
 export function FormDrawer({ title, subtitle, picture, form, submitLabel, onClose, children }: Props) {
-  const asking = useModals().modals.length > 0;
+  // Deferred, so that the Escape that closes a question does not go on to close the drawer.
+  const asking = useDeferredValue(useModals().modals.length > 0);
   const [opener] = useState(document.activeElement);
   useLeaveGuard(form.dirty);
   useEffect(
@@ -62,7 +63,7 @@ export function FormDrawer({ title, subtitle, picture, form, submitLabel, onClos
             <Button variant="default" onClick={close}>
               Cancel
             </Button>
-            <Button type="submit" loading={form.busy} leftSection={<Icon path={mdiCheck} />}>
+            <Button type="submit" loading={form.busy && !asking} leftSection={<Icon path={mdiCheck} />}>
               {submitLabel}
             </Button>
           </Group>

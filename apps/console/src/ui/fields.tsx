@@ -1,9 +1,9 @@
-import { CURRENCIES, readTypedNumber, toTypedNumber } from '@countersign/core';
+import { CURRENCIES, readTypedNumber } from '@countersign/core';
 import { Autocomplete, Select, Textarea, TextInput, type ComboboxItem } from '@mantine/core';
 import { mdiChevronDown } from '@mdi/js';
 import { useState, type ReactNode } from 'react';
 import { get, useController, type Control, type FieldValues, type Path } from 'react-hook-form';
-import { DECIMAL_SEPARATOR } from './format';
+import { DECIMAL_SEPARATOR, formatForTyping } from './format';
 import { Icon } from './Icon';
 
 interface FieldProps<Values extends FieldValues, Input> {
@@ -82,7 +82,7 @@ export function NumberField<Values extends FieldValues, Input>({
       rightSection={unit}
       rightSectionWidth={unit && 56}
       rightSectionPointerEvents="none"
-      value={read(typed) === field.value ? typed : toTypedNumber(field.value, DECIMAL_SEPARATOR)}
+      value={read(typed) === field.value ? typed : formatForTyping(field.value)}
       onChange={({ target }) => {
         setTyped(target.value);
         field.onChange(read(target.value) || whenEmpty);

@@ -21,6 +21,12 @@ export const formatMoney = (amount: Amount) => formatAmount(amount, LOCALE);
 
 export const formatDecimal = (value: Decimal | number) => formatNumber(String(value), LOCALE);
 
+/** Only a number with decimals is grouped. In a whole one, a deleted digit would turn 25,000 into 25,00, which is 25. */
+export function formatForTyping(value: Decimal): string {
+  const [, whole, fraction = ''] = /^(-?\d+)\.(\d+)$/.exec(value) ?? [];
+  return whole ? formatDecimal(whole) + DECIMAL_SEPARATOR + fraction : value;
+}
+
 /** "1 request", "1,200 requests". */
 export const formatCount = (count: number, one: string, many = `${one}s`) =>
   `${formatDecimal(count)} ${count === 1 ? one : many}`;

@@ -4,11 +4,8 @@ import { useLocation } from 'react-router';
 import { z } from 'zod';
 import { useUrlParams } from './useUrlParams';
 
-const View = z.object({
-  page: z.coerce.number().int().min(1).default(1),
-  sort: z.string().optional(),
-  order: z.enum(['asc', 'desc']).default('asc'),
-});
+const PageNumber = z.object({ page: z.coerce.number().int().min(1).default(1) });
+const Sorting = z.object({ sort: z.string().optional(), order: z.enum(['asc', 'desc']).default('asc') });
 
 /** The cursors of the pages between the first and this one. They live in the browser's history entry. */
 const Trail = z.array(z.string()).catch([]);
@@ -34,7 +31,8 @@ export function usePagedList<Query extends PageQuery, Reply extends Page<unknown
   fetch,
 }: Source<Query, Reply>) {
   const { params, set } = useUrlParams(schema, defaults);
-  const { page, sort, order } = useUrlParams(View, defaults).params;
+  const { page } = useUrlParams(PageNumber).params;
+  const { sort, order } = Sorting.parse(params);
   const trail = Trail.parse(useLocation().state);
   const query = useQuery({ queryKey: [name, params], queryFn: () => fetch(params), placeholderData: keepPreviousData });
   const nextCursor = query.isPlaceholderData ? null : query.data?.nextCursor;

@@ -59,6 +59,7 @@ export function AuthorityFields({ control, stored }: Props) {
             name="approvalLimit"
             label="Approval limit"
             disabled={unlimited}
+            placeholder={unlimited ? 'No limit' : undefined}
             description={
               stored && limit.fieldState.isDirty
                 ? `Was ${formatLimit(stored)}.`

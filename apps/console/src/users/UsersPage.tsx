@@ -46,7 +46,7 @@ export default function UsersPage() {
   return (
     <>
       <PageHeader title="Users" subtitle={describeCounts(counts, 'person', 'people')}>
-        <ListActions kind="users" addLabel="Add user" onAdd={() => setEditing({})} />
+        <ListActions kind="users" filters={list.params} addLabel="Add user" onAdd={() => setEditing({})} />
       </PageHeader>
       <WelcomeBanner />
       <FilterBar>
