@@ -146,7 +146,7 @@ export function createAccountStore(services: Services) {
 
     signIn: () => void signInWith(visitSignInPage(services)),
     refreshUser: (user: Me) => {
-      if (state.user) void setUser(user);
+      if (state.user && JSON.stringify(user) !== JSON.stringify(state.user)) void setUser(user);
     },
 
     /** Does not wait for the server, so it also works offline. */

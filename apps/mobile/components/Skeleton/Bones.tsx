@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import ContentLoader, { Rect } from 'react-content-loader/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 import { Card } from '@/components/ui/Card';
 import { useTheme } from '@/context/theme';
 
@@ -11,13 +11,13 @@ export type Bone = [number | `${number}%`, number, number | `${number}%`, number
 
 export function Bones({ bones }: { bones: Bone[] }) {
   const { colours } = useTheme();
-  const still = useReducedMotion();
+
   const height = Math.max(...bones.map(([, top, , tall]) => top + tall));
   return (
     <ContentLoader
       width="100%"
       height={height}
-      animate={!still}
+      animate={false}
       backgroundColor={colours.line}
       foregroundColor={colours.field}
     >
@@ -29,12 +29,23 @@ export function Bones({ bones }: { bones: Bone[] }) {
   );
 }
 
+// In a browser the loader's own shimmer runs in script, and lists draw no further rows while it does.
+const PULSE = {
+  animationName: { to: { opacity: 0.45 } },
+  animationDuration: '800ms',
+  animationDirection: 'alternate',
+  animationIterationCount: 'infinite',
+} satisfies CSSAnimationProperties;
+
 export function Skeleton({ children }: PropsWithChildren) {
   const { t } = useTranslation();
+  const still = useReducedMotion();
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} className="gap-3">
-      {children}
-    </View>
+    <Animated.View style={!still && PULSE}>
+      <View accessible role="progressbar" aria-label={t('common.loading')} className="gap-3">
+        {children}
+      </View>
+    </Animated.View>
   );
 }
 

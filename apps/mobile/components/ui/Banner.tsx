@@ -74,21 +74,22 @@ export function FailureBanner({ failure, onRetry }: { failure: unknown; onRetry?
 export type Freshness = Pick<UseQueryResult, 'dataUpdatedAt' | 'error'>;
 
 /** Says how old a screen's data is, when it cannot be brought up to date. */
-export function StaleBanner({ query: { dataUpdatedAt, error } }: { query: Freshness }) {
+export function StaleBanner({ query }: { query: Freshness }) {
   const { t } = useTranslation();
   const online = useOnline();
   const { refresh, refreshing } = useRefresh();
-  if (dataUpdatedAt === 0 || (online && !isWorthRetrying(error))) return null;
+  // The time is read last: a screen is drawn anew whenever a part of its query that was read changes.
+  if ((online && !isWorthRetrying(query.error)) || query.dataUpdatedAt === 0) return null;
   return (
     <Column className="pb-2">
       <Banner
         urgent
         tone={online ? 'red' : 'grey'}
         icon={online ? 'alert-circle-outline' : 'cloud-off-outline'}
-        lead={online ? `${messageOf(error)}.` : t('connection.offline')}
+        lead={online ? `${messageOf(query.error)}.` : t('connection.offline')}
         action={{ label: t('common.retry'), onPress: refresh, busy: refreshing }}
       >
-        {t('connection.lastUpdated', { when: showWhen(dataUpdatedAt) })}
+        {t('connection.lastUpdated', { when: showWhen(query.dataUpdatedAt) })}
       </Banner>
     </Column>
   );
