@@ -143,7 +143,7 @@ export const TRANSITIONS: { [Name in ActionName]: Transition<ActionInputs[Name]>
     effect: finalApprove,
   },
 
-  record_delivery: { by: { delivery: ownerOr('buyer') }, guards: [hasRoomFor('deliveries')], effect: recordDelivery },
+  record_delivery: { by: { delivery: ownerOr('buyer') }, effect: recordDelivery },
   void_delivery: {
     by: { delivery: ownerOr('buyer') },
     on: 'deliveries',

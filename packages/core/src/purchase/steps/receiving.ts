@@ -13,7 +13,7 @@ import {
 } from '../receipts';
 import { step, type Effect } from '../situation';
 import { checkNotFuture, requireComment } from './checks';
-import { checkVoidReason, newEntry } from './entries';
+import { checkVoidReason, hasRoomFor, newEntry } from './entries';
 
 function checkLineIds(soFar: readonly LineProgress[], { lines }: DeliveryInput): Verdict {
   const unused = new Set(soFar.map(({ id }) => id));
@@ -52,7 +52,10 @@ export const recordDelivery: Effect<DeliveryInput> = (situation, input) => {
   const delivery: Delivery = { ...newEntry(situation), deliveredOn, noteNumber, status, lines, comment };
   const deliveries = [...purchase.deliveries, delivery];
   const about = { itemId: delivery.id, subject: noteNumber || undefined, comment };
-  if (status === 'partial') return step({ kind: 'part_delivered', ...about }, { deliveries });
+  if (status === 'partial') {
+    // There is always room for the complete one, as it is the only way out of this stage.
+    return hasRoomFor('deliveries')(situation) ?? step({ kind: 'part_delivered', ...about }, { deliveries });
+  }
 
   // An overrun that was accepted for the whole order counts only for the share that came.
   const acceptedTotal =
