@@ -86,7 +86,7 @@ const ACCESS = `
   ok  ok  ok  ok  ok  ok  ok   GET /events
 
   403 403 403 ok  ok  ok  ok   GET /reports/{overview,attention,requests,waiting,budgets,spend,savings}
-  403 403 403 ok  ok  ok  ok   GET /reports/{stage-times,late-deliveries}
+  403 403 403 ok  ok  ok  ok   GET /reports/{stage-times,late-deliveries,filters}
   403 403 403 ok  ok  ok  ok   GET /reports/{open-invoices,received-not-invoiced,invoiced-not-paid}
   403 403 403 ok  ok  ok  ok   GET /exports/{requests,waiting,budgets,spend,savings}.{csv,xlsx}
   403 403 403 ok  ok  ok  ok   GET /exports/{stage-times,late-deliveries,invoices,payments}.{csv,xlsx}
