@@ -1,7 +1,7 @@
 import { ActionIcon, Box, Button, Drawer, Group, Text } from '@mantine/core';
 import { useModals } from '@mantine/modals';
 import { mdiCheck, mdiClose } from '@mdi/js';
-import { useDeferredValue, useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { Banner } from './Banner';
 import classes from './FormDrawer.module.css';
 import { Icon } from './Icon';
@@ -20,10 +20,21 @@ interface Props {
   children: ReactNode;
 }
 
+/** Stays true for the rest of the event that closes a question, so that its Escape does not close the drawer too. */
+function useCovered(asking: boolean) {
+  const covered = useRef(false);
+  useLayoutEffect(() => {
+    covered.current ||= asking;
+    const timer = setTimeout(() => (covered.current = asking));
+    return () => clearTimeout(timer);
+  }, [asking]);
+  return covered;
+}
+
 /** Open for as long as it is rendered. */
 export function FormDrawer({ title, subtitle, picture, form, submitLabel, onClose, children }: Props) {
-  // Deferred, so that the Escape that closes a question does not go on to close the drawer.
-  const asking = useDeferredValue(useModals().modals.length > 0);
+  const asking = useModals().modals.length > 0;
+  const covered = useCovered(asking);
   const [opener] = useState(document.activeElement);
   useLeaveGuard(form.dirty);
   useEffect(
@@ -34,12 +45,13 @@ export function FormDrawer({ title, subtitle, picture, form, submitLabel, onClos
   );
 
   function close() {
+    if (covered.current) return;
     if (form.dirty) void confirmDiscard().then((yes) => yes && onClose());
     else onClose();
   }
 
   return (
-    <Drawer.Root opened position="right" size={420} onClose={close} closeOnEscape={!asking} returnFocus={false}>
+    <Drawer.Root opened position="right" size={420} onClose={close} returnFocus={false}>
       <Drawer.Overlay className={classes.overlay} backgroundOpacity={0.5} />
       <Drawer.Content classNames={{ content: classes.sheet }}>
         <form className={classes.form} noValidate onSubmit={form.submit}>

@@ -1,0 +1,69 @@
+import { expect } from '@playwright/test';
+import { test } from '../support/browser';
+import { choose, expectAccessibleInBothModes, openConsole, press, rowsOf } from '../support/console';
+
+const LOGO = '<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 90 30"><circle cx="45" cy="15" r="12"/></svg>';
+
+test('settings are saved together, with a logo, and are not lost on the way', async ({ page, company }) => {
+  const { admin } = company;
+  await openConsole(page, company, admin, '/settings');
+  const chooseLogo = (text) =>
+    page
+      .getByLabel('Logo file')
+      .setInputFiles({ name: 'logo.svg', mimeType: 'image/svg+xml', buffer: Buffer.from(text) });
+  await chooseLogo('no picture');
+  await expect(page.getByText('This file is not a picture')).toBeVisible();
+  await chooseLogo(LOGO);
+  await expect(page.getByAltText('The company’s logo')).toBeVisible();
+  await page.getByLabel('Name', { exact: true }).fill('Aldergate & Daughters');
+  await page.getByLabel('Invoice tolerance').fill('2.5');
+  await choose(page, 'Time zone', 'Europe/Vienna');
+  await expectAccessibleInBothModes(page);
+
+  await page.getByRole('link', { name: 'Users' }).click();
+  await press(page, 'Keep editing');
+  await admin.company.update({ address: '1 Mill Lane' });
+  await press(page, 'Save changes');
+  await expect(page.getByRole('alert')).toContainText('Changed by someone else');
+  await press(page, 'Save changes');
+  await expect(page.getByRole('banner')).toContainText('Aldergate & Daughters');
+  expect(await admin.company.get()).toMatchObject({
+    address: '1 Mill Lane',
+    invoiceTolerancePercent: '2.5',
+    timeZone: 'Europe/Vienna',
+  });
+  expect((await admin.fetch('GET', '/company/logo')).headers.get('content-type')).toBe('image/png');
+
+  await press(page, 'Remove');
+  await press(page, 'Save changes');
+  await expect(page.getByRole('banner').locator('img')).toHaveCount(0);
+  await page.getByRole('link', { name: 'Users' }).click();
+  await expect(page.getByRole('heading', { name: 'Users' })).toBeVisible();
+  expect(await admin.company.get()).toMatchObject({ logoId: null });
+});
+
+test('the audit log tells old and new values in words, and can be filtered', async ({ page, company }) => {
+  const { admin, approver, supplier } = company;
+  await admin.users.update(approver.id, { roles: ['pre_approver', 'final_approver'], approvalLimit: null });
+  await admin.suppliers.update(supplier.id, { active: false });
+  await admin.company.update({ financialYearStartMonth: 4, invoiceTolerancePercent: '0' });
+  await openConsole(page, company, admin, '/audit');
+  const rows = rowsOf(page, 'Audit log');
+  await expect(rows.nth(0)).toContainText('Financial year starts in: was January → April');
+  await expect(rows.nth(0)).toContainText('Invoice tolerance: was 5% → 0%');
+  await expect(rows.nth(1)).toContainText(/Ada Admin.*Birch Supplies.*Status: was Active → Deactivated/);
+  await expect(rows.nth(2)).toContainText('Roles: was Final approver → Pre-approver, Final approver');
+  await expect(rows.nth(2)).toContainText('Approval limit: was 5,000.00 → Unlimited');
+  await expectAccessibleInBothModes(page);
+
+  await press(page, 'Any kind');
+  await page.getByRole('menuitem', { name: 'Users' }).click();
+  await expect(rows).toHaveCount(7);
+  await page.getByRole('searchbox').fill('fay');
+  await expect(rows).toHaveText([/Fay FinanceUser added/]);
+
+  await page.getByRole('link', { name: 'Users' }).click();
+  await press(page, 'Edit Aron Approver');
+  await page.getByRole('link', { name: 'History in the audit log' }).click();
+  await expect(rows).toHaveText([/Aron ApproverUser changed/, /Aron ApproverUser added/]);
+});

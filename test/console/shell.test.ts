@@ -1,0 +1,67 @@
+import { expect } from '@playwright/test';
+import { completeSignInPage, test } from '../support/browser';
+import { expectAccessibleInBothModes, openConsole, rowsOf } from '../support/console';
+
+test('signing in leads back to the page that was asked for, and a revoked session ends at the next call', async ({
+  page,
+  company,
+}) => {
+  // As on plain HTTP under any name but the machine's own.
+  await page.addInitScript(() => ['subtle', 'randomUUID'].forEach((name) => delete Crypto.prototype[name]));
+  await page.goto(`${company.url}/console/signed-in?code=made-up&state=made-up`);
+  await expect(page.getByRole('alert')).toContainText('The sign-in could not be completed');
+  await expectAccessibleInBothModes(page);
+
+  await page.goto(`${company.url}/console/users?q=bea`);
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await completeSignInPage(page, company, company.admin.email);
+  await expect(rowsOf(page, 'Users')).toHaveText([/Bea Buyer/]);
+  const [{ value: token }] = await page.context().cookies();
+  expect(await page.evaluate(() => JSON.stringify([document.cookie, localStorage, sessionStorage]))).not.toContain(
+    token,
+  );
+
+  await company.admin.sessions.revokeOthers();
+  await page.getByRole('link', { name: 'Suppliers' }).click();
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+});
+
+test('each role gets its own pages', async ({ page, company }) => {
+  for (const person of [company.finance, company.buyer, company.approver]) {
+    await openConsole(page, company, person, '/users');
+    await expect(page.getByRole('navigation').getByRole('link')).toHaveText([
+      'Overview',
+      'Requests',
+      'Open invoices',
+      'Reports',
+    ]);
+    await expect(page.getByRole('heading', { name: 'Your roles do not open this page' })).toBeVisible();
+  }
+  await expectAccessibleInBothModes(page);
+
+  await openConsole(page, company, company.head);
+  await expect(page.getByRole('heading', { name: 'Your work is in the app' })).toBeVisible();
+  await expect(page.getByRole('link', { name: 'Open the app' })).toHaveAttribute('href', '/app/');
+  await expectAccessibleInBothModes(page);
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+  await expect(company.head.me()).rejects.toMatchObject({ status: 401 });
+});
+
+test('every page fits a tablet, and a failed load can be tried again', async ({ page, company }) => {
+  await company.invoiced();
+  await page.setViewportSize({ width: 768, height: 1024 });
+  await page.route(`${company.url}/suppliers?*`, (route) => route.abort(), { times: 1 });
+  await openConsole(page, company, company.admin, '/suppliers');
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(rowsOf(page, 'Suppliers')).toHaveCount(1);
+  await expectAccessibleInBothModes(page);
+
+  for (const link of await page.getByRole('navigation', { name: 'Console' }).getByRole('link').all()) {
+    await link.click();
+    await expect(link).toHaveAttribute('aria-current', 'page');
+    await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
+    await expect(page.getByRole('status', { name: 'Loading' })).toHaveCount(0);
+    expect(await page.evaluate(() => document.documentElement.scrollWidth), page.url()).toBe(768);
+  }
+});

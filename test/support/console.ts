@@ -1,0 +1,28 @@
+import { expect } from '@playwright/test';
+import { expectAccessible } from './browser';
+
+/** Opens a page of the console with a signed-in person's session as its cookie. */
+export async function openConsole(page, { url }, person, path = '/') {
+  await page.context().addCookies([{ name: 'countersign', value: person.token, url, httpOnly: true }]);
+  await page.goto(`${url}/console${path}`);
+}
+
+/** Motion is off, because axe would otherwise measure colours halfway through a fade. */
+export async function expectAccessibleInBothModes(page) {
+  for (const colorScheme of ['dark', 'light']) {
+    await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
+    await expect(page.locator('html')).toHaveAttribute('data-mantine-color-scheme', colorScheme);
+    await page.waitForFunction(() => document.getAnimations().every(({ playState }) => playState !== 'running'));
+    await expectAccessible(page);
+  }
+}
+
+/** Picks from a searchable list. */
+export async function choose(page, label, words) {
+  await page.getByRole('combobox', { name: label }).fill(words);
+  await page.getByRole('option', { name: words }).first().click();
+}
+
+export const rowsOf = (page, table) => page.getByRole('table', { name: table }).locator('tbody tr');
+
+export const press = (scope, name) => scope.getByRole('button', { name, exact: true }).click();
