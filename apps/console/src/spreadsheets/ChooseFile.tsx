@@ -22,7 +22,9 @@ function DropArea({ onFile }: { onFile: (file: File) => void }) {
         title="Drop your spreadsheet here"
         action={<Button component="span">Choose a file</Button>}
       >
-        Excel (XLSX) or CSV, as you already have it. Up to {formatDecimal(MAX_IMPORT_ROWS)} rows and 25 MB.
+        Excel (XLSX) or CSV, as you already have it.
+        <br />
+        Up to {formatDecimal(MAX_IMPORT_ROWS)} rows and 25 MB.
       </EmptyState>
       <input
         type="file"
@@ -61,8 +63,8 @@ function ExpectedColumns({ kind }: { kind: ListKind }) {
             </div>
           ))}
         <Text fz={13} c="dimmed" mt={4}>
-          A row with a known {KINDS[kind].matchedBy} updates that record. A column that the file lacks is left as it is,
-          and nothing is removed.
+          A row with a known {KINDS[kind].matchedBy} updates that record. A field without a column stays as it is, and
+          nothing is removed.
         </Text>
         <Text fz={13} c="dimmed">
           {KINDS[kind].hint}
@@ -93,7 +95,7 @@ export function ChooseFile({ kind, importing: { opening, open, uploaded }, onKin
                     {KINDS[each].source}
                   </Text>
                 </div>
-                <Radio.Indicator ml="auto" />
+                <Radio.Indicator ml="auto" visibleFrom="xl" />
               </Group>
             </Radio.Card>
           ))}

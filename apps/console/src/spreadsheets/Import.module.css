@@ -124,6 +124,6 @@
   box-shadow: var(--cs-bar-shadow);
 }
 
-:root:has(.bar) {
+:root:has(.bar:not(:focus-within)) {
   scroll-padding-bottom: 88px;
 }

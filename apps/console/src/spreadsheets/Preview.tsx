@@ -11,7 +11,6 @@ import { Figures } from './Figures';
 import { rateJumps, type PreviewRow } from './preview-columns';
 import { PreviewTable } from './PreviewTable';
 import type { StepProps } from './useImport';
-import { KINDS } from './wording';
 import { Working } from './Working';
 
 /** What needs a look comes first. */
@@ -66,7 +65,7 @@ export function Preview({ kind, importing: { saving, save, uploaded, goTo, probl
         counts={{ ...result, rejected }}
         notes={{
           created: 'Will be added',
-          updated: `Matched by ${KINDS[kind].matchedBy}`,
+          updated: 'Will be changed',
           unchanged: 'Already up to date',
           rejected: 'Will be skipped',
         }}

@@ -10,7 +10,7 @@ import { Table } from '../ui/Table';
 import { RESULTS, type RowResult } from './Figures';
 import { previewColumns, type PreviewRow } from './preview-columns';
 
-const PAGE_SIZE = 50;
+const PAGE_SIZE = 25;
 
 interface Props {
   kind: ListKind;
@@ -63,7 +63,12 @@ export function PreviewTable({ kind, outline, rows }: Props) {
           </>
         )}
       </Group>
-      <Table label="Rows of the file" columns={previewColumns(kind, outline)} rows={page} rowKey={({ key }) => key} />
+      <Table
+        label="Rows of the file"
+        columns={previewColumns(kind, outline, page)}
+        rows={page}
+        rowKey={({ key }) => key}
+      />
     </Card>
   );
 }

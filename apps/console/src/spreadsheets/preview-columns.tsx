@@ -88,8 +88,9 @@ function noteOn(row: PreviewRow, kind: ListKind): ReactNode {
   return row.before?.active === true && <Text c="dimmed">{DEACTIVATED[kind]}</Text>;
 }
 
-export function previewColumns(kind: ListKind, outline: SheetOutline): Column<PreviewRow>[] {
+export function previewColumns(kind: ListKind, outline: SheetOutline, rows: PreviewRow[]): Column<PreviewRow>[] {
   const fields = recordFields(kind).filter(({ name, use }) => use === 'required' || outline.columns[name]);
+  const notes: Column<PreviewRow> = { header: 'Note', cell: (row) => noteOn(row, kind) };
   return [
     { header: 'Row', width: 64, nowrap: true, cell: ({ row }) => <Text c="dimmed">{row}</Text> },
     { header: 'Result', width: 124, cell: ({ outcome }) => <Badge {...RESULTS[outcome]} /> },
@@ -102,6 +103,6 @@ export function previewColumns(kind: ListKind, outline: SheetOutline): Column<Pr
         </Text>
       ),
     })),
-    { header: 'Note', cell: (row) => noteOn(row, kind) },
+    ...(rows.some((row) => Boolean(notes.cell(row))) ? [notes] : []),
   ];
 }

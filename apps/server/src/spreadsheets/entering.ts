@@ -28,6 +28,7 @@ const REGISTERS: Record<ListKind, OpenRegister<object, object>> = {
   'exchange-rates': rateRegister,
 };
 
+/** The field by which a row was matched to its record, and what to call it. */
 const MATCHED_BY: Record<ListKind, (values: RowValues) => [field: string, words: string]> = {
   users: () => ['email', 'e-mail address'],
   suppliers: ({ taxNumber }) => (taxNumber ? ['taxNumber', 'supplier'] : ['name', 'supplier']),

@@ -38,6 +38,11 @@ describe('delimited text', () => {
     expect(await cellsOf('BMW bolt, 1/2"\t5\t0,20\n')).toEqual([['BMW bolt, 1/2"', '5', '0,20']]);
   });
 
+  test('has at most 1,000 columns that hold anything', async () => {
+    expect(await open(`Name${','.repeat(2000)}`)).toHaveLength(1);
+    await expect(open(`Name${',x'.repeat(1000)}`)).rejects.toThrow('at most 1,000 columns');
+  });
+
   test('is refused when an open quotation mark would swallow the rows after it', async () => {
     await expect(open('Name,Note\nAsh,"fine\nElm,good\n')).rejects.toThrow('A quotation mark in row 2 is never closed');
   });

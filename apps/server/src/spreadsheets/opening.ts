@@ -9,6 +9,8 @@ import { Refused } from '../platform/http/refused';
 import { noSpreadsheet, unreadable } from './unreadable';
 import { workbookRows } from './workbook';
 
+const MOST_COLUMNS = 1000;
+
 // Empty rows and cells count here, since they cost as much time as others.
 const MOST_CELLS = 5_000_000;
 const LAST_ROW = 1_048_576;
@@ -71,7 +73,9 @@ export async function openSheet(bytes: Buffer, most: number): Promise<SheetRow[]
           'file_too_large',
           'A file can have at most 5,000,000 cells and 1,048,576 rows, empty ones included',
         );
-      if (row.cells.some((cell) => String(cell).trim()) && rows.push(row) === most) break;
+      const width = row.cells.findLastIndex((cell) => String(cell).trim()) + 1;
+      if (width > MOST_COLUMNS) throw unreadable('file_too_large', 'A file can have at most 1,000 columns');
+      if (width > 0 && rows.push(row) === most) break;
     }
   } catch (failure) {
     throw refusalOf(failure);
