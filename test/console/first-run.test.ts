@@ -3,7 +3,7 @@ import { freePort } from '../../dev/free-port';
 import { test as base } from '../support/browser';
 import { openCommandFolder } from '../support/command';
 import { FOUNDING } from '../support/company';
-import { choose, expectAccessibleInBothModes, press, rowsOf } from '../support/console';
+import { expectAccessibleInBothModes, press, rowsOf } from '../support/console';
 import { eventually } from '../support/mailbox';
 import { signIn } from '../support/signing-in';
 
@@ -17,6 +17,7 @@ const SUPPLIERS = 'Supplier name,Tax number\nBirch Supplies,DE111\n"Ash, Elm & C
 const COST_CENTRES = 'Code\tName\tBudget\n0410\tWorkshop\t20000\n';
 
 const test = base.extend({
+  timezoneId: FOUNDING.timeZone,
   command: async ({ browserName: _ }, run) => {
     const command = await openCommandFolder();
     await run(command);
@@ -32,8 +33,10 @@ async function openPrintedLink(page, server) {
 
 async function nameCompany(page) {
   await page.getByLabel('Company name').fill(FOUNDING.company);
-  await choose(page, 'Currency', 'EUR · Euro');
-  await choose(page, 'Time zone', FOUNDING.timeZone);
+  for (const key of ['Tab', ...'eur', 'Tab', 'Tab']) await page.keyboard.press(key);
+  await expect(page.getByLabel('Your name')).toBeFocused();
+  await expect(page.getByRole('combobox', { name: 'Currency' })).toHaveValue('EUR · Euro');
+  await expect(page.getByRole('combobox', { name: 'Time zone' })).toHaveValue(FOUNDING.timeZone);
   await page.getByLabel('Your name').fill(FOUNDING.adminName);
   await page.getByLabel('Your e-mail address').fill(FOUNDING.adminEmail);
   await page.getByRole('button', { name: 'Create the company' }).click();

@@ -1,4 +1,4 @@
-import { CURRENCIES, readTypedNumber } from '@countersign/core';
+import { CURRENCIES, fold, readTypedNumber } from '@countersign/core';
 import { Autocomplete, Select, Textarea, TextInput, type ComboboxItem } from '@mantine/core';
 import { mdiChevronDown } from '@mdi/js';
 import { useState, type ReactNode } from 'react';
@@ -91,6 +91,12 @@ export function NumberField<Values extends FieldValues, Input>({
   );
 }
 
+/** So that "eur" offers the euro ahead of the WIR Euro. */
+function bestFirst(options: ComboboxItem[], search: string): ComboboxItem[] {
+  const placeIn = ({ label }: ComboboxItem) => fold(label).indexOf(fold(search.trim()));
+  return options.filter((option) => placeIn(option) >= 0).sort((one, other) => placeIn(one) - placeIn(other));
+}
+
 interface Choices {
   options: readonly { value: string | number; label: string }[];
   searchable?: boolean;
@@ -102,13 +108,21 @@ export function SelectField<Values extends FieldValues, Input>({
   ...props
 }: FieldProps<Values, Input> & Choices) {
   const field = useField(props);
+  // Leaving takes the best match for what was typed, but merely passing through changes nothing.
+  const [typing, setTyping] = useState(false);
+  const data = options.map(({ value, label }) => ({ value: String(value), label }));
   return (
     <Select
       {...field}
       {...chevron}
-      data={options.map(({ value, label }): ComboboxItem => ({ value: String(value), label }))}
+      data={data}
       searchable={searchable}
-      selectFirstOptionOnChange={searchable}
+      filter={({ search }) => bestFirst(data, search)}
+      openOnFocus={false}
+      selectFirstOptionOnChange={typing}
+      autoSelectOnBlur={typing}
+      onInput={() => setTyping(true)}
+      onDropdownClose={() => setTyping(false)}
       allowDeselect={false}
       nothingFoundMessage="Nothing matches"
       onFocus={({ target }) => searchable && target.select()}

@@ -32,6 +32,7 @@ export async function listAudit(db: Database, query: AuditQuery): Promise<Page<A
       .limit(size)
       .execute();
     for (const { position, text } of rows) {
+      if (query.subjectId && !text.includes(query.subjectId)) continue;
       const entry = JSON.parse(text) as AuditEntry;
       if (matches(entry)) found.push({ position, entry });
     }

@@ -65,6 +65,7 @@ export function smtpMailer({ url, from }: SmtpSettings, report: MailFailureRepor
           ...RETRIES,
           signal: closing.signal,
           shouldRetry(failure) {
+            if (closing.signal.aborted) return false;
             report(failure.message);
             hear?.(failure.message);
             return !isPermanent(failure);
@@ -86,6 +87,7 @@ export function smtpMailer({ url, from }: SmtpSettings, report: MailFailureRepor
     watch: (listener) => (hear = listener),
     async close() {
       await Promise.race([Promise.all(waiting), sleep(CLOSING_GRACE_MS, undefined, { signal: closing.signal })]);
+      if (waiting.size > 0) report(`The server stopped with ${waiting.size} still waiting`);
       closing.abort();
       codes.close();
       others.close();
