@@ -59,14 +59,13 @@ async function withOtherOfficers(db: Database, before: CompanyFacts, after: Comp
   const takers = (task: Task, facts: CompanyFacts) => facts.officers.filter((officer) => canDo(officer, task, facts));
   return rows.filter(({ requesterId, origin, ...row }) => {
     const task = toTask(row);
-    const former = takers(task, before);
-    if (task.action !== 'pre_approve') return changesHands(former, takers(task, after));
+    const [former, current] = [takers(task, before), takers(task, after)];
+    if (changesHands(former, current)) return true;
+    if (task.action !== 'pre_approve') return false;
 
     // Any new pre-approver matters, not only a change of hands: being sent a request lets them see it.
     const department = preApprovingDepartment({ requesterId, department: origin }, after.officers);
-    return (
-      department !== task.department || takers(task, after).some(({ id }) => former.every((person) => person.id !== id))
-    );
+    return department !== task.department || current.some(({ id }) => former.every((person) => person.id !== id));
   });
 }
 

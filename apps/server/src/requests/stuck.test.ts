@@ -4,7 +4,7 @@ import { APPROVE, RETURN, startStory, told, waitingFor } from '../../../../test/
 const ALARM = 'Nobody can act on a request';
 const whyStuck = async (person, { id }) => (await person.requests.get(id)).waitingFor.stuck;
 
-test('the only pre-approver’s own request says that it is stuck, and waits until there is another', async () => {
+test('the only pre-approver’s own request is stuck, and never skipped, for as long as there is no other', async () => {
   const { admin, head, mail, hire, draft, passDays } = await startStory();
   const request = await head.requests.submit(draft());
   expect(request.waitingFor).toMatchObject({ people: [], stuck: 'Nobody but the requester has the role Pre-approver' });
@@ -17,6 +17,9 @@ test('the only pre-approver’s own request says that it is stuck, and waits unt
   expect(await whyStuck(head, request)).toBeNull();
   expect(await told(sales, request)).toEqual(['Pre-approval needed']);
   expect(await told(admin, request)).toEqual([ALARM]);
+
+  await admin.users.update(sales.id, { active: false });
+  expect(await told(admin, request)).toEqual([ALARM, ALARM]);
 });
 
 test('an amount that nobody may approve names the limit or the missing rate', async () => {
