@@ -52,6 +52,7 @@ test('a refusal arrives with the server’s own words and fields', async () => {
 test.each([
   ['a proxy’s error page', answering(502, 'text/html', '<h1>Bad gateway</h1>')],
   ['a proxy’s own 401, which must not sign anyone out,', answering(401, 'application/json', '{"error":"denied"}')],
+  ['a guest network’s welcome page', answering(200, 'text/html', '<h1>Welcome</h1>')],
   ['a dropped connection', (call) => call.destroy()],
 ])('%s means that the server was not reached', async (_, answer) => {
   await expect((await connectTo(answer)).api.me()).rejects.toMatchObject(UNREACHABLE);

@@ -1,5 +1,5 @@
 import { SAME_SITE_HEADER } from '@countersign/core';
-import { create, isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
+import { AxiosError, create, isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
 import { ApiError } from './api-error';
 
 export const TIMEOUT_MS = 15_000;
@@ -40,14 +40,16 @@ export function createTransport({ serverUrl, token, onOutcome }: Connection) {
   ): Promise<Reply> {
     const { url, headers } = endpoint(path);
     try {
-      const { data } = await http.request<Reply>({
+      const reply = await http.request<Reply>({
         ...config,
         method,
         url,
         headers: { ...headers, 'idempotency-key': key },
       });
+      // A hotel's or guest network's own page answers in the server's place.
+      if (String(reply.headers['content-type']).startsWith('text/html')) throw new AxiosError('Not the server');
       onOutcome?.();
-      return data;
+      return reply.data;
     } catch (failure) {
       if (isCancel(failure)) throw failure;
       const error = toApiError(failure);

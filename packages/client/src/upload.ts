@@ -15,6 +15,7 @@ export async function whileProgressing<Result>(
   const stop = new AbortController();
   const abort = () => stop.abort();
   let watchdog = setTimeout(abort, TIMEOUT_MS);
+  if (signal?.aborted) abort();
   signal?.addEventListener('abort', abort);
   try {
     return await transfer({

@@ -31,10 +31,11 @@ export async function listFiles(db: Database, caller: Caller, query: FileQuery):
     .limit(limit);
   const requests = query.requestId
     ? [(await loadVisible(db, caller, query.requestId)).seq]
-    : newestMatches(db, caller, {
+    : await newestMatches(db, caller, {
         limit,
+        q: query.q,
         before: afterSeq + 1,
-        where: sql`"hasFiles" = 1 and exists (select 1 from files where files."requestSeq" = requests.seq and ${isWanted})`,
+        withFile: isWanted,
       });
   const rows = [
     ...(query.requestId

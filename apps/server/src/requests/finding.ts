@@ -3,13 +3,14 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../platform/database/database';
 import { contains } from '../platform/database/dialect';
 import type { Caller } from '../sign-in/caller';
+import { searchCandidates } from './search-index';
 import { canBeDoneBy, queuesOf } from './waiting';
 
 export interface Search extends Omit<RequestQuery, 'cursor'> {
   /** Only requests older than this `seq`. */
   before?: number;
-  /** A further condition on `requests`. */
-  where?: RawBuilder<boolean>;
+  /** Only requests with a file that meets this condition, which then stands in for matching `q`. */
+  withFile?: RawBuilder<boolean>;
 }
 
 /** One index that can be walked newest first, over rows that include `requests`. */
@@ -17,9 +18,13 @@ interface Path {
   from: RawBuilder<unknown>;
   seq: string;
   where: RawBuilder<unknown>;
+  /** The columns to filter by, where the index has its own. */
+  stage?: string;
+  status?: string;
 }
 
-const SHORTEST_INDEXED_TERM = 3;
+/** Reading this many requests is quicker than asking the search index. */
+const FEW = 500;
 
 const byColumn = (column: string, value: string): Path => ({
   from: sql`requests`,
@@ -34,8 +39,19 @@ function visiblePaths({ personId, preApprovesFor, reaches }: Scope): Path[] {
     from: sql`routings cross join requests`,
     seq: 'requestSeq',
     where: sql`seq = "requestSeq" and "userId" = ${personId} and "fromElsewhere" = 1`,
+    stage: 'routings.stage',
+    status: 'routings.status',
   };
   return [...paths, byColumn('departmentKey', preApprovesFor), routed];
+}
+
+function waitingPaths(caller: Caller): Path[] {
+  return queuesOf(caller).map((queue) => ({
+    from: sql`tasks cross join requests`,
+    seq: 'requestSeq',
+    where: sql`seq = "requestSeq" and queue = ${queue} and ${canBeDoneBy(caller)}`,
+    stage: 'tasks.stage',
+  }));
 }
 
 /** Core's `isInScope` as a condition on `requests`. It uses no index, so it suits rows that were found some other way. */
@@ -50,47 +66,52 @@ export function isVisible({ personId, preApprovesFor, reaches }: Scope): RawBuil
   return sql`(${sql.join(ways, sql` or `)})`;
 }
 
-function pathsFor(db: Database, caller: Caller, { waiting, mine }: Search, term: string): Path[] {
-  const scope = scopeOf(caller.person);
-  if (waiting) {
-    const doable = canBeDoneBy(caller);
-    return queuesOf(caller).map((queue) => ({
-      from: sql`tasks cross join requests`,
-      seq: 'requestSeq',
-      where: sql`seq = "requestSeq" and queue = ${queue} and ${doable}`,
-    }));
-  }
-  const paths = visiblePaths(mine ? { ...scope, preApprovesFor: null, reaches: [] } : scope);
-  // One person's own requests are fewer than the matches of a common word.
-  if (paths.length === 1 || Array.from(term).length < SHORTEST_INDEXED_TERM) return paths;
-  return [
-    {
-      from: sql`${db.dialect.matching('requests', term)} as matches cross join requests`,
-      seq: 'matches.seq',
-      where: sql`requests.seq = matches.seq and ${isVisible(scope)}`,
-    },
-  ];
+/** Each path is walked on its own and stops at the limit, so the cost does not grow with the company. */
+function walk(
+  paths: Path[],
+  { status, stage, before, limit }: Search,
+  conditions: RawBuilder<unknown>[],
+): RawBuilder<number> {
+  const walks = paths.map((path) => {
+    const seq = sql.ref(path.seq);
+    const filters = [
+      before !== undefined && sql`${seq} < ${before}`,
+      status && sql`${sql.ref(path.status ?? 'requests.status')} = ${status}`,
+      stage && sql`${sql.ref(path.stage ?? 'requests.stage')} = ${stage}`,
+    ].filter(Boolean);
+    const where = sql.join([path.where, ...filters, ...conditions], sql` and `);
+    return sql`select seq from (select ${seq} as seq from ${path.from} where ${where} order by ${seq} desc limit ${limit}) as walk`;
+  });
+  return sql.join<RawBuilder<unknown>>(walks, sql` union all `).$castTo<number>();
 }
 
-/**
- * A list of `seq` that includes the newest `limit` requests which the caller sees and the search matches.
- * Each way of seeing them is walked on its own and stops at the limit, so the cost does not grow with the company.
- */
-export function newestMatches(db: Database, caller: Caller, search: Search): RawBuilder<number> {
-  const { status, stage, waiting, mine, before = Number.MAX_SAFE_INTEGER, where, limit } = search;
-  const term = fold(search.q ?? '');
-  const filters = [
-    status && sql`status = ${status}`,
-    stage && sql`${sql.ref(waiting ? 'tasks.stage' : 'requests.stage')} = ${stage}`,
-    mine && sql`"requesterId" = ${caller.person.id}`,
-    term && contains('requests.search', term),
-    where,
-  ].filter(Boolean);
+async function holdFew(
+  db: Database,
+  paths: Path[],
+  search: Search,
+  conditions: RawBuilder<unknown>[],
+): Promise<boolean> {
+  const beyond = sql`${walk(paths, { ...search, limit: FEW + 1 }, conditions)} limit 1 offset ${FEW}`;
+  return (await beyond.execute(db.query)).rows.length === 0;
+}
 
-  const walks = pathsFor(db, caller, search, term).map((path) => {
-    const seq = sql.ref(path.seq);
-    const conditions = sql.join([path.where, sql`${seq} < ${before}`, ...filters], sql` and `);
-    return sql`select seq from (select ${seq} as seq from ${path.from} where ${conditions} order by ${seq} desc limit ${limit}) as walk`;
-  });
-  return sql`(${sql.join(walks, sql` union all `)})`;
+/** A list of `seq` that includes the newest `limit` requests which the caller sees and the search matches. */
+export async function newestMatches(db: Database, caller: Caller, search: Search): Promise<RawBuilder<number>> {
+  const { waiting, mine, withFile } = search;
+  const scope = { ...scopeOf(caller.person), ...(mine && { preApprovesFor: null, reaches: [] }) };
+  const paths = waiting ? waitingPaths(caller) : visiblePaths(scope);
+  const conditions = [...(mine && waiting ? [isVisible(scope)] : []), ...(withFile ? [sql`"hasFiles" = 1`] : [])];
+
+  const term = fold(search.q ?? '');
+  const indexed = term &&
+    !waiting &&
+    !(await holdFew(db, paths, search, conditions)) && {
+      from: sql`${searchCandidates(db, withFile ? 'files' : 'request', term, scope)} as candidates cross join requests`,
+      seq: 'candidates.seq',
+      where: sql`requests.seq = candidates.seq and ${isVisible(scope)}`,
+    };
+  if (withFile)
+    conditions.push(sql`exists (select 1 from files where files."requestSeq" = requests.seq and ${withFile})`);
+  else if (term) conditions.push(contains('requests.search', term));
+  return sql`(${walk(indexed ? [indexed] : paths, search, conditions)})`;
 }

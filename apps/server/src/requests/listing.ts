@@ -12,7 +12,7 @@ export async function listRequests(db: Database, caller: Caller, query: RequestQ
     .select(['seq', 'requests.id', 'number', 'title', 'requesterId', 'users.name as requesterName', 'costCentre'])
     .select(['requests.currency', 'estimatedTotal', 'total', 'totalCurrency', 'selectedOfferId', 'neededBy'])
     .select(['stage', 'status', 'requests.version', 'createdAt', 'updatedAt'])
-    .where('seq', 'in', newestMatches(db, caller, { ...query, limit, before: readCursor(query, sequence) }))
+    .where('seq', 'in', await newestMatches(db, caller, { ...query, limit, before: readCursor(query, sequence) }))
     .orderBy('seq', 'desc')
     .limit(limit)
     .execute();

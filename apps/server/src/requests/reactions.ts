@@ -6,6 +6,7 @@ import type { Services } from '../services';
 import { scoreSupplier } from '../suppliers/scoring';
 import { recordRouting } from './routings';
 import type { Reaction, Saved } from './saved';
+import { indexForSearch } from './search-index';
 import { storeTasks } from './task-store';
 import { appendToTimeline, recordDecision } from './timeline';
 
@@ -15,6 +16,7 @@ const REACTIONS: Reaction[] = [
   recordDecision,
   storeTasks,
   recordRouting,
+  indexForSearch,
   scoreSupplier,
   notify,
   recordStageStay,

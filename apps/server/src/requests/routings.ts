@@ -4,17 +4,22 @@ import { bit } from '../platform/database/tables';
 import type { Reaction } from './saved';
 
 /** Pre-approvers keep sight of every request that has ever waited for them. */
-export const recordRouting: Reaction = async ({ db }, { seq, event, after }) => {
-  if (event?.kind === 'resubmitted') {
-    // It may come from another department now.
-    await db.query.updateTable('routings').set({ fromElsewhere: 1 }).where('requestSeq', '=', seq).execute();
+export const recordRouting: Reaction = async ({ db }, { seq, event, after, purchase: { stage, status } }) => {
+  if (event?.kind !== 'submitted') {
+    // Once it is submitted again, it may come from another department.
+    const fromElsewhere = event?.kind === 'resubmitted' ? 1 : undefined;
+    await db.query
+      .updateTable('routings')
+      .set({ stage, status, fromElsewhere })
+      .where('requestSeq', '=', seq)
+      .execute();
   }
   const { task, people = [] } = after.find((assignment) => assignment.task.action === 'pre_approve') ?? {};
   if (people.length === 0) return;
   const fromElsewhere = bit(task?.department === null);
   await db.query
     .insertInto('routings')
-    .values(people.map(({ id }) => ({ requestSeq: seq, userId: id, fromElsewhere })))
+    .values(people.map(({ id }) => ({ requestSeq: seq, userId: id, fromElsewhere, stage, status })))
     .onConflict((conflict) => conflict.columns(['requestSeq', 'userId']).doUpdateSet({ fromElsewhere }))
     .execute();
 };

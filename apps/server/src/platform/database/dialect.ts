@@ -1,5 +1,13 @@
 import { sql, type CreateTableBuilder, type Dialect as KyselyDialect, type RawBuilder } from 'kysely';
 
+/** An inverted index, from whole numbers to the `seq` of the rows that were filed under them. */
+interface TokenIndex {
+  create: (table: string) => string[];
+  put: (table: string, seq: number, tokens: number[]) => RawBuilder<unknown>;
+  /** The `seq` filed under `all` of one list and, unless it is empty, under `any` of another. */
+  find: (table: string, tokens: { all: number[]; any: number[] }) => RawBuilder<{ seq: number }>;
+}
+
 /** Everything in which SQLite and PostgreSQL differ. Queries and migrations are written once against this. */
 export interface Dialect {
   kysely: KyselyDialect;
@@ -10,10 +18,7 @@ export interface Dialect {
   /** Stores rows in the order of their primary key, where the database can. */
   clustered: (table: CreateTableBuilder<string, string>) => CreateTableBuilder<string, string>;
   appendOnly: (table: string) => string[];
-  /** Indexes a table's `search` column for `matching`. */
-  searchIndex: (table: string) => string[];
-  /** The `seq` of the rows whose `search` holds a term of at least three characters. */
-  matching: (table: string, term: string) => RawBuilder<{ seq: number }>;
+  tokenIndex: TokenIndex;
   /** Holds a named lock until the transaction ends. Left out where writers already take turns. */
   lock?: (name: string, mode: 'exclusive' | 'shared') => RawBuilder<unknown>;
   /** Messages to every process on this database, this one included. */

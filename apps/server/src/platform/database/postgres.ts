@@ -1,7 +1,7 @@
 import { PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import type { Log } from '../log';
-import { contains, type Dialect } from './dialect';
+import type { Dialect } from './dialect';
 
 const CHANNEL = 'countersign';
 const RECONNECT_MS = 1000;
@@ -63,11 +63,16 @@ export function postgresDialect(connectionString: string, log: Log): Dialect {
       `create trigger "${table}_append_only" before update or delete or truncate on "${table}"
         for each statement execute function refuse_change()`,
     ],
-    searchIndex: (table) => [
-      'create extension if not exists pg_trgm',
-      `create index "${table}_search" on "${table}" using gin (search gin_trgm_ops)`,
-    ],
-    matching: (table, term) => sql`(select seq from ${sql.table(table)} where ${contains('search', term)})`,
+    tokenIndex: {
+      create: (table) => [
+        `create table "${table}" (seq bigint primary key, tokens integer[] not null)`,
+        `create index "${table}_tokens" on "${table}" using gin (tokens) with (gin_pending_list_limit = 128)`,
+      ],
+      put: (table, seq, tokens) =>
+        sql`insert into ${sql.table(table)} values (${seq}, ${tokens}) on conflict (seq) do update set tokens = excluded.tokens`,
+      find: (table, { all, any }) =>
+        sql`(select seq from ${sql.table(table)} where tokens @> ${all} and ${any.length > 0 ? sql`tokens && ${any}` : sql`true`})`,
+    },
     lock: (name, mode) =>
       mode === 'shared'
         ? sql`select pg_advisory_xact_lock_shared(hashtextextended(${name}, 0))`

@@ -72,17 +72,19 @@ export function sqliteDialect(path: string): Dialect {
         (change) => `create trigger "${table}_no_${change}" before ${change} on "${table}"
           begin select raise(abort, '${table} is append-only'); end`,
       ),
-    searchIndex: (table) => [
-      `create virtual table "${table}Search" using fts5(
-        search, content='${table}', content_rowid='seq', tokenize='trigram case_sensitive 1', columnsize=0)`,
-      `create trigger "${table}_search_insert" after insert on "${table}" begin
-        insert into "${table}Search"(rowid, search) values (new.seq, new.search); end`,
-      `create trigger "${table}_search_update" after update of search on "${table}" begin
-        insert into "${table}Search"("${table}Search", rowid, search) values ('delete', old.seq, old.search);
-        insert into "${table}Search"(rowid, search) values (new.seq, new.search); end`,
-    ],
-    matching: (table, term) =>
-      sql`(select rowid as seq from ${sql.table(`${table}Search`)} where search match ${`"${term.replaceAll('"', '""')}"`})`,
+    tokenIndex: {
+      create: (table) => [
+        `create virtual table "${table}" using fts5(tokens, content='', contentless_delete=1, detail=none, tokenize=ascii)`,
+        // Small pages let a search skip through the list of a common token.
+        `insert into "${table}" ("${table}", rank) values ('pgsz', 256)`,
+      ],
+      put: (table, seq, tokens) =>
+        sql`insert or replace into ${sql.table(table)} (rowid, tokens) values (cast(${seq} as integer), ${tokens.join(' ')})`,
+      find(table, { all, any }) {
+        const query = [...all, ...(any.length > 0 ? [`(${any.join(' OR ')})`] : [])].join(' AND ');
+        return sql`(select rowid as seq from ${sql.table(table)}(${query}))`;
+      },
+    },
     channel: {
       send: (message) => messages.emit('message', message),
       listen: (hear) => messages.on('message', hear),

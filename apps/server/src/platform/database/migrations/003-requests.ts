@@ -5,7 +5,7 @@ const item = { ...ofRequest, id: 'text' } as const;
 const entry = { ...item, recordedBy: 'text -> users.id', recordedAt: 'number', voidedAt: 'number?' } as const;
 const key = ['requestSeq', 'position'];
 
-export const requests: SchemaStep = async ({ createTable, makeAppendOnly, makeSearchable }) => {
+export const requests: SchemaStep = async ({ createTable, makeAppendOnly, createTokenIndex }) => {
   await createTable('requestCounters', { columns: { year: 'number', last: 'number' }, key: ['year'] });
   await createTable('requests', {
     columns: {
@@ -52,7 +52,7 @@ export const requests: SchemaStep = async ({ createTable, makeAppendOnly, makeSe
       'reach, hasFiles, seq where "hasFiles" = 1',
     ],
   });
-  await makeSearchable('requests');
+  await createTokenIndex('requestSearch');
 
   await createTable('requestLines', {
     columns: { ...item, description: 'text', quantity: 'text', unit: 'text', estUnitPrice: 'text' },

@@ -23,9 +23,17 @@ export const work: SchemaStep = async ({ createTable }) => {
     indexes: ['queue, requestSeq, stage, role, excludedId, opensOn, closesAfter, currency, amount, since'],
   });
   await createTable('routings', {
-    columns: { requestSeq: 'number -> requests.seq', userId: 'text -> users.id', fromElsewhere: 'bit' },
+    columns: {
+      requestSeq: 'number -> requests.seq',
+      userId: 'text -> users.id',
+      fromElsewhere: 'bit',
+      stage: 'text',
+      status: 'text',
+    },
     key: ['requestSeq', 'userId'],
-    indexes: ['userId, requestSeq where "fromElsewhere" = 1'],
+    indexes: ['userId, requestSeq', 'userId, status, requestSeq', 'userId, stage, requestSeq, status'].map(
+      (columns) => `${columns} where "fromElsewhere" = 1`,
+    ),
   });
   await createTable('idempotencyKeys', {
     columns: { userId: 'text -> users.id', key: 'text', operation: 'text', requestId: 'text', createdAt: 'number' },

@@ -57,6 +57,6 @@ export function schemaTools<Schema>(db: Kysely<Schema>, dialect: Dialect) {
   return {
     createTable,
     makeAppendOnly: (table: string) => run(dialect.appendOnly(table)),
-    makeSearchable: (table: string) => run(dialect.searchIndex(table)),
+    createTokenIndex: (table: string) => run(dialect.tokenIndex.create(table)),
   };
 }

@@ -4,6 +4,8 @@ import type {
   NotificationKind,
   NotificationTopic,
   Role,
+  Stage,
+  Status,
   TaskAction,
   WorkingStage,
 } from '@countersign/core';
@@ -32,6 +34,9 @@ export interface WorkTables {
     userId: string;
     /** The person's own department may not show it, so their list has to look here. */
     fromElsewhere: Bit;
+    /** The request's, repeated so that a filtered list has an index. */
+    stage: Stage;
+    status: Status;
   };
   idempotencyKeys: { userId: string; key: string; operation: string; requestId: string; createdAt: Instant };
 
