@@ -5,12 +5,12 @@ export const ADDRESS = 'Am Messfeld 12\n07745 Jena\nGermany';
 export const RATES = { USD: '1.087', GBP: '0.8547', CHF: '0.941' };
 
 export const COST_CENTRES = [
-  { code: 'CC-110', name: 'Operations', department: 'Operations', budget: '320000' },
-  { code: 'CC-120', name: 'Facilities', department: 'IT', budget: '80000' },
-  { code: 'CC-210', name: 'Product design', department: 'Product design', budget: '180000' },
-  { code: 'CC-220', name: 'Test lab', department: 'Test lab', budget: '210000' },
-  { code: 'CC-310', name: 'Marketing', department: 'Marketing', budget: '150000' },
-  { code: 'CC-410', name: 'Support', department: 'Support', budget: '60000' },
+  { code: 'CC-110', name: 'Operations', department: 'Operations', budget: '120000' },
+  { code: 'CC-120', name: 'Facilities', department: 'IT', budget: '55000' },
+  { code: 'CC-210', name: 'Product design', department: 'Product design', budget: '140000' },
+  { code: 'CC-220', name: 'Test lab', department: 'Test lab', budget: '240000' },
+  { code: 'CC-310', name: 'Marketing', department: 'Marketing', budget: '125000' },
+  { code: 'CC-410', name: 'Support', department: 'Support', budget: '65000' },
 ] as const;
 export type CostCentreCode = (typeof COST_CENTRES)[number]['code'];
 

@@ -1,4 +1,5 @@
-import { DAY, dayIn, type Role } from '@countersign/core';
+import type { Api } from '@countersign/client';
+import { DAY, dayIn, type Instant, type Role } from '@countersign/core';
 import { buildApp } from '../../apps/server/src/app';
 import { foundCompany } from '../../apps/server/src/company/founding';
 import { markWelcomed } from '../../apps/server/src/people/welcome';
@@ -9,6 +10,15 @@ import { ADDRESS, COMPANY, COST_CENTRES, RATES, SUPPLIERS } from './company';
 import { ADMINISTRATOR, PEOPLE } from './people';
 import type { World } from './story';
 import { playYear } from './year';
+
+/** The financial year began nine or more months ago, so that budgets and reports have something to show on any day. */
+async function setBudgets({ company, costCentres }: Api, now: Instant): Promise<void> {
+  const nextQuarter = (Math.floor(new Date(now + DAY).getUTCMonth() / 3) + 1) % 4;
+  await company.update({ financialYearStartMonth: nextQuarter * 3 + 1 });
+  for (const { id, code } of (await costCentres.list()).items) {
+    await costCentres.update(id, { budget: COST_CENTRES.find((costCentre) => costCentre.code === code)?.budget });
+  }
+}
 
 /** Fills an empty installation through its own routes, with the clock set back a year, and then closes it. */
 export async function createSampleCompany(installation: Services): Promise<void> {
@@ -59,13 +69,9 @@ export async function createSampleCompany(installation: Services): Promise<void>
   };
   await playYear(world, people, clock, end);
 
-  // A new financial year has begun since, and rates have aged.
   clock.now = end;
   await enterRates();
-  const { costCentres } = await as(founder.id);
-  for (const { id, code } of (await costCentres.list()).items) {
-    await costCentres.update(id, { budget: COST_CENTRES.find((costCentre) => costCentre.code === code)?.budget });
-  }
+  await setBudgets(await as(founder.id), end);
   await db.write(async () => {
     await db.query
       .updateTable('notifications')
