@@ -22,8 +22,9 @@ function isDated({ company, query: { dated = 'submitted', ...query } }: Asked<Re
   const period = openPeriod(query);
   if (dated === 'submitted' || dated === 'approved') return within(`${dated}On`, period);
   if (dated === 'late') return wasOverdueIn(period, company.today);
-  return sql`exists (select 1 from "stageStays" as stays
-    where stays."requestSeq" = requests.seq and stays.stage = ${dated} and ${within('leftOn', period)})`;
+  // Not `exists`: SQLite would walk the stage's whole index once for each request.
+  return sql`requests.seq in (select "requestSeq" from "stageStays" as stays
+    where stays.stage = ${dated} and ${within('leftOn', period)})`;
 }
 
 function awaitsRateOf(currency: string, { rates }: Standing): RawBuilder<boolean> {

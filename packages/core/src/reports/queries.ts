@@ -16,7 +16,7 @@ export type YearQuery = z.infer<typeof YearQuery>;
 
 export const PeriodQuery = z
   .object({ from: day, to: day })
-  .refine(({ from, to }) => !from || !to || from <= to, { path: ['to'], message: 'The period ends before it starts' });
+  .refine(({ from, to }) => !from || !to || from <= to, { path: ['to'], error: 'The period ends before it starts' });
 export type PeriodQuery = z.infer<typeof PeriodQuery>;
 
 export const SPEND_GROUPINGS = ['month', 'costCentre', 'department', 'supplier'] as const;
