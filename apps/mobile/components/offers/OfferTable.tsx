@@ -13,6 +13,9 @@ import { useTheme } from '@/context/theme';
 import { showAmount, showShortDay, toTyped } from '@/i18n/format';
 import { showConverted } from './offer-words';
 
+/** In font sizes, with a little to spare. */
+const DIGIT_WIDTH = 0.7;
+
 interface OfferTableProps {
   request: RequestDetail;
   pickedId?: string | null;
@@ -82,11 +85,9 @@ export function OfferTable({ request, pickedId, onPick }: OfferTableProps) {
     11,
     ...offers.map((offer) => (showConverted(offer, currency) ?? showAmount(offer)).length - 1),
   );
-  // A fourth column peeps in, to show that there is more.
-  const width = Math.max(
-    room / Math.min(offers.length, 3.25),
-    longestAmount * fonts.body.fontSize * (offers.length > 3 ? 0.66 : 0.7),
-  );
+  // Past three, a column is cut by the edge, to show that there is more.
+  const columnsInSight = offers.length > 3 ? 2.6 : offers.length;
+  const width = Math.max(room / columnsInSight, longestAmount * fonts.body.fontSize * DIGIT_WIDTH);
   const pickedAt = offers.findIndex(({ id }) => id === pickedId);
 
   function cellStyle({ id, cheapest }: OfferView): ViewStyle {
