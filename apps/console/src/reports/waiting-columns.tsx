@@ -32,7 +32,7 @@ function WhoHasIt({ waitingFor: { people, roles, stuck } }: Pick<WaitingRequest,
       <div>
         <TwoLines
           main={roles.map((role) => ROLE_NAMES[role]).join(', ')}
-          below={`${first.name} and ${people.length - 1} more`}
+          below={`${first.name} +${people.length - 1}`}
         />
       </div>
     </Group>
@@ -78,7 +78,7 @@ export const WAITING_COLUMNS: Column<WaitingRequest>[] = [
     header: 'Remind',
     heading: null,
     align: 'right',
-    width: 160,
+    width: 140,
     cell: (request) => <RemindButton request={request} />,
   },
 ];

@@ -19,7 +19,7 @@ export function Columns({ label, columns }: { label: string; columns: Mark[] }) 
                   ))}
                 </div>
               </div>
-              <Text size="xs" c="dimmed" px={6} pt={8} pb={2}>
+              <Text size="xs" c="dimmed" px={2} pt={8} pb={2}>
                 {column.label}
               </Text>
             </Link>

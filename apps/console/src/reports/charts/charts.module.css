@@ -97,7 +97,7 @@
 
 .columns {
   display: grid;
-  grid-auto-columns: minmax(60px, 1fr);
+  grid-auto-columns: minmax(64px, 1fr);
   grid-auto-flow: column;
 
   & li {

@@ -57,7 +57,7 @@ export default function Overview() {
       </Loaded>
       <NeedsAttention />
       <Grid>
-        <Grid.Col span={{ base: 12, lg: 7 }} display="grid">
+        <Grid.Col span={{ base: 12, lg: 6, xl: 7 }} display="grid">
           <Card title="Spend by cost centre" aside={budgetLegend}>
             <Loaded query={budgets} skeleton={chartSkeleton}>
               {(report) => <BudgetChart report={report} most={COST_CENTRES_SHOWN} />}
@@ -69,7 +69,7 @@ export default function Overview() {
             )}
           </Card>
         </Grid.Col>
-        <Grid.Col span={{ base: 12, lg: 5 }} display="grid">
+        <Grid.Col span={{ base: 12, lg: 6, xl: 5 }} display="grid">
           <StageTimesCard query={stageTimes} />
         </Grid.Col>
       </Grid>

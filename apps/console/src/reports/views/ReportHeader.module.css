@@ -10,7 +10,8 @@
 
   & a {
     flex: auto;
-    padding: 8px 12px;
+    max-width: 220px;
+    padding: 8px;
     border-radius: 18px;
     color: var(--cs-muted);
     font-size: 13px;
