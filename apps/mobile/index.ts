@@ -1,12 +1,16 @@
 import './environment/no-eval';
 import './global.css';
-import { createApi } from '@countersign/client';
+import { createApi, createEventChannel } from '@countersign/client';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from './app/App';
+import { checkInBackground } from './context/background';
 import { createConnection } from './context/connection';
+import { backgroundCheck } from './device/background-check';
+import { installToken } from './device/install-token';
 
 const connection = createConnection();
-const api = createApi(connection);
+const services = { connection, api: createApi(connection), push: createEventChannel(connection, installToken) };
 
-registerRootComponent(() => createElement(App, { api, connection }));
+backgroundCheck.define(() => checkInBackground(services));
+registerRootComponent(() => createElement(App, services));

@@ -13,9 +13,10 @@ import { ServicesContext, type Services } from '@/context/services';
 import { ThemeProvider } from '@/context/theme';
 import { proposedServer } from '@/environment/server-address';
 import '@/i18n';
+import { useAlerts, useDeviceRegistration } from '@/queries/alerts';
 import { createQueryClient, openCache } from '@/queries/cache';
 import { useCostCentres } from '@/queries/company';
-import { useNotifications } from '@/queries/notifications';
+import { useLiveUpdates } from '@/queries/live-updates';
 import { useFreshUser } from '@/queries/people';
 import { useFetchAhead } from '@/queries/requests';
 import { CrashGuard } from './CrashGuard';
@@ -76,11 +77,13 @@ function Inside({ user, link }: { user: Me; link: string | null }) {
   );
 }
 
-/** Loads what must be at hand offline, whichever screen is open. */
+/** Loads what must be at hand offline and follows the server's news, whichever screen is open. */
 function KeepFresh() {
   useFreshUser();
   useFetchAhead();
-  useNotifications();
   useCostCentres();
+  useLiveUpdates();
+  useAlerts();
+  useDeviceRegistration();
   return null;
 }

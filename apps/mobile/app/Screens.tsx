@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { NavigationContainer, useIsFocused } from '@react-navigation/native';
+import { NavigationContainer, useIsFocused, useNavigationContainerRef } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,6 +28,7 @@ import { useLayout } from '@/theme/layout';
 import { navigationTheme } from '@/theme/library-themes';
 import { linkingFrom } from './linking';
 import type { StackRoutes, TabRoutes } from './routes';
+import { TappedAlerts } from './TappedAlerts';
 
 const Stack = createStackNavigator<StackRoutes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -60,8 +61,12 @@ export function Screens({ firstLink }: { firstLink: string | null }) {
   const theme = useTheme();
   const still = useReducedMotion();
   const [linking] = useState(() => linkingFrom(firstLink));
+  const navigation = useNavigationContainerRef<StackRoutes>();
+  const [ready, setReady] = useState(false);
   return (
     <NavigationContainer
+      ref={navigation}
+      onReady={() => setReady(true)}
       linking={linking}
       theme={navigationTheme(theme)}
       documentTitle={{ formatter: (options?: { title?: string }) => dotted(options?.title, t('common.product')) }}
@@ -96,6 +101,7 @@ export function Screens({ firstLink }: { firstLink: string | null }) {
         <Stack.Screen name="Theme" component={ThemeScreen} options={{ title: t('theme.title') }} />
         <Stack.Screen name="Company" component={CompanyScreen} options={{ title: t('company.title') }} />
       </Stack.Navigator>
+      {ready && <TappedAlerts navigation={navigation} />}
     </NavigationContainer>
   );
 }

@@ -9,6 +9,7 @@ import type { SignInReturn } from '@/device/types';
 import { loadServerAddress, readServerAddress, saveServerAddress } from '@/environment/server-address';
 import { wipeCaches } from '@/queries/cache';
 import { hasStatus } from '@/queries/failures';
+import { clearAlerts } from './alerts';
 import { redeemSignIn, visitSignInPage } from './hand-off';
 import type { Services } from './services';
 
@@ -26,6 +27,13 @@ export interface AccountState {
   /** The server ended the session, as opposed to the person. */
   expired: boolean;
 }
+
+async function wipe() {
+  await Promise.all([wipeCaches(), clearAlerts()]);
+  transfers.wipeDownloads();
+}
+
+export const forgetOnDevice = () => Promise.all([tokenVault.save(null), store.removeItem(USER_KEY), wipe()]);
 
 export type AccountStore = ReturnType<typeof createAccountStore>;
 
@@ -49,11 +57,6 @@ export function createAccountStore(services: Services) {
     listeners.forEach((listener) => listener());
   }
 
-  async function wipe() {
-    await wipeCaches();
-    transfers.wipeDownloads();
-  }
-
   /** A browser's tabs share one cookie, so the server may name someone other than who was here. */
   async function setUser(user: Me) {
     if (user.id !== state.user?.id) await wipe();
@@ -64,7 +67,7 @@ export function createAccountStore(services: Services) {
   async function forget({ expired }: { expired: boolean }) {
     connection.setToken(null);
     update({ user: null, expired });
-    await Promise.all([tokenVault.save(null), store.removeItem(USER_KEY), wipe()]);
+    await forgetOnDevice();
   }
 
   /** Only the server can clear a browser's cookie, so a sign-out that did not reach it is made up for. */

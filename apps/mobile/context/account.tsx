@@ -1,7 +1,7 @@
 import { dayIn, type Day, type Me } from '@countersign/core';
-import { focusManager } from '@tanstack/react-query';
 import { createContext, useEffect, useState, useSyncExternalStore, type PropsWithChildren } from 'react';
 import { createAccountStore, type AccountStore } from './account-store';
+import { onForeground } from './online';
 import { useProvided } from './provided';
 import { useServices } from './services';
 
@@ -29,5 +29,3 @@ export function useToday(): Day {
   const { timeZone } = useUser().company;
   return useSyncExternalStore(onForeground, () => dayIn(timeZone, Date.now()));
 }
-
-const onForeground = (onChange: () => void) => focusManager.subscribe(onChange);

@@ -16,6 +16,12 @@ export function useOnline(): boolean {
   return useSyncExternalStore(subscribe, () => onlineManager.isOnline());
 }
 
+export const onForeground = (onChange: () => void) => focusManager.subscribe(onChange);
+
+export function useForeground(): boolean {
+  return useSyncExternalStore(onForeground, () => focusManager.isFocused());
+}
+
 /** Tells the queries when the server is lost or back, and when the app returns to the foreground. */
 export function useConnectionWatch(): void {
   const { api, connection } = useServices();

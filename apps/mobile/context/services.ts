@@ -2,11 +2,13 @@ import type { Api } from '@countersign/client';
 import { createContext } from 'react';
 import type { AppConnection } from './connection';
 import { useProvided } from './provided';
+import type { PushChannel } from './push-channel';
 
 /** What the app is handed when it starts. */
 export interface Services {
   api: Api;
   connection: AppConnection;
+  push: PushChannel;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

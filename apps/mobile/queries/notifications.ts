@@ -15,7 +15,7 @@ export function useMarkRead() {
   const { notifications } = useApi();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (which: Notification | 'all') =>
+    mutationFn: (which: Pick<Notification, 'id'> | 'all') =>
       which === 'all' ? notifications.markAllRead() : notifications.markRead(which.id),
     onSuccess: () =>
       Promise.all([NOTIFICATIONS_KEY, HOME_KEY].map((queryKey) => queryClient.invalidateQueries({ queryKey }))),

@@ -20,6 +20,7 @@ import { useHome } from '@/queries/home';
 import { useMarkRead, useNotifications } from '@/queries/notifications';
 import { useLayout } from '@/theme/layout';
 import { STAGE_MARKS, STATUS_MARKS, type Mark } from '@/theme/marks';
+import { AlertsInvitation } from './AlertsHint';
 
 const TOPIC_MARKS: Record<NotificationTopic, Mark> = {
   ...STAGE_MARKS,
@@ -67,7 +68,13 @@ export function NotificationsScreen() {
       <PagedList
         query={notifications}
         skeleton={<RowsSkeleton />}
-        header={<FailureBanner failure={markAll.error} onRetry={() => markAll.mutate('all')} />}
+        header={
+          markAll.error ? (
+            <FailureBanner failure={markAll.error} onRetry={() => markAll.mutate('all')} />
+          ) : (
+            <AlertsInvitation className="pt-2" />
+          )
+        }
         empty={<EmptyState icon="bell-outline" title={t('notifications.empty')} text={t('notifications.emptyText')} />}
       >
         {(notification, { before }) => (

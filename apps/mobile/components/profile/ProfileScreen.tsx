@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation } from '@/app/routes';
+import { AlertsHint } from '@/components/notifications/AlertsHint';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge, Badges } from '@/components/ui/Badge';
 import { StaleBanner } from '@/components/ui/Banner';
@@ -55,6 +56,7 @@ export function ProfileScreen() {
           <StaleBanner query={useHome()} />
           <Column className="gap-3">
             <Standing user={user} />
+            <AlertsHint />
             <Links sessionCount={sessions.data?.length} />
             <Button look="danger" icon="logout" label={t('profile.signOut')} onPress={signOut} />
           </Column>

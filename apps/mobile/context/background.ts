@@ -1,0 +1,26 @@
+import { tokenVault } from '@/device/token-vault';
+import { loadServerAddress } from '@/environment/server-address';
+import { hasStatus } from '@/queries/failures';
+import { forgetOnDevice } from './account-store';
+import { ALERT_WINDOW, updateAlerts } from './alerts';
+import type { Services } from './services';
+
+/** What the app does when it is woken out of sight. With no screen drawn, nothing has filled in the connection. */
+export async function checkInBackground({ api, connection }: Services): Promise<void> {
+  if (!connection.serverUrl()) {
+    const [address, token] = await Promise.all([loadServerAddress(), tokenVault.load()]);
+    connection.setServerUrl(address ?? '');
+    connection.setToken(token);
+  }
+  const token = connection.token();
+  if (!token && !tokenVault.usesCookie) return;
+
+  try {
+    const { items } = await api.notifications.list({ limit: ALERT_WINDOW });
+    if (connection.token() === token) await updateAlerts(items);
+  } catch (failure) {
+    if (!hasStatus(failure, 401)) throw failure;
+    connection.setToken(null);
+    await forgetOnDevice();
+  }
+}

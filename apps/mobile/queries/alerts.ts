@@ -1,0 +1,59 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { updateAlerts } from '@/context/alerts';
+import { useOnline } from '@/context/online';
+import { useServices } from '@/context/services';
+import { backgroundCheck } from '@/device/background-check';
+import { deviceIdentity } from '@/device/identity';
+import { systemAlerts } from '@/device/system-alerts';
+import { PASSING } from './cache';
+import { useHome } from './home';
+import { useNotifications } from './notifications';
+
+const PERMISSION_KEY = ['alert-permission'];
+
+/** Read again whenever the app returns to the foreground, as it does from the system's settings. */
+export function useAlertPermission() {
+  const queryClient = useQueryClient();
+  const { data: permission } = useQuery({ queryKey: PERMISSION_KEY, queryFn: systemAlerts.permission, ...PASSING });
+  const { mutate: ask } = useMutation({
+    mutationFn: systemAlerts.ask,
+    onSettled: () => queryClient.invalidateQueries({ queryKey: PERMISSION_KEY }),
+  });
+  return { permission, ask };
+}
+
+/** Turns new notifications into system alerts, however the list came to be fetched. */
+export function useAlerts(): void {
+  const { permission, ask } = useAlertPermission();
+  const { data: notifications, dataUpdatedAt } = useNotifications();
+  const [startedAt] = useState(Date.now);
+  const fetched = dataUpdatedAt >= startedAt ? notifications : undefined;
+  // The question makes sense once there is something to hear about, and not at first sight of the app.
+  const involved = Boolean(useHome().data?.recent.length) || Boolean(notifications?.length);
+
+  useEffect(() => {
+    if (fetched) void updateAlerts(fetched);
+  }, [fetched]);
+
+  useEffect(() => {
+    if (involved && permission === 'unasked' && systemAlerts.asksWithoutTap) ask();
+  }, [involved, permission, ask]);
+
+  useEffect(() => {
+    if (permission === 'granted') backgroundCheck.start().catch(console.warn);
+  }, [permission]);
+}
+
+/** Tells the server this install's token. A try that fails is made again when the server is back. */
+export function useDeviceRegistration(): void {
+  const { api, push } = useServices();
+  const online = useOnline();
+  useEffect(() => {
+    if (!online) return;
+    push
+      .register()
+      .then((token) => api.sessions.saveDeviceToken({ token, platform: deviceIdentity().platform }))
+      .catch(() => undefined);
+  }, [api, push, online]);
+}
