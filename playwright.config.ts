@@ -13,6 +13,8 @@ export default defineConfig({
     actionTimeout: 30_000,
     launchOptions: { executablePath: findChromium(chromium.executablePath()) },
     screenshot: 'only-on-failure',
+    // A service worker would answer in the server's place, out of sight of a test that cuts the network.
+    serviceWorkers: 'block',
   },
   projects: [
     { name: 'app', testDir: 'test/app', use: { viewport: { width: 390, height: 844 } } },

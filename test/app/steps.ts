@@ -1,0 +1,23 @@
+// Forms that more than one test fills in.
+
+export async function addLine(app, description, quantity, price) {
+  await app.press('Add line');
+  await app.sheet.fill({ Description: description, Quantity: quantity, 'Estimated unit price': price });
+  await app.finish('Save line');
+}
+
+export async function fillInvoice(app, number, amount, dueDate) {
+  await app.press('Record invoice');
+  await app.sheet.fill({ 'Invoice number': number, 'Invoice amount': amount, 'Due date': dueDate });
+}
+
+export async function score(app, scores) {
+  for (const [criterion, stars] of Object.entries(scores))
+    await app.within(app.page.getByRole('radiogroup', { name: criterion })).choose(`${stars} stars`);
+}
+
+/** All that the app keeps in the browser where a script could read it, as one text. */
+export async function storedText({ page }) {
+  const { origins } = await page.context().storageState({ indexedDB: true });
+  return JSON.stringify([origins, await page.evaluate(() => [{ ...sessionStorage }, document.cookie])]);
+}
