@@ -19,7 +19,7 @@ function SavingsFigures(report: SavingsReport) {
   const money = useMoney();
   const { by, total, items, unrated } = report;
   const title = `Savings by ${GROUPING_NAMES[by]}`;
-  const gap = Math.abs(Number(total.saving));
+  const gap = total.saving.replace('-', '');
   const outcome =
     Number(total.saving) < 0
       ? ({ icon: mdiTrendingUp, tone: 'red', label: 'Above the estimates' } as const)
@@ -50,7 +50,7 @@ function SavingsFigures(report: SavingsReport) {
         <FigureCard
           {...outcome}
           value={money.exact(gap)}
-          note={`${formatShare(gap / Number(total.estimate) || 0)} of the estimates`}
+          note={`${formatShare(Number(gap) / Number(total.estimate) || 0)} of the estimates`}
         />
       </SimpleGrid>
       <Unrated amounts={unrated} />
