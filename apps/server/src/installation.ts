@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import retry from 'p-retry';
 import { inThisThread } from './heavy-work/jobs';
 import { connect } from './platform/database/connect';
+import { isBusy } from './platform/database/dialect';
 import { folderStore } from './platform/file-store';
 import type { Log } from './platform/log';
 import { usingSetting } from './platform/operator-error';
@@ -12,11 +13,7 @@ import type { Settings } from './settings';
 import { allowedRedirects } from './sign-in/hand-off';
 
 /** SQLite does not wait for another process that is switching a new file to WAL at the same moment. */
-const WHILE_BUSY = {
-  retries: 3,
-  minTimeout: 50,
-  shouldRetry: (failure: Error) => 'code' in failure && failure.code === 'SQLITE_BUSY',
-};
+const WHILE_BUSY = { retries: 3, minTimeout: 50, shouldRetry: isBusy };
 
 /** Opens, and on first use creates, what the settings name. Whoever sends mail adds the mailer. */
 export async function openInstallation(settings: Settings, log: Log): Promise<Services> {

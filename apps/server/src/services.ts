@@ -20,3 +20,8 @@ export interface Services {
   /** The exact addresses to which the sign-in page may hand back. */
   signInRedirects: string[];
 }
+
+/** All that it takes to change records, which is little enough to be done in another thread. */
+export interface Recording extends Pick<Services, 'db' | 'now' | 'publicUrl' | 'secretKey'> {
+  mailer: Pick<Mailer, 'send'> | undefined;
+}

@@ -2,7 +2,7 @@ import { ROLE_NAMES, ROLES, type AuditEntry } from '@countersign/core';
 import { mdiAccountOutline, mdiCogOutline, mdiStoreOutline, mdiSwapHorizontal, mdiWalletOutline } from '@mdi/js';
 import { MONTH_OPTIONS } from '../company/options';
 import { bothWays } from '../rates/wording';
-import { formatCount, formatDecimal, formatForTyping, formatMoney } from '../ui/format';
+import { formatCount, formatDecimal, formatMoney } from '../ui/format';
 
 export const SUBJECTS: Record<AuditEntry['subject'], { one: string; many: string; icon: string }> = {
   user: { one: 'User', many: 'Users', icon: mdiAccountOutline },
@@ -43,10 +43,10 @@ function inWords(field: string, values: Values, subjectId: string, ownCurrency: 
     case 'active':
       return value ? 'Active' : 'Deactivated';
     case 'approvalLimit':
-      // An entry holds the limit's currency only if that changed too.
-      return typeof values.currency === 'string'
-        ? formatMoney({ amount: text, currency: values.currency })
-        : formatForTyping(text);
+      return formatMoney({
+        amount: text,
+        currency: typeof values.currency === 'string' ? values.currency : ownCurrency,
+      });
     case 'rate':
       return bothWays(ownCurrency, { currency: subjectId, rate: text }).forth;
     case 'budget':
@@ -74,6 +74,7 @@ export interface ChangeInWords {
 export function changesOf({ subjectId, before, after }: AuditEntry, ownCurrency: string): ChangeInWords[] {
   return Object.keys(after).flatMap((field): ChangeInWords[] => {
     const [label, now] = [labelOf(field), inWords(field, after, subjectId, ownCurrency)];
+    if (before?.[field] === after[field]) return [];
     if (before) return [{ label, was: inWords(field, before, subjectId, ownCurrency) ?? 'None', now: now ?? 'None' }];
     const goesWithoutSaying = UNSPOKEN.includes(field) || field === 'name' || now === 'Active';
     return now === undefined || goesWithoutSaying ? [] : [{ label, now }];

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { toTimestamp, type AuditEntry, type Named } from '@countersign/core';
-import type { Services } from '../services';
+import type { Recording } from '../services';
 import { ADMINISTRATION_CHAIN, nextLink } from './chain';
 
 /** A record's values, whole, on either side of a change. */
@@ -11,13 +11,15 @@ function onlyDifferences(change: Audited): Audited[] {
   const fields = Object.keys(after).filter(
     (field) => field !== 'id' && field !== 'version' && !isDeepStrictEqual(before?.[field], after[field]),
   );
+  // A limit means nothing without its currency.
+  if (fields.includes('approvalLimit')) fields.push('currency');
   const pick = (values: Audited['after']) => Object.fromEntries(fields.map((field) => [field, values[field] ?? null]));
   return fields.length === 0 ? [] : [{ ...change, before: before && pick(before), after: pick(after) }];
 }
 
 /** Keeps only the fields that differ, and nothing if none does. Call it while holding the company's lock. */
 export async function audit(
-  { db, now, secretKey }: Services,
+  { db, now, secretKey }: Recording,
   actor: Named | null,
   ...changes: Audited[]
 ): Promise<void> {

@@ -8,11 +8,11 @@ import { newId } from '../platform/ids';
 import type { Letter } from '../platform/mail/mailer';
 import { batchesOf, inTurns } from '../platform/turns';
 import { reroute, type Changed } from '../requests/rerouting';
-import type { Services } from '../services';
+import type { Recording } from '../services';
 import { currentStanding, COMPANY_LOCK, type Standing } from './standing';
 
 export interface Circumstances {
-  services: Services;
+  services: Recording;
   /** Null for the server's own commands and jobs. */
   actor: Person | null;
   /** As it stood before. */
@@ -26,13 +26,13 @@ export interface Administration extends Circumstances {
   accessChanges: AccessChange[];
 }
 
-async function post({ mailer }: Services, letters: Iterable<Letter>): Promise<void> {
+async function post({ mailer }: Recording, letters: Iterable<Letter>): Promise<void> {
   for await (const batch of inTurns(batchesOf(letters))) for (const letter of batch) mailer?.send(letter);
 }
 
 /** The one way to change people, suppliers, rates or policy. Waiting work follows the change in the same transaction. */
 export async function administer<Result>(
-  services: Services,
+  services: Recording,
   caller: { person: Person } | null,
   work: (administration: Administration) => Promise<Result>,
 ): Promise<Result> {

@@ -21,7 +21,7 @@ import type { Standing } from './standing';
 
 const budgetYear = ({ today, financialYearStartMonth }: Standing) => financialYearOf(today, financialYearStartMonth);
 
-function withBudgets(db: Database, company: Standing) {
+export function withBudgets(db: Database, company: Standing) {
   return db.query
     .selectFrom('costCentres')
     .leftJoin('budgets', (join) => join.onRef('costCentreId', '=', 'id').on('year', '=', budgetYear(company)))
@@ -29,7 +29,7 @@ function withBudgets(db: Database, company: Standing) {
     .select('amount as budget');
 }
 
-function toCostCentre(row: Row<'costCentres'> & { budget: number | null }, { currency }: Standing): CostCentre {
+export function toCostCentre(row: Row<'costCentres'> & { budget: number | null }, { currency }: Standing): CostCentre {
   const { id, code, name, department, version } = row;
   const budget = row.budget === null ? null : toDecimal({ minor: row.budget, currency });
   return { id, code, name, department, budget, active: row.active === 1, version };

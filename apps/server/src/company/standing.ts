@@ -2,7 +2,7 @@ import { dayIn, type CompanyFacts } from '@countersign/core';
 import { toPerson } from '../people/users';
 import type { Database } from '../platform/database/database';
 import type { Row } from '../platform/database/tables';
-import type { Services } from '../services';
+import type { Recording } from '../services';
 
 type Stored = Row<'company'> & Pick<CompanyFacts, 'officers' | 'rates'>;
 
@@ -26,7 +26,7 @@ async function readStored(db: Database): Promise<Stored> {
 }
 
 /** The last reading is used only while it bears the revision just seen in the database, so it is never stale. */
-export async function standingAt({ db, now }: Services, revision: string): Promise<Standing> {
+export async function standingAt({ db, now }: Recording, revision: string): Promise<Standing> {
   const known = lastRead.get(db);
   const stored = known?.revision === revision ? known : await readStored(db);
   lastRead.set(db, stored);
@@ -34,7 +34,7 @@ export async function standingAt({ db, now }: Services, revision: string): Promi
   return { ...stored, now: instant, today: dayIn(stored.timeZone, instant) };
 }
 
-export async function currentStanding(services: Services): Promise<Standing> {
+export async function currentStanding(services: Recording): Promise<Standing> {
   const { revision } = await services.db.query.selectFrom('company').select('revision').executeTakeFirstOrThrow();
   return standingAt(services, revision);
 }

@@ -9,8 +9,8 @@ export type JobInput<Name extends JobName> = Parameters<(typeof JOBS)[Name]>[1];
 export type JobResult<Name extends JobName> = Promise<Awaited<ReturnType<(typeof JOBS)[Name]>>>;
 
 /**
- * Runs work that would hold up other calls. A job only reads the database, and its input and result
- * are plain data, since they may cross threads. That goes for a refusal too: return it, do not throw it.
+ * Runs work that would hold up other calls. A job's input and result are plain data, since they may
+ * cross threads. That goes for a refusal too: return it, do not throw it.
  */
 export interface HeavyWork {
   /** A `large` job needs much memory, so it gets a thread that ends with it. */

@@ -12,7 +12,8 @@ const MOST_LISTED = 200;
 
 export interface AccessChange {
   person: Person;
-  formerEmail: string;
+  /** Missing for a new person, who gets a welcome mail or none. */
+  formerEmail?: string;
   sentences: string[];
 }
 
@@ -22,6 +23,20 @@ export function accessChange(before: Person, after: Person): AccessChange | unde
     return was === now ? [] : `${label}: now ${now}; was ${was}.`;
   });
   return sentences.length > 0 ? { person: after, formerEmail: before.email, sentences } : undefined;
+}
+
+/** Otherwise an administrator could get round the rule on their own authority, unseen, with a second account. */
+export function newAuthority(person: Person): AccessChange[] {
+  if (!holds(person, 'admin') && !holds(person, 'final_approver')) return [];
+  return [
+    {
+      person,
+      sentences: [
+        'Added as a new person.',
+        ...Object.entries(ACCESS).map(([label, describe]) => `${label}: ${describe(person)}.`),
+      ],
+    },
+  ];
 }
 
 function wordingOf(changes: readonly AccessChange[]): Pick<Letter, 'heading' | 'paragraphs'> {
@@ -55,7 +70,7 @@ export function* accessLetters(
   }
   for (const change of changes) {
     const { person, formerEmail } = change;
-    if (!person.active) continue;
+    if (!person.active || !formerEmail) continue;
     for (const email of new Set([formerEmail, person.email])) yield letter({ name: person.name, email }, [change]);
   }
 }

@@ -22,8 +22,8 @@ import { newId } from '../platform/ids';
 import { keepRoutedVisible } from '../requests/routings';
 import { queueOf } from '../requests/task-store';
 import { cancelCodes } from '../sign-in/codes';
-import { endSessions } from '../sign-in/sessions';
-import { accessChange } from './access-mail';
+import { endLapsedSessions, endSessions } from '../sign-in/sessions';
+import { accessChange, newAuthority } from './access-mail';
 import { findUser, toUser } from './users';
 
 const limitOf = ({ approvalLimit, currency }: User) => (approvalLimit === null ? null : money(approvalLimit, currency));
@@ -60,7 +60,10 @@ function newUser(input: UserInput, currency: string): User {
 }
 
 /** What follows from changing people who were already there. */
-async function followUp({ services: { db }, changed, accessChanges }: Administration, edits: readonly Edit<User>[]) {
+async function followUp(
+  { services: { db }, company, changed, accessChanges }: Administration,
+  edits: readonly Edit<User>[],
+) {
   const changes = edits.flatMap(({ before, after }) =>
     before ? { before: personOf(before), after: personOf(after), queue: queueOf({ personId: after.id }) } : [],
   );
@@ -71,6 +74,7 @@ async function followUp({ services: { db }, changed, accessChanges }: Administra
   for (const { before, after, queue } of changes) {
     const left = before.active && !after.active;
     if (left) await endSessions(db, { userId: after.id });
+    if (holds(before, 'admin')) await endLapsedSessions(db, before, company.now);
     if (left || after.email !== before.email) await cancelCodes(db, before.email);
     if (caseless(after.department) !== caseless(before.department)) await keepRoutedVisible(db, before);
     if (waiting.some((task) => task.queue === queue)) changed.people.push(before);
@@ -87,6 +91,9 @@ async function save(administration: Administration, edits: readonly Edit<User>[]
     .onConflict((conflict) => conflict.column('id').doUpdateSet(overwriting(rows)))
     .execute();
   await followUp(administration, edits);
+  administration.accessChanges.push(
+    ...edits.flatMap(({ before, after }) => (before ? [] : newAuthority(personOf(after)))),
+  );
   await administration.audit(
     ...edits.map(({ before, after }) => ({
       subject: 'user' as const,

@@ -2,7 +2,7 @@ import { assign, openTasks } from '@countersign/core';
 import { storeFigures } from '../budgets/figures';
 import { notify } from '../notifications/notify';
 import { recordStageStay } from '../reports/stage-stays';
-import type { Services } from '../services';
+import type { Recording } from '../services';
 import { scoreSupplier } from '../suppliers/scoring';
 import { recordRouting } from './routings';
 import type { Reaction, Saved } from './saved';
@@ -24,7 +24,7 @@ const REACTIONS: Reaction[] = [
 ];
 
 /** Does everything that follows from a change to a purchase. */
-export async function react(services: Services, change: Omit<Saved, 'tasks' | 'after'>): Promise<void> {
+export async function react(services: Recording, change: Omit<Saved, 'tasks' | 'after'>): Promise<void> {
   const tasks = openTasks(change.purchase, change.facts);
   const saved = { ...change, tasks, after: assign(tasks, change.facts) };
   for (const reaction of REACTIONS) await reaction(services, saved);

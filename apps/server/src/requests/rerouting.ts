@@ -12,7 +12,7 @@ import {
 } from '@countersign/core';
 import type { Standing } from '../company/standing';
 import type { Database } from '../platform/database/database';
-import type { Services } from '../services';
+import type { Recording } from '../services';
 import { loadPurchase } from './loading';
 import { react } from './reactions';
 import { queueOf, toTask } from './task-store';
@@ -98,7 +98,7 @@ async function affectedRequests(
 
 /** Lets waiting work follow a change in the company: its new takers are told, or the administrators if it has none. */
 export async function reroute(
-  services: Services,
+  services: Recording,
   before: CompanyFacts,
   after: Standing,
   changed: Changed,

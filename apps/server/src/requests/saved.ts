@@ -1,6 +1,6 @@
 import type { Facts, Handover, Task } from '@countersign/core';
 import type { Standing } from '../company/standing';
-import type { Services } from '../services';
+import type { Recording } from '../services';
 
 /** A purchase that has just been saved, or whose circumstances have just changed. */
 export interface Saved extends Handover {
@@ -10,4 +10,4 @@ export interface Saved extends Handover {
 }
 
 /** Runs inside the transaction of the change. */
-export type Reaction = (services: Services, saved: Saved) => Promise<void>;
+export type Reaction = (services: Recording, saved: Saved) => Promise<void>;

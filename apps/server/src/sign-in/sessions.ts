@@ -96,6 +96,13 @@ export function endSessions(
   });
 }
 
+/** For someone whose roles change: a session that lapsed under the old ones must not come back under the new. */
+export async function endLapsedSessions(db: Database, person: Person, now: Instant): Promise<void> {
+  const sessions = await db.query.selectFrom('sessions').selectAll().where('userId', '=', person.id).execute();
+  for (const { id } of sessions.filter((session) => !isLive(session, person, now)))
+    await endSessions(db, { userId: person.id, only: id });
+}
+
 /** However a session lapsed, it has been idle since, so this finds them all in time. */
 export function forgetOldSessions({ db, now }: Services): Promise<void> {
   return db.write(async () => {

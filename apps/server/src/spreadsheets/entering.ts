@@ -10,15 +10,19 @@ import {
   type RejectedRow,
   type RowOutcome,
   type RowValues,
+  type SheetReading,
 } from '@countersign/core';
 import type { Circumstances } from '../company/administration';
 import { costCentreRegister } from '../company/cost-centres';
 import { rateRegister } from '../company/exchange-rates';
 import type { Edit, OpenRegister } from '../company/register';
 import { userRegister } from '../people/saving';
-import { inTurns } from '../platform/turns';
+import { unpackInTurns, type Packed } from '../platform/packing';
 import { supplierRegister } from '../suppliers/saving';
-import { unpack, type PackedSheet } from './jobs';
+
+export interface PackedSheet extends Omit<SheetReading, 'rows'> {
+  rows: Packed<GoodRow | RejectedRow>;
+}
 
 /** Rows have passed their kind's schema by now, which is why its register can take them as its input. */
 const REGISTERS: Record<ListKind, OpenRegister<object, object>> = {
@@ -84,8 +88,7 @@ export function enterRows(circumstances: Circumstances, kind: ListKind, sheet: P
 
   async function* batchesOfEdits(): AsyncGenerator<Edit<object>[]> {
     const postponed: GoodRow[] = [];
-    for await (const batch of inTurns(sheet.batches)) {
-      const rows = unpack(batch);
+    for await (const rows of unpackInTurns(sheet.rows)) {
       const good = rows.filter((row) => 'values' in row);
       tally.rejected.push(...rows.filter((row) => 'problems' in row));
       if (good.length > 0) await register.load(good.map(({ values }) => values));

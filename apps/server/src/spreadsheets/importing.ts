@@ -7,12 +7,12 @@ import {
   type PreviewedImport,
   type RowOutcome,
 } from '@countersign/core';
-import { administer } from '../company/administration';
 import { currentStanding } from '../company/standing';
+import { announce } from '../notifications/announcements';
 import { accepted } from '../platform/http/refused';
+import { unpack, unpackInTurns } from '../platform/packing';
 import type { Services } from '../services';
-import { enterRows, type Tally } from './entering';
-import { unpack, type PackedSheet } from './jobs';
+import { enterRows, type PackedSheet, type Tally } from './entering';
 
 const LARGE_FILE_BYTES = 256 * 1024;
 
@@ -22,13 +22,6 @@ interface ImportOrder extends Omit<ImportQuery, 'preview'> {
   columns?: ColumnChoices;
   /** From 0 to 1. */
   onProgress?: (share: number) => void;
-}
-
-/** Leaves the transaction, which undoes the rows that were saved before the first problem showed. */
-class NothingSaved extends Error {
-  constructor(readonly tally: Tally) {
-    super('The file has problems');
-  }
 }
 
 function resultOf(sheet: PackedSheet, { rows, outcomes, rejected }: Tally, saved = false): PreviewedImport {
@@ -46,8 +39,8 @@ function resultOf(sheet: PackedSheet, { rows, outcomes, rejected }: Tally, saved
   };
 }
 
-function onlyRead({ batches }: PackedSheet): Tally {
-  const rows = batches.flatMap(unpack);
+async function onlyRead(sheet: PackedSheet): Promise<Tally> {
+  const rows = await unpack(sheet.rows);
   return {
     rows: rows.flatMap((row) => ('values' in row ? [row.values] : [])),
     outcomes: [],
@@ -65,31 +58,26 @@ export async function importFile(
   const { currency } = await currentStanding(services);
   const size = { large: bytes.length > LARGE_FILE_BYTES };
   const sheet = accepted(await services.heavyWork.run('readSpreadsheet', { kind, bytes, columns, currency }, size));
-  if (kind === 'lines' || sheet.problem) return resultOf(sheet, onlyRead(sheet));
+  if (kind === 'lines' || sheet.problem) return resultOf(sheet, await onlyRead(sheet));
 
   let batchesDone = 0;
-  const advance = () => onProgress?.(Math.min(++batchesDone / sheet.batches.length, 1));
+  const onBatch = onProgress && (() => onProgress(Math.min(++batchesDone / sheet.rows.batches.length, 1)));
 
   if (dryRun) {
     const { tally, batches } = enterRows({ services, actor, company: await currentStanding(services) }, kind, sheet);
-    while (!(await batches.next()).done) advance();
+    while (!(await batches.next()).done) onBatch?.();
     return resultOf(sheet, tally);
   }
 
-  try {
-    const saved = await administer(services, actor && { person: actor }, async (administration) => {
-      const { register, tally, batches } = enterRows(administration, kind, sheet);
-      const stopped = () => tally.rejected.length > 0 && !skipProblems;
-      for await (const edits of batches) {
-        if (edits.length > 0 && !stopped()) await register.save(administration, edits);
-        advance();
-      }
-      if (stopped()) throw new NothingSaved(tally);
-      return tally;
-    });
-    return resultOf(sheet, saved, true);
-  } catch (failure) {
-    if (failure instanceof NothingSaved) return resultOf(sheet, failure.tally);
-    throw failure;
-  }
+  const { db, mailer, secretKey, publicUrl } = services;
+  const saving = { kind, sheet, actor, skipProblems, onBatch, secretKey, publicUrl, at: services.now() };
+  const { saved, tally, letters } = accepted(await services.heavyWork.run('saveSpreadsheet', saving, size));
+  if (saved) announce(db, { type: 'everything' });
+  for await (const batch of unpackInTurns(letters)) for (const letter of batch) mailer?.send(letter);
+  const { rows, outcomes, rejected } = tally;
+  return resultOf(
+    sheet,
+    { rows: await unpack(rows), outcomes: await unpack(outcomes), rejected: await unpack(rejected) },
+    saved,
+  );
 }

@@ -1,39 +1,34 @@
-import {
-  readSheet,
-  rowsWorthReading,
-  type GoodRow,
-  type ReadingOptions,
-  type Refusal,
-  type RejectedRow,
-  type SheetReading,
-} from '@countersign/core';
+import { readSheet, rowsWorthReading, type ReadingOptions, type Refusal } from '@countersign/core';
 import type { Database } from '../platform/database/database';
 import { Refused } from '../platform/http/refused';
-import { batchesOf } from '../platform/turns';
+import { pack } from '../platform/packing';
+import type { PackedSheet } from './entering';
+import { saveSheet } from './saving';
 
-export interface PackedSheet extends Omit<SheetReading, 'rows'> {
-  ok: true;
-  /** Rows as JSON, because taking in 50,000 objects at once would hold up the thread that serves. */
-  batches: string[];
-}
-
-export const unpack = (batch: string) => JSON.parse(batch) as (GoodRow | RejectedRow)[];
-
-async function readSpreadsheet(
+async function readFile(
   _: Database,
   { bytes, ...options }: ReadingOptions & { bytes: Uint8Array },
-): Promise<PackedSheet | Refusal> {
+): Promise<PackedSheet> {
   const { isZip, openSheet } = await import('./opening');
-  try {
-    const content = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-    const { rows, ...outline } = readSheet(await openSheet(content, rowsWorthReading(options.kind)), options);
-    if (outline.problem && isZip(content) && Object.keys(outline.columns).length === 0)
-      outline.problem.message += ' (only a workbook’s first sheet is read)';
-    return { ok: true, ...outline, batches: Array.from(batchesOf(rows), (batch) => JSON.stringify(batch)) };
-  } catch (failure) {
-    if (failure instanceof Refused) return failure.refusal;
-    throw failure;
-  }
+  const content = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+  const { rows, ...outline } = readSheet(await openSheet(content, rowsWorthReading(options.kind)), options);
+  if (outline.problem && isZip(content) && Object.keys(outline.columns).length === 0)
+    outline.problem.message += ' (only a workbook’s first sheet is read)';
+  return { ...outline, rows: pack(rows) };
 }
 
-export const SPREADSHEET_JOBS = { readSpreadsheet };
+const returningRefusal =
+  <Input, Result>(job: (db: Database, input: Input) => Promise<Result>) =>
+  async (db: Database, input: Input): Promise<(Result & { ok: true }) | Refusal> => {
+    try {
+      return { ...(await job(db, input)), ok: true };
+    } catch (failure) {
+      if (failure instanceof Refused) return failure.refusal;
+      throw failure;
+    }
+  };
+
+export const SPREADSHEET_JOBS = {
+  readSpreadsheet: returningRefusal(readFile),
+  saveSpreadsheet: returningRefusal(saveSheet),
+};

@@ -33,3 +33,5 @@ export interface Dialect {
 export function contains(column: string, term: string): RawBuilder<boolean> {
   return sql`${sql.ref(column)} like ${`%${term.replace(/[%_\\]/g, '\\$&')}%`} escape '\\'`;
 }
+
+export const isBusy = (failure: Error) => 'code' in failure && String(failure.code).startsWith('SQLITE_BUSY');

@@ -9,7 +9,8 @@ import {
   type DatabaseConnection,
   type SqliteDatabase,
 } from 'kysely';
-import type { Dialect } from './dialect';
+import retry from 'p-retry';
+import { isBusy, type Dialect } from './dialect';
 
 const PRAGMAS = [
   'busy_timeout = 5000',
@@ -35,10 +36,17 @@ function withStatementCache(connection: Sqlite.Database): SqliteDatabase {
   };
 }
 
-/** A transaction that starts as a reader fails, without waiting, when another process wrote in the meantime. */
+const WHILE_ANOTHER_WRITES = { retries: 1200, minTimeout: 2, maxTimeout: 50, shouldRetry: isBusy };
+
+/**
+ * Takes the write lock at the start, since a transaction that starts as a reader fails when someone else wrote
+ * meanwhile. An import may hold that lock for seconds, and SQLite's own way of waiting would block the whole thread.
+ */
 class WriterFirstDriver extends SqliteDriver {
   override async beginTransaction(connection: DatabaseConnection): Promise<void> {
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+    const run = (statement: string) => connection.executeQuery(CompiledQuery.raw(statement));
+    await run('pragma busy_timeout = 0');
+    await run('begin immediate').catch(() => retry(() => run('begin immediate'), WHILE_ANOTHER_WRITES));
   }
 }
 
