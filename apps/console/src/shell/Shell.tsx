@@ -1,10 +1,11 @@
+import { REPORT_ROLES } from '@countersign/core';
 import { useQuery } from '@tanstack/react-query';
 import { Outlet, ScrollRestoration } from 'react-router';
 import { MeContext, sessionQuery } from '../session/me';
 import { NoAccess } from '../session/NoAccess';
 import { SignIn } from '../session/SignIn';
 import { ErrorState } from '../ui/states';
-import { mayOpen, REPORT_READERS } from './page';
+import { mayOpen } from './page';
 import classes from './Shell.module.css';
 import { SideBar } from './SideBar';
 
@@ -15,7 +16,7 @@ export function Shell() {
 
   return (
     <MeContext value={me}>
-      {mayOpen(me, { roles: REPORT_READERS }) ? (
+      {mayOpen(me, { roles: REPORT_ROLES }) ? (
         <div className={classes.shell}>
           <SideBar />
           <main id="content" className={classes.content}>

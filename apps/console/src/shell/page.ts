@@ -1,8 +1,7 @@
-import { REPORT_ROLES, type Me, type Role } from '@countersign/core';
+import type { Me, Role } from '@countersign/core';
 import type { ComponentType } from 'react';
 
 export const ADMINISTRATORS: readonly Role[] = ['admin'];
-export const REPORT_READERS = REPORT_ROLES;
 
 export interface ConsolePage {
   /** Below `/console`, such as `/`, `/users` or `/suppliers/:id`. */

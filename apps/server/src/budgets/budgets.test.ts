@@ -3,7 +3,6 @@ import { expect, test } from 'vitest';
 import { withCompany } from '../../../../test/support/installation';
 import { startCompany, startInstallation } from '../../../../test/support/server';
 import { currentStanding } from '../company/standing';
-import { renameBudgetYears } from './financial-year';
 import { budgetOf } from './totals';
 
 /** The report adds up requests and `budgetOf` reads running totals. They must agree. */
@@ -103,12 +102,12 @@ test('purchases of one cost centre that are approved at the same moment are all 
 test('budgets are renamed with the running year when its start moves past today', async () => {
   const installation = await startInstallation();
   installation.clock.set('2026-12-31T12:00:00Z');
-  const { admin, clock, services } = await withCompany(installation);
+  const { admin, clock } = await withCompany(installation);
   const { id } = await admin.costCentres.create({ code: 'WS', name: 'Workshop', budget: '800' });
   clock.advance(DAY);
   await admin.costCentres.update(id, { budget: '1000' });
 
-  await services.db.write(async () => renameBudgetYears(services.db, await currentStanding(services), 4));
+  await admin.company.update({ financialYearStartMonth: 4 });
 
   const reports = await Promise.all([2025, 2026, 2027].map((year) => admin.reports.budgets({ year })));
   expect(reports.map(({ total }) => total.amount)).toEqual(['800.00', '1000.00', null]);

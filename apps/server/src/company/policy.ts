@@ -1,5 +1,6 @@
 import { Company, type CompanyChange } from '@countersign/core';
 import type { Audited } from '../audit/log';
+import { renameBudgetYears } from '../budgets/financial-year';
 import { enforce } from '../platform/http/refused';
 import type { Administration } from './administration';
 import { replaceLogo, type Logo } from './logo';
@@ -18,6 +19,7 @@ export async function changePolicy(
   const logoId = logo === undefined ? before.logoId : await replaceLogo(services.db, logo);
   const after = { ...before, ...change, logoId, version: before.version + 1 };
   await services.db.query.updateTable('company').set(after).execute();
+  await renameBudgetYears(services.db, company, after.financialYearStartMonth);
   await audit(auditedPolicy(before, after));
   return after;
 }

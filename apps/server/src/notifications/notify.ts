@@ -1,7 +1,8 @@
 import { isMailed, noticesFor, type Notice, type Purchase } from '@countersign/core';
 import { newId } from '../platform/ids';
 import type { Letter } from '../platform/mail/mailer';
-import type { Reaction } from '../requests/saved';
+import type { Reaction, Saved } from '../requests/saved';
+import type { Recording } from '../services';
 import { announce } from './announcements';
 
 function toLetter(
@@ -24,10 +25,13 @@ function toLetter(
   };
 }
 
-export const notify: Reaction = async ({ db, mailer, publicUrl }, saved) => {
-  const { purchase, facts } = saved;
+/** Stores notices about a request, mails those that are mailed, and tells open screens that it has news. */
+export async function sendNotices(
+  { db, mailer, publicUrl }: Recording,
+  { purchase, facts }: Pick<Saved, 'purchase' | 'facts'>,
+  notices: Notice[],
+): Promise<void> {
   announce(db, { type: 'request', requestId: purchase.id });
-  const notices = noticesFor(saved);
   if (notices.length === 0) return;
 
   const about = { requestId: purchase.id, requestNumber: purchase.number, read: 0, createdAt: facts.now } as const;
@@ -36,4 +40,6 @@ export const notify: Reaction = async ({ db, mailer, publicUrl }, saved) => {
   db.afterCommit(() => {
     for (const notice of notices.filter(isMailed)) mailer?.send(toLetter(notice, purchase, facts.name, publicUrl));
   });
-};
+}
+
+export const notify: Reaction = (services, saved) => sendNotices(services, saved, noticesFor(saved));

@@ -169,7 +169,10 @@ test('time shows in days per stage, late deliveries and waiting requests, whose 
   const both = await Promise.all([admin.reports.remind(slow.id), admin.reports.remind(slow.id)]);
   expect(both.flatMap(({ people }) => people)).toMatchObject([{ name: 'Hugo Head' }]);
   const { email } = await head.me();
-  await mail.waitFor(email, ({ subject }) => subject === `Reminder: ${slow.number} Bench vices`);
+  await mail.waitFor(
+    email,
+    ({ subject }) => subject === `Reminder from Ada Admin: Pre-approval needed: ${slow.number} Bench vices`,
+  );
   const reminders = async () =>
     (await head.notifications.list()).items.filter(({ title }) => title.startsWith('Reminder'));
   expect(await reminders()).toMatchObject([
