@@ -1,5 +1,5 @@
 import { APP_SCHEME } from '@countersign/core';
-import { getPathFromState, type LinkingOptions } from '@react-navigation/native';
+import { findFocusedRoute, getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import * as Linking from 'expo-linking';
 import { useEffect, useState } from 'react';
 import { useAccount } from '@/context/account';
@@ -32,6 +32,14 @@ const addressOf: LinkingOptions<StackRoutes>['getPathFromState'] = (state, optio
   return path === BASE_PATH ? `${path}/` : path;
 };
 
+/** A screen that is opened by its address would keep that address less its closing slash, bypassing `addressOf`. */
+const stateOf: LinkingOptions<StackRoutes>['getStateFromPath'] = (path, options) => {
+  const state = getStateFromPath(path, options);
+  const route = state && findFocusedRoute(state);
+  if (route?.path === BASE_PATH) Object.assign(route, { path: undefined });
+  return state;
+};
+
 /** A browser starts from its address bar, and a phone from `firstLink`. */
 export function linkingFrom(firstLink: string | null): LinkingOptions<StackRoutes> {
   return {
@@ -39,6 +47,7 @@ export function linkingFrom(firstLink: string | null): LinkingOptions<StackRoute
     config,
     getInitialURL: () => firstLink,
     getPathFromState: addressOf,
+    getStateFromPath: stateOf,
   };
 }
 
