@@ -1,0 +1,63 @@
+import { act, fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { parseISO } from 'date-fns/parseISO';
+import { Platform } from 'react-native';
+import { listenersTo, phone } from '../native/phone';
+
+export const modals = () => screen.UNSAFE_root.findAll(({ type }) => type === 'Modal');
+
+/** What a finger can reach: the topmost modal, or else the screen. */
+export const inReach = () => (modals().length > 0 ? within(modals().at(-1)) : screen);
+
+/** A failed `getBy` prints the whole tree, which is too slow to do at every look. */
+function find(what, query) {
+  function look() {
+    const found = query(inReach());
+    if (!found) throw new Error('Not yet');
+    return found;
+  }
+  function onTimeout(error) {
+    const words = inReach().queryAllByText(/./);
+    error.message += `: ${what}. In reach: ${words.map(({ children }) => children.join('')).join(' | ')}`;
+    return error;
+  }
+  return waitFor(look, { onTimeout });
+}
+
+export const see = (text) => find(text, (area) => area.queryAllByText(text)[0]);
+export const seeNo = (text) => waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
+export const sheetsClosed = () => waitFor(() => expect(modals().length).toBe(0));
+export const field = (label) => find(label, (area) => area.queryByLabelText(label));
+
+export const control = (name, role = 'button', state = {}) =>
+  find(`${role} ${name}`, (area) => area.queryByRole(role, { name, ...state }));
+
+export async function tap(name, role = 'button') {
+  fireEvent.press(await control(name, role, { disabled: false, busy: false }));
+}
+
+export async function type(label, text) {
+  await userEvent.paste(await field(label), text);
+}
+
+/** Gives the properties that the system's calendar was opened with. */
+export async function pickDay(label, day) {
+  await tap(label);
+  const calendar = Platform.OS === 'ios' ? screen.getByTestId('calendar').props : phone.calendar;
+  await act(async () => calendar.onValueChange({}, parseISO(day)));
+  if (Platform.OS === 'ios') await tap('Done');
+  return calendar;
+}
+
+/** Android gives its Back button to the topmost modal, or else to the newest listener that takes it. */
+export function pressBack() {
+  const modal = modals().at(-1);
+  return act(async () => {
+    if (modal) modal.props.onRequestClose();
+    else listenersTo('hardwareBackPress').findLast((listener) => listener());
+  });
+}
+
+export function pullToRefresh() {
+  const list = screen.UNSAFE_root.findAll(({ type, props }) => type === 'RCTScrollView' && props.refreshControl).at(-1);
+  return act(async () => list.props.refreshControl.props.onRefresh());
+}
