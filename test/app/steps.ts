@@ -17,7 +17,16 @@ export async function score(app, scores) {
 }
 
 /** All that the app keeps in the browser where a script could read it, as one text. */
-export async function storedText({ page }) {
-  const { origins } = await page.context().storageState({ indexedDB: true });
-  return JSON.stringify([origins, await page.evaluate(() => [{ ...sessionStorage }, document.cookie])]);
+export function storedText({ page }) {
+  return page.evaluate(async () => {
+    const resultOf = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const stored = [{ ...localStorage }, { ...sessionStorage }, document.cookie];
+    for (const { name } of await indexedDB.databases()) {
+      const database = await resultOf(indexedDB.open(name));
+      for (const table of database.objectStoreNames)
+        stored.push(await resultOf(database.transaction(table).objectStore(table).getAll()));
+      database.close();
+    }
+    return JSON.stringify(stored);
+  });
 }

@@ -38,7 +38,12 @@ export async function completeSignInPage(page, { mail }, email) {
   await page.getByRole('button', { name: 'Sign in' }).click();
 }
 
+/** The legacy mode differs only for frames from other origins, which no page has, and saves opening a second page. */
+export async function findViolations(page) {
+  const { violations } = await new AxeBuilder({ page }).options({ resultTypes: ['violations'] }).setLegacyMode().analyze();
+  return violations.map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html).join(' | ')}`);
+}
+
 export async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html).join(' | ')}`)).toEqual([]);
+  expect(await findViolations(page)).toEqual([]);
 }
