@@ -7,6 +7,7 @@ import { App } from './app/App';
 import { checkInBackground } from './context/background';
 import { createConnection } from './context/connection';
 import { backgroundCheck } from './device/background-check';
+import { keepAppOnDevice } from './device/home-screen';
 import { installToken } from './device/install-token';
 
 const connection = createConnection();
@@ -14,3 +15,4 @@ const services = { connection, api: createApi(connection), push: createEventChan
 
 backgroundCheck.define(() => checkInBackground(services));
 registerRootComponent(() => createElement(App, services));
+keepAppOnDevice();

@@ -1,7 +1,7 @@
 import type { Me } from '@countersign/core';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -11,6 +11,7 @@ import { AccountProvider, useAccount, UserContext } from '@/context/account';
 import { useConnectionWatch } from '@/context/online';
 import { ServicesContext, type Services } from '@/context/services';
 import { ThemeProvider } from '@/context/theme';
+import { hideSplash } from '@/device/splash';
 import { proposedServer } from '@/environment/server-address';
 import '@/i18n';
 import { useAlerts, useDeviceRegistration } from '@/queries/alerts';
@@ -44,9 +45,14 @@ export function App(services: Services) {
 function Entrance() {
   const { starting, user } = useAccount();
   const link = useLastLink();
+  const ready = !starting && link !== undefined;
   useConnectionWatch();
 
-  if (starting || link === undefined) return null;
+  useLayoutEffect(() => {
+    if (ready) hideSplash();
+  }, [ready]);
+
+  if (!ready) return null;
   return user ? <Inside key={user.id} user={user} link={link} /> : <Outside link={link} />;
 }
 

@@ -1,5 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { NavigationContainer, useIsFocused, useNavigationContainerRef } from '@react-navigation/native';
+import {
+  NavigationContainer,
+  useIsFocused,
+  useNavigationContainerRef,
+  useNavigationState,
+} from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,6 +28,7 @@ import { SessionsScreen } from '@/components/profile/SessionsScreen';
 import { ThemeScreen } from '@/components/profile/ThemeScreen';
 import { RequestListScreen } from '@/components/requests/RequestList';
 import { useTheme } from '@/context/theme';
+import { useNewRelease } from '@/device/home-screen';
 import { dotted } from '@/i18n/format';
 import { useLayout } from '@/theme/layout';
 import { navigationTheme } from '@/theme/library-themes';
@@ -36,6 +42,8 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 function Tabs() {
   const { t } = useTranslation();
   const { desk } = useLayout();
+  // Every form is a screen above the tabs.
+  useNewRelease(useNavigationState(({ routes }) => routes.length === 1));
   return (
     <Tab.Navigator
       backBehavior="fullHistory"

@@ -2,6 +2,7 @@ import { colorScheme, vars } from 'nativewind';
 import { createContext, useEffect, useMemo, useState, type PropsWithChildren } from 'react';
 import { useColorScheme, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
+import { tintTitleBar } from '@/device/home-screen';
 import { paintShell } from '@/device/shell';
 import { paperTheme } from '@/theme/library-themes';
 import { loadPreferences, savePreferences, type Preferences } from '@/theme/preferences';
@@ -44,6 +45,7 @@ export function ThemeProvider({ children }: PropsWithChildren) {
     if (!choice) return;
     colorScheme.set(choice.preferences.themeMode);
     paintShell({ page: choice.theme.colours.page, mode: choice.theme.mode });
+    tintTitleBar(choice.theme.colours.start);
   }, [choice]);
 
   if (!choice) return null;

@@ -59,10 +59,22 @@ export function openCache(userId: string): Pick<PersistQueryClientProviderProps,
       removeItem: (key) => store.removeItem(key),
     },
   });
+
+  // Every screen that opens and every call that starts counts as a change, but only answers are worth writing.
+  let written = '';
+  function persistClient(cache: PersistedClient) {
+    const answers = cache.clientState.queries
+      .map(({ queryHash, state }) => `${queryHash}${state.dataUpdateCount}`)
+      .join();
+    if (answers === written) return undefined;
+    written = answers;
+    return persister.persistClient(cache);
+  }
+
   return {
     client: createQueryClient(),
     persistOptions: {
-      persister,
+      persister: { ...persister, persistClient },
       maxAge: 30 * DAY,
       buster: Constants.expoConfig?.version,
       dehydrateOptions: { shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && !meta?.passing },

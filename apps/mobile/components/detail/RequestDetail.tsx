@@ -9,6 +9,7 @@ import { RequestScreen } from '@/components/requests/RequestScreen';
 import { RequestDetailSkeleton } from '@/components/Skeleton/Skeletons';
 import { Badges, StageBadge, StatusBadge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
+import { Gradually } from '@/components/ui/Gradually';
 import { Icon, MarkIcon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
@@ -68,7 +69,9 @@ export function RequestDetailScreen({ route, navigation }: ScreenProps<'RequestD
             <Holder request={request} />
             <SelectedOffer request={request} />
             <Timeline request={request} />
-            <Records request={request} />
+            <Gradually>
+              <Records request={request} />
+            </Gradually>
           </Body>
           <RequestActions request={request} onStart={start} />
           {sheet === 'menu' ? (

@@ -11,6 +11,7 @@ import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LinkButton } from '@/components/ui/Button';
+import { Gradually } from '@/components/ui/Gradually';
 import { Icon, MarkIcon } from '@/components/ui/Icon';
 import { Spread } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
@@ -34,6 +35,9 @@ const SETBACKS: Partial<Record<TimelineKind, Mark>> = {
 /** Past this many entries, the timeline starts with those that ended a stage, and the latest. */
 const SHORT_TIMELINE = 12;
 
+/** As many as a phone shows before it is scrolled. */
+const STOPS_IN_SIGHT = 6;
+
 export function Timeline({ request }: { request: RequestDetail }) {
   const { t } = useTranslation();
   const holder = useHolder(request);
@@ -55,29 +59,31 @@ export function Timeline({ request }: { request: RequestDetail }) {
       }
     >
       <View role="list" aria-label={t('timeline.title')}>
-        {entries.map((entry, index) => (
-          <Happened key={index} entry={entry} last={!now && index === entries.length - 1} />
-        ))}
-        {now && (
-          <Stop dot={<Dot outer="bg-soft" inner="bg-ink" />} rail={later.length > 0 && 'bg-line'}>
-            <Spread>
-              <Text strong colour="ink">
-                {t(`stage.${now}`)}
-              </Text>
-              <Note variant="caption">{t('timeline.now')}</Note>
-            </Spread>
-            {holder && <Note>{holder.sentence}</Note>}
-          </Stop>
-        )}
-        {later.map((stage, index) => (
-          <Stop
-            key={stage}
-            dot={<Dot outer="bg-field" inner="bg-outline opacity-40" />}
-            rail={index < later.length - 1 && 'bg-line'}
-          >
-            <Text colour="muted">{t(`stage.${stage}`)}</Text>
-          </Stop>
-        ))}
+        <Gradually atOnce={STOPS_IN_SIGHT}>
+          {entries.map((entry, index) => (
+            <Happened key={index} entry={entry} last={!now && index === entries.length - 1} />
+          ))}
+          {now && (
+            <Stop dot={<Dot outer="bg-soft" inner="bg-ink" />} rail={later.length > 0 && 'bg-line'}>
+              <Spread>
+                <Text strong colour="ink">
+                  {t(`stage.${now}`)}
+                </Text>
+                <Note variant="caption">{t('timeline.now')}</Note>
+              </Spread>
+              {holder && <Note>{holder.sentence}</Note>}
+            </Stop>
+          )}
+          {later.map((stage, index) => (
+            <Stop
+              key={stage}
+              dot={<Dot outer="bg-field" inner="bg-outline opacity-40" />}
+              rail={index < later.length - 1 && 'bg-line'}
+            >
+              <Text colour="muted">{t(`stage.${stage}`)}</Text>
+            </Stop>
+          ))}
+        </Gradually>
       </View>
     </Section>
   );

@@ -1,6 +1,7 @@
 import { MAX_LINES, type LineInput } from '@countersign/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { FieldError } from '@/components/form/Field';
 import { LineRow } from '@/components/requests/LineRow';
 import { AddTile } from '@/components/ui/AddTile';
@@ -9,6 +10,7 @@ import { RowsCard } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { Note } from '@/components/ui/Text';
 import { dotted } from '@/i18n/format';
+import { LineImport } from './LineImport';
 import { LineSheet } from './LineSheet';
 
 interface LinesProps {
@@ -22,11 +24,17 @@ export function Lines({ lines, currency, error, onChange }: LinesProps) {
   const { t } = useTranslation();
   // One past the last line stands for a new one.
   const [editing, setEditing] = useState<number>();
+  const [importing, setImporting] = useState(false);
   const add = () => setEditing(lines.length);
 
   function replace(index: number, ...replacement: LineInput[]) {
     onChange([...lines.slice(0, index), ...replacement, ...lines.slice(index + 1)]);
     setEditing(undefined);
+  }
+
+  function append(imported: LineInput[]) {
+    onChange([...lines, ...imported]);
+    setImporting(false);
   }
 
   return (
@@ -51,6 +59,14 @@ export function Lines({ lines, currency, error, onChange }: LinesProps) {
         </RowsCard>
       )}
       <FieldError message={error} />
+      {lines.length < MAX_LINES && (
+        <View className="-my-2 items-center">
+          <LinkButton icon="table-arrow-down" label={t('lineImport.open')} onPress={() => setImporting(true)} />
+        </View>
+      )}
+      {importing && (
+        <LineImport present={lines} currency={currency} onAdd={append} onClose={() => setImporting(false)} />
+      )}
       {editing !== undefined && (
         <LineSheet
           line={lines[editing]}

@@ -33,12 +33,12 @@ export function Balance({ finance }: { finance: FinanceView }) {
     <View className="gap-2 rounded-card bg-end p-4">
       <Gradient radius={RADII.card} />
       <View>
-        <Spread>
+        <View className="flex-row flex-wrap-reverse items-center justify-between gap-2">
           <Text strong variant="small" colour="white">
             {label}
           </Text>
           <StatusBadge status={finance.status} />
-        </Spread>
+        </View>
         <MainAmount colour="white">{value}</MainAmount>
       </View>
       <ProgressBar onAccent label={t('finance.paidSoFar')} share={sharePaid(finance)} />

@@ -21,6 +21,7 @@ export function FinanceScreen({ route: { params }, navigation }: ScreenProps<'Fi
 
   function start(action: RequestAction) {
     if (action === 'accept_overrun' || action === 'close_finance') setDecision(action);
+    else if (action === 'evaluate') navigation.replace('EvaluationForm', { id: params.id });
     else navigation.setParams({ record: action === 'record_invoice' ? 'invoice' : 'payment' });
   }
 
@@ -46,7 +47,7 @@ export function FinanceScreen({ route: { params }, navigation }: ScreenProps<'Fi
             </Body>
             <RequestActions
               request={request}
-              only={['accept_overrun', 'record_payment', 'record_invoice', 'close_finance']}
+              only={['accept_overrun', 'record_payment', 'evaluate', 'record_invoice', 'close_finance']}
               onStart={start}
             />
             {params.record === 'invoice' && <InvoiceSheet {...books} onClose={closeEntry} />}

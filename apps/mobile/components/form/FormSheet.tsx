@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import type { IconName } from '@/components/ui/Icon';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
+import { useUnloadWarning } from '@/device/unload-warning';
 import { useAttempt } from './checked-form';
 import { DiscardSheet } from './LeaveGuard';
 import { SubmitControl, type SubmitControlProps } from './SubmitControl';
@@ -14,10 +15,11 @@ interface FormSheetProps extends Omit<SheetProps, 'footer' | 'tall'> {
 }
 
 /** A sheet that ends in "Go back" and one action. */
-export function FormSheet({ submit, edited, onClose, children, ...sheet }: FormSheetProps) {
+export function FormSheet({ submit, edited = false, onClose, children, ...sheet }: FormSheetProps) {
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
   const { busy } = submit.submission;
+  useUnloadWarning(edited);
 
   function dismiss() {
     if (busy) return;

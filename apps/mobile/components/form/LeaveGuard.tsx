@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '@/app/routes';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
+import { useUnloadWarning } from '@/device/unload-warning';
 
 export function DiscardSheet({ onKeep, onDiscard }: { onKeep: () => void; onDiscard: () => void }) {
   const { t } = useTranslation();
@@ -28,6 +29,7 @@ export function LeaveGuard({ unsaved }: { unsaved: boolean }) {
   const navigation = useAppNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
   usePreventRemove(unsaved, ({ data }) => setLeaving(data.action));
+  useUnloadWarning(unsaved);
   return (
     leaving && <DiscardSheet onKeep={() => setLeaving(undefined)} onDiscard={() => navigation.dispatch(leaving)} />
   );

@@ -6,7 +6,7 @@ import { FailureBanner } from '@/components/ui/Banner';
 import { Button, ButtonRow, type ButtonProps } from '@/components/ui/Button';
 import { Note, Text } from '@/components/ui/Text';
 import { useOnline } from '@/context/online';
-import { isWorthRetrying } from '@/queries/failures';
+import { isWorthRetrying, messageOf } from '@/queries/failures';
 import type { Submission } from './checked-form';
 
 export interface Permit {
@@ -34,10 +34,11 @@ export function SubmitControl({
   const { t } = useTranslation();
   const connected = useOnline() || local;
   const { enabled, reason } = connected ? permit : { enabled: false, reason: t('connection.reconnectToSend') };
+  const explained = isWorthRetrying(failure) || messageOf(failure) === reason;
   return (
     <>
       <FailureBanner failure={failure} onRetry={run} />
-      {reason && !busy && !isWorthRetrying(failure) && <Note className="text-center">{reason}</Note>}
+      {reason && !busy && !explained && <Note className="text-center">{reason}</Note>}
       <ButtonRow>
         {beside}
         <Button {...button} onPress={run} busy={busy} disabled={!enabled && !busy} />

@@ -20,7 +20,11 @@ export function WaitingCounts({ home: { waiting, oldestWaitingSince } }: { home:
   return (
     <Section
       title={t('home.waiting')}
-      aside={oldestWaitingSince && <Note>{t('home.oldest', { duration: showDuration(oldestWaitingSince) })}</Note>}
+      aside={
+        oldestWaitingSince && (
+          <Note className="py-1.5">{t('home.oldest', { duration: showDuration(oldestWaitingSince) })}</Note>
+        )
+      }
     >
       <View className="-mx-1.5 flex-row flex-wrap gap-y-2">
         {WORKING_STAGES.map((stage) => (

@@ -72,6 +72,13 @@ function useFigures({ neededBy, stage }: RequestDetail): { label: string; of: (o
   ];
 }
 
+/** The offers that matter most come first, since the last columns may be out of sight. */
+function placeOf({ status, cheapest, expired }: OfferView): number {
+  if (status === 'selected') return 0;
+  if (cheapest) return 1;
+  return status === 'declined' || expired ? 3 : 2;
+}
+
 /** A column for each offer. Past three, or with long amounts, it scrolls sideways. */
 export function OfferTable({ request, pickedId, onPick }: OfferTableProps) {
   const { t } = useTranslation();
@@ -80,7 +87,7 @@ export function OfferTable({ request, pickedId, onPick }: OfferTableProps) {
   const figures = useFigures(request);
   const [room, setRoom] = useState(0);
 
-  const offers = [...request.offers].sort((a, b) => Number(a.status === 'declined') - Number(b.status === 'declined'));
+  const offers = [...request.offers].sort((a, b) => placeOf(a) - placeOf(b));
   const longestAmount = Math.max(
     11,
     ...offers.map((offer) => (showConverted(offer, currency) ?? showAmount(offer)).length - 1),

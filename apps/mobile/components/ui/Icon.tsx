@@ -1,17 +1,18 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { View } from 'react-native';
 import { useTheme } from '@/context/theme';
 import type { Mark } from '@/theme/marks';
 import type { Colour } from '@/theme/theme';
+import IconSet from './icon-set';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+/** `icon-set.ts` says how to add one. */
+export type IconName = keyof typeof IconSet.glyphMap;
 
 /** Always beside a word or inside a labelled control, so screen readers skip it. */
 export function Icon({ name, size = 20, colour = 'ink' }: { name: IconName; size?: number; colour?: Colour }) {
   const theme = useTheme();
   return (
     <View aria-hidden style={{ width: size, height: size }}>
-      <MaterialCommunityIcons name={name} size={size} color={theme.colour(colour)} />
+      <IconSet name={name} size={size} color={theme.colour(colour)} />
     </View>
   );
 }

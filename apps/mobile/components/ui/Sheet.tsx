@@ -20,11 +20,13 @@ export interface SheetProps extends PropsWithChildren {
   footer?: ReactNode;
   /** The content is a list that scrolls by itself, in a sheet of full height. */
   tall?: boolean;
+  /** In a sheet of several steps, each starts at its top. */
+  step?: string;
   onClose: () => void;
 }
 
 /** Open for as long as it is rendered. */
-export function Sheet({ title, text, mark, footer, tall, onClose, children }: SheetProps) {
+export function Sheet({ title, text, mark, footer, tall, step, onClose, children }: SheetProps) {
   const { t } = useTranslation();
   const { roomy, stacked } = useLayout();
   const { top, bottom } = useSafeAreaInsets();
@@ -75,7 +77,7 @@ export function Sheet({ title, text, mark, footer, tall, onClose, children }: Sh
                   {children}
                 </>
               ) : (
-                <ScrollView keyboardShouldPersistTaps="handled">
+                <ScrollView key={step} keyboardShouldPersistTaps="handled">
                   <View className="gap-3 px-5 pb-1">
                     {heading}
                     {children}

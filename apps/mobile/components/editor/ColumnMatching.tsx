@@ -1,0 +1,70 @@
+import { SHEET_LAYOUTS, type ColumnChoices, type SheetField, type SheetOutline } from '@countersign/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OptionList } from '@/components/form/PickerField';
+import { Divided, RowsCard } from '@/components/ui/Card';
+import { Fold } from '@/components/ui/Fold';
+import { Chevron, Row } from '@/components/ui/Row';
+import { Sheet } from '@/components/ui/Sheet';
+import { Note } from '@/components/ui/Text';
+import { dotted } from '@/i18n/format';
+
+const { fields } = SHEET_LAYOUTS.lines;
+
+interface ColumnMatchingProps {
+  outline: SheetOutline;
+  onMatch: (choices: ColumnChoices) => void;
+}
+
+/** Which column fills which field. It stays folded away unless one that is needed was not found. */
+export function ColumnMatching({ outline: { headers, samples, columns }, onMatch }: ColumnMatchingProps) {
+  const { t } = useTranslation();
+  const isMissing = ({ name, use }: SheetField) => use === 'required' && !columns[name];
+  const [neededAtFirst] = useState(fields.some(isMissing));
+  const [choosing, setChoosing] = useState<SheetField>();
+  const options = headers.map((header, at) => ({ id: header, title: header, note: dotted(...(samples[at] ?? [])) }));
+  const none = { id: '', title: t('lineImport.noColumn'), note: '' };
+  const showColumn = (header?: string) => (header ? t('lineImport.from', { header }) : none.title);
+
+  /** A field that had the column gets the other's in exchange. */
+  function match({ name }: SheetField, header: string) {
+    const holder = fields.find((field) => columns[field.name] === header);
+    onMatch({ ...(holder && { [holder.name]: columns[name] ?? null }), [name]: header || null });
+    setChoosing(undefined);
+  }
+
+  return (
+    <>
+      <RowsCard>
+        <Fold
+          icon="table-column"
+          title={t('lineImport.columns')}
+          summary={t('lineImport.used', { used: Object.keys(columns).length, all: headers.length })}
+          openAtFirst={neededAtFirst}
+        >
+          <Divided>
+            {fields.map((field) => (
+              <Row key={field.name} title={field.label} trailing={<Chevron />} onPress={() => setChoosing(field)}>
+                {isMissing(field) ? (
+                  <Note colour="red">{t('lineImport.chooseColumn')}</Note>
+                ) : (
+                  <Note>{showColumn(columns[field.name])}</Note>
+                )}
+              </Row>
+            ))}
+          </Divided>
+        </Fold>
+      </RowsCard>
+      {choosing && (
+        <Sheet tall title={choosing.label} text={t('lineImport.whichColumn')} onClose={() => setChoosing(undefined)}>
+          <OptionList
+            options={choosing.use === 'required' ? options : [none, ...options]}
+            searchHint={t('lineImport.headerOrValue')}
+            value={columns[choosing.name] ?? none.id}
+            onPick={(header) => match(choosing, header)}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}

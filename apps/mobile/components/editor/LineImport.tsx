@@ -1,0 +1,102 @@
+import { estimateFits, MAX_LINES, type LineInput } from '@countersign/core';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { DiscardSheet } from '@/components/form/LeaveGuard';
+import { SubmitControl, type Permit } from '@/components/form/SubmitControl';
+import { TextField } from '@/components/form/TextField';
+import { useAttempt } from '@/components/form/checked-form';
+import { AddTile } from '@/components/ui/AddTile';
+import { FailureBanner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { pickSheet } from '@/device/sheet-picker';
+import { useLineReader } from '@/queries/line-import';
+import { LinePreview, PreviewTotal } from './LinePreview';
+
+interface LineImportProps {
+  /** The lines that the request has already. */
+  present: LineInput[];
+  currency: string;
+  onAdd: (lines: LineInput[]) => void;
+  onClose: () => void;
+}
+
+/** Two steps in one sheet: choose a file or paste cells, then check what was read. */
+export function LineImport({ present, currency, onAdd, onClose }: LineImportProps) {
+  const { t } = useTranslation();
+  const { reading, busy, failure, read, retry, forget } = useLineReader();
+  const form = useForm({ defaultValues: { cells: '' } });
+  const cells = useWatch({ control: form.control, name: 'cells' });
+  const pasted = cells.trim() !== '';
+  const [leaving, setLeaving] = useState(false);
+  const picking = useAttempt(async () => {
+    const source = await pickSheet();
+    if (source) read({ source });
+  });
+
+  function permitToAdd(lines: LineInput[]): Permit {
+    const room = MAX_LINES - present.length;
+    if (lines.length > room)
+      return { enabled: false, reason: t('lineImport.noRoom', { count: room, most: MAX_LINES }) };
+    if (!estimateFits([...present, ...lines], currency)) return { enabled: false, reason: t('line.tooLarge') };
+    return { enabled: lines.length > 0 };
+  }
+
+  const back = <Button look="quiet" label={t('common.goBack')} onPress={reading ? forget : onClose} />;
+  const origin = typeof reading?.source === 'object' ? reading.source.name : t('lineImport.pasted');
+
+  return (
+    <Sheet
+      step={reading ? 'check' : 'choose'}
+      title={reading ? t('lineImport.check') : t('lineImport.title')}
+      text={reading ? origin : t('lineImport.text')}
+      onClose={pasted ? () => setLeaving(true) : onClose}
+      footer={
+        <>
+          <FailureBanner failure={failure ?? picking.failure} onRetry={retry} />
+          {reading && <PreviewTotal lines={reading.lines} currency={currency} />}
+          {reading ? (
+            <SubmitControl
+              local
+              icon="check"
+              label={t('lineImport.add', { count: reading.lines.length })}
+              permit={permitToAdd(reading.lines)}
+              submission={{ run: () => onAdd(reading.lines), busy, failure: null }}
+              beside={back}
+            />
+          ) : (
+            <SubmitControl
+              label={t('lineImport.read')}
+              permit={{ enabled: pasted }}
+              submission={{ run: () => read({ source: cells }), busy, failure: null }}
+              beside={back}
+            />
+          )}
+        </>
+      }
+    >
+      {reading ? (
+        <LinePreview
+          reading={reading}
+          currency={currency}
+          onMatch={(choices) => read({ source: reading.source, choices: { ...reading.choices, ...choices } })}
+        />
+      ) : (
+        <>
+          <AddTile icon="file-table-outline" label={t('lineImport.pick')} onPress={picking.run} />
+          <TextField
+            form={form}
+            name="cells"
+            multiline
+            autoCapitalize="none"
+            autoCorrect={false}
+            label={t('lineImport.paste')}
+            hint={t('lineImport.pasteHint')}
+          />
+        </>
+      )}
+      {leaving && <DiscardSheet onKeep={() => setLeaving(false)} onDiscard={onClose} />}
+    </Sheet>
+  );
+}

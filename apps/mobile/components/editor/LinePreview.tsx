@@ -1,0 +1,90 @@
+import { estimatedTotal, estimateFits, type ColumnChoices, type LineInput } from '@countersign/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { LineRow } from '@/components/requests/LineRow';
+import { Banner } from '@/components/ui/Banner';
+import { LinkButton } from '@/components/ui/Button';
+import { RowsCard } from '@/components/ui/Card';
+import { Row, Spread } from '@/components/ui/Row';
+import { Note, Text } from '@/components/ui/Text';
+import { dotted, showMoney } from '@/i18n/format';
+import type { LineReading } from '@/queries/line-import';
+import { ColumnMatching } from './ColumnMatching';
+
+/** A wrong column spoils every row, and must not push the way to correct it out of sight. */
+const PROBLEMS_SHOWN_UNASKED = 3;
+
+interface LinePreviewProps {
+  reading: LineReading;
+  currency: string;
+  onMatch: (choices: ColumnChoices) => void;
+}
+
+export function LinePreview({ reading, currency, onMatch }: LinePreviewProps) {
+  const { t } = useTranslation();
+  const { lines, headers } = reading;
+  return (
+    <>
+      <Problems reading={reading} />
+      {headers.length > 0 && <ColumnMatching outline={reading} onMatch={onMatch} />}
+      {lines.length > 0 && (
+        <>
+          <Note className="px-1">{t('lineImport.currency', { currency })}</Note>
+          <RowsCard>
+            {lines.map((line, index) => (
+              <LineRow key={index} line={line} currency={currency} index={index} />
+            ))}
+          </RowsCard>
+        </>
+      )}
+    </>
+  );
+}
+
+function Problems({ reading: { problems, rejected } }: { reading: LineReading }) {
+  const { t } = useTranslation();
+  const [whole, setWhole] = useState(false);
+  const shown = whole ? rejected : rejected.slice(0, PROBLEMS_SHOWN_UNASKED);
+  const [first] = problems;
+  if (!first) return null;
+  // With no row at fault, the whole sheet is.
+  if (rejected.length === 0) {
+    return (
+      <Banner urgent tone="red" icon="alert-circle-outline">
+        {first.message}
+      </Banner>
+    );
+  }
+  return (
+    <View role="group" aria-label={t('lineImport.problems')} className="gap-2">
+      <Banner urgent tone="amber" icon="alert-outline">
+        {t('lineImport.leftOut', { count: rejected.length })}
+      </Banner>
+      <RowsCard>
+        {shown.map(({ row, cells, problems: faults }) => (
+          <Row key={row} title={t('lineImport.row', { row: String(row) })}>
+            <Note numberOfLines={2}>{dotted(...cells)}</Note>
+            {faults.map(({ field, column, message }) => (
+              <Note key={field} strong colour="red">
+                {column ? t('lineImport.fault', { column, message }) : message}
+              </Note>
+            ))}
+          </Row>
+        ))}
+        {shown.length < rejected.length && <LinkButton label={t('common.showAll')} onPress={() => setWhole(true)} />}
+      </RowsCard>
+    </View>
+  );
+}
+
+export function PreviewTotal({ lines, currency }: { lines: LineInput[]; currency: string }) {
+  const { t } = useTranslation();
+  if (lines.length === 0 || !estimateFits(lines, currency)) return null;
+  return (
+    <Spread role="status" className="px-1">
+      <Text colour="muted">{t('lineImport.total', { count: lines.length })}</Text>
+      <Text variant="title">{showMoney(estimatedTotal(lines, currency))}</Text>
+    </Spread>
+  );
+}

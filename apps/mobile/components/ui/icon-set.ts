@@ -1,0 +1,8 @@
+import createIconSet from '@expo/vector-icons/createIconSet';
+import glyphs from '@/assets/icons/glyphs.json';
+
+/**
+ * The Material Community Icons that the app uses, which are a hundredth of the whole font.
+ * To add one, write its name where it is needed and run `node apps/mobile/scripts/icon-font.mjs`.
+ */
+export default createIconSet(glyphs, 'countersign-icons', require('@/assets/icons/icons.ttf'));

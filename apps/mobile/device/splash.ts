@@ -1,0 +1,8 @@
+import * as SplashScreen from 'expo-splash-screen';
+
+// It would otherwise go at the first frame, which is empty while the device is asked who was here last.
+void SplashScreen.preventAutoHideAsync();
+
+export function hideSplash(): void {
+  SplashScreen.hide();
+}

@@ -1,0 +1,45 @@
+import type { Api } from '@countersign/client';
+import { LineInput, MAX_FILE_BYTES, refuse, type ColumnChoices } from '@countersign/core';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useApi } from '@/context/services';
+import { withSheetForm } from '@/device/sheet-form';
+import type { SheetSource } from '@/device/sheet-picker';
+
+interface Order {
+  source: SheetSource;
+  choices?: ColumnChoices;
+}
+
+export type LineReading = Awaited<ReturnType<typeof readLines>>;
+
+async function readLines({ spreadsheets }: Api, { source, choices = {} }: Order) {
+  if (typeof source !== 'string' && (source.size ?? 0) > MAX_FILE_BYTES)
+    throw new Error(refuse('file_too_large').message);
+  const { rows, problems, preview } = await withSheetForm(source, (form) => {
+    form.append('columns', JSON.stringify(choices));
+    return spreadsheets.preview('lines', form);
+  });
+  return { ...preview, source, choices, problems, lines: rows.map((row) => LineInput.parse(row)) };
+}
+
+/** Has the server read lines from a sheet. The last reading stays while the next is on its way, or has failed. */
+export function useLineReader() {
+  const api = useApi();
+  const [reading, setReading] = useState<LineReading>();
+  const { mutate, reset, isPending, error, variables } = useMutation({
+    mutationFn: (order: Order) => readLines(api, order),
+  });
+  const read = (order: Order) => mutate(order, { onSuccess: setReading });
+  return {
+    reading,
+    busy: isPending,
+    failure: error,
+    read,
+    retry: () => variables && read(variables),
+    forget: () => {
+      reset();
+      setReading(undefined);
+    },
+  };
+}
