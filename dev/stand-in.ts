@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { pino } from 'pino';
 import { buildApp } from '../apps/server/src/app';
 import { inThisThread } from '../apps/server/src/heavy-work/jobs';
+import { webhookNetwork } from '../apps/server/src/integrations/network';
 import { Database } from '../apps/server/src/platform/database/database';
 import { sqliteDialect } from '../apps/server/src/platform/database/sqlite';
 import { folderStore } from '../apps/server/src/platform/file-store';
@@ -23,6 +24,7 @@ export async function startStandIn(parts: Partial<Services> = {}) {
     heavyWork: inThisThread(db),
     now: Date.now,
     mailer: undefined,
+    webhookNetwork: webhookNetwork([]),
     fileStore: folderStore(filesFolder),
     log: pino({ level: 'error' }),
     publicUrl: url,

@@ -25,6 +25,7 @@ const CHROMIUM = {
 const SUITES = [
   { name: 'the rules, and the server on SQLite', command: 'vitest run --project packages --project sqlite' },
   { name: 'the server on PostgreSQL', command: 'vitest run --project postgres', needs: POSTGRES },
+  { name: 'the phones’ own code', command: 'npm test --workspace apps/mobile' },
   { name: 'the browser tests', command: 'playwright test', needs: CHROMIUM },
 ];
 

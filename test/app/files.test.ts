@@ -60,7 +60,10 @@ test('Files uploads, previews and downloads, and deletes only one’s own', asyn
   expect((await company.requester.files.list()).items).toMatchObject([{ name: 'Floor plan.pdf' }]);
 });
 
-test('an offer, a delivery and an invoice each keep their file, and a photo is shrunk', async ({ company, openApp }) => {
+test('an offer, a delivery and an invoice each keep their file, and a photo is shrunk', async ({
+  company,
+  openApp,
+}) => {
   const { id } = await company.preApproved();
   const read = () => company.admin.requests.get(id);
   const clerk = await openApp(await company.hire('Cleo Clerk', ['buyer', 'finance']), pathOf({ id }, '/offer'));

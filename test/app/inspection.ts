@@ -44,7 +44,12 @@ export async function inspect({ page }, name) {
     .configure({ soft: true })
     .poll(() => page.evaluate(findCutOff), { message: name, timeout: process.env.SHOTS ? 1500 : undefined })
     .toEqual([]);
-  if (process.env.SHOTS) { await page.waitForTimeout(200); await page.screenshot({ path: `${process.env.SHOTS}/${page.viewportSize().width}-${name.replace(/\W+/g, '_')}.png` }); } //SCRATCH
+  if (process.env.SHOTS) {
+    await page.waitForTimeout(200);
+    await page.screenshot({
+      path: `${process.env.SHOTS}/${page.viewportSize().width}-${name.replace(/\W+/g, '_')}.png`,
+    });
+  } //SCRATCH
 
   // axe judges the contrast only of what is in sight.
   const size = page.viewportSize();

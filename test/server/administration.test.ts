@@ -100,7 +100,11 @@ test('the audit log holds each change, old and new, and nothing that was refused
     ['exchange_rate', { rate: '1.1' }, { rate: '1.1684' }],
     ['cost_centre', { budget: '10.00' }, { budget: '20.00' }],
     ['supplier', { active: true }, { active: false }],
-    ['user', { roles: ['requester'], approvalLimit: '0.00' }, { roles: ['buyer'], approvalLimit: null }],
+    [
+      'user',
+      { roles: ['requester'], approvalLimit: '0.00', currency: 'EUR' },
+      { roles: ['buyer'], approvalLimit: null, currency: 'EUR' },
+    ],
     ['exchange_rate', null, { rate: '1.1' }],
   ]);
   expect(items.map(({ actor }) => actor?.id)).toEqual([...Array(9).fill(id), undefined, undefined]);

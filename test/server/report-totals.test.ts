@@ -1,10 +1,9 @@
 import { HOUR } from '@countersign/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { budgetOf } from '../../apps/server/src/budgets/totals';
-import { currentStanding } from '../../apps/server/src/company/standing';
 import { withCompany } from '../support/installation';
 import { medianOf, minor, staysOf, sumsOf, toCents, total } from '../support/report-sums';
+import { runningBudget } from '../support/running-budget';
 import { startInstallation } from '../support/server';
 
 const DIGITS = { EUR: 2, USD: 2, JPY: 0, KWD: 3 };
@@ -174,7 +173,7 @@ async function checkYear({ admin: { reports }, services, rates, day }, all, year
   for (const item of budgets.items) {
     const here = (each) => GROUPS.costCentre(each) === item.code.toLowerCase();
     checkBudget(item, approved.filter(here), undecided.filter(here), rates.now);
-    expect(item).toMatchObject(await budgetOf(services.db, await currentStanding(services), item.code, year));
+    expect(item).toMatchObject(await runningBudget(services, item.code, year));
   }
 
   const rated = approved.filter(({ cost }) => cost !== null);

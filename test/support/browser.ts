@@ -40,7 +40,10 @@ export async function completeSignInPage(page, { mail }, email) {
 
 /** The legacy mode differs only for frames from other origins, which no page has, and saves opening a second page. */
 export async function findViolations(page) {
-  const { violations } = await new AxeBuilder({ page }).options({ resultTypes: ['violations'] }).setLegacyMode().analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .setLegacyMode()
+    .analyze();
   return violations.map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html).join(' | ')}`);
 }
 

@@ -26,7 +26,7 @@ export async function staffCompany(installation, now = Date.now) {
     hire('Aron Approver', ['final_approver'], { approvalLimit: '5000' }),
     hire('Fay Finance', ['finance']),
   ]);
-  const supplier = await admin.suppliers.create({ name: 'Birch Supplies' });
+  const supplier = await admin.suppliers.create({ name: 'Birch Supplies', email: 'sales@birch.test' });
 
   const day = (daysFromToday = 0) => addDays(dayIn(FOUNDING.timeZone, now()), daysFromToday);
   const draft = (fields = {}) => ({

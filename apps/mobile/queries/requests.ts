@@ -107,9 +107,10 @@ export type RequestWrite<Input> = (requests: Api['requests'], target: Target, in
  * Writes to the request as it stood when the form opened, whatever has been fetched since, so that nobody
  * decides on something that they have not seen. After a conflict it writes to the reloaded request.
  */
-export function useRequestWrite<Input>({ id, version }: RequestDetail, write: RequestWrite<Input>) {
+export function useRequestWrite<Input>(shown: RequestDetail, write: RequestWrite<Input>) {
   const api = useApi();
   const queryClient = useQueryClient();
+  const { id, version, warnings } = shown;
   const seenVersion = useRef(version);
   const unanswered = useRef<{ content: string; key: string }>(undefined);
 
@@ -118,7 +119,8 @@ export function useRequestWrite<Input>({ id, version }: RequestDetail, write: Re
     const key = unanswered.current?.content === content ? unanswered.current.key : randomId();
     unanswered.current = { content, key };
     try {
-      const request = await write(api.requests, { id, version: seenVersion.current, key }, input);
+      const seenWarnings = warnings.map(({ code }) => code);
+      const request = await write(api.requests, { id, version: seenVersion.current, key, seenWarnings }, input);
       unanswered.current = undefined;
       seenVersion.current = request.version;
       showChanged(queryClient, request);

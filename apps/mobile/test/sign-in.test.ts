@@ -85,7 +85,9 @@ test('closing the page changes nothing, and an answer to another attempt is refu
 
 test('a link opens its request through sign-in, in the open app and from a cold start', async () => {
   const [drills, saws, files] = await Promise.all(
-    ['Drills', 'Saws', 'Rasps'].map((title) => company.submitted({ request: { title, justification: `For ${title}` } })),
+    ['Drills', 'Saws', 'Rasps'].map((title) =>
+      company.submitted({ request: { title, justification: `For ${title}` } }),
+    ),
   );
   launch(linkTo(`requests/${drills.id}`));
   await connect();

@@ -4,14 +4,22 @@ import { firstRunRoute } from './company/first-run';
 import { watchMail } from './company/mail-health';
 import { watchCalendar } from './company/new-day';
 import { companyRoutes, installationRoutes } from './company/routes';
+import { documentRoutes } from './documents/routes';
 import { fileRoutes } from './files/routes';
+import { describeApi } from './integrations/api-docs';
+import { integrationRoutes } from './integrations/routes';
+import { deliverWebhooks } from './integrations/webhook-delivery';
 import { eventStreamRoute } from './notifications/event-stream';
 import { notificationRoutes } from './notifications/routes';
 import { APP_BUILD, CONSOLE_BUILD } from './paths';
 import { accountRoutes } from './people/account-routes';
+import { delegationRoutes } from './people/delegation-routes';
 import { peopleRoutes } from './people/routes';
 import { createHttpServer } from './platform/http/server';
 import { serveWebApp } from './platform/http/web-app';
+import { quotePageRoutes } from './quotes/routes';
+import { mailChoiceRoutes } from './reminders/routes';
+import { watchReminders } from './reminders/watching';
 import { reportRoutes } from './reports/routes';
 import { actionRoutes } from './requests/action-routes';
 import { requestRoutes } from './requests/routes';
@@ -22,23 +30,27 @@ import { sessionRoutes } from './sign-in/session-routes';
 import { spreadsheetRoutes } from './spreadsheets/routes';
 import { supplierRoutes } from './suppliers/routes';
 
-const PUBLIC_ROUTES = [installationRoutes, firstRunRoute, signInRoutes];
+const PUBLIC_ROUTES = [installationRoutes, firstRunRoute, signInRoutes, quotePageRoutes];
 
 const SIGNED_IN_ROUTES = [
   sessionRoutes,
   peopleRoutes,
   accountRoutes,
+  delegationRoutes,
   companyRoutes,
   costCentreRoutes,
   supplierRoutes,
   requestRoutes,
   actionRoutes,
+  documentRoutes,
   fileRoutes,
   notificationRoutes,
+  mailChoiceRoutes,
   eventStreamRoute,
   auditRoutes,
   reportRoutes,
   spreadsheetRoutes,
+  integrationRoutes,
 ];
 
 /** Puts the server together without listening. Closing it closes the mailer and the database too. */
@@ -55,6 +67,9 @@ export function buildApp(services: Services) {
     await db.close();
   });
   watchCalendar(app, services);
+  watchReminders(app, services);
+  deliverWebhooks(app, services);
+  describeApi(app, services);
 
   app.register((open) => {
     open.get('/', (_, reply) => reply.redirect(`${publicUrl}/app/`));

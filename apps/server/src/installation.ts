@@ -2,12 +2,14 @@ import { access, constants, mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import retry from 'p-retry';
 import { inThisThread } from './heavy-work/jobs';
+import { webhookNetwork } from './integrations/network';
 import { connect } from './platform/database/connect';
 import { isBusy } from './platform/database/dialect';
 import { folderStore } from './platform/file-store';
 import type { Log } from './platform/log';
 import { usingSetting } from './platform/operator-error';
 import { storedKey } from './platform/secrets';
+import { gatewayTexter } from './platform/sms';
 import type { Services } from './services';
 import type { Settings } from './settings';
 import { allowedRedirects } from './sign-in/hand-off';
@@ -34,6 +36,9 @@ export async function openInstallation(settings: Settings, log: Log): Promise<Se
     heavyWork: inThisThread(db),
     now: Date.now,
     mailer: undefined,
+    texter: settings.sms && gatewayTexter(settings.sms, log),
+    oidc: settings.oidc,
+    webhookNetwork: webhookNetwork(settings.webhookPrivateHosts),
     fileStore: folderStore(filesFolder),
     log,
     publicUrl,

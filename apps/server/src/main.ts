@@ -3,6 +3,7 @@ import { existsSync } from 'node:fs';
 import { setFlagsFromString } from 'node:v8';
 import { Command } from 'commander';
 import { version } from '../package.json';
+import { enableCodes } from './commands/enable-codes';
 import { importList } from './commands/import';
 import { serve } from './commands/serve';
 import { setup } from './commands/setup';
@@ -19,7 +20,8 @@ const program = new Command('countersign')
   .version(version)
   .addCommand(serve)
   .addCommand(setup)
-  .addCommand(importList);
+  .addCommand(importList)
+  .addCommand(enableCodes);
 
 try {
   await program.parseAsync();

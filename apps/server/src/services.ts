@@ -1,9 +1,12 @@
 import type { Instant } from '@countersign/core';
 import type { HeavyWork } from './heavy-work/jobs';
+import type { WebhookNetwork } from './integrations/network';
 import type { Database } from './platform/database/database';
 import type { FileStore } from './platform/file-store';
 import type { Log } from './platform/log';
 import type { Mailer } from './platform/mail/mailer';
+import type { Texter } from './platform/sms';
+import type { OidcSettings } from './sign-in/provider';
 
 /** The outside things that the server is put together from. */
 export interface Services {
@@ -11,6 +14,9 @@ export interface Services {
   now: () => Instant;
   /** Missing until a mail server is named, and then nobody can sign in. */
   mailer: Mailer | undefined;
+  texter?: Texter;
+  oidc?: OidcSettings;
+  webhookNetwork: WebhookNetwork;
   fileStore: FileStore;
   heavyWork: HeavyWork;
   log: Log;

@@ -8,6 +8,8 @@ const ADDRESS =
   'must be the address at which people reach this server, with no path, such as https://purchasing.example.com';
 const PROXIES = 'must list IP addresses or ranges, separated by commas';
 
+const commaList = z.string().transform((list) => list.split(/[\s,]+/).filter(Boolean));
+
 const Environment = z
   .object({
     PORT: z.coerce.number(PORTS).int(PORTS).min(1, PORTS).max(65_535, PORTS).default(4000),
@@ -34,9 +36,13 @@ const Environment = z
       .string()
       .regex(/^([^\s<>@]+@[^\s<>@]+|[^<>\r\n]*<[^\s<>@]+@[^\s<>@]+>)$/, 'must be an e-mail address')
       .optional(),
-    TRUST_PROXY: z
-      .string()
-      .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+    SMS_URL: z.url({ protocol: /^https?$/, error: 'must be the address of an HTTP gateway' }).optional(),
+    SMS_TOKEN: z.string().optional(),
+    OIDC_ISSUER: z.url({ protocol: /^https?$/, error: 'must be the address of an OpenID Connect provider' }).optional(),
+    OIDC_CLIENT_ID: z.string().optional(),
+    OIDC_CLIENT_SECRET: z.string().optional(),
+    WEBHOOK_PRIVATE_HOSTS: commaList.default([]),
+    TRUST_PROXY: commaList
       .refine((ranges) => !ranges.some((range) => range.endsWith('/0')), 'must name your proxies, not every address')
       .pipe(z.array(z.union([z.ipv4(PROXIES), z.ipv6(), z.cidrv4(), z.cidrv6()], PROXIES)))
       .default([]),
@@ -44,6 +50,10 @@ const Environment = z
   .refine(({ SMTP_URL, MAIL_FROM }) => !SMTP_URL || MAIL_FROM, {
     path: ['MAIL_FROM'],
     error: 'must be set along with SMTP_URL, to the address that mail is sent from',
+  })
+  .refine(({ OIDC_ISSUER, OIDC_CLIENT_ID }) => !OIDC_ISSUER === !OIDC_CLIENT_ID, {
+    path: ['OIDC_ISSUER'],
+    error: 'and OIDC_CLIENT_ID must be set together',
   });
 
 export type Settings = ReturnType<typeof readSettings>;
@@ -63,6 +73,12 @@ export function readSettings(environment: Record<string, string | undefined>) {
     databaseUrl: data.DATABASE_URL,
     secretKey: data.SECRET_KEY,
     smtp: data.SMTP_URL && data.MAIL_FROM ? { url: data.SMTP_URL, from: data.MAIL_FROM } : undefined,
+    sms: data.SMS_URL ? { url: data.SMS_URL, token: data.SMS_TOKEN } : undefined,
+    oidc:
+      data.OIDC_ISSUER && data.OIDC_CLIENT_ID
+        ? { issuer: data.OIDC_ISSUER, clientId: data.OIDC_CLIENT_ID, clientSecret: data.OIDC_CLIENT_SECRET }
+        : undefined,
+    webhookPrivateHosts: data.WEBHOOK_PRIVATE_HOSTS,
     trustedProxies: data.TRUST_PROXY,
   };
 }

@@ -1,6 +1,8 @@
 import type * as core from '@countersign/core';
 import type { z } from 'zod';
+import { integrationCalls } from './integrations';
 import { reportCalls } from './reports';
+import { signInMethodCalls } from './sign-in-methods';
 import { spreadsheetCalls } from './spreadsheets';
 import { createTransport, type Connection } from './transport';
 import { upload, type UploadOptions } from './upload';
@@ -11,6 +13,8 @@ export interface Target {
   version: number;
   /** Send the same key again with a retry, and the change is made only once. */
   key?: string;
+  /** For a decision: the warnings that were on screen. */
+  seenWarnings?: core.WarningCode[];
 }
 
 export type Api = ReturnType<typeof createApi>;
@@ -25,8 +29,8 @@ export function createApi(connection: Connection) {
     (params: Partial<Query> = {}) =>
       call<core.CountedPage<Item>>('GET', path, { params });
 
-  const write = (method: string, { id, version, key }: Target, path: string, body: object) =>
-    call<core.RequestDetail>(method, at('/requests', id) + path, { key, data: { ...body, version } });
+  const write = (method: string, { id, version, key, seenWarnings }: Target, path: string, body: object) =>
+    call<core.RequestDetail>(method, at('/requests', id) + path, { key, data: { ...body, version, seenWarnings } });
 
   const action =
     <Schema extends z.ZodType<unknown, object>>(path: string) =>
@@ -66,10 +70,22 @@ export function createApi(connection: Connection) {
       resubmit: (target: Target, body: z.input<typeof core.RequestInput>) => write('PUT', target, '', body),
       decide: action<typeof core.DecisionInput>('/decisions'),
       cancel: action<typeof core.CommentInput>('/cancel'),
+      comment: ({ id, key }: Pick<Target, 'id' | 'key'>, data: core.RemarkInput) =>
+        call<core.RequestDetail>('POST', `${at('/requests', id)}/comments`, { data, key }),
+      inviteSuppliers: action<typeof core.InvitationInput>('/quote-invitations'),
+      remindSupplier: (target: Target, invitationId: string) =>
+        write('POST', target, `${at('/quote-invitations', invitationId)}/remind`, {}),
+      revokeInvitation: (target: Target, invitationId: string) =>
+        write('POST', target, `${at('/quote-invitations', invitationId)}/revoke`, {}),
       addOffer: action<typeof core.OfferInput>('/offers'),
       changeOffer: (target: Target, offerId: string, body: z.input<typeof core.OfferChange>) =>
         write('PATCH', target, at('/offers', offerId), body),
       selectOffer: action<typeof core.SelectionInput>('/select-offer'),
+      sendOrder: action<typeof core.OrderInput>('/send-order'),
+      markOrdered: action<typeof core.OrderInput>('/mark-ordered'),
+      updateOrder: (target: Target, body: z.input<typeof core.OrderInput>) => write('PATCH', target, '/order', body),
+      documentEndpoint: (id: string, document: 'order' | 'dossier') =>
+        endpoint(`${at('/requests', id)}/${document}.pdf`),
       recordDelivery: action<typeof core.DeliveryInput>('/deliveries'),
       voidDelivery: voiding('/deliveries'),
       recordInvoice: action<typeof core.InvoiceInput>('/invoices'),
@@ -94,10 +110,14 @@ export function createApi(connection: Connection) {
       list: list<core.Notification, core.NotificationQuery>('/notifications'),
       markRead: (id: string) => call<undefined>('POST', `${at('/notifications', id)}/read`, { data: {} }),
       markAllRead: () => call<undefined>('POST', '/notifications/read-all', { data: {} }),
+      mailChoice: () => call<core.MailChoice>('GET', '/me/mail'),
+      chooseMail: (data: core.MailChoice) => call<core.MailChoice>('PUT', '/me/mail', { data }),
       streamEndpoint: () => endpoint('/events'),
     },
 
+    integrations: integrationCalls(transport),
     reports: reportCalls(transport),
+    signInMethods: signInMethodCalls(transport),
     spreadsheets: spreadsheetCalls(transport),
 
     users: {
@@ -108,6 +128,11 @@ export function createApi(connection: Connection) {
         call<core.SomeRequests>('POST', `${at('/users', id)}/preview`, { data }),
       signOutEverywhere: (id: string) => call<undefined>('DELETE', `${at('/users', id)}/sessions`),
       welcome: (data: core.WelcomeInput) => call<core.Welcomed>('POST', '/welcome-mails', { data }),
+    },
+    delegations: {
+      list: list<core.DelegationView, core.DelegationQuery>('/delegations'),
+      create: (data: core.DelegationInput) => call<core.DelegationView>('POST', '/delegations', { data }),
+      remove: (id: string) => call<undefined>('DELETE', at('/delegations', id)),
     },
     suppliers: {
       ...records<core.Supplier, core.SupplierQuery, typeof core.SupplierInput, typeof core.SupplierChange>(

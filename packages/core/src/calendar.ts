@@ -50,3 +50,8 @@ export function financialYearOf(day: Day, startMonth: number): number {
 export function toTimestamp(instant: Instant): string {
   return new Date(instant).toISOString();
 }
+
+/** As mails and documents write it: 9 April 2027. */
+export function formatDay(day: Day): string {
+  return new Date(day).toLocaleDateString('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
+}

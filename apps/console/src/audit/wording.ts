@@ -1,5 +1,14 @@
 import { ROLE_NAMES, ROLES, type AuditEntry } from '@countersign/core';
-import { mdiAccountOutline, mdiCogOutline, mdiStoreOutline, mdiSwapHorizontal, mdiWalletOutline } from '@mdi/js';
+import {
+  mdiAccountOutline,
+  mdiAccountSwitchOutline,
+  mdiCogOutline,
+  mdiKeyOutline,
+  mdiStoreOutline,
+  mdiSwapHorizontal,
+  mdiWalletOutline,
+  mdiWebhook,
+} from '@mdi/js';
 import { MONTH_OPTIONS } from '../company/options';
 import { bothWays } from '../rates/wording';
 import { formatCount, formatDecimal, formatMoney } from '../ui/format';
@@ -9,6 +18,9 @@ export const SUBJECTS: Record<AuditEntry['subject'], { one: string; many: string
   supplier: { one: 'Supplier', many: 'Suppliers', icon: mdiStoreOutline },
   cost_centre: { one: 'Cost centre', many: 'Cost centres', icon: mdiWalletOutline },
   exchange_rate: { one: 'Exchange rate', many: 'Exchange rates', icon: mdiSwapHorizontal },
+  delegation: { one: 'Deputy', many: 'Deputies', icon: mdiAccountSwitchOutline },
+  api_key: { one: 'API key', many: 'API keys', icon: mdiKeyOutline },
+  webhook: { one: 'Webhook', many: 'Webhooks', icon: mdiWebhook },
   company: { one: 'Company', many: 'Settings', icon: mdiCogOutline },
 };
 

@@ -8,6 +8,7 @@ import { Card } from '../ui/Card';
 import { PageHeader } from '../ui/PageHeader';
 import { Loaded } from '../ui/states';
 import { CompanyForm } from './CompanyForm';
+import { SignInCard } from './SignInCard';
 
 export default function SettingsPage() {
   const company = useCompany();
@@ -30,6 +31,7 @@ export default function SettingsPage() {
                 <Card title="Mail" aside={<TestMailButton {...loaded.mail} />}>
                   <MailState {...loaded.mail} />
                 </Card>
+                <SignInCard />
                 <Card title="The app’s address">
                   <AppAddress {...loaded} />
                 </Card>

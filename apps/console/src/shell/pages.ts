@@ -7,6 +7,7 @@ import {
   mdiWalletOutline,
 } from '@mdi/js';
 import { lazy } from 'react';
+import { INTEGRATION_PAGES } from '../integrations/pages';
 import { REPORT_PAGES } from '../reports/pages';
 import { SPREADSHEET_PAGES } from '../spreadsheets/pages';
 import { ADMINISTRATORS, type ConsolePage } from './page';
@@ -62,5 +63,10 @@ const ADMINISTRATION_PAGES = [
   },
 ].map((page) => ({ ...page, roles: ADMINISTRATORS }));
 
-// In the side bar, reports take 10 to 40 and Import 90.
-export const PAGES: ConsolePage[] = [...REPORT_PAGES, ...ADMINISTRATION_PAGES, ...SPREADSHEET_PAGES];
+// In the side bar, reports take 10 to 40, Import 90 and Integrations 95.
+export const PAGES: ConsolePage[] = [
+  ...REPORT_PAGES,
+  ...ADMINISTRATION_PAGES,
+  ...SPREADSHEET_PAGES,
+  ...INTEGRATION_PAGES,
+];

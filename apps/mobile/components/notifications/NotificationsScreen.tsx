@@ -28,6 +28,7 @@ const TOPIC_MARKS: Record<NotificationTopic, Mark> = {
   rejected: STATUS_MARKS.rejected,
   cancelled: STATUS_MARKS.cancelled,
   returned: { icon: 'undo-variant', tone: 'amber' },
+  comment: { icon: 'comment-text-outline', tone: 'grey' },
   stuck: { icon: 'account-alert-outline', tone: 'amber' },
 };
 

@@ -13,7 +13,11 @@ const picked = (toAsset) => ({ canceled: !phone.choice, assets: phone.choice?.ma
 
 export const documentPicker = {
   getDocumentAsync: async () =>
-    picked(({ name, content, size = content.length }) => ({ name, size, uri: temporaryFile('DocumentPicker', content) })),
+    picked(({ name, content, size = content.length }) => ({
+      name,
+      size,
+      uri: temporaryFile('DocumentPicker', content),
+    })),
 };
 
 const photoSizes = new Map();

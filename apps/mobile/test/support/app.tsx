@@ -41,7 +41,11 @@ export function quit() {
 function load(push) {
   quit();
   const connection = createConnection();
-  const services = { connection, api: createApi(connection), push: push ?? createEventChannel(connection, installToken) };
+  const services = {
+    connection,
+    api: createApi(connection),
+    push: push ?? createEventChannel(connection, installToken),
+  };
   backgroundCheck.define(() => checkInBackground(services));
   return services;
 }

@@ -2,13 +2,12 @@ import { DAY } from '@countersign/core';
 import { expect, test } from 'vitest';
 import { withCompany } from '../../../../test/support/installation';
 import { startCompany, startInstallation } from '../../../../test/support/server';
-import { currentStanding } from '../company/standing';
-import { budgetOf } from './totals';
+import { runningBudget } from '../../../../test/support/running-budget';
 
-/** The report adds up requests and `budgetOf` reads running totals. They must agree. */
+/** The report adds up requests and the app reads running totals. They must agree. */
 async function workshop({ admin, services }, year?) {
   const { items } = await admin.reports.budgets({ year });
-  const running = await budgetOf(services.db, await currentStanding(services), 'wS', year);
+  const running = await runningBudget(services, 'wS', year);
   expect(items).toMatchObject([running]);
   return running;
 }

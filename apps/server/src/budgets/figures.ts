@@ -1,13 +1,13 @@
 import {
-  addDays,
   balanceSpells,
   caseless,
   companyFigures,
+  deliveredOn,
+  deliveryDueOn,
   findSelectedOffer,
   isApproved,
   ownFigures,
   selectedOffer,
-  standing,
   tenthsOfDays,
   totalOf,
   uncoveredInvoices,
@@ -29,8 +29,11 @@ const CHANGES_NO_FIGURE = new Set<TimelineKind>([
   'offer_unshortlisted',
   'offer_declined',
   'offer_reinstated',
+  'first_signed',
+  'overrun_first_signed',
   'overrun_accepted',
   'evaluated',
+  'commented',
   'file_attached',
   'file_deleted',
 ]);
@@ -38,16 +41,14 @@ const CHANGES_NO_FIGURE = new Set<TimelineKind>([
 /** What final approval fixes for good. */
 function approvalOf({ purchase, facts }: Saved, stored: Figures | undefined) {
   if (stored?.approvedOn) {
-    const { approvedOn, approvalTenths, dueOn, rate, estimateRate } = stored;
-    return { approvedOn, approvalTenths, dueOn, rate, estimateRate };
+    const { approvedOn, approvalTenths, rate, estimateRate } = stored;
+    return { approvedOn, approvalTenths, rate, estimateRate };
   }
-  if (!isApproved(purchase))
-    return { approvedOn: null, approvalTenths: null, dueOn: null, rate: null, estimateRate: null };
-  const { amount, leadTimeDays } = selectedOffer(purchase);
+  if (!isApproved(purchase)) return { approvedOn: null, approvalTenths: null, rate: null, estimateRate: null };
+  const { amount } = selectedOffer(purchase);
   return {
     approvedOn: facts.today,
     approvalTenths: tenthsOfDays(facts.now - purchase.createdAt),
-    dueOn: addDays(facts.today, leadTimeDays),
     rate: facts.rates[amount.currency] ?? null,
     estimateRate: facts.rates[purchase.estimatedTotal.currency] ?? null,
   };
@@ -60,7 +61,8 @@ function figuresOf(saved: Saved, stored: Figures | undefined): Figures {
     costCentreKey: caseless(purchase.costCentre),
     supplierId: findSelectedOffer(purchase)?.supplierId ?? null,
     submittedOn: stored?.submittedOn ?? facts.today,
-    deliveredOn: standing(purchase.deliveries).find(({ status }) => status === 'complete')?.deliveredOn ?? null,
+    dueOn: deliveryDueOn(purchase),
+    deliveredOn: deliveredOn(purchase),
     settledOn: stored?.settledOn ?? (purchase.stage === 'evaluation' ? facts.today : null),
     currency: totalOf(purchase).currency,
     estimateCurrency: purchase.estimatedTotal.currency,

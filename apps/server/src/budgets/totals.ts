@@ -1,6 +1,5 @@
-import { budgetStanding, caseless, financialYear, monthOf, type Budget } from '@countersign/core';
+import { monthOf } from '@countersign/core';
 import { sql } from 'kysely';
-import type { Standing } from '../company/standing';
 import type { Database } from '../platform/database/database';
 import type { Row } from '../platform/database/tables';
 
@@ -8,7 +7,7 @@ type Figures = Row<'figures'>;
 type Total = Row<'budgetTotals'>;
 
 /** Stands for the month of requests that have no final approval yet. */
-const UNDECIDED = '';
+export const UNDECIDED = '';
 const ROWS_PER_STATEMENT = 500;
 
 function shareOf(figures: Figures, companyCurrency: string): Total {
@@ -63,25 +62,4 @@ export async function moveTotals(db: Database, companyCurrency: string, move: Mo
       )
       .execute();
   }
-}
-
-/** One cost centre's budget in a financial year, by default the current one. It reads a dozen rows or so. */
-export async function budgetOf(db: Database, company: Standing, costCentre: string, inYear?: number): Promise<Budget> {
-  const { year, current, from, to } = financialYear(company, inYear);
-  const key = caseless(costCentre);
-  const budget = await db.query
-    .selectFrom('costCentres')
-    .innerJoin('budgets', 'costCentreId', 'id')
-    .select('amount')
-    .where('codeKey', '=', key)
-    .where('year', '=', year)
-    .executeTakeFirst();
-  const totals = await db.query
-    .selectFrom('budgetTotals')
-    .select(['month', 'currency', 'spent', 'committed', 'pending'])
-    .where('costCentreKey', '=', key)
-    .where((eb) => eb.between('month', monthOf(from), monthOf(to)).or('month', '=', UNDECIDED))
-    .execute();
-  const uses = totals.filter(({ month }) => current || month !== UNDECIDED);
-  return budgetStanding(budget?.amount ?? null, uses, company);
 }

@@ -1,4 +1,4 @@
-import { checkAdministrator, type Person } from '@countersign/core';
+import { checkAdministrator, type Person, type Verdict } from '@countersign/core';
 import { audit, type Audited } from '../audit/log';
 import { announce } from '../notifications/announcements';
 import { accessLetters, type AccessChange } from '../people/access-mail';
@@ -30,18 +30,19 @@ async function post({ mailer }: Recording, letters: Iterable<Letter>): Promise<v
   for await (const batch of inTurns(batchesOf(letters))) for (const letter of batch) mailer?.send(letter);
 }
 
-/** The one way to change people, suppliers, rates or policy. Waiting work follows the change in the same transaction. */
+/** The one way to change people, deputies, suppliers, rates or policy. Waiting work follows the change in the same transaction. */
 export async function administer<Result>(
   services: Recording,
   caller: { person: Person } | null,
   work: (administration: Administration) => Promise<Result>,
+  checkActor: (actor: Person) => Verdict = checkAdministrator,
 ): Promise<Result> {
   const { db } = services;
   let posting: Promise<void> | undefined;
   const outcome = await db.write(async () => {
     await db.lock(COMPANY_LOCK);
     const actor = caller && (await loadPerson(db, caller.person.id));
-    if (actor) enforce(checkAdministrator(actor));
+    if (actor) enforce(checkActor(actor));
 
     const before = await currentStanding(services);
     const changed: Changed = { people: [], supplierIds: [] };

@@ -6,7 +6,7 @@ import { toCostCentre, withBudgets } from './cost-centres';
 import { byNumber, byText, sortedPage } from './sorted-page';
 
 function seenBy({ person, company }: Caller, row: Parameters<typeof toCostCentre>[0]): CostCentre {
-  return toCostCentre(seesBudgets(person) ? row : { ...row, budget: null }, company);
+  return toCostCentre(seesBudgets(person, company) ? row : { ...row, budget: null }, company);
 }
 
 export function listCostCentres(
@@ -19,7 +19,7 @@ export function listCostCentres(
     name: byText('name'),
     department: byText('department'),
     // The order, and the cursor, would give the budgets away.
-    budget: seesBudgets(caller.person) ? byNumber(sql`amount`) : undefined,
+    budget: seesBudgets(caller.person, caller.company) ? byNumber(sql`amount`) : undefined,
   };
   return sortedPage(withBudgets(db, caller.company), query, rankings[query.sort ?? 'code'], (row) =>
     seenBy(caller, row),

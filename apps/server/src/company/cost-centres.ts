@@ -52,7 +52,13 @@ async function save({ services, company, audit }: Administration, edits: readonl
   const { query } = services.db;
   const rows = edits.map(({ after }) => {
     const { code, name, department } = after;
-    return { code, codeKey: caseless(code), department, ...listedColumns(after, [code, name]) };
+    return {
+      code,
+      codeKey: caseless(code),
+      department,
+      departmentMatch: department && caseless(department),
+      ...listedColumns(after, [code, name]),
+    };
   });
   await query
     .insertInto('costCentres')

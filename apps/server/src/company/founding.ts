@@ -1,4 +1,4 @@
-import { dayIn, type SetupInput, type User } from '@countersign/core';
+import { dayIn, money, toDecimal, type SetupInput, type User } from '@countersign/core';
 import { createUser } from '../people/saving';
 import { newId } from '../platform/ids';
 import type { Services } from '../services';
@@ -22,6 +22,10 @@ export function foundCompany(services: Services, input: SetupInput): Promise<Use
       timeZone,
       invoiceTolerancePercent: '5',
       financialYearStartMonth: 1,
+      secondApprovalAbove: null,
+      warnAbove: toDecimal(money('1000', currency)),
+      escalateToId: null,
+      paymentTerms: '',
       version: 1,
     };
     await db.query

@@ -1,12 +1,12 @@
-import { dayIn, type CompanyFacts } from '@countersign/core';
+import { dayIn, itemOf, type CompanyFacts, type Delegation } from '@countersign/core';
 import { toPerson } from '../people/users';
 import type { Database } from '../platform/database/database';
 import type { Row } from '../platform/database/tables';
 import type { Recording } from '../services';
 
-type Stored = Row<'company'> & Pick<CompanyFacts, 'officers' | 'rates'>;
+type Stored = Row<'company'> & Pick<CompanyFacts, 'officers' | 'delegations' | 'rates' | 'ratesUpdatedAt'>;
 
-/** The company's policy, officers and rates as they stand now. Nearly every call needs them. */
+/** The company's policy, officers, deputies and rates as they stand now. Nearly every call needs them. */
 export type Standing = Stored & CompanyFacts;
 
 /** Administration holds it alone, and writes to requests share it, so that none acts on a limit that is just being lowered. */
@@ -14,13 +14,38 @@ export const COMPANY_LOCK = 'company';
 
 const lastRead = new WeakMap<Database, Stored>();
 
+/** Those that had not ended on the last day for which work was routed, since routing compares that day with this. */
+async function readDelegations(db: Database): Promise<Delegation[]> {
+  const current = db.query
+    .selectFrom('delegations')
+    .where('endsOn', '>=', db.query.selectFrom('routedDay').select('day'));
+  const rows = await current.selectAll().orderBy('startsOn').orderBy('id').execute();
+  if (rows.length === 0) return [];
+  const ids = new Set(rows.flatMap(({ fromUserId, toUserId }) => [fromUserId, toUserId]));
+  const people = (
+    await db.query
+      .selectFrom('users')
+      .selectAll()
+      .where('id', 'in', [...ids])
+      .execute()
+  ).map(toPerson);
+  return rows.map(({ fromUserId, toUserId, lendsAuthority, ...row }) => ({
+    ...row,
+    from: itemOf(people, fromUserId),
+    to: itemOf(people, toUserId),
+    lendsAuthority: lendsAuthority === 1,
+  }));
+}
+
 async function readStored(db: Database): Promise<Stored> {
   const company = await db.query.selectFrom('company').selectAll().executeTakeFirstOrThrow();
   const officers = await db.query.selectFrom('users').selectAll().where('officer', '=', 1).orderBy('sortKey').execute();
-  const rates = await db.query.selectFrom('exchangeRates').select(['currency', 'rate']).execute();
+  const rates = await db.query.selectFrom('exchangeRates').selectAll().execute();
   return {
     ...company,
     officers: officers.map(toPerson),
+    delegations: await readDelegations(db),
+    ratesUpdatedAt: Object.fromEntries(rates.map(({ currency, updatedAt }) => [currency, updatedAt])),
     rates: { [company.currency]: '1', ...Object.fromEntries(rates.map(({ currency, rate }) => [currency, rate])) },
   };
 }

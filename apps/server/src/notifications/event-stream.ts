@@ -1,5 +1,6 @@
 import { PassThrough } from 'node:stream';
 import { isInScope, scopeOf, type LiveEvent, type Person } from '@countersign/core';
+import { currentStanding } from '../company/standing';
 import { toPerson } from '../people/users';
 import type { Http } from '../platform/http/server';
 import { repeatWhileServing } from '../platform/jobs';
@@ -48,8 +49,9 @@ export function eventStreamRoute(app: Http, services: Services): void {
         return listeners.forEach((listener) => tell(listener, announcement));
       case 'request': {
         const audience = await loadAudience(db, announcement.requestId);
+        const company = await currentStanding(services);
         for (const listener of listeners)
-          if (isInScope(scopeOf(listener.person), audience)) tell(listener, announcement);
+          if (isInScope(scopeOf(listener.person, company), audience)) tell(listener, announcement);
       }
     }
   }

@@ -24,6 +24,7 @@ import { queueOf } from '../requests/task-store';
 import { cancelCodes } from '../sign-in/codes';
 import { endLapsedSessions, endSessions } from '../sign-in/sessions';
 import { accessChange, newAuthority } from './access-mail';
+import { endDelegationsOf } from './delegations';
 import { findUser, toUser } from './users';
 
 const limitOf = ({ approvalLimit, currency }: User) => (approvalLimit === null ? null : money(approvalLimit, currency));
@@ -60,10 +61,13 @@ function newUser(input: UserInput, currency: string): User {
 }
 
 /** What follows from changing people who were already there. */
-async function followUp(
-  { services: { db }, company, changed, accessChanges }: Administration,
-  edits: readonly Edit<User>[],
-) {
+async function followUp(administration: Administration, edits: readonly Edit<User>[]) {
+  const {
+    services: { db },
+    company,
+    changed,
+    accessChanges,
+  } = administration;
   const changes = edits.flatMap(({ before, after }) =>
     before ? { before: personOf(before), after: personOf(after), queue: queueOf({ personId: after.id }) } : [],
   );
@@ -81,6 +85,10 @@ async function followUp(
     const access = accessChange(before, after);
     if (access) accessChanges.push(access);
   }
+  await endDelegationsOf(
+    administration,
+    changes.flatMap(({ after }) => (after.active ? [] : after.id)),
+  );
 }
 
 async function save(administration: Administration, edits: readonly Edit<User>[]): Promise<void> {

@@ -13,7 +13,7 @@ import {
 import type { Database } from '../platform/database/database';
 import type { Row } from '../platform/database/tables';
 import { toTask } from '../requests/task-store';
-import { canBeDoneBy, queuesOf } from '../requests/waiting';
+import { tasksWaitingFor } from '../requests/waiting';
 import type { Caller } from '../sign-in/caller';
 import { toPerson } from './users';
 
@@ -22,12 +22,7 @@ const BATCH = 200;
 
 /** Oldest first. */
 async function waitingFor(db: Database, holder: Caller): Promise<number[]> {
-  const rows = await db.query
-    .selectFrom('tasks')
-    .select('requestSeq')
-    .where('queue', 'in', queuesOf(holder))
-    .where(canBeDoneBy(holder))
-    .execute();
+  const rows = await tasksWaitingFor(db, holder).select('requestSeq').execute();
   return [...new Set(rows.map(({ requestSeq }) => requestSeq))].sort((one, other) => one - other);
 }
 
@@ -84,7 +79,9 @@ function stuckOn({ tasks, department, requester }: OpenRequest, company: Company
 export async function strandedBy(db: Database, holder: Caller, changed: Person): Promise<SomeRequests> {
   const { company } = holder;
   const officers = [...company.officers.filter(({ id }) => id !== changed.id), changed].filter(isOfficer);
-  const after = { ...company, officers };
+  const current = (person: Person) => (person.id === changed.id ? changed : person);
+  const delegations = company.delegations.map((each) => ({ ...each, from: current(each.from), to: current(each.to) }));
+  const after = { ...company, officers, delegations };
 
   const waiting = await waitingFor(db, holder);
   const reasons = new Map<number, string>();

@@ -1,6 +1,5 @@
 import {
   atFixedRate,
-  scopeOf,
   toAmount,
   totalsPerCurrency,
   type BalanceFilter,
@@ -9,7 +8,7 @@ import {
   type OpenBalance,
 } from '@countersign/core';
 import type { Database } from '../platform/database/database';
-import { isVisible } from '../requests/finding';
+import { isVisibleTo } from '../requests/finding';
 import { describeRequests } from './request-list';
 import { added, grouped, inCompanyCurrency, type Asked, type Window } from './scope';
 
@@ -23,7 +22,8 @@ interface Balance extends Money {
 }
 
 /** Largest first. */
-export async function findBalances(db: Database, { person, company, query }: Asked<Query>) {
+export async function findBalances(db: Database, asked: Asked<Query>) {
+  const { company, query } = asked;
   const { report, supplierId, asOf = company.today } = query;
   const column = COLUMNS[report];
   const rows = await db.query
@@ -34,7 +34,7 @@ export async function findBalances(db: Database, { person, company, query }: Ask
     .whereRef('figures.requestSeq', '=', 'balanceSpells.requestSeq')
     .whereRef('seq', '=', 'figures.requestSeq')
     .whereRef('suppliers.id', '=', 'supplierId')
-    .where(isVisible(scopeOf(person)))
+    .where(isVisibleTo(asked))
     .where(column, '<>', 0)
     .where('since', '<=', asOf)
     .where((eb) => eb('until', 'is', null).or('until', '>', asOf))

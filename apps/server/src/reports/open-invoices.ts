@@ -1,7 +1,6 @@
 import {
   fold,
   referenceKey,
-  scopeOf,
   toAmount,
   totalsPerCurrency,
   type OpenInvoice,
@@ -12,7 +11,7 @@ import type { Database } from '../platform/database/database';
 import { contains } from '../platform/database/dialect';
 import type { Bit } from '../platform/database/tables';
 import type { OfRequest } from '../platform/database/tables/columns';
-import { isVisible } from '../requests/finding';
+import { isVisibleTo } from '../requests/finding';
 import { added, rowCount, sumOf, type Asked, type Window } from './scope';
 
 const SORT_COLUMNS = {
@@ -21,7 +20,8 @@ const SORT_COLUMNS = {
   number: 'invoices.numberKey',
 } as const;
 
-function matching(db: Database, { person, query: { q, dueBy } }: Asked<OpenInvoiceFilter>) {
+function matching(db: Database, asked: Asked<OpenInvoiceFilter>) {
+  const { q, dueBy } = asked.query;
   let found = db.query
     .selectFrom('openInvoices as open')
     .crossJoin('invoices')
@@ -31,7 +31,7 @@ function matching(db: Database, { person, query: { q, dueBy } }: Asked<OpenInvoi
     .whereRef('invoices.position', '=', 'open.position')
     .whereRef('requests.seq', '=', 'open.requestSeq')
     .whereRef('suppliers.id', '=', 'invoices.supplierId')
-    .where(isVisible(scopeOf(person)));
+    .where(isVisibleTo(asked));
   if (dueBy) found = found.where('invoices.dueDate', '<=', dueBy);
   if (!q) return found;
   return found.where((eb) =>

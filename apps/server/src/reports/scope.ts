@@ -1,7 +1,7 @@
-import { reportPeriod, scopeOf, toDecimal, type Decimal, type Period, type PeriodQuery } from '@countersign/core';
+import { reportPeriod, toDecimal, type Decimal, type Period, type PeriodQuery } from '@countersign/core';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../platform/database/database';
-import { isVisible } from '../requests/finding';
+import { isVisibleTo } from '../requests/finding';
 import type { Caller } from '../sign-in/caller';
 
 /** What every report is given. It is plain data, so it can cross to another thread. */
@@ -20,12 +20,12 @@ export interface Window {
 }
 
 /** The requests that the caller sees, with their figures. */
-export function seenFigures(db: Database, { person }: Caller) {
+export function seenFigures(db: Database, caller: Caller) {
   return db.query
     .selectFrom('figures')
     .crossJoin('requests')
     .whereRef('requests.seq', '=', 'figures.requestSeq')
-    .where(isVisible(scopeOf(person)));
+    .where(isVisibleTo(caller));
 }
 
 export function approvedIn(db: Database, caller: Caller, period: Period) {

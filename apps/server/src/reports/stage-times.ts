@@ -6,7 +6,7 @@ import { periodOf, rowCount, within, type Asked } from './scope';
 /** Few requests are hidden from those who read reports, so leaving these out beats looking up each stay's request. */
 export async function stageTimesReport(db: Database, asked: Asked<PeriodQuery>): Promise<StageTimesReport> {
   const period = periodOf(asked);
-  const scope = scopeOf(asked.person);
+  const scope = scopeOf(asked.person, asked.company);
   const beyondReach = REACHES.filter((reach) => !scope.reaches.includes(reach));
   const lengths = await db.query
     .with(

@@ -1,19 +1,20 @@
-import { DAY, isFreshReminder, scopeOf, waitingFor, type WaitingRequest } from '@countersign/core';
+import { DAY, isFreshReminder, waitingFor, type WaitingRequest } from '@countersign/core';
 import { sql } from 'kysely';
 import type { Database } from '../platform/database/database';
-import { isVisible } from '../requests/finding';
+import { isVisibleTo } from '../requests/finding';
 import { loadPurchase } from '../requests/loading';
 import type { Caller } from '../sign-in/caller';
 import { describeRequests } from './request-list';
 import type { Asked, Window } from './scope';
 
 /** The tasks that are due today on the requests that the caller sees. */
-export function dueTasks(db: Database, { person, company: { today } }: Caller) {
+export function dueTasks(db: Database, caller: Caller) {
+  const { today } = caller.company;
   return db.query
     .selectFrom('tasks')
     .crossJoin('requests')
     .whereRef('seq', '=', 'tasks.requestSeq')
-    .where(isVisible(scopeOf(person)))
+    .where(isVisibleTo(caller))
     .where(sql<boolean>`${today} between coalesce("opensOn", ${today}) and coalesce("closesAfter", ${today})`);
 }
 

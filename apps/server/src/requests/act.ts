@@ -1,10 +1,12 @@
 import {
+  isDecision,
   perform,
   requestNumber,
   submit,
   yearOf,
   type ActionName,
   type Command,
+  type Informed,
   type RequestDetail,
   type RequestInput,
 } from '@countersign/core';
@@ -16,16 +18,17 @@ import { newId } from '../platform/ids';
 import type { Services } from '../services';
 import type { Caller } from '../sign-in/caller';
 import { loadSuppliers } from '../suppliers/suppliers';
-import { commitChange, detailOf, openForChange, writeAs, type OpenRequest } from './changing';
+import { brief } from './briefing';
+import { commitChange, detailOf, openForChange, writeAs } from './changing';
 import { claimKey, type Once } from './idempotency';
-import { loadVisible } from './loading';
+import { loadVisible, type OpenRequest } from './loading';
 import { react } from './reactions';
 import { insertPurchase } from './saving';
 
 /** The fields that mean the same in any action's body. */
-export interface ActionBody {
-  version: number;
+export interface ActionBody extends Informed {
   supplierId?: string;
+  supplierIds?: string[];
   fileIds?: string[];
 }
 
@@ -45,16 +48,19 @@ export function act<Name extends ActionName>(
   action: Action<Name>,
 ): Promise<RequestDetail> {
   const { db } = services;
-  const { version, supplierId, fileIds } = action.body;
+  const { version, seenWarnings, supplierId, supplierIds = supplierId ? [supplierId] : [], fileIds } = action.body;
   return writeAs(services, asked, async (caller) => {
     const loaded = await openForChange(db, caller, action.requestId);
     if (await claimKey(db, caller, action, action.requestId)) return detailOf(db, loaded);
 
-    const suppliers = [...loaded.facts.suppliers, ...(await loadSuppliers(db, supplierId ? [supplierId] : []))];
+    const suppliers = [...loaded.facts.suppliers, ...(await loadSuppliers(db, supplierIds))];
     const request = { ...loaded, facts: { ...loaded.facts, suppliers } };
+    const intent = await action.intent(request);
     const command = {
-      ...(await action.intent(request)),
+      ...intent,
       version,
+      seenWarnings,
+      warnings: isDecision(intent.name) ? (await brief(db, request)).warnings : [],
       attachments: await claimFiles(db, caller.person, fileIds),
     };
     return detailOf(db, await commitChange(services, request, perform(request, command)));

@@ -5,12 +5,14 @@ import { pathId } from '../platform/http/params';
 import type { Http } from '../platform/http/server';
 import type { Services } from '../services';
 import { act, type ActionBody, type Intent } from './act';
-import type { OpenRequest } from './changing';
 import { requestsWithInvoice } from './duplicate-invoices';
 import { IdempotencyHeader } from './idempotency';
+import type { OpenRequest } from './loading';
 
 const params = z.object({ id: pathId, itemId: pathId });
 const version = core.Versioned.shape;
+const informed = core.Informed.shape;
+const Order = core.OrderInput.extend(version);
 const Comment = core.CommentInput.extend(version);
 
 export function actionRoutes(app: Http, services: Services): void {
@@ -52,21 +54,27 @@ export function actionRoutes(app: Http, services: Services): void {
     input: { ...input, costCentres: await lookUpCostCentre(db, input.costCentre) },
   }));
   route('POST', '/cancel', Comment, plain('cancel'));
-  route('POST', '/decisions', core.DecisionInput.extend(version), (input, _, request) => ({
+  route('POST', '/decisions', core.DecisionInput.extend(informed), (input, _, request) => ({
     name: core.decisionAction(request, input.outcome),
     input,
   }));
 
+  route('POST', '/quote-invitations', core.InvitationInput.extend(version), plain('invite_suppliers'));
+  route('POST', '/quote-invitations/:itemId/remind', core.Versioned, onItem('remind_supplier'));
+  route('POST', '/quote-invitations/:itemId/revoke', core.Versioned, onItem('revoke_invitation'));
   route('POST', '/offers', core.OfferInput.safeExtend(version), plain('add_offer'));
   route('PATCH', '/offers/:itemId', core.OfferChange.extend(version), (input, itemId, request) => ({
     name: core.offerAction(request, itemId, input),
     input,
     itemId,
   }));
-  route('POST', '/select-offer', core.SelectionInput.extend(version), (input) =>
+  route('POST', '/select-offer', core.SelectionInput.extend(informed), (input) =>
     onItem('select_offer')(input, input.offerId),
   );
 
+  route('POST', '/send-order', Order, plain('send_order'));
+  route('POST', '/mark-ordered', Order, plain('mark_ordered'));
+  route('PATCH', '/order', Order, plain('update_order'));
   route('POST', '/deliveries', core.DeliveryInput.extend(version), plain('record_delivery'));
   route('POST', '/deliveries/:itemId/void', Comment, onItem('void_delivery'));
 
@@ -75,7 +83,7 @@ export function actionRoutes(app: Http, services: Services): void {
     input: { ...input, alreadyOn: await requestsWithInvoice(db, request, input.invoiceNumber) },
   }));
   route('POST', '/invoices/:itemId/void', Comment, onItem('void_invoice'));
-  route('POST', '/accept-overrun', Comment, plain('accept_overrun'));
+  route('POST', '/accept-overrun', Comment.extend(informed), plain('accept_overrun'));
   route('POST', '/payments', core.PaymentInput.extend(version), plain('record_payment'));
   route('POST', '/payments/:itemId/void', Comment, onItem('void_payment'));
   route('POST', '/close-finance', Comment, plain('close_finance'));

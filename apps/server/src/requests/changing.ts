@@ -6,7 +6,6 @@ import {
   type Change,
   type Refusal,
   type RequestDetail,
-  type Situation,
 } from '@countersign/core';
 import { COMPANY_LOCK, currentStanding } from '../company/standing';
 import { loadPerson } from '../people/users';
@@ -14,15 +13,13 @@ import type { Database } from '../platform/database/database';
 import { accepted, Refused } from '../platform/http/refused';
 import type { Services } from '../services';
 import type { Caller } from '../sign-in/caller';
-import { loadVisible, type Loaded } from './loading';
+import { brief } from './briefing';
+import { loadVisible, type OpenRequest } from './loading';
 import { react } from './reactions';
 import { updatePurchase } from './saving';
-import { readTimeline } from './timeline';
-
-export type OpenRequest = Loaded & Situation;
 
 export async function detailOf(db: Database, request: OpenRequest): Promise<RequestDetail> {
-  return requestDetail(request, await readTimeline(db, request.seq));
+  return requestDetail(request, await brief(db, request));
 }
 
 /** Opens a transaction in which the caller's roles and limit are current and stay so. */

@@ -4,7 +4,7 @@ import type { Database } from '../platform/database/database';
 import { contains } from '../platform/database/dialect';
 import type { Caller } from '../sign-in/caller';
 import { searchCandidates } from './search-index';
-import { canBeDoneBy, queuesOf } from './waiting';
+import { queuesOf } from './waiting';
 
 export interface Search extends Omit<RequestQuery, 'cursor'> {
   /** Only requests older than this `seq`. */
@@ -32,39 +32,47 @@ const byColumn = (column: string, value: string): Path => ({
   where: sql`${sql.ref(column)} = ${value}`,
 });
 
-function visiblePaths({ personId, preApprovesFor, reaches }: Scope): Path[] {
-  const paths = [byColumn('requesterId', personId), ...reaches.map((reach) => byColumn('reach', reach))];
-  if (preApprovesFor === null) return paths;
-  const routed = {
-    from: sql`routings cross join requests`,
-    seq: 'requestSeq',
-    where: sql`seq = "requestSeq" and "userId" = ${personId} and "fromElsewhere" = 1`,
-    stage: 'routings.stage',
-    status: 'routings.status',
-  };
-  return [...paths, byColumn('departmentKey', preApprovesFor), routed];
+const routedTo = (userId: string): Path => ({
+  from: sql`routings cross join requests`,
+  seq: 'requestSeq',
+  where: sql`seq = "requestSeq" and "userId" = ${userId} and "fromElsewhere" = 1`,
+  stage: 'routings.stage',
+  status: 'routings.status',
+});
+
+function visiblePaths({ personId, preApprovers, reaches }: Scope): Path[] {
+  return [
+    byColumn('requesterId', personId),
+    ...reaches.map((reach) => byColumn('reach', reach)),
+    ...preApprovers.flatMap(({ id, departmentKey }) => [byColumn('departmentKey', departmentKey), routedTo(id)]),
+  ];
 }
 
 function waitingPaths(caller: Caller): Path[] {
-  return queuesOf(caller).map((queue) => ({
-    from: sql`tasks cross join requests`,
-    seq: 'requestSeq',
-    where: sql`seq = "requestSeq" and queue = ${queue} and ${canBeDoneBy(caller)}`,
-    stage: 'tasks.stage',
-  }));
+  return queuesOf(caller).flatMap(({ names, canDo }) =>
+    names.map((queue) => ({
+      from: sql`tasks cross join requests`,
+      seq: 'requestSeq',
+      where: sql`seq = "requestSeq" and queue = ${queue} and ${canDo}`,
+      stage: 'tasks.stage',
+    })),
+  );
 }
 
 /** Core's `isInScope` as a condition on `requests`. It uses no index, so it suits rows that were found some other way. */
-export function isVisible({ personId, preApprovesFor, reaches }: Scope): RawBuilder<boolean> {
-  const ways = [sql`requests."requesterId" = ${personId}`, ...reaches.map((reach) => sql`requests.reach = ${reach}`)];
-  if (preApprovesFor !== null) {
-    ways.push(
-      sql`requests."departmentKey" = ${preApprovesFor}`,
-      sql`exists (select 1 from routings where routings."requestSeq" = requests.seq and "userId" = ${personId})`,
-    );
-  }
+export function isVisible({ personId, preApprovers, reaches }: Scope): RawBuilder<boolean> {
+  const ways = [
+    sql`requests."requesterId" = ${personId}`,
+    ...reaches.map((reach) => sql`requests.reach = ${reach}`),
+    ...preApprovers.flatMap(({ id, departmentKey }) => [
+      sql`requests."departmentKey" = ${departmentKey}`,
+      sql`exists (select 1 from routings where routings."requestSeq" = requests.seq and "userId" = ${id})`,
+    ]),
+  ];
   return sql`(${sql.join(ways, sql` or `)})`;
 }
+
+export const isVisibleTo = ({ person, company }: Caller) => isVisible(scopeOf(person, company));
 
 /** Each path is walked on its own and stops at the limit, so the cost does not grow with the company. */
 function walk(
@@ -98,7 +106,7 @@ async function holdFew(
 /** A list of `seq` that includes the newest `limit` requests which the caller sees and the search matches. */
 export async function newestMatches(db: Database, caller: Caller, search: Search): Promise<RawBuilder<number>> {
   const { waiting, mine, withFile } = search;
-  const scope = { ...scopeOf(caller.person), ...(mine && { preApprovesFor: null, reaches: [] }) };
+  const scope = { ...scopeOf(caller.person, caller.company), ...(mine && { preApprovers: [], reaches: [] }) };
   const paths = waiting ? waitingPaths(caller) : visiblePaths(scope);
   const conditions = [...(mine && waiting ? [isVisible(scope)] : []), ...(withFile ? [sql`"hasFiles" = 1`] : [])];
 

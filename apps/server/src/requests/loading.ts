@@ -1,4 +1,12 @@
-import { isInScope, scopeOf, type Facts, type Purchase, type Situation } from '@countersign/core';
+import {
+  actingName,
+  isInScope,
+  scopeOf,
+  type Facts,
+  type Purchase,
+  type Signature,
+  type Situation,
+} from '@countersign/core';
 import type { Standing } from '../company/standing';
 import { filesOfRequest } from '../files/records';
 import { loadPerson } from '../people/users';
@@ -17,22 +25,43 @@ export interface Loaded {
   facts: Facts & Standing;
 }
 
+export type OpenRequest = Loaded & Situation;
+
 const optionalMoney = (minor: number | null, currency: string) => (minor === null ? null : { minor, currency });
 
-async function readSourcing(db: Database, { seq, reach }: Row<'requests'>): Promise<Purchase['offers']> {
-  if (reach === 'submitted') return [];
-  return (await readParts(db, 'offers', seq)).map(({ currency, ...offer }) => ({
-    ...offer,
-    amount: { minor: offer.amount, currency },
-    recoverableTax: optionalMoney(offer.recoverableTax, currency),
-  }));
+async function readFirstSignature(db: Database, { seq, totalCurrency }: Row<'requests'>): Promise<Signature | null> {
+  const [stored] = await readParts(db, 'signatures', seq);
+  if (!stored) return null;
+  const onBehalfOf = stored.onBehalfOfId ? actingName(await loadPerson(db, stored.onBehalfOfId)) : undefined;
+  const by = actingName({ ...(await loadPerson(db, stored.signerId)), onBehalfOf });
+  return { by, amount: { minor: stored.amount, currency: totalCurrency }, at: stored.at };
+}
+
+async function readSourcing(db: Database, row: Row<'requests'>) {
+  const { seq, reach, hasInvitations, hasSignature } = row;
+  if (reach === 'submitted') return { offers: [], invitations: [], firstSignature: null };
+  return {
+    offers: (await readParts(db, 'offers', seq)).map(({ currency, ...offer }) => ({
+      ...offer,
+      amount: { minor: offer.amount, currency },
+      recoverableTax: optionalMoney(offer.recoverableTax, currency),
+      passedOver: offer.passedOver === 1,
+    })),
+    invitations: (hasInvitations ? await readParts(db, 'invitations', seq) : []).map((invitation) => ({
+      ...invitation,
+      fileIds: invitation.fileIds.split(' ').filter(Boolean),
+      closed: invitation.closed === 1,
+    })),
+    firstSignature: hasSignature ? await readFirstSignature(db, row) : null,
+  };
 }
 
 async function readFulfilment(db: Database, { seq, reach, stage, totalCurrency: currency }: Row<'requests'>) {
-  if (reach !== 'approved') return { deliveries: [], invoices: [], payments: [], evaluation: null };
+  if (reach !== 'approved') return { order: null, deliveries: [], invoices: [], payments: [], evaluation: null };
   const deliveries = await readParts(db, 'deliveries', seq);
   const received = deliveries.length > 0 ? await readParts(db, 'deliveryLines', seq) : [];
   return {
+    order: (await readParts(db, 'orders', seq))[0] ?? null,
     deliveries: deliveries.map((delivery) => ({
       ...delivery,
       lines: received.filter((line) => line.deliveryId === delivery.id),
@@ -58,29 +87,30 @@ export async function loadPurchase(db: Database, row: Row<'requests'>, company: 
     ...row,
     estimatedTotal: { minor: row.estimatedTotal, currency: row.currency },
     acceptedTotal: optionalMoney(row.acceptedTotal, row.totalCurrency),
+    approvedOn: row.signedOn,
     reachedOffer: row.reach !== 'submitted',
     lines: await readParts(db, 'requestLines', seq),
-    offers: await readSourcing(db, row),
+    ...(await readSourcing(db, row)),
     ...(await readFulfilment(db, row)),
     files: row.hasFiles ? await filesOfRequest(db, seq) : [],
   };
   const requester = await loadPerson(db, row.requesterId);
   const suppliers = await loadSuppliers(
     db,
-    purchase.offers.map(({ supplierId }) => supplierId),
+    [...purchase.offers, ...purchase.invitations].map(({ supplierId }) => supplierId),
   );
   return { seq, purchase, facts: { ...company, requester, suppliers, newId } };
 }
 
-async function sees(db: Database, { person }: Caller, row: Row<'requests'>): Promise<boolean> {
-  const scope = scopeOf(person);
+async function sees(db: Database, { person, company }: Caller, row: Row<'requests'>): Promise<boolean> {
+  const scope = scopeOf(person, company);
   return (
     isInScope(scope, { ...row, routedTo: [] }) || isInScope(scope, { ...row, routedTo: await routedTo(db, row.seq) })
   );
 }
 
 /** A request that is not the caller's to see is as missing as one that does not exist. */
-export async function loadVisible(db: Database, caller: Caller, id: string): Promise<Loaded & Situation> {
+export async function loadVisible(db: Database, caller: Caller, id: string): Promise<OpenRequest> {
   const row = await db.query.selectFrom('requests').selectAll().where('id', '=', id).executeTakeFirst();
   const visible = found(row && (await sees(db, caller, row)) ? row : undefined);
   return { ...(await loadPurchase(db, visible, caller.company)), actor: caller.person };

@@ -3,7 +3,17 @@ import type { Database } from '../platform/database/database';
 import type { Row } from '../platform/database/tables';
 
 /** The tables that hold a request's parts, each in order under the key `requestSeq, position`. */
-type PartTable = 'requestLines' | 'offers' | 'deliveries' | 'deliveryLines' | 'invoices' | 'payments' | 'evaluations';
+type PartTable =
+  | 'requestLines'
+  | 'offers'
+  | 'invitations'
+  | 'signatures'
+  | 'orders'
+  | 'deliveries'
+  | 'deliveryLines'
+  | 'invoices'
+  | 'payments'
+  | 'evaluations';
 
 export async function readParts<Table extends PartTable>(
   db: Database,

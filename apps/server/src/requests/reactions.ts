@@ -1,6 +1,8 @@
 import { assign, openTasks } from '@countersign/core';
 import { storeFigures } from '../budgets/figures';
+import { recordWebhooks } from '../integrations/webhook-events';
 import { notify } from '../notifications/notify';
+import { mailInvitations } from '../quotes/inviting';
 import { recordStageStay } from '../reports/stage-stays';
 import type { Recording } from '../services';
 import { scoreSupplier } from '../suppliers/scoring';
@@ -19,6 +21,8 @@ const REACTIONS: Reaction[] = [
   indexForSearch,
   scoreSupplier,
   notify,
+  mailInvitations,
+  recordWebhooks,
   recordStageStay,
   storeFigures,
 ];

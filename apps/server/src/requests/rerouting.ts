@@ -3,12 +3,13 @@ import {
   assign,
   canDo,
   changesHands,
+  possibleTakers,
   preApprovingDepartment,
   ROLES,
+  workingRoles,
   type CompanyFacts,
   type Person,
   type Role,
-  type Task,
 } from '@countersign/core';
 import type { Standing } from '../company/standing';
 import type { Database } from '../platform/database/database';
@@ -27,20 +28,19 @@ export interface Changed {
 
 /** The roles whose tasks may have other takers now. */
 function affectedRoles(before: CompanyFacts, after: CompanyFacts): Role[] {
-  const terms = (role: Role, { officers, rates, today }: CompanyFacts) => [
-    officers
+  const terms = (role: Role, facts: CompanyFacts) => [
+    possibleTakers(facts)
       .filter(({ roles }) => roles.includes(role))
-      .map(({ id, department, approvalLimit }) => [
+      .map(({ id, onBehalfOf, department, approvalLimit }) => [
         id,
+        onBehalfOf?.id,
         role === 'pre_approver' && department,
         role === 'final_approver' && approvalLimit,
       ]),
-    role === 'final_approver' && rates,
-    (role === 'final_approver' || role === 'buyer') && today,
+    role === 'final_approver' && facts.rates,
+    (role === 'final_approver' || role === 'buyer') && facts.today,
   ];
-  return ROLES.filter(
-    (role) => role !== 'requester' && role !== 'admin' && !isDeepStrictEqual(terms(role, before), terms(role, after)),
-  );
+  return workingRoles({ roles: ROLES }).filter((role) => !isDeepStrictEqual(terms(role, before), terms(role, after)));
 }
 
 /** Judged from the stored tasks alone, because loading every open purchase would hold up the server. */
@@ -56,16 +56,18 @@ async function withOtherOfficers(db: Database, before: CompanyFacts, after: Comp
     .where('role', 'in', roles)
     .execute();
 
-  const takers = (task: Task, facts: CompanyFacts) => facts.officers.filter((officer) => canDo(officer, task, facts));
+  const [couldTake, canTake] = [possibleTakers(before), possibleTakers(after)];
   return rows.filter(({ requesterId, origin, ...row }) => {
     const task = toTask(row);
-    const [former, current] = [takers(task, before), takers(task, after)];
+    const former = couldTake.filter((actor) => canDo(actor, task, before));
+    const current = canTake.filter((actor) => canDo(actor, task, after));
     if (changesHands(former, current)) return true;
     if (task.action !== 'pre_approve') return false;
 
     // Any new pre-approver matters, not only a change of hands: being sent a request lets them see it.
     const department = preApprovingDepartment({ requesterId, department: origin }, after.officers);
-    return department !== task.department || current.some(({ id }) => former.every((person) => person.id !== id));
+    const wasRouted = ({ id }: Person) => former.some((person) => person.id === id && !person.onBehalfOf);
+    return department !== task.department || current.some((person) => !person.onBehalfOf && !wasRouted(person));
   });
 }
 
@@ -81,14 +83,19 @@ async function affectedRequests(
     groups.push(await tasks.where('queue', '=', queueOf({ personId: id })).execute());
   if (changed.supplierIds.length > 0) {
     const suppliers = new Set(changed.supplierIds);
-    const offers = await tasks
-      .crossJoin('offers')
-      .whereRef('offers.requestSeq', '=', 'tasks.requestSeq')
-      .select('supplierId')
-      .where('queue', '=', queueOf({ role: 'buyer' }))
-      .where('action', '=', 'add_offer')
-      .execute();
-    groups.push(offers.filter(({ supplierId }) => suppliers.has(supplierId)));
+    const sourcing = tasks.where('queue', '=', queueOf({ role: 'buyer' })).where('action', '=', 'add_offer');
+    for (const table of ['offers', 'invitations'] as const) {
+      const parts = await db.query
+        .selectFrom(table)
+        .select(['requestSeq', 'supplierId'])
+        .where('requestSeq', 'in', sourcing)
+        .execute();
+      groups.push(parts.filter(({ supplierId }) => suppliers.has(supplierId)));
+    }
+  }
+  if (before.secondApprovalAbove !== after.secondApprovalAbove || !isDeepStrictEqual(before.rates, after.rates)) {
+    const halfSigned = tasks.crossJoin('requests').whereRef('seq', '=', 'requestSeq').where('hasSignature', '=', 1);
+    groups.push(await halfSigned.where('queue', '=', queueOf({ role: 'final_approver' })).execute());
   }
   if (before.invoiceTolerancePercent !== after.invoiceTolerancePercent) {
     groups.push(await tasks.where('action', 'in', ['record_payment', 'accept_overrun']).execute());

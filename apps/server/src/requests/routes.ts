@@ -1,10 +1,12 @@
-import { Home, pageOf, RequestDetail, RequestInput, RequestQuery, RequestRow } from '@countersign/core';
+import { Home, pageOf, RemarkInput, RequestDetail, RequestInput, RequestQuery, RequestRow } from '@countersign/core';
+import { departmentBudget } from '../budgets/standing';
 import { countUnread } from '../notifications/inbox';
 import { ById } from '../platform/http/params';
 import type { Http } from '../platform/http/server';
 import type { Services } from '../services';
 import { submitRequest } from './act';
 import { detailOf } from './changing';
+import { comment } from './commenting';
 import { IdempotencyHeader } from './idempotency';
 import { listRequests } from './listing';
 import { loadVisible } from './loading';
@@ -19,6 +21,7 @@ export function requestRoutes(app: Http, services: Services): void {
     ...(await countWaiting(db, caller)),
     recent: (await listRequests(db, caller, { mine: true, limit: RECENT_REQUESTS })).items,
     unread: await countUnread(db, caller.person.id),
+    budget: await departmentBudget(db, caller),
   }));
 
   app.get(
@@ -35,5 +38,12 @@ export function requestRoutes(app: Http, services: Services): void {
     '/requests',
     { schema: { headers: IdempotencyHeader, body: RequestInput, response: { 200: RequestDetail } } },
     ({ caller, body, headers }) => submitRequest(services, caller, body, headers['idempotency-key']),
+  );
+
+  app.post(
+    '/requests/:id/comments',
+    { schema: { params: ById, headers: IdempotencyHeader, body: RemarkInput, response: { 200: RequestDetail } } },
+    ({ caller, params, body, headers }) =>
+      comment(services, caller, { requestId: params.id, text: body.text, key: headers['idempotency-key'] }),
   );
 }

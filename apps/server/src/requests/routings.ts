@@ -3,7 +3,7 @@ import type { Database } from '../platform/database/database';
 import { bit } from '../platform/database/tables';
 import type { Reaction } from './saved';
 
-/** Pre-approvers keep sight of every request that has ever waited for them. */
+/** Pre-approvers keep sight of every request that has ever waited for them in their own right, or that they decided as a deputy. */
 export const recordRouting: Reaction = async ({ db }, { seq, event, after, purchase: { stage, status } }) => {
   if (event?.kind !== 'submitted') {
     // Once it is submitted again, it may come from another department.
@@ -15,11 +15,13 @@ export const recordRouting: Reaction = async ({ db }, { seq, event, after, purch
       .execute();
   }
   const { task, people = [] } = after.find((assignment) => assignment.task.action === 'pre_approve') ?? {};
-  if (people.length === 0) return;
-  const fromElsewhere = bit(task?.department === null);
+  const deputy = event?.onBehalfOf && event.stage === 'pre_approval' ? event.actor : undefined;
+  const routed = deputy ? [deputy] : people.filter(({ onBehalfOf }) => !onBehalfOf);
+  if (routed.length === 0) return;
+  const fromElsewhere = bit(typeof task?.department !== 'string');
   await db.query
     .insertInto('routings')
-    .values(people.map(({ id }) => ({ requestSeq: seq, userId: id, fromElsewhere, stage, status })))
+    .values(routed.map(({ id }) => ({ requestSeq: seq, userId: id, fromElsewhere, stage, status })))
     .onConflict((conflict) => conflict.columns(['requestSeq', 'userId']).doUpdateSet({ fromElsewhere }))
     .execute();
 };

@@ -1,5 +1,6 @@
 import {
   caseless,
+  findSelectedOffer,
   fold,
   reachOf,
   referenceKey,
@@ -24,6 +25,8 @@ function toRow(purchase: Purchase): Omit<Row<'requests'>, 'seq'> {
     department: purchase.department,
     departmentKey: caseless(purchase.department),
     costCentre: purchase.costCentre,
+    costCentreMatch: caseless(purchase.costCentre),
+    titleMatch: fold(purchase.title),
     currency: purchase.estimatedTotal.currency,
     neededBy: purchase.neededBy,
     justification: purchase.justification,
@@ -35,6 +38,10 @@ function toRow(purchase: Purchase): Omit<Row<'requests'>, 'seq'> {
     reach: reachOf(purchase),
     stageSince: purchase.stageSince,
     selectedOfferId: purchase.selectedOfferId,
+    selectedSupplierId: findSelectedOffer(purchase)?.supplierId ?? null,
+    hasSignature: bit(purchase.firstSignature !== null),
+    hasInvitations: bit(purchase.invitations.length > 0),
+    signedOn: purchase.approvedOn,
     financeId: purchase.financeId,
     acceptedTotal: purchase.acceptedTotal?.minor ?? null,
     hasFiles: bit(purchase.files.length > 0),
@@ -60,8 +67,23 @@ async function saveParts(db: Database, seq: number, earlier: Purchase | undefine
       amount: amount.minor,
       currency: amount.currency,
       recoverableTax: recoverableTax?.minor ?? null,
+      passedOver: bit(offer.passedOver),
     }),
   });
+  await writeParts(db, 'invitations', seq, {
+    ...both(({ invitations }) => invitations),
+    toRow: (invitation) => ({ ...invitation, fileIds: invitation.fileIds.join(' '), closed: bit(invitation.closed) }),
+  });
+  await writeParts(db, 'signatures', seq, {
+    ...both(({ firstSignature }) => (firstSignature ? [firstSignature] : [])),
+    toRow: ({ by, amount, at }) => ({
+      signerId: by.id,
+      onBehalfOfId: by.onBehalfOf?.id ?? null,
+      amount: amount.minor,
+      at,
+    }),
+  });
+  await writeParts(db, 'orders', seq, { ...both(({ order }) => (order ? [order] : [])), toRow: (order) => order });
   await writeParts(db, 'deliveries', seq, {
     ...both(({ deliveries }) => deliveries),
     toRow: ({ deliveredOn, noteNumber, status, comment, ...entry }) => ({

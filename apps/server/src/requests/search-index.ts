@@ -40,9 +40,10 @@ export async function indexRequest(db: Database, seq: number): Promise<void> {
   await db.dialect.tokenIndex.put(INDEX, seq, [...tokens]).execute(db.query);
 }
 
-/** Only submitting and routing, which leave it at pre-approval, and a change of files alter what a request is filed under. */
+/** Only submitting, routing, a deputy's decision and a change of files alter what a request is filed under. */
 export const indexForSearch: Reaction = async ({ db }, { seq, event, tasks }) => {
-  if (event?.files || tasks.some(({ action }) => action === 'pre_approve')) await indexRequest(db, seq);
+  if (event?.files || event?.onBehalfOf || tasks.some(({ action }) => action === 'pre_approve'))
+    await indexRequest(db, seq);
 };
 
 /** For those whose role shows them most requests, narrowing by person would gain nothing. */
@@ -50,13 +51,16 @@ export function searchCandidates(
   db: Database,
   subject: Subject,
   term: string,
-  { personId, preApprovesFor, reaches }: Scope,
+  { personId, preApprovers, reaches }: Scope,
 ) {
-  const viewer = [token('person', personId), ...(preApprovesFor === null ? [] : [token('department', preApprovesFor)])];
+  const viewer = [
+    token('person', personId),
+    ...preApprovers.flatMap(({ id, departmentKey }) => [token('person', id), token('department', departmentKey)]),
+  ];
   // Runs that cover the term once narrow it down nearly as well as all of them, in a third of the time.
   const overlapping = runs(subject, term, Math.min(Array.from(term).length, LONGEST_RUN));
   return db.dialect.tokenIndex.find(INDEX, {
     all: overlapping.filter((_, start) => start % LONGEST_RUN === 0 || start === overlapping.length - 1),
-    any: reaches.length > 0 ? [] : viewer,
+    any: reaches.length > 0 ? [] : [...new Set(viewer)],
   });
 }

@@ -10,8 +10,12 @@ export function queueOf({
   return personId ?? [role, department].filter((part) => typeof part === 'string').join(' in ');
 }
 
-export function toTask({ amount, currency, ...row }: Row<'tasks'>): Task {
-  return { ...row, amount: amount === null || currency === null ? null : { minor: amount, currency } };
+export function toTask({ amount, currency, signedBy, ...row }: Row<'tasks'>): Task {
+  return {
+    ...row,
+    signedBy: signedBy?.split(' ') ?? [],
+    amount: amount === null || currency === null ? null : { minor: amount, currency },
+  };
 }
 
 export const storeTasks: Reaction = async ({ db }, { seq, tasks }) => {
@@ -22,6 +26,7 @@ export const storeTasks: Reaction = async ({ db }, { seq, tasks }) => {
     requestSeq: seq,
     position,
     queue: queueOf(task),
+    signedBy: task.signedBy.join(' ') || null,
     amount: task.amount?.minor ?? null,
     currency: task.amount?.currency ?? null,
   }));

@@ -24,9 +24,10 @@ export const appendToTimeline: Reaction = async ({ db, secretKey }, { seq, purch
 export const recordDecision: Reaction = async ({ db }, { seq, event, facts }) => {
   const outcome = event && DECISION_OUTCOMES[event.kind];
   if (!outcome) return;
-  const { stage, actor, comment = null } = event;
+  const { stage, actor, onBehalfOf, comment = null } = event;
+  const by = { actorId: actor.id, onBehalfOfId: onBehalfOf?.id ?? null };
   await db.query
     .insertInto('decisions')
-    .values({ requestSeq: seq, id: newId(), stage, actorId: actor.id, outcome, comment, at: facts.now })
+    .values({ requestSeq: seq, id: newId(), stage, ...by, outcome, comment, at: facts.now })
     .execute();
 };

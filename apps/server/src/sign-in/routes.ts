@@ -47,7 +47,8 @@ async function prepare({ db, mailer, signInRedirects }: Services, fields: unknow
   if (!company)
     return {
       status: 503,
-      obstacle: 'This installation has no company yet. Whoever runs the server creates it by opening the link that it prints when it starts.',
+      obstacle:
+        'This installation has no company yet. Whoever runs the server creates it by opening the link that it prints when it starts.',
     };
   const destination: Destination = {
     redirectUri: data.redirect_uri,

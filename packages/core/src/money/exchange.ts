@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { DAY, type Instant } from '../calendar';
 import { money, toBig, type Decimal, type Money } from './money';
 
 /** How many units of each currency one unit of the company's buys. The company's own is listed, at 1. */
@@ -12,6 +13,7 @@ export function exchange(value: Big, from: string, to: string, rates: Rates): Bi
 }
 
 export function convert(amount: Money, currency: string, rates: Rates): Money | null {
+  if (amount.currency === currency) return amount;
   const value = exchange(toBig(amount), amount.currency, currency, rates);
   return value && money(value, currency);
 }
@@ -20,4 +22,10 @@ export function convert(amount: Money, currency: string, rates: Rates): Money | 
 export function rateBetween(from: string, to: string, rates: Rates): Decimal | null {
   if (rates[from] === '1') return rates[to] ?? null;
   return exchange(new Big(1), from, to, rates)?.prec(12).toFixed() ?? null;
+}
+
+export const OLD_RATE_DAYS = 31;
+
+export function isOldRate(updatedAt: Instant, now: Instant): boolean {
+  return now - updatedAt > OLD_RATE_DAYS * DAY;
 }

@@ -32,6 +32,7 @@ export function isOfficer(person: Pick<Person, 'active' | 'roles'>): boolean {
   return person.active && person.roles.some((role) => role !== 'requester');
 }
 
-export function seesBudgets(person: Person): boolean {
-  return isOfficer(person);
+/** The roles for which other people's requests can wait. */
+export function workingRoles({ roles }: Pick<Person, 'roles'>): Role[] {
+  return roles.filter((role) => role !== 'requester' && role !== 'admin');
 }

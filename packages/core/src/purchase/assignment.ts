@@ -2,6 +2,7 @@ import { toTimestamp, type Day } from '../calendar';
 import { formatAmount } from '../money/format';
 import { toAmount } from '../money/money';
 import { checkLimit } from '../people/authority';
+import { actingName, deputiesToday, speaksFor, type Actor } from '../people/deputies';
 import { holds, ROLE_NAMES, type Person, type Role } from '../people/person';
 import type { WaitingFor } from '../schemas/request-views';
 import type { Purchase } from './purchase';
@@ -13,31 +14,41 @@ function isDue({ opensOn, closesAfter }: Task, today: Day): boolean {
   return (opensOn ?? today) <= today && today <= (closesAfter ?? today);
 }
 
-function isAddressedTo(person: Person, task: Task): boolean {
+function isAddressedTo(person: Actor, task: Task): boolean {
   return (
     (task.role ? holds(person, task.role) : person.active) &&
     (task.personId ?? person.id) === person.id &&
-    task.excludedId !== person.id &&
+    speaksFor(person).every((id) => id !== task.excludedId && !task.signedBy.includes(id)) &&
     isInDepartment(person, task.department)
   );
 }
 
-export function canDo(person: Person, task: Task, { today, rates }: CompanyFacts): boolean {
+export function canDo(person: Actor, task: Task, { today, rates }: CompanyFacts): boolean {
   return isDue(task, today) && isAddressedTo(person, task) && !(task.amount && checkLimit(person, task.amount, rates));
+}
+
+/** Officers come before deputies, so that a person who can act in their own right is found as such. */
+export function possibleTakers(facts: CompanyFacts): Actor[] {
+  return [...facts.officers, ...deputiesToday(facts)];
+}
+
+function eachOnce(people: readonly Actor[]): Actor[] {
+  const seen = new Set<string>();
+  return people.filter(({ id }) => !seen.has(id) && seen.add(id));
 }
 
 /** One thing that is due today, and everyone who can do it. */
 export interface Assignment {
   task: Task;
-  people: Person[];
+  people: Actor[];
 }
 
 export function assign(tasks: readonly Task[], facts: CompanyFacts & Pick<Facts, 'requester'>): Assignment[] {
-  const candidates = [facts.requester, ...facts.officers.filter(({ id }) => id !== facts.requester.id)];
+  const candidates = [facts.requester, ...possibleTakers(facts).filter(({ id }) => id !== facts.requester.id)];
   const byAction = new Map<TaskAction, Assignment>();
   for (const task of tasks.filter((each) => isDue(each, facts.today))) {
     const earlier = byAction.get(task.action)?.people ?? [];
-    const people = candidates.filter((person) => earlier.includes(person) || canDo(person, task, facts));
+    const people = eachOnce(candidates.filter((person) => earlier.includes(person) || canDo(person, task, facts)));
     byAction.set(task.action, { task, people });
   }
   return [...byAction.values()];
@@ -60,6 +71,8 @@ export function whyUnattended(task: Task, { officers, rates }: CompanyFacts): st
   if (!role || task.personId) return 'Its requester can no longer change it';
 
   const addressed = officers.filter((officer) => isAddressedTo(officer, task));
+  const isSecond = task.signedBy.length > 0;
+  if (isSecond && addressed.length === 0) return 'No other final approver can give the second signature';
   if (!amount || addressed.length === 0) {
     const excluded = officers.some((officer) => officer.id === excludedId && holds(officer, role));
     return `Nobody ${excluded ? 'but the requester ' : ''}has the role ${ROLE_NAMES[role]}`;
@@ -67,7 +80,9 @@ export function whyUnattended(task: Task, { officers, rates }: CompanyFacts): st
   const noRate = addressed
     .map((officer) => checkLimit(officer, amount, rates))
     .find((refusal) => refusal?.code === 'no_exchange_rate');
-  return noRate?.message ?? `No final approver’s limit covers ${formatAmount(toAmount(amount))}`;
+  return (
+    noRate?.message ?? `No ${isSecond ? 'other ' : ''}final approver’s limit covers ${formatAmount(toAmount(amount))}`
+  );
 }
 
 function rolesAtHand({ task: { role }, people }: Assignment): Role[] {
@@ -78,7 +93,7 @@ export function waitingFor(purchase: Purchase, facts: Facts): WaitingFor {
   const assignments = assign(openTasks(purchase, facts), facts);
   const stuckOn = unattended(assignments);
   return {
-    people: [...new Set(assignments.flatMap(({ people }) => people))].map(({ id, name }) => ({ id, name })),
+    people: eachOnce(assignments.flatMap(({ people }) => people)).map(actingName),
     roles: [...new Set(assignments.flatMap(rolesAtHand))],
     since:
       assignments.length > 0 ? toTimestamp(Math.min(facts.now, ...assignments.map(({ task }) => task.since))) : null,

@@ -1,4 +1,5 @@
 import { toTimestamp } from '../calendar';
+import type { Acting } from '../schemas/common';
 import type { TimelineEntry } from '../schemas/timeline';
 import type { Purchase } from './purchase';
 import type { Situation, Step } from './situation';
@@ -11,7 +12,10 @@ export interface Change {
   event: TimelineEntry;
 }
 
-export function applyStep({ purchase, actor, facts }: Situation, { set, event }: Step): Change {
+export function applyStep(
+  { purchase, actor, facts }: Omit<Situation, 'actor'> & { actor: Acting },
+  { set, event }: Step,
+): Change {
   const moved = set.stage !== undefined && set.stage !== purchase.stage;
   return {
     ok: true,
@@ -21,6 +25,7 @@ export function applyStep({ purchase, actor, facts }: Situation, { set, event }:
       comment: event.comment ?? undefined,
       stage: purchase.stage,
       actor: { id: actor.id, name: actor.name },
+      onBehalfOf: actor.onBehalfOf,
       at: toTimestamp(facts.now),
     },
   };
@@ -29,7 +34,9 @@ export function applyStep({ purchase, actor, facts }: Situation, { set, event }:
 /** The timeline entries that are also kept as decision records. */
 export const DECISION_OUTCOMES: Partial<Record<TimelineKind, Outcome>> = {
   pre_approved: 'approved',
+  first_signed: 'approved',
   approved: 'approved',
+  overrun_first_signed: 'approved',
   overrun_accepted: 'approved',
   rejected: 'rejected',
   returned: 'returned',

@@ -32,6 +32,7 @@ type Headline = Pick<Notice, 'kind' | 'topic' | 'title'>;
 const EVENT_NEWS: Partial<Record<TimelineKind, Headline>> = {
   pre_approved: { kind: 'decided', topic: 'approved', title: 'Your request was pre-approved' },
   offer_selected: { kind: 'decided', topic: 'offer', title: 'An offer was selected' },
+  first_signed: { kind: 'decided', topic: 'final_approval', title: 'Your request has the first of two signatures' },
   approved: { kind: 'decided', topic: 'approved', title: 'Your request was approved' },
   overrun_accepted: { kind: 'decided', topic: 'finance', title: 'The overrun was accepted' },
   rejected: { kind: 'decided', topic: 'rejected', title: 'Your request was rejected' },
@@ -66,7 +67,8 @@ function summary(purchase: Purchase, task?: Task): string {
   return `${purchase.title} · ${formatAmount(toAmount(task?.amount ?? totalOf(purchase)))}`;
 }
 
-function callToAction({ action, stage }: Task, purchase: Purchase): string {
+export function callToAction({ action, stage, signedBy }: Task, purchase: Purchase): string {
+  if (signedBy.length > 0) return 'Second signature needed';
   if (action === 'add_offer' && stage === 'final_approval') return 'The selected offer is no longer valid';
   if (action === 'record_payment' && ledgerOf(purchase).outstanding.minor < 0) return 'Refund due';
   return CALLS_TO_ACTION[action];
@@ -87,10 +89,13 @@ function toRequester({ purchase, facts, event }: Handover): Notice[] {
   return [{ ...headline, person: facts.requester, body }];
 }
 
+const isSameWork = (one: Task, other: Task) =>
+  one.action === other.action && one.signedBy.length === other.signedBy.length;
+
 /** Only when work is new or changes hands altogether, so that a new colleague is not sent the whole backlog. */
 function toNewAssignees({ purchase, facts, before, after }: Handover): Notice[] {
   return after.flatMap(({ task, people }) => {
-    const earlier = before.find((assignment) => assignment.task.action === task.action)?.people ?? [];
+    const earlier = before.find((assignment) => isSameWork(assignment.task, task))?.people ?? [];
     if (!changesHands(earlier, people)) return [];
     const title = callToAction(task, purchase);
     const body = `${summary(purchase, task)}\n${purchase.number} from ${facts.requester.name}`;

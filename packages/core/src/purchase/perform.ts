@@ -1,14 +1,15 @@
 import { holds } from '../people/person';
 import { toAmount } from '../money/money';
 import { refuse, type Refusal } from '../refusal';
+import type { Warning } from '../schemas/warnings';
 import { withAttachments, type Attachments } from './attachments';
 import { applyStep, type Change } from './change';
-import { checkAction } from './permission';
+import { permission } from './permission';
 import type { Purchase } from './purchase';
 import { step, type Facts, type Situation } from './situation';
 import { checkContent, submittedFields, type RequestContent } from './steps/requesting';
 import { TRANSITIONS, type ActionInputs, type Transition } from './transitions';
-import type { ActionName } from './vocabulary';
+import type { ActionName, WarningCode } from './vocabulary';
 
 export interface Command<Name extends ActionName> {
   name: Name;
@@ -16,26 +17,37 @@ export interface Command<Name extends ActionName> {
   itemId?: string;
   input: ActionInputs[Name];
   attachments?: Attachments;
+  /** For a decision: the warnings that stand now. */
+  warnings?: Warning[];
+  /** Those that were on the decider's screen, if their program says. */
+  seenWarnings?: WarningCode[];
+}
+
+export function isDecision(name: ActionName): boolean {
+  return TRANSITIONS[name].decides === true;
 }
 
 /** Refusals come in the order in which the API promises them: missing, stale, not yours, against a rule. */
 export function perform<Name extends ActionName>(
   { purchase, actor, facts }: Situation,
-  { name, version, itemId, input, attachments = [] }: Command<Name>,
+  { name, version, itemId, input, attachments = [], warnings = [], seenWarnings }: Command<Name>,
 ): Change | Refusal {
   const { on, decides, effect }: Transition<ActionInputs[Name]> = TRANSITIONS[name];
   if (on && !purchase[on].some(({ id }) => id === itemId)) return refuse('not_found');
-  if (version !== purchase.version) return refuse('stale_version');
+  // Another request can raise a warning without touching this one's version.
+  const unseen = seenWarnings && warnings.some(({ code }) => !seenWarnings.includes(code));
+  if (version !== purchase.version || unseen) return refuse('stale_version');
 
-  const situation = { purchase, actor, facts, itemId };
-  const outcome = checkAction(name, situation) ?? effect(situation, input);
+  const { situation, refusal } = permission(name, { purchase, actor, facts, itemId });
+  const outcome = refusal ?? effect(situation, input);
   const done = outcome.ok ? withAttachments(situation, outcome, attachments) : outcome;
   if (!done.ok) return done;
 
   const evidence = decides && {
     files: purchase.files.map((file) => (file.decidedOn ? file : { ...file, decidedOn: true })),
   };
-  return applyStep(situation, step(done.event, { ...done.set, ...evidence, version: version + 1 }));
+  const shown = warnings.length > 0 && { warnings: warnings.map(({ code, message }) => ({ code, message })) };
+  return applyStep(situation, step({ ...done.event, ...shown }, { ...done.set, ...evidence, version: version + 1 }));
 }
 
 export interface Submission {
@@ -61,12 +73,16 @@ export function submit(facts: Facts, { id, number, content, attachments = [] }: 
     stageSince: now,
     reachedOffer: false,
     selectedOfferId: null,
+    firstSignature: null,
+    approvedOn: null,
+    order: null,
     financeId: null,
     acceptedTotal: null,
     version: 1,
     createdAt: now,
     updatedAt: now,
     offers: [],
+    invitations: [],
     deliveries: [],
     invoices: [],
     payments: [],

@@ -1,3 +1,4 @@
+import { capacitiesOf } from '../people/deputies';
 import { refuse, type Verdict } from '../refusal';
 import type { Button } from '../schemas/buttons';
 import { isStopped } from './purchase';
@@ -5,11 +6,18 @@ import type { Situation } from './situation';
 import { TRANSITIONS } from './transitions';
 import type { ActionName } from './vocabulary';
 
+function checkNotOwn({ purchase: { requesterId }, actor }: Situation): Verdict {
+  if (actor.id === requesterId) return refuse('own_request');
+  if (actor.onBehalfOf?.id !== requesterId) return undefined;
+  return refuse('own_request', { message: 'A deputy has no say over the absent person’s own requests' });
+}
+
 /** Objects when the action is not this person's, or has no place now. */
 function checkOffered(name: ActionName, situation: Situation): Verdict {
   const { by, decides, when } = TRANSITIONS[name];
-  const { purchase, actor } = situation;
-  if (decides && actor.id === purchase.requesterId) return refuse('own_request');
+  const { purchase } = situation;
+  const conflict = decides && checkNotOwn(situation);
+  if (conflict) return conflict;
 
   const party = by[purchase.stage];
   const allowed = party ? party(situation) : Object.values(by).some((elsewhere) => elsewhere(situation));
@@ -18,23 +26,43 @@ function checkOffered(name: ActionName, situation: Situation): Verdict {
   return party ? when?.(situation) : refuse('wrong_stage');
 }
 
-function checkGuards(name: ActionName, situation: Situation): Verdict {
-  for (const guard of TRANSITIONS[name].guards ?? []) {
-    const refusal = guard(situation);
-    if (refusal) return refusal;
-  }
-  return undefined;
+interface Permission {
+  situation: Situation;
+  /** Whether the button is shown. */
+  offered: boolean;
+  refusal: Verdict;
+  /** How far the checks came. */
+  progress: number;
 }
 
-export function checkAction(name: ActionName, situation: Situation): Verdict {
-  return checkOffered(name, situation) ?? checkGuards(name, situation);
+function tryAs(name: ActionName, situation: Situation): Permission {
+  const unoffered = checkOffered(name, situation);
+  if (unoffered)
+    return { situation, offered: false, refusal: unoffered, progress: unoffered.code === 'not_allowed' ? -2 : -1 };
+  for (const [progress, guard] of (TRANSITIONS[name].guards ?? []).entries()) {
+    const refusal = guard(situation);
+    if (refusal) return { situation, offered: true, refusal, progress };
+  }
+  return { situation, offered: true, refusal: undefined, progress: Infinity };
+}
+
+/** A person acts in their own right where they can, and otherwise as whichever deputy comes furthest. */
+export function permission(name: ActionName, situation: Situation): Permission {
+  return capacitiesOf(situation.actor, situation.facts)
+    .map((actor) => tryAs(name, { ...situation, actor }))
+    .reduce((best, other) => (other.progress > best.progress ? other : best));
 }
 
 export function buttons<Name extends ActionName>(names: readonly Name[], situation: Situation): Button<Name>[] {
-  return names
-    .filter((name) => !checkOffered(name, situation))
-    .map((name) => {
-      const refusal = checkGuards(name, situation);
-      return refusal ? { name, enabled: false, code: refusal.code, reason: refusal.message } : { name, enabled: true };
-    });
+  return names.flatMap((name) => {
+    const { offered, refusal, situation: acting } = permission(name, situation);
+    if (!offered) return [];
+    const { onBehalfOf } = acting.actor;
+    return {
+      name,
+      enabled: !refusal,
+      ...(refusal && { code: refusal.code, reason: refusal.message }),
+      ...(onBehalfOf && { onBehalfOf }),
+    };
+  });
 }

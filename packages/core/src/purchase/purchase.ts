@@ -1,7 +1,8 @@
 import type { Day, Instant } from '../calendar';
 import type { StoredFile } from '../files';
-import type { Decimal, Money } from '../money/money';
-import type { Criterion, DeliveryStatus, OfferStatus, Stage, Status } from './vocabulary';
+import { subtract, type Decimal, type Money } from '../money/money';
+import type { Acting } from '../schemas/common';
+import type { Criterion, DeliveryStatus, InvitationStatus, OfferStatus, Stage, Status } from './vocabulary';
 
 export interface Line {
   id: string;
@@ -19,10 +20,48 @@ export interface Offer {
   recoverableTax: Money | null;
   leadTimeDays: number;
   validUntil: Day;
+  /** The supplier's own number for the quotation. */
+  reference: string | null;
   notes: string | null;
   status: OfferStatus;
+  /** It could have been selected, and was declined only because another was. */
+  passedOver: boolean;
+  /** A person, or the supplier if it quoted by link. */
   createdBy: string;
   createdAt: Instant;
+}
+
+export interface Invitation {
+  id: string;
+  supplierId: string;
+  replyBy: Day;
+  message: string | null;
+  /** The only files that the supplier is shown. */
+  fileIds: readonly string[];
+  status: InvitationStatus;
+  /** A selection or a return has ended its round. */
+  closed: boolean;
+  offerId: string | null;
+  invitedBy: string;
+  invitedAt: Instant;
+  remindedAt: Instant | null;
+}
+
+/** The first of two. It holds only for the amount that it was given for. */
+export interface Signature {
+  by: Acting;
+  amount: Money;
+  at: Instant;
+}
+
+export interface Order {
+  deliverTo: string;
+  deliverBy: Day;
+  paymentTerms: string;
+  quoteReference: string;
+  /** Null until it is mailed or marked as ordered. */
+  placedOn: Day | null;
+  mailedTo: string | null;
 }
 
 /** Entries are never edited: a wrong one is voided and entered again. */
@@ -86,6 +125,10 @@ export interface Purchase {
   /** Stays true after a return. */
   reachedOffer: boolean;
   selectedOfferId: string | null;
+  firstSignature: Signature | null;
+  approvedOn: Day | null;
+  /** Null until a buyer has confirmed its terms. */
+  order: Order | null;
   /** The finance record's id, from final approval on. */
   financeId: string | null;
   /** The invoiced total that was last accepted as an overrun. */
@@ -95,6 +138,7 @@ export interface Purchase {
   updatedAt: Instant;
   lines: readonly Line[];
   offers: readonly Offer[];
+  invitations: readonly Invitation[];
   deliveries: readonly Delivery[];
   invoices: readonly Invoice[];
   payments: readonly Payment[];
@@ -132,6 +176,11 @@ export function selectedOffer(purchase: Purchase): Offer {
 
 export function totalOf(purchase: Purchase): Money {
   return findSelectedOffer(purchase)?.amount ?? purchase.estimatedTotal;
+}
+
+/** Without the tax that comes back. */
+export function netOf({ amount, recoverableTax }: Pick<Offer, 'amount' | 'recoverableTax'>): Money {
+  return recoverableTax ? subtract(amount, recoverableTax) : amount;
 }
 
 export function standing<Item extends Entry>(entries: readonly Item[]): Item[] {

@@ -1,6 +1,7 @@
-import type { Day, Instant } from '../calendar';
+import type { Instant } from '../calendar';
 import type { Rates } from '../money/exchange';
 import type { Decimal } from '../money/money';
+import type { Actor, Cover } from '../people/deputies';
 import type { Person } from '../people/person';
 import type { Refusal, Verdict } from '../refusal';
 import type { TimelineEntry } from '../schemas/timeline';
@@ -9,18 +10,23 @@ import type { Purchase } from './purchase';
 export interface SupplierFacts {
   id: string;
   name: string;
+  email: string | null;
   active: boolean;
   avgScore: Decimal | null;
   evaluationCount: number;
 }
 
 /** How the company stands at one moment. */
-export interface CompanyFacts {
+export interface CompanyFacts extends Cover {
   now: Instant;
-  today: Day;
+  address: string;
+  paymentTerms: string;
   currency: string;
   rates: Rates;
+  ratesUpdatedAt: Readonly<Record<string, Instant>>;
   invoiceTolerancePercent: Decimal;
+  secondApprovalAbove: Decimal | null;
+  warnAbove: Decimal;
   officers: readonly Person[];
 }
 
@@ -34,9 +40,9 @@ export interface Facts extends CompanyFacts {
 
 export interface Situation {
   purchase: Purchase;
-  actor: Person;
+  actor: Actor;
   facts: Facts;
-  /** The offer, delivery, invoice or payment that is acted on. */
+  /** The offer, invitation, delivery, invoice or payment that is acted on. */
   itemId?: string;
 }
 
@@ -44,7 +50,7 @@ export interface Situation {
 export interface Step {
   ok: true;
   set: Partial<Purchase>;
-  event: Omit<TimelineEntry, 'stage' | 'actor' | 'at' | 'comment'> & { comment?: string | null };
+  event: Omit<TimelineEntry, 'stage' | 'actor' | 'onBehalfOf' | 'at' | 'comment'> & { comment?: string | null };
 }
 
 export function step(event: Step['event'], set: Step['set']): Step {

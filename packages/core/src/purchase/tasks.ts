@@ -2,9 +2,11 @@ import { addDays, type Day, type Instant } from '../calendar';
 import type { Money } from '../money/money';
 import type { Role } from '../people/person';
 import { isOpenOffer, supplierOf } from './comparison';
+import { awaitedInvitations } from './invitations';
 import { isHeld, ledgerOf } from './ledger';
 import { isApproved, isStopped, selectedOffer, type Purchase } from './purchase';
 import { preApprovingDepartment } from './routing';
+import { signedBy } from './signatures';
 import type { Facts } from './situation';
 import { TRANSITIONS } from './transitions';
 import type { RequestAction, WorkingStage } from './vocabulary';
@@ -22,6 +24,8 @@ export interface Task {
   personId: string | null;
   department: string | null;
   excludedId: string | null;
+  /** Those whose signature it has, while it needs a second. */
+  signedBy: string[];
   /** What the person's limit must cover. */
   amount: Money | null;
   opensOn: Day | null;
@@ -42,15 +46,30 @@ function selection(purchase: Purchase, facts: Facts, from: Partial<Task> = {}): 
   return [{ action: 'select_offer', role: 'final_approver', ...from, closesAfter, since }];
 }
 
+const openingAfter = (day: Day) => ({ opensOn: addDays(day, 1), since: Date.parse(addDays(day, 1)) });
+
+/** Approvers are not called while invited suppliers may still answer, unless a buyer recommends an offer already. */
+function sourcing(purchase: Purchase, facts: Facts): Terms[] {
+  const recommended = purchase.offers.some(({ status }) => status === 'shortlisted');
+  const lastReply = awaitedInvitations(purchase, facts)
+    .map(({ replyBy }) => replyBy)
+    .sort()
+    .at(-1);
+  const from = lastReply && !recommended ? openingAfter(lastReply) : {};
+  return [{ action: 'add_offer', role: 'buyer' }, ...selection(purchase, facts, from)];
+}
+
+const signing = (purchase: Purchase, amount: Money, facts: Facts) =>
+  ({ role: 'final_approver', amount, signedBy: signedBy(purchase, amount, facts) }) as const;
+
 /** Once the selected offer lapses or loses its supplier, sourcing opens again within the stage. */
 function finalApproval(purchase: Purchase, facts: Facts): Terms[] {
   const offer = selectedOffer(purchase);
   if (!supplierOf(offer, facts).active) return [{ action: 'add_offer', role: 'buyer' }, ...selection(purchase, facts)];
 
-  const opensOn = addDays(offer.validUntil, 1);
-  const lapse = { opensOn, since: Date.parse(opensOn) };
+  const lapse = openingAfter(offer.validUntil);
   return [
-    { action: 'final_approve', role: 'final_approver', amount: offer.amount, closesAfter: offer.validUntil },
+    { action: 'final_approve', ...signing(purchase, offer.amount, facts), closesAfter: offer.validUntil },
     { action: 'add_offer', role: 'buyer', ...lapse },
     ...selection(purchase, facts, lapse),
   ];
@@ -65,7 +84,7 @@ function stageWork(purchase: Purchase, facts: Facts): Terms[] {
         { action: 'pre_approve', role: 'pre_approver', department: preApprovingDepartment(purchase, facts.officers) },
       ];
     case 'offer':
-      return [{ action: 'add_offer', role: 'buyer' }, ...selection(purchase, facts)];
+      return sourcing(purchase, facts);
     case 'final_approval':
       return finalApproval(purchase, facts);
     case 'delivery':
@@ -93,7 +112,7 @@ function financeWork(purchase: Purchase, facts: Facts): Terms[] {
     ...purchase.payments.map(({ voidedAt }) => voidedAt ?? 0),
   );
   if (outstanding.minor > 0 && isHeld(purchase, facts.invoiceTolerancePercent)) {
-    return [{ action: 'accept_overrun', stage: 'finance', role: 'final_approver', amount: invoiced, since }];
+    return [{ action: 'accept_overrun', stage: 'finance', ...signing(purchase, invoiced, facts), since }];
   }
   return [{ action: 'record_payment', stage: 'finance', role: 'finance', since }];
 }
@@ -106,6 +125,7 @@ export function openTasks(purchase: Purchase, facts: Facts): Task[] {
     personId: null,
     department: null,
     excludedId: TRANSITIONS[terms.action].decides ? purchase.requesterId : null,
+    signedBy: [],
     amount: null,
     opensOn: null,
     closesAfter: null,

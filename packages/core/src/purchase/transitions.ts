@@ -1,4 +1,6 @@
 import { holds, type Role } from '../people/person';
+import type { OrderInput } from '../schemas/orders';
+import type { InvitationInput } from '../schemas/quotes';
 import type {
   CommentInput,
   DeliveryInput,
@@ -10,16 +12,17 @@ import type {
 } from '../schemas/request-inputs';
 import { isInDepartment, preApprovingDepartment } from './routing';
 import type { Effect, Guard, Situation } from './situation';
-import {
-  finalApprove,
-  preApprove,
-  reject,
-  selectionStillUsable,
-  selectionWithinLimit,
-  sendBack,
-} from './steps/deciding';
+import { finalApprove, preApprove, reject, selectionStillUsable, maySignSelection, sendBack } from './steps/deciding';
 import { hasRoomFor, stillStands } from './steps/entries';
 import { evaluate } from './steps/evaluating';
+import {
+  inviteSuppliers,
+  notJustReminded,
+  remindSupplier,
+  revokeInvitation,
+  stillAwaited,
+  stillLive,
+} from './steps/inviting';
 import { leavesNoCreditBehind, recordInvoice, voidInvoice, type InvoiceContent } from './steps/invoicing';
 import {
   addOffer,
@@ -30,10 +33,11 @@ import {
   selectOffer,
   supplierStillActive,
 } from './steps/offering';
+import { markOrdered, notPlacedYet, sendOrder, supplierHasEmail, updateOrder } from './steps/ordering';
 import { leavesNoRefundBehind, notSettled, payable, recordPayment, voidPayment } from './steps/paying';
 import { recordDelivery, voidDelivery } from './steps/receiving';
 import { cancel, resubmit, type RequestContent } from './steps/requesting';
-import { acceptOverrun, closeFinance, hasOverrun, nothingOutstanding, overrunWithinLimit } from './steps/settling';
+import { acceptOverrun, closeFinance, hasOverrun, nothingOutstanding, maySignOverrun } from './steps/settling';
 import type { ActionName, ItemKind, Stage } from './vocabulary';
 
 export interface ActionInputs {
@@ -42,6 +46,9 @@ export interface ActionInputs {
   pre_approve: CommentInput;
   reject: CommentInput;
   return: CommentInput;
+  invite_suppliers: InvitationInput;
+  remind_supplier: unknown;
+  revoke_invitation: unknown;
   add_offer: OfferInput;
   correct_offer: OfferChange;
   extend_offer: OfferChange;
@@ -51,6 +58,9 @@ export interface ActionInputs {
   reinstate_offer: OfferChange;
   select_offer: Pick<SelectionInput, 'reason'>;
   final_approve: CommentInput;
+  send_order: OrderInput;
+  mark_ordered: OrderInput;
+  update_order: OrderInput;
   record_delivery: DeliveryInput;
   void_delivery: CommentInput;
   record_invoice: InvoiceContent;
@@ -97,6 +107,7 @@ const itsPreApprover: Party = ({ purchase, actor, facts }) =>
 const whileSourcing = (party: Party) => ({ offer: party, final_approval: party });
 const untilApproved = (party: Party) => ({ request: party, pre_approval: party, ...whileSourcing(party) });
 const onceApproved = (party: Party) => ({ delivery: party, finance: party, evaluation: party, done: party });
+const invitationUpkeep = { by: { offer: buyer }, on: 'invitations' } as const;
 const offerUpkeep = { by: whileSourcing(buyer), on: 'offers' } as const;
 
 /** The whole workflow. It guards every write and yields every button. */
@@ -115,6 +126,10 @@ export const TRANSITIONS: { [Name in ActionName]: Transition<ActionInputs[Name]>
     decides: true,
     effect: sendBack,
   },
+
+  invite_suppliers: { by: { offer: buyer }, guards: [hasRoomFor('invitations')], effect: inviteSuppliers },
+  remind_supplier: { ...invitationUpkeep, when: stillAwaited, guards: [notJustReminded], effect: remindSupplier },
+  revoke_invitation: { ...invitationUpkeep, when: stillLive, effect: revokeInvitation },
 
   add_offer: { by: whileSourcing(buyer), guards: [hasRoomFor('offers')], effect: addOffer },
   correct_offer: { ...offerUpkeep, when: offerIs('received', 'shortlisted'), effect: changeOffer('offer_corrected') },
@@ -139,9 +154,13 @@ export const TRANSITIONS: { [Name in ActionName]: Transition<ActionInputs[Name]>
   final_approve: {
     by: { final_approval: finalApprover },
     decides: true,
-    guards: [selectionWithinLimit, selectionStillUsable],
+    guards: [maySignSelection, selectionStillUsable],
     effect: finalApprove,
   },
+
+  send_order: { by: { delivery: buyer }, guards: [supplierHasEmail], effect: sendOrder },
+  mark_ordered: { by: { delivery: buyer }, when: notPlacedYet, effect: markOrdered },
+  update_order: { by: { delivery: buyer }, effect: updateOrder },
 
   record_delivery: { by: { delivery: ownerOr('buyer') }, effect: recordDelivery },
   void_delivery: {
@@ -163,7 +182,7 @@ export const TRANSITIONS: { [Name in ActionName]: Transition<ActionInputs[Name]>
     by: onceApproved(finalApprover),
     decides: true,
     when: hasOverrun,
-    guards: [overrunWithinLimit],
+    guards: [maySignOverrun],
     effect: acceptOverrun,
   },
   record_payment: {

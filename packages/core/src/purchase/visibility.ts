@@ -1,4 +1,5 @@
-import { holds, type Person } from '../people/person';
+import { capacitiesOf, type Cover } from '../people/deputies';
+import { holds, isOfficer, type Person } from '../people/person';
 import { caseless } from '../text';
 import { isApproved, type Purchase } from './purchase';
 
@@ -14,8 +15,8 @@ export function reachOf(purchase: Pick<Purchase, 'status' | 'reachedOffer'>): Re
 /** What a person sees: their own requests, and those that match any other part. */
 export interface Scope {
   personId: string;
-  /** A pre-approver sees this department's requests, and any that was ever routed to them. */
-  preApprovesFor: string | null;
+  /** The pre-approvers whom the person is or stands in for. Each sees a department, and what was ever routed to them. */
+  preApprovers: readonly { id: string; departmentKey: string }[];
   reaches: readonly Reach[];
 }
 
@@ -25,12 +26,20 @@ function reachesSeenBy(person: Person): readonly Reach[] {
   return holds(person, 'finance') ? ['approved'] : [];
 }
 
-export function scopeOf(person: Person): Scope {
+export function scopeOf(person: Person, cover: Cover): Scope {
+  const capacities = capacitiesOf(person, cover);
   return {
     personId: person.id,
-    preApprovesFor: holds(person, 'pre_approver') ? caseless(person.department) : null,
-    reaches: reachesSeenBy(person),
+    preApprovers: capacities
+      .filter((actor) => holds(actor, 'pre_approver'))
+      .map(({ id, onBehalfOf, department }) => ({ id: onBehalfOf?.id ?? id, departmentKey: caseless(department) })),
+    reaches: [...new Set(capacities.flatMap(reachesSeenBy))],
   };
+}
+
+/** People who are only requesters see no budgets, nor the warnings, which speak of budgets and of other requests. */
+export function seesBudgets(person: Person, cover: Cover): boolean {
+  return capacitiesOf(person, cover).some(isOfficer);
 }
 
 /** All that decides who sees a request. */
@@ -42,7 +51,9 @@ export interface Audience {
   routedTo: readonly string[];
 }
 
-export function isInScope({ personId, preApprovesFor, reaches }: Scope, audience: Audience): boolean {
+export function isInScope({ personId, preApprovers, reaches }: Scope, audience: Audience): boolean {
   if (audience.requesterId === personId || reaches.includes(audience.reach)) return true;
-  return preApprovesFor !== null && (audience.departmentKey === preApprovesFor || audience.routedTo.includes(personId));
+  return preApprovers.some(
+    ({ id, departmentKey }) => audience.departmentKey === departmentKey || audience.routedTo.includes(id),
+  );
 }

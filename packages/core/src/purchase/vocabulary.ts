@@ -22,6 +22,9 @@ export type Outcome = (typeof OUTCOMES)[number];
 export const OFFER_STATUSES = ['received', 'shortlisted', 'selected', 'declined'] as const;
 export type OfferStatus = (typeof OFFER_STATUSES)[number];
 
+export const INVITATION_STATUSES = ['invited', 'quoted', 'declined', 'revoked'] as const;
+export type InvitationStatus = (typeof INVITATION_STATUSES)[number];
+
 export const DELIVERY_STATUSES = ['partial', 'complete'] as const;
 export type DeliveryStatus = (typeof DELIVERY_STATUSES)[number];
 
@@ -50,7 +53,10 @@ export const REQUEST_ACTIONS = [
 ] as const;
 export type RequestAction = (typeof REQUEST_ACTIONS)[number];
 
-/** The buttons of one offer, delivery, invoice or payment. */
+export const ORDER_ACTIONS = ['send_order', 'mark_ordered', 'update_order'] as const;
+export const QUOTE_ACTIONS = ['invite_suppliers'] as const;
+
+/** The buttons of one offer, invitation, delivery, invoice or payment. */
 export const ITEM_ACTIONS = {
   offers: [
     'select_offer',
@@ -61,13 +67,18 @@ export const ITEM_ACTIONS = {
     'decline_offer',
     'reinstate_offer',
   ],
+  invitations: ['remind_supplier', 'revoke_invitation'],
   deliveries: ['void_delivery'],
   invoices: ['void_invoice'],
   payments: ['void_payment'],
 } as const;
 export type ItemKind = keyof typeof ITEM_ACTIONS;
 
-export type ActionName = RequestAction | (typeof ITEM_ACTIONS)[ItemKind][number];
+export type ActionName =
+  | RequestAction
+  | (typeof ORDER_ACTIONS)[number]
+  | (typeof QUOTE_ACTIONS)[number]
+  | (typeof ITEM_ACTIONS)[ItemKind][number];
 
 export const TIMELINE_KINDS = [
   'submitted',
@@ -76,6 +87,10 @@ export const TIMELINE_KINDS = [
   'rejected',
   'returned',
   'cancelled',
+  'suppliers_invited',
+  'supplier_reminded',
+  'invitation_revoked',
+  'quote_declined',
   'offer_added',
   'offer_corrected',
   'offer_extended',
@@ -84,7 +99,11 @@ export const TIMELINE_KINDS = [
   'offer_declined',
   'offer_reinstated',
   'offer_selected',
+  'first_signed',
   'approved',
+  'order_updated',
+  'order_placed',
+  'order_sent',
   'part_delivered',
   'delivered',
   'delivery_voided',
@@ -94,10 +113,26 @@ export const TIMELINE_KINDS = [
   'payment_recorded',
   'refund_recorded',
   'payment_voided',
+  'overrun_first_signed',
   'overrun_accepted',
   'finance_closed',
   'evaluated',
+  'commented',
   'file_attached',
   'file_deleted',
 ] as const;
 export type TimelineKind = (typeof TIMELINE_KINDS)[number];
+
+export const WARNING_CODES = [
+  'not_cheapest',
+  'single_offer',
+  'above_estimate',
+  'over_budget',
+  'arrives_late',
+  'low_supplier_score',
+  'old_rate',
+  'same_person',
+  'possible_duplicate',
+  'possible_split',
+] as const;
+export type WarningCode = (typeof WARNING_CODES)[number];

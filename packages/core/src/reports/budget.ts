@@ -1,7 +1,9 @@
 import { convert } from '../money/exchange';
-import { toDecimal } from '../money/money';
+import { money, subtract, toDecimal } from '../money/money';
+import { totalOf, type Purchase } from '../purchase/purchase';
 import type { CompanyFacts } from '../purchase/situation';
-import type { Budget } from './views';
+import type { Budget, NamedBudget, RequestBudget } from '../schemas/budgets';
+import { ownFigures } from './figures';
 
 /** Minor units of one currency. What is spent or committed stays in a foreign one only while it has no rate. */
 export interface BudgetUse {
@@ -50,5 +52,15 @@ export function budgetStanding(
     amount: amount === null ? null : written(amount),
     left: amount === null ? null : written(amount - total.spent - total.committed),
     unrated: unrated.filter((use) => use.spent !== 0 || use.committed !== 0 || use.pending !== 0).map(view),
+  };
+}
+
+export function budgetWith(purchase: Purchase, budget: NamedBudget, { currency, rates }: CompanyFacts): RequestBudget {
+  const own = { minor: ownFigures(purchase).ownPending, currency: totalOf(purchase).currency };
+  const share = purchase.status === 'pending' ? convert(own, currency, rates) : null;
+  return {
+    ...budget,
+    thisRequest: share && toDecimal(share),
+    leftAfter: share && toDecimal(subtract(money(budget.left, currency), share)),
   };
 }

@@ -1,8 +1,7 @@
-import { daysBetween, type Day } from '../calendar';
 import { convert } from '../money/exchange';
-import { money, subtract, sum, toBig, type Decimal, type Money } from '../money/money';
+import { money, sum, toBig, type Decimal, type Money } from '../money/money';
 import { ledgerOf } from '../purchase/ledger';
-import { findSelectedOffer, isApproved, selectedOffer, standing, type Purchase } from '../purchase/purchase';
+import { findSelectedOffer, isApproved, netOf, selectedOffer, standing, type Purchase } from '../purchase/purchase';
 
 /** What a purchase means to a budget: minor units of its total's currency, without the tax that comes back. */
 export interface OwnFigures {
@@ -10,10 +9,6 @@ export interface OwnFigures {
   ownApproved: number;
   ownSpent: number;
   ownCommitted: number;
-}
-
-function netOf({ amount, recoverableTax }: { amount: Money; recoverableTax: Money | null }): Money {
-  return recoverableTax ? subtract(amount, recoverableTax) : amount;
 }
 
 export function ownFigures(purchase: Purchase): OwnFigures {
@@ -65,9 +60,4 @@ export function companyFigures(figures: RatedFigures, companyCurrency: string): 
     committed: cost === null || spent === null ? null : cost - spent,
     estimate: atFixedRate({ minor: ownEstimate, currency: estimateCurrency }, estimateRate, companyCurrency),
   };
-}
-
-/** Until the delivery is complete, lateness grows by the day. */
-export function daysLate({ dueOn, deliveredOn }: { dueOn: Day | null; deliveredOn: Day | null }, today: Day): number {
-  return dueOn === null ? 0 : Math.max(0, daysBetween(dueOn, deliveredOn ?? today));
 }

@@ -13,11 +13,6 @@ export function checkSeesReports({ roles }: Pick<Person, 'roles'>): Verdict {
 }
 
 export const LONG_WAIT_DAYS = 3;
-export const OLD_RATE_DAYS = 31;
-
-export function isOldRate(updatedAt: Instant, now: Instant): boolean {
-  return now - updatedAt > OLD_RATE_DAYS * DAY;
-}
 
 /** People are reminded of a request once a day at most, unless it has since come to wait for something else. */
 export function isFreshReminder(remindedAt: Instant, waitingSince: Instant, now: Instant): boolean {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { STAGES, STATUSES } from '../purchase/vocabulary';
+import { Budget } from '../schemas/budgets';
 import { AmountSchema, Named, pageOf } from '../schemas/common';
 import { WaitingFor } from '../schemas/request-views';
 import { SPEND_GROUPINGS, TIMED_STAGES } from './queries';
@@ -10,17 +11,6 @@ const day = z.string();
 const count = z.number();
 const period = { from: day, to: day };
 const counted = <Item extends z.ZodType>(item: Item) => pageOf(item).extend({ total: count });
-
-const Use = z.object({ currency: z.string(), spent: decimal, committed: decimal, pending: decimal });
-
-export const Budget = Use.extend({
-  /** Null, like `left`, when no budget is set. */
-  amount: decimal.nullable(),
-  left: decimal.nullable(),
-  /** What is in none of the figures above, because its currency has no rate. */
-  unrated: z.array(Use),
-});
-export type Budget = z.infer<typeof Budget>;
 
 export const BudgetReport = z.object({
   ...period,

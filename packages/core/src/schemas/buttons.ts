@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { Named } from './common';
 
 export const buttonsNamed = <const Names extends readonly string[]>(names: Names) =>
   z.array(
@@ -8,6 +9,8 @@ export const buttonsNamed = <const Names extends readonly string[]>(names: Names
       code: z.string().optional(),
       /** Why it is disabled, fit to show. */
       reason: z.string().optional(),
+      /** Set when it would be done as this person's deputy. */
+      onBehalfOf: Named.optional(),
     }),
   );
 
@@ -16,4 +19,5 @@ export interface Button<Name extends string> {
   enabled: boolean;
   code?: string;
   reason?: string;
+  onBehalfOf?: Named;
 }

@@ -6,6 +6,9 @@ export const AmountSchema = z.object({ amount: z.string(), currency: z.string() 
 export const Named = z.object({ id: z.string(), name: z.string() });
 export type Named = z.infer<typeof Named>;
 
+export const Acting = Named.extend({ onBehalfOf: Named.optional() });
+export type Acting = z.infer<typeof Acting>;
+
 /** RFC 9457 problem details. `detail` is fit to show. */
 export const Problem = z.object({
   status: z.number(),

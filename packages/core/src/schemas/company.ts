@@ -27,6 +27,14 @@ export const Company = z.object({
   timeZone: z.string(),
   invoiceTolerancePercent: z.string(),
   financialYearStartMonth: z.number(),
+  /** Above it, final approval takes two signatures. Null is off. */
+  secondApprovalAbove: z.string().nullable(),
+  /** Up to it, a single offer or one person in two roles raises no warning. */
+  warnAbove: z.string(),
+  /** Who hears of decisions that have waited five working days. */
+  escalateToId: z.string().nullable(),
+  /** What purchase orders say unless the buyer changes it. */
+  paymentTerms: z.string(),
   version: z.number(),
 });
 export type Company = z.infer<typeof Company>;
@@ -50,6 +58,10 @@ export const CompanyChange = z
         .fine(field.notNegative('Enter a percentage'), 2)
         .refine((percent) => Number(percent) <= 100, 'Enter at most 100'),
       financialYearStartMonth: z.int(MONTHS).min(1, MONTHS).max(12, MONTHS),
+      secondApprovalAbove: field.notNegative('Enter an amount').nullable(),
+      warnAbove: field.notNegative('Enter an amount'),
+      escalateToId: field.id('Choose a person').nullable(),
+      paymentTerms: field.line(200),
       version: field.version,
     },
     // A policy that was silently ignored would be believed to be in force.
@@ -112,7 +124,16 @@ export function isRateJump(from: Decimal, to: Decimal): boolean {
   return new Big(to).minus(from).abs().times(100).gt(new Big(from).times(RATE_JUMP_PERCENT));
 }
 
-export const AUDIT_SUBJECTS = ['company', 'user', 'supplier', 'cost_centre', 'exchange_rate'] as const;
+export const AUDIT_SUBJECTS = [
+  'company',
+  'user',
+  'supplier',
+  'cost_centre',
+  'exchange_rate',
+  'delegation',
+  'api_key',
+  'webhook',
+] as const;
 
 export const AuditQuery = PageQuery.extend({
   /** Looks in the record's name, the actor's name and the old and new values. */

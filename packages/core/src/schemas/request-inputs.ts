@@ -2,13 +2,13 @@ import { z } from 'zod';
 import { MAX_FILES_PER_REQUEST } from '../files';
 import { isCurrency } from '../money/currency';
 import { estimateFits } from '../purchase/estimate';
-import { DELIVERY_STATUSES, OUTCOMES, STAGES, STATUSES } from '../purchase/vocabulary';
+import { DELIVERY_STATUSES, OUTCOMES, STAGES, STATUSES, WARNING_CODES } from '../purchase/vocabulary';
 import { flagParameter, PageQuery, parameter, searchParameter } from './common';
 import * as field from './fields';
 
 export const MAX_LINES = 100;
 
-const fileIds = field
+export const fileIds = field
   .list(field.id(), MAX_FILES_PER_REQUEST, {
     missing: 'Give a list of file ids',
     tooMany: `A request can have at most ${MAX_FILES_PER_REQUEST} files`,
@@ -55,6 +55,9 @@ export type RequestInput = z.infer<typeof RequestInput>;
 export const CommentInput = z.object({ comment });
 export type CommentInput = z.infer<typeof CommentInput>;
 
+export const RemarkInput = z.object({ text: field.paragraph().min(1, 'Write a comment') });
+export type RemarkInput = z.infer<typeof RemarkInput>;
+
 export const DecisionInput = z.object({ outcome: z.enum(OUTCOMES, 'Use approved, rejected or returned'), comment });
 export type DecisionInput = z.infer<typeof DecisionInput>;
 
@@ -70,6 +73,7 @@ const OfferFields = z.object({
     .pipe(z.int(LEAD_TIMES).min(0, LEAD_TIMES).max(365, LEAD_TIMES)),
   validUntil: field.day(),
   recoverableTax: field.notNegative('Enter the tax').nullish(),
+  reference: field.clearable(field.line(80)),
   notes: comment,
   fileIds,
 });
@@ -134,3 +138,14 @@ export type EvaluationInput = z.infer<typeof EvaluationInput>;
 /** What every write to an existing request carries besides its own fields. */
 export const Versioned = z.object({ version: field.version });
 export type Versioned = z.infer<typeof Versioned>;
+
+/** A decision may name the warnings that were on screen. If another has come up since, it gets a conflict. */
+export const Informed = Versioned.extend({
+  seenWarnings: field
+    .list(z.enum(WARNING_CODES, 'This is not a warning’s code'), WARNING_CODES.length, {
+      missing: 'Give a list of warning codes',
+      tooMany: 'Name each warning once',
+    })
+    .optional(),
+});
+export type Informed = z.infer<typeof Informed>;

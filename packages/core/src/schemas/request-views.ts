@@ -10,10 +10,14 @@ import {
   WORKING_STAGES,
 } from '../purchase/vocabulary';
 import { ROLES } from '../people/person';
+import { NamedBudget, RequestBudget } from './budgets';
 import { buttonsNamed } from './buttons';
-import { AmountSchema, Named } from './common';
+import { Acting, AmountSchema, Named } from './common';
 import { FileItem } from './files';
+import { OrderView } from './orders';
+import { QuotesView } from './quotes';
 import { TimelineEntry } from './timeline';
+import { Warning } from './warnings';
 
 export const RequestRow = z.object({
   id: z.string(),
@@ -61,6 +65,7 @@ export const OfferView = z.object({
   converted: z.string().nullable(),
   leadTimeDays: z.number(),
   validUntil: z.string(),
+  reference: z.string().nullable(),
   notes: z.string().nullable(),
   status: z.enum(OFFER_STATUSES),
   createdBy: z.string(),
@@ -148,7 +153,7 @@ export const EvaluationView = z.object({
 export type EvaluationView = z.infer<typeof EvaluationView>;
 
 export const WaitingFor = z.object({
-  people: z.array(Named),
+  people: z.array(Acting),
   roles: z.array(z.enum(ROLES)),
   /** Null once nothing is left to do. */
   since: z.string().nullable(),
@@ -157,6 +162,12 @@ export const WaitingFor = z.object({
 });
 export type WaitingFor = z.infer<typeof WaitingFor>;
 
+export const Signatures = z.object({
+  signed: z.array(Acting.extend({ at: z.string() })),
+  canSign: z.array(Acting),
+});
+export type Signatures = z.infer<typeof Signatures>;
+
 export const RequestDetail = RequestRow.extend({
   department: z.string(),
   justification: z.string(),
@@ -164,6 +175,11 @@ export const RequestDetail = RequestRow.extend({
   offers: z.array(OfferView),
   /** Currencies that lack a rate, so that no offer is marked as the cheapest. */
   missingRates: z.array(z.string()),
+  quotes: QuotesView,
+  /** Null unless a final approval or an overrun is open that needs two. */
+  signatures: Signatures.nullable(),
+  /** Null before final approval. */
+  order: OrderView.nullable(),
   deliveries: z.array(DeliveryView),
   finance: FinanceView.nullable(),
   evaluation: EvaluationView.nullable(),
@@ -171,6 +187,9 @@ export const RequestDetail = RequestRow.extend({
   timeline: z.array(TimelineEntry),
   actions: buttonsNamed(REQUEST_ACTIONS),
   waitingFor: WaitingFor,
+  warnings: z.array(Warning),
+  /** Null for people who are only requesters, and where the cost centre has none. */
+  budget: RequestBudget.nullable(),
 });
 export type RequestDetail = z.infer<typeof RequestDetail>;
 
@@ -182,5 +201,7 @@ export const Home = z.object({
   oldestWaitingSince: z.string().nullable(),
   recent: z.array(RequestRow),
   unread: z.number(),
+  /** Of the cost centres of the person's department, together. */
+  budget: NamedBudget.nullable(),
 });
 export type Home = z.infer<typeof Home>;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { STAGES, TIMELINE_KINDS } from '../purchase/vocabulary';
 import { AmountSchema, Named } from './common';
+import { Warning } from './warnings';
 
 export const Authority = z.object({
   /** Null is unlimited. */
@@ -15,7 +16,9 @@ export const TimelineEntry = z.object({
   kind: z.enum(TIMELINE_KINDS),
   /** The stage in which it happened. */
   stage: z.enum(STAGES),
+  /** A person, or a supplier that answered by link. */
   actor: Named,
+  onBehalfOf: Named.optional(),
   at: z.string(),
   comment: z.string().optional(),
   /** The offer, delivery, invoice or payment concerned. */
@@ -24,7 +27,11 @@ export const TimelineEntry = z.object({
   subject: z.string().optional(),
   amount: AmountSchema.optional(),
   validUntil: z.string().optional(),
+  /** The day by which a quote or a delivery is asked for. */
+  dueOn: z.string().optional(),
   authority: Authority.optional(),
+  /** Those that the decider was shown. */
+  warnings: z.array(Warning.pick({ code: true, message: true })).optional(),
   sharedInvoice: z.boolean().optional(),
   average: z.string().optional(),
   files: z.array(z.object({ id: z.string(), name: z.string(), sha256: z.string() })).optional(),

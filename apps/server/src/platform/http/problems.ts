@@ -12,6 +12,7 @@ const STATUSES: Partial<Record<RefusalCode, number>> = {
   own_request: 403,
   not_allowed: 403,
   above_limit: 403,
+  already_signed: 403,
   own_authority: 403,
   not_found: 404,
   stale_version: 409,

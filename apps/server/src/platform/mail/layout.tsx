@@ -17,10 +17,22 @@ const styles = {
   paragraph: 'margin:0 0 8px;overflow-wrap:anywhere',
   code: `margin:20px 0;padding:18px;text-align:center;font-size:30px;line-height:36px;font-weight:700;letter-spacing:5px;color:${colours.ink};background:${colours.tint};border-radius:${RADII.card}px`,
   link: `display:inline-block;margin:16px 0 8px;padding:13px 28px;border-radius:24px;background:${colours.end};color:#fff;font-weight:600;text-decoration:none`,
+  section: 'margin:24px 0 4px;font-size:15px',
+  item: `padding:10px 0;border-top:1px solid ${colours.tint};overflow-wrap:anywhere`,
+  itemLink: `color:${colours.ink};font-weight:600;text-decoration:none`,
   quiet: `font-size:13px;line-height:18px;font-weight:400;color:${colours.muted}`,
 };
 
-export function letterHtml({ subject, sender, heading, paragraphs, code, link, footnote }: Letter): string {
+export function letterHtml({
+  subject,
+  sender,
+  heading,
+  paragraphs,
+  code,
+  sections = [],
+  link,
+  footnote,
+}: Letter): string {
   return `<!doctype html>${renderToString(
     <html lang="en">
       <head>
@@ -46,6 +58,19 @@ export function letterHtml({ subject, sender, heading, paragraphs, code, link, f
             <p style={styles.paragraph}>{paragraph}</p>
           ))}
           {code && <div style={styles.code}>{code}</div>}
+          {sections.map((section) => (
+            <div>
+              <h2 style={styles.section}>{section.heading}</h2>
+              {section.items.map(({ label, url, note }) => (
+                <div style={styles.item}>
+                  <a href={url} style={styles.itemLink}>
+                    {label}
+                  </a>
+                  <div style={styles.quiet}>{note}</div>
+                </div>
+              ))}
+            </div>
+          ))}
           {link && (
             <a href={link.url} style={styles.link}>
               {link.label}
@@ -58,11 +83,14 @@ export function letterHtml({ subject, sender, heading, paragraphs, code, link, f
   )}`;
 }
 
-export function letterText({ sender, heading, paragraphs, code, link, footnote }: Letter): string {
+export function letterText({ sender, heading, paragraphs, code, sections = [], link, footnote }: Letter): string {
   const parts = [
     heading,
     paragraphs.join('\n'),
     code,
+    ...sections.map((section) =>
+      [section.heading, ...section.items.map(({ label, note, url }) => `- ${label}\n  ${note}\n  ${url}`)].join('\n'),
+    ),
     link && `${link.label}: ${link.url}`,
     footnote,
     `Countersign · ${sender}`,

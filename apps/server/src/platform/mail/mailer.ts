@@ -9,6 +9,10 @@ export interface Letter {
   /** A sign-in code. Such letters go ahead of all others. */
   code?: string;
   link?: { label: string; url: string };
+  /** Lists below the paragraphs, each item a link with a line under it. */
+  sections?: { heading: string; items: { label: string; url: string; note: string }[] }[];
+  replyTo?: { name: string; email: string };
+  attachment?: { filename: string; contentType: string; content: Uint8Array };
   footnote: string;
 }
 

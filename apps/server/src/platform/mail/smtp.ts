@@ -40,7 +40,10 @@ export function smtpMailer({ url, from }: SmtpSettings, report: MailFailureRepor
     subject: letter.subject,
     text: letterText(letter),
     html: letterHtml(letter),
-    attachments: [logo],
+    replyTo: letter.replyTo && { name: letter.replyTo.name, address: letter.replyTo.email },
+    attachments: letter.attachment
+      ? [logo, { ...letter.attachment, content: Buffer.from(letter.attachment.content) }]
+      : [logo],
     headers: { 'Auto-Submitted': 'auto-generated' },
   });
 

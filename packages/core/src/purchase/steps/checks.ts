@@ -1,6 +1,7 @@
 import type { Day } from '../../calendar';
 import { amountProblem, type Decimal } from '../../money/money';
 import { invalid, refuse, type Verdict } from '../../refusal';
+import type { SupplierFacts } from '../situation';
 
 export function requireComment(comment: string | null | undefined, message: string): Verdict {
   return comment ? undefined : refuse('comment_required', { path: 'comment', message });
@@ -25,4 +26,9 @@ export function checkRecoverableTax(tax: Decimal | null | undefined, amount: Dec
   const share = Number(tax) / Number(amount);
   if (share < 0 || share > 1) return invalid('recoverableTax', 'The tax must be between 0 and the amount');
   return checkAmount('recoverableTax', tax, currency);
+}
+
+export function checkHasEmail({ name, email }: SupplierFacts, path?: string): Verdict {
+  if (email) return undefined;
+  return refuse('no_supplier_email', { path, message: `${name} has no e-mail address. An administrator can add one` });
 }

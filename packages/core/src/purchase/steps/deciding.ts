@@ -1,11 +1,13 @@
 import { toAmount } from '../../money/money';
-import { authorityUsed, checkLimit } from '../../people/authority';
+import { authorityUsed } from '../../people/authority';
 import type { Verdict } from '../../refusal';
 import type { CommentInput, DecisionInput } from '../../schemas/request-inputs';
+import { closedInvitations } from '../invitations';
 import { selectedOffer } from '../purchase';
 import { step, type Effect, type Guard } from '../situation';
 import { requireComment } from './checks';
-import { aboutOffer, checkUsable, declined } from './offering';
+import { aboutOffer, checkUsable, declined, passedOver } from './offering';
+import { checkMaySign, firstOfTwo } from './signing';
 
 export function checkDecisionComment({ outcome, comment }: DecisionInput): Verdict {
   if (outcome === 'approved') return undefined;
@@ -25,20 +27,36 @@ export const sendBack: Effect<CommentInput> = ({ purchase }, { comment }) =>
   checkDecisionComment({ outcome: 'returned', comment }) ??
   step(
     { kind: 'returned', comment },
-    { stage: 'request', status: 'draft', selectedOfferId: null, offers: purchase.offers.map(declined) },
+    {
+      stage: 'request',
+      status: 'draft',
+      selectedOfferId: null,
+      firstSignature: null,
+      offers: purchase.offers.map(declined),
+      invitations: closedInvitations(purchase),
+    },
   );
 
-export const selectionWithinLimit: Guard = ({ purchase, actor, facts }) =>
-  checkLimit(actor, selectedOffer(purchase).amount, facts.rates);
+export const maySignSelection: Guard = (situation) => checkMaySign(situation, selectedOffer(situation.purchase).amount);
 
 export const selectionStillUsable: Guard = ({ purchase, facts }) => checkUsable(selectedOffer(purchase), facts);
 
-export const finalApprove: Effect<CommentInput> = ({ purchase, actor, facts }, { comment }) => {
+export const finalApprove: Effect<CommentInput> = (situation, { comment }) => {
+  const { purchase, actor, facts } = situation;
   const offer = selectedOffer(purchase);
-  const authority = authorityUsed(actor, offer.amount, facts.rates);
-  const offers = purchase.offers.map((each) => (each === offer ? each : declined(each)));
+  const signed = { comment, authority: authorityUsed(actor, offer.amount, facts.rates), ...aboutOffer(offer, facts) };
+  const firstSignature = firstOfTwo(situation, offer.amount);
+  if (firstSignature) return step({ kind: 'first_signed', ...signed }, { firstSignature });
+
   return step(
-    { kind: 'approved', comment, authority, ...aboutOffer(offer, facts) },
-    { stage: 'delivery', status: 'approved', financeId: facts.newId(), offers },
+    { kind: 'approved', ...signed },
+    {
+      stage: 'delivery',
+      status: 'approved',
+      firstSignature: null,
+      approvedOn: facts.today,
+      financeId: facts.newId(),
+      offers: purchase.offers.map((each) => (each === offer ? each : passedOver(each, facts))),
+    },
   );
 };

@@ -4,7 +4,13 @@ import type { Guard, Situation } from '../situation';
 import type { ItemKind } from '../vocabulary';
 import { requireComment } from './checks';
 
-const MOST_PER_REQUEST: Record<ItemKind, number> = { offers: 200, deliveries: 500, invoices: 500, payments: 1000 };
+const MOST_PER_REQUEST: Record<ItemKind, number> = {
+  offers: 200,
+  invitations: 100,
+  deliveries: 500,
+  invoices: 500,
+  payments: 1000,
+};
 
 export function newEntry({ actor, facts }: Situation): Entry {
   return { id: facts.newId(), recordedBy: actor.id, recordedAt: facts.now, voidedAt: null };
@@ -18,7 +24,7 @@ export const hasRoomFor =
   };
 
 export const stillStands =
-  (kind: Exclude<ItemKind, 'offers'>): Guard =>
+  (kind: Exclude<ItemKind, 'offers' | 'invitations'>): Guard =>
   ({ purchase, itemId }) =>
     itemOf<Entry>(purchase[kind], itemId).voidedAt === null ? undefined : refuse('already_voided');
 

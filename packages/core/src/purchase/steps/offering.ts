@@ -2,6 +2,7 @@ import { money, toAmount, toDecimal } from '../../money/money';
 import { invalid, refuse, type Refusal, type Verdict } from '../../refusal';
 import type { OfferChange, OfferInput, SelectionInput } from '../../schemas/request-inputs';
 import { compareOffers, isCheapest, isExpired, isOpenOffer, supplierOf } from '../comparison';
+import { closedInvitations } from '../invitations';
 import { itemOf, replacing, type Offer } from '../purchase';
 import { step, type Effect, type Facts, type Guard } from '../situation';
 import type { OfferStatus, TimelineKind } from '../vocabulary';
@@ -13,15 +14,19 @@ export function aboutOffer(offer: Offer, facts: Facts) {
 }
 
 export function declined(offer: Offer): Offer {
-  return offer.status === 'declined' ? offer : { ...offer, status: 'declined' };
+  return offer.status === 'declined' && !offer.passedOver ? offer : { ...offer, status: 'declined', passedOver: false };
 }
 
-function checkSupplier(supplierId: string, { suppliers }: Facts): Verdict {
+export function passedOver(offer: Offer, facts: Facts): Offer {
+  return offer.status === 'declined' ? offer : { ...offer, status: 'declined', passedOver: !checkUsable(offer, facts) };
+}
+
+export function checkSupplier(supplierId: string, { suppliers }: Facts, path = 'supplierId'): Verdict {
   const supplier = suppliers.find(({ id }) => id === supplierId);
-  if (!supplier) return invalid('supplierId', 'Choose a supplier from the list');
+  if (!supplier) return invalid(path, 'Choose a supplier from the list');
   if (supplier.active) return undefined;
   return refuse('supplier_inactive', {
-    path: 'supplierId',
+    path,
     message: `${supplier.name} is no longer an active supplier`,
   });
 }
@@ -30,25 +35,32 @@ export function checkUsable(offer: Offer, facts: Facts): Verdict {
   return isExpired(offer, facts.today) ? refuse('offer_expired') : checkSupplier(offer.supplierId, facts);
 }
 
-export const addOffer: Effect<OfferInput> = ({ purchase, actor, facts }, input) => {
+export function newOffer(input: OfferInput, createdBy: string, facts: Facts): Offer | Refusal {
   const refusal =
     checkSupplier(input.supplierId, facts) ??
     checkNotPast('validUntil', input.validUntil, facts.today) ??
     checkRecoverableTax(input.recoverableTax, input.amount, input.currency);
   if (refusal) return refusal;
 
-  const offer: Offer = {
+  return {
     id: facts.newId(),
     supplierId: input.supplierId,
     amount: money(input.amount, input.currency),
     recoverableTax: input.recoverableTax ? money(input.recoverableTax, input.currency) : null,
     leadTimeDays: input.leadTimeDays,
     validUntil: input.validUntil,
+    reference: input.reference ?? null,
     notes: input.notes ?? null,
     status: 'received',
-    createdBy: actor.id,
+    passedOver: false,
+    createdBy,
     createdAt: facts.now,
   };
+}
+
+export const addOffer: Effect<OfferInput> = ({ purchase, actor, facts }, input) => {
+  const offer = newOffer(input, actor.id, facts);
+  if ('code' in offer) return offer;
   return step({ kind: 'offer_added', ...aboutOffer(offer, facts) }, { offers: [...purchase.offers, offer] });
 };
 
@@ -73,6 +85,7 @@ function withChange(offer: Offer, change: OfferChange, facts: Facts): Offer | Re
     recoverableTax = offer.recoverableTax && toDecimal(offer.recoverableTax),
     leadTimeDays = offer.leadTimeDays,
     validUntil = offer.validUntil,
+    reference = offer.reference,
     notes = offer.notes,
     status = offer.status,
   } = change;
@@ -88,14 +101,16 @@ function withChange(offer: Offer, change: OfferChange, facts: Facts): Offer | Re
       recoverableTax: recoverableTax ? money(recoverableTax, currency) : null,
       leadTimeDays,
       validUntil,
+      reference,
       notes,
       status,
+      passedOver: false,
     }
   );
 }
 
-const termsOf = ({ supplierId, amount, recoverableTax, leadTimeDays, notes }: Offer) =>
-  JSON.stringify([supplierId, amount.minor, amount.currency, recoverableTax?.minor, leadTimeDays, notes]);
+const termsOf = ({ supplierId, amount, recoverableTax, leadTimeDays, reference, notes }: Offer) =>
+  JSON.stringify([supplierId, amount.minor, amount.currency, recoverableTax?.minor, leadTimeDays, reference, notes]);
 
 export const changeOffer =
   (kind: TimelineKind): Effect<OfferChange> =>
@@ -134,7 +149,11 @@ export const selectOffer: Effect<Pick<SelectionInput, 'reason'>> = ({ purchase, 
     {
       stage: 'final_approval',
       selectedOfferId: chosen.id,
-      offers: purchase.offers.map((offer) => (offer === chosen ? { ...offer, status: 'selected' } : declined(offer))),
+      firstSignature: null,
+      invitations: closedInvitations(purchase),
+      offers: purchase.offers.map((offer) =>
+        offer === chosen ? { ...offer, status: 'selected' } : passedOver(offer, facts),
+      ),
     },
   );
 };

@@ -1,11 +1,12 @@
 import { toAmount } from '../../money/money';
-import { authorityUsed, checkLimit } from '../../people/authority';
+import { authorityUsed } from '../../people/authority';
 import { refuse } from '../../refusal';
 import type { CommentInput } from '../../schemas/request-inputs';
 import { isHeld, ledgerOf } from '../ledger';
 import type { Purchase } from '../purchase';
 import { step, type Effect, type Guard } from '../situation';
 import { requireComment } from './checks';
+import { checkMaySign, firstOfTwo } from './signing';
 
 /** A new entry that brings the balance to 0 ends the finance stage. Voiding never does: the right entry is yet to come. */
 export function withEntry(
@@ -19,15 +20,18 @@ export function withEntry(
 export const hasOverrun: Guard = ({ purchase, facts }) =>
   isHeld(purchase, facts.invoiceTolerancePercent) ? undefined : refuse('no_overrun');
 
-export const overrunWithinLimit: Guard = ({ purchase, actor, facts }) =>
-  checkLimit(actor, ledgerOf(purchase).invoiced, facts.rates);
+export const maySignOverrun: Guard = (situation) => checkMaySign(situation, ledgerOf(situation.purchase).invoiced);
 
-export const acceptOverrun: Effect<CommentInput> = ({ purchase, actor, facts }, { comment }) => {
+export const acceptOverrun: Effect<CommentInput> = (situation, { comment }) => {
+  const { purchase, actor, facts } = situation;
   const { invoiced } = ledgerOf(purchase);
-  const authority = authorityUsed(actor, invoiced, facts.rates);
+  const signed = { comment, amount: toAmount(invoiced), authority: authorityUsed(actor, invoiced, facts.rates) };
+  const firstSignature = firstOfTwo(situation, invoiced);
   return (
     requireComment(comment, 'Say why the higher total is right') ??
-    step({ kind: 'overrun_accepted', comment, amount: toAmount(invoiced), authority }, { acceptedTotal: invoiced })
+    (firstSignature
+      ? step({ kind: 'overrun_first_signed', ...signed }, { firstSignature })
+      : step({ kind: 'overrun_accepted', ...signed }, { acceptedTotal: invoiced, firstSignature: null }))
   );
 };
 

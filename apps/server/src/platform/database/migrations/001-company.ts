@@ -13,6 +13,10 @@ export const company: SchemaStep = async ({ createTable, makeAppendOnly }) => {
       timeZone: 'text',
       invoiceTolerancePercent: 'text',
       financialYearStartMonth: 'number',
+      secondApprovalAbove: 'text?',
+      warnAbove: 'text',
+      escalateToId: 'text?',
+      paymentTerms: 'text',
       version: 'number',
       revision: 'text',
     },
@@ -44,6 +48,19 @@ export const company: SchemaStep = async ({ createTable, makeAppendOnly }) => {
     checks: ['"approvalLimit" >= 0'],
     indexes: ['sortKey, id', 'officer, sortKey'],
   });
+  await createTable('delegations', {
+    columns: {
+      id: 'text',
+      fromUserId: 'text -> users.id',
+      toUserId: 'text -> users.id',
+      startsOn: 'text',
+      endsOn: 'text',
+      lendsAuthority: 'bit',
+    },
+    key: ['id'],
+    checks: ['"startsOn" <= "endsOn"', '"fromUserId" <> "toUserId"'],
+    indexes: ['endsOn'],
+  });
   await createTable('welcomes', { columns: { userId: 'text -> users.id', sentAt: 'number' }, key: ['userId'] });
   await createTable('suppliers', {
     columns: {
@@ -60,10 +77,10 @@ export const company: SchemaStep = async ({ createTable, makeAppendOnly }) => {
     indexes: ['sortKey, id, active, search'],
   });
   await createTable('costCentres', {
-    columns: { ...listed, code: 'text', codeKey: 'text', department: 'text?' },
+    columns: { ...listed, code: 'text', codeKey: 'text', department: 'text?', departmentMatch: 'text?' },
     key: ['id'],
     unique: ['codeKey'],
-    indexes: ['sortKey, id'],
+    indexes: ['sortKey, id', 'departmentMatch'],
   });
   await createTable('budgets', {
     columns: { costCentreId: 'text -> costCentres.id', year: 'number', amount: 'number' },

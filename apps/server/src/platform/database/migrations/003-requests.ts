@@ -18,6 +18,8 @@ export const requests: SchemaStep = async ({ createTable, makeAppendOnly, create
       department: 'text',
       departmentKey: 'text',
       costCentre: 'text',
+      costCentreMatch: 'text',
+      titleMatch: 'text',
       currency: 'text',
       neededBy: 'text',
       estimatedTotal: 'number',
@@ -28,6 +30,10 @@ export const requests: SchemaStep = async ({ createTable, makeAppendOnly, create
       reach: 'text',
       stageSince: 'number',
       selectedOfferId: 'text?',
+      selectedSupplierId: 'text? -> suppliers.id',
+      hasSignature: 'bit',
+      hasInvitations: 'bit',
+      signedOn: 'text?',
       financeId: 'text?',
       acceptedTotal: 'number?',
       hasFiles: 'bit',
@@ -50,6 +56,9 @@ export const requests: SchemaStep = async ({ createTable, makeAppendOnly, create
       'reach, status, seq',
       'reach, stage, seq, status',
       'reach, hasFiles, seq where "hasFiles" = 1',
+      // These find the requests that warnings speak of.
+      'titleMatch, costCentreMatch, createdAt, estimatedTotal, total',
+      'selectedSupplierId, createdAt, requesterId, costCentreMatch, total, totalCurrency, status where "selectedSupplierId" is not null',
     ],
   });
   await createTokenIndex('requestSearch');
@@ -67,13 +76,53 @@ export const requests: SchemaStep = async ({ createTable, makeAppendOnly, create
       recoverableTax: 'number?',
       leadTimeDays: 'number',
       validUntil: 'text',
+      reference: 'text?',
       notes: 'text?',
       status: 'text',
-      createdBy: 'text -> users.id',
+      passedOver: 'bit',
+      createdBy: 'text',
       createdAt: 'number',
     },
     key,
     checks: ['amount > 0'],
+  });
+  await createTable('invitations', {
+    columns: {
+      ...item,
+      supplierId: 'text -> suppliers.id',
+      replyBy: 'text',
+      message: 'text?',
+      fileIds: 'text',
+      status: 'text',
+      closed: 'bit',
+      offerId: 'text?',
+      invitedBy: 'text -> users.id',
+      invitedAt: 'number',
+      remindedAt: 'number?',
+    },
+    key,
+  });
+  await createTable('signatures', {
+    columns: {
+      ...ofRequest,
+      signerId: 'text -> users.id',
+      onBehalfOfId: 'text? -> users.id',
+      amount: 'number',
+      at: 'number',
+    },
+    key,
+  });
+  await createTable('orders', {
+    columns: {
+      ...ofRequest,
+      deliverTo: 'text',
+      deliverBy: 'text',
+      paymentTerms: 'text',
+      quoteReference: 'text',
+      placedOn: 'text?',
+      mailedTo: 'text?',
+    },
+    key,
   });
   await createTable('deliveries', {
     columns: { ...entry, deliveredOn: 'text', noteNumber: 'text', status: 'text', comment: 'text?' },
@@ -125,6 +174,7 @@ export const requests: SchemaStep = async ({ createTable, makeAppendOnly, create
       id: 'text',
       stage: 'text',
       actorId: 'text -> users.id',
+      onBehalfOfId: 'text? -> users.id',
       outcome: 'text',
       comment: 'text?',
       at: 'number',

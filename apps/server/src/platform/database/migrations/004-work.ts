@@ -12,6 +12,7 @@ export const work: SchemaStep = async ({ createTable }) => {
       personId: 'text? -> users.id',
       department: 'text?',
       excludedId: 'text? -> users.id',
+      signedBy: 'text?',
       amount: 'number?',
       currency: 'text?',
       opensOn: 'text?',
@@ -20,7 +21,7 @@ export const work: SchemaStep = async ({ createTable }) => {
     },
     key: ['requestSeq', 'position'],
     // It holds all that "Waiting for me" asks about, so that counting never visits the table.
-    indexes: ['queue, requestSeq, stage, role, excludedId, opensOn, closesAfter, currency, amount, since'],
+    indexes: ['queue, requestSeq, stage, role, excludedId, signedBy, opensOn, closesAfter, currency, amount, since'],
   });
   await createTable('routings', {
     columns: {

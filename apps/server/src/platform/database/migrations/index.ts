@@ -5,6 +5,9 @@ import { signIn } from './002-sign-in';
 import { requests } from './003-requests';
 import { work } from './004-work';
 import { reports } from './005-reports';
+import { quotes } from './006-quotes';
+import { reminders } from './007-reminders';
+import { integrations } from './008-integrations';
 import { schemaTools, type SchemaStep } from './tools';
 
 const STEPS: Record<string, SchemaStep> = {
@@ -13,6 +16,9 @@ const STEPS: Record<string, SchemaStep> = {
   '003-requests': requests,
   '004-work': work,
   '005-reports': reports,
+  '006-quotes': quotes,
+  '007-reminders': reminders,
+  '008-integrations': integrations,
 };
 
 export function migrations(dialect: Dialect): Record<string, Migration> {

@@ -21,6 +21,10 @@ export interface CompanyTables {
     timeZone: string;
     invoiceTolerancePercent: Decimal;
     financialYearStartMonth: number;
+    secondApprovalAbove: Decimal | null;
+    warnAbove: Decimal;
+    escalateToId: string | null;
+    paymentTerms: string;
     version: number;
     /** Changes with every act of administration. */
     revision: string;
@@ -43,6 +47,7 @@ export interface CompanyTables {
     approvalLimit: number | null;
     currency: string;
   };
+  delegations: { id: string; fromUserId: string; toUserId: string; startsOn: Day; endsOn: Day; lendsAuthority: Bit };
   welcomes: { userId: string; sentAt: Instant };
   suppliers: Listed & {
     taxNumber: string;
@@ -52,7 +57,7 @@ export interface CompanyTables {
     scoreTenths: number;
     evaluationCount: number;
   };
-  costCentres: Listed & { code: string; codeKey: string; department: string | null };
+  costCentres: Listed & { code: string; codeKey: string; department: string | null; departmentMatch: string | null };
   budgets: { costCentreId: string; year: number; amount: number };
   exchangeRates: { currency: string; rate: Decimal; updatedAt: Instant };
   audit: ChainLink;

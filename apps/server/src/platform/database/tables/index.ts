@@ -1,5 +1,8 @@
 import type { Selectable } from 'kysely';
 import type { CompanyTables } from './company';
+import type { IntegrationTables } from './integrations';
+import type { QuoteTables } from './quotes';
+import type { ReminderTables } from './reminders';
 import type { ReportTables } from './reports';
 import type { RequestTables } from './requests';
 import type { SignInTables } from './sign-in';
@@ -7,5 +10,12 @@ import type { WorkTables } from './work';
 
 export { bit, type Bit } from './columns';
 
-export type Tables = CompanyTables & SignInTables & RequestTables & WorkTables & ReportTables;
+export type Tables = CompanyTables &
+  SignInTables &
+  RequestTables &
+  WorkTables &
+  ReportTables &
+  QuoteTables &
+  ReminderTables &
+  IntegrationTables;
 export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;

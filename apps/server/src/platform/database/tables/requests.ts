@@ -4,7 +4,9 @@ import type {
   Decimal,
   DeliveryStatus,
   Instant,
+  Invitation,
   OfferStatus,
+  Order,
   Outcome,
   Reach,
   Stage,
@@ -32,6 +34,8 @@ export interface RequestTables {
     department: string;
     departmentKey: string;
     costCentre: string;
+    costCentreMatch: string;
+    titleMatch: string;
     currency: string;
     neededBy: Day;
     justification: string;
@@ -43,6 +47,11 @@ export interface RequestTables {
     reach: Reach;
     stageSince: Instant;
     selectedOfferId: string | null;
+    selectedSupplierId: string | null;
+    hasSignature: Bit;
+    hasInvitations: Bit;
+    /** The day of final approval. */
+    signedOn: Day | null;
     financeId: string | null;
     acceptedTotal: number | null;
     hasFiles: Bit;
@@ -59,11 +68,18 @@ export interface RequestTables {
     recoverableTax: number | null;
     leadTimeDays: number;
     validUntil: Day;
+    reference: string | null;
     notes: string | null;
     status: OfferStatus;
+    passedOver: Bit;
     createdBy: string;
     createdAt: Instant;
   };
+  /** `fileIds` are separated by spaces. */
+  invitations: OfRequest & Omit<Invitation, 'fileIds' | 'closed'> & { fileIds: string; closed: Bit };
+  /** A first signature that awaits its second. */
+  signatures: OfRequest & { signerId: string; onBehalfOfId: string | null; amount: number; at: Instant };
+  orders: OfRequest & Order;
   deliveries: Entry & { deliveredOn: Day; noteNumber: string; status: DeliveryStatus; comment: string | null };
   deliveryLines: OfRequest & { deliveryId: string; lineId: string; receivedQty: Decimal };
   invoices: Entry & {
@@ -89,6 +105,7 @@ export interface RequestTables {
     id: string;
     stage: Stage;
     actorId: string;
+    onBehalfOfId: string | null;
     outcome: Outcome;
     comment: string | null;
     at: Instant;

@@ -22,6 +22,8 @@ export interface WorkTables {
     personId: string | null;
     department: string | null;
     excludedId: string | null;
+    /** Separated by spaces. */
+    signedBy: string | null;
     amount: number | null;
     currency: string | null;
     opensOn: Day | null;

@@ -1,0 +1,3 @@
+import type { ConsolePage } from '../shell/page';
+
+export const INTEGRATION_PAGES: ConsolePage[] = [];

@@ -1,0 +1,3 @@
+export function SignInCard() {
+  return null;
+}

@@ -1,0 +1,4 @@
+import type { Http } from '../platform/http/server';
+import type { Services } from '../services';
+
+export function integrationRoutes(_app: Http, _services: Services): void {}

@@ -1,0 +1,3 @@
+import type { Reaction } from '../requests/saved';
+
+export const recordWebhooks: Reaction = () => Promise.resolve();

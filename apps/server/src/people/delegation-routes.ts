@@ -1,0 +1,49 @@
+import { DelegationInput, DelegationQuery, DelegationView, pageOf, refuse, type Person } from '@countersign/core';
+import { administer, type Administration } from '../company/administration';
+import { readCursor, sequence, toPage } from '../platform/http/paging';
+import { ById } from '../platform/http/params';
+import type { Http } from '../platform/http/server';
+import type { Services } from '../services';
+import type { Caller } from '../sign-in/caller';
+import { delegate, endDelegation, involves, isSeenBy, toDelegationView } from './delegations';
+
+export function delegationRoutes(app: Http, services: Services): void {
+  /** Unlike other changes to the company, this one is open to everyone. */
+  const arrange = <Result>(caller: Caller, work: (administration: Administration, actor: Person) => Promise<Result>) =>
+    administer(
+      services,
+      caller,
+      (administration) => work(administration, administration.actor ?? caller.person),
+      ({ active }) => (active ? undefined : refuse('not_signed_in')),
+    );
+
+  app.get(
+    '/delegations',
+    { schema: { querystring: DelegationQuery, response: { 200: pageOf(DelegationView) } } },
+    ({ caller: { person, company }, query }) => {
+      const listed = company.delegations
+        .filter((each) => each.endsOn >= company.today && isSeenBy(person, each))
+        .filter((each) => !query.userId || involves(each, query.userId))
+        .map((delegation, index) => ({ delegation, place: index + 1 }))
+        .slice(readCursor(query, sequence));
+      return toPage(
+        listed,
+        query,
+        ({ place }) => place,
+        ({ delegation }) => toDelegationView(delegation),
+      );
+    },
+  );
+
+  app.post(
+    '/delegations',
+    { schema: { body: DelegationInput, response: { 200: DelegationView } } },
+    ({ caller, body }) =>
+      arrange(caller, (administration, actor) => delegate(administration, actor, body)).then(toDelegationView),
+  );
+
+  app.delete('/delegations/:id', { schema: { params: ById } }, async ({ caller, params }, reply) => {
+    await arrange(caller, (administration, actor) => endDelegation(administration, actor, params.id));
+    return reply.code(204).send();
+  });
+}

@@ -1,0 +1,3 @@
+export interface IntegrationTables {
+  apiKeys: { id: string; name: string; digest: string };
+}

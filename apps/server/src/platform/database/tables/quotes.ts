@@ -1,0 +1,3 @@
+export interface QuoteTables {
+  quoteLinks: { digest: string; requestId: string; invitationId: string };
+}

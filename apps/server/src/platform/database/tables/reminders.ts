@@ -1,0 +1,5 @@
+import type { Day } from '@countersign/core';
+
+export interface ReminderTables {
+  dailyMails: { userId: string; day: Day };
+}

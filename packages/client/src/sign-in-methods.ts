@@ -1,0 +1,5 @@
+import type { Transport } from './transport';
+
+export function signInMethodCalls(_transport: Transport) {
+  return {};
+}

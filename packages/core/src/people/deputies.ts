@@ -1,0 +1,104 @@
+import type { Day } from '../calendar';
+import { invalid, refuse, type Verdict } from '../refusal';
+import type { Acting, Named } from '../schemas/common';
+import { holds, ROLE_NAMES, workingRoles, type Person, type Role } from './person';
+
+export interface Delegation {
+  id: string;
+  from: Person;
+  to: Person;
+  /** Both days are included. */
+  startsOn: Day;
+  endsOn: Day;
+  lendsAuthority: boolean;
+}
+
+export interface Cover {
+  today: Day;
+  delegations: readonly Delegation[];
+}
+
+/** A person in their own right, or a deputy with the department, roles and limit that standing in gives them. */
+export interface Actor extends Person {
+  onBehalfOf?: Named;
+}
+
+const MOST_DELEGATIONS = 20;
+
+const isApproverRole = (role: Role) => role === 'pre_approver' || role === 'final_approver';
+
+/** Only roles that the absent person holds themselves count, so a delegation is never passed on. */
+export function coveredRoles({ from, to, lendsAuthority }: Omit<Delegation, 'id'>): Role[] {
+  if (!from.active || !to.active) return [];
+  return workingRoles(from).filter((role) => holds(to, role) || (lendsAuthority && isApproverRole(role)));
+}
+
+/** Buying and finance are open to every holder of the role, so only approvers' work needs a capacity of its own. */
+function asDeputy(delegation: Delegation, today: Day): Actor[] {
+  const { from, to, startsOn, endsOn, lendsAuthority } = delegation;
+  const roles = startsOn <= today && today <= endsOn ? coveredRoles(delegation).filter(isApproverRole) : [];
+  if (roles.length === 0) return [];
+  const { approvalLimit } = lendsAuthority ? from : to;
+  return [{ ...to, roles, approvalLimit, department: from.department, onBehalfOf: { id: from.id, name: from.name } }];
+}
+
+export function deputiesToday({ delegations, today }: Cover): Actor[] {
+  return delegations.flatMap((delegation) => asDeputy(delegation, today));
+}
+
+/** Every way in which a person can act today, their own right first. */
+export function capacitiesOf(person: Person, { delegations, today }: Cover): Actor[] {
+  return [person, ...deputiesToday({ today, delegations: delegations.filter(({ to }) => to.id === person.id) })];
+}
+
+export function actingName({ id, name, onBehalfOf }: Actor): Acting {
+  return onBehalfOf ? { id, name, onBehalfOf } : { id, name };
+}
+
+/** A person and the deputy acting for them count as one. */
+export function speaksFor({ id, onBehalfOf }: Acting): string[] {
+  return onBehalfOf ? [id, onBehalfOf.id] : [id];
+}
+
+export function checkManagesDeputies(actor: Person, absentId: string): Verdict {
+  if (actor.id === absentId || holds(actor, 'admin')) return undefined;
+  return refuse('not_allowed', { message: 'Only administrators can arrange someone else’s deputy' });
+}
+
+function checkLending(actor: Person, deputy: Person): Verdict {
+  if (!holds(actor, 'admin')) return refuse('not_allowed', { message: 'Only administrators can lend authority' });
+  if (actor.id !== deputy.id) return undefined;
+  return refuse('own_authority', { message: 'Ask another administrator to lend you this authority' });
+}
+
+/** A deputy who could do nothing would let work stall while everyone believes it covered. */
+function checkDeputy(delegation: Omit<Delegation, 'id'>): Verdict {
+  const { from, to } = delegation;
+  if (!from.active) return invalid('fromUserId', `${from.name} is deactivated`);
+  if (!to.active) return invalid('toUserId', `${to.name} is deactivated`);
+  if (to.id === from.id) return invalid('toUserId', 'Choose someone else');
+  if (coveredRoles(delegation).length > 0) return undefined;
+
+  const needed = workingRoles(from).map((role) => ROLE_NAMES[role]);
+  return needed.length === 0
+    ? invalid('fromUserId', `${from.name} has no work for a deputy to take over`)
+    : invalid('toUserId', `${to.name} does not have the role ${needed.join(' or ')}`);
+}
+
+export function checkDelegation(actor: Person, delegation: Omit<Delegation, 'id'>, cover: Cover): Verdict {
+  const { from, to, startsOn, endsOn, lendsAuthority } = delegation;
+  const objection = checkManagesDeputies(actor, from.id) ?? (lendsAuthority ? checkLending(actor, to) : undefined);
+  if (objection) return objection;
+  if (endsOn < cover.today) return invalid('endsOn', 'Choose today or a later date');
+  if (endsOn < startsOn) return invalid('endsOn', 'The last day cannot be before the first');
+
+  const planned = cover.delegations.filter((other) => other.from.id === from.id && other.endsOn >= cover.today);
+  if (planned.some((other) => other.to.id === to.id && other.startsOn <= endsOn && startsOn <= other.endsOn))
+    return refuse('already_exists', {
+      path: 'toUserId',
+      message: `${to.name} already stands in on some of these days`,
+    });
+  if (planned.length >= MOST_DELEGATIONS)
+    return refuse('too_many_entries', { message: `At most ${MOST_DELEGATIONS} absences can be planned at once` });
+  return checkDeputy(delegation);
+}

@@ -1,0 +1,23 @@
+import { z } from 'zod';
+
+const Use = z.object({ currency: z.string(), spent: z.string(), committed: z.string(), pending: z.string() });
+
+export const Budget = Use.extend({
+  /** Null, like `left`, when no budget is set. */
+  amount: z.string().nullable(),
+  left: z.string().nullable(),
+  /** What is in none of the figures above, because its currency has no rate. */
+  unrated: z.array(Use),
+});
+export type Budget = z.infer<typeof Budget>;
+
+/** The budget that a cost centre or a department has in one financial year. */
+export const NamedBudget = Budget.extend({ name: z.string(), year: z.number(), amount: z.string(), left: z.string() });
+export type NamedBudget = z.infer<typeof NamedBudget>;
+
+export const RequestBudget = NamedBudget.extend({
+  /** What an undecided request would take, and leave. Null once it is decided, or while its currency has no rate. */
+  thisRequest: z.string().nullable(),
+  leftAfter: z.string().nullable(),
+});
+export type RequestBudget = z.infer<typeof RequestBudget>;

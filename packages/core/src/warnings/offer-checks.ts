@@ -1,0 +1,64 @@
+import Big from 'big.js';
+import { addDays, daysBetween } from '../calendar';
+import { convert } from '../money/exchange';
+import { compareCosts, isContender, supplierOf } from '../purchase/comparison';
+import { isApproved, netOf, type Offer } from '../purchase/purchase';
+import { inDays, spoken, type Check, type Scrutiny } from './scrutiny';
+
+const ESTIMATE_TOLERANCE_PERCENT = 10;
+const LOW_SCORE = 3;
+
+/** The offers that this one was chosen over, or still could be replaced by. */
+function rivalsOf(offer: Offer, { purchase, facts }: Scrutiny): Offer[] {
+  return purchase.offers.filter((other) => other !== offer && (other.passedOver || isContender(other, facts.today)));
+}
+
+export const notCheapest: Check = (scrutiny) => {
+  const { offer, facts } = scrutiny;
+  if (!offer) return undefined;
+  const rivals = rivalsOf(offer, scrutiny);
+  const { aboveCheapest } = compareCosts([offer, ...rivals], facts);
+  const extra = aboveCheapest.get(offer.id);
+  const cheapest = rivals.find(({ id }) => aboveCheapest.get(id)?.minor === 0);
+  if (!cheapest || !extra?.minor) return undefined;
+  return {
+    title: 'Not the cheapest offer',
+    message: `${supplierOf(cheapest, facts).name} offered it for ${spoken(extra)} less.`,
+  };
+};
+
+export const singleOffer: Check = (scrutiny) => {
+  if (!scrutiny.offer || rivalsOf(scrutiny.offer, scrutiny).length > 0) return undefined;
+  return { title: 'Only one offer', message: 'There is no other offer to compare this one with.' };
+};
+
+export const aboveEstimate: Check = ({ offer, purchase: { estimatedTotal }, facts }) => {
+  const cost = offer && convert(netOf(offer), estimatedTotal.currency, facts.rates);
+  if (!cost) return undefined;
+  const excess = new Big(cost.minor - estimatedTotal.minor).times(100);
+  if (excess.lte(new Big(estimatedTotal.minor).times(ESTIMATE_TOLERANCE_PERCENT))) return undefined;
+  return {
+    title:
+      estimatedTotal.minor > 0 ? `${excess.div(estimatedTotal.minor).toFixed(0)}% above estimate` : 'Above estimate',
+    message: `The offer costs ${spoken(cost)}, against an estimate of ${spoken(estimatedTotal)}.`,
+  };
+};
+
+export const arrivesLate: Check = ({ offer, purchase, facts }) => {
+  if (!offer || isApproved(purchase)) return undefined;
+  const late = daysBetween(purchase.neededBy, addDays(facts.today, offer.leadTimeDays));
+  if (late <= 0) return undefined;
+  return {
+    title: `Arrives ${inDays(late)} late`,
+    message: `Ordered today, it would arrive ${inDays(late)} after it is needed.`,
+  };
+};
+
+export const lowSupplierScore: Check = ({ offer, facts }) => {
+  const supplier = offer && supplierOf(offer, facts);
+  if (!supplier?.avgScore || Number(supplier.avgScore) >= LOW_SCORE) return undefined;
+  return {
+    title: 'Low supplier score',
+    message: `${supplier.name} scored ${supplier.avgScore} out of 5 in earlier purchases.`,
+  };
+};
