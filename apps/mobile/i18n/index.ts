@@ -1,12 +1,13 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { account } from './en/account';
+import { approving } from './en/approving';
 import { common } from './en/common';
 import { files } from './en/files';
 import { purchasing } from './en/purchasing';
 import { requests } from './en/requests';
 
-const en = { translation: { ...common, ...account, ...requests, ...purchasing, ...files } };
+const en = { translation: { ...common, ...account, ...requests, ...approving, ...purchasing, ...files } };
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -1,0 +1,6 @@
+export const approving = {
+  warnings: {
+    title: 'Warnings',
+    open: 'Open {{number}}',
+  },
+} as const;
