@@ -1,16 +1,18 @@
 import { isMailed, noticesFor, type Notice, type Purchase } from '@countersign/core';
 import { newId } from '../platform/ids';
 import type { Letter } from '../platform/mail/mailer';
+import { dailyReadersAmong } from '../reminders/mail-choice';
 import type { Reaction, Saved } from '../requests/saved';
 import type { Recording } from '../services';
 import { announce } from './announcements';
 
-function toLetter(
-  { person, kind, title, body }: Notice,
-  purchase: Purchase,
-  company: string,
-  publicUrl: string,
-): Letter {
+function whyMailed({ kind, topic }: Notice): string {
+  if (topic === 'comment') return 'you have a part in the request';
+  return kind === 'action_needed' ? 'the request needs you' : 'you raised the request';
+}
+
+function toLetter(notice: Notice, purchase: Purchase, company: string, publicUrl: string): Letter {
+  const { person, title, body } = notice;
   return {
     to: { name: person.name, email: person.email },
     subject: `${title}: ${purchase.number} ${purchase.title}`,
@@ -18,10 +20,7 @@ function toLetter(
     heading: title,
     paragraphs: body.split('\n'),
     link: { label: 'Open the request', url: `${publicUrl}/app/requests/${purchase.id}` },
-    footnote:
-      kind === 'action_needed'
-        ? 'You get this mail because the request needs you.'
-        : 'You get this mail because you raised the request.',
+    footnote: `You get this mail because ${whyMailed(notice)}. On Profile you can choose one mail a day instead.`,
   };
 }
 
@@ -37,8 +36,15 @@ export async function sendNotices(
   const about = { requestId: purchase.id, requestNumber: purchase.number, read: 0, createdAt: facts.now } as const;
   const rows = notices.map(({ person, ...notice }) => ({ ...notice, ...about, id: newId(), userId: person.id }));
   await db.query.insertInto('notifications').values(rows).execute();
+
+  const mailed = notices.filter(isMailed);
+  const toldDaily = await dailyReadersAmong(
+    db,
+    mailed.map(({ person }) => person.id),
+  );
   db.afterCommit(() => {
-    for (const notice of notices.filter(isMailed)) mailer?.send(toLetter(notice, purchase, facts.name, publicUrl));
+    for (const notice of mailed)
+      if (!toldDaily.has(notice.person.id)) mailer?.send(toLetter(notice, purchase, facts.name, publicUrl));
   });
 }
 

@@ -1,5 +1,10 @@
 import type { Day } from '@countersign/core';
 
 export interface ReminderTables {
+  /** The last day on which each person was sent the daily mail. Whoever moves it on sends that day's. */
   dailyMails: { userId: string; day: Day };
+  /** The days on which everyone's daily mail has been seen to. */
+  remindedDays: { day: Day };
+  /** The people who chose the daily mail alone, and the `seq` of the last notification that mail has covered. */
+  dailyReaders: { userId: string; toldUpTo: number };
 }
