@@ -1,4 +1,15 @@
+import { MINUTE } from '@countersign/core';
 import type { Http } from '../platform/http/server';
+import { repeatWhileServing } from '../platform/jobs';
 import type { Services } from '../services';
+import { sendReminders } from './sending';
 
-export function watchReminders(_app: Http, _services: Services): void {}
+export function watchReminders(app: Http, services: Services): void {
+  // Mail that is claimed while the server stops might never leave.
+  const stopping = new AbortController();
+  app.addHook('preClose', (done) => {
+    stopping.abort();
+    done();
+  });
+  repeatWhileServing(app, MINUTE, () => sendReminders(services, stopping.signal));
+}

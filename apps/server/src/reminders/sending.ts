@@ -1,0 +1,108 @@
+import { isAway, isReminderTime, ReminderAgenda, type Day } from '@countersign/core';
+import { COMPANY_LOCK, companyName, currentStanding, type Standing } from '../company/standing';
+import { loadPerson, toPerson } from '../people/users';
+import type { Database } from '../platform/database/database';
+import type { Letter } from '../platform/mail/mailer';
+import { batchesOf, inTurns } from '../platform/turns';
+import type { Recording } from '../services';
+import { dailyLetter } from './letter';
+import { lastNotificationSeq } from './mail-choice';
+import { allOpenWork } from './open-work';
+import { unmailedNotices } from './unmailed-notices';
+
+interface Round {
+  company: Standing;
+  agenda: ReminderAgenda;
+  /** The last notification that today's mails cover. */
+  lastSeq: number;
+}
+
+interface Draft {
+  userId: string;
+  letter: Letter;
+  coversNotices: boolean;
+}
+
+async function isDue(db: Database, { timeZone, now, today }: Standing): Promise<boolean> {
+  const done = await db.query.selectFrom('remindedDays').select('day').where('day', '=', today).executeTakeFirst();
+  return !done && isReminderTime(timeZone, now);
+}
+
+async function prepareRound(db: Database, company: Standing): Promise<Round> {
+  // The lock waits out writes that are under way, so no notification can turn up later with a lower number.
+  const lastSeq = await db.write(() => db.lock(COMPANY_LOCK).then(() => lastNotificationSeq(db)));
+  const escalateTo = company.escalateToId ? await loadPerson(db, company.escalateToId) : undefined;
+  const agenda = new ReminderAgenda(company, escalateTo);
+  for await (const work of allOpenWork(db)) agenda.add(work);
+  return { company, agenda, lastSeq };
+}
+
+async function draftMails({ db, publicUrl }: Recording, { company, agenda, lastSeq }: Round, userIds: string[]) {
+  const users = await db.query
+    .selectFrom('users')
+    .leftJoin('dailyReaders', 'userId', 'id')
+    .selectAll('users')
+    .select('toldUpTo')
+    .where('id', 'in', userIds)
+    .execute();
+
+  const drafts: Draft[] = [];
+  for await (const { toldUpTo, ...user } of inTurns(users.filter(({ active }) => active))) {
+    const reader = { person: toPerson(user), company };
+    // What happens during an absence is kept for the first mail after it.
+    const coversNotices = toldUpTo !== null && toldUpTo < lastSeq && !isAway(reader.person, company);
+    const notices = coversNotices ? await unmailedNotices(db, reader, toldUpTo, lastSeq) : [];
+    const sections = agenda.sectionsFor(reader.person, notices);
+    if (sections.length > 0)
+      drafts.push({ userId: user.id, letter: dailyLetter(reader, sections, publicUrl), coversNotices });
+  }
+  return drafts;
+}
+
+/** Only the process that moves a person's row on to today sends their mail. */
+function claimAndSend({ db, mailer }: Recording, { company: { today }, lastSeq }: Round, drafts: Draft[]) {
+  return db.write(async () => {
+    await db.lock('daily mails');
+    const rows = await db.query
+      .insertInto('dailyMails')
+      .values(drafts.map(({ userId }) => ({ userId, day: today })))
+      .onConflict((conflict) =>
+        conflict.column('userId').doUpdateSet({ day: today }).where('dailyMails.day', '<', today),
+      )
+      .returning('userId')
+      .execute();
+    const claimed = drafts.filter((draft) => rows.some(({ userId }) => userId === draft.userId));
+
+    const told = claimed.filter(({ coversNotices }) => coversNotices).map(({ userId }) => userId);
+    if (told.length > 0)
+      await db.query.updateTable('dailyReaders').set({ toldUpTo: lastSeq }).where('userId', 'in', told).execute();
+    db.afterCommit(() => claimed.forEach(({ letter }) => mailer?.send(letter)));
+  });
+}
+
+export async function markReminded(db: Database, day: Day): Promise<void> {
+  await db.write(() =>
+    db.query
+      .insertInto('remindedDays')
+      .values({ day })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute(),
+  );
+}
+
+/** Sends the day's mails once it is time. A round that was cut short is taken up again by the next call. */
+export async function sendReminders(services: Recording, stopping?: AbortSignal): Promise<void> {
+  const { db, mailer } = services;
+  if (!mailer || (await companyName(db)) === undefined) return;
+  const company = await currentStanding(services);
+  if (!(await isDue(db, company))) return;
+
+  const round = await prepareRound(db, company);
+  const people = await db.query.selectFrom('users').select('id').execute();
+  for await (const userIds of inTurns(batchesOf(people.map(({ id }) => id)))) {
+    const drafts = await draftMails(services, round, userIds);
+    if (stopping?.aborted) return;
+    if (drafts.length > 0) await claimAndSend(services, round, drafts);
+  }
+  await markReminded(db, company.today);
+}

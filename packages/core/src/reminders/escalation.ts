@@ -1,0 +1,73 @@
+import { dayIn } from '../calendar';
+import { capacitiesOf, coveredRoles, type Cover } from '../people/deputies';
+import { holds, type Person } from '../people/person';
+import { canDo, possibleTakers } from '../purchase/assignment';
+import type { Task } from '../purchase/tasks';
+import { TRANSITIONS } from '../purchase/transitions';
+import { isInScope, scopeOf, type Audience } from '../purchase/visibility';
+import { spoken } from '../warnings/scrutiny';
+import type { OpenWork, ReminderFacts, ReminderLine } from './open-work';
+import { holderName, lineAbout, stepName } from './wording';
+import { workingDaysBetween } from './working-days';
+
+export const ESCALATE_AFTER_WORKING_DAYS = 5;
+const MOST_NAMES = 3;
+
+export interface StalledDecision {
+  task: Task;
+  workingDays: number;
+  audience: Audience;
+  line: ReminderLine;
+}
+
+export function stalledDecision(task: Task, work: OpenWork, facts: ReminderFacts): StalledDecision | undefined {
+  const { today, timeZone } = facts;
+  if (!TRANSITIONS[task.action].decides || (task.closesAfter ?? today) < today) return undefined;
+  const began = dayIn(timeZone, task.since);
+  const workingDays = workingDaysBetween(task.opensOn && task.opensOn > began ? task.opensOn : began, today);
+  if (workingDays < ESCALATE_AFTER_WORKING_DAYS) return undefined;
+  const line = lineAbout(work, stepName(task), spoken(task.amount ?? work.total));
+  return { task, workingDays, audience: work.audience, line };
+}
+
+function deputiesOf({ id }: Person, { delegations, today }: Cover): Person[] {
+  return delegations
+    .filter(({ from, startsOn, endsOn }) => from.id === id && startsOn <= today && today <= endsOn)
+    .filter((delegation) => coveredRoles(delegation).length > 0)
+    .map(({ to }) => to);
+}
+
+export const isAway = (person: Person, cover: Cover) => deputiesOf(person, cover).length > 0;
+
+/** The person whom the company names, their deputies while they are away, or else the administrators. */
+export function overseers(named: Person | undefined, facts: ReminderFacts): Person[] {
+  const administrators = facts.officers.filter((officer) => holds(officer, 'admin'));
+  const inOrder = named?.active ? [[named], deputiesOf(named, facts), administrators] : [administrators];
+  const present = inOrder.map((people) => people.filter((person) => !isAway(person, facts)));
+  return present.find((people) => people.length > 0) ?? administrators;
+}
+
+/** Longest first. Those that the overseer can take are in their own list already. */
+export function heldByOthers(stalled: readonly StalledDecision[], overseer: Person, facts: ReminderFacts) {
+  const capacities = isAway(overseer, facts) ? [] : capacitiesOf(overseer, facts);
+  return stalled
+    .filter(({ task }) => !capacities.some((actor) => canDo(actor, task, facts)))
+    .sort((a, b) => a.task.since - b.task.since);
+}
+
+function holdersOf(task: Task, facts: ReminderFacts): string {
+  const names = new Map<string, string>();
+  for (const actor of possibleTakers(facts))
+    if (!names.has(actor.id) && canDo(actor, task, facts)) names.set(actor.id, holderName(actor));
+  const first = [...names.values()].slice(0, MOST_NAMES).join(', ') || 'nobody';
+  return names.size > MOST_NAMES ? `${first} and ${names.size - MOST_NAMES} more` : first;
+}
+
+/** Of a request that they may not see, an overseer learns only who holds the decision and for how long. */
+export function stalledLine(stalled: StalledDecision, overseer: Person, facts: ReminderFacts): ReminderLine {
+  const { task, workingDays, audience, line } = stalled;
+  const held = `${workingDays} working days with ${holdersOf(task, facts)}`;
+  return isInScope(scopeOf(overseer, facts), audience)
+    ? { ...line, note: `${line.note} · ${held}` }
+    : { requestId: null, label: 'A request that your roles do not show', note: held };
+}

@@ -1,0 +1,103 @@
+import { DAY, type Instant } from '../calendar';
+import { sum } from '../money/money';
+import { isOpenOffer } from '../purchase/comparison';
+import type { Task } from '../purchase/tasks';
+import { TRANSITIONS } from '../purchase/transitions';
+import { inDays, spoken } from '../warnings/scrutiny';
+import type { OpenWork, ReminderFacts, ReminderLine } from './open-work';
+import { lineAbout, relativeDay, stepName } from './wording';
+import { nextWorkingDay } from './working-days';
+
+const REMIND_AFTER_DAYS = 2;
+
+/** In the order in which a mail has them. */
+export const MATTER_TOPICS = ['expiring', 'decision', 'unordered', 'delivery', 'invoice', 'step'] as const;
+
+/** Something to be reminded of, for everyone who can do its task. */
+export interface Matter {
+  topic: (typeof MATTER_TOPICS)[number];
+  task: Task;
+  /** The earliest comes first. */
+  at: Instant;
+  line: ReminderLine;
+}
+
+type Rule = (task: Task, work: OpenWork, facts: ReminderFacts) => Matter | undefined;
+
+const daysWaited = ({ since }: Task, { now }: ReminderFacts) => Math.floor((now - since) / DAY);
+
+const longWait: Rule = (task, work, facts) => {
+  const days = daysWaited(task, facts);
+  if (days < REMIND_AFTER_DAYS) return undefined;
+  const line = lineAbout(work, stepName(task), spoken(task.amount ?? work.total), `waiting for ${inDays(days)}`);
+  return { topic: TRANSITIONS[task.action].decides ? 'decision' : 'step', task, at: task.since, line };
+};
+
+const expiringOffer: Rule = (task, work, { today }) => {
+  const horizon = nextWorkingDay(nextWorkingDay(today));
+  const selected = work.offers.filter(({ status, validUntil }) => status === 'selected' && validUntil >= today);
+  const [offer] = (selected.length > 0 ? selected : work.offers.filter(isOpenOffer))
+    .filter(({ validUntil }) => today <= validUntil && validUntil <= horizon)
+    .sort((a, b) => a.validUntil.localeCompare(b.validUntil));
+  if (!offer) return undefined;
+
+  const lapse = `the offer from ${offer.supplier} ends ${relativeDay(offer.validUntil, today)}`;
+  return {
+    topic: 'expiring',
+    // Buyers can have a selected offer extended before its lapse makes it their task.
+    task: task.action === 'add_offer' ? { ...task, opensOn: null } : task,
+    at: Date.parse(offer.validUntil),
+    line: lineAbout(work, stepName(task), spoken(work.total), lapse),
+  };
+};
+
+const dueDelivery: Rule = (task, work, { today }) => {
+  if (!work.order || work.order.dueOn > today) return undefined;
+  const { supplier, dueOn, underWay } = work.order;
+  const line = lineAbout(work, supplier, `due ${relativeDay(dueOn, today)}`, !underWay && 'not ordered yet');
+  return { topic: 'delivery', task, at: Date.parse(dueOn), line };
+};
+
+const unordered: Rule = (task, work, facts) => {
+  const days = daysWaited(task, facts);
+  if (task.role !== 'buyer' || !work.order || work.order.underWay || days < REMIND_AFTER_DAYS) return undefined;
+  const line = lineAbout(work, work.order.supplier, spoken(work.total), `approved ${inDays(days)} ago`);
+  return { topic: 'unordered', task, at: task.since, line };
+};
+
+const dueInvoices: Rule = (task, work, { today }) => {
+  const due = work.openInvoices
+    .filter(({ dueDate }) => dueDate <= nextWorkingDay(today))
+    .sort((a, b) => a.dueDate.localeCompare(b.dueDate));
+  const [first] = due;
+  if (!first || !work.order) return undefined;
+
+  const owed = sum(
+    due.map(({ outstanding }) => outstanding),
+    first.outstanding.currency,
+  );
+  const invoices = due.length > 1 ? `${due.length} invoices, the first` : first.number;
+  const line = lineAbout(
+    work,
+    work.order.supplier,
+    spoken(owed),
+    `${invoices} due ${relativeDay(first.dueDate, today)}`,
+  );
+  return { topic: 'invoice', task, at: Date.parse(first.dueDate), line };
+};
+
+export const matterOf: Rule = (...about) => {
+  const [task, work] = about;
+  switch (task.action) {
+    case 'add_offer':
+    case 'select_offer':
+    case 'final_approve':
+      return expiringOffer(...about) ?? longWait(...about);
+    case 'record_delivery':
+      return dueDelivery(...about) ?? unordered(...about);
+    case 'record_payment':
+      return work.openInvoices.length > 0 ? dueInvoices(...about) : longWait(...about);
+    default:
+      return longWait(...about);
+  }
+};

@@ -1,0 +1,30 @@
+import type { Day } from '../calendar';
+import type { Money } from '../money/money';
+import type { CompanyFacts } from '../purchase/situation';
+import type { Task } from '../purchase/tasks';
+import type { Audience } from '../purchase/visibility';
+import type { OfferStatus } from '../purchase/vocabulary';
+
+export type ReminderFacts = CompanyFacts & { timeZone: string };
+
+/** The little that reminders need to know of a purchase, so that none has to be loaded whole. */
+export interface OpenWork {
+  id: string;
+  number: string;
+  title: string;
+  total: Money;
+  audience: Audience;
+  tasks: Task[];
+  /** Those of active suppliers. */
+  offers: { supplier: string; status: OfferStatus; validUntil: Day }[];
+  /** From final approval on. `underWay` once it is placed, or something has arrived. */
+  order: { supplier: string; dueOn: Day; underWay: boolean } | null;
+  openInvoices: { number: string; dueDate: Day; outstanding: Money }[];
+}
+
+export interface ReminderLine {
+  /** Null for a request that the reader may not see. */
+  requestId: string | null;
+  label: string;
+  note: string;
+}

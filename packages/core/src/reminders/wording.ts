@@ -1,0 +1,39 @@
+import { daysBetween, type Day } from '../calendar';
+import type { Task, TaskAction } from '../purchase/tasks';
+import type { Acting } from '../schemas/common';
+import { inDays } from '../warnings/scrutiny';
+import type { OpenWork, ReminderLine } from './open-work';
+
+const STEPS: Record<TaskAction, string> = {
+  edit: 'Returned for changes',
+  pre_approve: 'Pre-approval',
+  add_offer: 'Offers',
+  select_offer: 'Offer selection',
+  final_approve: 'Final approval',
+  record_delivery: 'Delivery',
+  record_invoice: 'Invoice to record',
+  accept_overrun: 'Overrun',
+  // A payment that is owed is named by its invoice.
+  record_payment: 'Refund due',
+  evaluate: 'Evaluation',
+};
+
+export function stepName({ action, stage, signedBy }: Task): string {
+  if (signedBy.length > 0) return 'Second signature';
+  return action === 'add_offer' && stage === 'final_approval' ? 'New or extended offer' : STEPS[action];
+}
+
+/** A deputy reads "B for A". */
+export const holderName = ({ name, onBehalfOf }: Acting) => (onBehalfOf ? `${name} for ${onBehalfOf.name}` : name);
+
+export function relativeDay(day: Day, today: Day): string {
+  const days = daysBetween(today, day);
+  return ['yesterday', 'today', 'tomorrow'][days + 1] ?? (days > 0 ? `in ${inDays(days)}` : `${inDays(-days)} ago`);
+}
+
+export function lineAbout(
+  { id, number, title }: Pick<OpenWork, 'id' | 'number' | 'title'>,
+  ...facts: (string | false)[]
+): ReminderLine {
+  return { requestId: id, label: `${number} · ${title}`, note: facts.filter(Boolean).join(' · ') };
+}
