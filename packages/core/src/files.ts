@@ -41,6 +41,7 @@ export interface StoredFile {
   requestId: string | null;
   /** The offer, delivery or invoice that it belongs to. */
   attachedTo: string | null;
+  /** A person, or the supplier that sent it with a quote. */
   ownerId: string;
   ownerName: string;
   name: string;

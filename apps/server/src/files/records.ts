@@ -1,14 +1,17 @@
 import { fold, type Attachments, type Person, type StoredFile } from '@countersign/core';
+import { sql } from 'kysely';
 import type { Database } from '../platform/database/database';
 import { bit, type Row } from '../platform/database/tables';
+
+const ownerName = sql<string>`coalesce(users.name, (select name from suppliers where suppliers.id = files."ownerId"))`;
 
 export const selectFiles = (db: Database) =>
   db.query
     .selectFrom('files')
-    .innerJoin('users', 'users.id', 'ownerId')
+    .leftJoin('users', 'users.id', 'ownerId')
     .leftJoin('requests', 'requests.seq', 'files.requestSeq')
     .selectAll('files')
-    .select(['users.name as ownerName', 'requests.id as requestId']);
+    .select([ownerName.as('ownerName'), 'requests.id as requestId']);
 
 export function toStoredFile(row: Row<'files'> & Pick<StoredFile, 'ownerName' | 'requestId'>): StoredFile {
   return { ...row, decidedOn: row.decidedOn === 1, hidden: row.hidden === 1 };

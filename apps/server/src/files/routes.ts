@@ -1,13 +1,12 @@
-import { open } from 'node:fs/promises';
 import { fileItem, FileItem, FileQuery, ListedFile, pageOf } from '@countersign/core';
 import multipart from '@fastify/multipart';
-import { create as attachmentNamed } from 'content-disposition';
 import { ById } from '../platform/http/params';
 import type { Http } from '../platform/http/server';
 import type { Services } from '../services';
 import { keepUpload, loadVisibleFile, removeFile } from './keeping';
 import { listFiles } from './listing';
 import { receiveUpload } from './receiving';
+import { sendStoredFile } from './sending';
 
 export function fileRoutes(app: Http, services: Services): void {
   const { db, fileStore } = services;
@@ -24,18 +23,9 @@ export function fileRoutes(app: Http, services: Services): void {
     return fileItem(file, request.caller.person);
   });
 
-  app.get('/files/:id', { schema: { params: ById } }, async ({ caller, params }, reply) => {
-    const file = await loadVisibleFile(db, caller, params.id);
-    const content = await open(fileStore.locate(file.storagePath));
-    return reply
-      .headers({
-        'content-type': file.mimeType,
-        'content-length': file.sizeBytes,
-        'content-disposition': attachmentNamed(file.name),
-        'content-security-policy': "sandbox; default-src 'none'",
-      })
-      .send(content.createReadStream());
-  });
+  app.get('/files/:id', { schema: { params: ById } }, async ({ caller, params }, reply) =>
+    sendStoredFile(reply, fileStore, await loadVisibleFile(db, caller, params.id)),
+  );
 
   app.delete('/files/:id', { schema: { params: ById } }, async ({ caller, params }, reply) => {
     await removeFile(services, caller, params.id);

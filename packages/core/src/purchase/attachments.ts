@@ -1,6 +1,7 @@
 import { checkFileDeletion, checkRequestFileCount, type StoredFile } from '../files';
 import { holds, type Person } from '../people/person';
 import { invalid, refuse, type Refusal } from '../refusal';
+import type { Named } from '../schemas/common';
 import { applyStep, type Change } from './change';
 import { replacing, type Purchase } from './purchase';
 import { step, type Situation, type Step } from './situation';
@@ -19,7 +20,11 @@ export function filesSeenBy(person: Person, { files }: Purchase): readonly Store
 }
 
 /** Adds the actor's own loose files to a step. Naming one that is already on the request does nothing. */
-export function withAttachments({ purchase, actor }: Situation, done: Step, attachments: Attachments): Step | Refusal {
+export function withAttachments(
+  { purchase, actor }: { purchase: Purchase; actor: Named },
+  done: Step,
+  attachments: Attachments,
+): Step | Refusal {
   const added = new Map<string, StoredFile>();
   for (const [index, file] of attachments.entries()) {
     if (file?.requestId === purchase.id) continue;

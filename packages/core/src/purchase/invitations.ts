@@ -1,12 +1,24 @@
+import type { Day } from '../calendar';
 import { supplierOf } from './comparison';
 import { isStopped, type Invitation, type Purchase } from './purchase';
 import type { Facts } from './situation';
 
+function stands(invitation: Invitation, facts: Facts): boolean {
+  return !invitation.closed && invitation.status !== 'revoked' && supplierOf(invitation, facts).active;
+}
+
 /** Whether its link still works, so that the supplier can quote, correct or decline. */
 export function isLive(invitation: Invitation, purchase: Purchase, facts: Facts): boolean {
-  const { closed, status, replyBy } = invitation;
-  if (closed || status === 'revoked' || replyBy < facts.today || isStopped(purchase)) return false;
-  return supplierOf(invitation, facts).active;
+  return stands(invitation, facts) && invitation.replyBy >= facts.today && !isStopped(purchase);
+}
+
+/** The last day on which a supplier that is still silent may answer. It can lie in the past. */
+export function lastReplyDay({ invitations }: Purchase, facts: Facts): Day | undefined {
+  return invitations
+    .filter((invitation) => invitation.status === 'invited' && stands(invitation, facts))
+    .map(({ replyBy }) => replyBy)
+    .sort()
+    .at(-1);
 }
 
 export function awaitedInvitations(purchase: Purchase, facts: Facts): Invitation[] {

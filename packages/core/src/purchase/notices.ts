@@ -5,7 +5,7 @@ import type { NotificationKind, NotificationTopic } from '../schemas/notificatio
 import type { TimelineEntry } from '../schemas/timeline';
 import { changesHands, unattended, whyUnattended, type Assignment } from './assignment';
 import { ledgerOf } from './ledger';
-import { totalOf, type Purchase } from './purchase';
+import { totalOf, type Invitation, type Purchase } from './purchase';
 import type { Facts } from './situation';
 import type { Task, TaskAction } from './tasks';
 import type { Stage, TimelineKind } from './vocabulary';
@@ -44,6 +44,12 @@ const STAGE_NEWS: Partial<Record<Stage, string>> = {
   finance: 'Delivered and moved to Finance',
   evaluation: 'Settled and moved to Evaluation',
   done: 'Your request is done',
+};
+
+const SUPPLIER_DEEDS: Partial<Record<TimelineKind, string>> = {
+  offer_added: 'sent a quote',
+  offer_corrected: 'changed its quote',
+  quote_declined: 'declined to quote',
 };
 
 const CALLS_TO_ACTION: Record<TaskAction, string> = {
@@ -103,6 +109,43 @@ function toNewAssignees({ purchase, facts, before, after }: Handover): Notice[] 
   });
 }
 
+/** Those who sent the invitations or, if none of them is still a buyer, all buyers. */
+function invitersOf(invitations: readonly Invitation[], { officers }: Facts): Person[] {
+  const buyers = officers.filter((officer) => holds(officer, 'buyer'));
+  const inviters = buyers.filter(({ id }) => invitations.some(({ invitedBy }) => invitedBy === id));
+  return inviters.length > 0 ? inviters : buyers;
+}
+
+const awaitsQuotes = (assignments: readonly Assignment[]) =>
+  assignments.some(({ task }) => task.action === 'add_offer' && task.closesAfter !== null);
+
+/** The last supplier has declined, withdrawn or run out of time, and there is no offer to select. */
+function endsWithoutQuotes({ event, before, after }: Handover): boolean {
+  const ends = (awaitsQuotes(before) || event?.kind === 'quote_declined') && !awaitsQuotes(after);
+  return ends && after.length > 0 && after.every(({ task }) => task.action === 'add_offer');
+}
+
+function toInviters(handover: Handover): Notice[] {
+  const { purchase, facts, event } = handover;
+  const round = purchase.invitations.filter(({ closed }) => !closed);
+  const answered = round.filter(({ supplierId }) => supplierId === event?.actor.id).slice(-1);
+  const deed = event && answered.length > 0 ? SUPPLIER_DEEDS[event.kind] : undefined;
+  const news = event && deed && `${event.actor.name} ${deed}`;
+  const tell = (invitations: Invitation[], title: string, text: string) =>
+    invitersOf(invitations, facts).map((person): Notice => {
+      const body = `${text}\n${purchase.number} · ${purchase.title}`;
+      return { person, kind: 'action_needed', topic: 'offer', title, body };
+    });
+
+  if (endsWithoutQuotes(handover)) {
+    const cause = news ?? 'No more answers can come';
+    return tell(round, 'No quote to choose from', `${cause}. Invite other suppliers or add an offer.`);
+  }
+  if (!news) return [];
+  const reason = event.comment ? `“${event.comment.replace(/\s+/g, ' ')}”` : 'No reason was given';
+  return tell(answered, news, event.amount ? formatAmount(event.amount) : reason);
+}
+
 function toAdministrators({ purchase, facts, before, after }: Handover): Notice[] {
   const task = unattended(after);
   if (!task || task.action === unattended(before)?.action) return [];
@@ -117,7 +160,7 @@ export function noticesFor(handover: Handover): Notice[] {
   const told = new Set([handover.event?.actor.id]);
   const news = toRequester(handover);
   // News that is not mailed gives way to a call to act, which is.
-  const personal = [...news.filter(isMailed), ...toNewAssignees(handover), ...news].filter(
+  const personal = [...news.filter(isMailed), ...toNewAssignees(handover), ...toInviters(handover), ...news].filter(
     ({ person }) => person.active && !told.has(person.id) && told.add(person.id),
   );
   return [...personal, ...toAdministrators(handover)];

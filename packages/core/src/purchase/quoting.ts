@@ -1,5 +1,7 @@
+import type { StoredFile } from '../files';
 import { refuse, type Refusal } from '../refusal';
-import type { OfferInput } from '../schemas/request-inputs';
+import type { Quote } from '../schemas/quotes';
+import { withAttachments } from './attachments';
 import { applyStep, type Change } from './change';
 import { supplierOf } from './comparison';
 import { isLive } from './invitations';
@@ -7,13 +9,42 @@ import { replacing, type Invitation, type Purchase } from './purchase';
 import { step, type Facts, type Step } from './situation';
 import { aboutOffer, declined, newOffer } from './steps/offering';
 
-export type Answer = { quote: Omit<OfferInput, 'supplierId' | 'fileIds'> } | { declines: true; reason?: string | null };
+/** A purchase as one invited supplier comes to it. */
+export interface Invited {
+  purchase: Purchase;
+  facts: Facts;
+  invitation: Invitation;
+}
 
-function quote(purchase: Purchase, facts: Facts, invitation: Invitation, input: OfferInput): Step | Refusal {
-  const entered = newOffer(input, invitation.supplierId, facts);
+type Quotation = Pick<StoredFile, 'name' | 'mimeType' | 'sizeBytes' | 'sha256' | 'storagePath'>;
+
+export type Answer = { quote: Quote; file?: Quotation } | { declines: true; reason?: string | null };
+
+export function sharedFiles({ purchase, invitation }: Invited): StoredFile[] {
+  return purchase.files.filter(({ id, hidden }) => !hidden && invitation.fileIds.includes(id));
+}
+
+/** The file that the supplier itself sent with its quote. */
+export function ownQuotation({ purchase, invitation }: Invited): StoredFile | undefined {
+  return purchase.files.find(
+    ({ ownerId, attachedTo }) => ownerId === invitation.supplierId && attachedTo === invitation.offerId,
+  );
+}
+
+/** An offer that a buyer has since put under another supplier's name is no longer this one's to change. */
+function ownOffer({ purchase, invitation }: Invited) {
+  return purchase.offers.find(
+    ({ id, supplierId }) => id === invitation.offerId && supplierId === invitation.supplierId,
+  );
+}
+
+/** New terms are judged afresh: neither a buyer's recommendation nor their refusal carries over. */
+function quote(invited: Invited, terms: Quote): Step | Refusal {
+  const { purchase, facts, invitation } = invited;
+  const entered = newOffer({ ...terms, supplierId: invitation.supplierId }, invitation.supplierId, facts);
   if ('code' in entered) return entered;
 
-  const earlier = purchase.offers.find(({ id }) => id === invitation.offerId);
+  const earlier = ownOffer(invited);
   const offer = earlier ? { ...entered, id: earlier.id, createdAt: earlier.createdAt } : entered;
   return step(
     { kind: earlier ? 'offer_corrected' : 'offer_added', ...aboutOffer(offer, facts) },
@@ -24,27 +55,59 @@ function quote(purchase: Purchase, facts: Facts, invitation: Invitation, input: 
   );
 }
 
-function decline(purchase: Purchase, invitation: Invitation, comment?: string | null): Step {
+/** It replaces the supplier's earlier file, so that one supplier cannot use up the request's room. */
+function withQuotation(invited: Invited, done: Step, quotation: Quotation): Step | Refusal {
+  const { purchase, facts, invitation } = invited;
+  const supplier = supplierOf(invitation, facts);
+  const earlier = ownQuotation(invited);
+  const file: StoredFile = {
+    ...quotation,
+    id: facts.newId(),
+    requestId: null,
+    attachedTo: null,
+    ownerId: supplier.id,
+    ownerName: supplier.name,
+    uploadedAt: facts.now,
+    decidedOn: false,
+    hidden: false,
+  };
+  const files = purchase.files.filter((other) => other !== earlier);
+  const attached = withAttachments({ purchase: { ...purchase, files }, actor: supplier }, done, [file]);
+  if (attached.ok) return attached;
+  return { ...attached, path: 'file', message: 'There is no room for another file. Send the quote without it' };
+}
+
+function decline(invited: Invited, comment?: string | null): Step {
+  const { purchase, invitation } = invited;
+  const offer = ownOffer(invited);
   return step(
     { kind: 'quote_declined', itemId: invitation.id, comment },
     {
-      offers: purchase.offers.map((offer) => (offer.id === invitation.offerId ? declined(offer) : offer)),
+      offers: offer ? replacing(purchase.offers, declined(offer)) : purchase.offers,
       invitations: replacing(purchase.invitations, { ...invitation, status: 'declined' }),
     },
   );
 }
 
+function stepFor(invited: Invited, answer: Answer): Step | Refusal {
+  if ('declines' in answer) return decline(invited, answer.reason);
+  const done = quote(invited, answer.quote);
+  return done.ok && answer.file ? withQuotation(invited, done, answer.file) : done;
+}
+
+/** A form without script can be sent twice, and the second time must disturb nobody. */
+export function isRepeatedAnswer(invited: Invited, lastQuote: Quote | undefined, answer: Answer): boolean {
+  const { status } = invited.invitation;
+  if ('declines' in answer) return status === 'declined';
+  const sameFile = !answer.file || answer.file.sha256 === ownQuotation(invited)?.sha256;
+  return status === 'quoted' && sameFile && JSON.stringify(answer.quote) === JSON.stringify(lastQuote);
+}
+
 /** A supplier's answer raises the version, so that nobody selects an offer on terms that have just changed. */
-export function answerInvitation(
-  { purchase, facts }: { purchase: Purchase; facts: Facts },
-  invitation: Invitation,
-  answer: Answer,
-): Change | Refusal {
+export function answerInvitation(invited: Invited, answer: Answer): Change | Refusal {
+  const { purchase, facts, invitation } = invited;
   if (!isLive(invitation, purchase, facts)) return refuse('not_found');
-  const done =
-    'quote' in answer
-      ? quote(purchase, facts, invitation, { ...answer.quote, supplierId: invitation.supplierId })
-      : decline(purchase, invitation, answer.reason);
+  const done = stepFor(invited, answer);
   if (!done.ok) return done;
   const actor = supplierOf(invitation, facts);
   return applyStep({ purchase, actor, facts }, step(done.event, { ...done.set, version: purchase.version + 1 }));

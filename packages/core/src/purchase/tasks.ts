@@ -2,7 +2,7 @@ import { addDays, type Day, type Instant } from '../calendar';
 import type { Money } from '../money/money';
 import type { Role } from '../people/person';
 import { isOpenOffer, supplierOf } from './comparison';
-import { awaitedInvitations } from './invitations';
+import { lastReplyDay } from './invitations';
 import { isHeld, ledgerOf } from './ledger';
 import { isApproved, isStopped, selectedOffer, type Purchase } from './purchase';
 import { preApprovingDepartment } from './routing';
@@ -50,13 +50,18 @@ const openingAfter = (day: Day) => ({ opensOn: addDays(day, 1), since: Date.pars
 
 /** Approvers are not called while invited suppliers may still answer, unless a buyer recommends an offer already. */
 function sourcing(purchase: Purchase, facts: Facts): Terms[] {
+  const buying = { action: 'add_offer', role: 'buyer' } as const;
+  const lastReply = lastReplyDay(purchase, facts);
+  if (!lastReply) return [buying, ...selection(purchase, facts)];
+
+  const afterwards = openingAfter(lastReply);
   const recommended = purchase.offers.some(({ status }) => status === 'shortlisted');
-  const lastReply = awaitedInvitations(purchase, facts)
-    .map(({ replyBy }) => replyBy)
-    .sort()
-    .at(-1);
-  const from = lastReply && !recommended ? openingAfter(lastReply) : {};
-  return [{ action: 'add_offer', role: 'buyer' }, ...selection(purchase, facts, from)];
+  // The buyers' task is cut at the reply date, so that the next day looks at the request even if no offer came.
+  return [
+    { ...buying, closesAfter: lastReply },
+    { ...buying, opensOn: afterwards.opensOn },
+    ...selection(purchase, facts, recommended ? {} : afterwards),
+  ];
 }
 
 const signing = (purchase: Purchase, amount: Money, facts: Facts) =>

@@ -1,9 +1,12 @@
 import { z } from 'zod';
+import { currencyDigits, isCurrency } from '../money/currency';
+import { money, toDecimal, type Decimal } from '../money/money';
+import { readTypedNumber } from '../money/typed-number';
 import { INVITATION_STATUSES, ITEM_ACTIONS, QUOTE_ACTIONS } from '../purchase/vocabulary';
 import { buttonsNamed } from './buttons';
 import { Named } from './common';
 import * as field from './fields';
-import { fileIds } from './request-inputs';
+import { fileIds, OfferInput } from './request-inputs';
 
 export const MOST_INVITED_AT_ONCE = 20;
 
@@ -27,6 +30,8 @@ export const InvitationView = z.object({
   supplier: Named,
   replyBy: z.string(),
   status: z.enum(INVITATION_STATUSES),
+  /** A selection or a return has ended its round. */
+  closed: z.boolean(),
   /** Its link still works. */
   live: z.boolean(),
   /** The supplier has not answered, and still may. */
@@ -40,3 +45,64 @@ export type InvitationView = z.infer<typeof InvitationView>;
 
 export const QuotesView = z.object({ invitations: z.array(InvitationView), actions: buttonsNamed(QUOTE_ACTIONS) });
 export type QuotesView = z.infer<typeof QuotesView>;
+
+// Whatever comes from a page is answered with a page, so this takes anything.
+const typedText = z
+  .string()
+  .overwrite((text) => text.replace(/\p{Cs}/gu, '\ufffd'))
+  .catch('');
+
+/** The fields of the supplier's page, as they were typed. The last two are those of its form for declining. */
+export const TypedAnswer = z.object({
+  amount: typedText,
+  currency: typedText,
+  leadTimeDays: typedText,
+  validUntil: typedText,
+  recoverableTax: typedText,
+  reference: typedText,
+  notes: typedText,
+  decline: typedText,
+  reason: typedText,
+});
+export type TypedAnswer = z.infer<typeof TypedAnswer>;
+
+/** Nothing says which decimal sign a supplier uses, so a number counts only if both give the same. */
+const readsTwoWays = (text: string) => readTypedNumber(text, '.') !== readTypedNumber(text, ',');
+
+function numberProblem(text: string, currency: string): string | undefined {
+  if (readsTwoWays(text)) {
+    const orDecimals = isCurrency(currency) && currencyDigits(currency) > 2 ? `, or ${text}0 for decimals` : '';
+    return `“${text}” could be read two ways. Type ${text.replace(/[.,]/, '')} for a whole number${orDecimals}`;
+  }
+  return text === '' || readTypedNumber(text, '.') ? undefined : 'Type the number alone, such as 950.50 or 950,50';
+}
+
+const { supplierId: _supplierId, fileIds: _fileIds, ...quotedTerms } = OfferInput.shape;
+const QuotedTerms = z.object(quotedTerms).superRefine(field.amountsInCurrency('amount', 'recoverableTax'));
+
+export const Quote = TypedAnswer.transform((typed, context): z.input<typeof QuotedTerms> => {
+  function read(name: 'amount' | 'recoverableTax') {
+    const message = numberProblem(typed[name].trim(), typed.currency);
+    if (message) context.addIssue({ code: 'custom', path: [name], message });
+    return readTypedNumber(typed[name], '.');
+  }
+  const leadTimeDays = readTypedNumber(typed.leadTimeDays, '.') ?? '';
+  return { ...typed, amount: read('amount') ?? '', recoverableTax: read('recoverableTax'), leadTimeDays };
+}).pipe(QuotedTerms);
+export type Quote = z.infer<typeof Quote>;
+
+export const Declining = z.object({ reason: field.clearable(field.paragraph()) });
+
+/** A quote as it should stand in the form again, so that sending it untouched changes nothing. */
+export function toTypedAnswer(quote: Quote): TypedAnswer {
+  function spell(value: Decimal) {
+    const text = toDecimal(money(value, quote.currency));
+    return readsTwoWays(text) ? `${text}0` : text;
+  }
+  return TypedAnswer.parse({
+    ...quote,
+    amount: spell(quote.amount),
+    recoverableTax: quote.recoverableTax && spell(quote.recoverableTax),
+    leadTimeDays: String(quote.leadTimeDays),
+  });
+}

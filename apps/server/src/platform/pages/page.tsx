@@ -22,22 +22,31 @@ function Logo({ colour }: { colour: string }) {
 
 const ICON = `data:image/svg+xml,${encodeURIComponent(renderToString(<Logo colour={palette('light').start} />))}`;
 
+interface PageProps {
+  title: string;
+  /** The name beside the logo. */
+  brand?: string;
+  /** Rules that follow the common ones. */
+  styles?: string;
+  children: ComponentChildren;
+}
+
 /** The frame of the pages that the server draws. They work without script. */
-export function Page({ title, children }: { title: string; children: ComponentChildren }) {
+export function Page({ title, brand = 'Countersign', styles = '', children }: PageProps) {
   return (
     <html lang="en">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <meta name="theme-color" content={palette('light').start} />
-        <title>{title} · Countersign</title>
+        <title>{`${title} · ${brand}`}</title>
         <link rel="icon" href={ICON} />
-        <style dangerouslySetInnerHTML={{ __html: PAGE_STYLES }} />
+        <style dangerouslySetInnerHTML={{ __html: PAGE_STYLES + styles }} />
       </head>
       <body>
         <header>
           <Logo colour="currentColor" />
-          Countersign
+          {brand}
         </header>
         <main>
           <h1>{title}</h1>

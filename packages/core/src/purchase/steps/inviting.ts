@@ -1,4 +1,4 @@
-import { HOUR } from '../../calendar';
+import { addDays, HOUR } from '../../calendar';
 import { invalid, refuse, type Verdict } from '../../refusal';
 import type { InvitationInput } from '../../schemas/quotes';
 import { supplierOf } from '../comparison';
@@ -9,6 +9,8 @@ import type { TimelineKind } from '../vocabulary';
 import { checkHasEmail, checkNotPast } from './checks';
 import { checkSupplier } from './offering';
 
+const LONGEST_REPLY_DAYS = 366;
+
 function checkInvitable({ purchase, facts }: Situation, supplierId: string): Verdict {
   const path = 'supplierIds';
   const unusable = checkSupplier(supplierId, facts, path);
@@ -18,11 +20,25 @@ function checkInvitable({ purchase, facts }: Situation, supplierId: string): Ver
   return invited ? invalid(path, `${supplier.name} is already invited`) : checkHasEmail(supplier, path);
 }
 
+/** What belongs to an offer is another supplier's business. */
+function checkShareable({ purchase }: Situation, fileIds: string[] = []): Verdict {
+  const file = purchase.files.find(({ id, attachedTo, hidden }) => fileIds.includes(id) && (hidden || attachedTo));
+  if (!file) return undefined;
+  return invalid(
+    'fileIds',
+    file.hidden ? 'One of these files was deleted' : `${file.name} belongs to an offer and cannot be shared`,
+  );
+}
+
 export const inviteSuppliers: Effect<InvitationInput> = (situation, { supplierIds, replyBy, message, fileIds }) => {
   const { purchase, actor, facts } = situation;
   const refusal =
     supplierIds.map((id) => checkInvitable(situation, id)).find(Boolean) ??
-    checkNotPast('replyBy', replyBy, facts.today);
+    checkNotPast('replyBy', replyBy, facts.today) ??
+    (replyBy > addDays(facts.today, LONGEST_REPLY_DAYS)
+      ? invalid('replyBy', 'Choose a date within a year')
+      : undefined) ??
+    checkShareable(situation, fileIds);
   if (refusal) return refusal;
 
   const invitations = supplierIds.map((supplierId): Invitation => ({
@@ -62,8 +78,13 @@ function changeInvitation({ purchase, facts, itemId }: Situation, kind: Timeline
   );
 }
 
-export const remindSupplier: Effect<unknown> = (situation) =>
-  changeInvitation(situation, 'supplier_reminded', { remindedAt: situation.facts.now });
+export const remindSupplier: Effect<unknown> = (situation) => {
+  const { purchase, facts, itemId } = situation;
+  return (
+    checkHasEmail(supplierOf(itemOf(purchase.invitations, itemId), facts)) ??
+    changeInvitation(situation, 'supplier_reminded', { remindedAt: facts.now })
+  );
+};
 
 export const revokeInvitation: Effect<unknown> = (situation) =>
   changeInvitation(situation, 'invitation_revoked', { status: 'revoked' });

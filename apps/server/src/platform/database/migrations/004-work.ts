@@ -45,7 +45,7 @@ export const work: SchemaStep = async ({ createTable }) => {
       id: 'text',
       requestSeq: 'number? -> requests.seq',
       attachedTo: 'text?',
-      ownerId: 'text -> users.id',
+      ownerId: 'text',
       name: 'text',
       search: 'text',
       mimeType: 'text',

@@ -46,6 +46,7 @@ export interface WorkTables {
     id: string;
     requestSeq: number | null;
     attachedTo: string | null;
+    /** A user or a supplier. */
     ownerId: string;
     name: string;
     search: string;

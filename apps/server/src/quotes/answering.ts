@@ -1,0 +1,66 @@
+import {
+  answerInvitation,
+  assign,
+  Declining,
+  isRepeatedAnswer,
+  itemOf,
+  openTasks,
+  ownQuotation,
+  Quote,
+  type Answer,
+} from '@countersign/core';
+import { COMPANY_LOCK } from '../company/standing';
+import { checkedUpload, type ReceivedForm } from '../files/receiving';
+import type { FileStore, SavedContent } from '../platform/file-store';
+import { accepted, found } from '../platform/http/refused';
+import { react } from '../requests/reactions';
+import { updatePurchase } from '../requests/saving';
+import type { Services } from '../services';
+import { openLink, type OpenLink } from './links';
+
+async function readAnswer(store: FileStore, { fields, file }: ReceivedForm): Promise<Answer> {
+  if (fields.decline) return { declines: true, ...Declining.parse(fields) };
+  return { quote: Quote.parse(fields), file: file && (await checkedUpload(store, file)) };
+}
+
+/** Gives the supplier's file as it was before the answer, and as it is after. */
+function recordAnswer(services: Services, { token, purchase: { id } }: OpenLink, answer: Answer) {
+  const { db } = services;
+  return db.write(async () => {
+    await db.lock(COMPANY_LOCK, 'shared');
+    await db.lock(`request ${id}`);
+    // An upload takes long enough for the link to end meanwhile.
+    const link = found(await openLink(services, token));
+    const earlier = ownQuotation(link);
+    if (isRepeatedAnswer(link, link.lastQuote, answer)) return { earlier, current: earlier };
+
+    const { seq, facts, invitation } = link;
+    const { purchase, event } = accepted(answerInvitation(link, answer));
+    if ('quote' in answer) {
+      const terms = JSON.stringify(answer.quote);
+      await db.query
+        .insertInto('sentQuotes')
+        .values({ invitationId: invitation.id, terms })
+        .onConflict((conflict) => conflict.column('invitationId').doUpdateSet({ terms }))
+        .execute();
+    }
+    await updatePurchase(db, seq, link.purchase, purchase);
+    await react(services, { seq, facts, purchase, event, before: assign(openTasks(link.purchase, facts), facts) });
+    return {
+      earlier,
+      current: ownQuotation({ purchase, facts, invitation: itemOf(purchase.invitations, invitation.id) }),
+    };
+  });
+}
+
+/** Records what a supplier sent, or throws why not. Either way only the file that the offer has stays on disk. */
+export async function takeAnswer(services: Services, link: OpenLink, form: ReceivedForm): Promise<void> {
+  const { fileStore } = services;
+  let unused: (SavedContent | undefined)[] = [form.file];
+  try {
+    const { earlier, current } = await recordAnswer(services, link, await readAnswer(fileStore, form));
+    unused = [form.file, earlier].filter((file) => file?.storagePath !== current?.storagePath);
+  } finally {
+    for (const file of unused) if (file) await fileStore.remove(file.storagePath);
+  }
+}

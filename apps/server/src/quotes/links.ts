@@ -1,0 +1,77 @@
+import { HOUR, isLive, itemOf, type Invitation, type Quote } from '@countersign/core';
+import { currentStanding } from '../company/standing';
+import { newId } from '../platform/ids';
+import { digest, newSecret } from '../platform/secrets';
+import { loadPurchase, type Loaded } from '../requests/loading';
+import type { Recording } from '../services';
+
+const MOST_POSTS_AN_HOUR = 10;
+
+/** What a working link leads to. */
+export interface OpenLink extends Loaded {
+  token: string;
+  invitation: Invitation;
+  lastQuote: Quote | undefined;
+}
+
+export const quotePath = (token: string) => `/quote/${token}`;
+
+/** Only its digest is stored, so a link cannot be sent again. An invitation gets a further one instead. */
+export async function issueLink(
+  { db, publicUrl }: Recording,
+  requestId: string,
+  invitationId: string,
+): Promise<string> {
+  const token = newSecret();
+  await db.query
+    .insertInto('quoteLinks')
+    .values({ digest: digest(token), requestId, invitationId })
+    .execute();
+  return publicUrl + quotePath(token);
+}
+
+/** A link that has ended is as missing as one that never was. */
+export async function openLink(services: Recording, token: string): Promise<OpenLink | undefined> {
+  const { db } = services;
+  const linked = await db.query
+    .selectFrom('quoteLinks')
+    .innerJoin('requests', 'requests.id', 'requestId')
+    .selectAll('requests')
+    .select('invitationId')
+    .where('digest', '=', digest(token))
+    .executeTakeFirst();
+  if (!linked) return undefined;
+
+  const { invitationId, ...request } = linked;
+  const loaded = await loadPurchase(db, request, await currentStanding(services));
+  const invitation = itemOf(loaded.purchase.invitations, invitationId);
+  if (!isLive(invitation, loaded.purchase, loaded.facts)) return undefined;
+
+  const sent = await db.query
+    .selectFrom('sentQuotes')
+    .select('terms')
+    .where('invitationId', '=', invitationId)
+    .executeTakeFirst();
+  return { ...loaded, token, invitation, lastQuote: sent && (JSON.parse(sent.terms) as Quote) };
+}
+
+/** Counts a post against its invitation, in a transaction of its own so that one which is then refused counts too. */
+export function admitPost({ db, now }: Recording, { id: invitationId }: Invitation): Promise<boolean> {
+  return db.write(async () => {
+    await db.lock(`posts to ${invitationId}`);
+    const at = now();
+    await db.query
+      .deleteFrom('quotePosts')
+      .where('invitationId', '=', invitationId)
+      .where('at', '<=', at - HOUR)
+      .execute();
+    const recent = await db.query
+      .selectFrom('quotePosts')
+      .select('id')
+      .where('invitationId', '=', invitationId)
+      .execute();
+    if (recent.length >= MOST_POSTS_AN_HOUR) return false;
+    await db.query.insertInto('quotePosts').values({ invitationId, id: newId(), at }).execute();
+    return true;
+  });
+}
