@@ -22,6 +22,7 @@ import { TabBar } from '@/components/navigation/TabBar';
 import { NotificationsScreen } from '@/components/notifications/NotificationsScreen';
 import { OfferComparisonScreen } from '@/components/offers/OfferComparison';
 import { OfferEditorScreen } from '@/components/offers/OfferEditor';
+import { OrderScreen } from '@/components/order/OrderScreen';
 import { CompanyScreen } from '@/components/profile/CompanyScreen';
 import { ProfileScreen } from '@/components/profile/ProfileScreen';
 import { SessionsScreen } from '@/components/profile/SessionsScreen';
@@ -93,6 +94,7 @@ export function Screens({ firstLink }: { firstLink: string | null }) {
           component={OfferComparisonScreen}
           options={{ title: t('comparison.title') }}
         />
+        <Stack.Screen name="Order" component={OrderScreen} options={{ title: t('order.title') }} />
         <Stack.Screen
           name="DeliveryEditor"
           component={DeliveryEditorScreen}

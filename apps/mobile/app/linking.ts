@@ -16,6 +16,7 @@ const config: LinkingOptions<StackRoutes>['config'] = {
     EditRequest: 'requests/:id/edit',
     OfferEditor: 'requests/:id/offer',
     OfferComparison: 'requests/:id/offers',
+    Order: 'requests/:id/order',
     DeliveryEditor: 'requests/:id/delivery',
     Finance: 'requests/:id/finance',
     EvaluationForm: 'requests/:id/evaluation',

@@ -20,6 +20,7 @@ export type StackRoutes = {
   EditRequest: { id: string };
   OfferEditor: { id: string; offer?: string };
   OfferComparison: { id: string; offer?: string };
+  Order: { id: string };
   DeliveryEditor: { id: string };
   Finance: { id: string; record?: 'invoice' | 'payment' };
   EvaluationForm: { id: string };

@@ -1,5 +1,6 @@
 import { Installation, Me } from '@countersign/core';
 import { t } from 'i18next';
+import { documents } from '@/device/documents';
 import { resetAddress } from '@/device/shell';
 import { signInBrowser } from '@/device/sign-in-browser';
 import { store } from '@/device/store';
@@ -31,6 +32,7 @@ export interface AccountState {
 async function wipe() {
   await Promise.all([wipeCaches(), clearAlerts()]);
   transfers.wipeDownloads();
+  documents.forget();
 }
 
 export const forgetOnDevice = () => Promise.all([tokenVault.save(null), store.removeItem(USER_KEY), wipe()]);

@@ -1,12 +1,12 @@
-import { ApiError, whileProgressing } from '@countersign/client';
+import { ApiError, whileProgressing, type Api, type Endpoint } from '@countersign/client';
 import { FileItem } from '@countersign/core';
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { t } from 'i18next';
-import type { Transfers } from './types';
+import type { NamedFile, Transfers } from './types';
 
 const downloads = () => new Directory(Paths.cache, 'downloads');
-const nameOnDisk = ({ name }: FileItem) => name.replace(/[\\/:*?"<>|%#[\]{}^`]/g, '_').slice(-80);
+const nameOnDisk = ({ name }: NamedFile) => name.replace(/[\\/:*?"<>|%#[\]{}^`]/g, '_').slice(-80);
 
 export function sizeOf(uri: string): Promise<number> {
   return Promise.resolve(new File(uri).size);
@@ -17,6 +17,26 @@ function parseReply(body: string): unknown {
     return JSON.parse(body);
   } catch {
     throw ApiError.unreachable();
+  }
+}
+
+function placeFor(file: NamedFile, folderName: string): File {
+  const folder = new Directory(downloads(), folderName);
+  folder.create({ idempotent: true, intermediates: true });
+  return new File(folder, nameOnDisk(file));
+}
+
+async function fetchInto(copy: File, api: Api, { url, headers }: Endpoint): Promise<string> {
+  try {
+    await whileProgressing({}, ({ signal, onProgress }) =>
+      File.downloadFileAsync(url, copy, { headers, signal, idempotent: true, onProgress: () => onProgress(0) }),
+    );
+    return copy.uri;
+  } catch (failure) {
+    if (failure instanceof ApiError) throw failure;
+    // The system does not pass the reply on, so an ordinary call finds out whether the session or the server is gone.
+    await api.me();
+    throw new Error(t('files.downloadFailed'), { cause: failure });
   }
 }
 
@@ -45,30 +65,13 @@ export const transfers: Transfers = {
   },
 
   async download(api, file) {
-    const folder = new Directory(downloads(), file.id);
-    const copy = new File(folder, nameOnDisk(file));
+    const copy = placeFor(file, file.id);
     // Android leaves part of a file behind when a download breaks off.
     if (copy.exists && copy.size === file.sizeBytes) return copy.uri;
-
-    folder.create({ idempotent: true, intermediates: true });
-    const { url, headers } = api.files.downloadEndpoint(file.id);
-    try {
-      await whileProgressing({}, ({ signal, onProgress }) =>
-        File.downloadFileAsync(url, copy, {
-          headers,
-          signal,
-          idempotent: true,
-          onProgress: ({ bytesWritten }) => onProgress(bytesWritten / file.sizeBytes),
-        }),
-      );
-      return copy.uri;
-    } catch (failure) {
-      if (failure instanceof ApiError) throw failure;
-      // The system does not pass the reply on, so an ordinary call finds out whether the session or the server is gone.
-      await api.me();
-      throw new Error(t('files.downloadFailed'), { cause: failure });
-    }
+    return fetchInto(copy, api, api.files.downloadEndpoint(file.id));
   },
+
+  downloadFresh: (api, endpoint, file) => fetchInto(placeFor(file, 'fresh'), api, endpoint),
 
   async save(uri, file) {
     // The picker rejects when it is closed.

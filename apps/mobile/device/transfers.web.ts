@@ -1,9 +1,8 @@
-import { ApiError, whileProgressing, type Endpoint, type UploadOptions } from '@countersign/client';
-import type { FileItem } from '@countersign/core';
+import { ApiError, whileProgressing, type Endpoint } from '@countersign/client';
 import { t } from 'i18next';
-import type { Transfers } from './types';
+import type { NamedFile, Transfers } from './types';
 
-/** The address of each downloaded file's copy in memory, by its id. */
+/** The address of each downloaded file's copy in memory, by where it came from. */
 const downloads = new Map<string, string>();
 
 async function contentOf(uri: string): Promise<Blob> {
@@ -15,26 +14,27 @@ export async function sizeOf(uri: string): Promise<number> {
   return (await contentOf(uri)).size;
 }
 
-async function fetchContent(
-  { url, headers }: Endpoint,
-  file: FileItem,
-  { signal, onProgress }: Required<UploadOptions>,
-) {
-  const lost = () => Promise.reject(ApiError.unreachable());
-  const reply = await fetch(url, { headers, signal, cache: 'no-store' }).catch(lost);
-  if (!reply.ok) throw ApiError.fromReply(await reply.json().catch(lost));
+function fetchContent({ url, headers }: Endpoint, { mimeType }: NamedFile): Promise<Blob> {
+  return whileProgressing({}, async ({ signal, onProgress }) => {
+    const lost = () => Promise.reject(ApiError.unreachable());
+    const reply = await fetch(url, { headers, signal, cache: 'no-store' }).catch(lost);
+    if (!reply.ok) throw ApiError.fromReply(await reply.json().catch(lost));
 
-  let received = 0;
-  const counter = new TransformStream<Uint8Array, Uint8Array>({
-    transform(chunk, stream) {
-      received += chunk.length;
-      onProgress(received / file.sizeBytes);
-      stream.enqueue(chunk);
-    },
+    const pulse = new TransformStream<Uint8Array, Uint8Array>({
+      transform(chunk, stream) {
+        onProgress(0);
+        stream.enqueue(chunk);
+      },
+    });
+    return new Response(reply.body?.pipeThrough(pulse), { headers: { 'content-type': mimeType } }).blob().catch(lost);
   });
-  return new Response(reply.body?.pipeThrough(counter), { headers: { 'content-type': file.mimeType } })
-    .blob()
-    .catch(lost);
+}
+
+function keep(key: string, content: Blob): string {
+  const [earlier, uri] = [downloads.get(key), URL.createObjectURL(content)];
+  if (earlier) URL.revokeObjectURL(earlier);
+  downloads.set(key, uri);
+  return uri;
 }
 
 export const transfers: Transfers = {
@@ -48,12 +48,10 @@ export const transfers: Transfers = {
 
   async download(api, file) {
     const endpoint = api.files.downloadEndpoint(file.id);
-    const uri =
-      downloads.get(file.id) ??
-      URL.createObjectURL(await whileProgressing({}, (options) => fetchContent(endpoint, file, options)));
-    downloads.set(file.id, uri);
-    return uri;
+    return downloads.get(endpoint.url) ?? keep(endpoint.url, await fetchContent(endpoint, file));
   },
+
+  downloadFresh: async (_api, endpoint, file) => keep(endpoint.url, await fetchContent(endpoint, file)),
 
   save(uri, { name }) {
     Object.assign(document.createElement('a'), { href: uri, download: name }).click();

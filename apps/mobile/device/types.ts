@@ -1,4 +1,4 @@
-import type { Api, SignInAttempt, UploadOptions } from '@countersign/client';
+import type { Api, Endpoint, SignInAttempt, UploadOptions } from '@countersign/client';
 import type { Day, FileItem } from '@countersign/core';
 import type { ReactNode } from 'react';
 
@@ -61,15 +61,27 @@ export interface DraftFiles {
   drop: (file: LocalFile) => Promise<void>;
 }
 
+export type NamedFile = Pick<FileItem, 'name' | 'mimeType'>;
+
 export interface Transfers {
   upload: (api: Api, file: LocalFile, requestId: string | undefined, options: UploadOptions) => Promise<FileItem>;
   /** Gives the address of a temporary copy. */
   download: (api: Api, file: FileItem) => Promise<string>;
+  /** The same for what the server makes anew each time, so that no earlier copy is used. */
+  downloadFresh: (api: Api, endpoint: Endpoint, file: NamedFile) => Promise<string>;
   /** Puts that copy among the person's own files. False when they change their mind. */
-  save: (uri: string, file: FileItem) => Promise<boolean>;
+  save: (uri: string, file: NamedFile) => Promise<boolean>;
   /** Opens the system's sheet, which also shows what the app cannot. */
-  share?: (uri: string, file: FileItem) => Promise<void>;
+  share?: (uri: string, file: NamedFile) => Promise<void>;
   wipeDownloads: () => void;
+}
+
+/** What this device can do with a downloaded PDF. Closing the system's window is no failure. */
+export interface Documents {
+  print?: (uri: string) => Promise<void>;
+  share?: Transfers['share'];
+  /** Lets go of whatever is still held for printing. */
+  forget: () => void;
 }
 
 export interface DateInputProps {

@@ -4,10 +4,11 @@ import { account } from './en/account';
 import { approving } from './en/approving';
 import { common } from './en/common';
 import { files } from './en/files';
+import { ordering } from './en/ordering';
 import { purchasing } from './en/purchasing';
 import { requests } from './en/requests';
 
-const en = { translation: { ...common, ...account, ...requests, ...approving, ...purchasing, ...files } };
+const en = { translation: { ...common, ...account, ...requests, ...approving, ...ordering, ...purchasing, ...files } };
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -2,8 +2,8 @@ import { DAY } from '@countersign/core';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient, useMutation, useQueryClient, type InfiniteData } from '@tanstack/react-query';
 import type { PersistedClient, PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
-import Constants from 'expo-constants';
 import { store } from '@/device/store';
+import { describeShapes } from './shapes';
 
 const PREFIX = 'cache/';
 const MOST_QUERIES_KEPT = 200;
@@ -76,7 +76,7 @@ export function openCache(userId: string): Pick<PersistQueryClientProviderProps,
     persistOptions: {
       persister: { ...persister, persistClient },
       maxAge: 30 * DAY,
-      buster: Constants.expoConfig?.version,
+      buster: describeShapes(),
       dehydrateOptions: { shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && !meta?.passing },
     },
   };

@@ -1,10 +1,10 @@
-import { ApiError, type UploadOptions } from '@countersign/client';
+import { ApiError, type Endpoint, type UploadOptions } from '@countersign/client';
 import type { FileItem } from '@countersign/core';
 import { keepPreviousData, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useApi, useServices } from '@/context/services';
 import { transfers } from '@/device/transfers';
-import type { LocalFile } from '@/device/types';
+import type { LocalFile, NamedFile } from '@/device/types';
 import { hasStatus } from './failures';
 import { pagedQuery } from './paging';
 import { requestKeys } from './requests';
@@ -46,6 +46,8 @@ export function useFileCalls() {
     },
 
     download: (file: FileItem) => transfers.download(api, file).catch(report),
+
+    downloadFresh: (endpoint: Endpoint, file: NamedFile) => transfers.downloadFresh(api, endpoint, file).catch(report),
 
     remove: async (file: FileItem) => {
       await api.files.remove(file.id).catch((failure: unknown) => {

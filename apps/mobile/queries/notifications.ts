@@ -1,10 +1,11 @@
-import type { Notification } from '@countersign/core';
-import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
+import type { MailChoice, Notification } from '@countersign/core';
+import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '@/context/services';
 import { HOME_KEY } from './home';
 import { pagedQuery } from './paging';
 
 export const NOTIFICATIONS_KEY = ['notifications'];
+const MAIL_CHOICE_KEY = ['mail-choice'];
 
 export function useNotifications() {
   return useInfiniteQuery(pagedQuery(NOTIFICATIONS_KEY, useApi().notifications.list, {}));
@@ -20,4 +21,18 @@ export function useMarkRead() {
     onSuccess: () =>
       Promise.all([NOTIFICATIONS_KEY, HOME_KEY].map((queryKey) => queryClient.invalidateQueries({ queryKey }))),
   });
+}
+
+export function useMailChoice() {
+  return useQuery({ queryKey: MAIL_CHOICE_KEY, queryFn: useApi().notifications.mailChoice });
+}
+
+export function useChooseMail() {
+  const { notifications } = useApi();
+  const queryClient = useQueryClient();
+  return async (choice: MailChoice) => {
+    const saved = await notifications.chooseMail(choice);
+    await queryClient.cancelQueries({ queryKey: MAIL_CHOICE_KEY });
+    queryClient.setQueryData(MAIL_CHOICE_KEY, saved);
+  };
 }

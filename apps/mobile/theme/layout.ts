@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 import { useTheme } from '@/context/theme';
 
 export function useLayout() {
-  const { width, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const { textSize } = useTheme();
   const largeText = textSize === 'large' || fontScale > 1.2;
   return {
@@ -12,5 +12,7 @@ export function useLayout() {
     roomy: width >= 640,
     /** What would stand side by side goes one above the other. */
     stacked: width < (largeText ? 640 : 350),
+    /** Too low for more than a line or two to stay pinned. */
+    low: height < 600,
   };
 }

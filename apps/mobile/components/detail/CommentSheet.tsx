@@ -1,4 +1,5 @@
 import { CommentInput, type RequestDetail, type Verdict } from '@countersign/core';
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCheckedForm, useSubmission } from '@/components/form/checked-form';
@@ -12,7 +13,7 @@ import type { SheetProps } from '@/components/ui/Sheet';
 import { Note } from '@/components/ui/Text';
 import { useRequestWrite, type RequestWrite } from '@/queries/requests';
 
-interface CommentSheetProps extends Pick<SheetProps, 'title' | 'text' | 'mark' | 'onClose'> {
+interface CommentSheetProps extends Pick<SheetProps, 'title' | 'text' | 'mark' | 'children' | 'onClose'> {
   request: RequestDetail;
   /** What is being decided on. */
   summary: { title: string; note: string; value?: string };
@@ -21,20 +22,39 @@ interface CommentSheetProps extends Pick<SheetProps, 'title' | 'text' | 'mark' |
   placeholder?: string;
   write: RequestWrite<CommentInput>;
   submit: Pick<SubmitControlProps, 'label' | 'look' | 'permit'>;
+  onSaved?: (request: RequestDetail) => void;
 }
 
 /** Confirms an action whose only input is a comment. */
-export function CommentSheet({ request, summary, check, placeholder, write, submit, ...sheet }: CommentSheetProps) {
+export function CommentSheet({
+  request,
+  summary,
+  check,
+  placeholder,
+  write,
+  submit,
+  onSaved,
+  children,
+  ...sheet
+}: CommentSheetProps) {
   const { t } = useTranslation();
   const send = useRequestWrite(request, write);
   const form = useCheckedForm({ start: { comment: '' }, schema: CommentInput, check });
-  const submission = useSubmission(form, (input) => send(input).then(sheet.onClose));
+  const submission = useSubmission(form, async (input) => {
+    const saved = await send(input);
+    onSaved?.(saved);
+    sheet.onClose();
+  });
+  // A warning may link to another request. What was typed is still here on the way back.
+  if (!useIsFocused()) return null;
+
   const requirement = check?.({});
   return (
     <FormSheet {...sheet} edited={form.formState.isDirty} submit={{ ...submit, submission }}>
       <Panel>
         <Row {...summary} />
       </Panel>
+      {children}
       <TextField
         form={form}
         name="comment"
@@ -42,10 +62,17 @@ export function CommentSheet({ request, summary, check, placeholder, write, subm
         label={requirement ? t('decision.commentRequired') : t('decision.commentOptional')}
         placeholder={placeholder}
       />
-      <View className="flex-row items-center gap-2 px-1">
-        <Icon name="lock-outline" size={16} colour="muted" />
-        <Note className="flex-1">{t('decision.permanent')}</Note>
-      </View>
+      <PermanenceNote />
     </FormSheet>
+  );
+}
+
+export function PermanenceNote() {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-2 px-1">
+      <Icon name="lock-outline" size={16} colour="muted" />
+      <Note className="flex-1">{t('decision.permanent')}</Note>
+    </View>
   );
 }

@@ -10,13 +10,17 @@ import type { Tone } from '@countersign/design';
 import { t } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { showConverted } from '@/components/offers/offer-words';
+import { showActing } from '@/components/profile/person-words';
 import { chosenOffer } from '@/components/requests/facts';
 import { permitFor } from '@/components/requests/permits';
+import { Banner } from '@/components/ui/Banner';
+import { useToast } from '@/components/ui/Toast';
 import { useUser } from '@/context/account';
 import { dotted, firstName, showAmount } from '@/i18n/format';
 import type { RequestWrite } from '@/queries/requests';
 import { ACTION_ICONS } from './action-looks';
 import { CommentSheet } from './CommentSheet';
+import { WarningList } from './Warnings';
 
 interface Decision {
   tone: Tone;
@@ -51,6 +55,23 @@ const DECISIONS: Record<DecisionName, Decision> = {
   },
 };
 
+/** The first of two signatures approves nothing yet, and must not sound as if it did. */
+function wordsFor(decision: DecisionName, { requester, total, signatures }: RequestDetail) {
+  const approved = showAmount(total);
+  const effect = t(`decision.effect.${decision}`, { name: requester.name, approved });
+  const usual = { title: t(`decision.question.${decision}`), text: effect, label: t(`action.${decision}`) };
+  if (!signatures || (decision !== 'final_approve' && decision !== 'accept_overrun')) return usual;
+
+  const [first] = signatures.signed;
+  if (first)
+    return { ...usual, text: t('signatures.secondEffect', { name: showActing(first.name, first.onBehalfOf), effect }) };
+  return {
+    title: t('signatures.firstQuestion'),
+    text: t(`signatures.firstEffect.${decision}`, { approved }),
+    label: t('signatures.sign'),
+  };
+}
+
 interface DecisionSheetProps {
   request: RequestDetail;
   decision: DecisionName;
@@ -59,7 +80,10 @@ interface DecisionSheetProps {
 
 export function DecisionSheet({ request, decision, onClose }: DecisionSheetProps) {
   const { t } = useTranslation();
-  const { currency } = useUser().company;
+  const toast = useToast();
+  const { name, company } = useUser();
+  const { label, ...words } = wordsFor(decision, request);
+  const permit = permitFor(request, decision);
   const { tone, ...rules } = DECISIONS[decision];
   const { finance, requester } = request;
   const offer = chosenOffer(request);
@@ -69,12 +93,11 @@ export function DecisionSheet({ request, decision, onClose }: DecisionSheetProps
     <CommentSheet
       {...rules}
       request={request}
-      title={t(`decision.question.${decision}`)}
-      text={t(`decision.effect.${decision}`, { name: requester.name, approved: showAmount(request.total) })}
+      {...words}
       mark={{ tone, icon: ACTION_ICONS[decision] }}
       summary={{
         title: request.title,
-        note: dotted(request.number, offer?.supplier.name, offer && !overrun && showConverted(offer, currency)),
+        note: dotted(request.number, offer?.supplier.name, offer && !overrun && showConverted(offer, company.currency)),
         value: showAmount(overrun ? overrun : request.total),
       }}
       placeholder={
@@ -82,12 +105,18 @@ export function DecisionSheet({ request, decision, onClose }: DecisionSheetProps
           ? t('decision.sayWhy', { name: firstName(requester.name) })
           : undefined
       }
-      submit={{
-        label: t(`action.${decision}`),
-        look: tone === 'red' ? 'destructive' : 'primary',
-        permit: permitFor(request, decision),
+      submit={{ label, look: tone === 'red' ? 'destructive' : 'primary', permit }}
+      onSaved={({ signatures }) => {
+        if (signatures?.signed.length) toast(t('signatures.firstGiven'));
       }}
       onClose={onClose}
-    />
+    >
+      {permit.onBehalfOf && (
+        <Banner tone="blue" icon="account-switch-outline">
+          {t('away.deciding', { name: showActing(name, permit.onBehalfOf) })}
+        </Banner>
+      )}
+      {decision !== 'cancel' && <WarningList request={request} />}
+    </CommentSheet>
   );
 }

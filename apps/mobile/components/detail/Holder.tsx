@@ -1,5 +1,6 @@
 import { STAGES, WORKING_STAGES, type RequestDetail } from '@countersign/core';
 import { useTranslation } from 'react-i18next';
+import { showActing } from '@/components/profile/person-words';
 import { permitFor } from '@/components/requests/permits';
 import { Avatar } from '@/components/ui/Avatar';
 import { Banner } from '@/components/ui/Banner';
@@ -13,15 +14,24 @@ import { dotted, showAmount, showDuration } from '@/i18n/format';
 export function useHolder({ waitingFor: { people, roles, since } }: RequestDetail) {
   const { t } = useTranslation();
   const user = useUser();
-  const [first] = people;
-  if (!since || !first) return undefined;
+  if (!since || people.length === 0) return undefined;
 
   const duration = showDuration(since);
-  if (people.some(({ id }) => id === user.id)) return { person: user.name, sentence: t('holder.you', { duration }) };
+  const me = people.find(({ id }) => id === user.id);
+  if (me) {
+    const absent = me.onBehalfOf?.name;
+    const sentence = absent ? t('holder.youAsDeputy', { absent, duration }) : t('holder.you', { duration });
+    return { person: user.name, sentence };
+  }
 
-  const person = people.length === 1 ? first.name : undefined;
-  const name = person ?? roles.map((role) => t(`holder.roles.${role}`)).join(t('holder.and'));
-  return { person, sentence: t('holder.other', { name, duration }) };
+  const [first, ...others] = people.filter(({ id }) => !people.some(({ onBehalfOf }) => onBehalfOf?.id === id));
+  if (first && others.length === 0) {
+    const name = showActing(first.name, first.onBehalfOf);
+    return { person: first.name, sentence: t(first.onBehalfOf ? 'holder.deputy' : 'holder.other', { name, duration }) };
+  }
+  const name = roles.map((role) => t(`holder.roles.${role}`)).join(t('holder.and'));
+  const deputies = people.filter(({ onBehalfOf }) => onBehalfOf).map((each) => showActing(each.name, each.onBehalfOf));
+  return { sentence: t('holder.other', { name, duration }), deputies: deputies.join(', ') };
 }
 
 export function Holder({ request }: { request: RequestDetail }) {
@@ -38,10 +48,11 @@ export function Holder({ request }: { request: RequestDetail }) {
   if (!holder) return null;
 
   const step = STAGES.indexOf(request.stage) + 1;
-  const limit =
-    approvalLimit !== null &&
-    permitFor(request, 'final_approve').enabled &&
-    showAmount({ amount: approvalLimit, currency });
+  const signing = permitFor(request, 'final_approve');
+  // A deputy may be acting with a lent limit.
+  const limit = signing.onBehalfOf
+    ? t('holder.withinDeputyLimit')
+    : approvalLimit !== null && t('holder.withinLimit', { limit: showAmount({ amount: approvalLimit, currency }) });
   return (
     <Panel>
       <Row
@@ -56,7 +67,8 @@ export function Holder({ request }: { request: RequestDetail }) {
         title={holder.sentence}
         note={dotted(
           request.stage !== 'done' && t('holder.step', { step, steps: WORKING_STAGES.length }),
-          limit && t('holder.withinLimit', { limit }),
+          holder.deputies,
+          signing.enabled && limit,
           request.finance?.held && t('holder.held'),
         )}
       />

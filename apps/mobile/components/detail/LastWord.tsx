@@ -1,5 +1,6 @@
 import type { RequestDetail } from '@countersign/core';
 import { useTranslation } from 'react-i18next';
+import { showActing } from '@/components/profile/person-words';
 import { Banner } from '@/components/ui/Banner';
 import { STATUS_MARKS } from '@/theme/marks';
 
@@ -17,7 +18,10 @@ export function LastWord({ request: { status, timeline } }: { request: RequestDe
   const entry = timeline.findLast((candidate) => candidate.kind === kind);
   return (
     entry && (
-      <Banner {...MARKS[kind]} lead={t(`detail.lastWord.${kind}`, { name: entry.actor.name })}>
+      <Banner
+        {...MARKS[kind]}
+        lead={t(`detail.lastWord.${kind}`, { name: showActing(entry.actor.name, entry.onBehalfOf) })}
+      >
         {entry.comment}
       </Banner>
     )

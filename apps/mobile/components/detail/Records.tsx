@@ -25,11 +25,12 @@ const LINES_SHOWN_UNASKED = 10;
 /** The request's parts, each in a fold. The one that the present stage is about starts open. */
 export function Records({ request }: { request: RequestDetail }) {
   const { t } = useTranslation();
-  const { stage, lines, offers, finance, evaluation, files, currency } = request;
+  const { stage, lines, offers, quotes, finance, evaluation, files, currency } = request;
   const supplier = chosenOffer(request)?.supplier.name;
   const lastDelivery = notVoided(request.deliveries).at(-1);
   const notStarted = t('detail.notStarted');
   const undecided = stage === 'request' || stage === 'pre_approval';
+  const sourcing = stage === 'offer' && offers.length + quotes.invitations.length + quotes.actions.length > 0;
   const hasAlternative =
     stage === 'final_approval' && offers.some((offer) => isOpenOffer(offer) || offer.actions.length > 0);
 
@@ -55,7 +56,7 @@ export function Records({ request }: { request: RequestDetail }) {
             ? dotted(String(offers.length), supplier && t('detail.supplierSelected', { supplier }))
             : t('detail.none')
         }
-        openAtFirst={(stage === 'offer' && offers.length > 0) || hasAlternative}
+        openAtFirst={sourcing || hasAlternative}
       >
         <Offers request={request} />
       </Fold>

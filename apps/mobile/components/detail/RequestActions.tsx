@@ -1,21 +1,19 @@
-import type { RequestAction, RequestDetail } from '@countersign/core';
+import type { RequestDetail } from '@countersign/core';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from '@/components/ui/Button';
-import { Menu, MenuItem } from '@/components/ui/Menu';
 import { ActionBar } from '@/components/ui/Screen';
-import { Sheet } from '@/components/ui/Sheet';
 import { Note } from '@/components/ui/Text';
 import { useOnline } from '@/context/online';
-import { useRefresh } from '@/queries/cache';
-import { ACTION_ICONS, actionLabel, offeredActions } from './action-looks';
+import { ACTION_ICONS, actionLabel, offeredActions, type Step } from './action-looks';
 
 interface ActionsProps {
   request: RequestDetail;
-  onStart: (action: RequestAction) => void;
+  only?: Step[];
+  onStart: (step: Step) => void;
 }
 
 /** The bar of this person's actions. The main one is the first that can move the request on. */
-export function RequestActions({ request, only, onStart }: ActionsProps & { only?: RequestAction[] }) {
+export function RequestActions({ request, only, onStart }: ActionsProps) {
   const { t } = useTranslation();
   const online = useOnline();
   const actions = offeredActions(request, only);
@@ -44,39 +42,5 @@ export function RequestActions({ request, only, onStart }: ActionsProps & { only
         <Button {...button(main)} icon={ACTION_ICONS[main.name]} />
       </ButtonRow>
     </ActionBar>
-  );
-}
-
-export function RequestMenu({ request, onStart, onClose }: ActionsProps & { onClose: () => void }) {
-  const { t } = useTranslation();
-  const online = useOnline();
-  const { refresh } = useRefresh();
-  const inBar = offeredActions(request);
-  return (
-    <Sheet title={request.number} text={request.title} onClose={onClose}>
-      <Menu>
-        <MenuItem
-          icon="refresh"
-          label={t('common.refresh')}
-          onPress={() => {
-            refresh();
-            onClose();
-          }}
-        />
-        {request.actions
-          .filter((action) => !inBar.includes(action))
-          .map(({ name, enabled, reason }) => (
-            <MenuItem
-              key={name}
-              icon={ACTION_ICONS[name]}
-              label={actionLabel(name, request)}
-              note={reason}
-              danger={name === 'cancel'}
-              disabled={!enabled || !online}
-              onPress={() => onStart(name)}
-            />
-          ))}
-      </Menu>
-    </Sheet>
   );
 }

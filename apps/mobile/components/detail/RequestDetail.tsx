@@ -1,9 +1,12 @@
-import { isStopped, type RequestAction, type RequestDetail } from '@countersign/core';
+import { isStopped, type RequestDetail } from '@countersign/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAppNavigation, type ScreenProps } from '@/app/routes';
+import { BudgetEffect } from '@/components/budget/BudgetEffect';
+import { DocumentSheet } from '@/components/documents/DocumentSheet';
 import { showConverted } from '@/components/offers/offer-words';
+import { OrderStatus } from '@/components/order/OrderStatus';
 import { chosenOffer, estimateOf } from '@/components/requests/facts';
 import { RequestScreen } from '@/components/requests/RequestScreen';
 import { RequestDetailSkeleton } from '@/components/Skeleton/Skeletons';
@@ -17,21 +20,26 @@ import { Body } from '@/components/ui/Screen';
 import { Heading, MainAmount, Note, Text } from '@/components/ui/Text';
 import { useUser } from '@/context/account';
 import { dotted, showAmount, showDay } from '@/i18n/format';
+import type { DocumentKind } from '@/queries/documents';
 import { useLayout } from '@/theme/layout';
+import type { Step } from './action-looks';
 import { DecisionSheet, type DecisionName } from './DecisionSheet';
 import { Holder } from './Holder';
 import { LastWord } from './LastWord';
 import { Records } from './Records';
-import { RequestActions, RequestMenu } from './RequestActions';
+import { RequestActions } from './RequestActions';
+import { RequestMenu } from './RequestMenu';
+import { Signatures } from './Signatures';
 import { Timeline } from './Timeline';
+import { WarningChips } from './Warnings';
 
 export function RequestDetailScreen({ route, navigation }: ScreenProps<'RequestDetail'>) {
   const { t } = useTranslation();
   const { id } = route.params;
-  const [sheet, setSheet] = useState<'menu' | DecisionName>();
+  const [sheet, setSheet] = useState<'menu' | DocumentKind | DecisionName>();
   const close = () => setSheet(undefined);
 
-  function start(action: RequestAction) {
+  function start(action: Step | DocumentKind) {
     close();
     switch (action) {
       case 'edit':
@@ -40,6 +48,8 @@ export function RequestDetailScreen({ route, navigation }: ScreenProps<'RequestD
         return navigation.navigate('OfferEditor', { id });
       case 'select_offer':
         return navigation.navigate('OfferComparison', { id });
+      case 'place_order':
+        return navigation.navigate('Order', { id });
       case 'record_delivery':
         return navigation.navigate('DeliveryEditor', { id });
       case 'record_invoice':
@@ -51,6 +61,13 @@ export function RequestDetailScreen({ route, navigation }: ScreenProps<'RequestD
       default:
         return setSheet(action);
     }
+  }
+
+  function openSheet(request: RequestDetail) {
+    if (sheet === 'menu') return <RequestMenu request={request} onStart={start} onClose={close} />;
+    if (sheet === 'order' || sheet === 'dossier')
+      return <DocumentSheet request={request} kind={sheet} onClose={close} />;
+    return sheet && <DecisionSheet request={request} decision={sheet} onClose={close} />;
   }
 
   return (
@@ -67,6 +84,10 @@ export function RequestDetailScreen({ route, navigation }: ScreenProps<'RequestD
             <Overview request={request} />
             <LastWord request={request} />
             <Holder request={request} />
+            <WarningChips request={request} />
+            <Signatures request={request} />
+            {request.order && <OrderStatus linked request={request} order={request.order} />}
+            <BudgetEffect request={request} />
             <SelectedOffer request={request} />
             <Timeline request={request} />
             <Gradually>
@@ -74,11 +95,7 @@ export function RequestDetailScreen({ route, navigation }: ScreenProps<'RequestD
             </Gradually>
           </Body>
           <RequestActions request={request} onStart={start} />
-          {sheet === 'menu' ? (
-            <RequestMenu request={request} onStart={start} onClose={close} />
-          ) : (
-            sheet && <DecisionSheet request={request} decision={sheet} onClose={close} />
-          )}
+          {openSheet(request)}
         </>
       )}
     </RequestScreen>

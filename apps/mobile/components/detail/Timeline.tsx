@@ -1,4 +1,5 @@
 import {
+  addDays,
   DECISION_OUTCOMES,
   isStopped,
   STAGES,
@@ -10,20 +11,26 @@ import {
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { showActing } from '@/components/profile/person-words';
 import { LinkButton } from '@/components/ui/Button';
 import { Gradually } from '@/components/ui/Gradually';
 import { Icon, MarkIcon } from '@/components/ui/Icon';
 import { Spread } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Note, Text } from '@/components/ui/Text';
+import { useToday } from '@/context/account';
 import { dotted, showAmount, showMoment, showShortDay, toTyped } from '@/i18n/format';
 import type { Mark } from '@/theme/marks';
+import { AddComment } from './AddComment';
 import { useHolder } from './Holder';
 
-const SETBACKS: Partial<Record<TimelineKind, Mark>> = {
+/** Any other entry is a step forward, and gets a tick. */
+const MARKS: Partial<Record<TimelineKind, Mark>> = {
   rejected: { icon: 'close', tone: 'red' },
   returned: { icon: 'undo-variant', tone: 'amber' },
   cancelled: { icon: 'cancel', tone: 'grey' },
+  invitation_revoked: { icon: 'cancel', tone: 'grey' },
+  quote_declined: { icon: 'close', tone: 'grey' },
   offer_declined: { icon: 'close', tone: 'grey' },
   delivery_voided: { icon: 'cancel', tone: 'grey' },
   invoice_voided: { icon: 'cancel', tone: 'grey' },
@@ -32,8 +39,11 @@ const SETBACKS: Partial<Record<TimelineKind, Mark>> = {
   file_deleted: { icon: 'trash-can-outline', tone: 'grey' },
 };
 
-/** Past this many entries, the timeline starts with those that ended a stage, and the latest. */
+/** Past this many entries, the timeline starts with those that ended a stage, recent comments and the latest. */
 const SHORT_TIMELINE = 12;
+
+/** A comment is recent for this long, and for as long as the request stays in its stage. */
+const RECENT_DAYS = 14;
 
 /** As many as a phone shows before it is scrolled. */
 const STOPS_IN_SIGHT = 6;
@@ -43,26 +53,35 @@ export function Timeline({ request }: { request: RequestDetail }) {
   const holder = useHolder(request);
   const [whole, setWhole] = useState(false);
   const { timeline } = request;
+  const recentFrom = addDays(useToday(), -RECENT_DAYS);
+  const steps = timeline.filter(({ kind }) => kind !== 'commented');
+  const milestones = steps.filter(
+    ({ kind, stage }, index) => kind in DECISION_OUTCOMES || stage !== steps[index + 1]?.stage,
+  );
+  const isRecent = ({ at, stage }: TimelineEntry) => at >= recentFrom || stage === request.stage;
   const entries =
     whole || timeline.length <= SHORT_TIMELINE
       ? timeline
-      : timeline.filter(({ kind, stage }, index) => kind in DECISION_OUTCOMES || stage !== timeline[index + 1]?.stage);
+      : timeline.filter((entry) => (entry.kind === 'commented' ? isRecent(entry) : milestones.includes(entry)));
   const [now, ...later] = isStopped(request) ? [] : WORKING_STAGES.slice(STAGES.indexOf(request.stage));
 
   return (
-    <Section
-      title={t('timeline.title')}
-      aside={
-        entries.length < timeline.length && (
-          <LinkButton label={t('timeline.showAll', { count: timeline.length })} onPress={() => setWhole(true)} />
-        )
-      }
-    >
+    <Section title={t('timeline.title')} aside={<AddComment request={request} />}>
+      {entries.length < timeline.length && (
+        <View className="-my-2 items-start px-1">
+          <LinkButton
+            icon="unfold-more-horizontal"
+            label={t('timeline.showAll', { count: timeline.length })}
+            onPress={() => setWhole(true)}
+          />
+        </View>
+      )}
       <View role="list" aria-label={t('timeline.title')}>
         <Gradually atOnce={STOPS_IN_SIGHT}>
-          {entries.map((entry, index) => (
-            <Happened key={index} entry={entry} last={!now && index === entries.length - 1} />
-          ))}
+          {entries.map((entry, index) => {
+            const Entry = entry.kind === 'commented' ? Remark : Happened;
+            return <Entry key={index} entry={entry} last={!now && index === entries.length - 1} />;
+          })}
           {now && (
             <Stop dot={<Dot outer="bg-soft" inner="bg-ink" />} rail={later.length > 0 && 'bg-line'}>
               <Spread>
@@ -89,15 +108,39 @@ export function Timeline({ request }: { request: RequestDetail }) {
   );
 }
 
-function Happened({ entry, last }: { entry: TimelineEntry; last: boolean }) {
+interface EntryProps {
+  entry: TimelineEntry;
+  last: boolean;
+}
+
+function Remark({ entry: { actor, at, comment }, last }: EntryProps) {
   const { t } = useTranslation();
-  const { kind, actor, at, comment, subject, amount, average, sharedInvoice, validUntil, files = [] } = entry;
-  const mark = SETBACKS[kind];
+  return (
+    <Stop dot={<MarkIcon icon="comment-text-outline" tone="ink" size={24} />} rail={!last && 'bg-end'}>
+      <Spread>
+        <Text strong>{t('remark.by', { name: actor.name })}</Text>
+        <Note variant="caption">{showMoment(at)}</Note>
+      </Spread>
+      <View className="mt-1 max-w-full self-start rounded-banner rounded-tl-sm bg-field px-3 py-2">
+        <Text selectable variant="small">
+          {comment}
+        </Text>
+      </View>
+    </Stop>
+  );
+}
+
+function Happened({ entry, last }: EntryProps) {
+  const { t } = useTranslation();
+  const { kind, actor, at, comment, subject, amount, average, sharedInvoice, validUntil, dueOn, files = [] } = entry;
+  const name = showActing(actor.name, entry.onBehalfOf);
+  const mark = MARKS[kind];
   const particulars = dotted(
     subject,
     amount && (subject !== undefined || entry.stage !== 'pre_approval') && showAmount(amount),
     average && t('evaluation.outOfFive', { score: toTyped(average) }),
     kind === 'offer_extended' && validUntil && t('offer.validUntilDay', { day: showShortDay(validUntil) }),
+    dueOn && t(entry.stage === 'delivery' ? 'timeline.dueOn' : 'timeline.replyBy', { day: showShortDay(dueOn) }),
     sharedInvoice && t('invoice.shared'),
     ...files.map(({ name }) => name),
   );
@@ -112,7 +155,7 @@ function Happened({ entry, last }: { entry: TimelineEntry; last: boolean }) {
         <Text strong>{t(`timeline.kinds.${kind}`)}</Text>
         <Note variant="caption">{showMoment(at)}</Note>
       </Spread>
-      <Note selectable>{comment ? t('timeline.said', { name: actor.name, comment }) : actor.name}</Note>
+      <Note selectable>{comment ? t('timeline.said', { name, comment }) : name}</Note>
       {particulars !== '' && <Note>{particulars}</Note>}
     </Stop>
   );

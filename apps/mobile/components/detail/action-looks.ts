@@ -1,8 +1,18 @@
-import { isRefundDue, type ActionName, type RequestAction, type RequestDetail, type Stage } from '@countersign/core';
+import {
+  isRefundDue,
+  type ActionName,
+  type Button,
+  type RequestAction,
+  type RequestDetail,
+  type Stage,
+} from '@countersign/core';
 import { t } from 'i18next';
 import type { IconName } from '@/components/ui/Icon';
 
-export const ACTION_ICONS: Record<ActionName, IconName> = {
+/** What the bar and the menu can start. `place_order` opens the form on which an order is mailed or marked. */
+export type Step = RequestAction | 'place_order';
+
+export const ACTION_ICONS: Record<ActionName | Step, IconName> = {
   edit: 'pencil-outline',
   cancel: 'cancel',
   pre_approve: 'check',
@@ -17,6 +27,13 @@ export const ACTION_ICONS: Record<ActionName, IconName> = {
   unshortlist_offer: 'flag-off-outline',
   decline_offer: 'close-circle-outline',
   reinstate_offer: 'restore',
+  invite_suppliers: 'email-plus-outline',
+  remind_supplier: 'bell-ring-outline',
+  revoke_invitation: 'cancel',
+  place_order: 'cart-outline',
+  send_order: 'send-outline',
+  mark_ordered: 'cart-check',
+  update_order: 'check',
   record_delivery: 'truck-outline',
   void_delivery: 'cancel',
   record_invoice: 'receipt-text-outline',
@@ -29,25 +46,27 @@ export const ACTION_ICONS: Record<ActionName, IconName> = {
 };
 
 /** While a refund is due, the only payment that can be recorded is that refund. */
-export function actionLabel(name: RequestAction, { finance }: RequestDetail): string {
+export function actionLabel(name: Step, { finance }: RequestDetail): string {
   return name === 'record_payment' && finance && isRefundDue(finance)
     ? t('payment.kinds.refund.title')
     : t(`action.${name}`);
 }
 
 /** Which actions deserve the bar at each stage, the most likely first. Any others go in the menu. */
-const BAR_ORDER: Record<Stage, RequestAction[]> = {
+const BAR_ORDER: Record<Stage, Step[]> = {
   request: ['edit'],
   pre_approval: ['pre_approve', 'return', 'reject'],
   offer: ['select_offer', 'add_offer', 'reject'],
   final_approval: ['final_approve', 'select_offer', 'add_offer', 'reject'],
-  delivery: ['accept_overrun', 'record_delivery', 'record_payment', 'record_invoice'],
+  delivery: ['accept_overrun', 'place_order', 'record_delivery', 'record_payment', 'record_invoice'],
   finance: ['accept_overrun', 'record_payment', 'record_invoice', 'close_finance'],
   evaluation: ['accept_overrun', 'evaluate', 'record_payment'],
   done: ['accept_overrun', 'record_payment'],
 };
 
 /** Those of `names` that the server offers this person, in that order. A payment waits out of sight for its invoice. */
-export function offeredActions({ actions, stage }: RequestDetail, names = BAR_ORDER[stage]) {
-  return names.flatMap((name) => actions.filter((action) => action.name === name && action.code !== 'no_invoice'));
+export function offeredActions({ actions, order, stage }: RequestDetail, names = BAR_ORDER[stage]) {
+  const mayOrder = order?.notOrderedYet && order.actions.length > 0;
+  const offered: Button<Step>[] = mayOrder ? [...actions, { name: 'place_order', enabled: true }] : actions;
+  return names.flatMap((name) => offered.filter((action) => action.name === name && action.code !== 'no_invoice'));
 }

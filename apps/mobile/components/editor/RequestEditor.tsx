@@ -1,7 +1,8 @@
-import { LineInput, type RequestDetail, type RequestInput } from '@countersign/core';
+import type { RequestDetail, RequestInput } from '@countersign/core';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/routes';
+import { draftValuesOf } from '@/components/requests/facts';
 import { RequestScreen } from '@/components/requests/RequestScreen';
 import { Screen } from '@/components/ui/Screen';
 import { useUser } from '@/context/account';
@@ -43,13 +44,11 @@ function ReturnedRequest({ request }: { request: RequestDetail }) {
   const send = useRequestWrite<RequestInput>(request, (requests, target, input) => requests.resubmit(target, input));
   if (draft.isPending) return null;
 
-  const { title, neededBy, costCentre, currency, justification } = request;
-  const lines = request.lines.map((line) => LineInput.parse(line));
   return (
     <RequestForm
       id={request.id}
       returned={request}
-      original={{ title, neededBy, costCentre, currency, justification, lines }}
+      original={draftValuesOf(request)}
       draft={draft.data?.basedOn === request.version ? draft.data : null}
       send={send}
     />

@@ -2,23 +2,19 @@ import { FILE_TYPES, type FileItem } from '@countersign/core';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, Modal, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConfirmSheet } from '@/components/form/FormSheet';
 import { permitFor } from '@/components/requests/permits';
 import { FailureBanner } from '@/components/ui/Banner';
-import { IconButton } from '@/components/ui/IconButton';
 import { Menu, MenuItem } from '@/components/ui/Menu';
 import { Sheet } from '@/components/ui/Sheet';
-import { Heading } from '@/components/ui/Text';
 import { useToast } from '@/components/ui/Toast';
 import { useOnline } from '@/context/online';
-import { ThemeScope } from '@/context/theme';
 import { PdfViewer } from '@/device/PdfViewer';
 import { transfers } from '@/device/transfers';
 import { dotted, showSize } from '@/i18n/format';
 import { useFileCalls } from '@/queries/files';
 import { fileMark, isPicture } from './file-kinds';
+import { FilePreview } from './FilePreview';
 
 type Use = 'preview' | 'download' | 'share';
 
@@ -84,33 +80,5 @@ export function FileMenu({ file, onClose }: { file: FileItem; onClose: () => voi
         )}
       </Menu>
     </Sheet>
-  );
-}
-
-function FilePreview({ file, uri, onClose }: { file: FileItem; uri: string; onClose: () => void }) {
-  const { t } = useTranslation();
-  const { top, bottom } = useSafeAreaInsets();
-  return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={file.name}
-      onRequestClose={onClose}
-      supportedOrientations={['portrait', 'landscape']}
-    >
-      <ThemeScope>
-        <View className="flex-1 bg-page" style={{ paddingTop: top, paddingBottom: bottom }}>
-          <View className="flex-row items-center gap-3 px-4 py-2.5">
-            <Heading className="flex-1">{file.name}</Heading>
-            <IconButton icon="close" look="grey" label={t('common.close')} onPress={onClose} />
-          </View>
-          {isPicture(file) ? (
-            <Image aria-label={file.name} source={{ uri }} resizeMode="contain" className="flex-1 bg-field" />
-          ) : (
-            PdfViewer && <PdfViewer uri={uri} name={file.name} />
-          )}
-        </View>
-      </ThemeScope>
-    </Modal>
   );
 }

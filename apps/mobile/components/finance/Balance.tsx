@@ -41,7 +41,7 @@ export function Balance({ finance }: { finance: FinanceView }) {
         </View>
         <MainAmount colour="white">{value}</MainAmount>
       </View>
-      <ProgressBar onAccent label={t('finance.paidSoFar')} share={sharePaid(finance)} />
+      <ProgressBar look="onAccent" label={t('finance.paidSoFar')} share={sharePaid(finance)} />
       <Spread>
         <Text variant="small" colour="white">
           {t('finance.paidOf', { paid: show(finance.paid), invoiced: show(finance.invoiceAmount) })}

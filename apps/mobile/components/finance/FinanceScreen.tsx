@@ -1,9 +1,10 @@
-import type { RequestAction } from '@countersign/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/routes';
+import type { Step } from '@/components/detail/action-looks';
 import { DecisionSheet, type DecisionName } from '@/components/detail/DecisionSheet';
 import { RequestActions } from '@/components/detail/RequestActions';
+import { Signatures } from '@/components/detail/Signatures';
 import { RequestScreen } from '@/components/requests/RequestScreen';
 import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -19,7 +20,7 @@ export function FinanceScreen({ route: { params }, navigation }: ScreenProps<'Fi
   const [decision, setDecision] = useState<DecisionName>();
   const closeEntry = () => navigation.replaceParams({ id: params.id });
 
-  function start(action: RequestAction) {
+  function start(action: Step) {
     if (action === 'accept_overrun' || action === 'close_finance') setDecision(action);
     else if (action === 'evaluate') navigation.replace('EvaluationForm', { id: params.id });
     else navigation.setParams({ record: action === 'record_invoice' ? 'invoice' : 'payment' });
@@ -41,6 +42,7 @@ export function FinanceScreen({ route: { params }, navigation }: ScreenProps<'Fi
                   {t('finance.heldText')}
                 </Banner>
               )}
+              <Signatures request={request} />
               <Match {...books} />
               <Invoices {...books} />
               <Payments {...books} />

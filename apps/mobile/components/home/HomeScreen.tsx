@@ -1,7 +1,9 @@
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation } from '@/app/routes';
+import { DepartmentBudget } from '@/components/budget/DepartmentBudget';
 import { Drafts } from '@/components/requests/Drafts';
 import { RequestCard } from '@/components/requests/RequestCard';
 import { HomeSkeleton } from '@/components/Skeleton/Skeletons';
@@ -25,13 +27,17 @@ export function HomeScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const home = useHome();
+  const { stacked, low } = useLayout();
+  const budget = home.data?.budget && <DepartmentBudget budget={home.data.budget} />;
+  const pinned = !stacked && !low;
   const open = (id: string) => navigation.navigate('RequestDetail', { id });
   const seeAll = () => navigation.navigate('Tabs', { screen: 'Requests', params: { mine: true } });
   return (
     <Screen>
-      <Greeting waiting={home.data?.waitingTotal} />
+      <Greeting waiting={home.data?.waitingTotal}>{pinned && budget}</Greeting>
       <StaleBanner query={home} />
       <Body>
+        {!pinned && budget}
         <Loaded query={home} skeleton={<HomeSkeleton />}>
           {(data) => (
             <>
@@ -64,7 +70,7 @@ function partOfDay() {
   return hour < 18 ? 'afternoon' : 'evening';
 }
 
-function Greeting({ waiting }: { waiting?: number }) {
+function Greeting({ waiting, children }: PropsWithChildren<{ waiting?: number }>) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { name, company } = useUser();
@@ -93,6 +99,7 @@ function Greeting({ waiting }: { waiting?: number }) {
         </View>
         {stacked ? <IconButton {...files} /> : <Button small {...files} />}
       </Column>
+      {children && <Column className="-mt-1 pb-4">{children}</Column>}
     </View>
   );
 }

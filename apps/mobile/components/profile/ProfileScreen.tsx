@@ -3,7 +3,6 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAppNavigation } from '@/app/routes';
 import { AlertsHint } from '@/components/notifications/AlertsHint';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge, Badges } from '@/components/ui/Badge';
@@ -11,24 +10,20 @@ import { StaleBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Backdrop } from '@/components/ui/Gradient';
 import { Icon } from '@/components/ui/Icon';
-import { Menu, MenuItem } from '@/components/ui/Menu';
-import { Chevron } from '@/components/ui/Row';
 import { Column, Screen, usePullToRefresh } from '@/components/ui/Screen';
 import { Heading, Note, Text } from '@/components/ui/Text';
 import { useAccount, useUser } from '@/context/account';
-import { usePreferences } from '@/context/theme';
-import { dotted } from '@/i18n/format';
 import { useHome } from '@/queries/home';
-import { useSessions } from '@/queries/sessions';
 import { useLayout } from '@/theme/layout';
+import { Deputies } from './Deputies';
 import { showLimit } from './person-words';
+import { ProfileLinks } from './ProfileLinks';
 
 export function ProfileScreen() {
   const { t } = useTranslation();
   const user = useUser();
   const { signOut } = useAccount();
   const { top } = useSafeAreaInsets();
-  const sessions = useSessions();
   return (
     <Screen onAccent>
       <View className="bg-start" style={{ height: top }} />
@@ -57,7 +52,8 @@ export function ProfileScreen() {
           <Column className="gap-3">
             <Standing user={user} />
             <AlertsHint />
-            <Links sessionCount={sessions.data?.length} />
+            <Deputies />
+            <ProfileLinks />
             <Button look="danger" icon="logout" label={t('profile.signOut')} onPress={signOut} />
           </Column>
         </View>
@@ -90,46 +86,5 @@ function Standing({ user }: { user: Me }) {
         </Fragment>
       ))}
     </View>
-  );
-}
-
-function Links({ sessionCount }: { sessionCount?: number }) {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const { stacked } = useLayout();
-  const { themeMode, accent } = usePreferences().preferences;
-  const links = [
-    { screen: 'Files', icon: 'folder-outline', label: t('files.title'), note: undefined },
-    {
-      screen: 'Sessions',
-      icon: 'devices',
-      label: t('sessions.title'),
-      note: sessionCount ? t('profile.activeSessions', { count: sessionCount }) : undefined,
-    },
-    {
-      screen: 'Theme',
-      icon: 'palette-outline',
-      label: t('theme.title'),
-      note: dotted(t(`theme.modes.${themeMode}`), t(`theme.accents.${accent}`)),
-    },
-    { screen: 'Company', icon: 'store-outline', label: t('company.title'), note: t('profile.viewOnly') },
-  ] as const;
-  return (
-    <Menu>
-      {links.map(({ screen, note, ...link }) => (
-        <MenuItem
-          key={screen}
-          {...link}
-          note={stacked ? note : undefined}
-          trailing={
-            <>
-              {!stacked && <Note>{note}</Note>}
-              <Chevron />
-            </>
-          }
-          onPress={() => navigation.navigate(screen)}
-        />
-      ))}
-    </Menu>
   );
 }

@@ -18,7 +18,7 @@ interface StepFormProps<Values extends FieldValues, Input> extends PropsWithChil
   submit: Omit<SubmitControlProps, 'submission'>;
 }
 
-/** A screen's form for one step of a request. Saving leads back to the request; leaving sooner asks first. */
+/** A screen's form for one step of a request. */
 export function StepForm<Values extends FieldValues, Input>({
   request,
   form,
@@ -27,7 +27,6 @@ export function StepForm<Values extends FieldValues, Input>({
   submit,
   children,
 }: StepFormProps<Values, Input>) {
-  const navigation = useAppNavigation();
   const send = useRequestWrite(request, write);
   const { isDirty } = useFormState({ control: form.control });
   const [saved, setSaved] = useState(false);
@@ -37,11 +36,6 @@ export function StepForm<Values extends FieldValues, Input>({
     setSaved(true);
   });
 
-  // Only once the guard has stood down.
-  useEffect(() => {
-    if (saved) navigation.popTo('RequestDetail', { id: request.id });
-  }, [saved, navigation, request.id]);
-
   return (
     <>
       <FormBody>{children}</FormBody>
@@ -49,7 +43,17 @@ export function StepForm<Values extends FieldValues, Input>({
         <FaultNotice form={form} />
         <SubmitControl icon="check" {...submit} submission={{ ...submission, busy: submission.busy || saved }} />
       </ActionBar>
-      <LeaveGuard unsaved={!saved && (isDirty || Boolean(uploads?.items.length))} />
+      <StepExit id={request.id} saved={saved} edited={isDirty || Boolean(uploads?.items.length)} />
     </>
   );
+}
+
+/** Saving leads back to the request; leaving sooner asks first. */
+export function StepExit({ id, saved, edited }: { id: string; saved: boolean; edited: boolean }) {
+  const navigation = useAppNavigation();
+  // Only once the guard has stood down.
+  useEffect(() => {
+    if (saved) navigation.popTo('RequestDetail', { id });
+  }, [saved, navigation, id]);
+  return <LeaveGuard unsaved={!saved && edited} />;
 }

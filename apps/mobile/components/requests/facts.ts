@@ -1,4 +1,5 @@
-import type { Amount, RequestDetail } from '@countersign/core';
+import { LineInput, type Amount, type RequestDetail } from '@countersign/core';
+import type { DraftValues } from '@/queries/drafts';
 
 export const chosenOffer = ({ offers, selectedOfferId }: RequestDetail) =>
   offers.find(({ id }) => id === selectedOfferId);
@@ -9,3 +10,14 @@ export const estimateOf = ({ estimatedTotal, currency }: RequestDetail): Amount 
 });
 
 export const notVoided = <Item extends { voided: boolean }>(entries: Item[]) => entries.filter(({ voided }) => !voided);
+
+export function draftValuesOf({
+  title,
+  neededBy,
+  costCentre,
+  currency,
+  justification,
+  lines,
+}: RequestDetail): DraftValues {
+  return { title, neededBy, costCentre, currency, justification, lines: lines.map((line) => LineInput.parse(line)) };
+}

@@ -14,8 +14,20 @@ export function Spinner({ size = 20, colour = 'ink' }: { size?: number; colour?:
   );
 }
 
-export function ProgressBar({ label, share, onAccent }: { label: string; share: number; onAccent?: boolean }) {
-  const { colours } = useTheme();
+interface ProgressBarProps {
+  label: string;
+  share: number;
+  look?: 'thin' | 'onAccent' | 'onTint' | 'exceeded';
+}
+
+export function ProgressBar({ label, share, look = 'thin' }: ProgressBarProps) {
+  const { colours, colour } = useTheme();
+  const looks = {
+    thin: { height: 6, color: colours.start, unfilledColor: colours.line },
+    onAccent: { height: 10, color: colours.white, unfilledColor: `${colours.white}4D` },
+    onTint: { height: 10, color: colours.start, unfilledColor: colours.card },
+    exceeded: { height: 10, color: colour('red'), unfilledColor: colours.card },
+  };
   return (
     <View
       accessible
@@ -25,16 +37,7 @@ export function ProgressBar({ label, share, onAccent }: { label: string; share: 
       aria-valuemax={100}
       aria-valuenow={Math.round(share * 100)}
     >
-      <Bar
-        progress={share}
-        width={null}
-        height={onAccent ? 10 : 6}
-        borderWidth={0}
-        borderRadius={5}
-        animated={false}
-        color={onAccent ? colours.white : colours.start}
-        unfilledColor={onAccent ? `${colours.white}4D` : colours.line}
-      />
+      <Bar progress={share} width={null} borderWidth={0} borderRadius={5} animated={false} {...looks[look]} />
     </View>
   );
 }

@@ -132,8 +132,11 @@ export const requests = {
     you: 'With you for {{duration}}',
     and: ' and ',
     other: 'With {{name}} for {{duration}}',
+    youAsDeputy: 'With you for {{absent}} · {{duration}}',
+    deputy: 'With {{name}} · {{duration}}',
     step: 'Step {{step, number}} of {{steps, number}}',
     withinLimit: 'within your {{limit}} limit',
+    withinDeputyLimit: 'within your limit as a deputy',
     held: 'payments are held',
   },
   timeline: {
@@ -182,6 +185,8 @@ export const requests = {
     now: 'Now',
     said: '{{name}}: “{{comment}}”',
     showAll: 'Show all {{count}} entries',
+    replyBy: 'reply by {{day}}',
+    dueOn: 'due {{day}}',
   },
   decision: {
     question: {

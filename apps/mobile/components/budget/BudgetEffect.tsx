@@ -1,0 +1,134 @@
+import type { Decimal, RequestDetail } from '@countersign/core';
+import { useId } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
+import { Card } from '@/components/ui/Card';
+import { Spread } from '@/components/ui/Row';
+import { Note, Text } from '@/components/ui/Text';
+import { useTheme } from '@/context/theme';
+import { showAmount } from '@/i18n/format';
+import { useLayout } from '@/theme/layout';
+import type { Colour } from '@/theme/theme';
+import { remainderOf, showUnrated } from './budget-words';
+
+interface Part {
+  label: string;
+  shown: string;
+  size: number;
+  paint: Colour | 'hatched';
+}
+
+/** Four amounts of this many characters fit side by side on a phone. */
+const SHORT_AMOUNT = 10;
+
+/** Where the cost centre's budget stands, and what an undecided request would do to it. */
+export function BudgetEffect({ request: { budget, status, total } }: { request: RequestDetail }) {
+  const { t } = useTranslation();
+  if (!budget) return null;
+
+  const { currency, thisRequest, leftAfter, pending } = budget;
+  const show = (amount: Decimal) => showAmount({ amount, currency });
+  const sized = (amount: Decimal) => ({ shown: show(amount), size: Math.max(0, Number(amount)) });
+  const left = leftAfter ?? budget.left;
+  const { over, shown } = remainderOf(left, currency);
+  const own: Part[] = thisRequest ? [{ label: t('budget.thisRequest'), paint: 'hatched', ...sized(thisRequest) }] : [];
+  const parts: Part[] = [
+    { label: t('budget.spent'), paint: 'start', ...sized(budget.spent) },
+    { label: t('budget.committed'), paint: 'soft', ...sized(budget.committed) },
+    ...own,
+    over
+      ? { label: t('budget.over'), paint: 'red', shown, size: 0 }
+      : { label: leftAfter ? t('budget.leftAfter') : t('budget.left'), paint: 'line', ...sized(left) },
+  ];
+  const title = t('budget.title', { name: budget.name });
+  const unrated = showUnrated(budget);
+
+  return (
+    <Card className="px-3.5 py-3">
+      <View role="group" aria-label={title} className="gap-2">
+        <Spread>
+          <Text strong>{title}</Text>
+          <Note>{t('budget.inYear', { amount: showAmount(budget), year: String(budget.year) })}</Note>
+        </Spread>
+        <Bar parts={parts} limit={over ? Number(budget.amount) : undefined} />
+        <Legend parts={parts} />
+        {status === 'pending' && thisRequest === null && (
+          <Note strong variant="caption" colour="amber">
+            {t('budget.noRate', { currency: total.currency })}
+          </Note>
+        )}
+        {status === 'pending' && Number(pending) > Number(thisRequest) && (
+          <Note variant="caption">{t('budget.pending', { amount: show(pending) })}</Note>
+        )}
+        {unrated && <Note variant="caption">{unrated}</Note>}
+      </View>
+    </Card>
+  );
+}
+
+/** Once the parts outgrow the budget, `limit` marks where that ended. The legend says it all in words. */
+function Bar({ parts, limit }: { parts: Part[]; limit?: number }) {
+  const { colour } = useTheme();
+  const drawn = parts.filter(({ size }) => size > 0);
+  const whole = drawn.reduce((sum, { size }) => sum + size, 0);
+  return (
+    <View aria-hidden className="justify-center">
+      <View className="h-3 flex-row gap-0.5 overflow-hidden rounded-full">
+        {drawn.map(({ label, size, paint }) => (
+          <View key={label} className="min-w-1" style={{ flex: (100 * size) / whole }}>
+            <Paint paint={paint} />
+          </View>
+        ))}
+      </View>
+      {limit !== undefined && (
+        <View
+          className="absolute -ml-px h-5 w-[3px] rounded-full"
+          style={{ left: `${(100 * limit) / whole}%`, backgroundColor: colour('red') }}
+        />
+      )}
+    </View>
+  );
+}
+
+function Legend({ parts }: { parts: Part[] }) {
+  const { stacked, roomy } = useLayout();
+  const inRow = !stacked && (roomy || parts.length < 4 || parts.every(({ shown }) => shown.length <= SHORT_AMOUNT));
+  return (
+    <View className="flex-row flex-wrap justify-between gap-1.5">
+      {parts.map(({ label, shown, paint }) => (
+        <View accessible key={label} className={inRow ? '' : 'min-w-[48%]'}>
+          <View className="flex-row items-center gap-1">
+            <View aria-hidden className="h-2.5 w-2.5 overflow-hidden rounded-[3px]">
+              <Paint paint={paint} />
+            </View>
+            <Note variant="caption" colour={paint === 'red' ? 'red' : 'muted'}>
+              {label}
+            </Note>
+          </View>
+          <Text strong variant="small" colour={paint === 'red' ? 'red' : 'text'}>
+            {shown}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function Paint({ paint }: Pick<Part, 'paint'>) {
+  const { colour, fill } = useTheme();
+  const id = useId();
+  if (paint !== 'hatched') return <View style={[StyleSheet.absoluteFill, { backgroundColor: colour(paint) }]} />;
+  return (
+    <View style={[StyleSheet.absoluteFill, { backgroundColor: fill('amber') }]}>
+      <Svg width="100%" height="100%">
+        <Defs>
+          <Pattern id={id} width={6} height={6} patternUnits="userSpaceOnUse">
+            <Path d="M-1 1l2-2M0 6l6-6M5 7l2-2" stroke={colour('amber')} strokeWidth={1.5} />
+          </Pattern>
+        </Defs>
+        <Rect width="100%" height="100%" fill={`url(#${id})`} />
+      </Svg>
+    </View>
+  );
+}

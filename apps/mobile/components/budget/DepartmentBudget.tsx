@@ -1,0 +1,39 @@
+import type { NamedBudget } from '@countersign/core';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Panel } from '@/components/ui/Card';
+import { ProgressBar } from '@/components/ui/Progress';
+import { Spread } from '@/components/ui/Row';
+import { Note, Text } from '@/components/ui/Text';
+import { showAmount, showPercent } from '@/i18n/format';
+import { remainderOf, showUnrated } from './budget-words';
+
+export function DepartmentBudget({ budget }: { budget: NamedBudget }) {
+  const { t } = useTranslation();
+  const { over, shown } = remainderOf(budget.left, budget.currency);
+  const whole = Number(budget.amount);
+  const share = whole > 0 ? Math.max(0, 1 - Number(budget.left) / whole) : Number(over);
+  const title = t('budget.titleWithYear', { name: budget.name, year: String(budget.year) });
+  const unrated = showUnrated(budget);
+  return (
+    <Panel>
+      <View className="gap-1.5 py-3">
+        <Spread>
+          <Text strong variant="small" colour="ink">
+            {title}
+          </Text>
+          {whole > 0 && (
+            <Text strong variant="small" colour={over ? 'red' : 'ink'}>
+              {t('budget.used', { share: showPercent(share) })}
+            </Text>
+          )}
+        </Spread>
+        <ProgressBar look={over ? 'exceeded' : 'onTint'} label={title} share={Math.min(share, 1)} />
+        <Note strong={over} variant="caption" colour={over ? 'red' : 'muted'}>
+          {t(over ? 'budget.overOf' : 'budget.leftOf', { amount: shown, budget: showAmount(budget) })}
+        </Note>
+        {unrated && <Note variant="caption">{unrated}</Note>}
+      </View>
+    </Panel>
+  );
+}

@@ -1,0 +1,134 @@
+import { OrderInput } from '@countersign/core';
+import { useRef, useState, type PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ACTION_ICONS } from '@/components/detail/action-looks';
+import { useCheckedForm, useSubmission } from '@/components/form/checked-form';
+import { DateField } from '@/components/form/DateField';
+import { FaultNotice, SubmitControl } from '@/components/form/SubmitControl';
+import { TextField } from '@/components/form/TextField';
+import { permitFor } from '@/components/requests/permits';
+import { StepExit } from '@/components/requests/StepForm';
+import { FailureBanner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { ActionBar, FormBody } from '@/components/ui/Screen';
+import { Note } from '@/components/ui/Text';
+import { useToast } from '@/components/ui/Toast';
+import { useToday } from '@/context/account';
+import { useOnline } from '@/context/online';
+import { useRequestWrite } from '@/queries/requests';
+import type { Ordering } from './OrderStatus';
+
+const CALLS = { send_order: 'sendOrder', mark_ordered: 'markOrdered', update_order: 'updateOrder' } as const;
+
+type OrderAction = keyof typeof CALLS;
+type Press = OrderAction | 'preview';
+
+function buttonsFor({ placedOn, supplierEmail }: Ordering['order']): { main: OrderAction; other: OrderAction } {
+  if (placedOn) return { main: 'update_order', other: 'send_order' };
+  return supplierEmail ? { main: 'send_order', other: 'mark_ordered' } : { main: 'mark_ordered', other: 'send_order' };
+}
+
+interface OrderFormProps extends Ordering, PropsWithChildren {
+  onPreview: () => void;
+}
+
+export function OrderForm({ request, order, onPreview, children }: OrderFormProps) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const today = useToday();
+  const online = useOnline();
+  const { deliverTo, deliverBy, paymentTerms, quoteReference, supplierEmail } = order;
+  // The buttons keep their places when a colleague places the order meanwhile.
+  const [opened] = useState(order);
+  const { main, other } = buttonsFor(opened);
+  const [saved, setSaved] = useState(false);
+  const [pressed, setPressed] = useState<Press>(main);
+  const intent = useRef(pressed);
+
+  const form = useCheckedForm({ start: { deliverTo, deliverBy, paymentTerms, quoteReference }, schema: OrderInput });
+  const { isDirty } = form.formState;
+  const send = useRequestWrite<[OrderAction, OrderInput]>(request, (requests, target, [action, input]) =>
+    requests[CALLS[action]](target, input),
+  );
+
+  const { run, busy, failure } = useSubmission(form, async (input) => {
+    const action = intent.current;
+    if (action === 'preview') {
+      // The server draws the PDF from what it has stored.
+      if (isDirty) await send(['update_order', input]);
+      form.reset(form.getValues());
+      onPreview();
+    } else {
+      const changed = await send([action, input]);
+      toast(t(`order.done.${action}`, { email: changed.order?.mailedTo ?? '' }));
+      setSaved(true);
+    }
+  });
+
+  function submission(press: Press) {
+    return {
+      busy: pressed === press && (busy || saved),
+      failure: pressed === press && failure,
+      run: () => {
+        if (busy || saved) return;
+        intent.current = press;
+        setPressed(press);
+        run();
+      },
+    };
+  }
+
+  const labelOf = (action: OrderAction) =>
+    action === 'send_order' && opened.mailedTo ? t('order.mailAgain') : t(`action.${action}`);
+
+  return (
+    <>
+      <FormBody>
+        {children}
+        <TextField form={form} name="deliverTo" multiline label={t('order.deliverTo')} />
+        <DateField
+          form={form}
+          name="deliverBy"
+          label={t('order.deliverBy')}
+          hint={t('order.deliverByHint')}
+          earliest={today}
+        />
+        <TextField form={form} name="paymentTerms" label={t('order.paymentTerms')} />
+        <TextField form={form} name="quoteReference" label={t('order.quoteReference')} autoCorrect={false} />
+        <Button
+          look="tint"
+          icon="eye-outline"
+          label={isDirty ? t('order.saveAndPreview') : t('order.preview')}
+          disabled={!online}
+          busy={submission('preview').busy}
+          onPress={submission('preview').run}
+        />
+      </FormBody>
+      <ActionBar>
+        <FaultNotice form={form} />
+        {pressed !== main && <FailureBanner failure={failure} onRetry={run} />}
+        {online && !failure && (
+          <Note className="text-center">
+            {supplierEmail ? t('order.goesTo', { email: supplierEmail }) : permitFor(order, 'send_order').reason}
+          </Note>
+        )}
+        <SubmitControl
+          label={labelOf(main)}
+          icon={ACTION_ICONS[main]}
+          permit={permitFor(order, main)}
+          submission={submission(main)}
+          beside={
+            <Button
+              look="outline"
+              label={labelOf(other)}
+              disabled={!online || !permitFor(order, other).enabled}
+              busy={submission(other).busy}
+              onPress={submission(other).run}
+            />
+          }
+        />
+      </ActionBar>
+      <StepExit id={request.id} saved={saved} edited={isDirty} />
+    </>
+  );
+}

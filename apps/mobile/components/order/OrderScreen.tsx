@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { ScreenProps } from '@/app/routes';
+import { DocumentSheet } from '@/components/documents/DocumentSheet';
+import { chosenOffer } from '@/components/requests/facts';
+import { RequestScreen } from '@/components/requests/RequestScreen';
+import { Button } from '@/components/ui/Button';
+import { Panel, RowsCard } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Row } from '@/components/ui/Row';
+import { Body } from '@/components/ui/Screen';
+import { Note, Text } from '@/components/ui/Text';
+import { useOnline } from '@/context/online';
+import { showAmount } from '@/i18n/format';
+import { OrderForm } from './OrderForm';
+import { OrderStatus, type Ordering } from './OrderStatus';
+
+export function OrderScreen({ route }: ScreenProps<'Order'>) {
+  const { t } = useTranslation();
+  return (
+    <RequestScreen id={route.params.id} title={t('order.title')}>
+      {(request) =>
+        request.order ? (
+          <Order request={request} order={request.order} />
+        ) : (
+          <EmptyState icon="cart-outline" title={t('detail.notStarted')} text={t('order.notYet')} />
+        )
+      }
+    </RequestScreen>
+  );
+}
+
+function Order(ordering: Ordering) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const { request, order } = ordering;
+  const [previewing, setPreviewing] = useState(false);
+  const preview = () => setPreviewing(true);
+  const mayChange = order.actions.length > 0;
+  // A form stays, with what was typed, if the goods arrive meanwhile.
+  const [openedAsForm] = useState(mayChange);
+
+  const summary = (
+    <>
+      <Panel>
+        <Row
+          title={chosenOffer(request)?.supplier.name ?? request.title}
+          note={t('finance.lines', { count: request.lines.length })}
+          value={showAmount(request.total)}
+        />
+      </Panel>
+      <OrderStatus {...ordering} />
+    </>
+  );
+  return (
+    <>
+      {mayChange || openedAsForm ? (
+        <OrderForm {...ordering} onPreview={preview}>
+          {summary}
+        </OrderForm>
+      ) : (
+        <Body>
+          {summary}
+          <RowsCard>
+            {(['deliverTo', 'paymentTerms', 'quoteReference'] as const).map((term) => (
+              <View key={term} className="py-2.5">
+                <Note>{t(`order.${term}`)}</Note>
+                <Text selectable>{order[term] || '–'}</Text>
+              </View>
+            ))}
+          </RowsCard>
+          <Button look="tint" icon="eye-outline" label={t('order.preview')} disabled={!online} onPress={preview} />
+        </Body>
+      )}
+      {previewing && <DocumentSheet request={request} kind="order" onClose={() => setPreviewing(false)} />}
+    </>
+  );
+}

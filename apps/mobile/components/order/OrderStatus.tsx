@@ -1,0 +1,46 @@
+import type { OrderView, RequestDetail } from '@countersign/core';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '@/app/routes';
+import { Badge, Badges } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { MarkIcon } from '@/components/ui/Icon';
+import { Chevron, Row } from '@/components/ui/Row';
+import { Note } from '@/components/ui/Text';
+import { showShortDay } from '@/i18n/format';
+import { useLayout } from '@/theme/layout';
+
+export interface Ordering {
+  request: RequestDetail;
+  order: OrderView;
+}
+
+/** Whether the order has gone out, when it is due, and how late it is. `linked` leads to the Order screen. */
+export function OrderStatus({ request, order, linked }: Ordering & { linked?: boolean }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { stacked } = useLayout();
+  const { notOrderedYet, placedOn, mailedTo, dueOn, daysLate } = order;
+  const unplaced = notOrderedYet ? t('order.notOrdered') : t('order.title');
+  const open = () => navigation.navigate('Order', { id: request.id });
+  return (
+    <Card className="px-3.5 py-0.5" onPress={linked ? open : undefined}>
+      <Row
+        leading={
+          !stacked && (
+            <MarkIcon icon={notOrderedYet ? 'cart-outline' : 'cart-check'} tone={notOrderedYet ? 'amber' : 'teal'} />
+          )
+        }
+        title={placedOn ? t('order.placedOn', { day: showShortDay(placedOn) }) : unplaced}
+        note={mailedTo && t('order.mailedTo', { email: mailedTo })}
+        trailing={linked && <Chevron />}
+      >
+        <Badges className="items-center">
+          <Note>
+            {t(request.stage === 'delivery' ? 'order.dueOn' : 'order.wasDueOn', { day: showShortDay(dueOn) })}
+          </Note>
+          {daysLate > 0 && <Badge tone="red" icon="clock-alert-outline" label={t('order.late', { count: daysLate })} />}
+        </Badges>
+      </Row>
+    </Card>
+  );
+}

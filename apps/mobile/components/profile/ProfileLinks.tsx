@@ -1,0 +1,79 @@
+import { workingRoles } from '@countersign/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '@/app/routes';
+import type { IconName } from '@/components/ui/Icon';
+import { Menu, MenuItem } from '@/components/ui/Menu';
+import { Chevron } from '@/components/ui/Row';
+import { Note } from '@/components/ui/Text';
+import { useUser } from '@/context/account';
+import { usePreferences } from '@/context/theme';
+import { dotted } from '@/i18n/format';
+import { useMailChoice } from '@/queries/notifications';
+import { useSessions } from '@/queries/sessions';
+import { useLayout } from '@/theme/layout';
+import { AwaySheet } from './AwaySheet';
+import { MailSheet } from './MailSheet';
+
+export function ProfileLinks() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const hasWork = workingRoles(useUser()).length > 0;
+  const { themeMode, accent } = usePreferences().preferences;
+  const sessions = useSessions().data;
+  const mail = useMailChoice().data;
+  const [sheet, setSheet] = useState<'away' | 'mail'>();
+  const close = () => setSheet(undefined);
+  return (
+    <>
+      <Menu>
+        {hasWork && (
+          <Link icon="beach" label={t('away.title')} note={t('away.invitation')} onPress={() => setSheet('away')} />
+        )}
+        <Link icon="folder-outline" label={t('files.title')} onPress={() => navigation.navigate('Files')} />
+        <Link
+          icon="email-outline"
+          label={t('mail.title')}
+          note={mail && t(`mail.timings.${mail.timing}`)}
+          onPress={() => setSheet('mail')}
+        />
+        <Link
+          icon="devices"
+          label={t('sessions.title')}
+          note={sessions && t('profile.activeSessions', { count: sessions.length })}
+          onPress={() => navigation.navigate('Sessions')}
+        />
+        <Link
+          icon="palette-outline"
+          label={t('theme.title')}
+          note={dotted(t(`theme.modes.${themeMode}`), t(`theme.accents.${accent}`))}
+          onPress={() => navigation.navigate('Theme')}
+        />
+        <Link
+          icon="store-outline"
+          label={t('company.title')}
+          note={t('profile.viewOnly')}
+          onPress={() => navigation.navigate('Company')}
+        />
+      </Menu>
+      {sheet === 'away' && <AwaySheet onClose={close} />}
+      {sheet === 'mail' && <MailSheet onClose={close} />}
+    </>
+  );
+}
+
+function Link({ note, ...link }: { icon: IconName; label: string; note?: string; onPress: () => void }) {
+  const { stacked } = useLayout();
+  return (
+    <MenuItem
+      {...link}
+      note={stacked ? note : undefined}
+      trailing={
+        <>
+          {!stacked && <Note>{note}</Note>}
+          <Chevron />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,43 @@
+export const ordering = {
+  order: {
+    title: 'Order',
+    notYet: 'The order can go out once the purchase has final approval.',
+    notOrdered: 'Not ordered yet',
+    placedOn: 'Ordered on {{day}}',
+    mailedTo: 'Mailed to {{email}}',
+    dueOn: 'Due {{day}}',
+    wasDueOn: 'Was due {{day}}',
+    late_one: '{{count}} day late',
+    late_other: '{{count}} days late',
+    deliverTo: 'Delivery address',
+    deliverBy: 'Delivery date',
+    deliverByHint: 'Lateness counts from this day.',
+    paymentTerms: 'Payment terms',
+    quoteReference: 'Quotation reference',
+    goesTo: 'The PDF is mailed to {{email}}',
+    preview: 'Preview the PDF',
+    saveAndPreview: 'Save and preview the PDF',
+    mailAgain: 'Mail again',
+    done: {
+      send_order: 'The order is on its way to {{email}}',
+      mark_ordered: 'Marked as ordered',
+      update_order: 'Saved. The supplier was not mailed.',
+    },
+    again: 'Order again',
+    againNote: 'A new draft with the same lines',
+  },
+  documents: {
+    names: {
+      order: 'Purchase order',
+      dossier: 'Dossier',
+    },
+    notes: {
+      order: 'The PDF for the supplier',
+      dossier: 'The whole record as one PDF',
+    },
+    fileName: '{{name}} {{number}}.pdf',
+    print: 'Print',
+    previewAndPrint: 'Preview and print',
+    printFailed: 'The document could not be printed',
+  },
+} as const;

@@ -1,0 +1,59 @@
+import { workingRoles, type DelegationInput, type User } from '@countersign/core';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useUser } from '@/context/account';
+import { useApi } from '@/context/services';
+import { PASSING } from './cache';
+import { hasStatus } from './failures';
+import { everyPage } from './paging';
+
+function useDelegationsQuery() {
+  const { delegations } = useApi();
+  const { id: userId } = useUser();
+  return { queryKey: ['delegations'], queryFn: () => everyPage((page) => delegations.list({ ...page, userId })) };
+}
+
+/** This person's present and planned absences, and those in which they stand in. */
+export function useDelegations() {
+  return useQuery(useDelegationsQuery());
+}
+
+/** The colleagues who hold any of this person's working roles. */
+export function usePossibleDeputies() {
+  const { users } = useApi();
+  const me = useUser();
+  const roles = workingRoles(me);
+  async function findAll(): Promise<User[]> {
+    const holders = await Promise.all(
+      roles.map((role) => everyPage((page) => users.list({ ...page, role, active: true }))),
+    );
+    return [...new Map(holders.flat().map((user) => [user.id, user])).values()].filter(({ id }) => id !== me.id);
+  }
+  return useQuery({ queryKey: ['possible-deputies', roles], queryFn: findAll, ...PASSING });
+}
+
+export function useDelegationCalls() {
+  const { delegations } = useApi();
+  const queryClient = useQueryClient();
+  const list = useDelegationsQuery();
+  const showChanged = () => queryClient.invalidateQueries({ queryKey: list.queryKey });
+
+  async function exists({ toUserId, startsOn, endsOn }: DelegationInput) {
+    const saved = await queryClient.query({ ...list, staleTime: 0 });
+    return saved.some((each) => each.toUserId === toUserId && each.startsOn === startsOn && each.endsOn === endsOn);
+  }
+
+  // A first try may have gone through with its reply lost.
+  return {
+    create: async (input: DelegationInput, { repeated }: { repeated: boolean }) => {
+      if (repeated && (await exists(input))) return;
+      await delegations.create(input);
+      await showChanged();
+    },
+    end: async (id: string) => {
+      await delegations.remove(id).catch((failure: unknown) => {
+        if (!hasStatus(failure, 404)) throw failure;
+      });
+      await showChanged();
+    },
+  };
+}
