@@ -1,5 +1,8 @@
-import { readdir, rm } from 'node:fs/promises';
+import { cp, readdir, rm } from 'node:fs/promises';
+import { basename, join } from 'node:path';
 import { build } from 'esbuild';
+import { FONTS } from './src/documents/typesetting/fonts';
+import { KIT } from './src/documents/typesetting/kit';
 
 const { metafile } = await build({
   metafile: true,
@@ -14,7 +17,7 @@ const { metafile } = await build({
   platform: 'node',
   format: 'esm',
   target: 'node20',
-  external: ['better-sqlite3', 'piscina', 'pg-native'],
+  external: ['better-sqlite3', 'piscina', 'pg-native', '@myriaddreamin/typst-ts-node-compiler'],
   // Bundled CommonJS packages still call `require` for Node's own modules.
   banner: {
     js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
@@ -22,4 +25,11 @@ const { metafile } = await build({
   logLevel: 'warning',
 });
 
-for (const name of await readdir('dist')) if (!(`dist/${name}` in metafile.outputs)) await rm(`dist/${name}`);
+for (const name of await readdir('dist'))
+  if (name !== basename(KIT) && !(`dist/${name}` in metafile.outputs)) await rm(`dist/${name}`);
+
+// Font packages hold every weight. Only those in use are shipped, at a sixth of the size.
+await cp('src/documents/typesetting/layout.typ', join(KIT, 'layout.typ'));
+for (const font of FONTS)
+  for (const file of [...font.files, font.licence])
+    await cp(new URL(file, import.meta.resolve(font.package)), join(KIT, basename(font.package), basename(file)));

@@ -1,8 +1,9 @@
+import { DOCUMENT_JOBS } from '../documents/jobs';
 import type { Database } from '../platform/database/database';
 import { REPORT_JOBS } from '../reports/jobs';
 import { SPREADSHEET_JOBS } from '../spreadsheets/jobs';
 
-const JOBS = { ...REPORT_JOBS, ...SPREADSHEET_JOBS };
+const JOBS = { ...REPORT_JOBS, ...SPREADSHEET_JOBS, ...DOCUMENT_JOBS };
 
 export type JobName = keyof typeof JOBS;
 export type JobInput<Name extends JobName> = Parameters<(typeof JOBS)[Name]>[1];

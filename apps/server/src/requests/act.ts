@@ -39,6 +39,8 @@ interface Action<Name extends ActionName> extends Once {
   requestId: string;
   body: ActionBody;
   intent: (request: OpenRequest) => Intent<Name> | Promise<Intent<Name>>;
+  /** Runs in the same transaction, and not for a repeat. */
+  followUp?: (changed: OpenRequest) => Promise<void>;
 }
 
 /** Every action on an existing request goes through here. */
@@ -63,7 +65,9 @@ export function act<Name extends ActionName>(
       warnings: isDecision(intent.name) ? (await brief(db, request)).warnings : [],
       attachments: await claimFiles(db, caller.person, fileIds),
     };
-    return detailOf(db, await commitChange(services, request, perform(request, command)));
+    const changed = await commitChange(services, request, perform(request, command));
+    await action.followUp?.(changed);
+    return detailOf(db, changed);
   });
 }
 

@@ -1,6 +1,7 @@
 import * as core from '@countersign/core';
 import { z } from 'zod';
 import { lookUpCostCentre } from '../company/cost-centres';
+import { orderMailing } from '../documents/order/mailing';
 import { pathId } from '../platform/http/params';
 import type { Http } from '../platform/http/server';
 import type { Services } from '../services';
@@ -23,6 +24,7 @@ export function actionRoutes(app: Http, services: Services): void {
     path: string,
     schema: z.ZodType<Body>,
     intent: (input: Body, itemId: string, request: OpenRequest) => Intent<Name> | Promise<Intent<Name>>,
+    followUp?: (changed: OpenRequest) => Promise<void>,
   ) {
     app.route({
       method,
@@ -37,6 +39,7 @@ export function actionRoutes(app: Http, services: Services): void {
           operation: id + path.replace(':itemId', itemId),
           body,
           intent: (request) => intent(body, itemId, request),
+          followUp,
         });
       },
     });
@@ -72,7 +75,7 @@ export function actionRoutes(app: Http, services: Services): void {
     onItem('select_offer')(input, input.offerId),
   );
 
-  route('POST', '/send-order', Order, plain('send_order'));
+  route('POST', '/send-order', Order, plain('send_order'), orderMailing(app, services));
   route('POST', '/mark-ordered', Order, plain('mark_ordered'));
   route('PATCH', '/order', Order, plain('update_order'));
   route('POST', '/deliveries', core.DeliveryInput.extend(version), plain('record_delivery'));

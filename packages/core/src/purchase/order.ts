@@ -1,6 +1,13 @@
 import { addDays, daysBetween, type Day } from '../calendar';
-import { selectedOffer, standing, type Order, type Purchase } from './purchase';
-import type { CompanyFacts } from './situation';
+import { toAmount, type Amount } from '../money/money';
+import type { Person } from '../people/person';
+import { refuse, type Refusal } from '../refusal';
+import type { Supplier } from '../schemas/suppliers';
+import type { TimelineEntry } from '../schemas/timeline';
+import { applyStep, type Change } from './change';
+import type { Notice } from './notices';
+import { itemOf, selectedOffer, standing, type Line, type Order, type Purchase } from './purchase';
+import { step, type CompanyFacts, type Situation } from './situation';
 
 /** The order's date once a buyer has confirmed one, and until then the offer's lead time from final approval. */
 export function deliveryDueOn(purchase: Purchase): Day | null {
@@ -35,4 +42,90 @@ export function orderOf(purchase: Purchase, facts: CompanyFacts): Order {
 
 export function isNotOrderedYet({ stage, order, deliveries }: Purchase): boolean {
   return stage === 'delivery' && !order?.placedOn && standing(deliveries).length === 0;
+}
+
+/** All that a supplier may learn of a purchase. The order and its mail are made from this alone. */
+export interface PurchaseOrder extends Omit<Order, 'placedOn' | 'mailedTo'> {
+  number: string;
+  title: string;
+  date: Day;
+  company: { name: string; address: string };
+  supplier: Pick<Supplier, 'name' | 'email' | 'taxNumber'>;
+  /** The buyer who last confirmed the terms. */
+  contact: Pick<Person, 'name' | 'email'> | undefined;
+  lines: Pick<Line, 'description' | 'quantity' | 'unit'>[];
+  total: Amount;
+}
+
+export function purchaseOrder(
+  purchase: Purchase,
+  facts: CompanyFacts & { name: string; suppliers: readonly Supplier[] },
+  timeline: readonly TimelineEntry[],
+): { ok: true; order: PurchaseOrder } | Refusal {
+  if (!purchase.approvedOn) return refuse('wrong_stage', { message: 'There is no order before final approval' });
+  const offer = selectedOffer(purchase);
+  const { name, email, taxNumber } = itemOf(facts.suppliers, offer.supplierId);
+  const { deliverTo, deliverBy, paymentTerms, quoteReference, placedOn } = orderOf(purchase, facts);
+  const confirmed = timeline.findLast(({ kind, dueOn }) => kind.startsWith('order_') && dueOn);
+  const buyer = facts.officers.find(({ id, active }) => active && id === confirmed?.actor.id);
+  const order = {
+    number: purchase.number,
+    title: purchase.title,
+    date: placedOn ?? (isNotOrderedYet(purchase) ? facts.today : purchase.approvedOn),
+    company: { name: facts.name, address: facts.address },
+    supplier: { name, email, taxNumber },
+    contact: buyer && { name: buyer.name, email: buyer.email },
+    lines: purchase.lines.map(({ description, quantity, unit }) => ({ description, quantity, unit })),
+    total: toAmount(offer.amount),
+    deliverTo,
+    deliverBy,
+    paymentTerms,
+    quoteReference,
+  };
+  return { ok: true, order };
+}
+
+export interface Mailing {
+  /** Of its `order_sent` in the timeline, from 1. */
+  position: number;
+  buyer: Person;
+  to: string;
+}
+
+const THE_SERVER = { id: 'countersign', name: 'Countersign' };
+
+/** Takes back what a mail that never left had claimed, and no more: other sendings and markings still count. */
+export function withdrawMailing(
+  { purchase, facts }: Omit<Situation, 'actor'>,
+  timeline: readonly TimelineEntry[],
+  { position, buyer, to }: Mailing,
+  complaint: string,
+): { change: Change; notices: Notice[] } {
+  const itemId = `mailing ${position}`;
+  const withdrawn = new Set([itemId, ...timeline.map((entry) => entry.itemId)]);
+  const kinds = timeline.map(({ kind }, index) => (withdrawn.has(`mailing ${index + 1}`) ? undefined : kind));
+  const sentSince = kinds.includes('order_sent', position);
+  const placed = kinds.includes('order_sent') || kinds.includes('order_placed');
+
+  const claimed = orderOf(purchase, facts);
+  const order = {
+    ...claimed,
+    placedOn: placed ? claimed.placedOn : null,
+    mailedTo: sentSince ? claimed.mailedTo : null,
+  };
+  const comment = `The order could not be mailed to ${to}. ${complaint.replace(/[\p{Cc}\s]+/gu, ' ').slice(0, 300)}`;
+  const done = step({ kind: 'order_updated', itemId, comment }, { order });
+
+  const body = `Check the address ${to}, then send it again or share the PDF yourself\n${purchase.number} · ${purchase.title}`;
+  const told = sentSince ? [] : facts.officers.filter(({ id, active }) => active && id === buyer.id);
+  return {
+    change: applyStep({ purchase, facts, actor: THE_SERVER }, done),
+    notices: told.map((person) => ({
+      person,
+      kind: 'action_needed',
+      topic: 'stuck',
+      title: 'The order was not mailed',
+      body,
+    })),
+  };
 }

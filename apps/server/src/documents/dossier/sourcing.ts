@@ -1,0 +1,67 @@
+import { formatAmount, formatDay, type OfferView, type RequestDetail } from '@countersign/core';
+import { facts, heading, quiet, strong, table, type Block } from '../typesetting/content';
+import { phrase } from '../typesetting/direction';
+import { shortDay, statusName, type Clock } from './wording';
+
+export function invitations({ quotes }: RequestDetail, clock: Clock): Block[] {
+  if (quotes.invitations.length === 0) return [];
+  return [
+    heading('Invitations to quote'),
+    table(quotes.invitations, [
+      { title: 'Supplier', width: 46, cell: ({ supplier }) => supplier.name },
+      { title: 'Invited', width: 25, cell: ({ invitedAt }) => clock(invitedAt) },
+      { title: 'Reply by', width: 15, cell: ({ replyBy }) => shortDay(replyBy) },
+      { title: 'Outcome', width: 14, cell: ({ status }) => (status === 'invited' ? 'No answer' : statusName(status)) },
+    ]),
+  ];
+}
+
+const offerer = ({ supplier, reference, notes }: OfferView) => [
+  supplier.name,
+  quiet(reference && phrase`Quotation ${reference}`),
+  quiet(notes),
+];
+
+const price = ({ amount, currency, recoverableTax }: OfferView) => [
+  formatAmount({ amount, currency }),
+  quiet(recoverableTax && `${formatAmount({ amount: recoverableTax, currency })} recoverable tax`),
+];
+
+const standing = ({ status, cheapest, expired }: OfferView) => [
+  status === 'selected' ? strong(statusName(status)) : statusName(status),
+  quiet(cheapest && 'Cheapest'),
+  quiet(expired && 'Expired'),
+];
+
+export function offers(request: RequestDetail): Block[] {
+  if (request.offers.length === 0) return [];
+  return [
+    heading('Offers'),
+    table(request.offers, [
+      { title: 'Supplier', width: 35, cell: offerer },
+      { title: 'Total payable', width: 24, align: 'right', cell: price },
+      { title: 'Lead time', width: 12, cell: ({ leadTimeDays: days }) => (days === 1 ? '1 day' : `${days} days`) },
+      { title: 'Valid until', width: 15, cell: ({ validUntil }) => shortDay(validUntil) },
+      { title: 'Status', width: 14, cell: standing },
+    ]),
+  ];
+}
+
+export function order({ order: terms }: RequestDetail): Block[] {
+  if (!terms) return [];
+  const unplaced = terms.notOrderedYet ? 'Not ordered yet' : 'Not recorded';
+  return [
+    heading('Order'),
+    facts(
+      {
+        Ordered: terms.placedOn ? formatDay(terms.placedOn) : unplaced,
+        'Mailed to': terms.mailedTo,
+        'Delivery due': formatDay(terms.dueOn),
+        'Deliver to': terms.deliverTo,
+        'Payment terms': terms.paymentTerms,
+        Quotation: terms.quoteReference,
+      },
+      { across: 3 },
+    ),
+  ];
+}

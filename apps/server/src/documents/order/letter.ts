@@ -1,0 +1,22 @@
+import { formatAmount, formatDay, type PurchaseOrder } from '@countersign/core';
+import type { Letter } from '../../platform/mail/mailer';
+
+export function orderLetter(order: PurchaseOrder, email: string, filename: string, pdf: Uint8Array): Letter {
+  const { number, company, supplier, contact, quoteReference } = order;
+  return {
+    to: { name: supplier.name, email },
+    replyTo: contact,
+    subject: `Purchase order ${number} from ${company.name}`,
+    sender: company.name,
+    heading: `Purchase order ${number}`,
+    paragraphs: [
+      `Our order for “${order.title}” is attached.`,
+      ...(quoteReference ? [`Your quotation: ${quoteReference}`] : []),
+      `Agreed total: ${formatAmount(order.total)}, tax and freight included`,
+      `Deliver by: ${formatDay(order.deliverBy)}`,
+      `Please reply to confirm, and quote ${number} on your delivery notes and invoices.`,
+    ],
+    attachment: { filename, contentType: 'application/pdf', content: pdf },
+    footnote: `This replaces any earlier copy of ${number}. It is one order, however often you receive it.`,
+  };
+}

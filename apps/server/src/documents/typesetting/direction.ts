@@ -1,0 +1,11 @@
+const RIGHT_TO_LEFT = /[\p{Script=Arabic}\p{Script=Hebrew}\p{Script=Thaana}]/u;
+
+/** Lets right-to-left text run its own way, without moving the words around it. */
+export function isolated(text: string): string {
+  return text.replace(/.+/g, (line) => (RIGHT_TO_LEFT.test(line) ? `\u2068${line}\u2069` : line));
+}
+
+/** A sentence of ours around people's own words, as in phrase`${deputy} for ${absent}`. */
+export function phrase(ours: TemplateStringsArray, ...theirs: string[]): string {
+  return String.raw({ raw: ours }, ...theirs.map(isolated));
+}
