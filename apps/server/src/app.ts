@@ -23,6 +23,9 @@ import { watchReminders } from './reminders/watching';
 import { reportRoutes } from './reports/routes';
 import { actionRoutes } from './requests/action-routes';
 import { requestRoutes } from './requests/routes';
+import { healthRoute } from './service/health';
+import { measureCalls } from './service/metrics';
+import { sweepWhileServing } from './service/sweeping';
 import type { Services } from './services';
 import { requireSession } from './sign-in/caller';
 import { signInRoutes } from './sign-in/routes';
@@ -30,7 +33,7 @@ import { sessionRoutes } from './sign-in/session-routes';
 import { spreadsheetRoutes } from './spreadsheets/routes';
 import { supplierRoutes } from './suppliers/routes';
 
-const PUBLIC_ROUTES = [installationRoutes, firstRunRoute, signInRoutes, quotePageRoutes];
+const PUBLIC_ROUTES = [healthRoute, installationRoutes, firstRunRoute, signInRoutes, quotePageRoutes];
 
 const SIGNED_IN_ROUTES = [
   sessionRoutes,
@@ -69,7 +72,9 @@ export function buildApp(services: Services) {
   watchCalendar(app, services);
   watchReminders(app, services);
   deliverWebhooks(app, services);
+  sweepWhileServing(app, services);
   describeApi(app, services);
+  const metricsRoute = measureCalls(app);
 
   app.register((open) => {
     open.get('/', (_, reply) => reply.redirect(`${publicUrl}/app/`));
@@ -79,7 +84,7 @@ export function buildApp(services: Services) {
   });
   app.register((signedIn) => {
     requireSession(signedIn, services);
-    for (const routes of SIGNED_IN_ROUTES) signedIn.register((scope) => routes(scope, services));
+    for (const routes of [...SIGNED_IN_ROUTES, metricsRoute]) signedIn.register((scope) => routes(scope, services));
   });
   return app;
 }

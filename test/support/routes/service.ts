@@ -7,3 +7,8 @@ export const PUBLIC = [
   'GET /health',
   'GET /installation',
 ];
+
+export const ACCESS = `
+  req oth pre buy app fin adm
+  403 403 403 403 403 403 ok   GET /metrics
+`;

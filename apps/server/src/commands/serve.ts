@@ -1,9 +1,9 @@
 import { Command } from 'commander';
-import { pino } from 'pino';
 import { buildApp } from '../app';
 import { issueSetupLink } from '../company/first-run';
 import { inOtherThreads } from '../heavy-work/threaded';
 import { openInstallation } from '../installation';
+import { serverLog } from '../platform/log';
 import { threadedMailer } from '../platform/mail/threaded';
 import { usingSetting } from '../platform/operator-error';
 import { readSettings } from '../settings';
@@ -23,7 +23,7 @@ export const serve = new Command('serve')
   .description('migrate the database, then serve the API, the app and the console')
   .action(async () => {
     const settings = readSettings(process.env);
-    const log = pino();
+    const log = serverLog();
     const mailer =
       settings.smtp && threadedMailer(settings.smtp, (reason) => log.warn({ reason }, 'A mail could not be sent'));
     const services = { ...(await openInstallation(settings, log)), mailer, heavyWork: inOtherThreads(settings) };
@@ -32,7 +32,11 @@ export const serve = new Command('serve')
     const app = buildApp(services);
     await app.ready();
     await usingSetting('HOST or PORT', () => app.listen({ host: settings.host, port: settings.port }));
-    for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void app.close());
+    for (const signal of ['SIGINT', 'SIGTERM'])
+      process.once(signal, () => {
+        log.info({ signal }, 'Stopping once calls and mail are finished');
+        void app.close();
+      });
 
     console.log(`Countersign is at ${settings.publicUrl}/app/\nIts console is at ${settings.publicUrl}/console/`);
     if (setupLink) console.log(setupAdvice(setupLink));

@@ -25,8 +25,6 @@ import { companyName } from './standing';
 import { summarise } from './summary';
 
 export function installationRoutes(app: Http, { db, publicUrl }: Services): void {
-  app.get('/health', async () => ({ status: 'ok', setUp: (await companyName(db)) !== undefined }));
-
   app.get('/installation', { schema: { response: { 200: Installation } } }, async () => ({
     product: 'countersign' as const,
     company: (await companyName(db)) ?? null,

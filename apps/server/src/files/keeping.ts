@@ -2,6 +2,7 @@ import { attachFile, checkPrivateFileCount, deleteFile, filesSeenBy, itemOf, typ
 import type { Database } from '../platform/database/database';
 import { enforce, found } from '../platform/http/refused';
 import { newId } from '../platform/ids';
+import { outageBehind } from '../platform/outages';
 import { commitChange, openForChange, writeAs } from '../requests/changing';
 import { loadVisible } from '../requests/loading';
 import type { Services } from '../services';
@@ -9,7 +10,7 @@ import type { Caller } from '../sign-in/caller';
 import type { Upload } from './receiving';
 import { findFile, lockPrivateFiles, saveFile, selectFiles } from './records';
 
-export function keepUpload(services: Services, asked: Caller, { requestId, ...upload }: Upload): Promise<StoredFile> {
+function recordUpload(services: Services, asked: Caller, { requestId, ...upload }: Upload): Promise<StoredFile> {
   const { db } = services;
   return writeAs(services, asked, async (caller) => {
     const { person, company } = caller;
@@ -37,6 +38,17 @@ export function keepUpload(services: Services, asked: Caller, { requestId, ...up
   });
 }
 
+export async function keepUpload(services: Services, asked: Caller, upload: Upload): Promise<StoredFile> {
+  const { fileStore } = services;
+  const file = await recordUpload(services, asked, upload).catch((failure: unknown) => {
+    // A database that went away may have committed first.
+    if (outageBehind(failure) === 'database_unavailable') fileStore.leaveInDoubt(upload.storagePath);
+    throw failure;
+  });
+  await fileStore.confirm(upload.storagePath);
+  return file;
+}
+
 /** A file is seen by those who see its request, or by its owner alone while it has none. */
 export async function loadVisibleFile(db: Database, caller: Caller, id: string): Promise<StoredFile> {
   const file = found(await findFile(db, id));
@@ -47,6 +59,8 @@ export async function loadVisibleFile(db: Database, caller: Caller, id: string):
 
 export async function removeFile(services: Services, asked: Caller, id: string): Promise<void> {
   const { db, fileStore } = services;
+  // Otherwise the record would go, and leave its content behind for good.
+  await fileStore.checkWritable();
   const { storagePath } = await writeAs(services, asked, async (caller) => {
     const file = await loadVisibleFile(db, caller, id);
     if (file.requestId) {

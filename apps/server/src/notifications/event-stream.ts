@@ -1,57 +1,70 @@
-import { PassThrough } from 'node:stream';
-import { isInScope, scopeOf, type LiveEvent, type Person } from '@countersign/core';
-import { currentStanding } from '../company/standing';
+import { isInScope, scopeOf, type Person, type Scope } from '@countersign/core';
+import { currentStanding, type Standing } from '../company/standing';
 import { toPerson } from '../people/users';
 import type { Http } from '../platform/http/server';
 import { repeatWhileServing } from '../platform/jobs';
+import { Outage } from '../platform/outages';
+import { batchesOf, inTurns } from '../platform/turns';
 import { loadAudience } from '../requests/routings';
 import type { Services } from '../services';
-import { findSession } from '../sign-in/sessions';
+import { isLive } from '../sign-in/sessions';
 import { onAnnouncement, type Announcement } from './announcements';
+import { lineOf, OpenStreams, type Listener } from './open-streams';
 
 const HEARTBEAT_MS = 20_000;
 
-interface Listener {
-  person: Person;
-  token: string;
-  stream: PassThrough;
+const scopes = new WeakMap<Person, Pick<Standing, 'revision' | 'today'> & { scope: Scope }>();
+
+/** Every write asks this for every stream, so the answer is kept while the company and the day stay the same. */
+function currentScope(person: Person, company: Standing): Scope {
+  const { revision, today } = company;
+  const known = scopes.get(person);
+  if (known?.revision === revision && known.today === today) return known.scope;
+  const scope = scopeOf(person, company);
+  scopes.set(person, { revision, today, scope });
+  return scope;
 }
 
-/** A client that does not keep up is dropped. It catches up when it connects again. */
-function write({ stream }: Listener, text: string): void {
-  if (stream.writable && !stream.write(`${text}\n\n`)) stream.destroy();
+/** Ends the streams whose session is over, and takes up changed roles for the rest. */
+async function recheck({ db, now }: Services, listeners: Iterable<Listener>): Promise<void> {
+  for await (const batch of inTurns(batchesOf([...listeners]))) {
+    const ids = batch.map(({ sessionId }) => sessionId);
+    const rows = await db.query
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'userId')
+      .selectAll('users')
+      .select(['sessions.id as sessionId', 'inBrowser', 'createdAt', 'lastActiveAt'])
+      .where('sessions.id', 'in', ids)
+      .execute();
+    const sessions = new Map(rows.map((row) => [row.sessionId, row]));
+    for (const listener of batch) {
+      const session = sessions.get(listener.sessionId);
+      if (session) listener.person = toPerson(session);
+      if (!session || !isLive(session, listener.person, now())) listener.stream.end();
+    }
+  }
 }
-
-const tell = (listener: Listener, event: LiveEvent) => write(listener, `data: ${JSON.stringify(event)}`);
 
 export function eventStreamRoute(app: Http, services: Services): void {
   const { db, log } = services;
-  const listeners = new Set<Listener>();
-  const listenersOf = (userId: string) => [...listeners].filter(({ person }) => person.id === userId);
-
-  /** Ends the streams whose session is over, and takes up changed roles for the rest. */
-  async function recheck(some: Iterable<Listener>): Promise<void> {
-    for (const listener of some) {
-      const session = await findSession(services, listener.token);
-      if (session) listener.person = toPerson(session);
-      else listener.stream.end();
-    }
-  }
+  const streams = new OpenStreams();
+  const { listeners } = streams;
+  let closing = false;
 
   async function relay(announcement: Announcement): Promise<void> {
     switch (announcement.type) {
       case 'sessions':
-        return recheck(listenersOf(announcement.userId));
+        return recheck(services, streams.of(announcement.userId));
       case 'notifications':
-        return listenersOf(announcement.userId).forEach((listener) => tell(listener, { type: 'notifications' }));
+        return streams.send(streams.of(announcement.userId), lineOf({ type: 'notifications' }));
       case 'everything':
-        await recheck(listeners);
-        return listeners.forEach((listener) => tell(listener, announcement));
+        await recheck(services, listeners);
+        return streams.send(listeners, lineOf(announcement));
       case 'request': {
         const audience = await loadAudience(db, announcement.requestId);
         const company = await currentStanding(services);
-        for (const listener of listeners)
-          if (isInScope(scopeOf(listener.person, company), audience)) tell(listener, announcement);
+        const viewers = [...listeners].filter(({ person }) => isInScope(currentScope(person, company), audience));
+        return streams.send(viewers, lineOf(announcement));
       }
     }
   }
@@ -60,22 +73,20 @@ export function eventStreamRoute(app: Http, services: Services): void {
     if (listeners.size > 0) relay(announcement).catch((err: unknown) => log.warn({ err }, 'A live update was lost'));
   });
   repeatWhileServing(app, HEARTBEAT_MS, async () => {
-    await recheck(listeners);
-    for (const listener of listeners) write(listener, ': still here');
+    await recheck(services, listeners);
+    streams.send(listeners, ': still here\n\n');
   });
   app.addHook('preClose', (done) => {
+    closing = true;
     for (const { stream } of listeners) stream.end();
     done();
   });
 
-  app.get('/events', { exposeHeadRoute: false }, ({ caller: { person, token } }, reply) => {
-    const listener = { person, token, stream: new PassThrough() };
-    listeners.add(listener);
-    listener.stream.on('close', () => listeners.delete(listener));
-    tell(listener, { type: 'everything' });
+  app.get('/events', { exposeHeadRoute: false }, ({ caller: { person, sessionId } }, reply) => {
+    if (closing) throw new Outage('stopping');
     return reply
       .type('text/event-stream')
       .headers({ 'x-accel-buffering': 'no', connection: 'close' })
-      .send(listener.stream);
+      .send(streams.open(person, sessionId));
   });
 }

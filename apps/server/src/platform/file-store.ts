@@ -1,10 +1,11 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createWriteStream } from 'node:fs';
-import { mkdir, rm } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { access, constants, mkdir, readdir, rm, rmdir, stat, statfs } from 'node:fs/promises';
+import { basename, dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
+import type { Instant } from '@countersign/core';
 
 export interface SavedContent {
   storagePath: string;
@@ -13,18 +14,45 @@ export interface SavedContent {
 }
 
 export interface FileStore {
+  /** The content stays unconfirmed until it has a record, which is how the leftovers of a crash are found. */
   save(content: Readable): Promise<SavedContent>;
+  /** Never fails: what it misses is confirmed by the next sweep. */
+  confirm(storagePath: string): Promise<void>;
+  /** For content that may or may not have got its record. `remove` then leaves it to the sweep. */
+  leaveInDoubt(storagePath: string): void;
+  unconfirmed(): Promise<{ storagePath: string; savedAt: Instant }[]>;
   locate(storagePath: string): string;
   remove(storagePath: string): Promise<void>;
+  checkWritable(): Promise<void>;
+  freeBytes(): Promise<number>;
 }
 
-export function folderStore(folder: string): FileStore {
-  const locate = (storagePath: string) => join(folder, storagePath);
-  const remove = (storagePath: string) => rm(locate(storagePath), { force: true });
+const storagePathOf = (name: string) => `${name.slice(0, 2)}/${name}`;
 
-  async function save(content: Readable): Promise<SavedContent> {
-    const name = randomUUID();
-    const storagePath = `${name.slice(0, 2)}/${name}`;
+const unless = (code: string) => (failure: unknown) => {
+  if ((failure as NodeJS.ErrnoException).code !== code) throw failure;
+  return undefined;
+};
+
+/** Never its parents: a store that has gone away must not be replaced by an empty one. */
+const makeFolder = (path: string) => mkdir(path, { mode: 0o700 }).catch(unless('EEXIST'));
+
+export function folderStore(folder: string): FileStore {
+  // An empty folder in here marks the content of the same name as unconfirmed.
+  const marks = join(folder, 'unconfirmed');
+  const markOf = (storagePath: string) => join(marks, basename(storagePath));
+  const inDoubt = new Set<string>();
+
+  const locate = (storagePath: string) => join(folder, storagePath);
+  const confirm = (storagePath: string) => rmdir(markOf(storagePath)).catch(() => undefined);
+
+  async function remove(storagePath: string): Promise<void> {
+    if (inDoubt.delete(storagePath)) return;
+    await rm(locate(storagePath), { force: true });
+    await rm(markOf(storagePath), { force: true, recursive: true });
+  }
+
+  async function write(storagePath: string, content: Readable): Promise<SavedContent> {
     const hash = createHash('sha256');
     async function* hashed(chunks: AsyncIterable<Buffer>) {
       for await (const chunk of chunks) {
@@ -33,18 +61,41 @@ export function folderStore(folder: string): FileStore {
       }
     }
 
-    await mkdir(dirname(locate(storagePath)), { recursive: true, mode: 0o700 });
+    for (const path of [marks, markOf(storagePath), dirname(locate(storagePath))]) await makeFolder(path);
     const target = createWriteStream(locate(storagePath), { flags: 'wx', mode: 0o600, flush: true });
     // Otherwise content that fails at once would be cleared away before its file appears.
     await once(target, 'open');
+    await pipeline(content, hashed, target);
+    return { storagePath, sizeBytes: target.bytesWritten, sha256: hash.digest('hex') };
+  }
+
+  async function save(content: Readable): Promise<SavedContent> {
+    const storagePath = storagePathOf(randomUUID());
     try {
-      await pipeline(content, hashed, target);
+      return await write(storagePath, content);
     } catch (failure) {
       await remove(storagePath);
       throw failure;
     }
-    return { storagePath, sizeBytes: target.bytesWritten, sha256: hash.digest('hex') };
   }
 
-  return { save, locate, remove };
+  async function unconfirmed() {
+    const found = [];
+    for (const name of (await readdir(marks).catch(unless('ENOENT'))) ?? []) {
+      const mark = await stat(markOf(name)).catch(unless('ENOENT'));
+      if (mark) found.push({ storagePath: storagePathOf(name), savedAt: mark.mtimeMs });
+    }
+    return found;
+  }
+
+  return {
+    save,
+    confirm,
+    leaveInDoubt: (storagePath) => void inDoubt.add(storagePath),
+    unconfirmed,
+    locate,
+    remove,
+    checkWritable: () => access(folder, constants.W_OK),
+    freeBytes: () => statfs(folder).then(({ bavail, bsize }) => bavail * bsize),
+  };
 }

@@ -1,17 +1,36 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyInstance } from 'fastify';
+import { Outage } from '../outages';
+import type { OpenCalls } from './calls';
 
 const STALL_MS = 15_000;
-const CLOSING_GRACE_MS = 4000;
+const CLOSING_GRACE_MS = 30_000;
+const CLOSING_POLL_MS = 10;
 
-/** A phone that loses its network closes nothing, and would hold a half-written file, or a restart, for ever. */
-export function dropSilentConnections(http: FastifyInstance): void {
+/** A phone that loses its network closes nothing, and would hold a half-written file for ever. */
+export function dropStalledUploads(http: FastifyInstance): void {
   http.addHook('onRequest', ({ method, raw }, reply, done) => {
     // Once the body is in, the silence is the server's own.
     if (method !== 'GET') reply.raw.setTimeout(STALL_MS, () => raw.complete || raw.destroy());
     done();
   });
+}
+
+/** On closing, refuses new calls, lets those under way finish, and then drops the connections that only stand open. */
+export function finishCallsOnClose(http: FastifyInstance, calls: OpenCalls): void {
+  let closing = false;
+
+  async function dropConnections() {
+    const deadline = performance.now() + CLOSING_GRACE_MS;
+    const busy = () => http.server.listening || calls().length > 0;
+    while (busy() && performance.now() < deadline) await sleep(CLOSING_POLL_MS, undefined, { ref: false });
+    http.server.closeAllConnections();
+  }
+
+  http.addHook('onRequest', (_request, _reply, done) => done(closing ? new Outage('stopping') : undefined));
   http.addHook('preClose', (done) => {
-    setTimeout(() => http.server.closeAllConnections(), CLOSING_GRACE_MS).unref();
+    closing = true;
+    void dropConnections();
     done();
   });
 }

@@ -2,7 +2,10 @@ import { STATUS_CODES } from 'node:http';
 import type { Problem, RefusalCode } from '@countersign/core';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ZodError } from 'zod';
+import { Outage, outageBehind, OUTAGES } from '../outages';
+import { sendPage } from '../pages/page';
 import { Refused } from './refused';
+import { troublePage } from './trouble-page';
 
 /** Any other refusal is a 422. */
 const STATUSES: Partial<Record<RefusalCode, number>> = {
@@ -21,6 +24,7 @@ const STATUSES: Partial<Record<RefusalCode, number>> = {
 };
 
 const MOST_ERRORS = 50;
+const RETRY_AFTER_SECONDS = 5;
 
 function fieldOf(issue: ZodError['issues'][number]): string {
   return [...issue.path, ...(issue.code === 'unrecognized_keys' ? issue.keys.slice(0, 1) : [])].join('.');
@@ -42,6 +46,8 @@ function describe(failure: FastifyError | Refused | ZodError): Problem {
   if (status === 413) return { status, code: 'too_large', detail: 'The body is larger than the server accepts' };
   if (status === 415) return { status, code: 'unsupported_type', detail: 'Send the body as application/json' };
   if (status < 500) return { status: 422, code: 'invalid', detail: failure.message };
+  const code = outageBehind(failure);
+  if (code) return { ...OUTAGES[code], code };
   return { status: 500, code: 'server_error', detail: 'Something went wrong on the server. Try again in a moment' };
 }
 
@@ -51,13 +57,19 @@ export function sendProblem(
   reply: FastifyReply,
 ): void {
   const problem = describe(failure);
-  // The pattern, not the URL, which may hold a secret or what someone searched for.
-  const call = { method: request.method, route: request.routeOptions.url, ip: request.ip };
-  if (problem.status === 500) request.log.error({ ...call, err: failure }, 'A call failed');
-  else request.log.info({ ...call, userId: request.callerId, status: problem.status, code: problem.code }, 'Refused');
+  request.problemCode = problem.code;
+  // A browser reads no answer until it has sent the whole of its upload.
+  if (!request.raw.complete) request.raw.unpipe().resume();
 
+  if (problem.status >= 500) {
+    if (!(failure instanceof Outage)) request.log.error({ err: failure }, 'A call failed');
+    if (problem.status === 503) void reply.header('retry-after', RETRY_AFTER_SECONDS);
+    if (request.headers.accept?.startsWith('text/html'))
+      return void sendPage(reply, problem.status, troublePage(problem.detail));
+  }
   void reply
     .code(problem.status)
+    .header('x-request-id', request.id)
     .type('application/problem+json; charset=utf-8')
     .send(JSON.stringify({ title: STATUS_CODES[problem.status], ...problem }));
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { refuse } from '@countersign/core';
 import cookie from '@fastify/cookie';
 import helmet from '@fastify/helmet';
@@ -5,17 +6,12 @@ import Fastify, { LogController } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { ZodType } from 'zod';
 import type { Log } from '../log';
-import { dropSilentConnections } from './connections';
+import { followCalls } from './calls';
+import { dropStalledUploads, finishCallsOnClose } from './connections';
+import { shedOverload } from './overload';
 import { sendProblem } from './problems';
 import { Refused } from './refused';
 import { validate } from './validation';
-
-declare module 'fastify' {
-  interface FastifyRequest {
-    /** For the log, once the call is known to be someone's. */
-    callerId?: string;
-  }
-}
 
 interface HttpSettings {
   log: Log;
@@ -31,6 +27,8 @@ export function createHttpServer({ log, trustedProxies, formTargets }: HttpSetti
     loggerInstance: log,
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: trustedProxies.length > 0 && trustedProxies,
+    genReqId: () => randomUUID(),
+    return503OnClosing: false,
     frameworkErrors: sendProblem,
   }).withTypeProvider<ZodTypeProvider>();
 
@@ -58,7 +56,10 @@ export function createHttpServer({ log, trustedProxies, formTargets }: HttpSetti
     void reply.header('cache-control', 'no-store');
     done();
   });
-  dropSilentConnections(http);
+  const calls = followCalls(http);
+  dropStalledUploads(http);
+  finishCallsOnClose(http, calls);
+  shedOverload(http, calls);
   http.register(cookie);
   http.register(helmet, {
     crossOriginOpenerPolicy: false,

@@ -26,7 +26,7 @@ export interface Mailer {
   sendNow(letter: Letter): Promise<MailOutcome>;
   /** Names who hears how each try ends. Left out by a mailer that cannot tell. */
   watch?(hear: (outcome: MailOutcome) => void): void;
-  /** Gives letters that are under way a moment to leave. */
+  /** Sends what still waits, for as long as the mail server keeps taking it. */
   close(): Promise<void>;
 }
 
