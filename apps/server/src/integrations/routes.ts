@@ -1,24 +1,28 @@
-import { ApiKey, ApiKeyInput, checkAdministrator, NewApiKey, pageOf } from '@countersign/core';
-import { ById } from '../platform/http/params';
+import * as core from '@countersign/core';
+import { ById, pathId } from '../platform/http/params';
 import { enforce } from '../platform/http/refused';
 import type { Http } from '../platform/http/server';
 import type { Services } from '../services';
 import { createApiKey, listApiKeys, revokeApiKey } from './api-keys';
+import { listDeliveries, retry, sendTest } from './webhook-history';
+import { createWebhook, deleteWebhook, listWebhooks } from './webhooks';
+
+/** There are never more keys or webhooks than fit one page. */
+const onePage = <Item>(items: Item[]): core.Page<Item> => ({ items, nextCursor: null });
 
 export function integrationRoutes(app: Http, services: Services): void {
   const { db } = services;
 
   app.addHook('preHandler', ({ caller }, _, done) => {
-    enforce(checkAdministrator(caller.person));
+    enforce(core.checkAdministrator(caller.person));
     done();
   });
 
-  app.get('/api-keys', { schema: { response: { 200: pageOf(ApiKey) } } }, async () => ({
-    items: await listApiKeys(db),
-    nextCursor: null,
-  }));
+  app.get('/api-keys', { schema: { response: { 200: core.pageOf(core.ApiKey) } } }, async () =>
+    onePage(await listApiKeys(db)),
+  );
 
-  app.post('/api-keys', { schema: { body: ApiKeyInput, response: { 200: NewApiKey } } }, ({ caller, body }) =>
+  app.post('/api-keys', { schema: { body: core.ApiKeyInput, response: { 200: core.NewApiKey } } }, ({ caller, body }) =>
     createApiKey(services, caller, body.name),
   );
 
@@ -26,4 +30,49 @@ export function integrationRoutes(app: Http, services: Services): void {
     await revokeApiKey(services, caller, params.id);
     return reply.code(204).send();
   });
+
+  app.get('/webhooks', { schema: { response: { 200: core.pageOf(core.Webhook) } } }, async () =>
+    onePage(await listWebhooks(db)),
+  );
+
+  app.post(
+    '/webhooks',
+    { schema: { body: core.WebhookInput, response: { 200: core.NewWebhook } } },
+    ({ caller, body }) => createWebhook(services, caller, body.url),
+  );
+
+  app.delete('/webhooks/:id', { schema: { params: ById } }, async ({ caller, params }, reply) => {
+    await deleteWebhook(services, caller, params.id);
+    return reply.code(204).send();
+  });
+
+  app.post('/webhooks/:id/test', { schema: { params: ById, response: { 200: core.WebhookDelivery } } }, ({ params }) =>
+    sendTest(services, params.id),
+  );
+
+  app.get(
+    '/webhooks/:id/deliveries',
+    {
+      schema: {
+        params: ById,
+        querystring: core.WebhookDeliveryQuery,
+        response: { 200: core.pageOf(core.WebhookDelivery) },
+      },
+    },
+    ({ params, query }) => listDeliveries(db, params.id, query),
+  );
+
+  app.post('/webhooks/:id/retry', { schema: { params: ById } }, async ({ params }, reply) => {
+    await retry(services, params.id);
+    return reply.code(204).send();
+  });
+
+  app.post(
+    '/webhooks/:id/deliveries/:deliveryId/retry',
+    { schema: { params: ById.extend({ deliveryId: pathId }) } },
+    async ({ params }, reply) => {
+      await retry(services, params.id, params.deliveryId);
+      return reply.code(204).send();
+    },
+  );
 }

@@ -1,4 +1,4 @@
-import { fold, scopeOf, type RequestQuery, type Scope } from '@countersign/core';
+import { fold, scopeOf, type Instant, type RequestQuery, type Scope } from '@countersign/core';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../platform/database/database';
 import { contains } from '../platform/database/dialect';
@@ -9,6 +9,8 @@ import { queuesOf } from './waiting';
 export interface Search extends Omit<RequestQuery, 'cursor'> {
   /** Only requests older than this `seq`. */
   before?: number;
+  /** Only requests changed after this `updatedAt` and `seq` and before `horizon`, taken in the order of their changes. */
+  changed?: { after: [Instant, number]; horizon: Instant };
   /** Only requests with a file that meets this condition, which then stands in for matching `q`. */
   withFile?: RawBuilder<boolean>;
 }
@@ -77,18 +79,21 @@ export const isVisibleTo = ({ person, company }: Caller) => isVisible(scopeOf(pe
 /** Each path is walked on its own and stops at the limit, so the cost does not grow with the company. */
 function walk(
   paths: Path[],
-  { status, stage, before, limit }: Search,
+  { status, stage, before, changed, limit }: Search,
   conditions: RawBuilder<unknown>[],
 ): RawBuilder<number> {
   const walks = paths.map((path) => {
     const seq = sql.ref(path.seq);
     const filters = [
       before !== undefined && sql`${seq} < ${before}`,
+      changed && sql`(requests."updatedAt", requests.seq) > (${sql.join(changed.after)})`,
+      changed && sql`requests."updatedAt" < ${changed.horizon}`,
       status && sql`${sql.ref(path.status ?? 'requests.status')} = ${status}`,
       stage && sql`${sql.ref(path.stage ?? 'requests.stage')} = ${stage}`,
     ].filter(Boolean);
     const where = sql.join([path.where, ...filters, ...conditions], sql` and `);
-    return sql`select seq from (select ${seq} as seq from ${path.from} where ${where} order by ${seq} desc limit ${limit}) as walk`;
+    const order = changed ? sql`requests."updatedAt", requests.seq` : sql`${seq} desc`;
+    return sql`select seq from (select ${seq} as seq from ${path.from} where ${where} order by ${order} limit ${limit}) as walk`;
   });
   return sql.join<RawBuilder<unknown>>(walks, sql` union all `).$castTo<number>();
 }
@@ -103,7 +108,7 @@ async function holdFew(
   return (await beyond.execute(db.query)).rows.length === 0;
 }
 
-/** A list of `seq` that includes the newest `limit` requests which the caller sees and the search matches. */
+/** A list of `seq` that includes the first `limit` requests, usually the newest, which the caller sees and the search matches. */
 export async function newestMatches(db: Database, caller: Caller, search: Search): Promise<RawBuilder<number>> {
   const { waiting, mine, withFile } = search;
   const scope = { ...scopeOf(caller.person, caller.company), ...(mine && { preApprovers: [], reaches: [] }) };

@@ -1,26 +1,27 @@
-import { requestRow, type Page, type RequestQuery, type RequestRow } from '@countersign/core';
+import { requestRow, toTimestamp, type Instant, type RequestPage, type RequestQuery } from '@countersign/core';
+import { z } from 'zod';
 import type { Database } from '../platform/database/database';
 import { readCursor, sequence, toPage } from '../platform/http/paging';
 import type { Caller } from '../sign-in/caller';
-import { newestMatches } from './finding';
+import { newestMatches, type Search } from './finding';
+import { advanceHorizon, readHorizon } from './horizon';
 
-export async function listRequests(db: Database, caller: Caller, query: RequestQuery): Promise<Page<RequestRow>> {
-  const limit = query.limit + 1;
-  const rows = await db.query
+async function findPage(db: Database, caller: Caller, search: Search): Promise<RequestPage> {
+  const limit = search.limit + 1;
+  const matches = db.query
     .selectFrom('requests')
     .innerJoin('users', 'users.id', 'requesterId')
     .select(['seq', 'requests.id', 'number', 'title', 'requesterId', 'users.name as requesterName', 'costCentre'])
     .select(['requests.currency', 'estimatedTotal', 'total', 'totalCurrency', 'selectedOfferId', 'neededBy'])
     .select(['stage', 'status', 'requests.version', 'createdAt', 'updatedAt'])
-    .where('seq', 'in', await newestMatches(db, caller, { ...query, limit, before: readCursor(query, sequence) }))
-    .orderBy('seq', 'desc')
-    .limit(limit)
-    .execute();
+    .where('seq', 'in', await newestMatches(db, caller, { ...search, limit }))
+    .limit(limit);
+  const sorted = search.changed ? matches.orderBy('updatedAt').orderBy('seq') : matches.orderBy('seq', 'desc');
 
   return toPage(
-    rows,
-    query,
-    ({ seq }) => seq,
+    await sorted.execute(),
+    search,
+    ({ updatedAt, seq }) => (search.changed ? [updatedAt, seq] : seq),
     (row) =>
       requestRow(
         { ...row, estimatedTotal: { minor: row.estimatedTotal, currency: row.currency } },
@@ -28,4 +29,26 @@ export async function listRequests(db: Database, caller: Caller, query: RequestQ
         { minor: row.total, currency: row.totalCurrency },
       ),
   );
+}
+
+const ChangePosition = z.tuple([sequence, sequence]);
+
+/** A request that changes meanwhile moves to the end, so paging skips none. Only the last page needs a new horizon. */
+async function listChanges(db: Database, caller: Caller, query: RequestQuery, since: Instant): Promise<RequestPage> {
+  const after = readCursor(query, ChangePosition) ?? [since, 0];
+  const upTo = (horizon: Instant) => findPage(db, caller, { ...query, changed: { after, horizon } });
+
+  const known = await readHorizon(db);
+  const settled = await upTo(known);
+  if (settled.nextCursor) return settled;
+
+  const horizon = await advanceHorizon(db, known);
+  const page = horizon === known ? settled : await upTo(horizon);
+  return page.nextCursor ? page : { ...page, nextUpdatedSince: toTimestamp(horizon) };
+}
+
+export function listRequests(db: Database, caller: Caller, query: RequestQuery): Promise<RequestPage> {
+  return query.updatedSince
+    ? listChanges(db, caller, query, Date.parse(query.updatedSince))
+    : findPage(db, caller, { ...query, before: readCursor(query, sequence) });
 }

@@ -1,4 +1,4 @@
-import { Home, pageOf, RemarkInput, RequestDetail, RequestInput, RequestQuery, RequestRow } from '@countersign/core';
+import { Home, RemarkInput, RequestDetail, RequestInput, RequestPage, RequestQuery } from '@countersign/core';
 import { departmentBudget } from '../budgets/standing';
 import { countUnread } from '../notifications/inbox';
 import { ById } from '../platform/http/params';
@@ -24,10 +24,8 @@ export function requestRoutes(app: Http, services: Services): void {
     budget: await departmentBudget(db, caller),
   }));
 
-  app.get(
-    '/requests',
-    { schema: { querystring: RequestQuery, response: { 200: pageOf(RequestRow) } } },
-    ({ caller, query }) => listRequests(db, caller, query),
+  app.get('/requests', { schema: { querystring: RequestQuery, response: { 200: RequestPage } } }, ({ caller, query }) =>
+    listRequests(db, caller, query),
   );
 
   app.get('/requests/:id', { schema: { params: ById, response: { 200: RequestDetail } } }, async ({ caller, params }) =>

@@ -12,9 +12,10 @@ import {
 import { saveRequestFiles } from '../files/records';
 import type { Database } from '../platform/database/database';
 import { bit, type Row } from '../platform/database/tables';
+import { notBeforeHorizon } from './horizon';
 import { writeParts } from './parts';
 
-function toRow(purchase: Purchase): Omit<Row<'requests'>, 'seq'> {
+function toRow(purchase: Purchase): Omit<Row<'requests'>, 'seq' | 'updatedAt'> {
   const total = totalOf(purchase);
   return {
     id: purchase.id,
@@ -47,7 +48,6 @@ function toRow(purchase: Purchase): Omit<Row<'requests'>, 'seq'> {
     hasFiles: bit(purchase.files.length > 0),
     version: purchase.version,
     createdAt: purchase.createdAt,
-    updatedAt: purchase.updatedAt,
   };
 }
 
@@ -124,7 +124,7 @@ async function saveParts(db: Database, seq: number, earlier: Purchase | undefine
 export async function insertPurchase(db: Database, purchase: Purchase): Promise<number> {
   const { seq } = await db.query
     .insertInto('requests')
-    .values(toRow(purchase))
+    .values({ ...toRow(purchase), updatedAt: notBeforeHorizon(purchase.updatedAt) })
     .returning('seq')
     .executeTakeFirstOrThrow();
   await saveParts(db, seq, undefined, purchase);
@@ -134,9 +134,11 @@ export async function insertPurchase(db: Database, purchase: Purchase): Promise<
 export async function updatePurchase(db: Database, seq: number, earlier: Purchase, purchase: Purchase): Promise<void> {
   // Naming a column rewrites its indexes even if its value is the same.
   const stored: Record<string, unknown> = toRow(earlier);
-  const changes = Object.entries(toRow(purchase)).filter(
-    ([column, value]) => column === 'updatedAt' || value !== stored[column],
-  );
-  await db.query.updateTable('requests').set(Object.fromEntries(changes)).where('seq', '=', seq).execute();
+  const changes = Object.entries(toRow(purchase)).filter(([column, value]) => value !== stored[column]);
+  await db.query
+    .updateTable('requests')
+    .set({ ...Object.fromEntries(changes), updatedAt: notBeforeHorizon(purchase.updatedAt) })
+    .where('seq', '=', seq)
+    .execute();
   await saveParts(db, seq, earlier, purchase);
 }

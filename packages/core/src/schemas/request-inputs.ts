@@ -17,12 +17,17 @@ export const fileIds = field
 const tooManyLines = `A request can have at most ${MAX_LINES} lines`;
 const comment = field.clearable(field.paragraph());
 
+const TIMESTAMPS = 'Give a time such as 2031-03-10T09:00:00Z';
+
 export const RequestQuery = PageQuery.extend({
   status: parameter(z.enum(STATUSES)),
   stage: parameter(z.enum(STAGES)),
   q: searchParameter,
   waiting: flagParameter,
   mine: flagParameter,
+  updatedSince: parameter(z.iso.datetime({ offset: true, error: TIMESTAMPS }).max(40, TIMESTAMPS)).describe(
+    'Lists what changed at or after this time, oldest change first. Next time, send the last page’s `nextUpdatedSince`.',
+  ),
 });
 export type RequestQuery = z.infer<typeof RequestQuery>;
 

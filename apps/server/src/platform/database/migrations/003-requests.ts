@@ -56,12 +56,16 @@ export const requests: SchemaStep = async ({ createTable, makeAppendOnly, create
       'reach, status, seq',
       'reach, stage, seq, status',
       'reach, hasFiles, seq where "hasFiles" = 1',
+      // These serve `updatedSince`.
+      'reach, updatedAt, seq',
+      'departmentKey, updatedAt, seq',
       // These find the requests that warnings speak of.
       'titleMatch, costCentreMatch, createdAt, estimatedTotal, total',
       'selectedSupplierId, createdAt, requesterId, costCentreMatch, total, totalCurrency, status where "selectedSupplierId" is not null',
     ],
   });
   await createTokenIndex('requestSearch');
+  await createTable('changeHorizon', { columns: { id: 'number', at: 'number' }, key: ['id'], checks: ['id = 1'] });
 
   await createTable('requestLines', {
     columns: { ...item, description: 'text', quantity: 'text', unit: 'text', estUnitPrice: 'text' },

@@ -59,6 +59,8 @@ export interface RequestTables {
     createdAt: Instant;
     updatedAt: Instant;
   };
+  /** One row, from the first catch-up on. No change can still get an `updatedAt` before it. */
+  changeHorizon: { id: 1; at: Instant };
   requestLines: OfRequest & { id: string; description: string; quantity: Decimal; unit: string; estUnitPrice: Decimal };
   offers: OfRequest & {
     id: string;

@@ -1,0 +1,64 @@
+import { invalid, MAX_WEBHOOKS, refuse, toTimestamp, type NewWebhook, type Webhook } from '@countersign/core';
+import { administer } from '../company/administration';
+import type { Database } from '../platform/database/database';
+import { enforce, found } from '../platform/http/refused';
+import { newId } from '../platform/ids';
+import type { Services } from '../services';
+import type { Caller } from '../sign-in/caller';
+import { checkedAddresses, ForbiddenAddress } from './address-guard';
+import { countUndelivered } from './webhook-history';
+import { forgetUnusedMessages, WEBHOOKS_LOCK } from './webhook-queue';
+import { asSecret, signingKey } from './webhook-signing';
+
+const LONGEST_LOOKUP_MS = 3000;
+
+export async function listWebhooks(db: Database): Promise<Webhook[]> {
+  const rows = await db.query.selectFrom('webhooks').selectAll().orderBy('id').execute();
+  const countOf = await countUndelivered(db);
+  return rows.map(({ id, url, createdAt }) => ({
+    id,
+    url,
+    createdAt: toTimestamp(createdAt),
+    waiting: countOf(id, 'waiting'),
+    failed: countOf(id, 'failed'),
+  }));
+}
+
+/** The audit log is for ever, and a path or query may hold the receiver's own token, so it gets only the host. */
+const audited = (id: string, url: string) =>
+  ({ subject: 'webhook', subjectId: id, subjectName: new URL(url).host }) as const;
+
+export async function createWebhook(services: Services, caller: Caller, url: string): Promise<NewWebhook> {
+  const { db, now, secretKey, webhookNetwork } = services;
+  // Only to say so early: each send is checked anew. A name that does not resolve yet may do so later.
+  await checkedAddresses(webhookNetwork, new URL(url), AbortSignal.timeout(LONGEST_LOOKUP_MS)).catch(
+    (failure: unknown) => {
+      if (failure instanceof ForbiddenAddress) enforce(invalid('url', failure.message));
+    },
+  );
+
+  return administer(services, caller, async ({ audit }) => {
+    const others = await db.query.selectFrom('webhooks').select('url').execute();
+    if (others.length >= MAX_WEBHOOKS)
+      enforce(refuse('too_many_entries', { message: `There can be at most ${MAX_WEBHOOKS} webhooks` }));
+
+    const [id, createdAt] = [newId(), now()];
+    await db.query.insertInto('webhooks').values({ id, url, createdAt, claimedUntil: 0 }).execute();
+    await audit({ ...audited(id, url), before: null, after: { receiver: new URL(url).origin } });
+    const secret = asSecret(signingKey(secretKey, id));
+    return { id, url, createdAt: toTimestamp(createdAt), waiting: 0, failed: 0, secret };
+  });
+}
+
+export function deleteWebhook(services: Services, caller: Caller, id: string): Promise<void> {
+  const { db } = services;
+  return administer(services, caller, async ({ audit }) => {
+    await db.lock(WEBHOOKS_LOCK);
+    await db.query.deleteFrom('webhookDeliveries').where('webhookId', '=', id).execute();
+    const { url } = found(
+      await db.query.deleteFrom('webhooks').where('id', '=', id).returning('url').executeTakeFirst(),
+    );
+    await forgetUnusedMessages(db);
+    await audit({ ...audited(id, url), before: { active: true }, after: { active: false } });
+  });
+}
