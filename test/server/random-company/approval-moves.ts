@@ -1,5 +1,5 @@
 import { randomAmount, written } from './amounts';
-import { isCheapest, selection } from './oracle';
+import { isAwaited, isCheapest, selection, sign } from './oracle';
 
 /** Nearly always today or a little later. */
 const dayAhead = ({ today }, dice) => today + (dice.chance(8) ? -1 : dice.pick([0, 0, 1, 5]));
@@ -30,20 +30,20 @@ export function randomSubmission({ company, person }, dice) {
   };
 }
 
-function declineAllBut({ offers }, chosen) {
-  for (const offer of offers) offer.status = offer === chosen ? 'selected' : 'declined';
+function endRound(request, chosen) {
+  for (const offer of request.offers) offer.status = offer === chosen ? 'selected' : 'declined';
+  for (const invitation of request.invitations) invitation.ended = true;
+  request.signature = undefined;
 }
 
-const decision =
-  (outcome, effect) =>
-  ({ request }, dice) => {
-    const comment = randomComment(dice);
-    return {
-      valid: outcome === 'approved' || isGiven(comment),
-      call: ['decide', { outcome, comment }],
-      apply: () => effect(request),
-    };
+const decision = (outcome, effect) => (scene, dice) => {
+  const comment = randomComment(dice);
+  return {
+    valid: outcome === 'approved' || isGiven(comment),
+    call: ['decide', { outcome, comment }],
+    apply: () => effect(scene.request, scene),
   };
+};
 
 /** `from` leaves out the statuses in which the same call means another button. */
 const offerStatus = (status, from) => ({
@@ -74,7 +74,10 @@ export const APPROVAL_MOVES = [
     name: 'pre_approve',
     weight: 30,
     fits: ({ request }) => request.stage !== 'final_approval',
-    attempt: decision('approved', (request) => Object.assign(request, { stage: 'offer', reachedOffer: true })),
+    attempt: decision('approved', (request, { person }) => {
+      Object.assign(request, { stage: 'offer', reachedOffer: true });
+      request.routedTo.add(person);
+    }),
   },
   { name: 'reject', weight: 1, attempt: decision('rejected', (request) => (request.status = 'rejected')) },
   {
@@ -82,8 +85,37 @@ export const APPROVAL_MOVES = [
     weight: 2,
     attempt: decision('returned', (request) => {
       Object.assign(request, { stage: 'request', status: 'draft' });
-      declineAllBut(request, undefined);
+      endRound(request, undefined);
     }),
+  },
+  {
+    name: 'invite_suppliers',
+    weight: 8,
+    attempt({ company, request }, dice) {
+      const [supplier, replyBy] = [dice.pick(company.suppliers), dayAhead(company, dice)];
+      const invited = request.invitations.some((each) => each.supplier === supplier && isAwaited(company, each));
+      return {
+        valid: supplier.active && supplier.email && !invited && replyBy >= company.today,
+        call: ['inviteSuppliers', { supplierIds: [supplier.id], replyBy: company.date(replyBy) }],
+        apply: ({ quotes }) => request.invitations.push({ id: quotes.invitations.at(-1).id, supplier, replyBy }),
+      };
+    },
+  },
+  {
+    name: 'remind_supplier',
+    weight: 6,
+    on: 'invitations',
+    attempt: ({ company, item }) => ({
+      valid: true,
+      call: ['remindSupplier', item.id],
+      apply: () => (item.remindedOn = company.today),
+    }),
+  },
+  {
+    name: 'revoke_invitation',
+    weight: 6,
+    on: 'invitations',
+    attempt: ({ item }) => ({ valid: true, call: ['revokeInvitation', item.id], apply: () => (item.ended = true) }),
   },
   {
     name: 'add_offer',
@@ -144,7 +176,7 @@ export const APPROVAL_MOVES = [
         call: ['selectOffer', { offerId: item.id, reason }],
         apply() {
           request.stage = 'final_approval';
-          declineAllBut(request, item);
+          endRound(request, item);
         },
       };
     },
@@ -153,9 +185,11 @@ export const APPROVAL_MOVES = [
     name: 'final_approve',
     weight: 50,
     fits: ({ request }) => request.stage !== 'pre_approval',
-    attempt: decision('approved', (request) => {
-      Object.assign(request, { stage: 'delivery', status: 'approved' });
-      declineAllBut(request, selection(request));
+    attempt: decision('approved', (request, scene) => {
+      const { minor, currency } = selection(request);
+      if (!sign(scene, minor)) return;
+      Object.assign(request, { stage: 'delivery', status: 'approved', rate: scene.company.rates[currency] });
+      endRound(request, selection(request));
     }),
   },
 ];

@@ -1,12 +1,14 @@
 import { expect } from 'vitest';
 import { ids, listed, outcome } from '../../support/stories';
 import { written } from './amounts';
+import { BUDGET } from './company';
 import { MOVES, scenesFor } from './moves';
-import { invoiced, isHeld, isUnfinished, MAY, paid, sees, selection, waitsUnder } from './oracle';
+import { budgetUse, hatsOf, invoiced, isHeld, isUnfinished, MAY, paid, sees, selection, waitsUnder } from './oracle';
 
-function enabledButtons({ id, actions, offers, deliveries, finance }) {
+function enabledButtons({ id, actions, offers, quotes, deliveries, finance }) {
   const holders = [
-    { id, actions },
+    { id, actions: [...actions, ...quotes.actions] },
+    ...quotes.invitations,
     ...offers,
     ...deliveries,
     ...(finance?.invoices ?? []),
@@ -28,6 +30,16 @@ function dueButtons(company, person, request) {
 
 const takers = (company, request) => company.people.filter((person) => waitsUnder(company, person, request).length > 0);
 
+function checkBudget(company, person, budget) {
+  const onlyRequests = hatsOf(company, person).every(({ roles }) => roles.every((role) => role === 'requester'));
+  if (onlyRequests) return expect(budget).toBeNull();
+  const [amount, spent, committed, left] = ['amount', 'spent', 'committed', 'left'].map((part) =>
+    Math.round(budget[part] * 100),
+  );
+  expect({ amount, spent, committed }).toEqual({ amount: BUDGET, ...budgetUse(company) });
+  expect(spent + committed + left).toBe(BUDGET);
+}
+
 export function checkDetail({ company, person, request }, detail) {
   const { number, stage, status, version, offers } = request;
   const { currency } = selection(request) ?? {};
@@ -47,6 +59,7 @@ export function checkDetail({ company, person, request }, detail) {
       : null,
   });
   expect(detail.timeline).toHaveLength(version);
+  checkBudget(company, person, detail.budget);
   expect(enabledButtons(detail).sort(), `${person.name}’s buttons on ${number}`).toEqual(
     dueButtons(company, person, request).sort(),
   );
@@ -60,7 +73,7 @@ export function checkDetail({ company, person, request }, detail) {
 export async function checkOpening(scene) {
   const { person, request } = scene;
   const opening = person.api.requests.get(request.id);
-  const visible = sees(person, request);
+  const visible = sees(scene.company, person, request);
   expect(await outcome(opening), `${person.name} opens ${request.number}`).toBe(visible ? 'ok' : '404 not_found');
   if (!visible) return undefined;
   checkDetail(scene, await opening);
@@ -70,7 +83,7 @@ export async function checkOpening(scene) {
 export async function checkLists(company, person, dice) {
   const { api, name } = person;
   const requests = company.requests.toReversed();
-  const visible = requests.filter((request) => sees(person, request));
+  const visible = requests.filter((request) => sees(company, person, request));
   expect(await listed(api, { limit: 100, q: dice.pick(['', 'vices']) }), `${name}’s list`).toEqual(ids(visible));
 
   const waitingUnder = (stage) =>
@@ -91,4 +104,6 @@ export async function checkAlarms(company) {
   const stuck = company.requests.filter((request) => isUnfinished(request) && takers(company, request).length === 0);
   const reported = items.filter(({ topic }) => topic === 'stuck').map(({ requestId }) => requestId);
   expect(reported, 'the stuck requests that were reported').toEqual(expect.arrayContaining(ids(stuck)));
+  const attention = await company.admin.reports.attention();
+  expect(ids(attention.stuck), 'those that need attention').toEqual(expect.arrayContaining(ids(stuck)));
 }

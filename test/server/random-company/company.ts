@@ -1,6 +1,10 @@
+import { expect } from 'vitest';
 import { signIn } from '../../support/signing-in';
-import { startStory } from '../../support/stories';
+import { outcome, startStory } from '../../support/stories';
 import { randomAmount, RATES, written } from './amounts';
+import { selection } from './oracle';
+
+export const BUDGET = 1_500_000;
 
 const ROLE_CHANCES = { requester: 70, pre_approver: 40, buyer: 35, final_approver: 50, finance: 35, admin: 10 };
 
@@ -18,17 +22,54 @@ async function changePerson({ admin }, dice, person) {
 }
 
 /** At most one person is away at a time. */
-async function leaveOrReturn({ admin, people, installation }, dice) {
+async function leaveOrReturn(company, dice) {
+  const { admin, people, installation } = company;
   const person = people.find(({ active }) => !active) ?? dice.pick(people);
   person.active = !person.active;
   await admin.users.update(person.id, { active: person.active });
+  company.delegations = company.delegations.filter(({ from, to }) => from.active && to.active);
   if (person.active) person.api = await signIn(installation, person.api.email);
   return `${person.name} ${person.active ? 'comes back' : 'leaves'}`;
 }
 
-async function changeRate({ admin, rates }, dice) {
+async function nameDeputy({ admin, people, delegations, today, date }, dice) {
+  const [from, to, lends] = [dice.pick(people), dice.pick(people), dice.chance(60)];
+  const startsOn = today + dice.pick([0, 0, 1]);
+  const endsOn = startsOn + dice.below(3);
+  const passes = (role) => to.roles.includes(role) || (lends && role.endsWith('approver'));
+  const useful = from.roles.some((role) => !['requester', 'admin'].includes(role) && passes(role));
+  const repeats = delegations.some(
+    (other) => other.from === from && other.to === to && other.endsOn >= startsOn && other.startsOn <= endsOn,
+  );
+
+  const terms = { fromUserId: from.id, toUserId: to.id, startsOn: date(startsOn), endsOn: date(endsOn) };
+  const reply = admin.delegations.create({ ...terms, lendsAuthority: lends });
+  const valid = from !== to && from.active && to.active && useful && !repeats;
+  expect(await outcome(reply)).toMatch(valid ? /^ok/ : /^422/);
+  if (valid) delegations.push({ id: (await reply).id, from, to, lends, startsOn, endsOn });
+  return `${to.name} ${valid ? 'stands' : 'cannot stand'} in for ${from.name} ${JSON.stringify({ startsOn, endsOn, lends })}`;
+}
+
+async function dismissDeputy(company) {
+  const ended = company.delegations.find(({ endsOn }) => endsOn >= company.today);
+  if (!ended) return 'There is no deputy to dismiss';
+  await company.admin.delegations.remove(ended.id);
+  company.delegations = company.delegations.filter((each) => each !== ended);
+  return `${ended.to.name} no longer stands in for ${ended.from.name}`;
+}
+
+async function changeSecondSignature(company, dice) {
+  company.secondAbove = dice.pick([null, 100_000, 125_000, 160_000]);
+  await company.admin.company.update({
+    secondApprovalAbove: company.secondAbove && written(company.secondAbove, 'EUR'),
+  });
+  return `Two sign above ${company.secondAbove}`;
+}
+
+async function changeRate({ admin, rates, requests }, dice) {
   const currency = dice.pick(Object.keys(RATES));
   rates[currency] = dice.pick(RATES[currency]);
+  for (const request of requests) if (selection(request)?.currency === currency) request.rate ??= rates[currency];
   const { rate } = await admin.exchangeRates.set(currency, { rate: rates[currency] / 10_000 });
   return `${currency} stands at ${rate}`;
 }
@@ -55,6 +96,9 @@ async function passDay(company) {
 export const EVENTS = [
   { weight: 4, happen: (company, dice) => changePerson(company, dice, dice.pick(company.people)) },
   { weight: 1, happen: leaveOrReturn },
+  { weight: 6, happen: nameDeputy },
+  { weight: 1, happen: dismissDeputy },
+  { weight: 3, happen: changeSecondSignature },
   { weight: 3, happen: changeRate },
   { weight: 2, happen: changeSupplier },
   { weight: 2, happen: changeTolerance },
@@ -78,13 +122,21 @@ export async function startRandomCompany(dice) {
     today: 0,
     date: (days) => new Date(firstDay + days * 86_400_000).toISOString().slice(0, 10),
     tolerance: 5,
+    secondAbove: null,
+    delegations: [],
     rates: { EUR: 10_000 },
     people: staff.map((api) => ({ api, id: api.id, name: api.name.split(' ')[0], active: true })),
-    suppliers: [supplier, ...(await Promise.all(['Cedar', 'Dunn'].map((name) => admin.suppliers.create({ name }))))],
+    suppliers: [
+      supplier,
+      await admin.suppliers.create({ name: 'Cedar', email: 'sales@cedar.test' }),
+      await admin.suppliers.create({ name: 'Dunn' }),
+    ],
     requests: [],
     history: [],
   };
   for (const person of company.people) company.history.push(await changePerson(company, dice, person));
-  company.history.push(await changeRate(company, dice));
+  for (const happen of [changeRate, changeSecondSignature, nameDeputy, nameDeputy, nameDeputy])
+    company.history.push(await happen(company, dice));
+  await admin.costCentres.create({ code: 'WS', name: 'Workshop', budget: written(BUDGET, 'EUR') });
   return company;
 }

@@ -1,6 +1,6 @@
 import { written } from './amounts';
 import { isGiven, randomComment } from './approval-moves';
-import { balance, byShareReceived, invoiced, received, selection, signedFor, standing } from './oracle';
+import { balance, byShareReceived, invoiced, received, selection, sign, signedFor, standing } from './oracle';
 
 /** Nearly always today or earlier. */
 const dayPassed = ({ today }, dice) => today + (dice.chance(8) ? 1 : dice.pick([0, -1]));
@@ -80,7 +80,9 @@ function evaluate({ request }, dice) {
   };
 }
 
-const acceptOverrun = explained('acceptOverrun', ({ request }) => (request.acceptedTotal = invoiced(request)));
+const acceptOverrun = explained('acceptOverrun', (scene) => {
+  if (sign(scene, invoiced(scene.request))) scene.request.acceptedTotal = invoiced(scene.request);
+});
 const closeFinance = explained('closeFinance', ({ request }) => (request.stage = 'evaluation'));
 
 export const FULFILMENT_MOVES = [

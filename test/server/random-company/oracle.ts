@@ -11,6 +11,7 @@ const isApproved = ({ status }) => status === 'approved' || status === 'closed';
 const isStopped = ({ status }) => status === 'rejected' || status === 'cancelled';
 const isOpen = ({ status }) => status === 'received' || status === 'shortlisted';
 const isUsable = ({ today }, offer) => offer.validUntil >= today && offer.supplier.active;
+export const isAwaited = ({ today }, { ended, replyBy, supplier }) => !ended && replyBy >= today && supplier.active;
 const sameDepartment = (person, request) => person.department.toLowerCase() === request.department.toLowerCase();
 
 export const invoiced = ({ invoices }) => total(standing(invoices).map(({ minor }) => minor));
@@ -37,17 +38,34 @@ export function signedFor({ tolerance }, request) {
 
 export const isHeld = (company, request) => invoiced(request) > signedFor(company, request);
 
-export function preApprovers({ people }, request) {
-  const all = people.filter((person) => holds(person, 'pre_approver') && person !== request.owner);
-  const local = all.filter((person) => sameDepartment(person, request));
-  return local.length > 0 ? local : all;
+function preApprovesFor({ people }, person, request) {
+  const isLocal = (other) => holds(other, 'pre_approver') && other !== request.owner && sameDepartment(other, request);
+  return holds(person, 'pre_approver') && (sameDepartment(person, request) || !people.some(isLocal));
 }
 
-export function sees(person, request) {
-  if (person === request.owner || holds(person, 'admin')) return true;
-  if (holds(person, 'pre_approver') && (sameDepartment(person, request) || request.routedTo.has(person))) return true;
-  if (request.reachedOffer && (holds(person, 'buyer') || holds(person, 'final_approver'))) return true;
-  return holds(person, 'finance') && isApproved(request);
+export const preApprovers = (company, request) =>
+  company.people.filter((person) => person !== request.owner && preApprovesFor(company, person, request));
+
+/** The hats that a person wears today: their own, and one for each colleague whom they stand in for. */
+export function hatsOf({ delegations, today }, person) {
+  const lent = delegations
+    .filter(({ to, startsOn, endsOn }) => to.id === person.id && startsOn <= today && today <= endsOn)
+    .map(({ from, lends }) => ({
+      ...from,
+      of: from,
+      roles: ['pre_approver', 'final_approver'].filter((role) => holds(from, role) && (lends || holds(person, role))),
+      limit: lends ? from.limit : person.limit,
+    }));
+  return [{ ...person, of: person }, ...lent];
+}
+
+export function sees(company, person, request) {
+  return hatsOf(company, person).some((hat) => {
+    if (person === request.owner || holds(hat, 'admin')) return true;
+    if (holds(hat, 'pre_approver') && (sameDepartment(hat, request) || request.routedTo.has(hat.of))) return true;
+    if (request.reachedOffer && (holds(hat, 'buyer') || holds(hat, 'final_approver'))) return true;
+    return holds(hat, 'finance') && isApproved(request);
+  });
 }
 
 export function isCheapest({ today, rates }, { offers }, offer) {
@@ -56,21 +74,48 @@ export function isCheapest({ today, rates }, { offers }, offer) {
   return rivals.every((rival) => converted(offer, common, rates) <= converted(rival, common, rates));
 }
 
-// All of a person's authority passes through `actsAs`, `decidesAs` and `signsFor`.
+// All of a person's authority passes through `actsAs` and `decidingHats`.
 const owns = ({ person, request }) => person === request.owner;
 const actsAs = ({ person }, role) => holds(person, role);
-const decidesAs = (scene, role) => actsAs(scene, role) && !owns(scene);
+const decidingHats = (scene, role) =>
+  owns(scene)
+    ? []
+    : hatsOf(scene.company, scene.person).filter((hat) => holds(hat, role) && hat.of !== scene.request.owner);
+const decidesAs = (scene, role) => decidingHats(scene, role).length > 0;
 
-function signsFor(scene, minor) {
-  const { limit } = scene.person;
-  if (!decidesAs(scene, 'final_approver')) return false;
+function needsTwo({ company: { secondAbove, rates }, request }, minor) {
+  return (
+    secondAbove !== null && !(converted({ minor, currency: selection(request).currency }, 'EUR', rates) <= secondAbove)
+  );
+}
+
+const signersSoFar = (scene, minor) =>
+  scene.request.signature?.minor === minor && needsTwo(scene, minor) ? scene.request.signature.people : [];
+
+function signingHat(scene, minor) {
   const amount = { minor, currency: selection(scene.request).currency };
-  return limit === null || (limit.minor > 0 && converted(amount, limit.currency, scene.company.rates) <= limit.minor);
+  const covers = (limit) =>
+    limit === null || (limit.minor > 0 && converted(amount, limit.currency, scene.company.rates) <= limit.minor);
+  const signers = signersSoFar(scene, minor);
+  return decidingHats(scene, 'final_approver').find(
+    ({ of, limit }) => covers(limit) && !signers.includes(of) && !signers.includes(scene.person),
+  );
+}
+
+const signsFor = (scene, minor) => signingHat(scene, minor) !== undefined;
+
+/** Records a signature, and says whether it completes the approval. */
+export function sign(scene, minor) {
+  const whole = !needsTwo(scene, minor) || signersSoFar(scene, minor).length > 0;
+  scene.request.signature = whole ? undefined : { minor, people: [scene.person, signingHat(scene, minor).of] };
+  return whole;
 }
 
 const at = ({ request }, ...stages) => !isStopped(request) && stages.includes(request.stage);
 const preApproves = (scene) =>
-  at(scene, 'pre_approval') && preApprovers(scene.company, scene.request).includes(scene.person);
+  at(scene, 'pre_approval') &&
+  decidingHats(scene, 'pre_approver').some((hat) => preApprovesFor(scene.company, hat, scene.request));
+const invites = (scene) => at(scene, 'offer') && actsAs(scene, 'buyer');
 const sources = (scene) => at(scene, 'offer', 'final_approval') && actsAs(scene, 'buyer');
 const reviews = (scene) => at(scene, 'offer', 'final_approval') && decidesAs(scene, 'final_approver');
 const receives = (scene) => at(scene, 'delivery') && (owns(scene) || actsAs(scene, 'buyer'));
@@ -83,6 +128,10 @@ export const MAY = {
   pre_approve: preApproves,
   reject: (scene) => preApproves(scene) || reviews(scene),
   return: (scene) => preApproves(scene) || reviews(scene) || (at(scene, 'offer') && decidesAs(scene, 'buyer')),
+  invite_suppliers: invites,
+  remind_supplier: (scene) =>
+    invites(scene) && isAwaited(scene.company, scene.item) && scene.item.remindedOn !== scene.company.today,
+  revoke_invitation: (scene) => invites(scene) && isAwaited(scene.company, scene.item),
   add_offer: sources,
   correct_offer: (scene) => sources(scene) && isOpen(scene.item),
   extend_offer: (scene) => sources(scene) && scene.item.status === 'selected',
@@ -113,7 +162,11 @@ export const MAY = {
 /** The stages under which a request waits for a person: those whose next step they can take now. */
 export function waitsUnder(company, person, request) {
   const scene = { company, person, request };
-  const choosing = MAY.add_offer(scene) || request.offers.some((item) => MAY.select_offer({ ...scene, item }));
+  const ripe =
+    request.offers.some(({ status }) => status === 'shortlisted') ||
+    !request.invitations.some((each) => isAwaited(company, each));
+  const choosing =
+    MAY.add_offer(scene) || (ripe && request.offers.some((item) => MAY.select_offer({ ...scene, item })));
   const work = {
     request: MAY.edit(scene),
     pre_approval: MAY.pre_approve(scene),
@@ -129,3 +182,18 @@ export function waitsUnder(company, person, request) {
 }
 
 export const isUnfinished = (request) => !isStopped(request) && (request.stage !== 'done' || balance(request) !== 0);
+
+/** In euro cents, each purchase at the rate of its approval, or else at the first one entered after it. */
+export function budgetUse({ requests }) {
+  const rated = requests.filter((request) => isApproved(request) && request.rate);
+  const inEuros = (minorOf) =>
+    total(
+      rated.map((request) => {
+        const { currency } = selection(request);
+        return converted({ minor: minorOf(request), currency }, 'EUR', { EUR: 10_000, [currency]: request.rate });
+      }),
+    );
+  const cost = (request) =>
+    Math.max(invoiced(request), ['evaluation', 'done'].includes(request.stage) ? 0 : selection(request).minor);
+  return { spent: inEuros(paid), committed: inEuros(cost) - inEuros(paid) };
+}

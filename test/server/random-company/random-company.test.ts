@@ -8,7 +8,7 @@ import { checkViews, takeTurn } from './turns';
 /** Set `SEED` to try other companies. Not every seed reaches everything. */
 const SEED = Number(process.env.SEED ?? 1);
 const COMPANIES = 2;
-const TURNS = 330;
+const TURNS = 400;
 
 const REFUSALS = [
   'not_found',
@@ -16,6 +16,7 @@ const REFUSALS = [
   'own_request',
   'not_allowed',
   'above_limit',
+  'already_signed',
   'invalid',
   'wrong_stage',
   'comment_required',
@@ -51,6 +52,13 @@ test('whatever people try in a changing company, the server agrees with the rule
     ...REQUEST_ACTIONS,
     ...Object.values(ITEM_ACTIONS).flat(),
     ...['part_delivered', 'credit_note_recorded', 'refund_recorded', 'stuck'],
+    ...[
+      'first_signed',
+      'overrun_first_signed',
+      'overrun_accepted',
+      'pre_approve as a deputy',
+      'final_approve as a deputy',
+    ],
     ...REFUSALS,
   ];
   expect(

@@ -36,7 +36,15 @@ async function submit(company, dice) {
 
   const detail = await reply;
   const start = { id: detail.id, number, owner: person, version: 1, routedTo: new Set(), acceptedTotal: 0 };
-  const request = { ...start, ...fields(detail), offers: [], deliveries: [], invoices: [], payments: [] };
+  const request = {
+    ...start,
+    ...fields(detail),
+    offers: [],
+    invitations: [],
+    deliveries: [],
+    invoices: [],
+    payments: [],
+  };
   company.requests.push(request);
   checkDetail({ company, person, request }, detail);
   return [];
@@ -44,7 +52,7 @@ async function submit(company, dice) {
 
 /** Most tries are allowed, so that requests get far. Of the others, most are near misses. */
 function chooseMove(company, request, dice) {
-  const lenient = { ...company, today: -1, tolerance: 1000 };
+  const lenient = { ...company, today: -1, tolerance: 1000, secondAbove: null };
   const isAllowed = (move, scene) => MAY[move.name](scene);
   const lacksAuthority = (move, { person, item }) =>
     MAY[move.name]({ company, person: { ...person, limit: null }, request, item });
@@ -69,7 +77,7 @@ function chooseMove(company, request, dice) {
 
 function dueEnding({ name }, scene, { malformed, stale, valid }) {
   if (malformed) return /^422 invalid/;
-  if (!sees(scene.person, scene.request)) return /^404 not_found/;
+  if (!sees(scene.company, scene.person, scene.request)) return /^404 not_found/;
   if (stale) return /^409 stale_version/;
   if (DECISIONS.includes(name) && scene.person === scene.request.owner) return /^403 own_request/;
   if (!MAY[name](scene)) return /^(403|422) /;
@@ -99,7 +107,7 @@ async function act(company, request, dice) {
   }
 
   const detail = await reply;
-  const { kind } = detail.timeline.at(-1);
+  const { kind, onBehalfOf } = detail.timeline.at(-1);
   if (kind === 'payment_recorded') {
     const { paid, invoiceAmount, currency } = detail.finance;
     const most = Math.min(Number(invoiceAmount), Number(written(signedFor(company, request), currency)));
@@ -108,7 +116,14 @@ async function act(company, request, dice) {
   apply(detail);
   request.version++;
   checkDetail(scene, detail);
-  return [move.name, kind, detail.stage, `status ${detail.status}`, detail.waitingFor.stuck && 'stuck'];
+  return [
+    move.name,
+    kind,
+    onBehalfOf && `${move.name} as a deputy`,
+    detail.stage,
+    `status ${detail.status}`,
+    detail.waitingFor.stuck && 'stuck',
+  ];
 }
 
 export async function checkViews(company, dice, people = present(company)) {
@@ -124,7 +139,7 @@ export async function takeTurn(company, dice) {
   noteRouting(company);
   const underWay = company.requests.filter(isUnfinished);
   if (underWay.length < REQUESTS_UNDER_WAY || dice.chance(1)) return submit(company, dice);
-  if (dice.chance(94)) return act(company, dice.pick(dice.chance(93) ? underWay : company.requests), dice);
+  if (dice.chance(92)) return act(company, dice.pick(dice.chance(93) ? underWay : company.requests), dice);
 
   company.history.push(await dice.weighted(EVENTS).happen(company, dice));
   const sample = present(company).filter(() => dice.chance(50));
