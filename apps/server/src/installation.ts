@@ -1,35 +1,38 @@
 import { access, constants, mkdir } from 'node:fs/promises';
-import { join } from 'node:path';
-import retry from 'p-retry';
+import { requireFittingKey } from './audit/key';
 import { inThisThread } from './heavy-work/jobs';
 import { webhookNetwork } from './integrations/network';
-import { connect } from './platform/database/connect';
-import { isBusy } from './platform/database/dialect';
+import type { Database } from './platform/database/database';
 import { folderStore } from './platform/file-store';
 import type { Log } from './platform/log';
 import { usingSetting } from './platform/operator-error';
-import { storedKey } from './platform/secrets';
+import { readStoredKey, storedKey } from './platform/secrets';
 import { gatewayTexter } from './platform/sms';
 import type { Services } from './services';
 import type { Settings } from './settings';
 import { allowedRedirects } from './sign-in/hand-off';
+import { filesFolderIn, openDatabase, usingDatabase } from './stored-data';
 
-/** SQLite does not wait for another process that is switching a new file to WAL at the same moment. */
-const WHILE_BUSY = { retries: 3, minTimeout: 50, shouldRetry: isBusy };
+/** The key is read after migrating, which waits for a restore that may be bringing one. */
+async function makeReady(db: Database, settings: Settings): Promise<string> {
+  await usingDatabase(settings, () => db.migrate());
+  const key = settings.secretKey ?? (await usingSetting('DATA_DIR', () => readStoredKey(settings.dataDir)));
+  await requireFittingKey(db, settings, key);
+  return key ?? usingSetting('DATA_DIR', () => storedKey(settings.dataDir));
+}
 
 /** Opens, and on first use creates, what the settings name. Whoever sends mail adds the mailer. */
 export async function openInstallation(settings: Settings, log: Log): Promise<Services> {
   const { dataDir, publicUrl } = settings;
-  const filesFolder = join(dataDir, 'files');
-  const secretKey = await usingSetting('DATA_DIR', async () => {
+  const filesFolder = filesFolderIn(dataDir);
+  await usingSetting('DATA_DIR', async () => {
     await mkdir(filesFolder, { recursive: true, mode: 0o700 });
     await access(filesFolder, constants.W_OK);
-    return settings.secretKey ?? storedKey(dataDir);
   });
-  const db = await usingSetting(settings.databaseUrl ? 'DATABASE_URL' : 'DATA_DIR', async () => {
-    const database = await retry(() => connect(settings, log), WHILE_BUSY);
-    await database.migrate();
-    return database;
+  const db = await openDatabase(settings, log);
+  const secretKey = await makeReady(db, settings).catch(async (failure: unknown) => {
+    await db.close();
+    throw failure;
   });
   return {
     db,

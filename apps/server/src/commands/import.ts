@@ -12,7 +12,6 @@ import {
   type SheetOutline,
 } from '@countersign/core';
 import { Argument, Command } from 'commander';
-import { pino } from 'pino';
 import { companyName } from '../company/standing';
 import { openInstallation } from '../installation';
 import { Refused } from '../platform/http/refused';
@@ -21,7 +20,9 @@ import { OperatorError, usingSetting } from '../platform/operator-error';
 import { readSettings } from '../settings';
 import { importFile } from '../spreadsheets/importing';
 import { longJson } from '../spreadsheets/long-json';
+import { commandLog } from '../stored-data';
 import { SETUP_EXAMPLE } from './setup';
+import { clearProgress, say, showProgress } from './terminal';
 
 interface Options {
   dryRun?: boolean;
@@ -47,14 +48,6 @@ async function readAtMost(path: string): Promise<Buffer> {
   const bytes = await usingSetting(path, () => buffer(createReadStream(path, { end: MAX_FILE_BYTES })));
   if (bytes.length > MAX_FILE_BYTES) throw new OperatorError(`${refuse('file_too_large').message}.`);
   return bytes;
-}
-
-/** Rewrites one line of a terminal, and keeps out of logs and pipes. */
-function showProgress(text: string): void {
-  if (!process.stderr.isTTY) return;
-  process.stderr.cursorTo(0);
-  process.stderr.write(text);
-  process.stderr.clearLine(1);
 }
 
 function* report(result: ImportResult, { headers, columns }: SheetOutline, { dryRun }: Options) {
@@ -88,24 +81,22 @@ export const importList = new Command('import')
     const settings = readSettings(process.env);
     const mailer =
       settings.smtp && threadedMailer(settings.smtp, (reason) => console.error(`A mail could not be sent: ${reason}`));
-    const services = { ...(await openInstallation(settings, pino({ level: 'warn' }, process.stderr))), mailer };
+    const services = { ...(await openInstallation(settings, commandLog())), mailer };
     try {
       if (!(await companyName(services.db)))
         throw new OperatorError(`This installation is empty. Create the company first:\n\n  ${SETUP_EXAMPLE}`);
-      showProgress('Reading the file…');
+      showProgress('Reading the file');
       const { preview, ...result } = await importFile(services, null, {
         ...options,
         kind,
         bytes,
         columns: fields.columns,
-        onProgress: (share) =>
-          showProgress(`${options.dryRun ? 'Checking' : 'Importing'}… ${Math.round(share * 100)}%`),
-      }).finally(() => showProgress(''));
+        onProgress: (share) => showProgress(options.dryRun ? 'Checking' : 'Importing', share),
+      }).finally(clearProgress);
 
       if (options.json) await pipeline(longJson(result), process.stdout, { end: false });
-      // Headers come from the file, and must not be able to steer the terminal.
       const lines = options.json ? [''] : report(result, preview, options);
-      for (const line of lines) console.log(line.replace(/\p{Cc}/gu, ' '));
+      for (const line of lines) say(line);
       if (result.problems.length > 0) process.exitCode = 1;
     } catch (failure) {
       throw failure instanceof Refused ? new OperatorError(`${failure.message}.`) : failure;

@@ -1,10 +1,10 @@
 import { SetupInput } from '@countersign/core';
 import { Command } from 'commander';
-import { pino } from 'pino';
 import { foundCompany } from '../company/founding';
 import { openInstallation } from '../installation';
 import { OperatorError } from '../platform/operator-error';
 import { readSettings } from '../settings';
+import { commandLog } from '../stored-data';
 
 export const SETUP_EXAMPLE =
   'countersign setup --company "Your company" --currency EUR --time-zone Europe/Berlin --admin-name "Your name" --admin-email you@example.com';
@@ -24,7 +24,7 @@ export const setup = new Command('setup')
       throw new OperatorError(error.issues.map(({ path, message }) => `${flagOf(path[0])}: ${message}.`).join('\n'));
     }
 
-    const services = await openInstallation(readSettings(process.env), pino({ level: 'warn' }));
+    const services = await openInstallation(readSettings(process.env), commandLog());
     const administrator = await foundCompany(services, input).finally(() => services.db.close());
     if (!administrator) throw new OperatorError('This installation is already set up.');
     console.log(`${input.company} is set up. ${administrator.email} can sign in at ${services.publicUrl}/app/`);

@@ -1,6 +1,6 @@
 import { createHash, createHmac, randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { link, readFile, rm, writeFile } from 'node:fs/promises';
+import { link, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 export const SHORTEST_KEY = 32;
@@ -19,16 +19,34 @@ export function sign(key: string, ...parts: string[]): string {
   return createHmac('sha256', key).update(JSON.stringify(parts)).digest('base64url');
 }
 
-/** The installation's key, made on first use. Linking it into place lets processes that start together agree on one. */
-export async function storedKey(dataDir: string): Promise<string> {
-  const path = join(dataDir, 'secret.key');
-  if (!existsSync(path)) {
-    const candidate = `${path}.${newSecret()}`;
-    await writeFile(candidate, newSecret(), { mode: 0o600, flush: true });
-    await Promise.allSettled([link(candidate, path)]);
-    await rm(candidate);
-  }
+export const keyFileIn = (dataDir: string) => join(dataDir, 'secret.key');
+
+export async function readStoredKey(dataDir: string): Promise<string | undefined> {
+  const path = keyFileIn(dataDir);
+  if (!existsSync(path)) return undefined;
   const key = (await readFile(path, 'utf8')).trim();
   if (key.length < SHORTEST_KEY) throw new Error(`${path} is damaged and must be restored from a backup`);
   return key;
+}
+
+/** The installation's key, made on first use. Linking it into place lets processes that start together agree on one. */
+export async function storedKey(dataDir: string, ifNone = newSecret()): Promise<string> {
+  const path = keyFileIn(dataDir);
+  if (!existsSync(path)) {
+    const candidate = `${path}.${newSecret()}`;
+    await writeFile(candidate, ifNone, { mode: 0o600, flush: true });
+    await Promise.allSettled([link(candidate, path)]);
+    await rm(candidate);
+  }
+  const key = await readStoredKey(dataDir);
+  if (!key) throw new Error(`${path} cannot be made`);
+  return key;
+}
+
+/** Another key that is there is set aside, since other records may still need it. */
+export async function replaceStoredKey(dataDir: string, key: string): Promise<void> {
+  const path = keyFileIn(dataDir);
+  if (existsSync(path) && (await readFile(path, 'utf8')).trim() !== key)
+    await rename(path, `${path}.replaced-${Date.now()}`);
+  await storedKey(dataDir, key);
 }

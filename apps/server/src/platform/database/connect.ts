@@ -7,11 +7,13 @@ export interface Location {
   dataDir: string;
 }
 
+export const sqliteFileIn = (dataDir: string) => join(dataDir, 'countersign.sqlite');
+
 /** Only the driver in use is loaded. */
 export async function connect({ databaseUrl, dataDir }: Location, log: Log): Promise<Database> {
   return new Database(
     databaseUrl
       ? (await import('./postgres')).postgresDialect(databaseUrl, log)
-      : (await import('./sqlite')).sqliteDialect(join(dataDir, 'countersign.sqlite')),
+      : (await import('./sqlite')).sqliteDialect(sqliteFileIn(dataDir)),
   );
 }

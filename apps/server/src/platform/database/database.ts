@@ -1,7 +1,8 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
-import { Kysely, Migrator } from 'kysely';
+import { Kysely } from 'kysely';
 import type { Dialect } from './dialect';
-import { migrations } from './migrations';
+import { MIGRATIONS } from './migrations';
+import { runSteps, SCHEMA_LOCK, stepsDone, stepsLeft } from './migrations/running';
 import type { Tables } from './tables';
 
 interface OpenWrite {
@@ -35,6 +36,15 @@ export class Database {
     return result;
   }
 
+  /** Every query in here sees the database as it was at the first of them. It holds up no write. */
+  snapshot<Result>(work: () => Promise<Result>): Promise<Result> {
+    return (this.reader ?? this.root)
+      .transaction()
+      .setIsolationLevel('repeatable read')
+      .setAccessMode('read only')
+      .execute((transaction) => this.openWrite.run({ transaction, afterCommit: [] }, work));
+  }
+
   afterCommit(effect: () => void): void {
     const write = this.openWrite.getStore();
     if (write) write.afterCommit.push(effect);
@@ -46,15 +56,22 @@ export class Database {
     await this.dialect.lock?.(name, mode).execute(this.query);
   }
 
-  async migrate(): Promise<void> {
-    const provider = { getMigrations: () => Promise.resolve(migrations(this.dialect)) };
-    const { error } = await new Migrator({ db: this.root, provider }).migrateToLatest();
-    if (error instanceof Error) throw error;
+  /** All or nothing. Of processes that start together, one does the work and the others find it done. */
+  migrate(steps = MIGRATIONS): Promise<void> {
+    return this.write(async () => {
+      await this.lock(SCHEMA_LOCK);
+      const done = await stepsDone(this, steps);
+      const [next] = stepsLeft(done, steps).map(([name]) => name);
+      if (!next) return;
+      if (Object.keys(done).length > 0) await this.dialect.keepCopy?.(`before-${next}`);
+      await runSteps(this, steps);
+    });
   }
 
   async close(): Promise<void> {
     await this.dialect.channel.close();
     await this.reader?.destroy();
     await this.root.destroy();
+    this.dialect.close?.();
   }
 }

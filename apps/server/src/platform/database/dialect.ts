@@ -8,6 +8,9 @@ interface TokenIndex {
   find: (table: string, tokens: { all: number[]; any: number[] }) => RawBuilder<{ seq: number }>;
 }
 
+/** What a channel's listeners hear in place of messages that may have been lost. */
+export const ANYTHING_MAY_HAVE_CHANGED = JSON.stringify({ type: 'everything' });
+
 /** Everything in which SQLite and PostgreSQL differ. Queries and migrations are written once against this. */
 export interface Dialect {
   kysely: KyselyDialect;
@@ -19,8 +22,18 @@ export interface Dialect {
   clustered: (table: CreateTableBuilder<string, string>) => CreateTableBuilder<string, string>;
   appendOnly: (table: string) => string[];
   tokenIndex: TokenIndex;
+  /** One row if the table exists, and none otherwise. */
+  findTable: (table: string) => RawBuilder<unknown>;
+  /** What must follow when a table was filled at once, with the values of its `serial` columns given. */
+  afterFilling: (table: string, serials: string[]) => RawBuilder<unknown>[];
+  /** Whether a server has the database open. Ask before the first query. */
+  isInUse: () => Promise<boolean>;
+  /** Copies what is committed to a file beside the database. Left out where the database is not ours to copy. */
+  keepCopy?: (label: string) => Promise<void>;
   /** Holds a named lock until the transaction ends. Left out where writers already take turns. */
   lock?: (name: string, mode: 'exclusive' | 'shared') => RawBuilder<unknown>;
+  /** Kysely closes only a connection that it has used. */
+  close?: () => void;
   /** Messages to every process on this database, this one included. */
   channel: {
     send: (message: string) => void;

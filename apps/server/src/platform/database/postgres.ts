@@ -1,10 +1,15 @@
 import { PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import type { Log } from '../log';
-import type { Dialect } from './dialect';
+import { reasonOf } from '../operator-error';
+import { ANYTHING_MAY_HAVE_CHANGED, type Dialect } from './dialect';
 
 const CHANNEL = 'countersign';
 const RECONNECT_MS = 1000;
+/** Every server shares this lock for as long as it listens. */
+const SERVING = `hashtextextended('serving', 0)`;
+/** Without probes, a connection to a machine that has vanished would wait for ever. */
+const PROBING = { keepAlive: true, keepAliveInitialDelayMillis: 3000, connectionTimeoutMillis: 10_000 };
 
 function toSafeNumber(text: string): number {
   const value = Number(text);
@@ -12,28 +17,36 @@ function toSafeNumber(text: string): number {
   return value;
 }
 
-function listeningChannel(pool: pg.Pool, connectionString: string, log: Log): Dialect['channel'] {
+function listeningChannel(pool: pg.Pool, server: pg.ClientConfig, log: Log): Dialect['channel'] {
   const listeners: ((message: string) => void)[] = [];
-  const report = (err: unknown) => log.warn({ err }, 'Live updates lost the database');
+  const tell = (message: string) => listeners.forEach((hear) => hear(message));
+  const report = (failure: unknown) => log.warn({ reason: reasonOf(failure) }, 'Live updates lost the database');
   let client: pg.Client | undefined;
   let closed = false;
 
-  function connect() {
+  async function connect({ again }: { again: boolean }) {
     if (closed) return;
-    const next = (client = new pg.Client({ connectionString }));
-    next.on('error', report);
-    next.on('notification', ({ payload = '' }) => listeners.forEach((hear) => hear(payload)));
-    next.once('end', () => setTimeout(connect, RECONNECT_MS).unref());
-    next
-      .connect()
-      .then(() => next.query(`listen ${CHANNEL}`))
-      .catch(report);
+    const next = (client = new pg.Client(server));
+    const giveUp = (failure: unknown) => {
+      if (!closed) report(failure);
+      void next.end();
+    };
+    next.on('error', giveUp);
+    next.on('notification', ({ payload = '' }) => tell(payload));
+    next.once('end', () => setTimeout(() => void connect({ again: true }), RECONNECT_MS).unref());
+    try {
+      await next.connect();
+      await next.query(`listen ${CHANNEL}; select pg_advisory_lock_shared(${SERVING})`);
+      if (again) tell(ANYTHING_MAY_HAVE_CHANGED);
+    } catch (failure) {
+      giveUp(failure);
+    }
   }
 
   return {
     send: (message) => void pool.query('select pg_notify($1, $2)', [CHANNEL, message]).catch(report),
     listen(hear) {
-      if (listeners.push(hear) === 1) connect();
+      if (listeners.push(hear) === 1) void connect({ again: false });
     },
     async close() {
       closed = true;
@@ -46,7 +59,8 @@ export function postgresDialect(connectionString: string, log: Log): Dialect {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, toSafeNumber);
   types.setTypeParser(pg.types.builtins.NUMERIC, toSafeNumber);
-  const pool = new pg.Pool({ connectionString, types, max: 10, connectionTimeoutMillis: 10_000 });
+  const server = { connectionString, ...PROBING };
+  const pool = new pg.Pool({ ...server, types, max: 10 });
 
   // Without listeners, a database that goes away takes the process with it.
   const report = (err: Error) => log.warn({ reason: err.message }, 'A database connection failed');
@@ -73,10 +87,19 @@ export function postgresDialect(connectionString: string, log: Log): Dialect {
       find: (table, { all, any }) =>
         sql`(select seq from ${sql.table(table)} where tokens @> ${all} and ${any.length > 0 ? sql`tokens && ${any}` : sql`true`})`,
     },
+    findTable: (table) => sql`select 1 where to_regclass(quote_ident(${table})) is not null`,
+    afterFilling: (table, serials) => [
+      ...serials.map(
+        (column) =>
+          sql`select setval(pg_get_serial_sequence(quote_ident(${table}), ${column}), max(${sql.ref(column)})) from ${sql.table(table)}`,
+      ),
+      sql`analyze ${sql.table(table)}`,
+    ],
+    isInUse: async () => (await pool.query(`select 1 where not pg_try_advisory_xact_lock(${SERVING})`)).rowCount === 1,
     lock: (name, mode) =>
       mode === 'shared'
         ? sql`select pg_advisory_xact_lock_shared(hashtextextended(${name}, 0))`
         : sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`,
-    channel: listeningChannel(pool, connectionString, log),
+    channel: listeningChannel(pool, server, log),
   };
 }

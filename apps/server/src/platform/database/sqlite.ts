@@ -1,14 +1,7 @@
 import { EventEmitter } from 'node:events';
+import { rename, rm, writeFile } from 'node:fs/promises';
 import Sqlite from 'better-sqlite3';
-import {
-  CompiledQuery,
-  sql,
-  SqliteAdapter,
-  SqliteDialect,
-  SqliteDriver,
-  type DatabaseConnection,
-  type SqliteDatabase,
-} from 'kysely';
+import { CompiledQuery, sql, SqliteDialect, SqliteDriver, type DatabaseConnection, type SqliteDatabase } from 'kysely';
 import retry from 'p-retry';
 import { isBusy, type Dialect } from './dialect';
 
@@ -50,10 +43,30 @@ class WriterFirstDriver extends SqliteDriver {
   }
 }
 
-/** Kysely assumes that SQLite cannot, and would leave an interrupted migration half done. */
-class TransactionalSchemaAdapter extends SqliteAdapter {
-  override get supportsTransactionalDdl(): boolean {
-    return true;
+/** The whole file can be locked only while no other connection has it open. */
+function isOpenElsewhere(connection: Sqlite.Database): boolean {
+  try {
+    connection.exec('pragma busy_timeout = 0; pragma locking_mode = exclusive; begin immediate; commit');
+    return false;
+  } catch (failure) {
+    if (failure instanceof Error && isBusy(failure)) return true;
+    throw failure;
+  } finally {
+    // The lock is given up at the next read.
+    connection.exec('pragma locking_mode = normal; select 1 from sqlite_schema');
+  }
+}
+
+async function copyDatabase(path: string, target: string): Promise<void> {
+  const unfinished = `${target}.unfinished`;
+  const source = new Sqlite(path, { readonly: true });
+  try {
+    await writeFile(unfinished, '', { mode: 0o600 });
+    source.prepare('vacuum into ?').run(unfinished);
+    await rename(unfinished, target);
+  } finally {
+    source.close();
+    await rm(unfinished, { force: true });
   }
 }
 
@@ -64,10 +77,7 @@ export function sqliteDialect(path: string): Dialect {
   const messages = new EventEmitter<{ message: [string] }>();
 
   return {
-    kysely: Object.assign(new SqliteDialect(config), {
-      createDriver: () => new WriterFirstDriver(config),
-      createAdapter: () => new TransactionalSchemaAdapter(),
-    }),
+    kysely: Object.assign(new SqliteDialect(config), { createDriver: () => new WriterFirstDriver(config) }),
     reader: connection.memory
       ? undefined
       : new SqliteDialect({
@@ -93,6 +103,11 @@ export function sqliteDialect(path: string): Dialect {
         return sql`(select rowid as seq from ${sql.table(table)}(${query}))`;
       },
     },
+    findTable: (table) => sql`select 1 from sqlite_schema where name = ${table}`,
+    afterFilling: () => [],
+    isInUse: () => Promise.resolve(isOpenElsewhere(connection)),
+    keepCopy: connection.memory ? undefined : (label) => copyDatabase(path, `${path}.${label}`),
+    close: () => connection.close(),
     channel: {
       send: (message) => messages.emit('message', message),
       listen: (hear) => messages.on('message', hear),

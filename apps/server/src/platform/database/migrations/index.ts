@@ -1,5 +1,3 @@
-import type { Migration } from 'kysely';
-import type { Dialect } from '../dialect';
 import { company } from './001-company';
 import { signIn } from './002-sign-in';
 import { requests } from './003-requests';
@@ -8,9 +6,9 @@ import { reports } from './005-reports';
 import { quotes } from './006-quotes';
 import { reminders } from './007-reminders';
 import { integrations } from './008-integrations';
-import { schemaTools, type SchemaStep } from './tools';
+import type { SchemaSteps } from './tools';
 
-const STEPS: Record<string, SchemaStep> = {
+export const MIGRATIONS: SchemaSteps = {
   '001-company': company,
   '002-sign-in': signIn,
   '003-requests': requests,
@@ -20,12 +18,3 @@ const STEPS: Record<string, SchemaStep> = {
   '007-reminders': reminders,
   '008-integrations': integrations,
 };
-
-export function migrations(dialect: Dialect): Record<string, Migration> {
-  return Object.fromEntries(
-    Object.entries(STEPS).map(([name, step]): [string, Migration] => [
-      name,
-      { up: (db) => step(schemaTools(db, dialect)) },
-    ]),
-  );
-}

@@ -6,7 +6,7 @@ type Type = 'text' | 'number' | 'bit' | 'serial';
 /** A type, with `?` if it may be null, then the column that it refers to, if any. */
 type Column = `${Type}${'' | '?'}${'' | ` -> ${string}.${string}`}`;
 
-interface Table {
+export interface Table {
   columns: Record<string, Column>;
   key: string[];
   unique?: string[];
@@ -16,6 +16,9 @@ interface Table {
 }
 
 export type SchemaStep = (tools: ReturnType<typeof schemaTools>) => Promise<void>;
+
+/** By name, in the order in which they run. */
+export type SchemaSteps = Record<string, SchemaStep>;
 
 export function schemaTools<Schema>(db: Kysely<Schema>, dialect: Dialect) {
   const types = { ...dialect.types, number: sql`bigint`, bit: sql`smallint` };

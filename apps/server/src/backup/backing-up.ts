@@ -1,0 +1,141 @@
+import { randomBytes } from 'node:crypto';
+import { createReadStream, existsSync } from 'node:fs';
+import { readFile, rename, stat } from 'node:fs/promises';
+import { buffer } from 'node:stream/consumers';
+import { version } from '../../package.json';
+import { keyProblem } from '../audit/key';
+import { countRows, inBatches } from '../platform/database/batches';
+import type { Database } from '../platform/database/database';
+import { outlineOf, type Outline } from '../platform/database/migrations/outline';
+import { stepsDone } from '../platform/database/migrations/running';
+import { OperatorError } from '../platform/operator-error';
+import type { Progress } from '../platform/progress';
+import type { Settings } from '../settings';
+import type { StoredData } from '../stored-data';
+import { writeArchive, type AddEntry } from './archive';
+import { fileEntry, KEY_ENTRY, MANIFEST_ENTRY, recordsEntry, tablesWithFiles, type Manifest } from './format';
+import { withScratch } from './scratch';
+
+export interface Backup {
+  path: string;
+  requests: number;
+  files: number;
+  /** What it should hold and does not. */
+  gaps: string[];
+}
+
+interface Writing {
+  outline: Outline;
+  add: AddEntry;
+  progress: Progress;
+}
+
+const GZIP_START = '1f8b';
+
+function ifMissing(failure: unknown): undefined {
+  if ((failure as NodeJS.ErrnoException).code !== 'ENOENT') throw failure;
+}
+
+function fileCopier({ db, fileStore }: StoredData, { outline, add, progress }: Writing) {
+  const tried = new Set<string>();
+  const absent = new Set<string>();
+
+  /** Copies what earlier calls have not. The newest go first, being the likeliest to be deleted. */
+  return async function copyFiles() {
+    const absentBefore = absent.size;
+    const lost: string[] = [];
+    let listed = 0;
+    for (const [table, { key }] of tablesWithFiles(outline)) {
+      const total = await countRows(db, table);
+      for await (const rows of inBatches(db, table, key, 'desc')) {
+        for (const { storagePath } of rows) {
+          if (typeof storagePath !== 'string') continue;
+          listed++;
+          if (!tried.has(storagePath)) {
+            progress('Copying files', tried.add(storagePath).size / total);
+            const content = await readFile(fileStore.locate(storagePath)).catch(ifMissing);
+            if (content) await add(fileEntry(storagePath), content);
+            else absent.add(storagePath);
+          }
+          if (absent.has(storagePath)) lost.push(fileStore.locate(storagePath));
+        }
+      }
+    }
+    return { files: listed - lost.length, lost, newlyAbsent: absent.size > absentBefore };
+  };
+}
+
+async function copyRecords(db: Database, { outline, add, progress }: Writing): Promise<void> {
+  let [done, total] = [0, 0];
+  for (const table of outline.tables.keys()) total += await countRows(db, table);
+  for (const [table, { key }] of outline.tables) {
+    let batch = 0;
+    for await (const rows of inBatches(db, table, key)) {
+      await add(recordsEntry(table, ++batch), JSON.stringify(rows));
+      progress('Copying records', (done += rows.length) / total);
+    }
+  }
+}
+
+/**
+ * The records are those of one moment, and every file that they name is there. A file's content is deleted only after
+ * its record, so when one is absent a later moment is taken. If that still names it, it is truly lost.
+ */
+async function copyContents(data: StoredData, writing: Writing) {
+  const { db, steps } = data;
+  const copyFiles = fileCopier(data, writing);
+  // The bulk is copied beforehand, since the database must keep old rows for as long as a snapshot lasts.
+  await copyFiles();
+  for (;;) {
+    const copied = await db.snapshot(async () => {
+      await stepsDone(db, steps).catch((cause: unknown) => {
+        throw cause instanceof OperatorError ? new Error('the data was upgraded meanwhile') : cause;
+      });
+      const { newlyAbsent, ...files } = await copyFiles();
+      if (newlyAbsent) return undefined;
+      await copyRecords(db, writing);
+      return { ...files, requests: await countRows(db, 'requests') };
+    });
+    if (copied) return copied;
+  }
+}
+
+async function requireReplaceable(path: string): Promise<void> {
+  if (!existsSync(path)) return;
+  const start = (await stat(path)).isFile() && (await buffer(createReadStream(path, { end: 1 }))).toString('hex');
+  if (start !== '' && start !== GZIP_START)
+    throw new OperatorError(`${path} exists and is not a backup. Name a new file, such as countersign.tar.gz.`);
+}
+
+export async function backUp(
+  settings: Settings,
+  data: StoredData,
+  target: string,
+  progress: Progress,
+): Promise<Backup> {
+  const { db, steps, secretKey } = data;
+  const company = await db.query.selectFrom('company').select('name').executeTakeFirst();
+  if (!company) throw new OperatorError('This installation is empty, so there is nothing to back up.');
+  await requireReplaceable(target);
+  const aboutKey = await keyProblem(db, settings, secretKey);
+  const manifest: Manifest = {
+    release: version,
+    takenAt: new Date().toISOString(),
+    company: company.name,
+    migrations: Object.keys(steps),
+  };
+
+  const unfinished = `${target}.${randomBytes(4).toString('hex')}.unfinished`;
+  return withScratch(unfinished, async () => {
+    const { lost, ...counts } = await writeArchive(unfinished, async (add) => {
+      await add(MANIFEST_ENTRY, JSON.stringify(manifest));
+      if (secretKey && !settings.secretKey && !aboutKey) await add(KEY_ENTRY, secretKey);
+      return copyContents(data, { outline: await outlineOf(steps), add, progress });
+    });
+    const gaps = [...(aboutKey ? [aboutKey] : []), ...lost.map((file) => `${file} is missing.`)];
+    // One with gaps must never take the place of a whole one.
+    const path = gaps.length > 0 ? `${target}.incomplete` : target;
+    await rename(unfinished, path);
+    return { path, gaps, ...counts };
+  });
+}

@@ -1,0 +1,24 @@
+import { ADMINISTRATION_CHAIN, requestChain, sealOf, type Link } from '../audit/chain';
+import type { AnyRow } from '../platform/database/batches';
+import type { Database } from '../platform/database/database';
+
+/** Seals chains again under another key, as their rows pass in order. Other tables' rows pass unchanged. */
+export function resealer(db: Database, key: string) {
+  let last: { chain: string; link: Link } | undefined;
+
+  function reseal(row: AnyRow, chain: string): AnyRow {
+    const text = String(row.text);
+    const seal = sealOf(key, chain, last?.chain === chain ? last.link : undefined, text);
+    last = { chain, link: { position: Number(row.position), text, seal } };
+    return { ...row, seal };
+  }
+
+  return async (table: string, rows: AnyRow[]): Promise<AnyRow[]> => {
+    if (table === 'audit') return rows.map((row) => reseal(row, ADMINISTRATION_CHAIN));
+    if (table !== 'timeline') return rows;
+    const seqs = [...new Set(rows.map(({ requestSeq }) => Number(requestSeq)))];
+    const requests = await db.query.selectFrom('requests').select(['seq', 'id']).where('seq', 'in', seqs).execute();
+    const ids = new Map(requests.map(({ seq, id }) => [seq, id]));
+    return rows.map((row) => reseal(row, requestChain(String(ids.get(Number(row.requestSeq))))));
+  };
+}

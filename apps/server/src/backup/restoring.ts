@@ -1,0 +1,162 @@
+import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import type { Kysely } from 'kysely';
+import { keyFits } from '../audit/key';
+import { audit } from '../audit/log';
+import { countRows, inBatches, type AnyRow } from '../platform/database/batches';
+import type { Database } from '../platform/database/database';
+import { MIGRATIONS } from '../platform/database/migrations';
+import { outlineOf, type Outline } from '../platform/database/migrations/outline';
+import { dropSchema, runSteps, SCHEMA_LOCK, stepsDone, stepsNamed } from '../platform/database/migrations/running';
+import type { SchemaSteps } from '../platform/database/migrations/tools';
+import { OperatorError, usingSetting } from '../platform/operator-error';
+import type { Progress } from '../platform/progress';
+import { newSecret, readStoredKey, replaceStoredKey } from '../platform/secrets';
+import { indexRequest } from '../requests/search-index';
+import type { Settings } from '../settings';
+import { filesFolderIn, openDatabase, usingDatabase } from '../stored-data';
+import { readArchive } from './archive';
+import { storagePathIn, tableIn, tablesWithFiles } from './format';
+import { inspect, type Inspection } from './inspecting';
+import { resealer } from './resealing';
+import { withScratch } from './scratch';
+
+interface Options {
+  progress: Progress;
+  /** Allows sealing everything again when no key at hand fits. */
+  lostKey?: boolean;
+  /** This release's. */
+  migrations?: SchemaSteps;
+}
+
+async function chooseKey({ secretKey, dataDir }: Settings, archive: Inspection, { lostKey }: Options) {
+  const key = secretKey ?? archive.key ?? (await usingSetting('DATA_DIR', () => readStoredKey(dataDir))) ?? newSecret();
+  if (keyFits(key, archive.firstLinks)) return { key, isNew: false };
+  if (secretKey && archive.key)
+    throw new OperatorError(
+      'SECRET_KEY is not the key that sealed this backup. The backup holds the right one, so restore without SECRET_KEY.',
+    );
+  if (lostKey) return { key, isNew: true };
+  throw new OperatorError(
+    'This backup needs the SECRET_KEY of the installation that it was taken from. If that is lost, add --lost-key.',
+  );
+}
+
+async function requireEmpty(db: Database, known: SchemaSteps): Promise<void> {
+  if (Object.keys(await stepsDone(db, known)).length === 0) return;
+  const company = await db.query.selectFrom('company').select('name').executeTakeFirst();
+  if (company)
+    throw new OperatorError(
+      `This installation is not empty: it holds ${company.name}. Restore into a new DATA_DIR or a new database.`,
+    );
+}
+
+/** Files wait apart until all else has succeeded, since the store may be one that another database still uses. */
+function waitingRoom(filesFolder: string) {
+  const folder = join(filesFolder, 'restoring');
+  const waiting = new Set<string>();
+  const made = new Set<string>();
+
+  async function placeIn(root: string, storagePath: string): Promise<string> {
+    const path = join(root, storagePath);
+    if (!made.has(dirname(path))) await mkdir(dirname(path), { recursive: true, mode: 0o700 });
+    made.add(dirname(path));
+    return path;
+  }
+
+  async function put(storagePath: string, content: Buffer): Promise<void> {
+    await writeFile(await placeIn(folder, storagePath), content, { mode: 0o600, flush: true });
+    waiting.add(storagePath);
+  }
+
+  /** Leaves behind those that were deleted while the backup was being taken. */
+  async function admit(db: Database, outline: Outline): Promise<number> {
+    const atFirst = waiting.size;
+    for (const [table, { key }] of tablesWithFiles(outline))
+      for await (const rows of inBatches(db, table, key))
+        for (const { storagePath } of rows)
+          if (typeof storagePath === 'string' && waiting.delete(storagePath))
+            await rename(join(folder, storagePath), await placeIn(filesFolder, storagePath));
+    return atFirst - waiting.size;
+  }
+
+  return { folder, put, admit };
+}
+
+async function insertRows(db: Database, table: string, rows: AnyRow[]): Promise<void> {
+  await (db.query as unknown as Kysely<Record<string, AnyRow>>).insertInto(table).values(rows).execute();
+}
+
+async function finishFilling(db: Database, { tables }: Outline): Promise<void> {
+  for (const [table, { columns }] of tables) {
+    const serials = Object.keys(columns).filter((column) => columns[column]?.startsWith('serial'));
+    for (const statement of db.dialect.afterFilling(table, serials)) await statement.execute(db.query);
+  }
+}
+
+async function rebuildSearch(db: Database, total: number, progress: Progress): Promise<void> {
+  let done = 0;
+  for await (const requests of inBatches<{ seq: number }>(db, 'requests', ['seq'])) {
+    for (const { seq } of requests) await indexRequest(db, seq);
+    progress('Rebuilding the search index', (done += requests.length) / total);
+  }
+}
+
+/** One transaction makes the tables as the backup's release had them, fills them, and migrates them to this release. */
+export async function restore(settings: Settings, path: string, options: Options) {
+  const { progress, migrations = MIGRATIONS } = options;
+  const archive = await inspect(path, progress);
+  const { manifest } = archive;
+  const itsSteps = stepsNamed(manifest.migrations, migrations, 'This backup');
+  const { key: secretKey, isNew } = await chooseKey(settings, archive, options);
+
+  const filesFolder = filesFolderIn(settings.dataDir);
+  await usingSetting('DATA_DIR', () => mkdir(filesFolder, { recursive: true, mode: 0o700 }));
+  const room = waitingRoom(filesFolder);
+  const db = await openDatabase(settings);
+  const reseal = isNew ? resealer(db, secretKey) : undefined;
+
+  async function unpack({ tables }: Outline): Promise<void> {
+    for await (const { name, content } of readArchive(path, (share) => progress('Restoring', share))) {
+      const [storagePath, table] = [storagePathIn(name), tableIn(name)];
+      if (storagePath) await room.put(storagePath, content);
+      if (!table) continue;
+      if (!tables.has(table)) throw new Error(`its release had no table “${table}”`);
+      const rows = JSON.parse(content.toString()) as AnyRow[];
+      await insertRows(db, table, reseal ? await reseal(table, rows) : rows);
+    }
+  }
+
+  async function fill() {
+    await rm(room.folder, { recursive: true, force: true });
+    await dropSchema(db, migrations);
+    await runSteps(db, itsSteps);
+    const itsOutline = await outlineOf(itsSteps);
+    await unpack(itsOutline);
+    await finishFilling(db, itsOutline);
+    await runSteps(db, migrations);
+    const requests = await countRows(db, 'requests');
+    await rebuildSearch(db, requests, progress);
+    if (isNew) {
+      const about = { subject: 'company', subjectId: 'company', subjectName: manifest.company } as const;
+      const change = { before: { seals: 'Under a key that was lost' }, after: { seals: 'Made again, unchecked' } };
+      await audit({ ...settings, db, secretKey, now: Date.now, mailer: undefined }, null, { ...about, ...change });
+    }
+    const files = await room.admit(db, await outlineOf(migrations));
+    if (!settings.secretKey) await replaceStoredKey(settings.dataDir, secretKey);
+    return { manifest, requests, files, resealed: isNew };
+  }
+
+  try {
+    const inUse = await usingDatabase(settings, db.dialect.isInUse);
+    return await db.write(async () => {
+      await db.lock(SCHEMA_LOCK);
+      await requireEmpty(db, migrations);
+      // It would go on sealing with the key that it started with.
+      if (inUse) throw new OperatorError('A server is running on this installation. Stop it, then restore.');
+      return withScratch(room.folder, fill);
+    });
+  } finally {
+    await db.close();
+  }
+}

@@ -1,0 +1,71 @@
+import { holds, UserInput, type User } from '@countersign/core';
+import { Command } from 'commander';
+import { administer, type Administration } from '../company/administration';
+import { companyName } from '../company/standing';
+import { openInstallation } from '../installation';
+import { changeUser, createUser } from '../people/saving';
+import { findUser, toPerson } from '../people/users';
+import { threadedMailer } from '../platform/mail/threaded';
+import { OperatorError } from '../platform/operator-error';
+import { readSettings } from '../settings';
+import { commandLog, requireCurrent, withStoredData } from '../stored-data';
+import { SETUP_EXAMPLE } from './setup';
+import { say } from './terminal';
+
+const HELP = `
+For when no administrator can sign in. The change goes into the audit log, and
+is mailed to the other administrators.
+
+Examples:
+  countersign restore-access ada@example.com
+  countersign restore-access new.admin@example.com --name "Noor Haddad"
+
+If company sign-in is what fails, see “countersign enable-codes”.`;
+
+const Input = UserInput.pick({ email: true, name: true }).partial({ name: true });
+
+/** Undefined if there was nothing to change. */
+async function makeAdministrator(
+  administration: Administration,
+  { email, name }: { email: string; name?: string },
+): Promise<User | undefined> {
+  const row = await findUser(administration.services.db, 'email', email);
+  if (!row) {
+    if (!name) throw new OperatorError(`Nobody has the address ${email}. To add them as a new person, give --name.`);
+    return createUser(administration, { email, name, roles: ['requester', 'admin'] });
+  }
+  const person = toPerson(row);
+  if (holds(person, 'admin')) return undefined;
+  return changeUser(administration, person.id, {
+    active: true,
+    roles: [...new Set([...person.roles, 'admin' as const])],
+  });
+}
+
+export const restoreAccess = new Command('restore-access')
+  .description('make someone an active administrator')
+  .argument('<email>', 'the address to which their sign-in codes go')
+  .option('--name <name>', 'their name, if they have no account yet')
+  .addHelpText('after', HELP)
+  .action(async (email: string, options: { name?: string }) => {
+    const { data: input, error } = Input.safeParse({ email, ...options });
+    if (error) throw new OperatorError(error.issues.map(({ message }) => `${message}.`).join('\n'));
+    const settings = readSettings(process.env);
+    await withStoredData(settings, async (data) => {
+      requireCurrent(data);
+      if (!(await companyName(data.db)))
+        throw new OperatorError(`This installation is empty. Create the company first:\n\n  ${SETUP_EXAMPLE}`);
+    });
+
+    const mailer =
+      settings.smtp && threadedMailer(settings.smtp, (reason) => console.error(`A mail could not be sent: ${reason}`));
+    const services = { ...(await openInstallation(settings, commandLog())), mailer };
+    try {
+      const changed = await administer(services, null, (administration) => makeAdministrator(administration, input));
+      const state = changed ? 'is now an administrator' : 'is already an administrator';
+      say(`${input.email} ${state}, and can sign in at ${settings.publicUrl}/console/`);
+    } finally {
+      await mailer?.close();
+      await services.db.close();
+    }
+  });

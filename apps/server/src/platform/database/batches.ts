@@ -1,0 +1,32 @@
+import { sql } from 'kysely';
+import type { Database } from './database';
+
+export type AnyRow = Record<string, string | number | null>;
+
+const ROWS_PER_BATCH = 250;
+
+/** A whole table in the order of its key, in constant memory. */
+export async function* inBatches<Row = AnyRow>(
+  db: Database,
+  table: string,
+  key: readonly (keyof NoInfer<Row> & string)[],
+  order: 'asc' | 'desc' = 'asc',
+): AsyncGenerator<Row[]> {
+  const columns = sql.join(key.map((column) => sql.ref(column)));
+  const sorting = sql.join(key.map((column) => sql`${sql.ref(column)} ${sql.raw(order)}`));
+  const beyond = (row: Row) =>
+    sql`where (${columns}) ${sql.raw(order === 'asc' ? '>' : '<')} (${sql.join(key.map((column) => row[column]))})`;
+
+  let last: Row | undefined;
+  do {
+    const { rows } = await sql<Row>`select * from ${sql.table(table)} ${last ? beyond(last) : sql``}
+      order by ${sorting} limit ${sql.lit(ROWS_PER_BATCH)}`.execute(db.query);
+    last = rows[ROWS_PER_BATCH - 1];
+    if (rows.length > 0) yield rows;
+  } while (last);
+}
+
+export async function countRows(db: Database, table: string): Promise<number> {
+  const { rows } = await sql<{ count: number }>`select count(*) as count from ${sql.table(table)}`.execute(db.query);
+  return rows[0]?.count ?? 0;
+}

@@ -1,0 +1,54 @@
+import { sql, type Kysely } from 'kysely';
+import { OperatorError, reasonOf } from '../../operator-error';
+import type { Dialect } from '../dialect';
+import type { Tables } from '../tables';
+import { outlineOf } from './outline';
+import { schemaTools, type SchemaSteps } from './tools';
+
+// Kysely's migrator insists on a transaction of its own, and a restore must make tables and fill them in a single one.
+
+interface Connection {
+  query: Kysely<Tables>;
+  dialect: Dialect;
+}
+
+const HISTORY = 'migrations';
+
+export const SCHEMA_LOCK = 'schema';
+
+/** The steps of these names. One that this release does not know can only come from a later one. */
+export function stepsNamed(names: readonly string[], known: SchemaSteps, what: string): SchemaSteps {
+  if (names.some((name) => !Object.hasOwn(known, name)))
+    throw new OperatorError(`${what} is from a newer release of Countersign, so install that release or a later one.`);
+  return Object.fromEntries(Object.entries(known).filter(([name]) => names.includes(name)));
+}
+
+export const stepsLeft = (done: SchemaSteps, wanted: SchemaSteps) =>
+  Object.entries(wanted).filter(([name]) => !(name in done));
+
+export async function stepsDone({ query, dialect }: Connection, known: SchemaSteps): Promise<SchemaSteps> {
+  if ((await dialect.findTable(HISTORY).execute(query)).rows.length === 0) return {};
+  const { rows } = await sql<{ name: string }>`select name from ${sql.table(HISTORY)}`.execute(query);
+  const names = rows.map(({ name }) => name);
+  return stepsNamed(names, known, 'This data');
+}
+
+/** Call it in a write that holds the schema's lock. */
+export async function runSteps(db: Connection, wanted: SchemaSteps): Promise<void> {
+  const tools = schemaTools(db.query, db.dialect);
+  const done = await stepsDone(db, wanted);
+  if (Object.keys(done).length === 0) await tools.createTable(HISTORY, { columns: { name: 'text' }, key: ['name'] });
+  for (const [name, step] of stepsLeft(done, wanted)) {
+    await step(tools).catch((cause: unknown) => {
+      throw new OperatorError(`Migration ${name} failed, and the data is as it was: ${reasonOf(cause)}.`, { cause });
+    });
+    await sql`insert into ${sql.table(HISTORY)} (name) values (${name})`.execute(db.query);
+  }
+}
+
+/** Drops all that any step has made. Call it in a write that holds the schema's lock. */
+export async function dropSchema(db: Connection, known: SchemaSteps): Promise<void> {
+  const { tables, tokenIndexes } = await outlineOf(await stepsDone(db, known));
+  for (const name of [HISTORY, ...tables.keys(), ...tokenIndexes].reverse())
+    await db.query.schema.dropTable(name).ifExists().execute();
+}

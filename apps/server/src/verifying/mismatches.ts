@@ -1,0 +1,162 @@
+import {
+  DECISION_OUTCOMES,
+  isApproved,
+  money,
+  STAGES,
+  toAmount,
+  type Amount,
+  type Money,
+  type TimelineEntry,
+  type TimelineKind,
+} from '@countersign/core';
+import type { Row } from '../platform/database/tables';
+
+export type Part = 'timeline' | 'decisions' | 'offers' | 'deliveries' | 'invoices' | 'payments' | 'files';
+
+export type RequestRecords = { request: Row<'requests'> } & { [Table in Part]: Row<Table>[] };
+
+/** Says where a request's records differ from its timeline, which is known to be as it was sealed. */
+type Check = (records: RequestRecords, entries: TimelineEntry[]) => Iterable<string>;
+
+interface Item {
+  id: string;
+  amount?: Money;
+  /** Its number or reference, where the timeline holds that. */
+  subject?: string;
+  voidedAt?: number | null;
+}
+
+const ITEM_ENTRIES = {
+  offer: { recorded: ['offer_added'], voided: undefined },
+  delivery: { recorded: ['part_delivered', 'delivered'], voided: 'delivery_voided' },
+  invoice: { recorded: ['invoice_recorded', 'credit_note_recorded'], voided: 'invoice_voided' },
+  payment: { recorded: ['payment_recorded', 'refund_recorded'], voided: 'payment_voided' },
+} satisfies Record<string, { recorded: TimelineKind[]; voided: TimelineKind | undefined }>;
+
+const LEAVE_THE_VERSION: TimelineKind[] = ['commented', 'file_attached', 'file_deleted'];
+
+const written = (amount: Amount | undefined) => (amount ? `${amount.amount} ${amount.currency}` : 'nothing');
+const lastOf = (entries: TimelineEntry[], ...kinds: TimelineKind[]) =>
+  entries.findLast(({ kind }) => kinds.includes(kind));
+
+function* compareAmount(what: string, stored: Money, entry: TimelineEntry | undefined) {
+  const [is, was] = [written(toAmount(stored)), written(entry?.amount)];
+  if (is !== was) yield `${what} is ${is}, but the timeline says ${was}`;
+}
+
+function* compareItems(type: keyof typeof ITEM_ENTRIES, items: Item[], entries: TimelineEntry[]) {
+  const { recorded, voided } = ITEM_ENTRIES[type];
+  const recordings = entries.filter(({ kind }) => recorded.some((each) => each === kind));
+  for (const { itemId, subject, amount } of recordings) {
+    const known = [subject && ` “${subject}”`, amount && ` of ${written(amount)}`].join('');
+    if (!items.some(({ id }) => id === itemId))
+      yield `the ${type}${known} is in the timeline, but its record is missing`;
+  }
+
+  const unmatched = new Map(recordings.map((entry) => [entry.itemId, entry]));
+  for (const [index, { id, amount, subject, voidedAt = null }] of items.entries()) {
+    const what = `${type} ${index + 1}${subject ? ` (${subject})` : ''}`;
+    const recording = unmatched.get(id);
+    unmatched.delete(id);
+    if (!recording) {
+      yield `${what} is not in the timeline`;
+      continue;
+    }
+    const history = entries.filter(({ itemId }) => itemId === id);
+    if (amount)
+      yield* compareAmount(
+        what,
+        amount,
+        history.findLast((entry) => entry.amount),
+      );
+    if (subject !== undefined && subject !== (recording.subject ?? ''))
+      yield `${what} was recorded as “${recording.subject ?? ''}”`;
+    const wasVoided = history.some(({ kind }) => kind === voided);
+    if (wasVoided && voidedAt === null) yield `${what} stands, but the timeline says that it was voided`;
+    if (!wasVoided && voidedAt !== null) yield `${what} is voided, but the timeline does not say so`;
+  }
+}
+
+const checkItems: Check = function* ({ request, offers, deliveries, invoices, payments }, entries) {
+  const amountOf = (minor: number, currency = request.totalCurrency) => ({ minor, currency });
+  const items = {
+    offer: offers.map(({ id, amount, currency }) => ({ id, amount: amountOf(amount, currency) })),
+    delivery: deliveries.map(({ id, voidedAt, noteNumber }) => ({ id, voidedAt, subject: noteNumber })),
+    invoice: invoices.map((row) => ({ ...row, amount: amountOf(row.amount), subject: row.number })),
+    payment: payments.map((row) => ({ ...row, amount: amountOf(row.amount), subject: row.reference })),
+  };
+  for (const type of ['offer', 'delivery', 'invoice', 'payment'] as const)
+    yield* compareItems(type, items[type], entries);
+};
+
+const checkEnd: Check = function* ({ request: { version, updatedAt } }, entries) {
+  const changes = entries.filter(({ kind }) => !LEAVE_THE_VERSION.includes(kind));
+  if (changes.length < version || Date.parse(entries.at(-1)?.at ?? '') !== updatedAt)
+    yield `its timeline ends at entry ${entries.length}, but the request was changed after that`;
+};
+
+const checkApproval: Check = function* ({ request }, entries) {
+  const { stage, status, financeId, selectedOfferId, acceptedTotal } = request;
+  const approval = lastOf(entries, 'approved');
+  const isPastApproval = STAGES.indexOf(stage) > STAGES.indexOf('final_approval');
+  if (!approval && (isApproved(request) || isPastApproval || financeId))
+    yield 'it counts as approved, but its timeline has no final approval';
+  if (approval && approval.itemId !== selectedOfferId) yield 'its selected offer is not the one that was approved';
+
+  const ending = lastOf(entries, 'approved', 'rejected', 'cancelled')?.kind;
+  if (ending && ending !== (isApproved(request) ? 'approved' : status))
+    yield `its status is ${status}, but the timeline says that it was ${ending}`;
+
+  // A short delivery lowers an accepted total, and nothing raises it.
+  const accepted = lastOf(entries, 'overrun_accepted')?.amount;
+  if (acceptedTotal !== null && (!accepted || acceptedTotal > money(accepted.amount, accepted.currency).minor))
+    yield 'it counts an overrun as accepted that its timeline does not';
+};
+
+const checkTotals: Check = function* ({ request }, entries) {
+  const submission = lastOf(entries, 'submitted', 'resubmitted');
+  const basis = request.selectedOfferId ? lastOf(entries, 'offer_selected') : submission;
+  yield* compareAmount('its estimate', { minor: request.estimatedTotal, currency: request.currency }, submission);
+  yield* compareAmount('its total', { minor: request.total, currency: request.totalCurrency }, basis);
+};
+
+const checkDecisions: Check = function* ({ decisions }, entries) {
+  const stored = decisions.map(({ at, outcome, actorId, comment }) => [at, outcome, actorId, comment].join());
+  const sealed = entries.flatMap(({ at, kind, actor, comment }) =>
+    kind in DECISION_OUTCOMES ? [Date.parse(at), DECISION_OUTCOMES[kind], actor.id, comment].join() : [],
+  );
+  if (stored.sort().join() !== sealed.sort().join()) yield 'its decisions are not those of its timeline';
+};
+
+/** A supplier's new quotation takes the place of its earlier one. */
+const replaces = ({ kind, actor, subject, itemId, files }: TimelineEntry, earlier: TimelineEntry) =>
+  kind === 'offer_corrected' &&
+  files &&
+  actor.name === subject &&
+  actor.id === earlier.actor.id &&
+  itemId === earlier.itemId;
+
+const checkFiles: Check = function* ({ files }, entries) {
+  const mentions = entries.flatMap((entry, index) =>
+    (entry.files ?? []).map((file) => ({
+      ...file,
+      gone: entry.kind === 'file_deleted' || entries.slice(index + 1).some((later) => replaces(later, entry)),
+    })),
+  );
+  const latest = new Map(mentions.map((mention) => [mention.id, mention]));
+  for (const { id, name, sha256, hidden } of files) {
+    const sealed = latest.get(id);
+    latest.delete(id);
+    if (!sealed) yield `the file “${name}” is not in the timeline`;
+    else if (sealed.sha256 !== sha256 || sealed.name !== name)
+      yield `the file “${sealed.name}” was replaced or renamed`;
+    else if (hidden && !sealed.gone) yield `the file “${name}” is hidden, but nobody deleted it`;
+  }
+  for (const { name, gone } of latest.values())
+    if (!gone) yield `the file “${name}” is in the timeline, but its record is missing`;
+};
+
+export const mismatches: Check = function* (records, entries) {
+  for (const check of [checkEnd, checkApproval, checkDecisions, checkTotals, checkItems, checkFiles])
+    yield* check(records, entries);
+};

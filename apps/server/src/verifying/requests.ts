@@ -1,0 +1,74 @@
+import { requestNumber, type TimelineEntry } from '@countersign/core';
+import { sql } from 'kysely';
+import { requestChain } from '../audit/chain';
+import { countRows, inBatches } from '../platform/database/batches';
+import type { Database } from '../platform/database/database';
+import type { Row } from '../platform/database/tables';
+import { reasonOf } from '../platform/operator-error';
+import { chainFollower } from './chains';
+import type { Inquiry } from './inquiry';
+import { mismatches, type Part, type RequestRecords } from './mismatches';
+
+async function withParts(db: Database, requests: Row<'requests'>[]): Promise<RequestRecords[]> {
+  const records = new Map<number, RequestRecords>();
+  for (const request of requests) {
+    const parts = { timeline: [], decisions: [], offers: [], deliveries: [], invoices: [], payments: [], files: [] };
+    records.set(request.seq, { request, ...parts });
+  }
+
+  async function read(table: Part, order: 'position' | 'id') {
+    const { rows } = await sql<{ requestSeq: number }>`select * from ${sql.table(table)}
+      where "requestSeq" between ${requests[0]?.seq} and ${requests.at(-1)?.seq}
+      order by "requestSeq", ${sql.ref(order)}`.execute(db.query);
+    for (const row of rows) (records.get(row.requestSeq)?.[table] as object[] | undefined)?.push(row);
+  }
+  for (const table of ['timeline', 'offers', 'deliveries', 'invoices', 'payments'] as const)
+    await read(table, 'position');
+  for (const table of ['decisions', 'files'] as const) await read(table, 'id');
+  return [...records.values()];
+}
+
+function faultsOf(key: string, records: RequestRecords): string[] {
+  const { request, timeline } = records;
+  if (timeline.length === 0) return ['its whole timeline is missing'];
+  const follow = chainFollower(key, requestChain(request.id));
+  const breaks = timeline.flatMap((link) => follow(link) ?? []);
+  // A broken timeline proves nothing about the other records.
+  if (breaks.length > 0) return breaks.map((fault) => `timeline ${fault}`);
+  try {
+    const entries = timeline.map(({ text }) => JSON.parse(text) as TimelineEntry);
+    return [...mismatches(records, entries)];
+  } catch (failure) {
+    return [`its records cannot be read: ${reasonOf(failure)}`];
+  }
+}
+
+/** Numbers are given without gaps, so a request that was deleted whole leaves one. */
+async function reportGaps({ db, report }: Inquiry, numbers: ReadonlySet<string>): Promise<void> {
+  for (const { year, last } of await db.query.selectFrom('requestCounters').selectAll().orderBy('year').execute()) {
+    const isMissing = (serial: number) => serial <= last && !numbers.has(requestNumber(year, serial));
+    for (let serial = 1; serial <= last; serial++) {
+      if (!isMissing(serial)) continue;
+      const first = serial;
+      while (isMissing(serial + 1)) serial++;
+      if (serial === first) report(requestNumber(year, serial), 'this request is missing');
+      else report(`${requestNumber(year, first)} to ${requestNumber(year, serial)}`, 'these requests are missing');
+    }
+  }
+}
+
+export async function verifyRequests(inquiry: Inquiry): Promise<number> {
+  const { db, secretKey, report, progress } = inquiry;
+  const total = await countRows(db, 'requests');
+  const numbers = new Set<string>();
+  for await (const requests of inBatches<Row<'requests'>>(db, 'requests', ['seq'])) {
+    for (const records of await withParts(db, requests)) {
+      const { number } = records.request;
+      numbers.add(number);
+      for (const fault of faultsOf(secretKey, records)) report(number, fault);
+    }
+    progress('Checking requests', numbers.size / total);
+  }
+  await reportGaps(inquiry, numbers);
+  return total;
+}

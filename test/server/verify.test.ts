@@ -1,0 +1,133 @@
+import { appendFile, rm } from 'node:fs/promises';
+import { sql } from 'kysely';
+import { expect, test } from 'vitest';
+import { verifyEverything } from '../../apps/server/src/verifying';
+import { verifyAuditLog } from '../../apps/server/src/verifying/audit-log';
+import { verifyRequests } from '../../apps/server/src/verifying/requests';
+import { fileForm } from '../support/sample-files';
+import { newDatabaseUrl } from '../support/server';
+import { newPlace, startCompanyIn } from '../support/stored-company';
+import { BECAUSE, REJECT } from '../support/stories';
+
+const swap = (table, where) =>
+  [
+    [2, 99],
+    [3, 2],
+    [99, 3],
+  ]
+    .map(([from, to]) => `update ${table} set position = ${to} where position = ${from} and ${where}`)
+    .join(';');
+
+const PAID = '"requestSeq" = 1';
+
+/** What someone with the database, but not the key, does; and what must then be said. */
+const TAMPERINGS = {
+  [`update timeline set text = replace(text, '1000.00', '9000.00') where position = 3 and ${PAID}`]:
+    '0001: timeline entry 3 was edited',
+  [`delete from timeline where position = 2 and ${PAID}`]: '0001: timeline entry 2 is missing',
+  [swap('timeline', PAID)]: '0001: timeline entry 2 was edited, or no longer follows',
+  [`delete from timeline where position > 10 and ${PAID}`]: '0001: its timeline ends at entry 10',
+  [`delete from timeline where text like '%file_attached%'`]: '0001: its timeline ends at entry 11',
+  [`delete from timeline where ${PAID}`]: '0001: its whole timeline is missing',
+  [`update audit set text = replace(text, 'Ada', 'Eve') where position = 2`]: 'Audit log: entry 2 was edited',
+  'delete from audit where position in (3, 4)': 'Audit log: entries 3 to 4 are missing',
+  [swap('audit', '1 = 1')]: 'Audit log: entry 3 was edited, or no longer follows',
+  'delete from audit where position > 7': 'Birch Supplies: the audit log has no entry for this supplier',
+  'delete from audit': 'Audit log: every entry is missing',
+  [`update users set "approvalLimit" = null where name like 'Aron%'`]: 'no entry for a change of approval limit',
+  'update "requestCounters" set last = 5': /0004 to PR-\d+-0005: these requests are missing/,
+  [`update requests set number = 'PR-1' where seq = 2`]: '0002: this request is missing',
+  'update offers set amount = amount + 1': '0001: offer 1 is 990.01 EUR, but the timeline says 990.00 EUR',
+  [`update offers set currency = 'USD'`]: '0001: offer 1 is 990.00 USD',
+  'update requests set total = 1': '0001: its total is 0.01 EUR',
+  'update invoices set amount = 5': '0001: invoice 1 (R-1) is 0.05 EUR, but the timeline says 990.00 EUR',
+  [`update invoices set number = 'R-2'`]: '0001: invoice 1 (R-2) was recorded as “R-1”',
+  'update invoices set "voidedAt" = 1': '0001: invoice 1 (R-1) is voided, but the timeline does not say so',
+  'update payments set amount = 99000 where position = 1':
+    '0001: payment 2 (Transfer) is 990.00 EUR, but the timeline says 400.00 EUR',
+  'update payments set "voidedAt" = null':
+    '0001: payment 1 (Transfer) stands, but the timeline says that it was voided',
+  'delete from payments where position = 1':
+    '0001: the payment “Transfer” of 400.00 EUR is in the timeline, but its record is missing',
+  'insert into payments select "requestSeq", 2, id, "recordedBy", "recordedAt", "voidedAt", "paidOn", amount, reference from payments where position = 1':
+    '0001: payment 3 (Transfer) is not in the timeline',
+  [`update requests set status = 'approved', stage = 'delivery' where seq = 2`]:
+    '0002: it counts as approved, but its timeline has no final approval',
+  [`update requests set "selectedOfferId" = 'another' where seq = 1`]:
+    '0001: its selected offer is not the one that was approved',
+  'update requests set "acceptedTotal" = 500000 where seq = 1': '0001: it counts an overrun as accepted',
+  [`update requests set status = 'pending' where seq = 3`]:
+    '0003: its status is pending, but the timeline says that it was rejected',
+  [`update decisions set outcome = 'approved'`]: '0003: its decisions are not those of its timeline',
+  [`update files set sha256 = 'other'`]: /0001: the file “.+” was replaced/,
+  'delete from files': /0001: the file “.+” is in the timeline, but its record is missing/,
+};
+
+test('verify is silent while people work, and names whatever is altered behind the server’s back', async () => {
+  const place = await newPlace(await newDatabaseUrl());
+  const company = await startCompanyIn(place);
+  const { services, requester, head, buyer, approver, finance, offered, selected, submitted, deliver, invoice, pay } =
+    company;
+  const { db, fileStore } = services;
+  let request = await offered();
+  const offerId = request.offers[0].id;
+  request = await buyer.requests.changeOffer(request, offerId, { amount: '990' });
+  request = await approver.requests.decide(await approver.requests.selectOffer(request, { offerId }), {
+    outcome: 'approved',
+  });
+  request = await pay(await invoice(await deliver(request), '990', { invoiceNumber: 'R-1' }), '40');
+  await pay(await finance.requests.voidPayment(request, request.finance.payments[0].id, BECAUSE), '400');
+  await requester.files.upload(fileForm({ requestId: request.id }));
+  await selected();
+  await head.requests.decide(await submitted(), REJECT);
+
+  const faults = [];
+  const inquiry = { ...services, progress: () => undefined, report: (...parts) => faults.push(parts.join(': ')) };
+  const unguarding = ['timeline', 'audit', 'decisions'].flatMap((table) =>
+    place.settings.databaseUrl
+      ? `alter table ${table} disable trigger user`
+      : ['update', 'delete'].map((change) => `drop trigger ${table}_no_${change}`),
+  );
+  for (const [tampering, expected] of Object.entries(TAMPERINGS)) {
+    const trial = db.write(async () => {
+      for (const statement of [...unguarding, ...tampering.split(';')]) await sql.raw(statement).execute(db.query);
+      await verifyAuditLog(inquiry);
+      await verifyRequests(inquiry);
+      throw new Error('Undo');
+    });
+    await expect(trial).rejects.toThrow('Undo');
+    expect.soft(faults.splice(0).join('\n'), tampering).toMatch(expected);
+  }
+
+  async function work() {
+    const { id } = await company.paid();
+    for (const requestId of [id, undefined]) {
+      const file = await requester.files.upload(fileForm(requestId && { requestId }));
+      await requester.fetch('DELETE', `/files/${file.id}`);
+    }
+    await company.hire('Nina New', ['buyer']);
+  }
+  let working = true;
+  const done = work().finally(() => (working = false));
+  const beside = await place.connect();
+  while (working) await verifyEverything({ ...inquiry, db: beside });
+  await done;
+  expect(faults).toEqual([]);
+
+  await requester.files.upload(fileForm());
+  const clean = await place.run(['verify']);
+  expect(clean).toMatchObject({ exitCode: 0, stdout: expect.stringContaining('4 requests and 2 files: no problems') });
+  const kept = /elsewhere: (.+)/.exec(clean.stdout)[1];
+  await company.admin.suppliers.create({ name: 'Cedar' });
+  await verifyAuditLog(inquiry, kept);
+  expect(faults).toEqual([]);
+
+  const [changed, missing] = await db.query.selectFrom('files').selectAll().orderBy('id').execute();
+  await appendFile(fileStore.locate(changed.storagePath), '.');
+  await rm(fileStore.locate(missing.storagePath));
+  const { exitCode, stdout } = await place.run(['verify', '--head', `1${kept}`]);
+  expect(exitCode).toBe(1);
+  expect(stdout).toContain('Audit log: the head that you gave is not in it');
+  expect(stdout).toMatch(new RegExp(`${request.number}: the file “${changed.name}” at .+ was changed`));
+  expect(stdout).toContain(`${missing.storagePath} is missing`);
+});
