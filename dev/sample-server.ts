@@ -6,9 +6,11 @@ import { buildApp } from '../apps/server/src/app';
 import { openInstallation } from '../apps/server/src/installation';
 import { smtpMailer } from '../apps/server/src/platform/mail/smtp';
 import { usingSetting } from '../apps/server/src/platform/operator-error';
+import { gatewayTexter } from '../apps/server/src/platform/sms';
 import { readSettings } from '../apps/server/src/settings';
 import { startMailCatcher, type CaughtMail } from './mail-catcher';
 import { createSampleCompany } from './sample/create';
+import { startSmsCatcher, type CaughtText } from './sms-catcher';
 
 interface Options {
   /** Only where to listen. The settings that name real data or a real mail server are never read. */
@@ -19,8 +21,14 @@ interface Options {
 
 const HOME = process.env.SAMPLE_DIR ?? join(import.meta.dirname, '.sample');
 
-function print({ to, subject, code }: CaughtMail): void {
-  console.log(code ? `\n  Sign-in code for ${to}:  ${code}\n` : `Mail to ${to}: ${subject}`);
+const codeLine = (to: string, code: string) => `\n  Sign-in code for ${to}:  ${code}\n`;
+
+function printMail({ to, subject, code }: CaughtMail): void {
+  console.log(code ? codeLine(to, code) : `Mail to ${to}: ${subject}`);
+}
+
+function printText({ to, text, code }: CaughtText): void {
+  console.log(code ? codeLine(to, code) : `Text to ${to}: ${text}`);
 }
 
 export async function startSampleServer({ address, reset, moreRedirects = [] }: Options) {
@@ -37,11 +45,13 @@ export async function startSampleServer({ address, reset, moreRedirects = [] }: 
     await rename(dataDir, settings.dataDir);
   }
 
-  const catcher = await startMailCatcher(print);
+  const catcher = await startMailCatcher(printMail);
+  const gateway = await startSmsCatcher(printText);
   const installation = await openInstallation(settings, log);
   const app = buildApp({
     ...installation,
     mailer: smtpMailer({ url: catcher.url, from: 'purchasing@halden.example' }, console.error),
+    texter: gatewayTexter(gateway, log),
     signInRedirects: [...installation.signInRedirects, ...moreRedirects],
   });
   await usingSetting('PORT', () => app.listen({ host: settings.host, port: settings.port }));

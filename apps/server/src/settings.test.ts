@@ -9,6 +9,8 @@ test('without settings the server keeps to this machine and trusts no proxy', ()
     publicUrl: 'http://localhost:4000',
     dataDir: resolve('data'),
     smtp: undefined,
+    sms: undefined,
+    oidc: undefined,
     trustedProxies: [],
   });
 });
@@ -20,11 +22,16 @@ test('settings are taken as people write them', () => {
     TRUST_PROXY: '10.0.0.0/8, ::1,',
     SMTP_URL: smtp.url,
     MAIL_FROM: smtp.from,
+    SMS_URL: 'http://localhost:8080/send?from=firm',
+    OIDC_ISSUER: 'https://ID.firm.test',
+    OIDC_CLIENT_ID: 'countersign',
   });
   expect(settings).toMatchObject({
     publicUrl: 'https://purchasing.firm.test',
     trustedProxies: ['10.0.0.0/8', '::1'],
     smtp,
+    sms: { url: 'http://localhost:8080/send?from=firm' },
+    oidc: { issuer: 'https://id.firm.test/', clientId: 'countersign' },
   });
 });
 
@@ -35,6 +42,9 @@ test.each([
   ['SECRET_KEY', ['secret']],
   ['SMTP_URL', ['mail.firm.test:587', 'https://mail.firm.test', 'smtp://', 'smtp://me:2027#go@mail.firm.test']],
   ['MAIL_FROM', ['Purchasing', 'us@firm.test\nBcc: them@firm.test']],
+  ['SMS_URL', ['sms.firm.test', 'http://sms.firm.test', 'http://localhost.firm.test', 'https://me:secret@firm.test']],
+  ['SMS_TOKEN', ['Bearer abc', 'abc\ndef']],
+  ['OIDC_ISSUER', ['firm', 'http://id.firm.test', 'https://id.firm.test/.well-known/openid-configuration']],
   ['TRUST_PROXY', ['true', '1', '*', '10.0.0.1, proxy', '0.0.0.0/0', '::/0']],
 ])('a bad %s is named in one sentence', (name, values) => {
   for (const value of values)

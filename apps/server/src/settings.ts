@@ -2,6 +2,7 @@ import { resolve } from 'node:path';
 import { z } from 'zod';
 import { OperatorError } from './platform/operator-error';
 import { SHORTEST_KEY } from './platform/secrets';
+import { keepsSecrets } from './sign-in/safe-address';
 
 const PORTS = 'must be a port number from 1 to 65535';
 const ADDRESS =
@@ -9,6 +10,12 @@ const ADDRESS =
 const PROXIES = 'must list IP addresses or ranges, separated by commas';
 
 const commaList = z.string().transform((list) => list.split(/[\s,]+/).filter(Boolean));
+
+const serviceAddress = (what: string) =>
+  z
+    .url({ protocol: /^https?$/, error: `must be the address of ${what}`, abort: true })
+    .refine(keepsSecrets, 'must start with https://, unless it is on this machine')
+    .regex(/^\w+:\/\/[^/@]+(\/|$)/, 'must have no user name or password in it');
 
 const Environment = z
   .object({
@@ -36,9 +43,18 @@ const Environment = z
       .string()
       .regex(/^([^\s<>@]+@[^\s<>@]+|[^<>\r\n]*<[^\s<>@]+@[^\s<>@]+>)$/, 'must be an e-mail address')
       .optional(),
-    SMS_URL: z.url({ protocol: /^https?$/, error: 'must be the address of an HTTP gateway' }).optional(),
-    SMS_TOKEN: z.string().optional(),
-    OIDC_ISSUER: z.url({ protocol: /^https?$/, error: 'must be the address of an OpenID Connect provider' }).optional(),
+    SMS_URL: serviceAddress('an HTTP gateway').optional(),
+    SMS_TOKEN: z
+      .string()
+      .regex(/^[!-~]+$/, 'must be the token alone, without spaces')
+      .optional(),
+    OIDC_ISSUER: serviceAddress('an OpenID Connect provider')
+      .refine(
+        (issuer) => !/\/\.well-known\/|[?#]/.test(issuer),
+        'must be the issuer alone, without /.well-known/… or a query',
+      )
+      .transform((issuer) => new URL(issuer).href)
+      .optional(),
     OIDC_CLIENT_ID: z.string().optional(),
     OIDC_CLIENT_SECRET: z.string().optional(),
     WEBHOOK_PRIVATE_HOSTS: commaList.default([]),

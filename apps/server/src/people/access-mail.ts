@@ -1,11 +1,17 @@
-import { formatAmount, holds, ROLE_NAMES, toAmount, type Person } from '@countersign/core';
+import { formatAmount, holds, ROLE_NAMES, toAmount, type Person, type User } from '@countersign/core';
 import type { Standing } from '../company/standing';
 import type { Letter } from '../platform/mail/mailer';
 
-const ACCESS: Record<string, (person: Person) => string> = {
+/** Sign-in codes go to the phone number, so it opens the account just as the e-mail address does. */
+export type AccountHolder = Person & Pick<User, 'phone'>;
+
+const NONE = 'none';
+
+const ACCESS: Record<string, (person: AccountHolder) => string> = {
   Roles: ({ roles }) => roles.map((role) => ROLE_NAMES[role]).join(', '),
   'Approval limit': ({ approvalLimit }) => (approvalLimit ? formatAmount(toAmount(approvalLimit)) : 'unlimited'),
   'E-mail address': ({ email }) => email,
+  'Phone number': ({ phone }) => phone ?? NONE,
 };
 
 const MOST_LISTED = 200;
@@ -17,7 +23,7 @@ export interface AccessChange {
   sentences: string[];
 }
 
-export function accessChange(before: Person, after: Person): AccessChange | undefined {
+export function accessChange(before: AccountHolder, after: AccountHolder): AccessChange | undefined {
   const sentences = Object.entries(ACCESS).flatMap(([label, describe]) => {
     const [was, now] = [describe(before), describe(after)];
     return was === now ? [] : `${label}: now ${now}; was ${was}.`;
@@ -26,14 +32,16 @@ export function accessChange(before: Person, after: Person): AccessChange | unde
 }
 
 /** Otherwise an administrator could get round the rule on their own authority, unseen, with a second account. */
-export function newAuthority(person: Person): AccessChange[] {
+export function newAuthority(person: AccountHolder): AccessChange[] {
   if (!holds(person, 'admin') && !holds(person, 'final_approver')) return [];
   return [
     {
       person,
       sentences: [
         'Added as a new person.',
-        ...Object.entries(ACCESS).map(([label, describe]) => `${label}: ${describe(person)}.`),
+        ...Object.entries(ACCESS)
+          .filter(([, describe]) => describe(person) !== NONE)
+          .map(([label, describe]) => `${label}: ${describe(person)}.`),
       ],
     },
   ];

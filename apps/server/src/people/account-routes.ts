@@ -19,6 +19,7 @@ import { enforce, found } from '../platform/http/refused';
 import type { Http } from '../platform/http/server';
 import type { Services } from '../services';
 import type { Caller } from '../sign-in/caller';
+import { cancelCodes } from '../sign-in/codes';
 import { endSessions, isLive } from '../sign-in/sessions';
 import { findUser, toPerson, toUser } from './users';
 import { sendWelcomes } from './welcome';
@@ -82,8 +83,9 @@ export function accountRoutes(app: Http, services: Services): void {
 
   app.delete('/users/:id/sessions', { schema: { params: ById } }, async ({ caller, params }, reply) => {
     await administer(services, caller, async ({ audit }) => {
-      const { id, name } = await load(params.id);
+      const { id, name, email } = await load(params.id);
       const sessions = await endSessions(db, { userId: id });
+      await cancelCodes(db, { id, email });
       await audit({ subject: 'user', subjectId: id, subjectName: name, before: { sessions }, after: { sessions: 0 } });
     });
     return reply.code(204).send();

@@ -22,13 +22,14 @@ import { newId } from '../platform/ids';
 import { keepRoutedVisible } from '../requests/routings';
 import { queueOf } from '../requests/task-store';
 import { cancelCodes } from '../sign-in/codes';
+import { forgetLink } from '../sign-in/links';
 import { endLapsedSessions, endSessions } from '../sign-in/sessions';
-import { accessChange, newAuthority } from './access-mail';
+import { accessChange, newAuthority, type AccountHolder } from './access-mail';
 import { endDelegationsOf } from './delegations';
 import { findUser, toUser } from './users';
 
 const limitOf = ({ approvalLimit, currency }: User) => (approvalLimit === null ? null : money(approvalLimit, currency));
-const personOf = (user: User): Person => ({ ...user, approvalLimit: limitOf(user) });
+const personOf = (user: User): AccountHolder => ({ ...user, approvalLimit: limitOf(user) });
 
 function toRow(user: User): Row<'users'> {
   const { authSubject, email, phone, department, currency } = user;
@@ -79,7 +80,8 @@ async function followUp(administration: Administration, edits: readonly Edit<Use
     const left = before.active && !after.active;
     if (left) await endSessions(db, { userId: after.id });
     if (holds(before, 'admin')) await endLapsedSessions(db, before, company.now);
-    if (left || after.email !== before.email) await cancelCodes(db, before.email);
+    if (left || after.email !== before.email || after.phone !== before.phone) await cancelCodes(db, before);
+    if (after.email !== before.email) await forgetLink(db, after.id);
     if (caseless(after.department) !== caseless(before.department)) await keepRoutedVisible(db, before);
     if (waiting.some((task) => task.queue === queue)) changed.people.push(before);
     const access = accessChange(before, after);

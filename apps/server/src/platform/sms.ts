@@ -1,9 +1,55 @@
 import type { Log } from './log';
+import { reasonOf } from './operator-error';
 
 export interface Texter {
+  /** Rejects, with a sentence fit for administrators, unless the gateway took the text. */
   send(to: string, text: string): Promise<void>;
 }
 
-export function gatewayTexter(_settings: { url: string; token?: string }, _log: Log): Texter {
-  return { send: () => Promise.resolve() };
+interface Gateway {
+  url: string;
+  token?: string;
+}
+
+const TIME_LIMIT_SECONDS = 10;
+
+/** `+49 (0)30 123-456` is dialled as `+4930123456`. */
+const dialled = (number: string) => number.replace(/^(\+[\d ]+)\(0\)/, '$1').replace(/[^+\d]/g, '');
+
+/** A wrong address often leads to a page that answers 200 to anything. */
+async function isWebPage(body: AsyncIterable<Uint8Array> | null): Promise<boolean> {
+  for await (const start of body ?? []) return /^\s*<(!doctype )?html/i.test(Buffer.from(start).toString());
+  return false;
+}
+
+async function complaintOf({ url, token }: Gateway, to: string, text: string): Promise<string | undefined> {
+  const signal = AbortSignal.timeout(TIME_LIMIT_SECONDS * 1000);
+  try {
+    const { ok, status, body } = await fetch(url, {
+      method: 'POST',
+      headers: { 'content-type': 'application/json', ...(token && { authorization: `Bearer ${token}` }) },
+      body: JSON.stringify({ to: dialled(to), text }),
+      redirect: 'manual',
+      signal,
+    });
+    // The answer itself is never quoted, since it may repeat the code.
+    const page = await isWebPage(body);
+    if (!ok)
+      return `The gateway answered with status ${status}${[401, 403].includes(status) ? '. Check SMS_TOKEN' : ''}`;
+    return page ? 'The gateway answered with a web page. Check SMS_URL' : undefined;
+  } catch (failure) {
+    if (signal.aborted) return `The gateway did not answer within ${TIME_LIMIT_SECONDS} seconds`;
+    return `The gateway could not be reached (${reasonOf((failure instanceof Error && failure.cause) || failure)})`;
+  }
+}
+
+export function gatewayTexter(gateway: Gateway, log: Log): Texter {
+  return {
+    async send(to, text) {
+      const reason = await complaintOf(gateway, to, text);
+      if (!reason) return;
+      log.warn({ reason }, 'A text could not be sent');
+      throw new Error(reason);
+    },
+  };
 }

@@ -1,20 +1,26 @@
 import { randomInt } from 'node:crypto';
-import { DAY, HOUR, MINUTE } from '@countersign/core';
+import { HOUR, MINUTE, type Person } from '@countersign/core';
+import { COMPANY_LOCK } from '../company/standing';
 import { findUser } from '../people/users';
 import type { Database } from '../platform/database/database';
 import type { Row } from '../platform/database/tables';
 import { digest, newSecret, sign } from '../platform/secrets';
 import type { Services } from '../services';
+import { codesAreOn } from './code-switch';
+import { cancelHandOffs, issueHandOff, type Destination } from './hand-off';
+import { link, type Account } from './links';
 
 export const CODE_DIGITS = 8;
 export const CODE_MINUTES = 10;
 const MOST_TRIES = 5;
 
 /** Per hour. Only codes that nobody used count, and an address is never shut out by one other machine. */
-const MOST_UNUSED = { byEmailAndIp: 5, byEmail: 20, byIp: 500 };
+export const MOST_UNUSED = { byEmailAndIp: 5, byEmail: 20, byIp: 500 };
 
-type Asker = Pick<Row<'signInAttempts'>, 'email' | 'ip'>;
-type Wish = Asker & Pick<Row<'signInAttempts'>, 'redirectUri' | 'state' | 'codeChallenge'>;
+type Attempt = Row<'signInAttempts'>;
+type Asker = Pick<Attempt, 'email' | 'ip'>;
+export type Delivery = Attempt['delivery'];
+type Wish = Asker & Destination & Partial<Account> & { delivery: Delivery };
 
 async function isFlooded({ db, now }: Services, { email, ip }: Asker): Promise<boolean> {
   const unused = await db.query
@@ -39,6 +45,7 @@ const sealCode = (key: string, attempt: string, code: string) => sign(key, 'sign
 export function issueCode(services: Services, wish: Wish) {
   const { db, now, secretKey } = services;
   return db.write(async () => {
+    await db.lock(COMPANY_LOCK, 'shared');
     await db.lock(`sign-in as ${wish.email}`);
     await db.lock(`sign-in from ${wish.ip}`);
     if (await isFlooded(services, wish)) return undefined;
@@ -64,16 +71,14 @@ export function issueCode(services: Services, wish: Wish) {
 
 export type CodeResult =
   | { outcome: 'unknown' }
-  | { outcome: 'wrong' | 'spent'; attempt: Row<'signInAttempts'> }
-  | { outcome: 'right'; attempt: Row<'signInAttempts'>; handOff: string };
+  | { outcome: 'wrong' | 'spent' | 'codes_off' | 'other_account'; attempt: Attempt }
+  | { outcome: 'right'; attempt: Attempt; handOff: string };
 
-export function redeemCode(
-  { db, now, secretKey }: Services,
-  attemptSecret: string,
-  typed: string,
-): Promise<CodeResult> {
+export function redeemCode(services: Services, attemptSecret: string, typed: string): Promise<CodeResult> {
+  const { db, now, secretKey, oidc } = services;
   const key = digest(attemptSecret);
   return db.write(async () => {
+    await db.lock(COMPANY_LOCK, 'shared');
     await db.lock(`code ${key}`);
     const attempt = await db.query
       .selectFrom('signInAttempts')
@@ -81,30 +86,27 @@ export function redeemCode(
       .where('digest', '=', key)
       .executeTakeFirst();
     if (!attempt) return { outcome: 'unknown' };
+    const { userId, issuer, subject } = attempt;
+    const toLink = issuer && subject ? { issuer, subject } : undefined;
+    if (toLink && issuer !== oidc?.issuer) return { outcome: 'unknown' };
+    if (!toLink && !(await codesAreOn(services))) return { outcome: 'codes_off', attempt };
     const late = now() >= attempt.createdAt + CODE_MINUTES * MINUTE;
     if (late || attempt.redeemedAt !== null || attempt.tries >= MOST_TRIES) return { outcome: 'spent', attempt };
 
     const tries = attempt.tries + 1;
     const update = db.query.updateTable('signInAttempts').set({ tries }).where('digest', '=', key);
-    if (!attempt.userId || attempt.codeSeal !== sealCode(secretKey, attemptSecret, typed.replace(/\s/g, ''))) {
+    if (!userId || attempt.codeSeal !== sealCode(secretKey, attemptSecret, typed.replace(/\s/g, ''))) {
       await update.execute();
       return { outcome: tries < MOST_TRIES ? 'wrong' : 'spent', attempt };
     }
-    const handOff = newSecret();
-    await update.set({ redeemedAt: now(), handOffDigest: digest(handOff) }).execute();
-    return { outcome: 'right', attempt, handOff };
+    await update.set({ redeemedAt: now() }).execute();
+    if (toLink && !(await link(services, toLink, userId))) return { outcome: 'other_account', attempt };
+    return { outcome: 'right', attempt, handOff: await issueHandOff(services, userId, attempt) };
   });
 }
 
-export async function cancelCodes(db: Database, email: string): Promise<void> {
+/** Also those that were typed in and have not yet become a session. */
+export async function cancelCodes(db: Database, { id, email }: Pick<Person, 'id' | 'email'>): Promise<void> {
   await db.query.updateTable('signInAttempts').set({ userId: null }).where('email', '=', email).execute();
-}
-
-export async function forgetOldAttempts({ db, now }: Services): Promise<void> {
-  await db.write(() =>
-    db.query
-      .deleteFrom('signInAttempts')
-      .where('createdAt', '<', now() - DAY)
-      .execute(),
-  );
+  await cancelHandOffs(db, { userId: id });
 }

@@ -1,8 +1,17 @@
 import { APP_SCHEME, MINUTE, type SessionInput } from '@countersign/core';
+import { COMPANY_LOCK } from '../company/standing';
+import type { Database } from '../platform/database/database';
 import { bit } from '../platform/database/tables';
-import { digest } from '../platform/secrets';
+import { digest, newSecret } from '../platform/secrets';
 import type { Services } from '../services';
 import { endSessions, openSession } from './sessions';
+
+/** What the app asked for, carried from page to page. */
+export interface Destination {
+  redirectUri: string;
+  state: string;
+  codeChallenge: string;
+}
 
 export function allowedRedirects(publicUrl: string): string[] {
   return [
@@ -11,6 +20,20 @@ export function allowedRedirects(publicUrl: string): string[] {
     `${publicUrl}/app/signed-in`,
     `${publicUrl}/console/signed-in`,
   ];
+}
+
+/** How every way of signing in ends. Gives the address that takes the person back to the app or the console. */
+export async function issueHandOff(
+  { db, now, publicUrl }: Services,
+  userId: string,
+  { redirectUri, state, codeChallenge }: Destination,
+): Promise<string> {
+  const code = newSecret();
+  await db.query
+    .insertInto('handOffs')
+    .values({ digest: digest(code), userId, codeChallenge, createdAt: now() })
+    .execute();
+  return `${redirectUri}?${new URLSearchParams({ code, state, iss: publicUrl }).toString()}`;
 }
 
 /**
@@ -24,26 +47,29 @@ export function exchangeHandOff(
   const { db, now } = services;
   const key = digest(code);
   return db.write(async () => {
+    await db.lock(COMPANY_LOCK, 'shared');
     await db.lock(`hand-off ${key}`);
-    const attempt = await db.query
-      .selectFrom('signInAttempts')
-      .selectAll()
-      .where('handOffDigest', '=', key)
-      .executeTakeFirst();
-    if (!attempt?.userId || attempt.redeemedAt === null) return undefined;
-    const { userId, sessionId } = attempt;
+    const handOff = await db.query.selectFrom('handOffs').selectAll().where('digest', '=', key).executeTakeFirst();
+    if (!handOff) return undefined;
+    const { userId, sessionId } = handOff;
     if (sessionId) await endSessions(db, { userId, only: sessionId });
-    if (attempt.handedOffAt !== null) return undefined;
+    if (handOff.usedAt !== null) return undefined;
 
-    const valid = now() < attempt.redeemedAt + MINUTE && digest(codeVerifier) === attempt.codeChallenge;
+    const valid = now() < handOff.createdAt + MINUTE && digest(codeVerifier) === handOff.codeChallenge;
     const session = valid
       ? await openSession(services, { userId, deviceName, platform, inBrowser: bit(cookie) })
       : undefined;
     await db.query
-      .updateTable('signInAttempts')
-      .set({ handedOffAt: now(), sessionId: session?.id })
-      .where('handOffDigest', '=', key)
+      .updateTable('handOffs')
+      .set({ usedAt: now(), sessionId: session?.id })
+      .where('digest', '=', key)
       .execute();
     return session && { userId, token: session.token };
   });
+}
+
+/** One person's, or everyone's. Used ones stay, so that a replay is still noticed. */
+export async function cancelHandOffs(db: Database, { userId }: { userId?: string } = {}): Promise<void> {
+  const unused = db.query.deleteFrom('handOffs').where('usedAt', 'is', null);
+  await (userId ? unused.where('userId', '=', userId) : unused).execute();
 }

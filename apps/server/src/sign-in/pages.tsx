@@ -1,13 +1,8 @@
 /** @jsxRuntime automatic @jsxImportSource preact */
 import { Page } from '../platform/pages/page';
-import { CODE_DIGITS, CODE_MINUTES } from './codes';
-
-/** What the app asked for, carried from page to page. */
-export interface Destination {
-  redirectUri: string;
-  state: string;
-  codeChallenge: string;
-}
+import { CODE_DIGITS, CODE_MINUTES, type Delivery } from './codes';
+import type { Destination } from './hand-off';
+import type { Explanation } from './obstacles';
 
 const asFields = ({ redirectUri, state, codeChallenge }: Destination) => ({
   redirect_uri: redirectUri,
@@ -25,62 +20,123 @@ function Hidden({ fields }: { fields: Record<string, string> }) {
   );
 }
 
-function Problem({ text }: { text?: string }) {
-  return text ? (
+interface Mistake {
+  typed: string;
+  problem: string;
+}
+
+function Problem({ mistake }: { mistake?: Mistake }) {
+  return mistake ? (
     <p id="problem" class="problem" role="alert">
-      {text}
+      {mistake.problem}
     </p>
   ) : null;
 }
 
-const flagged = (problem?: string) => (problem ? { 'aria-invalid': true, 'aria-describedby': 'problem' } : {});
+const flagged = (mistake?: Mistake) =>
+  mistake && { value: mistake.typed, 'aria-invalid': true, 'aria-describedby': 'problem' };
 
-interface Step {
+const CHOICE_STYLES = `
+.or { display: flex; align-items: center; gap: 12px; margin: 24px 0 -8px; font-size: 13px; }
+.or::before, .or::after { content: ''; flex: 1; border-top: 1px solid var(--line); }
+.or + form button { color: var(--ink); background: none; border: 1px solid var(--ink); }
+`;
+
+export interface Entrance {
+  company: string;
   destination: Destination;
-  email?: string;
-  problem?: string;
+  byCode: boolean;
+  byProvider: boolean;
 }
 
-export function emailPage(company: string, { destination, email, problem }: Step) {
+export function firstPage({ company, destination, byCode, byProvider }: Entrance, mistake?: Mistake) {
   return (
-    <Page title={`Sign in to ${company}`}>
-      <p>Enter your work e-mail address, and we will send you a code.</p>
-      <form method="post" action="/auth/sign-in">
-        <Hidden fields={asFields(destination)} />
-        <label for="email">E-mail address</label>
-        <input
-          id="email"
-          name="email"
-          type="email"
-          value={email}
-          autocomplete="email"
-          required
-          autofocus
-          {...flagged(problem)}
-        />
-        <Problem text={problem} />
-        <button>Send me a code</button>
-      </form>
+    <Page title={`Sign in to ${company}`} styles={CHOICE_STYLES}>
+      <p>
+        {byProvider
+          ? 'Use the account that you have at work.'
+          : 'Enter your work e-mail address, and we will send you a code.'}
+      </p>
+      {byProvider && (
+        <form method="post" action="/auth/company">
+          <Hidden fields={asFields(destination)} />
+          <button>Continue with company sign-in</button>
+        </form>
+      )}
+      {byProvider && byCode && <p class="or">or get a code</p>}
+      {byCode && (
+        <form method="post" action="/auth/sign-in">
+          <Hidden fields={asFields(destination)} />
+          <label for="email">E-mail address</label>
+          <input
+            id="email"
+            name="email"
+            type="email"
+            autocomplete="email"
+            required
+            autofocus={!byProvider || mistake !== undefined}
+            {...flagged(mistake)}
+          />
+          <Problem mistake={mistake} />
+          <button>Send me a code</button>
+        </form>
+      )}
       <p class="footnote">No account yet? Ask your administrator.</p>
     </Page>
   );
 }
 
-function NewCodeForm({ destination, email = '', quiet }: Step & { quiet?: boolean }) {
+function WayBack({ destination }: { destination: Destination }) {
   return (
-    <form method="post" action="/auth/sign-in">
-      <Hidden fields={{ ...asFields(destination), email }} />
-      <button class={quiet ? 'quiet' : undefined}>Send a new code</button>
+    <form method="get" action="/auth/sign-in">
+      <Hidden fields={asFields(destination)} />
+      <button>Back to sign-in</button>
     </form>
   );
 }
 
-export function codePage(attempt: string, { destination, email, problem }: Step, typed?: string) {
+interface CodeStep {
+  destination: Destination;
+  email: string;
+  delivery: Delivery;
+  /** The code confirms a company account's address. */
+  linking: boolean;
+}
+
+function NewCodeForm({ destination, email, delivery, quiet }: CodeStep & { quiet?: boolean }) {
   return (
-    <Page title="Check your mail">
+    <form method="post" action="/auth/sign-in">
+      <Hidden fields={{ ...asFields(destination), email }} />
+      <button name="by" value={delivery} class={quiet ? 'quiet' : undefined}>
+        Send a new code
+      </button>
+      {delivery === 'text_or_mail' && (
+        <button name="by" value="mail" class="quiet">
+          No text? Get a code by mail
+        </button>
+      )}
+    </form>
+  );
+}
+
+const PROMISES: Record<Delivery, { title: string; how: string }> = {
+  mail: { title: 'Check your mail', how: '' },
+  text: { title: 'Check your phone', how: ' by text, provided that the account has a phone number' },
+  text_or_mail: {
+    title: 'Check your phone or mail',
+    how: ': by text if the account has a phone number, or else by mail',
+  },
+};
+
+export function codePage(attempt: string, step: CodeStep, mistake?: Mistake) {
+  const { destination, email, delivery, linking } = step;
+  const { title, how } = PROMISES[delivery];
+  const start = `/auth/sign-in?${new URLSearchParams(asFields(destination)).toString()}`;
+  return (
+    <Page title={linking ? 'Confirm your address, once' : title}>
       <p>
-        If <strong>{email}</strong> has an account, a code of {CODE_DIGITS} digits is on its way. It works for{' '}
-        {CODE_MINUTES} minutes.
+        If <strong>{email}</strong> has an account, a code of {CODE_DIGITS} digits is on its way
+        {linking ? ' by mail' : how}. It works for {CODE_MINUTES} minutes.
       </p>
       <form method="post" action="/auth/code">
         <Hidden fields={{ attempt }} />
@@ -89,40 +145,53 @@ export function codePage(attempt: string, { destination, email, problem }: Step,
           id="code"
           name="code"
           class="code"
-          value={typed}
           inputmode="numeric"
           autocomplete="one-time-code"
           required
           autofocus
-          {...flagged(problem)}
+          {...flagged(mistake)}
         />
-        <Problem text={problem} />
+        <Problem mistake={mistake} />
         <button>Sign in</button>
       </form>
-      <NewCodeForm destination={destination} email={email} quiet />
-      <p class="footnote">
-        Wrong address?{' '}
-        <a href={`/auth/sign-in?${new URLSearchParams(asFields(destination)).toString()}`}>Use another one</a>
-      </p>
+      {linking ? (
+        <p class="footnote">
+          No mail? Ask your administrator whether you have an account, or <a href={start}>start again</a>.
+        </p>
+      ) : (
+        <>
+          <NewCodeForm {...step} quiet />
+          <p class="footnote">
+            Wrong address? <a href={start}>Use another one</a>
+          </p>
+        </>
+      )}
     </Page>
   );
 }
 
-export function spentCodePage(step: Step) {
+export function spentCodePage(step: CodeStep) {
   return (
     <Page title="That code no longer works">
       <p>It has expired, was already used or was mistyped too often.</p>
-      <NewCodeForm {...step} />
+      {step.linking ? <WayBack {...step} /> : <NewCodeForm {...step} />}
     </Page>
   );
 }
 
-export function deadEndPage(reason: string) {
+export function obstaclePage({ title, text, ofTheAccount }: Explanation, destination?: Destination) {
   return (
-    <Page title="You cannot sign in here">
+    <Page title={title}>
       <p class="banner" role="alert">
-        {reason}
+        {text}
       </p>
+      {destination && <WayBack destination={destination} />}
+      {destination && ofTheAccount && (
+        <form method="post" action="/auth/company">
+          <Hidden fields={{ ...asFields(destination), account: 'another' }} />
+          <button class="quiet">Use another company account</button>
+        </form>
+      )}
     </Page>
   );
 }

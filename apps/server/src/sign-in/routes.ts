@@ -1,124 +1,77 @@
-import { field, HOUR, refuse, SessionInput, SignedIn } from '@countersign/core';
+import { field, refuse, SessionInput, SignedIn } from '@countersign/core';
 import formBody from '@fastify/formbody';
 import { z } from 'zod';
-import { companyName, currentStanding } from '../company/standing';
+import { currentStanding } from '../company/standing';
 import { toMe } from '../people/me';
 import { findUser } from '../people/users';
 import { found, Refused } from '../platform/http/refused';
 import type { Http } from '../platform/http/server';
-import { repeatWhileServing } from '../platform/jobs';
-import type { Letter } from '../platform/mail/mailer';
 import { sendPage } from '../platform/pages/page';
 import type { Services } from '../services';
-import { CODE_MINUTES, forgetOldAttempts, issueCode, redeemCode } from './codes';
+import { issueCode, redeemCode, type Delivery } from './codes';
 import { sessionCookie } from './cookie';
+import { bareAddress, entranceFor, turnAway } from './entrance';
 import { exchangeHandOff } from './hand-off';
-import { codePage, deadEndPage, emailPage, spentCodePage, type Destination } from './pages';
-import { forgetOldSessions } from './sessions';
-
-const BAD_LINK = 'This sign-in link is not valid. Go back to Countersign and start again.';
-
-const DestinationFields = z.object({
-  redirect_uri: z.string(),
-  state: z.string().regex(/^[ -~]{1,500}$/),
-  code_challenge: z.string().regex(/^[\w-]{43}$/),
-  code_challenge_method: z.literal('S256').optional(),
-});
+import { codePage, firstPage, spentCodePage } from './pages';
+import { providerRoutes } from './provider-routes';
+import { codeSender } from './sending';
 
 // Whatever a person sends from a page is answered with a page, so these take anything.
 const typedText = z.string().max(1000).catch('');
-const EmailForm = z.looseObject({ email: typedText });
+const EmailForm = z.looseObject({ email: typedText, by: typedText });
 const CodeForm = z.object({ attempt: typedText, code: typedText });
 
-const LONGEST_ADDRESS = 47;
-
-/** A proxy may forward any text. Some add the port, which would make each connection a new asker. */
-const bareAddress = (ip: string) => ip.slice(0, LONGEST_ADDRESS).replace(/(\.\d+|]):\d*$/, '$1');
-
-async function prepare({ db, mailer, signInRedirects }: Services, fields: unknown) {
-  const { data } = DestinationFields.safeParse(fields);
-  if (!data || !signInRedirects.includes(data.redirect_uri)) return { status: 400, obstacle: BAD_LINK };
-  const company = await companyName(db);
-  if (!mailer)
-    return {
-      status: 503,
-      obstacle: 'Nobody can sign in until SMTP_URL and MAIL_FROM are set on the server, because codes go by mail.',
-    };
-  if (!company)
-    return {
-      status: 503,
-      obstacle:
-        'This installation has no company yet. Whoever runs the server creates it by opening the link that it prints when it starts.',
-    };
-  const destination: Destination = {
-    redirectUri: data.redirect_uri,
-    state: data.state,
-    codeChallenge: data.code_challenge,
-  };
-  return { company, destination };
+function deliveryFor({ mailer, texter }: Services, wish: string): Delivery {
+  if (!mailer) return 'text';
+  return texter && wish !== 'mail' ? 'text_or_mail' : 'mail';
 }
 
-const codeLetter = ({ name, email }: Letter['to'], company: string, code: string): Letter => ({
-  to: { name, email },
-  subject: 'Your Countersign sign-in code',
-  sender: company,
-  heading: 'Your sign-in code',
-  paragraphs: [`Type this code on the sign-in page. It works once, for ${CODE_MINUTES} minutes.`],
-  code,
-  footnote: 'Never pass it on. If you did not ask for it, you can ignore this mail.',
-});
-
 export function signInRoutes(app: Http, services: Services): void {
-  const { db, mailer, publicUrl } = services;
+  const { db, publicUrl } = services;
   const cookie = sessionCookie(publicUrl);
+  const sendCode = codeSender(app, services);
   app.register(formBody);
-  repeatWhileServing(app, HOUR, () => forgetOldAttempts(services));
-  repeatWhileServing(app, HOUR, () => forgetOldSessions(services));
+  providerRoutes(app, services);
 
   app.get('/auth/sign-in', async ({ query }, reply) => {
-    const start = await prepare(services, query);
-    if (!start.destination) return sendPage(reply, start.status, deadEndPage(start.obstacle));
-    return sendPage(reply, 200, emailPage(start.company, { destination: start.destination }));
+    const entrance = await entranceFor(services, query);
+    if ('obstacle' in entrance) return turnAway(reply, entrance.obstacle);
+    return sendPage(reply, 200, firstPage(entrance));
   });
 
   app.post('/auth/sign-in', { schema: { body: EmailForm } }, async ({ body, ip, log }, reply) => {
-    const start = await prepare(services, body);
-    if (!start.destination) return sendPage(reply, start.status, deadEndPage(start.obstacle));
-    const { company, destination } = start;
+    const entrance = await entranceFor(services, body);
+    if ('obstacle' in entrance) return turnAway(reply, entrance.obstacle);
+    const { company, destination, byCode } = entrance;
+    if (!byCode) return turnAway(reply, 'codes_off', destination);
     const again = (status: number, problem: string) =>
-      sendPage(reply, status, emailPage(company, { destination, email: body.email, problem }));
+      sendPage(reply, status, firstPage(entrance, { typed: body.email, problem }));
 
     const { data: email } = field.email.safeParse(body.email);
     if (!email) return again(422, 'This is not an e-mail address.');
-    const issued = await issueCode(services, { ...destination, email, ip: bareAddress(ip) });
+    const delivery = deliveryFor(services, body.by);
+    const issued = await issueCode(services, { ...destination, email, delivery, ip: bareAddress(ip) });
     if (!issued) {
       log.warn({ ip }, 'Too many sign-in codes were asked for');
       return again(429, 'Too many codes were asked for. Use one that you have, or try again in an hour.');
     }
-    // Sent after the answer, so that its timing does not tell whether the address is known.
-    const { recipient, code } = issued;
-    if (recipient) setImmediate(() => mailer?.send(codeLetter(recipient, company, code)));
-    return sendPage(reply, 200, codePage(issued.attempt, { destination, email }));
+    const { attempt, recipient, code } = issued;
+    if (recipient) sendCode(delivery, { recipient, code, company });
+    return sendPage(reply, 200, codePage(attempt, { destination, email, delivery, linking: false }));
   });
 
   app.post('/auth/code', { schema: { body: CodeForm } }, async ({ body, ip, log }, reply) => {
     const result = await redeemCode(services, body.attempt, body.code);
-    if (result.outcome === 'right') {
-      const { redirectUri, state } = result.attempt;
-      return reply.redirect(
-        `${redirectUri}?${new URLSearchParams({ code: result.handOff, state, iss: publicUrl }).toString()}`,
-        303,
-      );
-    }
-    log.info({ ip, outcome: result.outcome }, 'A sign-in code was refused');
-    if (result.outcome === 'unknown') return sendPage(reply, 400, deadEndPage(BAD_LINK));
-    const step = { destination: result.attempt, email: result.attempt.email };
-    if (result.outcome === 'spent') return sendPage(reply, 422, spentCodePage(step));
-    return sendPage(
-      reply,
-      422,
-      codePage(body.attempt, { ...step, problem: 'That is not the code. Check the mail and try again.' }, body.code),
-    );
+    if (result.outcome === 'right') return reply.redirect(result.handOff, 303);
+    if (result.outcome === 'unknown') return turnAway(reply, 'bad_link');
+    const { outcome, attempt } = result;
+    if (outcome === 'codes_off' || outcome === 'other_account') return turnAway(reply, outcome, attempt);
+
+    log.info({ ip, outcome }, 'A sign-in code was refused');
+    const { email, delivery, subject } = attempt;
+    const step = { destination: attempt, email, delivery, linking: subject !== null };
+    const mistake = { typed: body.code, problem: 'That is not the code. Check it and try again.' };
+    return sendPage(reply, 422, outcome === 'spent' ? spentCodePage(step) : codePage(body.attempt, step, mistake));
   });
 
   app.post(

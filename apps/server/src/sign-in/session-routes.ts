@@ -6,6 +6,7 @@ import { Refused } from '../platform/http/refused';
 import type { Http } from '../platform/http/server';
 import type { Services } from '../services';
 import { sessionCookie } from './cookie';
+import { signInMethodRoutes } from './method-routes';
 import { endSessions, isLive, saveDeviceToken } from './sessions';
 
 const OneSession = z.object({ id: z.union([z.literal('current'), pathId]) });
@@ -14,6 +15,7 @@ const OtherSessions = z.object({ others: z.literal('true', 'Add others=true to r
 export function sessionRoutes(app: Http, services: Services): void {
   const { db, now, publicUrl } = services;
   const cookie = sessionCookie(publicUrl);
+  app.register((scope) => signInMethodRoutes(scope, services));
 
   app.get(
     '/sessions',

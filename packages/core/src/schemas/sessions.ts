@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { requiredLine, flag } from './fields';
 import { Me } from './people';
+import { MailHealth } from './set-up';
 
 /** The app's own URL scheme, to which the sign-in page may hand back. */
 export const APP_SCHEME = 'app.countersign.mobile';
@@ -43,3 +44,24 @@ export type Session = z.infer<typeof Session>;
 
 export const DeviceTokenInput = z.object({ token: requiredLine(500, 'Send the token'), platform });
 export type DeviceTokenInput = z.infer<typeof DeviceTokenInput>;
+
+/** How the last call to the SMS gateway or the sign-in provider went, told in the same way as for mail. */
+export type SignInHealth = MailHealth;
+
+export const SignInMethods = z.object({
+  codeSignIn: z.boolean(),
+  sms: MailHealth,
+  provider: MailHealth.extend({
+    issuer: z.string().nullable(),
+    /** To be registered with the provider. */
+    redirectUri: z.string(),
+    /** Whether it has let the caller in, which is what allows them to switch codes off. */
+    worksForMe: z.boolean(),
+    /** Linked people whose address another account at the provider has come with, latest first. */
+    contested: z.array(z.object({ id: z.string(), name: z.string(), at: z.string() })),
+  }),
+});
+export type SignInMethods = z.infer<typeof SignInMethods>;
+
+export const SignInMethodsChange = z.object({ codeSignIn: flag });
+export type SignInMethodsChange = z.infer<typeof SignInMethodsChange>;

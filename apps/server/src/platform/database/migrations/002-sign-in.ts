@@ -9,18 +9,49 @@ export const signIn: SchemaStep = async ({ createTable }) => {
       userId: 'text? -> users.id',
       codeSeal: 'text',
       tries: 'number',
+      delivery: 'text',
+      issuer: 'text?',
+      subject: 'text?',
       redirectUri: 'text',
       state: 'text',
       codeChallenge: 'text',
       createdAt: 'number',
       redeemedAt: 'number?',
-      handOffDigest: 'text?',
-      handedOffAt: 'number?',
+    },
+    key: ['digest'],
+    indexes: ['email, createdAt', 'ip, createdAt', 'createdAt'],
+  });
+  await createTable('providerAttempts', {
+    columns: {
+      digest: 'text',
+      ip: 'text',
+      redirectUri: 'text',
+      state: 'text',
+      codeChallenge: 'text',
+      createdAt: 'number',
+      progress: 'text',
+    },
+    key: ['digest'],
+    indexes: ['ip, createdAt', 'createdAt'],
+  });
+  await createTable('providerLinks', {
+    columns: { issuer: 'text', subject: 'text', userId: 'text -> users.id', contestedAt: 'number?' },
+    key: ['issuer', 'subject'],
+    unique: ['userId'],
+  });
+  await createTable('codesOff', { columns: { issuer: 'text' }, key: ['issuer'] });
+  await createTable('signInHealth', { columns: { part: 'text', problem: 'text?', at: 'number' }, key: ['part'] });
+  await createTable('handOffs', {
+    columns: {
+      digest: 'text',
+      userId: 'text -> users.id',
+      codeChallenge: 'text',
+      createdAt: 'number',
+      usedAt: 'number?',
       sessionId: 'text?',
     },
     key: ['digest'],
-    unique: ['handOffDigest'],
-    indexes: ['email, createdAt', 'ip, createdAt', 'createdAt'],
+    indexes: ['userId'],
   });
   await createTable('sessions', {
     columns: {

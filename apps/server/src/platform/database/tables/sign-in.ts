@@ -10,13 +10,43 @@ export interface SignInTables {
     userId: string | null;
     codeSeal: string;
     tries: number;
+    /** What the page promised, which never depends on the person. */
+    delivery: 'mail' | 'text' | 'text_or_mail';
+    /** The account at the provider that this code links, if that is what it is for. */
+    issuer: string | null;
+    subject: string | null;
     redirectUri: string;
     state: string;
     codeChallenge: string;
     createdAt: Instant;
     redeemedAt: Instant | null;
-    handOffDigest: string | null;
-    handedOffAt: Instant | null;
+  };
+  providerAttempts: {
+    /** Of the state sent to the provider together with the browser's cookie, so that neither alone finds it. */
+    digest: string;
+    ip: string;
+    redirectUri: string;
+    state: string;
+    codeChallenge: string;
+    createdAt: Instant;
+    progress: 'away' | 'back' | 'identified';
+  };
+  providerLinks: {
+    issuer: string;
+    subject: string;
+    userId: string;
+    /** When another account with this person's address was last refused. */
+    contestedAt: Instant | null;
+  };
+  /** Codes are off only while this is the issuer in the settings, so a change of provider locks nobody out. */
+  codesOff: { issuer: string };
+  signInHealth: { part: 'sms' | 'provider'; problem: string | null; at: Instant };
+  handOffs: {
+    digest: string;
+    userId: string;
+    codeChallenge: string;
+    createdAt: Instant;
+    usedAt: Instant | null;
     sessionId: string | null;
   };
   sessions: {

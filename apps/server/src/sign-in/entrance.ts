@@ -1,0 +1,43 @@
+import type { FastifyReply } from 'fastify';
+import { z } from 'zod';
+import { companyName } from '../company/standing';
+import { sendPage } from '../platform/pages/page';
+import type { Services } from '../services';
+import { codesAreOn } from './code-switch';
+import type { Destination } from './hand-off';
+import { OBSTACLES, type Obstacle } from './obstacles';
+import { obstaclePage, type Entrance } from './pages';
+
+const DestinationFields = z.object({
+  redirect_uri: z.string(),
+  state: z.string().regex(/^[ -~]{1,500}$/),
+  code_challenge: z.string().regex(/^[\w-]{43}$/),
+  code_challenge_method: z.literal('S256').optional(),
+});
+
+/** What the first page offers to someone who came with these fields. */
+export async function entranceFor(services: Services, fields: unknown): Promise<Entrance | { obstacle: Obstacle }> {
+  const { db, mailer, texter, oidc, signInRedirects } = services;
+  const { data } = DestinationFields.safeParse(fields);
+  if (!data || !signInRedirects.includes(data.redirect_uri)) return { obstacle: 'bad_link' };
+  if (!mailer && !texter && !oidc) return { obstacle: 'no_way_in' };
+  const company = await companyName(db);
+  if (!company) return { obstacle: 'no_company' };
+  return {
+    company,
+    destination: { redirectUri: data.redirect_uri, state: data.state, codeChallenge: data.code_challenge },
+    byCode: Boolean(mailer ?? texter) && (await codesAreOn(services)),
+    byProvider: Boolean(oidc),
+  };
+}
+
+/** With a destination, the page leads back to the first one. */
+export function turnAway(reply: FastifyReply, obstacle: Obstacle, destination?: Destination): FastifyReply {
+  reply.log.info({ ip: reply.request.ip, outcome: obstacle }, 'A sign-in was refused');
+  return sendPage(reply, OBSTACLES[obstacle].status, obstaclePage(OBSTACLES[obstacle], destination));
+}
+
+const LONGEST_ADDRESS = 47;
+
+/** A proxy may forward any text. Some add the port, which would make each connection a new asker. */
+export const bareAddress = (ip: string) => ip.slice(0, LONGEST_ADDRESS).replace(/(\.\d+|]):\d*$/, '$1');
