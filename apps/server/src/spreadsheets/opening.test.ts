@@ -26,6 +26,11 @@ describe('delimited text', () => {
     },
   );
 
+  test('is split the same under a typed title', async () => {
+    for (const separator of [',', ';', '\t'])
+      expect(await cellsOf(`Our suppliers\n\n${saved(separator)}`)).toEqual([['Our suppliers'], ...list]);
+  });
+
   test('counts rows as a spreadsheet does, past sep= lines, empty rows and line breaks in cells', async () => {
     expect(await open('sep=;\nName;Budget\n\n"Two\nlines";1,5\r\n;\r \nLab; "2;5"')).toEqual([
       { row: 2, cells: ['Name', 'Budget'] },

@@ -27,9 +27,10 @@ function* chunksOf(text: string): Generator<Buffer> {
 async function* textRows(bytes: Buffer): AsyncGenerator<SheetRow> {
   const text = iconv.decode(bytes, chardet.detect(bytes) ?? 'utf8');
   const declared = /^"?sep=(.)/i.exec(text)?.[1];
+  const belowTitle = text.slice(0, CHUNK_BYTES).replace(/^[^\t;,]*[\r\n]/, '');
   const records: AsyncIterable<{ record: string[]; info: Info }> = Readable.from(chunksOf(text)).pipe(
     parse({
-      delimiter: declared ?? Papa.parse(text.slice(0, CHUNK_BYTES), SEPARATORS).meta.delimiter,
+      delimiter: declared ?? Papa.parse(belowTitle, SEPARATORS).meta.delimiter,
       record_delimiter: ['\r\n', '\n', '\r'],
       from: declared ? 2 : 1,
       info: true,
