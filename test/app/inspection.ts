@@ -42,14 +42,8 @@ export async function inspect({ page }, name) {
   await expect(page.getByLabel('Loading', { exact: true }).filter({ visible: true })).toHaveCount(0);
   await expect
     .configure({ soft: true })
-    .poll(() => page.evaluate(findCutOff), { message: name, timeout: process.env.SHOTS ? 1500 : undefined })
+    .poll(() => page.evaluate(findCutOff), { message: name })
     .toEqual([]);
-  if (process.env.SHOTS) {
-    await page.waitForTimeout(200);
-    await page.screenshot({
-      path: `${process.env.SHOTS}/${page.viewportSize().width}-${name.replace(/\W+/g, '_')}.png`,
-    });
-  } //SCRATCH
 
   // axe judges the contrast only of what is in sight.
   const size = page.viewportSize();

@@ -40,6 +40,8 @@ export async function completeSignInPage(page, { mail }, email) {
 
 /** The legacy mode differs only for frames from other origins, which no page has, and saves opening a second page. */
 export async function findViolations(page) {
+  // The app's sheets take their role only once they have slid in.
+  await page.waitForFunction(() => [...document.querySelectorAll('[aria-modal=true]')].at(-1)?.role !== null);
   const { violations } = await new AxeBuilder({ page })
     .options({ resultTypes: ['violations'] })
     .setLegacyMode()
