@@ -20,7 +20,7 @@ function authentication(secret: string | undefined): client.ClientAuth {
 }
 
 /** Asked anew each time. Sign-ins are rare, and so nobody is sent off to a provider that has died since the last. */
-async function discover({ issuer, clientId, clientSecret }: OidcSettings): Promise<client.Configuration> {
+export async function discover({ issuer, clientId, clientSecret }: OidcSettings): Promise<client.Configuration> {
   const address = new URL(issuer);
   const execute = [client.enableNonRepudiationChecks];
   // eslint-disable-next-line @typescript-eslint/no-deprecated -- The library marks it so only to make it stand out.
