@@ -9,6 +9,7 @@ import {
   type OfferView,
   type RequestDetail,
 } from '@countersign/core';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -25,6 +26,7 @@ import { permitFor } from '@/components/requests/permits';
 import { RequestScreen } from '@/components/requests/RequestScreen';
 import { StepForm } from '@/components/requests/StepForm';
 import { Banner } from '@/components/ui/Banner';
+import { LinkButton } from '@/components/ui/Button';
 import { SideBySide } from '@/components/ui/Section';
 import { Note } from '@/components/ui/Text';
 import { useToday, useUser } from '@/context/account';
@@ -49,6 +51,7 @@ function OfferForm({ request, offer }: { request: RequestDetail; offer?: OfferVi
   const { t } = useTranslation();
   const today = useToday();
   const uploads = useUploads({ request });
+  const [referenceShown, setReferenceShown] = useState(Boolean(offer?.reference));
   const form = useCheckedForm({
     start: {
       supplierId: offer?.supplierId ?? '',
@@ -57,6 +60,7 @@ function OfferForm({ request, offer }: { request: RequestDetail; offer?: OfferVi
       recoverableTax: toTyped(offer?.recoverableTax ?? ''),
       leadTimeDays: String(offer?.leadTimeDays ?? ''),
       validUntil: offer?.validUntil ?? '',
+      reference: offer?.reference ?? '',
       notes: offer?.notes ?? '',
     },
     read: (values) => ({
@@ -109,6 +113,23 @@ function OfferForm({ request, offer }: { request: RequestDetail; offer?: OfferVi
         {offer && <FilesOf request={request} itemId={offer.id} />}
       </FileField>
       <TaxField form={form} name="recoverableTax" currency={currency} />
+      {referenceShown ? (
+        <TextField
+          form={form}
+          name="reference"
+          label={t('offer.reference')}
+          hint={t('offer.referenceHint')}
+          autoCorrect={false}
+        />
+      ) : (
+        <View className="items-start px-1">
+          <LinkButton
+            icon="plus-circle-outline"
+            label={t('offer.addReference')}
+            onPress={() => setReferenceShown(true)}
+          />
+        </View>
+      )}
     </StepForm>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAppNavigation } from '@/app/routes';
 import { FilesOf } from '@/components/files/FileChips';
+import { Invitations } from '@/components/quotes/Invitations';
 import { Badges, StatusBadge } from '@/components/ui/Badge';
 import { LinkButton } from '@/components/ui/Button';
 import { Divided } from '@/components/ui/Card';
@@ -11,13 +12,25 @@ import { MoreButton, Row } from '@/components/ui/Row';
 import { Note, Text } from '@/components/ui/Text';
 import { useUser } from '@/context/account';
 import { dotted, showAmount, showShortDay } from '@/i18n/format';
-import { showConverted } from './offer-words';
+import { showConverted, showNoOffers } from './offer-words';
 import { OfferMenu } from './OfferMenu';
 
 export function Offers({ request }: { request: RequestDetail }) {
+  return (
+    <>
+      {request.offers.length > 0 ? (
+        <OfferList request={request} />
+      ) : (
+        <Note className="pb-2">{showNoOffers(request)}</Note>
+      )}
+      <Invitations request={request} />
+    </>
+  );
+}
+
+function OfferList({ request }: { request: RequestDetail }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  if (request.offers.length === 0) return <Note>{t('offer.notYet')}</Note>;
   return (
     <>
       <Divided>
@@ -51,6 +64,7 @@ function OfferRow({ request, offer }: { request: RequestDetail; offer: OfferView
           {dotted(
             t('offer.days', { count: offer.leadTimeDays }),
             t('offer.validUntilDay', { day: showShortDay(offer.validUntil) }),
+            offer.reference && t('offer.referenceIs', { reference: offer.reference }),
           )}
         </Note>
         {offer.notes && <Note>{offer.notes}</Note>}

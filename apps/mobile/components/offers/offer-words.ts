@@ -1,6 +1,6 @@
-import type { ExchangeRate, OfferView, Supplier } from '@countersign/core';
+import type { ExchangeRate, OfferView, RequestDetail, Supplier } from '@countersign/core';
 import { t } from 'i18next';
-import { showAmount, showDate, toTyped } from '@/i18n/format';
+import { dotted, showAmount, showDate, toTyped } from '@/i18n/format';
 
 /** "≈ €10,948.00", for an offer in another currency that has a rate. */
 export function showConverted({ converted, currency }: OfferView, companyCurrency: string): string | undefined {
@@ -13,6 +13,15 @@ export function showReputation({ avgScore, evaluationCount }: Pick<Supplier, 'av
   return t('offer.rated', { score: toTyped(avgScore), count: evaluationCount });
 }
 
+export function showSupplierNote(supplier: OfferView['supplier'] & { category?: string }): string {
+  return dotted(showReputation(supplier), supplier.category);
+}
+
 export function showRate({ currency, rate, updatedAt }: ExchangeRate, companyCurrency: string): string {
   return t('offer.rate', { base: companyCurrency, rate: toTyped(rate), currency, day: showDate(updatedAt) });
+}
+
+export function showNoOffers({ quotes }: RequestDetail): string {
+  if (quotes.invitations.some(({ awaited }) => awaited)) return t('quotes.noneYet');
+  return quotes.actions.length > 0 ? t('quotes.twoWays') : t('offer.notYet');
 }

@@ -1,0 +1,117 @@
+import { SelectionInput, type RequestDetail } from '@countersign/core';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '@/app/routes';
+import { WarningList } from '@/components/detail/Warnings';
+import { useCheckedForm, useSubmission } from '@/components/form/checked-form';
+import { FormSheet } from '@/components/form/FormSheet';
+import { LeaveGuard } from '@/components/form/LeaveGuard';
+import { FaultNotice, SubmitControl, Tally } from '@/components/form/SubmitControl';
+import { TextField } from '@/components/form/TextField';
+import { awaitedSuppliers, showNames } from '@/components/quotes/quote-words';
+import { permitFor } from '@/components/requests/permits';
+import { Panel } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { ActionBar, FormBody } from '@/components/ui/Screen';
+import { showAmount } from '@/i18n/format';
+import { useRequestWrite } from '@/queries/requests';
+import { OfferTable } from './OfferTable';
+
+interface SelectionFormProps {
+  request: RequestDetail;
+  /** The offer to start with. */
+  wanted?: string;
+  footnotes: ReactNode;
+  /** Follows the reason. */
+  children: ReactNode;
+}
+
+/** Selecting ends every invitation, so it asks first while a supplier may still answer. */
+export function SelectionForm({ request, wanted, footnotes, children }: SelectionFormProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const selectable = request.offers.filter((offer) => permitFor(offer, 'select_offer').enabled);
+  const first = selectable.length === 1 ? selectable[0] : selectable.find(({ id }) => id === wanted);
+  const [offerId, setOfferId] = useState(first?.id);
+  const [asking, setAsking] = useState(false);
+  const [saved, setSaved] = useState(false);
+  const form = useCheckedForm({ start: { reason: '' }, held: { offerId }, schema: SelectionInput });
+  const { isDirty } = useFormState({ control: form.control });
+
+  const send = useRequestWrite<SelectionInput>(request, (requests, target, input) =>
+    requests.selectOffer(target, input),
+  );
+  const submission = useSubmission(form, (input) => send(input).then(() => setSaved(true)));
+  // Only once the guard has stood down.
+  useEffect(() => {
+    if (saved) navigation.popTo('RequestDetail', { id: request.id });
+  }, [saved, navigation, request.id]);
+
+  const picked = request.offers.find(({ id }) => id === offerId);
+  const awaited = awaitedSuppliers(request);
+  const overall = permitFor(request, 'select_offer');
+  const unpicked = overall.enabled ? { enabled: false, reason: t('comparison.pickOne') } : overall;
+  const permit = picked ? permitFor(picked, 'select_offer') : unpicked;
+  // A link would open its request underneath the sheet.
+  const unlinkedWarnings = request.warnings.map((warning) => ({ ...warning, request: undefined }));
+  if (asking && awaited.length === 0) setAsking(false);
+
+  function pick(id: string) {
+    setOfferId(id);
+    form.clearErrors();
+  }
+
+  function select() {
+    const mustAsk = awaited.length > 0 && !asking;
+    setAsking(mustAsk);
+    if (!mustAsk) submission.run();
+  }
+
+  return (
+    <>
+      <FormBody>
+        <OfferTable request={request} pickedId={offerId} onPick={pick} />
+        {footnotes}
+        <WarningList request={request} />
+        <TextField
+          form={form}
+          name="reason"
+          multiline
+          label={t('comparison.reason')}
+          hint={picked && !picked.cheapest ? t('comparison.reasonNeeded') : undefined}
+        />
+        {children}
+      </FormBody>
+      <ActionBar>
+        <FaultNotice form={form} />
+        <SubmitControl
+          icon="check"
+          label={t('action.select_offer')}
+          permit={permit}
+          beside={picked && <Tally label={picked.supplier.name} value={showAmount(picked)} />}
+          submission={{ ...submission, run: select, busy: submission.busy || saved }}
+        />
+      </ActionBar>
+      <LeaveGuard unsaved={isDirty && !saved} />
+      {asking && picked && (
+        <FormSheet
+          title={t('quotes.earlyTitle')}
+          text={t('quotes.earlyText', { count: awaited.length, names: showNames(awaited) })}
+          mark={{ icon: 'clock-outline', tone: 'amber' }}
+          onClose={() => setAsking(false)}
+          submit={{ label: t('quotes.selectNow'), permit, submission: { run: select, busy: false, failure: null } }}
+        >
+          <Panel>
+            <Row
+              title={picked.supplier.name}
+              note={t('offer.days', { count: picked.leadTimeDays })}
+              value={showAmount(picked)}
+            />
+          </Panel>
+          <WarningList request={{ warnings: unlinkedWarnings }} />
+        </FormSheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import type { InvitationView, RequestDetail } from '@countersign/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAttempt } from '@/components/form/checked-form';
+import { ConfirmSheet } from '@/components/form/FormSheet';
+import { permitFor } from '@/components/requests/permits';
+import { FailureBanner } from '@/components/ui/Banner';
+import { Menu, MenuItem } from '@/components/ui/Menu';
+import { Sheet } from '@/components/ui/Sheet';
+import { useToast } from '@/components/ui/Toast';
+import { useOnline } from '@/context/online';
+import { showShortDay } from '@/i18n/format';
+import { useRequestWrite } from '@/queries/requests';
+
+interface InvitationMenuProps {
+  request: RequestDetail;
+  invitation: InvitationView;
+  onClose: () => void;
+}
+
+export function InvitationMenu({ request, invitation, onClose }: InvitationMenuProps) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const toast = useToast();
+  const [revoking, setRevoking] = useState(false);
+  const supplier = invitation.supplier.name;
+  const send = useRequestWrite<'remindSupplier' | 'revokeInvitation'>(request, (requests, target, call) =>
+    requests[call](target, invitation.id),
+  );
+  const reminding = useAttempt(async () => {
+    await send('remindSupplier');
+    toast(t('quotes.reminderSent', { supplier }));
+    onClose();
+  });
+  const mayRemind = permitFor(invitation, 'remind_supplier');
+  const mayRevoke = permitFor(invitation, 'revoke_invitation');
+
+  if (revoking) {
+    return (
+      <ConfirmSheet
+        icon="link-off"
+        title={t('quotes.revokeTitle')}
+        text={t(invitation.status === 'quoted' ? 'quotes.revokeQuoted' : 'quotes.revokeText', { supplier })}
+        label={t('quotes.revoke')}
+        onConfirm={() => send('revokeInvitation')}
+        onClose={onClose}
+      />
+    );
+  }
+  return (
+    <Sheet title={supplier} text={t('quotes.replyByDay', { day: showShortDay(invitation.replyBy) })} onClose={onClose}>
+      <FailureBanner failure={reminding.failure} onRetry={reminding.run} />
+      <Menu>
+        {invitation.awaited && (
+          <MenuItem
+            icon="bell-ring-outline"
+            label={t('quotes.remind')}
+            note={mayRemind.reason}
+            disabled={!mayRemind.enabled || !online}
+            busy={reminding.busy}
+            onPress={reminding.run}
+          />
+        )}
+        <MenuItem
+          danger
+          icon="link-off"
+          label={t('quotes.revoke')}
+          note={mayRevoke.reason}
+          disabled={!mayRevoke.enabled || !online || reminding.busy}
+          onPress={() => setRevoking(true)}
+        />
+      </Menu>
+    </Sheet>
+  );
+}

@@ -1,0 +1,99 @@
+import type { InvitationView, RequestDetail } from '@countersign/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge, Badges } from '@/components/ui/Badge';
+import { LinkButton } from '@/components/ui/Button';
+import { Divided } from '@/components/ui/Card';
+import { MoreButton, Row, Spread } from '@/components/ui/Row';
+import { Note, Text } from '@/components/ui/Text';
+import { useOnline } from '@/context/online';
+import { dotted, showAge, showShortDay } from '@/i18n/format';
+import type { Mark } from '@/theme/marks';
+import { InvitationMenu } from './InvitationMenu';
+import { InviteSheet } from './InviteSheet';
+import { currentInvitations } from './quote-words';
+
+const MARKS: Record<InvitationView['status'] | 'silent', Mark> = {
+  invited: { icon: 'clock-outline', tone: 'amber' },
+  quoted: { icon: 'check', tone: 'green' },
+  declined: { icon: 'close', tone: 'grey' },
+  revoked: { icon: 'link-off', tone: 'grey' },
+  silent: { icon: 'timer-sand-complete', tone: 'grey' },
+};
+
+/** Who was asked to quote and who has answered, and for a buyer the way to ask more. */
+export function Invitations({ request }: { request: RequestDetail }) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const [inviting, setInviting] = useState(false);
+  const invitations = currentInvitations(request);
+  const asked = invitations.filter(({ status }) => status !== 'revoked');
+  const answered = asked.filter(({ status }) => status !== 'invited');
+  const [invite] = request.quotes.actions;
+  return (
+    <>
+      {invitations.length > 0 && (
+        <View role="group" aria-label={t('quotes.invited')} className="rounded-card border border-line bg-card px-3.5">
+          <Spread className="pt-3">
+            <Text strong colour="ink">
+              {t('quotes.invited')}
+            </Text>
+            {asked.length > 0 && (
+              <Note>{t('quotes.answered', { answered: answered.length, count: asked.length })}</Note>
+            )}
+          </Spread>
+          <Divided>
+            {invitations.map((invitation) => (
+              <InvitationRow key={invitation.id} request={request} invitation={invitation} />
+            ))}
+          </Divided>
+        </View>
+      )}
+      {invite && (
+        <LinkButton
+          icon="email-fast-outline"
+          label={invitations.length > 0 ? t('quotes.inviteMore') : t('quotes.invite')}
+          disabled={!online}
+          onPress={() => setInviting(true)}
+        />
+      )}
+      {inviting && <InviteSheet request={request} onClose={() => setInviting(false)} />}
+    </>
+  );
+}
+
+function InvitationRow({ request, invitation }: { request: RequestDetail; invitation: InvitationView }) {
+  const { t } = useTranslation();
+  const [menuOpen, setMenuOpen] = useState(false);
+  const { id, supplier, status, awaited, replyBy, remindedAt, actions } = invitation;
+  const state = status === 'invited' && !awaited ? 'silent' : status;
+  const reason =
+    status === 'declined' &&
+    request.timeline.filter(({ kind, itemId }) => kind === 'quote_declined' && itemId === id).at(-1)?.comment;
+  return (
+    <View>
+      <Row
+        title={supplier.name}
+        note={dotted(
+          awaited && t('quotes.replyByDay', { day: showShortDay(replyBy) }),
+          awaited && remindedAt && t('quotes.reminded', { age: showAge(remindedAt) }),
+          reason && `“${reason}”`,
+        )}
+        control={
+          actions.length > 0 && (
+            <MoreButton
+              about={t('quotes.invitationOf', { supplier: supplier.name })}
+              onPress={() => setMenuOpen(true)}
+            />
+          )
+        }
+      >
+        <Badges className="pt-1">
+          <Badge label={t(`quotes.states.${state}`)} {...MARKS[state]} />
+        </Badges>
+      </Row>
+      {menuOpen && <InvitationMenu request={request} invitation={invitation} onClose={() => setMenuOpen(false)} />}
+    </View>
+  );
+}
