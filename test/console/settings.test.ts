@@ -42,6 +42,38 @@ test('settings are saved together, with a logo, and are not lost on the way', as
   expect(await admin.company.get()).toMatchObject({ logoId: null });
 });
 
+test('the approval policy is set and cleared, and the audit log has it in words', async ({ page, company }) => {
+  const { admin, finance } = company;
+  await openConsole(page, company, admin, '/settings');
+  await page.getByLabel('Second signature above').fill('20000');
+  await page.getByLabel('Routine purchases up to').fill('250.555');
+  await page.getByLabel('Payment terms').fill('14 days net');
+  await choose(page, 'Stalled decisions go to', 'fay');
+  await press(page, 'Save changes');
+  await expect(page.getByLabel('Routine purchases up to')).toHaveAttribute('aria-invalid', 'true');
+  await page.getByLabel('Routine purchases up to').fill('250');
+  await press(page, 'Save changes');
+  await expect(page.getByLabel('Second signature above')).toHaveValue('20,000.00');
+  await expect(page.getByRole('combobox', { name: 'Stalled decisions go to' })).toHaveValue('Fay Finance');
+  expect(await admin.company.get()).toMatchObject({
+    warnAbove: '250.00',
+    escalateToId: finance.id,
+    paymentTerms: '14 days net',
+  });
+  await expectAccessibleInBothModes(page);
+
+  await page.getByLabel('Second signature above').clear();
+  await press(page, 'Choose nobody');
+  await press(page, 'Save changes');
+  await expect.poll(admin.company.get).toMatchObject({ secondApprovalAbove: null, escalateToId: null });
+
+  await openConsole(page, company, admin, '/audit');
+  const set = rowsOf(page, 'Audit log').nth(1);
+  await expect(set).toContainText('Second signature above: was Never → €20,000.00');
+  await expect(set).toContainText('Routine purchases up to: was €1,000.00 → €250.00');
+  await expect(set).toContainText('Stalled decisions go to: was The administrators → Fay Finance');
+});
+
 test('the audit log tells old and new values in words, and can be filtered', async ({ page, company }) => {
   const { admin, approver, supplier } = company;
   await admin.users.update(approver.id, { roles: ['pre_approver', 'final_approver'], approvalLimit: null });
@@ -53,7 +85,7 @@ test('the audit log tells old and new values in words, and can be filtered', asy
   await expect(rows.nth(0)).toContainText('Invoice tolerance: was 5% → 0%');
   await expect(rows.nth(1)).toContainText(/Ada Admin.*Birch Supplies.*Status: was Active → Deactivated/);
   await expect(rows.nth(2)).toContainText('Roles: was Final approver → Pre-approver, Final approver');
-  await expect(rows.nth(2)).toContainText('Approval limit: was 5,000.00 → Unlimited');
+  await expect(rows.nth(2)).toContainText('Approval limit: was €5,000.00 → Unlimited');
   await expectAccessibleInBothModes(page);
 
   await press(page, 'Any kind');

@@ -13,7 +13,7 @@ import { PageHeader } from '../ui/PageHeader';
 import { Person } from '../ui/Person';
 import type { Column } from '../ui/Table';
 import { usePagedList } from '../ui/usePagedList';
-import { changesOf, SUBJECTS, type ChangeInWords } from './wording';
+import { changesOf, SUBJECTS, whatHappened, type ChangeInWords } from './wording';
 
 const SUBJECT_OPTIONS = AUDIT_SUBJECTS.map((value) => ({ value, label: SUBJECTS[value].many }));
 
@@ -27,14 +27,15 @@ function Actor({ actor }: AuditEntry) {
   );
 }
 
-function Subject({ subject, subjectName, before }: AuditEntry) {
+function Subject(entry: AuditEntry) {
+  const { subject, subjectName, before } = entry;
   return (
     <Group gap={10} wrap="nowrap">
       <IconDisc icon={SUBJECTS[subject].icon} tone={before ? 'blue' : 'green'} size={32} />
       <div>
         <b>{subjectName}</b>
         <Text size="xs" c="dimmed">
-          {SUBJECTS[subject].one} {before ? 'changed' : 'added'}
+          {SUBJECTS[subject].one} {whatHappened(entry)}
         </Text>
       </div>
     </Group>
@@ -83,7 +84,10 @@ export default function AuditPage() {
 
   return (
     <>
-      <PageHeader title="Audit log" subtitle="Every change to people, suppliers, budgets, rates and settings" />
+      <PageHeader
+        title="Audit log"
+        subtitle="Every change to people, deputies, suppliers, budgets, rates, integrations and settings"
+      />
       <FilterBar>
         <SearchBox placeholder="Record, person or value" value={q} onChange={(text) => list.set({ q: text })} />
         {subjectId && (

@@ -11,7 +11,7 @@ import {
 } from '@mdi/js';
 import { MONTH_OPTIONS } from '../company/options';
 import { bothWays } from '../rates/wording';
-import { formatCount, formatDecimal, formatMoney } from '../ui/format';
+import { formatCount, formatDay, formatDecimal, formatMoney } from '../ui/format';
 
 export const SUBJECTS: Record<AuditEntry['subject'], { one: string; many: string; icon: string }> = {
   user: { one: 'User', many: 'Users', icon: mdiAccountOutline },
@@ -36,16 +36,36 @@ const LABELS: Record<string, string> = {
   logoId: 'Logo',
   invoiceTolerancePercent: 'Invoice tolerance',
   financialYearStartMonth: 'Financial year starts in',
+  secondApprovalAbove: 'Second signature above',
+  warnAbove: 'Routine purchases up to',
+  escalateTo: 'Stalled decisions go to',
+  codeSignIn: 'Sign-in by code',
+  startsOn: 'First day',
+  endsOn: 'Last day',
+  url: 'Address',
+};
+
+/** Where no value means something other than none. */
+const WHEN_NULL: Record<string, string> = {
+  approvalLimit: 'Unlimited',
+  secondApprovalAbove: 'Never',
+  escalateTo: 'The administrators',
 };
 
 const labelOf = (field: string) =>
   LABELS[field] ?? field.charAt(0).toUpperCase() + field.slice(1).replace(/[A-Z]/g, ' $&').toLowerCase();
 
+function plainly(value: Values[string]): string {
+  if (typeof value === 'boolean') return value ? 'Yes' : 'No';
+  if (Array.isArray(value)) return value.map(plainly).join(', ');
+  return typeof value === 'string' ? value : JSON.stringify(value);
+}
+
 function inWords(field: string, values: Values, subjectId: string, ownCurrency: string): string | undefined {
   const value = values[field];
-  if (value === null && field === 'approvalLimit') return 'Unlimited';
-  if (value === null || value === undefined || value === '') return undefined;
-  const text = typeof value === 'string' ? value : JSON.stringify(value);
+  if (value === null) return WHEN_NULL[field];
+  if (value === undefined || value === '') return undefined;
+  const text = plainly(value);
 
   switch (field) {
     case 'roles':
@@ -61,7 +81,12 @@ function inWords(field: string, values: Values, subjectId: string, ownCurrency: 
       });
     case 'rate':
       return bothWays(ownCurrency, { currency: subjectId, rate: text }).forth;
+    case 'startsOn':
+    case 'endsOn':
+      return formatDay(text);
     case 'budget':
+    case 'secondApprovalAbove':
+    case 'warnAbove':
       return formatMoney({ amount: text, currency: ownCurrency });
     case 'invoiceTolerancePercent':
       return `${formatDecimal(text)}%`;
@@ -74,6 +99,12 @@ function inWords(field: string, values: Values, subjectId: string, ownCurrency: 
     default:
       return text.replaceAll('\n', ', ');
   }
+}
+
+export function whatHappened({ subject, before, after }: AuditEntry): 'added' | 'changed' | 'ended' | 'revoked' {
+  if (!before) return 'added';
+  if (subject === 'delegation') return 'ended';
+  return subject === 'api_key' && after.active === false ? 'revoked' : 'changed';
 }
 
 export interface ChangeInWords {

@@ -1,4 +1,4 @@
-import { ROLE_NAMES, type WaitingRequest } from '@countersign/core';
+import { holderName, ROLE_NAMES, type WaitingRequest } from '@countersign/core';
 import { Button, Group } from '@mantine/core';
 import { mdiAccountMultipleOutline, mdiAlertOutline, mdiBellOutline, mdiCheck, mdiCheckAll } from '@mdi/js';
 import { api } from '../api';
@@ -18,21 +18,22 @@ import { formatList } from './wording';
 const MOST_NAMES = 3;
 
 function WhoHasIt({ waitingFor: { people, roles, stuck } }: Pick<WaitingRequest, 'waitingFor'>) {
-  const [first] = people;
+  // A deputy is the one to ask, rather than the colleague who is away.
+  const first = people.find(({ onBehalfOf }) => onBehalfOf) ?? people[0];
   if (!first)
     return (
       <span title={stuck ?? undefined}>
         <Badge tone="red" icon={mdiAlertOutline} label="Nobody" />
       </span>
     );
-  if (people.length === 1) return <Person name={first.name} />;
+  if (people.length === 1) return <Person name={holderName(first)} />;
   return (
-    <Group gap={10} wrap="nowrap" title={formatList(people.map(({ name }) => name))}>
+    <Group gap={10} wrap="nowrap" title={formatList(people.map(holderName))}>
       <IconDisc icon={mdiAccountMultipleOutline} tone="violet" size={32} />
       <div>
         <TwoLines
           main={roles.map((role) => ROLE_NAMES[role]).join(', ')}
-          below={`${first.name} +${people.length - 1}`}
+          below={`${holderName(first)} +${people.length - 1}`}
         />
       </div>
     </Group>

@@ -9,12 +9,13 @@ import { useMe } from '../session/me';
 import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
 import { confirm } from '../ui/confirm';
-import { NumberField, ParagraphField, SelectField, TextField } from '../ui/fields';
+import { ParagraphField, SelectField, TextField } from '../ui/fields';
 import { Icon } from '../ui/Icon';
 import { toast } from '../ui/toast';
 import { useLeaveGuard } from '../ui/useLeaveGuard';
 import { useSavingForm } from '../ui/useSavingForm';
 import { LogoField } from './LogoField';
+import { PolicyCards } from './PolicyCards';
 
 const confirmYearChange = (from: number, to: number) =>
   confirm({
@@ -27,9 +28,11 @@ export function CompanyForm({ opened, onSaved }: { opened: Company; onSaved: (co
   const { today } = useMe().company;
   const [company, setCompany] = useState(opened);
   const { name, address, timeZone, financialYearStartMonth, invoiceTolerancePercent, currency, version } = company;
+  const { secondApprovalAbove, warnAbove, escalateToId, paymentTerms } = company;
+  const policy = { secondApprovalAbove, warnAbove, escalateToId, paymentTerms, invoiceTolerancePercent };
   const form = useSavingForm({
     schema: CompanyChange,
-    values: { name, address, timeZone, financialYearStartMonth, invoiceTolerancePercent, logo: undefined },
+    values: { name, address, timeZone, financialYearStartMonth, ...policy, logo: undefined },
     async save(change) {
       const from = financialYearOf(today, financialYearStartMonth);
       const to = financialYearOf(today, change.financialYearStartMonth ?? financialYearStartMonth);
@@ -52,7 +55,7 @@ export function CompanyForm({ opened, onSaved }: { opened: Company; onSaved: (co
         </Stack>
       </Card>
       <Card title="Dates and money">
-        <SimpleGrid cols={{ base: 1, xs: 2 }} spacing={12}>
+        <SimpleGrid cols={{ base: 1, xs: 3 }} spacing={12}>
           <SelectField
             control={control}
             name="timeZone"
@@ -75,15 +78,9 @@ export function CompanyForm({ opened, onSaved }: { opened: Company; onSaved: (co
             rightSection={<Icon path={mdiLockOutline} />}
             description="Fixed when the company was set up."
           />
-          <NumberField
-            control={control}
-            name="invoiceTolerancePercent"
-            label="Invoice tolerance"
-            unit="%"
-            description="Payments are held when invoices exceed the approved amount by more."
-          />
         </SimpleGrid>
       </Card>
+      <PolicyCards control={control} currency={currency} />
       {form.problem && <Banner tone={form.problem.tone}>{form.problem.message}</Banner>}
       <Group justify="end">
         <Button type="submit" loading={form.busy} leftSection={<Icon path={mdiCheck} />}>

@@ -128,6 +128,19 @@ button.disc:hover {
   background: rgb(0 0 0 / 14%);
 }
 
+/* An administrator's pages all fit a laptop's screen. */
+@media (height < 900px) {
+  .entry {
+    padding-block: 1px;
+  }
+
+  .entry .disc {
+    width: 32px;
+    height: 32px;
+    margin: 2px;
+  }
+}
+
 @media (width < 1100px) {
   .shell {
     grid-template-columns: 70px minmax(0, 1fr);

@@ -1,5 +1,6 @@
 import {
   mdiAccountMultipleOutline,
+  mdiAccountSwitchOutline,
   mdiCogOutline,
   mdiHistory,
   mdiStoreOutline,
@@ -19,6 +20,13 @@ const ADMINISTRATION_PAGES = [
     icon: mdiAccountMultipleOutline,
     order: 50,
     component: lazy(() => import('../users/UsersPage')),
+  },
+  {
+    path: '/deputies',
+    label: 'Deputies',
+    icon: mdiAccountSwitchOutline,
+    order: 55,
+    component: lazy(() => import('../deputies/DeputiesPage')),
   },
   {
     path: '/suppliers',

@@ -6,7 +6,7 @@ import { get, useController, type Control, type FieldValues, type Path } from 'r
 import { DECIMAL_SEPARATOR, formatForTyping } from './format';
 import { Icon } from './Icon';
 
-interface FieldProps<Values extends FieldValues, Input> {
+export interface FieldProps<Values extends FieldValues, Input> {
   control: Control<Values, unknown, Input>;
   name: Path<Values>;
   label: string;
@@ -17,14 +17,14 @@ interface FieldProps<Values extends FieldValues, Input> {
   first?: boolean;
 }
 
-const chevron = {
+export const chevron = {
   rightSection: <Icon path={mdiChevronDown} size={20} colour="var(--cs-ink)" />,
   rightSectionPointerEvents: 'none',
 } as const;
 
 const asText = (value: unknown) => (typeof value === 'string' || typeof value === 'number' ? String(value) : '');
 
-function useField<Values extends FieldValues, Input>({
+export function useField<Values extends FieldValues, Input>({
   control,
   name,
   description,
@@ -42,7 +42,7 @@ function useField<Values extends FieldValues, Input>({
     value,
     error: fieldState.error?.message,
     description: contested ? `Someone else changed this to “${stored}”.` : description,
-    'data-autofocus': first,
+    'data-autofocus': first === true || undefined,
     autoComplete: 'off',
   };
 }

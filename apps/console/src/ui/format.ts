@@ -35,6 +35,8 @@ const days = new Intl.DateTimeFormat(LOCALE, { dateStyle: 'medium', timeZone: 'U
 
 export const formatDay = (day: Day) => days.format(Date.parse(day));
 
+export const formatDays = (first: Day, last: Day) => days.formatRange(Date.parse(first), Date.parse(last));
+
 /** Give it the company's time zone, so that everyone reads the same time. */
 export const formatMoment = (timestamp: string, timeZone: string) =>
   new Date(timestamp).toLocaleString(LOCALE, { dateStyle: 'medium', timeStyle: 'short', timeZone });

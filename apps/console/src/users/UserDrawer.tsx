@@ -1,8 +1,9 @@
 import { UserInput, type User, type UserActivity } from '@countersign/core';
-import { Checkbox, SimpleGrid } from '@mantine/core';
+import { Anchor, Checkbox, Group, SimpleGrid } from '@mantine/core';
 import { mdiAccountPlusOutline } from '@mdi/js';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { Link } from 'react-router';
 import { api } from '../api';
 import { HistoryLink } from '../company/list-parts';
 import { useSummary } from '../company/queries';
@@ -96,7 +97,14 @@ export function UserDrawer({ opened, onClose }: { opened: User | undefined; onCl
             activity={activity}
             onToggleActive={() => void form.attempt(() => toggleActive(user))}
           />
-          <HistoryLink subjectId={user.id} />
+          <Group justify="space-between" mt="auto">
+            <HistoryLink subjectId={user.id} />
+            {user.active && (
+              <Anchor component={Link} to={`/deputies?userId=${user.id}`} fz={13} py={4}>
+                Absences and deputies
+              </Anchor>
+            )}
+          </Group>
         </>
       ) : (
         <Checkbox

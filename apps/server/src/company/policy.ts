@@ -2,13 +2,22 @@ import { checkAmount, Company, invalid, money, toDecimal, type CompanyChange, ty
 import type { Audited } from '../audit/log';
 import { renameBudgetYears } from '../budgets/financial-year';
 import { findUser } from '../people/users';
+import type { Database } from '../platform/database/database';
 import { enforce } from '../platform/http/refused';
 import type { Administration } from './administration';
 import { replaceLogo, type Logo } from './logo';
 import { checkVersion } from './records';
 
-export function auditedPolicy(before: Company | null, after: Company): Audited {
+type AuditedPolicy = Omit<Company, 'escalateToId'>;
+
+export function auditedPolicy(before: AuditedPolicy | null, after: AuditedPolicy): Audited {
   return { subject: 'company', subjectId: 'company', subjectName: after.name, before, after };
+}
+
+/** The log outlives any change to a person, so it keeps who they were and not their id. */
+async function withNames(db: Database, { escalateToId, ...policy }: Company) {
+  const person = escalateToId ? await findUser(db, 'id', escalateToId) : undefined;
+  return { ...policy, escalateTo: person ? `${person.name} (${person.email})` : null };
 }
 
 function threshold(path: string, amount: Decimal, { currency }: Company): Decimal {
@@ -34,6 +43,6 @@ export async function changePolicy(
     enforce(invalid('escalateToId', 'Choose an active person'));
   await services.db.query.updateTable('company').set(after).execute();
   await renameBudgetYears(services.db, company, after.financialYearStartMonth);
-  await audit(auditedPolicy(before, after));
+  await audit(auditedPolicy(await withNames(services.db, before), await withNames(services.db, after)));
   return after;
 }
