@@ -1,6 +1,10 @@
 export const COMPANY = { company: 'Halden Instruments', currency: 'EUR', timeZone: 'Europe/Berlin' };
 
-export const ADDRESS = 'Am Messfeld 12\n07745 Jena\nGermany';
+export const POLICY = {
+  address: 'Am Messfeld 12\n07745 Jena\nGermany',
+  paymentTerms: '30 days net',
+  secondApprovalAbove: '15000',
+};
 
 export const RATES = { USD: '1.087', GBP: '0.8547', CHF: '0.941' };
 
@@ -13,6 +17,9 @@ export const COST_CENTRES = [
   { code: 'CC-410', name: 'Support', department: 'Support', budget: '65000' },
 ] as const;
 export type CostCentreCode = (typeof COST_CENTRES)[number]['code'];
+
+/** This year's budget is set to little more than it has used. */
+export const NEARLY_SPENT: CostCentreCode = 'CC-310';
 
 /** By category. Each quotes in euros unless its name is followed by a currency. */
 const SUPPLIERS_BY_CATEGORY = {

@@ -1,22 +1,30 @@
+import { readFile } from 'node:fs/promises';
 import type { Api } from '@countersign/client';
 import { DAY, dayIn, type Instant, type Role } from '@countersign/core';
 import { buildApp } from '../../apps/server/src/app';
 import { foundCompany } from '../../apps/server/src/company/founding';
 import { markWelcomed } from '../../apps/server/src/people/welcome';
+import type { Mailer } from '../../apps/server/src/platform/mail/mailer';
+import { markReminded } from '../../apps/server/src/reminders/sending';
 import type { Services } from '../../apps/server/src/services';
 import { actAs } from '../act-as';
 import { seededChance } from './chance';
-import { ADDRESS, COMPANY, COST_CENTRES, RATES, SUPPLIERS } from './company';
+import { COMPANY, COST_CENTRES, NEARLY_SPENT, POLICY, SUPPLIERS } from './company';
 import { ADMINISTRATOR, PEOPLE } from './people';
-import type { World } from './story';
-import { playYear } from './year';
+import type { World } from './plot';
+import { enterRates, playYear } from './year';
+
+const NO_MAIL: Mailer = { send: () => undefined, sendNow: () => Promise.resolve(null), close: () => Promise.resolve() };
 
 /** The financial year began nine or more months ago, so that budgets and reports have something to show on any day. */
-async function setBudgets({ company, costCentres }: Api, now: Instant): Promise<void> {
+async function setBudgets({ company, costCentres, reports }: Api, now: Instant): Promise<void> {
   const nextQuarter = (Math.floor(new Date(now + DAY).getUTCMonth() / 3) + 1) % 4;
   await company.update({ financialYearStartMonth: nextQuarter * 3 + 1 });
+  const tight = (await reports.budgets({})).items.find(({ code }) => code === NEARLY_SPENT);
+  const justEnough = Math.ceil((Number(tight?.spent) + Number(tight?.committed)) / 1000 + 1) * 1000;
   for (const { id, code } of (await costCentres.list()).items) {
-    await costCentres.update(id, { budget: COST_CENTRES.find((costCentre) => costCentre.code === code)?.budget });
+    const planned = COST_CENTRES.find((costCentre) => costCentre.code === code)?.budget;
+    await costCentres.update(id, { budget: code === NEARLY_SPENT ? justEnough : planned });
   }
 }
 
@@ -24,11 +32,17 @@ async function setBudgets({ company, costCentres }: Api, now: Instant): Promise<
 export async function createSampleCompany(installation: Services): Promise<void> {
   const end = installation.now();
   const clock = { now: end - 365 * DAY };
-  const services = { ...installation, mailer: undefined, now: () => clock.now };
+  const services = { ...installation, mailer: NO_MAIL, now: () => clock.now };
   const { db } = services;
   const app = buildApp(services);
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
-  const as = (userId: string) => actAs(services, url, userId);
+  const sessions = new Map<string, Promise<Api>>();
+  function as(userId: string): Promise<Api> {
+    const thisWeek = `${userId} ${Math.floor(clock.now / (7 * DAY))}`;
+    const session = sessions.get(thisWeek) ?? actAs(services, url, userId);
+    sessions.set(thisWeek, session);
+    return session;
+  }
 
   const founder = await foundCompany(services, {
     ...COMPANY,
@@ -36,10 +50,6 @@ export async function createSampleCompany(installation: Services): Promise<void>
     adminEmail: ADMINISTRATOR.email,
   });
   if (!founder) throw new Error('The sample company needs an empty installation');
-  const enterRates = async () => {
-    for (const [currency, rate] of Object.entries(RATES))
-      await (await as(founder.id)).exchangeRates.set(currency, { rate });
-  };
 
   const admin = await as(founder.id);
   const people = [await admin.users.update(founder.id, ADMINISTRATOR)];
@@ -50,11 +60,10 @@ export async function createSampleCompany(installation: Services): Promise<void>
       people.map(({ id }) => id),
     ),
   );
-  await admin.company.update({ address: ADDRESS });
+  await admin.company.update({ ...POLICY, logo: await readFile(new URL('logo.png', import.meta.url), 'base64') });
   for (const costCentre of COST_CENTRES) await admin.costCentres.create(costCentre);
   const suppliers = [];
   for (const supplier of SUPPLIERS) suppliers.push({ ...supplier, ...(await admin.suppliers.create(supplier)) });
-  await enterRates();
 
   const byLimit = people.toSorted((a, b) => Number(a.approvalLimit ?? 1e12) - Number(b.approvalLimit ?? 1e12));
   const holders = (role: Role) => byLimit.filter(({ roles }) => roles.includes(role)).map(({ id }) => id);
@@ -62,6 +71,7 @@ export async function createSampleCompany(installation: Services): Promise<void>
     chance: seededChance(20_270_107),
     today: () => dayIn(COMPANY.timeZone, clock.now),
     as,
+    administratorId: founder.id,
     buyerIds: holders('buyer'),
     financeIds: holders('finance'),
     approverIds: holders('final_approver'),
@@ -70,7 +80,7 @@ export async function createSampleCompany(installation: Services): Promise<void>
   await playYear(world, people, clock, end);
 
   clock.now = end;
-  await enterRates();
+  await enterRates(world);
   await setBudgets(await as(founder.id), end);
   await db.write(async () => {
     await db.query
@@ -80,5 +90,7 @@ export async function createSampleCompany(installation: Services): Promise<void>
       .execute();
     await db.query.deleteFrom('sessions').execute();
   });
+  // Otherwise everyone's daily mail would push the tour off the terminal.
+  await markReminded(db, world.today());
   await app.close();
 }

@@ -59,7 +59,7 @@ export const NEEDS = [
   need('CC-410', 'IT hardware', 'Headsets', 'Callers hear the whole room.',
     [12, 'pcs', 'Noise-cancelling headset', 139]),
   need('CC-220', 'Lab equipment', 'Climate chamber', 'Outside testing costs more each year than the chamber would.',
-    [1, 'pcs', 'Climate chamber, 340 l', 26400], [1, 'job', 'Installation and training', 1900]),
+    [1, 'pcs', 'Climate chamber, 340 l', 18000], [1, 'job', 'Installation and training', 1900]),
   need('CC-120', 'Safety', 'First-aid kits', 'The contents have passed their date.',
     [7, 'pcs', 'First-aid kit, wall-mounted', 60]),
   need('CC-210', 'Tooling', 'Prototype housings', 'For the drop tests of the handheld meter.',
@@ -78,4 +78,13 @@ export const NEEDS = [
     [5, 'seats', 'Remote support, one year', 420]),
   need('CC-210', 'Tooling', 'Resin for the 3D printer', 'We print most fit checks ourselves now.',
     [18, 'l', 'Tough resin', 149]),
+];
+
+/** Needed only once, in two parts. */
+// prettier-ignore
+export const CONVEYORS = [
+  need('CC-110', 'Warehouse', 'Conveyor, first section', 'Parcels are carried by hand from packing to the scales.',
+    [12, 'm', 'Driven roller conveyor', 1050], [1, 'job', 'Installation', 1400]),
+  need('CC-110', 'Warehouse', 'Conveyor, second section', 'Takes the line on from the scales to the loading dock.',
+    [11, 'm', 'Driven roller conveyor', 1050], [1, 'pcs', 'Curve, 90°', 2100]),
 ];

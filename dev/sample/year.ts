@@ -1,31 +1,15 @@
-import { DAY, HOUR, type Instant, type User } from '@countersign/core';
-import { COST_CENTRES } from './company';
+import { addDays, DAY, dayIn, HOUR, type Day, type Instant, type User } from '@countersign/core';
+import type { Chance } from './chance';
+import { COMPANY, COST_CENTRES, RATES } from './company';
 import { NEEDS } from './needs';
-import { story, type Ending, type World } from './story';
+import type { Chapter, Plot, World } from './plot';
+import { story } from './story';
+import { ABSENCES, UNDER_WAY } from './under-way';
 
-/** The latest purchases, by how many days ago they began. Between them they wait at every stage. */
-const UNDER_WAY: [daysAgo: number, ending: Ending][] = [
-  [31, 'paid'],
-  [29, 'paid'],
-  [27, 'part paid'],
-  [24, 'overrun'],
-  [22, 'delivered'],
-  [19, 'part delivered'],
-  [15, 'approved'],
-  [13, 'approved'],
-  [11, 'selected'],
-  [10, 'selected'],
-  [9, 'selected'],
-  [7, 'offered'],
-  [6.5, 'offered'],
-  [6, 'rejected'],
-  [5, 'returned'],
-  [4, 'pre-approved'],
-  [3, 'submitted'],
-  [2, 'submitted'],
-  [1, 'submitted'],
-  [0.2, 'submitted'],
-];
+type Plan = Omit<Plot, 'requesterId' | 'buyerId'> & { daysAgo: number; raises: (colleague: User) => boolean };
+
+/** The past begins with this need, which keeps it from repeating an undecided one within a month. */
+const LATEST_PAST_NEED = 10;
 
 /** The first moment from this one on at which the office is open. */
 function inOfficeHours(instant: Instant): Instant {
@@ -34,23 +18,59 @@ function inOfficeHours(instant: Instant): Instant {
   return open ? instant : inOfficeHours(instant + 5 * HOUR);
 }
 
+function* planPurchases(chance: Chance): Generator<Plan> {
+  for (const { by, ...plan } of UNDER_WAY)
+    yield { ...plan, raises: ({ name, roles }) => (by ? name === by : !roles.includes('pre_approver')) };
+
+  for (let daysAgo = 36, turn = LATEST_PAST_NEED; daysAgo < 360; daysAgo += chance.between(1.8, 4.6), turn++) {
+    yield {
+      daysAgo,
+      need: chance.pick(NEEDS.filter((_, position) => position === turn % NEEDS.length)),
+      ending: chance.oneIn(9) ? chance.pick(['rejected', 'cancelled'] as const) : 'closed',
+      dearerWins: chance.oneIn(7),
+      raises: () => true,
+    };
+  }
+}
+
+export async function enterRates({ as, administratorId }: World): Promise<void> {
+  for (const [currency, rate] of Object.entries(RATES))
+    await (await as(administratorId)).exchangeRates.set(currency, { rate });
+}
+
+async function* keepRatesFresh(world: World): Chapter<void> {
+  for (let times = 0; times < 13; times++) {
+    await enterRates(world);
+    yield 28;
+  }
+}
+
+async function* arrangeDeputies({ as, chance }: World, people: User[], lastDay: Day): Chapter<void> {
+  const idOf = (name: string) => chance.pick(people.filter((person) => person.name === name)).id;
+  for (const { absent, deputy, first, last } of ABSENCES) {
+    const days = { startsOn: addDays(lastDay, first), endsOn: addDays(lastDay, last) };
+    await (await as(idOf(absent))).delegations.create({ toUserId: idOf(deputy), ...days });
+    yield 8;
+  }
+}
+
 /** Plays a year of purchases side by side, moving the clock to each next step. */
 export async function playYear(world: World, people: User[], clock: { now: Instant }, end: Instant): Promise<void> {
   const { chance } = world;
-  const plans = [...UNDER_WAY];
-  for (let daysAgo = 34; daysAgo < 360; daysAgo += chance.between(1.5, 4.5)) {
-    plans.unshift([daysAgo, chance.oneIn(9) ? chance.pick(['rejected', 'cancelled'] as const) : 'closed']);
-  }
-
-  // Counted from the newest, so that the same needs are under way however many came before.
-  const running = plans.reverse().map(([daysAgo, ending], index) => {
-    const need = chance.pick(NEEDS.filter((_, position) => position === (index + 12) % NEEDS.length));
-    const department = COST_CENTRES.find(({ code }) => code === need.costCentre)?.department;
-    const requester = chance.pick(people.filter((person) => person.department === department));
-    return { at: end - daysAgo * DAY, steps: story(world, { need, ending, requesterId: requester.id }) };
+  const purchases = [...planPurchases(chance)].map(({ daysAgo, raises, ...plot }) => {
+    const department = COST_CENTRES.find(({ code }) => code === plot.need.costCentre)?.department;
+    const requesterId = chance.pick(people.filter((person) => person.department === department && raises(person))).id;
+    const buyerId = chance.pick(world.buyerIds.filter((id) => id !== requesterId));
+    return { at: end - daysAgo * DAY, steps: story(world, { ...plot, requesterId, buyerId }) };
   });
+  const running = [
+    ...purchases,
+    { at: clock.now, steps: keepRatesFresh(world) },
+    { at: end - 21 * DAY, steps: arrangeDeputies(world, people, dayIn(COMPANY.timeZone, end)) },
+  ];
 
-  for (let next = running.pop(); next; next = running.sort((a, b) => b.at - a.at).pop()) {
+  const takeNext = () => running.sort((a, b) => b.at - a.at).pop();
+  for (let next = takeNext(); next; next = takeNext()) {
     clock.now = Math.min(Math.max(inOfficeHours(next.at), clock.now), end);
     const { done, value } = await next.steps.next();
     if (!done) running.push({ ...next, at: next.at + value * DAY });

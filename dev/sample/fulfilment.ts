@@ -1,0 +1,52 @@
+import { addDays, type RequestDetail } from '@countersign/core';
+import { approverOf, type Chapter, type Ending, type Plot, type World } from './plot';
+
+export async function* deliver(world: World, start: RequestDetail, { ending, requesterId }: Plot): Chapter {
+  const { chance, today } = world;
+  const record = async (request: RequestDetail, status: 'partial' | 'complete') =>
+    (await world.as(chance.pick([requesterId, ...world.buyerIds]))).requests.recordDelivery(request, {
+      deliveredOn: today(),
+      noteNumber: `DN-${Math.floor(chance.between(10_000, 99_999))}`,
+      status,
+      lines: request.lines
+        .slice(0, status === 'partial' ? 1 : undefined)
+        .map((line) => ({ lineId: line.id, receivedQty: line.outstandingQty })),
+    });
+
+  let request = start;
+  yield chance.between(4, 8);
+  if (request.lines.length > 1 && (ending === 'part delivered' || chance.oneIn(4))) {
+    request = await record(request, 'partial');
+    yield chance.between(1, 2);
+  }
+  return ending === 'part delivered' ? request : await record(request, 'complete');
+}
+
+export async function* settle(world: World, start: RequestDetail, ending: Ending): Chapter {
+  const { chance, today } = world;
+  const financeId = chance.pick(world.financeIds);
+  const pay = async (request: RequestDetail, amount: number) =>
+    (await world.as(financeId)).requests.recordPayment(request, {
+      paidOn: today(),
+      amount,
+      reference: `TRF-${Math.floor(chance.between(10_000, 99_999))}`,
+    });
+
+  yield chance.between(1, 2);
+  const overrun = ending === 'overrun' || chance.oneIn(15);
+  const invoiceAmount = Math.round(Number(start.total.amount) * (overrun ? 1.12 : 1));
+  const invoiceNumber = `INV-${start.number.replace(/\D/g, '').slice(2)}`;
+  let request = await (
+    await world.as(financeId)
+  ).requests.recordInvoice(start, { invoiceNumber, invoiceAmount, dueDate: addDays(today(), 30) });
+  if (ending === 'overrun') return request;
+  while (request.finance?.held) {
+    yield 1;
+    request = await (
+      await approverOf(world, request)
+    ).requests.acceptOverrun(request, { comment: 'Express freight was agreed by phone.' });
+  }
+
+  yield chance.between(2, 4);
+  return await pay(request, ending === 'part paid' ? Math.round(invoiceAmount * 0.6) : invoiceAmount);
+}

@@ -1,0 +1,64 @@
+import type { Api } from '@countersign/client';
+import { itemOf, type Day, type RequestDetail } from '@countersign/core';
+import type { Chance } from './chance';
+import type { Need } from './needs';
+
+/** Where a story stops. The last three are endings; the others leave the request waiting. */
+export type Ending =
+  | 'submitted'
+  | 'returned'
+  | 'pre-approved'
+  | 'invited'
+  | 'offered'
+  | 'selected'
+  | 'half signed'
+  | 'approved'
+  | 'ordered'
+  | 'part delivered'
+  | 'delivered'
+  | 'overrun'
+  | 'part paid'
+  | 'paid'
+  | 'rejected'
+  | 'cancelled'
+  | 'closed';
+
+/** What is not left to chance. */
+export interface Twists {
+  /** The supplier with the best price. */
+  cheapest?: string;
+  dearerWins?: boolean;
+  leadTimeDays?: number;
+  talk?: [question: string, answer: string];
+}
+
+export interface Plot extends Twists {
+  need: Need;
+  requesterId: string;
+  buyerId: string;
+  ending: Ending;
+}
+
+export interface World {
+  chance: Chance;
+  today: () => Day;
+  as: (personId: string) => Promise<Api>;
+  administratorId: string;
+  buyerIds: string[];
+  financeIds: string[];
+  /** Who may give final approval, lowest limit first. */
+  approverIds: string[];
+  suppliers: { id: string; name: string; category: string; currency: string }[];
+}
+
+/** A part of a story. It yields the days that pass before its next step. */
+export type Chapter<Result = RequestDetail> = AsyncGenerator<number, Result>;
+
+/** Of those for whom the request waits, the one with the lowest limit, or at -1 the highest. */
+export function approverOf(
+  { approverIds, as }: World,
+  { waitingFor: { people } }: RequestDetail,
+  place = 0,
+): Promise<Api> {
+  return as(itemOf(people, approverIds.filter((id) => people.some((person) => person.id === id)).at(place)).id);
+}
