@@ -1,5 +1,7 @@
 import { fakeNetwork } from '../webhook-receiver';
 
+export const PUBLIC = ['GET /docs', 'GET /docs/*'];
+
 export const ACCESS = `
   req oth pre buy app fin adm
   403 403 403 403 403 403 ok   GET /api-keys

@@ -3,6 +3,7 @@ import {
   toTimestamp,
   WEBHOOK_TEST,
   type Page,
+  type Webhook,
   type WebhookDelivery,
   type WebhookDeliveryQuery,
 } from '@countersign/core';
@@ -17,7 +18,8 @@ import { sendSoon } from './webhook-delivery';
 import { openLine } from './webhook-line';
 import { WEBHOOKS_LOCK } from './webhook-queue';
 
-const isNoTest = sql<boolean>`(select type from "webhookMessages" where id = "messageId") <> ${WEBHOOK_TEST}`;
+const isUndelivered = sql<boolean>`status <> 'delivered'
+  and (select type from "webhookMessages" where id = "messageId") <> ${WEBHOOK_TEST}`;
 
 async function loadWebhook(db: Database, id: string): Promise<Row<'webhooks'>> {
   return found(await db.query.selectFrom('webhooks').selectAll().where('id', '=', id).executeTakeFirst());
@@ -55,16 +57,19 @@ export async function listDeliveries(
   return toPage(await newest.execute(), query, ({ id }) => id, toDelivery);
 }
 
-export async function countUndelivered(db: Database) {
-  const counts = await db.query
+export async function summarise(db: Database, webhookId: string): Promise<Pick<Webhook, 'undelivered' | 'latest'>> {
+  const { undelivered } = await db.query
     .selectFrom('webhookDeliveries')
-    .select(['webhookId', 'status', sql<number>`count(*)`.as('count')])
-    .where('status', '<>', 'delivered')
-    .where(isNoTest)
-    .groupBy(['webhookId', 'status'])
-    .execute();
-  return (webhookId: string, status: 'waiting' | 'failed') =>
-    counts.find((row) => row.webhookId === webhookId && row.status === status)?.count ?? 0;
+    .select(sql<number>`count(*)`.as('undelivered'))
+    .where('webhookId', '=', webhookId)
+    .where(isUndelivered)
+    .executeTakeFirstOrThrow();
+  const latest = await deliveriesTo(db, webhookId)
+    .where('tries', '>', 0)
+    .orderBy('messageId', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return { undelivered, latest: latest ? toDelivery(latest) : null };
 }
 
 /** Goes out at once, past any backlog, and is not tried again. */
@@ -106,8 +111,7 @@ export function retry({ db, now }: Services, webhookId: string, messageId?: stri
       .updateTable('webhookDeliveries')
       .set({ status: 'waiting', dueAt: now() })
       .where('webhookId', '=', webhookId)
-      .where('status', '<>', 'delivered')
-      .where(isNoTest);
+      .where(isUndelivered);
     await (messageId ? all.where('messageId', '=', messageId) : all).execute();
     sendSoon(db);
   });

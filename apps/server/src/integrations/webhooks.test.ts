@@ -118,7 +118,9 @@ test('a failing message is tried ever more slowly for a day, can then be retried
   expect(new Set(receiver.messages.map(({ headers, body }) => headers['webhook-id'] + body)).size).toBe(1);
 
   await integrations.testWebhook(webhook.id);
-  expect((await integrations.listWebhooks()).items).toMatchObject([{ waiting: 0, failed: 1 }]);
+  expect((await integrations.listWebhooks()).items).toMatchObject([
+    { undelivered: 1, latest: { type: 'webhook.test' } },
+  ]);
   await integrations.retry(webhook.id, delivery.id);
   expect(await afterTries(20)).toMatchObject({ status: 'failed' });
   receiver.answer = (reply) => reply.writeHead(204).end();

@@ -6,7 +6,7 @@ import { newId } from '../platform/ids';
 import type { Services } from '../services';
 import type { Caller } from '../sign-in/caller';
 import { checkedAddresses, ForbiddenAddress } from './address-guard';
-import { countUndelivered } from './webhook-history';
+import { summarise } from './webhook-history';
 import { forgetUnusedMessages, WEBHOOKS_LOCK } from './webhook-queue';
 import { asSecret, signingKey } from './webhook-signing';
 
@@ -14,14 +14,10 @@ const LONGEST_LOOKUP_MS = 3000;
 
 export async function listWebhooks(db: Database): Promise<Webhook[]> {
   const rows = await db.query.selectFrom('webhooks').selectAll().orderBy('id').execute();
-  const countOf = await countUndelivered(db);
-  return rows.map(({ id, url, createdAt }) => ({
-    id,
-    url,
-    createdAt: toTimestamp(createdAt),
-    waiting: countOf(id, 'waiting'),
-    failed: countOf(id, 'failed'),
-  }));
+  const webhooks = [];
+  for (const { id, url, createdAt } of rows)
+    webhooks.push({ id, url, createdAt: toTimestamp(createdAt), ...(await summarise(db, id)) });
+  return webhooks;
 }
 
 /** The audit log is for ever, and a path or query may hold the receiver's own token, so it gets only the host. */
@@ -46,7 +42,7 @@ export async function createWebhook(services: Services, caller: Caller, url: str
     await db.query.insertInto('webhooks').values({ id, url, createdAt, claimedUntil: 0 }).execute();
     await audit({ ...audited(id, url), before: null, after: { receiver: new URL(url).origin } });
     const secret = asSecret(signingKey(secretKey, id));
-    return { id, url, createdAt: toTimestamp(createdAt), waiting: 0, failed: 0, secret };
+    return { id, url, createdAt: toTimestamp(createdAt), undelivered: 0, latest: null, secret };
   });
 }
 

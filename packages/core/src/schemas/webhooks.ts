@@ -53,9 +53,10 @@ export const Webhook = z.object({
   id: z.string(),
   url: z.string(),
   createdAt: z.string(),
-  /** Messages that are still to be sent or tried again, and those that were given up. Tests count as neither. */
-  waiting: z.number(),
-  failed: z.number(),
+  /** Messages that are waiting or were given up, tests aside. */
+  undelivered: z.number(),
+  /** The newest message that has been tried. */
+  latest: WebhookDelivery.nullable(),
 });
 export type Webhook = z.infer<typeof Webhook>;
 

@@ -1,0 +1,54 @@
+import type { Webhook, WebhookDelivery } from '@countersign/core';
+import { Group, Text } from '@mantine/core';
+import { mdiAlertCircleOutline, mdiCheck, mdiClockOutline, mdiRefresh, mdiSendOutline } from '@mdi/js';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { api } from '../api';
+import { Badge } from '../ui/badges';
+import { toast } from '../ui/toast';
+import { useAction } from '../ui/useAction';
+
+/** Messages go out in the background, so what shows them keeps looking. */
+export const REFRESH_MS = 3000;
+
+export const useWebhooks = () =>
+  useQuery({ queryKey: ['webhooks'], queryFn: api.integrations.listWebhooks, refetchInterval: REFRESH_MS });
+
+export const hostOf = ({ url }: Webhook) => new URL(url).host;
+
+export function useTest({ id }: Webhook) {
+  const test = useAction(async () => {
+    const { status, result } = await api.integrations.testWebhook(id);
+    if (status !== 'delivered') throw new Error(`The test failed. ${result ?? ''}`);
+    toast('The test message was delivered');
+  });
+  return { ...test, icon: mdiSendOutline };
+}
+
+export function useRetryAll({ id }: Webhook) {
+  const retry = useAction(() => api.integrations.retryAll(id).then(() => toast('Trying again')));
+  return { ...retry, icon: mdiRefresh };
+}
+
+const MARKS = {
+  delivered: { label: 'Delivered', tone: 'green', icon: mdiCheck },
+  waiting: { label: 'Will retry', tone: 'amber', icon: mdiRefresh },
+  failed: { label: 'Failed', tone: 'red', icon: mdiAlertCircleOutline },
+  untried: { label: 'Queued', tone: 'grey', icon: mdiClockOutline },
+} as const;
+
+export function Result({ delivery, children }: { delivery: WebhookDelivery; children?: ReactNode }) {
+  return (
+    <Group gap={10} wrap="nowrap">
+      <Group w={96} flex="none">
+        <Badge {...MARKS[delivery.tries === 0 ? 'untried' : delivery.status]} />
+      </Group>
+      <div style={{ minWidth: 180 }}>
+        {delivery.result ?? 'Not sent yet'}
+        <Text size="xs" c="dimmed">
+          {children}
+        </Text>
+      </div>
+    </Group>
+  );
+}
