@@ -17,7 +17,9 @@ const LINES_IN_MAIL = 5;
 /** The quote page must be the mail's first link, so text that holds another is left for the page to show. */
 const holdsLink = (text: string) => /:\/\/|www\./i.test(text);
 
-export const quantityOf = ({ quantity, unit }: Line) => `${formatNumber(quantity)} ${unit}`.trim();
+/** Grouped by spaces, since many suppliers would read 1,500 as one and a half. */
+export const quantityOf = ({ quantity, unit }: Line) =>
+  `${formatNumber(quantity).replaceAll(',', '\u00a0')} ${unit}`.trim();
 
 function listLines(lines: readonly Line[]): string[] {
   const listed = lines
