@@ -10,6 +10,7 @@ const { metafile } = await build({
     countersign: 'src/main.ts',
     'mail-thread': 'src/platform/mail/thread.ts',
     'heavy-work-thread': 'src/heavy-work/thread.ts',
+    typesetter: 'src/documents/typesetting/typeset.ts',
   },
   outdir: 'dist',
   bundle: true,
@@ -17,7 +18,7 @@ const { metafile } = await build({
   platform: 'node',
   format: 'esm',
   target: 'node20',
-  external: ['better-sqlite3', 'piscina', 'pg-native', '@myriaddreamin/typst-ts-node-compiler'],
+  external: ['better-sqlite3', 'piscina', 'tinypool', 'pg-native', '@myriaddreamin/typst-ts-node-compiler'],
   // Bundled CommonJS packages still call `require` for Node's own modules.
   banner: {
     js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
@@ -28,7 +29,7 @@ const { metafile } = await build({
 for (const name of await readdir('dist'))
   if (name !== basename(KIT) && !(`dist/${name}` in metafile.outputs)) await rm(`dist/${name}`);
 
-// Font packages hold every weight. Only those in use are shipped, at a sixth of the size.
+// Font packages hold every weight. Only those in use are shipped.
 await cp('src/documents/typesetting/layout.typ', join(KIT, 'layout.typ'));
 for (const font of FONTS)
   for (const file of [...font.files, font.licence])

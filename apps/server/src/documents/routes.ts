@@ -6,17 +6,17 @@ import { loadVisible } from '../requests/loading';
 import type { Services } from '../services';
 import { dossierDocument } from './dossier/document';
 import { readRecord } from './dossier/record';
+import { drawPdf } from './drawing';
 import { orderDocument } from './order/document';
 import { readOrder } from './order/reading';
-import { fileNameOf, type Content } from './typesetting/content';
+import type { Content } from './typesetting/content';
 
-export function documentRoutes(app: Http, { db, heavyWork }: Services): void {
-  async function answerWith(content: Content, reply: FastifyReply) {
-    const pdf = await heavyWork.run('drawDocument', content);
-    return reply
-      .type('application/pdf')
-      .header('content-disposition', attachmentNamed(fileNameOf(content)))
-      .send(pdf);
+export function documentRoutes(app: Http, services: Services): void {
+  const { db } = services;
+
+  async function answerWith(document: Content, reply: FastifyReply) {
+    const { filename, contentType, content } = await drawPdf(services, document);
+    return reply.type(contentType).header('content-disposition', attachmentNamed(filename)).send(content);
   }
 
   app.get('/requests/:id/order.pdf', { schema: { params: ById } }, async ({ caller, params }, reply) => {

@@ -104,7 +104,7 @@ export function withdrawMailing(
   const itemId = `mailing ${position}`;
   const withdrawn = new Set([itemId, ...timeline.map((entry) => entry.itemId)]);
   const kinds = timeline.map(({ kind }, index) => (withdrawn.has(`mailing ${index + 1}`) ? undefined : kind));
-  const sentSince = kinds.includes('order_sent', position);
+  const sentSince = timeline.slice(position).some(({ kind }) => kind === 'order_sent');
   const placed = kinds.includes('order_sent') || kinds.includes('order_placed');
 
   const claimed = orderOf(purchase, facts);

@@ -1,7 +1,8 @@
 import { formatAmount, formatDay, type PurchaseOrder } from '@countersign/core';
 import type { Letter } from '../../platform/mail/mailer';
+import type { PdfFile } from '../drawing';
 
-export function orderLetter(order: PurchaseOrder, email: string, filename: string, pdf: Uint8Array): Letter {
+export function orderLetter(order: PurchaseOrder, email: string, attachment: PdfFile): Letter {
   const { number, company, supplier, contact, quoteReference } = order;
   return {
     to: { name: supplier.name, email },
@@ -16,7 +17,7 @@ export function orderLetter(order: PurchaseOrder, email: string, filename: strin
       `Deliver by: ${formatDay(order.deliverBy)}`,
       `Please reply to confirm, and quote ${number} on your delivery notes and invoices.`,
     ],
-    attachment: { filename, contentType: 'application/pdf', content: pdf },
+    attachment,
     footnote: `This replaces any earlier copy of ${number}. It is one order, however often you receive it.`,
   };
 }

@@ -9,7 +9,7 @@ import { commitChange } from '../../requests/changing';
 import { loadPurchase, type OpenRequest } from '../../requests/loading';
 import { readTimeline } from '../../requests/timeline';
 import type { Services } from '../../services';
-import { fileNameOf } from '../typesetting/content';
+import { drawPdf } from '../drawing';
 import { orderDocument } from './document';
 import { orderLetter } from './letter';
 import { readOrder } from './reading';
@@ -19,27 +19,27 @@ const PAUSES_MS = [2000, 10_000, 45_000];
 
 const PERMANENT_REFUSAL = /: 5\d\d[ -]/;
 
-async function keepTrying(mailer: Mailer, letter: Letter, stopping: AbortSignal): Promise<MailOutcome> {
+/** Waits, and then says whether another try still makes sense. */
+type Patience = (pauseMs: number) => Promise<boolean>;
+
+async function keepTrying(mailer: Mailer, letter: Letter, stillWantedAfter: Patience): Promise<MailOutcome> {
   let complaint = await mailer.sendNow(letter);
   for (const pause of PAUSES_MS) {
-    if (complaint === null || PERMANENT_REFUSAL.test(complaint)) break;
-    await Promise.allSettled([sleep(pause, undefined, { signal: stopping })]);
-    if (stopping.aborted) break;
+    if (complaint === null || PERMANENT_REFUSAL.test(complaint) || !(await stillWantedAfter(pause))) break;
     complaint = await mailer.sendNow(letter);
   }
   return complaint;
 }
 
-async function post(services: Services, order: PurchaseOrder, to: string, stopping: AbortSignal): Promise<MailOutcome> {
-  const { mailer, heavyWork, log, now } = services;
+async function post(services: Services, order: PurchaseOrder, to: string, patience: Patience): Promise<MailOutcome> {
+  const { mailer, log, now } = services;
   if (!mailer) return 'No mail server is set up';
   try {
-    const content = orderDocument(order, now());
-    const pdf = await heavyWork.run('drawDocument', content);
-    return await keepTrying(mailer, orderLetter(order, to, fileNameOf(content), pdf), stopping);
+    const pdf = await drawPdf(services, orderDocument(order, now()));
+    return await keepTrying(mailer, orderLetter(order, to, pdf), patience);
   } catch (err) {
-    log.error({ err }, 'An order could not be drawn');
-    return 'The PDF could not be made';
+    log.error({ err }, `${order.number} could not be mailed`);
+    return 'Something went wrong on the server';
   }
 }
 
@@ -71,8 +71,15 @@ export function orderMailing(app: Http, services: Services): (request: OpenReque
     const order = await readOrder(db, request);
     const position = (await readTimeline(db, request.seq)).length;
     const mailing = { position, buyer: request.actor, to: String(order.supplier.email) };
+
+    // Older terms must not reach the supplier after newer ones.
+    const patience: Patience = async (pauseMs) => {
+      await Promise.allSettled([sleep(pauseMs, undefined, { signal: stopping.signal })]);
+      const since = (await readTimeline(db, request.seq)).slice(position);
+      return !stopping.signal.aborted && !since.some(({ kind }) => kind === 'order_sent');
+    };
     db.afterCommit(() => {
-      const delivery: Promise<void> = post(services, order, mailing.to, stopping.signal)
+      const delivery: Promise<void> = post(services, order, mailing.to, patience)
         .then(async (complaint) => {
           if (complaint !== null) await recordFailure(services, request.purchase.id, mailing, complaint);
         })

@@ -38,6 +38,11 @@ export interface Content {
   blocks: Block[];
 }
 
+export interface Manuscript {
+  content: Content;
+  logo: Buffer | undefined;
+}
+
 const looking = (look: Paragraph['look']) => (text: string | Missing) => text && { text, look };
 export const strong = looking('strong');
 export const quiet = looking('quiet');
@@ -75,5 +80,3 @@ export function table<Item>(
     total,
   };
 }
-
-export const fileNameOf = ({ name, number }: Content) => `${name} ${number}.pdf`;

@@ -1,10 +1,13 @@
-const NOTO_SANS_SCRIPTS = [
-  ...['Arabic', 'Hebrew', 'Armenian', 'Georgian', 'Ethiopic', 'Thaana', 'Canadian Aboriginal'],
+const COMMON_SCRIPTS = [
+  ...['Arabic', 'Hebrew', 'Armenian', 'Georgian', 'Ethiopic', 'Thai', 'Lao', 'Khmer', 'Myanmar'],
   ...['Devanagari', 'Bengali', 'Gurmukhi', 'Gujarati', 'Oriya', 'Tamil', 'Telugu', 'Kannada', 'Malayalam', 'Sinhala'],
-  ...['Thai', 'Lao', 'Khmer', 'Myanmar'],
+];
+const RARER_SCRIPTS = [
+  ...['Thaana', 'Syriac', 'NKo', 'Adlam', 'Tifinagh'],
+  ...['Mongolian', 'Ol Chiki', 'Meetei Mayek', 'Cherokee', 'Canadian Aboriginal'],
 ];
 
-export interface Font {
+interface Font {
   /** As the font calls itself. */
   family: string;
   package: string;
@@ -13,27 +16,28 @@ export interface Font {
   licence: string;
 }
 
-const googleFont = (name: string, weights = ['400Regular', '700Bold']): Font => ({
+const googleFont = (name: string, ...otherWeights: string[]): Font => ({
   family: name,
   package: `@expo-google-fonts/${name.toLowerCase().replaceAll(' ', '-')}`,
-  files: weights.map((weight) => `${weight}/${name.replaceAll(' ', '')}_${weight}.ttf`),
+  files: ['400Regular', ...otherWeights].map((weight) => `${weight}/${name.replaceAll(' ', '')}_${weight}.ttf`),
   licence: 'LICENSE_FONT',
+});
+
+const hanFont = (family: string, region: string, file: string): Font => ({
+  family,
+  package: `@embedpdf/fonts-${region}`,
+  files: [`../fonts/${file}`],
+  licence: '../LICENSE',
 });
 
 /** Typst draws each character with the first of these that has it. */
 export const FONTS: Font[] = [
-  googleFont('Noto Sans'),
-  ...NOTO_SANS_SCRIPTS.map((script) => googleFont(`Noto Sans ${script}`)),
-  ...['Noto Sans Tifinagh', 'Noto Sans Mongolian', 'Noto Serif Tibetan'].map((name) =>
-    googleFont(name, ['400Regular']),
-  ),
-  // It also has the traditional and the Japanese characters.
-  {
-    family: 'Noto Sans S Chinese',
-    package: '@embedpdf/fonts-sc',
-    files: ['../fonts/NotoSansHans-Regular.otf'],
-    licence: '../LICENSE',
-  },
-  { ...googleFont('Nanum Gothic', ['400Regular']), family: 'NanumGothic' },
-  googleFont('Noto Emoji', ['400Regular']),
+  googleFont('Noto Sans', '700Bold'),
+  ...COMMON_SCRIPTS.map((script) => googleFont(`Noto Sans ${script}`, '700Bold')),
+  hanFont('Noto Sans S Chinese', 'sc', 'NotoSansHans-Regular.otf'),
+  { ...googleFont('Nanum Gothic'), family: 'NanumGothic' },
+  googleFont('Noto Emoji'),
+  hanFont('Noto Sans Japanese', 'jp', 'NotoSansJP-Regular.otf'),
+  googleFont('Noto Serif Tibetan'),
+  ...RARER_SCRIPTS.map((script) => googleFont(`Noto Sans ${script}`)),
 ];

@@ -8,14 +8,32 @@
 #let cell-inset = (x: 5pt, y: 6.5pt)
 
 // Scripts that are written without spaces have line-breaking rules of their own.
-#let long-word = regex("[^\s\p{Han}\p{Hiragana}\p{Katakana}\p{Thai}\p{Lao}\p{Khmer}\p{Myanmar}\p{Tibetan}]{7,}")
+#let word-pattern = regex("[^ \t\n\p{Han}\p{Hiragana}\p{Katakana}\p{Thai}\p{Lao}\p{Khmer}\p{Myanmar}\p{Tibetan}]+")
+#let widest-letter = 12pt
 
-// Typst lets a word that is wider than its column run over, so such a word may break anywhere.
-#let wrapped(words, width) = {
-  show long-word: word => context {
-    if measure(word.text).width > width { word.text.clusters().join(sym.zws) } else { word }
+#let pieces-of(word, width) = {
+  let (letters, excess) = (word.clusters(), measure(word).width / width)
+  if excess <= 1 or letters.len() == 1 { return (word,) }
+  letters.chunks(calc.max(1, int(0.96 * letters.len() / excess))).map(piece => pieces-of(piece.join(), width)).flatten()
+}
+
+// Typst lets a word that is wider than its column run over. Here it is cut into lines, or shrinks if it is a figure.
+#let fit-word(word, width, figures) = context if figures {
+  text(size: 1em / calc.max(1, measure(word).width / width), word)
+} else {
+  pieces-of(word, width).join("\n")
+}
+
+// A show rule would be shorter, but takes three times as long as all the rest.
+#let fitted(words, width, figures: false) = {
+  let might-run-over(word) = word.len() * widest-letter > width and word.clusters().len() * widest-letter > width
+  if not might-run-over(words) { return words }
+  let drawn = 0
+  for word in words.matches(word-pattern).filter(word => might-run-over(word.text)) {
+    words.slice(drawn, word.start) + fit-word(word.text, width, figures)
+    drawn = word.end
   }
-  words
+  words.slice(drawn)
 }
 
 #let looks = (
@@ -27,8 +45,8 @@
   struck: body => strike(text(fill: colour.muted, body)),
 )
 
-#let passage(paragraphs, width) = for each in paragraphs {
-  block(spacing: 6pt, looks.at(each.look)(wrapped(each.text, width)))
+#let passage(paragraphs, ..room) = {
+  paragraphs.map(each => looks.at(each.look)(fitted(each.text, ..room))).join(linebreak())
 }
 
 #let caption(words) = text(size: 7.5pt, weight: "bold", fill: colour.muted, words)
@@ -41,13 +59,14 @@
 #let draw-facts(part) = {
   let (gutter, inset) = (14pt, if part.boxed { 12pt } else { 0pt })
   let width = (page-width - 2 * inset - (part.across - 1) * gutter) / part.across
-  let fact(each) = grid.cell(breakable: is-tall(each.paragraphs), {
+  let breakable = part.facts.any(each => is-tall(each.paragraphs))
+  let fact(each) = grid.cell(breakable: breakable, {
     block(below: 6.5pt, sticky: true, caption(each.label))
     passage(each.paragraphs, width)
   })
   block(
     fill: if part.boxed { colour.field },
-    inset: inset,
+    inset: if part.boxed { inset } else { (top: 4pt) },
     radius: 6pt,
     grid(columns: (width,) * part.across, gutter: gutter, ..part.facts.map(fact)),
   )
@@ -69,7 +88,9 @@
   let widths = shares.map(share => page-width * share / shares.sum())
   let row(cells) = {
     let breakable = cells.any(is-tall)
-    cells.zip(widths).map(((cell, width)) => table.cell(breakable: breakable, passage(cell, width - 2 * cell-inset.x)))
+    for (cell, width, column) in cells.zip(widths, part.columns) {
+      (table.cell(breakable: breakable, passage(cell, width - 2 * cell-inset.x, figures: "align" in column)),)
+    }
   }
   let total = if "total" in part {
     let cell = table.cell.with(colspan: widths.len(), inset: (top: 12pt), breakable: false)
@@ -87,7 +108,7 @@
 }
 
 #let draw = (
-  title: part => block(above: 22pt, text(size: 13pt, weight: "bold", wrapped(part.text, page-width))),
+  title: part => block(above: 22pt, text(size: 13pt, weight: "bold", fitted(part.text, page-width))),
   heading: part => heading(part.text),
   prose: part => block(passage(part.paragraphs, page-width)),
   facts: draw-facts,
@@ -104,8 +125,8 @@
         let logo = image.with(read("logo", encoding: none), alt: doc.company.name)
         block(below: 11pt, context if measure(logo(height: 15mm)).width > 60mm { logo(width: 60mm) } else { logo(height: 15mm) })
       }
-      block(below: 8pt, text(size: 12pt, weight: "bold", wrapped(doc.company.name, width)))
-      text(fill: colour.muted, wrapped(doc.company.address, width))
+      block(below: 8pt, text(size: 12pt, weight: "bold", fitted(doc.company.name, width)))
+      text(fill: colour.muted, fitted(doc.company.address, width))
     },
     {
       block(below: 11pt, text(size: 21pt, weight: "bold", fill: colour.ink, doc.name))
@@ -120,7 +141,7 @@
   grid(
     columns: (1fr, auto),
     gutter: 18pt,
-    wrapped(doc.company.name, page-width / 2),
+    fitted(doc.company.name, page-width / 2),
     [#doc.name #doc.number · Page #counter(page).display() of #counter(page).final().first()],
   )
 }

@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import { palette, toneColours } from '@countersign/design';
 import { NodeCompiler } from '@myriaddreamin/typst-ts-node-compiler';
-import type { Content } from './content';
+import type { Content, Manuscript } from './content';
 import { isolated } from './direction';
 import { FONTS } from './fonts';
 import { KIT } from './kit';
@@ -13,29 +13,33 @@ const THEME = {
 
 /** These could make a name turn the figures beside it back to front. */
 const DIRECTION_OVERRIDES = /[\u202A-\u202E]/g;
+const ODD_SPACES = /[\t\p{Zl}\p{Zp}]/gu;
 
 const compiler = NodeCompiler.create({ workspace: KIT, fontArgs: [{ fontPaths: [KIT] }] });
 
 const asDrawn = (_: string, value: unknown) =>
-  typeof value === 'string' ? isolated(value.replace(DIRECTION_OVERRIDES, '').normalize()) : value;
+  typeof value === 'string'
+    ? isolated(value.replace(DIRECTION_OVERRIDES, '').replace(ODD_SPACES, ' ').normalize())
+    : value;
 
-function compile(content: Content, logo: Buffer | undefined) {
-  if (logo) compiler.mapShadow(join(KIT, 'logo'), logo);
-  return compiler.compile({
-    mainFilePath: join(KIT, 'layout.typ'),
-    inputs: { content: JSON.stringify({ ...content, ...THEME, hasLogo: logo !== undefined }, asDrawn) },
-  });
+// One call does it all: pages handed to JavaScript would hold much native memory until the next garbage collection.
+function draw(content: Content, hasLogo: boolean): Uint8Array {
+  const inputs = { content: JSON.stringify({ ...content, ...THEME, hasLogo }, asDrawn) };
+  const creationTimestamp = Math.floor(content.madeAt / 1000);
+  try {
+    return compiler.pdf({ mainFilePath: join(KIT, 'layout.typ'), inputs }, { creationTimestamp });
+  } finally {
+    compiler.evictCache(0);
+  }
 }
 
-export function typeset(content: Content, logo: Buffer | undefined): Uint8Array {
+export function typeset({ content, logo }: Manuscript): Uint8Array {
+  if (!logo) return draw(content, false);
+  compiler.mapShadow(join(KIT, 'logo'), logo);
   try {
-    const withLogo = compile(content, logo);
-    // A damaged picture must not keep the company from ordering.
-    const compiled = logo && withLogo.hasError() ? compile(content, undefined) : withLogo;
-    const pages = compiled.result;
-    if (!pages) throw new Error(`Typesetting failed: ${JSON.stringify(compiled.takeError()?.shortDiagnostics)}`);
-    return compiler.pdf(pages, { creationTimestamp: Math.floor(content.madeAt / 1000) });
-  } finally {
-    compiler.evictCache(1);
+    return draw(content, true);
+  } catch {
+    // A damaged picture must not keep the company from ordering. Any other fault comes again.
+    return draw(content, false);
   }
 }

@@ -1,0 +1,61 @@
+import { expect, test } from 'vitest';
+import { readDocument } from '../../../../../test/support/documents';
+import { fileForm, SAMPLES } from '../../../../../test/support/sample-files';
+import { APPROVE, SCORES, startStory } from '../../../../../test/support/stories';
+
+test('the dossier shows who signed what, and no more than its viewer may see', async () => {
+  const story = await startStory();
+  const { admin, requester, head, buyer, approver, finance, day, offer, deliver, invoice, pay } = story;
+  await admin.exchangeRates.set('USD', { rate: '1.25' });
+  const rival = await admin.suppliers.create({ name: 'Rowan Tools', email: 'sales@rowan.test' });
+  const deputy = await story.hire('Dora Deputy', ['requester']);
+  const cover = { fromUserId: approver.id, toUserId: deputy.id, startsOn: day(), endsOn: day(2) };
+  await admin.delegations.create({ ...cover, lendsAuthority: true });
+
+  let request = await story.submitted();
+  expect((await readDocument(requester, request, 'dossier')).text).toContain('Status Pending Stage Pre-approval');
+  const erased = await requester.files.upload(fileForm({ requestId: request.id }));
+  const kept = await requester.files.upload(
+    fileForm({ requestId: request.id, name: 'vice.png', content: SAMPLES.png }),
+  );
+  request = await head.requests.decide(request, APPROVE);
+  request = await buyer.requests.inviteSuppliers(request, { supplierIds: [rival.id], replyBy: day(3) });
+  request = await offer(request, { amount: '1500', currency: 'USD' });
+  request = await offer(request, { supplierId: rival.id, amount: '987' });
+  request = await approver.requests.selectOffer(request, { offerId: request.offers[0].id, reason: 'Better steel' });
+  request = await deputy.requests.decide(request, APPROVE);
+  const warnings = request.timeline.at(-1).warnings.map(({ message }) => `Warning: ${message}`);
+  await requester.requests.comment(request, { text: 'When does it come?' });
+  request = await invoice(await deliver(request, { noteNumber: 'DN-9' }), '1500', { invoiceNumber: 'R-42' });
+  request = await pay(request, '15');
+  request = await finance.requests.voidPayment(request, request.finance.payments[0].id, { comment: 'A slip' });
+  await buyer.requests.evaluate(await pay(request, '1500'), SCORES);
+  await admin.files.remove(erased.id);
+
+  const links = await story.services.db.query.selectFrom('timeline').selectAll().orderBy('position').execute();
+  const { text } = await readDocument(finance, request, 'dossier');
+  for (const part of [
+    'Submitted 10 Mar 2031, 10:00',
+    'Justification The old ones slip',
+    '1 Vice 3 pcs €250.00 €750.00',
+    'Rowan Tools 10 Mar 2031, 10:00 13 Mar 2031',
+    'Birch Supplies US$1,500.00 7 days 20 Mar 2031 Selected Rowan Tools €987.00 7 days 20 Mar 2031 Declined',
+    'Offer selected Birch Supplies “Better steel”',
+    `Dora Deputy for Aron Approver 10 Mar 2031, 10:00 Final approval given Birch Supplies ${warnings.join(' ')}`,
+    'US$1,500.00 €1,200.00 at 1 EUR = 1.25 USD Limit: €5,000.00',
+    'Rita Requester Comment “When does it come?”',
+    '10 Mar 2031 DN-9 Line 1: 3 pcs; Line 2: 5 pairs Complete',
+    'R-42 24 Mar 2031 US$1,500.00',
+    'Transfer Voided by Fay Finance: A slip 10 Mar 2031 US$15.00',
+    'Paid US$1,500.00 Outstanding US$0.00',
+    'Communication 4 of 5 Average 4.0',
+    `offer.pdf ${erased.sha256} Deleted by Ada Admin`,
+    `vice.png ${kept.sha256} Rita Requester`,
+    `${links.length} 10 Mar 2031, 10:00 Ada Admin File deleted`,
+    `Head of the chain: entry ${links.length} ${links.at(-1).seal}`,
+  ])
+    expect(text.replace(/10:0\d/g, '10:00')).toContain(part);
+
+  expect(text).toContain('Warning');
+  expect((await readDocument(requester, request, 'dossier')).text).not.toContain('Warning');
+});
