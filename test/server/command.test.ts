@@ -11,9 +11,12 @@ import { readSettings } from '../../apps/server/src/settings';
 import { freePort } from '../../dev/free-port';
 import { openCommandFolder, SETUP_ARGUMENTS } from '../support/command';
 import { FOUNDING, staffCompany } from '../support/company';
+import { linkMailedTo, post } from '../support/quoting';
 import { fileForm, SAMPLES } from '../support/sample-files';
+import { logOf } from '../support/served';
 import { newDatabaseUrl, startSilentServer } from '../support/server';
 import { askForCode, clientFor, receiveCode, receiveHandOff, signIn } from '../support/signing-in';
+import { openReceiver } from '../support/webhook-receiver';
 
 async function newFolder() {
   const command = await openCommandFolder({ DATABASE_URL: await newDatabaseUrl() });
@@ -76,8 +79,17 @@ test('settings come from .env, unless the environment has them', async () => {
 test('records, files and sessions survive a crash, and the log holds no secret', async () => {
   const command = await newFolder();
   await command.run(SETUP_ARGUMENTS);
-  const server = await command.serve();
-  const { admin, requester, head, paid } = await staffCompany(command);
+  const server = await command.serve({ WEBHOOK_PRIVATE_HOSTS: '127.0.0.1' });
+  const { admin, requester, head, buyer, supplier, day, preApproved, paid } = await staffCompany(command);
+  const receiver = await openReceiver();
+  onTestFinished(receiver.close);
+  receiver.answer = (reply) => reply.writeHead(500).end();
+  const webhook = await admin.integrations.createWebhook({ url: `${receiver.url}/hunter2` });
+  const { key: apiKey } = await admin.integrations.createKey({ name: 'Ledger' });
+  await clientFor(command.url, apiKey).requests.list({ q: 'hunter2' });
+  await buyer.requests.inviteSuppliers(await preApproved(), { supplierIds: [supplier.id], replyBy: day(5) });
+  const quoteLink = await linkMailedTo(command, supplier);
+  await post(quoteLink, { notes: 'hunter2' });
   const { id } = await paid();
   const file = await requester.files.upload(fileForm({ requestId: id }));
 
@@ -93,9 +105,10 @@ test('records, files and sessions survive a crash, and the log holds no secret',
 
   expect(stdout).toMatch(new RegExp(`"${head.id}".*Signed in`));
   expect(stdout).toContain('A sign-in code was refused');
+  expect(logOf(server)).toContainEqual(expect.objectContaining({ route: '/quote/:token', status: 422 }));
   const key = await readFile(join(command.folder, 'data/secret.key'), 'utf8');
-  const tokens = [token, admin.token, requester.token, head.token];
-  for (const secret of [key, asked.attempt, handOff.code, handOff.codeVerifier, ...tokens])
+  const tokens = [token, admin.token, requester.token, head.token, apiKey, quoteLink.split('/').at(-1)];
+  for (const secret of [key, asked.attempt, handOff.code, handOff.codeVerifier, webhook.secret, 'hunter2', ...tokens])
     expect(stdout + stderr).not.toContain(secret);
   for (const { code } of command.mail.all.filter((mail) => mail.code))
     expect(stdout + stderr).not.toMatch(new RegExp(`\\b${code}\\b`));
@@ -106,11 +119,12 @@ test('records, files and sessions survive a crash, and the log holds no secret',
   expect((await asked.enter(asked.code)).status).toBe(303);
 });
 
-test('on SIGTERM a call under way finishes, and neither streams nor silent clients hold the server up', async () => {
+test('on SIGTERM a call under way finishes, its mail leaves, and neither streams nor silent clients hold the server up', async () => {
   const command = await newFolder();
   await command.run(SETUP_ARGUMENTS);
   const server = await command.serve();
   const admin = await signIn(command, FOUNDING.adminEmail);
+  const kim = await admin.users.create({ name: 'Kim', email: 'kim@aldergate.test' });
   const stream = await admin.fetch('GET', '/events');
   await once(
     connect(new URL(command.url).port, '127.0.0.1').on('error', () => undefined),
@@ -121,15 +135,16 @@ test('on SIGTERM a call under way finishes, and neither streams nor silent clien
     'content-type': 'application/json',
     expect: '100-continue',
   };
-  const call = httpRequest(`${command.url}/suppliers`, { method: 'POST', headers });
+  const call = httpRequest(`${command.url}/welcome-mails`, { method: 'POST', headers });
   await once(call, 'continue');
 
   server.child.kill('SIGTERM');
   await stream.text();
-  const [reply] = await once(call.end('{"name":"Birch"}'), 'response');
+  const [reply] = await once(call.end(JSON.stringify({ to: [kim.id] })), 'response');
 
   expect(reply.statusCode).toBe(200);
-  await expect.poll(() => server.child.exitCode, { timeout: 30_000 }).toBe(0);
+  await expect.poll(() => server.child.exitCode, { timeout: 20_000 }).toBe(0);
+  expect(command.mail.to(kim.email)).toHaveLength(1);
   expect(server.output.stderr).toBe('');
 });
 

@@ -1,7 +1,14 @@
+import { CostCentreQuery, RateQuery, SupplierQuery, TypedAnswer, UserQuery } from '@countersign/core';
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
+import { linkMailedTo, post } from '../support/quoting';
 import { startCompanyWithRoutes } from '../support/routes';
+import { fileForm, SAMPLES } from '../support/sample-files';
 import { askForCode, postForm } from '../support/signing-in';
+import { textCells, workbook } from '../support/spreadsheets';
+
+// Some of these make thousands of calls.
+vi.setConfig({ testTimeout: 300_000 });
 
 const NEVER_RIGHT = {
   'an object': { toString: 1 },
@@ -73,8 +80,16 @@ function withValueAt(path, value, whole) {
 const bodyFields = ({ schema }, { body }) => [...new Set([...fieldsOf(schema.body), ...pathsIn(body)])];
 const takesJson = ({ name, schema }) => schema.body && !PAGE_FORMS.includes(name);
 
+/** What these accept spoils the company for the other routes. */
+const TRIED_LAST = ['PATCH /company', 'DELETE /sessions/:id'];
+
 /** Each XLSX route reads its input with the code of its CSV twin. */
-const routesToTry = async () => (await startCompanyWithRoutes()).routes.filter(({ url }) => !url.endsWith('.xlsx'));
+async function routesToTry() {
+  const { routes } = await startCompanyWithRoutes();
+  return routes
+    .filter(({ url }) => !url.endsWith('.xlsx'))
+    .sort((one, other) => TRIED_LAST.indexOf(one.name) - TRIED_LAST.indexOf(other.name));
+}
 
 function expectNamed({ status, errors = [] }, field, what) {
   const named = errors.some(({ path }) => `${path}.`.startsWith(`${field}.`) || path === field.replace(/\.\d+$/, ''));
@@ -175,4 +190,89 @@ test('the sign-in forms answer anything with a page, and broken credentials are 
     ...['countersign=%', 'countersign=%00', '=;;='].map((cookie) => ({ cookie })),
   ])
     expect((await fetch(`${url}/me?token=${admin.token}`, { headers })).status).toBe(401);
+});
+
+const MULTIPART = { 'content-type': 'multipart/form-data; boundary=b' };
+const partNamed = (disposition, type = 'text/plain') =>
+  `--b\r\nContent-Disposition: form-data; ${disposition}\r\nContent-Type: ${type}\r\n\r\n{\r\n`;
+const BROKEN_FORMS = [
+  ['', { 'content-type': 'multipart/form-data' }],
+  ['--b\r\n\r\n--b', MULTIPART],
+  [partNamed('name="file"; filename="cut.txt"'), MULTIPART],
+  [`${partNamed('name="__proto__"')}--b--`, MULTIPART],
+  [`${partNamed('name="name"', 'application/json')}--b--`, MULTIPART],
+  [`${partNamed(`name="file"; filename*=nonsense''%00%`, 'text/plain; charset=nonsense')}--b--`, MULTIPART],
+  [`${partNamed('name="a"').repeat(2000)}--b--`, MULTIPART],
+];
+const ODD_HEADERS = [
+  { range: 'bytes=9-1,-', 'if-none-match': '"', 'if-modified-since': 'never' },
+  { accept: ';;', 'accept-encoding': 'br;q=x', 'accept-language': '*;;', origin: 'null', cookie: '=%;;' },
+];
+
+test('no route breaks on a query, header, path or form that it does not expect', async () => {
+  const routes = await routesToTry();
+  const unlisted = [UserQuery, SupplierQuery, CostCentreQuery, RateQuery].flatMap(fieldsOf);
+  const field = fc.constantFrom(...unlisted, 'state', 'code', 'iss', 'error', 'redirect_uri', 'code_challenge');
+  const queries = fc.array(fc.tuple(field, fc.constantFrom(...AWKWARD, '\0')), { minLength: 1, maxLength: 3 });
+
+  for (const [seed, route] of routes.entries()) {
+    const call = await route.prepare();
+    const takesForm = call.body instanceof FormData || route.url.startsWith('/auth/');
+    const forms = takesForm && !route.url.includes('/problems') ? BROKEN_FORMS : BROKEN_FORMS.slice(2, 3);
+    const changes = [
+      { query: fieldsOf(route.schema.querystring).flatMap((name) => ['1', '2'].map((value) => [name, value])) },
+      ...(route.schema.querystring ? [] : fc.sample(queries, { seed, numRuns: 2 })).map((query, index) => ({
+        query,
+        headers: ODD_HEADERS[index],
+      })),
+      ...(route.method === 'GET' ? [] : forms).map(([body, headers]) => ({ body, headers })),
+    ];
+    for (const change of changes) {
+      const { status } = await route.send({ ...call, ...change });
+      expect.soft(status, `${route.name}: ${JSON.stringify(change).slice(0, 200)}`).toBeLessThan(500);
+    }
+  }
+});
+
+test('damaged files are taken or refused, as uploads, logos and imports', async () => {
+  const { admin } = await startCompanyWithRoutes();
+  const sheet = workbook(
+    `<row>${textCells('Date', 'USD', 'GBP')}</row><row><c s="2"><v>46388</v></c><c><v>1.1</v></c></row>`,
+  );
+  const scratches = fc.array(fc.tuple(fc.noBias(fc.nat()), fc.nat(255)), { minLength: 1, maxLength: 4 });
+  const upload = (name) => (content) => admin.fetch('POST', '/files', fileForm({ name, content }));
+  const rates = (content) => admin.fetch('POST', '/imports/exchange-rates?dryRun=true', fileForm({ content }));
+
+  for (const [whole, send] of [
+    [SAMPLES.docx, upload('offer.docx')],
+    [SAMPLES.odt, upload('offer.odt')],
+    [SAMPLES.png, (content) => admin.fetch('PATCH', '/company', { logo: content.toString('base64') })],
+    [sheet, rates],
+    [Buffer.from('Date;USD;GBP\n7 January 2027;"1,1684";0,85\n2027-01-06;1,2e0;0,86'), rates],
+  ])
+    for (const changes of fc.sample(scratches, { seed: whole.length, numRuns: 25 })) {
+      const content = Buffer.from(whole);
+      for (const [place, byte] of changes) content[place % content.length] = byte;
+      const reply = await send(content);
+      expect.soft(reply.status, `${await reply.text()} for ${content.toString('base64')}`).toBeLessThan(500);
+    }
+});
+
+test('a supplier’s form answers anything with a page', async () => {
+  const company = await startCompanyWithRoutes();
+  const { buyer, supplier, preApproved, day, services } = company;
+  await buyer.requests.inviteSuppliers(await preApproved(), { supplierIds: [supplier.id], replyBy: day(5) });
+  const link = await linkMailedTo(company, supplier);
+  const quote = { amount: '900', currency: 'EUR', leadTimeDays: '7', validUntil: day(9) };
+  const allowMorePosts = () => services.db.write(() => services.db.query.deleteFrom('quotePosts').execute());
+  const texts = fc.constantFrom(...AWKWARD, ...Object.values(NEVER_RIGHT).filter((value) => typeof value === 'string'));
+
+  for (const [seed, field] of fieldsOf(TypedAnswer).entries())
+    for (const value of fc.sample(texts, { seed, numRuns: 6 })) {
+      await allowMorePosts();
+      const { status, page } = await post(link, { ...quote, [field]: value });
+      expect.soft(`${status} ${page.slice(0, 15)}`, `${value} as ${field}`).toMatch(/^(200|422) <!doctype html>/);
+    }
+  for (const [body, headers] of [...BROKEN_FORMS, ['[7]', { 'content-type': 'application/json' }]])
+    expect.soft((await fetch(link, { method: 'POST', body, headers })).status, body.slice(0, 99)).toBe(422);
 });

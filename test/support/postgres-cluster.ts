@@ -9,8 +9,8 @@ import { findPostgres } from './programs';
 
 const NOBODY = 65_534;
 
-/** A throwaway cluster on loopback. It skips syncing, since it never has to survive a crash. */
-export default async function startCluster({ provide }) {
+/** A throwaway cluster on loopback. It skips syncing, since it never has to survive a power cut. */
+export async function startCluster() {
   const programs = findPostgres();
   const folder = mkdtempSync(join(tmpdir(), 'countersign-postgres-'));
   // PostgreSQL refuses to run as root.
@@ -28,19 +28,34 @@ export default async function startCluster({ provide }) {
     '-c',
     setting,
   ]);
-  const server = spawn(
-    join(programs, 'postgres'),
-    ['-D', folder, '-h', '127.0.0.1', '-p', String(port), '-k', '', ...settings],
-    options,
-  );
-  let ready = false;
-  server.stderr.on('data', (text) => (ready ||= text.includes('ready to accept connections')));
-  await eventually('PostgreSQL to start', () => ready);
+  const args = ['-D', folder, '-h', '127.0.0.1', '-p', String(port), '-k', '', ...settings];
+  let server, ended;
 
-  provide('postgresUrl', `postgres://postgres@127.0.0.1:${port}`);
-  return async () => {
-    server.kill('SIGQUIT');
-    await once(server, 'exit');
+  async function start() {
+    server = spawn(join(programs, 'postgres'), args, options);
+    ended = once(server, 'exit');
+    let ready = false;
+    server.stderr.on('data', (text) => (ready ||= text.includes('ready to accept connections')));
+    await eventually('PostgreSQL to start', () => ready);
+  }
+
+  /** SIGINT shuts it down in good order. SIGQUIT is a crash, from which the next start must recover. */
+  async function stop(signal) {
+    server.kill(signal);
+    await ended;
+  }
+
+  async function close() {
+    await stop('SIGQUIT');
     rmSync(folder, { recursive: true });
-  };
+  }
+
+  await start();
+  return { url: `postgres://postgres@127.0.0.1:${port}`, start, stop, close };
+}
+
+export default async function shareCluster({ provide }) {
+  const { url, close } = await startCluster();
+  provide('postgresUrl', url);
+  return close;
 }

@@ -2,7 +2,6 @@ import { attachFile, checkPrivateFileCount, deleteFile, filesSeenBy, itemOf, typ
 import type { Database } from '../platform/database/database';
 import { enforce, found } from '../platform/http/refused';
 import { newId } from '../platform/ids';
-import { outageBehind } from '../platform/outages';
 import { commitChange, openForChange, writeAs } from '../requests/changing';
 import { loadVisible } from '../requests/loading';
 import type { Services } from '../services';
@@ -38,15 +37,8 @@ function recordUpload(services: Services, asked: Caller, { requestId, ...upload 
   });
 }
 
-export async function keepUpload(services: Services, asked: Caller, upload: Upload): Promise<StoredFile> {
-  const { fileStore } = services;
-  const file = await recordUpload(services, asked, upload).catch((failure: unknown) => {
-    // A database that went away may have committed first.
-    if (outageBehind(failure) === 'database_unavailable') fileStore.leaveInDoubt(upload.storagePath);
-    throw failure;
-  });
-  await fileStore.confirm(upload.storagePath);
-  return file;
+export function keepUpload(services: Services, asked: Caller, upload: Upload): Promise<StoredFile> {
+  return services.fileStore.confirmAfter(upload, recordUpload(services, asked, upload));
 }
 
 /** A file is seen by those who see its request, or by its owner alone while it has none. */

@@ -6,6 +6,7 @@ import { basename, dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import type { Instant } from '@countersign/core';
+import { outageBehind } from './outages';
 
 export interface SavedContent {
   storagePath: string;
@@ -18,8 +19,8 @@ export interface FileStore {
   save(content: Readable): Promise<SavedContent>;
   /** Never fails: what it misses is confirmed by the next sweep. */
   confirm(storagePath: string): Promise<void>;
-  /** For content that may or may not have got its record. `remove` then leaves it to the sweep. */
-  leaveInDoubt(storagePath: string): void;
+  /** Awaits the write that records the content. If nobody knows how that ended, `remove` leaves it to the sweep. */
+  confirmAfter<Result>(content: SavedContent | undefined, recording: Promise<Result>): Promise<Result>;
   unconfirmed(): Promise<{ storagePath: string; savedAt: Instant }[]>;
   locate(storagePath: string): string;
   remove(storagePath: string): Promise<void>;
@@ -79,6 +80,17 @@ export function folderStore(folder: string): FileStore {
     }
   }
 
+  async function confirmAfter<Result>(content: SavedContent | undefined, recording: Promise<Result>) {
+    if (!content) return recording;
+    const result = await recording.catch((failure: unknown) => {
+      // A database that went away may have committed first.
+      if (outageBehind(failure) === 'database_unavailable') inDoubt.add(content.storagePath);
+      throw failure;
+    });
+    await confirm(content.storagePath);
+    return result;
+  }
+
   async function unconfirmed() {
     const found = [];
     for (const name of (await readdir(marks).catch(unless('ENOENT'))) ?? []) {
@@ -91,7 +103,7 @@ export function folderStore(folder: string): FileStore {
   return {
     save,
     confirm,
-    leaveInDoubt: (storagePath) => void inDoubt.add(storagePath),
+    confirmAfter,
     unconfirmed,
     locate,
     remove,

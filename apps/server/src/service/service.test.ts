@@ -75,7 +75,7 @@ test('only content that never got a record is swept, after a day, and never on a
   const newerThanBackup = await upload();
   await db.write(() => db.query.deleteFrom('files').execute());
   const ownFile = await upload();
-  vi.spyOn(fileStore, 'confirm').mockResolvedValueOnce();
+  vi.spyOn(fileStore, 'confirmAfter').mockImplementationOnce((_, recording) => recording);
   const crashedAfterCommit = await upload();
   const { storagePath: abandoned } = await fileStore.save(Readable.from(['%PDF-']));
   const all = [newerThanBackup, ownFile, crashedAfterCommit, abandoned];

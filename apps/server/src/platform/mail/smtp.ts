@@ -112,7 +112,7 @@ export function smtpMailer({ url, from }: SmtpSettings, report: MailFailureRepor
       await Promise.race([Promise.all(waiting), stalled]);
       clearTimeout(patience);
       closed = true;
-      if (waiting.size > 0) report(`The mail server takes no more, and ${waiting.size} were still waiting`);
+      if (waiting.size > 0) report(`The mail server takes no more, which leaves ${waiting.size} unsent`);
       codes.close();
       others.close();
     },
