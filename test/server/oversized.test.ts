@@ -18,7 +18,7 @@ test.skipIf(inject('postgresUrl'))('input far past each limit is refused by a se
   const importing = (form) => admin.fetch('POST', '/imports/suppliers', form);
 
   const tries = [
-    [413, 'larger than the server accepts', () => submit({ justification: 'x'.repeat(20e6) })],
+    [413, 'at most 1 MB', () => submit({ justification: 'x'.repeat(20e6) })],
     [431, 'Too Large', () => requester.fetch('GET', `/requests?q=${'x'.repeat(20_000)}`)],
     [422, 'from 1 to 100', () => requester.fetch('GET', '/requests?limit=1000000000')],
     [422, 'at most 120 characters', () => submit({ title: 'ﷺ'.repeat(300_000) })],

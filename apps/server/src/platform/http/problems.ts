@@ -43,7 +43,7 @@ function describe(failure: FastifyError | Refused | ZodError): Problem {
     return { status: 422, code: 'invalid', detail, errors };
   }
   const status = failure.statusCode ?? 500;
-  if (status === 413) return { status, code: 'too_large', detail: 'The body is larger than the server accepts' };
+  if (status === 413) return { status, code: 'too_large', detail: 'A body can be at most 1 MB' };
   if (status === 415) return { status, code: 'unsupported_type', detail: 'Send the body as application/json' };
   if (status < 500) return { status: 422, code: 'invalid', detail: failure.message };
   const code = outageBehind(failure);
