@@ -1,4 +1,4 @@
-import type { OpenWork } from '@countersign/core';
+import type { OpenWork, Task } from '@countersign/core';
 import type { Database } from '../platform/database/database';
 import { batchesOf, inTurns } from '../platform/turns';
 import { grouped } from '../reports/scope';
@@ -7,6 +7,12 @@ import { toTask } from '../requests/task-store';
 async function byRequest<Part extends { requestSeq: number }>(query: { execute: () => Promise<Part[]> }) {
   const parts = grouped(await query.execute(), ({ requestSeq }) => requestSeq);
   return (seq: number): Part[] => parts.get(seq) ?? [];
+}
+
+/** A task that was spread from its row is several times as large and as slow to read, and a round keeps them all. */
+function compact(task: Task): Task {
+  const { action, stage, role, personId, department, excludedId, signedBy, amount, opensOn, closesAfter, since } = task;
+  return { action, stage, role, personId, department, excludedId, signedBy, amount, opensOn, closesAfter, since };
 }
 
 function readRequests({ query }: Database, seqs: number[]) {
@@ -58,7 +64,7 @@ async function readOpenWork(db: Database, seqs: number[]): Promise<OpenWork[]> {
       title,
       total: { minor: row.total, currency },
       audience: { requesterId, departmentKey, reach, routedTo: routings(seq).map(({ userId }) => userId) },
-      tasks: tasks(seq).map(toTask),
+      tasks: tasks(seq).map(toTask).map(compact),
       offers: offers(seq),
       order: supplier !== null && dueOn !== null ? { supplier, dueOn, underWay } : null,
       openInvoices: invoices(seq).map((invoice) => ({

@@ -1,9 +1,8 @@
-import { capacitiesOf } from '../people/deputies';
+import { capacitiesOf, type Actor } from '../people/deputies';
 import type { Person } from '../people/person';
 import { canDo } from '../purchase/assignment';
 import { isMailed, type Notice } from '../purchase/notices';
 import { WORKING_STAGES } from '../purchase/vocabulary';
-import type { Named } from '../schemas/common';
 import { caseless } from '../text';
 import { heldByOthers, isAway, overseers, stalledDecision, stalledLine, type StalledDecision } from './escalation';
 import { MATTER_TOPICS, matterOf, type Matter } from './matters';
@@ -25,6 +24,11 @@ export interface UnmailedNotice extends Notice {
   stillWaits: boolean;
 }
 
+/** A mail names a request once for each stage, however many of its tasks the reader can do. */
+const stepKey = (requestId: string, stage: string) => [requestId, stage].join();
+
+type FiledMatter = Omit<Matter, 'topic'> & { step: string };
+
 function section<Item>(topic: ReminderSection['topic'], items: Item[], toLine: (item: Item) => ReminderLine) {
   const lines = items.slice(0, MOST_LINES).map(toLine);
   return { topic, lines, more: items.length - lines.length };
@@ -39,8 +43,8 @@ function noticeLine({ requestId, title, body }: UnmailedNotice): ReminderLine {
 
 /** All that one morning's mails may speak of. Every open purchase is added, and then each person's part is asked for. */
 export class ReminderAgenda {
-  /** Under the person, department or role that a task is for, so that nobody is tried against everyone's. */
-  private readonly matters = new Map<string | null, Matter[]>();
+  /** By topic and by the person, department or role that a task is for, so that nobody is tried against everyone's. */
+  private readonly matters = new Map<string, FiledMatter[]>();
   private readonly stalled: StalledDecision[] = [];
   private readonly overseerIds: Set<string>;
 
@@ -58,10 +62,10 @@ export class ReminderAgenda {
 
       const matter = matterOf(task, work, this.facts);
       if (!matter) continue;
-      const addressee = task.personId ?? task.department ?? task.role;
-      const filed = this.matters.get(addressee) ?? [];
-      filed.push(matter);
-      this.matters.set(addressee, filed);
+      const drawer = [matter.topic, task.personId ?? task.department ?? task.role].join(' ');
+      const filed = this.matters.get(drawer) ?? [];
+      filed.push({ task: matter.task, at: matter.at, line: matter.line, step: stepKey(work.id, task.stage) });
+      this.matters.set(drawer, filed);
     }
   }
 
@@ -77,43 +81,31 @@ export class ReminderAgenda {
 
   private ownSections(person: Person, notices: UnmailedNotice[]): ReminderSection[] {
     const mentioned = new Set<string>();
-    const isFirstMention = (requestId: string | null, stage: string) =>
-      mentioned.size < mentioned.add([requestId, stage].join()).size;
+    const isFirstMention = (step: string) => !mentioned.has(step) && mentioned.add(step);
+    const capacities = capacitiesOf(person, this.facts);
 
-    const matters = this.mattersFor(person).filter(({ matter }) =>
-      isFirstMention(matter.line.requestId, matter.task.stage),
-    );
+    const reminders = MATTER_TOPICS.map((topic) => {
+      const matters = capacities.flatMap((actor) => this.mattersFor(actor, topic)).sort((a, b) => a.at - b.at);
+      return section(
+        topic,
+        matters.filter(({ step }) => isFirstMention(step)),
+        ({ task, line }) => {
+          const absent = capacities.find((actor) => canDo(actor, task, this.facts))?.onBehalfOf;
+          return absent ? { ...line, note: `${line.note} · as deputy for ${absent.name}` } : line;
+        },
+      );
+    });
     const newWork = notices
       .filter((notice) => isCallToAct(notice) && notice.stillWaits)
-      .filter(({ requestId, topic }) => isFirstMention(requestId, topic));
-    return [
-      ...MATTER_TOPICS.map((topic) =>
-        section(
-          topic,
-          matters.filter(({ matter }) => matter.topic === topic),
-          ({ matter: { line }, onBehalfOf }) =>
-            onBehalfOf ? { ...line, note: `${line.note} · as deputy for ${onBehalfOf.name}` } : line,
-        ),
-      ),
-      section('new_work', newWork, noticeLine),
-      section(
-        'news',
-        notices.filter((notice) => !isCallToAct(notice)),
-        noticeLine,
-      ),
-    ];
+      .filter(({ requestId, topic }) => isFirstMention(stepKey(requestId, topic)));
+    const news = notices.filter((notice) => !isCallToAct(notice));
+    return [...reminders, section('new_work', newWork, noticeLine), section('news', news, noticeLine)];
   }
 
-  /** Most pressing first, and in the person's own right before as a deputy. */
-  private mattersFor(person: Person): { matter: Matter; onBehalfOf: Named | undefined }[] {
-    const rank = ({ topic }: Matter) => MATTER_TOPICS.indexOf(topic);
-    return capacitiesOf(person, this.facts)
-      .flatMap((actor) =>
-        [actor.id, caseless(actor.department), ...actor.roles]
-          .flatMap((addressee) => this.matters.get(addressee) ?? [])
-          .filter(({ task }) => canDo(actor, task, this.facts))
-          .map((matter) => ({ matter, onBehalfOf: actor.onBehalfOf })),
-      )
-      .sort((a, b) => rank(a.matter) - rank(b.matter) || a.matter.at - b.matter.at);
+  private mattersFor(actor: Actor, topic: Matter['topic']): FiledMatter[] {
+    return [actor.id, caseless(actor.department), ...actor.roles].flatMap(
+      (addressee) =>
+        this.matters.get(`${topic} ${addressee}`)?.filter(({ task }) => canDo(actor, task, this.facts)) ?? [],
+    );
   }
 }
