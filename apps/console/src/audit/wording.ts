@@ -42,7 +42,6 @@ const LABELS: Record<string, string> = {
   codeSignIn: 'Sign-in by code',
   startsOn: 'First day',
   endsOn: 'Last day',
-  url: 'Address',
 };
 
 /** Where no value means something other than none. */
@@ -57,7 +56,6 @@ const labelOf = (field: string) =>
 
 function plainly(value: Values[string]): string {
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
-  if (Array.isArray(value)) return value.map(plainly).join(', ');
   return typeof value === 'string' ? value : JSON.stringify(value);
 }
 
@@ -101,9 +99,10 @@ function inWords(field: string, values: Values, subjectId: string, ownCurrency: 
   }
 }
 
-export function whatHappened({ subject, before, after }: AuditEntry): 'added' | 'changed' | 'ended' | 'revoked' {
+export function whatHappened({ subject, before, after }: AuditEntry): string {
   if (!before) return 'added';
   if (subject === 'delegation') return 'ended';
+  if (subject === 'webhook' && after.active === false) return 'removed';
   return subject === 'api_key' && after.active === false ? 'revoked' : 'changed';
 }
 

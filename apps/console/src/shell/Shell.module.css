@@ -129,7 +129,7 @@ button.disc:hover {
 }
 
 /* An administrator's pages all fit a laptop's screen. */
-@media (height < 900px) {
+@media (height < 960px) {
   .entry {
     padding-block: 1px;
   }
@@ -137,7 +137,7 @@ button.disc:hover {
   .entry .disc {
     width: 32px;
     height: 32px;
-    margin: 2px;
+    margin-inline: 2px;
   }
 }
 

@@ -1,16 +1,27 @@
-import { ROLE_NAMES, workingRoles, type User } from '@countersign/core';
-import { Select } from '@mantine/core';
+import { fold, ROLE_NAMES, workingRoles, type User } from '@countersign/core';
+import { Group, Select, Text } from '@mantine/core';
 import { useDebouncedValue } from '@mantine/hooks';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { api, queryClient } from '../api';
 import { chevron, useField, type FieldProps } from '../ui/fields';
-import { Person } from '../ui/Person';
+import { Avatar } from '../ui/Person';
 import { useUser } from './queries';
 
-const describe = (user: User) =>
-  [user.department || user.email, ...workingRoles(user).map((role) => ROLE_NAMES[role])].join(' · ');
+function Candidate({ user }: { user: User }) {
+  return (
+    <Group gap={10} wrap="nowrap">
+      <Avatar name={user.name} />
+      <div>
+        <b>{user.name}</b>
+        <Text size="xs">
+          {[user.department || user.email, ...workingRoles(user).map((role) => ROLE_NAMES[role])].join(' · ')}
+        </Text>
+      </div>
+    </Group>
+  );
+}
 
 /** An active person's id. The server searches, since a company can have thousands. */
 export function PersonField<Values extends FieldValues, Input>({
@@ -26,28 +37,33 @@ export function PersonField<Values extends FieldValues, Input>({
     placeholderData: keepPreviousData,
   });
   const chosen = useUser(field.value);
-  const matches = found.data?.items ?? [];
+  const listed = found.data?.items ?? [];
+  const byName = listed.filter(({ name }) => fold(name).includes(fold(typed.trim())));
+  // Until the server has answered, a quick Enter must not take someone from the list before.
+  const answered = q === typed.trim() && !found.isPlaceholderData;
+  const matches = answered ? [...new Set([...byName, ...listed])] : byName;
   const people = new Map([...matches, ...(chosen ? [chosen] : [])].map((user) => [user.id, user]));
   const toOption = ({ id, name }: User) => ({ value: id, label: name });
 
   return (
     <Select
       {...field}
-      {...(!(optional && field.value) && chevron)}
+      {...chevron}
       description={props.description}
       value={field.value || null}
       data={[...people.values()].map(toOption)}
       filter={() => matches.map(toOption)}
       renderOption={({ option }) => {
         const user = people.get(option.value);
-        return user && <Person name={user.name} detail={describe(user)} />;
+        return user && <Candidate user={user} />;
       }}
       searchable
       maxLength={100}
-      selectFirstOptionOnChange={typed !== ''}
+      selectFirstOptionOnChange={typed !== '' && answered}
       openOnFocus={false}
       allowDeselect={false}
       clearable={optional}
+      clearSectionMode="clear"
       clearButtonProps={{ 'aria-label': 'Choose nobody', 'aria-hidden': false, tabIndex: 0 }}
       nothingFoundMessage={found.error?.message ?? (found.isFetching ? 'Searching…' : 'Nobody matches')}
       onFocus={({ target }) => target.select()}
