@@ -20,7 +20,7 @@ export async function readPdf(bytes) {
           bottom,
         })),
       ),
-    /** As they are drawn, from left to right. Glyph 0 is the empty box. */
+    /** Glyph 0 is the empty box. */
     glyphs: () =>
       fromEachPage(async (page) => {
         const { fnArray, argsArray } = await page.getOperatorList();

@@ -28,6 +28,7 @@ export function orderDocument(order: PurchaseOrder, madeAt: Instant): Content {
         },
         { boxed: true },
       ),
+      prose(quiet(`Please quote ${number} on your delivery notes and invoices.`)),
       title(order.title),
       table(
         order.lines,
@@ -43,7 +44,6 @@ export function orderDocument(order: PurchaseOrder, madeAt: Instant): Content {
           amount: formatAmount(order.total),
         },
       ),
-      prose(quiet(`Please quote ${number} on your delivery notes and invoices.`)),
     ],
   };
 }

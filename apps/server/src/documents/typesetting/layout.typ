@@ -4,6 +4,7 @@
 
 #let margin = 18mm
 #let page-width = 210mm - 2 * margin
+#let rule = 0.8pt + colour.text
 #let hairline = 0.6pt + colour.line
 #let cell-inset = (x: 5pt, y: 6.5pt)
 
@@ -72,37 +73,33 @@
   )
 }
 
-#let draw-total(total) = grid(
-  columns: (1fr, auto),
-  gutter: 18pt,
-  align: right + horizon,
-  {
-    strong(total.label)
-    if "note" in total { linebreak() + (looks.quiet)(total.note) }
-  },
-  text(size: 14pt, weight: "bold", total.amount),
-)
+#let draw-total(total) = {
+  let wording = strong(total.label) + if "note" in total { linebreak() + (looks.quiet)(total.note) }
+  let amount = text(size: 14pt, weight: "bold", total.amount)
+  place(top + right, line(length: page-width, stroke: rule))
+  pad(top: 12pt, right: cell-inset.x, grid(columns: (1fr, auto), gutter: 18pt, align: right + horizon, wording, amount))
+}
 
 #let draw-table(part) = {
   let shares = part.columns.map(column => column.width)
   let widths = shares.map(share => page-width * share / shares.sum())
-  let row(cells) = {
+  let has-total = "total" in part
+  let row((index, cells)) = {
     let breakable = cells.any(is-tall)
     for (cell, width, column) in cells.zip(widths, part.columns) {
       (table.cell(breakable: breakable, passage(cell, width - 2 * cell-inset.x, figures: "align" in column)),)
     }
+    if has-total { (table.cell(breakable: breakable, rowspan: if index == part.rows.len() - 1 { 2 } else { 1 })[],) }
   }
-  let total = if "total" in part {
-    let cell = table.cell.with(colspan: widths.len(), inset: (top: 12pt), breakable: false)
-    (table.footer(repeat: false, cell(stroke: (top: 0.8pt + colour.text, bottom: none), draw-total(part.total))),)
-  }
+  let total = if has-total { (table.cell(colspan: widths.len(), inset: 0pt, breakable: false, draw-total(part.total)),) }
   table(
-    columns: widths,
+    // A cell in this unseen column ties the total to the last row, so that it never stands alone on a page.
+    columns: widths + if has-total { (0pt,) },
     align: part.columns.map(column => if "align" in column { right } else { left }),
     inset: cell-inset,
-    stroke: (_, y) => (bottom: if y == 0 { 0.8pt + colour.text } else { hairline }),
+    stroke: (_, y) => (bottom: if y == 0 { rule } else if not has-total or y < part.rows.len() { hairline }),
     table.header(..part.columns.map(column => caption(column.title))),
-    ..part.rows.map(row).flatten(),
+    ..part.rows.enumerate().map(row).flatten(),
     ..total,
   )
 }

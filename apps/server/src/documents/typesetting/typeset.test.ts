@@ -56,7 +56,7 @@ test('names in any script are drawn, and right-to-left ones leave their neighbou
     'क्षत्रिय বাংলা ਪੰਜਾਬੀ ગુજરાતી ଓଡ଼ିଆ தமிழ் తెలుగు ಕನ್ನಡ മലയാളം සිංහල ꯃꯤꯇꯩ',
     'Thị น้ำดื่ม ລາວ ខ្មែរ မြန်မာ བོད་ཡིག ᠮᠣᠩᠭᠣᠯ\t👍🏽 👨‍👩‍👧 🇩🇪',
   ];
-  const { text, glyphs } = await orderOf([
+  const { text, places, glyphs } = await orderOf([
     ...spelledOut,
     ...shaped,
     phrase`${'דנה 12'} for ${'ورد'}`,
@@ -64,14 +64,13 @@ test('names in any script are drawn, and right-to-left ones leave their neighbou
   ]);
   for (const name of spelledOut) expect(text).toContain(name);
 
-  const drawn = await glyphs();
-  expect(drawn.filter(({ id }) => id === 0)).toEqual([]);
-  expect(
-    drawn
-      .map((glyph) => glyph.text)
-      .join('')
-      .replace(/\p{Cf}/gu, ''),
-  ).toMatch(/12 הנד for درو.*Pay 1234/);
+  const placed = await places();
+  const { bottom } = placed.find((piece) => piece.text.includes('for'));
+  const line = placed.filter((piece) => Math.abs(piece.bottom - bottom) < 3).sort((a, b) => a.right - b.right);
+  expect(line.map((piece) => piece.text).join('')).toMatch(/12.*דנה.*for.*ورد/);
+  expect(text).toContain('Pay 1234');
+
+  expect((await glyphs()).filter(({ id }) => id === 0)).toEqual([]);
   expect(await (await orderOf(['\u{10FF00}'])).glyphs()).toContainEqual(expect.objectContaining({ id: 0 }));
 });
 
