@@ -1,7 +1,7 @@
 import type { Decimal, RequestDetail } from '@countersign/core';
 import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
 import { Card } from '@/components/ui/Card';
 import { Spread } from '@/components/ui/Row';
@@ -19,8 +19,8 @@ interface Part {
   paint: Colour | 'hatched';
 }
 
-/** Four amounts of this many characters fit side by side on a phone. */
-const SHORT_AMOUNT = 10;
+/** The legend stays on one line if the window is this wide for each character in it. */
+const WIDTH_PER_CHARACTER = 9.7;
 
 /** Where the cost centre's budget stands, and what an undecided request would do to it. */
 export function BudgetEffect({ request: { budget, status, total } }: { request: RequestDetail }) {
@@ -92,8 +92,10 @@ function Bar({ parts, limit }: { parts: Part[]; limit?: number }) {
 }
 
 function Legend({ parts }: { parts: Part[] }) {
-  const { stacked, roomy } = useLayout();
-  const inRow = !stacked && (roomy || parts.length < 4 || parts.every(({ shown }) => shown.length <= SHORT_AMOUNT));
+  const { stacked } = useLayout();
+  const { width } = useWindowDimensions();
+  const characters = parts.reduce((sum, { label, shown }) => sum + Math.max(label.length, shown.length), 0);
+  const inRow = !stacked && characters * WIDTH_PER_CHARACTER < width;
   return (
     <View className="flex-row flex-wrap justify-between gap-1.5">
       {parts.map(({ label, shown, paint }) => (

@@ -18,6 +18,7 @@ import { useToast } from '@/components/ui/Toast';
 import { useUser } from '@/context/account';
 import { dotted, firstName, showAmount } from '@/i18n/format';
 import type { RequestWrite } from '@/queries/requests';
+import { STAGE_MARKS } from '@/theme/marks';
 import { ACTION_ICONS } from './action-looks';
 import { CommentSheet } from './CommentSheet';
 import { WarningList } from './Warnings';
@@ -56,10 +57,15 @@ const DECISIONS: Record<DecisionName, Decision> = {
 };
 
 /** The first of two signatures approves nothing yet, and must not sound as if it did. */
-function wordsFor(decision: DecisionName, { requester, total, signatures }: RequestDetail) {
+function lookOf(decision: DecisionName, { requester, total, signatures }: RequestDetail) {
   const approved = showAmount(total);
   const effect = t(`decision.effect.${decision}`, { name: requester.name, approved });
-  const usual = { title: t(`decision.question.${decision}`), text: effect, label: t(`action.${decision}`) };
+  const usual = {
+    title: t(`decision.question.${decision}`),
+    text: effect,
+    mark: { tone: DECISIONS[decision].tone, icon: ACTION_ICONS[decision] },
+    label: t(`action.${decision}`),
+  };
   if (!signatures || (decision !== 'final_approve' && decision !== 'accept_overrun')) return usual;
 
   const [first] = signatures.signed;
@@ -68,6 +74,7 @@ function wordsFor(decision: DecisionName, { requester, total, signatures }: Requ
   return {
     title: t('signatures.firstQuestion'),
     text: t(`signatures.firstEffect.${decision}`, { approved }),
+    mark: STAGE_MARKS.final_approval,
     label: t('signatures.sign'),
   };
 }
@@ -82,7 +89,7 @@ export function DecisionSheet({ request, decision, onClose }: DecisionSheetProps
   const { t } = useTranslation();
   const toast = useToast();
   const { name, company } = useUser();
-  const { label, ...words } = wordsFor(decision, request);
+  const { label, ...heading } = lookOf(decision, request);
   const permit = permitFor(request, decision);
   const { tone, ...rules } = DECISIONS[decision];
   const { finance, requester } = request;
@@ -93,8 +100,7 @@ export function DecisionSheet({ request, decision, onClose }: DecisionSheetProps
     <CommentSheet
       {...rules}
       request={request}
-      {...words}
-      mark={{ tone, icon: ACTION_ICONS[decision] }}
+      {...heading}
       summary={{
         title: request.title,
         note: dotted(request.number, offer?.supplier.name, offer && !overrun && showConverted(offer, company.currency)),

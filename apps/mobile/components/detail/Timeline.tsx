@@ -46,7 +46,7 @@ const SHORT_TIMELINE = 12;
 const RECENT_DAYS = 14;
 
 /** As many as a phone shows before it is scrolled. */
-const STOPS_IN_SIGHT = 6;
+const stopsInSight = ({ budget }: RequestDetail) => (budget ? 3 : 6);
 
 export function Timeline({ request }: { request: RequestDetail }) {
   const { t } = useTranslation();
@@ -77,7 +77,7 @@ export function Timeline({ request }: { request: RequestDetail }) {
         </View>
       )}
       <View role="list" aria-label={t('timeline.title')}>
-        <Gradually atOnce={STOPS_IN_SIGHT}>
+        <Gradually atOnce={stopsInSight(request)}>
           {entries.map((entry, index) => {
             const Entry = entry.kind === 'commented' ? Remark : Happened;
             return <Entry key={index} entry={entry} last={!now && index === entries.length - 1} />;

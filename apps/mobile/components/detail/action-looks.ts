@@ -12,7 +12,7 @@ import type { IconName } from '@/components/ui/Icon';
 /** What the bar and the menu can start. `place_order` opens the form on which an order is mailed or marked. */
 export type Step = RequestAction | 'place_order';
 
-export const ACTION_ICONS: Record<ActionName | Step, IconName> = {
+export const ACTION_ICONS = {
   edit: 'pencil-outline',
   cancel: 'cancel',
   pre_approve: 'check',
@@ -27,9 +27,6 @@ export const ACTION_ICONS: Record<ActionName | Step, IconName> = {
   unshortlist_offer: 'flag-off-outline',
   decline_offer: 'close-circle-outline',
   reinstate_offer: 'restore',
-  invite_suppliers: 'email-plus-outline',
-  remind_supplier: 'bell-ring-outline',
-  revoke_invitation: 'cancel',
   place_order: 'cart-outline',
   send_order: 'send-outline',
   mark_ordered: 'cart-check',
@@ -43,7 +40,7 @@ export const ACTION_ICONS: Record<ActionName | Step, IconName> = {
   void_payment: 'cancel',
   close_finance: 'check-all',
   evaluate: 'star-outline',
-};
+} satisfies Partial<Record<ActionName | Step, IconName>>;
 
 /** While a refund is due, the only payment that can be recorded is that refund. */
 export function actionLabel(name: Step, { finance }: RequestDetail): string {

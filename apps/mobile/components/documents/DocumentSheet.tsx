@@ -11,7 +11,6 @@ import { useToast } from '@/components/ui/Toast';
 import { documents } from '@/device/documents';
 import { PdfViewer } from '@/device/PdfViewer';
 import { transfers } from '@/device/transfers';
-import { dotted } from '@/i18n/format';
 import { useDocument, type DocumentKind } from '@/queries/documents';
 
 export const DOCUMENT_ICONS: Record<DocumentKind, IconName> = {
@@ -51,12 +50,7 @@ export function DocumentSheet({ request, kind, onClose }: DocumentSheetProps) {
   const item = (purpose: Use) => ({ onPress: () => mutate(purpose), busy: isPending && variables === purpose });
 
   return (
-    <Sheet
-      title={title}
-      text={dotted(request.number, t(`documents.notes.${kind}`))}
-      mark={{ icon: DOCUMENT_ICONS[kind], tone: 'ink' }}
-      onClose={onClose}
-    >
+    <Sheet title={title} text={request.number} mark={{ icon: DOCUMENT_ICONS[kind], tone: 'ink' }} onClose={onClose}>
       <FailureBanner
         failure={copy.error ?? error}
         onRetry={() => (variables ? mutate(variables) : void copy.refetch())}

@@ -51,7 +51,7 @@ export function AwaySheet({ onClose }: { onClose: () => void }) {
         name="toUserId"
         label={t('away.deputy')}
         icon="magnify"
-        hint={deputy && showCover(deputy, sharedRoles(me, deputy))}
+        hint={deputy && t('away.covers', { cover: showCover(deputy, sharedRoles(me, deputy)) })}
         nameOf={() => deputy?.name ?? ''}
       >
         {(picking) => <DeputyList {...picking} />}

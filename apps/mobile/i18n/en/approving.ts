@@ -64,6 +64,7 @@ export const approving = {
     nobody: 'Nobody shares your roles',
     nobodyText: 'An administrator can give a colleague the role, or lend them yours while you are away.',
     limit: 'limit: {{limit}}',
+    covers: 'Stands in as {{cover}}',
     uncovered: '{{name}} cannot stand in as {{roles}}. You can name a second deputy for that.',
     save: 'Save absence',
     mine: '{{name}} stands in for you',

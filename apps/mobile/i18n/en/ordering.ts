@@ -14,7 +14,7 @@ export const ordering = {
     deliverByHint: 'Lateness counts from this day.',
     paymentTerms: 'Payment terms',
     quoteReference: 'Quotation reference',
-    goesTo: 'The PDF is mailed to {{email}}',
+    goesTo: 'Mailing sends the PDF to {{email}}',
     preview: 'Preview the PDF',
     saveAndPreview: 'Save and preview the PDF',
     mailAgain: 'Mail again',

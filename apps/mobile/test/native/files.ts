@@ -29,8 +29,17 @@ Directory.pickDirectoryAsync = async () => {
 
 Object.defineProperty(Paths, 'document', { get: () => new Directory(phone.folder) });
 
-export const sharing = {
-  shareAsync: async (uri) => void phone.shared.push({ name: new File(uri).name, content: contentOf(new File(uri)) }),
+const handedOver = (uri) => ({ name: new File(uri).name, content: contentOf(new File(uri)) });
+
+export const sharing = { shareAsync: async (uri) => void phone.shared.push(handedOver(uri)) };
+
+/** The person looks at the pages and closes the print window, which only iOS reports. */
+export const printing = {
+  async printAsync({ uri }) {
+    phone.printed.push(handedOver(uri));
+    if (Platform.OS === 'ios')
+      throw Object.assign(new Error('Printing did not complete'), { code: 'ERR_PRINT_INCOMPLETE' });
+  },
 };
 
 export const contentOf = (file) => Buffer.from(file.bytesSync());

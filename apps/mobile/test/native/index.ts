@@ -29,6 +29,7 @@ jest.mock('expo-image-picker', () => require('./pickers').imagePicker);
 jest.mock('expo-image-manipulator', () => require('./pickers').imageManipulator);
 jest.mock('expo-camera', () => require('./pickers').camera);
 jest.mock('expo-sharing', () => require('./files').sharing);
+jest.mock('expo-print', () => require('./files').printing);
 jest.mock('expo-notifications', () => require('./alerts').notifications);
 jest.mock('expo-task-manager', () => require('./alerts').taskManager);
 jest.mock('expo-background-task', () => require('./alerts').backgroundTask);

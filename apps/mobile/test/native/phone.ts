@@ -18,6 +18,7 @@ const asNew = () => ({
   calendar: null,
   savedImages: [],
   shared: [],
+  printed: [],
   alerts: [],
   tappedAlert: null,
   backgroundTasks: new Set(),
