@@ -9,6 +9,8 @@ import { usingSetting } from '../platform/operator-error';
 import { readSettings } from '../settings';
 import { SETUP_EXAMPLE } from './setup';
 
+const LAST_LINES_MS = 1000;
+
 const setupAdvice = (link: string) => `
 This installation is empty. To create the company and its first administrator, open this link within an hour:
 
@@ -35,7 +37,8 @@ export const serve = new Command('serve')
     for (const signal of ['SIGINT', 'SIGTERM'])
       process.once(signal, () => {
         log.info({ signal }, 'Stopping once calls and mail are finished');
-        void app.close();
+        // A log that nobody reads would otherwise keep the process alive.
+        void app.close().then(() => setTimeout(() => process.exit(), LAST_LINES_MS).unref());
       });
 
     console.log(`Countersign is at ${settings.publicUrl}/app/\nIts console is at ${settings.publicUrl}/console/`);

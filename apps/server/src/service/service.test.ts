@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { connect } from 'node:net';
 import { Readable } from 'node:stream';
+import { text as textOf } from 'node:stream/consumers';
 import { DAY, HOUR } from '@countersign/core';
 import { pino } from 'pino';
 import { expect, onTestFinished, test, vi } from 'vitest';
@@ -136,4 +137,22 @@ test('a crowd that is kept waiting makes new calls get 503, until it has been se
   await expect.poll(() => answers.match(/HTTP\/1.1 204/g), PATIENTLY).toHaveLength(501);
   await expect.poll(() => requester.home(), PATIENTLY).toMatchObject({ unread: 0 });
   socket.destroy();
+});
+
+test('a process that falls behind refuses the surplus of a crowd, but nobody for slowness alone', async () => {
+  const { app } = await startInstallation();
+  const { now } = Object.getPrototypeOf(performance);
+  let behind = 0;
+  const slowed = vi.spyOn(performance, 'now').mockImplementation(() => now.call(performance) + behind);
+  onTestFinished(() => slowed.mockRestore());
+  app.server.on('request', () => (behind += 3000));
+
+  async function refusedOf(count) {
+    const socket = connect(app.server.address().port, '127.0.0.1');
+    const call = 'GET / HTTP/1.1\r\nHost: here\r\n';
+    socket.write(`${`${call}\r\n`.repeat(count - 1)}${call}Connection: close\r\n\r\n`);
+    return (await textOf(socket)).split('HTTP/1.1 503').length - 1;
+  }
+
+  expect([await refusedOf(16), await refusedOf(520), await refusedOf(16)]).toEqual([0, 20, 0]);
 });
