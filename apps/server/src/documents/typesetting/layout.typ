@@ -10,7 +10,7 @@
 
 // Scripts that are written without spaces have line-breaking rules of their own.
 #let word-pattern = regex("[^ \t\n\p{Han}\p{Hiragana}\p{Katakana}\p{Thai}\p{Lao}\p{Khmer}\p{Myanmar}\p{Tibetan}]+")
-#let widest-letter = 12pt
+#let (widest-letter, widest-digit) = (12pt, 5.5pt)
 
 #let pieces-of(word, width) = {
   let (letters, excess) = (word.clusters(), measure(word).width / width)
@@ -25,12 +25,12 @@
   pieces-of(word, width).join("\n")
 }
 
-// A show rule would be shorter, but takes three times as long as all the rest.
+// Measuring is slow, and a show rule slower still, so only words that might run over are picked out.
 #let fitted(words, width, figures: false) = {
-  let might-run-over(word) = word.len() * widest-letter > width and word.clusters().len() * widest-letter > width
-  if not might-run-over(words) { return words }
+  let sure-to-fit = width / if figures { widest-digit } else { widest-letter }
+  if calc.max(..words.split(" ").map(str.len)) <= sure-to-fit { return words }
   let drawn = 0
-  for word in words.matches(word-pattern).filter(word => might-run-over(word.text)) {
+  for word in words.matches(word-pattern).filter(word => word.text.clusters().len() > sure-to-fit) {
     words.slice(drawn, word.start) + fit-word(word.text, width, figures)
     drawn = word.end
   }
