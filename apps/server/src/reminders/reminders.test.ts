@@ -6,7 +6,7 @@ import { pino } from 'pino';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { startStandIn } from '../../../../dev/stand-in';
 import { newDatabaseUrl } from '../../../../test/support/server';
-import { APPROVE, REJECT, startStory } from '../../../../test/support/stories';
+import { REJECT, startStory } from '../../../../test/support/stories';
 import { connect } from '../platform/database/connect';
 import { letterText } from '../platform/mail/layout';
 import { sendReminders } from './sending';
