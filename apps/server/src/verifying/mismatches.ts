@@ -4,6 +4,7 @@ import {
   money,
   STAGES,
   toAmount,
+  toTimestamp,
   type Amount,
   type Money,
   type TimelineEntry,
@@ -91,7 +92,7 @@ const checkItems: Check = function* ({ request, offers, deliveries, invoices, pa
 
 const checkEnd: Check = function* ({ request: { version, updatedAt } }, entries) {
   const changes = entries.filter(({ kind }) => !LEAVE_THE_VERSION.includes(kind));
-  if (changes.length < version || Date.parse(entries.at(-1)?.at ?? '') !== updatedAt)
+  if (changes.length < version || entries.at(-1)?.at !== toTimestamp(updatedAt))
     yield `its timeline ends at entry ${entries.length}, but the request was changed after that`;
 };
 
@@ -121,9 +122,11 @@ const checkTotals: Check = function* ({ request }, entries) {
 };
 
 const checkDecisions: Check = function* ({ decisions }, entries) {
-  const stored = decisions.map(({ at, outcome, actorId, comment }) => [at, outcome, actorId, comment].join());
+  const stored = decisions.map(({ at, outcome, actorId, comment }) =>
+    [toTimestamp(at), outcome, actorId, comment].join(),
+  );
   const sealed = entries.flatMap(({ at, kind, actor, comment }) =>
-    kind in DECISION_OUTCOMES ? [Date.parse(at), DECISION_OUTCOMES[kind], actor.id, comment].join() : [],
+    kind in DECISION_OUTCOMES ? [at, DECISION_OUTCOMES[kind], actor.id, comment].join() : [],
   );
   if (stored.sort().join() !== sealed.sort().join()) yield 'its decisions are not those of its timeline';
 };
