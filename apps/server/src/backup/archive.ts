@@ -22,6 +22,19 @@ const CHUNK_BYTES = 256 * 1024;
 const cover = (hash: Hash, { name, content }: ArchiveEntry) =>
   hash.update(`${name} ${content.length}\n`).update(content);
 
+/** Each write to gzip is a trip to another thread, and a small file would make three. */
+async function* gathered(chunks: AsyncIterable<Buffer>): AsyncGenerator<Buffer> {
+  let [held, bytes]: [Buffer[], number] = [[], 0];
+  for await (const chunk of chunks) {
+    if ((bytes += chunk.length) < CHUNK_BYTES) held.push(chunk);
+    else {
+      yield* [Buffer.concat(held), chunk];
+      [held, bytes] = [[], 0];
+    }
+  }
+  yield Buffer.concat(held);
+}
+
 export async function writeArchive<Result>(path: string, fill: (add: AddEntry) => Promise<Result>): Promise<Result> {
   const tar = pack();
   const hash = createHash('sha256');
@@ -46,7 +59,7 @@ export async function writeArchive<Result>(path: string, fill: (add: AddEntry) =
   }
 
   const file = createWriteStream(path, { flags: 'wx', mode: 0o600, flush: true });
-  const writing = pipeline(tar, createGzip({ level: 1, chunkSize: CHUNK_BYTES }), file);
+  const writing = pipeline(tar, gathered, createGzip({ level: 1, chunkSize: CHUNK_BYTES }), file);
   const filling = fillAndEnd();
   await Promise.allSettled([writing, filling]);
   // When the disk fails, the stream knows why, and whoever was filling it does not.

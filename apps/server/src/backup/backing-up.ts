@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
-import { createReadStream, existsSync } from 'node:fs';
-import { readFile, rename, stat } from 'node:fs/promises';
+import { createReadStream, existsSync, readFileSync } from 'node:fs';
+import { rename, stat } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
 import { version } from '../../package.json';
 import { keyProblem } from '../audit/key';
@@ -32,8 +32,13 @@ interface Writing {
 
 const GZIP_START = '1f8b';
 
-function ifMissing(failure: unknown): undefined {
-  if ((failure as NodeJS.ErrnoException).code !== 'ENOENT') throw failure;
+function readIfThere(path: string): Buffer | undefined {
+  try {
+    return readFileSync(path);
+  } catch (failure) {
+    if ((failure as NodeJS.ErrnoException).code === 'ENOENT') return undefined;
+    throw failure;
+  }
 }
 
 function fileCopier({ db, fileStore }: StoredData, { outline, add, progress }: Writing) {
@@ -53,7 +58,7 @@ function fileCopier({ db, fileStore }: StoredData, { outline, add, progress }: W
           listed++;
           if (!tried.has(storagePath)) {
             progress('Copying files', tried.add(storagePath).size / total);
-            const content = await readFile(fileStore.locate(storagePath)).catch(ifMissing);
+            const content = readIfThere(fileStore.locate(storagePath));
             if (content) await add(fileEntry(storagePath), content);
             else absent.add(storagePath);
           }

@@ -1,5 +1,5 @@
-import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { mkdir, rm } from 'node:fs/promises';
+import { setImmediate as anySignal } from 'node:timers/promises';
 import type { Kysely } from 'kysely';
 import { keyFits } from '../audit/key';
 import { audit } from '../audit/log';
@@ -16,10 +16,11 @@ import { indexRequest } from '../requests/search-index';
 import type { Settings } from '../settings';
 import { filesFolderIn, openDatabase, usingDatabase } from '../stored-data';
 import { readArchive } from './archive';
-import { storagePathIn, tableIn, tablesWithFiles } from './format';
+import { storagePathIn, tableIn } from './format';
 import { inspect, type Inspection } from './inspecting';
 import { resealer } from './resealing';
 import { withScratch } from './scratch';
+import { waitingRoom } from './waiting-room';
 
 interface Options {
   progress: Progress;
@@ -51,38 +52,6 @@ async function requireEmpty(db: Database, known: SchemaSteps): Promise<void> {
     );
 }
 
-/** Files wait apart until all else has succeeded, since the store may be one that another database still uses. */
-function waitingRoom(filesFolder: string) {
-  const folder = join(filesFolder, 'restoring');
-  const waiting = new Set<string>();
-  const made = new Set<string>();
-
-  async function placeIn(root: string, storagePath: string): Promise<string> {
-    const path = join(root, storagePath);
-    if (!made.has(dirname(path))) await mkdir(dirname(path), { recursive: true, mode: 0o700 });
-    made.add(dirname(path));
-    return path;
-  }
-
-  async function put(storagePath: string, content: Buffer): Promise<void> {
-    await writeFile(await placeIn(folder, storagePath), content, { mode: 0o600, flush: true });
-    waiting.add(storagePath);
-  }
-
-  /** Leaves behind those that were deleted while the backup was being taken. */
-  async function admit(db: Database, outline: Outline): Promise<number> {
-    const atFirst = waiting.size;
-    for (const [table, { key }] of tablesWithFiles(outline))
-      for await (const rows of inBatches(db, table, key))
-        for (const { storagePath } of rows)
-          if (typeof storagePath === 'string' && waiting.delete(storagePath))
-            await rename(join(folder, storagePath), await placeIn(filesFolder, storagePath));
-    return atFirst - waiting.size;
-  }
-
-  return { folder, put, admit };
-}
-
 async function insertRows(db: Database, table: string, rows: AnyRow[]): Promise<void> {
   await (db.query as unknown as Kysely<Record<string, AnyRow>>).insertInto(table).values(rows).execute();
 }
@@ -99,6 +68,7 @@ async function rebuildSearch(db: Database, total: number, progress: Progress): P
   for await (const requests of inBatches<{ seq: number }>(db, 'requests', ['seq'])) {
     for (const { seq } of requests) await indexRequest(db, seq);
     progress('Rebuilding the search index', (done += requests.length) / total);
+    await anySignal();
   }
 }
 
@@ -142,7 +112,7 @@ export async function restore(settings: Settings, path: string, options: Options
       const change = { before: { seals: 'Under a key that was lost' }, after: { seals: 'Made again, unchecked' } };
       await audit({ ...settings, db, secretKey, now: Date.now, mailer: undefined }, null, { ...about, ...change });
     }
-    const files = await room.admit(db, await outlineOf(migrations));
+    const files = await room.admit(db, await outlineOf(migrations), progress);
     if (!settings.secretKey) await replaceStoredKey(settings.dataDir, secretKey);
     return { manifest, requests, files, resealed: isNew };
   }
