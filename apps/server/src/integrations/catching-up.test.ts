@@ -1,6 +1,7 @@
 import { HOUR } from '@countersign/core';
 import { expect, test, vi } from 'vitest';
 import { APPROVE, ids, startStory } from '../../../../test/support/stories';
+import { newId } from '../platform/ids';
 import { comment } from '../requests/commenting';
 
 const EVER = '2000-01-01T00:00:00+01:00';
@@ -12,7 +13,7 @@ function follower(person, filter) {
     const seen = [];
     let page;
     do {
-      page = await person.requests.list({ ...filter, updatedSince, limit: 2, cursor: page?.nextCursor });
+      page = await person.requests.list({ limit: 2, ...filter, updatedSince, cursor: page?.nextCursor });
       seen.push(...ids(page.items));
       await betweenPages?.(seen);
     } while (page.nextCursor);
@@ -52,6 +53,26 @@ test('catching up misses nothing with equal times, clocks that differ, or change
   for (const person of [finance, stranger]) expect(await follower(person)()).toEqual([]);
   for (const filter of [{ waiting: true }, { stage: 'pre_approval', q: 'vices' }])
     expect(await follower(head, filter)()).toEqual([c, f]);
+});
+
+test('someone who was sent hundreds of other departments’ requests catches up on those and no others', async () => {
+  const { services, head, hire, draft } = await startStory();
+  const { db } = services;
+  const outsider = await hire('Otto Outsider', ['requester'], { department: 'Sales' });
+  const routed = [(await outsider.requests.submit(draft())).id];
+  const [request] = await db.query.selectFrom('requests').selectAll().execute();
+  const [routing] = await db.query.selectFrom('routings').selectAll().execute();
+
+  const copies = [...Array(520).keys()].map((n) => ({ ...request, seq: n + 2, id: newId(), number: `PR-${n}` }));
+  const sent = copies.filter(({ seq }) => seq % 50 !== 0);
+  await db.write(async () => {
+    await db.query.insertInto('requests').values(copies).execute();
+    await db.query
+      .insertInto('routings')
+      .values(sent.map(({ seq }) => ({ ...routing, requestSeq: seq })))
+      .execute();
+  });
+  expect(await follower(head, { limit: 100 })()).toEqual([...routed, ...ids(sent)]);
 });
 
 test('a change that commits after a later one is not passed over', async () => {

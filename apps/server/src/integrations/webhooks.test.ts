@@ -94,7 +94,9 @@ test('a change that is rolled back sends nothing, and the database holds no secr
 });
 
 test('a failing message is tried ever more slowly for a day, can then be retried, and is forgotten in the end', async () => {
-  const { services, clock, integrations, submitted, receiver, webhook, results } = await startWithReceiver(startStory);
+  let time = Date.parse('2031-03-10T09:00:00Z');
+  const company = await startWithReceiver(startStory, { now: () => time });
+  const { services, integrations, submitted, receiver, webhook, results } = company;
   const eager = new WebhookSender(services);
   const afterTries = (tries) =>
     eventually(async () => {
@@ -110,7 +112,7 @@ test('a failing message is tried ever more slowly for a day, can then be retried
   let delivery = await afterTries(1);
   while (delivery.nextTryAt) {
     pauses.push(Date.parse(delivery.nextTryAt) - Date.parse(delivery.lastTriedAt));
-    clock.advance(pauses.at(-1));
+    time += pauses.at(-1);
     delivery = await afterTries(delivery.tries + 1);
   }
   expect(pauses).toEqual([5000, 30_000, 2 * MINUTE, 10 * MINUTE, 30 * MINUTE, HOUR, ...Array(12).fill(2 * HOUR)]);
@@ -128,14 +130,14 @@ test('a failing message is tried ever more slowly for a day, can then be retried
   await afterTries(21);
   await eager.stop();
 
-  clock.advance(29 * DAY);
+  time += 29 * DAY;
   const kept = async (table) => (await services.db.query.selectFrom(table).selectAll().execute()).length;
   await forgetOldResults(services);
   expect(
     await services.db.query.selectFrom('webhookDeliveries').select('status').orderBy('messageId').execute(),
   ).toEqual([{ status: 'delivered' }, { status: 'failed' }]);
   expect(await kept('webhookMessages')).toBe(2);
-  clock.advance(2 * DAY);
+  time += 2 * DAY;
   await forgetOldResults(services);
   expect([await kept('webhookDeliveries'), await kept('webhookMessages')]).toEqual([0, 0]);
 });
@@ -159,7 +161,7 @@ test('what a dead process had claimed is sent once by the others, and a hanging 
   expect(receiver.messages).toEqual([]);
   await Promise.all(others.map((sender) => sender.dispatch()));
   await company.allSent();
-  expect([sentTo('/hook'), sentTo('/hangs')]).toEqual([requests, requests.slice(0, 1)]);
+  await eventually(() => expect([sentTo('/hook'), sentTo('/hangs')]).toEqual([requests, requests.slice(0, 1)]));
 
   receiver.answer = (reply) => reply.end();
   await Promise.all(others.map((sender) => sender.stop()));

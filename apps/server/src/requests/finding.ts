@@ -1,4 +1,4 @@
-import { fold, scopeOf, type Instant, type RequestQuery, type Scope } from '@countersign/core';
+import { fold, REACHES, scopeOf, type Instant, type RequestQuery, type Scope } from '@countersign/core';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../platform/database/database';
 import { contains } from '../platform/database/dialect';
@@ -42,11 +42,19 @@ const routedTo = (userId: string): Path => ({
   status: 'routings.status',
 });
 
-function visiblePaths({ personId, preApprovers, reaches }: Scope): Path[] {
+/** Routings have no index by time of change, so where there are many, the changes are walked instead. */
+const changedAndRoutedTo = (userId: string): Path[] =>
+  REACHES.map((reach) => ({
+    from: sql`requests cross join routings`,
+    seq: 'requests.seq',
+    where: sql`reach = ${reach} and ${routedTo(userId).where}`,
+  }));
+
+function visiblePaths({ personId, preApprovers, reaches }: Scope, routed: (userId: string) => Path | Path[]): Path[] {
   return [
     byColumn('requesterId', personId),
     ...reaches.map((reach) => byColumn('reach', reach)),
-    ...preApprovers.flatMap(({ id, departmentKey }) => [byColumn('departmentKey', departmentKey), routedTo(id)]),
+    ...preApprovers.flatMap(({ id, departmentKey }) => [byColumn('departmentKey', departmentKey), routed(id)].flat()),
   ];
 }
 
@@ -112,7 +120,9 @@ async function holdFew(
 export async function newestMatches(db: Database, caller: Caller, search: Search): Promise<RawBuilder<number>> {
   const { waiting, mine, withFile } = search;
   const scope = { ...scopeOf(caller.person, caller.company), ...(mine && { preApprovers: [], reaches: [] }) };
-  const paths = waiting ? waitingPaths(caller) : visiblePaths(scope);
+  const routings = search.changed ? scope.preApprovers.map(({ id }) => routedTo(id)) : [];
+  const manyRouted = routings.length > 0 && !(await holdFew(db, routings, { limit: FEW }, []));
+  const paths = waiting ? waitingPaths(caller) : visiblePaths(scope, manyRouted ? changedAndRoutedTo : routedTo);
   const conditions = [...(mine && waiting ? [isVisible(scope)] : []), ...(withFile ? [sql`"hasFiles" = 1`] : [])];
 
   const term = fold(search.q ?? '');

@@ -6,9 +6,11 @@ import type { Database } from '../platform/database/database';
 // Changes commit out of order and clocks differ, so "all changes before this time" is known only up to a horizon:
 // those stamped before it are committed, and no other will be stamped before it.
 
-/** The `updatedAt` to store, in a write that shares the company's lock. */
-export const notBeforeHorizon = (at: Instant) =>
-  sql<Instant>`coalesce((select at from "changeHorizon" where at > ${at}), ${at})`;
+/** The `updatedAt` to store, in a write that shares the company's lock. Timestamps carry only whole milliseconds. */
+export function notBeforeHorizon(now: Instant) {
+  const at = Math.floor(now);
+  return sql<Instant>`coalesce((select at from "changeHorizon" where at > ${at}), ${at})`;
+}
 
 export async function readHorizon(db: Database): Promise<Instant> {
   return (await db.query.selectFrom('changeHorizon').select('at').executeTakeFirst())?.at ?? 0;

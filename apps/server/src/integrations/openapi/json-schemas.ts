@@ -33,7 +33,7 @@ function replace(schema: JsonSchema, content: JsonSchema): void {
 const embeddable = ({ $schema: _dialect, $defs: _definitions, ...schema }: JsonSchema): JsonSchema => schema;
 
 /** `spelledOut` is for a component's own definition. Anywhere else a component is a reference. */
-export function answerSchema(root: z.ZodType, { spelledOut = false } = {}): JsonSchema {
+export function answerSchema(root: z.core.$ZodType, { spelledOut = false } = {}): JsonSchema {
   return embeddable(
     z.toJSONSchema(root, {
       // As output, objects would be closed, and any field added later would break strict clients.
