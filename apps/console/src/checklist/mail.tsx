@@ -8,7 +8,7 @@ import { useAction } from '../ui/useAction';
 
 export function MailState({ state, problem, at }: MailHealth) {
   const sentences: Record<MailHealth['state'], string> = {
-    not_configured: `${problem ?? ''}. Until then nobody can sign in, so do not sign out.`,
+    not_configured: `${problem ?? ''}. Until then no sign-in code can be mailed, so do not sign out.`,
     untried: 'Sign-in codes and notifications go by mail. Send yourself a test.',
     working: `The mail server took a message ${at ? formatAgo(at) : ''}.`,
     failing: `Mail could not be sent: ${problem ?? ''}`,

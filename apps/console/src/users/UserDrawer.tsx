@@ -59,6 +59,7 @@ export function UserDrawer({ opened, onClose }: { opened: User | undefined; onCl
       name: user?.name ?? '',
       department: user?.department ?? '',
       email: user?.email ?? '',
+      phone: user?.phone ?? '',
       roles: user?.roles ?? ['requester'],
       approvalLimit: user ? user.approvalLimit : '0',
       currency: (user ?? company).currency,
@@ -71,7 +72,7 @@ export function UserDrawer({ opened, onClose }: { opened: User | undefined; onCl
   return (
     <FormDrawer
       title={user?.name ?? 'New user'}
-      subtitle={user ? activity && describePresence(user, activity) : 'They sign in with a code sent by mail'}
+      subtitle={user ? activity && describePresence(user, activity) : 'They sign in with their e-mail address'}
       picture={
         user ? <Avatar name={user.name} size={48} strong /> : <IconDisc icon={mdiAccountPlusOutline} size={48} />
       }
@@ -89,6 +90,7 @@ export function UserDrawer({ opened, onClose }: { opened: User | undefined; onCl
         />
       </SimpleGrid>
       <TextField control={control} name="email" label="E-mail address" type="email" />
+      <TextField control={control} name="phone" label="Phone number" type="tel" />
       <AuthorityFields control={control} stored={user} />
       {user ? (
         <>

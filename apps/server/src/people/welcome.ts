@@ -47,7 +47,7 @@ const welcomeLetter = (
   paragraphs: [
     `${company.name} uses Countersign to request and approve purchases, and you now have an account.`,
     `Your ${roles.length === 1 ? 'role' : 'roles'}: ${roles.map((role) => ROLE_NAMES[role]).join(', ')}.`,
-    `Sign in with ${email}. There is no password: you get a code by mail.`,
+    `Sign in with ${email}. There is no new password to remember.`,
   ],
   link: { label: 'Open Countersign', url: `${publicUrl}/app/` },
   footnote: `Sent by ${host.name} (${host.email}), who can answer your questions.`,

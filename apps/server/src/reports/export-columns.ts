@@ -1,4 +1,4 @@
-import type * as core from '@countersign/core';
+import * as core from '@countersign/core';
 import type { Column } from '../spreadsheets/writing';
 import type { BookedInvoice, BookedPayment } from './books';
 
@@ -47,7 +47,7 @@ export const requests = (currency: string): Columns<core.ReportedRequest> => [
 
 export const waiting: Columns<core.WaitingRequest> = [
   ...whichRequest,
-  text('Who has it', ({ waitingFor }) => waitingFor.stuck ?? waitingFor.people.map(({ name }) => name).join(', '), 40),
+  text('Who has it', ({ waitingFor }) => waitingFor.stuck ?? waitingFor.people.map(core.holderName).join(', '), 40),
   number('Days waiting', (row) => row.daysWaiting),
 ];
 
