@@ -16,8 +16,8 @@ export function listCostCentres(
 ): Promise<CountedPage<CostCentre>> {
   const rankings = {
     code: undefined,
-    name: byText('name'),
-    department: byText('department'),
+    name: byText('nameSortKey'),
+    department: byText('departmentSortKey'),
     // The order, and the cursor, would give the budgets away.
     budget: seesBudgets(caller.person, caller.company) ? byNumber(sql`amount`) : undefined,
   };

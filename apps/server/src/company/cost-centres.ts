@@ -2,6 +2,7 @@ import {
   caseless,
   checkAmount,
   financialYearOf,
+  fold,
   money,
   refuse,
   toDecimal,
@@ -55,8 +56,10 @@ async function save({ services, company, audit }: Administration, edits: readonl
     return {
       code,
       codeKey: caseless(code),
+      nameSortKey: fold(name),
       department,
       departmentMatch: department && caseless(department),
+      departmentSortKey: fold(department ?? ''),
       ...listedColumns(after, [code, name]),
     };
   });

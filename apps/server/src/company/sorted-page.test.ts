@@ -21,10 +21,10 @@ test('people sort by name, department and the worth of their limit', async () =>
   await admin.exchangeRates.set('JPY', { rate: '163.7' });
   const people = [
     ['Åsa', 'sales', null, 'EUR'],
-    ['Bo', 'Design', '1000000', 'JPY'],
+    ['Bo', 'études', '1000000', 'JPY'],
     ['cy', 'Sales', '7000', 'EUR'],
     ['Di', '', '6000', 'EUR'],
-    ['Ed', 'design', '9000', 'CHF'],
+    ['Ed', 'ÉTUDES', '9000', 'CHF'],
   ];
   for (const [index, [name, department, approvalLimit, currency]] of people.entries())
     await admin.users.create({
@@ -51,13 +51,14 @@ test('suppliers sort by score, and each has its means by criterion', async () =>
   const { admin, buyer, supplier, paid } = await startCompany();
   const [ash, cedar] = [
     await admin.suppliers.create({ name: 'Ash', category: 'Wood' }),
-    await admin.suppliers.create({ name: 'Cedar', category: 'oils' }),
+    await admin.suppliers.create({ name: 'Cedar', category: 'Öle' }),
   ];
   const evaluate = async ({ id }, [quality, timeliness, price, communication]) =>
     buyer.requests.evaluate(await paid({ offer: { supplierId: id } }), { quality, timeliness, price, communication });
   await evaluate(supplier, [5, 1, 3, 2]);
   await evaluate(supplier, [4, 1, 4, 2]);
   await evaluate(ash, [4, 4, 4, 5]);
+  await admin.suppliers.update(supplier.id, { taxNumber: 'DE999' });
 
   await expectOrder(admin.suppliers, { sort: 'avgScore' }, 'name', ['Cedar', supplier.name, 'Ash']);
   await expectOrder(admin.suppliers, { sort: 'category' }, 'name', [supplier.name, 'Cedar', 'Ash']);
@@ -72,12 +73,13 @@ test('suppliers sort by score, and each has its means by criterion', async () =>
 
 test('cost centres and rates sort, and the order gives no budget away', async () => {
   const { admin, requester } = await startCompany();
-  for (const [code, name, budget] of [
-    ['A', 'Yard', '900'],
-    ['B', 'stores', null],
-    ['C', 'Lab', '80'],
+  for (const [code, name, budget, department] of [
+    ['A', 'Yard', '900', 'бюро'],
+    ['B', 'stores', null, 'Склад'],
+    ['C', 'Łódź', '80', null],
   ])
-    await admin.costCentres.create({ code, name, budget });
+    await admin.costCentres.create({ code, name, budget, department });
+  await expectOrder(admin.costCentres, { sort: 'department' }, 'code', ['C', 'A', 'B']);
   await expectOrder(admin.costCentres, { sort: 'budget' }, 'code', ['B', 'C', 'A']);
   await expectOrder(admin.costCentres, { sort: 'name' }, 'code', ['C', 'B', 'A']);
   await expectOrder(requester.costCentres, { sort: 'budget' }, 'code', ['A', 'B', 'C']);

@@ -13,10 +13,8 @@ export interface Ranking {
   shape: z.ZodType<string | number>;
 }
 
-export const byText = (column: string): Ranking => ({
-  value: sql`lower(coalesce(${sql.ref(column)}, ''))`,
-  shape: text,
-});
+/** The column holds folded text, since the databases know the case of ASCII letters only. */
+export const byText = (column: `${string}SortKey`): Ranking => ({ value: sql.ref(column), shape: text });
 
 export const byNumber = (value: RawBuilder<unknown>): Ranking => ({
   value: sql`cast(coalesce(${value}, -1) as double precision)`,

@@ -21,7 +21,7 @@ function byLimit(rates: Rates): Ranking {
 
 export function listUsers(db: Database, { person, company }: Caller, query: UserQuery): Promise<CountedPage<User>> {
   const everyone = db.query.selectFrom('users').selectAll();
-  const rankings = { name: undefined, department: byText('department'), approvalLimit: byLimit(company.rates) };
+  const rankings = { name: undefined, department: byText('departmentSortKey'), approvalLimit: byLimit(company.rates) };
   const holders = query.role ? everyone.where(contains('roles', query.role)) : everyone;
   return sortedPage(holders, query, rankings[query.sort ?? 'name'], (row) => userSeenBy(person, row));
 }

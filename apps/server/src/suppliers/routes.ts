@@ -12,8 +12,9 @@ import { ById } from '../platform/http/params';
 import { enforce, found } from '../platform/http/refused';
 import type { Http } from '../platform/http/server';
 import type { Services } from '../services';
-import { listSuppliers, scoresOf } from './listing';
+import { listSuppliers } from './listing';
 import { changeSupplier, createSupplier } from './saving';
+import { scoresOf } from './scoring';
 import { loadSuppliers } from './suppliers';
 
 export function supplierRoutes(app: Http, services: Services): void {
@@ -35,7 +36,7 @@ export function supplierRoutes(app: Http, services: Services): void {
     { schema: { params: ById, response: { 200: SupplierScores } } },
     async ({ caller, params }) => {
       enforce(checkAdministrator(caller.person));
-      return scoresOf(db, found((await loadSuppliers(db, [params.id]))[0]));
+      return found(await scoresOf(db, params.id));
     },
   );
 

@@ -12,6 +12,7 @@ import { checkVersion, listedColumns } from '../company/records';
 import { overwriting, saveOne, type Edit, type OpenRegister } from '../company/register';
 import { enforce, found } from '../platform/http/refused';
 import { newId } from '../platform/ids';
+import { NO_SCORES } from './scoring';
 import { loadSuppliers, toSupplier } from './suppliers';
 
 /** Suppliers by tax number and by name. */
@@ -62,11 +63,18 @@ async function save(
   const rows = edits.map(({ after }) => {
     const { name, taxNumber, category, email } = after;
     const taxKey = referenceKey(taxNumber) || null;
-    return { taxNumber, taxKey, category, email, ...listedColumns(after, [name, taxNumber, category]) };
+    return {
+      taxNumber,
+      taxKey,
+      category,
+      categorySortKey: fold(category),
+      email,
+      ...listedColumns(after, [name, taxNumber, category]),
+    };
   });
   await db.query
     .insertInto('suppliers')
-    .values(rows.map((row) => ({ scoreTenths: 0, evaluationCount: 0, ...row })))
+    .values(rows.map((row) => ({ ...NO_SCORES, ...row })))
     .onConflict((conflict) => conflict.column('id').doUpdateSet(overwriting(rows)))
     .execute();
   for (const { before, after } of edits)

@@ -41,6 +41,7 @@ export interface CompanyTables {
     email: string;
     phone: string | null;
     department: string;
+    departmentSortKey: string;
     /** Separated by spaces. */
     roles: string;
     officer: Bit;
@@ -53,11 +54,24 @@ export interface CompanyTables {
     taxNumber: string;
     taxKey: string | null;
     category: string;
+    categorySortKey: string;
     email: string | null;
-    scoreTenths: number;
     evaluationCount: number;
+    /** This and the points are sums over all its evaluations. */
+    scoreTenths: number;
+    qualityPoints: number;
+    timelinessPoints: number;
+    pricePoints: number;
+    communicationPoints: number;
   };
-  costCentres: Listed & { code: string; codeKey: string; department: string | null; departmentMatch: string | null };
+  costCentres: Listed & {
+    code: string;
+    codeKey: string;
+    nameSortKey: string;
+    department: string | null;
+    departmentMatch: string | null;
+    departmentSortKey: string;
+  };
   budgets: { costCentreId: string; year: number; amount: number };
   exchangeRates: { currency: string; rate: Decimal; updatedAt: Instant };
   audit: ChainLink;
