@@ -1,9 +1,11 @@
 import { appendFile, rm } from 'node:fs/promises';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { verifyEverything } from '../../apps/server/src/verifying';
 import { verifyAuditLog } from '../../apps/server/src/verifying/audit-log';
 import { verifyRequests } from '../../apps/server/src/verifying/requests';
+import { linkMailedTo, post } from '../support/quoting';
 import { fileForm } from '../support/sample-files';
 import { newDatabaseUrl } from '../support/server';
 import { newPlace, startCompanyIn } from '../support/stored-company';
@@ -105,24 +107,29 @@ test('verify is silent while people work, and names whatever is altered behind t
       const file = await requester.files.upload(fileForm(requestId && { requestId }));
       await requester.fetch('DELETE', `/files/${file.id}`);
     }
+    const invitation = { supplierIds: [company.supplier.id], replyBy: company.day(3) };
+    await buyer.requests.inviteSuppliers(await company.preApproved(), invitation);
+    const link = await linkMailedTo(company, company.supplier);
+    for (const amount of ['950', '940'])
+      await post(link, { amount, currency: 'EUR', leadTimeDays: '7', validUntil: company.day(9), file: {} });
     await company.hire('Nina New', ['buyer']);
   }
   let working = true;
   const done = work().finally(() => (working = false));
   const beside = await place.connect();
-  while (working) await verifyEverything({ ...inquiry, db: beside });
+  for (; working; await nextTurn()) await verifyEverything({ ...inquiry, db: beside });
   await done;
   expect(faults).toEqual([]);
 
   await requester.files.upload(fileForm());
   const clean = await place.run(['verify']);
-  expect(clean).toMatchObject({ exitCode: 0, stdout: expect.stringContaining('4 requests and 2 files: no problems') });
+  expect(clean).toMatchObject({ exitCode: 0, stdout: expect.stringContaining('5 requests and 3 files: no problems') });
   const kept = /elsewhere: (.+)/.exec(clean.stdout)[1];
   await company.admin.suppliers.create({ name: 'Cedar' });
   await verifyAuditLog(inquiry, kept);
   expect(faults).toEqual([]);
 
-  const [changed, missing] = await db.query.selectFrom('files').selectAll().orderBy('id').execute();
+  const [changed, , missing] = await db.query.selectFrom('files').selectAll().orderBy('id').execute();
   await appendFile(fileStore.locate(changed.storagePath), '.');
   await rm(fileStore.locate(missing.storagePath));
   const { exitCode, stdout } = await place.run(['verify', '--head', `1${kept}`]);

@@ -89,7 +89,7 @@ export async function restore(settings: Settings, path: string, options: Options
   async function unpack({ tables }: Outline): Promise<void> {
     for await (const { name, content } of readArchive(path, (share) => progress('Restoring', share))) {
       const [storagePath, table] = [storagePathIn(name), tableIn(name)];
-      if (storagePath) await room.put(storagePath, content);
+      if (storagePath) room.put(storagePath, content);
       if (!table) continue;
       if (!tables.has(table)) throw new Error(`its release had no table “${table}”`);
       const rows = JSON.parse(content.toString()) as AnyRow[];
