@@ -27,9 +27,9 @@ export async function findUnattended({ db, now }: Recording): Promise<string[]> 
     .selectFrom('webhooks')
     .select('id')
     .where('claimedUntil', '<=', now())
-    .where(({ exists, selectFrom }) =>
-      exists(
-        selectFrom('webhookDeliveries').select('dueAt').whereRef('webhookId', '=', 'id').where('dueAt', '<=', now()),
+    .where((eb) =>
+      eb.exists(
+        eb.selectFrom('webhookDeliveries').select('dueAt').whereRef('webhookId', '=', 'id').where('dueAt', '<=', now()),
       ),
     )
     .execute();
@@ -107,11 +107,12 @@ export function forgetOldResults({ db, now }: Recording): Promise<void> {
 export async function forgetUnusedMessages(db: Database): Promise<void> {
   await db.query
     .deleteFrom('webhookMessages')
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
+    .where((eb) =>
+      eb.not(
+        eb.exists(
           // By way of each webhook, since that is how deliveries are indexed.
-          selectFrom('webhooks')
+          eb
+            .selectFrom('webhooks')
             .crossJoin('webhookDeliveries')
             .select('messageId')
             .whereRef('webhookId', '=', 'webhooks.id')
