@@ -3,7 +3,7 @@ import { requireFittingKey } from '../audit/key';
 import { countRows } from '../platform/database/batches';
 import { OperatorError } from '../platform/operator-error';
 import { readSettings } from '../settings';
-import { requireCurrent, withStoredData } from '../stored-data';
+import { requireCurrent, usingDatabase, withStoredData } from '../stored-data';
 import { verifyEverything } from '../verifying';
 import { HEAD } from '../verifying/audit-log';
 import { countOf, say, showProgress } from './terminal';
@@ -37,10 +37,8 @@ export const verify = new Command('verify')
       if ((await countRows(db, 'users')) === 0)
         throw new OperatorError('This installation is empty, so there is nothing to verify.');
       await requireFittingKey(db, settings, secretKey);
-      return verifyEverything(
-        { db, fileStore, secretKey: secretKey ?? '', report, progress: showProgress },
-        options.head,
-      );
+      const inquiry = { db, fileStore, secretKey: secretKey ?? '', report, progress: showProgress };
+      return usingDatabase(settings, () => verifyEverything(inquiry, options.head));
     });
 
     const verdict = problems > 0 ? countOf(problems, 'problem') : 'no problems';
