@@ -52,7 +52,7 @@ test('a buyer looks at the order, mails it, and moves its date when it is late',
   await bea.press('Mail to supplier');
   await expect(bea.timeline.filter({ hasText: 'Order mailed' })).toBeVisible();
   const { attachments } = await company.mail.waitFor('sales@birch.test');
-  const { text } = await readPdf(attachments[0].content);
+  const { text } = await readPdf(attachments.find(({ filename }) => filename?.endsWith('.pdf')).content);
   for (const term of ['Gate 2, Kiel', '14 days net', 'Q-77']) expect(text).toContain(term);
 
   company.clock.advance(3 * DAY);

@@ -1,5 +1,5 @@
 import { OrderInput } from '@countersign/core';
-import { useRef, useState, type PropsWithChildren } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ACTION_ICONS } from '@/components/detail/action-looks';
 import { useCheckedForm, useSubmission } from '@/components/form/checked-form';
@@ -21,7 +21,7 @@ import type { Ordering } from './OrderStatus';
 const CALLS = { send_order: 'sendOrder', mark_ordered: 'markOrdered', update_order: 'updateOrder' } as const;
 
 type OrderAction = keyof typeof CALLS;
-type Press = OrderAction | 'preview';
+type Press = 'main' | 'other' | 'preview';
 
 function buttonsFor({ placedOn, supplierEmail }: Ordering['order']): { main: OrderAction; other: OrderAction } {
   if (placedOn) return { main: 'update_order', other: 'send_order' };
@@ -42,8 +42,7 @@ export function OrderForm({ request, order, onPreview, children }: OrderFormProp
   const [opened] = useState(order);
   const { main, other } = buttonsFor(opened);
   const [saved, setSaved] = useState(false);
-  const [pressed, setPressed] = useState<Press>(main);
-  const intent = useRef(pressed);
+  const [pressed, setPressed] = useState<Press>('main');
 
   const form = useCheckedForm({ start: { deliverTo, deliverBy, paymentTerms, quoteReference }, schema: OrderInput });
   const { isDirty } = form.formState;
@@ -51,32 +50,33 @@ export function OrderForm({ request, order, onPreview, children }: OrderFormProp
     requests[CALLS[action]](target, input),
   );
 
-  const { run, busy, failure } = useSubmission(form, async (input) => {
-    const action = intent.current;
-    if (action === 'preview') {
+  const saving = (action: OrderAction) => async (input: OrderInput) => {
+    const changed = await send([action, input]);
+    toast(t(`order.done.${action}`, { email: changed.order?.mailedTo ?? '' }));
+    setSaved(true);
+  };
+  const submissions = {
+    main: useSubmission(form, saving(main)),
+    other: useSubmission(form, saving(other)),
+    preview: useSubmission(form, async (input) => {
       // The server draws the PDF from what it has stored.
       if (isDirty) await send(['update_order', input]);
       form.reset(form.getValues());
       onPreview();
-    } else {
-      const changed = await send([action, input]);
-      toast(t(`order.done.${action}`, { email: changed.order?.mailedTo ?? '' }));
-      setSaved(true);
-    }
-  });
+    }),
+  };
+  const { run, busy, failure } = submissions[pressed];
 
-  function submission(press: Press) {
-    return {
-      busy: pressed === press && (busy || saved),
-      failure: pressed === press && failure,
-      run: () => {
-        if (busy || saved) return;
-        intent.current = press;
-        setPressed(press);
-        run();
-      },
-    };
-  }
+  /** One button works at a time, and only the last one pressed shows its failure. */
+  const submission = (press: Press) => ({
+    busy: pressed === press && (busy || saved),
+    failure: pressed === press && failure,
+    run: () => {
+      if (busy || saved) return;
+      setPressed(press);
+      submissions[press].run();
+    },
+  });
 
   const labelOf = (action: OrderAction) =>
     action === 'send_order' && opened.mailedTo ? t('order.mailAgain') : t(`action.${action}`);
@@ -106,7 +106,7 @@ export function OrderForm({ request, order, onPreview, children }: OrderFormProp
       </FormBody>
       <ActionBar>
         <FaultNotice form={form} />
-        {pressed !== main && <FailureBanner failure={failure} onRetry={run} />}
+        {pressed !== 'main' && <FailureBanner failure={failure} onRetry={run} />}
         {online && !failure && (
           <Note className="text-center">
             {supplierEmail ? t('order.goesTo', { email: supplierEmail }) : permitFor(order, 'send_order').reason}
@@ -116,14 +116,14 @@ export function OrderForm({ request, order, onPreview, children }: OrderFormProp
           label={labelOf(main)}
           icon={ACTION_ICONS[main]}
           permit={permitFor(order, main)}
-          submission={submission(main)}
+          submission={submission('main')}
           beside={
             <Button
               look="outline"
               label={labelOf(other)}
               disabled={!online || !permitFor(order, other).enabled}
-              busy={submission(other).busy}
-              onPress={submission(other).run}
+              busy={submission('other').busy}
+              onPress={submission('other').run}
             />
           }
         />
