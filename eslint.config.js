@@ -67,6 +67,11 @@ export default defineConfig(
     },
   },
   {
+    // Jest's module factories cannot import.
+    files: ['apps/mobile/test/native/index.ts'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
     // The server's pages are Preact, drawn once to a string, with HTML's own attribute names.
     files: ['apps/server/**/*.tsx'],
     rules: { 'react/jsx-key': 'off', 'react/no-unknown-property': 'off' },

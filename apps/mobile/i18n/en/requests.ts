@@ -163,6 +163,7 @@ export const requests = {
       approved: 'Final approval given',
       order_updated: 'Order updated',
       order_placed: 'Marked as ordered',
+      order_not_sent: 'Order could not be mailed',
       order_sent: 'Order mailed',
       part_delivered: 'Partly delivered',
       delivered: 'Delivered',
