@@ -1,7 +1,7 @@
 import { existsSync, readdirSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
-const onPath = (name) => (process.env.PATH ?? '').split(delimiter).map((folder) => join(folder, name));
+const onPath = (name: string) => (process.env.PATH ?? '').split(delimiter).map((folder) => join(folder, name));
 
 /** Debian keeps the server's programs off the PATH, in one folder a version. */
 export function findPostgres() {
@@ -13,7 +13,7 @@ export function findPostgres() {
   return initdb && join(initdb, '..');
 }
 
-export function findChromium(playwrightsOwn) {
+export function findChromium(playwrightsOwn: string) {
   const installed = ['chromium', 'chromium-browser', 'google-chrome'].flatMap(onPath);
   const onMac = '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome';
   return [process.env.CHROMIUM, ...installed, onMac, playwrightsOwn].find((path) => path && existsSync(path));

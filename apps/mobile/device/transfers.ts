@@ -5,7 +5,10 @@ import { shareAsync } from 'expo-sharing';
 import { t } from 'i18next';
 import type { NamedFile, Transfers } from './types';
 
-const downloads = () => new Directory(Paths.cache, 'downloads');
+const DOWNLOADS = 'downloads';
+/** Where Expo's modules leave the copies that they hand over. */
+const LEFT_BY_MODULES = ['DocumentPicker', 'ImagePicker', 'ImageManipulator', 'Camera', 'Print'];
+
 const nameOnDisk = ({ name }: NamedFile) => name.replace(/[\\/:*?"<>|%#[\]{}^`]/g, '_').slice(-80);
 
 export function sizeOf(uri: string): Promise<number> {
@@ -21,9 +24,17 @@ function parseReply(body: string): unknown {
 }
 
 function placeFor(file: NamedFile, folderName: string): File {
-  const folder = new Directory(downloads(), folderName);
+  const folder = new Directory(Paths.cache, DOWNLOADS, folderName);
   folder.create({ idempotent: true, intermediates: true });
   return new File(folder, nameOnDisk(file));
+}
+
+/** iOS refuses a name that the folder already has. */
+function freeName(folder: Directory, wanted: string): string {
+  const taken = new Set(folder.list().map(({ name }) => name));
+  let name = wanted;
+  for (let copy = 2; taken.has(name); copy++) name = wanted.replace(/(\.\w+)?$/, ` (${copy})$1`);
+  return name;
 }
 
 async function fetchInto(copy: File, api: Api, { url, headers }: Endpoint): Promise<string> {
@@ -76,13 +87,16 @@ export const transfers: Transfers = {
   async save(uri, file) {
     // The picker rejects when it is closed.
     const folder = await Directory.pickDirectoryAsync().catch(() => null);
-    folder?.createFile(nameOnDisk(file), file.mimeType).write(await new File(uri).bytes());
+    folder?.createFile(freeName(folder, nameOnDisk(file)), file.mimeType).write(await new File(uri).bytes());
     return folder !== null;
   },
 
   share: (uri, { name, mimeType }) => shareAsync(uri, { mimeType, dialogTitle: name }),
 
   wipeDownloads() {
-    if (downloads().exists) downloads().delete();
+    for (const name of [DOWNLOADS, ...LEFT_BY_MODULES]) {
+      const folder = new Directory(Paths.cache, name);
+      if (folder.exists) folder.delete();
+    }
   },
 };

@@ -92,7 +92,7 @@ test('signing out wipes the cache and every copy of a file, and a draft waits fo
   expect(filesIn(Paths.cache)).not.toEqual([]);
 
   await signOut();
-  await waitFor(() => expect(filesIn(Paths.cache)).toEqual([]));
+  await waitFor(() => expect(filesIn(Paths.cache).map(({ uri }) => uri)).toEqual([]));
   await signIn(company.finance);
   await see('Waiting for me');
   await waitFor(() => expect(allInSqlite()).toContain(`cache/${company.finance.id}`));

@@ -3,7 +3,7 @@ import { configure } from '@testing-library/react-native';
 import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
 import { resetPhone } from '../native/phone';
 
-configure({ asyncUtilTimeout: Number(process.env.WAIT ?? 30_000) });
+configure({ asyncUtilTimeout: 30_000 });
 
 let complaints = [];
 
