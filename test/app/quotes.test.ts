@@ -68,6 +68,10 @@ test('a buyer invites, a supplier quotes without script, and an approver selects
   await bea.press('Actions for the invitation to Cedar Tools');
   await bea.finish('Send a reminder');
   await company.mail.waitFor(cedar.email, ({ subject }) => subject.startsWith('Reminder'));
+  await bea.press('Actions for the invitation to Cedar Tools');
+  await bea.sheet.press('Give more time');
+  await bea.finish('Send date');
+  await company.mail.waitFor(cedar.email, ({ subject }) => subject.startsWith('More time'));
   await bea.press('Actions for the invitation to Dogwood & Sons');
   await bea.sheet.press('Revoke invitation');
   await bea.sees('Revoke this invitation?');
@@ -83,7 +87,12 @@ test('a buyer invites, a supplier quotes without script, and an approver selects
   await bea.press('Save offer');
   await bea.sees('no. Q-77b');
 
+  await company.offer(await buyer.requests.get(request.id), { supplierId: dogwood.id, amount: '900' });
   const aron = await openApp(approver, pathOf(request, '/offers'));
+  await aron.choose(/Birch Supplies/);
+  await aron.press('Select offer');
+  await expect(aron.field('Reason for this choice')).toHaveAccessibleDescription('Say why you chose this offer');
+  await aron.fill({ 'Reason for this choice': 'Longer warranty' });
   await aron.press('Select offer');
   await aron.sheet.sees('Cedar Tools has not answered yet', '€950.50');
   await expectAccessible(aron.page);

@@ -1,16 +1,15 @@
-import { SelectionInput, type RequestDetail } from '@countersign/core';
-import { useEffect, useState, type ReactNode } from 'react';
+import { refuse, SelectionInput, type RequestDetail } from '@countersign/core';
+import { useState, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '@/app/routes';
 import { WarningList } from '@/components/detail/Warnings';
 import { useCheckedForm, useSubmission } from '@/components/form/checked-form';
 import { FormSheet } from '@/components/form/FormSheet';
-import { LeaveGuard } from '@/components/form/LeaveGuard';
 import { FaultNotice, SubmitControl, Tally } from '@/components/form/SubmitControl';
 import { TextField } from '@/components/form/TextField';
 import { awaitedSuppliers, showNames } from '@/components/quotes/quote-words';
 import { permitFor } from '@/components/requests/permits';
+import { StepExit } from '@/components/requests/StepForm';
 import { Panel } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { ActionBar, FormBody } from '@/components/ui/Screen';
@@ -30,7 +29,6 @@ interface SelectionFormProps {
 /** Selecting ends every invitation, so it asks first while a supplier may still answer. */
 export function SelectionForm({ request, wanted, footnotes, children }: SelectionFormProps) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const selectable = request.offers.filter((offer) => permitFor(offer, 'select_offer').enabled);
   const first = selectable.length === 1 ? selectable[0] : selectable.find(({ id }) => id === wanted);
   const [offerId, setOfferId] = useState(first?.id);
@@ -43,12 +41,9 @@ export function SelectionForm({ request, wanted, footnotes, children }: Selectio
     requests.selectOffer(target, input),
   );
   const submission = useSubmission(form, (input) => send(input).then(() => setSaved(true)));
-  // Only once the guard has stood down.
-  useEffect(() => {
-    if (saved) navigation.popTo('RequestDetail', { id: request.id });
-  }, [saved, navigation, request.id]);
 
   const picked = request.offers.find(({ id }) => id === offerId);
+  const needsReason = picked !== undefined && !picked.cheapest;
   const awaited = awaitedSuppliers(request);
   const overall = permitFor(request, 'select_offer');
   const unpicked = overall.enabled ? { enabled: false, reason: t('comparison.pickOne') } : overall;
@@ -62,10 +57,16 @@ export function SelectionForm({ request, wanted, footnotes, children }: Selectio
     form.clearErrors();
   }
 
+  // Nobody should confirm a selection only to have it refused.
+  function ask() {
+    if (!needsReason || form.getValues('reason').trim()) void form.handleSubmit(() => setAsking(true))();
+    else form.setError('reason', { message: refuse('reason_required').message }, { shouldFocus: true });
+  }
+
   function select() {
-    const mustAsk = awaited.length > 0 && !asking;
-    setAsking(mustAsk);
-    if (!mustAsk) submission.run();
+    if (awaited.length > 0 && !asking) return ask();
+    setAsking(false);
+    submission.run();
   }
 
   return (
@@ -79,7 +80,7 @@ export function SelectionForm({ request, wanted, footnotes, children }: Selectio
           name="reason"
           multiline
           label={t('comparison.reason')}
-          hint={picked && !picked.cheapest ? t('comparison.reasonNeeded') : undefined}
+          hint={needsReason ? t('comparison.reasonNeeded') : undefined}
         />
         {children}
       </FormBody>
@@ -93,7 +94,7 @@ export function SelectionForm({ request, wanted, footnotes, children }: Selectio
           submission={{ ...submission, run: select, busy: submission.busy || saved }}
         />
       </ActionBar>
-      <LeaveGuard unsaved={isDirty && !saved} />
+      <StepExit id={request.id} saved={saved} edited={isDirty} />
       {asking && picked && (
         <FormSheet
           title={t('quotes.earlyTitle')}

@@ -1,4 +1,3 @@
-import type { InvitationView, RequestDetail } from '@countersign/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAttempt } from '@/components/form/checked-form';
@@ -11,18 +10,13 @@ import { useToast } from '@/components/ui/Toast';
 import { useOnline } from '@/context/online';
 import { showShortDay } from '@/i18n/format';
 import { useRequestWrite } from '@/queries/requests';
+import { MoreTimeSheet, type InvitationSheetProps } from './MoreTimeSheet';
 
-interface InvitationMenuProps {
-  request: RequestDetail;
-  invitation: InvitationView;
-  onClose: () => void;
-}
-
-export function InvitationMenu({ request, invitation, onClose }: InvitationMenuProps) {
+export function InvitationMenu({ request, invitation, onClose }: InvitationSheetProps) {
   const { t } = useTranslation();
   const online = useOnline();
   const toast = useToast();
-  const [revoking, setRevoking] = useState(false);
+  const [chosen, setChosen] = useState<'moreTime' | 'revoke'>();
   const supplier = invitation.supplier.name;
   const send = useRequestWrite<'remindSupplier' | 'revokeInvitation'>(request, (requests, target, call) =>
     requests[call](target, invitation.id),
@@ -35,7 +29,8 @@ export function InvitationMenu({ request, invitation, onClose }: InvitationMenuP
   const mayRemind = permitFor(invitation, 'remind_supplier');
   const mayRevoke = permitFor(invitation, 'revoke_invitation');
 
-  if (revoking) {
+  if (chosen === 'moreTime') return <MoreTimeSheet request={request} invitation={invitation} onClose={onClose} />;
+  if (chosen === 'revoke') {
     return (
       <ConfirmSheet
         icon="link-off"
@@ -62,13 +57,21 @@ export function InvitationMenu({ request, invitation, onClose }: InvitationMenuP
           />
         )}
         <MenuItem
-          danger
-          icon="link-off"
-          label={t('quotes.revoke')}
-          note={mayRevoke.reason}
-          disabled={!mayRevoke.enabled || !online || reminding.busy}
-          onPress={() => setRevoking(true)}
+          icon="calendar-arrow-right"
+          label={t('quotes.moreTime')}
+          disabled={!online || reminding.busy}
+          onPress={() => setChosen('moreTime')}
         />
+        {invitation.live && (
+          <MenuItem
+            danger
+            icon="link-off"
+            label={t('quotes.revoke')}
+            note={mayRevoke.reason}
+            disabled={!mayRevoke.enabled || !online || reminding.busy}
+            onPress={() => setChosen('revoke')}
+          />
+        )}
       </Menu>
     </Sheet>
   );

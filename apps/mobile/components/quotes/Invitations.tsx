@@ -45,7 +45,7 @@ export function Invitations({ request }: { request: RequestDetail }) {
           </Spread>
           <Divided>
             {invitations.map((invitation) => (
-              <InvitationRow key={invitation.id} request={request} invitation={invitation} />
+              <InvitationRow key={invitation.supplierId} request={request} invitation={invitation} />
             ))}
           </Divided>
         </View>
@@ -66,7 +66,8 @@ export function Invitations({ request }: { request: RequestDetail }) {
 function InvitationRow({ request, invitation }: { request: RequestDetail; invitation: InvitationView }) {
   const { t } = useTranslation();
   const [menuOpen, setMenuOpen] = useState(false);
-  const { id, supplier, status, awaited, replyBy, remindedAt, actions } = invitation;
+  const { id, supplier, status, awaited, replyBy, remindedAt } = invitation;
+  const hasMenu = request.quotes.actions.length > 0 && status !== 'revoked';
   const state = status === 'invited' && !awaited ? 'silent' : status;
   const reason =
     status === 'declined' &&
@@ -81,7 +82,7 @@ function InvitationRow({ request, invitation }: { request: RequestDetail; invita
           reason && `“${reason}”`,
         )}
         control={
-          actions.length > 0 && (
+          hasMenu && (
             <MoreButton
               about={t('quotes.invitationOf', { supplier: supplier.name })}
               onPress={() => setMenuOpen(true)}

@@ -19,9 +19,20 @@ interface FormProps {
   filling: Filling;
 }
 
+const LABELS = {
+  amount: 'Total amount',
+  currency: 'Currency',
+  leadTimeDays: 'Lead time in days',
+  validUntil: 'Valid until',
+  recoverableTax: 'VAT included in the total',
+  reference: 'Your quotation number',
+  notes: 'Notes',
+  file: 'Quotation file',
+  reason: 'Reason',
+};
+
 interface FieldProps {
-  name: keyof TypedAnswer | 'file';
-  label: string;
+  name: keyof typeof LABELS;
   hint?: string;
   optional?: boolean;
   filling: Filling;
@@ -46,12 +57,12 @@ function attributesOf({ name, hint, optional, filling: { typed, problems = {} } 
 }
 
 function Field({ children, ...field }: FieldProps) {
-  const { name, label, hint, optional, filling } = field;
+  const { name, hint, optional, filling } = field;
   const problem = filling.problems?.[name];
   return (
     <div>
       <label for={name}>
-        {label}
+        {LABELS[name]}
         {optional && <span> (optional)</span>}
       </label>
       {children(attributesOf(field))}
@@ -74,15 +85,33 @@ export function NotSent({ filling: { problems, obstacle, fileDropped } }: { fill
   );
 }
 
+/** In a field, so that it is easy to copy and cannot pass for our own words. */
+export function UnsentAnswer({ typed }: { typed: Partial<Record<string, string>> }) {
+  const lines = Object.entries(LABELS).flatMap(([name, label]) => (typed[name] ? `${label}: ${typed[name]}` : []));
+  return (
+    <>
+      <p class="banner" role="alert">
+        Your answer was not sent.
+      </p>
+      {lines.length > 0 && (
+        <>
+          <label for="unsent">What you typed, to copy into your mail</label>
+          <textarea id="unsent" readonly rows={8} value={lines.join('\n')} />
+        </>
+      )}
+    </>
+  );
+}
+
 export function QuoteForm({ link, filling }: FormProps) {
   const attached = ownQuotation(link);
   return (
     <form method="post" action={quotePath(link.token)} enctype="multipart/form-data">
       <div class="pair">
-        <Field filling={filling} name="amount" label="Total amount">
+        <Field filling={filling} name="amount">
           {(field) => <input {...field} inputmode="decimal" autocomplete="off" />}
         </Field>
-        <Field filling={filling} name="currency" label="Currency">
+        <Field filling={filling} name="currency">
           {(field) => (
             <select {...field}>
               {CURRENCIES.map(({ code, name }) => (
@@ -94,32 +123,25 @@ export function QuoteForm({ link, filling }: FormProps) {
       </div>
       <p class="hint">The total payable for all lines, tax and freight included.</p>
       <div class="pair">
-        <Field filling={filling} name="leadTimeDays" label="Lead time in days">
+        <Field filling={filling} name="leadTimeDays">
           {(field) => <input {...field} inputmode="numeric" autocomplete="off" />}
         </Field>
-        <Field filling={filling} name="validUntil" label="Valid until">
+        <Field filling={filling} name="validUntil">
           {(field) => <input {...field} type="date" min={link.facts.today} />}
         </Field>
       </div>
-      <Field
-        filling={filling}
-        name="recoverableTax"
-        label="VAT included in the total"
-        hint="As an amount, not a percentage."
-        optional
-      >
+      <Field filling={filling} name="recoverableTax" hint="As an amount, not a percentage." optional>
         {(field) => <input {...field} inputmode="decimal" autocomplete="off" />}
       </Field>
-      <Field filling={filling} name="reference" label="Your quotation number" optional>
+      <Field filling={filling} name="reference" optional>
         {(field) => <input {...field} autocomplete="off" />}
       </Field>
-      <Field filling={filling} name="notes" label="Notes" optional>
+      <Field filling={filling} name="notes" optional>
         {(field) => <textarea {...field} rows={3} />}
       </Field>
       <Field
         filling={filling}
         name="file"
-        label="Quotation file"
         hint={
           attached
             ? `We have ${attached.name}. A new file replaces it.`
@@ -140,7 +162,7 @@ export function DeclineForm({ link: { token, invitation }, filling }: FormProps)
     <details open={filling.typed.decline !== ''}>
       <summary>{quoted ? 'Withdraw your quote' : 'Not quoting this time?'}</summary>
       <form method="post" action={quotePath(token)}>
-        <Field filling={filling} name="reason" label="Reason" optional>
+        <Field filling={filling} name="reason" optional>
           {(field) => <textarea {...field} rows={2} />}
         </Field>
         <button name="decline" value="yes">

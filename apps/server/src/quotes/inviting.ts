@@ -2,17 +2,27 @@ import {
   formatDay,
   formatNumber,
   itemOf,
+  refuse,
   supplierOf,
   type Invitation,
   type Line,
   type Person,
 } from '@countersign/core';
 import type { Database } from '../platform/database/database';
+import { Refused } from '../platform/http/refused';
 import type { Letter } from '../platform/mail/mailer';
 import type { Reaction, Saved } from '../requests/saved';
 import { issueLink } from './links';
 
 const LINES_IN_MAIL = 5;
+const SUBJECT_PREFIXES = { first: '', reminder: 'Reminder: ', extension: 'More time: ' };
+const NO_MAIL =
+  'Invitations go by mail, and no mail server is set up. Tell your administrator, or add the offers yourself';
+
+interface Mailing {
+  invitation: Invitation;
+  occasion: keyof typeof SUBJECT_PREFIXES;
+}
 
 /** The quote page must be the mail's first link, so text that holds another is left for the page to show. */
 const holdsLink = (text: string) => /:\/\/|www\./i.test(text);
@@ -34,16 +44,20 @@ function passOn(message: string | null, buyer: Person): string[] {
   return holdsLink(message) ? [`${buyer.name} has left you a message on the page.`] : `“${message}”`.split(/\n+/);
 }
 
-function wording({ purchase, facts }: Saved, invitation: Invitation, buyer: Person): Omit<Letter, 'to' | 'link'> {
-  const reminder = invitation.remindedAt !== null;
+function wording(
+  { purchase, facts }: Saved,
+  { invitation, occasion }: Mailing,
+  buyer: Person,
+): Omit<Letter, 'to' | 'link'> {
+  const again = occasion !== 'first';
   const replyBy = formatDay(invitation.replyBy);
   return {
     replyTo: { name: buyer.name, email: buyer.email },
-    subject: `${reminder ? 'Reminder: ' : ''}${facts.name} asks for your quote (${purchase.number})`,
+    subject: `${SUBJECT_PREFIXES[occasion]}${facts.name} asks for your quote (${purchase.number})`,
     sender: facts.name,
-    heading: reminder ? `There is time to quote until ${replyBy}` : `Please quote by ${replyBy}`,
+    heading: again ? `There is time to quote until ${replyBy}` : `Please quote by ${replyBy}`,
     paragraphs: [
-      `${buyer.name} of ${facts.name} ${reminder ? 'would still like' : 'asks for'} your price for:`,
+      `${buyer.name} of ${facts.name} ${again ? 'would still like' : 'asks for'} your price for:`,
       ...listLines(purchase.lines),
       ...passOn(invitation.message, buyer),
     ],
@@ -51,28 +65,36 @@ function wording({ purchase, facts }: Saved, invitation: Invitation, buyer: Pers
   };
 }
 
-async function invitationsToMail(db: Database, { purchase, event }: Saved): Promise<Invitation[]> {
-  if (event?.kind === 'supplier_reminded') return [itemOf(purchase.invitations, event.itemId)];
+/** Whoever is reminded, or has not yet been told their reply date. */
+async function mailingsDue(db: Database, { purchase, event }: Saved): Promise<Mailing[]> {
+  if (event?.kind === 'supplier_reminded')
+    return [{ invitation: itemOf(purchase.invitations, event.itemId), occasion: 'reminder' }];
   if (event?.kind !== 'suppliers_invited') return [];
-  const mailed = await db.query
+  const links = await db.query
     .selectFrom('quoteLinks')
-    .select('invitationId')
+    .select(['invitationId', 'mailedReplyBy'])
     .where('requestId', '=', purchase.id)
     .execute();
-  return purchase.invitations.filter(({ id }) => mailed.every(({ invitationId }) => invitationId !== id));
+  return purchase.invitations.flatMap((invitation): Mailing[] => {
+    const told = links.filter((link) => link.invitationId === invitation.id).map((link) => link.mailedReplyBy);
+    if (told.includes(invitation.replyBy)) return [];
+    return [{ invitation, occasion: told.length > 0 ? 'extension' : 'first' }];
+  });
 }
 
 export const mailInvitations: Reaction = async (services, saved) => {
   const { db, mailer } = services;
   const { purchase, facts, event } = saved;
-  for (const invitation of await invitationsToMail(db, saved)) {
-    const { name, email } = supplierOf(invitation, facts);
+  for (const mailing of await mailingsDue(db, saved)) {
+    // Otherwise the request would wait for answers that cannot come.
+    if (!mailer) throw new Refused(refuse('invalid', { message: NO_MAIL }));
+    const { name, email } = supplierOf(mailing.invitation, facts);
     if (!email) continue;
     const letter = {
-      ...wording(saved, invitation, itemOf(facts.officers, event?.actor.id)),
+      ...wording(saved, mailing, itemOf(facts.officers, event?.actor.id)),
       to: { name, email },
-      link: { label: 'Send your quote', url: await issueLink(services, purchase.id, invitation.id) },
+      link: { label: 'Send your quote', url: await issueLink(services, purchase.id, mailing.invitation) },
     };
-    db.afterCommit(() => mailer?.send(letter));
+    db.afterCommit(() => mailer.send(letter));
   }
 };

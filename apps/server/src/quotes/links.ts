@@ -20,12 +20,12 @@ export const quotePath = (token: string) => `/quote/${token}`;
 export async function issueLink(
   { db, publicUrl }: Recording,
   requestId: string,
-  invitationId: string,
+  { id, replyBy }: Invitation,
 ): Promise<string> {
   const token = newSecret();
   await db.query
     .insertInto('quoteLinks')
-    .values({ digest: digest(token), requestId, invitationId })
+    .values({ digest: digest(token), requestId, invitationId: id, mailedReplyBy: replyBy })
     .execute();
   return publicUrl + quotePath(token);
 }

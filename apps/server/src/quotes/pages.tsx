@@ -1,7 +1,7 @@
 /** @jsxRuntime automatic @jsxImportSource preact */
-import { formatAmount, formatDay, ownQuotation, sharedFiles, supplierOf } from '@countersign/core';
+import { formatAmount, formatDay, ownQuotation, sharedFiles, supplierOf, type TypedAnswer } from '@countersign/core';
 import { Page } from '../platform/pages/page';
-import { DeclineForm, NotSent, QuoteForm, type Filling } from './forms';
+import { DeclineForm, NotSent, QuoteForm, UnsentAnswer, type Filling } from './forms';
 import { quantityOf } from './inviting';
 import { quotePath, type OpenLink } from './links';
 import { QUOTE_STYLES } from './page-styles';
@@ -101,6 +101,7 @@ export function quotePage(link: OpenLink, filling: Filling) {
       <Needs link={link} />
       <section id="quote">
         <h2>{invitation.status === 'quoted' ? 'Correct your quote' : 'Your quote'}</h2>
+        {invitation.status === 'invited' && invitation.offerId && <p>This answer replaces your earlier one.</p>}
         <NotSent filling={filling} />
         <QuoteForm link={link} filling={filling} />
       </section>
@@ -119,11 +120,12 @@ export function quotePage(link: OpenLink, filling: Filling) {
 }
 
 /** The same for a link that has ended and one that never was. */
-export function deadLinkPage() {
+export function deadLinkPage(unsent?: TypedAnswer) {
   return (
-    <Page title="This link does not work">
+    <Page title="This link does not work" styles={QUOTE_STYLES}>
       <p>The time to answer may be over, the request may be closed, or the link may be incomplete.</p>
       <p>If you would still like to quote, reply to the mail that brought you here.</p>
+      {unsent && <UnsentAnswer typed={unsent} />}
     </Page>
   );
 }

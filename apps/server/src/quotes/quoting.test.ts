@@ -163,8 +163,20 @@ test('a link survives being fetched, ends for good, then looks like an unknown o
   const logged = [];
   const story = await startSourcing({ log: pino({}, { write: (line) => logged.push(line) }) });
   const { admin, requester, buyer, approver, birch, cedar, preApproved, invite, quote, current, links, url } = story;
-  const unknown = await visit(`${url}/quote/${'a'.repeat(43)}`);
+  const unknownLink = `${url}/quote/${'a'.repeat(43)}`;
+  const unknown = await visit(unknownLink);
   expect(unknown).toMatchObject({ status: 404, headers: { 'referrer-policy': 'no-referrer' } });
+  const late = {
+    amount: '1',
+    validUntil: '2031-06-01',
+    notes: '<b>Ex works',
+    file: { name: 'q.pdf', content: SAMPLES.pdf },
+  };
+  const unsent = await quote(unknownLink, late);
+  expect([unsent.status, /<textarea[^>]*>([^<]*)/.exec(unsent.page)[1]]).toEqual([
+    404,
+    'Total amount: 1\nCurrency: EUR\nLead time in days: 7\nValid until: 2031-06-01\nNotes: &lt;b>Ex works',
+  ]);
 
   const endings = {
     revoking: (request) => buyer.requests.revokeInvitation(request, request.quotes.invitations[0].id),
@@ -195,10 +207,12 @@ test('a link survives being fetched, ends for good, then looks like an unknown o
 
     await quote(link);
     await end(await current(request), link);
-    const answers = [await visit(link), await visit(`${link}/files/${file.id}`), await quote(link, { amount: '1' })];
-    expect(answers, ending).toEqual([unknown, unknown, unknown]);
+    const answers = [await visit(link), await visit(`${link}/files/${file.id}`), await quote(link, late)];
+    expect(answers, ending).toEqual([unknown, unknown, unsent]);
     expect((await current(request)).offers).toMatchObject([{ amount: '950.50' }]);
   }
+
+  expect(await story.filesOnDisk()).toBe(Object.keys(endings).length);
 
   const [link] = await invite(await preApproved(), [cedar]);
   await visit(link, { method: 'POST', body: 'amount=1' });
@@ -257,6 +271,46 @@ test('silence or refusal strands no request: approvers are called if there is an
   await admin.users.update(buyer.id, { active: false });
   await quote(again);
   expect(await told(colleague, ignored)).toEqual(['Offers needed', 'Birch Supplies sent a quote']);
+});
+
+test('more time keeps a live link and revives no dead one, and a supplier asked again still has one offer', async () => {
+  const story = await startSourcing();
+  const { buyer, approver, birch, cedar, invite, quote, current, mail, day } = story;
+  const request = await story.preApproved();
+  const drawing = await buyer.files.upload(fileForm({ name: 'drawing.pdf' }));
+  const [forBirch, forCedar] = await invite(request, [birch, cedar], { message: 'To gate 2', fileIds: [drawing.id] });
+  await quote(forBirch, { file: { name: 'Q-77.pdf', content: SAMPLES.pdf } });
+
+  expect(await outcome(invite(request, [cedar], { extend: true }))).toBe('422 invalid replyBy');
+  await invite(request, [cedar], { extend: true, replyBy: day(5) });
+  await story.passDays(4);
+  expect((await visit(forCedar)).page).toMatch(/15 March 2031.*To gate 2.*drawing\.pdf/);
+  expect(await told(approver, request)).toEqual([]);
+
+  const [again] = await invite(request, [birch], { extend: true });
+  expect((await visit(forBirch)).status).toBe(404);
+  expect((await visit(again)).page).toMatch(/To gate 2.*drawing\.pdf.*replaces your earlier one/);
+  await quote(again, { amount: '900', file: { name: 'Q-78.png', content: SAMPLES.png } });
+  const requoted = await current(request);
+  expect(requoted).toMatchObject({
+    offers: [{ amount: '900.00' }],
+    files: [drawing, { name: 'Q-78.png' }].map(({ name }) => ({ name })),
+  });
+  const subjects = ({ email }) => mail.to(email).map(({ subject }) => subject.split(' Works')[0]);
+  expect([birch, cedar].map(subjects)).toEqual([
+    ['Aldergate', 'Aldergate'],
+    ['Aldergate', 'More time: Aldergate'],
+  ]);
+
+  // Put under another name, the offer and its file are out of the first supplier's reach.
+  await buyer.requests.changeOffer(requoted, requoted.offers[0].id, { supplierId: cedar.id });
+  await quote(again, { file: { name: 'Q-79.pdf', content: SAMPLES.pdf } });
+  expect((await current(request)).files.map(({ name }) => name)).toEqual(['drawing.pdf', 'Q-78.png', 'Q-79.pdf']);
+
+  story.services.mailer = undefined;
+  const unmailable = await story.preApproved();
+  await expect(invite(unmailable, [birch])).rejects.toThrow('no mail server is set up');
+  expect((await current(unmailable)).quotes.invitations).toEqual([]);
 });
 
 test('a request full of files still takes a quote without one, and shortlisting it calls the approvers early', async () => {

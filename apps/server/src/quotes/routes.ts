@@ -3,7 +3,7 @@ import formBody from '@fastify/formbody';
 import multipart from '@fastify/multipart';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z, ZodError } from 'zod';
-import { receiveForm } from '../files/receiving';
+import { receiveForm, type ReceivedForm } from '../files/receiving';
 import { sendStoredFile } from '../files/sending';
 import { Refused } from '../platform/http/refused';
 import type { Http } from '../platform/http/server';
@@ -23,7 +23,7 @@ const MOST_READ_BYTES = 10 * MAX_FILE_BYTES;
 
 const FILE_STATUSES: Partial<Record<RefusalCode, number>> = { file_too_large: 413, file_type_not_allowed: 415 };
 
-const sendDeadLink = (reply: FastifyReply) => sendPage(reply, 404, deadLinkPage());
+const sendDeadLink = (reply: FastifyReply, unsent?: TypedAnswer) => sendPage(reply, 404, deadLinkPage(unsent));
 
 function firstFilling({ lastQuote, purchase }: OpenLink): Filling {
   const { currency } = purchase.estimatedTotal;
@@ -41,6 +41,23 @@ function explain(failure: unknown): { status: number } & Pick<Filling, 'problems
   return { status: FILE_STATUSES[code] ?? 422, ...(path ? { problems: { [path]: message } } : { obstacle: message }) };
 }
 
+async function readPost(
+  { fileStore }: Services,
+  request: FastifyRequest,
+  isWanted: (fileName: string) => boolean,
+): Promise<ReceivedForm & { fields: TypedAnswer }> {
+  if (Number(request.headers['content-length']) > MOST_READ_BYTES)
+    throw new Refused(refuse('file_too_large', { path: 'file' }));
+  const form = request.isMultipart() ? await receiveForm(request, fileStore, isWanted) : { fields: request.body ?? {} };
+  return { ...form, fields: TypedAnswer.parse(form.fields) };
+}
+
+/** A link can end while its form is being filled in. */
+async function answerLatePost(services: Services, request: FastifyRequest, reply: FastifyReply) {
+  const form = await readPost(services, request, () => false).catch(() => undefined);
+  return sendDeadLink(reply, form?.fields);
+}
+
 async function answerPost(services: Services, link: OpenLink, request: FastifyRequest, reply: FastifyReply) {
   const admitted = await admitPost(services, link.invitation);
   const filling = firstFilling(link);
@@ -52,22 +69,17 @@ async function answerPost(services: Services, link: OpenLink, request: FastifyRe
   }
 
   try {
-    if (Number(request.headers['content-length']) > MOST_READ_BYTES)
-      throw new Refused(refuse('file_too_large', { path: 'file' }));
-    const form = request.isMultipart()
-      ? await receiveForm(request, services.fileStore, isWanted)
-      : { fields: request.body ?? {} };
-    const typed = TypedAnswer.parse(form.fields);
-    const { decline, reason } = typed;
-    filling.typed = decline ? { ...filling.typed, decline, reason } : typed;
+    const form = await readPost(services, request, isWanted);
+    const { decline, reason } = form.fields;
+    filling.typed = decline ? { ...filling.typed, decline, reason } : form.fields;
     if (!admitted) {
       request.log.warn({ ip: request.ip, invitationId: link.invitation.id }, 'Too many posts to a quote page');
       const obstacle = 'This form was sent too often. Try again in an hour';
       return await sendPage(reply, 429, quotePage(link, { ...filling, obstacle }));
     }
-    await takeAnswer(services, link, { ...form, fields: typed });
+    await takeAnswer(services, link, form);
   } catch (failure) {
-    if (failure instanceof Refused && failure.refusal.code === 'not_found') return sendDeadLink(reply);
+    if (failure instanceof Refused && failure.refusal.code === 'not_found') return sendDeadLink(reply, filling.typed);
     const { status, ...faults } = explain(failure);
     return sendPage(reply, status, quotePage(link, { ...filling, ...faults }));
   }
@@ -90,7 +102,7 @@ export function quotePageRoutes(app: Http, services: Services): void {
 
   app.post(PAGE, { schema: { params: ByToken } }, async (request, reply) => {
     const link = await openLink(services, request.params.token);
-    return link ? answerPost(services, link, request, reply) : sendDeadLink(reply);
+    return link ? answerPost(services, link, request, reply) : answerLatePost(services, request, reply);
   });
 
   app.get(`${PAGE}/files/:fileId`, { schema: { params: ByFile } }, async ({ params }, reply) => {

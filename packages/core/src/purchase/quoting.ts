@@ -24,17 +24,18 @@ export function sharedFiles({ purchase, invitation }: Invited): StoredFile[] {
   return purchase.files.filter(({ id, hidden }) => !hidden && invitation.fileIds.includes(id));
 }
 
-/** The file that the supplier itself sent with its quote. */
-export function ownQuotation({ purchase, invitation }: Invited): StoredFile | undefined {
-  return purchase.files.find(
-    ({ ownerId, attachedTo }) => ownerId === invitation.supplierId && attachedTo === invitation.offerId,
-  );
-}
-
 /** An offer that a buyer has since put under another supplier's name is no longer this one's to change. */
 function ownOffer({ purchase, invitation }: Invited) {
   return purchase.offers.find(
     ({ id, supplierId }) => id === invitation.offerId && supplierId === invitation.supplierId,
+  );
+}
+
+/** The file that the supplier itself sent with its quote. */
+export function ownQuotation(invited: Invited): StoredFile | undefined {
+  const offer = ownOffer(invited);
+  return invited.purchase.files.find(
+    ({ ownerId, attachedTo }) => ownerId === offer?.supplierId && attachedTo === offer.id,
   );
 }
 

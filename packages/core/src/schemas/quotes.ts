@@ -21,6 +21,9 @@ export const InvitationInput = z.object({
   replyBy: field.day(),
   message: field.clearable(field.paragraph()),
   fileIds,
+  extend: field.flag
+    .optional()
+    .describe('Gives suppliers that are already invited until `replyBy`, keeping their message and files'),
 });
 export type InvitationInput = z.infer<typeof InvitationInput>;
 

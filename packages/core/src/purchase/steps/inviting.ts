@@ -1,4 +1,4 @@
-import { addDays, HOUR } from '../../calendar';
+import { addDays, formatDay, HOUR } from '../../calendar';
 import { invalid, refuse, type Verdict } from '../../refusal';
 import type { InvitationInput } from '../../schemas/quotes';
 import { supplierOf } from '../comparison';
@@ -11,13 +11,22 @@ import { checkSupplier } from './offering';
 
 const LONGEST_REPLY_DAYS = 366;
 
-function checkInvitable({ purchase, facts }: Situation, supplierId: string): Verdict {
+/** The supplier's latest one in the round that is under way. */
+const earlierInvitation = ({ purchase }: Situation, supplierId: string) =>
+  purchase.invitations.findLast((each) => each.supplierId === supplierId && !each.closed);
+
+function checkInvitable(situation: Situation, supplierId: string, { replyBy, extend }: InvitationInput): Verdict {
+  const { purchase, facts } = situation;
   const path = 'supplierIds';
   const unusable = checkSupplier(supplierId, facts, path);
   if (unusable) return unusable;
   const supplier = supplierOf({ supplierId }, facts);
-  const invited = purchase.invitations.some((each) => each.supplierId === supplierId && isLive(each, purchase, facts));
-  return invited ? invalid(path, `${supplier.name} is already invited`) : checkHasEmail(supplier, path);
+  const earlier = earlierInvitation(situation, supplierId);
+  if (earlier && isLive(earlier, purchase, facts)) {
+    if (!extend) return invalid(path, `${supplier.name} is already invited`);
+    if (replyBy <= earlier.replyBy) return invalid('replyBy', `Choose a date after ${formatDay(earlier.replyBy)}`);
+  }
+  return checkHasEmail(supplier, path);
 }
 
 /** What belongs to an offer is another supplier's business. */
@@ -30,10 +39,35 @@ function checkShareable({ purchase }: Situation, fileIds: string[] = []): Verdic
   );
 }
 
-export const inviteSuppliers: Effect<InvitationInput> = (situation, { supplierIds, replyBy, message, fileIds }) => {
+/** Links that have ended never work again, so an invitation that has is followed by a new one, for the same offer. */
+function invitationFor(situation: Situation, supplierId: string, input: InvitationInput): Invitation {
   const { purchase, actor, facts } = situation;
+  const earlier = earlierInvitation(situation, supplierId);
+  const extended = input.extend ? earlier : undefined;
+  const terms = {
+    replyBy: input.replyBy,
+    message: input.message ?? extended?.message ?? null,
+    fileIds: input.fileIds ?? extended?.fileIds ?? [],
+  };
+  if (earlier && isLive(earlier, purchase, facts)) return { ...earlier, ...terms };
+  return {
+    ...terms,
+    id: facts.newId(),
+    supplierId,
+    status: 'invited',
+    closed: false,
+    offerId: earlier?.offerId ?? null,
+    invitedBy: actor.id,
+    invitedAt: facts.now,
+    remindedAt: null,
+  };
+}
+
+export const inviteSuppliers: Effect<InvitationInput> = (situation, input) => {
+  const { purchase, facts } = situation;
+  const { supplierIds, replyBy, message, fileIds } = input;
   const refusal =
-    supplierIds.map((id) => checkInvitable(situation, id)).find(Boolean) ??
+    supplierIds.map((id) => checkInvitable(situation, id, input)).find(Boolean) ??
     checkNotPast('replyBy', replyBy, facts.today) ??
     (replyBy > addDays(facts.today, LONGEST_REPLY_DAYS)
       ? invalid('replyBy', 'Choose a date within a year')
@@ -41,23 +75,12 @@ export const inviteSuppliers: Effect<InvitationInput> = (situation, { supplierId
     checkShareable(situation, fileIds);
   if (refusal) return refusal;
 
-  const invitations = supplierIds.map((supplierId): Invitation => ({
-    id: facts.newId(),
-    supplierId,
-    replyBy,
-    message: message ?? null,
-    fileIds: fileIds ?? [],
-    status: 'invited',
-    closed: false,
-    offerId: null,
-    invitedBy: actor.id,
-    invitedAt: facts.now,
-    remindedAt: null,
-  }));
-  const subject = invitations.map((invitation) => supplierOf(invitation, facts).name).join(', ');
+  const sent = supplierIds.map((supplierId) => invitationFor(situation, supplierId, input));
+  const subject = sent.map((invitation) => supplierOf(invitation, facts).name).join(', ');
+  const byId = new Map([...purchase.invitations, ...sent].map((invitation) => [invitation.id, invitation]));
   return step(
     { kind: 'suppliers_invited', subject, dueOn: replyBy, comment: message },
-    { invitations: [...purchase.invitations, ...invitations] },
+    { invitations: [...byId.values()] },
   );
 };
 

@@ -2,7 +2,7 @@ import type { SchemaStep } from './tools';
 
 export const quotes: SchemaStep = async ({ createTable }) => {
   await createTable('quoteLinks', {
-    columns: { digest: 'text', requestId: 'text -> requests.id', invitationId: 'text' },
+    columns: { digest: 'text', requestId: 'text -> requests.id', invitationId: 'text', mailedReplyBy: 'text' },
     key: ['digest'],
     indexes: ['requestId'],
   });
