@@ -37,6 +37,8 @@ export function startTraffic(company) {
       () => write(target),
       async () => {
         retried.writes++;
+        // Few kills fall between a commit and its answer, so the write before is repeated as if that one had.
+        if (before.repeat) await insist(before.repeat);
         const { items } = await insist(() => requester.requests.list({ q: before.title }));
         if (items.some(({ version }) => version !== before.version)) retried.alreadySaved++;
       },
@@ -46,7 +48,7 @@ export function startTraffic(company) {
     const history = ({ timeline }) => timeline.slice(0, before.timeline.length).map(({ kind, at }) => [kind, at]);
     expect(history(after)).toEqual(history(before));
     expect(added).toHaveLength(1);
-    return after;
+    return { ...after, repeat: () => write(target) };
   }
 
   /** The name says what the content must be. An upload has no key, so one whose answer was lost may be there twice. */
