@@ -28,7 +28,26 @@ describe('delimited text', () => {
 
   test('is split the same under a typed title', async () => {
     for (const separator of [',', ';', '\t'])
-      expect(await cellsOf(`Our suppliers\n\n${saved(separator)}`)).toEqual([['Our suppliers'], ...list]);
+      for (const title of ['Our suppliers', 'Suppliers, as of 7 Jan, 2027', 'Aldergate\nSuppliers; all'])
+        expect((await cellsOf(`${title}\r\n\r\n${saved(separator)}`)).slice(-3)).toEqual(list);
+    expect(await cellsOf('Name\nAsh; Elm\nBirch')).toEqual([['Name'], ['Ash; Elm'], ['Birch']]);
+  });
+
+  test.each(['utf8', 'windows-1252'])('in %s is not taken for another code page, however short', async (encoding) => {
+    for (const names of [
+      ['Œuvre', 'Peña Niño'],
+      ['Città di Forlì', 'Škoda'],
+      ['Þór Guðmunds'],
+      ['Printing and the binding of the menus for the café in the station'],
+    ]) {
+      const rows = ['Name', ...names];
+      expect((await cellsOf(iconv.encode(rows.join('\r\n'), encoding))).flat()).toEqual(rows);
+    }
+  });
+
+  test('in another script keeps its letters', async () => {
+    const rows = ['Name', 'Промышленные поставки'];
+    expect((await cellsOf(iconv.encode(rows.join('\n'), 'windows-1251'))).flat()).toEqual(rows);
   });
 
   test('counts rows as a spreadsheet does, past sep= lines, empty rows and line breaks in cells', async () => {
@@ -41,6 +60,7 @@ describe('delimited text', () => {
 
   test('may be pasted cells with inch marks and decimal commas, or begin like a picture', async () => {
     expect(await cellsOf('BMW bolt, 1/2"\t5\t0,20\n')).toEqual([['BMW bolt, 1/2"', '5', '0,20']]);
+    expect(await cellsOf('Bolt, M6, zinc\t5\t0,20')).toEqual([['Bolt, M6, zinc', '5', '0,20']]);
   });
 
   test('has at most 1,000 columns that hold anything', async () => {
@@ -89,10 +109,16 @@ describe('a workbook', () => {
   });
 });
 
-test.each(['pdf', 'png', 'jpg', 'docx', 'xls', 'ods', 'rtf', 'zip', 'exe'])(
+const WITHOUT_SIGNATURE = {
+  binary: Uint8Array.from({ length: 3000 }, (_, at) => at * 151 + 7),
+  html: '<!DOCTYPE html>\n<table><tr><td>\nName\n</td></tr>\n</table>',
+  json: JSON.stringify([{ name: 'Ash' }], null, 2),
+};
+
+test.each(['pdf', 'png', 'jpg', 'docx', 'xls', 'ods', 'rtf', 'zip', 'exe', ...Object.keys(WITHOUT_SIGNATURE)])(
   'a %s file gets one clear sentence',
   async (type) => {
-    await expect(open(SAMPLES[type] ?? UNSAFE_SAMPLES[type])).rejects.toThrow(
+    await expect(open(WITHOUT_SIGNATURE[type] ?? SAMPLES[type] ?? UNSAFE_SAMPLES[type])).rejects.toThrow(
       'This file is not a spreadsheet in CSV or XLSX format',
     );
   },

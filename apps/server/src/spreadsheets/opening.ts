@@ -1,11 +1,8 @@
-import { Readable } from 'node:stream';
 import type { SheetRow } from '@countersign/core';
-import chardet from 'chardet';
-import { CsvError, parse, type Info } from 'csv-parse';
+import { CsvError } from 'csv-parse';
 import { fileTypeFromBuffer } from 'file-type';
-import iconv from 'iconv-lite';
-import Papa from 'papaparse';
 import { Refused } from '../platform/http/refused';
+import { textRows } from './delimited-text';
 import { noSpreadsheet, unreadable } from './unreadable';
 import { workbookRows } from './workbook';
 
@@ -14,34 +11,6 @@ const MOST_COLUMNS = 1000;
 // Empty rows and cells count here, since they cost as much time as others.
 const MOST_CELLS = 5_000_000;
 const LAST_ROW = 1_048_576;
-
-const CHUNK_BYTES = 64 * 1024;
-const SEPARATORS: Papa.ParseConfig = { delimitersToGuess: ['\t', ';', ','], skipEmptyLines: 'greedy', preview: 1 };
-
-/** In chunks, so that the splitting stops when no more rows are wanted. */
-function* chunksOf(text: string): Generator<Buffer> {
-  const bytes = Buffer.from(text);
-  for (let start = 0; start < bytes.length; start += CHUNK_BYTES) yield bytes.subarray(start, start + CHUNK_BYTES);
-}
-
-async function* textRows(bytes: Buffer): AsyncGenerator<SheetRow> {
-  const text = iconv.decode(bytes, chardet.detect(bytes) ?? 'utf8');
-  const declared = /^"?sep=(.)/i.exec(text)?.[1];
-  const belowTitle = text.slice(0, CHUNK_BYTES).replace(/^[^\t;,]*[\r\n]/, '');
-  const records: AsyncIterable<{ record: string[]; info: Info }> = Readable.from(chunksOf(text)).pipe(
-    parse({
-      delimiter: declared ?? Papa.parse(belowTitle, SEPARATORS).meta.delimiter,
-      record_delimiter: ['\r\n', '\n', '\r'],
-      from: declared ? 2 : 1,
-      info: true,
-      ltrim: true,
-      relax_quotes: true,
-      relax_column_count: true,
-      skip_empty_lines: true,
-    }),
-  );
-  for await (const { record, info } of records) yield { row: info.records + info.empty_lines, cells: record };
-}
 
 export const isZip = (bytes: Buffer) => bytes.toString('latin1', 0, 4) === 'PK\x03\x04';
 

@@ -58,6 +58,11 @@ export function matchColumns(fields: readonly SheetField[], headers: string[], c
   return positions;
 }
 
+/** Lists that were joined, or printed in pages, have their header more than once. */
+function repeats(header: SheetRow, { cells }: SheetRow): boolean {
+  return header.cells.length > 1 && header.cells.every((cell, position) => cell === cells[position]);
+}
+
 /** The header is the row that names the most fields. Where two name as many, it is the fuller one, then the first. */
 export function findTable(fields: readonly SheetField[], rows: SheetRow[], choices: ColumnChoices): Table | undefined {
   const [best] = rows
@@ -70,7 +75,7 @@ export function findTable(fields: readonly SheetField[], rows: SheetRow[], choic
       return { header, headers, positions, index, named, filled: header.cells.filter((cell) => cellText(cell)).length };
     })
     .sort((a, b) => b.named - a.named || b.filled - a.filled);
-  return best && { ...best, rows: rows.slice(best.index + 1) };
+  return best && { ...best, rows: rows.slice(best.index + 1).filter((row) => !repeats(best.header, row)) };
 }
 
 /** Why the rows cannot be read with these columns, if they cannot. */

@@ -130,11 +130,22 @@ describe('rows', () => {
     expect(read('suppliers', ['Name', 'Total']).values).toEqual([{ name: 'Total' }]);
   });
 
-  test('that a spreadsheet or an encoding has damaged are refused', () => {
-    expect(read('suppliers', ['Name|VAT', 'Jos\ufffd|1', 'Birch|1.23457E+11']).problems).toEqual([
-      [2, 'Name', expect.stringContaining('letters could not be read')],
-      [3, 'VAT', expect.stringContaining('cut digits off')],
+  test('that repeat the header are skipped', () => {
+    expect(read('suppliers', ['Name|VAT', 'Ash|1', 'Name|VAT', 'Elm|2']).values).toMatchObject([
+      { name: 'Ash' },
+      { name: 'Elm' },
     ]);
+  });
+
+  test('that a spreadsheet or an encoding has damaged are refused', () => {
+    expect(read('suppliers', ['Name|VAT', 'Jos\ufffd|1', 'Birch|1.23457E+11', 'Ash|#N/A', '#REF!|2']).problems).toEqual(
+      [
+        [2, 'Name', expect.stringContaining('letters could not be read')],
+        [3, 'VAT', expect.stringContaining('cut digits off')],
+        [4, 'VAT', expect.stringContaining('A formula has failed')],
+        [5, 'Name', expect.stringContaining('A formula has failed')],
+      ],
+    );
   });
 });
 

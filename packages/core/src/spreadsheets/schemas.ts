@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { flagParameter } from '../schemas/common';
+import type { SomeRequests } from '../schemas/people';
 
 export const ImportQuery = z.object({ dryRun: flagParameter, skipProblems: flagParameter, preview: flagParameter });
 export type ImportQuery = z.infer<typeof ImportQuery>;
@@ -64,6 +65,8 @@ export interface ImportPreview extends SheetOutline {
   /** One for each of the result's `rows`. */
   outcomes: RowOutcome[];
   rejected: RejectedRow[];
+  /** In a dry run of people: the waiting requests that the good rows would leave with nobody. */
+  stranded?: SomeRequests;
 }
 
 export interface ImportResult {

@@ -9,6 +9,7 @@ import type { Cell } from './sheet';
 import { cellText, meansNothing, readFlag, readRoles, tidyText } from './text-cells';
 
 const UNLIMITED = /^(unlimited|∞|unbegrenzt|illimitée?)$/i;
+const FORMULA_ERROR = /^#(N\/A|NV|DIV\/0!|[A-Z]{3,8}[!?])$/;
 const SHORTENED = /^\d[.,]\d+E\+\d+$/;
 
 export const isNumeric = ({ type }: SheetField) => type === 'number' || type === 'amount' || type === 'limit';
@@ -37,6 +38,7 @@ export function readCell(field: SheetField, cell: Cell, separator: DecimalSepara
   if (meansNothing(text) && !mayBeAName) return { value: emptyValue(field) };
   if (text.includes('\ufffd'))
     return { problem: 'Some letters could not be read. Save the file as XLSX or as CSV UTF-8' };
+  if (FORMULA_ERROR.test(text)) return { problem: 'A formula has failed here. Correct or clear the cell' };
 
   const or = (value: FieldValue | undefined, problem: string) => (value === undefined ? { problem } : { value });
   switch (field.type) {

@@ -1,0 +1,62 @@
+import { Readable } from 'node:stream';
+import type { SheetRow } from '@countersign/core';
+import chardet from 'chardet';
+import { parse, type Info } from 'csv-parse';
+import iconv from 'iconv-lite';
+import Papa from 'papaparse';
+import { noSpreadsheet } from './unreadable';
+
+const CHUNK_BYTES = 64 * 1024;
+const MARKUP_OR_JSON = /^\s*(<(!doctype|html|table|svg)\b|(\[\s*)?\{\s*")/i;
+const NOT_LATIN = /125[1356]|8859-[5-8]|KOI8|JIS|EUC|GB|Big5/;
+
+/** Among Latin code pages chardet's best guess is often wrong for a list of names: Peña would become Peńa. */
+function encodingOf(bytes: Buffer): string {
+  const trusted = chardet
+    .analyse(bytes)
+    .find(({ name, confidence }, rank) =>
+      name.startsWith('UTF') ? confidence >= 80 : rank === 0 && confidence > 10 && NOT_LATIN.test(name),
+    );
+  return trusted?.name ?? 'windows-1252';
+}
+
+const isBinary = (text: string) => (text.match(/[^\P{Cc}\s]/gu)?.length ?? 0) > 2 + text.length / 20;
+
+/** The one that splits the most rows, since a title or a single cell may hold any of them. Commas turn up anywhere, so they lose a tie. */
+function separatorOf(text: string): string {
+  const rowsSplitBy = (delimiter: string) => {
+    const { data } = Papa.parse<string[]>(text, { delimiter, preview: 200, skipEmptyLines: true });
+    const split = data.filter((cells) => cells.length > 1).length;
+    // One row among several is a name with punctuation, in a list of a single column.
+    return split === 1 && data.length > 1 ? 0 : split;
+  };
+  const [tabs, semicolons] = [rowsSplitBy('\t'), rowsSplitBy(';')];
+  if (Math.max(tabs, semicolons) < Math.max(rowsSplitBy(','), 1)) return ',';
+  return tabs >= semicolons ? '\t' : ';';
+}
+
+/** In chunks, so that the splitting stops when no more rows are wanted. */
+function* chunksOf(text: string): Generator<Buffer> {
+  const bytes = Buffer.from(text);
+  for (let start = 0; start < bytes.length; start += CHUNK_BYTES) yield bytes.subarray(start, start + CHUNK_BYTES);
+}
+
+export async function* textRows(bytes: Buffer): AsyncGenerator<SheetRow> {
+  const text = iconv.decode(bytes, encodingOf(bytes));
+  const beginning = text.slice(0, CHUNK_BYTES);
+  if (isBinary(beginning) || MARKUP_OR_JSON.test(beginning)) throw noSpreadsheet();
+  const declared = /^"?sep=(.)/i.exec(text)?.[1];
+  const records: AsyncIterable<{ record: string[]; info: Info }> = Readable.from(chunksOf(text)).pipe(
+    parse({
+      delimiter: declared ?? separatorOf(beginning),
+      record_delimiter: ['\r\n', '\n', '\r'],
+      from: declared ? 2 : 1,
+      info: true,
+      ltrim: true,
+      relax_quotes: true,
+      relax_column_count: true,
+      skip_empty_lines: true,
+    }),
+  );
+  for await (const { record, info } of records) yield { row: info.records + info.empty_lines, cells: record };
+}
