@@ -2,8 +2,7 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { fold, type AuditEntry, type AuditQuery, type Page } from '@countersign/core';
 import type { Database } from '../platform/database/database';
 import { readCursor, sequence, toPage } from '../platform/http/paging';
-
-const BATCH = 1000;
+import { ITEMS_PER_TURN } from '../platform/turns';
 
 function matcher({ q, subject, subjectId }: AuditQuery) {
   const term = q && fold(q);
@@ -23,20 +22,21 @@ export async function listAudit(db: Database, query: AuditQuery): Promise<Page<A
   const found: { position: number; entry: AuditEntry }[] = [];
   let before: number | undefined = readCursor(query, sequence) ?? Number.MAX_SAFE_INTEGER;
 
-  for (let size = query.limit + 1; before !== undefined && found.length <= query.limit; size = BATCH) {
+  while (before !== undefined && found.length <= query.limit) {
     const rows: { position: number; text: string }[] = await db.query
       .selectFrom('audit')
       .select(['position', 'text'])
       .where('position', '<', before)
       .orderBy('position', 'desc')
-      .limit(size)
+      .limit(ITEMS_PER_TURN)
       .execute();
     for (const { position, text } of rows) {
+      if (found.length > query.limit) break;
       if (query.subjectId && !text.includes(query.subjectId)) continue;
       const entry = JSON.parse(text) as AuditEntry;
       if (matches(entry)) found.push({ position, entry });
     }
-    before = rows[size - 1]?.position;
+    before = rows[ITEMS_PER_TURN - 1]?.position;
     await letOthersRun();
   }
   return toPage(
