@@ -78,14 +78,23 @@ test('a long staff list is paged, survives a lost connection, and ends with the 
   expect(company.mail.to('kim0@aldergate.test')).toEqual([]);
 });
 
-test('a rate that jumps is confirmed first', async ({ page, company }) => {
+test('a rate that jumps, and a staff list that strands a request, are confirmed first', async ({ page, company }) => {
   await company.admin.exchangeRates.set('USD', { rate: '1.17' });
   await openConsole(page, company, company.admin, '/import');
   await page.getByRole('radio', { name: 'Exchange rates' }).click();
   await expect(page.getByRole('heading', { name: 'Import exchange rates' })).toBeVisible();
   await chooseFile(page, 'rates.csv', 'Currency,Rate\nUSD,0.85\nGBP,0.87');
+  await expect(rowsOf(page, 'Rows of the file').last()).toContainText('1 EUR = 0.87 GBP · 1 GBP = 1.14943 EUR');
   await press(page, 'Import 2 rows');
   await expect(page.getByRole('dialog')).toContainText('Check USD.');
   await press(page, 'Import anyway');
   await expect(page.getByText('2 rows imported')).toBeVisible();
+
+  const { number } = await company.invoiced();
+  await openConsole(page, company, company.admin, '/import');
+  await chooseFile(page, 'staff.csv', `Name,E-mail,Active\nLeaver,${company.finance.email},No`);
+  await press(page, 'Import 1 row');
+  await expect(page.getByRole('dialog')).toContainText(`${number} · Nobody has the role Finance`);
+  await press(page, 'Import anyway');
+  await expect(page.getByText('1 row imported')).toBeVisible();
 });

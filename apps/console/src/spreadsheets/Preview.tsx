@@ -6,6 +6,7 @@ import { Banner } from '../ui/Banner';
 import { confirm } from '../ui/confirm';
 import { formatCount } from '../ui/format';
 import { Icon } from '../ui/Icon';
+import { Stranded } from '../users/Stranded';
 import { ActionBar } from './ActionBar';
 import { Figures } from './Figures';
 import { rateJumps, type PreviewRow } from './preview-columns';
@@ -20,6 +21,18 @@ function rowsOf({ rows, preview }: PreviewedImport): PreviewRow[] {
     ...preview.rejected.map((row, index) => ({ key: read.length + index, outcome: 'rejected' as const, ...row })),
     ...['updated', 'created', 'unchanged'].flatMap((wanted) => read.filter(({ outcome }) => outcome === wanted)),
   ];
+}
+
+/** What an edit of the same records would ask first. */
+function questionOn({ preview: { stranded } }: PreviewedImport, rows: PreviewRow[]) {
+  if (stranded?.total)
+    return { title: 'Change what these people may do?', body: <Stranded {...stranded} />, destructive: true };
+  const jumps = rows.flatMap((row) => (row.outcome === 'updated' && rateJumps(row) ? String(row.values.currency) : []));
+  if (jumps.length === 0) return undefined;
+  return {
+    title: `${formatCount(jumps.length, 'rate moves', 'rates move')} by over ${RATE_JUMP_PERCENT}%`,
+    body: `Check ${jumps.join(', ')}. Approval limits are compared at these rates as soon as they are saved.`,
+  };
 }
 
 function Readiness({ ready, rejected }: Record<'ready' | 'rejected', number>) {
@@ -47,15 +60,8 @@ export function Preview({ kind, importing: { saving, save, uploaded, goTo, probl
     (saving.data && 'Nothing was saved, because the records changed meanwhile. Check the rows again');
 
   async function confirmAndSave() {
-    const jumps = rows.flatMap((row) =>
-      row.outcome === 'updated' && rateJumps(row) ? String(row.values.currency) : [],
-    );
-    const question = {
-      title: `${formatCount(jumps.length, 'rate moves', 'rates move')} by over ${RATE_JUMP_PERCENT}%`,
-      body: `Check ${jumps.join(', ')}. Approval limits are compared at these rates as soon as they are saved.`,
-      confirmLabel: 'Import anyway',
-    };
-    if (jumps.length === 0 || (await confirm(question))) save();
+    const question = questionOn(result, rows);
+    if (!question || (await confirm({ ...question, confirmLabel: 'Import anyway' }))) save();
   }
 
   const idle = failure ? <Banner tone="red">{failure}.</Banner> : <Readiness ready={ready} rejected={rejected} />;

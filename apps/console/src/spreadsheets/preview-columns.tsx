@@ -11,12 +11,13 @@ import {
   type RowValues,
   type SheetField,
   type SheetOutline,
-  toTypedNumber,
 } from '@countersign/core';
 import { Text } from '@mantine/core';
 import type { ReactNode } from 'react';
+import { bothWays } from '../rates/wording';
+import { useMe } from '../session/me';
 import { Badge } from '../ui/badges';
-import { DECIMAL_SEPARATOR, formatDecimal, NOTHING } from '../ui/format';
+import { DECIMAL_SEPARATOR, formatDecimal, formatForTyping, NOTHING } from '../ui/format';
 import type { Column } from '../ui/Table';
 import { RESULTS } from './Figures';
 import classes from './Import.module.css';
@@ -29,8 +30,8 @@ export const rateJumps = ({ before, values }: ReadRow) =>
 
 function shown(field: SheetField, value: FieldValue | undefined): string {
   if (typeof value !== 'string' || !isNumeric(field)) return writeCell(field, value);
-  // A rate has more decimals than an amount's format would show.
-  return field.type === 'number' ? toTypedNumber(value, DECIMAL_SEPARATOR) : formatDecimal(value);
+  // Every decimal that was read is shown, however many a rate has.
+  return value.includes('.') ? formatForTyping(value) : formatDecimal(value);
 }
 
 function readCell(field: SheetField, { values, before = {} }: ReadRow): ReactNode {
@@ -88,6 +89,17 @@ function noteOn(row: PreviewRow, kind: ListKind): ReactNode {
   return row.before?.active === true && <Text c="dimmed">{DEACTIVATED[kind]}</Text>;
 }
 
+/** A file does not say which way round its rates are. */
+function RateMeaning({ currency, rate }: RowValues) {
+  const { forth, back } = bothWays(useMe().company.currency, { currency: String(currency), rate: String(rate) });
+  return <Text c="dimmed">{`${forth} · ${back}`}</Text>;
+}
+
+const RATE_MEANING: Column<PreviewRow> = {
+  header: 'Means',
+  cell: (row) => row.outcome !== 'rejected' && <RateMeaning {...row.values} />,
+};
+
 export function previewColumns(kind: ListKind, outline: SheetOutline, rows: PreviewRow[]): Column<PreviewRow>[] {
   const fields = recordFields(kind).filter(({ name, use }) => use === 'required' || outline.columns[name]);
   const notes: Column<PreviewRow> = { header: 'Note', cell: (row) => noteOn(row, kind) };
@@ -103,6 +115,7 @@ export function previewColumns(kind: ListKind, outline: SheetOutline, rows: Prev
         </Text>
       ),
     })),
+    ...(kind === 'exchange-rates' ? [RATE_MEANING] : []),
     ...(rows.some((row) => Boolean(notes.cell(row))) ? [notes] : []),
   ];
 }

@@ -1,10 +1,8 @@
 import type { User, UserChange } from '@countersign/core';
 import { Stack } from '@mantine/core';
 import { api } from '../api';
-import { Banner } from '../ui/Banner';
 import { confirm } from '../ui/confirm';
-import { formatCount } from '../ui/format';
-import { FewRequests } from './FewRequests';
+import { Stranded } from './Stranded';
 
 /** Asks before a deactivation, and before any change that would leave waiting requests with nobody. */
 export async function confirmChange(user: User, change: UserChange): Promise<boolean> {
@@ -20,14 +18,7 @@ export async function confirmChange(user: User, change: UserChange): Promise<boo
       <Stack>
         {leaves &&
           'They are signed out at once and get no more mail. Their history stays, and you can activate them again.'}
-        {stranded.total > 0 ? (
-          <>
-            <Banner tone="amber">{formatCount(stranded.total, 'waiting request')} would be left with nobody.</Banner>
-            <FewRequests {...stranded} />
-          </>
-        ) : (
-          <Banner tone="green">No waiting request would be left with nobody.</Banner>
-        )}
+        <Stranded {...stranded} />
       </Stack>
     ),
   });

@@ -1,4 +1,4 @@
-import type { Refusal } from '@countersign/core';
+import type { Refusal, SomeRequests } from '@countersign/core';
 import { sql } from 'kysely';
 import { accepted } from '../platform/http/refused';
 import type { Administration, Circumstances } from './administration';
@@ -20,6 +20,8 @@ export interface Register<Kept, Input> {
   find(input: Input): Kept | null;
   /** Once an edit is accepted, later ones are judged as if it were saved. */
   propose(before: Kept | null, input: Input): Edit<Kept> | Refusal;
+  /** The waiting requests that the accepted edits would leave with nobody. */
+  stranded?(): Promise<SomeRequests> | undefined;
   save(administration: Administration, edits: readonly Edit<Kept>[]): Promise<void>;
 }
 

@@ -28,6 +28,7 @@ import { endLapsedSessions, endSessions } from '../sign-in/sessions';
 import { accessChange, newAuthority, type AccountHolder } from './access-mail';
 import { endDelegationsOf } from './delegations';
 import { findUser, toUser } from './users';
+import { strandedByAll } from './workload';
 
 const limitOf = ({ approvalLimit, currency }: User) => (approvalLimit === null ? null : money(approvalLimit, currency));
 const personOf = (user: User): AccountHolder => ({ ...user, approvalLimit: limitOf(user) });
@@ -121,6 +122,8 @@ export const userRegister: OpenRegister<User, UserInput> = ({ services: { db }, 
   const byEmail = new Map<string, User>();
   const atFirst = company.officers.filter((officer) => holds(officer, 'admin'));
   const administrators = new Map(atFirst.map((person) => [person.id, person]));
+  const reassigned: Person[] = [];
+  let mayStrand = false;
 
   function checkChange(before: Person, after: Person): Verdict {
     // Raising one's own authority is judged without the edits so far, or a file could clear its own way.
@@ -137,6 +140,7 @@ export const userRegister: OpenRegister<User, UserInput> = ({ services: { db }, 
         if (!byEmail.has(row.email)) byEmail.set(row.email, toUser(row));
     },
     find: ({ email }) => byEmail.get(email) ?? null,
+    stranded: () => (mayStrand ? strandedByAll(db, company, reassigned) : undefined),
     propose(before, input) {
       const after = before ? { ...before, ...input, version: before.version + 1 } : newUser(input, company.currency);
       const badLimit = checkAmount('approvalLimit', after.approvalLimit ?? '0', after.currency);
@@ -152,6 +156,9 @@ export const userRegister: OpenRegister<User, UserInput> = ({ services: { db }, 
       byEmail.set(after.email, after);
       if (holds(person, 'admin')) administrators.set(person.id, person);
       else administrators.delete(person.id);
+      const mayLoseWork = before !== null && (isOfficer(before) || !after.active);
+      if (mayLoseWork || isOfficer(person)) reassigned.push(person);
+      mayStrand ||= mayLoseWork;
       return { ok: true, before, after };
     },
   };

@@ -1,4 +1,3 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
 import {
   assign,
   isOfficer,
@@ -12,13 +11,13 @@ import {
 } from '@countersign/core';
 import type { Database } from '../platform/database/database';
 import type { Row } from '../platform/database/tables';
+import { batchesOf, inTurns } from '../platform/turns';
 import { toTask } from '../requests/task-store';
 import { tasksWaitingFor } from '../requests/waiting';
 import type { Caller } from '../sign-in/caller';
 import { toPerson } from './users';
 
 const SHOWN = 20;
-const BATCH = 200;
 
 /** Oldest first. */
 async function waitingFor(db: Database, holder: Caller): Promise<number[]> {
@@ -75,22 +74,36 @@ function stuckOn({ tasks, department, requester }: OpenRequest, company: Company
   return unattended(assign(routed, { ...company, requester }));
 }
 
-/** The requests that wait for a person now, and that nobody could act on if the person became `changed`. */
-export async function strandedBy(db: Database, holder: Caller, changed: Person): Promise<SomeRequests> {
-  const { company } = holder;
-  const officers = [...company.officers.filter(({ id }) => id !== changed.id), changed].filter(isOfficer);
-  const current = (person: Person) => (person.id === changed.id ? changed : person);
+async function strandedAmong(
+  db: Database,
+  company: CompanyFacts,
+  seqs: number[],
+  changed: Person[],
+): Promise<SomeRequests> {
+  const byId = new Map(changed.map((person) => [person.id, person]));
+  const current = (person: Person) => byId.get(person.id) ?? person;
+  const officers = [...company.officers.filter(({ id }) => !byId.has(id)), ...changed].filter(isOfficer);
   const delegations = company.delegations.map((each) => ({ ...each, from: current(each.from), to: current(each.to) }));
   const after = { ...company, officers, delegations };
 
-  const waiting = await waitingFor(db, holder);
   const reasons = new Map<number, string>();
-  for (let from = 0; from < waiting.length; from += BATCH) {
-    for (const request of await loadOpen(db, waiting.slice(from, from + BATCH))) {
-      const task = stuckOn(request.requester.id === changed.id ? { ...request, requester: changed } : request, after);
+  for await (const batch of inTurns(batchesOf(seqs))) {
+    for (const request of await loadOpen(db, batch)) {
+      const task = stuckOn({ ...request, requester: current(request.requester) }, after);
       if (task && !stuckOn(request, company)) reasons.set(request.seq, whyUnattended(task, after));
     }
-    await letOthersRun();
   }
   return describe(db, [...reasons.keys()], reasons);
+}
+
+/** The requests that wait for a person now, and that nobody could act on if the person became `changed`. */
+export async function strandedBy(db: Database, holder: Caller, changed: Person): Promise<SomeRequests> {
+  return strandedAmong(db, holder.company, await waitingFor(db, holder), [changed]);
+}
+
+/** The same for changes that are made together, so that one person can take over from another. */
+export async function strandedByAll(db: Database, company: CompanyFacts, changed: Person[]): Promise<SomeRequests> {
+  const open = await db.query.selectFrom('tasks').select('requestSeq').distinct().orderBy('requestSeq').execute();
+  const seqs = open.map(({ requestSeq }) => requestSeq);
+  return strandedAmong(db, company, seqs, changed);
 }

@@ -166,3 +166,21 @@ test('lines are only read, and what cannot be read or passes a limit is refused 
 
   expect(await suppliers('Creditor\nAsh', { name: 'Creditor' })).toMatchObject({ saved: true, created: 1 });
 });
+
+test('a preview names the requests that the whole file would leave with nobody', async () => {
+  const { admin, finance, hire, invoiced } = await startCompany();
+  const [{ id }, second] = [await invoiced(), await hire('Fay Second', ['finance'])];
+  const leaves = ({ name, email }) => `${name},${email},,no`;
+  const stranded = async (...rows) =>
+    (await admin.spreadsheets.preview('users', sheetForm(['Name,Email,Roles,Active', ...rows].join('\n')))).preview
+      .stranded;
+
+  expect(await stranded(leaves(finance))).toEqual({ total: 0, items: [] });
+  expect(await stranded(leaves(finance), `Fay,${second.email},Requester,`)).toMatchObject({
+    total: 1,
+    items: [{ id, reason: 'Nobody has the role Finance' }],
+  });
+  expect(await stranded(leaves(finance), leaves(second), 'Kim,kim@aldergate.test,Finance,')).toMatchObject({
+    total: 0,
+  });
+});

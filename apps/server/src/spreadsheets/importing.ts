@@ -64,9 +64,14 @@ export async function importFile(
   const onBatch = onProgress && (() => onProgress(Math.min(++batchesDone / sheet.rows.batches.length, 1)));
 
   if (dryRun) {
-    const { tally, batches } = enterRows({ services, actor, company: await currentStanding(services) }, kind, sheet);
+    const { register, tally, batches } = enterRows(
+      { services, actor, company: await currentStanding(services) },
+      kind,
+      sheet,
+    );
     while (!(await batches.next()).done) onBatch?.();
-    return resultOf(sheet, tally);
+    const result = resultOf(sheet, tally);
+    return { ...result, preview: { ...result.preview, stranded: await register.stranded?.() } };
   }
 
   const { db, mailer, secretKey, publicUrl } = services;
