@@ -35,6 +35,7 @@ test('the overview shows budgets and what needs attention, reminds, and leads to
     /USD has no exchange rate/,
   ]);
   await expect(rowsOf(page, 'Waiting longest')).toHaveCount(4);
+  await expect(rowsOf(page, 'Waiting longest').filter({ hasText: 'Gloves' })).toContainText('Requester, Buyer');
   await expectAccessibleInBothModes(page);
 
   await page.getByRole('button', { name: `Remind about ${waiting.number}` }).click();

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { completeSignInPage, test } from '../support/browser';
-import { expectAccessibleInBothModes, openConsole, rowsOf } from '../support/console';
+import { expectAccessibleInBothModes, openConsole, press, rowsOf } from '../support/console';
 
 test('signing in leads back to the page that was asked for, and a revoked session ends at the next call', async ({
   page,
@@ -24,6 +24,47 @@ test('signing in leads back to the page that was asked for, and a revoked sessio
   await company.admin.sessions.revokeOthers();
   await page.getByRole('link', { name: 'Suppliers' }).click();
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+});
+
+test('what was typed outlasts the session, for the same person only', async ({ page, context, company }) => {
+  const { admin } = company;
+  const other = await company.hire('Otto Other', ['admin']);
+  const cover = page.getByRole('dialog', { name: 'Your session has ended' });
+  async function loseSessionOver(name) {
+    await press(page, 'Add supplier');
+    await page.getByRole('dialog').getByLabel('Name').fill(name);
+    await other.users.signOutEverywhere(admin.id);
+    await page.keyboard.press('Enter');
+    await expect(cover).toBeVisible();
+  }
+  async function signInAgain({ email }) {
+    const [tab] = await Promise.all([context.waitForEvent('page'), press(cover, 'Sign in again')]);
+    await Promise.all([tab.waitForEvent('close'), completeSignInPage(tab, company, email)]);
+    await expect(cover).toBeHidden();
+  }
+
+  await openConsole(page, company, admin, '/suppliers');
+  await loseSessionOver('Ash Timber');
+  await page.keyboard.press('Escape');
+  await expectAccessibleInBothModes(page);
+  await signInAgain(admin);
+  await press(page.getByRole('dialog'), 'Add supplier');
+  await expect(rowsOf(page, 'Suppliers')).toContainText(['Ash Timber']);
+
+  await loseSessionOver('Elm Tools');
+  await signInAgain(other);
+  await expect(page.getByText(other.name)).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('failing mail needs attention until a test goes through', async ({ page, company }) => {
+  company.mail.refuse(company.admin.email, 554);
+  await company.admin.company.sendTestMail();
+  await openConsole(page, company, company.admin);
+  const attention = page.getByRole('list', { name: 'Needs attention' });
+  await expect(attention).toContainText(/Mail is not going out.*554/);
+  await press(attention, 'Send test mail');
+  await expect(attention).toBeHidden();
 });
 
 test('each role gets its own pages', async ({ page, company }) => {

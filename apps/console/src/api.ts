@@ -1,7 +1,13 @@
 import { createApi } from '@countersign/client';
+import type { Me } from '@countersign/core';
+import { modals } from '@mantine/modals';
 import { QueryClient } from '@tanstack/react-query';
+import { hasUnsavedWork } from './ui/unsaved-work';
 
-/** Holds the signed-in person, or null. */
+/** `ended` is set while the page is kept, covered, for the person to sign in again. */
+export type Session = Me & { ended?: true };
+
+/** Holds the session, or null. */
 export const SESSION_KEY = 'session';
 
 export const queryClient = new QueryClient({
@@ -11,13 +17,19 @@ export const queryClient = new QueryClient({
 export function forgetSession(): void {
   queryClient.setQueryData([SESSION_KEY], null);
   queryClient.removeQueries({ predicate: ({ queryKey, meta }) => queryKey[0] !== SESSION_KEY && !meta?.public });
+  modals.closeAll();
+}
+
+function endSession(): void {
+  if (hasUnsavedWork()) queryClient.setQueryData<Session | null>([SESSION_KEY], (me) => me && { ...me, ended: true });
+  else forgetSession();
 }
 
 export const api = createApi({
   serverUrl: () => location.origin,
   token: () => null,
   onOutcome(error) {
-    if (error?.code === 'not_signed_in') forgetSession();
+    if (error?.code === 'not_signed_in') endSession();
   },
 });
 

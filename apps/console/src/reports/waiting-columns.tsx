@@ -1,4 +1,4 @@
-import { holderName, ROLE_NAMES, type WaitingRequest } from '@countersign/core';
+import { holderName, ROLE_NAMES, type Role, type WaitingRequest } from '@countersign/core';
 import { Button, Group } from '@mantine/core';
 import { mdiAccountMultipleOutline, mdiAlertOutline, mdiBellOutline, mdiCheck, mdiCheckAll } from '@mdi/js';
 import { api } from '../api';
@@ -17,7 +17,7 @@ import { formatList } from './wording';
 
 const MOST_NAMES = 3;
 
-function WhoHasIt({ waitingFor: { people, roles, stuck } }: Pick<WaitingRequest, 'waitingFor'>) {
+function WhoHasIt({ requester, waitingFor: { people, roles, stuck } }: WaitingRequest) {
   // A deputy is the one to ask, rather than the colleague who is away.
   const first = people.find(({ onBehalfOf }) => onBehalfOf) ?? people[0];
   if (!first)
@@ -27,12 +27,14 @@ function WhoHasIt({ waitingFor: { people, roles, stuck } }: Pick<WaitingRequest,
       </span>
     );
   if (people.length === 1) return <Person name={holderName(first)} />;
+  const withRequester = people.some(({ id }) => id === requester.id);
+  const holders = new Set<Role>(withRequester ? ['requester', ...roles] : roles);
   return (
     <Group gap={10} wrap="nowrap" title={formatList(people.map(holderName))}>
       <IconDisc icon={mdiAccountMultipleOutline} tone="violet" size={32} />
       <div>
         <TwoLines
-          main={roles.map((role) => ROLE_NAMES[role]).join(', ')}
+          main={[...holders].map((role) => ROLE_NAMES[role]).join(', ')}
           below={`${holderName(first)} +${people.length - 1}`}
         />
       </div>
@@ -68,7 +70,7 @@ const { number, title, stage, total } = REQUEST_COLUMNS;
 
 export const WAITING_COLUMNS: Column<WaitingRequest>[] = [
   ...[number, title, stage].map(unsortable),
-  { header: 'Who has it', cell: ({ waitingFor }) => <WhoHasIt waitingFor={waitingFor} /> },
+  { header: 'Who has it', cell: (request) => <WhoHasIt {...request} /> },
   {
     header: 'For',
     nowrap: true,

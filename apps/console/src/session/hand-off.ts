@@ -1,7 +1,7 @@
 import { handOffCode, signInPageUrl } from '@countersign/client';
 import { replace, type LoaderFunctionArgs } from 'react-router';
 import { z } from 'zod';
-import { api, queryClient } from '../api';
+import { api, queryClient, refreshAll } from '../api';
 import { sessionQuery } from './me';
 
 const KEY = 'console-sign-in';
@@ -13,12 +13,27 @@ export const DEVICE = { deviceName: 'Web console', platform: 'web' };
 const randomText = () =>
   Array.from(crypto.getRandomValues(new Uint8Array(32)), (byte) => byte.toString(16).padStart(2, '0')).join('');
 
-export function leaveForSignIn(publicUrl: string, from: string): void {
-  // The attempt is kept by this origin, so it can only be finished here.
-  if (location.origin !== publicUrl) return location.assign(publicUrl + location.pathname + location.search);
+export const SIGNED_IN_AGAIN = '/signed-in-again';
+
+const otherTabs = new BroadcastChannel(KEY);
+otherTabs.addEventListener('message', () => void refreshAll());
+
+function startAttempt(from: string): string {
   const attempt = { state: randomText(), codeVerifier: randomText() };
   sessionStorage.setItem(KEY, JSON.stringify({ ...attempt, from }));
-  location.assign(signInPageUrl(publicUrl, `${publicUrl}/console/signed-in`, attempt));
+  return signInPageUrl(location.origin, `${location.origin}/console/signed-in`, attempt);
+}
+
+export function leaveForSignIn(publicUrl: string, from: string): void {
+  // The attempt is kept by this origin, so it can only be finished here.
+  location.assign(location.origin === publicUrl ? startAttempt(from) : publicUrl + location.pathname + location.search);
+}
+
+export function signInInNewTab(): void {
+  // The new tab needs its copy of the attempt, which `noopener` would deny it.
+  const tab = open(startAttempt(SIGNED_IN_AGAIN));
+  if (tab) tab.opener = null;
+  sessionStorage.removeItem(KEY);
 }
 
 /** Trades the sign-in page's code for the session cookie, and goes back to where the person was. */
@@ -29,5 +44,6 @@ export async function finishSignIn({ request }: LoaderFunctionArgs): Promise<Res
   if (!code) throw new Error('The sign-in page answered another attempt');
   const { user } = await api.sessions.open({ code, codeVerifier: departure.codeVerifier, cookie: true, ...DEVICE });
   queryClient.setQueryData(sessionQuery.queryKey, user);
+  otherTabs.postMessage('signed in');
   return replace(departure.from);
 }

@@ -1,17 +1,23 @@
 import { ApiError } from '@countersign/client';
-import type { Me } from '@countersign/core';
 import { queryOptions } from '@tanstack/react-query';
 import { createContext, use } from 'react';
-import { api, SESSION_KEY } from '../api';
+import { api, forgetSession, queryClient, SESSION_KEY, type Session } from '../api';
 
-export const sessionQuery = queryOptions({
-  queryKey: [SESSION_KEY],
-  queryFn: () =>
-    api.me().catch((failure: unknown) => {
-      if (failure instanceof ApiError && failure.status === 401) return null;
-      throw failure;
-    }),
-});
+const knownSession = () => queryClient.getQueryData<Session | null>([SESSION_KEY]) ?? null;
+
+async function loadSession(): Promise<Session | null> {
+  try {
+    const me = await api.me();
+    // Every tab shares the cookie, so someone else may have signed in meanwhile.
+    if (me.id !== (knownSession() ?? me).id) forgetSession();
+    return me;
+  } catch (failure) {
+    if (failure instanceof ApiError && failure.code === 'not_signed_in') return knownSession();
+    throw failure;
+  }
+}
+
+export const sessionQuery = queryOptions({ queryKey: [SESSION_KEY], queryFn: loadSession });
 
 export const installationQuery = queryOptions({
   queryKey: ['installation'],
@@ -19,10 +25,10 @@ export const installationQuery = queryOptions({
   meta: { public: true },
 });
 
-export const MeContext = createContext<Me | null>(null);
+export const MeContext = createContext<Session | null>(null);
 
 /** The signed-in person and their company. */
-export function useMe(): Me {
+export function useMe(): Session {
   const me = use(MeContext);
   if (!me) throw new Error('useMe works only on pages behind the sign-in');
   return me;

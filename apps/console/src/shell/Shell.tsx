@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { Outlet, ScrollRestoration } from 'react-router';
 import { MeContext, sessionQuery } from '../session/me';
 import { NoAccess } from '../session/NoAccess';
+import { SessionEnded } from '../session/SessionEnded';
 import { SignIn } from '../session/SignIn';
 import { ErrorState } from '../ui/states';
 import { mayOpen } from './page';
@@ -15,7 +16,7 @@ export function Shell() {
   if (me === null) return <SignIn />;
 
   return (
-    <MeContext value={me}>
+    <MeContext key={me.id} value={me}>
       {mayOpen(me, { roles: REPORT_ROLES }) ? (
         <div className={classes.shell}>
           <SideBar />
@@ -27,6 +28,7 @@ export function Shell() {
       ) : (
         <NoAccess />
       )}
+      {me.ended && <SessionEnded />}
     </MeContext>
   );
 }

@@ -1,6 +1,7 @@
 import { lazy } from 'react';
 import { createBrowserRouter } from 'react-router';
-import { finishSignIn } from '../session/hand-off';
+import { finishSignIn, SIGNED_IN_AGAIN } from '../session/hand-off';
+import { SignedInAgain } from '../session/SessionEnded';
 import { SignIn } from '../session/SignIn';
 import { Crashed, Guarded, NotFound } from './Guarded';
 import { PAGES } from './pages';
@@ -15,6 +16,7 @@ export const router = createBrowserRouter(
       hydrateFallbackElement: <div />,
       errorElement: <SignIn failed />,
     },
+    { path: SIGNED_IN_AGAIN, element: <SignedInAgain /> },
     { path: '/setup', Component: lazy(() => import('../session/FirstRun')), errorElement: <Crashed /> },
     {
       element: <Shell />,

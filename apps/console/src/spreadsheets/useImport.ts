@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { api, refreshAll } from '../api';
 import { toastFailure } from '../ui/toast';
+import { useUnsavedWork } from '../ui/unsaved-work';
 
 export const STEPS = ['file', 'columns', 'preview', 'done'] as const;
 export type Step = (typeof STEPS)[number];
@@ -51,6 +52,7 @@ export function useImport(kind: ListKind) {
   // A link can change the kind at any step, and a file is never imported as another kind than it was previewed as.
   const checked = lastChecked?.kind === kind ? lastChecked : undefined;
   const step: Step = checked ? reached : 'file';
+  useUnsavedWork(step === 'columns' || step === 'preview');
   const [uploaded, setUploaded] = useState(0);
   const watching = { onProgress: setUploaded };
   const onMutate = () => setUploaded(0);

@@ -2,6 +2,7 @@ import { ActionIcon, Box, Button, Drawer, Group, Text } from '@mantine/core';
 import { useModals } from '@mantine/modals';
 import { mdiCheck, mdiClose } from '@mdi/js';
 import { useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { useMe } from '../session/me';
 import { Banner } from './Banner';
 import classes from './FormDrawer.module.css';
 import { Icon } from './Icon';
@@ -34,7 +35,7 @@ function useCovered(asking: boolean) {
 /** Open for as long as it is rendered. */
 export function FormDrawer({ title, subtitle, picture, form, submitLabel, onClose, children }: Props) {
   const asking = useModals().modals.length > 0;
-  const covered = useCovered(asking);
+  const covered = useCovered(useMe().ended ?? asking);
   const [opener] = useState(document.activeElement);
   useLeaveGuard(form.dirty);
   useEffect(

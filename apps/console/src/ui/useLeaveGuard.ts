@@ -2,6 +2,7 @@ import { useWindowEvent } from '@mantine/hooks';
 import { useEffect } from 'react';
 import { useBlocker } from 'react-router';
 import { confirm } from './confirm';
+import { useUnsavedWork } from './unsaved-work';
 
 export const confirmDiscard = () =>
   confirm({
@@ -14,6 +15,7 @@ export const confirmDiscard = () =>
 
 /** Asks before unsaved changes are lost to another page, a reload or a closed tab. */
 export function useLeaveGuard(dirty: boolean): void {
+  useUnsavedWork(dirty);
   const blocker = useBlocker(
     ({ currentLocation, nextLocation }) => dirty && currentLocation.pathname !== nextLocation.pathname,
   );

@@ -25,6 +25,7 @@ export interface FormState {
 
 const CONFLICT =
   'Changed by someone else. Their changes are shown, and what you typed is kept. Check it and save again.';
+const SESSION_ENDED = 'Your session had ended, so this is not saved yet. Save it again.';
 
 export function useSavingForm<Values extends FieldValues, Input>({
   schema,
@@ -44,6 +45,8 @@ export function useSavingForm<Values extends FieldValues, Input>({
   function show(failure: unknown) {
     const [first] = failure instanceof ApiError ? failure.errors : [];
     if (first && isField(first.path)) form.setError(first.path, { message: first.message }, { shouldFocus: true });
+    else if (failure instanceof ApiError && failure.code === 'not_signed_in')
+      setProblem({ tone: 'amber', message: SESSION_ENDED });
     else setProblem({ tone: 'red', message: failure instanceof Error ? failure.message : String(failure) });
   }
 

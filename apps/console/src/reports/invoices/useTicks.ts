@@ -1,5 +1,6 @@
 import type { OpenInvoice } from '@countersign/core';
 import { useState } from 'react';
+import { useUnsavedWork } from '../../ui/unsaved-work';
 
 /** Keeps those whose earlier invoices are all among them, since a payment covers the earlier ones first. */
 function payableTogether(invoices: OpenInvoice[]): OpenInvoice[] {
@@ -13,6 +14,7 @@ export type Ticks = ReturnType<typeof useTicks>;
 /** Ticks last across pages and searches. Each keeps its invoice as it was seen, so that a later change is noticed. */
 export function useTicks() {
   const [ticked, setTicked] = useState<OpenInvoice[]>([]);
+  useUnsavedWork(ticked.length > 0);
   const has = ({ id }: { id: string }) => ticked.some((invoice) => invoice.id === id);
   const without = (invoices: OpenInvoice[]) =>
     ticked.filter(({ id }) => invoices.every((invoice) => invoice.id !== id));

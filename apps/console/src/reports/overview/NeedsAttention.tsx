@@ -4,6 +4,8 @@ import { mdiAccountAlertOutline, mdiClockAlertOutline, mdiEmailAlertOutline, mdi
 import { useState, type ReactNode } from 'react';
 import { Link } from 'react-router';
 import { api } from '../../api';
+import { TestMailButton } from '../../checklist/mail';
+import { useSummary } from '../../company/queries';
 import { useMe } from '../../session/me';
 import { Card } from '../../ui/Card';
 import { formatCount } from '../../ui/format';
@@ -41,6 +43,11 @@ function Item({ icon, tone, title, detail, children }: ItemProps) {
   );
 }
 
+function RetryMail() {
+  const summary = useSummary().data;
+  return summary && <TestMailButton {...summary.mail} />;
+}
+
 /** Takes no room while all is well. */
 export function NeedsAttention() {
   const administers = useMe().roles.includes('admin');
@@ -76,9 +83,11 @@ export function NeedsAttention() {
           <Item
             icon={mdiEmailAlertOutline}
             tone="red"
-            title="Mail is not going out, so nobody can get a sign-in code"
+            title="Mail is not going out, sign-in codes included"
             detail={mailProblem}
-          />
+          >
+            <RetryMail />
+          </Item>
         )}
         {(expanded ? stuck : stuck.slice(0, STUCK_AT_FIRST)).map((request) => (
           <Item
