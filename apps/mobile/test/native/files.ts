@@ -27,6 +27,13 @@ Directory.pickDirectoryAsync = async () => {
   return phone.choice;
 };
 
+// As on iOS. The package's own stand-in leaves the name unescaped, and so lists the file twice.
+Directory.prototype.createFile = function (name) {
+  const file = new File(this, name);
+  file.create();
+  return file;
+};
+
 Object.defineProperty(Paths, 'document', { get: () => new Directory(phone.folder) });
 
 const handedOver = (uri) => ({ name: new File(uri).name, content: contentOf(new File(uri)) });
