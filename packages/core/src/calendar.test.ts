@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { addDays, dayIn, daysBetween, financialYearOf, isTimeZone } from './calendar';
+import { addDays, dayIn, daysBetween, financialYearOf, isTimeZone, startOfDay } from './calendar';
 
 test.each([
   ['Europe/Berlin', '2030-12-31T22:59:59.999Z', '2030-12-31'],
@@ -11,6 +11,17 @@ test.each([
   ['Pacific/Pago_Pago', '2030-06-30T10:30:00Z', '2030-06-29'],
 ])('in %s, %s falls on %s', (timeZone, instant, day) => {
   expect(dayIn(timeZone, Date.parse(instant))).toBe(day);
+});
+
+test.each([
+  ['Europe/Berlin', '2031-03-30', '2031-03-29T23:00:00Z'],
+  ['Europe/Berlin', '2031-03-31', '2031-03-30T22:00:00Z'],
+  ['America/Santiago', '2022-09-11', '2022-09-11T04:00:00Z'],
+  ['Asia/Kathmandu', '2030-07-01', '2030-06-30T18:15:00Z'],
+  ['Pacific/Kiritimati', '2030-07-01', '2030-06-30T10:00:00Z'],
+  ['Etc/GMT+12', '2030-07-01', '2030-07-01T12:00:00Z'],
+])('in %s, %s starts at %s', (timeZone, day, instant) => {
+  expect(startOfDay(timeZone, day)).toBe(Date.parse(instant));
 });
 
 test.each([

@@ -30,6 +30,13 @@ export function dayIn(timeZone: string, instant: Instant): Day {
   return ['year', 'month', 'day'].map((type) => parts.find((part) => part.type === type)?.value).join('-');
 }
 
+/** Found by halving, which holds on the days that clocks change too. Every zone is whole quarter hours from UTC. */
+export function startOfDay(timeZone: string, day: Day): Instant {
+  let start = Date.parse(day) + 16 * HOUR;
+  for (let step = 16 * HOUR; step >= 15 * MINUTE; step /= 2) if (dayIn(timeZone, start - step) >= day) start -= step;
+  return start;
+}
+
 export function addDays(day: Day, days: number): Day {
   return toTimestamp(Date.parse(day) + days * DAY).slice(0, 10);
 }

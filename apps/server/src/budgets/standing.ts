@@ -2,6 +2,7 @@ import {
   budgetStanding,
   caseless,
   financialYear,
+  financialYearOf,
   monthOf,
   seesBudgets,
   type Budget,
@@ -48,7 +49,7 @@ export async function costCentreBudget(
   code: string,
   day: Day,
 ): Promise<NamedBudget | null> {
-  const year = financialYear({ today: day, financialYearStartMonth: company.financialYearStartMonth });
+  const year = financialYear(company, financialYearOf(day, company.financialYearStartMonth));
   const centre = await budgetsIn(db, year).where('codeKey', '=', caseless(code)).executeTakeFirst();
   if (!centre) return null;
   return named(centre.name, year, budgetStanding(centre.amount, await readUses(db, year, [centre.codeKey]), company));

@@ -6,7 +6,7 @@ import { pino } from 'pino';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { startStandIn } from '../../../../dev/stand-in';
 import { newDatabaseUrl } from '../../../../test/support/server';
-import { REJECT, startStory } from '../../../../test/support/stories';
+import { BECAUSE, REJECT, startStory } from '../../../../test/support/stories';
 import { connect } from '../platform/database/connect';
 import { letterText } from '../platform/mail/layout';
 import { sendReminders } from './sending';
@@ -105,6 +105,44 @@ test('a deputy is reminded instead, and after five working days the overseer lea
     Dora: [expect.stringContaining('waiting for 9 days')],
     Ada: ['Stalled with others | Bench vices | Pre-approval · €1,000.00 · 7 working days with Dora Deputy'],
   });
+});
+
+test('someone who is away is still reminded of what their deputy cannot do', async () => {
+  const story = await startStory();
+  const junior = await story.hire('Jo Junior', ['final_approver'], { approvalLimit: '500' });
+  await story.approver.delegations.create({ toUserId: junior.id, startsOn: story.day(), endsOn: story.day(7) });
+  await story.selected(titled('Files', { amount: '500' }));
+  await story.selected(titled('Saws'));
+
+  expect(await mailsAfter(story, 2)).toEqual({
+    Jo: [expect.stringContaining('Files')],
+    Aron: [expect.stringContaining('Saws')],
+  });
+});
+
+test('a decision has waited only since it came up, however old its offer or invoice', async () => {
+  const story = await startStory();
+  const { admin, buyer, day } = story;
+  const silent = await admin.suppliers.create({ name: 'Rowan Tools', email: 'sales@rowan.test' });
+  const invitation = { supplierIds: [silent.id], replyBy: day(20) };
+  const invited = await buyer.requests.inviteSuppliers(await story.preApproved(titled('Files')), invitation);
+  const quoted = await story.offer(invited, { validUntil: day(30) });
+  const lapsing = await story.selected(titled('Saws', { validUntil: day() }));
+  const invoiced = await story.invoice(await story.approved(titled('Drills')), '1000');
+
+  await story.passDays(7);
+  expect((await buyer.requests.get(lapsing.id)).waitingFor.since).toBe('2031-03-10T23:00:00.000Z');
+  await buyer.requests.revokeInvitation(quoted, quoted.quotes.invitations[0].id);
+  await buyer.requests.changeOffer(lapsing, lapsing.selectedOfferId, { validUntil: day(30) });
+  await story.deliver(invoiced, { lines: [], ...BECAUSE });
+  expect(Object.keys(await mailsAfter(story, 1))).toEqual(['Bea']);
+
+  await buyer.requests.comment(lapsing, { text: 'Any news?' });
+  expect((await mailsAfter(story, 6)).Ada).toEqual([
+    'Stalled with others | Files | Offer selection · €1,000.00 · 5 working days with Aron Approver',
+    'Stalled with others | Saws | Final approval · €1,000.00 · 5 working days with Aron Approver',
+    'Stalled with others | Drills | Overrun · €1,000.00 · 5 working days with Aron Approver',
+  ]);
 });
 
 test('whoever chooses the daily mail gets no other, and finds in it what is new, once', async () => {

@@ -97,7 +97,7 @@ export function submitRequest(
     const earlierId = await claimKey(db, caller, { key, operation: 'submit' }, id);
     if (earlierId) return detailOf(db, await loadVisible(db, caller, earlierId));
 
-    const facts = { ...company, requester: person, suppliers: [], newId };
+    const facts = { ...company, requester: person, suppliers: [], storedTasks: [], newId };
     const content = { ...input, costCentres: await lookUpCostCentre(db, input.costCentre) };
     const attachments = await claimFiles(db, person, input.fileIds);
     const number = await nextNumber(db, yearOf(company.today));

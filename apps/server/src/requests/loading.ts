@@ -18,6 +18,7 @@ import type { Caller } from '../sign-in/caller';
 import { loadSuppliers } from '../suppliers/suppliers';
 import { readParts } from './parts';
 import { routedTo } from './routings';
+import { toTask } from './task-store';
 
 export interface Loaded {
   seq: number;
@@ -99,7 +100,8 @@ export async function loadPurchase(db: Database, row: Row<'requests'>, company: 
     db,
     [...purchase.offers, ...purchase.invitations].map(({ supplierId }) => supplierId),
   );
-  return { seq, purchase, facts: { ...company, requester, suppliers, newId } };
+  const storedTasks = (await readParts(db, 'tasks', seq)).map(toTask);
+  return { seq, purchase, facts: { ...company, requester, suppliers, storedTasks, newId } };
 }
 
 async function sees(db: Database, { person, company }: Caller, row: Row<'requests'>): Promise<boolean> {

@@ -85,3 +85,24 @@ test('finance is called when a balance turns into a refund', async () => {
   const colleague = await hire('Finn Finance', ['finance']);
   expect(await told(colleague, await invoice(request, '-200'))).toEqual(['Refund due']);
 });
+
+test('a rival to the selected offer is put to those who can sign, or else to all who may select it', async () => {
+  const { buyer, approver, hire, selected, offer } = await startStory();
+  const junior = await hire('Jo Junior', ['final_approver'], { approvalLimit: '900' });
+  const heard = async (person, request) => (await told(person, request)).slice(1);
+  const RIVAL = 'Another offer to consider';
+
+  const unsignable = await offer(await selected({ offer: { amount: '7000' } }));
+  for (const person of [approver, junior]) expect(await heard(person, unsignable)).toEqual([RIVAL]);
+
+  let request = await offer(await selected(), { amount: '900' });
+  expect((await approver.notifications.list()).items[0].body).toBe(
+    'Birch Supplies · €900.00\nPR-2031-0002 · Bench vices',
+  );
+  expect(await heard(junior, request)).toEqual([]);
+
+  request = await approver.requests.selectOffer(request, { offerId: request.offers[1].id });
+  await buyer.requests.changeOffer(request, request.offers[0].id, { status: 'received' });
+  expect(await heard(approver, request)).toEqual([RIVAL, RIVAL]);
+  expect(await heard(junior, request)).toEqual(['Final approval needed', RIVAL]);
+});

@@ -13,7 +13,8 @@ type PartTable =
   | 'deliveryLines'
   | 'invoices'
   | 'payments'
-  | 'evaluations';
+  | 'evaluations'
+  | 'tasks';
 
 export async function readParts<Table extends PartTable>(
   db: Database,

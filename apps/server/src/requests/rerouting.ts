@@ -113,14 +113,8 @@ export async function reroute(
   const { db } = services;
   for (const seq of await affectedRequests(db, before, after, changed)) {
     const row = await db.query.selectFrom('requests').selectAll().where('seq', '=', seq).executeTakeFirstOrThrow();
-    const stored = await db.query
-      .selectFrom('tasks')
-      .selectAll()
-      .where('requestSeq', '=', seq)
-      .orderBy('position')
-      .execute();
     const loaded = await loadPurchase(db, row, after);
     const requester = changed.people.find(({ id }) => id === row.requesterId) ?? loaded.facts.requester;
-    await react(services, { ...loaded, before: assign(stored.map(toTask), { ...before, requester }) });
+    await react(services, { ...loaded, before: assign(loaded.facts.storedTasks, { ...before, requester }) });
   }
 }

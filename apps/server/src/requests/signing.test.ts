@@ -44,13 +44,28 @@ test('above the amount, two different people sign, each within their limit', asy
   ]);
 });
 
-test('the amount itself needs one signature, and an amount with no rate needs two', async () => {
-  const { approved, selected, hire } = await companyOfTwoSigners();
+test('the amount itself needs one signature, in any currency, and an amount with no rate needs two', async () => {
+  const { admin, approver, approved, selected, hire } = await companyOfTwoSigners();
   expect(await approved({ offer: { amount: '999.99' } })).toMatchObject({ status: 'approved' });
 
   const chief = await hire('Cleo Chief', ['final_approver'], { approvalLimit: null });
   const foreign = await selected({ offer: { amount: '1', currency: 'CHF' } });
-  expect(await chief.requests.decide(foreign, APPROVE)).toMatchObject({ status: 'pending' });
+  expect(await outcome(approver.requests.decide(foreign, APPROVE))).toBe('422 no_exchange_rate');
+  const half = await chief.requests.decide(foreign, APPROVE);
+  expect(half).toMatchObject({ status: 'pending', waitingFor: { stuck: expect.stringContaining('rate for CHF') } });
+  expect(half.timeline.at(-1).authority).toEqual({ limit: null, rate: null, converted: null });
+  expect(await outcome(approver.requests.decide(half, APPROVE))).toBe('422 no_exchange_rate');
+
+  await admin.exchangeRates.set('CHF', { rate: '2' });
+  expect(await approver.requests.decide(half, APPROVE)).toMatchObject({ status: 'approved' });
+  const inFrancs = (amount) => ({ offer: { amount, currency: 'CHF' } });
+  expect(await approved(inFrancs('1999.98'))).toMatchObject({ status: 'approved' });
+  const above = await approved(inFrancs('1999.99'));
+  expect(above.status).toBe('pending');
+  expect((await chief.requests.decide(above, APPROVE)).timeline.at(-1)).toMatchObject({
+    kind: 'approved',
+    authority: { limit: null, rate: '2', converted: { amount: '1000.00', currency: 'EUR' } },
+  });
 });
 
 test('another selection, or a return, drops the first signature', async () => {
@@ -78,6 +93,17 @@ test('an overrun needs the signatures of its new total, and both must be for tha
   expect(grown.finance.held).toBe(true);
   expect(waitingFor(grown)).toEqual(['Aron Approver']);
   expect(await outcome(pay(await approver.requests.acceptOverrun(grown, BECAUSE), '1600'))).toBe('ok');
+});
+
+test('a first signature for an overrun on the whole order does not outlast a short delivery', async () => {
+  const { approver, second, approved, deliver, invoice, pay } = await companyOfTwoSigners();
+  async function payAfter(delivery) {
+    const held = await invoice(await approved({ offer: { amount: '900' } }), '1100');
+    const arrived = await deliver(await approver.requests.acceptOverrun(held, BECAUSE), delivery);
+    return outcome(pay(await second.requests.acceptOverrun(arrived, BECAUSE), '1100'));
+  }
+  expect(await payAfter({})).toBe('ok');
+  expect(await payAfter({ lines: [], ...BECAUSE })).toBe('422 payment_held');
 });
 
 test('with nobody to sign second the administrators are told, and a changed policy frees the request at once', async () => {

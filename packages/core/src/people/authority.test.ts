@@ -26,7 +26,7 @@ test('a limit in a currency with no rate works in that currency alone, and says 
 });
 
 test('a decision keeps the limit, the rate and the converted amount', () => {
-  expect(authorityUsed(limitedTo('5000'), money('1000', 'USD'), rates)).toEqual({
+  expect(authorityUsed(limitedTo('5000'), money('1000', 'USD'), { currency: 'EUR', rates })).toEqual({
     limit: { amount: '5000.00', currency: 'EUR' },
     rate: '1.25',
     converted: { amount: '800.00', currency: 'EUR' },

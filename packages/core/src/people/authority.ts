@@ -32,9 +32,13 @@ export function checkLimit(person: Person, amount: Money, rates: Rates): Verdict
   });
 }
 
-/** The amount, rate and limit in force, as a decision keeps them. */
-export function authorityUsed(person: Person, amount: Money, rates: Rates): Authority {
-  const limitCurrency = person.approvalLimit?.currency ?? amount.currency;
+/** The amount, rate and limit in force, as a decision keeps them. With no limit, the rate is that to the company's currency. */
+export function authorityUsed(
+  person: Person,
+  amount: Money,
+  { currency, rates }: { currency: string; rates: Rates },
+): Authority {
+  const limitCurrency = person.approvalLimit?.currency ?? currency;
   const converted = convert(amount, limitCurrency, rates);
   return {
     limit: person.approvalLimit && toAmount(person.approvalLimit),

@@ -1,4 +1,4 @@
-import { toTimestamp, type Day } from '../calendar';
+import { toTimestamp } from '../calendar';
 import { formatAmount } from '../money/format';
 import { toAmount } from '../money/money';
 import { checkLimit } from '../people/authority';
@@ -8,11 +8,7 @@ import type { WaitingFor } from '../schemas/request-views';
 import type { Purchase } from './purchase';
 import { isInDepartment } from './routing';
 import type { CompanyFacts, Facts } from './situation';
-import { openTasks, type Task, type TaskAction } from './tasks';
-
-function isDue({ opensOn, closesAfter }: Task, today: Day): boolean {
-  return (opensOn ?? today) <= today && today <= (closesAfter ?? today);
-}
+import { isDue, openTasks, type Task, type TaskAction } from './tasks';
 
 function isAddressedTo(person: Actor, task: Task): boolean {
   return (

@@ -3,11 +3,12 @@ import { toAmount } from '../money/money';
 import { holds, type Person } from '../people/person';
 import type { NotificationKind, NotificationTopic } from '../schemas/notifications';
 import type { TimelineEntry } from '../schemas/timeline';
-import { changesHands, unattended, whyUnattended, type Assignment } from './assignment';
+import { canDo, changesHands, possibleTakers, unattended, whyUnattended, type Assignment } from './assignment';
+import { isContender, supplierOf } from './comparison';
 import { ledgerOf } from './ledger';
-import { totalOf, type Invitation, type Purchase } from './purchase';
+import { itemOf, totalOf, type Invitation, type Purchase } from './purchase';
 import type { Facts } from './situation';
-import type { Task, TaskAction } from './tasks';
+import { isSameWork, type Task, type TaskAction } from './tasks';
 import type { Stage, TimelineKind } from './vocabulary';
 
 export interface Notice {
@@ -95,9 +96,6 @@ function toRequester({ purchase, facts, event }: Handover): Notice[] {
   return [{ ...headline, person: facts.requester, body }];
 }
 
-const isSameWork = (one: Task, other: Task) =>
-  one.action === other.action && one.signedBy.length === other.signedBy.length;
-
 /** Only when work is new or changes hands altogether, so that a new colleague is not sent the whole backlog. */
 function toNewAssignees({ purchase, facts, before, after }: Handover): Notice[] {
   return after.flatMap(({ task, people }) => {
@@ -107,6 +105,23 @@ function toNewAssignees({ purchase, facts, before, after }: Handover): Notice[] 
     const body = `${summary(purchase, task)}\n${purchase.number} from ${facts.requester.name}`;
     return people.map((person) => ({ person, kind: 'action_needed' as const, topic: task.stage, title, body }));
   });
+}
+
+/** A rival to the selected offer concerns those who are about to sign or, if nobody can, all who may select it. */
+function toSigners({ purchase, facts, event, after }: Handover): Notice[] {
+  if (event?.kind !== 'offer_added' && event?.kind !== 'offer_reinstated') return [];
+  const rival = itemOf(purchase.offers, event.itemId);
+  const signing = after.find(({ task }) => task.action === 'final_approve');
+  if (!signing || !isContender(rival, facts.today)) return [];
+
+  const selecting = { ...signing.task, amount: null, signedBy: [] };
+  const people =
+    signing.people.length > 0
+      ? signing.people
+      : possibleTakers(facts).filter((actor) => canDo(actor, selecting, facts));
+  const body = `${supplierOf(rival, facts).name} · ${formatAmount(toAmount(rival.amount))}\n${purchase.number} · ${purchase.title}`;
+  const headline = { kind: 'action_needed', topic: 'final_approval', title: 'Another offer to consider' } as const;
+  return people.map((person) => ({ ...headline, person, body }));
 }
 
 /** Those who sent the invitations or, if none of them is still a buyer, all buyers. */
@@ -159,8 +174,9 @@ function toAdministrators({ purchase, facts, before, after }: Handover): Notice[
 export function noticesFor(handover: Handover): Notice[] {
   const told = new Set([handover.event?.actor.id]);
   const news = toRequester(handover);
+  const calls = [toNewAssignees, toSigners, toInviters].flatMap((address) => address(handover));
   // News that is not mailed gives way to a call to act, which is.
-  const personal = [...news.filter(isMailed), ...toNewAssignees(handover), ...toInviters(handover), ...news].filter(
+  const personal = [...news.filter(isMailed), ...calls, ...news].filter(
     ({ person }) => person.active && !told.has(person.id) && told.add(person.id),
   );
   return [...personal, ...toAdministrators(handover)];

@@ -113,8 +113,8 @@ export function withdrawMailing(
     placedOn: placed ? claimed.placedOn : null,
     mailedTo: sentSince ? claimed.mailedTo : null,
   };
-  const comment = `The order could not be mailed to ${to}. ${complaint.replace(/[\p{Cc}\s]+/gu, ' ').slice(0, 300)}`;
-  const done = step({ kind: 'order_updated', itemId, comment }, { order });
+  const comment = complaint.replace(/[\p{Cc}\s]+/gu, ' ').slice(0, 300);
+  const done = step({ kind: 'order_not_sent', itemId, subject: to, comment }, { order });
 
   const body = `Check the address ${to}, then send it again or share the PDF yourself\n${purchase.number} · ${purchase.title}`;
   const told = sentSince ? [] : facts.officers.filter(({ id, active }) => active && id === buyer.id);

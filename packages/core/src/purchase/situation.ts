@@ -6,6 +6,7 @@ import type { Person } from '../people/person';
 import type { Refusal, Verdict } from '../refusal';
 import type { TimelineEntry } from '../schemas/timeline';
 import type { Purchase } from './purchase';
+import type { Task } from './tasks';
 
 export interface SupplierFacts {
   id: string;
@@ -19,6 +20,7 @@ export interface SupplierFacts {
 /** How the company stands at one moment. */
 export interface CompanyFacts extends Cover {
   now: Instant;
+  timeZone: string;
   address: string;
   paymentTerms: string;
   currency: string;
@@ -35,6 +37,8 @@ export interface Facts extends CompanyFacts {
   requester: Person;
   /** Those that the purchase or the input names. */
   suppliers: readonly SupplierFacts[];
+  /** As the last change left them. Only they know since when work has waited. */
+  storedTasks: readonly Task[];
   newId: () => string;
 }
 

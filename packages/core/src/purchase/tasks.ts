@@ -1,4 +1,4 @@
-import { addDays, type Day, type Instant } from '../calendar';
+import { addDays, startOfDay, type Day, type Instant } from '../calendar';
 import type { Money } from '../money/money';
 import type { Role } from '../people/person';
 import { isOpenOffer, supplierOf } from './comparison';
@@ -30,7 +30,21 @@ export interface Task {
   amount: Money | null;
   opensOn: Day | null;
   closesAfter: Day | null;
+  /** When it came up, or will. */
   since: Instant;
+}
+
+export function isDue({ opensOn, closesAfter }: Task, today: Day): boolean {
+  return (opensOn ?? today) <= today && today <= (closesAfter ?? today);
+}
+
+/** A second signature is new work, and so is a signature for another amount. */
+export function isSameWork(one: Task, other: Task): boolean {
+  return (
+    one.action === other.action &&
+    one.signedBy.length === other.signedBy.length &&
+    one.amount?.minor === other.amount?.minor
+  );
 }
 
 type Terms = Pick<Task, 'action'> & Partial<Task>;
@@ -41,12 +55,13 @@ function selection(purchase: Purchase, facts: Facts, from: Partial<Task> = {}): 
     .map(({ validUntil }) => validUntil)
     .sort()
     .at(-1);
-  if (!closesAfter) return [];
-  const since = Math.max(from.since ?? purchase.stageSince, Math.min(...offers.map(({ createdAt }) => createdAt)));
-  return [{ action: 'select_offer', role: 'final_approver', ...from, closesAfter, since }];
+  return closesAfter ? [{ action: 'select_offer', role: 'final_approver', ...from, closesAfter }] : [];
 }
 
-const openingAfter = (day: Day) => ({ opensOn: addDays(day, 1), since: Date.parse(addDays(day, 1)) });
+function openingAfter(day: Day, { timeZone }: Facts) {
+  const opensOn = addDays(day, 1);
+  return { opensOn, since: startOfDay(timeZone, opensOn) };
+}
 
 /** Approvers are not called while invited suppliers may still answer, unless a buyer recommends an offer already. */
 function sourcing(purchase: Purchase, facts: Facts): Terms[] {
@@ -54,7 +69,7 @@ function sourcing(purchase: Purchase, facts: Facts): Terms[] {
   const lastReply = lastReplyDay(purchase, facts);
   if (!lastReply) return [buying, ...selection(purchase, facts)];
 
-  const afterwards = openingAfter(lastReply);
+  const afterwards = openingAfter(lastReply, facts);
   const recommended = purchase.offers.some(({ status }) => status === 'shortlisted');
   // The buyers' task is cut at the reply date, so that the next day looks at the request even if no offer came.
   return [
@@ -72,7 +87,7 @@ function finalApproval(purchase: Purchase, facts: Facts): Terms[] {
   const offer = selectedOffer(purchase);
   if (!supplierOf(offer, facts).active) return [{ action: 'add_offer', role: 'buyer' }, ...selection(purchase, facts)];
 
-  const lapse = openingAfter(offer.validUntil);
+  const lapse = openingAfter(offer.validUntil, facts);
   return [
     { action: 'final_approve', ...signing(purchase, offer.amount, facts), closesAfter: offer.validUntil },
     { action: 'add_offer', role: 'buyer', ...lapse },
@@ -122,9 +137,15 @@ function financeWork(purchase: Purchase, facts: Facts): Terms[] {
   return [{ action: 'record_payment', stage: 'finance', role: 'finance', since }];
 }
 
+/** Work that was not due before has not waited yet, however long the request has been in its stage. */
+function dated(task: Task, { storedTasks, today, now }: Facts): Task {
+  const earlier = storedTasks.find((stored) => isSameWork(stored, task) && isDue(stored, today));
+  return { ...task, since: Math.max(task.since, earlier?.since ?? now) };
+}
+
 export function openTasks(purchase: Purchase, facts: Facts): Task[] {
   if (isStopped(purchase)) return [];
-  return [...stageWork(purchase, facts), ...financeWork(purchase, facts)].map((terms) => ({
+  const tasks = [...stageWork(purchase, facts), ...financeWork(purchase, facts)].map((terms): Task => ({
     stage: purchase.stage === 'done' ? 'finance' : purchase.stage,
     role: null,
     personId: null,
@@ -137,4 +158,5 @@ export function openTasks(purchase: Purchase, facts: Facts): Task[] {
     since: purchase.stageSince,
     ...terms,
   }));
+  return tasks.map((task) => dated(task, facts));
 }

@@ -104,6 +104,7 @@ export const TIMELINE_KINDS = [
   'order_updated',
   'order_placed',
   'order_sent',
+  'order_not_sent',
   'part_delivered',
   'delivered',
   'delivery_voided',

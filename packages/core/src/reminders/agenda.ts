@@ -2,11 +2,12 @@ import { capacitiesOf, type Actor } from '../people/deputies';
 import type { Person } from '../people/person';
 import { canDo } from '../purchase/assignment';
 import { isMailed, type Notice } from '../purchase/notices';
+import type { CompanyFacts } from '../purchase/situation';
 import { WORKING_STAGES } from '../purchase/vocabulary';
 import { caseless } from '../text';
-import { heldByOthers, isAway, overseers, stalledDecision, stalledLine, type StalledDecision } from './escalation';
+import { deputiesOf, heldByOthers, overseers, stalledDecision, stalledLine, type StalledDecision } from './escalation';
 import { MATTER_TOPICS, matterOf, type Matter } from './matters';
-import type { OpenWork, ReminderFacts, ReminderLine } from './open-work';
+import type { OpenWork, ReminderLine } from './open-work';
 
 const MOST_LINES = 10;
 
@@ -49,7 +50,7 @@ export class ReminderAgenda {
   private readonly overseerIds: Set<string>;
 
   constructor(
-    private readonly facts: ReminderFacts,
+    private readonly facts: CompanyFacts,
     escalateTo: Person | undefined,
   ) {
     this.overseerIds = new Set(overseers(escalateTo, facts).map(({ id }) => id));
@@ -74,7 +75,7 @@ export class ReminderAgenda {
     const { facts } = this;
     const stalled = this.overseerIds.has(person.id) ? heldByOthers(this.stalled, person, facts) : [];
     return [
-      ...(isAway(person, facts) ? [] : this.ownSections(person, notices.filter(isMailed))),
+      ...this.ownSections(person, notices.filter(isMailed)),
       section('stalled', stalled, (decision) => stalledLine(decision, person, facts)),
     ].filter(({ lines }) => lines.length > 0);
   }
@@ -83,12 +84,14 @@ export class ReminderAgenda {
     const mentioned = new Set<string>();
     const isFirstMention = (step: string) => !mentioned.has(step) && mentioned.add(step);
     const capacities = capacitiesOf(person, this.facts);
+    const deputies = deputiesOf(person, this.facts).flatMap((deputy) => capacitiesOf(deputy, this.facts));
+    const isUncovered = ({ task }: FiledMatter) => !deputies.some((deputy) => canDo(deputy, task, this.facts));
 
     const reminders = MATTER_TOPICS.map((topic) => {
       const matters = capacities.flatMap((actor) => this.mattersFor(actor, topic)).sort((a, b) => a.at - b.at);
       return section(
         topic,
-        matters.filter(({ step }) => isFirstMention(step)),
+        matters.filter(isUncovered).filter(({ step }) => isFirstMention(step)),
         ({ task, line }) => {
           const absent = capacities.find((actor) => canDo(actor, task, this.facts))?.onBehalfOf;
           return absent ? { ...line, note: `${line.note} · as deputy for ${absent.name}` } : line;

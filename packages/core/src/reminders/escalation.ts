@@ -2,11 +2,12 @@ import { dayIn } from '../calendar';
 import { capacitiesOf, coveredRoles, type Cover } from '../people/deputies';
 import { holds, type Person } from '../people/person';
 import { canDo, possibleTakers } from '../purchase/assignment';
-import type { Task } from '../purchase/tasks';
+import type { CompanyFacts } from '../purchase/situation';
+import { isDue, type Task } from '../purchase/tasks';
 import { TRANSITIONS } from '../purchase/transitions';
 import { isInScope, scopeOf, type Audience } from '../purchase/visibility';
 import { spoken } from '../warnings/scrutiny';
-import type { OpenWork, ReminderFacts, ReminderLine } from './open-work';
+import type { OpenWork, ReminderLine } from './open-work';
 import { holderName, lineAbout, stepName } from './wording';
 import { workingDaysBetween } from './working-days';
 
@@ -20,17 +21,16 @@ export interface StalledDecision {
   line: ReminderLine;
 }
 
-export function stalledDecision(task: Task, work: OpenWork, facts: ReminderFacts): StalledDecision | undefined {
+export function stalledDecision(task: Task, work: OpenWork, facts: CompanyFacts): StalledDecision | undefined {
   const { today, timeZone } = facts;
-  if (!TRANSITIONS[task.action].decides || (task.closesAfter ?? today) < today) return undefined;
-  const began = dayIn(timeZone, task.since);
-  const workingDays = workingDaysBetween(task.opensOn && task.opensOn > began ? task.opensOn : began, today);
+  if (!TRANSITIONS[task.action].decides || !isDue(task, today)) return undefined;
+  const workingDays = workingDaysBetween(dayIn(timeZone, task.since), today);
   if (workingDays < ESCALATE_AFTER_WORKING_DAYS) return undefined;
   const line = lineAbout(work, stepName(task), spoken(task.amount ?? work.total));
   return { task, workingDays, audience: work.audience, line };
 }
 
-function deputiesOf({ id }: Person, { delegations, today }: Cover): Person[] {
+export function deputiesOf({ id }: Person, { delegations, today }: Cover): Person[] {
   return delegations
     .filter(({ from, startsOn, endsOn }) => from.id === id && startsOn <= today && today <= endsOn)
     .filter((delegation) => coveredRoles(delegation).length > 0)
@@ -40,7 +40,7 @@ function deputiesOf({ id }: Person, { delegations, today }: Cover): Person[] {
 export const isAway = (person: Person, cover: Cover) => deputiesOf(person, cover).length > 0;
 
 /** The person whom the company names, their deputies while they are away, or else the administrators. */
-export function overseers(named: Person | undefined, facts: ReminderFacts): Person[] {
+export function overseers(named: Person | undefined, facts: CompanyFacts): Person[] {
   const administrators = facts.officers.filter((officer) => holds(officer, 'admin'));
   const inOrder = named?.active ? [[named], deputiesOf(named, facts), administrators] : [administrators];
   const present = inOrder.map((people) => people.filter((person) => !isAway(person, facts)));
@@ -48,14 +48,14 @@ export function overseers(named: Person | undefined, facts: ReminderFacts): Pers
 }
 
 /** Longest first. Those that the overseer can take are in their own list already. */
-export function heldByOthers(stalled: readonly StalledDecision[], overseer: Person, facts: ReminderFacts) {
+export function heldByOthers(stalled: readonly StalledDecision[], overseer: Person, facts: CompanyFacts) {
   const capacities = isAway(overseer, facts) ? [] : capacitiesOf(overseer, facts);
   return stalled
     .filter(({ task }) => !capacities.some((actor) => canDo(actor, task, facts)))
     .sort((a, b) => a.task.since - b.task.since);
 }
 
-function holdersOf(task: Task, facts: ReminderFacts): string {
+function holdersOf(task: Task, facts: CompanyFacts): string {
   const names = new Map<string, string>();
   for (const actor of possibleTakers(facts))
     if (!names.has(actor.id) && canDo(actor, task, facts)) names.set(actor.id, holderName(actor));
@@ -64,7 +64,7 @@ function holdersOf(task: Task, facts: ReminderFacts): string {
 }
 
 /** Of a request that they may not see, an overseer learns only who holds the decision and for how long. */
-export function stalledLine(stalled: StalledDecision, overseer: Person, facts: ReminderFacts): ReminderLine {
+export function stalledLine(stalled: StalledDecision, overseer: Person, facts: CompanyFacts): ReminderLine {
   const { task, workingDays, audience, line } = stalled;
   const held = `${workingDays} working days with ${holdersOf(task, facts)}`;
   return isInScope(scopeOf(overseer, facts), audience)

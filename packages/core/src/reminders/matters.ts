@@ -1,10 +1,11 @@
 import { DAY, type Instant } from '../calendar';
 import { sum } from '../money/money';
 import { isOpenOffer } from '../purchase/comparison';
+import type { CompanyFacts } from '../purchase/situation';
 import type { Task } from '../purchase/tasks';
 import { TRANSITIONS } from '../purchase/transitions';
 import { inDays, spoken } from '../warnings/scrutiny';
-import type { OpenWork, ReminderFacts, ReminderLine } from './open-work';
+import type { OpenWork, ReminderLine } from './open-work';
 import { lineAbout, relativeDay, stepName } from './wording';
 import { nextWorkingDay } from './working-days';
 
@@ -22,9 +23,9 @@ export interface Matter {
   line: ReminderLine;
 }
 
-type Rule = (task: Task, work: OpenWork, facts: ReminderFacts) => Matter | undefined;
+type Rule = (task: Task, work: OpenWork, facts: CompanyFacts) => Matter | undefined;
 
-const daysWaited = ({ since }: Task, { now }: ReminderFacts) => Math.floor((now - since) / DAY);
+const daysWaited = ({ since }: Task, { now }: CompanyFacts) => Math.floor((now - since) / DAY);
 
 const longWait: Rule = (task, work, facts) => {
   const days = daysWaited(task, facts);

@@ -1,11 +1,8 @@
 import type { Day } from '../calendar';
 import type { Money } from '../money/money';
-import type { CompanyFacts } from '../purchase/situation';
 import type { Task } from '../purchase/tasks';
 import type { Audience } from '../purchase/visibility';
 import type { OfferStatus } from '../purchase/vocabulary';
-
-export type ReminderFacts = CompanyFacts & { timeZone: string };
 
 /** The little that reminders need to know of a purchase, so that none has to be loaded whole. */
 export interface OpenWork {

@@ -1,22 +1,17 @@
 import Big from 'big.js';
 import { addDays, daysBetween } from '../calendar';
 import { convert } from '../money/exchange';
-import { compareCosts, isContender, supplierOf } from '../purchase/comparison';
-import { isApproved, netOf, type Offer } from '../purchase/purchase';
-import { inDays, spoken, type Check, type Scrutiny } from './scrutiny';
+import { compareCosts, supplierOf } from '../purchase/comparison';
+import { isApproved, netOf } from '../purchase/purchase';
+import { inDays, rivalsOf, spoken, type Check } from './scrutiny';
 
 const ESTIMATE_TOLERANCE_PERCENT = 10;
 const LOW_SCORE = 3;
 
-/** The offers that this one was chosen over, or still could be replaced by. */
-function rivalsOf(offer: Offer, { purchase, facts }: Scrutiny): Offer[] {
-  return purchase.offers.filter((other) => other !== offer && (other.passedOver || isContender(other, facts.today)));
-}
-
 export const notCheapest: Check = (scrutiny) => {
   const { offer, facts } = scrutiny;
   if (!offer) return undefined;
-  const rivals = rivalsOf(offer, scrutiny);
+  const rivals = rivalsOf(scrutiny);
   const { aboveCheapest } = compareCosts([offer, ...rivals], facts);
   const extra = aboveCheapest.get(offer.id);
   const cheapest = rivals.find(({ id }) => aboveCheapest.get(id)?.minor === 0);
@@ -28,7 +23,7 @@ export const notCheapest: Check = (scrutiny) => {
 };
 
 export const singleOffer: Check = (scrutiny) => {
-  if (!scrutiny.offer || rivalsOf(scrutiny.offer, scrutiny).length > 0) return undefined;
+  if (!scrutiny.offer || rivalsOf(scrutiny).length > 0) return undefined;
   return { title: 'Only one offer', message: 'There is no other offer to compare this one with.' };
 };
 

@@ -4,10 +4,10 @@ import { money, negate, sum, type Money } from '../money/money';
 import { checkLimit } from '../people/authority';
 import { holds, type Person } from '../people/person';
 import { buttons, permission } from '../purchase/permission';
-import { isApproved, totalOf } from '../purchase/purchase';
+import { isApproved } from '../purchase/purchase';
 import type { Situation } from '../purchase/situation';
 import type { TimelineKind } from '../purchase/vocabulary';
-import { inDays, RELATED_WITHIN_DAYS, spoken, type Check } from './scrutiny';
+import { inDays, RELATED_WITHIN_DAYS, rivalsOf, spoken, type Check } from './scrutiny';
 
 export const overBudget: Check = ({ budget }) => {
   if (!budget) return undefined;
@@ -26,10 +26,12 @@ export function signerOf(situation: Situation): Person | undefined {
   return holds(actor, 'final_approver') ? actor : undefined;
 }
 
+/** Rates decide which offer is the cheapest, and how one stands to the estimate, the budget and the limit. */
 export const oldRate: Check = (scrutiny) => {
   const { offer, purchase, facts } = scrutiny;
-  const { currency } = offer?.amount ?? totalOf(purchase);
-  for (const used of [currency, signerOf(scrutiny)?.approvalLimit?.currency ?? currency]) {
+  const rivals = rivalsOf(scrutiny).map(({ amount }) => amount);
+  const compared = [offer?.amount, ...rivals, purchase.estimatedTotal, offer && signerOf(scrutiny)?.approvalLimit];
+  for (const used of compared.flatMap((amount) => amount?.currency ?? [])) {
     const updatedAt = facts.ratesUpdatedAt[used];
     if (updatedAt === undefined || !isOldRate(updatedAt, facts.now)) continue;
     const age = inDays(Math.floor((facts.now - updatedAt) / DAY));

@@ -1,6 +1,7 @@
 import type { Instant } from '../calendar';
 import { formatAmount } from '../money/format';
 import { toAmount, type Money } from '../money/money';
+import { isContender } from '../purchase/comparison';
 import type { Offer } from '../purchase/purchase';
 import type { Situation } from '../purchase/situation';
 import type { RequestBudget } from '../schemas/budgets';
@@ -34,6 +35,11 @@ export interface Scrutiny extends Situation, Surroundings {
 }
 
 export type Check = (scrutiny: Scrutiny) => Omit<Warning, 'code'> | undefined;
+
+/** The offers that the one at hand was chosen over, and those that could still be chosen. */
+export function rivalsOf({ offer, purchase, facts }: Scrutiny): Offer[] {
+  return purchase.offers.filter((other) => other !== offer && (other.passedOver || isContender(other, facts.today)));
+}
 
 export const spoken = (amount: Money) => formatAmount(toAmount(amount));
 export const inDays = (count: number) => `${count} ${count === 1 ? 'day' : 'days'}`;

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { readDocument } from '../../../../../test/support/documents';
 import { fileForm, SAMPLES } from '../../../../../test/support/sample-files';
-import { APPROVE, SCORES, startStory } from '../../../../../test/support/stories';
+import { APPROVE, REJECT, RETURN, SCORES, startStory } from '../../../../../test/support/stories';
 
 test('the dossier shows who signed what, and no more than its viewer may see', async () => {
   const story = await startStory();
@@ -58,4 +58,22 @@ test('the dossier shows who signed what, and no more than its viewer may see', a
 
   expect(text).toContain('Warning');
   expect((await readDocument(requester, request, 'dossier')).text).not.toContain('Warning');
+});
+
+test('a return and a rejection keep the amount that was turned down', async () => {
+  const { requester, head, approver, selected, draft } = await startStory();
+  const returned = await approver.requests.decide(await selected({ offer: { amount: '912' } }), RETURN);
+  const rejected = await head.requests.decide(await requester.requests.resubmit(returned, draft()), REJECT);
+  const { text } = await readDocument(requester, rejected, 'dossier');
+  expect(text).toContain('Returned for changes “Name the model” €912.00');
+  expect(text).toContain('Rejected “Not this year” €1,000.00');
+});
+
+test('an order’s terms are on record only once it is placed', async () => {
+  const { admin, buyer, approved } = await startStory();
+  await admin.company.update({ paymentTerms: '30 days net' });
+  const request = await approved();
+  expect((await readDocument(buyer, request, 'dossier')).text).not.toContain('30 days net');
+  await buyer.requests.markOrdered(request, {});
+  expect((await readDocument(buyer, request, 'dossier')).text).toContain('Payment terms 30 days net');
 });

@@ -57,8 +57,9 @@ export function order({ order: terms }: RequestDetail): Block[] {
         Ordered: terms.placedOn ? formatDay(terms.placedOn) : unplaced,
         'Mailed to': terms.mailedTo,
         'Delivery due': formatDay(terms.dueOn),
-        'Deliver to': terms.deliverTo,
-        'Payment terms': terms.paymentTerms,
+        // Until the order is placed, these two are only the company's defaults of today.
+        'Deliver to': terms.placedOn && terms.deliverTo,
+        'Payment terms': terms.placedOn && terms.paymentTerms,
         Quotation: terms.quoteReference,
       },
       { across: 3 },

@@ -33,6 +33,7 @@ export const EVENTS: Record<TimelineKind, string> = {
   order_updated: 'Order updated',
   order_placed: 'Marked as ordered',
   order_sent: 'Order mailed',
+  order_not_sent: 'Order could not be mailed',
   part_delivered: 'Partly delivered',
   delivered: 'Delivered',
   delivery_voided: 'Delivery voided',

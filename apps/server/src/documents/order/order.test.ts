@@ -72,7 +72,11 @@ test('a refused order stops counting as mailed, and its buyer is told and can se
 
   const refused = await sendInVain(await approved());
   expect(refused.order).toMatchObject({ mailedTo: null, placedOn: null, notOrderedYet: true, deliverTo: 'Gate 2' });
-  expect(refused.timeline.at(-1).comment).toMatch(/could not be mailed to sales@birch.test.*550/);
+  expect(refused.timeline.at(-1)).toMatchObject({
+    kind: 'order_not_sent',
+    subject: supplier.email,
+    comment: expect.stringContaining('550'),
+  });
 
   mail.refuse(supplier.email, 451);
   await buyer.requests.sendOrder(refused, {});

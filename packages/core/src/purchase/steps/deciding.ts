@@ -3,7 +3,7 @@ import { authorityUsed } from '../../people/authority';
 import type { Verdict } from '../../refusal';
 import type { CommentInput, DecisionInput } from '../../schemas/request-inputs';
 import { closedInvitations } from '../invitations';
-import { selectedOffer } from '../purchase';
+import { selectedOffer, totalOf } from '../purchase';
 import { step, type Effect, type Guard } from '../situation';
 import { requireComment } from './checks';
 import { aboutOffer, checkUsable, declined, passedOver } from './offering';
@@ -20,13 +20,14 @@ export const preApprove: Effect<CommentInput> = ({ purchase }, { comment }) =>
     { stage: 'offer', reachedOffer: true },
   );
 
-export const reject: Effect<CommentInput> = (_, { comment }) =>
-  checkDecisionComment({ outcome: 'rejected', comment }) ?? step({ kind: 'rejected', comment }, { status: 'rejected' });
+export const reject: Effect<CommentInput> = ({ purchase }, { comment }) =>
+  checkDecisionComment({ outcome: 'rejected', comment }) ??
+  step({ kind: 'rejected', comment, amount: toAmount(totalOf(purchase)) }, { status: 'rejected' });
 
 export const sendBack: Effect<CommentInput> = ({ purchase }, { comment }) =>
   checkDecisionComment({ outcome: 'returned', comment }) ??
   step(
-    { kind: 'returned', comment },
+    { kind: 'returned', comment, amount: toAmount(totalOf(purchase)) },
     {
       stage: 'request',
       status: 'draft',
@@ -44,7 +45,7 @@ export const selectionStillUsable: Guard = ({ purchase, facts }) => checkUsable(
 export const finalApprove: Effect<CommentInput> = (situation, { comment }) => {
   const { purchase, actor, facts } = situation;
   const offer = selectedOffer(purchase);
-  const signed = { comment, authority: authorityUsed(actor, offer.amount, facts.rates), ...aboutOffer(offer, facts) };
+  const signed = { comment, authority: authorityUsed(actor, offer.amount, facts), ...aboutOffer(offer, facts) };
   const firstSignature = firstOfTwo(situation, offer.amount);
   if (firstSignature) return step({ kind: 'first_signed', ...signed }, { firstSignature });
 

@@ -57,10 +57,11 @@ export const recordDelivery: Effect<DeliveryInput> = (situation, input) => {
     return hasRoomFor('deliveries')(situation) ?? step({ kind: 'part_delivered', ...about }, { deliveries });
   }
 
-  // An overrun that was accepted for the whole order counts only for the share that came.
-  const acceptedTotal =
-    purchase.acceptedTotal && scale(purchase.acceptedTotal, shareReceived({ ...purchase, deliveries }));
-  return step({ kind: 'delivered', ...about }, { deliveries, acceptedTotal, stage: 'finance' });
+  // An overrun was signed for the whole order: accepted, it counts by the share that came, and half signed, not at all.
+  const share = shareReceived({ ...purchase, deliveries });
+  const acceptedTotal = purchase.acceptedTotal && scale(purchase.acceptedTotal, share);
+  const firstSignature = share.lt(1) ? null : purchase.firstSignature;
+  return step({ kind: 'delivered', ...about }, { deliveries, acceptedTotal, firstSignature, stage: 'finance' });
 };
 
 export const voidDelivery: Effect<CommentInput> = ({ purchase, facts, itemId }, { comment }) => {

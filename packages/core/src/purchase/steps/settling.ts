@@ -25,7 +25,7 @@ export const maySignOverrun: Guard = (situation) => checkMaySign(situation, ledg
 export const acceptOverrun: Effect<CommentInput> = (situation, { comment }) => {
   const { purchase, actor, facts } = situation;
   const { invoiced } = ledgerOf(purchase);
-  const signed = { comment, amount: toAmount(invoiced), authority: authorityUsed(actor, invoiced, facts.rates) };
+  const signed = { comment, amount: toAmount(invoiced), authority: authorityUsed(actor, invoiced, facts) };
   const firstSignature = firstOfTwo(situation, invoiced);
   return (
     requireComment(comment, 'Say why the higher total is right') ??
