@@ -1,6 +1,7 @@
 import type { Rates } from '../money/exchange';
 import { refuse, type Verdict } from '../refusal';
 import { checkLimit } from './authority';
+import type { Delegation } from './deputies';
 import { holds, type Person } from './person';
 
 function raisesAuthority(before: Person, after: Person, rates: Rates): boolean {
@@ -16,12 +17,22 @@ interface PersonChange {
   after: Person;
   officers: readonly Person[];
   rates: Rates;
+  delegations?: readonly Delegation[];
 }
 
-export function checkPersonChange({ actorId, before, after, officers, rates }: PersonChange): Verdict {
-  const anotherAdministrator = officers.some((officer) => officer.id !== before.id && holds(officer, 'admin'));
-  if (holds(before, 'admin') && !holds(after, 'admin') && !anotherAdministrator) return refuse('last_administrator');
-  if (actorId === before.id && anotherAdministrator && raisesAuthority(before, after, rates)) {
+/** Lent authority follows the lender's, so to raise theirs is to raise one's own. */
+function isOwnAuthority({ actorId, before, delegations = [] }: PersonChange): boolean {
+  const lent = delegations.filter(({ to, lendsAuthority }) => lendsAuthority && to.id === actorId);
+  return actorId === before.id || lent.some(({ from }) => from.id === before.id);
+}
+
+export function checkPersonChange(change: PersonChange): Verdict {
+  const { actorId, before, after, officers, rates } = change;
+  const administratorBesides = (id?: string) =>
+    officers.some((officer) => officer.id !== id && holds(officer, 'admin'));
+  if (holds(before, 'admin') && !holds(after, 'admin') && !administratorBesides(before.id))
+    return refuse('last_administrator');
+  if (isOwnAuthority(change) && administratorBesides(actorId) && raisesAuthority(before, after, rates)) {
     return refuse('own_authority');
   }
   return undefined;
