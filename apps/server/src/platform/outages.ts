@@ -27,8 +27,6 @@ export class Outage extends Error {
  */
 const SIGNS: [OutageCode, RegExp][] = [
   ['disk_full', /^(ENOSPC|EDQUOT|EFBIG|SQLITE_FULL|SQLITE_IOERR_(WRITE|SHMSIZE)|53100) |No space left on device$/],
-  // SQLite undoes by itself a write that it has no room for, and the rollback that follows hides the first error.
-  ['disk_full', /^SQLITE_ERROR - (cannot rollback - no transaction is active)?$/],
   ['database_unavailable', /^(SQLITE_(BUSY|IOERR|CANTOPEN|READONLY)\w*|0800\d|57P0\d|53300|25006) /],
   ['database_unavailable', /^(ECONNREFUSED|ETIMEDOUT|ECONNRESET (read|write)|EPIPE|\w+ (connect|getaddrinfo)) /],
   ['database_unavailable', /^- - (Connection terminated|terminating connection|timeout exceeded|.* not queryable$)/],

@@ -41,6 +41,13 @@ class WriterFirstDriver extends SqliteDriver {
     await run('pragma busy_timeout = 0');
     await run('begin immediate').catch(() => retry(() => run('begin immediate'), WHILE_ANOTHER_WRITES));
   }
+
+  /** SQLite itself undoes a write that it has no room for, and failing to do so again must not hide that error. */
+  override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
+    await super.rollbackTransaction(connection).catch((failure: unknown) => {
+      if (!String(failure).endsWith('no transaction is active')) throw failure;
+    });
+  }
 }
 
 /** The whole file can be locked only while no other connection has it open. */
