@@ -10,7 +10,7 @@ test('a buyer invites, a supplier quotes without script, and an approver selects
   company,
   openApp,
 }) => {
-  const { admin, requester, buyer, approver, supplier: birch, day } = company;
+  const { admin, requester, buyer, supplier: birch, day } = company;
   const cedar = await admin.suppliers.create({ name: 'Cedar Tools', email: 'bids@cedar.test' });
   const dogwood = await admin.suppliers.create({ name: 'Dogwood & Sons', email: 'hi@dogwood.test' });
   await admin.suppliers.create({ name: 'Elm Hardware' });
@@ -88,7 +88,10 @@ test('a buyer invites, a supplier quotes without script, and an approver selects
   await bea.sees('no. Q-77b');
 
   await company.offer(await buyer.requests.get(request.id), { supplierId: dogwood.id, amount: '900' });
+  const approver = await company.hire('Aron Allround', ['buyer', 'final_approver']);
   const aron = await openApp(approver, pathOf(request, '/offers'));
+  await aron.sees('1 of 2 answered');
+  await expect(aron.button(/invit/i)).toHaveCount(0);
   await aron.choose(/Birch Supplies/);
   await aron.press('Select offer');
   await expect(aron.field('Reason for this choice')).toHaveAccessibleDescription('Say why you chose this offer');

@@ -40,15 +40,17 @@ function Offered({ request, wanted }: OfferedProps) {
   const [selecting, setSelecting] = useState(false);
   if (!selecting && request.actions.some(({ name }) => name === 'select_offer')) setSelecting(true);
 
+  const empty = request.offers.length === 0;
+  const inForm = selecting && !empty;
   const footnotes = <Footnotes request={request} />;
   const particulars = (
     <>
       <SmallPrint request={request} />
-      <Invitations request={request} />
+      {/* A write from within the form would give its selection a conflict with the same person. */}
+      <Invitations request={request} readOnly={inForm} />
     </>
   );
-  const empty = request.offers.length === 0;
-  if (selecting && !empty) {
+  if (inForm) {
     return (
       <SelectionForm request={request} wanted={wanted} footnotes={footnotes}>
         {particulars}

@@ -23,14 +23,14 @@ const MARKS: Record<InvitationView['status'] | 'silent', Mark> = {
 };
 
 /** Who was asked to quote and who has answered, and for a buyer the way to ask more. */
-export function Invitations({ request }: { request: RequestDetail }) {
+export function Invitations({ request, readOnly }: { request: RequestDetail; readOnly?: boolean }) {
   const { t } = useTranslation();
   const online = useOnline();
   const [inviting, setInviting] = useState(false);
   const invitations = currentInvitations(request);
   const asked = invitations.filter(({ status }) => status !== 'revoked');
   const answered = asked.filter(({ status }) => status !== 'invited');
-  const [invite] = request.quotes.actions;
+  const manages = !readOnly && request.quotes.actions.length > 0;
   return (
     <>
       {invitations.length > 0 && (
@@ -45,12 +45,12 @@ export function Invitations({ request }: { request: RequestDetail }) {
           </Spread>
           <Divided>
             {invitations.map((invitation) => (
-              <InvitationRow key={invitation.supplierId} request={request} invitation={invitation} />
+              <InvitationRow key={invitation.supplierId} request={request} invitation={invitation} manages={manages} />
             ))}
           </Divided>
         </View>
       )}
-      {invite && (
+      {manages && (
         <LinkButton
           icon="email-fast-outline"
           label={invitations.length > 0 ? t('quotes.inviteMore') : t('quotes.invite')}
@@ -63,11 +63,16 @@ export function Invitations({ request }: { request: RequestDetail }) {
   );
 }
 
-function InvitationRow({ request, invitation }: { request: RequestDetail; invitation: InvitationView }) {
+interface InvitationRowProps {
+  request: RequestDetail;
+  invitation: InvitationView;
+  manages: boolean;
+}
+
+function InvitationRow({ request, invitation, manages }: InvitationRowProps) {
   const { t } = useTranslation();
   const [menuOpen, setMenuOpen] = useState(false);
   const { id, supplier, status, awaited, replyBy, remindedAt } = invitation;
-  const hasMenu = request.quotes.actions.length > 0 && status !== 'revoked';
   const state = status === 'invited' && !awaited ? 'silent' : status;
   const reason =
     status === 'declined' &&
@@ -82,7 +87,8 @@ function InvitationRow({ request, invitation }: { request: RequestDetail; invita
           reason && `“${reason}”`,
         )}
         control={
-          hasMenu && (
+          manages &&
+          status !== 'revoked' && (
             <MoreButton
               about={t('quotes.invitationOf', { supplier: supplier.name })}
               onPress={() => setMenuOpen(true)}

@@ -127,7 +127,7 @@ test('the form reads either decimal sign, keeps what was typed, and takes ten po
     [422, 'amount', 'Type the number alone, such as 950.50 or 950,50', { amount: 'about 900' }],
     [422, 'amount', 'JPY amounts have no decimals', { currency: 'JPY' }],
     [422, 'validUntil', 'Choose today or a later date', { validUntil: day(-1), file }],
-    [422, 'reference', 'Remove the invisible control characters', { reference: 'a\0b' }],
+    [422, 'reference', 'Remove the invisible control characters', { amount: '1,234', reference: 'a\0b' }],
     [415, 'file', 'The file’s content is not what its name says', { file: { ...file, content: UNSAFE_SAMPLES.html } }],
     [413, 'file', 'A file can be at most 25 MB', { file: { ...file, content: pdfOfSize(MAX_FILE_BYTES + 2 ** 21) } }],
   ]) {

@@ -83,15 +83,19 @@ function numberProblem(text: string, currency: string): string | undefined {
 const { supplierId: _supplierId, fileIds: _fileIds, ...quotedTerms } = OfferInput.shape;
 const QuotedTerms = z.object(quotedTerms).superRefine(field.amountsInCurrency('amount', 'recoverableTax'));
 
-export const Quote = TypedAnswer.transform((typed, context): z.input<typeof QuotedTerms> => {
+export const Quote = TypedAnswer.transform((typed, context) => {
   function read(name: 'amount' | 'recoverableTax') {
     const message = numberProblem(typed[name].trim(), typed.currency);
     if (message) context.addIssue({ code: 'custom', path: [name], message });
     return readTypedNumber(typed[name], '.');
   }
   const leadTimeDays = readTypedNumber(typed.leadTimeDays, '.') ?? '';
-  return { ...typed, amount: read('amount') ?? '', recoverableTax: read('recoverableTax'), leadTimeDays };
-}).pipe(QuotedTerms);
+  const terms = { ...typed, amount: read('amount') ?? '', recoverableTax: read('recoverableTax'), leadTimeDays };
+  // A pipe would stop at an unreadable number and keep the other faults for the next of the supplier's few posts.
+  const { data, error } = QuotedTerms.safeParse(terms);
+  for (const { path, message } of error?.issues ?? []) context.addIssue({ code: 'custom', path, message });
+  return data ?? z.NEVER;
+});
 export type Quote = z.infer<typeof Quote>;
 
 export const Declining = z.object({ reason: field.clearable(field.paragraph()) });
