@@ -26,9 +26,9 @@ const isBinary = (text: string) => (text.match(/[^\P{Cc}\s]/gu)?.length ?? 0) > 
 function separatorOf(text: string): string {
   const rowsSplitBy = (delimiter: string) => {
     const { data } = Papa.parse<string[]>(text, { delimiter, preview: 200, skipEmptyLines: true });
-    const split = data.filter((cells) => cells.length > 1).length;
-    // One row among several is a name with punctuation, in a list of a single column.
-    return split === 1 && data.length > 1 ? 0 : split;
+    const split = data.filter((cells) => cells.length > 1);
+    // A lone row below the first is a name with punctuation, in a list of a single column.
+    return split.length === 1 && split[0] !== data[0] ? 0 : split.length;
   };
   const [tabs, semicolons] = [rowsSplitBy('\t'), rowsSplitBy(';')];
   if (Math.max(tabs, semicolons) < Math.max(rowsSplitBy(','), 1)) return ',';

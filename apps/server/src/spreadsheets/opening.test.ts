@@ -31,6 +31,7 @@ describe('delimited text', () => {
       for (const title of ['Our suppliers', 'Suppliers, as of 7 Jan, 2027', 'Aldergate\nSuppliers; all'])
         expect((await cellsOf(`${title}\r\n\r\n${saved(separator)}`)).slice(-3)).toEqual(list);
     expect(await cellsOf('Name\nAsh; Elm\nBirch')).toEqual([['Name'], ['Ash; Elm'], ['Birch']]);
+    expect(await cellsOf('Name;VAT\nAsh')).toEqual([['Name', 'VAT'], ['Ash']]);
   });
 
   test.each(['utf8', 'windows-1252'])('in %s is not taken for another code page, however short', async (encoding) => {
