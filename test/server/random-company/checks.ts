@@ -5,9 +5,9 @@ import { BUDGET } from './company';
 import { MOVES, scenesFor } from './moves';
 import { budgetUse, hatsOf, invoiced, isHeld, isUnfinished, MAY, paid, sees, selection, waitsUnder } from './oracle';
 
-function enabledButtons({ id, actions, offers, quotes, deliveries, finance }) {
+function enabledButtons({ id, actions, offers, quotes, order, deliveries, finance }) {
   const holders = [
-    { id, actions: [...actions, ...quotes.actions] },
+    { id, actions: [...actions, ...quotes.actions, ...(order?.actions ?? [])] },
     ...quotes.invitations,
     ...offers,
     ...deliveries,
@@ -25,7 +25,10 @@ function dueButtons(company, person, request) {
       .filter(MAY[move.name])
       .map(({ item = request }) => `${move.name} ${item.id}`),
   );
-  return due.some((button) => button.startsWith('select_offer')) ? [...due, `select_offer ${request.id}`] : due;
+  const along = (name, other) => (due.some((button) => button.startsWith(other)) ? [`${name} ${request.id}`] : []);
+  // Mailing an order draws a PDF, which is too slow for a move.
+  const mailing = selection(request)?.supplier.email ? along('send_order', 'update_order') : [];
+  return [...due, ...along('select_offer', 'select_offer'), ...mailing];
 }
 
 const takers = (company, request) => company.people.filter((person) => waitsUnder(company, person, request).length > 0);

@@ -13,6 +13,18 @@ const explained = (method, effect) => (scene, dice) => {
 };
 const voiding = (method) => explained(method, ({ item }) => (item.voided = true));
 
+const ordering =
+  (method) =>
+  ({ company, request }, dice) => {
+    // Long past, so that it is never the date that the order already has.
+    const day = dice.chance(10) ? -30 : company.today + dice.below(5);
+    return {
+      valid: day >= company.today,
+      call: [method, { deliverBy: company.date(day) }],
+      apply: () => (request.ordered ||= method === 'markOrdered'),
+    };
+  };
+
 function recordDelivery({ company, request }, dice) {
   const missing = request.lines.map(({ quantity }, index) => Math.max(0, quantity - received(request, index)));
   const quantities = missing.map((rest) => dice.pick([rest, rest, dice.below(rest + 1), 0, rest + 1]));
@@ -28,6 +40,9 @@ function recordDelivery({ company, request }, dice) {
     apply({ deliveries }) {
       request.deliveries.push({ id: deliveries.at(-1).id, quantities, voided: false });
       if (status === 'partial') return;
+      // A line that was estimated at 0 weighs nothing in the share received.
+      if (request.lines.some(({ price }, index) => price > 0 && quantities[index] < missing[index]))
+        request.signature = undefined;
       Object.assign(request, { stage: 'finance', acceptedTotal: byShareReceived(request, request.acceptedTotal) });
     },
   };
@@ -86,6 +101,8 @@ const acceptOverrun = explained('acceptOverrun', (scene) => {
 const closeFinance = explained('closeFinance', ({ request }) => (request.stage = 'evaluation'));
 
 export const FULFILMENT_MOVES = [
+  { name: 'mark_ordered', weight: 5, attempt: ordering('markOrdered') },
+  { name: 'update_order', weight: 3, attempt: ordering('updateOrder') },
   { name: 'record_delivery', weight: 25, attempt: recordDelivery },
   { name: 'void_delivery', weight: 20, on: 'deliveries', attempt: voiding('voidDelivery') },
   { name: 'record_invoice', weight: 14, attempt: recordInvoice },

@@ -118,6 +118,7 @@ const preApproves = (scene) =>
 const invites = (scene) => at(scene, 'offer') && actsAs(scene, 'buyer');
 const sources = (scene) => at(scene, 'offer', 'final_approval') && actsAs(scene, 'buyer');
 const reviews = (scene) => at(scene, 'offer', 'final_approval') && decidesAs(scene, 'final_approver');
+const orders = (scene) => at(scene, 'delivery') && actsAs(scene, 'buyer');
 const receives = (scene) => at(scene, 'delivery') && (owns(scene) || actsAs(scene, 'buyer'));
 const books = (scene) => isApproved(scene.request) && actsAs(scene, 'finance');
 
@@ -144,6 +145,8 @@ export const MAY = {
     const offer = selection(scene.request);
     return at(scene, 'final_approval') && isUsable(scene.company, offer) && signsFor(scene, offer.minor);
   },
+  mark_ordered: (scene) => orders(scene) && !scene.request.ordered,
+  update_order: orders,
   record_delivery: receives,
   void_delivery: (scene) => receives(scene) && !scene.item.voided,
   record_invoice: books,

@@ -51,7 +51,7 @@ test('whatever people try in a changing company, the server agrees with the rule
     ...STATUSES.map((status) => `status ${status}`),
     ...REQUEST_ACTIONS,
     ...Object.values(ITEM_ACTIONS).flat(),
-    ...['part_delivered', 'credit_note_recorded', 'refund_recorded', 'stuck'],
+    ...['mark_ordered', 'update_order', 'part_delivered', 'credit_note_recorded', 'refund_recorded', 'stuck'],
     ...[
       'first_signed',
       'overrun_first_signed',
