@@ -1,4 +1,4 @@
-import { createApi } from '@countersign/client';
+import { ApiError, createApi } from '@countersign/client';
 import type { Me } from '@countersign/core';
 import { modals } from '@mantine/modals';
 import { QueryClient } from '@tanstack/react-query';
@@ -20,6 +20,8 @@ export function forgetSession(): void {
   modals.closeAll();
 }
 
+export const isSessionEnd = (failure: unknown) => failure instanceof ApiError && failure.code === 'not_signed_in';
+
 function endSession(): void {
   if (hasUnsavedWork()) queryClient.setQueryData<Session | null>([SESSION_KEY], (me) => me && { ...me, ended: true });
   else forgetSession();
@@ -29,7 +31,7 @@ export const api = createApi({
   serverUrl: () => location.origin,
   token: () => null,
   onOutcome(error) {
-    if (error?.code === 'not_signed_in') endSession();
+    if (isSessionEnd(error)) endSession();
   },
 });
 

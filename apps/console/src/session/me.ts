@@ -1,7 +1,6 @@
-import { ApiError } from '@countersign/client';
 import { queryOptions } from '@tanstack/react-query';
 import { createContext, use } from 'react';
-import { api, forgetSession, queryClient, SESSION_KEY, type Session } from '../api';
+import { api, forgetSession, isSessionEnd, queryClient, SESSION_KEY, type Session } from '../api';
 
 const knownSession = () => queryClient.getQueryData<Session | null>([SESSION_KEY]) ?? null;
 
@@ -12,7 +11,7 @@ async function loadSession(): Promise<Session | null> {
     if (me.id !== (knownSession() ?? me).id) forgetSession();
     return me;
   } catch (failure) {
-    if (failure instanceof ApiError && failure.code === 'not_signed_in') return knownSession();
+    if (isSessionEnd(failure)) return knownSession();
     throw failure;
   }
 }

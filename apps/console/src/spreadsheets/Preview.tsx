@@ -2,6 +2,7 @@ import { RATE_JUMP_PERCENT, type PreviewedImport } from '@countersign/core';
 import { Button, Text } from '@mantine/core';
 import { mdiCheck } from '@mdi/js';
 import { useMemo } from 'react';
+import { isSessionEnd } from '../api';
 import { Banner } from '../ui/Banner';
 import { confirm } from '../ui/confirm';
 import { formatCount } from '../ui/format';
@@ -56,7 +57,7 @@ export function Preview({ kind, importing: { saving, save, uploaded, goTo, probl
   const ready = result.created + result.updated;
   const rejected = result.preview.rejected.length;
   const failure =
-    saving.error?.message ??
+    (isSessionEnd(saving.error) ? 'Your session had ended, so nothing is imported yet' : saving.error?.message) ??
     (saving.data && 'Nothing was saved, because the records changed meanwhile. Check the rows again');
 
   async function confirmAndSave() {

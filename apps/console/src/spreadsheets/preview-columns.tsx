@@ -17,7 +17,7 @@ import type { ReactNode } from 'react';
 import { bothWays } from '../rates/wording';
 import { useMe } from '../session/me';
 import { Badge } from '../ui/badges';
-import { DECIMAL_SEPARATOR, formatDecimal, formatForTyping, NOTHING } from '../ui/format';
+import { formatDecimal, formatForTyping, NOTHING } from '../ui/format';
 import type { Column } from '../ui/Table';
 import { RESULTS } from './Figures';
 import classes from './Import.module.css';

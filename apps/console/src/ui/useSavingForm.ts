@@ -3,7 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type BaseSyntheticEvent } from 'react';
 import { useForm, type FieldValues, type Path } from 'react-hook-form';
 import type { z } from 'zod';
-import { refreshAll } from '../api';
+import { isSessionEnd, refreshAll } from '../api';
 
 interface Options<Values extends FieldValues, Input> {
   /** The schema from core with which the server checks the same input. */
@@ -45,8 +45,7 @@ export function useSavingForm<Values extends FieldValues, Input>({
   function show(failure: unknown) {
     const [first] = failure instanceof ApiError ? failure.errors : [];
     if (first && isField(first.path)) form.setError(first.path, { message: first.message }, { shouldFocus: true });
-    else if (failure instanceof ApiError && failure.code === 'not_signed_in')
-      setProblem({ tone: 'amber', message: SESSION_ENDED });
+    else if (isSessionEnd(failure)) setProblem({ tone: 'amber', message: SESSION_ENDED });
     else setProblem({ tone: 'red', message: failure instanceof Error ? failure.message : String(failure) });
   }
 
