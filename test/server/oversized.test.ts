@@ -1,15 +1,15 @@
 import { MAX_FILE_BYTES } from '@countersign/core';
-import { expect, inject, test } from 'vitest';
+import { expect } from 'vitest';
 import { fileForm, pdfOfSize } from '../support/sample-files';
 import { serveCompany } from '../support/served';
+import { testOnce } from '../support/sparing';
 import { sheetForm, textCells, workbook } from '../support/spreadsheets';
 
 const many = (count, item) => Array(count).fill(item);
 const filledWith = (text) =>
   sheetForm(Buffer.concat([Buffer.from('Name,Category\n'), Buffer.alloc(MAX_FILE_BYTES - 20, text)]));
 
-// The database plays no part in these limits.
-test.skipIf(inject('postgresUrl'))('input far past each limit is refused by a server with a 256 MB heap', async () => {
+testOnce('input far past each limit is refused by a server with a 256 MB heap', async () => {
   const company = await serveCompany({ NODE_OPTIONS: '--max-old-space-size=256' });
   const { server, admin, requester, buyer, finance, draft, day } = company;
   const { id, version } = await company.preApproved();
@@ -43,6 +43,7 @@ test.skipIf(inject('postgresUrl'))('input far past each limit is refused by a se
     [413, 'at most 25 MB', () => importing(sheetForm(Buffer.alloc(2 * MAX_FILE_BYTES)))],
     [413, 'at most 50 MB', () => importing(sheetForm(workbook(textCells('Name'), { filler: Buffer.alloc(60e6) })))],
     [413, 'at most 1,000 columns', () => importing(sheetForm('a,'.repeat(100_000)))],
+    [413, 'at most 1 MB', () => importing(filledWith(','))],
     [200, 'at most 50,000 rows', () => importing(filledWith('Ash,Wood\n'))],
   ];
   for (const [status, words, send] of tries) {

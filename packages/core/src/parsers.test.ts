@@ -59,7 +59,7 @@ test('a date is refused unless it is a day of the calendar, which every sum on d
 });
 
 test('a bank’s table of any dates and numbers gives a list or one problem', () => {
-  const days = fc.array(fc.tuple(dayLike, numberLike, numberLike), { maxLength: 3 });
+  const days = fc.array(fc.tuple(dayLike, anyNumber, anyNumber), { maxLength: 3 });
   fc.assert(
     fc.property(days, fc.constantFrom('EUR', 'USD'), (table, own) => {
       const rows = [['Date', 'USD', 'GBP'], ...table].map((cells, index) => ({ row: index + 1, cells }));

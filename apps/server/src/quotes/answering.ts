@@ -58,7 +58,8 @@ export async function takeAnswer(services: Services, link: OpenLink, form: Recei
   const { fileStore } = services;
   let unused: (SavedContent | undefined)[] = [form.file];
   try {
-    const { earlier, current } = await recordAnswer(services, link, await readAnswer(fileStore, form));
+    const answer = await readAnswer(fileStore, form);
+    const { earlier, current } = await fileStore.confirmAfter(form.file, recordAnswer(services, link, answer));
     unused = [form.file, earlier].filter((file) => file?.storagePath !== current?.storagePath);
   } finally {
     for (const file of unused) if (file) await fileStore.remove(file.storagePath);

@@ -6,6 +6,9 @@ import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import { noSpreadsheet } from './unreadable';
 
+// A row is built whole before it can be counted. Past a spreadsheet's last column, separators count as its text.
+const WIDEST_ROW = { ignore_last_delimiters: 16_385, max_record_size: 1024 * 1024 };
+
 const CHUNK_BYTES = 64 * 1024;
 const MARKUP_OR_JSON = /^\s*(<(!doctype|html|table|svg)\b|(\[\s*)?\{\s*")/i;
 const NOT_LATIN = /125[1356]|8859-[5-8]|KOI8|JIS|EUC|GB|Big5/;
@@ -41,13 +44,20 @@ function* chunksOf(text: string): Generator<Buffer> {
   for (let start = 0; start < bytes.length; start += CHUNK_BYTES) yield bytes.subarray(start, start + CHUNK_BYTES);
 }
 
+/** The part around the first letter that is not ASCII. Judging all of a large file would take seconds. */
+function telltale(bytes: Buffer): Buffer {
+  const start = Math.max(0, bytes.toString('latin1').search(/[\x80-\xff]/) - CHUNK_BYTES);
+  return bytes.subarray(start, start + 4 * CHUNK_BYTES);
+}
+
 export async function* textRows(bytes: Buffer): AsyncGenerator<SheetRow> {
-  const text = iconv.decode(bytes, encodingOf(bytes));
+  const text = iconv.decode(bytes, encodingOf(telltale(bytes)));
   const beginning = text.slice(0, CHUNK_BYTES);
   if (isBinary(beginning) || MARKUP_OR_JSON.test(beginning)) throw noSpreadsheet();
   const declared = /^"?sep=(.)/i.exec(text)?.[1];
   const records: AsyncIterable<{ record: string[]; info: Info }> = Readable.from(chunksOf(text)).pipe(
     parse({
+      ...WIDEST_ROW,
       delimiter: declared ?? separatorOf(beginning),
       record_delimiter: ['\r\n', '\n', '\r'],
       from: declared ? 2 : 1,

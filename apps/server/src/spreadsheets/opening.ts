@@ -27,6 +27,8 @@ function refusalOf(failure: unknown): Refused {
     const row = Number(failure.records) + Number(failure.empty_lines) + 1;
     return unreadable('invalid', `A quotation mark in row ${row} is never closed`);
   }
+  if (failure instanceof CsvError && failure.code === 'CSV_MAX_RECORD_SIZE')
+    return unreadable('file_too_large', 'A row can be at most 1 MB. Look for a quotation mark that is never closed');
   return failure instanceof Refused ? failure : noSpreadsheet();
 }
 

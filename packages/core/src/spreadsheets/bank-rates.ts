@@ -49,7 +49,7 @@ export function listBankRates(rows: SheetRow[], ownCurrency: string): SheetRow[]
   const separator = separatorOf(quotes.map(({ cell }) => cell));
   const rateIn = (cell: Cell = '') => {
     const [rate, other] = numbersIn(cell, separator);
-    return Number(rate) > 0 && !other ? rate : undefined;
+    return Number(rate) >= 1e-12 && Number(rate) < 1e12 && !other ? rate : undefined;
   };
   const own = rateIn(quotes.find(({ currency }) => currency === ownCurrency)?.cell);
   if (!own) {
