@@ -13,6 +13,7 @@ export const ACCESS = `
   403 403 403 403 403 ok  403  POST /payment-runs
 
   403 403 403 403 403 403 ok   GET /exports/{users,suppliers,cost-centres,exchange-rates}.{csv,xlsx}
+  403 403 403 403 403 403 ok   GET /audit.{csv,xlsx}
   403 403 403 403 403 403 ok   POST /imports/{users,suppliers,cost-centres,exchange-rates}
   403 403 403 403 403 403 ok   POST /imports/{users,suppliers,cost-centres,exchange-rates}/problems.{csv,xlsx}
   403 403 403 403 403 403 ok   GET /imports/{users,suppliers,cost-centres,exchange-rates}/template.{csv,xlsx}

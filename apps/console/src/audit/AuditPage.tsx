@@ -3,7 +3,9 @@ import { Flex, Group, Text, VisuallyHidden } from '@mantine/core';
 import { mdiServerOutline } from '@mdi/js';
 import { api } from '../api';
 import { NothingMatches } from '../company/list-parts';
+import { linkTo } from '../reports/links';
 import { useMe } from '../session/me';
+import { FormatMenu } from '../spreadsheets/FormatMenu';
 import { Card } from '../ui/Card';
 import { FilterBar, FilterChip, FilterMenu, SearchBox } from '../ui/filters';
 import { formatMoment } from '../ui/format';
@@ -87,7 +89,9 @@ export default function AuditPage() {
       <PageHeader
         title="Audit log"
         subtitle="Every change to people, deputies, suppliers, budgets, rates, integrations and settings"
-      />
+      >
+        <FormatMenu label="Export" urlOf={(format) => linkTo(`/audit.${format}`, { q, subject, subjectId })} />
+      </PageHeader>
       <FilterBar>
         <SearchBox placeholder="Record, person or value" value={q} onChange={(text) => list.set({ q: text })} />
         {subjectId && (

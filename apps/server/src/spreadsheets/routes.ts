@@ -18,7 +18,7 @@ import type { Http } from '../platform/http/server';
 import type { Services } from '../services';
 import { importFile } from './importing';
 import { longJson } from './long-json';
-import { listTable, problemTable, templateTable } from './tables';
+import { auditTable, listTable, problemTable, templateTable } from './tables';
 import { sendTable } from './writing';
 
 // One byte past the limit is let through, which is how a file that is too large shows itself.
@@ -71,6 +71,14 @@ export function spreadsheetRoutes(app: Http, services: Services): void {
         return sendTable(reply, format, problemTable(kind, preview));
       });
     }
+  }
+
+  // Not under /exports, all of which an API key may read.
+  for (const format of SHEET_FORMATS) {
+    app.get(`/audit.${format}`, ({ caller, query }, reply) => {
+      enforce(checkAdministrator(caller.person));
+      return sendTable(reply, format, auditTable(services.db, caller, query));
+    });
   }
 
   for (const kind of LIST_KINDS) {

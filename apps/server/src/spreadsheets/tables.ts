@@ -1,4 +1,5 @@
 import {
+  AuditQuery,
   CostCentreQuery,
   isNumeric,
   RateQuery,
@@ -7,6 +8,7 @@ import {
   UserQuery,
   valuesOf,
   writeCell,
+  type AuditEntry,
   type ImportKind,
   type ImportPreview,
   type ListKind,
@@ -15,6 +17,7 @@ import {
   type RejectedRow,
 } from '@countersign/core';
 import type { z } from 'zod';
+import { listAudit } from '../audit/listing';
 import { listCostCentres } from '../company/cost-centre-listing';
 import { listRates } from '../company/rate-listing';
 import { listUsers } from '../people/listing';
@@ -25,12 +28,12 @@ import type { Column, Table } from './writing';
 
 const PAGE_SIZE = 1000;
 
-type Rows = (db: Database, caller: Caller, filters: unknown) => AsyncIterable<object>;
+type Rows<Row = object> = (db: Database, caller: Caller, filters: unknown) => AsyncIterable<Row>;
 
-function everyPage<Query extends PageQuery>(
+function everyPage<Query extends PageQuery, Row>(
   schema: z.ZodType<Query>,
-  list: (db: Database, caller: Caller, query: Query) => Promise<Page<object>>,
-): Rows {
+  list: (db: Database, caller: Caller, query: Query) => Promise<Page<Row>>,
+): Rows<Row> {
   async function* rows(db: Database, caller: Caller, query: Query) {
     let cursor: string | undefined;
     do {
@@ -60,6 +63,33 @@ function columnsOf(kind: ImportKind): Column<object>[] {
 
 export function listTable(db: Database, caller: Caller, kind: ListKind, filters: unknown): Table<object> {
   return { name: `${kind}-${caller.company.today}`, columns: columnsOf(kind), rows: LISTS[kind](db, caller, filters) };
+}
+
+const auditEntries = everyPage(AuditQuery, (db, _, query) => listAudit(db, query));
+
+type FieldChange = AuditEntry & { field: string };
+
+async function* fieldChanges(entries: AsyncIterable<AuditEntry>): AsyncGenerator<FieldChange> {
+  for await (const entry of entries) for (const field of Object.keys(entry.after)) yield { ...entry, field };
+}
+
+const asLogged = (value: unknown = null) =>
+  value === null || typeof value === 'string' ? value : JSON.stringify(value);
+
+export function auditTable(db: Database, caller: Caller, filters: unknown): Table<FieldChange> {
+  return {
+    name: `audit-log-${caller.company.today}`,
+    rows: fieldChanges(auditEntries(db, caller, filters)),
+    columns: [
+      { header: 'When (UTC)', value: ({ at }) => at },
+      { header: 'Who', value: ({ actor }) => actor?.name ?? 'The server' },
+      { header: 'Kind', value: ({ subject }) => subject },
+      { header: 'Record', value: ({ subjectName }) => subjectName },
+      { header: 'Field', value: ({ field }) => field },
+      { header: 'Old value', value: ({ before, field }) => asLogged(before?.[field]) },
+      { header: 'New value', value: ({ after, field }) => asLogged(after[field]) },
+    ],
+  };
 }
 
 /** It has no example row, which would end up being imported. */

@@ -137,6 +137,7 @@ export const SUBJECTS: Subject[] = [
       'GET /exchange-rates': 'List exchange rates',
       'PUT /exchange-rates/:currency': 'Set how many units one of the company’s currency buys',
       'GET /audit': 'Read the audit log',
+      'GET /audit.*': 'Export the audit log',
     },
   },
   {
