@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { pathOf, test } from '../support/app';
 import { inspect, peek } from './inspection';
 
-const DESK = { viewport: { width: 1440, height: 900 }, reducedMotion: 'reduce' };
+const DESK = { viewport: { width: 1440, height: 900 } };
 
 test('a wide window has a side rail, and keeps the filtered list beside the detail', async ({ company, openApp }) => {
   const ladders = await company.submitted({ request: { title: 'Ladders' } });
@@ -109,4 +109,13 @@ test('the browser’s Back and Reload ask before they lose what was typed', asyn
   await bea.page.evaluate(() => location.reload());
   await asked;
   await expect(bea.field('Notes')).toHaveValue('Includes fitting');
+
+  await bea.openTab('Requests');
+  await bea.finish('Discard');
+  await bea.press(/Bench vices/);
+  await bea.press('Add comment');
+  await bea.sheet.fill({ Comment: 'Which size?' });
+  await bea.page.goBack();
+  await bea.sheet.press('Keep editing');
+  await expect(bea.sheet.field('Comment')).toHaveValue('Which size?');
 });

@@ -77,6 +77,9 @@ test('alerts skip the backlog, name no amount, open their request, and go at sig
   const alertOf = ({ number }) => `Pre-approval needed: ${number}`;
   await expect.poll(() => shownAlerts(app)).toEqual([alertOf(first), alertOf(second)]);
 
+  await app.openTab('Profile');
+  await app.press(/^Mail/);
+  await app.sheet.choose('Daily only');
   const [worker] = app.page.context().serviceWorkers();
   await worker.evaluate(async (number) => {
     const notification = (await self.registration.getNotifications()).find(({ body }) => body === number);
@@ -87,7 +90,10 @@ test('alerts skip the backlog, name no amount, open their request, and go at sig
   await expect(app.page).toHaveURL(`${company.url}/app${pathOf(first)}`);
   await expect.poll(() => shownAlerts(app)).toEqual([alertOf(second)]);
 
-  await app.visit('/profile');
+  await expect(app.sheet.locator).toHaveCount(0);
+  await app.press('Back');
+  await expect(app.sheet.radio('Daily only')).toBeChecked();
+  await app.finish('Save');
   await app.sees('Approval limit');
   await app.seesNo('Alerts are off');
   await app.press('Sign out');

@@ -1,9 +1,10 @@
 import { CameraView, useCameraPermissions } from 'expo-camera';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/IconButton';
+import { Overlay } from '@/components/ui/Overlay';
 import { Touchable } from '@/components/ui/Touchable';
 import type { CameraAccess, Photo } from './types';
 
@@ -41,7 +42,7 @@ function Viewfinder({ resolve, reject }: Shot) {
   }
 
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={() => resolve(null)}>
+    <Overlay label={t('files.takePhoto')} onClose={() => resolve(null)}>
       <View
         className="flex-1 justify-between bg-black"
         style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
@@ -64,6 +65,6 @@ function Viewfinder({ resolve, reject }: Shot) {
           <View className="h-16 w-16 rounded-full bg-white" />
         </Touchable>
       </View>
-    </Modal>
+    </Overlay>
   );
 }

@@ -9,6 +9,8 @@ export const FONT_FAMILY: string | undefined = undefined;
 
 export const CAN_PULL_TO_REFRESH: boolean = true;
 
+export const MUST_HIDE_COVERED_MODALS: boolean = false;
+
 /** Colours what lies behind the app, which shows while it rotates or overscrolls. */
 export function paintShell(look: { page: string; mode: ColourMode }): void {
   void setBackgroundColorAsync(look.page);

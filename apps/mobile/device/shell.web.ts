@@ -9,6 +9,9 @@ export const FONT_FAMILY: string | undefined =
 
 export const CAN_PULL_TO_REFRESH: boolean = false;
 
+/** react-native-web takes the role from a modal that lies under another, but leaves it to screen readers. */
+export const MUST_HIDE_COVERED_MODALS: boolean = true;
+
 export function paintShell({ page, mode }: { page: string; mode: ColourMode }): void {
   Object.assign(document.documentElement.style, { backgroundColor: page, colorScheme: mode });
 }

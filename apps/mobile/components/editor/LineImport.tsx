@@ -2,7 +2,7 @@ import { estimateFits, MAX_LINES, type LineInput } from '@countersign/core';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { DiscardSheet } from '@/components/form/LeaveGuard';
+import { DiscardSheet, LeaveGuard } from '@/components/form/LeaveGuard';
 import { SubmitControl, type Permit } from '@/components/form/SubmitControl';
 import { TextField } from '@/components/form/TextField';
 import { useAttempt } from '@/components/form/checked-form';
@@ -43,7 +43,8 @@ export function LineImport({ present, currency, onAdd, onClose }: LineImportProp
     return { enabled: lines.length > 0 };
   }
 
-  const back = <Button look="quiet" label={t('common.goBack')} onPress={reading ? forget : onClose} />;
+  const dismiss = pasted ? () => setLeaving(true) : onClose;
+  const back = <Button look="quiet" label={t('common.goBack')} onPress={reading ? forget : dismiss} />;
   const origin = typeof reading?.source === 'object' ? reading.source.name : t('lineImport.pasted');
 
   return (
@@ -51,7 +52,7 @@ export function LineImport({ present, currency, onAdd, onClose }: LineImportProp
       step={reading ? 'check' : 'choose'}
       title={reading ? t('lineImport.check') : t('lineImport.title')}
       text={reading ? origin : t('lineImport.text')}
-      onClose={pasted ? () => setLeaving(true) : onClose}
+      onClose={dismiss}
       footer={
         <>
           <FailureBanner failure={failure ?? picking.failure} onRetry={retry} />
@@ -97,6 +98,7 @@ export function LineImport({ present, currency, onAdd, onClose }: LineImportProp
         </>
       )}
       {leaving && <DiscardSheet onKeep={() => setLeaving(false)} onDiscard={onClose} />}
+      <LeaveGuard unsaved={pasted} />
     </Sheet>
   );
 }

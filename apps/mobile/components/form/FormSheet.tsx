@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import type { IconName } from '@/components/ui/Icon';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
-import { useUnloadWarning } from '@/device/unload-warning';
 import { useAttempt } from './checked-form';
-import { DiscardSheet } from './LeaveGuard';
+import { DiscardSheet, LeaveGuard } from './LeaveGuard';
 import { SubmitControl, type SubmitControlProps } from './SubmitControl';
 
 interface FormSheetProps extends Omit<SheetProps, 'footer' | 'tall'> {
   submit: Omit<SubmitControlProps, 'beside'>;
-  /** Something is typed, so a stray tap outside the sheet asks first. */
+  /** Something is typed, so every way out of the sheet asks first. */
   edited?: boolean;
 }
 
@@ -19,7 +18,6 @@ export function FormSheet({ submit, edited = false, onClose, children, ...sheet 
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
   const { busy } = submit.submission;
-  useUnloadWarning(edited);
 
   function dismiss() {
     if (busy) return;
@@ -34,12 +32,13 @@ export function FormSheet({ submit, edited = false, onClose, children, ...sheet 
       footer={
         <SubmitControl
           {...submit}
-          beside={<Button look="quiet" label={t('common.goBack')} disabled={busy} onPress={onClose} />}
+          beside={<Button look="quiet" label={t('common.goBack')} disabled={busy} onPress={dismiss} />}
         />
       }
     >
       {children}
       {asking && <DiscardSheet onKeep={() => setAsking(false)} onDiscard={onClose} />}
+      <LeaveGuard unsaved={edited} />
     </Sheet>
   );
 }

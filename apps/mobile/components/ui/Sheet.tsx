@@ -1,15 +1,15 @@
 import { MOTION_MS } from '@countersign/design';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ThemeScope } from '@/context/theme';
 import { useLayout } from '@/theme/layout';
 import type { Mark } from '@/theme/marks';
 import { MarkIcon } from './Icon';
 import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
 import { Heading, Note } from './Text';
 
 export interface SheetProps extends PropsWithChildren {
@@ -48,48 +48,39 @@ export function Sheet({ title, text, mark, footer, tall, step, onClose, children
   );
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-      supportedOrientations={['portrait', 'landscape']}
-    >
-      <ThemeScope>
-        <View
-          aria-hidden
-          className="absolute inset-0 bg-black/50"
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
-        />
-        <KeyboardAvoidingView behavior="padding" style={[styles.stage, roomy && styles.centred, { marginTop: top }]}>
-          <Animated.View style={[styles.sheet, tall && styles.tall, roomy && styles.dialog, rising]}>
-            <View
-              tabIndex={-1}
-              className={`shrink grow bg-card web:outline-none ${roomy ? 'rounded-sheet pt-5' : 'rounded-t-sheet'}`}
-              style={{ paddingBottom: Math.max(bottom, 16) }}
-            >
-              {!roomy && <View className="mb-3.5 mt-2.5 h-1 w-10 self-center rounded-full bg-outline opacity-40" />}
-              {tall ? (
-                <>
-                  <View className="px-5 pb-2">{heading}</View>
+    <Overlay transparent label={title} onClose={onClose}>
+      <View
+        aria-hidden
+        className="absolute inset-0 bg-black/50"
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={onClose}
+      />
+      <KeyboardAvoidingView behavior="padding" style={[styles.stage, roomy && styles.centred, { marginTop: top }]}>
+        <Animated.View style={[styles.sheet, tall && styles.tall, roomy && styles.dialog, rising]}>
+          <View
+            tabIndex={-1}
+            className={`shrink grow bg-card web:outline-none ${roomy ? 'rounded-sheet pt-5' : 'rounded-t-sheet'}`}
+            style={{ paddingBottom: Math.max(bottom, 16) }}
+          >
+            {!roomy && <View className="mb-3.5 mt-2.5 h-1 w-10 self-center rounded-full bg-outline opacity-40" />}
+            {tall ? (
+              <>
+                <View className="px-5 pb-2">{heading}</View>
+                {children}
+              </>
+            ) : (
+              <ScrollView key={step} keyboardShouldPersistTaps="handled">
+                <View className="gap-3 px-5 pb-1">
+                  {heading}
                   {children}
-                </>
-              ) : (
-                <ScrollView key={step} keyboardShouldPersistTaps="handled">
-                  <View className="gap-3 px-5 pb-1">
-                    {heading}
-                    {children}
-                  </View>
-                </ScrollView>
-              )}
-              {footer && <View className="gap-2 px-5 pt-3">{footer}</View>}
-            </View>
-          </Animated.View>
-        </KeyboardAvoidingView>
-      </ThemeScope>
-    </Modal>
+                </View>
+              </ScrollView>
+            )}
+            {footer && <View className="gap-2 px-5 pt-3">{footer}</View>}
+          </View>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Overlay>
   );
 }
 
