@@ -1,6 +1,7 @@
 import { DAY } from '@countersign/core';
 import { expect } from '@playwright/test';
 import { pathOf, test } from '../support/app';
+import { addLine } from './steps';
 
 const BEHIND = { liveUpdates: false };
 
@@ -95,6 +96,22 @@ test('a reply lost after the server saved, then Retry, makes one change', async 
   await fay.finish('Retry');
   await fay.sees('€300.00 of €1,000.00 paid');
   expect(await payments()).toHaveLength(1);
+});
+
+test('a submission that is answered after its editor was left takes nobody away', async ({ company, openApp }) => {
+  const rita = await openApp(company.requester, '/requests/new');
+  await rita.fill({ Title: 'Hand tools', 'Needed by': company.day(14), 'Cost centre': 'WS' });
+  await addLine(rita, 'File', '3', '10');
+  const held = [];
+  await rita.page.route(`${company.url}/requests`, (route) => held.push(route));
+  await rita.press('Submit');
+  await expect.poll(() => held.length).toBe(1);
+  await rita.press('Back');
+
+  await held[0].continue();
+  await rita.sees(/^PR-.* was submitted$/);
+  await expect(rita.button(/Hand tools/)).toHaveText([/Pre-approval/]);
+  await expect(rita.page.getByRole('tab', { name: 'Home' })).toBeVisible();
 });
 
 test('a request that is not one’s own to see is not found', async ({ company, openApp }) => {

@@ -10,6 +10,7 @@ import { useCheckedForm, useSubmission } from '@/components/form/checked-form';
 import { CurrencyField } from '@/components/form/CurrencyField';
 import { DateField } from '@/components/form/DateField';
 import { ConfirmSheet } from '@/components/form/FormSheet';
+import { useLeaveWhen } from '@/components/form/leaving';
 import { OptionList, PickerField } from '@/components/form/PickerField';
 import { FaultNotice, SubmitControl } from '@/components/form/SubmitControl';
 import { TextField } from '@/components/form/TextField';
@@ -59,6 +60,8 @@ export function RequestForm({ id, original, draft, returned, send }: RequestForm
   const { lines: firstLines, ...start } = draft?.values ?? original;
   const [lines, setLines] = useState(firstLines);
   const [deleting, setDeleting] = useState(false);
+  const [sentAs, setSentAs] = useState('');
+  const [putAside, setPutAside] = useState(false);
   const uploads = useUploads({ start: draft?.files, request: returned });
 
   const form = useCheckedForm<HeaderValues, RequestInput>({
@@ -75,14 +78,19 @@ export function RequestForm({ id, original, draft, returned, send }: RequestForm
     const request = await send({ ...input, fileIds: await uploads.sendAll() });
     keeper.discard();
     if (contentOf(request) !== contentOf(input)) toast(t('editor.sentEarlier'));
-    if (returned) navigation.popTo('RequestDetail', { id: request.id });
-    else navigation.replace('RequestDetail', { id: request.id });
+    else if (!navigation.isFocused()) toast(t('editor.submitted', { number: request.number }));
+    setSentAs(request.id);
   });
+  useLeaveWhen(sentAs !== '', () => {
+    if (returned) navigation.popTo('RequestDetail', { id: sentAs });
+    else navigation.replace('RequestDetail', { id: sentAs });
+  });
+  useLeaveWhen(putAside, () => navigation.goBack());
 
   async function saveAndLeave() {
     if (!(await keeper.saveNow())) return;
     toast(t('drafts.saved'));
-    navigation.goBack();
+    setPutAside(true);
   }
 
   function changeLines(next: LineInput[]) {

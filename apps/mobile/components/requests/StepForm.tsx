@@ -1,10 +1,11 @@
 import type { RequestDetail } from '@countersign/core';
-import { useEffect, useState, type PropsWithChildren } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useAppNavigation } from '@/app/routes';
 import type { Uploads } from '@/components/files/uploads';
 import { useSubmission, type CheckedForm } from '@/components/form/checked-form';
 import { LeaveGuard } from '@/components/form/LeaveGuard';
+import { useLeaveWhen } from '@/components/form/leaving';
 import { FaultNotice, SubmitControl, type SubmitControlProps } from '@/components/form/SubmitControl';
 import { ActionBar, FormBody } from '@/components/ui/Screen';
 import { useRequestWrite, type RequestWrite } from '@/queries/requests';
@@ -52,8 +53,6 @@ export function StepForm<Values extends FieldValues, Input>({
 export function StepExit({ id, saved, edited }: { id: string; saved: boolean; edited: boolean }) {
   const navigation = useAppNavigation();
   // Only once the guard has stood down.
-  useEffect(() => {
-    if (saved) navigation.popTo('RequestDetail', { id });
-  }, [saved, navigation, id]);
+  useLeaveWhen(saved, () => navigation.popTo('RequestDetail', { id }));
   return <LeaveGuard unsaved={!saved && edited} />;
 }

@@ -23,6 +23,7 @@ export const requests = {
     chooseText: 'Its details and your next step will open here.',
     search: 'Number or title',
     submitted: 'Submitted',
+    partial: 'Only what is on this device. There may be more once you reconnect.',
     noMatches: 'No matching requests',
     noMatchesText: 'Try another search or fewer filters.',
     empty: 'No requests yet',
@@ -51,6 +52,7 @@ export const requests = {
     submit: 'Submit',
     saveDraft: 'Save draft',
     costCentre: 'Cost centre',
+    submitted: '{{number}} was submitted',
     sentEarlier: 'This was already submitted, without your later changes',
   },
   line: {
