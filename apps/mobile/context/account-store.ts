@@ -108,7 +108,7 @@ export function createAccountStore(services: Services) {
     connection.setServerUrl(address);
     update({ serverUrl: address });
 
-    const returned = signInBrowser.takeReturn();
+    const returned = await signInBrowser.takeReturn();
     const user = Me.safeParse(JSON.parse(lastUser ?? 'null')).data;
     if (returned) await signInWith(returned);
     else if (user && (token !== null || tokenVault.usesCookie)) {
@@ -129,10 +129,15 @@ export function createAccountStore(services: Services) {
       void restore()
         .catch((failure: unknown) => update({ failure }))
         .finally(() => update({ starting: false }));
-      return connection.subscribe((error) => {
+      const stopLinks = signInBrowser.onLateReturn?.(signInWith);
+      const stopCalls = connection.subscribe((error) => {
         if (error?.status === 401 && state.user) void forget({ expired: true });
         if (!error && signOutOwed) void endSession();
       });
+      return () => {
+        stopLinks?.();
+        stopCalls();
+      };
     },
 
     /** Keeps the address by which the server knows itself, since its sign-in page answers under that name. */

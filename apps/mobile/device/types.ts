@@ -28,7 +28,9 @@ export interface SignInBrowser {
   /** Null when the person comes back without having signed in. */
   open: (pageUrl: string, redirectUri: string, attempt: SignInAttempt) => Promise<SignInReturn | null>;
   /** The sign-in that started the app anew, if one did. */
-  takeReturn: () => SignInReturn | null;
+  takeReturn: () => Promise<SignInReturn | null> | SignInReturn | null;
+  /** Hears of a sign-in that ends after `open` has given it up. Gives the function that stops listening. */
+  onLateReturn?: (listener: (returned: SignInReturn) => unknown) => () => void;
 }
 
 export interface Photo {
