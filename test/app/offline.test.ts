@@ -12,6 +12,7 @@ async function cutOffServer({ page }) {
 }
 
 test('what waits for me can be read after a restart without the server', async ({ company, openApp }) => {
+  await company.approved({ request: { title: 'Gloves', justification: 'Worn' } });
   await company.submitted();
   const hugo = await openApp(company.head);
   await expect.poll(() => storedText(hugo)).toContain('The old ones slip');
@@ -24,10 +25,34 @@ test('what waits for me can be read after a restart without the server', async (
   await hugo.sees('The old ones slip', 'Last updated', 'Reconnect to act on this request');
   await expect(hugo.button('Pre-approve')).toBeDisabled();
 
-  await hugo.visit('/files');
+  await hugo.press('Back');
+  const chip = (name) => hugo.page.getByRole('checkbox', { name, exact: true }).click();
+  await chip('All');
+  await chip('Approved');
+  await expect(hugo.button(/^PR-/)).toHaveText([/Gloves/]);
+  await chip('All');
+  await hugo.page.getByRole('searchbox').fill('VICE');
+  await expect(hugo.button(/^PR-/)).toHaveText([/Bench vices/]);
+  await hugo.sees('Only what is on this device', 'Last updated');
+
+  await hugo.openTab('Home');
+  await hugo.press('Files');
   await hugo.sees('This is not on your device yet');
   reconnect();
   await hugo.sees('No files yet');
+});
+
+test('one kind of call that a proxy breaks fails alone, and is not repeated', async ({ company, openApp }) => {
+  const rita = await openApp(company.requester, '/', { liveUpdates: false });
+  let calls = 0;
+  await rita.page.route(`${company.url}/files?*`, (route) =>
+    ++calls === 1 ? route.fulfill({ status: 502, contentType: 'text/html', body: 'Bad gateway' }) : route.continue(),
+  );
+  await Promise.all([rita.page.waitForResponse('**/installation'), rita.press('Files')]);
+  await rita.sees('The server cannot be reached');
+  await rita.press('Retry');
+  await rita.sees('No files yet');
+  expect(calls).toBe(2);
 });
 
 test('a decision that found no server is not sent later', async ({ company, openApp }) => {

@@ -2,6 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+import { hasStatus } from '@/queries/failures';
 import { useServices } from './services';
 
 const PROBE_EVERY_MS = 5000;
@@ -33,8 +34,20 @@ export function useConnectionWatch(): void {
   });
 
   useEffect(() => {
+    // A proxy may break one kind of call alone, so it takes a second silence to count the server as lost.
+    let doubt: Promise<unknown> | undefined;
     const stopCalls = connection.subscribe((error) => {
-      if (error?.code !== 'timeout') onlineManager.setOnline(error?.code !== 'unreachable');
+      if (!hasStatus(error, 0)) {
+        doubt = undefined;
+        onlineManager.setOnline(true);
+      } else if (!doubt && onlineManager.isOnline()) {
+        const check = api.installation().catch(() => {
+          if (doubt !== check) return;
+          doubt = undefined;
+          onlineManager.setOnline(false);
+        });
+        doubt = check;
+      }
     });
     const stopNetwork = NetInfo.addEventListener(({ isConnected }) => {
       if (isConnected === false) onlineManager.setOnline(false);
@@ -42,6 +55,7 @@ export function useConnectionWatch(): void {
     });
     const foreground = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
     return () => {
+      doubt = undefined;
       stopCalls();
       stopNetwork();
       foreground.remove();

@@ -6,7 +6,7 @@ type FetchPage<Item, Filter> = (query: Filter & Partial<PageQuery>) => Promise<P
 
 const PAGE_SIZE = 50;
 
-const itemsOf = <Item>({ pages }: InfiniteData<Page<Item>>) => pages.flatMap(({ items }) => items);
+export const itemsOf = <Item>({ pages }: InfiniteData<Page<Item>>) => pages.flatMap(({ items }) => items);
 
 /** A list that grows as it is scrolled. */
 export function pagedQuery<Item, Filter extends { q?: string }>(

@@ -9,7 +9,8 @@ import { FloatingButton } from '@/components/ui/IconButton';
 import { PagedList } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { SearchPill } from '@/components/ui/SearchPill';
-import { useRequests } from '@/queries/requests';
+import { Note } from '@/components/ui/Text';
+import { useListedRequests } from '@/queries/offline-rows';
 import { useLayout } from '@/theme/layout';
 import { Drafts } from './Drafts';
 import { FilterChips, type Filtering } from './FilterChips';
@@ -43,7 +44,7 @@ interface RequestListProps extends Filtering {
 
 export function RequestList({ filter, onFilter, openId, onOpen }: RequestListProps) {
   const { t } = useTranslation();
-  const requests = useRequests(filter);
+  const { requests, partial } = useListedRequests(filter);
   const newRequest = useNewRequest();
   const filtered = Object.values(filter).some(Boolean);
   const nothingYet = !filtered && requests.data?.length === 0;
@@ -64,7 +65,13 @@ export function RequestList({ filter, onFilter, openId, onOpen }: RequestListPro
       <PagedList
         query={requests}
         skeleton={<RequestListSkeleton />}
-        header={!filtered && <Drafts nextTitle={nothingYet ? undefined : t('list.submitted')} />}
+        header={
+          partial ? (
+            <Note className="px-1 pb-3">{t('list.partial')}</Note>
+          ) : (
+            !filtered && <Drafts nextTitle={nothingYet ? undefined : t('list.submitted')} />
+          )
+        }
         empty={
           filtered ? (
             <EmptyState

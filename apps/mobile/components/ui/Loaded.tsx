@@ -17,7 +17,7 @@ export function Loaded<Data>({ query: { data, error }, skeleton, children }: Loa
 }
 
 interface PagedListProps<Item> {
-  query: UseInfiniteQueryResult<Item[]>;
+  query: Pick<UseInfiniteQueryResult<Item[]>, 'data' | 'error' | 'hasNextPage' | 'isFetching' | 'fetchNextPage'>;
   skeleton: ReactNode;
   empty: ReactElement;
   header?: ReactNode;
