@@ -25,6 +25,8 @@ test('a mailed link leads through sign-in, and once signed in a decision takes t
   }
   await hugo.isAtStage('Offer');
   expect((await company.head.requests.get(second.id)).stage).toBe('offer');
+  const unread = async () => (await company.head.notifications.list()).items.filter(({ read }) => !read);
+  await expect.poll(unread).toMatchObject([{ requestId: first.id }]);
 });
 
 test('a sign-in that fails says so and offers Retry', async ({ company, openApp }) => {

@@ -1,8 +1,8 @@
 import type { MailChoice, Notification } from '@countersign/core';
-import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useApi } from '@/context/services';
 import { HOME_KEY } from './home';
-import { pagedQuery } from './paging';
+import { itemsOf, pagedQuery } from './paging';
 
 export const NOTIFICATIONS_KEY = ['notifications'];
 const MAIL_CHOICE_KEY = ['mail-choice'];
@@ -11,6 +11,9 @@ export function useNotifications() {
   return useInfiniteQuery(pagedQuery(NOTIFICATIONS_KEY, useApi().notifications.list, {}));
 }
 
+const showRead = (queryClient: QueryClient) =>
+  Promise.all([NOTIFICATIONS_KEY, HOME_KEY].map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+
 /** Marks one notification as read, or all of them. */
 export function useMarkRead() {
   const { notifications } = useApi();
@@ -18,9 +21,21 @@ export function useMarkRead() {
   return useMutation({
     mutationFn: (which: Pick<Notification, 'id'> | 'all') =>
       which === 'all' ? notifications.markAllRead() : notifications.markRead(which.id),
-    onSuccess: () =>
-      Promise.all([NOTIFICATIONS_KEY, HOME_KEY].map((queryKey) => queryClient.invalidateQueries({ queryKey }))),
+    onSuccess: () => showRead(queryClient),
   });
+}
+
+/** Whoever acts on a request has seen its news. If this fails, the notifications merely stay unread. */
+export function useMarkReadAbout() {
+  const { notifications } = useApi();
+  const queryClient = useQueryClient();
+  return (requestId: string) => {
+    const { queryKey } = pagedQuery(NOTIFICATIONS_KEY, notifications.list, {});
+    const known = queryClient.getQueryData(queryKey);
+    const unread = known ? itemsOf(known).filter((each) => each.requestId === requestId && !each.read) : [];
+    if (unread.length > 0)
+      void Promise.allSettled(unread.map(({ id }) => notifications.markRead(id))).then(() => showRead(queryClient));
+  };
 }
 
 export function useMailChoice() {

@@ -14,7 +14,7 @@ import { useApi } from '@/context/services';
 import { randomId } from '@/device/random';
 import { hasStatus } from './failures';
 import { HOME_KEY, useHome } from './home';
-import { NOTIFICATIONS_KEY } from './notifications';
+import { NOTIFICATIONS_KEY, useMarkReadAbout } from './notifications';
 import { pagedQuery } from './paging';
 
 export type ListFilter = Partial<Pick<RequestQuery, 'status' | 'stage' | 'waiting' | 'mine' | 'q'>>;
@@ -110,6 +110,7 @@ export type RequestWrite<Input> = (requests: Api['requests'], target: Target, in
 export function useRequestWrite<Input>(shown: RequestDetail, write: RequestWrite<Input>) {
   const api = useApi();
   const queryClient = useQueryClient();
+  const markReadAbout = useMarkReadAbout();
   const { id, version, warnings } = shown;
   const seenVersion = useRef(version);
   const unanswered = useRef<{ content: string; key: string }>(undefined);
@@ -124,6 +125,7 @@ export function useRequestWrite<Input>(shown: RequestDetail, write: RequestWrite
       unanswered.current = undefined;
       seenVersion.current = request.version;
       showChanged(queryClient, request);
+      markReadAbout(id);
       return request;
     } catch (failure) {
       if (hasStatus(failure, 409)) {

@@ -73,7 +73,7 @@ export function NotificationsScreen() {
           markAll.error ? (
             <FailureBanner failure={markAll.error} onRetry={() => markAll.mutate('all')} />
           ) : (
-            <AlertsInvitation className="pt-2" />
+            <AlertsInvitation className="py-2" />
           )
         }
         empty={<EmptyState icon="bell-outline" title={t('notifications.empty')} text={t('notifications.emptyText')} />}
