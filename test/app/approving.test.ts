@@ -1,10 +1,8 @@
 import { expect } from '@playwright/test';
-import { pathOf, test } from '../support/app';
+import { pathOf, SMALL, test } from '../support/app';
 import { BECAUSE } from '../support/stories';
 import { inspect, openSheet } from './inspection';
 import { storedText } from './steps';
-
-const SMALL = { viewport: { width: 320, height: 568 }, reducedMotion: 'reduce', preferences: { textSize: 'large' } };
 
 const group = ({ page }, name) => page.getByRole('group', { name });
 
@@ -16,7 +14,7 @@ test('someone who is away names a deputy, who then decides for them', async ({ c
   await hugo.sheet.press('Save absence');
   await hugo.sheet.sees('Choose the last day', 'Choose a deputy');
   await hugo.sheet.fill({ 'Last day': company.day(7) });
-  await hugo.sheet.press('Deputy');
+  await openSheet(hugo, 'Deputy');
   await expect(hugo.sheet.button(/ · /)).toHaveText(['Dana DeputyOffice · Pre-approver']);
   await hugo.sheet.press(/^Dana/);
   await inspect(hugo, 'I’m away');

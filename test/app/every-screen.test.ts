@@ -1,11 +1,10 @@
 // Each screen and sheet is visited once, in the worst case: a small phone, large text, and the longest title.
 import { expect } from '@playwright/test';
-import { pathOf, test } from '../support/app';
+import { pathOf, SMALL, test } from '../support/app';
 import { fileForm, SAMPLES } from '../support/sample-files';
 import { enter, inspect, openSheet, peek } from './inspection';
 import { score } from './steps';
 
-const SMALL = { viewport: { width: 320, height: 568 }, reducedMotion: 'reduce', preferences: { textSize: 'large' } };
 const TITLE =
   'Replacement of the Hochregallagerbediengerätesteuerungssoftware and conveyor lines in halls three, four and five in Kiel';
 const AMOUNT = '987654321.09';
@@ -42,18 +41,22 @@ test('Sign-in, the tabs and the screens behind Profile', async ({ company, openA
   await expect(app.text('Pre-approval needed')).toHaveCSS('font-weight', '400');
   await enter(app, () => app.openTab('Profile'), '/profile', chief.name);
 
+  async function backToProfile() {
+    await app.press('Back');
+    await app.openTab('Profile');
+  }
   await enter(app, () => app.press(/^Sessions/), '/sessions', 'Sessions');
   await peek(app, 'Revoke Test phone', 'Revoke Test phone?');
-  await app.visit('/profile');
+  await backToProfile();
   await enter(app, () => app.press(/^Theme/), '/theme', 'Theme');
-  await app.visit('/profile');
+  await backToProfile();
   await enter(app, () => app.press(/^Company/), '/company', 'Aldergate Works');
   await app.sees('Approval limit: €5,000.00');
   await app.choose('Suppliers');
   await app.sees('Birch Supplies');
   await inspect(app, 'Suppliers');
 
-  await app.visit('/profile');
+  await backToProfile();
   await enter(app, () => app.press('Files'), '/files', 'Files');
   await peek(app, 'Upload', 'Upload a file');
   await openSheet(app, /^Hochregal/, picture);
@@ -62,8 +65,9 @@ test('Sign-in, the tabs and the screens behind Profile', async ({ company, openA
   await app.sheet.press('Preview');
   await expect(app.sheet.locator.locator('img')).toBeAttached();
   await inspect(app, 'Preview');
+  await app.finish('Close');
 
-  await app.visit('/profile');
+  await backToProfile();
   await app.press('Sign out');
   await app.sees('Aldergate Works');
   await inspect(app, 'Sign-in');
@@ -84,6 +88,8 @@ test('the request editor, the detail and the first decisions', async ({ company,
   await app.press('Add line');
   await app.sheet.fill({ Description: TITLE, 'Estimated unit price': AMOUNT });
   await inspect(app, 'Add line');
+  await openSheet(app, 'Go back', 'Discard what you entered?');
+  await app.sheet.press('Keep editing');
   await app.finish('Save line');
   await app.press('Submit');
   await app.sees('Check the 3 marked fields');
@@ -92,7 +98,10 @@ test('the request editor, the detail and the first decisions', async ({ company,
   await app.visit(pathOf(own));
   await enter(app, () => app.press('Edit request'), pathOf(own, '/edit'), 'Edit request');
 
-  await app.visit('/requests');
+  await app.press('Back');
+  await expect(app.heading(own.number)).toBeVisible();
+  await app.press('Back');
+  await app.openTab('Requests');
   await enter(app, () => app.press(new RegExp(request.number)), pathOf(request), request.number);
   await peek(app, 'Pre-approve', 'Pre-approve this request?');
   await peek(app, 'Return', 'Return this request?');

@@ -24,7 +24,9 @@ const TOUR = readFileSync(new URL('../../dev/README.md', import.meta.url), 'utf8
 const day = (daysFromToday) => addDays(dayIn(COMPANY.timeZone, Date.now()), daysFromToday);
 
 test('the sample company’s tour takes a purchase through all seven stages', async ({ company, openApp }) => {
-  const [noor, maya] = [await openApp(null), await openApp(null)];
+  // The one story in which screens and sheets move as they do for most people.
+  const open = () => openApp(null, '/', { reducedMotion: 'no-preference' });
+  const [noor, maya] = [await open(), await open()];
   const step = (number, follow) => test.step(`Step ${number}`, () => follow(...TOUR[number - 1]));
   expect(TOUR).toHaveLength(8);
 

@@ -2,6 +2,9 @@ import { expect } from '@playwright/test';
 import { collectErrors, completeSignInPage, test as withCompany } from './browser';
 import { receiveCode } from './signing-in';
 
+/** The worst case for a layout: a small phone with large text. */
+export const SMALL = { viewport: { width: 320, height: 568 }, preferences: { textSize: 'large' } };
+
 export const test = withCompany.extend({
   /**
    * `openApp(person, '/requests', options)` opens the app in a browser of that person's own, signed in unless the
@@ -29,7 +32,7 @@ function seed(context, { url }, storage, key, value) {
   return context.addInitScript(
     (seeded) => {
       const mark = `seeded-${seeded.key}`;
-      if (location.origin !== seeded.url || localStorage.getItem(mark)) return;
+      if (window !== top || location.origin !== seeded.url || localStorage.getItem(mark)) return;
       localStorage.setItem(mark, 'true');
       window[seeded.storage].setItem(seeded.key, JSON.stringify(seeded.value));
     },

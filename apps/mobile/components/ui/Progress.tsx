@@ -1,5 +1,4 @@
-import { View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, View } from 'react-native';
 import { Bar } from 'react-native-progress';
 import { useTheme } from '@/context/theme';
 import type { Colour } from '@/theme/theme';
