@@ -1,8 +1,8 @@
+import { isUtf8 } from 'node:buffer';
 import { Readable } from 'node:stream';
 import type { SheetRow } from '@countersign/core';
-import chardet from 'chardet';
+import { legacyHookDecode as decode } from '@exodus/bytes/encoding-lite.js';
 import { parse, type Info } from 'csv-parse';
-import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import { noSpreadsheet } from './unreadable';
 
@@ -11,17 +11,6 @@ const WIDEST_ROW = { ignore_last_delimiters: 16_385, max_record_size: 1024 * 102
 
 const CHUNK_BYTES = 64 * 1024;
 const MARKUP_OR_JSON = /^\s*(<(!doctype|html|table|svg)\b|(\[\s*)?\{\s*")/i;
-const NOT_LATIN = /125[1356]|8859-[5-8]|KOI8|JIS|EUC|GB|Big5/;
-
-/** Among Latin code pages chardet's best guess is often wrong for a list of names: Peña would become Peńa. */
-function encodingOf(bytes: Buffer): string {
-  const trusted = chardet
-    .analyse(bytes)
-    .find(({ name, confidence }, rank) =>
-      name.startsWith('UTF') ? confidence >= 80 : rank === 0 && confidence > 10 && NOT_LATIN.test(name),
-    );
-  return trusted?.name ?? 'windows-1252';
-}
 
 const isBinary = (text: string) => (text.match(/[^\P{Cc}\s]/gu)?.length ?? 0) > 2 + text.length / 20;
 
@@ -44,14 +33,9 @@ function* chunksOf(text: string): Generator<Buffer> {
   for (let start = 0; start < bytes.length; start += CHUNK_BYTES) yield bytes.subarray(start, start + CHUNK_BYTES);
 }
 
-/** The part around the first letter that is not ASCII. Judging all of a large file would take seconds. */
-function telltale(bytes: Buffer): Buffer {
-  const start = Math.max(0, bytes.toString('latin1').search(/[\x80-\xff]/) - CHUNK_BYTES);
-  return bytes.subarray(start, start + 4 * CHUNK_BYTES);
-}
-
 export async function* textRows(bytes: Buffer): AsyncGenerator<SheetRow> {
-  const text = iconv.decode(bytes, encodingOf(telltale(bytes)));
+  // A byte-order mark, which UTF-16 files have, overrules the encoding given here.
+  const text = decode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252');
   const beginning = text.slice(0, CHUNK_BYTES);
   if (isBinary(beginning) || MARKUP_OR_JSON.test(beginning)) throw noSpreadsheet();
   const declared = /^"?sep=(.)/i.exec(text)?.[1];
