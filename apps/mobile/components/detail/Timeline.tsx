@@ -26,6 +26,7 @@ import { useHolder } from './Holder';
 
 /** Any other entry is a step forward, and gets a tick. */
 const MARKS: Partial<Record<TimelineKind, Mark>> = {
+  order_not_sent: { icon: 'close', tone: 'red' },
   rejected: { icon: 'close', tone: 'red' },
   returned: { icon: 'undo-variant', tone: 'amber' },
   cancelled: { icon: 'cancel', tone: 'grey' },
@@ -136,7 +137,7 @@ function Happened({ entry, last }: EntryProps) {
   const name = showActing(actor.name, entry.onBehalfOf);
   const mark = MARKS[kind];
   const particulars = dotted(
-    subject,
+    subject !== actor.name && subject,
     amount && (subject !== undefined || entry.stage !== 'pre_approval') && showAmount(amount),
     average && t('evaluation.outOfFive', { score: toTyped(average) }),
     kind === 'offer_extended' && validUntil && t('offer.validUntilDay', { day: showShortDay(validUntil) }),

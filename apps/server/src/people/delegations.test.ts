@@ -116,3 +116,11 @@ test('a useless arrangement is refused, and a leaver’s ends at once', async ()
     { actor: { id: head.id }, subjectName: 'Hugo Head', after: { deputy: 'Dora Deputy' } },
   ]);
 });
+
+test('an administrator cannot raise the limit that is lent to them', async () => {
+  const { admin, approver, hire, lend } = await companyWithDeputy();
+  const borrower = await hire('Abe Admin', ['admin']);
+  await lend(approver, borrower);
+  expect(await outcome(borrower.users.update(approver.id, { approvalLimit: null }))).toBe('403 own_authority');
+  expect(await outcome(admin.users.update(approver.id, { approvalLimit: null }))).toBe('ok');
+});

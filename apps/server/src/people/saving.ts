@@ -129,7 +129,7 @@ export const userRegister: OpenRegister<User, UserInput> = ({ services: { db }, 
     // Raising one's own authority is judged without the edits so far, or a file could clear its own way.
     const stepsDown = holds(before, 'admin') && !holds(after, 'admin');
     const officers = stepsDown ? [...administrators.values()] : atFirst;
-    return checkPersonChange({ actorId: actor?.id, before, after, officers, rates: company.rates });
+    return checkPersonChange({ ...company, actorId: actor?.id, before, after, officers });
   }
 
   return {

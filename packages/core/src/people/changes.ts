@@ -17,11 +17,11 @@ interface PersonChange {
   after: Person;
   officers: readonly Person[];
   rates: Rates;
-  delegations?: readonly Delegation[];
+  delegations: readonly Delegation[];
 }
 
 /** Lent authority follows the lender's, so to raise theirs is to raise one's own. */
-function isOwnAuthority({ actorId, before, delegations = [] }: PersonChange): boolean {
+function isOwnAuthority({ actorId, before, delegations }: PersonChange): boolean {
   const lent = delegations.filter(({ to, lendsAuthority }) => lendsAuthority && to.id === actorId);
   return actorId === before.id || lent.some(({ from }) => from.id === before.id);
 }

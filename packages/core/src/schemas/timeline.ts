@@ -25,6 +25,7 @@ export const TimelineEntry = z.object({
   itemId: z.string().optional(),
   /** What people call that item: its supplier, number or reference. */
   subject: z.string().optional(),
+  supplierId: z.string().optional(),
   amount: AmountSchema.optional(),
   validUntil: z.string().optional(),
   /** The day by which a quote or a delivery is asked for. */

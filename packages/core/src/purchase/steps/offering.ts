@@ -9,8 +9,8 @@ import type { OfferStatus, TimelineKind } from '../vocabulary';
 import { checkAmount, checkNotPast, checkRecoverableTax } from './checks';
 
 export function aboutOffer(offer: Offer, facts: Facts) {
-  const { id, amount, validUntil } = offer;
-  return { itemId: id, subject: supplierOf(offer, facts).name, amount: toAmount(amount), validUntil };
+  const { id, supplierId, amount, validUntil } = offer;
+  return { itemId: id, supplierId, subject: supplierOf(offer, facts).name, amount: toAmount(amount), validUntil };
 }
 
 export function declined(offer: Offer): Offer {
