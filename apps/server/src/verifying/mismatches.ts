@@ -6,15 +6,17 @@ import {
   toAmount,
   toTimestamp,
   type Amount,
+  type Instant,
   type Money,
   type TimelineEntry,
   type TimelineKind,
 } from '@countersign/core';
 import type { Row } from '../platform/database/tables';
 
-export type Part = 'timeline' | 'decisions' | 'offers' | 'deliveries' | 'invoices' | 'payments' | 'files';
+export type Part =
+  'timeline' | 'decisions' | 'signatures' | 'offers' | 'deliveries' | 'invoices' | 'payments' | 'files';
 
-export type RequestRecords = { request: Row<'requests'> } & { [Table in Part]: Row<Table>[] };
+export type RequestRecords = { request: Row<'requests'>; horizon: Instant } & { [Table in Part]: Row<Table>[] };
 
 /** Says where a request's records differ from its timeline, which is known to be as it was sealed. */
 type Check = (records: RequestRecords, entries: TimelineEntry[]) => Iterable<string>;
@@ -90,9 +92,11 @@ const checkItems: Check = function* ({ request, offers, deliveries, invoices, pa
     yield* compareItems(type, items[type], entries);
 };
 
-const checkEnd: Check = function* ({ request: { version, updatedAt } }, entries) {
+const checkEnd: Check = function* ({ request: { version, updatedAt }, horizon }, entries) {
   const changes = entries.filter(({ kind }) => !LEAVE_THE_VERSION.includes(kind));
-  if (changes.length < version || entries.at(-1)?.at !== toTimestamp(updatedAt))
+  // A change is stored under the horizon's time if that is later than its own.
+  const latest = Math.max(horizon, Date.parse(String(entries.at(-1)?.at)));
+  if (changes.length < version || updatedAt > latest)
     yield `its timeline ends at entry ${entries.length}, but the request was changed after that`;
 };
 
@@ -112,6 +116,30 @@ const checkApproval: Check = function* ({ request }, entries) {
   const accepted = lastOf(entries, 'overrun_accepted')?.amount;
   if (acceptedTotal !== null && (!accepted || acceptedTotal > money(accepted.amount, accepted.currency).minor))
     yield 'it counts an overrun as accepted that its timeline does not';
+};
+
+/** Orders go to the offer's supplier, and payment runs to the invoice's. */
+const checkSuppliers: Check = function* ({ request, offers, invoices }, entries) {
+  function differs(stored: string | null, offerId: string | null): boolean {
+    const sealed = entries.findLast(({ itemId, supplierId }) => supplierId && itemId === offerId);
+    return sealed !== undefined && sealed.supplierId !== stored;
+  }
+
+  const { selectedOfferId, selectedSupplierId } = request;
+  for (const [index, { id, supplierId }] of offers.entries())
+    if (differs(supplierId, id)) yield `offer ${index + 1} is from another supplier than the timeline says`;
+  if (differs(selectedSupplierId, selectedOfferId)) yield 'its supplier is not the one that was selected';
+  for (const [index, { number, supplierId }] of invoices.entries())
+    if (differs(supplierId, selectedOfferId))
+      yield `invoice ${index + 1} (${number}) is owed to another supplier than was approved`;
+};
+
+/** A forged one would let a single person approve what needs two. */
+const checkFirstSignature: Check = function* ({ signatures }, entries) {
+  const signing = lastOf(entries, 'first_signed', 'overrun_first_signed');
+  const signed = signing?.amount && money(signing.amount.amount, signing.amount.currency);
+  if (signatures.some(({ signerId, amount }) => signerId !== signing?.actor.id || amount !== signed?.minor))
+    yield 'it counts a first signature that its timeline does not';
 };
 
 const checkTotals: Check = function* ({ request }, entries) {
@@ -159,7 +187,17 @@ const checkFiles: Check = function* ({ files }, entries) {
     if (!gone) yield `the file “${name}” is in the timeline, but its record is missing`;
 };
 
+const CHECKS = [
+  checkEnd,
+  checkApproval,
+  checkFirstSignature,
+  checkDecisions,
+  checkTotals,
+  checkSuppliers,
+  checkItems,
+  checkFiles,
+];
+
 export const mismatches: Check = function* (records, entries) {
-  for (const check of [checkEnd, checkApproval, checkDecisions, checkTotals, checkItems, checkFiles])
-    yield* check(records, entries);
+  for (const check of CHECKS) yield* check(records, entries);
 };

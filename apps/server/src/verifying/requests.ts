@@ -5,15 +5,26 @@ import { countRows, inBatches } from '../platform/database/batches';
 import type { Database } from '../platform/database/database';
 import type { Row } from '../platform/database/tables';
 import { reasonOf } from '../platform/operator-error';
+import { readHorizon } from '../requests/horizon';
 import { chainFollower } from './chains';
 import type { Inquiry } from './inquiry';
 import { mismatches, type Part, type RequestRecords } from './mismatches';
 
 async function withParts(db: Database, requests: Row<'requests'>[]): Promise<RequestRecords[]> {
   const records = new Map<number, RequestRecords>();
+  const horizon = await readHorizon(db);
   for (const request of requests) {
-    const parts = { timeline: [], decisions: [], offers: [], deliveries: [], invoices: [], payments: [], files: [] };
-    records.set(request.seq, { request, ...parts });
+    const parts = {
+      timeline: [],
+      decisions: [],
+      signatures: [],
+      offers: [],
+      deliveries: [],
+      invoices: [],
+      payments: [],
+      files: [],
+    };
+    records.set(request.seq, { request, horizon, ...parts });
   }
 
   async function read(table: Part, order: 'position' | 'id') {
@@ -22,7 +33,7 @@ async function withParts(db: Database, requests: Row<'requests'>[]): Promise<Req
       order by "requestSeq", ${sql.ref(order)}`.execute(db.query);
     for (const row of rows) (records.get(row.requestSeq)?.[table] as object[] | undefined)?.push(row);
   }
-  for (const table of ['timeline', 'offers', 'deliveries', 'invoices', 'payments'] as const)
+  for (const table of ['timeline', 'signatures', 'offers', 'deliveries', 'invoices', 'payments'] as const)
     await read(table, 'position');
   for (const table of ['decisions', 'files'] as const) await read(table, 'id');
   return [...records.values()];
