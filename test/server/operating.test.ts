@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { rename } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
@@ -49,6 +50,7 @@ test('doctor says what to fix, and restore-access makes an administrator on the 
   expect(await refusalOf(place.run(['restore-access', 'noor@aldergate.test']))).toContain('give --name');
   await place.run(['restore-access', buyer.email.toUpperCase()]);
   await place.run(['restore-access', 'noor@aldergate.test', '--name', 'Noor Haddad']);
+  expect(existsSync(join(place.folder, 'data/files'))).toBe(false);
 
   const { items } = await (await signIn(company, buyer.email)).company.audit({ limit: 2 });
   expect(items).toMatchObject([

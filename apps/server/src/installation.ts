@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { access, constants, mkdir } from 'node:fs/promises';
 import { requireFittingKey } from './audit/key';
 import { inThisThread } from './heavy-work/jobs';
@@ -13,9 +14,20 @@ import type { Settings } from './settings';
 import { allowedRedirects } from './sign-in/hand-off';
 import { filesFolderIn, openDatabase, usingDatabase } from './stored-data';
 
+const PRIVATE_FOLDER = { recursive: true, mode: 0o700 };
+
+/** A folder that has gone away is not replaced: what was uploaded into the new one would be lost when the old came back. */
+async function prepareFilesFolder(db: Database, folder: string): Promise<void> {
+  const anyFile = await db.query.selectFrom('files').select('id').limit(1).executeTakeFirst();
+  if (anyFile && !existsSync(folder)) return;
+  await mkdir(folder, PRIVATE_FOLDER);
+  await access(folder, constants.W_OK);
+}
+
 /** The key is read after migrating, which waits for a restore that may be bringing one. */
 async function makeReady(db: Database, settings: Settings): Promise<string> {
   await usingDatabase(settings, () => db.migrate());
+  await usingSetting('DATA_DIR', () => prepareFilesFolder(db, filesFolderIn(settings.dataDir)));
   const key = settings.secretKey ?? (await usingSetting('DATA_DIR', () => readStoredKey(settings.dataDir)));
   await requireFittingKey(db, settings, key);
   return key ?? usingSetting('DATA_DIR', () => storedKey(settings.dataDir));
@@ -24,11 +36,7 @@ async function makeReady(db: Database, settings: Settings): Promise<string> {
 /** Opens, and on first use creates, what the settings name. Whoever sends mail adds the mailer. */
 export async function openInstallation(settings: Settings, log: Log): Promise<Services> {
   const { dataDir, publicUrl } = settings;
-  const filesFolder = filesFolderIn(dataDir);
-  await usingSetting('DATA_DIR', async () => {
-    await mkdir(filesFolder, { recursive: true, mode: 0o700 });
-    await access(filesFolder, constants.W_OK);
-  });
+  await usingSetting('DATA_DIR', () => mkdir(dataDir, PRIVATE_FOLDER));
   const db = await openDatabase(settings, log);
   const secretKey = await makeReady(db, settings).catch(async (failure: unknown) => {
     await db.close();
@@ -42,7 +50,7 @@ export async function openInstallation(settings: Settings, log: Log): Promise<Se
     texter: settings.sms && gatewayTexter(settings.sms, log),
     oidc: settings.oidc,
     webhookNetwork: webhookNetwork(settings.webhookPrivateHosts),
-    fileStore: folderStore(filesFolder),
+    fileStore: folderStore(filesFolderIn(dataDir)),
     log,
     publicUrl,
     secretKey,
