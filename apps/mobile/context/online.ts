@@ -60,7 +60,7 @@ export function useConnectionWatch(): void {
       stopNetwork();
       foreground.remove();
     };
-  }, [connection]);
+  }, [api, connection]);
 
   useEffect(() => {
     if (online) return undefined;
