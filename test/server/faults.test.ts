@@ -10,6 +10,7 @@ import { fileForm, pdfOfSize, SAMPLES } from '../support/sample-files';
 import { logOf, serveCompany } from '../support/served';
 import { newDatabaseUrl, startInstallation, startSilentServer } from '../support/server';
 import { askForCode } from '../support/signing-in';
+import { testOnce } from '../support/databases';
 import { importing } from '../support/spreadsheets';
 import { ids } from '../support/stories';
 
@@ -84,7 +85,7 @@ test.runIf(process.platform === 'linux')(
   },
 );
 
-test('the health check gives up on a database that does not answer', async () => {
+testOnce('the health check gives up on a database that does not answer', async () => {
   const log = pino({ level: 'silent' });
   const { url, services } = await startInstallation({ log });
   const { port } = await startSilentServer();

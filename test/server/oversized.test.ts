@@ -2,7 +2,7 @@ import { MAX_FILE_BYTES } from '@countersign/core';
 import { expect } from 'vitest';
 import { fileForm, pdfOfSize } from '../support/sample-files';
 import { serveCompany } from '../support/served';
-import { testOnce } from '../support/sparing';
+import { testOnce } from '../support/databases';
 import { sheetForm, textCells, workbook } from '../support/spreadsheets';
 
 const many = (count, item) => Array(count).fill(item);

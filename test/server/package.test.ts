@@ -1,15 +1,15 @@
 import { mkdir, mkdtemp, readdir, readFile, rm, symlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
-import { expect, inject, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 import server from '../../apps/server/package.json';
 import root from '../../package.json';
 import { CHECKOUT, run, tryInstalled } from '../support/package';
+import { testOnce } from '../support/databases';
 
-const once = test.skipIf(inject('postgresUrl'));
 const read = (...path) => readFile(join(CHECKOUT, ...path), 'utf8');
 
-once('the package depends on exactly what the server’s bundle leaves out', async () => {
+testOnce('the package depends on exactly what the server’s bundle leaves out', async () => {
   const external = /external: \[(.*?)\]/s.exec(await read('apps/server/build.ts'))[1].match(/(?<=')[\w@][^']*(?=')/g);
   const built = (await readdir(join(CHECKOUT, 'apps/server/dist'))).filter((name) => name.endsWith('.js'));
   const code = (await Promise.all(built.map((name) => read('apps/server/dist', name)))).join();
@@ -21,7 +21,7 @@ once('the package depends on exactly what the server’s bundle leaves out', asy
   expect(root.version).toBe(server.version);
 });
 
-once('the tarball holds only built files, and serves everything with only its dependencies', async () => {
+testOnce('the tarball holds only built files, and serves everything with only its dependencies', async () => {
   const folder = await mkdtemp(join(tmpdir(), 'countersign-package-'));
   onTestFinished(() => rm(folder, { recursive: true }));
   await run(process.execPath, ['scripts/licences.mjs'], { cwd: CHECKOUT });

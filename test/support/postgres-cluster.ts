@@ -1,6 +1,7 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { chownSync, mkdtempSync, rmSync } from 'node:fs';
+import { chownSync, mkdtempSync } from 'node:fs';
+import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { freePort } from '../../dev/free-port';
@@ -47,7 +48,8 @@ export async function startCluster() {
 
   async function close() {
     await stop('SIGQUIT');
-    rmSync(folder, { recursive: true });
+    // This takes seconds, during which vitest must still hear its workers end.
+    await rm(folder, { recursive: true });
   }
 
   await start();

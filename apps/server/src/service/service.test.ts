@@ -9,6 +9,7 @@ import { withCompany } from '../../../../test/support/installation';
 import { fileForm } from '../../../../test/support/sample-files';
 import { startCompany, startInstallation } from '../../../../test/support/server';
 import { signIn } from '../../../../test/support/signing-in';
+import { testOnce } from '../../../../test/support/databases';
 import { APPROVE, startStory } from '../../../../test/support/stories';
 import { issueSetupLink } from '../company/first-run';
 import { sweepUploads } from './sweeping';
@@ -112,7 +113,7 @@ test('an upload whose commit was never confirmed by the database keeps its conte
   expect(await (await requester.fetch('GET', `/files/${id}`)).text()).toMatch(/^%PDF/);
 });
 
-test('a crowd that is kept waiting makes new calls get 503, until it has been served', async () => {
+testOnce('a crowd that is kept waiting makes new calls get 503, until it has been served', async () => {
   const { url, services, requester } = await startCompany();
   const status = async () => (await requester.fetch('GET', '/me')).status;
   let release;
@@ -139,7 +140,7 @@ test('a crowd that is kept waiting makes new calls get 503, until it has been se
   socket.destroy();
 });
 
-test('a process that falls behind refuses the surplus of a crowd, but nobody for slowness alone', async () => {
+testOnce('a process that falls behind refuses the surplus of a crowd, but nobody for slowness alone', async () => {
   const { app } = await startInstallation();
   const { now } = Object.getPrototypeOf(performance);
   let behind = 0;
