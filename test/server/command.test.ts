@@ -5,7 +5,7 @@ import { connect } from 'node:net';
 import { join } from 'node:path';
 import { sql } from 'kysely';
 import { pino } from 'pino';
-import { expect, inject, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { openInstallation } from '../../apps/server/src/installation';
 import { readSettings } from '../../apps/server/src/settings';
 import { freePort } from '../../dev/free-port';
@@ -16,6 +16,7 @@ import { fileForm, SAMPLES } from '../support/sample-files';
 import { logOf } from '../support/served';
 import { newDatabaseUrl, startSilentServer } from '../support/server';
 import { askForCode, clientFor, receiveCode, receiveHandOff, signIn } from '../support/signing-in';
+import { testOnce } from '../support/databases';
 import { openReceiver } from '../support/webhook-receiver';
 
 async function newFolder() {
@@ -28,7 +29,7 @@ test('an empty installation says what it lacks, and is set up once', async () =>
   const command = await newFolder();
   const { output } = await command.serve({ SMTP_URL: '' });
   await expect.poll(() => output.stdout).toContain('Nobody can sign in until SMTP_URL');
-  expect(output.stdout).toContain('countersign setup --company');
+  expect(output.stdout).toContain('\n  countersign setup --company');
   expect((await askForCode(command, FOUNDING.adminEmail)).page).toContain('Nobody can sign in until SMTP_URL');
 
   const [incomplete, mistaken] = await Promise.all([
@@ -46,7 +47,7 @@ test('an empty installation says what it lacks, and is set up once', async () =>
   expect(await clientFor(command.url).installation()).toMatchObject({ company: FOUNDING.company });
 });
 
-test('a setting that cannot be used stops the start with one sentence that names it', async () => {
+testOnce('a setting that cannot be used stops the start with one sentence that names it', async () => {
   const command = await newFolder();
   await mkdir(join(command.folder, 'damaged'));
   await writeFile(join(command.folder, 'damaged/secret.key'), '');
@@ -67,7 +68,7 @@ test('a setting that cannot be used stops the start with one sentence that names
   }
 });
 
-test('settings come from .env, unless the environment has them', async () => {
+testOnce('settings come from .env, unless the environment has them', async () => {
   const command = await newFolder();
   await writeFile(join(command.folder, '.env'), '# Ours\r\nDATA_DIR="our data"\r\nPUBLIC_URL=http://localhost:1\r\n');
 
@@ -160,7 +161,7 @@ test('servers that start together on an empty database all come up', async () =>
   for (const url of others) expect(await clientFor(url, token).me()).toMatchObject({ name: FOUNDING.adminName });
 });
 
-test.skipIf(inject('postgresUrl'))('a reopened SQLite file still syncs every commit', async () => {
+testOnce('a reopened SQLite file still syncs every commit', async () => {
   const settings = readSettings({ DATA_DIR: (await newFolder()).folder });
   await (await openInstallation(settings, pino())).db.close();
 

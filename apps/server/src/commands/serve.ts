@@ -11,6 +11,9 @@ import { SETUP_EXAMPLE } from './setup';
 
 const LAST_LINES_MS = 1000;
 
+/** Only a checkout has it under npx. Anywhere else, npx would fetch and run whatever a registry has of that name. */
+const LAUNCHER = process.env.npm_command ? 'npx ' : '';
+
 const setupAdvice = (link: string) => `
 This installation is empty. To create the company and its first administrator, open this link within an hour:
 
@@ -18,7 +21,7 @@ This installation is empty. To create the company and its first administrator, o
 
 Or run:
 
-  npx ${SETUP_EXAMPLE}
+  ${LAUNCHER}${SETUP_EXAMPLE}
 `;
 
 export const serve = new Command('serve')
