@@ -4,7 +4,7 @@ services:
     build: .
     init: true
     restart: unless-stopped
-    stop_grace_period: 1m
+    stop_grace_period: 15m
     env_file: .env
     environment:
       HOST: 0.0.0.0
