@@ -32,7 +32,7 @@ async function setBudgets({ company, costCentres, reports }: Api, now: Instant):
 export async function createSampleCompany(installation: Services): Promise<void> {
   const end = installation.now();
   const clock = { now: end - 365 * DAY };
-  const services = { ...installation, mailer: NO_MAIL, now: () => clock.now };
+  const services = { ...installation, mailer: NO_MAIL, now: () => Math.floor(clock.now) };
   const { db } = services;
   const app = buildApp(services);
   const url = await app.listen({ host: '127.0.0.1', port: 0 });

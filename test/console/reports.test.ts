@@ -57,9 +57,9 @@ test('the overview shows budgets and what needs attention, reminds, and leads to
   await pick(page, 'Any stage', 'Evaluation');
   await expect(rows).toHaveCount(1);
 
-  await page.route('**/app/**', (route) => route.fulfill({ body: 'The app' }));
   await rows.getByText('Bench vices').click();
   await expect(page).toHaveURL(`${company.url}/app/requests/${paid.id}`);
+  await expect(page.getByText(paid.number).first()).toBeVisible();
 });
 
 test('a finance user records a payment run once, though its answer is lost, and sees what was refused', async ({

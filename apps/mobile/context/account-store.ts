@@ -75,6 +75,7 @@ export function createAccountStore(services: Services) {
   /** Only the server can clear a browser's cookie, so a sign-out that did not reach it is made up for. */
   async function endSession() {
     signOutOwed = false;
+    if (tokenVault.usesCookie) await store.setItem(UNFINISHED_KEY, 'true');
     signOutOwed = await api.sessions.signOut().then(
       () => false,
       (failure: unknown) => tokenVault.usesCookie && hasStatus(failure, 0),
@@ -114,7 +115,11 @@ export function createAccountStore(services: Services) {
     else if (user && (token !== null || tokenVault.usesCookie)) {
       connection.setToken(token);
       update({ user });
-    } else signOutOwed = (await store.getItem(UNFINISHED_KEY)) !== null;
+    } else {
+      signOutOwed = (await store.getItem(UNFINISHED_KEY)) !== null;
+      // The console shares the cookie, and opens requests here.
+      if (tokenVault.usesCookie && !signOutOwed) await api.me().then(setUser, () => undefined);
+    }
   }
 
   return {

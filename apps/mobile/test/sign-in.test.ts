@@ -83,6 +83,20 @@ test('closing the page changes nothing, and an answer to another attempt is refu
   await see('Waiting for me');
 });
 
+test('a sign-in still ends when the app has stopped waiting for the page, or was ended meanwhile', async () => {
+  launch();
+  await connect();
+  for (const comeBack of [openLink, launch]) {
+    phone.browse = jest.fn(async () => null);
+    await tap('Sign in');
+    await waitFor(() => expect(phone.browse).toHaveBeenCalled());
+    await comeBack(await fillInPage(phone.browse.mock.lastCall[0], company.requester));
+    await see(/, Rita$/);
+    expect(allInSqlite()).not.toContain('codeVerifier');
+    await signOut();
+  }
+});
+
 test('a link opens its request through sign-in, in the open app and from a cold start', async () => {
   const [drills, saws, files] = await Promise.all(
     ['Drills', 'Saws', 'Rasps'].map((title) =>

@@ -69,3 +69,4 @@ export * from './purchase/steps/checks';
 export { checkDecisionComment } from './purchase/steps/deciding';
 export { checkVoidReason } from './purchase/steps/entries';
 export { checkDelivery } from './purchase/steps/receiving';
+export { checkClosingReason, checkOverrunReason } from './purchase/steps/settling';

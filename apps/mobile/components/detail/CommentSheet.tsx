@@ -1,5 +1,4 @@
 import { CommentInput, type RequestDetail, type Verdict } from '@countersign/core';
-import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCheckedForm, useSubmission } from '@/components/form/checked-form';
@@ -45,8 +44,6 @@ export function CommentSheet({
     onSaved?.(saved);
     sheet.onClose();
   });
-  // A warning may link to another request. What was typed is still here on the way back.
-  if (!useIsFocused()) return null;
 
   const requirement = check?.({});
   return (

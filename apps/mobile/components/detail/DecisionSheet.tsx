@@ -1,6 +1,7 @@
 import {
+  checkClosingReason,
   checkDecisionComment,
-  requireComment,
+  checkOverrunReason,
   type CommentInput,
   type Outcome,
   type RequestDetail,
@@ -47,12 +48,12 @@ const DECISIONS: Record<DecisionName, Decision> = {
   accept_overrun: {
     tone: 'amber',
     write: (requests, target, input) => requests.acceptOverrun(target, input),
-    check: ({ comment }) => requireComment(comment, t('decision.overrunReason')),
+    check: checkOverrunReason,
   },
   close_finance: {
     tone: 'pink',
     write: (requests, target, input) => requests.closeFinance(target, input),
-    check: ({ comment }) => requireComment(comment, t('decision.closingReason')),
+    check: checkClosingReason,
   },
 };
 

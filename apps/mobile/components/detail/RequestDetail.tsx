@@ -105,6 +105,8 @@ export function RequestDetailScreen({ route, navigation }: ScreenProps<'RequestD
 function Overview({ request }: { request: RequestDetail }) {
   const { t } = useTranslation();
   const { title, stage, status, requester, neededBy, costCentre, department, total, justification } = request;
+  const { currency } = useUser().company;
+  const offer = chosenOffer(request);
   return (
     <View className="gap-1">
       <Badges className="pb-1">
@@ -121,8 +123,11 @@ function Overview({ request }: { request: RequestDetail }) {
       <View className="flex-row flex-wrap items-baseline gap-x-2">
         <MainAmount>{showAmount(total)}</MainAmount>
         <Note>
-          {request.selectedOfferId
-            ? t('detail.estimateWas', { amount: showAmount(estimateOf(request)) })
+          {offer
+            ? dotted(
+                showConverted(offer, currency),
+                t('detail.estimateWas', { amount: showAmount(estimateOf(request)) }),
+              )
             : t('detail.estimated')}
         </Note>
       </View>
@@ -139,7 +144,6 @@ function SelectedOffer({ request }: { request: RequestDetail }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { stacked } = useLayout();
-  const { currency } = useUser().company;
   const offer = chosenOffer(request);
   if (!offer) return null;
   return (
@@ -147,7 +151,7 @@ function SelectedOffer({ request }: { request: RequestDetail }) {
       <Row
         leading={<MarkIcon icon="tag-check-outline" tone="blue" />}
         title={offer.supplier.name}
-        note={dotted(t('detail.selectedFrom', { count: request.offers.length }), showConverted(offer, currency))}
+        note={t('detail.selectedFrom', { count: request.offers.length })}
         trailing={
           <View className="flex-row items-center">
             {!stacked && (

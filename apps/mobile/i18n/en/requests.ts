@@ -216,8 +216,6 @@ export const requests = {
     commentRequired: 'Comment (required)',
     commentOptional: 'Comment (optional)',
     permanent: 'Goes on the timeline and cannot be edited.',
-    overrunReason: 'Say why the higher total is right',
-    closingReason: 'Say why no further invoice will come',
     sayWhy: 'Say why, so {{name}} knows what to do next',
     void: 'Void',
     voidEffect: 'It stays on record but no longer counts. You can then enter it again.',

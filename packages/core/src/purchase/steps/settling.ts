@@ -1,6 +1,6 @@
 import { toAmount } from '../../money/money';
 import { authorityUsed } from '../../people/authority';
-import { refuse } from '../../refusal';
+import { refuse, type Verdict } from '../../refusal';
 import type { CommentInput } from '../../schemas/request-inputs';
 import { isHeld, ledgerOf } from '../ledger';
 import type { Purchase } from '../purchase';
@@ -22,13 +22,17 @@ export const hasOverrun: Guard = ({ purchase, facts }) =>
 
 export const maySignOverrun: Guard = (situation) => checkMaySign(situation, ledgerOf(situation.purchase).invoiced);
 
+export function checkOverrunReason({ comment }: CommentInput): Verdict {
+  return requireComment(comment, 'Say why the higher total is right');
+}
+
 export const acceptOverrun: Effect<CommentInput> = (situation, { comment }) => {
   const { purchase, actor, facts } = situation;
   const { invoiced } = ledgerOf(purchase);
   const signed = { comment, amount: toAmount(invoiced), authority: authorityUsed(actor, invoiced, facts) };
   const firstSignature = firstOfTwo(situation, invoiced);
   return (
-    requireComment(comment, 'Say why the higher total is right') ??
+    checkOverrunReason({ comment }) ??
     (firstSignature
       ? step({ kind: 'overrun_first_signed', ...signed }, { firstSignature })
       : step({ kind: 'overrun_accepted', ...signed }, { acceptedTotal: invoiced, firstSignature: null }))
@@ -38,6 +42,9 @@ export const acceptOverrun: Effect<CommentInput> = (situation, { comment }) => {
 export const nothingOutstanding: Guard = ({ purchase }) =>
   ledgerOf(purchase).outstanding.minor === 0 ? undefined : refuse('balance_open');
 
+export function checkClosingReason({ comment }: CommentInput): Verdict {
+  return requireComment(comment, 'Say why no further invoice will come');
+}
+
 export const closeFinance: Effect<CommentInput> = (_, { comment }) =>
-  requireComment(comment, 'Say why no further invoice will come') ??
-  step({ kind: 'finance_closed', comment }, { stage: 'evaluation' });
+  checkClosingReason({ comment }) ?? step({ kind: 'finance_closed', comment }, { stage: 'evaluation' });
