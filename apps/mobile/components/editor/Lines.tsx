@@ -6,12 +6,15 @@ import { FieldError } from '@/components/form/Field';
 import { LineRow } from '@/components/requests/LineRow';
 import { AddTile } from '@/components/ui/AddTile';
 import { LinkButton } from '@/components/ui/Button';
-import { RowsCard } from '@/components/ui/Card';
+import { Divided, RowsCard } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { Note } from '@/components/ui/Text';
 import { dotted } from '@/i18n/format';
 import { LineImport } from './LineImport';
 import { LineSheet } from './LineSheet';
+
+/** A browser skips the blocks that are out of sight. It would otherwise lay out every line for each key typed above. */
+const BLOCK = 10;
 
 interface LinesProps {
   lines: LineInput[];
@@ -53,8 +56,17 @@ export function Lines({ lines, currency, error, onChange }: LinesProps) {
         <AddTile icon="plus-circle-outline" label={t('line.add')} onPress={add} />
       ) : (
         <RowsCard>
-          {lines.map((line, index) => (
-            <LineRow key={index} line={line} currency={currency} index={index} onEdit={setEditing} />
+          {Array.from({ length: Math.ceil(lines.length / BLOCK) }, (_, block) => block * BLOCK).map((first) => (
+            <View
+              key={first}
+              className="-mx-2 px-2 web:[contain-intrinsic-size:auto_600px] web:[content-visibility:auto]"
+            >
+              <Divided>
+                {lines.slice(first, first + BLOCK).map((line, place) => (
+                  <LineRow key={place} line={line} currency={currency} index={first + place} onEdit={setEditing} />
+                ))}
+              </Divided>
+            </View>
           ))}
         </RowsCard>
       )}

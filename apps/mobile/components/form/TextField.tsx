@@ -39,23 +39,26 @@ export function TextField<Values extends FieldValues>({
       focused={focused}
       multiline={input.multiline}
     >
-      <TextInput
-        ref={ref}
-        aria-label={label}
-        aria-invalid={error !== undefined}
-        aria-describedby={error && errorId}
-        value={value}
-        onChangeText={onChange}
-        onFocus={() => setFocused(true)}
-        onBlur={() => setFocused(false)}
-        autoComplete="off"
-        placeholderTextColor={colours.muted}
-        selectionColor={colours.soft}
-        textAlignVertical={input.multiline ? 'top' : 'center'}
-        className={`min-w-0 flex-1 pl-4 ${unit ? 'pr-1' : 'pr-4'} ${input.multiline ? 'max-h-60 min-h-[88px] py-3' : 'min-h-12'}`}
-        style={inputFont}
-        {...input}
-      />
+      {/* In a box of its own size, a key does not make a browser lay out the whole form again. */}
+      <View className="min-w-0 flex-1 web:block">
+        <TextInput
+          ref={ref}
+          aria-label={label}
+          aria-invalid={error !== undefined}
+          aria-describedby={error && errorId}
+          value={value}
+          onChangeText={onChange}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          autoComplete="off"
+          placeholderTextColor={colours.muted}
+          selectionColor={colours.soft}
+          textAlignVertical={input.multiline ? 'top' : 'center'}
+          className={`w-full pl-4 web:block ${unit ? 'pr-1' : 'pr-4'} ${input.multiline ? 'max-h-60 min-h-[88px] py-3' : 'min-h-12 web:h-12 web:[contain:strict]'}`}
+          style={inputFont}
+          {...input}
+        />
+      </View>
       {unit && (
         <Text colour="muted" className="pr-4">
           {unit}

@@ -3,6 +3,6 @@ import glyphs from '@/assets/icons/glyphs.json';
 
 /**
  * The Material Community Icons that the app uses, which are a hundredth of the whole font.
- * To add one, write its name where it is needed and run `node apps/mobile/scripts/icon-font.mjs`.
+ * To add one, write its name where it is needed and run `npm run icons -w apps/mobile`.
  */
-export default createIconSet(glyphs, 'countersign-icons', require('@/assets/icons/icons.ttf'));
+export default createIconSet(glyphs, 'countersign-icons', require('@/assets/icons/icons.ttf') as number);
