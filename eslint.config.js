@@ -33,8 +33,8 @@ export default defineConfig(
         typescript: { project: ['tsconfig.json', 'apps/*/tsconfig.json'], noWarnOnMultipleProjects: true },
       },
       'import/ignore': ['node_modules'],
+      'import/cache': { lifetime: 600 },
     },
-    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
   },
   {
     files: ['**/*.{ts,tsx}'],
@@ -55,6 +55,7 @@ export default defineConfig(
       // A zod transform gives up by returning `z.NEVER`.
       '@typescript-eslint/no-unsafe-never': 'off',
       '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: boundaries }],
     },
   },
