@@ -26,7 +26,7 @@ export async function startMailCatcher(onMail: (mail: CaughtMail) => void) {
       done(responseCode ? Object.assign(new Error('Mailbox unavailable'), { responseCode }) : null);
     },
     onData(stream, { envelope }, done) {
-      simpleParser(stream).then(({ subject = '', text = '', html, replyTo, attachments }) => {
+      simpleParser(stream, { skipTextToHtml: true }).then(({ subject = '', text = '', html, replyTo, attachments }) => {
         const code = /^\d{8}$/m.exec(text)?.[0];
         for (const { address } of envelope.rcptTo)
           onMail({

@@ -28,7 +28,7 @@ test.runIf(inject('postgresUrl'))('two processes on one database and one folder 
   const onBoth = ({ token }, call) => Promise.all([one, other, one, other].map((url) => call(clientFor(url, token))));
   const receiver = await openReceiver();
   onTestFinished(receiver.close);
-  await admin.integrations.createWebhook({ url: receiver.url });
+  const webhook = await admin.integrations.createWebhook({ url: receiver.url });
 
   // A sign-in changes process at every step, and the limit on codes counts both.
   const { attempt, code, verifier } = await receiveCode(company, head.email);
@@ -62,7 +62,8 @@ test.runIf(inject('postgresUrl'))('two processes on one database and one folder 
   expect(paid.map((request) => request.finance.payments.length)).toEqual([1, 1, 1, 1]);
 
   // Both look for webhooks and reminders all the while. Stopping sends whatever either has claimed.
-  await expect.poll(() => receiver.messages.length, PATIENTLY).toBeGreaterThanOrEqual(5);
+  const statuses = async () => (await admin.integrations.listDeliveries(webhook.id)).items.map(({ status }) => status);
+  await expect.poll(statuses, PATIENTLY).toEqual(Array(5).fill('delivered'));
   const isReminder = ({ text }) => text.includes('waiting for 2 days');
   for (const { child } of servers) child.kill('SIGUSR2');
   await mail.waitFor(head.email, isReminder);

@@ -7,21 +7,50 @@ import { foundCompany } from '../../apps/server/src/company/founding';
 import { FOUNDING } from './company';
 import { openTestInstallation, withCompany } from './installation';
 
+async function runSql(url, statements) {
+  const client = new pg.Client(url);
+  await client.connect();
+  await client.query(statements);
+  await client.end();
+}
+
 /** An empty database in the tests' own cluster, or undefined when this run is on SQLite. */
 export async function newDatabaseUrl() {
   const cluster = inject('postgresUrl');
   if (!cluster) return undefined;
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  const client = new pg.Client(`${cluster}/postgres`);
-  await client.connect();
-  await client.query(`create database ${name}`);
-  await client.end();
+  await runSql(`${cluster}/postgres`, `create database ${name}`);
   return `${cluster}/${name}`;
 }
 
-/** Lasts as long as the test that starts it. */
+const EMPTY_ALL_TABLES = `
+  set session_replication_role = replica;
+  do $$ declare name text; begin
+    for name in select tablename from pg_tables where schemaname = 'public' and tablename <> 'migrations' loop
+      execute format('delete from %I', name);
+    end loop;
+  end $$;
+  select setval(oid, 1, false) from pg_class where relkind = 'S'`;
+
+const spareDatabases = [];
+
+/** Emptying a database takes a fraction of the time of making its tables, so one that a test is done with serves the next. */
+async function borrowDatabase() {
+  const url = spareDatabases.pop() ?? (await newDatabaseUrl());
+  if (!url) return undefined;
+  onTestFinished(async () => {
+    await runSql(url, EMPTY_ALL_TABLES);
+    spareDatabases.push(url);
+  });
+  return url;
+}
+
+/** Lasts as long as the test that starts it. A test that alters tables must bring its own `databaseUrl`. */
 export async function startInstallation(parts = {}) {
-  const installation = await openTestInstallation({ databaseUrl: await newDatabaseUrl(), ...parts });
+  const installation = await openTestInstallation({
+    databaseUrl: parts.databaseUrl ?? (await borrowDatabase()),
+    ...parts,
+  });
   onTestFinished(installation.close);
   return installation;
 }

@@ -1,5 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { createApi } from '@countersign/client';
+import { openSession } from '../../apps/server/src/sign-in/sessions';
 
 export function postForm(url, fields, headers = {}) {
   return fetch(url, { method: 'POST', body: new URLSearchParams(fields), headers, redirect: 'manual' });
@@ -70,4 +71,11 @@ export async function signIn(installation, email, device = {}) {
   const handOff = await receiveHandOff(installation, email);
   const { token, user } = await clientFor(installation.url).sessions.open({ ...handOff, ...device });
   return { ...clientFor(installation.url, token), id: user.id, name: user.name, email };
+}
+
+/** Skips the page and the mail, for people whose sign-in is no part of the story. */
+export async function withSession({ services, url }, { id, name, email }) {
+  const device = { userId: id, deviceName: 'Test phone', platform: 'ios', inBrowser: 0 };
+  const { token } = await services.db.write(() => openSession(services, device));
+  return { ...clientFor(url, token), id, name, email };
 }

@@ -1,6 +1,6 @@
 import { useId, useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { TextInput, type TextInputProps } from 'react-native';
+import { TextInput, View, type TextInputProps } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/context/theme';
 import { Field, type FieldProps } from './Field';

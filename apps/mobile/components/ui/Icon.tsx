@@ -10,8 +10,11 @@ export type IconName = keyof typeof IconSet.glyphMap;
 /** Always beside a word or inside a labelled control, so screen readers skip it. */
 export function Icon({ name, size = 20, colour = 'ink' }: { name: IconName; size?: number; colour?: Colour }) {
   const theme = useTheme();
-  const box = { width: size, height: size, lineHeight: size, flexShrink: 0 };
-  return <IconSet aria-hidden name={name} size={size} color={theme.colour(colour)} style={box} />;
+  return (
+    <View aria-hidden style={{ width: size, height: size }}>
+      <IconSet name={name} size={size} color={theme.colour(colour)} />
+    </View>
+  );
 }
 
 interface MarkIconProps extends Mark {
