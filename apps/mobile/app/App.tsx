@@ -7,10 +7,12 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { SignInScreen } from '@/components/sign-in/SignInScreen';
 import { ToastProvider } from '@/components/ui/Toast';
+import IconSet from '@/components/ui/icon-set';
 import { AccountProvider, useAccount, UserContext } from '@/context/account';
 import { useConnectionWatch } from '@/context/online';
 import { ServicesContext, type Services } from '@/context/services';
 import { ThemeProvider } from '@/context/theme';
+import { useFontsReady } from '@/device/fonts';
 import { hideSplash } from '@/device/splash';
 import { proposedServer } from '@/environment/server-address';
 import '@/i18n';
@@ -45,7 +47,7 @@ export function App(services: Services) {
 function Entrance() {
   const { starting, user } = useAccount();
   const link = useLastLink();
-  const ready = !starting && link !== undefined;
+  const ready = useFontsReady(IconSet.font) && !starting && link !== undefined;
   useConnectionWatch();
 
   useLayoutEffect(() => {

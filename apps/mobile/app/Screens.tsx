@@ -1,9 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import {
   NavigationContainer,
-  useIsFocused,
   useNavigationContainerRef,
   useNavigationState,
+  type NavigationState,
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useState, type PropsWithChildren } from 'react';
@@ -43,14 +43,12 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 function Tabs() {
   const { t } = useTranslation();
   const { desk } = useLayout();
-  // Every form is a screen above the tabs.
-  useNewRelease(useNavigationState(({ routes }) => routes.length === 1));
   return (
     <Tab.Navigator
       backBehavior="fullHistory"
       tabBar={(props) => (desk ? null : <TabBar {...props} />)}
       screenOptions={({ route }) => ({ headerShown: false, title: t(`tabs.${route.name}`) })}
-      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      screenLayout={({ route, children }) => <TabScene name={route.name}>{children}</TabScene>}
     >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Requests" component={RequestListScreen} />
@@ -61,8 +59,15 @@ function Tabs() {
 }
 
 /** A browser only stacks the other tabs underneath, where the keyboard would still reach them. */
-function TabScene({ children }: PropsWithChildren) {
-  return <View className={useIsFocused() ? 'flex-1' : 'flex-1 web:invisible'}>{children}</View>;
+function TabScene({ name, children }: PropsWithChildren<{ name: string }>) {
+  const chosen = useNavigationState(({ routes, index }) => routes[index]?.name === name);
+  return <View className={chosen ? 'flex-1' : 'flex-1 web:invisible'}>{children}</View>;
+}
+
+function Frame({ state, children }: PropsWithChildren<{ state: NavigationState }>) {
+  // Every form is a screen above the tabs.
+  useNewRelease(state.routes.length === 1);
+  return <Desk state={state}>{children}</Desk>;
 }
 
 export function Screens({ firstLink }: { firstLink: string | null }) {
@@ -81,7 +86,7 @@ export function Screens({ firstLink }: { firstLink: string | null }) {
       documentTitle={{ formatter: (options?: { title?: string }) => dotted(options?.title, t('common.product')) }}
     >
       <Stack.Navigator
-        layout={({ state, children }) => <Desk state={state}>{children}</Desk>}
+        layout={({ state, children }) => <Frame state={state}>{children}</Frame>}
         screenOptions={{ headerShown: false, cardStyle: { flex: 1 }, ...(still && { animation: 'none' }) }}
       >
         <Stack.Screen name="Tabs" component={Tabs} />

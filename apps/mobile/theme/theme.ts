@@ -9,7 +9,7 @@ import {
   type TextSize,
   type Tone,
 } from '@countersign/design';
-import { StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 import { FONT_FAMILY } from '@/device/shell';
 
 export type Colour = keyof Palette | Tone | 'white';
@@ -35,6 +35,9 @@ export function createTheme(mode: ColourMode, accent: Accent, textSize: TextSize
   const colours = { ...palette(mode, accent), white: '#FFFFFF' };
   const isTone = (name: Colour): name is Tone => !(name in colours);
   const shadow = (boxShadow: string): ViewStyle => (mode === 'light' ? { boxShadow } : {});
+  const colour = (name: Colour) => (isTone(name) ? toneColours(mode, name).text : colours[name]);
+  // A browser draws a registered style as a class, much faster than one given inline.
+  const inks: Partial<Record<Colour, TextStyle>> = {};
   return {
     mode,
     textSize,
@@ -42,8 +45,13 @@ export function createTheme(mode: ColourMode, accent: Accent, textSize: TextSize
     fonts: fontsFor(textSize),
     /** For typed text. It has no line height, which on iOS would push a single line off centre. */
     inputFont: { fontFamily: FONT_FAMILY, fontSize: TYPE_SCALE.body[textSize][0], color: colours.text },
-    shadows: { card: shadow(SHADOWS.card), bar: shadow(SHADOWS.bar), accent: shadow(`0 4px 12px ${colours.end}55`) },
-    colour: (name: Colour) => (isTone(name) ? toneColours(mode, name).text : colours[name]),
+    shadows: StyleSheet.create({
+      card: shadow(SHADOWS.card),
+      bar: shadow(SHADOWS.bar),
+      accent: shadow(`0 4px 12px ${colours.end}55`),
+    }),
+    colour,
+    ink: (name: Colour) => (inks[name] ??= StyleSheet.create({ ink: { color: colour(name) } }).ink),
     /** The pale ground on which text of that colour stands. */
     fill: (name: Tone | 'ink') => (name === 'ink' ? colours.tint : toneColours(mode, name).fill),
   };

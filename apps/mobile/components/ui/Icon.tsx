@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, Text, View, type TextStyle } from 'react-native';
 import { useTheme } from '@/context/theme';
 import type { Mark } from '@/theme/marks';
 import type { Colour } from '@/theme/theme';
@@ -7,13 +7,20 @@ import IconSet from './icon-set';
 /** `icon-set.ts` says how to add one. */
 export type IconName = keyof typeof IconSet.glyphMap;
 
+const squares: Record<number, TextStyle> = {};
+
+function square(size: number): TextStyle {
+  const glyph = { fontFamily: IconSet.getFontFamily(), fontSize: size, lineHeight: size };
+  return (squares[size] ??= StyleSheet.create({ icon: { ...glyph, width: size, height: size, flexShrink: 0 } }).icon);
+}
+
 /** Always beside a word or inside a labelled control, so screen readers skip it. */
 export function Icon({ name, size = 20, colour = 'ink' }: { name: IconName; size?: number; colour?: Colour }) {
   const theme = useTheme();
   return (
-    <View aria-hidden style={{ width: size, height: size }}>
-      <IconSet name={name} size={size} color={theme.colour(colour)} />
-    </View>
+    <Text aria-hidden selectable={false} allowFontScaling={false} style={[square(size), theme.ink(colour)]}>
+      {String.fromCodePoint(Number(IconSet.glyphMap[name]))}
+    </Text>
   );
 }
 

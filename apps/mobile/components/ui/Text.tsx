@@ -20,7 +20,7 @@ export function Text({ variant = 'body', colour = 'text', strong, style, ...prop
   return (
     <NativeText
       {...props}
-      style={[styles.text, theme.fonts[variant], strong && styles.strong, { color: theme.colour(colour) }, style]}
+      style={[styles.text, theme.fonts[variant], strong && styles.strong, theme.ink(colour), style]}
     />
   );
 }
