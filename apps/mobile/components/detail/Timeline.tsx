@@ -47,7 +47,7 @@ const SHORT_TIMELINE = 12;
 const RECENT_DAYS = 14;
 
 /** As many as a phone shows before it is scrolled. */
-const stopsInSight = ({ budget }: RequestDetail) => (budget ? 2 : 5);
+const stopsInSight = ({ budget }: RequestDetail) => (budget ? 1 : 4);
 
 export function Timeline({ request }: { request: RequestDetail }) {
   const { t } = useTranslation();

@@ -1,5 +1,3 @@
-import { TOUCH_AREA } from '@countersign/design';
-import { IconButton as PaperIconButton } from 'react-native-paper';
 import { useTheme } from '@/context/theme';
 import { Gradient } from './Gradient';
 import { Icon, type IconName } from './Icon';
@@ -16,21 +14,20 @@ interface IconButtonProps {
   busy?: boolean;
 }
 
+const GROUNDS = { plain: '', grey: 'bg-field', tint: 'bg-tint', onAccent: 'bg-white/20' };
 const ICON_COLOURS = { plain: 'muted', grey: 'text', tint: 'ink', onAccent: 'white' } as const;
 
 export function IconButton({ icon, label, onPress, look = 'plain', disabled, busy }: IconButtonProps) {
-  const { colours } = useTheme();
-  const grounds = { plain: 'transparent', grey: colours.field, tint: colours.tint, onAccent: `${colours.white}33` };
   const colour = disabled ? 'outline' : ICON_COLOURS[look];
   return (
-    <PaperIconButton
-      accessibilityLabel={label}
-      icon={() => (busy ? <Spinner colour={colour} /> : <Icon name={icon} size={22} colour={colour} />)}
-      onPress={() => onPress()}
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
       disabled={disabled}
-      containerColor={grounds[look]}
-      style={{ margin: 0, width: TOUCH_AREA, height: TOUCH_AREA, borderRadius: TOUCH_AREA / 2 }}
-    />
+      className={`min-h-touch w-touch items-center justify-center rounded-full ${GROUNDS[look]}`}
+    >
+      {busy ? <Spinner colour={colour} /> : <Icon name={icon} size={22} colour={colour} />}
+    </Touchable>
   );
 }
 
