@@ -102,6 +102,7 @@ export async function restore(settings: Settings, path: string, options: Options
     await dropSchema(db, migrations);
     await runSteps(db, itsSteps);
     const itsOutline = await outlineOf(itsSteps);
+    await db.dialect.beforeFilling?.execute(db.query);
     await unpack(itsOutline);
     await finishFilling(db, itsOutline);
     await runSteps(db, migrations);

@@ -24,6 +24,8 @@ export interface Dialect {
   tokenIndex: TokenIndex;
   /** One row if the table exists, and none otherwise. */
   findTable: (table: string) => RawBuilder<unknown>;
+  /** Readies the connection for filling large tables. */
+  beforeFilling?: RawBuilder<unknown>;
   /** What must follow when a table was filled at once, with the values of its `serial` columns given. */
   afterFilling: (table: string, serials: string[]) => RawBuilder<unknown>[];
   /** Whether a server has the database open. Ask before the first query. */

@@ -111,6 +111,8 @@ export function sqliteDialect(path: string): Dialect {
       },
     },
     findTable: (table) => sql`select 1 from sqlite_schema where name = ${table}`,
+    // Indexes that outgrow the cache are written out again and again.
+    beforeFilling: sql`pragma cache_size = -64000`,
     afterFilling: () => [],
     isInUse: () => Promise.resolve(isOpenElsewhere(connection)),
     keepCopy: connection.memory ? undefined : (label) => copyDatabase(path, `${path}.${label}`),
