@@ -1,7 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createWriteStream } from 'node:fs';
-import { access, constants, mkdir, readdir, rm, rmdir, stat, statfs } from 'node:fs/promises';
+import { access, constants, mkdir, readdir, rm, rmdir, statfs } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
@@ -27,6 +27,11 @@ export interface FileStore {
   checkWritable(): Promise<void>;
   freeBytes(): Promise<number>;
 }
+
+/** A name ends in the time of saving. A shared folder's own clock may be far off, and make a new upload look abandoned. */
+const TIME_DIGITS = 12;
+const newName = () => randomUUID().slice(0, -TIME_DIGITS) + Date.now().toString(16).padStart(TIME_DIGITS, '0');
+const savedAtOf = (name: string) => Number(`0x${name.slice(-TIME_DIGITS)}`);
 
 const storagePathOf = (name: string) => `${name.slice(0, 2)}/${name}`;
 
@@ -71,7 +76,7 @@ export function folderStore(folder: string): FileStore {
   }
 
   async function save(content: Readable): Promise<SavedContent> {
-    const storagePath = storagePathOf(randomUUID());
+    const storagePath = storagePathOf(newName());
     try {
       return await write(storagePath, content);
     } catch (failure) {
@@ -92,12 +97,8 @@ export function folderStore(folder: string): FileStore {
   }
 
   async function unconfirmed() {
-    const found = [];
-    for (const name of (await readdir(marks).catch(unless('ENOENT'))) ?? []) {
-      const mark = await stat(markOf(name)).catch(unless('ENOENT'));
-      if (mark) found.push({ storagePath: storagePathOf(name), savedAt: mark.mtimeMs });
-    }
-    return found;
+    const names = (await readdir(marks).catch(unless('ENOENT'))) ?? [];
+    return names.map((name) => ({ storagePath: storagePathOf(name), savedAt: savedAtOf(name) }));
   }
 
   return {
