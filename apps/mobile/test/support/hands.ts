@@ -32,7 +32,11 @@ export const control = (name, role = 'button', state = {}) =>
   find(`${role} ${name}`, (area) => area.queryByRole(role, { name, ...state }));
 
 export async function tap(name, role = 'button') {
-  fireEvent.press(await control(name, role, { disabled: false, busy: false }));
+  const ready = { disabled: false, busy: false };
+  await control(name, role, ready);
+  // The screen may have been redrawn since it was found, and a press on what is gone does nothing.
+  const target = inReach().queryByRole(role, { name, ...ready });
+  return target ? fireEvent.press(target) : tap(name, role);
 }
 
 export async function type(label, text) {
