@@ -47,7 +47,7 @@ export const company: SchemaStep = async ({ createTable, makeAppendOnly }) => {
     key: ['id'],
     unique: ['email', 'authSubject'],
     checks: ['"approvalLimit" >= 0'],
-    indexes: ['sortKey, id', 'officer, sortKey'],
+    indexes: ['sortKey, id, active, search, roles', 'officer, sortKey'],
   });
   await createTable('delegations', {
     columns: {
@@ -80,7 +80,7 @@ export const company: SchemaStep = async ({ createTable, makeAppendOnly }) => {
     },
     key: ['id'],
     unique: ['taxKey'],
-    indexes: ['sortKey, id, active, search'],
+    indexes: ['sortKey, id, active, search', 'categorySortKey, sortKey, id, active, search, category'],
   });
   await createTable('costCentres', {
     columns: {
