@@ -51,8 +51,8 @@ export function OrderForm({ request, order, onPreview, children }: OrderFormProp
   );
 
   const saving = (action: OrderAction) => async (input: OrderInput) => {
-    const changed = await send([action, input]);
-    toast(t(`order.done.${action}`, { email: changed.order?.mailedTo ?? '' }));
+    await send([action, input]);
+    toast(t(`order.done.${action}`, { email: supplierEmail ?? '' }));
     setSaved(true);
   };
   const submissions = {
