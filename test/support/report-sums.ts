@@ -2,7 +2,7 @@
 
 export const minor = (decimal) => BigInt((decimal ?? '0').replace('.', ''));
 export const total = (items, valueOf) => items.reduce((sum, item) => sum + valueOf(item), 0n);
-export const dayOf = (timestamp) => new Date(timestamp).toLocaleDateString('sv', { timeZone: 'Europe/Berlin' });
+const dayOf = (timestamp) => new Date(timestamp).toLocaleDateString('sv', { timeZone: 'Europe/Berlin' });
 
 const DIGITS = { EUR: 2n, USD: 2n, JPY: 0n, KWD: 3n };
 

@@ -5,7 +5,7 @@ import type { z } from 'zod';
 export const AlertSubject = Notification.pick({ id: true, userId: true, requestId: true });
 export type AlertSubject = z.infer<typeof AlertSubject>;
 
-export type AlertPermission = 'granted' | 'denied' | 'unasked' | 'unsupported';
+type AlertPermission = 'granted' | 'denied' | 'unasked' | 'unsupported';
 
 /** The system's own notifications, raised by the app itself. */
 export interface SystemAlerts {

@@ -4,7 +4,7 @@ import { invalid, refuse, type Verdict } from './refusal';
 
 export const MAX_FILE_BYTES = 25 * 1024 * 1024;
 export const MAX_FILES_PER_REQUEST = 20;
-export const MAX_PRIVATE_FILES = 100;
+const MAX_PRIVATE_FILES = 100;
 
 const OFFICE_XML = 'application/vnd.openxmlformats-officedocument';
 const OPEN_DOCUMENT = 'application/vnd.oasis.opendocument';

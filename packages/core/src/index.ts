@@ -59,7 +59,7 @@ export * from './reports';
 export * from './spreadsheets';
 export * from './warnings';
 export * as field from './schemas/fields';
-export type { CompanyFacts, Facts, Situation, SupplierFacts } from './purchase/situation';
+export type { CompanyFacts, Facts, Situation } from './purchase/situation';
 export type { ActionInputs } from './purchase/transitions';
 export type { RequestContent } from './purchase/steps/requesting';
 export { DUPLICATE_INVOICE_WINDOW } from './purchase/steps/invoicing';

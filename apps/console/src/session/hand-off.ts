@@ -8,7 +8,7 @@ const KEY = 'console-sign-in';
 
 const Departure = z.object({ state: z.string(), codeVerifier: z.string(), from: z.string() });
 
-export const DEVICE = { deviceName: 'Web console', platform: 'web' };
+const DEVICE = { deviceName: 'Web console', platform: 'web' };
 
 const randomText = () =>
   Array.from(crypto.getRandomValues(new Uint8Array(32)), (byte) => byte.toString(16).padStart(2, '0')).join('');

@@ -9,7 +9,7 @@ import { Spinner } from './Progress';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export type ButtonLook = 'primary' | 'outline' | 'danger' | 'destructive' | 'quiet' | 'tint';
+type ButtonLook = 'primary' | 'outline' | 'danger' | 'destructive' | 'quiet' | 'tint';
 
 export interface ButtonProps {
   label: string;

@@ -13,7 +13,7 @@ export interface Edit<Kept> {
  * Holds the rules for saving one kind of record, whether one is edited or a file of them is imported.
  * Only `save` writes, so a dry run is the same work without it.
  */
-export interface Register<Kept, Input> {
+interface Register<Kept, Input> {
   /** Reads the stored records that these inputs could mean or clash with. It comes before anything else. */
   load(inputs: readonly Input[]): Promise<void>;
   /** The record that an imported row means. */

@@ -7,7 +7,7 @@ const JOBS = { ...REPORT_JOBS, ...SPREADSHEET_JOBS, ...DOCUMENT_JOBS };
 
 export type JobName = keyof typeof JOBS;
 export type JobInput<Name extends JobName> = Parameters<(typeof JOBS)[Name]>[1];
-export type JobResult<Name extends JobName> = Promise<Awaited<ReturnType<(typeof JOBS)[Name]>>>;
+type JobResult<Name extends JobName> = Promise<Awaited<ReturnType<(typeof JOBS)[Name]>>>;
 
 /**
  * Runs work that would hold up other calls. A job's input and result are plain data, since they may

@@ -1,7 +1,7 @@
 import { holds, type Person, type Role } from './person';
 
 /** Every purchase passes through each of these. */
-export const STAGE_ROLES: readonly Role[] = ['pre_approver', 'buyer', 'final_approver', 'finance'];
+const STAGE_ROLES: readonly Role[] = ['pre_approver', 'buyer', 'final_approver', 'finance'];
 
 /** A final approver whose limit is 0 can approve nothing, so does not count. */
 export function unstaffedRoles(officers: readonly Person[]): Role[] {

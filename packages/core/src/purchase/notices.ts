@@ -74,7 +74,7 @@ function summary(purchase: Purchase, task?: Task): string {
   return `${purchase.title} · ${formatAmount(toAmount(task?.amount ?? totalOf(purchase)))}`;
 }
 
-export function callToAction({ action, stage, signedBy }: Task, purchase: Purchase): string {
+function callToAction({ action, stage, signedBy }: Task, purchase: Purchase): string {
   if (signedBy.length > 0) return 'Second signature needed';
   if (action === 'add_offer' && stage === 'final_approval') return 'The selected offer is no longer valid';
   if (action === 'record_payment' && ledgerOf(purchase).outstanding.minor < 0) return 'Refund due';

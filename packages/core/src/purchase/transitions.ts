@@ -72,7 +72,7 @@ export interface ActionInputs {
   evaluate: EvaluationInput;
 }
 
-export type Party = (situation: Situation) => boolean;
+type Party = (situation: Situation) => boolean;
 
 export interface Transition<Input> {
   /** Who may do it, at each stage where it can be done. */

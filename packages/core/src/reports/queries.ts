@@ -27,7 +27,7 @@ export type SpendQuery = z.infer<typeof SpendQuery>;
 
 export const TIMED_STAGES = ['pre_approval', 'offer', 'final_approval', 'delivery', 'finance', 'evaluation'] as const;
 
-export const REQUEST_SORTS = [
+const REQUEST_SORTS = [
   'number',
   'title',
   'requester',
@@ -67,7 +67,7 @@ export type BalanceReportName = (typeof BALANCE_REPORTS)[number];
 export const BalanceFilter = z.object({ asOf: day, supplierId: parameter(field.id()) });
 export type BalanceFilter = z.infer<typeof BalanceFilter>;
 
-export const OPEN_INVOICE_SORTS = ['dueDate', 'supplier', 'number'] as const;
+const OPEN_INVOICE_SORTS = ['dueDate', 'supplier', 'number'] as const;
 
 export const OpenInvoiceFilter = z.object({
   q: searchParameter,
@@ -85,7 +85,7 @@ export type Paged<Filter> = Filter & PageQuery;
 /** A report names this many suppliers, departments or cost centres at most. Its totals and its export cover all. */
 export const MOST_GROUPS = 100;
 
-export const MOST_RUN_PAYMENTS = 500;
+const MOST_RUN_PAYMENTS = 500;
 
 const RunPayment = z.object({
   requestId: field.id(),

@@ -2,19 +2,11 @@ import { z } from 'zod';
 import { STAGES } from '../purchase/vocabulary';
 import { flagParameter, PageQuery } from './common';
 
-export const NOTIFICATION_KINDS = ['action_needed', 'decided', 'stage_changed'] as const;
+const NOTIFICATION_KINDS = ['action_needed', 'decided', 'stage_changed'] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 
 /** What it is about, for choosing an icon: a stage, or how things turned out. */
-export const NOTIFICATION_TOPICS = [
-  ...STAGES,
-  'approved',
-  'rejected',
-  'returned',
-  'cancelled',
-  'stuck',
-  'comment',
-] as const;
+const NOTIFICATION_TOPICS = [...STAGES, 'approved', 'rejected', 'returned', 'cancelled', 'stuck', 'comment'] as const;
 export type NotificationTopic = (typeof NOTIFICATION_TOPICS)[number];
 
 export const Notification = z.object({

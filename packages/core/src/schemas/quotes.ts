@@ -8,7 +8,7 @@ import { Named } from './common';
 import * as field from './fields';
 import { fileIds, OfferInput } from './request-inputs';
 
-export const MOST_INVITED_AT_ONCE = 20;
+const MOST_INVITED_AT_ONCE = 20;
 
 export const InvitationInput = z.object({
   supplierIds: field

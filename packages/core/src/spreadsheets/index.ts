@@ -2,5 +2,5 @@ export * from './formats';
 export * from './kinds';
 export * from './reading';
 export * from './schemas';
-export type { Cell, SheetProblem, SheetRow } from './sheet';
+export type { Cell, SheetRow } from './sheet';
 export { changedFields, isNumeric, valuesOf, writeCell } from './values';
