@@ -14,6 +14,8 @@ import {
   type TimelineKind,
 } from '@countersign/core';
 import type { Database } from '../platform/database/database';
+import { insertInto, prepared, type Given } from '../platform/database/prepared';
+import { changedColumns, only } from '../platform/database/rows';
 import type { Row } from '../platform/database/tables';
 import type { Reaction, Saved } from '../requests/saved';
 import { moveTotals } from './totals';
@@ -89,6 +91,14 @@ async function storeBalances(db: Database, { seq, purchase, facts }: Saved, { se
   if (open.length > 0) await db.query.insertInto('openInvoices').values(open).execute();
 }
 
+const figuresOfRequest = prepared((query, seq: Given<number>) =>
+  query.selectFrom('figures').selectAll().where('requestSeq', '=', seq),
+);
+const insertFigures = insertInto('figures');
+const updateFigures = prepared((query, seq: Given<number>, changes: Given<Partial<Figures>>) =>
+  query.updateTable('figures').set(changes).where('requestSeq', '=', seq),
+);
+
 /** Keeps what budgets and reports add up, so that neither has to load a purchase. */
 export const storeFigures: Reaction = async ({ db }, saved) => {
   const { seq, event, facts } = saved;
@@ -96,20 +106,14 @@ export const storeFigures: Reaction = async ({ db }, saved) => {
 
   if (event.kind === 'submitted') {
     const figures = figuresOf(saved, undefined);
-    await db.query.insertInto('figures').values(figures).execute();
+    await insertFigures(db, figures);
     return moveTotals(db, facts.currency, { before: [], after: [figures] });
   }
 
-  const stored = await db.query
-    .selectFrom('figures')
-    .selectAll()
-    .where('requestSeq', '=', seq)
-    .executeTakeFirstOrThrow();
+  const stored = only(await figuresOfRequest(db, seq));
   const figures = figuresOf(saved, stored);
-  const former: Record<string, unknown> = stored;
-  const changes = Object.entries(figures).filter(([column, value]) => value !== former[column]);
-  if (changes.length > 0)
-    await db.query.updateTable('figures').set(Object.fromEntries(changes)).where('requestSeq', '=', seq).execute();
+  const changes = changedColumns(stored, figures);
+  if (Object.keys(changes).length > 0) await updateFigures(db, seq, changes);
   if (stored.approvedOn) await storeBalances(db, saved, figures);
   await moveTotals(db, facts.currency, { before: [stored], after: [figures] });
 };

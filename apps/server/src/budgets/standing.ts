@@ -11,31 +11,49 @@ import {
   type FinancialYear,
   type NamedBudget,
 } from '@countersign/core';
+import type { Kysely } from 'kysely';
 import type { Standing } from '../company/standing';
 import type { Database } from '../platform/database/database';
+import { prepared, type Given } from '../platform/database/prepared';
+import type { Tables } from '../platform/database/tables';
 import type { Caller } from '../sign-in/caller';
 import { UNDECIDED } from './totals';
 
-const budgetsIn = (db: Database, { year }: FinancialYear) =>
-  db.query
+const budgetsIn = (query: Kysely<Tables>, year: Given<number>) =>
+  query
     .selectFrom('costCentres')
     .innerJoin('budgets', 'costCentreId', 'id')
     .select(['codeKey', 'name', 'amount'])
     .where('year', '=', year);
 
-/** It reads a dozen running totals or so for each cost centre. */
-export async function readUses(
-  db: Database,
-  { current, from, to }: FinancialYear,
-  codeKeys: string[],
-): Promise<BudgetUse[]> {
-  const totals = await db.query
-    .selectFrom('budgetTotals')
-    .select(['month', 'currency', 'spent', 'committed', 'pending'])
-    .where('costCentreKey', 'in', codeKeys)
-    .where((eb) => eb.between('month', monthOf(from), monthOf(to)).or('month', '=', UNDECIDED))
-    .execute();
-  return totals.filter(({ month }) => current || month !== UNDECIDED);
+const budgetOfCentre = prepared((query, year: Given<number>, codeKey: Given<string>) =>
+  budgetsIn(query, year).where('codeKey', '=', codeKey),
+);
+
+const budgetsOfDepartment = prepared((query, year: Given<number>, departmentKey: Given<string>) =>
+  budgetsIn(query, year).where('departmentMatch', '=', departmentKey),
+);
+
+const totalsOf = prepared(
+  (query, codeKeys: Given<string[]>, months: Given<{ from: string; to: string; current: boolean }>) =>
+    query
+      .selectFrom('budgetTotals')
+      .select(({ fn }) => [
+        'currency',
+        fn.sum<number>('spent').as('spent'),
+        fn.sum<number>('committed').as('committed'),
+        fn.sum<number>('pending').as('pending'),
+      ])
+      .where('costCentreKey', 'in', codeKeys)
+      .where((eb) =>
+        eb.or([eb.between('month', months.from, months.to), ...(months.current ? [eb('month', '=', UNDECIDED)] : [])]),
+      )
+      .groupBy('currency'),
+);
+
+/** It adds up a dozen running totals or so for each cost centre. */
+export function readUses(db: Database, { current, from, to }: FinancialYear, codeKeys: string[]): Promise<BudgetUse[]> {
+  return totalsOf(db, codeKeys, { from: monthOf(from), to: monthOf(to), current });
 }
 
 function named(name: string, { year }: FinancialYear, { amount, left, ...used }: Budget): NamedBudget | null {
@@ -50,7 +68,7 @@ export async function costCentreBudget(
   day: Day,
 ): Promise<NamedBudget | null> {
   const year = financialYear(company, financialYearOf(day, company.financialYearStartMonth));
-  const centre = await budgetsIn(db, year).where('codeKey', '=', caseless(code)).executeTakeFirst();
+  const [centre] = await budgetOfCentre(db, year.year, caseless(code));
   if (!centre) return null;
   return named(centre.name, year, budgetStanding(centre.amount, await readUses(db, year, [centre.codeKey]), company));
 }
@@ -58,7 +76,7 @@ export async function costCentreBudget(
 export async function departmentBudget(db: Database, { person, company }: Caller): Promise<NamedBudget | null> {
   if (!person.department || !seesBudgets(person, company)) return null;
   const year = financialYear(company);
-  const centres = await budgetsIn(db, year).where('departmentMatch', '=', caseless(person.department)).execute();
+  const centres = await budgetsOfDepartment(db, year.year, caseless(person.department));
   if (centres.length === 0) return null;
   const amount = centres.reduce((total, centre) => total + centre.amount, 0);
   const codeKeys = centres.map(({ codeKey }) => codeKey);

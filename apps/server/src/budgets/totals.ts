@@ -1,6 +1,7 @@
 import { monthOf } from '@countersign/core';
 import { sql } from 'kysely';
 import type { Database } from '../platform/database/database';
+import { prepared, type Given } from '../platform/database/prepared';
 import type { Row } from '../platform/database/tables';
 
 type Figures = Row<'figures'>;
@@ -8,7 +9,6 @@ type Total = Row<'budgetTotals'>;
 
 /** Stands for the month of requests that have no final approval yet. */
 export const UNDECIDED = '';
-const ROWS_PER_STATEMENT = 500;
 
 function shareOf(figures: Figures, companyCurrency: string): Total {
   return {
@@ -46,20 +46,20 @@ function differences({ before, after }: Move, companyCurrency: string): Total[] 
     .filter(({ spent, committed, pending }) => spent !== 0 || committed !== 0 || pending !== 0);
 }
 
+const addToTotal = prepared((query, total: Given<Total>) =>
+  query
+    .insertInto('budgetTotals')
+    .values(total)
+    .onConflict((conflict) =>
+      conflict.columns(['costCentreKey', 'month', 'currency']).doUpdateSet({
+        spent: sql`"budgetTotals".spent + excluded.spent`,
+        committed: sql`"budgetTotals".committed + excluded.committed`,
+        pending: sql`"budgetTotals".pending + excluded.pending`,
+      }),
+    ),
+);
+
 /** Takes purchases' former figures out of the running totals and puts their new ones in. */
 export async function moveTotals(db: Database, companyCurrency: string, move: Move): Promise<void> {
-  const rows = differences(move, companyCurrency);
-  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-    await db.query
-      .insertInto('budgetTotals')
-      .values(rows.slice(start, start + ROWS_PER_STATEMENT))
-      .onConflict((conflict) =>
-        conflict.columns(['costCentreKey', 'month', 'currency']).doUpdateSet({
-          spent: sql`"budgetTotals".spent + excluded.spent`,
-          committed: sql`"budgetTotals".committed + excluded.committed`,
-          pending: sql`"budgetTotals".pending + excluded.pending`,
-        }),
-      )
-      .execute();
-  }
+  for (const difference of differences(move, companyCurrency)) await addToTotal(db, difference);
 }

@@ -12,6 +12,7 @@ import {
   type RequestContent,
 } from '@countersign/core';
 import type { Database } from '../platform/database/database';
+import { prepared, type Given } from '../platform/database/prepared';
 import type { Row } from '../platform/database/tables';
 import { enforce, found } from '../platform/http/refused';
 import { newId } from '../platform/ids';
@@ -40,12 +41,16 @@ async function loadCostCentre({ services, company }: Administration, id: string)
   return toCostCentre(found(await withBudgets(services.db, company).where('id', '=', id).executeTakeFirst()), company);
 }
 
-const findByCode = (db: Database, code: string) =>
-  db.query.selectFrom('costCentres').selectAll().where('codeKey', '=', caseless(code)).executeTakeFirst();
+const centreByKey = prepared((query, codeKey: Given<string>) =>
+  query.selectFrom('costCentres').selectAll().where('codeKey', '=', codeKey),
+);
+const anyCentre = prepared((query) => query.selectFrom('costCentres').select('id').limit(1));
+
+const findByCode = async (db: Database, code: string) => (await centreByKey(db, caseless(code)))[0];
 
 export async function lookUpCostCentre(db: Database, code: string): Promise<RequestContent['costCentres']> {
   const match = await findByCode(db, code);
-  const any = match ?? (await db.query.selectFrom('costCentres').select('id').limit(1).executeTakeFirst());
+  const any = match ?? (await anyCentre(db))[0];
   return { listed: any !== undefined, activeCode: match?.active ? match.code : undefined };
 }
 

@@ -1,6 +1,8 @@
 import { dayIn, itemOf, type CompanyFacts, type Delegation } from '@countersign/core';
 import { toPerson } from '../people/users';
 import type { Database } from '../platform/database/database';
+import { prepared } from '../platform/database/prepared';
+import { only } from '../platform/database/rows';
 import type { Row } from '../platform/database/tables';
 import type { Recording } from '../services';
 
@@ -59,9 +61,10 @@ export async function standingAt({ db, now }: Recording, revision: string): Prom
   return { ...stored, now: instant, today: dayIn(stored.timeZone, instant) };
 }
 
+const readRevision = prepared((query) => query.selectFrom('company').select('revision'));
+
 export async function currentStanding(services: Recording): Promise<Standing> {
-  const { revision } = await services.db.query.selectFrom('company').select('revision').executeTakeFirstOrThrow();
-  return standingAt(services, revision);
+  return standingAt(services, only(await readRevision(services.db)).revision);
 }
 
 /** Undefined until the installation is set up. */

@@ -25,4 +25,10 @@ test('notifications are listed newest first, and each person reads only their ow
   const reply = await head.fetch('POST', '/notifications/read-all', undefined, { 'content-type': 'application/json' });
   expect(reply.status).toBe(204);
   expect([await unreadOf(head), await unreadOf(otherHead)]).toEqual([0, 3]);
+
+  const fourth = await submitted();
+  await head.notifications.markRead(items[0].id);
+  expect(await unreadOf(head)).toBe(1);
+  expect((await head.notifications.list({ unread: true })).items).toMatchObject([{ requestId: fourth.id }]);
+  expect((await head.notifications.list()).items.map(({ read }) => read)).toEqual([false, true, true, true]);
 });

@@ -1,24 +1,59 @@
 import { toTimestamp, type Notification, type NotificationQuery, type Page } from '@countersign/core';
-import { sql } from 'kysely';
+import { sql, type Insertable } from 'kysely';
 import type { Database } from '../platform/database/database';
+import { insertInto, prepared, type Given } from '../platform/database/prepared';
+import type { Row, Tables } from '../platform/database/tables';
 import { readCursor, sequence, toPage } from '../platform/http/paging';
 import { found } from '../platform/http/refused';
 import { announce } from './announcements';
 
-// Written out, because a bound value would not match the index of unread rows.
-const isUnread = sql<boolean>`read = 0`;
+const inboxOf = prepared((query, userId: Given<string>) =>
+  query.selectFrom('inboxes').select(['unread', 'readUpTo']).where('userId', '=', userId),
+);
+
+async function readInbox(db: Database, userId: string) {
+  return (await inboxOf(db, userId))[0] ?? { unread: 0, readUpTo: 0 };
+}
+
+export async function countUnread(db: Database, userId: string): Promise<number> {
+  return (await readInbox(db, userId)).unread;
+}
+
+const addUnread = prepared((query, inboxes: Given<Row<'inboxes'>[]>) =>
+  query
+    .insertInto('inboxes')
+    .values(inboxes)
+    .onConflict((conflict) => conflict.column('userId').doUpdateSet({ unread: sql`inboxes.unread + excluded.unread` })),
+);
+const insertNotifications = insertInto('notifications');
+
+/**
+ * Counting locks the inbox, so a person's notifications are numbered in the order in which they commit, and `readUpTo`
+ * passes none that is still to come. Inboxes are locked in order, so that two writes never wait for each other.
+ */
+export async function addToInboxes(db: Database, notifications: Insertable<Tables['notifications']>[]): Promise<void> {
+  const counts = new Map<string, number>();
+  for (const userId of notifications.map((each) => each.userId).sort())
+    counts.set(userId, (counts.get(userId) ?? 0) + 1);
+  await addUnread(
+    db,
+    Array.from(counts, ([userId, unread]) => ({ userId, unread, readUpTo: 0 })),
+  );
+  await insertNotifications(db, ...notifications);
+}
 
 export async function listNotifications(
   db: Database,
   userId: string,
   query: NotificationQuery,
 ): Promise<Page<Notification>> {
+  const { readUpTo } = await readInbox(db, userId);
   const rows = await db.query
     .selectFrom('notifications')
     .selectAll()
     .where('userId', '=', userId)
     .where('seq', '<', readCursor(query, sequence) ?? Number.MAX_SAFE_INTEGER)
-    .$if(query.unread === true, (all) => all.where(isUnread))
+    .$if(query.unread === true, (all) => all.where('read', '=', 0).where('seq', '>', readUpTo))
     .orderBy('seq', 'desc')
     .limit(query.limit + 1)
     .execute();
@@ -26,29 +61,33 @@ export async function listNotifications(
     rows,
     query,
     ({ seq }) => seq,
-    (row) => ({ ...row, read: row.read === 1, createdAt: toTimestamp(row.createdAt) }),
+    (row) => ({ ...row, read: row.read === 1 || row.seq <= readUpTo, createdAt: toTimestamp(row.createdAt) }),
   );
 }
 
-export async function countUnread(db: Database, userId: string): Promise<number> {
-  const { unread } = await db.query
-    .selectFrom('notifications')
-    .select((eb) => eb.fn.countAll<number>().as('unread'))
-    .where('userId', '=', userId)
-    .where(isUnread)
-    .executeTakeFirstOrThrow();
-  return unread;
+export function markRead(db: Database, userId: string, id: string): Promise<void> {
+  return db.write(async () => {
+    const own = db.query.selectFrom('notifications').select('seq').where('userId', '=', userId);
+    const { seq } = found(await own.where('id', '=', id).executeTakeFirst());
+    const opening = db.query.updateTable('notifications').set({ read: 1 }).where('seq', '=', seq).where('read', '=', 0);
+    if (!(await opening.returning('seq').executeTakeFirst())) return;
+    await db.query
+      .updateTable('inboxes')
+      .set({ unread: sql`unread - 1` })
+      .where('userId', '=', userId)
+      .where('readUpTo', '<', seq)
+      .execute();
+    announce(db, { type: 'notifications', userId });
+  });
 }
 
-const markingRead = (db: Database, userId: string) =>
-  db.query.updateTable('notifications').set({ read: 1 }).where('userId', '=', userId);
-
-export async function markRead(db: Database, userId: string, id: string): Promise<void> {
-  found(await db.write(() => markingRead(db, userId).where('id', '=', id).returning('id').executeTakeFirst()));
-  announce(db, { type: 'notifications', userId });
-}
-
-export async function markAllRead(db: Database, userId: string): Promise<void> {
-  await db.write(() => markingRead(db, userId).where(isUnread).execute());
-  announce(db, { type: 'notifications', userId });
+export function markAllRead(db: Database, userId: string): Promise<void> {
+  return db.write(async () => {
+    const inbox = db.query.updateTable('inboxes').where('userId', '=', userId);
+    const newest = sql<number>`(select coalesce(max(seq), 0) from notifications where "userId" = ${userId})`;
+    // The first takes the inbox's lock, so that the second sees every notification that was counted.
+    await inbox.set({ unread: 0 }).execute();
+    await inbox.set({ readUpTo: newest }).execute();
+    announce(db, { type: 'notifications', userId });
+  });
 }

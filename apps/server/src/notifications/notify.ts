@@ -5,6 +5,7 @@ import { dailyReadersAmong } from '../reminders/mail-choice';
 import type { Reaction, Saved } from '../requests/saved';
 import type { Recording } from '../services';
 import { announce } from './announcements';
+import { addToInboxes } from './inbox';
 
 function whyMailed({ kind, topic }: Notice): string {
   if (topic === 'comment') return 'you have a part in the request';
@@ -35,7 +36,7 @@ export async function sendNotices(
 
   const about = { requestId: purchase.id, requestNumber: purchase.number, read: 0, createdAt: facts.now } as const;
   const rows = notices.map(({ person, ...notice }) => ({ ...notice, ...about, id: newId(), userId: person.id }));
-  await db.query.insertInto('notifications').values(rows).execute();
+  await addToInboxes(db, rows);
 
   const mailed = notices.filter(isMailed);
   const toldDaily = await dailyReadersAmong(

@@ -1,5 +1,7 @@
 import { holds, ROLES, toDecimal, type Person, type User } from '@countersign/core';
 import type { Database } from '../platform/database/database';
+import { prepared, type Given } from '../platform/database/prepared';
+import { only } from '../platform/database/rows';
 import type { Row } from '../platform/database/tables';
 
 export function toPerson(row: Row<'users'>): Person {
@@ -37,6 +39,8 @@ export function findUser(db: Database, by: 'id' | 'email', value: string): Promi
   return db.query.selectFrom('users').selectAll().where(by, '=', value).executeTakeFirst();
 }
 
+const userById = prepared((query, id: Given<string>) => query.selectFrom('users').selectAll().where('id', '=', id));
+
 export async function loadPerson(db: Database, id: string): Promise<Person> {
-  return toPerson(await db.query.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirstOrThrow());
+  return toPerson(only(await userById(db, id)));
 }

@@ -1,15 +1,19 @@
 import type { MailChoice } from '@countersign/core';
 import type { Database } from '../platform/database/database';
+import { prepared, type Given } from '../platform/database/prepared';
 
 export async function lastNotificationSeq(db: Database): Promise<number> {
   const last = await db.query.selectFrom('notifications').select('seq').orderBy('seq', 'desc').limit(1).execute();
   return last[0]?.seq ?? 0;
 }
 
+const dailyReaders = prepared((query, userIds: Given<string[]>) =>
+  query.selectFrom('dailyReaders').select('userId').where('userId', 'in', userIds),
+);
+
 export async function dailyReadersAmong(db: Database, userIds: string[]): Promise<Set<string>> {
   if (userIds.length === 0) return new Set();
-  const rows = await db.query.selectFrom('dailyReaders').select('userId').where('userId', 'in', userIds).execute();
-  return new Set(rows.map(({ userId }) => userId));
+  return new Set((await dailyReaders(db, userIds)).map(({ userId }) => userId));
 }
 
 export async function mailChoiceOf(db: Database, userId: string): Promise<MailChoice> {

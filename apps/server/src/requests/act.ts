@@ -13,6 +13,8 @@ import {
 import { lookUpCostCentre } from '../company/cost-centres';
 import { claimFiles } from '../files/records';
 import type { Database } from '../platform/database/database';
+import { prepared, type Given } from '../platform/database/prepared';
+import { only } from '../platform/database/rows';
 import { accepted } from '../platform/http/refused';
 import { newId } from '../platform/ids';
 import type { Services } from '../services';
@@ -72,17 +74,17 @@ export function act<Name extends ActionName>(
 }
 
 /** The counter moves inside the request's own transaction, so a refusal leaves no gap. */
-async function nextNumber(db: Database, year: number): Promise<string> {
-  const { last } = await db.query
+const countRequest = prepared((query, year: Given<number>) =>
+  query
     .insertInto('requestCounters')
     .values({ year, last: 1 })
     .onConflict((conflict) =>
       conflict.column('year').doUpdateSet((eb) => ({ last: eb('requestCounters.last', '+', 1) })),
     )
-    .returning('last')
-    .executeTakeFirstOrThrow();
-  return requestNumber(year, last);
-}
+    .returning('last'),
+);
+
+const nextNumber = async (db: Database, year: number) => requestNumber(year, only(await countRequest(db, year)).last);
 
 export function submitRequest(
   services: Services,

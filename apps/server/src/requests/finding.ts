@@ -4,7 +4,7 @@ import type { Database } from '../platform/database/database';
 import { contains } from '../platform/database/dialect';
 import type { Caller } from '../sign-in/caller';
 import { searchCandidates } from './search-index';
-import { queuesOf } from './waiting';
+import { canBeDoneAt, desksOf } from './waiting';
 
 export interface Search extends Omit<RequestQuery, 'cursor'> {
   /** Only requests older than this `seq`. */
@@ -59,11 +59,11 @@ function visiblePaths({ personId, preApprovers, reaches }: Scope, routed: (userI
 }
 
 function waitingPaths(caller: Caller): Path[] {
-  return queuesOf(caller).flatMap(({ names, canDo }) =>
-    names.map((queue) => ({
+  return desksOf(caller).flatMap((desk) =>
+    desk.queues.map((queue) => ({
       from: sql`tasks cross join requests`,
       seq: 'requestSeq',
-      where: sql`seq = "requestSeq" and queue = ${queue} and ${canDo}`,
+      where: sql`seq = "requestSeq" and queue = ${queue} and ${canBeDoneAt(desk)}`,
       stage: 'tasks.stage',
     })),
   );

@@ -2,13 +2,13 @@ import { REACHES, type Instant } from '@countersign/core';
 import { sql } from 'kysely';
 import { COMPANY_LOCK } from '../company/standing';
 import type { Database } from '../platform/database/database';
+import type { Given } from '../platform/database/prepared';
 
 // Changes commit out of order and clocks differ, so "all changes before this time" is known only up to a horizon:
 // those stamped before it are committed, and no other will be stamped before it.
 
-/** The `updatedAt` to store, in a write that shares the company's lock. Timestamps carry only whole milliseconds. */
-export function notBeforeHorizon(now: Instant) {
-  const at = Math.floor(now);
+/** The `updatedAt` to store, in a write that shares the company's lock. */
+export function notBeforeHorizon(at: Given<Instant>) {
   return sql<Instant>`coalesce((select at from "changeHorizon" where at > ${at}), ${at})`;
 }
 

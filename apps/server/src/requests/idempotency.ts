@@ -1,6 +1,8 @@
 import { refuse } from '@countersign/core';
 import { z } from 'zod';
 import type { Database } from '../platform/database/database';
+import { prepared, type Given } from '../platform/database/prepared';
+import type { Row } from '../platform/database/tables';
 import { Refused } from '../platform/http/refused';
 import type { Caller } from '../sign-in/caller';
 
@@ -17,6 +19,14 @@ export interface Once {
   operation: string;
 }
 
+const insertKey = prepared((query, row: Given<Row<'idempotencyKeys'>>) =>
+  query
+    .insertInto('idempotencyKeys')
+    .values(row)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('key'),
+);
+
 /** Takes the key for this write. If an earlier write took it, gives the id of that write's request instead. */
 export async function claimKey(
   db: Database,
@@ -25,12 +35,7 @@ export async function claimKey(
   requestId: string,
 ): Promise<string | undefined> {
   if (key === undefined) return undefined;
-  const claimed = await db.query
-    .insertInto('idempotencyKeys')
-    .values({ userId: person.id, key, operation, requestId, createdAt: company.now })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('key')
-    .executeTakeFirst();
+  const [claimed] = await insertKey(db, { userId: person.id, key, operation, requestId, createdAt: company.now });
   if (claimed) return undefined;
 
   const earlier = await db.query

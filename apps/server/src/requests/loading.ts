@@ -11,6 +11,7 @@ import type { Standing } from '../company/standing';
 import { filesOfRequest } from '../files/records';
 import { loadPerson } from '../people/users';
 import type { Database } from '../platform/database/database';
+import { prepared, type Given } from '../platform/database/prepared';
 import type { Row } from '../platform/database/tables';
 import { found } from '../platform/http/refused';
 import { newId } from '../platform/ids';
@@ -111,9 +112,13 @@ async function sees(db: Database, { person, company }: Caller, row: Row<'request
   );
 }
 
+const requestById = prepared((query, id: Given<string>) =>
+  query.selectFrom('requests').selectAll().where('id', '=', id),
+);
+
 /** A request that is not the caller's to see is as missing as one that does not exist. */
 export async function loadVisible(db: Database, caller: Caller, id: string): Promise<OpenRequest> {
-  const row = await db.query.selectFrom('requests').selectAll().where('id', '=', id).executeTakeFirst();
+  const [row] = await requestById(db, id);
   const visible = found(row && (await sees(db, caller, row)) ? row : undefined);
   return { ...(await loadPurchase(db, visible, caller.company)), actor: caller.person };
 }

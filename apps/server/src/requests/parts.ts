@@ -1,31 +1,40 @@
-import { sql } from 'kysely';
 import type { Database } from '../platform/database/database';
+import { insertInto, prepared, type Given } from '../platform/database/prepared';
 import type { Row } from '../platform/database/tables';
 
 /** The tables that hold a request's parts, each in order under the key `requestSeq, position`. */
-type PartTable =
-  | 'requestLines'
-  | 'offers'
-  | 'invitations'
-  | 'signatures'
-  | 'orders'
-  | 'deliveries'
-  | 'deliveryLines'
-  | 'invoices'
-  | 'payments'
-  | 'evaluations'
-  | 'tasks';
+const PART_TABLES = [
+  'requestLines',
+  'offers',
+  'invitations',
+  'signatures',
+  'orders',
+  'deliveries',
+  'deliveryLines',
+  'invoices',
+  'payments',
+  'evaluations',
+  'tasks',
+] as const;
+type PartTable = (typeof PART_TABLES)[number];
 
-export async function readParts<Table extends PartTable>(
-  db: Database,
-  table: Table,
-  seq: number,
-): Promise<Row<Table>[]> {
-  const { rows } = await sql<
-    Row<Table>
-  >`select * from ${sql.table(table)} where "requestSeq" = ${seq} order by position`.execute(db.query);
-  return rows;
-}
+const queriesOf = (table: PartTable) => ({
+  read: prepared((query, seq: Given<number>) =>
+    query.selectFrom(table).selectAll().where('requestSeq', '=', seq).orderBy('position'),
+  ),
+  remove: prepared((query, seq: Given<number>, positions: Given<number[]>) =>
+    query.deleteFrom(table).where('requestSeq', '=', seq).where('position', 'in', positions),
+  ),
+  insert: insertInto(table),
+});
+
+const QUERIES = Object.fromEntries(PART_TABLES.map((table) => [table, queriesOf(table)])) as Record<
+  PartTable,
+  ReturnType<typeof queriesOf>
+>;
+
+export const readParts = <Table extends PartTable>(db: Database, table: Table, seq: number) =>
+  QUERIES[table].read(db, seq) as Promise<Row<Table>[]>;
 
 interface Parts<Table extends PartTable, Part> {
   before: readonly Part[];
@@ -40,12 +49,10 @@ export async function writeParts<Table extends PartTable, Part>(
   seq: number,
   { before, after, toRow }: Parts<Table, Part>,
 ): Promise<void> {
-  const anyTable: PartTable = table;
   const outdated = before.flatMap((part, position) => (part === after[position] ? [] : [position]));
   const rows = after.flatMap((part, position) =>
     part === before[position] ? [] : [{ ...toRow(part), requestSeq: seq, position }],
   );
-  if (outdated.length > 0)
-    await db.query.deleteFrom(anyTable).where('requestSeq', '=', seq).where('position', 'in', outdated).execute();
-  if (rows.length > 0) await db.query.insertInto(anyTable).values(rows).execute();
+  if (outdated.length > 0) await QUERIES[table].remove(db, seq, outdated);
+  if (rows.length > 0) await QUERIES[table].insert(db, ...rows);
 }

@@ -12,18 +12,18 @@ import { indexForSearch } from './search-index';
 import { storeTasks } from './task-store';
 import { appendToTimeline, recordDecision } from './timeline';
 
-// The figures come last: a cost centre's running total stays locked from then until the commit.
+// Those with running totals come last, since a total stays locked from its change until the commit.
 const REACTIONS: Reaction[] = [
   appendToTimeline,
   recordDecision,
-  storeTasks,
   recordRouting,
   indexForSearch,
-  scoreSupplier,
-  notify,
   mailInvitations,
-  recordWebhooks,
   recordStageStay,
+  scoreSupplier,
+  recordWebhooks,
+  storeTasks,
+  notify,
   storeFigures,
 ];
 

@@ -10,7 +10,7 @@ import { comment } from './commenting';
 import { IdempotencyHeader } from './idempotency';
 import { listRequests } from './listing';
 import { loadVisible } from './loading';
-import { countWaiting } from './waiting';
+import { countWaiting } from './waiting-counts';
 
 const RECENT_REQUESTS = 5;
 

@@ -1,29 +1,38 @@
 import { caseless, type Audience, type Person } from '@countersign/core';
 import type { Database } from '../platform/database/database';
-import { bit } from '../platform/database/tables';
+import { prepared, type Given } from '../platform/database/prepared';
+import { bit, type Row } from '../platform/database/tables';
 import type { Reaction } from './saved';
+
+type Routing = Row<'routings'>;
+
+const updateRoutings = prepared((query, seq: Given<number>, changes: Given<Partial<Routing>>) =>
+  query.updateTable('routings').set(changes).where('requestSeq', '=', seq),
+);
+
+const addRoutings = prepared((query, routings: Given<Routing[]>) =>
+  query
+    .insertInto('routings')
+    .values(routings)
+    .onConflict((conflict) =>
+      conflict
+        .columns(['requestSeq', 'userId'])
+        .doUpdateSet((eb) => ({ fromElsewhere: eb.ref('excluded.fromElsewhere') })),
+    ),
+);
 
 /** Pre-approvers keep sight of every request that has ever waited for them in their own right, or that they decided as a deputy. */
 export const recordRouting: Reaction = async ({ db }, { seq, event, after, purchase: { stage, status } }) => {
-  if (event?.kind !== 'submitted') {
-    // Once it is submitted again, it may come from another department.
-    const fromElsewhere = event?.kind === 'resubmitted' ? 1 : undefined;
-    await db.query
-      .updateTable('routings')
-      .set({ stage, status, fromElsewhere })
-      .where('requestSeq', '=', seq)
-      .execute();
-  }
+  // Once it is submitted again, it may come from another department.
+  if (event?.kind === 'resubmitted') await updateRoutings(db, seq, { stage, status, fromElsewhere: 1 });
+  else if (event?.kind !== 'submitted') await updateRoutings(db, seq, { stage, status });
+
   const { task, people = [] } = after.find((assignment) => assignment.task.action === 'pre_approve') ?? {};
   const deputy = event?.onBehalfOf && event.stage === 'pre_approval' ? event.actor : undefined;
-  const routed = deputy ? [deputy] : people.filter(({ onBehalfOf }) => !onBehalfOf);
-  if (routed.length === 0) return;
   const fromElsewhere = bit(typeof task?.department !== 'string');
-  await db.query
-    .insertInto('routings')
-    .values(routed.map(({ id }) => ({ requestSeq: seq, userId: id, fromElsewhere, stage, status })))
-    .onConflict((conflict) => conflict.columns(['requestSeq', 'userId']).doUpdateSet({ fromElsewhere }))
-    .execute();
+  const routed = deputy ? [deputy] : people.filter(({ onBehalfOf }) => !onBehalfOf);
+  const routings = routed.map(({ id }) => ({ requestSeq: seq, userId: id, fromElsewhere, stage, status }));
+  if (routings.length > 0) await addRoutings(db, routings);
 };
 
 /** For someone who is leaving a department, which will no longer show them what they were sent. */
@@ -40,9 +49,12 @@ export async function keepRoutedVisible(db: Database, { id, department }: Person
     .execute();
 }
 
+const routingsOf = prepared((query, seq: Given<number>) =>
+  query.selectFrom('routings').select('userId').where('requestSeq', '=', seq),
+);
+
 export async function routedTo(db: Database, seq: number): Promise<string[]> {
-  const rows = await db.query.selectFrom('routings').select('userId').where('requestSeq', '=', seq).execute();
-  return rows.map(({ userId }) => userId);
+  return (await routingsOf(db, seq)).map(({ userId }) => userId);
 }
 
 export async function loadAudience(db: Database, requestId: string): Promise<Audience> {

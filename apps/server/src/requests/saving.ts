@@ -7,15 +7,21 @@ import {
   selectedOffer,
   totalOf,
   type Entry,
+  type Instant,
   type Purchase,
 } from '@countersign/core';
+import { sql } from 'kysely';
 import { saveRequestFiles } from '../files/records';
 import type { Database } from '../platform/database/database';
+import { prepared, type Given } from '../platform/database/prepared';
+import { changedColumns, only } from '../platform/database/rows';
 import { bit, type Row } from '../platform/database/tables';
 import { notBeforeHorizon } from './horizon';
 import { writeParts } from './parts';
 
-function toRow(purchase: Purchase): Omit<Row<'requests'>, 'seq' | 'updatedAt'> {
+type RequestColumns = Omit<Row<'requests'>, 'seq' | 'timelineLength'>;
+
+function toRow(purchase: Purchase): RequestColumns {
   const total = totalOf(purchase);
   return {
     id: purchase.id,
@@ -48,6 +54,8 @@ function toRow(purchase: Purchase): Omit<Row<'requests'>, 'seq' | 'updatedAt'> {
     hasFiles: bit(purchase.files.length > 0),
     version: purchase.version,
     createdAt: purchase.createdAt,
+    // Callers compare it with timestamps, which carry only whole milliseconds.
+    updatedAt: Math.floor(purchase.updatedAt),
   };
 }
 
@@ -121,24 +129,29 @@ async function saveParts(db: Database, seq: number, earlier: Purchase | undefine
   await saveRequestFiles(db, seq, earlier?.files ?? [], purchase.files);
 }
 
-export async function insertPurchase(db: Database, purchase: Purchase): Promise<number> {
-  const { seq } = await db.query
+const insertRequest = prepared((query, row: Given<RequestColumns>) =>
+  query
     .insertInto('requests')
-    .values({ ...toRow(purchase), updatedAt: notBeforeHorizon(purchase.updatedAt) })
-    .returning('seq')
-    .executeTakeFirstOrThrow();
+    .values({ ...row, updatedAt: notBeforeHorizon(row.updatedAt), timelineLength: 1 })
+    .returning('seq'),
+);
+
+export async function insertPurchase(db: Database, purchase: Purchase): Promise<number> {
+  const { seq } = only(await insertRequest(db, toRow(purchase)));
   await saveParts(db, seq, undefined, purchase);
   return seq;
 }
 
+const updateRequest = prepared(
+  (query, seq: Given<number>, changes: Given<Partial<RequestColumns>>, at: Given<Instant>) =>
+    query
+      .updateTable('requests')
+      .set({ ...changes, updatedAt: notBeforeHorizon(at), timelineLength: sql`"timelineLength" + 1` })
+      .where('seq', '=', seq),
+);
+
 export async function updatePurchase(db: Database, seq: number, earlier: Purchase, purchase: Purchase): Promise<void> {
-  // Naming a column rewrites its indexes even if its value is the same.
-  const stored: Record<string, unknown> = toRow(earlier);
-  const changes = Object.entries(toRow(purchase)).filter(([column, value]) => value !== stored[column]);
-  await db.query
-    .updateTable('requests')
-    .set({ ...Object.fromEntries(changes), updatedAt: notBeforeHorizon(purchase.updatedAt) })
-    .where('seq', '=', seq)
-    .execute();
+  const row = toRow(purchase);
+  await updateRequest(db, seq, changedColumns(toRow(earlier), row), row.updatedAt);
   await saveParts(db, seq, earlier, purchase);
 }

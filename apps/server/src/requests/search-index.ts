@@ -1,13 +1,15 @@
 import { crc32 } from 'node:zlib';
-import type { Scope } from '@countersign/core';
+import type { Audience, Scope } from '@countersign/core';
 import type { Database } from '../platform/database/database';
+import { prepared, type Given } from '../platform/database/prepared';
+import { only } from '../platform/database/rows';
 import { routedTo } from './routings';
 import type { Reaction } from './saved';
 
 // A request is filed under every run of one to three characters in its text, so that any part of a word is found in
 // any script, and under the people who see it from the start. Tokens are hashes: they yield candidates, not matches.
 
-const INDEX = 'requestSearch';
+export const SEARCH_INDEX = 'requestSearch';
 const LONGEST_RUN = 3;
 
 type Subject = 'request' | 'files';
@@ -21,23 +23,34 @@ function runs(subject: Subject, text: string, length: number): number[] {
     .map((_, start) => token(subject, characters.slice(start, start + length).join('')));
 }
 
-export async function indexRequest(db: Database, seq: number): Promise<void> {
-  const { search, requesterId, departmentKey } = await db.query
-    .selectFrom('requests')
-    .select(['search', 'requesterId', 'departmentKey'])
-    .where('seq', '=', seq)
-    .executeTakeFirstOrThrow();
-  const files = await db.query.selectFrom('files').select('search').where('requestSeq', '=', seq).execute();
+interface Filed extends Omit<Audience, 'reach'> {
+  search: string;
+  files: readonly { search: string }[];
+}
+
+export function tokensOf({ search, requesterId, departmentKey, routedTo, files }: Filed): number[] {
   const allRuns = (subject: Subject, text: string) =>
     [1, 2, LONGEST_RUN].flatMap((length) => runs(subject, text, length));
-
   const tokens = new Set([
     ...allRuns('request', search),
     ...(files.length > 0 ? [{ search }, ...files] : []).flatMap((each) => allRuns('files', each.search)),
-    ...[requesterId, ...(await routedTo(db, seq))].map((id) => token('person', id)),
+    ...[requesterId, ...routedTo].map((id) => token('person', id)),
     token('department', departmentKey),
   ]);
-  await db.dialect.tokenIndex.put(INDEX, seq, [...tokens]).execute(db.query);
+  return [...tokens];
+}
+
+const requestText = prepared((query, seq: Given<number>) =>
+  query.selectFrom('requests').select(['search', 'requesterId', 'departmentKey']).where('seq', '=', seq),
+);
+const fileTexts = prepared((query, seq: Given<number>) =>
+  query.selectFrom('files').select('search').where('requestSeq', '=', seq),
+);
+
+export async function indexRequest(db: Database, seq: number): Promise<void> {
+  const request = only(await requestText(db, seq));
+  const tokens = tokensOf({ ...request, routedTo: await routedTo(db, seq), files: await fileTexts(db, seq) });
+  await db.dialect.tokenIndex.put(SEARCH_INDEX, seq, tokens).execute(db.query);
 }
 
 /** Only submitting, routing, a deputy's decision and a change of files alter what a request is filed under. */
@@ -59,7 +72,7 @@ export function searchCandidates(
   ];
   // Runs that cover the term once narrow it down nearly as well as all of them, in a third of the time.
   const overlapping = runs(subject, term, Math.min(Array.from(term).length, LONGEST_RUN));
-  return db.dialect.tokenIndex.find(INDEX, {
+  return db.dialect.tokenIndex.find(SEARCH_INDEX, {
     all: overlapping.filter((_, start) => start % LONGEST_RUN === 0 || start === overlapping.length - 1),
     any: reaches.length > 0 ? [] : [...new Set(viewer)],
   });

@@ -1,6 +1,8 @@
 import type { Task } from '@countersign/core';
-import type { Row } from '../platform/database/tables';
+import { insertInto, prepared, type Given } from '../platform/database/prepared';
+import { bit, type Row } from '../platform/database/tables';
 import type { Reaction } from './saved';
+import { moveTallies } from './task-tallies';
 
 export function queueOf({
   personId,
@@ -18,10 +20,19 @@ export function toTask({ amount, currency, signedBy, ...row }: Row<'tasks'>): Ta
   };
 }
 
+const isUnconditional = ({ amount, opensOn, closesAfter }: Task) => !amount && !opensOn && !closesAfter;
+
+const dropTasks = prepared((query, seq: Given<number>) =>
+  query
+    .deleteFrom('tasks')
+    .where('requestSeq', '=', seq)
+    .returning(['queue', 'stage', 'excludedId', 'role', 'tallied']),
+);
+const insertTasks = insertInto('tasks');
+
 export const storeTasks: Reaction = async ({ db }, { seq, tasks }) => {
-  await db.query.deleteFrom('tasks').where('requestSeq', '=', seq).execute();
-  if (tasks.length === 0) return;
-  const rows = tasks.map((task, position) => ({
+  const before = await dropTasks(db, seq);
+  const after = tasks.map((task, position) => ({
     ...task,
     requestSeq: seq,
     position,
@@ -29,6 +40,9 @@ export const storeTasks: Reaction = async ({ db }, { seq, tasks }) => {
     signedBy: task.signedBy.join(' ') || null,
     amount: task.amount?.minor ?? null,
     currency: task.amount?.currency ?? null,
+    // Of several tasks, one person might be able to do two, and the request must still count once.
+    tallied: bit(tasks.length === 1 && isUnconditional(task)),
   }));
-  await db.query.insertInto('tasks').values(rows).execute();
+  await insertTasks(db, ...after);
+  await moveTallies(db, { before, after });
 };

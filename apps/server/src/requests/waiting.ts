@@ -3,20 +3,17 @@ import {
   capacitiesOf,
   caseless,
   speaksFor,
-  toTimestamp,
   workingRoles,
   type Actor,
   type CompanyFacts,
-  type Home,
-  type WorkingStage,
 } from '@countersign/core';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../platform/database/database';
-import { contains } from '../platform/database/dialect';
+import type { Bindable } from '../platform/database/prepared';
 import type { Caller } from '../sign-in/caller';
 import { queueOf } from './task-store';
 
-function queueNames({ id, roles, department, onBehalfOf }: Actor): string[] {
+function queuesOf({ id, roles, department, onBehalfOf }: Actor): string[] {
   return [
     ...(onBehalfOf ? [] : [queueOf({ personId: id })]),
     ...workingRoles({ roles }).map((role) => queueOf({ role })),
@@ -24,63 +21,53 @@ function queueNames({ id, roles, department, onBehalfOf }: Actor): string[] {
   ];
 }
 
-function withinLimit(actor: Actor, { rates }: CompanyFacts): RawBuilder<boolean> {
-  if (actor.approvalLimit === null || !actor.roles.includes('final_approver')) return sql`true`;
+/** The most that they may sign in each currency, if a limit applies. */
+function ceilingsOf(actor: Actor, { rates }: CompanyFacts) {
+  if (actor.approvalLimit === null || !actor.roles.includes('final_approver')) return undefined;
   const currencies = new Set([actor.approvalLimit.currency, ...Object.keys(rates)]);
-  const ceilings = [...currencies].map(
-    (currency) => sql`when ${currency} then cast(${approvalCeiling(actor, currency, rates) ?? 0} as bigint)`,
-  );
-  return sql`(tasks.amount is null or tasks.amount <= case tasks.currency ${sql.join(ceilings, sql` `)} end)`;
+  return Array.from(currencies, (currency) => ({ currency, most: approvalCeiling(actor, currency, rates) ?? 0 }));
 }
 
-/** Core's `canDo` for a task in one of the actor's queues, as a condition on `tasks`. */
-function canBeDoneBy(actor: Actor, company: CompanyFacts): RawBuilder<boolean> {
-  const notExcluded = speaksFor(actor).map(
-    (id) =>
-      sql`("excludedId" is null or "excludedId" <> ${id}) and ("signedBy" is null or not ${contains('signedBy', id)})`,
-  );
-  return sql`${sql.join(notExcluded, sql` and `)}
-    and (role is null or role in (${sql.join(actor.roles)}))
-    and ("opensOn" is null or "opensOn" <= ${company.today})
-    and ("closesAfter" is null or "closesAfter" >= ${company.today})
-    and ${withinLimit(actor, company)}`;
-}
-
-/** For the person, and for each colleague whom they stand in for: where their tasks are filed, and which they can do. */
-export function queuesOf({ person, company }: Caller) {
+/** For the person, and for each colleague whom they stand in for: where their tasks are filed, and what they may do. */
+export function desksOf({ person, company }: Caller) {
   return capacitiesOf(person, company).map((actor) => ({
-    names: queueNames(actor),
-    canDo: canBeDoneBy(actor, company),
+    queues: queuesOf(actor),
+    roles: actor.roles,
+    speaksFor: speaksFor(actor),
+    ceilings: ceilingsOf(actor, company),
+    today: company.today,
   }));
 }
 
-export function tasksWaitingFor(db: Database, caller: Caller) {
-  const ways = queuesOf(caller).map(({ names, canDo }) => sql`(queue in (${sql.join(names)}) and ${canDo})`);
-  return db.query.selectFrom('tasks').where(sql<boolean>`(${sql.join(ways, sql` or `)})`);
+export type Desk = ReturnType<typeof desksOf>[number];
+
+function withinLimit({ ceilings }: Bindable<Desk>): RawBuilder<boolean> {
+  if (!ceilings) return sql`true`;
+  const cases = ceilings.map(({ currency, most }) => sql`when ${currency} then cast(${most} as bigint)`);
+  return sql`(tasks.amount is null or tasks.amount <= case tasks.currency ${sql.join(cases, sql` `)} end)`;
 }
 
-export async function countWaiting(db: Database, caller: Caller): Promise<Omit<Home, 'recent' | 'unread' | 'budget'>> {
-  const mine = tasksWaitingFor(db, caller).select((eb) => eb.fn.count<number>('requestSeq').distinct().as('requests'));
-  const stages = await mine
-    .select((eb) => ['stage', eb.fn.min('since').as('since')])
-    .groupBy('stage')
-    .execute();
+/** Core's `canDo` for a task in one of a desk's queues, as far as it is the same for a whole tally of them. */
+export function isAddressedTo(desk: Bindable<Desk>): RawBuilder<boolean> {
+  return sql`(role is null or role in (${sql.join<unknown>(desk.roles)}))
+    and ("excludedId" is null or "excludedId" not in (${sql.join<unknown>(desk.speaksFor)}))`;
+}
 
-  const count = (stage: WorkingStage) => stages.find((row) => row.stage === stage)?.requests ?? 0;
-  // Only finance work can be due beside the work of a request's own stage.
-  const distinct = count('finance') > 0 && stages.length > 1 ? await mine.execute() : stages;
-  return {
-    waiting: {
-      request: count('request'),
-      pre_approval: count('pre_approval'),
-      offer: count('offer'),
-      final_approval: count('final_approval'),
-      delivery: count('delivery'),
-      finance: count('finance'),
-      evaluation: count('evaluation'),
-    },
-    waitingTotal: distinct.reduce((total, { requests }) => total + requests, 0),
-    oldestWaitingSince:
-      stages.length > 0 ? toTimestamp(Math.min(caller.company.now, ...stages.map(({ since }) => since))) : null,
-  };
+/** The whole of core's `canDo`, as a condition on `tasks`. */
+export function canBeDoneAt(desk: Bindable<Desk>): RawBuilder<boolean> {
+  const signed = desk.speaksFor.map((id) => sql`"signedBy" like '%' || ${id} || '%'`);
+  return sql`${isAddressedTo(desk)}
+    and ("signedBy" is null or not (${sql.join(signed, sql` or `)}))
+    and ("opensOn" is null or "opensOn" <= ${desk.today})
+    and ("closesAfter" is null or "closesAfter" >= ${desk.today})
+    and ${withinLimit(desk)}`;
+}
+
+export function atAnyOf(desks: Bindable<Desk>[], test: typeof canBeDoneAt): RawBuilder<boolean> {
+  const ways = desks.map((desk) => sql`(queue in (${sql.join<unknown>(desk.queues)}) and ${test(desk)})`);
+  return sql`(${sql.join(ways, sql` or `)})`;
+}
+
+export function tasksWaitingFor(db: Database, caller: Caller) {
+  return db.query.selectFrom('tasks').where(atAnyOf(desksOf(caller), canBeDoneAt));
 }

@@ -3,6 +3,7 @@ import { DAY, holds, HOUR, MINUTE, type DeviceTokenInput, type Instant, type Per
 import { announce } from '../notifications/announcements';
 import { toPerson } from '../people/users';
 import type { Database } from '../platform/database/database';
+import { prepared, type Given } from '../platform/database/prepared';
 import type { Row } from '../platform/database/tables';
 import { newId } from '../platform/ids';
 import { digest, newSecret } from '../platform/secrets';
@@ -34,16 +35,19 @@ export async function openSession(
   return { id, token };
 }
 
-/** Looked up on every call, which is what makes revoking and role changes bite at once. */
-export async function findSession({ db, now }: Services, token: string) {
-  const row = await db.query
+const sessionByDigest = prepared((query, tokenDigest: Given<string>) =>
+  query
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'userId')
     .selectAll('users')
     .select(['sessions.id as sessionId', 'inBrowser', 'createdAt', 'lastActiveAt'])
     .select((eb) => eb.selectFrom('company').select('revision').$asScalar().$notNull().as('revision'))
-    .where('tokenDigest', '=', digest(token))
-    .executeTakeFirst();
+    .where('tokenDigest', '=', tokenDigest),
+);
+
+/** Looked up on every call, which is what makes revoking and role changes bite at once. */
+export async function findSession({ db, now }: Services, token: string) {
+  const [row] = await sessionByDigest(db, digest(token));
   return row && isLive(row, toPerson(row), now()) ? row : undefined;
 }
 

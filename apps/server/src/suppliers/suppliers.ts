@@ -1,5 +1,6 @@
 import { supplierScore, type Supplier } from '@countersign/core';
 import type { Database } from '../platform/database/database';
+import { prepared, type Given } from '../platform/database/prepared';
 import type { Row } from '../platform/database/tables';
 
 export function toSupplier(row: Row<'suppliers'>): Supplier {
@@ -8,7 +9,10 @@ export function toSupplier(row: Row<'suppliers'>): Supplier {
   return { id, name, taxNumber, category, email, active: row.active === 1, avgScore, evaluationCount, version };
 }
 
+const suppliersById = prepared((query, ids: Given<string[]>) =>
+  query.selectFrom('suppliers').selectAll().where('id', 'in', ids),
+);
+
 export async function loadSuppliers(db: Database, ids: string[]): Promise<Supplier[]> {
-  if (ids.length === 0) return [];
-  return (await db.query.selectFrom('suppliers').selectAll().where('id', 'in', ids).execute()).map(toSupplier);
+  return ids.length > 0 ? (await suppliersById(db, ids)).map(toSupplier) : [];
 }

@@ -1,5 +1,5 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
-import { Kysely } from 'kysely';
+import { Kysely, type CompiledQuery } from 'kysely';
 import type { Dialect } from './dialect';
 import { MIGRATIONS } from './migrations';
 import { runSteps, SCHEMA_LOCK, stepsDone, stepsLeft } from './migrations/running';
@@ -23,6 +23,10 @@ export class Database {
   /** Inside `write` this is its transaction. Outside, it can only read. */
   get query(): Kysely<Tables> {
     return this.openWrite.getStore()?.transaction ?? this.reader ?? this.root;
+  }
+
+  async run<Found>(query: CompiledQuery<Found>): Promise<Found[]> {
+    return (await this.query.executeQuery(query)).rows;
   }
 
   /** Await nothing but the database in here: on SQLite every other write waits meanwhile. */

@@ -13,6 +13,7 @@ export const ANYTHING_MAY_HAVE_CHANGED = JSON.stringify({ type: 'everything' });
 
 /** Everything in which SQLite and PostgreSQL differ. Queries and migrations are written once against this. */
 export interface Dialect {
+  name: string;
   kysely: KyselyDialect;
   /** A second connection for what is outside a write, where one connection would make reads wait for a long one. */
   reader?: KyselyDialect;

@@ -84,6 +84,7 @@ export function sqliteDialect(path: string): Dialect {
   const messages = new EventEmitter<{ message: [string] }>();
 
   return {
+    name: 'SQLite',
     kysely: Object.assign(new SqliteDialect(config), { createDriver: () => new WriterFirstDriver(config) }),
     reader: connection.memory
       ? undefined

@@ -37,6 +37,7 @@ export const requests: SchemaStep = async ({ createTable, makeAppendOnly, create
       financeId: 'text?',
       acceptedTotal: 'number?',
       hasFiles: 'bit',
+      timelineLength: 'number',
       version: 'number',
       createdAt: 'number',
       updatedAt: 'number',

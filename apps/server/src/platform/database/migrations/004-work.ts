@@ -18,10 +18,17 @@ export const work: SchemaStep = async ({ createTable }) => {
       opensOn: 'text?',
       closesAfter: 'text?',
       since: 'number',
+      tallied: 'bit',
     },
     key: ['requestSeq', 'position'],
-    // It holds all that "Waiting for me" asks about, so that counting never visits the table.
-    indexes: ['queue, requestSeq, stage, role, excludedId, signedBy, opensOn, closesAfter, currency, amount, since'],
+    // One lists "Waiting for me" and one counts it. They hold all that is asked, so neither visits the table.
+    indexes: ['queue, requestSeq', 'queue, tallied, since, requestSeq'].map(
+      (order) => `${order}, stage, role, excludedId, signedBy, opensOn, closesAfter, currency, amount`,
+    ),
+  });
+  await createTable('taskTallies', {
+    columns: { queue: 'text', stage: 'text', excludedId: 'text', role: 'text?', requests: 'number' },
+    key: ['queue', 'stage', 'excludedId'],
   });
   await createTable('routings', {
     columns: {
@@ -75,6 +82,10 @@ export const work: SchemaStep = async ({ createTable }) => {
     },
     key: ['seq'],
     unique: ['id'],
-    indexes: ['userId, seq', 'userId, read, seq where read = 0'],
+    indexes: ['userId, seq, read'],
+  });
+  await createTable('inboxes', {
+    columns: { userId: 'text -> users.id', unread: 'number', readUpTo: 'number' },
+    key: ['userId'],
   });
 };

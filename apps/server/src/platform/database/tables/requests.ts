@@ -55,6 +55,8 @@ export interface RequestTables {
     financeId: string | null;
     acceptedTotal: number | null;
     hasFiles: Bit;
+    /** A chain of seals does not show that its last entries were dropped. This does. */
+    timelineLength: number;
     version: number;
     createdAt: Instant;
     updatedAt: Instant;

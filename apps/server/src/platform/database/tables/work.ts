@@ -29,6 +29,17 @@ export interface WorkTables {
     opensOn: Day | null;
     closesAfter: Day | null;
     since: Instant;
+    /** It is counted in `taskTallies`. */
+    tallied: Bit;
+  };
+  /** Running counts of the tasks that are all alike but for their request. */
+  taskTallies: {
+    queue: string;
+    stage: WorkingStage;
+    /** Empty for nobody. */
+    excludedId: string;
+    role: Role | null;
+    requests: number;
   };
   /** Every pre-approver that a request has waited for. */
   routings: {
@@ -68,7 +79,10 @@ export interface WorkTables {
     topic: NotificationTopic;
     title: string;
     body: string;
+    /** It was opened by itself. It is also read if its inbox's `readUpTo` has passed it. */
     read: Bit;
     createdAt: Instant;
   };
+  /** With this, counting what is unread and marking all read each touch one row. */
+  inboxes: { userId: string; unread: number; readUpTo: number };
 }

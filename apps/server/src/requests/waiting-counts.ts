@@ -1,0 +1,52 @@
+import { toTimestamp, WORKING_STAGES, type Home, type Instant, type WorkingStage } from '@countersign/core';
+import { sql } from 'kysely';
+import type { Database } from '../platform/database/database';
+import { prepared, type Given } from '../platform/database/prepared';
+import type { Caller } from '../sign-in/caller';
+import { atAnyOf, canBeDoneAt, desksOf, isAddressedTo, type Desk } from './waiting';
+
+interface Share {
+  stage: WorkingStage | null;
+  requests: number;
+  since: Instant | null;
+}
+
+const isUntallied: typeof canBeDoneAt = (desk) => sql`tallied = 0 and ${canBeDoneAt(desk)}`;
+
+/** Counts the tasks that no tally holds, adds up the tallies, and finds the oldest tallied task of each queue. */
+const sharesAt = prepared((_, desks: Given<Desk[]>) => {
+  const oldest = desks.flatMap((desk) =>
+    desk.queues.map(
+      (queue) => sql`select null, 0,
+        (select since from tasks where queue = ${queue} and tallied = 1 and ${isAddressedTo(desk)} order by since limit 1)`,
+    ),
+  );
+  return sql<Share>`
+    select stage, count(distinct "requestSeq") as requests, min(since) as since
+      from tasks where ${atAnyOf(desks, isUntallied)} group by stage
+    union all select stage, sum(requests), null from "taskTallies" where ${atAnyOf(desks, isAddressedTo)} group by stage
+    union all ${sql.join(oldest, sql` union all `)}`;
+});
+
+const waitingInTwoStages = prepared((query, desks: Given<Desk[]>) =>
+  query
+    .selectFrom('tasks')
+    .select('requestSeq')
+    .where(atAnyOf(desks, isUntallied))
+    .groupBy('requestSeq')
+    .having(sql<boolean>`min(stage) <> max(stage)`),
+);
+
+export async function countWaiting(db: Database, caller: Caller): Promise<Omit<Home, 'recent' | 'unread' | 'budget'>> {
+  const desks = desksOf(caller);
+  const waiting = Object.fromEntries(WORKING_STAGES.map((stage) => [stage, 0])) as Home['waiting'];
+  let [total, oldest] = [0, caller.company.now];
+  for (const { stage, requests, since } of await sharesAt(db, desks)) {
+    if (stage) waiting[stage] += requests;
+    total += requests;
+    oldest = Math.min(oldest, since ?? oldest);
+  }
+  // Only finance work can be due beside the work of a request's own stage.
+  const twice = waiting.finance > 0 && waiting.finance < total ? await waitingInTwoStages(db, desks) : [];
+  return { waiting, waitingTotal: total - twice.length, oldestWaitingSince: total > 0 ? toTimestamp(oldest) : null };
+}
