@@ -86,7 +86,8 @@ async function followUp(administration: Administration, edits: readonly Edit<Use
     if (left || after.email !== before.email || after.phone !== before.phone) await cancelCodes(db, before);
     if (after.email !== before.email) await forgetLink(db, after.id);
     if (caseless(after.department) !== caseless(before.department)) await keepRoutedVisible(db, before);
-    if (waiting.some((task) => task.queue === queue)) changed.people.push(before);
+    const restaffed = before.active !== after.active || before.roles.join() !== after.roles.join();
+    if (restaffed && waiting.some((task) => task.queue === queue)) changed.people.push(before);
     const access = accessChange(before, after);
     if (access) accessChanges.push(access);
   }

@@ -1,6 +1,6 @@
 import { DAY, isFreshReminder, waitingFor, type WaitingRequest } from '@countersign/core';
-import { sql } from 'kysely';
 import type { Database } from '../platform/database/database';
+import { isDueOn } from '../requests/changed-takers';
 import { isVisibleTo } from '../requests/finding';
 import { loadPurchase } from '../requests/loading';
 import type { Caller } from '../sign-in/caller';
@@ -9,13 +9,12 @@ import type { Asked, Window } from './scope';
 
 /** The tasks that are due today on the requests that the caller sees. */
 export function dueTasks(db: Database, caller: Caller) {
-  const { today } = caller.company;
   return db.query
     .selectFrom('tasks')
     .crossJoin('requests')
     .whereRef('seq', '=', 'tasks.requestSeq')
     .where(isVisibleTo(caller))
-    .where(sql<boolean>`${today} between coalesce("opensOn", ${today}) and coalesce("closesAfter", ${today})`);
+    .where(isDueOn(caller.company.today));
 }
 
 /** Longest first. */

@@ -91,3 +91,27 @@ test('a new tolerance holds or frees the payments that are waiting', async () =>
   expect(await takers([approver, finance], request)).toBe('Fay');
   expect(await outcome(pay(request, '1025'))).toBe('ok');
 });
+
+test('a narrower tolerance holds an invoice that is below the offer but above what was delivered', async () => {
+  const { admin, approver, finance, approved, deliver, invoice } = await startStory();
+  const order = await approved({
+    request: { lines: [{ description: 'Vice', quantity: '10', unit: 'pcs', estUnitPrice: '100' }] },
+  });
+  const lines = [{ lineId: order.lines[0].id, receivedQty: '5' }];
+
+  const request = await invoice(await deliver(order, { lines, comment: 'Sold out' }), '520');
+  expect(await takers([approver, finance], request)).toBe('Fay');
+
+  await admin.company.update({ invoiceTolerancePercent: '3' });
+  expect(await takers([approver, finance], request)).toBe('Aron');
+});
+
+test('a new pre-approver takes the head’s own request from the other departments, and shares the rest', async () => {
+  const { head, hire, submitted, draft } = await startStory();
+  const sales = await hire('Sam Sales', ['pre_approver'], { department: 'Sales' });
+  const [usual, own] = [await submitted(), await head.requests.submit(draft())];
+  const second = await hire('Nia New', ['pre_approver'], { department: (await head.me()).department });
+  expect(await takers([head, sales, second], usual)).toBe('Hugo Nia');
+  expect(await takers([head, sales, second], own)).toBe('Nia');
+  expect([await told(second, usual), await told(second, own)]).toEqual([[], ['Pre-approval needed']]);
+});

@@ -1,22 +1,13 @@
-import { isDeepStrictEqual } from 'node:util';
-import {
-  assign,
-  canDo,
-  changesHands,
-  possibleTakers,
-  preApprovingDepartment,
-  ROLES,
-  workingRoles,
-  type CompanyFacts,
-  type Person,
-  type Role,
-} from '@countersign/core';
+import { assign, type CompanyFacts, type Person } from '@countersign/core';
+import { sql } from 'kysely';
 import type { Standing } from '../company/standing';
 import type { Database } from '../platform/database/database';
+import { inTurns } from '../platform/turns';
 import type { Recording } from '../services';
+import { withOtherTakers } from './changed-takers';
 import { loadPurchase } from './loading';
 import { react } from './reactions';
-import { queueOf, toTask } from './task-store';
+import { queueOf } from './task-store';
 
 /** What an act of administration changed that the company's standing does not show. */
 export interface Changed {
@@ -26,81 +17,58 @@ export interface Changed {
   supplierIds: string[];
 }
 
-/** The roles whose tasks may have other takers now. */
-function affectedRoles(before: CompanyFacts, after: CompanyFacts): Role[] {
-  const terms = (role: Role, facts: CompanyFacts) => [
-    possibleTakers(facts)
-      .filter(({ roles }) => roles.includes(role))
-      .map(({ id, onBehalfOf, department, approvalLimit }) => [
-        id,
-        onBehalfOf?.id,
-        role === 'pre_approver' && department,
-        role === 'final_approver' && approvalLimit,
-      ]),
-    role === 'final_approver' && facts.rates,
-    (role === 'final_approver' || role === 'buyer') && facts.today,
-  ];
-  return workingRoles({ roles: ROLES }).filter((role) => !isDeepStrictEqual(terms(role, before), terms(role, after)));
+const waiting = (db: Database) => db.query.selectFrom('tasks').select('tasks.requestSeq');
+
+const waitingIn = (db: Database, queue: string) =>
+  waiting(db).crossJoin('requests').whereRef('seq', '=', 'tasks.requestSeq').where('queue', '=', queue);
+
+async function sourcedFrom(db: Database, supplierIds: string[]) {
+  if (supplierIds.length === 0) return [];
+  const suppliers = new Set(supplierIds);
+  const sourcing = waiting(db)
+    .where('queue', '=', queueOf({ role: 'buyer' }))
+    .where('action', '=', 'add_offer');
+  const partsIn = (table: 'offers' | 'invitations') =>
+    db.query.selectFrom(table).select(['requestSeq', 'supplierId']).where('requestSeq', 'in', sourcing);
+  const parts = await partsIn('offers').unionAll(partsIn('invitations')).execute();
+  return parts.filter(({ supplierId }) => suppliers.has(supplierId));
 }
 
-/** Judged from the stored tasks alone, because loading every open purchase would hold up the server. */
-async function withOtherOfficers(db: Database, before: CompanyFacts, after: CompanyFacts) {
-  const roles = affectedRoles(before, after);
-  if (roles.length === 0) return [];
-  const rows = await db.query
-    .selectFrom('tasks')
-    .crossJoin('requests')
-    .whereRef('seq', '=', 'requestSeq')
-    .selectAll('tasks')
-    .select(['requesterId', 'requests.department as origin'])
-    .where('role', 'in', roles)
-    .execute();
-
-  const [couldTake, canTake] = [possibleTakers(before), possibleTakers(after)];
-  return rows.filter(({ requesterId, origin, ...row }) => {
-    const task = toTask(row);
-    const former = couldTake.filter((actor) => canDo(actor, task, before));
-    const current = canTake.filter((actor) => canDo(actor, task, after));
-    if (changesHands(former, current)) return true;
-    if (task.action !== 'pre_approve') return false;
-
-    // Any new pre-approver matters, not only a change of hands: being sent a request lets them see it.
-    const department = preApprovingDepartment({ requesterId, department: origin }, after.officers);
-    const wasRouted = ({ id }: Person) => former.some((person) => person.id === id && !person.onBehalfOf);
-    return department !== task.department || current.some((person) => !person.onBehalfOf && !wasRouted(person));
-  });
+/** Those with one signature whose need for a second may have changed. */
+async function halfSigned(db: Database, before: CompanyFacts, after: CompanyFacts) {
+  const all = waitingIn(db, queueOf({ role: 'final_approver' })).where('hasSignature', '=', 1);
+  if (before.secondApprovalAbove !== after.secondApprovalAbove) return all.execute();
+  const rerated = Object.keys(after.rates).filter((currency) => before.rates[currency] !== after.rates[currency]);
+  return rerated.length > 0 ? all.where('totalCurrency', 'in', rerated).execute() : [];
 }
 
-async function affectedRequests(
-  db: Database,
-  before: CompanyFacts,
-  after: CompanyFacts,
-  changed: Changed,
-): Promise<Set<number>> {
-  const tasks = db.query.selectFrom('tasks').select('tasks.requestSeq');
-  const groups: { requestSeq: number }[][] = [await withOtherOfficers(db, before, after)];
-  for (const { id } of changed.people)
-    groups.push(await tasks.where('queue', '=', queueOf({ personId: id })).execute());
-  if (changed.supplierIds.length > 0) {
-    const suppliers = new Set(changed.supplierIds);
-    const sourcing = tasks.where('queue', '=', queueOf({ role: 'buyer' })).where('action', '=', 'add_offer');
-    for (const table of ['offers', 'invitations'] as const) {
-      const parts = await db.query
-        .selectFrom(table)
-        .select(['requestSeq', 'supplierId'])
-        .where('requestSeq', 'in', sourcing)
+/** Invoices can outgrow what was approved only by exceeding the offer, or after a short delivery, which needs a comment. */
+const mayBeOverrun = sql<boolean>`(
+  (select sum(amount) from invoices where invoices."requestSeq" = seq and "voidedAt" is null) > total
+  or exists (select 1 from deliveries where deliveries."requestSeq" = seq and comment is not null))`;
+
+/** A wider tolerance can only free payments, and a narrower one only hold them. */
+async function nearTolerance(db: Database, before: CompanyFacts, after: CompanyFacts) {
+  const widening = Number(after.invoiceTolerancePercent) - Number(before.invoiceTolerancePercent);
+  if (widening === 0) return [];
+  return widening > 0
+    ? waitingIn(db, queueOf({ role: 'final_approver' }))
+        .where('action', '=', 'accept_overrun')
+        .execute()
+    : waitingIn(db, queueOf({ role: 'finance' }))
+        .where('action', '=', 'record_payment')
+        .where(mayBeOverrun)
         .execute();
-      groups.push(parts.filter(({ supplierId }) => suppliers.has(supplierId)));
-    }
-  }
-  if (before.secondApprovalAbove !== after.secondApprovalAbove || !isDeepStrictEqual(before.rates, after.rates)) {
-    const halfSigned = tasks.crossJoin('requests').whereRef('seq', '=', 'requestSeq').where('hasSignature', '=', 1);
-    groups.push(await halfSigned.where('queue', '=', queueOf({ role: 'final_approver' })).execute());
-  }
-  if (before.invoiceTolerancePercent !== after.invoiceTolerancePercent) {
-    groups.push(await tasks.where('action', 'in', ['record_payment', 'accept_overrun']).execute());
-  }
-  return new Set(groups.flat().map(({ requestSeq }) => requestSeq));
+}
+
+async function affectedRequests(db: Database, before: CompanyFacts, after: CompanyFacts, changed: Changed) {
+  const groups = [
+    await sourcedFrom(db, changed.supplierIds),
+    await halfSigned(db, before, after),
+    await nearTolerance(db, before, after),
+  ];
+  for (const { id } of changed.people) groups.push(await waitingIn(db, queueOf({ personId: id })).execute());
+  return new Set([...(await withOtherTakers(db, before, after)), ...groups.flat().map(({ requestSeq }) => requestSeq)]);
 }
 
 /** Lets waiting work follow a change in the company: its new takers are told, or the administrators if it has none. */
@@ -111,7 +79,7 @@ export async function reroute(
   changed: Changed,
 ): Promise<void> {
   const { db } = services;
-  for (const seq of await affectedRequests(db, before, after, changed)) {
+  for await (const seq of inTurns(await affectedRequests(db, before, after, changed))) {
     const row = await db.query.selectFrom('requests').selectAll().where('seq', '=', seq).executeTakeFirstOrThrow();
     const loaded = await loadPurchase(db, row, after);
     const requester = changed.people.find(({ id }) => id === row.requesterId) ?? loaded.facts.requester;
