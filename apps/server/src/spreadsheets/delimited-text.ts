@@ -11,6 +11,10 @@ const WIDEST_ROW = { ignore_last_delimiters: 16_385, max_record_size: 1024 * 102
 
 const CHUNK_BYTES = 64 * 1024;
 const MARKUP_OR_JSON = /^\s*(<(!doctype|html|table|svg)\b|(\[\s*)?\{\s*")/i;
+const MARKDOWN_FENCE = /^`{3,} ?[a-z]*\s*$/i;
+
+/** A row of bare separators before another. A sheet can end in a million, which the parser skips quickly only as blank lines. */
+const PADDING = /^[,;\t]+(?=\r?\n[,;\t]+$)/gm;
 
 const isBinary = (text: string) => (text.match(/[^\P{Cc}\s]/gu)?.length ?? 0) > 2 + text.length / 20;
 
@@ -39,7 +43,9 @@ export async function* textRows(bytes: Buffer): AsyncGenerator<SheetRow> {
   const beginning = text.slice(0, CHUNK_BYTES);
   if (isBinary(beginning) || MARKUP_OR_JSON.test(beginning)) throw noSpreadsheet();
   const declared = /^"?sep=(.)/i.exec(text)?.[1];
-  const records: AsyncIterable<{ record: string[]; info: Info }> = Readable.from(chunksOf(text)).pipe(
+  const records: AsyncIterable<{ record: string[]; info: Info }> = Readable.from(
+    chunksOf(text.replace(PADDING, '')),
+  ).pipe(
     parse({
       ...WIDEST_ROW,
       delimiter: declared ?? separatorOf(beginning),
@@ -52,5 +58,10 @@ export async function* textRows(bytes: Buffer): AsyncGenerator<SheetRow> {
       skip_empty_lines: true,
     }),
   );
-  for await (const { record, info } of records) yield { row: info.records + info.empty_lines, cells: record };
+  let fences = 0;
+  for await (const { record, info } of records) {
+    // What follows a closing fence is prose about the list.
+    if (record.length === 1 && MARKDOWN_FENCE.test(String(record[0]))) fences++;
+    else if (fences === 0 || fences % 2 === 1) yield { row: info.records + info.empty_lines, cells: record };
+  }
 }

@@ -59,6 +59,20 @@ describe('delimited text', () => {
     expect(await cellsOf('Bolt, M6, zinc\t5\t0,20')).toEqual([['Bolt, M6, zinc', '5', '0,20']]);
   });
 
+  test('may be padded with empty cells down to a sheet’s last row', async () => {
+    const rows = await open(`Name;VAT\r\n${';;;;;;;\r\n'.repeat(1_048_574)}Ash;DE1`);
+    expect(rows.at(-1)).toEqual({ row: 1_048_576, cells: ['Ash', 'DE1'] });
+  });
+
+  test('may stand in Markdown fences, with remarks between and after them', async () => {
+    expect(await open('```csv\nName;VAT\nAsh;DE1\n```\nAnd more:\n```\nElm;DE2\n``` \r\nThat is all')).toEqual([
+      { row: 2, cells: ['Name', 'VAT'] },
+      { row: 3, cells: ['Ash', 'DE1'] },
+      { row: 7, cells: ['Elm', 'DE2'] },
+    ]);
+    expect(await cellsOf('Name\nAsh\n```\nElm')).toEqual([['Name'], ['Ash'], ['Elm']]);
+  });
+
   test('has at most 1,000 columns that hold anything', async () => {
     expect(await open(`Name${','.repeat(2000)}`)).toHaveLength(1);
     await expect(open(`Name${',x'.repeat(1000)}`)).rejects.toThrow('at most 1,000 columns');
