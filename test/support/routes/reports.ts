@@ -14,6 +14,7 @@ export const ACCESS = `
 
   403 403 403 403 403 403 ok   GET /exports/{users,suppliers,cost-centres,exchange-rates}.{csv,xlsx}
   403 403 403 403 403 403 ok   GET /audit.{csv,xlsx}
+  ok  ok  ok  ok  ok  ok  ok   GET /delegations.{csv,xlsx}
   403 403 403 403 403 403 ok   POST /imports/{users,suppliers,cost-centres,exchange-rates}
   403 403 403 403 403 403 ok   POST /imports/{users,suppliers,cost-centres,exchange-rates}/problems.{csv,xlsx}
   403 403 403 403 403 403 ok   GET /imports/{users,suppliers,cost-centres,exchange-rates}/template.{csv,xlsx}

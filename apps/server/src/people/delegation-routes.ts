@@ -5,7 +5,7 @@ import { ById } from '../platform/http/params';
 import type { Http } from '../platform/http/server';
 import type { Services } from '../services';
 import type { Caller } from '../sign-in/caller';
-import { delegate, endDelegation, involves, isSeenBy, toDelegationView } from './delegations';
+import { delegate, endDelegation, listDelegations, toDelegationView } from './delegations';
 
 export function delegationRoutes(app: Http, services: Services): void {
   /** Unlike other changes to the company, this one is open to everyone. */
@@ -20,17 +20,14 @@ export function delegationRoutes(app: Http, services: Services): void {
   app.get(
     '/delegations',
     { schema: { querystring: DelegationQuery, response: { 200: pageOf(DelegationView) } } },
-    ({ caller: { person, company }, query }) => {
-      const listed = company.delegations
-        .filter((each) => each.endsOn >= company.today && isSeenBy(person, each))
-        .filter((each) => !query.userId || involves(each, query.userId))
-        .map((delegation, index) => ({ delegation, place: index + 1 }))
-        .slice(readCursor(query, sequence));
+    ({ caller, query }) => {
+      const skipped = readCursor(query, sequence) ?? 0;
+      const rest = listDelegations(caller, query.userId).slice(skipped);
       return toPage(
-        listed,
+        rest,
         query,
-        ({ place }) => place,
-        ({ delegation }) => toDelegationView(delegation),
+        () => skipped + query.limit,
+        (delegation) => delegation,
       );
     },
   );

@@ -16,6 +16,7 @@ import type { Administration } from '../company/administration';
 import { bit } from '../platform/database/tables';
 import { enforce, found, Refused } from '../platform/http/refused';
 import { newId } from '../platform/ids';
+import type { Caller } from '../sign-in/caller';
 import { findUser, toPerson } from './users';
 
 export function toDelegationView(delegation: Delegation): DelegationView {
@@ -24,10 +25,16 @@ export function toDelegationView(delegation: Delegation): DelegationView {
   return { ...delegation, ...people, roles: coveredRoles(delegation) };
 }
 
-export const involves = ({ from, to }: Delegation, userId: string) => from.id === userId || to.id === userId;
+const involves = ({ from, to }: Delegation, userId: string) => from.id === userId || to.id === userId;
 
-export const isSeenBy = (person: Person, delegation: Delegation) =>
-  holds(person, 'admin') || involves(delegation, person.id);
+const isSeenBy = (person: Person, delegation: Delegation) => holds(person, 'admin') || involves(delegation, person.id);
+
+/** Those in force or planned that the caller may see, or only one person's. */
+export function listDelegations({ person, company }: Caller, userId?: string): DelegationView[] {
+  return company.delegations
+    .filter((each) => each.endsOn >= company.today && isSeenBy(person, each) && (!userId || involves(each, userId)))
+    .map(toDelegationView);
+}
 
 function audited({ id, from, to, startsOn, endsOn, lendsAuthority }: Delegation, ended: boolean): Audited {
   const terms = { deputy: to.name, startsOn, endsOn, lendsAuthority };

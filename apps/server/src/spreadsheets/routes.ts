@@ -18,7 +18,7 @@ import type { Http } from '../platform/http/server';
 import type { Services } from '../services';
 import { importFile } from './importing';
 import { longJson } from './long-json';
-import { auditTable, listTable, problemTable, templateTable } from './tables';
+import { auditTable, deputyTable, listTable, problemTable, templateTable } from './tables';
 import { sendTable } from './writing';
 
 // One byte past the limit is let through, which is how a file that is too large shows itself.
@@ -79,6 +79,9 @@ export function spreadsheetRoutes(app: Http, services: Services): void {
       enforce(checkAdministrator(caller.person));
       return sendTable(reply, format, auditTable(services.db, caller, query));
     });
+    app.get(`/delegations.${format}`, ({ caller, query }, reply) =>
+      sendTable(reply, format, deputyTable(caller, query)),
+    );
   }
 
   for (const kind of LIST_KINDS) {

@@ -1,14 +1,17 @@
 import {
   AuditQuery,
   CostCentreQuery,
+  DelegationQuery,
   isNumeric,
   RateQuery,
   recordFields,
+  ROLE_NAMES,
   SupplierQuery,
   UserQuery,
   valuesOf,
   writeCell,
   type AuditEntry,
+  type DelegationView,
   type ImportKind,
   type ImportPreview,
   type ListKind,
@@ -20,6 +23,7 @@ import type { z } from 'zod';
 import { listAudit } from '../audit/listing';
 import { listCostCentres } from '../company/cost-centre-listing';
 import { listRates } from '../company/rate-listing';
+import { listDelegations } from '../people/delegations';
 import { listUsers } from '../people/listing';
 import type { Database } from '../platform/database/database';
 import type { Caller } from '../sign-in/caller';
@@ -88,6 +92,21 @@ export function auditTable(db: Database, caller: Caller, filters: unknown): Tabl
       { header: 'Field', value: ({ field }) => field },
       { header: 'Old value', value: ({ before, field }) => asLogged(before?.[field]) },
       { header: 'New value', value: ({ after, field }) => asLogged(after[field]) },
+    ],
+  };
+}
+
+export function deputyTable(caller: Caller, filters: unknown): Table<DelegationView> {
+  return {
+    name: `deputies-${caller.company.today}`,
+    rows: listDelegations(caller, DelegationQuery.parse(filters).userId),
+    columns: [
+      { header: 'Away', value: ({ from }) => from.name },
+      { header: 'Deputy', value: ({ to }) => to.name },
+      { header: 'First day', type: 'date', value: ({ startsOn }) => startsOn },
+      { header: 'Last day', type: 'date', value: ({ endsOn }) => endsOn },
+      { header: 'Stands in as', value: ({ roles }) => roles.map((role) => ROLE_NAMES[role]).join(', ') },
+      { header: 'Lent authority', value: ({ lendsAuthority }) => (lendsAuthority ? 'Yes' : 'No') },
     ],
   };
 }

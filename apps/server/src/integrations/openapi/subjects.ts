@@ -106,6 +106,7 @@ export const SUBJECTS: Subject[] = [
       'DELETE /users/:id/sessions': 'Sign a person out everywhere',
       'POST /welcome-mails': 'Mail people the app’s address',
       'GET /delegations': 'List deputies',
+      'GET /delegations.*': 'Export the deputies',
       'POST /delegations': 'Name a deputy',
       'DELETE /delegations/:id': 'End a delegation',
     },
