@@ -5,8 +5,9 @@ import { z } from 'zod';
 import type { Database } from '../platform/database/database';
 import { contains } from '../platform/database/dialect';
 import { readCursor, sequence, toPage } from '../platform/http/paging';
-import { newestMatches } from '../requests/finding';
+import { planWalk } from '../requests/finding';
 import { loadVisible } from '../requests/loading';
+import { reachedBy } from '../requests/walking';
 import type { Caller } from '../sign-in/caller';
 import { selectFiles, toStoredFile } from './records';
 
@@ -31,12 +32,10 @@ export async function listFiles(db: Database, caller: Caller, query: FileQuery):
     .limit(limit);
   const requests = query.requestId
     ? [(await loadVisible(db, caller, query.requestId)).seq]
-    : await newestMatches(db, caller, {
-        limit,
-        q: query.q,
-        before: afterSeq + 1,
-        withFile: isWanted,
-      });
+    : reachedBy(
+        await planWalk(db, caller, { limit, q: query.q, before: afterSeq + 1, withFiles: true }),
+        sql`exists (select 1 from files where files."requestSeq" = requests.seq and ${isWanted})`,
+      );
   const rows = [
     ...(query.requestId
       ? []

@@ -76,7 +76,7 @@ test('someone who was sent hundreds of other departments’ requests catches up 
 });
 
 test('a change that commits after a later one is not passed over', async () => {
-  const { services, admin, head, submitted } = await startStory();
+  const { services, admin, requester, head, submitted } = await startStory();
   const { db } = services;
   const [slow, quick] = [await submitted(), await submitted()];
   const news = follower(admin);
@@ -84,7 +84,7 @@ test('a change that commits after a later one is not passed over', async () => {
 
   let commit;
   const slowWrite = db.write(async () => {
-    await comment(services, { person: admin }, { requestId: slow.id, text: 'Slow to commit' });
+    await comment(services, { person: requester }, { requestId: slow.id, text: 'Slow to commit' });
     await new Promise((resolve) => (commit = resolve));
   });
   await vi.waitUntil(() => commit, 30_000);

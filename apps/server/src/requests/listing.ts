@@ -1,25 +1,28 @@
 import { requestRow, toTimestamp, type Instant, type RequestPage, type RequestQuery } from '@countersign/core';
 import { z } from 'zod';
 import type { Database } from '../platform/database/database';
+import { prepared, type Given } from '../platform/database/prepared';
 import { readCursor, sequence, toPage } from '../platform/http/paging';
 import type { Caller } from '../sign-in/caller';
-import { newestMatches, type Search } from './finding';
+import { planWalk, type Search } from './finding';
 import { advanceHorizon, readHorizon } from './horizon';
+import { reachedBy, type Walk } from './walking';
 
-async function findPage(db: Database, caller: Caller, search: Search): Promise<RequestPage> {
-  const limit = search.limit + 1;
-  const matches = db.query
+const rowsOf = prepared((query, walk: Given<Walk>) => {
+  const rows = query
     .selectFrom('requests')
     .innerJoin('users', 'users.id', 'requesterId')
     .select(['seq', 'requests.id', 'number', 'title', 'requesterId', 'users.name as requesterName', 'costCentre'])
     .select(['requests.currency', 'estimatedTotal', 'total', 'totalCurrency', 'selectedOfferId', 'neededBy'])
     .select(['stage', 'status', 'requests.version', 'createdAt', 'updatedAt'])
-    .where('seq', 'in', await newestMatches(db, caller, { ...search, limit }))
-    .limit(limit);
-  const sorted = search.changed ? matches.orderBy('updatedAt').orderBy('seq') : matches.orderBy('seq', 'desc');
+    .where('seq', 'in', reachedBy(walk))
+    .limit(walk.limit);
+  return walk.changed ? rows.orderBy('updatedAt').orderBy('seq') : rows.orderBy('seq', 'desc');
+});
 
+async function findPage(db: Database, caller: Caller, search: Search): Promise<RequestPage> {
   return toPage(
-    await sorted.execute(),
+    await rowsOf(db, await planWalk(db, caller, { ...search, limit: search.limit + 1 })),
     search,
     ({ updatedAt, seq }) => (search.changed ? [updatedAt, seq] : seq),
     (row) =>

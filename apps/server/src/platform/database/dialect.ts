@@ -1,11 +1,17 @@
-import { sql, type CreateTableBuilder, type Dialect as KyselyDialect, type RawBuilder } from 'kysely';
+import { sql, type CreateTableBuilder, type Dialect as KyselyDialect, type Expression, type RawBuilder } from 'kysely';
+
+/** A subquery, with its values kept apart so that it can be prepared. */
+export interface TokenSearch {
+  terms: string[];
+  select: (terms: readonly unknown[]) => RawBuilder<{ seq: number }>;
+}
 
 /** An inverted index, from whole numbers to the `seq` of the rows that were filed under them. */
 interface TokenIndex {
   create: (table: string) => string[];
   put: (table: string, seq: number, tokens: number[]) => RawBuilder<unknown>;
   /** The `seq` filed under `all` of one list and, unless it is empty, under `any` of another. */
-  find: (table: string, tokens: { all: number[]; any: number[] }) => RawBuilder<{ seq: number }>;
+  find: (table: string, tokens: { all: number[]; any: number[] }) => TokenSearch;
 }
 
 /** What a channel's listeners hear in place of messages that may have been lost. */
@@ -45,9 +51,14 @@ export interface Dialect {
   };
 }
 
-/** `%`, `_` and `\` in the term are ordinary characters. */
-export function contains(column: string, term: string): RawBuilder<boolean> {
-  return sql`${sql.ref(column)} like ${`%${term.replace(/[%_\\]/g, '\\$&')}%`} escape '\\'`;
+/** A pattern for `matches`. `%`, `_` and `\` in the term are ordinary characters. */
+export const containing = (term: string) => `%${term.replace(/[%_\\]/g, '\\$&')}%`;
+
+/** Joining the pattern to nothing keeps SQLite from planning the query anew for each one. */
+export function matches(column: string, pattern: string | Expression<string>): RawBuilder<boolean> {
+  return sql`${sql.ref(column)} like ${pattern} || '' escape '\\'`;
 }
+
+export const contains = (column: string, term: string) => matches(column, containing(term));
 
 export const isBusy = (failure: Error) => 'code' in failure && String(failure.code).startsWith('SQLITE_BUSY');

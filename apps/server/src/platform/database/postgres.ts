@@ -85,8 +85,11 @@ export function postgresDialect(connectionString: string, log: Log): Dialect {
       ],
       put: (table, seq, tokens) =>
         sql`insert into ${sql.table(table)} values (${seq}, ${tokens}) on conflict (seq) do update set tokens = excluded.tokens`,
-      find: (table, { all, any }) =>
-        sql`(select seq from ${sql.table(table)} where tokens @> ${all} and ${any.length > 0 ? sql`tokens && ${any}` : sql`true`})`,
+      find: (table, { all, any }) => ({
+        terms: [all, any].flatMap((tokens) => (tokens.length > 0 ? `{${tokens.join()}}` : [])),
+        select: ([every, some]) =>
+          sql`(select seq from ${sql.table(table)} where tokens @> ${every} and ${some ? sql`tokens && ${some}` : sql`true`})`,
+      }),
     },
     findTable: (table) => sql`select 1 where to_regclass(quote_ident(${table})) is not null`,
     afterFilling: (table, serials) => [

@@ -12,9 +12,9 @@ import type { Tables } from './tables';
 
 type Blanked<Value> = [Value] extends [string | number | null | undefined]
   ? Expression<Exclude<Value, undefined>> | Extract<Value, undefined>
-  : Value extends object
-    ? { [Key in keyof Value]: Blanked<Value[Key]> }
-    : Value;
+  : Value extends boolean | undefined | ((...args: never) => unknown)
+    ? Value
+    : { [Key in keyof Value]: Blanked<Value[Key]> };
 
 declare const standsFor: unique symbol;
 

@@ -16,13 +16,16 @@ const PRAGMAS = [
 
 const CACHED_STATEMENTS = 500;
 
+/** SQLite plans a query anew on every run if its limit is a bare parameter. */
+const withOpaqueLimits = (text: string) => text.replaceAll('limit ?', 'limit cast(? as integer)');
+
 function withStatementCache(connection: Sqlite.Database): SqliteDatabase {
   const statements = new Map<string, Sqlite.Statement>();
   return {
     close: () => connection.close(),
     prepare(text) {
       if (statements.size > CACHED_STATEMENTS) statements.clear();
-      const statement = statements.get(text) ?? connection.prepare(text);
+      const statement = statements.get(text) ?? connection.prepare(withOpaqueLimits(text));
       statements.set(text, statement);
       return statement;
     },
@@ -106,10 +109,10 @@ export function sqliteDialect(path: string): Dialect {
       ],
       put: (table, seq, tokens) =>
         sql`insert or replace into ${sql.table(table)} (rowid, tokens) values (cast(${seq} as integer), ${tokens.join(' ')})`,
-      find(table, { all, any }) {
-        const query = [...all, ...(any.length > 0 ? [`(${any.join(' OR ')})`] : [])].join(' AND ');
-        return sql`(select rowid as seq from ${sql.table(table)}(${query}))`;
-      },
+      find: (table, { all, any }) => ({
+        terms: [[...all, ...(any.length > 0 ? [`(${any.join(' OR ')})`] : [])].join(' AND ')],
+        select: ([query]) => sql`(select rowid as seq from ${sql.table(table)}(${query}))`,
+      }),
     },
     findTable: (table) => sql`select 1 from sqlite_schema where name = ${table}`,
     // Indexes that outgrow the cache are written out again and again.
