@@ -1,6 +1,7 @@
 import { DAY } from '@countersign/core';
 import { expect, inject, onTestFinished, test } from 'vitest';
 import { freePort } from '../../dev/free-port';
+import { HURRIED_CLOCK } from '../support/command';
 import { fileForm, SAMPLES } from '../support/sample-files';
 import { serveCompany } from '../support/served';
 import { askForCode, clientFor, postForm, receiveCode } from '../support/signing-in';
@@ -14,7 +15,7 @@ test.runIf(inject('postgresUrl'))('two processes on one database and one folder 
   const offset = MONDAY_MORNING - Date.now();
   const company = await serveCompany(
     {
-      NODE_OPTIONS: `--import ${new URL('../support/hurried-clock.mjs', import.meta.url)}`,
+      NODE_OPTIONS: HURRIED_CLOCK,
       CLOCK_OFFSET: offset,
       CLOCK_LEAP: 2 * DAY,
       WEBHOOK_PRIVATE_HOSTS: '127.0.0.1',

@@ -9,6 +9,9 @@ import { eventually, openMailbox } from './mailbox';
 
 const COMMAND = join(import.meta.dirname, '../../apps/server/dist/countersign.js');
 
+/** For `NODE_OPTIONS`. */
+export const HURRIED_CLOCK = `--import ${new URL('hurried-clock.mjs', import.meta.url)}`;
+
 export const SETUP_ARGUMENTS = [
   'setup',
   ...Object.entries(FOUNDING).flatMap(([name, value]) => [`--${name.replace(/[A-Z]/, '-$&').toLowerCase()}`, value]),

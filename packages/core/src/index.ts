@@ -25,6 +25,7 @@ export * from './purchase/invitations';
 export * from './purchase/ledger';
 export * from './purchase/notices';
 export * from './purchase/order';
+export * from './purchase/order-mailing';
 export * from './purchase/perform';
 export * from './purchase/purchase';
 export * from './purchase/quoting';

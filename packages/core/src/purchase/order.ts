@@ -4,10 +4,8 @@ import type { Person } from '../people/person';
 import { refuse, type Refusal } from '../refusal';
 import type { Supplier } from '../schemas/suppliers';
 import type { TimelineEntry } from '../schemas/timeline';
-import { applyStep, type Change } from './change';
-import type { Notice } from './notices';
 import { itemOf, selectedOffer, standing, type Line, type Order, type Purchase } from './purchase';
-import { step, type CompanyFacts, type Situation } from './situation';
+import type { CompanyFacts } from './situation';
 
 /** The order's date once a buyer has confirmed one, and until then the offer's lead time from final approval. */
 export function deliveryDueOn(purchase: Purchase): Day | null {
@@ -83,49 +81,4 @@ export function purchaseOrder(
     quoteReference,
   };
   return { ok: true, order };
-}
-
-export interface Mailing {
-  /** Of its `order_sent` in the timeline, from 1. */
-  position: number;
-  buyer: Person;
-  to: string;
-}
-
-const THE_SERVER = { id: 'countersign', name: 'Countersign' };
-
-/** Takes back what a mail that never left had claimed, and no more: other sendings and markings still count. */
-export function withdrawMailing(
-  { purchase, facts }: Omit<Situation, 'actor'>,
-  timeline: readonly TimelineEntry[],
-  { position, buyer, to }: Mailing,
-  complaint: string,
-): { change: Change; notices: Notice[] } {
-  const itemId = `mailing ${position}`;
-  const withdrawn = new Set([itemId, ...timeline.map((entry) => entry.itemId)]);
-  const kinds = timeline.map(({ kind }, index) => (withdrawn.has(`mailing ${index + 1}`) ? undefined : kind));
-  const sentSince = timeline.slice(position).some(({ kind }) => kind === 'order_sent');
-  const placed = kinds.includes('order_sent') || kinds.includes('order_placed');
-
-  const claimed = orderOf(purchase, facts);
-  const order = {
-    ...claimed,
-    placedOn: placed ? claimed.placedOn : null,
-    mailedTo: sentSince ? claimed.mailedTo : null,
-  };
-  const comment = complaint.replace(/[\p{Cc}\s]+/gu, ' ').slice(0, 300);
-  const done = step({ kind: 'order_not_sent', itemId, subject: to, comment }, { order });
-
-  const body = `Check the address ${to}, then send it again or share the PDF yourself\n${purchase.number} · ${purchase.title}`;
-  const told = sentSince ? [] : facts.officers.filter(({ id, active }) => active && id === buyer.id);
-  return {
-    change: applyStep({ purchase, facts, actor: THE_SERVER }, done),
-    notices: told.map((person) => ({
-      person,
-      kind: 'action_needed',
-      topic: 'stuck',
-      title: 'The order was not mailed',
-      body,
-    })),
-  };
 }

@@ -1,17 +1,17 @@
 import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { withdrawMailing, type Mailing, type PurchaseOrder } from '@countersign/core';
-import { COMPANY_LOCK, currentStanding } from '../../company/standing';
-import { sendNotices } from '../../notifications/notify';
+import { mailingUnderWay, type PurchaseOrder } from '@countersign/core';
+import { found } from '../../platform/http/refused';
 import type { Http } from '../../platform/http/server';
+import { repeatWhileServing } from '../../platform/jobs';
 import type { Letter, Mailer, MailOutcome } from '../../platform/mail/mailer';
-import { commitChange } from '../../requests/changing';
-import { loadPurchase, type OpenRequest } from '../../requests/loading';
+import type { OpenRequest } from '../../requests/loading';
 import { readTimeline } from '../../requests/timeline';
 import type { Services } from '../../services';
 import { drawPdf } from '../drawing';
 import { orderDocument } from './document';
 import { orderLetter } from './letter';
+import { LONGEST_MAILING, recordOutcome, withdrawLostMailings } from './outcomes';
 import { readOrder } from './reading';
 
 /** Short, so that a buyer hears of a failure while the order is still on their mind. */
@@ -43,19 +43,6 @@ async function post(services: Services, order: PurchaseOrder, to: string, patien
   }
 }
 
-function recordFailure(services: Services, requestId: string, mailing: Mailing, complaint: string): Promise<void> {
-  const { db } = services;
-  return db.write(async () => {
-    await db.lock(COMPANY_LOCK, 'shared');
-    await db.lock(`request ${requestId}`);
-    const row = await db.query.selectFrom('requests').selectAll().where('id', '=', requestId).executeTakeFirstOrThrow();
-    const request = await loadPurchase(db, row, await currentStanding(services));
-    const { change, notices } = withdrawMailing(request, await readTimeline(db, row.seq), mailing, complaint);
-    await commitChange(services, { ...request, actor: mailing.buyer }, change);
-    await sendNotices(services, request, notices);
-  });
-}
-
 /** Gives the follow-up to `send_order`. It reads the order as it was confirmed, and mails it after the commit. */
 export function orderMailing(app: Http, services: Services): (request: OpenRequest) => Promise<void> {
   const { db, log } = services;
@@ -66,24 +53,22 @@ export function orderMailing(app: Http, services: Services): (request: OpenReque
     stopping.abort();
     await Promise.all(underWay);
   });
+  repeatWhileServing(app, LONGEST_MAILING, () => withdrawLostMailings(services));
 
   return async (request) => {
     const order = await readOrder(db, request);
-    const position = (await readTimeline(db, request.seq)).length;
-    const mailing = { position, buyer: request.actor, to: String(order.supplier.email) };
+    const mailing = found(mailingUnderWay(request, await readTimeline(db, request.seq)));
 
     // Older terms must not reach the supplier after newer ones.
     const patience: Patience = async (pauseMs) => {
       await Promise.allSettled([sleep(pauseMs, undefined, { signal: stopping.signal })]);
-      const since = (await readTimeline(db, request.seq)).slice(position);
+      const since = (await readTimeline(db, request.seq)).slice(mailing.position);
       return !stopping.signal.aborted && !since.some(({ kind }) => kind === 'order_sent');
     };
     db.afterCommit(() => {
       const delivery: Promise<void> = post(services, order, mailing.to, patience)
-        .then(async (complaint) => {
-          if (complaint !== null) await recordFailure(services, request.purchase.id, mailing, complaint);
-        })
-        .catch((err: unknown) => log.error({ err }, `${order.number} was not mailed, and this could not be recorded`))
+        .then((outcome) => recordOutcome(services, request.purchase.id, mailing, outcome))
+        .catch((err: unknown) => log.error({ err }, `Whether ${order.number} was mailed could not be recorded`))
         .finally(() => underWay.delete(delivery));
       underWay.add(delivery);
     });

@@ -1,14 +1,20 @@
 import { expect, onTestFinished, test } from 'vitest';
-import { openCommandFolder, SETUP_ARGUMENTS } from '../../../../../test/support/command';
+import { HURRIED_CLOCK, openCommandFolder, SETUP_ARGUMENTS } from '../../../../../test/support/command';
 import { staffCompany } from '../../../../../test/support/company';
 import { readDocument, readPdf } from '../../../../../test/support/documents';
 import { eventually } from '../../../../../test/support/mailbox';
 import { SAMPLES } from '../../../../../test/support/sample-files';
 import { newDatabaseUrl } from '../../../../../test/support/server';
 import { APPROVE, outcome, startStory, told } from '../../../../../test/support/stories';
+import { LONGEST_MAILING, withdrawLostMailings } from './outcomes';
 
 const AWKWARD = 'Ölçü "1" <b>&amp; #panic() $x$ *5* \\ -- 100%';
 const FAILED = 'The order was not mailed';
+const LOST = 'The order may not have been mailed';
+
+const orderOf = async (person, { id }) => (await person.requests.get(id)).order;
+const onceMailed = (person, request) =>
+  eventually('the order to count as mailed', () => orderOf(person, request).then((order) => order.mailedTo && order));
 
 test('the supplier is mailed the agreed terms once, and nothing internal', async () => {
   const { admin, requester, buyer, approver, supplier, offered, offer, day, mail } = await startStory();
@@ -81,10 +87,31 @@ test('a refused order stops counting as mailed, and its buyer is told and can se
   mail.refuse(supplier.email, 451);
   await buyer.requests.sendOrder(refused, {});
   await mail.waitFor(supplier.email);
-  expect((await buyer.requests.get(refused.id)).order).toMatchObject({ mailedTo: supplier.email, placedOn: day() });
+  expect(await onceMailed(buyer, refused)).toMatchObject({ mailedTo: supplier.email, placedOn: day() });
 });
 
-test('the built command draws orders, and does not stop with an unsent one counted as mailed', async () => {
+test('an order whose process vanished while mailing it is taken back, and its buyer is told once', async () => {
+  const { services, buyer, supplier, approved, clock, day } = await startStory();
+  const [mailed, telephoned, lost] = [await approved(), await approved(), await approved()];
+  await onceMailed(buyer, await buyer.requests.sendOrder(mailed, {}));
+  await buyer.requests.markOrdered(telephoned, {});
+
+  const neverAnswered = new Promise((answer) => onTestFinished(() => answer(null)));
+  services.mailer.sendNow = () => neverAnswered;
+  await buyer.requests.sendOrder(lost, {});
+  await withdrawLostMailings(services);
+  expect(await orderOf(buyer, lost)).toMatchObject({ mailedTo: null, placedOn: day() });
+
+  clock.advance(LONGEST_MAILING + 1);
+  await Promise.all([withdrawLostMailings(services), withdrawLostMailings(services)]);
+  expect(await orderOf(buyer, lost)).toMatchObject({ mailedTo: null, placedOn: null, notOrderedYet: true });
+  expect(await orderOf(buyer, mailed)).toMatchObject({ mailedTo: supplier.email, placedOn: day() });
+  expect(await orderOf(buyer, telephoned)).toMatchObject({ mailedTo: null, placedOn: day() });
+  const { items } = await buyer.notifications.list();
+  expect(items.filter(({ title }) => title.includes('mailed'))).toMatchObject([{ requestId: lost.id, title: LOST }]);
+});
+
+test('the built command draws orders, and is neither stopped nor killed with an unsent one counted as placed', async () => {
   const folder = await openCommandFolder({ DATABASE_URL: await newDatabaseUrl() });
   onTestFinished(folder.close);
   await folder.run(SETUP_ARGUMENTS);
@@ -96,7 +123,13 @@ test('the built command draws orders, and does not stop with an unsent one count
   folder.mail.refuse(supplier.email, ...Array(8).fill(451));
   await buyer.requests.sendOrder(await buyer.requests.sendOrder(request, {}), {});
   expect((await server.stop('SIGTERM')).exitCode).toBe(0);
-  await folder.serve();
-  expect((await buyer.requests.get(request.id)).order).toMatchObject({ mailedTo: null, notOrderedYet: true });
+  const restarted = await folder.serve();
+  expect(await orderOf(buyer, request)).toMatchObject({ mailedTo: null, notOrderedYet: true });
   expect((await told(buyer, request)).filter((title) => title === FAILED)).toHaveLength(1);
+
+  await buyer.requests.sendOrder(await buyer.requests.get(request.id), {});
+  await restarted.stop('SIGKILL');
+  await folder.serve({ NODE_OPTIONS: HURRIED_CLOCK, CLOCK_OFFSET: LONGEST_MAILING });
+  await eventually('the notice', async () => (await told(buyer, request)).includes(LOST));
+  expect(await orderOf(buyer, request)).toMatchObject({ mailedTo: null, notOrderedYet: true });
 });

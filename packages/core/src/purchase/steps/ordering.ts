@@ -40,5 +40,6 @@ export const updateOrder: Effect<OrderInput> = (situation, input) => confirmOrde
 export const markOrdered: Effect<OrderInput> = (situation, input) =>
   confirmOrder(situation, input, 'order_placed', placed(situation));
 
+/** It counts as mailed only once the mail server has taken it. */
 export const sendOrder: Effect<OrderInput> = (situation, input) =>
-  confirmOrder(situation, input, 'order_sent', { ...placed(situation), mailedTo: orderedFrom(situation).email });
+  confirmOrder(situation, input, 'order_sent', { ...placed(situation), mailedTo: null });
