@@ -3,10 +3,15 @@ import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import { networkInterfaces } from 'node:os';
 import { join } from 'node:path';
+import { pino } from 'pino';
+import { buildApp } from '../apps/server/src/app';
+import { openInstallation } from '../apps/server/src/installation';
 import { isLoopback } from '../apps/server/src/platform/loopback';
-import { OperatorError } from '../apps/server/src/platform/operator-error';
+import { smtpMailer } from '../apps/server/src/platform/mail/smtp';
+import { OperatorError, usingSetting } from '../apps/server/src/platform/operator-error';
+import { readSettings, type Settings } from '../apps/server/src/settings';
 import { freePort } from './free-port';
-import { startSampleServer } from './sample-server';
+import { sampleSettings } from './sample-settings';
 import { welcome } from './welcome';
 
 const APP = join(import.meta.dirname, '../apps/mobile');
@@ -19,17 +24,26 @@ function networkAddress(): string {
   return found.address;
 }
 
+/** No setting lets sign-in hand back to Expo Go, so the server is put together here. */
+async function serve(settings: Settings, expoRedirect: string): Promise<void> {
+  const installation = await openInstallation(settings, pino({ level: 'error' }));
+  const app = buildApp({
+    ...installation,
+    mailer: settings.smtp && smtpMailer(settings.smtp, console.error),
+    signInRedirects: [...installation.signInRedirects, expoRedirect],
+  });
+  await usingSetting('PORT', () => app.listen({ host: settings.host, port: settings.port }));
+}
+
 try {
   const host = process.env.PHONE_HOST ?? networkAddress();
   const port = process.env.PORT ?? '4000';
   // Chosen here, since the server must know beforehand the exact address that sign-in returns to.
   const expoPort = process.env.EXPO_PORT ?? String(await freePort());
 
-  const { publicUrl } = await startSampleServer({
-    address: { HOST: host, PORT: port, PUBLIC_URL: `http://${host}:${port}` },
-    reset: process.argv.includes('--reset'),
-    moreRedirects: [`exp://${host}:${expoPort}/--/signed-in`],
-  });
+  const publicUrl = `http://${host}:${port}`;
+  const settings = readSettings({ ...(await sampleSettings()), HOST: host, PORT: port, PUBLIC_URL: publicUrl });
+  await serve(settings, `exp://${host}:${expoPort}/--/signed-in`);
   console.log(welcome(publicUrl));
   console.log(`Scan the QR code below with a phone that has Expo Go and is on the same network as ${host}.`);
   console.log('If that is the wrong one of this computer’s addresses, set PHONE_HOST.\n');
