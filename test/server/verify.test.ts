@@ -32,6 +32,8 @@ const TAMPERINGS = {
   [swap('timeline', PAID)]: '0001: timeline entry 2 was edited, or no longer follows',
   [`delete from timeline where position > 10 and ${PAID}`]: '0001: its timeline ends at entry 10',
   [`delete from timeline where text like '%file_attached%'`]: '0001: its timeline ends at entry 11',
+  [`delete from timeline where text like '%Any news%'`]: '0002: its timeline ends at entry 4',
+  'update requests set "timelineLength" = 4 where seq = 2': '0002: its record ends at entry 4',
   [`delete from timeline where ${PAID}`]: '0001: its whole timeline is missing',
   [`update audit set text = replace(text, 'Ada', 'Eve') where position = 2`]: 'Audit log: entry 2 was edited',
   'delete from audit where position in (3, 4)': 'Audit log: entries 3 to 4 are missing',
@@ -106,12 +108,14 @@ test('verify is silent while people work, and names whatever is altered behind t
   request = await pay(await invoice(await deliver(request), '990', { invoiceNumber: 'R-1' }), '40');
   await pay(await finance.requests.voidPayment(request, request.finance.payments[0].id, BECAUSE), '400');
   await requester.files.upload(fileForm({ requestId: request.id }));
-  await selected();
+  await requester.requests.comment(await selected(), { text: 'Any news?' });
   await head.requests.decide(await submitted(), REJECT);
   await admin.suppliers.create({ name: 'Alder' });
   await admin.exchangeRates.set('CHF', { rate: '1.05' });
   const deputy = await company.hire('Dora Deputy', ['final_approver']);
   await approver.delegations.create({ toUserId: deputy.id, startsOn: company.day(1), endsOn: company.day(7) });
+  // Once a ledger has caught up, a request's time no longer tells when its last entry was made.
+  await admin.requests.list({ updatedSince: '2000-01-01T00:00:00Z' });
 
   const faults = [];
   const inquiry = { ...services, progress: () => undefined, report: (...parts) => faults.push(parts.join(': ')) };

@@ -6,7 +6,6 @@ import {
   toAmount,
   toTimestamp,
   type Amount,
-  type Instant,
   type Money,
   type TimelineEntry,
   type TimelineKind,
@@ -16,7 +15,7 @@ import type { Row } from '../platform/database/tables';
 export type Part =
   'timeline' | 'decisions' | 'signatures' | 'offers' | 'deliveries' | 'invoices' | 'payments' | 'files';
 
-export type RequestRecords = { request: Row<'requests'>; horizon: Instant } & { [Table in Part]: Row<Table>[] };
+export type RequestRecords = { request: Row<'requests'> } & { [Table in Part]: Row<Table>[] };
 
 /** Says where a request's records differ from its timeline, which is known to be as it was sealed. */
 type Check = (records: RequestRecords, entries: TimelineEntry[]) => Iterable<string>;
@@ -35,8 +34,6 @@ const ITEM_ENTRIES = {
   invoice: { recorded: ['invoice_recorded', 'credit_note_recorded'], voided: 'invoice_voided' },
   payment: { recorded: ['payment_recorded', 'refund_recorded'], voided: 'payment_voided' },
 } satisfies Record<string, { recorded: TimelineKind[]; voided: TimelineKind | undefined }>;
-
-const LEAVE_THE_VERSION: TimelineKind[] = ['commented', 'file_attached', 'file_deleted'];
 
 const written = (amount: Amount | undefined) => (amount ? `${amount.amount} ${amount.currency}` : 'nothing');
 const lastOf = (entries: TimelineEntry[], ...kinds: TimelineKind[]) =>
@@ -92,12 +89,9 @@ const checkItems: Check = function* ({ request, offers, deliveries, invoices, pa
     yield* compareItems(type, items[type], entries);
 };
 
-const checkEnd: Check = function* ({ request: { version, updatedAt }, horizon }, entries) {
-  const changes = entries.filter(({ kind }) => !LEAVE_THE_VERSION.includes(kind));
-  // A change is stored under the horizon's time if that is later than its own.
-  const latest = Math.max(horizon, Date.parse(String(entries.at(-1)?.at)));
-  if (changes.length < version || updatedAt > latest)
-    yield `its timeline ends at entry ${entries.length}, but the request was changed after that`;
+const checkEnd: Check = function* ({ request: { timelineLength } }, { length }) {
+  if (length < timelineLength) yield `its timeline ends at entry ${length}, but the request was changed after that`;
+  if (length > timelineLength) yield `its record ends at entry ${timelineLength}, but its timeline goes on`;
 };
 
 const checkApproval: Check = function* ({ request }, entries) {

@@ -5,14 +5,12 @@ import { countRows, inBatches } from '../platform/database/batches';
 import type { Database } from '../platform/database/database';
 import type { Row } from '../platform/database/tables';
 import { reasonOf } from '../platform/operator-error';
-import { readHorizon } from '../requests/horizon';
 import { chainFollower } from './chains';
 import type { Inquiry } from './inquiry';
 import { mismatches, type Part, type RequestRecords } from './mismatches';
 
 async function withParts(db: Database, requests: Row<'requests'>[]): Promise<RequestRecords[]> {
   const records = new Map<number, RequestRecords>();
-  const horizon = await readHorizon(db);
   for (const request of requests) {
     const parts = {
       timeline: [],
@@ -24,7 +22,7 @@ async function withParts(db: Database, requests: Row<'requests'>[]): Promise<Req
       payments: [],
       files: [],
     };
-    records.set(request.seq, { request, horizon, ...parts });
+    records.set(request.seq, { request, ...parts });
   }
 
   async function read(table: Part, order: 'position' | 'id') {
