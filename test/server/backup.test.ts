@@ -7,6 +7,7 @@ import { expect, test } from 'vitest';
 import { readArchive, writeArchive } from '../../apps/server/src/backup/archive';
 import { backUp } from '../../apps/server/src/backup/backing-up';
 import { restore } from '../../apps/server/src/backup/restoring';
+import { ROWS_PER_BATCH } from '../../apps/server/src/platform/database/batches';
 import { MIGRATIONS } from '../../apps/server/src/platform/database/migrations';
 import { outlineOf } from '../../apps/server/src/platform/database/migrations/outline';
 import { withStoredData } from '../../apps/server/src/stored-data';
@@ -103,7 +104,7 @@ test('a backup is of one moment whatever people do meanwhile, and a damaged one 
     ...[0, 20, whole.length >> 1, whole.length - 1].map((length) => whole.subarray(0, length)),
     ...[40, whole.length >> 1, whole.length - 6].map(flipped),
     gzipSync(tar.subarray(0, tar.indexOf('records/timeline/'))),
-    gzipSync(Buffer.from(tar.toString('latin1').replace('"amount":100000', '"amount":900000'), 'latin1')),
+    gzipSync(Buffer.from(tar.toString('latin1').replace(/\b100000\b/, '900000'), 'latin1')),
     SAMPLES.pdf,
   ]) {
     await writeFile(archiveIn(target), bytes);
@@ -162,4 +163,29 @@ test('SECRET_KEY stays out of a backup, and no other key is let near its records
   expect((await losing.run(['restore', archiveIn(source), '--lost-key'])).stdout).toContain('sealed under a new key');
   expect((await everyRow(await losing.connect())).audit.join()).toContain('Under a key that was lost');
   expect([await faultsIn(keeping), await faultsIn(losing)]).toEqual([[], []]);
+});
+
+test('tables of several batches come back value for value', async () => {
+  const texts = ['', '007', '1e3', 'null', '[1, {"a": 2}]', 'a\\"\n\t\u0001\u2028 桜 😀', null];
+  const numbers = [0, -1, Number.MAX_SAFE_INTEGER, null];
+  const notes = Array.from({ length: 2 * ROWS_PER_BATCH }, (_, n) => ({
+    topic: `${n % 3}`,
+    n,
+    text: texts[n % texts.length],
+    amount: numbers[n % numbers.length],
+  }));
+  const columns = { topic: 'text', n: 'number', text: 'text?', amount: 'number?' };
+  const steps = {
+    ...MIGRATIONS,
+    '999-notes': ({ createTable }) => createTable('notes', { columns, key: ['topic', 'n'] }),
+  };
+  const [source, target] = [await newPlace(await newDatabaseUrl()), await newPlace(await newDatabaseUrl())];
+  const { services } = await startCompanyIn(source);
+  const { db } = services;
+  await db.migrate(steps);
+  await db.write(() => db.query.insertInto('notes').values(notes).execute());
+
+  await backUp(source.settings, { ...services, steps }, archiveIn(source), progress);
+  await restore(target.settings, archiveIn(source), { progress, migrations: steps });
+  expect(await (await target.connect()).query.selectFrom('notes').selectAll().orderBy('n').execute()).toEqual(notes);
 });

@@ -1,6 +1,7 @@
 import { createHash, type Hash } from 'node:crypto';
 import { createReadStream, createWriteStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
+import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 import { extract, pack } from 'tar-stream';
@@ -17,7 +18,7 @@ export type AddEntry = (name: string, content: Buffer | string) => Promise<void>
 
 const CHECKSUM = 'checksum';
 const LARGEST_ENTRY_BYTES = 128 * 1024 * 1024;
-const CHUNK_BYTES = 256 * 1024;
+const CHUNK_BYTES = 1024 * 1024;
 
 const cover = (hash: Hash, { name, content }: ArchiveEntry) =>
   hash.update(`${name} ${content.length}\n`).update(content);
@@ -26,10 +27,14 @@ const cover = (hash: Hash, { name, content }: ArchiveEntry) =>
 async function* gathered(chunks: AsyncIterable<Buffer>): AsyncGenerator<Buffer> {
   let [held, bytes]: [Buffer[], number] = [[], 0];
   for await (const chunk of chunks) {
-    if ((bytes += chunk.length) < CHUNK_BYTES) held.push(chunk);
-    else {
-      yield* [Buffer.concat(held), chunk];
+    if (bytes + chunk.length > CHUNK_BYTES) {
+      yield Buffer.concat(held);
       [held, bytes] = [[], 0];
+    }
+    if (chunk.length > CHUNK_BYTES) yield chunk;
+    else {
+      held.push(chunk);
+      bytes += chunk.length;
     }
   }
   yield Buffer.concat(held);
@@ -59,7 +64,9 @@ export async function writeArchive<Result>(path: string, fill: (add: AddEntry) =
   }
 
   const file = createWriteStream(path, { flags: 'wx', mode: 0o600, flush: true });
-  const writing = pipeline(tar, gathered, createGzip({ level: 1, chunkSize: CHUNK_BYTES }), file);
+  // The next chunk is made while another thread compresses the last.
+  const chunks = Readable.from(gathered(tar), { highWaterMark: 1 });
+  const writing = pipeline(chunks, createGzip({ level: 1, chunkSize: CHUNK_BYTES }), file);
   const filling = fillAndEnd();
   await Promise.allSettled([writing, filling]);
   // When the disk fails, the stream knows why, and whoever was filling it does not.

@@ -1,19 +1,21 @@
 import { randomBytes } from 'node:crypto';
-import { createReadStream, existsSync, readFileSync } from 'node:fs';
+import { createReadStream, existsSync } from 'node:fs';
 import { rename, stat } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
 import { version } from '../../package.json';
 import { keyProblem } from '../audit/key';
-import { countRows, inBatches } from '../platform/database/batches';
+import { countRows } from '../platform/database/batches';
 import type { Database } from '../platform/database/database';
 import { outlineOf, type Outline } from '../platform/database/migrations/outline';
 import { stepsDone } from '../platform/database/migrations/running';
 import { OperatorError } from '../platform/operator-error';
 import type { Progress } from '../platform/progress';
+import { readingAhead } from '../platform/reading-ahead';
 import type { Settings } from '../settings';
 import type { StoredData } from '../stored-data';
 import { writeArchive, type AddEntry } from './archive';
-import { fileEntry, KEY_ENTRY, MANIFEST_ENTRY, recordsEntry, tablesWithFiles, type Manifest } from './format';
+import { fileEntry, KEY_ENTRY, MANIFEST_ENTRY, recordsEntry, type Manifest } from './format';
+import { batchesIn, namedFiles } from './records';
 import { withScratch } from './scratch';
 
 export interface Backup {
@@ -32,52 +34,46 @@ interface Writing {
 
 const GZIP_START = '1f8b';
 
-function readIfThere(path: string): Buffer | undefined {
-  try {
-    return readFileSync(path);
-  } catch (failure) {
-    if ((failure as NodeJS.ErrnoException).code === 'ENOENT') return undefined;
-    throw failure;
-  }
-}
-
 function fileCopier({ db, fileStore }: StoredData, { outline, add, progress }: Writing) {
   const tried = new Set<string>();
   const absent = new Set<string>();
 
-  /** Copies what earlier calls have not. The newest go first, being the likeliest to be deleted. */
+  /** Copies what earlier calls have not. `files` and `lost` hold only if none is newly absent. */
   return async function copyFiles() {
-    const absentBefore = absent.size;
-    const lost: string[] = [];
-    let listed = 0;
-    for (const [table, { key }] of tablesWithFiles(outline)) {
-      const total = await countRows(db, table);
-      for await (const rows of inBatches(db, table, key, 'desc')) {
-        for (const { storagePath } of rows) {
-          if (typeof storagePath !== 'string') continue;
-          listed++;
-          if (!tried.has(storagePath)) {
-            progress('Copying files', tried.add(storagePath).size / total);
-            const content = readIfThere(fileStore.locate(storagePath));
-            if (content) await add(fileEntry(storagePath), content);
-            else absent.add(storagePath);
-          }
-          if (absent.has(storagePath)) lost.push(fileStore.locate(storagePath));
+    const outcome = { files: 0, lost: [] as string[], newlyAbsent: false };
+
+    async function* untried() {
+      for await (const storagePaths of namedFiles(db, outline, (share) => progress('Copying files', share))) {
+        for (const storagePath of storagePaths) {
+          if (absent.has(storagePath)) outcome.lost.push(fileStore.locate(storagePath));
+          else outcome.files++;
+          if (tried.has(storagePath)) continue;
+          tried.add(storagePath);
+          yield storagePath;
         }
       }
     }
-    return { files: listed - lost.length, lost, newlyAbsent: absent.size > absentBefore };
+
+    for await (const [storagePath, content] of readingAhead(untried(), (each) => fileStore.locate(each))) {
+      if (Buffer.isBuffer(content)) await add(fileEntry(storagePath), content);
+      else if (content.code !== 'ENOENT') throw content;
+      else {
+        absent.add(storagePath);
+        outcome.newlyAbsent = true;
+      }
+    }
+    return outcome;
   };
 }
 
 async function copyRecords(db: Database, { outline, add, progress }: Writing): Promise<void> {
   let [done, total] = [0, 0];
   for (const table of outline.tables.keys()) total += await countRows(db, table);
-  for (const [table, { key }] of outline.tables) {
+  for (const [table, shape] of outline.tables) {
     let batch = 0;
-    for await (const rows of inBatches(db, table, key)) {
-      await add(recordsEntry(table, ++batch), JSON.stringify(rows));
-      progress('Copying records', (done += rows.length) / total);
+    for await (const { json, count } of batchesIn(db, table, shape)) {
+      await add(recordsEntry(table, ++batch), json);
+      progress('Copying records', (done += count) / total);
     }
   }
 }
@@ -123,11 +119,13 @@ export async function backUp(
   if (!company) throw new OperatorError('This installation is empty, so there is nothing to back up.');
   await requireReplaceable(target);
   const aboutKey = await keyProblem(db, settings, secretKey);
+  const outline = await outlineOf(steps);
   const manifest: Manifest = {
     release: version,
     takenAt: new Date().toISOString(),
     company: company.name,
     migrations: Object.keys(steps),
+    columns: Object.fromEntries([...outline.tables].map(([table, { columns }]) => [table, Object.keys(columns)])),
   };
 
   const unfinished = `${target}.${randomBytes(4).toString('hex')}.unfinished`;
@@ -135,7 +133,7 @@ export async function backUp(
     const { lost, ...counts } = await writeArchive(unfinished, async (add) => {
       await add(MANIFEST_ENTRY, JSON.stringify(manifest));
       if (secretKey && !settings.secretKey && !aboutKey) await add(KEY_ENTRY, secretKey);
-      return copyContents(data, { outline: await outlineOf(steps), add, progress });
+      return copyContents(data, { outline, add, progress });
     });
     const gaps = [...(aboutKey ? [aboutKey] : []), ...lost.map((file) => `${file} is missing.`)];
     // One with gaps must never take the place of a whole one.

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import type { Outline } from '../platform/database/migrations/outline';
 
 // An archive holds, in this order: the manifest, the key if it is a generated one, the files, and the records.
 // Records are JSON, a batch of rows to an entry, with each table after those that it refers to.
@@ -12,6 +11,8 @@ export const Manifest = z.object({
   takenAt: z.iso.datetime(),
   company: z.string(),
   migrations: z.array(z.string()).min(1),
+  /** Each table's, in the order of the values in its rows. */
+  columns: z.record(z.string(), z.array(z.string())),
 });
 export type Manifest = z.infer<typeof Manifest>;
 
@@ -21,6 +22,3 @@ export const recordsEntry = (table: string, batch: number) => `records/${table}/
 /** No name that passes can lead out of a folder. */
 export const storagePathIn = (entry: string) => /^files\/([\w-]+(?:\/[\w-]+)*)$/.exec(entry)?.[1];
 export const tableIn = (entry: string) => /^records\/(\w+)\/\d+\.json$/.exec(entry)?.[1];
-
-export const tablesWithFiles = ({ tables }: Outline) =>
-  [...tables].filter(([, { columns }]) => 'storagePath' in columns);

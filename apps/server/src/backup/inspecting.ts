@@ -2,6 +2,7 @@ import type { Link } from '../audit/chain';
 import type { Progress } from '../platform/progress';
 import { damaged, readArchive } from './archive';
 import { KEY_ENTRY, Manifest, MANIFEST_ENTRY, recordsEntry, storagePathIn, tableIn } from './format';
+import { rowsIn } from './records';
 
 export interface Inspection {
   manifest: Manifest;
@@ -25,6 +26,6 @@ export async function inspect(path: string, progress: Progress): Promise<Inspect
   return {
     manifest,
     key: texts.get(KEY_ENTRY),
-    firstLinks: JSON.parse(texts.get(FIRST_LINKS_ENTRY) ?? '[]') as Link[],
+    firstLinks: rowsIn(texts.get(FIRST_LINKS_ENTRY) ?? '[]', manifest.columns.audit ?? []) as Link[],
   };
 }

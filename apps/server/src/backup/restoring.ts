@@ -1,9 +1,10 @@
+import { execFile } from 'node:child_process';
 import { mkdir, rm } from 'node:fs/promises';
 import { setImmediate as anySignal } from 'node:timers/promises';
-import type { Kysely } from 'kysely';
+import { promisify } from 'node:util';
 import { keyFits } from '../audit/key';
 import { audit } from '../audit/log';
-import { countRows, inBatches, type AnyRow } from '../platform/database/batches';
+import { countRows, inBatches } from '../platform/database/batches';
 import type { Database } from '../platform/database/database';
 import { MIGRATIONS } from '../platform/database/migrations';
 import { outlineOf, type Outline } from '../platform/database/migrations/outline';
@@ -18,6 +19,7 @@ import { filesFolderIn, openDatabase, usingDatabase } from '../stored-data';
 import { readArchive } from './archive';
 import { storagePathIn, tableIn } from './format';
 import { inspect, type Inspection } from './inspecting';
+import { insertBatch } from './records';
 import { resealer } from './resealing';
 import { withScratch } from './scratch';
 import { waitingRoom } from './waiting-room';
@@ -43,17 +45,15 @@ async function chooseKey({ secretKey, dataDir }: Settings, archive: Inspection, 
   );
 }
 
+/** Call it in a write, from which it keeps other restores and upgrades out. */
 async function requireEmpty(db: Database, known: SchemaSteps): Promise<void> {
+  await db.lock(SCHEMA_LOCK);
   if (Object.keys(await stepsDone(db, known)).length === 0) return;
   const company = await db.query.selectFrom('company').select('name').executeTakeFirst();
   if (company)
     throw new OperatorError(
       `This installation is not empty: it holds ${company.name}. Restore into a new DATA_DIR or a new database.`,
     );
-}
-
-async function insertRows(db: Database, table: string, rows: AnyRow[]): Promise<void> {
-  await (db.query as unknown as Kysely<Record<string, AnyRow>>).insertInto(table).values(rows).execute();
 }
 
 async function finishFilling(db: Database, { tables }: Outline): Promise<void> {
@@ -65,11 +65,16 @@ async function finishFilling(db: Database, { tables }: Outline): Promise<void> {
 
 async function rebuildSearch(db: Database, total: number, progress: Progress): Promise<void> {
   let done = 0;
-  for await (const requests of inBatches<{ seq: number }>(db, 'requests', ['seq'])) {
+  for await (const requests of inBatches<{ seq: number }>(db, 'requests', ['seq'], { only: [] })) {
     for (const { seq } of requests) await indexRequest(db, seq);
     progress('Rebuilding the search index', (done += requests.length) / total);
     await anySignal();
   }
+}
+
+/** One wait for a whole disk, which Node has no call for. Flushing each file takes ten times as long. */
+async function flushDisksOf(...folders: string[]): Promise<void> {
+  if (process.platform !== 'win32') await promisify(execFile)('sync', ['-f', ...folders]);
 }
 
 /** One transaction makes the tables as the backup's release had them, fills them, and migrates them to this release. */
@@ -91,9 +96,9 @@ export async function restore(settings: Settings, path: string, options: Options
       const [storagePath, table] = [storagePathIn(name), tableIn(name)];
       if (storagePath) room.put(storagePath, content);
       if (!table) continue;
-      if (!tables.has(table)) throw new Error(`its release had no table “${table}”`);
-      const rows = JSON.parse(content.toString()) as AnyRow[];
-      await insertRows(db, table, reseal ? await reseal(table, rows) : rows);
+      const [shape, names] = [tables.get(table), manifest.columns[table]];
+      if (!shape || !names) throw new Error(`its release had no table “${table}”`);
+      await insertBatch(db, table, shape, names, reseal ? await reseal(table, names, content) : content);
     }
   }
 
@@ -102,7 +107,6 @@ export async function restore(settings: Settings, path: string, options: Options
     await dropSchema(db, migrations);
     await runSteps(db, itsSteps);
     const itsOutline = await outlineOf(itsSteps);
-    await db.dialect.beforeFilling?.execute(db.query);
     await unpack(itsOutline);
     await finishFilling(db, itsOutline);
     await runSteps(db, migrations);
@@ -115,16 +119,18 @@ export async function restore(settings: Settings, path: string, options: Options
     }
     const files = await room.admit(db, await outlineOf(migrations), progress);
     if (!settings.secretKey) await replaceStoredKey(settings.dataDir, secretKey);
+    await flushDisksOf(settings.dataDir, filesFolder);
     return { manifest, requests, files, resealed: isNew };
   }
 
   try {
     const inUse = await usingDatabase(settings, db.dialect.isInUse);
+    await db.write(() => requireEmpty(db, migrations));
+    // It would go on sealing with the key that it started with.
+    if (inUse) throw new OperatorError('A server is running on this installation. Stop it, then restore.');
+    db.dialect.beforeFilling?.();
     return await db.write(async () => {
-      await db.lock(SCHEMA_LOCK);
       await requireEmpty(db, migrations);
-      // It would go on sealing with the key that it started with.
-      if (inUse) throw new OperatorError('A server is running on this installation. Stop it, then restore.');
       return withScratch(room.folder, fill);
     });
   } finally {

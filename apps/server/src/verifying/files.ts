@@ -1,39 +1,45 @@
 import { createHash } from 'node:crypto';
-import { readFileSync } from 'node:fs';
 import { countRows, inBatches } from '../platform/database/batches';
 import type { Row } from '../platform/database/tables';
 import { reasonOf } from '../platform/operator-error';
+import { readingAhead, type Content } from '../platform/reading-ahead';
 import type { Inquiry } from './inquiry';
 
-function faultOf(path: string, sha256: string): string | undefined {
-  try {
-    return createHash('sha256').update(readFileSync(path)).digest('hex') === sha256 ? undefined : 'was changed';
-  } catch (failure) {
-    return (failure as NodeJS.ErrnoException).code === 'ENOENT' ? 'is missing' : `cannot be read: ${reasonOf(failure)}`;
-  }
+type StoredFile = Pick<Row<'files'>, 'id' | 'sha256' | 'storagePath'>;
+
+function faultOf(content: Content, sha256: string): string | undefined {
+  if (!Buffer.isBuffer(content))
+    return content.code === 'ENOENT' ? 'is missing' : `cannot be read: ${reasonOf(content)}`;
+  return createHash('sha256').update(content).digest('hex') === sha256 ? undefined : 'was changed';
 }
 
-async function verifyFile({ db, fileStore, report }: Inquiry, { id, name, sha256, storagePath }: Row<'files'>) {
+async function reportFile({ db, fileStore, report }: Inquiry, { id, storagePath }: StoredFile, fault: string) {
   const path = fileStore.locate(storagePath);
-  const fault = faultOf(path, sha256);
-  if (!fault) return;
   // Content is deleted after its record, so a file that someone has just deleted is no longer found here.
   const record = await db.query
     .selectFrom('files')
     .leftJoin('requests', 'requests.seq', 'files.requestSeq')
-    .select('requests.number')
+    .select(['requests.number', 'files.name'])
     .where('files.id', '=', id)
     .executeTakeFirst();
-  if (record) report(record.number ?? 'Private files', `the file “${name}” at ${path} ${fault}`);
+  if (record) report(record.number ?? 'Private files', `the file “${record.name}” at ${path} ${fault}`);
 }
 
 export async function verifyFiles(inquiry: Inquiry): Promise<number> {
-  const { db, progress } = inquiry;
+  const { db, fileStore, progress } = inquiry;
   const total = await countRows(db, 'files');
   let done = 0;
-  for await (const files of inBatches<Row<'files'>>(db, 'files', ['id'])) {
-    for (const file of files) await verifyFile(inquiry, file);
-    progress('Checking files', (done += files.length) / total);
+
+  async function* storedFiles() {
+    for await (const files of inBatches<StoredFile>(db, 'files', ['id'], { only: ['sha256', 'storagePath'] })) {
+      yield* files;
+      progress('Checking files', (done += files.length) / total);
+    }
+  }
+
+  for await (const [file, content] of readingAhead(storedFiles(), ({ storagePath }) => fileStore.locate(storagePath))) {
+    const fault = faultOf(content, file.sha256);
+    if (fault) await reportFile(inquiry, file, fault);
   }
   return done;
 }

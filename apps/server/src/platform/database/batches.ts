@@ -3,23 +3,30 @@ import type { Database } from './database';
 
 export type AnyRow = Record<string, string | number | null>;
 
-const ROWS_PER_BATCH = 250;
+export const ROWS_PER_BATCH = 250;
+
+interface Reading<Row> {
+  order?: 'asc' | 'desc';
+  /** The columns to read besides the key, if not all. */
+  only?: readonly (keyof Row & string)[];
+}
 
 /** A whole table in the order of its key, in constant memory. */
 export async function* inBatches<Row = AnyRow>(
   db: Database,
   table: string,
   key: readonly (keyof NoInfer<Row> & string)[],
-  order: 'asc' | 'desc' = 'asc',
+  { order = 'asc', only }: Reading<NoInfer<Row>> = {},
 ): AsyncGenerator<Row[]> {
   const columns = sql.join(key.map((column) => sql.ref(column)));
+  const selection = only ? sql.join([...key, ...only].map((column) => sql.ref(column))) : sql`*`;
   const sorting = sql.join(key.map((column) => sql`${sql.ref(column)} ${sql.raw(order)}`));
   const beyond = (row: Row) =>
     sql`where (${columns}) ${sql.raw(order === 'asc' ? '>' : '<')} (${sql.join(key.map((column) => row[column]))})`;
 
   let last: Row | undefined;
   do {
-    const { rows } = await sql<Row>`select * from ${sql.table(table)} ${last ? beyond(last) : sql``}
+    const { rows } = await sql<Row>`select ${selection} from ${sql.table(table)} ${last ? beyond(last) : sql``}
       order by ${sorting} limit ${sql.lit(ROWS_PER_BATCH)}`.execute(db.query);
     last = rows[ROWS_PER_BATCH - 1];
     if (rows.length > 0) yield rows;

@@ -31,8 +31,13 @@ export interface Dialect {
   tokenIndex: TokenIndex;
   /** One row if the table exists, and none otherwise. */
   findTable: (table: string) => RawBuilder<unknown>;
-  /** Readies the connection for filling large tables. */
-  beforeFilling?: RawBuilder<unknown>;
+  /** Rows as one JSON list of lists. `gather` is an aggregate, and `spread` a table with each list as its `value`. */
+  jsonRows: {
+    gather: (columns: RawBuilder<unknown>) => RawBuilder<Buffer | string>;
+    spread: (json: Buffer) => RawBuilder<unknown>;
+  };
+  /** Readies a database that nobody else has open for one write that fills it. Close it after that write. */
+  beforeFilling?: () => void;
   /** What must follow when a table was filled at once, with the values of its `serial` columns given. */
   afterFilling: (table: string, serials: string[]) => RawBuilder<unknown>[];
   /** Whether a server has the database open. Ask before the first query. */

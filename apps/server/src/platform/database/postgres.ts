@@ -92,6 +92,10 @@ export function postgresDialect(connectionString: string, log: Log): Dialect {
       }),
     },
     findTable: (table) => sql`select 1 where to_regclass(quote_ident(${table})) is not null`,
+    jsonRows: {
+      gather: (columns) => sql`cast(json_agg(json_build_array(${columns})) as text)`,
+      spread: (json) => sql`jsonb_array_elements(${json.toString()})`,
+    },
     afterFilling: (table, serials) => [
       ...serials.map(
         (column) =>

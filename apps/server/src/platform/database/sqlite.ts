@@ -115,8 +115,13 @@ export function sqliteDialect(path: string): Dialect {
       }),
     },
     findTable: (table) => sql`select 1 from sqlite_schema where name = ${table}`,
-    // Indexes that outgrow the cache are written out again and again.
-    beforeFilling: sql`pragma cache_size = -64000`,
+    jsonRows: {
+      gather: (columns) => sql`cast(json_group_array(json_array(${columns})) as blob)`,
+      spread: (json) => sql`jsonb_each(cast(${json} as text))`,
+    },
+    // With WAL every page is written twice, and indexes that outgrow the cache again and again.
+    beforeFilling: () =>
+      connection.exec('pragma journal_mode = delete; pragma synchronous = extra; pragma cache_size = -64000'),
     afterFilling: () => [],
     isInUse: () => Promise.resolve(isOpenElsewhere(connection)),
     keepCopy: connection.memory ? undefined : (label) => copyDatabase(path, `${path}.${label}`),
