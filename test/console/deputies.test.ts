@@ -30,6 +30,14 @@ test('an administrator lends an absent approver’s authority to a deputy, and e
   expect((await finance.home()).waiting.final_approval).toBe(1);
   await expectAccessibleInBothModes(page);
 
+  await press(page, 'Export');
+  const exported = await page.request.get(
+    company.url + (await page.getByRole('menuitem', { name: 'CSV' }).getAttribute('href')),
+  );
+  expect((await exported.text()).split('\r\n').slice(1, -1)).toEqual([
+    expect.stringMatching(`^"Aron Approver","Fay Finance","${day()}",".+","Final approver","Yes"$`),
+  ]);
+
   await goTo('Overview');
   await expect(page.getByText('Fay Finance for Aron Approver')).toBeVisible();
 

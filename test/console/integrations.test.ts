@@ -26,7 +26,7 @@ test('a key is created, tried in the API docs and revoked', async ({ page, conte
   await expect(page.getByText('It is not shown again')).toBeVisible();
   await expectAccessibleInBothModes(page);
   const key = await copySecret(page);
-  await expect(rowsOf(page, 'API keys')).toHaveText([new RegExp(`LedgerEnds in ${key.slice(-4)}.*Ada Adminnever`)]);
+  await expect(rowsOf(page, 'API keys')).toHaveText([new RegExp(`LedgerEnds in ${key.slice(-4)}.*Ada AdminNever`)]);
 
   const origins = new Set();
   context.on('request', (request) => origins.add(new URL(request.url()).origin));

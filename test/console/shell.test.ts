@@ -104,5 +104,7 @@ test('every page fits a tablet, and a failed load can be tried again', async ({ 
     await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
     await expect(page.getByRole('status', { name: 'Loading' })).toHaveCount(0);
     expect(await page.evaluate(() => document.documentElement.scrollWidth), page.url()).toBe(768);
+    const cutOff = (tables) => tables.filter((table) => table.offsetWidth > table.parentElement.clientWidth).length;
+    expect(await page.getByRole('table').evaluateAll(cutOff), page.url()).toBe(0);
   }
 });

@@ -61,7 +61,7 @@ function Change({ label, was, now }: ChangeInWords) {
   );
 }
 
-export default function AuditPage() {
+export function AuditPage() {
   const { currency, timeZone } = useMe().company;
   const list = usePagedList({ name: 'audit', schema: AuditQuery, fetch: api.company.audit });
   const { q, subject, subjectId } = list.params;

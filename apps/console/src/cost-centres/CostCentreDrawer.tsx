@@ -1,20 +1,18 @@
 import { CostCentreInput, type CostCentre } from '@countersign/core';
 import { mdiWalletOutline } from '@mdi/js';
-import { useState } from 'react';
 import { api } from '../api';
 import { ActiveField, HistoryLink } from '../company/list-parts';
 import { useSummary } from '../company/queries';
+import { useRecord } from '../company/useRecord';
 import { useMe } from '../session/me';
 import { NumberField, SuggestingField, TextField } from '../ui/fields';
 import { FormDrawer } from '../ui/FormDrawer';
-import { IconDisc } from '../ui/IconDisc';
-import { toast } from '../ui/toast';
 import { useSavingForm } from '../ui/useSavingForm';
 
 export function CostCentreDrawer({ opened, onClose }: { opened: CostCentre | undefined; onClose: () => void }) {
   const { currency } = useMe().company;
   const departments = useSummary().data?.departments ?? [];
-  const [centre, setCentre] = useState(opened);
+  const { stored: centre, save, reload } = useRecord(api.costCentres, opened);
   const form = useSavingForm({
     schema: CostCentreInput,
     values: {
@@ -24,14 +22,8 @@ export function CostCentreDrawer({ opened, onClose }: { opened: CostCentre | und
       budget: centre?.budget ?? null,
       active: centre?.active ?? true,
     },
-    async save(input) {
-      await (centre
-        ? api.costCentres.update(centre.id, { ...input, version: centre.version })
-        : api.costCentres.create(input));
-      toast(`${input.name} is saved`);
-      onClose();
-    },
-    reload: centre && (() => api.costCentres.get(centre.id).then(setCentre)),
+    save: (input) => save(input).then(onClose),
+    reload,
   });
   const { control } = form;
 
@@ -39,7 +31,7 @@ export function CostCentreDrawer({ opened, onClose }: { opened: CostCentre | und
     <FormDrawer
       title={centre?.name ?? 'New cost centre'}
       subtitle={centre?.code ?? 'Each request is booked to one'}
-      picture={<IconDisc icon={mdiWalletOutline} size={48} />}
+      icon={mdiWalletOutline}
       form={form}
       submitLabel={centre ? 'Save changes' : 'Add cost centre'}
       onClose={onClose}

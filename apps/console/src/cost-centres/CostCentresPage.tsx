@@ -24,7 +24,7 @@ const noCostCentres = (
   </EmptyState>
 );
 
-export default function CostCentresPage() {
+export function CostCentresPage() {
   const { currency } = useMe().company;
   const list = usePagedList({
     name: 'cost-centres',
@@ -60,7 +60,7 @@ export default function CostCentresPage() {
         </Group>
       ),
     },
-    { header: 'Department', sort: 'department', cell: ({ department }) => department ?? NOTHING },
+    { header: 'Department', sort: 'department', minor: true, cell: ({ department }) => department ?? NOTHING },
     { header: 'Budget', sort: 'budget', align: 'right', cell: ({ budget }) => money(budget) },
     { header: 'Spent', align: 'right', cell: (centre) => money(budgetOf(centre)?.spent) },
     { header: 'Committed', align: 'right', cell: (centre) => money(budgetOf(centre)?.committed) },

@@ -3,9 +3,11 @@ import { Button } from '@mantine/core';
 import { mdiAccountSwitchOutline, mdiAlertOutline, mdiCalendarOutline, mdiCheck, mdiPlus } from '@mdi/js';
 import { useState } from 'react';
 import { api } from '../api';
+import { linkTo } from '../reports/links';
 import { Narrowed } from '../reports/Narrowed';
 import { TwoLines } from '../reports/request-columns';
 import { useMe } from '../session/me';
+import { FormatMenu } from '../spreadsheets/FormatMenu';
 import { Badge } from '../ui/badges';
 import { Card } from '../ui/Card';
 import { confirm } from '../ui/confirm';
@@ -15,6 +17,7 @@ import { Icon } from '../ui/Icon';
 import { PagedTable } from '../ui/PagedTable';
 import { PageHeader } from '../ui/PageHeader';
 import { Person } from '../ui/Person';
+import { SmallButton } from '../ui/SmallButton';
 import { EmptyState } from '../ui/states';
 import type { Column } from '../ui/Table';
 import { toast } from '../ui/toast';
@@ -52,16 +55,9 @@ function EndButton({ id, from, to }: DelegationView) {
       }),
   );
   return (
-    <Button
-      size="xs"
-      h={32}
-      variant="outline"
-      aria-label={`End ${to.name} for ${from.name}`}
-      loading={end.busy}
-      onClick={end.run}
-    >
+    <SmallButton aria-label={`End ${to.name} for ${from.name}`} loading={end.busy} onClick={end.run}>
       End
-    </Button>
+    </SmallButton>
   );
 }
 
@@ -74,7 +70,7 @@ const COLUMNS: Column<DelegationView>[] = [
   { header: 'End', heading: null, align: 'right', cell: (delegation) => <EndButton {...delegation} /> },
 ];
 
-export default function DeputiesPage() {
+export function DeputiesPage() {
   const list = usePagedList({ name: 'delegations', schema: DelegationQuery, fetch: api.delegations.list });
   const { userId } = list.params;
   const person = useUser(userId);
@@ -90,6 +86,7 @@ export default function DeputiesPage() {
   return (
     <>
       <PageHeader title="Deputies" subtitle="Who stands in while someone is away">
+        <FormatMenu label="Export" urlOf={(format) => linkTo(`/delegations.${format}`, { userId })} />
         <Button leftSection={<Icon path={mdiPlus} />} onClick={() => setAdding(true)}>
           Add deputy
         </Button>

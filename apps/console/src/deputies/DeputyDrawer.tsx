@@ -7,7 +7,6 @@ import { useMe } from '../session/me';
 import { Banner } from '../ui/Banner';
 import { TextField } from '../ui/fields';
 import { FormDrawer } from '../ui/FormDrawer';
-import { IconDisc } from '../ui/IconDisc';
 import { toast } from '../ui/toast';
 import { useSavingForm } from '../ui/useSavingForm';
 import { formatLimit } from '../users/AuthorityFields';
@@ -48,7 +47,7 @@ export function DeputyDrawer({ absentId = '', onClose }: { absentId: string | un
     <FormDrawer
       title="New deputy"
       subtitle="Also for work that is already waiting"
-      picture={<IconDisc icon={mdiAccountSwitchOutline} size={48} />}
+      icon={mdiAccountSwitchOutline}
       form={form}
       submitLabel="Save deputy"
       onClose={onClose}

@@ -6,12 +6,13 @@ import { api } from '../api';
 import { Card } from '../ui/Card';
 import { FilterBar, FilterChip } from '../ui/filters';
 import { PagedTable } from '../ui/PagedTable';
+import { SmallButton } from '../ui/SmallButton';
 import { EmptyState } from '../ui/states';
 import type { Column } from '../ui/Table';
 import { toast } from '../ui/toast';
 import { useAction } from '../ui/useAction';
 import { usePagedList } from '../ui/usePagedList';
-import { Moment, SmallButton } from './parts';
+import { Moment } from './parts';
 import { REFRESH_MS, Result } from './webhook-parts';
 
 const FILTERS = { delivered: 'Delivered', waiting: 'Waiting', failed: 'Failed' };

@@ -5,7 +5,7 @@ import { PageHeader } from '../ui/PageHeader';
 import { KeysCard } from './KeysCard';
 import { WebhooksCard } from './WebhooksCard';
 
-export default function IntegrationsPage() {
+export function IntegrationsPage() {
   return (
     <>
       <PageHeader title="Integrations" subtitle="Connect your accounting and other systems">

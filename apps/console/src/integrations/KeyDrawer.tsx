@@ -4,7 +4,6 @@ import { api } from '../api';
 import { Banner } from '../ui/Banner';
 import { TextField } from '../ui/fields';
 import { FormDrawer } from '../ui/FormDrawer';
-import { IconDisc } from '../ui/IconDisc';
 import { useSavingForm } from '../ui/useSavingForm';
 import { showSecret } from './showSecret';
 
@@ -27,7 +26,7 @@ export function KeyDrawer({ onClose }: { onClose: () => void }) {
     <FormDrawer
       title="New API key"
       subtitle="Give each system its own"
-      picture={<IconDisc icon={mdiKeyOutline} size={48} />}
+      icon={mdiKeyOutline}
       form={form}
       submitLabel="Create key"
       onClose={onClose}

@@ -7,12 +7,13 @@ import { api } from '../api';
 import { Card } from '../ui/Card';
 import { confirm } from '../ui/confirm';
 import { formatAgo } from '../ui/format';
+import { SmallButton } from '../ui/SmallButton';
 import { EmptyState, Loaded, RowsSkeleton } from '../ui/states';
 import { Table, type Column } from '../ui/Table';
 import { toast } from '../ui/toast';
 import { useAction } from '../ui/useAction';
 import { KeyDrawer } from './KeyDrawer';
-import { Moment, NameCell, SmallButton } from './parts';
+import { Moment, NameCell } from './parts';
 
 function RevokeButton({ id, name }: ApiKey) {
   const revoke = useAction(
@@ -53,7 +54,7 @@ const COLUMNS: Column<ApiKey>[] = [
       </>
     ),
   },
-  { header: 'Last used', nowrap: true, cell: ({ lastUsedAt }) => (lastUsedAt ? formatAgo(lastUsedAt) : 'never') },
+  { header: 'Last used', nowrap: true, cell: ({ lastUsedAt }) => (lastUsedAt ? formatAgo(lastUsedAt) : 'Never') },
   { header: 'Actions', heading: null, align: 'right', cell: (key) => <RevokeButton {...key} /> },
 ];
 

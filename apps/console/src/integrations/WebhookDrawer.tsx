@@ -4,7 +4,6 @@ import { api } from '../api';
 import { Banner } from '../ui/Banner';
 import { TextField } from '../ui/fields';
 import { FormDrawer } from '../ui/FormDrawer';
-import { IconDisc } from '../ui/IconDisc';
 import { useSavingForm } from '../ui/useSavingForm';
 import { showSecret } from './showSecret';
 
@@ -27,7 +26,7 @@ export function WebhookDrawer({ onClose }: { onClose: () => void }) {
     <FormDrawer
       title="New webhook"
       subtitle="Tells another system what happens"
-      picture={<IconDisc icon={mdiWebhook} size={48} />}
+      icon={mdiWebhook}
       form={form}
       submitLabel="Add webhook"
       onClose={onClose}

@@ -8,11 +8,11 @@ import { confirm } from '../ui/confirm';
 import { formatCount } from '../ui/format';
 import { Icon } from '../ui/Icon';
 import { PageHeader } from '../ui/PageHeader';
+import { SmallButton } from '../ui/SmallButton';
 import { Loaded, PageSkeleton } from '../ui/states';
 import { toast } from '../ui/toast';
 import { useAction } from '../ui/useAction';
 import { Deliveries } from './Deliveries';
-import { SmallButton } from './parts';
 import { hostOf, useRetryAll, useTest, useWebhooks } from './webhook-parts';
 
 function Details({ webhook }: { webhook: Webhook }) {
@@ -61,7 +61,7 @@ function Details({ webhook }: { webhook: Webhook }) {
   );
 }
 
-export default function WebhookPage() {
+export function WebhookPage() {
   const { id } = useParams();
   return (
     <Loaded query={useWebhooks()} skeleton={<PageSkeleton />}>

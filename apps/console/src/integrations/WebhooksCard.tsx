@@ -5,9 +5,10 @@ import { useState } from 'react';
 import { useNavigate } from 'react-router';
 import { Card } from '../ui/Card';
 import { formatAgo, formatDecimal } from '../ui/format';
+import { SmallButton } from '../ui/SmallButton';
 import { EmptyState, Loaded, RowsSkeleton } from '../ui/states';
 import { Table, type Column } from '../ui/Table';
-import { NameCell, SmallButton } from './parts';
+import { NameCell } from './parts';
 import { hostOf, Result, useRetryAll, useTest, useWebhooks } from './webhook-parts';
 import { WebhookDrawer } from './WebhookDrawer';
 

@@ -11,7 +11,6 @@ import { confirm } from '../ui/confirm';
 import { CURRENCY_OPTIONS, NumberField, SelectField } from '../ui/fields';
 import { formatAgo } from '../ui/format';
 import { FormDrawer } from '../ui/FormDrawer';
-import { IconDisc } from '../ui/IconDisc';
 import { toast } from '../ui/toast';
 import { toned } from '../ui/tones';
 import { useSavingForm } from '../ui/useSavingForm';
@@ -77,7 +76,7 @@ export function RateDrawer({ opened, onClose }: { opened: ExchangeRate | undefin
     <FormDrawer
       title={stored ? currencyName(stored.currency) : 'New exchange rate'}
       subtitle={stored ? `Updated ${formatAgo(stored.updatedAt)}` : `Against ${own}`}
-      picture={<IconDisc icon={mdiSwapHorizontal} size={48} />}
+      icon={mdiSwapHorizontal}
       form={form}
       submitLabel="Save rate"
       onClose={onClose}

@@ -17,7 +17,7 @@ import { usePagedList } from '../ui/usePagedList';
 import { RateDrawer } from './RateDrawer';
 import { bothWays, currencyName } from './wording';
 
-export default function RatesPage() {
+export function RatesPage() {
   const { currency: own, timeZone } = useMe().company;
   const list = usePagedList({
     name: 'exchange-rates',

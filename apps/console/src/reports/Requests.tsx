@@ -49,7 +49,7 @@ const noneYet = (
   </EmptyState>
 );
 
-export default function Requests() {
+export function Requests() {
   const money = useMoney();
   const filtered = useLocation().search !== '';
   const list = usePagedList({
@@ -65,10 +65,10 @@ export default function Requests() {
     align: 'right',
     cell: (row) => money.exact(row.saving),
   };
-  const columns =
+  const columns: Column<ReportedRequest>[] =
     list.params.sort === 'saving'
       ? [numberAndDay, title, costCentre, supplier, stage, total, saving]
-      : [numberAndDay, title, requester, costCentre, supplier, stage, total];
+      : [numberAndDay, title, requester, costCentre, { ...supplier, minor: true }, stage, total];
 
   return (
     <>

@@ -46,7 +46,7 @@ export const REQUEST_COLUMNS = {
     sort: 'requester',
     cell: ({ requester, department }) => <TwoLines main={requester.name} below={department} />,
   },
-  costCentre: { header: 'Cost centre', sort: 'costCentre', cell: ({ costCentre }) => costCentre },
+  costCentre: { header: 'Cost centre', sort: 'costCentre', minor: true, cell: ({ costCentre }) => costCentre },
   supplier: { header: 'Supplier', sort: 'supplier', cell: ({ supplier }) => supplier?.name ?? NOTHING },
   stage: {
     header: 'Stage',
@@ -57,6 +57,7 @@ export const REQUEST_COLUMNS = {
   approvedOn: {
     header: 'Approved',
     sort: 'approvedOn',
+    minor: true,
     nowrap: true,
     cell: ({ approvedOn }) => dayOrNothing(approvedOn),
   },

@@ -1,13 +1,13 @@
 import { holderName, ROLE_NAMES, type Role, type WaitingRequest } from '@countersign/core';
-import { Button, Group } from '@mantine/core';
+import { Group } from '@mantine/core';
 import { mdiAccountMultipleOutline, mdiAlertOutline, mdiBellOutline, mdiCheck, mdiCheckAll } from '@mdi/js';
 import { api } from '../api';
 import { useMe } from '../session/me';
 import { Badge } from '../ui/badges';
 import { formatCount } from '../ui/format';
-import { Icon } from '../ui/Icon';
 import { IconDisc } from '../ui/IconDisc';
 import { Person } from '../ui/Person';
+import { SmallButton } from '../ui/SmallButton';
 import { EmptyState } from '../ui/states';
 import type { Column } from '../ui/Table';
 import { toast } from '../ui/toast';
@@ -52,31 +52,29 @@ function RemindButton({ request }: { request: WaitingRequest }) {
   if (request.waitingFor.people.every(({ id }) => id === me.id)) return null;
   if (request.reminded) return <Badge tone="grey" icon={mdiCheck} label="Reminded" />;
   return (
-    <Button
-      size="xs"
-      h={32}
-      variant="outline"
+    <SmallButton
       aria-label={`Remind about ${request.number}`}
-      leftSection={<Icon path={mdiBellOutline} size={16} />}
+      icon={mdiBellOutline}
       loading={remind.busy}
       onClick={remind.run}
     >
       Remind
-    </Button>
+    </SmallButton>
   );
 }
 
 const { number, title, stage, total } = REQUEST_COLUMNS;
 
 export const WAITING_COLUMNS: Column<WaitingRequest>[] = [
-  ...[number, title, stage].map(unsortable),
+  ...[number, title].map(unsortable),
+  { ...unsortable(stage), minor: true },
   { header: 'Who has it', cell: (request) => <WhoHasIt {...request} /> },
   {
     header: 'For',
     nowrap: true,
     cell: ({ daysWaiting }) => (daysWaiting > 0 ? formatCount(daysWaiting, 'day') : 'Under a day'),
   },
-  unsortable(total),
+  { ...unsortable(total), minor: true },
   {
     header: 'Remind',
     heading: null,

@@ -12,7 +12,7 @@ import { installationQuery, sessionQuery } from './me';
 
 const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
 
-export default function FirstRun() {
+export function FirstRun() {
   const secret = useLocation().hash.slice(1);
   const installation = useQuery(installationQuery);
   const { control, submit, busy, problem } = useSavingForm({

@@ -1,11 +1,12 @@
 import { CompanyChange, financialYearOf, type Company } from '@countersign/core';
-import { Button, Group, SimpleGrid, Stack, TextInput } from '@mantine/core';
+import { Button, SimpleGrid, Stack, TextInput } from '@mantine/core';
 import { mdiCheck, mdiLockOutline } from '@mdi/js';
 import { useState } from 'react';
 import { api } from '../api';
 import { MONTH_OPTIONS, timeZoneOptions } from '../company/options';
 import { currencyName } from '../rates/wording';
 import { useMe } from '../session/me';
+import { ActionBar } from '../ui/ActionBar';
 import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
 import { confirm } from '../ui/confirm';
@@ -81,12 +82,19 @@ export function CompanyForm({ opened, onSaved }: { opened: Company; onSaved: (co
         </SimpleGrid>
       </Card>
       <PolicyCards control={control} currency={currency} />
-      {form.problem && <Banner tone={form.problem.tone}>{form.problem.message}</Banner>}
-      <Group justify="end">
+      <ActionBar
+        status={
+          form.problem ? (
+            <Banner tone={form.problem.tone}>{form.problem.message}</Banner>
+          ) : (
+            form.dirty && 'You have unsaved changes.'
+          )
+        }
+      >
         <Button type="submit" loading={form.busy} leftSection={<Icon path={mdiCheck} />}>
           Save changes
         </Button>
-      </Group>
+      </ActionBar>
     </Stack>
   );
 }

@@ -10,7 +10,7 @@ import { Loaded } from '../ui/states';
 import { CompanyForm } from './CompanyForm';
 import { SignInCard } from './SignInCard';
 
-export default function SettingsPage() {
+export function SettingsPage() {
   const company = useCompany();
   const summary = useSummary();
   const [saved, setSaved] = useState<Company>();

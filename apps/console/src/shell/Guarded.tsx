@@ -1,10 +1,9 @@
 import { Button } from '@mantine/core';
 import { mdiAlertCircleOutline, mdiLockOutline, mdiMapMarkerQuestionOutline } from '@mdi/js';
-import { Suspense } from 'react';
 import { Link } from 'react-router';
 import { useMe } from '../session/me';
-import { EmptyState, PageSkeleton } from '../ui/states';
-import { mayOpen, type ConsolePage } from './page';
+import { EmptyState } from '../ui/states';
+import { mayOpen, type ConsolePage } from './pages';
 
 const toOverview = (
   <Button component={Link} to="/">
@@ -20,11 +19,7 @@ export function Guarded({ page }: { page: ConsolePage }) {
       </EmptyState>
     );
   }
-  return (
-    <Suspense fallback={<PageSkeleton />}>
-      <page.component />
-    </Suspense>
-  );
+  return <page.component />;
 }
 
 export function NotFound() {
@@ -39,7 +34,7 @@ export function Crashed() {
   const reload = <Button onClick={() => location.reload()}>Reload</Button>;
   return (
     <EmptyState wholePage icon={mdiAlertCircleOutline} title="This page could not be shown" action={reload}>
-      The connection may have dropped, or Countersign was just updated.
+      Countersign may just have been updated.
     </EmptyState>
   );
 }

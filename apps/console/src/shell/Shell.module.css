@@ -154,6 +154,15 @@ button.disc:hover {
     padding-inline: 12px;
   }
 
+  .entry[aria-current] {
+    background: none;
+
+    & .disc {
+      background: white;
+      color: inherit;
+    }
+  }
+
   .logo {
     display: none;
   }

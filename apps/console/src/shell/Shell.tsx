@@ -6,7 +6,7 @@ import { NoAccess } from '../session/NoAccess';
 import { SessionEnded } from '../session/SessionEnded';
 import { SignIn } from '../session/SignIn';
 import { ErrorState } from '../ui/states';
-import { mayOpen } from './page';
+import { mayOpen } from './pages';
 import classes from './Shell.module.css';
 import { SideBar } from './SideBar';
 

@@ -9,8 +9,7 @@ import { useSignOut } from '../session/useSignOut';
 import { Icon } from '../ui/Icon';
 import { Logo } from '../ui/Logo';
 import { Avatar } from '../ui/Person';
-import { mayOpen } from './page';
-import { PAGES } from './pages';
+import { mayOpen, PAGES } from './pages';
 import classes from './Shell.module.css';
 
 function Entry({ icon, label }: { icon: string; label: string }) {
@@ -30,9 +29,7 @@ export function SideBar() {
   const signOut = useSignOut();
   const { toggleColorScheme } = useMantineColorScheme();
   const dark = useComputedColorScheme() === 'dark';
-  const pages = PAGES.filter((page) => page.order !== undefined && mayOpen(me, page)).sort(
-    (one, other) => Number(one.order) - Number(other.order),
-  );
+  const pages = PAGES.flatMap(({ entry, ...page }) => (entry && mayOpen(me, page) ? { ...page, entry } : []));
 
   return (
     <header className={classes.bar}>
@@ -48,7 +45,7 @@ export function SideBar() {
       </div>
       {logoId && <img src={api.company.logoUrl(logoId)} alt="" className={classes.logo} />}
       <nav aria-label="Console" className={classes.pages}>
-        {pages.map(({ path, icon, label }) => (
+        {pages.map(({ path, entry: [label, icon] }) => (
           <NavLink key={path} to={path} end={path === '/'} className={classes.entry}>
             <Entry icon={icon} label={label} />
           </NavLink>

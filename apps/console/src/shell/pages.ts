@@ -1,80 +1,58 @@
-import {
-  mdiAccountMultipleOutline,
-  mdiAccountSwitchOutline,
-  mdiCogOutline,
-  mdiHistory,
-  mdiStoreOutline,
-  mdiSwapHorizontal,
-  mdiWalletOutline,
-} from '@mdi/js';
-import { lazy } from 'react';
-import { INTEGRATION_PAGES } from '../integrations/pages';
-import { REPORT_PAGES } from '../reports/pages';
-import { SPREADSHEET_PAGES } from '../spreadsheets/pages';
-import { ADMINISTRATORS, type ConsolePage } from './page';
+import { REPORT_ROLES, type Me, type Role } from '@countersign/core';
+import * as icons from '@mdi/js';
+import type { ComponentType } from 'react';
+import { AuditPage } from '../audit/AuditPage';
+import { CostCentresPage } from '../cost-centres/CostCentresPage';
+import { DeputiesPage } from '../deputies/DeputiesPage';
+import { IntegrationsPage } from '../integrations/IntegrationsPage';
+import { WebhookPage } from '../integrations/WebhookPage';
+import { RatesPage } from '../rates/RatesPage';
+import { OpenInvoices } from '../reports/invoices/OpenInvoices';
+import { Overview } from '../reports/overview/Overview';
+import { Requests } from '../reports/Requests';
+import { Reports } from '../reports/views/Reports';
+import { SettingsPage } from '../settings/SettingsPage';
+import { ImportPage } from '../spreadsheets/ImportPage';
+import { SupplierPage } from '../suppliers/SupplierPage';
+import { SuppliersPage } from '../suppliers/SuppliersPage';
+import { UsersPage } from '../users/UsersPage';
 
-const ADMINISTRATION_PAGES = [
-  {
-    path: '/users',
-    label: 'Users',
-    icon: mdiAccountMultipleOutline,
-    order: 50,
-    component: lazy(() => import('../users/UsersPage')),
-  },
-  {
-    path: '/deputies',
-    label: 'Deputies',
-    icon: mdiAccountSwitchOutline,
-    order: 55,
-    component: lazy(() => import('../deputies/DeputiesPage')),
-  },
-  {
-    path: '/suppliers',
-    label: 'Suppliers',
-    icon: mdiStoreOutline,
-    order: 60,
-    component: lazy(() => import('../suppliers/SuppliersPage')),
-  },
-  {
-    path: '/suppliers/:id',
-    label: 'Supplier',
-    icon: mdiStoreOutline,
-    component: lazy(() => import('../suppliers/SupplierPage')),
-  },
-  {
-    path: '/cost-centres',
-    label: 'Cost centres',
-    icon: mdiWalletOutline,
-    order: 70,
-    component: lazy(() => import('../cost-centres/CostCentresPage')),
-  },
-  {
-    path: '/exchange-rates',
-    label: 'Exchange rates',
-    icon: mdiSwapHorizontal,
-    order: 80,
-    component: lazy(() => import('../rates/RatesPage')),
-  },
-  {
-    path: '/audit',
-    label: 'Audit log',
-    icon: mdiHistory,
-    order: 100,
-    component: lazy(() => import('../audit/AuditPage')),
-  },
-  {
-    path: '/settings',
-    label: 'Settings',
-    icon: mdiCogOutline,
-    order: 110,
-    component: lazy(() => import('../settings/SettingsPage')),
-  },
-].map((page) => ({ ...page, roles: ADMINISTRATORS }));
+export interface ConsolePage {
+  /** Below `/console`. */
+  path: string;
+  component: ComponentType;
+  /** Its entry in the side bar. A page without one is reached only by links. */
+  entry?: [label: string, icon: string];
+  /** Any of these opens it. The server checks every call all the same. */
+  roles: readonly Role[];
+}
 
-// In the side bar, reports take 10 to 40, Import 90 and Integrations 95.
+const openTo = (roles: readonly Role[], pages: Omit<ConsolePage, 'roles'>[]) =>
+  pages.map((page) => ({ ...page, roles }));
+
 export const PAGES: ConsolePage[] = [
-  ...REPORT_PAGES,
-  ...ADMINISTRATION_PAGES,
-  ...SPREADSHEET_PAGES,
-  ...INTEGRATION_PAGES,
+  ...openTo(REPORT_ROLES, [
+    { path: '/', component: Overview, entry: ['Overview', icons.mdiViewDashboardOutline] },
+    { path: '/requests', component: Requests, entry: ['Requests', icons.mdiClipboardTextOutline] },
+    { path: '/invoices', component: OpenInvoices, entry: ['Open invoices', icons.mdiReceiptTextOutline] },
+    { path: '/reports', component: Reports, entry: ['Reports', icons.mdiChartBoxOutline] },
+  ]),
+  ...openTo(
+    ['admin'],
+    [
+      { path: '/users', component: UsersPage, entry: ['Users', icons.mdiAccountMultipleOutline] },
+      { path: '/deputies', component: DeputiesPage, entry: ['Deputies', icons.mdiAccountSwitchOutline] },
+      { path: '/suppliers', component: SuppliersPage, entry: ['Suppliers', icons.mdiStoreOutline] },
+      { path: '/suppliers/:id', component: SupplierPage },
+      { path: '/cost-centres', component: CostCentresPage, entry: ['Cost centres', icons.mdiWalletOutline] },
+      { path: '/exchange-rates', component: RatesPage, entry: ['Exchange rates', icons.mdiSwapHorizontal] },
+      { path: '/import', component: ImportPage, entry: ['Import', icons.mdiTrayArrowUp] },
+      { path: '/integrations', component: IntegrationsPage, entry: ['Integrations', icons.mdiPowerPlugOutline] },
+      { path: '/integrations/webhooks/:id', component: WebhookPage },
+      { path: '/audit', component: AuditPage, entry: ['Audit log', icons.mdiHistory] },
+      { path: '/settings', component: SettingsPage, entry: ['Settings', icons.mdiCogOutline] },
+    ],
+  ),
 ];
+
+export const mayOpen = (me: Me, { roles }: Pick<ConsolePage, 'roles'>) => roles.some((role) => me.roles.includes(role));

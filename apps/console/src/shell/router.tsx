@@ -1,5 +1,5 @@
-import { lazy } from 'react';
 import { createBrowserRouter } from 'react-router';
+import { FirstRun } from '../session/FirstRun';
 import { finishSignIn, SIGNED_IN_AGAIN } from '../session/hand-off';
 import { SignedInAgain } from '../session/SessionEnded';
 import { SignIn } from '../session/SignIn';
@@ -17,7 +17,7 @@ export const router = createBrowserRouter(
       errorElement: <SignIn failed />,
     },
     { path: SIGNED_IN_AGAIN, element: <SignedInAgain /> },
-    { path: '/setup', Component: lazy(() => import('../session/FirstRun')), errorElement: <Crashed /> },
+    { path: '/setup', element: <FirstRun />, errorElement: <Crashed /> },
     {
       element: <Shell />,
       errorElement: <Crashed />,

@@ -110,20 +110,3 @@
   color: var(--cs-red-text);
   font-weight: 600;
 }
-
-.bar {
-  position: sticky;
-  bottom: 0;
-  z-index: 1;
-  margin: auto -16px -24px;
-  padding: 16px 24px 16px 36px;
-  border: 1px solid var(--cs-line);
-  border-bottom: 0;
-  border-radius: 24px 24px 0 0;
-  background: var(--cs-card);
-  box-shadow: var(--cs-bar-shadow);
-}
-
-:root:has(.bar:not(:focus-within)) {
-  scroll-padding-bottom: 88px;
-}

@@ -23,7 +23,7 @@ function factsOf({ rows, preview }: PreviewedImport): string {
   return rowCount > 0 ? `${formatCount(rowCount, 'row')} · ${matched}` : matched;
 }
 
-export default function ImportPage() {
+export function ImportPage() {
   const { params, set } = useUrlParams(Params);
   const { kind } = params;
   const importing = useImport(kind);

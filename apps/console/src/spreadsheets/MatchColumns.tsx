@@ -1,13 +1,13 @@
 import { SHEET_LAYOUTS, type SheetField } from '@countersign/core';
 import { Button, Group, NativeSelect, Text } from '@mantine/core';
 import { mdiChevronDown } from '@mdi/js';
+import { ActionBar } from '../ui/ActionBar';
 import { Badge } from '../ui/badges';
 import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
 import { NOTHING } from '../ui/format';
 import { Icon } from '../ui/Icon';
 import { Table, type Column } from '../ui/Table';
-import { ActionBar } from './ActionBar';
 import { ignoredHeaders, sheetProblem, type StepProps } from './useImport';
 
 export function MatchColumns({ kind, importing: { matching, match, goTo, startOver }, result }: StepProps) {
@@ -51,7 +51,7 @@ export function MatchColumns({ kind, importing: { matching, match, goTo, startOv
     {
       header: 'First values',
       cell: ({ name }) => (
-        <Text c="dimmed" truncate>
+        <Text c="dimmed" lineClamp={1}>
           {samples[headers.indexOf(chosen[name] ?? '')]?.join(' · ') || NOTHING}
         </Text>
       ),

@@ -1,18 +1,16 @@
 import { SupplierInput, type Supplier } from '@countersign/core';
 import { mdiStoreOutline } from '@mdi/js';
-import { useState } from 'react';
 import { api } from '../api';
 import { ActiveField, HistoryLink } from '../company/list-parts';
 import { useSummary } from '../company/queries';
+import { useRecord } from '../company/useRecord';
 import { SuggestingField, TextField } from '../ui/fields';
 import { FormDrawer } from '../ui/FormDrawer';
-import { IconDisc } from '../ui/IconDisc';
-import { toast } from '../ui/toast';
 import { useSavingForm } from '../ui/useSavingForm';
 
 export function SupplierDrawer({ opened, onClose }: { opened: Supplier | undefined; onClose: () => void }) {
   const categories = useSummary().data?.categories ?? [];
-  const [supplier, setSupplier] = useState(opened);
+  const { stored: supplier, save, reload } = useRecord(api.suppliers, opened);
   const form = useSavingForm({
     schema: SupplierInput,
     values: {
@@ -22,14 +20,8 @@ export function SupplierDrawer({ opened, onClose }: { opened: Supplier | undefin
       email: supplier?.email ?? '',
       active: supplier?.active ?? true,
     },
-    async save(input) {
-      await (supplier
-        ? api.suppliers.update(supplier.id, { ...input, version: supplier.version })
-        : api.suppliers.create(input));
-      toast(`${input.name} is saved`);
-      onClose();
-    },
-    reload: supplier && (() => api.suppliers.get(supplier.id).then(setSupplier)),
+    save: (input) => save(input).then(onClose),
+    reload,
   });
   const { control } = form;
 
@@ -37,7 +29,7 @@ export function SupplierDrawer({ opened, onClose }: { opened: Supplier | undefin
     <FormDrawer
       title={supplier?.name ?? 'New supplier'}
       subtitle={supplier ? 'Supplier' : 'Only the name is needed'}
-      picture={<IconDisc icon={mdiStoreOutline} size={48} />}
+      icon={mdiStoreOutline}
       form={form}
       submitLabel={supplier ? 'Save changes' : 'Add supplier'}
       onClose={onClose}

@@ -87,7 +87,7 @@ function Details({ active, category, taxNumber, email }: Supplier) {
   );
 }
 
-export default function SupplierPage() {
+export function SupplierPage() {
   const { id = '' } = useParams();
   const query = useQuery({ queryKey: ['supplier', id], queryFn: () => api.suppliers.get(id) });
   const [editing, setEditing] = useState(false);

@@ -41,7 +41,7 @@ const noSuppliers = (
   </EmptyState>
 );
 
-export default function SuppliersPage() {
+export function SuppliersPage() {
   const list = usePagedList({
     name: 'suppliers',
     schema: SupplierQuery,

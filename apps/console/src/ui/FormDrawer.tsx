@@ -6,13 +6,15 @@ import { useMe } from '../session/me';
 import { Banner } from './Banner';
 import classes from './FormDrawer.module.css';
 import { Icon } from './Icon';
+import { IconDisc } from './IconDisc';
 import { confirmDiscard, useLeaveGuard } from './useLeaveGuard';
 import type { FormState } from './useSavingForm';
 
 interface Props {
   title: string;
   subtitle?: ReactNode;
-  /** An `<Avatar>` or an `<IconDisc>`. */
+  icon: string;
+  /** Shown in place of the icon. */
   picture?: ReactNode;
   /** From `useSavingForm`. */
   form: FormState;
@@ -33,7 +35,7 @@ function useCovered(asking: boolean) {
 }
 
 /** Open for as long as it is rendered. */
-export function FormDrawer({ title, subtitle, picture, form, submitLabel, onClose, children }: Props) {
+export function FormDrawer({ title, subtitle, icon, picture, form, submitLabel, onClose, children }: Props) {
   const asking = useModals().modals.length > 0;
   const covered = useCovered(useMe().ended ?? asking);
   const [opener] = useState(document.activeElement);
@@ -57,7 +59,7 @@ export function FormDrawer({ title, subtitle, picture, form, submitLabel, onClos
       <Drawer.Content classNames={{ content: classes.sheet }}>
         <form className={classes.form} noValidate onSubmit={form.submit}>
           <Group gap={12} wrap="nowrap">
-            {picture}
+            {picture ?? <IconDisc icon={icon} size={48} />}
             <Box flex={1} style={{ overflowWrap: 'anywhere' }}>
               <Drawer.Title fz="xl" fw={700} lh={1.3}>
                 {title}

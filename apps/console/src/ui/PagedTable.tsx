@@ -21,7 +21,7 @@ interface Props<Row> extends Omit<TableProps<Row>, 'rows' | 'sorting'> {
 export function PagedTable<Row>({ list: { query, sorting, paging }, empty, ...table }: Props<Row>) {
   return (
     <Loaded query={query}>
-      {({ items, total }) => (
+      {({ items, nextCursor, total = nextCursor ? undefined : paging.skipped + items.length }) => (
         <>
           {items.length > 0 ? <Table {...table} rows={items} sorting={sorting} /> : empty}
           {(items.length > 0 || paging.hasPrevious) && (

@@ -1,5 +1,6 @@
 .scroller {
   position: relative;
+  container-type: inline-size;
   overflow-x: auto;
   outline-offset: -2px;
 }
@@ -59,6 +60,12 @@
   & tbody tr[data-selected] {
     background: var(--cs-tint);
     box-shadow: inset 3px 0 var(--cs-ink);
+  }
+}
+
+@container (width < 860px) {
+  .table [data-minor] {
+    display: none;
   }
 }
 

@@ -13,6 +13,8 @@ export interface Column<Row> {
   sort?: string;
   align?: 'right';
   nowrap?: true;
+  /** Left out where the table is narrow. */
+  minor?: true;
   width?: number | string;
 }
 
@@ -28,11 +30,11 @@ export interface TableProps<Row> {
 }
 
 function Heading<Row>({ column, sorting }: { column: Column<Row> } & Pick<TableProps<Row>, 'sorting'>) {
-  const { header, heading, sort, align, width } = column;
+  const { header, heading, sort, align, minor, width } = column;
   const order = sort && sort === sorting?.sort ? sorting.order : undefined;
   const words = heading === undefined ? header : <VisuallyHidden>{header}</VisuallyHidden>;
   return (
-    <th scope="col" data-align={align} style={{ width }} aria-sort={order && `${order}ending`}>
+    <th scope="col" data-align={align} data-minor={minor} style={{ width }} aria-sort={order && `${order}ending`}>
       {sort && sorting ? (
         <UnstyledButton className={classes.sorter} onClick={() => sorting.sortBy(sort)}>
           {words}
@@ -73,8 +75,8 @@ export function Table<Row>({ label, columns, rows, rowKey, open, isSelected, sor
               data-selected={isSelected?.(row) || undefined}
               onClick={(event) => isOnControl(event) || open?.run(row)}
             >
-              {columns.map(({ header, cell, align, nowrap }) => (
-                <td key={header} data-align={align} data-nowrap={nowrap}>
+              {columns.map(({ header, cell, align, nowrap, minor }) => (
+                <td key={header} data-align={align} data-nowrap={nowrap} data-minor={minor}>
                   {cell(row)}
                 </td>
               ))}

@@ -115,6 +115,7 @@ export function SelectField<Values extends FieldValues, Input>({
     <Select
       {...field}
       {...chevron}
+      error={field.error && (field.value ? field.error : 'Choose from the list')}
       data={data}
       searchable={searchable}
       filter={({ search }) => bestFirst(data, search)}

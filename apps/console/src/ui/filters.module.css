@@ -1,5 +1,5 @@
 .search {
-  flex: 1 1 200px;
+  flex: 1 1 280px;
 
   & input:not(:focus) {
     border-color: transparent;

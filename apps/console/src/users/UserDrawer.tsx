@@ -7,13 +7,13 @@ import { Link } from 'react-router';
 import { api } from '../api';
 import { HistoryLink } from '../company/list-parts';
 import { useSummary } from '../company/queries';
+import { useRecord } from '../company/useRecord';
 import { useMe } from '../session/me';
 import { SuggestingField, TextField } from '../ui/fields';
 import { formatAgo, formatCount } from '../ui/format';
 import { FormDrawer } from '../ui/FormDrawer';
-import { IconDisc } from '../ui/IconDisc';
 import { Avatar } from '../ui/Person';
-import { toast, toastFailure } from '../ui/toast';
+import { toastFailure } from '../ui/toast';
 import { useSavingForm } from '../ui/useSavingForm';
 import { AccountActions } from './AccountActions';
 import { AuthorityFields } from './AuthorityFields';
@@ -28,7 +28,7 @@ function describePresence({ active }: User, { lastActiveAt, sessions }: UserActi
 export function UserDrawer({ opened, onClose }: { opened: User | undefined; onClose: () => void }) {
   const { company } = useMe();
   const summary = useSummary().data;
-  const [user, setUser] = useState(opened);
+  const { stored: user, ...record } = useRecord(api.users, opened);
   const [welcome, setWelcome] = useState(false);
   const { data: activity } = useQuery({
     queryKey: ['user-activity', user?.id],
@@ -36,21 +36,15 @@ export function UserDrawer({ opened, onClose }: { opened: User | undefined; onCl
   });
 
   async function save(input: UserInput) {
-    if (user) {
-      const change = { ...input, version: user.version };
-      if (!(await confirmChange(user, change))) return;
-      await api.users.update(user.id, change);
-    } else {
-      const { id } = await api.users.create(input);
-      if (welcome) await api.users.welcome({ to: [id] }).catch(toastFailure);
-    }
-    toast(`${input.name} is saved`);
+    if (user && !(await confirmChange(user, { ...input, version: user.version }))) return;
+    const { id } = await record.save(input);
+    if (welcome) await api.users.welcome({ to: [id] }).catch(toastFailure);
     onClose();
   }
 
   async function toggleActive(stored: User) {
     const change = { active: !stored.active, version: stored.version };
-    if (await confirmChange(stored, change)) setUser(await api.users.update(stored.id, change));
+    if (await confirmChange(stored, change)) record.setStored(await api.users.update(stored.id, change));
   }
 
   const form = useSavingForm({
@@ -65,7 +59,7 @@ export function UserDrawer({ opened, onClose }: { opened: User | undefined; onCl
       currency: (user ?? company).currency,
     },
     save,
-    reload: user && (() => api.users.get(user.id).then(setUser)),
+    reload: record.reload,
   });
   const { control } = form;
 
@@ -73,9 +67,8 @@ export function UserDrawer({ opened, onClose }: { opened: User | undefined; onCl
     <FormDrawer
       title={user?.name ?? 'New user'}
       subtitle={user ? activity && describePresence(user, activity) : 'They sign in with their e-mail address'}
-      picture={
-        user ? <Avatar name={user.name} size={48} strong /> : <IconDisc icon={mdiAccountPlusOutline} size={48} />
-      }
+      icon={mdiAccountPlusOutline}
+      picture={user && <Avatar name={user.name} size={48} strong />}
       form={form}
       submitLabel={user ? 'Save changes' : 'Add user'}
       onClose={onClose}

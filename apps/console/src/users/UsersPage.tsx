@@ -33,7 +33,7 @@ const COLUMNS: Column<User>[] = [
   },
 ];
 
-export default function UsersPage() {
+export function UsersPage() {
   const list = usePagedList({
     name: 'users',
     schema: UserQuery,

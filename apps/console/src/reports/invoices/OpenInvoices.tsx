@@ -1,10 +1,11 @@
 import { PagedOpenInvoices } from '@countersign/core';
-import { Button, Group, Text } from '@mantine/core';
+import { Button, Text } from '@mantine/core';
 import { mdiCashMultiple, mdiCheckAll, mdiMagnify } from '@mdi/js';
 import { useState } from 'react';
 import { api } from '../../api';
 import { useMe } from '../../session/me';
 import { ExportButton } from '../../spreadsheets/ExportButton';
+import { ActionBar } from '../../ui/ActionBar';
 import { Card } from '../../ui/Card';
 import { FilterBar, SearchBox } from '../../ui/filters';
 import { formatCount } from '../../ui/format';
@@ -16,7 +17,6 @@ import { usePagedList } from '../../ui/usePagedList';
 import { DayFilter } from '../DayFilter';
 import { formatAmounts } from '../wording';
 import { invoiceColumns, tickColumn } from './invoice-columns';
-import classes from './OpenInvoices.module.css';
 import { outstandingOn, PaymentRunDrawer } from './PaymentRunDrawer';
 import { RunOutcome, type Run } from './RunOutcome';
 import { useTicks } from './useTicks';
@@ -33,7 +33,7 @@ const allPaid = (
   </EmptyState>
 );
 
-export default function OpenInvoices() {
+export function OpenInvoices() {
   const { roles, company } = useMe();
   const list = usePagedList({
     name: 'open invoices',
@@ -50,6 +50,11 @@ export default function OpenInvoices() {
   const pays = roles.includes('finance');
   const columns = [...(pays ? [tickColumn(ticks, report?.items ?? [])] : []), ...invoiceColumns(company.today)];
   const owed = report?.total ? ` · ${formatAmounts(report.outstanding)} outstanding` : '';
+  const tickedSum = (
+    <Text span fw={600} c="var(--cs-text)">
+      {formatCount(ticked.length, 'invoice')} ticked · {outstandingOn(ticked)}
+    </Text>
+  );
 
   return (
     <>
@@ -76,16 +81,7 @@ export default function OpenInvoices() {
         />
       </Card>
       {pays && (ticked.length > 0 || Boolean(report?.total)) && (
-        <Group gap={8} className={classes.bar}>
-          <Text flex="1 1 200px" c={ticked.length > 0 ? undefined : 'dimmed'} aria-live="polite">
-            {ticked.length > 0 ? (
-              <b>
-                {formatCount(ticked.length, 'invoice')} ticked · {outstandingOn(ticked)}
-              </b>
-            ) : (
-              'Tick the invoices that a payment run paid.'
-            )}
-          </Text>
+        <ActionBar status={ticked.length > 0 ? tickedSum : 'Tick the invoices that a payment run paid.'}>
           {ticked.length > 0 && (
             <Button variant="default" onClick={ticks.clear}>
               Clear
@@ -98,7 +94,7 @@ export default function OpenInvoices() {
           >
             Record payments
           </Button>
-        </Group>
+        </ActionBar>
       )}
       {recording && (
         <PaymentRunDrawer

@@ -14,7 +14,6 @@ import { useMe } from '../../session/me';
 import { TextField } from '../../ui/fields';
 import { formatCount, formatMoney } from '../../ui/format';
 import { FormDrawer } from '../../ui/FormDrawer';
-import { IconDisc } from '../../ui/IconDisc';
 import { useSavingForm } from '../../ui/useSavingForm';
 import { TwoLines } from '../request-columns';
 import { formatAmounts } from '../wording';
@@ -43,7 +42,7 @@ export function PaymentRunDrawer({ invoices, onRecorded, onClose }: Props) {
     <FormDrawer
       title="Record a payment run"
       subtitle={`${formatCount(invoices.length, 'invoice')} · ${outstandingOn(invoices)}`}
-      picture={<IconDisc icon={mdiCashMultiple} size={48} />}
+      icon={mdiCashMultiple}
       form={form}
       submitLabel="Record as paid"
       onClose={onClose}

@@ -27,7 +27,7 @@ import { NeedsAttention } from './NeedsAttention';
 const COST_CENTRES_SHOWN = 6;
 const WAITING_SHOWN = 5;
 
-export default function Overview() {
+export function Overview() {
   const { company } = useMe();
   const { params, set } = useUrlParams(YearQuery);
   const overview = useReport('overview', api.reports.overview, params);

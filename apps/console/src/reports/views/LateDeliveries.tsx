@@ -25,7 +25,7 @@ const COLUMNS: Column<ReportedRequest>[] = [
   number,
   title,
   supplier,
-  dueOn,
+  { ...dueOn, minor: true },
   {
     header: 'Delivered',
     nowrap: true,
@@ -33,7 +33,7 @@ const COLUMNS: Column<ReportedRequest>[] = [
       deliveredOn ? formatDay(deliveredOn) : <Badge tone="amber" icon={mdiClockAlertOutline} label="Still open" />,
   },
   { header: 'Late by', align: 'right', cell: ({ daysLate }) => formatCount(daysLate, 'day') },
-  total,
+  { ...total, minor: true },
 ];
 
 const noneLate = (

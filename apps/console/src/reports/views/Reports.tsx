@@ -21,6 +21,6 @@ const VIEWS: Record<ReportName, ReactNode> = {
   books: <Books />,
 };
 
-export default function Reports() {
+export function Reports() {
   return VIEWS[useShownReport()];
 }

@@ -1,11 +1,11 @@
 import { Group, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
-import classes from './Import.module.css';
+import classes from './ActionBar.module.css';
 
 export function ActionBar({ status, children }: { status: ReactNode; children: ReactNode }) {
   return (
     <Group gap={8} className={classes.bar}>
-      <Text component="div" flex="1 1 240px" c="dimmed" role="status">
+      <Text component="div" flex="1 1 240px" c="dimmed" aria-live="polite">
         {status}
       </Text>
       {children}
