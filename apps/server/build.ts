@@ -1,11 +1,12 @@
-import { cp, readdir, rm } from 'node:fs/promises';
+import { cp, mkdir, readdir, rm, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { build } from 'esbuild';
 import { FONTS } from './src/documents/typesetting/fonts';
 import { KIT } from './src/documents/typesetting/kit';
+import { withSteadyShapes } from './steady-shapes';
 
-const { metafile } = await build({
-  metafile: true,
+const { outputFiles } = await build({
+  write: false,
   entryPoints: {
     countersign: 'src/main.ts',
     'mail-thread': 'src/platform/mail/thread.ts',
@@ -26,8 +27,11 @@ const { metafile } = await build({
   logLevel: 'warning',
 });
 
-for (const name of await readdir('dist'))
-  if (name !== basename(KIT) && !(`dist/${name}` in metafile.outputs)) await rm(`dist/${name}`);
+await mkdir('dist', { recursive: true });
+for (const { path, text } of outputFiles) await writeFile(path, withSteadyShapes(text));
+
+const current = [KIT, ...outputFiles.map(({ path }) => path)].map((path) => basename(path));
+for (const name of await readdir('dist')) if (!current.includes(name)) await rm(`dist/${name}`);
 
 // Font packages hold every weight. Only those in use are shipped.
 await cp('src/documents/typesetting/layout.typ', join(KIT, 'layout.typ'));
