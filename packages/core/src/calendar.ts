@@ -8,7 +8,7 @@ export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
-const dayFormats = new Map<string, Intl.DateTimeFormat>();
+const lastDays = new Map<string, { format: Intl.DateTimeFormat; minute: number; day: Day }>();
 
 function dayFormat(timeZone: string): Intl.DateTimeFormat {
   return new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
@@ -23,11 +23,16 @@ export function isTimeZone(name: string): boolean {
   }
 }
 
+/** Asking `Intl` is slow, and no day starts within a minute, so the last answer serves for that long. */
 export function dayIn(timeZone: string, instant: Instant): Day {
-  const format = dayFormats.get(timeZone) ?? dayFormat(timeZone);
-  dayFormats.set(timeZone, format);
+  const minute = Math.floor(instant / MINUTE);
+  const last = lastDays.get(timeZone);
+  if (last?.minute === minute) return last.day;
+  const format = last?.format ?? dayFormat(timeZone);
   const parts = format.formatToParts(instant);
-  return ['year', 'month', 'day'].map((type) => parts.find((part) => part.type === type)?.value).join('-');
+  const day = ['year', 'month', 'day'].map((type) => parts.find((part) => part.type === type)?.value).join('-');
+  lastDays.set(timeZone, { format, minute, day });
+  return day;
 }
 
 /** Found by halving, which holds on the days that clocks change too. Every zone is whole quarter hours from UTC. */

@@ -39,12 +39,14 @@ export function money(value: Decimal | Big, currency: string): Money {
   return { minor: minor.toNumber() || 0, currency };
 }
 
-export function toBig({ minor, currency }: Money): Big {
-  return new Big(minor).times(`1e-${currencyDigits(currency)}`);
+export function toDecimal({ minor, currency }: Money): Decimal {
+  const digits = currencyDigits(currency);
+  const figures = String(BigInt(Math.abs(minor))).padStart(digits + 1, '0');
+  return (minor < 0 ? '-' : '') + (digits === 0 ? figures : `${figures.slice(0, -digits)}.${figures.slice(-digits)}`);
 }
 
-export function toDecimal(amount: Money): Decimal {
-  return toBig(amount).toFixed(currencyDigits(amount.currency));
+export function toBig(amount: Money): Big {
+  return new Big(toDecimal(amount));
 }
 
 export function toAmount(amount: Money): Amount {

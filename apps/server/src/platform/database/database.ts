@@ -5,15 +5,16 @@ import { MIGRATIONS } from './migrations';
 import { runSteps, SCHEMA_LOCK, stepsDone, stepsLeft } from './migrations/running';
 import type { Tables } from './tables';
 
-interface OpenWrite {
+interface OpenTransaction {
   transaction: Kysely<Tables>;
+  writing: boolean;
   afterCommit: (() => void)[];
 }
 
 export class Database {
   private readonly root: Kysely<Tables>;
   private readonly reader: Kysely<Tables> | undefined;
-  private readonly openWrite = new AsyncLocalStorage<OpenWrite>();
+  private readonly open = new AsyncLocalStorage<OpenTransaction>();
 
   constructor(readonly dialect: Dialect) {
     this.root = new Kysely({ dialect: dialect.kysely });
@@ -22,20 +23,21 @@ export class Database {
 
   /** Inside `write` this is its transaction. Outside, it can only read. */
   get query(): Kysely<Tables> {
-    return this.openWrite.getStore()?.transaction ?? this.reader ?? this.root;
+    return this.open.getStore()?.transaction ?? this.reader ?? this.root;
   }
 
   async run<Found>(query: CompiledQuery<Found>): Promise<Found[]> {
-    return (await this.query.executeQuery(query)).rows;
+    const rows = this.dialect.runAtOnce?.(query, this.open.getStore()?.writing ?? false);
+    return (rows ?? (await this.query.executeQuery(query)).rows) as Found[];
   }
 
   /** Await nothing but the database in here: on SQLite every other write waits meanwhile. */
   async write<Result>(work: () => Promise<Result>): Promise<Result> {
-    if (this.openWrite.getStore()) return work();
-    const afterCommit: OpenWrite['afterCommit'] = [];
+    if (this.open.getStore()) return work();
+    const afterCommit: OpenTransaction['afterCommit'] = [];
     const result = await this.root
       .transaction()
-      .execute((transaction) => this.openWrite.run({ transaction, afterCommit }, work));
+      .execute((transaction) => this.open.run({ transaction, writing: true, afterCommit }, work));
     for (const effect of afterCommit) effect();
     return result;
   }
@@ -46,11 +48,11 @@ export class Database {
       .transaction()
       .setIsolationLevel('repeatable read')
       .setAccessMode('read only')
-      .execute((transaction) => this.openWrite.run({ transaction, afterCommit: [] }, work));
+      .execute((transaction) => this.open.run({ transaction, writing: false, afterCommit: [] }, work));
   }
 
   afterCommit(effect: () => void): void {
-    const write = this.openWrite.getStore();
+    const write = this.open.getStore();
     if (write) write.afterCommit.push(effect);
     else effect();
   }
@@ -77,5 +79,7 @@ export class Database {
     await this.reader?.destroy();
     await this.root.destroy();
     this.dialect.close?.();
+    // Until then, Node hands it on with every promise in the process.
+    this.open.disable();
   }
 }

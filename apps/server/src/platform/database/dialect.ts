@@ -1,4 +1,11 @@
-import { sql, type CreateTableBuilder, type Dialect as KyselyDialect, type Expression, type RawBuilder } from 'kysely';
+import {
+  sql,
+  type CompiledQuery,
+  type CreateTableBuilder,
+  type Dialect as KyselyDialect,
+  type Expression,
+  type RawBuilder,
+} from 'kysely';
 
 /** A subquery, with its values kept apart so that it can be prepared. */
 export interface TokenSearch {
@@ -23,6 +30,8 @@ export interface Dialect {
   kysely: KyselyDialect;
   /** A second connection for what is outside a write, where one connection would make reads wait for a long one. */
   reader?: KyselyDialect;
+  /** Spares a query the queue for a connection, if it is a write's own or free. Otherwise it gives undefined. */
+  runAtOnce?: (query: CompiledQuery, writing: boolean) => unknown[] | undefined;
   /** `text` sorts by code point, and `serial` is a whole number that counts up by itself. */
   types: Record<'text' | 'serial', RawBuilder<unknown>>;
   /** Stores rows in the order of their primary key, where the database can. */

@@ -1,9 +1,10 @@
 import { EventEmitter } from 'node:events';
 import { rename, rm, writeFile } from 'node:fs/promises';
 import Sqlite from 'better-sqlite3';
-import { CompiledQuery, sql, SqliteDialect, SqliteDriver, type DatabaseConnection, type SqliteDatabase } from 'kysely';
+import { CompiledQuery, sql, SqliteDialect, SqliteDriver, type DatabaseConnection } from 'kysely';
 import retry from 'p-retry';
 import { isBusy, type Dialect } from './dialect';
+import { withStatementCache } from './sqlite-statements';
 
 const PRAGMAS = [
   'busy_timeout = 5000',
@@ -13,24 +14,6 @@ const PRAGMAS = [
   'foreign_keys = ON',
   'wal_autocheckpoint = 10000',
 ];
-
-const CACHED_STATEMENTS = 500;
-
-/** SQLite plans a query anew on every run if its limit is a bare parameter. */
-const withOpaqueLimits = (text: string) => text.replaceAll('limit ?', 'limit cast(? as integer)');
-
-function withStatementCache(connection: Sqlite.Database): SqliteDatabase {
-  const statements = new Map<string, Sqlite.Statement>();
-  return {
-    close: () => connection.close(),
-    prepare(text) {
-      if (statements.size > CACHED_STATEMENTS) statements.clear();
-      const statement = statements.get(text) ?? connection.prepare(withOpaqueLimits(text));
-      statements.set(text, statement);
-      return statement;
-    },
-  };
-}
 
 const WHILE_ANOTHER_WRITES = { retries: 1200, minTimeout: 2, maxTimeout: 50, shouldRetry: isBusy };
 
@@ -83,17 +66,23 @@ async function copyDatabase(path: string, target: string): Promise<void> {
 export function sqliteDialect(path: string): Dialect {
   const connection = new Sqlite(path);
   for (const pragma of PRAGMAS) connection.pragma(pragma);
-  const config = { database: withStatementCache(connection) };
+  const writer = withStatementCache(connection);
+  const config = { database: writer };
+  let opened = connection.memory ? writer : undefined;
+  const reader = () => (opened ??= withStatementCache(new Sqlite(path, { readonly: true })));
   const messages = new EventEmitter<{ message: [string] }>();
 
   return {
     name: 'SQLite',
     kysely: Object.assign(new SqliteDialect(config), { createDriver: () => new WriterFirstDriver(config) }),
-    reader: connection.memory
-      ? undefined
-      : new SqliteDialect({
-          database: () => Promise.resolve(withStatementCache(new Sqlite(path, { readonly: true }))),
-        }),
+    reader: connection.memory ? undefined : new SqliteDialect({ database: () => Promise.resolve(reader()) }),
+    runAtOnce({ sql: text, parameters }, writing) {
+      if (!writing) return reader().inTransaction ? undefined : reader().prepare(text).all(parameters);
+      const statement = writer.prepare(text);
+      if (statement.reader) return statement.all(parameters);
+      statement.run(parameters);
+      return [];
+    },
     types: { text: sql`text`, serial: sql`integer` },
     clustered: (table) => table.modifyEnd(sql`without rowid`),
     appendOnly: (table) =>
@@ -125,7 +114,10 @@ export function sqliteDialect(path: string): Dialect {
     afterFilling: () => [],
     isInUse: () => Promise.resolve(isOpenElsewhere(connection)),
     keepCopy: connection.memory ? undefined : (label) => copyDatabase(path, `${path}.${label}`),
-    close: () => connection.close(),
+    close() {
+      opened?.close();
+      connection.close();
+    },
     channel: {
       send: (message) => messages.emit('message', message),
       listen: (hear) => messages.on('message', hear),

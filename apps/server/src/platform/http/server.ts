@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { refuse } from '@countersign/core';
 import cookie from '@fastify/cookie';
-import helmet from '@fastify/helmet';
 import Fastify, { LogController } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import type { ZodType } from 'zod';
 import type { Log } from '../log';
 import { followCalls } from './calls';
@@ -61,7 +61,7 @@ export function createHttpServer({ log, trustedProxies, formTargets }: HttpSetti
   finishCallsOnClose(http, calls);
   shedOverload(http, calls);
   http.register(cookie);
-  http.register(helmet, {
+  const addSecurityHeaders = helmet({
     crossOriginOpenerPolicy: false,
     referrerPolicy: { policy: 'same-origin' },
     strictTransportSecurity: { maxAge: 365 * 24 * 3600, includeSubDomains: false },
@@ -80,5 +80,6 @@ export function createHttpServer({ log, trustedProxies, formTargets }: HttpSetti
       },
     },
   });
+  http.addHook('onRequest', (request, reply, done) => addSecurityHeaders(request.raw, reply.raw, () => done()));
   return http;
 }
