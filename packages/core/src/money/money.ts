@@ -41,7 +41,7 @@ export function money(value: Decimal | Big, currency: string): Money {
 
 export function toDecimal({ minor, currency }: Money): Decimal {
   const digits = currencyDigits(currency);
-  const figures = String(BigInt(Math.abs(minor))).padStart(digits + 1, '0');
+  const figures = String(BigInt(Math.round(Math.abs(minor)))).padStart(digits + 1, '0');
   return (minor < 0 ? '-' : '') + (digits === 0 ? figures : `${figures.slice(0, -digits)}.${figures.slice(-digits)}`);
 }
 
