@@ -25,13 +25,11 @@ function toLetter(notice: Notice, purchase: Purchase, company: string, publicUrl
   };
 }
 
-/** Stores notices about a request, mails those that are mailed, and tells open screens that it has news. */
-export async function sendNotices(
+async function storeAndMail(
   { db, mailer, publicUrl }: Recording,
   { purchase, facts }: Pick<Saved, 'purchase' | 'facts'>,
   notices: Notice[],
 ): Promise<void> {
-  announce(db, { type: 'request', requestId: purchase.id });
   if (notices.length === 0) return;
 
   const about = { requestId: purchase.id, requestNumber: purchase.number, read: 0, createdAt: facts.now } as const;
@@ -49,4 +47,12 @@ export async function sendNotices(
   });
 }
 
-export const notify: Reaction = (services, saved) => sendNotices(services, saved, noticesFor(saved));
+/** Stores notices about a request, mails those that are mailed, and tells open screens that it has news. */
+export const sendNotices: typeof storeAndMail = (services, request, notices) => {
+  announce(services.db, { type: 'request', requestId: request.purchase.id });
+  return storeAndMail(services, request, notices);
+};
+
+/** With no event it is the company that changed, which open screens hear of once for all requests. */
+export const notify: Reaction = (services, saved) =>
+  (saved.event ? sendNotices : storeAndMail)(services, saved, noticesFor(saved));

@@ -1,4 +1,4 @@
-import { currencyDigits, type CountedPage, type Rates, type User, type UserQuery } from '@countersign/core';
+import { currencyDigits, isOfficer, type CountedPage, type Rates, type User, type UserQuery } from '@countersign/core';
 import { sql } from 'kysely';
 import { byNumber, byText, sortedPage, type Ranking } from '../company/sorted-page';
 import type { Database } from '../platform/database/database';
@@ -20,8 +20,11 @@ function byLimit(rates: Rates): Ranking {
 }
 
 export function listUsers(db: Database, { person, company }: Caller, query: UserQuery): Promise<CountedPage<User>> {
-  const everyone = db.query.selectFrom('users').selectAll();
+  let holders = db.query.selectFrom('users').selectAll();
+  if (query.role) holders = holders.where(contains('roles', query.role));
+  // Officers are few, and have an index of their own.
+  if (query.role && isOfficer({ active: query.active === true, roles: [query.role] }))
+    holders = holders.where('officer', '=', 1);
   const rankings = { name: undefined, department: byText('departmentSortKey'), approvalLimit: byLimit(company.rates) };
-  const holders = query.role ? everyone.where(contains('roles', query.role)) : everyone;
   return sortedPage(holders, query, rankings[query.sort ?? 'name'], (row) => userSeenBy(person, row));
 }

@@ -1,8 +1,6 @@
 import {
-  assign,
   isOfficer,
   preApprovingDepartment,
-  unattended,
   whyUnattended,
   type CompanyFacts,
   type Person,
@@ -12,6 +10,8 @@ import {
 import type { Database } from '../platform/database/database';
 import type { Row } from '../platform/database/tables';
 import { batchesOf, inTurns } from '../platform/turns';
+import { grouped } from '../reports/scope';
+import { stuckTask } from '../requests/stuck';
 import { toTask } from '../requests/task-store';
 import { tasksWaitingFor } from '../requests/waiting';
 import type { Caller } from '../sign-in/caller';
@@ -60,18 +60,19 @@ async function loadOpen(db: Database, seqs: number[]): Promise<OpenRequest[]> {
     .where('seq', 'in', seqs)
     .orderBy('seq')
     .execute();
+  const byRequest = grouped(tasks, ({ requestSeq }) => requestSeq);
   return requests.map(({ seq, origin, ...requester }) => ({
     seq,
     department: origin,
     requester: toPerson(requester),
-    tasks: tasks.filter(({ requestSeq }) => requestSeq === seq).map(toTask),
+    tasks: byRequest.get(seq)?.map(toTask) ?? [],
   }));
 }
 
 function stuckOn({ tasks, department, requester }: OpenRequest, company: CompanyFacts): Task | undefined {
   const deciding = preApprovingDepartment({ department, requesterId: requester.id }, company.officers);
   const routed = tasks.map((task) => (task.action === 'pre_approve' ? { ...task, department: deciding } : task));
-  return unattended(assign(routed, { ...company, requester }));
+  return stuckTask(routed, requester, company);
 }
 
 async function strandedAmong(

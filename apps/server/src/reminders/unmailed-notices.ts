@@ -1,7 +1,7 @@
 import type { UnmailedNotice } from '@countersign/core';
 import { sql } from 'kysely';
 import type { Database } from '../platform/database/database';
-import { isVisibleTo } from '../requests/finding';
+import { isVisibleTo } from '../requests/visible';
 import { tasksWaitingFor } from '../requests/waiting';
 import type { Caller } from '../sign-in/caller';
 

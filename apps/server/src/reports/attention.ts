@@ -1,50 +1,63 @@
 import {
-  assign,
   canDo,
-  holds,
   isOldRate,
-  ROLES,
   toTimestamp,
-  unattended,
   whyUnattended,
   type AttentionReport,
+  type CompanyFacts,
 } from '@countersign/core';
 import { sql } from 'kysely';
 import { toPerson } from '../people/users';
 import type { Database } from '../platform/database/database';
+import { isDueOn } from '../requests/changed-takers';
+import { stuckTask } from '../requests/stuck';
 import { toTask } from '../requests/task-store';
 import type { Caller } from '../sign-in/caller';
 import { added, grouped, rowCount, seenFigures } from './scope';
 import { dueTasks } from './waiting';
 
 const MOST_STUCK_LISTED = 100;
+const ANY_DUE_TASK = { requestSeq: 0, position: 0, opensOn: null, closesAfter: null, since: 0, tallied: 0 } as const;
+
+/** Tasks that differ only in their amount are tried as one, with the largest, so that sound queues need not be read. */
+async function doubtfulQueues(db: Database, company: CompanyFacts): Promise<string[]> {
+  const terms = ['queue', 'action', 'stage', 'role', 'personId', 'department', 'signedBy', 'currency'] as const;
+  const excludedOfficer = sql<string | null>`(select id from users where id = "excludedId" and officer = 1)`;
+  const kinds = await db.query
+    .selectFrom('tasks')
+    .select((eb) => [...terms, excludedOfficer.as('officerId'), eb.fn.max('amount').as('amount')])
+    .where(isDueOn(company.today))
+    // A task that needs no role is always the buyers' too.
+    .where('role', 'is not', null)
+    .groupBy([...terms, 'officerId'])
+    .execute();
+  const untaken = kinds.filter((kind) => {
+    const task = toTask({ ...ANY_DUE_TASK, ...kind, excludedId: kind.officerId });
+    return !company.officers.some((officer) => canDo(officer, task, company));
+  });
+  return [...new Set(untaken.map(({ queue }) => queue))];
+}
 
 async function stuckRequests(db: Database, caller: Caller): Promise<AttentionReport['stuck']> {
   const { company } = caller;
-  const rows = await dueTasks(db, caller)
+  const queues = await doubtfulQueues(db, company);
+  if (queues.length === 0) return [];
+  const inDoubt = db.query.selectFrom('tasks').select('requestSeq').where('queue', 'in', queues);
+  const tasks = dueTasks(db, caller).where('tasks.requestSeq', 'in', inDoubt);
+  const rows = await tasks
     .selectAll('tasks')
     .select(['id', 'number', 'title', 'requesterId'])
     .orderBy('tasks.requestSeq')
     .orderBy('position')
     .execute();
-  const users = await db.query
-    .selectFrom('users')
-    .selectAll()
-    .where('id', 'in', dueTasks(db, caller).select('requesterId'))
-    .execute();
+  const users = await db.query.selectFrom('users').selectAll().where('id', 'in', tasks.select('requesterId')).execute();
   const requesters = new Map(users.map((user) => [user.id, toPerson(user)]));
-  const holders = new Map(ROLES.map((role) => [role, company.officers.filter((officer) => holds(officer, role))]));
 
   return [...grouped(rows, ({ requestSeq }) => requestSeq).values()].flatMap((ofRequest) => {
     const { id, number, title, requesterId } = ofRequest[0];
     const requester = requesters.get(requesterId);
     if (!requester) return [];
-    const tasks = ofRequest.map(toTask);
-    // One taker for each task settles it, and finding one is far quicker than finding them all.
-    const takers = tasks.flatMap(
-      (task) => (task.role && holders.get(task.role)?.find((officer) => canDo(officer, task, company))) ?? [],
-    );
-    const task = unattended(assign(tasks, { ...company, officers: takers, requester }));
+    const task = stuckTask(ofRequest.map(toTask), requester, company);
     return task ? [{ id, number, title, reason: whyUnattended(task, company) }] : [];
   });
 }

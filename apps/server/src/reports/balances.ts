@@ -8,7 +8,7 @@ import {
   type OpenBalance,
 } from '@countersign/core';
 import type { Database } from '../platform/database/database';
-import { isVisibleTo } from '../requests/finding';
+import { isVisibleTo } from '../requests/visible';
 import { describeRequests } from './request-list';
 import { added, grouped, inCompanyCurrency, type Asked, type Window } from './scope';
 

@@ -11,7 +11,7 @@ import type { Database } from '../platform/database/database';
 import { contains } from '../platform/database/dialect';
 import type { Bit } from '../platform/database/tables';
 import type { OfRequest } from '../platform/database/tables/columns';
-import { isVisibleTo } from '../requests/finding';
+import { isVisibleTo } from '../requests/visible';
 import { added, rowCount, sumOf, type Asked, type Window } from './scope';
 
 const SORT_COLUMNS = {

@@ -1,7 +1,7 @@
 import { reportPeriod, toDecimal, type Decimal, type Period, type PeriodQuery } from '@countersign/core';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../platform/database/database';
-import { isVisibleTo } from '../requests/finding';
+import { isVisibleTo } from '../requests/visible';
 import type { Caller } from '../sign-in/caller';
 
 /** What every report is given. It is plain data, so it can cross to another thread. */

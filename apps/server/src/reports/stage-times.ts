@@ -1,6 +1,6 @@
 import { medianDays, REACHES, scopeOf, TIMED_STAGES, type PeriodQuery, type StageTimesReport } from '@countersign/core';
 import type { Database } from '../platform/database/database';
-import { isVisible } from '../requests/finding';
+import { isVisible } from '../requests/visible';
 import { periodOf, rowCount, within, type Asked } from './scope';
 
 /** Few requests are hidden from those who read reports, so leaving these out beats looking up each stay's request. */

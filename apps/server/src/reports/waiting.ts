@@ -1,7 +1,7 @@
 import { DAY, isFreshReminder, waitingFor, type WaitingRequest } from '@countersign/core';
 import type { Database } from '../platform/database/database';
 import { isDueOn } from '../requests/changed-takers';
-import { isVisibleTo } from '../requests/finding';
+import { isVisibleTo } from '../requests/visible';
 import { loadPurchase } from '../requests/loading';
 import type { Caller } from '../sign-in/caller';
 import { describeRequests } from './request-list';

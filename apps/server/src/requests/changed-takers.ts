@@ -14,6 +14,7 @@ import {
 } from '@countersign/core';
 import { sql } from 'kysely';
 import type { Database } from '../platform/database/database';
+import type { Row } from '../platform/database/tables';
 import { batchesOf, inTurns } from '../platform/turns';
 import { toTask } from './task-store';
 
@@ -22,13 +23,23 @@ export const isDueOn = (day: Day) =>
 
 const takersAs = (role: Role, facts: CompanyFacts) => possibleTakers(facts).filter(({ roles }) => roles.includes(role));
 
+interface Course {
+  /** It passes altogether to other people, or to another department. */
+  moves: boolean;
+  /** Pre-approvers who are sent it for the first time, which lets them see it. */
+  newcomerIds: string[];
+}
+
+export type ChangedTask = Course & Pick<Row<'tasks'>, 'requestSeq' | 'department'>;
+
 /** Those who take one role's work, before and after a change in the company. */
 class Takers {
   readonly haveChanged: boolean;
   private readonly former: Actor[];
   private readonly current: Actor[];
   private readonly staying: Actor[];
-  private readonly byOrigin = new Map<string, boolean>();
+  private readonly byOrigin = new Map<string, Course>();
+  private readonly ids: Set<string>;
 
   constructor(
     role: Role,
@@ -43,6 +54,7 @@ class Takers {
         role === 'final_approver' && approvalLimit,
       ]);
     [this.former, this.current] = [takersAs(role, before), takersAs(role, after)];
+    this.ids = new Set([...this.former, ...this.current].map(({ id }) => id));
     const formerTerms = new Set(this.former.map(termsOf));
     this.staying = this.current.filter((actor) => formerTerms.has(termsOf(actor)));
     this.haveChanged = !isDeepStrictEqual(formerTerms, new Set(this.current.map(termsOf)));
@@ -54,24 +66,26 @@ class Takers {
     return !keepsOne && changesHands(...this.of(task));
   }
 
-  /** Any new pre-approver matters, not only a change of hands: being sent a request lets them see it. */
-  routeAnew(task: Task, origin: { requesterId: string; department: string }): boolean {
+  preApproval(task: Task, origin: { requesterId: string; department: string }): Course {
     // A department's requests all go the same way, unless a pre-approver raised them.
-    const ownRequest = [this.former, this.current].some((all) => all.some(({ id }) => id === origin.requesterId));
-    const key = JSON.stringify([origin.department, task.department, ownRequest && origin.requesterId]);
-    const anew =
-      this.byOrigin.get(key) ??
-      (preApprovingDepartment(origin, this.after.officers) !== task.department ||
-        this.gain(task) ||
-        this.handOver(task));
-    this.byOrigin.set(key, anew);
-    return anew;
+    const key = JSON.stringify([
+      origin.department,
+      task.department,
+      this.ids.has(origin.requesterId) && origin.requesterId,
+    ]);
+    const course = this.byOrigin.get(key) ?? {
+      moves: preApprovingDepartment(origin, this.after.officers) !== task.department || this.handOver(task),
+      newcomerIds: this.newTo(task),
+    };
+    this.byOrigin.set(key, course);
+    return course;
   }
 
-  private gain(task: Task): boolean {
-    const [former, current] = this.of(task);
-    const wasRouted = ({ id }: Actor) => former.some((person) => person.id === id && !person.onBehalfOf);
-    return current.some((person) => !person.onBehalfOf && !wasRouted(person));
+  private newTo(task: Task): string[] {
+    const [former = [], current = []] = this.of(task).map((actors) =>
+      actors.flatMap(({ id, onBehalfOf }) => (onBehalfOf ? [] : id)),
+    );
+    return current.filter((id) => !former.includes(id));
   }
 
   private of(task: Task): [Actor[], Actor[]] {
@@ -82,8 +96,8 @@ class Takers {
   }
 }
 
-/** The requests that wait for other officers now. They are judged from their tasks, which is far quicker than loading them. */
-export async function withOtherTakers(db: Database, before: CompanyFacts, after: CompanyFacts): Promise<number[]> {
+/** The tasks that wait for other officers now. Judging them is far quicker than loading their requests. */
+export async function withOtherTakers(db: Database, before: CompanyFacts, after: CompanyFacts): Promise<ChangedTask[]> {
   const takers = new Map(workingRoles({ roles: ROLES }).map((role) => [role, new Takers(role, before, after)]));
   const roles = [...takers].filter(([, { haveChanged }]) => haveChanged).map(([role]) => role);
   const causes = [
@@ -95,7 +109,7 @@ export async function withOtherTakers(db: Database, before: CompanyFacts, after:
 
   const touched = db.query.selectFrom('tasks').where(sql<boolean>`(${sql.join(causes, sql` or `)})`);
   const candidates = await touched.select('requestSeq').distinct().execute();
-  const moved = [];
+  const changed = [];
   for await (const seqs of inTurns(batchesOf(candidates.map(({ requestSeq }) => requestSeq)))) {
     const rows = await touched
       .crossJoin('requests')
@@ -105,11 +119,16 @@ export async function withOtherTakers(db: Database, before: CompanyFacts, after:
       .where('requestSeq', 'in', seqs)
       .execute();
     for (const row of rows) {
-      const [task, ofRole] = [toTask(row), row.role && takers.get(row.role)];
-      const origin = { requesterId: row.requesterId, department: row.origin };
-      if (task.action === 'pre_approve' ? ofRole?.routeAnew(task, origin) : ofRole?.handOver(task))
-        moved.push(row.requestSeq);
+      const ofRole = row.role && takers.get(row.role);
+      if (!ofRole) continue;
+      const task = toTask(row);
+      const { moves, newcomerIds } =
+        task.action === 'pre_approve'
+          ? ofRole.preApproval(task, { requesterId: row.requesterId, department: row.origin })
+          : { moves: ofRole.handOver(task), newcomerIds: [] };
+      if (moves || newcomerIds.length > 0)
+        changed.push({ requestSeq: row.requestSeq, department: task.department, moves, newcomerIds });
     }
   }
-  return moved;
+  return changed;
 }

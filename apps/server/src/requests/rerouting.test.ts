@@ -115,3 +115,12 @@ test('a new pre-approver takes the head’s own request from the other departmen
   expect(await takers([head, sales, second], own)).toBe('Nia');
   expect([await told(second, usual), await told(second, own)]).toEqual([[], ['Pre-approval needed']]);
 });
+
+test('a new pre-approver of another department is sent what waits for them all, and goes on finding it', async () => {
+  const { head, hire, draft } = await startStory();
+  await hire('Sam Sales', ['pre_approver'], { department: 'Sales' });
+  const request = await head.requests.submit(draft());
+  const legal = await hire('Lea Legal', ['pre_approver'], { department: 'Legal' });
+  expect(await outcome(legal.requests.decide(request, APPROVE))).toBe('ok');
+  for (const query of [{ q: 'vices' }, { stage: 'offer' }]) expect(await listed(legal, query)).toEqual([request.id]);
+});

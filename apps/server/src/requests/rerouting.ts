@@ -2,11 +2,14 @@ import { assign, type CompanyFacts, type Person } from '@countersign/core';
 import { sql } from 'kysely';
 import type { Standing } from '../company/standing';
 import type { Database } from '../platform/database/database';
+import { bit } from '../platform/database/tables';
 import { inTurns } from '../platform/turns';
 import type { Recording } from '../services';
-import { withOtherTakers } from './changed-takers';
+import { withOtherTakers, type ChangedTask } from './changed-takers';
 import { loadPurchase } from './loading';
 import { react } from './reactions';
+import { addRoutings } from './routings';
+import { indexRequest } from './search-index';
 import { queueOf } from './task-store';
 
 /** What an act of administration changed that the company's standing does not show. */
@@ -61,14 +64,30 @@ async function nearTolerance(db: Database, before: CompanyFacts, after: CompanyF
         .execute();
 }
 
-async function affectedRequests(db: Database, before: CompanyFacts, after: CompanyFacts, changed: Changed) {
+/** Requests whose tasks may be others now. */
+async function withOtherTasks(db: Database, before: CompanyFacts, after: CompanyFacts, changed: Changed) {
   const groups = [
     await sourcedFrom(db, changed.supplierIds),
     await halfSigned(db, before, after),
     await nearTolerance(db, before, after),
   ];
   for (const { id } of changed.people) groups.push(await waitingIn(db, queueOf({ personId: id })).execute());
-  return new Set([...(await withOtherTakers(db, before, after)), ...groups.flat().map(({ requestSeq }) => requestSeq)]);
+  return groups.flat();
+}
+
+/** A pre-approval that only gains takers is otherwise as it was, and nobody is told. */
+async function share(db: Database, { requestSeq, department, newcomerIds }: ChangedTask): Promise<void> {
+  const routing = {
+    requestSeq,
+    stage: 'pre_approval',
+    status: 'pending',
+    fromElsewhere: bit(department === null),
+  } as const;
+  await addRoutings(
+    db,
+    newcomerIds.map((userId) => ({ ...routing, userId })),
+  );
+  await indexRequest(db, requestSeq);
 }
 
 /** Lets waiting work follow a change in the company: its new takers are told, or the administrators if it has none. */
@@ -79,7 +98,11 @@ export async function reroute(
   changed: Changed,
 ): Promise<void> {
   const { db } = services;
-  for await (const seq of inTurns(await affectedRequests(db, before, after, changed))) {
+  const retaken = await withOtherTakers(db, before, after);
+  for await (const task of inTurns(retaken.filter(({ moves }) => !moves))) await share(db, task);
+
+  const affected = [...retaken.filter(({ moves }) => moves), ...(await withOtherTasks(db, before, after, changed))];
+  for await (const seq of inTurns(new Set(affected.map(({ requestSeq }) => requestSeq)))) {
     const row = await db.query.selectFrom('requests').selectAll().where('seq', '=', seq).executeTakeFirstOrThrow();
     const loaded = await loadPurchase(db, row, after);
     const requester = changed.people.find(({ id }) => id === row.requesterId) ?? loaded.facts.requester;

@@ -10,7 +10,7 @@ const updateRoutings = prepared((query, seq: Given<number>, changes: Given<Parti
   query.updateTable('routings').set(changes).where('requestSeq', '=', seq),
 );
 
-const addRoutings = prepared((query, routings: Given<Routing[]>) =>
+export const addRoutings = prepared((query, routings: Given<Routing[]>) =>
   query
     .insertInto('routings')
     .values(routings)

@@ -1,5 +1,5 @@
 import { capacitiesOf, type Actor } from '../people/deputies';
-import type { Person } from '../people/person';
+import { holds, type Person } from '../people/person';
 import { canDo } from '../purchase/assignment';
 import { isMailed, type Notice } from '../purchase/notices';
 import type { CompanyFacts } from '../purchase/situation';
@@ -106,7 +106,8 @@ export class ReminderAgenda {
   }
 
   private mattersFor(actor: Actor, topic: Matter['topic']): FiledMatter[] {
-    return [actor.id, caseless(actor.department), ...actor.roles].flatMap(
+    const department = holds(actor, 'pre_approver') ? [caseless(actor.department)] : [];
+    return [actor.id, ...department, ...actor.roles].flatMap(
       (addressee) =>
         this.matters.get(`${topic} ${addressee}`)?.filter(({ task }) => canDo(actor, task, this.facts)) ?? [],
     );
