@@ -1,3 +1,4 @@
+import { STAGES_BY_STATUS } from '@countersign/core';
 import { expect } from 'vitest';
 import { ids, listed, outcome } from '../../support/stories';
 import { written } from './amounts';
@@ -61,6 +62,7 @@ export function checkDetail({ company, person, request }, detail) {
         }
       : null,
   });
+  expect(STAGES_BY_STATUS[status]).toContain(stage);
   expect(detail.timeline).toHaveLength(version);
   checkBudget(company, person, detail.budget);
   expect(enabledButtons(detail).sort(), `${person.name}’s buttons on ${number}`).toEqual(

@@ -1,4 +1,4 @@
-import { fold, scopeOf, type RequestQuery } from '@countersign/core';
+import { fold, scopeOf, STAGES_BY_STATUS, STATUSES, type RequestQuery, type Status } from '@countersign/core';
 import { sql } from 'kysely';
 import type { Database } from '../platform/database/database';
 import { containing } from '../platform/database/dialect';
@@ -6,7 +6,7 @@ import { prepared, type Given } from '../platform/database/prepared';
 import type { Caller } from '../sign-in/caller';
 import { searchCandidates } from './search-index';
 import { desksOf } from './waiting';
-import { reachedBy, type Walk } from './walking';
+import { reachedBy, type State, type Walk } from './walking';
 
 export { isVisible, isVisibleTo } from './visible';
 
@@ -24,6 +24,22 @@ const routedBeyondFew = prepared(
     where "userId" in (${sql.join(userIds)}) and "fromElsewhere" = 1 limit 1 offset ${sql.lit(FEW)}`,
 );
 
+/** Only these pile up over the years. */
+const ENDED: Status[] = ['rejected', 'cancelled', 'closed'];
+
+const STATES = STATUSES.flatMap((status) => STAGES_BY_STATUS[status].map((stage) => ({ status, stage })));
+
+function statesFor({ status, stage }: Search): State[] | undefined {
+  if (status && stage) return [{ status, stage }];
+  return (status ?? stage) && STATES.filter((state) => state.status === status || state.stage === stage);
+}
+
+/** The search index knows no status, so for open requests it would propose all their ended namesakes too. */
+async function reachesMuchHistory(db: Database, walk: Walk): Promise<boolean> {
+  const states = walk.states?.filter(({ status }) => ENDED.includes(status));
+  return states?.length !== 0 && (await beyondFew(db, { ...walk, states, limit: FEW + 1 })).length > 0;
+}
+
 /** Chooses the quickest way to the requests that the caller sees and the search matches. */
 export async function planWalk(db: Database, caller: Caller, search: Search): Promise<Walk> {
   const { waiting, mine, status, stage, before, changed, withFiles, limit } = search;
@@ -33,9 +49,12 @@ export async function planWalk(db: Database, caller: Caller, search: Search): Pr
   const like = term && !withFiles ? containing(term) : undefined;
   if (waiting) return { ...walk, like, desks: desksOf(caller), onlyOwn: mine };
 
+  if (!changed) walk.states = statesFor(search);
   const routedIds = changed ? scope.preApprovers.map(({ id }) => id) : [];
   if (routedIds.length > 0) walk.manyRouted = (await routedBeyondFew(db, routedIds)).length > 0;
-  if (term && (await beyondFew(db, { ...walk, limit: FEW + 1 })).length > 0)
-    walk.candidates = searchCandidates(db, withFiles ? 'files' : 'request', term, scope);
+  if (term && (await reachesMuchHistory(db, walk))) {
+    const subjects = withFiles ? (['request', 'files'] as const) : (['request'] as const);
+    walk.candidates = subjects.map((subject) => searchCandidates(db, subject, term, scope));
+  }
   return { ...walk, like };
 }

@@ -6,50 +6,67 @@ import {
   RELATED_WITHIN_DAYS,
   signerOf,
   totalOf,
+  type Money,
   type Related,
 } from '@countersign/core';
+import type { InferResult } from 'kysely';
 import type { Database } from '../platform/database/database';
+import { prepared, type Given } from '../platform/database/prepared';
 import type { OpenRequest } from './loading';
 
-function submittedAround(db: Database, { seq, purchase: { createdAt } }: OpenRequest) {
-  return db.query
+const surroundingsOf = ({ seq, purchase: { createdAt, costCentre } }: OpenRequest) => ({
+  seq,
+  from: createdAt - RELATED_WITHIN_DAYS * DAY,
+  to: createdAt + RELATED_WITHIN_DAYS * DAY,
+  costCentreMatch: caseless(costCentre),
+});
+
+type Surroundings = Given<ReturnType<typeof surroundingsOf>>;
+
+const submittedIn = (query: Database['query'], { seq, from, to }: Surroundings) =>
+  query
     .selectFrom('requests')
     .select(['id', 'number', 'total', 'totalCurrency', 'createdAt'])
-    .where('createdAt', '>=', createdAt - RELATED_WITHIN_DAYS * DAY)
-    .where('createdAt', '<=', createdAt + RELATED_WITHIN_DAYS * DAY)
+    .where((eb) => eb.between('createdAt', from, to))
     .where('seq', '<>', seq)
-    .where('status', 'not in', ['rejected', 'cancelled']);
+    .where('status', 'not in', ['rejected', 'cancelled'])
+    .orderBy('createdAt');
+
+function toRelated({ total, totalCurrency, ...row }: InferResult<ReturnType<typeof submittedIn>>[number]): Related {
+  return { ...row, total: { minor: total, currency: totalCurrency } };
 }
 
-async function read(query: ReturnType<typeof submittedAround>): Promise<Related[]> {
-  const rows = await query.orderBy('createdAt').execute();
-  return rows.map(({ total, totalCurrency, ...row }) => ({ ...row, total: { minor: total, currency: totalCurrency } }));
-}
+const firstTwin = prepared(
+  (query, around: Surroundings, title: Given<string>, estimate: Given<Money>, total: Given<Money>) =>
+    submittedIn(query, around)
+      .where('titleMatch', '=', title)
+      .where('costCentreMatch', '=', around.costCentreMatch)
+      .where((eb) =>
+        eb.or([
+          eb.and({ estimatedTotal: estimate.minor, currency: estimate.currency }),
+          eb.and({ total: total.minor, totalCurrency: total.currency }),
+        ]),
+      )
+      .limit(1),
+);
 
 /** Selecting an offer changes a request's total, so two that began with the same estimate are twins too. */
 export async function findTwin(db: Database, request: OpenRequest): Promise<Related | undefined> {
-  const { title, costCentre, estimatedTotal: estimate } = request.purchase;
-  const total = totalOf(request.purchase);
-  const twins = submittedAround(db, request)
-    .where('titleMatch', '=', fold(title))
-    .where('costCentreMatch', '=', caseless(costCentre))
-    .where((eb) =>
-      eb.or([
-        eb.and({ estimatedTotal: estimate.minor, currency: estimate.currency }),
-        eb.and({ total: total.minor, totalCurrency: total.currency }),
-      ]),
-    );
-  return (await read(twins.limit(1)))[0];
+  const { purchase } = request;
+  const around = surroundingsOf(request);
+  const twins = await firstTwin(db, around, fold(purchase.title), purchase.estimatedTotal, totalOf(purchase));
+  return twins.map(toRelated)[0];
 }
+
+const siblings = prepared((query, around: Surroundings, supplierId: Given<string>, requesterId: Given<string>) =>
+  submittedIn(query, around)
+    .where('selectedSupplierId', '=', supplierId)
+    .where((eb) => eb.or({ requesterId, costCentreMatch: around.costCentreMatch })),
+);
 
 /** They matter only to someone who signs under a limit. */
 export async function findSiblings(db: Database, request: OpenRequest): Promise<Related[]> {
   const offer = offerAtHand(request);
   if (!offer || !signerOf(request)?.approvalLimit) return [];
-  const { requesterId, costCentre } = request.purchase;
-  return read(
-    submittedAround(db, request)
-      .where('selectedSupplierId', '=', offer.supplierId)
-      .where((eb) => eb.or({ requesterId, costCentreMatch: caseless(costCentre) })),
-  );
+  return (await siblings(db, surroundingsOf(request), offer.supplierId, request.purchase.requesterId)).map(toRelated);
 }

@@ -1,26 +1,48 @@
-import { crc32 } from 'node:zlib';
 import type { Audience, Scope } from '@countersign/core';
 import type { Database } from '../platform/database/database';
+import type { Dialect, TokenSearch } from '../platform/database/dialect';
 import { prepared, type Given } from '../platform/database/prepared';
 import { only } from '../platform/database/rows';
 import { routedTo } from './routings';
 import type { Reaction } from './saved';
 
-// A request is filed under every run of one to three characters in its text, so that any part of a word is found in
-// any script, and under the people who see it from the start. Tokens are hashes: they yield candidates, not matches.
+// A request is filed under every run of one, two, three and six characters in its text, so that any part of a word is
+// found in any script, and under the people who see it from the start. Short runs are all common in a large company, and
+// the long ones keep a number or a rare word rare. Tokens are hashes: they yield candidates, not matches.
 
 export const SEARCH_INDEX = 'requestSearch';
-const LONGEST_RUN = 3;
+const RUNS = [1, 2, 3, 6];
+const LONGEST_RUN = Math.max(...RUNS);
+/** Every third run of a term narrows it down nearly as well as all of them, in a third of the time. */
+const STRIDE = 3;
+
+/** Each kind of token starts from a hash of its own. */
+const SEEDS = { request: 1 << 24, files: 2 << 24, person: 3 << 24, department: 4 << 24 };
 
 type Subject = 'request' | 'files';
 
-const token = (kind: Subject | 'person' | 'department', text: string) => crc32(`${kind} ${text}`) >>> 8;
+/** A hash that grows by one character at a time, so that each run starts from the one that is shorter. */
+function extended(hash: number, code: number): number {
+  const mixed = Math.imul(hash ^ code, 0x9e3779b1);
+  return mixed ^ (mixed >>> 15);
+}
 
-function runs(subject: Subject, text: string, length: number): number[] {
-  const characters = Array.from(text);
-  return characters
-    .slice(length - 1)
-    .map((_, start) => token(subject, characters.slice(start, start + length).join('')));
+const toToken = (hash: number) => hash >>> 8;
+
+function token(kind: keyof typeof SEEDS, text: string): number {
+  let hash = SEEDS[kind];
+  for (let index = 0; index < text.length; index++) hash = extended(hash, text.charCodeAt(index));
+  return toToken(hash);
+}
+
+function addRuns(tokens: Set<number>, subject: Subject, text: string): void {
+  for (let start = 0; start < text.length; start++) {
+    let hash = SEEDS[subject];
+    for (let length = 1; length <= LONGEST_RUN && start + length <= text.length; length++) {
+      hash = extended(hash, text.charCodeAt(start + length - 1));
+      if (RUNS.includes(length)) tokens.add(toToken(hash));
+    }
+  }
 }
 
 interface Filed extends Omit<Audience, 'reach'> {
@@ -29,14 +51,10 @@ interface Filed extends Omit<Audience, 'reach'> {
 }
 
 export function tokensOf({ search, requesterId, departmentKey, routedTo, files }: Filed): number[] {
-  const allRuns = (subject: Subject, text: string) =>
-    [1, 2, LONGEST_RUN].flatMap((length) => runs(subject, text, length));
-  const tokens = new Set([
-    ...allRuns('request', search),
-    ...(files.length > 0 ? [{ search }, ...files] : []).flatMap((each) => allRuns('files', each.search)),
-    ...[requesterId, ...routedTo].map((id) => token('person', id)),
-    token('department', departmentKey),
-  ]);
+  const people = [requesterId, ...routedTo].map((id) => token('person', id));
+  const tokens = new Set([...people, token('department', departmentKey)]);
+  addRuns(tokens, 'request', search);
+  for (const file of files) addRuns(tokens, 'files', file.search);
   return [...tokens];
 }
 
@@ -46,11 +64,15 @@ const requestText = prepared((query, seq: Given<number>) =>
 const fileTexts = prepared((query, seq: Given<number>) =>
   query.selectFrom('files').select('search').where('requestSeq', '=', seq),
 );
+const putTokens = prepared((_, put: Given<Dialect['tokenIndex']['put']>, seq: Given<number>, encoded: Given<string>) =>
+  put(SEARCH_INDEX, seq, encoded),
+);
 
 export async function indexRequest(db: Database, seq: number): Promise<void> {
   const request = only(await requestText(db, seq));
   const tokens = tokensOf({ ...request, routedTo: await routedTo(db, seq), files: await fileTexts(db, seq) });
-  await db.dialect.tokenIndex.put(SEARCH_INDEX, seq, tokens).execute(db.query);
+  const { put, encode } = db.dialect.tokenIndex;
+  await putTokens(db, put, seq, encode(tokens));
 }
 
 /** Only submitting, routing, a deputy's decision and a change of files alter what a request is filed under. */
@@ -65,15 +87,16 @@ export function searchCandidates(
   subject: Subject,
   term: string,
   { personId, preApprovers, reaches }: Scope,
-) {
+): TokenSearch {
   const viewer = [
     token('person', personId),
     ...preApprovers.flatMap(({ id, departmentKey }) => [token('person', id), token('department', departmentKey)]),
   ];
-  // Runs that cover the term once narrow it down nearly as well as all of them, in a third of the time.
-  const overlapping = runs(subject, term, Math.min(Array.from(term).length, LONGEST_RUN));
+  const length = RUNS.findLast((run) => run <= term.length) ?? 0;
+  const last = term.length - length;
+  const starts = Array.from({ length: Math.ceil(last / STRIDE) + 1 }, (_, nth) => Math.min(nth * STRIDE, last));
   return db.dialect.tokenIndex.find(SEARCH_INDEX, {
-    all: overlapping.filter((_, start) => start % LONGEST_RUN === 0 || start === overlapping.length - 1),
+    all: starts.map((start) => token(subject, term.slice(start, start + length))),
     any: reaches.length > 0 ? [] : [...new Set(viewer)],
   });
 }

@@ -5,19 +5,26 @@ import type { Bindable } from '../platform/database/prepared';
 import { isVisible } from './visible';
 import { canBeDoneAt, type Desk } from './waiting';
 
+export interface State {
+  status: Status;
+  stage: Stage;
+}
+
 /** Which requests are wanted, and through which indexes they are reached. */
 export interface Walk {
   scope: Scope;
   /** Only what waits at these. */
   desks?: Desk[];
-  /** Only what the search index proposes. */
-  candidates?: TokenSearch;
+  /** Only what one of these searches of the index proposes. */
+  candidates?: TokenSearch[];
   /** With `desks`, which otherwise need no scope. */
   onlyOwn?: boolean;
   /** Routings have no index by time of change, so where there are many, the changes are walked instead. */
   manyRouted?: boolean;
   status?: Status;
   stage?: Stage;
+  /** What `status` and `stage` allow, if either is given. An index holds the requests of each state in order. */
+  states?: State[];
   /** A pattern that the number or title must match. */
   like?: string;
   withFiles?: boolean;
@@ -33,79 +40,94 @@ interface Path {
   from: RawBuilder<unknown>;
   seq: string;
   where: RawBuilder<unknown>;
-  /** The columns to filter by, where the index has its own. */
-  stage?: string;
-  status?: string;
 }
 
-const byColumn = (column: string, value: Bindable<string>): Path => ({
+type Filter = Partial<Bindable<State>>;
+
+const allOf = (...conditions: unknown[]) => sql.join([sql`true`, ...conditions.filter(Boolean)], sql` and `);
+
+const isIn = ({ status, stage }: Filter, table = 'requests') =>
+  allOf(status && sql`${sql.table(table)}.status = ${status}`, stage && sql`${sql.table(table)}.stage = ${stage}`);
+
+const byColumn = (column: string, value: Bindable<string>, filter: Filter): Path => ({
   from: sql`requests`,
   seq: 'requests.seq',
-  where: sql`${sql.ref(column)} = ${value}`,
+  where: sql`${sql.ref(column)} = ${value} and ${isIn(filter)}`,
 });
 
-const routedTo = (userId: Bindable<string>): Path => ({
+const routedTo = (userId: Bindable<string>, filter: Filter): Path => ({
   from: sql`routings cross join requests`,
   seq: 'requestSeq',
-  where: sql`seq = "requestSeq" and "userId" = ${userId} and "fromElsewhere" = 1`,
-  stage: 'routings.stage',
-  status: 'routings.status',
+  where: sql`seq = "requestSeq" and "userId" = ${userId} and "fromElsewhere" = 1 and ${isIn(filter, 'routings')}`,
 });
 
-const changedAndRoutedTo = (userId: Bindable<string>): Path[] =>
+const changedAndRoutedTo = (userId: Bindable<string>, filter: Filter): Path[] =>
   REACHES.map((reach) => ({
     from: sql`requests cross join routings`,
     seq: 'requests.seq',
-    where: sql`reach = ${reach} and ${routedTo(userId).where}`,
+    where: sql`reach = ${reach} and ${routedTo(userId, filter).where}`,
   }));
 
-const waitingAt = (desk: Bindable<Desk>): Path[] =>
+const waitingAt = (desk: Bindable<Desk>, { status, stage }: Filter): Path[] =>
   desk.queues.map((queue) => ({
     from: sql`tasks cross join requests`,
     seq: 'requestSeq',
-    where: sql`seq = "requestSeq" and queue = ${queue} and ${canBeDoneAt(desk)}`,
-    stage: 'tasks.stage',
+    where: allOf(
+      sql`seq = "requestSeq" and queue = ${queue}`,
+      isIn({ stage }, 'tasks'),
+      canBeDoneAt(desk),
+      isIn({ status }),
+    ),
   }));
 
-function pathsOf({ scope, desks, candidates, manyRouted }: Bindable<Walk>): Path[] {
-  if (desks) return desks.flatMap(waitingAt);
-  if (candidates) {
-    const from = sql`${candidates.select(candidates.terms)} as candidates cross join requests`;
-    return [{ from, seq: 'candidates.seq', where: sql`requests.seq = candidates.seq and ${isVisible(scope)}` }];
-  }
+function visiblePaths({ scope, manyRouted }: Bindable<Walk>, filter: Filter): Path[] {
   return [
-    byColumn('requesterId', scope.personId),
-    ...scope.reaches.map((reach) => byColumn('reach', reach)),
+    byColumn('requesterId', scope.personId, filter),
+    ...scope.reaches.map((reach) => byColumn('reach', reach, filter)),
     ...scope.preApprovers.flatMap(({ id, departmentKey }) => [
-      byColumn('departmentKey', departmentKey),
-      ...(manyRouted ? changedAndRoutedTo(id) : [routedTo(id)]),
+      byColumn('departmentKey', departmentKey, filter),
+      ...(manyRouted ? changedAndRoutedTo(id, filter) : [routedTo(id, filter)]),
     ]),
   ];
 }
+
+const inTurn = (walks: RawBuilder<unknown>[]) => sql.join(walks, sql` union all `);
 
 /**
  * A list of `seq` that includes the first `limit` wanted requests. Each path is walked on its own and stops at the limit,
  * so the cost does not grow with the company.
  */
 export function reachedBy(walk: Bindable<Walk>, condition?: RawBuilder<unknown>): RawBuilder<number> {
-  const { scope, onlyOwn, status, stage, like, withFiles, before, changed, limit } = walk;
-  const walks = pathsOf(walk).map((path) => {
+  const { scope, desks, candidates, states, onlyOwn, like, withFiles, before, changed, limit } = walk;
+
+  function along(path: Path) {
     const seq = sql.ref(path.seq);
-    const filters = [
+    const where = allOf(
       path.where,
       before !== undefined && sql`${seq} < ${before}`,
-      changed && sql`(requests."updatedAt", requests.seq) > (${sql.join<unknown>(changed.after)})`,
+      changed && sql`(requests."updatedAt", requests.seq) > (${changed.after[0]}, ${changed.after[1]})`,
       changed && sql`requests."updatedAt" < ${changed.horizon}`,
-      status && sql`${sql.ref(path.status ?? 'requests.status')} = ${status}`,
-      stage && sql`${sql.ref(path.stage ?? 'requests.stage')} = ${stage}`,
       onlyOwn && isVisible(scope),
       withFiles && sql`"hasFiles" = 1`,
       like && matches('requests.search', like),
       condition,
-    ];
-    const where = sql.join(filters.filter(Boolean), sql` and `);
+    );
     const order = changed ? sql`requests."updatedAt", requests.seq` : sql`${seq} desc`;
     return sql`select seq from (select ${seq} as seq from ${path.from} where ${where} order by ${order} limit ${limit}) as walk`;
-  });
-  return sql`(${sql.join(walks, sql` union all `)})`;
+  }
+
+  /** An older span is searched only if the newer ones have not reached the limit. */
+  function among({ spans, terms }: Bindable<TokenSearch>) {
+    const where = allOf(sql`requests.seq = candidates.seq`, isIn(walk), isVisible(scope));
+    const walks = spans(terms, before).map((span) =>
+      along({ from: sql`${span} as candidates cross join requests`, seq: 'candidates.seq', where }),
+    );
+    return changed ? inTurn(walks) : sql`select seq from (${inTurn(walks)} limit ${limit}) as spans`;
+  }
+
+  if (candidates) return sql`(${inTurn(candidates.map(among))})`;
+  const paths = desks
+    ? desks.flatMap((desk) => waitingAt(desk, walk))
+    : (states ?? [walk]).flatMap((filter) => visiblePaths(walk, filter));
+  return sql`(${inTurn(paths.map(along))})`;
 }

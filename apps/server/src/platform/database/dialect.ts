@@ -7,16 +7,19 @@ import {
   type RawBuilder,
 } from 'kysely';
 
-/** A subquery, with its values kept apart so that it can be prepared. */
+/** Subqueries, with their values kept apart so that they can be prepared. */
 export interface TokenSearch {
   terms: string[];
-  select: (terms: readonly unknown[]) => RawBuilder<{ seq: number }>;
+  /** Each covers a span of `seq` below that of the one before. Together they cover all below `before`. */
+  spans: (terms: readonly unknown[], before?: unknown) => RawBuilder<{ seq: number }>[];
 }
 
 /** An inverted index, from whole numbers to the `seq` of the rows that were filed under them. */
 interface TokenIndex {
   create: (table: string) => string[];
-  put: (table: string, seq: number, tokens: number[]) => RawBuilder<unknown>;
+  /** Tokens as one value, for `put`. */
+  encode: (tokens: number[]) => string;
+  put: (table: string, seq: Expression<number>, encoded: Expression<string>) => RawBuilder<unknown>;
   /** The `seq` filed under `all` of one list and, unless it is empty, under `any` of another. */
   find: (table: string, tokens: { all: number[]; any: number[] }) => TokenSearch;
 }

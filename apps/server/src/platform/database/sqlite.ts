@@ -94,13 +94,14 @@ export function sqliteDialect(path: string): Dialect {
       create: (table) => [
         `create virtual table "${table}" using fts5(tokens, content='', contentless_delete=1, detail=none, tokenize=ascii)`,
         // Small pages let a search skip through the list of a common token.
-        `insert into "${table}" ("${table}", rank) values ('pgsz', 256)`,
+        `insert into "${table}" ("${table}", rank) values ('pgsz', 512)`,
       ],
-      put: (table, seq, tokens) =>
-        sql`insert or replace into ${sql.table(table)} (rowid, tokens) values (cast(${seq} as integer), ${tokens.join(' ')})`,
+      encode: (tokens) => tokens.join(' '),
+      put: (table, seq, encoded) =>
+        sql`insert or replace into ${sql.table(table)} (rowid, tokens) values (cast(${seq} as integer), ${encoded})`,
       find: (table, { all, any }) => ({
         terms: [[...all, ...(any.length > 0 ? [`(${any.join(' OR ')})`] : [])].join(' AND ')],
-        select: ([query]) => sql`(select rowid as seq from ${sql.table(table)}(${query}))`,
+        spans: ([query]) => [sql`(select rowid as seq from ${sql.table(table)}(${query}))`],
       }),
     },
     findTable: (table) => sql`select 1 from sqlite_schema where name = ${table}`,

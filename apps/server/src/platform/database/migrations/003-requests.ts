@@ -48,14 +48,13 @@ export const requests: SchemaStep = async ({ createTable, makeAppendOnly, create
     checks: ['"estimatedTotal" >= 0', `(reach = 'approved') = ("financeId" is not null)`],
     // Each way of seeing a request has its own indexes, so that no list reads rows that its viewer cannot see.
     indexes: [
-      'requesterId, seq, status, stage, hasFiles, search',
+      'requesterId, seq, hasFiles, search',
+      'requesterId, status, stage, seq',
       'departmentKey, seq',
-      'departmentKey, status, seq',
-      'departmentKey, stage, seq, status',
+      'departmentKey, status, stage, seq',
       'departmentKey, hasFiles, seq where "hasFiles" = 1',
       'reach, seq',
-      'reach, status, seq',
-      'reach, stage, seq, status',
+      'reach, status, stage, seq',
       'reach, hasFiles, seq where "hasFiles" = 1',
       // These serve `updatedSince`.
       'reach, updatedAt, seq',

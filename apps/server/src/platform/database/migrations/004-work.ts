@@ -39,7 +39,7 @@ export const work: SchemaStep = async ({ createTable }) => {
       status: 'text',
     },
     key: ['requestSeq', 'userId'],
-    indexes: ['userId, requestSeq', 'userId, status, requestSeq', 'userId, stage, requestSeq, status'].map(
+    indexes: ['userId, requestSeq', 'userId, status, stage, requestSeq'].map(
       (columns) => `${columns} where "fromElsewhere" = 1`,
     ),
   });
