@@ -19,7 +19,15 @@ export default defineConfig({
   test: {
     maxWorkers: '100%',
     projects: [
-      { test: { name: 'packages', include: ['packages/**/*.test.ts', 'dev/**/*.test.ts'], testTimeout: 120_000 } },
+      {
+        test: {
+          name: 'packages',
+          include: ['packages/**/*.test.ts', 'dev/**/*.test.ts'],
+          testTimeout: 120_000,
+          isolate: false,
+          restoreMocks: true,
+        },
+      },
       { test: { name: 'sqlite', ...server, isolate: false } },
       {
         test: {
