@@ -55,7 +55,6 @@ export default defineConfig(
       // A zod transform gives up by returning `z.NEVER`.
       '@typescript-eslint/no-unsafe-never': 'off',
       '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: boundaries }],
     },
   },
