@@ -6,6 +6,7 @@ import { expect, test } from 'vitest';
 import { verifyEverything } from '../../apps/server/src/verifying';
 import { verifyAuditLog } from '../../apps/server/src/verifying/audit-log';
 import { verifyRequests } from '../../apps/server/src/verifying/requests';
+import { eventually } from '../support/mailbox';
 import { linkMailedTo, post } from '../support/quoting';
 import { fileForm } from '../support/sample-files';
 import { newDatabaseUrl } from '../support/server';
@@ -31,7 +32,7 @@ const TAMPERINGS = {
   [`delete from timeline where position = 2 and ${PAID}`]: '0001: timeline entry 2 is missing',
   [swap('timeline', PAID)]: '0001: timeline entry 2 was edited, or no longer follows',
   [`delete from timeline where position > 10 and ${PAID}`]: '0001: its timeline ends at entry 10',
-  [`delete from timeline where text like '%file_attached%'`]: '0001: its timeline ends at entry 11',
+  [`delete from timeline where text like '%file_attached%'`]: '0001: its timeline ends at entry 12',
   [`delete from timeline where text like '%Any news%'`]: '0002: its timeline ends at entry 4',
   'update requests set "timelineLength" = 4 where seq = 2': '0002: its record ends at entry 4',
   [`delete from timeline where ${PAID}`]: '0001: its whole timeline is missing',
@@ -105,6 +106,9 @@ test('verify is silent while people work, and names whatever is altered behind t
   request = await approver.requests.decide(await approver.requests.selectOffer(request, { offerId }), {
     outcome: 'approved',
   });
+  request = await buyer.requests.sendOrder(request, {});
+  // That the mail went is saved without an entry.
+  await eventually('the order to be mailed', async () => (await buyer.requests.get(request.id)).order.mailedTo);
   request = await pay(await invoice(await deliver(request), '990', { invoiceNumber: 'R-1' }), '40');
   await pay(await finance.requests.voidPayment(request, request.finance.payments[0].id, BECAUSE), '400');
   await requester.files.upload(fileForm({ requestId: request.id }));
@@ -141,9 +145,10 @@ test('verify is silent while people work, and names whatever is altered behind t
       const file = await requester.files.upload(fileForm(requestId && { requestId }));
       await requester.fetch('DELETE', `/files/${file.id}`);
     }
-    const invitation = { supplierIds: [company.supplier.id], replyBy: company.day(3) };
+    const invited = await admin.suppliers.create({ name: 'Rowan', email: 'sales@rowan.test' });
+    const invitation = { supplierIds: [invited.id], replyBy: company.day(3) };
     await buyer.requests.inviteSuppliers(await company.preApproved(), invitation);
-    const link = await linkMailedTo(company, company.supplier);
+    const link = await linkMailedTo(company, invited);
     for (const amount of ['950', '940'])
       await post(link, { amount, currency: 'EUR', leadTimeDays: '7', validUntil: company.day(9), file: {} });
     await company.hire('Nina New', ['buyer']);

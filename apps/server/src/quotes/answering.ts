@@ -44,7 +44,7 @@ function recordAnswer(services: Services, { token, purchase: { id } }: OpenLink,
         .onConflict((conflict) => conflict.column('invitationId').doUpdateSet({ terms }))
         .execute();
     }
-    await updatePurchase(db, seq, link.purchase, purchase);
+    await updatePurchase(db, seq, link.purchase, { purchase, event });
     await react(services, { seq, facts, purchase, event, before: assign(openTasks(link.purchase, facts), facts) });
     return {
       earlier,

@@ -52,7 +52,7 @@ export async function commitChange(
 ): Promise<OpenRequest> {
   const { purchase, event } = accepted(outcome);
   const { seq, facts } = request;
-  await updatePurchase(services.db, seq, request.purchase, purchase);
+  await updatePurchase(services.db, seq, request.purchase, { purchase, event });
   await react(services, { seq, facts, purchase, event, before: assign(openTasks(request.purchase, facts), facts) });
   return { ...request, purchase };
 }

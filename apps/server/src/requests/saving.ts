@@ -17,6 +17,7 @@ import { prepared, type Given } from '../platform/database/prepared';
 import { changedColumns, only } from '../platform/database/rows';
 import { bit, type Row } from '../platform/database/tables';
 import { notBeforeHorizon } from './horizon';
+import type { Saved } from './saved';
 import { writeParts } from './parts';
 
 type RequestColumns = Omit<Row<'requests'>, 'seq' | 'timelineLength'>;
@@ -143,15 +144,21 @@ export async function insertPurchase(db: Database, purchase: Purchase): Promise<
 }
 
 const updateRequest = prepared(
-  (query, seq: Given<number>, changes: Given<Partial<RequestColumns>>, at: Given<Instant>) =>
+  (query, seq: Given<number>, changes: Given<Partial<RequestColumns>>, at: Given<Instant>, entries: Given<number>) =>
     query
       .updateTable('requests')
-      .set({ ...changes, updatedAt: notBeforeHorizon(at), timelineLength: sql`"timelineLength" + 1` })
+      .set({ ...changes, updatedAt: notBeforeHorizon(at), timelineLength: sql`"timelineLength" + ${entries}` })
       .where('seq', '=', seq),
 );
 
-export async function updatePurchase(db: Database, seq: number, earlier: Purchase, purchase: Purchase): Promise<void> {
+/** The request counts its timeline's entries, so that `verify` can tell when the last ones are gone. */
+export async function updatePurchase(
+  db: Database,
+  seq: number,
+  earlier: Purchase,
+  { purchase, event }: Pick<Saved, 'purchase' | 'event'>,
+): Promise<void> {
   const row = toRow(purchase);
-  await updateRequest(db, seq, changedColumns(toRow(earlier), row), row.updatedAt);
+  await updateRequest(db, seq, changedColumns(toRow(earlier), row), row.updatedAt, event ? 1 : 0);
   await saveParts(db, seq, earlier, purchase);
 }

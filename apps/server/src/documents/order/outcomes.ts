@@ -30,7 +30,7 @@ function changeOrder(services: Services, requestId: string, work: (request: Orde
 
 async function confirm({ db }: Services, { seq, purchase, facts }: Ordered, { to }: Mailing): Promise<void> {
   const order = { ...orderOf(purchase, facts), mailedTo: to };
-  await updatePurchase(db, seq, purchase, { ...purchase, order, updatedAt: facts.now });
+  await updatePurchase(db, seq, purchase, { purchase: { ...purchase, order, updatedAt: facts.now } });
   announce(db, { type: 'request', requestId: purchase.id });
 }
 
