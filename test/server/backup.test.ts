@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
@@ -188,4 +189,18 @@ test('tables of several batches come back value for value', async () => {
   await backUp(source.settings, { ...services, steps }, archiveIn(source), progress);
   await restore(target.settings, archiveIn(source), { progress, migrations: steps });
   expect(await (await target.connect()).query.selectFrom('notes').selectAll().orderBy('n').execute()).toEqual(notes);
+});
+
+test('an archive of many parts compresses those that shrink, and tar reads it too', async () => {
+  const archive = archiveIn(await newPlace());
+  const contents = { scan: randomBytes(2_500_000), empty: Buffer.alloc(0), text: Buffer.alloc(5_000_000, 'order ') };
+  await writeArchive(archive, async (add) => {
+    for (const [name, content] of Object.entries(contents)) await add(name, content);
+  });
+
+  const same = {};
+  for await (const { name, content } of readArchive(archive, progress)) same[name] = content.equals(contents[name]);
+  expect(same).toEqual({ scan: true, empty: true, text: true });
+  expect(execFileSync('tar', ['-tzf', archive], { encoding: 'utf8' })).toBe('scan\nempty\ntext\nchecksum\n');
+  expect((await stat(archive)).size).toBeLessThan(3_500_000);
 });

@@ -3,7 +3,8 @@ import { createReadStream, createWriteStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { createGunzip, createGzip } from 'node:zlib';
+import { promisify } from 'node:util';
+import { createGunzip, deflateRawSync, gzip } from 'node:zlib';
 import { extract, pack } from 'tar-stream';
 import { OperatorError, reasonOf, usingSetting } from '../platform/operator-error';
 
@@ -19,25 +20,31 @@ export type AddEntry = (name: string, content: Buffer | string) => Promise<void>
 const CHECKSUM = 'checksum';
 const LARGEST_ENTRY_BYTES = 128 * 1024 * 1024;
 const CHUNK_BYTES = 1024 * 1024;
+const SAMPLE_BYTES = 8 * 1024;
 
 const cover = (hash: Hash, { name, content }: ArchiveEntry) =>
   hash.update(`${name} ${content.length}\n`).update(content);
 
-/** Each write to gzip is a trip to another thread, and a small file would make three. */
-async function* gathered(chunks: AsyncIterable<Buffer>): AsyncGenerator<Buffer> {
-  let [held, bytes]: [Buffer[], number] = [[], 0];
+/** Each part that is compressed makes a trip to another thread, and a small file alone would make three. */
+async function* inParts(chunks: AsyncIterable<Buffer>): AsyncGenerator<Buffer> {
+  let [part, filled] = [Buffer.allocUnsafe(CHUNK_BYTES), 0];
   for await (const chunk of chunks) {
-    if (bytes + chunk.length > CHUNK_BYTES) {
-      yield Buffer.concat(held);
-      [held, bytes] = [[], 0];
-    }
-    if (chunk.length > CHUNK_BYTES) yield chunk;
-    else {
-      held.push(chunk);
-      bytes += chunk.length;
+    for (let taken = 0; taken < chunk.length;) {
+      const copied = chunk.copy(part, filled, taken);
+      taken += copied;
+      if ((filled += copied) < CHUNK_BYTES) continue;
+      yield part;
+      [part, filled] = [Buffer.allocUnsafe(CHUNK_BYTES), 0];
     }
   }
-  yield Buffer.concat(held);
+  yield part.subarray(0, filled);
+}
+
+/** Gzipped parts in a row are one gzip file. Scans and photos do not shrink, and trying takes ten times as long. */
+function compressed(part: Buffer): Promise<Buffer> {
+  const sample = part.subarray(0, SAMPLE_BYTES);
+  const shrinks = deflateRawSync(sample, { level: 1 }).length < 0.9 * sample.length;
+  return promisify(gzip)(part, { level: shrinks ? 1 : 0, chunkSize: CHUNK_BYTES / 4 });
 }
 
 export async function writeArchive<Result>(path: string, fill: (add: AddEntry) => Promise<Result>): Promise<Result> {
@@ -64,9 +71,7 @@ export async function writeArchive<Result>(path: string, fill: (add: AddEntry) =
   }
 
   const file = createWriteStream(path, { flags: 'wx', mode: 0o600, flush: true });
-  // The next chunk is made while another thread compresses the last.
-  const chunks = Readable.from(gathered(tar), { highWaterMark: 1 });
-  const writing = pipeline(chunks, createGzip({ level: 1, chunkSize: CHUNK_BYTES }), file);
+  const writing = pipeline(Readable.from(inParts(tar)).map(compressed, { concurrency: 3 }), file);
   const filling = fillAndEnd();
   await Promise.allSettled([writing, filling]);
   // When the disk fails, the stream knows why, and whoever was filling it does not.
