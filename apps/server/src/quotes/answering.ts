@@ -1,20 +1,16 @@
 import {
   answerInvitation,
-  assign,
   Declining,
   isRepeatedAnswer,
   itemOf,
-  openTasks,
   ownQuotation,
   Quote,
   type Answer,
 } from '@countersign/core';
-import { COMPANY_LOCK } from '../company/standing';
 import { checkedUpload, type ReceivedForm } from '../files/receiving';
 import type { FileStore, SavedContent } from '../platform/file-store';
-import { accepted, found } from '../platform/http/refused';
-import { react } from '../requests/reactions';
-import { updatePurchase } from '../requests/saving';
+import { found } from '../platform/http/refused';
+import { commitChange, writeOn } from '../requests/changing';
 import type { Services } from '../services';
 import { openLink, type OpenLink } from './links';
 
@@ -26,16 +22,14 @@ async function readAnswer(store: FileStore, { fields, file }: ReceivedForm): Pro
 /** Gives the supplier's file as it was before the answer, and as it is after. */
 function recordAnswer(services: Services, { token, purchase: { id } }: OpenLink, answer: Answer) {
   const { db } = services;
-  return db.write(async () => {
-    await db.lock(COMPANY_LOCK, 'shared');
-    await db.lock(`request ${id}`);
+  return writeOn(db, id, async () => {
     // An upload takes long enough for the link to end meanwhile.
     const link = found(await openLink(services, token));
     const earlier = ownQuotation(link);
     if (isRepeatedAnswer(link, link.lastQuote, answer)) return { earlier, current: earlier };
 
-    const { seq, facts, invitation } = link;
-    const { purchase, event } = accepted(answerInvitation(link, answer));
+    const { facts, invitation } = link;
+    const { purchase } = await commitChange(services, link, answerInvitation(link, answer));
     if ('quote' in answer) {
       const terms = JSON.stringify(answer.quote);
       await db.query
@@ -44,8 +38,6 @@ function recordAnswer(services: Services, { token, purchase: { id } }: OpenLink,
         .onConflict((conflict) => conflict.column('invitationId').doUpdateSet({ terms }))
         .execute();
     }
-    await updatePurchase(db, seq, link.purchase, { purchase, event });
-    await react(services, { seq, facts, purchase, event, before: assign(openTasks(link.purchase, facts), facts) });
     return {
       earlier,
       current: ownQuotation({ purchase, facts, invitation: itemOf(purchase.invitations, invitation.id) }),

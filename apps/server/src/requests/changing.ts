@@ -14,7 +14,7 @@ import { accepted, Refused } from '../platform/http/refused';
 import type { Services } from '../services';
 import type { Caller } from '../sign-in/caller';
 import { brief } from './briefing';
-import { loadVisible, type OpenRequest } from './loading';
+import { loadVisible, type Loaded, type OpenRequest } from './loading';
 import { react } from './reactions';
 import { updatePurchase } from './saving';
 
@@ -38,18 +38,29 @@ export function writeAs<Result>(
   });
 }
 
+const lockRequest = (db: Database, requestId: string) => db.lock(`request ${requestId}`);
+
+/** Opens a transaction for a change that no signed-in person makes, and keeps other writers off the request. */
+export function writeOn<Result>(db: Database, requestId: string, work: () => Promise<Result>): Promise<Result> {
+  return db.write(async () => {
+    await db.lock(COMPANY_LOCK, 'shared');
+    await lockRequest(db, requestId);
+    return work();
+  });
+}
+
 /** Inside `writeAs`: loads a request that the caller sees, and keeps other writers off it. */
 export async function openForChange(db: Database, caller: Caller, requestId: string): Promise<OpenRequest> {
-  await db.lock(`request ${requestId}`);
+  await lockRequest(db, requestId);
   return loadVisible(db, caller, requestId);
 }
 
 /** Saves what core made of a request, with all that follows from it, or throws core's refusal. */
-export async function commitChange(
+export async function commitChange<Open extends Loaded>(
   services: Services,
-  request: OpenRequest,
+  request: Open,
   outcome: Change | Refusal,
-): Promise<OpenRequest> {
+): Promise<Open> {
   const { purchase, event } = accepted(outcome);
   const { seq, facts } = request;
   await updatePurchase(services.db, seq, request.purchase, { purchase, event });

@@ -1,10 +1,9 @@
 import { mailingUnderWay, MINUTE, orderOf, withdrawMailing, type Mailing, type TimelineEntry } from '@countersign/core';
-import { COMPANY_LOCK, currentStanding } from '../../company/standing';
+import { currentStanding } from '../../company/standing';
 import { announce } from '../../notifications/announcements';
 import { sendNotices } from '../../notifications/notify';
-import { loadPerson } from '../../people/users';
 import type { MailOutcome } from '../../platform/mail/mailer';
-import { commitChange } from '../../requests/changing';
+import { commitChange, writeOn } from '../../requests/changing';
 import { loadPurchase, type Loaded } from '../../requests/loading';
 import { updatePurchase } from '../../requests/saving';
 import { readTimeline } from '../../requests/timeline';
@@ -19,9 +18,7 @@ interface Ordered extends Loaded {
 
 function changeOrder(services: Services, requestId: string, work: (request: Ordered) => Promise<void>): Promise<void> {
   const { db } = services;
-  return db.write(async () => {
-    await db.lock(COMPANY_LOCK, 'shared');
-    await db.lock(`request ${requestId}`);
+  return writeOn(db, requestId, async () => {
     const row = await db.query.selectFrom('requests').selectAll().where('id', '=', requestId).executeTakeFirstOrThrow();
     const request = await loadPurchase(db, row, await currentStanding(services));
     await work({ ...request, timeline: await readTimeline(db, row.seq) });
@@ -36,7 +33,7 @@ async function confirm({ db }: Services, { seq, purchase, facts }: Ordered, { to
 
 async function withdraw(services: Services, request: Ordered, mailing: Mailing, complaint?: string): Promise<void> {
   const { change, notices } = withdrawMailing(request, request.timeline, mailing, complaint);
-  await commitChange(services, { ...request, actor: await loadPerson(services.db, mailing.buyerId) }, change);
+  await commitChange(services, request, change);
   await sendNotices(services, request, notices);
 }
 
