@@ -25,7 +25,7 @@ const routedBeyondFew = prepared(
 );
 
 /** Only these pile up over the years. */
-const ENDED: Status[] = ['rejected', 'cancelled', 'closed'];
+const hasEnded = ({ status }: State) => status === 'rejected' || status === 'cancelled' || status === 'closed';
 
 const STATES = STATUSES.flatMap((status) => STAGES_BY_STATUS[status].map((stage) => ({ status, stage })));
 
@@ -34,9 +34,8 @@ function statesFor({ status, stage }: Search): State[] | undefined {
   return (status ?? stage) && STATES.filter((state) => state.status === status || state.stage === stage);
 }
 
-/** The search index knows no status, so for open requests it would propose all their ended namesakes too. */
 async function reachesMuchHistory(db: Database, walk: Walk): Promise<boolean> {
-  const states = walk.states?.filter(({ status }) => ENDED.includes(status));
+  const states = walk.states?.filter(hasEnded);
   return states?.length !== 0 && (await beyondFew(db, { ...walk, states, limit: FEW + 1 })).length > 0;
 }
 
@@ -54,7 +53,9 @@ export async function planWalk(db: Database, caller: Caller, search: Search): Pr
   if (routedIds.length > 0) walk.manyRouted = (await routedBeyondFew(db, routedIds)).length > 0;
   if (term && (await reachesMuchHistory(db, walk))) {
     const subjects = withFiles ? (['request', 'files'] as const) : (['request'] as const);
-    walk.candidates = subjects.map((subject) => searchCandidates(db, subject, term, scope));
+    walk.candidates = subjects.map((subject) => searchCandidates(db, subject, term, walk));
+    // The index cannot tell open requests from their many closed namesakes, so when only those are wanted they are read.
+    walk.states = walk.states?.filter((state) => !hasEnded(state)) ?? [];
   }
   return { ...walk, like };
 }

@@ -12,14 +12,14 @@ async function everyPage(list, query) {
 test('in a history too long to read, search finds every match once, newest first', async () => {
   const { services, head, requester, buyer, admin, submitted } = await startStory();
   const { db } = services;
-  await head.requests.decide(await submitted(), REJECT);
+  const rejected = await head.requests.decide(await submitted(), REJECT);
   const first = await db.query.selectFrom('requests').selectAll().executeTakeFirst();
 
   // Ever further apart, as if 300,000 others lay between them, and some where an era of the index starts.
-  const copies = Array.from({ length: 520 }, (_, age) => {
+  const copies = Array.from({ length: 560 }, (_, age) => {
     const [number, title] = [`N-${age}`, `${age % 3 ? 'pallet racking' : 'headsets 🎧'} ${age % 50}`];
     const seq = 2 ** 19 - age * age;
-    const status = age % 10 ? 'rejected' : 'cancelled';
+    const status = { 1: 'pending', 2: 'cancelled' }[age % 29] ?? 'rejected';
     return { ...first, seq, id: newId(), number, title, search: `n-${age} ${title}`, status };
   });
   await db.write(async () => {
@@ -32,6 +32,7 @@ test('in a history too long to read, search finds every match once, newest first
     [head, { q: 'pallet racking 4' }],
     [requester, { q: '🎧', status: 'rejected' }],
     [head, { q: '7', stage: 'pre_approval' }],
+    [admin, { q: 'headsets', status: 'pending' }],
     [admin, { q: 'N-519' }],
     [admin, { q: 'n-' }],
     [admin, { q: 'pallets' }],
@@ -41,6 +42,7 @@ test('in a history too long to read, search finds every match once, newest first
     );
     expect(await everyPage(person.requests.list, query), query.q).toMatchObject(matches.map(({ id }) => ({ id })));
   }
+  expect(await everyPage(head.requests.list, { q: 'vices', status: 'rejected' })).toMatchObject([{ id: rejected.id }]);
   expect(await everyPage(buyer.requests.list, { q: 'headsets' })).toEqual([]);
   expect(await everyPage(admin.requests.list, { q: 'headsets', updatedSince: '2031-01-01T00:00:00Z' })).toMatchObject(
     copies.flatMap(({ id }, age) => (age % 3 ? [] : { id })).reverse(),

@@ -1,4 +1,4 @@
-import type { Audience, Scope } from '@countersign/core';
+import type { Audience, Scope, Stage, Status } from '@countersign/core';
 import type { Database } from '../platform/database/database';
 import type { Dialect, TokenSearch } from '../platform/database/dialect';
 import { prepared, type Given } from '../platform/database/prepared';
@@ -17,7 +17,7 @@ const LONGEST_RUN = Math.max(...RUNS);
 const STRIDE = 3;
 
 /** Each kind of token starts from a hash of its own. */
-const SEEDS = { request: 1 << 24, files: 2 << 24, person: 3 << 24, department: 4 << 24 };
+const SEEDS = { request: 1 << 24, files: 2 << 24, person: 3 << 24, department: 4 << 24, end: 5 << 24 };
 
 type Subject = 'request' | 'files';
 
@@ -45,21 +45,30 @@ function addRuns(tokens: Set<number>, subject: Subject, text: string): void {
   }
 }
 
+/** Few requests are dropped, and those never change again, so they are also filed under their status and stage. */
+const isDropped = (status: Status) => status === 'rejected' || status === 'cancelled';
+
 interface Filed extends Omit<Audience, 'reach'> {
   search: string;
+  status: Status;
+  stage: Stage;
   files: readonly { search: string }[];
 }
 
-export function tokensOf({ search, requesterId, departmentKey, routedTo, files }: Filed): number[] {
+export function tokensOf({ search, status, stage, requesterId, departmentKey, routedTo, files }: Filed): number[] {
   const people = [requesterId, ...routedTo].map((id) => token('person', id));
   const tokens = new Set([...people, token('department', departmentKey)]);
+  if (isDropped(status)) tokens.add(token('end', status)).add(token('end', stage));
   addRuns(tokens, 'request', search);
   for (const file of files) addRuns(tokens, 'files', file.search);
   return [...tokens];
 }
 
 const requestText = prepared((query, seq: Given<number>) =>
-  query.selectFrom('requests').select(['search', 'requesterId', 'departmentKey']).where('seq', '=', seq),
+  query
+    .selectFrom('requests')
+    .select(['search', 'status', 'stage', 'requesterId', 'departmentKey'])
+    .where('seq', '=', seq),
 );
 const fileTexts = prepared((query, seq: Given<number>) =>
   query.selectFrom('files').select('search').where('requestSeq', '=', seq),
@@ -75,19 +84,25 @@ export async function indexRequest(db: Database, seq: number): Promise<void> {
   await putTokens(db, put, seq, encode(tokens));
 }
 
-/** Only submitting, routing, a deputy's decision and a change of files alter what a request is filed under. */
-export const indexForSearch: Reaction = async ({ db }, { seq, event, tasks }) => {
-  if (event?.files || event?.onBehalfOf || tasks.some(({ action }) => action === 'pre_approve'))
-    await indexRequest(db, seq);
+/** Only submitting, routing, a deputy's decision, a change of files and dropping alter what a request is filed under. */
+export const indexForSearch: Reaction = async ({ db }, { seq, purchase, event, tasks }) => {
+  const isRouted = tasks.some(({ action }) => action === 'pre_approve');
+  if (event?.files || event?.onBehalfOf || isRouted || isDropped(purchase.status)) await indexRequest(db, seq);
 };
 
-/** For those whose role shows them most requests, narrowing by person would gain nothing. */
-export function searchCandidates(
-  db: Database,
-  subject: Subject,
-  term: string,
-  { personId, preApprovers, reaches }: Scope,
-): TokenSearch {
+interface Wanted {
+  scope: Scope;
+  status?: Status;
+  stage?: Stage;
+}
+
+/**
+ * With a status or a stage, open requests may be left out. For those whose role shows them most requests, narrowing by
+ * person would gain nothing.
+ */
+export function searchCandidates(db: Database, subject: Subject, term: string, wanted: Wanted): TokenSearch {
+  const { personId, preApprovers, reaches } = wanted.scope;
+  const ends = [wanted.status, wanted.stage].flatMap((end) => (end && end !== 'closed' && end !== 'done' ? end : []));
   const viewer = [
     token('person', personId),
     ...preApprovers.flatMap(({ id, departmentKey }) => [token('person', id), token('department', departmentKey)]),
@@ -96,7 +111,10 @@ export function searchCandidates(
   const last = term.length - length;
   const starts = Array.from({ length: Math.ceil(last / STRIDE) + 1 }, (_, nth) => Math.min(nth * STRIDE, last));
   return db.dialect.tokenIndex.find(SEARCH_INDEX, {
-    all: starts.map((start) => token(subject, term.slice(start, start + length))),
+    all: [
+      ...starts.map((start) => token(subject, term.slice(start, start + length))),
+      ...ends.map((end) => token('end', end)),
+    ],
     any: reaches.length > 0 ? [] : [...new Set(viewer)],
   });
 }

@@ -15,7 +15,7 @@ export interface Walk {
   scope: Scope;
   /** Only what waits at these. */
   desks?: Desk[];
-  /** Only what one of these searches of the index proposes. */
+  /** Searches of the index, which stand in for whatever `states` leaves out. */
   candidates?: TokenSearch[];
   /** With `desks`, which otherwise need no scope. */
   onlyOwn?: boolean;
@@ -23,7 +23,7 @@ export interface Walk {
   manyRouted?: boolean;
   status?: Status;
   stage?: Stage;
-  /** What `status` and `stage` allow, if either is given. An index holds the requests of each state in order. */
+  /** Only the requests in these are walked. An index holds those of each state in order. */
   states?: State[];
   /** A pattern that the number or title must match. */
   like?: string;
@@ -98,13 +98,14 @@ const inTurn = (walks: RawBuilder<unknown>[]) => sql.join(walks, sql` union all 
  * so the cost does not grow with the company.
  */
 export function reachedBy(walk: Bindable<Walk>, condition?: RawBuilder<unknown>): RawBuilder<number> {
-  const { scope, desks, candidates, states, onlyOwn, like, withFiles, before, changed, limit } = walk;
+  const { scope, desks, candidates = [], states, onlyOwn, like, withFiles, before, changed, limit } = walk;
 
   function along(path: Path) {
     const seq = sql.ref(path.seq);
     const where = allOf(
       path.where,
-      before !== undefined && sql`${seq} < ${before}`,
+      // SQLite's search index would ignore the bound as a floating-point number.
+      before !== undefined && sql`${seq} < cast(${before} as bigint)`,
       changed && sql`(requests."updatedAt", requests.seq) > (${changed.after[0]}, ${changed.after[1]})`,
       changed && sql`requests."updatedAt" < ${changed.horizon}`,
       onlyOwn && isVisible(scope),
@@ -125,9 +126,8 @@ export function reachedBy(walk: Bindable<Walk>, condition?: RawBuilder<unknown>)
     return changed ? inTurn(walks) : sql`select seq from (${inTurn(walks)} limit ${limit}) as spans`;
   }
 
-  if (candidates) return sql`(${inTurn(candidates.map(among))})`;
   const paths = desks
     ? desks.flatMap((desk) => waitingAt(desk, walk))
     : (states ?? [walk]).flatMap((filter) => visiblePaths(walk, filter));
-  return sql`(${inTurn(paths.map(along))})`;
+  return sql`(${inTurn([...paths.map(along), ...candidates.map(among)])})`;
 }
