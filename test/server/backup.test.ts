@@ -191,7 +191,7 @@ test('tables of several batches come back value for value', async () => {
   expect(await (await target.connect()).query.selectFrom('notes').selectAll().orderBy('n').execute()).toEqual(notes);
 });
 
-test('an archive of many parts compresses those that shrink, and tar reads it too', async () => {
+test('an archive of many parts is compressed, and tar reads it too', async () => {
   const archive = archiveIn(await newPlace());
   const contents = { scan: randomBytes(2_500_000), empty: Buffer.alloc(0), text: Buffer.alloc(5_000_000, 'order ') };
   await writeArchive(archive, async (add) => {

@@ -4,7 +4,7 @@ import { stat } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { promisify } from 'node:util';
-import { createGunzip, deflateRawSync, gzip } from 'node:zlib';
+import { createGunzip, gzip } from 'node:zlib';
 import { extract, pack } from 'tar-stream';
 import { OperatorError, reasonOf, usingSetting } from '../platform/operator-error';
 
@@ -20,7 +20,6 @@ export type AddEntry = (name: string, content: Buffer | string) => Promise<void>
 const CHECKSUM = 'checksum';
 const LARGEST_ENTRY_BYTES = 128 * 1024 * 1024;
 const CHUNK_BYTES = 1024 * 1024;
-const SAMPLE_BYTES = 8 * 1024;
 
 const cover = (hash: Hash, { name, content }: ArchiveEntry) =>
   hash.update(`${name} ${content.length}\n`).update(content);
@@ -40,12 +39,8 @@ async function* inParts(chunks: AsyncIterable<Buffer>): AsyncGenerator<Buffer> {
   yield part.subarray(0, filled);
 }
 
-/** Gzipped parts in a row are one gzip file. Scans and photos do not shrink, and trying takes ten times as long. */
-function compressed(part: Buffer): Promise<Buffer> {
-  const sample = part.subarray(0, SAMPLE_BYTES);
-  const shrinks = deflateRawSync(sample, { level: 1 }).length < 0.9 * sample.length;
-  return promisify(gzip)(part, { level: shrinks ? 1 : 0, chunkSize: CHUNK_BYTES / 4 });
-}
+/** Gzipped parts in a row are one gzip file, so several can be compressed at once. */
+const compressed = (part: Buffer) => promisify(gzip)(part, { level: 1, chunkSize: CHUNK_BYTES / 4 });
 
 export async function writeArchive<Result>(path: string, fill: (add: AddEntry) => Promise<Result>): Promise<Result> {
   const tar = pack();
