@@ -44,6 +44,7 @@ export function CompanyForm({ opened, onSaved }: { opened: Company; onSaved: (co
     reload: () => api.company.get().then(setCompany),
   });
   const { control } = form;
+  const progress = form.dirty ? 'You have unsaved changes.' : 'No unsaved changes.';
   useLeaveGuard(form.dirty);
 
   return (
@@ -82,15 +83,7 @@ export function CompanyForm({ opened, onSaved }: { opened: Company; onSaved: (co
         </SimpleGrid>
       </Card>
       <PolicyCards control={control} currency={currency} />
-      <ActionBar
-        status={
-          form.problem ? (
-            <Banner tone={form.problem.tone}>{form.problem.message}</Banner>
-          ) : (
-            form.dirty && 'You have unsaved changes.'
-          )
-        }
-      >
+      <ActionBar status={form.problem ? <Banner tone={form.problem.tone}>{form.problem.message}</Banner> : progress}>
         <Button type="submit" loading={form.busy} leftSection={<Icon path={mdiCheck} />}>
           Save changes
         </Button>

@@ -19,7 +19,7 @@ export function SettingsPage() {
     <>
       <PageHeader title="Settings" subtitle="Every change goes into the audit log" />
       <Grid>
-        <Grid.Col span={{ base: 12, md: 8 }}>
+        <Grid.Col span={{ base: 12, md: 8 }} mb={{ base: 24, md: 0 }}>
           <Loaded query={company}>
             {(loaded) => <CompanyForm key={saved?.version} opened={saved ?? loaded} onSaved={setSaved} />}
           </Loaded>

@@ -8,7 +8,9 @@ export function ActionBar({ status, children }: { status: ReactNode; children: R
       <Text component="div" flex="1 1 240px" c="dimmed" aria-live="polite">
         {status}
       </Text>
-      {children}
+      <Group gap={8} ml="auto">
+        {children}
+      </Group>
     </Group>
   );
 }

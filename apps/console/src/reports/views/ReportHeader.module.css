@@ -1,6 +1,7 @@
 .tabs {
   display: flex;
   flex-wrap: wrap;
+  justify-content: center;
   gap: 2px;
   padding: 5px;
   border: 1px solid var(--cs-line);
