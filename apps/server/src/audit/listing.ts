@@ -16,9 +16,19 @@ function matcher({ q, subject, subjectId }: AuditQuery) {
     (!term || fold(wordsOf(entry).join(' · ')).includes(term));
 }
 
+const ESCAPE_OR_BEYOND_ASCII = /[^ -[\]-~]/;
+
+/** Rules most entries out without parsing them. In plain ASCII, folding a word only lowers its case. */
+function sieve({ q = '', subjectId = '' }: AuditQuery) {
+  const words = fold(q).split(/[ ·]/).filter(Boolean);
+  return (text: string) =>
+    text.includes(subjectId) &&
+    (words.every((word) => text.toLowerCase().includes(word)) || ESCAPE_OR_BEYOND_ASCII.test(text));
+}
+
 /** Newest first. It sifts the sealed text itself, because an index beside it could be altered to hide an entry. */
 export async function listAudit(db: Database, query: AuditQuery): Promise<Page<AuditEntry>> {
-  const matches = matcher(query);
+  const [mayMatch, matches] = [sieve(query), matcher(query)];
   const found: { position: number; entry: AuditEntry }[] = [];
   let before: number | undefined = readCursor(query, sequence) ?? Number.MAX_SAFE_INTEGER;
 
@@ -32,7 +42,7 @@ export async function listAudit(db: Database, query: AuditQuery): Promise<Page<A
       .execute();
     for (const { position, text } of rows) {
       if (found.length > query.limit) break;
-      if (query.subjectId && !text.includes(query.subjectId)) continue;
+      if (!mayMatch(text)) continue;
       const entry = JSON.parse(text) as AuditEntry;
       if (matches(entry)) found.push({ position, entry });
     }
