@@ -8,8 +8,6 @@ import { searchCandidates } from './search-index';
 import { desksOf } from './waiting';
 import { reachedBy, type State, type Walk } from './walking';
 
-export { isVisible, isVisibleTo } from './visible';
-
 export type Search = Omit<RequestQuery, 'cursor'> & Pick<Walk, 'before' | 'changed' | 'withFiles'>;
 
 /** Reading this many requests is quicker than asking the search index. */

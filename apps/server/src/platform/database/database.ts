@@ -1,6 +1,7 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 import { Kysely, type CompiledQuery } from 'kysely';
 import type { Dialect } from './dialect';
+import { inGroups, type Transact } from './group-commit';
 import { MIGRATIONS } from './migrations';
 import { runSteps, SCHEMA_LOCK, stepsDone, stepsLeft } from './migrations/running';
 import type { Tables } from './tables';
@@ -14,10 +15,14 @@ interface OpenTransaction {
 export class Database {
   private readonly root: Kysely<Tables>;
   private readonly reader: Kysely<Tables> | undefined;
+  private readonly transact: Transact;
   private readonly open = new AsyncLocalStorage<OpenTransaction>();
 
   constructor(readonly dialect: Dialect) {
     this.root = new Kysely({ dialect: dialect.kysely });
+    const alone: Transact = (work) => this.root.transaction().execute(work);
+    // Where writers have no locks they take turns anyway.
+    this.transact = dialect.lock ? alone : inGroups(alone);
     this.reader = dialect.reader && new Kysely({ dialect: dialect.reader });
   }
 
@@ -35,9 +40,9 @@ export class Database {
   async write<Result>(work: () => Promise<Result>): Promise<Result> {
     if (this.open.getStore()) return work();
     const afterCommit: OpenTransaction['afterCommit'] = [];
-    const result = await this.root
-      .transaction()
-      .execute((transaction) => this.open.run({ transaction, writing: true, afterCommit }, work));
+    const result = await this.transact((transaction) =>
+      this.open.run({ transaction, writing: true, afterCommit }, work),
+    );
     for (const effect of afterCommit) effect();
     return result;
   }

@@ -13,6 +13,8 @@ const PRAGMAS = [
   'synchronous = FULL',
   'foreign_keys = ON',
   'wal_autocheckpoint = 10000',
+  // What undoes one write of a group would otherwise go through a temporary file.
+  'temp_store = MEMORY',
 ];
 
 const WHILE_ANOTHER_WRITES = { retries: 1200, minTimeout: 2, maxTimeout: 50, shouldRetry: isBusy };
