@@ -86,7 +86,7 @@ export function markAllRead(db: Database, userId: string): Promise<void> {
     const inbox = db.query.updateTable('inboxes').where('userId', '=', userId);
     const newest = sql<number>`(select coalesce(max(seq), 0) from notifications where "userId" = ${userId})`;
     // The first takes the inbox's lock, so that the second sees every notification that was counted.
-    await inbox.set({ unread: 0 }).execute();
+    if (!(await inbox.set({ unread: 0 }).returning('userId').executeTakeFirst())) return;
     await inbox.set({ readUpTo: newest }).execute();
     announce(db, { type: 'notifications', userId });
   });
