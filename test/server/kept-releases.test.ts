@@ -36,6 +36,16 @@ async function expectVerified(place, { requests }) {
   expect([exitCode, stdout + stderr]).toEqual([0, expect.stringContaining(`${requests.length} requests`)]);
 }
 
+async function expectCountsToMatchLists(read, { readings }) {
+  for (const { by, answer } of readings.filter(({ path }) => path === '/requests?waiting=true')) {
+    const { items: unread } = await read({ by, path: '/notifications?unread=true&limit=100' });
+    expect(await read({ by, path: '/home' }), by).toMatchObject({
+      waitingTotal: answer.items.length,
+      unread: unread.length,
+    });
+  }
+}
+
 async function expectWhole(place, kept) {
   const receiver = await openReceiver();
   onTestFinished(receiver.close);
@@ -48,6 +58,7 @@ async function expectWhole(place, kept) {
   await expectVerified(place, kept);
   for (const { answer, ...call } of kept.readings)
     expect.soft(await read(call), `${call.path} for ${call.by}`).toMatchObject(answer);
+  await expectCountsToMatchLists(read, kept);
 
   now += HOUR;
   for (const { leadsTo, ...step } of kept.steps) expect.soft(await take(step), step.path).toEqual(leadsTo);
