@@ -7,7 +7,7 @@ import { contains } from '../platform/database/dialect';
 import { readCursor, sequence, toPage } from '../platform/http/paging';
 import { planWalk } from '../requests/finding';
 import { loadVisible } from '../requests/loading';
-import { reachedBy } from '../requests/walking';
+import { newestOn } from '../requests/walking';
 import type { Caller } from '../sign-in/caller';
 import { selectFiles, toStoredFile } from './records';
 
@@ -21,18 +21,19 @@ export async function listFiles(db: Database, caller: Caller, query: FileQuery):
   const term = fold(query.q ?? '');
   const [afterSeq, afterId] = readCursor(query, Position) ?? [PRIVATE, MAX];
   const isWanted = sql<boolean>`(coalesce(files."requestSeq", ${PRIVATE}), files.id) < (${afterSeq}, ${afterId})
-    and (${contains('files.search', term)} or ${contains('requests.search', term)})
+    and ${term ? sql`(${contains('files.search', term)} or ${contains('requests.search', term)})` : sql`true`}
     and ${seesHiddenFiles(person) ? sql`true` : sql`hidden = 0`}`;
 
   const wanted = selectFiles(db)
     .select(['number', 'title'])
     .where(isWanted)
-    .orderBy('files.requestSeq', 'desc')
+    // Adding 0 keeps PostgreSQL from walking all files in this order.
+    .orderBy(sql`files."requestSeq" + 0`, 'desc')
     .orderBy('files.id', 'desc')
     .limit(limit);
   const requests = query.requestId
     ? [(await loadVisible(db, caller, query.requestId)).seq]
-    : reachedBy(
+    : newestOn(
         await planWalk(db, caller, { limit, q: query.q, before: afterSeq + 1, withFiles: true }),
         sql`exists (select 1 from files where files."requestSeq" = requests.seq and ${isWanted})`,
       );

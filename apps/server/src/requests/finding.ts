@@ -1,4 +1,4 @@
-import { fold, scopeOf, STAGES_BY_STATUS, STATUSES, type RequestQuery, type Status } from '@countersign/core';
+import { fold, scopeOf, STAGES_BY_STATUS, STATUSES, type RequestQuery } from '@countersign/core';
 import { sql } from 'kysely';
 import type { Database } from '../platform/database/database';
 import { containing } from '../platform/database/dialect';
@@ -51,7 +51,7 @@ export async function planWalk(db: Database, caller: Caller, search: Search): Pr
   if (routedIds.length > 0) walk.manyRouted = (await routedBeyondFew(db, routedIds)).length > 0;
   if (term && (await reachesMuchHistory(db, walk))) {
     const subjects = withFiles ? (['request', 'files'] as const) : (['request'] as const);
-    walk.candidates = subjects.map((subject) => searchCandidates(db, subject, term, walk));
+    walk.candidates = subjects.map((subject) => searchCandidates(db, subject, term, changed ? { scope } : walk));
     // The index cannot tell open requests from their many closed namesakes, so when only those are wanted they are read.
     walk.states = walk.states?.filter((state) => !hasEnded(state)) ?? [];
   }

@@ -6,7 +6,7 @@ import { readCursor, sequence, toPage } from '../platform/http/paging';
 import type { Caller } from '../sign-in/caller';
 import { planWalk, type Search } from './finding';
 import { advanceHorizon, readHorizon } from './horizon';
-import { reachedBy, type Walk } from './walking';
+import { newestOn, reachedBy, type Walk } from './walking';
 
 const rowsOf = prepared((query, walk: Given<Walk>) => {
   const rows = query
@@ -14,10 +14,10 @@ const rowsOf = prepared((query, walk: Given<Walk>) => {
     .innerJoin('users', 'users.id', 'requesterId')
     .select(['seq', 'requests.id', 'number', 'title', 'requesterId', 'users.name as requesterName', 'costCentre'])
     .select(['requests.currency', 'estimatedTotal', 'total', 'totalCurrency', 'selectedOfferId', 'neededBy'])
-    .select(['stage', 'status', 'requests.version', 'createdAt', 'updatedAt'])
-    .where('seq', 'in', reachedBy(walk))
-    .limit(walk.limit);
-  return walk.changed ? rows.orderBy('updatedAt').orderBy('seq') : rows.orderBy('seq', 'desc');
+    .select(['stage', 'status', 'requests.version', 'createdAt', 'updatedAt']);
+  return walk.changed
+    ? rows.where('seq', 'in', reachedBy(walk)).orderBy('updatedAt').orderBy('seq').limit(walk.limit)
+    : rows.where('seq', 'in', newestOn(walk)).orderBy('seq', 'desc');
 });
 
 async function findPage(db: Database, caller: Caller, search: Search): Promise<RequestPage> {

@@ -40,6 +40,8 @@ interface Path {
   from: RawBuilder<unknown>;
   seq: string;
   where: RawBuilder<unknown>;
+  /** The index's first column, if it is to be named in the order. */
+  leading?: string;
 }
 
 type Filter = Partial<Bindable<State>>;
@@ -49,10 +51,12 @@ const allOf = (...conditions: unknown[]) => sql.join([sql`true`, ...conditions.f
 const isIn = ({ status, stage }: Filter, table = 'requests') =>
   allOf(status && sql`${sql.table(table)}.status = ${status}`, stage && sql`${sql.table(table)}.stage = ${stage}`);
 
+/** With `=`, or ordered by `seq` alone, PostgreSQL may walk all requests in the hope of an early match. */
 const byColumn = (column: string, value: Bindable<string>, filter: Filter): Path => ({
   from: sql`requests`,
   seq: 'requests.seq',
-  where: sql`${sql.ref(column)} = ${value} and ${isIn(filter)}`,
+  where: sql`${sql.ref(column)} in (${value}, ${value}) and ${isIn(filter)}`,
+  leading: column,
 });
 
 const routedTo = (userId: Bindable<string>, filter: Filter): Path => ({
@@ -63,9 +67,9 @@ const routedTo = (userId: Bindable<string>, filter: Filter): Path => ({
 
 const changedAndRoutedTo = (userId: Bindable<string>, filter: Filter): Path[] =>
   REACHES.map((reach) => ({
-    from: sql`requests cross join routings`,
+    from: sql`requests`,
     seq: 'requests.seq',
-    where: sql`reach = ${reach} and ${routedTo(userId, filter).where}`,
+    where: sql`reach = ${reach} and (select count(*) from routings where ${routedTo(userId, filter).where}) > 0`,
   }));
 
 const waitingAt = (desk: Bindable<Desk>, { status, stage }: Filter): Path[] =>
@@ -109,11 +113,13 @@ export function reachedBy(walk: Bindable<Walk>, condition?: RawBuilder<unknown>)
       changed && sql`(requests."updatedAt", requests.seq) > (${changed.after[0]}, ${changed.after[1]})`,
       changed && sql`requests."updatedAt" < ${changed.horizon}`,
       onlyOwn && isVisible(scope),
-      withFiles && sql`"hasFiles" = 1`,
+      // PostgreSQL drops what a partial index implies, and could then not seek `before` without the second half.
+      withFiles && sql`"hasFiles" = 1 and "hasFiles" <= (select 1)`,
       like && matches('requests.search', like),
       condition,
     );
-    const order = changed ? sql`requests."updatedAt", requests.seq` : sql`${seq} desc`;
+    const columns = [path.leading ?? [], changed ? ['requests.updatedAt', 'requests.seq'] : path.seq].flat();
+    const order = sql.join(columns.map((column) => sql`${sql.ref(column)} ${sql.raw(changed ? 'asc' : 'desc')}`));
     return sql`select seq from (select ${seq} as seq from ${path.from} where ${where} order by ${order} limit ${limit}) as walk`;
   }
 
@@ -130,4 +136,9 @@ export function reachedBy(walk: Bindable<Walk>, condition?: RawBuilder<unknown>)
     ? desks.flatMap((desk) => waitingAt(desk, walk))
     : (states ?? [walk]).flatMap((filter) => visiblePaths(walk, filter));
   return sql`(${inTurn([...paths.map(along), ...candidates.map(among)])})`;
+}
+
+/** Only the newest `limit` of them. A limit further out would tempt PostgreSQL to walk all requests and look each up here. */
+export function newestOn(walk: Bindable<Walk>, condition?: RawBuilder<unknown>): RawBuilder<number> {
+  return sql`(select distinct seq from ${reachedBy(walk, condition)} as reached order by seq desc limit ${walk.limit})`;
 }

@@ -14,7 +14,7 @@ const encode = (tokens: number[]) => `{${tokens.join()}}`;
 const eraOf = (seq: string, bits: number) => `((${seq} >> ${bits} << ${bits}) + ${bits})`;
 const ERAS = `(array[${ERA_BITS.map((bits) => eraOf('seq', bits)).join()}])`;
 
-function spansOf(table: string, isMatch: RawBuilder<unknown>, before: unknown) {
+function spansOf(table: string, wanted: RawBuilder<unknown>[], before: unknown) {
   const from = (value: string) =>
     sql`(select ${sql.raw(value)} from (select least(max(seq), ${before ?? sql`null`}) as newest from ${sql.table(table)}) as top)`;
   const lastTwoEras = (bits: number) =>
@@ -25,7 +25,7 @@ function spansOf(table: string, isMatch: RawBuilder<unknown>, before: unknown) {
     const shorter = ERA_BITS[index - 1];
     // Adding 0 keeps the planner from walking the primary key and testing every row.
     const conditions = [
-      isMatch,
+      ...wanted,
       bits && sql`${sql.raw(ERAS)} && ${lastTwoEras(bits)}`,
       shorter && sql`0 < ${startOfThose(shorter)} and seq + 0 < ${startOfThose(shorter)}`,
     ];
@@ -42,9 +42,14 @@ export const ginIndex: Dialect['tokenIndex'] = {
   encode,
   put: (table, seq, encoded) =>
     sql`insert into ${sql.table(table)} values (${seq}, ${encoded}) on conflict (seq) do update set tokens = excluded.tokens`,
+  // Within one condition, GIN would look for a row with all its tokens far beyond the end of an era.
   find: (table, { all, any }) => ({
-    terms: [all, any].filter((tokens) => tokens.length > 0).map(encode),
-    spans: ([every, some], before) =>
-      spansOf(table, some ? sql`tokens @> ${every} and tokens && ${some}` : sql`tokens @> ${every}`, before),
+    terms: [...all.map((token) => [token]), any].filter((tokens) => tokens.length > 0).map(encode),
+    spans: (terms, before) =>
+      spansOf(
+        table,
+        terms.map((tokens) => sql`tokens && ${tokens}`),
+        before,
+      ),
   }),
 };
