@@ -1,9 +1,18 @@
 import { cp, mkdir, readdir, rm, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { build } from 'esbuild';
+import installed from '../../package.json';
 import { FONTS } from './src/documents/typesetting/fonts';
 import { KIT } from './src/documents/typesetting/kit';
 import { withSteadyShapes } from './steady-shapes';
+
+/** Libraries ask for these only for features that the server does not use. */
+const NEVER_LOADED = [
+  'pg-native',
+  'light-my-request',
+  '@fastify/ajv-compiler',
+  '@fastify/fast-json-stringify-compiler',
+];
 
 const { outputFiles } = await build({
   write: false,
@@ -19,7 +28,11 @@ const { outputFiles } = await build({
   platform: 'node',
   format: 'esm',
   target: 'node20',
-  external: ['better-sqlite3', 'piscina', 'tinypool', 'pg-native', '@myriaddreamin/typst-ts-node-compiler'],
+  external: [...Object.keys(installed.dependencies), ...NEVER_LOADED],
+  // Less to read at the start. Names stay, for the sake of stack traces.
+  minifyWhitespace: true,
+  minifySyntax: true,
+  lineLimit: 200,
   // Bundled CommonJS packages still call `require` for Node's own modules.
   banner: {
     js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",

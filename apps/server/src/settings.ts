@@ -1,5 +1,5 @@
 import { resolve } from 'node:path';
-import { z } from 'zod';
+import * as z from 'zod';
 import { OperatorError } from './platform/operator-error';
 import { SHORTEST_KEY } from './platform/secrets';
 import { keepsSecrets } from './sign-in/safe-address';

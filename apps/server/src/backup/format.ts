@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 // An archive holds, in this order: the manifest, the key if it is a generated one, the files, and the records.
 // Records are JSON, a batch of rows to an entry, with each table after those that it refers to.

@@ -1,6 +1,6 @@
 import { field, fold, type CountedPage, type PageQuery } from '@countersign/core';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
-import { z } from 'zod';
+import * as z from 'zod';
 import { contains } from '../platform/database/dialect';
 import { bit } from '../platform/database/tables';
 import { readCursor, toPage } from '../platform/http/paging';

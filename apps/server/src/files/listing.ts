@@ -1,7 +1,7 @@
 import { field, fileItem, fold, seesHiddenFiles, type FileQuery, type ListedFile, type Page } from '@countersign/core';
 import { sql } from 'kysely';
 import { MAX } from 'uuid';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Database } from '../platform/database/database';
 import { contains } from '../platform/database/dialect';
 import { readCursor, sequence, toPage } from '../platform/http/paging';

@@ -2,7 +2,7 @@ import { MAX_FILE_BYTES, refuse, sharedFiles, toTypedAnswer, TypedAnswer, type R
 import formBody from '@fastify/formbody';
 import multipart from '@fastify/multipart';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { z, ZodError } from 'zod';
+import * as z from 'zod';
 import { receiveForm, type ReceivedForm } from '../files/receiving';
 import { sendStoredFile } from '../files/sending';
 import { Refused } from '../platform/http/refused';
@@ -31,7 +31,7 @@ function firstFilling({ lastQuote, purchase }: OpenLink): Filling {
 }
 
 function explain(failure: unknown): { status: number } & Pick<Filling, 'problems' | 'obstacle'> {
-  if (failure instanceof ZodError) {
+  if (failure instanceof z.ZodError) {
     const problems: Filling['problems'] = {};
     for (const { path, message } of failure.issues) problems[path[0] === 'name' ? 'file' : String(path[0])] ??= message;
     return { status: 422, problems };

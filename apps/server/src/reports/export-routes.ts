@@ -1,5 +1,5 @@
 import * as core from '@countersign/core';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Http } from '../platform/http/server';
 import type { Services } from '../services';
 import { sendTable, type Table } from '../spreadsheets/writing';

@@ -1,5 +1,5 @@
 import * as core from '@countersign/core';
-import { z } from 'zod';
+import * as z from 'zod';
 import { lookUpCostCentre } from '../company/cost-centres';
 import { orderMailing } from '../documents/order/mailing';
 import { pathId } from '../platform/http/params';

@@ -1,5 +1,5 @@
 import { refuse } from '@countersign/core';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Database } from '../platform/database/database';
 import { prepared, type Given } from '../platform/database/prepared';
 import type { Row } from '../platform/database/tables';

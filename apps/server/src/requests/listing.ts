@@ -1,5 +1,5 @@
 import { requestRow, toTimestamp, type Instant, type RequestPage, type RequestQuery } from '@countersign/core';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Database } from '../platform/database/database';
 import { prepared, type Given } from '../platform/database/prepared';
 import { readCursor, sequence, toPage } from '../platform/http/paging';

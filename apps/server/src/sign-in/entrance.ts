@@ -1,5 +1,5 @@
 import type { FastifyReply } from 'fastify';
-import { z } from 'zod';
+import * as z from 'zod';
 import { companyName } from '../company/standing';
 import { sendPage } from '../platform/pages/page';
 import type { Services } from '../services';

@@ -1,6 +1,6 @@
 import { field } from '@countersign/core';
 import * as client from 'openid-client';
-import { z } from 'zod';
+import * as z from 'zod';
 import { reasonOf } from '../platform/operator-error';
 import type { Visitor } from './links';
 import type { OidcSettings, Proofs } from './provider';

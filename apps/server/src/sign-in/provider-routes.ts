@@ -1,5 +1,5 @@
 import type { FastifyReply } from 'fastify';
-import { z } from 'zod';
+import * as z from 'zod';
 import { currentStanding } from '../company/standing';
 import type { Http } from '../platform/http/server';
 import { sendPage } from '../platform/pages/page';

@@ -1,6 +1,6 @@
 import { field, refuse, SessionInput, SignedIn } from '@countersign/core';
 import formBody from '@fastify/formbody';
-import { z } from 'zod';
+import * as z from 'zod';
 import { currentStanding } from '../company/standing';
 import { toMe } from '../people/me';
 import { findUser } from '../people/users';

@@ -1,5 +1,5 @@
 import { DeviceTokenInput, field, pageOf, PageQuery, refuse, Session, toTimestamp } from '@countersign/core';
-import { z } from 'zod';
+import * as z from 'zod';
 import { readCursor, toPage } from '../platform/http/paging';
 import { pathId } from '../platform/http/params';
 import { Refused } from '../platform/http/refused';

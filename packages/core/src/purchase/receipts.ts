@@ -48,6 +48,7 @@ export function stepQuantity(quantity: Decimal, by: 1 | -1): Decimal {
 /** From 0 to 1. Lines weigh by their estimates, or equally if those are all 0; a surplus adds nothing. */
 export function shareReceived(purchase: Purchase): Big {
   const lines = lineProgress(purchase);
+  if (lines.every(({ quantity, receivedQty }) => quantity === receivedQty)) return new Big(1);
   const priced = lines.some(({ estUnitPrice }) => new Big(estUnitPrice).gt(0));
   let ordered = new Big(0);
   let missing = new Big(0);

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const MAIL_TIMINGS = ['at_once', 'daily'] as const;
 

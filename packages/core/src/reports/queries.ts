@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { STAGES, STATUSES } from '../purchase/vocabulary';
 import { flagParameter, PageQuery, parameter, searchParameter } from '../schemas/common';
 import * as field from '../schemas/fields';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { STAGES, STATUSES } from '../purchase/vocabulary';
 import { Budget } from '../schemas/budgets';
 import { AmountSchema, Named, pageOf } from '../schemas/common';

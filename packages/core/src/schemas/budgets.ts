@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 const Use = z.object({ currency: z.string(), spent: z.string(), committed: z.string(), pending: z.string() });
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { line } from './fields';
 
 export const AmountSchema = z.object({ amount: z.string(), currency: z.string() });

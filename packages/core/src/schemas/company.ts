@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { z } from 'zod';
+import * as z from 'zod';
 import { isTimeZone } from '../calendar';
 import type { Decimal } from '../money/money';
 import { flagParameter, Named, PageQuery, parameter, searchParameter } from './common';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { ROLES } from '../people/person';
 import { Named, PageQuery, parameter } from './common';
 import * as field from './fields';

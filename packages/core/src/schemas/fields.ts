@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { z } from 'zod';
+import * as z from 'zod';
 import { isCurrency } from '../money/currency';
 import { FINE_DECIMALS } from '../money/format';
 import { amountProblem, type Decimal } from '../money/money';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { buttonsNamed } from './buttons';
 import { Named, PageQuery, parameter, searchParameter } from './common';
 import { id, requiredLine } from './fields';

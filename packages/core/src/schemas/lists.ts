@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { flagParameter, pageOf, parameter, type Page } from './common';
 
 /** The parameters of a table. Counting reads the whole list, so `total` has to be asked for. */

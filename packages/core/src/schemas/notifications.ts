@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { STAGES } from '../purchase/vocabulary';
 import { flagParameter, PageQuery } from './common';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { ORDER_ACTIONS } from '../purchase/vocabulary';
 import { buttonsNamed } from './buttons';
 import * as field from './fields';

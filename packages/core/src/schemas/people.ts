@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { ROLES } from '../people/person';
 import { STAGES } from '../purchase/vocabulary';
 import { flagParameter, PageQuery, parameter, searchParameter } from './common';

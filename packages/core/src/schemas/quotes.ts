@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { currencyDigits, isCurrency } from '../money/currency';
 import { money, toDecimal, type Decimal } from '../money/money';
 import { readTypedNumber } from '../money/typed-number';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { MAX_FILES_PER_REQUEST } from '../files';
 import { isCurrency } from '../money/currency';
 import { estimateFits } from '../purchase/estimate';

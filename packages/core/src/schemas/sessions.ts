@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { requiredLine, flag } from './fields';
 import { Me } from './people';
 import { MailHealth } from './set-up';

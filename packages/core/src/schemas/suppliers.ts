@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { CRITERIA } from '../purchase/vocabulary';
 import { flagParameter, PageQuery, searchParameter } from './common';
 import * as field from './fields';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { STAGES, TIMELINE_KINDS } from '../purchase/vocabulary';
 import { AmountSchema, Named } from './common';
 import { Warning } from './warnings';

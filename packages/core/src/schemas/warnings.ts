@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { WARNING_CODES } from '../purchase/vocabulary';
 
 export const Warning = z.object({

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { Acting, Named, PageQuery, parameter } from './common';
 import * as field from './fields';
 import { DeliveryView, FinanceView, InvoiceView, LineView, OfferView, PaymentView, RequestRow } from './request-views';

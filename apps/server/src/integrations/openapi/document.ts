@@ -1,6 +1,6 @@
 import { Problem, WEBHOOK_TYPES, WebhookEvent, type WebhookType } from '@countersign/core';
 import type { StaticDocumentSpec } from '@fastify/swagger';
-import { z } from 'zod';
+import * as z from 'zod';
 import { answerSchema, componentSchemas } from './json-schemas';
 import { content, json } from './media';
 import { operationOf, pathOf, type ServedRoute } from './operation';

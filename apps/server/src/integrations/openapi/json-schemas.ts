@@ -1,5 +1,5 @@
 import * as core from '@countersign/core';
-import { z } from 'zod';
+import * as z from 'zod';
 
 export type JsonSchema = z.core.JSONSchema.BaseSchema;
 

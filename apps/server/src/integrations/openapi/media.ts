@@ -1,5 +1,5 @@
 import type { ImportResult } from '@countersign/core';
-import { z } from 'zod';
+import * as z from 'zod';
 import { answerSchema, type JsonSchema } from './json-schemas';
 
 // Bodies that no route's schema describes, by route names such as `GET /files/:id`.

@@ -5,6 +5,7 @@ import type SwaggerUi from '@fastify/swagger-ui';
 import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
 import { sendProblem } from '../../platform/http/problems';
 import { Refused } from '../../platform/http/refused';
+import { schemaController } from '../../platform/http/validation';
 import { openApiDocument } from './document';
 import { VIEWER_LOOK } from './look';
 import type { ServedRoute } from './operation';
@@ -17,7 +18,7 @@ const notFound = (request: FastifyRequest, reply: FastifyReply) =>
 
 /** A server of its own that never listens, since one that has started takes no more plugins. */
 export async function openViewer(routes: ServedRoute[], publicUrl: string): Promise<FastifyInstance> {
-  const viewer = Fastify()
+  const viewer = Fastify({ schemaController })
     .setNotFoundHandler(notFound)
     .setErrorHandler((_, request, reply) => notFound(request, reply));
   await viewer.register(swagger, { mode: 'static', specification: { document: openApiDocument(routes, publicUrl) } });

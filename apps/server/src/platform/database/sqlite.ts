@@ -6,7 +6,11 @@ import retry from 'p-retry';
 import { isBusy, type Dialect } from './dialect';
 import { withStatementCache } from './sqlite-statements';
 
+/** The system caches the file too, so more than this many kB for each connection gains little. */
+const CACHE = 'cache_size = -6000';
+
 const PRAGMAS = [
+  CACHE,
   'busy_timeout = 5000',
   'journal_mode = WAL',
   // A reopened WAL file would fall back to NORMAL, which can lose the last commits on a power cut.
@@ -71,7 +75,7 @@ export function sqliteDialect(path: string): Dialect {
   const writer = withStatementCache(connection);
   const config = { database: writer };
   let opened = connection.memory ? writer : undefined;
-  const reader = () => (opened ??= withStatementCache(new Sqlite(path, { readonly: true })));
+  const reader = () => (opened ??= withStatementCache(new Sqlite(path, { readonly: true }).exec(`pragma ${CACHE}`)));
   const messages = new EventEmitter<{ message: [string] }>();
 
   return {

@@ -1,5 +1,5 @@
 import { invalid, type Page, type PageQuery } from '@countersign/core';
-import { z } from 'zod';
+import * as z from 'zod';
 import { Refused } from './refused';
 
 export const sequence = z.int().min(0);

@@ -4,14 +4,13 @@ import cookie from '@fastify/cookie';
 import Fastify, { LogController } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import helmet from 'helmet';
-import type { ZodType } from 'zod';
 import type { Log } from '../log';
 import { followCalls } from './calls';
 import { dropStalledUploads, finishCallsOnClose } from './connections';
 import { shedOverload } from './overload';
 import { sendProblem } from './problems';
 import { Refused } from './refused';
-import { validate } from './validation';
+import { schemaController } from './validation';
 
 interface HttpSettings {
   log: Log;
@@ -30,6 +29,7 @@ export function createHttpServer({ log, trustedProxies, formTargets }: HttpSetti
     genReqId: () => randomUUID(),
     return503OnClosing: false,
     frameworkErrors: sendProblem,
+    schemaController,
   }).withTypeProvider<ZodTypeProvider>();
 
   // Scripts often name JSON on every call, also on those that have no body.
@@ -38,17 +38,6 @@ export function createHttpServer({ log, trustedProxies, formTargets }: HttpSetti
   http.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {
     void parseJson(request, body || '{}', done);
   });
-  http.setValidatorCompiler<ZodType>(
-    ({ schema }) =>
-      (input) =>
-        validate(schema, input),
-  );
-  // Parsing drops whatever a reply's schema does not declare.
-  http.setSerializerCompiler<ZodType>(
-    ({ schema }) =>
-      (reply) =>
-        JSON.stringify(schema.parse(reply)),
-  );
   http.setErrorHandler(sendProblem);
   http.setNotFoundHandler((request, reply) => sendProblem(new Refused(refuse('not_found')), request, reply));
 

@@ -1,4 +1,5 @@
 import { invalid, type Verdict } from '@countersign/core';
+import type { FastifyServerOptions } from 'fastify';
 import type { ZodType } from 'zod';
 import { Refused } from './refused';
 
@@ -12,9 +13,25 @@ function checkWellFormed(value: unknown, path: string[] = []): Verdict {
     .find(Boolean);
 }
 
-export function validate(schema: ZodType, input: unknown) {
+function validate(schema: ZodType, input: unknown) {
   const { data, error } = schema.safeParse(input ?? {});
   if (error) return { error };
   const refusal = checkWellFormed(data);
   return refusal ? { error: new Refused(refusal) } : { value: data };
 }
+
+const validatorFor =
+  ({ schema }: { schema: ZodType }) =>
+  (input: unknown) =>
+    validate(schema, input);
+
+/** Parsing drops whatever a reply's schema does not declare. */
+const serializerFor =
+  ({ schema }: { schema: ZodType }) =>
+  (reply: unknown) =>
+    JSON.stringify(schema.parse(reply));
+
+/** With these, Fastify never loads its own compilers for JSON Schema, though its types know no others. */
+export const schemaController = {
+  compilersFactory: { buildValidator: () => validatorFor, buildSerializer: () => serializerFor },
+} as unknown as FastifyServerOptions['schemaController'];
