@@ -7,7 +7,7 @@ export function inOtherThreads(location: Location): HeavyWork {
   return {
     async run(name, input, size) {
       pools ??= import('./pools').then(({ openPools }) => openPools(location));
-      return (await pools).run(name, input, size);
+      return await (await pools).run(name, input, size);
     },
     close: async () => (await pools)?.close(),
   };
