@@ -5,9 +5,9 @@ import type { HeavyWork } from './jobs';
 export function inOtherThreads(location: Location): HeavyWork {
   let pools: Promise<HeavyWork> | undefined;
   return {
-    async run(name, input, size) {
+    run(name, input, size) {
       pools ??= import('./pools').then(({ openPools }) => openPools(location));
-      return await (await pools).run(name, input, size);
+      return pools.then((opened) => opened.run(name, input, size));
     },
     close: async () => (await pools)?.close(),
   };
