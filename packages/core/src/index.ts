@@ -35,6 +35,7 @@ export * from './purchase/scores';
 export * from './purchase/tasks';
 export * from './purchase/visibility';
 export * from './purchase/vocabulary';
+export * from './purchase/wording';
 export * from './schemas/budgets';
 export * from './schemas/buttons';
 export * from './schemas/common';

@@ -1,3 +1,5 @@
+import { ROLE_NAMES, STAGE_NAMES } from '@countersign/core';
+
 export const common = {
   common: {
     loading: 'Loading',
@@ -61,16 +63,7 @@ export const common = {
     Profile: 'Profile',
     withUnread: '{{name}}, {{count}} unread',
   },
-  stage: {
-    request: 'Request',
-    pre_approval: 'Pre-approval',
-    offer: 'Offer',
-    final_approval: 'Final approval',
-    delivery: 'Delivery',
-    finance: 'Finance',
-    evaluation: 'Evaluation',
-    done: 'Done',
-  },
+  stage: STAGE_NAMES,
   status: {
     draft: 'Draft',
     pending: 'Pending',
@@ -93,14 +86,7 @@ export const common = {
     inactive: 'Inactive',
     expired: 'Offer expired',
   },
-  role: {
-    requester: 'Requester',
-    pre_approver: 'Pre-approver',
-    buyer: 'Buyer',
-    final_approver: 'Final approver',
-    finance: 'Finance',
-    admin: 'Administrator',
-  },
+  role: ROLE_NAMES,
   action: {
     edit: 'Edit request',
     cancel: 'Cancel request',
