@@ -101,7 +101,8 @@ export function useSubmitRequest(draftId: string) {
   };
 }
 
-export type RequestWrite<Input> = (requests: Api['requests'], target: Target, input: Input) => Promise<RequestDetail>;
+/** One of the client's calls, such as `requests.recordPayment`. */
+export type RequestWrite<Input> = (target: Target, input: Input) => Promise<RequestDetail>;
 
 /**
  * Writes to the request as it stood when the form opened, whatever has been fetched since, so that nobody
@@ -121,7 +122,7 @@ export function useRequestWrite<Input>(shown: RequestDetail, write: RequestWrite
     unanswered.current = { content, key };
     try {
       const seenWarnings = warnings.map(({ code }) => code);
-      const request = await write(api.requests, { id, version: seenVersion.current, key, seenWarnings }, input);
+      const request = await write({ id, version: seenVersion.current, key, seenWarnings }, input);
       unanswered.current = undefined;
       seenVersion.current = request.version;
       showChanged(queryClient, request);

@@ -1,31 +1,19 @@
-import {
-  CostCentre,
-  DelegationView,
-  ExchangeRate,
-  Home,
-  ListedFile,
-  MailChoice,
-  Notification,
-  RequestDetail,
-  Session,
-  Supplier,
-  User,
-} from '@countersign/core';
+import * as core from '@countersign/core';
 import { z } from 'zod';
 
 /** Every kind of answer that is kept on the device. */
 const KEPT = [
-  CostCentre,
-  DelegationView,
-  ExchangeRate,
-  Home,
-  ListedFile,
-  MailChoice,
-  Notification,
-  RequestDetail,
-  Session,
-  Supplier,
-  User,
+  core.CostCentre,
+  core.DelegationView,
+  core.ExchangeRate,
+  core.Home,
+  core.ListedFile,
+  core.MailChoice,
+  core.Notification,
+  core.RequestDetail,
+  core.Session,
+  core.Supplier,
+  core.User,
 ];
 
 function outline(schema: unknown): unknown {

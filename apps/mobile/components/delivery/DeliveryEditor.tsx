@@ -19,6 +19,7 @@ import { Segmented } from '@/components/ui/Choices';
 import { Section, SideBySide } from '@/components/ui/Section';
 import { Note } from '@/components/ui/Text';
 import { useToday } from '@/context/account';
+import { useApi } from '@/context/services';
 import { fromTyped, toTyped } from '@/i18n/format';
 import { ReceiptRow } from './ReceiptRow';
 import { countFullLines, suggestedStatus, type DeliveryValues } from './typed-receipts';
@@ -35,6 +36,7 @@ export function DeliveryEditorScreen({ route }: ScreenProps<'DeliveryEditor'>) {
 function DeliveryForm({ request }: { request: RequestDetail }) {
   const { t } = useTranslation();
   const today = useToday();
+  const { requests } = useApi();
   const uploads = useUploads({ request });
   const { lines } = request;
   const allOutstanding = lines.map(({ id, outstandingQty }) => ({ lineId: id, receivedQty: toTyped(outstandingQty) }));
@@ -55,7 +57,7 @@ function DeliveryForm({ request }: { request: RequestDetail }) {
       request={request}
       form={form}
       uploads={uploads}
-      write={(requests, target, input) => requests.recordDelivery(target, input)}
+      write={requests.recordDelivery}
       submit={{
         label: t('delivery.save'),
         permit: permitFor(request, 'record_delivery'),

@@ -7,6 +7,7 @@ import { TextField } from '@/components/form/TextField';
 import { LinkButton } from '@/components/ui/Button';
 import { useToast } from '@/components/ui/Toast';
 import { useOnline } from '@/context/online';
+import { useApi } from '@/context/services';
 import { useRequestWrite } from '@/queries/requests';
 import { PermanenceNote } from './CommentSheet';
 
@@ -30,7 +31,7 @@ export function AddComment({ request }: { request: RequestDetail }) {
 function RemarkSheet({ request, onClose }: { request: RequestDetail; onClose: () => void }) {
   const { t } = useTranslation();
   const toast = useToast();
-  const send = useRequestWrite<RemarkInput>(request, (requests, target, input) => requests.comment(target, input));
+  const send = useRequestWrite(request, useApi().requests.comment);
   const form = useCheckedForm({ start: { text: '' }, schema: RemarkInput });
   const submission = useSubmission(form, async (input) => {
     await send(input);

@@ -1,3 +1,4 @@
+import type { Api } from '@countersign/client';
 import {
   checkClosingReason,
   checkDecisionComment,
@@ -17,6 +18,7 @@ import { permitFor } from '@/components/requests/permits';
 import { Banner } from '@/components/ui/Banner';
 import { useToast } from '@/components/ui/Toast';
 import { useUser } from '@/context/account';
+import { useApi } from '@/context/services';
 import { dotted, firstName, showAmount } from '@/i18n/format';
 import type { RequestWrite } from '@/queries/requests';
 import { STAGE_MARKS } from '@/theme/marks';
@@ -26,7 +28,7 @@ import { WarningList } from './Warnings';
 
 interface Decision {
   tone: Tone;
-  write: RequestWrite<CommentInput>;
+  call: (requests: Api['requests']) => RequestWrite<CommentInput>;
   check?: (input: CommentInput) => Verdict;
 }
 
@@ -35,7 +37,10 @@ export type DecisionName =
 
 const deciding = (outcome: Outcome, tone: Tone): Decision => ({
   tone,
-  write: (requests, target, input) => requests.decide(target, { ...input, outcome }),
+  call:
+    ({ decide }) =>
+    (target, input) =>
+      decide(target, { ...input, outcome }),
   check: (input) => checkDecisionComment({ ...input, outcome }),
 });
 
@@ -44,17 +49,9 @@ const DECISIONS: Record<DecisionName, Decision> = {
   final_approve: deciding('approved', 'green'),
   reject: deciding('rejected', 'red'),
   return: deciding('returned', 'amber'),
-  cancel: { tone: 'red', write: (requests, target, input) => requests.cancel(target, input) },
-  accept_overrun: {
-    tone: 'amber',
-    write: (requests, target, input) => requests.acceptOverrun(target, input),
-    check: checkOverrunReason,
-  },
-  close_finance: {
-    tone: 'pink',
-    write: (requests, target, input) => requests.closeFinance(target, input),
-    check: checkClosingReason,
-  },
+  cancel: { tone: 'red', call: ({ cancel }) => cancel },
+  accept_overrun: { tone: 'amber', call: ({ acceptOverrun }) => acceptOverrun, check: checkOverrunReason },
+  close_finance: { tone: 'pink', call: ({ closeFinance }) => closeFinance, check: checkClosingReason },
 };
 
 /** The first of two signatures approves nothing yet, and must not sound as if it did. */
@@ -89,19 +86,21 @@ interface DecisionSheetProps {
 export function DecisionSheet({ request, decision, onClose }: DecisionSheetProps) {
   const { t } = useTranslation();
   const toast = useToast();
+  const { requests } = useApi();
   const { name, company } = useUser();
   const { label, ...heading } = lookOf(decision, request);
   const permit = permitFor(request, decision);
-  const { tone, ...rules } = DECISIONS[decision];
+  const { tone, call, check } = DECISIONS[decision];
   const { finance, requester } = request;
   const offer = chosenOffer(request);
   const overrun = decision === 'accept_overrun' &&
     finance && { amount: finance.invoiceAmount, currency: finance.currency };
   return (
     <CommentSheet
-      {...rules}
-      request={request}
       {...heading}
+      request={request}
+      write={call(requests)}
+      check={check}
       summary={{
         title: request.title,
         note: dotted(request.number, offer?.supplier.name, offer && !overrun && showConverted(offer, company.currency)),

@@ -1,10 +1,8 @@
 import { isStopped, type RequestDetail } from '@countersign/core';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAppNavigation, type ScreenProps } from '@/app/routes';
 import { BudgetEffect } from '@/components/budget/BudgetEffect';
-import { DocumentSheet } from '@/components/documents/DocumentSheet';
 import { showConverted } from '@/components/offers/offer-words';
 import { OrderStatus } from '@/components/order/OrderStatus';
 import { chosenOffer, estimateOf } from '@/components/requests/facts';
@@ -14,69 +12,32 @@ import { Badges, StageBadge, StatusBadge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Gradually } from '@/components/ui/Gradually';
 import { Icon, MarkIcon } from '@/components/ui/Icon';
-import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Body } from '@/components/ui/Screen';
 import { Heading, MainAmount, Note, Text } from '@/components/ui/Text';
 import { useUser } from '@/context/account';
 import { dotted, showAmount, showDay } from '@/i18n/format';
-import type { DocumentKind } from '@/queries/documents';
 import { useLayout } from '@/theme/layout';
-import type { Step } from './action-looks';
-import { DecisionSheet, type DecisionName } from './DecisionSheet';
 import { Holder } from './Holder';
 import { LastWord } from './LastWord';
 import { Records } from './Records';
 import { RequestActions } from './RequestActions';
 import { RequestMenu } from './RequestMenu';
 import { Signatures } from './Signatures';
+import { useSteps } from './steps';
 import { Timeline } from './Timeline';
 import { WarningChips } from './Warnings';
 
-export function RequestDetailScreen({ route, navigation }: ScreenProps<'RequestDetail'>) {
+export function RequestDetailScreen({ route }: ScreenProps<'RequestDetail'>) {
   const { t } = useTranslation();
   const { id } = route.params;
-  const [sheet, setSheet] = useState<'menu' | DocumentKind | DecisionName>();
-  const close = () => setSheet(undefined);
-
-  function start(action: Step | DocumentKind) {
-    close();
-    switch (action) {
-      case 'edit':
-        return navigation.navigate('EditRequest', { id });
-      case 'add_offer':
-        return navigation.navigate('OfferEditor', { id });
-      case 'select_offer':
-        return navigation.navigate('OfferComparison', { id });
-      case 'place_order':
-        return navigation.navigate('Order', { id });
-      case 'record_delivery':
-        return navigation.navigate('DeliveryEditor', { id });
-      case 'record_invoice':
-        return navigation.navigate('Finance', { id, record: 'invoice' });
-      case 'record_payment':
-        return navigation.navigate('Finance', { id, record: 'payment' });
-      case 'evaluate':
-        return navigation.navigate('EvaluationForm', { id });
-      default:
-        return setSheet(action);
-    }
-  }
-
-  function openSheet(request: RequestDetail) {
-    if (sheet === 'menu') return <RequestMenu request={request} onStart={start} onClose={close} />;
-    if (sheet === 'order' || sheet === 'dossier')
-      return <DocumentSheet request={request} kind={sheet} onClose={close} />;
-    return sheet && <DecisionSheet request={request} decision={sheet} onClose={close} />;
-  }
+  const { start, decisionSheet } = useSteps(id);
 
   return (
     <RequestScreen
       id={id}
       skeleton={<RequestDetailSkeleton />}
-      control={() => (
-        <IconButton icon="dots-horizontal" look="grey" label={t('detail.more')} onPress={() => setSheet('menu')} />
-      )}
+      control={(request) => <RequestMenu request={request} onStart={start} />}
     >
       {(request) => (
         <>
@@ -95,7 +56,7 @@ export function RequestDetailScreen({ route, navigation }: ScreenProps<'RequestD
             </Gradually>
           </Body>
           <RequestActions request={request} onStart={start} />
-          {openSheet(request)}
+          {decisionSheet(request)}
         </>
       )}
     </RequestScreen>

@@ -1,7 +1,9 @@
 import type { RequestDetail } from '@countersign/core';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DOCUMENT_ICONS } from '@/components/documents/DocumentSheet';
+import { DOCUMENT_ICONS, DocumentSheet } from '@/components/documents/DocumentSheet';
 import { useOrderAgain } from '@/components/requests/new-request';
+import { IconButton } from '@/components/ui/IconButton';
 import { Menu, MenuItem } from '@/components/ui/Menu';
 import { Sheet } from '@/components/ui/Sheet';
 import { useOnline } from '@/context/online';
@@ -11,11 +13,32 @@ import { ACTION_ICONS, actionLabel, offeredActions, type Step } from './action-l
 
 interface RequestMenuProps {
   request: RequestDetail;
-  onStart: (choice: Step | DocumentKind) => void;
+  onStart: (step: Step) => void;
+}
+
+/** The ⋯ button: the steps that are not in the bar, and the request's documents. */
+export function RequestMenu(props: RequestMenuProps) {
+  const { t } = useTranslation();
+  const [sheet, setSheet] = useState<'menu' | DocumentKind>();
+  const close = () => setSheet(undefined);
+  return (
+    <>
+      <IconButton icon="dots-horizontal" look="grey" label={t('detail.more')} onPress={() => setSheet('menu')} />
+      {sheet === 'menu' ? (
+        <MenuSheet {...props} onDocument={setSheet} onClose={close} />
+      ) : (
+        sheet && <DocumentSheet request={props.request} kind={sheet} onClose={close} />
+      )}
+    </>
+  );
+}
+
+interface MenuSheetProps extends RequestMenuProps {
+  onDocument: (kind: DocumentKind) => void;
   onClose: () => void;
 }
 
-export function RequestMenu({ request, onStart, onClose }: RequestMenuProps) {
+function MenuSheet({ request, onStart, onDocument, onClose }: MenuSheetProps) {
   const { t } = useTranslation();
   const online = useOnline();
   const { refresh } = useRefresh();
@@ -29,7 +52,19 @@ export function RequestMenu({ request, onStart, onClose }: RequestMenuProps) {
   return (
     <Sheet title={request.number} text={request.title} onClose={onClose}>
       <Menu>
-        <MenuItem icon="refresh" label={t('common.refresh')} onPress={closingAfter(refresh)} />
+        {request.actions
+          .filter((action) => !inBar.includes(action))
+          .map(({ name, enabled, reason }) => (
+            <MenuItem
+              key={name}
+              icon={ACTION_ICONS[name]}
+              label={actionLabel(name, request)}
+              note={reason}
+              danger={name === 'cancel'}
+              disabled={!enabled || !online}
+              onPress={closingAfter(() => onStart(name))}
+            />
+          ))}
         {orderAgain && (
           <MenuItem
             icon="repeat"
@@ -45,22 +80,10 @@ export function RequestMenu({ request, onStart, onClose }: RequestMenuProps) {
             label={t(`documents.names.${kind}`)}
             note={t(`documents.notes.${kind}`)}
             disabled={!online}
-            onPress={() => onStart(kind)}
+            onPress={() => onDocument(kind)}
           />
         ))}
-        {request.actions
-          .filter((action) => !inBar.includes(action))
-          .map(({ name, enabled, reason }) => (
-            <MenuItem
-              key={name}
-              icon={ACTION_ICONS[name]}
-              label={actionLabel(name, request)}
-              note={reason}
-              danger={name === 'cancel'}
-              disabled={!enabled || !online}
-              onPress={() => onStart(name)}
-            />
-          ))}
+        <MenuItem icon="refresh" label={t('common.refresh')} onPress={closingAfter(refresh)} />
       </Menu>
     </Sheet>
   );

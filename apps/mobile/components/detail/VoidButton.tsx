@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { permitFor } from '@/components/requests/permits';
 import { LinkButton } from '@/components/ui/Button';
 import { useOnline } from '@/context/online';
+import { useApi } from '@/context/services';
 import { dotted } from '@/i18n/format';
 import { ACTION_ICONS } from './action-looks';
 import { CommentSheet } from './CommentSheet';
@@ -28,6 +29,7 @@ interface VoidButtonProps {
 export function VoidButton({ request, action, entry, summary }: VoidButtonProps) {
   const { t } = useTranslation();
   const online = useOnline();
+  const { requests } = useApi();
   const [open, setOpen] = useState(false);
   const label = t(`action.${action}`);
   return (
@@ -49,7 +51,7 @@ export function VoidButton({ request, action, entry, summary }: VoidButtonProps)
           mark={{ tone: 'red', icon: ACTION_ICONS[action] }}
           summary={summary}
           check={({ comment }) => checkVoidReason(comment)}
-          write={(requests, target, input) => requests[CALLS[action]](target, entry.id, input)}
+          write={(target, input) => requests[CALLS[action]](target, entry.id, input)}
           submit={{ label, look: 'destructive', permit: permitFor<ActionName>(entry, action) }}
           onClose={() => setOpen(false)}
         />

@@ -1,4 +1,4 @@
-import type { RequestDetail, RequestInput } from '@countersign/core';
+import type { RequestDetail } from '@countersign/core';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/routes';
@@ -6,6 +6,7 @@ import { draftValuesOf } from '@/components/requests/facts';
 import { RequestScreen } from '@/components/requests/RequestScreen';
 import { Screen } from '@/components/ui/Screen';
 import { useUser } from '@/context/account';
+import { useApi } from '@/context/services';
 import { randomId } from '@/device/random';
 import { useStoredDraft } from '@/queries/drafts';
 import { useRequestWrite, useSubmitRequest } from '@/queries/requests';
@@ -41,7 +42,7 @@ export function EditRequestScreen({ route }: ScreenProps<'EditRequest'>) {
 
 function ReturnedRequest({ request }: { request: RequestDetail }) {
   const draft = useStoredDraft(request.id);
-  const send = useRequestWrite<RequestInput>(request, (requests, target, input) => requests.resubmit(target, input));
+  const send = useRequestWrite(request, useApi().requests.resubmit);
   if (draft.isPending) return null;
 
   return (

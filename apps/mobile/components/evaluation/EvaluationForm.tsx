@@ -23,6 +23,7 @@ import { Badge, Badges } from '@/components/ui/Badge';
 import { Card, Panel, RowsCard } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { useApi } from '@/context/services';
 import { showMoney, toTyped } from '@/i18n/format';
 import { SCORES, Stars } from './Stars';
 
@@ -37,6 +38,7 @@ export function EvaluationFormScreen({ route }: ScreenProps<'EvaluationForm'>) {
 
 function EvaluationForm({ request }: { request: RequestDetail }) {
   const { t } = useTranslation();
+  const { requests } = useApi();
   const form = useCheckedForm({
     start: { quality: 0, timeliness: 0, price: 0, communication: 0, comment: '' },
     schema: EvaluationInput,
@@ -46,7 +48,7 @@ function EvaluationForm({ request }: { request: RequestDetail }) {
     <StepForm
       request={request}
       form={form}
-      write={(requests, target, input) => requests.evaluate(target, input)}
+      write={requests.evaluate}
       submit={{ label: t('evaluation.save'), icon: 'check-all', permit: permitFor(request, 'evaluate') }}
     >
       <TrackRecord request={request} />

@@ -1,10 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/routes';
-import type { Step } from '@/components/detail/action-looks';
-import { DecisionSheet, type DecisionName } from '@/components/detail/DecisionSheet';
 import { RequestActions } from '@/components/detail/RequestActions';
 import { Signatures } from '@/components/detail/Signatures';
+import { useSteps } from '@/components/detail/steps';
 import { RequestScreen } from '@/components/requests/RequestScreen';
 import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -17,14 +15,8 @@ import { PaymentSheet } from './PaymentSheet';
 
 export function FinanceScreen({ route: { params }, navigation }: ScreenProps<'Finance'>) {
   const { t } = useTranslation();
-  const [decision, setDecision] = useState<DecisionName>();
+  const { start, decisionSheet } = useSteps(params.id);
   const closeEntry = () => navigation.replaceParams({ id: params.id });
-
-  function start(action: Step) {
-    if (action === 'accept_overrun' || action === 'close_finance') setDecision(action);
-    else if (action === 'evaluate') navigation.replace('EvaluationForm', { id: params.id });
-    else navigation.setParams({ record: action === 'record_invoice' ? 'invoice' : 'payment' });
-  }
 
   return (
     <RequestScreen id={params.id} title={t('stage.finance')} control={() => <RefreshButton />}>
@@ -54,7 +46,7 @@ export function FinanceScreen({ route: { params }, navigation }: ScreenProps<'Fi
             />
             {params.record === 'invoice' && <InvoiceSheet {...books} onClose={closeEntry} />}
             {params.record === 'payment' && <PaymentSheet {...books} onClose={closeEntry} />}
-            {decision && <DecisionSheet request={request} decision={decision} onClose={() => setDecision(undefined)} />}
+            {decisionSheet(request)}
           </>
         );
       }}

@@ -14,6 +14,7 @@ import { chosenOffer } from '@/components/requests/facts';
 import { permitFor } from '@/components/requests/permits';
 import { Banner } from '@/components/ui/Banner';
 import { Checkbox, Segmented } from '@/components/ui/Choices';
+import { useApi } from '@/context/services';
 import { dotted, fromTyped, showAmount } from '@/i18n/format';
 import { useRequestWrite } from '@/queries/requests';
 import type { Books } from './Entries';
@@ -33,9 +34,7 @@ export function InvoiceSheet({ request, finance, onClose }: Books & { onClose: (
   const { t } = useTranslation();
   const { currency } = finance;
   const uploads = useUploads({ request });
-  const send = useRequestWrite<InvoiceInput>(request, (requests, target, input) =>
-    requests.recordInvoice(target, input),
-  );
+  const send = useRequestWrite(request, useApi().requests.recordInvoice);
   const form = useCheckedForm<InvoiceValues, InvoiceInput>({
     start: {
       kind: 'invoice',

@@ -19,6 +19,7 @@ import { permitFor } from '@/components/requests/permits';
 import { Panel } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { useToday } from '@/context/account';
+import { useApi } from '@/context/services';
 import { dotted, fromTyped, showAmount, showDay, toTyped } from '@/i18n/format';
 import { isWorthRetrying } from '@/queries/failures';
 import { useRequestWrite } from '@/queries/requests';
@@ -31,9 +32,7 @@ export function PaymentSheet({ request, finance, onClose }: Books & { onClose: (
   // Fixed on opening, so that what was typed as a payment can never be sent as a refund.
   const [kind] = useState<'payment' | 'refund'>(isRefundDue(finance) ? 'refund' : 'payment');
   const [settling, setSettling] = useState<PaymentInput>();
-  const send = useRequestWrite<PaymentInput>(request, (requests, target, input) =>
-    requests.recordPayment(target, input),
-  );
+  const send = useRequestWrite(request, useApi().requests.recordPayment);
   const { currency } = finance;
 
   const form = useCheckedForm({

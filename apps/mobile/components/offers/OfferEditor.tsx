@@ -30,6 +30,7 @@ import { LinkButton } from '@/components/ui/Button';
 import { SideBySide } from '@/components/ui/Section';
 import { Note } from '@/components/ui/Text';
 import { useToday, useUser } from '@/context/account';
+import { useApi } from '@/context/services';
 import { fromTyped, showMoney, toTyped } from '@/i18n/format';
 import { useRates } from '@/queries/company';
 import { showRate } from './offer-words';
@@ -50,6 +51,7 @@ export function OfferEditorScreen({ route: { params } }: ScreenProps<'OfferEdito
 function OfferForm({ request, offer }: { request: RequestDetail; offer?: OfferView }) {
   const { t } = useTranslation();
   const today = useToday();
+  const { requests } = useApi();
   const uploads = useUploads({ request });
   const [referenceShown, setReferenceShown] = useState(Boolean(offer?.reference));
   const form = useCheckedForm({
@@ -81,7 +83,7 @@ function OfferForm({ request, offer }: { request: RequestDetail; offer?: OfferVi
       request={request}
       form={form}
       uploads={uploads}
-      write={(requests, target, input) =>
+      write={(target, input) =>
         offer ? requests.changeOffer(target, offer.id, input) : requests.addOffer(target, input)
       }
       submit={{

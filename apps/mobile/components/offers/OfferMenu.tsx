@@ -13,6 +13,7 @@ import { Menu, MenuItem } from '@/components/ui/Menu';
 import { Sheet } from '@/components/ui/Sheet';
 import { useToday } from '@/context/account';
 import { useOnline } from '@/context/online';
+import { useApi } from '@/context/services';
 import { showAmount } from '@/i18n/format';
 import { useRequestWrite } from '@/queries/requests';
 
@@ -30,7 +31,8 @@ const NEW_STATUS = {
 } as const;
 
 function useChangeOffer({ request, offer, onClose }: OfferSheetProps) {
-  const send = useRequestWrite<OfferChange>(request, (requests, target, change) =>
+  const { requests } = useApi();
+  const send = useRequestWrite<OfferChange>(request, (target, change) =>
     requests.changeOffer(target, offer.id, change),
   );
   return (change: OfferChange) => send(change).then(onClose);

@@ -13,6 +13,7 @@ import { StepExit } from '@/components/requests/StepForm';
 import { Panel } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { ActionBar, FormBody } from '@/components/ui/Screen';
+import { useApi } from '@/context/services';
 import { showAmount } from '@/i18n/format';
 import { useRequestWrite } from '@/queries/requests';
 import { OfferTable } from './OfferTable';
@@ -37,9 +38,7 @@ export function SelectionForm({ request, wanted, footnotes, children }: Selectio
   const form = useCheckedForm({ start: { reason: '' }, held: { offerId }, schema: SelectionInput });
   const { isDirty } = useFormState({ control: form.control });
 
-  const send = useRequestWrite<SelectionInput>(request, (requests, target, input) =>
-    requests.selectOffer(target, input),
-  );
+  const send = useRequestWrite(request, useApi().requests.selectOffer);
   const submission = useSubmission(form, (input) => send(input).then(() => setSaved(true)));
 
   const picked = request.offers.find(({ id }) => id === offerId);

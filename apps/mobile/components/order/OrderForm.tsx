@@ -15,6 +15,7 @@ import { Note } from '@/components/ui/Text';
 import { useToast } from '@/components/ui/Toast';
 import { useToday } from '@/context/account';
 import { useOnline } from '@/context/online';
+import { useApi } from '@/context/services';
 import { useRequestWrite } from '@/queries/requests';
 import type { Ordering } from './OrderStatus';
 
@@ -37,6 +38,7 @@ export function OrderForm({ request, order, onPreview, children }: OrderFormProp
   const toast = useToast();
   const today = useToday();
   const online = useOnline();
+  const { requests } = useApi();
   const { deliverTo, deliverBy, paymentTerms, quoteReference, supplierEmail } = order;
   // The buttons keep their places when a colleague places the order meanwhile.
   const [opened] = useState(order);
@@ -46,7 +48,7 @@ export function OrderForm({ request, order, onPreview, children }: OrderFormProp
 
   const form = useCheckedForm({ start: { deliverTo, deliverBy, paymentTerms, quoteReference }, schema: OrderInput });
   const { isDirty } = form.formState;
-  const send = useRequestWrite<[OrderAction, OrderInput]>(request, (requests, target, [action, input]) =>
+  const send = useRequestWrite<[OrderAction, OrderInput]>(request, (target, [action, input]) =>
     requests[CALLS[action]](target, input),
   );
 

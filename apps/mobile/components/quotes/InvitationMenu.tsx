@@ -8,6 +8,7 @@ import { Menu, MenuItem } from '@/components/ui/Menu';
 import { Sheet } from '@/components/ui/Sheet';
 import { useToast } from '@/components/ui/Toast';
 import { useOnline } from '@/context/online';
+import { useApi } from '@/context/services';
 import { showShortDay } from '@/i18n/format';
 import { useRequestWrite } from '@/queries/requests';
 import { MoreTimeSheet, type InvitationSheetProps } from './MoreTimeSheet';
@@ -16,9 +17,10 @@ export function InvitationMenu({ request, invitation, onClose }: InvitationSheet
   const { t } = useTranslation();
   const online = useOnline();
   const toast = useToast();
+  const { requests } = useApi();
   const [chosen, setChosen] = useState<'moreTime' | 'revoke'>();
   const supplier = invitation.supplier.name;
-  const send = useRequestWrite<'remindSupplier' | 'revokeInvitation'>(request, (requests, target, call) =>
+  const send = useRequestWrite<'remindSupplier' | 'revokeInvitation'>(request, (target, call) =>
     requests[call](target, invitation.id),
   );
   const reminding = useAttempt(async () => {

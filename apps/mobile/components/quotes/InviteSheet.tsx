@@ -14,6 +14,7 @@ import { Note } from '@/components/ui/Text';
 import { useToast } from '@/components/ui/Toast';
 import { Touchable } from '@/components/ui/Touchable';
 import { useToday } from '@/context/account';
+import { useApi } from '@/context/services';
 import { useRequestWrite } from '@/queries/requests';
 import { showNames } from './quote-words';
 import { SupplierChoice } from './SupplierChoice';
@@ -48,9 +49,7 @@ export function InviteSheet({ request, onClose }: { request: RequestDetail; onCl
   const files = useController({ control: form.control, name: 'fileIds' });
   const { value: shared, onChange: share } = files.field;
 
-  const send = useRequestWrite<InvitationInput>(request, (requests, target, input) =>
-    requests.inviteSuppliers(target, input),
-  );
+  const send = useRequestWrite(request, useApi().requests.inviteSuppliers);
   const submission = useSubmission(form, async (input) => {
     await send(input);
     toast(t('quotes.sent', { count: input.supplierIds.length }));

@@ -6,6 +6,7 @@ import { FormSheet } from '@/components/form/FormSheet';
 import { permitFor } from '@/components/requests/permits';
 import { useToast } from '@/components/ui/Toast';
 import { useToday } from '@/context/account';
+import { useApi } from '@/context/services';
 import { showShortDay } from '@/i18n/format';
 import { useRequestWrite } from '@/queries/requests';
 
@@ -28,9 +29,7 @@ export function MoreTimeSheet({ request, invitation, onClose }: InvitationSheetP
     schema: InvitationInput,
     check: ({ replyBy }) => checkNotPast('replyBy', replyBy, today),
   });
-  const send = useRequestWrite<InvitationInput>(request, (requests, target, input) =>
-    requests.inviteSuppliers(target, input),
-  );
+  const send = useRequestWrite(request, useApi().requests.inviteSuppliers);
   const submission = useSubmission(form, async (input) => {
     await send(input);
     toast(t('quotes.moreTimeGiven', { supplier, day: showShortDay(input.replyBy) }));
