@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { pathOf, SMALL, test } from '../support/app';
 import { BECAUSE } from '../support/stories';
 import { inspect, openSheet } from './inspection';
-import { storedText } from './steps';
+import { pullSheetDown, storedText } from './steps';
 
 const group = ({ page }, name) => page.getByRole('group', { name });
 
@@ -101,6 +101,8 @@ test('a warning leads to the other request and back, and what has no rate is set
 
   await hugo.press('Reject');
   await hugo.sheet.fill({ 'Comment (required)': 'Ordered already' });
+  await pullSheetDown(hugo);
+  await hugo.sheet.press('Keep editing');
   await hugo.finish(`Open ${twin.number}`);
   await expect(hugo.heading(twin.number)).toBeVisible();
   await hugo.press('Back');

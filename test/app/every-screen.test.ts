@@ -35,7 +35,8 @@ test('Sign-in, the tabs and the screens behind Profile', async ({ company, openA
   await inspect(app, 'Home');
 
   await enter(app, () => app.openTab('Requests'), '/requests', /^Requests/);
-  await enter(app, () => app.openTab('Notifications'), '/notifications', /^Notifications · \d unread/);
+  await enter(app, () => app.openTab('Notifications'), '/notifications', 'Notifications');
+  await app.sees(/^\d unread$/);
   await expect(app.text('Pre-approval needed')).toHaveCSS('font-weight', '700');
   await app.press('Mark all read');
   await expect(app.text('Pre-approval needed')).toHaveCSS('font-weight', '400');
@@ -168,4 +169,17 @@ test('finance, the evaluation and a finished purchase', async ({ company, openAp
   const prepaid = await company.pay(await company.invoice(await approveLarge(company, chief), AMOUNT), AMOUNT);
   await app.visit(pathOf(await company.deliver(prepaid)));
   await peek(app, 'Close finance', 'Close the finance step?');
+});
+
+test('counts in the thousands', async ({ company, openApp }) => {
+  const home = await company.head.home();
+  const json = { ...home, unread: 20_000, waitingTotal: 5000, waiting: { ...home.waiting, pre_approval: 5000 } };
+  const app = await openApp(company.head, '/', { ...SMALL, locale: 'de-DE' });
+  await app.page.route(`${company.url}/home`, (route) => route.fulfill({ json }));
+  await app.page.reload();
+
+  await app.sees('5.000 requests need you', /^5\.000$/, '99+');
+  await expect(app.button('New request')).toBeInViewport();
+  await app.openTab('Notifications');
+  await app.sees('20.000 unread');
 });

@@ -88,7 +88,8 @@ test('a wrong delivery, payment and invoice are voided with a reason', async ({ 
   await clerk.sees('€0.00 of €700.00 paid');
   await clerk.press(/^Void invoice/);
   await clerk.confirm('Void invoice', 'Not ours');
-  await clerk.sees('€0.00 of €0.00 paid', 'Awaiting invoice');
+  await clerk.sees(/^€0\.00$/, 'Awaiting invoice');
+  await clerk.seesNo(/ of .* paid/);
 
   await clerk.press('Back');
   await clerk.press('Record delivery');
@@ -132,6 +133,7 @@ test('an overrun holds payments until a final approver accepts it', async ({ com
   await expect(fay.button('Record payment')).toBeDisabled();
 
   const aron = await openApp(company.approver, pathOf(request));
+  await expect(aron.button('€1,200.00 invoiced €1,000.00 approved')).toBeInViewport();
   await aron.press('Accept overrun');
   await aron.sheet.sees('€1,000.00 was approved', '€1,200.00');
   await aron.confirm('Accept overrun', 'Freight was agreed');

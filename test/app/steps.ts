@@ -16,6 +16,16 @@ export async function score(app, scores) {
     await app.within(app.page.getByRole('radiogroup', { name: criterion })).choose(`${stars} stars`);
 }
 
+/** By its handle, which lies just above its heading. */
+export async function pullSheetDown({ page, sheet }) {
+  const { y } = await sheet.locator.getByRole('heading').boundingBox();
+  const x = page.viewportSize().width / 2;
+  await page.mouse.move(x, y - 16);
+  await page.mouse.down();
+  await page.mouse.move(x, y + 100, { steps: 4 });
+  await page.mouse.up();
+}
+
 /** All that the app keeps in the browser where a script could read it, as one text. */
 export function storedText({ page }) {
   return page.evaluate(async () => {

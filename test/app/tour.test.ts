@@ -35,8 +35,9 @@ test('the sample company’s tour takes a purchase through all seven stages', as
   await step(2, async (newRequest, addLine, submit) => {
     await noor.press(newRequest);
     await noor.fill({ Title: 'Torque screwdrivers', 'Needed by': day(30), Justification: 'For the new bench' });
-    await noor.pick('Cost centre', 'CC-110');
+    await expect(noor.button('Cost centre: CC-110 Operations')).toBeVisible();
     await noor.press(addLine);
+    await expect(noor.sheet.field('Description')).toBeFocused();
     await noor.sheet.fill({ Description: 'Screwdriver', Quantity: '3', 'Estimated unit price': '250' });
     await noor.finish('Save line');
     await noor.press(submit);
@@ -48,6 +49,7 @@ test('the sample company’s tour takes a purchase through all seven stages', as
     await company.signIn(maya.page, email);
     await maya.press(new RegExp(`^${count}: [1-9]`));
     await maya.press(/Torque screwdrivers/);
+    await expect(maya.text('3 pcs × €250.00')).toBeInViewport();
     await maya.decide(preApprove);
     await maya.isAtStage('Offer');
   });

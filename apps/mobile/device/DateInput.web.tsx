@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '@/context/theme';
 import type { DateInputProps } from './types';
@@ -14,6 +15,7 @@ export function DateInput({
   children,
 }: DateInputProps) {
   const { inputFont } = useTheme();
+  const [typing, setTyping] = useState(false);
   return (
     <View className="flex-1">
       <View aria-hidden>{children}</View>
@@ -27,8 +29,12 @@ export function DateInput({
         onChange={({ target }) => onChange(target.value)}
         onClick={({ currentTarget }) => currentTarget.showPicker()}
         onFocus={() => onFocusChange(true)}
-        onBlur={() => onFocusChange(false)}
-        className="absolute inset-0 h-full w-full cursor-pointer rounded-full bg-card px-4 opacity-0 focus-within:opacity-100"
+        onKeyUp={() => setTyping(true)}
+        onBlur={() => {
+          setTyping(false);
+          onFocusChange(false);
+        }}
+        className={`absolute inset-0 h-full w-full cursor-pointer rounded-full bg-card px-4 ${typing ? '' : 'opacity-0'}`}
         style={inputFont}
       />
     </View>

@@ -48,7 +48,7 @@ export function showWhen(at: Moment): string {
   return isToday(at) ? t('time.todayAt', { time }) : t('time.dayAt', { day: showDate(at), time });
 }
 
-const isJustNow = (at: Moment) => Date.now() - new Date(at).getTime() < MINUTE;
+export const isJustNow = (at: Moment) => Date.now() - new Date(at).getTime() < MINUTE;
 
 export function showDuration(since: Moment): string {
   return isJustNow(since) ? t('time.underMinute') : formatDistanceToNowStrict(since, { roundingMethod: 'floor' });

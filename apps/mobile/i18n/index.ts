@@ -7,6 +7,7 @@ import { files } from './en/files';
 import { ordering } from './en/ordering';
 import { purchasing } from './en/purchasing';
 import { requests } from './en/requests';
+import { showNumber } from './format';
 
 const en = { translation: { ...common, ...account, ...requests, ...approving, ...ordering, ...purchasing, ...files } };
 
@@ -23,3 +24,6 @@ void i18next.use(initReactI18next).init({
   // React draws text as text.
   interpolation: { escapeValue: false },
 });
+
+// Digits are grouped by the device's locale, as they are in amounts, whatever the language.
+i18next.services.formatter?.add('number', (value) => showNumber(String(value)));

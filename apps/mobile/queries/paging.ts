@@ -4,7 +4,7 @@ import { PASSING } from './cache';
 
 type FetchPage<Item, Filter> = (query: Filter & Partial<PageQuery>) => Promise<Page<Item>>;
 
-const PAGE_SIZE = 50;
+export const PAGE_SIZE = 50;
 
 export const itemsOf = <Item>({ pages }: InfiniteData<Page<Item>>) => pages.flatMap(({ items }) => items);
 

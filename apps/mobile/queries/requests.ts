@@ -15,7 +15,7 @@ import { randomId } from '@/device/random';
 import { hasStatus } from './failures';
 import { HOME_KEY, useHome } from './home';
 import { NOTIFICATIONS_KEY, useMarkReadAbout } from './notifications';
-import { pagedQuery } from './paging';
+import { PAGE_SIZE, pagedQuery } from './paging';
 
 export type ListFilter = Partial<Pick<RequestQuery, 'status' | 'stage' | 'waiting' | 'mine' | 'q'>>;
 
@@ -39,7 +39,7 @@ export function useRequest(id: string) {
   return useQuery({ ...detailQuery(useApi(), id), refetchOnMount: 'always' });
 }
 
-/** Fetches what waits for this person, and their recent requests, so that those can be read offline. */
+/** Fetches the first page of what waits for this person, and their recent requests, to be read offline. */
 export function useFetchAhead(): void {
   const api = useApi();
   const queryClient = useQueryClient();
@@ -50,7 +50,7 @@ export function useFetchAhead(): void {
 
   useEffect(() => {
     if (!online || !waiting || !counts || !recent) return undefined;
-    const outdated = [...waiting, ...recent].filter(
+    const outdated = [...waiting.slice(0, PAGE_SIZE), ...recent].filter(
       ({ id, updatedAt }) => queryClient.getQueryData(detailQuery(api, id).queryKey)?.updatedAt !== updatedAt,
     );
     const filters: ListFilter[] = [

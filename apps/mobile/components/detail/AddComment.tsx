@@ -32,7 +32,7 @@ function RemarkSheet({ request, onClose }: { request: RequestDetail; onClose: ()
   const { t } = useTranslation();
   const toast = useToast();
   const send = useRequestWrite(request, useApi().requests.comment);
-  const form = useCheckedForm({ start: { text: '' }, schema: RemarkInput });
+  const form = useCheckedForm({ start: { text: '' }, focus: 'text', schema: RemarkInput });
   const submission = useSubmission(form, async (input) => {
     await send(input);
     toast(t('remark.sent'));

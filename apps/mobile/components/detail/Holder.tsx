@@ -1,4 +1,4 @@
-import { STAGES, WORKING_STAGES, type RequestDetail } from '@countersign/core';
+import { STAGES, WORKING_STAGES, type Named, type RequestDetail } from '@countersign/core';
 import { useTranslation } from 'react-i18next';
 import { showActing } from '@/components/profile/person-words';
 import { permitFor } from '@/components/requests/permits';
@@ -8,7 +8,7 @@ import { Panel } from '@/components/ui/Card';
 import { MarkIcon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { useUser } from '@/context/account';
-import { dotted, showAmount, showDuration } from '@/i18n/format';
+import { dotted, isJustNow, showAmount, showDuration } from '@/i18n/format';
 
 /** Who has the request, and for how long: this person, another by name, or a role if several can act. */
 export function useHolder({ waitingFor: { people, roles, since } }: RequestDetail) {
@@ -16,22 +16,21 @@ export function useHolder({ waitingFor: { people, roles, since } }: RequestDetai
   const user = useUser();
   if (!since || people.length === 0) return undefined;
 
-  const duration = showDuration(since);
-  const me = people.find(({ id }) => id === user.id);
-  if (me) {
-    const absent = me.onBehalfOf?.name;
-    const sentence = absent ? t('holder.youAsDeputy', { absent, duration }) : t('holder.you', { duration });
-    return { person: user.name, sentence };
+  const duration = !isJustNow(since) && showDuration(since);
+  function heldBy(person: string, onBehalfOf?: Named) {
+    const holder = t('holder.with', { name: showActing(person, onBehalfOf) });
+    return duration && !onBehalfOf ? t('holder.lasting', { holder, duration }) : dotted(holder, duration);
   }
 
+  const me = people.find(({ id }) => id === user.id);
+  if (me) return { person: user.name, sentence: heldBy(t('holder.you'), me.onBehalfOf) };
+
   const [first, ...others] = people.filter(({ id }) => !people.some(({ onBehalfOf }) => onBehalfOf?.id === id));
-  if (first && others.length === 0) {
-    const name = showActing(first.name, first.onBehalfOf);
-    return { person: first.name, sentence: t(first.onBehalfOf ? 'holder.deputy' : 'holder.other', { name, duration }) };
-  }
+  if (first && others.length === 0) return { person: first.name, sentence: heldBy(first.name, first.onBehalfOf) };
+
   const name = roles.map((role) => t(`holder.roles.${role}`)).join(t('holder.and'));
   const deputies = people.filter(({ onBehalfOf }) => onBehalfOf).map((each) => showActing(each.name, each.onBehalfOf));
-  return { sentence: t('holder.other', { name, duration }), deputies: deputies.join(', ') };
+  return { sentence: heldBy(name), deputies: deputies.join(', ') };
 }
 
 export function Holder({ request }: { request: RequestDetail }) {

@@ -10,8 +10,7 @@ import { useUploads } from '@/components/files/uploads';
 import { balanceOf, showFinanceStatus } from '@/components/finance/finance-words';
 import { FieldError } from '@/components/form/Field';
 import { Offers } from '@/components/offers/Offers';
-import { chosenOffer, estimateOf, notVoided } from '@/components/requests/facts';
-import { LineRow } from '@/components/requests/LineRow';
+import { chosenOffer, notVoided } from '@/components/requests/facts';
 import { LinkButton } from '@/components/ui/Button';
 import { Divided, RowsCard } from '@/components/ui/Card';
 import { Fold } from '@/components/ui/Fold';
@@ -20,34 +19,19 @@ import { Note } from '@/components/ui/Text';
 import { useOnline } from '@/context/online';
 import { dotted, showAmount, toTyped } from '@/i18n/format';
 
-const LINES_SHOWN_UNASKED = 10;
-
-/** The request's parts, each in a fold. The one that the present stage is about starts open. */
+/** What the stages have added to the request, each in a fold. The one that the present stage is about starts open. */
 export function Records({ request }: { request: RequestDetail }) {
   const { t } = useTranslation();
-  const { stage, lines, offers, quotes, finance, evaluation, files, currency } = request;
+  const { stage, offers, quotes, finance, evaluation, files } = request;
   const supplier = chosenOffer(request)?.supplier.name;
   const lastDelivery = notVoided(request.deliveries).at(-1);
   const notStarted = t('detail.notStarted');
-  const undecided = stage === 'request' || stage === 'pre_approval';
   const sourcing = stage === 'offer' && offers.length + quotes.invitations.length + quotes.actions.length > 0;
   const hasAlternative =
     stage === 'final_approval' && offers.some((offer) => isOpenOffer(offer) || offer.actions.length > 0);
 
   return (
     <RowsCard>
-      <Fold
-        icon="format-list-bulleted"
-        title={t('detail.lines')}
-        summary={dotted(String(lines.length), showAmount(estimateOf(request)))}
-        openAtFirst={undecided && lines.length <= LINES_SHOWN_UNASKED}
-      >
-        <Divided>
-          {lines.map((line, index) => (
-            <LineRow key={line.id} line={line} currency={currency} index={index} />
-          ))}
-        </Divided>
-      </Fold>
       <Fold
         icon="tag-outline"
         title={t('detail.offers')}

@@ -1,8 +1,10 @@
 import { isStopped, type RequestDetail } from '@countersign/core';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAppNavigation, type ScreenProps } from '@/app/routes';
 import { BudgetEffect } from '@/components/budget/BudgetEffect';
+import { OpenBalance } from '@/components/finance/OpenBalance';
 import { showConverted } from '@/components/offers/offer-words';
 import { OrderStatus } from '@/components/order/OrderStatus';
 import { chosenOffer, estimateOf } from '@/components/requests/facts';
@@ -22,6 +24,7 @@ import { Holder } from './Holder';
 import { LastWord } from './LastWord';
 import { Records } from './Records';
 import { RequestActions } from './RequestActions';
+import { RequestLines } from './RequestLines';
 import { RequestMenu } from './RequestMenu';
 import { Signatures } from './Signatures';
 import { useSteps } from './steps';
@@ -41,20 +44,7 @@ export function RequestDetailScreen({ route }: ScreenProps<'RequestDetail'>) {
     >
       {(request) => (
         <>
-          <Body>
-            <Overview request={request} />
-            <LastWord request={request} />
-            <Holder request={request} />
-            <WarningChips request={request} />
-            <Signatures request={request} />
-            {request.order && <OrderStatus linked request={request} order={request.order} />}
-            <BudgetEffect request={request} />
-            <SelectedOffer request={request} />
-            <Timeline request={request} />
-            <Gradually>
-              <Records request={request} />
-            </Gradually>
-          </Body>
+          <Contents request={request} />
           <RequestActions request={request} onStart={start} />
           {decisionSheet(request)}
         </>
@@ -62,6 +52,35 @@ export function RequestDetailScreen({ route }: ScreenProps<'RequestDetail'>) {
     </RequestScreen>
   );
 }
+
+/** The order and the budget stand above the timeline only while the next step depends on them. */
+const Contents = memo(function Contents({ request }: { request: RequestDetail }) {
+  const { stage, status, order, finance } = request;
+  const awaitingGoods = stage === 'delivery';
+  const awaitingDecision = status === 'pending' || finance?.held;
+  const orderCard = order && <OrderStatus linked request={request} order={order} />;
+  const budgetCard = request.budget && <BudgetEffect request={request} />;
+  return (
+    <Body>
+      <Overview request={request} />
+      <LastWord request={request} />
+      <Holder request={request} />
+      <WarningChips request={request} />
+      <Signatures request={request} />
+      {awaitingGoods && orderCard}
+      {finance && <OpenBalance request={request} finance={finance} />}
+      <SelectedOffer request={request} />
+      <RequestLines request={request} />
+      {awaitingDecision && budgetCard}
+      <Timeline request={request} stopsInSight={awaitingDecision && budgetCard ? 0 : 2} />
+      <Gradually>
+        <Records request={request} />
+        {!awaitingGoods && orderCard}
+        {!awaitingDecision && budgetCard}
+      </Gradually>
+    </Body>
+  );
+});
 
 function Overview({ request }: { request: RequestDetail }) {
   const { t } = useTranslation();

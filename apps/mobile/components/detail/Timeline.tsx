@@ -46,10 +46,13 @@ const SHORT_TIMELINE = 12;
 /** A comment is recent for this long, and for as long as the request stays in its stage. */
 const RECENT_DAYS = 14;
 
-/** As many as a phone shows before it is scrolled. */
-const stopsInSight = ({ budget }: RequestDetail) => (budget ? 1 : 4);
+interface TimelineProps {
+  request: RequestDetail;
+  /** As many as a phone shows before it is scrolled. */
+  stopsInSight: number;
+}
 
-export function Timeline({ request }: { request: RequestDetail }) {
+export function Timeline({ request, stopsInSight }: TimelineProps) {
   const { t } = useTranslation();
   const holder = useHolder(request);
   const [whole, setWhole] = useState(false);
@@ -78,7 +81,7 @@ export function Timeline({ request }: { request: RequestDetail }) {
         </View>
       )}
       <View role="list" aria-label={t('timeline.title')}>
-        <Gradually atOnce={stopsInSight(request)}>
+        <Gradually atOnce={stopsInSight}>
           {entries.map((entry, index) => {
             const Entry = entry.kind === 'commented' ? Remark : Happened;
             return <Entry key={index} entry={entry} last={!now && index === entries.length - 1} />;
@@ -156,8 +159,8 @@ function Happened({ entry, last }: EntryProps) {
         <Text strong>{t(`timeline.kinds.${kind}`)}</Text>
         <Note variant="caption">{showMoment(at)}</Note>
       </Spread>
-      <Note selectable>{comment ? t('timeline.said', { name, comment }) : name}</Note>
-      {particulars !== '' && <Note>{particulars}</Note>}
+      <Note selectable>{comment ? t('timeline.said', { name, comment }) : dotted(name, particulars)}</Note>
+      {comment && particulars ? <Note>{particulars}</Note> : null}
     </Stop>
   );
 }

@@ -32,6 +32,7 @@ export function LineSheet({ line, currency, onSave, onRemove, onClose }: LineShe
     start: line
       ? { ...line, quantity: toTyped(line.quantity), estUnitPrice: toTyped(line.estUnitPrice) }
       : { description: '', quantity: '1', unit: t('line.usualUnit'), estUnitPrice: '' },
+    focus: line ? undefined : 'description',
     read: (values) => ({ ...values, ...readNumbers(values) }),
     schema: LineInput,
     check: (input) => (estimateFits([input], currency) ? undefined : invalid('estUnitPrice', t('line.tooLarge'))),

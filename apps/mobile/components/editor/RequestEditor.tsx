@@ -1,4 +1,4 @@
-import type { RequestDetail } from '@countersign/core';
+import { caseless, type RequestDetail } from '@countersign/core';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/routes';
@@ -8,6 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useUser } from '@/context/account';
 import { useApi } from '@/context/services';
 import { randomId } from '@/device/random';
+import { useCostCentres } from '@/queries/company';
 import { useStoredDraft } from '@/queries/drafts';
 import { useRequestWrite, useSubmitRequest } from '@/queries/requests';
 import { RequestForm } from './RequestForm';
@@ -21,13 +22,24 @@ export function NewRequestScreen({ route, navigation }: ScreenProps<'NewRequest'
   return <Screen>{id && <NewRequest key={id} id={id} />}</Screen>;
 }
 
+/** The code of the department's cost centre, if it has just one. */
+function useOwnCostCentre(): string {
+  const own = caseless(useUser().department);
+  const { data: centres = [] } = useCostCentres();
+  const [first, second] = centres.filter(
+    ({ active, department }) => active && department && caseless(department) === own,
+  );
+  return first && !second ? first.code : '';
+}
+
 function NewRequest({ id }: { id: string }) {
   const { currency } = useUser().company;
+  const costCentre = useOwnCostCentre();
   const draft = useStoredDraft(id);
   const send = useSubmitRequest(id);
   if (draft.isPending) return null;
 
-  const blank = { title: '', neededBy: '', costCentre: '', currency, justification: '', lines: [] };
+  const blank = { title: '', neededBy: '', costCentre, currency, justification: '', lines: [] };
   return <RequestForm id={id} original={blank} draft={draft.data} send={send} />;
 }
 

@@ -180,7 +180,11 @@ function CostCentreField({ form }: { form: RequestFormState }) {
 
   const options = (centres ?? [])
     .filter(({ active }) => active)
-    .map(({ code, name, department }) => ({ id: code, title: `${code} ${name}`, note: department ?? '' }));
+    .map(({ code, name, department }) => ({
+      id: code,
+      title: `${code} ${name}`,
+      note: department === name ? '' : (department ?? ''),
+    }));
   return (
     <PickerField
       form={form}

@@ -21,6 +21,7 @@ export function useDraftKeeper({ id, basedOn, original, form: { getValues, subsc
   const writeDraft = useWriteDraft();
   const [outcome, setOutcome] = useState<'none' | 'stored' | 'failed'>('none');
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const [untouched] = useState(JSON.stringify(original));
   const discarded = useRef(false);
   const lastSaved = useRef({ lines, files });
 
@@ -29,7 +30,7 @@ export function useDraftKeeper({ id, basedOn, original, form: { getValues, subsc
     timer.current = undefined;
     lastSaved.current = { lines, files };
     const values = { ...getValues(), lines };
-    const touched = files.length > 0 || JSON.stringify(values) !== JSON.stringify(original);
+    const touched = files.length > 0 || JSON.stringify(values) !== untouched;
     const draft = !discarded.current && (touched || evenUntouched) ? { basedOn, values, files } : null;
     try {
       await writeDraft(id, draft);

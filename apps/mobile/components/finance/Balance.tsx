@@ -1,4 +1,4 @@
-import { daysBetween, matchGaps, sharePaid, type Day, type Decimal, type FinanceView } from '@countersign/core';
+import { matchGaps, sharePaid, type Decimal, type FinanceView } from '@countersign/core';
 import { RADII } from '@countersign/design';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,19 +15,13 @@ import { useTheme } from '@/context/theme';
 import { showAmount, showMoney } from '@/i18n/format';
 import { useLayout } from '@/theme/layout';
 import type { Books } from './Entries';
-import { balanceOf } from './finance-words';
+import { balanceOf, showDue } from './finance-words';
 
 export function Balance({ finance }: { finance: FinanceView }) {
   const { t } = useTranslation();
   const today = useToday();
   const { label, value } = balanceOf(finance);
   const show = (amount: Decimal) => showAmount({ amount, currency: finance.currency });
-
-  function showDue(day: Day) {
-    const days = daysBetween(today, day);
-    if (days === 0) return t('finance.dueToday');
-    return days > 0 ? t('finance.dueIn', { count: days }) : t('finance.overdue', { count: -days });
-  }
 
   return (
     <View className="gap-2 rounded-card bg-end p-4">
@@ -41,17 +35,19 @@ export function Balance({ finance }: { finance: FinanceView }) {
         </View>
         <MainAmount colour="white">{value}</MainAmount>
       </View>
-      <ProgressBar look="onAccent" label={t('finance.paidSoFar')} share={sharePaid(finance)} />
-      <Spread>
-        <Text variant="small" colour="white">
-          {t('finance.paidOf', { paid: show(finance.paid), invoiced: show(finance.invoiceAmount) })}
-        </Text>
-        {finance.nextDueDate && (
-          <Text variant="small" colour="white">
-            {showDue(finance.nextDueDate)}
-          </Text>
-        )}
-      </Spread>
+      {finance.status !== 'awaiting_invoice' && (
+        <>
+          <ProgressBar look="onAccent" label={t('finance.paidSoFar')} share={sharePaid(finance)} />
+          <Spread>
+            <Text variant="small" colour="white">
+              {t('finance.paidOf', { paid: show(finance.paid), invoiced: show(finance.invoiceAmount) })}
+            </Text>
+            <Text variant="small" colour="white">
+              {showDue(finance, today)}
+            </Text>
+          </Spread>
+        </>
+      )}
     </View>
   );
 }
@@ -95,7 +91,7 @@ export function Match({ request, finance }: Books) {
       {cells.map(({ icon, label, value, note, gap }, index) => (
         <View
           key={label}
-          className={`items-center border-line px-1 py-3 ${inRow ? 'flex-1' : ''}`}
+          className={`items-center border-line ${inRow ? 'flex-1 px-1 py-3' : 'flex-row flex-wrap justify-between gap-x-3 px-4 py-2'}`}
           style={[
             index > 0 && (inRow ? { borderLeftWidth: 1 } : { borderTopWidth: 1 }),
             gap !== null && { backgroundColor: fill('amber') },
@@ -110,7 +106,12 @@ export function Match({ request, finance }: Books) {
           <Text strong colour={gap ? 'amber' : 'text'}>
             {value}
           </Text>
-          <Text variant="caption" strong={gap !== null} colour={gap ? 'amber' : 'muted'} className="text-center">
+          <Text
+            variant="caption"
+            strong={gap !== null}
+            colour={gap ? 'amber' : 'muted'}
+            className={inRow ? 'text-center' : 'w-full text-right'}
+          >
             {gap ?? note}
           </Text>
         </View>

@@ -1,4 +1,4 @@
-import { amountToSettle, isRefundDue, type FinanceView } from '@countersign/core';
+import { amountToSettle, daysBetween, isRefundDue, type Day, type FinanceView } from '@countersign/core';
 import { t } from 'i18next';
 import { showMoney } from '@/i18n/format';
 
@@ -12,4 +12,11 @@ export function balanceOf(finance: FinanceView): { label: string; value: string 
     label: isRefundDue(finance) ? t('finance.refundDue') : t('finance.outstanding'),
     value: showMoney(amountToSettle(finance)),
   };
+}
+
+export function showDue({ nextDueDate }: FinanceView, today: Day): string | undefined {
+  if (!nextDueDate) return undefined;
+  const days = daysBetween(today, nextDueDate);
+  if (days === 0) return t('finance.dueToday');
+  return days > 0 ? t('finance.dueIn', { count: days }) : t('finance.overdue', { count: -days });
 }

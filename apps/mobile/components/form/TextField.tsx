@@ -7,10 +7,10 @@ import { Field, type FieldProps } from './Field';
 
 type InputOptions = Pick<
   TextInputProps,
-  'placeholder' | 'multiline' | 'inputMode' | 'autoCapitalize' | 'autoCorrect' | 'onSubmitEditing'
+  'placeholder' | 'multiline' | 'inputMode' | 'autoCapitalize' | 'autoCorrect' | 'autoFocus' | 'onSubmitEditing'
 >;
 
-interface TextFieldProps<Values extends FieldValues> extends FieldProps<Values>, InputOptions {
+export interface TextFieldProps<Values extends FieldValues> extends FieldProps<Values>, InputOptions {
   /** Stands at the end of the field, such as "days". */
   unit?: string;
 }

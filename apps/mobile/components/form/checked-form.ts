@@ -2,13 +2,15 @@ import { ApiError } from '@countersign/client';
 import type { Verdict } from '@countersign/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm, type DefaultValues, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import { isWorthRetrying } from '@/queries/failures';
 
-interface FormRules<Values, Input> {
+interface FormRules<Values extends FieldValues, Input> {
   start: DefaultValues<Values> & Values;
+  /** The field in which the cursor starts. */
+  focus?: FieldPath<Values>;
   /** Entered values that the screen holds by itself. */
   held?: object;
   /** Turns what was typed into what the schema takes. */
@@ -27,6 +29,7 @@ export type CheckedForm<Values extends FieldValues, Input> = UseFormReturn<Value
 
 export function useCheckedForm<Values extends FieldValues, Input>({
   start,
+  focus,
   held,
   read = (values) => values,
   schema,
@@ -40,6 +43,10 @@ export function useCheckedForm<Values extends FieldValues, Input>({
       if (refusal) context.addIssue({ code: 'custom', path: refusal.path?.split('.'), message: refusal.message });
     });
   const form = useForm<Values>({ defaultValues: start, resolver: zodResolver(rules, undefined, { raw: true }) });
+  const { setFocus } = form;
+  useEffect(() => {
+    if (focus) setFocus(focus);
+  }, [focus, setFocus]);
   return {
     ...form,
     parse: (values) => rules.parse(values),

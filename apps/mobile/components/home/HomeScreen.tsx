@@ -37,11 +37,11 @@ export function HomeScreen() {
       <Greeting waiting={home.data?.waitingTotal}>{pinned && budget}</Greeting>
       <StaleBanner query={home} />
       <Body>
-        {!pinned && budget}
         <Loaded query={home} skeleton={<HomeSkeleton />}>
           {(data) => (
             <>
               <WaitingCounts home={data} />
+              {!pinned && budget}
               <Drafts />
               <Section
                 title={t('home.recent')}

@@ -18,27 +18,31 @@ export function WaitingCounts({ home: { waiting, oldestWaitingSince } }: { home:
   const newRequest = useNewRequest();
   const cell = `justify-center px-1.5 ${stacked ? 'w-full' : 'w-1/2'}`;
   return (
-    <Section
-      title={t('home.waiting')}
-      aside={
-        oldestWaitingSince && (
-          <Note className="py-1.5">{t('home.oldest', { duration: showDuration(oldestWaitingSince) })}</Note>
-        )
-      }
-    >
-      <View className="-mx-1.5 flex-row flex-wrap gap-y-2">
-        {WORKING_STAGES.map((stage) => (
-          <View key={stage} className={cell}>
-            <Count stage={stage} count={waiting[stage]} />
-          </View>
-        ))}
-        {newRequest && (
-          <View className={cell}>
-            <Button {...newRequest} />
-          </View>
-        )}
-      </View>
-    </Section>
+    <>
+      {/* A column of counts would push it out of sight. */}
+      {stacked && newRequest && <Button {...newRequest} />}
+      <Section
+        title={t('home.waiting')}
+        aside={
+          oldestWaitingSince && (
+            <Note className="py-1.5">{t('home.oldest', { duration: showDuration(oldestWaitingSince) })}</Note>
+          )
+        }
+      >
+        <View className="-mx-1.5 flex-row flex-wrap gap-y-2">
+          {WORKING_STAGES.map((stage) => (
+            <View key={stage} className={cell}>
+              <Count stage={stage} count={waiting[stage]} />
+            </View>
+          ))}
+          {!stacked && newRequest && (
+            <View className={cell}>
+              <Button {...newRequest} />
+            </View>
+          )}
+        </View>
+      </Section>
+    </>
   );
 }
 

@@ -50,6 +50,6 @@ export function TabButton({ tab, active, onPress }: { tab: keyof TabRoutes; acti
 }
 
 const styles = StyleSheet.create({
-  count: { position: 'absolute', left: 23, top: -1, fontSize: 11, fontWeight: '700' },
+  count: { position: 'absolute', left: 26, top: -2, fontSize: 11, fontWeight: '700' },
   name: { maxWidth: 120 },
 });

@@ -63,7 +63,8 @@ export function NotificationsScreen() {
   return (
     <Screen onAccent>
       <BandHeader
-        title={dotted(t('tabs.Notifications'), unread > 0 && t('notifications.unreadCount', { count: unread }))}
+        title={t('tabs.Notifications')}
+        subtitle={unread > 0 ? t('notifications.unreadCount', { count: unread }) : undefined}
       />
       <StaleBanner query={notifications} />
       <PagedList
@@ -78,7 +79,7 @@ export function NotificationsScreen() {
         }
         empty={<EmptyState icon="bell-outline" title={t('notifications.empty')} text={t('notifications.emptyText')} />}
       >
-        {(notification, { before }) => (
+        {(notification, { before, after }) => (
           <>
             {(!before || groupOf(before) !== groupOf(notification)) && (
               <Spread className="mb-1 min-h-touch">
@@ -86,7 +87,11 @@ export function NotificationsScreen() {
                 {!before && markAllButton}
               </Spread>
             )}
-            <NotificationRow notification={notification} onPress={() => open(notification)} />
+            <NotificationRow
+              notification={notification}
+              ruled={notification.read && after?.read && groupOf(after) === groupOf(notification)}
+              onPress={() => open(notification)}
+            />
           </>
         )}
       </PagedList>
@@ -96,9 +101,11 @@ export function NotificationsScreen() {
 
 function NotificationRow({
   notification: { topic, title, body, read, createdAt },
+  ruled,
   onPress,
 }: {
   notification: Notification;
+  ruled?: boolean;
   onPress: () => void;
 }) {
   const { t } = useTranslation();
@@ -121,7 +128,7 @@ function NotificationRow({
           </View>
         </View>
         <Note>{body}</Note>
-        {read && <View className="absolute inset-x-0 -bottom-3 h-px bg-line" />}
+        {ruled && <View className="absolute inset-x-0 -bottom-3 h-px bg-line" />}
       </View>
     </Touchable>
   );

@@ -9,7 +9,6 @@ import {
   type OfferView,
   type RequestDetail,
 } from '@countersign/core';
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -20,19 +19,20 @@ import { useUploads } from '@/components/files/uploads';
 import { useCheckedForm } from '@/components/form/checked-form';
 import { CurrencyField } from '@/components/form/CurrencyField';
 import { DateField } from '@/components/form/DateField';
+import { RareField } from '@/components/form/RareField';
 import { TaxField } from '@/components/form/TaxField';
 import { TextField } from '@/components/form/TextField';
 import { permitFor } from '@/components/requests/permits';
 import { RequestScreen } from '@/components/requests/RequestScreen';
 import { StepForm } from '@/components/requests/StepForm';
 import { Banner } from '@/components/ui/Banner';
-import { LinkButton } from '@/components/ui/Button';
 import { SideBySide } from '@/components/ui/Section';
 import { Note } from '@/components/ui/Text';
 import { useToday, useUser } from '@/context/account';
 import { useApi } from '@/context/services';
 import { fromTyped, showMoney, toTyped } from '@/i18n/format';
 import { useRates } from '@/queries/company';
+import { useLayout } from '@/theme/layout';
 import { showRate } from './offer-words';
 import { SupplierField } from './SupplierField';
 
@@ -52,8 +52,8 @@ function OfferForm({ request, offer }: { request: RequestDetail; offer?: OfferVi
   const { t } = useTranslation();
   const today = useToday();
   const { requests } = useApi();
+  const { stacked } = useLayout();
   const uploads = useUploads({ request });
-  const [referenceShown, setReferenceShown] = useState(Boolean(offer?.reference));
   const form = useCheckedForm({
     start: {
       supplierId: offer?.supplierId ?? '',
@@ -94,10 +94,16 @@ function OfferForm({ request, offer }: { request: RequestDetail; offer?: OfferVi
       <SupplierField form={form} name="supplierId" start={offer?.supplier} />
       <View className="gap-1">
         <SideBySide shares={[5, 3]}>
-          <TextField form={form} name="amount" label={t('common.amount')} inputMode="decimal" />
+          <TextField
+            form={form}
+            name="amount"
+            label={t('common.amount')}
+            hint={stacked ? t('common.totalPayable') : undefined}
+            inputMode="decimal"
+          />
           <CurrencyField form={form} name="currency" />
         </SideBySide>
-        <Note className="px-1">{t('common.totalPayable')}</Note>
+        {!stacked && <Note className="px-1">{t('common.totalPayable')}</Note>}
       </View>
       <Conversion typed={amount} currency={currency} />
       <SideBySide shares={[3, 4]}>
@@ -115,23 +121,14 @@ function OfferForm({ request, offer }: { request: RequestDetail; offer?: OfferVi
         {offer && <FilesOf request={request} itemId={offer.id} />}
       </FileField>
       <TaxField form={form} name="recoverableTax" currency={currency} />
-      {referenceShown ? (
-        <TextField
-          form={form}
-          name="reference"
-          label={t('offer.reference')}
-          hint={t('offer.referenceHint')}
-          autoCorrect={false}
-        />
-      ) : (
-        <View className="items-start px-1">
-          <LinkButton
-            icon="plus-circle-outline"
-            label={t('offer.addReference')}
-            onPress={() => setReferenceShown(true)}
-          />
-        </View>
-      )}
+      <RareField
+        form={form}
+        name="reference"
+        invitation={t('offer.addReference')}
+        label={t('offer.reference')}
+        hint={t('offer.referenceHint')}
+        autoCorrect={false}
+      />
     </StepForm>
   );
 }

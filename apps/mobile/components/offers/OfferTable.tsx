@@ -95,11 +95,12 @@ export function OfferTable({ request, pickedId, onPick }: OfferTableProps) {
   // Past three, a column is cut by the edge, to show that there is more.
   const columnsInSight = offers.length > 3 ? 2.6 : offers.length;
   const width = Math.max(room / columnsInSight, longestAmount * fonts.body.fontSize * DIGIT_WIDTH);
+  const overflowing = room > 0 && width > room / offers.length;
   const pickedAt = offers.findIndex(({ id }) => id === pickedId);
 
   function cellStyle({ id, cheapest }: OfferView): ViewStyle {
-    if (id === pickedId) return { width, backgroundColor: colours.tint };
-    return { width, backgroundColor: cheapest ? `${fill('green')}80` : undefined };
+    if (cheapest) return { width, backgroundColor: `${fill('green')}80` };
+    return { width, backgroundColor: id === pickedId ? colours.tint : undefined };
   }
   const picker = (offer: OfferView) =>
     onPick && permitFor(offer, 'select_offer').enabled ? () => onPick(offer.id) : undefined;
@@ -144,6 +145,13 @@ export function OfferTable({ request, pickedId, onPick }: OfferTableProps) {
           />
         )}
       </ScrollView>
+      {overflowing && (
+        <View className="border-t border-line px-3 py-2">
+          <Note variant="caption" className="text-center">
+            {t('comparison.sideways', { count: offers.length })}
+          </Note>
+        </View>
+      )}
     </Card>
   );
 }

@@ -27,16 +27,7 @@ export function ProfileLinks() {
   return (
     <>
       <Menu>
-        {hasWork && (
-          <Link icon="beach" label={t('away.title')} note={t('away.invitation')} onPress={() => setSheet('away')} />
-        )}
         <Link icon="folder-outline" label={t('files.title')} onPress={() => navigation.navigate('Files')} />
-        <Link
-          icon="email-outline"
-          label={t('mail.title')}
-          note={mail && t(`mail.timings.${mail.timing}`)}
-          onPress={() => setSheet('mail')}
-        />
         <Link
           icon="devices"
           label={t('sessions.title')}
@@ -55,6 +46,15 @@ export function ProfileLinks() {
           note={t('profile.viewOnly')}
           onPress={() => navigation.navigate('Company')}
         />
+        <Link
+          icon="email-outline"
+          label={t('mail.title')}
+          note={mail && t(`mail.timings.${mail.timing}`)}
+          onPress={() => setSheet('mail')}
+        />
+        {hasWork && (
+          <Link icon="beach" label={t('away.title')} note={t('away.invitation')} onPress={() => setSheet('away')} />
+        )}
       </Menu>
       {sheet === 'away' && <AwaySheet onClose={close} />}
       {sheet === 'mail' && <MailSheet onClose={close} />}

@@ -52,8 +52,8 @@ export function ProfileScreen() {
           <Column className="gap-3">
             <Standing user={user} />
             <AlertsHint />
-            <Deputies />
             <ProfileLinks />
+            <Deputies />
             <Button look="danger" icon="logout" label={t('profile.signOut')} onPress={signOut} />
           </Column>
         </View>

@@ -96,7 +96,7 @@ export function RequestList({ filter, onFilter, openId, onOpen }: RequestListPro
           </View>
         )}
       </PagedList>
-      {newRequest && !nothingYet && <FloatingButton {...newRequest} />}
+      {newRequest && requests.data?.length !== 0 && <FloatingButton {...newRequest} />}
     </>
   );
 }

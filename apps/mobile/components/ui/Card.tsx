@@ -2,6 +2,7 @@ import { Children, Fragment, isValidElement, type PropsWithChildren } from 'reac
 import { View, type ViewProps } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { useTheme } from '@/context/theme';
+import { Gradually } from './Gradually';
 import { Touchable } from './Touchable';
 
 interface CardProps extends Pick<ViewProps, 'children' | 'className' | 'aria-label'> {
@@ -29,8 +30,10 @@ export function Panel({ children }: PropsWithChildren) {
   return <View className="rounded-card bg-tint px-3.5">{children}</View>;
 }
 
+const ROWS_IN_SIGHT = 8;
+
 export function Divided({ children }: PropsWithChildren) {
-  return Children.toArray(children)
+  const rows = Children.toArray(children)
     .filter(isValidElement)
     .map((row, index) => (
       <Fragment key={row.key}>
@@ -38,6 +41,7 @@ export function Divided({ children }: PropsWithChildren) {
         {row}
       </Fragment>
     ));
+  return <Gradually atOnce={ROWS_IN_SIGHT}>{rows}</Gradually>;
 }
 
 export function RowsCard({ children }: PropsWithChildren) {

@@ -5,6 +5,7 @@ import { useOnline } from '@/context/online';
 import { useTheme } from '@/context/theme';
 import { useRefresh } from '@/queries/cache';
 import { hasStatus, messageOf } from '@/queries/failures';
+import { useLayout } from '@/theme/layout';
 import { Button, type ButtonProps } from './Button';
 import { Gradient } from './Gradient';
 import { Icon, type IconName } from './Icon';
@@ -50,9 +51,10 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, text, action }: EmptyStateProps) {
+  const { stacked } = useLayout();
   return (
     <View className="w-full max-w-sm grow items-center justify-center gap-2 self-center px-6 py-8">
-      <Drawing icon={icon} />
+      {!stacked && <Drawing icon={icon} />}
       <Heading variant="title" colour="text" className="mt-4 text-center">
         {title}
       </Heading>

@@ -33,41 +33,50 @@ export function RefreshButton({ look = 'grey' }: { look?: Look }) {
   return <IconButton icon="refresh" look={look} label={t('common.refresh')} onPress={refresh} busy={refreshing} />;
 }
 
-interface HeaderProps {
+interface TitleProps {
   title: string;
   subtitle?: string;
+}
+
+function Title({ title, subtitle, look }: TitleProps & { look: Look }) {
+  const white = look === 'onAccent';
+  return (
+    <View className="flex-1">
+      <Heading level={1} colour={white ? 'white' : 'ink'} className="text-center">
+        {title}
+      </Heading>
+      {subtitle && (
+        <Note variant="caption" colour={white ? 'white' : 'muted'} className="text-center">
+          {subtitle}
+        </Note>
+      )}
+    </View>
+  );
+}
+
+interface HeaderProps extends TitleProps {
   control?: ReactNode;
   onBack?: () => void;
 }
 
-export function Header({ title, subtitle, control, onBack }: HeaderProps) {
+export function Header({ control, onBack, ...words }: HeaderProps) {
   const { top } = useSafeAreaInsets();
   return (
     <Column className="flex-row items-center gap-2 pb-2" style={{ paddingTop: top + 10 }}>
       <BackButton look="grey" onBack={onBack} />
-      <View className="flex-1">
-        <Heading level={1} className="text-center">
-          {title}
-        </Heading>
-        {subtitle && (
-          <Note variant="caption" className="text-center">
-            {subtitle}
-          </Note>
-        )}
-      </View>
+      <Title {...words} look="grey" />
       <View className="w-touch">{control}</View>
     </Column>
   );
 }
 
-interface BandHeaderProps {
-  title: string;
+interface BandHeaderProps extends TitleProps {
   withBack?: boolean;
   /** Lies across the band's lower edge. */
   search?: ReactNode;
 }
 
-export function BandHeader({ title, withBack, search }: BandHeaderProps) {
+export function BandHeader({ withBack, search, ...words }: BandHeaderProps) {
   const { top } = useSafeAreaInsets();
   return (
     <View className="z-10 pb-2">
@@ -75,9 +84,7 @@ export function BandHeader({ title, withBack, search }: BandHeaderProps) {
         <Gradient />
         <Column className="min-h-touch flex-row items-center gap-2">
           <View className="w-touch">{withBack && <BackButton look="onAccent" />}</View>
-          <Heading level={1} colour="white" className="flex-1 text-center">
-            {title}
-          </Heading>
+          <Title {...words} look="onAccent" />
           <View className="w-touch">
             <RefreshButton look="onAccent" />
           </View>

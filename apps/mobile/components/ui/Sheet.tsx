@@ -1,9 +1,9 @@
 import { MOTION_MS } from '@countersign/design';
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '@/theme/layout';
 import type { Mark } from '@/theme/marks';
@@ -25,6 +25,8 @@ export interface SheetProps extends PropsWithChildren {
   onClose: () => void;
 }
 
+const rise = (drop: SharedValue<number>) => drop.set(withTiming(0, { duration: MOTION_MS }));
+
 /** Open for as long as it is rendered. */
 export function Sheet({ title, text, mark, footer, tall, step, onClose, children }: SheetProps) {
   const { t } = useTranslation();
@@ -32,7 +34,7 @@ export function Sheet({ title, text, mark, footer, tall, step, onClose, children
   const { top, bottom } = useSafeAreaInsets();
   const drop = useSharedValue(48);
   const rising = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
-  useEffect(() => drop.set(withTiming(0, { duration: MOTION_MS })), [drop]);
+  useEffect(() => rise(drop), [drop]);
 
   const heading = (
     <View className="flex-row items-center gap-3 pb-1">
@@ -62,7 +64,7 @@ export function Sheet({ title, text, mark, footer, tall, step, onClose, children
             className={`shrink grow bg-card web:outline-none ${roomy ? 'rounded-sheet pt-5' : 'rounded-t-sheet'}`}
             style={{ paddingBottom: Math.max(bottom, 16) }}
           >
-            {!roomy && <View className="mb-3.5 mt-2.5 h-1 w-10 self-center rounded-full bg-outline opacity-40" />}
+            {!roomy && <Handle drop={drop} onClose={onClose} />}
             {tall ? (
               <>
                 <View className="px-5 pb-2">{heading}</View>
@@ -81,6 +83,32 @@ export function Sheet({ title, text, mark, footer, tall, step, onClose, children
         </Animated.View>
       </KeyboardAvoidingView>
     </Overlay>
+  );
+}
+
+const PULL_TO_CLOSE = 64;
+
+/** Pulling it down closes the sheet, which springs back meanwhile, because closing may ask a question first. */
+function Handle({ drop, onClose }: { drop: SharedValue<number>; onClose: () => void }) {
+  const grabbedAt = useRef(0);
+  const pulled = ({ nativeEvent }: GestureResponderEvent) => Math.max(0, nativeEvent.pageY - grabbedAt.current);
+  return (
+    <View
+      aria-hidden
+      className="items-center pb-3.5 pt-2.5 web:touch-none web:select-none"
+      onStartShouldSetResponder={() => true}
+      onResponderGrant={({ nativeEvent }) => {
+        grabbedAt.current = nativeEvent.pageY;
+      }}
+      onResponderMove={(event) => drop.set(pulled(event))}
+      onResponderTerminate={() => rise(drop)}
+      onResponderRelease={(event) => {
+        rise(drop);
+        if (pulled(event) > PULL_TO_CLOSE) onClose();
+      }}
+    >
+      <View className="h-1 w-10 rounded-full bg-outline opacity-40" />
+    </View>
   );
 }
 

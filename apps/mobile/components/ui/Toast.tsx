@@ -2,8 +2,12 @@ import { RADII } from '@countersign/design';
 import { createContext, useState, type PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useProvided } from '@/context/provided';
 import { Text } from './Text';
+
+/** At the bottom it would cover the buttons of a bar, whose height varies. */
+const UNDER_HEADER = 56;
 
 const ToastContext = createContext<((message: string) => void) | null>(null);
 
@@ -12,6 +16,7 @@ export const useToast = () => useProvided(ToastContext);
 
 export function ToastProvider({ children }: PropsWithChildren) {
   const [message, setMessage] = useState<string>();
+  const { top } = useSafeAreaInsets();
   return (
     <ToastContext value={setMessage}>
       {children}
@@ -21,7 +26,7 @@ export function ToastProvider({ children }: PropsWithChildren) {
           visible
           duration={3000}
           onDismiss={() => setMessage(undefined)}
-          wrapperStyle={styles.place}
+          wrapperStyle={[styles.place, { top: top + UNDER_HEADER }]}
           style={styles.toast}
         >
           <Text colour="page">{message}</Text>
@@ -32,6 +37,6 @@ export function ToastProvider({ children }: PropsWithChildren) {
 }
 
 const styles = StyleSheet.create({
-  place: { bottom: 84, alignItems: 'center', paddingHorizontal: 16 },
+  place: { bottom: 'auto', alignItems: 'center', paddingHorizontal: 16 },
   toast: { width: '100%', maxWidth: 420, borderRadius: RADII.banner, pointerEvents: 'none' },
 });

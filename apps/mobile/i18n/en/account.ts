@@ -108,7 +108,7 @@ export const account = {
     today: 'Today',
     earlier: 'Earlier',
     markAll: 'Mark all read',
-    unreadCount: '{{count}} unread',
+    unreadCount: '{{count, number}} unread',
     empty: 'No notifications yet',
     emptyText: 'You will hear here when a request needs you, or one of yours moves on.',
     unread: 'Unread',

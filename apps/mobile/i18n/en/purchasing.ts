@@ -30,6 +30,7 @@ export const purchasing = {
   comparison: {
     title: 'Compare offers',
     empty: 'No offers yet',
+    sideways: 'Scroll sideways for all {{count}} offers',
     pickOne: 'Pick an offer in the table',
     reason: 'Reason for this choice',
     reasonNeeded: 'Required, as this offer is not marked as the cheapest.',
@@ -121,6 +122,8 @@ export const purchasing = {
   finance: {
     notYet: 'Invoices and payments can be recorded after final approval.',
     invoiced: 'Invoiced',
+    invoicedAmount: '{{amount}} invoiced',
+    undelivered: '{{amount}} not delivered',
     paidSoFar: 'Paid so far',
     open: 'Invoices and payments',
     dueToday: 'Due today',
