@@ -6,7 +6,8 @@ const folder = process.argv[2] ?? join(import.meta.dirname, '../dist');
 
 const { count, size, warnings } = await generateSW({
   globDirectory: folder,
-  globPatterns: ['**/*.{html,js,css,ttf,png,ico,webmanifest}'],
+  // No screen shows a bitmap, and a browser keeps the app's icons by itself.
+  globPatterns: ['**/*.{html,js,css,ttf,webmanifest}'],
   dontCacheBustURLsMatching: /^(_expo|assets)\//,
   maximumFileSizeToCacheInBytes: 10_000_000,
   navigateFallback: 'index.html',
