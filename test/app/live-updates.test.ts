@@ -110,3 +110,17 @@ test('with alerts denied, Profile says how to allow them and the list still work
   await company.submitted();
   await app.sees('Pre-approval needed');
 });
+
+test('with no news from the server, a long pull refreshes the list', async ({ company, openApp }) => {
+  const hugo = await openApp(company.head, '/requests?status=pending', { liveUpdates: false, hasTouch: true });
+  await hugo.sees('No matching requests');
+  await company.submitted();
+
+  const browser = await hugo.page.context().newCDPSession(hugo.page);
+  const touch = (type, ...touchPoints) => browser.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await touch('touchStart', { x: 200, y: 250 });
+  for (const y of [300, 350, 400]) await touch('touchMove', { x: 200, y });
+  await hugo.seesNo('Bench vices');
+  await touch('touchEnd');
+  await hugo.sees('Bench vices');
+});

@@ -1,6 +1,8 @@
 html {
   color-scheme: light dark;
   -webkit-font-smoothing: antialiased;
+  /* A pull refreshes the app's data, and must not reload the page. */
+  overscroll-behavior-y: none;
 }
 
 * {

@@ -7,7 +7,7 @@ export const BASE_PATH: string = '';
 /** Undefined is the system's font. */
 export const FONT_FAMILY: string | undefined = undefined;
 
-export const CAN_PULL_TO_REFRESH: boolean = true;
+export const ALWAYS_HAS_TOUCH: boolean = true;
 
 export const MUST_HIDE_COVERED_MODALS: boolean = false;
 

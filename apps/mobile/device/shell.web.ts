@@ -7,7 +7,7 @@ export const BASE_PATH: string = '/app';
 export const FONT_FAMILY: string | undefined =
   '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Inter, sans-serif';
 
-export const CAN_PULL_TO_REFRESH: boolean = false;
+export const ALWAYS_HAS_TOUCH: boolean = false;
 
 /** react-native-web takes the role from a modal that lies under another, but leaves it to screen readers. */
 export const MUST_HIDE_COVERED_MODALS: boolean = true;

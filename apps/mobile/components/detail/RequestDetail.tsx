@@ -32,7 +32,6 @@ import { Timeline } from './Timeline';
 import { WarningChips } from './Warnings';
 
 export function RequestDetailScreen({ route }: ScreenProps<'RequestDetail'>) {
-  const { t } = useTranslation();
   const { id } = route.params;
   const { start, decisionSheet } = useSteps(id);
 
@@ -72,7 +71,7 @@ const Contents = memo(function Contents({ request }: { request: RequestDetail })
       <SelectedOffer request={request} />
       <RequestLines request={request} />
       {awaitingDecision && budgetCard}
-      <Timeline request={request} stopsInSight={awaitingDecision && budgetCard ? 0 : 2} />
+      <Timeline request={request} stopsInSight={awaitingDecision && budgetCard ? 1 : 3} />
       <Gradually>
         <Records request={request} />
         {!awaitingGoods && orderCard}

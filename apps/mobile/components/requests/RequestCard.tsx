@@ -42,8 +42,10 @@ const Contents = memo(function Contents({ request, anonymous }: Pick<RequestCard
       </Spread>
       <Text strong>{title}</Text>
       <Spread>
-        <Note>{dotted(!anonymous && who, showAge(createdAt))}</Note>
-        <Text strong>{showAmount(total)}</Text>
+        <Note className="shrink grow basis-32">{dotted(!anonymous && who, showAge(createdAt))}</Note>
+        <Text strong className="ml-auto self-end">
+          {showAmount(total)}
+        </Text>
       </Spread>
     </>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation } from '@/app/routes';
-import { CAN_PULL_TO_REFRESH } from '@/device/shell';
+import { ALWAYS_HAS_TOUCH } from '@/device/shell';
 import { useRefresh } from '@/queries/cache';
 import { Gradient } from './Gradient';
 import { IconButton } from './IconButton';
@@ -25,11 +25,11 @@ function BackButton({ look, onBack }: { look: Look; onBack?: () => void }) {
   );
 }
 
-/** Stands in for pulling, where a list cannot be pulled. */
+/** Stands in for pulling, which a mouse cannot do. */
 export function RefreshButton({ look = 'grey' }: { look?: Look }) {
   const { t } = useTranslation();
   const { refresh, refreshing } = useRefresh();
-  if (CAN_PULL_TO_REFRESH) return null;
+  if (ALWAYS_HAS_TOUCH) return null;
   return <IconButton icon="refresh" look={look} label={t('common.refresh')} onPress={refresh} busy={refreshing} />;
 }
 

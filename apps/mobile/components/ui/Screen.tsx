@@ -2,11 +2,11 @@ import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { use, type PropsWithChildren } from 'react';
-import { RefreshControl, ScrollView, View, type ViewProps } from 'react-native';
+import { ScrollView, View, type ViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/context/theme';
-import { CAN_PULL_TO_REFRESH } from '@/device/shell';
+import { PullToRefresh } from '@/device/PullToRefresh';
 import { useRefresh } from '@/queries/cache';
 
 /** `onAccent` says that the gradient lies under the status bar. */
@@ -36,8 +36,7 @@ export function useBottomInset(): number {
 export function usePullToRefresh() {
   const { colours } = useTheme();
   const { refresh, refreshing } = useRefresh();
-  if (!CAN_PULL_TO_REFRESH) return undefined;
-  return <RefreshControl refreshing={refreshing} onRefresh={refresh} tintColor={colours.ink} colors={[colours.end]} />;
+  return <PullToRefresh refreshing={refreshing} onRefresh={refresh} tintColor={colours.ink} colors={[colours.end]} />;
 }
 
 /** A screen's scrolling content. */
