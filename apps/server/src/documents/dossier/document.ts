@@ -1,16 +1,16 @@
-import { formatAmount, formatDay, formatNumber, type RequestDetail } from '@countersign/core';
+import { formatAmount, formatDay, formatNumber, STAGE_NAMES, type RequestDetail } from '@countersign/core';
 import { facts, heading, strong, table, title, type Block, type Content } from '../typesetting/content';
 import { decisions, files, history, seal } from './evidence';
 import { deliveries, evaluation, finance } from './fulfilment';
 import type { DossierRecord } from './record';
 import { invitations, offers, order } from './sourcing';
-import { clockIn, STAGES, statusName, type Clock } from './wording';
+import { clockIn, statusName, type Clock } from './wording';
 
 function summary(request: RequestDetail): Block[] {
   const selected = request.offers.find(({ id }) => id === request.selectedOfferId);
   const standing = {
     Status: strong(statusName(request.status)),
-    Stage: STAGES[request.stage],
+    Stage: STAGE_NAMES[request.stage],
     [selected ? 'Selected offer' : 'Estimate']: strong(formatAmount(request.total)),
     Supplier: selected?.supplier.name,
   };

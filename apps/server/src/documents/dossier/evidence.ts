@@ -1,8 +1,14 @@
-import { DECISION_OUTCOMES, formatAmount, type RequestDetail, type TimelineEntry } from '@countersign/core';
+import {
+  DECISION_OUTCOMES,
+  formatAmount,
+  TIMELINE_TITLES,
+  type RequestDetail,
+  type TimelineEntry,
+} from '@countersign/core';
 import { code, facts, heading, quiet, strong, table, warning, type Block, type Passage } from '../typesetting/content';
 import { phrase } from '../typesetting/direction';
 import type { DossierRecord } from './record';
-import { EVENTS, shortDay, whoActed, type Clock } from './wording';
+import { shortDay, whoActed, type Clock } from './wording';
 
 const isDecided = ({ kind }: TimelineEntry) => kind in DECISION_OUTCOMES || kind === 'offer_selected';
 
@@ -30,7 +36,7 @@ export function decisions({ timeline }: RequestDetail, clock: Clock): Block[] {
         title: 'Decision',
         width: 47,
         cell: ({ kind, subject, comment, warnings = [] }) => [
-          strong(EVENTS[kind]),
+          strong(TIMELINE_TITLES[kind]),
           subject,
           quoted(comment),
           warnings.map(({ message }) => warning(`Warning: ${message}`)),
@@ -69,7 +75,7 @@ function happening({ kind, subject, amount, validUntil, dueOn, average, comment,
     average && `average ${average}`,
     ...files.map(({ name }) => phrase`${name}`),
   ];
-  return [EVENTS[kind], quiet(particulars.filter(Boolean).join(' · ')), quoted(comment)];
+  return [TIMELINE_TITLES[kind], quiet(particulars.filter(Boolean).join(' · ')), quoted(comment)];
 }
 
 export function history({ timeline }: RequestDetail, clock: Clock): Block[] {

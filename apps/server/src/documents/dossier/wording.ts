@@ -1,8 +1,6 @@
 import type { DeliveryStatus, InvitationStatus, OfferStatus, Status, TimelineEntry } from '@countersign/core';
 import { phrase } from '../typesetting/direction';
 
-export { STAGE_NAMES as STAGES, TIMELINE_TITLES as EVENTS } from '@countersign/core';
-
 export const statusName = (status: Status | OfferStatus | InvitationStatus | DeliveryStatus) =>
   status.charAt(0).toUpperCase() + status.slice(1);
 
