@@ -1,4 +1,4 @@
-import { ROLE_NAMES, type FinanceStatus, type Role, type Stage, type Status } from '@countersign/core';
+import { ROLE_NAMES, STAGE_NAMES, type FinanceStatus, type Role, type Stage, type Status } from '@countersign/core';
 import { Group } from '@mantine/core';
 import {
   mdiAccountCheckOutline,
@@ -28,14 +28,14 @@ interface Mark {
 }
 
 export const STAGE_MARKS: Record<Stage, Required<Mark>> = {
-  request: { label: 'Request', tone: 'grey', icon: mdiPencilOutline },
-  pre_approval: { label: 'Pre-approval', tone: 'amber', icon: mdiAccountCheckOutline },
-  offer: { label: 'Offer', tone: 'blue', icon: mdiTagOutline },
-  final_approval: { label: 'Final approval', tone: 'violet', icon: mdiDrawPen },
-  delivery: { label: 'Delivery', tone: 'teal', icon: mdiTruckOutline },
-  finance: { label: 'Finance', tone: 'pink', icon: mdiCashMultiple },
-  evaluation: { label: 'Evaluation', tone: 'olive', icon: mdiStarOutline },
-  done: { label: 'Done', tone: 'green', icon: mdiCheckAll },
+  request: { label: STAGE_NAMES.request, tone: 'grey', icon: mdiPencilOutline },
+  pre_approval: { label: STAGE_NAMES.pre_approval, tone: 'amber', icon: mdiAccountCheckOutline },
+  offer: { label: STAGE_NAMES.offer, tone: 'blue', icon: mdiTagOutline },
+  final_approval: { label: STAGE_NAMES.final_approval, tone: 'violet', icon: mdiDrawPen },
+  delivery: { label: STAGE_NAMES.delivery, tone: 'teal', icon: mdiTruckOutline },
+  finance: { label: STAGE_NAMES.finance, tone: 'pink', icon: mdiCashMultiple },
+  evaluation: { label: STAGE_NAMES.evaluation, tone: 'olive', icon: mdiStarOutline },
+  done: { label: STAGE_NAMES.done, tone: 'green', icon: mdiCheckAll },
 };
 
 export const STATUS_MARKS: Record<Status | FinanceStatus | 'active' | 'deactivated', Required<Mark>> = {
