@@ -13,8 +13,10 @@ export type Search = Omit<RequestQuery, 'cursor'> & Pick<Walk, 'before' | 'chang
 /** Reading this many requests is quicker than asking the search index. */
 const FEW = 500;
 
+/** The request after the first few, with how many the whole company has had since. */
 const beyondFew = prepared(
-  (_, walk: Given<Walk>) => sql`select 1 from ${reachedBy(walk)} as reached limit 1 offset ${sql.lit(FEW)}`,
+  (_, walk: Given<Walk>) => sql<{ since: number }>`select (select max(seq) from requests) - seq as since
+    from ${reachedBy(walk)} as reached limit 1 offset ${sql.lit(FEW)}`,
 );
 
 const routedBeyondFew = prepared(
@@ -32,9 +34,11 @@ function statesFor({ status, stage }: Search): State[] | undefined {
   return (status ?? stage) && STATES.filter((state) => state.status === status || state.stage === stage);
 }
 
-async function reachesMuchHistory(db: Database, walk: Walk): Promise<boolean> {
+/** Roughly what share of the latest requests a walk reaches. Undefined if it reaches little history at all. */
+async function shareReached(db: Database, walk: Walk): Promise<number | undefined> {
   const states = walk.states?.filter(hasEnded);
-  return states?.length !== 0 && (await beyondFew(db, { ...walk, states, limit: FEW + 1 })).length > 0;
+  const [next] = states?.length === 0 ? [] : await beyondFew(db, { ...walk, states, limit: FEW + 1 });
+  return next && FEW / next.since;
 }
 
 /** Chooses the quickest way to the requests that the caller sees and the search matches. */
@@ -49,9 +53,11 @@ export async function planWalk(db: Database, caller: Caller, search: Search): Pr
   if (!changed) walk.states = statesFor(search);
   const routedIds = changed ? scope.preApprovers.map(({ id }) => id) : [];
   if (routedIds.length > 0) walk.manyRouted = (await routedBeyondFew(db, routedIds)).length > 0;
-  if (term && (await reachesMuchHistory(db, walk))) {
+  const share = term ? await shareReached(db, walk) : undefined;
+  if (share) {
+    const wanted = { scope, seesMost: share > 0.5 || scope.reaches.length > 0, ...(!changed && { status, stage }) };
     const subjects = withFiles ? (['request', 'files'] as const) : (['request'] as const);
-    walk.candidates = subjects.map((subject) => searchCandidates(db, subject, term, changed ? { scope } : walk));
+    walk.candidates = subjects.map((subject) => searchCandidates(db, subject, term, wanted));
     // The index cannot tell open requests from their many closed namesakes, so when only those are wanted they are read.
     walk.states = walk.states?.filter((state) => !hasEnded(state)) ?? [];
   }

@@ -92,16 +92,15 @@ export const indexForSearch: Reaction = async ({ db }, { seq, purchase, event, t
 
 interface Wanted {
   scope: Scope;
+  /** Then narrowing by person would cost more than it gains. */
+  seesMost: boolean;
   status?: Status;
   stage?: Stage;
 }
 
-/**
- * With a status or a stage, open requests may be left out. For those whose role shows them most requests, narrowing by
- * person would gain nothing.
- */
+/** With a status or a stage, open requests may be left out. */
 export function searchCandidates(db: Database, subject: Subject, term: string, wanted: Wanted): TokenSearch {
-  const { personId, preApprovers, reaches } = wanted.scope;
+  const { personId, preApprovers } = wanted.scope;
   const ends = [wanted.status, wanted.stage].flatMap((end) => (end && end !== 'closed' && end !== 'done' ? end : []));
   const viewer = [
     token('person', personId),
@@ -115,6 +114,6 @@ export function searchCandidates(db: Database, subject: Subject, term: string, w
       ...starts.map((start) => token(subject, term.slice(start, start + length))),
       ...ends.map((end) => token('end', end)),
     ],
-    any: reaches.length > 0 ? [] : [...new Set(viewer)],
+    any: wanted.seesMost ? [] : [...new Set(viewer)],
   });
 }
