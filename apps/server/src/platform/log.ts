@@ -23,7 +23,6 @@ export function serverLog(): Log {
     if (!lines) setTimeout(flush, GATHER_MS).unref();
     lines += line;
   }
-  process.stdout.on('error', () => undefined);
   process.once('exit', flush);
   return pino({ serializers: { err: withoutAttachments } }, { write });
 }
