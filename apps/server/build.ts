@@ -1,7 +1,6 @@
-import { cp, mkdir, readdir, rm, writeFile } from 'node:fs/promises';
+import { cp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { build } from 'esbuild';
-import installed from '../../package.json';
 import { FONTS } from './src/documents/typesetting/fonts';
 import { KIT } from './src/documents/typesetting/kit';
 import { withSteadyShapes } from './steady-shapes';
@@ -14,8 +13,8 @@ const NEVER_LOADED = [
   '@fastify/fast-json-stringify-compiler',
 ];
 
-const { outputFiles } = await build({
-  write: false,
+const { metafile } = await build({
+  metafile: true,
   entryPoints: {
     countersign: 'src/main.ts',
     'mail-thread': 'src/platform/mail/thread.ts',
@@ -28,7 +27,7 @@ const { outputFiles } = await build({
   platform: 'node',
   format: 'esm',
   target: 'node20',
-  external: [...Object.keys(installed.dependencies), ...NEVER_LOADED],
+  external: ['better-sqlite3', 'piscina', 'tinypool', '@myriaddreamin/typst-ts-node-compiler', ...NEVER_LOADED],
   // Less to read at the start. Names stay, for the sake of stack traces.
   minifyWhitespace: true,
   minifySyntax: true,
@@ -40,11 +39,10 @@ const { outputFiles } = await build({
   logLevel: 'warning',
 });
 
-await mkdir('dist', { recursive: true });
-for (const { path, text } of outputFiles) await writeFile(path, withSteadyShapes(text));
+for (const path of Object.keys(metafile.outputs)) await writeFile(path, withSteadyShapes(await readFile(path, 'utf8')));
 
-const current = [KIT, ...outputFiles.map(({ path }) => path)].map((path) => basename(path));
-for (const name of await readdir('dist')) if (!current.includes(name)) await rm(`dist/${name}`);
+for (const name of await readdir('dist'))
+  if (name !== basename(KIT) && !(`dist/${name}` in metafile.outputs)) await rm(`dist/${name}`);
 
 // Font packages hold every weight. Only those in use are shipped.
 await cp('src/documents/typesetting/layout.typ', join(KIT, 'layout.typ'));

@@ -12,10 +12,9 @@ const read = (...path) => readFile(join(CHECKOUT, ...path), 'utf8');
 testOnce('the package depends on exactly what the server’s bundle leaves out', async () => {
   const external = /external: \[(.*?)\]/s.exec(await read('apps/server/build.ts'))[1].match(/(?<=')[\w@][^']*(?=')/g);
   const built = (await readdir(join(CHECKOUT, 'apps/server/dist'))).filter((name) => name.endsWith('.js'));
-  const code = (await Promise.all(built.map((name) => read('apps/server/dist', name)))).join();
+  const code = (await Promise.all(built.map((name) => read('apps/server/dist', name)))).join().replace(/\\?\n/g, '');
   const required = Array.from(code.matchAll(/createRequire\d*\(import\.meta\.url\)\("(.+?)"\)/g), ([, name]) => name);
-  // pg asks for pg-native only if it is told to use it.
-  const needed = [...external, ...required].filter((name) => name !== 'pg-native');
+  const needed = [...external, ...required];
 
   expect(root.dependencies).toStrictEqual(Object.fromEntries(needed.map((name) => [name, server.dependencies[name]])));
   expect(root.version).toBe(server.version);

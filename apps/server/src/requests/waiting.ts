@@ -49,8 +49,8 @@ function withinLimit({ ceilings }: Bindable<Desk>): RawBuilder<boolean> {
 
 /** Core's `canDo` for a task in one of a desk's queues, as far as it is the same for a whole tally of them. */
 export function isAddressedTo(desk: Bindable<Desk>): RawBuilder<boolean> {
-  return sql`(role is null or role in (${sql.join<unknown>(desk.roles)}))
-    and ("excludedId" is null or "excludedId" not in (${sql.join<unknown>(desk.speaksFor)}))`;
+  return sql`(role is null or role in (${sql.join(desk.roles)}))
+    and ("excludedId" is null or "excludedId" not in (${sql.join(desk.speaksFor)}))`;
 }
 
 /** The whole of core's `canDo`, as a condition on `tasks`. */
@@ -64,7 +64,7 @@ export function canBeDoneAt(desk: Bindable<Desk>): RawBuilder<boolean> {
 }
 
 export function atAnyOf(desks: Bindable<Desk>[], test: typeof canBeDoneAt): RawBuilder<boolean> {
-  const ways = desks.map((desk) => sql`(queue in (${sql.join<unknown>(desk.queues)}) and ${test(desk)})`);
+  const ways = desks.map((desk) => sql`(queue in (${sql.join(desk.queues)}) and ${test(desk)})`);
   return sql`(${sql.join(ways, sql` or `)})`;
 }
 
