@@ -48,6 +48,7 @@ testOnce('input far past each limit is refused by a server with a 256 MB heap', 
   ];
   for (const [status, words, send] of tries) {
     const reply = await send();
+    if (status === 413) expect.soft(reply.headers.get('connection'), words).toBe('keep-alive');
     expect.soft([reply.status, (await reply.text()).slice(0, 1000)]).toEqual([status, expect.stringContaining(words)]);
   }
 

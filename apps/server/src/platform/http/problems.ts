@@ -60,6 +60,8 @@ export function sendProblem(
   request.problemCode = problem.code;
   // A browser reads no answer until it has sent the whole of its upload.
   if (!request.raw.complete) request.raw.unpipe().resume();
+  // Fastify would hang up on one that is too large, and its sender might never read why.
+  if (problem.code === 'too_large' && reply.raw.shouldKeepAlive) void reply.header('connection', 'keep-alive');
 
   if (problem.status >= 500) {
     if (!(failure instanceof Outage)) request.log.error({ err: failure }, 'A call failed');
