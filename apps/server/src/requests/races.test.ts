@@ -30,12 +30,15 @@ test('of several people who act at once, one makes a change', async () => {
 });
 
 test('tapping Submit again and again makes one request', async () => {
-  const { requester, head, draft } = await startStory();
+  const { requester, head, draft, clock } = await startStory();
   const replies = await Promise.all(times(12, () => requester.requests.submit(draft(), 'tap')));
 
   expect(replies).toEqual(times(12, () => replies[0]));
   expect(await listed(requester)).toEqual([replies[0].id]);
   expect(await told(head, replies[0])).toEqual(['Pre-approval needed']);
+  // A repeat may have read the clock before the call that it waited for.
+  clock.advance(-60_000);
+  expect(await requester.requests.submit(draft(), 'tap')).toEqual(replies[0]);
   // A key is each person's own.
   expect(await head.requests.submit(draft(), 'tap')).toMatchObject({ number: 'PR-2031-0002', requesterId: head.id });
 });

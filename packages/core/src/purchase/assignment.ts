@@ -88,11 +88,12 @@ function rolesAtHand({ task: { role }, people }: Assignment): Role[] {
 export function waitingFor(purchase: Purchase, facts: Facts): WaitingFor {
   const assignments = assign(openTasks(purchase, facts), facts);
   const stuckOn = unattended(assignments);
+  // A call that waited for another's change read the clock before that was made.
+  const now = Math.max(facts.now, purchase.updatedAt);
   return {
     people: eachOnce(assignments.flatMap(({ people }) => people)).map(actingName),
     roles: [...new Set(assignments.flatMap(rolesAtHand))],
-    since:
-      assignments.length > 0 ? toTimestamp(Math.min(facts.now, ...assignments.map(({ task }) => task.since))) : null,
+    since: assignments.length > 0 ? toTimestamp(Math.min(now, ...assignments.map(({ task }) => task.since))) : null,
     stuck: stuckOn ? whyUnattended(stuckOn, facts) : null,
   };
 }
