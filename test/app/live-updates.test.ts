@@ -6,9 +6,19 @@ const WITH_ALERTS = { serviceWorkers: 'allow', permissions: ['notifications'] };
 
 const isStream = (call) => call.url().endsWith('/events');
 
+/** Chromium forgets a notification that is listed while it is being shown, so the two take turns. */
+const showAlertsInTurn = ({ page }) =>
+  page.evaluate(() => {
+    const { showNotification } = ServiceWorkerRegistration.prototype;
+    ServiceWorkerRegistration.prototype.showNotification = function (...alert) {
+      return navigator.locks.request('alerts', () => showNotification.apply(this, alert));
+    };
+  });
+
 const shownAlerts = ({ page }) =>
   page.evaluate(async () => {
-    const shown = await (await navigator.serviceWorker.ready).getNotifications();
+    const registration = await navigator.serviceWorker.ready;
+    const shown = await navigator.locks.request('alerts', () => registration.getNotifications());
     return shown.map(({ title, body }) => `${title}: ${body}`).sort();
   });
 
@@ -71,6 +81,7 @@ test('alerts skip the backlog, name no amount, open their request, and go at sig
   const backlog = await company.submitted();
   const app = await openApp(company.head, '/notifications', WITH_ALERTS);
   await app.sees(backlog.number);
+  await showAlertsInTurn(app);
   expect(await shownAlerts(app)).toEqual([]);
 
   const [first, second] = [await company.submitted(), await company.submitted()];
