@@ -41,9 +41,12 @@ export const currency = z
   .toUpperCase()
   .refine(isCurrency, 'Use an ISO 4217 currency code, such as EUR');
 
+/** A browser's rule also takes `bea@example`, which is nearly always an address cut short, and no code would reach it. */
+const isAddress = (text: string) => z.regexes.html5Email.test(text) && /@.+\./.test(text);
+
 export const email = requiredLine(254, 'Enter an e-mail address')
   .toLowerCase()
-  .refine((value) => value === '' || z.regexes.html5Email.test(value), 'This is not an e-mail address');
+  .refine((value) => value === '' || isAddress(value), 'This is not an e-mail address');
 
 /** Counts before it checks any item, so that an oversized list is refused at once. */
 export const list = <Item extends z.ZodType>(item: Item, max: number, messages: { missing: string; tooMany: string }) =>

@@ -1,0 +1,11 @@
+import { expect, test } from 'vitest';
+import { email } from './fields';
+
+test.each(['bea@example.com', "o'neil+orders@mail.example.co.uk", 'bea@corp.internal', 'bea@xn--80a1acny.xn--p1ai'])(
+  '%s is an e-mail address',
+  (address) => expect(email.parse(address)).toBe(address),
+);
+
+test.each(['bea@n', 'bea.buyer@example', 'bea@example.', 'bea@example,com', 'bea'])('%s is none', (address) =>
+  expect(email.safeParse(address).error?.issues).toMatchObject([{ message: 'This is not an e-mail address' }]),
+);
