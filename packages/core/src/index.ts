@@ -64,11 +64,12 @@ export * as field from './schemas/fields';
 export type { CompanyFacts, Facts, Situation } from './purchase/situation';
 export type { ActionInputs } from './purchase/transitions';
 export type { RequestContent } from './purchase/steps/requesting';
-export { DUPLICATE_INVOICE_WINDOW } from './purchase/steps/invoicing';
+export { checkInvoice, DUPLICATE_INVOICE_WINDOW } from './purchase/steps/invoicing';
 
 // Checks that a form can run before it sends anything.
 export * from './purchase/steps/checks';
 export { checkDecisionComment } from './purchase/steps/deciding';
 export { checkVoidReason } from './purchase/steps/entries';
+export { checkPayment } from './purchase/steps/paying';
 export { checkDelivery } from './purchase/steps/receiving';
 export { checkClosingReason, checkOverrunReason } from './purchase/steps/settling';

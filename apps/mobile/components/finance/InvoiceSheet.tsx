@@ -1,4 +1,4 @@
-import { checkAmount, checkRecoverableTax, TypedInvoice, type Day, type InvoiceInput } from '@countersign/core';
+import { checkInvoice, TypedInvoice, type Day, type InvoiceInput } from '@countersign/core';
 import { useState } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -51,9 +51,7 @@ export function InvoiceSheet({ request, finance, onClose }: Books & { onClose: (
       recoverableTax: fromTyped(values.recoverableTax) || null,
     }),
     schema: TypedInvoice,
-    check: ({ invoiceAmount, recoverableTax }) =>
-      checkAmount('invoiceAmount', invoiceAmount, currency) ??
-      checkRecoverableTax(recoverableTax, invoiceAmount, currency),
+    check: (input) => checkInvoice(input, currency),
   });
   const submission = useSubmission(form, async (input) => {
     await send({ ...input, fileIds: await uploads.sendAll() });

@@ -1,7 +1,6 @@
 import {
   amountToSettle,
-  checkAmount,
-  checkNotFuture,
+  checkPayment,
   isRefundDue,
   settlesBalance,
   toDecimal,
@@ -39,7 +38,7 @@ export function PaymentSheet({ request, finance, onClose }: Books & { onClose: (
     start: { amount: toTyped(toDecimal(amountToSettle(finance))), paidOn: today, reference: '' },
     read: (values) => ({ ...values, refund: kind === 'refund', amount: fromTyped(values.amount) }),
     schema: TypedPayment,
-    check: ({ amount, paidOn }) => checkAmount('amount', amount, currency) ?? checkNotFuture('paidOn', paidOn, today),
+    check: (input) => checkPayment(input, currency, today),
   });
   const submission = useSubmission(form, async (input, { repeated }) => {
     if (!settling && !repeated && settlesBalance(input.amount, finance)) return setSettling(input);

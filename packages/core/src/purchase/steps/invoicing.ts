@@ -17,6 +17,13 @@ export interface InvoiceContent extends InvoiceInput {
   alreadyOn: readonly string[];
 }
 
+export function checkInvoice({ invoiceAmount, recoverableTax }: InvoiceInput, currency: string): Verdict {
+  return (
+    checkAmount('invoiceAmount', invoiceAmount, currency) ??
+    checkRecoverableTax(recoverableTax, invoiceAmount, currency)
+  );
+}
+
 function checkNotDuplicate(purchase: Purchase, { invoiceNumber, alreadyOn, sharedInvoice }: InvoiceContent): Verdict {
   const here = alreadyOn.includes(purchase.number);
   if (alreadyOn.length === 0 || (sharedInvoice && !here)) return undefined;
@@ -38,10 +45,7 @@ const aboutInvoice = ({ id, number, amount }: Invoice) => ({ itemId: id, subject
 export const recordInvoice: Effect<InvoiceContent> = (situation, input) => {
   const { purchase } = situation;
   const { currency } = selectedOffer(purchase).amount;
-  const refusal =
-    checkAmount('invoiceAmount', input.invoiceAmount, currency) ??
-    checkRecoverableTax(input.recoverableTax, input.invoiceAmount, currency) ??
-    checkNotDuplicate(purchase, input);
+  const refusal = checkInvoice(input, currency) ?? checkNotDuplicate(purchase, input);
   if (refusal) return refusal;
 
   const invoice: Invoice = {

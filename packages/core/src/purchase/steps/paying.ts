@@ -1,3 +1,4 @@
+import type { Day } from '../../calendar';
 import { formatAmount } from '../../money/format';
 import { money, negate, toAmount, type Money } from '../../money/money';
 import { refuse, type Verdict } from '../../refusal';
@@ -36,18 +37,24 @@ function checkAgainstBalance(amount: Money, outstanding: Money): Verdict {
   return refuse('overpayment', { path, message: `Only ${formatAmount(toAmount(outstanding))} is outstanding` });
 }
 
+/** The form asks this too. It leaves the balance to the server, since a retried payment may already be part of it. */
+export function checkPayment({ amount, paidOn }: PaymentInput, currency: string, today: Day): Verdict {
+  return checkAmount('amount', amount, currency) ?? checkNotFuture('paidOn', paidOn, today);
+}
+
 const aboutPayment = ({ id, reference, amount }: Payment) => ({
   itemId: id,
   subject: reference || undefined,
   amount: toAmount(amount),
 });
 
-export const recordPayment: Effect<PaymentInput> = (situation, { paidOn, amount, reference }) => {
+export const recordPayment: Effect<PaymentInput> = (situation, input) => {
   const { purchase, facts } = situation;
   const { outstanding } = ledgerOf(purchase);
-  const refusal = checkAmount('amount', amount, outstanding.currency) ?? checkNotFuture('paidOn', paidOn, facts.today);
+  const refusal = checkPayment(input, outstanding.currency, facts.today);
   if (refusal) return refusal;
 
+  const { paidOn, amount, reference } = input;
   const payment: Payment = { ...newEntry(situation), paidOn, amount: money(amount, outstanding.currency), reference };
   const kind = payment.amount.minor < 0 ? 'refund_recorded' : 'payment_recorded';
   return (
