@@ -13,7 +13,7 @@ export const ordering = {
     deliverBy: 'Delivery date',
     deliverByHint: 'Lateness counts from this day.',
     paymentTerms: 'Payment terms',
-    quoteReference: 'Quotation reference',
+    quoteReference: 'Quotation number',
     goesTo: 'Mailing sends the PDF to {{email}}',
     preview: 'Preview the PDF',
     saveAndPreview: 'Save and preview the PDF',
