@@ -1,4 +1,6 @@
 html {
+  --font: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Inter, sans-serif;
+  font-family: var(--font);
   color-scheme: light dark;
   -webkit-font-smoothing: antialiased;
   /* A pull refreshes the app's data, and must not reload the page. */

@@ -4,8 +4,7 @@ import './shell.css';
 
 export const BASE_PATH: string = '/app';
 
-export const FONT_FAMILY: string | undefined =
-  '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Inter, sans-serif';
+export const FONT_FAMILY: string | undefined = 'var(--font)';
 
 export const ALWAYS_HAS_TOUCH: boolean = false;
 

@@ -9,7 +9,7 @@ import {
   type TextSize,
   type Tone,
 } from '@countersign/design';
-import { StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
+import type { BoxStyle } from '@/device/primitive-types';
 import { FONT_FAMILY } from '@/device/shell';
 
 export type Colour = keyof Palette | Tone | 'white';
@@ -19,25 +19,23 @@ export type Theme = ReturnType<typeof createTheme>;
 function fontsFor(textSize: TextSize) {
   function font(variant: TextVariant) {
     const [fontSize, lineHeight] = TYPE_SCALE[variant][textSize];
-    return { fontFamily: FONT_FAMILY, fontSize, lineHeight };
+    return { fontSize, lineHeight };
   }
-  return StyleSheet.create({
+  return {
     amount: { ...font('amount'), fontWeight: '700' },
     title: { ...font('title'), fontWeight: '700' },
     section: { ...font('section'), fontWeight: '700' },
     body: font('body'),
     small: font('small'),
     caption: font('caption'),
-  });
+  } as const;
 }
 
 export function createTheme(mode: ColourMode, accent: Accent, textSize: TextSize) {
   const colours = { ...palette(mode, accent), white: '#FFFFFF' };
   const isTone = (name: Colour): name is Tone => !(name in colours);
-  const shadow = (boxShadow: string): ViewStyle => (mode === 'light' ? { boxShadow } : {});
+  const shadow = (boxShadow: string): BoxStyle => (mode === 'light' ? { boxShadow } : {});
   const colour = (name: Colour) => (isTone(name) ? toneColours(mode, name).text : colours[name]);
-  // A browser draws a registered style as a class, much faster than one given inline.
-  const inks: Partial<Record<Colour, TextStyle>> = {};
   return {
     mode,
     textSize,
@@ -45,13 +43,12 @@ export function createTheme(mode: ColourMode, accent: Accent, textSize: TextSize
     fonts: fontsFor(textSize),
     /** For typed text. It has no line height, which on iOS would push a single line off centre. */
     inputFont: { fontFamily: FONT_FAMILY, fontSize: TYPE_SCALE.body[textSize][0], color: colours.text },
-    shadows: StyleSheet.create({
+    shadows: {
       card: shadow(SHADOWS.card),
       bar: shadow(SHADOWS.bar),
       accent: shadow(`0 4px 12px ${colours.end}55`),
-    }),
+    },
     colour,
-    ink: (name: Colour) => (inks[name] ??= StyleSheet.create({ ink: { color: colour(name) } }).ink),
     /** The pale ground on which text of that colour stands. */
     fill: (name: Tone | 'ink') => (name === 'ink' ? colours.tint : toneColours(mode, name).fill),
   };

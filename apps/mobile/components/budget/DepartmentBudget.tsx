@@ -1,15 +1,14 @@
 import type { NamedBudget } from '@countersign/core';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { t } from 'i18next';
 import { Panel } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/Progress';
 import { Spread } from '@/components/ui/Row';
 import { Note, Text } from '@/components/ui/Text';
+import { Box } from '@/device/primitives';
 import { showAmount, showPercent } from '@/i18n/format';
 import { remainderOf, showUnrated } from './budget-words';
 
 export function DepartmentBudget({ budget }: { budget: NamedBudget }) {
-  const { t } = useTranslation();
   const { over, shown } = remainderOf(budget.left, budget.currency);
   const whole = Number(budget.amount);
   const share = whole > 0 ? Math.max(0, 1 - Number(budget.left) / whole) : Number(over);
@@ -17,7 +16,7 @@ export function DepartmentBudget({ budget }: { budget: NamedBudget }) {
   const unrated = showUnrated(budget);
   return (
     <Panel>
-      <View className="gap-1.5 py-3">
+      <Box className="gap-1.5 py-3">
         <Spread>
           <Text strong variant="small" colour="ink">
             {title}
@@ -33,7 +32,7 @@ export function DepartmentBudget({ budget }: { budget: NamedBudget }) {
           {t(over ? 'budget.overOf' : 'budget.leftOf', { amount: shown, budget: showAmount(budget) })}
         </Note>
         {unrated && <Note variant="caption">{unrated}</Note>}
-      </View>
+      </Box>
     </Panel>
   );
 }

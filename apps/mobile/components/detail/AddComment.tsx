@@ -1,6 +1,6 @@
 import { RemarkInput, type RequestDetail } from '@countersign/core';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useCheckedForm, useSubmission } from '@/components/form/checked-form';
 import { FormSheet } from '@/components/form/FormSheet';
 import { TextField } from '@/components/form/TextField';
@@ -12,7 +12,6 @@ import { useRequestWrite } from '@/queries/requests';
 import { PermanenceNote } from './CommentSheet';
 
 export function AddComment({ request }: { request: RequestDetail }) {
-  const { t } = useTranslation();
   const online = useOnline();
   const [open, setOpen] = useState(false);
   return (
@@ -29,7 +28,6 @@ export function AddComment({ request }: { request: RequestDetail }) {
 }
 
 function RemarkSheet({ request, onClose }: { request: RequestDetail; onClose: () => void }) {
-  const { t } = useTranslation();
   const toast = useToast();
   const send = useRequestWrite(request, useApi().requests.comment);
   const form = useCheckedForm({ start: { text: '' }, focus: 'text', schema: RemarkInput });

@@ -1,6 +1,5 @@
 import { CommentInput, type RequestDetail, type Verdict } from '@countersign/core';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { t } from 'i18next';
 import { useCheckedForm, useSubmission } from '@/components/form/checked-form';
 import { FormSheet } from '@/components/form/FormSheet';
 import type { SubmitControlProps } from '@/components/form/SubmitControl';
@@ -10,6 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import type { SheetProps } from '@/components/ui/Sheet';
 import { Note } from '@/components/ui/Text';
+import { Box } from '@/device/primitives';
 import { useRequestWrite, type RequestWrite } from '@/queries/requests';
 
 interface CommentSheetProps extends Pick<SheetProps, 'title' | 'text' | 'mark' | 'children' | 'onClose'> {
@@ -36,7 +36,6 @@ export function CommentSheet({
   children,
   ...sheet
 }: CommentSheetProps) {
-  const { t } = useTranslation();
   const send = useRequestWrite(request, write);
   const form = useCheckedForm({ start: { comment: '' }, schema: CommentInput, check });
   const submission = useSubmission(form, async (input) => {
@@ -65,11 +64,10 @@ export function CommentSheet({
 }
 
 export function PermanenceNote() {
-  const { t } = useTranslation();
   return (
-    <View className="flex-row items-center gap-2 px-1">
+    <Box className="flex-row items-center gap-2 px-1">
       <Icon name="lock-outline" size={16} colour="muted" />
       <Note className="flex-1">{t('decision.permanent')}</Note>
-    </View>
+    </Box>
   );
 }

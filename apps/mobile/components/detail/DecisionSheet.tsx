@@ -10,7 +10,6 @@ import {
 } from '@countersign/core';
 import type { Tone } from '@countersign/design';
 import { t } from 'i18next';
-import { useTranslation } from 'react-i18next';
 import { showConverted } from '@/components/offers/offer-words';
 import { showActing } from '@/components/profile/person-words';
 import { chosenOffer } from '@/components/requests/facts';
@@ -84,7 +83,6 @@ interface DecisionSheetProps {
 }
 
 export function DecisionSheet({ request, decision, onClose }: DecisionSheetProps) {
-  const { t } = useTranslation();
   const toast = useToast();
   const { requests } = useApi();
   const { name, company } = useUser();

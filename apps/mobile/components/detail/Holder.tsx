@@ -1,5 +1,5 @@
 import { STAGES, WORKING_STAGES, type Named, type RequestDetail } from '@countersign/core';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { showActing } from '@/components/profile/person-words';
 import { permitFor } from '@/components/requests/permits';
 import { Avatar } from '@/components/ui/Avatar';
@@ -12,7 +12,6 @@ import { dotted, isJustNow, showAmount, showDuration } from '@/i18n/format';
 
 /** Who has the request, and for how long: this person, another by name, or a role if several can act. */
 export function useHolder({ waitingFor: { people, roles, since } }: RequestDetail) {
-  const { t } = useTranslation();
   const user = useUser();
   if (!since || people.length === 0) return undefined;
 
@@ -34,7 +33,6 @@ export function useHolder({ waitingFor: { people, roles, since } }: RequestDetai
 }
 
 export function Holder({ request }: { request: RequestDetail }) {
-  const { t } = useTranslation();
   const { approvalLimit, currency } = useUser();
   const holder = useHolder(request);
   const { stuck } = request.waitingFor;

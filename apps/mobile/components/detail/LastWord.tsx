@@ -1,5 +1,5 @@
 import type { RequestDetail } from '@countersign/core';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { showActing } from '@/components/profile/person-words';
 import { Banner } from '@/components/ui/Banner';
 import { STATUS_MARKS } from '@/theme/marks';
@@ -12,7 +12,6 @@ const MARKS = {
 
 /** Who returned or ended the request, and why, for as long as that is the last word on it. */
 export function LastWord({ request: { status, timeline } }: { request: RequestDetail }) {
-  const { t } = useTranslation();
   if (status !== 'draft' && status !== 'rejected' && status !== 'cancelled') return null;
   const kind = status === 'draft' ? 'returned' : status;
   const entry = timeline.findLast((candidate) => candidate.kind === kind);

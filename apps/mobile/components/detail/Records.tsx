@@ -1,5 +1,5 @@
 import { CRITERIA, isOpenOffer, type Decimal, type EvaluationView, type RequestDetail } from '@countersign/core';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { useAppNavigation } from '@/app/routes';
 import { Deliveries } from '@/components/delivery/Deliveries';
 import { showScore } from '@/components/evaluation/Stars';
@@ -21,7 +21,6 @@ import { dotted, showAmount, toTyped } from '@/i18n/format';
 
 /** What the stages have added to the request, each in a fold. The one that the present stage is about starts open. */
 export function Records({ request }: { request: RequestDetail }) {
-  const { t } = useTranslation();
   const { stage, offers, quotes, finance, evaluation, files } = request;
   const supplier = chosenOffer(request)?.supplier.name;
   const lastDelivery = notVoided(request.deliveries).at(-1);
@@ -74,7 +73,6 @@ export function Records({ request }: { request: RequestDetail }) {
 }
 
 function FinanceSummary({ request: { id, finance } }: { request: RequestDetail }) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   if (!finance) return <Note>{t('finance.notYet')}</Note>;
   const show = (amount: Decimal) => showAmount({ amount, currency: finance.currency });
@@ -89,7 +87,6 @@ function FinanceSummary({ request: { id, finance } }: { request: RequestDetail }
 }
 
 function Scores({ evaluation }: { evaluation: EvaluationView | null }) {
-  const { t } = useTranslation();
   if (!evaluation) return <Note>{t('evaluation.notYet')}</Note>;
   return (
     <>
@@ -103,7 +100,6 @@ function Scores({ evaluation }: { evaluation: EvaluationView | null }) {
 
 /** Holds its uploads outside the fold, so that folding it away loses none. */
 function RequestFiles({ request, summary }: { request: RequestDetail; summary: string }) {
-  const { t } = useTranslation();
   const online = useOnline();
   const uploads = useUploads({ request, atOnce: true });
   return (

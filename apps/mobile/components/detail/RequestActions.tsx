@@ -1,5 +1,5 @@
 import type { RequestDetail } from '@countersign/core';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { ActionBar } from '@/components/ui/Screen';
 import { Note } from '@/components/ui/Text';
@@ -14,7 +14,6 @@ interface ActionsProps {
 
 /** The bar of this person's actions. The main one is the first that can move the request on. */
 export function RequestActions({ request, only, onStart }: ActionsProps) {
-  const { t } = useTranslation();
   const online = useOnline();
   const actions = offeredActions(request, only);
   const main = actions.find(({ name, enabled }) => enabled && name !== 'reject') ?? actions[0];

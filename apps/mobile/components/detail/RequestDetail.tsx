@@ -1,7 +1,6 @@
 import { isStopped, type RequestDetail } from '@countersign/core';
+import { t } from 'i18next';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useAppNavigation, type ScreenProps } from '@/app/routes';
 import { BudgetEffect } from '@/components/budget/BudgetEffect';
 import { OpenBalance } from '@/components/finance/OpenBalance';
@@ -18,6 +17,7 @@ import { Row } from '@/components/ui/Row';
 import { Body } from '@/components/ui/Screen';
 import { Heading, MainAmount, Note, Text } from '@/components/ui/Text';
 import { useUser } from '@/context/account';
+import { Box } from '@/device/primitives';
 import { dotted, showAmount, showDay } from '@/i18n/format';
 import { useLayout } from '@/theme/layout';
 import { Holder } from './Holder';
@@ -71,7 +71,7 @@ const Contents = memo(function Contents({ request }: { request: RequestDetail })
       <SelectedOffer request={request} />
       <RequestLines request={request} />
       {awaitingDecision && budgetCard}
-      <Timeline request={request} stopsInSight={awaitingDecision && budgetCard ? 1 : 3} />
+      <Timeline request={request} stopsInSight={awaitingDecision && budgetCard ? 3 : 6} />
       <Gradually>
         <Records request={request} />
         {!awaitingGoods && orderCard}
@@ -82,12 +82,11 @@ const Contents = memo(function Contents({ request }: { request: RequestDetail })
 });
 
 function Overview({ request }: { request: RequestDetail }) {
-  const { t } = useTranslation();
   const { title, stage, status, requester, neededBy, costCentre, department, total, justification } = request;
   const { currency } = useUser().company;
   const offer = chosenOffer(request);
   return (
-    <View className="gap-1">
+    <Box className="gap-1">
       <Badges className="pb-1">
         <StageBadge stage={stage} stopped={isStopped(request)} />
         <StatusBadge status={status} />
@@ -95,11 +94,11 @@ function Overview({ request }: { request: RequestDetail }) {
       <Heading variant="title" colour="text">
         {title}
       </Heading>
-      <View>
+      <Box>
         <Note>{dotted(requester.name, t('detail.neededBy', { day: showDay(neededBy) }))}</Note>
         <Note>{dotted(department, t('detail.costCentre', { code: costCentre }))}</Note>
-      </View>
-      <View className="flex-row flex-wrap items-baseline gap-x-2">
+      </Box>
+      <Box className="flex-row flex-wrap items-baseline gap-x-2">
         <MainAmount>{showAmount(total)}</MainAmount>
         <Note>
           {offer
@@ -109,18 +108,17 @@ function Overview({ request }: { request: RequestDetail }) {
               )
             : t('detail.estimated')}
         </Note>
-      </View>
+      </Box>
       {justification !== '' && (
         <Text selectable variant="small">
           {justification}
         </Text>
       )}
-    </View>
+    </Box>
   );
 }
 
 function SelectedOffer({ request }: { request: RequestDetail }) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { stacked } = useLayout();
   const offer = chosenOffer(request);
@@ -132,14 +130,14 @@ function SelectedOffer({ request }: { request: RequestDetail }) {
         title={offer.supplier.name}
         note={t('detail.selectedFrom', { count: request.offers.length })}
         trailing={
-          <View className="flex-row items-center">
+          <Box className="flex-row items-center">
             {!stacked && (
               <Text strong variant="small" colour="ink">
                 {t('detail.compare')}
               </Text>
             )}
             <Icon name="chevron-right" />
-          </View>
+          </Box>
         }
       />
     </Card>

@@ -1,5 +1,5 @@
 import type { RequestDetail } from '@countersign/core';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { estimateOf } from '@/components/requests/facts';
 import { LineRow } from '@/components/requests/LineRow';
 import { Divided, RowsCard } from '@/components/ui/Card';
@@ -10,7 +10,6 @@ const LINES_SHOWN_UNASKED = 10;
 
 /** What is being bought. It starts open for as long as that is the question. */
 export function RequestLines({ request }: { request: RequestDetail }) {
-  const { t } = useTranslation();
   const { stage, lines, currency } = request;
   return (
     <RowsCard>

@@ -1,6 +1,6 @@
 import type { RequestDetail } from '@countersign/core';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DOCUMENT_ICONS, DocumentSheet } from '@/components/documents/DocumentSheet';
 import { useOrderAgain } from '@/components/requests/new-request';
 import { IconButton } from '@/components/ui/IconButton';
@@ -18,7 +18,6 @@ interface RequestMenuProps {
 
 /** The ⋯ button: the steps that are not in the bar, and the request's documents. */
 export function RequestMenu(props: RequestMenuProps) {
-  const { t } = useTranslation();
   const [sheet, setSheet] = useState<'menu' | DocumentKind>();
   const close = () => setSheet(undefined);
   return (
@@ -39,7 +38,6 @@ interface MenuSheetProps extends RequestMenuProps {
 }
 
 function MenuSheet({ request, onStart, onDocument, onClose }: MenuSheetProps) {
-  const { t } = useTranslation();
   const online = useOnline();
   const { refresh } = useRefresh();
   const orderAgain = useOrderAgain(request);

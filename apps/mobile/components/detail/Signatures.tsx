@@ -1,7 +1,6 @@
 import type { RequestDetail } from '@countersign/core';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { showActing } from '@/components/profile/person-words';
 import { Badge } from '@/components/ui/Badge';
 import { LinkButton } from '@/components/ui/Button';
@@ -10,6 +9,7 @@ import { MarkIcon } from '@/components/ui/Icon';
 import { Spread } from '@/components/ui/Row';
 import { Note, Text } from '@/components/ui/Text';
 import { useUser } from '@/context/account';
+import { Box } from '@/device/primitives';
 import { showWhen } from '@/i18n/format';
 import type { Mark } from '@/theme/marks';
 
@@ -17,7 +17,6 @@ const NAMES_SHOWN_UNASKED = 5;
 
 /** Who has signed and who still can, while a final approval or an overrun needs two. */
 export function Signatures({ request: { signatures } }: { request: RequestDetail }) {
-  const { t } = useTranslation();
   const { id: myId } = useUser();
   const [whole, setWhole] = useState(false);
   if (!signatures) return null;
@@ -29,7 +28,7 @@ export function Signatures({ request: { signatures } }: { request: RequestDetail
     .map(({ id, name, onBehalfOf }) => showActing(id === myId ? t('common.you') : name, onBehalfOf));
   return (
     <Card className="px-3.5 py-3">
-      <View role="group" aria-label={t('signatures.title')} className="gap-2">
+      <Box role="group" aria-label={t('signatures.title')} className="gap-2">
         <Spread className="gap-y-1">
           <Text strong>{t('signatures.title')}</Text>
           <Badge tone="violet" icon="draw-pen" label={t('signatures.given', { count: signed.length })} />
@@ -50,21 +49,21 @@ export function Signatures({ request: { signatures } }: { request: RequestDetail
         {names.length < canSign.length && (
           <LinkButton label={t('signatures.showAll', { count: canSign.length })} onPress={() => setWhole(true)} />
         )}
-      </View>
+      </Box>
     </Card>
   );
 }
 
 function Signer({ mark, names, note }: { mark: Mark; names: string; note: string }) {
   return (
-    <View className="flex-row items-center gap-3">
+    <Box className="flex-row items-center gap-3">
       <MarkIcon {...mark} size={28} />
-      <View className="flex-1">
+      <Box className="flex-1">
         <Text strong variant="small">
           {names}
         </Text>
         <Note variant="caption">{note}</Note>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

@@ -1,5 +1,6 @@
 import {
   addDays,
+  dayIn,
   DECISION_OUTCOMES,
   isStopped,
   STAGES,
@@ -8,9 +9,8 @@ import {
   type TimelineEntry,
   type TimelineKind,
 } from '@countersign/core';
+import { t } from 'i18next';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { showActing } from '@/components/profile/person-words';
 import { LinkButton } from '@/components/ui/Button';
 import { Gradually } from '@/components/ui/Gradually';
@@ -18,7 +18,8 @@ import { Icon, MarkIcon } from '@/components/ui/Icon';
 import { Spread } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Note, Text } from '@/components/ui/Text';
-import { useToday } from '@/context/account';
+import { useUser } from '@/context/account';
+import { Box } from '@/device/primitives';
 import { dotted, showAmount, showMoment, showShortDay, toTyped } from '@/i18n/format';
 import type { Mark } from '@/theme/marks';
 import { AddComment } from './AddComment';
@@ -46,6 +47,16 @@ const SHORT_TIMELINE = 12;
 /** A comment is recent for this long, and for as long as the request stays in its stage. */
 const RECENT_DAYS = 14;
 
+function highlightsOf({ timeline, stage: present }: RequestDetail, timeZone: string): TimelineEntry[] {
+  const recentFrom = addDays(dayIn(timeZone, Date.now()), -RECENT_DAYS);
+  const steps = timeline.filter(({ kind }) => kind !== 'commented');
+  const milestones = steps.filter(
+    ({ kind, stage }, index) => kind in DECISION_OUTCOMES || stage !== steps[index + 1]?.stage,
+  );
+  const isRecent = ({ at, stage }: TimelineEntry) => at >= recentFrom || stage === present;
+  return timeline.filter((entry) => (entry.kind === 'commented' ? isRecent(entry) : milestones.includes(entry)));
+}
+
 interface TimelineProps {
   request: RequestDetail;
   /** As many as a phone shows before it is scrolled. */
@@ -53,34 +64,25 @@ interface TimelineProps {
 }
 
 export function Timeline({ request, stopsInSight }: TimelineProps) {
-  const { t } = useTranslation();
   const holder = useHolder(request);
   const [whole, setWhole] = useState(false);
   const { timeline } = request;
-  const recentFrom = addDays(useToday(), -RECENT_DAYS);
-  const steps = timeline.filter(({ kind }) => kind !== 'commented');
-  const milestones = steps.filter(
-    ({ kind, stage }, index) => kind in DECISION_OUTCOMES || stage !== steps[index + 1]?.stage,
-  );
-  const isRecent = ({ at, stage }: TimelineEntry) => at >= recentFrom || stage === request.stage;
-  const entries =
-    whole || timeline.length <= SHORT_TIMELINE
-      ? timeline
-      : timeline.filter((entry) => (entry.kind === 'commented' ? isRecent(entry) : milestones.includes(entry)));
+  const { timeZone } = useUser().company;
+  const entries = whole || timeline.length <= SHORT_TIMELINE ? timeline : highlightsOf(request, timeZone);
   const [now, ...later] = isStopped(request) ? [] : WORKING_STAGES.slice(STAGES.indexOf(request.stage));
 
   return (
     <Section title={t('timeline.title')} aside={<AddComment request={request} />}>
       {entries.length < timeline.length && (
-        <View className="-my-2 items-start px-1">
+        <Box className="-my-2 items-start px-1">
           <LinkButton
             icon="unfold-more-horizontal"
             label={t('timeline.showAll', { count: timeline.length })}
             onPress={() => setWhole(true)}
           />
-        </View>
+        </Box>
       )}
-      <View role="list" aria-label={t('timeline.title')}>
+      <Box role="list" aria-label={t('timeline.title')}>
         <Gradually atOnce={stopsInSight}>
           {entries.map((entry, index) => {
             const Entry = entry.kind === 'commented' ? Remark : Happened;
@@ -107,7 +109,7 @@ export function Timeline({ request, stopsInSight }: TimelineProps) {
             </Stop>
           ))}
         </Gradually>
-      </View>
+      </Box>
     </Section>
   );
 }
@@ -118,24 +120,22 @@ interface EntryProps {
 }
 
 function Remark({ entry: { actor, at, comment }, last }: EntryProps) {
-  const { t } = useTranslation();
   return (
     <Stop dot={<MarkIcon icon="comment-text-outline" tone="ink" size={24} />} rail={!last && 'bg-end'}>
       <Spread>
         <Text strong>{t('remark.by', { name: actor.name })}</Text>
         <Note variant="caption">{showMoment(at)}</Note>
       </Spread>
-      <View className="mt-1 max-w-full self-start rounded-banner rounded-tl-sm bg-field px-3 py-2">
+      <Box className="mt-1 max-w-full self-start rounded-banner rounded-tl-sm bg-field px-3 py-2">
         <Text selectable variant="small">
           {comment}
         </Text>
-      </View>
+      </Box>
     </Stop>
   );
 }
 
 function Happened({ entry, last }: EntryProps) {
-  const { t } = useTranslation();
   const { kind, actor, at, comment, subject, amount, average, sharedInvoice, validUntil, dueOn, files = [] } = entry;
   const name = showActing(actor.name, entry.onBehalfOf);
   const mark = MARKS[kind];
@@ -149,9 +149,9 @@ function Happened({ entry, last }: EntryProps) {
     ...files.map(({ name }) => name),
   );
   const tick = (
-    <View className="h-6 w-6 items-center justify-center rounded-full bg-end">
+    <Box className="h-6 w-6 items-center justify-center rounded-full bg-end">
       <Icon name="check" size={14} colour="white" />
-    </View>
+    </Box>
   );
   return (
     <Stop dot={mark ? <MarkIcon {...mark} size={24} /> : tick} rail={!last && 'bg-end'}>
@@ -167,21 +167,21 @@ function Happened({ entry, last }: EntryProps) {
 
 function Dot({ outer, inner }: { outer: string; inner: string }) {
   return (
-    <View className={`h-6 w-6 items-center justify-center rounded-full ${outer}`}>
-      <View className={`h-3 w-3 rounded-full ${inner}`} />
-    </View>
+    <Box className={`h-6 w-6 items-center justify-center rounded-full ${outer}`}>
+      <Box className={`h-3 w-3 rounded-full ${inner}`} />
+    </Box>
   );
 }
 
 /** `rail` is the colour of the line down to the next stop. */
 function Stop({ dot, rail, children }: PropsWithChildren<{ dot: ReactNode; rail: string | false }>) {
   return (
-    <View role="listitem" className="flex-row gap-3 px-1">
-      <View className="items-center">
+    <Box role="listitem" className="flex-row gap-3 px-1">
+      <Box className="items-center">
         {dot}
-        {rail && <View className={`w-0.5 flex-1 ${rail}`} />}
-      </View>
-      <View className={`flex-1 pt-px ${rail ? 'pb-3' : ''}`}>{children}</View>
-    </View>
+        {rail && <Box className={`w-0.5 flex-1 ${rail}`} />}
+      </Box>
+      <Box className={`flex-1 pt-px ${rail ? 'pb-3' : ''}`}>{children}</Box>
+    </Box>
   );
 }

@@ -6,8 +6,8 @@ import {
   type PaymentView,
   type RequestDetail,
 } from '@countersign/core';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { permitFor } from '@/components/requests/permits';
 import { LinkButton } from '@/components/ui/Button';
 import { useOnline } from '@/context/online';
@@ -27,7 +27,6 @@ interface VoidButtonProps {
 
 /** For a wrong delivery, invoice or payment, which is voided and entered again, never edited. */
 export function VoidButton({ request, action, entry, summary }: VoidButtonProps) {
-  const { t } = useTranslation();
   const online = useOnline();
   const { requests } = useApi();
   const [open, setOpen] = useState(false);

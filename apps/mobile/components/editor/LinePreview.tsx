@@ -64,7 +64,7 @@ function Problems({ reading: { problems, rejected } }: { reading: LineReading })
       <RowsCard>
         {shown.map(({ row, cells, problems: faults }) => (
           <Row key={row} title={t('lineImport.row', { row: String(row) })}>
-            <Note numberOfLines={2}>{dotted(...cells)}</Note>
+            <Note className="line-clamp-2">{dotted(...cells)}</Note>
             {faults.map(({ field, column, message }) => (
               <Note key={field} strong colour="red">
                 {column ? t('lineImport.fault', { column, message }) : message}

@@ -1,5 +1,5 @@
 import { amountToSettle, matchGaps, type Decimal } from '@countersign/core';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { useAppNavigation } from '@/app/routes';
 import { Card } from '@/components/ui/Card';
 import { MarkIcon } from '@/components/ui/Icon';
@@ -13,7 +13,6 @@ import { balanceOf, showDue } from './finance-words';
 
 /** On a request: what is left to settle or, while payments are held, why. It leads to the Finance screen. */
 export function OpenBalance({ request: { id }, finance }: Books) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const today = useToday();
   const { stacked } = useLayout();

@@ -1,6 +1,5 @@
 import { WORKING_STAGES, type Home, type WorkingStage } from '@countersign/core';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { t } from 'i18next';
 import { useAppNavigation } from '@/app/routes';
 import { useNewRequest } from '@/components/requests/new-request';
 import { Button } from '@/components/ui/Button';
@@ -8,12 +7,12 @@ import { Card } from '@/components/ui/Card';
 import { MarkIcon } from '@/components/ui/Icon';
 import { Section } from '@/components/ui/Section';
 import { Note, Text } from '@/components/ui/Text';
+import { Box } from '@/device/primitives';
 import { showDuration, showNumber } from '@/i18n/format';
 import { useLayout } from '@/theme/layout';
 import { STAGE_MARKS } from '@/theme/marks';
 
 export function WaitingCounts({ home: { waiting, oldestWaitingSince } }: { home: Home }) {
-  const { t } = useTranslation();
   const { stacked } = useLayout();
   const newRequest = useNewRequest();
   const cell = `justify-center px-1.5 ${stacked ? 'w-full' : 'w-1/2'}`;
@@ -29,25 +28,24 @@ export function WaitingCounts({ home: { waiting, oldestWaitingSince } }: { home:
           )
         }
       >
-        <View className="-mx-1.5 flex-row flex-wrap gap-y-2">
+        <Box className="-mx-1.5 flex-row flex-wrap gap-y-2">
           {WORKING_STAGES.map((stage) => (
-            <View key={stage} className={cell}>
+            <Box key={stage} className={cell}>
               <Count stage={stage} count={waiting[stage]} />
-            </View>
+            </Box>
           ))}
           {!stacked && newRequest && (
-            <View className={cell}>
+            <Box className={cell}>
               <Button {...newRequest} />
-            </View>
+            </Box>
           )}
-        </View>
+        </Box>
       </Section>
     </>
   );
 }
 
 function Count({ stage, count }: { stage: WorkingStage; count: number }) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const name = t(`stage.${stage}`);
   const { stacked } = useLayout();
@@ -60,12 +58,12 @@ function Count({ stage, count }: { stage: WorkingStage; count: number }) {
       className="grow flex-row items-center gap-2.5 px-3 py-2"
     >
       <MarkIcon size={36} {...STAGE_MARKS[stage]} {...(idle && { tone: 'grey', ground: 'field' })} />
-      <View className={`flex-1 ${stacked ? 'flex-row-reverse items-center justify-between' : ''}`}>
+      <Box className={`flex-1 ${stacked ? 'flex-row-reverse items-center justify-between' : ''}`}>
         <Text variant="title" colour={idle ? 'muted' : 'text'} style={idle && { fontWeight: '400' }}>
           {showNumber(String(count))}
         </Text>
         <Note>{name}</Note>
-      </View>
+      </Box>
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import type { OrderView, RequestDetail } from '@countersign/core';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { useAppNavigation } from '@/app/routes';
 import { Badge, Badges } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
@@ -16,7 +16,6 @@ export interface Ordering {
 
 /** Whether the order has gone out, when it is due, and how late it is. `linked` leads to the Order screen. */
 export function OrderStatus({ request, order, linked }: Ordering & { linked?: boolean }) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { stacked } = useLayout();
   const { notOrderedYet, placedOn, mailedTo, dueOn, daysLate } = order;

@@ -1,6 +1,6 @@
 import { isStopped, type RequestRow } from '@countersign/core';
+import { t } from 'i18next';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badges, StageBadge, StatusBadge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Spread } from '@/components/ui/Row';
@@ -27,7 +27,6 @@ export function RequestCard({ request, anonymous, chosen, onOpen }: RequestCardP
 }
 
 const Contents = memo(function Contents({ request, anonymous }: Pick<RequestCardProps, 'request' | 'anonymous'>) {
-  const { t } = useTranslation();
   const { number, title, requester, stage, status, total, createdAt } = request;
   const who = requester.id === useUser().id ? t('common.you') : requester.name;
   const stopped = isStopped(request);

@@ -1,6 +1,6 @@
 import type { RequestDetail } from '@countersign/core';
+import { t } from 'i18next';
 import { Fragment, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '@/app/routes';
 import { FormSkeleton } from '@/components/Skeleton/Skeletons';
 import { StaleBanner } from '@/components/ui/Banner';
@@ -23,7 +23,6 @@ interface RequestScreenProps {
 
 /** Any screen about one request: its header, and its loading, failed and offline states. */
 export function RequestScreen({ id, title, skeleton = <FormSkeleton />, control, children }: RequestScreenProps) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { stacked, roomy } = useLayout();
   const query = useRequest(id);

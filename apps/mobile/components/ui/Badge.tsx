@@ -1,7 +1,8 @@
 import type { Stage } from '@countersign/core';
-import { useTranslation } from 'react-i18next';
-import { View, type ViewProps } from 'react-native';
+import { t } from 'i18next';
 import { useTheme } from '@/context/theme';
+import type { BoxProps } from '@/device/primitive-types';
+import { Box } from '@/device/primitives';
 import { STAGE_MARKS, STATUS_MARKS, type AnyStatus, type Mark } from '@/theme/marks';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -9,7 +10,7 @@ import { Text } from './Text';
 export function Badge({ label, tone, icon }: { label: string; tone: Mark['tone']; icon?: IconName }) {
   const { fill } = useTheme();
   return (
-    <View
+    <Box
       className="min-h-6 max-w-full flex-row items-center gap-1 rounded-banner px-2 py-0.5"
       style={{ backgroundColor: fill(tone) }}
     >
@@ -17,22 +18,20 @@ export function Badge({ label, tone, icon }: { label: string; tone: Mark['tone']
       <Text strong variant="caption" colour={tone} className="shrink">
         {label}
       </Text>
-    </View>
+    </Box>
   );
 }
 
 /** Grey once the request has stopped at this stage for good. */
 export function StageBadge({ stage, stopped }: { stage: Stage; stopped?: boolean }) {
-  const { t } = useTranslation();
   const { icon, tone } = STAGE_MARKS[stage];
   return <Badge label={t(`stage.${stage}`)} icon={icon} tone={stopped ? 'grey' : tone} />;
 }
 
 export function StatusBadge({ status }: { status: AnyStatus }) {
-  const { t } = useTranslation();
   return <Badge label={t(`status.${status}`)} {...STATUS_MARKS[status]} />;
 }
 
-export function Badges({ children, className = '' }: ViewProps) {
-  return <View className={`max-w-full flex-row flex-wrap gap-1.5 ${className}`}>{children}</View>;
+export function Badges({ children, className = '' }: BoxProps) {
+  return <Box className={`max-w-full flex-row flex-wrap gap-1.5 ${className}`}>{children}</Box>;
 }

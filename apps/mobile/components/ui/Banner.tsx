@@ -1,9 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { t } from 'i18next';
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useOnline } from '@/context/online';
 import { useTheme } from '@/context/theme';
+import { Box } from '@/device/primitives';
 import { showWhen } from '@/i18n/format';
 import { useRefresh } from '@/queries/cache';
 import { hasStatus, isWorthRetrying, messageOf } from '@/queries/failures';
@@ -27,7 +27,7 @@ export function Banner({ tone, icon, lead, action, urgent, children }: BannerPro
   const { fill } = useTheme();
   const { stacked } = useLayout();
   return (
-    <View
+    <Box
       role={urgent ? 'alert' : undefined}
       aria-live={urgent ? 'assertive' : undefined}
       className="min-h-touch flex-row items-center gap-2.5 rounded-banner px-3"
@@ -48,13 +48,12 @@ export function Banner({ tone, icon, lead, action, urgent, children }: BannerPro
       ) : (
         action && <LinkButton underlined colour={tone} label={action.label} onPress={action.onPress} />
       )}
-    </View>
+    </Box>
   );
 }
 
 /** Amber for a conflict and red for anything else, with Retry where that may help. */
 export function FailureBanner({ failure, onRetry }: { failure: unknown; onRetry?: () => void }) {
-  const { t } = useTranslation();
   if (!failure) return null;
   if (hasStatus(failure, 409)) {
     return (
@@ -75,7 +74,6 @@ export type Freshness = Pick<UseQueryResult, 'dataUpdatedAt' | 'error'>;
 
 /** Says how old a screen's data is, when it cannot be brought up to date. */
 export function StaleBanner({ query }: { query: Freshness }) {
-  const { t } = useTranslation();
   const online = useOnline();
   const { refresh, refreshing } = useRefresh();
   // The time is read last: a screen is drawn anew whenever a part of its query that was read changes.

@@ -1,8 +1,8 @@
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation } from '@/app/routes';
+import { Box } from '@/device/primitives';
 import { ALWAYS_HAS_TOUCH } from '@/device/shell';
 import { useRefresh } from '@/queries/cache';
 import { Gradient } from './Gradient';
@@ -13,7 +13,6 @@ import { Heading, Note } from './Text';
 type Look = 'grey' | 'onAccent';
 
 function BackButton({ look, onBack }: { look: Look; onBack?: () => void }) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
     <IconButton
@@ -27,7 +26,6 @@ function BackButton({ look, onBack }: { look: Look; onBack?: () => void }) {
 
 /** Stands in for pulling, which a mouse cannot do. */
 export function RefreshButton({ look = 'grey' }: { look?: Look }) {
-  const { t } = useTranslation();
   const { refresh, refreshing } = useRefresh();
   if (ALWAYS_HAS_TOUCH) return null;
   return <IconButton icon="refresh" look={look} label={t('common.refresh')} onPress={refresh} busy={refreshing} />;
@@ -41,7 +39,7 @@ interface TitleProps {
 function Title({ title, subtitle, look }: TitleProps & { look: Look }) {
   const white = look === 'onAccent';
   return (
-    <View className="flex-1">
+    <Box className="flex-1">
       <Heading level={1} colour={white ? 'white' : 'ink'} className="text-center">
         {title}
       </Heading>
@@ -50,7 +48,7 @@ function Title({ title, subtitle, look }: TitleProps & { look: Look }) {
           {subtitle}
         </Note>
       )}
-    </View>
+    </Box>
   );
 }
 
@@ -65,7 +63,7 @@ export function Header({ control, onBack, ...words }: HeaderProps) {
     <Column className="flex-row items-center gap-2 pb-2" style={{ paddingTop: top + 10 }}>
       <BackButton look="grey" onBack={onBack} />
       <Title {...words} look="grey" />
-      <View className="w-touch">{control}</View>
+      <Box className="w-touch">{control}</Box>
     </Column>
   );
 }
@@ -79,18 +77,18 @@ interface BandHeaderProps extends TitleProps {
 export function BandHeader({ withBack, search, ...words }: BandHeaderProps) {
   const { top } = useSafeAreaInsets();
   return (
-    <View className="z-10 pb-2">
-      <View className={`bg-end ${search ? 'pb-9' : 'pb-3'}`} style={{ paddingTop: top + 12 }}>
+    <Box className="z-10 pb-2">
+      <Box className={`bg-end ${search ? 'pb-9' : 'pb-3'}`} style={{ paddingTop: top + 12 }}>
         <Gradient />
         <Column className="min-h-touch flex-row items-center gap-2">
-          <View className="w-touch">{withBack && <BackButton look="onAccent" />}</View>
+          <Box className="w-touch">{withBack && <BackButton look="onAccent" />}</Box>
           <Title {...words} look="onAccent" />
-          <View className="w-touch">
+          <Box className="w-touch">
             <RefreshButton look="onAccent" />
-          </View>
+          </Box>
         </Column>
-      </View>
+      </Box>
       {search && <Column className="-mt-6">{search}</Column>}
-    </View>
+    </Box>
   );
 }

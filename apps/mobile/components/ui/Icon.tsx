@@ -1,5 +1,5 @@
-import { StyleSheet, Text, View, type TextStyle } from 'react-native';
 import { useTheme } from '@/context/theme';
+import { Box, Words } from '@/device/primitives';
 import type { Mark } from '@/theme/marks';
 import type { Colour } from '@/theme/theme';
 import IconSet from './icon-set';
@@ -7,20 +7,21 @@ import IconSet from './icon-set';
 /** `icon-set.ts` says how to add one. */
 export type IconName = keyof typeof IconSet.glyphMap;
 
-const squares: Record<number, TextStyle> = {};
-
-function square(size: number): TextStyle {
-  const glyph = { fontFamily: IconSet.getFontFamily(), fontSize: size, lineHeight: size };
-  return (squares[size] ??= StyleSheet.create({ icon: { ...glyph, width: size, height: size, flexShrink: 0 } }).icon);
-}
-
 /** Always beside a word or inside a labelled control, so screen readers skip it. */
 export function Icon({ name, size = 20, colour = 'ink' }: { name: IconName; size?: number; colour?: Colour }) {
-  const theme = useTheme();
+  const color = useTheme().colour(colour);
+  const glyph = {
+    fontFamily: IconSet.getFontFamily(),
+    fontSize: size,
+    lineHeight: size,
+    width: size,
+    height: size,
+    color,
+  };
   return (
-    <Text aria-hidden selectable={false} allowFontScaling={false} style={[square(size), theme.ink(colour)]}>
+    <Words aria-hidden selectable={false} allowFontScaling={false} style={glyph}>
       {String.fromCodePoint(Number(IconSet.glyphMap[name]))}
-    </Text>
+    </Words>
   );
 }
 
@@ -34,11 +35,11 @@ interface MarkIconProps extends Mark {
 export function MarkIcon({ icon, tone, size = 40, square, ground }: MarkIconProps) {
   const { fill, colour } = useTheme();
   return (
-    <View
+    <Box
       className={`items-center justify-center ${square ? 'rounded-banner' : 'rounded-full'}`}
       style={{ width: size, height: size, backgroundColor: ground ? colour(ground) : fill(tone) }}
     >
       <Icon name={icon} colour={tone} size={Math.round(size * 0.55)} />
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,8 @@
 import { RADII } from '@countersign/design';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
+import { Box } from '@/device/primitives';
 import { Divided } from './Card';
 import { MarkIcon, type IconName } from './Icon';
 import { Spinner } from './Progress';
@@ -39,27 +40,27 @@ export function MenuItem({
       onPress={() => onPress()}
       style={styles.item}
     >
-      <View className="min-h-[52px] flex-row items-center gap-3 px-2 py-1.5">
+      <Box className="min-h-[52px] flex-row items-center gap-3 px-2 py-1.5">
         <MarkIcon
           icon={icon}
           size={36}
           {...(danger && !disabled ? { tone: 'red' } : { tone: 'grey', ground: 'field' })}
         />
-        <View className="flex-1">
+        <Box className="flex-1">
           <Text colour={disabled ? 'outline' : colour}>{label}</Text>
           {note && <Note>{note}</Note>}
-        </View>
+        </Box>
         {busy ? <Spinner /> : trailing}
-      </View>
+      </Box>
     </TouchableRipple>
   );
 }
 
 export function Menu({ children }: PropsWithChildren) {
   return (
-    <View>
+    <Box>
       <Divided>{children}</Divided>
-    </View>
+    </Box>
   );
 }
 

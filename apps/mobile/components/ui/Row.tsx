@@ -1,6 +1,7 @@
+import { t } from 'i18next';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View, type ViewProps } from 'react-native';
+import type { BoxProps } from '@/device/primitive-types';
+import { Box } from '@/device/primitives';
 import type { Colour } from '@/theme/theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -27,44 +28,41 @@ export function Row({ title, note, value, leading, trailing, control, colour, st
   const content = (
     <>
       {leading}
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
-        <View className="shrink grow basis-32">
+      <Box className="flex-1 flex-row flex-wrap items-center gap-x-3">
+        <Box className="shrink grow basis-32">
           <Text strong {...look}>
             {title}
           </Text>
           {note ? <Note>{note}</Note> : null}
           {children}
-        </View>
+        </Box>
         {value ? (
           <Text strong {...look}>
             {value}
           </Text>
         ) : null}
-      </View>
+      </Box>
       {trailing}
     </>
   );
   return (
-    <View className="flex-row items-center gap-1">
+    <Box className="flex-row items-center gap-1">
       {onPress ? (
         <Touchable onPress={onPress} className={layout}>
           {content}
         </Touchable>
       ) : (
-        <View className={layout}>{content}</View>
+        <Box className={layout}>{content}</Box>
       )}
       {control}
-    </View>
+    </Box>
   );
 }
 
 /** Two things at opposite ends of a line, which wraps when they do not fit. */
-export function Spread({ className = '', ...props }: ViewProps) {
+export function Spread({ className = '', ...props }: BoxProps) {
   return (
-    <View
-      {...props}
-      className={`flex-row flex-wrap content-center items-center justify-between gap-x-3 ${className}`}
-    />
+    <Box {...props} className={`flex-row flex-wrap content-center items-center justify-between gap-x-3 ${className}`} />
   );
 }
 
@@ -79,11 +77,10 @@ export function Fact({ label, value }: { label: string; value: string }) {
 
 /** A row's ⋮ button, drawn into the card's padding. */
 export function MoreButton({ about, onPress }: { about: string; onPress: () => void }) {
-  const { t } = useTranslation();
   return (
-    <View className="-mr-2.5">
+    <Box className="-mr-2.5">
       <IconButton icon="dots-vertical" label={t('common.actionsFor', { name: about })} onPress={onPress} />
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,8 @@
+import { t } from 'i18next';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { TextInput } from 'react-native';
 import { useTheme } from '@/context/theme';
+import { Box } from '@/device/primitives';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -16,7 +17,6 @@ interface SearchPillProps {
 }
 
 export function SearchPill({ hint, value, onSearch }: SearchPillProps) {
-  const { t } = useTranslation();
   const { colours, inputFont, shadows } = useTheme();
   const [typed, setTyped] = useState(value);
   const [lastValue, setLastValue] = useState(value);
@@ -36,7 +36,7 @@ export function SearchPill({ hint, value, onSearch }: SearchPillProps) {
   }, [typed]);
 
   return (
-    <View
+    <Box
       className={`min-h-12 flex-row items-center rounded-full border-2 bg-tint pr-1 ${focused ? 'border-ink' : 'border-tint'}`}
       style={shadows.card}
     >
@@ -59,10 +59,10 @@ export function SearchPill({ hint, value, onSearch }: SearchPillProps) {
       {typed ? (
         <IconButton icon="close" look="tint" label={t('common.clearSearch')} onPress={() => setTyped('')} />
       ) : (
-        <View className="w-touch items-center">
+        <Box className="w-touch items-center">
           <Icon name="magnify" size={24} />
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }

@@ -1,5 +1,5 @@
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Box } from '@/device/primitives';
 import { useLayout } from '@/theme/layout';
 import { Spread } from './Row';
 import { Heading } from './Text';
@@ -12,13 +12,13 @@ interface SectionProps extends PropsWithChildren {
 
 export function Section({ title, aside, children }: SectionProps) {
   return (
-    <View className="-mt-1.5">
+    <Box className="-mt-1.5">
       <Spread className="min-h-touch">
         <Heading>{title}</Heading>
         {aside}
       </Spread>
-      <View className="gap-3">{children}</View>
-    </View>
+      <Box className="gap-3">{children}</Box>
+    </Box>
   );
 }
 
@@ -26,10 +26,10 @@ export function Section({ title, aside, children }: SectionProps) {
 export function SideBySide({ children, shares = [] }: PropsWithChildren<{ shares?: number[] }>) {
   const { stacked } = useLayout();
   return (
-    <View className={stacked ? 'gap-3' : 'flex-row gap-2'}>
+    <Box className={stacked ? 'gap-3' : 'flex-row gap-2'}>
       {Children.map(children, (child, index) => (
-        <View style={stacked ? undefined : { flex: shares[index] ?? 1 }}>{child}</View>
+        <Box style={stacked ? undefined : { flex: shares[index] ?? 1 }}>{child}</Box>
       ))}
-    </View>
+    </Box>
   );
 }

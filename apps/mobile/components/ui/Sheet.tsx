@@ -1,6 +1,6 @@
 import { MOTION_MS } from '@countersign/design';
+import { t } from 'i18next';
 import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
@@ -29,7 +29,6 @@ const rise = (drop: SharedValue<number>) => drop.set(withTiming(0, { duration: M
 
 /** Open for as long as it is rendered. */
 export function Sheet({ title, text, mark, footer, tall, step, onClose, children }: SheetProps) {
-  const { t } = useTranslation();
   const { roomy, stacked } = useLayout();
   const { top, bottom } = useSafeAreaInsets();
   const drop = useSharedValue(48);

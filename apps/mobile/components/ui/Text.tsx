@@ -1,26 +1,22 @@
-import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 import { useTheme } from '@/context/theme';
+import type { WordsProps, WordsStyle } from '@/device/primitive-types';
+import { Words } from '@/device/primitives';
 import { useLayout } from '@/theme/layout';
 import type { Colour, TextVariant } from '@/theme/theme';
 
-export interface TextProps extends NativeTextProps {
+export interface TextProps extends Omit<WordsProps, 'style'> {
   variant?: TextVariant;
   colour?: Colour;
   strong?: boolean;
+  style?: WordsStyle | false;
 }
-
-const styles = StyleSheet.create({
-  // Makes a browser lay text out in a row as a phone does.
-  text: { flexShrink: 0, minWidth: 0, maxWidth: '100%' },
-  strong: { fontWeight: '600' },
-});
 
 export function Text({ variant = 'body', colour = 'text', strong, style, ...props }: TextProps) {
   const theme = useTheme();
   return (
-    <NativeText
+    <Words
       {...props}
-      style={[styles.text, theme.fonts[variant], strong && styles.strong, theme.ink(colour), style]}
+      style={{ ...theme.fonts[variant], ...(strong && { fontWeight: '600' }), color: theme.colour(colour), ...style }}
     />
   );
 }
