@@ -52,3 +52,14 @@ test('a deputy’s count and oldest wait leave out their own requests and the ab
   await passDays(1);
   expect(await deputy.home()).toMatchObject({ waitingTotal: 0, oldestWaitingSince: null });
 });
+
+test('a deputy who shares the absent person’s queue counts each request once, also the absent person’s own', async () => {
+  const { admin, head, hire, draft, day, submitted } = await startStory();
+  const deputy = await hire('Dee Deputy', ['requester', 'pre_approver']);
+  await Promise.all([deputy.requests.submit(draft()), head.requests.submit(draft()), submitted()]);
+
+  const absence = { fromUserId: head.id, toUserId: deputy.id, startsOn: day(), endsOn: day() };
+  await admin.delegations.create({ ...absence, lendsAuthority: true });
+  expect((await deputy.home()).waitingTotal).toBe(2);
+  await expectCountsToMatchLists(deputy);
+});

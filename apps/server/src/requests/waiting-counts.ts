@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Database } from '../platform/database/database';
 import { prepared, type Given } from '../platform/database/prepared';
 import type { Caller } from '../sign-in/caller';
-import { atAnyOf, canBeDoneAt, desksOf, isAddressedTo, type Desk } from './waiting';
+import { atAnyOf, canBeDoneAt, desksOf, holdsRole, isAddressedTo, type Desk } from './waiting';
 
 interface Share {
   stage: WorkingStage | null;
@@ -12,6 +12,14 @@ interface Share {
 }
 
 const isUntallied: typeof canBeDoneAt = (desk) => sql`tallied = 0 and ${canBeDoneAt(desk)}`;
+
+/** Each queue's total, and the part of it that is barred to this desk. */
+const concerns: typeof canBeDoneAt = (desk) =>
+  sql`"excludedId" in ('', ${sql.join(desk.speaksFor)}) and ${holdsRole(desk)}`;
+
+/** What is barred to one desk may be open to another. */
+const countsAs = (desks: Given<Desk[]>) =>
+  sql`case when "excludedId" = '' then requests when ${atAnyOf(desks, isAddressedTo)} then 0 else -requests end`;
 
 /** Counts the tasks that no tally holds, adds up the tallies, and finds the oldest tallied task of each queue. */
 const sharesAt = prepared((_, desks: Given<Desk[]>) => {
@@ -24,7 +32,8 @@ const sharesAt = prepared((_, desks: Given<Desk[]>) => {
   return sql<Share>`
     select stage, count(distinct "requestSeq") as requests, min(since) as since
       from tasks where ${atAnyOf(desks, isUntallied)} group by stage
-    union all select stage, sum(requests), null from "taskTallies" where ${atAnyOf(desks, isAddressedTo)} group by stage
+    union all select stage, sum(${countsAs(desks)}), null
+      from "taskTallies" where ${atAnyOf(desks, concerns)} group by stage
     union all ${sql.join(oldest, sql` union all `)}`;
 });
 

@@ -47,10 +47,11 @@ function withinLimit({ ceilings }: Bindable<Desk>): RawBuilder<boolean> {
   return sql`(tasks.amount is null or tasks.amount <= case tasks.currency ${sql.join(cases, sql` `)} end)`;
 }
 
+export const holdsRole = ({ roles }: Bindable<Desk>) => sql<boolean>`(role is null or role in (${sql.join(roles)}))`;
+
 /** Core's `canDo` for a task in one of a desk's queues, as far as it is the same for a whole tally of them. */
 export function isAddressedTo(desk: Bindable<Desk>): RawBuilder<boolean> {
-  return sql`(role is null or role in (${sql.join(desk.roles)}))
-    and ("excludedId" is null or "excludedId" not in (${sql.join(desk.speaksFor)}))`;
+  return sql`${holdsRole(desk)} and ("excludedId" is null or "excludedId" not in (${sql.join(desk.speaksFor)}))`;
 }
 
 /** The whole of core's `canDo`, as a condition on `tasks`. */

@@ -28,7 +28,7 @@ export const work: SchemaStep = async ({ createTable }) => {
   });
   await createTable('taskTallies', {
     columns: { queue: 'text', stage: 'text', excludedId: 'text', role: 'text?', requests: 'number' },
-    key: ['queue', 'stage', 'excludedId'],
+    key: ['queue', 'excludedId', 'stage'],
   });
   await createTable('routings', {
     columns: {

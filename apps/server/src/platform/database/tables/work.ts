@@ -36,7 +36,7 @@ export interface WorkTables {
   taskTallies: {
     queue: string;
     stage: WorkingStage;
-    /** Empty for nobody. */
+    /** Empty for the count of all. Otherwise it counts those among them that this person may not do. */
     excludedId: string;
     role: Role | null;
     requests: number;
