@@ -30,6 +30,9 @@ test('in a history too long to read, search finds every match once, newest first
   for (const [person, query] of [
     [admin, { q: 'headsets' }],
     [head, { q: 'pallet racking 4' }],
+    [head, { q: '-14 pallet racking 14' }],
+    [admin, { q: '-30 headsets 🎧 3', status: 'pending' }],
+    [admin, { q: '-60 headsets 🎧 1', status: 'cancelled' }],
     [requester, { q: '🎧', status: 'rejected' }],
     [head, { q: '7', stage: 'pre_approval' }],
     [admin, { q: 'headsets', status: 'pending' }],

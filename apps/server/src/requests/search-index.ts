@@ -15,11 +15,20 @@ const RUNS = [1, 2, 3, 6];
 const LONGEST_RUN = Math.max(...RUNS);
 /** Every third run of a term narrows it down nearly as well as all of them, in a third of the time. */
 const STRIDE = 3;
+/** A word with the ends of its neighbours. "Laptops for" and "for support" may both be common, and yet never meet. */
+const BRIDGES = /(?=(... [^ ]+ ...))/g;
 
 /** Each kind of token starts from a hash of its own. */
-const SEEDS = { request: 1 << 24, files: 2 << 24, person: 3 << 24, department: 4 << 24, end: 5 << 24 };
+const SEEDS = {
+  request: 1 << 24,
+  files: 2 << 24,
+  dropped: 3 << 24,
+  person: 4 << 24,
+  department: 5 << 24,
+  end: 6 << 24,
+};
 
-type Subject = 'request' | 'files';
+type Subject = 'request' | 'files' | 'dropped';
 
 /** A hash that grows by one character at a time, so that each run starts from the one that is shorter. */
 function extended(hash: number, code: number): number {
@@ -35,7 +44,10 @@ function token(kind: keyof typeof SEEDS, text: string): number {
   return toToken(hash);
 }
 
+const bridgesIn = (text: string) => Array.from(text.matchAll(BRIDGES), ([, bridge = '']) => bridge);
+
 function addRuns(tokens: Set<number>, subject: Subject, text: string): void {
+  for (const bridge of bridgesIn(text)) tokens.add(token(subject, bridge));
   for (let start = 0; start < text.length; start++) {
     let hash = SEEDS[subject];
     for (let length = 1; length <= LONGEST_RUN && start + length <= text.length; length++) {
@@ -45,7 +57,7 @@ function addRuns(tokens: Set<number>, subject: Subject, text: string): void {
   }
 }
 
-/** Few requests are dropped, and those never change again, so they are also filed under their status and stage. */
+/** Few requests are dropped, and those never change again, so they are filed once more by themselves, with their status and stage. */
 const isDropped = (status: Status) => status === 'rejected' || status === 'cancelled';
 
 interface Filed extends Omit<Audience, 'reach'> {
@@ -58,9 +70,12 @@ interface Filed extends Omit<Audience, 'reach'> {
 export function tokensOf({ search, status, stage, requesterId, departmentKey, routedTo, files }: Filed): number[] {
   const people = [requesterId, ...routedTo].map((id) => token('person', id));
   const tokens = new Set([...people, token('department', departmentKey)]);
-  if (isDropped(status)) tokens.add(token('end', status)).add(token('end', stage));
   addRuns(tokens, 'request', search);
   for (const file of files) addRuns(tokens, 'files', file.search);
+  if (isDropped(status)) {
+    addRuns(tokens, 'dropped', search);
+    tokens.add(token('end', status)).add(token('end', stage));
+  }
   return [...tokens];
 }
 
@@ -109,11 +124,10 @@ export function searchCandidates(db: Database, subject: Subject, term: string, w
   const length = RUNS.findLast((run) => run <= term.length) ?? 0;
   const last = term.length - length;
   const starts = Array.from({ length: Math.ceil(last / STRIDE) + 1 }, (_, nth) => Math.min(nth * STRIDE, last));
+  const runs = [...starts.map((start) => term.slice(start, start + length)), ...bridgesIn(term)];
+  const among = subject === 'request' && ends.length > 0 ? 'dropped' : subject;
   return db.dialect.tokenIndex.find(SEARCH_INDEX, {
-    all: [
-      ...starts.map((start) => token(subject, term.slice(start, start + length))),
-      ...ends.map((end) => token('end', end)),
-    ],
+    all: [...runs.map((run) => token(among, run)), ...ends.map((end) => token('end', end))],
     any: wanted.seesMost ? [] : [...new Set(viewer)],
   });
 }
