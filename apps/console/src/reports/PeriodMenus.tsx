@@ -2,6 +2,7 @@ import {
   addMonths,
   daysOfMonths,
   financialYear,
+  financialYearName,
   monthOf,
   reportPeriod,
   type PeriodQuery,
@@ -29,10 +30,7 @@ export function YearMenu({ year, onChange }: YearQuery & { onChange: (query: Yea
   const chosen = year ?? thisYear;
   const years = Array.from({ length: 1 + EARLIER_YEARS }, (_, back) => thisYear - back);
 
-  function nameOf(each: number) {
-    if (each === thisYear) return 'This year';
-    return calendar.financialYearStartMonth === 1 ? String(each) : `${each}–${each + 1}`;
-  }
+  const nameOf = (each: number) => (each === thisYear ? 'This year' : financialYearName(financialYear(calendar, each)));
   return (
     <Menu position="bottom-end" withinPortal={false} withInitialFocusPlaceholder={false}>
       <Menu.Target>

@@ -49,7 +49,7 @@ export function BudgetEffect({ request: { budget, status, total } }: { request: 
       <Box role="group" aria-label={title} className="gap-2">
         <Spread>
           <Text strong>{title}</Text>
-          <Note>{t('budget.inYear', { amount: showAmount(budget), year: String(budget.year) })}</Note>
+          <Note>{t('budget.inYear', { amount: showAmount(budget), year: budget.yearName })}</Note>
         </Spread>
         <Bar parts={parts} limit={over ? Number(budget.amount) : undefined} />
         <Legend parts={parts} />

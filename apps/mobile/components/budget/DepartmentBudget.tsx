@@ -12,7 +12,7 @@ export function DepartmentBudget({ budget }: { budget: NamedBudget }) {
   const { over, shown } = remainderOf(budget.left, budget.currency);
   const whole = Number(budget.amount);
   const share = whole > 0 ? Math.max(0, 1 - Number(budget.left) / whole) : Number(over);
-  const title = t('budget.titleWithYear', { name: budget.name, year: String(budget.year) });
+  const title = t('budget.titleWithYear', { name: budget.name, year: budget.yearName });
   const unrated = showUnrated(budget);
   return (
     <Panel>

@@ -2,6 +2,7 @@ import {
   budgetStanding,
   caseless,
   financialYear,
+  financialYearName,
   financialYearOf,
   monthOf,
   seesBudgets,
@@ -56,8 +57,9 @@ export function readUses(db: Database, { current, from, to }: FinancialYear, cod
   return totalsOf(db, codeKeys, { from: monthOf(from), to: monthOf(to), current });
 }
 
-function named(name: string, { year }: FinancialYear, { amount, left, ...used }: Budget): NamedBudget | null {
-  return amount === null || left === null ? null : { ...used, amount, left, name, year };
+function named(name: string, period: FinancialYear, { amount, left, ...used }: Budget): NamedBudget | null {
+  if (amount === null || left === null) return null;
+  return { ...used, amount, left, name, year: period.year, yearName: financialYearName(period) };
 }
 
 /** Its budget in the financial year of a day. Null where it has none. */

@@ -99,6 +99,16 @@ test('over budget, and what is left after a request', async () => {
   expect(JSON.stringify(asRequester)).not.toContain('over_budget');
 });
 
+test('a financial year that does not start in January is named by both of its years', async () => {
+  const { admin, head, ordinary } = await companyThatWarns();
+  await admin.company.update({ financialYearStartMonth: 12 });
+  await admin.costCentres.create({ code: 'WS', name: 'Machines', department: 'Workshop', budget: '999' });
+  expect((await ordinary()).warnings).toMatchObject([
+    { message: 'With this purchase, Machines is €1.00 over its budget for 2030–2031.' },
+  ]);
+  expect((await head.home()).budget).toMatchObject({ year: 2030, yearName: '2030–2031' });
+});
+
 test('a purchase of last year shows that year’s budget, on which nothing is pending', async () => {
   const { admin, approved, submitted, passDays } = await companyThatWarns();
   await admin.costCentres.create({ code: 'WS', name: 'Machines', budget: '2000' });

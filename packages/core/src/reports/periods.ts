@@ -46,6 +46,10 @@ export function financialYear(company: Calendar, named?: number): FinancialYear 
   return { year, current: year === thisYear, ...daysOfMonths(first, 12) };
 }
 
+export function financialYearName({ year, to }: FinancialYear): string {
+  return yearOf(to) === year ? String(year) : `${year}–${yearOf(to)}`;
+}
+
 /** A missing end is that of a financial year: the current one, unless the other end lies beyond it. */
 export function reportPeriod(company: Calendar, { from, to }: Partial<Period>): Period {
   const yearAround = (today: Day) => financialYear({ ...company, today });

@@ -12,7 +12,14 @@ export const Budget = Use.extend({
 export type Budget = z.infer<typeof Budget>;
 
 /** The budget that a cost centre or a department has in one financial year. */
-export const NamedBudget = Budget.extend({ name: z.string(), year: z.number(), amount: z.string(), left: z.string() });
+export const NamedBudget = Budget.extend({
+  name: z.string(),
+  year: z.number(),
+  /** As people say it: `2027`, or `2026–2027` for one that does not start in January. */
+  yearName: z.string(),
+  amount: z.string(),
+  left: z.string(),
+});
 export type NamedBudget = z.infer<typeof NamedBudget>;
 
 export const RequestBudget = NamedBudget.extend({

@@ -15,7 +15,7 @@ export const overBudget: Check = ({ budget }) => {
   if (over.minor <= 0) return undefined;
   return {
     title: 'Over budget',
-    message: `With this purchase, ${budget.name} is ${spoken(over)} over its budget for ${budget.year}.`,
+    message: `With this purchase, ${budget.name} is ${spoken(over)} over its budget for ${budget.yearName}.`,
   };
 };
 
