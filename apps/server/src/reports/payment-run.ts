@@ -18,11 +18,13 @@ import type { Caller } from '../sign-in/caller';
 export async function recordPaymentRun(
   services: Services,
   caller: Caller,
-  { paidOn, reference, payments }: PaymentRunInput,
+  { payments, ...ofAll }: PaymentRunInput,
   key: string | undefined,
 ): Promise<PaymentRunResult> {
   enforce(
-    holds(caller.person, 'finance') ? checkNotFuture('paidOn', paidOn, caller.company.today) : refuse('not_allowed'),
+    holds(caller.person, 'finance')
+      ? checkNotFuture('paidOn', ofAll.paidOn, caller.company.today)
+      : refuse('not_allowed'),
   );
 
   const result: PaymentRunResult = { recorded: [], refused: [] };
@@ -36,7 +38,7 @@ export async function recordPaymentRun(
         body: { version },
         intent({ purchase }) {
           enforce(checkRunPayment(purchase, payment));
-          return { name: 'record_payment', input: { paidOn, amount, reference } };
+          return { name: 'record_payment', input: { ...ofAll, amount } };
         },
       });
       result.recorded.push({ requestId, number, amount: toAmount(money(amount, total.currency)) });
