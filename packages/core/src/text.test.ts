@@ -23,6 +23,7 @@ test.each([
 
 test('folding keeps letters, digits and signs', () => {
   expect(fold('50%_Öl Ж 椅子')).toBe('50%_ol ж 椅子');
+  expect(['Bench Vices', 'Bench  Vices', 'Bench\tVices'].map(fold)).toEqual(Array(3).fill('bench vices'));
 });
 
 test('codes match without case, but accents count', () => {

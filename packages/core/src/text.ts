@@ -11,8 +11,12 @@ const PLAIN_LETTERS: Record<string, string> = {
   ς: 'σ',
 };
 
+/** ASCII with single spaces, as most text is. */
+const isPlain = (text: string) => !/[^ -~]| {2}/.test(text);
+
 /** What search compares: text without case or accents, in any script, and without the curl that phones give quotes. */
 export function fold(text: string): string {
+  if (isPlain(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
     .toLowerCase()
@@ -25,6 +29,7 @@ export function fold(text: string): string {
 
 /** How e-mail addresses, departments and codes are matched. Accents still count. */
 export function caseless(text: string): string {
+  if (isPlain(text)) return text.toLowerCase();
   // The Turkish İ lowers to an i with a second dot.
   return text.normalize('NFC').toUpperCase().toLowerCase().replaceAll('i\u0307', 'i');
 }

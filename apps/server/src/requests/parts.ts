@@ -49,6 +49,7 @@ export async function writeParts<Table extends PartTable, Part>(
   seq: number,
   { before, after, toRow }: Parts<Table, Part>,
 ): Promise<void> {
+  if (before === after) return;
   const outdated = before.flatMap((part, position) => (part === after[position] ? [] : [position]));
   const rows = after.flatMap((part, position) =>
     part === before[position] ? [] : [{ ...toRow(part), requestSeq: seq, position }],

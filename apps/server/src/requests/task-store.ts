@@ -22,16 +22,15 @@ export function toTask({ amount, currency, signedBy, ...row }: Row<'tasks'>): Ta
 
 const isUnconditional = ({ amount, opensOn, closesAfter }: Task) => !amount && !opensOn && !closesAfter;
 
-const dropTasks = prepared((query, seq: Given<number>) =>
-  query
-    .deleteFrom('tasks')
-    .where('requestSeq', '=', seq)
-    .returning(['queue', 'stage', 'excludedId', 'role', 'tallied']),
+const countedTasks = prepared((query, seq: Given<number>) =>
+  query.selectFrom('tasks').select(['queue', 'stage', 'excludedId', 'role', 'tallied']).where('requestSeq', '=', seq),
 );
+const dropTasks = prepared((query, seq: Given<number>) => query.deleteFrom('tasks').where('requestSeq', '=', seq));
 const insertTasks = insertInto('tasks');
 
 export const storeTasks: Reaction = async ({ db }, { seq, tasks }) => {
-  const before = await dropTasks(db, seq);
+  const before = await countedTasks(db, seq);
+  if (before.length > 0) await dropTasks(db, seq);
   const after = tasks.map((task, position) => ({
     ...task,
     requestSeq: seq,

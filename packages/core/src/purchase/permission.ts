@@ -54,7 +54,8 @@ export function permission(name: ActionName, situation: Situation): Permission {
 }
 
 export function buttons<Name extends ActionName>(names: readonly Name[], situation: Situation): Button<Name>[] {
-  return names.flatMap((name) => {
+  const ofThisStage = names.filter((name) => TRANSITIONS[name].by[situation.purchase.stage]);
+  return ofThisStage.flatMap((name) => {
     const { offered, refusal, situation: acting } = permission(name, situation);
     if (!offered) return [];
     const { onBehalfOf } = acting.actor;

@@ -44,7 +44,8 @@ function shapeOf(value: unknown, bound: unknown[]): string {
   }
   if (typeof value !== 'object') return value ? '+' : '-';
   let shape = '(';
-  for (const key of Object.keys(value)) shape += key + shapeOf(value[key as keyof object], bound);
+  if (Array.isArray(value)) for (const item of value) shape += shapeOf(item, bound);
+  else for (const key in value) shape += key + shapeOf(value[key as keyof object], bound);
   return `${shape})`;
 }
 

@@ -6,6 +6,7 @@ export function only<Found>([row]: readonly Found[]): Found {
 
 /** Naming a column in an update rewrites its indexes even if its value is the same. */
 export function changedColumns<Columns extends object>(before: Columns, after: Columns): Partial<Columns> {
-  const changes = Object.entries(after).filter(([column, value]) => value !== before[column as keyof Columns]);
-  return Object.fromEntries(changes) as Partial<Columns>;
+  const changes: Partial<Columns> = {};
+  for (const column in after) if (after[column] !== before[column]) changes[column] = after[column];
+  return changes;
 }

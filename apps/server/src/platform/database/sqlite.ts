@@ -76,6 +76,9 @@ export function sqliteDialect(path: string): Dialect {
   const config = { database: writer };
   let opened = connection.memory ? writer : undefined;
   const reader = () => (opened ??= withStatementCache(new Sqlite(path, { readonly: true }).exec(`pragma ${CACHE}`)));
+  /** Every commit empties the reader's cache, so the writer's connection serves while it is free. */
+  const prepareRead = (text: string) =>
+    !writer.inTransaction && writer.prepare(text).readonly ? writer.prepare(text) : reader().prepare(text);
   const messages = new EventEmitter<{ message: [string] }>();
 
   return {
@@ -83,7 +86,7 @@ export function sqliteDialect(path: string): Dialect {
     kysely: Object.assign(new SqliteDialect(config), { createDriver: () => new WriterFirstDriver(config) }),
     reader: connection.memory ? undefined : new SqliteDialect({ database: () => Promise.resolve(reader()) }),
     runAtOnce({ sql: text, parameters }, writing) {
-      if (!writing) return reader().inTransaction ? undefined : reader().prepare(text).all(parameters);
+      if (!writing) return opened?.inTransaction ? undefined : prepareRead(text).all(parameters);
       const statement = writer.prepare(text);
       if (statement.reader) return statement.all(parameters);
       statement.run(parameters);
