@@ -14,7 +14,6 @@ const COSTLY_UTILITIES = [
   'gradientColorStops',
   'ringWidth',
   'scrollSnapType',
-  'touchAction',
   'transform',
 ];
 

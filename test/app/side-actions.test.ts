@@ -48,6 +48,7 @@ test('a buyer corrects, shortlists, declines and reinstates an offer', async ({ 
     await bea.press('Actions for Birch Supplies');
     await bea.finish(action);
     await offers.sees(status);
+    await expect(bea.text('One offer so far')).toHaveCount(status === 'Declined' ? 0 : 1);
   }
 });
 

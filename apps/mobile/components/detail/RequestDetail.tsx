@@ -1,7 +1,7 @@
 import { isStopped, type RequestDetail } from '@countersign/core';
 import { t } from 'i18next';
 import { memo } from 'react';
-import { useAppNavigation, type ScreenProps } from '@/app/routes';
+import type { ScreenProps } from '@/app/routes';
 import { BudgetEffect } from '@/components/budget/BudgetEffect';
 import { OpenBalance } from '@/components/finance/OpenBalance';
 import { showConverted } from '@/components/offers/offer-words';
@@ -10,18 +10,15 @@ import { chosenOffer, estimateOf } from '@/components/requests/facts';
 import { RequestScreen } from '@/components/requests/RequestScreen';
 import { RequestDetailSkeleton } from '@/components/Skeleton/Skeletons';
 import { Badges, StageBadge, StatusBadge } from '@/components/ui/Badge';
-import { Card } from '@/components/ui/Card';
 import { Gradually } from '@/components/ui/Gradually';
-import { Icon, MarkIcon } from '@/components/ui/Icon';
-import { Row } from '@/components/ui/Row';
 import { Body } from '@/components/ui/Screen';
 import { Heading, MainAmount, Note, Text } from '@/components/ui/Text';
 import { useUser } from '@/context/account';
 import { Box } from '@/device/primitives';
 import { dotted, showAmount, showDay } from '@/i18n/format';
-import { useLayout } from '@/theme/layout';
 import { Holder } from './Holder';
 import { LastWord } from './LastWord';
+import { OffersCard } from './OffersCard';
 import { Records } from './Records';
 import { RequestActions } from './RequestActions';
 import { RequestLines } from './RequestLines';
@@ -68,7 +65,7 @@ const Contents = memo(function Contents({ request }: { request: RequestDetail })
       <Signatures request={request} />
       {awaitingGoods && orderCard}
       {finance && <OpenBalance request={request} finance={finance} />}
-      <SelectedOffer request={request} />
+      <OffersCard request={request} />
       <RequestLines request={request} />
       {awaitingDecision && budgetCard}
       <Timeline request={request} stopsInSight={awaitingDecision && budgetCard ? 3 : 6} />
@@ -115,31 +112,5 @@ function Overview({ request }: { request: RequestDetail }) {
         </Text>
       )}
     </Box>
-  );
-}
-
-function SelectedOffer({ request }: { request: RequestDetail }) {
-  const navigation = useAppNavigation();
-  const { stacked } = useLayout();
-  const offer = chosenOffer(request);
-  if (!offer) return null;
-  return (
-    <Card className="px-3.5 py-0.5" onPress={() => navigation.navigate('OfferComparison', { id: request.id })}>
-      <Row
-        leading={<MarkIcon icon="tag-check-outline" tone="blue" />}
-        title={offer.supplier.name}
-        note={t('detail.selectedFrom', { count: request.offers.length })}
-        trailing={
-          <Box className="flex-row items-center">
-            {!stacked && (
-              <Text strong variant="small" colour="ink">
-                {t('detail.compare')}
-              </Text>
-            )}
-            <Icon name="chevron-right" />
-          </Box>
-        }
-      />
-    </Card>
   );
 }

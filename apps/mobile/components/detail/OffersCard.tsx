@@ -1,0 +1,51 @@
+import { isOpenOffer, type RequestDetail } from '@countersign/core';
+import { t } from 'i18next';
+import { useAppNavigation } from '@/app/routes';
+import { chosenOffer } from '@/components/requests/facts';
+import { Card } from '@/components/ui/Card';
+import { Icon, MarkIcon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { Box } from '@/device/primitives';
+import { showAmount } from '@/i18n/format';
+import { useLayout } from '@/theme/layout';
+
+function summaryOf(request: RequestDetail) {
+  const { offers, status } = request;
+  const chosen = chosenOffer(request);
+  if (chosen) return { title: chosen.supplier.name, note: t('detail.selectedFrom', { count: offers.length }) };
+
+  const open = status === 'pending' ? offers.filter(isOpenOffer) : [];
+  if (open.length === 0) return undefined;
+  const cheapest = open.find((offer) => offer.cheapest);
+  return {
+    title: t('detail.offersSoFar', { count: open.length }),
+    note: cheapest && t('detail.cheapestAt', { amount: showAmount(cheapest) }),
+  };
+}
+
+/** The selected offer or, until there is one, how many have come in. */
+export function OffersCard({ request }: { request: RequestDetail }) {
+  const navigation = useAppNavigation();
+  const { stacked } = useLayout();
+  const summary = summaryOf(request);
+  if (!summary) return null;
+  return (
+    <Card className="px-3.5 py-0.5" onPress={() => navigation.navigate('OfferComparison', { id: request.id })}>
+      <Row
+        {...summary}
+        leading={<MarkIcon icon={request.selectedOfferId ? 'tag-check-outline' : 'tag-outline'} tone="blue" />}
+        trailing={
+          <Box className="flex-row items-center">
+            {!stacked && (
+              <Text strong variant="small" colour="ink">
+                {t('detail.compare')}
+              </Text>
+            )}
+            <Icon name="chevron-right" />
+          </Box>
+        }
+      />
+    </Card>
+  );
+}
