@@ -124,7 +124,8 @@ export function searchCandidates(db: Database, subject: Subject, term: string, w
   const length = RUNS.findLast((run) => run <= term.length) ?? 0;
   const last = term.length - length;
   const starts = Array.from({ length: Math.ceil(last / STRIDE) + 1 }, (_, nth) => Math.min(nth * STRIDE, last));
-  const runs = [...starts.map((start) => term.slice(start, start + length)), ...bridgesIn(term)];
+  // The rarest come first, since PostgreSQL looks at a token only where all before it have matched.
+  const runs = [...bridgesIn(term), ...starts.map((start) => term.slice(start, start + length))];
   const among = subject === 'request' && ends.length > 0 ? 'dropped' : subject;
   return db.dialect.tokenIndex.find(SEARCH_INDEX, {
     all: [...runs.map((run) => token(among, run)), ...ends.map((end) => token('end', end))],
