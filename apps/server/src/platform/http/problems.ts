@@ -64,7 +64,8 @@ export function sendProblem(
   if (problem.code === 'too_large' && reply.raw.shouldKeepAlive) void reply.header('connection', 'keep-alive');
 
   if (problem.status >= 500) {
-    if (!(failure instanceof Outage)) request.log.error({ err: failure }, 'A call failed');
+    const callerLeft = request.socket.destroyed && 'code' in failure && failure.code === 'ERR_STREAM_PREMATURE_CLOSE';
+    if (!(failure instanceof Outage) && !callerLeft) request.log.error({ err: failure }, 'A call failed');
     if (problem.status === 503) void reply.header('retry-after', RETRY_AFTER_SECONDS);
     if (request.headers.accept?.startsWith('text/html'))
       return void sendPage(reply, problem.status, troublePage(problem.detail));
