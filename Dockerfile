@@ -1,11 +1,11 @@
 # The full image has the compiler that better-sqlite3 needs where it cannot download its binary.
-FROM node:20-bookworm AS build
+FROM node:24-bookworm AS build
 WORKDIR /source
 COPY . .
 RUN npm pack --pack-destination /tmp
 RUN npm install --prefix /opt/countersign --no-audit --no-fund /tmp/countersign-*.tgz
 
-FROM node:20-bookworm-slim
+FROM node:24-bookworm-slim
 COPY --from=build /opt/countersign /opt/countersign
 ENV PATH=/opt/countersign/node_modules/.bin:$PATH HOST=0.0.0.0 PORT=4000 DATA_DIR=/data
 RUN install -d -o node -g node -m 700 /data /backups
