@@ -15,7 +15,7 @@ function summaryOf(request: RequestDetail) {
   const chosen = chosenOffer(request);
   if (chosen) return { title: chosen.supplier.name, note: t('detail.selectedFrom', { count: offers.length }) };
 
-  const open = status === 'pending' ? offers.filter(isOpenOffer) : [];
+  const open = status === 'pending' ? offers.filter((offer) => isOpenOffer(offer) && !offer.expired) : [];
   if (open.length === 0) return undefined;
   const cheapest = open.find((offer) => offer.cheapest);
   return {
@@ -24,7 +24,7 @@ function summaryOf(request: RequestDetail) {
   };
 }
 
-/** The selected offer or, until there is one, how many have come in. */
+/** The selected offer or, until there is one, how many there are to choose from. */
 export function OffersCard({ request }: { request: RequestDetail }) {
   const navigation = useAppNavigation();
   const { stacked } = useLayout();
