@@ -8,6 +8,6 @@ export async function runningBudget(services, code, inYear) {
   const period = financialYear(company, inYear);
   const budget = await costCentreBudget(services.db, company, code, period.from);
   if (!budget) return budgetStanding(null, await readUses(services.db, period, [caseless(code)]), company);
-  const { name, year, ...figures } = budget;
+  const { name, year, yearName, ...figures } = budget;
   return figures;
 }
