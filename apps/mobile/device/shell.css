@@ -32,3 +32,10 @@ textarea:focus-visible {
 textarea {
   field-sizing: content;
 }
+
+/* A text takes its room as on a phone. `:where` lets any class override this. */
+:where(div[dir='auto']) {
+  flex-shrink: 0;
+  min-width: 0;
+  max-width: 100%;
+}

@@ -9,7 +9,7 @@ import {
   type TextSize,
   type Tone,
 } from '@countersign/design';
-import type { BoxStyle } from '@/device/primitive-types';
+import type { ViewStyle } from 'react-native';
 import { FONT_FAMILY } from '@/device/shell';
 
 export type Colour = keyof Palette | Tone | 'white';
@@ -19,7 +19,7 @@ export type Theme = ReturnType<typeof createTheme>;
 function fontsFor(textSize: TextSize) {
   function font(variant: TextVariant) {
     const [fontSize, lineHeight] = TYPE_SCALE[variant][textSize];
-    return { fontSize, lineHeight };
+    return { fontFamily: FONT_FAMILY, fontSize, lineHeight };
   }
   return {
     amount: { ...font('amount'), fontWeight: '700' },
@@ -34,7 +34,7 @@ function fontsFor(textSize: TextSize) {
 export function createTheme(mode: ColourMode, accent: Accent, textSize: TextSize) {
   const colours = { ...palette(mode, accent), white: '#FFFFFF' };
   const isTone = (name: Colour): name is Tone => !(name in colours);
-  const shadow = (boxShadow: string): BoxStyle => (mode === 'light' ? { boxShadow } : {});
+  const shadow = (boxShadow: string): ViewStyle => (mode === 'light' ? { boxShadow } : {});
   const colour = (name: Colour) => (isTone(name) ? toneColours(mode, name).text : colours[name]);
   return {
     mode,

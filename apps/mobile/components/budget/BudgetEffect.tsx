@@ -1,13 +1,12 @@
 import type { Decimal, RequestDetail } from '@countersign/core';
 import { t } from 'i18next';
 import { useId } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
 import { Card } from '@/components/ui/Card';
 import { Spread } from '@/components/ui/Row';
 import { Note, Text } from '@/components/ui/Text';
 import { useTheme } from '@/context/theme';
-import { Box } from '@/device/primitives';
 import { showAmount } from '@/i18n/format';
 import { useLayout } from '@/theme/layout';
 import type { Colour } from '@/theme/theme';
@@ -46,7 +45,7 @@ export function BudgetEffect({ request: { budget, status, total } }: { request: 
 
   return (
     <Card className="px-3.5 py-3">
-      <Box role="group" aria-label={title} className="gap-2">
+      <View role="group" aria-label={title} className="gap-2">
         <Spread>
           <Text strong>{title}</Text>
           <Note>{t('budget.inYear', { amount: showAmount(budget), year: budget.yearName })}</Note>
@@ -62,7 +61,7 @@ export function BudgetEffect({ request: { budget, status, total } }: { request: 
           <Note variant="caption">{t('budget.pending', { amount: show(pending) })}</Note>
         )}
         {unrated && <Note variant="caption">{unrated}</Note>}
-      </Box>
+      </View>
     </Card>
   );
 }
@@ -73,21 +72,21 @@ function Bar({ parts, limit }: { parts: Part[]; limit?: number }) {
   const drawn = parts.filter(({ size }) => size > 0);
   const whole = drawn.reduce((sum, { size }) => sum + size, 0);
   return (
-    <Box aria-hidden className="justify-center">
-      <Box className="h-3 flex-row gap-0.5 overflow-hidden rounded-full">
+    <View aria-hidden className="justify-center">
+      <View className="h-3 flex-row gap-0.5 overflow-hidden rounded-full">
         {drawn.map(({ label, size, paint }) => (
-          <Box key={label} className="min-w-1" style={{ flex: (100 * size) / whole }}>
+          <View key={label} className="min-w-1" style={{ flex: (100 * size) / whole }}>
             <Paint paint={paint} />
-          </Box>
+          </View>
         ))}
-      </Box>
+      </View>
       {limit !== undefined && (
-        <Box
+        <View
           className="absolute -ml-px h-5 w-[3px] rounded-full"
           style={{ left: `${(100 * limit) / whole}%`, backgroundColor: colour('red') }}
         />
       )}
-    </Box>
+    </View>
   );
 }
 
@@ -97,32 +96,32 @@ function Legend({ parts }: { parts: Part[] }) {
   const characters = parts.reduce((sum, { label, shown }) => sum + Math.max(label.length, shown.length), 0);
   const inRow = !stacked && characters * WIDTH_PER_CHARACTER < width;
   return (
-    <Box className="flex-row flex-wrap justify-between gap-1.5">
+    <View className="flex-row flex-wrap justify-between gap-1.5">
       {parts.map(({ label, shown, paint }) => (
-        <Box accessible key={label} className={inRow ? '' : 'min-w-[48%]'}>
-          <Box className="flex-row items-center gap-1">
-            <Box aria-hidden className="h-2.5 w-2.5 overflow-hidden rounded-[3px]">
+        <View accessible key={label} className={inRow ? '' : 'min-w-[48%]'}>
+          <View className="flex-row items-center gap-1">
+            <View aria-hidden className="h-2.5 w-2.5 overflow-hidden rounded-[3px]">
               <Paint paint={paint} />
-            </Box>
+            </View>
             <Note variant="caption" colour={paint === 'red' ? 'red' : 'muted'}>
               {label}
             </Note>
-          </Box>
+          </View>
           <Text strong variant="small" colour={paint === 'red' ? 'red' : 'text'}>
             {shown}
           </Text>
-        </Box>
+        </View>
       ))}
-    </Box>
+    </View>
   );
 }
 
 function Paint({ paint }: Pick<Part, 'paint'>) {
   const { colour, fill } = useTheme();
   const id = useId();
-  if (paint !== 'hatched') return <Box className="absolute inset-0" style={{ backgroundColor: colour(paint) }} />;
+  if (paint !== 'hatched') return <View className="absolute inset-0" style={{ backgroundColor: colour(paint) }} />;
   return (
-    <Box className="absolute inset-0" style={{ backgroundColor: fill('amber') }}>
+    <View className="absolute inset-0" style={{ backgroundColor: fill('amber') }}>
       <Svg width="100%" height="100%">
         <Defs>
           <Pattern id={id} width={6} height={6} patternUnits="userSpaceOnUse">
@@ -131,6 +130,6 @@ function Paint({ paint }: Pick<Part, 'paint'>) {
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${id})`} />
       </Svg>
-    </Box>
+    </View>
   );
 }

@@ -1,10 +1,10 @@
 import type { NamedBudget } from '@countersign/core';
 import { t } from 'i18next';
+import { View } from 'react-native';
 import { Panel } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/Progress';
 import { Spread } from '@/components/ui/Row';
 import { Note, Text } from '@/components/ui/Text';
-import { Box } from '@/device/primitives';
 import { showAmount, showPercent } from '@/i18n/format';
 import { remainderOf, showUnrated } from './budget-words';
 
@@ -16,7 +16,7 @@ export function DepartmentBudget({ budget }: { budget: NamedBudget }) {
   const unrated = showUnrated(budget);
   return (
     <Panel>
-      <Box className="gap-1.5 py-3">
+      <View className="gap-1.5 py-3">
         <Spread>
           <Text strong variant="small" colour="ink">
             {title}
@@ -32,7 +32,7 @@ export function DepartmentBudget({ budget }: { budget: NamedBudget }) {
           {t(over ? 'budget.overOf' : 'budget.leftOf', { amount: shown, budget: showAmount(budget) })}
         </Note>
         {unrated && <Note variant="caption">{unrated}</Note>}
-      </Box>
+      </View>
     </Panel>
   );
 }

@@ -1,5 +1,6 @@
 import { CommentInput, type RequestDetail, type Verdict } from '@countersign/core';
 import { t } from 'i18next';
+import { View } from 'react-native';
 import { useCheckedForm, useSubmission } from '@/components/form/checked-form';
 import { FormSheet } from '@/components/form/FormSheet';
 import type { SubmitControlProps } from '@/components/form/SubmitControl';
@@ -9,7 +10,6 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import type { SheetProps } from '@/components/ui/Sheet';
 import { Note } from '@/components/ui/Text';
-import { Box } from '@/device/primitives';
 import { useRequestWrite, type RequestWrite } from '@/queries/requests';
 
 interface CommentSheetProps extends Pick<SheetProps, 'title' | 'text' | 'mark' | 'children' | 'onClose'> {
@@ -65,9 +65,9 @@ export function CommentSheet({
 
 export function PermanenceNote() {
   return (
-    <Box className="flex-row items-center gap-2 px-1">
+    <View className="flex-row items-center gap-2 px-1">
       <Icon name="lock-outline" size={16} colour="muted" />
       <Note className="flex-1">{t('decision.permanent')}</Note>
-    </Box>
+    </View>
   );
 }

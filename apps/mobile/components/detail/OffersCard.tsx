@@ -1,12 +1,12 @@
 import { isOpenOffer, type RequestDetail } from '@countersign/core';
 import { t } from 'i18next';
+import { View } from 'react-native';
 import { useAppNavigation } from '@/app/routes';
 import { chosenOffer } from '@/components/requests/facts';
 import { Card } from '@/components/ui/Card';
 import { Icon, MarkIcon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { Box } from '@/device/primitives';
 import { showAmount } from '@/i18n/format';
 import { useLayout } from '@/theme/layout';
 
@@ -36,14 +36,14 @@ export function OffersCard({ request }: { request: RequestDetail }) {
         {...summary}
         leading={<MarkIcon icon={request.selectedOfferId ? 'tag-check-outline' : 'tag-outline'} tone="blue" />}
         trailing={
-          <Box className="flex-row items-center">
+          <View className="flex-row items-center">
             {!stacked && (
               <Text strong variant="small" colour="ink">
                 {t('detail.compare')}
               </Text>
             )}
             <Icon name="chevron-right" />
-          </Box>
+          </View>
         }
       />
     </Card>

@@ -1,6 +1,7 @@
 import { isStopped, type RequestDetail } from '@countersign/core';
 import { t } from 'i18next';
 import { memo } from 'react';
+import { View } from 'react-native';
 import type { ScreenProps } from '@/app/routes';
 import { BudgetEffect } from '@/components/budget/BudgetEffect';
 import { OpenBalance } from '@/components/finance/OpenBalance';
@@ -14,7 +15,6 @@ import { Gradually } from '@/components/ui/Gradually';
 import { Body } from '@/components/ui/Screen';
 import { Heading, MainAmount, Note, Text } from '@/components/ui/Text';
 import { useUser } from '@/context/account';
-import { Box } from '@/device/primitives';
 import { dotted, showAmount, showDay } from '@/i18n/format';
 import { Holder } from './Holder';
 import { LastWord } from './LastWord';
@@ -83,7 +83,7 @@ function Overview({ request }: { request: RequestDetail }) {
   const { currency } = useUser().company;
   const offer = chosenOffer(request);
   return (
-    <Box className="gap-1">
+    <View className="gap-1">
       <Badges className="pb-1">
         <StageBadge stage={stage} stopped={isStopped(request)} />
         <StatusBadge status={status} />
@@ -91,11 +91,11 @@ function Overview({ request }: { request: RequestDetail }) {
       <Heading variant="title" colour="text">
         {title}
       </Heading>
-      <Box>
+      <View>
         <Note>{dotted(requester.name, t('detail.neededBy', { day: showDay(neededBy) }))}</Note>
         <Note>{dotted(department, t('detail.costCentre', { code: costCentre }))}</Note>
-      </Box>
-      <Box className="flex-row flex-wrap items-baseline gap-x-2">
+      </View>
+      <View className="flex-row flex-wrap items-baseline gap-x-2">
         <MainAmount>{showAmount(total)}</MainAmount>
         <Note>
           {offer
@@ -105,12 +105,12 @@ function Overview({ request }: { request: RequestDetail }) {
               )
             : t('detail.estimated')}
         </Note>
-      </Box>
+      </View>
       {justification !== '' && (
         <Text selectable variant="small">
           {justification}
         </Text>
       )}
-    </Box>
+    </View>
   );
 }

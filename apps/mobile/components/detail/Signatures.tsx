@@ -1,6 +1,7 @@
 import type { RequestDetail } from '@countersign/core';
 import { t } from 'i18next';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { showActing } from '@/components/profile/person-words';
 import { Badge } from '@/components/ui/Badge';
 import { LinkButton } from '@/components/ui/Button';
@@ -9,7 +10,6 @@ import { MarkIcon } from '@/components/ui/Icon';
 import { Spread } from '@/components/ui/Row';
 import { Note, Text } from '@/components/ui/Text';
 import { useUser } from '@/context/account';
-import { Box } from '@/device/primitives';
 import { showWhen } from '@/i18n/format';
 import type { Mark } from '@/theme/marks';
 
@@ -28,7 +28,7 @@ export function Signatures({ request: { signatures } }: { request: RequestDetail
     .map(({ id, name, onBehalfOf }) => showActing(id === myId ? t('common.you') : name, onBehalfOf));
   return (
     <Card className="px-3.5 py-3">
-      <Box role="group" aria-label={t('signatures.title')} className="gap-2">
+      <View role="group" aria-label={t('signatures.title')} className="gap-2">
         <Spread className="gap-y-1">
           <Text strong>{t('signatures.title')}</Text>
           <Badge tone="violet" icon="draw-pen" label={t('signatures.given', { count: signed.length })} />
@@ -49,21 +49,21 @@ export function Signatures({ request: { signatures } }: { request: RequestDetail
         {names.length < canSign.length && (
           <LinkButton label={t('signatures.showAll', { count: canSign.length })} onPress={() => setWhole(true)} />
         )}
-      </Box>
+      </View>
     </Card>
   );
 }
 
 function Signer({ mark, names, note }: { mark: Mark; names: string; note: string }) {
   return (
-    <Box className="flex-row items-center gap-3">
+    <View className="flex-row items-center gap-3">
       <MarkIcon {...mark} size={28} />
-      <Box className="flex-1">
+      <View className="flex-1">
         <Text strong variant="small">
           {names}
         </Text>
         <Note variant="caption">{note}</Note>
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }

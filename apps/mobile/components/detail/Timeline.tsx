@@ -11,6 +11,7 @@ import {
 } from '@countersign/core';
 import { t } from 'i18next';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { showActing } from '@/components/profile/person-words';
 import { LinkButton } from '@/components/ui/Button';
 import { Gradually } from '@/components/ui/Gradually';
@@ -19,7 +20,6 @@ import { Spread } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Note, Text } from '@/components/ui/Text';
 import { useUser } from '@/context/account';
-import { Box } from '@/device/primitives';
 import { dotted, showAmount, showMoment, showShortDay, toTyped } from '@/i18n/format';
 import type { Mark } from '@/theme/marks';
 import { AddComment } from './AddComment';
@@ -74,15 +74,15 @@ export function Timeline({ request, stopsInSight }: TimelineProps) {
   return (
     <Section title={t('timeline.title')} aside={<AddComment request={request} />}>
       {entries.length < timeline.length && (
-        <Box className="-my-2 items-start px-1">
+        <View className="-my-2 items-start px-1">
           <LinkButton
             icon="unfold-more-horizontal"
             label={t('timeline.showAll', { count: timeline.length })}
             onPress={() => setWhole(true)}
           />
-        </Box>
+        </View>
       )}
-      <Box role="list" aria-label={t('timeline.title')}>
+      <View role="list" aria-label={t('timeline.title')}>
         <Gradually atOnce={stopsInSight}>
           {entries.map((entry, index) => {
             const Entry = entry.kind === 'commented' ? Remark : Happened;
@@ -109,7 +109,7 @@ export function Timeline({ request, stopsInSight }: TimelineProps) {
             </Stop>
           ))}
         </Gradually>
-      </Box>
+      </View>
     </Section>
   );
 }
@@ -126,11 +126,11 @@ function Remark({ entry: { actor, at, comment }, last }: EntryProps) {
         <Text strong>{t('remark.by', { name: actor.name })}</Text>
         <Note variant="caption">{showMoment(at)}</Note>
       </Spread>
-      <Box className="mt-1 max-w-full self-start rounded-banner rounded-tl-sm bg-field px-3 py-2">
+      <View className="mt-1 max-w-full self-start rounded-banner rounded-tl-sm bg-field px-3 py-2">
         <Text selectable variant="small">
           {comment}
         </Text>
-      </Box>
+      </View>
     </Stop>
   );
 }
@@ -149,9 +149,9 @@ function Happened({ entry, last }: EntryProps) {
     ...files.map(({ name }) => name),
   );
   const tick = (
-    <Box className="h-6 w-6 items-center justify-center rounded-full bg-end">
+    <View className="h-6 w-6 items-center justify-center rounded-full bg-end">
       <Icon name="check" size={14} colour="white" />
-    </Box>
+    </View>
   );
   return (
     <Stop dot={mark ? <MarkIcon {...mark} size={24} /> : tick} rail={!last && 'bg-end'}>
@@ -167,21 +167,21 @@ function Happened({ entry, last }: EntryProps) {
 
 function Dot({ outer, inner }: { outer: string; inner: string }) {
   return (
-    <Box className={`h-6 w-6 items-center justify-center rounded-full ${outer}`}>
-      <Box className={`h-3 w-3 rounded-full ${inner}`} />
-    </Box>
+    <View className={`h-6 w-6 items-center justify-center rounded-full ${outer}`}>
+      <View className={`h-3 w-3 rounded-full ${inner}`} />
+    </View>
   );
 }
 
 /** `rail` is the colour of the line down to the next stop. */
 function Stop({ dot, rail, children }: PropsWithChildren<{ dot: ReactNode; rail: string | false }>) {
   return (
-    <Box role="listitem" className="flex-row gap-3 px-1">
-      <Box className="items-center">
+    <View role="listitem" className="flex-row gap-3 px-1">
+      <View className="items-center">
         {dot}
-        {rail && <Box className={`w-0.5 flex-1 ${rail}`} />}
-      </Box>
-      <Box className={`flex-1 pt-px ${rail ? 'pb-3' : ''}`}>{children}</Box>
-    </Box>
+        {rail && <View className={`w-0.5 flex-1 ${rail}`} />}
+      </View>
+      <View className={`flex-1 pt-px ${rail ? 'pb-3' : ''}`}>{children}</View>
+    </View>
   );
 }

@@ -1,6 +1,7 @@
 import type { RequestDetail, WarningCode } from '@countersign/core';
 import { t } from 'i18next';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { useAppNavigation } from '@/app/routes';
 import { Badge, Badges } from '@/components/ui/Badge';
 import { LinkButton } from '@/components/ui/Button';
@@ -8,7 +9,6 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useTheme } from '@/context/theme';
-import { Box } from '@/device/primitives';
 
 const ICONS: Record<WarningCode, IconName> = {
   not_cheapest: 'alert-outline',
@@ -32,7 +32,7 @@ export function WarningChips({ request }: WarningsProps) {
   const [open, setOpen] = useState(false);
   if (request.warnings.length === 0) return null;
   return (
-    <Box className={open ? '-mt-2.5' : '-my-2.5'}>
+    <View className={open ? '-mt-2.5' : '-my-2.5'}>
       <Touchable
         aria-expanded={open}
         onPress={() => setOpen(!open)}
@@ -46,7 +46,7 @@ export function WarningChips({ request }: WarningsProps) {
         <Icon name={open ? 'chevron-up' : 'chevron-down'} colour="amber" />
       </Touchable>
       {open && <WarningList request={request} />}
-    </Box>
+    </View>
   );
 }
 
@@ -56,32 +56,32 @@ export function WarningList({ request: { warnings } }: WarningsProps) {
   const { fill } = useTheme();
   if (warnings.length === 0) return null;
   return (
-    <Box
+    <View
       role="list"
       aria-label={t('warnings.title')}
       className="gap-2 rounded-banner px-3 py-2.5"
       style={{ backgroundColor: fill('amber') }}
     >
       {warnings.map(({ code, message, request: other }) => (
-        <Box key={code} role="listitem" className="flex-row gap-2.5">
+        <View key={code} role="listitem" className="flex-row gap-2.5">
           <Icon name={ICONS[code]} size={18} colour="amber" />
-          <Box className="flex-1 items-start">
+          <View className="flex-1 items-start">
             <Text variant="small" colour="amber">
               {message}
             </Text>
             {other && (
-              <Box className="-my-2.5 max-w-full">
+              <View className="-my-2.5 max-w-full">
                 <LinkButton
                   underlined
                   colour="amber"
                   label={t('warnings.open', { number: other.number })}
                   onPress={() => navigation.push('RequestDetail', { id: other.id })}
                 />
-              </Box>
+              </View>
             )}
-          </Box>
-        </Box>
+          </View>
+        </View>
       ))}
-    </Box>
+    </View>
   );
 }

@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation } from '@/app/routes';
 import { DepartmentBudget } from '@/components/budget/DepartmentBudget';
@@ -17,7 +18,6 @@ import { Section } from '@/components/ui/Section';
 import { Heading, Note } from '@/components/ui/Text';
 import { useUser } from '@/context/account';
 import { useTheme } from '@/context/theme';
-import { Box } from '@/device/primitives';
 import { firstName } from '@/i18n/format';
 import { useHome } from '@/queries/home';
 import { useLayout } from '@/theme/layout';
@@ -83,21 +83,21 @@ function Greeting({ waiting, children }: PropsWithChildren<{ waiting?: number }>
   } as const;
   const workload = waiting ? t('home.needYou', { count: waiting }) : t('home.allClear');
   return (
-    <Box
+    <View
       className={`z-10 mb-3 rounded-b-sheet bg-card ${mode === 'dark' ? 'border-b border-line' : ''}`}
       style={{ ...shadows.card, paddingTop: top + 16 }}
     >
       <Column className="flex-row items-center gap-3 pb-4">
         {!stacked && <Avatar name={name} size={48} />}
-        <Box className="flex-1">
+        <View className="flex-1">
           <Heading level={1} colour="text">
             {t(`home.greeting.${partOfDay()}`, { name: firstName(name) })}
           </Heading>
           <Note>{waiting === undefined ? company.name : workload}</Note>
-        </Box>
+        </View>
         {stacked ? <IconButton {...files} /> : <Button small {...files} />}
       </Column>
       {children && <Column className="-mt-1 pb-4">{children}</Column>}
-    </Box>
+    </View>
   );
 }

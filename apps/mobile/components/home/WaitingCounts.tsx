@@ -1,5 +1,6 @@
 import { WORKING_STAGES, type Home, type WorkingStage } from '@countersign/core';
 import { t } from 'i18next';
+import { View } from 'react-native';
 import { useAppNavigation } from '@/app/routes';
 import { useNewRequest } from '@/components/requests/new-request';
 import { Button } from '@/components/ui/Button';
@@ -7,7 +8,6 @@ import { Card } from '@/components/ui/Card';
 import { MarkIcon } from '@/components/ui/Icon';
 import { Section } from '@/components/ui/Section';
 import { Note, Text } from '@/components/ui/Text';
-import { Box } from '@/device/primitives';
 import { showDuration, showNumber } from '@/i18n/format';
 import { useLayout } from '@/theme/layout';
 import { STAGE_MARKS } from '@/theme/marks';
@@ -28,18 +28,18 @@ export function WaitingCounts({ home: { waiting, oldestWaitingSince } }: { home:
           )
         }
       >
-        <Box className="-mx-1.5 flex-row flex-wrap gap-y-2">
+        <View className="-mx-1.5 flex-row flex-wrap gap-y-2">
           {WORKING_STAGES.map((stage) => (
-            <Box key={stage} className={cell}>
+            <View key={stage} className={cell}>
               <Count stage={stage} count={waiting[stage]} />
-            </Box>
+            </View>
           ))}
           {!stacked && newRequest && (
-            <Box className={cell}>
+            <View className={cell}>
               <Button {...newRequest} />
-            </Box>
+            </View>
           )}
-        </Box>
+        </View>
       </Section>
     </>
   );
@@ -58,12 +58,12 @@ function Count({ stage, count }: { stage: WorkingStage; count: number }) {
       className="grow flex-row items-center gap-2.5 px-3 py-2"
     >
       <MarkIcon size={36} {...STAGE_MARKS[stage]} {...(idle && { tone: 'grey', ground: 'field' })} />
-      <Box className={`flex-1 ${stacked ? 'flex-row-reverse items-center justify-between' : ''}`}>
+      <View className={`flex-1 ${stacked ? 'flex-row-reverse items-center justify-between' : ''}`}>
         <Text variant="title" colour={idle ? 'muted' : 'text'} style={idle && { fontWeight: '400' }}>
           {showNumber(String(count))}
         </Text>
         <Note>{name}</Note>
-      </Box>
+      </View>
     </Card>
   );
 }

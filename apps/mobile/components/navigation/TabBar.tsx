@@ -1,17 +1,17 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { View } from 'react-native';
 import { useTheme } from '@/context/theme';
-import { Box } from '@/device/primitives';
 import { TabButton, TABS } from './TabButton';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { shadows, mode } = useTheme();
   return (
-    <Box
+    <View
       role="navigation"
       className={`rounded-t-sheet bg-card ${mode === 'dark' ? 'border-t border-line' : ''}`}
       style={{ ...shadows.bar, paddingBottom: Math.max(insets.bottom, 6) }}
     >
-      <Box role="tablist" className="w-full max-w-readable flex-row justify-around self-center px-2 pt-1.5">
+      <View role="tablist" className="w-full max-w-readable flex-row justify-around self-center px-2 pt-1.5">
         {TABS.map((tab) => (
           <TabButton
             key={tab}
@@ -20,7 +20,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             onPress={() => navigation.navigate(tab, undefined, { merge: true })}
           />
         ))}
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }

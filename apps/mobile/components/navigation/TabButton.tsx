@@ -1,12 +1,11 @@
 import { t } from 'i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Badge as CountBadge } from 'react-native-paper';
 import type { TabRoutes } from '@/app/routes';
 import { Gradient } from '@/components/ui/Gradient';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { Box } from '@/device/primitives';
 import { useHome } from '@/queries/home';
 import { useLayout } from '@/theme/layout';
 
@@ -27,7 +26,7 @@ export function TabButton({ tab, active, onPress }: { tab: keyof TabRoutes; acti
       onPress={onPress}
       className={`items-center gap-0.5 rounded-banner py-1 ${stacked ? 'grow' : 'w-20'}`}
     >
-      <Box className="h-10 w-10 items-center justify-center">
+      <View className="h-10 w-10 items-center justify-center">
         {active && <Gradient radius={20} />}
         <Icon name={active ? ICONS[tab] : `${ICONS[tab]}-outline`} size={24} colour={active ? 'white' : 'muted'} />
         {count > 0 && (
@@ -35,7 +34,7 @@ export function TabButton({ tab, active, onPress }: { tab: keyof TabRoutes; acti
             {count > 99 ? '99+' : count}
           </CountBadge>
         )}
-      </Box>
+      </View>
       <Text
         variant="caption"
         strong={active}

@@ -1,4 +1,4 @@
-import { Box } from '@/device/primitives';
+import { View } from 'react-native';
 import { Gradient } from './Gradient';
 import { Text } from './Text';
 
@@ -9,7 +9,7 @@ function initialsOf(name: string): string {
 
 export function Avatar({ name, size = 40, pale }: { name: string; size?: number; pale?: boolean }) {
   return (
-    <Box
+    <View
       aria-hidden
       className={`items-center justify-center rounded-full ${pale ? 'bg-tint' : 'bg-end'}`}
       style={{ width: size, height: size }}
@@ -23,6 +23,6 @@ export function Avatar({ name, size = 40, pale }: { name: string; size?: number;
       >
         {initialsOf(name)}
       </Text>
-    </Box>
+    </View>
   );
 }

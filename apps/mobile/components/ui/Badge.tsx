@@ -1,8 +1,7 @@
 import type { Stage } from '@countersign/core';
 import { t } from 'i18next';
+import { View, type ViewProps } from 'react-native';
 import { useTheme } from '@/context/theme';
-import type { BoxProps } from '@/device/primitive-types';
-import { Box } from '@/device/primitives';
 import { STAGE_MARKS, STATUS_MARKS, type AnyStatus, type Mark } from '@/theme/marks';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -10,7 +9,7 @@ import { Text } from './Text';
 export function Badge({ label, tone, icon }: { label: string; tone: Mark['tone']; icon?: IconName }) {
   const { fill } = useTheme();
   return (
-    <Box
+    <View
       className="min-h-6 max-w-full flex-row items-center gap-1 rounded-banner px-2 py-0.5"
       style={{ backgroundColor: fill(tone) }}
     >
@@ -18,7 +17,7 @@ export function Badge({ label, tone, icon }: { label: string; tone: Mark['tone']
       <Text strong variant="caption" colour={tone} className="shrink">
         {label}
       </Text>
-    </Box>
+    </View>
   );
 }
 
@@ -32,6 +31,6 @@ export function StatusBadge({ status }: { status: AnyStatus }) {
   return <Badge label={t(`status.${status}`)} {...STATUS_MARKS[status]} />;
 }
 
-export function Badges({ children, className = '' }: BoxProps) {
-  return <Box className={`max-w-full flex-row flex-wrap gap-1.5 ${className}`}>{children}</Box>;
+export function Badges({ children, className = '' }: ViewProps) {
+  return <View className={`max-w-full flex-row flex-wrap gap-1.5 ${className}`}>{children}</View>;
 }

@@ -1,9 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { t } from 'i18next';
 import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
 import { useOnline } from '@/context/online';
 import { useTheme } from '@/context/theme';
-import { Box } from '@/device/primitives';
 import { showWhen } from '@/i18n/format';
 import { useRefresh } from '@/queries/cache';
 import { hasStatus, isWorthRetrying, messageOf } from '@/queries/failures';
@@ -27,7 +27,7 @@ export function Banner({ tone, icon, lead, action, urgent, children }: BannerPro
   const { fill } = useTheme();
   const { stacked } = useLayout();
   return (
-    <Box
+    <View
       role={urgent ? 'alert' : undefined}
       aria-live={urgent ? 'assertive' : undefined}
       className="min-h-touch flex-row items-center gap-2.5 rounded-banner px-3"
@@ -48,7 +48,7 @@ export function Banner({ tone, icon, lead, action, urgent, children }: BannerPro
       ) : (
         action && <LinkButton underlined colour={tone} label={action.label} onPress={action.onPress} />
       )}
-    </Box>
+    </View>
   );
 }
 

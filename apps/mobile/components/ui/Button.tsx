@@ -1,7 +1,7 @@
 import { RADII } from '@countersign/design';
 import { Children, type PropsWithChildren } from 'react';
+import { View } from 'react-native';
 import { useTheme } from '@/context/theme';
-import { Box } from '@/device/primitives';
 import type { Colour } from '@/theme/theme';
 import { Gradient } from './Gradient';
 import { Icon, type IconName } from './Icon';
@@ -56,7 +56,7 @@ export function Button({
       onPress={() => !busy && onPress()}
       className="min-h-touch max-w-full justify-center rounded-full"
     >
-      <Box
+      <View
         className={`flex-row items-center justify-center gap-1.5 rounded-sheet py-1.5 ${small ? 'min-h-9 px-3.5' : 'min-h-12 px-4'}`}
         style={{
           ...(fill && { backgroundColor: colour(fill) }),
@@ -69,7 +69,7 @@ export function Button({
         <Text strong variant={small ? 'small' : 'body'} colour={text} className="shrink text-center">
           {label}
         </Text>
-      </Box>
+      </View>
     </Touchable>
   );
 }
@@ -98,8 +98,8 @@ export function LinkButton({ label, spokenLabel, icon, colour = 'ink', underline
 /** Buttons share a row while they fit. Beyond that the last, which is the main one, gets a row of its own. */
 export function ButtonRow({ children }: PropsWithChildren) {
   return (
-    <Box className="flex-row flex-wrap gap-2">
-      {Children.map(children, (button) => button && <Box className="max-w-full grow">{button}</Box>)}
-    </Box>
+    <View className="flex-row flex-wrap gap-2">
+      {Children.map(children, (button) => button && <View className="max-w-full grow">{button}</View>)}
+    </View>
   );
 }

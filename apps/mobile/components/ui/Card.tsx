@@ -1,11 +1,10 @@
 import { Children, Fragment, isValidElement, type PropsWithChildren } from 'react';
+import { View, type ViewProps } from 'react-native';
 import { useTheme } from '@/context/theme';
-import type { BoxProps } from '@/device/primitive-types';
-import { Box } from '@/device/primitives';
 import { Gradually } from './Gradually';
 import { Touchable } from './Touchable';
 
-interface CardProps extends Pick<BoxProps, 'children' | 'className' | 'aria-label'> {
+interface CardProps extends Pick<ViewProps, 'children' | 'className' | 'aria-label'> {
   onPress?: () => void;
   /** Without its shadow. */
   flat?: boolean;
@@ -21,13 +20,13 @@ export function Card({ onPress, flat, chosen, className = 'p-4', ...props }: Car
   return onPress ? (
     <Touchable onPress={onPress} aria-current={chosen} {...look} {...props} />
   ) : (
-    <Box {...look} {...props} />
+    <View {...look} {...props} />
   );
 }
 
 /** A tinted card that sums something up. */
 export function Panel({ children }: PropsWithChildren) {
-  return <Box className="rounded-card bg-tint px-3.5">{children}</Box>;
+  return <View className="rounded-card bg-tint px-3.5">{children}</View>;
 }
 
 const ROWS_IN_SIGHT = 8;
@@ -37,7 +36,7 @@ export function Divided({ children }: PropsWithChildren) {
     .filter(isValidElement)
     .map((row, index) => (
       <Fragment key={row.key}>
-        {index > 0 && <Box className="h-px bg-line" />}
+        {index > 0 && <View className="h-px bg-line" />}
         {row}
       </Fragment>
     ));

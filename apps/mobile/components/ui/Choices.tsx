@@ -1,4 +1,4 @@
-import { Box } from '@/device/primitives';
+import { View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -12,14 +12,14 @@ interface ToggleProps {
 export function Chip({ label, on, onPress }: ToggleProps) {
   return (
     <Touchable role="checkbox" aria-checked={on} onPress={onPress} className="min-h-touch justify-center rounded-full">
-      <Box
+      <View
         className={`min-h-[34px] flex-row items-center gap-1 rounded-full border px-3.5 ${on ? 'border-end bg-end pl-2.5' : 'border-ink'}`}
       >
         {on && <Icon name="check" size={16} colour="white" />}
         <Text variant="small" strong={on} colour={on ? 'white' : 'ink'}>
           {label}
         </Text>
-      </Box>
+      </View>
     </Touchable>
   );
 }
@@ -48,7 +48,7 @@ interface SegmentedProps<Value> {
 
 export function Segmented<Value extends string>({ label, options, nameOf, value, onChange }: SegmentedProps<Value>) {
   return (
-    <Box role="radiogroup" aria-label={label} className="flex-row rounded-full bg-field p-0.5">
+    <View role="radiogroup" aria-label={label} className="flex-row rounded-full bg-field p-0.5">
       {options.map((option) => {
         const on = option === value;
         return (
@@ -59,17 +59,17 @@ export function Segmented<Value extends string>({ label, options, nameOf, value,
             onPress={() => onChange(option)}
             className="flex-1 rounded-full p-0.5"
           >
-            <Box
+            <View
               className={`min-h-10 grow flex-row items-center justify-center gap-1.5 rounded-full px-2 ${on ? 'bg-end' : ''}`}
             >
               {on && <Icon name="check" size={18} colour="white" />}
               <Text strong={on} colour={on ? 'white' : 'text'} className="shrink text-center">
                 {nameOf(option)}
               </Text>
-            </Box>
+            </View>
           </Touchable>
         );
       })}
-    </Box>
+    </View>
   );
 }

@@ -1,8 +1,8 @@
 import { t } from 'i18next';
+import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useOnline } from '@/context/online';
 import { useTheme } from '@/context/theme';
-import { Box } from '@/device/primitives';
 import { useRefresh } from '@/queries/cache';
 import { hasStatus, messageOf } from '@/queries/failures';
 import { useLayout } from '@/theme/layout';
@@ -15,7 +15,7 @@ import { Heading, Text } from './Text';
 function Drawing({ icon }: { icon: IconName }) {
   const { ink, tint, soft, card } = useTheme().colours;
   return (
-    <Box aria-hidden>
+    <View aria-hidden>
       <Svg width={200} height={172} viewBox="0 0 200 172" fill="none" strokeLinecap="round" strokeLinejoin="round">
         <Circle cx={100} cy={86} r={84} fill={tint} />
         <Circle cx={10} cy={43} r={5} fill={soft} />
@@ -33,13 +33,13 @@ function Drawing({ icon }: { icon: IconName }) {
         <Path d="M92 55h41M92 74h32M92 93h23" stroke={tint} strokeWidth={7} />
         <Path d="M72 128c3-9 8-15 10-13s-3 13 0 14 6-10 9-9 0 6 4 7 7-3 11-4" stroke={ink} strokeWidth={2.5} />
       </Svg>
-      <Box className="absolute left-[124px] top-[105px] rounded-full bg-page p-[3px]">
-        <Box className="h-[46px] w-[46px] items-center justify-center">
+      <View className="absolute left-[124px] top-[105px] rounded-full bg-page p-[3px]">
+        <View className="h-[46px] w-[46px] items-center justify-center">
           <Gradient radius={23} />
           <Icon name={icon} size={26} colour="white" />
-        </Box>
-      </Box>
-    </Box>
+        </View>
+      </View>
+    </View>
   );
 }
 
@@ -53,7 +53,7 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, text, action }: EmptyStateProps) {
   const { stacked } = useLayout();
   return (
-    <Box className="w-full max-w-sm grow items-center justify-center gap-2 self-center px-6 py-8">
+    <View className="w-full max-w-sm grow items-center justify-center gap-2 self-center px-6 py-8">
       {!stacked && <Drawing icon={icon} />}
       <Heading variant="title" colour="text" className="mt-4 text-center">
         {title}
@@ -62,11 +62,11 @@ export function EmptyState({ icon, title, text, action }: EmptyStateProps) {
         {text}
       </Text>
       {action && (
-        <Box className="min-w-44 max-w-full">
+        <View className="min-w-44 max-w-full">
           <Button {...action} />
-        </Box>
+        </View>
       )}
-    </Box>
+    </View>
   );
 }
 

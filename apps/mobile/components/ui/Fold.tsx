@@ -1,5 +1,5 @@
 import { useState, type PropsWithChildren } from 'react';
-import { Box } from '@/device/primitives';
+import { View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Spread } from './Row';
 import { Note, Text } from './Text';
@@ -17,7 +17,7 @@ export function Fold({ icon, title, summary, openAtFirst = false, children }: Fo
   const [wish, setWish] = useState<boolean>();
   const open = wish ?? openAtFirst;
   return (
-    <Box>
+    <View>
       <Touchable
         aria-expanded={open}
         onPress={() => setWish(!open)}
@@ -31,10 +31,10 @@ export function Fold({ icon, title, summary, openAtFirst = false, children }: Fo
         <Icon name={open ? 'chevron-up' : 'chevron-down'} colour="outline" />
       </Touchable>
       {open && (
-        <Box role="group" aria-label={title} className="pb-2">
+        <View role="group" aria-label={title} className="pb-2">
           {children}
-        </Box>
+        </View>
       )}
-    </Box>
+    </View>
   );
 }

@@ -1,8 +1,8 @@
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation } from '@/app/routes';
-import { Box } from '@/device/primitives';
 import { ALWAYS_HAS_TOUCH } from '@/device/shell';
 import { useRefresh } from '@/queries/cache';
 import { Gradient } from './Gradient';
@@ -39,7 +39,7 @@ interface TitleProps {
 function Title({ title, subtitle, look }: TitleProps & { look: Look }) {
   const white = look === 'onAccent';
   return (
-    <Box className="flex-1">
+    <View className="flex-1">
       <Heading level={1} colour={white ? 'white' : 'ink'} className="text-center">
         {title}
       </Heading>
@@ -48,7 +48,7 @@ function Title({ title, subtitle, look }: TitleProps & { look: Look }) {
           {subtitle}
         </Note>
       )}
-    </Box>
+    </View>
   );
 }
 
@@ -63,7 +63,7 @@ export function Header({ control, onBack, ...words }: HeaderProps) {
     <Column className="flex-row items-center gap-2 pb-2" style={{ paddingTop: top + 10 }}>
       <BackButton look="grey" onBack={onBack} />
       <Title {...words} look="grey" />
-      <Box className="w-touch">{control}</Box>
+      <View className="w-touch">{control}</View>
     </Column>
   );
 }
@@ -77,18 +77,18 @@ interface BandHeaderProps extends TitleProps {
 export function BandHeader({ withBack, search, ...words }: BandHeaderProps) {
   const { top } = useSafeAreaInsets();
   return (
-    <Box className="z-10 pb-2">
-      <Box className={`bg-end ${search ? 'pb-9' : 'pb-3'}`} style={{ paddingTop: top + 12 }}>
+    <View className="z-10 pb-2">
+      <View className={`bg-end ${search ? 'pb-9' : 'pb-3'}`} style={{ paddingTop: top + 12 }}>
         <Gradient />
         <Column className="min-h-touch flex-row items-center gap-2">
-          <Box className="w-touch">{withBack && <BackButton look="onAccent" />}</Box>
+          <View className="w-touch">{withBack && <BackButton look="onAccent" />}</View>
           <Title {...words} look="onAccent" />
-          <Box className="w-touch">
+          <View className="w-touch">
             <RefreshButton look="onAccent" />
-          </Box>
+          </View>
         </Column>
-      </Box>
+      </View>
       {search && <Column className="-mt-6">{search}</Column>}
-    </Box>
+    </View>
   );
 }

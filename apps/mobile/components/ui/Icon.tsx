@@ -1,5 +1,5 @@
+import { Text as NativeText, View } from 'react-native';
 import { useTheme } from '@/context/theme';
-import { Box, Words } from '@/device/primitives';
 import type { Mark } from '@/theme/marks';
 import type { Colour } from '@/theme/theme';
 import IconSet from './icon-set';
@@ -19,9 +19,9 @@ export function Icon({ name, size = 20, colour = 'ink' }: { name: IconName; size
     color,
   };
   return (
-    <Words aria-hidden selectable={false} allowFontScaling={false} style={glyph}>
+    <NativeText aria-hidden selectable={false} allowFontScaling={false} style={glyph}>
       {String.fromCodePoint(Number(IconSet.glyphMap[name]))}
-    </Words>
+    </NativeText>
   );
 }
 
@@ -35,11 +35,11 @@ interface MarkIconProps extends Mark {
 export function MarkIcon({ icon, tone, size = 40, square, ground }: MarkIconProps) {
   const { fill, colour } = useTheme();
   return (
-    <Box
+    <View
       className={`items-center justify-center ${square ? 'rounded-banner' : 'rounded-full'}`}
       style={{ width: size, height: size, backgroundColor: ground ? colour(ground) : fill(tone) }}
     >
       <Icon name={icon} colour={tone} size={Math.round(size * 0.55)} />
-    </Box>
+    </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList } from 'react-native';
 import { LoadFailed } from './EmptyState';
 import { Column, useBottomInset, usePullToRefresh } from './Screen';
 
@@ -35,8 +35,7 @@ export function PagedList<Item extends { id: string }>({
   const { data, error, hasNextPage, isFetching, fetchNextPage } = query;
   const moreToCome = hasNextPage && !error;
   const loading = <Column>{skeleton}</Column>;
-  // The list measures and styles what stands in for its rows, which a `Box` does not allow.
-  const nothingYet = error ? <LoadFailed failure={error} /> : <View>{loading}</View>;
+  const nothingYet = error ? <LoadFailed failure={error} /> : loading;
 
   // The end may be reached while the list is being refreshed, so the wish for more is kept until then.
   const [wantsMoreThan, setWantsMoreThan] = useState<number>();

@@ -1,13 +1,13 @@
 import { LOGO } from '@countersign/design';
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '@/context/theme';
-import { Box } from '@/device/primitives';
 import type { Colour } from '@/theme/theme';
 
 export function Logo({ size, colour = 'white' }: { size: number; colour?: Colour }) {
   const theme = useTheme();
   return (
-    <Box aria-hidden>
+    <View aria-hidden>
       <Svg width={size} height={size} viewBox={LOGO.viewBox} fill="none">
         <Path
           d={LOGO.path}
@@ -17,6 +17,6 @@ export function Logo({ size, colour = 'white' }: { size: number; colour?: Colour
           strokeLinejoin="round"
         />
       </Svg>
-    </Box>
+    </View>
   );
 }

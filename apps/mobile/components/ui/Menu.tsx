@@ -1,8 +1,7 @@
 import { RADII } from '@countersign/design';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import { Box } from '@/device/primitives';
 import { Divided } from './Card';
 import { MarkIcon, type IconName } from './Icon';
 import { Spinner } from './Progress';
@@ -40,27 +39,27 @@ export function MenuItem({
       onPress={() => onPress()}
       style={styles.item}
     >
-      <Box className="min-h-[52px] flex-row items-center gap-3 px-2 py-1.5">
+      <View className="min-h-[52px] flex-row items-center gap-3 px-2 py-1.5">
         <MarkIcon
           icon={icon}
           size={36}
           {...(danger && !disabled ? { tone: 'red' } : { tone: 'grey', ground: 'field' })}
         />
-        <Box className="flex-1">
+        <View className="flex-1">
           <Text colour={disabled ? 'outline' : colour}>{label}</Text>
           {note && <Note>{note}</Note>}
-        </Box>
+        </View>
         {busy ? <Spinner /> : trailing}
-      </Box>
+      </View>
     </TouchableRipple>
   );
 }
 
 export function Menu({ children }: PropsWithChildren) {
   return (
-    <Box>
+    <View>
       <Divided>{children}</Divided>
-    </Box>
+    </View>
   );
 }
 

@@ -1,7 +1,6 @@
 import { t } from 'i18next';
 import type { PropsWithChildren, ReactNode } from 'react';
-import type { BoxProps } from '@/device/primitive-types';
-import { Box } from '@/device/primitives';
+import { View, type ViewProps } from 'react-native';
 import type { Colour } from '@/theme/theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -28,41 +27,44 @@ export function Row({ title, note, value, leading, trailing, control, colour, st
   const content = (
     <>
       {leading}
-      <Box className="flex-1 flex-row flex-wrap items-center gap-x-3">
-        <Box className="shrink grow basis-32">
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+        <View className="shrink grow basis-32">
           <Text strong {...look}>
             {title}
           </Text>
           {note ? <Note>{note}</Note> : null}
           {children}
-        </Box>
+        </View>
         {value ? (
           <Text strong {...look}>
             {value}
           </Text>
         ) : null}
-      </Box>
+      </View>
       {trailing}
     </>
   );
   return (
-    <Box className="flex-row items-center gap-1">
+    <View className="flex-row items-center gap-1">
       {onPress ? (
         <Touchable onPress={onPress} className={layout}>
           {content}
         </Touchable>
       ) : (
-        <Box className={layout}>{content}</Box>
+        <View className={layout}>{content}</View>
       )}
       {control}
-    </Box>
+    </View>
   );
 }
 
 /** Two things at opposite ends of a line, which wraps when they do not fit. */
-export function Spread({ className = '', ...props }: BoxProps) {
+export function Spread({ className = '', ...props }: ViewProps) {
   return (
-    <Box {...props} className={`flex-row flex-wrap content-center items-center justify-between gap-x-3 ${className}`} />
+    <View
+      {...props}
+      className={`flex-row flex-wrap content-center items-center justify-between gap-x-3 ${className}`}
+    />
   );
 }
 
@@ -78,9 +80,9 @@ export function Fact({ label, value }: { label: string; value: string }) {
 /** A row's ⋮ button, drawn into the card's padding. */
 export function MoreButton({ about, onPress }: { about: string; onPress: () => void }) {
   return (
-    <Box className="-mr-2.5">
+    <View className="-mr-2.5">
       <IconButton icon="dots-vertical" label={t('common.actionsFor', { name: about })} onPress={onPress} />
-    </Box>
+    </View>
   );
 }
 

@@ -2,12 +2,10 @@ import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { use, type PropsWithChildren } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View, type ViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/context/theme';
-import type { BoxProps } from '@/device/primitive-types';
-import { Box } from '@/device/primitives';
 import { PullToRefresh } from '@/device/PullToRefresh';
 import { useRefresh } from '@/queries/cache';
 
@@ -17,16 +15,16 @@ export function Screen({ children, onAccent }: PropsWithChildren<{ onAccent?: bo
   const { left, right } = useSafeAreaInsets();
   const focused = useIsFocused();
   return (
-    <Box role="main" className="flex-1 bg-page" style={{ paddingLeft: left, paddingRight: right }}>
+    <View role="main" className="flex-1 bg-page" style={{ paddingLeft: left, paddingRight: right }}>
       {focused && <StatusBar style={onAccent || mode === 'dark' ? 'light' : 'dark'} />}
       {children}
-    </Box>
+    </View>
   );
 }
 
 /** Keeps content inside the gutters, and to a readable width in a wide window. */
-export function Column({ className = '', ...props }: BoxProps) {
-  return <Box {...props} className={`w-full max-w-readable self-center px-4 ${className}`} />;
+export function Column({ className = '', ...props }: ViewProps) {
+  return <View {...props} className={`w-full max-w-readable self-center px-4 ${className}`} />;
 }
 
 /** The room that the home bar needs, unless the tab bar has already made it. */
@@ -67,11 +65,11 @@ export function ActionBar({ children }: PropsWithChildren) {
   const { shadows, mode } = useTheme();
   const { bottom } = useSafeAreaInsets();
   return (
-    <Box
+    <View
       className={`rounded-t-sheet bg-card ${mode === 'dark' ? 'border-t border-line' : ''}`}
       style={{ ...shadows.bar, paddingBottom: Math.max(bottom, 14) }}
     >
       <Column className="gap-2 pt-3.5">{children}</Column>
-    </Box>
+    </View>
   );
 }

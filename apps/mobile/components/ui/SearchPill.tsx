@@ -1,8 +1,7 @@
 import { t } from 'i18next';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { TextInput } from 'react-native';
+import { TextInput, View } from 'react-native';
 import { useTheme } from '@/context/theme';
-import { Box } from '@/device/primitives';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -36,7 +35,7 @@ export function SearchPill({ hint, value, onSearch }: SearchPillProps) {
   }, [typed]);
 
   return (
-    <Box
+    <View
       className={`min-h-12 flex-row items-center rounded-full border-2 bg-tint pr-1 ${focused ? 'border-ink' : 'border-tint'}`}
       style={shadows.card}
     >
@@ -59,10 +58,10 @@ export function SearchPill({ hint, value, onSearch }: SearchPillProps) {
       {typed ? (
         <IconButton icon="close" look="tint" label={t('common.clearSearch')} onPress={() => setTyped('')} />
       ) : (
-        <Box className="w-touch items-center">
+        <View className="w-touch items-center">
           <Icon name="magnify" size={24} />
-        </Box>
+        </View>
       )}
-    </Box>
+    </View>
   );
 }

@@ -1,5 +1,5 @@
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
-import { Box } from '@/device/primitives';
+import { View } from 'react-native';
 import { useLayout } from '@/theme/layout';
 import { Spread } from './Row';
 import { Heading } from './Text';
@@ -12,13 +12,13 @@ interface SectionProps extends PropsWithChildren {
 
 export function Section({ title, aside, children }: SectionProps) {
   return (
-    <Box className="-mt-1.5">
+    <View className="-mt-1.5">
       <Spread className="min-h-touch">
         <Heading>{title}</Heading>
         {aside}
       </Spread>
-      <Box className="gap-3">{children}</Box>
-    </Box>
+      <View className="gap-3">{children}</View>
+    </View>
   );
 }
 
@@ -26,10 +26,10 @@ export function Section({ title, aside, children }: SectionProps) {
 export function SideBySide({ children, shares = [] }: PropsWithChildren<{ shares?: number[] }>) {
   const { stacked } = useLayout();
   return (
-    <Box className={stacked ? 'gap-3' : 'flex-row gap-2'}>
+    <View className={stacked ? 'gap-3' : 'flex-row gap-2'}>
       {Children.map(children, (child, index) => (
-        <Box style={stacked ? undefined : { flex: shares[index] ?? 1 }}>{child}</Box>
+        <View style={stacked ? undefined : { flex: shares[index] ?? 1 }}>{child}</View>
       ))}
-    </Box>
+    </View>
   );
 }

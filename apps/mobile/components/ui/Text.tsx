@@ -1,22 +1,20 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useTheme } from '@/context/theme';
-import type { WordsProps, WordsStyle } from '@/device/primitive-types';
-import { Words } from '@/device/primitives';
 import { useLayout } from '@/theme/layout';
 import type { Colour, TextVariant } from '@/theme/theme';
 
-export interface TextProps extends Omit<WordsProps, 'style'> {
+export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   colour?: Colour;
   strong?: boolean;
-  style?: WordsStyle | false;
 }
 
 export function Text({ variant = 'body', colour = 'text', strong, style, ...props }: TextProps) {
   const theme = useTheme();
   return (
-    <Words
+    <NativeText
       {...props}
-      style={{ ...theme.fonts[variant], ...(strong && { fontWeight: '600' }), color: theme.colour(colour), ...style }}
+      style={[theme.fonts[variant], strong && { fontWeight: '600' }, { color: theme.colour(colour) }, style]}
     />
   );
 }
