@@ -1,3 +1,4 @@
+export * from './audit-wording';
 export * from './calendar';
 export * from './files';
 export * from './refusal';

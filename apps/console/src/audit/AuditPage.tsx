@@ -1,6 +1,25 @@
-import { AUDIT_SUBJECTS, AuditQuery, type AuditEntry } from '@countersign/core';
+import {
+  AUDIT_SUBJECT_NAMES,
+  AUDIT_SUBJECTS,
+  auditActorName,
+  auditEventName,
+  AuditQuery,
+  changesInWords,
+  type AuditEntry,
+  type ChangeInWords,
+} from '@countersign/core';
 import { Flex, Group, Text, VisuallyHidden } from '@mantine/core';
-import { mdiServerOutline } from '@mdi/js';
+import {
+  mdiAccountOutline,
+  mdiAccountSwitchOutline,
+  mdiCogOutline,
+  mdiKeyOutline,
+  mdiServerOutline,
+  mdiStoreOutline,
+  mdiSwapHorizontal,
+  mdiWalletOutline,
+  mdiWebhook,
+} from '@mdi/js';
 import { api } from '../api';
 import { NothingMatches } from '../company/list-parts';
 import { linkTo } from '../reports/links';
@@ -8,23 +27,38 @@ import { useMe } from '../session/me';
 import { FormatMenu } from '../spreadsheets/FormatMenu';
 import { Card } from '../ui/Card';
 import { FilterBar, FilterChip, FilterMenu, SearchBox } from '../ui/filters';
-import { formatMoment } from '../ui/format';
+import { formatMoment, LOCALE } from '../ui/format';
 import { IconDisc } from '../ui/IconDisc';
 import { PagedTable } from '../ui/PagedTable';
 import { PageHeader } from '../ui/PageHeader';
 import { Person } from '../ui/Person';
 import type { Column } from '../ui/Table';
 import { usePagedList } from '../ui/usePagedList';
-import { changesOf, SUBJECTS, whatHappened, type ChangeInWords } from './wording';
 
-const SUBJECT_OPTIONS = AUDIT_SUBJECTS.map((value) => ({ value, label: SUBJECTS[value].many }));
+const ICONS: Record<AuditEntry['subject'], string> = {
+  user: mdiAccountOutline,
+  supplier: mdiStoreOutline,
+  cost_centre: mdiWalletOutline,
+  exchange_rate: mdiSwapHorizontal,
+  delegation: mdiAccountSwitchOutline,
+  api_key: mdiKeyOutline,
+  webhook: mdiWebhook,
+  company: mdiCogOutline,
+};
+
+const { language, script, region } = new Intl.Locale(LOCALE);
+
+/** Lets the server find amounts and days as they are written on this screen. */
+const locale = [language, script, region].filter(Boolean).join('-');
+
+const SUBJECT_OPTIONS = AUDIT_SUBJECTS.map((value) => ({ value, label: AUDIT_SUBJECT_NAMES[value].many }));
 
 function Actor({ actor }: AuditEntry) {
   if (actor) return <Person name={actor.name} />;
   return (
     <Group gap={10} wrap="nowrap">
       <IconDisc icon={mdiServerOutline} tone="grey" size={32} />
-      The server
+      {auditActorName({ actor })}
     </Group>
   );
 }
@@ -33,11 +67,11 @@ function Subject(entry: AuditEntry) {
   const { subject, subjectName, before } = entry;
   return (
     <Group gap={10} wrap="nowrap">
-      <IconDisc icon={SUBJECTS[subject].icon} tone={before ? 'blue' : 'green'} size={32} />
+      <IconDisc icon={ICONS[subject]} tone={before ? 'blue' : 'green'} size={32} />
       <div>
         <b>{subjectName}</b>
         <Text size="xs" c="dimmed">
-          {SUBJECTS[subject].one} {whatHappened(entry)}
+          {auditEventName(entry)}
         </Text>
       </div>
     </Group>
@@ -63,7 +97,11 @@ function Change({ label, was, now }: ChangeInWords) {
 
 export function AuditPage() {
   const { currency, timeZone } = useMe().company;
-  const list = usePagedList({ name: 'audit', schema: AuditQuery, fetch: api.company.audit });
+  const list = usePagedList({
+    name: 'audit',
+    schema: AuditQuery,
+    fetch: (query) => api.company.audit({ ...query, locale }),
+  });
   const { q, subject, subjectId } = list.params;
   const record = list.query.data?.items.find((entry) => entry.subjectId === subjectId);
 
@@ -76,7 +114,7 @@ export function AuditPage() {
       width: '44%',
       cell: (entry) => (
         <Flex direction={entry.before ? 'column' : 'row'} wrap="wrap" columnGap={12}>
-          {changesOf(entry, currency).map((change) => (
+          {changesInWords(entry, { currency, locale }).map((change) => (
             <Change key={change.label} {...change} />
           ))}
         </Flex>
@@ -90,7 +128,7 @@ export function AuditPage() {
         title="Audit log"
         subtitle="Every change to people, deputies, suppliers, budgets, rates, integrations and settings"
       >
-        <FormatMenu label="Export" urlOf={(format) => linkTo(`/audit.${format}`, { q, subject, subjectId })} />
+        <FormatMenu label="Export" urlOf={(format) => linkTo(`/audit.${format}`, { q, subject, subjectId, locale })} />
       </PageHeader>
       <FilterBar>
         <SearchBox placeholder="Record, person or value" value={q} onChange={(text) => list.set({ q: text })} />

@@ -10,7 +10,7 @@ import {
   type DecimalSeparator,
 } from '@countersign/core';
 
-const LOCALE = new Intl.NumberFormat().resolvedOptions().locale;
+export const LOCALE = new Intl.NumberFormat().resolvedOptions().locale;
 
 export const DECIMAL_SEPARATOR: DecimalSeparator = formatNumber('1.5', LOCALE).includes(',') ? ',' : '.';
 
@@ -37,9 +37,16 @@ export const formatDay = (day: Day) => days.format(Date.parse(day));
 
 export const formatDays = (first: Day, last: Day) => days.formatRange(Date.parse(first), Date.parse(last));
 
-/** Give it the company's time zone, so that everyone reads the same time. */
-export const formatMoment = (timestamp: string, timeZone: string) =>
-  new Date(timestamp).toLocaleString(LOCALE, { dateStyle: 'medium', timeStyle: 'short', timeZone });
+/** Give it the company's time zone, so that everyone reads the same time. A reader elsewhere is told the zone. */
+export function formatMoment(timestamp: string, timeZone: string): string {
+  const moment = new Date(timestamp);
+  const style = { dateStyle: 'medium', timeStyle: 'short' } as const;
+  const atCompany = moment.toLocaleString(LOCALE, { ...style, timeZone });
+  if (atCompany === moment.toLocaleString(LOCALE, style)) return atCompany;
+
+  const parts = new Intl.DateTimeFormat(LOCALE, { timeZone, timeZoneName: 'short' }).formatToParts(moment);
+  return `${atCompany} ${parts.find(({ type }) => type === 'timeZoneName')?.value ?? timeZone}`;
+}
 
 /** "just now", "5 minutes ago", "3 days ago". */
 export function formatAgo(timestamp: string): string {

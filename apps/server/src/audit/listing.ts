@@ -1,34 +1,59 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
-import { fold, type AuditEntry, type AuditQuery, type Page } from '@countersign/core';
+import {
+  auditActorName,
+  auditEventName,
+  auditVocabulary,
+  changesInWords,
+  fold,
+  type AuditEntry,
+  type AuditQuery,
+  type AuditReader,
+  type Page,
+} from '@countersign/core';
 import type { Database } from '../platform/database/database';
 import { readCursor, sequence, toPage } from '../platform/http/paging';
 import { ITEMS_PER_TURN } from '../platform/turns';
+import type { Caller } from '../sign-in/caller';
 
-function matcher({ q, subject, subjectId }: AuditQuery) {
-  const term = q && fold(q);
-  const wordsOf = ({ subjectName, actor, before, after }: AuditEntry) =>
-    [subjectName, actor?.name, ...Object.values(before ?? {}), ...Object.values(after)].filter(
-      (value) => typeof value === 'string',
-    );
+const storedWords = ({ subjectName, before, after }: AuditEntry) =>
+  [subjectName, ...Object.values(before ?? {}), ...Object.values(after)].filter((value) => typeof value === 'string');
+
+const shownWords = (entry: AuditEntry, reader: AuditReader) => [
+  auditActorName(entry),
+  auditEventName(entry),
+  ...changesInWords(entry, reader).map(({ label, was, now }) => `${label}: ${was ? `${was} → ` : ''}${now}`),
+];
+
+function matcher({ q = '', subject, subjectId }: AuditQuery, reader: AuditReader) {
+  const words = fold(q).split(' ').filter(Boolean);
+  function hasWords(entry: AuditEntry) {
+    const text = fold([...storedWords(entry), ...shownWords(entry, reader)].join(' '));
+    return words.every((word) => text.includes(word));
+  }
   return (entry: AuditEntry) =>
     (!subject || entry.subject === subject) &&
     (!subjectId || entry.subjectId === subjectId) &&
-    (!term || fold(wordsOf(entry).join(' · ')).includes(term));
+    (words.length === 0 || hasWords(entry));
 }
 
 const ESCAPE_OR_BEYOND_ASCII = /[^ -[\]-~]/;
 
+/** Formatting adds zeros, separators and short currency signs such as "US$", but leaves these runs as they are stored. */
+const LETTERS_OR_DIGITS = /\p{L}{3,}|[1-9](\d*[1-9])?/gu;
+
 /** Rules most entries out without parsing them. In plain ASCII, folding a word only lowers its case. */
-function sieve({ q = '', subjectId = '' }: AuditQuery) {
-  const words = fold(q).split(/[ ·]/).filter(Boolean);
+function sieve({ q = '', subjectId = '' }: AuditQuery, reader: AuditReader) {
+  const vocabulary = fold(auditVocabulary(reader).join(' '));
+  const runs = (fold(q).match(LETTERS_OR_DIGITS) ?? []).filter((run) => !vocabulary.includes(run));
   return (text: string) =>
     text.includes(subjectId) &&
-    (words.every((word) => text.toLowerCase().includes(word)) || ESCAPE_OR_BEYOND_ASCII.test(text));
+    (runs.every((run) => text.toLowerCase().includes(run)) || ESCAPE_OR_BEYOND_ASCII.test(text));
 }
 
 /** Newest first. It sifts the sealed text itself, because an index beside it could be altered to hide an entry. */
-export async function listAudit(db: Database, query: AuditQuery): Promise<Page<AuditEntry>> {
-  const [mayMatch, matches] = [sieve(query), matcher(query)];
+export async function listAudit(db: Database, { company }: Caller, query: AuditQuery): Promise<Page<AuditEntry>> {
+  const reader = { currency: company.currency, locale: query.locale ?? 'en-GB' };
+  const [mayMatch, matches] = [sieve(query, reader), matcher(query, reader)];
   const found: { position: number; entry: AuditEntry }[] = [];
   let before: number | undefined = readCursor(query, sequence) ?? Number.MAX_SAFE_INTEGER;
 

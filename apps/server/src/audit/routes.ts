@@ -10,7 +10,7 @@ export function auditRoutes(app: Http, { db }: Services): void {
     { schema: { querystring: AuditQuery, response: { 200: pageOf(AuditEntry) } } },
     ({ caller, query }) => {
       enforce(checkAdministrator(caller.person));
-      return listAudit(db, query);
+      return listAudit(db, caller, query);
     },
   );
 }

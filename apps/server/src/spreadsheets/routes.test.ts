@@ -93,11 +93,15 @@ test('a filled-in template and the corrected problem rows can be imported', asyn
 });
 
 test('the audit log exports as filtered, a row for each changed field', async () => {
-  const { admin, buyer } = await startCompany();
+  const { admin, buyer, approver } = await startCompany();
   await admin.users.update(buyer.id, { department: '=Stores', active: false });
   const rows = linesOf(await download(admin, '/audit.csv?q=stores')).slice(1);
   expect(rows.map((row) => row.split(',').slice(1).join())).toEqual([
     `"${admin.name}","user","${buyer.name}","department","Workshop","'=Stores"`,
     `"${admin.name}","user","${buyer.name}","active","true","false"`,
   ]);
+
+  await admin.users.update(approver.id, { approvalLimit: null });
+  const [, newest] = linesOf(await download(admin, '/audit.csv?q=unlimited'));
+  expect(newest).toContain('"approvalLimit","5000.00","Unlimited"');
 });

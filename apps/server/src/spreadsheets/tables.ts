@@ -1,4 +1,5 @@
 import {
+  AUDIT_NULL_MEANINGS,
   AuditQuery,
   CostCentreQuery,
   DelegationQuery,
@@ -69,7 +70,7 @@ export function listTable(db: Database, caller: Caller, kind: ListKind, filters:
   return { name: `${kind}-${caller.company.today}`, columns: columnsOf(kind), rows: LISTS[kind](db, caller, filters) };
 }
 
-const auditEntries = everyPage(AuditQuery, (db, _, query) => listAudit(db, query));
+const auditEntries = everyPage(AuditQuery, listAudit);
 
 type FieldChange = AuditEntry & { field: string };
 
@@ -77,8 +78,11 @@ async function* fieldChanges(entries: AsyncIterable<AuditEntry>): AsyncGenerator
   for await (const entry of entries) for (const field of Object.keys(entry.after)) yield { ...entry, field };
 }
 
-const asLogged = (value: unknown = null) =>
-  value === null || typeof value === 'string' ? value : JSON.stringify(value);
+function asLogged(field: string, values: AuditEntry['before']): string | undefined {
+  const value = values?.[field];
+  if (value === null) return AUDIT_NULL_MEANINGS[field];
+  return value === undefined || typeof value === 'string' ? value : JSON.stringify(value);
+}
 
 export function auditTable(db: Database, caller: Caller, filters: unknown): Table<FieldChange> {
   return {
@@ -90,8 +94,8 @@ export function auditTable(db: Database, caller: Caller, filters: unknown): Tabl
       { header: 'Kind', value: ({ subject }) => subject },
       { header: 'Record', value: ({ subjectName }) => subjectName },
       { header: 'Field', value: ({ field }) => field },
-      { header: 'Old value', value: ({ before, field }) => asLogged(before?.[field]) },
-      { header: 'New value', value: ({ after, field }) => asLogged(after[field]) },
+      { header: 'Old value', value: ({ before, field }) => asLogged(field, before) },
+      { header: 'New value', value: ({ after, field }) => asLogged(field, after) },
     ],
   };
 }

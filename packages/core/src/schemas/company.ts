@@ -135,9 +135,13 @@ export const AUDIT_SUBJECTS = [
   'webhook',
 ] as const;
 
+const LANGUAGE_TAG = /^[a-z]{2,3}(-[A-Z][a-z]{3})?(-([A-Z]{2}|\d{3}))?$/;
+
 export const AuditQuery = PageQuery.extend({
-  /** Looks in the record's name, the actor's name and the old and new values. */
+  /** Each of its words must be in the entry, either as stored or as the console shows it. */
   q: searchParameter,
+  /** How amounts and days are written in `q`. */
+  locale: parameter(z.string().regex(LANGUAGE_TAG, 'Use a language tag such as en-GB')),
   subject: parameter(z.enum(AUDIT_SUBJECTS)),
   subjectId: parameter(field.line(60)),
 });
