@@ -10,7 +10,7 @@ const cameraPermission = 'Countersign uses the camera to photograph deliveries a
 const config: ExpoConfig = {
   name: 'Countersign',
   slug: 'countersign',
-  version: '0.1.0',
+  version: '0.2.0',
   scheme: APP_ID,
   icon: image('icon'),
   primaryColor: PURPLE,
