@@ -1,10 +1,16 @@
 import { mkdir, readdir, readFile, stat } from 'node:fs/promises';
 import { join } from 'node:path';
+import { Readable } from 'node:stream';
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { backUp } from '../../apps/server/src/backup/backing-up';
+import { restore } from '../../apps/server/src/backup/restoring';
+import { batchesOf } from '../../apps/server/src/platform/database/batches';
 import { Database } from '../../apps/server/src/platform/database/database';
 import { MIGRATIONS } from '../../apps/server/src/platform/database/migrations';
+import { outlineOf } from '../../apps/server/src/platform/database/migrations/outline';
 import { sqliteDialect } from '../../apps/server/src/platform/database/sqlite';
+import { folderStore } from '../../apps/server/src/platform/file-store';
 import { freePort } from '../../dev/free-port';
 import { SETUP_ARGUMENTS } from '../support/command';
 import { newDatabaseUrl } from '../support/server';
@@ -81,4 +87,108 @@ test('backup, verify and doctor neither create nor migrate, and servers that sta
   expect(await copiesIn(place)).toEqual(
     place.settings.databaseUrl ? [] : [`countersign.sqlite.before-${names.at(-1)}`],
   );
+});
+
+const FIRST_BACKUP = join(import.meta.dirname, '../releases/0.1.0/backup.tar.gz');
+const FIRST_STEPS = Object.fromEntries(Object.entries(MIGRATIONS).slice(0, 8));
+const firstTables = Object.fromEntries((await outlineOf(FIRST_STEPS)).tables);
+const progress = () => undefined;
+const withColumns = (table, columns) => ({ ...table, columns: { ...table.columns, ...columns } });
+const without = (row, column) => Object.fromEntries(Object.entries(row).filter(([name]) => name !== column));
+
+async function restored(migrations, archive = FIRST_BACKUP) {
+  const place = await newPlace(await newDatabaseUrl());
+  await restore(place.settings, archive, { progress, migrations });
+  return { ...place, db: await place.connect() };
+}
+
+const REGIONS = ['north', ...Array(600).keys()].map(String);
+
+async function reshape({ createTable, addColumn, rebuildTable, convert }) {
+  const { suppliers, requests, audit } = firstTables;
+  const regions = REGIONS.map((id) => ({ id, old: 1 }));
+  const everyRegion = async (db) => (await Readable.from(batchesOf(db, 'regions', ['id'])).toArray()).flat();
+  await createTable('regions', { columns: { id: 'text', old: 'number' }, key: ['id'] });
+  await convert(async (db) => {
+    await db.insertInto('regions').values(regions).execute();
+    expect(await everyRegion(db)).toHaveLength(601);
+  });
+  await rebuildTable('regions', { columns: { id: 'text', label: 'text' }, key: ['id'] }, { label: 'upper(id)' });
+  await convert(async (db) => expect((await everyRegion(db)).at(-1)).toEqual({ id: 'north', label: 'NORTH' }));
+
+  await addColumn('timeline', 'source', 'text', "it's old");
+  await addColumn('users', 'regionId', 'text? -> regions.id', 'north');
+  await addColumn('users', 'visits', 'number', 7);
+  const columns = { ...without(suppliers.columns, 'email'), letters: 'number', nickname: 'text?' };
+  await rebuildTable('suppliers', { ...suppliers, columns, unique: [] }, { letters: 'length(name)', taxKey: `'x'` });
+  await rebuildTable('requests', withColumns(requests, { twice: 'number' }), { twice: 'total * 2' });
+  await rebuildTable('audit', audit);
+  await convert(async (db) => {
+    for await (const batch of batchesOf(db, 'suppliers', ['id']))
+      for (const { id, name } of batch)
+        await db.updateTable('suppliers').set({ nickname: name.toUpperCase() }).where('id', '=', id).execute();
+  });
+}
+
+function reshaped(before) {
+  const each = (table, change) => before[table].map((row) => JSON.stringify(change(JSON.parse(row)))).sort();
+  return {
+    ...before,
+    migrations: [...before.migrations, '{"name":"999-reshape"}'],
+    regions: REGIONS.map((id) => JSON.stringify({ id, label: id.toUpperCase() })).sort(),
+    timeline: each('timeline', (row) => ({ ...row, source: "it's old" })),
+    users: each('users', (row) => ({ ...row, regionId: 'north', visits: 7 })),
+    requests: each('requests', (row) => ({ ...row, twice: row.total * 2 })),
+    suppliers: each('suppliers', (row) => ({
+      ...without(row, 'email'),
+      taxKey: 'x',
+      letters: row.name.length,
+      nickname: row.name.toUpperCase(),
+    })),
+  };
+}
+
+test('columns are added, tables rebuilt and data converted alike in an upgrade, a restore and the next backup', async () => {
+  const steps = { ...FIRST_STEPS, '999-reshape': reshape };
+  const { db, settings, folder } = await restored(FIRST_STEPS);
+  const expected = reshaped(await everyRow(db));
+  await db.migrate(steps);
+  expect(await everyRow(db)).toEqual(expected);
+  expect(await everyRow((await restored(steps)).db)).toEqual(expected);
+
+  const secretKey = await readFile(join(settings.dataDir, 'secret.key'), 'utf8');
+  const fileStore = folderStore(join(settings.dataDir, 'files'));
+  const { path } = await backUp(settings, { db, steps, secretKey, fileStore }, join(folder, 'next.tar.gz'), progress);
+  expect(await everyRow((await restored(steps, path)).db)).toEqual(expected);
+
+  const run = (statement) => db.write(() => sql.raw(statement).execute(db.query));
+  for (const breaking of [
+    'delete from suppliers',
+    `update offers set "supplierId" = 'nobody'`,
+    `update requests set "requesterId" = 'nobody'`,
+    `update users set "regionId" = 'nowhere'`,
+  ])
+    await expect(run(breaking), breaking).rejects.toThrow(/foreign key/i);
+  await expect(run('update requests set "estimatedTotal" = -1')).rejects.toThrow(/check/i);
+  await expect(run('delete from audit')).rejects.toThrow('audit is append-only');
+  const { rows } = await run(`insert into audit (text, seal) values ('', '') returning position`);
+  expect(rows).toEqual([{ position: expected.audit.length + 1 }]);
+});
+
+test('a migration that would break a reference or leave a column unfilled changes nothing', async () => {
+  const { db } = await restored(FIRST_STEPS);
+  const before = await everyRow(db);
+  const { suppliers } = firstTables;
+  for (const [step, reason] of [
+    [({ rebuildTable }) => rebuildTable('suppliers', suppliers, { id: `id || '!'` }), 'foreign key'],
+    [({ convert }) => convert((old) => old.deleteFrom('suppliers').execute()), 'foreign key'],
+    [({ rebuildTable }) => rebuildTable('suppliers', withColumns(suppliers, { rank: 'number' })), 'not.null'],
+    [({ addColumn }) => addColumn('suppliers', 'rank', 'number'), 'needs a value'],
+  ]) {
+    await expect(db.migrate({ ...FIRST_STEPS, '999-broken': step })).rejects.toThrow(
+      new RegExp(`999-broken failed, and the data is as it was: .*${reason}`, 'i'),
+    );
+    expect(await everyRow(db)).toEqual(before);
+  }
+  await expect(db.write(() => db.query.deleteFrom('suppliers').execute())).rejects.toThrow(/foreign key/i);
 });

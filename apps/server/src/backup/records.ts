@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { countRows, inBatches, ROWS_PER_BATCH, type AnyRow } from '../platform/database/batches';
 import type { Database } from '../platform/database/database';
 import type { Outline } from '../platform/database/migrations/outline';
-import type { Table } from '../platform/database/migrations/tools';
+import { castTypeOf, type Table } from '../platform/database/migrations/tools';
 import { prepared, type Given } from '../platform/database/prepared';
 
 // A batch is a JSON list of rows, each a list of values. The database itself writes and reads that JSON, which is
@@ -41,8 +41,7 @@ export async function* batchesIn(db: Database, table: string, { columns, key }: 
 
 /** `names` are the batch's columns, in its order. */
 export async function insertBatch(db: Database, table: string, { columns }: Table, names: string[], json: Buffer) {
-  const typeOf = (name: string) => (columns[name]?.startsWith('text') ? 'text' : 'bigint');
-  const values = names.map((name, at) => `cast(value ->> ${at} as ${typeOf(name)})`);
+  const values = names.map((name, at) => `cast(value ->> ${at} as ${castTypeOf(columns[name])})`);
   await sql`insert into ${sql.table(table)} (${listOf(names)})
     select ${sql.raw(values.join())} from ${db.dialect.jsonRows.spread(json)}`.execute(db.query);
 }

@@ -8,8 +8,8 @@ import { countRows, inBatches } from '../platform/database/batches';
 import type { Database } from '../platform/database/database';
 import { MIGRATIONS } from '../platform/database/migrations';
 import { outlineOf, type Outline } from '../platform/database/migrations/outline';
-import { dropSchema, runSteps, SCHEMA_LOCK, stepsDone, stepsNamed } from '../platform/database/migrations/running';
-import type { SchemaSteps } from '../platform/database/migrations/tools';
+import { checkReferences, dropSchema, runSteps, stepsDone, stepsNamed } from '../platform/database/migrations/running';
+import { serialsOf, type SchemaSteps } from '../platform/database/migrations/tools';
 import { OperatorError, usingSetting } from '../platform/operator-error';
 import type { Progress } from '../platform/progress';
 import { newSecret, readStoredKey, replaceStoredKey } from '../platform/secrets';
@@ -45,9 +45,7 @@ async function chooseKey({ secretKey, dataDir }: Settings, archive: Inspection, 
   );
 }
 
-/** Call it in a write, from which it keeps other restores and upgrades out. */
 async function requireEmpty(db: Database, known: SchemaSteps): Promise<void> {
-  await db.lock(SCHEMA_LOCK);
   if (Object.keys(await stepsDone(db, known)).length === 0) return;
   const company = await db.query.selectFrom('company').select('name').executeTakeFirst();
   if (company)
@@ -57,10 +55,9 @@ async function requireEmpty(db: Database, known: SchemaSteps): Promise<void> {
 }
 
 async function finishFilling(db: Database, { tables }: Outline): Promise<void> {
-  for (const [table, { columns }] of tables) {
-    const serials = Object.keys(columns).filter((column) => columns[column]?.startsWith('serial'));
-    for (const statement of db.dialect.afterFilling(table, serials)) await statement.execute(db.query);
-  }
+  await checkReferences(db);
+  for (const [name, table] of tables)
+    for (const statement of db.dialect.afterFilling(name, serialsOf(table))) await statement.execute(db.query);
 }
 
 async function rebuildSearch(db: Database, total: number, progress: Progress): Promise<void> {
@@ -105,7 +102,7 @@ export async function restore(settings: Settings, path: string, options: Options
   async function fill() {
     await rm(room.folder, { recursive: true, force: true });
     await dropSchema(db, migrations);
-    await runSteps(db, itsSteps);
+    await runSteps(db, itsSteps, { tablesOnly: true });
     const itsOutline = await outlineOf(itsSteps);
     await unpack(itsOutline);
     await finishFilling(db, itsOutline);
@@ -125,11 +122,11 @@ export async function restore(settings: Settings, path: string, options: Options
 
   try {
     const inUse = await usingDatabase(settings, db.dialect.isInUse);
-    await db.write(() => requireEmpty(db, migrations));
+    await db.changeSchema(() => requireEmpty(db, migrations));
     // It would go on sealing with the key that it started with.
     if (inUse) throw new OperatorError('A server is running on this installation. Stop it, then restore.');
     db.dialect.beforeFilling?.();
-    return await db.write(async () => {
+    return await db.changeSchema(async () => {
       await requireEmpty(db, migrations);
       return withScratch(room.folder, fill);
     });

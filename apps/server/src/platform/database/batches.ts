@@ -1,9 +1,12 @@
-import { sql } from 'kysely';
-import type { Database } from './database';
+import { sql, type Kysely, type QueryExecutorProvider, type Selectable } from 'kysely';
 
 export type AnyRow = Record<string, string | number | null>;
 
 export const ROWS_PER_BATCH = 250;
+
+interface Connection {
+  query: QueryExecutorProvider;
+}
 
 interface Reading<Row> {
   order?: 'asc' | 'desc';
@@ -13,7 +16,7 @@ interface Reading<Row> {
 
 /** A whole table in the order of its key, in constant memory. */
 export async function* inBatches<Row = AnyRow>(
-  db: Database,
+  db: Connection,
   table: string,
   key: readonly (keyof NoInfer<Row> & string)[],
   { order = 'asc', only }: Reading<NoInfer<Row>> = {},
@@ -33,7 +36,14 @@ export async function* inBatches<Row = AnyRow>(
   } while (last);
 }
 
-export async function countRows(db: Database, table: string): Promise<number> {
+/** The same for a migration's `convert`. The rows may be updated on the way, as long as their key stays. */
+export const batchesOf = <Schema, Name extends keyof Schema & string>(
+  query: Kysely<Schema>,
+  table: Name,
+  key: readonly (keyof Selectable<Schema[Name]> & string)[],
+) => inBatches<Selectable<Schema[Name]>>({ query }, table, key);
+
+export async function countRows(db: Connection, table: string): Promise<number> {
   const { rows } = await sql<{ count: number }>`select count(*) as count from ${sql.table(table)}`.execute(db.query);
   return rows[0]?.count ?? 0;
 }

@@ -3,7 +3,7 @@ import { Kysely, type CompiledQuery } from 'kysely';
 import type { Dialect } from './dialect';
 import { inGroups, type Transact } from './group-commit';
 import { MIGRATIONS } from './migrations';
-import { runSteps, SCHEMA_LOCK, stepsDone, stepsLeft } from './migrations/running';
+import { runSteps, stepsDone, stepsLeft } from './migrations/running';
 import type { Tables } from './tables';
 
 interface OpenTransaction {
@@ -11,6 +11,8 @@ interface OpenTransaction {
   writing: boolean;
   afterCommit: (() => void)[];
 }
+
+const SCHEMA_LOCK = 'schema';
 
 export class Database {
   private readonly root: Kysely<Tables>;
@@ -38,11 +40,12 @@ export class Database {
 
   /** Await nothing but the database in here: on SQLite every other write waits meanwhile. */
   async write<Result>(work: () => Promise<Result>): Promise<Result> {
-    if (this.open.getStore()) return work();
+    return this.open.getStore() ? work() : this.writeWith(this.transact, work);
+  }
+
+  private async writeWith<Result>(transact: Transact, work: () => Promise<Result>): Promise<Result> {
     const afterCommit: OpenTransaction['afterCommit'] = [];
-    const result = await this.transact((transaction) =>
-      this.open.run({ transaction, writing: true, afterCommit }, work),
-    );
+    const result = await transact((transaction) => this.open.run({ transaction, writing: true, afterCommit }, work));
     for (const effect of afterCommit) effect();
     return result;
   }
@@ -67,10 +70,22 @@ export class Database {
     await this.dialect.lock?.(name, mode).execute(this.query);
   }
 
+  /** A write that keeps other upgrades and restores out. Call `checkReferences` after changing rows in it. */
+  changeSchema<Result>(work: () => Promise<Result>): Promise<Result> {
+    return this.root.connection().execute(async (connection) => {
+      const alone: Transact = (inside) => connection.transaction().execute(inside);
+      await this.dialect.referenceChecks?.off.execute(connection);
+      try {
+        return await this.writeWith(alone, () => this.lock(SCHEMA_LOCK).then(work));
+      } finally {
+        await this.dialect.referenceChecks?.on.execute(connection);
+      }
+    });
+  }
+
   /** All or nothing. Of processes that start together, one does the work and the others find it done. */
   migrate(steps = MIGRATIONS): Promise<void> {
-    return this.write(async () => {
-      await this.lock(SCHEMA_LOCK);
+    return this.changeSchema(async () => {
       const done = await stepsDone(this, steps);
       const [next] = stepsLeft(done, steps).map(([name]) => name);
       if (!next) return;

@@ -43,6 +43,16 @@ export interface Dialect {
   tokenIndex: TokenIndex;
   /** One row if the table exists, and none otherwise. */
   findTable: (table: string) => RawBuilder<unknown>;
+  rebuilding: {
+    columns: (table: string) => RawBuilder<{ name: string }>;
+    /** The statements that bring back what `drop` takes along: its triggers, and other tables' references to it. */
+    attached: (table: string) => RawBuilder<{ statement: string }>;
+    drop: (table: string) => RawBuilder<unknown>;
+  };
+  /** Where a table that others refer to can be dropped only with the checks off. Switch them outside a transaction. */
+  referenceChecks?: Record<'off' | 'on', RawBuilder<unknown>> & {
+    firstBroken: RawBuilder<{ table: string; parent: string }>;
+  };
   /** Rows as one JSON list of lists. `gather` is an aggregate, and `spread` a table with each list as its `value`. */
   jsonRows: {
     gather: (columns: RawBuilder<unknown>) => RawBuilder<Buffer | string>;
@@ -77,5 +87,8 @@ export function matches(column: string, pattern: string | Expression<string>): R
 }
 
 export const contains = (column: string, term: string) => matches(column, containing(term));
+
+/** After such a statement, one that was prepared earlier may have other columns than it was prepared with. */
+export const changesTable = (statement: string) => /^(alter|drop) table /.test(statement);
 
 export const isBusy = (failure: Error) => 'code' in failure && String(failure.code).startsWith('SQLITE_BUSY');

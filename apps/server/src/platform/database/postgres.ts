@@ -13,6 +13,8 @@ const SERVING = `hashtextextended('serving', 0)`;
 /** Without probes, a connection to a machine that has vanished would wait for ever. */
 const PROBING = { keepAlive: true, keepAliveInitialDelayMillis: 3000, connectionTimeoutMillis: 10_000 };
 
+const idOf = (table: string) => sql`to_regclass(quote_ident(${table}))`;
+
 function toSafeNumber(text: string): number {
   const value = Number(text);
   if (Math.abs(value) > Number.MAX_SAFE_INTEGER) throw new RangeError(`${text} is too large to be exact`);
@@ -81,7 +83,17 @@ export function postgresDialect(connectionString: string, log: Log): Dialect {
         for each statement execute function refuse_change()`,
     ],
     tokenIndex: ginIndex,
-    findTable: (table) => sql`select 1 where to_regclass(quote_ident(${table})) is not null`,
+    findTable: (table) => sql`select 1 where ${idOf(table)} is not null`,
+    rebuilding: {
+      columns: (table) =>
+        sql`select attname as name from pg_attribute where attrelid = ${idOf(table)} and attnum > 0 and not attisdropped`,
+      attached: (table) => sql`
+        select pg_get_triggerdef(oid) as statement from pg_trigger where tgrelid = ${idOf(table)} and not tgisinternal
+        union all
+        select format('alter table %s add constraint %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid))
+        from pg_constraint where confrelid = ${idOf(table)} and conrelid <> confrelid`,
+      drop: (table) => sql`drop table ${sql.table(table)} cascade`,
+    },
     jsonRows: {
       gather: (columns) => sql`cast(json_agg(json_build_array(${columns})) as text)`,
       spread: (json) => sql`jsonb_array_elements(${json.toString()})`,

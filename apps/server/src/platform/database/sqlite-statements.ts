@@ -1,6 +1,7 @@
 import { compileFunction } from 'node:vm';
 import type Sqlite from 'better-sqlite3';
 import type { SqliteStatement } from 'kysely';
+import { changesTable } from './dialect';
 
 const CACHED_STATEMENTS = 500;
 
@@ -37,7 +38,8 @@ export function withStatementCache(connection: Sqlite.Database) {
     if (statements.size > CACHED_STATEMENTS) statements.clear();
     const native = connection.prepare<unknown[], unknown[]>(withOpaqueLimits(text));
     const statement = native.reader ? namingItsRows(native) : native;
-    statements.set(text, statement);
+    if (changesTable(text)) statements.clear();
+    else statements.set(text, statement);
     return statement;
   }
   return {

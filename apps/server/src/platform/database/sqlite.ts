@@ -114,6 +114,17 @@ export function sqliteDialect(path: string): Dialect {
       }),
     },
     findTable: (table) => sql`select 1 from sqlite_schema where name = ${table}`,
+    rebuilding: {
+      columns: (table) => sql`select name from pragma_table_info(${table})`,
+      attached: (table) =>
+        sql`select sql as statement from sqlite_schema where type = 'trigger' and tbl_name = ${table}`,
+      drop: (table) => sql`drop table ${sql.table(table)}`,
+    },
+    referenceChecks: {
+      off: sql`pragma foreign_keys = off`,
+      on: sql`pragma foreign_keys = on`,
+      firstBroken: sql`select "table", parent from pragma_foreign_key_check limit 1`,
+    },
     jsonRows: {
       gather: (columns) => sql`cast(json_group_array(json_array(${columns})) as blob)`,
       spread: (json) => sql`jsonb_each(cast(${json} as text))`,

@@ -1,26 +1,54 @@
 import type { SchemaSteps, Table } from './tools';
 
 export interface Outline {
-  /** In the order of their making, so each comes after those that it refers to. */
+  /** Each comes after those that it refers to. */
   tables: Map<string, Table>;
   tokenIndexes: string[];
 }
 
+/** A later step can make an old table refer to a newer one, so the order of their making is not enough. */
+function referredToFirst(tables: Map<string, Table>): Map<string, Table> {
+  const sorted = new Map<string, Table>();
+  function place(name: string, referrers: string[]) {
+    const table = tables.get(name);
+    if (!table || sorted.has(name)) return;
+    if (referrers.includes(name)) throw new Error(`References from ${name} lead back to it, so no restore can fill it`);
+    for (const column of Object.values(table.columns)) {
+      const target = / -> (\w+)/.exec(column)?.[1];
+      if (target) place(target, [...referrers, name]);
+    }
+    sorted.set(name, table);
+  }
+  for (const name of tables.keys()) place(name, []);
+  return sorted;
+}
+
 /** What these steps make, learnt by running them with tools that only take notes. */
 export async function outlineOf(steps: SchemaSteps): Promise<Outline> {
-  const outline: Outline = { tables: new Map(), tokenIndexes: [] };
+  const tables = new Map<string, Table>();
+  const tokenIndexes: string[] = [];
+  const skip = () => Promise.resolve();
+  function noteTable(name: string, table: Table) {
+    tables.set(name, table);
+    return Promise.resolve();
+  }
+
   for (const step of Object.values(steps)) {
     await step({
-      createTable(name, table) {
-        outline.tables.set(name, table);
-        return Promise.resolve();
+      createTable: noteTable,
+      rebuildTable: noteTable,
+      addColumn(table, name, column) {
+        const before = tables.get(table);
+        if (!before) throw new Error(`There is no table ${table}`);
+        return noteTable(table, { ...before, columns: { ...before.columns, [name]: column } });
       },
       createTokenIndex(name) {
-        outline.tokenIndexes.push(name);
+        tokenIndexes.push(name);
         return Promise.resolve();
       },
-      makeAppendOnly: () => Promise.resolve(),
+      convert: skip,
+      makeAppendOnly: skip,
     });
   }
-  return outline;
+  return { tables: referredToFirst(tables), tokenIndexes };
 }

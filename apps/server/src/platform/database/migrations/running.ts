@@ -14,8 +14,6 @@ interface Connection {
 
 const HISTORY = 'migrations';
 
-export const SCHEMA_LOCK = 'schema';
-
 /** The steps of these names. One that this release does not know can only come from a later one. */
 export function stepsNamed(names: readonly string[], known: SchemaSteps, what: string): SchemaSteps {
   if (names.some((name) => !Object.hasOwn(known, name)))
@@ -33,20 +31,30 @@ export async function stepsDone({ query, dialect }: Connection, known: SchemaSte
   return stepsNamed(names, known, 'This data');
 }
 
-/** Call it in a write that holds the schema's lock. */
-export async function runSteps(db: Connection, wanted: SchemaSteps): Promise<void> {
+/** In `changeSchema`, SQLite checks no reference until it is asked to. */
+export async function checkReferences({ query, dialect }: Connection): Promise<void> {
+  const [broken] = (await dialect.referenceChecks?.firstBroken.execute(query))?.rows ?? [];
+  if (broken) throw new Error(`a foreign key of ${broken.table} refers to a row that ${broken.parent} does not have`);
+}
+
+/** Call it in `changeSchema`. With `tablesOnly` the tables stay empty, for rows that these steps have already converted. */
+export async function runSteps(db: Connection, wanted: SchemaSteps, { tablesOnly = false } = {}): Promise<void> {
   const tools = schemaTools(db.query, db.dialect);
+  if (tablesOnly) tools.convert = () => Promise.resolve();
   const done = await stepsDone(db, wanted);
   if (Object.keys(done).length === 0) await tools.createTable(HISTORY, { columns: { name: 'text' }, key: ['name'] });
   for (const [name, step] of stepsLeft(done, wanted)) {
-    await step(tools).catch((cause: unknown) => {
+    try {
+      await step(tools);
+      await checkReferences(db);
+    } catch (cause) {
       throw new OperatorError(`Migration ${name} failed, and the data is as it was: ${reasonOf(cause)}.`, { cause });
-    });
+    }
     await sql`insert into ${sql.table(HISTORY)} (name) values (${name})`.execute(db.query);
   }
 }
 
-/** Drops all that any step has made. Call it in a write that holds the schema's lock. */
+/** Drops all that any step has made. Call it in `changeSchema`. */
 export async function dropSchema(db: Connection, known: SchemaSteps): Promise<void> {
   const { tables, tokenIndexes } = await outlineOf(await stepsDone(db, known));
   for (const name of [HISTORY, ...tables.keys(), ...tokenIndexes].reverse())

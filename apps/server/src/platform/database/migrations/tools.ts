@@ -20,45 +20,106 @@ export type SchemaStep = (tools: ReturnType<typeof schemaTools>) => Promise<void
 /** By name, in the order in which they run. */
 export type SchemaSteps = Record<string, SchemaStep>;
 
-export function schemaTools<Schema>(db: Kysely<Schema>, dialect: Dialect) {
+export const serialsOf = ({ columns }: Table) =>
+  Object.keys(columns).filter((name) => columns[name]?.startsWith('serial'));
+
+/** A type that both databases can cast a value to. */
+export const castTypeOf = (column: Column | undefined) => (column?.startsWith('text') ? 'text' : 'bigint');
+
+function partsOf(column: Column) {
+  const [type = '', target] = column.split(' -> ');
+  return { type: type.replace('?', '') as Type, nullable: type.endsWith('?'), target };
+}
+
+export function schemaTools<Tables>(db: Kysely<Tables>, dialect: Dialect) {
   const types = { ...dialect.types, number: sql`bigint`, bit: sql`smallint` };
 
   async function run(statements: string[]) {
     for (const statement of statements) await sql.raw(statement).execute(db);
   }
 
-  function addColumn(table: CreateTableBuilder<string, string>, [name, column]: [string, Column]) {
-    const [type = '', target] = column.split(' -> ');
-    const constrain = (definition: ColumnDefinitionBuilder) => {
-      const filled = type.endsWith('?') ? definition : definition.notNull();
+  function definitionOf(column: Column, fill?: string | number) {
+    const { type, nullable, target } = partsOf(column);
+    const constrain = (plain: ColumnDefinitionBuilder) => {
+      const required = nullable ? plain : plain.notNull();
+      const filled = fill === undefined ? required : required.defaultTo(fill);
       return target ? filled.references(target) : filled;
     };
-    return table.addColumn(name, types[type.replace('?', '') as Type], constrain);
+    return [types[type], constrain] as const;
   }
 
-  async function createIndex(table: string, index: string) {
-    const [list = '', condition] = index.split(' where ');
-    const columns = list.split(', ');
-    const name = [table, ...columns.slice(0, 3), ...(condition ? ['some'] : [])].join('_');
-    const builder = db.schema.createIndex(name).on(table).columns(columns);
-    await (condition ? builder.where(sql.raw<boolean>(condition)) : builder).execute();
+  async function createIndexes(table: string, { indexes = [] }: Table) {
+    for (const index of indexes) {
+      const [list = '', condition] = index.split(' where ');
+      const columns = list.split(', ');
+      const name = [table, ...columns.slice(0, 3), ...(condition ? ['some'] : [])].join('_');
+      const builder = db.schema.createIndex(name).on(table).columns(columns);
+      await (condition ? builder.where(sql.raw<boolean>(condition)) : builder).execute();
+    }
   }
 
-  async function createTable(name: string, { columns, key, unique = [], checks = [], indexes = [] }: Table) {
-    let table = Object.entries(columns).reduce<CreateTableBuilder<string, string>>(
-      addColumn,
-      db.schema.createTable(name),
-    );
+  async function createWithoutIndexes(name: string, { columns, key, unique = [], checks = [] }: Table) {
+    let table: CreateTableBuilder<string, string> = db.schema.createTable(name);
+    for (const [column, type] of Object.entries(columns)) table = table.addColumn(column, ...definitionOf(type));
     table = table.addPrimaryKeyConstraint(`${name}_key`, key);
     for (const column of unique) table = table.addUniqueConstraint(`${name}_${column}_unique`, [column]);
     for (const [index, check] of checks.entries())
       table = table.addCheckConstraint(`${name}_check_${index}`, sql.raw(check));
     await (key.length > 1 ? dialect.clustered(table) : table).execute();
-    for (const index of indexes) await createIndex(name, index);
+  }
+
+  async function createTable(name: string, table: Table) {
+    await createWithoutIndexes(name, table);
+    await createIndexes(name, table);
+  }
+
+  /** Stored rows take `fill`. In a column that may not be null it stays as the default, since SQLite cannot drop one. */
+  async function addColumn(table: string, name: string, column: Column, fill?: string | number) {
+    const { nullable } = partsOf(column);
+    if (!nullable && fill === undefined) throw new Error(`${table}.${name} needs a value for the stored rows`);
+    const definition = definitionOf(column, nullable ? undefined : fill);
+    await db.schema
+      .alterTable(table)
+      .addColumn(name, ...definition)
+      .execute();
+    if (nullable && fill !== undefined)
+      await sql`update ${sql.table(table)} set ${sql.ref(name)} = ${fill}`.execute(db);
+  }
+
+  /**
+   * Gives a table its whole new shape. A column takes its SQL expression over the old row from `values`, or else the
+   * old column of its name, or else null. Other tables still refer to it, and it stays append-only if it was.
+   */
+  async function rebuildTable(name: string, table: Table, values: Record<string, string> = {}) {
+    const [original, copy] = [sql.table(name), sql.table(`${name}_rebuilding`)];
+    const { rows: oldColumns } = await dialect.rebuilding.columns(name).execute(db);
+    const { rows: attached } = await dialect.rebuilding.attached(name).execute(db);
+    const selection = Object.entries(table.columns).map(([column, type]) => {
+      if (!(column in values) && oldColumns.some((old) => old.name === column)) return sql.ref(column);
+      return sql`${sql.raw(`cast((${values[column] ?? 'null'}) as ${castTypeOf(type)})`)} as ${sql.ref(column)}`;
+    });
+
+    // The rows wait in a copy, because the references of other tables would follow a renamed table.
+    await sql`create table ${copy} as select ${sql.join(selection)} from ${original}`.execute(db);
+    await dialect.rebuilding.drop(name).execute(db);
+    await createWithoutIndexes(name, table);
+    await sql`insert into ${original} select * from ${copy}`.execute(db);
+    await sql`drop table ${copy}`.execute(db);
+    await createIndexes(name, table);
+    for (const statement of dialect.afterFilling(name, serialsOf(table))) await statement.execute(db);
+    await run(attached.map(({ statement }) => statement));
+  }
+
+  /** `Schema` declares the columns that the work uses, as they are at this step. `batchesOf` walks a large table. */
+  async function convert<Schema>(work: (db: Kysely<Schema>) => Promise<unknown>) {
+    await work(db as unknown as Kysely<Schema>);
   }
 
   return {
     createTable,
+    addColumn,
+    rebuildTable,
+    convert,
     makeAppendOnly: (table: string) => run(dialect.appendOnly(table)),
     createTokenIndex: (table: string) => run(dialect.tokenIndex.create(table)),
   };
