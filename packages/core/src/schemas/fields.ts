@@ -66,7 +66,7 @@ export const decimal = (missing: string) =>
   z.union([z.string(), z.number()], missing).transform((value, context): Decimal => {
     const text = typeof value === 'number' ? new Big(value).toFixed() : value.trim();
     if (DECIMAL.test(text)) return new Big(text).toFixed();
-    context.addIssue(text === '' ? missing : 'This is not a number');
+    context.issues.push({ code: 'custom', input: value, message: text === '' ? missing : 'This is not a number' });
     return z.NEVER;
   });
 
