@@ -106,7 +106,7 @@ test('verify is silent while people work, and names whatever is altered behind t
   request = await approver.requests.decide(await approver.requests.selectOffer(request, { offerId }), {
     outcome: 'approved',
   });
-  request = await buyer.requests.sendOrder(request, {});
+  request = await buyer.requests.sendOrder(request, { deliverTo: 'Gate 2' });
   // That the mail went is saved without an entry.
   await eventually('the order to be mailed', async () => (await buyer.requests.get(request.id)).order.mailedTo);
   request = await pay(await invoice(await deliver(request), '990', { invoiceNumber: 'R-1' }), '40');

@@ -31,3 +31,13 @@ test('lateness counts from the confirmed date, which buyers may move', async () 
   expect(moved.order).toMatchObject({ deliverTo: 'Gate 2', daysLate: 0 });
   expect((await admin.reports.lateDeliveries()).items).toEqual([]);
 });
+
+test('an order is mailed only with a delivery address', async () => {
+  const { admin, buyer, approved } = await startStory();
+  const request = await approved();
+  expect(await outcome(buyer.requests.sendOrder(request, {}))).toBe('422 invalid deliverTo');
+
+  await admin.company.update({ address: 'Kaistraße 4, Kiel' });
+  expect(await outcome(buyer.requests.sendOrder(request, { deliverTo: ' ' }))).toBe('422 invalid deliverTo');
+  expect(await outcome(buyer.requests.markOrdered(request, { deliverTo: '' }))).toBe('ok');
+});

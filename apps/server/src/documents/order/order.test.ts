@@ -93,12 +93,12 @@ test('a refused order stops counting as mailed, and its buyer is told and can se
 test('an order whose process vanished while mailing it is taken back, and its buyer is told once', async () => {
   const { services, buyer, supplier, approved, clock, day } = await startStory();
   const [mailed, telephoned, lost] = [await approved(), await approved(), await approved()];
-  await onceMailed(buyer, await buyer.requests.sendOrder(mailed, {}));
+  await onceMailed(buyer, await buyer.requests.sendOrder(mailed, { deliverTo: 'Gate 2' }));
   await buyer.requests.markOrdered(telephoned, {});
 
   const neverAnswered = new Promise((answer) => onTestFinished(() => answer(null)));
   services.mailer.sendNow = () => neverAnswered;
-  await buyer.requests.sendOrder(lost, {});
+  await buyer.requests.sendOrder(lost, { deliverTo: 'Gate 2' });
   await withdrawLostMailings(services);
   expect(await orderOf(buyer, lost)).toMatchObject({ mailedTo: null, placedOn: day() });
 
@@ -121,7 +121,7 @@ test('the built command draws orders, and is neither stopped nor killed with an 
   expect((await readDocument(buyer, request, 'order')).text).toContain('Vices for 東京');
 
   folder.mail.refuse(supplier.email, ...Array(8).fill(451));
-  await buyer.requests.sendOrder(await buyer.requests.sendOrder(request, {}), {});
+  await buyer.requests.sendOrder(await buyer.requests.sendOrder(request, { deliverTo: 'Gate 2' }), {});
   expect((await server.stop('SIGTERM')).exitCode).toBe(0);
   const restarted = await folder.serve();
   expect(await orderOf(buyer, request)).toMatchObject({ mailedTo: null, notOrderedYet: true });

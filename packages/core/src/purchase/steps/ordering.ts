@@ -1,5 +1,5 @@
 import { toAmount } from '../../money/money';
-import { refuse } from '../../refusal';
+import { invalid, refuse, type Verdict } from '../../refusal';
 import type { OrderInput } from '../../schemas/orders';
 import { supplierOf } from '../comparison';
 import { orderOf } from '../order';
@@ -13,6 +13,9 @@ const orderedFrom = ({ purchase, facts }: Situation) => supplierOf(selectedOffer
 export const supplierHasEmail: Guard = (situation) => checkHasEmail(orderedFrom(situation));
 
 export const notPlacedYet: Guard = ({ purchase }) => (purchase.order?.placedOn ? refuse('already_ordered') : undefined);
+
+const checkAddress = ({ deliverTo }: Order): Verdict =>
+  deliverTo ? undefined : invalid('deliverTo', 'Enter the address that the supplier should deliver to');
 
 function confirmOrder(situation: Situation, input: OrderInput, kind: TimelineKind, placing: Partial<Order> = {}) {
   const { purchase, facts } = situation;
@@ -28,6 +31,7 @@ function confirmOrder(situation: Situation, input: OrderInput, kind: TimelineKin
   const isNewDate = deliverBy !== former.deliverBy || (kind === 'order_sent' && !former.placedOn);
   const amount = toAmount(selectedOffer(purchase).amount);
   return (
+    (kind === 'order_sent' ? checkAddress(order) : undefined) ??
     (isNewDate ? checkNotPast('deliverBy', deliverBy, facts.today) : undefined) ??
     step({ kind, subject: orderedFrom(situation).name, amount, dueOn: deliverBy }, { order })
   );
