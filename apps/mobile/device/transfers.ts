@@ -52,7 +52,7 @@ async function fetchInto(copy: File, api: Api, { url, headers }: Endpoint): Prom
 }
 
 export const transfers: Transfers = {
-  async upload(api, { uri, name, mimeType }, requestId, options) {
+  async upload(api, { id, uri, name, mimeType }, requestId, options) {
     const file = new File(uri);
     if (!file.exists) throw new Error(t('files.gone'));
 
@@ -65,7 +65,7 @@ export const transfers: Transfers = {
           fieldName: 'file',
           parameters: { name, ...(requestId && { requestId }) },
           mimeType,
-          headers,
+          headers: { ...headers, 'idempotency-key': id },
           signal,
           onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / Math.max(totalBytes, bytesSent, 1)),
         })

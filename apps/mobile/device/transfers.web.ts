@@ -38,12 +38,12 @@ function keep(key: string, content: Blob): string {
 }
 
 export const transfers: Transfers = {
-  async upload(api, { uri, name }, requestId, options) {
+  async upload(api, { id, uri, name }, requestId, options) {
     const form = new FormData();
     if (requestId) form.append('requestId', requestId);
     form.append('name', name);
     form.append('file', await contentOf(uri), name);
-    return api.files.upload(form, options);
+    return api.files.upload(form, { ...options, key: id });
   },
 
   async download(api, file) {

@@ -38,6 +38,7 @@ export interface Photo {
   width: number;
   height: number;
   fileName?: string | null;
+  mimeType?: string;
 }
 
 export interface CameraAccess {
@@ -48,6 +49,7 @@ export interface CameraAccess {
 
 /** A file on this device that the server does not have yet. */
 export interface LocalFile {
+  /** Also the idempotency key of its upload. */
   id: string;
   uri: string;
   name: string;

@@ -4,15 +4,13 @@ import { integrationCalls } from './integrations';
 import { reportCalls } from './reports';
 import { signInMethodCalls } from './sign-in-methods';
 import { spreadsheetCalls } from './spreadsheets';
-import { createTransport, type Connection } from './transport';
+import { createTransport, type Connection, type Idempotent } from './transport';
 import { upload, type UploadOptions } from './upload';
 
 /** The request that a write is meant for, as the person last saw it. */
-export interface Target {
+export interface Target extends Idempotent {
   id: string;
   version: number;
-  /** Send the same key again with a retry, and the change is made only once. */
-  key?: string;
   /** For a decision: the warnings that were on screen. */
   seenWarnings?: core.WarningCode[];
 }
@@ -29,8 +27,12 @@ export function createApi(connection: Connection) {
     (params: Partial<Query> = {}) =>
       call<core.CountedPage<Item>>('GET', path, { params });
 
-  const write = (method: string, { id, version, key, seenWarnings }: Target, path: string, body: object) =>
-    call<core.RequestDetail>(method, at('/requests', id) + path, { key, data: { ...body, version, seenWarnings } });
+  const write = (method: string, { id, version, key, fingerprint, seenWarnings }: Target, path: string, body: object) =>
+    call<core.RequestDetail>(method, at('/requests', id) + path, {
+      key,
+      fingerprint,
+      data: { ...body, version, seenWarnings },
+    });
 
   const action =
     <Schema extends z.ZodType<unknown, object>>(path: string) =>
@@ -70,8 +72,8 @@ export function createApi(connection: Connection) {
       resubmit: (target: Target, body: z.input<typeof core.RequestInput>) => write('PUT', target, '', body),
       decide: action<typeof core.DecisionInput>('/decisions'),
       cancel: action<typeof core.CommentInput>('/cancel'),
-      comment: ({ id, key }: Pick<Target, 'id' | 'key'>, data: core.RemarkInput) =>
-        call<core.RequestDetail>('POST', `${at('/requests', id)}/comments`, { data, key }),
+      comment: ({ id, key, fingerprint }: Omit<Target, 'version'>, data: core.RemarkInput) =>
+        call<core.RequestDetail>('POST', `${at('/requests', id)}/comments`, { data, key, fingerprint }),
       inviteSuppliers: action<typeof core.InvitationInput>('/quote-invitations'),
       remindSupplier: (target: Target, invitationId: string) =>
         write('POST', target, `${at('/quote-invitations', invitationId)}/remind`, {}),
@@ -100,8 +102,9 @@ export function createApi(connection: Connection) {
     files: {
       list: list<core.ListedFile, core.FileQuery>('/files'),
       /** The form holds `file`, and optionally `requestId` and `name`. */
-      upload: (form: FormData, options?: UploadOptions) => upload<core.FileItem>(transport, '/files', form, options),
-      remove: (id: string) => call<undefined>('DELETE', at('/files', id)),
+      upload: (form: FormData, options?: UploadOptions & Pick<Idempotent, 'key'>) =>
+        upload<core.FileItem>(transport, '/files', form, options),
+      remove: (id: string, params?: core.FileDeletion) => call<undefined>('DELETE', at('/files', id), { params }),
       uploadEndpoint: () => endpoint('/files'),
       downloadEndpoint: (id: string) => endpoint(at('/files', id)),
     },

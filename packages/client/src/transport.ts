@@ -18,6 +18,13 @@ export interface Endpoint {
   headers: Record<string, string>;
 }
 
+export interface Idempotent {
+  /** Send the same key again with a retry, and the change is made only once. */
+  key?: string;
+  /** Change it when a retry's content changes. If an earlier try was saved, the answer is `idempotency_key_reused`. */
+  fingerprint?: string;
+}
+
 function toApiError(failure: unknown): ApiError {
   if (!isAxiosError(failure)) throw failure;
   if (failure.response) return ApiError.fromReply(failure.response.data);
@@ -36,7 +43,7 @@ export function createTransport({ serverUrl, token, onOutcome }: Connection) {
   async function call<Reply>(
     method: string,
     path: string,
-    { key, ...config }: Omit<AxiosRequestConfig, 'headers'> & { key?: string } = {},
+    { key, fingerprint, ...config }: Omit<AxiosRequestConfig, 'headers'> & Idempotent = {},
   ): Promise<Reply> {
     const { url, headers } = endpoint(path);
     try {
@@ -44,7 +51,7 @@ export function createTransport({ serverUrl, token, onOutcome }: Connection) {
         ...config,
         method,
         url,
-        headers: { ...headers, 'idempotency-key': key },
+        headers: { ...headers, 'idempotency-key': key, 'idempotency-fingerprint': fingerprint },
       });
       // A hotel's or guest network's own page answers in the server's place.
       if (String(reply.headers['content-type']).startsWith('text/html')) throw new AxiosError('Not the server');

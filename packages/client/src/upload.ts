@@ -1,5 +1,5 @@
 import { ApiError } from './api-error';
-import { TIMEOUT_MS, type Transport } from './transport';
+import { TIMEOUT_MS, type Idempotent, type Transport } from './transport';
 
 export interface UploadOptions {
   /** From 0 to 1. */
@@ -34,10 +34,16 @@ export async function whileProgressing<Result>(
   }
 }
 
-export function upload<Reply>({ call }: Transport, path: string, form: FormData, options: UploadOptions = {}) {
+export function upload<Reply>(
+  { call }: Transport,
+  path: string,
+  form: FormData,
+  options: UploadOptions & Pick<Idempotent, 'key'> = {},
+) {
   return whileProgressing(options, ({ signal, onProgress }) =>
     call<Reply>('POST', path, {
       data: form,
+      key: options.key,
       timeout: 0,
       signal,
       onUploadProgress: ({ progress = 0 }) => onProgress(progress),

@@ -1,6 +1,6 @@
 import { readdir } from 'node:fs/promises';
 import { expect, test } from 'vitest';
-import { fileForm } from '../../../../test/support/sample-files';
+import { fileForm, SAMPLES } from '../../../../test/support/sample-files';
 import { startCompany } from '../../../../test/support/server';
 
 const upload = (person, file) => person.files.upload(fileForm(file));
@@ -35,6 +35,37 @@ test('a file is its owner’s alone until it joins a request, whose viewers then
     version: request.version,
     files: [{ ownerId: requester.id }, { ownerId: head.id }],
   });
+});
+
+test('an upload that is repeated with its key is stored once', async () => {
+  const { requester, submitted, filesFolder } = await startCompany();
+  const { id: requestId } = await submitted();
+  const send = (file) => requester.files.upload(fileForm(file), { key: 'picked' });
+
+  const [file, ...repeats] = await Promise.all([1, 2, 3].map(() => send({ requestId })));
+  expect(repeats).toEqual([file, file]);
+  const { files, timeline } = await requester.requests.get(requestId);
+  expect(files).toHaveLength(1);
+  expect(timeline.filter(({ kind }) => kind === 'file_attached')).toHaveLength(1);
+  expect(await countOnDisk(filesFolder)).toBe(1);
+  expect(await opening(file, [requester])).toEqual([200]);
+
+  const reused = { code: 'idempotency_key_reused' };
+  await expect(send({ requestId, name: 'photo.png', content: SAMPLES.png })).rejects.toMatchObject(reused);
+  await expect(send()).rejects.toMatchObject(reused);
+  await requester.files.remove(file.id);
+  await expect(send({ requestId })).rejects.toMatchObject({ status: 404 });
+  expect(await countOnDisk(filesFolder)).toBe(0);
+});
+
+test('deleting only a private file spares one that has joined a request', async () => {
+  const { requester, draft } = await startCompany();
+  const [loose, joined] = [await upload(requester), await upload(requester)];
+  await requester.requests.submit(draft({ fileIds: [joined.id] }));
+
+  await requester.files.remove(loose.id, { onlyPrivate: true });
+  await expect(requester.files.remove(joined.id, { onlyPrivate: true })).rejects.toMatchObject({ status: 404 });
+  expect((await requester.files.list()).items).toMatchObject([{ id: joined.id }]);
 });
 
 test('a request takes 20 files and a person 100 private ones, also when they arrive together', async () => {

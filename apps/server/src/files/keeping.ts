@@ -1,21 +1,48 @@
-import { attachFile, checkPrivateFileCount, deleteFile, filesSeenBy, itemOf, type StoredFile } from '@countersign/core';
+import {
+  attachFile,
+  checkPrivateFileCount,
+  deleteFile,
+  filesSeenBy,
+  itemOf,
+  refuse,
+  type FileDeletion,
+  type StoredFile,
+} from '@countersign/core';
 import type { Database } from '../platform/database/database';
-import { enforce, found } from '../platform/http/refused';
+import { enforce, found, Refused } from '../platform/http/refused';
 import { newId } from '../platform/ids';
 import { commitChange, openForChange, writeAs } from '../requests/changing';
+import { claimKey } from '../requests/idempotency';
 import { loadVisible } from '../requests/loading';
 import type { Services } from '../services';
 import type { Caller } from '../sign-in/caller';
 import type { Upload } from './receiving';
 import { findFile, lockPrivateFiles, saveFile, selectFiles } from './records';
 
-function recordUpload(services: Services, asked: Caller, { requestId, ...upload }: Upload): Promise<StoredFile> {
+async function earlierUpload(db: Database, id: string): Promise<StoredFile> {
+  const file = await findFile(db, id);
+  if (!file || file.hidden)
+    throw new Refused(refuse('not_found', { message: 'This file was uploaded before, and has been deleted since' }));
+  return file;
+}
+
+function recordUpload(
+  services: Services,
+  asked: Caller,
+  { requestId, ...upload }: Upload,
+  key?: string,
+): Promise<StoredFile> {
   const { db } = services;
   return writeAs(services, asked, async (caller) => {
     const { person, company } = caller;
+    const id = newId();
+    const operation = `upload ${upload.sha256} to ${requestId ?? 'no request'}`;
+    const earlierId = await claimKey(db, caller, { key, operation }, id);
+    if (earlierId) return earlierUpload(db, earlierId);
+
     const file: StoredFile = {
       ...upload,
-      id: newId(),
+      id,
       requestId: null,
       attachedTo: null,
       ownerId: person.id,
@@ -37,8 +64,11 @@ function recordUpload(services: Services, asked: Caller, { requestId, ...upload 
   });
 }
 
-export function keepUpload(services: Services, asked: Caller, upload: Upload): Promise<StoredFile> {
-  return services.fileStore.confirmAfter(upload, recordUpload(services, asked, upload));
+/** A repeat with the same key gives the file of the first try. */
+export async function keepUpload(services: Services, asked: Caller, upload: Upload, key?: string): Promise<StoredFile> {
+  const file = await services.fileStore.confirmAfter(upload, recordUpload(services, asked, upload, key));
+  if (file.storagePath !== upload.storagePath) await services.fileStore.remove(upload.storagePath);
+  return file;
 }
 
 /** A file is seen by those who see its request, or by its owner alone while it has none. */
@@ -49,13 +79,18 @@ export async function loadVisibleFile(db: Database, caller: Caller, id: string):
   return found(filesSeenBy(caller.person, purchase).find((seen) => seen.id === id));
 }
 
-export async function removeFile(services: Services, asked: Caller, id: string): Promise<void> {
+export async function removeFile(
+  services: Services,
+  asked: Caller,
+  id: string,
+  { onlyPrivate }: FileDeletion = {},
+): Promise<void> {
   const { db, fileStore } = services;
   // Otherwise the record would go, and leave its content behind for good.
   await fileStore.checkWritable();
   const { storagePath } = await writeAs(services, asked, async (caller) => {
     const file = await loadVisibleFile(db, caller, id);
-    if (file.requestId) {
+    if (file.requestId && !onlyPrivate) {
       const request = await openForChange(db, caller, file.requestId);
       await commitChange(services, request, deleteFile(request, id));
     } else {

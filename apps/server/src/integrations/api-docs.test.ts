@@ -44,7 +44,11 @@ test('the description is valid OpenAPI, and has every route but the pages, with 
   expect(bodyOf('POST /files', 'multipart/form-data').required).toEqual(['file']);
   expect(operations['POST /requests/:id/cancel']).toMatchObject({
     security: [{ session: [] }],
-    parameters: [{ name: 'id' }, { name: 'idempotency-key', in: 'header', required: false }],
+    parameters: [
+      { name: 'id' },
+      { name: 'idempotency-key', in: 'header', required: false },
+      { name: 'idempotency-fingerprint', in: 'header', required: false },
+    ],
     responses: { 200: { content: { 'application/json': { schema: { $ref: '#/components/schemas/RequestDetail' } } } } },
   });
   expect(operations['GET /exports/requests.csv']).toMatchObject({

@@ -7,7 +7,7 @@ import type { Http } from '../platform/http/server';
 import type { Services } from '../services';
 import { act, type ActionBody, type Intent } from './act';
 import { requestsWithInvoice } from './duplicate-invoices';
-import { IdempotencyHeader } from './idempotency';
+import { FingerprintedHeaders, onceOf } from './idempotency';
 import type { OpenRequest } from './loading';
 
 const params = z.object({ id: pathId, itemId: pathId });
@@ -29,14 +29,13 @@ export function actionRoutes(app: Http, services: Services): void {
     app.route({
       method,
       url: `/requests/:id${path}`,
-      schema: { params, headers: IdempotencyHeader, body: schema, response: { 200: core.RequestDetail } },
+      schema: { params, headers: FingerprintedHeaders, body: schema, response: { 200: core.RequestDetail } },
       handler(call) {
         const { id, itemId } = call.params;
         const body = call.body as Body;
         return act(services, call.caller, {
           requestId: id,
-          key: call.headers['idempotency-key'],
-          operation: id + path.replace(':itemId', itemId),
+          ...onceOf(call.headers, id + path.replace(':itemId', itemId)),
           body,
           intent: (request) => intent(body, itemId, request),
           followUp,

@@ -13,7 +13,7 @@ import type { Database } from '../platform/database/database';
 import type { Services } from '../services';
 import type { Caller } from '../sign-in/caller';
 import { commitChange, detailOf, openForChange, writeAs } from './changing';
-import { claimKey } from './idempotency';
+import { claimKey, type Once } from './idempotency';
 import type { OpenRequest } from './loading';
 import { loadAudience } from './routings';
 import { readTimeline } from './timeline';
@@ -29,18 +29,20 @@ async function participants(
   return users.map(toPerson).filter((person) => isInScope(scopeOf(person, facts), audience));
 }
 
-interface Remark {
+interface Remark extends Once {
   requestId: string;
   text: string;
-  key: string | undefined;
 }
 
-export function comment(services: Services, asked: Caller, { requestId, text, key }: Remark): Promise<RequestDetail> {
+export function comment(
+  services: Services,
+  asked: Caller,
+  { requestId, text, ...once }: Remark,
+): Promise<RequestDetail> {
   const { db } = services;
   return writeAs(services, asked, async (caller) => {
     const request = await openForChange(db, caller, requestId);
-    if (await claimKey(db, caller, { key, operation: `${requestId}/comments` }, requestId))
-      return detailOf(db, request);
+    if (await claimKey(db, caller, once, requestId)) return detailOf(db, request);
 
     const timeline = await readTimeline(db, request.seq);
     const commented = await commitChange(services, request, addComment(request, timeline, text));

@@ -58,6 +58,24 @@ test('tapping Pay again and again pays once, and a late repeat answers with the 
   expect(await outcome(pay({ ...(await invoiced()), key: 'tap' }, '300'))).toBe('422 idempotency_key_reused');
 });
 
+test('a retry with another fingerprint is saved only if no earlier try was', async () => {
+  const { finance, invoiced, pay } = await startStory();
+  const request = await invoiced();
+  const attempt = (key, fingerprint) => ({ ...request, key, fingerprint });
+
+  expect(await outcome(pay(attempt('payment', 'a'), '3000'))).toMatch(/^422 overpayment/);
+  await pay(attempt('payment', 'b'), '300');
+  expect(await outcome(pay(attempt('payment', 'c'), '400'))).toBe('422 idempotency_key_reused');
+  expect((await pay(attempt('payment', 'b'), '300')).finance.payments).toMatchObject([{ amount: '300.00' }]);
+
+  const say = (text) => outcome(finance.requests.comment(attempt('comment', text), { text }));
+  expect([await say('Paid'), await say('Part paid'), await say('Paid')]).toEqual([
+    'ok',
+    '422 idempotency_key_reused',
+    'ok',
+  ]);
+});
+
 test('requests that are submitted at once, among refused ones, are numbered without gaps', async () => {
   const { requester, head, buyer, admin, draft, day } = await startStory();
   const calls = times(12, () => [

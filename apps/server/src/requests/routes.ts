@@ -7,7 +7,7 @@ import type { Services } from '../services';
 import { submitRequest } from './act';
 import { detailOf } from './changing';
 import { comment } from './commenting';
-import { IdempotencyHeader } from './idempotency';
+import { FingerprintedHeaders, IdempotencyHeader, onceOf } from './idempotency';
 import { listRequests } from './listing';
 import { loadVisible } from './loading';
 import { countWaiting } from './waiting-counts';
@@ -40,8 +40,8 @@ export function requestRoutes(app: Http, services: Services): void {
 
   app.post(
     '/requests/:id/comments',
-    { schema: { params: ById, headers: IdempotencyHeader, body: RemarkInput, response: { 200: RequestDetail } } },
+    { schema: { params: ById, headers: FingerprintedHeaders, body: RemarkInput, response: { 200: RequestDetail } } },
     ({ caller, params, body, headers }) =>
-      comment(services, caller, { requestId: params.id, text: body.text, key: headers['idempotency-key'] }),
+      comment(services, caller, { requestId: params.id, text: body.text, ...onceOf(headers, `${params.id}/comments`) }),
   );
 }

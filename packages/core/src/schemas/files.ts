@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { buttonsNamed } from './buttons';
-import { Named, PageQuery, parameter, searchParameter } from './common';
+import { flagParameter, Named, PageQuery, parameter, searchParameter } from './common';
 import { id, requiredLine } from './fields';
 
 export const FileItem = z.object({
@@ -29,6 +29,10 @@ export type ListedFile = z.infer<typeof ListedFile>;
 
 export const FileQuery = PageQuery.extend({ q: searchParameter, requestId: parameter(id()) });
 export type FileQuery = z.infer<typeof FileQuery>;
+
+/** With `onlyPrivate`, a file that has joined a request is left there. */
+export const FileDeletion = z.object({ onlyPrivate: flagParameter });
+export type FileDeletion = z.infer<typeof FileDeletion>;
 
 // A download is saved under this name, so it must not lead into another folder.
 const fileName = requiredLine(255, 'The file needs a name').overwrite((name) => name.replace(/[/\\]/g, '_'));

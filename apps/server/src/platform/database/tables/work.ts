@@ -51,6 +51,7 @@ export interface WorkTables {
     stage: Stage;
     status: Status;
   };
+  /** For an upload, `requestId` holds the file's id. */
   idempotencyKeys: { userId: string; key: string; operation: string; requestId: string; createdAt: Instant };
 
   files: {
