@@ -4,7 +4,8 @@ import { ids, listed, outcome } from '../../support/stories';
 import { written } from './amounts';
 import { BUDGET } from './company';
 import { MOVES, scenesFor } from './moves';
-import { budgetUse, hatsOf, invoiced, isHeld, isUnfinished, MAY, paid, sees, selection, waitsUnder } from './oracle';
+import { budgetUse, hatsOf, invoiced, isHeld, MAY, paid, sees, selection } from './oracle';
+import { stuckUntil, waitsUnder } from './waiting';
 
 function enabledButtons({ id, actions, offers, quotes, order, deliveries, finance }) {
   const holders = [
@@ -69,9 +70,9 @@ export function checkDetail({ company, person, request }, detail) {
     dueButtons(company, person, request).sort(),
   );
 
-  const { people, stuck } = detail.waitingFor;
+  const { people, stuck, away } = detail.waitingFor;
   expect(ids(people).sort(), `who ${number} waits for`).toEqual(ids(takers(company, request)).sort());
-  if (people.length === 0) expect(stuck !== null, `whether ${number} is stuck`).toBe(isUnfinished(request));
+  expect(away?.until ?? (stuck && 'for good'), `how long ${number} is stuck`).toBe(stuckUntil(company, request));
 }
 
 /** Gives the detail, if the person may see it. */
@@ -106,9 +107,9 @@ export async function checkLists(company, person, dice) {
 
 export async function checkAlarms(company) {
   const { items } = await company.admin.notifications.list({ limit: 100 });
-  const stuck = company.requests.filter((request) => isUnfinished(request) && takers(company, request).length === 0);
+  const stuck = company.requests.filter((request) => stuckUntil(company, request));
   const reported = items.filter(({ topic }) => topic === 'stuck').map(({ requestId }) => requestId);
   expect(reported, 'the stuck requests that were reported').toEqual(expect.arrayContaining(ids(stuck)));
   const attention = await company.admin.reports.attention();
-  expect(ids(attention.stuck), 'those that need attention').toEqual(expect.arrayContaining(ids(stuck)));
+  expect(ids(attention.stuck), 'those that need attention').toEqual(ids(stuck));
 }

@@ -1,5 +1,6 @@
 // The rules, said a second time over the test's own record of the company. Nothing here asks the product.
 // A scene is `{ company, person, request, item }`, where the item is an offer, delivery, invoice or payment.
+// With `inNameOf`, the person may wear only that colleague's hat, or their own.
 import { converted, halfUp } from './amounts';
 
 export const holds = (person, role) => person.active && person.roles.includes(role);
@@ -9,8 +10,8 @@ export const selection = ({ offers }) => offers.find(({ status }) => status === 
 const total = (numbers) => numbers.reduce((sum, number) => sum + number, 0);
 const isApproved = ({ status }) => status === 'approved' || status === 'closed';
 const isStopped = ({ status }) => status === 'rejected' || status === 'cancelled';
-const isOpen = ({ status }) => status === 'received' || status === 'shortlisted';
-const isUsable = ({ today }, offer) => offer.validUntil >= today && offer.supplier.active;
+export const isOpen = ({ status }) => status === 'received' || status === 'shortlisted';
+export const isUsable = ({ today }, offer) => offer.validUntil >= today && offer.supplier.active;
 export const isAwaited = ({ today }, { ended, replyBy, supplier }) => !ended && replyBy >= today && supplier.active;
 const sameDepartment = (person, request) => person.department.toLowerCase() === request.department.toLowerCase();
 
@@ -46,14 +47,19 @@ function preApprovesFor({ people }, person, request) {
 export const preApprovers = (company, request) =>
   company.people.filter((person) => person !== request.owner && preApprovesFor(company, person, request));
 
+export const coverToday = ({ delegations, today }) =>
+  delegations.filter(({ startsOn, endsOn }) => startsOn <= today && today <= endsOn);
+
 /** The hats that a person wears today: their own, and one for each colleague whom they stand in for. */
-export function hatsOf({ delegations, today }, person) {
-  const lent = delegations
-    .filter(({ to, startsOn, endsOn }) => to.id === person.id && startsOn <= today && today <= endsOn)
+export function hatsOf(company, person) {
+  const lent = coverToday(company)
+    .filter(({ to }) => to.id === person.id)
     .map(({ from, lends }) => ({
       ...from,
       of: from,
-      roles: ['pre_approver', 'final_approver'].filter((role) => holds(from, role) && (lends || holds(person, role))),
+      roles: ['pre_approver', 'buyer', 'final_approver'].filter(
+        (role) => holds(from, role) && (holds(person, role) || (lends && role !== 'buyer')),
+      ),
       limit: lends ? from.limit : person.limit,
     }));
   return [{ ...person, of: person }, ...lent];
@@ -80,7 +86,9 @@ const actsAs = ({ person }, role) => holds(person, role);
 const decidingHats = (scene, role) =>
   owns(scene)
     ? []
-    : hatsOf(scene.company, scene.person).filter((hat) => holds(hat, role) && hat.of !== scene.request.owner);
+    : hatsOf(scene.company, scene.person).filter(
+        (hat) => holds(hat, role) && hat.of !== scene.request.owner && hat.of === (scene.inNameOf ?? hat.of),
+      );
 const decidesAs = (scene, role) => decidingHats(scene, role).length > 0;
 
 function needsTwo({ company: { secondAbove, rates }, request }, minor) {
@@ -92,26 +100,26 @@ function needsTwo({ company: { secondAbove, rates }, request }, minor) {
 const signersSoFar = (scene, minor) =>
   scene.request.signature?.minor === minor && needsTwo(scene, minor) ? scene.request.signature.people : [];
 
-function signingHat(scene, minor) {
+function signsFor(scene, minor) {
   const amount = { minor, currency: selection(scene.request).currency };
   const covers = (limit) =>
     limit === null || (limit.minor > 0 && converted(amount, limit.currency, scene.company.rates) <= limit.minor);
   const signers = signersSoFar(scene, minor);
-  return decidingHats(scene, 'final_approver').find(
+  return decidingHats(scene, 'final_approver').some(
     ({ of, limit }) => covers(limit) && !signers.includes(of) && !signers.includes(scene.person),
   );
 }
 
-const signsFor = (scene, minor) => signingHat(scene, minor) !== undefined;
+export const lacksBothSignatures = (scene, minor) => needsTwo(scene, minor) && signersSoFar(scene, minor).length === 0;
 
 /** Records a signature, and says whether it completes the approval. */
 export function sign(scene, minor) {
-  const whole = !needsTwo(scene, minor) || signersSoFar(scene, minor).length > 0;
-  scene.request.signature = whole ? undefined : { minor, people: [scene.person, signingHat(scene, minor).of] };
+  const whole = !lacksBothSignatures(scene, minor);
+  scene.request.signature = whole ? undefined : { minor, people: [scene.person, scene.inNameOf] };
   return whole;
 }
 
-const at = ({ request }, ...stages) => !isStopped(request) && stages.includes(request.stage);
+export const at = ({ request }, ...stages) => !isStopped(request) && stages.includes(request.stage);
 const preApproves = (scene) =>
   at(scene, 'pre_approval') &&
   decidingHats(scene, 'pre_approver').some((hat) => preApprovesFor(scene.company, hat, scene.request));
@@ -121,6 +129,8 @@ const reviews = (scene) => at(scene, 'offer', 'final_approval') && decidesAs(sce
 const orders = (scene) => at(scene, 'delivery') && actsAs(scene, 'buyer');
 const receives = (scene) => at(scene, 'delivery') && (owns(scene) || actsAs(scene, 'buyer'));
 const books = (scene) => isApproved(scene.request) && actsAs(scene, 'finance');
+
+export const DECISIONS = ['pre_approve', 'reject', 'return', 'select_offer', 'final_approve', 'accept_overrun'];
 
 /** When each button is enabled. */
 export const MAY = {
@@ -161,28 +171,6 @@ export const MAY = {
   close_finance: (scene) => books(scene) && at(scene, 'finance') && balance(scene.request) === 0,
   evaluate: (scene) => at(scene, 'evaluation') && actsAs(scene, 'buyer'),
 };
-
-/** The stages under which a request waits for a person: those whose next step they can take now. */
-export function waitsUnder(company, person, request) {
-  const scene = { company, person, request };
-  const ripe =
-    request.offers.some(({ status }) => status === 'shortlisted') ||
-    !request.invitations.some((each) => isAwaited(company, each));
-  const choosing =
-    MAY.add_offer(scene) || (ripe && request.offers.some((item) => MAY.select_offer({ ...scene, item })));
-  const work = {
-    request: MAY.edit(scene),
-    pre_approval: MAY.pre_approve(scene),
-    offer: at(scene, 'offer') && choosing,
-    final_approval:
-      at(scene, 'final_approval') && (isUsable(company, selection(request)) ? MAY.final_approve(scene) : choosing),
-    delivery: MAY.record_delivery(scene),
-    finance:
-      MAY.close_finance(scene) || MAY.record_payment(scene) || (balance(request) > 0 && MAY.accept_overrun(scene)),
-    evaluation: MAY.evaluate(scene),
-  };
-  return person.active ? Object.keys(work).filter((stage) => work[stage]) : [];
-}
 
 export const isUnfinished = (request) => !isStopped(request) && (request.stage !== 'done' || balance(request) !== 0);
 

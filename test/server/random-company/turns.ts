@@ -6,10 +6,10 @@ import { randomSubmission } from './approval-moves';
 import { checkAlarms, checkDetail, checkLists, checkOpening } from './checks';
 import { EVENTS } from './company';
 import { MOVES, scenesFor } from './moves';
-import { holds, isUnfinished, MAY, preApprovers, sees, signedFor } from './oracle';
+import { DECISIONS, holds, isUnfinished, MAY, preApprovers, sees, signedFor } from './oracle';
+import { namesFor } from './waiting';
 
 const REQUESTS_UNDER_WAY = 6;
-const DECISIONS = ['pre_approve', 'reject', 'return', 'select_offer', 'final_approve', 'accept_overrun'];
 
 const present = ({ people }) => people.filter(({ active }) => active);
 
@@ -113,6 +113,9 @@ async function act(company, request, dice) {
     const most = Math.min(Number(invoiceAmount), Number(written(signedFor(company, request), currency)));
     expect(Number(paid), 'what is paid').toBeLessThanOrEqual(most);
   }
+  const names = DECISIONS.includes(move.name) ? namesFor(move.name, scene) : [scene.person];
+  scene.inNameOf = names.find(({ id }) => id === (onBehalfOf ?? scene.person).id);
+  expect(scene.inNameOf, `acting for ${onBehalfOf?.name ?? 'nobody'}`).toBeDefined();
   apply(detail);
   request.version++;
   checkDetail(scene, detail);
@@ -122,7 +125,7 @@ async function act(company, request, dice) {
     onBehalfOf && `${move.name} as a deputy`,
     detail.stage,
     `status ${detail.status}`,
-    detail.waitingFor.stuck && 'stuck',
+    detail.waitingFor.stuck && (detail.waitingFor.away ? 'waiting for an absent person' : 'stuck'),
   ];
 }
 

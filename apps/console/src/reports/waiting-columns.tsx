@@ -1,10 +1,17 @@
 import { holderName, ROLE_NAMES, type Role, type WaitingRequest } from '@countersign/core';
 import { Group } from '@mantine/core';
-import { mdiAccountMultipleOutline, mdiAlertOutline, mdiBellOutline, mdiCheck, mdiCheckAll } from '@mdi/js';
+import {
+  mdiAccountAlertOutline,
+  mdiAccountMultipleOutline,
+  mdiAlertOutline,
+  mdiBellOutline,
+  mdiCheck,
+  mdiCheckAll,
+} from '@mdi/js';
 import { api } from '../api';
 import { useMe } from '../session/me';
 import { Badge } from '../ui/badges';
-import { formatCount } from '../ui/format';
+import { formatCount, formatDay } from '../ui/format';
 import { IconDisc } from '../ui/IconDisc';
 import { Person } from '../ui/Person';
 import { SmallButton } from '../ui/SmallButton';
@@ -17,7 +24,7 @@ import { formatList } from './wording';
 
 const MOST_NAMES = 3;
 
-function WhoHasIt({ requester, waitingFor: { people, roles, stuck } }: WaitingRequest) {
+function WhoHasIt({ requester, waitingFor: { people, roles, stuck, away } }: WaitingRequest) {
   // A deputy is the one to ask, rather than the colleague who is away.
   const first = people.find(({ onBehalfOf }) => onBehalfOf) ?? people[0];
   if (!first)
@@ -26,6 +33,19 @@ function WhoHasIt({ requester, waitingFor: { people, roles, stuck } }: WaitingRe
         <Badge tone="red" icon={mdiAlertOutline} label="Nobody" />
       </span>
     );
+  const names = people.length > 1 ? `${holderName(first)} +${people.length - 1}` : holderName(first);
+  if (stuck)
+    return (
+      <Group gap={10} wrap="nowrap" title={stuck}>
+        <IconDisc icon={mdiAccountAlertOutline} tone={away ? 'amber' : 'red'} size={32} />
+        <div>
+          <TwoLines
+            main={away?.name ?? names}
+            below={away ? `Away until ${formatDay(away.until)}` : 'Needs an administrator'}
+          />
+        </div>
+      </Group>
+    );
   if (people.length === 1) return <Person name={holderName(first)} />;
   const withRequester = people.some(({ id }) => id === requester.id);
   const holders = new Set<Role>(withRequester ? ['requester', ...roles] : roles);
@@ -33,10 +53,7 @@ function WhoHasIt({ requester, waitingFor: { people, roles, stuck } }: WaitingRe
     <Group gap={10} wrap="nowrap" title={formatList(people.map(holderName))}>
       <IconDisc icon={mdiAccountMultipleOutline} tone="violet" size={32} />
       <div>
-        <TwoLines
-          main={[...holders].map((role) => ROLE_NAMES[role]).join(', ')}
-          below={`${holderName(first)} +${people.length - 1}`}
-        />
+        <TwoLines main={[...holders].map((role) => ROLE_NAMES[role]).join(', ')} below={names} />
       </div>
     </Group>
   );

@@ -1,4 +1,4 @@
-import type { SomeRequests } from '@countersign/core';
+import { STAGE_NAMES, type SomeRequests } from '@countersign/core';
 import { Anchor, Box, Group, Stack, Text } from '@mantine/core';
 import { StageBadge } from '../ui/badges';
 import { formatDecimal } from '../ui/format';
@@ -6,14 +6,14 @@ import { formatDecimal } from '../ui/format';
 export function FewRequests({ total, items }: SomeRequests) {
   return (
     <Stack gap={12} mah={320} p={4} m={-4} style={{ overflowY: 'auto', overflowWrap: 'anywhere' }}>
-      {items.map(({ id, number, title, stage, reason }) => (
+      {items.map(({ id, number, title, stage, reason, stuckLaterAt }) => (
         <Group key={id} wrap="nowrap">
           <Box flex={1}>
             <Anchor href={`/app/requests/${id}`} target="_blank">
               {title}
             </Anchor>
             <Text size="xs" c="dimmed">
-              {[number, reason].filter(Boolean).join(' · ')}
+              {[number, stuckLaterAt && `Later, at ${STAGE_NAMES[stuckLaterAt]}`, reason].filter(Boolean).join(' · ')}
             </Text>
           </Box>
           <StageBadge stage={stage} />

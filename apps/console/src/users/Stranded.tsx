@@ -5,10 +5,11 @@ import { formatCount } from '../ui/format';
 import { FewRequests } from './FewRequests';
 
 export function Stranded(requests: SomeRequests) {
-  if (requests.total === 0) return <Banner tone="green">No waiting request would be left with nobody.</Banner>;
+  if (requests.total === 0)
+    return <Banner tone="green">No open request would get stuck, now or at a later step.</Banner>;
   return (
     <Stack>
-      <Banner tone="amber">{formatCount(requests.total, 'waiting request')} would be left with nobody.</Banner>
+      <Banner tone="amber">{formatCount(requests.total, 'open request')} would get stuck.</Banner>
       <FewRequests {...requests} />
     </Stack>
   );

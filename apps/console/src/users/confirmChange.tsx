@@ -4,7 +4,7 @@ import { api } from '../api';
 import { confirm } from '../ui/confirm';
 import { Stranded } from './Stranded';
 
-/** Asks before a deactivation, and before any change that would leave waiting requests with nobody. */
+/** Asks before a deactivation, and before any change that would get open requests stuck. */
 export async function confirmChange(user: User, change: UserChange): Promise<boolean> {
   const stranded = await api.users.previewChange(user.id, change);
   const leaves = change.active === false;

@@ -10,38 +10,53 @@ import { Row } from '@/components/ui/Row';
 import { useUser } from '@/context/account';
 import { dotted, isJustNow, showAmount, showDuration } from '@/i18n/format';
 
-/** Who has the request, and for how long: this person, another by name, or a role if several can act. */
-export function useHolder({ waitingFor: { people, roles, since } }: RequestDetail) {
+const MOST_NAMES = 3;
+
+/** "A", "A or B", "A, B or C", and then "A, B or 4 others". */
+function anyOf(names: string[]): string {
+  const first = names.slice(0, Math.min(names.length, MOST_NAMES) - 1);
+  const rest = names.slice(first.length);
+  const last = rest.length > 1 ? t('holder.others', { number: rest.length }) : rest.join();
+  return first.length > 0 ? t('holder.either', { first: first.join(', '), last }) : last;
+}
+
+/** Who has the request, and for how long: this person, or else those who can act, by name. */
+export function useHolder({ waitingFor: { people, since } }: RequestDetail) {
   const user = useUser();
   if (!since || people.length === 0) return undefined;
 
-  const duration = !isJustNow(since) && showDuration(since);
-  function heldBy(person: string, onBehalfOf?: Named) {
-    const holder = t('holder.with', { name: showActing(person, onBehalfOf) });
-    return duration && !onBehalfOf ? t('holder.lasting', { holder, duration }) : dotted(holder, duration);
-  }
-
   const me = people.find(({ id }) => id === user.id);
-  if (me) return { person: user.name, sentence: heldBy(t('holder.you'), me.onBehalfOf) };
+  // A deputy is the one to ask, rather than the colleague who is away.
+  const hasDeputy = ({ id }: Named) => people.some(({ onBehalfOf }) => onBehalfOf?.id === id);
+  const holders = me ? [me] : people.filter((person) => person.onBehalfOf ?? !hasDeputy(person));
+  const names = holders.map((person) => showActing(person === me ? t('holder.you') : person.name, person.onBehalfOf));
 
-  const [first, ...others] = people.filter(({ id }) => !people.some(({ onBehalfOf }) => onBehalfOf?.id === id));
-  if (first && others.length === 0) return { person: first.name, sentence: heldBy(first.name, first.onBehalfOf) };
-
-  const name = roles.map((role) => t(`holder.roles.${role}`)).join(t('holder.and'));
-  const deputies = people.filter(({ onBehalfOf }) => onBehalfOf).map((each) => showActing(each.name, each.onBehalfOf));
-  return { sentence: heldBy(name), deputies: deputies.join(', ') };
+  const holder = t('holder.with', { name: anyOf(names) });
+  const duration = !isJustNow(since) && showDuration(since);
+  const namesDeputy = holders.some(({ onBehalfOf }) => onBehalfOf);
+  return {
+    person: holders.length === 1 ? holders[0]?.name : undefined,
+    sentence: duration && !namesDeputy ? t('holder.lasting', { holder, duration }) : dotted(holder, duration),
+  };
 }
 
 export function Holder({ request }: { request: RequestDetail }) {
+  const { stuck } = request.waitingFor;
+  return (
+    <>
+      {stuck && (
+        <Banner tone="amber" icon="account-alert-outline">
+          {stuck}
+        </Banner>
+      )}
+      <WhoHasIt request={request} />
+    </>
+  );
+}
+
+function WhoHasIt({ request }: { request: RequestDetail }) {
   const { approvalLimit, currency } = useUser();
   const holder = useHolder(request);
-  const { stuck } = request.waitingFor;
-  if (stuck)
-    return (
-      <Banner tone="amber" icon="account-alert-outline">
-        {stuck}
-      </Banner>
-    );
   if (!holder) return null;
 
   const step = STAGES.indexOf(request.stage) + 1;
@@ -64,7 +79,6 @@ export function Holder({ request }: { request: RequestDetail }) {
         title={holder.sentence}
         note={dotted(
           request.stage !== 'done' && t('holder.step', { step, steps: WORKING_STAGES.length }),
-          holder.deputies,
           signing.enabled && limit,
           request.finance?.held && t('holder.held'),
         )}

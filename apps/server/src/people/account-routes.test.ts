@@ -39,15 +39,16 @@ test('the preview names exactly the requests that the change then leaves with no
     [requester, { active: false }, ['returned']],
   ]) {
     const { version: _, ...before } = await admin.users.get(person.id);
-    const preview = await admin.users.previewChange(person.id, change);
+    const { items } = await admin.users.previewChange(person.id, change);
+    const atOnce = items.filter(({ stuckLaterAt }) => !stuckLaterAt);
     expect(
-      preview.items.map(({ id }) => id),
+      atOnce.map(({ id }) => id),
       JSON.stringify([person.name, change]),
     ).toEqual(expected.map((name) => requests[name].id));
     expect(await newlyStuck()).toEqual([]);
 
     await admin.users.update(person.id, change);
-    expect(preview).toEqual({ total: expected.length, items: await newlyStuck() });
+    expect(atOnce).toEqual(await newlyStuck());
     await admin.users.update(person.id, before);
   }
 
@@ -55,6 +56,39 @@ test('the preview names exactly the requests that the change then leaves with no
     code: 'last_administrator',
   });
   await expect(admin.users.previewChange(head.id, { version: 1 })).rejects.toMatchObject({ status: 409 });
+});
+
+test('the preview counts the purchases that are on their way to the person', async () => {
+  const { admin, buyer, approver, finance, hire, ...stages } = await startCompany();
+  await hire('Small Approver', ['final_approver'], { approvalLimit: '1000' });
+  const titled = (title, amount) => ({ request: { title }, offer: { amount } });
+  const lines = [{ description: 'Lathe', quantity: '1', unit: 'pcs', estUnitPrice: '3000' }];
+  await stages.submitted({ request: { title: 'High estimate', lines } });
+  await stages.offered(titled('High offer', '4000'));
+  await stages.offered(titled('Low offer', '900'));
+  await stages.approved(titled('Ordered', '4000'));
+  await stages.paid({ request: { title: 'Paid' } });
+  async function later(person, change) {
+    const { total, items } = await admin.users.previewChange(person.id, change);
+    expect(items).toHaveLength(total);
+    return items.map(({ title, stuckLaterAt = 'once' }) => `${title} at ${stuckLaterAt}`).join(', ');
+  }
+
+  const leaves = { active: false };
+  expect(await later(approver, leaves)).toBe('High estimate at final_approval, High offer at final_approval');
+  expect(await later(approver, { approvalLimit: '3000' })).toBe('High offer at final_approval');
+  expect(await later(finance, { roles: ['requester'] })).toBe(
+    'High estimate at finance, High offer at finance, Low offer at finance, Ordered at finance',
+  );
+  expect(await later(buyer, leaves)).toBe(
+    'High estimate at offer, High offer at evaluation, Low offer at evaluation, Ordered at evaluation, Paid at once',
+  );
+
+  await hire('Pat Peer', ['final_approver', 'finance'], { approvalLimit: '5000' });
+  expect([await later(approver, leaves), await later(finance, leaves)]).toEqual(['', '']);
+  await admin.company.update({ secondApprovalAbove: '3500' });
+  expect(await stages.approved(titled('Signed once', '4000'))).toMatchObject({ status: 'pending' });
+  expect(await later(approver, leaves)).toBe('High offer at final_approval');
 });
 
 test('an administrator sees what waits for someone, and signs them out everywhere', async () => {

@@ -1,17 +1,25 @@
 import {
+  canDo,
+  holds,
   isOfficer,
+  isOpenOffer,
+  laterTasks,
+  newlyStuckStep,
+  obstacleTo,
   preApprovingDepartment,
-  whyUnattended,
+  whyStuck,
+  workingRoles,
   type CompanyFacts,
   type Person,
+  type PurchaseOutline,
   type SomeRequests,
-  type Task,
+  type StuckStep,
 } from '@countersign/core';
 import type { Database } from '../platform/database/database';
 import type { Row } from '../platform/database/tables';
 import { batchesOf, inTurns } from '../platform/turns';
 import { grouped } from '../reports/scope';
-import { stuckTask } from '../requests/stuck';
+import { assignBriefly, enoughFor } from '../requests/stuck';
 import { toTask } from '../requests/task-store';
 import { tasksWaitingFor } from '../requests/waiting';
 import type { Caller } from '../sign-in/caller';
@@ -25,7 +33,9 @@ async function waitingFor(db: Database, holder: Caller): Promise<number[]> {
   return [...new Set(rows.map(({ requestSeq }) => requestSeq))].sort((one, other) => one - other);
 }
 
-async function describe(db: Database, seqs: number[], reasons?: Map<number, string>): Promise<SomeRequests> {
+type Finding = Pick<SomeRequests['items'][number], 'reason' | 'stuckLaterAt'>;
+
+async function describe(db: Database, seqs: number[], findings?: Map<number, Finding>): Promise<SomeRequests> {
   if (seqs.length === 0) return { total: 0, items: [] };
   const rows = await db.query
     .selectFrom('requests')
@@ -33,16 +43,15 @@ async function describe(db: Database, seqs: number[], reasons?: Map<number, stri
     .where('seq', 'in', seqs.slice(0, SHOWN))
     .orderBy('seq')
     .execute();
-  return { total: seqs.length, items: rows.map(({ seq, ...request }) => ({ ...request, reason: reasons?.get(seq) })) };
+  return { total: seqs.length, items: rows.map(({ seq, ...request }) => ({ ...request, ...findings?.get(seq) })) };
 }
 
 export async function workloadOf(db: Database, holder: Caller): Promise<SomeRequests> {
   return describe(db, await waitingFor(db, holder));
 }
 
-interface OpenRequest extends Pick<Row<'requests'>, 'seq' | 'department'> {
+interface OpenRequest extends PurchaseOutline, Pick<Row<'requests'>, 'seq' | 'department'> {
   requester: Person;
-  tasks: Task[];
 }
 
 async function loadOpen(db: Database, seqs: number[]): Promise<OpenRequest[]> {
@@ -56,24 +65,49 @@ async function loadOpen(db: Database, seqs: number[]): Promise<OpenRequest[]> {
     .selectFrom('requests')
     .innerJoin('users', 'users.id', 'requesterId')
     .selectAll('users')
-    .select(['seq', 'requests.department as origin'])
+    .select(['seq', 'stage', 'total', 'totalCurrency', 'requests.department as origin'])
     .where('seq', 'in', seqs)
     .orderBy('seq')
     .execute();
-  const byRequest = grouped(tasks, ({ requestSeq }) => requestSeq);
-  return requests.map(({ seq, origin, ...requester }) => ({
+  const offers = await db.query
+    .selectFrom('requests')
+    .innerJoin('offers', 'requestSeq', 'seq')
+    .select(['seq', 'offers.status', 'amount as minor', 'offers.currency'])
+    .where('seq', 'in', seqs)
+    .where('selectedOfferId', 'is', null)
+    .execute();
+  const tasksOf = grouped(tasks, ({ requestSeq }) => requestSeq);
+  const offersOf = grouped(offers.filter(isOpenOffer), ({ seq }) => seq);
+  return requests.map(({ seq, stage, total, totalCurrency, origin, ...requester }) => ({
     seq,
+    stage,
     department: origin,
+    requesterId: requester.id,
     requester: toPerson(requester),
-    tasks: byRequest.get(seq)?.map(toTask) ?? [],
+    tasks: tasksOf.get(seq)?.map(toTask) ?? [],
+    amounts: offersOf.get(seq) ?? [{ minor: total, currency: totalCurrency }],
   }));
 }
 
-function stuckOn({ tasks, department, requester }: OpenRequest, company: CompanyFacts): Task | undefined {
-  const deciding = preApprovingDepartment({ department, requesterId: requester.id }, company.officers);
-  const routed = tasks.map((task) => (task.action === 'pre_approve' ? { ...task, department: deciding } : task));
-  return stuckTask(routed, requester, company);
+function assignmentsOf({ tasks, department, requester }: OpenRequest, company: CompanyFacts) {
+  const origin = { department, requesterId: requester.id };
+  const routed = tasks.map((task) =>
+    task.action === 'pre_approve' ? { ...task, department: preApprovingDepartment(origin, company.officers) } : task,
+  );
+  return assignBriefly(routed, requester, company);
 }
+
+/** The first step still to come that has enough people before the change, and not after it. */
+function stuckLater(request: OpenRequest, before: CompanyFacts, after: CompanyFacts): StuckStep | undefined {
+  const task = laterTasks(request).find((each) => !enoughFor(each, after) && enoughFor(each, before));
+  if (!task) return undefined;
+  const takers = after.officers.filter((officer) => canDo(officer, task, after));
+  const obstacle = obstacleTo(task, takers, after);
+  return obstacle && { task, obstacle };
+}
+
+/** Who is away today says nothing about the day on which a later step comes up. */
+const withEveryoneAtWork = (company: CompanyFacts): CompanyFacts => ({ ...company, delegations: [] });
 
 async function strandedAmong(
   db: Database,
@@ -87,19 +121,44 @@ async function strandedAmong(
   const delegations = company.delegations.map((each) => ({ ...each, from: current(each.from), to: current(each.to) }));
   const after = { ...company, officers, delegations };
 
-  const reasons = new Map<number, string>();
+  function findingOn(request: OpenRequest): Finding | undefined {
+    const afterwards = assignmentsOf({ ...request, requester: current(request.requester) }, after);
+    const now = newlyStuckStep(assignmentsOf(request, company), afterwards);
+    if (now) return { reason: whyStuck(now, after) };
+    const later = stuckLater(request, withEveryoneAtWork(company), withEveryoneAtWork(after));
+    return later && { reason: whyStuck(later, after), stuckLaterAt: later.task.stage };
+  }
+
+  const findings = new Map<number, Finding>();
   for await (const batch of inTurns(batchesOf(seqs))) {
     for (const request of await loadOpen(db, batch)) {
-      const task = stuckOn({ ...request, requester: current(request.requester) }, after);
-      if (task && !stuckOn(request, company)) reasons.set(request.seq, whyUnattended(task, after));
+      const finding = findingOn(request);
+      if (finding) findings.set(request.seq, finding);
     }
   }
-  return describe(db, [...reasons.keys()], reasons);
+  return describe(db, [...findings.keys()], findings);
 }
 
-/** The requests that wait for a person now, and that nobody could act on if the person became `changed`. */
+/** Of three colleagues, one may be the requester and two can still sign. */
+const ENOUGH_PEERS = 3;
+
+/** Whether enough others can do all that the person can, so that no purchase can come to depend on them. */
+function hasPeers(person: Person, { officers }: CompanyFacts): boolean {
+  const own = person.approvalLimit;
+  const signsAsMuch = ({ approvalLimit: limit }: Person) =>
+    limit === null || (limit.currency === own?.currency && limit.minor >= own.minor);
+  return workingRoles(person).every((role) => {
+    const others = officers.filter((other) => other.id !== person.id && holds(other, role));
+    return (role === 'final_approver' ? others.filter(signsAsMuch) : others).length >= ENOUGH_PEERS;
+  });
+}
+
+/** The requests that would be stuck, at once or at a later step, if the person became `changed`. */
 export async function strandedBy(db: Database, holder: Caller, changed: Person): Promise<SomeRequests> {
-  return strandedAmong(db, holder.company, await waitingFor(db, holder), [changed]);
+  const { person, company } = holder;
+  return hasPeers(person, company)
+    ? strandedAmong(db, company, await waitingFor(db, holder), [changed])
+    : strandedByAll(db, company, [changed]);
 }
 
 /** The same for changes that are made together, so that one person can take over from another. */

@@ -1,16 +1,9 @@
-import {
-  canDo,
-  isOldRate,
-  toTimestamp,
-  whyUnattended,
-  type AttentionReport,
-  type CompanyFacts,
-} from '@countersign/core';
+import { isOldRate, stuckView, toTimestamp, type AttentionReport, type CompanyFacts } from '@countersign/core';
 import { sql } from 'kysely';
 import { toPerson } from '../people/users';
 import type { Database } from '../platform/database/database';
 import { isDueOn } from '../requests/changed-takers';
-import { stuckTask } from '../requests/stuck';
+import { assignBriefly, enoughFor } from '../requests/stuck';
 import { toTask } from '../requests/task-store';
 import type { Caller } from '../sign-in/caller';
 import { added, grouped, rowCount, seenFigures } from './scope';
@@ -33,7 +26,7 @@ async function doubtfulQueues(db: Database, company: CompanyFacts): Promise<stri
     .execute();
   const untaken = kinds.filter((kind) => {
     const task = toTask({ ...ANY_DUE_TASK, ...kind, excludedId: kind.officerId });
-    return !company.officers.some((officer) => canDo(officer, task, company));
+    return !enoughFor(task, company);
   });
   return [...new Set(untaken.map(({ queue }) => queue))];
 }
@@ -57,8 +50,8 @@ async function stuckRequests(db: Database, caller: Caller): Promise<AttentionRep
     const { id, number, title, requesterId } = ofRequest[0];
     const requester = requesters.get(requesterId);
     if (!requester) return [];
-    const task = stuckTask(ofRequest.map(toTask), requester, company);
-    return task ? [{ id, number, title, reason: whyUnattended(task, company) }] : [];
+    const { stuck, away } = stuckView(assignBriefly(ofRequest.map(toTask), requester, company), company);
+    return stuck ? [{ id, number, title, reason: stuck, away }] : [];
   });
 }
 

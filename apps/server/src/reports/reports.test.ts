@@ -194,7 +194,7 @@ test('“Needs attention” lists requests that nobody can act on and old rates,
   await Promise.all([offered(), approved()]);
   const tooLarge = await selected({ offer: { amount: '9000' } });
 
-  const reason = 'No final approver’s limit covers €9,000.00';
+  const reason = 'No final approver’s limit covers €9,000.00. An administrator can raise an approver’s limit.';
   expect(await admin.reports.attention()).toMatchObject({
     stuck: [{ id: tooLarge.id, reason }],
     oldRates: [],

@@ -2,6 +2,9 @@ import { isDeepStrictEqual } from 'node:util';
 import {
   canDo,
   changesHands,
+  isAway,
+  isDue,
+  obstacleTo,
   possibleTakers,
   preApprovingDepartment,
   ROLES,
@@ -16,6 +19,7 @@ import { sql } from 'kysely';
 import type { Database } from '../platform/database/database';
 import type { Row } from '../platform/database/tables';
 import { batchesOf, inTurns } from '../platform/turns';
+import { enoughFor } from './stuck';
 import { toTask } from './task-store';
 
 export const isDueOn = (day: Day) =>
@@ -24,7 +28,7 @@ export const isDueOn = (day: Day) =>
 const takersAs = (role: Role, facts: CompanyFacts) => possibleTakers(facts).filter(({ roles }) => roles.includes(role));
 
 interface Course {
-  /** It passes altogether to other people, or to another department. */
+  /** It gets stuck, or passes altogether to other people or to another department. */
   moves: boolean;
   /** Pre-approvers who are sent it for the first time, which lets them see it. */
   newcomerIds: string[];
@@ -38,6 +42,7 @@ class Takers {
   private readonly former: Actor[];
   private readonly current: Actor[];
   private readonly staying: Actor[];
+  private readonly officers: Actor[];
   private readonly byOrigin = new Map<string, Course>();
   private readonly ids: Set<string>;
 
@@ -46,21 +51,35 @@ class Takers {
     private readonly before: CompanyFacts,
     private readonly after: CompanyFacts,
   ) {
-    const termsOf = ({ id, onBehalfOf, department, approvalLimit }: Actor) =>
+    const termsOf = ({ id, onBehalfOf, department, approvalLimit }: Actor, facts: CompanyFacts) =>
       JSON.stringify([
         id,
         onBehalfOf?.id,
+        isAway({ id }, facts),
         role === 'pre_approver' && department,
         role === 'final_approver' && approvalLimit,
       ]);
     [this.former, this.current] = [takersAs(role, before), takersAs(role, after)];
     this.ids = new Set([...this.former, ...this.current].map(({ id }) => id));
-    const formerTerms = new Set(this.former.map(termsOf));
-    this.staying = this.current.filter((actor) => formerTerms.has(termsOf(actor)));
-    this.haveChanged = !isDeepStrictEqual(formerTerms, new Set(this.current.map(termsOf)));
+    const formerTerms = new Set(this.former.map((actor) => termsOf(actor, before)));
+    this.staying = this.current.filter((actor) => formerTerms.has(termsOf(actor, after)));
+    this.officers = this.current.filter(({ onBehalfOf }) => !onBehalfOf);
+    this.haveChanged = !isDeepStrictEqual(formerTerms, new Set(this.current.map((actor) => termsOf(actor, after))));
   }
 
-  handOver(task: Task): boolean {
+  moves(task: Task): boolean {
+    return this.handOver(task) || this.getsStuck(task);
+  }
+
+  private getsStuck(task: Task): boolean {
+    if (!isDue(task, this.after.today) || enoughFor(task, this.after, this.officers)) return false;
+    const [former, current] = this.of(task);
+    const obstacle = obstacleTo(task, current, this.after);
+    const known = isDue(task, this.before.today) ? obstacleTo(task, former, this.before) : undefined;
+    return obstacle !== undefined && obstacle.kind !== known?.kind;
+  }
+
+  private handOver(task: Task): boolean {
     // Most tasks keep a taker, and finding one is far quicker than finding them all.
     const keepsOne = this.staying.some((actor) => canDo(actor, task, this.before) && canDo(actor, task, this.after));
     return !keepsOne && changesHands(...this.of(task));
@@ -74,7 +93,7 @@ class Takers {
       this.ids.has(origin.requesterId) && origin.requesterId,
     ]);
     const course = this.byOrigin.get(key) ?? {
-      moves: preApprovingDepartment(origin, this.after.officers) !== task.department || this.handOver(task),
+      moves: preApprovingDepartment(origin, this.after.officers) !== task.department || this.moves(task),
       newcomerIds: this.newTo(task),
     };
     this.byOrigin.set(key, course);
@@ -102,7 +121,8 @@ export async function withOtherTakers(db: Database, before: CompanyFacts, after:
   const roles = [...takers].filter(([, { haveChanged }]) => haveChanged).map(([role]) => role);
   const causes = [
     roles.length > 0 && sql`role in (${sql.join(roles)})`,
-    !isDeepStrictEqual(before.rates, after.rates) && sql`amount is not null`,
+    (!isDeepStrictEqual(before.rates, after.rates) || before.secondApprovalAbove !== after.secondApprovalAbove) &&
+      sql`amount is not null`,
     before.today !== after.today && sql`${isDueOn(before.today)} <> ${isDueOn(after.today)}`,
   ].filter(Boolean);
   if (causes.length === 0) return [];
@@ -125,7 +145,7 @@ export async function withOtherTakers(db: Database, before: CompanyFacts, after:
       const { moves, newcomerIds } =
         task.action === 'pre_approve'
           ? ofRole.preApproval(task, { requesterId: row.requesterId, department: row.origin })
-          : { moves: ofRole.handOver(task), newcomerIds: [] };
+          : { moves: ofRole.moves(task), newcomerIds: [] };
       if (moves || newcomerIds.length > 0)
         changed.push({ requestSeq: row.requestSeq, department: task.department, moves, newcomerIds });
     }

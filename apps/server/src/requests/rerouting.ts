@@ -1,4 +1,4 @@
-import { assign, type CompanyFacts, type Person } from '@countersign/core';
+import { assign, isAway, type CompanyFacts, type Person } from '@countersign/core';
 import { sql } from 'kysely';
 import type { Standing } from '../company/standing';
 import type { Database } from '../platform/database/database';
@@ -41,7 +41,9 @@ async function sourcedFrom(db: Database, supplierIds: string[]) {
 async function halfSigned(db: Database, before: CompanyFacts, after: CompanyFacts) {
   const all = waitingIn(db, queueOf({ role: 'final_approver' })).where('hasSignature', '=', 1);
   if (before.secondApprovalAbove !== after.secondApprovalAbove) return all.execute();
-  const rerated = Object.keys(after.rates).filter((currency) => before.rates[currency] !== after.rates[currency]);
+  const rerated = Object.keys({ ...before.rates, ...after.rates }).filter(
+    (currency) => before.rates[currency] !== after.rates[currency],
+  );
   return rerated.length > 0 ? all.where('totalCurrency', 'in', rerated).execute() : [];
 }
 
@@ -71,7 +73,11 @@ async function withOtherTasks(db: Database, before: CompanyFacts, after: Company
     await halfSigned(db, before, after),
     await nearTolerance(db, before, after),
   ];
-  for (const { id } of changed.people) groups.push(await waitingIn(db, queueOf({ personId: id })).execute());
+  const newlyAway = after.delegations
+    .map(({ from }) => from)
+    .filter((from) => isAway(from, after) && !isAway(from, before));
+  for (const { id } of [...changed.people, ...newlyAway])
+    groups.push(await waitingIn(db, queueOf({ personId: id })).execute());
   return groups.flat();
 }
 
@@ -90,7 +96,7 @@ async function share(db: Database, { requestSeq, department, newcomerIds }: Chan
   await indexRequest(db, requestSeq);
 }
 
-/** Lets waiting work follow a change in the company: its new takers are told, or the administrators if it has none. */
+/** Lets waiting work follow a change in the company: its new takers are told, or the administrators if it is stuck. */
 export async function reroute(
   services: Recording,
   before: CompanyFacts,

@@ -110,8 +110,10 @@ test('with nobody to sign second the administrators are told, and a changed poli
   const { admin, approver, selected } = await startStory();
   await admin.company.update({ secondApprovalAbove: '0' });
   const half = await approver.requests.decide(await selected(), APPROVE);
-  expect(half.waitingFor.stuck).toBe('No other final approver can give the second signature');
-  expect(await told(admin, half)).toEqual(['Nobody can act on a request']);
+  expect(half.waitingFor.stuck).toBe(
+    'No other final approver can give the second signature. An administrator can give someone else the role Final approver.',
+  );
+  expect(await told(admin, half)).toEqual(['A request lacks a second signer']);
   expect((await admin.reports.attention()).stuck).toMatchObject([{ id: half.id }]);
 
   await admin.company.update({ secondApprovalAbove: null });

@@ -168,8 +168,8 @@ test('lines are only read, and what cannot be read or passes a limit is refused 
 });
 
 test('a preview names the requests that the whole file would leave with nobody', async () => {
-  const { admin, finance, hire, invoiced } = await startCompany();
-  const [{ id }, second] = [await invoiced(), await hire('Fay Second', ['finance'])];
+  const { admin, finance, hire, invoiced, approved } = await startCompany();
+  const [{ id }, ordered, second] = [await invoiced(), await approved(), await hire('Fay Second', ['finance'])];
   const leaves = ({ name, email }) => `${name},${email},,no`;
   const stranded = async (...rows) =>
     (await admin.spreadsheets.preview('users', sheetForm(['Name,Email,Roles,Active', ...rows].join('\n')))).preview
@@ -177,8 +177,11 @@ test('a preview names the requests that the whole file would leave with nobody',
 
   expect(await stranded(leaves(finance))).toEqual({ total: 0, items: [] });
   expect(await stranded(leaves(finance), `Fay,${second.email},Requester,`)).toMatchObject({
-    total: 1,
-    items: [{ id, reason: 'Nobody has the role Finance' }],
+    total: 2,
+    items: [
+      { id, reason: 'Nobody has the role Finance. An administrator can give it to someone.' },
+      { id: ordered.id, stuckLaterAt: 'finance' },
+    ],
   });
   expect(await stranded(leaves(finance), leaves(second), 'Kim,kim@aldergate.test,Finance,')).toMatchObject({
     total: 0,

@@ -23,12 +23,16 @@ export function approvalCeiling({ approvalLimit }: Person, currency: string, rat
   return Math.min(converted.round(0, Big.roundUp).toNumber() - 1, Number.MAX_SAFE_INTEGER);
 }
 
+/** For an amount that cannot be compared with a person's limit: which of the two lacks its rate. */
+export function currencyWithoutRate({ approvalLimit }: Person, amount: Money, rates: Rates): string {
+  return approvalLimit && amount.currency in rates ? approvalLimit.currency : amount.currency;
+}
+
 export function checkLimit(person: Person, amount: Money, rates: Rates): Verdict {
   const ceiling = approvalCeiling(person, amount.currency, rates);
   if (ceiling !== null) return amount.minor > ceiling ? refuse('above_limit') : undefined;
-  const missing = amount.currency in rates ? person.approvalLimit?.currency : amount.currency;
   return refuse('no_exchange_rate', {
-    message: `There is no exchange rate for ${missing ?? amount.currency}. Ask an administrator to enter one`,
+    message: `There is no exchange rate for ${currencyWithoutRate(person, amount, rates)}. Ask an administrator to enter one`,
   });
 }
 

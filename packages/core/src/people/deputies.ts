@@ -1,4 +1,4 @@
-import type { Day } from '../calendar';
+import { addDays, type Day } from '../calendar';
 import { invalid, refuse, type Verdict } from '../refusal';
 import type { Acting, Named } from '../schemas/common';
 import { holds, ROLE_NAMES, workingRoles, type Person, type Role } from './person';
@@ -33,13 +33,25 @@ export function coveredRoles({ from, to, lendsAuthority }: Omit<Delegation, 'id'
   return workingRoles(from).filter((role) => holds(to, role) || (lendsAuthority && isApproverRole(role)));
 }
 
+export const isInForce = ({ startsOn, endsOn }: Delegation, day: Day) => startsOn <= day && day <= endsOn;
+
+/** The last day of a person's absence, if they are away today. Absences that follow each other count as one. */
+export function awayUntil(person: Pick<Person, 'id'>, { delegations, today }: Cover): Day | undefined {
+  const absence = delegations.find((delegation) => delegation.from.id === person.id && isInForce(delegation, today));
+  return absence && (awayUntil(person, { delegations, today: addDays(absence.endsOn, 1) }) ?? absence.endsOn);
+}
+
+export const isAway = (person: Pick<Person, 'id'>, cover: Cover) => awayUntil(person, cover) !== undefined;
+
+export function deputyWith(roles: readonly Role[], { from, to, lendsAuthority }: Delegation): Actor {
+  const { approvalLimit } = lendsAuthority ? from : to;
+  return { ...to, roles, approvalLimit, department: from.department, onBehalfOf: { id: from.id, name: from.name } };
+}
+
 /** Buying and finance are open to every holder of the role, so only approvers' work needs a capacity of its own. */
 function asDeputy(delegation: Delegation, today: Day): Actor[] {
-  const { from, to, startsOn, endsOn, lendsAuthority } = delegation;
-  const roles = startsOn <= today && today <= endsOn ? coveredRoles(delegation).filter(isApproverRole) : [];
-  if (roles.length === 0) return [];
-  const { approvalLimit } = lendsAuthority ? from : to;
-  return [{ ...to, roles, approvalLimit, department: from.department, onBehalfOf: { id: from.id, name: from.name } }];
+  const roles = isInForce(delegation, today) ? coveredRoles(delegation).filter(isApproverRole) : [];
+  return roles.length > 0 ? [deputyWith(roles, delegation)] : [];
 }
 
 export function deputiesToday({ delegations, today }: Cover): Actor[] {

@@ -5,7 +5,6 @@ import type { Person } from '../people/person';
 import type { Named } from '../schemas/common';
 import type { FileItem } from '../schemas/files';
 import type { RequestDetail, RequestRow } from '../schemas/request-views';
-import { waitingFor } from './assignment';
 import { filesSeenBy } from './attachments';
 import { compareOffers } from './comparison';
 import { lineTotal } from './estimate';
@@ -17,6 +16,7 @@ import type { Situation } from './situation';
 import { orderView, signaturesView } from './views/approval';
 import { financeView } from './views/finance';
 import { offerView, quotesView } from './views/sourcing';
+import { waitingFor } from './views/waiting';
 import { seesBudgets } from './visibility';
 import { ITEM_ACTIONS, REQUEST_ACTIONS } from './vocabulary';
 

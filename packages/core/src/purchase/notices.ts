@@ -3,11 +3,12 @@ import { toAmount } from '../money/money';
 import { holds, type Person } from '../people/person';
 import type { NotificationKind, NotificationTopic } from '../schemas/notifications';
 import type { TimelineEntry } from '../schemas/timeline';
-import { canDo, changesHands, possibleTakers, unattended, whyUnattended, type Assignment } from './assignment';
+import { canDo, changesHands, possibleTakers, type Assignment } from './assignment';
 import { isContender, supplierOf } from './comparison';
 import { ledgerOf } from './ledger';
 import { itemOf, totalOf, type Invitation, type Purchase } from './purchase';
 import type { Facts } from './situation';
+import { newlyStuckStep, whyStuck } from './stuck';
 import { isSameWork, type Task, type TaskAction } from './tasks';
 import type { Stage, TimelineKind } from './vocabulary';
 
@@ -161,13 +162,20 @@ function toInviters(handover: Handover): Notice[] {
   return tell(answered, news, event.amount ? formatAmount(event.amount) : reason);
 }
 
+const STUCK_TITLES = {
+  nobody: 'Nobody can act on a request',
+  one_signer: 'A request lacks a second signer',
+  away: 'A request waits for someone who is away',
+};
+
 function toAdministrators({ purchase, facts, before, after }: Handover): Notice[] {
-  const task = unattended(after);
-  if (!task || task.action === unattended(before)?.action) return [];
-  const body = `${whyUnattended(task, facts)}\n${purchase.number} · ${purchase.title}`;
+  const stuck = newlyStuckStep(before, after);
+  if (!stuck) return [];
+  const title = STUCK_TITLES[stuck.obstacle.kind];
+  const body = `${whyStuck(stuck, facts)}\n${purchase.number} · ${purchase.title}`;
   return facts.officers
     .filter((officer) => holds(officer, 'admin'))
-    .map((person) => ({ person, kind: 'action_needed', topic: 'stuck', title: 'Nobody can act on a request', body }));
+    .map((person) => ({ person, kind: 'action_needed', topic: 'stuck', title, body }));
 }
 
 /** People hear of one change once, and not of what they did themselves, unless it left the request with nobody. */

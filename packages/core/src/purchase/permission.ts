@@ -3,6 +3,7 @@ import { refuse, type Verdict } from '../refusal';
 import type { Button } from '../schemas/buttons';
 import { isStopped } from './purchase';
 import type { Situation } from './situation';
+import { deputiesDeciding } from './standing-in';
 import { TRANSITIONS } from './transitions';
 import type { ActionName } from './vocabulary';
 
@@ -46,9 +47,12 @@ function tryAs(name: ActionName, situation: Situation): Permission {
   return { situation, offered: true, refusal: undefined, progress: Infinity };
 }
 
-/** A person acts in their own right where they can, and otherwise as whichever deputy comes furthest. */
+/**
+ * A deputy decides in the absent person's name on work that waits for that person. Otherwise people act in their own
+ * right where they can, and failing that as whichever deputy comes furthest.
+ */
 export function permission(name: ActionName, situation: Situation): Permission {
-  return capacitiesOf(situation.actor, situation.facts)
+  return [...deputiesDeciding(name, situation), ...capacitiesOf(situation.actor, situation.facts)]
     .map((actor) => tryAs(name, { ...situation, actor }))
     .reduce((best, other) => (other.progress > best.progress ? other : best));
 }

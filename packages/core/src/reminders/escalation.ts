@@ -1,5 +1,5 @@
 import { dayIn } from '../calendar';
-import { capacitiesOf, coveredRoles, type Cover } from '../people/deputies';
+import { capacitiesOf, coveredRoles, isAway, isInForce, type Cover } from '../people/deputies';
 import { holds, type Person } from '../people/person';
 import { canDo, possibleTakers } from '../purchase/assignment';
 import type { CompanyFacts } from '../purchase/situation';
@@ -32,12 +32,10 @@ export function stalledDecision(task: Task, work: OpenWork, facts: CompanyFacts)
 
 export function deputiesOf({ id }: Person, { delegations, today }: Cover): Person[] {
   return delegations
-    .filter(({ from, startsOn, endsOn }) => from.id === id && startsOn <= today && today <= endsOn)
+    .filter((delegation) => delegation.from.id === id && isInForce(delegation, today))
     .filter((delegation) => coveredRoles(delegation).length > 0)
     .map(({ to }) => to);
 }
-
-export const isAway = (person: Person, cover: Cover) => deputiesOf(person, cover).length > 0;
 
 /** The person whom the company names, their deputies while they are away, or else the administrators. */
 export function overseers(named: Person | undefined, facts: CompanyFacts): Person[] {

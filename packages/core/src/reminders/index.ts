@@ -1,5 +1,5 @@
 export * from './agenda';
-export { ESCALATE_AFTER_WORKING_DAYS, isAway } from './escalation';
+export { ESCALATE_AFTER_WORKING_DAYS } from './escalation';
 export * from './mail-choice';
 export type { OpenWork } from './open-work';
 export { holderName } from './wording';

@@ -21,7 +21,7 @@ export function isFreshReminder(remindedAt: Instant, waitingSince: Instant, now:
 
 /** The call to action once more, for everyone whom the request waits for but the person who reminds. */
 export function reminderNotices({ purchase, actor, facts }: Situation): Notice[] {
-  const after = assign(openTasks(purchase, facts), facts).filter(({ people }) => people.length > 0);
+  const after = assign(openTasks(purchase, facts), facts).map(({ task, people }) => ({ task, people }));
   return noticesFor({ purchase, facts, before: [], after })
     .filter(({ person }) => person.id !== actor.id)
     .map((notice) => ({ ...notice, title: `Reminder from ${actor.name}: ${notice.title}` }));

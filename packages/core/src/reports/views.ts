@@ -127,7 +127,7 @@ export type BalanceReport = z.infer<typeof BalanceReport>;
 
 export const AttentionReport = z.object({
   /** The first few, oldest first. */
-  stuck: z.array(RequestName.extend({ reason: z.string() })),
+  stuck: z.array(RequestName.extend({ reason: z.string(), away: WaitingFor.shape.away })),
   stuckCount: count,
   missingRates: z.array(z.object({ currency: z.string(), requests: count })),
   oldRates: z.array(z.object({ currency: z.string(), updatedAt: z.string() })),

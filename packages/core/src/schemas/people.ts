@@ -67,8 +67,10 @@ export const SomeRequests = z.object({
       number: z.string(),
       title: z.string(),
       stage: z.enum(STAGES),
-      /** In the preview of a change: why nobody could act. */
+      /** In the preview of a change: why it would be stuck. */
       reason: z.string().optional(),
+      /** The stage at which it would get stuck, if that is not at once. */
+      stuckLaterAt: z.enum(STAGES).optional(),
     }),
   ),
 });

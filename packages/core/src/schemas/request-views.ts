@@ -157,8 +157,10 @@ export const WaitingFor = z.object({
   roles: z.array(z.enum(ROLES)),
   /** Null once nothing is left to do. */
   since: z.string().nullable(),
-  /** Why nobody can take the next step, when that is so. */
+  /** Why the next step cannot be completed, when that is so, and what an administrator can do about it. */
   stuck: z.string().nullable(),
+  /** If it is stuck only because someone is away: who, and their last day away. */
+  away: Named.extend({ until: z.string() }).nullable(),
 });
 export type WaitingFor = z.infer<typeof WaitingFor>;
 

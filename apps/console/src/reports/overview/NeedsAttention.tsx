@@ -73,7 +73,7 @@ export function NeedsAttention() {
     );
   const toggle = stuckCount > STUCK_AT_FIRST && (
     <Anchor component="button" fz={13} aria-expanded={expanded} onClick={() => setExpanded(!expanded)}>
-      {expanded ? 'Show fewer' : `Show more of the ${formatCount(stuckCount, 'request')} that nobody can act on`}
+      {expanded ? 'Show fewer' : `Show more of the ${formatCount(stuckCount, 'stuck request')}`}
     </Anchor>
   );
   return (
@@ -93,8 +93,8 @@ export function NeedsAttention() {
           <Item
             key={request.id}
             icon={mdiAccountAlertOutline}
-            tone="red"
-            title={`Nobody can act on ${request.number}, ${request.title}`}
+            tone={request.away ? 'amber' : 'red'}
+            title={`${request.number}, ${request.title}, ${request.away ? 'waits for someone who is away' : 'is stuck'}`}
             detail={request.reason}
           >
             <Button {...BUTTON} component="a" href={requestAddress(request)}>

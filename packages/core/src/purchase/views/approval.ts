@@ -9,6 +9,7 @@ import { buttons } from '../permission';
 import { selectedOffer } from '../purchase';
 import { amountToSign, awaitingSecond, needsTwoSignatures } from '../signatures';
 import type { Situation } from '../situation';
+import { asRecorded } from '../standing-in';
 import { openTasks } from '../tasks';
 import { ORDER_ACTIONS } from '../vocabulary';
 
@@ -19,7 +20,7 @@ export function signaturesView({ purchase, facts }: Situation): Signatures | nul
   const signing = openTasks(purchase, facts).filter((task) => task.amount);
   return {
     signed: first ? [{ ...first.by, at: toTimestamp(first.at) }] : [],
-    canSign: assign(signing, facts).flatMap(({ people }) => people.map(actingName)),
+    canSign: assign(signing, facts).flatMap((assignment) => asRecorded(assignment, facts).map(actingName)),
   };
 }
 

@@ -1,0 +1,115 @@
+// Whom a request waits for, when it is stuck, and in whose name a deputy decides.
+import {
+  at,
+  balance,
+  coverToday,
+  DECISIONS,
+  hatsOf,
+  invoiced,
+  isAwaited,
+  isHeld,
+  isOpen,
+  isUsable,
+  lacksBothSignatures,
+  MAY,
+  selection,
+} from './oracle';
+
+/** What is to be done now, by the button that does it. `signs` is the amount of a step that takes signatures. */
+function openSteps(company, request) {
+  const isAt = (stage) => at({ request }, stage);
+  const signable = isAt('final_approval') && isUsable(company, selection(request));
+  const sourcing = isAt('offer') || (isAt('final_approval') && !signable);
+  const ripe =
+    request.offers.some(({ status }) => status === 'shortlisted') ||
+    !request.invitations.some((each) => isAwaited(company, each));
+  const offer = request.offers.find((each) => isOpen(each) && isUsable(company, each));
+  const held = balance(request) > 0 && isHeld(company, request);
+  return [
+    isAt('request') && { name: 'edit' },
+    isAt('pre_approval') && { name: 'pre_approve' },
+    sourcing && { name: 'add_offer' },
+    sourcing && ripe && offer && { name: 'select_offer', item: offer },
+    signable && { name: 'final_approve', signs: selection(request).minor },
+    isAt('delivery') && { name: 'record_delivery' },
+    isAt('finance') && balance(request) === 0 && { name: 'record_invoice' },
+    held && { name: 'accept_overrun', stage: 'finance', signs: invoiced(request) },
+    balance(request) !== 0 && !held && { name: 'record_payment', stage: 'finance' },
+    isAt('evaluation') && { name: 'evaluate' },
+  ].filter(Boolean);
+}
+
+/** Each person who can take a step, once for each name in which they can. */
+const waysToTake = ({ name, item }, company, request) =>
+  company.people
+    .filter(({ active }) => active)
+    .flatMap((person) => hatsOf(company, person).map(({ of }) => ({ company, request, item, person, inNameOf: of })))
+    .filter(MAY[name]);
+
+/** The stages under which a request waits for a person: those whose next step they can take now. */
+export function waitsUnder(company, person, request) {
+  return openSteps(company, request)
+    .filter(({ name, item }) => person.active && MAY[name]({ company, person, request, item }))
+    .map(({ stage = request.stage }) => stage);
+}
+
+function canBeCompleted(step, company, request, isAtWork) {
+  const ways = waysToTake(step, company, request).filter(({ person }) => isAtWork(person));
+  if (step.signs === undefined || !lacksBothSignatures({ company, request }, step.signs)) return ways.length > 0;
+  const signers = ways.map(({ person, inNameOf }) => [person, inNameOf]);
+  return signers.some((first) => signers.some((second) => !second.some((person) => first.includes(person))));
+}
+
+/** `'for good'`, the last day of the absence that it waits for, or null if it is not stuck. */
+export function stuckUntil(company, request) {
+  const open = openSteps(company, request);
+  const steps = open.some(({ name }) => name === 'select_offer')
+    ? open.filter(({ name }) => name !== 'add_offer')
+    : open;
+  if (!steps.every((step) => canBeCompleted(step, company, request, () => true))) return 'for good';
+
+  const isBackBy = (day) => (person) =>
+    day >= company.today &&
+    (!coverToday({ ...company, today: day }).some(({ from }) => from === person) || isBackBy(day - 1)(person));
+  for (const step of steps) {
+    let day = company.today;
+    while (!canBeCompleted(step, company, request, isBackBy(day))) day++;
+    if (day > company.today) return company.date(day - 1);
+  }
+  return null;
+}
+
+/** The names in which a decision may be recorded: an absent colleague's if the work waited for them, or else one's own. */
+export function namesFor(name, scene) {
+  const { company, person, request } = scene;
+  const possible = hatsOf(company, person)
+    .map(({ of }) => of)
+    .filter((inNameOf) => MAY[name]({ ...scene, inNameOf }));
+  const open = openSteps(company, request);
+  const answered = open.some((step) => step.name === name)
+    ? open.filter((step) => step.name === name)
+    : open.filter(
+        (step) =>
+          DECISIONS.includes(step.name) || (step.name === 'add_offer' && name === 'return' && at(scene, 'offer')),
+      );
+
+  const waitedFor = (absent) =>
+    answered.some((step) => {
+      const ways = waysToTake(step, company, request);
+      const inOwnRight = ways.filter((way) => way.person === way.inNameOf).map((way) => way.person);
+      const needsBoth =
+        step.name === name &&
+        step.signs !== undefined &&
+        lacksBothSignatures(scene, step.signs) &&
+        inOwnRight.length === 2 &&
+        inOwnRight.includes(person);
+      return (
+        inOwnRight.includes(absent) &&
+        ways.some((way) => way.person === person && way.inNameOf === absent) &&
+        !needsBoth
+      );
+    });
+  const absent = possible.filter((other) => other !== person && waitedFor(other));
+  if (absent.length > 0) return absent;
+  return possible.includes(person) ? [person] : possible;
+}
