@@ -144,7 +144,7 @@ test('the last administrator stays, and with a second one nobody raises their ow
   await changeSelf({ roles: ['admin', 'final_approver'], approvalLimit: '1000' });
 
   const second = await hire('Sam Second', ['admin']);
-  await admin.exchangeRates.set('GBP', { rate: '0.8' });
+  await second.exchangeRates.set('GBP', { rate: '0.8' });
   for (const change of [
     { roles: ['admin', 'finance'] },
     { approvalLimit: '1000.01' },

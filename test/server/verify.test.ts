@@ -47,6 +47,8 @@ const TAMPERINGS = {
     'Eve: the audit log has no entry for a change of name, e-mail address',
   [`update company set "invoiceTolerancePercent" = '90'`]: 'no entry for a change of invoice tolerance',
   [`update "exchangeRates" set rate = '0.01'`]: 'CHF: the audit log has no entry for a change of rate',
+  'delete from "exchangeRates"': /^CHF: the audit log has no entry for the removal of this exchange rate$/,
+  [`insert into "exchangeRates" values ('NOK', '11', 1)`]: 'NOK: the audit log has no entry for this exchange rate',
   'update delegations set "lendsAuthority" = 1': 'deputy: the audit log has no entry for a change of lent authority',
   'update "requestCounters" set last = 5': /0004 to PR-\d+-0005: these requests are missing/,
   [`update requests set number = 'PR-1' where seq = 2`]: '0002: this request is missing',
@@ -116,6 +118,8 @@ test('verify is silent while people work, and names whatever is altered behind t
   await head.requests.decide(await submitted(), REJECT);
   await admin.suppliers.create({ name: 'Alder' });
   await admin.exchangeRates.set('CHF', { rate: '1.05' });
+  await admin.exchangeRates.set('NOK', { rate: '11' });
+  await admin.exchangeRates.remove('NOK');
   const deputy = await company.hire('Dora Deputy', ['final_approver']);
   await approver.delegations.create({ toUserId: deputy.id, startsOn: company.day(1), endsOn: company.day(7) });
   // Once a ledger has caught up, a request's time no longer tells when its last entry was made.

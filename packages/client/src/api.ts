@@ -153,6 +153,7 @@ export function createApi(connection: Connection) {
       list: list<core.ExchangeRate, core.RateQuery>('/exchange-rates'),
       set: (currency: string, data: z.input<typeof core.RateChange>) =>
         call<core.ExchangeRate>('PUT', at('/exchange-rates', currency), { data }),
+      remove: (currency: string) => call<undefined>('DELETE', at('/exchange-rates', currency)),
     },
     company: {
       get: () => call<core.Company>('GET', '/company'),

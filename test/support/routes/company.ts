@@ -19,6 +19,7 @@ export const ACCESS = `
   403 403 403 403 403 403 ok   PATCH /cost-centres/:id
   ok  ok  ok  ok  ok  ok  ok   GET /exchange-rates
   403 403 403 403 403 403 ok   PUT /exchange-rates/:currency
+  403 403 403 403 403 403 ok   DELETE /exchange-rates/:currency
   ok  ok  ok  ok  ok  ok  ok   GET /company
   ok  ok  ok  ok  ok  ok  ok   GET /company/logo
   403 403 403 403 403 403 ok   GET /company/summary
@@ -60,6 +61,7 @@ export function goodCalls({ requester, head, admin, supplier, day }) {
     'POST /cost-centres': () => ({ body: centre() }),
     'PATCH /cost-centres/:id': async () => ({ params: await admin.costCentres.create(centre()), body: centre() }),
     'PUT /exchange-rates/:currency': () => ({ params: { currency: 'USD' }, body: { rate: '1.1' } }),
+    'DELETE /exchange-rates/:currency': async () => ({ params: await admin.exchangeRates.set('NOK', { rate: '11' }) }),
     'PATCH /company': () => ({ body: { name: 'Aldergate' } }),
     'POST /delegations': async () => ({ body: await absence() }),
     'DELETE /delegations/:id': async () => ({ params: await admin.delegations.create(await absence()) }),

@@ -1,4 +1,4 @@
-import { checkAdministrator, type Person, type Verdict } from '@countersign/core';
+import { checkAdministrator, lostOversightNotice, type Person, type Verdict } from '@countersign/core';
 import { audit, type Audited } from '../audit/log';
 import { announce } from '../notifications/announcements';
 import { accessLetters, type AccessChange } from '../people/access-mail';
@@ -9,6 +9,7 @@ import type { Letter } from '../platform/mail/mailer';
 import { batchesOf, inTurns } from '../platform/turns';
 import { reroute, type Changed } from '../requests/rerouting';
 import type { Recording } from '../services';
+import { controlLetters } from './control-mail';
 import { currentStanding, COMPANY_LOCK, type Standing } from './standing';
 
 export interface Circumstances {
@@ -24,10 +25,13 @@ export interface Administration extends Circumstances {
   changed: Changed;
   /** Mailed after the commit. */
   accessChanges: AccessChange[];
+  /** A sentence for each control that was loosened. Mailed after the commit. */
+  controlNotices: string[];
 }
 
-async function post({ mailer }: Recording, letters: Iterable<Letter>): Promise<void> {
-  for await (const batch of inTurns(batchesOf(letters))) for (const letter of batch) mailer?.send(letter);
+async function post({ mailer }: Recording, ...groups: Iterable<Letter>[]): Promise<void> {
+  for (const letters of groups)
+    for await (const batch of inTurns(batchesOf(letters))) for (const letter of batch) mailer?.send(letter);
 }
 
 /** The one way to change people, deputies, suppliers, rates or policy. Waiting work follows the change in the same transaction. */
@@ -47,20 +51,29 @@ export async function administer<Result>(
     const before = await currentStanding(services);
     const changed: Changed = { people: [], supplierIds: [] };
     const accessChanges: AccessChange[] = [];
+    const controlNotices: string[] = [];
     const result = await work({
       services,
       actor,
       company: before,
       changed,
       accessChanges,
+      controlNotices,
       audit: (...changes) => audit(services, actor, ...changes),
-    });
-    db.afterCommit(() => {
-      posting = post(services, accessLetters(accessChanges, actor, before));
     });
 
     await db.query.updateTable('company').set({ revision: newId() }).execute();
     const after = await currentStanding(services);
+    const unwatched = lostOversightNotice(actor?.id, before, after);
+    if (unwatched) controlNotices.push(unwatched);
+    db.afterCommit(() => {
+      posting = post(
+        services,
+        controlLetters(controlNotices, actor, after),
+        accessLetters(accessChanges, actor, before),
+      );
+    });
+
     const { day } = await db.query.selectFrom('routedDay').select('day').executeTakeFirstOrThrow();
     await reroute(services, { ...before, today: day }, after, changed);
     await db.query.updateTable('routedDay').set({ day: after.today }).execute();

@@ -1,44 +1,80 @@
-import { invalid, toTimestamp, type Decimal, type ExchangeRate } from '@countersign/core';
+import {
+  checkLoosening,
+  invalid,
+  rateLoosening,
+  toTimestamp,
+  type Decimal,
+  type ExchangeRate,
+  type Loosening,
+  type Verdict,
+} from '@countersign/core';
+import type { Audited } from '../audit/log';
 import { rateWaitingAmounts } from '../budgets/rating';
+import type { Row } from '../platform/database/tables';
+import { enforce, found } from '../platform/http/refused';
 import type { Administration } from './administration';
+import { addFormerRate, clearFormerRates, loadFormerRates } from './former-rates';
 import { saveOne, type Edit, type OpenRegister } from './register';
 
 type Quote = Pick<ExchangeRate, 'currency' | 'rate'>;
 
-async function save(
-  { services: { db }, company, audit }: Administration,
-  edits: readonly Edit<Quote>[],
-): Promise<void> {
-  for (const { before, after } of edits) {
-    const { currency, rate } = after;
-    const row = { currency, rate, updatedAt: company.now };
-    await db.query
-      .insertInto('exchangeRates')
-      .values(row)
-      .onConflict((conflict) => conflict.column('currency').doUpdateSet(row))
-      .execute();
-    await rateWaitingAmounts(db, currency, rate);
-    await audit({
-      subject: 'exchange_rate',
-      subjectId: currency,
-      subjectName: currency,
-      before: before && { rate: before.rate },
-      after: { rate },
-    });
-  }
+/** A rate that is removed becomes null. */
+function auditedRate(currency: string, from: Decimal | undefined, to: Decimal | null): Audited {
+  const before = from === undefined ? null : { rate: from };
+  return { subject: 'exchange_rate', subjectId: currency, subjectName: currency, before, after: { rate: to } };
 }
 
-export const rateRegister: OpenRegister<Quote, Quote> = ({ company }) => {
+function checkForeign(currency: string, company: { currency: string }): Verdict {
+  return currency === company.currency ? invalid('currency', `${currency} is the company’s own currency`) : undefined;
+}
+
+async function saveRate(
+  { services: { db }, company, audit, controlNotices }: Administration,
+  { before, after: { currency, rate } }: Edit<Quote>,
+  loosening: Loosening | undefined,
+): Promise<void> {
+  const row = { currency, rate, updatedAt: company.now };
+  await db.query
+    .insertInto('exchangeRates')
+    .values(row)
+    .onConflict((conflict) => conflict.column('currency').doUpdateSet(row))
+    .execute();
+  if (loosening) {
+    controlNotices.push(loosening.notice);
+    // Otherwise every small move for a month after a devaluation would count as a large one.
+    await clearFormerRates(db, currency);
+  } else if (before && before.rate !== rate) await addFormerRate(db, currency, before.rate, company.now);
+  await rateWaitingAmounts(db, currency, rate);
+  await audit(auditedRate(currency, before?.rate, rate));
+}
+
+export const rateRegister: OpenRegister<Quote, Quote> = ({ services: { db }, actor, company }) => {
   const quotes = new Map(Object.entries(company.rates).map(([currency, rate]) => [currency, { currency, rate }]));
+  const loosenings = new Map<string, Loosening | undefined>();
+  let history: Row<'formerRates'>[] = [];
+
   return {
-    save,
-    load: () => Promise.resolve(),
+    async load(inputs) {
+      history = await loadFormerRates(
+        db,
+        inputs.map(({ currency }) => currency),
+      );
+    },
     find: ({ currency }) => quotes.get(currency) ?? null,
     propose(before, after) {
-      if (after.currency === company.currency)
-        return invalid('currency', `${after.currency} is the company’s own currency`);
-      quotes.set(after.currency, after);
+      const { currency, rate } = after;
+      const formerRates = history.filter((former) => former.currency === currency);
+      const loosening = rateLoosening({ currency, from: before?.rate, to: rate, formerRates }, company);
+      const refusal = checkForeign(currency, company) ?? checkLoosening(actor, loosening, company);
+      if (refusal) return refusal;
+      quotes.set(currency, after);
+      loosenings.set(currency, loosening);
       return { ok: true, before, after };
+    },
+    // A bank's file lists the company's own currency too, at 1.
+    savesUnchanged: ({ currency }) => currency !== company.currency,
+    async save(administration, edits) {
+      for (const edit of edits) await saveRate(administration, edit, loosenings.get(edit.after.currency));
     },
   };
 };
@@ -48,4 +84,16 @@ export async function setRate(administration: Administration, currency: string, 
   const former = rates[currency];
   await saveOne(administration, rateRegister, former ? { currency, rate: former } : null, { currency, rate });
   return { currency, rate, updatedAt: toTimestamp(now) };
+}
+
+/** This loosens nothing: with no rate, limits let nothing through. Approved purchases keep the rate that they have. */
+export async function removeRate(
+  { services: { db }, company, audit }: Administration,
+  currency: string,
+): Promise<void> {
+  enforce(checkForeign(currency, company));
+  const rate = found(company.rates[currency]);
+  await db.query.deleteFrom('exchangeRates').where('currency', '=', currency).execute();
+  await clearFormerRates(db, currency);
+  await audit(auditedRate(currency, rate, null));
 }

@@ -1,4 +1,14 @@
-import { checkAmount, Company, invalid, money, toDecimal, type CompanyChange, type Decimal } from '@countersign/core';
+import {
+  checkAmount,
+  checkLoosening,
+  Company,
+  invalid,
+  money,
+  policyLoosenings,
+  toDecimal,
+  type CompanyChange,
+  type Decimal,
+} from '@countersign/core';
 import type { Audited } from '../audit/log';
 import { renameBudgetYears } from '../budgets/financial-year';
 import { findUser } from '../people/users';
@@ -26,7 +36,7 @@ function threshold(path: string, amount: Decimal, { currency }: Company): Decima
 }
 
 export async function changePolicy(
-  { services, company, audit }: Administration,
+  { services, actor, company, audit, controlNotices }: Administration,
   { logo, ...change }: Omit<CompanyChange, 'logo'> & { logo?: Logo | null },
 ): Promise<Company> {
   enforce(checkVersion(company, change));
@@ -41,6 +51,10 @@ export async function changePolicy(
     !(await findUser(services.db, 'id', after.escalateToId))?.active
   )
     enforce(invalid('escalateToId', 'Choose an active person'));
+  for (const loosening of policyLoosenings(before, after)) {
+    enforce(checkLoosening(actor, loosening, company));
+    controlNotices.push(loosening.notice);
+  }
   await services.db.query.updateTable('company').set(after).execute();
   await renameBudgetYears(services.db, company, after.financialYearStartMonth);
   await audit(auditedPolicy(await withNames(services.db, before), await withNames(services.db, after)));

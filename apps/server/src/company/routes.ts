@@ -16,7 +16,7 @@ import { enforce, found } from '../platform/http/refused';
 import type { Http } from '../platform/http/server';
 import type { Services } from '../services';
 import { administer } from './administration';
-import { setRate } from './exchange-rates';
+import { removeRate, setRate } from './exchange-rates';
 import { loadLogo, readLogo } from './logo';
 import { sendTestMail } from './mail-health';
 import { changePolicy } from './policy';
@@ -71,5 +71,14 @@ export function companyRoutes(app: Http, services: Services): void {
         if (body.replaces !== undefined && body.replaces !== stored) enforce(refuse('stale_version'));
         return setRate(administration, params.currency, body.rate);
       }),
+  );
+
+  app.delete(
+    '/exchange-rates/:currency',
+    { schema: { params: CurrencyParameter } },
+    async ({ caller, params }, reply) => {
+      await administer(services, caller, (administration) => removeRate(administration, params.currency));
+      return reply.code(204).send();
+    },
   );
 }

@@ -6,6 +6,7 @@ import { isDueOn } from '../requests/changed-takers';
 import { assignBriefly, enoughFor } from '../requests/stuck';
 import { toTask } from '../requests/task-store';
 import type { Caller } from '../sign-in/caller';
+import { twinSuppliers } from '../suppliers/twins';
 import { added, grouped, rowCount, seenFigures } from './scope';
 import { dueTasks } from './waiting';
 
@@ -84,5 +85,6 @@ export async function attentionReport(db: Database, caller: Caller): Promise<Omi
     oldRates: rates
       .filter(({ updatedAt }) => isOldRate(updatedAt, caller.company.now))
       .map(({ currency, updatedAt }) => ({ currency, updatedAt: toTimestamp(updatedAt) })),
+    ...(await twinSuppliers(db)),
   };
 }

@@ -3,6 +3,7 @@ import {
   invalid,
   problemAt,
   recordFields,
+  taxKeyOf,
   valuesOf,
   type GoodRow,
   type ListKind,
@@ -35,7 +36,7 @@ const REGISTERS: Record<ListKind, OpenRegister<object, object>> = {
 /** The field by which a row was matched to its record, and what to call it. */
 const MATCHED_BY: Record<ListKind, (values: RowValues) => [field: string, words: string]> = {
   users: () => ['email', 'e-mail address'],
-  suppliers: ({ taxNumber }) => (taxNumber ? ['taxNumber', 'supplier'] : ['name', 'supplier']),
+  suppliers: ({ taxNumber = '' }) => (taxKeyOf(String(taxNumber)) ? ['taxNumber', 'supplier'] : ['name', 'supplier']),
   'cost-centres': () => ['code', 'code'],
   'exchange-rates': () => ['currency', 'currency'],
 };
@@ -68,6 +69,7 @@ export function enterRows(circumstances: Circumstances, kind: ListKind, sheet: P
     const changed = record ? changedFields(fields, valuesOf(record), values) : [];
     if (record && changed.length === 0) {
       rowOf.set(record, row);
+      if (register.savesUnchanged?.(record)) edits.push({ ok: true, before: record, after: record });
       tally.outcomes.push({ row, outcome: 'unchanged' });
     } else {
       const edit = register.propose(record, record ? { ...record, ...pick(values, changed) } : values);

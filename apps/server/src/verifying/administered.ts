@@ -46,19 +46,25 @@ async function* storedRecords(db: Database): AsyncGenerator<[Subject, id: string
     yield ['delegation', row.id, `${row.name}’s deputy`, { ...row, lendsAuthority: row.lendsAuthority === 1 }];
 }
 
+const isRemoval = ({ subject, after }: AuditEntry) =>
+  (subject === 'delegation' && after.deputy === null) || (subject === 'exchange_rate' && after.rate === null);
+
 const unordered = (value: unknown) => (Array.isArray(value) ? new Set(value) : value);
 
 /** Gathers what the audit log last said of each record, and then holds the records to that. */
 export function administeredRecords({ db, report }: Inquiry) {
   const logged = new Map<string, Values>();
+  const loggedRates = new Set<string>();
 
-  function replay({ subject, subjectId, after }: AuditEntry): void {
+  function replay(entry: AuditEntry): void {
+    const { subject, subjectId, after } = entry;
     const fields = COMPARED[subject];
     if (!fields) return;
     const values = logged.get(subjectId) ?? {};
     for (const field of Object.keys(fields)) if (field in after) values[field] = after[field];
-    if (subject === 'delegation' && after.deputy === null) logged.delete(subjectId);
+    if (isRemoval(entry)) logged.delete(subjectId);
     else logged.set(subjectId, values);
+    if (subject === 'exchange_rate') loggedRates.add(subjectId);
   }
 
   async function compare(): Promise<void> {
@@ -69,7 +75,10 @@ export function administeredRecords({ db, report }: Inquiry) {
       );
       const what = values ? `a change of ${changed.join(', ')}` : `this ${subject.replace('_', ' ')}`;
       if (changed.length > 0) report(place, `the audit log has no entry for ${what}`);
+      loggedRates.delete(id);
     }
+    for (const currency of loggedRates)
+      if (logged.has(currency)) report(currency, 'the audit log has no entry for the removal of this exchange rate');
   }
 
   return { replay, compare };

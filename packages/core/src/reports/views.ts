@@ -3,6 +3,7 @@ import { STAGES, STATUSES } from '../purchase/vocabulary';
 import { Budget } from '../schemas/budgets';
 import { AmountSchema, Named, pageOf } from '../schemas/common';
 import { WaitingFor } from '../schemas/request-views';
+import { Supplier } from '../schemas/suppliers';
 import { SPEND_GROUPINGS, TIMED_STAGES } from './queries';
 
 // A bare decimal is in the company's currency.
@@ -131,6 +132,9 @@ export const AttentionReport = z.object({
   stuckCount: count,
   missingRates: z.array(z.object({ currency: z.string(), requests: count })),
   oldRates: z.array(z.object({ currency: z.string(), updatedAt: z.string() })),
+  /** The first few groups of active suppliers that share a tax number. */
+  twinSuppliers: z.array(z.object({ suppliers: z.array(Supplier) })),
+  twinSupplierCount: count,
   /** Only administrators are told. */
   mailProblem: z.string().nullable(),
 });

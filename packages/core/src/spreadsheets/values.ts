@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import { ROLE_NAMES, ROLES } from '../people/person';
+import { taxKeyOf } from '../tax-number';
 import { referenceKey } from '../text';
 import type { SheetField } from './kinds';
 import { numbersIn, unmistakable } from './number-cells';
@@ -69,6 +70,7 @@ function comparable(field: SheetField, value: FieldValue | undefined): string {
   if (isNumeric(field)) return new Big(value).toFixed();
   const text = tidyText(value);
   if (meansNothing(text)) return '';
+  if (field.name === 'taxNumber') return taxKeyOf(text) ?? referenceKey(text);
   return field.type === 'code' ? referenceKey(text) : text;
 }
 

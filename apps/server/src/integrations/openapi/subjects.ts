@@ -137,6 +137,7 @@ export const SUBJECTS: Subject[] = [
       'PATCH /cost-centres/:id': 'Change a cost centre or its budget',
       'GET /exchange-rates': 'List exchange rates',
       'PUT /exchange-rates/:currency': 'Set how many units one of the company’s currency buys',
+      'DELETE /exchange-rates/:currency': 'Remove an exchange rate',
       'GET /audit': 'Read the audit log',
       'GET /audit.*': 'Export the audit log',
     },

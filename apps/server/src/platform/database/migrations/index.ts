@@ -6,6 +6,7 @@ import { reports } from './005-reports';
 import { quotes } from './006-quotes';
 import { reminders } from './007-reminders';
 import { integrations } from './008-integrations';
+import { controls } from './010-controls';
 import type { SchemaSteps } from './tools';
 
 export const MIGRATIONS: SchemaSteps = {
@@ -17,4 +18,5 @@ export const MIGRATIONS: SchemaSteps = {
   '006-quotes': quotes,
   '007-reminders': reminders,
   '008-integrations': integrations,
+  '010-controls': controls,
 };

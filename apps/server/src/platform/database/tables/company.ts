@@ -52,6 +52,7 @@ export interface CompanyTables {
   welcomes: { userId: string; sentAt: Instant };
   suppliers: Listed & {
     taxNumber: string;
+    /** Null when the tax number has no digit. Suppliers that release 0.1.0 stored may share one. */
     taxKey: string | null;
     category: string;
     categorySortKey: string;
@@ -74,5 +75,7 @@ export interface CompanyTables {
   };
   budgets: { costCentreId: string; year: number; amount: number };
   exchangeRates: { currency: string; rate: Decimal; updatedAt: Instant };
+  /** Rates that were replaced lately. A new rate is compared with these too, so that small moves add up. */
+  formerRates: { currency: string; rate: Decimal; replacedAt: Instant };
   audit: ChainLink;
 }
