@@ -14,6 +14,7 @@ import { FormDrawer } from '../ui/FormDrawer';
 import { toast } from '../ui/toast';
 import { toned } from '../ui/tones';
 import { useSavingForm } from '../ui/useSavingForm';
+import { RemoveRate } from './RemoveRate';
 import { bothWays, currencyName } from './wording';
 
 const Quote = RateInput.extend(CurrencyParameter.shape);
@@ -34,18 +35,29 @@ function BothWays({ own, quote, label }: { own: string; quote: Quote; label?: st
   );
 }
 
-const confirmJump = (own: string, from: Quote, to: Quote) =>
-  confirm({
-    title: `Change ${to.currency} by more than ${RATE_JUMP_PERCENT}%?`,
-    confirmLabel: 'Save this rate',
+/** Asks before a large move, and before "Add rate" overwrites a rate that the person may not know of. */
+function confirmChange(own: string, from: Quote, to: Quote, { adding }: { adding: boolean }) {
+  const jumps = isRateJump(from.rate, to.rate);
+  const replaces = adding && from.rate !== to.rate;
+  if (!jumps && !replaces) return Promise.resolve(true);
+  return confirm({
+    title: replaces
+      ? `Replace the rate for ${to.currency}?`
+      : `Change ${to.currency} by more than ${RATE_JUMP_PERCENT}%?`,
+    confirmLabel: replaces ? 'Replace it' : 'Save this rate',
     body: (
       <Stack gap={8}>
-        <Text mb={8}>Check that it is the right way round. Approval limits follow it at once.</Text>
+        <Text mb={8}>
+          {replaces && `${to.currency} already has a rate. `}
+          {jumps && 'Check that the new one is the right way round. '}
+          Approval limits follow the change at once.
+        </Text>
         <BothWays own={own} quote={from} label="Until now" />
         <BothWays own={own} quote={to} label="From now on" />
       </Stack>
     ),
   });
+}
 
 async function loadRate(currency: string): Promise<ExchangeRate | undefined> {
   const { items } = await api.exchangeRates.list({ q: currency, limit: 100 });
@@ -57,11 +69,11 @@ export function RateDrawer({ opened, onClose }: { opened: ExchangeRate | undefin
   const [stored, setStored] = useState(opened);
   const form = useSavingForm({
     schema: Quote,
-    values: { currency: stored?.currency ?? '', rate: stored?.rate ?? '' },
+    values: { currency: opened?.currency ?? '', rate: stored?.rate ?? '' },
     async save(quote) {
       // A currency that is added may turn out to have a rate already.
       const former = stored ?? (await loadRate(quote.currency));
-      if (former && isRateJump(former.rate, quote.rate) && !(await confirmJump(own, former, quote))) return;
+      if (former && !(await confirmChange(own, former, quote, { adding: !stored }))) return;
       await api.exchangeRates.set(quote.currency, { rate: quote.rate, replaces: former?.rate ?? null });
       toast(`The rate for ${quote.currency} is saved`);
       onClose();
@@ -93,6 +105,7 @@ export function RateDrawer({ opened, onClose }: { opened: ExchangeRate | undefin
       )}
       <NumberField control={control} name="rate" label={`1 ${own} buys`} unit={typed.currency} first />
       <div aria-live="polite">{quote && <BothWays own={own} quote={quote} />}</div>
+      {stored && <RemoveRate currency={stored.currency} onRemoved={onClose} />}
       {stored && <HistoryLink subjectId={stored.currency} />}
     </FormDrawer>
   );

@@ -57,7 +57,7 @@ export function PolicyCards({ control, currency }: Props) {
             name="invoiceTolerancePercent"
             label="Invoice tolerance"
             unit="%"
-            description="Payments are held when invoices exceed the approved amount by more."
+            description="How far invoices may exceed the value received. Approved purchases keep the tolerance that they had."
           />
         </SimpleGrid>
       </Card>

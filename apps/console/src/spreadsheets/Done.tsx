@@ -6,6 +6,7 @@ import { formatCount } from '../ui/format';
 import { IconDisc } from '../ui/IconDisc';
 import { WelcomeBanner } from '../users/WelcomeBanner';
 import { Figures } from './Figures';
+import { renewsUnchanged, rowsToSave } from './rows-to-save';
 import type { StepProps } from './useImport';
 import { KINDS } from './wording';
 
@@ -16,14 +17,19 @@ export function Done({ kind, importing: { saving, startOver, problemRows }, resu
     <>
       <Figures
         counts={{ ...result, rejected }}
-        notes={{ created: 'Added', updated: 'Saved', unchanged: 'Already up to date', rejected: 'Skipped' }}
+        notes={{
+          created: 'Added',
+          updated: 'Saved',
+          unchanged: renewsUnchanged(kind) ? 'Dated today' : 'Already up to date',
+          rejected: 'Skipped',
+        }}
       />
       <Card>
         <Stack align="center" gap={4} py={32} ta="center">
           <IconDisc icon={mdiCheck} tone="green" size={80} />
           <div role="status">
             <Title order={2} fz="xl" mt={12} mb={4}>
-              {formatCount(result.created + result.updated, 'row')} imported
+              {formatCount(rowsToSave(kind, result), 'row')} imported
             </Title>
             <Text c="dimmed">
               {rejected > 0

@@ -12,6 +12,7 @@ import { Stranded } from '../users/Stranded';
 import { Figures } from './Figures';
 import { rateJumps, type PreviewRow } from './preview-columns';
 import { PreviewTable } from './PreviewTable';
+import { renewsUnchanged, rowsToSave } from './rows-to-save';
 import type { StepProps } from './useImport';
 import { Working } from './Working';
 
@@ -54,7 +55,7 @@ function Readiness({ ready, rejected }: Record<'ready' | 'rejected', number>) {
 
 export function Preview({ kind, importing: { saving, save, uploaded, goTo, problemRows }, result }: StepProps) {
   const rows = useMemo(() => rowsOf(result), [result]);
-  const ready = result.created + result.updated;
+  const ready = rowsToSave(kind, result);
   const rejected = result.preview.rejected.length;
   const failure =
     (isSessionEnd(saving.error) ? 'Your session had ended, so nothing is imported yet' : saving.error?.message) ??
@@ -73,7 +74,7 @@ export function Preview({ kind, importing: { saving, save, uploaded, goTo, probl
         notes={{
           created: 'Will be added',
           updated: 'Will be changed',
-          unchanged: 'Already up to date',
+          unchanged: renewsUnchanged(kind) ? 'Will be dated today' : 'Already up to date',
           rejected: 'Will be skipped',
         }}
       />

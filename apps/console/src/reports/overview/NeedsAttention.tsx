@@ -1,7 +1,7 @@
 import { OLD_RATE_DAYS } from '@countersign/core';
-import { Anchor, Box, Button, Group, Stack, Text } from '@mantine/core';
+import { Anchor, Button, Stack } from '@mantine/core';
 import { mdiAccountAlertOutline, mdiClockAlertOutline, mdiEmailAlertOutline, mdiSwapHorizontal } from '@mdi/js';
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { Link } from 'react-router';
 import { api } from '../../api';
 import { TestMailButton } from '../../checklist/mail';
@@ -9,39 +9,15 @@ import { useSummary } from '../../company/queries';
 import { useMe } from '../../session/me';
 import { Card } from '../../ui/Card';
 import { formatCount } from '../../ui/format';
-import { IconDisc } from '../../ui/IconDisc';
 import { ErrorState } from '../../ui/states';
 import { requestAddress, requestsLink } from '../links';
 import { useReport } from '../useReport';
 import { formatList } from '../wording';
+import { AttentionItem } from './AttentionItem';
+import { TwinSuppliers } from './TwinSuppliers';
 
 const STUCK_AT_FIRST = 3;
 const BUTTON = { size: 'xs', h: 32, variant: 'outline' } as const;
-
-interface ItemProps {
-  icon: string;
-  tone: 'red' | 'amber';
-  title: string;
-  detail: string;
-  children?: ReactNode;
-}
-
-function Item({ icon, tone, title, detail, children }: ItemProps) {
-  return (
-    <Group component="li" gap={12}>
-      <IconDisc icon={icon} tone={tone} size={36} />
-      <Box flex="1 1 200px" style={{ overflowWrap: 'anywhere' }}>
-        <Text fw={600} lh={1.3}>
-          {title}
-        </Text>
-        <Text fz={13} c="dimmed">
-          {detail}
-        </Text>
-      </Box>
-      {children}
-    </Group>
-  );
-}
 
 function RetryMail() {
   const summary = useSummary().data;
@@ -62,8 +38,8 @@ export function NeedsAttention() {
       )
     );
 
-  const { stuck, stuckCount, missingRates, oldRates, mailProblem } = data;
-  if (!mailProblem && stuckCount + missingRates.length + oldRates.length === 0) return null;
+  const { stuck, stuckCount, missingRates, oldRates, twinSupplierCount, mailProblem } = data;
+  if (!mailProblem && stuckCount + missingRates.length + oldRates.length + twinSupplierCount === 0) return null;
 
   const toRates = (label: string) =>
     administers && (
@@ -80,17 +56,17 @@ export function NeedsAttention() {
     <Card title="Needs attention" aside={toggle}>
       <Stack component="ul" aria-label="Needs attention" gap={12} m={0} p={0}>
         {mailProblem && (
-          <Item
+          <AttentionItem
             icon={mdiEmailAlertOutline}
             tone="red"
             title="Mail is not going out, sign-in codes included"
             detail={mailProblem}
           >
             <RetryMail />
-          </Item>
+          </AttentionItem>
         )}
         {(expanded ? stuck : stuck.slice(0, STUCK_AT_FIRST)).map((request) => (
-          <Item
+          <AttentionItem
             key={request.id}
             icon={mdiAccountAlertOutline}
             tone={request.away ? 'amber' : 'red'}
@@ -100,10 +76,10 @@ export function NeedsAttention() {
             <Button {...BUTTON} component="a" href={requestAddress(request)}>
               Open the request
             </Button>
-          </Item>
+          </AttentionItem>
         ))}
         {missingRates.map(({ currency, requests }) => (
-          <Item
+          <AttentionItem
             key={currency}
             icon={mdiSwapHorizontal}
             tone="amber"
@@ -114,18 +90,19 @@ export function NeedsAttention() {
               See the requests
             </Button>
             {toRates('Enter a rate')}
-          </Item>
+          </AttentionItem>
         ))}
         {oldRates.length > 0 && (
-          <Item
+          <AttentionItem
             icon={mdiClockAlertOutline}
             tone="amber"
             title={`${formatCount(oldRates.length, 'exchange rate is', 'exchange rates are')} over ${OLD_RATE_DAYS} days old`}
             detail={formatList(oldRates.map(({ currency }) => currency))}
           >
             {toRates('Update rates')}
-          </Item>
+          </AttentionItem>
         )}
+        <TwinSuppliers groups={data.twinSuppliers} total={twinSupplierCount} editable={administers} />
       </Stack>
     </Card>
   );

@@ -1,0 +1,75 @@
+import type { AttentionReport, Supplier } from '@countersign/core';
+import { Anchor, Group, Text } from '@mantine/core';
+import { mdiStoreAlertOutline } from '@mdi/js';
+import { useState } from 'react';
+import { Link } from 'react-router';
+import { SupplierDrawer } from '../../suppliers/SupplierDrawer';
+import { formatCount } from '../../ui/format';
+import { SmallButton } from '../../ui/SmallButton';
+import { AttentionItem } from './AttentionItem';
+
+const SHOWN_AT_FIRST = 2;
+const ADVICE = 'If they are one company, keep one and deactivate the rest. If not, correct the wrong number.';
+
+function Twin({ supplier, onEdit }: { supplier: Supplier; onEdit?: (supplier: Supplier) => void }) {
+  const { id, name, taxNumber } = supplier;
+  return (
+    <Group mt={8} gap={12} justify="space-between" wrap="nowrap">
+      <Text fz={13}>
+        {onEdit ? (
+          <Anchor component={Link} to={`/suppliers/${id}`} fz="inherit" underline="always">
+            {name}
+          </Anchor>
+        ) : (
+          <b>{name}</b>
+        )}{' '}
+        · {taxNumber}
+      </Text>
+      {onEdit && (
+        <SmallButton flex="none" aria-label={`Edit ${name}, ${taxNumber}`} onClick={() => onEdit(supplier)}>
+          Edit
+        </SmallButton>
+      )}
+    </Group>
+  );
+}
+
+interface Props {
+  groups: AttentionReport['twinSuppliers'];
+  total: number;
+  editable: boolean;
+}
+
+/** The items of "Needs attention" for suppliers that share a tax number. */
+export function TwinSuppliers({ groups, total, editable }: Props) {
+  const [editing, setEditing] = useState<Supplier>();
+  const [expanded, setExpanded] = useState(false);
+  return (
+    <>
+      {(expanded ? groups : groups.slice(0, SHOWN_AT_FIRST)).map(({ suppliers }) => (
+        <AttentionItem
+          key={suppliers[0]?.id}
+          icon={mdiStoreAlertOutline}
+          tone="amber"
+          title={`${formatCount(suppliers.length, 'supplier')} have the same tax number`}
+          detail={
+            editable
+              ? ADVICE
+              : 'They count as one supplier for duplicate invoices. An administrator can put this right.'
+          }
+          more={suppliers.map((supplier) => (
+            <Twin key={supplier.id} supplier={supplier} onEdit={editable ? setEditing : undefined} />
+          ))}
+        />
+      ))}
+      {total > SHOWN_AT_FIRST && (
+        <Group component="li" pl={48}>
+          <Anchor component="button" fz={13} ta="left" aria-expanded={expanded} onClick={() => setExpanded(!expanded)}>
+            {expanded ? 'Show fewer tax numbers' : `Show more of the ${formatCount(total, 'shared tax number')}`}
+          </Anchor>
+        </Group>
+      )}
+      {editing && <SupplierDrawer opened={editing} onClose={() => setEditing(undefined)} />}
+    </>
+  );
+}
