@@ -1,6 +1,7 @@
 import { ApiError } from '@countersign/client';
 import { mdiTrashCanOutline } from '@mdi/js';
 import { api } from '../api';
+import { useMe } from '../session/me';
 import { confirm } from '../ui/confirm';
 import { SmallButton } from '../ui/SmallButton';
 import { toast } from '../ui/toast';
@@ -12,6 +13,8 @@ function unlessAlreadyGone(failure: unknown): void {
 }
 
 export function RemoveRate({ currency, onRemoved }: { currency: string; onRemoved: () => void }) {
+  const approvesOrPays = useMe().roles.some((role) => role === 'final_approver' || role === 'finance');
+  const caution = approvesOrPays ? ' You may have to ask another administrator to enter it again.' : '';
   const removing = useAction(
     async () => {
       await api.exchangeRates.remove(currency).catch(unlessAlreadyGone);
@@ -21,7 +24,7 @@ export function RemoveRate({ currency, onRemoved }: { currency: string; onRemove
     () =>
       confirm({
         title: `Remove the rate for ${currency}?`,
-        body: `Amounts in ${currency} can then no longer be compared with limits in another currency, so requests may have to wait for a new rate. Approved purchases keep theirs.`,
+        body: `Amounts in ${currency} can then no longer be compared with limits in another currency, so requests may have to wait for a new rate. Approved purchases keep theirs.${caution}`,
         confirmLabel: 'Remove it',
         destructive: true,
       }),

@@ -42,4 +42,9 @@ test('the command imports beside a running server, and answers as the route does
   expect(promotion).toMatchObject({ exitCode: 0, stdout: '0 new, 1 updated, 0 unchanged, 0 problems.\nSaved.\n' });
   expect((await admin.company.audit()).items[0]).toMatchObject({ actor: null, after: { roles: ['buyer'] } });
   expect((await mail.waitFor('kim@aldergate.test')).subject).toBe('Kim’s access was changed');
+
+  await writeFile(join(folder, 'rates.csv'), 'Currency,Rate\nUSD,1.1\nGBP,0.8');
+  expect(await run(['import', 'exchange-rates', 'rates.csv'])).toMatchObject({ exitCode: 0 });
+  const { text } = await mail.waitFor(admin.email, ({ subject }) => subject === '2 spending controls were changed');
+  expect(text).toMatch(/1\.1 USD.*0\.8 GBP.*Changed on the server/s);
 });

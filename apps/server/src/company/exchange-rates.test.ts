@@ -42,7 +42,7 @@ test('an import renews the date of a rate that it leaves unchanged, and its dry 
 
   await importing(admin, 'exchange-rates', file, { dryRun: true });
   expect(await oldRates()).toEqual(['DKK', 'GBP', 'USD']);
-  expect(await importing(admin, 'exchange-rates', file)).toMatchObject({ saved: true, created: 0, updated: 0 });
+  expect(await importing(admin, 'exchange-rates', file)).toMatchObject({ saved: true, updated: 0, unchanged: 2 });
   expect(await oldRates()).toEqual(['GBP']);
   expect((await admin.exchangeRates.list()).items.map(({ rate }) => rate)).toEqual(['7.46', '0.8', '1.1']);
   expect(await admin.company.audit()).toEqual(log);

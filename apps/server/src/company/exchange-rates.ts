@@ -71,8 +71,7 @@ export const rateRegister: OpenRegister<Quote, Quote> = ({ services: { db }, act
       loosenings.set(currency, loosening);
       return { ok: true, before, after };
     },
-    // A bank's file lists the company's own currency too, at 1.
-    savesUnchanged: ({ currency }) => currency !== company.currency,
+    savesUnchanged: true,
     async save(administration, edits) {
       for (const edit of edits) await saveRate(administration, edit, loosenings.get(edit.after.currency));
     },

@@ -21,7 +21,7 @@ interface Register<Kept, Input> {
   /** Once an edit is accepted, later ones are judged as if it were saved. */
   propose(before: Kept | null, input: Input): Edit<Kept> | Refusal;
   /** Whether an imported row that changes nothing is saved all the same, which renews the record's date. */
-  savesUnchanged?(record: Kept): boolean;
+  savesUnchanged?: boolean;
   /** The waiting requests that the accepted edits would leave with nobody. */
   stranded?(): Promise<SomeRequests> | undefined;
   save(administration: Administration, edits: readonly Edit<Kept>[]): Promise<void>;

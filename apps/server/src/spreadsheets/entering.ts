@@ -69,7 +69,7 @@ export function enterRows(circumstances: Circumstances, kind: ListKind, sheet: P
     const changed = record ? changedFields(fields, valuesOf(record), values) : [];
     if (record && changed.length === 0) {
       rowOf.set(record, row);
-      if (register.savesUnchanged?.(record)) edits.push({ ok: true, before: record, after: record });
+      if (register.savesUnchanged) edits.push({ ok: true, before: record, after: record });
       tally.outcomes.push({ row, outcome: 'unchanged' });
     } else {
       const edit = register.propose(record, record ? { ...record, ...pick(values, changed) } : values);
