@@ -67,6 +67,24 @@ export default defineConfig(
     },
   },
   {
+    files: ['apps/mobile/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['Modal'],
+          message: 'Use Sheet or Overlay. On iOS, closing a Modal that shows another can block every touch.',
+        },
+        {
+          name: 'react-native',
+          importNames: ['Button', 'TouchableHighlight', 'TouchableOpacity', 'TouchableWithoutFeedback'],
+          message: 'Use Button or Touchable from components/ui, which make a double tap act once.',
+        },
+      ],
+    },
+  },
+  {
     // Jest's module factories cannot import.
     files: ['apps/mobile/test/native/index.ts'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },

@@ -40,8 +40,6 @@ export async function completeSignInPage(page, { mail }, email) {
 
 /** The legacy mode differs only for frames from other origins, which no page has, and saves opening a second page. */
 export async function findViolations(page, options = {}) {
-  // The app's sheets take their role only once they have slid in.
-  await page.waitForFunction(() => [...document.querySelectorAll('[aria-modal=true]')].at(-1)?.role !== null);
   // Left to itself, the builder sends and compiles axe's 1.3 MB twice for every run.
   const loaded = await page.evaluate(() => 'axe' in window);
   const { violations } = await new AxeBuilder({ page, axeSource: loaded ? 'undefined' : undefined })

@@ -6,6 +6,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { SignInScreen } from '@/components/sign-in/SignInScreen';
+import { OverlayHost } from '@/components/ui/Overlay';
+import { TapGuard } from '@/components/ui/TapGuard';
 import { ToastProvider } from '@/components/ui/Toast';
 import IconSet from '@/components/ui/icon-set';
 import { AccountProvider, useAccount, UserContext } from '@/context/account';
@@ -34,7 +36,9 @@ export function App(services: Services) {
           <KeyboardProvider>
             <AccountProvider>
               <ThemeProvider>
-                <Entrance />
+                <TapGuard>
+                  <Entrance />
+                </TapGuard>
               </ThemeProvider>
             </AccountProvider>
           </KeyboardProvider>
@@ -76,7 +80,9 @@ function Inside({ user, link }: { user: Me; link: string | null }) {
       <PersistQueryClientProvider {...cache}>
         <ToastProvider>
           <CrashGuard onRetry={() => void cache.client.resetQueries()}>
-            <Screens firstLink={link} />
+            <OverlayHost>
+              <Screens firstLink={link} />
+            </OverlayHost>
           </CrashGuard>
         </ToastProvider>
         <KeepFresh />

@@ -58,8 +58,8 @@ export function ThemeProvider({ children }: PropsWithChildren) {
   );
 }
 
-/** Gives the colour classes their values. In a browser a modal is drawn outside the app, and needs its own. */
-export function ThemeScope({ children }: PropsWithChildren) {
+/** Gives the colour classes their values. */
+function ThemeScope({ children }: PropsWithChildren) {
   const { colours } = useTheme();
   const variables = useMemo(
     () => vars(Object.fromEntries(Object.entries(colours).map(([name, value]) => [`--${name}`, value]))),

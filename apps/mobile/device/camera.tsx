@@ -60,6 +60,7 @@ function Viewfinder({ resolve, reject }: Shot) {
           aria-label={t('camera.shutter')}
           disabled={!ready}
           onPress={shoot}
+          ripple="none"
           className="mb-8 self-center rounded-full border-4 border-white p-1"
         >
           <View className="h-16 w-16 rounded-full bg-white" />

@@ -34,8 +34,16 @@ textarea {
 }
 
 /* A text takes its room as on a phone. `:where` lets any class override this. */
-:where(div[dir='auto']) {
+:where([dir='auto']:not(input, textarea)) {
   flex-shrink: 0;
   min-width: 0;
   max-width: 100%;
+}
+
+/* Paper's ripple then shows at once. It sets its transitions on each element. */
+@media (prefers-reduced-motion: reduce) {
+  [role],
+  [data-paper-ripple] > * {
+    transition: none !important;
+  }
 }

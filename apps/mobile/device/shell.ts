@@ -9,8 +9,6 @@ export const FONT_FAMILY: string | undefined = undefined;
 
 export const ALWAYS_HAS_TOUCH: boolean = true;
 
-export const MUST_HIDE_COVERED_MODALS: boolean = false;
-
 /** Colours what lies behind the app, which shows while it rotates or overscrolls. */
 export function paintShell(look: { page: string; mode: ColourMode }): void {
   void setBackgroundColorAsync(look.page);

@@ -8,9 +8,6 @@ export const FONT_FAMILY: string | undefined = 'var(--font)';
 
 export const ALWAYS_HAS_TOUCH: boolean = false;
 
-/** react-native-web takes the role from a modal that lies under another, but leaves it to screen readers. */
-export const MUST_HIDE_COVERED_MODALS: boolean = true;
-
 export function paintShell({ page, mode }: { page: string; mode: ColourMode }): void {
   Object.assign(document.documentElement.style, { backgroundColor: page, colorScheme: mode });
 }

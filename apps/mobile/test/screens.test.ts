@@ -2,7 +2,7 @@ import { palette, RADII, TOUCH_AREA, TYPE_SCALE } from '@countersign/design';
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { company, launch, launchAs, linkTo, openLink, openRequest } from './support/app';
-import { control, modals, pressBack, see, sheetsClosed, tap, type } from './support/hands';
+import { control, pressBack, see, sheetsClosed, tap, type } from './support/hands';
 
 const page = () => screen.UNSAFE_root.findAll(({ type, props }) => type === 'View' && props.role === 'main').at(-1);
 
@@ -51,7 +51,7 @@ if (Platform.OS === 'android') {
     await type('Amount', '900');
     await tap('Supplier');
     await pressBack();
-    expect(modals()).toHaveLength(0);
+    await sheetsClosed();
 
     await pressBack();
     await tap('Discard');

@@ -49,6 +49,8 @@ export function createTheme(mode: ColourMode, accent: Accent, textSize: TextSize
       accent: shadow(`0 4px 12px ${colours.end}55`),
     },
     colour,
+    /** What a press spreads over a control whose text has that colour. */
+    ripple: (name: Colour) => `${colour(name)}24`,
     /** The pale ground on which text of that colour stands. */
     fill: (name: Tone | 'ink') => (name === 'ink' ? colours.tint : toneColours(mode, name).fill),
   };

@@ -46,6 +46,7 @@ export function ReceiptRow({ form: { control }, line, index }: ReceiptRowProps) 
         </View>
         <View className="max-w-full flex-row items-center gap-1">
           <IconButton
+            repeatable
             icon="minus"
             look="tint"
             label={t('delivery.fewer', { item })}
@@ -66,7 +67,13 @@ export function ReceiptRow({ form: { control }, line, index }: ReceiptRowProps) 
               width: (value.length + 1) * inputFont.fontSize * 0.7,
             }}
           />
-          <IconButton icon="plus" look="tint" label={t('delivery.oneMore', { item })} onPress={() => step(1)} />
+          <IconButton
+            repeatable
+            icon="plus"
+            look="tint"
+            label={t('delivery.oneMore', { item })}
+            onPress={() => step(1)}
+          />
         </View>
       </Spread>
       <FieldError message={error?.message} />

@@ -45,7 +45,8 @@ export function useCheckedForm<Values extends FieldValues, Input>({
   const form = useForm<Values>({ defaultValues: start, resolver: zodResolver(rules, undefined, { raw: true }) });
   const { setFocus } = form;
   useEffect(() => {
-    if (focus) setFocus(focus);
+    // A sheet's fields are drawn in the portal, just after the component that holds its form.
+    if (focus) queueMicrotask(() => setFocus(focus));
   }, [focus, setFocus]);
   return {
     ...form,

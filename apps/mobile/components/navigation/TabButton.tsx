@@ -24,6 +24,7 @@ export function TabButton({ tab, active, onPress }: { tab: keyof TabRoutes; acti
       aria-selected={active}
       aria-label={count > 0 ? t('tabs.withUnread', { name, count }) : name}
       onPress={onPress}
+      ripple="none"
       className={`items-center gap-0.5 rounded-banner py-1 ${stacked ? 'grow' : 'w-20'}`}
     >
       <View className="h-10 w-10 items-center justify-center">

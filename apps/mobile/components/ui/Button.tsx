@@ -33,6 +33,7 @@ const LOOKS: Record<ButtonLook | 'disabled', { text: Colour; fill?: Colour; bord
   disabled: { text: 'outline', fill: 'line' },
 };
 
+/** Paper's own `Button` cuts its label off after one line, and cannot say that it is busy. */
 export function Button({
   label,
   onPress,
@@ -54,14 +55,16 @@ export function Button({
       disabled={disabled}
       // A busy button is not disabled, or it would lose the keyboard's focus.
       onPress={() => !busy && onPress()}
-      className="min-h-touch max-w-full justify-center rounded-full"
+      ripple={small ? 'none' : text}
+      className="min-h-touch max-w-full justify-center rounded-sheet"
+      style={glowing && !small && shadows.accent}
     >
       <View
         className={`flex-row items-center justify-center gap-1.5 rounded-sheet py-1.5 ${small ? 'min-h-9 px-3.5' : 'min-h-12 px-4'}`}
         style={{
           ...(fill && { backgroundColor: colour(fill) }),
           ...(border && { borderWidth: 1, borderColor: colour(border) }),
-          ...(glowing && shadows.accent),
+          ...(glowing && small && shadows.accent),
         }}
       >
         {glowing && <Gradient radius={RADII.sheet} />}
@@ -85,6 +88,7 @@ export function LinkButton({ label, spokenLabel, icon, colour = 'ink', underline
     <Touchable
       {...press}
       aria-label={spokenLabel}
+      ripple="none"
       className="min-h-touch min-w-touch max-w-full flex-row items-center justify-center gap-1 rounded-banner"
     >
       {icon && <Icon name={icon} size={18} colour={shown} />}

@@ -1,5 +1,6 @@
 import { Children, Fragment, isValidElement, type PropsWithChildren } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { Divider } from 'react-native-paper';
 import { useTheme } from '@/context/theme';
 import { Gradually } from './Gradually';
 import { Touchable } from './Touchable';
@@ -36,7 +37,7 @@ export function Divided({ children }: PropsWithChildren) {
     .filter(isValidElement)
     .map((row, index) => (
       <Fragment key={row.key}>
-        {index > 0 && <View className="h-px bg-line" />}
+        {index > 0 && <Divider bold />}
         {row}
       </Fragment>
     ));

@@ -1,3 +1,4 @@
+// These stand on Paper's ripple. Its own chip, check box and segments do not tell a browser whether they are checked.
 import { View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -11,7 +12,13 @@ interface ToggleProps {
 
 export function Chip({ label, on, onPress }: ToggleProps) {
   return (
-    <Touchable role="checkbox" aria-checked={on} onPress={onPress} className="min-h-touch justify-center rounded-full">
+    <Touchable
+      role="checkbox"
+      aria-checked={on}
+      onPress={onPress}
+      ripple="none"
+      className="min-h-touch justify-center rounded-full"
+    >
       <View
         className={`min-h-[34px] flex-row items-center gap-1 rounded-full border px-3.5 ${on ? 'border-end bg-end pl-2.5' : 'border-ink'}`}
       >
@@ -30,7 +37,7 @@ export function Checkbox({ label, on, onPress }: ToggleProps) {
       role="checkbox"
       aria-checked={on}
       onPress={onPress}
-      className="min-h-touch flex-row items-center gap-2.5 rounded-banner"
+      className="-mx-2 min-h-touch flex-row items-center gap-2.5 rounded-banner px-2"
     >
       <Icon name={on ? 'checkbox-marked' : 'checkbox-blank-outline'} size={24} colour={on ? 'ink' : 'outline'} />
       <Text className="flex-1">{label}</Text>

@@ -21,7 +21,7 @@ export function Fold({ icon, title, summary, openAtFirst = false, children }: Fo
       <Touchable
         aria-expanded={open}
         onPress={() => setWish(!open)}
-        className="min-h-12 flex-row items-center gap-3 rounded-banner py-2"
+        className="-mx-2 min-h-12 flex-row items-center gap-3 rounded-banner p-2"
       >
         <Icon name={icon} />
         <Spread className="flex-1">

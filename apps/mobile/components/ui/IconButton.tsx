@@ -1,9 +1,12 @@
+import { TOUCH_AREA } from '@countersign/design';
+import { StyleSheet, View } from 'react-native';
+import { IconButton as PaperIconButton } from 'react-native-paper';
 import { useTheme } from '@/context/theme';
 import { Gradient } from './Gradient';
 import { Icon, type IconName } from './Icon';
 import { Spinner } from './Progress';
 import { useBottomInset } from './Screen';
-import { Touchable } from './Touchable';
+import { useGuardedPress } from './TapGuard';
 
 interface IconButtonProps {
   icon: IconName;
@@ -12,39 +15,53 @@ interface IconButtonProps {
   look?: 'plain' | 'grey' | 'tint' | 'onAccent';
   disabled?: boolean;
   busy?: boolean;
+  /** It takes each of several quick taps, as a stepper must. */
+  repeatable?: boolean;
 }
 
-const GROUNDS = { plain: '', grey: 'bg-field', tint: 'bg-tint', onAccent: 'bg-white/20' };
 const ICON_COLOURS = { plain: 'muted', grey: 'text', tint: 'ink', onAccent: 'white' } as const;
 
-export function IconButton({ icon, label, onPress, look = 'plain', disabled, busy }: IconButtonProps) {
+export function IconButton({ icon, label, onPress, look = 'plain', disabled, busy, repeatable }: IconButtonProps) {
+  const { colours, ripple } = useTheme();
+  const press = useGuardedPress(onPress, repeatable);
   const colour = disabled ? 'outline' : ICON_COLOURS[look];
+  const grounds = { plain: 'transparent', grey: colours.field, tint: colours.tint, onAccent: `${colours.white}33` };
   return (
-    <Touchable
-      aria-label={label}
-      onPress={onPress}
+    <PaperIconButton
+      icon={() => (busy ? <Spinner colour={colour} /> : <Icon name={icon} size={22} colour={colour} />)}
+      accessibilityLabel={label}
+      onPress={press}
       disabled={disabled}
-      className={`min-h-touch w-touch items-center justify-center rounded-full ${GROUNDS[look]}`}
-    >
-      {busy ? <Spinner colour={colour} /> : <Icon name={icon} size={22} colour={colour} />}
-    </Touchable>
+      rippleColor={ripple(colour)}
+      hitSlop={0}
+      style={[styles.button, { backgroundColor: grounds[look] }]}
+    />
   );
 }
 
+type FloatingButtonProps = Pick<IconButtonProps, 'icon' | 'label' | 'onPress' | 'disabled'>;
+
 /** The round button that floats over a list. */
-export function FloatingButton({ icon, label, onPress, disabled }: Omit<IconButtonProps, 'look' | 'busy'>) {
-  const { shadows } = useTheme();
+export function FloatingButton({ icon, label, onPress, disabled }: FloatingButtonProps) {
+  const { shadows, ripple } = useTheme();
+  const press = useGuardedPress(onPress);
   const bottom = useBottomInset() + 16;
   return (
-    <Touchable
-      aria-label={label}
-      onPress={onPress}
-      disabled={disabled}
-      className="absolute right-4 h-14 w-14 items-center justify-center rounded-full bg-line"
-      style={[{ bottom }, !disabled && shadows.accent]}
-    >
+    <View className="absolute right-4 rounded-full bg-line" style={[{ bottom }, !disabled && shadows.accent]}>
       {!disabled && <Gradient radius={28} />}
-      <Icon name={icon} size={28} colour={disabled ? 'outline' : 'white'} />
-    </Touchable>
+      <PaperIconButton
+        icon={() => <Icon name={icon} size={28} colour={disabled ? 'outline' : 'white'} />}
+        accessibilityLabel={label}
+        onPress={press}
+        disabled={disabled}
+        rippleColor={ripple('white')}
+        hitSlop={0}
+        style={styles.floating}
+      />
+    </View>
   );
 }
+
+const circle = (size: number) => ({ margin: 0, width: size, height: size, borderRadius: size / 2 });
+
+const styles = StyleSheet.create({ button: circle(TOUCH_AREA), floating: circle(56) });

@@ -1,10 +1,12 @@
 import { RADII } from '@countersign/design';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
+import { List } from 'react-native-paper';
+import { useTheme } from '@/context/theme';
 import { Divided } from './Card';
 import { MarkIcon, type IconName } from './Icon';
 import { Spinner } from './Progress';
+import { useGuardedPress } from './TapGuard';
 import { Note, Text } from './Text';
 
 interface MenuItemProps {
@@ -30,28 +32,25 @@ export function MenuItem({
   busy = false,
 }: MenuItemProps) {
   const colour = danger ? 'red' : 'text';
+  const { ripple } = useTheme();
+  const press = useGuardedPress(onPress);
+  const mark = danger && !disabled ? ({ tone: 'red' } as const) : ({ tone: 'grey', ground: 'field' } as const);
   return (
-    <TouchableRipple
+    <List.Item
       role="button"
       aria-busy={busy}
       borderless
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={press}
+      rippleColor={ripple('ink')}
+      left={() => <MarkIcon icon={icon} size={36} {...mark} />}
+      title={() => <Text colour={disabled ? 'outline' : colour}>{label}</Text>}
+      description={note && (() => <Note>{note}</Note>)}
+      right={() => (busy ? <Spinner /> : trailing)}
       style={styles.item}
-    >
-      <View className="min-h-[52px] flex-row items-center gap-3 px-2 py-1.5">
-        <MarkIcon
-          icon={icon}
-          size={36}
-          {...(danger && !disabled ? { tone: 'red' } : { tone: 'grey', ground: 'field' })}
-        />
-        <View className="flex-1">
-          <Text colour={disabled ? 'outline' : colour}>{label}</Text>
-          {note && <Note>{note}</Note>}
-        </View>
-        {busy ? <Spinner /> : trailing}
-      </View>
-    </TouchableRipple>
+      containerStyle={styles.row}
+      contentStyle={styles.words}
+    />
   );
 }
 
@@ -63,4 +62,8 @@ export function Menu({ children }: PropsWithChildren) {
   );
 }
 
-const styles = StyleSheet.create({ item: { marginHorizontal: -8, borderRadius: RADII.banner } });
+const styles = StyleSheet.create({
+  item: { marginHorizontal: -8, paddingLeft: 8, paddingRight: 8, paddingVertical: 0, borderRadius: RADII.banner },
+  row: { minHeight: 40, alignItems: 'center', gap: 12 },
+  words: { flexBasis: 0, paddingLeft: 0 },
+});

@@ -47,7 +47,7 @@ export function Row({ title, note, value, leading, trailing, control, colour, st
   return (
     <View className="flex-row items-center gap-1">
       {onPress ? (
-        <Touchable onPress={onPress} className={layout}>
+        <Touchable onPress={onPress} className={`-mx-2 px-2 ${layout}`}>
           {content}
         </Touchable>
       ) : (

@@ -5,11 +5,13 @@ import { ScrollView, StyleSheet, View, type GestureResponderEvent } from 'react-
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { LEAVES_FOCUS } from '@/device/focus';
 import { useLayout } from '@/theme/layout';
 import type { Mark } from '@/theme/marks';
 import { MarkIcon } from './Icon';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { useGuardedPress } from './TapGuard';
 import { Heading, Note } from './Text';
 
 export interface SheetProps extends PropsWithChildren {
@@ -31,6 +33,7 @@ const rise = (drop: SharedValue<number>) => drop.set(withTiming(0, { duration: M
 export function Sheet({ title, text, mark, footer, tall, step, onClose, children }: SheetProps) {
   const { roomy, stacked } = useLayout();
   const { top, bottom } = useSafeAreaInsets();
+  const pressBackdrop = useGuardedPress(onClose);
   const drop = useSharedValue(48);
   const rising = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
   useEffect(() => rise(drop), [drop]);
@@ -49,12 +52,13 @@ export function Sheet({ title, text, mark, footer, tall, step, onClose, children
   );
 
   return (
-    <Overlay transparent label={title} onClose={onClose}>
+    <Overlay label={title} onClose={onClose}>
       <View
+        {...LEAVES_FOCUS}
         aria-hidden
         className="absolute inset-0 bg-black/50"
         onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
+        onResponderRelease={pressBackdrop}
       />
       <KeyboardAvoidingView behavior="padding" style={[styles.stage, roomy && styles.centred, { marginTop: top }]}>
         <Animated.View style={[styles.sheet, tall && styles.tall, roomy && styles.dialog, rising]}>

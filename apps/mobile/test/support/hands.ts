@@ -3,10 +3,14 @@ import { parseISO } from 'date-fns/parseISO';
 import { Platform } from 'react-native';
 import { listenersTo, phone } from '../native/phone';
 
-export const modals = () => screen.UNSAFE_root.findAll(({ type }) => type === 'Modal');
+/** Only the topmost sheet is a dialog. */
+const dialog = () => screen.UNSAFE_root.findAll(({ type, props }) => type === 'View' && props.role === 'dialog')[0];
 
-/** What a finger can reach: the topmost modal, or else the screen. */
-export const inReach = () => (modals().length > 0 ? within(modals().at(-1)) : screen);
+/** What a finger can reach: the topmost sheet, or else the screen. */
+export function inReach() {
+  const front = dialog();
+  return front ? within(front) : screen;
+}
 
 /** A failed `getBy` prints the whole tree, which is too slow to do at every look. */
 function find(what, query) {
@@ -25,7 +29,7 @@ function find(what, query) {
 
 export const see = (text) => find(text, (area) => area.queryAllByText(text)[0]);
 export const seeNo = (text) => waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
-export const sheetsClosed = () => waitFor(() => expect(modals().length).toBe(0));
+export const sheetsClosed = () => waitFor(() => expect(dialog()?.props['aria-label']).toBeUndefined());
 export const field = (label) => find(label, (area) => area.queryByLabelText(label));
 
 export const control = (name, role = 'button', state = {}) =>
@@ -52,13 +56,9 @@ export async function pickDay(label, day) {
   return calendar;
 }
 
-/** Android gives its Back button to the topmost modal, or else to the newest listener that takes it. */
+/** Android gives its Back button to the newest listener that takes it. */
 export function pressBack() {
-  const modal = modals().at(-1);
-  return act(async () => {
-    if (modal) modal.props.onRequestClose();
-    else listenersTo('hardwareBackPress').findLast((listener) => listener());
-  });
+  return act(async () => void listenersTo('hardwareBackPress').findLast((listener) => listener()));
 }
 
 export function pullToRefresh() {

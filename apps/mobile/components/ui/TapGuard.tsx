@@ -1,0 +1,85 @@
+import { TOUCH_AREA } from '@countersign/design';
+import { createContext, useCallback, useEffect, useRef, useState, type PropsWithChildren } from 'react';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { useProvided } from '@/context/provided';
+import { LEAVES_FOCUS, notePress } from '@/device/focus';
+
+/** How long after one tap the next, in the same place, still belongs to a double tap. */
+const DOUBLE_TAP_MS = 450;
+
+/** How far from the first tap the second may land. */
+const REACH = TOUCH_AREA;
+
+interface Tap {
+  x: number;
+  y: number;
+}
+
+/** Answers whether a tap may act. */
+const TapGuardContext = createContext<((tap: Tap) => boolean) | null>(null);
+
+/**
+ * Makes a double tap act once. For a moment after each press, an invisible patch lies under the finger, above every
+ * screen and sheet, and takes the second tap. The rest of the window answers at once.
+ */
+export function TapGuard({ children }: PropsWithChildren) {
+  const lastTap = useRef<Tap>(undefined);
+  const [patch, setPatch] = useState<Tap & { held?: boolean }>();
+
+  const admit = useCallback((tap: Tap) => {
+    // A busy phone delivers the second tap before it has drawn the patch.
+    const last = lastTap.current;
+    if (last && Math.abs(tap.x - last.x) < REACH && Math.abs(tap.y - last.y) < REACH) return false;
+    lastTap.current = tap;
+    setPatch(tap);
+    return true;
+  }, []);
+
+  useEffect(() => {
+    // A browser clicks what lies under a finger as it lifts, so the patch stays while one is on it.
+    if (!patch || patch.held) return;
+    const timer = setTimeout(() => {
+      lastTap.current = undefined;
+      setPatch(undefined);
+    }, DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [patch]);
+
+  return (
+    <TapGuardContext value={admit}>
+      {children}
+      {patch && (
+        <View aria-hidden style={styles.window}>
+          <View
+            {...LEAVES_FOCUS}
+            collapsable={false}
+            className="absolute web:cursor-pointer web:touch-manipulation"
+            style={{ left: patch.x - REACH, top: patch.y - REACH, width: 2 * REACH, height: 2 * REACH }}
+            onStartShouldSetResponder={() => true}
+            onResponderGrant={() => setPatch({ ...patch, held: true })}
+            onResponderRelease={() => setPatch({ ...patch, held: false })}
+            onResponderTerminate={() => setPatch({ ...patch, held: false })}
+          />
+        </View>
+      )}
+    </TapGuardContext>
+  );
+}
+
+/**
+ * The press handler of every control. A `repeatable` one, such as a stepper or a star, stays in its place and takes
+ * each of several quick taps. A key or a screen reader presses at no place, and is never held back.
+ */
+export function useGuardedPress(onPress: () => void, repeatable = false) {
+  const admit = useProvided(TapGuardContext);
+  return (event?: GestureResponderEvent) => {
+    const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
+    if (!repeatable && x && y && !admit({ x, y })) return;
+    if (event) notePress(event);
+    onPress();
+  };
+}
+
+const styles = StyleSheet.create({
+  window: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'box-none' },
+});
