@@ -10,6 +10,7 @@ import { sqliteFileIn } from '../../apps/server/src/platform/database/connect';
 import { callerOf } from '../../dev/releases/calls';
 import { loadSqlite } from '../../dev/releases/sql-dump';
 import { version } from '../../package.json';
+import { asAnsweredToday } from '../support/changed-answers';
 import { testOnce } from '../support/databases';
 import { eventually } from '../support/mailbox';
 import { newDatabaseUrl, startInstallation } from '../support/server';
@@ -26,7 +27,7 @@ function keptBy(release) {
     text(name)
       .match(/^{.*/gm)
       .map((line) => JSON.parse(line));
-  const readings = lines('readings.jsonl');
+  const readings = lines('readings.jsonl').map((reading) => asAnsweredToday(release, reading));
   const requests = readings.find((reading) => reading.path === '/requests').answer.items;
   return { ...JSON.parse(text('outside.json')), path, text, readings, requests, steps: lines('steps.jsonl') };
 }

@@ -151,8 +151,13 @@ function checkBudget(budget, approved, undecided, rates) {
   const pending = Object.entries(inEachCurrency(undecided, (each) => each.pending));
   expect(minor(budget.spent)).toBe(total(rated, ({ spent }) => spent));
   expect(minor(budget.committed)).toBe(total(rated, ({ cost, spent }) => cost - spent));
+  // Each cost centre's amounts are converted, and a total is the sum of those.
+  const ofEachCentre = [...new Set(undecided.map(GROUPS.costCentre))].flatMap((code) => {
+    const own = undecided.filter((each) => GROUPS.costCentre(each) === code);
+    return Object.entries(inEachCurrency(own, (each) => each.pending));
+  });
   expect(minor(budget.pending)).toBe(
-    total(pending, ([currency, sum]) => toCents(sum, currency, rates[currency]) ?? 0n),
+    total(ofEachCentre, ([currency, sum]) => toCents(sum, currency, rates[currency]) ?? 0n),
   );
   const apart = (name) => inEachCurrency(budget.unrated, (each) => minor(each[name]));
   expect(apart('spent')).toEqual(inEachCurrency(unrated, ({ ownSpent }) => ownSpent));

@@ -1,5 +1,5 @@
 import { randomAmount, written } from './amounts';
-import { isAwaited, isCheapest, selection, sign } from './oracle';
+import { inTheRunning, isAwaited, isCheapest, selection, sign } from './oracle';
 
 /** Nearly always today or a little later. */
 const dayAhead = ({ today }, dice) => today + (dice.chance(8) ? -1 : dice.pick([0, 0, 1, 5]));
@@ -30,8 +30,9 @@ export function randomSubmission({ company, person }, dice) {
   };
 }
 
-function endRound(request, chosen) {
-  for (const offer of request.offers) offer.status = offer === chosen ? 'selected' : 'declined';
+function endRound(request, chosen, rivals = []) {
+  for (const offer of request.offers)
+    Object.assign(offer, { status: offer === chosen ? 'selected' : 'declined', passedOver: rivals.includes(offer) });
   for (const invitation of request.invitations) invitation.ended = true;
   request.signature = undefined;
 }
@@ -52,7 +53,7 @@ const offerStatus = (status, from) => ({
   attempt: ({ item }) => ({
     valid: true,
     call: ['changeOffer', item.id, { status }],
-    apply: () => (item.status = status),
+    apply: () => Object.assign(item, { status, passedOver: false }),
   }),
 });
 
@@ -176,7 +177,7 @@ export const APPROVAL_MOVES = [
         call: ['selectOffer', { offerId: item.id, reason }],
         apply() {
           request.stage = 'final_approval';
-          endRound(request, item);
+          endRound(request, item, inTheRunning(company, request));
         },
       };
     },

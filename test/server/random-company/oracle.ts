@@ -74,8 +74,18 @@ export function sees(company, person, request) {
   });
 }
 
-export function isCheapest({ today, rates }, { offers }, offer) {
-  const rivals = offers.filter(({ status, validUntil }) => status !== 'declined' && validUntil >= today);
+export function inTheRunning({ today }, request) {
+  const usable = (offer) => offer?.supplier.active && offer.validUntil >= today;
+  return request.offers.filter((offer) =>
+    offer.status === 'declined'
+      ? offer.passedOver && offer.supplier.active && (usable(offer) || usable(selection(request)))
+      : usable(offer),
+  );
+}
+
+export function isCheapest(company, request, offer) {
+  const { rates } = company;
+  const rivals = inTheRunning(company, request);
   const common = rivals.every(({ currency }) => currency === offer.currency) ? offer.currency : 'EUR';
   return rivals.every((rival) => converted(offer, common, rates) <= converted(rival, common, rates));
 }

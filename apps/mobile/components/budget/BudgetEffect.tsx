@@ -10,7 +10,7 @@ import { useTheme } from '@/context/theme';
 import { showAmount } from '@/i18n/format';
 import { useLayout } from '@/theme/layout';
 import type { Colour } from '@/theme/theme';
-import { remainderOf, showUnrated } from './budget-words';
+import { remainderOf, showUnrated, showWithdrawn } from './budget-words';
 
 interface Part {
   label: string;
@@ -22,8 +22,12 @@ interface Part {
 /** The legend stays on one line if the window is this wide for each character in it. */
 const WIDTH_PER_CHARACTER = 9.7;
 
+interface BudgetEffectProps {
+  request: Pick<RequestDetail, 'budget' | 'status'>;
+}
+
 /** Where the cost centre's budget stands, and what an undecided request would do to it. */
-export function BudgetEffect({ request: { budget, status, total } }: { request: RequestDetail }) {
+export function BudgetEffect({ request: { budget, status } }: BudgetEffectProps) {
   if (!budget) return null;
 
   const { currency, thisRequest, leftAfter, pending } = budget;
@@ -42,6 +46,7 @@ export function BudgetEffect({ request: { budget, status, total } }: { request: 
   ];
   const title = t('budget.title', { name: budget.name });
   const unrated = showUnrated(budget);
+  const withdrawn = showWithdrawn(budget);
 
   return (
     <Card className="px-3.5 py-3">
@@ -52,14 +57,15 @@ export function BudgetEffect({ request: { budget, status, total } }: { request: 
         </Spread>
         <Bar parts={parts} limit={over ? Number(budget.amount) : undefined} />
         <Legend parts={parts} />
-        {status === 'pending' && thisRequest === null && (
+        {budget.missingRate && (
           <Note strong variant="caption" colour="amber">
-            {t('budget.noRate', { currency: total.currency })}
+            {t('budget.noRate', { currency: budget.missingRate })}
           </Note>
         )}
         {status === 'pending' && Number(pending) > Number(thisRequest) && (
           <Note variant="caption">{t('budget.pending', { amount: show(pending) })}</Note>
         )}
+        {withdrawn && <Note variant="caption">{withdrawn}</Note>}
         {unrated && <Note variant="caption">{unrated}</Note>}
       </View>
     </Card>

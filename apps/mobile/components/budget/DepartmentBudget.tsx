@@ -6,7 +6,7 @@ import { ProgressBar } from '@/components/ui/Progress';
 import { Spread } from '@/components/ui/Row';
 import { Note, Text } from '@/components/ui/Text';
 import { showAmount, showPercent } from '@/i18n/format';
-import { remainderOf, showUnrated } from './budget-words';
+import { remainderOf, showUnrated, showWithdrawn } from './budget-words';
 
 export function DepartmentBudget({ budget }: { budget: NamedBudget }) {
   const { over, shown } = remainderOf(budget.left, budget.currency);
@@ -14,6 +14,7 @@ export function DepartmentBudget({ budget }: { budget: NamedBudget }) {
   const share = whole > 0 ? Math.max(0, 1 - Number(budget.left) / whole) : Number(over);
   const title = t('budget.titleWithYear', { name: budget.name, year: budget.yearName });
   const unrated = showUnrated(budget);
+  const withdrawn = showWithdrawn(budget);
   return (
     <Panel>
       <View className="gap-1.5 py-3">
@@ -31,6 +32,7 @@ export function DepartmentBudget({ budget }: { budget: NamedBudget }) {
         <Note strong={over} variant="caption" colour={over ? 'red' : 'muted'}>
           {t(over ? 'budget.overOf' : 'budget.leftOf', { amount: shown, budget: showAmount(budget) })}
         </Note>
+        {withdrawn && <Note variant="caption">{withdrawn}</Note>}
         {unrated && <Note variant="caption">{unrated}</Note>}
       </View>
     </Panel>

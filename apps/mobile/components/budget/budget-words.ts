@@ -16,3 +16,7 @@ export function showUnrated({ unrated }: Budget): string | undefined {
   );
   return amounts.length > 0 ? t('budget.unrated', { amounts: dotted(...amounts) }) : undefined;
 }
+
+export function showWithdrawn({ withdrawn, currency }: Budget): string | undefined {
+  return withdrawn ? t('budget.withdrawn', { amount: showAmount({ amount: withdrawn, currency }) }) : undefined;
+}

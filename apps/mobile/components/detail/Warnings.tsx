@@ -21,6 +21,7 @@ const ICONS: Record<WarningCode, IconName> = {
   same_person: 'account-alert-outline',
   possible_duplicate: 'content-copy',
   possible_split: 'call-split',
+  quote_withdrawn: 'undo-variant',
 };
 
 interface WarningsProps {

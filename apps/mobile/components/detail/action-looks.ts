@@ -7,10 +7,11 @@ import {
   type Stage,
 } from '@countersign/core';
 import { t } from 'i18next';
+import { permitFor } from '@/components/requests/permits';
 import type { IconName } from '@/components/ui/Icon';
 
 /** What the bar and the menu can start. `place_order` opens the form on which an order is mailed or marked. */
-export type Step = RequestAction | 'place_order';
+export type Step = RequestAction | 'place_order' | 'extend_offer';
 
 export const ACTION_ICONS = {
   edit: 'pencil-outline',
@@ -54,7 +55,7 @@ const BAR_ORDER: Record<Stage, Step[]> = {
   request: ['edit'],
   pre_approval: ['pre_approve', 'return', 'reject'],
   offer: ['select_offer', 'add_offer', 'reject'],
-  final_approval: ['final_approve', 'select_offer', 'add_offer', 'reject'],
+  final_approval: ['final_approve', 'extend_offer', 'select_offer', 'add_offer', 'reject'],
   delivery: ['accept_overrun', 'place_order', 'record_delivery', 'record_payment', 'record_invoice'],
   finance: ['accept_overrun', 'record_payment', 'record_invoice', 'close_finance'],
   evaluation: ['accept_overrun', 'evaluate', 'record_payment'],
@@ -62,8 +63,13 @@ const BAR_ORDER: Record<Stage, Step[]> = {
 };
 
 /** Those of `names` that the server offers this person, in that order. A payment waits out of sight for its invoice. */
-export function offeredActions({ actions, order, stage }: RequestDetail, names = BAR_ORDER[stage]) {
+export function offeredActions({ actions, offers, order, stage }: RequestDetail, names = BAR_ORDER[stage]) {
   const mayOrder = order?.notOrderedYet && order.actions.length > 0;
-  const offered: Button<Step>[] = mayOrder ? [...actions, { name: 'place_order', enabled: true }] : actions;
+  const mayExtend = offers.some(
+    (offer) => offer.expired && offer.supplier.active && permitFor(offer, 'extend_offer').enabled,
+  );
+  const offered: Button<Step>[] = [...actions];
+  if (mayOrder) offered.push({ name: 'place_order', enabled: true });
+  if (mayExtend) offered.push({ name: 'extend_offer', enabled: true });
   return names.flatMap((name) => offered.filter((action) => action.name === name && action.code !== 'no_invoice'));
 }

@@ -1,13 +1,15 @@
 import type { RequestDetail } from '@countersign/core';
 import { useState } from 'react';
 import { useAppNavigation } from '@/app/routes';
+import { ValiditySheet } from '@/components/offers/OfferMenu';
+import { chosenOffer } from '@/components/requests/facts';
 import type { Step } from './action-looks';
 import { DecisionSheet, type DecisionName } from './DecisionSheet';
 
 /** Where each of a request's buttons leads: to a screen, or to the decision sheet, which the caller draws. */
 export function useSteps(id: string) {
   const navigation = useAppNavigation();
-  const [decision, setDecision] = useState<DecisionName>();
+  const [decision, setDecision] = useState<DecisionName | 'extend_offer'>();
 
   function start(step: Step) {
     switch (step) {
@@ -32,8 +34,13 @@ export function useSteps(id: string) {
     }
   }
 
-  const decisionSheet = (request: RequestDetail) =>
-    decision && <DecisionSheet request={request} decision={decision} onClose={() => setDecision(undefined)} />;
+  function decisionSheet(request: RequestDetail) {
+    const close = () => setDecision(undefined);
+    if (decision !== 'extend_offer')
+      return decision && <DecisionSheet request={request} decision={decision} onClose={close} />;
+    const offer = chosenOffer(request);
+    return offer && <ValiditySheet request={request} offer={offer} onClose={close} />;
+  }
 
   return { start, decisionSheet };
 }

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '@/app/routes';
 import { ACTION_ICONS } from '@/components/detail/action-looks';
-import { useCheckedForm, useSubmission } from '@/components/form/checked-form';
+import { useAttempt, useCheckedForm, useSubmission } from '@/components/form/checked-form';
 import { DateField } from '@/components/form/DateField';
 import { FormSheet } from '@/components/form/FormSheet';
 import { permitFor } from '@/components/requests/permits';
@@ -43,14 +43,15 @@ export function OfferMenu(props: OfferSheetProps) {
   const { request, offer, onClose } = props;
   const navigation = useAppNavigation();
   const online = useOnline();
-  const [extending, setExtending] = useState(false);
+  const [sheet, setSheet] = useState<'validity' | 'withdrawn'>();
   const change = useChangeOffer(props);
   const { mutate, variables, isPending, error } = useMutation({
     mutationFn: (action: keyof typeof NEW_STATUS) => change({ status: NEW_STATUS[action] }),
   });
 
   function start(action: OfferView['actions'][number]['name']) {
-    if (action === 'extend_offer') return setExtending(true);
+    if (action === 'extend_offer') return setSheet('validity');
+    if (action === 'reinstate_offer' && offer.withdrawn) return setSheet('withdrawn');
     if (action !== 'correct_offer' && action !== 'select_offer') return mutate(action);
     onClose();
     navigation.navigate(action === 'correct_offer' ? 'OfferEditor' : 'OfferComparison', {
@@ -59,7 +60,8 @@ export function OfferMenu(props: OfferSheetProps) {
     });
   }
 
-  if (extending) return <ValiditySheet {...props} />;
+  if (sheet === 'validity') return <ValiditySheet {...props} />;
+  if (sheet === 'withdrawn') return <WithdrawnSheet {...props} />;
   return (
     <Sheet title={offer.supplier.name} text={showAmount(offer)} onClose={onClose}>
       <FailureBanner failure={error} onRetry={variables && (() => mutate(variables))} />
@@ -81,7 +83,23 @@ export function OfferMenu(props: OfferSheetProps) {
   );
 }
 
-function ValiditySheet(props: OfferSheetProps) {
+function WithdrawnSheet(props: OfferSheetProps) {
+  const { t } = useTranslation();
+  const { offer, onClose } = props;
+  const change = useChangeOffer(props);
+  const submission = useAttempt(() => change({ status: NEW_STATUS.reinstate_offer }));
+  return (
+    <FormSheet
+      title={t('offer.reinstateTitle')}
+      text={t('offer.reinstateText', { supplier: offer.supplier.name })}
+      mark={{ icon: ACTION_ICONS.reinstate_offer, tone: 'amber' }}
+      onClose={onClose}
+      submit={{ label: t('offer.reinstateConfirm'), permit: permitFor(offer, 'reinstate_offer'), submission }}
+    />
+  );
+}
+
+export function ValiditySheet(props: OfferSheetProps) {
   const { t } = useTranslation();
   const { offer, onClose } = props;
   const today = useToday();

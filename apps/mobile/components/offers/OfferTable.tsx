@@ -12,9 +12,16 @@ import { useToday, useUser } from '@/context/account';
 import { useTheme } from '@/context/theme';
 import { showAmount, showShortDay, toTyped } from '@/i18n/format';
 import { showConverted } from './offer-words';
+import { OfferMarks } from './OfferMarks';
 
 /** In font sizes, with a little to spare. */
 const DIGIT_WIDTH = 0.7;
+
+/** The padding on both sides of a supplier's name, and a point or two for rounding. */
+const AROUND_NAME = 14;
+
+/** The word with the most letters is not always the widest. */
+const WORDS_MEASURED = 5;
 
 interface OfferTableProps {
   request: RequestDetail;
@@ -86,6 +93,7 @@ export function OfferTable({ request, pickedId, onPick }: OfferTableProps) {
   const { currency } = useUser().company;
   const figures = useFigures(request);
   const [room, setRoom] = useState(0);
+  const [longestWord, setLongestWord] = useState(0);
 
   const offers = [...request.offers].sort((a, b) => placeOf(a) - placeOf(b));
   const longestAmount = Math.max(
@@ -94,7 +102,8 @@ export function OfferTable({ request, pickedId, onPick }: OfferTableProps) {
   );
   // Past three, a column is cut by the edge, to show that there is more.
   const columnsInSight = offers.length > 3 ? 2.6 : offers.length;
-  const width = Math.max(room / columnsInSight, longestAmount * fonts.body.fontSize * DIGIT_WIDTH);
+  const nameWidth = Math.min(longestWord + AROUND_NAME, room);
+  const width = Math.max(room / columnsInSight, longestAmount * fonts.body.fontSize * DIGIT_WIDTH, nameWidth);
   const overflowing = room > 0 && width > room / offers.length;
   const pickedAt = offers.findIndex(({ id }) => id === pickedId);
 
@@ -107,6 +116,7 @@ export function OfferTable({ request, pickedId, onPick }: OfferTableProps) {
 
   return (
     <Card className="overflow-hidden">
+      <LongestWord texts={offers.map(({ supplier }) => supplier.name)} onWidth={setLongestWord} />
       <ScrollView horizontal tabIndex={0} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}>
         <View role="table" aria-label={t('detail.offers')}>
           <View role="row" className="flex-row">
@@ -153,6 +163,24 @@ export function OfferTable({ request, pickedId, onPick }: OfferTableProps) {
         </View>
       )}
     </Card>
+  );
+}
+
+/** Measures the widest word out of sight, so that the columns can be wide enough not to break it. */
+function LongestWord({ texts, onWidth }: { texts: string[]; onWidth: (width: number) => void }) {
+  const words = [...new Set(texts.join(' ').split(' '))].sort((a, b) => b.length - a.length);
+  return (
+    <View
+      aria-hidden
+      className="pointer-events-none absolute h-0 overflow-hidden opacity-0"
+      onLayout={({ nativeEvent }) => onWidth(nativeEvent.layout.width)}
+    >
+      {words.slice(0, WORDS_MEASURED).map((word) => (
+        <Text key={word} strong>
+          {word}
+        </Text>
+      ))}
+    </View>
   );
 }
 
@@ -205,9 +233,7 @@ function OfferHead({
           {offer.supplier.name}
         </Text>
       </View>
-      {offer.cheapest && <StatusBadge status="cheapest" />}
-      {offer.expired && <StatusBadge status="expired" />}
-      {!offer.supplier.active && <StatusBadge status="inactive" />}
+      <OfferMarks offer={offer} />
       {(offer.status !== 'received' || !(offer.cheapest || offer.expired)) && <StatusBadge status={offer.status} />}
     </>
   );

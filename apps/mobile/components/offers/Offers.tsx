@@ -13,6 +13,7 @@ import { Note, Text } from '@/components/ui/Text';
 import { useUser } from '@/context/account';
 import { dotted, showAmount, showShortDay } from '@/i18n/format';
 import { showConverted, showNoOffers } from './offer-words';
+import { OfferMarks } from './OfferMarks';
 import { OfferMenu } from './OfferMenu';
 
 export function Offers({ request }: { request: RequestDetail }) {
@@ -70,8 +71,7 @@ function OfferRow({ request, offer }: { request: RequestDetail; offer: OfferView
         {offer.notes && <Note>{offer.notes}</Note>}
         <Badges className="pt-1.5">
           <StatusBadge status={offer.status} />
-          {offer.cheapest && <StatusBadge status="cheapest" />}
-          {offer.expired && <StatusBadge status="expired" />}
+          <OfferMarks offer={offer} />
         </Badges>
       </Row>
       <FilesOf request={request} itemId={offer.id} />

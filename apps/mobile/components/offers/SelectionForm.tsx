@@ -2,11 +2,13 @@ import { refuse, SelectionInput, type RequestDetail } from '@countersign/core';
 import { useState, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { BudgetEffect } from '@/components/budget/BudgetEffect';
 import { WarningList } from '@/components/detail/Warnings';
 import { useCheckedForm, useSubmission } from '@/components/form/checked-form';
 import { FormSheet } from '@/components/form/FormSheet';
 import { FaultNotice, SubmitControl, Tally } from '@/components/form/SubmitControl';
 import { TextField } from '@/components/form/TextField';
+import { showActing } from '@/components/profile/person-words';
 import { awaitedSuppliers, showNames } from '@/components/quotes/quote-words';
 import { permitFor } from '@/components/requests/permits';
 import { StepExit } from '@/components/requests/StepForm';
@@ -27,7 +29,28 @@ interface SelectionFormProps {
   children: ReactNode;
 }
 
-/** Selecting ends every invitation, so it asks first while a supplier may still answer. */
+/** Selecting ends every invitation and drops a first signature, so it asks first where either would be lost. */
+function useQuestion(request: RequestDetail) {
+  const { t } = useTranslation();
+  const signer = request.stage === 'final_approval' ? request.signatures?.signed[0] : undefined;
+  if (signer) {
+    return {
+      title: t('comparison.dropTitle'),
+      text: t('comparison.dropText', { name: showActing(signer.name, signer.onBehalfOf) }),
+      icon: 'draw-pen',
+      label: t('comparison.dropConfirm'),
+    } as const;
+  }
+  const awaited = awaitedSuppliers(request);
+  if (awaited.length === 0) return undefined;
+  return {
+    title: t('quotes.earlyTitle'),
+    text: t('quotes.earlyText', { count: awaited.length, names: showNames(awaited) }),
+    icon: 'clock-outline',
+    label: t('quotes.selectNow'),
+  } as const;
+}
+
 export function SelectionForm({ request, wanted, footnotes, children }: SelectionFormProps) {
   const { t } = useTranslation();
   const selectable = request.offers.filter((offer) => permitFor(offer, 'select_offer').enabled);
@@ -38,18 +61,22 @@ export function SelectionForm({ request, wanted, footnotes, children }: Selectio
   const form = useCheckedForm({ start: { reason: '' }, held: { offerId }, schema: SelectionInput });
   const { isDirty } = useFormState({ control: form.control });
 
-  const send = useRequestWrite(request, useApi().requests.selectOffer);
+  const picked = request.offers.find(({ id }) => id === offerId);
+  const { budget, warnings } = picked?.ifSelected ?? request;
+  const { requests } = useApi();
+  const send = useRequestWrite<SelectionInput>(request, (target, input) =>
+    requests.selectOffer(target, { ...input, seenOfferWarnings: warnings.map(({ code }) => code) }),
+  );
   const submission = useSubmission(form, (input) => send(input).then(() => setSaved(true)));
 
-  const picked = request.offers.find(({ id }) => id === offerId);
   const needsReason = picked !== undefined && !picked.cheapest;
-  const awaited = awaitedSuppliers(request);
+  const question = useQuestion(request);
   const overall = permitFor(request, 'select_offer');
   const unpicked = overall.enabled ? { enabled: false, reason: t('comparison.pickOne') } : overall;
   const permit = picked ? permitFor(picked, 'select_offer') : unpicked;
   // A link would open its request underneath the sheet.
-  const unlinkedWarnings = request.warnings.map((warning) => ({ ...warning, request: undefined }));
-  if (asking && awaited.length === 0) setAsking(false);
+  const unlinkedWarnings = warnings.map((warning) => ({ ...warning, request: undefined }));
+  if (asking && !question) setAsking(false);
 
   function pick(id: string) {
     setOfferId(id);
@@ -63,7 +90,7 @@ export function SelectionForm({ request, wanted, footnotes, children }: Selectio
   }
 
   function select() {
-    if (awaited.length > 0 && !asking) return ask();
+    if (question && !asking) return ask();
     setAsking(false);
     submission.run();
   }
@@ -73,7 +100,7 @@ export function SelectionForm({ request, wanted, footnotes, children }: Selectio
       <FormBody>
         <OfferTable request={request} pickedId={offerId} onPick={pick} />
         {footnotes}
-        <WarningList request={request} />
+        <WarningList request={{ warnings }} />
         <TextField
           form={form}
           name="reason"
@@ -81,6 +108,7 @@ export function SelectionForm({ request, wanted, footnotes, children }: Selectio
           label={t('comparison.reason')}
           hint={needsReason ? t('comparison.reasonNeeded') : undefined}
         />
+        {picked?.ifSelected && <BudgetEffect request={{ budget, status: request.status }} />}
         {children}
       </FormBody>
       <ActionBar>
@@ -94,13 +122,13 @@ export function SelectionForm({ request, wanted, footnotes, children }: Selectio
         />
       </ActionBar>
       <StepExit id={request.id} saved={saved} edited={isDirty} />
-      {asking && picked && (
+      {asking && picked && question && (
         <FormSheet
-          title={t('quotes.earlyTitle')}
-          text={t('quotes.earlyText', { count: awaited.length, names: showNames(awaited) })}
-          mark={{ icon: 'clock-outline', tone: 'amber' }}
+          title={question.title}
+          text={question.text}
+          mark={{ icon: question.icon, tone: 'amber' }}
           onClose={() => setAsking(false)}
-          submit={{ label: t('quotes.selectNow'), permit, submission: { run: select, busy: false, failure: null } }}
+          submit={{ label: question.label, permit, submission: { run: select, busy: false, failure: null } }}
         >
           <Panel>
             <Row

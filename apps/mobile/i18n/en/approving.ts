@@ -19,6 +19,7 @@ export const approving = {
     pending: 'Undecided requests come to {{amount}} in all.',
     noRate: 'This request is not counted: {{currency}} has no exchange rate.',
     unrated: 'Not counted, for lack of a rate: {{amounts}}',
+    withdrawn: 'Not counted: {{amount}} of unused budget in a deactivated cost centre.',
     unratedUse: {
       spent: '{{amount}} spent',
       committed: '{{amount}} committed',

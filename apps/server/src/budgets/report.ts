@@ -1,14 +1,24 @@
-import { budgetStanding, financialYear, type BudgetReport, type YearQuery } from '@countersign/core';
+import {
+  budgetStanding,
+  financialYear,
+  isBudgetClosed,
+  sumBudgets,
+  type BudgetReport,
+  type YearQuery,
+} from '@countersign/core';
 import { sql } from 'kysely';
 import type { Database } from '../platform/database/database';
-import { added, grouped, seenFigures, sumOf, within, type Asked } from '../reports/scope';
+import { added, grouped, inCompanyCurrency, sumOf, within, type Asked } from '../reports/scope';
 
-/** It adds up the requests themselves, since the running totals include some that the caller may not see. */
+/** A budget is the same for all who see it, so this also counts undecided requests that the caller cannot open. */
 export async function budgetReport(db: Database, asked: Asked<YearQuery>): Promise<BudgetReport> {
   const { company } = asked;
   const { current, ...period } = financialYear(company, asked.query.year);
   const approved = within('approvedOn', period);
-  const sums = await seenFigures(db, asked)
+  const sums = await db.query
+    .selectFrom('figures')
+    .crossJoin('requests')
+    .whereRef('requests.seq', '=', 'figures.requestSeq')
     .where(current ? sql<boolean>`(${approved} or "ownPending" <> 0)` : approved)
     .select((eb) => [
       'costCentreKey',
@@ -23,7 +33,7 @@ export async function budgetReport(db: Database, asked: Asked<YearQuery>): Promi
   const listed = await db.query
     .selectFrom('costCentres')
     .leftJoin('budgets', (join) => join.onRef('costCentreId', '=', 'id').on('year', '=', period.year))
-    .select(['codeKey', 'code', 'name', 'amount'])
+    .select(['codeKey', 'code', 'name', 'active', 'amount'])
     .execute();
 
   const uses = sums.map((use) => ({ ...use, currency: use.ownCurrency ?? company.currency }));
@@ -32,18 +42,23 @@ export async function budgetReport(db: Database, asked: Asked<YearQuery>): Promi
   const centres = new Map(listed.map((centre) => [centre.codeKey, centre]));
   const items = [...new Set([...budgeted.map(({ codeKey }) => codeKey), ...usesOf.keys()])].sort().map((key) => {
     const centre = centres.get(key);
+    const closed = isBudgetClosed(centre?.active !== 0, period, company.today);
     return {
       code: centre?.code ?? usesOf.get(key)?.[0].typed ?? key,
       name: centre?.name ?? null,
-      ...budgetStanding(centre?.amount ?? null, usesOf.get(key) ?? [], company),
+      ...budgetStanding(centre?.amount ?? null, usesOf.get(key) ?? [], company, closed),
     };
   });
 
   const used = ({ spent, committed }: (typeof items)[number]) => Number(spent) + Number(committed);
-  const allBudgets = budgeted.length > 0 ? added(budgeted, ({ amount }) => amount ?? 0) : null;
+  const unbudgeted = uses.filter(
+    ({ costCentreKey, currency }) =>
+      currency === company.currency && (centres.get(costCentreKey)?.amount ?? null) === null,
+  );
   return {
     ...period,
-    total: budgetStanding(allBudgets, uses, company),
+    total: sumBudgets(items, company.currency),
+    unbudgeted: inCompanyCurrency(asked)(added(unbudgeted, ({ spent, committed }) => spent + committed)),
     items: items.sort((a, b) => used(b) - used(a)),
   };
 }

@@ -4,8 +4,10 @@ import {
   financialYear,
   financialYearName,
   financialYearOf,
+  isBudgetClosed,
   monthOf,
   seesBudgets,
+  sumBudgets,
   type Budget,
   type BudgetUse,
   type Day,
@@ -24,7 +26,7 @@ const budgetsIn = (query: Kysely<Tables>, year: Given<number>) =>
   query
     .selectFrom('costCentres')
     .innerJoin('budgets', 'costCentreId', 'id')
-    .select(['codeKey', 'name', 'amount'])
+    .select(['codeKey', 'name', 'active', 'amount'])
     .where('year', '=', year);
 
 const budgetOfCentre = prepared((query, year: Given<number>, codeKey: Given<string>) =>
@@ -57,6 +59,19 @@ export function readUses(db: Database, { current, from, to }: FinancialYear, cod
   return totalsOf(db, codeKeys, { from: monthOf(from), to: monthOf(to), current });
 }
 
+interface Budgeted {
+  codeKey: string;
+  amount: number;
+}
+
+/** The budget that these cost centres have together. */
+async function budgetOf(db: Database, company: Standing, year: FinancialYear, centres: Budgeted[], active: boolean) {
+  const amount = centres.reduce((total, centre) => total + centre.amount, 0);
+  const codeKeys = centres.map(({ codeKey }) => codeKey);
+  const uses = await readUses(db, year, codeKeys);
+  return budgetStanding(amount, uses, company, isBudgetClosed(active, year, company.today));
+}
+
 function named(name: string, period: FinancialYear, { amount, left, ...used }: Budget): NamedBudget | null {
   if (amount === null || left === null) return null;
   return { ...used, amount, left, name, year: period.year, yearName: financialYearName(period) };
@@ -72,15 +87,15 @@ export async function costCentreBudget(
   const year = financialYear(company, financialYearOf(day, company.financialYearStartMonth));
   const [centre] = await budgetOfCentre(db, year.year, caseless(code));
   if (!centre) return null;
-  return named(centre.name, year, budgetStanding(centre.amount, await readUses(db, year, [centre.codeKey]), company));
+  return named(centre.name, year, await budgetOf(db, company, year, [centre], centre.active === 1));
 }
 
 export async function departmentBudget(db: Database, { person, company }: Caller): Promise<NamedBudget | null> {
   if (!person.department || !seesBudgets(person, company)) return null;
   const year = financialYear(company);
   const centres = await budgetsOfDepartment(db, year.year, caseless(person.department));
-  if (centres.length === 0) return null;
-  const amount = centres.reduce((total, centre) => total + centre.amount, 0);
-  const codeKeys = centres.map(({ codeKey }) => codeKey);
-  return named(person.department, year, budgetStanding(amount, await readUses(db, year, codeKeys), company));
+  const active = centres.filter((centre) => centre.active);
+  const parts = active.length > 0 ? [await budgetOf(db, company, year, active, true)] : [];
+  for (const centre of centres) if (!centre.active) parts.push(await budgetOf(db, company, year, [centre], false));
+  return parts.length > 0 ? named(person.department, year, sumBudgets(parts, company.currency)) : null;
 }

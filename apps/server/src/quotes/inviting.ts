@@ -50,14 +50,18 @@ function wording(
   buyer: Person,
 ): Omit<Letter, 'to' | 'link'> {
   const again = occasion !== 'first';
+  const quoted = invitation.status === 'quoted';
   const replyBy = formatDay(invitation.replyBy);
+  const asks = again ? 'would still like' : 'asks for';
   return {
     replyTo: { name: buyer.name, email: buyer.email },
     subject: `${SUBJECT_PREFIXES[occasion]}${facts.name} asks for your quote (${purchase.number})`,
     sender: facts.name,
-    heading: again ? `There is time to quote until ${replyBy}` : `Please quote by ${replyBy}`,
+    heading: again
+      ? `There is time to ${quoted ? 'change your quote' : 'quote'} until ${replyBy}`
+      : `Please quote by ${replyBy}`,
     paragraphs: [
-      `${buyer.name} of ${facts.name} ${again ? 'would still like' : 'asks for'} your price for:`,
+      `${buyer.name} of ${facts.name} ${quoted ? 'already has' : asks} your price for:`,
       ...listLines(purchase.lines),
       ...passOn(invitation.message, buyer),
     ],
@@ -78,7 +82,7 @@ async function mailingsDue(db: Database, { purchase, event }: Saved): Promise<Ma
   return purchase.invitations.flatMap((invitation): Mailing[] => {
     const told = links.filter((link) => link.invitationId === invitation.id).map((link) => link.mailedReplyBy);
     if (told.includes(invitation.replyBy)) return [];
-    return [{ invitation, occasion: told.length > 0 ? 'extension' : 'first' }];
+    return [{ invitation, occasion: told.length > 0 || invitation.status === 'quoted' ? 'extension' : 'first' }];
   });
 }
 
@@ -90,10 +94,11 @@ export const mailInvitations: Reaction = async (services, saved) => {
     if (!mailer) throw new Refused(refuse('invalid', { message: NO_MAIL }));
     const { name, email } = supplierOf(mailing.invitation, facts);
     if (!email) continue;
+    const label = mailing.invitation.status === 'quoted' ? 'See your quote' : 'Send your quote';
     const letter = {
       ...wording(saved, mailing, itemOf(facts.officers, event?.actor.id)),
       to: { name, email },
-      link: { label: 'Send your quote', url: await issueLink(services, purchase.id, mailing.invitation) },
+      link: { label, url: await issueLink(services, purchase.id, mailing.invitation) },
     };
     db.afterCommit(() => mailer.send(letter));
   }

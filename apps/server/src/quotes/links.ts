@@ -1,5 +1,6 @@
-import { HOUR, isLive, itemOf, type Invitation, type Quote } from '@countersign/core';
+import { HOUR, isLive, itemOf, type Invitation, type Purchase, type Quote } from '@countersign/core';
 import { currentStanding } from '../company/standing';
+import type { Database } from '../platform/database/database';
 import { newId } from '../platform/ids';
 import { digest, newSecret } from '../platform/secrets';
 import { loadPurchase, type Loaded } from '../requests/loading';
@@ -30,6 +31,15 @@ export async function issueLink(
   return publicUrl + quotePath(token);
 }
 
+/** More time after the reply date makes a new invitation, so the quote may have come through an earlier one. */
+async function lastQuoteFor(db: Database, { invitations }: Purchase, { status, offerId }: Invitation) {
+  if (status === 'invited' || offerId === null) return undefined;
+  const ids = invitations.filter((each) => each.offerId === offerId).map(({ id }) => id);
+  const sent = await db.query.selectFrom('sentQuotes').selectAll().where('invitationId', 'in', ids).execute();
+  const last = sent.sort((a, b) => ids.indexOf(a.invitationId) - ids.indexOf(b.invitationId)).at(-1);
+  return last && (JSON.parse(last.terms) as Quote);
+}
+
 /** A link that has ended is as missing as one that never was. */
 export async function openLink(services: Recording, token: string): Promise<OpenLink | undefined> {
   const { db } = services;
@@ -47,12 +57,7 @@ export async function openLink(services: Recording, token: string): Promise<Open
   const invitation = itemOf(loaded.purchase.invitations, invitationId);
   if (!isLive(invitation, loaded.purchase, loaded.facts)) return undefined;
 
-  const sent = await db.query
-    .selectFrom('sentQuotes')
-    .select('terms')
-    .where('invitationId', '=', invitationId)
-    .executeTakeFirst();
-  return { ...loaded, token, invitation, lastQuote: sent && (JSON.parse(sent.terms) as Quote) };
+  return { ...loaded, token, invitation, lastQuote: await lastQuoteFor(db, loaded.purchase, invitation) };
 }
 
 /** Counts a post against its invitation, in a transaction of its own so that one which is then refused counts too. */

@@ -289,7 +289,10 @@ test('more time keeps a live link and revives no dead one, and a supplier asked 
 
   const [again] = await invite(request, [birch], { extend: true });
   expect((await visit(forBirch)).status).toBe(404);
-  expect((await visit(again)).page).toMatch(/To gate 2.*drawing\.pdf.*replaces your earlier one/);
+  expect((await visit(again)).page).toMatch(
+    /We have your quote.*Q-77\.pdf.*To gate 2.*drawing\.pdf.*Correct your quote/,
+  );
+  expect((await current(request)).quotes.invitations.at(-1)).toMatchObject({ status: 'quoted', awaited: false });
   await quote(again, { amount: '900', file: { name: 'Q-78.png', content: SAMPLES.png } });
   const requoted = await current(request);
   expect(requoted).toMatchObject({
@@ -298,7 +301,7 @@ test('more time keeps a live link and revives no dead one, and a supplier asked 
   });
   const subjects = ({ email }) => mail.to(email).map(({ subject }) => subject.split(' Works')[0]);
   expect([birch, cedar].map(subjects)).toEqual([
-    ['Aldergate', 'Aldergate'],
+    ['Aldergate', 'More time: Aldergate'],
     ['Aldergate', 'More time: Aldergate'],
   ]);
 
@@ -330,4 +333,22 @@ test('a request full of files still takes a quote without one, and shortlisting 
   expect(await told(approver, request)).toEqual([]);
   await buyer.requests.changeOffer(quoted, quoted.offers[0].id, { status: 'shortlisted' });
   expect(await told(approver, request)).toEqual(['Offer selection needed']);
+});
+
+test('a withdrawn quote stays marked when it is reinstated, until its supplier quotes again', async () => {
+  const { buyer, approver, birch, preApproved, invite, quote, current } = await startSourcing();
+  const request = await preApproved();
+  const [link] = await invite(request, [birch]);
+  await quote(link);
+  await post(link, { decline: 'yes' });
+  const withdrawn = await current(request);
+  expect(withdrawn.offers).toMatchObject([{ status: 'declined', withdrawn: true }]);
+
+  await buyer.requests.changeOffer(withdrawn, withdrawn.offers[0].id, { status: 'received' });
+  expect(await approver.requests.get(request.id)).toMatchObject({
+    offers: [{ withdrawn: true }],
+    warnings: [{ code: 'quote_withdrawn' }],
+  });
+  await quote(link);
+  expect(await approver.requests.get(request.id)).toMatchObject({ offers: [{ withdrawn: false }], warnings: [] });
 });

@@ -70,6 +70,7 @@ export const budgets = (currency: string): Columns<ItemOf<core.BudgetReport>> =>
       .map((use) => `${use.currency}: ${use.spent} spent, ${use.committed} committed, ${use.pending} pending`)
       .join('; '),
   ),
+  number(`Unused when deactivated (${currency})`, (row) => row.withdrawn),
 ];
 
 /** A last row for each amount that the sums leave out, with nothing in the columns that get added up. */

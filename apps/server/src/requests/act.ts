@@ -9,6 +9,7 @@ import {
   type Informed,
   type RequestDetail,
   type RequestInput,
+  type SelectionInput,
 } from '@countersign/core';
 import { lookUpCostCentre } from '../company/cost-centres';
 import { claimFiles } from '../files/records';
@@ -28,7 +29,7 @@ import { react } from './reactions';
 import { insertPurchase } from './saving';
 
 /** The fields that mean the same in any action's body. */
-export interface ActionBody extends Informed {
+export interface ActionBody extends Informed, Pick<SelectionInput, 'seenOfferWarnings'> {
   supplierId?: string;
   supplierIds?: string[];
   fileIds?: string[];
@@ -60,11 +61,14 @@ export function act<Name extends ActionName>(
     const suppliers = [...loaded.facts.suppliers, ...(await loadSuppliers(db, supplierIds))];
     const request = { ...loaded, facts: { ...loaded.facts, suppliers } };
     const intent = await action.intent(request);
+    const briefing = isDecision(intent.name) ? await brief(db, request) : undefined;
     const command = {
       ...intent,
       version,
       seenWarnings,
-      warnings: isDecision(intent.name) ? (await brief(db, request)).warnings : [],
+      warnings: briefing?.warnings,
+      seenOfferWarnings: action.body.seenOfferWarnings,
+      offerWarnings: intent.itemId ? briefing?.ifSelected?.get(intent.itemId)?.warnings : undefined,
       attachments: await claimFiles(db, caller.person, fileIds),
     };
     const changed = await commitChange(services, request, perform(request, command));

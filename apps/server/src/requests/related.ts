@@ -2,11 +2,11 @@ import {
   caseless,
   DAY,
   fold,
-  offerAtHand,
   RELATED_WITHIN_DAYS,
-  signerOf,
+  splitThresholds,
   totalOf,
   type Money,
+  type Offer,
   type Related,
 } from '@countersign/core';
 import type { InferResult } from 'kysely';
@@ -26,7 +26,7 @@ type Surroundings = Given<ReturnType<typeof surroundingsOf>>;
 const submittedIn = (query: Database['query'], { seq, from, to }: Surroundings) =>
   query
     .selectFrom('requests')
-    .select(['id', 'number', 'total', 'totalCurrency', 'createdAt'])
+    .select(['id', 'number', 'total', 'totalCurrency', 'selectedSupplierId as supplierId', 'createdAt'])
     .where((eb) => eb.between('createdAt', from, to))
     .where('seq', '<>', seq)
     .where('status', 'not in', ['rejected', 'cancelled'])
@@ -64,9 +64,11 @@ const siblings = prepared((query, around: Surroundings, supplierId: Given<string
     .where((eb) => eb.or({ requesterId, costCentreMatch: around.costCentreMatch })),
 );
 
-/** They matter only to someone who signs under a limit. */
-export async function findSiblings(db: Database, request: OpenRequest): Promise<Related[]> {
-  const offer = offerAtHand(request);
-  if (!offer || !signerOf(request)?.approvalLimit) return [];
-  return (await siblings(db, surroundingsOf(request), offer.supplierId, request.purchase.requesterId)).map(toRelated);
+/** They matter only where there is an amount that a split could stay under. */
+export async function findSiblings(db: Database, request: OpenRequest, offers: readonly Offer[]): Promise<Related[]> {
+  if (offers.length === 0 || splitThresholds(request).length === 0) return [];
+  const found = [];
+  for (const supplierId of new Set(offers.map((offer) => offer.supplierId)))
+    found.push(await siblings(db, surroundingsOf(request), supplierId, request.purchase.requesterId));
+  return found.flat().map(toRelated);
 }

@@ -194,3 +194,55 @@ test('a decision keeps the warnings that were shown, and is not taken past one t
     { code: 'possible_duplicate', message: expect.stringContaining('within a day') },
   ]);
 });
+
+test('while offers are compared, the budget counts the offer and not the estimate', async () => {
+  const { admin, approver, buyer, offered, offer } = await companyThatWarns();
+  const centre = await admin.costCentres.create({ code: 'WS', name: 'Machines', budget: '8000' });
+  const isOver = ({ warnings = [] }) => warnings.some(({ code }) => code === 'over_budget');
+
+  const dear = await offered({ request: estimating('500'), offer: { amount: '12000' } });
+  expect([isOver(dear), dear.budget.leftAfter]).toEqual([true, '-4000.00']);
+
+  const { id } = await offer(await offered({ request: estimating('9000'), offer: { amount: '9500' } }), {
+    amount: '5500',
+  });
+  await offer(await buyer.requests.get(id), { amount: '6000' });
+  const compared = await approver.requests.get(id);
+  expect([isOver(compared), compared.budget.thisRequest]).toEqual([false, '5500.00']);
+  expect(compared.offers.map(({ ifSelected }) => [isOver(ifSelected), ifSelected.budget.leftAfter])).toEqual([
+    [true, '-1500.00'],
+    [false, '2500.00'],
+    [false, '2000.00'],
+  ]);
+
+  const picked = compared.offers[2];
+  const selection = { offerId: picked.id, reason: 'Sooner', seenOfferWarnings: await codes(picked.ifSelected) };
+  const select = async () =>
+    approver.requests.selectOffer({ ...compared, seenWarnings: await codes(compared) }, selection);
+  await admin.costCentres.update(centre.id, { budget: '5999' });
+  expect(await outcome(select())).toBe('409 stale_version');
+  await admin.costCentres.update(centre.id, { budget: '8000' });
+  expect(await codes((await select()).timeline.at(-1))).toEqual(['not_cheapest']);
+});
+
+test('a program that knows only the request’s warnings can still select any offer', async () => {
+  const { approver, offered, offer } = await companyThatWarns();
+  const request = await offer(await offered(), { amount: '1050' });
+  const selection = { offerId: request.offers[1].id, reason: 'Sooner' };
+  const { timeline } = await approver.requests.selectOffer({ ...request, seenWarnings: [] }, selection);
+  expect(await codes(timeline.at(-1))).toEqual(['not_cheapest']);
+});
+
+test('two orders that each avoid the second signature are a possible split', async () => {
+  const { admin, hire, ordinary } = await companyThatWarns();
+  await admin.company.update({ secondApprovalAbove: '15000' });
+  const chief = await hire('Cleo Chief', ['final_approver'], { approvalLimit: null });
+  const signedByTwo = await ordinary(costing('15000.01'));
+  const [first, second] = [await ordinary(costing('12000')), await ordinary(costing('12000'))];
+  expect((await chief.requests.get(second.id)).warnings.at(-1)).toMatchObject({
+    code: 'possible_split',
+    message: expect.stringMatching(/^2 orders.*€24,000.00: one order would need a second signature above €15,000.00/),
+    request: { id: first.id },
+  });
+  expect(await codes(chief.requests.get(signedByTwo.id))).not.toContain('possible_split');
+});

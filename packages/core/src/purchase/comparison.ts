@@ -1,7 +1,7 @@
 import type { Day } from '../calendar';
 import { convert } from '../money/exchange';
 import type { Money } from '../money/money';
-import { findSelectedOffer, itemOf, netOf, type Offer, type Purchase } from './purchase';
+import { findSelectedOffer, isApproved, itemOf, netOf, type Offer, type Purchase } from './purchase';
 import type { Facts, SupplierFacts } from './situation';
 
 /** A shortlisted offer counts as received. */
@@ -22,35 +22,48 @@ export function supplierOf({ supplierId }: Pick<Offer, 'supplierId'>, facts: Fac
   return itemOf(facts.suppliers, supplierId);
 }
 
+function isUsable(offer: Offer, facts: Facts): boolean {
+  return !isExpired(offer, facts.today) && supplierOf(offer, facts).active;
+}
+
+/**
+ * The offers among which the cheapest is found. Those that were passed over count for as long as the selection holds,
+ * even past their last day, or else waiting would turn a dearer selection into the cheapest. Final approval fixes the list.
+ */
+export function comparedOffers(purchase: Purchase, facts: Facts): Offer[] {
+  const offers = purchase.offers.filter(({ status, passedOver }) => status !== 'declined' || passedOver);
+  if (isApproved(purchase)) return offers;
+  const selected = findSelectedOffer(purchase);
+  const selectionHolds = selected !== undefined && isUsable(selected, facts);
+  return offers.filter((offer) =>
+    offer.passedOver && selectionHolds ? supplierOf(offer, facts).active : isUsable(offer, facts),
+  );
+}
+
 export interface Comparison {
-  /** By offer id, how much more than the cheapest each contender costs. Empty while a rate is missing. */
+  offers: Offer[];
+  /** By offer id, how much more than the cheapest each costs. Empty while a rate is missing. */
   aboveCheapest: ReadonlyMap<string, Money>;
   missingRates: string[];
 }
 
-export function compareCosts(contenders: readonly Offer[], { currency, rates }: Facts): Comparison {
-  const mixed = new Set(contenders.map(({ amount }) => amount.currency)).size > 1;
+/** The cheapest mark, the need for a reason and the `not_cheapest` warning all come from this. */
+export function compareOffers(purchase: Purchase, facts: Facts): Comparison {
+  const offers = comparedOffers(purchase, facts);
+  const mixed = new Set(offers.map(({ amount }) => amount.currency)).size > 1;
 
   const costs = new Map<string, Money>();
   const missingRates = new Set<string>();
-  for (const offer of contenders) {
-    const cost = mixed ? convert(netOf(offer), currency, rates) : netOf(offer);
+  for (const offer of offers) {
+    const cost = mixed ? convert(netOf(offer), facts.currency, facts.rates) : netOf(offer);
     if (cost) costs.set(offer.id, cost);
     else missingRates.add(offer.amount.currency);
   }
-  if (missingRates.size > 0) return { aboveCheapest: new Map(), missingRates: [...missingRates] };
+  if (missingRates.size > 0) return { offers, aboveCheapest: new Map(), missingRates: [...missingRates] };
 
   const lowest = Math.min(...[...costs.values()].map(({ minor }) => minor));
   const aboveCheapest = new Map([...costs].map(([id, cost]) => [id, { ...cost, minor: cost.minor - lowest }]));
-  return { aboveCheapest, missingRates: [] };
-}
-
-/** Compares the open, unexpired offers with one another and with a selection that they could replace. */
-export function compareOffers(purchase: Purchase, facts: Facts): Comparison {
-  const open = purchase.offers.filter(isOpenOffer);
-  const selected = open.length > 0 ? findSelectedOffer(purchase) : undefined;
-  const contenders = [...open, ...(selected ? [selected] : [])].filter((offer) => !isExpired(offer, facts.today));
-  return compareCosts(contenders, facts);
+  return { offers, aboveCheapest, missingRates: [] };
 }
 
 export function isCheapest({ id }: Offer, { aboveCheapest }: Comparison): boolean {

@@ -15,7 +15,7 @@ import { tenthsToDecimal } from './scores';
 import type { Situation } from './situation';
 import { orderView, signaturesView } from './views/approval';
 import { financeView } from './views/finance';
-import { offerView, quotesView } from './views/sourcing';
+import { offerView, quotesView, type OfferBriefing } from './views/sourcing';
 import { waitingFor } from './views/waiting';
 import { seesBudgets } from './visibility';
 import { ITEM_ACTIONS, REQUEST_ACTIONS } from './vocabulary';
@@ -61,10 +61,11 @@ export function fileItem(file: StoredFile, viewer: Person): FileItem {
 }
 
 /** The parts of a detail that have to be looked up. */
-export type Briefing = Pick<RequestDetail, 'timeline' | 'budget' | 'warnings'>;
+export type Briefing = Pick<RequestDetail, 'budget' | 'warnings'> & OfferBriefing;
 
 /** The purchase as one person sees it, with their buttons. */
-export function requestDetail(situation: Situation, { timeline, budget, warnings }: Briefing): RequestDetail {
+export function requestDetail(situation: Situation, briefing: Briefing): RequestDetail {
+  const { timeline, budget, warnings } = briefing;
   const { purchase, actor, facts } = situation;
   const { id: requestId, evaluation } = purchase;
   const comparison = compareOffers(purchase, facts);
@@ -78,7 +79,7 @@ export function requestDetail(situation: Situation, { timeline, budget, warnings
       total: toDecimal(lineTotal(line, purchase.estimatedTotal.currency)),
       outstandingQty: outstandingQty(line),
     })),
-    offers: purchase.offers.map((offer) => offerView(situation, offer, comparison)),
+    offers: purchase.offers.map((offer) => offerView(situation, offer, comparison, briefing)),
     missingRates: comparison.missingRates,
     quotes: quotesView(situation),
     signatures: signaturesView(situation),

@@ -1,6 +1,7 @@
 import type { Day } from '../calendar';
+import type { TimelineEntry } from '../schemas/timeline';
 import { supplierOf } from './comparison';
-import { isStopped, type Invitation, type Purchase } from './purchase';
+import { isStopped, type Invitation, type Offer, type Purchase } from './purchase';
 import type { Facts } from './situation';
 
 function stands(invitation: Invitation, facts: Facts): boolean {
@@ -27,4 +28,15 @@ export function awaitedInvitations(purchase: Purchase, facts: Facts): Invitation
 
 export function closedInvitations({ invitations }: Purchase): Invitation[] {
   return invitations.map((invitation) => (invitation.closed ? invitation : { ...invitation, closed: true }));
+}
+
+/** Whether the supplier's last answer was to take this quote back. Reinstating the offer does not change that. */
+export function isWithdrawn(offer: Offer, { invitations }: Purchase, timeline: readonly TimelineEntry[]): boolean {
+  const invitationIds = invitations.filter(({ offerId }) => offerId === offer.id).map(({ id }) => id);
+  if (invitationIds.length === 0) return false;
+  const lastAnswer = timeline.findLast(
+    ({ actor, itemId = '' }) =>
+      actor.id === offer.supplierId && (itemId === offer.id || invitationIds.includes(itemId)),
+  );
+  return lastAnswer?.kind === 'quote_declined';
 }

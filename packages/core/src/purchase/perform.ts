@@ -21,7 +21,13 @@ export interface Command<Name extends ActionName> {
   warnings?: Warning[];
   /** Those that were on the decider's screen, if their program says. */
   seenWarnings?: WarningCode[];
+  /** For a selection: the same two for the picked offer. The timeline keeps these. */
+  offerWarnings?: Warning[];
+  seenOfferWarnings?: WarningCode[];
 }
+
+const hasUnseen = (warnings: Warning[], seen: WarningCode[] | undefined) =>
+  seen !== undefined && warnings.some(({ code }) => !seen.includes(code));
 
 export function isDecision(name: ActionName): boolean {
   return TRANSITIONS[name].decides === true;
@@ -30,12 +36,13 @@ export function isDecision(name: ActionName): boolean {
 /** Refusals come in the order in which the API promises them: missing, stale, not yours, against a rule. */
 export function perform<Name extends ActionName>(
   { purchase, actor, facts }: Situation,
-  { name, version, itemId, input, attachments = [], warnings = [], seenWarnings }: Command<Name>,
+  command: Command<Name>,
 ): Change | Refusal {
+  const { name, version, itemId, input, attachments = [], warnings = [], offerWarnings = warnings } = command;
   const { on, decides, effect }: Transition<ActionInputs[Name]> = TRANSITIONS[name];
   if (on && !purchase[on].some(({ id }) => id === itemId)) return refuse('not_found');
   // Another request can raise a warning without touching this one's version.
-  const unseen = seenWarnings && warnings.some(({ code }) => !seenWarnings.includes(code));
+  const unseen = hasUnseen(warnings, command.seenWarnings) || hasUnseen(offerWarnings, command.seenOfferWarnings);
   if (version !== purchase.version || unseen) return refuse('stale_version');
 
   const { situation, refusal } = permission(name, { purchase, actor, facts, itemId });
@@ -46,7 +53,7 @@ export function perform<Name extends ActionName>(
   const evidence = decides && {
     files: purchase.files.map((file) => (file.decidedOn ? file : { ...file, decidedOn: true })),
   };
-  const shown = warnings.length > 0 && { warnings: warnings.map(({ code, message }) => ({ code, message })) };
+  const shown = offerWarnings.length > 0 && { warnings: offerWarnings.map(({ code, message }) => ({ code, message })) };
   return applyStep(situation, step({ ...done.event, ...shown }, { ...done.set, ...evidence, version: version + 1 }));
 }
 

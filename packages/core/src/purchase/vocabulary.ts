@@ -147,5 +147,6 @@ export const WARNING_CODES = [
   'same_person',
   'possible_duplicate',
   'possible_split',
+  'quote_withdrawn',
 ] as const;
 export type WarningCode = (typeof WARNING_CODES)[number];

@@ -1,9 +1,10 @@
+import type { Day } from '../calendar';
 import { convert } from '../money/exchange';
-import { money, subtract, toDecimal } from '../money/money';
-import { totalOf, type Purchase } from '../purchase/purchase';
+import { money, subtract, sum, toDecimal, type Decimal } from '../money/money';
+import { netOf, type Offer, type Purchase } from '../purchase/purchase';
 import type { CompanyFacts } from '../purchase/situation';
 import type { Budget, NamedBudget, RequestBudget } from '../schemas/budgets';
-import { ownFigures } from './figures';
+import type { Period } from './periods';
 
 /** Minor units of one currency. What is spent or committed stays in a foreign one only while it has no rate. */
 export interface BudgetUse {
@@ -25,11 +26,15 @@ function byCurrency(uses: readonly BudgetUse[]): BudgetUse[] {
   return [...sums.values()].sort((a, b) => a.currency.localeCompare(b.currency));
 }
 
-/** Undecided requests have no fixed rate yet, so they count at today's. */
+/**
+ * Undecided requests have no fixed rate yet, so they count at today's. Nothing more can be charged to a `closed`
+ * budget, which therefore shrinks to what is used.
+ */
 export function budgetStanding(
   amount: number | null,
   uses: readonly BudgetUse[],
   company: Pick<CompanyFacts, 'currency' | 'rates'>,
+  closed = false,
 ): Budget {
   const total = { currency: company.currency, spent: 0, committed: 0, pending: 0 };
   const unrated: BudgetUse[] = [];
@@ -47,20 +52,67 @@ export function budgetStanding(
     committed: written(committed, currency),
     pending: written(pending, currency),
   });
+  const used = total.spent + total.committed;
+  const withdrawn = closed && amount !== null ? Math.max(0, amount - used) : 0;
   return {
     ...view(total),
-    amount: amount === null ? null : written(amount),
-    left: amount === null ? null : written(amount - total.spent - total.committed),
+    amount: amount === null ? null : written(amount - withdrawn),
+    left: amount === null ? null : written(amount - withdrawn - used),
+    withdrawn: withdrawn > 0 ? written(withdrawn) : null,
     unrated: unrated.filter((use) => use.spent !== 0 || use.committed !== 0 || use.pending !== 0).map(view),
   };
 }
 
-export function budgetWith(purchase: Purchase, budget: NamedBudget, { currency, rates }: CompanyFacts): RequestBudget {
-  const own = { minor: ownFigures(purchase).ownPending, currency: totalOf(purchase).currency };
+/** Deactivating a cost centre closes its budget, but changes no year that has ended. */
+export function isBudgetClosed(active: boolean, year: Period, today: Day): boolean {
+  return !active && year.to >= today;
+}
+
+function addUp<Figure extends string>(
+  parts: readonly Record<Figure, Decimal | null>[],
+  figure: Figure,
+  currency: string,
+): Decimal {
+  const amounts = parts.map((part) => money(part[figure] ?? '0', currency));
+  return toDecimal(sum(amounts, currency));
+}
+
+const addUpUses = (parts: Readonly<Budget['unrated']>, currency: string) => ({
+  currency,
+  spent: addUp(parts, 'spent', currency),
+  committed: addUp(parts, 'committed', currency),
+  pending: addUp(parts, 'pending', currency),
+});
+
+/** Each figure is the sum of the parts' own, so what is spent without a budget takes nothing from what others have left. */
+export function sumBudgets(budgets: readonly Budget[], currency: string): Budget {
+  const whereSet = (figure: 'amount' | 'left' | 'withdrawn') =>
+    budgets.some((budget) => budget[figure] !== null) ? addUp(budgets, figure, currency) : null;
+  const unrated = budgets.flatMap((budget) => budget.unrated);
+  const unratedIn = (foreign: string) => unrated.filter((use) => use.currency === foreign);
+  const foreignCurrencies = [...new Set(unrated.map((use) => use.currency))].sort();
+  return {
+    ...addUpUses(budgets, currency),
+    amount: whereSet('amount'),
+    left: whereSet('left'),
+    withdrawn: whereSet('withdrawn'),
+    unrated: foreignCurrencies.map((foreign) => addUpUses(unratedIn(foreign), foreign)),
+  };
+}
+
+/** An undecided purchase counts by this offer, or by its estimate while there is none. */
+export function budgetWith(
+  purchase: Purchase,
+  budget: NamedBudget,
+  { currency, rates }: CompanyFacts,
+  offer?: Offer,
+): RequestBudget {
+  const own = offer ? netOf(offer) : purchase.estimatedTotal;
   const share = purchase.status === 'pending' ? convert(own, currency, rates) : null;
   return {
     ...budget,
     thisRequest: share && toDecimal(share),
     leftAfter: share && toDecimal(subtract(money(budget.left, currency), share)),
+    missingRate: purchase.status === 'pending' && !share ? own.currency : null,
   };
 }

@@ -16,7 +16,10 @@ const counted = <Item extends z.ZodType>(item: Item) => pageOf(item).extend({ to
 export const BudgetReport = z.object({
   ...period,
   year: z.number(),
+  /** Each figure is the sum of the items' own. */
   total: Budget,
+  /** What is spent and committed where no budget is set. It takes nothing from `total.left`. */
+  unbudgeted: decimal,
   /** `name` is null for free text that matches no listed cost centre. */
   items: z.array(Budget.extend({ code: z.string(), name: z.string().nullable() })),
 });

@@ -6,6 +6,8 @@ export const Budget = Use.extend({
   /** Null, like `left`, when no budget is set. */
   amount: z.string().nullable(),
   left: z.string().nullable(),
+  /** What deactivated cost centres had not used. It is in neither `amount` nor `left`. Null where there is none. */
+  withdrawn: z.string().nullable(),
   /** What is in none of the figures above, because its currency has no rate. */
   unrated: z.array(Use),
 });
@@ -23,8 +25,13 @@ export const NamedBudget = Budget.extend({
 export type NamedBudget = z.infer<typeof NamedBudget>;
 
 export const RequestBudget = NamedBudget.extend({
-  /** What an undecided request would take, and leave. Null once it is decided, or while its currency has no rate. */
+  /**
+   * What an undecided request would take, and leave: by its selected offer, else its cheapest, else its estimate.
+   * Null once it is decided, or while its currency has no rate.
+   */
   thisRequest: z.string().nullable(),
   leftAfter: z.string().nullable(),
+  /** That currency, while it has no rate. */
+  missingRate: z.string().nullable(),
 });
 export type RequestBudget = z.infer<typeof RequestBudget>;

@@ -91,7 +91,18 @@ export const OfferChange = OfferFields.partial().extend({
 });
 export type OfferChange = z.infer<typeof OfferChange>;
 
-export const SelectionInput = z.object({ offerId: field.id('Choose an offer'), reason: comment });
+const warningCodes = field
+  .list(z.enum(WARNING_CODES, 'This is not a warning’s code'), WARNING_CODES.length, {
+    missing: 'Give a list of warning codes',
+    tooMany: 'Name each warning once',
+  })
+  .optional();
+
+export const SelectionInput = z.object({
+  offerId: field.id('Choose an offer'),
+  reason: comment,
+  seenOfferWarnings: warningCodes.describe('Like `seenWarnings`, for the warnings in the offer’s `ifSelected`'),
+});
 export type SelectionInput = z.infer<typeof SelectionInput>;
 
 const ReceivedLineInput = z.object({
@@ -145,12 +156,5 @@ export const Versioned = z.object({ version: field.version });
 export type Versioned = z.infer<typeof Versioned>;
 
 /** A decision may name the warnings that were on screen. If another has come up since, it gets a conflict. */
-export const Informed = Versioned.extend({
-  seenWarnings: field
-    .list(z.enum(WARNING_CODES, 'This is not a warning’s code'), WARNING_CODES.length, {
-      missing: 'Give a list of warning codes',
-      tooMany: 'Name each warning once',
-    })
-    .optional(),
-});
+export const Informed = Versioned.extend({ seenWarnings: warningCodes });
 export type Informed = z.infer<typeof Informed>;

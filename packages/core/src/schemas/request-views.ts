@@ -17,7 +17,7 @@ import { FileItem } from './files';
 import { OrderView } from './orders';
 import { QuotesView } from './quotes';
 import { TimelineEntry } from './timeline';
-import { Warning } from './warnings';
+import { Assessment, Warning } from './warnings';
 
 export const RequestRow = z.object({
   id: z.string(),
@@ -73,6 +73,10 @@ export const OfferView = z.object({
   /** How much more than the cheapest it costs, recoverable tax aside. Null where it is not compared. */
   aboveCheapest: AmountSchema.nullable(),
   expired: z.boolean(),
+  /** Its supplier took the quote back. That stays so if a buyer reinstates the offer. */
+  withdrawn: z.boolean(),
+  /** The request's budget and warnings with this offer. Null unless the viewer can select it. */
+  ifSelected: Assessment.nullable(),
   actions: buttonsNamed(ITEM_ACTIONS.offers),
 });
 export type OfferView = z.infer<typeof OfferView>;

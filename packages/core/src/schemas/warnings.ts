@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { WARNING_CODES } from '../purchase/vocabulary';
+import { RequestBudget } from './budgets';
 
 export const Warning = z.object({
   code: z.enum(WARNING_CODES),
@@ -11,3 +12,7 @@ export const Warning = z.object({
   request: z.object({ id: z.string(), number: z.string() }).optional(),
 });
 export type Warning = z.infer<typeof Warning>;
+
+/** What a purchase would do to its budget, and what its deciders are warned of. */
+export const Assessment = z.object({ budget: RequestBudget.nullable(), warnings: z.array(Warning) });
+export type Assessment = z.infer<typeof Assessment>;

@@ -1,20 +1,17 @@
 import Big from 'big.js';
 import { addDays, daysBetween } from '../calendar';
 import { convert } from '../money/exchange';
-import { compareCosts, supplierOf } from '../purchase/comparison';
+import { isCheapest, supplierOf } from '../purchase/comparison';
+import { isWithdrawn } from '../purchase/invitations';
 import { isApproved, netOf } from '../purchase/purchase';
 import { inDays, rivalsOf, spoken, type Check } from './scrutiny';
 
 const ESTIMATE_TOLERANCE_PERCENT = 10;
 const LOW_SCORE = 3;
 
-export const notCheapest: Check = (scrutiny) => {
-  const { offer, facts } = scrutiny;
-  if (!offer) return undefined;
-  const rivals = rivalsOf(scrutiny);
-  const { aboveCheapest } = compareCosts([offer, ...rivals], facts);
-  const extra = aboveCheapest.get(offer.id);
-  const cheapest = rivals.find(({ id }) => aboveCheapest.get(id)?.minor === 0);
+export const notCheapest: Check = ({ offer, comparison, facts }) => {
+  const extra = offer && comparison.aboveCheapest.get(offer.id);
+  const cheapest = comparison.offers.find((each) => isCheapest(each, comparison));
   if (!cheapest || !extra?.minor) return undefined;
   return {
     title: 'Not the cheapest offer',
@@ -55,5 +52,13 @@ export const lowSupplierScore: Check = ({ offer, facts }) => {
   return {
     title: 'Low supplier score',
     message: `${supplier.name} scored ${supplier.avgScore} out of 5 in earlier purchases.`,
+  };
+};
+
+export const quoteWithdrawn: Check = ({ offer, purchase, timeline, facts }) => {
+  if (!offer || isApproved(purchase) || !isWithdrawn(offer, purchase, timeline)) return undefined;
+  return {
+    title: 'Withdrawn by the supplier',
+    message: `${supplierOf(offer, facts).name} withdrew this quote, and a buyer reinstated it.`,
   };
 };

@@ -5,6 +5,7 @@ import { checkLimit } from '../people/authority';
 import { holds, type Person } from '../people/person';
 import { buttons, permission } from '../purchase/permission';
 import { isApproved } from '../purchase/purchase';
+import { needsTwoSignatures } from '../purchase/signatures';
 import type { Situation } from '../purchase/situation';
 import type { TimelineKind } from '../purchase/vocabulary';
 import { inDays, RELATED_WITHIN_DAYS, rivalsOf, spoken, type Check } from './scrutiny';
@@ -13,14 +14,15 @@ export const overBudget: Check = ({ budget }) => {
   if (!budget) return undefined;
   const over = negate(money(budget.leftAfter ?? budget.left, budget.currency));
   if (over.minor <= 0) return undefined;
+  const why = budget.withdrawn === null ? '' : ' It is deactivated, so its unused budget no longer counts.';
   return {
     title: 'Over budget',
-    message: `With this purchase, ${budget.name} is ${spoken(over)} over its budget for ${budget.yearName}.`,
+    message: `With this purchase, ${budget.name} is ${spoken(over)} over its budget for ${budget.yearName}.${why}`,
   };
 };
 
 /** The viewer in the capacity in which they would sign, if they are a final approver in any. */
-export function signerOf(situation: Situation): Person | undefined {
+function signerOf(situation: Situation): Person | undefined {
   const action = isApproved(situation.purchase) ? 'accept_overrun' : 'final_approve';
   const { actor } = permission(action, situation).situation;
   return holds(actor, 'final_approver') ? actor : undefined;
@@ -77,20 +79,51 @@ export const possibleDuplicate: Check = ({ twin, purchase }) => {
   };
 };
 
-export const possibleSplit: Check = (scrutiny) => {
-  const { offer, siblings, facts } = scrutiny;
-  const signer = signerOf(scrutiny);
-  const limit = signer?.approvalLimit;
-  if (!offer || !limit || checkLimit(signer, offer.amount, facts.rates)) return undefined;
+interface Threshold {
+  amount: Money;
+  isExceededBy: (total: Money) => boolean;
+  wording: string;
+}
 
-  const parts = siblings.filter(({ total }) => !checkLimit(signer, total, facts.rates));
-  const inLimitCurrency = (amount: Money) => convert(amount, limit.currency, facts.rates) ?? [];
-  const together = sum([offer.amount, ...parts.map(({ total }) => total)].flatMap(inLimitCurrency), limit.currency);
-  const latest = parts.at(-1);
-  if (!latest || together.minor <= limit.minor) return undefined;
-  return {
-    title: 'Possible split',
-    message: `${parts.length + 1} orders to this supplier within ${RELATED_WITHIN_DAYS} days, from one requester or cost centre, come to ${spoken(together)}: more than the limit of ${spoken(limit)}.`,
-    request: { id: latest.id, number: latest.number },
-  };
+/** The amounts that an order could be split to stay under: the viewer's limit, and that for a second signature. */
+export function splitThresholds(situation: Situation): Threshold[] {
+  const { facts } = situation;
+  const signer = signerOf(situation);
+  const thresholds: Threshold[] = [];
+  if (signer?.approvalLimit) {
+    thresholds.push({
+      amount: signer.approvalLimit,
+      isExceededBy: (total) => checkLimit(signer, total, facts.rates) !== undefined,
+      wording: 'more than the limit of',
+    });
+  }
+  if (facts.secondApprovalAbove !== null) {
+    thresholds.push({
+      amount: money(facts.secondApprovalAbove, facts.currency),
+      isExceededBy: (total) => needsTwoSignatures(total, facts),
+      wording: 'one order would need a second signature above',
+    });
+  }
+  return thresholds;
+}
+
+export const possibleSplit: Check = (scrutiny) => {
+  const { offer, facts } = scrutiny;
+  const siblings = scrutiny.siblings.filter(({ supplierId }) => supplierId === offer?.supplierId);
+  if (!offer || siblings.length === 0) return undefined;
+
+  for (const { amount, isExceededBy, wording } of splitThresholds(scrutiny)) {
+    const parts = siblings.filter(({ total }) => !isExceededBy(total));
+    const totals = [offer.amount, ...parts.map(({ total }) => total)];
+    const converted = totals.flatMap((total) => convert(total, amount.currency, facts.rates) ?? []);
+    const together = sum(converted, amount.currency);
+    const latest = parts.at(-1);
+    if (!latest || isExceededBy(offer.amount) || together.minor <= amount.minor) continue;
+    return {
+      title: 'Possible split',
+      message: `${totals.length} orders to this supplier within ${RELATED_WITHIN_DAYS} days, from one requester or cost centre, come to ${spoken(together)}: ${wording} ${spoken(amount)}.`,
+      request: { id: latest.id, number: latest.number },
+    };
+  }
+  return undefined;
 };

@@ -1,10 +1,10 @@
 import type { Instant } from '../calendar';
 import { formatAmount } from '../money/format';
 import { toAmount, type Money } from '../money/money';
-import { isContender } from '../purchase/comparison';
+import type { Comparison } from '../purchase/comparison';
 import type { Offer } from '../purchase/purchase';
 import type { Situation } from '../purchase/situation';
-import type { RequestBudget } from '../schemas/budgets';
+import type { NamedBudget, RequestBudget } from '../schemas/budgets';
 import type { TimelineEntry } from '../schemas/timeline';
 import type { Warning } from '../schemas/warnings';
 
@@ -16,29 +16,33 @@ export interface Related {
   id: string;
   number: string;
   total: Money;
+  /** Of its selected offer. */
+  supplierId: string | null;
   createdAt: Instant;
 }
 
 /** What has to be looked up before a purchase can be judged. */
 export interface Surroundings {
   timeline: readonly TimelineEntry[];
-  budget: RequestBudget | null;
+  comparison: Comparison;
+  budget: NamedBudget | null;
   /** One with the same cost centre, title and total. */
   twin: Related | undefined;
-  /** Those with the same supplier, and the same requester or cost centre. */
+  /** Orders to the suppliers of the offers that are judged, from the same requester or cost centre. */
   siblings: readonly Related[];
 }
 
 /** A purchase that awaits a decision, as one person looks at it. */
 export interface Scrutiny extends Situation, Surroundings {
   offer: Offer | undefined;
+  budget: RequestBudget | null;
 }
 
 export type Check = (scrutiny: Scrutiny) => Omit<Warning, 'code'> | undefined;
 
 /** The offers that the one at hand was chosen over, and those that could still be chosen. */
-export function rivalsOf({ offer, purchase, facts }: Scrutiny): Offer[] {
-  return purchase.offers.filter((other) => other !== offer && (other.passedOver || isContender(other, facts.today)));
+export function rivalsOf({ offer, purchase, comparison }: Scrutiny): Offer[] {
+  return purchase.offers.filter((other) => other !== offer && (other.passedOver || comparison.offers.includes(other)));
 }
 
 export const spoken = (amount: Money) => formatAmount(toAmount(amount));

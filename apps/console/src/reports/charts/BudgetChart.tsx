@@ -1,5 +1,5 @@
 import type { Budget, BudgetReport } from '@countersign/core';
-import { mdiAlertOutline, mdiWalletOutline } from '@mdi/js';
+import { mdiAlertOutline, mdiCancel, mdiWalletOutline } from '@mdi/js';
 import { Badge } from '../../ui/badges';
 import { NOTHING } from '../../ui/format';
 import { EmptyState } from '../../ui/states';
@@ -15,6 +15,7 @@ const usedOf = ({ spent, committed }: Budget) => Number(spent) + Number(committe
 function ShareUsed({ budget }: { budget: Budget }) {
   const money = useMoney();
   if (budget.amount === null) return NOTHING;
+  if (budget.withdrawn) return <Badge tone="grey" icon={mdiCancel} label="Deactivated" />;
   if (Number(budget.left) < 0)
     return (
       <Badge tone="red" icon={mdiAlertOutline} label={`Over by ${money.whole(Math.ceil(-Number(budget.left)))}`} />

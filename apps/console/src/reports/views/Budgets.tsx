@@ -24,15 +24,25 @@ const FIGURES = [
   ['Pending', 'pending'],
 ] as const;
 
-function BudgetTable({ items, total }: BudgetReport) {
+type BudgetRow = BudgetReport['items'][number];
+
+function BudgetTable({ items, total, unbudgeted }: BudgetReport) {
   const money = useMoney();
   const allTogether = { ...total, code: '', name: 'Total' };
-  const columns: Column<BudgetReport['items'][number]>[] = [
+  function noteOn(row: BudgetRow): string {
+    if (row === allTogether)
+      return Number(unbudgeted) === 0
+        ? ''
+        : `${money.exact(unbudgeted)} was used without a budget, and is not taken from Left`;
+    if (row.name === null) return 'Not a listed cost centre';
+    return row.withdrawn
+      ? `${row.code} · Deactivated, so its unused ${money.exact(row.withdrawn)} is not counted`
+      : row.code;
+  }
+  const columns: Column<BudgetRow>[] = [
     {
       header: 'Cost centre',
-      cell: ({ code, name }) => (
-        <TwoLines main={<b>{name ?? code}</b>} below={name === null ? 'Not a listed cost centre' : code} />
-      ),
+      cell: (row) => <TwoLines main={<b>{row.name ?? row.code}</b>} below={noteOn(row)} />,
     },
   ];
   for (const [header, figure] of FIGURES) {

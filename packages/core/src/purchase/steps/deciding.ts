@@ -6,7 +6,7 @@ import { closedInvitations } from '../invitations';
 import { selectedOffer, totalOf } from '../purchase';
 import { step, type Effect, type Guard } from '../situation';
 import { requireComment } from './checks';
-import { aboutOffer, checkUsable, declined, passedOver } from './offering';
+import { aboutOffer, checkUsable, declined, offersAfterChoosing } from './offering';
 import { checkMaySign, firstOfTwo } from './signing';
 
 export function checkDecisionComment({ outcome, comment }: DecisionInput): Verdict {
@@ -57,7 +57,7 @@ export const finalApprove: Effect<CommentInput> = (situation, { comment }) => {
       firstSignature: null,
       approvedOn: facts.today,
       financeId: facts.newId(),
-      offers: purchase.offers.map((each) => (each === offer ? each : passedOver(each, facts))),
+      offers: offersAfterChoosing(offer, purchase, facts),
     },
   );
 };

@@ -54,7 +54,7 @@ function invitationFor(situation: Situation, supplierId: string, input: Invitati
     ...terms,
     id: facts.newId(),
     supplierId,
-    status: 'invited',
+    status: extended?.status === 'quoted' ? 'quoted' : 'invited',
     closed: false,
     offerId: earlier?.offerId ?? null,
     invitedBy: actor.id,

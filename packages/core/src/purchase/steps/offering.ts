@@ -1,9 +1,9 @@
 import { money, toAmount, toDecimal } from '../../money/money';
 import { invalid, refuse, type Refusal, type Verdict } from '../../refusal';
 import type { OfferChange, OfferInput, SelectionInput } from '../../schemas/request-inputs';
-import { compareOffers, isCheapest, isExpired, isOpenOffer, supplierOf } from '../comparison';
+import { comparedOffers, compareOffers, isCheapest, isExpired, isOpenOffer, supplierOf } from '../comparison';
 import { closedInvitations } from '../invitations';
-import { itemOf, replacing, type Offer } from '../purchase';
+import { itemOf, replacing, type Offer, type Purchase } from '../purchase';
 import { step, type Effect, type Facts, type Guard } from '../situation';
 import type { OfferStatus, TimelineKind } from '../vocabulary';
 import { checkAmount, checkNotPast, checkRecoverableTax } from './checks';
@@ -17,8 +17,14 @@ export function declined(offer: Offer): Offer {
   return offer.status === 'declined' && !offer.passedOver ? offer : { ...offer, status: 'declined', passedOver: false };
 }
 
-export function passedOver(offer: Offer, facts: Facts): Offer {
-  return offer.status === 'declined' ? offer : { ...offer, status: 'declined', passedOver: !checkUsable(offer, facts) };
+/** Selects one offer and declines the others. Those that it was compared with are kept as passed over. */
+export function offersAfterChoosing(chosen: Offer, purchase: Purchase, facts: Facts): Offer[] {
+  const compared = comparedOffers(purchase, facts);
+  return purchase.offers.map((offer) => {
+    const status = offer === chosen ? 'selected' : 'declined';
+    const passedOver = offer !== chosen && compared.includes(offer);
+    return offer.status === status && offer.passedOver === passedOver ? offer : { ...offer, status, passedOver };
+  });
 }
 
 export function checkSupplier(supplierId: string, { suppliers }: Facts, path = 'supplierId'): Verdict {
@@ -151,9 +157,7 @@ export const selectOffer: Effect<Pick<SelectionInput, 'reason'>> = ({ purchase, 
       selectedOfferId: chosen.id,
       firstSignature: null,
       invitations: closedInvitations(purchase),
-      offers: purchase.offers.map((offer) =>
-        offer === chosen ? { ...offer, status: 'selected' } : passedOver(offer, facts),
-      ),
+      offers: offersAfterChoosing(chosen, purchase, facts),
     },
   );
 };

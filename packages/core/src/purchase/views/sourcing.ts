@@ -3,14 +3,27 @@ import { convert } from '../../money/exchange';
 import { toAmount, toDecimal } from '../../money/money';
 import type { QuotesView } from '../../schemas/quotes';
 import type { OfferView } from '../../schemas/request-views';
+import type { TimelineEntry } from '../../schemas/timeline';
+import type { Assessment } from '../../schemas/warnings';
 import { isCheapest, isExpired, supplierOf, type Comparison } from '../comparison';
-import { awaitedInvitations, isLive } from '../invitations';
+import { awaitedInvitations, isLive, isWithdrawn } from '../invitations';
 import { buttons } from '../permission';
 import { isApproved, type Offer } from '../purchase';
 import type { Situation } from '../situation';
 import { ITEM_ACTIONS, QUOTE_ACTIONS } from '../vocabulary';
 
-export function offerView(situation: Situation, offer: Offer, comparison: Comparison): OfferView {
+export interface OfferBriefing {
+  timeline: TimelineEntry[];
+  /** By the id of each offer that the viewer can select. */
+  ifSelected?: ReadonlyMap<string, Assessment>;
+}
+
+export function offerView(
+  situation: Situation,
+  offer: Offer,
+  comparison: Comparison,
+  { timeline, ifSelected }: OfferBriefing,
+): OfferView {
   const { purchase, facts } = situation;
   const converted = convert(offer.amount, facts.currency, facts.rates);
   const aboveCheapest = comparison.aboveCheapest.get(offer.id);
@@ -32,6 +45,8 @@ export function offerView(situation: Situation, offer: Offer, comparison: Compar
     aboveCheapest: aboveCheapest ? toAmount(aboveCheapest) : null,
     // Final approval takes the offer up, after which its date no longer matters.
     expired: !isApproved(purchase) && isExpired(offer, facts.today),
+    withdrawn: isWithdrawn(offer, purchase, timeline),
+    ifSelected: ifSelected?.get(offer.id) ?? null,
     actions: buttons(ITEM_ACTIONS.offers, { ...situation, itemId: offer.id }),
   };
 }
