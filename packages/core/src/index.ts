@@ -34,6 +34,7 @@ export * from './purchase/order-mailing';
 export * from './purchase/perform';
 export * from './purchase/purchase';
 export * from './purchase/quoting';
+export * from './purchase/rates';
 export * from './purchase/receipts';
 export * from './purchase/routing';
 export * from './purchase/scores';

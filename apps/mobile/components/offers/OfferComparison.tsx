@@ -1,4 +1,4 @@
-import type { RequestDetail } from '@countersign/core';
+import { isApproved, type RequestDetail } from '@countersign/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,7 +15,7 @@ import { Section } from '@/components/ui/Section';
 import { Note } from '@/components/ui/Text';
 import { useUser } from '@/context/account';
 import { useRates } from '@/queries/company';
-import { showNoOffers, showRate } from './offer-words';
+import { showApprovalRates, showNoOffers, showRate } from './offer-words';
 import { OfferTable } from './OfferTable';
 import { SelectionForm } from './SelectionForm';
 
@@ -70,12 +70,15 @@ function Offered({ request, wanted }: OfferedProps) {
   );
 }
 
-function Footnotes({ request: { offers, missingRates } }: { request: RequestDetail }) {
+function Footnotes({ request }: { request: RequestDetail }) {
+  const { offers, missingRates } = request;
   const { t } = useTranslation();
   const { company } = useUser();
   const used = useRates().entered.filter((rate) => offers.some(({ currency }) => currency === rate.currency));
   const notes = [
-    ...used.map((rate) => showRate(rate, company.currency)),
+    ...(isApproved(request)
+      ? showApprovalRates(offers, company.currency)
+      : used.map((rate) => showRate(rate, company.currency))),
     ...(offers.some(({ recoverableTax }) => recoverableTax) ? [t('comparison.netOfTax')] : []),
   ];
   return (

@@ -21,6 +21,15 @@ export function showRate({ currency, rate, updatedAt }: ExchangeRate, companyCur
   return t('offer.rate', { base: companyCurrency, rate: toTyped(rate), currency, day: showDate(updatedAt) });
 }
 
+export function showApprovalRates(offers: OfferView[], companyCurrency: string): string[] {
+  const notes = offers.flatMap(({ currency, rate }) =>
+    rate && currency !== companyCurrency
+      ? t('offer.approvalRate', { base: companyCurrency, rate: toTyped(rate), currency })
+      : [],
+  );
+  return [...new Set(notes)];
+}
+
 export function showNoOffers({ quotes }: RequestDetail): string {
   if (quotes.invitations.some(({ awaited }) => awaited)) return t('quotes.noneYet');
   return quotes.actions.length > 0 ? t('quotes.twoWays') : t('offer.notYet');

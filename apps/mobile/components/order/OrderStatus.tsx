@@ -19,6 +19,7 @@ export function OrderStatus({ request, order, linked }: Ordering & { linked?: bo
   const navigation = useAppNavigation();
   const { stacked } = useLayout();
   const { notOrderedYet, placedOn, mailedTo, dueOn, daysLate } = order;
+  const [firstMissed] = order.missedDates;
   const unplaced = notOrderedYet ? t('order.notOrdered') : t('order.title');
   const open = () => navigation.navigate('Order', { id: request.id });
   return (
@@ -39,6 +40,7 @@ export function OrderStatus({ request, order, linked }: Ordering & { linked?: bo
           </Note>
           {daysLate > 0 && <Badge tone="red" icon="clock-alert-outline" label={t('order.late', { count: daysLate })} />}
         </Badges>
+        {firstMissed && <Note>{t('order.firstDueOn', { day: showShortDay(firstMissed.dueOn) })}</Note>}
       </Row>
     </Card>
   );

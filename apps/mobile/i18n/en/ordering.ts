@@ -6,6 +6,7 @@ export const ordering = {
     placedOn: 'Ordered on {{day}}',
     mailedTo: 'Mailed to {{email}}',
     dueOn: 'Due {{day}}',
+    firstDueOn: 'Missed {{day}} before the date was moved',
     wasDueOn: 'Was due {{day}}',
     late_one: '{{count}} day late',
     late_other: '{{count}} days late',

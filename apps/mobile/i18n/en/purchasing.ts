@@ -30,6 +30,7 @@ export const purchasing = {
     rated_one: 'Scores {{score}} from {{count}} evaluation',
     rated_other: 'Scores {{score}} from {{count}} evaluations',
     rate: '1 {{base}} = {{rate}} {{currency}}, company rate of {{day}}',
+    approvalRate: '1 {{base}} = {{rate}} {{currency}}, fixed for this approved purchase',
   },
   comparison: {
     title: 'Compare offers',

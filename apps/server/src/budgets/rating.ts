@@ -8,6 +8,12 @@ const awaitsRate = sql<boolean>`"approvedOn" is not null and (rate is null or "e
 
 /** Purchases that were approved while a currency had no rate take the first that is entered. All others keep theirs. */
 export async function rateWaitingAmounts(db: Database, currency: string, rate: Decimal): Promise<void> {
+  await db.query
+    .updateTable('approvalRates')
+    .set({ rate })
+    .where('currency', '=', currency)
+    .where('rate', 'is', null)
+    .execute();
   const before = await db.query
     .selectFrom('figures')
     .selectAll()

@@ -43,6 +43,7 @@ export const requests = (currency: string): Columns<core.ReportedRequest> => [
   number(`Saving (${currency})`, (row) => row.saving),
   number(`Spent (${currency})`, (row) => row.spent),
   number(`Committed (${currency})`, (row) => row.committed),
+  date('First missed date', (row) => row.missedDates[0]?.dueOn),
 ];
 
 export const waiting: Columns<core.WaitingRequest> = [

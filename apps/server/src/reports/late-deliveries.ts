@@ -4,9 +4,14 @@ import type { Database } from '../platform/database/database';
 import { added, periodOf, rowCount, seenFigures, type Asked } from './scope';
 import { GROUPINGS } from './spend';
 
+/** By today's due date, or by one that was moved after it had been missed. */
 export function wasOverdueIn({ from, to }: Period, today: Day): RawBuilder<boolean> {
   const lastDay = sql`coalesce("deliveredOn", ${today})`;
-  return sql`("dueOn" < ${lastDay} and "dueOn" < ${to} and ${lastDay} >= ${from})`;
+  const overdueAfter = (dueOn: RawBuilder<unknown>) =>
+    sql`${dueOn} < ${lastDay} and ${dueOn} < ${to} and ${lastDay} >= ${from}`;
+  return sql`(${overdueAfter(sql`"dueOn"`)} or figures."requestSeq" in (
+    select missed."requestSeq" from "missedDates" as missed cross join figures as own
+    where own."requestSeq" = missed."requestSeq" and "movedOn" >= ${from} and ${overdueAfter(sql`missed."dueOn"`)}))`;
 }
 
 export async function lateDeliveriesReport(db: Database, asked: Asked<PeriodQuery>): Promise<LateDeliveriesReport> {

@@ -1,5 +1,6 @@
 import {
   caseless,
+  CURRENCIES,
   currencyDigits,
   daysLate,
   fold,
@@ -14,7 +15,17 @@ import type { Standing } from '../company/standing';
 import type { Database } from '../platform/database/database';
 import { contains } from '../platform/database/dialect';
 import { wasOverdueIn } from './late-deliveries';
-import { inCompanyCurrency, openPeriod, rowCount, seenFigures, sumOf, within, type Asked, type Window } from './scope';
+import {
+  grouped,
+  inCompanyCurrency,
+  openPeriod,
+  rowCount,
+  seenFigures,
+  sumOf,
+  within,
+  type Asked,
+  type Window,
+} from './scope';
 
 export const isOpen = sql<boolean>`requests.status in ('draft', 'pending', 'approved')`;
 
@@ -29,8 +40,8 @@ function isDated({ company, query: { dated = 'submitted', ...query } }: Asked<Re
 
 function awaitsRateOf(currency: string, { rates }: Standing): RawBuilder<boolean> {
   if (currency in rates) return sql`false`;
-  return sql`("approvedOn" is not null and ${currency} in (figures.currency, "estimateCurrency")
-    or "ownPending" <> 0 and figures.currency = ${currency})`;
+  return sql`(figures.currency = ${currency} and rate is null and ("approvedOn" is not null or "ownPending" <> 0)
+    or "estimateCurrency" = ${currency} and "estimateRate" is null and "approvedOn" is not null)`;
 }
 
 function mentions(term: string): RawBuilder<boolean> {
@@ -55,13 +66,18 @@ function matching(db: Database, asked: Asked<RequestFilter>) {
   return seenFigures(db, asked).where(sql<boolean>`${sql.join(conditions, sql` and `)}`);
 }
 
-/** Near enough to sort by: each total at today's rate. */
-function comparableTotal({ rates }: Standing): RawBuilder<unknown> {
-  const worth = Object.entries(rates).map(
-    ([currency, rate]) =>
-      sql`when ${currency} then cast(${1 / Number(rate) / 10 ** currencyDigits(currency)} as double precision)`,
-  );
-  return sql`total * case "totalCurrency" ${sql.join(worth, sql` `)} end`;
+const MINOR_UNITS = CURRENCIES.filter(({ code }) => currencyDigits(code) !== 2).map(
+  ({ code }) => sql`when ${sql.lit(code)} then ${sql.lit(10 ** currencyDigits(code))}`,
+);
+
+/** Near enough to sort by: each total at the rate of its final approval, or at today's until then. */
+function comparableTotal({ currency: own, rates }: Standing): RawBuilder<unknown> {
+  const todaysRates = Object.entries(rates).map(([currency, rate]) => sql`when ${currency} then ${rate}`);
+  const rate = sql`cast(coalesce(rate, case "totalCurrency" ${sql.join(todaysRates, sql` `)} end) as double precision)`;
+  // The company's own currency comes first, since most rows have it.
+  const minorUnits = sql`case "totalCurrency" when ${own} then ${sql.lit(10 ** currencyDigits(own))}
+    ${sql.join(MINOR_UNITS, sql` `)} else 100 end`;
+  return sql`total / ${rate} / ${minorUnits}`;
 }
 
 const STAGE_ORDER = STAGES.map((stage, index) => sql`when ${sql.lit(stage)} then ${sql.lit(index)}`);
@@ -100,6 +116,14 @@ export async function describeRequests(db: Database, asked: Asked<number[]>): Pr
     .select(['total', 'totalCurrency', 'ownEstimate', 'estimate', 'approved', 'spent', 'committed'])
     .where('requestSeq', 'in', asked.query)
     .execute();
+  const missed = await db.query
+    .selectFrom('missedDates')
+    .selectAll()
+    .where('requestSeq', 'in', asked.query)
+    .orderBy('position')
+    .execute();
+  const missedBy = grouped(missed, ({ requestSeq }) => requestSeq);
+  const missedDatesOf = (seq: number) => (missedBy.get(seq) ?? []).map(({ dueOn, movedOn }) => ({ dueOn, movedOn }));
 
   const written = (minor: number | null) => (minor === null ? null : inCompanyCurrency(asked)(minor));
   const positions = new Map(asked.query.map((seq, position) => [seq, position]));
@@ -123,7 +147,8 @@ export async function describeRequests(db: Database, asked: Asked<number[]>): Pr
         approvedOn: row.approvedOn,
         dueOn: row.dueOn,
         deliveredOn: row.deliveredOn,
-        daysLate: daysLate(row, asked.company.today),
+        daysLate: daysLate({ ...row, missedDates: missedDatesOf(row.requestSeq) }, asked.company.today),
+        missedDates: missedDatesOf(row.requestSeq),
         estimate: written(row.estimate),
         approved: written(row.approved),
         saving:

@@ -1,5 +1,6 @@
 import {
   actingName,
+  foreignCurrencies,
   isInScope,
   scopeOf,
   type Facts,
@@ -95,7 +96,12 @@ export async function loadPurchase(db: Database, row: Row<'requests'>, company: 
     ...(await readSourcing(db, row)),
     ...(await readFulfilment(db, row)),
     files: row.hasFiles ? await filesOfRequest(db, seq) : [],
+    approvalRates: [],
+    missedDates: [],
   };
+  if (purchase.approvedOn && foreignCurrencies(purchase, company.currency).length > 0)
+    purchase.approvalRates = await readParts(db, 'approvalRates', seq);
+  if (purchase.order) purchase.missedDates = await readParts(db, 'missedDates', seq);
   const requester = await loadPerson(db, row.requesterId);
   const suppliers = await loadSuppliers(
     db,

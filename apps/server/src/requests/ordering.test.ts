@@ -17,8 +17,8 @@ test('an order is prefilled, exists only from final approval on, and blocks noth
   expect(await deliver(request)).toMatchObject({ stage: 'finance', order: { notOrderedYet: false } });
 });
 
-test('lateness counts from the confirmed date, which buyers may move', async () => {
-  const { admin, buyer, approved, day, passDays } = await startStory();
+test('lateness counts from the confirmed date, and a new date does not remove it', async () => {
+  const { admin, buyer, approved, deliver, day, passDays } = await startStory();
   const placed = await buyer.requests.markOrdered(await approved(), { deliverBy: day(2), deliverTo: 'Gate 2' });
   expect(placed.order).toMatchObject({ placedOn: day(), notOrderedYet: false, daysLate: 0 });
   expect(buttons(placed.order)).toEqual(['send_order', 'update_order']);
@@ -28,8 +28,16 @@ test('lateness counts from the confirmed date, which buyers may move', async () 
   expect((await admin.reports.lateDeliveries()).items).toMatchObject([{ late: 1 }]);
   expect(await outcome(buyer.requests.updateOrder(placed, { deliverBy: day(-2) }))).toBe('422 invalid deliverBy');
   const moved = await buyer.requests.updateOrder(placed, { deliverBy: day(4) });
-  expect(moved.order).toMatchObject({ deliverTo: 'Gate 2', daysLate: 0 });
-  expect((await admin.reports.lateDeliveries()).items).toEqual([]);
+  expect(moved.order).toMatchObject({ deliverTo: 'Gate 2', daysLate: 1 });
+  const missedDates = [{ dueOn: day(-1), movedOn: day() }];
+  expect((await buyer.requests.get(moved.id)).order.missedDates).toEqual(missedDates);
+
+  await passDays(4);
+  await deliver(moved);
+  expect((await admin.reports.lateDeliveries()).items).toMatchObject([{ late: 1, stillOpen: 0 }]);
+  expect((await admin.reports.requests({ dated: 'late' })).items).toMatchObject([{ daysLate: 1, missedDates }]);
+  for (const period of [{ to: day(-5) }, { from: day(-3) }])
+    expect((await admin.reports.lateDeliveries(period)).items).toEqual([]);
 });
 
 test('an order is mailed only with a delivery address', async () => {

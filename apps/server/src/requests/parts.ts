@@ -9,6 +9,8 @@ const PART_TABLES = [
   'invitations',
   'signatures',
   'orders',
+  'approvalRates',
+  'missedDates',
   'deliveries',
   'deliveryLines',
   'invoices',

@@ -14,23 +14,25 @@ import type { Database } from '../platform/database/database';
 import { prepared, type Given } from '../platform/database/prepared';
 import type { OpenRequest } from './loading';
 
-const surroundingsOf = ({ seq, purchase: { createdAt, costCentre } }: OpenRequest) => ({
+const surroundingsOf = ({ seq, purchase: { createdAt, submittedAt, costCentre } }: OpenRequest) => ({
   seq,
   from: createdAt - RELATED_WITHIN_DAYS * DAY,
-  to: createdAt + RELATED_WITHIN_DAYS * DAY,
+  to: submittedAt + RELATED_WITHIN_DAYS * DAY,
   costCentreMatch: caseless(costCentre),
 });
 
 type Surroundings = Given<ReturnType<typeof surroundingsOf>>;
 
+/** A request that was submitted again counts from its first submission to its last. */
 const submittedIn = (query: Database['query'], { seq, from, to }: Surroundings) =>
   query
     .selectFrom('requests')
-    .select(['id', 'number', 'total', 'totalCurrency', 'selectedSupplierId as supplierId', 'createdAt'])
-    .where((eb) => eb.between('createdAt', from, to))
+    .select(['id', 'number', 'total', 'totalCurrency', 'selectedSupplierId as supplierId', 'submittedAt'])
+    .where('submittedAt', '>=', from)
+    .where('createdAt', '<=', to)
     .where('seq', '<>', seq)
     .where('status', 'not in', ['rejected', 'cancelled'])
-    .orderBy('createdAt');
+    .orderBy('submittedAt');
 
 function toRelated({ total, totalCurrency, ...row }: InferResult<ReturnType<typeof submittedIn>>[number]): Related {
   return { ...row, total: { minor: total, currency: totalCurrency } };

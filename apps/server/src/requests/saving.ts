@@ -55,6 +55,7 @@ function toRow(purchase: Purchase): RequestColumns {
     hasFiles: bit(purchase.files.length > 0),
     version: purchase.version,
     createdAt: purchase.createdAt,
+    submittedAt: purchase.submittedAt,
     // Callers compare it with timestamps, which carry only whole milliseconds.
     updatedAt: Math.floor(purchase.updatedAt),
   };
@@ -93,6 +94,8 @@ async function saveParts(db: Database, seq: number, earlier: Purchase | undefine
     }),
   });
   await writeParts(db, 'orders', seq, { ...both(({ order }) => (order ? [order] : [])), toRow: (order) => order });
+  await writeParts(db, 'approvalRates', seq, { ...both(({ approvalRates }) => approvalRates), toRow: (rate) => rate });
+  await writeParts(db, 'missedDates', seq, { ...both(({ missedDates }) => missedDates), toRow: (date) => date });
   await writeParts(db, 'deliveries', seq, {
     ...both(({ deliveries }) => deliveries),
     toRow: ({ deliveredOn, noteNumber, status, comment, ...entry }) => ({

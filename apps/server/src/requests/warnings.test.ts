@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { signIn } from '../../../../test/support/signing-in';
-import { APPROVE, outcome, REJECT, startStory } from '../../../../test/support/stories';
+import { APPROVE, outcome, REJECT, RETURN, startStory } from '../../../../test/support/stories';
 
 async function companyThatWarns() {
   const story = await startStory();
@@ -245,4 +245,19 @@ test('two orders that each avoid the second signature are a possible split', asy
     request: { id: first.id },
   });
   expect(await codes(chief.requests.get(signedByTwo.id))).not.toContain('possible_split');
+});
+
+test('a request that is submitted again much later is a duplicate of one from that time', async () => {
+  const { head, requester, submitted, draft, passDays } = await companyThatWarns();
+  const returned = await head.requests.decide(await submitted(), RETURN);
+  await passDays(40);
+  const replacement = await submitted();
+  const again = await requester.requests.resubmit(returned, draft());
+  for (const [one, other] of [
+    [again, replacement],
+    [replacement, again],
+  ])
+    expect((await head.requests.get(one.id)).warnings).toMatchObject([
+      { code: 'possible_duplicate', message: expect.stringContaining('within a day'), request: { id: other.id } },
+    ]);
 });

@@ -2,6 +2,7 @@ import type { Day } from '../calendar';
 import { convert } from '../money/exchange';
 import type { Money } from '../money/money';
 import { findSelectedOffer, isApproved, itemOf, netOf, type Offer, type Purchase } from './purchase';
+import { ratesOf } from './rates';
 import type { Facts, SupplierFacts } from './situation';
 
 /** A shortlisted offer counts as received. */
@@ -50,12 +51,13 @@ export interface Comparison {
 /** The cheapest mark, the need for a reason and the `not_cheapest` warning all come from this. */
 export function compareOffers(purchase: Purchase, facts: Facts): Comparison {
   const offers = comparedOffers(purchase, facts);
+  const rates = ratesOf(purchase, facts);
   const mixed = new Set(offers.map(({ amount }) => amount.currency)).size > 1;
 
   const costs = new Map<string, Money>();
   const missingRates = new Set<string>();
   for (const offer of offers) {
-    const cost = mixed ? convert(netOf(offer), facts.currency, facts.rates) : netOf(offer);
+    const cost = mixed ? convert(netOf(offer), facts.currency, rates) : netOf(offer);
     if (cost) costs.set(offer.id, cost);
     else missingRates.add(offer.amount.currency);
   }

@@ -4,7 +4,7 @@ import type { Person } from '../people/person';
 import { refuse, type Refusal } from '../refusal';
 import type { Supplier } from '../schemas/suppliers';
 import type { TimelineEntry } from '../schemas/timeline';
-import { itemOf, selectedOffer, standing, type Line, type Order, type Purchase } from './purchase';
+import { itemOf, selectedOffer, standing, type Line, type MissedDate, type Order, type Purchase } from './purchase';
 import type { CompanyFacts } from './situation';
 
 /** The order's date once a buyer has confirmed one, and until then the offer's lead time from final approval. */
@@ -17,9 +17,25 @@ export function deliveredOn({ deliveries }: Purchase): Day | null {
   return standing(deliveries).find(({ status }) => status === 'complete')?.deliveredOn ?? null;
 }
 
-/** Until the delivery is complete, lateness grows by the day. */
-export function daysLate(delivery: { dueOn: Day | null; deliveredOn: Day | null }, today: Day): number {
-  return delivery.dueOn === null ? 0 : Math.max(0, daysBetween(delivery.dueOn, delivery.deliveredOn ?? today));
+interface DeliveryDates {
+  dueOn: Day | null;
+  deliveredOn: Day | null;
+  missedDates: readonly MissedDate[];
+}
+
+/** The days on which the delivery was overdue, by whichever date it had then. Until it is complete, they grow. */
+export function daysLate({ dueOn, deliveredOn, missedDates }: DeliveryDates, today: Day): number {
+  if (dueOn === null) return 0;
+  const lastDay = deliveredOn ?? today;
+  const overdue = (due: Day, until: Day) => Math.max(0, daysBetween(due, until < lastDay ? until : lastDay));
+  return missedDates.reduce((days, missed) => days + overdue(missed.dueOn, missed.movedOn), overdue(dueOn, lastDay));
+}
+
+/** Moving a date before it has passed is no lateness. */
+export function missedDatesAfterMoving(purchase: Purchase, newDate: Day, today: Day): readonly MissedDate[] {
+  const dueOn = deliveryDueOn(purchase);
+  const isMissed = dueOn !== null && dueOn < today && dueOn !== newDate;
+  return isMissed ? [...purchase.missedDates, { dueOn, movedOn: today }] : purchase.missedDates;
 }
 
 /** An approved purchase's order as it was confirmed, or else as the company and the offer suggest it. */

@@ -90,6 +90,8 @@ export function submit(facts: Facts, { id, number, content, attachments = [] }: 
     updatedAt: now,
     offers: [],
     invitations: [],
+    approvalRates: [],
+    missedDates: [],
     deliveries: [],
     invoices: [],
     payments: [],

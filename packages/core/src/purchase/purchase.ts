@@ -64,6 +64,18 @@ export interface Order {
   mailedTo: string | null;
 }
 
+/** A delivery date that was moved after it had passed. The delivery was late until the day of the move. */
+export interface MissedDate {
+  dueOn: Day;
+  movedOn: Day;
+}
+
+/** The rate of a foreign currency at final approval. If it had none then, it takes the first that is entered. */
+export interface ApprovalRate {
+  currency: string;
+  rate: Decimal | null;
+}
+
 /** Entries are never edited: a wrong one is voided and entered again. */
 export interface Entry {
   id: string;
@@ -135,10 +147,14 @@ export interface Purchase {
   acceptedTotal: Money | null;
   version: number;
   createdAt: Instant;
+  /** The last time, if it was returned and submitted again. */
+  submittedAt: Instant;
   updatedAt: Instant;
   lines: readonly Line[];
   offers: readonly Offer[];
   invitations: readonly Invitation[];
+  approvalRates: readonly ApprovalRate[];
+  missedDates: readonly MissedDate[];
   deliveries: readonly Delivery[];
   invoices: readonly Invoice[];
   payments: readonly Payment[];

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { STAGES, STATUSES } from '../purchase/vocabulary';
 import { Budget } from '../schemas/budgets';
 import { AmountSchema, Named, pageOf } from '../schemas/common';
+import { MissedDates } from '../schemas/orders';
 import { WaitingFor } from '../schemas/request-views';
 import { Supplier } from '../schemas/suppliers';
 import { SPEND_GROUPINGS, TIMED_STAGES } from './queries';
@@ -86,6 +87,7 @@ export const ReportedRequest = RequestName.extend({
   dueOn: day.nullable(),
   deliveredOn: day.nullable(),
   daysLate: count,
+  missedDates: MissedDates,
   estimate: decimal.nullable(),
   approved: decimal.nullable(),
   saving: decimal.nullable(),

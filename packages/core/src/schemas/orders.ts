@@ -14,6 +14,9 @@ export const OrderInput = z
   .partial();
 export type OrderInput = z.infer<typeof OrderInput>;
 
+/** Delivery dates that were moved after they had passed, oldest first. */
+export const MissedDates = z.array(z.object({ dueOn: z.string(), movedOn: z.string() }));
+
 export const OrderView = z.object({
   deliverTo: z.string(),
   deliverBy: z.string(),
@@ -27,7 +30,9 @@ export const OrderView = z.object({
   notOrderedYet: z.boolean(),
   /** The day that lateness counts from. It is `deliverBy` once a buyer has confirmed that. */
   dueOn: z.string(),
+  /** It includes the days by which earlier dates were missed. */
   daysLate: z.number(),
+  missedDates: MissedDates,
   actions: buttonsNamed(ORDER_ACTIONS),
 });
 export type OrderView = z.infer<typeof OrderView>;

@@ -63,6 +63,8 @@ export const OfferView = z.object({
   recoverableTax: z.string().nullable(),
   /** The amount in the company's currency; null without a rate. */
   converted: z.string().nullable(),
+  /** How many units of the offer's currency one of the company's buys: today, or at final approval once that is given. */
+  rate: z.string().nullable(),
   leadTimeDays: z.number(),
   validUntil: z.string(),
   reference: z.string().nullable(),

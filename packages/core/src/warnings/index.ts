@@ -3,6 +3,7 @@ import { money } from '../money/money';
 import { isCheapest, isOpenOffer, type Comparison } from '../purchase/comparison';
 import { permission } from '../purchase/permission';
 import { findSelectedOffer, type Offer } from '../purchase/purchase';
+import { ratesOf } from '../purchase/rates';
 import { amountToSign } from '../purchase/signatures';
 import type { Situation } from '../purchase/situation';
 import { seesBudgets } from '../purchase/visibility';
@@ -20,8 +21,8 @@ export { RELATED_WITHIN_DAYS, type Related } from './scrutiny';
 const unlessRoutine =
   (check: Check): Check =>
   (scrutiny) => {
-    const { currency, rates, warnAbove } = scrutiny.facts;
-    const amount = scrutiny.offer && convert(scrutiny.offer.amount, currency, rates);
+    const { currency, warnAbove } = scrutiny.facts;
+    const amount = scrutiny.offer && convert(scrutiny.offer.amount, currency, scrutiny.rates);
     return amount && amount.minor <= money(warnAbove, currency).minor ? undefined : check(scrutiny);
   };
 
@@ -65,7 +66,7 @@ export function assess(situation: Situation, surroundings: Surroundings, offer: 
   const { comparison } = surroundings;
   const counted = offer ?? comparison.offers.find((each) => isCheapest(each, comparison));
   const budget = surroundings.budget && budgetWith(purchase, surroundings.budget, facts, counted);
-  const scrutiny = { ...situation, ...surroundings, offer, budget };
+  const scrutiny = { ...situation, ...surroundings, offer, budget, rates: ratesOf(purchase, facts) };
   const warnings = WARNING_CODES.flatMap((code) => {
     const warning = CHECKS[code](scrutiny);
     return warning ? { code, ...warning } : [];

@@ -24,8 +24,8 @@ export const singleOffer: Check = (scrutiny) => {
   return { title: 'Only one offer', message: 'There is no other offer to compare this one with.' };
 };
 
-export const aboveEstimate: Check = ({ offer, purchase: { estimatedTotal }, facts }) => {
-  const cost = offer && convert(netOf(offer), estimatedTotal.currency, facts.rates);
+export const aboveEstimate: Check = ({ offer, purchase: { estimatedTotal }, rates }) => {
+  const cost = offer && convert(netOf(offer), estimatedTotal.currency, rates);
   if (!cost) return undefined;
   const excess = new Big(cost.minor - estimatedTotal.minor).times(100);
   if (excess.lte(new Big(estimatedTotal.minor).times(ESTIMATE_TOLERANCE_PERCENT))) return undefined;

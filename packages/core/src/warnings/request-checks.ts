@@ -8,7 +8,7 @@ import { isApproved } from '../purchase/purchase';
 import { needsTwoSignatures } from '../purchase/signatures';
 import type { Situation } from '../purchase/situation';
 import type { TimelineKind } from '../purchase/vocabulary';
-import { inDays, RELATED_WITHIN_DAYS, rivalsOf, spoken, type Check } from './scrutiny';
+import { inDays, RELATED_WITHIN_DAYS, rivalsOf, spoken, type Check, type Scrutiny } from './scrutiny';
 
 export const overBudget: Check = ({ budget }) => {
   if (!budget) return undefined;
@@ -28,16 +28,27 @@ function signerOf(situation: Situation): Person | undefined {
   return holds(actor, 'final_approver') ? actor : undefined;
 }
 
-/** Rates decide which offer is the cheapest, and how one stands to the estimate, the budget and the limit. */
-export const oldRate: Check = (scrutiny) => {
-  const { offer, purchase, facts } = scrutiny;
+/**
+ * Today's rates decide which offer is the cheapest, and how one stands to the estimate, the budget and the limit.
+ * After final approval they only decide whether a limit in another currency covers what is to be signed.
+ */
+function currenciesAtTodaysRate(scrutiny: Scrutiny): string[] {
+  const { offer, purchase } = scrutiny;
+  const limit = offer && signerOf(scrutiny)?.approvalLimit;
+  if (isApproved(purchase))
+    return limit && limit.currency !== offer.amount.currency ? [offer.amount.currency, limit.currency] : [];
   const rivals = rivalsOf(scrutiny).map(({ amount }) => amount);
-  const compared = [offer?.amount, ...rivals, purchase.estimatedTotal, offer && signerOf(scrutiny)?.approvalLimit];
-  for (const used of compared.flatMap((amount) => amount?.currency ?? [])) {
+  return [offer?.amount, ...rivals, purchase.estimatedTotal, limit].flatMap((amount) => amount?.currency ?? []);
+}
+
+export const oldRate: Check = (scrutiny) => {
+  const { purchase, facts } = scrutiny;
+  const effect = isApproved(purchase) ? ' The approval limit is compared at that rate.' : '';
+  for (const used of currenciesAtTodaysRate(scrutiny)) {
     const updatedAt = facts.ratesUpdatedAt[used];
     if (updatedAt === undefined || !isOldRate(updatedAt, facts.now)) continue;
     const age = inDays(Math.floor((facts.now - updatedAt) / DAY));
-    return { title: 'Old exchange rate', message: `The rate for ${used} was last updated ${age} ago.` };
+    return { title: 'Old exchange rate', message: `The rate for ${used} was last updated ${age} ago.${effect}` };
   }
   return undefined;
 };
@@ -69,7 +80,7 @@ export const samePerson: Check = (scrutiny) => {
 
 export const possibleDuplicate: Check = ({ twin, purchase }) => {
   if (!twin) return undefined;
-  const apart = Math.round((purchase.createdAt - twin.createdAt) / DAY);
+  const apart = Math.round((purchase.submittedAt - twin.submittedAt) / DAY);
   const when =
     apart === 0 ? 'within a day of this one' : `${inDays(Math.abs(apart))} ${apart > 0 ? 'earlier' : 'later'}`;
   return {
@@ -108,14 +119,14 @@ export function splitThresholds(situation: Situation): Threshold[] {
 }
 
 export const possibleSplit: Check = (scrutiny) => {
-  const { offer, facts } = scrutiny;
+  const { offer, rates } = scrutiny;
   const siblings = scrutiny.siblings.filter(({ supplierId }) => supplierId === offer?.supplierId);
   if (!offer || siblings.length === 0) return undefined;
 
   for (const { amount, isExceededBy, wording } of splitThresholds(scrutiny)) {
     const parts = siblings.filter(({ total }) => !isExceededBy(total));
     const totals = [offer.amount, ...parts.map(({ total }) => total)];
-    const converted = totals.flatMap((total) => convert(total, amount.currency, facts.rates) ?? []);
+    const converted = totals.flatMap((total) => convert(total, amount.currency, rates) ?? []);
     const together = sum(converted, amount.currency);
     const latest = parts.at(-1);
     if (!latest || isExceededBy(offer.amount) || together.minor <= amount.minor) continue;

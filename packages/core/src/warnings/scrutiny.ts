@@ -1,4 +1,5 @@
 import type { Instant } from '../calendar';
+import type { Rates } from '../money/exchange';
 import { formatAmount } from '../money/format';
 import { toAmount, type Money } from '../money/money';
 import type { Comparison } from '../purchase/comparison';
@@ -8,7 +9,7 @@ import type { NamedBudget, RequestBudget } from '../schemas/budgets';
 import type { TimelineEntry } from '../schemas/timeline';
 import type { Warning } from '../schemas/warnings';
 
-/** Requests count as related when they were submitted this many days apart, or fewer. */
+/** Requests count as related when they were submitted, or submitted again, this many days apart or fewer. */
 export const RELATED_WITHIN_DAYS = 30;
 
 /** Another request that was neither rejected nor cancelled. */
@@ -18,7 +19,7 @@ export interface Related {
   total: Money;
   /** Of its selected offer. */
   supplierId: string | null;
-  createdAt: Instant;
+  submittedAt: Instant;
 }
 
 /** What has to be looked up before a purchase can be judged. */
@@ -35,6 +36,8 @@ export interface Surroundings {
 /** A purchase that awaits a decision, as one person looks at it. */
 export interface Scrutiny extends Situation, Surroundings {
   offer: Offer | undefined;
+  /** The purchase's own, which are those of its final approval once it has one. */
+  rates: Rates;
   budget: RequestBudget | null;
 }
 

@@ -14,7 +14,7 @@ import { Bars, type Bar } from '../charts/Bars';
 import { chartSkeleton, Legend } from '../charts/parts';
 import { requestsLink } from '../links';
 import { PeriodMenu } from '../PeriodMenus';
-import { OPENS_REQUESTS, REQUEST_COLUMNS } from '../request-columns';
+import { OPENS_REQUESTS, REQUEST_COLUMNS, TwoLines } from '../request-columns';
 import { useReport } from '../useReport';
 import { ReportHeader } from './ReportHeader';
 
@@ -25,7 +25,14 @@ const COLUMNS: Column<ReportedRequest>[] = [
   number,
   title,
   supplier,
-  { ...dueOn, minor: true },
+  {
+    ...dueOn,
+    minor: true,
+    cell: (request) => {
+      const [missed] = request.missedDates;
+      return <TwoLines main={dueOn.cell(request)} below={missed && `Missed ${formatDay(missed.dueOn)}`} />;
+    },
+  },
   {
     header: 'Delivered',
     nowrap: true,
@@ -79,7 +86,10 @@ export function LateDeliveries() {
   const query = useReport('late-deliveries', api.reports.lateDeliveries, params);
   return (
     <>
-      <ReportHeader subtitle="A delivery is due the offer’s lead time after final approval" filters={params} />
+      <ReportHeader
+        subtitle="Deliveries that were overdue in the period. A new date does not remove the days already late"
+        filters={params}
+      />
       <FilterBar>
         <PeriodMenu {...params} onChange={set} />
       </FilterBar>

@@ -4,6 +4,7 @@ import type { Verdict } from '../../refusal';
 import type { CommentInput, DecisionInput } from '../../schemas/request-inputs';
 import { closedInvitations } from '../invitations';
 import { selectedOffer, totalOf } from '../purchase';
+import { ratesToKeep } from '../rates';
 import { step, type Effect, type Guard } from '../situation';
 import { requireComment } from './checks';
 import { aboutOffer, checkUsable, declined, offersAfterChoosing } from './offering';
@@ -58,6 +59,7 @@ export const finalApprove: Effect<CommentInput> = (situation, { comment }) => {
       approvedOn: facts.today,
       financeId: facts.newId(),
       offers: offersAfterChoosing(offer, purchase, facts),
+      approvalRates: ratesToKeep(purchase, facts),
     },
   );
 };

@@ -2,7 +2,7 @@ import { toAmount } from '../../money/money';
 import { invalid, refuse, type Verdict } from '../../refusal';
 import type { OrderInput } from '../../schemas/orders';
 import { supplierOf } from '../comparison';
-import { orderOf } from '../order';
+import { missedDatesAfterMoving, orderOf } from '../order';
 import { selectedOffer, type Order } from '../purchase';
 import { step, type Effect, type Guard, type Situation } from '../situation';
 import type { TimelineKind } from '../vocabulary';
@@ -29,11 +29,12 @@ function confirmOrder(situation: Situation, input: OrderInput, kind: TimelineKin
   const order = { ...former, deliverTo, deliverBy, paymentTerms, quoteReference, ...placing };
   // No supplier is sent a new order for a day that has passed.
   const isNewDate = deliverBy !== former.deliverBy || (kind === 'order_sent' && !former.placedOn);
+  const missedDates = missedDatesAfterMoving(purchase, deliverBy, facts.today);
   const amount = toAmount(selectedOffer(purchase).amount);
   return (
     (kind === 'order_sent' ? checkAddress(order) : undefined) ??
     (isNewDate ? checkNotPast('deliverBy', deliverBy, facts.today) : undefined) ??
-    step({ kind, subject: orderedFrom(situation).name, amount, dueOn: deliverBy }, { order })
+    step({ kind, subject: orderedFrom(situation).name, amount, dueOn: deliverBy }, { order, missedDates })
   );
 }
 

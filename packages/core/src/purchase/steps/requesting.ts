@@ -17,7 +17,7 @@ export function checkContent({ neededBy, costCentres }: RequestContent, { today 
 }
 
 /** The fields that submitting sets, the first time and after a return alike. */
-export function submittedFields(content: RequestContent, requester: Person, { newId }: Facts) {
+export function submittedFields(content: RequestContent, requester: Person, { newId, now }: Facts) {
   return {
     title: content.title,
     department: requester.department,
@@ -28,6 +28,7 @@ export function submittedFields(content: RequestContent, requester: Person, { ne
     estimatedTotal: estimatedTotal(content.lines, content.currency),
     stage: 'pre_approval',
     status: 'pending',
+    submittedAt: now,
   } as const;
 }
 

@@ -28,12 +28,14 @@ export function orderView(situation: Situation): OrderView | null {
   const { purchase, facts } = situation;
   const dueOn = deliveryDueOn(purchase);
   if (dueOn === null) return null;
+  const missedDates = [...purchase.missedDates];
   return {
     ...orderOf(purchase, facts),
     supplierEmail: supplierOf(selectedOffer(purchase), facts).email,
     notOrderedYet: isNotOrderedYet(purchase),
     dueOn,
-    daysLate: daysLate({ dueOn, deliveredOn: deliveredOn(purchase) }, facts.today),
+    daysLate: daysLate({ dueOn, deliveredOn: deliveredOn(purchase), missedDates }, facts.today),
+    missedDates,
     actions: buttons(ORDER_ACTIONS, situation),
   };
 }

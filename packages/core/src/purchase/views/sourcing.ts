@@ -9,6 +9,7 @@ import { isCheapest, isExpired, supplierOf, type Comparison } from '../compariso
 import { awaitedInvitations, isLive, isWithdrawn } from '../invitations';
 import { buttons } from '../permission';
 import { isApproved, type Offer } from '../purchase';
+import { ratesOf } from '../rates';
 import type { Situation } from '../situation';
 import { ITEM_ACTIONS, QUOTE_ACTIONS } from '../vocabulary';
 
@@ -25,7 +26,8 @@ export function offerView(
   { timeline, ifSelected }: OfferBriefing,
 ): OfferView {
   const { purchase, facts } = situation;
-  const converted = convert(offer.amount, facts.currency, facts.rates);
+  const rates = ratesOf(purchase, facts);
+  const converted = convert(offer.amount, facts.currency, rates);
   const aboveCheapest = comparison.aboveCheapest.get(offer.id);
   return {
     id: offer.id,
@@ -35,6 +37,7 @@ export function offerView(
     ...toAmount(offer.amount),
     recoverableTax: offer.recoverableTax && toDecimal(offer.recoverableTax),
     converted: converted && toDecimal(converted),
+    rate: rates[offer.amount.currency] ?? null,
     leadTimeDays: offer.leadTimeDays,
     validUntil: offer.validUntil,
     reference: offer.reference,

@@ -7,6 +7,7 @@ import { quotes } from './006-quotes';
 import { reminders } from './007-reminders';
 import { integrations } from './008-integrations';
 import { controls } from './010-controls';
+import { history } from './011-history';
 import type { SchemaSteps } from './tools';
 
 export const MIGRATIONS: SchemaSteps = {
@@ -19,4 +20,5 @@ export const MIGRATIONS: SchemaSteps = {
   '007-reminders': reminders,
   '008-integrations': integrations,
   '010-controls': controls,
+  '011-history': history,
 };

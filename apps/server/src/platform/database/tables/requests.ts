@@ -1,10 +1,12 @@
 import type {
+  ApprovalRate,
   Criterion,
   Day,
   Decimal,
   DeliveryStatus,
   Instant,
   Invitation,
+  MissedDate,
   OfferStatus,
   Order,
   Outcome,
@@ -59,6 +61,7 @@ export interface RequestTables {
     timelineLength: number;
     version: number;
     createdAt: Instant;
+    submittedAt: Instant;
     updatedAt: Instant;
   };
   /** One row, from the first catch-up on. No change can still get an `updatedAt` before it. */
@@ -84,6 +87,8 @@ export interface RequestTables {
   /** A first signature that awaits its second. */
   signatures: OfRequest & { signerId: string; onBehalfOfId: string | null; amount: number; at: Instant };
   orders: OfRequest & Order;
+  approvalRates: OfRequest & ApprovalRate;
+  missedDates: OfRequest & MissedDate;
   deliveries: Entry & { deliveredOn: Day; noteNumber: string; status: DeliveryStatus; comment: string | null };
   deliveryLines: OfRequest & { deliveryId: string; lineId: string; receivedQty: Decimal };
   invoices: Entry & {
