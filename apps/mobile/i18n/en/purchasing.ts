@@ -16,7 +16,7 @@ export const purchasing = {
     withdrawn: 'Withdrawn',
     reinstateTitle: 'Reinstate a withdrawn quote?',
     reinstateText: '{{supplier}} withdrew this quote and may not honour it. Ask them first. Approvers will be warned.',
-    reinstateConfirm: 'Reinstate',
+    reinstateConfirm: 'Reinstate anyway',
     saveDate: 'Save date',
     validUntil: 'Valid until',
     notYet: 'A buyer collects offers after pre-approval.',

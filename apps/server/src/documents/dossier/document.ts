@@ -50,7 +50,7 @@ export function dossierDocument(record: DossierRecord): Content {
     summary,
     need,
     invitations,
-    offers,
+    () => offers(request, company.currency),
     decisions,
     order,
     deliveries,

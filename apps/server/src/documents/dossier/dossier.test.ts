@@ -31,6 +31,7 @@ test('the dossier shows who signed what, and no more than its viewer may see', a
   request = await finance.requests.voidPayment(request, request.finance.payments[0].id, { comment: 'A slip' });
   await buyer.requests.evaluate(await pay(request, '1500'), SCORES);
   await admin.files.remove(erased.id);
+  await admin.exchangeRates.set('USD', { rate: '1.3' });
 
   const links = await story.services.db.query.selectFrom('timeline').selectAll().orderBy('position').execute();
   const { text } = await readDocument(finance, request, 'dossier');
@@ -39,7 +40,8 @@ test('the dossier shows who signed what, and no more than its viewer may see', a
     'Justification The old ones slip',
     '1 Vice 3 pcs €250.00 €750.00',
     'Rowan Tools 10 Mar 2031, 10:00 13 Mar 2031',
-    'Birch Supplies US$1,500.00 7 days 20 Mar 2031 Selected Rowan Tools €987.00 7 days 20 Mar 2031 Declined',
+    'Birch Supplies US$1,500.00 €1,200.00 at 1 EUR = 1.25 USD 7 days 20 Mar 2031 Selected',
+    'Rowan Tools €987.00 7 days 20 Mar 2031 Declined Cheapest',
     'Offer selected Birch Supplies “Better steel”',
     `Dora Deputy for Aron Approver 10 Mar 2031, 10:00 Final approval given Birch Supplies ${warnings.join(' ')}`,
     'US$1,500.00 €1,200.00 at 1 EUR = 1.25 USD Limit: €5,000.00',

@@ -8,7 +8,7 @@ import {
 import { code, facts, heading, quiet, strong, table, warning, type Block, type Passage } from '../typesetting/content';
 import { phrase } from '../typesetting/direction';
 import type { DossierRecord } from './record';
-import { shortDay, whoActed, type Clock } from './wording';
+import { exchanged, shortDay, whoActed, type Clock } from './wording';
 
 const isDecided = ({ kind }: TimelineEntry) => kind in DECISION_OUTCOMES || kind === 'offer_selected';
 
@@ -17,10 +17,10 @@ const quoted = (comment: string | undefined) => comment && phrase`â€œ${comment}â
 function authorityInForce({ amount, authority }: TimelineEntry): Passage {
   if (!amount || !authority) return amount && formatAmount(amount);
   const { limit, rate, converted } = authority;
-  const exchanged = rate && converted && converted.currency !== amount.currency;
+  const isForeign = rate && converted && converted.currency !== amount.currency;
   return [
     formatAmount(amount),
-    quiet(exchanged && `${formatAmount(converted)} at\n1 ${converted.currency} = ${rate} ${amount.currency}`),
+    quiet(isForeign && exchanged(converted, rate, amount.currency)),
     quiet(`Limit: ${limit ? formatAmount(limit) : 'unlimited'}`),
   ];
 }

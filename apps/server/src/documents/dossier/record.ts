@@ -8,14 +8,14 @@ import type { Caller } from '../../sign-in/caller';
 export interface DossierRecord {
   request: RequestDetail;
   head: Pick<Link, 'position' | 'seal'>;
-  company: { name: string; address: string; timeZone: string };
+  company: { name: string; address: string; timeZone: string; currency: string };
   viewer: string;
   madeAt: Instant;
 }
 
 /** Writers are kept off meanwhile, so that the seal covers exactly what is shown. */
 export function readRecord(db: Database, caller: Caller, requestId: string): Promise<DossierRecord> {
-  const { name, address, timeZone, now } = caller.company;
+  const { name, address, timeZone, currency, now } = caller.company;
   return db.write(async () => {
     const request = await openForChange(db, caller, requestId);
     const head = await db.query
@@ -25,7 +25,7 @@ export function readRecord(db: Database, caller: Caller, requestId: string): Pro
       .orderBy('position', 'desc')
       .limit(1)
       .executeTakeFirstOrThrow();
-    const company = { name, address, timeZone };
+    const company = { name, address, timeZone, currency };
     return { request: await detailOf(db, request), head, company, viewer: caller.person.name, madeAt: now };
   });
 }

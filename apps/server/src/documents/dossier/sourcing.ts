@@ -1,7 +1,7 @@
 import { formatAmount, formatDay, type OfferView, type RequestDetail } from '@countersign/core';
 import { facts, heading, quiet, strong, table, type Block } from '../typesetting/content';
 import { phrase } from '../typesetting/direction';
-import { shortDay, statusName, type Clock } from './wording';
+import { exchanged, inDays, shortDay, statusName, type Clock } from './wording';
 
 export function invitations({ quotes }: RequestDetail, clock: Clock): Block[] {
   if (quotes.invitations.length === 0) return [];
@@ -22,25 +22,33 @@ const offerer = ({ supplier, reference, notes }: OfferView) => [
   quiet(notes),
 ];
 
-const price = ({ amount, currency, recoverableTax }: OfferView) => [
-  formatAmount({ amount, currency }),
-  quiet(recoverableTax && `${formatAmount({ amount: recoverableTax, currency })} recoverable tax`),
-];
+function price({ amount, currency, recoverableTax, converted, rate }: OfferView, companyCurrency: string) {
+  const exchange =
+    converted && rate
+      ? exchanged({ amount: converted, currency: companyCurrency }, rate, currency)
+      : 'No exchange rate';
+  return [
+    formatAmount({ amount, currency }),
+    quiet(currency !== companyCurrency && exchange),
+    quiet(recoverableTax && `${formatAmount({ amount: recoverableTax, currency })} recoverable tax`),
+  ];
+}
 
-const standing = ({ status, cheapest, expired }: OfferView) => [
+const standing = ({ status, cheapest, expired, withdrawn }: OfferView) => [
   status === 'selected' ? strong(statusName(status)) : statusName(status),
   quiet(cheapest && 'Cheapest'),
   quiet(expired && 'Expired'),
+  quiet(withdrawn && 'Withdrawn'),
 ];
 
-export function offers(request: RequestDetail): Block[] {
+export function offers(request: RequestDetail, companyCurrency: string): Block[] {
   if (request.offers.length === 0) return [];
   return [
     heading('Offers'),
     table(request.offers, [
       { title: 'Supplier', width: 35, cell: offerer },
-      { title: 'Total payable', width: 24, align: 'right', cell: price },
-      { title: 'Lead time', width: 12, cell: ({ leadTimeDays: days }) => (days === 1 ? '1 day' : `${days} days`) },
+      { title: 'Total payable', width: 24, align: 'right', cell: (offer) => price(offer, companyCurrency) },
+      { title: 'Lead time', width: 12, cell: ({ leadTimeDays }) => inDays(leadTimeDays) },
       { title: 'Valid until', width: 15, cell: ({ validUntil }) => shortDay(validUntil) },
       { title: 'Status', width: 14, cell: standing },
     ]),
@@ -57,6 +65,10 @@ export function order({ order: terms }: RequestDetail): Block[] {
         Ordered: terms.placedOn ? formatDay(terms.placedOn) : unplaced,
         'Mailed to': terms.mailedTo,
         'Delivery due': formatDay(terms.dueOn),
+        Late: terms.daysLate > 0 && [
+          strong(inDays(terms.daysLate)),
+          terms.missedDates.map(({ dueOn, movedOn }) => quiet(`Due ${shortDay(dueOn)}, moved ${shortDay(movedOn)}`)),
+        ],
         // Until the order is placed, these two are only the company's defaults of today.
         'Deliver to': terms.placedOn && terms.deliverTo,
         'Payment terms': terms.placedOn && terms.paymentTerms,

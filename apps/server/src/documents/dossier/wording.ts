@@ -1,4 +1,12 @@
-import type { DeliveryStatus, InvitationStatus, OfferStatus, Status, TimelineEntry } from '@countersign/core';
+import {
+  formatAmount,
+  type Amount,
+  type DeliveryStatus,
+  type InvitationStatus,
+  type OfferStatus,
+  type Status,
+  type TimelineEntry,
+} from '@countersign/core';
 import { phrase } from '../typesetting/direction';
 
 export const statusName = (status: Status | OfferStatus | InvitationStatus | DeliveryStatus) =>
@@ -6,6 +14,11 @@ export const statusName = (status: Status | OfferStatus | InvitationStatus | Del
 
 export const whoActed = ({ actor, onBehalfOf }: TimelineEntry) =>
   onBehalfOf ? phrase`${actor.name} for ${onBehalfOf.name}` : actor.name;
+
+export const inDays = (days: number) => (days === 1 ? '1 day' : `${days} days`);
+
+export const exchanged = (converted: Amount, rate: string, currency: string) =>
+  `${formatAmount(converted)} at\n1 ${converted.currency} = ${rate} ${currency}`;
 
 const SHORT_DAY = new Intl.DateTimeFormat('en-GB', { dateStyle: 'medium', timeZone: 'UTC' });
 

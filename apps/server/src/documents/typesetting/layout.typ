@@ -11,6 +11,8 @@
 // Scripts that are written without spaces have line-breaking rules of their own.
 #let word-pattern = regex("[^ \t\n\p{Han}\p{Hiragana}\p{Katakana}\p{Thai}\p{Lao}\p{Khmer}\p{Myanmar}\p{Tibetan}]+")
 #let (widest-letter, widest-digit) = (12pt, 5.5pt)
+#let most-shrinking = 1.4
+#let widest-word = page-width * 0.4
 
 #let pieces-of(word, width) = {
   let (letters, excess) = (word.clusters(), measure(word).width / width)
@@ -18,11 +20,23 @@
   letters.chunks(calc.max(1, int(0.96 * letters.len() / excess))).map(piece => pieces-of(piece.join(), width)).flatten()
 }
 
-// Typst lets a word that is wider than its column run over. Here it is cut into lines, or shrinks if it is a figure.
-#let fit-word(word, width, figures) = context if figures {
-  text(size: 1em / calc.max(1, measure(word).width / width), word)
-} else {
-  pieces-of(word, width).join("\n")
+// An address or a double name is cut after its punctuation, and a part is cut only if it is too long by itself.
+#let lines-of(word, width) = {
+  let lines = ()
+  for part in word.matches(regex("[^-/@._]+[-/@._]*|[-/@._]+")) {
+    if lines.len() > 0 and measure(lines.last() + part.text).width <= width {
+      lines.last() += part.text
+    } else {
+      lines += pieces-of(part.text, width)
+    }
+  }
+  lines
+}
+
+// Typst lets a word that is wider than its room run over. Here it shrinks, or is cut if it would get too small to read.
+#let fit-word(word, width, figures) = context {
+  let excess = measure(word).width / width
+  if figures or excess <= most-shrinking { text(size: 1em / calc.max(1, excess), word) } else { lines-of(word, width).join("\n") }
 }
 
 // Measuring is slow, and a show rule slower still, so only words that might run over are picked out.
@@ -80,9 +94,31 @@
   pad(top: 12pt, right: cell-inset.x, grid(columns: (1fr, auto), gutter: 18pt, align: right + horizon, wording, amount))
 }
 
-#let draw-table(part) = {
+// The room that a column's longest words take. One that no column could hold is left to be cut.
+#let room-needed(paragraphs) = {
+  let words = paragraphs.map(each => each.text.split().map(word => (word, each.look))).sum(default: ())
+  let longest = words.filter(((word, _)) => word.len() < 100).sorted(key: ((word, _)) => -word.len())
+  let widths = longest.slice(0, calc.min(3, longest.len())).map(((word, look)) => measure(looks.at(look)(word)).width)
+  calc.max(0pt, ..widths.filter(width => width <= widest-word)) + 2 * cell-inset.x + 1pt
+}
+
+// A column that is too narrow for its words takes room from the one that has the most to spare, up to half of that.
+#let column-widths(part) = {
   let shares = part.columns.map(column => column.width)
   let widths = shares.map(share => page-width * share / shares.sum())
+  let needs = range(widths.len()).map(index => room-needed(part.rows.map(cells => cells.at(index)).flatten()))
+  for (index, need) in needs.enumerate() {
+    if need <= widths.at(index) { continue }
+    let giver = range(widths.len()).sorted(key: other => widths.at(other) - needs.at(other)).last()
+    let given = calc.max(0pt, calc.min(need - widths.at(index), (widths.at(giver) - needs.at(giver)) / 2))
+    widths.at(index) += given
+    widths.at(giver) -= given
+  }
+  widths
+}
+
+#let draw-table(part) = context {
+  let widths = column-widths(part)
   let has-total = "total" in part
   let row((index, cells)) = {
     let breakable = cells.any(is-tall)

@@ -82,3 +82,13 @@ test('each document has the logo that it was given, unless that is damaged', asy
   expect(await widths(undefined)).toEqual([]);
   expect(await widths(large.subarray(0, 200))).toEqual([]);
 });
+
+test('long names and units stay whole, and a long address is cut at its punctuation', async () => {
+  const [unit, name] = ['Verpackungseinheiten', 'Donaudampfschifffahrtsgesellschaft'];
+  const description = 'Hochgeschwindigkeitspräzisionsfräsmaschine';
+  const supplier = { name, email: 'auftragsbearbeitung.grosskunden@schifffahrtsgesellschaft.example' };
+  const { text, places } = await orderOf([], { supplier, lines: [{ description, quantity: '3', unit }] });
+  for (const word of [unit, name, description, 'grosskunden@', 'schifffahrtsgesellschaft.'])
+    expect(text).toContain(word);
+  expect((await places()).filter(({ right }) => right > RIGHT_MARGIN)).toEqual([]);
+});
