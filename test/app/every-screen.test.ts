@@ -20,7 +20,9 @@ const hireChief = (company) =>
   company.hire('Maximiliane Featherstonehaugh-Cholmondeley', ALL_ROLES, { approvalLimit: '9000000000' });
 
 async function approveLarge(company, chief) {
-  return chief.requests.decide(await company.selected(LARGE), { outcome: 'approved' });
+  return chief.requests.decide(await company.selected({ ...LARGE, offer: { ...LARGE.offer, advancePercent: '100' } }), {
+    outcome: 'approved',
+  });
 }
 
 test('Sign-in, the tabs and the screens behind Profile', async ({ company, openApp }) => {

@@ -1,5 +1,6 @@
 import { DAY } from '@countersign/core';
 import { expect } from '@playwright/test';
+import { IN_ADVANCE } from '../support/company';
 import { pathOf, test } from '../support/app';
 import { fillInvoice } from './steps';
 
@@ -101,7 +102,7 @@ test('a credit note after payment leaves a refund due, until that is recorded', 
   const fay = await openApp(company.finance, pathOf(await company.paid(), '/finance'));
   await fay.press('Record invoice');
   await fay.sheet.choose('Credit note');
-  await fay.sheet.fill({ 'Credit note number': 'CN-1', 'Credited amount': '150', Date: company.day() });
+  await fay.sheet.fill({ 'Credit note number': 'CN-1', 'Credited amount': '150' });
   await fay.finish('Save credit note');
   await fay.sees('Refund due', /^€150\.00$/);
 
@@ -121,6 +122,10 @@ test('an invoice that is on another request is taken only as a shared one', asyn
   await expect(fay.sheet.locator.getByRole('alert')).toContainText(first.number);
 
   await fay.page.getByRole('checkbox', { name: 'One invoice, several orders' }).click();
+  await fay.sheet.fill({ 'Total for all orders': '1000' });
+  await fay.sheet.press('Save invoice');
+  await fay.sheet.sees('more than its total of €1,000.00');
+  await fay.sheet.fill({ 'Total for all orders': '2000' });
   await fay.finish('Save invoice');
   await fay.sees('One invoice, several orders', '€1,000.00 to pay');
 });
@@ -134,7 +139,7 @@ test('an overrun holds payments until a final approver accepts it', async ({ com
   await expect(fay.button('Record payment')).toBeDisabled();
 
   const aron = await openApp(company.approver, pathOf(request));
-  await expect(aron.button('€1,200.00 invoiced €1,000.00 approved')).toBeInViewport();
+  await expect(aron.button('Payments are held €1,200.00 is invoiced, but €1,000.00 was approved.')).toBeInViewport();
   await aron.press('Accept overrun');
   await aron.sheet.sees('€1,000.00 was approved', '€1,200.00');
   await aron.confirm('Accept overrun', 'Freight was agreed');
@@ -144,7 +149,7 @@ test('an overrun holds payments until a final approver accepts it', async ({ com
 });
 
 test('finance closes its step on a prepaid purchase', async ({ company, openApp }) => {
-  const prepaid = await company.pay(await company.invoice(await company.approved(), '1000'), '1000');
+  const prepaid = await company.pay(await company.invoice(await company.approved(IN_ADVANCE), '1000'), '1000');
   const fay = await openApp(company.finance, pathOf(await company.deliver(prepaid)));
   await fay.isAtStage('Finance');
   await fay.decide('Close finance', 'Paid in advance');

@@ -43,7 +43,12 @@ async function busyCompany(seed) {
     const open = request.offers.find(({ status }) => status === 'received');
     if (open) return owner.requests.selectOffer(request, { offerId: open.id });
     const [units, currency] = [5000 + upTo(90_000), pick(CURRENCIES)];
-    const terms = { supplierId: pick(suppliers).id, leadTimeDays: upTo(3) - 1, validUntil: day(30) };
+    const terms = {
+      supplierId: pick(suppliers).id,
+      leadTimeDays: upTo(3) - 1,
+      validUntil: day(30),
+      advancePercent: pick([0, 40, 100]),
+    };
     return company.offer(request, {
       ...terms,
       currency,
@@ -53,15 +58,17 @@ async function busyCompany(seed) {
   }
 
   function fulfilling(request) {
-    const { currency, outstanding, invoiceAmount, invoices, payments, held } = request.finance;
+    const { currency, outstanding, invoiceAmount, invoices, payments, payable, excesses, uninvoiced } = request.finance;
     const [owed, invoiced] = [Number(minor(outstanding)), Number(minor(invoiceAmount))];
     const bill = (units) =>
       company.invoice(request, written(units, currency), {
         recoverableTax: someTax(units, currency),
+        issuedOn: day(1 - upTo(4)),
         dueDate: day(upTo(9)),
       });
+    const most = owed < 0 ? owed : Number(minor(payable));
     const pay = () =>
-      company.pay(request, written(pick([owed, Math.sign(owed) * upTo(Math.abs(owed))]), currency), {
+      company.pay(request, written(pick([most, Math.sign(most) * upTo(Math.abs(most))]), currency), {
         paidOn: day(1 - upTo(3)),
       });
     const lines = request.lines.map(({ id, outstandingQty }) => ({
@@ -77,14 +84,16 @@ async function busyCompany(seed) {
     ].flatMap(([entries, call]) =>
       entries.filter(({ voided }) => !voided).map((entry) => () => call(request, entry.id, { comment })),
     );
-    const settle = owed > 0 && held ? () => owner.requests.acceptOverrun(request, { comment }) : pay;
+    const settle = most === 0 ? () => owner.requests.acceptOverrun(request, { comment, kind: excesses[0].kind }) : pay;
+    const unsettled = owed !== 0 || excesses.length > 0;
+    const canClose = request.stage === 'finance' ? !unsettled : minor(uninvoiced) > 0;
     return pick([
       () => bill(upTo(Number(minor(request.total.amount)))),
       ...(request.stage === 'delivery' ? [deliver] : []),
       ...(invoiced > 0 ? [() => bill(-pick([invoiced, upTo(invoiced), upTo(invoiced)]))] : []),
-      ...(owed !== 0 ? [settle, settle, settle] : []),
+      ...(unsettled ? [settle, settle, settle] : []),
       ...(voids.length > 0 ? [pick(voids)] : []),
-      ...(owed === 0 && request.stage === 'finance' ? [() => finance.requests.closeFinance(request, { comment })] : []),
+      ...(canClose ? [() => finance.requests.closeFinance(request, { comment })] : []),
     ])();
   }
 
@@ -233,8 +242,11 @@ async function checkBalances({ admin: { reports }, day }, approved) {
   const owing = approved.filter((each) => each.unpaidOn('9') > 0n);
   const open = await reports.openInvoices({ limit: 100 });
   expect(inEachCurrency(open.outstanding)).toEqual(inEachCurrency(owing, (each) => each.unpaidOn('9')));
-  for (const invoice of open.items)
-    expect(invoice.held).toBe(owing.find(({ request }) => request.id === invoice.request.id).request.finance.held);
+  for (const { id, held, outstanding, request } of open.items) {
+    const { payable, invoices } = owing.find((each) => each.request.id === request.id).request.finance;
+    expect(outstanding.amount).toBe(invoices.find((each) => each.id === id).outstanding);
+    expect([request.payable.amount, held]).toEqual([payable, minor(outstanding.amount) > minor(payable)]);
+  }
 
   const late = approved.filter(({ dueOn, deliveredOn = day() }) => deliveredOn > dueOn);
   const stillOpen = late.filter(({ deliveredOn }) => !deliveredOn).length;

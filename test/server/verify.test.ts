@@ -69,13 +69,19 @@ const TAMPERINGS = {
     '0001: payment 1 (Transfer) stands, but the timeline says that it was voided',
   'delete from payments where position = 1':
     '0001: the payment “Transfer” of 400.00 EUR is in the timeline, but its record is missing',
-  'insert into payments select "requestSeq", 2, id, "recordedBy", "recordedAt", "voidedAt", "paidOn", amount, reference from payments where position = 1':
+  'insert into payments select "requestSeq", 2, id, "recordedBy", "recordedAt", "voidedAt", "paidOn", amount, reference, "invoiceIds", "lastInvoice" from payments where position = 1':
     '0001: payment 3 (Transfer) is not in the timeline',
   [`update requests set status = 'approved', stage = 'delivery' where seq = 2`]:
     '0002: it counts as approved, but its timeline has no final approval',
   [`update requests set "selectedOfferId" = 'another' where seq = 1`]:
     '0001: its selected offer is not the one that was approved',
-  'update requests set "acceptedTotal" = 500000 where seq = 1': '0001: it counts an overrun as accepted',
+  [`insert into acceptances values (1, 0, 'overrun', 500000, '1', '', null)`]: '0001: it counts an overrun as accepted',
+  [`insert into acceptances values (1, 0, 'early', 1, '1', '', null)`]: '0001: it counts an early release as accepted',
+  [`update requests set "tolerancePercent" = '90'`]: '0001: its tolerance is not the one that was approved',
+  [`update offers set "advancePercent" = '100'`]: '0001: offer 1 has another advance than the timeline says',
+  [`update invoices set "issuedOn" = '2020-01-01'`]: '0001: invoice 1 (R-1) has another date than the timeline says',
+  [`update invoices set "recordedBy" = (select id from users where name like 'Ada%')`]:
+    '0001: invoice 1 (R-1) was recorded by someone else',
   [`update requests set status = 'pending' where seq = 3`]:
     '0003: its status is pending, but the timeline says that it was rejected',
   [`update decisions set outcome = 'approved'`]: '0003: its decisions are not those of its timeline',

@@ -88,4 +88,7 @@ export async function staffCompany(installation, now = Date.now) {
   return { ...people, ...stages, supplier, hire, day, draft, offer, deliver, invoice, pay };
 }
 
+/** For a purchase that is paid before its goods arrive. */
+export const IN_ADVANCE = { offer: { advancePercent: '100' } };
+
 export const button = ({ actions }, name) => actions.find((action) => action.name === name);

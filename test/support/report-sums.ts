@@ -17,6 +17,28 @@ export function toCents(amount, currency, rate) {
 
 const standing = (entries) => entries.filter(({ voided }) => !voided);
 
+/** The invoices that credit notes have not cancelled. One of the same amount goes first, and then those due first. */
+function billed(invoices) {
+  const bills = [];
+  for (const { invoiceAmount, dueDate } of invoices) {
+    let credit = -minor(invoiceAmount);
+    if (credit < 0n) bills.push({ amount: -credit, left: -credit, dueDate });
+    const exact = bills.filter(({ left }) => left === credit).slice(-1);
+    for (const bill of credit > 0n ? [...exact, ...bills.toSorted((a, b) => a.dueDate.localeCompare(b.dueDate))] : []) {
+      const part = credit < bill.left ? credit : bill.left;
+      [bill.left, credit] = [bill.left - part, credit - part];
+    }
+  }
+  return total(bills, ({ amount, left }) => (left > 0n ? amount : 0n));
+}
+
+const SIGNS = { invoice_recorded: 1n, credit_note_recorded: 1n, invoice_voided: -1n };
+
+function invoicedAt(entry, { timeline }) {
+  const soFar = timeline.slice(0, timeline.indexOf(entry) + 1);
+  return total(soFar, ({ kind, amount }) => (SIGNS[kind] ?? 0n) * minor(amount?.amount));
+}
+
 /** `rates` are those of the approval, or else the first that were entered. */
 export function sumsOf(request, rates) {
   const offer = request.offers.find(({ id }) => id === request.selectedOfferId);
@@ -25,11 +47,8 @@ export function sumsOf(request, rates) {
   if (!request.finance) return { request, currency, pending: request.status === 'pending' ? net : 0n };
 
   const [invoices, payments] = [standing(request.finance.invoices), standing(request.finance.payments)];
-  const invoicedBy = (day) =>
-    total(
-      invoices.filter(({ id }) => dayOf(request.timeline.find(({ itemId }) => itemId === id).at) <= day),
-      (each) => minor(each.invoiceAmount),
-    );
+  const issuedBy = (day) => invoices.filter(({ issuedOn }) => issuedOn <= day);
+  const invoicedBy = (day) => total(issuedBy(day), (each) => minor(each.invoiceAmount));
   const paidBy = (day) =>
     total(
       payments.filter(({ paidOn }) => paidOn <= day),
@@ -40,18 +59,22 @@ export function sumsOf(request, rates) {
   const settled = ['evaluation', 'done'].includes(request.stage);
   const settledOn = settled ? dayOf(request.timeline.findLast(({ stage }) => stage === 'finance').at) : '9';
   const ownSpent = invoiced > 0n ? divide(paid * invoicedNet, invoiced) : divide(paid * net, minor(offer.amount));
-  const ownCost = settled || invoicedNet > net ? invoicedNet : net;
+  const closing = request.timeline
+    .filter(({ kind }) => ['finance_closed', 'credit_note_recorded'].includes(kind))
+    .findLast((entry) => entry.kind === 'finance_closed' || invoicedAt(entry, request) === 0n);
+  const closedOn = closing?.kind === 'finance_closed' ? dayOf(closing.at) : '99';
+  const expectsInvoiceOn = (day) =>
+    day < closedOn && (day < settledOn || billed(issuedBy(day)) * 100n < receivedBy(day) * 95n);
+  const expected = closedOn === '99' && !settled ? net : BigInt(expectsInvoiceOn('9')) * receivedBy('9', net);
+  const ownCost = invoicedNet > expected ? invoicedNet : expected;
   const approval = request.timeline.find(({ kind }) => kind === 'approved');
   const convert = (amount) => toCents(amount, currency, rates[currency]);
 
-  function receivedBy(day) {
+  function receivedBy(day, whole = minor(offer.amount)) {
     const price = (lineId) => BigInt(Number(request.lines.find(({ id }) => id === lineId).estUnitPrice));
     const arrived = standing(request.deliveries).flatMap(({ deliveredOn, lines }) => (deliveredOn <= day ? lines : []));
     const ordered = total(request.lines, ({ id, quantity }) => BigInt(quantity) * price(id));
-    return divide(
-      minor(offer.amount) * total(arrived, ({ lineId, receivedQty }) => BigInt(receivedQty) * price(lineId)),
-      ordered,
-    );
+    return divide(whole * total(arrived, ({ lineId, receivedQty }) => BigInt(receivedQty) * price(lineId)), ordered);
   }
 
   return {
@@ -72,7 +95,7 @@ export function sumsOf(request, rates) {
     estimate: toCents(minor(request.estimatedTotal), request.currency, rates[request.currency]),
     unpaidOn: (day) => invoicedBy(day) - paidBy(day),
     uninvoicedOn: (day) =>
-      day < settledOn && receivedBy(day) > invoicedBy(day) ? receivedBy(day) - invoicedBy(day) : 0n,
+      expectsInvoiceOn(day) && receivedBy(day) > invoicedBy(day) ? receivedBy(day) - invoicedBy(day) : 0n,
   };
 }
 

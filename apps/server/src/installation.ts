@@ -9,6 +9,7 @@ import type { Log } from './platform/log';
 import { usingSetting } from './platform/operator-error';
 import { readStoredKey, storedKey } from './platform/secrets';
 import { gatewayTexter } from './platform/sms';
+import { refreshOutdated } from './requests/outdated';
 import type { Services } from './services';
 import type { Settings } from './settings';
 import { allowedRedirects } from './sign-in/hand-off';
@@ -38,11 +39,12 @@ export async function openInstallation(settings: Settings, log: Log): Promise<Se
   const { dataDir, publicUrl } = settings;
   await usingSetting('DATA_DIR', () => mkdir(dataDir, PRIVATE_FOLDER));
   const db = await openDatabase(settings, log);
-  const secretKey = await makeReady(db, settings).catch(async (failure: unknown) => {
+  async function closeAndFail(failure: unknown): Promise<never> {
     await db.close();
     throw failure;
-  });
-  return {
+  }
+  const secretKey = await makeReady(db, settings).catch(closeAndFail);
+  const services: Services = {
     db,
     heavyWork: inThisThread(db),
     now: Date.now,
@@ -57,4 +59,6 @@ export async function openInstallation(settings: Settings, log: Log): Promise<Se
     trustedProxies: settings.trustedProxies,
     signInRedirects: allowedRedirects(publicUrl),
   };
+  await usingDatabase(settings, () => refreshOutdated(services)).catch(closeAndFail);
+  return services;
 }

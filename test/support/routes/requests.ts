@@ -1,3 +1,4 @@
+import { IN_ADVANCE } from '../company';
 import { on } from '../request-call';
 import { fileForm } from '../sample-files';
 import { SCORES } from '../stories';
@@ -19,6 +20,9 @@ export const ACCESS = `
   404 404 403 403 403 ok  403  POST /requests/:id/invoices
   404 404 403 403 403 ok  403  POST /requests/:id/invoices/:itemId/void
   404 404 403 403 ok  403 403  POST /requests/:id/accept-overrun
+  404 404 403 403 403 ok  403  POST /requests/:id/ask-approver
+  404 404 403 403 403 ok  403  POST /requests/:id/withdraw-ask
+  404 404 403 403 ok  403 403  POST /requests/:id/decline-ask
   404 404 403 403 403 ok  403  POST /requests/:id/payments
   404 404 403 403 403 ok  403  POST /requests/:id/payments/:itemId/void
   404 404 403 403 403 ok  403  POST /requests/:id/close-finance
@@ -56,7 +60,9 @@ export function goodCalls(company) {
   const partDelivered = () => approved().then((request) => deliver(request, oneVice(request)));
   const overInvoiced = async () => invoice(await delivered(), '2000');
   const partPaid = async () => pay(await invoiced(), '100');
-  const prepaid = async () => deliver(await pay(await invoice(await approved(), '1000'), '1000'));
+  const prepaid = async () => deliver(await pay(await invoice(await approved(IN_ADVANCE), '1000'), '1000'));
+  const billedEarly = async () => invoice(await approved(), '1000');
+  const asked = async () => finance.requests.askApprover(await billedEarly(), comment);
   const invited = async () => buyer.requests.inviteSuppliers(await preApproved(), invitation);
   async function onFile() {
     return { as: requester, params: await requester.files.upload(fileForm({ requestId: (await submitted()).id })) };
@@ -80,6 +86,9 @@ export function goodCalls(company) {
     })),
     'POST /requests/:id/invoices/:itemId/void': on(invoiced, finance, comment, (request) => request.finance.invoices),
     'POST /requests/:id/accept-overrun': on(overInvoiced, approver, comment),
+    'POST /requests/:id/ask-approver': on(billedEarly, finance, comment),
+    'POST /requests/:id/withdraw-ask': on(asked, finance, comment),
+    'POST /requests/:id/decline-ask': on(asked, approver, comment),
     'POST /requests/:id/payments': on(invoiced, finance, { paidOn: day(), amount: '10', reference: 'Transfer' }),
     'POST /requests/:id/payments/:itemId/void': on(partPaid, finance, comment, (request) => request.finance.payments),
     'POST /requests/:id/close-finance': on(prepaid, finance, comment),

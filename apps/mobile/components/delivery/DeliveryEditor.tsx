@@ -7,6 +7,7 @@ import { PhotoField } from '@/components/files/FileFields';
 import { useUploads } from '@/components/files/uploads';
 import { useCheckedForm } from '@/components/form/checked-form';
 import { DateField } from '@/components/form/DateField';
+import { ConfirmEarlyDate, useEntryDays } from '@/components/form/EntryDate';
 import { FieldError, FieldLabel } from '@/components/form/Field';
 import { Tally } from '@/components/form/SubmitControl';
 import { TextField } from '@/components/form/TextField';
@@ -18,7 +19,6 @@ import { RowsCard } from '@/components/ui/Card';
 import { Segmented } from '@/components/ui/Choices';
 import { Section, SideBySide } from '@/components/ui/Section';
 import { Note } from '@/components/ui/Text';
-import { useToday } from '@/context/account';
 import { useApi } from '@/context/services';
 import { fromTyped, toTyped } from '@/i18n/format';
 import { ReceiptRow } from './ReceiptRow';
@@ -35,21 +35,28 @@ export function DeliveryEditorScreen({ route }: ScreenProps<'DeliveryEditor'>) {
 
 function DeliveryForm({ request }: { request: RequestDetail }) {
   const { t } = useTranslation();
-  const today = useToday();
+  const days = useEntryDays(request);
   const { requests } = useApi();
   const uploads = useUploads({ request });
   const { lines } = request;
   const allOutstanding = lines.map(({ id, outstandingQty }) => ({ lineId: id, receivedQty: toTyped(outstandingQty) }));
 
   const form = useCheckedForm<DeliveryValues, DeliveryInput>({
-    start: { deliveredOn: today, noteNumber: '', status: null, lines: allOutstanding, comment: '' },
+    start: {
+      deliveredOn: days.today,
+      backdated: false,
+      noteNumber: '',
+      status: null,
+      lines: allOutstanding,
+      comment: '',
+    },
     read: (values) => ({
       ...values,
       status: values.status ?? suggestedStatus(lines, values.lines),
       lines: values.lines.map((line) => ({ ...line, receivedQty: fromTyped(line.receivedQty) || '0' })),
     }),
     schema: DeliveryInput,
-    check: (input) => checkDelivery(lines, input, today),
+    check: (input) => checkDelivery(lines, input, days),
   });
 
   return (
@@ -65,7 +72,7 @@ function DeliveryForm({ request }: { request: RequestDetail }) {
       }}
     >
       <SideBySide>
-        <DateField form={form} name="deliveredOn" label={t('delivery.date')} latest={today} />
+        <DateField form={form} name="deliveredOn" label={t('delivery.date')} latest={days.today} />
         <TextField
           form={form}
           name="noteNumber"
@@ -74,6 +81,7 @@ function DeliveryForm({ request }: { request: RequestDetail }) {
           autoCorrect={false}
         />
       </SideBySide>
+      <ConfirmEarlyDate form={form} name="backdated" of="deliveredOn" days={days} />
       <Section
         title={t('delivery.receivedNow')}
         aside={

@@ -11,6 +11,7 @@ import { fromTyped } from '@/i18n/format';
 
 export interface DeliveryValues {
   deliveredOn: Day;
+  backdated: boolean;
   noteNumber: string;
   /** Null follows the quantities, until the person chooses. */
   status: DeliveryStatus | null;

@@ -12,11 +12,13 @@ interface ActionsProps {
   onStart: (step: Step) => void;
 }
 
+const isRefusal = (name: Step) => name === 'reject' || name === 'decline_ask';
+
 /** The bar of this person's actions. The main one is the first that can move the request on. */
 export function RequestActions({ request, only, onStart }: ActionsProps) {
   const online = useOnline();
   const actions = offeredActions(request, only);
-  const main = actions.find(({ name, enabled }) => enabled && name !== 'reject') ?? actions[0];
+  const main = actions.find(({ name, enabled }) => enabled && !isRefusal(name)) ?? actions[0];
   if (!main) return null;
 
   const others = actions.filter((action) => action !== main).reverse();
@@ -36,7 +38,7 @@ export function RequestActions({ request, only, onStart }: ActionsProps) {
       ))}
       <ButtonRow>
         {others.map((action) => (
-          <Button key={action.name} {...button(action)} look={action.name === 'reject' ? 'danger' : 'outline'} />
+          <Button key={action.name} {...button(action)} look={isRefusal(action.name) ? 'danger' : 'outline'} />
         ))}
         <Button {...button(main)} icon={ACTION_ICONS[main.name]} />
       </ButtonRow>

@@ -53,7 +53,7 @@ export function RequestDetailScreen({ route }: ScreenProps<'RequestDetail'>) {
 const Contents = memo(function Contents({ request }: { request: RequestDetail }) {
   const { stage, status, order, finance } = request;
   const awaitingGoods = stage === 'delivery';
-  const awaitingDecision = status === 'pending' || finance?.held;
+  const awaitingDecision = status === 'pending' || finance?.excesses.some(({ waitsForApprover }) => waitsForApprover);
   const orderCard = order && <OrderStatus linked request={request} order={order} />;
   const budgetCard = request.budget && <BudgetEffect request={request} />;
   return (

@@ -15,7 +15,7 @@ import type { Mark } from '@/theme/marks';
 
 const NAMES_SHOWN_UNASKED = 5;
 
-/** Who has signed and who still can, while a final approval or an overrun needs two. */
+/** Who has signed and who still can, while a final approval or an acceptance needs two. */
 export function Signatures({ request: { signatures } }: { request: RequestDetail }) {
   const { id: myId } = useUser();
   const [whole, setWhole] = useState(false);

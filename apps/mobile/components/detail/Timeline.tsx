@@ -37,6 +37,10 @@ const MARKS: Partial<Record<TimelineKind, Mark>> = {
   delivery_voided: { icon: 'cancel', tone: 'grey' },
   invoice_voided: { icon: 'cancel', tone: 'grey' },
   payment_voided: { icon: 'cancel', tone: 'grey' },
+  release_declined: { icon: 'close', tone: 'red' },
+  release_withdrawn: { icon: 'undo-variant', tone: 'grey' },
+  loss_declined: { icon: 'close', tone: 'red' },
+  loss_withdrawn: { icon: 'undo-variant', tone: 'grey' },
   file_attached: { icon: 'paperclip', tone: 'grey' },
   file_deleted: { icon: 'trash-can-outline', tone: 'grey' },
 };
@@ -146,6 +150,8 @@ function Happened({ entry, last }: EntryProps) {
     kind === 'offer_extended' && validUntil && t('offer.validUntilDay', { day: showShortDay(validUntil) }),
     dueOn && t(entry.stage === 'delivery' ? 'timeline.dueOn' : 'timeline.replyBy', { day: showShortDay(dueOn) }),
     sharedInvoice && t('invoice.shared'),
+    entry.differentInvoice && t('invoice.confirmedDifferent'),
+    entry.lastInvoice && t('finance.noMoreInvoices'),
     ...files.map(({ name }) => name),
   );
   const tick = (

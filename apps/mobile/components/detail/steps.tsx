@@ -4,7 +4,8 @@ import { useAppNavigation } from '@/app/routes';
 import { ValiditySheet } from '@/components/offers/OfferMenu';
 import { chosenOffer } from '@/components/requests/facts';
 import type { Step } from './action-looks';
-import { DecisionSheet, type DecisionName } from './DecisionSheet';
+import type { DecisionName } from './decisions';
+import { DecisionSheet } from './DecisionSheet';
 
 /** Where each of a request's buttons leads: to a screen, or to the decision sheet, which the caller draws. */
 export function useSteps(id: string) {

@@ -72,9 +72,11 @@ export function Match({ request, finance }: Books) {
     {
       icon: 'truck-outline',
       label: t('finance.received'),
-      value: show(finance.received),
+      value: finance.canBeValued ? show(finance.received) : t('finance.inPart'),
       note: t('finance.inFull'),
-      gap: undelivered && t('finance.short', { amount: showMoney(undelivered) }),
+      gap: finance.canBeValued
+        ? undelivered && t('finance.short', { amount: showMoney(undelivered) })
+        : t('finance.valueUnknown'),
     },
     {
       icon: 'receipt-text-outline',

@@ -33,9 +33,18 @@ export function Invoices(books: Books) {
   );
 }
 
-function InvoiceCard({ request, finance: { currency }, invoice }: Books & { invoice: InvoiceView }) {
+const numbersOf = ({ invoices }: FinanceView, ids: (string | null)[]) =>
+  invoices
+    .filter(({ id }) => ids.includes(id))
+    .map(({ invoiceNumber }) => invoiceNumber)
+    .join(', ');
+
+function InvoiceCard({ request, finance, invoice }: Books & { invoice: InvoiceView }) {
   const { t } = useTranslation();
-  const { invoiceNumber, invoiceAmount, recoverableTax, dueDate, sharedInvoice, voided } = invoice;
+  const { currency } = finance;
+  const { invoiceNumber, invoiceAmount, recoverableTax, issuedOn, dueDate, sharedInvoice, sharedTotal, voided } =
+    invoice;
+  const credited = numbersOf(finance, [invoice.creditsInvoiceId]);
   const kind = isNegative(invoiceAmount) ? 'credit' : 'invoice';
   const value = showAmount({ amount: invoiceAmount, currency });
   return (
@@ -43,7 +52,10 @@ function InvoiceCard({ request, finance: { currency }, invoice }: Books & { invo
       <Fact label={t(`invoice.kinds.${kind}.number`)} value={invoiceNumber} />
       <Fact label={t(`invoice.kinds.${kind}.amount`)} value={value} />
       {recoverableTax && <Fact label={t('common.tax')} value={showAmount({ amount: recoverableTax, currency })} />}
-      <Fact label={t(`invoice.kinds.${kind}.date`)} value={showDay(dueDate)} />
+      {sharedTotal && <Fact label={t('invoice.sharedTotal')} value={showAmount({ amount: sharedTotal, currency })} />}
+      {kind === 'invoice' && <Fact label={t('invoice.dueDate')} value={showDay(dueDate)} />}
+      {credited !== '' && <Fact label={t('invoice.credits')} value={credited} />}
+      <Fact label={t(`invoice.kinds.${kind}.date`)} value={showDay(issuedOn)} />
       <FilesOf request={request} itemId={invoice.id} />
       <Spread>
         <Badges className="py-1.5">
@@ -54,7 +66,7 @@ function InvoiceCard({ request, finance: { currency }, invoice }: Books & { invo
           request={request}
           action="void_invoice"
           entry={invoice}
-          summary={{ title: invoiceNumber, note: showDay(dueDate), value }}
+          summary={{ title: invoiceNumber, note: showDay(issuedOn), value }}
         />
       </Spread>
     </Card>
@@ -62,7 +74,7 @@ function InvoiceCard({ request, finance: { currency }, invoice }: Books & { invo
 }
 
 function Standing({
-  invoice: { voided, invoiceAmount, outstanding },
+  invoice: { voided, invoiceAmount, credited, outstanding },
   currency,
 }: {
   invoice: InvoiceView;
@@ -72,13 +84,15 @@ function Standing({
   if (voided) return <StatusBadge status="voided" />;
   if (isNegative(invoiceAmount))
     return <Badge tone="violet" icon="cash-refund" label={t('invoice.kinds.credit.name')} />;
+  if (credited === invoiceAmount) return <Badge tone="grey" icon="cash-refund" label={t('invoice.credited')} />;
   const open = money(outstanding, currency);
   if (open.minor === 0) return <StatusBadge status="paid" />;
   return <Badge {...STATUS_MARKS.pending} label={t('invoice.open', { amount: showMoney(open) })} />;
 }
 
-export function Payments({ request, finance: { payments, currency } }: Books) {
+export function Payments({ request, finance }: Books) {
   const { t } = useTranslation();
+  const { payments, invoices, currency } = finance;
   const { stacked } = useLayout();
   return (
     <Section title={counted(t('finance.payments'), payments)}>
@@ -90,7 +104,12 @@ export function Payments({ request, finance: { payments, currency } }: Books) {
             const refund = isNegative(payment.amount);
             const summary = {
               title: showAmount({ amount: payment.amount, currency }),
-              note: dotted(refund && t('payment.refund'), showDay(payment.paidOn), payment.reference),
+              note: dotted(
+                refund && t('payment.refund'),
+                showDay(payment.paidOn),
+                payment.reference,
+                invoices.length > 1 && numbersOf(finance, payment.invoiceIds),
+              ),
             };
             return (
               <Row

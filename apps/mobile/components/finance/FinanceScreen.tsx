@@ -1,15 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/routes';
+import { EXCESS_DECISIONS } from '@/components/detail/action-looks';
 import { RequestActions } from '@/components/detail/RequestActions';
 import { Signatures } from '@/components/detail/Signatures';
 import { useSteps } from '@/components/detail/steps';
 import { RequestScreen } from '@/components/requests/RequestScreen';
-import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { RefreshButton } from '@/components/ui/Header';
 import { Body } from '@/components/ui/Screen';
 import { Balance, Match } from './Balance';
 import { Invoices, Payments } from './Entries';
+import { Holds } from './Holds';
 import { InvoiceSheet } from './InvoiceSheet';
 import { PaymentSheet } from './PaymentSheet';
 
@@ -29,11 +30,7 @@ export function FinanceScreen({ route: { params }, navigation }: ScreenProps<'Fi
           <>
             <Body>
               <Balance finance={finance} />
-              {finance.held && (
-                <Banner tone="amber" icon="pause-circle-outline" lead={t('finance.held')}>
-                  {t('finance.heldText')}
-                </Banner>
-              )}
+              <Holds {...books} onStart={start} />
               <Signatures request={request} />
               <Match {...books} />
               <Invoices {...books} />
@@ -41,7 +38,7 @@ export function FinanceScreen({ route: { params }, navigation }: ScreenProps<'Fi
             </Body>
             <RequestActions
               request={request}
-              only={['accept_overrun', 'record_payment', 'evaluate', 'record_invoice', 'close_finance']}
+              only={[...EXCESS_DECISIONS, 'record_payment', 'evaluate', 'record_invoice', 'close_finance']}
               onStart={start}
             />
             {params.record === 'invoice' && <InvoiceSheet {...books} onClose={closeEntry} />}

@@ -1,60 +1,88 @@
-import { checkInvoice, TypedInvoice, type Day, type InvoiceInput } from '@countersign/core';
+import { ApiError } from '@countersign/client';
+import { checkInvoice, TypedInvoice, type InvoiceInput } from '@countersign/core';
 import { useState } from 'react';
-import { useController, type UseFormReturn } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { FileField } from '@/components/files/FileFields';
 import { useUploads } from '@/components/files/uploads';
 import { useCheckedForm, useSubmission } from '@/components/form/checked-form';
 import { DateField } from '@/components/form/DateField';
+import { ConfirmEarlyDate, useEntryDays } from '@/components/form/EntryDate';
 import { FormSheet } from '@/components/form/FormSheet';
+import { OptionList, PickerField } from '@/components/form/PickerField';
 import { TaxField } from '@/components/form/TaxField';
 import { TextField } from '@/components/form/TextField';
-import { chosenOffer } from '@/components/requests/facts';
+import { chosenOffer, findExcess, notVoided } from '@/components/requests/facts';
 import { permitFor } from '@/components/requests/permits';
-import { Banner } from '@/components/ui/Banner';
-import { Checkbox, Segmented } from '@/components/ui/Choices';
+import { Segmented } from '@/components/ui/Choices';
 import { useApi } from '@/context/services';
-import { dotted, fromTyped, showAmount } from '@/i18n/format';
+import { dotted, fromTyped, showAmount, showDay } from '@/i18n/format';
 import { useRequestWrite } from '@/queries/requests';
+import { DuplicateQuestion, type Duplicate, type InvoiceValues } from './DuplicateQuestion';
 import type { Books } from './Entries';
 
 const KINDS = ['invoice', 'credit'] as const;
 
-interface InvoiceValues {
-  kind: (typeof KINDS)[number];
-  invoiceNumber: string;
-  invoiceAmount: string;
-  recoverableTax: string;
-  dueDate: Day;
-  sharedInvoice: boolean;
-}
-
 export function InvoiceSheet({ request, finance, onClose }: Books & { onClose: () => void }) {
   const { t } = useTranslation();
   const { currency } = finance;
+  const days = useEntryDays(request);
   const uploads = useUploads({ request });
   const send = useRequestWrite(request, useApi().requests.recordInvoice);
+  const [duplicate, setDuplicate] = useState<Duplicate>();
+  const creditable = notVoided(finance.invoices)
+    .filter(({ invoiceAmount, credited }) => Number(invoiceAmount) > Number(credited))
+    .map(({ id, invoiceNumber, invoiceAmount, issuedOn }) => ({
+      id,
+      title: dotted(invoiceNumber, showAmount({ amount: invoiceAmount, currency })),
+      note: showDay(issuedOn),
+    }));
+  const [only, another] = creditable;
+
   const form = useCheckedForm<InvoiceValues, InvoiceInput>({
     start: {
-      kind: 'invoice',
+      kind: findExcess(request, 'loss') ? 'credit' : 'invoice',
       invoiceNumber: '',
       invoiceAmount: '',
       recoverableTax: '',
+      issuedOn: days.today,
+      backdated: false,
       dueDate: '',
+      creditsInvoiceId: only && !another ? only.id : '',
+      differentInvoice: false,
       sharedInvoice: false,
+      sharedTotal: '',
     },
-    read: (values) => ({
-      ...values,
-      credit: values.kind === 'credit',
-      invoiceAmount: fromTyped(values.invoiceAmount),
-      recoverableTax: fromTyped(values.recoverableTax) || null,
-    }),
+    read(values) {
+      const credit = values.kind === 'credit';
+      // An answer holds only for the number that was asked about.
+      const asked = duplicate?.number === values.invoiceNumber;
+      const sharedInvoice = asked && values.sharedInvoice;
+      return {
+        ...values,
+        credit,
+        invoiceAmount: fromTyped(values.invoiceAmount),
+        recoverableTax: fromTyped(values.recoverableTax) || null,
+        dueDate: credit ? values.issuedOn : values.dueDate,
+        creditsInvoiceId: credit ? values.creditsInvoiceId : null,
+        differentInvoice: asked && values.differentInvoice,
+        sharedInvoice,
+        sharedTotal: sharedInvoice ? fromTyped(values.sharedTotal) : null,
+      };
+    },
     schema: TypedInvoice,
-    check: (input) => checkInvoice(input, currency),
+    check: (input) => checkInvoice(input, currency, days),
   });
   const submission = useSubmission(form, async (input) => {
-    await send({ ...input, fileIds: await uploads.sendAll() });
+    const number = form.getValues('invoiceNumber');
+    await send({ ...input, fileIds: await uploads.sendAll() }).catch((failure: unknown) => {
+      if (failure instanceof ApiError && failure.code === 'duplicate_invoice' && duplicate?.number !== number) {
+        const here = failure.errors.some(({ path }) => path === 'invoiceNumber');
+        setDuplicate({ number, elsewhere: here ? undefined : failure.message });
+        for (const answer of ['differentInvoice', 'sharedInvoice'] as const) form.setValue(answer, false);
+      }
+      throw failure;
+    });
     onClose();
   });
   const { value: kind, onChange: setKind } = useController({ control: form.control, name: 'kind' }).field;
@@ -68,7 +96,7 @@ export function InvoiceSheet({ request, finance, onClose }: Books & { onClose: (
       onClose={onClose}
       submit={{ label: t(`invoice.kinds.${kind}.save`), permit: permitFor(request, 'record_invoice'), submission }}
     >
-      {finance.invoices.length > 0 && (
+      {(creditable.length > 0 || kind === 'credit') && (
         <Segmented
           label={t('invoice.kind')}
           options={KINDS}
@@ -84,7 +112,7 @@ export function InvoiceSheet({ request, finance, onClose }: Books & { onClose: (
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      <SharedInvoice form={form} />
+      {duplicate && <DuplicateQuestion form={form} duplicate={duplicate} currency={currency} />}
       <TextField
         form={form}
         name="invoiceAmount"
@@ -93,29 +121,22 @@ export function InvoiceSheet({ request, finance, onClose }: Books & { onClose: (
         unit={currency}
         inputMode="decimal"
       />
-      <DateField form={form} name="dueDate" label={t(`invoice.kinds.${kind}.date`)} />
+      {kind === 'credit' ? (
+        <PickerField
+          form={form}
+          name="creditsInvoiceId"
+          label={t('invoice.credits')}
+          nameOf={(id) => creditable.find((option) => option.id === id)?.title ?? ''}
+        >
+          {(picking) => <OptionList {...picking} options={creditable} searchHint={t('invoice.kinds.invoice.number')} />}
+        </PickerField>
+      ) : (
+        <DateField form={form} name="dueDate" label={t('invoice.dueDate')} />
+      )}
+      <DateField form={form} name="issuedOn" label={t(`invoice.kinds.${kind}.date`)} latest={days.today} />
+      <ConfirmEarlyDate form={form} name="backdated" of="issuedOn" days={days} />
       <FileField label={t('invoice.file')} invitation={t('files.attachOne')} uploads={uploads} />
       <TaxField form={form} name="recoverableTax" currency={currency} />
     </FormSheet>
-  );
-}
-
-/** Appears once the server has found the same invoice on another request. */
-function SharedInvoice({ form: { control } }: { form: UseFormReturn<InvoiceValues> }) {
-  const { t } = useTranslation();
-  const {
-    field: { value, onChange },
-    fieldState: { error },
-  } = useController({ control, name: 'sharedInvoice' });
-  const [finding, setFinding] = useState<string>();
-  if (error?.message && error.message !== finding) setFinding(error.message);
-  if (!finding) return null;
-  return (
-    <View>
-      <Banner urgent tone="amber" icon="content-copy">
-        {finding}
-      </Banner>
-      <Checkbox label={t('invoice.shared')} on={value} onPress={() => onChange(!value)} />
-    </View>
   );
 }

@@ -1,44 +1,85 @@
 import {
+  amountToPay,
   amountToSettle,
   checkPayment,
   isRefundDue,
   settlesBalance,
   toDecimal,
   TypedPayment,
+  type Day,
+  type FinanceView,
+  type Money,
   type PaymentInput,
 } from '@countersign/core';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useController, type UseFormReturn } from 'react-hook-form';
+import { View } from 'react-native';
 import { useCheckedForm, useSubmission } from '@/components/form/checked-form';
 import { DateField } from '@/components/form/DateField';
+import { ConfirmEarlyDate, useEntryDays } from '@/components/form/EntryDate';
+import { FieldError, FieldLabel } from '@/components/form/Field';
 import { FormSheet } from '@/components/form/FormSheet';
 import { TextField } from '@/components/form/TextField';
-import { chosenOffer } from '@/components/requests/facts';
+import { chosenOffer, findExcess } from '@/components/requests/facts';
 import { permitFor } from '@/components/requests/permits';
 import { Panel } from '@/components/ui/Card';
+import { Checkbox, Segmented } from '@/components/ui/Choices';
 import { Row } from '@/components/ui/Row';
-import { useToday } from '@/context/account';
+import { Note } from '@/components/ui/Text';
 import { useApi } from '@/context/services';
-import { dotted, fromTyped, showAmount, showDay, toTyped } from '@/i18n/format';
+import { dotted, fromTyped, showAmount, showDay, showShortDay, toTyped } from '@/i18n/format';
 import { isWorthRetrying } from '@/queries/failures';
 import { useRequestWrite } from '@/queries/requests';
 import type { Books } from './Entries';
-import { balanceOf } from './finance-words';
+import { balanceOf, showPayable } from './finance-words';
+
+const MORE_INVOICES = ['yes', 'no'] as const;
+
+interface PaymentValues {
+  amount: string;
+  paidOn: Day;
+  backdated: boolean;
+  reference: string;
+  invoiceIds: string[];
+  moreInvoices: (typeof MORE_INVOICES)[number];
+}
+
+interface PartProps {
+  form: UseFormReturn<PaymentValues>;
+  finance: FinanceView;
+}
+
+const unpaid = ({ invoices }: FinanceView) => invoices.filter(({ outstanding }) => Number(outstanding) > 0);
+const typed = (amount: Money) => (amount.minor === 0 ? '' : toTyped(toDecimal(amount)));
 
 export function PaymentSheet({ request, finance, onClose }: Books & { onClose: () => void }) {
-  const { t } = useTranslation();
-  const today = useToday();
+  const days = useEntryDays(request);
   // Fixed on opening, so that what was typed as a payment can never be sent as a refund.
   const [kind] = useState<'payment' | 'refund'>(isRefundDue(finance) ? 'refund' : 'payment');
   const [settling, setSettling] = useState<PaymentInput>();
   const send = useRequestWrite(request, useApi().requests.recordPayment);
   const { currency } = finance;
+  const [only, another] = unpaid(finance);
+  const invoiceIds = only && !another ? [only.id] : [];
 
-  const form = useCheckedForm({
-    start: { amount: toTyped(toDecimal(amountToSettle(finance))), paidOn: today, reference: '' },
-    read: (values) => ({ ...values, refund: kind === 'refund', amount: fromTyped(values.amount) }),
+  const form = useCheckedForm<PaymentValues, PaymentInput>({
+    start: {
+      amount: typed(kind === 'refund' ? amountToSettle(finance) : amountToPay(invoiceIds, finance)),
+      paidOn: days.today,
+      backdated: false,
+      reference: '',
+      invoiceIds,
+      moreInvoices: 'yes',
+    },
+    read: (values) => ({
+      ...values,
+      refund: kind === 'refund',
+      amount: fromTyped(values.amount),
+      lastInvoice: settling !== undefined && values.moreInvoices === 'no',
+    }),
     schema: TypedPayment,
-    check: (input) => checkPayment(input, currency, today),
+    check: (input) => checkPayment(input, currency, days),
   });
   const submission = useSubmission(form, async (input, { repeated }) => {
     if (!settling && !repeated && settlesBalance(input.amount, finance)) return setSettling(input);
@@ -55,10 +96,12 @@ export function PaymentSheet({ request, finance, onClose }: Books & { onClose: (
   const { isDirty } = form.formState;
 
   if (settling) {
+    const movesOn =
+      request.stage === 'finance' && finance.status !== 'awaiting_invoice' && !findExcess(request, 'loss');
     return (
       <FormSheet
         title={t('payment.settleTitle')}
-        text={request.stage === 'finance' ? t('payment.settleMoves') : t('payment.settleStays')}
+        text={movesOn ? t('payment.settleMoves') : t('payment.settleStays')}
         mark={{ icon: 'check-all', tone: 'green' }}
         onClose={() => setSettling(undefined)}
         submit={{ ...submit, label: t(`payment.kinds.${kind}.confirm`) }}
@@ -70,21 +113,77 @@ export function PaymentSheet({ request, finance, onClose }: Books & { onClose: (
             value={showAmount({ amount: settling.amount, currency })}
           />
         </Panel>
+        {Number(finance.uninvoiced) > 0 && <MoreInvoices form={form} finance={finance} />}
       </FormSheet>
     );
   }
   return (
     <FormSheet
       title={t(`payment.kinds.${kind}.title`)}
-      text={`${balance.label}: ${balance.value}`}
+      text={dotted(`${balance.label}: ${balance.value}`, showPayable(finance))}
       mark={{ icon: 'bank-outline', tone: 'ink' }}
       edited={isDirty}
       onClose={onClose}
       submit={{ ...submit, label: t(`payment.kinds.${kind}.save`) }}
     >
+      {kind === 'payment' && <PaidInvoices form={form} finance={finance} />}
       <TextField form={form} name="amount" label={t('common.amount')} unit={currency} inputMode="decimal" />
-      <DateField form={form} name="paidOn" label={t(`payment.kinds.${kind}.date`)} latest={today} />
+      <DateField form={form} name="paidOn" label={t(`payment.kinds.${kind}.date`)} latest={days.today} />
+      <ConfirmEarlyDate form={form} name="backdated" of="paidOn" days={days} />
       <TextField form={form} name="reference" label={t('payment.reference')} autoCorrect={false} />
     </FormSheet>
+  );
+}
+
+/** Asked only where there is a choice. Ticking an invoice fills in the amount. */
+function PaidInvoices({ form, finance }: PartProps) {
+  const {
+    field: { value: ticked, onChange },
+    fieldState: { error },
+  } = useController({ control: form.control, name: 'invoiceIds' });
+  const invoices = unpaid(finance);
+  if (invoices.length < 2 && invoices.every(({ id }) => ticked.join() === id)) return null;
+
+  function toggle(toggled: string) {
+    const ids = invoices.map(({ id }) => id).filter((id) => ticked.includes(id) !== (id === toggled));
+    onChange(ids);
+    form.setValue('amount', typed(amountToPay(ids, finance)), { shouldValidate: form.formState.isSubmitted });
+  }
+  return (
+    <View role="group" aria-label={t('payment.invoices')}>
+      <FieldLabel>{t('payment.invoices')}</FieldLabel>
+      {invoices.map(({ id, invoiceNumber, outstanding, dueDate }) => (
+        <Checkbox
+          key={id}
+          label={dotted(
+            invoiceNumber,
+            showAmount({ amount: outstanding, currency: finance.currency }),
+            t('timeline.dueOn', { day: showShortDay(dueDate) }),
+          )}
+          on={ticked.includes(id)}
+          onPress={() => toggle(id)}
+        />
+      ))}
+      <FieldError message={error?.message} />
+    </View>
+  );
+}
+
+function MoreInvoices({ form, finance: { uninvoiced, currency } }: PartProps) {
+  const { value, onChange } = useController({ control: form.control, name: 'moreInvoices' }).field;
+  return (
+    <View className="gap-1.5">
+      <FieldLabel>{t('payment.moreInvoices')}</FieldLabel>
+      <Segmented
+        label={t('payment.moreInvoices')}
+        options={MORE_INVOICES}
+        nameOf={(option) => t(`payment.more.${option}.name`)}
+        value={value}
+        onChange={onChange}
+      />
+      <Note className="px-1">
+        {t(`payment.more.${value}.effect`, { amount: showAmount({ amount: uninvoiced, currency }) })}
+      </Note>
+    </View>
   );
 }

@@ -1,6 +1,17 @@
-import { amountToSettle, daysBetween, isRefundDue, type Day, type FinanceView } from '@countersign/core';
+import {
+  amountToSettle,
+  daysBetween,
+  isPastFinance,
+  isRefundDue,
+  type AcceptanceKind,
+  type Day,
+  type ExcessView,
+  type FinanceView,
+} from '@countersign/core';
 import { t } from 'i18next';
-import { showMoney } from '@/i18n/format';
+import type { IconName } from '@/components/ui/Icon';
+import { showAmount, showMoney } from '@/i18n/format';
+import type { Books } from './Entries';
 
 export function showFinanceStatus(finance: FinanceView): string {
   return isRefundDue(finance) ? t('finance.refundDue') : t(`status.${finance.status}`);
@@ -12,6 +23,28 @@ export function balanceOf(finance: FinanceView): { label: string; value: string 
     label: isRefundDue(finance) ? t('finance.refundDue') : t('finance.outstanding'),
     value: showMoney(amountToSettle(finance)),
   };
+}
+
+/** Said only where it is less than is outstanding. */
+export function showPayable({ payable, outstanding, currency }: FinanceView): string | false {
+  const isPart = Number(payable) > 0 && payable !== outstanding;
+  return isPart && t('finance.payable', { amount: showAmount({ amount: payable, currency }) });
+}
+
+export const EXCESS_ICONS: Record<AcceptanceKind, IconName> = {
+  overrun: 'pause-circle-outline',
+  early: 'truck-outline',
+  loss: 'cash-refund',
+};
+
+export function showExcess({ kind, amount }: ExcessView, { currency }: FinanceView): string {
+  return t(`finance.excess.${kind}.title`, { amount: showAmount({ amount, currency }) });
+}
+
+/** Before the first invoice, the Finance stage itself says that one is awaited. */
+export function showRest({ request, finance: { uninvoiced, status, currency } }: Books): string | false {
+  const isNews = Number(uninvoiced) > 0 && (status !== 'awaiting_invoice' || isPastFinance(request));
+  return isNews && t('finance.rest', { amount: showAmount({ amount: uninvoiced, currency }) });
 }
 
 export function showDue({ nextDueDate }: FinanceView, today: Day): string | undefined {

@@ -1,4 +1,4 @@
-import { LineInput, type Amount, type RequestDetail } from '@countersign/core';
+import { LineInput, type AcceptanceKind, type Amount, type RequestDetail } from '@countersign/core';
 import type { DraftValues } from '@/queries/drafts';
 
 export const chosenOffer = ({ offers, selectedOfferId }: RequestDetail) =>
@@ -8,6 +8,9 @@ export const estimateOf = ({ estimatedTotal, currency }: RequestDetail): Amount 
   amount: estimatedTotal,
   currency,
 });
+
+export const findExcess = ({ finance }: RequestDetail, kind: AcceptanceKind) =>
+  finance?.excesses.find((excess) => excess.kind === kind);
 
 export const notVoided = <Item extends { voided: boolean }>(entries: Item[]) => entries.filter(({ voided }) => !voided);
 

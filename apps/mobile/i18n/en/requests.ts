@@ -1,5 +1,10 @@
 import { TIMELINE_TITLES } from '@countersign/core';
 
+const WITHOUT_APPROVER = {
+  early: 'The invoices go on waiting for the goods.',
+  loss: 'Finance goes on chasing the money.',
+} as const;
+
 export const requests = {
   home: {
     greeting: {
@@ -155,6 +160,11 @@ export const requests = {
       return: 'Return this request?',
       cancel: 'Cancel this request?',
       accept_overrun: 'Accept the higher total?',
+      release_early: 'Pay before the goods arrive?',
+      accept_loss: 'Accept the loss?',
+      ask_approver: { early: 'Ask for an early release?', loss: 'Ask to accept the loss?' },
+      withdraw_ask: { early: 'Stop asking for an early release?', loss: 'Stop asking to accept the loss?' },
+      decline_ask: { early: 'Decline the early release?', loss: 'Decline to accept the loss?' },
       close_finance: 'Close the finance step?',
       void_delivery: 'Void this delivery?',
       void_invoice: 'Void this invoice?',
@@ -166,9 +176,19 @@ export const requests = {
       reject: 'This ends it. {{name}} will be told.',
       return: '{{name}} can change it and submit it again, for a fresh pre-approval.',
       cancel: 'This ends it. It cannot be reopened.',
-      accept_overrun: '{{approved}} was approved. Finance can then pay the invoiced total.',
+      accept_overrun: 'Finance can then pay this total, except for goods that are still to come.',
+      release_early: 'Finance can then pay these invoices without waiting for the goods.',
+      accept_loss: 'Finance then stops chasing the money, and it stays in the books as spent.',
+      ask_approver: {
+        early: 'A final approver decides whether the invoices may be paid before the goods arrive.',
+        loss: 'A final approver decides whether to give the money up.',
+      },
+      withdraw_ask: WITHOUT_APPROVER,
+      decline_ask: WITHOUT_APPROVER,
       close_finance: 'Nothing is outstanding. The request moves on to Evaluation.',
     },
+    ask: 'Ask',
+    noMoreInvoices: 'Expect no more invoices?',
     commentRequired: 'Comment (required)',
     commentOptional: 'Comment (optional)',
     permanent: 'Goes on the timeline and cannot be edited.',

@@ -38,6 +38,9 @@ test('a purchase moves from pending to committed to spent, once, and without the
   expect(await figures()).toEqual(['0.00', '700.00', '200.00', '4100.00']);
 
   request = await pay(request, '714');
+  expect(await figures()).toEqual(['0.00', '100.00', '800.00', '4100.00']);
+
+  request = await company.finance.requests.closeFinance(request, { comment: 'They gave a discount' });
   expect(await figures()).toEqual(['0.00', '0.00', '800.00', '4200.00']);
 
   request = await invoice(request, '-119', { recoverableTax: '-19' });

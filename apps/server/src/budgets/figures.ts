@@ -1,5 +1,4 @@
 import {
-  balanceSpells,
   caseless,
   companyFigures,
   deliveredOn,
@@ -10,13 +9,12 @@ import {
   selectedOffer,
   tenthsOfDays,
   totalOf,
-  uncoveredInvoices,
   type TimelineKind,
 } from '@countersign/core';
-import type { Database } from '../platform/database/database';
 import { insertInto, prepared, type Given } from '../platform/database/prepared';
 import { changedColumns, only } from '../platform/database/rows';
 import type { Row } from '../platform/database/tables';
+import { storeBalances } from '../reports/stored-balances';
 import type { Reaction, Saved } from '../requests/saved';
 import { moveTotals } from './totals';
 
@@ -33,7 +31,6 @@ const CHANGES_NO_FIGURE = new Set<TimelineKind>([
   'offer_reinstated',
   'first_signed',
   'overrun_first_signed',
-  'overrun_accepted',
   'evaluated',
   'commented',
   'file_attached',
@@ -75,22 +72,6 @@ function figuresOf(saved: Saved, stored: Figures | undefined): Figures {
   return { ...figures, ...companyFigures(figures, facts.currency) };
 }
 
-async function storeBalances(db: Database, { seq, purchase, facts }: Saved, { settledOn }: Figures): Promise<void> {
-  const spells = balanceSpells(purchase, facts.timeZone, settledOn).map((spell) => ({ ...spell, requestSeq: seq }));
-  await db.query.deleteFrom('balanceSpells').where('requestSeq', '=', seq).execute();
-  if (spells.length > 0) await db.query.insertInto('balanceSpells').values(spells).execute();
-  if (purchase.invoices.length === 0) return;
-
-  const open = uncoveredInvoices(purchase)
-    .map(({ invoice, outstanding }) => ({
-      position: purchase.invoices.indexOf(invoice),
-      outstanding: outstanding.minor,
-    }))
-    .map((invoice, index, all) => ({ ...invoice, requestSeq: seq, follows: all[index - 1]?.position ?? null }));
-  await db.query.deleteFrom('openInvoices').where('requestSeq', '=', seq).execute();
-  if (open.length > 0) await db.query.insertInto('openInvoices').values(open).execute();
-}
-
 const figuresOfRequest = prepared((query, seq: Given<number>) =>
   query.selectFrom('figures').selectAll().where('requestSeq', '=', seq),
 );
@@ -114,6 +95,6 @@ export const storeFigures: Reaction = async ({ db }, saved) => {
   const figures = figuresOf(saved, stored);
   const changes = changedColumns(stored, figures);
   if (Object.keys(changes).length > 0) await updateFigures(db, seq, changes);
-  if (stored.approvedOn) await storeBalances(db, saved, figures);
+  if (stored.approvedOn) await storeBalances(db, saved, figures.settledOn);
   await moveTotals(db, facts.currency, { before: [stored], after: [figures] });
 };

@@ -2,6 +2,7 @@ import { DAY, HOUR, MINUTE, WebhookEvent } from '@countersign/core';
 import { sql } from 'kysely';
 import { Webhook } from 'standardwebhooks';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { IN_ADVANCE } from '../../../../test/support/company';
 import { newDatabaseUrl, startCompany } from '../../../../test/support/server';
 import { APPROVE, BECAUSE, outcome, REJECT, RETURN, SCORES, startStory } from '../../../../test/support/stories';
 import { openReceiver } from '../../../../test/support/webhook-receiver';
@@ -41,7 +42,7 @@ test('each milestone is sent once, in order, and the reference library accepts i
 
   await admin.company.update({ secondApprovalAbove: '500' });
   const second = await company.hire('Sam Second', ['final_approver'], { approvalLimit: '5000' });
-  const halfSigned = await approver.requests.decide(await company.selected(), APPROVE);
+  const halfSigned = await approver.requests.decide(await company.selected(IN_ADVANCE), APPROVE);
   const prepaid = await pay(await invoice(await second.requests.decide(halfSigned, APPROVE), '1000'), '1000');
   const settled = await finance.requests.closeFinance(await deliver(prepaid), BECAUSE);
   await pay(await invoice(await buyer.requests.evaluate(settled, SCORES), '30'), '30');

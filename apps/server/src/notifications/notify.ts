@@ -3,13 +3,14 @@ import { newId } from '../platform/ids';
 import type { Letter } from '../platform/mail/mailer';
 import { dailyReadersAmong } from '../reminders/mail-choice';
 import type { Reaction, Saved } from '../requests/saved';
+import { readTimeline } from '../requests/timeline';
 import type { Recording } from '../services';
 import { announce } from './announcements';
 import { addToInboxes } from './inbox';
 
-function whyMailed({ kind, topic }: Notice): string {
-  if (topic === 'comment') return 'you have a part in the request';
-  return kind === 'action_needed' ? 'the request needs you' : 'you raised the request';
+function whyMailed({ person, kind, topic }: Notice, { requesterId }: Purchase): string {
+  if (kind === 'action_needed' && topic !== 'comment') return 'the request needs you';
+  return person.id === requesterId ? 'you raised the request' : 'you have a part in the request';
 }
 
 function toLetter(notice: Notice, purchase: Purchase, company: string, publicUrl: string): Letter {
@@ -21,7 +22,7 @@ function toLetter(notice: Notice, purchase: Purchase, company: string, publicUrl
     heading: title,
     paragraphs: body.split('\n'),
     link: { label: 'Open the request', url: `${publicUrl}/app/requests/${purchase.id}` },
-    footnote: `You get this mail because ${whyMailed(notice)}. On Profile you can choose one mail a day instead.`,
+    footnote: `You get this mail because ${whyMailed(notice, purchase)}. On Profile you can choose one mail a day instead.`,
   };
 }
 
@@ -54,5 +55,7 @@ export const sendNotices: typeof storeAndMail = (services, request, notices) => 
 };
 
 /** With no event it is the company that changed, which open screens hear of once for all requests. */
-export const notify: Reaction = (services, saved) =>
-  (saved.event ? sendNotices : storeAndMail)(services, saved, noticesFor(saved));
+export const notify: Reaction = async (services, saved) => {
+  const timeline = saved.event?.kind === 'payment_voided' ? await readTimeline(services.db, saved.seq) : [];
+  await (saved.event ? sendNotices : storeAndMail)(services, saved, noticesFor(saved, timeline));
+};

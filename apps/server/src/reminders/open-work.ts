@@ -11,8 +11,34 @@ async function byRequest<Part extends { requestSeq: number }>(query: { execute: 
 
 /** A task that was spread from its row is several times as large and as slow to read, and a round keeps them all. */
 function compact(task: Task): Task {
-  const { action, stage, role, personId, department, excludedId, signedBy, amount, opensOn, closesAfter, since } = task;
-  return { action, stage, role, personId, department, excludedId, signedBy, amount, opensOn, closesAfter, since };
+  const {
+    action,
+    stage,
+    role,
+    personId,
+    department,
+    excludedId,
+    signedBy,
+    recordedBy,
+    amount,
+    opensOn,
+    closesAfter,
+    since,
+  } = task;
+  return {
+    action,
+    stage,
+    role,
+    personId,
+    department,
+    excludedId,
+    signedBy,
+    recordedBy,
+    amount,
+    opensOn,
+    closesAfter,
+    since,
+  };
 }
 
 function readRequests({ query }: Database, seqs: number[]) {
@@ -21,7 +47,7 @@ function readRequests({ query }: Database, seqs: number[]) {
     .leftJoin('figures', 'figures.requestSeq', 'seq')
     .leftJoin('orders', 'orders.requestSeq', 'seq')
     .leftJoin('suppliers', 'suppliers.id', 'figures.supplierId')
-    .select(['seq', 'requests.id', 'number', 'title', 'total', 'totalCurrency'])
+    .select(['seq', 'requests.id', 'number', 'title', 'total', 'totalCurrency', 'deliveryReopened'])
     .select(['requesterId', 'departmentKey', 'reach', 'dueOn', 'placedOn', 'suppliers.name as supplier'])
     .where('seq', 'in', seqs)
     .execute();
@@ -51,7 +77,7 @@ async function readOpenWork(db: Database, seqs: number[]): Promise<OpenWork[]> {
       .crossJoin('invoices')
       .whereRef('invoices.requestSeq', '=', 'open.requestSeq')
       .whereRef('invoices.position', '=', 'open.position')
-      .select(['open.requestSeq', 'number', 'dueDate', 'outstanding'])
+      .select(['open.requestSeq', 'number', 'dueDate', 'outstanding', 'payable'])
       .where('open.requestSeq', 'in', seqs),
   );
 
@@ -66,10 +92,14 @@ async function readOpenWork(db: Database, seqs: number[]): Promise<OpenWork[]> {
       audience: { requesterId, departmentKey, reach, routedTo: routings(seq).map(({ userId }) => userId) },
       tasks: tasks(seq).map(toTask).map(compact),
       offers: offers(seq),
-      order: supplier !== null && dueOn !== null ? { supplier, dueOn, underWay } : null,
+      order:
+        supplier !== null && dueOn !== null
+          ? { supplier, dueOn, underWay, reopened: row.deliveryReopened === 1 }
+          : null,
       openInvoices: invoices(seq).map((invoice) => ({
         ...invoice,
         outstanding: { minor: invoice.outstanding, currency },
+        payable: { minor: invoice.payable, currency },
       })),
     };
   });

@@ -15,7 +15,17 @@ const ANY_DUE_TASK = { requestSeq: 0, position: 0, opensOn: null, closesAfter: n
 
 /** Tasks that differ only in their amount are tried as one, with the largest, so that sound queues need not be read. */
 async function doubtfulQueues(db: Database, company: CompanyFacts): Promise<string[]> {
-  const terms = ['queue', 'action', 'stage', 'role', 'personId', 'department', 'signedBy', 'currency'] as const;
+  const terms = [
+    'queue',
+    'action',
+    'stage',
+    'role',
+    'personId',
+    'department',
+    'signedBy',
+    'recordedBy',
+    'currency',
+  ] as const;
   const excludedOfficer = sql<string | null>`(select id from users where id = "excludedId" and officer = 1)`;
   const kinds = await db.query
     .selectFrom('tasks')

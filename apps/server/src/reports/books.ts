@@ -1,4 +1,4 @@
-import { DAY, dayIn, toDecimal, type PeriodQuery } from '@countersign/core';
+import { dayIn, toDecimal, type PeriodQuery } from '@countersign/core';
 import { sql } from 'kysely';
 import type { Database } from '../platform/database/database';
 import { openPeriod, seenFigures, within, type Asked } from './scope';
@@ -6,14 +6,8 @@ import { openPeriod, seenFigures, within, type Asked } from './scope';
 export type Book = 'invoices' | 'payments';
 type Batch = PeriodQuery & { requests: number[] };
 
-/** An invoice's day depends on the time zone, so this is a day too generous at each end. */
-function roughlyIn(book: Book, query: PeriodQuery) {
-  const { from, to } = openPeriod(query);
-  const dated =
-    book === 'payments'
-      ? within('paidOn', { from, to })
-      : sql`"recordedAt" between ${Date.parse(from) - DAY} and ${Date.parse(to) + 2 * DAY}`;
-  return sql<boolean>`"voidedAt" is null and ${dated}`;
+function standsIn(book: Book, query: PeriodQuery) {
+  return sql<boolean>`"voidedAt" is null and ${within(book === 'payments' ? 'paidOn' : 'issuedOn', openPeriod(query))}`;
 }
 
 export async function findBooked(db: Database, asked: Asked<PeriodQuery & { book: Book }>): Promise<number[]> {
@@ -22,7 +16,7 @@ export async function findBooked(db: Database, asked: Asked<PeriodQuery & { book
     .selectFrom(book)
     .select('requestSeq')
     .distinct()
-    .where(roughlyIn(book, asked.query))
+    .where(standsIn(book, asked.query))
     .orderBy('requestSeq')
     .execute();
   return rows.map(({ requestSeq }) => requestSeq);
@@ -38,29 +32,26 @@ function purchases(db: Database, asked: Asked<Batch>) {
 }
 
 export async function bookedInvoices(db: Database, asked: Asked<Batch>) {
-  const { from, to } = openPeriod(asked.query);
   const rows = await purchases(db, asked)
     .innerJoin('invoices', 'invoices.requestSeq', 'seq')
-    .select(['invoices.number', 'amount', 'recoverableTax', 'dueDate', 'recordedAt'])
-    .where(roughlyIn('invoices', asked.query))
+    .select(['invoices.number', 'amount', 'recoverableTax', 'issuedOn', 'dueDate', 'recordedAt'])
+    .where(standsIn('invoices', asked.query))
     .orderBy('position')
     .execute();
-  return rows
-    .map(({ amount, recoverableTax, recordedAt, ...row }) => ({
-      ...row,
-      recordedOn: dayIn(asked.company.timeZone, recordedAt),
-      amount: toDecimal({ minor: amount, currency: row.currency }),
-      tax: toDecimal({ minor: recoverableTax ?? 0, currency: row.currency }),
-      net: toDecimal({ minor: amount - (recoverableTax ?? 0), currency: row.currency }),
-    }))
-    .filter(({ recordedOn }) => from <= recordedOn && recordedOn <= to);
+  return rows.map(({ amount, recoverableTax, recordedAt, ...row }) => ({
+    ...row,
+    recordedOn: dayIn(asked.company.timeZone, recordedAt),
+    amount: toDecimal({ minor: amount, currency: row.currency }),
+    tax: toDecimal({ minor: recoverableTax ?? 0, currency: row.currency }),
+    net: toDecimal({ minor: amount - (recoverableTax ?? 0), currency: row.currency }),
+  }));
 }
 
 export async function bookedPayments(db: Database, asked: Asked<Batch>) {
   const rows = await purchases(db, asked)
     .innerJoin('payments', 'payments.requestSeq', 'seq')
     .select(['paidOn', 'amount', 'reference'])
-    .where(roughlyIn('payments', asked.query))
+    .where(standsIn('payments', asked.query))
     .orderBy('position')
     .execute();
   return rows.map((row) => ({ ...row, amount: toDecimal({ minor: row.amount, currency: row.currency }) }));

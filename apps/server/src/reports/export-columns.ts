@@ -112,6 +112,7 @@ export const openInvoices: Columns<core.OpenInvoice> = [
   text('Held', (row) => (row.held ? 'Yes' : 'No'), 8),
   text('Request', (row) => row.request.number, 16),
   text('Title', (row) => row.request.title, 40),
+  date('Invoice date', (row) => row.issuedOn),
 ];
 
 const whichPurchase = (currency: string): Columns<BookedInvoice | BookedPayment> => [
@@ -133,6 +134,7 @@ export const invoices = (currency: string): Columns<BookedInvoice> => [
   number('Recoverable tax', (row) => row.tax),
   number('Amount', (row) => row.amount),
   ...whichPurchase(currency),
+  date('Invoice date', (row) => row.issuedOn),
 ];
 
 export const payments = (currency: string): Columns<BookedPayment> => [

@@ -6,10 +6,8 @@ import {
   type OpenInvoice,
   type OpenInvoiceFilter,
 } from '@countersign/core';
-import { sql } from 'kysely';
 import type { Database } from '../platform/database/database';
 import { contains } from '../platform/database/dialect';
-import type { Bit } from '../platform/database/tables';
 import type { OfRequest } from '../platform/database/tables/columns';
 import { isVisibleTo } from '../requests/visible';
 import { added, rowCount, sumOf, type Asked, type Window } from './scope';
@@ -57,10 +55,6 @@ export function findOpenInvoices(
   return (limit === undefined ? found : found.limit(limit).offset(offset)).execute();
 }
 
-/** Core gives a purchase this task for as long as its payments are held. */
-const isHeld = sql<Bit>`case when exists (
-  select 1 from tasks where tasks."requestSeq" = requests.seq and action = 'accept_overrun') then 1 else 0 end`;
-
 const keyOf = ({ requestSeq, position }: OfRequest) => `${requestSeq} ${position}`;
 
 export async function describeOpenInvoices(db: Database, asked: Asked<OfRequest[]>): Promise<OpenInvoice[]> {
@@ -70,9 +64,10 @@ export async function describeOpenInvoices(db: Database, asked: Asked<OfRequest[
     .leftJoin('invoices as earlier', (join) =>
       join.onRef('earlier.requestSeq', '=', 'open.requestSeq').onRef('earlier.position', '=', 'open.follows'),
     )
-    .select(['open.requestSeq', 'open.position', 'outstanding', 'totalCurrency as currency', isHeld.as('held')])
-    .select(['invoices.id', 'invoices.number', 'invoices.amount', 'invoices.dueDate'])
-    .select(['invoices.supplierId', 'suppliers.name', 'earlier.id as earlierId', 'earlier.number as earlierNumber'])
+    .selectAll('open')
+    .select(['earlier.id as earlierId', 'earlier.number as earlierNumber'])
+    .select(['invoices.id', 'invoices.number', 'invoices.amount', 'invoices.issuedOn', 'invoices.dueDate'])
+    .select(['invoices.supplierId', 'suppliers.name', 'totalCurrency as currency'])
     .select(['requests.id as requestId', 'requests.number as requestNumber', 'title', 'requests.version'])
     .where('open.requestSeq', 'in', requests)
     .execute();
@@ -80,17 +75,31 @@ export async function describeOpenInvoices(db: Database, asked: Asked<OfRequest[
   const byKey = new Map(rows.map((row) => [keyOf(row), row]));
   return asked.query
     .flatMap((key) => byKey.get(keyOf(key)) ?? [])
-    .map(({ id, number, dueDate, currency, earlierId, earlierNumber, ...row }) => ({
-      id,
-      number,
-      dueDate,
-      supplier: { id: row.supplierId, name: row.name },
-      request: { id: row.requestId, number: row.requestNumber, title: row.title, version: row.version },
-      amount: toAmount({ minor: row.amount, currency }),
-      outstanding: toAmount({ minor: row.outstanding, currency }),
-      held: row.held === 1,
-      follows: earlierId && earlierNumber ? { id: earlierId, number: earlierNumber } : null,
-    }));
+    .map(({ id, number, issuedOn, dueDate, currency, earlierId, earlierNumber, ...row }): OpenInvoice => {
+      const amountOf = (minor: number) => toAmount({ minor, currency });
+      const held = row.outstanding > row.payable;
+      const cause = row.overrun ? 'overrun' : 'goods';
+      return {
+        id,
+        number,
+        issuedOn,
+        dueDate,
+        supplier: { id: row.supplierId, name: row.name },
+        request: {
+          id: row.requestId,
+          number: row.requestNumber,
+          title: row.title,
+          version: row.version,
+          payable: amountOf(row.payable),
+          uninvoiced: amountOf(row.uninvoiced),
+        },
+        amount: amountOf(row.amount),
+        outstanding: amountOf(row.outstanding),
+        held,
+        heldBy: held ? cause : null,
+        follows: earlierId && earlierNumber ? { id: earlierId, number: earlierNumber } : null,
+      };
+    });
 }
 
 export async function openInvoicesReport(db: Database, asked: Asked<OpenInvoiceFilter & Window>) {

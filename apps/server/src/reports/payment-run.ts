@@ -38,7 +38,7 @@ export async function recordPaymentRun(
         body: { version },
         intent({ purchase }) {
           enforce(checkRunPayment(purchase, payment));
-          return { name: 'record_payment', input: { ...ofAll, amount } };
+          return { name: 'record_payment', input: { ...ofAll, ...payment } };
         },
       });
       result.recorded.push({ requestId, number, amount: toAmount(money(amount, total.currency)) });

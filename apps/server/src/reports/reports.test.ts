@@ -1,6 +1,7 @@
 import { DAY, HOUR } from '@countersign/core';
 import { parse } from 'csv-parse/sync';
 import { expect, test } from 'vitest';
+import { IN_ADVANCE } from '../../../../test/support/company';
 import { startCompany } from '../../../../test/support/server';
 import { signIn } from '../../../../test/support/signing-in';
 
@@ -123,11 +124,15 @@ test('the table filters, sorts and pages, and its export holds the same rows wit
 test('the books list a period’s invoices, credit notes and payments, and no voided entry', async () => {
   const company = await startCompany();
   const { finance, approved, invoice, pay, day, clock } = company;
-  let request = await invoice(await approved(), '99', { invoiceNumber: 'Wrong' });
+  let request = await invoice(await approved(IN_ADVANCE), '99', { invoiceNumber: 'Wrong' });
   request = await finance.requests.voidInvoice(request, request.finance.invoices[0].id, { comment: 'Not ours' });
-  request = await pay(await invoice(request, '952', { invoiceNumber: 'R-1', recoverableTax: '152' }), '952', {
-    paidOn: day(-1),
-  });
+  request = await pay(
+    await invoice(request, '952', { invoiceNumber: 'R-1', recoverableTax: '152', issuedOn: day(-8) }),
+    '952',
+    {
+      paidOn: day(-1),
+    },
+  );
   clock.advance(2 * DAY);
   await pay(await invoice(request, '-50', { invoiceNumber: 'C-1' }), '-50');
 
@@ -135,7 +140,9 @@ test('the books list a period’s invoices, credit notes and payments, and no vo
     { Invoice: 'R-1', Net: '800.00', 'Recoverable tax': '152.00', Amount: '952.00', Supplier: 'Birch Supplies' },
     { Invoice: 'C-1', Amount: '-50.00', Recorded: day() },
   ]);
-  expect(await csv(company, finance, `invoices.csv?to=${day(-1)}`)).toMatchObject([{ Invoice: 'R-1' }]);
+  expect(await csv(company, finance, `invoices.csv?to=${day(-10)}`)).toMatchObject([
+    { Invoice: 'R-1', 'Invoice date': day(-10), Recorded: day(-2) },
+  ]);
   expect(await csv(company, finance, `payments.csv?from=${day()}`)).toMatchObject([{ Amount: '-50.00', Paid: day() }]);
 });
 

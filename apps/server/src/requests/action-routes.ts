@@ -6,7 +6,7 @@ import { pathId } from '../platform/http/params';
 import type { Http } from '../platform/http/server';
 import type { Services } from '../services';
 import { act, type ActionBody, type Intent } from './act';
-import { requestsWithInvoice } from './duplicate-invoices';
+import { similarInvoices } from './duplicate-invoices';
 import { FingerprintedHeaders, onceOf } from './idempotency';
 import type { OpenRequest } from './loading';
 
@@ -82,10 +82,16 @@ export function actionRoutes(app: Http, services: Services): void {
 
   route('POST', '/invoices', core.InvoiceInput.extend(version), async (input, _, request) => ({
     name: 'record_invoice',
-    input: { ...input, alreadyOn: await requestsWithInvoice(db, request, input.invoiceNumber) },
+    input: { ...input, similar: await similarInvoices(db, request, input.invoiceNumber) },
   }));
   route('POST', '/invoices/:itemId/void', Comment, onItem('void_invoice'));
-  route('POST', '/accept-overrun', Comment.extend(informed), plain('accept_overrun'));
+  route('POST', '/accept-overrun', core.AcceptanceInput.extend(informed), (input) => ({
+    name: core.SIGNINGS[input.kind].action,
+    input,
+  }));
+  route('POST', '/ask-approver', Comment, plain('ask_approver'));
+  route('POST', '/withdraw-ask', Comment, plain('withdraw_ask'));
+  route('POST', '/decline-ask', Comment.extend(informed), plain('decline_ask'));
   route('POST', '/payments', core.PaymentInput.extend(version), plain('record_payment'));
   route('POST', '/payments/:itemId/void', Comment, onItem('void_payment'));
   route('POST', '/close-finance', Comment, plain('close_finance'));

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { BECAUSE, buttonsFor, outcome, startStory } from '../../../../test/support/stories';
+import { BECAUSE, buttonsFor, listed, outcome, startStory } from '../../../../test/support/stories';
 
 /** A delivery of so many vices and jaws, of the 3 and 5 that were ordered. */
 const arrival = ({ lines }, status, quantities, fields = {}) => ({
@@ -56,7 +56,7 @@ test('a delivery names its own lines and a day that has come, and explains a sur
   });
 });
 
-test('a wrong delivery is voided with a reason, only during the delivery stage', async () => {
+test('a wrong delivery is voided with a reason and entered again, also at a later stage', async () => {
   const { requester, buyer, finance, approved, deliver } = await startStory();
   let request = await approved();
   request = await deliver(request, arrival(request, 'partial', ['3', '1']));
@@ -70,9 +70,10 @@ test('a wrong delivery is voided with a reason, only during the delivery stage',
   expect(await outcome(buyer.requests.voidDelivery(request, id, BECAUSE))).toBe('422 already_voided');
 
   request = await deliver(request);
-  expect(await outcome(buyer.requests.voidDelivery(request, request.deliveries[1].id, BECAUSE))).toBe(
-    '422 wrong_stage',
-  );
+  request = await buyer.requests.voidDelivery(request, request.deliveries[1].id, BECAUSE);
+  expect([request.stage, await listed(requester, { waiting: true })]).toEqual(['finance', [request.id]]);
+  request = await deliver(request);
+  expect([request.stage, await listed(requester, { waiting: true })]).toEqual(['finance', []]);
 });
 
 test('a supplier that never delivers is a complete delivery of nothing, which finance closes', async () => {

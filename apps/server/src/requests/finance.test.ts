@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { IN_ADVANCE } from '../../../../test/support/company';
 import { signIn } from '../../../../test/support/signing-in';
 import { BECAUSE, buttons, listed, outcome, SCORES, startStory, waitingFor } from '../../../../test/support/stories';
 
@@ -33,7 +34,7 @@ test('a payment needs an invoice and cannot exceed what is outstanding', async (
 
 test('a prepaid purchase waits in finance for the next invoice, or to be closed', async () => {
   const { buyer, finance, approved, deliver, invoice, pay } = await startStory();
-  const prepaid = async (amount) => pay(await invoice(await approved(), amount), amount);
+  const prepaid = async (amount) => pay(await invoice(await approved(IN_ADVANCE), amount), amount);
 
   let deposit = await prepaid('300');
   expect(deposit.stage).toBe('delivery');
@@ -143,7 +144,8 @@ test('a supplier’s invoice number counts once a year, unless finance confirms 
   const company = await startStory();
   const { admin, finance, approved, invoice, day, passDays } = company;
   const other = await admin.suppliers.create({ name: 'Cedar Tools' });
-  const bill = (request, invoiceNumber, sharedInvoice) => invoice(request, '100', { invoiceNumber, sharedInvoice });
+  const bill = (request, invoiceNumber, answer) => invoice(request, '100', { invoiceNumber, ...answer });
+  const shared = { sharedInvoice: true, sharedTotal: '200' };
   let first = await bill(await approved(), 'RE 2031-7');
   const [second, third] = [await approved(), await approved()];
 
@@ -152,9 +154,14 @@ test('a supplier’s invoice number counts once a year, unless finance confirms 
     code: 'duplicate_invoice',
     message: expect.stringContaining(first.number),
   });
-  expect(await outcome(bill(first, 'RE 2031-7', true))).toBe('422 duplicate_invoice invoiceNumber');
+  expect(await outcome(bill(first, 'RE 2031-7', shared))).toBe('422 duplicate_invoice invoiceNumber');
   expect(await outcome(bill(await approved({ offer: { supplierId: other.id } }), 'RE 2031-7'))).toBe('ok');
-  expect((await bill(second, 'RE 2031-7', true)).timeline.at(-1)).toMatchObject({ sharedInvoice: true });
+  expect((await bill(second, 'RE 2031-7', shared)).timeline.at(-1)).toMatchObject({ sharedInvoice: true });
+  expect(await outcome(bill(third, 'RE 2031-7', { sharedInvoice: true }))).toBe('422 invalid sharedTotal');
+  expect(await outcome(bill(third, 'RE 2031-7', shared))).toBe('422 duplicate_invoice sharedTotal');
+  expect(await outcome(bill(third, '2031/007'))).toBe('422 duplicate_invoice sharedInvoice');
+  const different = await bill(await approved(), '2031/007', { differentInvoice: true });
+  expect(different.timeline.at(-1)).toMatchObject({ differentInvoice: true });
 
   first = await bill(first, 'MISFILED');
   await finance.requests.voidInvoice(first, first.finance.invoices[1].id, BECAUSE);

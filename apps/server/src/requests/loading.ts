@@ -32,17 +32,21 @@ export type OpenRequest = Loaded & Situation;
 
 const optionalMoney = (minor: number | null, currency: string) => (minor === null ? null : { minor, currency });
 
-async function readFirstSignature(db: Database, { seq, totalCurrency }: Row<'requests'>): Promise<Signature | null> {
-  const [stored] = await readParts(db, 'signatures', seq);
-  if (!stored) return null;
-  const onBehalfOf = stored.onBehalfOfId ? actingName(await loadPerson(db, stored.onBehalfOfId)) : undefined;
-  const by = actingName({ ...(await loadPerson(db, stored.signerId)), onBehalfOf });
-  return { by, amount: { minor: stored.amount, currency: totalCurrency }, at: stored.at };
+const toIds = (joined: string) => joined.split(' ').filter(Boolean);
+
+async function readFirstSignatures(db: Database, { seq, totalCurrency }: Row<'requests'>): Promise<Signature[]> {
+  const signatures = [];
+  for (const { kind, signerId, onBehalfOfId, amount, at } of await readParts(db, 'signatures', seq)) {
+    const onBehalfOf = onBehalfOfId ? actingName(await loadPerson(db, onBehalfOfId)) : undefined;
+    const by = actingName({ ...(await loadPerson(db, signerId)), onBehalfOf });
+    signatures.push({ kind, by, total: { minor: amount, currency: totalCurrency }, at });
+  }
+  return signatures;
 }
 
 async function readSourcing(db: Database, row: Row<'requests'>) {
   const { seq, reach, hasInvitations, hasSignature } = row;
-  if (reach === 'submitted') return { offers: [], invitations: [], firstSignature: null };
+  if (reach === 'submitted') return { offers: [], invitations: [], firstSignatures: [] };
   return {
     offers: (await readParts(db, 'offers', seq)).map(({ currency, ...offer }) => ({
       ...offer,
@@ -52,15 +56,17 @@ async function readSourcing(db: Database, row: Row<'requests'>) {
     })),
     invitations: (hasInvitations ? await readParts(db, 'invitations', seq) : []).map((invitation) => ({
       ...invitation,
-      fileIds: invitation.fileIds.split(' ').filter(Boolean),
+      fileIds: toIds(invitation.fileIds),
       closed: invitation.closed === 1,
     })),
-    firstSignature: hasSignature ? await readFirstSignature(db, row) : null,
+    firstSignatures: hasSignature ? await readFirstSignatures(db, row) : [],
   };
 }
 
-async function readFulfilment(db: Database, { seq, reach, stage, totalCurrency: currency }: Row<'requests'>) {
-  if (reach !== 'approved') return { order: null, deliveries: [], invoices: [], payments: [], evaluation: null };
+async function readFulfilment(db: Database, row: Row<'requests'>) {
+  const { seq, reach, stage, hasAcceptances, totalCurrency: currency } = row;
+  if (reach !== 'approved')
+    return { order: null, deliveries: [], invoices: [], payments: [], acceptances: [], evaluation: null };
   const deliveries = await readParts(db, 'deliveries', seq);
   const received = deliveries.length > 0 ? await readParts(db, 'deliveryLines', seq) : [];
   return {
@@ -74,10 +80,19 @@ async function readFulfilment(db: Database, { seq, reach, stage, totalCurrency: 
       amount: { minor: invoice.amount, currency },
       recoverableTax: optionalMoney(invoice.recoverableTax, currency),
       shared: invoice.shared === 1,
+      sharedTotal: optionalMoney(invoice.sharedTotal, currency),
     })),
     payments: (await readParts(db, 'payments', seq)).map((payment) => ({
       ...payment,
       amount: { minor: payment.amount, currency },
+      invoiceIds: toIds(payment.invoiceIds),
+      lastInvoice: payment.lastInvoice === 1,
+    })),
+    acceptances: (hasAcceptances ? await readParts(db, 'acceptances', seq) : []).map((acceptance) => ({
+      ...acceptance,
+      total: { minor: acceptance.total, currency },
+      invoiceIds: toIds(acceptance.invoiceIds),
+      paidWhenEnded: optionalMoney(acceptance.paidWhenEnded, currency),
     })),
     evaluation: stage === 'done' ? ((await readParts(db, 'evaluations', seq))[0] ?? null) : null,
   };
@@ -89,7 +104,7 @@ export async function loadPurchase(db: Database, row: Row<'requests'>, company: 
   const purchase: Purchase = {
     ...row,
     estimatedTotal: { minor: row.estimatedTotal, currency: row.currency },
-    acceptedTotal: optionalMoney(row.acceptedTotal, row.totalCurrency),
+    deliveryReopened: row.deliveryReopened === 1,
     approvedOn: row.signedOn,
     reachedOffer: row.reach !== 'submitted',
     lines: await readParts(db, 'requestLines', seq),

@@ -3,9 +3,11 @@ import {
   BECAUSE,
   buttons,
   buttonsFor,
+  listed,
   outcome,
   SCORES,
   startStory,
+  told,
   waitingFor,
 } from '../../../../test/support/stories';
 
@@ -77,5 +79,47 @@ test('an overrun that was accepted for the whole order does not cover a short de
 
   request = await deliver(request, withoutJaws(request));
   expect(await outcome(pay(request, '1200'))).toBe('422 payment_held');
-  expect(await pay(await invoice(request, '-300'), '900')).toMatchObject({ stage: 'evaluation' });
+  request = await invoice(request, '-300');
+  expect(await outcome(pay(request, '900'))).toBe('422 payment_held');
+  expect(await pay(await approver.requests.acceptOverrun(request, BECAUSE), '900')).toMatchObject({
+    stage: 'evaluation',
+  });
+});
+
+test('an invoice ahead of its goods waits for them or for a release, and the money is chased if they never come', async () => {
+  const { requester, approver, finance, approved, deliver, invoice, pay } = await startStory();
+  let request = await invoice(await approved({ offer: { advancePercent: 30 } }), '1000');
+  expect([request.offers[0].advancePercent, request.finance.payable]).toEqual(['30', '300.00']);
+  expect((await told(requester, request)).at(-1)).toBe('An invoice is waiting for the goods');
+  expect(await outcome(pay(request, '300.01'))).toBe('422 not_received amount');
+  expect((await finance.reports.openInvoices()).items).toMatchObject([
+    { held: true, heldBy: 'goods', request: { payable: { amount: '300.00' } } },
+  ]);
+
+  request = await finance.requests.askApprover(request, BECAUSE);
+  expect(await listed(approver, { waiting: true })).toEqual([request.id]);
+  expect(await outcome(approver.requests.acceptOverrun(request, BECAUSE))).toBe('422 no_overrun');
+  request = await approver.requests.acceptOverrun(request, { ...BECAUSE, kind: 'early' });
+  expect((await finance.reports.openInvoices()).items).toMatchObject([{ held: false }]);
+
+  request = await deliver(await pay(request, '1000'), { lines: [], ...BECAUSE });
+  expect(await listed(finance, { waiting: true })).toEqual([request.id]);
+  expect(await outcome(finance.requests.closeFinance(request, BECAUSE))).toBe('422 balance_open');
+  request = await approver.requests.acceptOverrun(request, { ...BECAUSE, kind: 'loss' });
+  expect([request.stage, await listed(finance, { waiting: true })]).toEqual(['evaluation', []]);
+
+  await finance.requests.voidPayment(request, request.finance.payments[0].id, BECAUSE);
+  expect(await told(approver, request)).toContain('A payment was voided');
+});
+
+test('one person with both roles cannot pay €49,000 on an €80 request', async () => {
+  const { admin, hire, day, delivered } = await startStory();
+  const both = await hire('Max Both', ['finance', 'final_approver'], { approvalLimit: '50000' });
+  const bill = { invoiceNumber: 'X-1', invoiceAmount: '49000', dueDate: day() };
+  const request = await both.requests.recordInvoice(await delivered({ offer: { amount: '80' } }), bill);
+
+  expect(await outcome(both.requests.acceptOverrun(request, BECAUSE))).toBe('403 own_entry');
+  expect([await listed(both, { waiting: true }), (await both.home()).waitingTotal]).toEqual([[], 0]);
+  expect(await told(admin, request)).toEqual(['Nobody can act on a request']);
+  expect((await admin.reports.attention()).stuck).toMatchObject([{ id: request.id, reason: request.waitingFor.stuck }]);
 });

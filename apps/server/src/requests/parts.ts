@@ -15,6 +15,7 @@ const PART_TABLES = [
   'deliveryLines',
   'invoices',
   'payments',
+  'acceptances',
   'evaluations',
   'tasks',
 ] as const;

@@ -1,5 +1,4 @@
 import { assign, isAway, type CompanyFacts, type Person } from '@countersign/core';
-import { sql } from 'kysely';
 import type { Standing } from '../company/standing';
 import type { Database } from '../platform/database/database';
 import { bit } from '../platform/database/tables';
@@ -47,32 +46,9 @@ async function halfSigned(db: Database, before: CompanyFacts, after: CompanyFact
   return rerated.length > 0 ? all.where('totalCurrency', 'in', rerated).execute() : [];
 }
 
-/** Invoices can outgrow what was approved only by exceeding the offer, or after a short delivery, which needs a comment. */
-const mayBeOverrun = sql<boolean>`(
-  (select sum(amount) from invoices where invoices."requestSeq" = seq and "voidedAt" is null) > total
-  or exists (select 1 from deliveries where deliveries."requestSeq" = seq and comment is not null))`;
-
-/** A wider tolerance can only free payments, and a narrower one only hold them. */
-async function nearTolerance(db: Database, before: CompanyFacts, after: CompanyFacts) {
-  const widening = Number(after.invoiceTolerancePercent) - Number(before.invoiceTolerancePercent);
-  if (widening === 0) return [];
-  return widening > 0
-    ? waitingIn(db, queueOf({ role: 'final_approver' }))
-        .where('action', '=', 'accept_overrun')
-        .execute()
-    : waitingIn(db, queueOf({ role: 'finance' }))
-        .where('action', '=', 'record_payment')
-        .where(mayBeOverrun)
-        .execute();
-}
-
 /** Requests whose tasks may be others now. */
 async function withOtherTasks(db: Database, before: CompanyFacts, after: CompanyFacts, changed: Changed) {
-  const groups = [
-    await sourcedFrom(db, changed.supplierIds),
-    await halfSigned(db, before, after),
-    await nearTolerance(db, before, after),
-  ];
+  const groups = [await sourcedFrom(db, changed.supplierIds), await halfSigned(db, before, after)];
   const newlyAway = after.delegations
     .map(({ from }) => from)
     .filter((from) => isAway(from, after) && !isAway(from, before));

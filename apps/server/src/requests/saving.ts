@@ -2,6 +2,7 @@ import {
   caseless,
   findSelectedOffer,
   fold,
+  invoiceDigitsKey,
   reachOf,
   referenceKey,
   selectedOffer,
@@ -47,11 +48,15 @@ function toRow(purchase: Purchase): RequestColumns {
     stageSince: purchase.stageSince,
     selectedOfferId: purchase.selectedOfferId,
     selectedSupplierId: findSelectedOffer(purchase)?.supplierId ?? null,
-    hasSignature: bit(purchase.firstSignature !== null),
+    hasSignature: bit(purchase.firstSignatures.length > 0),
     hasInvitations: bit(purchase.invitations.length > 0),
     signedOn: purchase.approvedOn,
     financeId: purchase.financeId,
-    acceptedTotal: purchase.acceptedTotal?.minor ?? null,
+    tolerancePercent: purchase.tolerancePercent,
+    deliveryReopened: bit(purchase.deliveryReopened),
+    askedFor: purchase.askedFor,
+    hasAcceptances: bit(purchase.acceptances.length > 0),
+    invoicingClosedOn: purchase.invoicingClosedOn,
     hasFiles: bit(purchase.files.length > 0),
     version: purchase.version,
     createdAt: purchase.createdAt,
@@ -85,11 +90,12 @@ async function saveParts(db: Database, seq: number, earlier: Purchase | undefine
     toRow: (invitation) => ({ ...invitation, fileIds: invitation.fileIds.join(' '), closed: bit(invitation.closed) }),
   });
   await writeParts(db, 'signatures', seq, {
-    ...both(({ firstSignature }) => (firstSignature ? [firstSignature] : [])),
-    toRow: ({ by, amount, at }) => ({
+    ...both(({ firstSignatures }) => firstSignatures),
+    toRow: ({ kind, by, total, at }) => ({
+      kind,
       signerId: by.id,
       onBehalfOfId: by.onBehalfOf?.id ?? null,
-      amount: amount.minor,
+      amount: total.minor,
       at,
     }),
   });
@@ -117,14 +123,30 @@ async function saveParts(db: Database, seq: number, earlier: Purchase | undefine
       ...invoice,
       supplierId: selectedOffer(purchase).supplierId,
       numberKey: referenceKey(invoice.number),
+      digitsKey: invoiceDigitsKey(invoice.number),
       amount: invoice.amount.minor,
       recoverableTax: invoice.recoverableTax?.minor ?? null,
       shared: bit(invoice.shared),
+      sharedTotal: invoice.sharedTotal?.minor ?? null,
     }),
   });
   await writeParts(db, 'payments', seq, {
     ...both(({ payments }) => payments),
-    toRow: (payment) => ({ ...payment, amount: payment.amount.minor }),
+    toRow: (payment) => ({
+      ...payment,
+      amount: payment.amount.minor,
+      invoiceIds: payment.invoiceIds.join(' '),
+      lastInvoice: bit(payment.lastInvoice),
+    }),
+  });
+  await writeParts(db, 'acceptances', seq, {
+    ...both(({ acceptances }) => acceptances),
+    toRow: (acceptance) => ({
+      ...acceptance,
+      total: acceptance.total.minor,
+      invoiceIds: acceptance.invoiceIds.join(' '),
+      paidWhenEnded: acceptance.paidWhenEnded?.minor ?? null,
+    }),
   });
   await writeParts(db, 'evaluations', seq, {
     ...both(({ evaluation }) => (evaluation ? [evaluation] : [])),

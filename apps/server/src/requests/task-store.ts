@@ -12,10 +12,11 @@ export function queueOf({
   return personId ?? [role, department].filter((part) => typeof part === 'string').join(' in ');
 }
 
-export function toTask({ amount, currency, signedBy, ...row }: Row<'tasks'>): Task {
+export function toTask({ amount, currency, signedBy, recordedBy, ...row }: Row<'tasks'>): Task {
   return {
     ...row,
     signedBy: signedBy?.split(' ') ?? [],
+    recordedBy: recordedBy?.split(' ') ?? [],
     amount: amount === null || currency === null ? null : { minor: amount, currency },
   };
 }
@@ -37,6 +38,7 @@ export const storeTasks: Reaction = async ({ db }, { seq, tasks }) => {
     position,
     queue: queueOf(task),
     signedBy: task.signedBy.join(' ') || null,
+    recordedBy: task.recordedBy.join(' ') || null,
     amount: task.amount?.minor ?? null,
     currency: task.amount?.currency ?? null,
     // Of several tasks, one person might be able to do two, and the request must still count once.

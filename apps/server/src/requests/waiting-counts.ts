@@ -37,10 +37,10 @@ const sharesAt = prepared((_, desks: Given<Desk[]>) => {
     union all ${sql.join(oldest, sql` union all `)}`;
 });
 
-const waitingInTwoStages = prepared((query, desks: Given<Desk[]>) =>
+const waitingInSeveralStages = prepared((query, desks: Given<Desk[]>) =>
   query
     .selectFrom('tasks')
-    .select('requestSeq')
+    .select(sql<number>`count(distinct stage)`.as('stages'))
     .where(atAnyOf(desks, isUntallied))
     .groupBy('requestSeq')
     .having(sql<boolean>`min(stage) <> max(stage)`),
@@ -55,7 +55,8 @@ export async function countWaiting(db: Database, caller: Caller): Promise<Omit<H
     total += requests;
     oldest = Math.min(oldest, since ?? oldest);
   }
-  // Only finance work can be due beside the work of a request's own stage.
-  const twice = waiting.finance > 0 && waiting.finance < total ? await waitingInTwoStages(db, desks) : [];
-  return { waiting, waitingTotal: total - twice.length, oldestWaitingSince: total > 0 ? toTimestamp(oldest) : null };
+  // Only after final approval can one request have work in several stages.
+  if ([waiting.delivery, waiting.finance, waiting.evaluation].filter(Boolean).length > 1)
+    for (const { stages } of await waitingInSeveralStages(db, desks)) total -= stages - 1;
+  return { waiting, waitingTotal: total, oldestWaitingSince: total > 0 ? toTimestamp(oldest) : null };
 }

@@ -40,13 +40,17 @@ test('at each step the request, Home and the lists agree on who it waits for', a
   await step(buyer.requests.evaluate(request, SCORES), 'done', []);
 });
 
-test('a request that needs one person twice counts under both stages, and once in all', async () => {
-  const { hire, approved, invoice } = await startStory();
+test('a request that needs one person for several things counts under each stage, and once in all', async () => {
+  const { hire, paid, invoice } = await startStory();
   const both = await hire('Bo Both', ['buyer', 'finance']);
-  const request = await invoice(await approved(), '300');
+  const request = await invoice(await paid(), '-300');
+  await both.requests.voidDelivery(request, request.deliveries[0].id, { comment: 'Miscounted' });
 
-  expect(await both.home()).toMatchObject({ waiting: { ...NOTHING, delivery: 1, finance: 1 }, waitingTotal: 1 });
-  for (const stage of ['delivery', 'finance', undefined]) {
+  expect(await both.home()).toMatchObject({
+    waiting: { ...NOTHING, delivery: 1, finance: 1, evaluation: 1 },
+    waitingTotal: 1,
+  });
+  for (const stage of ['delivery', 'finance', 'evaluation', undefined]) {
     expect(await listed(both, { waiting: true, stage })).toEqual([request.id]);
   }
 });

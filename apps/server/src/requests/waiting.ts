@@ -56,9 +56,12 @@ export function isAddressedTo(desk: Bindable<Desk>): RawBuilder<boolean> {
 
 /** The whole of core's `canDo`, as a condition on `tasks`. */
 export function canBeDoneAt(desk: Bindable<Desk>): RawBuilder<boolean> {
-  const signed = desk.speaksFor.map((id) => sql`"signedBy" like '%' || ${id} || '%'`);
+  function isNotIn(column: 'signedBy' | 'recordedBy') {
+    const named = desk.speaksFor.map((id) => sql`${sql.ref(column)} like '%' || ${id} || '%'`);
+    return sql`(${sql.ref(column)} is null or not (${sql.join(named, sql` or `)}))`;
+  }
   return sql`${isAddressedTo(desk)}
-    and ("signedBy" is null or not (${sql.join(signed, sql` or `)}))
+    and ${isNotIn('signedBy')} and ${isNotIn('recordedBy')}
     and ("opensOn" is null or "opensOn" <= ${desk.today})
     and ("closesAfter" is null or "closesAfter" >= ${desk.today})
     and ${withinLimit(desk)}`;

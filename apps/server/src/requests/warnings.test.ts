@@ -75,10 +75,13 @@ test('a requester who entered the offer is one person in two roles', async () =>
 });
 
 test('over budget, and what is left after a request', async () => {
-  const { admin, head, requester, approver, buyer, ordinary, invoice, pay } = await companyThatWarns();
+  const { admin, head, requester, approver, buyer, ordinary, deliver, invoice, pay } = await companyThatWarns();
   await admin.costCentres.create({ code: 'WS', name: 'Machines', department: 'workshop', budget: '2000' });
   await admin.costCentres.create({ code: 'WT', name: 'Tools', department: 'Workshop', budget: '500' });
-  const ordered = await pay(await invoice(await approver.requests.decide(await ordinary(), APPROVE), '400'), '400');
+  const ordered = await pay(
+    await invoice(await deliver(await approver.requests.decide(await ordinary(), APPROVE)), '400'),
+    '400',
+  );
   expect(ordered.budget).toMatchObject({ spent: '400.00', committed: '600.00', left: '1000.00', leftAfter: null });
 
   const fits = await ordinary();

@@ -1,7 +1,6 @@
 import {
   DECISION_OUTCOMES,
   isApproved,
-  money,
   STAGES,
   toAmount,
   toTimestamp,
@@ -13,12 +12,12 @@ import {
 import type { Row } from '../platform/database/tables';
 
 export type Part =
-  'timeline' | 'decisions' | 'signatures' | 'offers' | 'deliveries' | 'invoices' | 'payments' | 'files';
+  'timeline' | 'decisions' | 'signatures' | 'offers' | 'deliveries' | 'invoices' | 'payments' | 'acceptances' | 'files';
 
 export type RequestRecords = { request: Row<'requests'> } & { [Table in Part]: Row<Table>[] };
 
 /** Says where a request's records differ from its timeline, which is known to be as it was sealed. */
-type Check = (records: RequestRecords, entries: TimelineEntry[]) => Iterable<string>;
+export type Check = (records: RequestRecords, entries: TimelineEntry[]) => Iterable<string>;
 
 interface Item {
   id: string;
@@ -95,7 +94,7 @@ const checkEnd: Check = function* ({ request: { timelineLength } }, { length }) 
 };
 
 const checkApproval: Check = function* ({ request }, entries) {
-  const { stage, status, financeId, selectedOfferId, acceptedTotal } = request;
+  const { stage, status, financeId, selectedOfferId } = request;
   const approval = lastOf(entries, 'approved');
   const isPastApproval = STAGES.indexOf(stage) > STAGES.indexOf('final_approval');
   if (!approval && (isApproved(request) || isPastApproval || financeId))
@@ -105,11 +104,6 @@ const checkApproval: Check = function* ({ request }, entries) {
   const ending = lastOf(entries, 'approved', 'rejected', 'cancelled')?.kind;
   if (ending && ending !== (isApproved(request) ? 'approved' : status))
     yield `its status is ${status}, but the timeline says that it was ${ending}`;
-
-  // A short delivery lowers an accepted total, and nothing raises it.
-  const accepted = lastOf(entries, 'overrun_accepted')?.amount;
-  if (acceptedTotal !== null && (!accepted || acceptedTotal > money(accepted.amount, accepted.currency).minor))
-    yield 'it counts an overrun as accepted that its timeline does not';
 };
 
 /** Orders go to the offer's supplier, and payment runs to the invoice's. */
@@ -126,14 +120,6 @@ const checkSuppliers: Check = function* ({ request, offers, invoices }, entries)
   for (const [index, { number, supplierId }] of invoices.entries())
     if (differs(supplierId, selectedOfferId))
       yield `invoice ${index + 1} (${number}) is owed to another supplier than was approved`;
-};
-
-/** A forged one would let a single person approve what needs two. */
-const checkFirstSignature: Check = function* ({ signatures }, entries) {
-  const signing = lastOf(entries, 'first_signed', 'overrun_first_signed');
-  const signed = signing?.amount && money(signing.amount.amount, signing.amount.currency);
-  if (signatures.some(({ signerId, amount }) => signerId !== signing?.actor.id || amount !== signed?.minor))
-    yield 'it counts a first signature that its timeline does not';
 };
 
 const checkTotals: Check = function* ({ request }, entries) {
@@ -181,16 +167,7 @@ const checkFiles: Check = function* ({ files }, entries) {
     if (!gone) yield `the file “${name}” is in the timeline, but its record is missing`;
 };
 
-const CHECKS = [
-  checkEnd,
-  checkApproval,
-  checkFirstSignature,
-  checkDecisions,
-  checkTotals,
-  checkSuppliers,
-  checkItems,
-  checkFiles,
-];
+const CHECKS = [checkEnd, checkApproval, checkDecisions, checkTotals, checkSuppliers, checkItems, checkFiles];
 
 export const mismatches: Check = function* (records, entries) {
   for (const check of CHECKS) yield* check(records, entries);

@@ -8,6 +8,7 @@ import { reasonOf } from '../platform/operator-error';
 import { chainFollower } from './chains';
 import type { Inquiry } from './inquiry';
 import { mismatches, type Part, type RequestRecords } from './mismatches';
+import { payableMismatches } from './payable-mismatches';
 
 async function withParts(db: Database, requests: Row<'requests'>[]): Promise<RequestRecords[]> {
   const records = new Map<number, RequestRecords>();
@@ -20,6 +21,7 @@ async function withParts(db: Database, requests: Row<'requests'>[]): Promise<Req
       deliveries: [],
       invoices: [],
       payments: [],
+      acceptances: [],
       files: [],
     };
     records.set(request.seq, { request, ...parts });
@@ -31,7 +33,15 @@ async function withParts(db: Database, requests: Row<'requests'>[]): Promise<Req
       order by "requestSeq", ${sql.ref(order)}`.execute(db.query);
     for (const row of rows) (records.get(row.requestSeq)?.[table] as object[] | undefined)?.push(row);
   }
-  for (const table of ['timeline', 'signatures', 'offers', 'deliveries', 'invoices', 'payments'] as const)
+  for (const table of [
+    'timeline',
+    'signatures',
+    'offers',
+    'deliveries',
+    'invoices',
+    'payments',
+    'acceptances',
+  ] as const)
     await read(table, 'position');
   for (const table of ['decisions', 'files'] as const) await read(table, 'id');
   return [...records.values()];
@@ -46,7 +56,7 @@ function faultsOf(key: string, records: RequestRecords): string[] {
   if (breaks.length > 0) return breaks.map((fault) => `timeline ${fault}`);
   try {
     const entries = timeline.map(({ text }) => JSON.parse(text) as TimelineEntry);
-    return [...mismatches(records, entries)];
+    return [...mismatches(records, entries), ...payableMismatches(records, entries)];
   } catch (failure) {
     return [`its records cannot be read: ${reasonOf(failure)}`];
   }

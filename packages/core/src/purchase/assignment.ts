@@ -10,7 +10,9 @@ export function isAddressedTo(person: Actor, task: Task): boolean {
   return (
     (task.role ? holds(person, task.role) : person.active) &&
     (task.personId ?? person.id) === person.id &&
-    speaksFor(person).every((id) => id !== task.excludedId && !task.signedBy.includes(id)) &&
+    speaksFor(person).every(
+      (id) => id !== task.excludedId && !task.signedBy.includes(id) && !task.recordedBy.includes(id),
+    ) &&
     isInDepartment(person, task.department)
   );
 }

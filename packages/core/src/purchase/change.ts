@@ -38,6 +38,12 @@ export const DECISION_OUTCOMES: Partial<Record<TimelineKind, Outcome>> = {
   approved: 'approved',
   overrun_first_signed: 'approved',
   overrun_accepted: 'approved',
+  release_first_signed: 'approved',
+  released_early: 'approved',
+  release_declined: 'rejected',
+  loss_first_signed: 'approved',
+  loss_accepted: 'approved',
+  loss_declined: 'rejected',
   rejected: 'rejected',
   returned: 'returned',
 };

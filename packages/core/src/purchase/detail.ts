@@ -12,9 +12,11 @@ import { buttons } from './permission';
 import { totalOf, type Purchase } from './purchase';
 import { lineProgress, outstandingQty } from './receipts';
 import { tenthsToDecimal } from './scores';
+import { nextToSign } from './signatures';
 import type { Situation } from './situation';
-import { orderView, signaturesView } from './views/approval';
 import { financeView } from './views/finance';
+import { orderView } from './views/order';
+import { signaturesView } from './views/signatures';
 import { offerView, quotesView, type OfferBriefing } from './views/sourcing';
 import { waitingFor } from './views/waiting';
 import { seesBudgets } from './visibility';
@@ -82,7 +84,7 @@ export function requestDetail(situation: Situation, briefing: Briefing): Request
     offers: purchase.offers.map((offer) => offerView(situation, offer, comparison, briefing)),
     missingRates: comparison.missingRates,
     quotes: quotesView(situation),
-    signatures: signaturesView(situation),
+    signatures: signaturesView(situation, nextToSign(purchase)),
     order: orderView(situation),
     deliveries: purchase.deliveries.map((delivery) => ({
       ...delivery,

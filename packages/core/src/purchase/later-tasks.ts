@@ -34,6 +34,7 @@ export function laterTasks({ stage, requesterId, tasks, amounts }: PurchaseOutli
       department: null,
       excludedId: TRANSITIONS[step.action].decides ? requesterId : null,
       signedBy: tasks.find(({ action }) => action === step.action)?.signedBy ?? [],
+      recordedBy: [],
       amount: null,
       opensOn: null,
       closesAfter: null,

@@ -3,8 +3,8 @@ import type { TimelineEntry } from '../schemas/timeline';
 import { WebhookData, type WebhookType } from '../schemas/webhooks';
 import { requestRow } from './detail';
 import { lineTotal } from './estimate';
-import { ledgerOf } from './ledger';
-import { findSelectedOffer, totalOf, type Purchase } from './purchase';
+import { ledgerOf } from '../finance/ledger';
+import { findSelectedOffer, isPastFinance, totalOf, type Purchase } from './purchase';
 import { lineProgress } from './receipts';
 import type { Facts } from './situation';
 import { financeView } from './views/finance';
@@ -25,18 +25,18 @@ const MAY_SETTLE: readonly TimelineKind[] = [
   'refund_recorded',
   'invoice_recorded',
   'credit_note_recorded',
-  'finance_closed',
 ];
 
 /** Until the finance step has ended, a balance of 0 may be only a deposit. */
 function isPaidUp(purchase: Purchase): boolean {
   const { paid, outstanding } = ledgerOf(purchase);
-  return (purchase.stage === 'evaluation' || purchase.stage === 'done') && outstanding.minor === 0 && paid.minor > 0;
+  return isPastFinance(purchase) && outstanding.minor === 0 && paid.minor > 0;
 }
 
 /** What other systems are told of a change, if anything. */
-export function milestoneOf(purchase: Purchase, { kind }: TimelineEntry): WebhookType | undefined {
-  return MAY_SETTLE.includes(kind) && isPaidUp(purchase) ? 'request.paid' : MILESTONES[kind];
+export function milestoneOf(purchase: Purchase, { kind, stage }: TimelineEntry): WebhookType | undefined {
+  const maySettle = stage === 'finance' || MAY_SETTLE.includes(kind);
+  return maySettle && isPaidUp(purchase) ? 'request.paid' : MILESTONES[kind];
 }
 
 export function milestoneData(

@@ -1,3 +1,5 @@
+import { ledgerOf } from '../finance/ledger';
+import { toApprovers, toFinance, toReceivers } from '../finance/notices';
 import { formatAmount } from '../money/format';
 import { toAmount } from '../money/money';
 import { holds, type Person } from '../people/person';
@@ -5,7 +7,6 @@ import type { NotificationKind, NotificationTopic } from '../schemas/notificatio
 import type { TimelineEntry } from '../schemas/timeline';
 import { canDo, changesHands, possibleTakers, type Assignment } from './assignment';
 import { isContender, supplierOf } from './comparison';
-import { ledgerOf } from './ledger';
 import { itemOf, totalOf, type Invitation, type Purchase } from './purchase';
 import type { Facts } from './situation';
 import { newlyStuckStep, whyStuck } from './stuck';
@@ -63,6 +64,9 @@ const CALLS_TO_ACTION: Record<TaskAction, string> = {
   record_delivery: 'Approved and awaiting delivery',
   record_invoice: 'Invoice needed',
   accept_overrun: 'Overrun decision needed',
+  release_early: 'Early release asked for',
+  accept_loss: 'Loss decision needed',
+  ask_approver: 'Paid for goods that did not come',
   record_payment: 'Payment needed',
   evaluate: 'Evaluation needed',
 };
@@ -78,6 +82,8 @@ function summary(purchase: Purchase, task?: Task): string {
 function callToAction({ action, stage, signedBy }: Task, purchase: Purchase): string {
   if (signedBy.length > 0) return 'Second signature needed';
   if (action === 'add_offer' && stage === 'final_approval') return 'The selected offer is no longer valid';
+  if (action === 'record_delivery' && purchase.deliveryReopened)
+    return 'A delivery was voided, and goods are outstanding';
   if (action === 'record_payment' && ledgerOf(purchase).outstanding.minor < 0) return 'Refund due';
   return CALLS_TO_ACTION[action];
 }
@@ -179,13 +185,13 @@ function toAdministrators({ purchase, facts, before, after }: Handover): Notice[
 }
 
 /** People hear of one change once, and not of what they did themselves, unless it left the request with nobody. */
-export function noticesFor(handover: Handover): Notice[] {
+export function noticesFor(handover: Handover, timeline: readonly TimelineEntry[] = []): Notice[] {
   const told = new Set([handover.event?.actor.id]);
   const news = toRequester(handover);
-  const calls = [toNewAssignees, toSigners, toInviters].flatMap((address) => address(handover));
+  const calls = [toNewAssignees, toSigners, toInviters, toReceivers, toFinance].flatMap((address) => address(handover));
   // News that is not mailed gives way to a call to act, which is.
   const personal = [...news.filter(isMailed), ...calls, ...news].filter(
     ({ person }) => person.active && !told.has(person.id) && told.add(person.id),
   );
-  return [...personal, ...toAdministrators(handover)];
+  return [...personal, ...toApprovers(handover, timeline), ...toAdministrators(handover)];
 }

@@ -5,6 +5,7 @@ import { refuse, type Refusal } from '../refusal';
 import type { Supplier } from '../schemas/suppliers';
 import type { TimelineEntry } from '../schemas/timeline';
 import { itemOf, selectedOffer, standing, type Line, type MissedDate, type Order, type Purchase } from './purchase';
+import { goodsReceived } from './receipts';
 import type { CompanyFacts } from './situation';
 
 /** The order's date once a buyer has confirmed one, and until then the offer's lead time from final approval. */
@@ -13,8 +14,11 @@ export function deliveryDueOn(purchase: Purchase): Day | null {
   return order?.deliverBy ?? (approvedOn && addDays(approvedOn, selectedOffer(purchase).leadTimeDays));
 }
 
-export function deliveredOn({ deliveries }: Purchase): Day | null {
-  return standing(deliveries).find(({ status }) => status === 'complete')?.deliveredOn ?? null;
+/** The day on which the delivery was completed. After a correction, several entries may say "complete", or none. */
+export function deliveredOn(purchase: Purchase): Day | null {
+  const deliveries = standing(purchase.deliveries).sort((a, b) => a.deliveredOn.localeCompare(b.deliveredOn));
+  const last = deliveries.findLast(({ status }) => status === 'complete') ?? deliveries.at(-1);
+  return last && !goodsReceived(purchase).moreMayCome ? last.deliveredOn : null;
 }
 
 interface DeliveryDates {

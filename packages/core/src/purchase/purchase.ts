@@ -2,7 +2,16 @@ import type { Day, Instant } from '../calendar';
 import type { StoredFile } from '../files';
 import { subtract, type Decimal, type Money } from '../money/money';
 import type { Acting } from '../schemas/common';
-import type { Criterion, DeliveryStatus, InvitationStatus, OfferStatus, Stage, Status } from './vocabulary';
+import type {
+  AcceptanceKind,
+  AskKind,
+  Criterion,
+  DeliveryStatus,
+  InvitationStatus,
+  OfferStatus,
+  Stage,
+  Status,
+} from './vocabulary';
 
 export interface Line {
   id: string;
@@ -18,6 +27,8 @@ export interface Offer {
   /** The total payable, tax and freight included. */
   amount: Money;
   recoverableTax: Money | null;
+  /** The share that may be paid before the goods arrive, from 0 to 100. */
+  advancePercent: Decimal;
   leadTimeDays: number;
   validUntil: Day;
   /** The supplier's own number for the quotation. */
@@ -47,11 +58,28 @@ export interface Invitation {
   remindedAt: Instant | null;
 }
 
-/** The first of two. It holds only for the amount that it was given for. */
-export interface Signature {
+/** What a final approver signs: the selected offer, or an excess. Their limit must cover the total. */
+export interface ToSign {
+  kind: 'approval' | AcceptanceKind;
+  total: Money;
+}
+
+/** The first of two. It holds only for the total that it was given for. */
+export interface Signature extends ToSign {
   by: Acting;
-  amount: Money;
   at: Instant;
+}
+
+/** An overrun, an early release or a loss that final approvers have signed for. */
+export interface Acceptance {
+  kind: AcceptanceKind;
+  total: Money;
+  /** The share of the order that the total is for: what had arrived or, while more could come, all of it. */
+  orderShare: Decimal;
+  /** The invoices that stood when it was signed. */
+  invoiceIds: readonly string[];
+  /** Null while it holds. Once it has ended, it covers only what had been paid by then. */
+  paidWhenEnded: Money | null;
 }
 
 export interface Order {
@@ -101,14 +129,24 @@ export interface Invoice extends Entry {
   number: string;
   amount: Money;
   recoverableTax: Money | null;
+  issuedOn: Day;
   dueDate: Day;
+  /** The invoice that a credit note is for, if it names one. */
+  creditsInvoiceId: string | null;
+  /** It is this order's share of an invoice for several. */
   shared: boolean;
+  /** That whole invoice's total, where it was stated. */
+  sharedTotal: Money | null;
 }
 
 export interface Payment extends Entry {
   paidOn: Day;
   amount: Money;
   reference: string;
+  /** The invoices that it pays. A refund names none. */
+  invoiceIds: readonly string[];
+  /** With this payment, finance said that no more invoices will come. */
+  lastInvoice: boolean;
 }
 
 export interface Evaluation extends Record<Criterion, number> {
@@ -137,14 +175,22 @@ export interface Purchase {
   /** Stays true after a return. */
   reachedOffer: boolean;
   selectedOfferId: string | null;
-  firstSignature: Signature | null;
+  /** At most one of each kind. */
+  firstSignatures: readonly Signature[];
   approvedOn: Day | null;
+  /** The company's invoice tolerance at final approval, and 0 until then. */
+  tolerancePercent: Decimal;
   /** Null until a buyer has confirmed its terms. */
   order: Order | null;
   /** The finance record's id, from final approval on. */
   financeId: string | null;
-  /** The invoiced total that was last accepted as an overrun. */
-  acceptedTotal: Money | null;
+  /** A delivery was voided after the Delivery stage, and has not been put right yet. */
+  deliveryReopened: boolean;
+  /** What final approvers have been asked to accept. An overrun goes to them unasked. */
+  askedFor: AskKind | null;
+  acceptances: readonly Acceptance[];
+  /** The day on which finance said that no more invoices will come. */
+  invoicingClosedOn: Day | null;
   version: number;
   createdAt: Instant;
   /** The last time, if it was returned and submitted again. */
@@ -168,6 +214,10 @@ export function requestNumber(year: number, serial: number): string {
 
 export function isApproved({ status }: Pick<Purchase, 'status'>): boolean {
   return status === 'approved' || status === 'closed';
+}
+
+export function isPastFinance({ stage }: Pick<Purchase, 'stage'>): boolean {
+  return stage === 'evaluation' || stage === 'done';
 }
 
 /** Rejecting and cancelling leave the stage as it was and end all further action. */

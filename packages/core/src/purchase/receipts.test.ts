@@ -17,7 +17,7 @@ test.each([
   ['the dearer line', ['200', '20'], ['4', '0'], '0.8'],
   ['a part of each line', ['200', '20'], ['1', '5'], '0.3'],
   ['a surplus of one line only', ['200', '20'], ['0', '50'], '0.2'],
-  ['all but a free line', ['200', '0'], ['4', '0'], '1'],
+  ['all but a line with no estimate', ['200', '0'], ['4', '0'], '0.5'],
   ['a part of lines with no estimates', ['0', '0'], ['4', '5'], '0.75'],
 ])('the share received of 4 and 10 items: %s', (_, prices, received, share) => {
   expect(shareReceived(order(prices, received)).toFixed()).toBe(share);

@@ -1,6 +1,6 @@
 import Big from 'big.js';
-import type { Decimal } from '../money/money';
-import { standing, type Line, type Purchase, type ReceivedLine } from './purchase';
+import { scale, type Decimal, type Money } from '../money/money';
+import { selectedOffer, standing, type Line, type Purchase, type ReceivedLine } from './purchase';
 
 export interface LineProgress {
   id: string;
@@ -22,11 +22,11 @@ export function afterReceiving<Progress extends LineProgress>(
   }));
 }
 
-export function lineProgress({ lines, deliveries }: Purchase): (Line & LineProgress)[] {
-  return afterReceiving(
-    lines.map((line) => ({ ...line, receivedQty: '0' })),
-    standing(deliveries).flatMap((delivery) => delivery.lines),
-  );
+const notReceived = <Ordered>(line: Ordered) => ({ ...line, receivedQty: '0' });
+const receiptsOf = ({ deliveries }: Purchase) => standing(deliveries).flatMap(({ lines }) => lines);
+
+export function lineProgress(purchase: Purchase): (Line & LineProgress)[] {
+  return afterReceiving(purchase.lines.map(notReceived), receiptsOf(purchase));
 }
 
 const excess = (quantity: Decimal, over: Decimal): Decimal =>
@@ -45,17 +45,45 @@ export function stepQuantity(quantity: Decimal, by: 1 | -1): Decimal {
   return excess(quantity, String(-by));
 }
 
-/** From 0 to 1. Lines weigh by their estimates, or equally if those are all 0; a surplus adds nothing. */
-export function shareReceived(purchase: Purchase): Big {
-  const lines = lineProgress(purchase);
+type OrderedLine = Pick<Line, 'id' | 'quantity' | 'estUnitPrice'>;
+
+const hasEstimate = ({ estUnitPrice }: OrderedLine) => Number(estUnitPrice) > 0;
+
+/** From 0 to 1. Lines weigh by their estimates, or equally if one has none; a surplus adds nothing. */
+export function shareOfOrder(order: readonly OrderedLine[], receipts: readonly ReceivedLine[]): Big {
+  if (receipts.length === 0) return new Big(0);
+  const lines = afterReceiving(order.map(notReceived), receipts);
   if (lines.every(({ quantity, receivedQty }) => quantity === receivedQty)) return new Big(1);
-  const priced = lines.some(({ estUnitPrice }) => new Big(estUnitPrice).gt(0));
+  const estimated = lines.every(hasEstimate);
   let ordered = new Big(0);
   let missing = new Big(0);
   for (const line of lines) {
-    const weight = priced ? new Big(line.quantity).times(line.estUnitPrice) : new Big(1);
+    const weight = estimated ? new Big(line.quantity).times(line.estUnitPrice) : new Big(1);
     ordered = ordered.plus(weight);
     missing = missing.plus(weight.times(outstandingQty(line)).div(line.quantity));
   }
   return ordered.minus(missing).div(ordered);
+}
+
+export const shareReceived = (purchase: Purchase) => shareOfOrder(purchase.lines, receiptsOf(purchase));
+
+/** What has arrived of an approved purchase. */
+export interface GoodsReceived {
+  share: Big;
+  /** False for a short delivery where a line is estimated at 0, since that line may be worth anything. */
+  canBeValued: boolean;
+  /** The offer times the share, or 0 where it cannot be valued. */
+  value: Money;
+  moreMayCome: boolean;
+}
+
+export function goodsReceived(purchase: Purchase): GoodsReceived {
+  const share = shareReceived(purchase);
+  const canBeValued = share.eq(0) || share.eq(1) || purchase.lines.every(hasEstimate);
+  return {
+    share,
+    canBeValued,
+    value: scale(selectedOffer(purchase).amount, canBeValued ? share : new Big(0)),
+    moreMayCome: purchase.stage === 'delivery' || (purchase.deliveryReopened && share.lt(1)),
+  };
 }

@@ -1,8 +1,8 @@
+import { payableOf } from '../finance/payable';
 import { convert } from '../money/exchange';
 import { money, type Money } from '../money/money';
 import { speaksFor } from '../people/deputies';
-import { isHeld, ledgerOf } from './ledger';
-import { isApproved, isStopped, selectedOffer, type Purchase, type Signature } from './purchase';
+import { isApproved, isStopped, selectedOffer, type Purchase, type Signature, type ToSign } from './purchase';
 import type { CompanyFacts } from './situation';
 
 /** With no rate to compare by, two are needed. */
@@ -12,20 +12,28 @@ export function needsTwoSignatures(amount: Money, { secondApprovalAbove, currenc
   return !converted || converted.minor > money(secondApprovalAbove, currency).minor;
 }
 
-/** What final approvers are being asked to sign for: the selected offer, or invoices that have outgrown it. */
-export function amountToSign(purchase: Purchase, facts: CompanyFacts): Money | undefined {
-  if (isApproved(purchase))
-    return isHeld(purchase, facts.invoiceTolerancePercent) ? ledgerOf(purchase).invoiced : undefined;
-  return purchase.stage === 'final_approval' && !isStopped(purchase) ? selectedOffer(purchase).amount : undefined;
+export function selectionToSign(purchase: Purchase): ToSign {
+  return { kind: 'approval', total: selectedOffer(purchase).amount };
 }
 
-/** The signature that stands for an amount while a second one is needed. */
-export function awaitingSecond({ firstSignature }: Purchase, amount: Money, facts: CompanyFacts): Signature | null {
-  return firstSignature?.amount.minor === amount.minor && needsTwoSignatures(amount, facts) ? firstSignature : null;
+/** What final approvers are being asked to sign first: the selected offer, or an excess. */
+export function nextToSign(purchase: Purchase): ToSign | undefined {
+  if (isApproved(purchase)) return payableOf(purchase).excesses.find(({ waitsForApprover }) => waitsForApprover);
+  return purchase.stage === 'final_approval' && !isStopped(purchase) ? selectionToSign(purchase) : undefined;
+}
+
+/** The signature that stands for it while a second one is needed. */
+export function awaitingSecond(
+  purchase: Purchase,
+  { kind, total }: ToSign,
+  facts: CompanyFacts,
+): Signature | undefined {
+  const first = purchase.firstSignatures.find((each) => each.kind === kind && each.total.minor === total.minor);
+  return first && needsTwoSignatures(total, facts) ? first : undefined;
 }
 
 /** Those who cannot give the second signature, because the first was theirs or in their name. */
-export function signedBy(purchase: Purchase, amount: Money, facts: CompanyFacts): string[] {
-  const first = awaitingSecond(purchase, amount, facts);
+export function signedBy(purchase: Purchase, toSign: ToSign, facts: CompanyFacts): string[] {
+  const first = awaitingSecond(purchase, toSign, facts);
   return first ? speaksFor(first.by) : [];
 }

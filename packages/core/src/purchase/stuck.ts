@@ -1,10 +1,9 @@
 import { formatDay } from '../calendar';
-import { formatAmount } from '../money/format';
-import { toAmount } from '../money/money';
+import { formatMoney } from '../money/format';
 import { checkLimit, currencyWithoutRate } from '../people/authority';
 import { speaksFor } from '../people/deputies';
 import { holds, ROLE_NAMES, type Person } from '../people/person';
-import { isAddressedTo, type Assignment } from './assignment';
+import { canDo, isAddressedTo, type Assignment } from './assignment';
 import { needsTwoPeople, type Obstacle } from './obstacles';
 import type { CompanyFacts } from './situation';
 import type { Task } from './tasks';
@@ -41,10 +40,19 @@ interface Explanation {
   remedy: string;
 }
 
-function explainNobody(task: Task, { officers, rates }: CompanyFacts): Explanation {
+function explainNobody(task: Task, facts: CompanyFacts): Explanation {
+  const { officers, rates } = facts;
   const { amount, role, excludedId } = task;
   if (!role || task.personId)
     return { cause: 'Its requester can no longer change it', remedy: 'restore their access or cancel the request' };
+
+  const recorder = officers.find(
+    (officer) => task.recordedBy.includes(officer.id) && canDo(officer, { ...task, recordedBy: [] }, facts),
+  );
+  if (recorder && amount) {
+    const remedy = `give someone else the role Final approver and a limit of ${formatMoney(amount)}`;
+    return { cause: `${recorder.name} recorded an invoice on this request, and so may not sign`, remedy };
+  }
 
   const addressed = officers.filter((officer) => isAddressedTo(officer, task));
   const isSecond = task.signedBy.length > 0;
@@ -62,7 +70,7 @@ function explainNobody(task: Task, { officers, rates }: CompanyFacts): Explanati
     return { cause: `There is no exchange rate for ${currency}`, remedy: `enter a rate for ${currency}` };
   }
   return {
-    cause: `No ${isSecond ? 'other ' : ''}final approver’s limit covers ${formatAmount(toAmount(amount))}`,
+    cause: `No ${isSecond ? 'other ' : ''}final approver’s limit covers ${formatMoney(amount)}`,
     remedy: `raise ${isSecond ? 'another' : 'an'} approver’s limit`,
   };
 }

@@ -1,17 +1,26 @@
 import { addDays, startOfDay, type Day, type Instant } from '../calendar';
+import { invoiceRecorders } from '../finance/acceptances';
+import { ledgerOf } from '../finance/ledger';
+import { unpaidInvoices } from '../finance/open-invoices';
+import { payableOf } from '../finance/payable';
+import { uninvoicedRest } from '../finance/uninvoiced';
 import type { Money } from '../money/money';
 import type { Role } from '../people/person';
 import { isOpenOffer, supplierOf } from './comparison';
 import { lastReplyDay } from './invitations';
-import { isHeld, ledgerOf } from './ledger';
-import { isApproved, isStopped, selectedOffer, type Purchase } from './purchase';
+import { isApproved, isStopped, selectedOffer, type Purchase, type ToSign } from './purchase';
+import { goodsReceived } from './receipts';
 import { preApprovingDepartment } from './routing';
-import { signedBy } from './signatures';
+import { selectionToSign, signedBy } from './signatures';
 import type { Facts } from './situation';
 import { TRANSITIONS } from './transitions';
-import type { RequestAction, WorkingStage } from './vocabulary';
+import { SIGNINGS, type RequestAction, type WorkingStage } from './vocabulary';
 
-export type TaskAction = Exclude<RequestAction, 'reject' | 'return' | 'cancel' | 'close_finance'>;
+/** `ask_approver` stands for chasing a loss, which a credit note ends too. */
+export type TaskAction = Exclude<
+  RequestAction,
+  'reject' | 'return' | 'cancel' | 'withdraw_ask' | 'decline_ask' | 'close_finance'
+>;
 
 /**
  * A way to move a purchase on, and who may take it. It names no limit, rate or role holder,
@@ -26,6 +35,8 @@ export interface Task {
   excludedId: string | null;
   /** Those whose signature it has, while it needs a second. */
   signedBy: string[];
+  /** Those who may not sign, because they recorded an invoice. */
+  recordedBy: string[];
   /** What the person's limit must cover. */
   amount: Money | null;
   opensOn: Day | null;
@@ -79,8 +90,8 @@ function sourcing(purchase: Purchase, facts: Facts): Terms[] {
   ];
 }
 
-const signing = (purchase: Purchase, amount: Money, facts: Facts) =>
-  ({ role: 'final_approver', amount, signedBy: signedBy(purchase, amount, facts) }) as const;
+const signing = (purchase: Purchase, toSign: ToSign, facts: Facts) =>
+  ({ role: 'final_approver', amount: toSign.total, signedBy: signedBy(purchase, toSign, facts) }) as const;
 
 /** Once the selected offer lapses or loses its supplier, sourcing opens again within the stage. */
 function finalApproval(purchase: Purchase, facts: Facts): Terms[] {
@@ -89,7 +100,7 @@ function finalApproval(purchase: Purchase, facts: Facts): Terms[] {
 
   const lapse = openingAfter(offer.validUntil, facts);
   return [
-    { action: 'final_approve', ...signing(purchase, offer.amount, facts), closesAfter: offer.validUntil },
+    { action: 'final_approve', ...signing(purchase, selectionToSign(purchase), facts), closesAfter: offer.validUntil },
     { action: 'add_offer', role: 'buyer', ...lapse },
     ...selection(purchase, facts, lapse),
   ];
@@ -107,51 +118,67 @@ function stageWork(purchase: Purchase, facts: Facts): Terms[] {
       return sourcing(purchase, facts);
     case 'final_approval':
       return finalApproval(purchase, facts);
-    case 'delivery':
-      return [
-        { action: 'record_delivery', personId: purchase.requesterId },
-        { action: 'record_delivery', role: 'buyer' },
-      ];
     case 'evaluation':
       return [{ action: 'evaluate', role: 'buyer' }];
+    case 'delivery':
     case 'finance':
     case 'done':
       return [];
   }
 }
 
-/** An open balance is finance's work at any stage after approval. */
-function financeWork(purchase: Purchase, facts: Facts): Terms[] {
-  if (!isApproved(purchase)) return [];
-  const { outstanding, invoiced } = ledgerOf(purchase);
-  if (outstanding.minor === 0)
-    return purchase.stage === 'finance' ? [{ action: 'record_invoice', role: 'finance' }] : [];
-
-  const since = Math.max(
-    ...purchase.invoices.map(({ recordedAt, voidedAt }) => voidedAt ?? recordedAt),
-    ...purchase.payments.map(({ voidedAt }) => voidedAt ?? 0),
-  );
-  if (outstanding.minor > 0 && isHeld(purchase, facts.invoiceTolerancePercent)) {
-    return [{ action: 'accept_overrun', stage: 'finance', ...signing(purchase, invoiced, facts), since }];
-  }
-  return [{ action: 'record_payment', stage: 'finance', role: 'finance', since }];
+/** Goods that are outstanding wait for their receivers at any stage after approval. */
+function deliveryWork(purchase: Purchase): Terms[] {
+  if (!goodsReceived(purchase).moreMayCome) return [];
+  const receiving = { action: 'record_delivery', stage: 'delivery', since: 0 } as const;
+  return [
+    { ...receiving, personId: purchase.requesterId },
+    { ...receiving, role: 'buyer' },
+  ];
 }
 
-/** Work that was not due before has not waited yet, however long the request has been in its stage. */
+/** So does money that is not settled. A change of stage does not start its wait again. */
+function financeWork(purchase: Purchase, facts: Facts): Terms[] {
+  const { outstanding } = ledgerOf(purchase);
+  const { amount: payable, excesses } = payableOf(purchase);
+  const work = excesses
+    .filter(({ waitsForApprover }) => waitsForApprover)
+    .map((excess): Terms => ({
+      action: SIGNINGS[excess.kind].action,
+      ...signing(purchase, excess, facts),
+      recordedBy: invoiceRecorders(purchase),
+    }));
+
+  if (outstanding.minor < 0) work.push({ action: 'record_payment' });
+  if (payable.minor > 0) {
+    const since = Math.min(...unpaidInvoices(purchase).map(({ invoice }) => invoice.recordedAt));
+    work.push({ action: 'record_payment', since });
+  }
+  if (excesses.some(({ kind }) => kind === 'loss')) work.push({ action: 'ask_approver' });
+  else if (outstanding.minor === 0 && (purchase.stage === 'finance' || uninvoicedRest(purchase).minor > 0))
+    work.push({ action: 'record_invoice' });
+  return work.map((terms) => ({ stage: 'finance', role: 'finance', since: 0, ...terms }));
+}
+
+/** Work that was not due before has not waited yet. A further invoice changes a total to sign, but not how long it has waited. */
 function dated(task: Task, { storedTasks, today, now }: Facts): Task {
-  const earlier = storedTasks.find((stored) => isSameWork(stored, task) && isDue(stored, today));
+  const continues = (stored: Task) =>
+    isSameWork(task.stage === 'finance' ? { ...stored, amount: task.amount } : stored, task);
+  const earlier = storedTasks.find((stored) => continues(stored) && isDue(stored, today));
   return { ...task, since: Math.max(task.since, earlier?.since ?? now) };
 }
 
 export function openTasks(purchase: Purchase, facts: Facts): Task[] {
   if (isStopped(purchase)) return [];
-  const tasks = [...stageWork(purchase, facts), ...financeWork(purchase, facts)].map((terms): Task => ({
+  const fulfilment = isApproved(purchase) ? [...deliveryWork(purchase), ...financeWork(purchase, facts)] : [];
+  const tasks = [...stageWork(purchase, facts), ...fulfilment].map((terms): Task => ({
     stage: purchase.stage === 'done' ? 'finance' : purchase.stage,
     role: null,
     personId: null,
     department: null,
     excludedId: TRANSITIONS[terms.action].decides ? purchase.requesterId : null,
     signedBy: [],
+    recordedBy: [],
     amount: null,
     opensOn: null,
     closesAfter: null,

@@ -12,6 +12,8 @@ import type {
 } from '../schemas/request-inputs';
 import { isInDepartment, preApprovingDepartment } from './routing';
 import type { Effect, Guard, Situation } from './situation';
+import { accepting } from './steps/accepting';
+import { askApprover, declineAsk, somethingAsked, somethingToAsk, withdrawAsk } from './steps/asking';
 import { finalApprove, preApprove, reject, selectionStillUsable, maySignSelection, sendBack } from './steps/deciding';
 import { hasRoomFor, stillStands } from './steps/entries';
 import { evaluate } from './steps/evaluating';
@@ -34,10 +36,10 @@ import {
   supplierStillActive,
 } from './steps/offering';
 import { markOrdered, notPlacedYet, sendOrder, supplierHasEmail, updateOrder } from './steps/ordering';
-import { leavesNoRefundBehind, notSettled, payable, recordPayment, voidPayment } from './steps/paying';
-import { recordDelivery, voidDelivery } from './steps/receiving';
+import { leavesNoRefundBehind, notSettled, recordPayment, somethingIsPayable, voidPayment } from './steps/paying';
+import { canBeEnteredAgain, deliveryIsOpen, recordDelivery, voidDelivery } from './steps/receiving';
 import { cancel, resubmit, type RequestContent } from './steps/requesting';
-import { acceptOverrun, closeFinance, hasOverrun, nothingOutstanding, maySignOverrun } from './steps/settling';
+import { canBeClosed, closeFinance } from './steps/settling';
 import type { ActionName, ItemKind, Stage } from './vocabulary';
 
 export interface ActionInputs {
@@ -66,6 +68,11 @@ export interface ActionInputs {
   record_invoice: InvoiceContent;
   void_invoice: CommentInput;
   accept_overrun: CommentInput;
+  release_early: CommentInput;
+  accept_loss: CommentInput;
+  ask_approver: CommentInput;
+  withdraw_ask: CommentInput;
+  decline_ask: CommentInput;
   record_payment: PaymentInput;
   void_payment: CommentInput;
   close_finance: CommentInput;
@@ -109,6 +116,7 @@ const untilApproved = (party: Party) => ({ request: party, pre_approval: party, 
 const onceApproved = (party: Party) => ({ delivery: party, finance: party, evaluation: party, done: party });
 const invitationUpkeep = { by: { offer: buyer }, on: 'invitations' } as const;
 const offerUpkeep = { by: whileSourcing(buyer), on: 'offers' } as const;
+const excessDecision = { by: onceApproved(finalApprover), decides: true } as const;
 
 /** The whole workflow. It guards every write and yields every button. */
 export const TRANSITIONS: { [Name in ActionName]: Transition<ActionInputs[Name]> } = {
@@ -162,11 +170,12 @@ export const TRANSITIONS: { [Name in ActionName]: Transition<ActionInputs[Name]>
   mark_ordered: { by: { delivery: buyer }, when: notPlacedYet, effect: markOrdered },
   update_order: { by: { delivery: buyer }, effect: updateOrder },
 
-  record_delivery: { by: { delivery: ownerOr('buyer') }, effect: recordDelivery },
+  record_delivery: { by: onceApproved(ownerOr('buyer')), when: deliveryIsOpen, effect: recordDelivery },
   void_delivery: {
-    by: { delivery: ownerOr('buyer') },
+    by: onceApproved(ownerOr('buyer')),
     on: 'deliveries',
     when: stillStands('deliveries'),
+    guards: [canBeEnteredAgain],
     effect: voidDelivery,
   },
 
@@ -178,17 +187,16 @@ export const TRANSITIONS: { [Name in ActionName]: Transition<ActionInputs[Name]>
     guards: [leavesNoCreditBehind],
     effect: voidInvoice,
   },
-  accept_overrun: {
-    by: onceApproved(finalApprover),
-    decides: true,
-    when: hasOverrun,
-    guards: [maySignOverrun],
-    effect: acceptOverrun,
-  },
+  accept_overrun: { ...excessDecision, ...accepting('overrun') },
+  release_early: { ...excessDecision, ...accepting('early') },
+  accept_loss: { ...excessDecision, ...accepting('loss') },
+  ask_approver: { by: onceApproved(finance), when: somethingToAsk, effect: askApprover },
+  withdraw_ask: { by: onceApproved(finance), when: somethingAsked, effect: withdrawAsk },
+  decline_ask: { ...excessDecision, when: somethingAsked, effect: declineAsk },
   record_payment: {
     by: onceApproved(finance),
     when: notSettled,
-    guards: [payable, hasRoomFor('payments')],
+    guards: [somethingIsPayable, hasRoomFor('payments')],
     effect: recordPayment,
   },
   void_payment: {
@@ -198,7 +206,7 @@ export const TRANSITIONS: { [Name in ActionName]: Transition<ActionInputs[Name]>
     guards: [leavesNoRefundBehind],
     effect: voidPayment,
   },
-  close_finance: { by: { finance }, when: nothingOutstanding, effect: closeFinance },
+  close_finance: { by: { finance, evaluation: finance, done: finance }, when: canBeClosed, effect: closeFinance },
 
   evaluate: { by: { evaluation: buyer }, effect: evaluate },
 };

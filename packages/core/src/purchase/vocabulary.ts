@@ -43,6 +43,11 @@ export type DeliveryStatus = (typeof DELIVERY_STATUSES)[number];
 export const FINANCE_STATUSES = ['awaiting_invoice', 'invoiced', 'part_paid', 'paid'] as const;
 export type FinanceStatus = (typeof FINANCE_STATUSES)[number];
 
+/** What final approvers can accept: invoices above the order, paying before the goods arrive, and money paid for goods that never came. */
+export const ACCEPTANCE_KINDS = ['overrun', 'early', 'loss'] as const;
+export type AcceptanceKind = (typeof ACCEPTANCE_KINDS)[number];
+export type AskKind = Exclude<AcceptanceKind, 'overrun'>;
+
 export const CRITERIA = ['quality', 'timeliness', 'price', 'communication'] as const;
 export type Criterion = (typeof CRITERIA)[number];
 
@@ -58,6 +63,11 @@ export const REQUEST_ACTIONS = [
   'record_delivery',
   'record_invoice',
   'accept_overrun',
+  'release_early',
+  'accept_loss',
+  'ask_approver',
+  'withdraw_ask',
+  'decline_ask',
   'record_payment',
   'close_finance',
   'evaluate',
@@ -128,6 +138,16 @@ export const TIMELINE_KINDS = [
   'payment_voided',
   'overrun_first_signed',
   'overrun_accepted',
+  'release_asked',
+  'release_withdrawn',
+  'release_declined',
+  'release_first_signed',
+  'released_early',
+  'loss_asked',
+  'loss_withdrawn',
+  'loss_declined',
+  'loss_first_signed',
+  'loss_accepted',
   'finance_closed',
   'evaluated',
   'commented',
@@ -135,6 +155,14 @@ export const TIMELINE_KINDS = [
   'file_deleted',
 ] as const;
 export type TimelineKind = (typeof TIMELINE_KINDS)[number];
+
+/** For each thing that final approvers sign: its action, and the timeline entries of the first and the last signature. */
+export const SIGNINGS = {
+  approval: { action: 'final_approve', first: 'first_signed', last: 'approved' },
+  overrun: { action: 'accept_overrun', first: 'overrun_first_signed', last: 'overrun_accepted' },
+  early: { action: 'release_early', first: 'release_first_signed', last: 'released_early' },
+  loss: { action: 'accept_loss', first: 'loss_first_signed', last: 'loss_accepted' },
+} as const satisfies Record<string, { action: RequestAction; first: TimelineKind; last: TimelineKind }>;
 
 export const WARNING_CODES = [
   'not_cheapest',

@@ -81,7 +81,7 @@ const dueInvoices: Rule = (task, work, { today }) => {
   const line = lineAbout(
     work,
     work.order.supplier,
-    spoken(owed),
+    owed.minor > first.payable.minor ? `${spoken(first.payable)} of ${spoken(owed)} can be paid` : spoken(owed),
     `${invoices} due ${relativeDay(first.dueDate, today)}`,
   );
   return { topic: 'invoice', task, at: Date.parse(first.dueDate), line };
@@ -95,7 +95,7 @@ export const matterOf: Rule = (...about) => {
     case 'final_approve':
       return expiringOffer(...about) ?? longWait(...about);
     case 'record_delivery':
-      return dueDelivery(...about) ?? unordered(...about);
+      return work.order?.reopened ? longWait(...about) : (dueDelivery(...about) ?? unordered(...about));
     case 'record_payment':
       return work.openInvoices.length > 0 ? dueInvoices(...about) : longWait(...about);
     default:

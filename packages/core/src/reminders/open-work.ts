@@ -14,9 +14,10 @@ export interface OpenWork {
   tasks: Task[];
   /** Those of active suppliers. */
   offers: { supplier: string; status: OfferStatus; validUntil: Day }[];
-  /** From final approval on. `underWay` once it is placed, or something has arrived. */
-  order: { supplier: string; dueOn: Day; underWay: boolean } | null;
-  openInvoices: { number: string; dueDate: Day; outstanding: Money }[];
+  /** From final approval on. `underWay` once it is placed, or something has arrived. `reopened` while a voided delivery is not put right. */
+  order: { supplier: string; dueOn: Day; underWay: boolean; reopened: boolean } | null;
+  /** `payable` is what may be paid now on all of them together. */
+  openInvoices: { number: string; dueDate: Day; outstanding: Money; payable: Money }[];
 }
 
 export interface ReminderLine {

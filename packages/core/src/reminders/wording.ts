@@ -13,6 +13,9 @@ const STEPS: Record<TaskAction, string> = {
   record_delivery: 'Delivery',
   record_invoice: 'Invoice to record',
   accept_overrun: 'Overrun',
+  release_early: 'Early release',
+  accept_loss: 'Loss',
+  ask_approver: 'Paid for goods that did not come',
   // A payment that is owed is named by its invoice.
   record_payment: 'Refund due',
   evaluate: 'Evaluation',

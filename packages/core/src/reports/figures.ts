@@ -1,7 +1,17 @@
+import { ledgerOf } from '../finance/ledger';
+import { uninvoicedRest } from '../finance/uninvoiced';
 import { convert } from '../money/exchange';
-import { money, sum, toBig, type Decimal, type Money } from '../money/money';
-import { ledgerOf } from '../purchase/ledger';
-import { findSelectedOffer, isApproved, netOf, selectedOffer, standing, type Purchase } from '../purchase/purchase';
+import { money, scale, sum, toBig, type Decimal, type Money } from '../money/money';
+import {
+  findSelectedOffer,
+  isApproved,
+  isPastFinance,
+  netOf,
+  selectedOffer,
+  standing,
+  type Purchase,
+} from '../purchase/purchase';
+import { goodsReceived } from '../purchase/receipts';
 
 /** What a purchase means to a budget: minor units of its total's currency, without the tax that comes back. */
 export interface OwnFigures {
@@ -9,6 +19,14 @@ export interface OwnFigures {
   ownApproved: number;
   ownSpent: number;
   ownCommitted: number;
+}
+
+/** What stays committed even where less is invoiced: the order until it is settled, and then goods that await an invoice. */
+function expectedCost(purchase: Purchase, approved: Money): number {
+  if (purchase.invoicingClosedOn && purchase.stage !== 'delivery') return 0;
+  const { share, moreMayCome } = goodsReceived(purchase);
+  if (moreMayCome || !isPastFinance(purchase)) return approved.minor;
+  return uninvoicedRest(purchase).minor > 0 ? scale(approved, share).minor : 0;
 }
 
 export function ownFigures(purchase: Purchase): OwnFigures {
@@ -26,8 +44,7 @@ export function ownFigures(purchase: Purchase): OwnFigures {
   const [net, whole] = ledger.invoiced.minor > 0 ? [invoiced, ledger.invoiced] : [approved, offer.amount];
   const spent = money(toBig(ledger.paid).times(net.minor).div(whole.minor), approved.currency).minor;
 
-  const pastFinance = purchase.stage === 'evaluation' || purchase.stage === 'done';
-  const cost = pastFinance ? invoiced.minor : Math.max(approved.minor, invoiced.minor);
+  const cost = Math.max(expectedCost(purchase, approved), invoiced.minor);
   return { ownPending: 0, ownApproved: approved.minor, ownSpent: spent, ownCommitted: cost - spent };
 }
 

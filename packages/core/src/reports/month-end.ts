@@ -1,6 +1,7 @@
-import { dayIn, type Day } from '../calendar';
-import { receivedValue } from '../purchase/ledger';
-import { standing, type Purchase } from '../purchase/purchase';
+import type { Day } from '../calendar';
+import { isInvoicedInFull } from '../finance/uninvoiced';
+import { selectedOffer, standing, type Purchase } from '../purchase/purchase';
+import { goodsReceived } from '../purchase/receipts';
 
 /** A stretch of days at whose ends a purchase's balances were the same, in minor units of its own currency. */
 export interface BalanceSpell {
@@ -17,29 +18,33 @@ const sumUpTo = (entries: { day: Day; minor: number }[], last: Day) =>
   entries.reduce((total, { day, minor }) => (day <= last ? total + minor : total), 0);
 
 /**
- * An invoice counts from the day on which it was recorded. A voided entry was a mistake, so it counts on no day.
- * From `settledOn`, when the finance step ended, no further invoice is expected.
+ * Every entry counts from its own date. A voided entry was a mistake, so it counts on no day.
+ * From `settledOn`, when the Finance stage ended, no invoice is expected for a rest within the tolerance.
  */
-export function balanceSpells(purchase: Purchase, timeZone: string, settledOn: Day | null): BalanceSpell[] {
+export function balanceSpells(purchase: Purchase, settledOn: Day | null): BalanceSpell[] {
+  const { invoicingClosedOn: closedOn, tolerancePercent } = purchase;
   const deliveries = standing(purchase.deliveries);
   const deliveryDays = new Set(deliveries.map(({ deliveredOn }) => deliveredOn));
-  const invoices = standing(purchase.invoices).map((each) => ({
-    ...each.amount,
-    day: dayIn(timeZone, each.recordedAt),
-  }));
+  const invoices = standing(purchase.invoices).map((each) => ({ ...each.amount, day: each.issuedOn }));
   const payments = standing(purchase.payments).map((each) => ({ ...each.amount, day: each.paidOn }));
   const moneyDays = [...invoices, ...payments].map(({ day }) => day);
-  const days = [...new Set([...deliveryDays, ...moneyDays, ...(settledOn ? [settledOn] : [])])].sort();
+  const days = [...new Set([...deliveryDays, ...moneyDays, settledOn, closedOn])].filter((day) => day !== null).sort();
 
   const spells: BalanceSpell[] = [];
-  let received = 0;
+  let received = { ...selectedOffer(purchase).amount, minor: 0 };
+  function expectsInvoice(day: Day): boolean {
+    if (closedOn && closedOn <= day) return false;
+    if (!settledOn || day < settledOn) return true;
+    const issued = purchase.invoices.filter(({ issuedOn }) => issuedOn <= day);
+    return !isInvoicedInFull(received, { invoices: issued, tolerancePercent });
+  }
   for (const [index, since] of days.entries()) {
     if (deliveryDays.has(since)) {
       const soFar = deliveries.filter(({ deliveredOn }) => deliveredOn <= since);
-      received = receivedValue({ ...purchase, deliveries: soFar }).minor;
+      received = goodsReceived({ ...purchase, deliveries: soFar }).value;
     }
     const invoiced = sumUpTo(invoices, since);
-    const uninvoiced = settledOn && settledOn <= since ? 0 : Math.max(0, received - invoiced);
+    const uninvoiced = expectsInvoice(since) ? Math.max(0, received.minor - invoiced) : 0;
     const unpaid = invoiced - sumUpTo(payments, since);
     spells.push({ since, until: days[index + 1] ?? null, uninvoiced, unpaid });
   }

@@ -1,6 +1,6 @@
-import { formatAmount } from '../money/format';
+import { unpaidInvoices } from '../finance/open-invoices';
+import { formatMoney } from '../money/format';
 import { money, sum, toAmount, toBig, type Amount, type Money } from '../money/money';
-import { uncoveredInvoices } from '../purchase/ledger';
 import { isApproved, type Purchase } from '../purchase/purchase';
 import { invalid, refuse, type Verdict } from '../refusal';
 import type { RunPayment } from './queries';
@@ -26,23 +26,19 @@ export function runPayments(paid: readonly OpenInvoice[]): RunPayment[] {
   });
 }
 
-/** A payment covers invoices in the order of their due dates, so it can stand only for those that are due first. */
+/** A run pays all that is outstanding on the invoices that it names. */
 export function checkRunPayment(purchase: Purchase, { version, invoiceIds, amount }: RunPayment): Verdict {
   if (version !== purchase.version) return refuse('stale_version');
-  const open = isApproved(purchase) ? uncoveredInvoices(purchase) : [];
+  const open = isApproved(purchase) ? unpaidInvoices(purchase) : [];
   const named = open.filter(({ invoice }) => invoiceIds.includes(invoice.id));
   const [first] = named;
   if (!first || named.length < invoiceIds.length)
     return invalid('invoiceIds', 'Name each of the request’s open invoices at most once');
-
-  const skipped = open.slice(0, named.length).find((each) => !named.includes(each));
-  if (skipped)
-    return invalid('invoiceIds', `Invoice ${skipped.invoice.number} is due first, so a payment covers it first`);
 
   const outstanding = sum(
     named.map((each) => each.outstanding),
     first.outstanding.currency,
   );
   if (toBig(outstanding).eq(amount)) return undefined;
-  return invalid('amount', `${formatAmount(toAmount(outstanding))} is outstanding on these invoices`);
+  return invalid('amount', `${formatMoney(outstanding)} is outstanding on these invoices`);
 }

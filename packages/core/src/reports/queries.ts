@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { STAGES, STATUSES } from '../purchase/vocabulary';
 import { flagParameter, PageQuery, parameter, searchParameter } from '../schemas/common';
 import * as field from '../schemas/fields';
-import { PaymentInput } from '../schemas/request-inputs';
+import { InvoiceIds, PaymentInput } from '../schemas/request-inputs';
 
 const YEARS = 'Use a year such as 2027';
 const day = parameter(field.day());
@@ -87,16 +87,16 @@ export const MOST_GROUPS = 100;
 
 const MOST_RUN_PAYMENTS = 500;
 
-const RunPayment = z.object({
+const RunPayment = PaymentInput.pick({ lastInvoice: true, backdated: true }).extend({
   requestId: field.id(),
   version: field.version,
-  invoiceIds: field.list(field.id(), 500, { missing: 'Name the invoices', tooMany: 'Name at most 500 invoices' }),
+  invoiceIds: InvoiceIds,
   /** All that is outstanding on those invoices. */
   amount: field.positive('Enter the amount'),
 });
 export type RunPayment = z.infer<typeof RunPayment>;
 
-export const PaymentRunInput = PaymentInput.omit({ amount: true }).extend({
+export const PaymentRunInput = PaymentInput.omit({ amount: true, invoiceIds: true }).extend({
   payments: field
     .list(RunPayment, MOST_RUN_PAYMENTS, {
       missing: 'Tick the invoices that were paid',

@@ -149,12 +149,22 @@ export const OpenInvoice = z.object({
   id: z.string(),
   number: z.string(),
   supplier: Named,
-  request: RequestName.extend({ version: z.number() }),
+  request: RequestName.extend({
+    version: z.number(),
+    /** What may be paid now on all of its invoices together. */
+    payable: AmountSchema,
+    /** The value received for which an invoice is still expected. */
+    uninvoiced: AmountSchema,
+  }),
+  issuedOn: day,
   dueDate: day,
   amount: AmountSchema,
   outstanding: AmountSchema,
+  /** Whether more is outstanding on it than may be paid now. */
   held: z.boolean(),
-  /** The open invoice of the same request that a payment covers just before this one. */
+  /** Why: an overrun, or goods that have not arrived. */
+  heldBy: z.enum(['overrun', 'goods']).nullable(),
+  /** The open invoice of the same request that is due just before this one. */
   follows: z.object({ id: z.string(), number: z.string() }).nullable(),
 });
 export type OpenInvoice = z.infer<typeof OpenInvoice>;

@@ -54,9 +54,7 @@ export const CompanyChange = z
         .max(Math.ceil((MOST_LOGO_KB * 1024) / 3) * 4, `A logo can be at most ${MOST_LOGO_KB} kB`)
         .nullable(),
       timeZone,
-      invoiceTolerancePercent: field
-        .fine(field.notNegative('Enter a percentage'), 2)
-        .refine((percent) => Number(percent) <= 100, 'Enter at most 100'),
+      invoiceTolerancePercent: field.percent,
       financialYearStartMonth: z.int(MONTHS).min(1, MONTHS).max(12, MONTHS),
       secondApprovalAbove: field.notNegative('Enter an amount').nullable(),
       warnAbove: field.notNegative('Enter an amount'),

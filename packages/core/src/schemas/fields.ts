@@ -84,6 +84,11 @@ export const fine = (number: ReturnType<typeof decimal>, decimals = FINE_DECIMAL
     .refine((value) => new Big(value).round(decimals).eq(value), `Use at most ${decimals} decimals`)
     .refine((value) => new Big(value).lt(1e12), 'This number is too large');
 
+export const percent = fine(notNegative('Enter a percentage'), 2).refine(
+  (value) => Number(value) <= 100,
+  'Enter at most 100',
+);
+
 /** Holds an object's amounts to the digits of its own `currency` field. */
 export function amountsInCurrency<Field extends string>(...fields: Field[]) {
   return (value: { currency?: string } & Partial<Record<Field, Decimal | null>>, context: z.RefinementCtx) => {

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { MAX_FILES_PER_REQUEST } from '../files';
 import { isCurrency } from '../money/currency';
 import { estimateFits } from '../purchase/estimate';
-import { DELIVERY_STATUSES, OUTCOMES, STAGES, STATUSES, WARNING_CODES } from '../purchase/vocabulary';
+import { ACCEPTANCE_KINDS, DELIVERY_STATUSES, OUTCOMES, STAGES, STATUSES, WARNING_CODES } from '../purchase/vocabulary';
 import { flagParameter, PageQuery, parameter, searchParameter } from './common';
 import * as field from './fields';
 
@@ -78,6 +78,7 @@ const OfferFields = z.object({
     .pipe(z.int(LEAD_TIMES).min(0, LEAD_TIMES).max(365, LEAD_TIMES)),
   validUntil: field.day(),
   recoverableTax: field.notNegative('Enter the tax').nullish(),
+  advancePercent: field.percent.nullish(),
   reference: field.clearable(field.line(80)),
   notes: comment,
   fileIds,
@@ -110,12 +111,15 @@ const ReceivedLineInput = z.object({
   receivedQty: field.fine(field.notNegative('Enter a quantity')),
 });
 
+const backdated = field.flag.optional().describe('Confirms a date that is more than 60 days before the request.');
+
 export const DeliveryInput = z.object({
   deliveredOn: field.day(),
   noteNumber: field.line(80).default(''),
   status: z.enum(DELIVERY_STATUSES, 'Choose partial or complete'),
   lines: field.list(ReceivedLineInput, MAX_LINES, { missing: 'List the received quantities', tooMany: tooManyLines }),
   comment,
+  backdated,
   fileIds,
 });
 export type DeliveryInput = z.infer<typeof DeliveryInput>;
@@ -124,20 +128,38 @@ export type DeliveryInput = z.infer<typeof DeliveryInput>;
 export const InvoiceInput = z.object({
   invoiceNumber: field.requiredLine(80, 'Enter the number'),
   invoiceAmount: field.notZero('Enter the amount'),
+  issuedOn: field.day().optional().describe('The invoice’s own date. Today if left out.'),
   dueDate: field.day(),
   recoverableTax: field.decimal('Enter the tax').nullish(),
-  sharedInvoice: field.flag.optional(),
+  creditsInvoiceId: field.id('Choose the invoice').nullish().describe('The invoice that a credit note is for.'),
+  differentInvoice: field.flag.optional().describe('Says that an invoice which looks like a duplicate is not one.'),
+  sharedInvoice: field.flag.optional().describe('Says that the invoice covers several orders. It needs `sharedTotal`.'),
+  sharedTotal: field.notZero('Enter the total of the whole invoice').nullish(),
+  backdated,
   fileIds,
 });
 export type InvoiceInput = z.infer<typeof InvoiceInput>;
+
+export const InvoiceIds = field.list(field.id(), 500, {
+  missing: 'Name the invoices',
+  tooMany: 'Name at most 500 invoices',
+});
 
 /** A negative amount is a refund. */
 export const PaymentInput = z.object({
   paidOn: field.day(),
   amount: field.notZero('Enter the amount'),
   reference: field.line(140).default(''),
+  invoiceIds: InvoiceIds.optional().describe('The invoices that it pays. Those due first if left out.'),
+  lastInvoice: field.flag.optional().describe('Says that no more invoices will come.'),
+  backdated,
 });
 export type PaymentInput = z.infer<typeof PaymentInput>;
+
+export const AcceptanceInput = z.object({
+  kind: z.enum(ACCEPTANCE_KINDS, 'Use overrun, early or loss').default('overrun'),
+  comment,
+});
 
 const SCORES = 'Give 1 to 5 stars';
 const score = z.int(SCORES).min(1, SCORES).max(5, SCORES);

@@ -1,7 +1,6 @@
 import * as z from 'zod';
 import {
   DELIVERY_STATUSES,
-  FINANCE_STATUSES,
   ITEM_ACTIONS,
   OFFER_STATUSES,
   REQUEST_ACTIONS,
@@ -14,6 +13,7 @@ import { NamedBudget, RequestBudget } from './budgets';
 import { buttonsNamed } from './buttons';
 import { Acting, AmountSchema, Named } from './common';
 import { FileItem } from './files';
+import { FinanceView, Signatures } from './finance-views';
 import { OrderView } from './orders';
 import { QuotesView } from './quotes';
 import { TimelineEntry } from './timeline';
@@ -61,6 +61,8 @@ export const OfferView = z.object({
   amount: z.string(),
   currency: z.string(),
   recoverableTax: z.string().nullable(),
+  /** The share that may be paid before the goods arrive, from 0 to 100. */
+  advancePercent: z.string(),
   /** The amount in the company's currency; null without a rate. */
   converted: z.string().nullable(),
   /** How many units of the offer's currency one of the company's buys: today, or at final approval once that is given. */
@@ -97,53 +99,6 @@ export const DeliveryView = z.object({
 });
 export type DeliveryView = z.infer<typeof DeliveryView>;
 
-export const InvoiceView = z.object({
-  id: z.string(),
-  invoiceNumber: z.string(),
-  invoiceAmount: z.string(),
-  recoverableTax: z.string().nullable(),
-  dueDate: z.string(),
-  /** What is left of it once payments and credit notes have covered those due earlier. */
-  outstanding: z.string(),
-  sharedInvoice: z.boolean(),
-  voided: z.boolean(),
-  actions: buttonsNamed(ITEM_ACTIONS.invoices),
-});
-export type InvoiceView = z.infer<typeof InvoiceView>;
-
-export const PaymentView = z.object({
-  id: z.string(),
-  financeId: z.string(),
-  paidOn: z.string(),
-  amount: z.string(),
-  reference: z.string(),
-  voided: z.boolean(),
-  actions: buttonsNamed(ITEM_ACTIONS.payments),
-});
-export type PaymentView = z.infer<typeof PaymentView>;
-
-export const FinanceView = z.object({
-  id: z.string(),
-  requestId: z.string(),
-  invoiceNumber: z.string().nullable(),
-  invoiceAmount: z.string(),
-  dueDate: z.string().nullable(),
-  /** The due date of the first invoice that is not covered yet. */
-  nextDueDate: z.string().nullable(),
-  status: z.enum(FINANCE_STATUSES),
-  currency: z.string(),
-  approved: z.string(),
-  /** The approved amount times the share delivered so far. */
-  received: z.string(),
-  paid: z.string(),
-  /** Below 0 when a refund is due. */
-  outstanding: z.string(),
-  held: z.boolean(),
-  invoices: z.array(InvoiceView),
-  payments: z.array(PaymentView),
-});
-export type FinanceView = z.infer<typeof FinanceView>;
-
 export const EvaluationView = z.object({
   id: z.string(),
   requestId: z.string(),
@@ -170,12 +125,6 @@ export const WaitingFor = z.object({
 });
 export type WaitingFor = z.infer<typeof WaitingFor>;
 
-export const Signatures = z.object({
-  signed: z.array(Acting.extend({ at: z.string() })),
-  canSign: z.array(Acting),
-});
-export type Signatures = z.infer<typeof Signatures>;
-
 export const RequestDetail = RequestRow.extend({
   department: z.string(),
   justification: z.string(),
@@ -184,7 +133,7 @@ export const RequestDetail = RequestRow.extend({
   /** Currencies that lack a rate, so that no offer is marked as the cheapest. */
   missingRates: z.array(z.string()),
   quotes: QuotesView,
-  /** Null unless a final approval or an overrun is open that needs two. */
+  /** Null unless a final approval or an excess waits for two. */
   signatures: Signatures.nullable(),
   /** Null before final approval. */
   order: OrderView.nullable(),

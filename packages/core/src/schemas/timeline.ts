@@ -33,7 +33,17 @@ export const TimelineEntry = z.object({
   authority: Authority.optional(),
   /** Those that the decider was shown. */
   warnings: z.array(Warning.pick({ code: true, message: true })).optional(),
+  advancePercent: z.string().optional(),
+  tolerancePercent: z.string().optional(),
+  issuedOn: z.string().optional(),
+  /** Those that a payment, a credit note or an acceptance is for. */
+  invoiceIds: z.array(z.string()).optional(),
   sharedInvoice: z.boolean().optional(),
+  sharedTotal: AmountSchema.optional(),
+  /** It looked like a duplicate, and finance said that it is not. */
+  differentInvoice: z.boolean().optional(),
+  /** Finance said that no more invoices will come. */
+  lastInvoice: z.boolean().optional(),
   average: z.string().optional(),
   files: z.array(z.object({ id: z.string(), name: z.string(), sha256: z.string() })).optional(),
 });

@@ -10,14 +10,22 @@ export const TypedInvoice = InvoiceInput.extend({
   credit: field.flag,
   invoiceAmount: field.positive('Enter the amount'),
   recoverableTax: field.notNegative('Enter the tax').nullish(),
-}).transform(({ credit, invoiceAmount, recoverableTax, ...invoice }): InvoiceInput => ({
+  sharedTotal: field.positive('Enter the total of the whole invoice').nullish(),
+}).transform(({ credit, invoiceAmount, recoverableTax, sharedTotal, ...invoice }): InvoiceInput => ({
   ...invoice,
   invoiceAmount: signed(invoiceAmount, credit),
   recoverableTax: recoverableTax && signed(recoverableTax, credit),
+  sharedTotal: sharedTotal && signed(sharedTotal, credit),
 }));
 
-/** Likewise a refund. */
+/** Likewise a refund. A payment that is typed always names its invoices. */
 export const TypedPayment = PaymentInput.extend({
   refund: field.flag,
   amount: field.positive('Enter the amount'),
-}).transform(({ refund, amount, ...payment }): PaymentInput => ({ ...payment, amount: signed(amount, refund) }));
+})
+  .refine(({ refund, invoiceIds = [] }) => refund || invoiceIds.length > 0, {
+    path: ['invoiceIds'],
+    error: 'Tick the invoices that this pays',
+    when: () => true,
+  })
+  .transform(({ refund, amount, ...payment }): PaymentInput => ({ ...payment, amount: signed(amount, refund) }));

@@ -1,7 +1,8 @@
 import * as z from 'zod';
 import { Acting, Named, PageQuery, parameter } from './common';
 import * as field from './fields';
-import { DeliveryView, FinanceView, InvoiceView, LineView, OfferView, PaymentView, RequestRow } from './request-views';
+import { FinanceView, InvoiceView, PaymentView } from './finance-views';
+import { DeliveryView, LineView, OfferView, RequestRow } from './request-views';
 
 export const MAX_WEBHOOKS = 20;
 
@@ -72,12 +73,21 @@ export const WebhookData = RequestRow.extend({
   approvedOn: z.string().nullable(),
   lines: z.array(LineView.omit({ requestId: true, outstandingQty: true })),
   supplier: Named.extend({ taxNumber: z.string() }).nullable(),
-  offer: OfferView.pick({ id: true, amount: true, currency: true, recoverableTax: true, reference: true }).nullable(),
-  deliveries: z.array(DeliveryView.omit({ requestId: true, actions: true })),
-  finance: FinanceView.extend({
-    invoices: z.array(InvoiceView.omit({ actions: true })),
-    payments: z.array(PaymentView.omit({ actions: true })),
+  offer: OfferView.pick({
+    id: true,
+    amount: true,
+    currency: true,
+    recoverableTax: true,
+    advancePercent: true,
+    reference: true,
   }).nullable(),
+  deliveries: z.array(DeliveryView.omit({ requestId: true, actions: true })),
+  finance: FinanceView.omit({ excesses: true })
+    .extend({
+      invoices: z.array(InvoiceView.omit({ actions: true })),
+      payments: z.array(PaymentView.omit({ actions: true })),
+    })
+    .nullable(),
 });
 export type WebhookData = z.infer<typeof WebhookData>;
 

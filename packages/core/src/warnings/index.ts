@@ -4,7 +4,7 @@ import { isCheapest, isOpenOffer, type Comparison } from '../purchase/comparison
 import { permission } from '../purchase/permission';
 import { findSelectedOffer, type Offer } from '../purchase/purchase';
 import { ratesOf } from '../purchase/rates';
-import { amountToSign } from '../purchase/signatures';
+import { nextToSign } from '../purchase/signatures';
 import type { Situation } from '../purchase/situation';
 import { seesBudgets } from '../purchase/visibility';
 import { WARNING_CODES, type WarningCode } from '../purchase/vocabulary';
@@ -42,7 +42,7 @@ const CHECKS: Record<WarningCode, Check> = {
 
 /** Warnings are shown while a decision is open. */
 export function isWarned({ purchase, actor, facts }: Situation): boolean {
-  return seesBudgets(actor, facts) && (purchase.status === 'pending' || amountToSign(purchase, facts) !== undefined);
+  return seesBudgets(actor, facts) && (purchase.status === 'pending' || nextToSign(purchase) !== undefined);
 }
 
 /** The selected offer or, before there is one, the only one that could be. */

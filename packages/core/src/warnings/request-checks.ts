@@ -5,9 +5,9 @@ import { checkLimit } from '../people/authority';
 import { holds, type Person } from '../people/person';
 import { buttons, permission } from '../purchase/permission';
 import { isApproved } from '../purchase/purchase';
-import { needsTwoSignatures } from '../purchase/signatures';
+import { needsTwoSignatures, nextToSign } from '../purchase/signatures';
 import type { Situation } from '../purchase/situation';
-import type { TimelineKind } from '../purchase/vocabulary';
+import { SIGNINGS, type TimelineKind } from '../purchase/vocabulary';
 import { inDays, RELATED_WITHIN_DAYS, rivalsOf, spoken, type Check, type Scrutiny } from './scrutiny';
 
 export const overBudget: Check = ({ budget }) => {
@@ -23,7 +23,7 @@ export const overBudget: Check = ({ budget }) => {
 
 /** The viewer in the capacity in which they would sign, if they are a final approver in any. */
 function signerOf(situation: Situation): Person | undefined {
-  const action = isApproved(situation.purchase) ? 'accept_overrun' : 'final_approve';
+  const { action } = SIGNINGS[nextToSign(situation.purchase)?.kind ?? 'approval'];
   const { actor } = permission(action, situation).situation;
   return holds(actor, 'final_approver') ? actor : undefined;
 }
@@ -72,7 +72,10 @@ export const samePerson: Check = (scrutiny) => {
     const [decided] = timeline.flatMap((entry) => (entry.actor.id === id && DECIDED[entry.kind]) || []);
     const other = id === purchase.requesterId ? 'raised the request' : decided;
     if (other) return { title, message: `${name} entered the offer and also ${other}.` };
-    if (id === actor.id && buttons(['select_offer', 'final_approve', 'accept_overrun'], scrutiny).length > 0)
+    if (
+      id === actor.id &&
+      buttons(['select_offer', ...Object.values(SIGNINGS).map(({ action }) => action)], scrutiny).length > 0
+    )
       return { title, message: `${name} entered the offer and is also deciding on it.` };
   }
   return undefined;

@@ -17,8 +17,8 @@ function dueIn(days: number) {
   );
 }
 
-function InvoiceName({ number, held, follows }: OpenInvoice) {
-  if (!held) return <TwoLines main={number} below={follows && `Paid only with or after ${follows.number}`} />;
+function InvoiceName({ number, held, heldBy }: OpenInvoice) {
+  if (!held) return <TwoLines main={number} />;
   const badge = <Badge tone="amber" icon={mdiPauseCircleOutline} label="Held" />;
   return (
     <TwoLines
@@ -27,7 +27,7 @@ function InvoiceName({ number, held, follows }: OpenInvoice) {
           {number} {badge}
         </>
       }
-      below="Until the overrun is accepted"
+      below={heldBy === 'overrun' ? 'Until the overrun is accepted' : 'Until the goods arrive'}
     />
   );
 }

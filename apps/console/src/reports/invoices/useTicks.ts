@@ -2,12 +2,7 @@ import type { OpenInvoice } from '@countersign/core';
 import { useState } from 'react';
 import { useUnsavedWork } from '../../ui/unsaved-work';
 
-/** Keeps those whose earlier invoices are all among them, since a payment covers the earlier ones first. */
-function payableTogether(invoices: OpenInvoice[]): OpenInvoice[] {
-  const ids = new Set(invoices.map(({ id }) => id));
-  const kept = invoices.filter(({ held, follows }) => !held && (!follows || ids.has(follows.id)));
-  return kept.length === invoices.length ? kept : payableTogether(kept);
-}
+const payableTogether = (invoices: OpenInvoice[]) => invoices.filter(({ held }) => !held);
 
 export type Ticks = ReturnType<typeof useTicks>;
 

@@ -16,6 +16,7 @@ const STATUSES: Partial<Record<RefusalCode, number>> = {
   not_allowed: 403,
   above_limit: 403,
   already_signed: 403,
+  own_entry: 403,
   own_authority: 403,
   not_found: 404,
   stale_version: 409,

@@ -1,4 +1,4 @@
-import type { Day } from '../../calendar';
+import { daysBetween, type Day } from '../../calendar';
 import { amountProblem, type Decimal } from '../../money/money';
 import { invalid, refuse, type Verdict } from '../../refusal';
 import type { SupplierFacts } from '../situation';
@@ -13,6 +13,25 @@ export function checkNotPast(path: string, day: Day, today: Day): Verdict {
 
 export function checkNotFuture(path: string, day: Day, today: Day): Verdict {
   return day > today ? invalid(path, 'The date cannot be in the future') : undefined;
+}
+
+const BACKDATED_AFTER_DAYS = 60;
+
+/** The days by which the date of a delivery, an invoice or a payment is judged. */
+export interface EntryDays {
+  submittedOn: Day;
+  today: Day;
+}
+
+/** Such a date is nearly always a slip, such as last year's January, and would change a period that is closed. */
+export function isBackdated(day: Day, { submittedOn }: EntryDays): boolean {
+  return daysBetween(day, submittedOn) > BACKDATED_AFTER_DAYS;
+}
+
+export function checkEntryDate(path: string, day: Day, days: EntryDays, confirmed = false): Verdict {
+  if (confirmed || !isBackdated(day, days)) return checkNotFuture(path, day, days.today);
+  const message = `This date is ${daysBetween(day, days.submittedOn)} days before the request. Correct it, or confirm that it is right`;
+  return refuse('date_too_early', { path, message });
 }
 
 export function checkAmount(path: string, amount: Decimal, currency: string): Verdict {

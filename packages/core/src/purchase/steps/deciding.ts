@@ -5,6 +5,7 @@ import type { CommentInput, DecisionInput } from '../../schemas/request-inputs';
 import { closedInvitations } from '../invitations';
 import { selectedOffer, totalOf } from '../purchase';
 import { ratesToKeep } from '../rates';
+import { selectionToSign } from '../signatures';
 import { step, type Effect, type Guard } from '../situation';
 import { requireComment } from './checks';
 import { aboutOffer, checkUsable, declined, offersAfterChoosing } from './offering';
@@ -33,13 +34,13 @@ export const sendBack: Effect<CommentInput> = ({ purchase }, { comment }) =>
       stage: 'request',
       status: 'draft',
       selectedOfferId: null,
-      firstSignature: null,
+      firstSignatures: [],
       offers: purchase.offers.map(declined),
       invitations: closedInvitations(purchase),
     },
   );
 
-export const maySignSelection: Guard = (situation) => checkMaySign(situation, selectedOffer(situation.purchase).amount);
+export const maySignSelection: Guard = (situation) => checkMaySign(situation, selectionToSign(situation.purchase));
 
 export const selectionStillUsable: Guard = ({ purchase, facts }) => checkUsable(selectedOffer(purchase), facts);
 
@@ -47,16 +48,18 @@ export const finalApprove: Effect<CommentInput> = (situation, { comment }) => {
   const { purchase, actor, facts } = situation;
   const offer = selectedOffer(purchase);
   const signed = { comment, authority: authorityUsed(actor, offer.amount, facts), ...aboutOffer(offer, facts) };
-  const firstSignature = firstOfTwo(situation, offer.amount);
-  if (firstSignature) return step({ kind: 'first_signed', ...signed }, { firstSignature });
+  const firstSignature = firstOfTwo(situation, selectionToSign(purchase));
+  if (firstSignature) return step({ kind: 'first_signed', ...signed }, { firstSignatures: [firstSignature] });
 
+  const tolerancePercent = facts.invoiceTolerancePercent;
   return step(
-    { kind: 'approved', ...signed },
+    { kind: 'approved', ...signed, tolerancePercent },
     {
       stage: 'delivery',
       status: 'approved',
-      firstSignature: null,
+      firstSignatures: [],
       approvedOn: facts.today,
+      tolerancePercent,
       financeId: facts.newId(),
       offers: offersAfterChoosing(offer, purchase, facts),
       approvalRates: ratesToKeep(purchase, facts),

@@ -1,8 +1,9 @@
+import { dayIn } from '../../calendar';
 import { refuse, type Verdict } from '../../refusal';
 import { itemOf, type Entry } from '../purchase';
 import type { Guard, Situation } from '../situation';
 import type { ItemKind } from '../vocabulary';
-import { requireComment } from './checks';
+import { requireComment, type EntryDays } from './checks';
 
 const MOST_PER_REQUEST: Record<ItemKind, number> = {
   offers: 200,
@@ -14,6 +15,10 @@ const MOST_PER_REQUEST: Record<ItemKind, number> = {
 
 export function newEntry({ actor, facts }: Situation): Entry {
   return { id: facts.newId(), recordedBy: actor.id, recordedAt: facts.now, voidedAt: null };
+}
+
+export function entryDays({ purchase, facts }: Situation): EntryDays {
+  return { submittedOn: dayIn(facts.timeZone, purchase.createdAt), today: facts.today };
 }
 
 export const hasRoomFor =

@@ -1,37 +1,49 @@
-import { DAY } from '../../calendar';
+import { acceptancesWith, withLapses } from '../../finance/acceptances';
+import { checkNotDuplicate, duplicatesOf, type RecordedInvoice } from '../../finance/duplicates';
+import { ledgerOf } from '../../finance/ledger';
+import { bills, creditsByInvoice } from '../../finance/open-invoices';
+import { formatMoney } from '../../money/format';
 import { money, toAmount, toDecimal } from '../../money/money';
-import { refuse, type Verdict } from '../../refusal';
+import { invalid, refuse, type Verdict } from '../../refusal';
 import type { CommentInput, InvoiceInput } from '../../schemas/request-inputs';
-import { ledgerOf } from '../ledger';
 import { itemOf, replacing, selectedOffer, type Invoice, type Purchase } from '../purchase';
-import { step, type Effect, type Guard } from '../situation';
-import { checkAmount, checkRecoverableTax } from './checks';
-import { checkVoidReason, newEntry } from './entries';
-import { withEntry } from './settling';
-
-/** Suppliers may start their numbering again each year. */
-export const DUPLICATE_INVOICE_WINDOW = 365 * DAY;
+import { step, type Effect, type Guard, type Situation } from '../situation';
+import { checkAmount, checkEntryDate, checkRecoverableTax, type EntryDays } from './checks';
+import { checkVoidReason, entryDays, newEntry } from './entries';
+import { withSettlement } from './settling';
 
 export interface InvoiceContent extends InvoiceInput {
-  /** The numbers of the requests on which this supplier's invoice number already stands, within the window. */
-  alreadyOn: readonly string[];
+  /** This supplier's invoices that have the same `invoiceDigitsKey`. */
+  similar: readonly RecordedInvoice[];
 }
 
-export function checkInvoice({ invoiceAmount, recoverableTax }: InvoiceInput, currency: string): Verdict {
+function checkSharedTotal({ sharedInvoice, sharedTotal, invoiceAmount }: InvoiceInput, currency: string): Verdict {
+  if (!sharedTotal) return sharedInvoice ? invalid('sharedTotal', 'Enter the total of the whole invoice') : undefined;
+  if (Number(sharedTotal) / Number(invoiceAmount) < 1)
+    return invalid('sharedTotal', 'The total cannot be less than this order’s share');
+  return checkAmount('sharedTotal', sharedTotal, currency);
+}
+
+export function checkInvoice(input: InvoiceInput, currency: string, days: EntryDays): Verdict {
+  const { invoiceAmount, recoverableTax, issuedOn = days.today, backdated } = input;
   return (
     checkAmount('invoiceAmount', invoiceAmount, currency) ??
-    checkRecoverableTax(recoverableTax, invoiceAmount, currency)
+    checkRecoverableTax(recoverableTax, invoiceAmount, currency) ??
+    checkSharedTotal(input, currency) ??
+    checkEntryDate('issuedOn', issuedOn, days, backdated)
   );
 }
 
-function checkNotDuplicate(purchase: Purchase, { invoiceNumber, alreadyOn, sharedInvoice }: InvoiceContent): Verdict {
-  const here = alreadyOn.includes(purchase.number);
-  if (alreadyOn.length === 0 || (sharedInvoice && !here)) return undefined;
-  return refuse('duplicate_invoice', {
-    // Only an invoice of another request can be confirmed as shared.
-    path: here ? 'invoiceNumber' : 'sharedInvoice',
-    message: `Invoice ${invoiceNumber} from this supplier is already recorded on ${here ? purchase.number : alreadyOn.join(', ')}`,
-  });
+function checkCredited({ invoices }: Purchase, { creditsInvoiceId, amount }: Invoice): Verdict {
+  if (!creditsInvoiceId) return undefined;
+  if (amount.minor > 0) return invalid('creditsInvoiceId', 'Only a credit note can name an invoice');
+  const credited = bills(invoices).find(({ id }) => id === creditsInvoiceId);
+  if (!credited) return invalid('creditsInvoiceId', 'Choose one of this request’s invoices');
+
+  const left = { ...amount, minor: credited.amount.minor - (creditsByInvoice(invoices).get(credited.id) ?? 0) };
+  if (left.minor + amount.minor >= 0) return undefined;
+  const message = `Only ${formatMoney(left)} of invoice ${credited.number} is left to credit`;
+  return refuse('credit_exceeds_invoices', { path: 'invoiceAmount', message });
 }
 
 function checkInvoicedSum(purchase: Purchase): Verdict {
@@ -40,40 +52,69 @@ function checkInvoicedSum(purchase: Purchase): Verdict {
   return checkAmount('invoiceAmount', toDecimal(invoiced), invoiced.currency);
 }
 
+function newInvoice(situation: Situation, input: InvoiceInput, currency: string): Invoice {
+  const sharedTotal = input.sharedTotal ? money(input.sharedTotal, currency) : null;
+  return {
+    ...newEntry(situation),
+    number: input.invoiceNumber,
+    amount: money(input.invoiceAmount, currency),
+    recoverableTax: input.recoverableTax ? money(input.recoverableTax, currency) : null,
+    issuedOn: input.issuedOn ?? situation.facts.today,
+    dueDate: input.dueDate,
+    creditsInvoiceId: input.creditsInvoiceId ?? null,
+    shared: sharedTotal !== null,
+    sharedTotal,
+  };
+}
+
 const aboutInvoice = ({ id, number, amount }: Invoice) => ({ itemId: id, subject: number, amount: toAmount(amount) });
 
 export const recordInvoice: Effect<InvoiceContent> = (situation, input) => {
   const { purchase } = situation;
   const { currency } = selectedOffer(purchase).amount;
-  const refusal = checkInvoice(input, currency) ?? checkNotDuplicate(purchase, input);
+  const malformed = checkInvoice(input, currency, entryDays(situation));
+  if (malformed) return malformed;
+
+  const invoice = newInvoice(situation, input, currency);
+  const invoices = [...purchase.invoices, invoice];
+  const recorded = { ...invoice, requestNumber: purchase.number };
+  const duplicates = duplicatesOf(recorded, input.similar);
+  const refusal =
+    checkNotDuplicate(recorded, duplicates, input.differentInvoice) ??
+    checkCredited(purchase, invoice) ??
+    checkInvoicedSum({ ...purchase, invoices });
   if (refusal) return refusal;
 
-  const invoice: Invoice = {
-    ...newEntry(situation),
-    number: input.invoiceNumber,
-    amount: money(input.invoiceAmount, currency),
-    recoverableTax: input.recoverableTax ? money(input.recoverableTax, currency) : null,
-    dueDate: input.dueDate,
-    shared: input.alreadyOn.length > 0,
-  };
-  const invoices = [...purchase.invoices, invoice];
-  const kind = invoice.amount.minor < 0 ? 'credit_note_recorded' : 'invoice_recorded';
-  return (
-    checkInvoicedSum({ ...purchase, invoices }) ??
-    step(
-      { kind, ...aboutInvoice(invoice), sharedInvoice: invoice.shared || undefined },
-      withEntry(purchase, { invoices }),
-    )
+  const { issuedOn, creditsInvoiceId, sharedTotal } = invoice;
+  const awaitsInvoiceAgain = ledgerOf({ ...purchase, invoices }).status === 'awaiting_invoice';
+  return step(
+    {
+      kind: invoice.amount.minor < 0 ? 'credit_note_recorded' : 'invoice_recorded',
+      ...aboutInvoice(invoice),
+      issuedOn,
+      ...(creditsInvoiceId && { invoiceIds: [creditsInvoiceId] }),
+      ...(sharedTotal
+        ? { sharedInvoice: true, sharedTotal: toAmount(sharedTotal) }
+        : duplicates.length > 0 && { differentInvoice: true }),
+    },
+    withSettlement(purchase, {
+      invoices,
+      acceptances: acceptancesWith(purchase, invoices),
+      invoicingClosedOn: awaitsInvoiceAgain ? null : purchase.invoicingClosedOn,
+    }),
   );
 };
 
 export const voidInvoice: Effect<CommentInput> = ({ purchase, facts, itemId }, { comment }) => {
   const invoice = { ...itemOf(purchase.invoices, itemId), voidedAt: facts.now };
   const invoices = replacing(purchase.invoices, invoice);
-  return checkVoidReason(comment) ?? step({ kind: 'invoice_voided', ...aboutInvoice(invoice), comment }, { invoices });
+  const set = withLapses(purchase, { invoices, acceptances: acceptancesWith(purchase, invoices) });
+  return checkVoidReason(comment) ?? step({ kind: 'invoice_voided', ...aboutInvoice(invoice), comment }, set);
 };
 
 export const leavesNoCreditBehind: Guard = ({ purchase, itemId }) => {
-  if (ledgerOf(purchase).invoiced.minor >= itemOf(purchase.invoices, itemId).amount.minor) return undefined;
+  const { id, amount } = itemOf(purchase.invoices, itemId);
+  if (ledgerOf(purchase).invoiced.minor >= amount.minor && !creditsByInvoice(purchase.invoices).has(id))
+    return undefined;
   return refuse('credit_exceeds_invoices', { message: 'Void its credit note first' });
 };

@@ -9,8 +9,16 @@ import type { OfferStatus, TimelineKind } from '../vocabulary';
 import { checkAmount, checkNotPast, checkRecoverableTax } from './checks';
 
 export function aboutOffer(offer: Offer, facts: Facts) {
-  const { id, supplierId, amount, validUntil } = offer;
-  return { itemId: id, supplierId, subject: supplierOf(offer, facts).name, amount: toAmount(amount), validUntil };
+  const { id, supplierId, amount, validUntil, advancePercent } = offer;
+  const advance = advancePercent !== '0' && { advancePercent };
+  return {
+    itemId: id,
+    supplierId,
+    subject: supplierOf(offer, facts).name,
+    amount: toAmount(amount),
+    validUntil,
+    ...advance,
+  };
 }
 
 export function declined(offer: Offer): Offer {
@@ -53,6 +61,7 @@ export function newOffer(input: OfferInput, createdBy: string, facts: Facts): Of
     supplierId: input.supplierId,
     amount: money(input.amount, input.currency),
     recoverableTax: input.recoverableTax ? money(input.recoverableTax, input.currency) : null,
+    advancePercent: input.advancePercent ?? '0',
     leadTimeDays: input.leadTimeDays,
     validUntil: input.validUntil,
     reference: input.reference ?? null,
@@ -89,6 +98,7 @@ function withChange(offer: Offer, change: OfferChange, facts: Facts): Offer | Re
     currency = offer.amount.currency,
     amount = toDecimal(offer.amount),
     recoverableTax = offer.recoverableTax && toDecimal(offer.recoverableTax),
+    advancePercent = offer.advancePercent,
     leadTimeDays = offer.leadTimeDays,
     validUntil = offer.validUntil,
     reference = offer.reference,
@@ -105,6 +115,7 @@ function withChange(offer: Offer, change: OfferChange, facts: Facts): Offer | Re
       supplierId,
       amount: money(amount, currency),
       recoverableTax: recoverableTax ? money(recoverableTax, currency) : null,
+      advancePercent: advancePercent ?? '0',
       leadTimeDays,
       validUntil,
       reference,
@@ -115,8 +126,17 @@ function withChange(offer: Offer, change: OfferChange, facts: Facts): Offer | Re
   );
 }
 
-const termsOf = ({ supplierId, amount, recoverableTax, leadTimeDays, reference, notes }: Offer) =>
-  JSON.stringify([supplierId, amount.minor, amount.currency, recoverableTax?.minor, leadTimeDays, reference, notes]);
+const termsOf = ({ supplierId, amount, recoverableTax, advancePercent, leadTimeDays, reference, notes }: Offer) =>
+  JSON.stringify([
+    supplierId,
+    amount.minor,
+    amount.currency,
+    recoverableTax?.minor,
+    advancePercent,
+    leadTimeDays,
+    reference,
+    notes,
+  ]);
 
 export const changeOffer =
   (kind: TimelineKind): Effect<OfferChange> =>
@@ -155,7 +175,7 @@ export const selectOffer: Effect<Pick<SelectionInput, 'reason'>> = ({ purchase, 
     {
       stage: 'final_approval',
       selectedOfferId: chosen.id,
-      firstSignature: null,
+      firstSignatures: [],
       invitations: closedInvitations(purchase),
       offers: offersAfterChoosing(chosen, purchase, facts),
     },

@@ -1,8 +1,7 @@
-import type { Day } from '../../calendar';
-import { scale } from '../../money/money';
-import { invalid, type Verdict } from '../../refusal';
+import { endAcceptances, withLapses } from '../../finance/acceptances';
+import { invalid, refuse, type Verdict } from '../../refusal';
 import type { CommentInput, DeliveryInput } from '../../schemas/request-inputs';
-import { itemOf, replacing, type Delivery } from '../purchase';
+import { itemOf, replacing, standing, type Delivery } from '../purchase';
 import {
   afterReceiving,
   lineProgress,
@@ -11,9 +10,9 @@ import {
   surplusQty,
   type LineProgress,
 } from '../receipts';
-import { step, type Effect } from '../situation';
-import { checkNotFuture, requireComment } from './checks';
-import { checkVoidReason, hasRoomFor, newEntry } from './entries';
+import { step, type Effect, type Guard } from '../situation';
+import { checkEntryDate, requireComment, type EntryDays } from './checks';
+import { checkVoidReason, entryDays, hasRoomFor, newEntry } from './entries';
 
 function checkLineIds(soFar: readonly LineProgress[], { lines }: DeliveryInput): Verdict {
   const unused = new Set(soFar.map(({ id }) => id));
@@ -35,42 +34,57 @@ function checkQuantities(soFar: readonly LineProgress[], { lines, status, commen
   return undefined;
 }
 
-export function checkDelivery(soFar: readonly LineProgress[], input: DeliveryInput, today: Day): Verdict {
+export function checkDelivery(soFar: readonly LineProgress[], input: DeliveryInput, days: EntryDays): Verdict {
   return (
-    checkNotFuture('deliveredOn', input.deliveredOn, today) ??
+    checkEntryDate('deliveredOn', input.deliveredOn, days, input.backdated) ??
     checkLineIds(soFar, input) ??
     checkQuantities(soFar, input)
   );
 }
 
+export const deliveryIsOpen: Guard = ({ purchase }) => {
+  if (purchase.stage === 'delivery' || purchase.deliveryReopened) return undefined;
+  return refuse('wrong_stage', { message: 'The delivery is complete. To correct it, void the wrong entry first' });
+};
+
 export const recordDelivery: Effect<DeliveryInput> = (situation, input) => {
-  const { purchase, facts } = situation;
-  const refusal = checkDelivery(lineProgress(purchase), input, facts.today);
+  const { purchase } = situation;
+  const refusal = checkDelivery(lineProgress(purchase), input, entryDays(situation));
   if (refusal) return refusal;
 
   const { deliveredOn, noteNumber, status, lines, comment = null } = input;
   const delivery: Delivery = { ...newEntry(situation), deliveredOn, noteNumber, status, lines, comment };
   const deliveries = [...purchase.deliveries, delivery];
   const about = { itemId: delivery.id, subject: noteNumber || undefined, comment };
+  const isShort = shareReceived({ ...purchase, deliveries }).lt(1);
   if (status === 'partial') {
-    // There is always room for the complete one, as it is the only way out of this stage.
-    return hasRoomFor('deliveries')(situation) ?? step({ kind: 'part_delivered', ...about }, { deliveries });
+    const isPutRight = !isShort && standing(deliveries).some((each) => each.status === 'complete');
+    const set = withLapses(purchase, { deliveries, deliveryReopened: purchase.deliveryReopened && !isPutRight });
+    // There is always room for the complete one, as nothing else ends the wait for the goods.
+    return hasRoomFor('deliveries')(situation) ?? step({ kind: 'part_delivered', ...about }, set);
   }
 
-  // An overrun was signed for the whole order: accepted, it counts by the share that came, and half signed, not at all.
-  const share = shareReceived({ ...purchase, deliveries });
-  const acceptedTotal = purchase.acceptedTotal && scale(purchase.acceptedTotal, share);
-  const firstSignature = share.lt(1) ? null : purchase.firstSignature;
-  return step({ kind: 'delivered', ...about }, { deliveries, acceptedTotal, firstSignature, stage: 'finance' });
+  // Approvers signed for more goods than these.
+  const unsigned = isShort && { acceptances: endAcceptances(purchase, () => true), firstSignatures: [] };
+  const stage = purchase.stage === 'delivery' ? 'finance' : purchase.stage;
+  return step(
+    { kind: 'delivered', ...about },
+    withLapses(purchase, { deliveries, stage, deliveryReopened: false, ...unsigned }),
+  );
 };
+
+/** After the Delivery stage, a void must leave room for the entry that puts it right. */
+export const canBeEnteredAgain: Guard = (situation) =>
+  situation.purchase.stage === 'delivery' ? undefined : hasRoomFor('deliveries')(situation);
 
 export const voidDelivery: Effect<CommentInput> = ({ purchase, facts, itemId }, { comment }) => {
   const delivery = { ...itemOf(purchase.deliveries, itemId), voidedAt: facts.now };
+  const set = { deliveries: replacing(purchase.deliveries, delivery), deliveryReopened: purchase.stage !== 'delivery' };
   return (
     checkVoidReason(comment) ??
     step(
       { kind: 'delivery_voided', itemId, subject: delivery.noteNumber || undefined, comment },
-      { deliveries: replacing(purchase.deliveries, delivery) },
+      withLapses(purchase, set),
     )
   );
 };

@@ -1,21 +1,21 @@
-import type { Money } from '../../money/money';
 import { checkLimit } from '../../people/authority';
 import { actingName, speaksFor } from '../../people/deputies';
 import { refuse, type Verdict } from '../../refusal';
-import type { Signature } from '../purchase';
+import type { Signature, ToSign } from '../purchase';
 import { awaitingSecond, needsTwoSignatures, signedBy } from '../signatures';
 import type { Situation } from '../situation';
 
-export function checkMaySign({ purchase, actor, facts }: Situation, amount: Money): Verdict {
-  const signers = signedBy(purchase, amount, facts);
+export function checkMaySign({ purchase, actor, facts }: Situation, toSign: ToSign): Verdict {
+  const signers = signedBy(purchase, toSign, facts);
   if (signers.includes(actor.id)) return refuse('already_signed');
   if (speaksFor(actor).some((id) => signers.includes(id)))
     return refuse('already_signed', { message: 'The person you stand in for has already signed' });
-  return checkLimit(actor, amount, facts.rates);
+  return checkLimit(actor, toSign.total, facts.rates);
 }
 
 /** The actor's signature, if it is only the first of two. */
-export function firstOfTwo({ purchase, actor, facts }: Situation, amount: Money): Signature | undefined {
-  if (!needsTwoSignatures(amount, facts) || awaitingSecond(purchase, amount, facts)) return undefined;
-  return { by: actingName(actor), amount, at: facts.now };
+export function firstOfTwo({ purchase, actor, facts }: Situation, toSign: ToSign): Signature | undefined {
+  const { kind, total } = toSign;
+  if (!needsTwoSignatures(total, facts) || awaitingSecond(purchase, toSign, facts)) return undefined;
+  return { kind, total, by: actingName(actor), at: facts.now };
 }

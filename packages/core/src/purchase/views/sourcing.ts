@@ -36,6 +36,7 @@ export function offerView(
     supplier: supplierOf(offer, facts),
     ...toAmount(offer.amount),
     recoverableTax: offer.recoverableTax && toDecimal(offer.recoverableTax),
+    advancePercent: offer.advancePercent,
     converted: converted && toDecimal(converted),
     rate: rates[offer.amount.currency] ?? null,
     leadTimeDays: offer.leadTimeDays,

@@ -6,6 +6,7 @@ import { reports } from './005-reports';
 import { quotes } from './006-quotes';
 import { reminders } from './007-reminders';
 import { integrations } from './008-integrations';
+import { payables } from './009-payables';
 import { controls } from './010-controls';
 import { history } from './011-history';
 import type { SchemaSteps } from './tools';
@@ -19,6 +20,7 @@ export const MIGRATIONS: SchemaSteps = {
   '006-quotes': quotes,
   '007-reminders': reminders,
   '008-integrations': integrations,
+  '009-payables': payables,
   '010-controls': controls,
   '011-history': history,
 };

@@ -32,16 +32,19 @@ export async function outlineOf(steps: SchemaSteps): Promise<Outline> {
     tables.set(name, table);
     return Promise.resolve();
   }
+  function noteColumns(name: string, change: (columns: Table['columns']) => Table['columns']) {
+    const before = tables.get(name);
+    if (!before) throw new Error(`There is no table ${name}`);
+    return noteTable(name, { ...before, columns: change(before.columns) });
+  }
 
   for (const step of Object.values(steps)) {
     await step({
       createTable: noteTable,
       rebuildTable: noteTable,
-      addColumn(table, name, column) {
-        const before = tables.get(table);
-        if (!before) throw new Error(`There is no table ${table}`);
-        return noteTable(table, { ...before, columns: { ...before.columns, [name]: column } });
-      },
+      addColumn: (table, name, column) => noteColumns(table, (columns) => ({ ...columns, [name]: column })),
+      dropColumn: (table, name) =>
+        noteColumns(table, (columns) => Object.fromEntries(Object.entries(columns).filter(([each]) => each !== name))),
       createTokenIndex(name) {
         tokenIndexes.push(name);
         return Promise.resolve();

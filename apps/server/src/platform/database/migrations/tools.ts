@@ -118,6 +118,7 @@ export function schemaTools<Tables>(db: Kysely<Tables>, dialect: Dialect) {
   return {
     createTable,
     addColumn,
+    dropColumn: (table: string, name: string) => db.schema.alterTable(table).dropColumn(name).execute(),
     rebuildTable,
     convert,
     makeAppendOnly: (table: string) => run(dialect.appendOnly(table)),

@@ -8,7 +8,7 @@ import type {
   RatedFigures,
   Stage,
 } from '@countersign/core';
-import type { OfRequest } from './columns';
+import type { Bit, OfRequest } from './columns';
 
 export interface ReportTables {
   /** One row for each request. */
@@ -33,7 +33,13 @@ export interface ReportTables {
   /** Each time that a request left a stage, with the tenths of a day that it had been there. */
   stageStays: { requestSeq: number; version: number; stage: Stage; leftAt: Instant; leftOn: Day; tenths: number };
   balanceSpells: BalanceSpell & { requestSeq: number };
-  /** `position` is the invoice's, and `follows` that of the one which a payment covers just before it. */
-  openInvoices: OfRequest & { follows: number | null; outstanding: number };
+  /** `position` and `outstanding` are the invoice's, `follows` is the position of the one due before it, and the rest is its request's. */
+  openInvoices: OfRequest & {
+    follows: number | null;
+    outstanding: number;
+    payable: number;
+    overrun: Bit;
+    uninvoiced: number;
+  };
   manualReminders: { requestSeq: number; remindedAt: Instant };
 }

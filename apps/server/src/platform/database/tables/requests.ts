@@ -1,5 +1,7 @@
 import type {
+  AcceptanceKind,
   ApprovalRate,
+  AskKind,
   Criterion,
   Day,
   Decimal,
@@ -13,6 +15,7 @@ import type {
   Reach,
   Stage,
   Status,
+  ToSign,
 } from '@countersign/core';
 import type { Generated } from 'kysely';
 import type { Bit, ChainLink, OfRequest } from './columns';
@@ -55,7 +58,11 @@ export interface RequestTables {
     /** The day of final approval. */
     signedOn: Day | null;
     financeId: string | null;
-    acceptedTotal: number | null;
+    tolerancePercent: Decimal;
+    deliveryReopened: Bit;
+    askedFor: AskKind | null;
+    hasAcceptances: Bit;
+    invoicingClosedOn: Day | null;
     hasFiles: Bit;
     /** A chain of seals does not show that its last entries were dropped. This does. */
     timelineLength: number;
@@ -73,6 +80,7 @@ export interface RequestTables {
     amount: number;
     currency: string;
     recoverableTax: number | null;
+    advancePercent: Decimal;
     leadTimeDays: number;
     validUntil: Day;
     reference: string | null;
@@ -85,7 +93,13 @@ export interface RequestTables {
   /** `fileIds` are separated by spaces. */
   invitations: OfRequest & Omit<Invitation, 'fileIds' | 'closed'> & { fileIds: string; closed: Bit };
   /** A first signature that awaits its second. */
-  signatures: OfRequest & { signerId: string; onBehalfOfId: string | null; amount: number; at: Instant };
+  signatures: OfRequest & {
+    kind: ToSign['kind'];
+    signerId: string;
+    onBehalfOfId: string | null;
+    amount: number;
+    at: Instant;
+  };
   orders: OfRequest & Order;
   approvalRates: OfRequest & ApprovalRate;
   missedDates: OfRequest & MissedDate;
@@ -95,12 +109,24 @@ export interface RequestTables {
     supplierId: string;
     number: string;
     numberKey: string;
+    digitsKey: string;
     amount: number;
     recoverableTax: number | null;
+    issuedOn: Day;
     dueDate: Day;
+    creditsInvoiceId: string | null;
     shared: Bit;
+    sharedTotal: number | null;
   };
-  payments: Entry & { paidOn: Day; amount: number; reference: string };
+  /** Here and in `acceptances`, `invoiceIds` are separated by spaces. */
+  payments: Entry & { paidOn: Day; amount: number; reference: string; invoiceIds: string; lastInvoice: Bit };
+  acceptances: OfRequest & {
+    kind: AcceptanceKind;
+    total: number;
+    orderShare: Decimal;
+    invoiceIds: string;
+    paidWhenEnded: number | null;
+  };
   evaluations: OfRequest &
     Record<Criterion, number> & {
       id: string;

@@ -22,8 +22,9 @@ export interface WorkTables {
     personId: string | null;
     department: string | null;
     excludedId: string | null;
-    /** Separated by spaces. */
+    /** This and `recordedBy` are separated by spaces. */
     signedBy: string | null;
+    recordedBy: string | null;
     amount: number | null;
     currency: string | null;
     opensOn: Day | null;
@@ -41,6 +42,8 @@ export interface WorkTables {
     role: Role | null;
     requests: number;
   };
+  /** Requests whose tasks and balances were worked out under an earlier release's rules. */
+  outdatedRequests: { requestSeq: number };
   /** Every pre-approver that a request has waited for. */
   routings: {
     requestSeq: number;

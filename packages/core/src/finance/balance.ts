@@ -1,5 +1,5 @@
-import { money, subtract, type Decimal, type Money } from '../money/money';
-import type { FinanceView } from '../schemas/request-views';
+import { money, subtract, sum, type Decimal, type Money } from '../money/money';
+import type { FinanceView } from '../schemas/finance-views';
 
 /** Credit notes and refunds are the entries below 0. */
 export function isNegative(amount: Decimal): boolean {
@@ -13,6 +13,16 @@ export function isRefundDue({ outstanding }: FinanceView): boolean {
 /** What must still be paid, or come back, as a positive amount. */
 export function amountToSettle({ outstanding, currency }: FinanceView): Money {
   return { minor: Math.abs(money(outstanding, currency).minor), currency };
+}
+
+/** What a payment of these invoices comes to: all that is outstanding on them, as far as it may be paid now. */
+export function amountToPay(invoiceIds: readonly string[], { invoices, payable, currency }: FinanceView): Money {
+  const named = invoices.filter(({ id }) => invoiceIds.includes(id));
+  const outstanding = sum(
+    named.map((invoice) => money(invoice.outstanding, currency)),
+    currency,
+  );
+  return { currency, minor: Math.min(outstanding.minor, money(payable, currency).minor) };
 }
 
 export function settlesBalance(payment: Decimal, { outstanding, currency }: FinanceView): boolean {

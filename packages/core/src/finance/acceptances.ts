@@ -1,0 +1,39 @@
+import type { Acceptance, Purchase } from '../purchase/purchase';
+import { ledgerOf } from './ledger';
+import { bills, billsInForce } from './open-invoices';
+import { payableOf } from './payable';
+
+/** Those who may not accept an excess on this purchase, because they recorded one of its invoices. */
+export function invoiceRecorders({ invoices }: Purchase): string[] {
+  return [...new Set(bills(invoices).map(({ recordedBy }) => recordedBy))];
+}
+
+export function endAcceptances(purchase: Purchase, ends: (acceptance: Acceptance) => boolean): Acceptance[] {
+  const { paid } = ledgerOf(purchase);
+  return purchase.acceptances.map((each) =>
+    !each.paidWhenEnded && ends(each) ? { ...each, paidWhenEnded: paid } : each,
+  );
+}
+
+/** The acceptances once the invoices are these: one ends if an invoice that it covered is now voided or credited in full. */
+export function acceptancesWith(purchase: Purchase, invoices: Purchase['invoices']): Acceptance[] {
+  const gone = [bills, billsInForce].flatMap((among) => {
+    const left = new Set(among(invoices).map(({ id }) => id));
+    return among(purchase.invoices).filter(({ id }) => !left.has(id));
+  });
+  return endAcceptances(purchase, ({ invoiceIds }) => gone.some(({ id }) => invoiceIds.includes(id)));
+}
+
+/** Adds to a change of the books what lapses with it: an ask whose excess is gone, and a first signature for another total. */
+export function withLapses(purchase: Purchase, set: Partial<Purchase>): Partial<Purchase> {
+  const after = { ...purchase, ...set };
+  if (!after.askedFor && after.firstSignatures.length === 0) return set;
+  const { excesses } = payableOf(after);
+  return {
+    ...set,
+    askedFor: excesses.some(({ kind }) => kind === after.askedFor) ? after.askedFor : null,
+    firstSignatures: after.firstSignatures.filter((signature) =>
+      excesses.some(({ kind, total }) => kind === signature.kind && total.minor === signature.total.minor),
+    ),
+  };
+}

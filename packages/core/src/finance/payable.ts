@@ -1,0 +1,130 @@
+import Big from 'big.js';
+import { formatMoney, formatNumber } from '../money/format';
+import { scale, subtract, type Money } from '../money/money';
+import { selectedOffer, type Acceptance, type Purchase } from '../purchase/purchase';
+import { goodsReceived, type GoodsReceived } from '../purchase/receipts';
+import type { AcceptanceKind } from '../purchase/vocabulary';
+import { ledgerOf, type Ledger } from './ledger';
+
+/** Money that is invoiced or paid beyond what the goods and the signatures cover. Final approvers can accept it. */
+export interface Excess {
+  kind: AcceptanceKind;
+  /** What is held back or, for a loss, what was paid for nothing. */
+  amount: Money;
+  /** What an approver signs for: all that is invoiced or, for a loss, all of that which is paid. */
+  total: Money;
+  /** Why, in a sentence with its figures. */
+  reason: string;
+  waitsForApprover: boolean;
+}
+
+export interface Payable {
+  /** What may be paid now. It is never more than is outstanding. */
+  amount: Money;
+  /** Why the rest may not be paid, or why too much has been. An overrun comes first. */
+  excesses: Excess[];
+}
+
+interface Books extends Ledger {
+  purchase: Purchase;
+  goods: GoodsReceived;
+}
+
+function withTolerance({ minor }: Money, { tolerancePercent }: Purchase): number {
+  return new Big(tolerancePercent).plus(100).times(minor).div(100).round(0, Big.roundDown).toNumber();
+}
+
+const inForce = ({ acceptances }: Purchase, kind: AcceptanceKind) =>
+  acceptances.filter((acceptance) => acceptance.kind === kind && !acceptance.paidWhenEnded);
+
+const highestTotal = (acceptances: readonly Acceptance[]) =>
+  Math.max(0, ...acceptances.map(({ total }) => total.minor));
+
+/** An accepted total values the goods in the offer's place, but no tolerance takes it higher than was signed. */
+function acceptedCover({ total, orderShare, paidWhenEnded }: Acceptance, { purchase, goods }: Books): number {
+  const most = Math.min(total.minor, paidWhenEnded?.minor ?? Infinity);
+  if (goods.share.gte(orderShare)) return most;
+  return goods.canBeValued ? Math.min(most, withTolerance(scale(total, goods.share.div(orderShare)), purchase)) : 0;
+}
+
+/** The most that the goods received so far may cost, in minor units. */
+function goodsCover(books: Books, acceptances: readonly Acceptance[]): number {
+  const accepted = acceptances.map((acceptance) => acceptedCover(acceptance, books));
+  return Math.max(withTolerance(books.goods.value, books.purchase), ...accepted);
+}
+
+function describeGoods({ share, canBeValued, value, moreMayCome }: GoodsReceived): string {
+  if (share.eq(0)) return moreMayCome ? 'nothing has arrived yet' : 'nothing arrived';
+  const goods = moreMayCome ? 'what has arrived so far' : 'the delivery was short, and what arrived';
+  return canBeValued
+    ? `${goods} is worth ${formatMoney(value)}`
+    : `${goods} cannot be valued, because a line is estimated at 0`;
+}
+
+function overrun(books: Books): Excess | undefined {
+  const { purchase, goods, invoiced, outstanding } = books;
+  const approved = selectedOffer(purchase).amount;
+  const acceptances = inForce(purchase, 'overrun');
+  const accepted = { ...approved, minor: highestTotal(acceptances) };
+  const most = goods.moreMayCome
+    ? Math.max(withTolerance(approved, purchase), accepted.minor)
+    : goodsCover(books, acceptances);
+  if (outstanding.minor <= 0 || invoiced.minor <= most) return undefined;
+
+  const signed =
+    accepted.minor > approved.minor ? `${formatMoney(accepted)} was accepted` : `${formatMoney(approved)} was approved`;
+  const cause = goods.moreMayCome || goods.share.eq(1) ? signed : describeGoods(goods);
+  const reason = `${formatMoney(invoiced)} is invoiced, but ${cause}.`;
+  return { kind: 'overrun', amount: outstanding, total: invoiced, reason, waitsForApprover: true };
+}
+
+function aheadOfGoods(books: Books): Excess | undefined {
+  const { purchase, goods, invoiced, paid } = books;
+  const { amount: approved, advancePercent } = selectedOffer(purchase);
+  const advance = scale(subtract(approved, goods.value), new Big(advancePercent).div(100));
+  const earned = goodsCover(books, inForce(purchase, 'overrun')) + advance.minor;
+  const minor = invoiced.minor - Math.max(earned, highestTotal(inForce(purchase, 'early')), paid.minor);
+  if (minor <= 0) return undefined;
+
+  const terms = advance.minor > 0 ? ` The approved advance is ${formatNumber(advancePercent)}%.` : '';
+  return {
+    kind: 'early',
+    amount: { ...invoiced, minor },
+    total: invoiced,
+    reason: `${formatMoney(invoiced)} is invoiced, but ${describeGoods(goods)}.${terms}`,
+    waitsForApprover: purchase.askedFor === 'early' || !goods.canBeValued,
+  };
+}
+
+/** What is paid beyond the invoices is a refund due, so a loss is only what is both invoiced and paid. */
+function loss(books: Books): Excess | undefined {
+  const { purchase, goods, invoiced, paid } = books;
+  const total = paid.minor < invoiced.minor ? paid : invoiced;
+  const acceptances = purchase.acceptances.filter(({ kind }) => kind !== 'early');
+  if (goods.share.eq(1) || total.minor <= goodsCover(books, acceptances)) return undefined;
+  return {
+    kind: 'loss',
+    amount: subtract(total, goods.value),
+    total,
+    reason: `${formatMoney(total)} is invoiced and paid, but ${describeGoods(goods)}.`,
+    waitsForApprover: purchase.askedFor === 'loss',
+  };
+}
+
+/** What may be paid on an approved purchase, and why not more. Every payment, task, screen and report asks here. */
+export function payableOf(purchase: Purchase): Payable {
+  const ledger = ledgerOf(purchase);
+  const { invoiced, outstanding } = ledger;
+  if (invoiced.minor === 0) return { amount: invoiced, excesses: [] };
+
+  const books = { ...ledger, purchase, goods: goodsReceived(purchase) };
+  const excesses = [overrun(books), books.goods.moreMayCome ? aheadOfGoods(books) : loss(books)].filter(
+    (excess) => excess !== undefined,
+  );
+  const held = excesses.find(({ kind }) => kind !== 'loss')?.amount.minor ?? 0;
+  return { amount: { ...outstanding, minor: Math.max(0, outstanding.minor - held) }, excesses };
+}
+
+export function findExcess(purchase: Purchase, kind: AcceptanceKind): Excess | undefined {
+  return payableOf(purchase).excesses.find((excess) => excess.kind === kind);
+}

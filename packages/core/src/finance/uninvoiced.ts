@@ -1,0 +1,24 @@
+import Big from 'big.js';
+import { subtract, sum, type Money } from '../money/money';
+import type { Purchase } from '../purchase/purchase';
+import { goodsReceived } from '../purchase/receipts';
+import { ledgerOf } from './ledger';
+import { billsInForce } from './open-invoices';
+
+/** Whether goods of this value are invoiced, to within the tolerance. A part credit lowers the price and leaves them invoiced. */
+export function isInvoicedInFull(
+  received: Money,
+  { invoices, tolerancePercent }: Pick<Purchase, 'invoices' | 'tolerancePercent'>,
+): boolean {
+  const billed = billsInForce(invoices).map(({ amount }) => amount);
+  const rest = subtract(received, sum(billed, received.currency));
+  const tolerance = new Big(billed.length > 0 ? tolerancePercent : 0).times(received.minor).div(100);
+  return tolerance.gte(rest.minor);
+}
+
+/** Once the delivery is complete: the value received for which an invoice is still expected. */
+export function uninvoicedRest(purchase: Purchase): Money {
+  const { value, moreMayCome } = goodsReceived(purchase);
+  const expected = !moreMayCome && !purchase.invoicingClosedOn && !isInvoicedInFull(value, purchase);
+  return { ...value, minor: expected ? Math.max(0, value.minor - ledgerOf(purchase).invoiced.minor) : 0 };
+}
