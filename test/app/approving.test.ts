@@ -1,3 +1,4 @@
+import { formatDay } from '@countersign/core';
 import { expect } from '@playwright/test';
 import { pathOf, SMALL, test } from '../support/app';
 import { BECAUSE } from '../support/stories';
@@ -41,6 +42,24 @@ test('someone who is away names a deputy, who then decides for them', async ({ c
   await hugo.finish('End cover');
   await hugo.seesNo('stands in for you');
   await dana.seesNo('You stand in for Hugo Head');
+});
+
+test('a request names who can act, and says until when the only one of them is away', async ({ company, openApp }) => {
+  const { approver, hire, selected, day } = company;
+  const signer = (name, approvalLimit) => hire(name, ['final_approver'], { approvalLimit });
+  const [junior] = [await signer('Jo Junior', '500'), await signer('Kim Low', '100'), await signer('Lee Low', '100')];
+  const request = await selected({ offer: { amount: '100' } });
+  const rita = await openApp(company.requester, pathOf(request), SMALL);
+  await rita.sees('With Aron Approver, Jo Junior or 2 others');
+
+  await company.admin.users.update(junior.id, { active: false });
+  await rita.sees('With Aron Approver, Kim Low or Lee Low');
+
+  await company.admin.users.update(junior.id, { active: true });
+  await approver.delegations.create({ toUserId: junior.id, startsOn: day(), endsOn: day(3) });
+  const aron = await openApp(approver, pathOf(await selected()), SMALL);
+  await aron.sees(`Aron Approver is away until ${formatDay(day(3))}`, 'With you');
+  await inspect(aron, 'A request that waits for someone who is away');
 });
 
 test('two people sign, with the budget and the warnings before them', async ({ company, openApp }) => {

@@ -161,3 +161,25 @@ test('each report prints its figures, opens the requests behind them and exports
   await expect(rowsOf(page, 'Open invoices')).toHaveText([/R-7/]);
   await expect(page.getByRole('checkbox')).toHaveCount(0);
 });
+
+test('the overview says who is away and until when, and where a second signer is missing', async ({
+  page,
+  company,
+}) => {
+  const { admin, approver, hire, selected, day } = company;
+  const junior = await hire('Jo Junior', ['final_approver'], { approvalLimit: '100' });
+  await admin.company.update({ secondApprovalAbove: '2000' });
+  await selected({ request: { title: 'Drill' } });
+  await selected({ request: { title: 'Lathe' }, offer: { amount: '3000' } });
+  await approver.delegations.create({ toUserId: junior.id, startsOn: day(), endsOn: day(3) });
+
+  await openConsole(page, company, admin);
+  await expect(page.getByRole('list', { name: 'Needs attention' }).getByRole('listitem')).toHaveText([
+    /Drill, waits for someone who is away.*Aron Approver is away until/,
+    /Lathe, is stuck.*only Aron Approver can sign/,
+  ]);
+  await expect(rowsOf(page, 'Waiting longest')).toHaveText([
+    /Drill.*Aron ApproverAway until/,
+    /Lathe.*Needs an administrator/,
+  ]);
+});
