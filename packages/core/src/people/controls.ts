@@ -51,7 +51,7 @@ const RATE_WINDOW_DAYS = 31;
 /** A rate that was replaced at this moment or earlier no longer counts. */
 export const rateWindowStart = (now: Instant): Instant => now - RATE_WINDOW_DAYS * DAY;
 
-export interface FormerRate {
+interface FormerRate {
   rate: Decimal;
   replacedAt: Instant;
 }
