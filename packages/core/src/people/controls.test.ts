@@ -81,6 +81,7 @@ test('removing the last administrator whom one had to ask is announced', () => {
   const notice = (actor, before, after) => lostOversightNotice(actor.id, staff(before), staff(after));
   expect(notice(max, [ada, max], [max])).toMatch(/^Max can now change .* without asking Ada\.$/);
   expect(notice(max, [ada, max], [person('Ada', 'admin', 'finance'), max])).toBeDefined();
+  expect(notice(max, [ada, max], [person('Max', 'admin')])).toBeDefined();
   expect(notice(max, [abe, ada, max], [abe, max])).toBeUndefined();
   expect(notice(max, [fay, max], [max])).toBeUndefined();
   expect(notice(max, [ada, max], [ada, person('Max', 'admin')])).toBeUndefined();

@@ -130,9 +130,13 @@ export function checkLoosening(actor: Person | null, loosening: Loosening | unde
  * refused, and neither is a change of their roles, but it is announced as a loosening is.
  */
 export function lostOversightNotice(actorId: string | undefined, before: Staff, after: Staff): string | undefined {
-  const [was, now] = [before, after].map(({ officers }) => officers.find(({ id }) => id === actorId));
-  if (!was || !now || !holds(now, 'admin') || involvementOf(now, after) === INVOLVEMENT.none) return undefined;
-  const [overseer] = administratorsToAsk(was, before);
-  if (!overseer || administratorsToAsk(now, after).length > 0) return undefined;
-  return `${now.name} can now change the invoice tolerance, the second signature and exchange rates without asking ${overseer.name}.`;
+  const actor = before.officers.find(({ id }) => id === actorId);
+  const [overseer] = actor ? administratorsToAsk(actor, before) : [];
+  const remaining = after.officers.filter((officer) => holds(officer, 'admin'));
+  if (!actor || !overseer || !remaining.some(({ id }) => id === actorId)) return undefined;
+  // The actor counts as they were before, since one import can drop their own role too.
+  const oversees = (other: Person) =>
+    other.id !== actorId && involvementOf(other, after) < involvementOf(actor, before);
+  if (remaining.some(oversees)) return undefined;
+  return `${actor.name} can now change the invoice tolerance, the second signature and exchange rates without asking ${overseer.name}.`;
 }
