@@ -33,6 +33,7 @@ import { useNewRelease } from '@/device/home-screen';
 import { dotted } from '@/i18n/format';
 import { useLayout } from '@/theme/layout';
 import { navigationTheme } from '@/theme/library-themes';
+import { ScreenGuard } from './CrashGuard';
 import { linkingFrom } from './linking';
 import type { StackRoutes, TabRoutes } from './routes';
 import { TappedAlerts } from './TappedAlerts';
@@ -48,7 +49,11 @@ function Tabs() {
       backBehavior="fullHistory"
       tabBar={(props) => (desk ? null : <TabBar {...props} />)}
       screenOptions={({ route }) => ({ headerShown: false, title: t(`tabs.${route.name}`) })}
-      screenLayout={({ route, children }) => <TabScene name={route.name}>{children}</TabScene>}
+      screenLayout={({ route, children }) => (
+        <TabScene name={route.name}>
+          <ScreenGuard>{children}</ScreenGuard>
+        </TabScene>
+      )}
     >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Requests" component={RequestListScreen} />
@@ -87,6 +92,7 @@ export function Screens({ firstLink }: { firstLink: string | null }) {
     >
       <Stack.Navigator
         layout={({ state, children }) => <Frame state={state}>{children}</Frame>}
+        screenLayout={({ options, children }) => <ScreenGuard title={options.title}>{children}</ScreenGuard>}
         screenOptions={{ headerShown: false, cardStyle: { flex: 1 }, ...(still && { animation: 'none' }) }}
       >
         <Stack.Screen name="Tabs" component={Tabs} />

@@ -9,13 +9,20 @@ import type { LocalFile, Photo } from './types';
 /** Enough to read a delivery note, at a fraction of a camera's file size. */
 const LONGEST_SIDE = 2000;
 
-export async function shrinkPhoto({ uri, width, height, fileName }: Photo): Promise<LocalFile> {
+/** JPEG would turn their transparent parts black. */
+const MAY_BE_TRANSPARENT = /[./](png|gif|webp)$/i;
+
+export async function shrinkPhoto({ uri, width, height, fileName, mimeType }: Photo): Promise<LocalFile> {
+  const extension = MAY_BE_TRANSPARENT.test(mimeType ?? fileName ?? '') ? 'png' : 'jpg';
   const editing = ImageManipulator.manipulate(uri);
   if (Math.max(width, height) > LONGEST_SIDE) {
     editing.resize(width > height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE });
   }
   const image = await editing.renderAsync();
-  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 });
+  const saved = await image.saveAsync({
+    format: extension === 'png' ? SaveFormat.PNG : SaveFormat.JPEG,
+    compress: 0.8,
+  });
   editing.release();
   image.release();
 
@@ -23,8 +30,8 @@ export async function shrinkPhoto({ uri, width, height, fileName }: Photo): Prom
   return {
     id: randomId(),
     uri: saved.uri,
-    name: `${name}.jpg`,
-    mimeType: FILE_TYPES.jpg,
+    name: `${name}.${extension}`,
+    mimeType: FILE_TYPES[extension],
     sizeBytes: await sizeOf(saved.uri),
   };
 }

@@ -93,6 +93,15 @@ export const transfers: Transfers = {
 
   share: (uri, { name, mimeType }) => shareAsync(uri, { mimeType, dialogTitle: name }),
 
+  async openPicked(file) {
+    const picked = new File(file.uri);
+    if (!picked.exists) throw new Error(t('files.gone'));
+    // The system goes by the name on disk, which for a picked file is a random one.
+    const copy = placeFor(file, file.id);
+    if (!copy.exists) await picked.copy(copy);
+    await shareAsync(copy.uri, { mimeType: file.mimeType, dialogTitle: file.name });
+  },
+
   wipeDownloads() {
     for (const name of [DOWNLOADS, ...LEFT_BY_MODULES]) {
       const folder = new Directory(Paths.cache, name);

@@ -77,6 +77,8 @@ export interface Transfers {
   save: (uri: string, file: NamedFile) => Promise<boolean>;
   /** Opens the system's sheet, which also shows what the app cannot. */
   share?: (uri: string, file: NamedFile) => Promise<void>;
+  /** The same for a file that was picked on this device. */
+  openPicked?: (file: LocalFile) => Promise<void>;
   wipeDownloads: () => void;
 }
 

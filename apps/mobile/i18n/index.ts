@@ -4,12 +4,15 @@ import { account } from './en/account';
 import { approving } from './en/approving';
 import { common } from './en/common';
 import { files } from './en/files';
+import { forms } from './en/forms';
 import { ordering } from './en/ordering';
 import { purchasing } from './en/purchasing';
 import { requests } from './en/requests';
 import { showNumber } from './format';
 
-const en = { translation: { ...common, ...account, ...requests, ...approving, ...ordering, ...purchasing, ...files } };
+const en = {
+  translation: { ...common, ...account, ...requests, ...approving, ...ordering, ...purchasing, ...files, ...forms },
+};
 
 declare module 'i18next' {
   interface CustomTypeOptions {

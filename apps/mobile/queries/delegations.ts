@@ -1,9 +1,10 @@
 import { workingRoles, type DelegationInput, type User } from '@countersign/core';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useRef } from 'react';
 import { useUser } from '@/context/account';
 import { useApi } from '@/context/services';
 import { PASSING } from './cache';
-import { hasStatus } from './failures';
+import { ignoreNotFound, isWorthRetrying, SavedEarlier } from './failures';
 import { everyPage } from './paging';
 
 function useDelegationsQuery() {
@@ -31,28 +32,38 @@ export function usePossibleDeputies() {
   return useQuery({ queryKey: ['possible-deputies', roles], queryFn: findAll, ...PASSING });
 }
 
+const isSameAbsence = (a: DelegationInput, b: DelegationInput) =>
+  a.toUserId === b.toUserId && a.startsOn === b.startsOn && a.endsOn === b.endsOn;
+
 export function useDelegationCalls() {
   const { delegations } = useApi();
   const queryClient = useQueryClient();
   const list = useDelegationsQuery();
   const showChanged = () => queryClient.invalidateQueries({ queryKey: list.queryKey });
 
-  async function exists({ toUserId, startsOn, endsOn }: DelegationInput) {
+  const unanswered = useRef<DelegationInput[]>([]);
+
+  async function savedTry() {
+    if (unanswered.current.length === 0) return undefined;
     const saved = await queryClient.query({ ...list, staleTime: 0 });
-    return saved.some((each) => each.toUserId === toUserId && each.startsOn === startsOn && each.endsOn === endsOn);
+    return unanswered.current.find((input) => saved.some((each) => isSameAbsence(each, input)));
   }
 
   // A first try may have gone through with its reply lost.
   return {
-    create: async (input: DelegationInput, { repeated }: { repeated: boolean }) => {
-      if (repeated && (await exists(input))) return;
-      await delegations.create(input);
+    create: async (input: DelegationInput) => {
+      const earlier = await savedTry();
+      if (earlier && !isSameAbsence(earlier, input)) throw new SavedEarlier();
+      if (earlier) return;
+      await delegations.create(input).catch((failure: unknown) => {
+        if (isWorthRetrying(failure)) unanswered.current.push(input);
+        void showChanged();
+        throw failure;
+      });
       await showChanged();
     },
     end: async (id: string) => {
-      await delegations.remove(id).catch((failure: unknown) => {
-        if (!hasStatus(failure, 404)) throw failure;
-      });
+      await delegations.remove(id).catch(ignoreNotFound);
       await showChanged();
     },
   };

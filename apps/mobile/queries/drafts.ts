@@ -1,4 +1,4 @@
-import type { Instant, Me, RequestInput } from '@countersign/core';
+import type { Instant, LineInput, Me, RequestInput } from '@countersign/core';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useUser } from '@/context/account';
 import { draftFiles } from '@/device/draft-files';
@@ -8,12 +8,19 @@ import { PASSING } from './cache';
 
 export type DraftValues = Omit<RequestInput, 'fileIds'>;
 
+/** A line whose sheet is still open, exactly as typed. One past the last line stands for a new one. */
+export interface OpenLine {
+  index: number;
+  typed: LineInput;
+}
+
 /** A request as far as it has been typed. It lives on the device, for its author alone. */
 export interface Draft {
   id: string;
   /** On changes to a returned request, whose id the draft shares: the version that they started from. */
   basedOn?: number;
   values: DraftValues;
+  openLine?: OpenLine;
   files: LocalFile[];
   savedAt: Instant;
 }

@@ -13,3 +13,16 @@ export function isWorthRetrying(failure: unknown): boolean {
 export function messageOf(failure: unknown): string {
   return failure instanceof Error ? failure.message : t('common.unexpected');
 }
+
+/** A try whose reply was lost had been saved, so the changed form that was sent after it was not. */
+export class SavedEarlier extends Error {
+  constructor(message: string = t('form.savedEarlier')) {
+    super(message);
+    this.name = 'SavedEarlier';
+  }
+}
+
+/** For a deletion: it is already gone when the reply to a first try was lost. */
+export function ignoreNotFound(failure: unknown): void {
+  if (!hasStatus(failure, 404)) throw failure;
+}

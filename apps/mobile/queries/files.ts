@@ -1,11 +1,11 @@
 import { ApiError, type Endpoint, type UploadOptions } from '@countersign/client';
-import type { FileItem } from '@countersign/core';
+import type { FileDeletion, FileItem } from '@countersign/core';
 import { keepPreviousData, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useApi, useServices } from '@/context/services';
 import { transfers } from '@/device/transfers';
 import type { LocalFile, NamedFile } from '@/device/types';
-import { hasStatus } from './failures';
+import { ignoreNotFound } from './failures';
 import { pagedQuery } from './paging';
 import { requestKeys } from './requests';
 
@@ -30,7 +30,7 @@ export function useFileCalls() {
     throw failure;
   }
 
-  function showChanged({ requestId }: FileItem) {
+  function showChanged(requestId?: string | null) {
     const keys = requestId ? [FILES_KEY, requestKeys.detail(requestId)] : [FILES_KEY];
     return Promise.all(keys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
   }
@@ -38,10 +38,12 @@ export function useFileCalls() {
   return {
     upload: async (file: LocalFile, requestId: string | undefined, options: Required<UploadOptions>) => {
       const saved = await transfers.upload(api, file, requestId, options).catch((failure: unknown) => {
+        // It may have arrived all the same.
+        void showChanged(requestId);
         if (options.signal.aborted) throw new Error(t('files.stopped'));
         return report(failure);
       });
-      await showChanged(saved);
+      await showChanged(saved.requestId);
       return saved;
     },
 
@@ -49,12 +51,9 @@ export function useFileCalls() {
 
     downloadFresh: (endpoint: Endpoint, file: NamedFile) => transfers.downloadFresh(api, endpoint, file).catch(report),
 
-    remove: async (file: FileItem) => {
-      await api.files.remove(file.id).catch((failure: unknown) => {
-        // It is already gone when the reply to a first try was lost.
-        if (!hasStatus(failure, 404)) throw failure;
-      });
-      await showChanged(file);
+    remove: async (file: FileItem, limit?: FileDeletion) => {
+      await api.files.remove(file.id, limit).catch(ignoreNotFound);
+      await showChanged(file.requestId);
     },
   };
 }

@@ -39,7 +39,7 @@ export function useMarkReadAbout() {
 }
 
 export function useMailChoice() {
-  return useQuery({ queryKey: MAIL_CHOICE_KEY, queryFn: useApi().notifications.mailChoice });
+  return useQuery({ queryKey: MAIL_CHOICE_KEY, queryFn: useApi().notifications.mailChoice, refetchOnMount: 'always' });
 }
 
 export function useChooseMail() {

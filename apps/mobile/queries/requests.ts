@@ -1,4 +1,4 @@
-import type { Api, Target } from '@countersign/client';
+import { ApiError, type Api, type Target } from '@countersign/client';
 import { WORKING_STAGES, type RequestDetail, type RequestInput, type RequestQuery } from '@countersign/core';
 import {
   keepPreviousData,
@@ -12,7 +12,7 @@ import { useEffect, useRef } from 'react';
 import { useOnline } from '@/context/online';
 import { useApi } from '@/context/services';
 import { randomId } from '@/device/random';
-import { hasStatus } from './failures';
+import { hasStatus, isWorthRetrying, SavedEarlier } from './failures';
 import { HOME_KEY, useHome } from './home';
 import { NOTIFICATIONS_KEY, useMarkReadAbout } from './notifications';
 import { PAGE_SIZE, pagedQuery } from './paging';
@@ -107,6 +107,8 @@ export type RequestWrite<Input> = (target: Target, input: Input) => Promise<Requ
 /**
  * Writes to the request as it stood when the form opened, whatever has been fetched since, so that nobody
  * decides on something that they have not seen. After a conflict it writes to the reloaded request.
+ *
+ * All tries share one key until one is known to be saved, so the server takes at most one of them.
  */
 export function useRequestWrite<Input>(shown: RequestDetail, write: RequestWrite<Input>) {
   const api = useApi();
@@ -114,24 +116,35 @@ export function useRequestWrite<Input>(shown: RequestDetail, write: RequestWrite
   const markReadAbout = useMarkReadAbout();
   const { id, version, warnings } = shown;
   const seenVersion = useRef(version);
-  const unanswered = useRef<{ content: string; key: string }>(undefined);
+  const tries = useRef<{ key: string; contents: string[] }>(undefined);
+
+  function targetFor(input: Input): Target {
+    const { key, contents } = (tries.current ??= { key: randomId(), contents: [] });
+    const content = JSON.stringify(input);
+    if (!contents.includes(content)) contents.push(content);
+    const fingerprint = String(contents.indexOf(content));
+    return { id, version: seenVersion.current, key, fingerprint, seenWarnings: warnings.map(({ code }) => code) };
+  }
+
+  function finish(request: RequestDetail): RequestDetail {
+    tries.current = undefined;
+    seenVersion.current = request.version;
+    showChanged(queryClient, request);
+    markReadAbout(id);
+    return request;
+  }
 
   return async (input: Input) => {
-    const content = JSON.stringify(input);
-    const key = unanswered.current?.content === content ? unanswered.current.key : randomId();
-    unanswered.current = { content, key };
     try {
-      const seenWarnings = warnings.map(({ code }) => code);
-      const request = await write({ id, version: seenVersion.current, key, seenWarnings }, input);
-      unanswered.current = undefined;
-      seenVersion.current = request.version;
-      showChanged(queryClient, request);
-      markReadAbout(id);
-      return request;
+      return finish(await write(targetFor(input), input));
     } catch (failure) {
+      if (failure instanceof ApiError && failure.code === 'idempotency_key_reused') {
+        finish(await api.requests.get(id));
+        throw new SavedEarlier();
+      }
       if (hasStatus(failure, 409)) {
         seenVersion.current = (await queryClient.query({ ...detailQuery(api, id), staleTime: 0 })).version;
-      } else if (hasStatus(failure, 403)) {
+      } else if (hasStatus(failure, 403) || isWorthRetrying(failure)) {
         void queryClient.invalidateQueries({ queryKey: requestKeys.detail(id) });
       }
       throw failure;

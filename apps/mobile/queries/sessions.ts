@@ -1,6 +1,7 @@
 import type { Session } from '@countersign/core';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '@/context/services';
+import { ignoreNotFound } from './failures';
 import { everyPage } from './paging';
 
 const SESSIONS_KEY = ['sessions'];
@@ -14,7 +15,7 @@ export function useRevokeSession() {
   const { sessions } = useApi();
   const queryClient = useQueryClient();
   return (which: Session | 'others') =>
-    (which === 'others' ? sessions.revokeOthers() : sessions.revoke(which.id)).finally(() => {
+    (which === 'others' ? sessions.revokeOthers() : sessions.revoke(which.id).catch(ignoreNotFound)).finally(() => {
       void queryClient.invalidateQueries({ queryKey: SESSIONS_KEY });
     });
 }

@@ -1,8 +1,9 @@
 import { outstandingQty, stepQuantity, surplusQty, type LineView } from '@countersign/core';
-import { useController, type UseFormReturn } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
-import { FieldError } from '@/components/form/Field';
+import { showChange } from '@/components/form/changes';
+import { ChangeNote, FieldError, type FieldProps } from '@/components/form/Field';
 import { Badge, Badges } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/IconButton';
 import { Spread } from '@/components/ui/Row';
@@ -12,17 +13,17 @@ import { showNumber, showQuantity, toTyped } from '@/i18n/format';
 import { progressWith, typedQuantity, type DeliveryValues } from './typed-receipts';
 
 interface ReceiptRowProps {
-  form: UseFormReturn<DeliveryValues>;
+  form: FieldProps<DeliveryValues>['form'];
   line: LineView;
   index: number;
 }
 
 /** One line of a delivery, with a stepper whose number can also be typed. */
-export function ReceiptRow({ form: { control }, line, index }: ReceiptRowProps) {
+export function ReceiptRow({ form: { control, changes }, line, index }: ReceiptRowProps) {
   const { t } = useTranslation();
   const { inputFont } = useTheme();
   const {
-    field: { ref, value, onChange },
+    field: { ref, name, value, onChange },
     fieldState: { error },
   } = useController({ control, name: `lines.${index}.receivedQty` });
   const [progress = line] = progressWith([line], [{ lineId: line.id, receivedQty: value }]);
@@ -77,6 +78,7 @@ export function ReceiptRow({ form: { control }, line, index }: ReceiptRowProps) 
         </View>
       </Spread>
       <FieldError message={error?.message} />
+      <ChangeNote>{showChange(changes?.fields[name])}</ChangeNote>
     </View>
   );
 }

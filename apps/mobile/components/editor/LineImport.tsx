@@ -1,11 +1,12 @@
 import { estimateFits, MAX_LINES, type LineInput } from '@countersign/core';
 import { useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DiscardSheet, LeaveGuard } from '@/components/form/LeaveGuard';
 import { SubmitControl, type Permit } from '@/components/form/SubmitControl';
 import { TextField } from '@/components/form/TextField';
 import { useAttempt } from '@/components/form/checked-form';
+import { useRecoverableForm } from '@/components/form/crash-recovery';
 import { AddTile } from '@/components/ui/AddTile';
 import { FailureBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -26,7 +27,7 @@ interface LineImportProps {
 export function LineImport({ present, currency, onAdd, onClose }: LineImportProps) {
   const { t } = useTranslation();
   const { reading, busy, failure, read, retry, forget } = useLineReader();
-  const form = useForm({ defaultValues: { cells: '' } });
+  const form = useRecoverableForm({ cells: '' });
   const cells = useWatch({ control: form.control, name: 'cells' });
   const pasted = cells.trim() !== '';
   const [leaving, setLeaving] = useState(false);
@@ -43,7 +44,8 @@ export function LineImport({ present, currency, onAdd, onClose }: LineImportProp
     return { enabled: lines.length > 0 };
   }
 
-  const dismiss = pasted ? () => setLeaving(true) : onClose;
+  const unsaved = pasted || reading !== undefined;
+  const dismiss = unsaved ? () => setLeaving(true) : onClose;
   const back = <Button look="quiet" label={t('common.goBack')} onPress={reading ? forget : dismiss} />;
   const origin = typeof reading?.source === 'object' ? reading.source.name : t('lineImport.pasted');
 
@@ -98,7 +100,7 @@ export function LineImport({ present, currency, onAdd, onClose }: LineImportProp
         </>
       )}
       {leaving && <DiscardSheet onKeep={() => setLeaving(false)} onDiscard={onClose} />}
-      <LeaveGuard unsaved={pasted} />
+      <LeaveGuard unsaved={unsaved} />
     </Sheet>
   );
 }

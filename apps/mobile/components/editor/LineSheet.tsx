@@ -1,4 +1,5 @@
 import { estimateFits, invalid, LineInput, lineTotal, type PricedLine } from '@countersign/core';
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,7 +14,10 @@ import { fromTyped, showMoney, toTyped } from '@/i18n/format';
 interface LineSheetProps {
   /** Undefined for a new one. */
   line?: LineInput;
+  /** What was typed in it before the app was closed. */
+  entered?: LineInput;
   currency: string;
+  onType: (typed: LineInput) => void;
   onSave: (line: LineInput) => void;
   onRemove: () => void;
   onClose: () => void;
@@ -26,17 +30,27 @@ const readNumbers = ({ quantity, estUnitPrice }: PricedLine) => ({
   estUnitPrice: fromTyped(estUnitPrice),
 });
 
-export function LineSheet({ line, currency, onSave, onRemove, onClose }: LineSheetProps) {
+export function LineSheet({ line, entered, currency, onType, onSave, onRemove, onClose }: LineSheetProps) {
   const { t } = useTranslation();
   const form = useCheckedForm<LineInput, LineInput>({
     start: line
       ? { ...line, quantity: toTyped(line.quantity), estUnitPrice: toTyped(line.estUnitPrice) }
       : { description: '', quantity: '1', unit: t('line.usualUnit'), estUnitPrice: '' },
+    entered,
     focus: line ? undefined : 'description',
     read: (values) => ({ ...values, ...readNumbers(values) }),
     schema: LineInput,
     check: (input) => (estimateFits([input], currency) ? undefined : invalid('estUnitPrice', t('line.tooLarge'))),
   });
+  const { subscribe } = form;
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ type, values }) => type === 'change' && onType({ ...values }),
+      }),
+    [subscribe, onType],
+  );
   const submission = useSubmission(form, onSave);
   const [quantity, estUnitPrice] = useWatch({ control: form.control, name: ['quantity', 'estUnitPrice'] });
   const priced = Priced.safeParse(readNumbers({ quantity, estUnitPrice })).data;
@@ -45,6 +59,7 @@ export function LineSheet({ line, currency, onSave, onRemove, onClose }: LineShe
     <FormSheet
       title={line ? t('line.edit') : t('line.add')}
       edited={form.formState.isDirty}
+      onDiscard={onClose}
       onClose={onClose}
       submit={{ label: t('line.save'), icon: 'check', local: true, submission }}
     >

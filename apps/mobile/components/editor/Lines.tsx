@@ -10,6 +10,7 @@ import { Divided, RowsCard } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { Note } from '@/components/ui/Text';
 import { dotted } from '@/i18n/format';
+import type { OpenLine } from '@/queries/drafts';
 import { LineImport } from './LineImport';
 import { LineSheet } from './LineSheet';
 
@@ -20,19 +21,29 @@ interface LinesProps {
   lines: LineInput[];
   currency: string;
   error?: string;
+  /** The line that was half typed when the editor last closed. Its sheet opens again. */
+  openLine?: OpenLine;
   onChange: (lines: LineInput[]) => void;
+  onOpenLineChange: (line: OpenLine | undefined) => void;
 }
 
-export function Lines({ lines, currency, error, onChange }: LinesProps) {
+export function Lines({ lines, currency, error, openLine, onChange, onOpenLineChange }: LinesProps) {
   const { t } = useTranslation();
   // One past the last line stands for a new one.
-  const [editing, setEditing] = useState<number>();
+  const [editing, setEditing] = useState(openLine?.index);
+  const [entered, setEntered] = useState(openLine?.typed);
   const [importing, setImporting] = useState(false);
   const add = () => setEditing(lines.length);
 
+  function close() {
+    setEditing(undefined);
+    setEntered(undefined);
+    onOpenLineChange(undefined);
+  }
+
   function replace(index: number, ...replacement: LineInput[]) {
     onChange([...lines.slice(0, index), ...replacement, ...lines.slice(index + 1)]);
-    setEditing(undefined);
+    close();
   }
 
   function append(imported: LineInput[]) {
@@ -82,10 +93,12 @@ export function Lines({ lines, currency, error, onChange }: LinesProps) {
       {editing !== undefined && (
         <LineSheet
           line={lines[editing]}
+          entered={entered}
           currency={currency}
           onSave={(line) => replace(editing, line)}
           onRemove={() => replace(editing)}
-          onClose={() => setEditing(undefined)}
+          onType={(typed) => onOpenLineChange({ index: editing, typed })}
+          onClose={close}
         />
       )}
     </Section>

@@ -1,5 +1,5 @@
 import { caseless, type RequestDetail } from '@countersign/core';
-import { useEffect } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/routes';
 import { draftValuesOf } from '@/components/requests/facts';
@@ -37,9 +37,9 @@ function NewRequest({ id }: { id: string }) {
   const costCentre = useOwnCostCentre();
   const draft = useStoredDraft(id);
   const send = useSubmitRequest(id);
+  const [blank] = useState({ title: '', neededBy: '', costCentre, currency, justification: '', lines: [] });
   if (draft.isPending) return null;
 
-  const blank = { title: '', neededBy: '', costCentre, currency, justification: '', lines: [] };
   return <RequestForm id={id} original={blank} draft={draft.data} send={send} />;
 }
 
@@ -55,13 +55,14 @@ export function EditRequestScreen({ route }: ScreenProps<'EditRequest'>) {
 function ReturnedRequest({ request }: { request: RequestDetail }) {
   const draft = useStoredDraft(request.id);
   const send = useRequestWrite(request, useApi().requests.resubmit);
+  const original = useMemo(() => draftValuesOf(request), [request]);
   if (draft.isPending) return null;
 
   return (
     <RequestForm
       id={request.id}
       returned={request}
-      original={draftValuesOf(request)}
+      original={original}
       draft={draft.data?.basedOn === request.version ? draft.data : null}
       send={send}
     />

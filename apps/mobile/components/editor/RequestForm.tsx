@@ -1,4 +1,4 @@
-import { caseless, checkNotPast, estimatedTotal, LineInput, RequestInput, type RequestDetail } from '@countersign/core';
+import { checkNotPast, estimatedTotal, RequestInput, type LineInput, type RequestDetail } from '@countersign/core';
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +16,7 @@ import { FaultNotice, SubmitControl } from '@/components/form/SubmitControl';
 import { TextField } from '@/components/form/TextField';
 import { permitFor } from '@/components/requests/permits';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
+import { Button, LinkButton } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Spread } from '@/components/ui/Row';
@@ -29,6 +29,7 @@ import { showMoney } from '@/i18n/format';
 import { useCostCentres } from '@/queries/company';
 import type { Draft, DraftValues } from '@/queries/drafts';
 import { useDraftKeeper, type HeaderValues, type RequestFormState } from './draft-keeper';
+import { checkForLateChanges } from './late-changes';
 import { Lines } from './Lines';
 
 interface RequestFormProps {
@@ -41,49 +42,45 @@ interface RequestFormProps {
   send: (input: RequestInput) => Promise<RequestDetail>;
 }
 
-/** Differs between what was sent and the reply when an earlier try, thought lost, had gone through. */
-const contentOf = ({ title, neededBy, costCentre, currency, justification, lines }: DraftValues) =>
-  JSON.stringify([
-    title,
-    neededBy,
-    caseless(costCentre),
-    currency,
-    justification,
-    lines.map((line) => LineInput.parse(line)),
-  ]);
+const headerOf = ({ lines: _, ...header }: DraftValues) => header;
 
 export function RequestForm({ id, original, draft, returned, send }: RequestFormProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const toast = useToast();
   const today = useToday();
-  const { lines: firstLines, ...start } = draft?.values ?? original;
-  const [lines, setLines] = useState(firstLines);
+  // Until they are edited, the lines follow the stored request as the fields do.
+  const [editedLines, setLines] = useState(draft?.values.lines);
+  const lines = editedLines ?? original.lines;
   const [deleting, setDeleting] = useState(false);
-  const [sentAs, setSentAs] = useState('');
+  const [requestId, setRequestId] = useState<string>();
+  const [done, setDone] = useState(false);
   const [putAside, setPutAside] = useState(false);
   const uploads = useUploads({ start: draft?.files, request: returned });
 
   const form = useCheckedForm<HeaderValues, RequestInput>({
-    start,
+    start: headerOf(original),
+    entered: draft ? headerOf(draft.values) : undefined,
     held: { lines },
     schema: RequestInput,
     check: ({ neededBy }) => checkNotPast('neededBy', neededBy, today),
   });
-  const keeper = useDraftKeeper({ id, basedOn: returned?.version, original, form, lines, files: uploads.files });
+  const keeper = useDraftKeeper({ id, basedOn: returned?.version, original, draft, form, lines, files: uploads.files });
   const currency = useWatch({ control: form.control, name: 'currency' });
   const { errors } = useFormState({ control: form.control, name: 'lines' });
 
   const submission = useSubmission(form, async (input) => {
     const request = await send({ ...input, fileIds: await uploads.sendAll() });
+    setRequestId(request.id);
+    if (!returned) await checkForLateChanges(request, input, uploads);
     keeper.discard();
-    if (contentOf(request) !== contentOf(input)) toast(t('editor.sentEarlier'));
-    else if (!navigation.isFocused()) toast(t('editor.submitted', { number: request.number }));
-    setSentAs(request.id);
+    if (!navigation.isFocused()) toast(t('editor.submitted', { number: request.number }));
+    setDone(true);
   });
-  useLeaveWhen(sentAs !== '', () => {
-    if (returned) navigation.popTo('RequestDetail', { id: sentAs });
-    else navigation.replace('RequestDetail', { id: sentAs });
+  useLeaveWhen(done, () => {
+    if (returned) navigation.popTo('RequestDetail', { id: returned.id });
+    else if (requestId) navigation.replace('RequestDetail', { id: requestId });
+    else navigation.goBack();
   });
   useLeaveWhen(putAside, () => navigation.goBack());
 
@@ -91,6 +88,12 @@ export function RequestForm({ id, original, draft, returned, send }: RequestForm
     if (!(await keeper.saveNow())) return;
     toast(t('drafts.saved'));
     setPutAside(true);
+  }
+
+  function discardAndLeave() {
+    keeper.discard();
+    uploads.files.forEach(uploads.remove);
+    setDone(true);
   }
 
   function changeLines(next: LineInput[]) {
@@ -105,7 +108,7 @@ export function RequestForm({ id, original, draft, returned, send }: RequestForm
           title={t('editor.new')}
           subtitle={t('editor.kept')}
           control={
-            (draft ?? keeper.stored) && (
+            keeper.stored && (
               <IconButton
                 icon="trash-can-outline"
                 look="grey"
@@ -131,8 +134,23 @@ export function RequestForm({ id, original, draft, returned, send }: RequestForm
           label={t('editor.justification')}
           placeholder={t('editor.justificationHint')}
         />
-        <Lines lines={lines} currency={currency} error={errors.lines?.message} onChange={changeLines} />
-        <FileChips uploads={uploads} request={returned} />
+        <Lines
+          lines={lines}
+          currency={currency}
+          error={errors.lines?.message}
+          openLine={draft?.openLine}
+          onChange={changeLines}
+          onOpenLineChange={keeper.keepOpenLine}
+        />
+        <FileChips uploads={uploads} />
+        {returned && keeper.stored && (
+          <LinkButton
+            icon="undo-variant"
+            colour="red"
+            label={t('editor.discardChanges')}
+            onPress={() => setDeleting(true)}
+          />
+        )}
       </FormBody>
       <ActionBar>
         <Spread className="px-1">
@@ -149,6 +167,7 @@ export function RequestForm({ id, original, draft, returned, send }: RequestForm
           label={t('editor.submit')}
           icon="send-outline"
           submission={submission}
+          onShowSaved={discardAndLeave}
           permit={returned && permitFor(returned, 'edit')}
           beside={<Button look="outline" label={t('editor.saveDraft')} onPress={() => void saveAndLeave()} />}
         />
@@ -156,15 +175,12 @@ export function RequestForm({ id, original, draft, returned, send }: RequestForm
       {deleting && (
         <ConfirmSheet
           local
-          icon="trash-can-outline"
-          title={t('drafts.deleteTitle')}
-          text={t('drafts.deleteText')}
-          label={t('common.delete')}
+          icon={returned ? 'undo-variant' : 'trash-can-outline'}
+          title={returned ? t('editor.discardTitle') : t('drafts.deleteTitle')}
+          text={submission.unanswered ? t('form.maybeSaved') : t(returned ? 'editor.discardText' : 'drafts.deleteText')}
+          label={returned ? t('common.discard') : t('common.delete')}
           onClose={() => setDeleting(false)}
-          onConfirm={() => {
-            keeper.discard();
-            navigation.goBack();
-          }}
+          onConfirm={discardAndLeave}
         />
       )}
     </>

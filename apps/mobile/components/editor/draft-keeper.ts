@@ -1,7 +1,7 @@
 import type { LineInput, RequestInput } from '@countersign/core';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { CheckedForm } from '@/components/form/checked-form';
-import { useWriteDraft, type Draft, type DraftValues } from '@/queries/drafts';
+import { useWriteDraft, type Draft, type DraftValues, type OpenLine } from '@/queries/drafts';
 
 const PAUSE_MS = 300;
 
@@ -12,16 +12,20 @@ export type HeaderValues = Omit<DraftValues, 'lines'> & { lines?: undefined };
 
 interface Typing extends Pick<Draft, 'id' | 'basedOn' | 'files'> {
   original: DraftValues;
+  /** As the editor found it. */
+  draft?: Draft | null;
   form: RequestFormState;
   lines: LineInput[];
 }
 
 /** Saves the draft whenever typing pauses, and when the editor closes. An untouched form leaves no draft. */
-export function useDraftKeeper({ id, basedOn, original, form: { getValues, subscribe }, lines, files }: Typing) {
+export function useDraftKeeper({ id, basedOn, original, draft: found, form, lines, files }: Typing) {
+  const { getValues, subscribe } = form;
   const writeDraft = useWriteDraft();
-  const [outcome, setOutcome] = useState<'none' | 'stored' | 'failed'>('none');
+  const [outcome, setOutcome] = useState<'none' | 'stored' | 'failed'>(found ? 'stored' : 'none');
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const [untouched] = useState(JSON.stringify(original));
+  const openLine = useRef(found?.openLine);
+  const saveAfterPause = useRef<() => void>(undefined);
   const discarded = useRef(false);
   const lastSaved = useRef({ lines, files });
 
@@ -30,8 +34,10 @@ export function useDraftKeeper({ id, basedOn, original, form: { getValues, subsc
     timer.current = undefined;
     lastSaved.current = { lines, files };
     const values = { ...getValues(), lines };
-    const touched = files.length > 0 || JSON.stringify(values) !== untouched;
-    const draft = !discarded.current && (touched || evenUntouched) ? { basedOn, values, files } : null;
+    const touched =
+      files.length > 0 || openLine.current !== undefined || JSON.stringify(values) !== JSON.stringify(original);
+    const draft =
+      !discarded.current && (touched || evenUntouched) ? { basedOn, values, files, openLine: openLine.current } : null;
     try {
       await writeDraft(id, draft);
       setOutcome(draft ? 'stored' : 'none');
@@ -49,13 +55,11 @@ export function useDraftKeeper({ id, basedOn, original, form: { getValues, subsc
   }, [lines, files]);
 
   useEffect(() => {
-    const stop = subscribe({
-      formState: { values: true },
-      callback() {
-        clearTimeout(timer.current);
-        timer.current = setTimeout(() => saveChanges(), PAUSE_MS);
-      },
-    });
+    saveAfterPause.current = () => {
+      clearTimeout(timer.current);
+      timer.current = setTimeout(() => saveChanges(), PAUSE_MS);
+    };
+    const stop = subscribe({ formState: { values: true }, callback: saveAfterPause.current });
     return () => {
       stop();
       if (timer.current) saveChanges();
@@ -66,6 +70,11 @@ export function useDraftKeeper({ id, basedOn, original, form: { getValues, subsc
     stored: outcome === 'stored',
     failed: outcome === 'failed',
     saveNow: () => save({ evenUntouched: true }),
+    keepOpenLine: (line: OpenLine | undefined) => {
+      if (line === openLine.current) return;
+      openLine.current = line;
+      saveAfterPause.current?.();
+    },
     discard: () => {
       discarded.current = true;
       void save({ evenUntouched: false });

@@ -1,23 +1,25 @@
 import { MAX_FILES_PER_REQUEST, type FileItem, type RequestDetail } from '@countersign/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { FieldError } from '@/components/form/Field';
 import { Button, LinkButton } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Spinner } from '@/components/ui/Progress';
 import { Section } from '@/components/ui/Section';
 import { Note, Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { useTheme } from '@/context/theme';
 import { dotted, showPercent } from '@/i18n/format';
 import { Attach } from './Attach';
-import { fileMark } from './file-kinds';
+import { fileMark, isPicture } from './file-kinds';
 import { FileMenu } from './FileMenu';
+import { usePickedPreview } from './FilePreview';
 import { RemoveUpload, RetryUpload, showUploadFailure, type UploadProps } from './UploadRow';
 import type { Uploads } from './uploads';
 
 /** The files of a request that is being written: those it already has, and those picked since. */
-export function FileChips({ uploads, request }: { uploads: Uploads; request?: RequestDetail }) {
+export function FileChips({ uploads }: { uploads: Uploads }) {
   const { t } = useTranslation();
   const tally = uploads.count > 0 && t('files.countOf', { count: uploads.count, most: MAX_FILES_PER_REQUEST });
   return (
@@ -30,7 +32,7 @@ export function FileChips({ uploads, request }: { uploads: Uploads; request?: Re
       }
     >
       <View className="flex-row flex-wrap items-start gap-2">
-        {request?.files.map((file) => (
+        {uploads.others.map((file) => (
           <FileChip key={file.id} file={file} />
         ))}
         {uploads.items.map((upload) => (
@@ -44,17 +46,24 @@ export function FileChips({ uploads, request }: { uploads: Uploads; request?: Re
 }
 
 function UploadChip(props: UploadProps) {
+  const { t } = useTranslation();
   const { fill } = useTheme();
   const { file, progress, failure } = props.upload;
   const failed = failure !== undefined;
   const tone = failed ? 'red' : 'ink';
-  return (
-    <View className="max-w-full flex-row items-center rounded-sheet pl-3.5" style={{ backgroundColor: fill(tone) }}>
-      {progress === undefined ? (
-        <Icon name={failed ? 'alert-circle-outline' : fileMark(file).icon} size={18} colour={tone} />
-      ) : (
-        <Spinner size={18} />
-      )}
+  const { open, preview } = usePickedPreview(file);
+  const pictured = isPicture(file) && !failed && progress === undefined;
+  const layout = `min-h-touch shrink flex-row items-center rounded-sheet ${pictured ? 'pl-1.5' : 'pl-3.5'}`;
+  const mark = pictured ? (
+    <View aria-hidden>
+      <Image source={{ uri: file.uri }} style={styles.thumbnail} />
+    </View>
+  ) : (
+    <Icon name={failed ? 'alert-circle-outline' : fileMark(file).icon} size={18} colour={tone} />
+  );
+  const face = (
+    <>
+      {progress === undefined ? mark : <Spinner size={18} />}
       <View className="shrink py-1 pl-1.5 pr-1">
         <Text strong variant="small" colour={tone}>
           {dotted(file.name, progress !== undefined && showPercent(progress))}
@@ -65,8 +74,20 @@ function UploadChip(props: UploadProps) {
           </Text>
         )}
       </View>
+    </>
+  );
+  return (
+    <View className="max-w-full flex-row items-center rounded-sheet" style={{ backgroundColor: fill(tone) }}>
+      {open ? (
+        <Touchable aria-label={t('files.previewNamed', { name: file.name })} onPress={open} className={layout}>
+          {face}
+        </Touchable>
+      ) : (
+        <View className={layout}>{face}</View>
+      )}
       {failed && <RetryUpload {...props} />}
       <RemoveUpload {...props} />
+      {preview}
     </View>
   );
 }
@@ -93,3 +114,5 @@ export function FilesOf({ request, itemId }: { request: RequestDetail; itemId: s
     </View>
   );
 }
+
+const styles = StyleSheet.create({ thumbnail: { width: 32, height: 32, borderRadius: 16 } });

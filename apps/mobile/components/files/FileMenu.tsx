@@ -1,4 +1,4 @@
-import { FILE_TYPES, type FileItem } from '@countersign/core';
+import type { FileItem } from '@countersign/core';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,11 +9,10 @@ import { Menu, MenuItem } from '@/components/ui/Menu';
 import { Sheet } from '@/components/ui/Sheet';
 import { useToast } from '@/components/ui/Toast';
 import { useOnline } from '@/context/online';
-import { PdfViewer } from '@/device/PdfViewer';
 import { transfers } from '@/device/transfers';
 import { dotted, showSize } from '@/i18n/format';
 import { useFileCalls } from '@/queries/files';
-import { fileMark, isPicture } from './file-kinds';
+import { fileMark, isShownInApp } from './file-kinds';
 import { FilePreview } from './FilePreview';
 
 type Use = 'preview' | 'download' | 'share';
@@ -25,7 +24,7 @@ export function FileMenu({ file, onClose }: { file: FileItem; onClose: () => voi
   const toast = useToast();
   const [previewUri, setPreviewUri] = useState<string>();
   const [deleting, setDeleting] = useState(false);
-  const shownHere = isPicture(file) || (file.mimeType === FILE_TYPES.pdf && PdfViewer !== null);
+  const shownHere = isShownInApp(file);
 
   const { mutate, variables, isPending, error } = useMutation({
     async mutationFn(purpose: Use) {

@@ -1,12 +1,16 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/IconButton';
 import { Overlay } from '@/components/ui/Overlay';
 import { Heading } from '@/components/ui/Text';
+import { useToast } from '@/components/ui/Toast';
 import { PdfViewer } from '@/device/PdfViewer';
-import type { NamedFile } from '@/device/types';
-import { isPicture } from './file-kinds';
+import { transfers } from '@/device/transfers';
+import type { LocalFile, NamedFile } from '@/device/types';
+import { messageOf } from '@/queries/failures';
+import { isPicture, isShownInApp } from './file-kinds';
 
 export function FilePreview({ file, uri, onClose }: { file: NamedFile; uri: string; onClose: () => void }) {
   const { t } = useTranslation();
@@ -26,4 +30,17 @@ export function FilePreview({ file, uri, onClose }: { file: NamedFile; uri: stri
       </View>
     </Overlay>
   );
+}
+
+/** For a file that is picked and not sent yet. `open` is undefined where this device cannot show it. */
+export function usePickedPreview(file: LocalFile) {
+  const toast = useToast();
+  const [shown, setShown] = useState(false);
+  const { openPicked } = transfers;
+  const openOutside =
+    openPicked && (() => void openPicked(file).catch((failure: unknown) => toast(messageOf(failure))));
+  return {
+    open: isShownInApp(file) ? () => setShown(true) : openOutside,
+    preview: shown && <FilePreview file={file} uri={file.uri} onClose={() => setShown(false)} />,
+  };
 }

@@ -13,6 +13,7 @@ import { dotted, showPercent, showSize } from '@/i18n/format';
 import { isWorthRetrying, messageOf } from '@/queries/failures';
 import { useLayout } from '@/theme/layout';
 import { fileMark, isPicture } from './file-kinds';
+import { usePickedPreview } from './FilePreview';
 import type { Upload, Uploads } from './uploads';
 
 export interface UploadProps {
@@ -49,41 +50,46 @@ export function UploadRow(props: UploadProps) {
   const { stacked } = useLayout();
   const failed = failure !== undefined;
   const picture = isPicture(file) && !failed;
+  const { open, preview } = usePickedPreview(file);
   return (
-    <Row
-      title={file.name}
-      note={!failed && progress === undefined ? showSize(file.sizeBytes) : undefined}
-      leading={
-        !stacked &&
-        (picture ? (
-          <View aria-hidden>
-            <Image source={{ uri: file.uri }} style={styles.thumbnail} />
+    <>
+      <Row
+        title={file.name}
+        onPress={open}
+        note={!failed && progress === undefined ? showSize(file.sizeBytes) : undefined}
+        leading={
+          !stacked &&
+          (picture ? (
+            <View aria-hidden>
+              <Image source={{ uri: file.uri }} style={styles.thumbnail} />
+            </View>
+          ) : (
+            <MarkIcon square {...(failed ? { icon: 'alert-circle-outline', tone: 'red' } : fileMark(file))} />
+          ))
+        }
+        control={
+          <View className="-mr-2.5 flex-row items-center">
+            {failed && <RetryUpload {...props} />}
+            <RemoveUpload {...props} />
           </View>
-        ) : (
-          <MarkIcon square {...(failed ? { icon: 'alert-circle-outline', tone: 'red' } : fileMark(file))} />
-        ))
-      }
-      control={
-        <View className="-mr-2.5 flex-row items-center">
-          {failed && <RetryUpload {...props} />}
-          <RemoveUpload {...props} />
-        </View>
-      }
-    >
-      {failed && (
-        <Note role="alert" colour="red">
-          {showUploadFailure(failure)}
-        </Note>
-      )}
-      {progress !== undefined && (
-        <View className="flex-row items-center gap-2">
-          <View className="flex-1">
-            <ProgressBar label={file.name} share={progress} />
+        }
+      >
+        {failed && (
+          <Note role="alert" colour="red">
+            {showUploadFailure(failure)}
+          </Note>
+        )}
+        {progress !== undefined && (
+          <View className="flex-row items-center gap-2">
+            <View className="flex-1">
+              <ProgressBar label={file.name} share={progress} />
+            </View>
+            <Note>{showPercent(progress)}</Note>
           </View>
-          <Note>{showPercent(progress)}</Note>
-        </View>
-      )}
-    </Row>
+        )}
+      </Row>
+      {preview}
+    </>
   );
 }
 

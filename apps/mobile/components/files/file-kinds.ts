@@ -1,4 +1,5 @@
 import { FILE_TYPES, type FileItem } from '@countersign/core';
+import { PdfViewer } from '@/device/PdfViewer';
 import type { Mark } from '@/theme/marks';
 
 const DRAWABLE: string[] = [FILE_TYPES.jpg, FILE_TYPES.png, FILE_TYPES.gif, FILE_TYPES.webp];
@@ -7,6 +8,9 @@ type Typed = Pick<FileItem, 'mimeType'>;
 
 /** A picture that every platform can draw. */
 export const isPicture = ({ mimeType }: Typed) => DRAWABLE.includes(mimeType);
+
+export const isShownInApp = (file: Typed) =>
+  isPicture(file) || (file.mimeType === FILE_TYPES.pdf && PdfViewer !== null);
 
 export function fileMark({ mimeType }: Typed): Mark {
   if (mimeType === FILE_TYPES.pdf) return { icon: 'file-pdf-box', tone: 'red' };

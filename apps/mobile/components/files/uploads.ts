@@ -1,6 +1,7 @@
 import { checkRequestFileCount, checkUpload, type FileItem, type RequestDetail } from '@countersign/core';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCrashRecovery } from '@/components/form/crash-recovery';
 import type { LocalFile } from '@/device/types';
 import { messageOf } from '@/queries/failures';
 import { useFileCalls } from '@/queries/files';
@@ -10,6 +11,8 @@ export interface Upload {
   /** From 0 to 1 while it is being sent. */
   progress?: number;
   failure?: unknown;
+  /** The file's id on the server, once it has arrived. */
+  savedAs?: string;
 }
 
 export type Uploads = ReturnType<typeof useUploads>;
@@ -26,12 +29,17 @@ interface UploadPlan {
 export function useUploads({ request, start = [], atOnce }: UploadPlan) {
   const { t } = useTranslation();
   const calls = useFileCalls();
-  const [files, setFiles] = useState(start);
+  const { recovered, keep } = useCrashRecovery<LocalFile[]>(atOnce ? 'uploads' : 'attachments');
+  const [files, setFiles] = useState(recovered ?? start);
+  useEffect(() => keep(files.length > 0 && !atOnce ? files : undefined), [files, atOnce, keep]);
   const [states, setStates] = useState<Record<string, Omit<Upload, 'file'>>>({});
   const [problem, setProblem] = useState<string>();
   const sent = useRef(new Map<string, { result: Promise<FileItem>; stop: AbortController }>());
 
-  const count = files.length + (request?.files.filter(({ hidden }) => !hidden).length ?? 0);
+  const items = files.map((file): Upload => ({ file, ...states[file.id] }));
+  // After a lost reply the request may already have the form's own files.
+  const others = request?.files.filter(({ id }) => items.every(({ savedAs }) => savedAs !== id)) ?? [];
+  const count = files.length + others.filter(({ hidden }) => !hidden).length;
   const note = ({ id }: LocalFile, state: Omit<Upload, 'file'>) => setStates((all) => ({ ...all, [id]: state }));
   const drop = ({ id }: LocalFile) => setFiles((all) => all.filter((file) => file.id !== id));
 
@@ -42,7 +50,7 @@ export function useUploads({ request, start = [], atOnce }: UploadPlan) {
         signal,
         onProgress: (progress) => note(file, { progress }),
       });
-      note(file, {});
+      note(file, { savedAs: saved.id });
       if (atOnce) drop(file);
       return saved;
     } catch (failure) {
@@ -74,9 +82,25 @@ export function useUploads({ request, start = [], atOnce }: UploadPlan) {
     if (atOnce) for (const file of accepted) void send(file);
   }
 
+  /** A try whose reply was lost may have put the file on the request, and there it stays. */
+  function takeBack(saved: FileItem) {
+    // If this fails, the file stays among the person's private ones, where they can delete it.
+    return calls.remove(saved, { onlyPrivate: true }).catch(() => undefined);
+  }
+
+  async function sendEach() {
+    const results = await Promise.all(files.map(async (file) => ({ file, saved: await send(file) })));
+    return results.map(({ file, saved }) => {
+      if (!saved) throw new Error(t('files.notAllSent'));
+      return { file, saved };
+    });
+  }
+
   return {
     files,
-    items: files.map((file): Upload => ({ file, ...states[file.id] })),
+    items,
+    /** The request's files that did not come from this form. */
+    others,
     count,
     /** Why the last pick was refused. */
     problem,
@@ -86,16 +110,19 @@ export function useUploads({ request, start = [], atOnce }: UploadPlan) {
     remove: (file: LocalFile) => {
       const sending = sent.current.get(file.id);
       sending?.stop.abort();
-      // If this fails, the file stays among the person's private ones, where they can delete it.
-      sending?.result.then(calls.remove).catch(() => undefined);
+      sending?.result.then(takeBack, () => undefined);
       drop(file);
     },
 
     /** Gives the ids to name in the form's `fileIds`. */
-    sendAll: async () => {
-      const saved = (await Promise.all(files.map(send))).filter((file) => file !== null);
-      if (saved.length < files.length) throw new Error(t('files.notAllSent'));
-      return saved.map(({ id }) => id);
+    sendAll: async () => (await sendEach()).map(({ saved }) => saved.id),
+    sendEach,
+
+    /** For a file that was picked too late for its form, whose earlier try had been saved. */
+    attachLate: async (file: LocalFile, saved: FileItem, requestId: string) => {
+      const options = { signal: new AbortController().signal, onProgress: () => undefined };
+      await calls.upload({ ...file, id: `${file.id}/${requestId}` }, requestId, options);
+      await takeBack(saved);
     },
   };
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { DateInput } from '@/device/DateInput';
 import type { DateInputProps } from '@/device/types';
 import { showDay } from '@/i18n/format';
+import { showChange } from './changes';
 import { Field, PickedValue, type FieldProps } from './Field';
 
 type DateFieldProps<Values extends FieldValues> = FieldProps<Values> & Pick<DateInputProps, 'earliest' | 'latest'>;
@@ -16,7 +17,13 @@ export function DateField<Values extends FieldValues>({ form, name, label, hint,
   } = useController({ control: form.control, name });
   const [focused, setFocused] = useState(false);
   return (
-    <Field label={label} hint={hint} error={error?.message} focused={focused}>
+    <Field
+      label={label}
+      hint={hint}
+      error={error?.message}
+      change={showChange(form.changes?.fields[name], showDay)}
+      focused={focused}
+    >
       <DateInput
         {...range}
         label={label}

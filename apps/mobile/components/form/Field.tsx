@@ -4,9 +4,10 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Note, Text } from '@/components/ui/Text';
 import { useTheme } from '@/context/theme';
+import type { Changes } from './changes';
 
 export interface FieldProps<Values extends FieldValues> {
-  form: Pick<UseFormReturn<Values>, 'control'>;
+  form: Pick<UseFormReturn<Values>, 'control'> & { changes?: Changes };
   name: FieldPathByValue<Values, string>;
   label: string;
   hint?: string;
@@ -34,19 +35,35 @@ export function FieldError({ message, id }: { message?: string; id?: string }) {
   );
 }
 
+/** Says that someone else has changed the field's value. */
+export function ChangeNote({ children }: { children?: string }) {
+  if (!children) return null;
+  return (
+    <View className="flex-row gap-1.5 px-1 pt-0.5">
+      <View className="pt-px">
+        <Icon name="account-edit-outline" size={16} colour="amber" />
+      </View>
+      <Text strong variant="small" colour="amber" className="flex-1">
+        {children}
+      </Text>
+    </View>
+  );
+}
+
 interface FrameProps extends PropsWithChildren {
   label: string;
   hint?: string;
   error?: string;
   errorId?: string;
+  change?: string;
   focused?: boolean;
   multiline?: boolean;
 }
 
 /** A label, a filled pill around the control, and the error or hint below. */
-export function Field({ label, hint, error, errorId, focused, multiline, children }: FrameProps) {
+export function Field({ label, hint, error, errorId, change, focused, multiline, children }: FrameProps) {
   const { colour } = useTheme();
-  const ring = error ? 'red' : focused && 'ink';
+  const ring = error ? 'red' : focused ? 'ink' : change !== undefined && 'amber';
   const shape = multiline ? 'rounded-card' : 'rounded-sheet';
   return (
     <View className="gap-1">
@@ -59,6 +76,7 @@ export function Field({ label, hint, error, errorId, focused, multiline, childre
         />
       </View>
       <FieldError message={error} id={errorId} />
+      <ChangeNote>{change}</ChangeNote>
       {hint && !error ? <Note className="px-1">{hint}</Note> : null}
     </View>
   );

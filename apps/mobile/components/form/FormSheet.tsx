@@ -8,20 +8,22 @@ import { DiscardSheet, LeaveGuard } from './LeaveGuard';
 import { SubmitControl, type SubmitControlProps } from './SubmitControl';
 
 interface FormSheetProps extends Omit<SheetProps, 'footer' | 'tall'> {
-  submit: Omit<SubmitControlProps, 'beside'>;
+  submit: Omit<SubmitControlProps, 'beside' | 'onShowSaved'>;
   /** Something is typed, so every way out of the sheet asks first. */
   edited?: boolean;
+  /** The person discards it by leaving the whole screen. */
+  onDiscard?: () => void;
 }
 
 /** A sheet that ends in "Go back" and one action. */
-export function FormSheet({ submit, edited = false, onClose, children, ...sheet }: FormSheetProps) {
+export function FormSheet({ submit, edited = false, onDiscard, onClose, children, ...sheet }: FormSheetProps) {
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
-  const { busy } = submit.submission;
+  const { busy, unanswered } = submit.submission;
 
   function dismiss() {
     if (busy) return;
-    if (edited) setAsking(true);
+    if (edited || unanswered) setAsking(true);
     else onClose();
   }
 
@@ -32,13 +34,15 @@ export function FormSheet({ submit, edited = false, onClose, children, ...sheet 
       footer={
         <SubmitControl
           {...submit}
+          onShowSaved={onClose}
           beside={<Button look="quiet" label={t('common.goBack')} disabled={busy} onPress={dismiss} />}
         />
       }
     >
       {children}
-      {asking && <DiscardSheet onKeep={() => setAsking(false)} onDiscard={onClose} />}
-      <LeaveGuard unsaved={edited} />
+      {asking && <DiscardSheet unanswered={unanswered} onKeep={() => setAsking(false)} onDiscard={onClose} />}
+      {/* A step that only confirms a form still holds what was typed in it. */}
+      <LeaveGuard unsaved={edited || submit.submission.edited === true} unanswered={unanswered} onDiscard={onDiscard} />
     </Sheet>
   );
 }

@@ -6,12 +6,19 @@ import { Button, ButtonRow } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { useUnloadWarning } from '@/device/unload-warning';
 
-export function DiscardSheet({ onKeep, onDiscard }: { onKeep: () => void; onDiscard: () => void }) {
+interface DiscardSheetProps {
+  /** It was sent and no answer came, so it may have been saved. */
+  unanswered?: boolean;
+  onKeep: () => void;
+  onDiscard: () => void;
+}
+
+export function DiscardSheet({ unanswered, onKeep, onDiscard }: DiscardSheetProps) {
   const { t } = useTranslation();
   return (
     <Sheet
       title={t('common.discardTitle')}
-      text={t('common.discardText')}
+      text={unanswered ? t('form.maybeSaved') : t('common.discardText')}
       mark={{ icon: 'pencil-off-outline', tone: 'amber' }}
       onClose={onKeep}
       footer={
@@ -24,13 +31,26 @@ export function DiscardSheet({ onKeep, onDiscard }: { onKeep: () => void; onDisc
   );
 }
 
+interface LeaveGuardProps extends Partial<Omit<DiscardSheetProps, 'onKeep'>> {
+  unsaved: boolean;
+}
+
 /** Asks before a screen is left with something entered and not saved. */
-export function LeaveGuard({ unsaved }: { unsaved: boolean }) {
+export function LeaveGuard({ unsaved, unanswered, onDiscard }: LeaveGuardProps) {
   const navigation = useAppNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
   usePreventRemove(unsaved, ({ data }) => setLeaving(data.action));
   useUnloadWarning(unsaved);
   return (
-    leaving && <DiscardSheet onKeep={() => setLeaving(undefined)} onDiscard={() => navigation.dispatch(leaving)} />
+    leaving && (
+      <DiscardSheet
+        unanswered={unanswered}
+        onKeep={() => setLeaving(undefined)}
+        onDiscard={() => {
+          onDiscard?.();
+          navigation.dispatch(leaving);
+        }}
+      />
+    )
   );
 }

@@ -10,6 +10,7 @@ import { Column } from '@/components/ui/Screen';
 import { SearchPill } from '@/components/ui/SearchPill';
 import { Sheet } from '@/components/ui/Sheet';
 import { Touchable } from '@/components/ui/Touchable';
+import { showChange } from './changes';
 import { Field, PickedValue, type FieldProps } from './Field';
 
 export interface Picking {
@@ -47,7 +48,7 @@ export function PickerField<Values extends FieldValues>({
   }
 
   return (
-    <Field label={label} hint={hint} error={error?.message}>
+    <Field label={label} hint={hint} error={error?.message} change={showChange(form.changes?.fields[name], nameOf)}>
       <Touchable
         aria-label={shown ? `${label}: ${shown}` : label}
         aria-haspopup="dialog"

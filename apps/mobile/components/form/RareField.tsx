@@ -10,9 +10,10 @@ export function RareField<Values extends FieldValues>({
   ...field
 }: TextFieldProps<Values> & { invitation: string }) {
   const value: string = useWatch({ control: field.form.control, name: field.name });
-  const [filledAtFirst] = useState(value !== '');
+  const [everFilled, setEverFilled] = useState(value !== '');
   const [wanted, setWanted] = useState(false);
-  if (filledAtFirst || wanted) return <TextField {...field} autoFocus={wanted} />;
+  if (value !== '' && !everFilled) setEverFilled(true);
+  if (everFilled || wanted) return <TextField {...field} autoFocus={wanted} />;
   return (
     <View className="-my-1.5 items-start px-1">
       <LinkButton icon="plus-circle-outline" label={invitation} onPress={() => setWanted(true)} />

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { FailureBanner } from '@/components/ui/Banner';
 import { Button, ButtonRow, type ButtonProps } from '@/components/ui/Button';
 import { Note, Text } from '@/components/ui/Text';
 import { useOnline } from '@/context/online';
-import { isWorthRetrying, messageOf } from '@/queries/failures';
+import { isWorthRetrying, messageOf, SavedEarlier } from '@/queries/failures';
 import type { Submission } from './checked-form';
+import { SubmissionBanner } from './SubmissionBanner';
 
 export interface Permit {
   enabled: boolean;
@@ -21,23 +21,35 @@ export interface SubmitControlProps extends Pick<ButtonProps, 'label' | 'icon' |
   local?: boolean;
   /** Stands to the left of the button. */
   beside?: ReactNode;
+  /** Leaves the form. It takes the button's place once an earlier try turns out to be saved. */
+  onShowSaved?: () => void;
 }
 
 /** The button that sends, with its busy, offline, refused and failed states. */
 export function SubmitControl({
-  submission: { run, busy, failure },
+  submission,
   permit = { enabled: true },
   local,
   beside,
+  onShowSaved,
   ...button
 }: SubmitControlProps) {
   const { t } = useTranslation();
+  const { run, busy, failure } = submission;
   const connected = useOnline() || local;
   const { enabled, reason } = connected ? permit : { enabled: false, reason: t('connection.reconnectToSend') };
   const explained = isWorthRetrying(failure) || messageOf(failure) === reason;
+  if (onShowSaved && failure instanceof SavedEarlier) {
+    return (
+      <>
+        <SubmissionBanner submission={submission} />
+        <Button label={t('form.showSaved')} onPress={onShowSaved} />
+      </>
+    );
+  }
   return (
     <>
-      <FailureBanner failure={failure} onRetry={run} />
+      <SubmissionBanner submission={submission} />
       {reason && !busy && !explained && <Note className="text-center">{reason}</Note>}
       <ButtonRow>
         {beside}

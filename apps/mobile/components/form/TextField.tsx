@@ -3,6 +3,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/context/theme';
+import { showChange } from './changes';
 import { Field, type FieldProps } from './Field';
 
 type InputOptions = Pick<
@@ -36,6 +37,7 @@ export function TextField<Values extends FieldValues>({
       hint={hint}
       error={error?.message}
       errorId={errorId}
+      change={showChange(form.changes?.fields[name])}
       focused={focused}
       multiline={input.multiline}
     >

@@ -1,14 +1,25 @@
 import { ApiError } from '@countersign/client';
-import type { Verdict } from '@countersign/core';
+import type { TimelineEntry, Verdict } from '@countersign/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
-import { useForm, type DefaultValues, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import {
+  useFormState,
+  type DefaultValues,
+  type FieldPath,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
 import { z } from 'zod';
-import { isWorthRetrying } from '@/queries/failures';
+import { isWorthRetrying, SavedEarlier } from '@/queries/failures';
+import { useChanges, type Changes, type SendingState } from './changes';
+import { useRecoverableForm } from './crash-recovery';
 
 interface FormRules<Values extends FieldValues, Input> {
+  /** Work it out from the request on every render: untouched fields follow it when someone else changes the request. */
   start: DefaultValues<Values> & Values;
+  /** What was typed on an earlier visit, to go on from. */
+  entered?: NoInfer<DefaultValues<Values> & Values>;
   /** The field in which the cursor starts. */
   focus?: FieldPath<Values>;
   /** Entered values that the screen holds by itself. */
@@ -23,26 +34,33 @@ interface FormRules<Values extends FieldValues, Input> {
 
 export type CheckedForm<Values extends FieldValues, Input> = UseFormReturn<Values> & {
   parse: (values: Values) => Input;
+  /** The input if it has the right shape, whatever the further rules say. */
+  parseUnchecked: () => Input | undefined;
   /** Differs whenever anything entered does. */
   fingerprint: () => string;
+  changes: Changes;
+  sending: SendingState;
+  setSending: (sending: SendingState) => void;
 };
 
 export function useCheckedForm<Values extends FieldValues, Input>({
   start,
+  entered,
   focus,
   held,
   read = (values) => values,
   schema,
   check,
 }: FormRules<Values, Input>): CheckedForm<Values, Input> {
-  const rules = z
-    .transform((values: Values) => read({ ...values, ...held }))
-    .pipe(schema)
-    .superRefine((input, context) => {
-      const refusal = check?.(input);
-      if (refusal) context.addIssue({ code: 'custom', path: refusal.path?.split('.'), message: refusal.message });
-    });
-  const form = useForm<Values>({ defaultValues: start, resolver: zodResolver(rules, undefined, { raw: true }) });
+  const shape = z.transform((values: Values) => read({ ...values, ...held })).pipe(schema);
+  const rules = shape.superRefine((input, context) => {
+    const refusal = check?.(input);
+    if (refusal) context.addIssue({ code: 'custom', path: refusal.path?.split('.'), message: refusal.message });
+  });
+  const form = useRecoverableForm<Values>(start, entered, zodResolver(rules, undefined, { raw: true }));
+  const [sending, setSending] = useState<SendingState>('unsaved');
+  const changes = useChanges(form, start, sending);
+
   const { setFocus } = form;
   useEffect(() => {
     // A sheet's fields are drawn in the portal, just after the component that holds its form.
@@ -50,7 +68,11 @@ export function useCheckedForm<Values extends FieldValues, Input>({
   }, [focus, setFocus]);
   return {
     ...form,
+    changes,
+    sending,
+    setSending,
     parse: (values) => rules.parse(values),
+    parseUnchecked: () => shape.safeParse(form.getValues()).data,
     fingerprint: () => JSON.stringify([form.getValues(), held]),
   };
 }
@@ -60,6 +82,11 @@ export interface Submission {
   busy: boolean;
   /** What went wrong, unless a field already shows it. */
   failure: unknown;
+  edited?: boolean;
+  /** A try got no answer, so it may have been saved. */
+  unanswered?: boolean;
+  /** What others have done to the request since the form opened. */
+  events?: TimelineEntry[];
 }
 
 /** For a button that sends something with no form to it. */
@@ -73,26 +100,36 @@ export function useSubmission<Values extends FieldValues, Input>(
   form: CheckedForm<Values, Input>,
   send: (input: Input, attempt: { repeated: boolean }) => unknown,
 ): Submission {
-  const [state, setState] = useState<Omit<Submission, 'run'>>({ busy: false, failure: null });
+  const [state, setState] = useState<Pick<Submission, 'busy' | 'failure'>>({ busy: false, failure: null });
+  const { isDirty } = useFormState({ control: form.control });
   const sending = useRef(false);
   const unanswered = useRef<{ typed: string; input: Input }>(undefined);
 
   const isField = (path: string): path is FieldPath<Values> => path in form.getValues();
 
+  function noteAnswer(outcome: SendingState) {
+    unanswered.current = undefined;
+    form.setSending(outcome);
+  }
+
   async function attempt(input: Input, repeated = false) {
     if (sending.current) return;
     const typed = form.fingerprint();
     sending.current = true;
-    unanswered.current = undefined;
+    form.setSending('unanswered');
     setState({ busy: true, failure: null });
     try {
       await send(input, { repeated });
+      noteAnswer('saved');
       setState({ busy: false, failure: null });
     } catch (failure) {
+      if (isWorthRetrying(failure)) unanswered.current = { typed, input };
+      else if (failure instanceof SavedEarlier) noteAnswer('saved');
+      else if (failure instanceof ApiError || !unanswered.current) noteAnswer('unsaved');
+
       const errors = failure instanceof ApiError ? failure.errors : [];
       for (const { path, message } of errors)
         if (isField(path)) form.setError(path, { message }, { shouldFocus: true });
-      if (isWorthRetrying(failure)) unanswered.current = { typed, input };
       const shown = errors.length > 0 && errors.every(({ path }) => isField(path));
       setState({ busy: false, failure: shown ? null : failure });
     } finally {
@@ -101,10 +138,13 @@ export function useSubmission<Values extends FieldValues, Input>(
   }
 
   function run() {
-    // The first try may have been saved, after which the checks would refuse the very same input.
-    if (unanswered.current?.typed === form.fingerprint()) void attempt(unanswered.current.input, true);
+    // The first try may have been saved, after which the further rules would refuse a second. Only the server knows.
+    const earlier = unanswered.current;
+    const repeated = earlier?.typed === form.fingerprint();
+    const input = earlier && (repeated ? earlier.input : form.parseUnchecked());
+    if (input) void attempt(input, repeated);
     else void form.handleSubmit((values) => attempt(form.parse(values)))();
   }
 
-  return { ...state, run };
+  return { ...state, run, edited: isDirty, unanswered: form.sending === 'unanswered', events: form.changes.events };
 }

@@ -114,6 +114,7 @@ export function ValiditySheet(props: OfferSheetProps) {
       title={t('action.extend_offer')}
       text={t('offer.extendText', { supplier: offer.supplier.name })}
       mark={{ icon: ACTION_ICONS.extend_offer, tone: 'blue' }}
+      edited={submission.edited}
       onClose={onClose}
       submit={{ label: t('offer.saveDate'), permit: permitFor(offer, 'extend_offer'), submission }}
     >

@@ -121,7 +121,7 @@ export function SelectionForm({ request, wanted, footnotes, children }: Selectio
           submission={{ ...submission, run: select, busy: submission.busy || saved }}
         />
       </ActionBar>
-      <StepExit id={request.id} saved={saved} edited={isDirty} />
+      <StepExit id={request.id} saved={saved} edited={isDirty} unanswered={submission.unanswered} />
       {asking && picked && question && (
         <FormSheet
           title={question.title}

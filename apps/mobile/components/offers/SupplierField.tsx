@@ -1,6 +1,6 @@
 import type { OfferView } from '@countersign/core';
 import { useState } from 'react';
-import type { FieldValues } from 'react-hook-form';
+import { useWatch, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { FieldProps } from '@/components/form/Field';
 import { OptionRow, PickerField } from '@/components/form/PickerField';
@@ -12,14 +12,18 @@ export function SupplierField<Values extends FieldValues>({
   ...props
 }: Pick<FieldProps<Values>, 'form' | 'name'> & { start?: OfferView['supplier'] }) {
   const { t } = useTranslation();
-  const [chosen, setChosen] = useState(start);
+  // The value also changes when someone else corrects the offer.
+  const [known, setKnown] = useState(start ? [start] : []);
+  const find = (id: string) => known.find((supplier) => supplier.id === id);
+  if (start && !find(start.id)) setKnown([...known, start]);
+  const chosen = find(useWatch({ control: props.form.control, name: props.name }));
   return (
     <PickerField
       {...props}
       label={t('offer.supplier')}
       icon="magnify"
       hint={chosen && showSupplierNote(chosen)}
-      nameOf={() => chosen?.name ?? ''}
+      nameOf={(id) => find(id)?.name ?? ''}
     >
       {({ value, onPick }) => (
         <SupplierList>
@@ -28,7 +32,7 @@ export function SupplierField<Values extends FieldValues>({
               option={{ id: supplier.id, title: supplier.name, note: showSupplierNote(supplier) }}
               value={value}
               onPick={() => {
-                setChosen(supplier);
+                setKnown([...known, supplier]);
                 onPick(supplier.id);
               }}
             />

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { ACTION_ICONS } from '@/components/detail/action-looks';
 import { useCheckedForm, useSubmission } from '@/components/form/checked-form';
 import { DateField } from '@/components/form/DateField';
+import { SubmissionBanner } from '@/components/form/SubmissionBanner';
 import { FaultNotice, SubmitControl } from '@/components/form/SubmitControl';
 import { TextField } from '@/components/form/TextField';
 import { permitFor } from '@/components/requests/permits';
 import { StepExit } from '@/components/requests/StepForm';
-import { FailureBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ActionBar, FormBody } from '@/components/ui/Screen';
 import { Note } from '@/components/ui/Text';
@@ -16,6 +16,7 @@ import { useToast } from '@/components/ui/Toast';
 import { useToday } from '@/context/account';
 import { useOnline } from '@/context/online';
 import { useApi } from '@/context/services';
+import { SavedEarlier } from '@/queries/failures';
 import { useRequestWrite } from '@/queries/requests';
 import type { Ordering } from './OrderStatus';
 
@@ -41,7 +42,7 @@ export function OrderForm({ request, order, onPreview, children }: OrderFormProp
   const { requests } = useApi();
   const { deliverTo, deliverBy, paymentTerms, quoteReference, supplierEmail } = order;
   // The buttons keep their places when a colleague places the order meanwhile.
-  const [opened] = useState(order);
+  const [opened, setOpened] = useState(order);
   const { main, other } = buttonsFor(opened);
   const [saved, setSaved] = useState(false);
   const [pressed, setPressed] = useState<Press>('main');
@@ -67,12 +68,15 @@ export function OrderForm({ request, order, onPreview, children }: OrderFormProp
       onPreview();
     }),
   };
-  const { run, busy, failure } = submissions[pressed];
+  const { busy, failure, unanswered, events } = submissions[pressed];
+  // After the person's own lost try has placed the order, what is left is to save their later changes.
+  if (failure instanceof SavedEarlier && opened !== order) setOpened(order);
 
   /** One button works at a time, and only the last one pressed shows its failure. */
   const submission = (press: Press) => ({
     busy: pressed === press && (busy || saved),
     failure: pressed === press && failure,
+    events: pressed === press ? events : [],
     run: () => {
       if (busy || saved) return;
       setPressed(press);
@@ -108,7 +112,7 @@ export function OrderForm({ request, order, onPreview, children }: OrderFormProp
       </FormBody>
       <ActionBar>
         <FaultNotice form={form} />
-        {pressed !== 'main' && <FailureBanner failure={failure} onRetry={run} />}
+        {pressed !== 'main' && <SubmissionBanner submission={submissions[pressed]} />}
         {online && !failure && (
           <Note className="text-center">
             {supplierEmail ? t('order.goesTo', { email: supplierEmail }) : permitFor(order, 'send_order').reason}
@@ -130,7 +134,7 @@ export function OrderForm({ request, order, onPreview, children }: OrderFormProp
           }
         />
       </ActionBar>
-      <StepExit id={request.id} saved={saved} edited={isDirty} />
+      <StepExit id={request.id} saved={saved} edited={isDirty} unanswered={unanswered} />
     </>
   );
 }

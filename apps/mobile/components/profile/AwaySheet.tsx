@@ -28,7 +28,7 @@ export function AwaySheet({ onClose }: { onClose: () => void }) {
     schema: DelegationInput,
     check: ({ endsOn }) => checkNotPast('endsOn', endsOn, today),
   });
-  const submission = useSubmission(form, (input, attempt) => create(input, attempt).then(onClose));
+  const submission = useSubmission(form, (input) => create(input).then(onClose));
   const [startsOn, toUserId] = useWatch({ control: form.control, name: ['startsOn', 'toUserId'] });
   const deputy = usePossibleDeputies().data?.find(({ id }) => id === toUserId);
   const uncovered = workingRoles(me).filter((role) => !deputy?.roles.includes(role));

@@ -26,6 +26,7 @@ export function MailSheet({ onClose }: { onClose: () => void }) {
       text={t('mail.text', { email })}
       mark={{ icon: 'email-outline', tone: 'ink' }}
       submit={{ label: t('mail.save'), submission, permit: { enabled: stored.data !== undefined } }}
+      edited={picked !== undefined && picked !== stored.data?.timing}
       onClose={onClose}
     >
       <Loaded

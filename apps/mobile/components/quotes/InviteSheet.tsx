@@ -7,6 +7,7 @@ import { useCheckedForm, useSubmission } from '@/components/form/checked-form';
 import { DateField } from '@/components/form/DateField';
 import { Field, FieldError, FieldLabel, PickedValue } from '@/components/form/Field';
 import { FormSheet } from '@/components/form/FormSheet';
+import { DiscardSheet, LeaveGuard } from '@/components/form/LeaveGuard';
 import { TextField } from '@/components/form/TextField';
 import { permitFor } from '@/components/requests/permits';
 import { Checkbox } from '@/components/ui/Choices';
@@ -32,6 +33,7 @@ export function InviteSheet({ request, onClose }: { request: RequestDetail; onCl
   const toast = useToast();
   const [step, setStep] = useState<'choosing' | 'terms' | 'choosingAgain'>('choosing');
   const [chosen, setChosen] = useState<Named[]>([]);
+  const [asking, setAsking] = useState(false);
   const shareable = request.files.filter(({ attachedTo, hidden }) => attachedTo === null && !hidden);
   const form = useCheckedForm({
     start: {
@@ -57,17 +59,22 @@ export function InviteSheet({ request, onClose }: { request: RequestDetail; onCl
   });
 
   if (step !== 'terms') {
+    const dismiss = chosen.length > 0 ? () => setAsking(true) : onClose;
     return (
-      <SupplierChoice
-        request={request}
-        chosen={chosen}
-        onChange={(next) => {
-          setChosen(next);
-          suppliers.field.onChange(next.map(({ id }) => id));
-        }}
-        onNext={() => setStep('terms')}
-        onClose={step === 'choosing' ? onClose : () => setStep('terms')}
-      />
+      <>
+        <SupplierChoice
+          request={request}
+          chosen={chosen}
+          onChange={(next) => {
+            setChosen(next);
+            suppliers.field.onChange(next.map(({ id }) => id));
+          }}
+          onNext={() => setStep('terms')}
+          onClose={step === 'choosing' ? dismiss : () => setStep('terms')}
+        />
+        {asking && <DiscardSheet onKeep={() => setAsking(false)} onDiscard={onClose} />}
+        <LeaveGuard unsaved={form.formState.isDirty} />
+      </>
     );
   }
   return (

@@ -41,6 +41,7 @@ export function MoreTimeSheet({ request, invitation, onClose }: InvitationSheetP
       title={t('quotes.moreTime')}
       text={t('quotes.moreTimeText', { supplier })}
       mark={{ icon: 'calendar-arrow-right', tone: 'blue' }}
+      edited={submission.edited}
       onClose={onClose}
       submit={{ label: t('quotes.sendDate'), permit: permitFor(request.quotes, 'invite_suppliers'), submission }}
     >

@@ -11,7 +11,7 @@ export interface Filtering {
   onFilter: (filter: ListFilter) => void;
 }
 
-const LISTED_STATUSES = ['pending', 'approved', 'rejected'] as const;
+const LISTED_STATUSES = ['pending', 'approved', 'rejected', 'cancelled'] as const;
 
 /** One status, one stage and the two personal filters can be on together. */
 export function FilterChips({ filter, onFilter }: Filtering) {

@@ -1,7 +1,8 @@
 import type { RequestDetail } from '@countersign/core';
 import { t } from 'i18next';
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useAppNavigation } from '@/app/routes';
+import { ShownRequestContext } from '@/components/form/changes';
 import { FormSkeleton } from '@/components/Skeleton/Skeletons';
 import { StaleBanner } from '@/components/ui/Banner';
 import { LoadFailed } from '@/components/ui/EmptyState';
@@ -42,7 +43,9 @@ export function RequestScreen({ id, title, skeleton = <FormSkeleton />, control,
       />
       <StaleBanner query={query} />
       {request ? (
-        <Fragment key={id}>{children(request)}</Fragment>
+        <ShownRequestContext key={id} value={request}>
+          {children(request)}
+        </ShownRequestContext>
       ) : (
         <Body>{query.error ? <LoadFailed failure={query.error} /> : skeleton}</Body>
       )}

@@ -16,7 +16,7 @@ interface StepFormProps<Values extends FieldValues, Input> extends PropsWithChil
   /** Sent first, and then named in the input's `fileIds`. */
   uploads?: Uploads;
   write: RequestWrite<Input>;
-  submit: Omit<SubmitControlProps, 'submission'>;
+  submit: Omit<SubmitControlProps, 'submission' | 'onShowSaved'>;
 }
 
 /** A screen's form for one step of a request. */
@@ -37,22 +37,44 @@ export function StepForm<Values extends FieldValues, Input>({
     setSaved(true);
   });
 
+  function showSaved() {
+    uploads?.files.forEach(uploads.remove);
+    setSaved(true);
+  }
+
   return (
     <>
       <FormBody>{children}</FormBody>
       <ActionBar>
         <FaultNotice form={form} />
-        <SubmitControl icon="check" {...submit} submission={{ ...submission, busy: submission.busy || saved }} />
+        <SubmitControl
+          icon="check"
+          {...submit}
+          submission={{ ...submission, busy: submission.busy || saved }}
+          onShowSaved={showSaved}
+        />
       </ActionBar>
-      <StepExit id={request.id} saved={saved} edited={isDirty || Boolean(uploads?.items.length)} />
+      <StepExit
+        id={request.id}
+        saved={saved}
+        edited={isDirty || Boolean(uploads?.items.length)}
+        unanswered={submission.unanswered}
+      />
     </>
   );
 }
 
+interface StepExitProps {
+  id: string;
+  saved: boolean;
+  edited: boolean;
+  unanswered?: boolean;
+}
+
 /** Saving leads back to the request; leaving sooner asks first. */
-export function StepExit({ id, saved, edited }: { id: string; saved: boolean; edited: boolean }) {
+export function StepExit({ id, saved, edited, unanswered }: StepExitProps) {
   const navigation = useAppNavigation();
   // Only once the guard has stood down.
   useLeaveWhen(saved, () => navigation.popTo('RequestDetail', { id }));
-  return <LeaveGuard unsaved={!saved && edited} />;
+  return <LeaveGuard unsaved={!saved && edited} unanswered={unanswered} />;
 }

@@ -16,6 +16,7 @@ export const files = {
     deleteFromRequest: '{{name}} leaves the request. The timeline keeps its name.',
     deleteForGood: '{{name}} cannot be brought back.',
     preview: 'Preview',
+    previewNamed: 'Preview {{name}}',
     download: 'Download',
     share: 'Share',
     hidden: 'Deleted by its owner',

@@ -1,0 +1,41 @@
+import type { TimelineEntry } from '@countersign/core';
+import { t } from 'i18next';
+import { Banner, FailureBanner } from '@/components/ui/Banner';
+import { dotted, showAmount } from '@/i18n/format';
+import { hasStatus, SavedEarlier } from '@/queries/failures';
+import type { Submission } from './checked-form';
+
+/** The banner stands in a bar that does not scroll, and must leave room for the form. */
+const EVENTS_LISTED = 2;
+
+function showEvents(events: TimelineEntry[]): string {
+  const listed = events
+    .slice(-EVENTS_LISTED)
+    .reverse()
+    .map(({ kind, actor, amount }) => dotted(t(`timeline.kinds.${kind}`), actor.name, amount && showAmount(amount)));
+  const count = events.length - listed.length;
+  return (count > 0 ? [...listed, t('form.earlierChanges', { count })] : listed).join('\n');
+}
+
+/** Says why a form was not saved, and who has changed its request since it opened. */
+export function SubmissionBanner({ submission: { failure, run, events = [] } }: { submission: Submission }) {
+  if (failure instanceof SavedEarlier) {
+    return (
+      <Banner urgent tone="amber" icon="check-circle-outline">
+        {failure.message}
+      </Banner>
+    );
+  }
+  if (events.length === 0 || (failure && !hasStatus(failure, 409)))
+    return <FailureBanner failure={failure} onRetry={run} />;
+  return (
+    <Banner
+      urgent
+      tone="amber"
+      icon="account-edit-outline"
+      lead={failure ? t('connection.conflict') : t('form.changedMeanwhile')}
+    >
+      {`${failure ? t('form.conflictText') : ''}\n${showEvents(events)}`}
+    </Banner>
+  );
+}
