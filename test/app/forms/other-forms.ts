@@ -1,0 +1,130 @@
+// The forms that are about no stored request. `list.ts` says what an entry holds.
+import { SAMPLES } from '../../support/sample-files';
+import { withSession } from '../../support/signing-in';
+import { addLine } from '../steps';
+
+const newDraft = () => `/requests/new?draft=${crypto.randomUUID()}`;
+const itemsOf = async (listing) => (await listing).items;
+
+/** A sheet that adds to the draft, whose lines are then read from the screen. */
+const addingLines = (requester) => ({
+  by: requester,
+  local: true,
+  path: newDraft,
+  read: async (_, app) => ({
+    lines: await app.button(/^File/).count(),
+    sent: await itemsOf(requester.requests.list()),
+  }),
+  stored: { lines: 1, sent: [] },
+  shows: ['€30.00'],
+});
+
+/** Reads only what was added to a list, which has its newest item first, since `prepare`. */
+const addingTo = (list) => ({
+  prepare: async () => (await itemsOf(list())).length,
+  read: async (earlier) => (await itemsOf(list())).reverse().slice(earlier),
+});
+
+export const OTHER_FORMS = {
+  RequestForm: ({ requester, day }) => ({
+    ...addingTo(requester.requests.list),
+    by: requester,
+    path: newDraft,
+    keptAsDraft: true,
+    choose: (app) => addLine(app, 'File', '3', '10'),
+    fill: { Title: 'Hand tools', 'Needed by': day(14), 'Cost centre': 'WS' },
+    edit: { Title: 'Power tools' },
+    submit: 'Submit',
+    stored: [{ title: 'Hand tools' }],
+    shows: ['Timeline', 'Hand tools'],
+  }),
+
+  LineSheet: ({ requester }) => ({
+    ...addingLines(requester),
+    open: ['Add line'],
+    fill: { Description: 'File', Quantity: '3', 'Estimated unit price': '10' },
+    submit: 'Save line',
+  }),
+
+  LineImport: ({ requester }) => ({
+    ...addingLines(requester),
+    open: ['Import from a spreadsheet'],
+    fill: { 'Or paste cells': 'File\t3\tpcs\t10' },
+    submit: 'Continue',
+    confirm: 'Add 1 line',
+  }),
+
+  FilesScreen: ({ requester }) => ({
+    ...addingTo(requester.files.list),
+    by: requester,
+    path: () => '/files',
+    open: ['Upload'],
+    submit: (app) => app.sheet.pickFiles('Pick a file', { 'drawing.pdf': SAMPLES.pdf }),
+    stored: [{ name: 'drawing.pdf' }],
+    shows: ['My own files', 'drawing.pdf'],
+  }),
+
+  AwaySheet: ({ head, hire, day }) => ({
+    by: head,
+    async prepare() {
+      const [earlier] = await itemsOf(head.delegations.list());
+      await (earlier ? head.delegations.remove(earlier.id) : hire('Dana Deputy', ['pre_approver']));
+    },
+    path: () => '/profile',
+    open: [/^I’m away/],
+    choose: async (app) => {
+      await app.press('Deputy');
+      await app.sheet.press(/^Dana Deputy/);
+    },
+    fill: { 'Last day': day(5) },
+    edit: { 'Last day': day(6) },
+    submit: 'Save absence',
+    read: () => itemsOf(head.delegations.list()),
+    stored: [{ endsOn: day(5) }],
+    shows: ['Dana Deputy stands in for you'],
+  }),
+
+  DelegationRow: ({ head, hire, day }) => ({
+    by: head,
+    async prepare() {
+      const deputy = await hire('Dana Deputy', ['pre_approver']);
+      await head.delegations.create({ toUserId: deputy.id, startsOn: day(), endsOn: day(5) });
+    },
+    path: () => '/profile',
+    open: [/^End Dana Deputy’s cover/],
+    submit: 'End cover',
+    read: () => itemsOf(head.delegations.list()),
+    stored: [],
+    removes: 'Dana Deputy stands in for you',
+  }),
+
+  MailSheet: ({ head }) => ({
+    by: head,
+    prepare: () => head.notifications.chooseMail({ timing: 'at_once' }),
+    path: () => '/profile',
+    open: [/^Mail/],
+    choose: (app) => app.choose('Daily only'),
+    submit: 'Save',
+    read: head.notifications.mailChoice,
+    stored: { timing: 'daily' },
+    shows: ['Daily only'],
+  }),
+
+  RevokeSheet: (company) => ({
+    by: company.head,
+    async prepare() {
+      await withSession(company, company.head);
+    },
+    path: () => '/sessions',
+    open: ['Refresh', 'Revoke all other sessions'],
+    submit: 'Revoke',
+    read: () =>
+      company.services.db.query
+        .selectFrom('sessions')
+        .select('platform')
+        .where('userId', '=', company.head.id)
+        .execute(),
+    stored: [{ platform: 'web' }],
+    shows: ['You are not signed in anywhere else'],
+  }),
+};
