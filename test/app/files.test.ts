@@ -81,9 +81,9 @@ test('an offer, a delivery and an invoice each keep their file, and a photo is s
   await clerk.page.reload();
   await clerk.press('Record delivery');
   const photo = await clerk.page.evaluate(() =>
-    Object.assign(document.createElement('canvas'), { width: 3000, height: 1500 }).toDataURL(),
+    Object.assign(document.createElement('canvas'), { width: 3000, height: 1500 }).toDataURL('image/jpeg'),
   );
-  await clerk.pickFiles('Take photo', { 'pallet.png': Buffer.from(photo.split(',')[1], 'base64') });
+  await clerk.pickFiles('Take photo', { 'pallet.jpeg': Buffer.from(photo.split(',')[1], 'base64') });
   await clerk.sees('pallet.jpg');
   await clerk.press('Save delivery');
   await clerk.press(/^Delivery Complete/);
@@ -104,4 +104,25 @@ test('an offer, a delivery and an invoice each keep their file, and a photo is s
     'pallet.jpg': deliveries[0].id,
     'invoice.pdf': finance.invoices[0].id,
   });
+});
+
+test('a picture that is chosen as a photo keeps its transparent parts', async ({ company, openApp }) => {
+  const rita = await openApp(company.requester, '/files');
+  const clear = await rita.page.evaluate(() =>
+    Object.assign(document.createElement('canvas'), { width: 3000, height: 30 }).toDataURL(),
+  );
+  await rita.press('Upload');
+  await rita.sheet.pickFiles('Choose a photo', { 'sketch.png': Buffer.from(clear.split(',')[1], 'base64') });
+  await rita.sees('My own files');
+  await rita.press(/^sketch\.png.*You/);
+  await rita.sheet.press('Preview');
+
+  const picture = rita.sheet.locator.locator('img');
+  await expect(picture).toHaveJSProperty('naturalWidth', 2000);
+  const opacity = await picture.evaluate((image) => {
+    const canvas = document.createElement('canvas').getContext('2d');
+    canvas.drawImage(image, 0, 0);
+    return canvas.getImageData(5, 5, 1, 1).data[3];
+  });
+  expect(opacity).toBe(0);
 });

@@ -27,6 +27,11 @@ test('a returned request is edited, submitted again and then cancelled', async (
   await rita.press('More actions');
   await rita.decide('Cancel request', 'Found some in the store');
   await rita.sees('Cancelled by Rita Requester. Found some in the store');
+
+  await company.submitted();
+  await rita.visit('/requests');
+  await rita.press('Cancelled');
+  await expect(rita.button(/bench vices/i)).toHaveText([/Two bench vices/]);
 });
 
 test('a buyer corrects, shortlists, declines and reinstates an offer', async ({ company, openApp }) => {

@@ -17,15 +17,15 @@ interface CrashGuardProps extends PropsWithChildren {
 export class CrashGuard extends Component<CrashGuardProps, { crashed: boolean; holdsEntries: boolean }> {
   override state = { crashed: false, holdsEntries: false };
 
-  private entries: Entries = { current: new Map(), beforeCrash: new Map() };
+  private entries: Entries = { held: new Map(), beforeCrash: new Map() };
 
   static getDerivedStateFromError() {
     return { crashed: true };
   }
 
   override componentDidCatch() {
-    const { current, beforeCrash } = this.entries;
-    for (const [name, value] of current) beforeCrash.set(name, value);
+    const { held, beforeCrash } = this.entries;
+    for (const [name, value] of held) beforeCrash.set(name, value);
     this.setState({ holdsEntries: beforeCrash.size > 0 });
   }
 

@@ -3,7 +3,7 @@ import { useForm, type DefaultValues, type FieldValues, type Resolver } from 're
 
 /** What people have entered on one screen, by the name of the form that holds it. */
 export interface Entries {
-  current: Map<string, unknown>;
+  held: Map<string, unknown>;
   /** What the forms held when the screen crashed, until they open again. */
   beforeCrash: Map<string, unknown>;
 }
@@ -17,13 +17,13 @@ export function useCrashRecovery<Value>(name: string) {
 
   useEffect(() => {
     entries?.beforeCrash.delete(name);
-    return () => void entries?.current.delete(name);
+    return () => void entries?.held.delete(name);
   }, [entries, name]);
 
   const keep = useCallback(
     (value: Value | undefined) => {
-      if (value === undefined) entries?.current.delete(name);
-      else entries?.current.set(name, value);
+      if (value === undefined) entries?.held.delete(name);
+      else entries?.held.set(name, value);
     },
     [entries, name],
   );
