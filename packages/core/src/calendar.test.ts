@@ -1,5 +1,5 @@
-import { expect, test } from 'vitest';
-import { addDays, dayIn, daysBetween, financialYearOf, isTimeZone, startOfDay } from './calendar';
+import { expect, test, vi } from 'vitest';
+import { addDays, dayAndTimeIn, dayIn, daysBetween, financialYearOf, isTimeZone, startOfDay } from './calendar';
 
 test.each([
   ['Europe/Berlin', '2030-12-31T22:59:59.999Z', '2030-12-31'],
@@ -43,4 +43,29 @@ test('a financial year is named after the year in which it starts', () => {
 
 test('only real time zones pass', () => {
   expect(['UTC', 'America/Sao_Paulo', 'Berlin', ''].map(isTimeZone)).toEqual([true, true, false, false]);
+});
+
+test.each([
+  ['Europe/Berlin', '2030-12-31T23:05:00Z', '2031-01-01 00:05'],
+  ['Europe/Berlin', '2030-06-30T12:05:00Z', '2030-06-30 14:05'],
+  ['America/St_Johns', '2030-01-01T02:00:00Z', '2029-12-31 22:30'],
+])('in %s, %s is %s', (timeZone, instant, shown) => {
+  expect(dayAndTimeIn(timeZone, Date.parse(instant))).toBe(shown);
+});
+
+test.each([
+  ['Asia/Saigon', 'its newer name', '2030-07-01 05:00'],
+  ['Asia/Kolkata', 'its older name', '2030-07-01 03:30'],
+  ['Europe/Kyiv', 'its older name', '2030-07-01 01:00'],
+  ['America/Ciudad_Juarez', 'the phone’s own zone', '2030-06-30 17:00'],
+])('a phone in Chicago that refuses %s goes by %s', (refused, _, shown) => {
+  const { DateTimeFormat } = Intl;
+  vi.spyOn(Intl, 'DateTimeFormat').mockImplementation(function (locale, { timeZone = 'America/Chicago', ...fields }) {
+    if (timeZone === refused) throw new RangeError('Incorrect timeZone information provided');
+    return new DateTimeFormat(locale, { ...fields, timeZone });
+  });
+  const instant = Date.parse('2030-06-30T22:00:00Z');
+  expect(isTimeZone(refused)).toBe(false);
+  expect(dayAndTimeIn(refused, instant)).toBe(shown);
+  expect(dayIn(refused, instant)).toBe(shown.slice(0, 10));
 });

@@ -1,3 +1,5 @@
+import { namesOfZone } from './renamed-zones';
+
 /** A calendar day, `YYYY-MM-DD`. It has no time zone, and days compare as text. */
 export type Day = string;
 
@@ -9,18 +11,30 @@ export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
 const lastDays = new Map<string, { format: Intl.DateTimeFormat; minute: number; day: Day }>();
+const clockFormats = new Map<string, Intl.DateTimeFormat>();
 
-function dayFormat(timeZone: string): Intl.DateTimeFormat {
-  return new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
+const DAY_FIELDS = { year: 'numeric', month: '2-digit', day: '2-digit' } as const;
+const CLOCK_FIELDS = { ...DAY_FIELDS, hour: '2-digit', minute: '2-digit', hourCycle: 'h23' } as const;
+
+function joinParts(parts: Intl.DateTimeFormatPart[], types: string[], separator: string): string {
+  return types.map((type) => parts.find((part) => part.type === type)?.value).join(separator);
 }
 
 export function isTimeZone(name: string): boolean {
   try {
-    dayFormat(name);
+    new Intl.DateTimeFormat('en-US', { timeZone: name });
     return true;
   } catch {
     return false;
   }
+}
+
+/**
+ * The server accepts only zones that it knows, but a phone may know the zone by its other name, or be too old to know it
+ * at all. It then goes by its own zone, and the server still checks every date.
+ */
+function formatIn(timeZone: string, fields: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
+  return new Intl.DateTimeFormat('en-US', { ...fields, timeZone: namesOfZone(timeZone).find(isTimeZone) });
 }
 
 /** Asking `Intl` is slow, and no day starts within a minute, so the last answer serves for that long. */
@@ -28,11 +42,18 @@ export function dayIn(timeZone: string, instant: Instant): Day {
   const minute = Math.floor(instant / MINUTE);
   const last = lastDays.get(timeZone);
   if (last?.minute === minute) return last.day;
-  const format = last?.format ?? dayFormat(timeZone);
-  const parts = format.formatToParts(instant);
-  const day = ['year', 'month', 'day'].map((type) => parts.find((part) => part.type === type)?.value).join('-');
+  const format = last?.format ?? formatIn(timeZone, DAY_FIELDS);
+  const day = joinParts(format.formatToParts(instant), ['year', 'month', 'day'], '-');
   lastDays.set(timeZone, { format, minute, day });
   return day;
+}
+
+/** What a calendar and a clock show there, as `YYYY-MM-DD HH:mm`. */
+export function dayAndTimeIn(timeZone: string, instant: Instant): string {
+  const format = clockFormats.get(timeZone) ?? formatIn(timeZone, CLOCK_FIELDS);
+  clockFormats.set(timeZone, format);
+  const parts = format.formatToParts(instant);
+  return `${joinParts(parts, ['year', 'month', 'day'], '-')} ${joinParts(parts, ['hour', 'minute'], ':')}`;
 }
 
 /** Found by halving, which holds on the days that clocks change too. Every zone is whole quarter hours from UTC. */
