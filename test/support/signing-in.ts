@@ -6,7 +6,7 @@ export function postForm(url, fields, headers = {}) {
   return fetch(url, { method: 'POST', body: new URLSearchParams(fields), headers, redirect: 'manual' });
 }
 
-/** Fills in the sign-in page's first form. `enter` fills in the second. */
+/** Fills in the sign-in page's first form. `enter` fills in the second, and `browser` holds the cookie that was set. */
 export async function askForCode(
   { url },
   email,
@@ -30,7 +30,8 @@ export async function askForCode(
     page,
     attempt,
     verifier,
-    enter: (code) => postForm(`${url}/auth/code`, { attempt, code }),
+    browser: { cookie: reply.headers.get('set-cookie')?.split(';')[0] ?? headers?.cookie ?? '' },
+    enter: (code, browser = {}) => postForm(`${url}/auth/code`, { attempt, code }, browser),
   };
 }
 

@@ -41,6 +41,50 @@ test('a code works once, for ten minutes and five tries, and only in its own att
   expect((await late.enter(late.code)).status).toBe(422);
 });
 
+const askAgain = (server, { verifier, browser }) => receiveCode(server, ADA, { verifier, headers: browser });
+
+test('after a new code the one before still works, once, and only for that sign-in in that browser', async () => {
+  const server = await startFounded();
+  const first = await receiveCode(server, ADA);
+  const second = await askAgain(server, first);
+  const otherSignIn = await receiveCode(server, ADA, { headers: second.browser });
+  const { browser } = otherSignIn;
+  expect([first, second, otherSignIn].map(({ page }) => page.includes('still works'))).toEqual([false, true, false]);
+
+  expect((await second.enter(first.code)).status).toBe(422);
+  expect((await otherSignIn.enter(first.code, browser)).status).toBe(422);
+  expect(having(303, await times(6, (index) => [first, second][index % 2].enter(first.code, browser)))).toBe(1);
+  expect((await second.enter(second.code, browser)).status).toBe(422);
+  expect((await otherSignIn.enter(otherSignIn.code, browser)).status).toBe(303);
+});
+
+test('a new code gives the one before neither more tries nor more time', async () => {
+  const server = await startFounded();
+  const guessed = await receiveCode(server, ADA);
+  await times(3, () => guessed.enter('1234'));
+  const fresh = await askAgain(server, guessed);
+  await times(2, () => fresh.enter('1234', fresh.browser));
+  expect((await fresh.enter(guessed.code, fresh.browser)).status).toBe(422);
+
+  server.clock.advance(9 * MINUTE);
+  const last = await askAgain(server, fresh);
+  server.clock.advance(MINUTE);
+  expect((await last.enter(fresh.code, last.browser)).status).toBe(422);
+  expect((await last.enter(last.code, last.browser)).status).toBe(303);
+});
+
+test('when no more codes are sent, the page asks for one only while one still works', async () => {
+  const server = await startFounded();
+  let last = await receiveCode(server, ADA);
+  for (let codes = 1; codes < 5; codes++) last = await askAgain(server, last);
+  const askOnceMore = () => askForCode(server, ADA, { verifier: last.verifier, headers: last.browser });
+  expect(await askOnceMore()).toMatchObject({ status: 429, attempt: last.attempt });
+
+  server.clock.advance(10 * MINUTE);
+  const page = expect.stringContaining('Too many codes were asked for. Try again in an hour.');
+  expect(await askOnceMore()).toMatchObject({ status: 429, attempt: undefined, page });
+});
+
 test('a flood from one address locks nobody out, and one from many ends after an hour', async () => {
   const server = await startFounded(BEHIND_PROXY);
   const earlier = await receiveCode(server, ADA, from('192.0.2.9'));
@@ -95,8 +139,10 @@ test('known and unknown addresses get the same pages and limits while the mail s
 
   async function pagesFor(email) {
     const pages = [];
+    let headers;
     for (let asks = 0; asks < 6; asks++) {
-      const { status, page, attempt, enter } = await askForCode(server, email, { verifier: 'the same' });
+      const { status, page, attempt, enter, browser } = await askForCode(server, email, { verifier: 'same', headers });
+      headers = browser;
       const plain = (html) => html.replaceAll(email, 'EMAIL').replaceAll(attempt, 'ATTEMPT');
       pages.push([status, plain(page)]);
       for (let tries = 0; asks === 0 && tries < 6; tries++) {

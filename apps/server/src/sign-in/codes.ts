@@ -69,39 +69,71 @@ export function issueCode(services: Services, wish: Wish) {
   });
 }
 
+/** Codes belong to one sign-in if they agree in all of these. */
+const SIGN_IN_FIELDS = ['email', 'redirectUri', 'state', 'codeChallenge', 'issuer', 'subject'] as const;
+type SignIn = Pick<Attempt, (typeof SIGN_IN_FIELDS)[number]>;
+
+/** Of the attempts whose secrets a browser holds, those that belong to this sign-in and whose code still works. */
+export async function openAttempts({ db, now }: Services, signIn: SignIn, secrets: string[]) {
+  if (secrets.length === 0) return [];
+  const open = await db.query
+    .selectFrom('signInAttempts')
+    .selectAll()
+    .where('digest', 'in', secrets.map(digest))
+    .where('createdAt', '>', now() - CODE_MINUTES * MINUTE)
+    .where('redeemedAt', 'is', null)
+    .where('tries', '<', MOST_TRIES)
+    .execute();
+  return secrets.flatMap((secret) => {
+    const attempt = open.find((each) => each.digest === digest(secret));
+    return attempt && SIGN_IN_FIELDS.every((name) => attempt[name] === signIn[name]) ? { ...attempt, secret } : [];
+  });
+}
+
 export type CodeResult =
   | { outcome: 'unknown' }
   | { outcome: 'wrong' | 'spent' | 'codes_off' | 'other_account'; attempt: Attempt }
   | { outcome: 'right'; attempt: Attempt; handOff: string };
 
-export function redeemCode(services: Services, attemptSecret: string, typed: string): Promise<CodeResult> {
+/** Takes any code of the page's sign-in. A wrong try counts against them all, so that none is guessed at six times. */
+export function redeemCode(
+  services: Services,
+  pageSecret: string,
+  browserSecrets: string[],
+  typed: string,
+): Promise<CodeResult> {
   const { db, now, secretKey, oidc } = services;
-  const key = digest(attemptSecret);
+  const secrets = [...new Set([pageSecret, ...browserSecrets])];
+  const code = typed.replace(/\s/g, '');
   return db.write(async () => {
     await db.lock(COMPANY_LOCK, 'shared');
-    await db.lock(`code ${key}`);
     const attempt = await db.query
       .selectFrom('signInAttempts')
       .selectAll()
-      .where('digest', '=', key)
+      .where('digest', '=', digest(pageSecret))
       .executeTakeFirst();
     if (!attempt) return { outcome: 'unknown' };
-    const { userId, issuer, subject } = attempt;
+    const { email, issuer, subject } = attempt;
     const toLink = issuer && subject ? { issuer, subject } : undefined;
     if (toLink && issuer !== oidc?.issuer) return { outcome: 'unknown' };
     if (!toLink && !(await codesAreOn(services))) return { outcome: 'codes_off', attempt };
-    const late = now() >= attempt.createdAt + CODE_MINUTES * MINUTE;
-    if (late || attempt.redeemedAt !== null || attempt.tries >= MOST_TRIES) return { outcome: 'spent', attempt };
 
-    const tries = attempt.tries + 1;
-    const update = db.query.updateTable('signInAttempts').set({ tries }).where('digest', '=', key);
-    if (!userId || attempt.codeSeal !== sealCode(secretKey, attemptSecret, typed.replace(/\s/g, ''))) {
-      await update.execute();
-      return { outcome: tries < MOST_TRIES ? 'wrong' : 'spent', attempt };
+    await db.lock(`sign-in as ${email}`);
+    const open = await openAttempts(services, attempt, secrets);
+    if (open.length === 0) return { outcome: 'spent', attempt };
+    const keys = open.map((each) => each.digest);
+    const update = db.query.updateTable('signInAttempts').where('digest', 'in', keys);
+    const match = open.find(({ secret, codeSeal }) => codeSeal === sealCode(secretKey, secret, code));
+    if (!match?.userId) {
+      await update.set((eb) => ({ tries: eb('tries', '+', 1) })).execute();
+      return { outcome: open.some(({ tries }) => tries + 1 < MOST_TRIES) ? 'wrong' : 'spent', attempt };
     }
-    await update.set({ redeemedAt: now() }).execute();
-    if (toLink && !(await link(services, toLink, userId))) return { outcome: 'other_account', attempt };
-    return { outcome: 'right', attempt, handOff: await issueHandOff(services, userId, attempt) };
+
+    // The sign-in is over, so its other codes have no tries left.
+    await update.set({ tries: MOST_TRIES }).execute();
+    await update.set({ redeemedAt: now() }).where('digest', '=', match.digest).execute();
+    if (toLink && !(await link(services, toLink, match.userId))) return { outcome: 'other_account', attempt };
+    return { outcome: 'right', attempt, handOff: await issueHandOff(services, match.userId, attempt) };
   });
 }
 

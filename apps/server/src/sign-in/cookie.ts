@@ -1,4 +1,5 @@
-import { DAY } from '@countersign/core';
+import { DAY, HOUR } from '@countersign/core';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { SESSION_LIFE } from './sessions';
 
 function hiddenCookie(publicUrl: string, name: string, sameSite: 'strict' | 'lax', life: number) {
@@ -14,3 +15,17 @@ export const sessionCookie = (publicUrl: string) => hiddenCookie(publicUrl, 'cou
 
 /** Tells the browser that left for the provider from any other. It is lax, since it must come back from another site. */
 export const browserCookie = (publicUrl: string) => hiddenCookie(publicUrl, 'countersign-browser', 'lax', DAY);
+
+const MOST_ATTEMPTS_KEPT = 10;
+
+/** Holds the secrets of a browser's latest attempts, so that asking for a new code does not lose the earlier ones. */
+export function attemptsCookie(publicUrl: string) {
+  const { name, options } = hiddenCookie(publicUrl, 'countersign-attempts', 'strict', HOUR);
+  const read = ({ cookies }: FastifyRequest) => cookies[name]?.split('.', MOST_ATTEMPTS_KEPT) ?? [];
+  return {
+    read,
+    add: (reply: FastifyReply, secret: string) =>
+      void reply.setCookie(name, [secret, ...read(reply.request)].join('.'), options),
+    clear: (reply: FastifyReply) => void reply.clearCookie(name, options),
+  };
+}

@@ -101,6 +101,8 @@ interface CodeStep {
   delivery: Delivery;
   /** The code confirms a company account's address. */
   linking: boolean;
+  /** An earlier code of this sign-in still works. */
+  repeated?: boolean;
 }
 
 function NewCodeForm({ destination, email, delivery, quiet }: CodeStep & { quiet?: boolean }) {
@@ -128,44 +130,73 @@ const PROMISES: Record<Delivery, { title: string; how: string }> = {
   },
 };
 
+function CodeForm({ attempt, mistake }: { attempt: string; mistake?: Mistake }) {
+  return (
+    <form method="post" action="/auth/code">
+      <Hidden fields={{ attempt }} />
+      <label for="code">Code</label>
+      <input
+        id="code"
+        name="code"
+        class="code"
+        inputmode="numeric"
+        autocomplete="one-time-code"
+        required
+        autofocus
+        {...flagged(mistake)}
+      />
+      <Problem mistake={mistake} />
+      <button>Sign in</button>
+    </form>
+  );
+}
+
+const firstPageUrl = (destination: Destination) =>
+  `/auth/sign-in?${new URLSearchParams(asFields(destination)).toString()}`;
+
+function OtherAddress({ destination }: { destination: Destination }) {
+  return (
+    <p class="footnote">
+      Wrong address? <a href={firstPageUrl(destination)}>Use another one</a>
+    </p>
+  );
+}
+
 export function codePage(attempt: string, step: CodeStep, mistake?: Mistake) {
-  const { destination, email, delivery, linking } = step;
+  const { destination, email, delivery, linking, repeated } = step;
   const { title, how } = PROMISES[delivery];
-  const start = `/auth/sign-in?${new URLSearchParams(asFields(destination)).toString()}`;
   return (
     <Page title={linking ? 'Confirm your address, once' : title}>
       <p>
-        If <strong>{email}</strong> has an account, a code of {CODE_DIGITS} digits is on its way
-        {linking ? ' by mail' : how}. It works for {CODE_MINUTES} minutes.
+        If <strong>{email}</strong> has an account, a {repeated && 'new '}code of {CODE_DIGITS} digits is on its way
+        {linking ? ' by mail' : how}. It works for {CODE_MINUTES} minutes, on this page only.
+        {repeated && ' The one before it still works too.'}
       </p>
-      <form method="post" action="/auth/code">
-        <Hidden fields={{ attempt }} />
-        <label for="code">Code</label>
-        <input
-          id="code"
-          name="code"
-          class="code"
-          inputmode="numeric"
-          autocomplete="one-time-code"
-          required
-          autofocus
-          {...flagged(mistake)}
-        />
-        <Problem mistake={mistake} />
-        <button>Sign in</button>
-      </form>
+      <CodeForm attempt={attempt} mistake={mistake} />
       {linking ? (
         <p class="footnote">
-          No mail? Ask your administrator whether you have an account, or <a href={start}>start again</a>.
+          No mail? Ask your administrator whether you have an account, or{' '}
+          <a href={firstPageUrl(destination)}>start again</a>.
         </p>
       ) : (
         <>
           <NewCodeForm {...step} quiet />
-          <p class="footnote">
-            Wrong address? <a href={start}>Use another one</a>
-          </p>
+          <OtherAddress destination={destination} />
         </>
       )}
+    </Page>
+  );
+}
+
+export function noMoreCodesPage(attempt: string, { destination, email }: CodeStep) {
+  return (
+    <Page title="No new code was sent">
+      <p>
+        Too many codes were asked for. Type the newest one that you have for <strong>{email}</strong>, or try again in
+        an hour.
+      </p>
+      <CodeForm attempt={attempt} />
+      <OtherAddress destination={destination} />
     </Page>
   );
 }

@@ -8,11 +8,11 @@ import { found, Refused } from '../platform/http/refused';
 import type { Http } from '../platform/http/server';
 import { sendPage } from '../platform/pages/page';
 import type { Services } from '../services';
-import { issueCode, redeemCode, type Delivery } from './codes';
-import { sessionCookie } from './cookie';
+import { issueCode, openAttempts, redeemCode, type Delivery } from './codes';
+import { attemptsCookie, sessionCookie } from './cookie';
 import { bareAddress, entranceFor, turnAway } from './entrance';
 import { exchangeHandOff } from './hand-off';
-import { codePage, firstPage, spentCodePage } from './pages';
+import { codePage, firstPage, noMoreCodesPage, spentCodePage } from './pages';
 import { providerRoutes } from './provider-routes';
 import { codeSender } from './sending';
 
@@ -29,6 +29,7 @@ function deliveryFor({ mailer, texter }: Services, wish: string): Delivery {
 export function signInRoutes(app: Http, services: Services): void {
   const { db, publicUrl } = services;
   const cookie = sessionCookie(publicUrl);
+  const attempts = attemptsCookie(publicUrl);
   const sendCode = codeSender(app, services);
   app.register(formBody);
   providerRoutes(app, services);
@@ -39,7 +40,8 @@ export function signInRoutes(app: Http, services: Services): void {
     return sendPage(reply, 200, firstPage(entrance));
   });
 
-  app.post('/auth/sign-in', { schema: { body: EmailForm } }, async ({ body, ip, log }, reply) => {
+  app.post('/auth/sign-in', { schema: { body: EmailForm } }, async (request, reply) => {
+    const { body, ip, log } = request;
     const entrance = await entranceFor(services, body);
     if ('obstacle' in entrance) return turnAway(reply, entrance.obstacle);
     const { company, destination, byCode } = entrance;
@@ -50,19 +52,28 @@ export function signInRoutes(app: Http, services: Services): void {
     const { data: email } = field.email.safeParse(body.email);
     if (!email) return again(422, 'This is not an e-mail address.');
     const delivery = deliveryFor(services, body.by);
+    const step = { destination, email, delivery, linking: false };
+    const signIn = { ...destination, email, issuer: null, subject: null };
+    const [earlier] = await openAttempts(services, signIn, attempts.read(request));
     const issued = await issueCode(services, { ...destination, email, delivery, ip: bareAddress(ip) });
     if (!issued) {
       log.warn({ ip }, 'Too many sign-in codes were asked for');
-      return again(429, 'Too many codes were asked for. Use one that you have, or try again in an hour.');
+      if (earlier) return sendPage(reply, 429, noMoreCodesPage(earlier.secret, step));
+      return again(429, 'Too many codes were asked for. Try again in an hour.');
     }
     const { attempt, recipient, code } = issued;
     if (recipient) sendCode(delivery, { recipient, code, company });
-    return sendPage(reply, 200, codePage(attempt, { destination, email, delivery, linking: false }));
+    attempts.add(reply, attempt);
+    return sendPage(reply, 200, codePage(attempt, { ...step, repeated: earlier !== undefined }));
   });
 
-  app.post('/auth/code', { schema: { body: CodeForm } }, async ({ body, ip, log }, reply) => {
-    const result = await redeemCode(services, body.attempt, body.code);
-    if (result.outcome === 'right') return reply.redirect(result.handOff, 303);
+  app.post('/auth/code', { schema: { body: CodeForm } }, async (request, reply) => {
+    const { body, ip, log } = request;
+    const result = await redeemCode(services, body.attempt, attempts.read(request), body.code);
+    if (result.outcome === 'right') {
+      attempts.clear(reply);
+      return reply.redirect(result.handOff, 303);
+    }
     if (result.outcome === 'unknown') return turnAway(reply, 'bad_link');
     const { outcome, attempt } = result;
     if (outcome === 'codes_off' || outcome === 'other_account') return turnAway(reply, outcome, attempt);
@@ -70,7 +81,7 @@ export function signInRoutes(app: Http, services: Services): void {
     log.info({ ip, outcome }, 'A sign-in code was refused');
     const { email, delivery, subject } = attempt;
     const step = { destination: attempt, email, delivery, linking: subject !== null };
-    const mistake = { typed: body.code, problem: 'That is not the code. Check it and try again.' };
+    const mistake = { typed: body.code, problem: 'That is not the code. Check the newest one and try again.' };
     return sendPage(reply, 422, outcome === 'spent' ? spentCodePage(step) : codePage(body.attempt, step, mistake));
   });
 
