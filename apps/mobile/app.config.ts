@@ -1,11 +1,41 @@
 import type { ExpoConfig } from 'expo/config';
-import { withEntitlementsPlist } from 'expo/config-plugins';
+import { withEntitlementsPlist, withInfoPlist, type ConfigPlugin } from 'expo/config-plugins';
 
 /** Also the URL scheme, which the server knows as `APP_SCHEME`. */
 const APP_ID = 'app.countersign.mobile';
 const PURPLE = '#6E3DD1';
 const image = (name: string) => `./assets/images/${name}.png`;
 const cameraPermission = 'Countersign uses the camera to photograph deliveries and documents.';
+
+/** Android's template and the libraries ask for these. Files and photos come through the system's pickers. */
+const UNUSED_PERMISSIONS = [
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.RECORD_AUDIO',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  // expo-notifications brings the rest, to put a count on the app's icon. The app sets none.
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
 
 const config: ExpoConfig = {
   name: 'Countersign',
@@ -31,25 +61,22 @@ const config: ExpoConfig = {
       backgroundImage: image('adaptive-background'),
     },
     // The cache holds the company's purchases, which do not belong in a personal cloud account.
+    // On iOS, modules/backup-exclusion does the same.
     allowBackup: false,
-    // The template and the libraries ask for these. Files and photos come through the system's pickers.
-    blockedPermissions: [
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
-      'android.permission.RECORD_AUDIO',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-      'com.google.android.c2dm.permission.RECEIVE',
-    ],
+    blockedPermissions: UNUSED_PERMISSIONS,
   },
   web: { bundler: 'metro', output: 'single', favicon: image('favicon') },
   experiments: { baseUrl: '/app' },
   extra: { serverUrl: process.env.COUNTERSIGN_SERVER_URL },
   plugins: [
+    './plugins/company-certificates',
     '@react-native-community/datetimepicker',
     'expo-background-task',
     'expo-localization',
     'expo-sqlite',
     'expo-web-browser',
+    // An app built with the iOS 27 SDK does not launch without scenes.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-notifications', { icon: image('notification'), color: PURPLE }],
     ['expo-splash-screen', { image: image('splash'), imageWidth: 104, backgroundColor: PURPLE }],
     ['expo-secure-store', { faceIDPermission: false }],
@@ -68,8 +95,18 @@ const config: ExpoConfig = {
   ],
 };
 
-// expo-notifications always asks for Apple's push service, which alerts raised on the phone do not need.
-export default withEntitlementsPlist(config, (entitlements) => {
-  delete entitlements.modResults['aps-environment'];
-  return entitlements;
-});
+/** expo-notifications always asks for Apple's push service, which alerts raised on the phone do not need. */
+const withoutPush: ConfigPlugin = (app) =>
+  withEntitlementsPlist(app, (entitlements) => {
+    delete entitlements.modResults['aps-environment'];
+    return entitlements;
+  });
+
+/** expo-task-manager always asks for background fetch, while background checks run in the mode `processing`. */
+const withoutBackgroundFetch: ConfigPlugin = (app) =>
+  withInfoPlist(app, (info) => {
+    info.modResults.UIBackgroundModes = info.modResults.UIBackgroundModes?.filter((mode) => mode !== 'fetch');
+    return info;
+  });
+
+export default withoutPush(withoutBackgroundFetch(config));
