@@ -1,7 +1,7 @@
 import { allowedExtension, FILE_TYPES, MAX_FILES_PER_REQUEST } from '@countersign/core';
-import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { t } from 'i18next';
+import { openDocumentPicker } from './document-picker';
 import { shrinkPhoto } from './photos';
 import { randomId } from './random';
 import { sizeOf } from './transfers';
@@ -9,9 +9,9 @@ import type { LocalFile } from './types';
 
 export async function pickDocuments(): Promise<LocalFile[]> {
   // Systems disagree on the types of office files, so any file can be picked and `checkUpload` has the last word.
-  const { assets } = await getDocumentAsync({ multiple: true, base64: false });
+  const picked = await openDocumentPicker({ multiple: true });
   return Promise.all(
-    (assets ?? []).map(async ({ uri, name, size }) => {
+    picked.map(async ({ uri, name, size }) => {
       const extension = allowedExtension(name);
       const mimeType = extension ? FILE_TYPES[extension] : 'application/octet-stream';
       return { id: randomId(), uri, name, mimeType, sizeBytes: size ?? (await sizeOf(uri)) };

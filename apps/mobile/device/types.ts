@@ -1,5 +1,6 @@
 import type { Api, Endpoint, SignInAttempt, UploadOptions } from '@countersign/client';
 import type { Day, FileItem } from '@countersign/core';
+import type { DocumentPickerAsset } from 'expo-document-picker';
 import type { ReactNode } from 'react';
 
 /** What a module and its `.web` sibling have in common. */
@@ -56,6 +57,9 @@ export interface LocalFile {
   mimeType: string;
   sizeBytes: number;
 }
+
+/** Gives what was picked, at addresses that the app may read. Empty when the person closes the picker. */
+export type DocumentPicker = (options: { multiple: boolean }) => Promise<DocumentPickerAsset[]>;
 
 export interface DraftFiles {
   /** Copies a picked file to where it survives a restart. */

@@ -51,13 +51,18 @@ export const printing = {
 
 export const contentOf = (file) => Buffer.from(file.bytesSync());
 
-/** Each picker leaves what it hands over in a folder of its own. */
-export function temporaryFile(folder, content) {
-  const file = new File(Paths.cache, folder, randomUUID());
+function newFile(folder, content) {
+  const file = new File(folder, randomUUID());
   file.create({ intermediates: true });
   file.write(content);
   return file.uri;
 }
+
+/** Each picker leaves what it hands over in a folder of its own. */
+export const temporaryFile = (folder, content) => newFile(new Directory(Paths.cache, folder), content);
+
+/** A document that another Android app lends. */
+export const providedFile = (content) => newFile('content://downloads/document', content);
 
 export const filesIn = (folder) => folder.list().flatMap((entry) => (entry instanceof File ? entry : filesIn(entry)));
 

@@ -1,6 +1,6 @@
 import { useEffect, useImperativeHandle, useState } from 'react';
-import { View } from 'react-native';
-import { temporaryFile } from './files';
+import { Platform, View } from 'react-native';
+import { providedFile, temporaryFile } from './files';
 import { permission, phone } from './phone';
 
 export const datePicker = {
@@ -11,12 +11,18 @@ export const datePicker = {
 
 const picked = (toAsset) => ({ canceled: !phone.choice, assets: phone.choice?.map(toAsset) ?? null });
 
+/** Android is as in Expo Go, where the picker's own copy lies outside the folders that the project can see. */
+function addressOf(content, copyToCacheDirectory) {
+  if (Platform.OS === 'ios') return temporaryFile('DocumentPicker', content);
+  return copyToCacheDirectory ? 'file:///expo-go/cache/DocumentPicker/copy' : providedFile(content);
+}
+
 export const documentPicker = {
-  getDocumentAsync: async () =>
+  getDocumentAsync: async ({ copyToCacheDirectory = true }) =>
     picked(({ name, content, size = content.length }) => ({
       name,
       size,
-      uri: temporaryFile('DocumentPicker', content),
+      uri: addressOf(content, copyToCacheDirectory),
     })),
 };
 
