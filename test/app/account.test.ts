@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
-import { test } from '../support/app';
+import { pathOf, SMALL, test } from '../support/app';
+import { expectAccessible } from '../support/browser';
 import { clientFor } from '../support/signing-in';
 import { storedText } from './steps';
 
@@ -58,6 +59,7 @@ test('no script can read the token, and the next person sees nothing of the last
     await device.press('Sign out');
   }
   await signOut();
+  await device.finish('Sign out');
   await expect.poll(() => storedText(device)).not.toMatch(/Bench vices|Rita/);
   await expect.poll(async () => (await session.fetch('GET', '/me')).status).toBe(401);
 
@@ -86,4 +88,67 @@ test('all other sessions are revoked at once, and revoking this one signs out', 
   await rita.press('Revoke and sign out');
   await rita.finish('Revoke');
   await expect(rita.button('Sign in')).toBeVisible();
+});
+
+const BUSY = { status: 503, code: 'overloaded', detail: 'The server is busy' };
+const MISHAPS = {
+  'meets a 503': (route) => route.fulfill({ status: 503, json: BUSY }),
+  'finds no network': (route) => route.abort(),
+  'loses its reply': (route) => route.fetch().then(() => route.abort()),
+};
+
+for (const [mishap, answer] of Object.entries(MISHAPS)) {
+  test(`a sign-out that ${mishap} holds after a reload, and is sent again`, async ({ company, openApp }) => {
+    const rita = await openApp(company.requester, '/profile');
+    const [cookie] = await rita.page.context().cookies();
+    await rita.page.route('**/sessions/current', answer);
+    await rita.press('Sign out');
+    await rita.sees('the server has not confirmed it yet');
+
+    await rita.page.reload();
+    await rita.sees('Sign in to your company', 'the server has not confirmed it yet');
+    expect(await storedText(rita)).not.toContain('Rita');
+
+    await rita.page.unrouteAll({ behavior: 'wait' });
+    await rita.seesNo('the server has not confirmed it yet');
+    await expect(clientFor(company.url, cookie.value).me()).rejects.toMatchObject({ status: 401 });
+  });
+}
+
+test('a sign-out that the server never heard does not end the next person’s session', async ({ company, openApp }) => {
+  const device = await openApp(company.requester, '/profile');
+  await device.page.route('**/sessions/current', (route) => route.abort());
+  await device.press('Sign out');
+  await device.signIn(company.head);
+  await device.sees(/, Hugo$/);
+
+  await device.page.unrouteAll();
+  await device.visit('/sessions');
+  await device.sees('active now');
+});
+
+test('with drafts on the device, Sign out offers to remove them, also offline', async ({ company, openApp }) => {
+  const rita = await openApp(company.requester, '/', SMALL);
+  await rita.press('New request');
+  await rita.fill({ Title: 'Leaving present' });
+  await rita.press('Save draft');
+  await expect.poll(() => storedText(rita)).toContain('Leaving present');
+
+  await rita.openTab('Profile');
+  await rita.page.context().setOffline(true);
+  await rita.press('Sign out');
+  await rita.page.getByRole('checkbox', { name: 'Remove my draft from this device', checked: false }).click();
+  await expectAccessible(rita.page);
+  await rita.finish('Sign out');
+  await rita.sees('Sign in to your company');
+  expect(await storedText(rita)).not.toContain('Leaving present');
+});
+
+test('times say their zone only where the clock differs from the company’s', async ({ company, openApp }) => {
+  const request = await company.submitted();
+  const at = new Date(request.timeline[0].at);
+  for (const [timeZone, label] of Object.entries({ 'Europe/Paris': '', 'Asia/Kolkata': ' GMT\\+5:30' })) {
+    const hugo = await openApp(company.head, pathOf(request), { ...SMALL, timezoneId: timeZone });
+    await hugo.sees(new RegExp(`, ${at.toLocaleTimeString('en-GB', { timeZone, timeStyle: 'short' })}${label}$`));
+  }
 });

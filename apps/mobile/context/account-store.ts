@@ -8,14 +8,14 @@ import { tokenVault } from '@/device/token-vault';
 import { transfers } from '@/device/transfers';
 import type { SignInReturn } from '@/device/types';
 import { loadServerAddress, readServerAddress, saveServerAddress } from '@/environment/server-address';
+import { setCompanyTimeZone } from '@/i18n/format';
 import { wipeCaches } from '@/queries/cache';
-import { hasStatus } from '@/queries/failures';
 import { clearAlerts } from './alerts';
 import { redeemSignIn, visitSignInPage } from './hand-off';
+import { createPendingSignOut, isSignOutPending, markSignOutPending } from './pending-sign-out';
 import type { Services } from './services';
 
 const USER_KEY = 'user';
-const UNFINISHED_KEY = 'unfinished-sign-out';
 
 export interface AccountState {
   /** True until the device has been asked who was here last. */
@@ -27,6 +27,8 @@ export interface AccountState {
   failure: unknown;
   /** The server ended the session, as opposed to the person. */
   expired: boolean;
+  /** The person has signed out, and the server has yet to confirm that their session is over. */
+  signOutUnconfirmed: boolean;
 }
 
 async function wipe() {
@@ -35,7 +37,9 @@ async function wipe() {
   documents.forget();
 }
 
-export const forgetOnDevice = () => Promise.all([tokenVault.save(null), store.removeItem(USER_KEY), wipe()]);
+const forgetUser = () => Promise.all([store.removeItem(USER_KEY), wipe()]);
+
+export const forgetOnDevice = () => Promise.all([tokenVault.save(null), forgetUser()]);
 
 export type AccountStore = ReturnType<typeof createAccountStore>;
 
@@ -50,12 +54,13 @@ export function createAccountStore(services: Services) {
     signingIn: false,
     failure: null,
     expired: false,
+    signOutUnconfirmed: false,
   };
-
-  let signOutOwed = false;
+  const pendingSignOut = createPendingSignOut((signOutUnconfirmed) => update({ signOutUnconfirmed }));
 
   function update(change: Partial<AccountState>) {
     state = { ...state, ...change };
+    setCompanyTimeZone(state.user?.company.timeZone);
     listeners.forEach((listener) => listener());
   }
 
@@ -66,21 +71,10 @@ export function createAccountStore(services: Services) {
     await store.setItem(USER_KEY, JSON.stringify(user));
   }
 
-  async function forget({ expired }: { expired: boolean }) {
+  async function expire() {
     connection.setToken(null);
-    update({ user: null, expired });
+    update({ user: null, expired: true });
     await forgetOnDevice();
-  }
-
-  /** Only the server can clear a browser's cookie, so a sign-out that did not reach it is made up for. */
-  async function endSession() {
-    signOutOwed = false;
-    if (tokenVault.usesCookie) await store.setItem(UNFINISHED_KEY, 'true');
-    signOutOwed = await api.sessions.signOut().then(
-      () => false,
-      (failure: unknown) => tokenVault.usesCookie && hasStatus(failure, 0),
-    );
-    await (signOutOwed ? store.setItem(UNFINISHED_KEY, 'true') : store.removeItem(UNFINISHED_KEY));
   }
 
   async function signInWith(visit: Promise<SignInReturn | null> | SignInReturn) {
@@ -89,13 +83,25 @@ export function createAccountStore(services: Services) {
       const returned = await visit;
       if (!returned) return;
       const { token = null, user } = await redeemSignIn(services, returned);
-      await Promise.all([tokenVault.save(token), store.removeItem(UNFINISHED_KEY)]);
+      await pendingSignOut.clear();
+      await tokenVault.save(token);
       connection.setToken(token);
       await setUser(user);
     } catch (failure) {
       update({ failure });
     } finally {
       update({ signingIn: false });
+    }
+  }
+
+  async function resume(lastUser: string | null, token: string | null) {
+    const user = Me.safeParse(JSON.parse(lastUser ?? 'null')).data;
+    if (user && (token !== null || tokenVault.usesCookie)) {
+      connection.setToken(token);
+      update({ user });
+    } else if (tokenVault.usesCookie) {
+      // The console shares the cookie, and opens requests here.
+      await api.me().then(setUser, () => undefined);
     }
   }
 
@@ -110,16 +116,12 @@ export function createAccountStore(services: Services) {
     update({ serverUrl: address });
 
     const returned = await signInBrowser.takeReturn();
-    const user = Me.safeParse(JSON.parse(lastUser ?? 'null')).data;
     if (returned) await signInWith(returned);
-    else if (user && (token !== null || tokenVault.usesCookie)) {
-      connection.setToken(token);
-      update({ user });
-    } else {
-      signOutOwed = (await store.getItem(UNFINISHED_KEY)) !== null;
-      // The console shares the cookie, and opens requests here.
-      if (tokenVault.usesCookie && !signOutOwed) await api.me().then(setUser, () => undefined);
-    }
+
+    if (await isSignOutPending()) {
+      await forgetUser();
+      pendingSignOut.send(address, token);
+    } else if (!returned) await resume(lastUser, token);
   }
 
   return {
@@ -136,12 +138,12 @@ export function createAccountStore(services: Services) {
         .finally(() => update({ starting: false }));
       const stopLinks = signInBrowser.onLateReturn?.(signInWith);
       const stopCalls = connection.subscribe((error) => {
-        if (error?.status === 401 && state.user) void forget({ expired: true });
-        if (!error && signOutOwed) void endSession();
+        if (error?.status === 401 && state.user) void expire();
       });
       return () => {
         stopLinks?.();
         stopCalls();
+        pendingSignOut.pause();
       };
     },
 
@@ -152,6 +154,8 @@ export function createAccountStore(services: Services) {
         const installation = Installation.safeParse(await api.installation().catch(() => null)).data;
         if (!installation) throw new Error(t('server.notFound'));
         const serverUrl = readServerAddress(installation.url);
+        // One server's token must never be sent to another.
+        if (serverUrl !== state.serverUrl) await pendingSignOut.clear();
         await saveServerAddress(serverUrl);
         update({ serverUrl, failure: null });
       } finally {
@@ -165,10 +169,15 @@ export function createAccountStore(services: Services) {
     },
 
     /** Does not wait for the server, so it also works offline. */
-    signOut: () => {
-      void endSession();
-      void forget({ expired: false });
+    signOut: async () => {
+      const token = connection.token();
+      // A full disk must not keep anyone signed in.
+      await markSignOutPending().catch(console.warn);
+      connection.setToken(null);
+      update({ user: null, expired: false });
       resetAddress();
+      pendingSignOut.send(connection.serverUrl(), token);
+      await forgetUser();
     },
   };
 }

@@ -3,10 +3,12 @@ import { loadServerAddress } from '@/environment/server-address';
 import { hasStatus } from '@/queries/failures';
 import { forgetOnDevice } from './account-store';
 import { ALERT_WINDOW, updateAlerts } from './alerts';
+import { isSignOutPending } from './pending-sign-out';
 import type { Services } from './services';
 
 /** What the app does when it is woken out of sight. With no screen drawn, nothing has filled in the connection. */
 export async function checkInBackground({ api, connection }: Services): Promise<void> {
+  if (await isSignOutPending()) return;
   if (!connection.serverUrl()) {
     const [address, token] = await Promise.all([loadServerAddress(), tokenVault.load()]);
     connection.setServerUrl(address ?? '');

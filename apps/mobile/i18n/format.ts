@@ -1,4 +1,5 @@
 import {
+  dayAndTimeIn,
   formatAmount,
   formatNumber,
   MINUTE,
@@ -39,9 +40,21 @@ export const fromTyped = (text: string) => readTypedNumber(text, separator) ?? t
 export const showDay = (day: Day) => format(parseISO(day), 'd MMM yyyy');
 export const showShortDay = (day: Day) => showDate(parseISO(day).getTime());
 export const showDate = (at: Moment) => format(at, isThisYear(at) ? 'd MMM' : 'd MMM yyyy');
-export const showTime = (at: Moment) => format(at, 'HH:mm');
 export const showMoment = (at: Moment) => `${showDate(at)}, ${showTime(at)}`;
 export const showFileStamp = (at: Moment) => format(at, 'yyyy-MM-dd HH.mm.ss');
+
+let companyTimeZone: string | undefined;
+
+export function setCompanyTimeZone(timeZone: string | undefined): void {
+  companyTimeZone = timeZone;
+}
+
+/** By the device's clock. Where the company's clock shows another time, it says its zone: "14:05 GMT+7". */
+export function showTime(at: Moment): string {
+  const sameClock =
+    !companyTimeZone || dayAndTimeIn(companyTimeZone, new Date(at).getTime()) === format(at, 'yyyy-MM-dd HH:mm');
+  return format(at, sameClock ? 'HH:mm' : 'HH:mm O');
+}
 
 export function showWhen(at: Moment): string {
   const time = showTime(at);

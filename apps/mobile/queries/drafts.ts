@@ -28,6 +28,7 @@ export interface Draft {
 const LIST_KEY = ['drafts', 'list'];
 
 const prefixFor = ({ id }: Me) => `draft/${id}/`;
+const keysUnder = async (prefix: string) => (await store.getAllKeys()).filter((key) => key.startsWith(prefix));
 
 async function read(key: string): Promise<Draft | null> {
   return JSON.parse((await store.getItem(key)) ?? 'null') as Draft | null;
@@ -54,7 +55,7 @@ async function write(key: string, draft: Draft | null): Promise<void> {
 export function useDrafts(): Draft[] {
   const prefix = prefixFor(useUser());
   async function readAll() {
-    const keys = (await store.getAllKeys()).filter((key) => key.startsWith(prefix));
+    const keys = await keysUnder(prefix);
     const drafts = (await Promise.all(keys.map(read))).filter((draft) => draft !== null);
     return drafts.filter(({ basedOn }) => basedOn === undefined).sort((a, b) => b.savedAt - a.savedAt);
   }
@@ -79,4 +80,17 @@ export function useWriteDraft() {
     await inTurn(() => write(prefix + id, draft && { ...draft, id, savedAt: Date.now() }));
     await queryClient.invalidateQueries({ queryKey: LIST_KEY });
   };
+}
+
+/** Also counts unsent changes to returned requests. */
+export function useDraftCount() {
+  const prefix = prefixFor(useUser());
+  const count = async () => (await keysUnder(prefix)).length;
+  return useQuery({ queryKey: [...LIST_KEY, 'count'], queryFn: () => inTurn(count), ...PASSING });
+}
+
+/** Deletes all of this person's drafts and their files. */
+export function useRemoveDrafts() {
+  const prefix = prefixFor(useUser());
+  return () => inTurn(async () => Promise.all((await keysUnder(prefix)).map((key) => write(key, null))));
 }

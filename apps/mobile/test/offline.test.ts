@@ -91,7 +91,7 @@ test('signing out wipes the cache and every copy of a file, and a draft waits fo
   await sheetsClosed();
   expect(filesIn(Paths.cache)).not.toEqual([]);
 
-  await signOut();
+  await signOut({ leavingDrafts: true });
   await waitFor(() => expect(filesIn(Paths.cache).map(({ uri }) => uri)).toEqual([]));
   await signIn(company.finance);
   await see('Waiting for me');

@@ -1,4 +1,4 @@
-import { fireEvent, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { parseISO } from 'date-fns/parseISO';
 import { phone } from './native/phone';
 import { company, launchAs, openRequest, signIn, signOut } from './support/app';
@@ -19,7 +19,11 @@ async function decide(action, question) {
   await sheetsClosed();
 }
 
-test('one purchase goes from request to evaluation through the screens', async () => {
+/** The open request's timeline must stand at this stage. */
+const isAtStage = (stage) =>
+  waitFor(() => expect(screen.queryByLabelText('Timeline')).toHaveTextContent(`${stage}Now`, { exact: false }));
+
+test('one purchase goes through all seven stages on the screens', async () => {
   const [clerk, manager] = await Promise.all([
     company.hire('Noor Clerk', ['requester', 'buyer', 'finance']),
     company.hire('Maya Manager', ['pre_approver', 'final_approver'], { approvalLimit: '5000' }),
@@ -28,11 +32,12 @@ test('one purchase goes from request to evaluation through the screens', async (
   await launchAs(clerk);
   await writeRequest('Bench vices');
   await tap('Submit');
-  await see('Timeline');
+  await isAtStage('Pre-approval');
   const [request] = (await clerk.requests.list()).items;
 
   await handOver(manager, request);
   await decide('Pre-approve', 'Pre-approve this request?');
+  await isAtStage('Offer');
 
   await handOver(clerk, request);
   await tap('Add offer');
@@ -49,7 +54,9 @@ test('one purchase goes from request to evaluation through the screens', async (
   await tap('Select offer');
   await tap(/Birch Supplies/, 'radio');
   await tap('Select offer');
+  await isAtStage('Final approval');
   await decide('Final approve', 'Approve this purchase?');
+  await isAtStage('Delivery');
 
   await handOver(clerk, request);
   await tap('Record delivery');
@@ -58,6 +65,7 @@ test('one purchase goes from request to evaluation through the screens', async (
   await tap('Take the photo');
   await see(/^Photo .*\.jpg$/);
   await tap('Save delivery');
+  await isAtStage('Finance');
 
   await tap('Record invoice');
   await type('Invoice number', 'B-1001');
@@ -68,6 +76,7 @@ test('one purchase goes from request to evaluation through the screens', async (
   await tap('Save payment');
   await tap('Confirm payment');
   await tap('Back');
+  await isAtStage('Evaluation');
 
   await tap('Evaluate');
   for (const [criterion, score] of Object.entries({ Quality: 5, 'Delivery time': 4, Price: 3, Communication: 4 })) {

@@ -23,7 +23,7 @@ test('the mailed code signs in, and the token is in the secure store and nowhere
 
   await signOut();
   await waitFor(async () => expect((await askWithToken()).status).toBe(401));
-  expect(phone.keychain.size).toBe(0);
+  await waitFor(() => expect(phone.keychain.size).toBe(0));
 });
 
 test('a store build takes plain HTTP only on loopback, and says what is wrong with an address', async () => {

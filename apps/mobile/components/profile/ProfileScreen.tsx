@@ -7,22 +7,21 @@ import { AlertsHint } from '@/components/notifications/AlertsHint';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge, Badges } from '@/components/ui/Badge';
 import { StaleBanner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { Backdrop } from '@/components/ui/Gradient';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Screen, usePullToRefresh } from '@/components/ui/Screen';
 import { Heading, Note, Text } from '@/components/ui/Text';
-import { useAccount, useUser } from '@/context/account';
+import { useUser } from '@/context/account';
 import { useHome } from '@/queries/home';
 import { useLayout } from '@/theme/layout';
 import { Deputies } from './Deputies';
 import { showLimit } from './person-words';
 import { ProfileLinks } from './ProfileLinks';
+import { SignOutButton } from './SignOut';
 
 export function ProfileScreen() {
   const { t } = useTranslation();
   const user = useUser();
-  const { signOut } = useAccount();
   const { top } = useSafeAreaInsets();
   return (
     <Screen onAccent>
@@ -54,7 +53,7 @@ export function ProfileScreen() {
             <AlertsHint />
             <ProfileLinks />
             <Deputies />
-            <Button look="danger" icon="logout" label={t('profile.signOut')} onPress={signOut} />
+            <SignOutButton />
           </Column>
         </View>
       </ScrollView>

@@ -14,11 +14,11 @@ import { Row } from '@/components/ui/Row';
 import { ActionBar, Body, Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { useAccount } from '@/context/account';
 import { useOnline } from '@/context/online';
 import { dotted, showAge } from '@/i18n/format';
 import { useRevokeSession, useSessions } from '@/queries/sessions';
 import { useLayout } from '@/theme/layout';
+import { SignOutSheet } from './SignOut';
 
 const PLATFORMS = ['ios', 'android', 'web'] as const;
 
@@ -115,17 +115,9 @@ function SessionRow({
 
 function RevokeSheet({ which, onClose }: { which: Session | 'others'; onClose: () => void }) {
   const { t } = useTranslation();
-  const { signOut } = useAccount();
   const revoke = useRevokeSession();
-  const own = which !== 'others' && which.current;
-  return (
-    <ConfirmSheet
-      icon="logout"
-      title={which === 'others' ? t('sessions.confirmOthers') : t('sessions.confirmOne', { name: which.deviceName })}
-      text={own ? t('sessions.ownEffect') : t('sessions.effect')}
-      label={t('sessions.revoke')}
-      onConfirm={own ? signOut : () => revoke(which)}
-      onClose={onClose}
-    />
-  );
+  const title = which === 'others' ? t('sessions.confirmOthers') : t('sessions.confirmOne', { name: which.deviceName });
+  const sheet = { title, label: t('sessions.revoke'), onClose };
+  if (which !== 'others' && which.current) return <SignOutSheet {...sheet} text={t('sessions.ownEffect')} />;
+  return <ConfirmSheet {...sheet} icon="logout" text={t('sessions.effect')} onConfirm={() => revoke(which)} />;
 }

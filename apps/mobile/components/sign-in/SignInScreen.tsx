@@ -89,7 +89,7 @@ function Intro({ title, text }: { title: string; text: string }) {
 
 function CompanySignIn({ serverUrl, onChange }: { serverUrl: string; onChange?: () => void }) {
   const { t } = useTranslation();
-  const { signIn, signingIn, failure, expired } = useAccount();
+  const { signIn, signingIn, failure, expired, signOutUnconfirmed } = useAccount();
   const company = useInstallation(serverUrl).data?.company;
   return (
     <>
@@ -105,6 +105,11 @@ function CompanySignIn({ serverUrl, onChange }: { serverUrl: string; onChange?: 
       {expired && (
         <Banner urgent tone="grey" icon="logout">
           {t('signIn.expired')}
+        </Banner>
+      )}
+      {signOutUnconfirmed && (
+        <Banner urgent tone="grey" icon="logout">
+          {t('signOut.unconfirmed')}
         </Banner>
       )}
       <FailureBanner failure={failure} />

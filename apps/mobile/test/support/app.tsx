@@ -100,9 +100,13 @@ export async function launchAs(person) {
   await see('Waiting for me');
 }
 
-export async function signOut() {
+export async function signOut({ leavingDrafts = false } = {}) {
   await openLink(linkTo('profile'));
   await tap('Sign out');
+  if (leavingDrafts) {
+    await see('Sign out?');
+    await tap('Sign out');
+  }
   await see('Sign in to your company');
 }
 
