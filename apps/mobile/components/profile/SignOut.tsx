@@ -49,7 +49,7 @@ export function SignOutSheet({ label, ...sheet }: SignOutSheetProps) {
       submit={{ label, submission, local: true, look: 'destructive' }}
     >
       {count > 0 && (
-        <View>
+        <View className="gap-2">
           <Checkbox label={t('signOut.removeDrafts', { count })} on={removing} onPress={() => setRemoving(!removing)} />
           <Note>{removing ? t('signOut.draftsGo') : t('signOut.draftsStay')}</Note>
         </View>
