@@ -66,8 +66,7 @@ test('a selected offer that has expired blocks approval until a buyer extends it
   await aron.sees('Offer expired');
 
   const bea = await openApp(company.buyer, pathOf(request));
-  await bea.press('Actions for Birch Supplies');
-  await bea.sheet.press('Extend validity');
+  await bea.press('Extend validity');
   await bea.sheet.fill({ 'Valid until': company.day(7) });
   await bea.finish('Save date');
 

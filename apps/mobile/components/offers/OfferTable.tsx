@@ -1,5 +1,4 @@
 import { addDays, type OfferView, type RequestDetail } from '@countersign/core';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View, type ViewStyle } from 'react-native';
 import { permitFor } from '@/components/requests/permits';
@@ -11,17 +10,9 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useToday, useUser } from '@/context/account';
 import { useTheme } from '@/context/theme';
 import { showAmount, showShortDay, toTyped } from '@/i18n/format';
+import { useColumnWidths } from './column-widths';
 import { showConverted } from './offer-words';
 import { OfferMarks } from './OfferMarks';
-
-/** In font sizes, with a little to spare. */
-const DIGIT_WIDTH = 0.7;
-
-/** The padding on both sides of a supplier's name, and a point or two for rounding. */
-const AROUND_NAME = 14;
-
-/** The word with the most letters is not always the widest. */
-const WORDS_MEASURED = 5;
 
 interface OfferTableProps {
   request: RequestDetail;
@@ -86,37 +77,26 @@ function placeOf({ status, cheapest, expired }: OfferView): number {
   return status === 'declined' || expired ? 3 : 2;
 }
 
-/** A column for each offer. Past three, or with long amounts, it scrolls sideways. */
+/** A column for each offer. Past three, or with long amounts or names, it scrolls sideways. */
 export function OfferTable({ request, pickedId, onPick }: OfferTableProps) {
   const { t } = useTranslation();
-  const { colours, fill, fonts } = useTheme();
-  const { currency } = useUser().company;
+  const { colours, fill } = useTheme();
   const figures = useFigures(request);
-  const [room, setRoom] = useState(0);
-  const [longestWord, setLongestWord] = useState(0);
-
   const offers = [...request.offers].sort((a, b) => placeOf(a) - placeOf(b));
-  const longestAmount = Math.max(
-    11,
-    ...offers.map((offer) => (showConverted(offer, currency) ?? showAmount(offer)).length - 1),
-  );
-  // Past three, a column is cut by the edge, to show that there is more.
-  const columnsInSight = offers.length > 3 ? 2.6 : offers.length;
-  const nameWidth = Math.min(longestWord + AROUND_NAME, room);
-  const width = Math.max(room / columnsInSight, longestAmount * fonts.body.fontSize * DIGIT_WIDTH, nameWidth);
-  const overflowing = room > 0 && width > room / offers.length;
+  const { widthOf, overflowing, setRoom, rulers } = useColumnWidths(offers);
   const pickedAt = offers.findIndex(({ id }) => id === pickedId);
 
-  function cellStyle({ id, cheapest }: OfferView): ViewStyle {
-    if (cheapest) return { width, backgroundColor: `${fill('green')}80` };
-    return { width, backgroundColor: id === pickedId ? colours.tint : undefined };
+  function cellStyle(offer: OfferView): ViewStyle {
+    const width = widthOf([offer]);
+    if (offer.cheapest) return { width, backgroundColor: `${fill('green')}80` };
+    return { width, backgroundColor: offer.id === pickedId ? colours.tint : undefined };
   }
   const picker = (offer: OfferView) =>
     onPick && permitFor(offer, 'select_offer').enabled ? () => onPick(offer.id) : undefined;
 
   return (
     <Card className="overflow-hidden">
-      <LongestWord texts={offers.map(({ supplier }) => supplier.name)} onWidth={setLongestWord} />
+      {rulers}
       <ScrollView horizontal tabIndex={0} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}>
         <View role="table" aria-label={t('detail.offers')}>
           <View role="row" className="flex-row">
@@ -151,7 +131,7 @@ export function OfferTable({ request, pickedId, onPick }: OfferTableProps) {
         {pickedAt >= 0 && (
           <View
             className="pointer-events-none absolute inset-y-0 rounded-[15px] border-2 border-ink"
-            style={{ left: pickedAt * width, width }}
+            style={{ left: widthOf(offers.slice(0, pickedAt)), width: widthOf(offers.slice(pickedAt, pickedAt + 1)) }}
           />
         )}
       </ScrollView>
@@ -163,24 +143,6 @@ export function OfferTable({ request, pickedId, onPick }: OfferTableProps) {
         </View>
       )}
     </Card>
-  );
-}
-
-/** Measures the widest word out of sight, so that the columns can be wide enough not to break it. */
-function LongestWord({ texts, onWidth }: { texts: string[]; onWidth: (width: number) => void }) {
-  const words = [...new Set(texts.join(' ').split(' '))].sort((a, b) => b.length - a.length);
-  return (
-    <View
-      aria-hidden
-      className="pointer-events-none absolute h-0 overflow-hidden opacity-0"
-      onLayout={({ nativeEvent }) => onWidth(nativeEvent.layout.width)}
-    >
-      {words.slice(0, WORDS_MEASURED).map((word) => (
-        <Text key={word} strong>
-          {word}
-        </Text>
-      ))}
-    </View>
   );
 }
 

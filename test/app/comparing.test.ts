@@ -1,0 +1,76 @@
+import { expect } from '@playwright/test';
+import { pathOf, SMALL, test } from '../support/app';
+import { linkMailedTo, post } from '../support/quoting';
+import { APPROVE } from '../support/stories';
+import { inspect } from './inspection';
+
+const LONG_WORD = 'Werkzeugmaschinenfabrik';
+
+test('the budget and the warnings follow the offer that is picked, and long names stay whole', async ({
+  company,
+  openApp,
+}) => {
+  await company.admin.costCentres.create({ code: 'WS', name: 'Benches', budget: '8000' });
+  const rival = await company.admin.suppliers.create({ name: `${LONG_WORD} Jena` });
+  const lines = [{ description: 'Lathe', quantity: '1', estUnitPrice: '9000' }];
+  const offered = await company.offered({ request: { lines }, offer: { amount: '6000' } });
+  const request = await company.offer(offered, { supplierId: rival.id, amount: '12000' });
+
+  const aron = await openApp(company.approver, pathOf(request), SMALL);
+  await aron.press('Select offer');
+  await aron.choose(/Jena/);
+  await aron.sees('Benches is €4,000.00 over its budget', 'Birch Supplies offered it for €6,000.00 less');
+  const linesTaken = await aron
+    .radio(/Jena/)
+    .getByText(LONG_WORD)
+    .evaluate((name, { length }) => {
+      const range = document.createRange();
+      range.setStart(name.firstChild, 0);
+      range.setEnd(name.firstChild, length);
+      return range.getClientRects().length;
+    }, LONG_WORD);
+  expect(linesTaken).toBe(1);
+  await inspect(aron, 'A comparison over budget');
+
+  await aron.choose(/Birch/);
+  await aron.seesNo('over its budget');
+  await expect(aron.page.getByRole('group', { name: 'Benches budget' })).toContainText('Left after€2,000.00');
+  await aron.press('Select offer');
+  await aron.isAtStage('Final approval');
+});
+
+test('the app asks before a withdrawn quote is reinstated, and before a signature is dropped', async ({
+  company,
+  openApp,
+}) => {
+  const { admin, buyer, approver, day } = company;
+  await admin.company.update({ secondApprovalAbove: '500' });
+  await company.hire('Sam Second', ['final_approver'], { approvalLimit: '9000' });
+  const cedar = await admin.suppliers.create({ name: 'Cedar Tools', email: 'sales@cedar.test' });
+  const { id } = await buyer.requests.inviteSuppliers(await company.offered(), {
+    supplierIds: [cedar.id],
+    replyBy: day(3),
+  });
+  const link = await linkMailedTo(company, cedar);
+  await post(link, { amount: '900', currency: 'EUR', leadTimeDays: '5', validUntil: day(9) });
+  await post(link, { decline: 'yes' });
+  const request = await approver.requests.get(id);
+  await approver.requests.decide(
+    await approver.requests.selectOffer(request, { offerId: request.offers[0].id }),
+    APPROVE,
+  );
+
+  const bea = await openApp(buyer, pathOf(request));
+  await bea.press('Actions for Cedar Tools');
+  await bea.sheet.press(/^Reinstate/);
+  await bea.sheet.sees('Cedar Tools withdrew this quote');
+  await bea.finish('Reinstate anyway');
+
+  const aron = await openApp(approver, pathOf(request));
+  await aron.press('Select offer');
+  await aron.sees('Cedar Tools withdrew this quote');
+  await aron.press('Select offer');
+  await aron.sheet.sees('Drop the first signature?', 'Aron Approver has signed');
+  await aron.finish('Select anyway');
+  await aron.sees('0 of 2');
+});
