@@ -22,6 +22,21 @@ export async function* deliver(world: World, start: RequestDetail, { ending, req
   return ending === 'part delivered' ? request : await record(request, 'complete');
 }
 
+const invoiceNumberFor = ({ number }: RequestDetail) => `INV-${number.replace(/\D/g, '').slice(2)}`;
+
+export async function* askForRelease(world: World, request: RequestDetail): Chapter {
+  yield 1;
+  const { requests } = await world.as(world.chance.pick(world.financeIds));
+  const invoice = {
+    invoiceNumber: invoiceNumberFor(request),
+    invoiceAmount: request.total.amount,
+    dueDate: addDays(world.today(), 14),
+  };
+  return await requests.askApprover(await requests.recordInvoice(request, invoice), {
+    comment: 'They ship only after payment.',
+  });
+}
+
 export async function* settle(world: World, start: RequestDetail, ending: Ending): Chapter {
   const { chance, today } = world;
   const financeId = chance.pick(world.financeIds);
@@ -35,7 +50,7 @@ export async function* settle(world: World, start: RequestDetail, ending: Ending
   yield chance.between(1, 2);
   const overrun = ending === 'overrun' || chance.oneIn(15);
   const invoiceAmount = Math.round(Number(start.total.amount) * (overrun ? 1.12 : 1));
-  const invoiceNumber = `INV-${start.number.replace(/\D/g, '').slice(2)}`;
+  const invoiceNumber = invoiceNumberFor(start);
   let request = await (
     await world.as(financeId)
   ).requests.recordInvoice(start, { invoiceNumber, invoiceAmount, dueDate: addDays(today(), 30) });

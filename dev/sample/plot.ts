@@ -15,6 +15,7 @@ export type Ending =
   | 'approved'
   | 'ordered'
   | 'part delivered'
+  | 'invoiced early'
   | 'delivered'
   | 'overrun'
   | 'part paid'

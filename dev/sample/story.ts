@@ -1,6 +1,6 @@
 import { addDays, type RequestDetail } from '@countersign/core';
 import { COMPANY } from './company';
-import { deliver, settle } from './fulfilment';
+import { askForRelease, deliver, settle } from './fulfilment';
 import { approverOf, type Chapter, type Plot, type World } from './plot';
 import { collectOffers, inviteSuppliers } from './sourcing';
 
@@ -69,6 +69,7 @@ export async function* story(world: World, plot: Plot): Chapter<unknown> {
   // Mailing makes a PDF, which would be slow for a whole year of orders.
   request = await (await as(buyerId)).requests[ending === 'ordered' ? 'sendOrder' : 'markOrdered'](request, {});
   if (ending === 'ordered') return;
+  if (ending === 'invoiced early') return yield* askForRelease(world, request);
 
   request = yield* deliver(world, request, plot);
   if (ending === 'part delivered' || ending === 'delivered') return;

@@ -27,6 +27,7 @@ const PLANS: Plan[] = [
   // With the first section, it is above Maya's limit.
   [8.5, 'selected', 'Conveyor, second section', { cheapest: 'Norvik Handling', by: 'Owen Pryce' }],
   [8, 'approved', 'CAD licences', { leadTimeDays: 14 }],
+  [7.8, 'invoiced early', 'Network switches', { leadTimeDays: 21 }],
   [7.5, 'selected', 'Remote support licences'],
   [7, 'offered', 'Label printers', { by: 'Owen Pryce' }],
   [6.5, 'offered', 'Antistatic benches'],

@@ -99,7 +99,7 @@ async function busyCompany(seed) {
 
   async function step(purchase) {
     const { request, requester } = purchase;
-    const outcome = upTo(12) > 1 ? 'approved' : pick(['returned', 'returned', 'rejected']);
+    const outcome = upTo(7) > 1 ? 'approved' : pick(['returned', 'returned', 'rejected']);
     if (!request) return upTo(3) === 1 ? requester.requests.submit(draft()) : undefined;
     if (request.status === 'rejected') return request;
     if (request.finance) return fulfilling(request);
