@@ -74,3 +74,27 @@ test('the app asks before a withdrawn quote is reinstated, and before a signatur
   await aron.finish('Select anyway');
   await aron.sees('0 of 2');
 });
+
+test('a buyer enters an advance, and the approver sees it when selecting and approving', async ({
+  company,
+  openApp,
+}) => {
+  const request = await company.offered();
+  const bea = await openApp(company.buyer, pathOf(request));
+  await bea.press('Actions for Birch Supplies');
+  await bea.finish(/^Correct/);
+  await bea.press('Add an advance');
+  await bea.fill({ Advance: '101' });
+  await bea.press('Save offer');
+  await bea.sees('Enter at most 100');
+  await bea.fill({ Advance: '30' });
+  await bea.press('Save offer');
+  await bea.sees('30% in advance');
+
+  const aron = await openApp(company.approver, pathOf(request));
+  await aron.press('Select offer');
+  await expect(aron.page.getByRole('cell', { name: /^Advance/ })).toHaveText('Advance30%€300.00');
+  await aron.press('Select offer');
+  await aron.press('Final approve');
+  await aron.sheet.sees('€300.00 may be paid before anything arrives');
+});

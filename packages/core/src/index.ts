@@ -21,6 +21,7 @@ export * from './people/controls';
 export * from './people/deputies';
 export * from './people/person';
 export * from './people/staffing';
+export * from './purchase/advance';
 export * from './purchase/assignment';
 export * from './purchase/attachments';
 export * from './purchase/change';

@@ -1,6 +1,7 @@
 import { isDecision, type RequestDetail } from '@countersign/core';
 import { t } from 'i18next';
 import { EXCESS_ICONS } from '@/components/finance/finance-words';
+import { AdvanceNotice } from '@/components/offers/AdvanceNotice';
 import { showConverted } from '@/components/offers/offer-words';
 import { showActing } from '@/components/profile/person-words';
 import { chosenOffer } from '@/components/requests/facts';
@@ -57,6 +58,7 @@ export function DecisionSheet({ request, decision, onClose }: DecisionSheetProps
           {t('away.deciding', { name: showActing(name, permit.onBehalfOf) })}
         </Banner>
       )}
+      {decision === 'final_approve' && offer && <AdvanceNotice offer={offer} />}
       {excess && (
         <Banner tone="amber" icon={EXCESS_ICONS[excess.kind]}>
           {excess.reason}

@@ -2,18 +2,23 @@ import { isOpenOffer, type RequestDetail } from '@countersign/core';
 import { t } from 'i18next';
 import { View } from 'react-native';
 import { useAppNavigation } from '@/app/routes';
+import { showAdvance } from '@/components/offers/offer-words';
 import { chosenOffer } from '@/components/requests/facts';
 import { Card } from '@/components/ui/Card';
 import { Icon, MarkIcon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { showAmount } from '@/i18n/format';
+import { dotted, showAmount } from '@/i18n/format';
 import { useLayout } from '@/theme/layout';
 
 function summaryOf(request: RequestDetail) {
   const { offers, status } = request;
   const chosen = chosenOffer(request);
-  if (chosen) return { title: chosen.supplier.name, note: t('detail.selectedFrom', { count: offers.length }) };
+  if (chosen)
+    return {
+      title: chosen.supplier.name,
+      note: dotted(t('detail.selectedFrom', { count: offers.length }), showAdvance(chosen)),
+    };
 
   const open = status === 'pending' ? offers.filter((offer) => isOpenOffer(offer) && !offer.expired) : [];
   if (open.length === 0) return undefined;

@@ -1,4 +1,5 @@
 import {
+  advanceOf,
   amountProblem,
   checkNotPast,
   checkRecoverableTax,
@@ -60,6 +61,7 @@ function OfferForm({ request, offer }: { request: RequestDetail; offer?: OfferVi
       amount: toTyped(offer?.amount ?? ''),
       currency: offer?.currency ?? request.currency,
       recoverableTax: toTyped(offer?.recoverableTax ?? ''),
+      advancePercent: offer && advanceOf(offer) ? toTyped(offer.advancePercent) : '',
       leadTimeDays: String(offer?.leadTimeDays ?? ''),
       validUntil: offer?.validUntil ?? '',
       reference: offer?.reference ?? '',
@@ -69,6 +71,7 @@ function OfferForm({ request, offer }: { request: RequestDetail; offer?: OfferVi
       ...values,
       amount: fromTyped(values.amount),
       recoverableTax: fromTyped(values.recoverableTax) || null,
+      advancePercent: fromTyped(values.advancePercent) || null,
       leadTimeDays: fromTyped(values.leadTimeDays),
     }),
     schema: OfferInput,
@@ -121,6 +124,15 @@ function OfferForm({ request, offer }: { request: RequestDetail; offer?: OfferVi
         {offer && <FilesOf request={request} itemId={offer.id} />}
       </FileField>
       <TaxField form={form} name="recoverableTax" currency={currency} />
+      <RareField
+        form={form}
+        name="advancePercent"
+        invitation={t('offer.addAdvance')}
+        label={t('offer.advance')}
+        hint={t('offer.advanceHint')}
+        unit="%"
+        inputMode="decimal"
+      />
       <RareField
         form={form}
         name="reference"

@@ -1,4 +1,4 @@
-import { addDays, type OfferView, type RequestDetail } from '@countersign/core';
+import { addDays, advanceOf, type OfferView, type RequestDetail } from '@countersign/core';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View, type ViewStyle } from 'react-native';
 import { permitFor } from '@/components/requests/permits';
@@ -27,11 +27,22 @@ interface Figure {
   caution?: string | false;
 }
 
-function useFigures({ neededBy, stage }: RequestDetail): { label: string; of: (offer: OfferView) => Figure }[] {
+function useFigures({ neededBy, stage, offers }: RequestDetail): { label: string; of: (offer: OfferView) => Figure }[] {
   const { t } = useTranslation();
   const { currency } = useUser().company;
   const today = useToday();
   const undecided = stage === 'offer' || stage === 'final_approval';
+  const advances = {
+    label: t('offer.advance'),
+    of(offer: OfferView) {
+      const advance = advanceOf(offer);
+      if (!advance) return { value: t('offer.noAdvance') };
+      return {
+        value: t('offer.advanceShare', { percent: toTyped(offer.advancePercent) }),
+        notes: [showAmount(advance)],
+      };
+    },
+  };
   return [
     {
       label: t('common.amount'),
@@ -60,6 +71,7 @@ function useFigures({ neededBy, stage }: RequestDetail): { label: string; of: (o
       },
     },
     { label: t('offer.validUntil'), of: ({ validUntil }) => ({ value: showShortDay(validUntil) }) },
+    ...(offers.some(advanceOf) ? [advances] : []),
     {
       label: t('comparison.score'),
       of: ({ supplier: { avgScore, evaluationCount } }) =>

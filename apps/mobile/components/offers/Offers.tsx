@@ -12,7 +12,7 @@ import { MoreButton, Row } from '@/components/ui/Row';
 import { Note, Text } from '@/components/ui/Text';
 import { useUser } from '@/context/account';
 import { dotted, showAmount, showShortDay } from '@/i18n/format';
-import { showConverted, showNoOffers } from './offer-words';
+import { showAdvance, showConverted, showNoOffers } from './offer-words';
 import { OfferMarks } from './OfferMarks';
 import { OfferMenu } from './OfferMenu';
 
@@ -65,6 +65,7 @@ function OfferRow({ request, offer }: { request: RequestDetail; offer: OfferView
           {dotted(
             t('offer.days', { count: offer.leadTimeDays }),
             t('offer.validUntilDay', { day: showShortDay(offer.validUntil) }),
+            showAdvance(offer),
             offer.reference && t('offer.referenceIs', { reference: offer.reference }),
           )}
         </Note>

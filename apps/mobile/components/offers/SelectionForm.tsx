@@ -18,6 +18,7 @@ import { ActionBar, FormBody } from '@/components/ui/Screen';
 import { useApi } from '@/context/services';
 import { showAmount } from '@/i18n/format';
 import { useRequestWrite } from '@/queries/requests';
+import { AdvanceNotice } from './AdvanceNotice';
 import { OfferTable } from './OfferTable';
 
 interface SelectionFormProps {
@@ -100,6 +101,7 @@ export function SelectionForm({ request, wanted, footnotes, children }: Selectio
       <FormBody>
         <OfferTable request={request} pickedId={offerId} onPick={pick} />
         {footnotes}
+        {picked && <AdvanceNotice offer={picked} />}
         <WarningList request={{ warnings }} />
         <TextField
           form={form}
@@ -137,6 +139,7 @@ export function SelectionForm({ request, wanted, footnotes, children }: Selectio
               value={showAmount(picked)}
             />
           </Panel>
+          <AdvanceNotice offer={picked} />
           <WarningList request={{ warnings: unlinkedWarnings }} />
         </FormSheet>
       )}

@@ -8,6 +8,10 @@ export function showConverted({ converted, currency }: OfferView, companyCurrenc
   return `≈\u00a0${showAmount({ amount: converted, currency: companyCurrency })}`;
 }
 
+export function showAdvance({ advancePercent }: OfferView): string | undefined {
+  return Number(advancePercent) > 0 ? t('offer.advanceIs', { percent: toTyped(advancePercent) }) : undefined;
+}
+
 export function showReputation({ avgScore, evaluationCount }: Pick<Supplier, 'avgScore' | 'evaluationCount'>): string {
   if (avgScore === null) return t('offer.unrated');
   return t('offer.rated', { score: toTyped(avgScore), count: evaluationCount });

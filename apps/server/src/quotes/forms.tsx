@@ -25,6 +25,7 @@ const LABELS = {
   leadTimeDays: 'Lead time in days',
   validUntil: 'Valid until',
   recoverableTax: 'VAT included in the total',
+  advancePercent: 'Advance payment in %',
   reference: 'Your quotation number',
   notes: 'Notes',
   file: 'Quotation file',
@@ -131,6 +132,14 @@ export function QuoteForm({ link, filling }: FormProps) {
         </Field>
       </div>
       <Field filling={filling} name="recoverableTax" hint="As an amount, not a percentage." optional>
+        {(field) => <input {...field} inputmode="decimal" autocomplete="off" />}
+      </Field>
+      <Field
+        filling={filling}
+        name="advancePercent"
+        hint="The share of the total that you need before you deliver."
+        optional
+      >
         {(field) => <input {...field} inputmode="decimal" autocomplete="off" />}
       </Field>
       <Field filling={filling} name="reference" optional>

@@ -1,5 +1,13 @@
 /** @jsxRuntime automatic @jsxImportSource preact */
-import { formatAmount, formatDay, ownQuotation, sharedFiles, supplierOf, type TypedAnswer } from '@countersign/core';
+import {
+  formatAdvance,
+  formatAmount,
+  formatDay,
+  ownQuotation,
+  sharedFiles,
+  supplierOf,
+  type TypedAnswer,
+} from '@countersign/core';
 import { Page } from '../platform/pages/page';
 import { DeclineForm, NotSent, QuoteForm, UnsentAnswer, type Filling } from './forms';
 import { quantityOf } from './inviting';
@@ -20,8 +28,10 @@ function Receipt({ link }: { link: OpenLink }) {
   if (!lastQuote) return null;
 
   const { currency, recoverableTax, leadTimeDays, validUntil } = lastQuote;
+  const advance = formatAdvance(lastQuote);
   const terms = [
     recoverableTax && `Includes ${formatAmount({ amount: recoverableTax, currency })} VAT`,
+    advance && `Advance ${advance}`,
     `Lead time ${leadTimeDays} ${leadTimeDays === 1 ? 'day' : 'days'}`,
     `Valid until ${formatDay(validUntil)}`,
     ownQuotation(link)?.name,

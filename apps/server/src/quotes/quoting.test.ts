@@ -352,3 +352,16 @@ test('a withdrawn quote stays marked when it is reinstated, until its supplier q
   await quote(link);
   expect(await approver.requests.get(request.id)).toMatchObject({ offers: [{ withdrawn: false }], warnings: [] });
 });
+
+test('a supplier states an advance, and can take it out again', async () => {
+  const { birch, preApproved, invite, quote, current } = await startSourcing();
+  const request = await preApproved();
+  const [link] = await invite(request, [birch]);
+  for (const advancePercent of ['101', 'half']) expect((await quote(link, { advancePercent })).status).toBe(422);
+
+  const { page } = await quote(link, { amount: '1000', advancePercent: '12,5 %' });
+  expect(page).toMatch(/Advance 12.5% \(€125.00\).*name="advancePercent" value="12.5"/);
+  expect((await current(request)).offers).toMatchObject([{ advancePercent: '12.5' }]);
+  await quote(link, { advancePercent: '' });
+  expect((await current(request)).offers).toMatchObject([{ advancePercent: '0' }]);
+});

@@ -1,5 +1,5 @@
 import { addDays, daysBetween, type Day } from '../calendar';
-import { toAmount, type Amount } from '../money/money';
+import { toAmount, type Amount, type Decimal } from '../money/money';
 import type { Person } from '../people/person';
 import { refuse, type Refusal } from '../refusal';
 import type { Supplier } from '../schemas/suppliers';
@@ -73,6 +73,7 @@ export interface PurchaseOrder extends Omit<Order, 'placedOn' | 'mailedTo'> {
   contact: Pick<Person, 'name' | 'email'> | undefined;
   lines: Pick<Line, 'description' | 'quantity' | 'unit'>[];
   total: Amount;
+  advancePercent: Decimal;
 }
 
 export function purchaseOrder(
@@ -95,6 +96,7 @@ export function purchaseOrder(
     contact: buyer && { name: buyer.name, email: buyer.email },
     lines: purchase.lines.map(({ description, quantity, unit }) => ({ description, quantity, unit })),
     total: toAmount(offer.amount),
+    advancePercent: offer.advancePercent,
     deliverTo,
     deliverBy,
     paymentTerms,

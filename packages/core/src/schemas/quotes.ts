@@ -62,6 +62,7 @@ export const TypedAnswer = z.object({
   leadTimeDays: typedText,
   validUntil: typedText,
   recoverableTax: typedText,
+  advancePercent: typedText,
   reference: typedText,
   notes: typedText,
   decline: typedText,
@@ -90,7 +91,15 @@ export const Quote = TypedAnswer.transform((typed, context) => {
     return readTypedNumber(typed[name], '.');
   }
   const leadTimeDays = readTypedNumber(typed.leadTimeDays, '.') ?? '';
-  const terms = { ...typed, amount: read('amount') ?? '', recoverableTax: read('recoverableTax'), leadTimeDays };
+  const percent = typed.advancePercent.replace('%', '').trim();
+  const advancePercent = percent ? percent.replace(',', '.') : undefined;
+  const terms = {
+    ...typed,
+    amount: read('amount') ?? '',
+    recoverableTax: read('recoverableTax'),
+    advancePercent,
+    leadTimeDays,
+  };
   // A pipe would stop at an unreadable number and keep the other faults for the next of the supplier's few posts.
   const { data, error } = QuotedTerms.safeParse(terms);
   for (const { path, message } of error?.issues ?? []) context.addIssue({ code: 'custom', path, message });

@@ -1,7 +1,8 @@
 import { formatAmount, formatDay, formatNumber, STAGE_NAMES, type RequestDetail } from '@countersign/core';
 import { facts, heading, strong, table, title, type Block, type Content } from '../typesetting/content';
 import { decisions, files, history, seal } from './evidence';
-import { deliveries, evaluation, finance } from './fulfilment';
+import { finance } from './finance';
+import { deliveries, evaluation } from './fulfilment';
 import type { DossierRecord } from './record';
 import { invitations, offers, order } from './sourcing';
 import { clockIn, statusName, type Clock } from './wording';

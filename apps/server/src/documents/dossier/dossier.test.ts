@@ -47,8 +47,8 @@ test('the dossier shows who signed what, and no more than its viewer may see', a
     'US$1,500.00 €1,200.00 at 1 EUR = 1.25 USD Limit: €5,000.00',
     'Rita Requester Comment “When does it come?”',
     '10 Mar 2031 DN-9 Line 1: 3 pcs; Line 2: 5 pairs Complete',
-    'R-42 24 Mar 2031 US$1,500.00',
-    'Transfer Voided by Fay Finance: A slip 10 Mar 2031 US$15.00',
+    'R-42 10 Mar 2031 24 Mar 2031 US$1,500.00',
+    'Transfer For R-42 Voided by Fay Finance: A slip 10 Mar 2031 US$15.00',
     'Paid US$1,500.00 Outstanding US$0.00',
     'Communication 4 of 5 Average 4.0',
     `offer.pdf ${erased.sha256} Deleted by Ada Admin`,
@@ -78,4 +78,44 @@ test('an order’s terms are on record only once it is placed', async () => {
   expect((await readDocument(buyer, request, 'dossier')).text).not.toContain('30 days net');
   await buyer.requests.markOrdered(request, {});
   expect((await readDocument(buyer, request, 'dossier')).text).toContain('Payment terms 30 days net');
+});
+
+test('the dossier shows a late, short delivery, and what was released early and lost on it', async () => {
+  const { buyer, approver, finance, approved, deliver, invoice, pay, day, passDays } = await startStory();
+  let request = await approved({ offer: { advancePercent: '30' } });
+  expect((await readDocument(buyer, request, 'order')).text).toContain('Payment terms 30% (€300.00) in advance');
+
+  request = await invoice(request, '600', {
+    invoiceNumber: 'R-7',
+    issuedOn: day(-2),
+    sharedInvoice: true,
+    sharedTotal: '900',
+  });
+  request = await invoice(request, '400', { invoiceNumber: 'R-007', differentInvoice: true });
+  const [first, second] = request.finance.invoices;
+  request = await invoice(request, '-50', { invoiceNumber: 'C-1', creditsInvoiceId: second.id });
+  request = await approver.requests.acceptOverrun(request, { kind: 'early', comment: 'Made to order' });
+  request = await pay(request, '950', { invoiceIds: [first.id, second.id] });
+  await passDays(10);
+  request = await buyer.requests.updateOrder(request, { deliverBy: day(2) });
+  const lines = [{ lineId: request.lines[0].id, receivedQty: '3' }];
+  request = await deliver(request, { lines, comment: 'The jaws are sold out' });
+
+  const { text } = await readDocument(finance, request, 'dossier');
+  for (const part of [
+    '€1,000.00 Advance 30% (€300.00)',
+    'Advance: 30% Invoice tolerance: 5%',
+    'Late 3 days Due 17 Mar 2031, moved 20 Mar 2031',
+    'Value received €750.00 Shortfall €250.00 Line 2: 5 pairs',
+    'R-7 One invoice, several orders: €900.00 in all 8 Mar 2031 24 Mar 2031 €600.00',
+    'R-007 Looked like a duplicate. Finance said that it is a different invoice',
+    'C-1 Credit note For R-007',
+    'Transfer For R-7, R-007',
+    'Payment released early “Made to order”',
+    'Paid for what never came: €200.00',
+  ])
+    expect(text).toContain(part);
+
+  await approver.requests.acceptOverrun(request, { kind: 'loss', comment: 'They are insolvent' });
+  expect((await readDocument(finance, request, 'dossier')).text).toContain('Loss accepted “They are insolvent”');
 });

@@ -1,6 +1,7 @@
 import {
   DECISION_OUTCOMES,
   formatAmount,
+  formatNumber,
   TIMELINE_TITLES,
   type RequestDetail,
   type TimelineEntry,
@@ -14,7 +15,9 @@ const isDecided = ({ kind }: TimelineEntry) => kind in DECISION_OUTCOMES || kind
 
 const quoted = (comment: string | undefined) => comment && phrase`“${comment}”`;
 
-function authorityInForce({ amount, authority }: TimelineEntry): Passage {
+const percentage = (label: string, percent: string | undefined) => percent && `${label} ${formatNumber(percent)}%`;
+
+function authorityInForce({ amount, authority, advancePercent, tolerancePercent }: TimelineEntry): Passage {
   if (!amount || !authority) return amount && formatAmount(amount);
   const { limit, rate, converted } = authority;
   const isForeign = rate && converted && converted.currency !== amount.currency;
@@ -22,6 +25,8 @@ function authorityInForce({ amount, authority }: TimelineEntry): Passage {
     formatAmount(amount),
     quiet(isForeign && exchanged(converted, rate, amount.currency)),
     quiet(`Limit: ${limit ? formatAmount(limit) : 'unlimited'}`),
+    quiet(percentage('Advance:', advancePercent)),
+    quiet(percentage('Invoice tolerance:', tolerancePercent)),
   ];
 }
 
@@ -66,12 +71,15 @@ export function files(request: RequestDetail, clock: Clock): Block[] {
   ];
 }
 
-function happening({ kind, subject, amount, validUntil, dueOn, average, comment, files = [] }: TimelineEntry): Passage {
+function happening(entry: TimelineEntry): Passage {
+  const { kind, subject, amount, advancePercent, validUntil, dueOn, lastInvoice, average, comment, files = [] } = entry;
   const particulars = [
     subject && phrase`${subject}`,
     amount && formatAmount(amount),
+    percentage('advance', advancePercent),
     validUntil && `valid until ${shortDay(validUntil)}`,
     dueOn && `due ${shortDay(dueOn)}`,
+    lastInvoice && 'no more invoices will come',
     average && `average ${average}`,
     ...files.map(({ name }) => phrase`${name}`),
   ];

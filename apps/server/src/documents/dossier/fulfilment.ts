@@ -1,28 +1,46 @@
-import { formatAmount, formatNumber, type DeliveryView, type RequestDetail } from '@countersign/core';
-import { facts, heading, quiet, strong, struck, table, warning, type Block } from '../typesetting/content';
+import {
+  formatMoney,
+  formatNumber,
+  money,
+  subtract,
+  type DeliveryView,
+  type LineView,
+  type RequestDetail,
+} from '@countersign/core';
+import { facts, heading, quiet, strong, table, type Block } from '../typesetting/content';
 import { phrase } from '../typesetting/direction';
-import { shortDay, statusName, whoActed } from './wording';
+import { unlessVoided, whyVoided } from './voided';
+import { shortDay, statusName } from './wording';
 
-interface Voidable {
-  id: string;
-  voided: boolean;
-}
-
-const unlessVoided = ({ voided }: Voidable, text: string) => (voided ? struck(text) : text);
-
-/** Voiding is the last thing that can happen to an entry. */
-function whyVoided({ timeline }: RequestDetail, { id, voided }: Voidable) {
-  const entry = voided && timeline.findLast(({ itemId }) => itemId === id);
-  return entry && warning(phrase`Voided by ${whoActed(entry)}: ${entry.comment ?? ''}`);
+/** "Line 1: 3 pcs; Line 2: 5 pairs", without the lines whose quantity is 0. */
+function listQuantities(lines: LineView[], quantityOf: (line: LineView) => string): string {
+  const listed = lines.flatMap((line, index) => {
+    const quantity = quantityOf(line);
+    return Number(quantity) > 0 ? phrase`Line ${String(index + 1)}: ${formatNumber(quantity)} ${line.unit}`.trim() : [];
+  });
+  return listed.join('; ');
 }
 
 function received({ lines }: RequestDetail, delivery: DeliveryView): string {
   const quantities = new Map(delivery.lines.map(({ lineId, receivedQty }) => [lineId, receivedQty]));
-  const arrived = lines.flatMap(({ id, unit }, index) => {
-    const quantity = quantities.get(id) ?? '0';
-    return Number(quantity) > 0 ? [phrase`Line ${String(index + 1)}: ${formatNumber(quantity)} ${unit}`.trim()] : [];
-  });
-  return arrived.join('; ') || 'Nothing';
+  return listQuantities(lines, ({ id }) => quantities.get(id) ?? '0') || 'Nothing';
+}
+
+function valueReceived({ lines, deliveries: all, finance }: RequestDetail): Block[] {
+  if (!finance) return [];
+  const { currency, canBeValued } = finance;
+  const [ordered, value] = [money(finance.approved, currency), money(finance.received, currency)];
+  const missing = listQuantities(lines, ({ outstandingQty }) => outstandingQty);
+  const isComplete = all.some(({ status, voided }) => status === 'complete' && !voided);
+  const figures = {
+    Ordered: formatMoney(ordered),
+    'Value received': canBeValued ? strong(formatMoney(value)) : 'Unknown, because a line is estimated at 0',
+    [isComplete ? 'Shortfall' : 'Still to come']: missing && [
+      strong(canBeValued && formatMoney(subtract(ordered, value))),
+      quiet(missing),
+    ],
+  };
+  return [facts(figures, { across: 3, boxed: true })];
 }
 
 export function deliveries(request: RequestDetail): Block[] {
@@ -39,60 +57,7 @@ export function deliveries(request: RequestDetail): Block[] {
       },
       { title: 'Status', width: 14, cell: ({ voided, status }) => (voided ? 'Voided' : statusName(status)) },
     ]),
-  ];
-}
-
-export function finance(request: RequestDetail): Block[] {
-  if (!request.finance?.invoices.length) return [];
-  const { currency, invoices, payments, approved, invoiceAmount, paid, outstanding, held } = request.finance;
-  const money = (amount: string) => formatAmount({ amount, currency });
-
-  const invoiceTable = table(invoices, [
-    {
-      title: 'Invoice',
-      width: 55,
-      cell: (each) => [
-        unlessVoided(each, each.invoiceNumber),
-        quiet(Number(each.invoiceAmount) < 0 && 'Credit note'),
-        quiet(each.sharedInvoice && 'One invoice, several orders'),
-        whyVoided(request, each),
-      ],
-    },
-    { title: 'Due', width: 15, cell: (each) => unlessVoided(each, shortDay(each.dueDate)) },
-    {
-      title: 'Amount',
-      width: 30,
-      align: 'right',
-      cell: (each) => [
-        unlessVoided(each, money(each.invoiceAmount)),
-        quiet(each.recoverableTax && `${money(each.recoverableTax)} recoverable tax`),
-      ],
-    },
-  ]);
-  const paymentTable = table(payments, [
-    {
-      title: 'Payment',
-      width: 55,
-      cell: (each) => [
-        unlessVoided(each, each.reference),
-        quiet(Number(each.amount) < 0 && 'Refund'),
-        whyVoided(request, each),
-      ],
-    },
-    { title: 'Paid', width: 15, cell: (each) => unlessVoided(each, shortDay(each.paidOn)) },
-    { title: 'Amount', width: 30, align: 'right', cell: (each) => unlessVoided(each, money(each.amount)) },
-  ]);
-  const balance = {
-    Approved: money(approved),
-    Invoiced: money(invoiceAmount),
-    Paid: money(paid),
-    Outstanding: [strong(money(outstanding)), warning(held && 'Payments are held')],
-  };
-  return [
-    heading('Invoices and payments'),
-    invoiceTable,
-    ...(payments.length > 0 ? [paymentTable] : []),
-    facts(balance, { boxed: true }),
+    ...valueReceived(request),
   ];
 }
 

@@ -1,4 +1,4 @@
-import { formatAmount, formatDay, type OfferView, type RequestDetail } from '@countersign/core';
+import { formatAdvance, formatAmount, formatDay, type OfferView, type RequestDetail } from '@countersign/core';
 import { facts, heading, quiet, strong, table, type Block } from '../typesetting/content';
 import { phrase } from '../typesetting/direction';
 import { exchanged, inDays, shortDay, statusName, type Clock } from './wording';
@@ -22,7 +22,9 @@ const offerer = ({ supplier, reference, notes }: OfferView) => [
   quiet(notes),
 ];
 
-function price({ amount, currency, recoverableTax, converted, rate }: OfferView, companyCurrency: string) {
+function price(offer: OfferView, companyCurrency: string) {
+  const { amount, currency, recoverableTax, converted, rate } = offer;
+  const advance = formatAdvance(offer);
   const exchange =
     converted && rate
       ? exchanged({ amount: converted, currency: companyCurrency }, rate, currency)
@@ -31,6 +33,7 @@ function price({ amount, currency, recoverableTax, converted, rate }: OfferView,
     formatAmount({ amount, currency }),
     quiet(currency !== companyCurrency && exchange),
     quiet(recoverableTax && `${formatAmount({ amount: recoverableTax, currency })} recoverable tax`),
+    quiet(advance && `Advance ${advance}`),
   ];
 }
 

@@ -1,10 +1,18 @@
-import { formatAmount, formatDay, formatNumber, type Instant, type PurchaseOrder } from '@countersign/core';
+import {
+  formatAdvance,
+  formatAmount,
+  formatDay,
+  formatNumber,
+  type Instant,
+  type PurchaseOrder,
+} from '@countersign/core';
 import { facts, prose, quiet, strong, table, title, type Content } from '../typesetting/content';
 import { phrase } from '../typesetting/direction';
 
 export function orderDocument(order: PurchaseOrder, madeAt: Instant): Content {
   const { number, company, supplier, contact } = order;
   const taxNumber = supplier.taxNumber && phrase`Tax number ${supplier.taxNumber}`;
+  const advance = formatAdvance({ ...order.total, advancePercent: order.advancePercent });
   return {
     name: 'Purchase order',
     number,
@@ -23,7 +31,7 @@ export function orderDocument(order: PurchaseOrder, madeAt: Instant): Content {
         {
           'Order date': formatDay(order.date),
           'Deliver by': strong(formatDay(order.deliverBy)),
-          'Payment terms': order.paymentTerms,
+          'Payment terms': [advance && `${advance} in advance`, order.paymentTerms],
           'Your quotation': order.quoteReference,
         },
         { boxed: true },

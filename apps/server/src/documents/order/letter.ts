@@ -1,9 +1,10 @@
-import { formatAmount, formatDay, type PurchaseOrder } from '@countersign/core';
+import { formatAdvance, formatAmount, formatDay, type PurchaseOrder } from '@countersign/core';
 import type { Letter } from '../../platform/mail/mailer';
 import type { PdfFile } from '../drawing';
 
 export function orderLetter(order: PurchaseOrder, email: string, attachment: PdfFile): Letter {
   const { number, company, supplier, contact, quoteReference } = order;
+  const advance = formatAdvance({ ...order.total, advancePercent: order.advancePercent });
   return {
     to: { name: supplier.name, email },
     replyTo: contact,
@@ -14,6 +15,7 @@ export function orderLetter(order: PurchaseOrder, email: string, attachment: Pdf
       `Our order for “${order.title}” is attached.`,
       ...(quoteReference ? [`Your quotation: ${quoteReference}`] : []),
       `Agreed total: ${formatAmount(order.total)}, tax and freight included`,
+      ...(advance ? [`Advance: ${advance}`] : []),
       `Deliver by: ${formatDay(order.deliverBy)}`,
       `Please reply to confirm, and quote ${number} on your delivery notes and invoices.`,
     ],
