@@ -112,10 +112,24 @@ test('the dossier shows a late, short delivery, and what was released early and 
     'C-1 Credit note For R-007',
     'Transfer For R-7, R-007',
     'Payment released early “Made to order”',
-    'Paid for what never came: €200.00',
+    '€200.00 was paid for what never came',
   ])
     expect(text).toContain(part);
 
   await approver.requests.acceptOverrun(request, { kind: 'loss', comment: 'They are insolvent' });
   expect((await readDocument(finance, request, 'dossier')).text).toContain('Loss accepted “They are insolvent”');
+});
+
+test('a long name, description and unit all stay whole', async () => {
+  const { admin, buyer, approved } = await startStory();
+  const { id: supplierId, name } = await admin.suppliers.create({ name: 'Donaudampfschifffahrtsgesellschaft' });
+  const line = {
+    description: 'Hochgeschwindigkeitspräzisionsfräsmaschine',
+    quantity: '1',
+    unit: 'Verpackungseinheiten',
+    estUnitPrice: '1000',
+  };
+  const request = await approved({ request: { lines: [line] }, offer: { supplierId } });
+  const { text } = await readDocument(buyer, request, 'dossier');
+  for (const part of [`Supplier ${name}`, `${line.description} 1 ${line.unit}`]) expect(text).toContain(part);
 });

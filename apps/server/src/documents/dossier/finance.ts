@@ -11,9 +11,9 @@ import { unlessVoided, whyVoided } from './voided';
 import { shortDay } from './wording';
 
 const EXCESS_LABELS: Record<AcceptanceKind, string> = {
-  overrun: 'Payments are held',
-  early: 'Waits for the goods',
-  loss: 'Paid for what never came',
+  overrun: 'is held as an overrun',
+  early: 'waits for the goods',
+  loss: 'was paid for what never came',
 };
 
 const amountIn = ({ currency }: FinanceView, amount: string) => formatAmount({ amount, currency });
@@ -84,7 +84,7 @@ function balance(books: FinanceView): Block[] {
       quiet(Number(payable) < Number(outstanding) && `${shown(payable)} may be paid now`),
     ],
   };
-  const reasons = excesses.map(({ kind, amount, reason }) => `${EXCESS_LABELS[kind]}: ${shown(amount)}. ${reason}`);
+  const reasons = excesses.map(({ kind, amount, reason }) => `${shown(amount)} ${EXCESS_LABELS[kind]}. ${reason}`);
   return [facts(figures, { boxed: true }), ...reasons.map((reason) => prose(warning(reason)))];
 }
 

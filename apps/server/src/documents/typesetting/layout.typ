@@ -71,19 +71,38 @@
   paragraphs.map(each => each.text.split("\n").len() + each.text.codepoints().len() / 40).sum(default: 0) > 25
 }
 
-#let draw-facts(part) = {
+// The room that a column's longest words take. One that no column could hold is left to be cut.
+#let room-needed(paragraphs) = {
+  let words = paragraphs.map(each => each.text.split().map(word => (word, each.look))).sum(default: ())
+  let longest = words.filter(((word, _)) => word.len() < 100).sorted(key: ((word, _)) => -word.len())
+  let widths = longest.slice(0, calc.min(3, longest.len())).map(((word, look)) => measure(looks.at(look)(word)).width)
+  calc.max(0pt, ..widths.filter(width => width <= widest-word)) + 1pt
+}
+
+// Columns that are too narrow for their words take room from the others, by how much each has to spare.
+#let widened(widths, needs) = {
+  let lacks = widths.zip(needs).map(((width, need)) => calc.max(0pt, need - width))
+  let spares = widths.zip(needs).map(((width, need)) => calc.max(0pt, width - need))
+  let moved = calc.min(lacks.sum(), spares.sum())
+  if moved == 0pt { return widths }
+  widths.zip(lacks, spares).map(((width, lack, spare)) => width + moved * (lack / lacks.sum() - spare / spares.sum()))
+}
+
+#let draw-facts(part) = context {
   let (gutter, inset) = (14pt, if part.boxed { 12pt } else { 0pt })
   let width = (page-width - 2 * inset - (part.across - 1) * gutter) / part.across
+  let column(index) = part.facts.chunks(part.across).map(row => row.at(index, default: (paragraphs: ())).paragraphs)
+  let widths = widened((width,) * part.across, range(part.across).map(index => room-needed(column(index).flatten())))
   let breakable = part.facts.any(each => is-tall(each.paragraphs))
-  let fact(each) = grid.cell(breakable: breakable, {
+  let fact((index, each)) = grid.cell(breakable: breakable, {
     block(below: 6.5pt, sticky: true, caption(each.label))
-    passage(each.paragraphs, width)
+    passage(each.paragraphs, widths.at(calc.rem(index, part.across)))
   })
   block(
     fill: if part.boxed { colour.field },
     inset: if part.boxed { inset } else { (top: 4pt) },
     radius: 6pt,
-    grid(columns: (width,) * part.across, gutter: gutter, ..part.facts.map(fact)),
+    grid(columns: widths, gutter: gutter, ..part.facts.enumerate().map(fact)),
   )
 }
 
@@ -94,27 +113,13 @@
   pad(top: 12pt, right: cell-inset.x, grid(columns: (1fr, auto), gutter: 18pt, align: right + horizon, wording, amount))
 }
 
-// The room that a column's longest words take. One that no column could hold is left to be cut.
-#let room-needed(paragraphs) = {
-  let words = paragraphs.map(each => each.text.split().map(word => (word, each.look))).sum(default: ())
-  let longest = words.filter(((word, _)) => word.len() < 100).sorted(key: ((word, _)) => -word.len())
-  let widths = longest.slice(0, calc.min(3, longest.len())).map(((word, look)) => measure(looks.at(look)(word)).width)
-  calc.max(0pt, ..widths.filter(width => width <= widest-word)) + 2 * cell-inset.x + 1pt
-}
-
-// A column that is too narrow for its words takes room from the one that has the most to spare, up to half of that.
 #let column-widths(part) = {
   let shares = part.columns.map(column => column.width)
-  let widths = shares.map(share => page-width * share / shares.sum())
-  let needs = range(widths.len()).map(index => room-needed(part.rows.map(cells => cells.at(index)).flatten()))
-  for (index, need) in needs.enumerate() {
-    if need <= widths.at(index) { continue }
-    let giver = range(widths.len()).sorted(key: other => widths.at(other) - needs.at(other)).last()
-    let given = calc.max(0pt, calc.min(need - widths.at(index), (widths.at(giver) - needs.at(giver)) / 2))
-    widths.at(index) += given
-    widths.at(giver) -= given
-  }
-  widths
+  let needs = part.columns.enumerate().map(((index, column)) => 2 * cell-inset.x + calc.max(
+    measure(caption(column.title)).width,
+    room-needed(part.rows.map(cells => cells.at(index)).flatten()),
+  ))
+  widened(shares.map(share => page-width * share / shares.sum()), needs)
 }
 
 #let draw-table(part) = context {
