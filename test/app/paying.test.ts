@@ -30,6 +30,7 @@ test('an invoice ahead of its goods is paid in part, and the rest after an early
 
   const aron = await openApp(company.approver, pathOf(approved), SMALL);
   await openSheet(aron, 'Release early', 'Pay before the goods arrive?');
+  await aron.sheet.sees('Fay Finance: “They ship only after payment”');
   await aron.confirm('Release early', 'A supplier of ten years');
   await expect(fay.button('Record payment')).toBeEnabled();
 });
@@ -78,6 +79,7 @@ test('the sheets ask about a lookalike, an early date, the invoice that is paid 
   await fay.sheet.sees('Tick the invoices that this pays');
   await tick(fay, /^INV 077/);
   await expect(fay.sheet.field('Amount')).toHaveValue('300.00');
+  await fay.sheet.seesNo('Enter the amount');
   await inspect(fay, 'A choice of invoices');
   await fay.finish('Save payment');
   await fay.sees('€100.00 to pay');

@@ -34,7 +34,7 @@ export function caseless(text: string): string {
   return text.normalize('NFC').toUpperCase().toLowerCase().replaceAll('i\u0307', 'i');
 }
 
-/** Invoice and tax numbers are the same whatever their case and spacing. */
+/** Invoice numbers are searched and sorted without their case and spacing. */
 export function referenceKey(reference: string): string {
   return caseless(reference).replace(/\s/g, '');
 }

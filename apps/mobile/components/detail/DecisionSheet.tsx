@@ -7,6 +7,7 @@ import { showActing } from '@/components/profile/person-words';
 import { chosenOffer } from '@/components/requests/facts';
 import { permitFor } from '@/components/requests/permits';
 import { Banner } from '@/components/ui/Banner';
+import { Note } from '@/components/ui/Text';
 import { useToast } from '@/components/ui/Toast';
 import { useUser } from '@/context/account';
 import { useApi } from '@/context/services';
@@ -14,6 +15,9 @@ import { dotted, firstName, showAmount } from '@/i18n/format';
 import { CommentSheet } from './CommentSheet';
 import { DECISIONS, excessAtStake, headingOf, signaturesFor, type DecisionName } from './decisions';
 import { WarningList } from './Warnings';
+
+/** The entries in which finance says why it asks. */
+const ASKS = { early: 'release_asked', loss: 'loss_asked', overrun: undefined } as const;
 
 interface DecisionSheetProps {
   request: RequestDetail;
@@ -31,6 +35,7 @@ export function DecisionSheet({ request, decision, onClose }: DecisionSheetProps
   const { total, requester } = request;
   const offer = chosenOffer(request);
   const excess = excessAtStake(decision, request);
+  const ask = request.timeline.findLast(({ kind }) => excess?.waitsForApprover && kind === ASKS[excess.kind]);
   return (
     <CommentSheet
       {...heading}
@@ -63,6 +68,9 @@ export function DecisionSheet({ request, decision, onClose }: DecisionSheetProps
         <Banner tone="amber" icon={EXCESS_ICONS[excess.kind]}>
           {excess.reason}
         </Banner>
+      )}
+      {ask?.comment && (
+        <Note className="px-1">{t('timeline.said', { name: ask.actor.name, comment: ask.comment })}</Note>
       )}
       {isDecision(decision) && <WarningList request={request} />}
     </CommentSheet>

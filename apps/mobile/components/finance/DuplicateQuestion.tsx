@@ -40,6 +40,7 @@ export function DuplicateQuestion({ form, duplicate: { number, elsewhere }, curr
   function answer(different: boolean, shared: boolean) {
     form.setValue('differentInvoice', different);
     form.setValue('sharedInvoice', shared);
+    form.clearErrors('invoiceNumber');
   }
   return (
     <>

@@ -147,7 +147,8 @@ function PaidInvoices({ form, finance }: PartProps) {
   function toggle(toggled: string) {
     const ids = invoices.map(({ id }) => id).filter((id) => ticked.includes(id) !== (id === toggled));
     onChange(ids);
-    form.setValue('amount', typed(amountToPay(ids, finance)), { shouldValidate: form.formState.isSubmitted });
+    form.setValue('amount', typed(amountToPay(ids, finance)));
+    form.clearErrors('amount');
   }
   return (
     <View role="group" aria-label={t('payment.invoices')}>

@@ -1,4 +1,4 @@
-import { formatAmount, holds, ROLE_NAMES, toAmount, type Person, type User } from '@countersign/core';
+import { formatMoney, holds, ROLE_NAMES, type Person, type User } from '@countersign/core';
 import type { Standing } from '../company/standing';
 import type { Letter } from '../platform/mail/mailer';
 
@@ -9,7 +9,7 @@ const NONE = 'none';
 
 const ACCESS: Record<string, (person: AccountHolder) => string> = {
   Roles: ({ roles }) => roles.map((role) => ROLE_NAMES[role]).join(', '),
-  'Approval limit': ({ approvalLimit }) => (approvalLimit ? formatAmount(toAmount(approvalLimit)) : 'unlimited'),
+  'Approval limit': ({ approvalLimit }) => (approvalLimit ? formatMoney(approvalLimit) : 'unlimited'),
   'E-mail address': ({ email }) => email,
   'Phone number': ({ phone }) => phone ?? NONE,
 };

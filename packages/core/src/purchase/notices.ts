@@ -1,7 +1,6 @@
 import { ledgerOf } from '../finance/ledger';
 import { toApprovers, toFinance, toReceivers } from '../finance/notices';
-import { formatAmount } from '../money/format';
-import { toAmount } from '../money/money';
+import { formatAmount, formatMoney } from '../money/format';
 import { holds, type Person } from '../people/person';
 import type { NotificationKind, NotificationTopic } from '../schemas/notifications';
 import type { TimelineEntry } from '../schemas/timeline';
@@ -76,7 +75,7 @@ export function isMailed({ kind }: Notice): boolean {
 }
 
 function summary(purchase: Purchase, task?: Task): string {
-  return `${purchase.title} · ${formatAmount(toAmount(task?.amount ?? totalOf(purchase)))}`;
+  return `${purchase.title} · ${formatMoney(task?.amount ?? totalOf(purchase))}`;
 }
 
 function callToAction({ action, stage, signedBy }: Task, purchase: Purchase): string {
@@ -126,7 +125,7 @@ function toSigners({ purchase, facts, event, after }: Handover): Notice[] {
     signing.people.length > 0
       ? signing.people
       : possibleTakers(facts).filter((actor) => canDo(actor, selecting, facts));
-  const body = `${supplierOf(rival, facts).name} · ${formatAmount(toAmount(rival.amount))}\n${purchase.number} · ${purchase.title}`;
+  const body = `${supplierOf(rival, facts).name} · ${formatMoney(rival.amount)}\n${purchase.number} · ${purchase.title}`;
   const headline = { kind: 'action_needed', topic: 'final_approval', title: 'Another offer to consider' } as const;
   return people.map((person) => ({ ...headline, person, body }));
 }

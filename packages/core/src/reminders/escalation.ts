@@ -1,4 +1,5 @@
 import { dayIn } from '../calendar';
+import { formatMoney } from '../money/format';
 import { capacitiesOf, coveredRoles, isAway, isInForce, type Cover } from '../people/deputies';
 import { holds, type Person } from '../people/person';
 import { canDo, possibleTakers } from '../purchase/assignment';
@@ -6,7 +7,6 @@ import type { CompanyFacts } from '../purchase/situation';
 import { isDue, type Task } from '../purchase/tasks';
 import { TRANSITIONS } from '../purchase/transitions';
 import { isInScope, scopeOf, type Audience } from '../purchase/visibility';
-import { spoken } from '../warnings/scrutiny';
 import type { OpenWork, ReminderLine } from './open-work';
 import { holderName, lineAbout, stepName } from './wording';
 import { workingDaysBetween } from './working-days';
@@ -26,7 +26,7 @@ export function stalledDecision(task: Task, work: OpenWork, facts: CompanyFacts)
   if (!TRANSITIONS[task.action].decides || !isDue(task, today)) return undefined;
   const workingDays = workingDaysBetween(dayIn(timeZone, task.since), today);
   if (workingDays < ESCALATE_AFTER_WORKING_DAYS) return undefined;
-  const line = lineAbout(work, stepName(task), spoken(task.amount ?? work.total));
+  const line = lineAbout(work, stepName(task), formatMoney(task.amount ?? work.total));
   return { task, workingDays, audience: work.audience, line };
 }
 

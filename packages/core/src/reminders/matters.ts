@@ -1,10 +1,11 @@
 import { DAY, type Instant } from '../calendar';
+import { formatMoney } from '../money/format';
 import { sum } from '../money/money';
 import { isOpenOffer } from '../purchase/comparison';
 import type { CompanyFacts } from '../purchase/situation';
 import type { Task } from '../purchase/tasks';
 import { TRANSITIONS } from '../purchase/transitions';
-import { inDays, spoken } from '../warnings/scrutiny';
+import { inDays } from '../warnings/scrutiny';
 import type { OpenWork, ReminderLine } from './open-work';
 import { lineAbout, relativeDay, stepName } from './wording';
 import { nextWorkingDay } from './working-days';
@@ -30,7 +31,7 @@ const daysWaited = ({ since }: Task, { now }: CompanyFacts) => Math.floor((now -
 const longWait: Rule = (task, work, facts) => {
   const days = daysWaited(task, facts);
   if (days < REMIND_AFTER_DAYS) return undefined;
-  const line = lineAbout(work, stepName(task), spoken(task.amount ?? work.total), `waiting for ${inDays(days)}`);
+  const line = lineAbout(work, stepName(task), formatMoney(task.amount ?? work.total), `waiting for ${inDays(days)}`);
   return { topic: TRANSITIONS[task.action].decides ? 'decision' : 'step', task, at: task.since, line };
 };
 
@@ -48,7 +49,7 @@ const expiringOffer: Rule = (task, work, { today }) => {
     // Buyers can have a selected offer extended before its lapse makes it their task.
     task: task.action === 'add_offer' ? { ...task, opensOn: null } : task,
     at: Date.parse(offer.validUntil),
-    line: lineAbout(work, stepName(task), spoken(work.total), lapse),
+    line: lineAbout(work, stepName(task), formatMoney(work.total), lapse),
   };
 };
 
@@ -62,7 +63,7 @@ const dueDelivery: Rule = (task, work, { today }) => {
 const unordered: Rule = (task, work, facts) => {
   const days = daysWaited(task, facts);
   if (task.role !== 'buyer' || !work.order || work.order.underWay || days < REMIND_AFTER_DAYS) return undefined;
-  const line = lineAbout(work, work.order.supplier, spoken(work.total), `approved ${inDays(days)} ago`);
+  const line = lineAbout(work, work.order.supplier, formatMoney(work.total), `approved ${inDays(days)} ago`);
   return { topic: 'unordered', task, at: task.since, line };
 };
 
@@ -81,7 +82,9 @@ const dueInvoices: Rule = (task, work, { today }) => {
   const line = lineAbout(
     work,
     work.order.supplier,
-    owed.minor > first.payable.minor ? `${spoken(first.payable)} of ${spoken(owed)} can be paid` : spoken(owed),
+    owed.minor > first.payable.minor
+      ? `${formatMoney(first.payable)} of ${formatMoney(owed)} can be paid`
+      : formatMoney(owed),
     `${invoices} due ${relativeDay(first.dueDate, today)}`,
   );
   return { topic: 'invoice', task, at: Date.parse(first.dueDate), line };

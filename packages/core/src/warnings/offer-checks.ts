@@ -1,10 +1,11 @@
 import Big from 'big.js';
 import { addDays, daysBetween } from '../calendar';
 import { convert } from '../money/exchange';
+import { formatMoney } from '../money/format';
 import { isCheapest, supplierOf } from '../purchase/comparison';
 import { isWithdrawn } from '../purchase/invitations';
 import { isApproved, netOf } from '../purchase/purchase';
-import { inDays, rivalsOf, spoken, type Check } from './scrutiny';
+import { inDays, rivalsOf, type Check } from './scrutiny';
 
 const ESTIMATE_TOLERANCE_PERCENT = 10;
 const LOW_SCORE = 3;
@@ -15,7 +16,7 @@ export const notCheapest: Check = ({ offer, comparison, facts }) => {
   if (!cheapest || !extra?.minor) return undefined;
   return {
     title: 'Not the cheapest offer',
-    message: `${supplierOf(cheapest, facts).name} offered it for ${spoken(extra)} less.`,
+    message: `${supplierOf(cheapest, facts).name} offered it for ${formatMoney(extra)} less.`,
   };
 };
 
@@ -32,7 +33,7 @@ export const aboveEstimate: Check = ({ offer, purchase: { estimatedTotal }, rate
   return {
     title:
       estimatedTotal.minor > 0 ? `${excess.div(estimatedTotal.minor).toFixed(0)}% above estimate` : 'Above estimate',
-    message: `The offer costs ${spoken(cost)}, against an estimate of ${spoken(estimatedTotal)}.`,
+    message: `The offer costs ${formatMoney(cost)}, against an estimate of ${formatMoney(estimatedTotal)}.`,
   };
 };
 

@@ -1,5 +1,6 @@
 import { DAY } from '../calendar';
 import { convert, isOldRate } from '../money/exchange';
+import { formatMoney } from '../money/format';
 import { money, negate, sum, type Money } from '../money/money';
 import { checkLimit } from '../people/authority';
 import { holds, type Person } from '../people/person';
@@ -8,7 +9,7 @@ import { isApproved } from '../purchase/purchase';
 import { needsTwoSignatures, nextToSign } from '../purchase/signatures';
 import type { Situation } from '../purchase/situation';
 import { SIGNINGS, type TimelineKind } from '../purchase/vocabulary';
-import { inDays, RELATED_WITHIN_DAYS, rivalsOf, spoken, type Check, type Scrutiny } from './scrutiny';
+import { inDays, RELATED_WITHIN_DAYS, rivalsOf, type Check, type Scrutiny } from './scrutiny';
 
 export const overBudget: Check = ({ budget }) => {
   if (!budget) return undefined;
@@ -17,7 +18,7 @@ export const overBudget: Check = ({ budget }) => {
   const why = budget.withdrawn === null ? '' : ' It is deactivated, so its unused budget no longer counts.';
   return {
     title: 'Over budget',
-    message: `With this purchase, ${budget.name} is ${spoken(over)} over its budget for ${budget.yearName}.${why}`,
+    message: `With this purchase, ${budget.name} is ${formatMoney(over)} over its budget for ${budget.yearName}.${why}`,
   };
 };
 
@@ -135,7 +136,7 @@ export const possibleSplit: Check = (scrutiny) => {
     if (!latest || isExceededBy(offer.amount) || together.minor <= amount.minor) continue;
     return {
       title: 'Possible split',
-      message: `${totals.length} orders to this supplier within ${RELATED_WITHIN_DAYS} days, from one requester or cost centre, come to ${spoken(together)}: ${wording} ${spoken(amount)}.`,
+      message: `${totals.length} orders to this supplier within ${RELATED_WITHIN_DAYS} days, from one requester or cost centre, come to ${formatMoney(together)}: ${wording} ${formatMoney(amount)}.`,
       request: { id: latest.id, number: latest.number },
     };
   }

@@ -1,7 +1,6 @@
 import type { Instant } from '../calendar';
 import type { Rates } from '../money/exchange';
-import { formatAmount } from '../money/format';
-import { toAmount, type Money } from '../money/money';
+import type { Money } from '../money/money';
 import type { Comparison } from '../purchase/comparison';
 import type { Offer } from '../purchase/purchase';
 import type { Situation } from '../purchase/situation';
@@ -48,5 +47,4 @@ export function rivalsOf({ offer, purchase, comparison }: Scrutiny): Offer[] {
   return purchase.offers.filter((other) => other !== offer && (other.passedOver || comparison.offers.includes(other)));
 }
 
-export const spoken = (amount: Money) => formatAmount(toAmount(amount));
 export const inDays = (count: number) => `${count} ${count === 1 ? 'day' : 'days'}`;
