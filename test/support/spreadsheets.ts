@@ -1,10 +1,11 @@
+import { formFieldsOf } from '@countersign/core';
 import { fileForm, zip } from './sample-files';
 
-export const sheetForm = (content, columns) =>
-  fileForm({ name: 'list', content, ...(columns && { columns: JSON.stringify(columns) }) });
+export const sheetForm = (content, choices = {}) =>
+  fileForm({ name: 'list', content, ...Object.fromEntries(formFieldsOf(choices)) });
 
-export const importing = (person, kind, content, { columns, ...query } = {}) =>
-  person.spreadsheets.import(kind, sheetForm(content, columns), query);
+export const importing = (person, kind, content, { dryRun, skipProblems, currency, ...choices } = {}) =>
+  person.spreadsheets.import(kind, sheetForm(content, choices), { dryRun, skipProblems, currency });
 
 const relations = (targets) =>
   `<Relationships>${Object.entries(targets)

@@ -14,15 +14,19 @@ export function spreadsheetCalls({ call, endpoint }: Transport) {
     onUploadProgress: ({ progress = 0 }: { progress?: number }) => onProgress?.(progress),
   });
 
-  // Each form holds `file`, and optionally `columns`.
+  // Each form holds `file`, and optionally the person's choices.
   return {
     import: (kind: ImportKind, form: FormData, params: Omit<ImportQuery, 'preview'> = {}, options?: UploadOptions) =>
       call<ImportResult>('POST', `/imports/${kind}`, { ...sending(form, options), params }),
     /** A dry run that also tells how the columns were matched and what each row would do. */
-    preview: (kind: ImportKind, form: FormData, options?: UploadOptions) =>
+    preview: (
+      kind: ImportKind,
+      form: FormData,
+      { currency, ...options }: UploadOptions & Pick<ImportQuery, 'currency'> = {},
+    ) =>
       call<PreviewedImport>('POST', `/imports/${kind}`, {
         ...sending(form, options),
-        params: { dryRun: true, preview: true },
+        params: { dryRun: true, preview: true, currency },
       }),
     problemRows: (kind: ImportKind, format: SheetFormat, form: FormData) =>
       call<ArrayBuffer>('POST', `/imports/${kind}/problems.${format}`, {

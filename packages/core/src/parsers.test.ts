@@ -63,8 +63,8 @@ test('a bank’s table of any dates and numbers gives a list or one problem', ()
   fc.assert(
     fc.property(days, fc.constantFrom('EUR', 'USD'), (table, own) => {
       const rows = [['Date', 'USD', 'GBP'], ...table].map((cells, index) => ({ row: index + 1, cells }));
-      const result = listBankRates(rows, own);
-      if (!Array.isArray(result)) return void expect(result.message).toMatch(/rates/);
+      const result = listBankRates(rows, { company: { currency: own, today: '2027-03-10' } });
+      if (!Array.isArray(result)) return void expect(result.problem.message).toMatch(/rates/);
       for (const { cells } of result) for (const rate of numbersIn(cells[1])) expect(rate).toMatch(DECIMAL);
     }),
     RUNS,

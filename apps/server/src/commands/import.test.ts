@@ -43,6 +43,14 @@ test('the command imports beside a running server, and answers as the route does
   expect((await admin.company.audit()).items[0]).toMatchObject({ actor: null, after: { roles: ['buyer'] } });
   expect((await mail.waitFor('kim@aldergate.test')).subject).toBe('Kim’s access was changed');
 
+  const polish = Buffer.from('Name;E-mail;Limit\nMa\xb3gorzata;m@aldergate.test;1,234', 'latin1');
+  expect(await importUsers(polish, '--decimal-mark', 'x')).toEqual(failure('--decimal-mark: Give the decimal mark'));
+  expect((await importUsers(polish)).stdout).toMatch(
+    /Choose with --encoding: .*'windows-1250'.*\nChoose with --decimal-mark/,
+  );
+  const chosen = await importUsers(polish, '--encoding', 'windows-1250', '--decimal-mark', '.', '--dry-run', '--json');
+  expect(JSON.parse(chosen.stdout).rows).toMatchObject([{ name: 'Małgorzata', approvalLimit: '1234' }]);
+
   await writeFile(join(folder, 'rates.csv'), 'Currency,Rate\nUSD,1.1\nGBP,0.8');
   expect(await run(['import', 'exchange-rates', 'rates.csv'])).toMatchObject({ exitCode: 0 });
   const { text } = await mail.waitFor(admin.email, ({ subject }) => subject === '2 spending controls were changed');

@@ -3,13 +3,13 @@ import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import {
   formatNumber,
-  ImportFields,
+  ImportChoices,
   LIST_KINDS,
   MAX_FILE_BYTES,
   refuse,
+  type ImportPreview,
   type ImportResult,
   type ListKind,
-  type SheetOutline,
 } from '@countersign/core';
 import { Argument, Command } from 'commander';
 import { companyName } from '../company/standing';
@@ -28,20 +28,22 @@ interface Options {
   dryRun?: boolean;
   skipProblems?: boolean;
   json?: boolean;
-  columns?: string;
 }
 
 const EXAMPLES = `
 Examples:
   countersign import users staff.xlsx --dry-run
   countersign import suppliers vendors.csv --columns '{"name": "Creditor"}'
-  countersign import exchange-rates eurofxref.csv --json
+  countersign import cost-centres plan.xlsx --sheet Budgets
+  countersign import exchange-rates eurofxref.zip --json
 
 The exit code is 1 when there are problems.`;
 
 const MOST_PROBLEMS_SHOWN = 50;
 
 const counted = (count: number) => formatNumber(String(count));
+
+const optionFor = (choice: PropertyKey = '') => `--${String(choice).replace(/[A-Z]/g, '-$&').toLowerCase()}`;
 
 async function readAtMost(path: string): Promise<Buffer> {
   // `end` is inclusive, so a file that is too large shows itself by one byte.
@@ -50,13 +52,17 @@ async function readAtMost(path: string): Promise<Buffer> {
   return bytes;
 }
 
-function* report(result: ImportResult, { headers, columns }: SheetOutline, { dryRun }: Options) {
-  const { saved, created, updated, unchanged, problems } = result;
+function* report(result: ImportResult, { headers, columns, choices }: ImportPreview, { dryRun }: Options) {
+  const { saved, created, updated, unchanged, problems, notes } = result;
   const ignored = headers.filter((header) => !Object.values(columns).includes(header));
   if (ignored.length > 0 && ignored.length < headers.length) yield `Columns left out: ${ignored.join(', ')}.`;
+  for (const { code, row, message } of notes)
+    yield code === 'total_left_out' ? `${message}. To keep it, add --keep-rows ${String(row)}.` : `${message}.`;
   for (const { row, column, message } of problems.slice(0, MOST_PROBLEMS_SHOWN))
     yield `Row ${row}${column ? `, ${column}` : ''}: ${message}.`;
   if (problems.length > MOST_PROBLEMS_SHOWN) yield 'Add --json to see the other problems.';
+  for (const { name, options } of choices.filter(({ value }) => value === null))
+    yield `Choose with ${optionFor(name)}: ${options.map(({ value }) => `'${value}'`).join(' or ')}.`;
 
   const problemCount = `${counted(problems.length)} problem${problems.length === 1 ? '' : 's'}`;
   yield `${counted(created)} new, ${counted(updated)} updated, ${counted(unchanged)} unchanged, ${problemCount}.`;
@@ -67,15 +73,24 @@ function* report(result: ImportResult, { headers, columns }: SheetOutline, { dry
 export const importList = new Command('import')
   .description('add or update people, suppliers, cost centres or exchange rates from a spreadsheet')
   .addArgument(new Argument('<kind>', 'what the file lists').choices(LIST_KINDS))
-  .argument('<file>', 'a CSV or XLSX file')
+  .argument('<file>', 'a CSV or XLSX file, or a ZIP of CSV files')
   .option('--dry-run', 'check the file and count the changes, but save nothing')
   .option('--skip-problems', 'save the good rows even if others have problems')
   .option('--columns <json>', 'match fields to headers that are not recognised')
+  .option('--sheet <name>', 'the sheet of a workbook, or the file in a ZIP')
+  .option('--encoding <name>', 'for text that is not Unicode, such as windows-1250')
+  .option('--decimal-mark <mark>', 'a point or a comma, for numbers like 1,234')
+  .option('--date-order <order>', 'day-first or month-first, for dates like 01/02/2027')
+  .option('--budget-year <year>', 'the year in which the budgets’ financial year starts')
+  .option('--keep-rows <rows>', 'keep these rows although they look like totals, such as 5,9')
   .option('--json', 'print the result as JSON')
   .addHelpText('after', EXAMPLES)
   .action(async (kind: ListKind, path: string, options: Options) => {
-    const { data: fields, error } = ImportFields.safeParse(options);
-    if (error) throw new OperatorError(error.issues.map(({ message }) => `--columns: ${message}.`).join('\n'));
+    const { data: choices, error } = ImportChoices.safeParse(options);
+    if (error)
+      throw new OperatorError(
+        error.issues.map(({ path: [choice], message }) => `${optionFor(choice)}: ${message}.`).join('\n'),
+      );
     const bytes = await readAtMost(path);
 
     const settings = readSettings(process.env);
@@ -90,7 +105,7 @@ export const importList = new Command('import')
         ...options,
         kind,
         bytes,
-        columns: fields.columns,
+        choices,
         onProgress: (share) => showProgress(options.dryRun ? 'Checking' : 'Importing', share),
       }).finally(clearProgress);
 

@@ -1,6 +1,8 @@
 import {
   caseless,
   checkAmount,
+  financialYear,
+  financialYearName,
   financialYearOf,
   fold,
   money,
@@ -23,10 +25,10 @@ import type { Standing } from './standing';
 
 const budgetYear = ({ today, financialYearStartMonth }: Standing) => financialYearOf(today, financialYearStartMonth);
 
-export function withBudgets(db: Database, company: Standing) {
+export function withBudgets(db: Database, company: Standing, year = budgetYear(company)) {
   return db.query
     .selectFrom('costCentres')
-    .leftJoin('budgets', (join) => join.onRef('costCentreId', '=', 'id').on('year', '=', budgetYear(company)))
+    .leftJoin('budgets', (join) => join.onRef('costCentreId', '=', 'id').on('year', '=', year))
     .selectAll('costCentres')
     .select('amount as budget');
 }
@@ -54,7 +56,11 @@ export async function lookUpCostCentre(db: Database, code: string): Promise<Requ
   return { listed: any !== undefined, activeCode: match?.active ? match.code : undefined };
 }
 
-async function save({ services, company, audit }: Administration, edits: readonly Edit<CostCentre>[]): Promise<void> {
+async function save(
+  { services, company, audit }: Administration,
+  edits: readonly Edit<CostCentre>[],
+  year: number,
+): Promise<void> {
   const { query } = services.db;
   const rows = edits.map(({ after }) => {
     const { code, name, department } = after;
@@ -74,7 +80,6 @@ async function save({ services, company, audit }: Administration, edits: readonl
     .onConflict((conflict) => conflict.column('id').doUpdateSet(overwriting(rows)))
     .execute();
 
-  const year = budgetYear(company);
   const ids = rows.map(({ id }) => id);
   const budgets = edits.flatMap(({ after: { id, budget } }) =>
     budget === null ? [] : { costCentreId: id, year, amount: money(budget, company.currency).minor },
@@ -82,46 +87,52 @@ async function save({ services, company, audit }: Administration, edits: readonl
   await query.deleteFrom('budgets').where('costCentreId', 'in', ids).where('year', '=', year).execute();
   if (budgets.length > 0) await query.insertInto('budgets').values(budgets).execute();
 
+  const otherYear =
+    year === budgetYear(company) ? '' : ` (budget for ${financialYearName(financialYear(company, year))})`;
   await audit(
     ...edits.map(({ before, after }) => ({
       subject: 'cost_centre' as const,
       subjectId: after.id,
-      subjectName: `${after.code} ${after.name}`,
+      subjectName: `${after.code} ${after.name}${otherYear}`,
       before,
       after,
     })),
   );
 }
 
-export const costCentreRegister: OpenRegister<CostCentre, CostCentreInput> = ({ services: { db }, company }) => {
-  const byCode = new Map<string, CostCentre>();
-  return {
-    save,
-    async load(inputs) {
-      const codeKeys = inputs.map(({ code }) => caseless(code));
-      for (const row of await withBudgets(db, company).where('codeKey', 'in', codeKeys).execute())
-        if (!byCode.has(row.codeKey)) byCode.set(row.codeKey, toCostCentre(row, company));
-    },
-    find: ({ code }) => byCode.get(caseless(code)) ?? null,
-    propose(before, input) {
-      const after = before
-        ? { ...before, ...input, version: before.version + 1 }
-        : { id: newId(), department: null, budget: null, active: true, version: 1, ...input };
-      const badBudget = checkAmount('budget', after.budget ?? '0', company.currency);
-      if (badBudget) return badBudget;
-      const holder = byCode.get(caseless(after.code));
-      if (holder && holder.id !== after.id)
-        return refuse('already_exists', { path: 'code', message: `${holder.name} already has this code` });
+/** The budgets that it reads and saves are this financial year's, unless another is named. */
+export const costCentreRegisterFor =
+  (namedYear?: number): OpenRegister<CostCentre, CostCentreInput> =>
+  ({ services: { db }, company }) => {
+    const year = namedYear ?? budgetYear(company);
+    const byCode = new Map<string, CostCentre>();
+    return {
+      save: (administration, edits) => save(administration, edits, year),
+      async load(inputs) {
+        const codeKeys = inputs.map(({ code }) => caseless(code));
+        for (const row of await withBudgets(db, company, year).where('codeKey', 'in', codeKeys).execute())
+          if (!byCode.has(row.codeKey)) byCode.set(row.codeKey, toCostCentre(row, company));
+      },
+      find: ({ code }) => byCode.get(caseless(code)) ?? null,
+      propose(before, input) {
+        const after = before
+          ? { ...before, ...input, version: before.version + 1 }
+          : { id: newId(), department: null, budget: null, active: true, version: 1, ...input };
+        const badBudget = checkAmount('budget', after.budget ?? '0', company.currency);
+        if (badBudget) return badBudget;
+        const holder = byCode.get(caseless(after.code));
+        if (holder && holder.id !== after.id)
+          return refuse('already_exists', { path: 'code', message: `${holder.name} already has this code` });
 
-      after.budget &&= toDecimal(money(after.budget, company.currency));
-      byCode.set(caseless(after.code), after);
-      return { ok: true, before, after };
-    },
+        after.budget &&= toDecimal(money(after.budget, company.currency));
+        byCode.set(caseless(after.code), after);
+        return { ok: true, before, after };
+      },
+    };
   };
-};
 
 export function createCostCentre(administration: Administration, input: CostCentreInput): Promise<CostCentre> {
-  return saveOne(administration, costCentreRegister, null, input);
+  return saveOne(administration, costCentreRegisterFor(), null, input);
 }
 
 export async function changeCostCentre(
@@ -131,5 +142,5 @@ export async function changeCostCentre(
 ): Promise<CostCentre> {
   const before = await loadCostCentre(administration, id);
   enforce(checkVersion(before, change));
-  return saveOne(administration, costCentreRegister, before, { ...before, ...change });
+  return saveOne(administration, costCentreRegisterFor(), before, { ...before, ...change });
 }

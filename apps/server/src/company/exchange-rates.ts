@@ -1,8 +1,11 @@
 import {
   checkLoosening,
+  HOUR,
   invalid,
   rateLoosening,
+  startOfDay,
   toTimestamp,
+  type Day,
   type Decimal,
   type ExchangeRate,
   type Loosening,
@@ -16,7 +19,8 @@ import type { Administration } from './administration';
 import { addFormerRate, clearFormerRates, loadFormerRates } from './former-rates';
 import { saveOne, type Edit, type OpenRegister } from './register';
 
-type Quote = Pick<ExchangeRate, 'currency' | 'rate'>;
+/** `date` is the day that a file gives for the rate. */
+type Quote = Pick<ExchangeRate, 'currency' | 'rate'> & { date?: Day };
 
 /** A rate that is removed becomes null. */
 function auditedRate(currency: string, from: Decimal | undefined, to: Decimal | null): Audited {
@@ -30,10 +34,13 @@ function checkForeign(currency: string, company: { currency: string }): Verdict 
 
 async function saveRate(
   { services: { db }, company, audit, controlNotices }: Administration,
-  { before, after: { currency, rate } }: Edit<Quote>,
+  { before, after: { currency, rate, date } }: Edit<Quote>,
   loosening: Loosening | undefined,
 ): Promise<void> {
-  const row = { currency, rate, updatedAt: company.now };
+  // The date says only how old the rate is. Moves are judged by when they were saved, which no file can change.
+  const quotedAt = date && date < company.today ? startOfDay(company.timeZone, date) + 12 * HOUR : company.now;
+  const confirmedAt = before?.rate === rate ? (company.ratesUpdatedAt[currency] ?? 0) : 0;
+  const row = { currency, rate, updatedAt: Math.min(Math.max(quotedAt, confirmedAt), company.now) };
   await db.query
     .insertInto('exchangeRates')
     .values(row)
@@ -71,7 +78,7 @@ export const rateRegister: OpenRegister<Quote, Quote> = ({ services: { db }, act
       loosenings.set(currency, loosening);
       return { ok: true, before, after };
     },
-    savesUnchanged: true,
+    renew: (before, { date }) => ({ ok: true, before, after: { ...before, date } }),
     async save(administration, edits) {
       for (const edit of edits) await saveRate(administration, edit, loosenings.get(edit.after.currency));
     },

@@ -20,8 +20,8 @@ interface Register<Kept, Input> {
   find(input: Input): Kept | null;
   /** Once an edit is accepted, later ones are judged as if it were saved. */
   propose(before: Kept | null, input: Input): Edit<Kept> | Refusal;
-  /** Whether an imported row that changes nothing is saved all the same, which renews the record's date. */
-  savesUnchanged?: boolean;
+  /** Where an imported row that changes nothing is saved all the same, to renew the record's date. */
+  renew?(record: Kept, input: Input): Edit<Kept>;
   /** The waiting requests that the accepted edits would leave with nobody. */
   stranded?(): Promise<SomeRequests> | undefined;
   save(administration: Administration, edits: readonly Edit<Kept>[]): Promise<void>;

@@ -1,3 +1,4 @@
+import { buffer } from 'node:stream/consumers';
 import { finished } from 'node:stream/promises';
 import { SaxesParser } from 'saxes';
 import { fromBufferPromise, type Entry } from 'yauzl';
@@ -15,8 +16,11 @@ export interface Element {
   text: string;
 }
 
-/** Gives an XML part's elements, a few at a time. A part that is missing has none. */
-export type Archive = (path: string) => AsyncGenerator<Element[]>;
+export interface Archive {
+  /** Gives an XML part's elements, a few at a time. A part that is missing has none. */
+  elements(path: string): AsyncGenerator<Element[]>;
+  files: { name: string; bytes: () => Promise<Buffer> }[];
+}
 
 async function* elementsOf(chunks: AsyncIterable<string>): AsyncGenerator<Element[]> {
   const open: Element[] = [];
@@ -62,8 +66,14 @@ export async function openArchive(bytes: Buffer): Promise<Archive> {
     entries.set(`/${entry.fileName.toLowerCase()}`, entry);
   }
 
-  return async function* read(path) {
-    const entry = entries.get(path.toLowerCase());
-    if (entry) yield* elementsOf((await zip.openReadStreamPromise(entry)).setEncoding('utf8'));
+  return {
+    async *elements(path) {
+      const entry = entries.get(path.toLowerCase());
+      if (entry) yield* elementsOf((await zip.openReadStreamPromise(entry)).setEncoding('utf8'));
+    },
+    files: [...entries.values()].map((entry) => ({
+      name: entry.fileName,
+      bytes: async () => buffer(await zip.openReadStreamPromise(entry)),
+    })),
   };
 }

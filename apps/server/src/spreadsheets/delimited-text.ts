@@ -1,9 +1,10 @@
 import { isUtf8 } from 'node:buffer';
 import { Readable } from 'node:stream';
 import type { SheetRow } from '@countersign/core';
-import { legacyHookDecode as decode } from '@exodus/bytes/encoding-lite.js';
+import { getBOMEncoding, legacyHookDecode as decode } from '@exodus/bytes/encoding-lite.js';
 import { parse, type Info } from 'csv-parse';
 import Papa from 'papaparse';
+import type { SheetFacts } from './sheet-source';
 import { noSpreadsheet } from './unreadable';
 
 // A row is built whole before it can be counted. Past a spreadsheet's last column, separators count as its text.
@@ -37,9 +38,10 @@ function* chunksOf(text: string): Generator<Buffer> {
   for (let start = 0; start < bytes.length; start += CHUNK_BYTES) yield bytes.subarray(start, start + CHUNK_BYTES);
 }
 
-export async function* textRows(bytes: Buffer): AsyncGenerator<SheetRow> {
+export async function* textRows(bytes: Buffer, facts: SheetFacts, codePage = 'windows-1252'): AsyncGenerator<SheetRow> {
+  facts.encoding = isUtf8(bytes) || getBOMEncoding(bytes) ? undefined : codePage;
   // A byte-order mark, which UTF-16 files have, overrules the encoding given here.
-  const text = decode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252');
+  const text = decode(bytes, facts.encoding ?? 'utf-8');
   const beginning = text.slice(0, CHUNK_BYTES);
   if (isBinary(beginning) || MARKUP_OR_JSON.test(beginning)) throw noSpreadsheet();
   const declared = /^"?sep=(.)/i.exec(text)?.[1];

@@ -1,11 +1,14 @@
 import {
   changedFields,
+  dayIn,
   invalid,
   problemAt,
   recordFields,
   taxKeyOf,
   valuesOf,
+  type Fault,
   type GoodRow,
+  type ImportNote,
   type ListKind,
   type Refusal,
   type RejectedRow,
@@ -14,7 +17,7 @@ import {
   type SheetReading,
 } from '@countersign/core';
 import type { Circumstances } from '../company/administration';
-import { costCentreRegister } from '../company/cost-centres';
+import { costCentreRegisterFor } from '../company/cost-centres';
 import { rateRegister } from '../company/exchange-rates';
 import type { Edit, OpenRegister } from '../company/register';
 import { userRegister } from '../people/saving';
@@ -25,12 +28,19 @@ export interface PackedSheet extends Omit<SheetReading, 'rows'> {
   rows: Packed<GoodRow | RejectedRow>;
 }
 
+export interface SheetImport {
+  kind: ListKind;
+  sheet: PackedSheet;
+  /** The importer has confirmed that the file may take away their own Administrator role. */
+  stepDown?: boolean;
+}
+
 /** Rows have passed their kind's schema by now, which is why its register can take them as its input. */
-const REGISTERS: Record<ListKind, OpenRegister<object, object>> = {
-  users: userRegister,
-  suppliers: supplierRegister,
-  'cost-centres': costCentreRegister,
-  'exchange-rates': rateRegister,
+const REGISTERS: Record<ListKind, (sheet: PackedSheet) => OpenRegister<object, object>> = {
+  users: () => userRegister,
+  suppliers: () => supplierRegister,
+  'cost-centres': ({ budgetYear }) => costCentreRegisterFor(budgetYear),
+  'exchange-rates': () => rateRegister,
 };
 
 /** The field by which a row was matched to its record, and what to call it. */
@@ -46,19 +56,32 @@ export interface Tally {
   rows: RowValues[];
   outcomes: RowOutcome[];
   rejected: RejectedRow[];
+  notes: ImportNote[];
 }
 
 const pick = (values: RowValues, names: string[]) => Object.fromEntries(names.map((name) => [name, values[name]]));
 
+const TAKES_OWN_ROLE = 'takes away your own Administrator role';
+
+function stepsDown({ actor }: Circumstances, { id, roles, active }: RowValues): boolean {
+  return id === actor?.id && Array.isArray(roles) && !(active && roles.includes('admin'));
+}
+
+function replacesNewerRate({ company }: Circumstances, { currency, date }: RowValues): boolean {
+  const stored = typeof date === 'string' ? company.ratesUpdatedAt[String(currency)] : undefined;
+  return stored !== undefined && String(date) < dayIn(company.timeZone, stored);
+}
+
 /** Judges a sheet's rows against the records and against each other. It only reads. */
-export function enterRows(circumstances: Circumstances, kind: ListKind, sheet: PackedSheet) {
-  const register = REGISTERS[kind](circumstances);
+export function enterRows(circumstances: Circumstances, { kind, sheet, stepDown }: SheetImport) {
+  const register = REGISTERS[kind](sheet)(circumstances);
   const fields = recordFields(kind);
-  const tally: Tally = { rows: [], outcomes: [], rejected: [] };
+  const tally: Tally = { rows: [], outcomes: [], rejected: [], notes: [] };
+  const outdated: string[] = [];
   const rowOf = new Map<object, number>();
   const edits: Edit<object>[] = [];
 
-  function enter({ row, values }: GoodRow): Refusal | undefined {
+  function enter({ row, values }: GoodRow): (Refusal & Fault) | undefined {
     const record = register.find(values);
     const earlier = record && rowOf.get(record);
     if (earlier) {
@@ -69,11 +92,22 @@ export function enterRows(circumstances: Circumstances, kind: ListKind, sheet: P
     const changed = record ? changedFields(fields, valuesOf(record), values) : [];
     if (record && changed.length === 0) {
       rowOf.set(record, row);
-      if (register.savesUnchanged) edits.push({ ok: true, before: record, after: record });
+      if (register.renew) edits.push(register.renew(record, values));
       tally.outcomes.push({ row, outcome: 'unchanged' });
     } else {
-      const edit = register.propose(record, record ? { ...record, ...pick(values, changed) } : values);
+      const input = record ? { ...values, ...record, ...pick(values, changed) } : values;
+      const losesRole = stepsDown(circumstances, input);
+      if (losesRole && !stepDown) {
+        const field = input.active ? 'roles' : 'active';
+        return {
+          ...invalid(field, `This row ${TAKES_OWN_ROLE}. Correct it, or confirm that you step down`),
+          choice: 'stepDown',
+        };
+      }
+      const edit = register.propose(record, input);
       if (!edit.ok) return edit;
+      if (losesRole) tally.notes.push({ code: 'step_down', row, message: `Row ${row} ${TAKES_OWN_ROLE}` });
+      if (replacesNewerRate(circumstances, values)) outdated.push(String(values.currency));
       edits.push(edit);
       rowOf.set(edit.after, row);
       tally.outcomes.push(
@@ -84,8 +118,8 @@ export function enterRows(circumstances: Circumstances, kind: ListKind, sheet: P
     return undefined;
   }
 
-  function reject({ row, cells }: GoodRow, { message, path }: Refusal): void {
-    tally.rejected.push({ row, cells, problems: [problemAt(sheet, { row, message }, path)] });
+  function reject({ row, cells }: GoodRow, { message, path, choice }: Refusal & Fault): void {
+    tally.rejected.push({ row, cells, problems: [problemAt(sheet, { row, message, choice }, path)] });
   }
 
   async function* batchesOfEdits(): AsyncGenerator<Edit<object>[]> {
@@ -105,6 +139,10 @@ export function enterRows(circumstances: Circumstances, kind: ListKind, sheet: P
     for (const row of postponed) {
       const refusal = enter(row);
       if (refusal) reject(row, refusal);
+    }
+    if (outdated.length > 0) {
+      const message = `The file’s rates are older than those that they replace: ${outdated.join(', ')}`;
+      tally.notes.push({ code: 'replaces_newer_rates', row: null, message });
     }
     yield edits;
   }

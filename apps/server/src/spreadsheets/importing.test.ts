@@ -108,6 +108,7 @@ test('rows cannot together remove the last administrator, nor clear the way for 
       admin,
       'users',
       ['Name,Email,Roles', ...rows.map(([{ name, email }, role]) => [name, email, role])].join('\n'),
+      { stepDown: true },
     );
 
   expect(faults(await roles([other, 'buyer'], [admin, 'requester']))).toEqual([

@@ -1,6 +1,6 @@
 import {
   problemAt,
-  type ColumnChoices,
+  type ImportChoices,
   type ImportKind,
   type ImportQuery,
   type Person,
@@ -19,13 +19,13 @@ const LARGE_FILE_BYTES = 256 * 1024;
 interface ImportOrder extends Omit<ImportQuery, 'preview'> {
   kind: ImportKind;
   bytes: Uint8Array;
-  columns?: ColumnChoices;
+  choices: ImportChoices;
   /** From 0 to 1. */
   onProgress?: (share: number) => void;
 }
 
-function resultOf(sheet: PackedSheet, { rows, outcomes, rejected }: Tally, saved = false): PreviewedImport {
-  const { headers, samples, columns, problem } = sheet;
+function resultOf(sheet: PackedSheet, { rows, outcomes, rejected, notes }: Tally, saved = false): PreviewedImport {
+  const { headers, samples, columns, choices, problem } = sheet;
   const count = (wanted: RowOutcome['outcome']) => outcomes.filter(({ outcome }) => outcome === wanted).length;
   rejected.sort((a, b) => a.row - b.row);
   return {
@@ -34,8 +34,9 @@ function resultOf(sheet: PackedSheet, { rows, outcomes, rejected }: Tally, saved
     updated: count('updated'),
     unchanged: count('unchanged'),
     problems: problem ? [problemAt(sheet, problem)] : rejected.flatMap(({ problems }) => problems),
+    notes: [...sheet.notes, ...notes],
     rows,
-    preview: { headers, samples, columns, outcomes, rejected },
+    preview: { headers, samples, columns, choices, outcomes, rejected },
   };
 }
 
@@ -44,6 +45,7 @@ async function onlyRead(sheet: PackedSheet): Promise<Tally> {
   return {
     rows: rows.flatMap((row) => ('values' in row ? [row.values] : [])),
     outcomes: [],
+    notes: [],
     rejected: rows.filter((row) => 'problems' in row),
   };
 }
@@ -54,10 +56,18 @@ export async function importFile(
   actor: Person | null,
   order: ImportOrder,
 ): Promise<PreviewedImport> {
-  const { kind, bytes, columns, dryRun, skipProblems, onProgress } = order;
-  const { currency } = await currentStanding(services);
+  const { kind, bytes, choices, dryRun, skipProblems, onProgress } = order;
+  const { stepDown } = choices;
+  const { currency, today, financialYearStartMonth } = await currentStanding(services);
+  const reading = {
+    ...choices,
+    kind,
+    bytes,
+    currency: order.currency,
+    company: { currency, today, financialYearStartMonth },
+  };
   const size = { large: bytes.length > LARGE_FILE_BYTES };
-  const sheet = accepted(await services.heavyWork.run('readSpreadsheet', { kind, bytes, columns, currency }, size));
+  const sheet = accepted(await services.heavyWork.run('readSpreadsheet', reading, size));
   if (kind === 'lines' || sheet.problem) return resultOf(sheet, await onlyRead(sheet));
 
   let batchesDone = 0;
@@ -66,8 +76,7 @@ export async function importFile(
   if (dryRun) {
     const { register, tally, batches } = enterRows(
       { services, actor, company: await currentStanding(services) },
-      kind,
-      sheet,
+      { kind, sheet, stepDown },
     );
     while (!(await batches.next()).done) onBatch?.();
     const result = resultOf(sheet, tally);
@@ -75,14 +84,19 @@ export async function importFile(
   }
 
   const { db, mailer, secretKey, publicUrl } = services;
-  const saving = { kind, sheet, actor, skipProblems, onBatch, secretKey, publicUrl, at: services.now() };
+  const saving = { kind, sheet, stepDown, actor, skipProblems, onBatch, secretKey, publicUrl, at: services.now() };
   const { saved, tally, letters } = accepted(await services.heavyWork.run('saveSpreadsheet', saving, size));
   if (saved) announce(db, { type: 'everything' });
   for await (const batch of unpackInTurns(letters)) for (const letter of batch) mailer?.send(letter);
-  const { rows, outcomes, rejected } = tally;
+  const { rows, outcomes, rejected, notes } = tally;
   return resultOf(
     sheet,
-    { rows: await unpack(rows), outcomes: await unpack(outcomes), rejected: await unpack(rejected) },
+    {
+      rows: await unpack(rows),
+      outcomes: await unpack(outcomes),
+      rejected: await unpack(rejected),
+      notes: await unpack(notes),
+    },
     saved,
   );
 }

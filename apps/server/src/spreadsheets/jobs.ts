@@ -1,4 +1,4 @@
-import { readSheet, rowsWorthReading, type ReadingOptions, type Refusal } from '@countersign/core';
+import type { ReadingOptions, Refusal } from '@countersign/core';
 import type { Database } from '../platform/database/database';
 import { Refused } from '../platform/http/refused';
 import { pack } from '../platform/packing';
@@ -9,11 +9,9 @@ async function readFile(
   _: Database,
   { bytes, ...options }: ReadingOptions & { bytes: Uint8Array },
 ): Promise<PackedSheet> {
-  const { isZip, openSheet } = await import('./opening');
+  const { readChosenSheet } = await import('./choosing-sheet');
   const content = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-  const { rows, ...outline } = readSheet(await openSheet(content, rowsWorthReading(options.kind)), options);
-  if (outline.problem && isZip(content) && Object.keys(outline.columns).length === 0)
-    outline.problem.message += ' (only a workbook’s first sheet is read)';
+  const { rows, ...outline } = await readChosenSheet(content, options);
   return { ...outline, rows: pack(rows) };
 }
 

@@ -2,9 +2,10 @@ import iconv from 'iconv-lite';
 import { describe, expect, test } from 'vitest';
 import { SAMPLES, UNSAFE_SAMPLES } from '../../../../test/support/sample-files';
 import { textCells, workbook } from '../../../../test/support/spreadsheets';
-import { openSheet } from './opening';
+import { openFile } from './opening';
 
-const open = (content) => openSheet(Buffer.from(content), 100);
+const firstSheet = async (content) => (await openFile(Buffer.from(content)))[0].read(100);
+const open = async (content) => (await firstSheet(content)).rows;
 const cellsOf = async (content) => (await open(content)).map(({ cells }) => cells);
 
 describe('delimited text', () => {

@@ -1,10 +1,12 @@
-import type { SheetRow } from '@countersign/core';
+import type { Sheet } from '@countersign/core';
 import { CsvError } from 'csv-parse';
 import { fileTypeFromBuffer } from 'file-type';
 import { Refused } from '../platform/http/refused';
+import { openArchive } from './archive';
 import { textRows } from './delimited-text';
+import type { SheetSource } from './sheet-source';
 import { noSpreadsheet, unreadable } from './unreadable';
-import { workbookRows } from './workbook';
+import { workbookSheets } from './workbook';
 
 const MOST_COLUMNS = 1000;
 
@@ -12,7 +14,10 @@ const MOST_COLUMNS = 1000;
 const MOST_CELLS = 5_000_000;
 const LAST_ROW = 1_048_576;
 
-export const isZip = (bytes: Buffer) => bytes.toString('latin1', 0, 4) === 'PK\x03\x04';
+/** Without the copies of a file's attributes that a Mac adds to a ZIP. */
+const ZIPPED_LIST = /^(?!__MACOSX\/).*\.[ct]sv$/i;
+
+const isZip = (bytes: Buffer) => bytes.toString('latin1', 0, 4) === 'PK\x03\x04';
 
 /** Text can begin like a picture (“BMW…”, “GIFT…”), so a signature alone proves nothing unless it is a document's. */
 async function isAnotherKindOfFile(bytes: Buffer): Promise<boolean> {
@@ -32,13 +37,38 @@ function refusalOf(failure: unknown): Refused {
   return failure instanceof Refused ? failure : noSpreadsheet();
 }
 
-/** The first `most` rows that are not empty, of a workbook or of delimited text. */
-export async function openSheet(bytes: Buffer, most: number): Promise<SheetRow[]> {
-  const rows: SheetRow[] = [];
+const refuseFile = (failure: unknown) => Promise.reject(refusalOf(failure));
+
+async function sourcesIn(bytes: Buffer, encoding?: string): Promise<SheetSource[]> {
+  if (!isZip(bytes))
+    return (await isAnotherKindOfFile(bytes)) ? [] : [{ name: '', rows: (facts) => textRows(bytes, facts, encoding) }];
+  const archive = await openArchive(bytes);
+  const sheets = await workbookSheets(archive);
+  if (sheets.length > 0) return sheets;
+  return archive.files
+    .filter(({ name }) => ZIPPED_LIST.test(name))
+    .map((file) => ({
+      name: file.name,
+      async *rows(facts) {
+        yield* textRows(await file.bytes(), facts, encoding);
+      },
+    }));
+}
+
+export interface OpenSheet {
+  /** A text file's only sheet has none. */
+  name: string;
+  /** The first `most` rows that are neither empty nor hidden. */
+  read(most: number): Promise<Sheet>;
+}
+
+/** The sheets of a workbook, of a ZIP of delimited text, or of such text itself. */
+export async function openFile(bytes: Buffer, encoding?: string): Promise<[OpenSheet, ...OpenSheet[]]> {
   let cellCount = 0;
-  try {
-    if (!isZip(bytes) && (await isAnotherKindOfFile(bytes))) throw noSpreadsheet();
-    for await (const row of isZip(bytes) ? workbookRows(bytes) : textRows(bytes)) {
+
+  async function read(source: SheetSource, most: number): Promise<Sheet> {
+    const sheet: Sheet = { name: source.name, rows: [] };
+    for await (const row of source.rows(sheet)) {
       cellCount += row.cells.length;
       if (cellCount > MOST_CELLS || row.row > LAST_ROW)
         throw unreadable(
@@ -47,10 +77,18 @@ export async function openSheet(bytes: Buffer, most: number): Promise<SheetRow[]
         );
       const width = row.cells.findLastIndex((cell) => String(cell).trim()) + 1;
       if (width > MOST_COLUMNS) throw unreadable('file_too_large', 'A file can have at most 1,000 columns');
-      if (width > 0 && rows.push(row) === most) break;
+      if (width === 0) continue;
+      if (row.hidden) sheet.hiddenRowCount = (sheet.hiddenRowCount ?? 0) + 1;
+      else if (sheet.rows.push(row) === most) break;
     }
-  } catch (failure) {
-    throw refusalOf(failure);
+    return sheet;
   }
-  return rows;
+
+  const sources = await sourcesIn(bytes, encoding).catch(refuseFile);
+  const [first, ...later] = sources.map((source): OpenSheet => ({
+    name: source.name,
+    read: (most) => read(source, most).catch(refuseFile),
+  }));
+  if (!first) throw noSpreadsheet();
+  return [first, ...later];
 }

@@ -2,9 +2,10 @@ import {
   checkAdministrator,
   checkImporter,
   IMPORT_KINDS,
-  ImportFields,
+  ImportChoices,
   ImportQuery,
   invalid,
+  LineImportQuery,
   LIST_KINDS,
   MAX_FILE_BYTES,
   refuse,
@@ -41,7 +42,7 @@ async function readForm(request: FastifyRequest) {
   }
   if (!bytes) throw malformed;
   if (bytes.length > MAX_FILE_BYTES) enforce(refuse('file_too_large', { path: 'file' }));
-  return { bytes, ...ImportFields.parse(fields) };
+  return { bytes, choices: ImportChoices.parse(fields) };
 }
 
 export function spreadsheetRoutes(app: Http, services: Services): void {
@@ -54,7 +55,8 @@ export function spreadsheetRoutes(app: Http, services: Services): void {
   }
 
   for (const kind of IMPORT_KINDS) {
-    app.post(`/imports/${kind}`, { schema: { querystring: ImportQuery } }, async (request, reply) => {
+    const querystring = kind === 'lines' ? LineImportQuery : ImportQuery;
+    app.post(`/imports/${kind}`, { schema: { querystring } }, async (request, reply) => {
       const { preview, ...result } = await importUpload(request, kind, request.query);
       const answer = request.query.preview ? { ...result, preview } : result;
       return reply.type('application/json; charset=utf-8').send(longJson(answer));
@@ -67,7 +69,7 @@ export function spreadsheetRoutes(app: Http, services: Services): void {
       });
 
       app.post(`/imports/${kind}/problems.${format}`, async (request, reply) => {
-        const { preview } = await importUpload(request, kind, { dryRun: true });
+        const { preview } = await importUpload(request, kind, { ...querystring.parse(request.query), dryRun: true });
         return sendTable(reply, format, problemTable(kind, preview));
       });
     }

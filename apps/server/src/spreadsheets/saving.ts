@@ -1,14 +1,12 @@
-import type { Instant, ListKind, Person } from '@countersign/core';
+import type { Instant, Person } from '@countersign/core';
 import { administer } from '../company/administration';
 import type { Database } from '../platform/database/database';
 import type { Letter } from '../platform/mail/mailer';
 import { pack, type Packed } from '../platform/packing';
 import type { Recording } from '../services';
-import { enterRows, type PackedSheet, type Tally } from './entering';
+import { enterRows, type SheetImport, type Tally } from './entering';
 
-export interface SaveOrder extends Pick<Recording, 'secretKey' | 'publicUrl'> {
-  kind: ListKind;
-  sheet: PackedSheet;
+export interface SaveOrder extends SheetImport, Pick<Recording, 'secretKey' | 'publicUrl'> {
   actor: Person | null;
   at: Instant;
   skipProblems?: boolean;
@@ -25,13 +23,13 @@ class NothingSaved extends Error {
   }
 }
 
-function packed({ rows, outcomes, rejected }: Tally): PackedTally {
-  return { rows: pack(rows), outcomes: pack(outcomes), rejected: pack(rejected) };
+function packed({ rows, outcomes, rejected, notes }: Tally): PackedTally {
+  return { rows: pack(rows), outcomes: pack(outcomes), rejected: pack(rejected), notes: pack(notes) };
 }
 
 /** Saves a whole sheet or nothing of it, and leaves the mail that this causes to the caller. */
 export async function saveSheet(db: Database, order: SaveOrder) {
-  const { kind, sheet, actor, at, skipProblems, onBatch, secretKey, publicUrl } = order;
+  const { actor, at, skipProblems, onBatch, secretKey, publicUrl } = order;
   const letters: Letter[] = [];
   const services: Recording = {
     db,
@@ -42,7 +40,7 @@ export async function saveSheet(db: Database, order: SaveOrder) {
   };
   try {
     const saved = await administer(services, actor && { person: actor }, async (administration) => {
-      const { register, tally, batches } = enterRows(administration, kind, sheet);
+      const { register, tally, batches } = enterRows(administration, order);
       const stopped = () => tally.rejected.length > 0 && !skipProblems;
       for await (const edits of batches) {
         if (edits.length > 0 && !stopped()) await register.save(administration, edits);

@@ -108,7 +108,9 @@ export type RateQuery = z.infer<typeof RateQuery>;
 
 export const CurrencyParameter = z.object({ currency: field.currency });
 
-export const RateInput = z.object({ rate: field.fine(field.positive('Enter a rate'), 12) });
+export const RATE_DECIMALS = 12;
+
+export const RateInput = z.object({ rate: field.fine(field.positive('Enter a rate'), RATE_DECIMALS) });
 export type RateInput = z.infer<typeof RateInput>;
 
 /** With `replaces`, the rate as last seen or null for none, an edit made on stale data is refused. */

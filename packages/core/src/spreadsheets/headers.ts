@@ -1,19 +1,15 @@
 import { isCurrency } from '../money/currency';
+import type { ColumnChoices } from './choices';
 import type { SheetField } from './kinds';
-import type { ColumnChoices } from './schemas';
 import { HEADER_SEARCH_ROWS, type Cell, type SheetRow } from './sheet';
+import type { Positions, Table } from './table';
 import { cellText, squash } from './text-cells';
 
-/** From a field's name to the position of its column. */
-export type Positions = Map<string, number>;
-
-export interface Table {
-  header: SheetRow;
-  /** Each different from the others, so that a person can choose it. */
-  headers: string[];
-  positions: Positions;
-  rows: SheetRow[];
-}
+/**
+ * `2027`, `FY27` or `2027/28`, but not the year of a date.
+ * The groups are the first year's last two digits, in either spelling, and the second year.
+ */
+export const YEARS = /(?:fy ?'?(?:20)?(\d\d)|(?<!\d[./-]?|\d [a-z]+ )20(\d\d))(?: ?[/–-] ?((?:20)?\d\d))?(?![./-]?\d)/i;
 
 export function headersOf(cells: readonly Cell[]): string[] {
   const seen = new Map<string, number>();
@@ -30,13 +26,19 @@ export function headersOf(cells: readonly Cell[]): string[] {
 /** `Budget 2027 (net)` and `Budget EUR` are budgets. */
 function withoutRemarks(header: string): string {
   return header
-    .replace(/\(.*?\)|\[.*?\]|\b(fy ?)?20\d\d(\/\d+)?\b/gi, '')
+    .replace(/\(.*?\)|\[.*?\]/g, '')
+    .replace(YEARS, '')
     .replace(/(?: in)?[ _]([a-z]{3})\s*$/i, (remark, code: string) => (isCurrency(code.toUpperCase()) ? '' : remark));
 }
 
+export const bareHeader = (header: string) => squash(withoutRemarks(header));
+
+export const isHeaderOf = ({ label, aliases }: SheetField, header: string) =>
+  [label, ...aliases].map(squash).includes(bareHeader(header));
+
 export function matchColumns(fields: readonly SheetField[], headers: string[], choices: ColumnChoices): Positions {
   const positions: Positions = new Map();
-  const spellings = [headers.map(squash), headers.map((header) => squash(withoutRemarks(header)))] as const;
+  const spellings = [headers.map(squash), headers.map(bareHeader)] as const;
 
   for (const { name } of fields) {
     const chosen = choices[name];
@@ -65,17 +67,21 @@ function repeats(header: SheetRow, { cells }: SheetRow): boolean {
 
 /** The header is the row that names the most fields. Where two name as many, it is the fuller one, then the first. */
 export function findTable(fields: readonly SheetField[], rows: SheetRow[], choices: ColumnChoices): Table | undefined {
+  const extras = fields.filter(({ use }) => use === 'extra').map(({ name }) => name);
   const [best] = rows
     .slice(0, HEADER_SEARCH_ROWS)
     .map((header, index) => {
       const headers = headersOf(header.cells);
       const positions = matchColumns(fields, headers, choices);
       // Leaving a column out must not make another row the header.
-      const named = new Set([...positions.values(), ...matchColumns(fields, headers, {}).values()]).size;
+      const matches = [...positions, ...matchColumns(fields, headers, {})];
+      const named = new Set(matches.flatMap(([name, position]) => (extras.includes(name) ? [] : position))).size;
       return { header, headers, positions, index, named, filled: header.cells.filter((cell) => cellText(cell)).length };
     })
     .sort((a, b) => b.named - a.named || b.filled - a.filled);
-  return best && { ...best, rows: rows.slice(best.index + 1).filter((row) => !repeats(best.header, row)) };
+  if (!best) return undefined;
+  const below = rows.slice(best.index + 1).filter((row) => !repeats(best.header, row));
+  return { ...best, titles: rows.slice(0, best.index), rows: below };
 }
 
 /** Why the rows cannot be read with these columns, if they cannot. */

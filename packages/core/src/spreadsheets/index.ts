@@ -1,6 +1,17 @@
+export {
+  ColumnChoices,
+  formFieldsOf,
+  ImportChoices,
+  withChoice,
+  type OfferedChoice,
+  type PickedChoices,
+} from './choices';
+export { currencyNamedIn } from './currency-marks';
 export * from './formats';
 export * from './kinds';
 export * from './reading';
+export { problemAt, type GoodRow } from './rows';
 export * from './schemas';
-export type { Cell, SheetRow } from './sheet';
+export { HEADER_SEARCH_ROWS, UNCALCULATED, type Cell, type Fault, type Sheet, type SheetRow } from './sheet';
+export type { ReadingOptions } from './table';
 export { changedFields, isNumeric, valuesOf, writeCell } from './values';

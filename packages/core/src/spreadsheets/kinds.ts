@@ -3,6 +3,7 @@ import { checkAdministrator } from '../people/changes';
 import { holds, type Person } from '../people/person';
 import { refuse, type Verdict } from '../refusal';
 import { CostCentreInput, CurrencyParameter, RateInput } from '../schemas/company';
+import * as field from '../schemas/fields';
 import { UserInput } from '../schemas/people';
 import { LineInput, MAX_LINES } from '../schemas/request-inputs';
 import { SupplierInput } from '../schemas/suppliers';
@@ -25,9 +26,9 @@ export interface SheetField {
   name: string;
   /** Its header in exports and templates. */
   label: string;
-  type: 'text' | 'code' | 'number' | 'amount' | 'limit' | 'flag' | 'roles';
-  /** A `part` is joined into the name, and is never exported. */
-  use: 'required' | 'optional' | 'part';
+  type: 'text' | 'code' | 'number' | 'price' | 'amount' | 'limit' | 'day' | 'flag' | 'roles';
+  /** A `part` is joined into the name, and an `extra` says what the other columns mean. Neither is exported. */
+  use: 'required' | 'optional' | 'part' | 'extra';
   /** Other usual headers, the likeliest first. */
   aliases: string[];
 }
@@ -49,11 +50,19 @@ const fieldFor =
     aliases: aliases.split(','),
   });
 const [required, optional, part] = [fieldFor('required'), fieldFor('optional'), fieldFor('part')];
+const extra = fieldFor('extra');
 
 const EMAIL = 'work email, business email, primary email, mail, e-mail-adresse, courriel';
 const CURRENCY = 'currency code, ccy, währung, devise';
 const department = optional('department', 'Department', 'text', 'dept, department name, division, team, abteilung');
 const active = optional('active', 'Active', 'flag', 'activated, is active, enabled, account enabled, status, aktiv');
+const amountsIn = extra('currency', 'Currency', 'text', CURRENCY);
+export const BUDGET = optional(
+  'budget',
+  'Budget',
+  'amount',
+  'annual budget, yearly budget, budget amount, jahresbudget',
+);
 
 export const SHEET_LAYOUTS: Record<ImportKind, SheetLayout> = {
   users: {
@@ -113,16 +122,26 @@ export const SHEET_LAYOUTS: Record<ImportKind, SheetLayout> = {
         'cost centre name, cost center name, cost centre, cost center, title, description, bezeichnung',
       ),
       department,
-      optional('budget', 'Budget', 'amount', 'annual budget, yearly budget, budget amount, jahresbudget'),
+      BUDGET,
       active,
+      amountsIn,
+      extra('year', 'Year', 'text', 'budget year, financial year, fiscal year, fy, jahr, geschäftsjahr, exercice'),
     ],
   },
   'exchange-rates': {
-    schema: CurrencyParameter.extend(RateInput.shape),
+    schema: CurrencyParameter.extend({ ...RateInput.shape, date: field.day().optional() }),
     maxRows: MAX_IMPORT_ROWS,
     fields: [
       required('currency', 'Currency', 'text', `${CURRENCY}, iso code, code`),
       required('rate', 'Rate', 'number', 'exchange rate, fx rate, kurs, wechselkurs, taux'),
+      extra(
+        'date',
+        'Date',
+        'day',
+        'rate date, as of, as at, valid from, effective date, start date, updated, last updated, day, datum',
+      ),
+      extra('units', 'Units', 'text', 'unit, per, nominal, amount, quantity, multiplier, factor, einheit, einheiten'),
+      extra('base', 'Base currency', 'text', 'base, from currency, basiswährung'),
     ],
   },
   lines: {
@@ -141,12 +160,25 @@ export const SHEET_LAYOUTS: Record<ImportKind, SheetLayout> = {
       required(
         'estUnitPrice',
         'Unit price',
-        'number',
-        'estimated unit price, price per unit, price each, unit cost, price, einzelpreis, preis, prix unitaire',
+        'price',
+        `estimated unit price, price per unit, price each, unit cost, cost each, einzelpreis, stückpreis, prix unitaire,
+         price, preis, each`,
+      ),
+      amountsIn,
+      extra(
+        'discount',
+        'Discount',
+        'text',
+        'disc, discount percent, discount amount, line discount, rebate, rabatt, remise',
       ),
     ],
   },
 };
 
 /** The fields that a record has, in the order of an export. */
-export const recordFields = (kind: ImportKind) => SHEET_LAYOUTS[kind].fields.filter(({ use }) => use !== 'part');
+export const recordFields = (kind: ImportKind) =>
+  SHEET_LAYOUTS[kind].fields.filter(({ use }) => use === 'required' || use === 'optional');
+
+/** The fields that a person can match. An extra one shows only if the file has it, or the person has left it out. */
+export const matchableFields = (kind: ImportKind, columns: object) =>
+  SHEET_LAYOUTS[kind].fields.filter(({ name, use }) => use !== 'extra' || name in columns);

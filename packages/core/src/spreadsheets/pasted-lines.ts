@@ -1,8 +1,9 @@
-import { headersOf, matchColumns, type Table } from './headers';
+import type { ColumnChoices } from './choices';
+import { headersOf, matchColumns } from './headers';
 import { SHEET_LAYOUTS } from './kinds';
 import { numbersIn } from './number-cells';
-import type { ColumnChoices } from './schemas';
 import { HEADER_SEARCH_ROWS, type Cell, type SheetRow } from './sheet';
+import type { Table } from './table';
 
 /** The orders of text (T) and number (N) columns that leave no doubt. A last number is the line's total. */
 const USUAL_ORDERS: [RegExp, string[]][] = [
@@ -27,5 +28,5 @@ export function pastedLines(rows: SheetRow[], choices: ColumnChoices): Table | u
   const order = USUAL_ORDERS.find(([pattern]) => pattern.test(shape))?.[1] ?? [];
   const usual = Object.fromEntries(order.map((name, position) => [name, headers[position] ?? null]));
   const positions = matchColumns(SHEET_LAYOUTS.lines.fields, headers, { ...usual, ...choices });
-  return { header: first, headers, positions, rows };
+  return { titles: [], header: first, headers, positions, rows };
 }

@@ -1,20 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { read } from '../../../../test/support/sheet-reading';
 import { guardFormula, unguardFormula } from './formats';
-import { readSheet } from './reading';
-
-/** Each line is a row, with `|` between its cells. */
-function read(kind, lines, options = {}) {
-  const sheet = lines.map((line, index) => ({ row: index + 1, cells: Array.isArray(line) ? line : line.split('|') }));
-  const { rows, problem, columns } = readSheet(sheet, { kind, currency: 'EUR', ...options });
-  const all = [...rows];
-  return {
-    problem,
-    columns,
-    values: all.flatMap(({ values }) => values ?? []),
-    problems: all.flatMap(({ problems = [] }) => problems.map(({ row, column, message }) => [row, column, message])),
-  };
-}
 
 describe('headers', () => {
   test('are recognised whatever their case and punctuation, below a title, among unknown columns', () => {
@@ -81,7 +68,7 @@ describe('numbers', () => {
   });
 
   test('that could be read two ways are a problem that says so', () => {
-    const twoWays = [2, 'Budget 2027', expect.stringMatching(/^1,234 could be read two ways.*Write 1234 or 1.2340$/)];
+    const twoWays = [2, 'Budget 2027', expect.stringMatching(/^1,234 could be read two ways.*write 1234 or 1.2340$/)];
     expect(budgets('1,234', '500').problems).toEqual([twoWays]);
     expect(budgets('1,234', '1.5', '1,5').problems).toEqual([twoWays]);
   });
@@ -152,7 +139,7 @@ describe('rows', () => {
 describe('a bank’s rates', () => {
   const lines = ['Date| USD| GBP| CZK| CYP|', '12 April 2026|9|9|9|N/A|', '13 April 2026| 1.25| 0.8| 24.378|N/A|'];
   const rates = (currency) =>
-    read('exchange-rates', lines, { currency }).values.map((each) => `${each.currency} ${each.rate}`);
+    read('exchange-rates', lines, { company: { currency } }).values.map((each) => `${each.currency} ${each.rate}`);
 
   test('run across, and the newest day counts', () => {
     expect(rates('EUR')).toEqual(['USD 1.25', 'GBP 0.8', 'CZK 24.378']);
@@ -160,7 +147,7 @@ describe('a bank’s rates', () => {
 
   test('become cross rates for a company in another currency, which must be among them', () => {
     expect(rates('GBP')).toEqual(['USD 1.5625', 'CZK 30.4725', 'EUR 1.25']);
-    expect(read('exchange-rates', lines, { currency: 'AED' }).problem.message).toContain(
+    expect(read('exchange-rates', lines, { company: { currency: 'AED' } }).problem.message).toContain(
       'without a clear rate for AED',
     );
   });

@@ -1,30 +1,14 @@
 import * as z from 'zod';
-import { flagParameter } from '../schemas/common';
+import { flagParameter, parameter } from '../schemas/common';
+import * as field from '../schemas/fields';
 import type { SomeRequests } from '../schemas/people';
+import type { ImportChoices, OfferedChoice } from './choices';
 
 export const ImportQuery = z.object({ dryRun: flagParameter, skipProblems: flagParameter, preview: flagParameter });
-export type ImportQuery = z.infer<typeof ImportQuery>;
 
-const MATCHING = 'Give the columns as JSON from field to header, such as {"name": "Company"}';
-
-/** From field to header. Null leaves a field out, and one that is not named is matched as usual. */
-export const ColumnChoices = z.record(z.string(), z.string(MATCHING).nullable(), MATCHING);
-export type ColumnChoices = z.infer<typeof ColumnChoices>;
-
-export const ImportFields = z.object({
-  columns: z
-    .string()
-    .transform((text): unknown => {
-      try {
-        return JSON.parse(text || '{}');
-      } catch {
-        return text;
-      }
-    })
-    .or(z.unknown())
-    .pipe(ColumnChoices)
-    .optional(),
-});
+/** `currency` is that of the request which the lines are for. */
+export const LineImportQuery = ImportQuery.extend({ currency: parameter(field.currency) });
+export type ImportQuery = z.infer<typeof LineImportQuery>;
 
 export type FieldValue = string | boolean | null | readonly string[];
 
@@ -38,7 +22,32 @@ export interface ImportProblem {
   column: string | null;
   field: string | null;
   message: string;
+  /** The choice that would settle it, if one would. */
+  choice?: keyof ImportChoices;
 }
+
+/** Something that the person should know about how the file was read. It keeps nothing from being saved. */
+export const ImportNote = z.object({
+  code: z.enum([
+    'sheet',
+    'encoding',
+    'hidden_rows',
+    'hidden_column',
+    'total_left_out',
+    'total_kept',
+    'possible_total',
+    'total_differs',
+    'discount',
+    'other_currency',
+    'other_year',
+    'old_rates',
+    'replaces_newer_rates',
+    'step_down',
+  ]),
+  row: z.number().nullable(),
+  message: z.string(),
+});
+export type ImportNote = z.infer<typeof ImportNote>;
 
 export interface RejectedRow {
   row: number;
@@ -62,6 +71,7 @@ export interface SheetOutline {
 }
 
 export interface ImportPreview extends SheetOutline {
+  choices: OfferedChoice[];
   /** One for each of the result's `rows`. */
   outcomes: RowOutcome[];
   rejected: RejectedRow[];
@@ -75,6 +85,7 @@ export interface ImportResult {
   updated: number;
   unchanged: number;
   problems: ImportProblem[];
+  notes: ImportNote[];
   rows: RowValues[];
 }
 

@@ -1,16 +1,38 @@
+import type { ImportChoices } from './choices';
+
 /** Only a workbook has number cells. In delimited text everything is text. */
 export type Cell = string | number;
+
+/** Stands for a formula that was saved without its result. */
+export const UNCALCULATED = '#FORMULA?';
 
 export interface SheetRow {
   /** The file's first row is 1. */
   row: number;
   cells: Cell[];
+  /** The currency signs or codes that a workbook shows beside its numbers, by position. */
+  currencies?: Partial<Record<number, string>>;
+}
+
+export interface Sheet {
+  /** Those that are visible and not empty. */
+  rows: SheetRow[];
+  name?: string;
+  hiddenRowCount?: number;
+  hiddenColumns?: { from: number; to: number }[];
+  /** The code page in which text was read that is not Unicode. */
+  encoding?: string;
+}
+
+export interface Fault {
+  message: string;
+  /** The choice that would settle it. */
+  choice?: keyof ImportChoices;
 }
 
 /** Something that keeps the whole file from being read, so it cannot be skipped. */
-export interface SheetProblem {
+export interface SheetProblem extends Fault {
   row: number;
-  message: string;
 }
 
 /** The header must be among this many rows that are not empty. */

@@ -2,34 +2,49 @@ import Big from 'big.js';
 import { ROLE_NAMES, ROLES } from '../people/person';
 import { taxKeyOf } from '../tax-number';
 import { referenceKey } from '../text';
+import { daysIn } from './day-cells';
 import type { SheetField } from './kinds';
 import { numbersIn, unmistakable } from './number-cells';
 import type { DecimalSeparator } from '../money/typed-number';
 import type { FieldValue, RowValues } from './schemas';
-import type { Cell } from './sheet';
+import { UNCALCULATED, type Cell, type Fault } from './sheet';
 import { cellText, meansNothing, readFlag, readRoles, tidyText } from './text-cells';
 
 const UNLIMITED = /^(unlimited|∞|unbegrenzt|illimitée?)$/i;
 const FORMULA_ERROR = /^#(N\/A|NV|DIV\/0!|[A-Z]{3,8}[!?])$/;
 const SHORTENED = /^\d[.,]\d+E\+\d+$/;
 
-export const isNumeric = ({ type }: SheetField) => type === 'number' || type === 'amount' || type === 'limit';
+export const isMoney = ({ type }: SheetField) => type === 'price' || type === 'amount' || type === 'limit';
+export const isNumeric = (field: SheetField) => field.type === 'number' || isMoney(field);
 
 /** What an empty cell gives. Where that is undefined, the field is left alone. */
 function emptyValue({ name, type, use }: SheetField): FieldValue | undefined {
   if (type === 'limit') return '0';
   if (type === 'amount') return null;
-  return type === 'flag' || type === 'roles' || name === 'currency' || use === 'required' ? undefined : '';
+  return type === 'flag' || type === 'roles' || name === 'currency' || use === 'required' || use === 'extra'
+    ? undefined
+    : '';
 }
 
-type Reading = { value: FieldValue | undefined } | { problem: string };
+type Reading = { value: FieldValue | undefined } | Fault;
 
 function readNumber(cell: Cell, separator: DecimalSeparator | undefined): Reading {
   const [value, other] = numbersIn(cell, separator).sort((a, b) => Number(b) - Number(a));
-  if (value === undefined) return { problem: 'This is not a number' };
+  if (value === undefined) return { message: 'This is not a number' };
   if (other === undefined) return { value };
   return {
-    problem: `${cellText(cell)} could be read two ways, with a thousands or a decimal separator. Write ${value} or ${unmistakable(other)}`,
+    choice: 'decimalMark',
+    message: `${cellText(cell)} could be read two ways, with a thousands or a decimal separator. Choose the decimal mark, or write ${value} or ${unmistakable(other)}`,
+  };
+}
+
+function readDay(text: string): Reading {
+  const [value, other] = daysIn(text);
+  if (value === undefined) return { message: 'Write this date as YYYY-MM-DD' };
+  if (other === undefined) return { value };
+  return {
+    choice: 'dateOrder',
+    message: `${text} could be read two ways. Choose the order of day and month, or write ${value} or ${other}`,
   };
 }
 
@@ -38,15 +53,19 @@ export function readCell(field: SheetField, cell: Cell, separator: DecimalSepara
   const mayBeAName = field.use === 'required' && !isNumeric(field) && text !== '' && text !== 'NULL';
   if (meansNothing(text) && !mayBeAName) return { value: emptyValue(field) };
   if (text.includes('\ufffd'))
-    return { problem: 'Some letters could not be read. Save the file as XLSX or as CSV UTF-8' };
-  if (FORMULA_ERROR.test(text)) return { problem: 'A formula has failed here. Correct or clear the cell' };
+    return { message: 'Some letters could not be read. Save the file as XLSX or as CSV UTF-8' };
+  if (text === UNCALCULATED)
+    return { message: 'This formula has no saved result. Open the file in a spreadsheet program and save it again' };
+  if (FORMULA_ERROR.test(text)) return { message: 'A formula has failed here. Correct or clear the cell' };
 
-  const or = (value: FieldValue | undefined, problem: string) => (value === undefined ? { problem } : { value });
+  const or = (value: FieldValue | undefined, message: string) => (value === undefined ? { message } : { value });
   switch (field.type) {
     case 'text':
       return { value: text };
     case 'code':
       return or(SHORTENED.test(text) ? undefined : text, 'A spreadsheet has cut digits off. Format the column as text');
+    case 'day':
+      return readDay(text);
     case 'flag':
       return or(readFlag(text), 'Use Yes or No');
     case 'roles':

@@ -1,4 +1,4 @@
-import type { ImportResult } from '@countersign/core';
+import { ImportChoices, ImportNote, type ImportResult } from '@countersign/core';
 import * as z from 'zod';
 import { answerSchema, type JsonSchema } from './json-schemas';
 
@@ -20,9 +20,20 @@ const form = (fields: Record<string, string>) =>
     },
   });
 
+const IMPORT_CHOICES: Record<keyof ImportChoices, string> = {
+  columns: 'JSON from field to header, such as {"name": "Company"}',
+  sheet: 'The name of a workbook’s sheet, or of a file in a ZIP',
+  encoding: 'For text that is not Unicode, such as windows-1250',
+  decimalMark: 'A point or a comma, for numbers like 1,234',
+  dateOrder: 'day-first or month-first, for dates like 01/02/2027',
+  budgetYear: 'The year in which the budgets’ financial year starts',
+  keepRows: 'Rows to keep although they look like totals, such as 5,9',
+  stepDown: 'true, if the file may take away your own Administrator role',
+};
+
 const UPLOADS = [
   [/^POST \/files$/, form({ requestId: 'Without one the file is private', name: 'Replaces the file’s own name' })],
-  [/^POST \/imports\//, form({ columns: 'JSON from field to header, such as {"name": "Company"}' })],
+  [/^POST \/imports\//, form(IMPORT_CHOICES)],
 ] as const;
 
 const Imported: z.ZodType<Omit<ImportResult, 'rows'>> = z.object({
@@ -31,8 +42,15 @@ const Imported: z.ZodType<Omit<ImportResult, 'rows'>> = z.object({
   updated: z.number(),
   unchanged: z.number(),
   problems: z.array(
-    z.object({ row: z.number(), column: z.string().nullable(), field: z.string().nullable(), message: z.string() }),
+    z.object({
+      row: z.number(),
+      column: z.string().nullable(),
+      field: z.string().nullable(),
+      message: z.string(),
+      choice: ImportChoices.keyof().optional(),
+    }),
   ),
+  notes: z.array(ImportNote),
   rows: z.array(z.record(z.string(), z.unknown())),
 });
 

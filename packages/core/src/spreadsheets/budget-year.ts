@@ -1,0 +1,66 @@
+import { financialYear, financialYearName } from '../reports/periods';
+import type { OfferedChoice } from './choices';
+import { isHeaderOf, YEARS } from './headers';
+import { BUDGET } from './kinds';
+import type { Sheet } from './sheet';
+import { cellOf, headingAt, textOf, type Findings, type ReadingOptions, type Table } from './table';
+import { cellText } from './text-cells';
+
+/** The first year of `2027`, `FY27` or `2027/28`. */
+export function yearIn(text: string): number | undefined {
+  const [, short, long] = YEARS.exec(text) ?? [];
+  return (short ?? long) ? 2000 + Number(short ?? long) : undefined;
+}
+
+/** This year comes first, then no year, then the years to come and last the past ones, each by their distance. */
+function likeliest<Item>(items: Item[], textOfItem: (item: Item) => string, thisYear: number): Item | undefined {
+  const rank = (item: Item, year = yearIn(textOfItem(item)) ?? thisYear + 0.5) =>
+    year >= thisYear ? year - thisYear : 100 + thisYear - year;
+  return [...items].sort((a, b) => rank(a) - rank(b))[0];
+}
+
+/** Finds the financial year that the budgets are for: in their heading, a Year column, a title or the sheet's name. */
+export function withBudgetYear(
+  found: Table,
+  sheet: Sheet,
+  { company, columns = {}, budgetYear: chosen }: ReadingOptions,
+): Findings & { table: Table; budgetYear?: number; writtenYear?: number } {
+  const matched = found.positions.get('budget');
+  if (matched === undefined) return { table: found };
+  const thisYear = financialYear(company).year;
+  const nameOf = (year: number) => financialYearName(financialYear(company, year));
+
+  const budgets =
+    'budget' in columns ? [] : found.headers.flatMap((header, at) => (isHeaderOf(BUDGET, header) ? at : []));
+  const position = likeliest(budgets, (at) => headingAt(found, at), chosen ?? thisYear) ?? matched;
+  const table = { ...found, positions: new Map(found.positions).set('budget', position) };
+
+  const years = table.positions.has('year')
+    ? [...new Set(table.rows.map((row) => cellText(cellOf(table, row, 'year'))))]
+    : [];
+  const titles = [...table.titles.map(textOf), sheet.name ?? ''].filter((text) =>
+    /^(\D*budget\D*|\s*)$/i.test(text.replace(YEARS, '')),
+  );
+  const source =
+    [headingAt(table, position), likeliest(years, String, chosen ?? thisYear) ?? '', ...titles].find(yearIn) ?? '';
+  const writtenYear = yearIn(source);
+
+  // Companies name a year that runs from April to March after either of its ends.
+  let offer: OfferedChoice | undefined;
+  if (writtenYear && writtenYear !== thisYear && company.financialYearStartMonth > 1 && !YEARS.exec(source)?.[3]) {
+    const options = [writtenYear - 1, writtenYear].map((year) => ({ value: String(year), label: nameOf(year) }));
+    offer = { name: 'budgetYear', options, value: chosen ? String(chosen) : null };
+    const message = `“${source}” could mean ${nameOf(writtenYear - 1)} or ${nameOf(writtenYear)}. Choose the financial year`;
+    if (!chosen) return { table, offer, problem: { row: table.header.row, message, choice: 'budgetYear' } };
+  }
+
+  const budgetYear = chosen ?? writtenYear ?? thisYear;
+  const message = `These budgets are for ${nameOf(budgetYear)}. Those for ${nameOf(thisYear)} stay as they are`;
+  return {
+    table,
+    offer,
+    budgetYear,
+    writtenYear,
+    notes: budgetYear === thisYear ? [] : [{ code: 'other_year', row: null, message }],
+  };
+}

@@ -1,0 +1,41 @@
+import { daysBetween, formatDay, type Day } from '../calendar';
+import { OLD_RATE_DAYS } from '../money/exchange';
+import { daysIn, pastDays } from './day-cells';
+import type { SheetRow } from './sheet';
+import { cellOf, headingAt, textOf, type Findings, type ReadingOptions, type Table } from './table';
+import { cellText } from './text-cells';
+
+/**
+ * Writes the dates of a list of rates as YYYY-MM-DD, and keeps each currency's newest rows.
+ * `date` is the one in the heading or title, for rates that have none of their own.
+ */
+export function withRateDates(
+  table: Table,
+  { company, dateOrder }: ReadingOptions,
+): Findings & { table: Table; date?: Day } {
+  const position = table.positions.get('date');
+  const headings = [headingAt(table, table.positions.get('rate') ?? 0), ...table.titles.map(textOf)];
+  const heading = (position === undefined ? headings.find((text) => daysIn(text).length > 0) : undefined) ?? '';
+  const dateCell = (row: SheetRow) => cellOf(table, row, 'date') || heading;
+  const { daysOf, offer } = pastDays(table.rows.map(dateCell), company.today, dateOrder);
+  const [date, otherDate] = daysOf(heading);
+  if (otherDate) {
+    const message = `The date in “${heading}” could be read two ways. Choose the order of day and month`;
+    return { table, offer, problem: { row: table.header.row, message, choice: 'dateOrder' } };
+  }
+
+  const dated = table.rows.map((row) => {
+    const [day = '', other] = daysOf(dateCell(row));
+    return { row, day: other ? '' : day, currency: cellText(cellOf(table, row, 'currency')).toUpperCase() };
+  });
+  const newest = new Map<string, Day>();
+  for (const { currency, day } of dated) if (day > (newest.get(currency) ?? '')) newest.set(currency, day);
+  const rows = dated
+    .filter(({ currency, day }) => !day || day === newest.get(currency))
+    .map(({ row, day }) => ({ ...row, cells: row.cells.map((cell, at) => (at === position && day) || cell) }));
+
+  const [oldest = company.today] = [...newest.values()].sort();
+  const message = `Rates of ${formatDay(oldest)} are more than ${OLD_RATE_DAYS} days old, so they are marked as old`;
+  const isOld = daysBetween(oldest, company.today) > OLD_RATE_DAYS;
+  return { table: { ...table, rows }, date, offer, notes: isOld ? [{ code: 'old_rates', row: null, message }] : [] };
+}

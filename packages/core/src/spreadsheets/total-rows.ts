@@ -1,0 +1,116 @@
+import { fold } from '../text';
+import { isCurrencyMark } from './currency-marks';
+import { figureAt, type DecimalMarks } from './decimal-marks';
+import { SHEET_LAYOUTS } from './kinds';
+import { numbersIn } from './number-cells';
+import type { ImportNote } from './schemas';
+import { UNCALCULATED, type SheetRow } from './sheet';
+import { cellOf, type Findings, type ReadingOptions, type Table } from './table';
+import { cellText, meansNothing } from './text-cells';
+import { isMoney } from './values';
+
+const TOTAL_WORD =
+  /^((sub|grand)?tota+l[est]?|sum|summa|suma|(zwischen|gesamt|end)?summe|gesamt(betrag)?|razem|celkem|toplam|итого)$/;
+const BESIDE_TOTAL =
+  /^(sub|sous|grand|order|basket|cart|quote|invoice|estimated|budget|amount|price|cost|due|net|netto|gross|brutto|(in|ex)([ck]l?(uding)?)?|vat|tax|mwst|ht|ttc)$/;
+
+/** How near the end of a long list a row must be to be taken for a total by its name alone. */
+const CLOSING_ROWS = 3;
+
+const labelOf = ({ cells }: SheetRow) =>
+  cells
+    .filter((cell) => cell !== UNCALCULATED && numbersIn(cell).length === 0)
+    .map((cell) => cellText(cell))
+    .filter((text) => !meansNothing(text))
+    .join(' ')
+    .slice(0, 80);
+
+const wordsOf = (row: SheetRow): string[] => fold(labelOf(row)).match(/\p{L}+/gu) ?? [];
+const mentionsTotal = (row: SheetRow) => wordsOf(row).some((word) => TOTAL_WORD.test(word));
+
+/** “Order total (EUR)” can be nothing else, while “Total station” is a thing to buy. */
+export const isCalledTotal = (row: SheetRow) =>
+  mentionsTotal(row) &&
+  wordsOf(row).every((word) => TOTAL_WORD.test(word) || BESIDE_TOTAL.test(word) || isCurrencyMark(word.toUpperCase()));
+
+export const rowName = (row: SheetRow) => `Row ${row.row}${labelOf(row) && ` (“${labelOf(row)}”)`}`;
+
+const noSums = () => ({ count: 0, quantity: 0, price: 0, amount: 0, stated: 0 });
+type Sums = ReturnType<typeof noSums>;
+
+/** Each row may have been rounded by half a cent before it was added. */
+const equals = (figure: number, sum: number, { count }: Sums) =>
+  sum > 0 && Math.abs(figure - sum) <= Math.min(count * 0.005, sum / 1000);
+
+/**
+ * Takes out the rows that add up those above them, all of them or the ones since the last subtotal.
+ * `totalColumns` are those that state a line's total.
+ */
+export function withoutTotalRows(
+  table: Table,
+  { marks, totalColumns }: { marks: DecimalMarks; totalColumns: number[] },
+  { kind, keepRows = [] }: ReadingOptions,
+): Findings & { rows: SheetRow[]; totals: SheetRow[] } {
+  const { fields } = SHEET_LAYOUTS[kind];
+  const { positions } = table;
+  const priceColumn = positions.get(fields.find(isMoney)?.name ?? '');
+  const needed = fields.filter(({ name, use }) => use === 'required' && positions.has(name));
+  const isComplete = (row: SheetRow) =>
+    needed.every(({ name }) => !meansNothing(String(cellOf(table, row, name)).trim()));
+  const last = [...table.rows].reverse().find(isComplete);
+
+  function figuresOf(row: SheetRow): Sums {
+    const quantity = kind === 'lines' ? figureAt(row, positions.get('quantity'), marks) : 1;
+    const price = figureAt(row, priceColumn, marks);
+    return { count: 1, quantity, price, amount: quantity * price, stated: figureAt(row, totalColumns.at(-1), marks) };
+  }
+
+  const addsUp = (own: Sums, above: Sums) =>
+    [own.price, own.stated].some(
+      (figure) => equals(figure, above.amount, above) || equals(figure, above.stated, above),
+    );
+
+  function isSumOf(row: SheetRow, own: Sums, above: Sums): boolean {
+    if (!addsUp(own, above)) return equals(own.price, above.price, above) && mentionsTotal(row);
+    if (!isComplete(row) || mentionsTotal(row)) return true;
+    // Round budgets add up by chance too often, and a total has no code of its own.
+    if (kind !== 'lines' || above.count < 2) return false;
+    if (own.quantity === 1) return row === last;
+    return (
+      !equals(own.stated, own.amount, own) &&
+      (own.quantity === above.quantity || (own.quantity === above.count && row === last))
+    );
+  }
+
+  const [rows, totals, notes]: [SheetRow[], SheetRow[], ImportNote[]] = [[], [], []];
+  const all = noSums();
+  let section = noSums();
+  for (const [index, row] of table.rows.entries()) {
+    const [own, complete] = [figuresOf(row), isComplete(row)];
+    const note = (code: ImportNote['code'], words: string) =>
+      notes.push({ code, row: row.row, message: `${rowName(row)} ${words}` });
+    const nameDecides = kind === 'lines' || !complete || index >= table.rows.length - CLOSING_ROWS;
+
+    if (isSumOf(row, own, all) || isSumOf(row, own, section) || (nameDecides && isCalledTotal(row))) {
+      if (!keepRows.includes(row.row)) {
+        if (complete || !isCalledTotal(row)) note('total_left_out', 'looks like a total, so it is left out');
+        totals.push(row);
+        section = noSums();
+        continue;
+      }
+      note('total_kept', 'looks like a total, but is kept');
+    } else if (kind === 'cost-centres' && row === last && all.count > 1 && addsUp(own, all)) {
+      note('possible_total', 'has the sum of the other budgets. If it is a total, take it out of the file');
+    }
+
+    rows.push(row);
+    for (const sums of own.amount > 0 ? [all, section] : []) {
+      sums.count += 1;
+      sums.quantity += own.quantity;
+      sums.price += own.price;
+      sums.amount += own.amount;
+      sums.stated += own.stated || 0;
+    }
+  }
+  return { rows, totals, notes };
+}

@@ -1,0 +1,45 @@
+import { currencyNamedIn } from './currency-marks';
+import { YEARS } from './headers';
+import type { SheetField } from './kinds';
+import type { SheetProblem } from './sheet';
+import { cellOf, headingAt, type Table } from './table';
+import { cellText, meansNothing } from './text-cells';
+import { isMoney, isNumeric } from './values';
+
+const BRACKETED = /^(\(.*\)|\[.*\])$/;
+const SCALE =
+  /\b(thousands?|millions?|tsd|mio|mn)\b|\b[kTM] ?(EUR|USD|GBP|CHF|[€$£])|[€$£] ?[km]\b|(^|[^\d.,])000s?\b|\b(per|in|je|pro|x) ?1[., ]?00+\b/i;
+
+/** Takes a row of units, such as `pcs` and `EUR`, from under the header and makes it part of the headings. */
+export function withUnitsRow(fields: readonly SheetField[], table: Table): Table {
+  const [first] = table.rows;
+  if (!first || first === table.header) return table;
+  const matched = fields.filter(({ name }) => table.positions.has(name));
+  const textAt = ({ name }: SheetField) => cellText(cellOf(table, first, name));
+  const isRemark = (text: string) => meansNothing(text) || BRACKETED.test(text) || /^text$/i.test(text);
+  const names = matched.filter((field) => !isNumeric(field) && (field.use === 'required' || field.use === 'part'));
+  const units = matched.filter(isNumeric).map(textAt).filter(Boolean);
+
+  // A year under “Budget” belongs to the heading, but a price of 2027 does not.
+  const withoutYear = (text: string) => (table.positions.has('budget') ? text.replace(YEARS, '') : text);
+  const isUnit = (text: string) =>
+    BRACKETED.test(text) || SCALE.test(text) || !/[\d#]/.test(withoutYear(text)) || text === '#';
+  const hasUnits =
+    units.length > 0 || first.cells.every((cell) => isRemark(cellText(cell)) || currencyNamedIn(cellText(cell)));
+  const isUnitsRow = hasUnits && units.every(isUnit) && names.map(textAt).every(isRemark);
+  return isUnitsRow ? { ...table, units: first.cells, rows: table.rows.slice(1) } : table;
+}
+
+/** Figures in thousands, or for a hundred pieces, must not be taken at face value. */
+export function scaleProblem(fields: readonly SheetField[], table: Table): SheetProblem | undefined {
+  const scaled = fields
+    .filter((field) => isMoney(field) || field.name === 'rate')
+    .flatMap(({ name }) => table.positions.get(name) ?? [])
+    .map((position) => headingAt(table, position))
+    .find((heading) => SCALE.test(heading));
+  if (!scaled) return undefined;
+  return {
+    row: table.header.row,
+    message: `The figures under “${scaled}” are not in single units. Write them out in full, and change the heading`,
+  };
+}
