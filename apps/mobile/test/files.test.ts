@@ -6,7 +6,7 @@ import { setConnected } from './native/network';
 import { phone } from './native/phone';
 import { company, launchAs } from './support/app';
 import { control, inReach, see, sheetsClosed, tap } from './support/hands';
-import { attach, QUOTATION } from './support/writing';
+import { attach, QUOTATION, uploaded } from './support/writing';
 
 const onServer = async () => (await company.requester.files.list()).items;
 
@@ -32,6 +32,7 @@ test('a document whose upload fails is sent by Retry, and can then be shared, do
   await see('Upload failed');
   setConnected(true);
   await tap(`Retry ${QUOTATION.name}`);
+  await uploaded(QUOTATION.name);
 
   await tap(QUOTATION.name);
   await tap('Share');
@@ -71,10 +72,11 @@ test('photos from the library and the camera are shrunk, never enlarged, and can
   await waitFor(async () => expect(await onServer()).toHaveLength(3));
   expect(phone.savedImages).toEqual([
     { width: 2000, height: 1500, format: 'jpeg' },
-    { width: 640, height: 480, format: 'jpeg' },
+    { width: 640, height: 480, format: 'png' },
     { width: 1500, height: 2000, format: 'jpeg' },
   ]);
 
+  await uploaded('Pallet.jpg');
   await tap('Pallet.jpg');
   await tap('Preview');
   const { source } = (await waitFor(() => inReach().UNSAFE_getByType('Image'))).props;
@@ -91,7 +93,7 @@ test('with the camera and photos denied, a file can still be picked', async () =
   await see('Your photos cannot be opened. You can still pick a file.');
 
   await attach('Upload', 'Pick a file', [QUOTATION]);
-  await control(QUOTATION.name);
+  await uploaded(QUOTATION.name);
   expect(screen.queryByText(/You can still pick/)).toBeNull();
   expect(await onServer()).toMatchObject([{ name: QUOTATION.name }]);
 });

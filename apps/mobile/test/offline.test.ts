@@ -6,7 +6,7 @@ import { phone } from './native/phone';
 import { allInSqlite } from './native/storage';
 import { company, launch, launchAs, linkTo, openLink, openRequest, quit, signIn, signOut } from './support/app';
 import { control, pullToRefresh, see, seeNo, sheetsClosed, tap } from './support/hands';
-import { attach, QUOTATION, writeRequest } from './support/writing';
+import { attach, QUOTATION, uploaded, writeRequest } from './support/writing';
 
 test('10. Offline: a request that was never opened is read from SQLite after a restart, with its actions disabled', async () => {
   await company.submitted();
@@ -86,6 +86,7 @@ test('signing out wipes the cache and every copy of a file, and a draft waits fo
   await tap('Files');
   await attach('Attach a file', 'Choose a photo', [{ width: 800, height: 600, fileName: 'Bench.heic' }]);
   await attach('Attach a file', 'Pick a file', [QUOTATION]);
+  await uploaded(QUOTATION.name);
   await tap(QUOTATION.name);
   await tap('Share');
   await sheetsClosed();

@@ -1,4 +1,3 @@
-import { waitFor } from '@testing-library/react-native';
 import { Paths } from 'expo-file-system';
 import { filesIn } from './native/files';
 import { phone } from './native/phone';

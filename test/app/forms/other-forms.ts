@@ -1,7 +1,7 @@
 // The forms that are about no stored request. `list.ts` says what an entry holds.
 import { SAMPLES } from '../../support/sample-files';
 import { withSession } from '../../support/signing-in';
-import { addLine } from '../steps';
+import { addLine, storedText } from '../steps';
 
 const newDraft = () => `/requests/new?draft=${crypto.randomUUID()}`;
 const itemsOf = async (listing) => (await listing).items;
@@ -108,6 +108,23 @@ export const OTHER_FORMS = {
     read: head.notifications.mailChoice,
     stored: { timing: 'daily' },
     shows: ['Daily only'],
+  }),
+
+  SignOutSheet: ({ requester }) => ({
+    by: requester,
+    local: true,
+    path: newDraft,
+    async choose(app) {
+      await app.fill({ Title: 'Leaving present' });
+      await app.press('Save draft');
+      await app.openTab('Profile');
+      await app.press('Sign out');
+      await app.sheet.locator.getByRole('checkbox').click();
+    },
+    submit: 'Sign out',
+    read: async (_, app) => ({ hasDraft: (await storedText(app)).includes('Leaving present') }),
+    stored: { hasDraft: false },
+    shows: ['Sign in to your company'],
   }),
 
   RevokeSheet: (company) => ({

@@ -41,15 +41,15 @@ export const imagePicker = {
   },
 };
 
-/** Keeps count of the pixels only. What it saves is always the same small JPEG. */
+/** Keeps count of the pixels only. What it saves is always the same small JPEG or PNG. */
 export const imageManipulator = {
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
   ImageManipulator: {
     manipulate(uri) {
       let size = photoSizes.get(uri);
       async function saveAsync({ format }) {
         phone.savedImages.push({ ...size, format });
-        return { ...size, uri: temporaryFile('ImageManipulator', host.SAMPLES.jpg) };
+        return { ...size, uri: temporaryFile('ImageManipulator', host.SAMPLES[format === 'png' ? 'png' : 'jpg']) };
       }
       return {
         resize({ width, height }) {

@@ -1,6 +1,7 @@
+import { screen, waitFor } from '@testing-library/react-native';
 import { phone } from '../native/phone';
 import { company } from './app';
-import { pickDay, sheetsClosed, tap, type } from './hands';
+import { pickDay, see, sheetsClosed, tap, type } from './hands';
 
 export const QUOTATION = { name: 'Ölçü 100% #1.pdf', content: host.SAMPLES.pdf };
 
@@ -25,4 +26,10 @@ export async function attach(button, source, choice) {
   await tap(button);
   await tap(source);
   await sheetsClosed();
+}
+
+/** A file has a Remove button for as long as it is on its way. */
+export async function uploaded(name) {
+  await see(name);
+  await waitFor(() => expect(screen.queryAllByLabelText(`Remove ${name}`).length).toBe(0));
 }
