@@ -9,8 +9,9 @@ import {
   type TextSize,
   type Tone,
 } from '@countersign/design';
-import type { ViewStyle } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { FONT_FAMILY } from '@/device/shell';
+import { cachedStyles } from './style-cache';
 
 export type Colour = keyof Palette | Tone | 'white';
 export type TextVariant = keyof typeof TYPE_SCALE;
@@ -21,14 +22,14 @@ function fontsFor(textSize: TextSize) {
     const [fontSize, lineHeight] = TYPE_SCALE[variant][textSize];
     return { fontFamily: FONT_FAMILY, fontSize, lineHeight };
   }
-  return {
+  return StyleSheet.create({
     amount: { ...font('amount'), fontWeight: '700' },
     title: { ...font('title'), fontWeight: '700' },
     section: { ...font('section'), fontWeight: '700' },
     body: font('body'),
     small: font('small'),
     caption: font('caption'),
-  } as const;
+  });
 }
 
 export function createTheme(mode: ColourMode, accent: Accent, textSize: TextSize) {
@@ -49,6 +50,7 @@ export function createTheme(mode: ColourMode, accent: Accent, textSize: TextSize
       accent: shadow(`0 4px 12px ${colours.end}55`),
     },
     colour,
+    textColour: cachedStyles((name: Colour) => ({ color: colour(name) })),
     /** What a press spreads over a control whose text has that colour. */
     ripple: (name: Colour) => `${colour(name)}24`,
     /** The pale ground on which text of that colour stands. */

@@ -37,6 +37,7 @@ export function WarningChips({ request }: WarningsProps) {
       <Touchable
         aria-expanded={open}
         onPress={() => setOpen(!open)}
+        ripple="none"
         className="min-h-touch flex-row items-center gap-2 rounded-banner py-2.5"
       >
         <Badges className="flex-1">

@@ -44,7 +44,7 @@ export function SourceSheet({
 }: Pick<SheetProps, 'title' | 'onClose' | 'children'> & { uploads: Uploads }) {
   const { t } = useTranslation();
   const { camera, photos, documents, viewfinder } = useFileSources(uploads);
-  // The sheet stays until the picker has closed, since iOS cannot open one over a modal that is leaving.
+  // The sheet stays until the choice is made, because it holds the camera's viewfinder.
   const from = (source: () => Promise<void>) => () => void source().then(sheet.onClose);
   return (
     <Sheet {...sheet} text={t('files.allowed', { size: showSize(MAX_FILE_BYTES) })}>

@@ -114,6 +114,7 @@ function Swatch({ accent, on, onPress }: ChoiceProps & { accent: Accent }) {
       role="radio"
       aria-checked={on}
       onPress={onPress}
+      ripple="none"
       className={`items-center gap-1 rounded-banner ${stacked ? 'w-1/3' : 'flex-1'}`}
     >
       <View className={`rounded-full border-2 p-0.5 ${on ? 'border-ink' : 'border-transparent'}`}>

@@ -71,7 +71,13 @@ function Candidate({ supplier, on, obstacle, onPress }: CandidateProps) {
   const unticked = disabled ? 'cancel' : 'checkbox-blank-outline';
   return (
     <View className="border-b border-line px-1">
-      <Touchable role="checkbox" aria-checked={on} disabled={disabled} onPress={onPress} className="rounded-banner">
+      <Touchable
+        role="checkbox"
+        aria-checked={on}
+        disabled={disabled}
+        onPress={onPress}
+        className="-mx-2 rounded-banner px-2"
+      >
         <Row
           leading={<Icon name={on ? 'checkbox-marked' : unticked} size={24} colour={on ? 'ink' : 'outline'} />}
           title={supplier.name}

@@ -19,6 +19,8 @@ import {
 } from 'react';
 import { View } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { ShownRequestContext } from '@/components/form/changes';
+import { EntriesContext } from '@/components/form/crash-recovery';
 import { useProvided } from '@/context/provided';
 import { useDialogKeys, useLayerFocus } from '@/device/focus';
 
@@ -91,7 +93,7 @@ function Dialog({ id, label, onClose, children }: OverlayProps & { id: string })
   );
 }
 
-/** A portal whose content still belongs to its screen: it gets the screen's navigation, and its errors are the screen's. */
+/** A portal whose content still belongs to its screen: it gets the screen's contexts, and its errors are the screen's. */
 function ScreenPortal({ children }: PropsWithChildren) {
   const [error, setError] = useState<Error>();
   if (error) throw error;
@@ -101,7 +103,11 @@ function ScreenPortal({ children }: PropsWithChildren) {
         <NavigationContext value={use(NavigationContext)}>
           <NavigationRouteContext value={use(NavigationRouteContext)}>
             <PreventRemoveContext value={use(PreventRemoveContext)}>
-              <ErrorRelay onError={setError}>{children}</ErrorRelay>
+              <ShownRequestContext value={use(ShownRequestContext)}>
+                <EntriesContext value={use(EntriesContext)}>
+                  <ErrorRelay onError={setError}>{children}</ErrorRelay>
+                </EntriesContext>
+              </ShownRequestContext>
             </PreventRemoveContext>
           </NavigationRouteContext>
         </NavigationContext>

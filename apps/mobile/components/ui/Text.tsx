@@ -1,4 +1,4 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useTheme } from '@/context/theme';
 import { useLayout } from '@/theme/layout';
 import type { Colour, TextVariant } from '@/theme/theme';
@@ -12,10 +12,7 @@ export interface TextProps extends NativeTextProps {
 export function Text({ variant = 'body', colour = 'text', strong, style, ...props }: TextProps) {
   const theme = useTheme();
   return (
-    <NativeText
-      {...props}
-      style={[theme.fonts[variant], strong && { fontWeight: '600' }, { color: theme.colour(colour) }, style]}
-    />
+    <NativeText {...props} style={[theme.fonts[variant], strong && styles.strong, theme.textColour(colour), style]} />
   );
 }
 
@@ -37,3 +34,5 @@ export function MainAmount({ children, colour }: { children: string; colour?: Co
     </Text>
   );
 }
+
+const styles = StyleSheet.create({ strong: { fontWeight: '600' } });
