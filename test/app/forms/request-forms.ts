@@ -1,4 +1,5 @@
 // The forms that change a request. `list.ts` says what an entry holds.
+import { linkMailedTo, post } from '../../support/quoting';
 import { fileForm, SAMPLES } from '../../support/sample-files';
 import { score } from '../steps';
 
@@ -108,6 +109,26 @@ export const REQUEST_FORMS = {
     submit: 'Save date',
     stored: { offers: [{ validUntil: day(20) }] },
     shows: ['Offer extended'],
+  }),
+
+  WithdrawnSheet: ({ admin, buyer, offered, day, mail }) => ({
+    by: buyer,
+    async prepare() {
+      const request = await offered();
+      const cedar = await admin.suppliers.create({
+        name: `Cedar ${request.number}`,
+        email: `${request.id}@cedar.test`,
+      });
+      await buyer.requests.inviteSuppliers(request, { supplierIds: [cedar.id], replyBy: day(5) });
+      const link = await linkMailedTo({ mail }, cedar);
+      await post(link, { amount: '900', currency: 'EUR', leadTimeDays: '7', validUntil: day(10) });
+      await post(link, { decline: 'yes' });
+      return buyer.requests.get(request.id);
+    },
+    open: [/^Actions for Cedar/, 'Reinstate offer'],
+    submit: 'Reinstate anyway',
+    stored: { offers: [{}, { status: 'received', withdrawn: true }] },
+    shows: ['Offer reinstated'],
   }),
 
   InviteSheet: ({ buyer, offered, day }) => ({

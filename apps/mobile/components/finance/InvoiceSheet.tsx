@@ -38,10 +38,12 @@ export function InvoiceSheet({ request, finance, onClose }: Books & { onClose: (
       note: showDay(issuedOn),
     }));
   const [only, another] = creditable;
+  // Fixed on opening, so that someone else's change cannot turn a half-typed invoice into a credit note.
+  const [firstKind] = useState<InvoiceValues['kind']>(findExcess(request, 'loss') ? 'credit' : 'invoice');
 
   const form = useCheckedForm<InvoiceValues, InvoiceInput>({
     start: {
-      kind: findExcess(request, 'loss') ? 'credit' : 'invoice',
+      kind: firstKind,
       invoiceNumber: '',
       invoiceAmount: '',
       recoverableTax: '',

@@ -23,7 +23,7 @@ export function FormSheet({ submit, edited = false, onDiscard, onClose, children
 
   function dismiss() {
     if (busy) return;
-    if (edited || unanswered) setAsking(true);
+    if (edited) setAsking(true);
     else onClose();
   }
 

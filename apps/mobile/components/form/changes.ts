@@ -29,7 +29,9 @@ const NEVER_IN_CONFLICT: TimelineKind[] = ['commented', 'file_attached', 'file_d
 
 const isSame = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(b);
 
-const isNested = (value: unknown): value is Record<string, unknown> => typeof value === 'object' && value !== null;
+/** A list of plain values, such as ticked ids, is one field. */
+const isNested = (value: unknown): value is Record<string, unknown> =>
+  Array.isArray(value) ? value.every(isNested) : typeof value === 'object' && value !== null;
 
 function differences(
   before: unknown,
