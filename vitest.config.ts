@@ -8,7 +8,7 @@ const server = {
 
 /** The database plays no part in what these hold, so they run on SQLite alone. */
 const NOT_ABOUT_STORAGE = [
-  '**/{settings,package,oversized,mail,access}.test.ts',
+  '**/{settings,package,oversized,mail,mail-providers,access}.test.ts',
   '**/spreadsheets/{opening,writing}.test.ts',
   '**/integrations/{api-docs,address-guard}.test.ts',
   '**/typesetting/*',

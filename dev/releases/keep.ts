@@ -30,7 +30,10 @@ let now = Date.parse('2027-01-04T08:00:00Z');
 const mailed: Letter[] = [];
 const mailer: Mailer = {
   send: (letter) => mailed.push(letter),
-  sendNow: () => Promise.resolve(null),
+  deliver(letter) {
+    mailed.push(letter);
+    return Promise.resolve({ state: 'sent' });
+  },
   close: () => Promise.resolve(),
 };
 

@@ -15,7 +15,11 @@ import { ADMINISTRATOR, PEOPLE } from './people';
 import type { World } from './plot';
 import { enterRates, playYear } from './year';
 
-const NO_MAIL: Mailer = { send: () => undefined, sendNow: () => Promise.resolve(null), close: () => Promise.resolve() };
+const NO_MAIL: Mailer = {
+  send: () => undefined,
+  deliver: () => Promise.resolve({ state: 'sent' }),
+  close: () => Promise.resolve(),
+};
 
 /** The financial year began nine or more months ago, so that budgets and reports have something to show on any day. */
 async function setBudgets({ company, costCentres, reports }: Api, now: Instant): Promise<void> {

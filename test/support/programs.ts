@@ -13,6 +13,9 @@ export function findPostgres() {
   return initdb && join(initdb, '..');
 }
 
+/** Where `test/install-exim.sh` puts it. */
+export const findExim = () => ['/usr/local/lib/countersign-test/exim4'].find(existsSync);
+
 export function findChromium(playwrightsOwn: string) {
   const installed = ['chromium', 'chromium-browser', 'google-chrome'].flatMap(onPath);
   const onMac = '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome';

@@ -35,6 +35,20 @@ test('settings are taken as people write them', () => {
   });
 });
 
+test('Microsoft’s limit is known by its host, and OAuth needs a mailbox without a password', () => {
+  const smtp = (SMTP_URL, more) => readSettings({ SMTP_URL, MAIL_FROM: 'us@firm.test', ...more }).smtp;
+  expect(smtp('smtp://us@firm.test@smtp.office365.com:587').mailsPerMinute).toBe(30);
+  expect(smtp('smtp://smtp.office365.com', { SMTP_MAILS_PER_MINUTE: '15' }).mailsPerMinute).toBe(15);
+  expect(smtp('smtp://mail.firm.test', { PUBLIC_URL: 'https://buy.firm.test:8443' })).toMatchObject({
+    mailsPerMinute: undefined,
+    publicHost: 'buy.firm.test',
+  });
+
+  const oauth = { SMTP_TOKEN_URL: 'https://id.firm.test/token', SMTP_CLIENT_ID: 'id', SMTP_CLIENT_SECRET: 'secret' };
+  for (const url of ['smtp://mail.firm.test:587', 'smtp://us@firm.test:hunter2@mail.firm.test'])
+    expect(() => smtp(url, oauth), url).toThrow('SMTP_URL must name the mailbox');
+});
+
 test.each([
   ['PORT', ['http', '0', '65536', '80.5']],
   ['PUBLIC_URL', ['purchasing.firm.test', 'ftp://firm.test', 'https://firm.test/purchasing', 'https://me@firm.test']],
@@ -42,6 +56,8 @@ test.each([
   ['SECRET_KEY', ['secret']],
   ['SMTP_URL', ['mail.firm.test:587', 'https://mail.firm.test', 'smtp://', 'smtp://me:2027#go@mail.firm.test']],
   ['MAIL_FROM', ['Purchasing', 'us@firm.test\nBcc: them@firm.test']],
+  ['SMTP_MAILS_PER_MINUTE', ['1', 'many', '2.5']],
+  ['SMTP_TOKEN_URL', ['http://id.firm.test/token', 'https://id.firm.test/token-without-a-client']],
   ['SMS_URL', ['sms.firm.test', 'http://sms.firm.test', 'http://localhost.firm.test', 'https://me:secret@firm.test']],
   ['SMS_TOKEN', ['Bearer abc', 'abc\ndef']],
   ['OIDC_ISSUER', ['firm', 'http://id.firm.test', 'https://id.firm.test/.well-known/openid-configuration']],

@@ -1,5 +1,6 @@
 import { resolve } from 'node:path';
 import * as z from 'zod';
+import type { SmtpSettings } from './platform/mail/mailer';
 import { OperatorError } from './platform/operator-error';
 import { SHORTEST_KEY } from './platform/secrets';
 import { keepsSecrets } from './sign-in/safe-address';
@@ -8,6 +9,9 @@ const PORTS = 'must be a port number from 1 to 65535';
 const ADDRESS =
   'must be the address at which people reach this server, with no path, such as https://purchasing.example.com';
 const PROXIES = 'must list IP addresses or ranges, separated by commas';
+const MAIL_LIMIT = 'must be a whole number, 2 or more';
+
+const MICROSOFT_365 = { host: /(^|\.)(office365\.(com|us)|smtp-mail\.outlook\.com)$/i, mailsPerMinute: 30 };
 
 const commaList = z.string().transform((list) => list.split(/[\s,]+/).filter(Boolean));
 
@@ -43,6 +47,11 @@ const Environment = z
       .string()
       .regex(/^([^\s<>@]+@[^\s<>@]+|[^<>\r\n]*<[^\s<>@]+@[^\s<>@]+>)$/, 'must be an e-mail address')
       .optional(),
+    SMTP_MAILS_PER_MINUTE: z.coerce.number(MAIL_LIMIT).int(MAIL_LIMIT).min(2, MAIL_LIMIT).optional(),
+    SMTP_TOKEN_URL: serviceAddress('an OAuth token endpoint').optional(),
+    SMTP_CLIENT_ID: z.string().optional(),
+    SMTP_CLIENT_SECRET: z.string().optional(),
+    SMTP_SCOPE: z.string().default('https://outlook.office365.com/.default'),
     SMS_URL: serviceAddress('an HTTP gateway').optional(),
     SMS_TOKEN: z
       .string()
@@ -67,10 +76,34 @@ const Environment = z
     path: ['MAIL_FROM'],
     error: 'must be set along with SMTP_URL, to the address that mail is sent from',
   })
+  .refine((set) => !set.SMTP_TOKEN_URL === !set.SMTP_CLIENT_ID && !set.SMTP_TOKEN_URL === !set.SMTP_CLIENT_SECRET, {
+    path: ['SMTP_TOKEN_URL'],
+    error: 'must be set together with SMTP_CLIENT_ID and SMTP_CLIENT_SECRET',
+  })
+  .refine(({ SMTP_TOKEN_URL, SMTP_URL }) => !SMTP_TOKEN_URL || !SMTP_URL || /^\w+:\/\/[^/:]+@[^@]+$/.test(SMTP_URL), {
+    path: ['SMTP_URL'],
+    error:
+      'must name the mailbox and no password when SMTP_TOKEN_URL is set, as in smtp://purchasing@example.com@smtp.office365.com:587',
+  })
   .refine(({ OIDC_ISSUER, OIDC_CLIENT_ID }) => !OIDC_ISSUER === !OIDC_CLIENT_ID, {
     path: ['OIDC_ISSUER'],
     error: 'and OIDC_CLIENT_ID must be set together',
   });
+
+function smtpSettings(data: z.infer<typeof Environment>): SmtpSettings | undefined {
+  const { SMTP_URL: url, MAIL_FROM: from } = data;
+  const { SMTP_TOKEN_URL: tokenUrl, SMTP_CLIENT_ID: clientId, SMTP_CLIENT_SECRET: clientSecret } = data;
+  if (!url || !from) return undefined;
+  const knownLimit = MICROSOFT_365.host.test(new URL(url).hostname) ? MICROSOFT_365.mailsPerMinute : undefined;
+  return {
+    url,
+    from,
+    publicHost: data.PUBLIC_URL?.hostname,
+    mailsPerMinute: data.SMTP_MAILS_PER_MINUTE ?? knownLimit,
+    oauth:
+      tokenUrl && clientId && clientSecret ? { tokenUrl, clientId, clientSecret, scope: data.SMTP_SCOPE } : undefined,
+  };
+}
 
 export type Settings = ReturnType<typeof readSettings>;
 
@@ -88,7 +121,7 @@ export function readSettings(environment: Record<string, string | undefined>) {
     dataDir: resolve(data.DATA_DIR),
     databaseUrl: data.DATABASE_URL,
     secretKey: data.SECRET_KEY,
-    smtp: data.SMTP_URL && data.MAIL_FROM ? { url: data.SMTP_URL, from: data.MAIL_FROM } : undefined,
+    smtp: smtpSettings(data),
     sms: data.SMS_URL ? { url: data.SMS_URL, token: data.SMS_TOKEN } : undefined,
     oidc:
       data.OIDC_ISSUER && data.OIDC_CLIENT_ID

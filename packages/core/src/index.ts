@@ -30,6 +30,7 @@ export * from './purchase/comparison';
 export * from './purchase/detail';
 export * from './purchase/estimate';
 export * from './purchase/intent';
+export * from './purchase/invitation-mailing';
 export * from './purchase/invitations';
 export * from './purchase/later-tasks';
 export * from './purchase/notices';

@@ -23,8 +23,9 @@ export function MailState({ state, problem, at }: MailHealth) {
 export function TestMailButton({ state }: MailHealth) {
   const { email } = useMe();
   const test = useAction(async () => {
-    const { problem } = await api.company.sendTestMail();
-    if (problem) throw new Error('The test mail could not be sent');
+    const result = await api.company.sendTestMail();
+    if (result.state === 'failing') throw new Error('The test mail could not be sent');
+    if (result.problem) throw new Error(`The mail server refused the test mail to ${email} (${result.problem})`);
     toast(`A test mail was sent to ${email}`);
   });
   if (state === 'not_configured') return null;

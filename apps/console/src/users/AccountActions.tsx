@@ -67,6 +67,9 @@ export function AccountActions({ user, activity, onToggleActive }: Props) {
   return (
     <>
       {activity && activity.waiting.total > 0 && <Waiting name={user.name} waiting={activity.waiting} />}
+      {user.active && activity?.sessions === 0 && activity.welcomeProblem && (
+        <Banner tone="amber">The welcome mail failed: {activity.welcomeProblem}</Banner>
+      )}
       {user.active ? (
         <SimpleGrid cols={2} spacing={8}>
           {activity?.sessions === 0 ? (

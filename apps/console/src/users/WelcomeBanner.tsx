@@ -13,7 +13,7 @@ const people = (count: number) => formatCount(count, 'person', 'people');
 
 /** Offers the welcome mail for as long as anyone new has not had it. */
 export function WelcomeBanner() {
-  const count = useSummary().data?.users.notWelcomed ?? 0;
+  const { notWelcomed: count = 0, welcomesFailed = 0 } = useSummary().data?.users ?? {};
   const welcome = useAction(
     async () => toast(`The welcome mail is on its way to ${people((await api.users.welcome({ to: 'new' })).sent)}`),
     () =>
@@ -37,6 +37,9 @@ export function WelcomeBanner() {
     </Button>
   );
   return (
-    <Banner action={send}>{formatCount(count, 'new person has', 'new people have')} not had a welcome mail.</Banner>
+    <Banner tone={welcomesFailed > 0 ? 'amber' : 'ink'} action={send}>
+      {formatCount(count, 'new person has', 'new people have')} not had a welcome mail.
+      {welcomesFailed > 0 && ` Sending failed for ${people(welcomesFailed)}. Their record under Users says why.`}
+    </Banner>
   );
 }

@@ -28,6 +28,9 @@ import { useHolder } from './Holder';
 /** Any other entry is a step forward, and gets a tick. */
 const MARKS: Partial<Record<TimelineKind, Mark>> = {
   order_not_sent: { icon: 'close', tone: 'red' },
+  order_unconfirmed: { icon: 'help', tone: 'amber' },
+  invitation_not_sent: { icon: 'close', tone: 'red' },
+  invitation_unconfirmed: { icon: 'help', tone: 'amber' },
   rejected: { icon: 'close', tone: 'red' },
   returned: { icon: 'undo-variant', tone: 'amber' },
   cancelled: { icon: 'cancel', tone: 'grey' },

@@ -1,4 +1,4 @@
-import type { OrderView, RequestDetail } from '@countersign/core';
+import { orderMailState, type OrderView, type RequestDetail } from '@countersign/core';
 import { t } from 'i18next';
 import { useAppNavigation } from '@/app/routes';
 import { Badge, Badges } from '@/components/ui/Badge';
@@ -20,7 +20,10 @@ export function OrderStatus({ request, order, linked }: Ordering & { linked?: bo
   const { stacked } = useLayout();
   const { notOrderedYet, placedOn, mailedTo, dueOn, daysLate } = order;
   const [firstMissed] = order.missedDates;
-  const unplaced = notOrderedYet ? t('order.notOrdered') : t('order.title');
+  // Once the goods are in, it no longer matters that a mail went astray.
+  const mail = mailedTo || request.stage === 'delivery' ? orderMailState(mailedTo, request.timeline) : undefined;
+  const notOrdered = mail === 'unconfirmed' ? t('order.notConfirmed') : t('order.notOrdered');
+  const unplaced = notOrderedYet ? notOrdered : t('order.title');
   const open = () => navigation.navigate('Order', { id: request.id });
   return (
     <Card className="px-3.5 py-0.5" onPress={linked ? open : undefined}>
@@ -31,7 +34,7 @@ export function OrderStatus({ request, order, linked }: Ordering & { linked?: bo
           )
         }
         title={placedOn ? t('order.placedOn', { day: showShortDay(placedOn) }) : unplaced}
-        note={mailedTo && t('order.mailedTo', { email: mailedTo })}
+        note={mail === 'sent' ? t('order.mailedTo', { email: mailedTo }) : mail && t(`order.mail.${mail}`)}
         trailing={linked && <Chevron />}
       >
         <Badges className="items-center">

@@ -1,3 +1,4 @@
+import { isUndelivered } from '@countersign/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAttempt } from '@/components/form/checked-form';
@@ -20,12 +21,13 @@ export function InvitationMenu({ request, invitation, onClose }: InvitationSheet
   const { requests } = useApi();
   const [chosen, setChosen] = useState<'moreTime' | 'revoke'>();
   const supplier = invitation.supplier.name;
+  const undelivered = invitation.live && isUndelivered(invitation);
   const send = useRequestWrite<'remindSupplier' | 'revokeInvitation'>(request, (target, call) =>
     requests[call](target, invitation.id),
   );
   const reminding = useAttempt(async () => {
     await send('remindSupplier');
-    toast(t('quotes.reminderSent', { supplier }));
+    toast(t(undelivered ? 'quotes.sentAgain' : 'quotes.reminderSent', { supplier }));
     onClose();
   });
   const mayRemind = permitFor(invitation, 'remind_supplier');
@@ -48,10 +50,10 @@ export function InvitationMenu({ request, invitation, onClose }: InvitationSheet
     <Sheet title={supplier} text={t('quotes.replyByDay', { day: showShortDay(invitation.replyBy) })} onClose={onClose}>
       <FailureBanner failure={reminding.failure} onRetry={reminding.run} />
       <Menu>
-        {invitation.awaited && (
+        {(invitation.awaited || undelivered) && (
           <MenuItem
-            icon="bell-ring-outline"
-            label={t('quotes.remind')}
+            icon={undelivered ? 'email-fast-outline' : 'bell-ring-outline'}
+            label={t(undelivered ? 'quotes.sendAgain' : 'quotes.remind')}
             note={mayRemind.reason}
             disabled={!mayRemind.enabled || !online}
             busy={reminding.busy}

@@ -1,4 +1,4 @@
-import type { InvitationView, RequestDetail } from '@countersign/core';
+import { isUndelivered, type InvitationView, type RequestDetail } from '@countersign/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,7 +14,16 @@ import { InvitationMenu } from './InvitationMenu';
 import { InviteSheet } from './InviteSheet';
 import { currentInvitations } from './quote-words';
 
-const MARKS: Record<InvitationView['status'] | 'silent', Mark> = {
+function stateOf({ status, mail, awaited }: InvitationView) {
+  if (status !== 'invited') return status;
+  if (mail !== 'sent') return mail;
+  return awaited ? status : 'silent';
+}
+
+const MARKS: Record<ReturnType<typeof stateOf>, Mark> = {
+  sending: { icon: 'email-fast-outline', tone: 'blue' },
+  failed: { icon: 'alert-circle-outline', tone: 'red' },
+  unconfirmed: { icon: 'help', tone: 'amber' },
   invited: { icon: 'clock-outline', tone: 'amber' },
   quoted: { icon: 'check', tone: 'green' },
   declined: { icon: 'close', tone: 'grey' },
@@ -73,7 +82,8 @@ function InvitationRow({ request, invitation, manages }: InvitationRowProps) {
   const { t } = useTranslation();
   const [menuOpen, setMenuOpen] = useState(false);
   const { id, supplier, status, awaited, replyBy, remindedAt } = invitation;
-  const state = status === 'invited' && !awaited ? 'silent' : status;
+  const state = stateOf(invitation);
+  const undelivered = invitation.live && isUndelivered(invitation);
   const reason =
     status === 'declined' &&
     request.timeline.filter(({ kind, itemId }) => kind === 'quote_declined' && itemId === id).at(-1)?.comment;
@@ -84,6 +94,7 @@ function InvitationRow({ request, invitation, manages }: InvitationRowProps) {
         note={dotted(
           awaited && t('quotes.replyByDay', { day: showShortDay(replyBy) }),
           awaited && remindedAt && t('quotes.reminded', { age: showAge(remindedAt) }),
+          undelivered && t(`quotes.mailProblems.${invitation.mail === 'failed' ? 'failed' : 'unconfirmed'}`),
           reason && `“${reason}”`,
         )}
         control={

@@ -5,6 +5,12 @@ export const ordering = {
     notOrdered: 'Not ordered yet',
     placedOn: 'Ordered on {{day}}',
     mailedTo: 'Mailed to {{email}}',
+    mail: {
+      sending: 'The mail is on its way',
+      failed: 'The mail did not go out. The timeline says why.',
+      unconfirmed: 'The mail may have arrived. Ask the supplier before sending it again.',
+    },
+    notConfirmed: 'Order mail not confirmed',
     dueOn: 'Due {{day}}',
     firstDueOn: 'Missed {{day}} before the date was moved',
     wasDueOn: 'Was due {{day}}',

@@ -116,7 +116,7 @@ export const importList = new Command('import')
     } catch (failure) {
       throw failure instanceof Refused ? new OperatorError(`${failure.message}.`) : failure;
     } finally {
-      await mailer?.close();
+      await mailer?.close({ waitForLimit: true });
       await services.db.close();
     }
   });

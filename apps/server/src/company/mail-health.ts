@@ -1,8 +1,10 @@
 import { AsyncResource } from 'node:async_hooks';
 import { MINUTE, toTimestamp, type MailHealth } from '@countersign/core';
-import type { MailOutcome } from '../platform/mail/mailer';
 import type { Services } from '../services';
 import type { Caller } from '../sign-in/caller';
+
+/** Shorter than a client waits for its answer. */
+const TEST_PATIENCE_MS = 13_500;
 
 const NOT_CONFIGURED: MailHealth = {
   state: 'not_configured',
@@ -18,8 +20,8 @@ export async function mailHealth({ db, mailer }: Pick<Services, 'db' | 'mailer'>
   return { state: last.problem === null ? 'working' : 'failing', problem: last.problem, at: toTimestamp(last.at) };
 }
 
-async function record({ db, now }: Services, outcome: MailOutcome): Promise<void> {
-  const row = { id: 1, problem: outcome && outcome.replace(/\p{Cc}+/gu, ' ').slice(0, 500), at: now() } as const;
+async function record({ db, now }: Services, problem: string | null): Promise<void> {
+  const row = { id: 1, problem, at: now() } as const;
   await db.write(() =>
     db.query
       .insertInto('mailHealth')
@@ -36,12 +38,12 @@ export function watchMail(services: Services): { stop: () => Promise<void> } {
   let recorded = Promise.resolve();
 
   // Bound, so that it never runs as part of the transaction that caused the mail.
-  const hear = AsyncResource.bind((outcome: MailOutcome) => {
-    const works = outcome === null;
-    if (last?.works === works && now() - last.at < MINUTE) return;
+  const hear = AsyncResource.bind((problem: string | null) => {
+    const works = problem === null;
+    if (last?.works === works && Math.abs(now() - last.at) < MINUTE) return;
     last = { works, at: now() };
     recorded = recorded
-      .then(() => record(services, outcome))
+      .then(() => record(services, problem))
       .catch((err: unknown) => log.warn({ err }, 'The state of mail could not be noted'));
   });
   mailer?.watch?.(hear);
@@ -56,14 +58,18 @@ export function watchMail(services: Services): { stop: () => Promise<void> } {
 
 export async function sendTestMail(services: Services, { person, company }: Caller): Promise<MailHealth> {
   if (!services.mailer) return NOT_CONFIGURED;
-  const outcome = await services.mailer.sendNow({
+  const letter = {
     to: { name: person.name, email: person.email },
     subject: 'Mail from Countersign works',
     sender: company.name,
     heading: 'Mail works',
     paragraphs: ['Sign-in codes and notifications will reach people in the same way as this message.'],
     footnote: 'You asked for this test in the console.',
-  });
-  await record(services, outcome);
+  };
+  const outcome = await services.mailer.deliver(letter, { once: true, withinMs: TEST_PATIENCE_MS });
+  // The caller hears that their own address was refused, but mail as a whole is not failing.
+  if (outcome.state !== 'sent' && outcome.onlyThisLetter)
+    return { ...(await mailHealth(services)), problem: outcome.reason };
+  await record(services, outcome.state === 'sent' ? null : outcome.reason);
   return mailHealth(services);
 }

@@ -1,6 +1,6 @@
 import { caseless, unstaffedRoles, type CompanySummary } from '@countersign/core';
 import { sql } from 'kysely';
-import { countNewPeople } from '../people/welcome';
+import { countWelcomes } from '../people/welcome';
 import type { Database } from '../platform/database/database';
 import { isLoopback } from '../platform/loopback';
 import type { Services } from '../services';
@@ -31,7 +31,7 @@ export async function summarise(services: Services, { officers }: Standing): Pro
   const { db, publicUrl } = services;
   return {
     mail: await mailHealth(services),
-    users: { ...(await count(db, 'users')), notWelcomed: await countNewPeople(db) },
+    users: { ...(await count(db, 'users')), ...(await countWelcomes(services)) },
     suppliers: await count(db, 'suppliers'),
     costCentres: await count(db, 'costCentres'),
     unstaffedRoles: unstaffedRoles(officers),

@@ -22,10 +22,11 @@ import type { Caller } from '../sign-in/caller';
 import { cancelCodes } from '../sign-in/codes';
 import { endSessions, isLive } from '../sign-in/sessions';
 import { findUser, toPerson, toUser } from './users';
-import { sendWelcomes } from './welcome';
+import { welcomeOf, welcomeSender } from './welcome';
 import { strandedBy, workloadOf } from './workload';
 
-async function activityOf({ db, now }: Services, holder: Caller): Promise<UserActivity> {
+async function activityOf(services: Services, holder: Caller): Promise<UserActivity> {
+  const { db, now } = services;
   const { person } = holder;
   const stored = await db.query
     .selectFrom('sessions')
@@ -34,15 +35,10 @@ async function activityOf({ db, now }: Services, holder: Caller): Promise<UserAc
     .orderBy('lastActiveAt', 'desc')
     .execute();
   const sessions = stored.filter((session) => isLive(session, person, now()));
-  const welcome = await db.query
-    .selectFrom('welcomes')
-    .select('sentAt')
-    .where('userId', '=', person.id)
-    .executeTakeFirst();
   return {
     sessions: sessions.length,
     lastActiveAt: sessions[0] ? toTimestamp(sessions[0].lastActiveAt) : null,
-    welcomedAt: welcome ? toTimestamp(welcome.sentAt) : null,
+    ...(await welcomeOf(services, person.id)),
     waiting: await workloadOf(db, holder),
   };
 }
@@ -91,7 +87,8 @@ export function accountRoutes(app: Http, services: Services): void {
     return reply.code(204).send();
   });
 
+  const sendWelcomes = welcomeSender(app, services);
   app.post('/welcome-mails', { schema: { body: WelcomeInput, response: { 200: Welcomed } } }, ({ caller, body }) =>
-    sendWelcomes(services, caller, body),
+    sendWelcomes(caller, body),
   );
 }

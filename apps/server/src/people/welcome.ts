@@ -1,38 +1,89 @@
-import { MOST_WELCOMES, refuse, ROLE_NAMES, type Person, type WelcomeInput, type Welcomed } from '@countersign/core';
+import {
+  MOST_WELCOMES,
+  refuse,
+  ROLE_NAMES,
+  toTimestamp,
+  type Person,
+  type WelcomeInput,
+  type Welcomed,
+} from '@countersign/core';
+import limit from 'p-limit';
 import { mailHealth } from '../company/mail-health';
 import type { Database } from '../platform/database/database';
+import type { Row } from '../platform/database/tables';
 import { enforce } from '../platform/http/refused';
-import type { Letter } from '../platform/mail/mailer';
+import type { Http } from '../platform/http/server';
+import type { Letter, Mailer, MailOutcome } from '../platform/mail/mailer';
+import { hasLapsed, LOST_MAIL, mailTracker, type TrackedMail } from '../platform/mail/tracking';
 import type { Services } from '../services';
 import type { Caller } from '../sign-in/caller';
 import { toPerson } from './users';
 
 const activePeople = (db: Database) => db.query.selectFrom('users').where('active', '=', 1);
 
-const newPeople = (db: Database) =>
-  activePeople(db).where((eb) =>
-    eb.and([
-      eb.not(eb.exists(eb.selectFrom('welcomes').select('userId').whereRef('userId', '=', 'users.id'))),
-      eb.not(eb.exists(eb.selectFrom('sessions').select('userId').whereRef('userId', '=', 'users.id'))),
-      eb.not(eb.exists(eb.selectFrom('requests').select('seq').whereRef('requesterId', '=', 'users.id'))),
-    ]),
-  );
+/** Nobody counts as welcomed until the mail server has taken the mail, but one that is on its way is not sent twice. */
+const newPeople = ({ db, now }: Services) =>
+  activePeople(db)
+    .leftJoin('welcomes', 'welcomes.userId', 'users.id')
+    .where('sentAt', 'is', null)
+    .where((eb) =>
+      eb.and([
+        eb.or([eb('mailingAt', 'is', null), hasLapsed(now())]),
+        eb.not(
+          eb.exists(eb.selectFrom('sessions').select('sessions.userId').whereRef('sessions.userId', '=', 'users.id')),
+        ),
+        eb.not(eb.exists(eb.selectFrom('requests').select('seq').whereRef('requesterId', '=', 'users.id'))),
+      ]),
+    );
 
-export async function countNewPeople(db: Database): Promise<number> {
-  const { count } = await newPeople(db)
-    .select(({ fn }) => fn.countAll<number>().as('count'))
+export async function countWelcomes(services: Services) {
+  const { db, now } = services;
+  const outstanding = await newPeople(services)
+    .select(({ fn }) => [
+      fn.countAll<number>().as('notWelcomed'),
+      fn.count<number>('welcomes.userId').as('welcomesFailed'),
+    ])
     .executeTakeFirstOrThrow();
-  return count;
+  const underWay = await db.query
+    .selectFrom('welcomes')
+    .select(({ fn }) => fn.count<number>('mailingAt').as('welcomesUnderWay'))
+    .where((eb) => eb.not(hasLapsed(now())))
+    .executeTakeFirstOrThrow();
+  return { ...outstanding, ...underWay };
 }
 
-export async function markWelcomed({ db, now }: Services, userIds: string[]): Promise<void> {
-  if (userIds.length === 0) return;
-  const sentAt = now();
+export async function welcomeOf({ db, now }: Services, userId: string) {
+  const welcome = await db.query
+    .selectFrom('welcomes')
+    .select(['sentAt', 'problem', hasLapsed(now()).as('lost')])
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  return {
+    welcomedAt: welcome?.sentAt ? toTimestamp(welcome.sentAt) : null,
+    welcomeProblem: welcome?.lost ? LOST_MAIL.reason : (welcome?.problem ?? null),
+  };
+}
+
+async function saveWelcomes(db: Database, userIds: string[], change: Partial<Row<'welcomes'>>): Promise<void> {
   await db.query
     .insertInto('welcomes')
-    .values(userIds.map((userId) => ({ userId, sentAt })))
-    .onConflict((conflict) => conflict.column('userId').doUpdateSet({ sentAt }))
+    .values(userIds.map((userId) => ({ ...change, userId })))
+    .onConflict((conflict) => conflict.column('userId').doUpdateSet(change))
     .execute();
+}
+
+export const markWelcomed = ({ db, now }: Services, userIds: string[]) =>
+  saveWelcomes(db, userIds, { sentAt: now(), mailingAt: null, problem: null });
+
+const writeWelcomes = <Result>(db: Database, work: () => Promise<Result>) =>
+  db.write(() => db.lock('welcomes').then(work));
+
+function recordOutcome(services: Services, userId: string, outcome: MailOutcome): Promise<void> {
+  return writeWelcomes(services.db, () =>
+    outcome.state === 'sent'
+      ? markWelcomed(services, [userId])
+      : saveWelcomes(services.db, [userId], { mailingAt: null, problem: outcome.reason }),
+  );
 }
 
 const welcomeLetter = (
@@ -53,27 +104,53 @@ const welcomeLetter = (
   footnote: `Sent by ${host.name} (${host.email}), who can answer your questions.`,
 });
 
-export function sendWelcomes(services: Services, caller: Caller, { to }: WelcomeInput): Promise<Welcomed> {
-  const { db, mailer, publicUrl } = services;
-  return db.write(async () => {
-    await db.lock('welcomes');
-    // Everyone new is welcomed only once, so that chance is not spent while mail is failing.
-    const { problem } = await mailHealth(services);
-    if (problem && (!mailer || to === 'new'))
-      enforce(
-        refuse('invalid', {
-          message: mailer ? `Mail is failing. Send a test mail from Settings first (${problem})` : problem,
-        }),
-      );
-    if (to.length === 0) return { sent: 0 };
+function welcomeMails(services: Services, mailer: Mailer, caller: Caller, people: Person[]): TrackedMail {
+  const { db, now, publicUrl } = services;
+  const unsent = new Set(people.map(({ id }) => id));
+  // A dead mail server fails all of them at once, and their writes must not crowd out everyone else's.
+  const inTurn = limit(1);
+  async function welcome(person: Person) {
+    const outcome = await mailer.deliver(welcomeLetter(person, caller, publicUrl));
+    unsent.delete(person.id);
+    await inTurn(() => recordOutcome(services, person.id, outcome));
+  }
+  return {
+    send: () => Promise.all(people.map(welcome)),
+    heartbeat: () =>
+      writeWelcomes(db, async () => {
+        if (unsent.size > 0) await saveWelcomes(db, [...unsent], { mailingAt: now() });
+      }),
+  };
+}
 
-    const chosen = to === 'new' ? newPeople(db) : activePeople(db).where('id', 'in', to);
-    const people = (await chosen.selectAll().limit(MOST_WELCOMES).execute()).map(toPerson);
-    await markWelcomed(
-      services,
-      people.map(({ id }) => id),
-    );
-    db.afterCommit(() => people.forEach((person) => mailer?.send(welcomeLetter(person, caller, publicUrl))));
-    return { sent: people.length };
-  });
+export function welcomeSender(
+  app: Http,
+  services: Services,
+): (caller: Caller, input: WelcomeInput) => Promise<Welcomed> {
+  const { db, mailer, now } = services;
+  const track = mailTracker(app, mailer);
+  return (caller, { to }) =>
+    writeWelcomes(db, async () => {
+      const { problem } = await mailHealth(services);
+      if (problem && (!mailer || to === 'new'))
+        enforce(
+          refuse('invalid', {
+            message: mailer ? `Mail is failing. Send a test mail from Settings first (${problem})` : problem,
+          }),
+        );
+      if (!mailer || to.length === 0) return { sent: 0 };
+
+      const rows =
+        to === 'new'
+          ? await newPeople(services).selectAll('users').limit(MOST_WELCOMES).execute()
+          : await activePeople(db).where('id', 'in', to).selectAll().execute();
+      if (rows.length === 0) return { sent: 0 };
+      await saveWelcomes(
+        db,
+        rows.map(({ id }) => id),
+        { mailingAt: now(), problem: null },
+      );
+      db.afterCommit(() => track(welcomeMails(services, mailer, caller, rows.map(toPerson))));
+      return { sent: rows.length };
+    });
 }

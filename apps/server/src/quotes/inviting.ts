@@ -7,12 +7,20 @@ import {
   type Invitation,
   type Line,
   type Person,
+  type TimelineEntry,
 } from '@countersign/core';
 import type { Database } from '../platform/database/database';
 import { Refused } from '../platform/http/refused';
+import type { Http } from '../platform/http/server';
 import type { Letter } from '../platform/mail/mailer';
-import type { Reaction, Saved } from '../requests/saved';
-import { issueLink } from './links';
+import { mailTracker } from '../platform/mail/tracking';
+import { changeUnattended } from '../requests/changing';
+import type { OpenRequest } from '../requests/loading';
+import { mailHeartbeat, noteMailing } from '../requests/mail-heartbeat';
+import { readTimeline } from '../requests/timeline';
+import type { Services } from '../services';
+import { discardLink, issueLink } from './links';
+import { recordInvitationOutcome } from './outcomes';
 
 const LINES_IN_MAIL = 5;
 const SUBJECT_PREFIXES = { first: '', reminder: 'Reminder: ', extension: 'More time: ' };
@@ -45,7 +53,7 @@ function passOn(message: string | null, buyer: Person): string[] {
 }
 
 function wording(
-  { purchase, facts }: Saved,
+  { purchase, facts }: OpenRequest,
   { invitation, occasion }: Mailing,
   buyer: Person,
 ): Omit<Letter, 'to' | 'link'> {
@@ -69,8 +77,8 @@ function wording(
   };
 }
 
-/** Whoever is reminded, or has not yet been told their reply date. */
-async function mailingsDue(db: Database, { purchase, event }: Saved): Promise<Mailing[]> {
+/** Whoever is reminded, is sent the invitation again, or has not yet been told their reply date. */
+async function mailingsDue(db: Database, { purchase }: OpenRequest, event?: TimelineEntry): Promise<Mailing[]> {
   if (event?.kind === 'supplier_reminded')
     return [{ invitation: itemOf(purchase.invitations, event.itemId), occasion: 'reminder' }];
   if (event?.kind !== 'suppliers_invited') return [];
@@ -81,25 +89,44 @@ async function mailingsDue(db: Database, { purchase, event }: Saved): Promise<Ma
     .execute();
   return purchase.invitations.flatMap((invitation): Mailing[] => {
     const told = links.filter((link) => link.invitationId === invitation.id).map((link) => link.mailedReplyBy);
-    if (told.includes(invitation.replyBy)) return [];
-    return [{ invitation, occasion: told.length > 0 || invitation.status === 'quoted' ? 'extension' : 'first' }];
+    const isDue = event.itemId
+      ? event.itemId === invitation.id
+      : invitation.mail === 'sending' && !told.includes(invitation.replyBy);
+    const isExtension = invitation.status === 'quoted' || told.some((day) => day !== invitation.replyBy);
+    return isDue ? [{ invitation, occasion: isExtension ? 'extension' : 'first' }] : [];
   });
 }
 
-export const mailInvitations: Reaction = async (services, saved) => {
-  const { db, mailer } = services;
-  const { purchase, facts, event } = saved;
-  for (const mailing of await mailingsDue(db, saved)) {
+/** Gives the follow-up to inviting and reminding. It mails the suppliers after the commit, and records how that went. */
+export function invitationMailing(app: Http, services: Services): (request: OpenRequest) => Promise<void> {
+  const track = mailTracker(app, services.mailer);
+  return async (request) => {
+    const { db, mailer } = services;
+    const { seq, purchase, facts, actor } = request;
     // Otherwise the request would wait for answers that cannot come.
     if (!mailer) throw new Refused(refuse('invalid', { message: NO_MAIL }));
-    const { name, email } = supplierOf(mailing.invitation, facts);
-    if (!email) continue;
-    const label = mailing.invitation.status === 'quoted' ? 'See your quote' : 'Send your quote';
-    const letter = {
-      ...wording(saved, mailing, itemOf(facts.officers, event?.actor.id)),
-      to: { name, email },
-      link: { label, url: await issueLink(services, purchase.id, mailing.invitation) },
-    };
-    db.afterCommit(() => mailer.send(letter));
-  }
-};
+    await noteMailing(services, purchase.id);
+
+    for (const due of await mailingsDue(db, request, (await readTimeline(db, seq)).at(-1))) {
+      const { invitation, occasion } = due;
+      const { name, email } = supplierOf(invitation, facts);
+      if (!email) continue;
+      const link = await issueLink(services, purchase.id, invitation);
+      const letter = {
+        ...wording(request, due, itemOf(facts.officers, actor.id)),
+        to: { name, email },
+        link: { label: invitation.status === 'quoted' ? 'See your quote' : 'Send your quote', url: link.url },
+      };
+      const { id: invitationId, replyBy } = invitation;
+      const mailing = { invitationId, replyBy, isReminder: occasion === 'reminder', buyerId: actor.id };
+      const send = async () => {
+        const outcome = await mailer.deliver(letter, { urgent: true });
+        await changeUnattended(services, purchase.id, async (current) => {
+          if (outcome.state === 'failed') await discardLink(db, link.token);
+          await recordInvitationOutcome(services, current, mailing, outcome);
+        });
+      };
+      db.afterCommit(() => track({ send, heartbeat: mailHeartbeat(services, purchase.id) }));
+    }
+  };
+}

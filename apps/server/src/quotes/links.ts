@@ -22,13 +22,18 @@ export async function issueLink(
   { db, publicUrl }: Recording,
   requestId: string,
   { id, replyBy }: Invitation,
-): Promise<string> {
+): Promise<{ token: string; url: string }> {
   const token = newSecret();
   await db.query
     .insertInto('quoteLinks')
     .values({ digest: digest(token), requestId, invitationId: id, mailedReplyBy: replyBy })
     .execute();
-  return publicUrl + quotePath(token);
+  return { token, url: publicUrl + quotePath(token) };
+}
+
+/** For a link whose mail never left, so that the supplier does not count as having been told its date. */
+export async function discardLink(db: Database, token: string): Promise<void> {
+  await db.query.deleteFrom('quoteLinks').where('digest', '=', digest(token)).execute();
 }
 
 /** More time after the reply date makes a new invitation, so the quote may have come through an earlier one. */

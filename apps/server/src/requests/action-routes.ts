@@ -4,11 +4,14 @@ import { lookUpCostCentre } from '../company/cost-centres';
 import { orderMailing } from '../documents/order/mailing';
 import { pathId } from '../platform/http/params';
 import type { Http } from '../platform/http/server';
+import { repeatWhileServing } from '../platform/jobs';
+import { invitationMailing } from '../quotes/inviting';
 import type { Services } from '../services';
 import { act, type ActionBody, type Intent } from './act';
 import { similarInvoices } from './duplicate-invoices';
 import { FingerprintedHeaders, onceOf } from './idempotency';
 import type { OpenRequest } from './loading';
+import { findLostMail } from './lost-mail';
 
 const params = z.object({ id: pathId, itemId: pathId });
 const version = core.Versioned.shape;
@@ -18,6 +21,8 @@ const Comment = core.CommentInput.extend(version);
 
 export function actionRoutes(app: Http, services: Services): void {
   const { db } = services;
+  const mailInvitations = invitationMailing(app, services);
+  repeatWhileServing(app, core.MINUTE, () => findLostMail(services));
 
   function route<Body extends ActionBody, Name extends core.ActionName>(
     method: 'POST' | 'PUT' | 'PATCH',
@@ -61,8 +66,8 @@ export function actionRoutes(app: Http, services: Services): void {
     input,
   }));
 
-  route('POST', '/quote-invitations', core.InvitationInput.extend(version), plain('invite_suppliers'));
-  route('POST', '/quote-invitations/:itemId/remind', core.Versioned, onItem('remind_supplier'));
+  route('POST', '/quote-invitations', core.InvitationInput.extend(version), plain('invite_suppliers'), mailInvitations);
+  route('POST', '/quote-invitations/:itemId/remind', core.Versioned, onItem('remind_supplier'), mailInvitations);
   route('POST', '/quote-invitations/:itemId/revoke', core.Versioned, onItem('revoke_invitation'));
   route('POST', '/offers', core.OfferInput.safeExtend(version), plain('add_offer'));
   route('PATCH', '/offers/:itemId', core.OfferChange.extend(version), (input, itemId, request) => ({

@@ -14,7 +14,7 @@ import { accepted, Refused } from '../platform/http/refused';
 import type { Services } from '../services';
 import type { Caller } from '../sign-in/caller';
 import { brief } from './briefing';
-import { loadVisible, type Loaded, type OpenRequest } from './loading';
+import { loadPurchase, loadVisible, type Loaded, type OpenRequest } from './loading';
 import { react } from './reactions';
 import { updatePurchase } from './saving';
 
@@ -48,6 +48,16 @@ export function writeOn<Result>(db: Database, requestId: string, work: () => Pro
     return work();
   });
 }
+
+/** Inside `writeOn`: loads the request, whoever may see it. */
+export async function loadById(services: Services, requestId: string): Promise<Loaded> {
+  const { db } = services;
+  const row = await db.query.selectFrom('requests').selectAll().where('id', '=', requestId).executeTakeFirstOrThrow();
+  return loadPurchase(db, row, await currentStanding(services));
+}
+
+export const changeUnattended = (services: Services, requestId: string, work: (request: Loaded) => Promise<void>) =>
+  writeOn(services.db, requestId, async () => work(await loadById(services, requestId)));
 
 /** Inside `writeAs`: loads a request that the caller sees, and keeps other writers off it. */
 export async function openForChange(db: Database, caller: Caller, requestId: string): Promise<OpenRequest> {

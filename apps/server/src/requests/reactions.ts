@@ -2,7 +2,6 @@ import { assign, openTasks } from '@countersign/core';
 import { storeFigures } from '../budgets/figures';
 import { recordWebhooks } from '../integrations/webhook-events';
 import { notify } from '../notifications/notify';
-import { mailInvitations } from '../quotes/inviting';
 import { recordStageStay } from '../reports/stage-stays';
 import type { Recording } from '../services';
 import { scoreSupplier } from '../suppliers/scoring';
@@ -18,7 +17,6 @@ const REACTIONS: Reaction[] = [
   recordDecision,
   recordRouting,
   indexForSearch,
-  mailInvitations,
   recordStageStay,
   scoreSupplier,
   recordWebhooks,

@@ -21,7 +21,7 @@ import { notBeforeHorizon } from './horizon';
 import type { Saved } from './saved';
 import { writeParts } from './parts';
 
-type RequestColumns = Omit<Row<'requests'>, 'seq' | 'timelineLength'>;
+type RequestColumns = Omit<Row<'requests'>, 'seq' | 'timelineLength' | 'mailingAt'>;
 
 function toRow(purchase: Purchase): RequestColumns {
   const total = totalOf(purchase);

@@ -40,7 +40,7 @@ export async function installationMetrics(services: Services, company: Standing)
   }
 
   const { problem } = await mailHealth(services);
-  new Gauge(named('mail_failing', '1 if the last mail failed, or no mail server is named.')).set(problem ? 1 : 0);
+  new Gauge(named('mail_failing', '1 if the mail server fails or hangs, or none is named.')).set(problem ? 1 : 0);
   const free = await fileStore.freeBytes().catch(() => 0);
   new Gauge(named('files_free_bytes', 'Room for uploads, which is 0 while their folder is gone.')).set(free);
   return registry;

@@ -13,17 +13,22 @@ export function isLive(invitation: Invitation, purchase: Purchase, facts: Facts)
   return stands(invitation, facts) && invitation.replyBy >= facts.today && !isStopped(purchase);
 }
 
+/** Its mail failed or was never confirmed. Nobody waits for such a supplier, though a link that did arrive works. */
+export const isUndelivered = ({ mail }: Pick<Invitation, 'mail'>) => mail === 'failed' || mail === 'unconfirmed';
+
+const expectsAnswer = (invitation: Invitation) => invitation.status === 'invited' && !isUndelivered(invitation);
+
 /** The last day on which a supplier that is still silent may answer. It can lie in the past. */
 export function lastReplyDay({ invitations }: Purchase, facts: Facts): Day | undefined {
   return invitations
-    .filter((invitation) => invitation.status === 'invited' && stands(invitation, facts))
+    .filter((invitation) => expectsAnswer(invitation) && stands(invitation, facts))
     .map(({ replyBy }) => replyBy)
     .sort()
     .at(-1);
 }
 
 export function awaitedInvitations(purchase: Purchase, facts: Facts): Invitation[] {
-  return purchase.invitations.filter((each) => each.status === 'invited' && isLive(each, purchase, facts));
+  return purchase.invitations.filter((each) => expectsAnswer(each) && isLive(each, purchase, facts));
 }
 
 export function closedInvitations({ invitations }: Purchase): Invitation[] {

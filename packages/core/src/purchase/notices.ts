@@ -131,7 +131,7 @@ function toSigners({ purchase, facts, event, after }: Handover): Notice[] {
 }
 
 /** Those who sent the invitations or, if none of them is still a buyer, all buyers. */
-function invitersOf(invitations: readonly Invitation[], { officers }: Facts): Person[] {
+export function invitersOf(invitations: readonly Invitation[], { officers }: Facts): Person[] {
   const buyers = officers.filter((officer) => holds(officer, 'buyer'));
   const inviters = buyers.filter(({ id }) => invitations.some(({ invitedBy }) => invitedBy === id));
   return inviters.length > 0 ? inviters : buyers;
@@ -142,6 +142,8 @@ const awaitsQuotes = (assignments: readonly Assignment[]) =>
 
 /** The last supplier has declined, withdrawn or run out of time, and there is no offer to select. */
 function endsWithoutQuotes({ event, before, after }: Handover): boolean {
+  // A mail that went astray has a notice of its own.
+  if (event?.kind === 'invitation_not_sent' || event?.kind === 'invitation_unconfirmed') return false;
   const ends = (awaitsQuotes(before) || event?.kind === 'quote_declined') && !awaitsQuotes(after);
   return ends && after.length > 0 && after.every(({ task }) => task.action === 'add_offer');
 }

@@ -5,6 +5,7 @@ import type { Notice } from './notices';
 import { orderOf } from './order';
 import { itemOf, selectedOffer } from './purchase';
 import { step, type Situation } from './situation';
+import type { MailState, TimelineKind } from './vocabulary';
 
 export interface Mailing {
   /** Of its `order_sent` in the timeline, from 1. */
@@ -14,7 +15,12 @@ export interface Mailing {
   startedAt: Instant;
 }
 
-const THE_SERVER = { id: 'countersign', name: 'Countersign' };
+export interface MailProblem {
+  state: Extract<MailState, 'failed' | 'unconfirmed'>;
+  reason: string;
+}
+
+export const THE_SERVER = { id: 'countersign', name: 'Countersign' };
 
 const mailingId = (position: number) => `mailing ${position}`;
 
@@ -30,27 +36,36 @@ export function mailingUnderWay(
   return { position, buyerId: sent.actor.id, to: email ?? '', startedAt: Date.parse(sent.at) };
 }
 
-/** There is no complaint when the process that was sending has vanished. */
-function explain(to: string, complaint: string | undefined) {
-  if (complaint === undefined)
+/** What became of the last sending. It no longer matters once the buyer has marked the order as placed. */
+export function orderMailState(mailedTo: string | null, timeline: readonly TimelineEntry[]): MailState | undefined {
+  if (mailedTo) return 'sent';
+  const position = timeline.findLastIndex(({ kind }) => kind === 'order_sent' || kind === 'order_placed') + 1;
+  if (timeline[position - 1]?.kind !== 'order_sent') return undefined;
+  const outcome = timeline.find(({ itemId }) => itemId === mailingId(position));
+  if (!outcome) return 'sending';
+  return outcome.kind === 'order_unconfirmed' ? 'unconfirmed' : 'failed';
+}
+
+function explain(to: string, state: MailProblem['state']): { kind: TimelineKind; title: string; advice: string } {
+  if (state === 'unconfirmed')
     return {
-      comment: 'The server stopped while sending it, so it may not have left',
-      title: 'The order may not have been mailed',
-      advice: 'Send it again, or ask the supplier whether it came',
+      kind: 'order_unconfirmed',
+      title: 'The order’s mail was not confirmed',
+      advice: 'It may have arrived. Ask the supplier, then mark it as ordered or send it again',
     };
   return {
-    comment: complaint.replace(/[\p{Cc}\s]+/gu, ' ').slice(0, 300),
+    kind: 'order_not_sent',
     title: 'The order was not mailed',
     advice: `Check the address ${to}, then send it again or share the PDF yourself`,
   };
 }
 
-/** Takes back what a mail that never left had claimed, and no more: other sendings and markings still count. */
+/** Takes back what a mail that is not known to have left had claimed, and no more: other sendings and markings still count. */
 export function withdrawMailing(
   { purchase, facts }: Omit<Situation, 'actor'>,
   timeline: readonly TimelineEntry[],
   { position, buyerId, to }: Mailing,
-  complaint?: string,
+  { state, reason }: MailProblem,
 ): { change: Change; notices: Notice[] } {
   const itemId = mailingId(position);
   const withdrawn = new Set([itemId, ...timeline.map((entry) => entry.itemId)]);
@@ -60,8 +75,8 @@ export function withdrawMailing(
 
   const claimed = orderOf(purchase, facts);
   const order = { ...claimed, placedOn: placed ? claimed.placedOn : null };
-  const { comment, title, advice } = explain(to, complaint);
-  const done = step({ kind: 'order_not_sent', itemId, subject: to, comment }, { order });
+  const { kind, title, advice } = explain(to, state);
+  const done = step({ kind, itemId, subject: to, comment: reason }, { order });
 
   const body = `${advice}\n${purchase.number} · ${purchase.title}`;
   const told = sentSince ? [] : facts.officers.filter(({ id, active }) => active && id === buyerId);

@@ -8,6 +8,7 @@ import type {
   Criterion,
   DeliveryStatus,
   InvitationStatus,
+  MailState,
   OfferStatus,
   Stage,
   Status,
@@ -56,6 +57,8 @@ export interface Invitation {
   invitedBy: string;
   invitedAt: Instant;
   remindedAt: Instant | null;
+  /** What became of the mail that names the reply date. */
+  mail: MailState;
 }
 
 /** What a final approver signs: the selected offer, or an excess. Their limit must cover the total. */

@@ -51,7 +51,12 @@ function quote(invited: Invited, terms: Quote): Step | Refusal {
     { kind: earlier ? 'offer_corrected' : 'offer_added', ...aboutOffer(offer, facts) },
     {
       offers: earlier ? replacing(purchase.offers, offer) : [...purchase.offers, offer],
-      invitations: replacing(purchase.invitations, { ...invitation, status: 'quoted', offerId: offer.id }),
+      invitations: replacing(purchase.invitations, {
+        ...invitation,
+        status: 'quoted',
+        mail: 'sent',
+        offerId: offer.id,
+      }),
     },
   );
 }
@@ -85,7 +90,7 @@ function decline(invited: Invited, comment?: string | null): Step {
     { kind: 'quote_declined', itemId: invitation.id, comment },
     {
       offers: offer ? replacing(purchase.offers, declined(offer)) : purchase.offers,
-      invitations: replacing(purchase.invitations, { ...invitation, status: 'declined' }),
+      invitations: replacing(purchase.invitations, { ...invitation, status: 'declined', mail: 'sent' }),
     },
   );
 }

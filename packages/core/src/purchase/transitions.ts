@@ -22,7 +22,7 @@ import {
   notJustReminded,
   remindSupplier,
   revokeInvitation,
-  stillAwaited,
+  awaitedOrUndelivered,
   stillLive,
 } from './steps/inviting';
 import { leavesNoCreditBehind, recordInvoice, voidInvoice, type InvoiceContent } from './steps/invoicing';
@@ -136,7 +136,12 @@ export const TRANSITIONS: { [Name in ActionName]: Transition<ActionInputs[Name]>
   },
 
   invite_suppliers: { by: { offer: buyer }, guards: [hasRoomFor('invitations')], effect: inviteSuppliers },
-  remind_supplier: { ...invitationUpkeep, when: stillAwaited, guards: [notJustReminded], effect: remindSupplier },
+  remind_supplier: {
+    ...invitationUpkeep,
+    when: awaitedOrUndelivered,
+    guards: [notJustReminded],
+    effect: remindSupplier,
+  },
   revoke_invitation: { ...invitationUpkeep, when: stillLive, effect: revokeInvitation },
 
   add_offer: { by: whileSourcing(buyer), guards: [hasRoomFor('offers')], effect: addOffer },

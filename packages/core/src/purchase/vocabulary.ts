@@ -34,6 +34,10 @@ export type Outcome = (typeof OUTCOMES)[number];
 export const OFFER_STATUSES = ['received', 'shortlisted', 'selected', 'declined'] as const;
 export type OfferStatus = (typeof OFFER_STATUSES)[number];
 
+/** `sent` means that the mail server took it, and `unconfirmed` that nobody knows whether it did. */
+export const MAIL_STATES = ['sending', 'sent', 'failed', 'unconfirmed'] as const;
+export type MailState = (typeof MAIL_STATES)[number];
+
 export const INVITATION_STATUSES = ['invited', 'quoted', 'declined', 'revoked'] as const;
 export type InvitationStatus = (typeof INVITATION_STATUSES)[number];
 
@@ -111,6 +115,8 @@ export const TIMELINE_KINDS = [
   'cancelled',
   'suppliers_invited',
   'supplier_reminded',
+  'invitation_not_sent',
+  'invitation_unconfirmed',
   'invitation_revoked',
   'quote_declined',
   'offer_added',
@@ -127,6 +133,7 @@ export const TIMELINE_KINDS = [
   'order_placed',
   'order_sent',
   'order_not_sent',
+  'order_unconfirmed',
   'part_delivered',
   'delivered',
   'delivery_voided',

@@ -79,7 +79,10 @@ export type SomeRequests = z.infer<typeof SomeRequests>;
 export const UserActivity = z.object({
   sessions: z.number(),
   lastActiveAt: z.string().nullable(),
+  /** When the mail server last took a welcome mail. */
   welcomedAt: z.string().nullable(),
+  /** Why the latest welcome mail failed, if it did. */
+  welcomeProblem: z.string().nullable(),
   waiting: SomeRequests,
 });
 export type UserActivity = z.infer<typeof UserActivity>;
@@ -101,5 +104,5 @@ export const WelcomeInput = z.object({
 });
 export type WelcomeInput = z.infer<typeof WelcomeInput>;
 
-export const Welcomed = z.object({ sent: z.number() });
+export const Welcomed = z.object({ sent: z.number().describe('How many mails are on their way') });
 export type Welcomed = z.infer<typeof Welcomed>;

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { currencyDigits, isCurrency } from '../money/currency';
 import { money, toDecimal, type Decimal } from '../money/money';
 import { readTypedNumber } from '../money/typed-number';
-import { INVITATION_STATUSES, ITEM_ACTIONS, QUOTE_ACTIONS } from '../purchase/vocabulary';
+import { INVITATION_STATUSES, ITEM_ACTIONS, MAIL_STATES, QUOTE_ACTIONS } from '../purchase/vocabulary';
 import { buttonsNamed } from './buttons';
 import { Named } from './common';
 import * as field from './fields';
@@ -37,7 +37,9 @@ export const InvitationView = z.object({
   closed: z.boolean(),
   /** Its link still works. */
   live: z.boolean(),
-  /** The supplier has not answered, and still may. */
+  /** What became of the mail that names the reply date. */
+  mail: z.enum(MAIL_STATES),
+  /** The supplier has not answered and still may, and its mail has not gone astray. */
   awaited: z.boolean(),
   offerId: z.string().nullable(),
   invitedAt: z.string(),

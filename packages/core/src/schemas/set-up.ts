@@ -20,7 +20,12 @@ const Counts = z.object({ total: z.number(), active: z.number() });
 /** How far a company is set up. */
 export const CompanySummary = z.object({
   mail: MailHealth,
-  users: Counts.extend({ notWelcomed: z.number() }),
+  users: Counts.extend({
+    notWelcomed: z.number(),
+    /** Those of them whose welcome mail failed. */
+    welcomesFailed: z.number(),
+    welcomesUnderWay: z.number(),
+  }),
   suppliers: Counts,
   costCentres: Counts,
   unstaffedRoles: z.array(z.enum(ROLES)),

@@ -3,6 +3,8 @@ import { facts, heading, quiet, strong, table, type Block } from '../typesetting
 import { phrase } from '../typesetting/direction';
 import { exchanged, inDays, shortDay, statusName, type Clock } from './wording';
 
+const UNANSWERED = { sending: 'No answer', sent: 'No answer', failed: 'Not sent', unconfirmed: 'Mail not confirmed' };
+
 export function invitations({ quotes }: RequestDetail, clock: Clock): Block[] {
   if (quotes.invitations.length === 0) return [];
   return [
@@ -11,7 +13,11 @@ export function invitations({ quotes }: RequestDetail, clock: Clock): Block[] {
       { title: 'Supplier', width: 46, cell: ({ supplier }) => supplier.name },
       { title: 'Invited', width: 25, cell: ({ invitedAt }) => clock(invitedAt) },
       { title: 'Reply by', width: 15, cell: ({ replyBy }) => shortDay(replyBy) },
-      { title: 'Outcome', width: 14, cell: ({ status }) => (status === 'invited' ? 'No answer' : statusName(status)) },
+      {
+        title: 'Outcome',
+        width: 14,
+        cell: ({ status, mail }) => (status === 'invited' ? UNANSWERED[mail] : statusName(status)),
+      },
     ]),
   ];
 }

@@ -1,4 +1,5 @@
-import { expect, onTestFinished, test } from 'vitest';
+import { orderMailState } from '@countersign/core';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { HURRIED_CLOCK, openCommandFolder, SETUP_ARGUMENTS } from '../../../../../test/support/command';
 import { staffCompany } from '../../../../../test/support/company';
 import { readDocument, readPdf } from '../../../../../test/support/documents';
@@ -6,11 +7,12 @@ import { eventually } from '../../../../../test/support/mailbox';
 import { SAMPLES } from '../../../../../test/support/sample-files';
 import { newDatabaseUrl } from '../../../../../test/support/server';
 import { APPROVE, outcome, startStory, told } from '../../../../../test/support/stories';
-import { LONGEST_MAILING, withdrawLostMailings } from './outcomes';
+import { MAIL_LOST_AFTER } from '../../platform/mail/tracking';
+import { findLostMail } from '../../requests/lost-mail';
 
 const AWKWARD = 'Ölçü "1" <b>&amp; #panic() $x$ *5* \\ -- 100%';
 const FAILED = 'The order was not mailed';
-const LOST = 'The order may not have been mailed';
+const LOST = 'The order’s mail was not confirmed';
 
 const orderOf = async (person, { id }) => (await person.requests.get(id)).order;
 const onceMailed = (person, request) =>
@@ -90,20 +92,40 @@ test('a refused order stops counting as mailed, and its buyer is told and can se
   expect(await onceMailed(buyer, refused)).toMatchObject({ mailedTo: supplier.email, placedOn: day() });
 });
 
+test('an order that may have arrived is not sent again, and its buyer is told so', async () => {
+  const { services, buyer, approved } = await startStory();
+  const deliver = vi.spyOn(services.mailer, 'deliver').mockResolvedValue({ state: 'unconfirmed', reason: 'No answer' });
+  const request = await buyer.requests.sendOrder(await approved(), { deliverTo: 'Gate 2' });
+
+  const notice = await eventually('the notice', async () =>
+    (await buyer.notifications.list()).items.find(({ title }) => title === LOST),
+  );
+  expect(notice.body).toContain('It may have arrived');
+  expect(deliver).toHaveBeenCalledOnce();
+  const unsure = await buyer.requests.get(request.id);
+  expect(unsure.timeline.at(-1)).toMatchObject({ kind: 'order_unconfirmed', comment: 'No answer' });
+  const marked = await buyer.requests.markOrdered(unsure, {});
+  expect([request, unsure, marked].map(({ order, timeline }) => orderMailState(order.mailedTo, timeline))).toEqual([
+    'sending',
+    'unconfirmed',
+    undefined,
+  ]);
+});
+
 test('an order whose process vanished while mailing it is taken back, and its buyer is told once', async () => {
   const { services, buyer, supplier, approved, clock, day } = await startStory();
   const [mailed, telephoned, lost] = [await approved(), await approved(), await approved()];
   await onceMailed(buyer, await buyer.requests.sendOrder(mailed, { deliverTo: 'Gate 2' }));
   await buyer.requests.markOrdered(telephoned, {});
 
-  const neverAnswered = new Promise((answer) => onTestFinished(() => answer(null)));
-  services.mailer.sendNow = () => neverAnswered;
+  const neverAnswered = new Promise((answer) => onTestFinished(() => answer({ state: 'sent' })));
+  services.mailer.deliver = () => neverAnswered;
   await buyer.requests.sendOrder(lost, { deliverTo: 'Gate 2' });
-  await withdrawLostMailings(services);
+  await findLostMail(services);
   expect(await orderOf(buyer, lost)).toMatchObject({ mailedTo: null, placedOn: day() });
 
-  clock.advance(LONGEST_MAILING + 1);
-  await Promise.all([withdrawLostMailings(services), withdrawLostMailings(services)]);
+  clock.advance(MAIL_LOST_AFTER + 1);
+  await Promise.all([findLostMail(services), findLostMail(services)]);
   expect(await orderOf(buyer, lost)).toMatchObject({ mailedTo: null, placedOn: null, notOrderedYet: true });
   expect(await orderOf(buyer, mailed)).toMatchObject({ mailedTo: supplier.email, placedOn: day() });
   expect(await orderOf(buyer, telephoned)).toMatchObject({ mailedTo: null, placedOn: day() });
@@ -129,7 +151,7 @@ test('the built command draws orders, and is neither stopped nor killed with an 
 
   await buyer.requests.sendOrder(await buyer.requests.get(request.id), {});
   await restarted.stop('SIGKILL');
-  await folder.serve({ NODE_OPTIONS: HURRIED_CLOCK, CLOCK_OFFSET: LONGEST_MAILING });
+  await folder.serve({ NODE_OPTIONS: HURRIED_CLOCK, CLOCK_OFFSET: MAIL_LOST_AFTER });
   await eventually('the notice', async () => (await told(buyer, request)).includes(LOST));
   expect(await orderOf(buyer, request)).toMatchObject({ mailedTo: null, notOrderedYet: true });
 });

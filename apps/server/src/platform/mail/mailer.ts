@@ -16,23 +16,60 @@ export interface Letter {
   footnote: string;
 }
 
-/** The mail server's complaint, or null if it took the letter. */
-export type MailOutcome = string | null;
+export interface MailFailure {
+  /** `unconfirmed` means that the whole message went out and no answer came, so it may have arrived. */
+  state: 'failed' | 'unconfirmed';
+  reason: string;
+  /** It certainly did not arrive, and a later try may succeed. */
+  temporary?: boolean;
+  /** The mail server refused this address or this message, which says nothing about other mail. */
+  onlyThisLetter?: boolean;
+}
+
+export type MailOutcome = { state: 'sent' } | MailFailure;
+
+export interface DeliveryOptions {
+  /** Goes ahead of everything but sign-in codes. */
+  urgent?: boolean;
+  /** Leaves any further try to the caller. */
+  once?: boolean;
+  /** For a test mail: it goes the way of a sign-in code, and has its outcome after this long at the latest. */
+  withinMs?: number;
+}
+
+export interface CloseOptions {
+  /** Also waits for mail that the per-minute limit holds back, which a server that is restarting cannot afford. */
+  waitForLimit?: boolean;
+}
+
+/** Hears why mail is not going out, or null when it is. */
+export type MailWatcher = (problem: string | null) => void;
 
 export interface Mailer {
   /** Returns at once and never throws: mail must not fail or slow what caused it. */
   send(letter: Letter): void;
-  /** Tries once, ahead of the queue, for someone who waits to hear how it went. */
-  sendNow(letter: Letter): Promise<MailOutcome>;
-  /** Names who hears how each try ends. Left out by a mailer that cannot tell. */
-  watch?(hear: (outcome: MailOutcome) => void): void;
-  /** Sends what still waits, for as long as the mail server keeps taking it. */
-  close(): Promise<void>;
+  /** Sends likewise, and says how it ended. It never rejects. */
+  deliver(letter: Letter, options?: DeliveryOptions): Promise<MailOutcome>;
+  /** Left out by a mailer that cannot tell. */
+  watch?(watcher: MailWatcher): void;
+  /** Sends what still waits, for as long as the mail server keeps taking it. A later letter opens it again. */
+  close(options?: CloseOptions): Promise<void>;
+}
+
+export interface OAuthSettings {
+  tokenUrl: string;
+  clientId: string;
+  clientSecret: string;
+  scope: string;
 }
 
 export interface SmtpSettings {
   url: string;
   from: string;
+  /** The host in `PUBLIC_URL`. */
+  publicHost?: string;
+  mailsPerMinute?: number;
+  oauth?: OAuthSettings;
 }
 
 /** Hears of each try that fails. */

@@ -1,19 +1,33 @@
-import { parentPort, workerData, type MessagePort } from 'node:worker_threads';
-import type { Letter, MailOutcome, SmtpSettings } from './mailer';
+import { parentPort, workerData } from 'node:worker_threads';
+import type { CloseOptions, DeliveryOptions, Letter, MailOutcome, SmtpSettings } from './mailer';
 import { smtpMailer } from './smtp';
 
-/** A letter with `answerTo` is tried once, at once. */
-export type ToMailThread = { letter: Letter; answerTo?: MessagePort } | 'close';
-export type FromMailThread = { failure: string } | { outcome: MailOutcome };
+export type ToMailThread =
+  | { type: 'send'; letter: Letter }
+  | { type: 'deliver'; id: number; letter: Letter; options?: DeliveryOptions }
+  | { type: 'close'; options?: CloseOptions };
+
+export type FromMailThread =
+  | { type: 'failure'; reason: string }
+  | { type: 'health'; problem: string | null }
+  | { type: 'outcome'; id: number; outcome: MailOutcome }
+  | { type: 'closed' };
 
 const tell = (message: FromMailThread) => parentPort?.postMessage(message);
 
-const mailer = smtpMailer(workerData as SmtpSettings, (failure) => tell({ failure }));
-mailer.watch?.((outcome) => tell({ outcome }));
+const mailer = smtpMailer(workerData as SmtpSettings, (reason) => tell({ type: 'failure', reason }));
+mailer.watch?.((problem) => tell({ type: 'health', problem }));
 
-parentPort?.on('message', (message: ToMailThread) => {
-  if (message === 'close') return void mailer.close().finally(() => process.exit());
-  const { letter, answerTo } = message;
-  if (answerTo) void mailer.sendNow(letter).then((outcome) => answerTo.postMessage(outcome));
-  else mailer.send(letter);
-});
+async function handle(message: ToMailThread): Promise<void> {
+  switch (message.type) {
+    case 'send':
+      return mailer.send(message.letter);
+    case 'deliver':
+      return tell({ type: 'outcome', id: message.id, outcome: await mailer.deliver(message.letter, message.options) });
+    case 'close':
+      await mailer.close(message.options);
+      return tell({ type: 'closed' });
+  }
+}
+
+parentPort?.on('message', (message: ToMailThread) => void handle(message));

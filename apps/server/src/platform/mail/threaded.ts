@@ -1,40 +1,67 @@
-import { once } from 'node:events';
-import { MessageChannel, Worker, type MessagePort } from 'node:worker_threads';
+import { Worker } from 'node:worker_threads';
 import { MAIL_THREAD } from '../../paths';
-import type { Mailer, MailFailureReport, MailOutcome, SmtpSettings } from './mailer';
+import type { CloseOptions, Mailer, MailFailureReport, MailOutcome, MailWatcher, SmtpSettings } from './mailer';
 import type { FromMailThread, ToMailThread } from './thread';
 
 /** On the main thread, mail would take time from calls and starve when they are many. */
 export function threadedMailer(settings: SmtpSettings, report: MailFailureReport): Mailer {
+  const awaited = new Map<number, (outcome: MailOutcome) => void>();
   let thread: Worker | undefined;
-  let hear: ((outcome: MailOutcome) => void) | undefined;
+  let watcher: MailWatcher | undefined;
+  let posts = 0;
+  let closing: Promise<void> | undefined;
+  let onClosed: (() => void) | undefined;
 
-  const start = () =>
-    new Worker(MAIL_THREAD, { workerData: settings, resourceLimits: { maxYoungGenerationSizeMb: 3 } })
-      .on('message', (message: FromMailThread) =>
-        'failure' in message ? report(message.failure) : hear?.(message.outcome),
-      )
-      .on('error', (failure) => report(failure.message))
-      .on('exit', () => (thread = undefined));
+  function receive(message: FromMailThread): void {
+    switch (message.type) {
+      case 'failure':
+        return report(message.reason);
+      case 'health':
+        return watcher?.(message.problem);
+      case 'closed':
+        return onClosed?.();
+      case 'outcome':
+        awaited.get(message.id)?.(message.outcome);
+        awaited.delete(message.id);
+    }
+  }
 
-  const post = (message: ToMailThread, ports: MessagePort[] = []) => (thread ??= start()).postMessage(message, ports);
+  function onCrash(failure: Error): void {
+    report(failure.message);
+    thread = undefined;
+    for (const settle of awaited.values()) settle({ state: 'unconfirmed', reason: 'Sending was interrupted' });
+    awaited.clear();
+    onClosed?.();
+  }
+
+  function post(message: ToMailThread): void {
+    posts++;
+    thread ??= new Worker(MAIL_THREAD, { workerData: settings, resourceLimits: { maxYoungGenerationSizeMb: 3 } })
+      .on('message', receive)
+      .on('error', onCrash);
+    thread.postMessage(message);
+  }
+
+  /** The outcome of one letter can cause another, so the thread ends only once none has come in meanwhile. */
+  async function finish(options?: CloseOptions): Promise<void> {
+    for (let covered = -1; thread && covered !== posts;) {
+      post({ type: 'close', options });
+      covered = posts;
+      await new Promise<void>((resolve) => (onClosed = resolve));
+    }
+    const finished = thread;
+    thread = undefined;
+    await finished?.terminate();
+  }
 
   return {
-    send: (letter) => post({ letter }),
-    sendNow: (letter) =>
-      new Promise((resolve) => {
-        const { port1: answers, port2: answerTo } = new MessageChannel();
-        answers.once('close', () => resolve('Sending was interrupted'));
-        answers.once('message', (outcome: MailOutcome) => {
-          resolve(outcome);
-          answers.close();
-        });
-        post({ letter, answerTo }, [answerTo]);
+    send: (letter) => post({ type: 'send', letter }),
+    deliver: (letter, options) =>
+      new Promise((settle) => {
+        awaited.set(posts, settle);
+        post({ type: 'deliver', id: posts, letter, options });
       }),
-    watch: (listener) => (hear = listener),
-    async close() {
-      thread?.postMessage('close');
-      if (thread) await once(thread, 'exit');
-    },
+    watch: (listener) => (watcher = listener),
+    close: (options) => (closing ??= finish(options).finally(() => (closing = undefined))),
   };
 }

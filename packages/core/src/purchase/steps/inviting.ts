@@ -2,7 +2,7 @@ import { addDays, formatDay, HOUR } from '../../calendar';
 import { invalid, refuse, type Verdict } from '../../refusal';
 import type { InvitationInput } from '../../schemas/quotes';
 import { supplierOf } from '../comparison';
-import { awaitedInvitations, isLive } from '../invitations';
+import { isLive, isUndelivered } from '../invitations';
 import { itemOf, replacing, type Invitation } from '../purchase';
 import { step, type Effect, type Guard, type Situation } from '../situation';
 import type { TimelineKind } from '../vocabulary';
@@ -48,6 +48,7 @@ function invitationFor(situation: Situation, supplierId: string, input: Invitati
     replyBy: input.replyBy,
     message: input.message ?? extended?.message ?? null,
     fileIds: input.fileIds ?? extended?.fileIds ?? [],
+    mail: 'sending' as const,
   };
   if (earlier && isLive(earlier, purchase, facts)) return { ...earlier, ...terms };
   return {
@@ -84,8 +85,11 @@ export const inviteSuppliers: Effect<InvitationInput> = (situation, input) => {
   );
 };
 
-export const stillAwaited: Guard = ({ purchase, facts, itemId }) =>
-  awaitedInvitations(purchase, facts).some(({ id }) => id === itemId) ? undefined : refuse('invitation_ended');
+export const awaitedOrUndelivered: Guard = ({ purchase, facts, itemId }) => {
+  const invitation = itemOf(purchase.invitations, itemId);
+  const needsMail = invitation.status === 'invited' || isUndelivered(invitation);
+  return needsMail && isLive(invitation, purchase, facts) ? undefined : refuse('invitation_ended');
+};
 
 export const stillLive: Guard = ({ purchase, facts, itemId }) =>
   isLive(itemOf(purchase.invitations, itemId), purchase, facts) ? undefined : refuse('invitation_ended');
@@ -101,11 +105,17 @@ function changeInvitation({ purchase, facts, itemId }: Situation, kind: Timeline
   );
 }
 
+/** A supplier that the invitation did not reach is sent the invitation again, not a reminder of it. */
 export const remindSupplier: Effect<unknown> = (situation) => {
   const { purchase, facts, itemId } = situation;
-  return (
-    checkHasEmail(supplierOf(itemOf(purchase.invitations, itemId), facts)) ??
-    changeInvitation(situation, 'supplier_reminded', { remindedAt: facts.now })
+  const invitation = itemOf(purchase.invitations, itemId);
+  const supplier = supplierOf(invitation, facts);
+  const refusal = checkHasEmail(supplier);
+  if (refusal) return refusal;
+  if (!isUndelivered(invitation)) return changeInvitation(situation, 'supplier_reminded', { remindedAt: facts.now });
+  return step(
+    { kind: 'suppliers_invited', itemId, subject: supplier.name, dueOn: invitation.replyBy },
+    { invitations: replacing(purchase.invitations, { ...invitation, mail: 'sending' }) },
   );
 };
 

@@ -9,6 +9,7 @@ import { integrations } from './008-integrations';
 import { payables } from './009-payables';
 import { controls } from './010-controls';
 import { history } from './011-history';
+import { mailOutcomes } from './012-mail-outcomes';
 import type { SchemaSteps } from './tools';
 
 export const MIGRATIONS: SchemaSteps = {
@@ -23,4 +24,5 @@ export const MIGRATIONS: SchemaSteps = {
   '009-payables': payables,
   '010-controls': controls,
   '011-history': history,
+  '012-mail-outcomes': mailOutcomes,
 };

@@ -49,7 +49,15 @@ export interface CompanyTables {
     currency: string;
   };
   delegations: { id: string; fromUserId: string; toUserId: string; startsOn: Day; endsOn: Day; lendsAuthority: Bit };
-  welcomes: { userId: string; sentAt: Instant };
+  welcomes: {
+    userId: string;
+    /** When the mail server last took one. */
+    sentAt: Instant | null;
+    /** When a process was last known to be sending one. */
+    mailingAt: Instant | null;
+    /** Why the latest one failed. */
+    problem: string | null;
+  };
   suppliers: Listed & {
     taxNumber: string;
     /** Null when the tax number has no digit. Suppliers that release 0.1.0 stored may share one. */

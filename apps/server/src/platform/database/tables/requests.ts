@@ -64,6 +64,8 @@ export interface RequestTables {
     hasAcceptances: Bit;
     invoicingClosedOn: Day | null;
     hasFiles: Bit;
+    /** When a process was last known to be sending its order or an invitation. */
+    mailingAt: Instant | null;
     /** A chain of seals does not show that its last entries were dropped. This does. */
     timelineLength: number;
     version: number;

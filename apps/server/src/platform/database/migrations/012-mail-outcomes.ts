@@ -1,0 +1,38 @@
+import { sql, type Kysely } from 'kysely';
+import type { SchemaStep } from './tools';
+
+interface Schema {
+  requests: { seq: number; stage: string; mailingAt: number | null };
+  orders: { requestSeq: number; placedOn: string | null; mailedTo: string | null };
+}
+
+/** An order that the earlier release lost while mailing it must still be found. */
+async function markUnconfirmedOrders(db: Kysely<Schema>): Promise<void> {
+  const unconfirmed = db
+    .selectFrom('orders')
+    .select('requestSeq')
+    .where('placedOn', 'is not', null)
+    .where('mailedTo', 'is', null);
+  await db
+    .updateTable('requests')
+    .set({ mailingAt: 0 })
+    .where('stage', '=', 'delivery')
+    .where('seq', 'in', unconfirmed)
+    .execute();
+  await db.schema
+    .createIndex('requests_mailingAt_some')
+    .on('requests')
+    .column('mailingAt')
+    .where(sql<boolean>`"mailingAt" is not null`)
+    .execute();
+}
+
+export const mailOutcomes: SchemaStep = async ({ addColumn, rebuildTable, convert }) => {
+  await addColumn('requests', 'mailingAt', 'number?');
+  await addColumn('invitations', 'mail', 'text', 'sent');
+  await rebuildTable('welcomes', {
+    columns: { userId: 'text -> users.id', sentAt: 'number?', mailingAt: 'number?', problem: 'text?' },
+    key: ['userId'],
+  });
+  await convert(markUnconfirmedOrders);
+};

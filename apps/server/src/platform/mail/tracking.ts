@@ -1,0 +1,45 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { MINUTE, type Instant } from '@countersign/core';
+import { sql } from 'kysely';
+import type { Http } from '../http/server';
+import type { Mailer, MailFailure } from './mailer';
+
+/** Mail whose process has shown no sign of life for this long was lost with that process. */
+export const MAIL_LOST_AFTER = 5 * MINUTE;
+
+/** Picks rows whose heartbeat, `mailingAt`, has stopped. One that lies in the future was left by a wrong clock. */
+export const hasLapsed = (now: Instant) =>
+  sql<boolean>`("mailingAt" is not null and "mailingAt" not between ${now - MAIL_LOST_AFTER} and ${now + MAIL_LOST_AFTER})`;
+
+export const LOST_MAIL: MailFailure = { state: 'unconfirmed', reason: 'The server stopped while sending it' };
+
+export interface TrackedMail {
+  /** Sends it, and records the outcome on the thing that it is about. */
+  send: () => Promise<unknown>;
+  /** Records that this process is still at it, so that a long queue is not taken for a crash. */
+  heartbeat: () => Promise<unknown>;
+}
+
+/** Runs mail whose outcome matters in the background. Closing waits until every outcome is recorded. */
+export function mailTracker(app: Http, mailer: Mailer | undefined): (mail: TrackedMail) => void {
+  const underWay = new Set<Promise<unknown>>();
+  const logFailure = (err: unknown) => app.log.error({ err }, 'What became of a mail could not be recorded');
+  app.addHook('onClose', async () => {
+    // Only closing the mailer ends a wait for a silent mail server, and an order may reach it late, once its PDF is drawn.
+    while (underWay.size > 0) {
+      await mailer?.close();
+      await Promise.race([Promise.all(underWay), sleep(100)]);
+    }
+  });
+
+  function run(work: Promise<unknown>): Promise<unknown> {
+    const running = work.catch(logFailure).finally(() => underWay.delete(running));
+    underWay.add(running);
+    return running;
+  }
+
+  return ({ send, heartbeat }) => {
+    const timer = setInterval(() => void run(heartbeat()), MINUTE).unref();
+    void run(send().finally(() => clearInterval(timer)));
+  };
+}

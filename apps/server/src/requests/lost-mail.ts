@@ -1,0 +1,25 @@
+import { withdrawLostOrder } from '../documents/order/outcomes';
+import { hasLapsed } from '../platform/mail/tracking';
+import { recordLostInvitations } from '../quotes/outcomes';
+import type { Services } from '../services';
+import { changeUnattended } from './changing';
+
+/** A process that is killed while sending records no outcome, and nobody must go on waiting for the supplier. */
+export async function findLostMail(services: Services): Promise<void> {
+  const { db, now } = services;
+  const lapsed = hasLapsed(now());
+  const requests = await db.query.selectFrom('requests').select('id').where(lapsed).execute();
+  for (const { id } of requests)
+    await changeUnattended(services, id, async (request) => {
+      const claimed = await db.query
+        .updateTable('requests')
+        .set({ mailingAt: null })
+        .where('id', '=', id)
+        .where(lapsed)
+        .returning('id')
+        .executeTakeFirst();
+      if (!claimed) return;
+      if (request.purchase.stage === 'delivery') await withdrawLostOrder(services, request);
+      await recordLostInvitations(services, request);
+    });
+}
