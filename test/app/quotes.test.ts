@@ -108,3 +108,18 @@ test('a buyer invites, a supplier quotes without script, and an approver selects
   await page.goto(link);
   await expect(page.getByRole('heading')).toHaveText('This link does not work');
 });
+
+test('a buyer sees that an invitation was not sent, and sends it again', async ({ company, openApp }) => {
+  const { buyer, supplier, mail, day } = company;
+  const request = await company.preApproved();
+  const bea = await openApp(buyer, pathOf(request));
+  mail.refuse(supplier.email, 550);
+  await buyer.requests.inviteSuppliers(request, { supplierIds: [supplier.id], replyBy: day(3) });
+  await bea.sees('Not sent', 'Supplier could not be mailed');
+  await expectAccessible(bea.page);
+
+  await bea.press(/the invitation to/);
+  await bea.page.getByText('Send again').click();
+  await bea.sees('Awaiting answer');
+  expect(mail.to(supplier.email)).toHaveLength(1);
+});

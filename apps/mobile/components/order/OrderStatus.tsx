@@ -21,7 +21,7 @@ export function OrderStatus({ request, order, linked }: Ordering & { linked?: bo
   const { notOrderedYet, placedOn, mailedTo, dueOn, daysLate } = order;
   const [firstMissed] = order.missedDates;
   // Once the goods are in, it no longer matters that a mail went astray.
-  const mail = mailedTo || request.stage === 'delivery' ? orderMailState(mailedTo, request.timeline) : undefined;
+  const mail = request.stage === 'delivery' ? orderMailState(mailedTo, request.timeline) : undefined;
   const notOrdered = mail === 'unconfirmed' ? t('order.notConfirmed') : t('order.notOrdered');
   const unplaced = notOrderedYet ? notOrdered : t('order.title');
   const open = () => navigation.navigate('Order', { id: request.id });
@@ -34,7 +34,7 @@ export function OrderStatus({ request, order, linked }: Ordering & { linked?: bo
           )
         }
         title={placedOn ? t('order.placedOn', { day: showShortDay(placedOn) }) : unplaced}
-        note={mail === 'sent' ? t('order.mailedTo', { email: mailedTo }) : mail && t(`order.mail.${mail}`)}
+        note={mailedTo ? t('order.mailedTo', { email: mailedTo }) : mail && mail !== 'sent' && t(`order.mail.${mail}`)}
         trailing={linked && <Chevron />}
       >
         <Badges className="items-center">

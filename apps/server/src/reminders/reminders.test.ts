@@ -13,9 +13,12 @@ import { sendReminders } from './sending';
 
 // Every story begins on a Monday, at ten in Berlin.
 
-async function roundOf(services) {
+async function roundOf(services, { state = 'sent' } = {}) {
   const letters = [];
-  await sendReminders({ ...services, mailer: { send: (letter) => letters.push(letter) } });
+  const underWay = [];
+  const send = (letter) => (letters.push(letter), { state });
+  await sendReminders({ ...services, mailer: { send, deliver: send } }, (mail) => underWay.push(mail.send()));
+  await Promise.all(underWay);
   return letters;
 }
 
@@ -173,6 +176,17 @@ test('whoever chooses the daily mail gets no other, and finds in it what is new,
   await requester.notifications.chooseMail({ timing: 'at_once' });
   await head.requests.comment(open, { text: 'And how many?' });
   expect(send.mock.calls).toMatchObject([[{ to: { email: requester.email }, heading: 'Hugo Head commented' }]]);
+});
+
+test('what a failed daily mail would have told is in the next one', async () => {
+  const story = await startStory();
+  await story.requester.notifications.chooseMail({ timing: 'daily' });
+  await story.head.requests.decide(await story.submitted(), REJECT);
+  await story.passDays(1);
+  expect(await roundOf(story.services, { state: 'failed' })).toHaveLength(1);
+
+  expect(await mailsAfter(story, 1)).toEqual({ Rita: [expect.stringContaining('Your request was rejected')] });
+  expect(await mailsAfter(story, 1)).toEqual({});
 });
 
 test('the daily mail keeps quiet about requests that its reader no longer sees, and leavers get none', async () => {

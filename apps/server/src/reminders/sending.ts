@@ -3,8 +3,9 @@ import { COMPANY_LOCK, companyName, currentStanding, type Standing } from '../co
 import { loadPerson, toPerson } from '../people/users';
 import type { Database } from '../platform/database/database';
 import type { Letter } from '../platform/mail/mailer';
+import type { MailTracker } from '../platform/mail/tracking';
 import { batchesOf, inTurns } from '../platform/turns';
-import type { Recording } from '../services';
+import type { Recording, Services } from '../services';
 import { dailyLetter } from './letter';
 import { lastNotificationSeq } from './mail-choice';
 import { allOpenWork } from './open-work';
@@ -60,7 +61,7 @@ async function draftMails({ db, publicUrl }: Recording, { company, agenda, lastS
 }
 
 /** Only the process that moves a person's row on to today sends their mail. */
-function claimAndSend({ db, mailer }: Recording, { company: { today }, lastSeq }: Round, drafts: Draft[]) {
+function claim(db: Database, today: Day, drafts: Draft[]): Promise<Draft[]> {
   return db.write(async () => {
     await db.lock('daily mails');
     const rows = await db.query
@@ -71,13 +72,22 @@ function claimAndSend({ db, mailer }: Recording, { company: { today }, lastSeq }
       )
       .returning('userId')
       .execute();
-    const claimed = drafts.filter((draft) => rows.some(({ userId }) => userId === draft.userId));
-
-    const told = claimed.filter(({ coversNotices }) => coversNotices).map(({ userId }) => userId);
-    if (told.length > 0)
-      await db.query.updateTable('dailyReaders').set({ toldUpTo: lastSeq }).where('userId', 'in', told).execute();
-    db.afterCommit(() => claimed.forEach(({ letter }) => mailer?.send(letter)));
+    return drafts.filter((draft) => rows.some(({ userId }) => userId === draft.userId));
   });
+}
+
+/** Notifications count as told only once the mail server has taken their mail. Otherwise the next mail has them. */
+async function sendWithNotices({ db, mailer }: Services, { userId, letter }: Draft, lastSeq: number): Promise<void> {
+  const outcome = await mailer?.deliver(letter);
+  if (outcome?.state !== 'sent') return;
+  await db.write(() =>
+    db.query
+      .updateTable('dailyReaders')
+      .set({ toldUpTo: lastSeq })
+      .where('userId', '=', userId)
+      .where('toldUpTo', '<', lastSeq)
+      .execute(),
+  );
 }
 
 export async function markReminded(db: Database, day: Day): Promise<void> {
@@ -91,7 +101,7 @@ export async function markReminded(db: Database, day: Day): Promise<void> {
 }
 
 /** Sends the day's mails once it is time. A round that was cut short is taken up again by the next call. */
-export async function sendReminders(services: Recording, stopping?: AbortSignal): Promise<void> {
+export async function sendReminders(services: Services, track: MailTracker, stopping?: AbortSignal): Promise<void> {
   const { db, mailer } = services;
   if (!mailer || (await companyName(db)) === undefined) return;
   const company = await currentStanding(services);
@@ -102,7 +112,11 @@ export async function sendReminders(services: Recording, stopping?: AbortSignal)
   for await (const userIds of inTurns(batchesOf(people.map(({ id }) => id)))) {
     const drafts = await draftMails(services, round, userIds);
     if (stopping?.aborted) return;
-    if (drafts.length > 0) await claimAndSend(services, round, drafts);
+    if (drafts.length === 0) continue;
+    for (const draft of await claim(db, company.today, drafts)) {
+      if (draft.coversNotices) track({ send: () => sendWithNotices(services, draft, round.lastSeq) });
+      else mailer.send(draft.letter);
+    }
   }
   await markReminded(db, company.today);
 }

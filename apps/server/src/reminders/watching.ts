@@ -1,6 +1,7 @@
 import { MINUTE } from '@countersign/core';
 import type { Http } from '../platform/http/server';
 import { repeatWhileServing } from '../platform/jobs';
+import { mailTracker } from '../platform/mail/tracking';
 import type { Services } from '../services';
 import { sendReminders } from './sending';
 
@@ -11,5 +12,6 @@ export function watchReminders(app: Http, services: Services): void {
     stopping.abort();
     done();
   });
-  repeatWhileServing(app, MINUTE, () => sendReminders(services, stopping.signal));
+  const track = mailTracker(app, services.mailer);
+  repeatWhileServing(app, MINUTE, () => sendReminders(services, track, stopping.signal));
 }

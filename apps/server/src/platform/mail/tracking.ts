@@ -17,11 +17,13 @@ export interface TrackedMail {
   /** Sends it, and records the outcome on the thing that it is about. */
   send: () => Promise<unknown>;
   /** Records that this process is still at it, so that a long queue is not taken for a crash. */
-  heartbeat: () => Promise<unknown>;
+  heartbeat?: () => Promise<unknown>;
 }
 
+export type MailTracker = (mail: TrackedMail) => void;
+
 /** Runs mail whose outcome matters in the background. Closing waits until every outcome is recorded. */
-export function mailTracker(app: Http, mailer: Mailer | undefined): (mail: TrackedMail) => void {
+export function mailTracker(app: Http, mailer: Mailer | undefined): MailTracker {
   const underWay = new Set<Promise<unknown>>();
   const logFailure = (err: unknown) => app.log.error({ err }, 'What became of a mail could not be recorded');
   app.addHook('onClose', async () => {
@@ -39,7 +41,7 @@ export function mailTracker(app: Http, mailer: Mailer | undefined): (mail: Track
   }
 
   return ({ send, heartbeat }) => {
-    const timer = setInterval(() => void run(heartbeat()), MINUTE).unref();
+    const timer = heartbeat && setInterval(() => void run(heartbeat()), MINUTE).unref();
     void run(send().finally(() => clearInterval(timer)));
   };
 }
