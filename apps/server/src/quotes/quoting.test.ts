@@ -3,6 +3,7 @@ import { readdir } from 'node:fs/promises';
 import { HOUR, MAX_FILE_BYTES } from '@countersign/core';
 import { pino } from 'pino';
 import { expect, test } from 'vitest';
+import { eventually } from '../../../../test/support/mailbox';
 import { linkMailedTo, post, visit } from '../../../../test/support/quoting';
 import { fileForm, pdfOfSize, SAMPLES, UNSAFE_SAMPLES } from '../../../../test/support/sample-files';
 import { buttons, listed, outcome, RETURN, startStory, told } from '../../../../test/support/stories';
@@ -22,6 +23,9 @@ async function startSourcing(parts) {
   async function invite(request, suppliers, fields) {
     const supplierIds = suppliers.map(({ id }) => id);
     await buyer.requests.inviteSuppliers(await current(request), { supplierIds, replyBy: day(3), ...fields });
+    await eventually('the outcomes', async () =>
+      (await current(request)).quotes.invitations.every(({ mail }) => mail === 'sent'),
+    );
     return Promise.all(suppliers.map(nextLink));
   }
   const quote = (link, fields) =>
