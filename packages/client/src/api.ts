@@ -45,7 +45,7 @@ export function createApi(connection: Connection) {
   const records = <Item, Query, Input extends z.ZodType, Change extends z.ZodType>(path: string) => ({
     list: list<Item, Query>(path),
     get: (id: string) => call<Item>('GET', at(path, id)),
-    create: (data: z.input<Input>) => call<Item>('POST', path, { data }),
+    create: (data: z.input<Input>, key?: string) => call<Item>('POST', path, { data, key }),
     update: (id: string, data: z.input<Change>) => call<Item>('PATCH', at(path, id), { data }),
   });
 
@@ -137,7 +137,8 @@ export function createApi(connection: Connection) {
     },
     delegations: {
       list: list<core.DelegationView, core.DelegationQuery>('/delegations'),
-      create: (data: core.DelegationInput) => call<core.DelegationView>('POST', '/delegations', { data }),
+      create: (data: core.DelegationInput, key?: string) =>
+        call<core.DelegationView>('POST', '/delegations', { data, key }),
       remove: (id: string) => call<undefined>('DELETE', at('/delegations', id)),
     },
     suppliers: {

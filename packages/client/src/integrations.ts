@@ -6,11 +6,11 @@ export function integrationCalls({ call }: Transport) {
 
   return {
     listKeys: () => call<core.Page<core.ApiKey>>('GET', '/api-keys'),
-    createKey: (data: core.ApiKeyInput) => call<core.NewApiKey>('POST', '/api-keys', { data }),
+    createKey: (data: core.ApiKeyInput, key?: string) => call<core.NewApiKey>('POST', '/api-keys', { data, key }),
     revokeKey: (id: string) => call<undefined>('DELETE', `/api-keys/${encodeURIComponent(id)}`),
 
     listWebhooks: () => call<core.Page<core.Webhook>>('GET', '/webhooks'),
-    createWebhook: (data: core.WebhookInput) => call<core.NewWebhook>('POST', '/webhooks', { data }),
+    createWebhook: (data: core.WebhookInput, key?: string) => call<core.NewWebhook>('POST', '/webhooks', { data, key }),
     deleteWebhook: (id: string) => call<undefined>('DELETE', webhook(id)),
     /** The server may itself wait that long for the receiver. */
     testWebhook: (id: string) =>

@@ -2,7 +2,9 @@ import { CostCentre, CostCentreChange, CostCentreInput, CostCentreQuery, counted
 import { ById } from '../platform/http/params';
 import { enforce, found } from '../platform/http/refused';
 import type { Http } from '../platform/http/server';
+import { IdempotencyHeader } from '../requests/idempotency';
 import type { Services } from '../services';
+import { addOnce } from './adding-once';
 import { administer } from './administration';
 import { checkCodeChange } from './cost-centre-codes';
 import { findCostCentre, listCostCentres } from './cost-centre-listing';
@@ -21,8 +23,14 @@ export function costCentreRoutes(app: Http, services: Services): void {
     found(await findCostCentre(services.db, caller, params.id)),
   );
 
-  app.post('/cost-centres', { schema: { body: CostCentreInput, response } }, ({ caller, body }) =>
-    administer(services, caller, (administration) => createCostCentre(administration, body)),
+  app.post('/cost-centres', { schema: { headers: IdempotencyHeader, body: CostCentreInput, response } }, (call) =>
+    administer(services, call.caller, (administration) =>
+      addOnce(services.db, call, {
+        operation: 'add cost centre',
+        add: () => createCostCentre(administration, call.body),
+        find: (id) => findCostCentre(services.db, call.caller, id),
+      }),
+    ),
   );
 
   app.patch(

@@ -1,5 +1,6 @@
 import { MAX_API_KEYS, refuse, toTimestamp, type ApiKey, type NewApiKey } from '@countersign/core';
-import { administer } from '../company/administration';
+import { addOnce, type RepeatableCall } from '../company/adding-once';
+import { administer, type Administration } from '../company/administration';
 import type { Database } from '../platform/database/database';
 import type { Row } from '../platform/database/tables';
 import { enforce, found } from '../platform/http/refused';
@@ -31,19 +32,41 @@ export async function listApiKeys(db: Database): Promise<ApiKey[]> {
   return rows.map((row) => toApiKey(row, row.creatorName));
 }
 
-export function createApiKey(services: Services, caller: Caller, name: string): Promise<NewApiKey> {
-  const { db, now } = services;
-  return administer(services, caller, async ({ audit }) => {
-    if ((await listApiKeys(db)).length >= MAX_API_KEYS)
-      enforce(refuse('too_many_entries', { message: `There can be at most ${MAX_API_KEYS} keys. Revoke one first` }));
+const storedFormOf = (key: string) => ({ digest: digest(key), ending: key.slice(-4) });
 
-    const [id, key] = [newId(), newApiKey()];
-    const stored = { digest: digest(key), ending: key.slice(-4) };
-    const row = { ...stored, id, name, createdBy: caller.person.id, createdAt: now(), lastUsedAt: null };
-    await db.query.insertInto('apiKeys').values(row).execute();
-    await audit({ subject: 'api_key', subjectId: id, subjectName: name, before: null, after: { name } });
-    return { ...toApiKey(row, caller.person.name), key };
-  });
+async function addApiKey(
+  { services: { db, now }, audit }: Administration,
+  caller: Caller,
+  name: string,
+): Promise<NewApiKey> {
+  if ((await listApiKeys(db)).length >= MAX_API_KEYS)
+    enforce(refuse('too_many_entries', { message: `There can be at most ${MAX_API_KEYS} keys. Revoke one first` }));
+
+  const [id, key] = [newId(), newApiKey()];
+  const row = { ...storedFormOf(key), id, name, createdBy: caller.person.id, createdAt: now(), lastUsedAt: null };
+  await db.query.insertInto('apiKeys').values(row).execute();
+  await audit({ subject: 'api_key', subjectId: id, subjectName: name, before: null, after: { name } });
+  return { ...toApiKey(row, caller.person.name), key };
+}
+
+/** Only a digest is kept, so a key whose answer was lost gets a new secret. One that has been used was not lost. */
+async function reissueApiKey(db: Database, id: string): Promise<NewApiKey> {
+  const earlier = found((await listApiKeys(db)).find((each) => each.id === id));
+  if (earlier.lastUsedAt) enforce(refuse('already_exists', { message: 'This key was created before, and is in use' }));
+  const key = newApiKey();
+  const stored = storedFormOf(key);
+  await db.query.updateTable('apiKeys').set(stored).where('id', '=', id).execute();
+  return { ...earlier, ending: stored.ending, key };
+}
+
+export function createApiKey(services: Services, call: RepeatableCall, name: string): Promise<NewApiKey> {
+  return administer(services, call.caller, (administration) =>
+    addOnce(services.db, call, {
+      operation: 'add API key',
+      add: () => addApiKey(administration, call.caller, name),
+      find: (id) => reissueApiKey(services.db, id),
+    }),
+  );
 }
 
 export function revokeApiKey(services: Services, caller: Caller, id: string): Promise<void> {

@@ -2,6 +2,7 @@ import * as core from '@countersign/core';
 import { ById, pathId } from '../platform/http/params';
 import { enforce } from '../platform/http/refused';
 import type { Http } from '../platform/http/server';
+import { IdempotencyHeader } from '../requests/idempotency';
 import type { Services } from '../services';
 import { createApiKey, listApiKeys, revokeApiKey } from './api-keys';
 import { listDeliveries, retry, sendTest } from './webhook-history';
@@ -22,8 +23,10 @@ export function integrationRoutes(app: Http, services: Services): void {
     onePage(await listApiKeys(db)),
   );
 
-  app.post('/api-keys', { schema: { body: core.ApiKeyInput, response: { 200: core.NewApiKey } } }, ({ caller, body }) =>
-    createApiKey(services, caller, body.name),
+  app.post(
+    '/api-keys',
+    { schema: { headers: IdempotencyHeader, body: core.ApiKeyInput, response: { 200: core.NewApiKey } } },
+    (call) => createApiKey(services, call, call.body.name),
   );
 
   app.delete('/api-keys/:id', { schema: { params: ById } }, async ({ caller, params }, reply) => {
@@ -37,8 +40,8 @@ export function integrationRoutes(app: Http, services: Services): void {
 
   app.post(
     '/webhooks',
-    { schema: { body: core.WebhookInput, response: { 200: core.NewWebhook } } },
-    ({ caller, body }) => createWebhook(services, caller, body.url),
+    { schema: { headers: IdempotencyHeader, body: core.WebhookInput, response: { 200: core.NewWebhook } } },
+    (call) => createWebhook(services, call, call.body.url),
   );
 
   app.delete('/webhooks/:id', { schema: { params: ById } }, async ({ caller, params }, reply) => {

@@ -1,5 +1,6 @@
 import { invalid, MAX_WEBHOOKS, refuse, toTimestamp, type NewWebhook, type Webhook } from '@countersign/core';
-import { administer } from '../company/administration';
+import { addOnce, type RepeatableCall } from '../company/adding-once';
+import { administer, type Administration } from '../company/administration';
 import type { Database } from '../platform/database/database';
 import { enforce, found } from '../platform/http/refused';
 import { newId } from '../platform/ids';
@@ -24,8 +25,19 @@ export async function listWebhooks(db: Database): Promise<Webhook[]> {
 const audited = (id: string, url: string) =>
   ({ subject: 'webhook', subjectId: id, subjectName: new URL(url).host }) as const;
 
-export async function createWebhook(services: Services, caller: Caller, url: string): Promise<NewWebhook> {
-  const { db, now, secretKey, webhookNetwork } = services;
+async function addWebhook({ services: { db, now }, audit }: Administration, url: string): Promise<Webhook> {
+  const others = await db.query.selectFrom('webhooks').select('url').execute();
+  if (others.length >= MAX_WEBHOOKS)
+    enforce(refuse('too_many_entries', { message: `There can be at most ${MAX_WEBHOOKS} webhooks` }));
+
+  const [id, createdAt] = [newId(), now()];
+  await db.query.insertInto('webhooks').values({ id, url, createdAt, claimedUntil: 0 }).execute();
+  await audit({ ...audited(id, url), before: null, after: { receiver: new URL(url).origin } });
+  return { id, url, createdAt: toTimestamp(createdAt), undelivered: 0, latest: null };
+}
+
+export async function createWebhook(services: Services, call: RepeatableCall, url: string): Promise<NewWebhook> {
+  const { db, secretKey, webhookNetwork } = services;
   // Only to say so early: each send is checked anew. A name that does not resolve yet may do so later.
   await checkedAddresses(webhookNetwork, new URL(url), AbortSignal.timeout(LONGEST_LOOKUP_MS)).catch(
     (failure: unknown) => {
@@ -33,17 +45,14 @@ export async function createWebhook(services: Services, caller: Caller, url: str
     },
   );
 
-  return administer(services, caller, async ({ audit }) => {
-    const others = await db.query.selectFrom('webhooks').select('url').execute();
-    if (others.length >= MAX_WEBHOOKS)
-      enforce(refuse('too_many_entries', { message: `There can be at most ${MAX_WEBHOOKS} webhooks` }));
-
-    const [id, createdAt] = [newId(), now()];
-    await db.query.insertInto('webhooks').values({ id, url, createdAt, claimedUntil: 0 }).execute();
-    await audit({ ...audited(id, url), before: null, after: { receiver: new URL(url).origin } });
-    const secret = asSecret(signingKey(secretKey, id));
-    return { id, url, createdAt: toTimestamp(createdAt), undelivered: 0, latest: null, secret };
-  });
+  const webhook = await administer(services, call.caller, (administration) =>
+    addOnce(db, call, {
+      operation: 'add webhook',
+      add: () => addWebhook(administration, url),
+      find: async (id) => (await listWebhooks(db)).find((each) => each.id === id),
+    }),
+  );
+  return { ...webhook, secret: asSecret(signingKey(secretKey, webhook.id)) };
 }
 
 export function deleteWebhook(services: Services, caller: Caller, id: string): Promise<void> {

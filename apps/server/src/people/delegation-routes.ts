@@ -1,8 +1,10 @@
 import { DelegationInput, DelegationQuery, DelegationView, pageOf, refuse, type Person } from '@countersign/core';
+import { addOnce } from '../company/adding-once';
 import { administer, type Administration } from '../company/administration';
 import { readCursor, sequence, toPage } from '../platform/http/paging';
 import { ById } from '../platform/http/params';
 import type { Http } from '../platform/http/server';
+import { IdempotencyHeader } from '../requests/idempotency';
 import type { Services } from '../services';
 import type { Caller } from '../sign-in/caller';
 import { delegate, endDelegation, listDelegations, toDelegationView } from './delegations';
@@ -34,9 +36,15 @@ export function delegationRoutes(app: Http, services: Services): void {
 
   app.post(
     '/delegations',
-    { schema: { body: DelegationInput, response: { 200: DelegationView } } },
-    ({ caller, body }) =>
-      arrange(caller, (administration, actor) => delegate(administration, actor, body)).then(toDelegationView),
+    { schema: { headers: IdempotencyHeader, body: DelegationInput, response: { 200: DelegationView } } },
+    (call) =>
+      arrange(call.caller, (administration, actor) =>
+        addOnce(services.db, call, {
+          operation: 'add deputy',
+          add: () => delegate(administration, actor, call.body),
+          find: (id) => administration.company.delegations.find((each) => each.id === id),
+        }),
+      ).then(toDelegationView),
   );
 
   app.delete('/delegations/:id', { schema: { params: ById } }, async ({ caller, params }, reply) => {

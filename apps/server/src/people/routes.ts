@@ -1,13 +1,15 @@
 import { countedPageOf, Me, User, UserChange, UserInput, UserQuery } from '@countersign/core';
+import { addOnce } from '../company/adding-once';
 import { administer } from '../company/administration';
 import { ById } from '../platform/http/params';
 import { found } from '../platform/http/refused';
 import type { Http } from '../platform/http/server';
+import { IdempotencyHeader } from '../requests/idempotency';
 import type { Services } from '../services';
 import { listUsers } from './listing';
 import { toMe } from './me';
 import { changeUser, createUser } from './saving';
-import { findUser, userSeenBy } from './users';
+import { findUser, toUser, userSeenBy } from './users';
 
 export function peopleRoutes(app: Http, services: Services): void {
   app.get('/me', { schema: { response: { 200: Me } } }, ({ caller }) => toMe(caller.user, caller.company));
@@ -22,8 +24,14 @@ export function peopleRoutes(app: Http, services: Services): void {
     userSeenBy(caller.person, found(await findUser(services.db, 'id', params.id))),
   );
 
-  app.post('/users', { schema: { body: UserInput, response: { 200: User } } }, ({ caller, body }) =>
-    administer(services, caller, (administration) => createUser(administration, body)),
+  app.post('/users', { schema: { headers: IdempotencyHeader, body: UserInput, response: { 200: User } } }, (call) =>
+    administer(services, call.caller, (administration) =>
+      addOnce(services.db, call, {
+        operation: 'add user',
+        add: () => createUser(administration, call.body),
+        find: async (id) => toUser(found(await findUser(services.db, 'id', id))),
+      }),
+    ),
   );
 
   app.patch(

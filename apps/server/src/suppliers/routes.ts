@@ -7,10 +7,12 @@ import {
   SupplierQuery,
   SupplierScores,
 } from '@countersign/core';
+import { addOnce } from '../company/adding-once';
 import { administer } from '../company/administration';
 import { ById } from '../platform/http/params';
 import { enforce, found } from '../platform/http/refused';
 import type { Http } from '../platform/http/server';
+import { IdempotencyHeader } from '../requests/idempotency';
 import type { Services } from '../services';
 import { listSuppliers } from './listing';
 import { changeSupplier, createSupplier } from './saving';
@@ -40,8 +42,14 @@ export function supplierRoutes(app: Http, services: Services): void {
     },
   );
 
-  app.post('/suppliers', { schema: { body: SupplierInput, response } }, ({ caller, body }) =>
-    administer(services, caller, (administration) => createSupplier(administration, body)),
+  app.post('/suppliers', { schema: { headers: IdempotencyHeader, body: SupplierInput, response } }, (call) =>
+    administer(services, call.caller, (administration) =>
+      addOnce(db, call, {
+        operation: 'add supplier',
+        add: () => createSupplier(administration, call.body),
+        find: async (id) => (await loadSuppliers(db, [id]))[0],
+      }),
+    ),
   );
 
   app.patch(
