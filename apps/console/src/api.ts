@@ -2,6 +2,7 @@ import { ApiError, createApi } from '@countersign/client';
 import type { Me } from '@countersign/core';
 import { modals } from '@mantine/modals';
 import { QueryClient } from '@tanstack/react-query';
+import { forgetRescuedInput } from './ui/rescued-input';
 import { hasUnsavedWork } from './ui/unsaved-work';
 
 /** `ended` is set while the page is kept, covered, for the person to sign in again. */
@@ -9,6 +10,9 @@ export type Session = Me & { ended?: true };
 
 /** Holds the session, or null. */
 export const SESSION_KEY = 'session';
+
+/** Holds the ticks of Open invoices in the tab's session storage. */
+export const TICKS_KEY = 'ticked-invoices';
 
 export const queryClient = new QueryClient({
   defaultOptions: { queries: { retry: false, networkMode: 'always' }, mutations: { networkMode: 'always' } },
@@ -18,9 +22,19 @@ export function forgetSession(): void {
   queryClient.setQueryData([SESSION_KEY], null);
   queryClient.removeQueries({ predicate: ({ queryKey, meta }) => queryKey[0] !== SESSION_KEY && !meta?.public });
   modals.closeAll();
+  forgetRescuedInput();
+  sessionStorage.removeItem(TICKS_KEY);
 }
 
 export const isSessionEnd = (failure: unknown) => failure instanceof ApiError && failure.code === 'not_signed_in';
+
+/** The call was not refused, so the server may have carried it out. */
+export const isUnanswered = (failure: unknown): failure is ApiError =>
+  failure instanceof ApiError && (failure.status === 0 || failure.status >= 500);
+
+/** For a secret or an idempotency key. `randomUUID` is missing on plain HTTP. */
+export const randomText = () =>
+  Array.from(crypto.getRandomValues(new Uint8Array(32)), (byte) => byte.toString(16).padStart(2, '0')).join('');
 
 function endSession(): void {
   if (hasUnsavedWork()) queryClient.setQueryData<Session | null>([SESSION_KEY], (me) => me && { ...me, ended: true });

@@ -12,6 +12,7 @@ import { RouterProvider } from 'react-router/dom';
 import { queryClient } from './api';
 import { router } from './shell/router';
 import { cssVariables, theme } from './theme/theme';
+import { DoubleClickShield } from './ui/DoubleClickShield';
 
 createRoot(document.getElementById('root') ?? document.body).render(
   <StrictMode>
@@ -20,6 +21,7 @@ createRoot(document.getElementById('root') ?? document.body).render(
         <ModalsProvider>
           <RouterProvider router={router} />
           <Notifications position="bottom-center" limit={3} />
+          <DoubleClickShield />
         </ModalsProvider>
       </QueryClientProvider>
     </MantineProvider>

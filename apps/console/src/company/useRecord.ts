@@ -1,26 +1,34 @@
-import { useState } from 'react';
 import { toast } from '../ui/toast';
+import { useAdding } from '../ui/useAdding';
+import { useStored } from '../ui/useStored';
+
+const FIRST_VERSION = 1;
 
 interface Calls<Item, Input> {
   get: (id: string) => Promise<Item>;
-  create: (input: Input) => Promise<Item>;
+  create: (input: Input, key: string) => Promise<Item>;
   update: (id: string, change: NoInfer<Input> & { version: number }) => Promise<Item>;
 }
 
 /** The person, supplier or cost centre that a drawer edits, as last seen. Undefined while one is being added. */
-export function useRecord<Item extends { id: string; name: string; version: number }, Input>(
+export function useRecord<Item extends { id: string; name: string; version: number }, Input extends object>(
   calls: Calls<Item, Input>,
   opened: Item | undefined,
 ) {
-  const [stored, setStored] = useState(opened);
+  const { stored, setStored, catchUp } = useStored(opened);
+  const add = useAdding(calls.create, {
+    update(added, input) {
+      // Should the correction fail, the drawer goes on as the editor of what was added.
+      setStored(added);
+      return calls.update(added.id, { ...input, version: FIRST_VERSION });
+    },
+  });
   return {
     stored,
     setStored,
-    reload: stored && (() => calls.get(stored.id).then(setStored)),
+    reload: stored && (() => catchUp(stored.id, calls.get(stored.id))),
     save: async (input: Input) => {
-      const saved = await (stored
-        ? calls.update(stored.id, { ...input, version: stored.version })
-        : calls.create(input));
+      const saved = await (stored ? calls.update(stored.id, { ...input, version: stored.version }) : add(input));
       toast(`${saved.name} is saved`);
       return saved;
     },

@@ -8,6 +8,7 @@ import { Banner } from '../ui/Banner';
 import { TextField } from '../ui/fields';
 import { FormDrawer } from '../ui/FormDrawer';
 import { toast } from '../ui/toast';
+import { useAdding } from '../ui/useAdding';
 import { useSavingForm } from '../ui/useSavingForm';
 import { formatLimit } from '../users/AuthorityFields';
 import { PersonField } from '../users/PersonField';
@@ -30,11 +31,12 @@ function LimitInForce({ fromUserId, toUserId, lendsAuthority }: Partial<Delegati
 
 export function DeputyDrawer({ absentId = '', onClose }: { absentId: string | undefined; onClose: () => void }) {
   const { today } = useMe().company;
+  const add = useAdding(api.delegations.create, { remove: api.delegations.remove });
   const form = useSavingForm({
     schema: DelegationInput,
     values: { fromUserId: absentId, toUserId: '', startsOn: today, endsOn: '', lendsAuthority: false },
     async save(input) {
-      const { from, to } = await api.delegations.create(input);
+      const { from, to } = await add(input);
       toast(`${to.name} stands in for ${from.name}`);
       onClose();
     },

@@ -4,15 +4,17 @@ import { api } from '../api';
 import { Banner } from '../ui/Banner';
 import { TextField } from '../ui/fields';
 import { FormDrawer } from '../ui/FormDrawer';
+import { useAdding } from '../ui/useAdding';
 import { useSavingForm } from '../ui/useSavingForm';
 import { showSecret } from './showSecret';
 
 export function KeyDrawer({ onClose }: { onClose: () => void }) {
+  const add = useAdding(api.integrations.createKey, { remove: api.integrations.revokeKey });
   const form = useSavingForm({
     schema: ApiKeyInput,
     values: { name: '' },
     async save(input) {
-      const { key } = await api.integrations.createKey(input);
+      const { key } = await add(input);
       onClose();
       showSecret('The key is ready', {
         label: 'API key',

@@ -4,15 +4,17 @@ import { api } from '../api';
 import { Banner } from '../ui/Banner';
 import { TextField } from '../ui/fields';
 import { FormDrawer } from '../ui/FormDrawer';
+import { useAdding } from '../ui/useAdding';
 import { useSavingForm } from '../ui/useSavingForm';
 import { showSecret } from './showSecret';
 
 export function WebhookDrawer({ onClose }: { onClose: () => void }) {
+  const add = useAdding(api.integrations.createWebhook, { remove: api.integrations.deleteWebhook });
   const form = useSavingForm({
     schema: WebhookInput,
     values: { url: '' },
     async save(input) {
-      const { secret } = await api.integrations.createWebhook(input);
+      const { secret } = await add(input);
       onClose();
       showSecret('The webhook is added', {
         label: 'Signing secret',

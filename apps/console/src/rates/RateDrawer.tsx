@@ -1,7 +1,6 @@
 import { CurrencyParameter, isRateJump, RATE_JUMP_PERCENT, RateInput, type ExchangeRate } from '@countersign/core';
 import { Stack, Text } from '@mantine/core';
 import { mdiSwapHorizontal } from '@mdi/js';
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 import { api } from '../api';
@@ -14,6 +13,7 @@ import { FormDrawer } from '../ui/FormDrawer';
 import { toast } from '../ui/toast';
 import { toned } from '../ui/tones';
 import { useSavingForm } from '../ui/useSavingForm';
+import { useStored } from '../ui/useStored';
 import { RemoveRate } from './RemoveRate';
 import { bothWays, currencyName } from './wording';
 
@@ -66,7 +66,7 @@ async function loadRate(currency: string): Promise<ExchangeRate | undefined> {
 
 export function RateDrawer({ opened, onClose }: { opened: ExchangeRate | undefined; onClose: () => void }) {
   const own = useMe().company.currency;
-  const [stored, setStored] = useState(opened);
+  const { stored, catchUp } = useStored(opened);
   const form = useSavingForm({
     schema: Quote,
     values: { currency: opened?.currency ?? '', rate: stored?.rate ?? '' },
@@ -78,7 +78,7 @@ export function RateDrawer({ opened, onClose }: { opened: ExchangeRate | undefin
       toast(`The rate for ${quote.currency} is saved`);
       onClose();
     },
-    reload: stored && (() => loadRate(stored.currency).then(setStored)),
+    reload: stored && (() => catchUp(stored.currency, loadRate(stored.currency))),
   });
   const { control } = form;
   const typed = useWatch({ control });
@@ -99,6 +99,8 @@ export function RateDrawer({ opened, onClose }: { opened: ExchangeRate | undefin
           name="currency"
           label="Currency"
           options={CURRENCY_OPTIONS.filter(({ value }) => value !== own)}
+          // Another currency would leave behind the rate that may have been saved.
+          disabled={form.inDoubt}
           searchable
           first
         />

@@ -1,44 +1,69 @@
 import type { Day, PeriodQuery } from '@countersign/core';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import classes from './DayFilter.module.css';
 
 interface Props {
   label: string;
   value: Day | undefined;
-  min?: Day;
+  /** Typing passes through days that are not meant. One that does not fit waits until the field is left. */
+  fits?: (day: Day) => boolean;
   onChange: (day: Day | undefined) => void;
 }
 
-export function DayFilter({ label, value = '', min = '2000-01-01', onChange }: Props) {
+export function DayFilter({ label, value = '', fits = () => true, onChange }: Props) {
   // A date that is half typed leads until it is whole.
   const [typed, setTyped] = useState<string>();
+  const byKeyboard = useRef(false);
+
+  function apply(input: HTMLInputElement) {
+    if (input.validity.valid && input.value !== value) onChange(input.value || undefined);
+  }
+
   return (
     <label className={classes.chip}>
       {label}
       <input
         type="date"
-        min={min}
+        min="2000-01-01"
         max="2199-12-31"
         value={typed ?? value}
+        onPointerDown={() => (byKeyboard.current = false)}
+        onKeyDown={({ key, currentTarget }) => {
+          byKeyboard.current = true;
+          if (key === 'Enter') apply(currentTarget);
+        }}
         onChange={({ target }) => {
           setTyped(target.value);
-          if (target.validity.valid) onChange(target.value || undefined);
+          if (!byKeyboard.current || (target.value && fits(target.value))) apply(target);
         }}
-        onBlur={() => setTyped(undefined)}
+        onBlur={({ target }) => {
+          if (byKeyboard.current) apply(target);
+          byKeyboard.current = false;
+          setTyped(undefined);
+        }}
       />
     </label>
   );
 }
 
+const inOrder = (from: Day | undefined, to: Day | undefined) => !from || !to || from <= to;
+
+/** A day that is chosen beyond the other end clears that end. */
 export function DayRange({ from, to, onChange }: PeriodQuery & { onChange: (period: PeriodQuery) => void }) {
   return (
     <>
       <DayFilter
         label="From"
         value={from}
-        onChange={(day) => onChange({ from: day, to: day && to && to < day ? undefined : to })}
+        fits={(day) => inOrder(day, to)}
+        onChange={(day) => onChange({ from: day, to: inOrder(day, to) ? to : undefined })}
       />
-      <DayFilter label="To" value={to} min={from} onChange={(day) => onChange({ from, to: day })} />
+      <DayFilter
+        label="To"
+        value={to}
+        fits={(day) => inOrder(from, day)}
+        onChange={(day) => onChange({ from: inOrder(from, day) ? from : undefined, to: day })}
+      />
     </>
   );
 }

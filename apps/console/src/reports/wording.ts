@@ -1,6 +1,6 @@
 import type { Amount, Day, Decimal, Month, Period } from '@countersign/core';
 import { useMe } from '../session/me';
-import { formatMoney, NOTHING } from '../ui/format';
+import { formatDecimal, formatMoney, NOTHING } from '../ui/format';
 
 const dates = (options: Intl.DateTimeFormatOptions) =>
   new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' });
@@ -19,6 +19,14 @@ export const formatTenths = (value: number) => value.toLocaleString(undefined, {
 export const formatShare = (share: number) => share.toLocaleString(undefined, { style: 'percent' });
 
 export const formatList = (words: string[]) => lists.format(words);
+
+const MOST_NAMED = 5;
+
+/** "A, B, C, D, E and 495 more". */
+export function formatFirstFew(words: string[]): string {
+  const more = words.length - MOST_NAMED;
+  return formatList(more > 1 ? [...words.slice(0, MOST_NAMED), `${formatDecimal(more)} more`] : words);
+}
 
 export const formatAmounts = (amounts: Amount[]) => formatList(amounts.map(formatMoney));
 

@@ -1,7 +1,7 @@
 import { handOffCode, signInPageUrl } from '@countersign/client';
 import { replace, type LoaderFunctionArgs } from 'react-router';
 import { z } from 'zod';
-import { api, queryClient, refreshAll } from '../api';
+import { api, queryClient, randomText, refreshAll } from '../api';
 import { sessionQuery } from './me';
 
 const KEY = 'console-sign-in';
@@ -9,9 +9,6 @@ const KEY = 'console-sign-in';
 const Departure = z.object({ state: z.string(), codeVerifier: z.string(), from: z.string() });
 
 const DEVICE = { deviceName: 'Web console', platform: 'web' };
-
-const randomText = () =>
-  Array.from(crypto.getRandomValues(new Uint8Array(32)), (byte) => byte.toString(16).padStart(2, '0')).join('');
 
 export const SIGNED_IN_AGAIN = '/signed-in-again';
 

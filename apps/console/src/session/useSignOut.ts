@@ -1,4 +1,27 @@
-import { api, forgetSession } from '../api';
+import { api, forgetSession, isSessionEnd } from '../api';
+import { confirm } from '../ui/confirm';
+import { hasUnsavedWork } from '../ui/unsaved-work';
 import { useAction } from '../ui/useAction';
 
-export const useSignOut = () => useAction(() => api.sessions.signOut().then(forgetSession));
+async function signOut() {
+  try {
+    await api.sessions.signOut();
+  } catch (failure) {
+    // Only the server can end the session, and it may have done so although its answer was lost.
+    const ended = await api.me().then(() => false, isSessionEnd);
+    if (!ended) throw new Error('Signing out failed, so you are still signed in. Try again.', { cause: failure });
+  }
+  forgetSession();
+}
+
+const confirmSignOut = async () =>
+  !hasUnsavedWork() ||
+  confirm({
+    title: 'Sign out and discard your work?',
+    body: 'What you entered on this page has not been saved.',
+    confirmLabel: 'Discard and sign out',
+    cancelLabel: 'Stay',
+    destructive: true,
+  });
+
+export const useSignOut = () => useAction(signOut, confirmSignOut);

@@ -1,33 +1,34 @@
-import { CompanyChange, financialYearOf, type Company } from '@countersign/core';
+import { CompanyChange, financialYear, financialYearName, type Company, type FinancialYear } from '@countersign/core';
 import { Button, SimpleGrid, Stack, TextInput } from '@mantine/core';
 import { mdiCheck, mdiLockOutline } from '@mdi/js';
-import { useState } from 'react';
 import { api } from '../api';
 import { MONTH_OPTIONS, timeZoneOptions } from '../company/options';
 import { currencyName } from '../rates/wording';
 import { useMe } from '../session/me';
 import { ActionBar } from '../ui/ActionBar';
-import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
 import { confirm } from '../ui/confirm';
 import { ParagraphField, SelectField, TextField } from '../ui/fields';
+import { formatDay } from '../ui/format';
+import { FormProblem } from '../ui/FormProblem';
 import { Icon } from '../ui/Icon';
 import { toast } from '../ui/toast';
-import { useLeaveGuard } from '../ui/useLeaveGuard';
+import { confirmDiscard, useLeaveGuard } from '../ui/useLeaveGuard';
 import { useSavingForm } from '../ui/useSavingForm';
+import { useStored } from '../ui/useStored';
 import { LogoField } from './LogoField';
 import { PolicyCards } from './PolicyCards';
 
-const confirmYearChange = (from: number, to: number) =>
+const confirmYearChange = (year: FinancialYear) =>
   confirm({
     title: 'Change the financial year?',
-    body: `Today then falls in the financial year that starts in ${to}. The budgets that you see now stay with the one that starts in ${from}, so check Cost centres afterwards.`,
+    body: `Today then falls in the financial year ${financialYearName(year)}, from ${formatDay(year.from)} to ${formatDay(year.to)}. The budgets that you see now become that year’s, and what was approved on those days counts against them.`,
     confirmLabel: 'Change it',
   });
 
-export function CompanyForm({ opened, onSaved }: { opened: Company; onSaved: (company: Company) => void }) {
+export function CompanyForm({ newest, onSaved }: { newest: Company; onSaved: (company: Company) => void }) {
   const { today } = useMe().company;
-  const [company, setCompany] = useState(opened);
+  const { stored: company, setStored, catchUp } = useStored(newest);
   const { name, address, timeZone, financialYearStartMonth, invoiceTolerancePercent, currency, version } = company;
   const { secondApprovalAbove, warnAbove, escalateToId, paymentTerms } = company;
   const policy = { secondApprovalAbove, warnAbove, escalateToId, paymentTerms, invoiceTolerancePercent };
@@ -35,17 +36,18 @@ export function CompanyForm({ opened, onSaved }: { opened: Company; onSaved: (co
     schema: CompanyChange,
     values: { name, address, timeZone, financialYearStartMonth, ...policy, logo: undefined },
     async save(change) {
-      const from = financialYearOf(today, financialYearStartMonth);
-      const to = financialYearOf(today, change.financialYearStartMonth ?? financialYearStartMonth);
-      if (from !== to && !(await confirmYearChange(from, to))) return;
+      const year = financialYear({ today, financialYearStartMonth, ...change });
+      if (change.financialYearStartMonth !== financialYearStartMonth && !(await confirmYearChange(year))) return;
       onSaved(await api.company.update({ ...change, version }));
       toast('The settings are saved');
     },
-    reload: () => api.company.get().then(setCompany),
+    reload: () => catchUp('company', api.company.get()),
   });
   const { control } = form;
   const progress = form.dirty ? 'You have unsaved changes.' : 'No unsaved changes.';
-  useLeaveGuard(form.dirty);
+  useLeaveGuard(form.dirty, () => confirmDiscard(form));
+  // The page opens on the settings as they were last loaded, and follows newer ones until the person starts to edit.
+  if (newest.version > version && !form.dirty && !form.inDoubt) setStored(newest);
 
   return (
     <Stack component="form" onSubmit={form.submit}>
@@ -83,7 +85,7 @@ export function CompanyForm({ opened, onSaved }: { opened: Company; onSaved: (co
         </SimpleGrid>
       </Card>
       <PolicyCards control={control} currency={currency} />
-      <ActionBar status={form.problem ? <Banner tone={form.problem.tone}>{form.problem.message}</Banner> : progress}>
+      <ActionBar status={form.problem ? <FormProblem problem={form.problem} /> : progress}>
         <Button type="submit" loading={form.busy} leftSection={<Icon path={mdiCheck} />}>
           Save changes
         </Button>

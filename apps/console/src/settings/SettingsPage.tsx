@@ -21,7 +21,13 @@ export function SettingsPage() {
       <Grid>
         <Grid.Col span={{ base: 12, md: 8 }} mb={{ base: 24, md: 0 }}>
           <Loaded query={company}>
-            {(loaded) => <CompanyForm key={saved?.version} opened={saved ?? loaded} onSaved={setSaved} />}
+            {(loaded) => (
+              <CompanyForm
+                key={saved?.version}
+                newest={saved && saved.version > loaded.version ? saved : loaded}
+                onSaved={setSaved}
+              />
+            )}
           </Loaded>
         </Grid.Col>
         <Grid.Col span={{ base: 12, md: 4 }}>

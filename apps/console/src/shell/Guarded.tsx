@@ -1,7 +1,9 @@
 import { Button } from '@mantine/core';
 import { mdiAlertCircleOutline, mdiLockOutline, mdiMapMarkerQuestionOutline } from '@mdi/js';
-import { Link } from 'react-router';
+import { useLayoutEffect } from 'react';
+import { Link, useLocation } from 'react-router';
 import { useMe } from '../session/me';
+import { rescueOpenForms } from '../ui/rescued-input';
 import { EmptyState } from '../ui/states';
 import { mayOpen, type ConsolePage } from './pages';
 
@@ -31,10 +33,17 @@ export function NotFound() {
 }
 
 export function Crashed() {
-  const reload = <Button onClick={() => location.reload()}>Reload</Button>;
+  const { pathname, search, hash } = useLocation();
+  useLayoutEffect(() => rescueOpenForms(), []);
+  const retry = (
+    <Button component={Link} to={{ pathname, search, hash }} replace>
+      Try again
+    </Button>
+  );
   return (
-    <EmptyState wholePage icon={mdiAlertCircleOutline} title="This page could not be shown" action={reload}>
-      Countersign may just have been updated.
+    <EmptyState wholePage icon={mdiAlertCircleOutline} title="This page could not be shown" action={retry}>
+      If you were filling in a form, open it again and you will find what you typed. If the page keeps failing, reload
+      it, since Countersign may just have been updated.
     </EmptyState>
   );
 }

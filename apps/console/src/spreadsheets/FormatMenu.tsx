@@ -1,7 +1,11 @@
 import type { SheetFormat } from '@countersign/core';
 import { Button, Menu, type ButtonProps } from '@mantine/core';
 import { mdiFileDelimitedOutline, mdiFileTableOutline, mdiTrayArrowDown } from '@mdi/js';
+import type { MouseEvent } from 'react';
+import { api, isSessionEnd } from '../api';
 import { Icon } from '../ui/Icon';
+import { toastFailure } from '../ui/toast';
+import { download } from './download';
 
 const FORMATS = [
   { format: 'xlsx', name: 'Excel (XLSX)', icon: mdiFileTableOutline },
@@ -11,6 +15,21 @@ const FORMATS = [
 interface Props extends Pick<ButtonProps, 'variant' | 'size'> {
   label: string;
   urlOf: (format: SheetFormat) => string;
+}
+
+/** A page never hears that a link's download failed, so the session and the connection are tried first. */
+function checkAndDownload(event: MouseEvent<HTMLAnchorElement>) {
+  const { href } = event.currentTarget;
+  event.preventDefault();
+  api.me().then(
+    () => download(href),
+    (failure: unknown) =>
+      toastFailure({
+        message: isSessionEnd(failure)
+          ? 'Your session had ended, so nothing was downloaded. Sign in and try again.'
+          : 'The server did not answer, so nothing was downloaded. Try again.',
+      }),
+  );
 }
 
 /** The choices are plain links, so the browser streams the file to disk and shows its progress. */
@@ -24,7 +43,14 @@ export function FormatMenu({ label, urlOf, variant = 'outline', size }: Props) {
       </Menu.Target>
       <Menu.Dropdown miw={180}>
         {FORMATS.map(({ format, name, icon }) => (
-          <Menu.Item key={format} component="a" href={urlOf(format)} download leftSection={<Icon path={icon} />}>
+          <Menu.Item
+            key={format}
+            component="a"
+            href={urlOf(format)}
+            download
+            leftSection={<Icon path={icon} />}
+            onClick={checkAndDownload}
+          >
             {name}
           </Menu.Item>
         ))}

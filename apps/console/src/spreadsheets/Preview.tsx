@@ -2,7 +2,7 @@ import { RATE_JUMP_PERCENT, type PreviewedImport } from '@countersign/core';
 import { Button, Text } from '@mantine/core';
 import { mdiCheck } from '@mdi/js';
 import { useMemo } from 'react';
-import { isSessionEnd } from '../api';
+import { isSessionEnd, isUnanswered } from '../api';
 import { ActionBar } from '../ui/ActionBar';
 import { Banner } from '../ui/Banner';
 import { confirm } from '../ui/confirm';
@@ -53,12 +53,18 @@ function Readiness({ ready, rejected }: Record<'ready' | 'rejected', number>) {
   );
 }
 
+function describeFailure(failure: Error): string {
+  if (isSessionEnd(failure)) return 'Your session had ended, so nothing is imported yet';
+  if (!isUnanswered(failure)) return failure.message;
+  return `${failure.message}. It is not known whether the rows were imported. Try again: nothing is saved twice`;
+}
+
 export function Preview({ kind, importing: { saving, save, uploaded, goTo, problemRows }, result }: StepProps) {
   const rows = useMemo(() => rowsOf(result), [result]);
   const ready = rowsToSave(kind, result);
   const rejected = result.preview.rejected.length;
   const failure =
-    (isSessionEnd(saving.error) ? 'Your session had ended, so nothing is imported yet' : saving.error?.message) ??
+    (saving.error && describeFailure(saving.error)) ??
     (saving.data && 'Nothing was saved, because the records changed meanwhile. Check the rows again');
 
   async function confirmAndSave() {

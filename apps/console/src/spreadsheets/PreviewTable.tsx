@@ -1,11 +1,10 @@
 import type { ListKind, SheetOutline } from '@countersign/core';
-import { ActionIcon, Group, Text } from '@mantine/core';
-import { mdiChevronLeft, mdiChevronRight } from '@mdi/js';
+import { Group, Text } from '@mantine/core';
 import { useState } from 'react';
 import { Card } from '../ui/Card';
 import { FilterChip } from '../ui/filters';
 import { formatDecimal } from '../ui/format';
-import { Icon } from '../ui/Icon';
+import { PageArrows } from '../ui/PageArrows';
 import { Table } from '../ui/Table';
 import { RESULTS, type RowResult } from './Figures';
 import { previewColumns, type PreviewRow } from './preview-columns';
@@ -43,24 +42,12 @@ export function PreviewTable({ kind, outline, rows }: Props) {
             : !only && results.includes('rejected') && 'Problems are listed first'}
         </Text>
         {matching.length > PAGE_SIZE && (
-          <>
-            <ActionIcon
-              variant="light"
-              aria-label="Previous page"
-              disabled={skipped === 0}
-              onClick={() => show({ only, skipped: skipped - PAGE_SIZE })}
-            >
-              <Icon path={mdiChevronLeft} size={20} />
-            </ActionIcon>
-            <ActionIcon
-              variant="light"
-              aria-label="Next page"
-              disabled={skipped + PAGE_SIZE >= matching.length}
-              onClick={() => show({ only, skipped: skipped + PAGE_SIZE })}
-            >
-              <Icon path={mdiChevronRight} size={20} />
-            </ActionIcon>
-          </>
+          <PageArrows
+            hasPrevious={skipped > 0}
+            hasNext={skipped + PAGE_SIZE < matching.length}
+            previous={() => show({ only, skipped: skipped - PAGE_SIZE })}
+            next={() => show({ only, skipped: skipped + PAGE_SIZE })}
+          />
         )}
       </Group>
       <Table

@@ -80,8 +80,9 @@ const DEACTIVATED: Partial<Record<ListKind, string>> = {
 
 function noteOn(row: PreviewRow, kind: ListKind): ReactNode {
   if (row.outcome === 'rejected')
-    return row.problems.map(({ field, message }) => (
+    return row.problems.map(({ field, column, message }) => (
       <Text key={field} c="var(--cs-red-text)" miw={180}>
+        {column && <b>{column}: </b>}
         {message}
       </Text>
     ));
@@ -106,6 +107,8 @@ export function previewColumns(kind: ListKind, outline: SheetOutline, rows: Prev
   return [
     { header: 'Row', width: 64, nowrap: true, cell: ({ row }) => <Text c="dimmed">{row}</Text> },
     { header: 'Result', width: 124, cell: ({ outcome }) => <Badge {...RESULTS[outcome]} /> },
+    // Ahead of the file's own columns, which can be wider than the screen.
+    ...(rows.some((row) => Boolean(notes.cell(row))) ? [notes] : []),
     ...fields.map((field, position): Column<PreviewRow> => ({
       header: field.label,
       align: isNumeric(field) ? 'right' : undefined,
@@ -116,6 +119,5 @@ export function previewColumns(kind: ListKind, outline: SheetOutline, rows: Prev
       ),
     })),
     ...(kind === 'exchange-rates' ? [RATE_MEANING] : []),
-    ...(rows.some((row) => Boolean(notes.cell(row))) ? [notes] : []),
   ];
 }

@@ -1,9 +1,11 @@
 import { MAX_FILE_BYTES, refuse, type ColumnChoices, type ListKind, type PreviewedImport } from '@countersign/core';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { api, refreshAll } from '../api';
+import { api, isUnanswered, refreshAll } from '../api';
+import { confirm } from '../ui/confirm';
 import { toastFailure } from '../ui/toast';
-import { useUnsavedWork } from '../ui/unsaved-work';
+import { useLeaveGuard } from '../ui/useLeaveGuard';
+import { download } from './download';
 
 export const STEPS = ['file', 'columns', 'preview', 'done'] as const;
 export type Step = (typeof STEPS)[number];
@@ -18,6 +20,8 @@ interface Upload {
 interface Checked extends Upload {
   kind: ListKind;
   result: PreviewedImport;
+  /** A try to import it got no answer, so it may have been saved. */
+  inDoubt?: true;
 }
 
 function formOf({ file, choices }: Upload): FormData {
@@ -33,9 +37,9 @@ async function copyOf(file: File): Promise<File> {
   return new File([await file.arrayBuffer()], file.name);
 }
 
-function download(name: string, bytes: ArrayBuffer): void {
+function downloadBytes(name: string, bytes: ArrayBuffer): void {
   const href = URL.createObjectURL(new Blob([bytes]));
-  Object.assign(document.createElement('a'), { href, download: name }).click();
+  download(href, name);
   URL.revokeObjectURL(href);
 }
 
@@ -46,13 +50,28 @@ export const sheetProblem = ({ problems, preview }: PreviewedImport) =>
 export const ignoredHeaders = ({ preview: { headers, columns } }: PreviewedImport) =>
   headers.filter((header) => !Object.values(columns).includes(header));
 
+const confirmLeaving = (inDoubt = false) =>
+  confirm({
+    title: 'Leave this import?',
+    body: inDoubt
+      ? 'Your last try got no answer, so the rows may have been imported.'
+      : 'Nothing has been imported yet.',
+    confirmLabel: 'Leave',
+    cancelLabel: 'Stay',
+    destructive: true,
+  });
+
 export function useImport(kind: ListKind) {
   const [reached, goTo] = useState<Step>('file');
   const [lastChecked, setChecked] = useState<Checked>();
   // A link can change the kind at any step, and a file is never imported as another kind than it was previewed as.
   const checked = lastChecked?.kind === kind ? lastChecked : undefined;
   const step: Step = checked ? reached : 'file';
-  useUnsavedWork(step === 'columns' || step === 'preview');
+  useLeaveGuard(
+    step === 'columns' || step === 'preview',
+    () => confirmLeaving(checked?.inDoubt),
+    ({ pathname, search }) => pathname + search,
+  );
   const [uploaded, setUploaded] = useState(0);
   const watching = { onProgress: setUploaded };
   const onMutate = () => setUploaded(0);
@@ -65,9 +84,17 @@ export function useImport(kind: ListKind) {
 
   const matching = useMutation({ mutationFn: check, onMutate, onError: toastFailure, gcTime: 0 });
   const saving = useMutation({
-    mutationFn: (seen: Checked) =>
-      api.spreadsheets.import(kind, formOf(seen), { skipProblems: seen.result.problems.length > 0 }, watching),
+    async mutationFn(seen: Checked) {
+      const { problems, created, updated, unchanged } = seen.result;
+      const result = await api.spreadsheets.import(kind, formOf(seen), { skipProblems: problems.length > 0 }, watching);
+      // If nothing was left to do, the unanswered try did what the preview promised.
+      const doneBefore = seen.inDoubt && result.created + result.updated === 0;
+      return doneBefore ? { ...result, created, updated, unchanged } : result;
+    },
     onMutate,
+    onError(failure, seen) {
+      if (isUnanswered(failure)) setChecked({ ...seen, inDoubt: true });
+    },
     async onSuccess({ saved }, seen) {
       if (!saved) return setChecked(await check(seen));
       goTo('done');
@@ -86,7 +113,7 @@ export function useImport(kind: ListKind) {
   });
   const downloading = useMutation({
     mutationFn: (upload: Upload) => api.spreadsheets.problemRows(kind, 'xlsx', formOf(upload)),
-    onSuccess: (bytes) => download(`${kind}-problems.xlsx`, bytes),
+    onSuccess: (bytes) => downloadBytes(`${kind}-problems.xlsx`, bytes),
     onError: toastFailure,
   });
 

@@ -1,6 +1,7 @@
 import { Box, Group, Text, Title } from '@mantine/core';
 import type { ReactNode } from 'react';
 import classes from './Card.module.css';
+import { ErrorBoundary } from './ErrorBoundary';
 import { IconDisc } from './IconDisc';
 import type { AnyTone } from './tones';
 
@@ -24,13 +25,15 @@ export function Card({ title, aside, flush = false, children }: Props) {
           {aside}
         </Group>
       )}
-      {flush ? (
-        children
-      ) : (
-        <Box px={20} py={16}>
-          {children}
-        </Box>
-      )}
+      <ErrorBoundary padding={16}>
+        {flush ? (
+          children
+        ) : (
+          <Box px={20} py={16}>
+            {children}
+          </Box>
+        )}
+      </ErrorBoundary>
     </section>
   );
 }
@@ -43,16 +46,21 @@ interface Figure {
   note?: ReactNode;
 }
 
+/** A bold digit is about 0.6 of the font's size wide. */
+const sizeToFit = (value: ReactNode) => (typeof value === 'string' ? `min(28px, ${100 / 0.6 / value.length}cqi)` : 28);
+
 export function FigureCard({ icon, tone, label, value, note }: Figure) {
   return (
     <Card>
-      <Group gap={16} wrap="nowrap">
-        <IconDisc icon={icon} tone={tone} />
-        <div>
+      <Group gap={16} wrap="nowrap" className={classes.figure}>
+        <div className={classes.figureIcon}>
+          <IconDisc icon={icon} tone={tone} />
+        </div>
+        <div className={classes.figure}>
           <Text fz={13} c="dimmed">
             {label}
           </Text>
-          <Text fz={28} lh="34px" fw={700}>
+          <Text fz={sizeToFit(value)} lh="34px" fw={700} style={{ whiteSpace: 'nowrap' }}>
             {value}
           </Text>
           <Text size="xs" c="dimmed">

@@ -1,10 +1,11 @@
 import { ActionIcon, Box, Button, Drawer, Group, Text } from '@mantine/core';
 import { useModals } from '@mantine/modals';
 import { mdiCheck, mdiClose } from '@mdi/js';
-import { useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { Children, useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { useMe } from '../session/me';
-import { Banner } from './Banner';
+import { ErrorBoundary } from './ErrorBoundary';
 import classes from './FormDrawer.module.css';
+import { FormProblem } from './FormProblem';
 import { Icon } from './Icon';
 import { IconDisc } from './IconDisc';
 import { confirmDiscard, useLeaveGuard } from './useLeaveGuard';
@@ -39,7 +40,7 @@ export function FormDrawer({ title, subtitle, icon, picture, form, submitLabel, 
   const asking = useModals().modals.length > 0;
   const covered = useCovered(useMe().ended ?? asking);
   const [opener] = useState(document.activeElement);
-  useLeaveGuard(form.dirty);
+  useLeaveGuard(form.dirty, () => confirmDiscard(form));
   useEffect(
     () => () => {
       if (opener instanceof HTMLElement) opener.focus({ preventScroll: true });
@@ -49,7 +50,7 @@ export function FormDrawer({ title, subtitle, icon, picture, form, submitLabel, 
 
   function close() {
     if (covered.current) return;
-    if (form.dirty) void confirmDiscard().then((yes) => yes && onClose());
+    if (form.dirty) void confirmDiscard(form).then((yes) => yes && onClose());
     else onClose();
   }
 
@@ -72,8 +73,12 @@ export function FormDrawer({ title, subtitle, icon, picture, form, submitLabel, 
               <Icon path={mdiClose} size={20} />
             </ActionIcon>
           </Group>
-          {form.problem && <Banner tone={form.problem.tone}>{form.problem.message}</Banner>}
-          <div className={classes.fields}>{children}</div>
+          <FormProblem problem={form.problem} />
+          <div className={classes.fields}>
+            {Children.map(children, (part) => (
+              <ErrorBoundary>{part}</ErrorBoundary>
+            ))}
+          </div>
           <Group grow gap={8}>
             <Button variant="default" onClick={close}>
               Cancel

@@ -24,24 +24,24 @@ export const chevron = {
 
 const asText = (value: unknown) => (typeof value === 'string' || typeof value === 'number' ? String(value) : '');
 
-export function useField<Values extends FieldValues, Input>({
-  control,
-  name,
-  description,
-  first,
-  ...shown
-}: FieldProps<Values, Input>) {
+/** `inWords` gives a stored value as the field would show it, if that is known. */
+export function useField<Values extends FieldValues, Input>(
+  { control, name, description, first, ...shown }: FieldProps<Values, Input>,
+  inWords: (stored: string) => string | undefined = (stored) => stored,
+) {
   const { field, fieldState, formState } = useController({ control, name });
   const stored = asText(get(formState.defaultValues, name));
   const [storedAtFirst] = useState(stored);
   const value = asText(field.value);
   const contested = stored !== storedAtFirst && stored !== value;
+  const theirs = inWords(stored);
+  const warning = theirs ? `Someone else changed this to “${theirs}”.` : 'Someone else changed this too.';
   return {
     ...field,
     ...shown,
     value,
     error: fieldState.error?.message,
-    description: contested ? `Someone else changed this to “${stored}”.` : description,
+    description: contested ? warning : description,
     'data-autofocus': first === true || undefined,
     autoComplete: 'off',
   };
@@ -72,7 +72,7 @@ export function NumberField<Values extends FieldValues, Input>({
   whenEmpty = '',
   ...props
 }: FieldProps<Values, Input> & { unit?: string; whenEmpty?: '' | null }) {
-  const field = useField(props);
+  const field = useField(props, formatForTyping);
   const [typed, setTyped] = useState('');
   const read = (text: string) => readTypedNumber(text, DECIMAL_SEPARATOR) ?? text.trim();
   return (
@@ -107,10 +107,10 @@ export function SelectField<Values extends FieldValues, Input>({
   searchable,
   ...props
 }: FieldProps<Values, Input> & Choices) {
-  const field = useField(props);
+  const data = options.map(({ value, label }) => ({ value: String(value), label }));
+  const field = useField(props, (stored) => data.find(({ value }) => value === stored)?.label);
   // Leaving takes the best match for what was typed, but merely passing through changes nothing.
   const [typing, setTyping] = useState(false);
-  const data = options.map(({ value, label }) => ({ value: String(value), label }));
   return (
     <Select
       {...field}

@@ -1,12 +1,22 @@
 import { useMutation } from '@tanstack/react-query';
-import { refreshAll } from '../api';
+import { isUnanswered, refreshAll } from '../api';
 import { toastFailure } from './toast';
+import { useOneAtATime } from './useOneAtATime';
+
+const IN_DOUBT = 'It is not known whether this was done, so check before you try again.';
 
 /**
  * A button's work outside a form, after an optional question. A failure is shown, and afterwards
  * whatever is on screen is loaded anew.
  */
 export function useAction(work: () => Promise<unknown>, ask = () => Promise.resolve(true)) {
-  const { mutate, isPending } = useMutation({ mutationFn: () => work(), onError: toastFailure, onSettled: refreshAll });
-  return { run: () => void ask().then((yes) => yes && mutate()), busy: isPending };
+  const oneAtATime = useOneAtATime();
+  const { mutateAsync, isPending } = useMutation({
+    mutationFn: () => work(),
+    onError: (failure) =>
+      toastFailure(isUnanswered(failure) ? { message: `${failure.message}. ${IN_DOUBT}` } : failure),
+    onSettled: refreshAll,
+  });
+  const run = () => oneAtATime(async () => (await ask()) && Promise.allSettled([mutateAsync()]));
+  return { run, busy: isPending };
 }

@@ -1,28 +1,35 @@
 import { useWindowEvent } from '@mantine/hooks';
-import { useEffect } from 'react';
-import { useBlocker } from 'react-router';
+import { useEffect, useEffectEvent } from 'react';
+import { useBlocker, type Location } from 'react-router';
 import { confirm } from './confirm';
 import { useUnsavedWork } from './unsaved-work';
 
-export const confirmDiscard = () =>
+export const confirmDiscard = ({ inDoubt }: { inDoubt: boolean }) =>
   confirm({
     title: 'Discard your changes?',
-    body: 'What you typed has not been saved.',
+    body: inDoubt
+      ? 'Your last try got no answer, so it may have been saved. Discarding does not undo that.'
+      : 'What you typed has not been saved.',
     confirmLabel: 'Discard',
     cancelLabel: 'Keep editing',
     destructive: true,
   });
 
-/** Asks before unsaved changes are lost to another page, a reload or a closed tab. */
-export function useLeaveGuard(dirty: boolean): void {
-  useUnsavedWork(dirty);
+/** Asks before unsaved work is lost to another page, a reload or a closed tab. `placeOf` says what another page is. */
+export function useLeaveGuard(
+  unsaved: boolean,
+  confirmLeaving: () => Promise<boolean>,
+  placeOf = ({ pathname }: Location) => pathname,
+): void {
+  useUnsavedWork(unsaved);
   const blocker = useBlocker(
-    ({ currentLocation, nextLocation }) => dirty && currentLocation.pathname !== nextLocation.pathname,
+    ({ currentLocation, nextLocation }) => unsaved && placeOf(currentLocation) !== placeOf(nextLocation),
   );
+  const ask = useEffectEvent(confirmLeaving);
   useEffect(() => {
-    if (blocker.state === 'blocked') void confirmDiscard().then((yes) => (yes ? blocker.proceed() : blocker.reset()));
+    if (blocker.state === 'blocked') void ask().then((yes) => (yes ? blocker.proceed() : blocker.reset()));
   }, [blocker]);
   useWindowEvent('beforeunload', (event) => {
-    if (dirty) event.preventDefault();
+    if (unsaved) event.preventDefault();
   });
 }

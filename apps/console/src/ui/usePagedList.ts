@@ -1,5 +1,6 @@
 import type { Page, PageQuery } from '@countersign/core';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 import { useLocation } from 'react-router';
 import { z } from 'zod';
 import { useUrlParams } from './useUrlParams';
@@ -36,6 +37,16 @@ export function usePagedList<Query extends PageQuery, Reply extends Page<unknown
   const trail = Trail.parse(useLocation().state);
   const query = useQuery({ queryKey: [name, params], queryFn: () => fetch(params), placeholderData: keepPreviousData });
   const nextCursor = query.isPlaceholderData ? null : query.data?.nextCursor;
+  const hasPrevious = params.cursor !== undefined;
+  const previous = () =>
+    set({ cursor: trail.at(-1), page: trail.length > 0 ? page - 1 : undefined }, trail.slice(0, -1));
+
+  // A later page whose last rows are gone does not mean that the list is empty.
+  const emptied = hasPrevious && !query.isFetching && query.data?.items.length === 0;
+  const turnBack = useEffectEvent(previous);
+  useEffect(() => {
+    if (emptied) turnBack();
+  }, [emptied, params.cursor]);
 
   return {
     params,
@@ -48,9 +59,9 @@ export function usePagedList<Query extends PageQuery, Reply extends Page<unknown
     },
     paging: {
       skipped: (page - 1) * params.limit,
-      hasPrevious: params.cursor !== undefined,
+      hasPrevious,
       hasNext: Boolean(query.data?.nextCursor),
-      previous: () => set({ cursor: trail.at(-1), page: trail.length > 0 ? page - 1 : undefined }, trail.slice(0, -1)),
+      previous,
       next: () => {
         if (nextCursor) set({ cursor: nextCursor, page: page + 1 }, params.cursor ? [...trail, params.cursor] : []);
       },

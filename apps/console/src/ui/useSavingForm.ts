@@ -1,18 +1,24 @@
 import { ApiError } from '@countersign/client';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type BaseSyntheticEvent } from 'react';
-import { useForm, type FieldValues, type Path } from 'react-hook-form';
+import { useCallbackRef } from '@mantine/hooks';
+import { useEffect, useRef, useState, type BaseSyntheticEvent } from 'react';
+import { useForm, type DefaultValues, type FieldValues, type Path } from 'react-hook-form';
 import type { z } from 'zod';
-import { isSessionEnd, refreshAll } from '../api';
+import { isSessionEnd, isUnanswered, refreshAll } from '../api';
+import { mergeEdits } from './merge-edits';
+import { useRescuedInput } from './rescued-input';
+import { useOneAtATime } from './useOneAtATime';
+import type { StoredChange } from './useStored';
 
 interface Options<Values extends FieldValues, Input> {
   /** The schema from core with which the server checks the same input. */
   schema: z.ZodType<Input, Values>;
   /** As stored. When they change, the fields that the person has not touched follow. */
   values: NoInfer<Values>;
+  /** It must be safe to repeat: send the record's version, or add through `useAdding`. */
   save: (input: Input) => Promise<unknown>;
-  /** Loads the record anew after someone else has changed it, so that the next try has its version. */
-  reload?: () => Promise<unknown>;
+  /** Loads the record anew after someone else has changed it. See `useStored`. */
+  reload?: () => Promise<StoredChange[]>;
 }
 
 export interface FormState {
@@ -20,12 +26,14 @@ export interface FormState {
   busy: boolean;
   dirty: boolean;
   /** What went wrong, unless it is shown under a field. */
-  problem: { tone: 'red' | 'amber'; message: string } | undefined;
+  problem: { tone: 'red' | 'amber'; message: string; changes?: StoredChange[] } | undefined;
+  /** A try got no answer, so it may have been saved. */
+  inDoubt: boolean;
 }
 
-const CONFLICT =
-  'Changed by someone else. Their changes are shown, and what you typed is kept. Check it and save again.';
+const CONFLICT = 'Changed by someone else. The fields that you edited keep what you typed. Check them and save again.';
 const SESSION_ENDED = 'Your session had ended, so this is not saved yet. Save it again.';
+const IN_DOUBT = 'It is not known whether this was saved. Try again: nothing is saved twice.';
 
 export function useSavingForm<Values extends FieldValues, Input>({
   schema,
@@ -35,40 +43,77 @@ export function useSavingForm<Values extends FieldValues, Input>({
 }: Options<Values, Input>) {
   const form = useForm<Values, unknown, Input>({
     resolver: zodResolver(schema),
-    values,
-    resetOptions: { keepDirtyValues: true },
+    defaultValues: values as DefaultValues<Values>,
   });
   const [problem, setProblem] = useState<FormState['problem']>();
   const [busy, setBusy] = useState(false);
+  /** The edited fields of the tries that got no answer. */
+  const [unanswered, setUnanswered] = useState<string[]>();
+  const oneAtATime = useOneAtATime();
   const isField = (path: string): path is Path<Values> => path in values;
+  useRescuedInput(JSON.stringify(values), form);
+
+  const lastStored = useRef(values);
+  useEffect(() => {
+    const before = lastStored.current;
+    if (JSON.stringify(before) === JSON.stringify(values)) return;
+    lastStored.current = values;
+    const merged = mergeEdits({ before, typed: form.getValues(), stored: values }, unanswered);
+    form.reset(values);
+    form.reset(merged, { keepDefaultValues: true });
+  }, [form, values, unanswered]);
 
   function show(failure: unknown) {
     const [first] = failure instanceof ApiError ? failure.errors : [];
     if (first && isField(first.path)) form.setError(first.path, { message: first.message }, { shouldFocus: true });
     else if (isSessionEnd(failure)) setProblem({ tone: 'amber', message: SESSION_ENDED });
+    else if (isUnanswered(failure)) setProblem({ tone: 'amber', message: `${failure.message}. ${IN_DOUBT}` });
     else setProblem({ tone: 'red', message: failure instanceof Error ? failure.message : String(failure) });
   }
 
-  /** Runs any write to the form's record with the same care as saving it. */
-  async function attempt(write: () => Promise<unknown>) {
-    setProblem(undefined);
-    setBusy(true);
+  const checkAndSave = useCallbackRef(() =>
+    form.handleSubmit((input) => save(input).finally(() => void refreshAll()))(),
+  );
+
+  /** A conflict with nothing but the person's own unanswered try is none, and `carryOn` takes over. */
+  async function writeOrCatchUp(write: () => Promise<unknown>, carryOn?: () => Promise<unknown>) {
     try {
       await write();
     } catch (failure) {
-      const stale = failure instanceof ApiError && failure.status === 409;
-      if (stale && reload) await reload().then(() => setProblem({ tone: 'amber', message: CONFLICT }), show);
-      else show(failure);
+      if (!reload || !(failure instanceof ApiError) || failure.status !== 409) throw failure;
+      const changes = await reload();
+      if (unanswered && changes.every(({ own }) => own)) await carryOn?.();
+      else setProblem({ tone: 'amber', message: CONFLICT, changes });
     }
+  }
+
+  async function run(write: () => Promise<unknown>, carryOn?: () => Promise<unknown>) {
+    const typed = form.getValues();
+    const edited = Object.keys(values).filter((name) => JSON.stringify(typed[name]) !== JSON.stringify(values[name]));
+    setProblem(undefined);
+    setBusy(true);
+    await writeOrCatchUp(write, carryOn).catch((failure: unknown) => {
+      if (isUnanswered(failure)) setUnanswered([...(unanswered ?? []), ...edited]);
+      show(failure);
+    });
     setBusy(false);
-    void refreshAll();
   }
 
   const state: FormState = {
-    submit: (event) => void form.handleSubmit((input) => attempt(() => save(input)))(event),
+    submit(event) {
+      event?.preventDefault();
+      oneAtATime(() => run(checkAndSave, checkAndSave));
+    },
     busy,
-    dirty: Object.keys(form.formState.dirtyFields).length > 0,
+    dirty: form.formState.isDirty,
     problem,
+    inDoubt: unanswered !== undefined,
   };
-  return { ...state, attempt, control: form.control, setValue: form.setValue };
+  return {
+    ...state,
+    /** Runs any other write to the form's record with the same care as saving it. */
+    attempt: (write: () => Promise<unknown>) => oneAtATime(() => run(write).then(() => void refreshAll())),
+    control: form.control,
+    setValue: form.setValue,
+  };
 }

@@ -28,7 +28,7 @@ export function PersonField<Values extends FieldValues, Input>({
   optional = false,
   ...props
 }: FieldProps<Values, Input> & { optional?: boolean }) {
-  const field = useField(props);
+  const field = useField(props, () => undefined);
   const [typed, setTyped] = useState('');
   const [q] = useDebouncedValue(typed.trim(), 150);
   const found = useQuery({
@@ -49,7 +49,6 @@ export function PersonField<Values extends FieldValues, Input>({
     <Select
       {...field}
       {...chevron}
-      description={props.description}
       value={field.value || null}
       data={[...people.values()].map(toOption)}
       filter={() => matches.map(toOption)}

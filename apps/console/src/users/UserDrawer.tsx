@@ -90,7 +90,7 @@ export function UserDrawer({ opened, onClose }: { opened: User | undefined; onCl
           <AccountActions
             user={user}
             activity={activity}
-            onToggleActive={() => void form.attempt(() => toggleActive(user))}
+            onToggleActive={() => form.attempt(() => toggleActive(user))}
           />
           <Group justify="space-between" mt="auto">
             <HistoryLink subjectId={user.id} />

@@ -1,4 +1,5 @@
 import {
+  dayIn,
   fold,
   referenceKey,
   toAmount,
@@ -61,21 +62,18 @@ export async function describeOpenInvoices(db: Database, asked: Asked<OfRequest[
   const requests = asked.query.map(({ requestSeq }) => requestSeq);
   if (requests.length === 0) return [];
   const rows = await matching(db, { ...asked, query: {} })
-    .leftJoin('invoices as earlier', (join) =>
-      join.onRef('earlier.requestSeq', '=', 'open.requestSeq').onRef('earlier.position', '=', 'open.follows'),
-    )
     .selectAll('open')
-    .select(['earlier.id as earlierId', 'earlier.number as earlierNumber'])
     .select(['invoices.id', 'invoices.number', 'invoices.amount', 'invoices.issuedOn', 'invoices.dueDate'])
     .select(['invoices.supplierId', 'suppliers.name', 'totalCurrency as currency'])
-    .select(['requests.id as requestId', 'requests.number as requestNumber', 'title', 'requests.version'])
+    .select(['requests.id as requestId', 'requests.number as requestNumber', 'title'])
+    .select(['requests.version', 'requests.createdAt'])
     .where('open.requestSeq', 'in', requests)
     .execute();
 
   const byKey = new Map(rows.map((row) => [keyOf(row), row]));
   return asked.query
     .flatMap((key) => byKey.get(keyOf(key)) ?? [])
-    .map(({ id, number, issuedOn, dueDate, currency, earlierId, earlierNumber, ...row }): OpenInvoice => {
+    .map(({ id, number, issuedOn, dueDate, currency, ...row }): OpenInvoice => {
       const amountOf = (minor: number) => toAmount({ minor, currency });
       const held = row.outstanding > row.payable;
       const cause = row.overrun ? 'overrun' : 'goods';
@@ -90,6 +88,7 @@ export async function describeOpenInvoices(db: Database, asked: Asked<OfRequest[
           number: row.requestNumber,
           title: row.title,
           version: row.version,
+          submittedOn: dayIn(asked.company.timeZone, row.createdAt),
           payable: amountOf(row.payable),
           uninvoiced: amountOf(row.uninvoiced),
         },
@@ -97,7 +96,6 @@ export async function describeOpenInvoices(db: Database, asked: Asked<OfRequest[
         outstanding: amountOf(row.outstanding),
         held,
         heldBy: held ? cause : null,
-        follows: earlierId && earlierNumber ? { id: earlierId, number: earlierNumber } : null,
       };
     });
 }

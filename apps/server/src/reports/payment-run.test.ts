@@ -19,14 +19,14 @@ test('a payment run records what it can, once, and says why it refused the rest'
   await billed(delivered(), 'Short', '1000', 6);
 
   const open = await finance.reports.openInvoices();
-  expect(open.items.map((each) => [each.number, each.outstanding.amount, each.held, each.follows?.number])).toEqual([
-    ['A-1', '500.00', false, undefined],
-    ['Held', '1200.00', true, undefined],
-    ['Changed', '1000.00', false, undefined],
-    ['B-1', '500.00', false, undefined],
-    ['B-2', '500.00', false, 'B-1'],
-    ['Short', '1000.00', false, undefined],
-    ['A-2', '400.00', false, 'A-1'],
+  expect(open.items.map((each) => [each.number, each.outstanding.amount, each.held])).toEqual([
+    ['A-1', '500.00', false],
+    ['Held', '1200.00', true],
+    ['Changed', '1000.00', false],
+    ['B-1', '500.00', false],
+    ['B-2', '500.00', false],
+    ['Short', '1000.00', false],
+    ['A-2', '400.00', false],
   ]);
   expect(open).toMatchObject({ total: 7, outstanding: [{ amount: '5100.00', currency: 'EUR' }] });
   const numbers = async (query) => (await finance.reports.openInvoices(query)).items.map(({ number }) => number);
@@ -48,9 +48,10 @@ test('a payment run records what it can, once, and says why it refused the rest'
   };
   const [first, doubleClick] = await Promise.all([1, 2].map(() => finance.reports.recordPaymentRun(run, 'run-12')));
 
+  const details = { paidOn: day(), reference: 'Run 12' };
   expect(first.recorded).toEqual([
-    { requestId: inTwo.id, number: inTwo.number, amount: { amount: '900.00', currency: 'EUR' } },
-    { requestId: b2.request.id, number: b2.request.number, amount: { amount: '500.00', currency: 'EUR' } },
+    { ...details, requestId: inTwo.id, number: inTwo.number, amount: { amount: '900.00', currency: 'EUR' } },
+    { ...details, requestId: b2.request.id, number: b2.request.number, amount: { amount: '500.00', currency: 'EUR' } },
   ]);
   expect(first.refused.map(({ code, detail }) => [code, detail])).toEqual([
     ['payment_held', 'Payments are held until a final approver accepts the overrun'],
@@ -71,4 +72,28 @@ test('a payment run records what it can, once, and says why it refused the rest'
     { payments: [paying('1000', short), paying('1000', short)] },
   ])
     await expect(finance.reports.recordPaymentRun({ ...run, ...wrong })).rejects.toMatchObject({ status: 422 });
+});
+
+test('a run that is sent again is told what is stored, with or without its key', async () => {
+  const { finance, invoiced, day } = await startCompany();
+  const { id } = await invoiced();
+  const [open] = (await finance.reports.openInvoices()).items;
+  const record = (details, key) =>
+    finance.reports.recordPaymentRun({ ...details, payments: [paying('1000', open)] }, key);
+  const first = { paidOn: day(), reference: 'Run 12' };
+  const corrected = { paidOn: day(-1), reference: 'Run 13' };
+
+  await record(first, 'run');
+  expect(await record(corrected, 'run')).toMatchObject({ recorded: [first], refused: [] });
+  expect(await record(corrected, 'another')).toMatchObject({
+    recorded: [],
+    refused: [{ code: 'stale_version', alreadyPaid: [{ ...first, invoiceId: open.id }] }],
+  });
+
+  const paid = await finance.requests.get(id);
+  await finance.requests.voidPayment(paid, paid.finance.payments[0].id, { comment: 'The bank sent it back' });
+  expect(await record(first, 'run')).toMatchObject({
+    recorded: [],
+    refused: [{ code: 'stale_version', alreadyPaid: [] }],
+  });
 });

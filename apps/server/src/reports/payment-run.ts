@@ -5,14 +5,63 @@ import {
   holds,
   money,
   refuse,
+  settledInvoices,
   toAmount,
   type PaymentRunInput,
   type PaymentRunResult,
+  type Refusal,
+  type RunPayment,
 } from '@countersign/core';
 import { enforce, Refused } from '../platform/http/refused';
 import { act } from '../requests/act';
+import { detailOf } from '../requests/changing';
+import { loadVisible } from '../requests/loading';
 import type { Services } from '../services';
 import type { Caller } from '../sign-in/caller';
+
+/** Gives the payment as it is stored. After a repeated key, that is what the first call sent. */
+async function recordPayment(
+  services: Services,
+  caller: Caller,
+  payment: RunPayment & Omit<PaymentRunInput, 'payments'>,
+  key: string | undefined,
+) {
+  const { requestId, version, amount, invoiceIds } = payment;
+  const detail = await act(services, caller, {
+    requestId,
+    key: key && `${key} ${requestId}`,
+    operation: `${requestId}/payment-run/${version}/${amount}`,
+    body: { version },
+    intent({ purchase }) {
+      enforce(checkRunPayment(purchase, payment));
+      return { name: 'record_payment', input: payment };
+    },
+  });
+  const [stored] = settledInvoices(detail, invoiceIds);
+  // The first call's payment has been voided since.
+  if (!stored) throw new Refused(refuse('stale_version'));
+  const { paidOn, reference } = stored;
+  return {
+    requestId,
+    number: detail.number,
+    amount: toAmount(money(amount, detail.total.currency)),
+    paidOn,
+    reference,
+  };
+}
+
+async function describeRefusal(
+  { db }: Services,
+  caller: Caller,
+  { requestId, invoiceIds }: RunPayment,
+  refusal: Refusal,
+) {
+  const changedSince = refusal.code === 'stale_version' || refusal.code === 'idempotency_key_reused';
+  const alreadyPaid = changedSince
+    ? settledInvoices(await detailOf(db, await loadVisible(db, caller, requestId)), invoiceIds)
+    : [];
+  return { requestId, code: refusal.code, detail: refusal.message, alreadyPaid };
+}
 
 /** The money has already left the bank, so one request's refusal does not keep the others from being recorded. */
 export async function recordPaymentRun(
@@ -29,22 +78,11 @@ export async function recordPaymentRun(
 
   const result: PaymentRunResult = { recorded: [], refused: [] };
   for (const payment of payments) {
-    const { requestId, version, amount } = payment;
     try {
-      const { number, total } = await act(services, caller, {
-        requestId,
-        key: key && `${key} ${requestId}`,
-        operation: `${requestId}/payment-run/${version}/${amount}`,
-        body: { version },
-        intent({ purchase }) {
-          enforce(checkRunPayment(purchase, payment));
-          return { name: 'record_payment', input: { ...ofAll, ...payment } };
-        },
-      });
-      result.recorded.push({ requestId, number, amount: toAmount(money(amount, total.currency)) });
+      result.recorded.push(await recordPayment(services, caller, { ...ofAll, ...payment }, key));
     } catch (error) {
       if (!(error instanceof Refused)) throw error;
-      result.refused.push({ requestId, code: error.refusal.code, detail: error.refusal.message });
+      result.refused.push(await describeRefusal(services, caller, payment, error.refusal));
     }
     await otherCalls();
   }

@@ -21,12 +21,11 @@ export async function storeBalances(
     overrun: bit(excesses.some(({ kind }) => kind === 'overrun')),
     uninvoiced: uninvoicedRest(purchase).minor,
   };
-  const open = unpaidInvoices(purchase)
-    .map(({ invoice, outstanding }) => ({
-      position: purchase.invoices.indexOf(invoice),
-      outstanding: outstanding.minor,
-    }))
-    .map((invoice, index, all) => ({ ...invoice, ...ofRequest, follows: all[index - 1]?.position ?? null }));
+  const open = unpaidInvoices(purchase).map(({ invoice, outstanding }) => ({
+    ...ofRequest,
+    position: purchase.invoices.indexOf(invoice),
+    outstanding: outstanding.minor,
+  }));
   await db.query.deleteFrom('openInvoices').where('requestSeq', '=', seq).execute();
   if (open.length > 0) await db.query.insertInto('openInvoices').values(open).execute();
 }

@@ -3,6 +3,7 @@ import { formatMoney } from '../money/format';
 import { money, sum, toAmount, toBig, type Amount, type Money } from '../money/money';
 import { isApproved, type Purchase } from '../purchase/purchase';
 import { invalid, refuse, type Verdict } from '../refusal';
+import type { RequestDetail } from '../schemas/request-views';
 import type { RunPayment } from './queries';
 import type { OpenInvoice } from './views';
 
@@ -13,6 +14,29 @@ export function totalsPerCurrency(amounts: readonly (Money | Amount)[]): Amount[
     totals.set(currency, (totals.get(currency) ?? 0) + minor);
   }
   return [...totals].sort(([a], [b]) => a.localeCompare(b)).map(([currency, minor]) => toAmount({ minor, currency }));
+}
+
+/** Keeps each invoice that, with those kept before it, stays within what may be paid now on its request. */
+export function withinPayable(invoices: readonly OpenInvoice[]): OpenInvoice[] {
+  const minorOf = ({ amount, currency }: Amount) => money(amount, currency).minor;
+  const totals = new Map<string, number>();
+  return invoices.filter(({ request, outstanding }) => {
+    const total = (totals.get(request.id) ?? 0) + minorOf(outstanding);
+    const fits = total <= minorOf(request.payable);
+    if (fits) totals.set(request.id, total);
+    return fits;
+  });
+}
+
+/** Those of the invoices that are paid in full, each with the date and reference of its last payment. */
+export function settledInvoices({ finance }: RequestDetail, invoiceIds: readonly string[]) {
+  const { invoices = [], payments = [] } = finance ?? {};
+  return invoices
+    .filter(({ id, outstanding }) => invoiceIds.includes(id) && Number(outstanding) === 0)
+    .flatMap(({ id }) => {
+      const last = payments.filter((payment) => !payment.voided && payment.invoiceIds.includes(id)).at(-1);
+      return last ? [{ invoiceId: id, paidOn: last.paidOn, reference: last.reference }] : [];
+    });
 }
 
 /** One payment for each request, of all that is outstanding on those of its invoices that were paid. */

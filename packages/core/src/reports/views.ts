@@ -151,6 +151,7 @@ export const OpenInvoice = z.object({
   supplier: Named,
   request: RequestName.extend({
     version: z.number(),
+    submittedOn: day,
     /** What may be paid now on all of its invoices together. */
     payable: AmountSchema,
     /** The value received for which an invoice is still expected. */
@@ -164,16 +165,25 @@ export const OpenInvoice = z.object({
   held: z.boolean(),
   /** Why: an overrun, or goods that have not arrived. */
   heldBy: z.enum(['overrun', 'goods']).nullable(),
-  /** The open invoice of the same request that is due just before this one. */
-  follows: z.object({ id: z.string(), number: z.string() }).nullable(),
 });
 export type OpenInvoice = z.infer<typeof OpenInvoice>;
 
 export const OpenInvoicesReport = counted(OpenInvoice).extend({ outstanding: z.array(AmountSchema) });
 export type OpenInvoicesReport = z.infer<typeof OpenInvoicesReport>;
 
+const StoredPayment = z.object({ paidOn: day, reference: z.string() });
+
 export const PaymentRunResult = z.object({
-  recorded: z.array(z.object({ requestId: z.string(), number: z.string(), amount: AmountSchema })),
-  refused: z.array(z.object({ requestId: z.string(), code: z.string(), detail: z.string() })),
+  /** After a repeated key, the date and reference are those of the first call. */
+  recorded: z.array(StoredPayment.extend({ requestId: z.string(), number: z.string(), amount: AmountSchema })),
+  refused: z.array(
+    z.object({
+      requestId: z.string(),
+      code: z.string(),
+      detail: z.string(),
+      /** Those of the named invoices that another payment has settled. */
+      alreadyPaid: z.array(StoredPayment.extend({ invoiceId: z.string() })),
+    }),
+  ),
 });
 export type PaymentRunResult = z.infer<typeof PaymentRunResult>;

@@ -53,6 +53,7 @@
 }
 
 .bars {
+  container-type: inline-size;
   display: grid;
   grid-template-columns: fit-content(36%) minmax(40px, 1fr) auto;
   column-gap: 20px;
@@ -69,7 +70,12 @@
   & a {
     min-height: 46px;
     padding: 4px 8px;
-    overflow-wrap: anywhere;
+  }
+
+  /* The bars give way to a name's longest word. It breaks only where it would leave them no room. */
+  & a > :first-child {
+    max-width: calc(100cqi - 220px);
+    overflow-wrap: break-word;
   }
 }
 

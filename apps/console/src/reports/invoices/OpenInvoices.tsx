@@ -1,4 +1,4 @@
-import { PagedOpenInvoices } from '@countersign/core';
+import { PagedOpenInvoices, type OpenInvoice } from '@countersign/core';
 import { Button, Text } from '@mantine/core';
 import { mdiCashMultiple, mdiCheckAll, mdiMagnify } from '@mdi/js';
 import { useState } from 'react';
@@ -41,14 +41,18 @@ export function OpenInvoices() {
     defaults: { sort: 'dueDate' },
     fetch: api.reports.openInvoices,
   });
-  const ticks = useTicks();
-  const [recording, setRecording] = useState(false);
+  const report = list.query.data;
+  const filtered = Boolean(list.params.q ?? list.params.dueBy);
+  const onPage = report?.items ?? [];
+  const complete = !filtered && !list.query.isPlaceholderData && onPage.length === report?.total;
+  const ticks = useTicks({ invoices: onPage, complete });
+  // The run keeps its invoices as they were, so that a retry sends the same payments.
+  const [recording, setRecording] = useState<OpenInvoice[]>();
   const [lastRun, setLastRun] = useState<Run>();
 
   const { ticked } = ticks;
-  const report = list.query.data;
   const pays = roles.includes('finance');
-  const columns = [...(pays ? [tickColumn(ticks, report?.items ?? [])] : []), ...invoiceColumns(company.today)];
+  const columns = [...(pays ? [tickColumn(ticks, onPage)] : []), ...invoiceColumns(company.today, ticks)];
   const owed = report?.total ? ` · ${formatAmounts(report.outstanding)} outstanding` : '';
   const tickedSum = (
     <Text span fw={600} c="var(--cs-text)">
@@ -77,7 +81,7 @@ export function OpenInvoices() {
           columns={columns}
           rowKey={({ id }) => id}
           isSelected={ticks.has}
-          empty={(list.params.q ?? list.params.dueBy) ? noMatch : allPaid}
+          empty={filtered ? noMatch : allPaid}
         />
       </Card>
       {pays && (ticked.length > 0 || Boolean(report?.total)) && (
@@ -90,7 +94,7 @@ export function OpenInvoices() {
           <Button
             disabled={ticked.length === 0}
             leftSection={<Icon path={mdiCashMultiple} />}
-            onClick={() => setRecording(true)}
+            onClick={() => setRecording(ticked)}
           >
             Record payments
           </Button>
@@ -98,11 +102,11 @@ export function OpenInvoices() {
       )}
       {recording && (
         <PaymentRunDrawer
-          invoices={ticked}
-          onClose={() => setRecording(false)}
-          onRecorded={(result) => {
-            setLastRun({ ...result, invoices: ticked });
-            setRecording(false);
+          invoices={recording}
+          onClose={() => setRecording(undefined)}
+          onRecorded={(run) => {
+            setLastRun(run);
+            setRecording(undefined);
             ticks.clear();
             scrollTo({ top: 0 });
           }}

@@ -1,42 +1,95 @@
 import {
+  isBackdated,
   PaymentRunInput,
   runPayments,
   totalsPerCurrency,
+  type Day,
   type OpenInvoice,
-  type PaymentRunResult,
 } from '@countersign/core';
-import { Box, Divider, Group, Text } from '@mantine/core';
-import { randomId } from '@mantine/hooks';
+import { Box, Divider, Group, Radio, Stack, Text } from '@mantine/core';
 import { mdiCashMultiple } from '@mdi/js';
 import { useState } from 'react';
-import { api } from '../../api';
+import { useController, type Control } from 'react-hook-form';
+import { z } from 'zod';
+import { api, randomText } from '../../api';
 import { useMe } from '../../session/me';
+import { confirm } from '../../ui/confirm';
 import { TextField } from '../../ui/fields';
-import { formatCount, formatMoney } from '../../ui/format';
+import { formatCount, formatDay, formatMoney } from '../../ui/format';
 import { FormDrawer } from '../../ui/FormDrawer';
 import { useSavingForm } from '../../ui/useSavingForm';
 import { TwoLines } from '../request-columns';
-import { formatAmounts } from '../wording';
+import { formatAmounts, formatFirstFew } from '../wording';
+import type { Run } from './RunOutcome';
 
-const RunDetails = PaymentRunInput.omit({ payments: true });
+const RunDetails = PaymentRunInput.pick({ paidOn: true, reference: true }).extend({
+  /** The requests for which no more invoices will come. */
+  fullyInvoicedIds: z.array(z.string()),
+});
+
+type PaidRequest = OpenInvoice['request'];
 
 export const outstandingOn = (invoices: OpenInvoice[]) =>
   formatAmounts(totalsPerCurrency(invoices.map(({ outstanding }) => outstanding)));
 
+const confirmEarlyDate = (paidOn: Day, later: PaidRequest[]) =>
+  confirm({
+    title: `Was this paid on ${formatDay(paidOn)}?`,
+    body: `That is long before ${formatFirstFew(later.map(({ number }) => number))} ${later.length === 1 ? 'was' : 'were'} requested. A wrong date changes the figures of a period that may be closed.`,
+    confirmLabel: 'The date is right',
+    cancelLabel: 'Correct it',
+  });
+
+interface QuestionProps {
+  control: Control<z.input<typeof RunDetails>, unknown, z.output<typeof RunDetails>>;
+  request: PaidRequest;
+  disabled: boolean;
+}
+
+function MoreInvoicesQuestion({ control, request: { id, number, title, uninvoiced }, disabled }: QuestionProps) {
+  const { value: ids, onChange } = useController({ control, name: 'fullyInvoicedIds' }).field;
+  return (
+    <Radio.Group
+      label={`Will more invoices come for ${number}?`}
+      description={`${title}: ${formatMoney(uninvoiced)} is received and not yet invoiced.`}
+      inputWrapperOrder={['label', 'description', 'input']}
+      value={ids.includes(id) ? 'no' : 'yes'}
+      onChange={(answer) => onChange(answer === 'no' ? [...ids, id] : ids.filter((other) => other !== id))}
+    >
+      <Stack gap={8} mt={8} px={4}>
+        <Radio value="yes" label="Yes, keep the rest committed" disabled={disabled} />
+        <Radio value="no" label="No, free the rest of the budget" disabled={disabled} />
+      </Stack>
+    </Radio.Group>
+  );
+}
+
 interface Props {
   invoices: OpenInvoice[];
-  onRecorded: (result: PaymentRunResult) => void;
+  onRecorded: (run: Run) => void;
   onClose: () => void;
 }
 
 export function PaymentRunDrawer({ invoices, onRecorded, onClose }: Props) {
   const { today } = useMe().company;
-  const [key] = useState(() => randomId(`run-${Date.now()}-`));
+  const [key] = useState(randomText);
+  const requests = [...new Map(invoices.map(({ request }) => [request.id, request])).values()];
   const form = useSavingForm({
     schema: RunDetails,
-    values: { paidOn: today, reference: '' },
-    save: async (details) =>
-      onRecorded(await api.reports.recordPaymentRun({ ...details, payments: runPayments(invoices) }, key)),
+    values: { paidOn: today, reference: '', fullyInvoicedIds: [] },
+    async save({ paidOn, reference, fullyInvoicedIds }) {
+      // Asked first, because the server would record a wrong date for the requests that are old enough to allow it.
+      const later = requests.filter(({ submittedOn }) => isBackdated(paidOn, { submittedOn, today }));
+      const backdated = later.length > 0;
+      if (backdated && !(await confirmEarlyDate(paidOn, later))) return;
+
+      const payments = runPayments(invoices).map((payment) => ({
+        ...payment,
+        lastInvoice: fullyInvoicedIds.includes(payment.requestId),
+      }));
+      const result = await api.reports.recordPaymentRun({ paidOn, reference, backdated, payments }, key);
+      onRecorded({ ...result, paidOn, reference, invoices });
+    },
   });
   return (
     <FormDrawer
@@ -55,6 +108,11 @@ export function PaymentRunDrawer({ invoices, onRecorded, onClose }: Props) {
         description="Optional, such as the bank’s number for the run."
         first
       />
+      {requests
+        .filter(({ uninvoiced }) => Number(uninvoiced.amount) > 0)
+        .map((request) => (
+          <MoreInvoicesQuestion key={request.id} control={form.control} request={request} disabled={form.inDoubt} />
+        ))}
       <Divider color="var(--cs-line)" />
       {invoices.map(({ id, number, supplier, request, outstanding }) => (
         <Group key={id} wrap="nowrap" fz="sm">

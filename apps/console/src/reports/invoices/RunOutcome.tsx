@@ -1,41 +1,76 @@
-import { totalsPerCurrency, type OpenInvoice, type PaymentRunResult } from '@countersign/core';
+import { totalsPerCurrency, type Day, type OpenInvoice, type PaymentRunResult } from '@countersign/core';
+import { Stack } from '@mantine/core';
 import { Banner } from '../../ui/Banner';
-import { formatCount } from '../../ui/format';
-import { formatAmounts, formatList } from '../wording';
+import { formatCount, formatDay } from '../../ui/format';
+import { formatAmounts, formatFirstFew } from '../wording';
 
-export interface Run extends PaymentRunResult {
+interface PaymentDetails {
+  paidOn: Day;
+  reference: string;
+}
+
+/** What was sent, and the answer. */
+export interface Run extends PaymentRunResult, PaymentDetails {
   invoices: OpenInvoice[];
 }
 
-export function RunOutcome({ invoices, recorded, refused }: Run) {
+const numbersOf = (invoices: OpenInvoice[]) => formatFirstFew(invoices.map(({ number }) => number));
+
+const describeDetails = ({ paidOn, reference }: PaymentDetails) =>
+  `on ${formatDay(paidOn)} with ${reference ? `the reference “${reference}”` : 'no reference'}`;
+
+export function RunOutcome({ invoices, recorded, refused, paidOn, reference }: Run) {
   const invoicesOf = ({ requestId }: { requestId: string }) =>
     invoices.filter(({ request }) => request.id === requestId);
-  const numbers = (some: OpenInvoice[]) => formatList(some.map(({ number }) => number));
-  const paid = recorded.flatMap(invoicesOf);
+  const isAsEntered = (stored: PaymentDetails) => stored.paidOn === paidOn && stored.reference === reference;
+
+  const asEntered = recorded.filter(isAsEntered);
+  const paidNow = asEntered.flatMap(invoicesOf);
+  const earlier = [
+    ...recorded
+      .filter((payment) => !isAsEntered(payment))
+      .flatMap((payment) => invoicesOf(payment).map(({ id }) => ({ ...payment, invoiceId: id }))),
+    ...refused.flatMap(({ alreadyPaid }) => alreadyPaid),
+  ];
+  const paidEarlier = invoices.filter(({ id }) => earlier.some(({ invoiceId }) => invoiceId === id));
+  const failures = refused
+    .map((refusal) => ({ ...refusal, unpaid: invoicesOf(refusal).filter((each) => !paidEarlier.includes(each)) }))
+    .filter(({ unpaid }) => unpaid.length > 0);
+
   return (
     <>
-      {paid.length > 0 && (
+      {paidNow.length > 0 && (
         <Banner tone="green">
           <b>
-            Recorded {formatAmounts(totalsPerCurrency(recorded.map(({ amount }) => amount)))} for{' '}
-            {formatCount(paid.length, 'invoice')}:
+            Recorded {formatAmounts(totalsPerCurrency(asEntered.map(({ amount }) => amount)))} for{' '}
+            {formatCount(paidNow.length, 'invoice')}:
           </b>{' '}
-          {numbers(paid)}.
+          {numbersOf(paidNow)}.
         </Banner>
       )}
-      {refused.map((refusal) => {
-        const unpaid = invoicesOf(refusal);
-        return (
-          <Banner key={refusal.requestId} tone="red">
-            <b>
-              Not recorded: {numbers(unpaid)} on {unpaid[0]?.request.number}.
-            </b>{' '}
-            {refusal.detail}.
-            {refusal.code === 'stale_version' &&
-              ' Check what is outstanding now, and tick it again if it is still to be recorded.'}
-          </Banner>
-        );
-      })}
+      {paidEarlier.length > 0 && (
+        <Banner tone="amber">
+          <b>Already recorded: {numbersOf(paidEarlier)},</b> as paid{' '}
+          {formatFirstFew([...new Set(earlier.map(describeDetails))])}. What you entered now did not change that. To
+          correct a payment, void it in the app and record it again.
+        </Banner>
+      )}
+      {failures.length > 0 && (
+        <Banner tone="red">
+          <Stack gap={4} mah={160} role="group" aria-label="Not recorded" tabIndex={0} style={{ overflowY: 'auto' }}>
+            {failures.map(({ requestId, code, detail, unpaid }) => (
+              <div key={requestId}>
+                <b>
+                  Not recorded: {numbersOf(unpaid)} on {unpaid[0]?.request.number}.
+                </b>{' '}
+                {detail}.
+                {code === 'stale_version' &&
+                  ' Check what is outstanding now, and tick it again if it is still to be recorded.'}
+              </div>
+            ))}
+          </Stack>
+        </Banner>
+      )}
     </>
   );
 }

@@ -17,28 +17,37 @@ function dueIn(days: number) {
   );
 }
 
-function InvoiceName({ number, held, heldBy }: OpenInvoice) {
-  if (!held) return <TwoLines main={number} />;
-  const badge = <Badge tone="amber" icon={mdiPauseCircleOutline} label="Held" />;
-  return (
-    <TwoLines
-      main={
-        <>
-          {number} {badge}
-        </>
-      }
-      below={heldBy === 'overrun' ? 'Until the overrun is accepted' : 'Until the goods arrive'}
-    />
-  );
+/** Why an invoice cannot be ticked. */
+function obstacleTo(invoice: OpenInvoice, ticks: Ticks): string | undefined {
+  const { payable } = invoice.request;
+  if (ticks.has(invoice) || ticks.canAdd(invoice)) return undefined;
+  if (invoice.heldBy === 'overrun') return 'Until the overrun is accepted';
+  if (Number(payable.amount) === 0) return 'Until the goods arrive';
+  return `Only ${formatMoney(payable)} may be paid on this request until more goods arrive`;
 }
 
-export const invoiceColumns = (today: Day): Column<OpenInvoice>[] => [
+function InvoiceName({ invoice, ticks }: { invoice: OpenInvoice; ticks: Ticks }) {
+  const name = (
+    <>
+      {invoice.number} {invoice.held && <Badge tone="amber" icon={mdiPauseCircleOutline} label="Held" />}
+    </>
+  );
+  return <TwoLines main={name} below={obstacleTo(invoice, ticks)} />;
+}
+
+export const invoiceColumns = (today: Day, ticks: Ticks): Column<OpenInvoice>[] => [
   { header: 'Supplier', sort: 'supplier', cell: ({ supplier }) => <b>{supplier.name}</b> },
-  { header: 'Invoice', sort: 'number', cell: (invoice) => <InvoiceName {...invoice} /> },
+  {
+    header: 'Invoice',
+    sort: 'number',
+    width: '26%',
+    cell: (invoice) => <InvoiceName invoice={invoice} ticks={ticks} />,
+  },
   {
     header: 'Request',
     cell: ({ request }) => <TwoLines main={<RequestLink request={request} />} below={request.title} />,
   },
+  { header: 'Invoice date', minor: true, nowrap: true, cell: ({ issuedOn }) => formatDay(issuedOn) },
   {
     header: 'Due',
     sort: 'dueDate',
@@ -58,7 +67,7 @@ export const invoiceColumns = (today: Day): Column<OpenInvoice>[] => [
 ];
 
 export function tickColumn(ticks: Ticks, onPage: OpenInvoice[]): Column<OpenInvoice> {
-  const [some, more] = [onPage.some(ticks.has), ticks.canAddFrom(onPage)];
+  const [some, more] = [onPage.some(ticks.has), onPage.some(ticks.canAdd)];
   return {
     header: 'Paid',
     width: 1,
@@ -77,7 +86,7 @@ export function tickColumn(ticks: Ticks, onPage: OpenInvoice[]): Column<OpenInvo
         className={classes.tick}
         aria-label={`Paid: ${invoice.number} from ${invoice.supplier.name}`}
         checked={ticks.has(invoice)}
-        disabled={!ticks.has(invoice) && !ticks.canAddFrom([invoice])}
+        disabled={!ticks.has(invoice) && !ticks.canAdd(invoice)}
         onChange={({ target }) => ticks.set([invoice], target.checked)}
       />
     ),

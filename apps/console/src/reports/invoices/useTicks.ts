@@ -1,25 +1,59 @@
-import type { OpenInvoice } from '@countersign/core';
+import { OpenInvoice, withinPayable } from '@countersign/core';
 import { useState } from 'react';
+import { z } from 'zod';
+import { TICKS_KEY } from '../../api';
+import { useMe } from '../../session/me';
 import { useUnsavedWork } from '../../ui/unsaved-work';
 
-const payableTogether = (invoices: OpenInvoice[]) => invoices.filter(({ held }) => !held);
+const KeptTicks = z.object({ userId: z.string(), invoices: z.array(OpenInvoice) });
+
+function loadTicks(userId: string): OpenInvoice[] {
+  const kept = KeptTicks.safeParse(JSON.parse(sessionStorage.getItem(TICKS_KEY) ?? 'null')).data;
+  return kept?.userId === userId ? kept.invoices : [];
+}
+
+interface Listed {
+  invoices: OpenInvoice[];
+  /** No filter or other page hides an open invoice. */
+  complete: boolean;
+}
+
+/** A tick follows the list while its amount stays. If that changes, the tick keeps the old version and is refused. */
+function updated(ticked: OpenInvoice, { invoices, complete }: Listed): OpenInvoice[] {
+  const listed = invoices.find(({ id }) => id === ticked.id);
+  if (!listed) return complete ? [] : [ticked];
+  const newer = listed.request.version > ticked.request.version;
+  return [newer && listed.outstanding.amount === ticked.outstanding.amount ? listed : ticked];
+}
 
 export type Ticks = ReturnType<typeof useTicks>;
 
-/** Ticks last across pages and searches. Each keeps its invoice as it was seen, so that a later change is noticed. */
-export function useTicks() {
-  const [ticked, setTicked] = useState<OpenInvoice[]>([]);
+/** Ticks last as long as the browser's tab: across pages, searches, reloads and a look at a request in the app. */
+export function useTicks(listed: Listed) {
+  const userId = useMe().id;
+  const [kept, setKept] = useState(() => loadTicks(userId));
+  const ticked = withinPayable(kept.flatMap((invoice) => updated(invoice, listed)));
   useUnsavedWork(ticked.length > 0);
-  const has = ({ id }: { id: string }) => ticked.some((invoice) => invoice.id === id);
-  const without = (invoices: OpenInvoice[]) =>
-    ticked.filter(({ id }) => invoices.every((invoice) => invoice.id !== id));
-  const adding = (invoices: OpenInvoice[]) => payableTogether([...without(invoices), ...invoices]);
+
+  function keep(invoices: OpenInvoice[]) {
+    setKept(invoices);
+    sessionStorage.setItem(TICKS_KEY, JSON.stringify({ userId, invoices }));
+  }
+  const ids = new Set(ticked.map(({ id }) => id));
+  const has = ({ id }: OpenInvoice) => ids.has(id);
+  const tickedWith = ({ request }: OpenInvoice) => ticked.filter((other) => other.request.id === request.id);
+
   return {
     ticked,
     has,
-    canAddFrom: (invoices: OpenInvoice[]) => adding(invoices).length > ticked.length,
+    canAdd: (invoice: OpenInvoice) =>
+      !has(invoice) && withinPayable([...tickedWith(invoice), invoice]).includes(invoice),
     set: (invoices: OpenInvoice[], on: boolean) =>
-      setTicked(on ? adding(invoices) : payableTogether(without(invoices))),
-    clear: () => setTicked([]),
+      keep(
+        on
+          ? withinPayable([...ticked, ...invoices.filter((invoice) => !has(invoice))])
+          : ticked.filter(({ id }) => invoices.every((invoice) => invoice.id !== id)),
+      ),
+    clear: () => keep([]),
   };
 }

@@ -5,7 +5,7 @@ import { FigureCard } from '../../ui/Card';
 import { formatCount, formatDecimal, NOTHING } from '../../ui/format';
 import { formatShare, formatTenths, useMoney } from '../wording';
 
-const COLUMNS = { base: 1, xs: 2, xl: 4 };
+const COLUMNS = { base: 1, xs: 2, lg: 4 };
 
 export const figuresSkeleton = (
   <SimpleGrid cols={COLUMNS} role="status" aria-label="Loading">

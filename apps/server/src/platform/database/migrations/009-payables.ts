@@ -82,7 +82,6 @@ export const payables: SchemaStep = async ({ createTable, addColumn, dropColumn,
     {
       columns: {
         ...ofRequest,
-        follows: 'number?',
         outstanding: 'number',
         payable: 'number',
         overrun: 'bit',

@@ -33,9 +33,8 @@ export interface ReportTables {
   /** Each time that a request left a stage, with the tenths of a day that it had been there. */
   stageStays: { requestSeq: number; version: number; stage: Stage; leftAt: Instant; leftOn: Day; tenths: number };
   balanceSpells: BalanceSpell & { requestSeq: number };
-  /** `position` and `outstanding` are the invoice's, `follows` is the position of the one due before it, and the rest is its request's. */
+  /** `position` and `outstanding` are the invoice's, and the rest is its request's. */
   openInvoices: OfRequest & {
-    follows: number | null;
     outstanding: number;
     payable: number;
     overrun: Bit;

@@ -1,0 +1,46 @@
+import { auditActorName, changesInWords, type AuditEntry, type ChangeInWords } from '@countersign/core';
+import { useState } from 'react';
+import { flushSync } from 'react-dom';
+import { api } from '../api';
+import { useMe } from '../session/me';
+import { LOCALE } from './format';
+
+export interface StoredChange extends ChangeInWords {
+  author: string;
+  /** Made by the person who is signed in. */
+  own: boolean;
+}
+
+/** The audit log keeps this person's name in place of their id. */
+const LOGGED_AS: Record<string, string> = { escalateToId: 'escalateTo' };
+
+function changedFields(before: Record<string, unknown>, after: Record<string, unknown>): string[] {
+  return Object.keys({ ...before, ...after })
+    .filter((field) => JSON.stringify(before[field]) !== JSON.stringify(after[field]))
+    .map((field) => LOGGED_AS[field] ?? field);
+}
+
+/** The record that a form edits, as last seen. */
+export function useStored<Item extends object | undefined>(opened: Item) {
+  const me = useMe();
+  const [stored, setStored] = useState(opened);
+
+  const changesIn = (entry: AuditEntry): StoredChange[] =>
+    changesInWords(entry, { locale: LOCALE, currency: me.company.currency }).map((change) => ({
+      ...change,
+      author: auditActorName(entry),
+      own: entry.actor?.id === me.id,
+    }));
+
+  /** Takes the record as it is now, and gives the audit log's last change to each field that differs. */
+  async function catchUp(subjectId: string, loading: Promise<Item>): Promise<StoredChange[]> {
+    const current = await loading;
+    const newestFirst = (await api.company.audit({ subjectId, limit: 100 })).items.flatMap(changesIn);
+    // The form may save again at once, and must have the new version by then.
+    flushSync(() => setStored(current));
+    return changedFields({ ...stored }, { ...current }).flatMap(
+      (field) => newestFirst.find((change) => change.field === field) ?? [],
+    );
+  }
+  return { stored, setStored, catchUp };
+}
