@@ -38,7 +38,7 @@ test('an administrator matches columns, sees problems first and imports the good
   await press(page, 'Preview rows');
 
   await expect(rowsOf(page, 'Rows of the file')).toHaveText([
-    /4Problem.*Maybe.*Use Yes or No/,
+    /4ProblemActive: Use Yes or No.*Maybe/,
     /3Update.*Hardware → Tools/,
     /2NewAsh/,
   ]);
@@ -97,4 +97,25 @@ test('a rate that jumps, and a staff list that strands a request, are confirmed 
   await expect(page.getByRole('dialog')).toContainText(`${number} · Nobody has the role Finance`);
   await press(page, 'Import anyway');
   await expect(page.getByText('1 row imported')).toBeVisible();
+});
+
+test('on a laptop a wide file’s problems are on screen, and leaving its preview asks first', async ({
+  page,
+  company,
+}) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await openConsole(page, company, company.admin, '/import?kind=users');
+  const header = 'Name,E-mail,Phone,Department,Roles,Approval limit,Currency,Active';
+  const row =
+    'Maximiliane Oberhausen,maximiliane.oberhausen@works.aldergate.test,+4930123456,Instandhaltung,Buyer,25000,EUR,Maybe';
+  await chooseFile(page, 'staff.csv', `${header}\n${row}`);
+  await expect(page.getByText('Active: Use Yes or No')).toBeInViewport({ ratio: 1 });
+
+  const goTo = (name) => page.getByRole('navigation').getByRole('link', { name }).click();
+  await goTo('Import');
+  await press(page, 'Stay');
+  await expect(rowsOf(page, 'Rows of the file')).toHaveCount(1);
+  await goTo('Suppliers');
+  await press(page, 'Leave');
+  await expect(rowsOf(page, 'Suppliers')).toHaveCount(1);
 });

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { test } from '../support/browser';
 import { choose, expectAccessibleInBothModes, openConsole, press, rowsOf } from '../support/console';
+import { withSession } from '../support/signing-in';
 
 const LOGO = '<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 90 30"><circle cx="45" cy="15" r="12"/></svg>';
 
@@ -99,3 +100,34 @@ test('the audit log tells old and new values in words, and can be filtered', asy
   await page.getByRole('link', { name: 'History in the audit log' }).click();
   await expect(rows).toHaveText([/Aron ApproverUser changed/, /Aron ApproverUser added/]);
 });
+
+test('the question on the financial year names the year that gets the budgets', async ({ page, company }) => {
+  company.clock.set('2031-03-10T09:00:00Z');
+  const admin = await withSession(company, company.admin);
+  await admin.costCentres.create({ code: 'WS', name: 'Workshop', budget: '900' });
+  await openConsole(page, company, admin, '/settings');
+  await page.getByRole('combobox', { name: 'Financial year starts in' }).click();
+  await page.getByRole('option', { name: 'April' }).click();
+  await press(page, 'Save changes');
+  await expect(page.getByRole('dialog')).toContainText(
+    '2030–2031, from 1 Apr 2030 to 31 Mar 2031. The budgets that you see now become that year’s',
+  );
+  await press(page, 'Change it');
+  await expect
+    .poll(admin.reports.budgets)
+    .toMatchObject({ year: 2030, from: '2030-04-01', items: [{ amount: '900.00' }] });
+});
+
+for (const [timezoneId, time] of [
+  ['Europe/Berlin', /\d\d:\d\d$/],
+  ['America/New_York', /\d\d:\d\d CES?T$/],
+]) {
+  test.describe(() => {
+    test.use({ timezoneId });
+
+    test(`a Berlin company’s times, as read in ${timezoneId}`, async ({ page, company }) => {
+      await openConsole(page, company, company.admin, '/audit');
+      await expect(rowsOf(page, 'Audit log').locator('td').first()).toHaveText(time);
+    });
+  });
+}

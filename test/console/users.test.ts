@@ -85,7 +85,7 @@ test('a stale edit keeps what was typed and what the other administrator saved',
   await press(drawer, 'Save changes');
   await expect(drawer.getByRole('alert')).toContainText('Changed by someone else');
   await expect(drawer.getByLabel('Approval limit')).toHaveValue('8000');
-  await expect(drawer.getByLabel('Approval limit')).toHaveAccessibleDescription(/6000/);
+  await expect(drawer.getByLabel('Approval limit')).toHaveAccessibleDescription(/“6,000.00”/);
   expect(await admin.users.get(approver.id)).toMatchObject({ approvalLimit: '6000.00' });
   await press(drawer, 'Cancel');
   await press(page, 'Keep editing');

@@ -100,7 +100,7 @@ function inWords(field: string, values: Values, subjectId: string, { locale, cur
         .map((role) => ROLE_NAMES[role])
         .join(', ');
     case 'active':
-      return value ? WORDS.active : WORDS.deactivated;
+      return value === true ? WORDS.active : WORDS.deactivated;
     case 'approvalLimit':
       return formatAmount(
         { amount: text, currency: typeof values.currency === 'string' ? values.currency : currency },
@@ -122,7 +122,7 @@ function inWords(field: string, values: Values, subjectId: string, { locale, cur
     case 'logoId':
       return `${WORDS.picture} ${text.slice(0, 6)}`;
     case 'sessions':
-      return value ? `${text} ${value === 1 ? WORDS.session : WORDS.sessions}` : WORDS.signedOut;
+      return value !== 0 ? `${text} ${value === 1 ? WORDS.session : WORDS.sessions}` : WORDS.signedOut;
     default:
       return text.replaceAll('\n', ', ');
   }

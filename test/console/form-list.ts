@@ -1,0 +1,217 @@
+// Every form of the console. forms.test.ts puts each through the same trials, in rounds that are numbered from 1.
+import { daysBetween } from '@countersign/core';
+import { issueSetupLink } from '../../apps/server/src/company/first-run';
+import { foundCompany } from '../../apps/server/src/company/founding';
+import { FOUNDING } from '../support/company';
+import { openConsole } from '../support/console';
+import { openTestInstallation } from '../support/installation';
+import { clientFor } from '../support/signing-in';
+import { fakeNetwork } from '../support/webhook-receiver';
+
+/** The numbers of the rounds that left "Trial 2" or "trial-2" anywhere in the data. */
+export const roundsIn = async (data) =>
+  [...JSON.stringify(await data).matchAll(/trial[ -](\d)/gi)].map(([, round]) => Number(round)).sort();
+
+/** Round 4 corrects round 3. */
+const CURRENCIES = { 1: 'AUD', 2: 'CAD', 3: 'CHF', 4: 'CHF', 5: 'DKK' };
+
+const shortDay = (day) => new Date(day).toLocaleDateString('en-GB', { dateStyle: 'medium', timeZone: 'UTC' });
+
+/**
+ * An entry's name starts with its component's. It is given the company, and `other`, a second administrator.
+ *
+ * - `path` and `opener`: the page, and the button that opens the form. `open(round)` can stand in for `path`.
+ * - `typed(round)`: a value for each label. The first must be on screen after saving, unless there is `shown(round)`.
+ * - `submit`, and `confirm(round)` if saving asks a question.
+ * - `stored()`: the rounds that the server holds. With `edits`, each round replaces the one before.
+ * - `conflict(round)`: what someone else does first, after which the page says `told`. With `merged`, saving again
+ *   must keep both people's changes.
+ * - `keepsFirst`: what the page says where a try that was saved cannot be corrected. `once` means that the form
+ *   is gone as soon as it is saved.
+ */
+export const FORMS = {
+  'UserDrawer, adding': ({ admin, other }) => ({
+    path: '/users',
+    opener: 'Add user',
+    typed: (round) => ({ Name: `Trial ${round}`, 'E-mail address': `t${round}@aldergate.test` }),
+    submit: 'Add user',
+    stored: () => roundsIn(admin.users.list()),
+    conflict: (round) => other.users.create({ name: 'Quinn Quick', email: `t${round}@aldergate.test` }),
+    told: 'Quinn Quick already has',
+  }),
+  'UserDrawer, editing': ({ admin, other, buyer }) => ({
+    path: '/users',
+    opener: 'Edit Bea Buyer',
+    typed: (round) => ({ Department: `Trial ${round}` }),
+    submit: 'Save changes',
+    edits: () => admin.users.get(buyer.id),
+    conflict: () => other.users.update(buyer.id, { roles: ['requester', 'buyer'] }),
+    told: 'Otto Other changed Roles from Buyer to Requester, Buyer.',
+    merged: { roles: ['requester', 'buyer'] },
+  }),
+  'SupplierDrawer, adding': ({ admin, other }) => ({
+    path: '/suppliers',
+    opener: 'Add supplier',
+    typed: (round) => ({ Name: `Trial ${round}`, 'Tax number': `DE${round}` }),
+    submit: 'Add supplier',
+    stored: () => roundsIn(admin.suppliers.list()),
+    conflict: (round) => other.suppliers.create({ name: 'Quick & Co', taxNumber: `DE${round}` }),
+    told: 'Quick & Co already has this tax number',
+  }),
+  'SupplierDrawer, editing': ({ admin, other, supplier }) => ({
+    path: `/suppliers/${supplier.id}`,
+    opener: 'Edit',
+    typed: (round) => ({ Name: `Trial ${round}` }),
+    submit: 'Save changes',
+    edits: () => admin.suppliers.get(supplier.id),
+    conflict: () => other.suppliers.update(supplier.id, { active: false }),
+    told: 'Otto Other changed Status from Active to Deactivated.',
+    merged: { active: false },
+  }),
+  'CostCentreDrawer, adding': ({ admin, other }) => ({
+    path: '/cost-centres',
+    opener: 'Add cost centre',
+    typed: (round) => ({ Name: `Trial ${round}`, Code: `T${round}`, 'Budget for this financial year': '900' }),
+    submit: 'Add cost centre',
+    stored: () => roundsIn(admin.costCentres.list()),
+    conflict: (round) => other.costCentres.create({ name: 'Quarry', code: `T${round}` }),
+    told: 'Quarry already has',
+  }),
+  'CostCentreDrawer, editing': async ({ admin, other }) => {
+    const { id } = await admin.costCentres.create({ code: 'WS', name: 'Workshop' });
+    return {
+      path: '/cost-centres',
+      opener: 'Edit Workshop',
+      typed: (round) => ({ Department: `Trial ${round}` }),
+      submit: 'Save changes',
+      edits: () => admin.costCentres.get(id),
+      conflict: () => other.costCentres.update(id, { budget: '990' }),
+      told: 'Otto Other changed Budget from None to €990.00.',
+      merged: { budget: '990.00' },
+    };
+  },
+  'RateDrawer, adding': ({ admin, other }) => ({
+    path: '/exchange-rates',
+    opener: 'Add rate',
+    typed: (round) => ({ '1 EUR buys': `${round}`, ...(round !== 4 && { Currency: [CURRENCIES[round]] }) }),
+    shown: (round) => `1 EUR = ${round} ${CURRENCIES[round]}`,
+    submit: 'Save rate',
+    confirm: (round) => round === 4 && 'Replace it',
+    stored: async () =>
+      (await admin.exchangeRates.list()).items.map(({ rate }) => Number(rate)).filter(Number.isInteger),
+    conflict: (round) => other.exchangeRates.set(CURRENCIES[round], { rate: '7.5' }),
+    told: 'DKK already has a rate',
+  }),
+  'RateDrawer, editing': async ({ admin, other }) => {
+    await admin.exchangeRates.set('USD', { rate: '0.5' });
+    return {
+      path: '/exchange-rates',
+      opener: 'Edit USD',
+      typed: (round) => ({ '1 EUR buys': `1.0${round}` }),
+      shown: (round) => `1 EUR = 1.0${round} USD`,
+      submit: 'Save rate',
+      confirm: (round) => round === 1 && 'Save this rate',
+      edits: async () => `Trial ${(await admin.exchangeRates.list()).items[0].rate.at(-1)}`,
+      conflict: () => other.exchangeRates.set('USD', { rate: '1.044' }),
+      told: 'Otto Other changed Rate from 1 EUR = 1.04 USD to 1 EUR = 1.044 USD.',
+    };
+  },
+  DeputyDrawer: ({ admin, other, buyer, hire, day }) => {
+    const deputy = hire('Dora Deputy', ['buyer']);
+    const theirs = (round) => ({ startsOn: day(round), endsOn: day(round), lendsAuthority: true });
+    return {
+      path: '/deputies',
+      opener: 'Add deputy',
+      typed: (round) => ({ 'Who is away': ['Bea'], Deputy: ['Dora'], 'First day': day(round), 'Last day': day(round) }),
+      shown: (round) => shortDay(day(round)),
+      submit: 'Save deputy',
+      stored: async () =>
+        (await admin.delegations.list()).items
+          .filter(({ lendsAuthority }) => !lendsAuthority)
+          .map(({ endsOn }) => daysBetween(day(), endsOn)),
+      conflict: async (round) =>
+        other.delegations.create({ fromUserId: buyer.id, toUserId: (await deputy).id, ...theirs(round) }),
+      told: 'Dora Deputy already stands in on some of these days',
+    };
+  },
+  KeyDrawer: ({ admin, other }) => ({
+    path: '/integrations',
+    opener: 'New key',
+    typed: (round) => ({ Name: `Trial ${round}` }),
+    submit: 'Create key',
+    stored: () => roundsIn(other.integrations.listKeys()),
+    conflict: () => other.users.update(admin.id, { roles: ['buyer'] }),
+    told: 'Your roles do not open this page',
+  }),
+  WebhookDrawer: ({ admin, other, services }) => {
+    services.webhookNetwork = fakeNetwork({});
+    return {
+      path: '/integrations',
+      opener: 'New webhook',
+      typed: (round) => ({ 'Receiver’s address': `https://ledger.test/trial-${round}` }),
+      shown: (round) => `/trial-${round}`,
+      submit: 'Add webhook',
+      stored: () => roundsIn(other.integrations.listWebhooks()),
+      conflict: () => other.users.update(admin.id, { roles: ['buyer'] }),
+      told: 'Your roles do not open this page',
+    };
+  },
+  CompanyForm: ({ admin, other, finance }) => ({
+    path: '/settings',
+    typed: (round) => ({ Name: `Trial ${round}` }),
+    submit: 'Save changes',
+    edits: admin.company.get,
+    conflict: () => other.company.update({ escalateToId: finance.id }),
+    told: 'Otto Other changed Stalled decisions go to from The administrators to Fay Finance',
+    merged: { escalateToId: finance.id },
+  }),
+  PaymentRunDrawer: ({ page, url, finance, delivered, invoice, pay }) => {
+    const requests = [];
+    return {
+      async open(round) {
+        requests.unshift(await invoice(await delivered(), '1000', { invoiceNumber: `R-${round}` }));
+        await openConsole(page, { url }, finance, '/invoices');
+        await page.getByRole('checkbox', { name: `Paid: R-${round}` }).check();
+      },
+      opener: 'Record payments',
+      typed: (round) => ({ Reference: `Trial ${round}` }),
+      shown: (round) => `: R-${round}`,
+      submit: 'Record as paid',
+      stored: () =>
+        roundsIn(Promise.all(requests.map(async ({ id }) => (await finance.requests.get(id)).finance.payments))),
+      keepsFirst: /Already recorded: R-3, as paid on .* with the reference “Trial 3”/,
+      conflict: () => pay(requests[0], '250'),
+      told: 'Not recorded: R-5',
+    };
+  },
+  ImportPage: ({ admin, other }) => ({
+    path: '/import?kind=cost-centres',
+    typed: (round) => ({ 'Choose a file': { csv: `Code,Name\nT${round},Trial ${round}` } }),
+    shown: () => '1 row imported',
+    submit: 'Import 1 row',
+    stored: () => roundsIn(admin.costCentres.list({ active: true })),
+    conflict: (round) => other.costCentres.create({ code: `T${round}`, name: `Trial ${round}`, active: false }),
+    told: '0 rows imported',
+  }),
+  FirstRun: ({ page }) => {
+    const installations = [];
+    page.on('close', () => installations.forEach((each) => each.close()));
+    return {
+      async open() {
+        installations.unshift(await openTestInstallation());
+        await page.goto(await issueSetupLink(installations[0].services));
+      },
+      typed: (round) => ({
+        'Company name': `Trial ${round}`,
+        Currency: ['EUR'],
+        'Your name': FOUNDING.adminName,
+        'Your e-mail address': FOUNDING.adminEmail,
+      }),
+      submit: 'Create the company',
+      once: true,
+      stored: () => roundsIn(Promise.all(installations.map(({ url }) => clientFor(url).installation()))),
+      conflict: () => foundCompany(installations[0].services, FOUNDING),
+      told: 'Aldergate Works is set up',
+    };
+  },
+};
