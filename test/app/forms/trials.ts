@@ -102,7 +102,8 @@ export function trialsOf(form, company, openApp) {
     const { change = CHANGES[subject.stage], fields = {}, notes = [] } = form.conflict ?? {};
     await change(await company.hire(COLLEAGUE, roles), subject, company);
     const changed = await read();
-    // The live update alone brings the new values.
+    // The live update alone brings the news and the new values.
+    if (hasFields) await app.sees('Changed since you opened this');
     await expectFields({ ...fill, ...fields });
 
     await send();

@@ -121,6 +121,7 @@ export function SelectionForm({ request, wanted, footnotes, children }: Selectio
           permit={permit}
           beside={picked && <Tally label={picked.supplier.name} value={showAmount(picked)} />}
           submission={{ ...submission, run: select, busy: submission.busy || saved }}
+          onShowSaved={() => setSaved(true)}
         />
       </ActionBar>
       <StepExit id={request.id} saved={saved} edited={isDirty} unanswered={submission.unanswered} />
