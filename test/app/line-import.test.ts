@@ -99,3 +99,28 @@ test('problems come first, columns can be matched by hand, and 100 lines is the 
   await app.sees('Lines · 100', '€494.00');
   await expect(app.button(OPEN)).toHaveCount(0);
 });
+
+test('a total can be kept, an open number is asked about, and another currency is a problem', async ({
+  company,
+  openApp,
+}) => {
+  const app = await openApp(company.requester, '/requests/new');
+  const { sheet } = app;
+  await app.press(OPEN);
+  await paste(app, 'Desk\t1\t300\nChair\t1\t100\nLamp\t1\t20\nOrder total\t3\t420');
+  await sheet.sees('Row 4 (“Order total”) looks like a total', 'Total of 3 lines', '€420.00');
+  await expect(sheet.button(/^Decimal mark/)).toHaveCount(0);
+  await sheet.press('Keep it');
+  await sheet.sees('Total of 4 lines', '€1,680.00');
+  await sheet.press('Leave it out');
+  await sheet.sees('Total of 3 lines');
+  await sheet.press('Go back');
+
+  await paste(app, 'Item\tQty\tPrice\nBolts\t1,000\t2\nKnife\t1\t100 USD');
+  await sheet.sees('1,000 could be read two ways', 'Give this amount in EUR, not USD');
+  await expectAccessible(app.page);
+  await sheet.press('Decimal mark Choose');
+  await app.press(/^Point/);
+  await sheet.sees('Total of 1 line', '€2,000.00');
+  await app.finish('Add 1 line');
+});

@@ -1,4 +1,4 @@
-import { SHEET_LAYOUTS, type ColumnChoices, type SheetField, type SheetOutline } from '@countersign/core';
+import { matchableFields, type ColumnChoices, type SheetField, type SheetOutline } from '@countersign/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OptionList } from '@/components/form/PickerField';
@@ -9,16 +9,17 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Note } from '@/components/ui/Text';
 import { dotted } from '@/i18n/format';
 
-const { fields } = SHEET_LAYOUTS.lines;
-
 interface ColumnMatchingProps {
   outline: SheetOutline;
+  /** What the person has matched so far. */
+  picked?: ColumnChoices;
   onMatch: (choices: ColumnChoices) => void;
 }
 
 /** Which column fills which field. It stays folded away unless one that is needed was not found. */
-export function ColumnMatching({ outline: { headers, samples, columns }, onMatch }: ColumnMatchingProps) {
+export function ColumnMatching({ outline: { headers, samples, columns }, picked, onMatch }: ColumnMatchingProps) {
   const { t } = useTranslation();
+  const fields = matchableFields('lines', { ...columns, ...picked });
   const isMissing = ({ name, use }: SheetField) => use === 'required' && !columns[name];
   const [neededAtFirst] = useState(fields.some(isMissing));
   const [choosing, setChoosing] = useState<SheetField>();
@@ -29,7 +30,7 @@ export function ColumnMatching({ outline: { headers, samples, columns }, onMatch
   /** A field that had the column gets the other's in exchange. */
   function match({ name }: SheetField, header: string) {
     const holder = fields.find((field) => columns[field.name] === header);
-    onMatch({ ...(holder && { [holder.name]: columns[name] ?? null }), [name]: header || null });
+    onMatch({ ...picked, ...(holder && { [holder.name]: columns[name] ?? null }), [name]: header || null });
     setChoosing(undefined);
   }
 

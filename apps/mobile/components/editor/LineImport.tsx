@@ -26,7 +26,7 @@ interface LineImportProps {
 /** Two steps in one sheet: choose a file or paste cells, then check what was read. */
 export function LineImport({ present, currency, onAdd, onClose }: LineImportProps) {
   const { t } = useTranslation();
-  const { reading, busy, failure, read, retry, forget } = useLineReader();
+  const { reading, busy, failure, read, retry, forget } = useLineReader(currency);
   const form = useRecoverableForm({ cells: '' });
   const cells = useWatch({ control: form.control, name: 'cells' });
   const pasted = cells.trim() !== '';
@@ -83,7 +83,7 @@ export function LineImport({ present, currency, onAdd, onClose }: LineImportProp
         <LinePreview
           reading={reading}
           currency={currency}
-          onMatch={(choices) => read({ source: reading.source, choices: { ...reading.choices, ...choices } })}
+          onPick={(picked) => read({ source: reading.source, picked })}
         />
       ) : (
         <>

@@ -1,4 +1,4 @@
-import { estimatedTotal, estimateFits, type ColumnChoices, type LineInput } from '@countersign/core';
+import { estimatedTotal, estimateFits, type LineInput, type PickedChoices } from '@countersign/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,6 +11,7 @@ import { Note, Text } from '@/components/ui/Text';
 import { dotted, showMoney } from '@/i18n/format';
 import type { LineReading } from '@/queries/line-import';
 import { ColumnMatching } from './ColumnMatching';
+import { ReadingChoices, ReadingNotes } from './ReadingNotes';
 
 /** A wrong column spoils every row, and must not push the way to correct it out of sight. */
 const PROBLEMS_SHOWN_UNASKED = 3;
@@ -18,16 +19,24 @@ const PROBLEMS_SHOWN_UNASKED = 3;
 interface LinePreviewProps {
   reading: LineReading;
   currency: string;
-  onMatch: (choices: ColumnChoices) => void;
+  onPick: (picked: PickedChoices) => void;
 }
 
-export function LinePreview({ reading, currency, onMatch }: LinePreviewProps) {
+export function LinePreview({ reading, currency, onPick }: LinePreviewProps) {
   const { t } = useTranslation();
-  const { lines, headers } = reading;
+  const { lines, headers, picked } = reading;
   return (
     <>
       <Problems reading={reading} />
-      {headers.length > 0 && <ColumnMatching outline={reading} onMatch={onMatch} />}
+      <ReadingNotes reading={reading} onPick={onPick} />
+      <ReadingChoices reading={reading} onPick={onPick} />
+      {headers.length > 0 && (
+        <ColumnMatching
+          outline={reading}
+          picked={picked.columns}
+          onMatch={(columns) => onPick({ ...picked, columns })}
+        />
+      )}
       {lines.length > 0 && (
         <>
           <Note className="px-1">{t('lineImport.currency', { currency })}</Note>

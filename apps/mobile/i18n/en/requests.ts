@@ -97,6 +97,8 @@ export const requests = {
     leftOut_other: '{{count}} rows have problems and will be left out',
     row: 'Row {{row}}',
     fault: '{{column}}: {{message}}',
+    keepRow: 'Keep it',
+    leaveRowOut: 'Leave it out',
     columns: 'Columns',
     used: '{{used, number}} of {{all, number}} used',
     from: 'From “{{header}}”',

@@ -73,6 +73,14 @@ export interface OfferedChoice {
   value: string | null;
 }
 
+export const CHOICE_LABELS: Record<OfferedChoice['name'], string> = {
+  sheet: 'Sheet',
+  encoding: 'Encoding',
+  decimalMark: 'Decimal mark',
+  dateOrder: 'Order of day and month',
+  budgetYear: 'Financial year',
+};
+
 /** Choices as a screen holds them. */
 export type PickedChoices = Pick<ImportChoices, 'columns' | 'keepRows' | 'stepDown'> &
   Partial<Record<OfferedChoice['name'], string>>;
@@ -81,6 +89,10 @@ export type PickedChoices = Pick<ImportChoices, 'columns' | 'keepRows' | 'stepDo
 export function withChoice(choices: PickedChoices, name: OfferedChoice['name'], value: string): PickedChoices {
   if (name === 'sheet') return { sheet: value };
   return { ...choices, ...(name === 'encoding' && { columns: {} }), [name]: value };
+}
+
+export function withRowKept({ keepRows = [], ...others }: PickedChoices, row: number, kept: boolean): PickedChoices {
+  return { ...others, keepRows: [...keepRows.filter((each) => each !== row), ...(kept ? [row] : [])] };
 }
 
 export function formFieldsOf({ columns = {}, ...others }: PickedChoices): [name: string, text: string][] {

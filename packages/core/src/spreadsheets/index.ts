@@ -1,8 +1,10 @@
 export {
+  CHOICE_LABELS,
   ColumnChoices,
   formFieldsOf,
   ImportChoices,
   withChoice,
+  withRowKept,
   type OfferedChoice,
   type PickedChoices,
 } from './choices';
