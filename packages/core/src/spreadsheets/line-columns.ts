@@ -32,7 +32,9 @@ const isAbout = (product: number, total: number) =>
 function products(table: Table): { price: number; total: number }[] {
   const { positions, headers } = table;
   const quantities = numberColumn(table, positions.get('quantity') ?? headers.length).numbers;
-  const taken = [...positions].flatMap(([name, position]) => (name === 'estUnitPrice' ? [] : position));
+  const taken = [...positions].flatMap(([name, position]) =>
+    name === 'estUnitPrice' || name === 'unit' ? [] : position,
+  );
   const columns = [...headers.keys()]
     .filter((position) => !taken.includes(position))
     .map((position) => numberColumn(table, position))
@@ -70,7 +72,10 @@ export function withUnitPrice(table: Table, choices: ColumnChoices): Table {
     (header, at) => bareHeader(header) === 'each' && numberColumn(table, at).numbers.flat().length > 0,
   );
   const price = pairs.find(({ total }) => total === (matched ?? total))?.price ?? each;
-  return price < 0 ? table : { ...table, positions: new Map(table.positions).set('estUnitPrice', price) };
+  if (price < 0) return table;
+  // A column called Unit may turn out to be the unit price.
+  const others = [...table.positions].filter(([, position]) => position !== price);
+  return { ...table, positions: new Map(others).set('estUnitPrice', price) };
 }
 
 /** The columns that state a line's total, by their arithmetic or their header. */

@@ -30,6 +30,11 @@ describe('a total', () => {
     });
   });
 
+  test('is known by its name, whatever the remarks beside it say', () => {
+    const rows = ['Item|Qty|Price|Brand', 'Oil|2|10|Total', 'Total||20|checked by Kim'];
+    expect(lines(rows)).toMatchObject({ total: '20.00', problems: [], notes: [] });
+  });
+
   test('of each section is left out too', () => {
     const rows = [...ORDER, 'Office|3|420', 'Vice|2|40', 'Saw|1|15', 'Workshop||95', 'Everything|6|515'];
     expect(lines(rows)).toMatchObject({ total: '515.00', problems: [], notes: { length: 3 } });
@@ -55,6 +60,7 @@ describe('the unit price', () => {
   test.each([
     [['Item|Qty|Each|Price', 'Desk|2|300|600', 'Lamp|1|20|20']],
     [['No|Item|Price|Qty|Rate', '1|Desk|600|2|300', '2|Lamp|20|1|20']],
+    [['Item|Qty|Unit|Price', 'Desk|2|300|600', 'Lamp|1|20|20']],
     [['Item|Qty|Stk.|Summe', 'Desk|2|300|600', 'Lamp|1|20|20']],
     [['Item|Qty|Price|Amount', 'Desk|2|300|600', 'Lamp|1|20|20']],
     [['Desk|2|600|300', 'Lamp|1|20|20']],

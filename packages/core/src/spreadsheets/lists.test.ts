@@ -170,6 +170,15 @@ test('a limit that shows its currency keeps it', () => {
   ]);
 });
 
+test('a person is never taken for the sum of the others', () => {
+  const rows = ['Name|Email|Limit', 'Kim|k@b.test|100', 'Lee|l@b.test|200', 'Suma Rao|suma@b.test|300', 'Ann||600'];
+  expect(read('users', rows)).toMatchObject({
+    values: { length: 3 },
+    problems: [[5, 'Email', expect.any(String)]],
+    notes: [],
+  });
+});
+
 test('Western text is read without a question', () => {
   const names = [
     'Müller & Söhne',

@@ -59,6 +59,12 @@ export function withoutTotalRows(
     needed.every(({ name }) => !meansNothing(String(cellOf(table, row, name)).trim()));
   const last = [...table.rows].reverse().find(isComplete);
 
+  /** The row without its remarks, which say nothing about what it is. */
+  function titleOf(row: SheetRow): SheetRow {
+    const title = { row: row.row, cells: needed.map(({ name }) => cellOf(table, row, name)) };
+    return labelOf(title) ? title : row;
+  }
+
   function figuresOf(row: SheetRow): Sums {
     const quantity = kind === 'lines' ? figureAt(row, positions.get('quantity'), marks) : 1;
     const price = figureAt(row, priceColumn, marks);
@@ -71,10 +77,12 @@ export function withoutTotalRows(
     );
 
   function isSumOf(row: SheetRow, own: Sums, above: Sums): boolean {
-    if (!addsUp(own, above)) return equals(own.price, above.price, above) && mentionsTotal(row);
-    if (!isComplete(row) || mentionsTotal(row)) return true;
+    if (kind === 'users' || above.count < 2) return false;
+    if (!addsUp(own, above)) return equals(own.price, above.price, above) && mentionsTotal(titleOf(row));
+    if (mentionsTotal(titleOf(row))) return true;
     // Round budgets add up by chance too often, and a total has no code of its own.
-    if (kind !== 'lines' || above.count < 2) return false;
+    if (kind !== 'lines') return meansNothing(cellText(cellOf(table, row, 'code')));
+    if (!isComplete(row)) return true;
     if (own.quantity === 1) return row === last;
     return (
       !equals(own.stated, own.amount, own) &&
@@ -88,12 +96,12 @@ export function withoutTotalRows(
   for (const [index, row] of table.rows.entries()) {
     const [own, complete] = [figuresOf(row), isComplete(row)];
     const note = (code: ImportNote['code'], words: string) =>
-      notes.push({ code, row: row.row, message: `${rowName(row)} ${words}` });
+      notes.push({ code, row: row.row, message: `${rowName(titleOf(row))} ${words}` });
     const nameDecides = kind === 'lines' || !complete || index >= table.rows.length - CLOSING_ROWS;
 
-    if (isSumOf(row, own, all) || isSumOf(row, own, section) || (nameDecides && isCalledTotal(row))) {
+    if (isSumOf(row, own, all) || isSumOf(row, own, section) || (nameDecides && isCalledTotal(titleOf(row)))) {
       if (!keepRows.includes(row.row)) {
-        if (complete || !isCalledTotal(row)) note('total_left_out', 'looks like a total, so it is left out');
+        if (complete || !isCalledTotal(titleOf(row))) note('total_left_out', 'looks like a total, so it is left out');
         totals.push(row);
         section = noSums();
         continue;
