@@ -6,7 +6,7 @@ import { formatCount } from '../ui/format';
 import { IconDisc } from '../ui/IconDisc';
 import { WelcomeBanner } from '../users/WelcomeBanner';
 import { Figures } from './Figures';
-import { renewsUnchanged, rowsToSave } from './rows-to-save';
+import { isDatedToday, rowsToSave } from './rows-to-save';
 import type { StepProps } from './useImport';
 import { KINDS } from './wording';
 
@@ -20,7 +20,7 @@ export function Done({ kind, importing: { saving, startOver, problemRows }, resu
         notes={{
           created: 'Added',
           updated: 'Saved',
-          unchanged: renewsUnchanged(kind) ? 'Dated today' : 'Already up to date',
+          unchanged: isDatedToday(kind, result) ? 'Dated today' : 'Already up to date',
           rejected: 'Skipped',
         }}
       />

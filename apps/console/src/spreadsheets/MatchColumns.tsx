@@ -1,4 +1,4 @@
-import { SHEET_LAYOUTS, type SheetField } from '@countersign/core';
+import { matchableFields, type SheetField } from '@countersign/core';
 import { Button, Group, NativeSelect, Text } from '@mantine/core';
 import { mdiChevronDown } from '@mdi/js';
 import { ActionBar } from '../ui/ActionBar';
@@ -8,14 +8,14 @@ import { Card } from '../ui/Card';
 import { NOTHING } from '../ui/format';
 import { Icon } from '../ui/Icon';
 import { Table, type Column } from '../ui/Table';
+import { ReadingNotes } from './ReadingNotes';
 import { ignoredHeaders, sheetProblem, type StepProps } from './useImport';
 
-export function MatchColumns({ kind, importing: { matching, match, goTo, startOver }, result }: StepProps) {
-  const { fields } = SHEET_LAYOUTS[kind];
+export function MatchColumns({ kind, importing, result }: StepProps) {
+  const { matching, picked, pick, goTo, startOver } = importing;
   const { headers, samples, columns } = result.preview;
-  const chosen = matching.isPending
-    ? matching.variables.choices
-    : Object.fromEntries(fields.map(({ name }) => [name, columns[name] ?? null]));
+  const fields = matchableFields(kind, { ...columns, ...picked.columns });
+  const chosen = { ...Object.fromEntries(fields.map(({ name }) => [name, columns[name] ?? null])), ...picked.columns };
   const problem = sheetProblem(result);
   const ignored = ignoredHeaders(result);
   const isJoined = ({ name }: SheetField) => name === 'name' && !chosen.name && (chosen.firstName ?? chosen.lastName);
@@ -44,7 +44,7 @@ export function MatchColumns({ kind, importing: { matching, match, goTo, startOv
           value={chosen[field.name] ?? ''}
           rightSection={<Icon path={mdiChevronDown} colour="var(--cs-ink)" />}
           styles={{ input: chosen[field.name] ? { fontWeight: 600 } : { color: 'var(--cs-muted)' } }}
-          onChange={({ target }) => match({ ...chosen, [field.name]: target.value || null })}
+          onChange={({ target }) => pick({ ...picked, columns: { ...chosen, [field.name]: target.value || null } })}
         />
       ),
     },
@@ -61,14 +61,19 @@ export function MatchColumns({ kind, importing: { matching, match, goTo, startOv
   return (
     <>
       {problem && <Banner tone="red">{problem}.</Banner>}
-      <Card flush>
-        <Table label="Matched columns" columns={table} rows={fields} rowKey={({ name }) => name} />
-      </Card>
+      <ReadingNotes importing={importing} result={result} />
+      {headers.length > 0 && (
+        <Card flush>
+          <Table label="Matched columns" columns={table} rows={fields} rowKey={({ name }) => name} />
+        </Card>
+      )}
       <ActionBar
         status={
-          <Text lineClamp={2}>
-            {ignored.length > 0 ? `Left out: ${ignored.join(', ')}.` : 'Every column of your file is used.'}
-          </Text>
+          headers.length > 0 && (
+            <Text lineClamp={2}>
+              {ignored.length > 0 ? `Left out: ${ignored.join(', ')}.` : 'Every column of your file is used.'}
+            </Text>
+          )
         }
       >
         <Button variant="default" onClick={startOver}>

@@ -12,8 +12,9 @@ import { Stranded } from '../users/Stranded';
 import { Figures } from './Figures';
 import { rateJumps, type PreviewRow } from './preview-columns';
 import { PreviewTable } from './PreviewTable';
-import { renewsUnchanged, rowsToSave } from './rows-to-save';
-import type { StepProps } from './useImport';
+import { ReadingNotes } from './ReadingNotes';
+import { isDatedToday, rowsToSave } from './rows-to-save';
+import { stepDownNote, type StepProps } from './useImport';
 import { Working } from './Working';
 
 /** What needs a look comes first. */
@@ -35,6 +36,17 @@ function questionOn({ preview: { stranded } }: PreviewedImport, rows: PreviewRow
     title: `${formatCount(jumps.length, 'rate moves', 'rates move')} by over ${RATE_JUMP_PERCENT}%`,
     body: `Check ${jumps.join(', ')}. Approval limits are compared at these rates as soon as they are saved.`,
   };
+}
+
+async function confirmStepDown(result: PreviewedImport): Promise<boolean> {
+  const note = stepDownNote(result);
+  if (!note) return true;
+  return confirm({
+    title: 'Give up your Administrator role?',
+    body: `${note.message}. Only another administrator can give it back.`,
+    confirmLabel: 'Import and step down',
+    destructive: true,
+  });
 }
 
 function Readiness({ ready, rejected }: Record<'ready' | 'rejected', number>) {
@@ -59,7 +71,8 @@ function describeFailure(failure: Error): string {
   return `${failure.message}. It is not known whether the rows were imported. Try again: nothing is saved twice`;
 }
 
-export function Preview({ kind, importing: { saving, save, uploaded, goTo, problemRows }, result }: StepProps) {
+export function Preview({ kind, importing, result }: StepProps) {
+  const { matching, saving, save, uploaded, goTo, problemRows } = importing;
   const rows = useMemo(() => rowsOf(result), [result]);
   const ready = rowsToSave(kind, result);
   const rejected = result.preview.rejected.length;
@@ -68,6 +81,7 @@ export function Preview({ kind, importing: { saving, save, uploaded, goTo, probl
     (saving.data && 'Nothing was saved, because the records changed meanwhile. Check the rows again');
 
   async function confirmAndSave() {
+    if (!(await confirmStepDown(result))) return;
     const question = questionOn(result, rows);
     if (!question || (await confirm({ ...question, confirmLabel: 'Import anyway' }))) save();
   }
@@ -75,12 +89,13 @@ export function Preview({ kind, importing: { saving, save, uploaded, goTo, probl
   const idle = failure ? <Banner tone="red">{failure}.</Banner> : <Readiness ready={ready} rejected={rejected} />;
   return (
     <>
+      <ReadingNotes importing={importing} result={result} />
       <Figures
         counts={{ ...result, rejected }}
         notes={{
           created: 'Will be added',
           updated: 'Will be changed',
-          unchanged: renewsUnchanged(kind) ? 'Will be dated today' : 'Already up to date',
+          unchanged: isDatedToday(kind, result) ? 'Will be dated today' : 'Already up to date',
           rejected: 'Will be skipped',
         }}
       />
@@ -105,7 +120,7 @@ export function Preview({ kind, importing: { saving, save, uploaded, goTo, probl
         )}
         <Button
           leftSection={<Icon path={mdiCheck} />}
-          disabled={ready === 0}
+          disabled={ready === 0 || matching.isPending}
           loading={saving.isPending}
           onClick={() => void confirmAndSave()}
         >

@@ -1,4 +1,11 @@
-import { MAX_FILE_BYTES, refuse, type ColumnChoices, type ListKind, type PreviewedImport } from '@countersign/core';
+import {
+  formFieldsOf,
+  MAX_FILE_BYTES,
+  refuse,
+  type ListKind,
+  type PickedChoices,
+  type PreviewedImport,
+} from '@countersign/core';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { api, isUnanswered, refreshAll } from '../api';
@@ -10,11 +17,11 @@ import { download } from './download';
 export const STEPS = ['file', 'columns', 'preview', 'done'] as const;
 export type Step = (typeof STEPS)[number];
 
-export const ACCEPTED_FILES = '.xlsx,.csv,.tsv,.txt';
+export const ACCEPTED_FILES = '.xlsx,.csv,.tsv,.txt,.zip';
 
 interface Upload {
   file: File;
-  choices: ColumnChoices;
+  choices: PickedChoices;
 }
 
 interface Checked extends Upload {
@@ -24,9 +31,10 @@ interface Checked extends Upload {
   inDoubt?: true;
 }
 
-function formOf({ file, choices }: Upload): FormData {
+/** A preview shows what stepping down would do. An import may do it only after the person was asked. */
+function formOf({ file, choices }: Upload, stepDown = true): FormData {
   const form = new FormData();
-  form.append('columns', JSON.stringify(choices));
+  for (const [name, text] of formFieldsOf({ ...choices, stepDown })) form.append(name, text);
   form.append('file', file);
   return form;
 }
@@ -46,6 +54,8 @@ function downloadBytes(name: string, bytes: ArrayBuffer): void {
 /** A problem with the file as a whole, which leaves no rows to show. */
 export const sheetProblem = ({ problems, preview }: PreviewedImport) =>
   preview.rejected.length === 0 ? problems[0]?.message : undefined;
+
+export const stepDownNote = ({ notes }: PreviewedImport) => notes.find(({ code }) => code === 'step_down');
 
 export const ignoredHeaders = ({ preview: { headers, columns } }: PreviewedImport) =>
   headers.filter((header) => !Object.values(columns).includes(header));
@@ -78,7 +88,7 @@ export function useImport(kind: ListKind) {
 
   async function check(upload: Upload) {
     const result = await api.spreadsheets.preview(kind, formOf(upload), watching);
-    if (result.preview.headers.length === 0) throw new Error(sheetProblem(result));
+    if (result.preview.headers.length + result.preview.choices.length === 0) throw new Error(sheetProblem(result));
     return { ...upload, kind, result };
   }
 
@@ -86,7 +96,8 @@ export function useImport(kind: ListKind) {
   const saving = useMutation({
     async mutationFn(seen: Checked) {
       const { problems, created, updated, unchanged } = seen.result;
-      const result = await api.spreadsheets.import(kind, formOf(seen), { skipProblems: problems.length > 0 }, watching);
+      const form = formOf(seen, stepDownNote(seen.result) !== undefined);
+      const result = await api.spreadsheets.import(kind, form, { skipProblems: problems.length > 0 }, watching);
       // If nothing was left to do, the unanswered try did what the preview promised.
       const doneBefore = seen.inDoubt && result.created + result.updated === 0;
       return doneBefore ? { ...result, created, updated, unchanged } : result;
@@ -117,6 +128,11 @@ export function useImport(kind: ListKind) {
     onError: toastFailure,
   });
 
+  function show(next: Checked) {
+    setChecked(next);
+    if (sheetProblem(next.result)) goTo('columns');
+  }
+
   function startOver() {
     for (const mutation of [opening, matching, saving]) mutation.reset();
     setChecked(undefined);
@@ -136,9 +152,9 @@ export function useImport(kind: ListKind) {
       startOver();
       opening.mutate(file);
     },
+    picked: (matching.isPending ? matching.variables : checked)?.choices ?? {},
     // Only the latest call's `onSuccess` runs, so a slow answer cannot replace a newer one.
-    match: (choices: ColumnChoices) =>
-      checked && matching.mutate({ file: checked.file, choices }, { onSuccess: setChecked }),
+    pick: (choices: PickedChoices) => checked && matching.mutate({ file: checked.file, choices }, { onSuccess: show }),
     save: () => checked && saving.mutate(checked),
     problemRows: { download: () => checked && downloading.mutate(checked), busy: downloading.isPending },
   };

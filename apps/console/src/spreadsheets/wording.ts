@@ -29,13 +29,13 @@ export const KINDS: Record<ListKind, KindWording> = {
     icon: mdiWalletOutline,
     source: 'With their budgets',
     matchedBy: 'code',
-    hint: 'A budget is for this financial year, in the company’s currency.',
+    hint: 'A budget is in the company’s currency, and for this financial year unless its heading names another.',
   },
   'exchange-rates': {
     name: 'Exchange rates',
     icon: mdiSwapHorizontal,
     source: 'Yours or the ECB’s',
     matchedBy: 'currency',
-    hint: 'A rate is how much of that currency one unit of yours buys. The European Central Bank’s daily file works as it is.',
+    hint: 'A rate is how much of that currency one unit of yours buys. The European Central Bank’s CSV or ZIP file works as it is.',
   },
 };

@@ -1,0 +1,70 @@
+import { CHOICE_LABELS, withChoice, withRowKept, type ImportNote } from '@countersign/core';
+import { Button, Group, NativeSelect, Stack } from '@mantine/core';
+import { mdiChevronDown } from '@mdi/js';
+import { useState } from 'react';
+import { Banner } from '../ui/Banner';
+import { Card } from '../ui/Card';
+import { formatCount } from '../ui/format';
+import { Icon } from '../ui/Icon';
+import type { StepProps } from './useImport';
+
+/** A long list with subtotals must not push its rows out of sight. */
+const NOTES_SHOWN_UNASKED = 5;
+
+/** What the file leaves open and what was left out of it. For most files this is nothing. */
+export function ReadingNotes({ importing: { picked, pick, saving }, result }: Omit<StepProps, 'kind'>) {
+  const { preview } = result;
+  // The sheet is named where it can be chosen.
+  const notes = result.notes.filter(({ code }) => code !== 'sheet');
+  const [whole, setWhole] = useState(false);
+  const shown = whole ? notes : notes.slice(0, NOTES_SHOWN_UNASKED);
+  if (notes.length + preview.choices.length === 0) return null;
+
+  function actionFor({ code, row }: ImportNote) {
+    if (row === null || (code !== 'total_left_out' && code !== 'total_kept')) return undefined;
+    const keeps = code === 'total_left_out';
+    return (
+      <Button
+        variant="default"
+        size="xs"
+        disabled={saving.isPending}
+        onClick={() => pick(withRowKept(picked, row, keeps))}
+      >
+        {keeps ? 'Keep it' : 'Leave it out'}
+      </Button>
+    );
+  }
+
+  return (
+    <Stack gap={8}>
+      {shown.map((note) => (
+        <Banner key={note.message} tone={note.code === 'encoding' ? 'ink' : 'amber'} action={actionFor(note)}>
+          {note.message}.
+        </Banner>
+      ))}
+      {shown.length < notes.length && (
+        <Button variant="subtle" size="xs" mr="auto" onClick={() => setWhole(true)}>
+          Show all {formatCount(notes.length, 'note')}
+        </Button>
+      )}
+      {preview.choices.length > 0 && (
+        <Card>
+          <Group>
+            {preview.choices.map(({ name, options, value }) => (
+              <NativeSelect
+                key={name}
+                label={CHOICE_LABELS[name]}
+                w={320}
+                data={value === null ? [{ value: '', label: 'Choose', disabled: true }, ...options] : options}
+                value={picked[name] ?? value ?? ''}
+                disabled={saving.isPending}
+                rightSection={<Icon path={mdiChevronDown} colour="var(--cs-ink)" />}
+                onChange={({ target }) => pick(withChoice(picked, name, target.value))}
+              />
+            ))}
+          </Group>
+        </Card>
+      )}
+    </Stack>
+  );
+}
