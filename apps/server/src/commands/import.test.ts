@@ -43,7 +43,7 @@ test('the command imports beside a running server, and answers as the route does
   expect((await admin.company.audit()).items[0]).toMatchObject({ actor: null, after: { roles: ['buyer'] } });
   expect((await mail.waitFor('kim@aldergate.test')).subject).toBe('Kim’s access was changed');
 
-  const polish = Buffer.from('Name;E-mail;Limit\nMa\xb3gorzata;m@aldergate.test;1,234', 'latin1');
+  const polish = Buffer.from('Name;E-mail;Roles;Limit\nMa\xb3gorzata;m@aldergate.test;Buyer;1,234', 'latin1');
   expect(await importUsers(polish, '--decimal-mark', 'x')).toEqual(failure('--decimal-mark: Give the decimal mark'));
   expect((await importUsers(polish)).stdout).toMatch(
     /Choose with --encoding: .*'windows-1250'.*\nChoose with --decimal-mark/,

@@ -64,7 +64,8 @@ const pick = (values: RowValues, names: string[]) => Object.fromEntries(names.ma
 const TAKES_OWN_ROLE = 'takes away your own Administrator role';
 
 function stepsDown({ actor }: Circumstances, { id, roles, active }: RowValues): boolean {
-  return id === actor?.id && Array.isArray(roles) && !(active && roles.includes('admin'));
+  const isImporter = id !== undefined && id === actor?.id;
+  return isImporter && Array.isArray(roles) && !(active && roles.includes('admin'));
 }
 
 function replacesNewerRate({ company }: Circumstances, { currency, date }: RowValues): boolean {
