@@ -6,7 +6,7 @@ import { checkMail } from '../../apps/server/src/doctor/mail';
 import { smtpMailer } from '../../apps/server/src/platform/mail/smtp';
 import { readSettings } from '../../apps/server/src/settings';
 import { openCommandFolder, SETUP_ARGUMENTS } from '../support/command';
-import { staffCompany } from '../support/company';
+import { FOUNDING, staffCompany } from '../support/company';
 import { startExim } from '../support/exim';
 import { eventually } from '../support/mailbox';
 import { findExim } from '../support/programs';
@@ -42,6 +42,7 @@ async function startTenant() {
   onTestFinished(() => void endpoint.close());
 
   const { host } = await startSmtpMock({
+    onData: (stream, _session, done) => void text(stream).then((message) => ((tenant.message = message), done())),
     authMethods: ['LOGIN', 'XOAUTH2'],
     onAuth({ method, username, accessToken }, _session, done) {
       if (method !== 'XOAUTH2')
@@ -100,6 +101,16 @@ test('doctor leads from a password that Microsoft 365 refuses to OAuth that work
     'SMTP.SendAsApp',
   );
   expect(await doctorSays(environment)).toBe(`${host} took a test mail to ${MAILBOX}.`);
+});
+
+test('the built command gets a token in its mail thread, and mails a sign-in code with it', async () => {
+  const { tenant, environment } = await startTenant();
+  const place = await openCommandFolder(environment);
+  onTestFinished(place.close);
+  await place.run(SETUP_ARGUMENTS);
+  await place.serve();
+  await askForCode(place, FOUNDING.adminEmail);
+  expect(await eventually('the code', () => tenant.message)).toContain('Subject: Your Countersign sign-in code');
 });
 
 test.each([

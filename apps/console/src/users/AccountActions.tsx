@@ -68,7 +68,7 @@ export function AccountActions({ user, activity, onToggleActive }: Props) {
     <>
       {activity && activity.waiting.total > 0 && <Waiting name={user.name} waiting={activity.waiting} />}
       {user.active && activity?.sessions === 0 && activity.welcomeProblem && (
-        <Banner tone="amber">The welcome mail failed: {activity.welcomeProblem}</Banner>
+        <Banner tone="amber">There was a problem with the welcome mail: {activity.welcomeProblem}</Banner>
       )}
       {user.active ? (
         <SimpleGrid cols={2} spacing={8}>

@@ -13,7 +13,7 @@ const people = (count: number) => formatCount(count, 'person', 'people');
 
 /** Offers the welcome mail for as long as anyone new has not had it. */
 export function WelcomeBanner() {
-  const { notWelcomed: count = 0, welcomesFailed = 0 } = useSummary().data?.users ?? {};
+  const { notWelcomed: count = 0, welcomesFailed = 0, failedAddresses = [] } = useSummary().data?.users ?? {};
   const welcome = useAction(
     async () => toast(`The welcome mail is on its way to ${people((await api.users.welcome({ to: 'new' })).sent)}`),
     () =>
@@ -25,6 +25,8 @@ export function WelcomeBanner() {
   );
   if (count === 0) return null;
 
+  const more = welcomesFailed - failedAddresses.length;
+  const failed = failedAddresses.join(', ') + (more > 0 ? ` and ${formatCount(more, 'other', 'others')}` : '');
   const send = (
     <Button
       size="xs"
@@ -39,7 +41,7 @@ export function WelcomeBanner() {
   return (
     <Banner tone={welcomesFailed > 0 ? 'amber' : 'ink'} action={send}>
       {formatCount(count, 'new person has', 'new people have')} not had a welcome mail.
-      {welcomesFailed > 0 && ` Sending failed for ${people(welcomesFailed)}. Their record under Users says why.`}
+      {welcomesFailed > 0 && ` Sending failed for ${failed}. Their record under Users says why.`}
     </Banner>
   );
 }

@@ -58,7 +58,7 @@ test('a welcome mail that is refused or lost does not count, and a bad address i
   await admin.users.welcome({ to: 'new' });
   await expect
     .poll(counts, { timeout: 20_000 })
-    .toMatchObject({ notWelcomed: 1, welcomesFailed: 1, welcomesUnderWay: 0 });
+    .toMatchObject({ notWelcomed: 1, welcomesFailed: 1, failedAddresses: [nina.email], welcomesUnderWay: 0 });
   expect(await admin.users.activity(nina.id)).toMatchObject({
     welcomedAt: null,
     welcomeProblem: expect.stringContaining('550'),

@@ -19,6 +19,8 @@ import type { Services } from '../services';
 import type { Caller } from '../sign-in/caller';
 import { toPerson } from './users';
 
+const FAILURES_NAMED = 5;
+
 const activePeople = (db: Database) => db.query.selectFrom('users').where('active', '=', 1);
 
 /** Nobody counts as welcomed until the mail server has taken the mail, but one that is on its way is not sent twice. */
@@ -49,7 +51,13 @@ export async function countWelcomes(services: Services) {
     .select(({ fn }) => fn.count<number>('mailingAt').as('welcomesUnderWay'))
     .where((eb) => eb.not(hasLapsed(now())))
     .executeTakeFirstOrThrow();
-  return { ...outstanding, ...underWay };
+  const failed = await newPeople(services)
+    .where('welcomes.userId', 'is not', null)
+    .select('email')
+    .orderBy('email')
+    .limit(FAILURES_NAMED)
+    .execute();
+  return { ...outstanding, ...underWay, failedAddresses: failed.map(({ email }) => email) };
 }
 
 export async function welcomeOf({ db, now }: Services, userId: string) {

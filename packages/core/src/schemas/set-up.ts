@@ -24,6 +24,8 @@ export const CompanySummary = z.object({
     notWelcomed: z.number(),
     /** Those of them whose welcome mail failed. */
     welcomesFailed: z.number(),
+    /** The first few of those. */
+    failedAddresses: z.array(z.string()),
     welcomesUnderWay: z.number(),
   }),
   suppliers: Counts,

@@ -5,7 +5,8 @@ const TIMEOUT_SECONDS = 8;
 /** For a token that does not say how long it lasts. */
 const USUAL_LIFE_SECONDS = 600;
 
-export class TokenError extends Error {
+/** `permanent` means what it does on Nodemailer's errors: another try will not help. */
+class TokenError extends Error {
   constructor(
     reason: string,
     readonly permanent: boolean,
