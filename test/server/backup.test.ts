@@ -12,11 +12,10 @@ import { ROWS_PER_BATCH } from '../../apps/server/src/platform/database/batches'
 import { MIGRATIONS } from '../../apps/server/src/platform/database/migrations';
 import { outlineOf } from '../../apps/server/src/platform/database/migrations/outline';
 import { withStoredData } from '../../apps/server/src/stored-data';
-import { verifyEverything } from '../../apps/server/src/verifying';
 import { fileForm, SAMPLES } from '../support/sample-files';
 import { newDatabaseUrl } from '../support/server';
 import { clientFor } from '../support/signing-in';
-import { everyRow, newPlace, refusalOf, startCompanyIn } from '../support/stored-company';
+import { everyRow, faultsIn, newPlace, refusalOf, startCompanyIn } from '../support/stored-company';
 import { listed } from '../support/stories';
 
 const progress = () => undefined;
@@ -25,13 +24,6 @@ const archiveIn = ({ folder }) => join(folder, 'backup.tar.gz');
 async function filesIn({ settings }) {
   const entries = await readdir(join(settings.dataDir, 'files'), { recursive: true, withFileTypes: true });
   return entries.flatMap((entry) => (entry.isFile() ? entry.name : [])).sort();
-}
-
-async function faultsIn({ settings }) {
-  const faults = [];
-  const report = (...fault) => faults.push(fault);
-  await withStoredData(settings, (data) => verifyEverything({ ...data, progress, report }));
-  return faults;
 }
 
 test('a company moves from SQLite to this database and back, and carries on where it was', async () => {
@@ -51,13 +43,13 @@ test('a company moves from SQLite to this database and back, and carries on wher
   const empty = await second.serve();
   expect(await refusalOf(second.run(['restore', archiveIn(first)]))).toContain('A server is running');
   await empty.stop('SIGTERM');
-  expect((await second.run(['restore', archiveIn(first)])).stdout).toMatch(
+  expect((await second.run(['restore', archiveIn(first), '--moving'])).stdout).toMatch(
     /^Restored Aldergate.*2 requests and 1 file/,
   );
   await expect(restore(second.settings, archiveIn(first), { progress })).rejects.toThrow('is not empty');
 
   await withStoredData(second.settings, (data) => backUp(second.settings, data, archiveIn(second), progress));
-  await restore(third.settings, archiveIn(second), { progress });
+  await restore(third.settings, archiveIn(second), { progress, moving: true });
   const { mailHealth, ...original } = await everyRow(services.db);
   for (const place of [second, third]) expect(await everyRow(await place.connect())).toMatchObject(original);
   // A restore rebuilds this index, and would have to learn of another.
@@ -121,7 +113,11 @@ test('a backup is of one moment whatever people do meanwhile, and a damaged one 
 
   const addNotes = ({ createTable }) => createTable('notes', { columns: { id: 'text' }, key: ['id'] });
   const restoreInto = (step) =>
-    restore(target.settings, archiveIn(source), { progress, migrations: { ...MIGRATIONS, '999-later': step } });
+    restore(target.settings, archiveIn(source), {
+      progress,
+      moving: true,
+      migrations: { ...MIGRATIONS, '999-later': step },
+    });
   await expect(restoreInto((tools) => addNotes(tools).then(() => addNotes(tools)))).rejects.toThrow('999-later failed');
   await expect(faultsIn(target)).rejects.toThrow('There is no installation');
   expect([await filesIn(target), existsSync(join(target.settings.dataDir, 'secret.key'))]).toEqual([[], false]);

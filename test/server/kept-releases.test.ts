@@ -89,7 +89,7 @@ describe.for(readdirSync(RELEASES))('the installation that release %s left', (re
 
   test('opens whole from its backup', async () => {
     const [place, kept] = [await newPlace(await newDatabaseUrl()), keptBy(release)];
-    expect(await place.run(['restore', kept.path('backup.tar.gz')])).toMatchObject({ exitCode: 0 });
+    expect(await place.run(['restore', kept.path('backup.tar.gz'), '--moving'])).toMatchObject({ exitCode: 0 });
     await expectWhole(place, kept);
   });
 });

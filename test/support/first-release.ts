@@ -12,6 +12,6 @@ export const FIRST_STEPS = Object.fromEntries(Object.entries(MIGRATIONS).slice(0
 /** A backup, by default that of release 0.1.0, as a release with these migrations restores it. */
 export async function restored(migrations, archive = FIRST_BACKUP) {
   const place = await newPlace(await newDatabaseUrl());
-  await restore(place.settings, archive, { progress: () => undefined, migrations });
+  await restore(place.settings, archive, { progress: () => undefined, migrations, moving: true });
   return { ...place, db: await place.connect() };
 }

@@ -4,7 +4,8 @@ import { pino } from 'pino';
 import { onTestFinished } from 'vitest';
 import { openInstallation } from '../../apps/server/src/installation';
 import { readSettings } from '../../apps/server/src/settings';
-import { openDatabase } from '../../apps/server/src/stored-data';
+import { openDatabase, withStoredData } from '../../apps/server/src/stored-data';
+import { verifyEverything } from '../../apps/server/src/verifying';
 import { openCommandFolder } from './command';
 import { startCompany } from './server';
 
@@ -42,4 +43,12 @@ export async function everyRow(db) {
 export async function refusalOf(running) {
   const { exitCode, stdout, stderr } = await running;
   return exitCode === 1 && /^.+\n$/.test(stdout + stderr) ? stderr : { exitCode, stdout, stderr };
+}
+
+/** What `verify` finds, as pairs of a place and a fault. */
+export async function faultsIn({ settings }) {
+  const faults = [];
+  const report = (...fault) => faults.push(fault);
+  await withStoredData(settings, (data) => verifyEverything({ ...data, progress: () => undefined, report }));
+  return faults;
 }

@@ -164,6 +164,8 @@ export function createApi(connection: Connection) {
       update: (data: z.input<typeof core.CompanyChange>) => call<core.Company>('PATCH', '/company', { data }),
       audit: list<core.AuditEntry, core.AuditQuery>('/audit'),
       summary: () => call<core.CompanySummary>('GET', '/company/summary'),
+      restoreNotice: () => call<core.RestoreNotice>('GET', '/company/restore-notice'),
+      dismissRestoreNotice: () => call<undefined>('DELETE', '/company/restore-notice'),
       sendTestMail: () => call<core.MailHealth>('POST', '/company/test-mail', { data: {} }),
       logoUrl: (logoId: string) => endpoint(`/company/logo?id=${logoId}`).url,
     },

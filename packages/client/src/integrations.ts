@@ -7,6 +7,7 @@ export function integrationCalls({ call }: Transport) {
   return {
     listKeys: () => call<core.Page<core.ApiKey>>('GET', '/api-keys'),
     createKey: (data: core.ApiKeyInput, key?: string) => call<core.NewApiKey>('POST', '/api-keys', { data, key }),
+    resumeKey: (id: string) => call<undefined>('POST', `/api-keys/${encodeURIComponent(id)}/resume`, { data: {} }),
     revokeKey: (id: string) => call<undefined>('DELETE', `/api-keys/${encodeURIComponent(id)}`),
 
     listWebhooks: () => call<core.Page<core.Webhook>>('GET', '/webhooks'),
@@ -17,6 +18,7 @@ export function integrationCalls({ call }: Transport) {
       call<core.WebhookDelivery>('POST', `${webhook(id)}/test`, { data: {}, timeout: 2 * TIMEOUT_MS }),
     listDeliveries: (id: string, params: Partial<core.WebhookDeliveryQuery> = {}) =>
       call<core.Page<core.WebhookDelivery>>('GET', `${webhook(id)}/deliveries`, { params }),
+    resumeWebhook: (id: string) => call<undefined>('POST', `${webhook(id)}/resume`, { data: {} }),
     retryAll: (id: string) => call<undefined>('POST', `${webhook(id)}/retry`, { data: {} }),
     retry: (id: string, deliveryId: string) =>
       call<undefined>('POST', `${webhook(id)}/deliveries/${encodeURIComponent(deliveryId)}/retry`, { data: {} }),

@@ -23,6 +23,8 @@ export const ACCESS = `
   ok  ok  ok  ok  ok  ok  ok   GET /company
   ok  ok  ok  ok  ok  ok  ok   GET /company/logo
   403 403 403 403 403 403 ok   GET /company/summary
+  ok  ok  ok  ok  ok  ok  ok   GET /company/restore-notice
+  403 403 403 403 403 403 ok   DELETE /company/restore-notice
   403 403 403 403 403 403 ok   POST /company/test-mail
   403 403 403 403 403 403 ok   PATCH /company
   403 403 403 403 403 403 ok   GET /audit

@@ -1,6 +1,6 @@
 import type { ApiKey } from '@countersign/core';
-import { Text } from '@mantine/core';
-import { mdiCancel, mdiKeyOutline, mdiPlus } from '@mdi/js';
+import { Group, Text } from '@mantine/core';
+import { mdiCancel, mdiKeyOutline, mdiPlay, mdiPlus } from '@mdi/js';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { api } from '../api';
@@ -33,11 +33,28 @@ function RevokeButton({ id, name }: ApiKey) {
   );
 }
 
+function ResumeButton({ id, name }: ApiKey) {
+  const resume = useAction(
+    () => api.integrations.resumeKey(id).then(() => toast(`The key for ${name} works again`)),
+    () =>
+      confirm({
+        title: `Resume the key for ${name}?`,
+        body: 'A restore paused it. If it was revoked after the backup was taken, revoke it again instead.',
+        confirmLabel: 'Resume',
+      }),
+  );
+  return (
+    <SmallButton icon={mdiPlay} aria-label={`Resume ${name}`} loading={resume.busy} onClick={resume.run}>
+      Resume
+    </SmallButton>
+  );
+}
+
 const COLUMNS: Column<ApiKey>[] = [
   {
     header: 'Name',
-    cell: ({ name, ending }) => (
-      <NameCell icon={mdiKeyOutline} name={name}>
+    cell: ({ name, ending, paused }) => (
+      <NameCell icon={mdiKeyOutline} name={name} paused={paused}>
         Ends in {ending}
       </NameCell>
     ),
@@ -55,7 +72,17 @@ const COLUMNS: Column<ApiKey>[] = [
     ),
   },
   { header: 'Last used', nowrap: true, cell: ({ lastUsedAt }) => (lastUsedAt ? formatAgo(lastUsedAt) : 'Never') },
-  { header: 'Actions', heading: null, align: 'right', cell: (key) => <RevokeButton {...key} /> },
+  {
+    header: 'Actions',
+    heading: null,
+    align: 'right',
+    cell: (key) => (
+      <Group gap={8} justify="end" wrap="nowrap">
+        {key.paused && <ResumeButton {...key} />}
+        <RevokeButton {...key} />
+      </Group>
+    ),
+  },
 ];
 
 export function KeysCard() {

@@ -13,10 +13,10 @@ import { Loaded, PageSkeleton } from '../ui/states';
 import { toast } from '../ui/toast';
 import { useAction } from '../ui/useAction';
 import { Deliveries } from './Deliveries';
-import { hostOf, useRetryAll, useTest, useWebhooks } from './webhook-parts';
+import { hostOf, ResumeButton, useRetryAll, useTest, useWebhooks } from './webhook-parts';
 
 function Details({ webhook }: { webhook: Webhook }) {
-  const { id, url, undelivered } = webhook;
+  const { id, url, paused, undelivered } = webhook;
   const [test, retry] = [useTest(webhook), useRetryAll(webhook)];
   const remove = useAction(
     () => api.integrations.deleteWebhook(id).then(() => toast('The webhook is deleted')),
@@ -50,7 +50,12 @@ function Details({ webhook }: { webhook: Webhook }) {
           Test
         </Button>
       </PageHeader>
-      {undelivered > 0 && (
+      {paused && (
+        <Banner tone="amber" action={<ResumeButton webhook={webhook} />}>
+          A restore paused this webhook. Its messages wait until you resume it.
+        </Banner>
+      )}
+      {!paused && undelivered > 0 && (
         <Banner tone="amber" action={retryAll}>
           {formatCount(undelivered, 'message is', 'messages are')} undelivered. Each is tried for a day, and after that
           only when you retry it.

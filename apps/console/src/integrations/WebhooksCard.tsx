@@ -9,14 +9,15 @@ import { SmallButton } from '../ui/SmallButton';
 import { EmptyState, Loaded, RowsSkeleton } from '../ui/states';
 import { Table, type Column } from '../ui/Table';
 import { NameCell } from './parts';
-import { hostOf, Result, useRetryAll, useTest, useWebhooks } from './webhook-parts';
+import { hostOf, Result, ResumeButton, useRetryAll, useTest, useWebhooks } from './webhook-parts';
 import { WebhookDrawer } from './WebhookDrawer';
 
 function Actions({ webhook }: { webhook: Webhook }) {
   const [test, retry, host] = [useTest(webhook), useRetryAll(webhook), hostOf(webhook)];
   return (
     <Group gap={8} justify="end" wrap="nowrap">
-      {webhook.undelivered > 0 && (
+      {webhook.paused && <ResumeButton webhook={webhook} />}
+      {!webhook.paused && webhook.undelivered > 0 && (
         <SmallButton icon={retry.icon} aria-label={`Retry ${host}`} loading={retry.busy} onClick={retry.run}>
           Retry
         </SmallButton>
@@ -32,7 +33,7 @@ const COLUMNS: Column<Webhook>[] = [
   {
     header: 'Receiver',
     cell: (webhook) => (
-      <NameCell icon={mdiWebhook} name={hostOf(webhook)}>
+      <NameCell icon={mdiWebhook} name={hostOf(webhook)} paused={webhook.paused}>
         {new URL(webhook.url).pathname}
       </NameCell>
     ),

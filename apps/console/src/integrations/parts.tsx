@@ -1,15 +1,27 @@
 import { Box, Group, Text } from '@mantine/core';
+import { mdiPause } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { useMe } from '../session/me';
+import { Badge } from '../ui/badges';
 import { formatMoment } from '../ui/format';
 import { IconDisc } from '../ui/IconDisc';
 
-export function NameCell({ icon, name, children }: { icon: string; name: string; children: ReactNode }) {
+interface NameCellProps {
+  icon: string;
+  name: string;
+  paused: boolean;
+  children: ReactNode;
+}
+
+export function NameCell({ icon, name, paused, children }: NameCellProps) {
   return (
     <Group gap={10} wrap="nowrap">
       <IconDisc icon={icon} size={32} />
       <Box miw={120} style={{ overflowWrap: 'anywhere' }}>
-        <b>{name}</b>
+        <Group gap={8}>
+          <b>{name}</b>
+          {paused && <Badge label="Paused" tone="amber" icon={mdiPause} />}
+        </Group>
         <Text size="xs" c="dimmed" lineClamp={1}>
           {children}
         </Text>

@@ -1,10 +1,12 @@
 import type { Webhook, WebhookDelivery } from '@countersign/core';
 import { Group, Text } from '@mantine/core';
-import { mdiAlertCircleOutline, mdiCheck, mdiClockOutline, mdiRefresh, mdiSendOutline } from '@mdi/js';
+import { mdiAlertCircleOutline, mdiCheck, mdiClockOutline, mdiPlay, mdiRefresh, mdiSendOutline } from '@mdi/js';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { api } from '../api';
 import { Badge } from '../ui/badges';
+import { confirm } from '../ui/confirm';
+import { SmallButton } from '../ui/SmallButton';
 import { toast } from '../ui/toast';
 import { useAction } from '../ui/useAction';
 
@@ -28,6 +30,24 @@ export function useTest({ id }: Webhook) {
 export function useRetryAll({ id }: Webhook) {
   const retry = useAction(() => api.integrations.retryAll(id).then(() => toast('Trying again')));
   return { ...retry, icon: mdiRefresh };
+}
+
+export function ResumeButton({ webhook }: { webhook: Webhook }) {
+  const host = hostOf(webhook);
+  const resume = useAction(
+    () => api.integrations.resumeWebhook(webhook.id).then(() => toast(`Messages go to ${host} again`)),
+    () =>
+      confirm({
+        title: `Resume sending to ${host}?`,
+        body: 'The messages that have waited since the restore are sent too. If this webhook was deleted after the backup was taken, delete it again instead.',
+        confirmLabel: 'Resume',
+      }),
+  );
+  return (
+    <SmallButton icon={mdiPlay} aria-label={`Resume ${host}`} loading={resume.busy} onClick={resume.run}>
+      Resume
+    </SmallButton>
+  );
 }
 
 const MARKS = {

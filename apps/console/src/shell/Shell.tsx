@@ -7,6 +7,7 @@ import { SessionEnded } from '../session/SessionEnded';
 import { SignIn } from '../session/SignIn';
 import { ErrorState } from '../ui/states';
 import { mayOpen } from './pages';
+import { RestoreBanner } from './RestoreBanner';
 import classes from './Shell.module.css';
 import { SideBar } from './SideBar';
 
@@ -21,6 +22,7 @@ export function Shell() {
         <div className={classes.shell}>
           <SideBar />
           <main id="content" className={classes.content}>
+            <RestoreBanner />
             <Outlet />
           </main>
           <ScrollRestoration />

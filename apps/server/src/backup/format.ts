@@ -16,6 +16,8 @@ export const Manifest = z.object({
 });
 export type Manifest = z.infer<typeof Manifest>;
 
+export const timeTaken = ({ takenAt }: Manifest) => `${takenAt.slice(0, 16).replace('T', ' ')} UTC`;
+
 export const fileEntry = (storagePath: string) => `files/${storagePath}`;
 export const recordsEntry = (table: string, batch: number) => `records/${table}/${batch}.json`;
 

@@ -21,6 +21,7 @@ import { storagePathIn, tableIn } from './format';
 import { inspect, type Inspection } from './inspecting';
 import { insertBatch } from './records';
 import { resealer } from './resealing';
+import { applySafeguards } from './safeguards';
 import { withScratch } from './scratch';
 import { waitingRoom } from './waiting-room';
 
@@ -28,6 +29,8 @@ interface Options {
   progress: Progress;
   /** Allows sealing everything again when no key at hand fits. */
   lostKey?: boolean;
+  /** Nothing has happened since the backup, so all access is kept and the numbers go on. */
+  moving?: boolean;
   /** This release's. */
   migrations?: SchemaSteps;
 }
@@ -109,15 +112,17 @@ export async function restore(settings: Settings, path: string, options: Options
     await runSteps(db, migrations);
     const requests = await countRows(db, 'requests');
     await rebuildSearch(db, requests, progress);
+    const services = { ...settings, db, secretKey, now: Date.now, mailer: undefined };
     if (isNew) {
       const about = { subject: 'company', subjectId: 'company', subjectName: manifest.company } as const;
       const change = { before: { seals: 'Under a key that was lost' }, after: { seals: 'Made again, unchecked' } };
-      await audit({ ...settings, db, secretKey, now: Date.now, mailer: undefined }, null, { ...about, ...change });
+      await audit(services, null, { ...about, ...change });
     }
+    const safeguards = options.moving ? undefined : await applySafeguards(services, manifest);
     const files = await room.admit(db, await outlineOf(migrations), progress);
     if (!settings.secretKey) await replaceStoredKey(settings.dataDir, secretKey);
     await flushDisksOf(settings.dataDir, filesFolder);
-    return { manifest, requests, files, resealed: isNew };
+    return { manifest, requests, files, resealed: isNew, safeguards };
   }
 
   try {

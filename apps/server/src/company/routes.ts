@@ -11,6 +11,7 @@ import {
   RateChange,
   RateQuery,
   refuse,
+  RestoreNotice,
 } from '@countersign/core';
 import { enforce, found } from '../platform/http/refused';
 import type { Http } from '../platform/http/server';
@@ -21,6 +22,7 @@ import { loadLogo, readLogo } from './logo';
 import { sendTestMail } from './mail-health';
 import { changePolicy } from './policy';
 import { listRates } from './rate-listing';
+import { dismissRestoreNotice, readRestoreNotice } from './restore-notice';
 import { companyName } from './standing';
 import { summarise } from './summary';
 
@@ -49,6 +51,15 @@ export function companyRoutes(app: Http, services: Services): void {
   app.get('/company/summary', { schema: { response: { 200: CompanySummary } } }, ({ caller }) => {
     enforce(checkAdministrator(caller.person));
     return summarise(services, caller.company);
+  });
+
+  app.get('/company/restore-notice', { schema: { response: { 200: RestoreNotice } } }, () =>
+    readRestoreNotice(services.db),
+  );
+
+  app.delete('/company/restore-notice', async ({ caller }, reply) => {
+    await administer(services, caller, dismissRestoreNotice);
+    return reply.code(204).send();
   });
 
   app.post('/company/test-mail', { schema: { response: { 200: MailHealth } } }, ({ caller }) => {

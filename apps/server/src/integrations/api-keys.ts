@@ -18,6 +18,7 @@ function toApiKey(row: Row<'apiKeys'>, creatorName: string): ApiKey {
     createdBy: { id: row.createdBy, name: creatorName },
     createdAt: toTimestamp(row.createdAt),
     lastUsedAt: row.lastUsedAt === null ? null : toTimestamp(row.lastUsedAt),
+    paused: row.pausedAt !== null,
   };
 }
 
@@ -43,7 +44,15 @@ async function addApiKey(
     enforce(refuse('too_many_entries', { message: `There can be at most ${MAX_API_KEYS} keys. Revoke one first` }));
 
   const [id, key] = [newId(), newApiKey()];
-  const row = { ...storedFormOf(key), id, name, createdBy: caller.person.id, createdAt: now(), lastUsedAt: null };
+  const row = {
+    ...storedFormOf(key),
+    id,
+    name,
+    createdBy: caller.person.id,
+    createdAt: now(),
+    lastUsedAt: null,
+    pausedAt: null,
+  };
   await db.query.insertInto('apiKeys').values(row).execute();
   await audit({ subject: 'api_key', subjectId: id, subjectName: name, before: null, after: { name } });
   return { ...toApiKey(row, caller.person.name), key };
@@ -67,6 +76,15 @@ export function createApiKey(services: Services, call: RepeatableCall, name: str
       find: (id) => reissueApiKey(services.db, id),
     }),
   );
+}
+
+export function resumeApiKey(services: Services, caller: Caller, id: string): Promise<void> {
+  const { db } = services;
+  return administer(services, caller, async ({ audit }) => {
+    const { name, paused } = found((await listApiKeys(db)).find((each) => each.id === id));
+    await db.query.updateTable('apiKeys').set({ pausedAt: null }).where('id', '=', id).execute();
+    await audit({ subject: 'api_key', subjectId: id, subjectName: name, before: { paused }, after: { paused: false } });
+  });
 }
 
 export function revokeApiKey(services: Services, caller: Caller, id: string): Promise<void> {

@@ -4,9 +4,9 @@ import { enforce } from '../platform/http/refused';
 import type { Http } from '../platform/http/server';
 import { IdempotencyHeader } from '../requests/idempotency';
 import type { Services } from '../services';
-import { createApiKey, listApiKeys, revokeApiKey } from './api-keys';
+import { createApiKey, listApiKeys, resumeApiKey, revokeApiKey } from './api-keys';
 import { listDeliveries, retry, sendTest } from './webhook-history';
-import { createWebhook, deleteWebhook, listWebhooks } from './webhooks';
+import { createWebhook, deleteWebhook, listWebhooks, resumeWebhook } from './webhooks';
 
 /** There are never more keys or webhooks than fit one page. */
 const onePage = <Item>(items: Item[]): core.Page<Item> => ({ items, nextCursor: null });
@@ -34,6 +34,11 @@ export function integrationRoutes(app: Http, services: Services): void {
     return reply.code(204).send();
   });
 
+  app.post('/api-keys/:id/resume', { schema: { params: ById } }, async ({ caller, params }, reply) => {
+    await resumeApiKey(services, caller, params.id);
+    return reply.code(204).send();
+  });
+
   app.get('/webhooks', { schema: { response: { 200: core.pageOf(core.Webhook) } } }, async () =>
     onePage(await listWebhooks(db)),
   );
@@ -46,6 +51,11 @@ export function integrationRoutes(app: Http, services: Services): void {
 
   app.delete('/webhooks/:id', { schema: { params: ById } }, async ({ caller, params }, reply) => {
     await deleteWebhook(services, caller, params.id);
+    return reply.code(204).send();
+  });
+
+  app.post('/webhooks/:id/resume', { schema: { params: ById } }, async ({ caller, params }, reply) => {
+    await resumeWebhook(services, caller, params.id);
     return reply.code(204).send();
   });
 

@@ -21,7 +21,7 @@ import { WEBHOOKS_LOCK } from './webhook-queue';
 const isUndelivered = sql<boolean>`status <> 'delivered'
   and (select type from "webhookMessages" where id = "messageId") <> ${WEBHOOK_TEST}`;
 
-async function loadWebhook(db: Database, id: string): Promise<Row<'webhooks'>> {
+export async function loadWebhook(db: Database, id: string): Promise<Row<'webhooks'>> {
   return found(await db.query.selectFrom('webhooks').selectAll().where('id', '=', id).executeTakeFirst());
 }
 

@@ -26,6 +26,7 @@ export async function findUnattended({ db, now }: Recording): Promise<string[]> 
   const rows = await db.query
     .selectFrom('webhooks')
     .select('id')
+    .where('pausedAt', 'is', null)
     .where('claimedUntil', '<=', now())
     .where((eb) =>
       eb.exists(

@@ -7,7 +7,8 @@ import { newId } from '../platform/ids';
 import type { Services } from '../services';
 import type { Caller } from '../sign-in/caller';
 import { checkedAddresses, ForbiddenAddress } from './address-guard';
-import { summarise } from './webhook-history';
+import { sendSoon } from './webhook-delivery';
+import { loadWebhook, summarise } from './webhook-history';
 import { forgetUnusedMessages, WEBHOOKS_LOCK } from './webhook-queue';
 import { asSecret, signingKey } from './webhook-signing';
 
@@ -16,8 +17,14 @@ const LONGEST_LOOKUP_MS = 3000;
 export async function listWebhooks(db: Database): Promise<Webhook[]> {
   const rows = await db.query.selectFrom('webhooks').selectAll().orderBy('id').execute();
   const webhooks = [];
-  for (const { id, url, createdAt } of rows)
-    webhooks.push({ id, url, createdAt: toTimestamp(createdAt), ...(await summarise(db, id)) });
+  for (const { id, url, createdAt, pausedAt } of rows)
+    webhooks.push({
+      id,
+      url,
+      createdAt: toTimestamp(createdAt),
+      paused: pausedAt !== null,
+      ...(await summarise(db, id)),
+    });
   return webhooks;
 }
 
@@ -33,7 +40,7 @@ async function addWebhook({ services: { db, now }, audit }: Administration, url:
   const [id, createdAt] = [newId(), now()];
   await db.query.insertInto('webhooks').values({ id, url, createdAt, claimedUntil: 0 }).execute();
   await audit({ ...audited(id, url), before: null, after: { receiver: new URL(url).origin } });
-  return { id, url, createdAt: toTimestamp(createdAt), undelivered: 0, latest: null };
+  return { id, url, createdAt: toTimestamp(createdAt), paused: false, undelivered: 0, latest: null };
 }
 
 export async function createWebhook(services: Services, call: RepeatableCall, url: string): Promise<NewWebhook> {
@@ -53,6 +60,17 @@ export async function createWebhook(services: Services, call: RepeatableCall, ur
     }),
   );
   return { ...webhook, secret: asSecret(signingKey(secretKey, webhook.id)) };
+}
+
+export function resumeWebhook(services: Services, caller: Caller, id: string): Promise<void> {
+  const { db } = services;
+  return administer(services, caller, async ({ audit }) => {
+    await db.lock(WEBHOOKS_LOCK);
+    const { url, pausedAt } = await loadWebhook(db, id);
+    await db.query.updateTable('webhooks').set({ pausedAt: null }).where('id', '=', id).execute();
+    await audit({ ...audited(id, url), before: { paused: pausedAt !== null }, after: { paused: false } });
+    sendSoon(db);
+  });
 }
 
 export function deleteWebhook(services: Services, caller: Caller, id: string): Promise<void> {

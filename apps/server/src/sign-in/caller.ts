@@ -1,5 +1,5 @@
 import { refuse, SAME_SITE_HEADER, type Person } from '@countersign/core';
-import type { FastifyRequest } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { standingAt, type Standing } from '../company/standing';
 import { admitKey, asSeenByKey, KeyCaller } from '../integrations/key-access';
 import { findApiKey, isApiKey, noteUse } from '../integrations/key-tokens';
@@ -24,10 +24,18 @@ declare module 'fastify' {
   }
 }
 
-async function keyCaller(services: Services, request: FastifyRequest, token: string) {
+const KEY_PAUSED = 'This key was paused by a restore from a backup. An administrator can resume it under Integrations';
+
+function notSignedIn(reply: FastifyReply, details?: { message: string }): Refused {
+  void reply.header('www-authenticate', 'Bearer');
+  return new Refused(refuse('not_signed_in', details));
+}
+
+async function keyCaller(services: Services, request: FastifyRequest, reply: FastifyReply, token: string) {
   const key = await findApiKey(services.db, token);
   if (!key) return undefined;
   request.callerId = key.id;
+  if (key.pausedAt !== null) throw notSignedIn(reply, { message: KEY_PAUSED });
 
   await noteUse(services, key);
   await admitKey(services.db, request);
@@ -54,20 +62,17 @@ export function requireSession(app: Http, services: Services): void {
   const cookie = sessionCookie(services.publicUrl);
   app.decorateRequest('caller');
 
-  function identify(request: FastifyRequest) {
+  function identify(request: FastifyRequest, reply: FastifyReply) {
     const bearer = /^bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     if (bearer)
-      return isApiKey(bearer) ? keyCaller(services, request, bearer) : sessionCaller(services, request, bearer);
+      return isApiKey(bearer) ? keyCaller(services, request, reply, bearer) : sessionCaller(services, request, bearer);
     const token = request.cookies[cookie.name];
     return token ? sessionCaller(services, request, token, { inCookie: true }) : undefined;
   }
 
   app.addHook('onRequest', async (request, reply) => {
-    const caller = await identify(request);
-    if (!caller) {
-      void reply.header('www-authenticate', 'Bearer');
-      throw new Refused(refuse('not_signed_in'));
-    }
+    const caller = await identify(request, reply);
+    if (!caller) throw notSignedIn(reply);
     request.caller = caller;
   });
 

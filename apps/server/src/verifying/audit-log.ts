@@ -1,4 +1,4 @@
-import type { AuditEntry } from '@countersign/core';
+import { parseNumberRanges, type AuditEntry, type NumberRange } from '@countersign/core';
 import { ADMINISTRATION_CHAIN, type Link } from '../audit/chain';
 import { inBatches } from '../platform/database/batches';
 import { administeredRecords } from './administered';
@@ -8,11 +8,18 @@ import type { Inquiry } from './inquiry';
 export const HEAD = /^\d+:[\w-]{43}$/;
 const headAt = ({ position, seal }: Link) => `${position}:${seal}`;
 
-/** Gives the log's head. One kept from an earlier run shows whether the log was cut or rewritten since. */
-export async function verifyAuditLog(inquiry: Inquiry, earlierHead?: string): Promise<string | undefined> {
+const numbersSkippedBy = ({ subject, after: { skippedNumbers } }: AuditEntry) =>
+  subject === 'company' && typeof skippedNumbers === 'string' ? parseNumberRanges(skippedNumbers) : [];
+
+/**
+ * Gives the log's head, and the request numbers that restores skipped. A head kept from an earlier run shows whether the
+ * log was cut or rewritten since.
+ */
+export async function verifyAuditLog(inquiry: Inquiry, earlierHead?: string) {
   const { db, secretKey, report } = inquiry;
   const follow = chainFollower(secretKey, ADMINISTRATION_CHAIN);
   const records = administeredRecords(inquiry);
+  const skipped: NumberRange[] = [];
   let head: string | undefined;
   let [intact, passedEarlierHead] = [true, !earlierHead];
 
@@ -20,7 +27,11 @@ export async function verifyAuditLog(inquiry: Inquiry, earlierHead?: string): Pr
     for (const link of links) {
       const fault = follow(link);
       if (fault) report('Audit log', fault);
-      else records.replay(JSON.parse(link.text) as AuditEntry);
+      else {
+        const entry = JSON.parse(link.text) as AuditEntry;
+        records.replay(entry);
+        skipped.push(...numbersSkippedBy(entry));
+      }
       intact &&= !fault;
       head = headAt(link);
       passedEarlierHead ||= head === earlierHead;
@@ -30,5 +41,5 @@ export async function verifyAuditLog(inquiry: Inquiry, earlierHead?: string): Pr
   if (!passedEarlierHead) report('Audit log', 'the head that you gave is not in it, so it was cut short or rewritten');
   if (!head) report('Audit log', 'every entry is missing');
   else if (intact) await records.compare();
-  return head;
+  return { head, skipped };
 }

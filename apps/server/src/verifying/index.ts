@@ -5,9 +5,9 @@ import { verifyRequests } from './requests';
 
 /** Records are compared as they were at one moment, so that people may write meanwhile. */
 export async function verifyEverything(inquiry: Inquiry, earlierHead?: string) {
-  const records = await inquiry.db.snapshot(async () => ({
-    head: await verifyAuditLog(inquiry, earlierHead),
-    requests: await verifyRequests(inquiry),
-  }));
+  const records = await inquiry.db.snapshot(async () => {
+    const { head, skipped } = await verifyAuditLog(inquiry, earlierHead);
+    return { head, requests: await verifyRequests(inquiry, skipped) };
+  });
   return { ...records, files: await verifyFiles(inquiry) };
 }

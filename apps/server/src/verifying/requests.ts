@@ -1,4 +1,4 @@
-import { requestNumber, type TimelineEntry } from '@countersign/core';
+import { requestNumber, type NumberRange, type TimelineEntry } from '@countersign/core';
 import { sql } from 'kysely';
 import { requestChain } from '../audit/chain';
 import { countRows, inBatches } from '../platform/database/batches';
@@ -62,10 +62,17 @@ function faultsOf(key: string, records: RequestRecords): string[] {
   }
 }
 
-/** Numbers are given without gaps, so a request that was deleted whole leaves one. */
-async function reportGaps({ db, report }: Inquiry, numbers: ReadonlySet<string>): Promise<void> {
+/** Only a restore skips numbers, so any other gap is a request that was deleted whole. */
+async function reportGaps(
+  { db, report }: Inquiry,
+  numbers: ReadonlySet<string>,
+  skipped: readonly NumberRange[],
+): Promise<void> {
   for (const { year, last } of await db.query.selectFrom('requestCounters').selectAll().orderBy('year').execute()) {
-    const isMissing = (serial: number) => serial <= last && !numbers.has(requestNumber(year, serial));
+    const isSkipped = (serial: number) =>
+      skipped.some((range) => range.year === year && range.first <= serial && serial <= range.last);
+    const isMissing = (serial: number) =>
+      serial <= last && !isSkipped(serial) && !numbers.has(requestNumber(year, serial));
     for (let serial = 1; serial <= last; serial++) {
       if (!isMissing(serial)) continue;
       const first = serial;
@@ -76,7 +83,7 @@ async function reportGaps({ db, report }: Inquiry, numbers: ReadonlySet<string>)
   }
 }
 
-export async function verifyRequests(inquiry: Inquiry): Promise<number> {
+export async function verifyRequests(inquiry: Inquiry, skipped: readonly NumberRange[]): Promise<number> {
   const { db, secretKey, report, progress } = inquiry;
   const total = await countRows(db, 'requests');
   const numbers = new Set<string>();
@@ -88,6 +95,6 @@ export async function verifyRequests(inquiry: Inquiry): Promise<number> {
     }
     progress('Checking requests', numbers.size / total);
   }
-  await reportGaps(inquiry, numbers);
+  await reportGaps(inquiry, numbers, skipped);
   return total;
 }

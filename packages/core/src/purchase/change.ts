@@ -12,6 +12,9 @@ export interface Change {
   event: TimelineEntry;
 }
 
+/** Stands in the timeline for what no person did. */
+export const THE_SERVER = { id: 'countersign', name: 'Countersign' };
+
 export function applyStep(
   { purchase, actor, facts }: Omit<Situation, 'actor'> & { actor: Acting },
   { set, event }: Step,

@@ -1,10 +1,10 @@
 import type { Day } from '../calendar';
 import type { TimelineEntry } from '../schemas/timeline';
-import { applyStep } from './change';
+import { applyStep, THE_SERVER } from './change';
 import { supplierOf } from './comparison';
 import { isLive } from './invitations';
 import { invitersOf, type Notice } from './notices';
-import { THE_SERVER, type MailProblem } from './order-mailing';
+import type { MailProblem } from './order-mailing';
 import { itemOf, replacing, type Invitation, type Purchase } from './purchase';
 import { step, type Situation } from './situation';
 

@@ -5,6 +5,7 @@ import { holds, type Person } from '../people/person';
 import type { NotificationKind, NotificationTopic } from '../schemas/notifications';
 import type { TimelineEntry } from '../schemas/timeline';
 import { canDo, changesHands, possibleTakers, type Assignment } from './assignment';
+import { THE_SERVER } from './change';
 import { isContender, supplierOf } from './comparison';
 import { itemOf, totalOf, type Invitation, type Purchase } from './purchase';
 import type { Facts } from './situation';
@@ -142,8 +143,8 @@ const awaitsQuotes = (assignments: readonly Assignment[]) =>
 
 /** The last supplier has declined, withdrawn or run out of time, and there is no offer to select. */
 function endsWithoutQuotes({ event, before, after }: Handover): boolean {
-  // A mail that went astray has a notice of its own.
-  if (event?.kind === 'invitation_not_sent' || event?.kind === 'invitation_unconfirmed') return false;
+  // A mail that went astray, and a restore, each have a notice of their own.
+  if (event?.actor.id === THE_SERVER.id) return false;
   const ends = (awaitsQuotes(before) || event?.kind === 'quote_declined') && !awaitsQuotes(after);
   return ends && after.length > 0 && after.every(({ task }) => task.action === 'add_offer');
 }

@@ -1,6 +1,6 @@
 import type { Instant } from '../calendar';
 import type { TimelineEntry } from '../schemas/timeline';
-import { applyStep, type Change } from './change';
+import { applyStep, THE_SERVER, type Change } from './change';
 import type { Notice } from './notices';
 import { orderOf } from './order';
 import { itemOf, selectedOffer } from './purchase';
@@ -19,8 +19,6 @@ export interface MailProblem {
   state: Extract<MailState, 'failed' | 'unconfirmed'>;
   reason: string;
 }
-
-export const THE_SERVER = { id: 'countersign', name: 'Countersign' };
 
 const mailingId = (position: number) => `mailing ${position}`;
 

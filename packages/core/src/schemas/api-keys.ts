@@ -15,6 +15,8 @@ export const ApiKey = z.object({
   createdBy: Named,
   createdAt: z.string(),
   lastUsedAt: z.string().nullable(),
+  /** After a restore it is refused until an administrator resumes it. */
+  paused: z.boolean(),
 });
 export type ApiKey = z.infer<typeof ApiKey>;
 

@@ -40,3 +40,9 @@ export const CompanySummary = z.object({
   appUrlIsLocal: z.boolean(),
 });
 export type CompanySummary = z.infer<typeof CompanySummary>;
+
+export const RestoreNotice = z.object({
+  /** Null unless the records come from a backup and no administrator has marked them as checked. */
+  restore: z.object({ takenAt: z.string(), restoredAt: z.string(), skippedNumbers: z.string() }).nullable(),
+});
+export type RestoreNotice = z.infer<typeof RestoreNotice>;

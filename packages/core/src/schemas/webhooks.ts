@@ -54,6 +54,8 @@ export const Webhook = z.object({
   id: z.string(),
   url: z.string(),
   createdAt: z.string(),
+  /** After a restore its messages wait until an administrator resumes it. */
+  paused: z.boolean(),
   /** Messages that are waiting or were given up, tests aside. */
   undelivered: z.number(),
   /** The newest message that has been tried. */

@@ -10,6 +10,7 @@ import { payables } from './009-payables';
 import { controls } from './010-controls';
 import { history } from './011-history';
 import { mailOutcomes } from './012-mail-outcomes';
+import { restores } from './013-restores';
 import type { SchemaSteps } from './tools';
 
 export const MIGRATIONS: SchemaSteps = {
@@ -25,4 +26,5 @@ export const MIGRATIONS: SchemaSteps = {
   '010-controls': controls,
   '011-history': history,
   '012-mail-outcomes': mailOutcomes,
+  '013-restores': restores,
 };

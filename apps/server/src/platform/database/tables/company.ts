@@ -36,6 +36,8 @@ export interface CompanyTables {
   mailHealth: { id: 1; problem: string | null; at: Instant };
   /** One row: the last day for which people were told of work that changed hands. */
   routedDay: { day: Day };
+  /** One row, from a restore until an administrator has checked the records. */
+  restoreNotice: { id: 1; takenAt: Instant; restoredAt: Instant; skippedNumbers: string };
   users: Listed & {
     authSubject: string;
     email: string;

@@ -1,0 +1,10 @@
+import type { SchemaStep } from './tools';
+
+export const restores: SchemaStep = async ({ addColumn, createTable }) => {
+  await addColumn('apiKeys', 'pausedAt', 'number?');
+  await addColumn('webhooks', 'pausedAt', 'number?');
+  await createTable('restoreNotice', {
+    columns: { id: 'number', takenAt: 'number', restoredAt: 'number', skippedNumbers: 'text' },
+    key: ['id'],
+  });
+};
