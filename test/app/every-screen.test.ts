@@ -157,6 +157,7 @@ test('finance, the evaluation and a finished purchase', async ({ company, openAp
   await peek(app, /^Void payment/, 'Void this payment?');
   await peek(app, 'Record invoice');
   await openSheet(app, 'Record payment');
+  for (const invoice of await app.sheet.locator.getByRole('checkbox').all()) await invoice.check();
   await openSheet(app, 'Save payment', 'Settle the balance?');
   await app.finish('Confirm payment');
   await app.press('Back');

@@ -37,7 +37,7 @@ export function Checkbox({ label, on, onPress }: ToggleProps) {
       role="checkbox"
       aria-checked={on}
       onPress={onPress}
-      className="-mx-2 min-h-touch flex-row items-center gap-2.5 rounded-banner px-2"
+      className="-mx-2 min-h-touch flex-row items-center gap-2.5 rounded-banner px-2 py-1.5"
     >
       <Icon name={on ? 'checkbox-marked' : 'checkbox-blank-outline'} size={24} colour={on ? 'ink' : 'outline'} />
       <Text className="flex-1">{label}</Text>
