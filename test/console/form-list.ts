@@ -181,7 +181,7 @@ export const FORMS = {
         roundsIn(Promise.all(requests.map(async ({ id }) => (await finance.requests.get(id)).finance.payments))),
       keepsFirst: /Already recorded: R-3, as paid on .* with the reference “Trial 3”/,
       conflict: () => pay(requests[0], '250'),
-      told: 'Not recorded: R-5',
+      told: /Not recorded: R-5.*Last change: Payment recorded, by Fay Finance/,
     };
   },
   ImportPage: ({ admin, other }) => ({

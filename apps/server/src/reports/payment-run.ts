@@ -56,11 +56,12 @@ async function describeRefusal(
   { requestId, invoiceIds }: RunPayment,
   refusal: Refusal,
 ) {
-  const changedSince = refusal.code === 'stale_version' || refusal.code === 'idempotency_key_reused';
-  const alreadyPaid = changedSince
-    ? settledInvoices(await detailOf(db, await loadVisible(db, caller, requestId)), invoiceIds)
-    : [];
-  return { requestId, code: refusal.code, detail: refusal.message, alreadyPaid };
+  const refused = { requestId, code: refusal.code, detail: refusal.message, alreadyPaid: [] };
+  if (refusal.code !== 'stale_version' && refusal.code !== 'idempotency_key_reused') return refused;
+
+  const request = await detailOf(db, await loadVisible(db, caller, requestId));
+  const lastChange = request.timeline.findLast(({ kind }) => kind !== 'commented');
+  return { ...refused, lastChange, alreadyPaid: settledInvoices(request, invoiceIds) };
 }
 
 /** The money has already left the bank, so one request's refusal does not keep the others from being recorded. */

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { STAGES, STATUSES } from '../purchase/vocabulary';
 import { Budget } from '../schemas/budgets';
 import { AmountSchema, Named, pageOf } from '../schemas/common';
+import { TimelineEntry } from '../schemas/timeline';
 import { MissedDates } from '../schemas/orders';
 import { WaitingFor } from '../schemas/request-views';
 import { Supplier } from '../schemas/suppliers';
@@ -181,6 +182,8 @@ export const PaymentRunResult = z.object({
       requestId: z.string(),
       code: z.string(),
       detail: z.string(),
+      /** Only if the request has changed since the run's version of it. */
+      lastChange: TimelineEntry.pick({ kind: true, actor: true }).optional(),
       /** Those of the named invoices that another payment has settled. */
       alreadyPaid: z.array(StoredPayment.extend({ invoiceId: z.string() })),
     }),

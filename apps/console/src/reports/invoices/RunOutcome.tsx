@@ -1,4 +1,10 @@
-import { totalsPerCurrency, type Day, type OpenInvoice, type PaymentRunResult } from '@countersign/core';
+import {
+  TIMELINE_TITLES,
+  totalsPerCurrency,
+  type Day,
+  type OpenInvoice,
+  type PaymentRunResult,
+} from '@countersign/core';
 import { Stack } from '@mantine/core';
 import { Banner } from '../../ui/Banner';
 import { formatCount, formatDay } from '../../ui/format';
@@ -58,14 +64,14 @@ export function RunOutcome({ invoices, recorded, refused, paidOn, reference }: R
       {failures.length > 0 && (
         <Banner tone="red">
           <Stack gap={4} mah={160} role="group" aria-label="Not recorded" tabIndex={0} style={{ overflowY: 'auto' }}>
-            {failures.map(({ requestId, code, detail, unpaid }) => (
+            {failures.map(({ requestId, lastChange, detail, unpaid }) => (
               <div key={requestId}>
                 <b>
                   Not recorded: {numbersOf(unpaid)} on {unpaid[0]?.request.number}.
                 </b>{' '}
                 {detail}.
-                {code === 'stale_version' &&
-                  ' Check what is outstanding now, and tick it again if it is still to be recorded.'}
+                {lastChange &&
+                  ` Last change: ${TIMELINE_TITLES[lastChange.kind]}, by ${lastChange.actor.name}. Check what is outstanding now, and tick it again if it is still to be recorded.`}
               </div>
             ))}
           </Stack>
