@@ -1,5 +1,6 @@
 import { randomAmount, written } from './amounts';
-import { inTheRunning, isAwaited, isCheapest, selection, sign } from './oracle';
+import { selection } from './money';
+import { inTheRunning, isAwaited, isCheapest, sign } from './oracle';
 
 /** Nearly always today or a little later. */
 const dayAhead = ({ today }, dice) => today + (dice.chance(8) ? -1 : dice.pick([0, 0, 1, 5]));
@@ -10,7 +11,7 @@ export const isGiven = (text) => Boolean(text?.trim());
 /** What submitting sends, and how it leaves the request, the first time and after a return alike. */
 export function randomSubmission({ company, person }, dice) {
   const neededBy = dayAhead(company, dice);
-  const lines = [1 + dice.below(90), dice.below(3)].map((price) => ({ quantity: dice.below(20), price }));
+  const lines = [1 + dice.below(90), dice.pick([0, 1, 2, 50])].map((price) => ({ quantity: dice.below(20), price }));
   return {
     malformed: lines.some(({ quantity }) => quantity === 0),
     valid: neededBy >= company.today,
@@ -34,7 +35,7 @@ function endRound(request, chosen, rivals = []) {
   for (const offer of request.offers)
     Object.assign(offer, { status: offer === chosen ? 'selected' : 'declined', passedOver: rivals.includes(offer) });
   for (const invitation of request.invitations) invitation.ended = true;
-  request.signature = undefined;
+  request.signatures = {};
 }
 
 const decision = (outcome, effect) => (scene, dice) => {
@@ -124,7 +125,9 @@ export const APPROVAL_MOVES = [
     attempt({ company, request }, dice) {
       const { minor, currency } = randomAmount(dice);
       const [supplier, validUntil] = [dice.pick(company.suppliers), dayAhead(company, dice)];
+      const advance = dice.pick([0, 0, 30, 100]);
       const terms = {
+        advancePercent: advance || undefined,
         amount: written(minor, currency),
         currency,
         leadTimeDays: 7,
@@ -134,7 +137,15 @@ export const APPROVAL_MOVES = [
         valid: supplier.active && validUntil >= company.today,
         call: ['addOffer', { supplierId: supplier.id, ...terms }],
         apply: ({ offers }) =>
-          request.offers.push({ id: offers.at(-1).id, supplier, minor, currency, validUntil, status: 'received' }),
+          request.offers.push({
+            id: offers.at(-1).id,
+            supplier,
+            minor,
+            currency,
+            advance,
+            validUntil,
+            status: 'received',
+          }),
       };
     },
   },
@@ -188,8 +199,9 @@ export const APPROVAL_MOVES = [
     fits: ({ request }) => request.stage !== 'pre_approval',
     attempt: decision('approved', (request, scene) => {
       const { minor, currency } = selection(request);
-      if (!sign(scene, minor)) return;
-      Object.assign(request, { stage: 'delivery', status: 'approved', rate: scene.company.rates[currency] });
+      if (!sign(scene, { kind: 'approval', minor })) return;
+      const { rates, tolerance } = scene.company;
+      Object.assign(request, { stage: 'delivery', status: 'approved', rate: rates[currency], tolerance });
       endRound(request, selection(request));
     }),
   },

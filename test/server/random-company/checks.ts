@@ -3,8 +3,20 @@ import { expect } from 'vitest';
 import { ids, listed, outcome } from '../../support/stories';
 import { written } from './amounts';
 import { BUDGET } from './company';
+import {
+  budgetUse,
+  invoiced,
+  isApproved,
+  isHeld,
+  paid,
+  payable,
+  selection,
+  toAccept,
+  uninvoiced,
+  valueReceived,
+} from './money';
 import { MOVES, scenesFor } from './moves';
-import { budgetUse, hatsOf, invoiced, isHeld, MAY, paid, sees, selection } from './oracle';
+import { ACCEPTS, hatsOf, MAY, sees } from './oracle';
 import { stuckUntil, waitsUnder } from './waiting';
 
 function enabledButtons({ id, actions, offers, quotes, order, deliveries, finance }) {
@@ -45,9 +57,23 @@ function checkBudget(company, person, budget) {
   expect(spent + committed + left).toBe(BUDGET);
 }
 
+function dueFinance(request) {
+  const amount = (minor) => written(minor, selection(request).currency);
+  return {
+    invoiceAmount: amount(invoiced(request)),
+    paid: amount(paid(request)),
+    received: amount(valueReceived(request)),
+    payable: amount(payable(request)),
+    uninvoiced: amount(uninvoiced(request)),
+    held: isHeld(request),
+    excesses: Object.values(ACCEPTS)
+      .filter((kind) => toAccept(request, kind))
+      .map((kind) => ({ kind, total: amount(toAccept(request, kind)) })),
+  };
+}
+
 export function checkDetail({ company, person, request }, detail) {
   const { number, stage, status, version, offers } = request;
-  const { currency } = selection(request) ?? {};
   expect(detail).toMatchObject({
     number,
     stage,
@@ -55,13 +81,7 @@ export function checkDetail({ company, person, request }, detail) {
     version,
     selectedOfferId: selection(request)?.id ?? null,
     offers: offers.map((offer) => ({ status: offer.status, amount: written(offer.minor, offer.currency) })),
-    finance: ['approved', 'closed'].includes(status)
-      ? {
-          invoiceAmount: written(invoiced(request), currency),
-          paid: written(paid(request), currency),
-          held: isHeld(company, request),
-        }
-      : null,
+    finance: isApproved(request) ? dueFinance(request) : null,
   });
   expect(STAGES_BY_STATUS[status]).toContain(stage);
   expect(detail.timeline).toHaveLength(version);

@@ -2,7 +2,7 @@ import { expect } from 'vitest';
 import { signIn } from '../../support/signing-in';
 import { outcome, startStory } from '../../support/stories';
 import { randomAmount, RATES, written } from './amounts';
-import { selection } from './oracle';
+import { selection } from './money';
 
 export const BUDGET = 1_500_000;
 
@@ -101,12 +101,12 @@ export const EVENTS = [
   { weight: 3, happen: changeSecondSignature },
   { weight: 3, happen: changeRate },
   { weight: 2, happen: changeSupplier },
-  { weight: 2, happen: changeTolerance },
-  { weight: 3, happen: passDay },
+  { weight: 3, happen: changeTolerance },
+  { weight: 5, happen: passDay },
 ];
 
 /** A real installation, and the test's own record of it, in which days are counted from the first. */
-export async function startRandomCompany(dice) {
+export async function startRandomCompany(dice, reached) {
   const installation = await startStory();
   const { admin, requester, head, buyer, approver, finance, hire, supplier, services, day } = installation;
   // Laying out thousands of notices would take most of the time.
@@ -133,6 +133,7 @@ export async function startRandomCompany(dice) {
     ],
     requests: [],
     history: [],
+    reached,
   };
   for (const person of company.people) company.history.push(await changePerson(company, dice, person));
   for (const happen of [changeRate, changeSecondSignature, nameDeputy, nameDeputy, nameDeputy])

@@ -1,43 +1,30 @@
 // The rules, said a second time over the test's own record of the company. Nothing here asks the product.
 // A scene is `{ company, person, request, item }`, where the item is an offer, delivery, invoice or payment.
 // With `inNameOf`, the person may wear only that colleague's hat, or their own.
-import { converted, halfUp } from './amounts';
+import { converted } from './amounts';
+import {
+  afterCredits,
+  awaitsGoods,
+  balance,
+  canBeValued,
+  invoiced,
+  isApproved,
+  paid,
+  payable,
+  selection,
+  standing,
+  takesDeliveries,
+  toAccept,
+  uninvoiced,
+} from './money';
 
 export const holds = (person, role) => person.active && person.roles.includes(role);
-export const standing = (entries) => entries.filter(({ voided }) => !voided);
-export const selection = ({ offers }) => offers.find(({ status }) => status === 'selected');
 
-const total = (numbers) => numbers.reduce((sum, number) => sum + number, 0);
-const isApproved = ({ status }) => status === 'approved' || status === 'closed';
 const isStopped = ({ status }) => status === 'rejected' || status === 'cancelled';
 export const isOpen = ({ status }) => status === 'received' || status === 'shortlisted';
 export const isUsable = ({ today }, offer) => offer.validUntil >= today && offer.supplier.active;
 export const isAwaited = ({ today }, { ended, replyBy, supplier }) => !ended && replyBy >= today && supplier.active;
 const sameDepartment = (person, request) => person.department.toLowerCase() === request.department.toLowerCase();
-
-export const invoiced = ({ invoices }) => total(standing(invoices).map(({ minor }) => minor));
-export const paid = ({ payments }) => total(standing(payments).map(({ minor }) => minor));
-export const balance = (request) => invoiced(request) - paid(request);
-export const received = ({ deliveries }, line) => total(standing(deliveries).map(({ quantities }) => quantities[line]));
-
-export function byShareReceived(request, minor) {
-  const worth = (count) => total(request.lines.map((line, index) => count(line, index) * line.price));
-  const arrived = worth(({ quantity }, index) => Math.min(quantity, received(request, index)));
-  return halfUp(
-    minor,
-    arrived,
-    worth(({ quantity }) => quantity),
-  );
-}
-
-/** The most that may be paid without another signature. */
-export function signedFor({ tolerance }, request) {
-  const { minor } = selection(request);
-  const approved = request.stage === 'delivery' ? minor : byShareReceived(request, minor);
-  return Math.max(request.acceptedTotal, Math.floor((approved * (100 + tolerance)) / 100));
-}
-
-export const isHeld = (company, request) => invoiced(request) > signedFor(company, request);
 
 function preApprovesFor({ people }, person, request) {
   const isLocal = (other) => holds(other, 'pre_approver') && other !== request.owner && sameDepartment(other, request);
@@ -107,25 +94,32 @@ function needsTwo({ company: { secondAbove, rates }, request }, minor) {
   );
 }
 
-const signersSoFar = (scene, minor) =>
-  scene.request.signature?.minor === minor && needsTwo(scene, minor) ? scene.request.signature.people : [];
+// What is signed is `{ kind, minor }`: the approval, or one of the three kinds of excess.
+function signersSoFar(scene, { kind, minor }) {
+  const signature = scene.request.signatures[kind];
+  return signature?.minor === minor && needsTwo(scene, minor) ? signature.people : [];
+}
 
-function signsFor(scene, minor) {
+export const recorders = (request) => standing(request.invoices).flatMap(({ by, minor }) => (minor > 0 ? by : []));
+
+function signsFor(scene, signed) {
+  const { minor } = signed;
   const amount = { minor, currency: selection(scene.request).currency };
   const covers = (limit) =>
     limit === null || (limit.minor > 0 && converted(amount, limit.currency, scene.company.rates) <= limit.minor);
-  const signers = signersSoFar(scene, minor);
+  const barred = [...signersSoFar(scene, signed), ...recorders(scene.request)];
   return decidingHats(scene, 'final_approver').some(
-    ({ of, limit }) => covers(limit) && !signers.includes(of) && !signers.includes(scene.person),
+    ({ of, limit }) => covers(limit) && !barred.includes(of) && !barred.includes(scene.person),
   );
 }
 
-export const lacksBothSignatures = (scene, minor) => needsTwo(scene, minor) && signersSoFar(scene, minor).length === 0;
+export const lacksBothSignatures = (scene, signed) =>
+  needsTwo(scene, signed.minor) && signersSoFar(scene, signed).length === 0;
 
 /** Records a signature, and says whether it completes the approval. */
-export function sign(scene, minor) {
-  const whole = !lacksBothSignatures(scene, minor);
-  scene.request.signature = whole ? undefined : { minor, people: [scene.person, scene.inNameOf] };
+export function sign(scene, signed) {
+  const whole = !lacksBothSignatures(scene, signed);
+  scene.request.signatures[signed.kind] = whole ? undefined : { ...signed, people: [scene.person, scene.inNameOf] };
   return whole;
 }
 
@@ -137,10 +131,40 @@ const invites = (scene) => at(scene, 'offer') && actsAs(scene, 'buyer');
 const sources = (scene) => at(scene, 'offer', 'final_approval') && actsAs(scene, 'buyer');
 const reviews = (scene) => at(scene, 'offer', 'final_approval') && decidesAs(scene, 'final_approver');
 const orders = (scene) => at(scene, 'delivery') && actsAs(scene, 'buyer');
-const receives = (scene) => at(scene, 'delivery') && (owns(scene) || actsAs(scene, 'buyer'));
+const receives = (scene) => isApproved(scene.request) && (owns(scene) || actsAs(scene, 'buyer'));
 const books = (scene) => isApproved(scene.request) && actsAs(scene, 'finance');
 
-export const DECISIONS = ['pre_approve', 'reject', 'return', 'select_offer', 'final_approve', 'accept_overrun'];
+const accepts = (kind) => (scene) => {
+  const minor = toAccept(scene.request, kind);
+  return minor !== false && signsFor(scene, { kind, minor });
+};
+
+export const ACCEPTS = { accept_overrun: 'overrun', release_early: 'early', accept_loss: 'loss' };
+export const DECISIONS = [
+  'pre_approve',
+  'reject',
+  'return',
+  'select_offer',
+  'final_approve',
+  'decline_ask',
+  ...Object.keys(ACCEPTS),
+];
+
+/** The kind of excess that finance can put to the approvers. An overrun goes to them by itself. */
+export const askable = (request) => ['early', 'loss'].find((kind) => toAccept(request, kind));
+
+const isAsked = ({ asked }) => asked !== undefined;
+export const isPutToApprovers = (request) =>
+  isAsked(request) || (askable(request) === 'early' && !canBeValued(request));
+
+/** A question and a first signature go with the excess that they were about. */
+export function dropWhatIsSettled(request) {
+  if (isAsked(request) && !toAccept(request, request.asked)) request.asked = undefined;
+  for (const kind of Object.values(ACCEPTS))
+    if (request.signatures[kind]?.minor !== toAccept(request, kind)) request.signatures[kind] = undefined;
+}
+
+export const whyNotPayable = (request) => (awaitsGoods(request) ? 'not_received' : 'payment_held');
 
 /** When each button is enabled. */
 export const MAY = {
@@ -163,38 +187,34 @@ export const MAY = {
   select_offer: (scene) => reviews(scene) && isOpen(scene.item) && isUsable(scene.company, scene.item),
   final_approve(scene) {
     const offer = selection(scene.request);
-    return at(scene, 'final_approval') && isUsable(scene.company, offer) && signsFor(scene, offer.minor);
+    return (
+      at(scene, 'final_approval') &&
+      isUsable(scene.company, offer) &&
+      signsFor(scene, { kind: 'approval', minor: offer.minor })
+    );
   },
   mark_ordered: (scene) => orders(scene) && !scene.request.ordered,
   update_order: orders,
-  record_delivery: receives,
+  record_delivery: (scene) => receives(scene) && takesDeliveries(scene.request),
   void_delivery: (scene) => receives(scene) && !scene.item.voided,
   record_invoice: books,
-  void_invoice: (scene) => books(scene) && !scene.item.voided && invoiced(scene.request) >= scene.item.minor,
-  accept_overrun: (scene) =>
-    isApproved(scene.request) && isHeld(scene.company, scene.request) && signsFor(scene, invoiced(scene.request)),
-  record_payment(scene) {
-    const due = balance(scene.request);
-    return books(scene) && (due < 0 || (due > 0 && !isHeld(scene.company, scene.request)));
-  },
+  void_invoice: (scene) =>
+    books(scene) &&
+    !scene.item.voided &&
+    invoiced(scene.request) >= scene.item.minor &&
+    afterCredits(scene.request, scene.item) === scene.item.minor,
+  accept_overrun: accepts('overrun'),
+  release_early: accepts('early'),
+  accept_loss: accepts('loss'),
+  ask_approver: (scene) => books(scene) && askable(scene.request) !== undefined && !isPutToApprovers(scene.request),
+  withdraw_ask: (scene) => books(scene) && isAsked(scene.request),
+  decline_ask: (scene) => decidesAs(scene, 'final_approver') && isAsked(scene.request),
+  record_payment: (scene) => books(scene) && (balance(scene.request) < 0 || payable(scene.request) > 0),
   void_payment: (scene) => books(scene) && !scene.item.voided && paid(scene.request) >= scene.item.minor,
-  close_finance: (scene) => books(scene) && at(scene, 'finance') && balance(scene.request) === 0,
+  close_finance: (scene) =>
+    books(scene) &&
+    (at(scene, 'finance')
+      ? balance(scene.request) === 0 && !toAccept(scene.request, 'loss')
+      : uninvoiced(scene.request) > 0),
   evaluate: (scene) => at(scene, 'evaluation') && actsAs(scene, 'buyer'),
 };
-
-export const isUnfinished = (request) => !isStopped(request) && (request.stage !== 'done' || balance(request) !== 0);
-
-/** In euro cents, each purchase at the rate of its approval, or else at the first one entered after it. */
-export function budgetUse({ requests }) {
-  const rated = requests.filter((request) => isApproved(request) && request.rate);
-  const inEuros = (minorOf) =>
-    total(
-      rated.map((request) => {
-        const { currency } = selection(request);
-        return converted({ minor: minorOf(request), currency }, 'EUR', { EUR: 10_000, [currency]: request.rate });
-      }),
-    );
-  const cost = (request) =>
-    Math.max(invoiced(request), ['evaluation', 'done'].includes(request.stage) ? 0 : selection(request).minor);
-  return { spent: inEuros(paid), committed: inEuros(cost) - inEuros(paid) };
-}

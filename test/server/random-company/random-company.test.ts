@@ -1,14 +1,15 @@
 import { ITEM_ACTIONS, REQUEST_ACTIONS, STAGES, STATUSES } from '@countersign/core';
-import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { CASES } from './cases';
 import { startRandomCompany } from './company';
 import { diceFrom } from './dice';
 import { checkViews, takeTurn } from './turns';
 
-/** Set `SEED` to try other companies. Not every seed reaches everything. */
-const SEED = Number(process.env.SEED ?? 1);
-const COMPANIES = 2;
-const TURNS = 400;
+/** Set `SEED` to try other companies. Each takes the next seed. */
+const SEED = Number(process.env.SEED ?? 41);
+/** Beyond the fewest, companies are added only while something has not been reached. */
+const COMPANIES = { fewest: 3, most: 8 };
+const TURNS = 200;
 
 const REFUSALS = [
   'not_found',
@@ -27,42 +28,51 @@ const REFUSALS = [
   'duplicate_invoice',
   'overpayment',
   'payment_held',
+  'not_received',
+  'own_entry',
 ];
+
+const EVERYTHING = [
+  ...STAGES,
+  ...STATUSES.map((status) => `status ${status}`),
+  ...REQUEST_ACTIONS,
+  ...Object.values(ITEM_ACTIONS).flat(),
+  ...['mark_ordered', 'update_order', 'part_delivered', 'credit_note_recorded', 'refund_recorded'],
+  ...[
+    'first_signed',
+    'overrun_first_signed',
+    'overrun_accepted',
+    'release_asked',
+    'release_first_signed',
+    'released_early',
+    'loss_accepted',
+    'pre_approve as a deputy',
+    'final_approve as a deputy',
+  ],
+  ...Object.keys(CASES),
+  ...REFUSALS,
+];
+
+async function runCompany(seed, reached) {
+  const dice = diceFrom(seed);
+  const company = await startRandomCompany(dice, reached);
+  try {
+    for (let turn = 0; turn < TURNS; turn++) for (const name of await takeTurn(company, dice)) reached.add(name);
+    await checkViews(company, dice);
+  } catch (cause) {
+    const [number] = `${cause.message} ${company.history.at(-1)}`.match(/PR-[\d-]+/) ?? [];
+    const story = company.history.filter((line, index, all) => line.includes(number) || index >= all.length - 5);
+    throw new Error(`With seed ${seed}, it went wrong after:\n${story.join('\n')}`, { cause });
+  }
+}
 
 test('whatever people try in a changing company, the server agrees with the rules', { timeout: 300_000 }, async () => {
   const reached = new Set();
 
-  await fc.assert(
-    fc.asyncProperty(fc.infiniteStream(fc.nat(), { noHistory: true }), async (numbers) => {
-      const dice = diceFrom(numbers);
-      const company = await startRandomCompany(dice);
-      try {
-        for (let turn = 0; turn < TURNS; turn++) for (const name of await takeTurn(company, dice)) reached.add(name);
-        await checkViews(company, dice);
-      } catch (cause) {
-        throw new Error(`It went wrong after:\n${company.history.slice(-15).join('\n')}`, { cause });
-      }
-    }),
-    { seed: SEED, numRuns: COMPANIES, unbiased: true, endOnFailure: true },
-  );
+  const unreached = () => EVERYTHING.filter((name) => !reached.has(name));
 
-  const everything = [
-    ...STAGES,
-    ...STATUSES.map((status) => `status ${status}`),
-    ...REQUEST_ACTIONS,
-    ...Object.values(ITEM_ACTIONS).flat(),
-    ...['mark_ordered', 'update_order', 'part_delivered', 'credit_note_recorded', 'refund_recorded', 'stuck'],
-    ...[
-      'first_signed',
-      'overrun_first_signed',
-      'overrun_accepted',
-      'pre_approve as a deputy',
-      'final_approve as a deputy',
-    ],
-    ...REFUSALS,
-  ];
-  expect(
-    everything.filter((name) => !reached.has(name)),
-    'what was never reached',
-  ).toEqual([]);
+  for (let count = 0; count < (unreached().length > 0 ? COMPANIES.most : COMPANIES.fewest); count++) {
+    await runCompany(SEED + count, reached);
+  }
+  expect(unreached(), 'what was never reached').toEqual([]);
 });

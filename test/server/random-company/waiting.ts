@@ -1,21 +1,35 @@
 // Whom a request waits for, when it is stuck, and in whose name a deputy decides.
+import { awaitsGoods, balance, isApproved, payable, selection, toAccept, uninvoiced } from './money';
 import {
+  ACCEPTS,
   at,
-  balance,
   coverToday,
   DECISIONS,
   hatsOf,
-  invoiced,
   isAwaited,
-  isHeld,
   isOpen,
+  isPutToApprovers,
   isUsable,
   lacksBothSignatures,
   MAY,
-  selection,
 } from './oracle';
 
-/** What is to be done now, by the button that does it. `signs` is the amount of a step that takes signatures. */
+function financeSteps(request) {
+  if (!isApproved(request)) return [];
+  const asked = isPutToApprovers(request);
+  const signings = Object.entries(ACCEPTS)
+    .map(([name, kind]) => ({ name, signs: { kind, minor: toAccept(request, kind) } }))
+    .filter(({ signs }) => signs.minor && (signs.kind === 'overrun' || asked));
+  const awaitsEntry =
+    toAccept(request, 'loss') || (balance(request) === 0 && (request.stage === 'finance' || uninvoiced(request) > 0));
+  return [
+    ...signings,
+    (balance(request) < 0 || payable(request) > 0) && { name: 'record_payment' },
+    awaitsEntry && { name: 'record_invoice' },
+  ].flatMap((step) => (step ? { ...step, stage: 'finance' } : []));
+}
+
+/** What is to be done now, by the button that does it. `signs` is what a signature would be for. */
 function openSteps(company, request) {
   const isAt = (stage) => at({ request }, stage);
   const signable = isAt('final_approval') && isUsable(company, selection(request));
@@ -24,20 +38,19 @@ function openSteps(company, request) {
     request.offers.some(({ status }) => status === 'shortlisted') ||
     !request.invitations.some((each) => isAwaited(company, each));
   const offer = request.offers.find((each) => isOpen(each) && isUsable(company, each));
-  const held = balance(request) > 0 && isHeld(company, request);
   return [
     isAt('request') && { name: 'edit' },
     isAt('pre_approval') && { name: 'pre_approve' },
     sourcing && { name: 'add_offer' },
     sourcing && ripe && offer && { name: 'select_offer', item: offer },
-    signable && { name: 'final_approve', signs: selection(request).minor },
-    isAt('delivery') && { name: 'record_delivery' },
-    isAt('finance') && balance(request) === 0 && { name: 'record_invoice' },
-    held && { name: 'accept_overrun', stage: 'finance', signs: invoiced(request) },
-    balance(request) !== 0 && !held && { name: 'record_payment', stage: 'finance' },
+    signable && { name: 'final_approve', signs: { kind: 'approval', minor: selection(request).minor } },
     isAt('evaluation') && { name: 'evaluate' },
+    awaitsGoods(request) && { name: 'record_delivery', stage: 'delivery' },
+    ...financeSteps(request),
   ].filter(Boolean);
 }
+
+export const isUnfinished = (company, request) => openSteps(company, request).length > 0;
 
 /** Each person who can take a step, once for each name in which they can. */
 const waysToTake = ({ name, item }, company, request) =>

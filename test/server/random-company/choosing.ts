@@ -1,0 +1,70 @@
+import { balance, paid, selection, toAccept } from './money';
+import { MOVES, scenesFor } from './moves';
+import { ACCEPTS, holds, MAY, recorders, whyNotPayable } from './oracle';
+
+export const present = ({ people }) => people.filter(({ active }) => active);
+
+/** The refusal for someone who has the role, and whom only a rule about money or dates stops. */
+export function ruleRefusal(name, scene) {
+  const { company, person, request } = scene;
+  if (
+    name === 'select_offer' &&
+    scene.item.validUntil < company.today &&
+    MAY[name]({ ...scene, item: { ...scene.item, validUntil: company.today } })
+  )
+    return '422 offer_expired';
+  if (name === 'record_payment' && holds(person, 'finance') && balance(request) > 0)
+    return `422 ${whyNotPayable(request)}`;
+  const couldAccept = name in ACCEPTS && holds(person, 'final_approver') && toAccept(request, ACCEPTS[name]);
+  return couldAccept && recorders(request).includes(person) ? '403 own_entry' : undefined;
+}
+
+/** Urgent requests take the shortest way to approval and to their advance, which leaves more turns for the money. */
+function nextStepOf(request) {
+  const { stage, offers } = request;
+  if (stage === 'offer') return offers.length > 0 ? 'select_offer' : 'add_offer';
+  if (stage === 'delivery' && selection(request).advance > 0 && paid(request) === 0)
+    return balance(request) > 0 ? 'record_payment' : 'record_invoice';
+  return { pre_approval: 'pre_approve', final_approval: 'final_approve' }[stage];
+}
+
+/** Most tries are allowed, so that requests get far. Of the others, most are near misses. */
+export function chooseMove(company, request, dice) {
+  const lenient = { ...company, today: -1, secondAbove: null };
+  const isAllowed = (move, scene) => MAY[move.name](scene);
+  const lacksAuthority = (move, { person, item }) =>
+    MAY[move.name]({ company, person: { ...person, limit: null }, request, item });
+  const breaksRule = (move, scene) => ruleRefusal(move.name, scene);
+  const isBlocked = (move, scene) => MAY[move.name]({ ...scene, company: lenient });
+  const isAnothers = (move, scene) => present(company).some((person) => MAY[move.name]({ ...scene, person }));
+  const missing = (nearly) => (move, scene) => !isAllowed(move, scene) && nearly(move, scene);
+  const anything = () => true;
+
+  const movesOn = (move, scene) => request.urgent && move.name === nextStepOf(request) && isAllowed(move, scene);
+
+  const wishes = dice.chance(request.urgent ? 85 : 55)
+    ? [movesOn, isAllowed]
+    : [isBlocked, lacksAuthority, breaksRule, isAnothers].filter(() => dice.chance(65)).map(missing);
+  for (const wish of [...wishes, anything]) {
+    const options = MOVES.map((move) => ({
+      ...move,
+      scenes: scenesFor(move, company, present(company), request).filter((scene) => wish(move, scene)),
+    })).filter(({ scenes }) => scenes.length > 0);
+    if (options.length === 0) continue;
+    const move = wish === isAllowed || dice.chance(50) ? dice.weighted(options) : dice.pick(options);
+    return { move, scene: dice.pick(move.scenes) };
+  }
+}
+
+/** A try that would give a success or a refusal that no company has had yet, if any request allows one. */
+export function chooseNewMove(company, dice) {
+  const tries = company.requests
+    .flatMap((request) =>
+      MOVES.flatMap((move) => scenesFor(move, company, present(company), request).map((scene) => ({ move, scene }))),
+    )
+    .filter(({ move: { name }, scene }) => {
+      const ending = MAY[name](scene) ? name : ruleRefusal(name, scene)?.split(' ')[1];
+      return ending && !company.reached.has(ending);
+    });
+  return tries.length > 0 ? dice.pick(tries) : undefined;
+}
