@@ -68,6 +68,7 @@ export async function openProvider({ clientSecret = 'a secret & more', ...config
     accounts: {},
     secrets: [],
     register,
+    answer,
     close: () => new Promise((closed) => server.close(closed).closeAllConnections()),
   };
   return fake;

@@ -58,6 +58,27 @@ export async function authorizationUrl(
   }).href;
 }
 
+type Claims = client.IDToken | client.UserInfoResponse;
+
+/** Entra ID has no `email_verified`. Its `xms_edov` says that the owner of the address's domain vouches for it. */
+const verificationIn = (claims: Claims) => claims.email_verified ?? claims.xms_edov;
+
+/** An address and its verification are read from the same answer, so that one address never vouches for another. */
+async function claimsWithAddress(
+  configuration: client.Configuration,
+  idToken: client.IDToken,
+  accessToken: string,
+): Promise<Claims> {
+  const isComplete = idToken.email !== undefined && verificationIn(idToken) !== undefined;
+  if (isComplete || !configuration.serverMetadata().userinfo_endpoint) return idToken;
+
+  const asking = client.fetchUserInfo(configuration, accessToken, idToken.sub);
+  if (idToken.email === undefined) return asking;
+  // Okta's ID token has the address alone. If userinfo fails, a mailed code can still confirm it.
+  const userInfo = await asking.catch(() => idToken);
+  return userInfo.email === idToken.email ? userInfo : idToken;
+}
+
 export async function identify(oidc: OidcSettings, cameBackTo: URL, proofs: Proofs): Promise<Visitor> {
   const configuration = await discover(oidc);
   const tokens = await client.authorizationCodeGrant(configuration, cameBackTo, {
@@ -68,14 +89,11 @@ export async function identify(oidc: OidcSettings, cameBackTo: URL, proofs: Proo
   const claims = tokens.claims();
   if (!claims || !/^\P{C}{1,255}$/u.test(claims.sub)) throw new Error('the ID token has no usable subject');
 
-  const details =
-    claims.email === undefined && configuration.serverMetadata().userinfo_endpoint
-      ? await client.fetchUserInfo(configuration, tokens.access_token, claims.sub)
-      : claims;
+  const details = await claimsWithAddress(configuration, claims, tokens.access_token);
   return {
     account: { issuer: oidc.issuer, subject: claims.sub },
     email: ClaimedAddress.safeParse(details.email).data,
-    emailVerified: details.email_verified === true,
+    emailVerified: verificationIn(details) === true,
   };
 }
 

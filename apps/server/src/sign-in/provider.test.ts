@@ -92,6 +92,28 @@ test('an address that the provider does not vouch for is linked only after a mai
   expect(await namesake.enter(namesake.code)).toMatchObject(OTHER_ACCOUNT);
 });
 
+test('an address is verified by userinfo, as at Okta, or by xms_edov, as at Entra ID', async () => {
+  const { provider, visit } = await start();
+  const admin = await visit('ada');
+  const [signedIn, askedForCode] = [303, 200];
+  for (const [name, inToken, inUserInfo, status] of [
+    ['okta', {}, { email_verified: true }, signedIn],
+    ['okta-unverified', {}, { email_verified: false }, askedForCode],
+    ['another-address', {}, verified('mine@elsewhere.test'), askedForCode],
+    ['denied-in-token', { email_verified: false, xms_edov: true }, { email_verified: true }, askedForCode],
+    ['entra', { xms_edov: true }, {}, signedIn],
+    ['entra-unverified', { xms_edov: false }, {}, askedForCode],
+  ]) {
+    const { email } = await admin.users.create({ name, email: `${name}@aldergate.test` });
+    provider.forge = { email, ...inToken };
+    expect((await visit(name, { email, ...inUserInfo })).status, name).toBe(status);
+  }
+
+  provider.forge = { email: KIM };
+  provider.instead = (call, reply) => (call.url === '/me' ? reply.writeHead(503).end() : provider.answer(call, reply));
+  expect((await visit('kim', verified(KIM))).status).toBe(askedForCode);
+});
+
 test('an attempt is finished once, in time, by the browser that began it, on any process, and leaks no secret', async () => {
   let logged = '';
   const { server, provider } = await start({ log: pino({}, { write: (line) => (logged += line) }) });
