@@ -15,7 +15,7 @@ import type { Effect, Guard, Situation } from './situation';
 import { accepting } from './steps/accepting';
 import { askApprover, declineAsk, somethingAsked, somethingToAsk, withdrawAsk } from './steps/asking';
 import { finalApprove, preApprove, reject, selectionStillUsable, maySignSelection, sendBack } from './steps/deciding';
-import { hasRoomFor, stillStands } from './steps/entries';
+import { hasRoomFor, hasRoomToCorrect, stillStands } from './steps/entries';
 import { evaluate } from './steps/evaluating';
 import {
   inviteSuppliers,
@@ -184,7 +184,7 @@ export const TRANSITIONS: { [Name in ActionName]: Transition<ActionInputs[Name]>
     effect: voidDelivery,
   },
 
-  record_invoice: { by: onceApproved(finance), guards: [hasRoomFor('invoices')], effect: recordInvoice },
+  record_invoice: { by: onceApproved(finance), guards: [hasRoomToCorrect('invoices')], effect: recordInvoice },
   void_invoice: {
     by: onceApproved(finance),
     on: 'invoices',
@@ -201,14 +201,14 @@ export const TRANSITIONS: { [Name in ActionName]: Transition<ActionInputs[Name]>
   record_payment: {
     by: onceApproved(finance),
     when: notSettled,
-    guards: [somethingIsPayable, hasRoomFor('payments')],
+    guards: [somethingIsPayable],
     effect: recordPayment,
   },
   void_payment: {
     by: onceApproved(finance),
     on: 'payments',
     when: stillStands('payments'),
-    guards: [leavesNoRefundBehind],
+    guards: [leavesNoRefundBehind, hasRoomToCorrect('payments')],
     effect: voidPayment,
   },
   close_finance: { by: { finance, evaluation: finance, done: finance }, when: canBeClosed, effect: closeFinance },

@@ -13,6 +13,18 @@ const MOST_PER_REQUEST: Record<ItemKind, number> = {
   payments: 1000,
 };
 
+/** Past a limit, this many more entries can be made to put wrong ones right. */
+const ROOM_FOR_CORRECTIONS = 100;
+
+/** How a request goes on at each limit. */
+const WAY_ON: Record<ItemKind, string> = {
+  offers: 'Correct one of them to the new offer’s supplier and terms instead',
+  invitations: 'Ask the supplier yourself, and add its offer',
+  deliveries: 'There is still room for the last one: record all the rest as one complete delivery',
+  invoices: 'There is still room for credit notes, and for one invoice that covers the rest of the order',
+  payments: 'There is still room for one that settles all that can be paid or refunded now',
+};
+
 export function newEntry({ actor, facts }: Situation): Entry {
   return { id: facts.newId(), recordedBy: actor.id, recordedAt: facts.now, voidedAt: null };
 }
@@ -25,11 +37,23 @@ export const hasRoomFor =
   (kind: ItemKind): Guard =>
   ({ purchase }) => {
     if (purchase[kind].length < MOST_PER_REQUEST[kind]) return undefined;
-    return refuse('too_many_entries', { message: `A request can have at most ${MOST_PER_REQUEST[kind]} ${kind}` });
+    const message = `A request can have at most ${MOST_PER_REQUEST[kind]} ${kind}. ${WAY_ON[kind]}`;
+    return refuse('too_many_entries', { message });
+  };
+
+type Correctable = Exclude<ItemKind, 'offers' | 'invitations'>;
+
+/** Entries that are let past a limit could otherwise be voided and entered again without end. */
+export const hasRoomToCorrect =
+  (kind: Correctable): Guard =>
+  ({ purchase }) => {
+    if (purchase[kind].length < MOST_PER_REQUEST[kind] + ROOM_FOR_CORRECTIONS) return undefined;
+    const message = `This request has no room left to correct its ${kind}. Finish it as it stands, note the difference in a comment, and raise a new request for any rest`;
+    return refuse('too_many_entries', { message });
   };
 
 export const stillStands =
-  (kind: Exclude<ItemKind, 'offers' | 'invitations'>): Guard =>
+  (kind: Correctable): Guard =>
   ({ purchase, itemId }) =>
     itemOf<Entry>(purchase[kind], itemId).voidedAt === null ? undefined : refuse('already_voided');
 

@@ -2,14 +2,16 @@ import { acceptancesWith, withLapses } from '../../finance/acceptances';
 import { checkNotDuplicate, duplicatesOf, type RecordedInvoice } from '../../finance/duplicates';
 import { ledgerOf } from '../../finance/ledger';
 import { bills, creditsByInvoice } from '../../finance/open-invoices';
+import { isInvoicedInFull } from '../../finance/uninvoiced';
 import { formatMoney } from '../../money/format';
 import { money, toAmount, toDecimal } from '../../money/money';
 import { invalid, refuse, type Verdict } from '../../refusal';
 import type { CommentInput, InvoiceInput } from '../../schemas/request-inputs';
 import { itemOf, replacing, selectedOffer, type Invoice, type Purchase } from '../purchase';
+import { goodsReceived } from '../receipts';
 import { step, type Effect, type Guard, type Situation } from '../situation';
 import { checkAmount, checkEntryDate, checkRecoverableTax, type EntryDays } from './checks';
-import { checkVoidReason, entryDays, newEntry } from './entries';
+import { checkVoidReason, entryDays, hasRoomFor, newEntry } from './entries';
 import { withSettlement } from './settling';
 
 export interface InvoiceContent extends InvoiceInput {
@@ -52,6 +54,17 @@ function checkInvoicedSum(purchase: Purchase): Verdict {
   return checkAmount('invoiceAmount', toDecimal(invoiced), invoiced.currency);
 }
 
+/** At the limit there is still room for the invoice that completes the billing, and for credit notes. */
+function checkRoom(situation: Situation, invoice: Invoice): Verdict {
+  const { purchase } = situation;
+  const full = hasRoomFor('invoices')(situation);
+  if (!full || invoice.amount.minor < 0) return undefined;
+  const { value, moreMayCome } = goodsReceived(purchase);
+  const toBill = moreMayCome ? selectedOffer(purchase).amount : value;
+  const after = { ...purchase, invoices: [...purchase.invoices, invoice] };
+  return isInvoicedInFull(toBill, after) ? undefined : { ...full, path: 'invoiceAmount' };
+}
+
 function newInvoice(situation: Situation, input: InvoiceInput, currency: string): Invoice {
   const sharedTotal = input.sharedTotal ? money(input.sharedTotal, currency) : null;
   return {
@@ -82,7 +95,8 @@ export const recordInvoice: Effect<InvoiceContent> = (situation, input) => {
   const refusal =
     checkNotDuplicate(recorded, duplicates, input.differentInvoice) ??
     checkCredited(purchase, invoice) ??
-    checkInvoicedSum({ ...purchase, invoices });
+    checkInvoicedSum({ ...purchase, invoices }) ??
+    checkRoom(situation, invoice);
   if (refusal) return refusal;
 
   const { issuedOn, creditsInvoiceId, sharedTotal } = invoice;

@@ -8,9 +8,9 @@ import { invalid, refuse, type Refusal, type Verdict } from '../../refusal';
 import type { CommentInput, PaymentInput } from '../../schemas/request-inputs';
 import { itemOf, replacing, type Payment, type Purchase } from '../purchase';
 import { goodsReceived } from '../receipts';
-import { step, type Effect, type Guard } from '../situation';
+import { step, type Effect, type Guard, type Situation } from '../situation';
 import { checkAmount, checkEntryDate, type EntryDays } from './checks';
-import { checkVoidReason, entryDays, newEntry } from './entries';
+import { checkVoidReason, entryDays, hasRoomFor, newEntry } from './entries';
 import { withSettlement } from './settling';
 
 export const notSettled: Guard = ({ purchase }) => {
@@ -77,6 +77,20 @@ export function checkPayment({ amount, paidOn, backdated }: PaymentInput, curren
   return checkAmount('amount', amount, currency) ?? checkEntryDate('paidOn', paidOn, days, backdated);
 }
 
+/** There is always room for the payment or refund that leaves nothing to do, since nothing else ends finance's wait. */
+function checkRoom(situation: Situation, { minor }: Money): Verdict {
+  const { purchase } = situation;
+  const full = hasRoomFor('payments')(situation);
+  if (!full) return undefined;
+  const due = minor < 0 ? ledgerOf(purchase).outstanding : payableOf(purchase).amount;
+  if (minor === due.minor) return undefined;
+  return {
+    ...full,
+    path: 'amount',
+    message: `${full.message}, which is ${formatMoney(minor < 0 ? negate(due) : due)}`,
+  };
+}
+
 const aboutPayment = ({ id, reference, amount }: Payment) => ({
   itemId: id,
   subject: reference || undefined,
@@ -90,7 +104,8 @@ export const recordPayment: Effect<PaymentInput> = (situation, input) => {
   const refusal =
     checkPayment(input, outstanding.currency, entryDays(situation)) ??
     checkAgainstBalance(amount, outstanding) ??
-    checkNotHeld(purchase, amount.minor);
+    checkNotHeld(purchase, amount.minor) ??
+    checkRoom(situation, amount);
   const invoiceIds = refusal ?? invoicesPaid(purchase, amount, input.invoiceIds ?? []);
   if ('code' in invoiceIds) return invoiceIds;
 

@@ -12,7 +12,7 @@ import {
 } from '../receipts';
 import { step, type Effect, type Guard } from '../situation';
 import { checkEntryDate, requireComment, type EntryDays } from './checks';
-import { checkVoidReason, entryDays, hasRoomFor, newEntry } from './entries';
+import { checkVoidReason, entryDays, hasRoomFor, hasRoomToCorrect, newEntry } from './entries';
 
 function checkLineIds(soFar: readonly LineProgress[], { lines }: DeliveryInput): Verdict {
   const unused = new Set(soFar.map(({ id }) => id));
@@ -75,7 +75,7 @@ export const recordDelivery: Effect<DeliveryInput> = (situation, input) => {
 
 /** After the Delivery stage, a void must leave room for the entry that puts it right. */
 export const canBeEnteredAgain: Guard = (situation) =>
-  situation.purchase.stage === 'delivery' ? undefined : hasRoomFor('deliveries')(situation);
+  situation.purchase.stage === 'delivery' ? undefined : hasRoomToCorrect('deliveries')(situation);
 
 export const voidDelivery: Effect<CommentInput> = ({ purchase, facts, itemId }, { comment }) => {
   const delivery = { ...itemOf(purchase.deliveries, itemId), voidedAt: facts.now };
