@@ -3,6 +3,8 @@ FROM node:24-bookworm AS build
 WORKDIR /source
 COPY . .
 RUN npm pack --pack-destination /tmp
+# npm 12 builds SQLite's driver only if it is allowed to.
+RUN mkdir /opt/countersign && echo allow-scripts=better-sqlite3 > /opt/countersign/.npmrc
 RUN npm install --prefix /opt/countersign --no-audit --no-fund /tmp/countersign-*.tgz
 
 FROM node:24-bookworm-slim
