@@ -23,6 +23,7 @@ import { watchReminders } from './reminders/watching';
 import { reportRoutes } from './reports/routes';
 import { actionRoutes } from './requests/action-routes';
 import { requestRoutes } from './requests/routes';
+import { watchClock } from './service/clock-repair';
 import { healthRoute } from './service/health';
 import { measureCalls } from './service/metrics';
 import { sweepWhileServing } from './service/sweeping';
@@ -69,6 +70,7 @@ export function buildApp(services: Services) {
     await services.heavyWork.close();
     await db.close();
   });
+  watchClock(app, services);
   watchCalendar(app, services);
   watchReminders(app, services);
   deliverWebhooks(app, services);

@@ -38,7 +38,8 @@ function setUp(services: Services, { secret, ...input }: FirstRunInput) {
       .select('expiresAt')
       .where('digest', '=', digest(secret))
       .executeTakeFirst();
-    if (!link || link.expiresAt <= now()) throw new Refused(DEAD_LINK);
+    // One that was made while the clock ran ahead must not last for longer.
+    if (!link || link.expiresAt <= now() || link.expiresAt > now() + 2 * HOUR) throw new Refused(DEAD_LINK);
     const administrator = await foundCompany(services, input);
     if (!administrator) throw new Refused(ALREADY_SET_UP);
 

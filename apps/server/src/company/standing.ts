@@ -1,4 +1,4 @@
-import { dayIn, itemOf, type CompanyFacts, type Delegation } from '@countersign/core';
+import { dayIn, itemOf, type CompanyFacts, type Day, type Delegation, type Instant } from '@countersign/core';
 import { toPerson } from '../people/users';
 import type { Database } from '../platform/database/database';
 import { prepared } from '../platform/database/prepared';
@@ -17,10 +17,11 @@ export const COMPANY_LOCK = 'company';
 const lastRead = new WeakMap<Database, Stored>();
 
 /** Those that had not ended on the last day for which work was routed, since routing compares that day with this. */
-async function readDelegations(db: Database): Promise<Delegation[]> {
+async function readDelegations(db: Database, today: Day): Promise<Delegation[]> {
   const current = db.query
     .selectFrom('delegations')
-    .where('endsOn', '>=', db.query.selectFrom('routedDay').select('day'));
+    // That day lies ahead if the clock has been put back.
+    .where((eb) => eb('endsOn', '>=', eb.selectFrom('routedDay').select('day')).or('endsOn', '>=', today));
   const rows = await current.selectAll().orderBy('startsOn').orderBy('id').execute();
   if (rows.length === 0) return [];
   const ids = new Set(rows.flatMap(({ fromUserId, toUserId }) => [fromUserId, toUserId]));
@@ -39,14 +40,14 @@ async function readDelegations(db: Database): Promise<Delegation[]> {
   }));
 }
 
-async function readStored(db: Database): Promise<Stored> {
+async function readStored(db: Database, now: Instant): Promise<Stored> {
   const company = await db.query.selectFrom('company').selectAll().executeTakeFirstOrThrow();
   const officers = await db.query.selectFrom('users').selectAll().where('officer', '=', 1).orderBy('sortKey').execute();
   const rates = await db.query.selectFrom('exchangeRates').selectAll().execute();
   return {
     ...company,
     officers: officers.map(toPerson),
-    delegations: await readDelegations(db),
+    delegations: await readDelegations(db, dayIn(company.timeZone, now)),
     ratesUpdatedAt: Object.fromEntries(rates.map(({ currency, updatedAt }) => [currency, updatedAt])),
     rates: { [company.currency]: '1', ...Object.fromEntries(rates.map(({ currency, rate }) => [currency, rate])) },
   };
@@ -54,10 +55,10 @@ async function readStored(db: Database): Promise<Stored> {
 
 /** The last reading is used only while it bears the revision just seen in the database, so it is never stale. */
 export async function standingAt({ db, now }: Recording, revision: string): Promise<Standing> {
-  const known = lastRead.get(db);
-  const stored = known?.revision === revision ? known : await readStored(db);
-  lastRead.set(db, stored);
   const instant = now();
+  const known = lastRead.get(db);
+  const stored = known?.revision === revision ? known : await readStored(db, instant);
+  lastRead.set(db, stored);
   return { ...stored, now: instant, today: dayIn(stored.timeZone, instant) };
 }
 

@@ -9,10 +9,10 @@ import type { SendResult } from './webhook-results';
 export const WEBHOOKS_LOCK = 'webhooks';
 
 /** Far longer than a turn can last. It runs out only when a process has died. */
-const CLAIM_LIFE = MINUTE;
+export const CLAIM_LIFE = MINUTE;
 const MOST_PER_TURN = 100;
 const FIRST_PAUSES = [5000, 30_000, 2 * MINUTE, 10 * MINUTE, 30 * MINUTE, HOUR];
-const LONGEST_PAUSE = 2 * HOUR;
+export const LONGEST_PAUSE = 2 * HOUR;
 const KEPT_FOR = 30 * DAY;
 
 export type Claim = Row<'webhooks'>;

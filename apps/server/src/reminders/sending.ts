@@ -60,7 +60,7 @@ async function draftMails({ db, publicUrl }: Recording, { company, agenda, lastS
   return drafts;
 }
 
-/** Only the process that moves a person's row on to today sends their mail. */
+/** Only the process that moves a person's row to today sends their mail. A later day came from a wrong clock. */
 function claim(db: Database, today: Day, drafts: Draft[]): Promise<Draft[]> {
   return db.write(async () => {
     await db.lock('daily mails');
@@ -68,7 +68,7 @@ function claim(db: Database, today: Day, drafts: Draft[]): Promise<Draft[]> {
       .insertInto('dailyMails')
       .values(drafts.map(({ userId }) => ({ userId, day: today })))
       .onConflict((conflict) =>
-        conflict.column('userId').doUpdateSet({ day: today }).where('dailyMails.day', '<', today),
+        conflict.column('userId').doUpdateSet({ day: today }).where('dailyMails.day', '<>', today),
       )
       .returning('userId')
       .execute();

@@ -12,6 +12,15 @@ export function notBeforeHorizon(at: Given<Instant>) {
   return sql<Instant>`coalesce((select at from "changeHorizon" where at > ${at}), ${at})`;
 }
 
+/**
+ * The same for a change to a stored request. After a clock that ran ahead, the horizon stays in the future, and the app
+ * must still be able to tell each change from the last by its `updatedAt`.
+ */
+export function nextUpdatedAt(at: Given<Instant>) {
+  return sql<Instant>`coalesce(
+    (select case when at > "updatedAt" then at else "updatedAt" + 1 end from "changeHorizon" where at > ${at}), ${at})`;
+}
+
 export async function readHorizon(db: Database): Promise<Instant> {
   return (await db.query.selectFrom('changeHorizon').select('at').executeTakeFirst())?.at ?? 0;
 }

@@ -17,7 +17,7 @@ import type { Database } from '../platform/database/database';
 import { prepared, type Given } from '../platform/database/prepared';
 import { changedColumns, only } from '../platform/database/rows';
 import { bit, type Row } from '../platform/database/tables';
-import { notBeforeHorizon } from './horizon';
+import { nextUpdatedAt, notBeforeHorizon } from './horizon';
 import type { Saved } from './saved';
 import { writeParts } from './parts';
 
@@ -172,7 +172,7 @@ const updateRequest = prepared(
   (query, seq: Given<number>, changes: Given<Partial<RequestColumns>>, at: Given<Instant>, entries: Given<number>) =>
     query
       .updateTable('requests')
-      .set({ ...changes, updatedAt: notBeforeHorizon(at), timelineLength: sql`"timelineLength" + ${entries}` })
+      .set({ ...changes, updatedAt: nextUpdatedAt(at), timelineLength: sql`"timelineLength" + ${entries}` })
       .where('seq', '=', seq),
 );
 

@@ -165,7 +165,9 @@ function dated(task: Task, { storedTasks, today, now }: Facts): Task {
   const continues = (stored: Task) =>
     isSameWork(task.stage === 'finance' ? { ...stored, amount: task.amount } : stored, task);
   const earlier = storedTasks.find((stored) => continues(stored) && isDue(stored, today));
-  return { ...task, since: Math.max(task.since, earlier?.since ?? now) };
+  // Only work that opens on a later day starts in the future. Any other such start came from a clock that ran ahead.
+  const start = task.opensOn === null && task.since > now ? 0 : task.since;
+  return { ...task, since: Math.max(start, earlier?.since ?? now) };
 }
 
 export function openTasks(purchase: Purchase, facts: Facts): Task[] {
