@@ -45,7 +45,8 @@ function explain(
     say(`${paused} are paused. Resume those that you still use in the console, under Integrations.`);
   }
   say(`The numbers ${skippedNumbers} are skipped, because some may have been given out.`);
-  say(`\nWhatever happened after ${timeTaken(manifest)} is missing:`);
+  say('');
+  say(`Whatever happened after ${timeTaken(manifest)} is missing:`);
   for (const check of CHECKS_AFTER_RESTORE) say(`- ${check}`);
   say('');
 }
