@@ -30,9 +30,12 @@ export function withBudgetYear(
   const thisYear = financialYear(company).year;
   const nameOf = (year: number) => financialYearName(financialYear(company, year));
 
+  // A header of two rows has the year above the word.
+  const above = (at: number) => cellText(found.titles.find(({ row }) => row === found.header.row - 1)?.cells[at]);
+  const headingOf = (at: number) => `${headingAt(found, at)} ${above(at).replace(YEARS, '') ? '' : above(at)}`.trim();
   const budgets =
     'budget' in columns ? [] : found.headers.flatMap((header, at) => (isHeaderOf(BUDGET, header) ? at : []));
-  const position = likeliest(budgets, (at) => headingAt(found, at), chosen ?? thisYear) ?? matched;
+  const position = likeliest(budgets, headingOf, chosen ?? thisYear) ?? matched;
   const table = { ...found, positions: new Map(found.positions).set('budget', position) };
 
   const years = table.positions.has('year')
@@ -42,7 +45,7 @@ export function withBudgetYear(
     /^(\D*budget\D*|\s*)$/i.test(text.replace(YEARS, '')),
   );
   const source =
-    [headingAt(table, position), likeliest(years, String, chosen ?? thisYear) ?? '', ...titles].find(yearIn) ?? '';
+    [headingOf(position), likeliest(years, String, chosen ?? thisYear) ?? '', ...titles].find(yearIn) ?? '';
   const writtenYear = yearIn(source);
 
   // Companies name a year that runs from April to March after either of its ends.

@@ -21,7 +21,8 @@ export function currencyMarkAt({ cells, currencies }: Omit<SheetRow, 'row'>, pos
   return currencyIn(cell) ?? before ?? after;
 }
 
-export const isCurrencyMark = (word: string) => isCurrency(word) || ONLY_A_SIGN.test(word);
+/** Among words, `Ft` is the forint and `ft` is a length. */
+export const isCurrencyMark = (word: string) => isCurrency(word) || (ONLY_A_SIGN.test(word) && word !== 'ft');
 
 /** The code or sign in a heading: `Budget (USD)`, `price_usd` or `Price in €`. */
 export function currencyNamedIn(heading: string): string | undefined {

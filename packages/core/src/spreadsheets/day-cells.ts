@@ -1,12 +1,16 @@
 import { addDays, type Day } from '../calendar';
 import * as field from '../schemas/fields';
+import { fold } from '../text';
 import type { ImportChoices, OfferedChoice } from './choices';
 import type { Cell } from './sheet';
 import { cellText } from './text-cells';
 
 type DateOrder = NonNullable<ImportChoices['dateOrder']>;
 
-const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
+/** How each month's name begins in English, German, French and Spanish. */
+const MONTHS = 'jan|ene feb|fev mar|mrz apr|avr|abr may|mai jun|juin jul|juil aug|aou|ago sep oct|okt nov dec|dez|dic'
+  .split(' ')
+  .map((names) => new RegExp(`^(${names})`));
 const YEAR = String.raw`(?<year>\d{4}|\d\d)\b`;
 
 /** Each spelling, and the order that it stands for where there are two. */
@@ -19,7 +23,7 @@ const SPELLINGS: [pattern: string, order?: DateOrder][] = [
   [String.raw`\b(?<day>\d\d?)[/-](?<month>\d\d?)[/-]${YEAR}`, 'day-first'],
   [String.raw`\b(?<month>\d\d?)[/-](?<day>\d\d?)[/-]${YEAR}`, 'month-first'],
 ];
-const PATTERNS = SPELLINGS.map(([pattern, order]) => ({ pattern: new RegExp(pattern, 'i'), order }));
+const PATTERNS = SPELLINGS.map(([pattern, order]) => ({ pattern: new RegExp(pattern), order }));
 
 const RealDay = field.day();
 
@@ -27,10 +31,11 @@ const RealDay = field.day();
 export function daysIn(text: string, wanted?: DateOrder): Day[] {
   // A spreadsheet's count of days, from a cell that has lost its format.
   if (/^[3-6]\d{4}$/.test(text)) return [addDays('1899-12-30', Number(text))];
+  const plain = fold(text.slice(0, 300)).replaceAll(' de ', ' ');
   const days = PATTERNS.flatMap(({ pattern, order }) => {
-    const { year, month = '', day = '' } = pattern.exec(text.slice(0, 300))?.groups ?? {};
+    const { year, month = '', day = '' } = pattern.exec(plain)?.groups ?? {};
     if (!year || (order && wanted && order !== wanted)) return [];
-    const monthNumber = Number(month) || MONTHS.indexOf(month.slice(0, 3).toLowerCase()) + 1;
+    const monthNumber = Number(month) || MONTHS.findIndex((name) => name.test(month)) + 1;
     const written = `${year.padStart(4, '20')}-${String(monthNumber).padStart(2, '0')}-${day.padStart(2, '0')}`;
     return RealDay.safeParse(written).data ?? [];
   });

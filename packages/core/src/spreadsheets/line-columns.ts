@@ -5,7 +5,7 @@ import { columnAt, type Table } from './table';
 
 const TOTAL_HEADER =
   /total|amount|^ext|^(line|net)?(price|cost|value)$|^(net|sum|summe|preis|importe)$|gesamt|betrag|montant/;
-const NO_TOTAL = /weight|gewicht|qty|quantity|units|items|^(total)?(tax|vat|disc|rabatt|saving)/;
+const NO_TOTAL = /weight|gewicht|qty|quantity|units|items|pcs|pieces|^(total)?(tax|vat|disc|rabatt|saving)/;
 const UNIT_PRICE_HEADER = /unit|each|einzel|stuck/;
 
 /** Every pair of columns is tried, so a very wide sheet is looked at only this far. */
@@ -81,10 +81,10 @@ export function withUnitPrice(table: Table, choices: ColumnChoices): Table {
 /** The columns that state a line's total, by their arithmetic or their header. */
 export function totalColumns(table: Table): number[] {
   const { positions, headers } = table;
-  const taken = [...positions.values()];
-  const multiplied = products(table).flatMap(({ price, total }) =>
-    price === positions.get('estUnitPrice') ? total : [],
-  );
+  const pairs = products(table);
+  // A “Net price” that multiplies out is a second unit price.
+  const taken = [...positions.values(), ...pairs.map(({ price }) => price)];
+  const multiplied = pairs.flatMap(({ price, total }) => (price === positions.get('estUnitPrice') ? total : []));
   // Among cells that were pasted without a header, the one after the price is the total.
   const pasted = table.header === table.rows[0] ? Number(positions.get('estUnitPrice')) + 1 : undefined;
   return headers.map(bareHeader).flatMap((header, position) => {

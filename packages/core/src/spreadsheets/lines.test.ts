@@ -88,6 +88,18 @@ describe('the unit price', () => {
     ]);
   });
 
+  test('may have its discount taken off already', () => {
+    const row = 'Desk|2|300|10|270|540';
+    expect(lines(['Item|Qty|List price|Discount %|Net price|Total', row])).toMatchObject({
+      total: '540.00',
+      notes: [],
+    });
+    expect(lines(['Item|Qty|Price|Discount %|Net price|Total', row]).notes).toEqual([
+      expect.stringContaining('“Discount %” (€60.00'),
+      expect.stringContaining('“Total” says €540.00'),
+    ]);
+  });
+
   test('is rounded if it was calculated', () => {
     for (const price of [199 / 1.19, '167.226890756303', '167,2268908'])
       expect(lines(['Item|Qty|Price', ['Desk', 1, price]]).values).toMatchObject([{ estUnitPrice: '167.226891' }]);
@@ -126,10 +138,14 @@ test('a price that may well have three decimals is left to the person', () => {
   expect(lines(rows, { decimalMark: '.' }).total).toBe('165900.00');
 });
 
-test.each(['|pcs|EUR', '(text)|(pcs)|(€)', '[-]|[1]|[EUR/pc]', '||€'])('the units row %s is no line', (units) => {
-  expect(lines([ORDER[0], units, ...ORDER.slice(1)])).toMatchObject({ total: '420.00', problems: [] });
-});
+test.each(['|pcs|EUR', '(text)|(pcs)|(€)', '[-]|[1]|[EUR/pc]', '||€', '|ft|per ft'])(
+  'the units row %s is no line',
+  (units) => {
+    expect(lines([ORDER[0], units, ...ORDER.slice(1)])).toMatchObject({ total: '420.00', problems: [] });
+  },
+);
 
 test('a faulty first line is no units row', () => {
   expect(lines([ORDER[0], 'Masks|many|ask', ...ORDER.slice(1)]).problems).toHaveLength(2);
+  expect(read('users', ['Name|Email|Limit', '||Unlimited', 'Kim|k@b.test|5']).problems).toHaveLength(2);
 });

@@ -66,6 +66,7 @@ describe('a budget’s year', () => {
   test.each([
     [['Code|Name|Budget 2026|Budget 2027|Budget 2028', '1|Lab|1|5|9'], 2027],
     [['Code|Name|Budget|Budget FY27', '1|Lab|1|5'], 2027],
+    [['||2026|2027', 'Code|Name|Budget|Budget', '1|Lab|1|5'], 2027],
     [['Code|Name|Budget|Budget', '||2026|2027', '1|Lab|1|5'], 2027],
     [['Code|Name|Budget (as of 2026-12-30)', '1|Lab|5'], 2027],
     [['Budgets, printed 30 December 2026', 'Code|Name|Budget', '1|Lab|5'], 2027],
@@ -124,6 +125,8 @@ describe('a rate', () => {
     '13-Mar-20',
     'March 13, 2020',
     '13.03.2020',
+    '13. März 2020',
+    '13 de marzo de 2020',
     '3/13/2020',
     '13/03/20',
     '20200313',

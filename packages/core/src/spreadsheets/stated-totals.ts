@@ -82,13 +82,17 @@ function* rowDifferences(
   }
 }
 
-function* discounts(lines: Line[], { table, currency }: Figures): Generator<ImportNote> {
+function* discounts(lines: Line[], { table, marks, totalColumns, currency }: Figures): Generator<ImportNote> {
   const position = table.positions.get('discount');
   if (position === undefined) return;
   const heading = headingAt(table, position);
   const textAt = ({ cells }: Line) => cellText(cells[position]);
   const figureOf = (line: Line) => Math.abs(Number(numbersIn(textAt(line).replace('%', ''))[0]));
-  const discounted = lines.filter((line) => !meansNothing(textAt(line)) && figureOf(line) !== 0);
+  // A price that stands after the discount, and gives the line's total, has it taken off already.
+  const isNet = (line: Line) =>
+    position < Number(table.positions.get('estUnitPrice')) &&
+    amountOf(figureAt(line, totalColumns.at(-1), marks), currency)?.minor === line.total.minor;
+  const discounted = lines.filter((line) => !meansNothing(textAt(line)) && figureOf(line) !== 0 && !isNet(line));
   if (!discounted[0]) return;
 
   // A bare 10 may be a percentage or an amount, so it is quoted and not added up.

@@ -4,7 +4,7 @@ import type { SheetField } from './kinds';
 import type { SheetProblem } from './sheet';
 import { cellOf, headingAt, type Table } from './table';
 import { cellText, meansNothing } from './text-cells';
-import { isMoney, isNumeric } from './values';
+import { isMoney, isNumeric, UNLIMITED } from './values';
 
 const BRACKETED = /^(\(.*\)|\[.*\])$/;
 const SCALE =
@@ -27,7 +27,8 @@ export function withUnitsRow(fields: readonly SheetField[], table: Table): Table
   const hasUnits =
     units.length > 0 || first.cells.every((cell) => isRemark(cellText(cell)) || currencyNamedIn(cellText(cell)));
   const isUnitsRow = hasUnits && units.every(isUnit) && names.map(textAt).every(isRemark);
-  return isUnitsRow ? { ...table, units: first.cells, rows: table.rows.slice(1) } : table;
+  const limit = cellText(cellOf(table, first, 'approvalLimit'));
+  return isUnitsRow && !UNLIMITED.test(limit) ? { ...table, units: first.cells, rows: table.rows.slice(1) } : table;
 }
 
 /** Figures in thousands, or for a hundred pieces, must not be taken at face value. */

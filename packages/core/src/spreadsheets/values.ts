@@ -10,7 +10,7 @@ import type { FieldValue, RowValues } from './schemas';
 import { UNCALCULATED, type Cell, type Fault } from './sheet';
 import { cellText, meansNothing, readFlag, readRoles, tidyText } from './text-cells';
 
-const UNLIMITED = /^(unlimited|∞|unbegrenzt|illimitée?)$/i;
+export const UNLIMITED = /^(unlimited|∞|unbegrenzt|illimitée?)$/i;
 const FORMULA_ERROR = /^#(N\/A|NV|DIV\/0!|[A-Z]{3,8}[!?])$/;
 const SHORTENED = /^\d[.,]\d+E\+\d+$/;
 
