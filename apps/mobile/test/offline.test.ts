@@ -58,6 +58,9 @@ test('a draft and its attachment outlast a restart and an update, and leave the 
   await launchAs(company.requester);
   await writeRequest('Pillar drill');
   await attach('Attach', 'Pick a file', [QUOTATION]);
+  await tap(`Preview ${QUOTATION.name}`);
+  const previewed = { name: expect.stringMatching(/\.pdf$/), content: QUOTATION.content };
+  await waitFor(() => expect(phone.shared).toEqual([previewed]));
   await waitFor(() => expect(allInSqlite()).toContain(QUOTATION.name));
 
   quit();
