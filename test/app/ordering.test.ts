@@ -52,7 +52,7 @@ test('a buyer looks at the order, mails it, and moves its date when it is late',
   await bea.fill({ 'Delivery date': company.day(5) });
   await bea.press('Save changes');
   await expect(bea.timeline.filter({ hasText: 'Order updated' })).toHaveCount(2);
-  await bea.seesNo('days late');
+  await bea.sees('2 days late', 'before the date was moved');
   expect(company.mail.to('sales@birch.test')).toHaveLength(1);
 });
 

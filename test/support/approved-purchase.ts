@@ -13,7 +13,7 @@ const person = (name, roles, limit = null) => ({
   active: true,
 });
 
-export const RITA = person('Rita', ['requester']);
+const RITA = person('Rita', ['requester']);
 export const BEA = person('Bea', ['pre_approver', 'buyer']);
 export const ARON = person('Aron', ['final_approver']);
 export const JO = person('Jo', ['final_approver'], '5000');

@@ -1,9 +1,6 @@
 /** Where today's rules answer otherwise than a kept release did. Each edits the kept answer in place. */
 const CHANGES_SINCE = {
   '0.1.0': {
-    'an open invoice follows no other, since a payment names its invoices': ({ items }, { path }) => {
-      if (path === '/reports/open-invoices') for (const invoice of items) delete invoice.follows;
-    },
     'a selected offer keeps its mark as the cheapest': ({ offers = [] }) => {
       for (const offer of offers.filter(({ status }) => status === 'selected'))
         Object.assign(offer, { cheapest: true, aboveCheapest: { amount: '0.00', currency: offer.currency } });

@@ -68,12 +68,15 @@ export async function describeOpenInvoices(db: Database, asked: Asked<OfRequest[
     .select(['requests.id as requestId', 'requests.number as requestNumber', 'title'])
     .select(['requests.version', 'requests.createdAt'])
     .where('open.requestSeq', 'in', requests)
+    .orderBy('open.requestSeq')
+    .orderBy('invoices.dueDate')
+    .orderBy('open.position')
     .execute();
 
-  const byKey = new Map(rows.map((row) => [keyOf(row), row]));
+  const byKey = new Map(rows.map((row, index) => [keyOf(row), { ...row, earlier: rows[index - 1] }]));
   return asked.query
     .flatMap((key) => byKey.get(keyOf(key)) ?? [])
-    .map(({ id, number, issuedOn, dueDate, currency, ...row }): OpenInvoice => {
+    .map(({ id, number, issuedOn, dueDate, currency, earlier, ...row }): OpenInvoice => {
       const amountOf = (minor: number) => toAmount({ minor, currency });
       const held = row.outstanding > row.payable;
       const cause = row.overrun ? 'overrun' : 'goods';
@@ -96,6 +99,7 @@ export async function describeOpenInvoices(db: Database, asked: Asked<OfRequest[
         outstanding: amountOf(row.outstanding),
         held,
         heldBy: held ? cause : null,
+        follows: earlier?.requestSeq === row.requestSeq ? { id: earlier.id, number: earlier.number } : null,
       };
     });
 }

@@ -28,6 +28,10 @@ test('a payment run records what it can, once, and says why it refused the rest'
     ['Short', '1000.00', false],
     ['A-2', '400.00', false],
   ]);
+  expect(open.items.flatMap(({ number, follows }) => (follows ? `${follows.number} ${number}` : []))).toEqual([
+    'B-1 B-2',
+    'A-1 A-2',
+  ]);
   expect(open).toMatchObject({ total: 7, outstanding: [{ amount: '5100.00', currency: 'EUR' }] });
   const numbers = async (query) => (await finance.reports.openInvoices(query)).items.map(({ number }) => number);
   expect(await numbers({ q: 'b -', sort: 'number', order: 'desc' })).toEqual(['B-2', 'B-1']);

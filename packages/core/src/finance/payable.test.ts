@@ -188,6 +188,14 @@ describe('money paid for what never came', () => {
     expect(order.pay('1')).toBe('payment_held');
   });
 
+  test('stays with finance while an approver is asked, and when they decline', () => {
+    const order = prepaidForNothing();
+    order.act(FAY, 'ask_approver');
+    expect([order.tasks(), order.told()]).toEqual([['accept_loss', 'ask_approver'], ['Aron: Loss decision needed']]);
+    order.act(ARON, 'decline_ask');
+    expect([order.tasks(), order.told()]).toEqual([['ask_approver'], ['Fay: The loss was not accepted']]);
+  });
+
   test('is chased after an early release too, and when a wrong delivery is corrected on a closed request', () => {
     const released = approvedPurchase();
     released.invoice('1000');

@@ -166,6 +166,8 @@ export const OpenInvoice = z.object({
   held: z.boolean(),
   /** Why: an overrun, or goods that have not arrived. */
   heldBy: z.enum(['overrun', 'goods']).nullable(),
+  /** The open invoice of the same request that is due just before this one. */
+  follows: z.object({ id: z.string(), number: z.string() }).nullable(),
 });
 export type OpenInvoice = z.infer<typeof OpenInvoice>;
 

@@ -32,7 +32,13 @@ function InvoiceName({ invoice, ticks }: { invoice: OpenInvoice; ticks: Ticks })
       {invoice.number} {invoice.held && <Badge tone="amber" icon={mdiPauseCircleOutline} label="Held" />}
     </>
   );
-  return <TwoLines main={name} below={obstacleTo(invoice, ticks)} />;
+  const skipped = ticks.has(invoice) && invoice.follows && !ticks.has(invoice.follows) ? invoice.follows : undefined;
+  return (
+    <TwoLines
+      main={name}
+      below={obstacleTo(invoice, ticks) ?? (skipped && `${skipped.number} is due first, and stays open`)}
+    />
+  );
 }
 
 export const invoiceColumns = (today: Day, ticks: Ticks): Column<OpenInvoice>[] => [

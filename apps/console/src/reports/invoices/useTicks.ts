@@ -40,7 +40,7 @@ export function useTicks(listed: Listed) {
     sessionStorage.setItem(TICKS_KEY, JSON.stringify({ userId, invoices }));
   }
   const ids = new Set(ticked.map(({ id }) => id));
-  const has = ({ id }: OpenInvoice) => ids.has(id);
+  const has = ({ id }: { id: string }) => ids.has(id);
   const tickedWith = ({ request }: OpenInvoice) => ticked.filter((other) => other.request.id === request.id);
 
   return {

@@ -8,7 +8,7 @@ import type { RequestTables } from './requests';
 import type { SignInTables } from './sign-in';
 import type { WorkTables } from './work';
 
-export { bit, type Bit } from './columns';
+export { bit } from './columns';
 
 export type Tables = CompanyTables &
   SignInTables &
