@@ -24,6 +24,7 @@ export function OrderStatus({ request, order, linked }: Ordering & { linked?: bo
   const mail = request.stage === 'delivery' ? orderMailState(mailedTo, request.timeline) : undefined;
   const notOrdered = mail === 'unconfirmed' ? t('order.notConfirmed') : t('order.notOrdered');
   const unplaced = notOrderedYet ? notOrdered : t('order.title');
+  const mailNote = mail && mail !== 'sent' ? t(`order.mail.${mail}`) : undefined;
   const open = () => navigation.navigate('Order', { id: request.id });
   return (
     <Card className="px-3.5 py-0.5" onPress={linked ? open : undefined}>
@@ -34,7 +35,7 @@ export function OrderStatus({ request, order, linked }: Ordering & { linked?: bo
           )
         }
         title={placedOn ? t('order.placedOn', { day: showShortDay(placedOn) }) : unplaced}
-        note={mailedTo ? t('order.mailedTo', { email: mailedTo }) : mail && mail !== 'sent' && t(`order.mail.${mail}`)}
+        note={mailedTo ? t('order.mailedTo', { email: mailedTo }) : mailNote}
         trailing={linked && <Chevron />}
       >
         <Badges className="items-center">
