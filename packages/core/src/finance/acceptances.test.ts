@@ -36,6 +36,12 @@ test('with nobody else to sign, the request is stuck and says what an administra
   });
 });
 
+test('when the absent signer’s deputy is the other signer, the remedy names a third person', () => {
+  const away = { from: ARON, to: JO, startsOn: '2031-01-01', endsOn: '2031-12-31', lendsAuthority: true };
+  const order = overrun({ secondApprovalAbove: '1000', officers: [ARON, BEA, FAY, JO], delegations: [away] });
+  expect(order.detail().waitingFor.stuck).toContain('lend Aron’s authority to a deputy who is not the other signer');
+});
+
 test.for([
   ['voided', (order) => order.voidInvoice(1)],
   ['credited in full', (order) => order.invoice('-500', { creditsInvoiceId: order.invoiceId(1) })],

@@ -75,10 +75,10 @@ function explainNobody(task: Task, facts: CompanyFacts): Explanation {
   };
 }
 
-function remedyForAbsence({ action, role, personId }: Task, absent: Person): string {
+function remedyForAbsence({ action, role, personId }: Task, absent: Person, takesTwo: boolean): string {
   if (!role || personId) return 'cancel the request if it cannot wait';
   return TRANSITIONS[action].decides
-    ? `lend ${absent.name}’s authority to a deputy`
+    ? `lend ${absent.name}’s authority to a deputy${takesTwo ? ' who is not the other signer' : ''}`
     : `give someone else the role ${ROLE_NAMES[role]}`;
 }
 
@@ -92,11 +92,11 @@ function explain({ task, obstacle }: StuckStep, facts: CompanyFacts): Explanatio
         remedy: explainNobody({ ...task, signedBy: speaksFor(obstacle.person) }, facts).remedy,
       };
     case 'away': {
-      const step =
-        task.signedBy.length > 0 || needsTwoPeople(task, facts) ? 'give the second signature' : 'take this step';
+      const takesTwo = task.signedBy.length > 0 || needsTwoPeople(task, facts);
+      const step = takesTwo ? 'give the second signature' : 'take this step';
       return {
         cause: `${obstacle.person.name} is away until ${formatDay(obstacle.until)}, and nobody at work can ${step}`,
-        remedy: remedyForAbsence(task, obstacle.person),
+        remedy: remedyForAbsence(task, obstacle.person, takesTwo),
       };
     }
   }
