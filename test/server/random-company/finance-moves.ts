@@ -29,6 +29,10 @@ function leaveFinanceIfSettled(request) {
     request.stage = 'evaluation';
 }
 
+function awaitInvoiceIfAllIsUndone(request) {
+  if (invoiced(request) === 0 && balance(request) === 0) request.noMoreInvoices = false;
+}
+
 function endAcceptancesOfCancelledInvoices(request) {
   endAcceptances(
     request,
@@ -115,6 +119,7 @@ function recordPayment({ company, request }, dice) {
       const entry = { id: finance.payments.at(-1).id, minor };
       request.payments.push(entry);
       if (lastInvoice) request.noMoreInvoices ||= entry;
+      else awaitInvoiceIfAllIsUndone(request);
       leaveFinanceIfSettled(request);
     },
   };
@@ -123,11 +128,13 @@ function recordPayment({ company, request }, dice) {
 const voidInvoice = explained('voidInvoice', ({ request, item }) => {
   item.voided = true;
   endAcceptancesOfCancelledInvoices(request);
+  awaitInvoiceIfAllIsUndone(request);
 });
 
 const voidPayment = explained('voidPayment', ({ request, item }) => {
   item.voided = true;
   if (request.noMoreInvoices === item) request.noMoreInvoices = false;
+  awaitInvoiceIfAllIsUndone(request);
 });
 
 const accepting = (kind) =>

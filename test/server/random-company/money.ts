@@ -39,9 +39,12 @@ export function valueReceived(request, minor = selection(request).minor) {
 
 const percentOf = (minor, percent) => Math.floor((minor * percent) / 100);
 const withTolerance = ({ tolerance }, minor) => minor + percentOf(minor, tolerance);
-/** One that has ended covers no more than what was paid under it. */
+/** One that has ended covers no more than what was paid under it, and no charge that was cancelled. */
 function accepted(request, kind, worth = ({ minor }) => minor) {
-  const ofKind = request.acceptances.filter((each) => each.kind === kind);
+  const billed = amountOf(request.invoices.filter((each) => afterCredits(request, each) > 0));
+  const ofKind = request.acceptances
+    .filter((each) => each.kind === kind)
+    .map((each) => ({ ...each, minor: Math.min(each.minor, billed) }));
   return Math.max(
     0,
     ...ofKind.map((each) =>

@@ -24,9 +24,19 @@ export function acceptancesWith(purchase: Purchase, invoices: Purchase['invoices
   return endAcceptances(purchase, ({ invoiceIds }) => gone.some(({ id }) => invoiceIds.includes(id)));
 }
 
-/** Adds to a change of the books what lapses with it: an ask whose excess is gone, and a first signature for another total. */
-export function withLapses(purchase: Purchase, set: Partial<Purchase>): Partial<Purchase> {
-  const after = { ...purchase, ...set };
+function hasEmptyBooks(purchase: Purchase): boolean {
+  const { invoiced, paid } = ledgerOf(purchase);
+  return invoiced.minor === 0 && paid.minor === 0;
+}
+
+/**
+ * Adds to a change of the books what lapses with it: an ask whose excess is gone, a first signature for another total,
+ * and "no more invoices" once all that was invoiced and paid is undone.
+ */
+export function withLapses(purchase: Purchase, change: Partial<Purchase>): Partial<Purchase> {
+  const after = { ...purchase, ...change };
+  const isUndone = purchase.invoicingClosedOn && hasEmptyBooks(after) && !hasEmptyBooks(purchase);
+  const set = isUndone ? { invoicingClosedOn: null, ...change } : change;
   if (!after.askedFor && after.firstSignatures.length === 0) return set;
   const { excesses } = payableOf(after);
   return {

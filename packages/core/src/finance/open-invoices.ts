@@ -44,6 +44,9 @@ export function billsInForce(invoices: readonly Invoice[]): Invoice[] {
   return invoices.filter(({ id }) => open.get(id));
 }
 
+/** What the invoices in force come to before any part credit, in minor units. */
+export const totalBilled = (invoices: readonly Invoice[]) => totalOf(billsInForce(invoices));
+
 export interface UnpaidInvoice {
   invoice: Invoice;
   outstanding: Money;

@@ -196,6 +196,27 @@ describe('money paid for what never came', () => {
     expect([order.tasks(), order.told()]).toEqual([['ask_approver'], ['Fay: The loss was not accepted']]);
   });
 
+  test.for(['before', 'after'])('is not hidden by an accepted surcharge that is voided %s the delivery', (when) => {
+    const order = approvedPurchase({ amount: '10000', advancePercent: '100' });
+    order.invoice('10000');
+    order.pay('10000');
+    order.invoice('5000');
+    order.act(ARON, 'accept_overrun');
+    if (when === 'before') order.voidInvoice(1);
+    order.complete([7]);
+    if (when === 'after') order.voidInvoice(1);
+    expect(order.finance().excesses).toMatchObject([{ kind: 'loss', amount: '3000.00' }]);
+    expect(order.act(FAY, 'close_finance')).toBe('balance_open');
+  });
+
+  test('can be accepted as lost when the refund never comes, once the credit note is voided', () => {
+    const order = prepaidForNothing();
+    order.invoice('-5250');
+    expect(order.act(ARON, 'accept_loss')).toBe('no_overrun');
+    order.voidInvoice(1);
+    expect([order.act(ARON, 'accept_loss'), order.tasks()]).toEqual(['ok', ['evaluate']]);
+  });
+
   test('is chased after an early release too, and when a wrong delivery is corrected on a closed request', () => {
     const released = approvedPurchase();
     released.invoice('1000');

@@ -5,6 +5,7 @@ import { selectedOffer, type Acceptance, type Purchase } from '../purchase/purch
 import { goodsReceived, type GoodsReceived } from '../purchase/receipts';
 import type { AcceptanceKind } from '../purchase/vocabulary';
 import { ledgerOf, type Ledger } from './ledger';
+import { totalBilled } from './open-invoices';
 
 /** Money that is invoiced or paid beyond what the goods and the signatures cover. Final approvers can accept it. */
 export interface Excess {
@@ -96,12 +97,18 @@ function aheadOfGoods(books: Books): Excess | undefined {
   };
 }
 
+/** Ended acceptances still cover what was paid, but a charge that was voided or credited in full adds no value to the goods. */
+function acceptedAsBilled({ acceptances, invoices }: Purchase): Acceptance[] {
+  return acceptances
+    .filter(({ kind }) => kind !== 'early')
+    .map((each) => ({ ...each, total: { ...each.total, minor: Math.min(each.total.minor, totalBilled(invoices)) } }));
+}
+
 /** What is paid beyond the invoices is a refund due, so a loss is only what is both invoiced and paid. */
 function loss(books: Books): Excess | undefined {
   const { purchase, goods, invoiced, paid } = books;
   const total = paid.minor < invoiced.minor ? paid : invoiced;
-  const acceptances = purchase.acceptances.filter(({ kind }) => kind !== 'early');
-  if (goods.share.eq(1) || total.minor <= goodsCover(books, acceptances)) return undefined;
+  if (goods.share.eq(1) || total.minor <= goodsCover(books, acceptedAsBilled(purchase))) return undefined;
   return {
     kind: 'loss',
     amount: subtract(total, goods.value),

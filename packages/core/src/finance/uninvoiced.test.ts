@@ -75,6 +75,36 @@ test('credit notes that bring the invoices to 0 leave the request awaiting an in
   expect([refunded.finance().status, rest(refunded)]).toEqual(['awaiting_invoice', [10000, 10000, true]]);
 });
 
+test('“no more invoices” outlasts the correction of a paid invoice, but not the undoing of every entry', () => {
+  const order = paidOnce('4000');
+  order.act(FAY, 'close_finance');
+  order.voidInvoice(0);
+  order.invoice('4000');
+  expect(rest(order)).toEqual([0, 0, false]);
+  order.voidPayment(0);
+  order.voidInvoice(1);
+  expect(rest(order)).toEqual([10000, 10000, true]);
+});
+
+test.for([
+  [false, [10000, 10000, true]],
+  [true, [0, 0, false]],
+])(
+  'the refund of a voided last invoice awaits another, unless it says that none will come: %s',
+  ([lastInvoice, left]) => {
+    const order = paidOnce('4000', { lastInvoice: true });
+    order.voidInvoice(0);
+    order.pay('-4000', { lastInvoice });
+    expect(rest(order)).toEqual(left);
+  },
+);
+
+test('a credit note that is dated before its invoice accrues nothing', () => {
+  const order = paidOnce('10000');
+  order.invoice('-200', { issuedOn: '2031-02-20' });
+  expect(accruedOn(order, '2031-02-28')).toBe(0);
+});
+
 test('an invoice counts at month end from its own date', () => {
   const order = approvedPurchase();
   order.complete([10]);

@@ -44,7 +44,8 @@ export function balanceSpells(purchase: Purchase, settledOn: Day | null): Balanc
       received = goodsReceived({ ...purchase, deliveries: soFar }).value;
     }
     const invoiced = sumUpTo(invoices, since);
-    const uninvoiced = expectsInvoice(since) ? Math.max(0, received.minor - invoiced) : 0;
+    // A credit note can be dated before its invoice, and must not pass for goods.
+    const uninvoiced = expectsInvoice(since) ? Math.max(0, received.minor - Math.max(0, invoiced)) : 0;
     const unpaid = invoiced - sumUpTo(payments, since);
     spells.push({ since, until: days[index + 1] ?? null, uninvoiced, unpaid });
   }

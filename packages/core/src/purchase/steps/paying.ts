@@ -117,7 +117,7 @@ export const recordPayment: Effect<PaymentInput> = (situation, input) => {
     { kind, ...aboutPayment(payment), invoiceIds, ...(lastInvoice && { lastInvoice }) },
     withSettlement(purchase, {
       payments: [...purchase.payments, payment],
-      ...(lastInvoice && { invoicingClosedOn: facts.today }),
+      ...(input.lastInvoice && { invoicingClosedOn: purchase.invoicingClosedOn ?? facts.today }),
     }),
   );
 };

@@ -16,11 +16,12 @@ function checkSettled(purchase: Purchase): Verdict {
 }
 
 /** A change that settles the invoices ends the Finance stage. Voiding never does: the right entry is yet to come. */
-export function withSettlement(purchase: Purchase, set: Partial<Purchase>): Partial<Purchase> {
+export function withSettlement(purchase: Purchase, change: Partial<Purchase>): Partial<Purchase> {
+  const set = withLapses(purchase, change);
   const after = { ...purchase, ...set };
   const awaitsInvoice = ledgerOf(after).status === 'awaiting_invoice' && !after.invoicingClosedOn;
   const ends = purchase.stage === 'finance' && !awaitsInvoice && !checkSettled(after);
-  return withLapses(purchase, ends ? { ...set, stage: 'evaluation' } : set);
+  return ends ? { ...set, stage: 'evaluation' } : set;
 }
 
 export const canBeClosed: Guard = ({ purchase }) => {
