@@ -141,8 +141,8 @@ test('verify is silent while people work, and names whatever is altered behind t
   for (const [tampering, expected] of Object.entries(TAMPERINGS)) {
     const trial = db.write(async () => {
       for (const statement of [...unguarding, ...tampering.split(';')]) await sql.raw(statement).execute(db.query);
-      await verifyAuditLog(inquiry);
-      await verifyRequests(inquiry);
+      const { skipped } = await verifyAuditLog(inquiry);
+      await verifyRequests(inquiry, skipped);
       throw new Error('Undo');
     });
     await expect(trial).rejects.toThrow('Undo');

@@ -40,7 +40,7 @@ export function integrationRoutes(app: Http, services: Services): void {
   });
 
   app.get('/webhooks', { schema: { response: { 200: core.pageOf(core.Webhook) } } }, async () =>
-    onePage(await listWebhooks(db)),
+    onePage(await listWebhooks(services)),
   );
 
   app.post(

@@ -1,5 +1,6 @@
 import {
   field,
+  MINUTE,
   toTimestamp,
   WEBHOOK_TEST,
   type Page,
@@ -57,7 +58,10 @@ export async function listDeliveries(
   return toPage(await newest.execute(), query, ({ id }) => id, toDelivery);
 }
 
-export async function summarise(db: Database, webhookId: string): Promise<Pick<Webhook, 'undelivered' | 'latest'>> {
+export async function summarise(
+  { db, now }: Services,
+  webhookId: string,
+): Promise<Pick<Webhook, 'undelivered' | 'latest'>> {
   const { undelivered } = await db.query
     .selectFrom('webhookDeliveries')
     .select(sql<number>`count(*)`.as('undelivered'))
@@ -66,6 +70,8 @@ export async function summarise(db: Database, webhookId: string): Promise<Pick<W
     .executeTakeFirstOrThrow();
   const latest = await deliveriesTo(db, webhookId)
     .where('tries', '>', 0)
+    // A message from a clock that ran ahead would otherwise hide all later results.
+    .where('createdAt', '<', now() + MINUTE)
     .orderBy('messageId', 'desc')
     .limit(1)
     .executeTakeFirst();

@@ -1,7 +1,6 @@
 import { invalid, MAX_WEBHOOKS, refuse, toTimestamp, type NewWebhook, type Webhook } from '@countersign/core';
 import { addOnce, type RepeatableCall } from '../company/adding-once';
 import { administer, type Administration } from '../company/administration';
-import type { Database } from '../platform/database/database';
 import { enforce, found } from '../platform/http/refused';
 import { newId } from '../platform/ids';
 import type { Services } from '../services';
@@ -14,8 +13,8 @@ import { asSecret, signingKey } from './webhook-signing';
 
 const LONGEST_LOOKUP_MS = 3000;
 
-export async function listWebhooks(db: Database): Promise<Webhook[]> {
-  const rows = await db.query.selectFrom('webhooks').selectAll().orderBy('id').execute();
+export async function listWebhooks(services: Services): Promise<Webhook[]> {
+  const rows = await services.db.query.selectFrom('webhooks').selectAll().orderBy('id').execute();
   const webhooks = [];
   for (const { id, url, createdAt, pausedAt } of rows)
     webhooks.push({
@@ -23,7 +22,7 @@ export async function listWebhooks(db: Database): Promise<Webhook[]> {
       url,
       createdAt: toTimestamp(createdAt),
       paused: pausedAt !== null,
-      ...(await summarise(db, id)),
+      ...(await summarise(services, id)),
     });
   return webhooks;
 }
@@ -56,7 +55,7 @@ export async function createWebhook(services: Services, call: RepeatableCall, ur
     addOnce(db, call, {
       operation: 'add webhook',
       add: () => addWebhook(administration, url),
-      find: async (id) => (await listWebhooks(db)).find((each) => each.id === id),
+      find: async (id) => (await listWebhooks(services)).find((each) => each.id === id),
     }),
   );
   return { ...webhook, secret: asSecret(signingKey(secretKey, webhook.id)) };

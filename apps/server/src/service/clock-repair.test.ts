@@ -99,6 +99,7 @@ test('a failed webhook message is tried again, and a rate ages from now', async 
     await eventually('a try', async () => (await admin.integrations.listDeliveries(id)).items[0].tries === 1);
   });
   await eventually('another try', () => receiver.messages.length > 1);
+  expect((await story.admin.integrations.listWebhooks()).items).toMatchObject([{ undelivered: 1, latest: null }]);
   const { ratesUpdatedAt, now } = await currentStanding(story.services);
   expect(ratesUpdatedAt.CHF).toBeLessThanOrEqual(now);
 });
