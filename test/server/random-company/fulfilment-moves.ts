@@ -1,5 +1,5 @@
 import { isGiven, randomComment } from './approval-moves';
-import { endAcceptances, isShort, missing, paid, standing } from './money';
+import { endAcceptances, isShort, missing, paid, standing, valueReceived } from './money';
 
 /** Nearly always today or earlier. */
 export const dayPassed = ({ today }, dice) => today + (dice.chance(8) ? 1 : dice.pick([0, -1]));
@@ -39,6 +39,8 @@ function recordDelivery({ company, request }, dice) {
     call: ['recordDelivery', { deliveredOn: company.date(day), noteNumber: 'DN-1', status, lines, comment }],
     apply({ deliveries }) {
       request.deliveries.push({ id: deliveries.at(-1).id, quantities, status });
+      if (valueReceived(request) > request.valueWhenCompleted) request.noMoreInvoices = false;
+      if (status === 'complete') request.valueWhenCompleted = valueReceived(request);
       if (status === 'complete' && request.stage === 'delivery') request.stage = 'finance';
       const isWholeAgain = !isShort(request) && standing(request.deliveries).some((each) => each.status === 'complete');
       if (status === 'complete' || isWholeAgain) request.voidedSinceComplete = [];

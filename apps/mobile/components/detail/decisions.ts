@@ -90,6 +90,11 @@ function wordingOf(decision: DecisionName, request: RequestDetail): { title: str
   }
   const { requester, finance } = request;
   const effect = t(`decision.effect.${decision}`, { name: requester.name });
+  const loss = decision === 'accept_overrun' && findExcess(request, 'loss');
+  if (loss && finance) {
+    const amount = showAmount({ amount: loss.amount, currency: finance.currency });
+    return { title: t('decision.question.accept_overrun'), effect: t('decision.overrunWithLoss', { amount }) };
+  }
   if (decision !== 'close_finance' || !finance || Number(finance.uninvoiced) === 0)
     return { title: t(`decision.question.${decision}`), effect };
 

@@ -195,6 +195,8 @@ export const requests = {
       decline_ask: WITHOUT_APPROVER,
       close_finance: 'Nothing is outstanding. The request moves on to Evaluation.',
     },
+    overrunWithLoss:
+      'Finance can then pay this total, and stops chasing the {{amount}} that was paid for missing goods.',
     ask: 'Ask',
     noMoreInvoices: 'Expect no more invoices?',
     commentRequired: 'Comment (required)',

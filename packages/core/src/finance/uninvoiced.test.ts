@@ -115,3 +115,26 @@ test('an invoice counts at month end from its own date', () => {
     { since: '2031-03-28', until: null, uninvoiced: 0, unpaid: 100000 },
   ]);
 });
+
+test('a corrected delivery makes invoices expected again only if it brings more goods than finance knew of', () => {
+  const order = approvedPurchase({ amount: '10000' });
+  order.complete([5]);
+  order.invoice('4000');
+  order.pay('4000', { lastInvoice: true });
+  order.voidDelivery(0);
+  order.passDays(1);
+  order.complete([5]);
+  expect(rest(order)).toEqual([0, 0, false]);
+
+  order.voidDelivery(1);
+  order.complete([10]);
+  expect(rest(order)).toEqual([6000, 6000, true]);
+});
+
+test('a credit note takes back its share of its invoice’s tax, unless it states its own', () => {
+  const order = approvedPurchase();
+  order.invoice('1000', { recoverableTax: '200' });
+  for (const recoverableTax of [undefined, '0'])
+    order.invoice('-250', { creditsInvoiceId: order.invoiceId(0), recoverableTax });
+  expect(order.finance().invoices.map(({ recoverableTax }) => recoverableTax)).toEqual(['200.00', '-50.00', '0.00']);
+});

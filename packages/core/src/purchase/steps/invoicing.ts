@@ -4,7 +4,7 @@ import { ledgerOf } from '../../finance/ledger';
 import { bills, creditsByInvoice } from '../../finance/open-invoices';
 import { isInvoicedInFull } from '../../finance/uninvoiced';
 import { formatMoney } from '../../money/format';
-import { money, toAmount, toDecimal } from '../../money/money';
+import { money, toAmount, toBig, toDecimal, type Money } from '../../money/money';
 import { invalid, refuse, type Verdict } from '../../refusal';
 import type { CommentInput, InvoiceInput } from '../../schemas/request-inputs';
 import { itemOf, replacing, selectedOffer, type Invoice, type Purchase } from '../purchase';
@@ -65,13 +65,21 @@ function checkRoom(situation: Situation, invoice: Invoice): Verdict {
   return isInvoicedInFull(toBill, after) ? undefined : { ...full, path: 'invoiceAmount' };
 }
 
+/** A credit note that states no tax takes back its share of the tax on the invoice that it names. */
+function taxOf({ invoices }: Purchase, input: InvoiceInput, currency: string): Money | null {
+  if (input.recoverableTax) return money(input.recoverableTax, currency);
+  const credited = invoices.find(({ id }) => id === input.creditsInvoiceId);
+  if (!credited?.recoverableTax) return null;
+  return money(toBig(credited.recoverableTax).times(input.invoiceAmount).div(toBig(credited.amount)), currency);
+}
+
 function newInvoice(situation: Situation, input: InvoiceInput, currency: string): Invoice {
   const sharedTotal = input.sharedTotal ? money(input.sharedTotal, currency) : null;
   return {
     ...newEntry(situation),
     number: input.invoiceNumber,
     amount: money(input.invoiceAmount, currency),
-    recoverableTax: input.recoverableTax ? money(input.recoverableTax, currency) : null,
+    recoverableTax: taxOf(situation.purchase, input, currency),
     issuedOn: input.issuedOn ?? situation.facts.today,
     dueDate: input.dueDate,
     creditsInvoiceId: input.creditsInvoiceId ?? null,

@@ -1,9 +1,10 @@
 import { endAcceptances, withLapses } from '../../finance/acceptances';
 import { invalid, refuse, type Verdict } from '../../refusal';
 import type { CommentInput, DeliveryInput } from '../../schemas/request-inputs';
-import { itemOf, replacing, standing, type Delivery } from '../purchase';
+import { itemOf, replacing, standing, type Delivery, type Purchase } from '../purchase';
 import {
   afterReceiving,
+  goodsReceived,
   lineProgress,
   outstandingQty,
   shareReceived,
@@ -47,6 +48,18 @@ export const deliveryIsOpen: Guard = ({ purchase }) => {
   return refuse('wrong_stage', { message: 'The delivery is complete. To correct it, void the wrong entry first' });
 };
 
+/** Whether a correction has brought more goods than there were when the delivery was last completed. */
+function bringsMoreGoods(purchase: Purchase, deliveries: readonly Delivery[]): boolean {
+  const last = purchase.deliveries.findLastIndex(({ status }) => status === 'complete');
+  const completedAt = purchase.deliveries[last]?.recordedAt;
+  if (completedAt === undefined) return false;
+  const then = purchase.deliveries
+    .filter(({ voidedAt }, index) => index <= last && (voidedAt ?? completedAt) >= completedAt)
+    .map((delivery) => ({ ...delivery, voidedAt: null }));
+  const valueOf = (some: readonly Delivery[]) => goodsReceived({ ...purchase, deliveries: some }).value.minor;
+  return valueOf(deliveries) > valueOf(then);
+}
+
 export const recordDelivery: Effect<DeliveryInput> = (situation, input) => {
   const { purchase } = situation;
   const refusal = checkDelivery(lineProgress(purchase), input, entryDays(situation));
@@ -57,9 +70,14 @@ export const recordDelivery: Effect<DeliveryInput> = (situation, input) => {
   const deliveries = [...purchase.deliveries, delivery];
   const about = { itemId: delivery.id, subject: noteNumber || undefined, comment };
   const isShort = shareReceived({ ...purchase, deliveries }).lt(1);
+  // When finance said that no more invoices would come, it did not know of these goods.
+  const received = {
+    deliveries,
+    ...(purchase.invoicingClosedOn && bringsMoreGoods(purchase, deliveries) && { invoicingClosedOn: null }),
+  };
   if (status === 'partial') {
     const isPutRight = !isShort && standing(deliveries).some((each) => each.status === 'complete');
-    const set = withLapses(purchase, { deliveries, deliveryReopened: purchase.deliveryReopened && !isPutRight });
+    const set = withLapses(purchase, { ...received, deliveryReopened: purchase.deliveryReopened && !isPutRight });
     // There is always room for the complete one, as nothing else ends the wait for the goods.
     return hasRoomFor('deliveries')(situation) ?? step({ kind: 'part_delivered', ...about }, set);
   }
@@ -69,7 +87,7 @@ export const recordDelivery: Effect<DeliveryInput> = (situation, input) => {
   const stage = purchase.stage === 'delivery' ? 'finance' : purchase.stage;
   return step(
     { kind: 'delivered', ...about },
-    withLapses(purchase, { deliveries, stage, deliveryReopened: false, ...unsigned }),
+    withLapses(purchase, { ...received, stage, deliveryReopened: false, ...unsigned }),
   );
 };
 
