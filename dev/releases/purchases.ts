@@ -6,6 +6,8 @@ import { APPROVE, stagesOf } from './stages';
 
 const SCORES = { quality: 5, timeliness: 4, price: 3, communication: 5, comment: 'Well packed' };
 const MISTAKE = { comment: 'Entered by mistake' };
+const PREPAYMENT = { comment: 'They ship only after payment' };
+const INSOLVENT = { comment: 'The supplier is insolvent' };
 
 const firstId = (items: { id: string }[] = []) => String(items[0]?.id);
 
@@ -15,7 +17,7 @@ function next({ id, version }: RequestDetail, by: keyof Cast, action: string, bo
 
 /** Leaves a purchase at every stage and status, and yields for each open one the step that it waits for. */
 export async function* leavePurchases(cast: Cast, mailed: Letter[]): AsyncGenerator<Step> {
-  const { requester, head, deputy, buyer, finance, supplier, day } = cast;
+  const { requester, head, deputy, buyer, approver, finance, supplier, day } = cast;
   const { attach, fill, reach } = stagesOf(cast);
 
   await buyer.requests.evaluate(await reach.paid('Torque wrenches'), SCORES);
@@ -34,6 +36,26 @@ export async function* leavePurchases(cast: Cast, mailed: Letter[]): AsyncGenera
   request = await reach.invoiced('Bench supplies', '990');
   request = await finance.requests.voidInvoice(request, firstId(request.finance?.invoices), MISTAKE);
   yield next(request, 'finance', '/invoices', fill.invoice(request, '1000'));
+
+  request = await reach.signed('Spectrum analysers');
+  request = await finance.requests.recordInvoice(request, fill.invoice(request, '1000'));
+  request = await finance.requests.askApprover(request, PREPAYMENT);
+  yield next(request, 'approver', '/accept-overrun', { ...PREPAYMENT, kind: 'early' });
+
+  request = await reach.signed('Shaker tables');
+  request = await finance.requests.recordInvoice(request, fill.invoice(request, '1000'));
+  request = await approver.requests.acceptOverrun(request, { ...PREPAYMENT, kind: 'early' });
+  request = await finance.requests.recordPayment(request, fill.payment('1000'));
+  request = await buyer.requests.recordDelivery(request, {
+    ...fill.delivery(request, 'complete'),
+    lines: [],
+    ...INSOLVENT,
+  });
+  yield next(request, 'approver', '/accept-overrun', { ...INSOLVENT, kind: 'loss' });
+
+  yield next(await reach.paid('Probe sets', '400', '400'), 'finance', '/close-finance', {
+    comment: 'The rest was free',
+  });
 
   request = await buyer.requests.sendOrder(await reach.signed('Oscilloscopes'), { deliverTo: 'Gate 2' });
   request = await buyer.requests.recordDelivery(request, fill.delivery(request, 'partial'));

@@ -66,8 +66,8 @@ export function stagesOf({ requester, head, buyer, approver, finance, supplier, 
     const request = await delivered(title);
     return finance.requests.recordInvoice(request, invoice(request, amount));
   }
-  const paid = async (title: string, amount = '1000') =>
-    finance.requests.recordPayment(await invoiced(title), payment(amount));
+  const paid = async (title: string, amount = '1000', invoiceAmount?: string) =>
+    finance.requests.recordPayment(await invoiced(title, invoiceAmount), payment(amount));
 
   return {
     attach,
