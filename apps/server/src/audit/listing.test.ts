@@ -13,7 +13,8 @@ test('the log is filtered by kind, record and words, however far back the match 
   await admin.users.update(buyer.id, { department: 'Stores' });
   const departments = ({ items }) => items.map(({ after }) => after.department);
 
-  for (const q of ['BURO', '0%']) expect(departments(await admin.company.audit({ q }))).toEqual(['Stores', 'Büro 100%']);
+  for (const q of ['BURO', '0%'])
+    expect(departments(await admin.company.audit({ q }))).toEqual(['Stores', 'Büro 100%']);
   expect((await admin.company.audit({ q: 'VENDOR  2099' })).items).toMatchObject([{ subjectName: 'Vendor 2099' }]);
   expect((await admin.company.audit({ q: 'subjectName' })).items).toEqual([]);
   expect((await admin.company.audit({ subject: 'company' })).items).toMatchObject([{ before: null }]);
