@@ -30,7 +30,7 @@ test('a returned request is edited, submitted again and then cancelled', async (
 
   await company.submitted();
   await rita.visit('/requests');
-  await rita.press('Cancelled');
+  await rita.page.getByRole('checkbox', { name: 'Cancelled' }).click();
   await expect(rita.button(/bench vices/i)).toHaveText([/Two bench vices/]);
 });
 
