@@ -18,6 +18,7 @@ import { found } from '../platform/http/refused';
 import { newId } from '../platform/ids';
 import type { Caller } from '../sign-in/caller';
 import { loadSuppliers } from '../suppliers/suppliers';
+import { readDeliveryLines } from './delivery-lines';
 import { readParts } from './parts';
 import { routedTo } from './routings';
 import { toTask } from './task-store';
@@ -68,13 +69,10 @@ async function readFulfilment(db: Database, row: Row<'requests'>) {
   if (reach !== 'approved')
     return { order: null, deliveries: [], invoices: [], payments: [], acceptances: [], evaluation: null };
   const deliveries = await readParts(db, 'deliveries', seq);
-  const received = deliveries.length > 0 ? await readParts(db, 'deliveryLines', seq) : [];
+  const received = deliveries.length > 0 ? await readDeliveryLines(db, seq) : undefined;
   return {
     order: (await readParts(db, 'orders', seq))[0] ?? null,
-    deliveries: deliveries.map((delivery) => ({
-      ...delivery,
-      lines: received.filter((line) => line.deliveryId === delivery.id),
-    })),
+    deliveries: deliveries.map((delivery) => ({ ...delivery, lines: received?.get(delivery.id) ?? [] })),
     invoices: (await readParts(db, 'invoices', seq)).map((invoice) => ({
       ...invoice,
       amount: { minor: invoice.amount, currency },

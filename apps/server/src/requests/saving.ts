@@ -112,10 +112,12 @@ async function saveParts(db: Database, seq: number, earlier: Purchase | undefine
       comment,
     }),
   });
-  const deliveryOf = new Map(purchase.deliveries.flatMap(({ id, lines }) => lines.map((line) => [line, id] as const)));
   await writeParts(db, 'deliveryLines', seq, {
     ...both(({ deliveries }) => deliveries.flatMap(({ lines }) => lines)),
-    toRow: (line) => ({ ...line, deliveryId: String(deliveryOf.get(line)) }),
+    toRow: (line) => ({
+      ...line,
+      deliveryId: String(purchase.deliveries.findLast(({ lines }) => lines.includes(line))?.id),
+    }),
   });
   await writeParts(db, 'invoices', seq, {
     ...both(({ invoices }) => invoices),

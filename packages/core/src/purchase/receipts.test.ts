@@ -23,6 +23,11 @@ test.each([
   expect(shareReceived(order(prices, received)).toFixed()).toBe(share);
 });
 
+test('whole, fractional and very large quantities of one line add up exactly', () => {
+  const purchase = order(['1'], ['999999999'], ['0.000001'], ['999999999999.5'], ['2']);
+  expect(lineProgress(purchase)[0].receivedQty).toBe('1001000000000.500001');
+});
+
 test('deliveries add up exactly, without those that were voided', () => {
   const purchase = order(['1', '1'], ['0.1', '10'], ['0.2', '0.000001'], ['3', '3']);
   purchase.deliveries[2].voidedAt = 1;

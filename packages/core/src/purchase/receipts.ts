@@ -1,11 +1,26 @@
 import Big from 'big.js';
 import { scale, type Decimal, type Money } from '../money/money';
-import { selectedOffer, standing, type Line, type Purchase, type ReceivedLine } from './purchase';
+import { selectedOffer, standing, type Delivery, type Line, type Purchase, type ReceivedLine } from './purchase';
 
 export interface LineProgress {
   id: string;
   quantity: Decimal;
   receivedQty: Decimal;
+}
+
+/** One receipt for each line, with all that these hold of it. */
+export function totalReceipts(receipts: (readonly ReceivedLine[])[]): ReceivedLine[] {
+  // Most quantities are whole and small, and those add up exactly, and far faster, as plain numbers.
+  const totals = new Map<string, { whole: number; other: Big }>();
+  for (const lines of receipts) {
+    for (const { lineId, receivedQty } of lines) {
+      let total = totals.get(lineId);
+      if (!total) totals.set(lineId, (total = { whole: 0, other: new Big(0) }));
+      if (/^\d{1,9}$/.test(receivedQty)) total.whole += Number(receivedQty);
+      else total.other = total.other.plus(receivedQty);
+    }
+  }
+  return Array.from(totals, ([lineId, { whole, other }]) => ({ lineId, receivedQty: other.plus(whole).toFixed() }));
 }
 
 /** What has arrived of each line once these receipts are added. */
@@ -23,7 +38,15 @@ export function afterReceiving<Progress extends LineProgress>(
 }
 
 const notReceived = <Ordered>(line: Ordered) => ({ ...line, receivedQty: '0' });
-const receiptsOf = ({ deliveries }: Purchase) => standing(deliveries).flatMap(({ lines }) => lines);
+
+const knownReceipts = new WeakMap<readonly Delivery[], ReceivedLine[]>();
+
+/** Many rules ask this for one detail or write. A list of deliveries is never altered in place, so it is added up once. */
+function receiptsOf({ deliveries }: Purchase): ReceivedLine[] {
+  const receipts = knownReceipts.get(deliveries) ?? totalReceipts(standing(deliveries).map(({ lines }) => lines));
+  knownReceipts.set(deliveries, receipts);
+  return receipts;
+}
 
 export function lineProgress(purchase: Purchase): (Line & LineProgress)[] {
   return afterReceiving(purchase.lines.map(notReceived), receiptsOf(purchase));
@@ -58,9 +81,9 @@ export function shareOfOrder(order: readonly OrderedLine[], receipts: readonly R
   let ordered = new Big(0);
   let missing = new Big(0);
   for (const line of lines) {
-    const weight = estimated ? new Big(line.quantity).times(line.estUnitPrice) : new Big(1);
-    ordered = ordered.plus(weight);
-    missing = missing.plus(weight.times(outstandingQty(line)).div(line.quantity));
+    ordered = ordered.plus(estimated ? new Big(line.quantity).times(line.estUnitPrice) : 1);
+    const outstanding = new Big(outstandingQty(line));
+    missing = missing.plus(estimated ? outstanding.times(line.estUnitPrice) : outstanding.div(line.quantity));
   }
   return ordered.minus(missing).div(ordered);
 }
@@ -77,8 +100,9 @@ export interface GoodsReceived {
   moreMayCome: boolean;
 }
 
-export function goodsReceived(purchase: Purchase): GoodsReceived {
-  const share = shareReceived(purchase);
+/** `receipts` may be fewer than all, to value what had arrived by a certain day. */
+export function goodsReceived(purchase: Purchase, receipts = receiptsOf(purchase)): GoodsReceived {
+  const share = shareOfOrder(purchase.lines, receipts);
   const canBeValued = share.eq(0) || share.eq(1) || purchase.lines.every(hasEstimate);
   return {
     share,

@@ -1,7 +1,7 @@
 import type { Day } from '../calendar';
 import { isInvoicedInFull } from '../finance/uninvoiced';
-import { selectedOffer, standing, type Purchase } from '../purchase/purchase';
-import { goodsReceived } from '../purchase/receipts';
+import { selectedOffer, standing, type Purchase, type ReceivedLine } from '../purchase/purchase';
+import { goodsReceived, totalReceipts } from '../purchase/receipts';
 
 /** A stretch of days at whose ends a purchase's balances were the same, in minor units of its own currency. */
 export interface BalanceSpell {
@@ -31,6 +31,7 @@ export function balanceSpells(purchase: Purchase, settledOn: Day | null): Balanc
   const days = [...new Set([...deliveryDays, ...moneyDays, settledOn, closedOn])].filter((day) => day !== null).sort();
 
   const spells: BalanceSpell[] = [];
+  let receipts: ReceivedLine[] = [];
   let received = { ...selectedOffer(purchase).amount, minor: 0 };
   function expectsInvoice(day: Day): boolean {
     if (closedOn && closedOn <= day) return false;
@@ -40,8 +41,9 @@ export function balanceSpells(purchase: Purchase, settledOn: Day | null): Balanc
   }
   for (const [index, since] of days.entries()) {
     if (deliveryDays.has(since)) {
-      const soFar = deliveries.filter(({ deliveredOn }) => deliveredOn <= since);
-      received = goodsReceived({ ...purchase, deliveries: soFar }).value;
+      const thatDay = deliveries.filter(({ deliveredOn }) => deliveredOn === since);
+      receipts = totalReceipts([receipts, ...thatDay.map(({ lines }) => lines)]);
+      received = goodsReceived(purchase, receipts).value;
     }
     const invoiced = sumUpTo(invoices, since);
     // A credit note can be dated before its invoice, and must not pass for goods.

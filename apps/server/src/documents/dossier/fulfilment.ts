@@ -8,17 +8,17 @@ import {
   type RequestDetail,
 } from '@countersign/core';
 import { facts, heading, quiet, strong, table, type Block } from '../typesetting/content';
-import { phrase } from '../typesetting/direction';
+import { isolated } from '../typesetting/direction';
 import { unlessVoided, whyVoided } from './voided';
 import { shortDay, statusName } from './wording';
 
 /** "Line 1: 3 pcs; Line 2: 5 pairs", without the lines whose quantity is 0. */
 function listQuantities(lines: LineView[], quantityOf: (line: LineView) => string): string {
-  const listed = lines.flatMap((line, index) => {
+  const listed = lines.map((line, index) => {
     const quantity = quantityOf(line);
-    return Number(quantity) > 0 ? phrase`Line ${String(index + 1)}: ${formatNumber(quantity)} ${line.unit}`.trim() : [];
+    return Number(quantity) > 0 && `Line ${index + 1}: ${formatNumber(quantity)} ${isolated(line.unit)}`.trim();
   });
-  return listed.join('; ');
+  return listed.filter(Boolean).join('; ');
 }
 
 function received({ lines }: RequestDetail, delivery: DeliveryView): string {

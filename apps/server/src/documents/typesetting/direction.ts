@@ -2,6 +2,7 @@ const RIGHT_TO_LEFT = /[\p{sc=Arabic}\p{sc=Hebrew}\p{sc=Thaana}\p{sc=Syriac}\p{s
 
 /** Lets right-to-left text run its own way, without moving the words around it. */
 export function isolated(text: string): string {
+  if (!RIGHT_TO_LEFT.test(text)) return text;
   return text.replace(/.+/g, (line) => (RIGHT_TO_LEFT.test(line) ? `\u2068${line}\u2069` : line));
 }
 

@@ -71,10 +71,17 @@
   paragraphs.map(each => each.text.split("\n").len() + each.text.codepoints().len() / 40).sum(default: 0) > 25
 }
 
+// Typst remembers every call of a function of ours, so none is called for each word.
+#let longest-words(paragraph) = {
+  let words = paragraph.text.split().rev().sorted(key: str.len).rev()
+  let first = words.position(word => word.len() < 100)
+  if first == none { return () }
+  words.slice(first, calc.min(first + 3, words.len())).map(word => (word, paragraph.look))
+}
+
 // The room that a column's longest words take. One that no column could hold is left to be cut.
 #let room-needed(paragraphs) = {
-  let words = paragraphs.map(each => each.text.split().map(word => (word, each.look))).sum(default: ())
-  let longest = words.filter(((word, _)) => word.len() < 100).sorted(key: ((word, _)) => -word.len())
+  let longest = paragraphs.map(longest-words).sum(default: ()).sorted(key: ((word, _)) => -word.len())
   let widths = longest.slice(0, calc.min(3, longest.len())).map(((word, look)) => measure(looks.at(look)(word)).width)
   calc.max(0pt, ..widths.filter(width => width <= widest-word)) + 1pt
 }
