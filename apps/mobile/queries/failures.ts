@@ -5,9 +5,11 @@ export function hasStatus(failure: unknown, status: number): boolean {
   return failure instanceof ApiError && failure.status === status;
 }
 
-/** No answer came, or the server was in trouble, so the same call may well work next time. */
+/** No answer came, or the server was busy or in trouble, so the same call may well work next time. */
 export function isWorthRetrying(failure: unknown): boolean {
-  return failure instanceof ApiError && (failure.status === 0 || failure.status === 429 || failure.status >= 500);
+  return (
+    failure instanceof ApiError && (failure.status === 0 || failure.code === 'too_many_calls' || failure.status >= 500)
+  );
 }
 
 export function messageOf(failure: unknown): string {

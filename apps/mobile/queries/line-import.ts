@@ -1,5 +1,5 @@
 import type { Api } from '@countersign/client';
-import { formFieldsOf, LineInput, MAX_FILE_BYTES, refuse, type PickedChoices } from '@countersign/core';
+import { checkImportSize, formFieldsOf, LineInput, type PickedChoices } from '@countersign/core';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useApi } from '@/context/services';
@@ -14,8 +14,8 @@ interface Order {
 export type LineReading = Awaited<ReturnType<typeof readLines>>;
 
 async function readLines({ spreadsheets }: Api, currency: string, { source, picked = {} }: Order) {
-  if (typeof source !== 'string' && (source.size ?? 0) > MAX_FILE_BYTES)
-    throw new Error(refuse('file_too_large').message);
+  const tooLarge = typeof source !== 'string' && checkImportSize('lines', source.size ?? 0);
+  if (tooLarge) throw new Error(tooLarge.message);
   const { rows, problems, notes, preview } = await withSheetForm(source, (form) => {
     for (const [name, text] of formFieldsOf(picked)) form.append(name, text);
     return spreadsheets.preview('lines', form, { currency });

@@ -15,6 +15,7 @@ import { APP_BUILD, CONSOLE_BUILD } from './paths';
 import { accountRoutes } from './people/account-routes';
 import { delegationRoutes } from './people/delegation-routes';
 import { peopleRoutes } from './people/routes';
+import { shareFairly } from './platform/http/fair-share';
 import { createHttpServer } from './platform/http/server';
 import { serveWebApp } from './platform/http/web-app';
 import { quotePageRoutes } from './quotes/routes';
@@ -86,6 +87,7 @@ export function buildApp(services: Services) {
   });
   app.register((signedIn) => {
     requireSession(signedIn, services);
+    shareFairly(signedIn);
     for (const routes of [...SIGNED_IN_ROUTES, metricsRoute]) signedIn.register((scope) => routes(scope, services));
   });
   return app;

@@ -109,3 +109,13 @@ test('an upload that its sender cancels is not blamed on the server', async () =
   await expect(api.files.upload(formWithFile(), { signal: cancel.signal })).rejects.not.toBeInstanceOf(ApiError);
   expect(onOutcome).not.toHaveBeenCalled();
 });
+
+test('a call that asked for a file is refused in the server’s own words too', async () => {
+  const body = JSON.stringify({ status: 429, code: 'too_many_calls', detail: 'Try again in a moment' });
+  const { api } = await connectTo(answering(429, 'application/problem+json', body));
+
+  await expect(api.spreadsheets.problemRows('users', 'csv', formWithFile())).rejects.toMatchObject({
+    status: 429,
+    message: 'Try again in a moment',
+  });
+});

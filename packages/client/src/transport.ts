@@ -25,9 +25,19 @@ export interface Idempotent {
   fingerprint?: string;
 }
 
+/** A call that asked for a file gets its problem as bytes too. */
+function problemIn(body: unknown): unknown {
+  if (!(body instanceof ArrayBuffer || body instanceof Uint8Array)) return body;
+  try {
+    return JSON.parse(new TextDecoder().decode(body));
+  } catch {
+    return undefined;
+  }
+}
+
 function toApiError(failure: unknown): ApiError {
   if (!isAxiosError(failure)) throw failure;
-  if (failure.response) return ApiError.fromReply(failure.response.data);
+  if (failure.response) return ApiError.fromReply(problemIn(failure.response.data));
   return failure.code === 'ETIMEDOUT' ? ApiError.timeout() : ApiError.unreachable();
 }
 

@@ -5,6 +5,7 @@ import { invalid, refuse, type Verdict } from './refusal';
 export const MAX_FILE_BYTES = 25 * 1024 * 1024;
 export const MAX_FILES_PER_REQUEST = 20;
 const MAX_PRIVATE_FILES = 100;
+export const MAX_DAILY_UPLOAD_BYTES = 500 * 1024 * 1024;
 
 const OFFICE_XML = 'application/vnd.openxmlformats-officedocument';
 const OPEN_DOCUMENT = 'application/vnd.oasis.opendocument';
@@ -81,6 +82,10 @@ export function checkPrivateFileCount(count: number): Verdict {
   return refuse('too_many_files', {
     message: `You can keep at most ${MAX_PRIVATE_FILES} files outside requests. Delete some first`,
   });
+}
+
+export function checkDailyUploads(totalBytes: number): Verdict {
+  return totalBytes > MAX_DAILY_UPLOAD_BYTES ? refuse('daily_upload_limit') : undefined;
 }
 
 export function checkFileDeletion(file: StoredFile, person: Person): Verdict {

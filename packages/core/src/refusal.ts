@@ -42,6 +42,8 @@ const SENTENCES = {
   already_voided: 'This entry is already voided',
   too_many_entries: 'This request cannot take more of these',
   too_many_files: 'There are too many files',
+  too_many_calls: 'You have too much under way at once. Try again in a moment',
+  daily_upload_limit: 'You can upload at most 500 MB in 24 hours. Try again tomorrow',
   file_too_large: 'A file can be at most 25 MB',
   file_type_not_allowed: 'Only PDFs, images and office documents can be attached',
   last_administrator: 'The company needs at least one active administrator',

@@ -10,7 +10,7 @@ import { ProgressBar } from '@/components/ui/Progress';
 import { Row } from '@/components/ui/Row';
 import { Note } from '@/components/ui/Text';
 import { dotted, showPercent, showSize } from '@/i18n/format';
-import { isWorthRetrying, messageOf } from '@/queries/failures';
+import { hasStatus, isWorthRetrying, messageOf } from '@/queries/failures';
 import { useLayout } from '@/theme/layout';
 import { fileMark, isPicture } from './file-kinds';
 import { usePickedPreview } from './FilePreview';
@@ -23,7 +23,7 @@ export interface UploadProps {
 
 /** "Upload failed", with the server's reason if it gave one. */
 export function showUploadFailure(failure: unknown): string {
-  return dotted(t('files.failed'), !isWorthRetrying(failure) && messageOf(failure));
+  return dotted(t('files.failed'), (hasStatus(failure, 429) || !isWorthRetrying(failure)) && messageOf(failure));
 }
 
 export function RemoveUpload({ upload: { file }, uploads }: UploadProps) {

@@ -16,6 +16,7 @@ import { claimKey } from '../requests/idempotency';
 import { loadVisible } from '../requests/loading';
 import type { Services } from '../services';
 import type { Caller } from '../sign-in/caller';
+import { checkRoomFor } from './daily-limit';
 import type { Upload } from './receiving';
 import { findFile, lockPrivateFiles, saveFile, selectFiles } from './records';
 
@@ -51,12 +52,14 @@ function recordUpload(
       decidedOn: false,
       hidden: false,
     };
-    if (requestId) {
-      const request = await openForChange(db, caller, requestId);
+    // The request is locked before the person's files, as in every action.
+    const request = requestId && (await openForChange(db, caller, requestId));
+    await lockPrivateFiles(db, person);
+    enforce(await checkRoomFor(db, caller, file.sizeBytes));
+    if (request) {
       const { purchase } = await commitChange(services, request, attachFile(request, file));
       return itemOf(purchase.files, file.id);
     }
-    await lockPrivateFiles(db, person);
     const kept = await selectFiles(db).where('files.requestSeq', 'is', null).where('ownerId', '=', person.id).execute();
     enforce(checkPrivateFileCount(kept.length + 1));
     await saveFile(db, null, file);

@@ -9,6 +9,7 @@ import {
 } from '@countersign/core';
 import type { FastifyRequest } from 'fastify';
 import type { FileStore, SavedContent } from '../platform/file-store';
+import { leastFileBytes } from '../platform/http/bytes-at-once';
 import { enforce, Refused } from '../platform/http/refused';
 import { contentMatches } from './content-check';
 
@@ -21,8 +22,6 @@ export interface ReceivedForm {
   /** In the store, but not yet checked. Whoever does not keep it must remove it. */
   file?: NamedContent;
 }
-
-const FORM_OVERHEAD_BYTES = 1024 * 1024;
 
 // One byte past the limit is let through, which is how a file that is too large shows itself.
 // Likewise a text is cut only far beyond what any field accepts.
@@ -85,8 +84,7 @@ export async function receiveUpload<Kept>(
   store: FileStore,
   keep: (upload: Upload) => Promise<Kept>,
 ): Promise<Kept> {
-  if (Number(request.headers['content-length']) > MAX_FILE_BYTES + FORM_OVERHEAD_BYTES)
-    enforce(refuse('file_too_large', { path: 'file' }));
+  if (leastFileBytes(request) > MAX_FILE_BYTES) enforce(refuse('file_too_large', { path: 'file' }));
   const { fields, file } = await receiveForm(request, store);
   if (!file) throw malformed();
   try {

@@ -1,17 +1,26 @@
-import { FileDeletion, fileItem, FileItem, FileQuery, ListedFile, pageOf } from '@countersign/core';
+import { FileDeletion, fileItem, FileItem, FileQuery, ListedFile, MAX_FILE_BYTES, pageOf } from '@countersign/core';
 import multipart from '@fastify/multipart';
+import { leastFileBytes, limitBytesAtOnce } from '../platform/http/bytes-at-once';
 import { ById } from '../platform/http/params';
 import type { Http } from '../platform/http/server';
 import { IdempotencyHeader } from '../requests/idempotency';
 import type { Services } from '../services';
+import { refuseEarly } from './daily-limit';
 import { keepUpload, loadVisibleFile, removeFile } from './keeping';
 import { listFiles } from './listing';
 import { receiveUpload } from './receiving';
 import { sendStoredFile } from './sending';
 
+/** An upload takes room on the disk before it counts towards the day's limit. */
+const MOST_BYTES_AT_ONCE = 32 * MAX_FILE_BYTES;
+
 export function fileRoutes(app: Http, services: Services): void {
   const { db, fileStore } = services;
   app.register(multipart);
+  const withinLimit = limitBytesAtOnce(
+    MOST_BYTES_AT_ONCE,
+    'Your other uploads are still under way. Try again in a moment',
+  );
 
   app.get(
     '/files',
@@ -21,8 +30,14 @@ export function fileRoutes(app: Http, services: Services): void {
 
   app.post('/files', { schema: { headers: IdempotencyHeader, response: { 200: FileItem } } }, async (request) => {
     const key = request.headers['idempotency-key'];
-    const file = await receiveUpload(request, fileStore, (upload) => keepUpload(services, request.caller, upload, key));
-    return fileItem(file, request.caller.person);
+    const { caller } = request;
+    const file = await withinLimit(request, MAX_FILE_BYTES, async () => {
+      await refuseEarly(db, caller, Math.min(leastFileBytes(request), MAX_FILE_BYTES), key);
+      // A form whose sender has left would never end.
+      request.call.signal.throwIfAborted();
+      return receiveUpload(request, fileStore, (upload) => keepUpload(services, caller, upload, key));
+    });
+    return fileItem(file, caller.person);
   });
 
   app.get('/files/:id', { schema: { params: ById } }, async ({ caller, params }, reply) =>

@@ -1,9 +1,37 @@
 import { Piscina } from 'piscina';
-import { Tinypool } from 'tinypool';
-import { TYPESETTER } from '../documents/typesetting/kit';
 import { HEAVY_WORK_THREAD } from '../paths';
 import type { Location } from '../platform/database/connect';
-import type { HeavyWork } from './jobs';
+import { FairQueue, type Asker } from '../platform/fair-queue';
+import type { HeavyWork, JobName } from './jobs';
+import { openTypesetters } from './typesetters';
+
+/** Nobody may hold a whole pool, so a colleague's job finds a worker at once. */
+const PLACES = {
+  lasting: { total: 3, perPerson: 2 },
+  passing: { total: 2, perPerson: 1 },
+  typesetters: { total: 2, perPerson: 1 },
+};
+
+const THE_SERVER: Asker = { personId: 'the server' };
+
+/** A job is stopped by ending its worker, which is not safe inside the database's driver. Other jobs run to their end. */
+const STOPPABLE: JobName[] = ['typeset', 'readSpreadsheet'];
+
+/** A job that ends within this time costs less than a new worker would. */
+const GRACE_MS = 250;
+
+async function untilLeft<Result>(left: AbortSignal | undefined, work: (stop: AbortSignal) => Promise<Result>) {
+  const stop = new AbortController();
+  let grace: NodeJS.Timeout | undefined;
+  const stopSoon = () => (grace = setTimeout(() => stop.abort(), GRACE_MS));
+  left?.addEventListener('abort', stopSoon);
+  try {
+    return await work(stop.signal);
+  } finally {
+    left?.removeEventListener('abort', stopSoon);
+    clearTimeout(grace);
+  }
+}
 
 /** Threads start when there is work, and give their memory back soon after. */
 export function openPools({ databaseUrl, dataDir }: Location): HeavyWork {
@@ -13,25 +41,25 @@ export function openPools({ databaseUrl, dataDir }: Location): HeavyWork {
     minThreads: 0,
     resourceLimits: { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 768 },
   };
-  const lasting = new Piscina({ ...threads, maxThreads: 2, idleTimeout: 60_000 });
-  const passing = new Piscina({ ...threads, maxThreads: 1, idleTimeout: 0 });
-  // Typst is native code, and only the end of a process gives all of its memory back.
-  const typesetters = new Tinypool({
-    filename: TYPESETTER,
-    name: 'typeset',
-    runtime: 'child_process',
-    serialization: 'advanced',
-    env: { RAYON_NUM_THREADS: '1' },
-    execArgv: [],
-    minThreads: 0,
-    maxThreads: 2,
-    idleTimeout: 60_000,
-  });
+  const pools = {
+    lasting: new Piscina({ ...threads, maxThreads: PLACES.lasting.total, idleTimeout: 60_000 }),
+    passing: new Piscina({ ...threads, maxThreads: PLACES.passing.total, idleTimeout: 0 }),
+    typesetters: openTypesetters(),
+  };
+  const queues = {
+    lasting: new FairQueue(PLACES.lasting),
+    passing: new FairQueue(PLACES.passing),
+    typesetters: new FairQueue(PLACES.typesetters),
+  };
   return {
-    run: (name, input, size) =>
-      name === 'typeset' ? typesetters.run(input) : (size?.large ? passing : lasting).run({ name, input }),
+    run(name, input, { large, asker = THE_SERVER } = {}) {
+      const pool = name === 'typeset' ? 'typesetters' : large ? 'passing' : 'lasting';
+      const task = name === 'typeset' ? input : { name, input };
+      const work = (signal?: AbortSignal) => pools[pool].run(task, { signal }) as Promise<never>;
+      return queues[pool].run(asker, () => (STOPPABLE.includes(name) ? untilLeft(asker.signal, work) : work()));
+    },
     async close() {
-      await Promise.all([lasting.destroy(), passing.destroy(), typesetters.destroy()]);
+      await Promise.all(Object.values(pools).map((pool) => pool.destroy()));
     },
   };
 }

@@ -5,9 +5,9 @@ import type { HeavyWork } from './jobs';
 export function inOtherThreads(location: Location): HeavyWork {
   let pools: Promise<HeavyWork> | undefined;
   return {
-    run(name, input, size) {
+    run(name, input, options) {
       pools ??= import('./pools').then(({ openPools }) => openPools(location));
-      return pools.then((opened) => opened.run(name, input, size));
+      return pools.then((opened) => opened.run(name, input, options));
     },
     close: async () => (await pools)?.close(),
   };

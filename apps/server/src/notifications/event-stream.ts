@@ -82,11 +82,15 @@ export function eventStreamRoute(app: Http, services: Services): void {
     done();
   });
 
-  app.get('/events', { exposeHeadRoute: false }, ({ caller: { person, sessionId } }, reply) => {
-    if (closing) throw new Outage('stopping');
-    return reply
-      .type('text/event-stream')
-      .headers({ 'x-accel-buffering': 'no', connection: 'close' })
-      .send(streams.open(person, sessionId));
-  });
+  app.get(
+    '/events',
+    { exposeHeadRoute: false, config: { staysOpen: true } },
+    ({ caller: { person, sessionId } }, reply) => {
+      if (closing) throw new Outage('stopping');
+      return reply
+        .type('text/event-stream')
+        .headers({ 'x-accel-buffering': 'no', connection: 'close' })
+        .send(streams.open(person, sessionId));
+    },
+  );
 }

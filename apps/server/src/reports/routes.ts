@@ -1,5 +1,7 @@
 import * as core from '@countersign/core';
+import type { FastifyRequest } from 'fastify';
 import { mailHealth } from '../company/mail-health';
+import { forCall } from '../heavy-work/for-call';
 import { readCursor, sequence, toPage } from '../platform/http/paging';
 import { ById } from '../platform/http/params';
 import { enforce } from '../platform/http/refused';
@@ -34,68 +36,72 @@ const answering = <Query, Report>(querystring: Query, report: Report) => ({
 });
 
 export function reportRoutes(app: Http, services: Services): void {
-  const { heavyWork } = services;
+  const workFor = (call: FastifyRequest['call']) => forCall(services.heavyWork, call);
 
   app.addHook('preHandler', ({ caller }, _, done) => {
     enforce(core.checkSeesReports(caller.person));
     done();
   });
 
-  app.get('/reports/overview', answering(core.YearQuery, core.OverviewReport), ({ caller, query }) =>
-    heavyWork.run('overviewReport', asking(caller, query)),
+  app.get('/reports/overview', answering(core.YearQuery, core.OverviewReport), ({ call, caller, query }) =>
+    workFor(call).run('overviewReport', asking(caller, query)),
   );
 
-  app.get('/reports/budgets', answering(core.YearQuery, core.BudgetReport), ({ caller, query }) =>
-    heavyWork.run('budgetReport', asking(caller, query)),
+  app.get('/reports/budgets', answering(core.YearQuery, core.BudgetReport), ({ call, caller, query }) =>
+    workFor(call).run('budgetReport', asking(caller, query)),
   );
 
-  app.get('/reports/spend', answering(core.SpendQuery, core.SpendReport), async ({ caller, query }) => {
-    const report = await heavyWork.run('spendReport', asking(caller, query));
+  app.get('/reports/spend', answering(core.SpendQuery, core.SpendReport), async ({ call, caller, query }) => {
+    const report = await workFor(call).run('spendReport', asking(caller, query));
     return (query.by ?? 'month') === 'month' ? report : { ...report, items: largest(report.items) };
   });
 
-  app.get('/reports/savings', answering(core.SpendQuery, core.SavingsReport), async ({ caller, query }) => {
-    const report = await heavyWork.run('savingsReport', asking(caller, query));
+  app.get('/reports/savings', answering(core.SpendQuery, core.SavingsReport), async ({ call, caller, query }) => {
+    const report = await workFor(call).run('savingsReport', asking(caller, query));
     return (query.by ?? 'month') === 'month' ? report : { ...report, items: largest(report.items) };
   });
 
-  app.get('/reports/stage-times', answering(core.PeriodQuery, core.StageTimesReport), ({ caller, query }) =>
-    heavyWork.run('stageTimesReport', asking(caller, query)),
+  app.get('/reports/stage-times', answering(core.PeriodQuery, core.StageTimesReport), ({ call, caller, query }) =>
+    workFor(call).run('stageTimesReport', asking(caller, query)),
   );
 
   app.get(
     '/reports/late-deliveries',
     answering(core.PeriodQuery, core.LateDeliveriesReport),
-    async ({ caller, query }) => {
-      const report = await heavyWork.run('lateDeliveriesReport', asking(caller, query));
+    async ({ call, caller, query }) => {
+      const report = await workFor(call).run('lateDeliveriesReport', asking(caller, query));
       return { ...report, items: largest(report.items) };
     },
   );
 
   for (const report of core.BALANCE_REPORTS) {
-    app.get(`/reports/${report}`, answering(core.PagedBalances, core.BalanceReport), async ({ caller, query }) => {
-      const page = await paged(query, (window) =>
-        heavyWork.run('balanceReport', asking(caller, { ...query, ...window, report })),
-      );
-      return { ...page, suppliers: largest(page.suppliers) };
-    });
+    app.get(
+      `/reports/${report}`,
+      answering(core.PagedBalances, core.BalanceReport),
+      async ({ call, caller, query }) => {
+        const page = await paged(query, (window) =>
+          workFor(call).run('balanceReport', asking(caller, { ...query, ...window, report })),
+        );
+        return { ...page, suppliers: largest(page.suppliers) };
+      },
+    );
   }
 
-  app.get('/reports/attention', { schema: { response: { 200: core.AttentionReport } } }, async ({ caller }) => ({
-    ...(await heavyWork.run('attentionReport', asking(caller, {}))),
+  app.get('/reports/attention', { schema: { response: { 200: core.AttentionReport } } }, async ({ call, caller }) => ({
+    ...(await workFor(call).run('attentionReport', asking(caller, {}))),
     mailProblem: core.holds(caller.person, 'admin') ? (await mailHealth(services)).problem : null,
   }));
 
-  app.get('/reports/requests', answering(core.PagedRequests, core.RequestsReport), ({ caller, query }) =>
-    paged(query, (window) => heavyWork.run('requestsReport', asking(caller, { ...query, ...window }))),
+  app.get('/reports/requests', answering(core.PagedRequests, core.RequestsReport), ({ call, caller, query }) =>
+    paged(query, (window) => workFor(call).run('requestsReport', asking(caller, { ...query, ...window }))),
   );
 
-  app.get('/reports/filters', { schema: { response: { 200: core.FilterChoices } } }, ({ caller }) =>
-    heavyWork.run('filterChoices', asking(caller, {})),
+  app.get('/reports/filters', { schema: { response: { 200: core.FilterChoices } } }, ({ call, caller }) =>
+    workFor(call).run('filterChoices', asking(caller, {})),
   );
 
-  app.get('/reports/waiting', answering(core.PageQuery, core.WaitingReport), ({ caller, query }) =>
-    paged(query, (window) => heavyWork.run('waitingReport', asking(caller, window))),
+  app.get('/reports/waiting', answering(core.PageQuery, core.WaitingReport), ({ call, caller, query }) =>
+    paged(query, (window) => workFor(call).run('waitingReport', asking(caller, window))),
   );
 
   app.post(
@@ -104,8 +110,11 @@ export function reportRoutes(app: Http, services: Services): void {
     ({ caller, params }) => remind(services, caller, params.id),
   );
 
-  app.get('/reports/open-invoices', answering(core.PagedOpenInvoices, core.OpenInvoicesReport), ({ caller, query }) =>
-    paged(query, (window) => heavyWork.run('openInvoicesReport', asking(caller, { ...query, ...window }))),
+  app.get(
+    '/reports/open-invoices',
+    answering(core.PagedOpenInvoices, core.OpenInvoicesReport),
+    ({ call, caller, query }) =>
+      paged(query, (window) => workFor(call).run('openInvoicesReport', asking(caller, { ...query, ...window }))),
   );
 
   app.post(

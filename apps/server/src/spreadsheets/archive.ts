@@ -1,11 +1,12 @@
 import { buffer } from 'node:stream/consumers';
 import { finished } from 'node:stream/promises';
+import { checkUnpackedSize, type ImportKind } from '@countersign/core';
 import { SaxesParser } from 'saxes';
 import { fromBufferPromise, type Entry } from 'yauzl';
+import { enforce } from '../platform/http/refused';
 import { unreadable } from './unreadable';
 
 const MOST_ENTRIES = 1000;
-const MOST_UNPACKED_BYTES = 50 * 1024 * 1024;
 const MOST_DEPTH = 50;
 
 /** An XML element that has just ended. Names have no namespace prefix. */
@@ -49,7 +50,7 @@ async function* elementsOf(chunks: AsyncIterable<string>): AsyncGenerator<Elemen
   parser.close();
 }
 
-export async function openArchive(bytes: Buffer): Promise<Archive> {
+export async function openArchive(bytes: Buffer, kind: ImportKind): Promise<Archive> {
   const zip = await fromBufferPromise(bytes, { validateEntrySizes: true });
   if (zip.entryCount > MOST_ENTRIES) throw unreadable('file_too_large', 'A workbook can have at most 1,000 parts');
 
@@ -57,8 +58,7 @@ export async function openArchive(bytes: Buffer): Promise<Archive> {
   let unpacked = 0;
   for await (const entry of zip.eachEntry()) {
     unpacked += entry.uncompressedSize;
-    if (unpacked > MOST_UNPACKED_BYTES)
-      throw unreadable('file_too_large', 'A workbook can be at most 50 MB when unpacked, so save this one as CSV');
+    enforce(checkUnpackedSize(kind, unpacked));
     // This proves the stated size: unpacking stops at the first byte too many.
     await finished((await zip.openReadStreamPromise(entry)).resume()).catch(() => {
       throw unreadable('invalid', 'This workbook is damaged, or larger than it says');

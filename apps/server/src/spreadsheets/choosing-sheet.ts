@@ -19,7 +19,7 @@ async function notEmpty(sheets: OpenSheet[]): Promise<OpenSheet[]> {
 
 /** Reads the sheet that was chosen, or else the first. If that has no list, it is the only one that has. */
 export async function readChosenSheet(bytes: Buffer, options: ReadingOptions): Promise<SheetReading> {
-  const all = await openFile(bytes, options.encoding);
+  const all = await openFile(bytes, options);
   const sheets = all.length > 1 ? await notEmpty(all) : all;
   const [first = all[0], ...later] = sheets;
   const read = async (sheet: OpenSheet, most = rowsWorthReading(options.kind)) =>

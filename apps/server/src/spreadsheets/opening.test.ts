@@ -4,7 +4,7 @@ import { SAMPLES, UNSAFE_SAMPLES } from '../../../../test/support/sample-files';
 import { textCells, workbook } from '../../../../test/support/spreadsheets';
 import { openFile } from './opening';
 
-const firstSheet = async (content) => (await openFile(Buffer.from(content)))[0].read(100);
+const firstSheet = async (content) => (await openFile(Buffer.from(content), { kind: 'suppliers' }))[0].read(100);
 const open = async (content) => (await firstSheet(content)).rows;
 const cellsOf = async (content) => (await open(content)).map(({ cells }) => cells);
 

@@ -1,4 +1,4 @@
-import type { Sheet } from '@countersign/core';
+import type { ReadingOptions, Sheet } from '@countersign/core';
 import { CsvError } from 'csv-parse';
 import { fileTypeFromBuffer } from 'file-type';
 import { Refused } from '../platform/http/refused';
@@ -39,10 +39,12 @@ function refusalOf(failure: unknown): Refused {
 
 const refuseFile = (failure: unknown) => Promise.reject(refusalOf(failure));
 
-async function sourcesIn(bytes: Buffer, encoding?: string): Promise<SheetSource[]> {
+type OpeningOptions = Pick<ReadingOptions, 'kind' | 'encoding'>;
+
+async function sourcesIn(bytes: Buffer, { kind, encoding }: OpeningOptions): Promise<SheetSource[]> {
   if (!isZip(bytes))
     return (await isAnotherKindOfFile(bytes)) ? [] : [{ name: '', rows: (facts) => textRows(bytes, facts, encoding) }];
-  const archive = await openArchive(bytes);
+  const archive = await openArchive(bytes, kind);
   const sheets = await workbookSheets(archive);
   if (sheets.length > 0) return sheets;
   return archive.files
@@ -63,7 +65,7 @@ export interface OpenSheet {
 }
 
 /** The sheets of a workbook, of a ZIP of delimited text, or of such text itself. */
-export async function openFile(bytes: Buffer, encoding?: string): Promise<[OpenSheet, ...OpenSheet[]]> {
+export async function openFile(bytes: Buffer, options: OpeningOptions): Promise<[OpenSheet, ...OpenSheet[]]> {
   let cellCount = 0;
 
   async function read(source: SheetSource, most: number): Promise<Sheet> {
@@ -84,7 +86,7 @@ export async function openFile(bytes: Buffer, encoding?: string): Promise<[OpenS
     return sheet;
   }
 
-  const sources = await sourcesIn(bytes, encoding).catch(refuseFile);
+  const sources = await sourcesIn(bytes, options).catch(refuseFile);
   const [first, ...later] = sources.map((source): OpenSheet => ({
     name: source.name,
     read: (most) => read(source, most).catch(refuseFile),

@@ -1,6 +1,7 @@
 import {
   checkAdministrator,
   checkImporter,
+  checkImportSize,
   IMPORT_KINDS,
   ImportChoices,
   ImportQuery,
@@ -8,12 +9,14 @@ import {
   LineImportQuery,
   LIST_KINDS,
   MAX_FILE_BYTES,
-  refuse,
+  maxImportBytes,
   SHEET_FORMATS,
   type ImportKind,
 } from '@countersign/core';
 import multipart from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
+import { forCall } from '../heavy-work/for-call';
+import { leastFileBytes, limitBytesAtOnce } from '../platform/http/bytes-at-once';
 import { enforce, Refused } from '../platform/http/refused';
 import type { Http } from '../platform/http/server';
 import type { Services } from '../services';
@@ -23,17 +26,20 @@ import { auditTable, deputyTable, listTable, problemTable, templateTable } from 
 import { sendTable } from './writing';
 
 // One byte past the limit is let through, which is how a file that is too large shows itself.
-const FORM = {
+const formFor = (kind: ImportKind) => ({
   throwFileSizeLimit: false,
-  limits: { fileSize: MAX_FILE_BYTES + 1, files: 1, fields: 10, fieldSize: 16_384 },
-};
+  limits: { fileSize: maxImportBytes(kind) + 1, files: 1, fields: 10, fieldSize: 16_384 },
+});
 
-async function readForm(request: FastifyRequest) {
+/** An import is held in memory until it is answered. */
+const MOST_BYTES_AT_ONCE = 2 * MAX_FILE_BYTES;
+
+async function readForm(request: FastifyRequest, kind: ImportKind) {
   const malformed = new Refused(invalid('file', 'Send one file as the part “file” of a multipart form'));
   const fields: Record<string, unknown> = {};
   let bytes: Buffer | undefined;
   try {
-    for await (const part of request.parts(FORM)) {
+    for await (const part of request.parts(formFor(kind))) {
       if (part.type === 'field') fields[part.fieldname] = part.value;
       else bytes = await part.toBuffer();
     }
@@ -41,17 +47,25 @@ async function readForm(request: FastifyRequest) {
     throw malformed;
   }
   if (!bytes) throw malformed;
-  if (bytes.length > MAX_FILE_BYTES) enforce(refuse('file_too_large', { path: 'file' }));
+  enforce(checkImportSize(kind, bytes.length));
   return { bytes, choices: ImportChoices.parse(fields) };
 }
 
 export function spreadsheetRoutes(app: Http, services: Services): void {
   app.register(multipart);
+  const withinLimit = limitBytesAtOnce(
+    MOST_BYTES_AT_ONCE,
+    'Your other imports are still being read. Try again in a moment',
+  );
 
   async function importUpload(request: FastifyRequest, kind: ImportKind, query: ImportQuery) {
     const { person } = request.caller;
     enforce(checkImporter(person, kind));
-    return importFile(services, person, { ...query, ...(await readForm(request)), kind });
+    enforce(checkImportSize(kind, leastFileBytes(request)));
+    const heavyWork = forCall(services.heavyWork, request.call);
+    return withinLimit(request, maxImportBytes(kind), async () =>
+      importFile({ ...services, heavyWork }, person, { ...query, ...(await readForm(request, kind)), kind }),
+    );
   }
 
   for (const kind of IMPORT_KINDS) {

@@ -17,3 +17,4 @@ export * from './schemas';
 export { HEADER_SEARCH_ROWS, UNCALCULATED, type Cell, type Fault, type Sheet, type SheetRow } from './sheet';
 export type { ReadingOptions } from './table';
 export { changedFields, isNumeric, valuesOf, writeCell } from './values';
+export * from './sizes';

@@ -6,8 +6,10 @@ export type Transact = <Result>(work: (transaction: Kysely<Tables>) => Promise<R
 
 type Member = (transaction: Kysely<Tables>) => Promise<unknown>;
 
-/** No read is answered while a group is written. */
 const LARGEST_GROUP = 32;
+
+/** No read is answered while a group is written, so one that takes longer than this lets reads in between its writes. */
+const LONGEST_RUN_MS = 20;
 
 const [MARK, KEEP, UNDO] = [
   CompiledQuery.raw('savepoint member'),
@@ -36,7 +38,14 @@ export function inGroups(transact: Transact): Transact {
     await endOfTurn();
     gathering = undefined;
     await transact(async (transaction) => {
-      for (const member of members) await (members.length === 1 ? member(transaction) : runApart(member, transaction));
+      let runningSince = performance.now();
+      for (const member of members) {
+        if (performance.now() - runningSince > LONGEST_RUN_MS) {
+          await endOfTurn();
+          runningSince = performance.now();
+        }
+        await (members.length === 1 ? member(transaction) : runApart(member, transaction));
+      }
     });
   }
 

@@ -22,6 +22,8 @@ const STATUSES: Partial<Record<RefusalCode, number>> = {
   stale_version: 409,
   file_too_large: 413,
   file_type_not_allowed: 415,
+  too_many_calls: 429,
+  daily_upload_limit: 429,
 };
 
 const MOST_ERRORS = 50;
@@ -52,6 +54,9 @@ function describe(failure: FastifyError | Refused | ZodError): Problem {
   return { status: 500, code: 'server_error', detail: 'Something went wrong on the server. Try again in a moment' };
 }
 
+const isCutShort = (failure: Error) =>
+  failure.name === 'AbortError' || ('code' in failure && failure.code === 'ERR_STREAM_PREMATURE_CLOSE');
+
 export function sendProblem(
   failure: FastifyError | Refused | ZodError,
   request: FastifyRequest,
@@ -64,13 +69,13 @@ export function sendProblem(
   // Fastify would hang up on one that is too large, and its sender might never read why.
   if (problem.code === 'too_large' && reply.raw.shouldKeepAlive) void reply.header('connection', 'keep-alive');
 
-  if (problem.status >= 500) {
-    const callerLeft = request.socket.destroyed && 'code' in failure && failure.code === 'ERR_STREAM_PREMATURE_CLOSE';
-    if (!(failure instanceof Outage) && !callerLeft) request.log.error({ err: failure }, 'A call failed');
-    if (problem.status === 503) void reply.header('retry-after', RETRY_AFTER_SECONDS);
-    if (request.headers.accept?.startsWith('text/html'))
-      return void sendPage(reply, problem.status, troublePage(problem.detail));
-  }
+  const callerLeft = request.socket.destroyed && isCutShort(failure);
+  if (problem.status >= 500 && !(failure instanceof Outage) && !callerLeft)
+    request.log.error({ err: failure }, 'A call failed');
+  const passesSoon = problem.status === 503 || problem.code === 'too_many_calls';
+  if (passesSoon) void reply.header('retry-after', RETRY_AFTER_SECONDS);
+  if ((passesSoon || problem.status >= 500) && request.headers.accept?.startsWith('text/html'))
+    return void sendPage(reply, problem.status, troublePage(problem.detail));
   void reply
     .code(problem.status)
     .header('x-request-id', request.id)

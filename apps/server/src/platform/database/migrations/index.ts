@@ -11,6 +11,7 @@ import { controls } from './010-controls';
 import { history } from './011-history';
 import { mailOutcomes } from './012-mail-outcomes';
 import { restores } from './013-restores';
+import { dailyUploads } from './014-daily-uploads';
 import type { SchemaSteps } from './tools';
 
 export const MIGRATIONS: SchemaSteps = {
@@ -27,4 +28,5 @@ export const MIGRATIONS: SchemaSteps = {
   '011-history': history,
   '012-mail-outcomes': mailOutcomes,
   '013-restores': restores,
+  '014-daily-uploads': dailyUploads,
 };

@@ -1,0 +1,75 @@
+/** Whom work is done for. */
+export interface Asker {
+  /** Or an API key's id. */
+  personId: string;
+  /** Aborts once nobody waits for the answer. */
+  signal?: AbortSignal;
+}
+
+interface Places {
+  total: number;
+  perPerson: number;
+}
+
+interface PersonsJobs {
+  running: number;
+  waiting: Set<() => void>;
+}
+
+/** Shares places among people. A free one goes to whoever holds the fewest, and among those to each in turn. */
+export class FairQueue {
+  /** In the order of their turns. */
+  private readonly people = new Map<string, PersonsJobs>();
+  private running = 0;
+
+  constructor(private readonly places: Places) {}
+
+  /** Work whose asker leaves while it waits is never begun. */
+  async run<Result>({ personId, signal }: Asker, work: () => Promise<Result>): Promise<Result> {
+    signal?.throwIfAborted();
+    const jobs = this.people.get(personId) ?? { running: 0, waiting: new Set() };
+    this.people.set(personId, jobs);
+    const isIdle = () => jobs.running + jobs.waiting.size === 0;
+
+    await new Promise<void>((start, drop) => {
+      signal?.addEventListener('abort', leave);
+      jobs.waiting.add(begin);
+      this.startNext();
+
+      function begin() {
+        signal?.removeEventListener('abort', leave);
+        start();
+      }
+      function leave() {
+        jobs.waiting.delete(begin);
+        drop(signal?.reason as Error);
+      }
+    }).catch((failure: unknown) => {
+      if (isIdle() && this.people.get(personId) === jobs) this.people.delete(personId);
+      throw failure;
+    });
+
+    try {
+      return await work();
+    } finally {
+      jobs.running--;
+      this.running--;
+      this.people.delete(personId);
+      if (!isIdle()) this.people.set(personId, jobs);
+      this.startNext();
+    }
+  }
+
+  private startNext(): void {
+    if (this.running === this.places.total) return;
+    const [jobs] = [...this.people.values()]
+      .filter(({ running, waiting }) => waiting.size > 0 && running < this.places.perPerson)
+      .sort((a, b) => a.running - b.running);
+    const [begin] = jobs?.waiting ?? [];
+    if (!jobs || !begin) return;
+    jobs.waiting.delete(begin);
+    jobs.running++;
+    this.running++;
+    begin();
+  }
+}
