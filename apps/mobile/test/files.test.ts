@@ -1,6 +1,8 @@
-import { MAX_FILE_BYTES } from '@countersign/core';
+import { ApiError } from '@countersign/client';
+import { MAX_FILE_BYTES, refuse } from '@countersign/core';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
+import { transfers } from '@/device/transfers';
 import { contentOf, filesIn } from './native/files';
 import { setConnected } from './native/network';
 import { phone } from './native/phone';
@@ -55,6 +57,18 @@ test('a document whose upload fails is sent by Retry, and can then be shared, do
   await tap('Delete');
   await see('No files yet');
   expect(await onServer()).toEqual([]);
+});
+
+test('an upload that meets a limit says which', async () => {
+  const upload = jest.spyOn(transfers, 'upload');
+  for (const code of ['too_many_calls', 'daily_upload_limit'])
+    upload.mockRejectedValueOnce(new ApiError({ status: 429, code, detail: refuse(code).message }));
+
+  await attach('Upload', 'Pick a file', [QUOTATION]);
+  await see(/Upload failed.*too much under way/);
+  await tap(`Retry ${QUOTATION.name}`);
+  await see(/Upload failed.*500 MB in 24 hours/);
+  upload.mockRestore();
 });
 
 test('photos from the library and the camera are shrunk, never enlarged, and can be previewed', async () => {
