@@ -26,16 +26,21 @@ export function SubmissionBanner({ submission: { failure, run, events = [] } }: 
       </Banner>
     );
   }
-  if (events.length === 0 || (failure && !hasStatus(failure, 409)))
-    return <FailureBanner failure={failure} onRetry={run} />;
+  const conflict = hasStatus(failure, 409);
+  const changed = events.length > 0;
   return (
-    <Banner
-      urgent
-      tone="amber"
-      icon="account-edit-outline"
-      lead={failure ? t('connection.conflict') : t('form.changedMeanwhile')}
-    >
-      {`${failure ? t('form.conflictText') : ''}\n${showEvents(events)}`}
-    </Banner>
+    <>
+      {!(conflict && changed) && <FailureBanner failure={failure} onRetry={run} />}
+      {changed && (
+        <Banner
+          urgent
+          tone="amber"
+          icon="account-edit-outline"
+          lead={conflict ? t('connection.conflict') : t('form.changedMeanwhile')}
+        >
+          {`${conflict ? t('form.conflictText') : ''}\n${showEvents(events)}`}
+        </Banner>
+      )}
+    </>
   );
 }
