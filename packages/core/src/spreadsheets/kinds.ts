@@ -53,7 +53,7 @@ const [required, optional, part] = [fieldFor('required'), fieldFor('optional'), 
 const extra = fieldFor('extra');
 
 const EMAIL = 'work email, business email, primary email, mail, e-mail-adresse, courriel';
-const CURRENCY = 'currency code, ccy, währung, devise';
+const CURRENCY = 'currency code, ccy, curr, crcy, währung, devise, moneda, valuta, waluta';
 const department = optional('department', 'Department', 'text', 'dept, department name, division, team, abteilung');
 const active = optional('active', 'Active', 'flag', 'activated, is active, enabled, account enabled, status, aktiv');
 const amountsIn = extra('currency', 'Currency', 'text', CURRENCY);

@@ -48,6 +48,25 @@ describe('a total', () => {
     expect(lines([...ORDER, ...rows])).toMatchObject({ total, notes: [] });
   });
 
+  test.each([
+    [['Everything|3|420', ...ORDER.slice(1)], '420.00'],
+    [['Desk|2|300', 'Chair|4|100', 'Alles|6|400'], '1000.00'],
+    [['Desk|2|300', 'Amount due|2|600'], '600.00'],
+    [[...ORDER.slice(1), 'Net|1|420', 'VAT|1|79.80', 'To pay|1|499.80'], '499.80'],
+  ])('is found in %j', (rows, total) => {
+    const reading = lines([ORDER[0], ...rows]);
+    expect(reading).toMatchObject({ total, problems: [] });
+    expect(reading.notes[0]).toContain('looks like a total, so it is left out');
+  });
+
+  test.each([
+    [['Mouse|1|20', 'Keyboard|1|30', 'Headset|1|50', 'Total||100'], '100.00'],
+    [['Mouse|1|20', 'Keyboard|1|30', 'Headset|2|50', 'Dock|1|170', 'Total||320'], '320.00'],
+    [['Headset|2|50', 'Mouse|1|20', 'Keyboard|1|30', 'Total||150'], '150.00'],
+  ])('shows that a line which it counts is real, in %j', (rows, total) => {
+    expect(lines([ORDER[0], ...rows])).toMatchObject({ total, notes: [] });
+  });
+
   test('that differs from ours shows the difference, below the lines or above them', () => {
     const difference = 'says €499.80, but quantity × unit price comes to €420.00, which is €79.80 less';
     expect(lines([...ORDER, 'Total incl. VAT||499.80']).notes).toEqual([`Row 5 (“Total incl. VAT”) ${difference}`]);
@@ -111,6 +130,7 @@ describe('the unit price', () => {
     [['Item|Qty|Price ($)', 'Desk|1|100'], '$'],
     [['Item|Qty|price_usd', 'Desk|1|100'], 'USD'],
     [['Item|Qty|Price|Currency', 'Desk|1|100|USD'], 'USD'],
+    [['Item|Qty|Price|Curr.', 'Desk|1|100|USD'], 'USD'],
     [['Item|Qty|Price', '|pcs|USD', 'Desk|1|100'], 'USD'],
   ])('in %j must be in the request’s currency', (rows, mark) => {
     expect(lines(rows).problems).toEqual([[rows.length, expect.any(String), `Give this amount in EUR, not ${mark}`]]);

@@ -10,9 +10,9 @@ import { cellText, meansNothing } from './text-cells';
 import { isMoney } from './values';
 
 const TOTAL_WORD =
-  /^((sub|grand)?tota+l[est]?|sum|summa|suma|(zwischen|gesamt|end)?summe|gesamt(betrag)?|razem|celkem|toplam|итого)$/;
+  /^((sub|grand)?tota+l[est]?|due|payable|sum|summa|suma|(zwischen|gesamt|end)?summe|gesamt(betrag)?|razem|celkem|toplam|итого)$/;
 const BESIDE_TOTAL =
-  /^(sub|sous|grand|order|basket|cart|quote|invoice|estimated|budget|amount|price|cost|due|net|netto|gross|brutto|(in|ex)([ck]l?(uding)?)?|vat|tax|mwst|ht|ttc)$/;
+  /^(sub|sous|grand|order|basket|cart|quote|invoice|estimated|budget|amount|balance|price|cost|net|netto|gross|brutto|(in|ex)([ck]l?(uding)?)?|vat|tax|mwst|ht|ttc)$/;
 
 /** How near the end of a long list a row must be to be taken for a total by its name alone. */
 const CLOSING_ROWS = 3;
@@ -38,12 +38,24 @@ export const rowName = (row: SheetRow) => `Row ${row.row}${labelOf(row) && ` (�
 const noSums = () => ({ count: 0, quantity: 0, price: 0, amount: 0, stated: 0 });
 type Sums = ReturnType<typeof noSums>;
 
+/** A row without an amount adds nothing. */
+function plus(sums: Sums, own: Sums): Sums {
+  if (!(own.amount > 0)) return sums;
+  return {
+    count: sums.count + 1,
+    quantity: sums.quantity + own.quantity,
+    price: sums.price + own.price,
+    amount: sums.amount + own.amount,
+    stated: sums.stated + (own.stated || 0),
+  };
+}
+
 /** Each row may have been rounded by half a cent before it was added. */
 const equals = (figure: number, sum: number, { count }: Sums) =>
   sum > 0 && Math.abs(figure - sum) <= Math.min(count * 0.005, sum / 1000);
 
 /**
- * Takes out the rows that add up those above them, all of them or the ones since the last subtotal.
+ * Takes out the rows that add up others: all above them, those since the last subtotal, or all below a first line.
  * `totalColumns` are those that state a line's total.
  */
 export function withoutTotalRows(
@@ -78,28 +90,51 @@ export function withoutTotalRows(
 
   function isSumOf(row: SheetRow, own: Sums, above: Sums): boolean {
     if (kind === 'users' || above.count < 2) return false;
-    if (!addsUp(own, above)) return equals(own.price, above.price, above) && mentionsTotal(titleOf(row));
+    const multipliesOut = equals(own.stated, own.amount, own);
+    // A sum that was dragged across the columns adds up the unit prices too.
+    if (!addsUp(own, above))
+      return (
+        equals(own.price, above.price, above) &&
+        (mentionsTotal(titleOf(row)) || (own.quantity === above.quantity && !multipliesOut))
+      );
     if (mentionsTotal(titleOf(row))) return true;
     // Round budgets add up by chance too often, and a total has no code of its own.
     if (kind !== 'lines') return meansNothing(cellText(cellOf(table, row, 'code')));
     if (!isComplete(row)) return true;
     if (own.quantity === 1) return row === last;
-    return (
-      !equals(own.stated, own.amount, own) &&
-      (own.quantity === above.quantity || (own.quantity === above.count && row === last))
-    );
+    return !multipliesOut && (own.quantity === above.quantity || (own.quantity === above.count && row === last));
+  }
+
+  /** Goes on adding from `start`, and gives how many lines the next total covers, or 0 if none adds up. */
+  function linesInNextTotal(start: Sums, below: SheetRow[]): number {
+    let sums = start;
+    for (const row of below) {
+      const own = figuresOf(row);
+      if (isSumOf(row, own, sums)) return sums.count;
+      sums = plus(sums, own);
+    }
+    return 0;
+  }
+
+  function isTotal(row: SheetRow, own: Sums, all: Sums, section: Sums): boolean {
+    if (kind !== 'lines') return isSumOf(row, own, all) || isSumOf(row, own, section);
+    const below = table.rows.filter((other) => other.row > row.row);
+    const others = row === table.rows[0] ? [below.map(figuresOf).reduce(plus, noSums())] : [all, section];
+    // A total further down shows whether the file itself counts this row as a line.
+    if (others.some((sums) => isSumOf(row, own, sums)))
+      return !(own.amount > 0 && linesInNextTotal(plus(all, own), below) > 0);
+    return all.count > 1 && addsUp(own, all) && linesInNextTotal(all, below) > all.count;
   }
 
   const [rows, totals, notes]: [SheetRow[], SheetRow[], ImportNote[]] = [[], [], []];
-  const all = noSums();
-  let section = noSums();
+  let [all, section] = [noSums(), noSums()];
   for (const [index, row] of table.rows.entries()) {
     const [own, complete] = [figuresOf(row), isComplete(row)];
     const note = (code: ImportNote['code'], words: string) =>
       notes.push({ code, row: row.row, message: `${rowName(titleOf(row))} ${words}` });
     const nameDecides = kind === 'lines' || !complete || index >= table.rows.length - CLOSING_ROWS;
 
-    if (isSumOf(row, own, all) || isSumOf(row, own, section) || (nameDecides && isCalledTotal(titleOf(row)))) {
+    if (isTotal(row, own, all, section) || (nameDecides && isCalledTotal(titleOf(row)))) {
       if (!keepRows.includes(row.row)) {
         if (complete || !isCalledTotal(titleOf(row))) note('total_left_out', 'looks like a total, so it is left out');
         totals.push(row);
@@ -112,13 +147,7 @@ export function withoutTotalRows(
     }
 
     rows.push(row);
-    for (const sums of own.amount > 0 ? [all, section] : []) {
-      sums.count += 1;
-      sums.quantity += own.quantity;
-      sums.price += own.price;
-      sums.amount += own.amount;
-      sums.stated += own.stated || 0;
-    }
+    [all, section] = [plus(all, own), plus(section, own)];
   }
   return { rows, totals, notes };
 }
