@@ -9,6 +9,7 @@ const UNLIKELY = [
   /[À-ÖØ-öø-ÿ]{4}/, // whole words of accents: Èâàí
   /[ÐðÝýÞþ]/, // Icelandic, or else Turkish: Yýlmaz
   /[ìù][a-z]|ø[áí]|[èÈ][aeiouáík]|ñs|iæ(?![a-z])/, // accents out of place: Dvoøák
+  /[aeiouy]œ|Œ[lmw]|[a-z]Ÿ|õ(?!e)|(?<!\p{L})ß/u, // letters out of place: Wiœniewski, Gyõzõ
 ];
 
 const OPTIONS = Object.entries(ENCODINGS).map(([value, label]) => ({ value, label }));

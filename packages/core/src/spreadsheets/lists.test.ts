@@ -199,3 +199,13 @@ test('Western text is read without a question', () => {
     choices: { encoding: 'windows-1252' },
   });
 });
+
+test.each(['Wiœniewski', 'Œwiderski', 'KoŸlak', 'Kovács Gyõzõ', 'ßí Ëè'])(
+  '%s is not taken for Western text',
+  (name) => {
+    expect(read('suppliers', ['Name', name], { sheet: { encoding: 'windows-1252' } })).toMatchObject({
+      values: [],
+      problem: { choice: 'encoding' },
+    });
+  },
+);
