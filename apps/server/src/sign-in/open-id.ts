@@ -62,6 +62,8 @@ type Claims = client.IDToken | client.UserInfoResponse;
 
 /** Entra ID has no `email_verified`. Its `xms_edov` says that the owner of the address's domain vouches for it. */
 const verificationIn = (claims: Claims) => claims.email_verified ?? claims.xms_edov;
+/** Entra ID sends it as text in some tokens. */
+const VERIFIED: unknown[] = [true, 'true', '1'];
 
 /** An address and its verification are read from the same answer, so that one address never vouches for another. */
 async function claimsWithAddress(
@@ -93,7 +95,7 @@ export async function identify(oidc: OidcSettings, cameBackTo: URL, proofs: Proo
   return {
     account: { issuer: oidc.issuer, subject: claims.sub },
     email: ClaimedAddress.safeParse(details.email).data,
-    emailVerified: verificationIn(details) === true,
+    emailVerified: VERIFIED.includes(verificationIn(details)),
   };
 }
 

@@ -102,6 +102,8 @@ test('an address is verified by userinfo, as at Okta, or by xms_edov, as at Entr
     ['another-address', {}, verified('mine@elsewhere.test'), askedForCode],
     ['denied-in-token', { email_verified: false, xms_edov: true }, { email_verified: true }, askedForCode],
     ['entra', { xms_edov: true }, {}, signedIn],
+    ['entra-text', { xms_edov: '1' }, {}, signedIn],
+    ['entra-text-unverified', { xms_edov: '0' }, {}, askedForCode],
     ['entra-unverified', { xms_edov: false }, {}, askedForCode],
   ]) {
     const { email } = await admin.users.create({ name, email: `${name}@aldergate.test` });
