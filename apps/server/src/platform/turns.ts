@@ -13,9 +13,9 @@ export function* batchesOf<Item>(items: Iterable<Item>): Generator<Item[]> {
 }
 
 /** Lets the server answer other calls between one piece of long work and the next. */
-export async function* inTurns<Piece>(pieces: Iterable<Piece>): AsyncGenerator<Piece> {
+export async function* inTurns<Piece>(pieces: Iterable<Piece> | AsyncIterable<Piece>): AsyncGenerator<Piece> {
   let begun = false;
-  for (const piece of pieces) {
+  for await (const piece of pieces) {
     if (begun) await otherCalls();
     begun = true;
     yield piece;

@@ -19,6 +19,7 @@ import { forCall } from '../heavy-work/for-call';
 import { leastFileBytes, limitBytesAtOnce } from '../platform/http/bytes-at-once';
 import { enforce, Refused } from '../platform/http/refused';
 import type { Http } from '../platform/http/server';
+import { inTurns } from '../platform/turns';
 import type { Services } from '../services';
 import { importFile } from './importing';
 import { longJson } from './long-json';
@@ -34,6 +35,12 @@ const formFor = (kind: ImportKind) => ({
 /** An import is held in memory until it is answered. */
 const MOST_BYTES_AT_ONCE = 2 * MAX_FILE_BYTES;
 
+async function readInTurns(file: AsyncIterable<Buffer>): Promise<Buffer> {
+  const chunks = [];
+  for await (const chunk of inTurns(file)) chunks.push(chunk);
+  return Buffer.concat(chunks);
+}
+
 async function readForm(request: FastifyRequest, kind: ImportKind) {
   const malformed = new Refused(invalid('file', 'Send one file as the part “file” of a multipart form'));
   const fields: Record<string, unknown> = {};
@@ -41,7 +48,7 @@ async function readForm(request: FastifyRequest, kind: ImportKind) {
   try {
     for await (const part of request.parts(formFor(kind))) {
       if (part.type === 'field') fields[part.fieldname] = part.value;
-      else bytes = await part.toBuffer();
+      else bytes = await readInTurns(part.file);
     }
   } catch {
     throw malformed;

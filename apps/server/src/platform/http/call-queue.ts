@@ -50,11 +50,15 @@ export class CallQueue {
     start();
   };
 
-  /** A pause follows a long turn, since a colleague's call may need several: to connect, and for each query. */
+  /**
+   * After a long turn, calls that others sent meanwhile go first. If more of this person's are waiting, there is a pause,
+   * since a colleague's call may need several turns: one to connect, and one for each query.
+   */
   private readonly endTurn = (beganAt: number): void => {
     const spent = performance.now() - beganAt;
-    if (spent > LONG_TURN_MS && this.waiting.size > 0) setTimeout(this.resume, Math.min(spent / 2, LONGEST_PAUSE_MS));
-    else this.resume();
+    if (spent <= LONG_TURN_MS) this.resume();
+    else if (this.waiting.size === 0) setImmediate(this.resume);
+    else setTimeout(this.resume, Math.min(spent / 2, LONGEST_PAUSE_MS));
   };
 
   private readonly resume = (): void => {

@@ -1,4 +1,5 @@
 import { STATUS_CODES } from 'node:http';
+import { Writable } from 'node:stream';
 import type { Problem, RefusalCode } from '@countersign/core';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ZodError } from 'zod';
@@ -54,6 +55,9 @@ function describe(failure: FastifyError | Refused | ZodError): Problem {
   return { status: 500, code: 'server_error', detail: 'Something went wrong on the server. Try again in a moment' };
 }
 
+/** Takes one chunk in each turn of the event loop, where Node would read megabytes from every such sender. */
+const discarding = () => new Writable({ write: (_chunk, _encoding, next) => setImmediate(next) });
+
 const isCutShort = (failure: Error) =>
   failure.name === 'AbortError' || ('code' in failure && failure.code === 'ERR_STREAM_PREMATURE_CLOSE');
 
@@ -65,7 +69,7 @@ export function sendProblem(
   const problem = describe(failure);
   request.problemCode = problem.code;
   // A browser reads no answer until it has sent the whole of its upload.
-  if (!request.raw.complete) request.raw.unpipe().resume();
+  if (!request.raw.complete) request.raw.unpipe().pipe(discarding());
   // Fastify would hang up on one that is too large, and its sender might never read why.
   if (problem.code === 'too_large' && reply.raw.shouldKeepAlive) void reply.header('connection', 'keep-alive');
 
