@@ -116,3 +116,26 @@ test('ticks outlast a look at the request, and paying the last page leads to the
   ).toBeVisible();
   await expect(page.getByText('1–25 of 25')).toBeVisible();
 });
+
+test('closing the tab or signing out asks about ticks, also from another page', async ({ page, company }) => {
+  const request = await billing(company)(company.delivered(), 'N-1', '1000', 1);
+  const questions = [];
+  page.on('dialog', (question) => question.dismiss().then(() => questions.push(question.type())));
+  await openConsole(page, company, company.finance, '/invoices');
+  await tick(page, 'N-1').check();
+  await page.getByRole('link', { name: request.number }).click();
+  await expect(page).toHaveURL(/\/app\//);
+  await page.goBack();
+
+  await page.getByRole('link', { name: 'Overview' }).click();
+  await press(page, 'Sign out');
+  await expect(page.getByRole('dialog')).toContainText('You have ticked invoices');
+  await press(page, 'Stay');
+  await page.close({ runBeforeUnload: true });
+  await expect.poll(() => questions).toEqual(['beforeunload']);
+
+  await page.goBack();
+  await press(page, 'Clear');
+  await page.close({ runBeforeUnload: true });
+  await expect.poll(() => page.isClosed()).toBe(true);
+});

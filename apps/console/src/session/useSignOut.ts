@@ -1,4 +1,5 @@
 import { api, forgetSession, isSessionEnd } from '../api';
+import { hasTicks } from '../reports/invoices/useTicksGuard';
 import { confirm } from '../ui/confirm';
 import { hasUnsavedWork } from '../ui/unsaved-work';
 import { useAction } from '../ui/useAction';
@@ -15,10 +16,12 @@ async function signOut() {
 }
 
 const confirmSignOut = async () =>
-  !hasUnsavedWork() ||
+  !(hasUnsavedWork() || hasTicks()) ||
   confirm({
     title: 'Sign out and discard your work?',
-    body: 'What you entered on this page has not been saved.',
+    body: hasUnsavedWork()
+      ? 'What you entered on this page has not been saved.'
+      : 'You have ticked invoices in Open invoices and not yet recorded their payments.',
     confirmLabel: 'Discard and sign out',
     cancelLabel: 'Stay',
     destructive: true,

@@ -1,6 +1,7 @@
 import { REPORT_ROLES } from '@countersign/core';
 import { useQuery } from '@tanstack/react-query';
 import { Outlet, ScrollRestoration } from 'react-router';
+import { useTicksGuard } from '../reports/invoices/useTicksGuard';
 import { MeContext, sessionQuery } from '../session/me';
 import { NoAccess } from '../session/NoAccess';
 import { SessionEnded } from '../session/SessionEnded';
@@ -13,6 +14,7 @@ import { SideBar } from './SideBar';
 
 export function Shell() {
   const { data: me, error, refetch } = useQuery(sessionQuery);
+  useTicksGuard();
   if (me === undefined) return error && <ErrorState error={error} onRetry={refetch} />;
   if (me === null) return <SignIn />;
 

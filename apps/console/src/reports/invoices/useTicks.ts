@@ -1,5 +1,5 @@
 import { OpenInvoice, withinPayable } from '@countersign/core';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { z } from 'zod';
 import { TICKS_KEY } from '../../api';
 import { useMe } from '../../session/me';
@@ -34,6 +34,10 @@ export function useTicks(listed: Listed) {
   const [kept, setKept] = useState(() => loadTicks(userId));
   const ticked = withinPayable(kept.flatMap((invoice) => updated(invoice, listed)));
   useUnsavedWork(ticked.length > 0);
+  // Ticks also end when someone else pays their invoices.
+  useEffect(() => {
+    if (ticked.length === 0) sessionStorage.removeItem(TICKS_KEY);
+  });
 
   function keep(invoices: OpenInvoice[]) {
     setKept(invoices);
