@@ -75,6 +75,27 @@ test('signing out asks about unsaved work, and says so if it failed', async ({ p
   await expect(company.admin.me()).rejects.toMatchObject({ status: 401 });
 });
 
+test('leaving while a save or an import is under way does not promise that nothing is saved', async ({
+  page,
+  company,
+}) => {
+  await page.route(/\/cost-centres(?!.*preview)/, (route) => route.request().method() === 'GET' && route.fallback());
+  await openConsole(page, company, company.admin, '/import?kind=cost-centres');
+  const file = { name: 'a.csv', mimeType: 'text/csv', buffer: Buffer.from('Code,Name\nWS,Workshop') };
+  await page.locator('input[type=file]').setInputFiles(file);
+  await press(page, 'Import 1 row');
+  await page.getByRole('navigation', { name: 'Console' }).getByRole('link', { name: 'Cost centres' }).click();
+  await expect(page.getByText('the rows may have been imported')).toBeVisible();
+  await press(page, 'Leave');
+
+  await page.getByRole('button', { name: 'Add cost centre' }).first().click();
+  const drawer = page.getByRole('dialog');
+  for (const label of ['Code', 'Name']) await drawer.getByLabel(label, { exact: true }).fill('IT');
+  await press(drawer, 'Add cost centre');
+  await press(drawer, 'Cancel');
+  await expect(page.getByText('it may have been saved')).toBeVisible();
+});
+
 test('an export says so if the session has ended', async ({ page, company }) => {
   await openConsole(page, company, company.admin, '/suppliers');
   await expect(rowsOf(page, 'Suppliers')).toHaveCount(1);

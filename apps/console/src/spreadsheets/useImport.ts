@@ -64,7 +64,7 @@ const confirmLeaving = (inDoubt = false) =>
   confirm({
     title: 'Leave this import?',
     body: inDoubt
-      ? 'Your last try got no answer, so the rows may have been imported.'
+      ? 'Your last try has had no answer, so the rows may have been imported.'
       : 'Nothing has been imported yet.',
     confirmLabel: 'Leave',
     cancelLabel: 'Stay',
@@ -77,11 +77,6 @@ export function useImport(kind: ListKind) {
   // A link can change the kind at any step, and a file is never imported as another kind than it was previewed as.
   const checked = lastChecked?.kind === kind ? lastChecked : undefined;
   const step: Step = checked ? reached : 'file';
-  useLeaveGuard(
-    step === 'columns' || step === 'preview',
-    () => confirmLeaving(checked?.inDoubt),
-    ({ pathname, search }) => pathname + search,
-  );
   const [uploaded, setUploaded] = useState(0);
   const watching = { onProgress: setUploaded };
   const onMutate = () => setUploaded(0);
@@ -127,6 +122,11 @@ export function useImport(kind: ListKind) {
     onSuccess: (bytes) => downloadBytes(`${kind}-problems.xlsx`, bytes),
     onError: toastFailure,
   });
+  useLeaveGuard(
+    step === 'columns' || step === 'preview',
+    () => confirmLeaving(saving.isPending || checked?.inDoubt),
+    ({ pathname, search }) => pathname + search,
+  );
 
   function show(next: Checked) {
     setChecked(next);

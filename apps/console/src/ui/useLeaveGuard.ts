@@ -4,12 +4,13 @@ import { useBlocker, type Location } from 'react-router';
 import { confirm } from './confirm';
 import { useUnsavedWork } from './unsaved-work';
 
-export const confirmDiscard = ({ inDoubt }: { inDoubt: boolean }) =>
+export const confirmDiscard = ({ inDoubt, busy }: { inDoubt: boolean; busy: boolean }) =>
   confirm({
     title: 'Discard your changes?',
-    body: inDoubt
-      ? 'Your last try got no answer, so it may have been saved. Discarding does not undo that.'
-      : 'What you typed has not been saved.',
+    body:
+      inDoubt || busy
+        ? 'Your last try has had no answer, so it may have been saved. Discarding does not undo that.'
+        : 'What you typed has not been saved.',
     confirmLabel: 'Discard',
     cancelLabel: 'Keep editing',
     destructive: true,
