@@ -6,6 +6,37 @@ import { inspect } from './inspection';
 
 const LONG_WORD = 'Werkzeugmaschinenfabrik';
 
+/** The word must stand on one line where it is first shown in that part of the page. */
+function expectWhole(scope, word) {
+  const text = scope.getByText(word).filter({ visible: true }).first();
+  const countLines = ({ firstChild }, wanted) => {
+    const range = document.createRange();
+    range.setStart(firstChild, firstChild.data.indexOf(wanted));
+    range.setEnd(firstChild, range.startOffset + wanted.length);
+    return range.getClientRects().length;
+  };
+  return expect.poll(() => text.evaluate(countLines, word)).toBe(1);
+}
+
+test('a name of 34 letters stays whole on a small phone with large text', async ({ company, openApp }) => {
+  const name = 'Donaudampfschifffahrtsgesellschaft';
+  const request = await company.selected({
+    offer: { supplierId: (await company.admin.suppliers.create({ name })).id },
+  });
+  const aron = await openApp(company.approver, pathOf(request), SMALL);
+  const card = aron.button(/^Donau/);
+  await expectWhole(card, name);
+  await aron.press('Final approve');
+  await expectWhole(aron.sheet.locator, name);
+  await aron.finish('Go back');
+  await card.click();
+  await expectWhole(aron.page.getByRole('columnheader'), name);
+
+  const bea = await openApp(company.buyer, pathOf(request), SMALL);
+  await bea.press(`Actions for ${name}`);
+  await expectWhole(bea.sheet.locator, name);
+});
+
 test('the budget and the warnings follow the offer that is picked, and long names stay whole', async ({
   company,
   openApp,
@@ -20,16 +51,7 @@ test('the budget and the warnings follow the offer that is picked, and long name
   await aron.press('Select offer');
   await aron.choose(/Jena/);
   await aron.sees('Benches is €4,000.00 over its budget', 'Birch Supplies offered it for €6,000.00 less');
-  const linesTaken = await aron
-    .radio(/Jena/)
-    .getByText(LONG_WORD)
-    .evaluate((name, { length }) => {
-      const range = document.createRange();
-      range.setStart(name.firstChild, 0);
-      range.setEnd(name.firstChild, length);
-      return range.getClientRects().length;
-    }, LONG_WORD);
-  expect(linesTaken).toBe(1);
+  await expectWhole(aron.radio(/Jena/), LONG_WORD);
   await inspect(aron, 'A comparison over budget');
 
   await aron.choose(/Birch/);

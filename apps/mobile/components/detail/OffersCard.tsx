@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon, MarkIcon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { longWordsIn } from '@/components/ui/WholeWords';
 import { dotted, showAmount } from '@/i18n/format';
 import { useLayout } from '@/theme/layout';
 
@@ -35,14 +36,16 @@ export function OffersCard({ request }: { request: RequestDetail }) {
   const { stacked } = useLayout();
   const summary = summaryOf(request);
   if (!summary) return null;
+  const longName = longWordsIn(summary.title).length > 0;
+  const icon = request.selectedOfferId ? 'tag-check-outline' : 'tag-outline';
   return (
     <Card className="px-3.5 py-0.5" onPress={() => navigation.navigate('OfferComparison', { id: request.id })}>
       <Row
         {...summary}
-        leading={<MarkIcon icon={request.selectedOfferId ? 'tag-check-outline' : 'tag-outline'} tone="blue" />}
+        leading={!(stacked && longName) && <MarkIcon icon={icon} tone="blue" />}
         trailing={
           <View className="flex-row items-center">
-            {!stacked && (
+            {!stacked && !longName && (
               <Text strong variant="small" colour="ink">
                 {t('detail.compare')}
               </Text>

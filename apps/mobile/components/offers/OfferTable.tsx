@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Note, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { WholeWords } from '@/components/ui/WholeWords';
 import { useToday, useUser } from '@/context/account';
 import { useTheme } from '@/context/theme';
 import { showAmount, showShortDay, toTyped } from '@/i18n/format';
@@ -202,10 +203,10 @@ function OfferHead({
   const layout = 'grow items-center gap-1.5 px-0.5 py-2.5';
   const contents = (
     <>
-      <View className="max-w-full grow justify-center px-1">
-        <Text strong className="text-center">
+      <View className="grow justify-center self-stretch px-1">
+        <WholeWords strong className="text-center">
           {offer.supplier.name}
-        </Text>
+        </WholeWords>
       </View>
       <OfferMarks offer={offer} />
       {(offer.status !== 'received' || !(offer.cheapest || offer.expired)) && <StatusBadge status={offer.status} />}

@@ -1,11 +1,14 @@
 import { t } from 'i18next';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import type { Colour } from '@/theme/theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { Note, Text } from './Text';
+import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { WholeWords } from './WholeWords';
+
+const NARROWEST_TITLE = 128;
 
 interface RowProps extends PropsWithChildren {
   title: string;
@@ -22,17 +25,24 @@ interface RowProps extends PropsWithChildren {
 }
 
 export function Row({ title, note, value, leading, trailing, control, colour, struck, onPress, children }: RowProps) {
+  // The widths of their longest words, for which the value makes room.
+  const [titleWord, setTitleWord] = useState(0);
+  const [noteWord, setNoteWord] = useState(0);
   const look = struck ? ({ colour: 'muted', className: 'line-through' } as const) : { colour };
   const layout = 'min-h-touch flex-1 flex-row items-center gap-3 rounded-banner py-2.5';
   const content = (
     <>
       {leading}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
-        <View className="shrink grow basis-32">
-          <Text strong {...look}>
+        <View className="shrink grow" style={{ flexBasis: Math.max(NARROWEST_TITLE, titleWord, noteWord) }}>
+          <WholeWords strong {...look} onMeasure={setTitleWord}>
             {title}
-          </Text>
-          {note ? <Note>{note}</Note> : null}
+          </WholeWords>
+          {note ? (
+            <WholeWords variant="small" colour="muted" onMeasure={setNoteWord}>
+              {note}
+            </WholeWords>
+          ) : null}
           {children}
         </View>
         {value ? (

@@ -13,6 +13,7 @@ import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { useGuardedPress } from './TapGuard';
 import { Heading, Note } from './Text';
+import { WholeWords } from './WholeWords';
 
 export interface SheetProps extends PropsWithChildren {
   title: string;
@@ -42,9 +43,9 @@ export function Sheet({ title, text, mark, footer, tall, step, onClose, children
     <View className="flex-row items-center gap-3 pb-1">
       {mark && !stacked && <MarkIcon {...mark} size={48} />}
       <View className="flex-1">
-        <Heading variant="title" colour="text">
+        <WholeWords as={Heading} variant="title" colour="text">
           {title}
-        </Heading>
+        </WholeWords>
         {text && <Note>{text}</Note>}
       </View>
       {!footer && <IconButton icon="close" look="grey" label={t('common.close')} onPress={onClose} />}
