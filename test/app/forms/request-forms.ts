@@ -59,7 +59,7 @@ export const REQUEST_FORMS = {
   OfferForm: ({ admin, buyer, offered }) => ({
     by: buyer,
     prepare: () => offered({ offer: { amount: '900' } }),
-    open: ['Actions for Birch Supplies', 'Correct offer'],
+    open: ['Actions for Birch Supplies', 'Correct offer', 'Add recoverable tax', 'Add an advance'],
     fill: { Notes: 'Freight included', 'Lead time': '9' },
     edit: { Notes: 'Freight extra' },
     submit: 'Save offer',
@@ -232,7 +232,7 @@ export const REQUEST_FORMS = {
     // A supplier's invoice number can be used only once.
     prepare: async () =>
       delivered({ offer: { supplierId: (await admin.suppliers.create({ name: crypto.randomUUID() })).id } }),
-    open: ['Record invoice'],
+    open: ['Record invoice', 'Add recoverable tax'],
     fill: { 'Invoice number': 'BS-1', 'Invoice amount': '600', 'Due date': day(14) },
     edit: { 'Invoice number': 'BS-2' },
     submit: 'Save invoice',

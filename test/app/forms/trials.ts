@@ -132,6 +132,7 @@ export function trialsOf(form, company, openApp) {
       if (form.local) return;
       const before = await fillIn();
       expect(await dropReply(app.page, send)).toBeLessThan(300);
+      if (hasFields) await app.sees('This may have been saved');
       // A sheet that removes its own row closes by itself once the app learns that the row is gone.
       if (!removes) await app.press(/^Retry/);
       await expectSavedOnce(before);

@@ -21,7 +21,7 @@ interface ReceiptRowProps {
 /** One line of a delivery, with a stepper whose number can also be typed. */
 export function ReceiptRow({ form: { control, changes }, line, index }: ReceiptRowProps) {
   const { t } = useTranslation();
-  const { inputFont } = useTheme();
+  const { inputFont, colours } = useTheme();
   const {
     field: { ref, name, value, onChange },
     fieldState: { error },
@@ -59,6 +59,8 @@ export function ReceiptRow({ form: { control, changes }, line, index }: ReceiptR
             aria-label={t('delivery.quantity', { item })}
             value={value}
             onChangeText={onChange}
+            placeholder="0"
+            placeholderTextColor={colours.muted}
             inputMode="decimal"
             selectTextOnFocus
             className="min-h-touch min-w-touch shrink rounded-banner border-2 border-transparent p-0 font-bold focus:border-ink"

@@ -1,6 +1,7 @@
 import type { TimelineEntry } from '@countersign/core';
 import { t } from 'i18next';
 import { Banner, FailureBanner } from '@/components/ui/Banner';
+import { Note } from '@/components/ui/Text';
 import { dotted, showAmount } from '@/i18n/format';
 import { hasStatus, SavedEarlier } from '@/queries/failures';
 import type { Submission } from './checked-form';
@@ -18,7 +19,8 @@ function showEvents(events: TimelineEntry[]): string {
 }
 
 /** Says why a form was not saved, and who has changed its request since it opened. */
-export function SubmissionBanner({ submission: { failure, run, events = [] } }: { submission: Submission }) {
+export function SubmissionBanner({ submission }: { submission: Submission }) {
+  const { failure, run, unanswered, events = [] } = submission;
   if (failure instanceof SavedEarlier) {
     return (
       <Banner urgent tone="amber" icon="check-circle-outline">
@@ -31,6 +33,7 @@ export function SubmissionBanner({ submission: { failure, run, events = [] } }: 
   return (
     <>
       {!(conflict && changed) && <FailureBanner failure={failure} onRetry={run} />}
+      {unanswered && hasStatus(failure, 0) && <Note className="text-center">{t('form.safeToRetry')}</Note>}
       {changed && (
         <Banner
           urgent

@@ -76,6 +76,7 @@ export function OrderForm({ request, order, onPreview, children }: OrderFormProp
   const submission = (press: Press) => ({
     busy: pressed === press && (busy || saved),
     failure: pressed === press && failure,
+    unanswered,
     events: pressed === press ? events : [],
     run: () => {
       if (busy || saved) return;

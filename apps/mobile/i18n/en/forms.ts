@@ -12,6 +12,7 @@ export const forms = {
     savedEarlier: 'Already saved. Your earlier try did arrive, so your later changes were not saved.',
     showSaved: 'Show what was saved',
     maybeSaved: 'No answer came, so it may have been saved. Check before you enter it again.',
+    safeToRetry: 'This may have been saved. Retry saves nothing twice.',
     crashed: 'What you entered is kept. Press Retry, and open the form again if it has closed.',
   },
 } as const;
