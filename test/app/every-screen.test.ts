@@ -174,6 +174,29 @@ test('finance, the evaluation and a finished purchase', async ({ company, openAp
   await peek(app, 'Close finance', 'Close the finance step?');
 });
 
+test('inviting suppliers, importing lines and signing out with a draft', async ({ company, openApp }) => {
+  const app = await openApp(await hireChief(company), pathOf(await company.offered(LARGE)), SMALL);
+  await app.button('Invite suppliers').last().click();
+  await app.page.getByRole('checkbox', { name: 'Birch Supplies' }).click();
+  await inspect(app, 'Choosing suppliers');
+  await openSheet(app, 'Next', 'Invite suppliers');
+  await app.finish('Invite');
+  await app.press('Actions for the invitation to Birch Supplies');
+  await peek(app, 'Give more time');
+
+  await app.visit('/requests/new');
+  await app.press('Import from a spreadsheet');
+  await app.sheet.fill({ 'Or paste cells': `${TITLE}\t1\tpcs\t${AMOUNT}` });
+  await inspect(app, 'Pasting cells');
+  await app.sheet.press('Continue');
+  await app.sheet.sees('Add 1 line');
+  await inspect(app, 'The lines that were read');
+  await app.finish('Add 1 line');
+  await app.press('Save draft');
+  await app.openTab('Profile');
+  await openSheet(app, 'Sign out', /^Sign out/);
+});
+
 test('counts in the thousands', async ({ company, openApp }) => {
   const home = await company.head.home();
   const json = { ...home, unread: 20_000, waitingTotal: 5000, waiting: { ...home.waiting, pre_approval: 5000 } };
