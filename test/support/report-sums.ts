@@ -32,11 +32,21 @@ function billed(invoices) {
   return total(bills, ({ amount, left }) => (left > 0n ? amount : 0n));
 }
 
-const SIGNS = { invoice_recorded: 1n, credit_note_recorded: 1n, invoice_voided: -1n };
+const INVOICING = { invoice_recorded: 1n, credit_note_recorded: 1n, invoice_voided: -1n };
+const PAYING = { payment_recorded: 1n, refund_recorded: 1n, payment_voided: -1n };
 
-function invoicedAt(entry, { timeline }) {
-  const soFar = timeline.slice(0, timeline.indexOf(entry) + 1);
-  return total(soFar, ({ kind, amount }) => (SIGNS[kind] ?? 0n) * minor(amount?.amount));
+/** When finance said that no more invoices will come, unless all has since been credited or undone. */
+function closingOf({ timeline }) {
+  let [closing, invoiced, paid] = [undefined, 0n, 0n];
+  for (const entry of timeline) {
+    const { kind, amount } = entry;
+    invoiced += (INVOICING[kind] ?? 0n) * minor(amount?.amount);
+    paid += (PAYING[kind] ?? 0n) * minor(amount?.amount);
+    const undoesAll = kind === 'credit_note_recorded' || (paid === 0n && (kind in INVOICING || kind in PAYING));
+    if (kind === 'finance_closed') closing = entry;
+    else if (invoiced === 0n && undoesAll) closing = undefined;
+  }
+  return closing;
 }
 
 /** `rates` are those of the approval, or else the first that were entered. */
@@ -59,10 +69,8 @@ export function sumsOf(request, rates) {
   const settled = ['evaluation', 'done'].includes(request.stage);
   const settledOn = settled ? dayOf(request.timeline.findLast(({ stage }) => stage === 'finance').at) : '9';
   const ownSpent = invoiced > 0n ? divide(paid * invoicedNet, invoiced) : divide(paid * net, minor(offer.amount));
-  const closing = request.timeline
-    .filter(({ kind }) => ['finance_closed', 'credit_note_recorded'].includes(kind))
-    .findLast((entry) => entry.kind === 'finance_closed' || invoicedAt(entry, request) === 0n);
-  const closedOn = closing?.kind === 'finance_closed' ? dayOf(closing.at) : '99';
+  const closing = closingOf(request);
+  const closedOn = closing ? dayOf(closing.at) : '99';
   const expectsInvoiceOn = (day) =>
     day < closedOn && (day < settledOn || billed(issuedBy(day)) * 100n < receivedBy(day) * 95n);
   const expected = closedOn === '99' && !settled ? net : BigInt(expectsInvoiceOn('9')) * receivedBy('9', net);
@@ -94,8 +102,10 @@ export function sumsOf(request, rates) {
     approved: convert(net),
     estimate: toCents(minor(request.estimatedTotal), request.currency, rates[request.currency]),
     unpaidOn: (day) => invoicedBy(day) - paidBy(day),
-    uninvoicedOn: (day) =>
-      expectsInvoiceOn(day) && receivedBy(day) > invoicedBy(day) ? receivedBy(day) - invoicedBy(day) : 0n,
+    uninvoicedOn(day) {
+      const rest = receivedBy(day) - (invoicedBy(day) > 0n ? invoicedBy(day) : 0n);
+      return expectsInvoiceOn(day) && rest > 0n ? rest : 0n;
+    },
   };
 }
 
