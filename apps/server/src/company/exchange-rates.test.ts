@@ -38,7 +38,7 @@ test('an import renews the date of a rate that it leaves unchanged, and its dry 
   company.clock.advance(32 * DAY);
   const admin = await withSession(company, company.admin);
   const oldRates = async () => (await admin.reports.attention()).oldRates.map(({ currency }) => currency);
-  const [file, log] = ['Date,DKK,USD\n2027-03-01,7.4600,1.10', await admin.company.audit()];
+  const [file, log] = [`Date,DKK,USD\n${company.day(0)},7.4600,1.10`, await admin.company.audit()];
 
   await importing(admin, 'exchange-rates', file, { dryRun: true });
   expect(await oldRates()).toEqual(['DKK', 'GBP', 'USD']);

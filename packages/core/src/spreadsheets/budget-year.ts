@@ -1,10 +1,12 @@
+import { isCurrency } from '../money/currency';
 import { financialYear, financialYearName } from '../reports/periods';
 import type { OfferedChoice } from './choices';
 import { isHeaderOf, YEARS } from './headers';
 import { BUDGET } from './kinds';
+import type { ImportNote } from './schemas';
 import type { Sheet } from './sheet';
 import { cellOf, headingAt, textOf, type Findings, type ReadingOptions, type Table } from './table';
-import { cellText } from './text-cells';
+import { cellText, squash } from './text-cells';
 
 /** The first year of `2027`, `FY27` or `2027/28`. */
 export function yearIn(text: string): number | undefined {
@@ -19,23 +21,46 @@ function likeliest<Item>(items: Item[], textOfItem: (item: Item) => string, this
   return [...items].sort((a, b) => rank(a) - rank(b))[0];
 }
 
+const textAbove = ({ titles, header }: Table, at: number) =>
+  cellText(titles.find(({ row }) => row === header.row - 1)?.cells[at]);
+
+/** The columns that are called a budget, or else those with a year for a heading and no other word, such as “Actual”. */
+function budgetColumns(table: Table): number[] {
+  const called = table.headers.flatMap((header, at) => (isHeaderOf(BUDGET, header) ? at : []));
+  if (table.positions.has('budget')) return called;
+  const taken = [...table.positions.values()];
+  return table.header.cells.flatMap((cell, at) => {
+    if (taken.includes(at) || !yearIn(cellText(cell))) return [];
+    const words = `${textAbove(table, at)} ${cellText(cell).replace(YEARS, '')}`;
+    return !squash(words) || isCurrency(squash(words).toUpperCase()) || isHeaderOf(BUDGET, words) ? at : [];
+  });
+}
+
+/** A list needs no budgets, so their absence is pointed out only where a column may have them. */
+function unreadBudgets({ headers, positions }: Table): ImportNote[] {
+  const taken = [...positions.values()];
+  const unread = headers.filter((_, at) => !taken.includes(at));
+  const header = unread.find((text) => /budget/i.test(text)) ?? unread.find(yearIn);
+  if (!header) return [];
+  const message = `No budgets are imported. If “${header}” has them, match that column to Budget`;
+  return [{ code: 'no_budgets', row: null, message }];
+}
+
 /** Finds the financial year that the budgets are for: in their heading, a Year column, a title or the sheet's name. */
 export function withBudgetYear(
   found: Table,
   sheet: Sheet,
   { company, columns = {}, budgetYear: chosen }: ReadingOptions,
 ): Findings & { table: Table; budgetYear?: number; writtenYear?: number } {
-  const matched = found.positions.get('budget');
-  if (matched === undefined) return { table: found };
   const thisYear = financialYear(company).year;
   const nameOf = (year: number) => financialYearName(financialYear(company, year));
 
   // A header of two rows has the year above the word.
-  const above = (at: number) => cellText(found.titles.find(({ row }) => row === found.header.row - 1)?.cells[at]);
+  const above = (at: number) => textAbove(found, at);
   const headingOf = (at: number) => `${headingAt(found, at)} ${above(at).replace(YEARS, '') ? '' : above(at)}`.trim();
-  const budgets =
-    'budget' in columns ? [] : found.headers.flatMap((header, at) => (isHeaderOf(BUDGET, header) ? at : []));
-  const position = likeliest(budgets, headingOf, chosen ?? thisYear) ?? matched;
+  const budgets = 'budget' in columns ? [] : budgetColumns(found);
+  const position = likeliest(budgets, headingOf, chosen ?? thisYear) ?? found.positions.get('budget');
+  if (position === undefined) return { table: found, notes: 'budget' in columns ? [] : unreadBudgets(found) };
   const table = { ...found, positions: new Map(found.positions).set('budget', position) };
 
   const years = table.positions.has('year')

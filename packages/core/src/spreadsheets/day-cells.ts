@@ -47,13 +47,17 @@ const ORDERS: { value: DateOrder; label: string }[] = [
   { value: 'month-first', label: 'Month first, as in 12/31/2027' },
 ];
 
+/** The last day that has begun anywhere: it may be tomorrow already where a file was made. */
+export const latestDay = (today: Day) => addDays(today, 1);
+
 /** Reads a column of days that have passed. Their order is the one chosen, or else the only one that fits them all. */
 export function pastDays(column: readonly Cell[], today: Day, chosen?: DateOrder) {
   const slashed = [...new Set(column.map((cell) => cellText(cell)))].filter((text) =>
     /\b\d\d?[/-]\d\d?[/-]\d/.test(text),
   );
+  const latest = latestDay(today);
   const fitting = ORDERS.filter(({ value }) =>
-    slashed.every((text) => daysIn(text, value).some((day) => day <= today)),
+    slashed.every((text) => daysIn(text, value).some((day) => day <= latest)),
   );
   const shown = fitting.length === 1 ? fitting[0]?.value : undefined;
   const isOpen = !shown && slashed.some((text) => daysIn(text).length > 1);

@@ -6,10 +6,11 @@ import type { Positions, Table } from './table';
 import { cellText, squash } from './text-cells';
 
 /**
- * `2027`, `FY27` or `2027/28`, but not the year of a date.
+ * `2027`, `FY27`, `'27` or `2027/28`, but not the year of a date.
  * The groups are the first year's last two digits, in either spelling, and the second year.
  */
-export const YEARS = /(?:fy ?'?(?:20)?(\d\d)|(?<!\d[./-]?|\d [a-z]+ )20(\d\d))(?: ?[/–-] ?((?:20)?\d\d))?(?![./-]?\d)/i;
+export const YEARS =
+  /(?:(?:fy[ _-]?['‘’]?(?:20)?|(?<!\d|\d [a-z]+ )['‘’])(\d\d)|(?<!\d[./-]?|\d [a-z]+ )20(\d\d))(?: ?[/–-] ?((?:20)?\d\d))?(?![./-]?\d)/i;
 
 export function headersOf(cells: readonly Cell[]): string[] {
   const seen = new Map<string, number>();

@@ -30,6 +30,28 @@ describe('a total', () => {
     });
   });
 
+  test.each([
+    [['Desk|2|300', 'Zu zahlen|2|600'], '1800.00'],
+    [['Desk|2|300', 'Zu zahlen|1|600'], '1200.00'],
+    [['Desk|1|300', 'Zu zahlen|1|300'], '600.00'],
+    [['Desk|2|300', 'Zu zahlen|1|600', 'Versand|1|10'], '1210.00'],
+  ])('of a single line may be a second line, so it is kept and named in %j', (rows, total) => {
+    expect(lines([ORDER[0], ...rows])).toMatchObject({
+      total,
+      notes: [
+        'Row 3 (“Zu zahlen”) may be the total of the line above. It is added as a line, so remove it if it is a total',
+      ],
+    });
+  });
+
+  test.each([
+    [['Desk|2|300', 'Cabinet|3|600']],
+    [['Cyan|1|50', 'Magenta|1|50', 'Yellow|1|50']],
+    [['Desk|2|300', 'Cabinet|1|600', 'Total||1200']],
+  ])('of a single line is not suspected in %j', (rows) => {
+    expect(lines([ORDER[0], ...rows])).toMatchObject({ problems: [], notes: [] });
+  });
+
   test('is known by its name, whatever the remarks beside it say', () => {
     const rows = ['Item|Qty|Price|Brand', 'Oil|2|10|Total', 'Total||20|checked by Kim'];
     expect(lines(rows)).toMatchObject({ total: '20.00', problems: [], notes: [] });
@@ -52,6 +74,7 @@ describe('a total', () => {
     [['Everything|3|420', ...ORDER.slice(1)], '420.00'],
     [['Desk|2|300', 'Chair|4|100', 'Alles|6|400'], '1000.00'],
     [['Desk|2|300', 'Amount due|2|600'], '600.00'],
+    [['Desk|2|300', 'Netto|1|600', 'MwSt|1|114', 'Zu zahlen|1|714'], '714.00'],
     [[...ORDER.slice(1), 'Net|1|420', 'VAT|1|79.80', 'To pay|1|499.80'], '499.80'],
   ])('is found in %j', (rows, total) => {
     const reading = lines([ORDER[0], ...rows]);

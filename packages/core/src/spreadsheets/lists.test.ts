@@ -71,12 +71,38 @@ describe('a budget’s year', () => {
     [['Code|Name|Budget (as of 2026-12-30)', '1|Lab|5'], 2027],
     [['Budgets, printed 30 December 2026', 'Code|Name|Budget', '1|Lab|5'], 2027],
     [['Code|Name|Budget 2028', '1|Lab|5'], 2028],
+    [["Code|Name|Budget '28", '1|Lab|5'], 2028],
+    [['Code|Name|Budget ’26|Budget ’27', '1|Lab|1|5'], 2027],
+    [['Code|Name|FY28 budget', '1|Lab|5'], 2028],
+    [['Code|Name|FY’28 budget', '1|Lab|5'], 2028],
+    [['Code|Name|fy_28_budget', '1|Lab|5'], 2028],
+    [[['Code', 'Name', 2026, 2027, 2028], '1|Lab|1|5|9'], 2027],
+    [['Code|Name|FY28 (EUR)', '1|Lab|5'], 2028],
+    [['Code|Name|2027|Budget 2028', '1|Lab|1|5'], 2028],
+    [['||Actual|Budget', 'Code|Name|2027|2028', '1|Lab|1|5'], 2028],
     [['Code|Name|budget_2026|budget_2028', '1|Lab|1|5'], 2028],
     [['Budget plan 2028', 'Code|Name|Budget', '1|Lab|5'], 2028],
     [['Code|Name|Year|Budget', '1|Lab|2026|5'], 2026],
   ])('in %j is %i', (rows, budgetYear) => {
     const notes = budgetYear === 2027 ? [] : [`These budgets are for ${budgetYear}. Those for 2027 stay as they are`];
     expect(centres(rows)).toMatchObject({ budgets: ['5'], budgetYear, notes });
+  });
+
+  test.each(['Budget 28', 'Approved budget', 'Plan 2028', '2027 (actual)'])(
+    'is not guessed from “%s”, and the preview names the column',
+    (header) => {
+      expect(centres([`Code|Name|${header}`, '1|Lab|5'])).toMatchObject({
+        budgets: [undefined],
+        notes: [`No budgets are imported. If “${header}” has them, match that column to Budget`],
+      });
+    },
+  );
+
+  test('is not looked for once the person has left the budgets out', () => {
+    expect(centres(['Code|Name|2027', '1|Lab|5'], { columns: { budget: null } })).toMatchObject({
+      budgets: [undefined],
+      notes: [],
+    });
   });
 
   test('follows the column that the person matches, and is the same in every row', () => {
@@ -149,6 +175,25 @@ describe('a rate', () => {
     expect(rates(['Date|Currency|Rate', '2027-03-01|USD|1.1', '2027-03-02|USD|1.2']).values).toMatchObject([
       { rate: '1.2' },
     ]);
+  });
+
+  test.each([
+    [(date) => ['Currency|Rate|Date', `USD|1.1|${date}`]],
+    [(date) => [`Rates as of ${date}`, 'Currency|Rate', 'USD|1.1']],
+    [(date) => ['Date|USD|EUR', `${date}|1.1|1`]],
+  ])('may be dated tomorrow, for another time zone, but no later (%#)', (dated) => {
+    for (const tomorrow of ['2027-03-11', '11/03/2027'])
+      expect(rates(dated(tomorrow))).toMatchObject({ values: [{ date: '2027-03-11' }], problems: [] });
+    const { values, problems } = rates(dated('2027-03-12'));
+    expect(values).toEqual([]);
+    expect(problems[0]).toContain('This rate is dated 12 March 2027, which is in the future');
+  });
+
+  test('of the future does not take the place of today’s', () => {
+    expect(rates(['Date|Currency|Rate', '2027-03-10|USD|1.1', '2072-03-09|USD|1.2'])).toMatchObject({
+      values: [{ rate: '1.1' }],
+      problems: [[3, 'Date', expect.stringContaining('in the future')]],
+    });
   });
 
   test('asks for the order of day and month only if both have passed', () => {

@@ -1,6 +1,6 @@
 import { daysBetween, formatDay, type Day } from '../calendar';
 import { OLD_RATE_DAYS } from '../money/exchange';
-import { daysIn, pastDays } from './day-cells';
+import { daysIn, latestDay, pastDays } from './day-cells';
 import type { SheetRow } from './sheet';
 import { cellOf, headingAt, textOf, type Findings, type ReadingOptions, type Table } from './table';
 import { cellText } from './text-cells';
@@ -28,10 +28,13 @@ export function withRateDates(
     const [day = '', other] = daysOf(dateCell(row));
     return { row, day: other ? '' : day, currency: cellText(cellOf(table, row, 'currency')).toUpperCase() };
   });
+  // A row of the future replaces no other. It is kept so that it gets its problem.
+  const latest = latestDay(company.today);
   const newest = new Map<string, Day>();
-  for (const { currency, day } of dated) if (day > (newest.get(currency) ?? '')) newest.set(currency, day);
+  for (const { currency, day } of dated)
+    if (day <= latest && day > (newest.get(currency) ?? '')) newest.set(currency, day);
   const rows = dated
-    .filter(({ currency, day }) => !day || day === newest.get(currency))
+    .filter(({ currency, day }) => !day || day > latest || day === newest.get(currency))
     .map(({ row, day }) => ({ ...row, cells: row.cells.map((cell, at) => (at === position && day) || cell) }));
 
   const [oldest = company.today] = [...newest.values()].sort();

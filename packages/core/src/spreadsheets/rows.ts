@@ -1,11 +1,12 @@
 import Big from 'big.js';
-import type { Day } from '../calendar';
+import { formatDay, type Day } from '../calendar';
 import { currencyDigits, isCurrency } from '../money/currency';
 import { FINE_DECIMALS } from '../money/format';
 import type { Decimal } from '../money/money';
 import { RATE_DECIMALS } from '../schemas/company';
 import { yearIn } from './budget-year';
 import { canMean, currencyMarkAt, currencyNamedIn, namesCurrency } from './currency-marks';
+import { latestDay } from './day-cells';
 import type { DecimalMarks } from './decimal-marks';
 import { SHEET_LAYOUTS, type SheetField } from './kinds';
 import { numbersIn } from './number-cells';
@@ -78,6 +79,7 @@ export function* readRows(table: Table, context: Context, options: ReadingOption
   const joinsName = columns.some(({ field }) => field.use === 'part');
   const numbers = columns.filter(({ field }) => isNumeric(field));
   const knowsCurrency = kind !== 'lines' || options.currency !== undefined;
+  const latest = latestDay(options.company.today);
   // An empty surplus cell shows a shifted row too, unless every row ends with one.
   const shortest = table.rows.reduce((least, { cells }) => Math.min(least, cells.length), Infinity);
   const width = Math.max(table.header.cells.length, shortest);
@@ -112,6 +114,8 @@ export function* readRows(table: Table, context: Context, options: ReadingOption
       else if (kind === 'users' && marks.length > 0) values.currency = meant;
     }
     for (const [name, message] of contradictions(values, context, currency)) faults.set(name, { message });
+    if (typeof values.date === 'string' && values.date > latest)
+      faults.set('date', { message: `This rate is dated ${formatDay(values.date)}, which is in the future` });
     if (joinsName) values.name = joinedName(values);
 
     const { data, error } = schema.safeParse(values);

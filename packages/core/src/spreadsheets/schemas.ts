@@ -40,6 +40,7 @@ export const ImportNote = z.object({
     'discount',
     'other_currency',
     'other_year',
+    'no_budgets',
     'old_rates',
     'replaces_newer_rates',
     'step_down',

@@ -116,14 +116,24 @@ export function withoutTotalRows(
     return 0;
   }
 
+  const rowsBelow = ({ row }: SheetRow) => table.rows.filter((other) => other.row > row);
+
   function isTotal(row: SheetRow, own: Sums, all: Sums, section: Sums): boolean {
     if (kind !== 'lines') return isSumOf(row, own, all) || isSumOf(row, own, section);
-    const below = table.rows.filter((other) => other.row > row.row);
+    const below = rowsBelow(row);
     const others = row === table.rows[0] ? [below.map(figuresOf).reduce(plus, noSums())] : [all, section];
     // A total further down shows whether the file itself counts this row as a line.
     if (others.some((sums) => isSumOf(row, own, sums)))
       return !(own.amount > 0 && linesInNextTotal(plus(all, own), below) > 0);
-    return all.count > 1 && addsUp(own, all) && linesInNextTotal(all, below) > all.count;
+    return addsUp(own, all) && linesInNextTotal(all, below) > all.count;
+  }
+
+  /** Two real lines have the same amount too often for the second to be left out. */
+  function mayBeTotalOfOneLine(row: SheetRow, own: Sums, line: Sums): boolean {
+    if (line.count !== 1 || !addsUp(own, line) || ![1, line.quantity].includes(own.quantity)) return false;
+    // Lists often begin with several things at one price.
+    if (row !== last && own.price === line.price) return false;
+    return isComplete(row) && linesInNextTotal(plus(line, own), rowsBelow(row)) === 0;
   }
 
   const [rows, totals, notes]: [SheetRow[], SheetRow[], ImportNote[]] = [[], [], []];
@@ -144,6 +154,11 @@ export function withoutTotalRows(
       note('total_kept', 'looks like a total, but is kept');
     } else if (kind === 'cost-centres' && row === last && all.count > 1 && addsUp(own, all)) {
       note('possible_total', 'has the sum of the other budgets. If it is a total, take it out of the file');
+    } else if (kind === 'lines' && mayBeTotalOfOneLine(row, own, section)) {
+      note(
+        'possible_total',
+        'may be the total of the line above. It is added as a line, so remove it if it is a total',
+      );
     }
 
     rows.push(row);
