@@ -59,9 +59,9 @@ function sign(situation: Situation, excess: Excess, { comment }: CommentInput): 
 
 /** The checks and the effect of accepting one kind of excess. It grants nothing of the other kinds. */
 export function accepting(kind: AcceptanceKind): { when: Guard; guards: Guard[]; effect: Effect<CommentInput> } {
-  function withExcess<Result>({ purchase }: Situation, use: (excess: Excess) => Result): Result | Refusal {
+  function withExcess<Result>({ purchase }: Situation, judge: (excess: Excess) => Result): Result | Refusal {
     const excess = findExcess(purchase, kind);
-    return excess ? use(excess) : refuse('no_overrun', { message: SENTENCES[kind].nothingToAccept });
+    return excess ? judge(excess) : refuse('no_overrun', { message: SENTENCES[kind].nothingToAccept });
   }
   return {
     when: (situation) => withExcess(situation, () => undefined),

@@ -12,7 +12,7 @@ import { ITEM_ACTIONS } from '../vocabulary';
 import { signaturesView } from './signatures';
 
 export function financeView(situation: Situation, financeId: string): FinanceView {
-  const { purchase, facts } = situation;
+  const { purchase } = situation;
   const { invoiced, paid, outstanding, status } = ledgerOf(purchase);
   const { amount: payable, excesses } = payableOf(purchase);
   const goods = goodsReceived(purchase);
