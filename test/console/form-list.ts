@@ -23,7 +23,8 @@ const shortDay = (day) => new Date(day).toLocaleDateString('en-GB', { dateStyle:
  * - `path` and `opener`: the page, and the button that opens the form. `open(round)` can stand in for `path`.
  * - `typed(round)`: a value for each label. The first must be on screen after saving, unless there is `shown(round)`.
  * - `submit`, and `confirm(round)` if saving asks a question.
- * - `stored()`: the rounds that the server holds. With `edits`, each round replaces the one before.
+ * - `adds()` reads the records to which each round adds one, or `edits()` the one that each round changes. `stored()`
+ *   gives the rounds that the server holds, where the records do not name them.
  * - `conflict(round)`: what someone else does first, after which the page says `told`. With `merged`, saving again
  *   must keep both people's changes.
  * - `keepsFirst`: what the page says where a try that was saved cannot be corrected. `once` means that the form
@@ -35,7 +36,7 @@ export const FORMS = {
     opener: 'Add user',
     typed: (round) => ({ Name: `Trial ${round}`, 'E-mail address': `t${round}@aldergate.test` }),
     submit: 'Add user',
-    stored: () => roundsIn(admin.users.list()),
+    adds: () => admin.users.list(),
     conflict: (round) => other.users.create({ name: 'Quinn Quick', email: `t${round}@aldergate.test` }),
     told: 'Quinn Quick already has',
   }),
@@ -54,7 +55,7 @@ export const FORMS = {
     opener: 'Add supplier',
     typed: (round) => ({ Name: `Trial ${round}`, 'Tax number': `DE${round}` }),
     submit: 'Add supplier',
-    stored: () => roundsIn(admin.suppliers.list()),
+    adds: () => admin.suppliers.list(),
     conflict: (round) => other.suppliers.create({ name: 'Quick & Co', taxNumber: `DE${round}` }),
     told: 'Quick & Co already has this tax number',
   }),
@@ -73,7 +74,7 @@ export const FORMS = {
     opener: 'Add cost centre',
     typed: (round) => ({ Name: `Trial ${round}`, Code: `T${round}`, 'Budget for this financial year': '900' }),
     submit: 'Add cost centre',
-    stored: () => roundsIn(admin.costCentres.list()),
+    adds: () => admin.costCentres.list(),
     conflict: (round) => other.costCentres.create({ name: 'Quarry', code: `T${round}` }),
     told: 'Quarry already has',
   }),
@@ -139,7 +140,7 @@ export const FORMS = {
     opener: 'New key',
     typed: (round) => ({ Name: `Trial ${round}` }),
     submit: 'Create key',
-    stored: () => roundsIn(other.integrations.listKeys()),
+    adds: () => other.integrations.listKeys(),
     conflict: () => other.users.update(admin.id, { roles: ['buyer'] }),
     told: 'Your roles do not open this page',
   }),
@@ -151,7 +152,7 @@ export const FORMS = {
       typed: (round) => ({ 'Receiver’s address': `https://ledger.test/trial-${round}` }),
       shown: (round) => `/trial-${round}`,
       submit: 'Add webhook',
-      stored: () => roundsIn(other.integrations.listWebhooks()),
+      adds: () => other.integrations.listWebhooks(),
       conflict: () => other.users.update(admin.id, { roles: ['buyer'] }),
       told: 'Your roles do not open this page',
     };
@@ -177,8 +178,7 @@ export const FORMS = {
       typed: (round) => ({ Reference: `Trial ${round}` }),
       shown: (round) => `: R-${round}`,
       submit: 'Record as paid',
-      stored: () =>
-        roundsIn(Promise.all(requests.map(async ({ id }) => (await finance.requests.get(id)).finance.payments))),
+      adds: () => Promise.all(requests.map(async ({ id }) => (await finance.requests.get(id)).finance.payments)),
       keepsFirst: /Already recorded: R-3, as paid on .* with the reference “Trial 3”/,
       conflict: () => pay(requests[0], '250'),
       told: /Not recorded: R-5.*Last change: Payment recorded, by Fay Finance/,
@@ -189,7 +189,7 @@ export const FORMS = {
     typed: (round) => ({ 'Choose a file': { csv: `Code,Name\nT${round},Trial ${round}` } }),
     shown: () => '1 row imported',
     submit: 'Import 1 row',
-    stored: () => roundsIn(admin.costCentres.list({ active: true })),
+    adds: () => admin.costCentres.list({ active: true }),
     conflict: (round) => other.costCentres.create({ code: `T${round}`, name: `Trial ${round}`, active: false }),
     told: '0 rows imported',
   }),
@@ -209,7 +209,7 @@ export const FORMS = {
       }),
       submit: 'Create the company',
       once: true,
-      stored: () => roundsIn(Promise.all(installations.map(({ url }) => clientFor(url).installation()))),
+      adds: () => Promise.all(installations.map(({ url }) => clientFor(url).installation())),
       conflict: () => foundCompany(installations[0].services, FOUNDING),
       told: 'Aldergate Works is set up',
     };

@@ -22,8 +22,11 @@ export function findForms(folder, sign) {
 }
 
 /** Markup and other scripts, half a number, a number that fits nowhere, and last of all nothing. */
-const JUNK_TEXTS = ['<b>{{x}}</b> $t(y) \'"\\ %s 💥 مرحبا', '-', '-1,.e9', '9'.repeat(29), '0.0000000001', ''];
+export const JUNK_TEXTS = ['<b>{{x}}</b> $t(y) \'"\\ %s 💥 مرحبا', '-', '-1,.e9', '9'.repeat(29), '0.0000000001', ''];
 const JUNK_BY_TYPE = { date: ['0002-01-01', '9999-12-31', ''], number: ['-1', '9'.repeat(29), ''] };
+
+/** The kinds of junk that a browser lets into a field of this type. */
+export const junkFor = (type) => JUNK_BY_TYPE[type] ?? JUNK_TEXTS;
 
 const NOT_TYPED = '[type=checkbox], [type=radio], [type=file], [type=color], [type=range], [readonly], :disabled';
 
@@ -40,7 +43,7 @@ export async function typeJunk(scope, afterEach = () => undefined) {
   const before = await Promise.all(fields.map((field) => field.evaluate(({ type, value }) => ({ type, value }))));
   for (const round of fields.length > 0 ? JUNK_TEXTS.keys() : []) {
     for (const [at, field] of fields.entries()) {
-      const junk = (JUNK_BY_TYPE[before[at].type] ?? JUNK_TEXTS)[round];
+      const junk = junkFor(before[at].type)[round];
       if (junk !== undefined) await field.fill(junk);
     }
     await afterEach();
@@ -71,11 +74,8 @@ export async function doubleTap(button, gapMs = 200) {
 
 const isWrite = (request) => request.method() !== 'GET';
 
-/**
- * Runs `act`, lets the server carry out the first call that `matches`, and drops its answer. Gives the status that the
- * page never saw.
- */
-export async function dropReply(page, act, matches = isWrite) {
+/** Runs `act`, and gives the route of the first call that `matches`, which has not yet reached the server. */
+export async function holdCall(page, act, matches = isWrite) {
   let take;
   const taken = new Promise((resolve) => (take = resolve));
   let armed = true;
@@ -89,7 +89,15 @@ export async function dropReply(page, act, matches = isWrite) {
     },
   );
   await Promise.all([page.waitForRequest(matches), act()]);
-  const route = await taken;
+  return taken;
+}
+
+/**
+ * Runs `act`, lets the server carry out the first call that `matches`, and drops its answer. Gives the status that the
+ * page never saw.
+ */
+export async function dropReply(page, act, matches) {
+  const route = await holdCall(page, act, matches);
   const reply = await route.fetch();
   await route.abort();
   return reply.status();

@@ -12,11 +12,12 @@ const IN_DOUBT = 'It is not known whether this was done, so check before you try
 export function useAction(work: () => Promise<unknown>, ask = () => Promise.resolve(true)) {
   const oneAtATime = useOneAtATime();
   const { mutateAsync, isPending } = useMutation({
-    mutationFn: () => work(),
+    // It does the work that was asked about, even if the page has changed while the question was open.
+    mutationFn: (asked: typeof work) => asked(),
     onError: (failure) =>
       toastFailure(isUnanswered(failure) ? { message: `${failure.message}. ${IN_DOUBT}` } : failure),
     onSettled: refreshAll,
   });
-  const run = () => oneAtATime(async () => (await ask()) && Promise.allSettled([mutateAsync()]));
+  const run = () => oneAtATime(async () => (await ask()) && Promise.allSettled([mutateAsync(work)]));
   return { run, busy: isPending };
 }
