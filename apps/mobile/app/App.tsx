@@ -21,6 +21,7 @@ import '@/i18n';
 import { useAlerts, useDeviceRegistration } from '@/queries/alerts';
 import { createQueryClient, openCache } from '@/queries/cache';
 import { useCostCentres } from '@/queries/company';
+import { useRemoveOutdatedDrafts } from '@/queries/drafts';
 import { useLiveUpdates } from '@/queries/live-updates';
 import { useFreshUser } from '@/queries/people';
 import { useFetchAhead } from '@/queries/requests';
@@ -95,6 +96,7 @@ function Inside({ user, link }: { user: Me; link: string | null }) {
 function KeepFresh() {
   useFreshUser();
   useFetchAhead();
+  useRemoveOutdatedDrafts();
   useCostCentres();
   useLiveUpdates();
   useAlerts();

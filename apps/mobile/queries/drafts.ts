@@ -1,10 +1,12 @@
-import type { Instant, LineInput, Me, RequestInput } from '@countersign/core';
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import type { Instant, LineInput, Me, RequestDetail, RequestInput } from '@countersign/core';
+import { matchQuery, useQuery, useQueryClient, type Query } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useUser } from '@/context/account';
 import { draftFiles } from '@/device/draft-files';
 import { store } from '@/device/store';
 import type { LocalFile } from '@/device/types';
 import { PASSING } from './cache';
+import { requestKeys } from './requests';
 
 export type DraftValues = Omit<RequestInput, 'fileIds'>;
 
@@ -80,6 +82,29 @@ export function useWriteDraft() {
     await inTurn(() => write(prefix + id, draft && { ...draft, id, savedAt: Date.now() }));
     await queryClient.invalidateQueries({ queryKey: LIST_KEY });
   };
+}
+
+/**
+ * Deletes the changes to a returned request as soon as the app learns that it has moved on. The editor cannot do so
+ * when the reply to Submit was lost, or when the request was submitted or cancelled elsewhere.
+ */
+export function useRemoveOutdatedDrafts(): void {
+  const prefix = prefixFor(useUser());
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    async function removeIfOutdated({ id, version }: RequestDetail) {
+      const { basedOn = version } = (await read(prefix + id)) ?? {};
+      if (basedOn < version) await write(prefix + id, null);
+    }
+    return queryClient.getQueryCache().subscribe((event) => {
+      if (event.type !== 'updated' || event.action.type !== 'success') return;
+      const query = event.query as Query;
+      if (!matchQuery({ queryKey: requestKeys.details }, query)) return;
+      const request = query.state.data as RequestDetail;
+      // If this fails, it is tried again when the request is next loaded.
+      if (request.status !== 'draft') inTurn(() => removeIfOutdated(request)).catch(() => undefined);
+    });
+  }, [prefix, queryClient]);
 }
 
 /** Also counts unsent changes to returned requests. */

@@ -21,6 +21,7 @@ export type ListFilter = Partial<Pick<RequestQuery, 'status' | 'stage' | 'waitin
 
 export const requestKeys = {
   lists: ['requests', 'list'],
+  details: ['requests', 'detail'],
   detail: (id: string) => ['requests', 'detail', id],
 };
 

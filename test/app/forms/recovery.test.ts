@@ -89,6 +89,26 @@ test('edits to a returned request can be discarded', async ({ company, openApp }
   await rita.seesNo('Discard changes');
 });
 
+test('a returned request leaves no draft after a lost reply and a reload', async ({ company, openApp }) => {
+  const request = await company.head.requests.decide(await company.submitted(), {
+    outcome: 'returned',
+    comment: 'Why?',
+  });
+  const rita = await openApp(company.requester, pathOf(request, '/edit'));
+  await rita.fill({ Title: 'Anvils' });
+  await attach(rita, 'anvil.pdf');
+  await expect.poll(() => storedText(rita)).toContain('basedOn');
+  await dropReply(
+    rita.page,
+    () => rita.press('Submit'),
+    (call) => call.url().includes(request.id) && call.method() !== 'GET',
+  );
+  await rita.page.reload();
+  await rita.press('Back');
+  await rita.isAtStage('Pre-approval');
+  await expect.poll(() => storedText(rita)).not.toContain('basedOn');
+});
+
 // Without `openApp`, which fails a test whose page logs a crash.
 test('a crash stays in its screen, which gives back what was entered', async ({ company, browser }) => {
   const request = await company.delivered();

@@ -65,7 +65,7 @@ export function RequestForm({ id, original, draft, returned, send }: RequestForm
     schema: RequestInput,
     check: ({ neededBy }) => checkNotPast('neededBy', neededBy, today),
   });
-  const keeper = useDraftKeeper({ id, basedOn: returned?.version, original, draft, form, lines, files: uploads.files });
+  const keeper = useDraftKeeper({ id, returned, original, draft, form, lines, files: uploads.files });
   const currency = useWatch({ control: form.control, name: 'currency' });
   const { errors } = useFormState({ control: form.control, name: 'lines' });
 
@@ -169,7 +169,14 @@ export function RequestForm({ id, original, draft, returned, send }: RequestForm
           submission={submission}
           onShowSaved={discardAndLeave}
           permit={returned && permitFor(returned, 'edit')}
-          beside={<Button look="outline" label={t('editor.saveDraft')} onPress={() => void saveAndLeave()} />}
+          beside={
+            <Button
+              look="outline"
+              label={t('editor.saveDraft')}
+              disabled={keeper.movedOn}
+              onPress={() => void saveAndLeave()}
+            />
+          }
         />
       </ActionBar>
       {deleting && (

@@ -1,4 +1,4 @@
-import type { LineInput, RequestInput } from '@countersign/core';
+import type { LineInput, RequestDetail, RequestInput } from '@countersign/core';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { CheckedForm } from '@/components/form/checked-form';
 import { useWriteDraft, type Draft, type DraftValues, type OpenLine } from '@/queries/drafts';
@@ -10,7 +10,8 @@ export type RequestFormState = CheckedForm<HeaderValues, RequestInput>;
 /** The lines are held beside the form, so that a keystroke costs the same however many there are. */
 export type HeaderValues = Omit<DraftValues, 'lines'> & { lines?: undefined };
 
-interface Typing extends Pick<Draft, 'id' | 'basedOn' | 'files'> {
+interface Typing extends Pick<Draft, 'id' | 'files'> {
+  returned?: RequestDetail;
   original: DraftValues;
   /** As the editor found it. */
   draft?: Draft | null;
@@ -19,7 +20,7 @@ interface Typing extends Pick<Draft, 'id' | 'basedOn' | 'files'> {
 }
 
 /** Saves the draft whenever typing pauses, and when the editor closes. An untouched form leaves no draft. */
-export function useDraftKeeper({ id, basedOn, original, draft: found, form, lines, files }: Typing) {
+export function useDraftKeeper({ id, returned, original, draft: found, form, lines, files }: Typing) {
   const { getValues, subscribe } = form;
   const writeDraft = useWriteDraft();
   const [outcome, setOutcome] = useState<'none' | 'stored' | 'failed'>(found ? 'stored' : 'none');
@@ -28,6 +29,7 @@ export function useDraftKeeper({ id, basedOn, original, draft: found, form, line
   const saveAfterPause = useRef<() => void>(undefined);
   const discarded = useRef(false);
   const lastSaved = useRef({ lines, files });
+  const movedOn = returned !== undefined && returned.status !== 'draft';
 
   async function save({ evenUntouched }: { evenUntouched: boolean }) {
     clearTimeout(timer.current);
@@ -36,8 +38,8 @@ export function useDraftKeeper({ id, basedOn, original, draft: found, form, line
     const values = { ...getValues(), lines };
     const touched =
       files.length > 0 || openLine.current !== undefined || JSON.stringify(values) !== JSON.stringify(original);
-    const draft =
-      !discarded.current && (touched || evenUntouched) ? { basedOn, values, files, openLine: openLine.current } : null;
+    const wanted = !discarded.current && !movedOn && (touched || evenUntouched);
+    const draft = wanted ? { basedOn: returned?.version, values, files, openLine: openLine.current } : null;
     try {
       await writeDraft(id, draft);
       setOutcome(draft ? 'stored' : 'none');
@@ -67,7 +69,9 @@ export function useDraftKeeper({ id, basedOn, original, draft: found, form, line
   }, [subscribe]);
 
   return {
-    stored: outcome === 'stored',
+    /** The request is no longer with its requester, so there is nothing to keep changes for. */
+    movedOn,
+    stored: outcome === 'stored' && !movedOn,
     failed: outcome === 'failed',
     saveNow: () => save({ evenUntouched: true }),
     keepOpenLine: (line: OpenLine | undefined) => {
