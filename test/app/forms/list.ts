@@ -14,7 +14,10 @@ import { REQUEST_FORMS } from './request-forms';
  * - `edit`: what to change after a lost reply. It is required if the form has fields and sends them.
  *   `afterEdit` is for a form that can go on to save that change too.
  * - `conflict`, if the form starts from stored values: a colleague's `change`, the `fields` that must follow it, the
- *   `notes` under them and what is `stored` in the end. It is false if the form sends no version.
+ *   `notes` under them and what is `stored` in the end. `submit` names the button if it is another by then.
+ * - `race`, in its place, if the form sends no version: a `change` that reaches the server just before the form does.
+ *   The form is then either `refused` in these words, or ends as usual. Its other values replace the entry's own.
+ * - `noConflict`: why nobody else can get in the form's way. A form that meets no conflict fails without it.
  *
  * A form that is about no request gives its `path` and a way to `read` what is stored. A `local` one sends nothing,
  * and one that is `keptAsDraft` does not ask before a reload.

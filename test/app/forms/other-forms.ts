@@ -10,6 +10,7 @@ const itemsOf = async (listing) => (await listing).items;
 const addingLines = (requester) => ({
   by: requester,
   local: true,
+  noConflict: 'It changes only a draft on this device',
   path: newDraft,
   read: async (_, app) => ({
     lines: await app.button(/^File/).count(),
@@ -26,7 +27,7 @@ const addingTo = (list) => ({
 });
 
 export const OTHER_FORMS = {
-  RequestForm: ({ requester, day }) => ({
+  RequestForm: ({ requester, admin, day }) => ({
     ...addingTo(requester.requests.list),
     by: requester,
     path: newDraft,
@@ -37,6 +38,10 @@ export const OTHER_FORMS = {
     submit: 'Submit',
     stored: [{ title: 'Hand tools' }],
     shows: ['Timeline', 'Hand tools'],
+    race: {
+      change: () => admin.costCentres.create({ code: 'OF', name: 'Office' }),
+      refused: 'Choose one of the company’s active cost centres',
+    },
   }),
 
   LineSheet: ({ requester }) => ({
@@ -62,9 +67,10 @@ export const OTHER_FORMS = {
     submit: (app) => app.sheet.pickFiles('Pick a file', { 'drawing.pdf': SAMPLES.pdf }),
     stored: [{ name: 'drawing.pdf' }],
     shows: ['My own files', 'drawing.pdf'],
+    noConflict: 'It adds a private file, which depends on nothing that others can change',
   }),
 
-  AwaySheet: ({ head, hire, day }) => ({
+  AwaySheet: ({ head, admin, hire, day }) => ({
     by: head,
     async prepare() {
       const [earlier] = await itemsOf(head.delegations.list());
@@ -82,13 +88,20 @@ export const OTHER_FORMS = {
     read: () => itemsOf(head.delegations.list()),
     stored: [{ endsOn: day(5) }],
     shows: ['Dana Deputy stands in for you'],
+    race: {
+      async change() {
+        const [deputy] = await itemsOf(admin.users.list({ q: 'Dana' }));
+        await admin.delegations.create({ fromUserId: head.id, toUserId: deputy.id, startsOn: day(), endsOn: day(2) });
+      },
+      refused: 'Dana Deputy already stands in on some of these days',
+    },
   }),
 
-  DelegationRow: ({ head, hire, day }) => ({
+  DelegationRow: ({ head, admin, hire, day }) => ({
     by: head,
     async prepare() {
       const deputy = await hire('Dana Deputy', ['pre_approver']);
-      await head.delegations.create({ toUserId: deputy.id, startsOn: day(), endsOn: day(5) });
+      return head.delegations.create({ toUserId: deputy.id, startsOn: day(), endsOn: day(5) });
     },
     path: () => '/profile',
     open: [/^End Dana Deputy’s cover/],
@@ -96,6 +109,7 @@ export const OTHER_FORMS = {
     read: () => itemsOf(head.delegations.list()),
     stored: [],
     removes: 'Dana Deputy stands in for you',
+    race: { change: ({ id }) => admin.delegations.remove(id) },
   }),
 
   MailSheet: ({ head }) => ({
@@ -108,11 +122,13 @@ export const OTHER_FORMS = {
     read: head.notifications.mailChoice,
     stored: { timing: 'daily' },
     shows: ['Daily only'],
+    noConflict: 'Only its owner can change it, and of two choices another device can only have made the same one',
   }),
 
   SignOutSheet: ({ requester }) => ({
     by: requester,
     local: true,
+    noConflict: 'Its one choice concerns the drafts on this device',
     path: newDraft,
     async choose(app) {
       await app.fill({ Title: 'Leaving present' });
@@ -129,9 +145,7 @@ export const OTHER_FORMS = {
 
   RevokeSheet: (company) => ({
     by: company.head,
-    async prepare() {
-      await withSession(company, company.head);
-    },
+    prepare: () => withSession(company, company.head),
     path: () => '/sessions',
     open: ['Refresh', 'Revoke all other sessions'],
     submit: 'Revoke',
@@ -143,5 +157,6 @@ export const OTHER_FORMS = {
         .execute(),
     stored: [{ platform: 'web' }],
     shows: ['You are not signed in anywhere else'],
+    race: { open: ['Refresh', 'Revoke Test phone'], change: (phone) => phone.sessions.signOut() },
   }),
 };

@@ -1,4 +1,6 @@
 // The forms that change a request. `list.ts` says what an entry holds.
+import { MAX_FILES_PER_REQUEST } from '@countersign/core';
+import { expect } from '@playwright/test';
 import { linkMailedTo, post } from '../../support/quoting';
 import { fileForm, SAMPLES } from '../../support/sample-files';
 import { score } from '../steps';
@@ -44,7 +46,7 @@ export const REQUEST_FORMS = {
     shows: ['Hugo Head: “Wrong figures”'],
   }),
 
-  RemarkSheet: ({ requester, submitted }) => ({
+  RemarkSheet: ({ requester, head, submitted }) => ({
     by: requester,
     prepare: submitted,
     open: ['Add comment'],
@@ -53,7 +55,11 @@ export const REQUEST_FORMS = {
     submit: 'Send comment',
     stored: { timeline: [{}, { comment: 'Gate 2' }] },
     shows: ['Rita Requester commented', 'Gate 2'],
-    conflict: false,
+    race: {
+      change: (request) => head.requests.decide(request, { outcome: 'rejected', comment: 'Too dear' }),
+      stored: { timeline: [{}, { kind: 'rejected' }, { comment: 'Gate 2' }] },
+      shows: ['Too dear', 'Gate 2'],
+    },
   }),
 
   OfferForm: ({ admin, buyer, offered }) => ({
@@ -187,7 +193,16 @@ export const REQUEST_FORMS = {
     stored: { order: { deliverTo: 'Gate 2' } },
     shows: ['Order mailed'],
     afterEdit: { submit: 'Save changes', stored: { order: { deliverTo: 'Gate 3' } } },
-    conflict: { fields: { 'Delivery date': day(20) }, stored: { order: { deliverTo: 'Gate 2', deliverBy: day(20) } } },
+    conflict: {
+      async change(colleague, request) {
+        await colleague.requests.sendOrder(request, { deliverTo: 'Gate 1', deliverBy: day(20) });
+        await expect.poll(async () => (await colleague.requests.get(request.id)).order.mailedTo).toBeTruthy();
+      },
+      fields: { 'Delivery date': day(20) },
+      notes: ['Mail again'],
+      submit: 'Save changes',
+      stored: { order: { deliverTo: 'Gate 2', deliverBy: day(20) } },
+    },
   }),
 
   DeliveryForm: ({ buyer, approved, day }) => ({
@@ -270,17 +285,23 @@ export const REQUEST_FORMS = {
     },
   }),
 
-  RequestFiles: ({ requester, submitted }) => ({
+  RequestFiles: ({ requester, head, submitted }) => ({
     by: requester,
     prepare: submitted,
     open: [/^Files/, 'Attach a file'],
     submit: (app) => app.sheet.pickFiles('Pick a file', { 'drawing.pdf': SAMPLES.pdf }),
     stored: { files: [{ name: 'drawing.pdf' }] },
     shows: ['File attached', 'drawing.pdf'],
-    conflict: false,
+    race: {
+      async change({ id }) {
+        for (let count = 0; count < MAX_FILES_PER_REQUEST; count++)
+          await head.files.upload(fileForm({ requestId: id }));
+      },
+      refused: `A request can have at most ${MAX_FILES_PER_REQUEST} files`,
+    },
   }),
 
-  FileMenu: ({ requester, submitted }) => ({
+  FileMenu: ({ requester, admin, submitted }) => ({
     by: requester,
     prepare: async () => submitted({ request: { fileIds: [(await requester.files.upload(fileForm())).id] } }),
     open: [/^Files/, /^offer\.pdf/, 'Delete'],
@@ -288,6 +309,6 @@ export const REQUEST_FORMS = {
     stored: { files: [] },
     shows: ['File deleted'],
     removes: /^offer\.pdf/,
-    conflict: false,
+    race: { change: ({ files }) => admin.files.remove(files[0].id) },
   }),
 };

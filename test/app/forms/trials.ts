@@ -1,7 +1,7 @@
 // The trials that every form in `list.ts` goes through.
 import { expect } from '@playwright/test';
 import { pathOf } from '../../support/app';
-import { doubleTap, dropReply, typeJunk } from '../../support/form-trials';
+import { doubleTap, dropReply, holdCall, typeJunk } from '../../support/form-trials';
 
 const COLLEAGUE = 'Cleo Colleague';
 const MISTAKE = { comment: 'Entered by mistake' };
@@ -45,7 +45,7 @@ const asksBeforeReload = ({ page }) =>
   page.evaluate(() => !dispatchEvent(new Event('beforeunload', { cancelable: true })));
 
 export function trialsOf(form, company, openApp) {
-  const { by, prepare, path, screen, open = [], choose, fill = {}, submit, shows = [], removes } = form;
+  const { by, prepare, path, screen, choose, fill = {}, submit, removes, race } = form;
   const hasFields = Object.keys(fill).length > 0;
   let app, subject;
 
@@ -54,7 +54,7 @@ export function trialsOf(form, company, openApp) {
   const send = async () => (typeof submit === 'function' ? submit(app) : (await scope()).press(submit));
 
   /** Each trial that saves gets a subject of its own, in the same page. Gives what is stored before. */
-  async function fillIn() {
+  async function fillIn(open = form.open ?? []) {
     subject = await prepare?.();
     const address = path?.(subject) ?? pathOf(subject, screen);
     if (app) await navigate(app, address);
@@ -69,7 +69,7 @@ export function trialsOf(form, company, openApp) {
     for (const [label, value] of Object.entries(values)) await expect(app.field(label)).toHaveValue(value);
   }
 
-  async function expectSavedOnce(before, stored = form.stored, steps = 1) {
+  async function expectSavedOnce(before, { stored = form.stored, shows = form.shows ?? [] } = {}, steps = 1) {
     await expect(app.sheet.locator).toHaveCount(0);
     if (removes) await app.seesNo(removes);
     for (const label of Object.keys(fill)) await expect(app.field(label)).toHaveCount(0);
@@ -122,10 +122,14 @@ export function trialsOf(form, company, openApp) {
         await survivesJunk();
         expect(await asksBeforeReload(app)).toBe(!form.keptAsDraft);
       }
-      if (before.timeline && form.conflict !== false) before = await meetsConflict();
-      await (typeof submit === 'function' ? send() : doubleTap((await scope()).button(submit)));
+      if (!race && !form.noConflict) {
+        expect(before.timeline, 'A form about no request needs a `race` or `noConflict`').toBeDefined();
+        before = await meetsConflict();
+      }
+      const name = form.conflict?.submit ?? submit;
+      await (typeof name === 'function' ? send() : doubleTap((await scope()).button(name)));
       if (form.confirm) await doubleTap(app.sheet.button(form.confirm));
-      await expectSavedOnce(before, form.conflict?.stored);
+      await expectSavedOnce(before, form.conflict);
     },
 
     async 'a lost reply, then Retry'() {
@@ -147,7 +151,20 @@ export function trialsOf(form, company, openApp) {
       await app.sees('Already saved');
       await expectFields(form.edit);
       await app.press(form.afterEdit?.submit ?? 'Show what was saved');
-      await (form.afterEdit ? expectSavedOnce(before, form.afterEdit.stored, 2) : expectSavedOnce(before));
+      await (form.afterEdit ? expectSavedOnce(before, form.afterEdit, 2) : expectSavedOnce(before));
+    },
+
+    async 'someone else gets there first'() {
+      if (!race) return;
+      await fillIn(race.open);
+      const call = await holdCall(app.page, send);
+      await race.change(subject);
+      const changed = await read();
+      await Promise.all([call.request().response(), call.continue()]);
+      if (!race.refused) return expectSavedOnce(changed, race, removes ? 0 : 1);
+      await app.sees(race.refused);
+      for (const label of Object.keys(form.edit ?? {})) await expect(app.field(label)).toHaveValue(fill[label]);
+      expect(await read()).toEqual(changed);
     },
   };
 }

@@ -16,7 +16,6 @@ import { useToast } from '@/components/ui/Toast';
 import { useToday } from '@/context/account';
 import { useOnline } from '@/context/online';
 import { useApi } from '@/context/services';
-import { SavedEarlier } from '@/queries/failures';
 import { useRequestWrite } from '@/queries/requests';
 import type { Ordering } from './OrderStatus';
 
@@ -41,9 +40,8 @@ export function OrderForm({ request, order, onPreview, children }: OrderFormProp
   const online = useOnline();
   const { requests } = useApi();
   const { deliverTo, deliverBy, paymentTerms, quoteReference, supplierEmail } = order;
-  // The buttons keep their places when a colleague places the order meanwhile.
-  const [opened, setOpened] = useState(order);
-  const { main, other } = buttonsFor(opened);
+  const [beforeSending, setBeforeSending] = useState(order);
+  const { main, other } = buttonsFor(beforeSending);
   const [saved, setSaved] = useState(false);
   const [pressed, setPressed] = useState<Press>('main');
 
@@ -69,8 +67,8 @@ export function OrderForm({ request, order, onPreview, children }: OrderFormProp
     }),
   };
   const { busy, failure, unanswered, events } = submissions[pressed];
-  // After the person's own lost try has placed the order, what is left is to save their later changes.
-  if (failure instanceof SavedEarlier && opened !== order) setOpened(order);
+  // The buttons follow the order, except while the person's own try may be what changed it: Retry must repeat that try.
+  if (!unanswered && !saved && beforeSending !== order) setBeforeSending(order);
 
   /** One button works at a time, and only the last one pressed shows its failure. */
   const submission = (press: Press) => ({
@@ -86,7 +84,7 @@ export function OrderForm({ request, order, onPreview, children }: OrderFormProp
   });
 
   const labelOf = (action: OrderAction) =>
-    action === 'send_order' && opened.mailedTo ? t('order.mailAgain') : t(`action.${action}`);
+    action === 'send_order' && beforeSending.mailedTo ? t('order.mailAgain') : t(`action.${action}`);
 
   return (
     <>
