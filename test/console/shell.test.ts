@@ -58,11 +58,11 @@ test('what was typed outlasts the session, for the same person only', async ({ p
 });
 
 test('failing mail needs attention until a test goes through', async ({ page, company }) => {
-  company.mail.refuse(company.admin.email, 554);
+  company.mail.refuse(company.admin.email, 530);
   await company.admin.company.sendTestMail();
   await openConsole(page, company, company.admin);
   const attention = page.getByRole('list', { name: 'Needs attention' });
-  await expect(attention).toContainText(/Mail is not going out.*554/);
+  await expect(attention).toContainText(/Mail is not going out.*530/);
   await press(attention, 'Send test mail');
   await expect(attention).toBeHidden();
 });
