@@ -11,33 +11,19 @@ async function byRequest<Part extends { requestSeq: number }>(query: { execute: 
 
 /** A task that was spread from its row is several times as large and as slow to read, and a round keeps them all. */
 function compact(task: Task): Task {
-  const {
-    action,
-    stage,
-    role,
-    personId,
-    department,
-    excludedId,
-    signedBy,
-    recordedBy,
-    amount,
-    opensOn,
-    closesAfter,
-    since,
-  } = task;
   return {
-    action,
-    stage,
-    role,
-    personId,
-    department,
-    excludedId,
-    signedBy,
-    recordedBy,
-    amount,
-    opensOn,
-    closesAfter,
-    since,
+    action: task.action,
+    stage: task.stage,
+    role: task.role,
+    personId: task.personId,
+    department: task.department,
+    excludedId: task.excludedId,
+    signedBy: task.signedBy,
+    recordedBy: task.recordedBy,
+    amount: task.amount,
+    opensOn: task.opensOn,
+    closesAfter: task.closesAfter,
+    since: task.since,
   };
 }
 
