@@ -51,7 +51,7 @@ export function trialsOf(form, company, openApp) {
 
   const read = () => (form.read ? form.read(subject, app) : company.admin.requests.get(subject.id));
   const scope = async () => ((await app.sheet.locator.count()) > 0 ? app.sheet : app);
-  const send = async () => (typeof submit === 'function' ? submit(app) : (await scope()).press(submit));
+  const send = async (name = submit) => (typeof name === 'function' ? name(app) : (await scope()).press(name));
 
   /** Each trial that saves gets a subject of its own, in the same page. Gives what is stored before. */
   async function fillIn(open = form.open ?? []) {
@@ -106,7 +106,7 @@ export function trialsOf(form, company, openApp) {
     if (hasFields) await app.sees('Changed since you opened this');
     await expectFields({ ...fill, ...fields });
 
-    await send();
+    await send(form.conflict?.submit);
     const banner = (await scope()).locator.getByRole('alert').filter({ hasText: 'Changed by someone else' });
     await expect(banner).toContainText(hasFields ? COLLEAGUE : 'reloaded');
     await app.sees(...notes);

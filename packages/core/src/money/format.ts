@@ -25,6 +25,5 @@ export function formatAmount({ amount, currency }: Amount, locale = 'en-GB'): st
 export const formatMoney = (amount: Money) => formatAmount(toAmount(amount));
 
 export function formatNumber(value: Decimal, locale = 'en-GB'): string {
-  // Intl is slow, and has nothing to add to a small whole number.
-  return /^[1-9]\d{0,2}$/.test(value) && locale === 'en-GB' ? value : numberFormat(locale).format(Number(value));
+  return numberFormat(locale).format(Number(value));
 }
