@@ -1,11 +1,27 @@
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
+import { LAYERS } from './layers.js';
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/test/**', '*.config.ts'];
 const APPS = ['apps/server', 'apps/mobile', 'apps/console'];
 const TOOLING = ['dev', 'test', 'bench', 'scripts'];
+
+/** Forbids each of a parent's folders to import from those above it. */
+function layerZones([parent, layers]) {
+  const entries = readdirSync(join(import.meta.dirname, parent), { withFileTypes: true });
+  const unlisted = entries.find((entry) => entry.isDirectory() && !layers.includes(entry.name));
+  if (unlisted) throw new Error(`Give ${parent}/${unlisted.name} its place in layers.js.`);
+  const globs = layers.map((layer) => (layer === '*' ? `${parent}/*` : `${parent}/${layer}/**`));
+  return globs.slice(1).map((target, index) => ({
+    target,
+    from: globs.slice(0, index + 1),
+    message: 'A folder imports only from those below it in layers.js.',
+  }));
+}
 
 /** Imports point one way: apps → client → core. Nothing that ships imports the tooling. */
 const boundaries = [
@@ -13,6 +29,7 @@ const boundaries = [
   { target: 'packages/design', from: ['packages/client', 'packages/core'] },
   { target: 'packages', from: ['apps', ...TOOLING] },
   ...APPS.map((app) => ({ target: app, from: [...APPS.filter((other) => other !== app), ...TOOLING] })),
+  ...Object.entries(LAYERS).flatMap(layerZones),
 ];
 
 export default defineConfig(

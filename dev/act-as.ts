@@ -1,6 +1,6 @@
 import { createApi, type Api } from '@countersign/client';
-import type { Services } from '../apps/server/src/services';
-import { openSession } from '../apps/server/src/sign-in/sessions';
+import { openSession } from '../apps/server/src/features/sign-in/sessions';
+import type { Services } from '../apps/server/src/purchases/services';
 
 /** A client signed in as someone, without a mailed code. It takes the server's own database handle. */
 export async function actAs(services: Services, url: string, userId: string): Promise<Api> {

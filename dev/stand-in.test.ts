@@ -1,5 +1,5 @@
 import { expect, onTestFinished, test } from 'vitest';
-import { foundCompany } from '../apps/server/src/company/founding';
+import { createCompany } from '../apps/server/src/features/setup/create-company';
 import { smtpMailer } from '../apps/server/src/platform/mail/smtp';
 import { FOUNDING, staffCompany } from '../test/support/company';
 import { openMailbox } from '../test/support/mailbox';
@@ -11,7 +11,7 @@ test('the in-memory stand-in gives the app’s client a 403 and a 409', async ()
     mailer: smtpMailer({ url: mail.url, from: FOUNDING.adminEmail }, console.error),
   });
   onTestFinished(() => standIn.close().then(mail.close));
-  await foundCompany(standIn.services, FOUNDING);
+  await createCompany(standIn.services, FOUNDING);
   const { requester, head, approver, submitted, selected } = await staffCompany({ ...standIn, mail });
   const approve = (person, request) => person.requests.decide(request, { outcome: 'approved' });
 

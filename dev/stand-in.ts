@@ -2,15 +2,15 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pino } from 'pino';
-import { buildApp } from '../apps/server/src/app';
-import { inThisThread } from '../apps/server/src/heavy-work/jobs';
-import { webhookNetwork } from '../apps/server/src/integrations/network';
+import { allowedRedirects } from '../apps/server/src/features/sign-in/hand-off';
 import { Database } from '../apps/server/src/platform/database/database';
-import { sqliteDialect } from '../apps/server/src/platform/database/sqlite';
+import { sqliteDialect } from '../apps/server/src/platform/database/dialects/sqlite';
 import { folderStore } from '../apps/server/src/platform/file-store';
 import { newSecret } from '../apps/server/src/platform/secrets';
-import type { Services } from '../apps/server/src/services';
-import { allowedRedirects } from '../apps/server/src/sign-in/hand-off';
+import { webhookNetwork } from '../apps/server/src/platform/webhook-network';
+import type { Services } from '../apps/server/src/purchases/services';
+import { buildApp } from '../apps/server/src/wiring/app';
+import { engineParts } from '../apps/server/src/wiring/engine';
 import { freePort } from './free-port';
 
 /** The real server on an empty in-memory database, so that it cannot answer differently. Any part can be swapped. */
@@ -21,7 +21,7 @@ export async function startStandIn(parts: Partial<Services> = {}) {
   const db = parts.db ?? new Database(sqliteDialect(':memory:'));
   const services: Services = {
     db,
-    heavyWork: inThisThread(db),
+    ...engineParts(db),
     now: Date.now,
     mailer: undefined,
     webhookNetwork: webhookNetwork([]),

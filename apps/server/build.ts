@@ -1,8 +1,8 @@
 import { cp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { build } from 'esbuild';
-import { FONTS } from './src/documents/typesetting/fonts';
-import { KIT } from './src/documents/typesetting/kit';
+import { FONTS } from './src/features/documents/typesetting/fonts';
+import { TYPESETTING_FOLDER } from './src/platform/paths';
 import { withSteadyShapes } from './steady-shapes';
 
 /** Libraries ask for these only for features that the server does not use. */
@@ -18,8 +18,8 @@ const { metafile } = await build({
   entryPoints: {
     countersign: 'src/main.ts',
     'mail-thread': 'src/platform/mail/thread.ts',
-    'heavy-work-thread': 'src/heavy-work/thread.ts',
-    typesetter: 'src/documents/typesetting/typeset.ts',
+    'worker-thread': 'src/wiring/worker-thread.ts',
+    typesetter: 'src/features/documents/typesetting/typeset.ts',
   },
   outdir: 'dist',
   bundle: true,
@@ -42,10 +42,13 @@ const { metafile } = await build({
 for (const path of Object.keys(metafile.outputs)) await writeFile(path, withSteadyShapes(await readFile(path, 'utf8')));
 
 for (const name of await readdir('dist'))
-  if (name !== basename(KIT) && !(`dist/${name}` in metafile.outputs)) await rm(`dist/${name}`);
+  if (name !== basename(TYPESETTING_FOLDER) && !(`dist/${name}` in metafile.outputs)) await rm(`dist/${name}`);
 
 // Font packages hold every weight. Only those in use are shipped.
-await cp('src/documents/typesetting/layout.typ', join(KIT, 'layout.typ'));
+await cp('src/features/documents/typesetting/layout.typ', join(TYPESETTING_FOLDER, 'layout.typ'));
 for (const font of FONTS)
   for (const file of [...font.files, font.licence])
-    await cp(new URL(file, import.meta.resolve(font.package)), join(KIT, basename(font.package), basename(file)));
+    await cp(
+      new URL(file, import.meta.resolve(font.package)),
+      join(TYPESETTING_FOLDER, basename(font.package), basename(file)),
+    );

@@ -1,10 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import { createApi } from '@countersign/client';
 import { addDays, dayIn, type Role } from '@countersign/core';
-import { foundCompany } from '../../apps/server/src/company/founding';
+import { createCompany } from '../../apps/server/src/features/setup/create-company';
+import { openSession } from '../../apps/server/src/features/sign-in/sessions';
 import { found } from '../../apps/server/src/platform/http/refused';
-import type { Services } from '../../apps/server/src/services';
-import { openSession } from '../../apps/server/src/sign-in/sessions';
+import type { Services } from '../../apps/server/src/purchases/services';
 import { COMPANY, POLICY } from '../sample/company';
 
 export type Cast = Awaited<ReturnType<typeof foundSmallCompany>>;
@@ -20,7 +20,7 @@ export async function foundSmallCompany(services: Services, url: string) {
   }
 
   const founding = { ...COMPANY, adminName: 'Iris Calder', adminEmail: 'admin@halden.example' };
-  const admin = await signIn('admin', found(await foundCompany(services, founding)));
+  const admin = await signIn('admin', found(await createCompany(services, founding)));
   async function hire(part: string, name: string, role: Role, approvalLimit: string | null = '0') {
     const person = { name, email: `${part}@halden.example`, department: 'Test lab', roles: [role], approvalLimit };
     return signIn(part, await admin.users.create(person));

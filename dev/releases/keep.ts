@@ -5,14 +5,14 @@ import { join, relative } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE } from '@countersign/core';
 import { pino } from 'pino';
-import { backUp } from '../../apps/server/src/backup/backing-up';
-import { openInstallation } from '../../apps/server/src/installation';
-import { webhookNetwork } from '../../apps/server/src/integrations/network';
+import { backUp } from '../../apps/server/src/operations/backup/back-up';
 import { sqliteFileIn } from '../../apps/server/src/platform/database/connect';
-import type { Letter, Mailer } from '../../apps/server/src/platform/mail/mailer';
-import type { Services } from '../../apps/server/src/services';
-import { readSettings } from '../../apps/server/src/settings';
-import { withStoredData } from '../../apps/server/src/stored-data';
+import { readSettings } from '../../apps/server/src/platform/installation/settings';
+import { withStoredData } from '../../apps/server/src/platform/installation/stored-data';
+import type { Mail, Mailer } from '../../apps/server/src/platform/mail/mailer';
+import { webhookNetwork } from '../../apps/server/src/platform/webhook-network';
+import type { Services } from '../../apps/server/src/purchases/services';
+import { openInstallation } from '../../apps/server/src/wiring/installation';
 import { version } from '../../package.json';
 import { startStandIn } from '../stand-in';
 import { callerOf, type Step } from './calls';
@@ -27,11 +27,11 @@ const NO_NETWORK = { ...webhookNetwork([]), resolve: () => Promise.reject(new Er
 
 const settings = readSettings({ DATA_DIR: await mkdtemp(join(tmpdir(), 'countersign-release-')) });
 let now = Date.parse('2027-01-04T08:00:00Z');
-const mailed: Letter[] = [];
+const mailed: Mail[] = [];
 const mailer: Mailer = {
-  send: (letter) => mailed.push(letter),
-  deliver(letter) {
-    mailed.push(letter);
+  send: (mail) => mailed.push(mail),
+  deliver(mail) {
+    mailed.push(mail);
     return Promise.resolve({ state: 'sent' });
   },
   close: () => Promise.resolve(),

@@ -1,5 +1,5 @@
 import type { RequestDetail } from '@countersign/core';
-import type { Letter } from '../../apps/server/src/platform/mail/mailer';
+import type { Mail } from '../../apps/server/src/platform/mail/mailer';
 import type { Step } from './calls';
 import type { Cast } from './company';
 import { APPROVE, stagesOf } from './stages';
@@ -16,7 +16,7 @@ function next({ id, version }: RequestDetail, by: keyof Cast, action: string, bo
 }
 
 /** Leaves a purchase at every stage and status, and yields for each open one the step that it waits for. */
-export async function* leavePurchases(cast: Cast, mailed: Letter[]): AsyncGenerator<Step> {
+export async function* leavePurchases(cast: Cast, mailed: Mail[]): AsyncGenerator<Step> {
   const { requester, head, deputy, buyer, approver, finance, supplier, day } = cast;
   const { attach, fill, reach } = stagesOf(cast);
 

@@ -1,12 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import type { Api } from '@countersign/client';
 import { DAY, dayIn, type Instant, type Role } from '@countersign/core';
-import { buildApp } from '../../apps/server/src/app';
-import { foundCompany } from '../../apps/server/src/company/founding';
-import { markWelcomed } from '../../apps/server/src/people/welcome';
+import { markWelcomed } from '../../apps/server/src/features/people/welcome-mail';
+import { markReminded } from '../../apps/server/src/features/reminders/send-reminders';
+import { createCompany } from '../../apps/server/src/features/setup/create-company';
 import type { Mailer } from '../../apps/server/src/platform/mail/mailer';
-import { markReminded } from '../../apps/server/src/reminders/sending';
-import type { Services } from '../../apps/server/src/services';
+import type { Services } from '../../apps/server/src/purchases/services';
+import { buildApp } from '../../apps/server/src/wiring/app';
 import { actAs } from '../act-as';
 import { recountInboxes } from '../recount-inboxes';
 import { seededChance } from './chance';
@@ -49,7 +49,7 @@ export async function createSampleCompany(installation: Services): Promise<void>
     return session;
   }
 
-  const founder = await foundCompany(services, {
+  const founder = await createCompany(services, {
     ...COMPANY,
     adminName: ADMINISTRATOR.name,
     adminEmail: ADMINISTRATOR.email,

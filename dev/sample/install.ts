@@ -1,7 +1,7 @@
 import { rename, rm } from 'node:fs/promises';
 import { pino } from 'pino';
-import { openInstallation } from '../../apps/server/src/installation';
-import { readSettings } from '../../apps/server/src/settings';
+import { openInstallation } from '../../apps/server/src/wiring/installation';
+import { readSettings } from '../../apps/server/src/platform/installation/settings';
 import { createSampleCompany } from './create';
 
 /** It is made aside and then moved, so that an interrupted start leaves no half a company. */

@@ -1,7 +1,7 @@
 // Every form of the console. forms.test.ts puts each through the same trials, in rounds that are numbered from 1.
 import { daysBetween } from '@countersign/core';
-import { issueSetupLink } from '../../apps/server/src/company/first-run';
-import { foundCompany } from '../../apps/server/src/company/founding';
+import { createCompany } from '../../apps/server/src/features/setup/create-company';
+import { issueSetupLink } from '../../apps/server/src/features/setup/first-run';
 import { FOUNDING } from '../support/company';
 import { openConsole } from '../support/console';
 import { openTestInstallation } from '../support/installation';
@@ -210,7 +210,7 @@ export const FORMS = {
       submit: 'Create the company',
       once: true,
       adds: () => Promise.all(installations.map(({ url }) => clientFor(url).installation())),
-      conflict: () => foundCompany(installations[0].services, FOUNDING),
+      conflict: () => createCompany(installations[0].services, FOUNDING),
       told: 'Aldergate Works is set up',
     };
   },

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { applySafeguards } from '../../apps/server/src/backup/safeguards';
+import { applySafeguards } from '../../apps/server/src/operations/backup/restore-safeguards';
 import { test } from '../support/browser';
 import { expectAccessibleInBothModes, openConsole, press } from '../support/console';
 import { withSession } from '../support/signing-in';

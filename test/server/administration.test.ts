@@ -8,11 +8,11 @@ const refusedAt = (path, code = 'invalid') => ({ status: 422, code, errors: [{ p
 const namesIn = async (records, query) => (await records.list(query)).items.map(({ name }) => name);
 
 /** What the server hands to its mailer from now on, which shows at once that something was not sent. */
-function watchLetters({ services: { mailer } }) {
-  const [letters, send] = [[], mailer.send];
-  mailer.send = (letter) => (letters.push(letter), send(letter));
+function watchMails({ services: { mailer } }) {
+  const [mails, send] = [[], mailer.send];
+  mailer.send = (mail) => (mails.push(mail), send(mail));
   return () =>
-    letters
+    mails
       .splice(0)
       .map(({ to }) => to.email)
       .sort();
@@ -120,7 +120,7 @@ test('a leaver’s sessions, codes and mail end at once, and do not return with 
     await receiveCode(company, requester.email),
     await receiveHandOff(company, requester.email),
   ];
-  const mailed = watchLetters(company);
+  const mailed = watchMails(company);
 
   await admin.users.update(requester.id, { active: false });
   await expect(requester.me()).rejects.toMatchObject({ status: 401 });
@@ -171,7 +171,7 @@ test('changed access is mailed to the person and the other administrators', asyn
   const second = await hire('Sam Second', ['admin']);
   await admin.users.update(approver.id, { phone: '+49 30 123456' });
   const asked = await receiveCode(company, approver.email);
-  const mailed = watchLetters(company);
+  const mailed = watchMails(company);
 
   await admin.users.update(approver.id, { department: 'Board' });
   expect(mailed()).toEqual([]);
@@ -181,7 +181,7 @@ test('changed access is mailed to the person and the other administrators', asyn
     await admin.users.update(approver.id, change);
     expect(mailed()).toEqual([approver.email, second.email]);
   }
-  const { text } = await mail.waitFor(second.email, (letter) => letter.text.includes('Approval limit'));
+  const { text } = await mail.waitFor(second.email, (mail) => mail.text.includes('Approval limit'));
   expect(text).toMatch(/9,000.*5,000.*Ada Admin/s);
 
   await admin.users.update(approver.id, { email: 'new@aldergate.test' });

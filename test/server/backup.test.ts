@@ -5,13 +5,14 @@ import { readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { expect, test } from 'vitest';
-import { readArchive, writeArchive } from '../../apps/server/src/backup/archive';
-import { backUp } from '../../apps/server/src/backup/backing-up';
-import { restore } from '../../apps/server/src/backup/restoring';
-import { ROWS_PER_BATCH } from '../../apps/server/src/platform/database/batches';
+import { readArchive, writeArchive } from '../../apps/server/src/operations/backup/archive';
+import { backUp } from '../../apps/server/src/operations/backup/back-up';
+import { restore } from '../../apps/server/src/operations/backup/restore';
+import { ROWS_PER_BATCH } from '../../apps/server/src/platform/database/tables/batches';
 import { MIGRATIONS } from '../../apps/server/src/platform/database/migrations';
 import { outlineOf } from '../../apps/server/src/platform/database/migrations/outline';
-import { withStoredData } from '../../apps/server/src/stored-data';
+import { withStoredData } from '../../apps/server/src/platform/installation/stored-data';
+import { REACTIONS } from '../../apps/server/src/wiring/reactions';
 import { fileForm, SAMPLES } from '../support/sample-files';
 import { newDatabaseUrl } from '../support/server';
 import { clientFor } from '../support/signing-in';
@@ -46,10 +47,12 @@ test('a company moves from SQLite to this database and back, and carries on wher
   expect((await second.run(['restore', archiveIn(first), '--moving'])).stdout).toMatch(
     /^Restored Aldergate.*2 requests and 1 file/,
   );
-  await expect(restore(second.settings, archiveIn(first), { progress })).rejects.toThrow('is not empty');
+  await expect(restore(second.settings, archiveIn(first), { progress, reactions: REACTIONS })).rejects.toThrow(
+    'is not empty',
+  );
 
   await withStoredData(second.settings, (data) => backUp(second.settings, data, archiveIn(second), progress));
-  await restore(third.settings, archiveIn(second), { progress, moving: true });
+  await restore(third.settings, archiveIn(second), { progress, reactions: REACTIONS, moving: true });
   const { mailHealth, ...original } = await everyRow(services.db);
   for (const place of [second, third]) expect(await everyRow(await place.connect())).toMatchObject(original);
   // A restore rebuilds this index, and would have to learn of another.
@@ -101,20 +104,25 @@ test('a backup is of one moment whatever people do meanwhile, and a damaged one 
     SAMPLES.pdf,
   ]) {
     await writeFile(archiveIn(target), bytes);
-    await expect(restore(target.settings, archiveIn(target), { progress })).rejects.toThrow('is damaged');
+    await expect(restore(target.settings, archiveIn(target), { progress, reactions: REACTIONS })).rejects.toThrow(
+      'is damaged',
+    );
   }
   await rm(archiveIn(target));
   await writeArchive(archiveIn(target), async (add) => {
     for await (const { name, content } of readArchive(archiveIn(source), progress)) await add(name, content);
     await add('files/../../../escaped', 'Outside the store');
   });
-  await expect(restore(target.settings, archiveIn(target), { progress })).rejects.toThrow('is damaged');
+  await expect(restore(target.settings, archiveIn(target), { progress, reactions: REACTIONS })).rejects.toThrow(
+    'is damaged',
+  );
   expect(await readdir(target.folder)).toEqual(['backup.tar.gz']);
 
   const addNotes = ({ createTable }) => createTable('notes', { columns: { id: 'text' }, key: ['id'] });
   const restoreInto = (step) =>
     restore(target.settings, archiveIn(source), {
       progress,
+      reactions: REACTIONS,
       moving: true,
       migrations: { ...MIGRATIONS, '999-later': step },
     });
@@ -152,10 +160,10 @@ test('SECRET_KEY stays out of a backup, and no other key is let near its records
 
   const [keeping, losing] = [await newPlace(undefined, right), await newPlace(await newDatabaseUrl())];
   for (const secretKey of [undefined, wrong.SECRET_KEY])
-    await expect(restore({ ...losing.settings, secretKey }, archiveIn(source), { progress })).rejects.toThrow(
-      'needs the SECRET_KEY',
-    );
-  await restore(keeping.settings, archiveIn(source), { progress });
+    await expect(
+      restore({ ...losing.settings, secretKey }, archiveIn(source), { progress, reactions: REACTIONS }),
+    ).rejects.toThrow('needs the SECRET_KEY');
+  await restore(keeping.settings, archiveIn(source), { progress, reactions: REACTIONS });
   expect(existsSync(join(keeping.settings.dataDir, 'secret.key'))).toBe(false);
   expect((await losing.run(['restore', archiveIn(source), '--lost-key'])).stdout).toContain('sealed under a new key');
   expect((await everyRow(await losing.connect())).audit.join()).toContain('Under a key that was lost');
@@ -172,18 +180,18 @@ test('tables of several batches come back value for value', async () => {
     amount: numbers[n % numbers.length],
   }));
   const columns = { topic: 'text', n: 'number', text: 'text?', amount: 'number?' };
-  const steps = {
+  const migrations = {
     ...MIGRATIONS,
     '999-notes': ({ createTable }) => createTable('notes', { columns, key: ['topic', 'n'] }),
   };
   const [source, target] = [await newPlace(await newDatabaseUrl()), await newPlace(await newDatabaseUrl())];
   const { services } = await startCompanyIn(source);
   const { db } = services;
-  await db.migrate(steps);
+  await db.migrate(migrations);
   await db.write(() => db.query.insertInto('notes').values(notes).execute());
 
-  await backUp(source.settings, { ...services, steps }, archiveIn(source), progress);
-  await restore(target.settings, archiveIn(source), { progress, migrations: steps });
+  await backUp(source.settings, { ...services, migrations }, archiveIn(source), progress);
+  await restore(target.settings, archiveIn(source), { progress, reactions: REACTIONS, migrations });
   expect(await (await target.connect()).query.selectFrom('notes').selectAll().orderBy('n').execute()).toEqual(notes);
 });
 

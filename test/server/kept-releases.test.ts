@@ -5,7 +5,7 @@ import { HOUR, STAGES, STATUSES } from '@countersign/core';
 import { pino } from 'pino';
 import { Webhook } from 'standardwebhooks';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { openInstallation } from '../../apps/server/src/installation';
+import { openInstallation } from '../../apps/server/src/wiring/installation';
 import { sqliteFileIn } from '../../apps/server/src/platform/database/connect';
 import { callerOf } from '../../dev/releases/calls';
 import { loadSqlite } from '../../dev/releases/sql-dump';

@@ -2,9 +2,9 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { expect, onTestFinished, test } from 'vitest';
-import { checkMail } from '../../apps/server/src/doctor/mail';
+import { checkMail } from '../../apps/server/src/operations/doctor/mail';
+import { readSettings } from '../../apps/server/src/platform/installation/settings';
 import { smtpMailer } from '../../apps/server/src/platform/mail/smtp';
-import { readSettings } from '../../apps/server/src/settings';
 import { openCommandFolder, SETUP_ARGUMENTS } from '../support/command';
 import { FOUNDING, staffCompany } from '../support/company';
 import { startExim } from '../support/exim';
@@ -14,7 +14,7 @@ import { askForCode } from '../support/signing-in';
 import { refusal, startSmtpMock } from '../support/smtp-mock';
 
 const MAILBOX = 'purchasing@aldergate.test';
-const LETTER = { to: { name: 'Kim', email: 'kim@aldergate.test' }, subject: 'Hello', paragraphs: [] };
+const MAIL = { to: { name: 'Kim', email: 'kim@aldergate.test' }, subject: 'Hello', paragraphs: [] };
 
 async function doctorSays(environment) {
   const { value } = await checkMail(readSettings({ MAIL_FROM: MAILBOX, ...environment })).next();
@@ -66,7 +66,7 @@ test('OAuth signs in with one token until it ages or is refused, and outlasts a 
   const { tenant, environment } = await startTenant();
   const mailer = smtpMailer(readSettings(environment).smtp, () => (tenant.down = false));
   async function sendOnNewConnections(count) {
-    const outcomes = await Promise.all(Array.from({ length: count }, () => mailer.deliver(LETTER)));
+    const outcomes = await Promise.all(Array.from({ length: count }, () => mailer.deliver(MAIL)));
     await mailer.close();
     return outcomes.map(({ state }) => state).join();
   }

@@ -2,12 +2,13 @@ import { join } from 'node:path';
 import { requestNumber } from '@countersign/core';
 import { pino } from 'pino';
 import { expect, onTestFinished, test } from 'vitest';
-import { backUp } from '../../apps/server/src/backup/backing-up';
-import { restore } from '../../apps/server/src/backup/restoring';
-import { openInstallation } from '../../apps/server/src/installation';
-import { webhookNetwork } from '../../apps/server/src/integrations/network';
-import { findUnattended } from '../../apps/server/src/integrations/webhook-queue';
-import { withStoredData } from '../../apps/server/src/stored-data';
+import { backUp } from '../../apps/server/src/operations/backup/back-up';
+import { restore } from '../../apps/server/src/operations/backup/restore';
+import { openInstallation } from '../../apps/server/src/wiring/installation';
+import { webhookNetwork } from '../../apps/server/src/platform/webhook-network';
+import { findUnattended } from '../../apps/server/src/features/webhooks/queue';
+import { withStoredData } from '../../apps/server/src/platform/installation/stored-data';
+import { REACTIONS } from '../../apps/server/src/wiring/reactions';
 import { eventually } from '../support/mailbox';
 import { linkMailedTo, visit } from '../support/quoting';
 import { newDatabaseUrl, startInstallation } from '../support/server';
@@ -114,7 +115,10 @@ test('a restore skips numbers and says so, and verify accepts no other gap', asy
 
 test('a backup of the first release gets the same safeguards', async () => {
   const place = await newPlace(await newDatabaseUrl());
-  await restore(place.settings, join(import.meta.dirname, '../releases/0.1.0/backup.tar.gz'), { progress });
+  await restore(place.settings, join(import.meta.dirname, '../releases/0.1.0/backup.tar.gz'), {
+    progress,
+    reactions: REACTIONS,
+  });
   const { sessions, quoteLinks, restoreNotice } = await everyRow(await place.connect());
   expect([sessions, quoteLinks, restoreNotice.length, await faultsIn(place)]).toEqual([[], [], 1, []]);
 });

@@ -1,21 +1,21 @@
 import { DAY } from '@countersign/core';
 import { pino } from 'pino';
 import { expect, test } from 'vitest';
-import { audit } from '../../apps/server/src/audit/log';
-import { listedColumns } from '../../apps/server/src/company/records';
-import { openInstallation } from '../../apps/server/src/installation';
+import { audit } from '../../apps/server/src/company/audit-log';
+import { listedColumns } from '../../apps/server/src/features/administration/list-records';
+import { NO_SCORES } from '../../apps/server/src/features/suppliers/scores';
+import { verifyAuditLog } from '../../apps/server/src/operations/verify/audit-log';
 import { newId } from '../../apps/server/src/platform/ids';
 import { readStoredKey } from '../../apps/server/src/platform/secrets';
-import { NO_SCORES } from '../../apps/server/src/suppliers/scoring';
-import { verifyAuditLog } from '../../apps/server/src/verifying/audit-log';
-import { FIRST_STEPS, restored } from '../support/first-release';
+import { openInstallation } from '../../apps/server/src/wiring/installation';
+import { FIRST_MIGRATIONS, restored } from '../support/first-release';
 import { startInstallation } from '../support/server';
 import { withSession } from '../support/signing-in';
 import { importing } from '../support/spreadsheets';
 
 /** The kept installation of release 0.1.0, with ways to store more as that release did. */
 async function beforeUpgrade() {
-  const { db, settings } = await restored(FIRST_STEPS);
+  const { db, settings } = await restored(FIRST_MIGRATIONS);
   const dollar = await db.query.selectFrom('exchangeRates').selectAll().executeTakeFirstOrThrow();
   let [now, rate] = [dollar.updatedAt + 400 * DAY, dollar.rate];
   const recording = { db, now: () => now, secretKey: await readStoredKey(settings.dataDir) };

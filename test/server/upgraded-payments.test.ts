@@ -1,9 +1,9 @@
 import { join } from 'node:path';
 import { pino } from 'pino';
 import { expect, test } from 'vitest';
-import { openInstallation } from '../../apps/server/src/installation';
 import { MIGRATIONS } from '../../apps/server/src/platform/database/migrations';
-import { FIRST_STEPS, restored } from '../support/first-release';
+import { openInstallation } from '../../apps/server/src/wiring/installation';
+import { FIRST_MIGRATIONS, restored } from '../support/first-release';
 import { startInstallation } from '../support/server';
 import { withSession } from '../support/signing-in';
 import { BECAUSE, outcome } from '../support/stories';
@@ -16,7 +16,7 @@ const BACKUP = join(import.meta.dirname, 'payments-0.1.0.tar.gz');
 const TODAY = '2027-01-20';
 
 test.for([
-  ['at the first start', FIRST_STEPS],
+  ['at the first start', FIRST_MIGRATIONS],
   ['in a restore', MIGRATIONS],
 ])('invoices, payments and acceptances that release 0.1.0 stored are converted %s', async ([, migrations]) => {
   const place = await restored(migrations, BACKUP);

@@ -3,16 +3,16 @@ import { join } from 'node:path';
 import { Readable } from 'node:stream';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { backUp } from '../../apps/server/src/backup/backing-up';
-import { batchesOf } from '../../apps/server/src/platform/database/batches';
+import { backUp } from '../../apps/server/src/operations/backup/back-up';
 import { Database } from '../../apps/server/src/platform/database/database';
+import { sqliteDialect } from '../../apps/server/src/platform/database/dialects/sqlite';
 import { MIGRATIONS } from '../../apps/server/src/platform/database/migrations';
 import { outlineOf } from '../../apps/server/src/platform/database/migrations/outline';
-import { sqliteDialect } from '../../apps/server/src/platform/database/sqlite';
+import { batchesOf } from '../../apps/server/src/platform/database/tables/batches';
 import { folderStore } from '../../apps/server/src/platform/file-store';
 import { freePort } from '../../dev/free-port';
 import { SETUP_ARGUMENTS } from '../support/command';
-import { FIRST_STEPS, restored } from '../support/first-release';
+import { FIRST_MIGRATIONS, restored } from '../support/first-release';
 import { newDatabaseUrl } from '../support/server';
 import { everyRow, newPlace, refusalOf } from '../support/stored-company';
 
@@ -53,7 +53,12 @@ test('a later release migrates once or not at all, and this one then leaves its 
   }
 
   const secretKey = await readFile(join(dataDir, 'secret.key'), 'utf8');
-  await backUp(place.settings, { db, steps: later, secretKey }, join(place.folder, 'later.tar.gz'), () => undefined);
+  await backUp(
+    place.settings,
+    { db, migrations: later, secretKey },
+    join(place.folder, 'later.tar.gz'),
+    () => undefined,
+  );
   for (const [command, what] of [
     [['serve'], 'data'],
     [['backup', 'now.tar.gz'], 'data'],
@@ -89,7 +94,7 @@ test('backup, verify and doctor neither create nor migrate, and servers that sta
   );
 });
 
-const firstTables = Object.fromEntries((await outlineOf(FIRST_STEPS)).tables);
+const firstTables = Object.fromEntries((await outlineOf(FIRST_MIGRATIONS)).tables);
 const progress = () => undefined;
 const withColumns = (table, columns) => ({ ...table, columns: { ...table.columns, ...columns } });
 const without = (row, column) => Object.fromEntries(Object.entries(row).filter(([name]) => name !== column));
@@ -111,8 +116,8 @@ async function reshape({ createTable, addColumn, rebuildTable, convert }) {
   await addColumn('timeline', 'source', 'text', "it's old");
   await addColumn('users', 'regionId', 'text? -> regions.id', 'north');
   await addColumn('users', 'visits', 'number', 7);
-  const columns = { ...without(suppliers.columns, 'email'), letters: 'number', nickname: 'text?' };
-  await rebuildTable('suppliers', { ...suppliers, columns, unique: [] }, { letters: 'length(name)', taxKey: `'x'` });
+  const columns = { ...without(suppliers.columns, 'email'), mails: 'number', nickname: 'text?' };
+  await rebuildTable('suppliers', { ...suppliers, columns, unique: [] }, { mails: 'length(name)', taxKey: `'x'` });
   await rebuildTable('requests', withColumns(requests, { twice: 'number' }), { twice: 'total * 2' });
   await rebuildTable('audit', audit);
   await convert(async (db) => {
@@ -134,24 +139,29 @@ function reshaped(before) {
     suppliers: each('suppliers', (row) => ({
       ...without(row, 'email'),
       taxKey: 'x',
-      letters: row.name.length,
+      mails: row.name.length,
       nickname: row.name.toUpperCase(),
     })),
   };
 }
 
 test('columns are added, tables rebuilt and data converted alike in an upgrade, a restore and the next backup', async () => {
-  const steps = { ...FIRST_STEPS, '999-reshape': reshape };
-  const { db, settings, folder } = await restored(FIRST_STEPS);
+  const migrations = { ...FIRST_MIGRATIONS, '999-reshape': reshape };
+  const { db, settings, folder } = await restored(FIRST_MIGRATIONS);
   const expected = reshaped(await everyRow(db));
-  await db.migrate(steps);
+  await db.migrate(migrations);
   expect(await everyRow(db)).toEqual(expected);
-  expect(await everyRow((await restored(steps)).db)).toEqual(expected);
+  expect(await everyRow((await restored(migrations)).db)).toEqual(expected);
 
   const secretKey = await readFile(join(settings.dataDir, 'secret.key'), 'utf8');
   const fileStore = folderStore(join(settings.dataDir, 'files'));
-  const { path } = await backUp(settings, { db, steps, secretKey, fileStore }, join(folder, 'next.tar.gz'), progress);
-  expect(await everyRow((await restored(steps, path)).db)).toEqual(expected);
+  const { path } = await backUp(
+    settings,
+    { db, migrations, secretKey, fileStore },
+    join(folder, 'next.tar.gz'),
+    progress,
+  );
+  expect(await everyRow((await restored(migrations, path)).db)).toEqual(expected);
 
   const run = (statement) => db.write(() => sql.raw(statement).execute(db.query));
   for (const breaking of [
@@ -168,7 +178,7 @@ test('columns are added, tables rebuilt and data converted alike in an upgrade, 
 });
 
 test('a migration that would break a reference or leave a column unfilled changes nothing', async () => {
-  const { db } = await restored(FIRST_STEPS);
+  const { db } = await restored(FIRST_MIGRATIONS);
   const before = await everyRow(db);
   const { suppliers } = firstTables;
   for (const [step, reason] of [
@@ -177,7 +187,7 @@ test('a migration that would break a reference or leave a column unfilled change
     [({ rebuildTable }) => rebuildTable('suppliers', withColumns(suppliers, { rank: 'number' })), 'not.null'],
     [({ addColumn }) => addColumn('suppliers', 'rank', 'number'), 'needs a value'],
   ]) {
-    await expect(db.migrate({ ...FIRST_STEPS, '999-broken': step })).rejects.toThrow(
+    await expect(db.migrate({ ...FIRST_MIGRATIONS, '999-broken': step })).rejects.toThrow(
       new RegExp(`999-broken failed, and the data is as it was: .*${reason}`, 'i'),
     );
     expect(await everyRow(db)).toEqual(before);

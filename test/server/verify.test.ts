@@ -3,9 +3,9 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { HOUR } from '@countersign/core';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { verifyEverything } from '../../apps/server/src/verifying';
-import { verifyAuditLog } from '../../apps/server/src/verifying/audit-log';
-import { verifyRequests } from '../../apps/server/src/verifying/requests';
+import { verifyEverything } from '../../apps/server/src/operations/verify';
+import { verifyAuditLog } from '../../apps/server/src/operations/verify/audit-log';
+import { verifyRequests } from '../../apps/server/src/operations/verify/requests';
 import { eventually } from '../support/mailbox';
 import { linkMailedTo, post } from '../support/quoting';
 import { fileForm } from '../support/sample-files';
@@ -132,7 +132,7 @@ test('verify is silent while people work, and names whatever is altered behind t
   await admin.requests.list({ updatedSince: '2000-01-01T00:00:00Z' });
 
   const faults = [];
-  const inquiry = { ...services, progress: () => undefined, report: (...parts) => faults.push(parts.join(': ')) };
+  const context = { ...services, progress: () => undefined, report: (...parts) => faults.push(parts.join(': ')) };
   const unguarding = ['timeline', 'audit', 'decisions'].flatMap((table) =>
     place.settings.databaseUrl
       ? `alter table ${table} disable trigger user`
@@ -141,8 +141,8 @@ test('verify is silent while people work, and names whatever is altered behind t
   for (const [tampering, expected] of Object.entries(TAMPERINGS)) {
     const trial = db.write(async () => {
       for (const statement of [...unguarding, ...tampering.split(';')]) await sql.raw(statement).execute(db.query);
-      const { skipped } = await verifyAuditLog(inquiry);
-      await verifyRequests(inquiry, skipped);
+      const { skipped } = await verifyAuditLog(context);
+      await verifyRequests(context, skipped);
       throw new Error('Undo');
     });
     await expect(trial).rejects.toThrow('Undo');
@@ -166,7 +166,7 @@ test('verify is silent while people work, and names whatever is altered behind t
   let working = true;
   const done = work().finally(() => (working = false));
   const beside = await place.connect();
-  for (; working; await nextTurn()) await verifyEverything({ ...inquiry, db: beside });
+  for (; working; await nextTurn()) await verifyEverything({ ...context, db: beside });
   await done;
   expect(faults).toEqual([]);
 
@@ -180,7 +180,7 @@ test('verify is silent while people work, and names whatever is altered behind t
   expect(clean).toMatchObject({ exitCode: 0, stdout: expect.stringContaining('6 requests and 3 files: no problems') });
   const kept = /elsewhere: (.+)/.exec(clean.stdout)[1];
   await admin.suppliers.create({ name: 'Cedar' });
-  await verifyAuditLog(inquiry, kept);
+  await verifyAuditLog(context, kept);
   expect(faults).toEqual([]);
 
   const [changed, , missing] = await db.query.selectFrom('files').selectAll().orderBy('id').execute();

@@ -24,7 +24,7 @@ const ADA = person('Ada', ['admin']);
 /** `lines` are pairs of a quantity and an estimated unit price. Each action answers `ok` or its refusal's code. */
 export function approvedPurchase({ amount = '1000', lines = [[10, 100]], advancePercent, ...company } = {}) {
   let serial = 0;
-  const facts = {
+  const data = {
     now: Date.parse('2031-03-10T09:00:00Z'),
     today: '2031-03-10',
     timeZone: 'UTC',
@@ -33,7 +33,7 @@ export function approvedPurchase({ amount = '1000', lines = [[10, 100]], advance
     ratesUpdatedAt: {},
     invoiceTolerancePercent: '5',
     secondApprovalAbove: null,
-    officers: [ADA, ARON, BEA, FAY],
+    roleHolders: [ADA, ARON, BEA, FAY],
     delegations: [],
     requester: RITA,
     suppliers: [{ id: 'birch', name: 'Birch', active: true }],
@@ -42,24 +42,27 @@ export function approvedPurchase({ amount = '1000', lines = [[10, 100]], advance
   };
   const content = {
     title: 'Goods',
-    neededBy: facts.today,
+    neededBy: data.today,
     costCentre: 'LAB',
     costCentres: {},
     currency: 'EUR',
     lines: lines.map(([quantity, price]) => ({ quantity: String(quantity), estUnitPrice: String(price) })),
   };
-  let { purchase } = core.submit(facts, { id: 'request', number: 'PR-1', content });
-  let notices = [];
+  let { purchase } = core.submit(data, { id: 'request', number: 'PR-1', content });
+  let notifications = [];
   const timeline = [];
 
   function act(actor, name, input = BECAUSE, itemId = undefined) {
-    const change = core.perform({ purchase, actor, facts }, { name, input, itemId, version: purchase.version });
+    const change = core.perform({ purchase, actor, data }, { name, input, itemId, version: purchase.version });
     if (!change.ok) return change.code;
-    const before = core.assign(facts.storedTasks, facts);
+    const before = core.assign(data.storedTasks, data);
     purchase = change.purchase;
     timeline.push(change.event);
-    facts.storedTasks = core.openTasks(purchase, facts);
-    notices = core.noticesFor({ ...change, facts, before, after: core.assign(facts.storedTasks, facts) }, timeline);
+    data.storedTasks = core.openTasks(purchase, data);
+    notifications = core.notificationsFor(
+      { ...change, data, before, after: core.assign(data.storedTasks, data) },
+      timeline,
+    );
     return 'ok';
   }
 
@@ -70,36 +73,36 @@ export function approvedPurchase({ amount = '1000', lines = [[10, 100]], advance
     currency: 'EUR',
     advancePercent,
     leadTimeDays: 7,
-    validUntil: facts.today,
+    validUntil: data.today,
   });
   act(ARON, 'select_offer', {}, purchase.offers[0].id);
   act(ARON, 'final_approve');
-  Object.assign(facts, company);
+  Object.assign(data, company);
 
   const detail = (actor = FAY) =>
-    core.requestDetail({ purchase, actor, facts }, { timeline, budget: null, warnings: [] });
+    core.requestDetail({ purchase, actor, data }, { timeline, budget: null, warnings: [] });
   const receive = (status) => (quantities, fields) =>
     act(BEA, 'record_delivery', {
-      deliveredOn: facts.today,
+      deliveredOn: data.today,
       status,
       lines: quantities.map((quantity, index) => ({ lineId: purchase.lines[index].id, receivedQty: String(quantity) })),
       ...BECAUSE,
       ...fields,
     });
   return {
-    facts,
+    data,
     timeline,
     act,
     detail,
     purchase: () => purchase,
     finance: () => detail().finance,
     stage: () => purchase.stage,
-    tasks: () => [...new Set(facts.storedTasks.map(({ action }) => action))],
+    tasks: () => [...new Set(data.storedTasks.map(({ action }) => action))],
     /** Of the last action. */
-    told: () => notices.map(({ person, title }) => `${person.name}: ${title}`),
+    told: () => notifications.map(({ person, title }) => `${person.name}: ${title}`),
     passDays(days) {
-      facts.now += days * core.DAY;
-      facts.today = core.addDays(facts.today, days);
+      data.now += days * core.DAY;
+      data.today = core.addDays(data.today, days);
     },
     receive: receive('partial'),
     complete: receive('complete'),
@@ -107,12 +110,12 @@ export function approvedPurchase({ amount = '1000', lines = [[10, 100]], advance
       act(by, 'record_invoice', {
         invoiceNumber: `INV-${++serial}`,
         invoiceAmount,
-        dueDate: facts.today,
+        dueDate: data.today,
         similar: [],
         ...fields,
       }),
     invoiceId: (index) => purchase.invoices[index].id,
-    pay: (paid, fields) => act(FAY, 'record_payment', { paidOn: facts.today, amount: paid, reference: '', ...fields }),
+    pay: (paid, fields) => act(FAY, 'record_payment', { paidOn: data.today, amount: paid, reference: '', ...fields }),
     voidDelivery: (index) => act(BEA, 'void_delivery', BECAUSE, purchase.deliveries[index].id),
     voidInvoice: (index) => act(FAY, 'void_invoice', BECAUSE, purchase.invoices[index].id),
     voidPayment: (index, by = FAY) => act(by, 'void_payment', BECAUSE, purchase.payments[index].id),

@@ -1,17 +1,18 @@
 import { join } from 'node:path';
-import { restore } from '../../apps/server/src/backup/restoring';
+import { restore } from '../../apps/server/src/operations/backup/restore';
 import { MIGRATIONS } from '../../apps/server/src/platform/database/migrations';
+import { REACTIONS } from '../../apps/server/src/wiring/reactions';
 import { newDatabaseUrl } from './server';
 import { newPlace } from './stored-company';
 
 const FIRST_BACKUP = join(import.meta.dirname, '../releases/0.1.0/backup.tar.gz');
 
 /** The migrations of release 0.1.0. */
-export const FIRST_STEPS = Object.fromEntries(Object.entries(MIGRATIONS).slice(0, 8));
+export const FIRST_MIGRATIONS = Object.fromEntries(Object.entries(MIGRATIONS).slice(0, 8));
 
 /** A backup, by default that of release 0.1.0, as a release with these migrations restores it. */
 export async function restored(migrations, archive = FIRST_BACKUP) {
   const place = await newPlace(await newDatabaseUrl());
-  await restore(place.settings, archive, { progress: () => undefined, migrations, moving: true });
+  await restore(place.settings, archive, { progress: () => undefined, reactions: REACTIONS, migrations, moving: true });
   return { ...place, db: await place.connect() };
 }

@@ -2,7 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pino } from 'pino';
-import { foundCompany } from '../../apps/server/src/company/founding';
+import { createCompany } from '../../apps/server/src/features/setup/create-company';
 import { connect } from '../../apps/server/src/platform/database/connect';
 import { smtpMailer } from '../../apps/server/src/platform/mail/smtp';
 import { startStandIn } from '../../dev/stand-in';
@@ -34,6 +34,6 @@ export async function openTestInstallation({ databaseUrl, ...parts } = {}) {
 }
 
 export async function withCompany(installation) {
-  await foundCompany(installation.services, FOUNDING);
+  await createCompany(installation.services, FOUNDING);
   return { ...installation, ...(await staffCompany(installation, installation.clock.now)) };
 }

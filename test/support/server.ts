@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import pg from 'pg';
 import { inject, onTestFinished } from 'vitest';
-import { foundCompany } from '../../apps/server/src/company/founding';
+import { createCompany } from '../../apps/server/src/features/setup/create-company';
 import { FOUNDING } from './company';
 import { openTestInstallation, withCompany } from './installation';
 
@@ -62,7 +62,7 @@ export async function startCompany(parts) {
 /** A company of one administrator, who has not signed in yet. */
 export async function startFounded(parts) {
   const installation = await startInstallation(parts);
-  await foundCompany(installation.services, FOUNDING);
+  await createCompany(installation.services, FOUNDING);
   return installation;
 }
 

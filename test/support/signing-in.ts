@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { createApi } from '@countersign/client';
-import { openSession } from '../../apps/server/src/sign-in/sessions';
+import { openSession } from '../../apps/server/src/features/sign-in/sessions';
 
 export function postForm(url, fields, headers = {}) {
   return fetch(url, { method: 'POST', body: new URLSearchParams(fields), headers, redirect: 'manual' });

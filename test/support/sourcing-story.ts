@@ -2,7 +2,7 @@ import { addDays, perform, requestDetail, submit } from '@countersign/core';
 
 const person = (name, role) => ({ id: name, name, department: '', roles: [role], approvalLimit: null, active: true });
 
-/** A pre-approved purchase on 10 March 2031, run by core alone. A test changes the company through `facts`. */
+/** A pre-approved purchase on 10 March 2031, run by core alone. A test changes the company through `data`. */
 export function sourcingStory({ estimate = '1000', currency = 'EUR', rates = {} } = {}) {
   const [head, buyer, approver] = [
     person('Hugo', 'pre_approver'),
@@ -10,7 +10,7 @@ export function sourcingStory({ estimate = '1000', currency = 'EUR', rates = {} 
     person('Aron', 'final_approver'),
   ];
   let serial = 0;
-  const facts = {
+  const data = {
     now: Date.parse('2031-03-10T09:00:00Z'),
     today: '2031-03-10',
     timeZone: 'UTC',
@@ -22,36 +22,36 @@ export function sourcingStory({ estimate = '1000', currency = 'EUR', rates = {} 
     invoiceTolerancePercent: '5',
     secondApprovalAbove: null,
     warnAbove: '1000',
-    officers: [head, buyer, approver],
+    roleHolders: [head, buyer, approver],
     delegations: [],
     requester: person('Rita', 'requester'),
     suppliers: ['Alder', 'Birch', 'Cedar'].map((name) => ({ id: name, name, active: true, avgScore: null })),
     storedTasks: [],
     newId: () => `id ${++serial}`,
   };
-  const day = (days = 0) => addDays(facts.today, days);
+  const day = (days = 0) => addDays(data.today, days);
   const lines = [{ description: 'Vice', quantity: '1', unit: '', estUnitPrice: estimate }];
   const content = { title: 'Vices', neededBy: day(90), costCentre: 'WS', currency, lines, costCentres: {} };
-  let { purchase } = submit(facts, { id: 'request', number: 'PR-2031-0001', content });
+  let { purchase } = submit(data, { id: 'request', number: 'PR-2031-0001', content });
 
   /** Gives `ok`, or the refusal's code. */
   function act(actor, name, input = {}, itemId?) {
-    const outcome = perform({ purchase, actor, facts }, { name, input, itemId, version: purchase.version });
+    const outcome = perform({ purchase, actor, data }, { name, input, itemId, version: purchase.version });
     if (outcome.ok) purchase = outcome.purchase;
     return outcome.code ?? 'ok';
   }
   act(head, 'pre_approve');
 
   const offerOf = (supplier) => purchase.offers.findLast(({ supplierId }) => supplierId === supplier);
-  const situation = () => ({ purchase, actor: approver, facts });
+  const context = () => ({ purchase, actor: approver, data });
   return {
-    facts,
+    data,
     day,
     offerOf,
-    situation,
-    detail: () => requestDetail(situation(), { timeline: [], budget: null, warnings: [] }),
-    passDays: (days) => Object.assign(facts, { today: day(days), now: facts.now + days * 86_400_000 }),
-    deactivate: (supplier) => (facts.suppliers.find(({ id }) => id === supplier).active = false),
+    context,
+    detail: () => requestDetail(context(), { timeline: [], budget: null, warnings: [] }),
+    passDays: (days) => Object.assign(data, { today: day(days), now: data.now + days * 86_400_000 }),
+    deactivate: (supplier) => (data.suppliers.find(({ id }) => id === supplier).active = false),
     offer: (supplierId, amount, terms?) =>
       act(buyer, 'add_offer', { supplierId, amount, currency: 'EUR', leadTimeDays: 7, validUntil: day(10), ...terms }),
     reinstate: (supplier) => act(buyer, 'reinstate_offer', { status: 'received' }, offerOf(supplier).id),

@@ -2,10 +2,10 @@ import { join } from 'node:path';
 import { sql } from 'kysely';
 import { pino } from 'pino';
 import { onTestFinished } from 'vitest';
-import { openInstallation } from '../../apps/server/src/installation';
-import { readSettings } from '../../apps/server/src/settings';
-import { openDatabase, withStoredData } from '../../apps/server/src/stored-data';
-import { verifyEverything } from '../../apps/server/src/verifying';
+import { openInstallation } from '../../apps/server/src/wiring/installation';
+import { readSettings } from '../../apps/server/src/platform/installation/settings';
+import { openDatabase, withStoredData } from '../../apps/server/src/platform/installation/stored-data';
+import { verifyEverything } from '../../apps/server/src/operations/verify';
 import { openCommandFolder } from './command';
 import { startCompany } from './server';
 

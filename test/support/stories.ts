@@ -1,5 +1,5 @@
 import { DAY } from '@countersign/core';
-import { beginNewDay } from '../../apps/server/src/company/new-day';
+import { beginNewDay } from '../../apps/server/src/features/administration/new-day';
 import { withCompany } from './installation';
 import { startInstallation } from './server';
 

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { connect } from 'node:net';
 import { text } from 'node:stream/consumers';
-import { webhookNetwork } from '../../apps/server/src/integrations/network';
+import { webhookNetwork } from '../../apps/server/src/platform/webhook-network';
 
 /** Counts as public. Only the fake connector below is ever given it. */
 export const PUBLIC_ADDRESS = '11.22.33.44';

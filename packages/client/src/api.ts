@@ -72,7 +72,7 @@ export function createApi(connection: Connection) {
       resubmit: (target: Target, body: z.input<typeof core.RequestInput>) => write('PUT', target, '', body),
       decide: action<typeof core.DecisionInput>('/decisions'),
       cancel: action<typeof core.CommentInput>('/cancel'),
-      comment: ({ id, key, fingerprint }: Omit<Target, 'version'>, data: core.RemarkInput) =>
+      comment: ({ id, key, fingerprint }: Omit<Target, 'version'>, data: core.NewCommentInput) =>
         call<core.RequestDetail>('POST', `${at('/requests', id)}/comments`, { data, key, fingerprint }),
       inviteSuppliers: action<typeof core.InvitationInput>('/quote-invitations'),
       remindSupplier: (target: Target, invitationId: string) =>

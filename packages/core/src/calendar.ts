@@ -59,7 +59,7 @@ export function dayAndTimeIn(timeZone: string, instant: Instant): string {
 /** Found by halving, which holds on the days that clocks change too. Every zone is whole quarter hours from UTC. */
 export function startOfDay(timeZone: string, day: Day): Instant {
   let start = Date.parse(day) + 16 * HOUR;
-  for (let step = 16 * HOUR; step >= 15 * MINUTE; step /= 2) if (dayIn(timeZone, start - step) >= day) start -= step;
+  for (let jump = 16 * HOUR; jump >= 15 * MINUTE; jump /= 2) if (dayIn(timeZone, start - jump) >= day) start -= jump;
   return start;
 }
 

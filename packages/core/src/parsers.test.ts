@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { addDays, formatDay } from './calendar';
 import { amountProblem, money, toDecimal } from './money/money';
 import { readTypedNumber } from './money/typed-number';
-import { monthsIn, reportPeriod } from './reports/periods';
+import { monthsIn, reportPeriod } from './periods';
 import { PeriodQuery } from './reports/queries';
 import * as field from './schemas/fields';
 import { listBankRates } from './spreadsheets/bank-rates';

@@ -62,7 +62,7 @@ export interface Refusal {
 }
 
 /** A guard's answer: nothing, or its objection. */
-export type Verdict = Refusal | undefined;
+export type CheckResult = Refusal | undefined;
 
 export function refuse(code: RefusalCode, details: { message?: string; path?: string } = {}): Refusal {
   return { ok: false, code, message: details.message ?? SENTENCES[code], path: details.path };

@@ -111,7 +111,7 @@ export async function startRandomCompany(dice, reached) {
   const { admin, requester, head, buyer, approver, finance, hire, supplier, services, day } = installation;
   // Laying out thousands of notices would take most of the time.
   const { mailer } = services;
-  services.mailer = { ...mailer, send: (letter) => letter.code && mailer.send(letter) };
+  services.mailer = { ...mailer, send: (mail) => mail.code && mailer.send(mail) };
 
   const others = await Promise.all(['Noor', 'Omar', 'Pia'].map((name) => hire(name, ['requester'])));
   const staff = [requester, head, buyer, approver, finance, ...others];

@@ -1,4 +1,4 @@
-import { link } from '../../../apps/server/src/sign-in/links';
+import { link } from '../../../apps/server/src/features/sign-in/provider-accounts';
 import { FOUNDING } from '../company';
 import { receiveHandOff } from '../signing-in';
 

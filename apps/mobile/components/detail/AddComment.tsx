@@ -1,4 +1,4 @@
-import { RemarkInput, type RequestDetail } from '@countersign/core';
+import { NewCommentInput, type RequestDetail } from '@countersign/core';
 import { t } from 'i18next';
 import { useState } from 'react';
 import { useCheckedForm, useSubmission } from '@/components/form/checked-form';
@@ -30,7 +30,7 @@ export function AddComment({ request }: { request: RequestDetail }) {
 function RemarkSheet({ request, onClose }: { request: RequestDetail; onClose: () => void }) {
   const toast = useToast();
   const send = useRequestWrite(request, useApi().requests.comment);
-  const form = useCheckedForm({ start: { text: '' }, focus: 'text', schema: RemarkInput });
+  const form = useCheckedForm({ start: { text: '' }, focus: 'text', schema: NewCommentInput });
   const submission = useSubmission(form, async (input) => {
     await send(input);
     toast(t('remark.sent'));

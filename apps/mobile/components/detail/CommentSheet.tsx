@@ -1,4 +1,4 @@
-import { CommentInput, type RequestDetail, type Verdict } from '@countersign/core';
+import { CommentInput, type RequestDetail, type CheckResult } from '@countersign/core';
 import { t } from 'i18next';
 import { View } from 'react-native';
 import { useCheckedForm, useSubmission } from '@/components/form/checked-form';
@@ -17,7 +17,7 @@ interface CommentSheetProps extends Pick<SheetProps, 'title' | 'text' | 'mark' |
   /** What is being decided on. */
   summary: { title: string; note: string; value?: string };
   /** Core's rule, where a comment is required. */
-  check?: (input: CommentInput) => Verdict;
+  check?: (input: CommentInput) => CheckResult;
   placeholder?: string;
   write: RequestWrite<CommentInput>;
   submit: Pick<SubmitControlProps, 'label' | 'look' | 'permit'>;

@@ -11,7 +11,7 @@ import {
   type ExcessView,
   type Outcome,
   type RequestDetail,
-  type Verdict,
+  type CheckResult,
 } from '@countersign/core';
 import type { Tone } from '@countersign/design';
 import { t } from 'i18next';
@@ -25,7 +25,7 @@ import { ACTION_ICONS, actionLabel, askKindOf } from './action-looks';
 interface Decision {
   tone: Tone;
   call: (requests: Api['requests']) => RequestWrite<CommentInput>;
-  check?: (input: CommentInput) => Verdict;
+  check?: (input: CommentInput) => CheckResult;
 }
 
 const ASKING = ['ask_approver', 'withdraw_ask', 'decline_ask'] as const;

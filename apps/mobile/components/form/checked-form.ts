@@ -1,5 +1,5 @@
 import { ApiError } from '@countersign/client';
-import type { TimelineEntry, Verdict } from '@countersign/core';
+import type { TimelineEntry, CheckResult } from '@countersign/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
@@ -29,7 +29,7 @@ interface FormRules<Values extends FieldValues, Input> {
   /** From core, so the form and the server agree. */
   schema: z.ZodType<Input>;
   /** Core's further rules, for input that has the right shape. */
-  check?: (input: Input) => Verdict;
+  check?: (input: Input) => CheckResult;
 }
 
 export type CheckedForm<Values extends FieldValues, Input> = UseFormReturn<Values> & {

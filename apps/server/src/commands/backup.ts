@@ -1,9 +1,9 @@
 import { stat } from 'node:fs/promises';
 import { Command } from 'commander';
-import { backUp } from '../backup/backing-up';
+import { backUp } from '../operations/backup/back-up';
+import { readSettings } from '../platform/installation/settings';
+import { withStoredData } from '../platform/installation/stored-data';
 import { OperatorError, reasonOf } from '../platform/operator-error';
-import { readSettings } from '../settings';
-import { withStoredData } from '../stored-data';
 import { countOf, say, sayAtMost, showProgress } from './terminal';
 
 const HELP = `

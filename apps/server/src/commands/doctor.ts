@@ -1,15 +1,15 @@
 import { field, holds } from '@countersign/core';
 import { Command } from 'commander';
-import { checkAddress } from '../doctor/address';
-import { fix, type Finding } from '../doctor/finding';
-import { checkMail } from '../doctor/mail';
-import { checkProvider } from '../doctor/provider';
-import { checkDatabase, checkFileStore } from '../doctor/storage';
-import { toPerson } from '../people/users';
+import { toPerson } from '../company/people';
+import { checkAddress } from '../operations/doctor/address';
+import { fix, type Finding } from '../operations/doctor/finding';
+import { checkMail } from '../operations/doctor/mail';
+import { checkProvider } from '../operations/doctor/provider';
+import { checkDatabase, checkFileStore } from '../operations/doctor/storage';
 import type { Database } from '../platform/database/database';
+import { readSettings } from '../platform/installation/settings';
+import { withStoredData } from '../platform/installation/stored-data';
 import { OperatorError, reasonOf } from '../platform/operator-error';
-import { readSettings } from '../settings';
-import { withStoredData } from '../stored-data';
 import { countOf, say, showProgress } from './terminal';
 
 const HELP = `
@@ -21,8 +21,8 @@ Examples:
   countersign doctor --mail-to you@example.com`;
 
 async function anAdministratorsAddress(db: Database): Promise<string | undefined> {
-  const officers = await db.query.selectFrom('users').selectAll().where('officer', '=', 1).orderBy('id').execute();
-  return officers.map(toPerson).find((person) => holds(person, 'admin'))?.email;
+  const roleHolders = await db.query.selectFrom('users').selectAll().where('officer', '=', 1).orderBy('id').execute();
+  return roleHolders.map(toPerson).find((person) => holds(person, 'admin'))?.email;
 }
 
 export const doctor = new Command('doctor')

@@ -1,11 +1,11 @@
 import { Command } from 'commander';
 import { pino } from 'pino';
-import { administer } from '../company/administration';
-import { companyName } from '../company/standing';
-import { openInstallation } from '../installation';
+import { companyName } from '../company/snapshot';
+import { administer } from '../features/administration/administer';
+import { switchCodesOn } from '../features/sign-in/code-switch';
+import { readSettings } from '../platform/installation/settings';
 import { OperatorError } from '../platform/operator-error';
-import { readSettings } from '../settings';
-import { switchCodesOn } from '../sign-in/code-switch';
+import { openInstallation } from '../wiring/installation';
 
 export const enableCodes = new Command('enable-codes')
   .description('let people sign in with codes again, for when company sign-in is out of order')

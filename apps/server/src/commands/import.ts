@@ -12,15 +12,15 @@ import {
   type ListKind,
 } from '@countersign/core';
 import { Argument, Command } from 'commander';
-import { companyName } from '../company/standing';
-import { openInstallation } from '../installation';
+import { companyName } from '../company/snapshot';
+import { importFile } from '../features/spreadsheets/import-file';
+import { longJson } from '../features/spreadsheets/long-json';
 import { Refused } from '../platform/http/refused';
+import { readSettings } from '../platform/installation/settings';
+import { commandLog } from '../platform/installation/stored-data';
 import { threadedMailer } from '../platform/mail/threaded';
 import { OperatorError, usingSetting } from '../platform/operator-error';
-import { readSettings } from '../settings';
-import { importFile } from '../spreadsheets/importing';
-import { longJson } from '../spreadsheets/long-json';
-import { commandLog } from '../stored-data';
+import { openInstallation } from '../wiring/installation';
 import { SETUP_EXAMPLE } from './setup';
 import { clearProgress, say, showProgress } from './terminal';
 

@@ -1,14 +1,14 @@
 import { holds, UserInput, type User } from '@countersign/core';
 import { Command } from 'commander';
-import { administer, type Administration } from '../company/administration';
-import { companyName } from '../company/standing';
-import { openInstallation } from '../installation';
-import { changeUser, createUser } from '../people/saving';
-import { findUser, toPerson } from '../people/users';
+import { findUser, toPerson } from '../company/people';
+import { companyName } from '../company/snapshot';
+import { administer, type Administration } from '../features/administration/administer';
+import { changeUser, createUser } from '../features/people/save';
+import { readSettings } from '../platform/installation/settings';
+import { commandLog, requireCurrent, withStoredData } from '../platform/installation/stored-data';
 import { threadedMailer } from '../platform/mail/threaded';
 import { OperatorError } from '../platform/operator-error';
-import { readSettings } from '../settings';
-import { commandLog, requireCurrent, withStoredData } from '../stored-data';
+import { openInstallation } from '../wiring/installation';
 import { SETUP_EXAMPLE } from './setup';
 import { say } from './terminal';
 

@@ -1,11 +1,12 @@
 import { CHECKS_AFTER_RESTORE } from '@countersign/core';
 import { Command } from 'commander';
-import { timeTaken, type Manifest } from '../backup/format';
-import { inspect } from '../backup/inspecting';
-import { restore as restoreFrom } from '../backup/restoring';
-import type { Safeguards } from '../backup/safeguards';
+import { timeTaken, type Manifest } from '../operations/backup/format';
+import { inspect } from '../operations/backup/inspect';
+import { restore as restoreFrom } from '../operations/backup/restore';
+import type { Safeguards } from '../operations/backup/restore-safeguards';
+import { readSettings } from '../platform/installation/settings';
 import { OperatorError, reasonOf } from '../platform/operator-error';
-import { readSettings } from '../settings';
+import { REACTIONS } from '../wiring/reactions';
 import { countOf, say, showProgress } from './terminal';
 
 interface Options {
@@ -57,7 +58,12 @@ async function run(file: string, { check, lostKey, moving }: Options): Promise<v
     const contents = `${describe(manifest)}, from release ${manifest.release}, ${key ? 'with' : 'without'} its key`;
     return say(`${file} is whole. It holds ${contents}.`);
   }
-  const restored = await restoreFrom(readSettings(process.env), file, { lostKey, moving, progress: showProgress });
+  const restored = await restoreFrom(readSettings(process.env), file, {
+    lostKey,
+    moving,
+    progress: showProgress,
+    reactions: REACTIONS,
+  });
   const { manifest, requests, files, resealed, safeguards } = restored;
   say(`Restored ${describe(manifest)}: ${countOf(requests, 'request')} and ${countOf(files, 'file')}.`);
   if (resealed) say('The records are sealed under a new key, and the audit log says so.');

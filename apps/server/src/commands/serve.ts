@@ -1,12 +1,12 @@
 import { Command } from 'commander';
-import { buildApp } from '../app';
-import { issueSetupLink } from '../company/first-run';
-import { inOtherThreads } from '../heavy-work/threaded';
-import { openInstallation } from '../installation';
+import { issueSetupLink } from '../features/setup/first-run';
+import { readSettings } from '../platform/installation/settings';
 import { serverLog } from '../platform/log';
 import { threadedMailer } from '../platform/mail/threaded';
 import { usingSetting } from '../platform/operator-error';
-import { readSettings } from '../settings';
+import { inOtherThreads } from '../platform/workers/threaded';
+import { buildApp } from '../wiring/app';
+import { openInstallation } from '../wiring/installation';
 import { SETUP_EXAMPLE } from './setup';
 
 const LAST_LINES_MS = 1000;
@@ -31,7 +31,7 @@ export const serve = new Command('serve')
     const log = serverLog();
     const mailer =
       settings.smtp && threadedMailer(settings.smtp, (reason) => log.warn({ reason }, 'A mail could not be sent'));
-    const services = { ...(await openInstallation(settings, log)), mailer, heavyWork: inOtherThreads(settings) };
+    const services = { ...(await openInstallation(settings, log)), mailer, workers: inOtherThreads(settings) };
     const setupLink = await issueSetupLink(services);
 
     const app = buildApp(services);

@@ -1,10 +1,10 @@
 import { SetupInput } from '@countersign/core';
 import { Command } from 'commander';
-import { foundCompany } from '../company/founding';
-import { openInstallation } from '../installation';
+import { createCompany } from '../features/setup/create-company';
+import { readSettings } from '../platform/installation/settings';
+import { commandLog } from '../platform/installation/stored-data';
 import { OperatorError } from '../platform/operator-error';
-import { readSettings } from '../settings';
-import { commandLog } from '../stored-data';
+import { openInstallation } from '../wiring/installation';
 
 export const SETUP_EXAMPLE =
   'countersign setup --company "Your company" --currency EUR --time-zone Europe/Berlin --admin-name "Your name" --admin-email you@example.com';
@@ -25,7 +25,7 @@ export const setup = new Command('setup')
     }
 
     const services = await openInstallation(readSettings(process.env), commandLog());
-    const administrator = await foundCompany(services, input).finally(() => services.db.close());
+    const administrator = await createCompany(services, input).finally(() => services.db.close());
     if (!administrator) throw new OperatorError('This installation is already set up.');
     console.log(`${input.company} is set up. ${administrator.email} can sign in at ${services.publicUrl}/app/`);
   });

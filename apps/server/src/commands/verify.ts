@@ -1,11 +1,11 @@
 import { Command } from 'commander';
-import { requireFittingKey } from '../audit/key';
-import { countRows } from '../platform/database/batches';
+import { requireFittingKey } from '../company/seal-key';
+import { verifyEverything } from '../operations/verify';
+import { HEAD } from '../operations/verify/audit-log';
+import { countRows } from '../platform/database/tables/batches';
+import { readSettings } from '../platform/installation/settings';
+import { requireCurrent, usingDatabase, withStoredData } from '../platform/installation/stored-data';
 import { OperatorError } from '../platform/operator-error';
-import { readSettings } from '../settings';
-import { requireCurrent, usingDatabase, withStoredData } from '../stored-data';
-import { verifyEverything } from '../verifying';
-import { HEAD } from '../verifying/audit-log';
 import { countOf, say, showProgress } from './terminal';
 
 const HELP = `
@@ -37,8 +37,8 @@ export const verify = new Command('verify')
       if ((await countRows(db, 'users')) === 0)
         throw new OperatorError('This installation is empty, so there is nothing to verify.');
       await requireFittingKey(db, settings, secretKey);
-      const inquiry = { db, fileStore, secretKey: secretKey ?? '', report, progress: showProgress };
-      return usingDatabase(settings, () => verifyEverything(inquiry, options.head));
+      const context = { db, fileStore, secretKey: secretKey ?? '', report, progress: showProgress };
+      return usingDatabase(settings, () => verifyEverything(context, options.head));
     });
 
     const verdict = problems > 0 ? countOf(problems, 'problem') : 'no problems';

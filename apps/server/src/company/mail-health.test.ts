@@ -3,13 +3,13 @@ import { actAs } from '../../../../dev/act-as';
 import { FOUNDING } from '../../../../test/support/company';
 import { startCompany, startInstallation } from '../../../../test/support/server';
 import { refusal, startSmtpMock } from '../../../../test/support/smtp-mock';
+import { createCompany } from '../features/setup/create-company';
 import { smtpMailer } from '../platform/mail/smtp';
 import { MAIL_LOST_AFTER } from '../platform/mail/tracking';
-import { foundCompany } from './founding';
 
 async function administratorWith(mailer) {
   const { url, services } = await startInstallation({ mailer });
-  return actAs(services, url, (await foundCompany(services, FOUNDING)).id);
+  return actAs(services, url, (await createCompany(services, FOUNDING)).id);
 }
 
 /** A mail server that refuses everything for as long as it has a `complaint`. */

@@ -1,7 +1,7 @@
 import { AsyncResource } from 'node:async_hooks';
 import { MINUTE, toTimestamp, type MailHealth } from '@countersign/core';
-import type { Services } from '../services';
-import type { Caller } from '../sign-in/caller';
+import type { Platform } from '../platform/installation/platform';
+import type { Caller } from './caller';
 
 /** Shorter than a client waits for its answer. */
 const TEST_PATIENCE_MS = 13_500;
@@ -13,14 +13,14 @@ const NOT_CONFIGURED: MailHealth = {
 };
 
 /** Whether mail last worked or is failing, and why. `problem` is null while nothing needs attention. */
-export async function mailHealth({ db, mailer }: Pick<Services, 'db' | 'mailer'>): Promise<MailHealth> {
+export async function mailHealth({ db, mailer }: Pick<Platform, 'db' | 'mailer'>): Promise<MailHealth> {
   if (!mailer) return NOT_CONFIGURED;
   const last = await db.query.selectFrom('mailHealth').selectAll().executeTakeFirst();
   if (!last) return { state: 'untried', problem: null, at: null };
   return { state: last.problem === null ? 'working' : 'failing', problem: last.problem, at: toTimestamp(last.at) };
 }
 
-async function record({ db, now }: Services, problem: string | null): Promise<void> {
+async function record({ db, now }: Platform, problem: string | null): Promise<void> {
   const row = { id: 1, problem, at: now() } as const;
   await db.write(() =>
     db.query
@@ -32,8 +32,8 @@ async function record({ db, now }: Services, problem: string | null): Promise<vo
 }
 
 /** Notes at once when mail starts or stops working, and otherwise once a minute, so that mail adds next to no writes. */
-export function watchMail(services: Services): { stop: () => Promise<void> } {
-  const { mailer, now, log } = services;
+export function watchMail(platform: Platform): { stop: () => Promise<void> } {
+  const { mailer, now, log } = platform;
   let last: { works: boolean; at: number } | undefined;
   let recorded = Promise.resolve();
 
@@ -43,7 +43,7 @@ export function watchMail(services: Services): { stop: () => Promise<void> } {
     if (last?.works === works && Math.abs(now() - last.at) < MINUTE) return;
     last = { works, at: now() };
     recorded = recorded
-      .then(() => record(services, problem))
+      .then(() => record(platform, problem))
       .catch((err: unknown) => log.warn({ err }, 'The state of mail could not be noted'));
   });
   mailer?.watch?.(hear);
@@ -56,9 +56,9 @@ export function watchMail(services: Services): { stop: () => Promise<void> } {
   };
 }
 
-export async function sendTestMail(services: Services, { person, company }: Caller): Promise<MailHealth> {
-  if (!services.mailer) return NOT_CONFIGURED;
-  const letter = {
+export async function sendTestMail(platform: Platform, { person, company }: Caller): Promise<MailHealth> {
+  if (!platform.mailer) return NOT_CONFIGURED;
+  const mail = {
     to: { name: person.name, email: person.email },
     subject: 'Mail from Countersign works',
     sender: company.name,
@@ -66,10 +66,10 @@ export async function sendTestMail(services: Services, { person, company }: Call
     paragraphs: ['Sign-in codes and notifications will reach people in the same way as this message.'],
     footnote: 'You asked for this test in the console.',
   };
-  const outcome = await services.mailer.deliver(letter, { once: true, withinMs: TEST_PATIENCE_MS });
+  const outcome = await platform.mailer.deliver(mail, { once: true, withinMs: TEST_PATIENCE_MS });
   // The caller hears that their own address was refused, but mail as a whole is not failing.
-  if (outcome.state !== 'sent' && outcome.onlyThisLetter)
-    return { ...(await mailHealth(services)), problem: outcome.reason };
-  await record(services, outcome.state === 'sent' ? null : outcome.reason);
-  return mailHealth(services);
+  if (outcome.state !== 'sent' && outcome.onlyThisMail)
+    return { ...(await mailHealth(platform)), problem: outcome.reason };
+  await record(platform, outcome.state === 'sent' ? null : outcome.reason);
+  return mailHealth(platform);
 }

@@ -1,5 +1,5 @@
 /** Whom work is done for. */
-export interface Asker {
+export interface JobOwner {
   /** Or an API key's id. */
   personId: string;
   /** Aborts once nobody waits for the answer. */
@@ -25,7 +25,7 @@ export class FairQueue {
   constructor(private readonly places: Places) {}
 
   /** Work whose asker leaves while it waits is never begun. */
-  async run<Result>({ personId, signal }: Asker, work: () => Promise<Result>): Promise<Result> {
+  async run<Result>({ personId, signal }: JobOwner, work: () => Promise<Result>): Promise<Result> {
     signal?.throwIfAborted();
     const jobs = this.people.get(personId) ?? { running: 0, waiting: new Set() };
     this.people.set(personId, jobs);

@@ -27,7 +27,7 @@ test('nor can a deputy who borrows their authority', () => {
 });
 
 test('with nobody else to sign, the request is stuck and says what an administrator can do', () => {
-  const order = approvedPurchase({ amount: '80', officers: [BEA, JO, MAX] });
+  const order = approvedPurchase({ amount: '80', roleHolders: [BEA, JO, MAX] });
   order.complete([10]);
   order.invoice('49000', { by: MAX });
   expect(order.detail().waitingFor).toMatchObject({
@@ -38,7 +38,7 @@ test('with nobody else to sign, the request is stuck and says what an administra
 
 test('when the absent signer’s deputy is the other signer, the remedy names a third person', () => {
   const away = { from: ARON, to: JO, startsOn: '2031-01-01', endsOn: '2031-12-31', lendsAuthority: true };
-  const order = overrun({ secondApprovalAbove: '1000', officers: [ARON, BEA, FAY, JO], delegations: [away] });
+  const order = overrun({ secondApprovalAbove: '1000', roleHolders: [ARON, BEA, FAY, JO], delegations: [away] });
   expect(order.detail().waitingFor.stuck).toContain('lend Aron’s authority to a deputy who is not the other signer');
 });
 
@@ -95,7 +95,7 @@ test('correcting the number of a paid fee needs no new signature, but paying it 
 });
 
 test('each kind takes its own two signatures, for the same total', () => {
-  const order = approvedPurchase({ secondApprovalAbove: '1000', officers: [ARON, BEA, FAY, JO] });
+  const order = approvedPurchase({ secondApprovalAbove: '1000', roleHolders: [ARON, BEA, FAY, JO] });
   order.invoice('2000');
   order.act(ARON, 'accept_overrun');
   order.act(JO, 'release_early');
@@ -115,7 +115,7 @@ test('each kind takes its own two signatures, for the same total', () => {
 });
 
 test('voiding a payment tells whoever approved or, if they void it themselves, the other approvers', () => {
-  const order = approvedPurchase({ officers: [ARON, BEA, FAY, JO] });
+  const order = approvedPurchase({ roleHolders: [ARON, BEA, FAY, JO] });
   order.complete([10]);
   order.invoice('1000');
   order.pay('100');

@@ -1,5 +1,5 @@
-import type { Acceptance, Purchase } from '../purchase/purchase';
-import { ledgerOf } from './ledger';
+import type { Acceptance, Purchase } from '../model/purchase';
+import { invoiceBalance } from './invoice-balance';
 import { bills, billsInForce } from './open-invoices';
 import { payableOf } from './payable';
 
@@ -9,7 +9,7 @@ export function invoiceRecorders({ invoices }: Purchase): string[] {
 }
 
 export function endAcceptances(purchase: Purchase, ends: (acceptance: Acceptance) => boolean): Acceptance[] {
-  const { paid } = ledgerOf(purchase);
+  const { paid } = invoiceBalance(purchase);
   return purchase.acceptances.map((each) =>
     !each.paidWhenEnded && ends(each) ? { ...each, paidWhenEnded: paid } : each,
   );
@@ -24,8 +24,8 @@ export function acceptancesWith(purchase: Purchase, invoices: Purchase['invoices
   return endAcceptances(purchase, ({ invoiceIds }) => gone.some(({ id }) => invoiceIds.includes(id)));
 }
 
-function hasEmptyBooks(purchase: Purchase): boolean {
-  const { invoiced, paid } = ledgerOf(purchase);
+function hasNothingInvoicedOrPaid(purchase: Purchase): boolean {
+  const { invoiced, paid } = invoiceBalance(purchase);
   return invoiced.minor === 0 && paid.minor === 0;
 }
 
@@ -33,9 +33,9 @@ function hasEmptyBooks(purchase: Purchase): boolean {
  * Adds to a change of the books what lapses with it: an ask whose excess is gone, a first signature for another total,
  * and "no more invoices" once all that was invoiced and paid is undone.
  */
-export function withLapses(purchase: Purchase, change: Partial<Purchase>): Partial<Purchase> {
+export function withLapsedDecisions(purchase: Purchase, change: Partial<Purchase>): Partial<Purchase> {
   const after = { ...purchase, ...change };
-  const isUndone = purchase.invoicingClosedOn && hasEmptyBooks(after) && !hasEmptyBooks(purchase);
+  const isUndone = purchase.invoicingClosedOn && hasNothingInvoicedOrPaid(after) && !hasNothingInvoicedOrPaid(purchase);
   const set = isUndone ? { invoicingClosedOn: null, ...change } : change;
   if (!after.askedFor && after.firstSignatures.length === 0) return set;
   const { excesses } = payableOf(after);

@@ -1,5 +1,5 @@
+import { notVoided, type Invoice, type Purchase } from '../model/purchase';
 import type { Money } from '../money/money';
-import { standing, type Invoice, type Purchase } from '../purchase/purchase';
 
 const totalOf = (entries: readonly { amount: Money }[]) =>
   entries.reduce((total, { amount }) => total + amount.minor, 0);
@@ -8,13 +8,13 @@ const byDueDate = (one: Invoice, other: Invoice) => one.dueDate.localeCompare(ot
 
 /** Those that are neither voided nor credit notes. */
 export function bills(invoices: readonly Invoice[]): Invoice[] {
-  return standing(invoices).filter(({ amount }) => amount.minor > 0);
+  return notVoided(invoices).filter(({ amount }) => amount.minor > 0);
 }
 
 /** Minor units by the id of the invoice that is credited, and under null for credit notes that name none. */
 export function creditsByInvoice(invoices: readonly Invoice[]): Map<string | null, number> {
   const credits = new Map<string | null, number>();
-  for (const { amount, creditsInvoiceId } of standing(invoices))
+  for (const { amount, creditsInvoiceId } of notVoided(invoices))
     if (amount.minor < 0) credits.set(creditsInvoiceId, (credits.get(creditsInvoiceId) ?? 0) - amount.minor);
   return credits;
 }
@@ -34,7 +34,7 @@ function deduct(open: Map<string, number>, minor: number, ids: readonly string[]
 /** Those that are not credited in full. A credit note that names no invoice cancels one of exactly its amount, if there is one. */
 export function billsInForce(invoices: readonly Invoice[]): Invoice[] {
   const open = new Map<string, number>();
-  for (const { id, amount, creditsInvoiceId } of standing(invoices)) {
+  for (const { id, amount, creditsInvoiceId } of notVoided(invoices)) {
     if (amount.minor > 0) open.set(id, amount.minor);
     else {
       const meant = creditsInvoiceId ?? [...open.keys()].findLast((each) => open.get(each) === -amount.minor);
@@ -60,16 +60,16 @@ export function unpaidInvoices({ invoices, payments }: Pick<Purchase, 'invoices'
   const dueFirst = bills(invoices).sort(byDueDate);
   const open = new Map(dueFirst.map(({ id, amount }) => [id, amount.minor]));
   // Refunds lower this, and so undo the covering that comes last.
-  let toCover = totalOf(dueFirst) - totalOf(standing(invoices)) + totalOf(standing(payments));
-  const cover = (minor: number, ids: readonly string[]) => (toCover -= deduct(open, Math.min(minor, toCover), ids));
+  let toCover = totalOf(dueFirst) - totalOf(notVoided(invoices)) + totalOf(notVoided(payments));
+  const schedule = (minor: number, ids: readonly string[]) => (toCover -= deduct(open, Math.min(minor, toCover), ids));
 
   const credits = creditsByInvoice(invoices);
-  const paid = standing(payments).filter(({ amount }) => amount.minor > 0);
+  const paid = notVoided(payments).filter(({ amount }) => amount.minor > 0);
   const unnamed = (credits.get(null) ?? 0) + totalOf(paid.filter(({ invoiceIds }) => invoiceIds.length === 0));
-  for (const [id, minor] of credits) if (id) cover(minor, [id]);
-  for (const { amount, invoiceIds } of paid) cover(amount.minor, invoiceIds);
-  cover(unnamed, idsOf(dueFirst));
-  cover(toCover, idsOf(bills(invoices)).reverse());
+  for (const [id, minor] of credits) if (id) schedule(minor, [id]);
+  for (const { amount, invoiceIds } of paid) schedule(amount.minor, invoiceIds);
+  schedule(unnamed, idsOf(dueFirst));
+  schedule(toCover, idsOf(bills(invoices)).reverse());
 
   return dueFirst
     .map((invoice) => ({ invoice, outstanding: { ...invoice.amount, minor: open.get(invoice.id) ?? 0 } }))

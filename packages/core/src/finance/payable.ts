@@ -1,10 +1,10 @@
 import Big from 'big.js';
+import { selectedOffer, type Acceptance, type Purchase } from '../model/purchase';
+import type { AcceptanceKind } from '../model/vocabulary';
 import { formatMoney, formatNumber } from '../money/format';
 import { scale, subtract, type Money } from '../money/money';
-import { selectedOffer, type Acceptance, type Purchase } from '../purchase/purchase';
-import { goodsReceived, type GoodsReceived } from '../purchase/receipts';
-import type { AcceptanceKind } from '../purchase/vocabulary';
-import { ledgerOf, type Ledger } from './ledger';
+import { goodsReceived, type GoodsReceived } from '../orders/goods-received';
+import { invoiceBalance, type InvoiceBalance } from './invoice-balance';
 import { totalBilled } from './open-invoices';
 
 /** Money that is invoiced or paid beyond what the goods and the signatures cover. Final approvers can accept it. */
@@ -26,7 +26,7 @@ export interface Payable {
   excesses: Excess[];
 }
 
-interface Books extends Ledger {
+interface PayableBasis extends InvoiceBalance {
   purchase: Purchase;
   goods: GoodsReceived;
 }
@@ -42,16 +42,16 @@ const highestTotal = (acceptances: readonly Acceptance[]) =>
   Math.max(0, ...acceptances.map(({ total }) => total.minor));
 
 /** An accepted total values the goods in the offer's place, but no tolerance takes it higher than was signed. */
-function acceptedCover({ total, orderShare, paidWhenEnded }: Acceptance, { purchase, goods }: Books): number {
+function acceptedCover({ total, orderShare, paidWhenEnded }: Acceptance, { purchase, goods }: PayableBasis): number {
   const most = Math.min(total.minor, paidWhenEnded?.minor ?? Infinity);
   if (goods.share.gte(orderShare)) return most;
   return goods.canBeValued ? Math.min(most, withTolerance(scale(total, goods.share.div(orderShare)), purchase)) : 0;
 }
 
 /** The most that the goods received so far may cost, in minor units. */
-function goodsCover(books: Books, acceptances: readonly Acceptance[]): number {
-  const accepted = acceptances.map((acceptance) => acceptedCover(acceptance, books));
-  return Math.max(withTolerance(books.goods.value, books.purchase), ...accepted);
+function goodsCover(basis: PayableBasis, acceptances: readonly Acceptance[]): number {
+  const accepted = acceptances.map((acceptance) => acceptedCover(acceptance, basis));
+  return Math.max(withTolerance(basis.goods.value, basis.purchase), ...accepted);
 }
 
 function describeGoods({ share, canBeValued, value, moreMayCome }: GoodsReceived): string {
@@ -62,14 +62,14 @@ function describeGoods({ share, canBeValued, value, moreMayCome }: GoodsReceived
     : `${goods} cannot be valued, because a line is estimated at 0`;
 }
 
-function overrun(books: Books): Excess | undefined {
-  const { purchase, goods, invoiced, outstanding } = books;
+function overrun(basis: PayableBasis): Excess | undefined {
+  const { purchase, goods, invoiced, outstanding } = basis;
   const approved = selectedOffer(purchase).amount;
   const acceptances = inForce(purchase, 'overrun');
   const accepted = { ...approved, minor: highestTotal(acceptances) };
   const most = goods.moreMayCome
     ? Math.max(withTolerance(approved, purchase), accepted.minor)
-    : goodsCover(books, acceptances);
+    : goodsCover(basis, acceptances);
   if (outstanding.minor <= 0 || invoiced.minor <= most) return undefined;
 
   const signed =
@@ -79,11 +79,11 @@ function overrun(books: Books): Excess | undefined {
   return { kind: 'overrun', amount: outstanding, total: invoiced, reason, waitsForApprover: true };
 }
 
-function aheadOfGoods(books: Books): Excess | undefined {
-  const { purchase, goods, invoiced, paid } = books;
+function aheadOfGoods(basis: PayableBasis): Excess | undefined {
+  const { purchase, goods, invoiced, paid } = basis;
   const { amount: approved, advancePercent } = selectedOffer(purchase);
   const advance = scale(subtract(approved, goods.value), new Big(advancePercent).div(100));
-  const earned = goodsCover(books, inForce(purchase, 'overrun')) + advance.minor;
+  const earned = goodsCover(basis, inForce(purchase, 'overrun')) + advance.minor;
   const minor = invoiced.minor - Math.max(earned, highestTotal(inForce(purchase, 'early')), paid.minor);
   if (minor <= 0) return undefined;
 
@@ -105,10 +105,10 @@ function acceptedAsBilled({ acceptances, invoices }: Purchase): Acceptance[] {
 }
 
 /** What is paid beyond the invoices is a refund due, so a loss is only what is both invoiced and paid. */
-function loss(books: Books): Excess | undefined {
-  const { purchase, goods, invoiced, paid } = books;
+function loss(basis: PayableBasis): Excess | undefined {
+  const { purchase, goods, invoiced, paid } = basis;
   const total = paid.minor < invoiced.minor ? paid : invoiced;
-  if (goods.share.eq(1) || total.minor <= goodsCover(books, acceptedAsBilled(purchase))) return undefined;
+  if (goods.share.eq(1) || total.minor <= goodsCover(basis, acceptedAsBilled(purchase))) return undefined;
   return {
     kind: 'loss',
     amount: subtract(total, goods.value),
@@ -120,12 +120,12 @@ function loss(books: Books): Excess | undefined {
 
 /** What may be paid on an approved purchase, and why not more. Every payment, task, screen and report asks here. */
 export function payableOf(purchase: Purchase): Payable {
-  const ledger = ledgerOf(purchase);
-  const { invoiced, outstanding } = ledger;
+  const balance = invoiceBalance(purchase);
+  const { invoiced, outstanding } = balance;
   if (invoiced.minor === 0) return { amount: invoiced, excesses: [] };
 
-  const books = { ...ledger, purchase, goods: goodsReceived(purchase) };
-  const excesses = [overrun(books), books.goods.moreMayCome ? aheadOfGoods(books) : loss(books)].filter(
+  const basis = { ...balance, purchase, goods: goodsReceived(purchase) };
+  const excesses = [overrun(basis), basis.goods.moreMayCome ? aheadOfGoods(basis) : loss(basis)].filter(
     (excess) => excess !== undefined,
   );
   const held = excesses.find(({ kind }) => kind !== 'loss')?.amount.minor ?? 0;

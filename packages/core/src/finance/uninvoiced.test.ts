@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { approvedPurchase, FAY } from '../../../../test/support/approved-purchase';
 import { ownFigures } from '../reports/figures';
-import { balanceSpells } from '../reports/month-end';
+import { balancePeriods } from '../reports/month-end';
 
 function paidOnce(amount, fields) {
   const order = approvedPurchase({ amount: '10000' });
@@ -12,13 +12,13 @@ function paidOnce(amount, fields) {
 }
 
 const accruedOn = (order, day) =>
-  (balanceSpells(order.purchase(), '2031-03-10').find(({ since, until }) => since <= day && !(until <= day))
+  (balancePeriods(order.purchase(), '2031-03-10').find(({ since, until }) => since <= day && !(until <= day))
     ?.uninvoiced ?? 0) / 100;
 
 /** What is committed, what is received and not invoiced, and whether finance is waited for. */
 const rest = (order) => [
   ownFigures(order.purchase()).ownCommitted / 100,
-  accruedOn(order, order.facts.today),
+  accruedOn(order, order.data.today),
   order.tasks().includes('record_invoice'),
 ];
 
@@ -110,7 +110,7 @@ test('an invoice counts at month end from its own date', () => {
   order.complete([10]);
   order.passDays(25);
   order.invoice('1000', { issuedOn: '2031-03-28' });
-  expect(balanceSpells(order.purchase(), null)).toEqual([
+  expect(balancePeriods(order.purchase(), null)).toEqual([
     { since: '2031-03-10', until: '2031-03-28', uninvoiced: 100000, unpaid: 0 },
     { since: '2031-03-28', until: null, uninvoiced: 0, unpaid: 100000 },
   ]);

@@ -1,8 +1,8 @@
 import Big from 'big.js';
+import type { Purchase } from '../model/purchase';
 import { subtract, sum, type Money } from '../money/money';
-import type { Purchase } from '../purchase/purchase';
-import { goodsReceived } from '../purchase/receipts';
-import { ledgerOf } from './ledger';
+import { goodsReceived } from '../orders/goods-received';
+import { invoiceBalance } from './invoice-balance';
 import { billsInForce } from './open-invoices';
 
 /** Whether goods of this value are invoiced, to within the tolerance. A part credit lowers the price and leaves them invoiced. */
@@ -20,5 +20,5 @@ export function isInvoicedInFull(
 export function uninvoicedRest(purchase: Purchase): Money {
   const { value, moreMayCome } = goodsReceived(purchase);
   const expected = !moreMayCome && !purchase.invoicingClosedOn && !isInvoicedInFull(value, purchase);
-  return { ...value, minor: expected ? Math.max(0, value.minor - ledgerOf(purchase).invoiced.minor) : 0 };
+  return { ...value, minor: expected ? Math.max(0, value.minor - invoiceBalance(purchase).invoiced.minor) : 0 };
 }

@@ -1,5 +1,5 @@
 import { addDays, type Day } from '../calendar';
-import { invalid, refuse, type Verdict } from '../refusal';
+import { invalid, refuse, type CheckResult } from '../refusal';
 import type { Acting, Named } from '../schemas/common';
 import { holds, ROLE_NAMES, workingRoles, type Person, type Role } from './person';
 
@@ -13,7 +13,7 @@ export interface Delegation {
   lendsAuthority: boolean;
 }
 
-export interface Cover {
+export interface DeputySchedule {
   today: Day;
   delegations: readonly Delegation[];
 }
@@ -36,12 +36,13 @@ export function coveredRoles({ from, to, lendsAuthority }: Omit<Delegation, 'id'
 export const isInForce = ({ startsOn, endsOn }: Delegation, day: Day) => startsOn <= day && day <= endsOn;
 
 /** The last day of a person's absence, if they are away today. Absences that follow each other count as one. */
-export function awayUntil(person: Pick<Person, 'id'>, { delegations, today }: Cover): Day | undefined {
+export function awayUntil(person: Pick<Person, 'id'>, { delegations, today }: DeputySchedule): Day | undefined {
   const absence = delegations.find((delegation) => delegation.from.id === person.id && isInForce(delegation, today));
   return absence && (awayUntil(person, { delegations, today: addDays(absence.endsOn, 1) }) ?? absence.endsOn);
 }
 
-export const isAway = (person: Pick<Person, 'id'>, cover: Cover) => awayUntil(person, cover) !== undefined;
+export const isAway = (person: Pick<Person, 'id'>, schedule: DeputySchedule) =>
+  awayUntil(person, schedule) !== undefined;
 
 export function deputyWith(roles: readonly Role[], { from, to, lendsAuthority }: Delegation): Actor {
   const { approvalLimit } = lendsAuthority ? from : to;
@@ -54,12 +55,12 @@ function asDeputy(delegation: Delegation, today: Day): Actor[] {
   return roles.length > 0 ? [deputyWith(roles, delegation)] : [];
 }
 
-export function deputiesToday({ delegations, today }: Cover): Actor[] {
+export function deputiesToday({ delegations, today }: DeputySchedule): Actor[] {
   return delegations.flatMap((delegation) => asDeputy(delegation, today));
 }
 
 /** Every way in which a person can act today, their own right first. */
-export function capacitiesOf(person: Person, { delegations, today }: Cover): Actor[] {
+export function capacitiesOf(person: Person, { delegations, today }: DeputySchedule): Actor[] {
   return [person, ...deputiesToday({ today, delegations: delegations.filter(({ to }) => to.id === person.id) })];
 }
 
@@ -68,23 +69,23 @@ export function actingName({ id, name, onBehalfOf }: Actor): Acting {
 }
 
 /** A person and the deputy acting for them count as one. */
-export function speaksFor({ id, onBehalfOf }: Acting): string[] {
+export function representedIds({ id, onBehalfOf }: Acting): string[] {
   return onBehalfOf ? [id, onBehalfOf.id] : [id];
 }
 
-export function checkManagesDeputies(actor: Person, absentId: string): Verdict {
+export function checkManagesDeputies(actor: Person, absentId: string): CheckResult {
   if (actor.id === absentId || holds(actor, 'admin')) return undefined;
   return refuse('not_allowed', { message: 'Only administrators can arrange someone else’s deputy' });
 }
 
-function checkLending(actor: Person, deputy: Person): Verdict {
+function checkLending(actor: Person, deputy: Person): CheckResult {
   if (!holds(actor, 'admin')) return refuse('not_allowed', { message: 'Only administrators can lend authority' });
   if (actor.id !== deputy.id) return undefined;
   return refuse('own_authority', { message: 'Ask another administrator to lend you this authority' });
 }
 
 /** A deputy who could do nothing would let work stall while everyone believes it covered. */
-function checkDeputy(delegation: Omit<Delegation, 'id'>): Verdict {
+function checkDeputy(delegation: Omit<Delegation, 'id'>): CheckResult {
   const { from, to } = delegation;
   if (!from.active) return invalid('fromUserId', `${from.name} is deactivated`);
   if (!to.active) return invalid('toUserId', `${to.name} is deactivated`);
@@ -97,14 +98,18 @@ function checkDeputy(delegation: Omit<Delegation, 'id'>): Verdict {
     : invalid('toUserId', `${to.name} does not have the role ${needed.join(' or ')}`);
 }
 
-export function checkDelegation(actor: Person, delegation: Omit<Delegation, 'id'>, cover: Cover): Verdict {
+export function checkDelegation(
+  actor: Person,
+  delegation: Omit<Delegation, 'id'>,
+  schedule: DeputySchedule,
+): CheckResult {
   const { from, to, startsOn, endsOn, lendsAuthority } = delegation;
   const objection = checkManagesDeputies(actor, from.id) ?? (lendsAuthority ? checkLending(actor, to) : undefined);
   if (objection) return objection;
-  if (endsOn < cover.today) return invalid('endsOn', 'Choose today or a later date');
+  if (endsOn < schedule.today) return invalid('endsOn', 'Choose today or a later date');
   if (endsOn < startsOn) return invalid('endsOn', 'The last day cannot be before the first');
 
-  const planned = cover.delegations.filter((other) => other.from.id === from.id && other.endsOn >= cover.today);
+  const planned = schedule.delegations.filter((other) => other.from.id === from.id && other.endsOn >= schedule.today);
   if (planned.some((other) => other.to.id === to.id && other.startsOn <= endsOn && startsOn <= other.endsOn))
     return refuse('already_exists', {
       path: 'toUserId',

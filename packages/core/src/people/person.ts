@@ -28,7 +28,7 @@ export function holds(person: Person, role: Role): boolean {
 }
 
 /** Someone with a part in other people's purchases, as opposed to one who only requests. */
-export function isOfficer(person: Pick<Person, 'active' | 'roles'>): boolean {
+export function isRoleHolder(person: Pick<Person, 'active' | 'roles'>): boolean {
   return person.active && person.roles.some((role) => role !== 'requester');
 }
 

@@ -1,14 +1,14 @@
 import { dayIn } from '../calendar';
+import type { CompanyData } from '../model/action-context';
+import { isDue, type Task } from '../model/task';
 import { formatMoney } from '../money/format';
-import { capacitiesOf, coveredRoles, isAway, isInForce, type Cover } from '../people/deputies';
+import { capacitiesOf, coveredRoles, isAway, isInForce, type DeputySchedule } from '../people/deputies';
 import { holds, type Person } from '../people/person';
-import { canDo, possibleTakers } from '../purchase/assignment';
-import type { CompanyFacts } from '../purchase/situation';
-import { isDue, type Task } from '../purchase/tasks';
-import { TRANSITIONS } from '../purchase/transitions';
-import { isInScope, scopeOf, type Audience } from '../purchase/visibility';
+import { canDo, possibleAssignees } from '../workflow/assignment';
+import { TRANSITIONS } from '../workflow/transitions';
+import { isInScope, scopeOf, type Audience } from '../workflow/visibility';
 import type { OpenWork, ReminderLine } from './open-work';
-import { holderName, lineAbout, stepName } from './wording';
+import { holderName, lineAbout, taskName } from './reminder-labels';
 import { workingDaysBetween } from './working-days';
 
 export const ESCALATE_AFTER_WORKING_DAYS = 5;
@@ -21,16 +21,16 @@ export interface StalledDecision {
   line: ReminderLine;
 }
 
-export function stalledDecision(task: Task, work: OpenWork, facts: CompanyFacts): StalledDecision | undefined {
-  const { today, timeZone } = facts;
+export function stalledDecision(task: Task, work: OpenWork, data: CompanyData): StalledDecision | undefined {
+  const { today, timeZone } = data;
   if (!TRANSITIONS[task.action].decides || !isDue(task, today)) return undefined;
   const workingDays = workingDaysBetween(dayIn(timeZone, task.since), today);
   if (workingDays < ESCALATE_AFTER_WORKING_DAYS) return undefined;
-  const line = lineAbout(work, stepName(task), formatMoney(task.amount ?? work.total));
+  const line = lineAbout(work, taskName(task), formatMoney(task.amount ?? work.total));
   return { task, workingDays, audience: work.audience, line };
 }
 
-export function deputiesOf({ id }: Person, { delegations, today }: Cover): Person[] {
+export function deputiesOf({ id }: Person, { delegations, today }: DeputySchedule): Person[] {
   return delegations
     .filter((delegation) => delegation.from.id === id && isInForce(delegation, today))
     .filter((delegation) => coveredRoles(delegation).length > 0)
@@ -38,34 +38,34 @@ export function deputiesOf({ id }: Person, { delegations, today }: Cover): Perso
 }
 
 /** The person whom the company names, their deputies while they are away, or else the administrators. */
-export function overseers(named: Person | undefined, facts: CompanyFacts): Person[] {
-  const administrators = facts.officers.filter((officer) => holds(officer, 'admin'));
-  const inOrder = named?.active ? [[named], deputiesOf(named, facts), administrators] : [administrators];
-  const present = inOrder.map((people) => people.filter((person) => !isAway(person, facts)));
+export function overseers(named: Person | undefined, data: CompanyData): Person[] {
+  const administrators = data.roleHolders.filter((holder) => holds(holder, 'admin'));
+  const inOrder = named?.active ? [[named], deputiesOf(named, data), administrators] : [administrators];
+  const present = inOrder.map((people) => people.filter((person) => !isAway(person, data)));
   return present.find((people) => people.length > 0) ?? administrators;
 }
 
 /** Longest first. Those that the overseer can take are in their own list already. */
-export function heldByOthers(stalled: readonly StalledDecision[], overseer: Person, facts: CompanyFacts) {
-  const capacities = isAway(overseer, facts) ? [] : capacitiesOf(overseer, facts);
+export function heldByOthers(stalled: readonly StalledDecision[], overseer: Person, data: CompanyData) {
+  const capacities = isAway(overseer, data) ? [] : capacitiesOf(overseer, data);
   return stalled
-    .filter(({ task }) => !capacities.some((actor) => canDo(actor, task, facts)))
+    .filter(({ task }) => !capacities.some((actor) => canDo(actor, task, data)))
     .sort((a, b) => a.task.since - b.task.since);
 }
 
-function holdersOf(task: Task, facts: CompanyFacts): string {
+function holdersOf(task: Task, data: CompanyData): string {
   const names = new Map<string, string>();
-  for (const actor of possibleTakers(facts))
-    if (!names.has(actor.id) && canDo(actor, task, facts)) names.set(actor.id, holderName(actor));
+  for (const actor of possibleAssignees(data))
+    if (!names.has(actor.id) && canDo(actor, task, data)) names.set(actor.id, holderName(actor));
   const first = [...names.values()].slice(0, MOST_NAMES).join(', ') || 'nobody';
   return names.size > MOST_NAMES ? `${first} and ${names.size - MOST_NAMES} more` : first;
 }
 
 /** Of a request that they may not see, an overseer learns only who holds the decision and for how long. */
-export function stalledLine(stalled: StalledDecision, overseer: Person, facts: CompanyFacts): ReminderLine {
+export function stalledLine(stalled: StalledDecision, overseer: Person, data: CompanyData): ReminderLine {
   const { task, workingDays, audience, line } = stalled;
-  const held = `${workingDays} working days with ${holdersOf(task, facts)}`;
-  return isInScope(scopeOf(overseer, facts), audience)
+  const held = `${workingDays} working days with ${holdersOf(task, data)}`;
+  return isInScope(scopeOf(overseer, data), audience)
     ? { ...line, note: `${line.note} · ${held}` }
     : { requestId: null, label: 'A request that your roles do not show', note: held };
 }

@@ -1,6 +1,5 @@
-export * from './agenda';
+export * from './daily-digest';
 export { ESCALATE_AFTER_WORKING_DAYS } from './escalation';
-export * from './mail-choice';
 export type { OpenWork } from './open-work';
-export { holderName } from './wording';
+export { holderName } from './reminder-labels';
 export { isReminderTime } from './working-days';

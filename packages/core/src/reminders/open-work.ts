@@ -1,8 +1,8 @@
 import type { Day } from '../calendar';
+import type { Task } from '../model/task';
+import type { OfferStatus } from '../model/vocabulary';
 import type { Money } from '../money/money';
-import type { Task } from '../purchase/tasks';
-import type { Audience } from '../purchase/visibility';
-import type { OfferStatus } from '../purchase/vocabulary';
+import type { Audience } from '../workflow/visibility';
 
 /** The little that reminders need to know of a purchase, so that none has to be loaded whole. */
 export interface OpenWork {

@@ -1,17 +1,17 @@
-import { ledgerOf } from '../finance/ledger';
+import { invoiceBalance } from '../finance/invoice-balance';
 import { uninvoicedRest } from '../finance/uninvoiced';
-import { convert } from '../money/exchange';
-import { money, scale, sum, toBig, type Decimal, type Money } from '../money/money';
 import {
   findSelectedOffer,
   isApproved,
   isPastFinance,
   netOf,
+  notVoided,
   selectedOffer,
-  standing,
   type Purchase,
-} from '../purchase/purchase';
-import { goodsReceived } from '../purchase/receipts';
+} from '../model/purchase';
+import { convert } from '../money/exchange';
+import { money, scale, sum, toBig, type Decimal, type Money } from '../money/money';
+import { goodsReceived } from '../orders/goods-received';
 
 /** What a purchase means to a budget: minor units of its total's currency, without the tax that comes back. */
 export interface OwnFigures {
@@ -37,12 +37,12 @@ export function ownFigures(purchase: Purchase): OwnFigures {
   }
 
   const offer = selectedOffer(purchase);
-  const ledger = ledgerOf(purchase);
+  const balance = invoiceBalance(purchase);
   const approved = netOf(offer);
-  const invoiced = sum(standing(purchase.invoices).map(netOf), approved.currency);
+  const invoiced = sum(notVoided(purchase.invoices).map(netOf), approved.currency);
   // Money can be out while no invoice stands. Then only the offer says how much of it is tax.
-  const [net, whole] = ledger.invoiced.minor > 0 ? [invoiced, ledger.invoiced] : [approved, offer.amount];
-  const spent = money(toBig(ledger.paid).times(net.minor).div(whole.minor), approved.currency).minor;
+  const [net, whole] = balance.invoiced.minor > 0 ? [invoiced, balance.invoiced] : [approved, offer.amount];
+  const spent = money(toBig(balance.paid).times(net.minor).div(whole.minor), approved.currency).minor;
 
   const cost = Math.max(expectedCost(purchase, approved), invoiced.minor);
   return { ownPending: 0, ownApproved: approved.minor, ownSpent: spent, ownCommitted: cost - spent };

@@ -1,10 +1,10 @@
 import type { Day } from '../calendar';
 import { isInvoicedInFull } from '../finance/uninvoiced';
-import { selectedOffer, standing, type Purchase, type ReceivedLine } from '../purchase/purchase';
-import { goodsReceived, totalReceipts } from '../purchase/receipts';
+import { notVoided, selectedOffer, type Purchase, type ReceivedLine } from '../model/purchase';
+import { goodsReceived, totalReceipts } from '../orders/goods-received';
 
 /** A stretch of days at whose ends a purchase's balances were the same, in minor units of its own currency. */
-export interface BalanceSpell {
+export interface BalancePeriod {
   since: Day;
   /** The first day on which it no longer held. */
   until: Day | null;
@@ -21,16 +21,16 @@ const sumUpTo = (entries: { day: Day; minor: number }[], last: Day) =>
  * Every entry counts from its own date. A voided entry was a mistake, so it counts on no day.
  * From `settledOn`, when the Finance stage ended, no invoice is expected for a rest within the tolerance.
  */
-export function balanceSpells(purchase: Purchase, settledOn: Day | null): BalanceSpell[] {
+export function balancePeriods(purchase: Purchase, settledOn: Day | null): BalancePeriod[] {
   const { invoicingClosedOn: closedOn, tolerancePercent } = purchase;
-  const deliveries = standing(purchase.deliveries);
+  const deliveries = notVoided(purchase.deliveries);
   const deliveryDays = new Set(deliveries.map(({ deliveredOn }) => deliveredOn));
-  const invoices = standing(purchase.invoices).map((each) => ({ ...each.amount, day: each.issuedOn }));
-  const payments = standing(purchase.payments).map((each) => ({ ...each.amount, day: each.paidOn }));
+  const invoices = notVoided(purchase.invoices).map((each) => ({ ...each.amount, day: each.issuedOn }));
+  const payments = notVoided(purchase.payments).map((each) => ({ ...each.amount, day: each.paidOn }));
   const moneyDays = [...invoices, ...payments].map(({ day }) => day);
   const days = [...new Set([...deliveryDays, ...moneyDays, settledOn, closedOn])].filter((day) => day !== null).sort();
 
-  const spells: BalanceSpell[] = [];
+  const periods: BalancePeriod[] = [];
   let receipts: ReceivedLine[] = [];
   let received = { ...selectedOffer(purchase).amount, minor: 0 };
   function expectsInvoice(day: Day): boolean {
@@ -49,7 +49,7 @@ export function balanceSpells(purchase: Purchase, settledOn: Day | null): Balanc
     // A credit note can be dated before its invoice, and must not pass for goods.
     const uninvoiced = expectsInvoice(since) ? Math.max(0, received.minor - Math.max(0, invoiced)) : 0;
     const unpaid = invoiced - sumUpTo(payments, since);
-    spells.push({ since, until: days[index + 1] ?? null, uninvoiced, unpaid });
+    periods.push({ since, until: days[index + 1] ?? null, uninvoiced, unpaid });
   }
-  return spells.filter(({ uninvoiced, unpaid }) => uninvoiced !== 0 || unpaid !== 0);
+  return periods.filter(({ uninvoiced, unpaid }) => uninvoiced !== 0 || unpaid !== 0);
 }

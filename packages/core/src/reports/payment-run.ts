@@ -1,9 +1,9 @@
 import { unpaidInvoices } from '../finance/open-invoices';
+import { isApproved, type Purchase } from '../model/purchase';
 import { formatMoney } from '../money/format';
 import { money, sum, toAmount, toBig, type Amount, type Money } from '../money/money';
-import { isApproved, type Purchase } from '../purchase/purchase';
-import { invalid, refuse, type Verdict } from '../refusal';
-import type { RequestDetail } from '../schemas/request-views';
+import { invalid, refuse, type CheckResult } from '../refusal';
+import type { RequestDetail } from '../workflow/detail/schemas';
 import type { RunPayment } from './queries';
 import type { OpenInvoice } from './views';
 
@@ -51,7 +51,7 @@ export function runPayments(paid: readonly OpenInvoice[]): RunPayment[] {
 }
 
 /** A run pays all that is outstanding on the invoices that it names. */
-export function checkRunPayment(purchase: Purchase, { version, invoiceIds, amount }: RunPayment): Verdict {
+export function checkRunPayment(purchase: Purchase, { version, invoiceIds, amount }: RunPayment): CheckResult {
   if (version !== purchase.version) return refuse('stale_version');
   const open = isApproved(purchase) ? unpaidInvoices(purchase) : [];
   const named = open.filter(({ invoice }) => invoiceIds.includes(invoice.id));

@@ -1,8 +1,8 @@
 import * as z from 'zod';
-import { STAGES, STATUSES } from '../purchase/vocabulary';
+import { InvoiceIds, PaymentInput } from '../finance/input-schemas';
+import { STAGES, STATUSES } from '../model/vocabulary';
 import { flagParameter, PageQuery, parameter, searchParameter } from '../schemas/common';
 import * as field from '../schemas/fields';
-import { InvoiceIds, PaymentInput } from '../schemas/request-inputs';
 
 const YEARS = 'Use a year such as 2027';
 const day = parameter(field.day());

@@ -1,11 +1,11 @@
 import * as z from 'zod';
-import { STAGES, STATUSES } from '../purchase/vocabulary';
-import { Budget } from '../schemas/budgets';
+import { Budget } from '../budgets/schemas';
+import { Supplier } from '../model/supplier';
+import { TimelineEntry } from '../model/timeline';
+import { STAGES, STATUSES } from '../model/vocabulary';
+import { MissedDates } from '../orders/schemas';
 import { AmountSchema, Named, pageOf } from '../schemas/common';
-import { TimelineEntry } from '../schemas/timeline';
-import { MissedDates } from '../schemas/orders';
-import { WaitingFor } from '../schemas/request-views';
-import { Supplier } from '../schemas/suppliers';
+import { WaitingFor } from '../workflow/detail/schemas';
 import { SPEND_GROUPINGS, TIMED_STAGES } from './queries';
 
 // A bare decimal is in the company's currency.

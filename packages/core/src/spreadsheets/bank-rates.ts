@@ -1,6 +1,6 @@
+import { RATE_DECIMALS } from '../administration/company-schemas';
 import { isCurrency } from '../money/currency';
 import { rateBetween } from '../money/exchange';
-import { RATE_DECIMALS } from '../schemas/company';
 import { daysIn, pastDays } from './day-cells';
 import { numbersIn, separatorsShown } from './number-cells';
 import { HEADER_SEARCH_ROWS, type Cell, type SheetRow } from './sheet';

@@ -1,5 +1,5 @@
 import { isCurrency } from '../money/currency';
-import { financialYear, financialYearName } from '../reports/periods';
+import { financialYear, financialYearName } from '../periods';
 import type { OfferedChoice } from './choices';
 import { isHeaderOf, YEARS } from './headers';
 import { BUDGET } from './kinds';

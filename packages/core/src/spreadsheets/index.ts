@@ -11,7 +11,7 @@ export {
 export { currencyNamedIn } from './currency-marks';
 export * from './formats';
 export * from './kinds';
-export * from './reading';
+export * from './read-sheet';
 export { problemAt, type GoodRow } from './rows';
 export * from './schemas';
 export { HEADER_SEARCH_ROWS, UNCALCULATED, type Cell, type Fault, type Sheet, type SheetRow } from './sheet';

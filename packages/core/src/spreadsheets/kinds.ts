@@ -1,12 +1,13 @@
 import type { z } from 'zod';
-import { checkAdministrator } from '../people/changes';
+import { CostCentreInput, CurrencyParameter, RateInput } from '../administration/company-schemas';
+import { checkAdministrator } from '../administration/person-changes';
+import { UserInput } from '../administration/user-schemas';
+import { MAX_LINES } from '../model/action-inputs';
+import { SupplierInput } from '../model/supplier';
 import { holds, type Person } from '../people/person';
-import { refuse, type Verdict } from '../refusal';
-import { CostCentreInput, CurrencyParameter, RateInput } from '../schemas/company';
+import { refuse, type CheckResult } from '../refusal';
+import { LineInput } from '../requests/schemas';
 import * as field from '../schemas/fields';
-import { UserInput } from '../schemas/people';
-import { LineInput, MAX_LINES } from '../schemas/request-inputs';
-import { SupplierInput } from '../schemas/suppliers';
 
 /** The lists that administrators import and export. */
 export const LIST_KINDS = ['users', 'suppliers', 'cost-centres', 'exchange-rates'] as const;
@@ -17,7 +18,7 @@ export type ImportKind = (typeof IMPORT_KINDS)[number];
 
 export const MAX_IMPORT_ROWS = 50_000;
 
-export function checkImporter(person: Person, kind: ImportKind): Verdict {
+export function checkImporter(person: Person, kind: ImportKind): CheckResult {
   if (kind !== 'lines') return checkAdministrator(person);
   return holds(person, 'requester') ? undefined : refuse('not_allowed');
 }

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { read } from '../../../../test/support/sheet-reading';
 import { toDecimal } from '../money/money';
-import { estimatedTotal } from '../purchase/estimate';
+import { estimatedTotal } from '../requests/estimate';
 
 function lines(rows, options) {
   const reading = read('lines', rows, { currency: 'EUR', ...options });

@@ -1,9 +1,9 @@
 import Big from 'big.js';
+import { RATE_DECIMALS } from '../administration/company-schemas';
 import { formatDay, type Day } from '../calendar';
 import { currencyDigits, isCurrency } from '../money/currency';
 import { FINE_DECIMALS } from '../money/format';
 import type { Decimal } from '../money/money';
-import { RATE_DECIMALS } from '../schemas/company';
 import { yearIn } from './budget-year';
 import { canMean, currencyMarkAt, currencyNamedIn, namesCurrency } from './currency-marks';
 import { latestDay } from './day-cells';

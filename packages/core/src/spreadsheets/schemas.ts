@@ -1,7 +1,7 @@
 import * as z from 'zod';
+import type { SomeRequests } from '../administration/user-schemas';
 import { flagParameter, parameter } from '../schemas/common';
 import * as field from '../schemas/fields';
-import type { SomeRequests } from '../schemas/people';
 import type { ImportChoices, OfferedChoice } from './choices';
 
 export const ImportQuery = z.object({ dryRun: flagParameter, skipProblems: flagParameter, preview: flagParameter });

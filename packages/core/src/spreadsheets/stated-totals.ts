@@ -1,6 +1,6 @@
 import { formatMoney } from '../money/format';
 import { money, negate, subtract, sum, type Money } from '../money/money';
-import { lineTotal } from '../purchase/estimate';
+import { lineTotal } from '../requests/estimate';
 import { canMean, currencyMarkAt, currencyNamedIn } from './currency-marks';
 import { figureAt, type DecimalMarks } from './decimal-marks';
 import { numbersIn } from './number-cells';

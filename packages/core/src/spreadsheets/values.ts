@@ -1,11 +1,11 @@
 import Big from 'big.js';
+import type { DecimalSeparator } from '../money/typed-number';
 import { ROLE_NAMES, ROLES } from '../people/person';
 import { taxKeyOf } from '../tax-number';
 import { referenceKey } from '../text';
 import { daysIn } from './day-cells';
 import type { SheetField } from './kinds';
 import { numbersIn, unmistakable } from './number-cells';
-import type { DecimalSeparator } from '../money/typed-number';
 import type { FieldValue, RowValues } from './schemas';
 import { UNCALCULATED, type Cell, type Fault } from './sheet';
 import { cellText, meansNothing, readFlag, readRoles, tidyText } from './text-cells';

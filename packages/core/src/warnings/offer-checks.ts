@@ -1,27 +1,27 @@
 import Big from 'big.js';
 import { addDays, daysBetween } from '../calendar';
+import { isApproved, netOf } from '../model/purchase';
 import { convert } from '../money/exchange';
 import { formatMoney } from '../money/format';
-import { isCheapest, supplierOf } from '../purchase/comparison';
-import { isWithdrawn } from '../purchase/invitations';
-import { isApproved, netOf } from '../purchase/purchase';
-import { inDays, rivalsOf, type Check } from './scrutiny';
+import { isCheapest, supplierOf } from '../sourcing/compare-offers';
+import { isWithdrawn } from '../sourcing/invitations';
+import { competingOffers, inDays, type Check } from './warning-context';
 
 const ESTIMATE_TOLERANCE_PERCENT = 10;
 const LOW_SCORE = 3;
 
-export const notCheapest: Check = ({ offer, comparison, facts }) => {
+export const notCheapest: Check = ({ offer, comparison, data }) => {
   const extra = offer && comparison.aboveCheapest.get(offer.id);
   const cheapest = comparison.offers.find((each) => isCheapest(each, comparison));
   if (!cheapest || !extra?.minor) return undefined;
   return {
     title: 'Not the cheapest offer',
-    message: `${supplierOf(cheapest, facts).name} offered it for ${formatMoney(extra)} less.`,
+    message: `${supplierOf(cheapest, data).name} offered it for ${formatMoney(extra)} less.`,
   };
 };
 
-export const singleOffer: Check = (scrutiny) => {
-  if (!scrutiny.offer || rivalsOf(scrutiny).length > 0) return undefined;
+export const singleOffer: Check = (context) => {
+  if (!context.offer || competingOffers(context).length > 0) return undefined;
   return { title: 'Only one offer', message: 'There is no other offer to compare this one with.' };
 };
 
@@ -37,9 +37,9 @@ export const aboveEstimate: Check = ({ offer, purchase: { estimatedTotal }, rate
   };
 };
 
-export const arrivesLate: Check = ({ offer, purchase, facts }) => {
+export const arrivesLate: Check = ({ offer, purchase, data }) => {
   if (!offer || isApproved(purchase)) return undefined;
-  const late = daysBetween(purchase.neededBy, addDays(facts.today, offer.leadTimeDays));
+  const late = daysBetween(purchase.neededBy, addDays(data.today, offer.leadTimeDays));
   if (late <= 0) return undefined;
   return {
     title: `Arrives ${inDays(late)} late`,
@@ -47,8 +47,8 @@ export const arrivesLate: Check = ({ offer, purchase, facts }) => {
   };
 };
 
-export const lowSupplierScore: Check = ({ offer, facts }) => {
-  const supplier = offer && supplierOf(offer, facts);
+export const lowSupplierScore: Check = ({ offer, data }) => {
+  const supplier = offer && supplierOf(offer, data);
   if (!supplier?.avgScore || Number(supplier.avgScore) >= LOW_SCORE) return undefined;
   return {
     title: 'Low supplier score',
@@ -56,10 +56,10 @@ export const lowSupplierScore: Check = ({ offer, facts }) => {
   };
 };
 
-export const quoteWithdrawn: Check = ({ offer, purchase, timeline, facts }) => {
+export const quoteWithdrawn: Check = ({ offer, purchase, timeline, data }) => {
   if (!offer || isApproved(purchase) || !isWithdrawn(offer, purchase, timeline)) return undefined;
   return {
     title: 'Withdrawn by the supplier',
-    message: `${supplierOf(offer, facts).name} withdrew this quote, and a buyer reinstated it.`,
+    message: `${supplierOf(offer, data).name} withdrew this quote, and a buyer reinstated it.`,
   };
 };

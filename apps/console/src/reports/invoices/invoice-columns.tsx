@@ -18,7 +18,7 @@ function dueIn(days: number) {
 }
 
 /** Why an invoice cannot be ticked. */
-function obstacleTo(invoice: OpenInvoice, ticks: Ticks): string | undefined {
+function blockerOf(invoice: OpenInvoice, ticks: Ticks): string | undefined {
   const { payable } = invoice.request;
   if (ticks.has(invoice) || ticks.canAdd(invoice)) return undefined;
   if (invoice.heldBy === 'overrun') return 'Until the overrun is accepted';
@@ -36,7 +36,7 @@ function InvoiceName({ invoice, ticks }: { invoice: OpenInvoice; ticks: Ticks })
   return (
     <TwoLines
       main={name}
-      below={obstacleTo(invoice, ticks) ?? (skipped && `${skipped.number} is due first, and stays open`)}
+      below={blockerOf(invoice, ticks) ?? (skipped && `${skipped.number} is due first, and stays open`)}
     />
   );
 }

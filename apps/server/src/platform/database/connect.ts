@@ -13,7 +13,7 @@ export const sqliteFileIn = (dataDir: string) => join(dataDir, 'countersign.sqli
 export async function connect({ databaseUrl, dataDir }: Location, log: Log): Promise<Database> {
   return new Database(
     databaseUrl
-      ? (await import('./postgres')).postgresDialect(databaseUrl, log)
-      : (await import('./sqlite')).sqliteDialect(sqliteFileIn(dataDir)),
+      ? (await import('./dialects/postgres')).postgresDialect(databaseUrl, log)
+      : (await import('./dialects/sqlite')).sqliteDialect(sqliteFileIn(dataDir)),
   );
 }

@@ -1,9 +1,9 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 import { Kysely, type CompiledQuery } from 'kysely';
-import type { Dialect } from './dialect';
+import type { Dialect } from './dialects/dialect';
 import { inGroups, type Transact } from './group-commit';
 import { MIGRATIONS } from './migrations';
-import { runSteps, stepsDone, stepsLeft } from './migrations/running';
+import { appliedMigrations, pendingMigrations, runMigrations } from './migrations/runner';
 import type { Tables } from './tables';
 
 interface OpenTransaction {
@@ -84,13 +84,13 @@ export class Database {
   }
 
   /** All or nothing. Of processes that start together, one does the work and the others find it done. */
-  migrate(steps = MIGRATIONS): Promise<void> {
+  migrate(migrations = MIGRATIONS): Promise<void> {
     return this.changeSchema(async () => {
-      const done = await stepsDone(this, steps);
-      const [next] = stepsLeft(done, steps).map(([name]) => name);
+      const done = await appliedMigrations(this, migrations);
+      const [next] = pendingMigrations(done, migrations).map(([name]) => name);
       if (!next) return;
       if (Object.keys(done).length > 0) await this.dialect.keepCopy?.(`before-${next}`);
-      await runSteps(this, steps);
+      await runMigrations(this, migrations);
     });
   }
 

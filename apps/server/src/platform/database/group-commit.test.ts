@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { expect, onTestFinished, vi } from 'vitest';
 import { testOnce } from '../../../../../test/support/databases';
 import { Database } from './database';
-import { sqliteDialect } from './sqlite';
+import { sqliteDialect } from './dialects/sqlite';
 
 async function openNotes() {
   const db = new Database(sqliteDialect(':memory:'));

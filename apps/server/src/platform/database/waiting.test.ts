@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { expect, onTestFinished, test } from 'vitest';
 import { Database } from './database';
-import { sqliteDialect } from './sqlite';
+import { sqliteDialect } from './dialects/sqlite';
 
 test('on SQLite a write waits for another connection’s without holding up the thread', async () => {
   const folder = await mkdtemp(join(tmpdir(), 'countersign-test-'));

@@ -1,6 +1,6 @@
 import type { Socket } from 'node:net';
 import { refuse } from '@countersign/core';
-import type { Asker } from '../fair-queue';
+import type { JobOwner } from '../fair-queue';
 import { CallQueue, type Start } from './call-queue';
 import { Refused } from './refused';
 import type { Http } from './server';
@@ -24,7 +24,7 @@ interface Share {
   queue: CallQueue;
 }
 
-class OpenCall implements Asker {
+class OpenCall implements JobOwner {
   private leaving: AbortController | undefined;
   private start: Start | undefined;
   private ended = false;

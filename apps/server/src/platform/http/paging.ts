@@ -30,3 +30,6 @@ export function toPage<Found, Item>(
     nextCursor: last === undefined ? null : Buffer.from(JSON.stringify(positionOf(last))).toString('base64url'),
   };
 }
+
+/** For a list that is never longer than one page. */
+export const onePage = <Item>(items: Item[]): Page<Item> => ({ items, nextCursor: null });

@@ -1,4 +1,4 @@
-import { refuse, type Refusal, type Verdict } from '@countersign/core';
+import { refuse, type CheckResult, type Refusal } from '@countersign/core';
 
 /** Carries a refusal out of its transaction, which undoes whatever was written before it. */
 export class Refused extends Error {
@@ -7,7 +7,7 @@ export class Refused extends Error {
   }
 }
 
-export function enforce(verdict: Verdict): void {
+export function enforce(verdict: CheckResult): void {
   if (verdict) throw new Refused(verdict);
 }
 

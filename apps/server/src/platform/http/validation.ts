@@ -1,10 +1,10 @@
-import { invalid, type Verdict } from '@countersign/core';
+import { invalid, type CheckResult } from '@countersign/core';
 import type { FastifyServerOptions } from 'fastify';
 import type { ZodType } from 'zod';
 import { Refused } from './refused';
 
 /** JSON can spell half of a character, which UTF-8 cannot, so a database would store something other than what was checked. */
-function checkWellFormed(value: unknown, path: string[] = []): Verdict {
+function checkWellFormed(value: unknown, path: string[] = []): CheckResult {
   if (typeof value === 'string')
     return /\p{Cs}/u.test(value) ? invalid(path.join('.'), 'Remove the broken character') : undefined;
   if (typeof value !== 'object' || value === null) return undefined;

@@ -28,7 +28,7 @@ export function classify(error: unknown, messageSent: boolean): FailedTry {
 
   const badAddress = command === 'RCPT TO' && BAD_ADDRESS.test(response);
   const aboutTheSender = ABOUT_THE_SENDER.test(response.replace(/\S+/g, (word) => (word.includes('@') ? '' : word)));
-  const onlyThisLetter = badAddress || ((command === 'RCPT TO' || messageSent) && !aboutTheSender);
+  const onlyThisMail = badAddress || ((command === 'RCPT TO' || messageSent) && !aboutTheSender);
   const deferred = responseCode < 500;
-  return { state: 'failed', reason, temporary: deferred, deferred, badAddress, onlyThisLetter };
+  return { state: 'failed', reason, temporary: deferred, deferred, badAddress, onlyThisMail };
 }

@@ -2,7 +2,7 @@
 import { palette, RADII } from '@countersign/design';
 import { renderToString } from 'preact-render-to-string';
 import { FONT } from '../pages/styles';
-import type { Letter } from './mailer';
+import type { Mail } from './mailer';
 
 export const LOGO_CID = 'logo@countersign';
 
@@ -23,16 +23,7 @@ const styles = {
   quiet: `font-size:13px;line-height:18px;font-weight:400;color:${colours.muted}`,
 };
 
-export function letterHtml({
-  subject,
-  sender,
-  heading,
-  paragraphs,
-  code,
-  sections = [],
-  link,
-  footnote,
-}: Letter): string {
+export function mailHtml({ subject, sender, heading, paragraphs, code, sections = [], link, footnote }: Mail): string {
   return `<!doctype html>${renderToString(
     <html lang="en">
       <head>
@@ -83,7 +74,7 @@ export function letterHtml({
   )}`;
 }
 
-export function letterText({ sender, heading, paragraphs, code, sections = [], link, footnote }: Letter): string {
+export function mailText({ sender, heading, paragraphs, code, sections = [], link, footnote }: Mail): string {
   const parts = [
     heading,
     paragraphs.join('\n'),

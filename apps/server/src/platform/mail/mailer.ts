@@ -1,5 +1,5 @@
 /** What a mail says. Every part is plain text; the layout is added when it is sent. */
-export interface Letter {
+export interface Mail {
   to: { name: string; email: string };
   subject: string;
   /** Who it comes from, shown beside the logo. */
@@ -23,7 +23,7 @@ export interface MailFailure {
   /** It certainly did not arrive, and a later try may succeed. */
   temporary?: boolean;
   /** The mail server refused this address or this message, which says nothing about other mail. */
-  onlyThisLetter?: boolean;
+  onlyThisMail?: boolean;
 }
 
 export type MailOutcome = { state: 'sent' } | MailFailure;
@@ -47,9 +47,9 @@ export type MailWatcher = (problem: string | null) => void;
 
 export interface Mailer {
   /** Returns at once and never throws: mail must not fail or slow what caused it. */
-  send(letter: Letter): void;
+  send(mail: Mail): void;
   /** Sends likewise, and says how it ended. It never rejects. */
-  deliver(letter: Letter, options?: DeliveryOptions): Promise<MailOutcome>;
+  deliver(mail: Mail, options?: DeliveryOptions): Promise<MailOutcome>;
   /** Left out by a mailer that cannot tell. */
   watch?(watcher: MailWatcher): void;
   /** Sends what still waits, for as long as the mail server keeps taking it. A later letter opens it again. */

@@ -4,7 +4,7 @@ import type { FailedTry } from './failures';
 import type {
   CloseOptions,
   DeliveryOptions,
-  Letter,
+  Mail,
   Mailer,
   MailFailureReport,
   MailOutcome,
@@ -42,7 +42,7 @@ const CLOSING_PAUSE_MS = 1000;
 const LANES = ['codes', 'urgent', 'ordinary'] as const;
 
 interface Entry {
-  letter: Letter;
+  mail: Mail;
   lane: (typeof LANES)[number];
   once?: boolean;
   queuedAt: number;
@@ -63,7 +63,7 @@ interface Slot {
 interface QueueParts {
   server: MailServer;
   pace: Pace;
-  compose: (letter: Letter) => MimeNode;
+  compose: (mail: Mail) => MimeNode;
   report: MailFailureReport;
 }
 
@@ -89,15 +89,15 @@ export function mailQueue({ server, pace, compose, report }: QueueParts): Mailer
   const unsettled = () => LANES.reduce((sum, lane) => sum + waiting[lane].length, postponed.size + underWay());
   const longestPause = () => (closing ? CLOSING_PAUSE_MS : Infinity);
 
-  function enqueue(letter: Letter, { urgent, once, withinMs }: DeliveryOptions = {}, settle?: Entry['settle']) {
-    const lane = letter.code || withinMs ? 'codes' : urgent ? 'urgent' : 'ordinary';
+  function enqueue(mail: Mail, { urgent, once, withinMs }: DeliveryOptions = {}, settle?: Entry['settle']) {
+    const lane = mail.code || withinMs ? 'codes' : urgent ? 'urgent' : 'ordinary';
     if (lane === 'ordinary' && unsettled() >= MOST_WAITING) {
       const reason = 'Too many mails are waiting';
       report(reason);
       return settle?.({ state: 'failed', reason });
     }
     const deadline = lane === 'codes' ? now() + (withinMs ?? RETRY_FOR_MS) : Infinity;
-    waiting[lane].push({ letter, lane, once, queuedAt: now(), deadline, tries: 0, failedAt: 0, settle });
+    waiting[lane].push({ mail, lane, once, queuedAt: now(), deadline, tries: 0, failedAt: 0, settle });
     dispatch();
   }
 
@@ -126,7 +126,7 @@ export function mailQueue({ server, pace, compose, report }: QueueParts): Mailer
   async function attempt(slot: Slot, entry: Entry): Promise<void> {
     slot.entry = entry;
     entry.tries++;
-    const failure = await slot.connection.send(() => compose(entry.letter));
+    const failure = await slot.connection.send(() => compose(entry.mail));
     slot.entry = slot.hung = undefined;
     if (failure) onFailed(entry, failure);
     else onSent(entry);
@@ -145,14 +145,14 @@ export function mailQueue({ server, pace, compose, report }: QueueParts): Mailer
   function onFailed(entry: Entry, { deferred = false, badAddress, ...failure }: FailedTry): void {
     const { reason } = failure;
     report(reason);
-    if (failure.onlyThisLetter && !badAddress)
-      failure.onlyThisLetter = refusedInARow.add(entry.letter.to.email).size < MOST_REFUSED_IN_A_ROW;
+    if (failure.onlyThisMail && !badAddress)
+      failure.onlyThisMail = refusedInARow.add(entry.mail.to.email).size < MOST_REFUSED_IN_A_ROW;
     entry.failedAt = now();
     entry.lastReason = reason;
 
     if (failure.temporary && !entry.once && entry.tries < MOST_TRIES) postponed.add(entry);
     else entry.settle?.(failure);
-    if (failure.onlyThisLetter) return;
+    if (failure.onlyThisMail) return;
 
     pace.slowDown(deferred, longestPause());
     const throttled = deferred && entry.lane !== 'codes' && now() - lastSentAt < THROTTLED_MS;
@@ -218,8 +218,8 @@ export function mailQueue({ server, pace, compose, report }: QueueParts): Mailer
   }
 
   return {
-    send: (letter) => enqueue(letter),
-    deliver: (letter, options) => new Promise((settle) => enqueue(letter, options, settle)),
+    send: (mail) => enqueue(mail),
+    deliver: (mail, options) => new Promise((settle) => enqueue(mail, options, settle)),
     watch: (listener) => (watcher = listener),
     close: (options) =>
       new Promise((resolve) => {

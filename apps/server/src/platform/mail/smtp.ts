@@ -3,12 +3,12 @@ import { isIP } from 'node:net';
 import { domainToASCII } from 'node:url';
 import MailComposer from 'nodemailer/lib/mail-composer';
 import { parseConnectionUrl } from 'nodemailer/lib/shared';
-import { LOGO_IMAGE } from '../../paths';
 import { isLoopback } from '../loopback';
+import { LOGO_IMAGE } from '../paths';
 import { accessTokens } from './access-tokens';
 import type { MailServer } from './connection';
-import { letterHtml, letterText, LOGO_CID } from './layout';
-import type { Letter, Mailer, MailFailureReport, SmtpSettings } from './mailer';
+import { LOGO_CID, mailHtml, mailText } from './layout';
+import type { Mail, Mailer, MailFailureReport, SmtpSettings } from './mailer';
 import { Pace } from './pace';
 import { mailQueue } from './queue';
 
@@ -46,16 +46,16 @@ export function smtpMailer(settings: SmtpSettings, report: MailFailureReport): M
   const { from, mailsPerMinute } = settings;
   const logo = { cid: LOGO_CID, filename: 'countersign.png', content: readFileSync(LOGO_IMAGE) };
 
-  const compose = (letter: Letter) =>
+  const compose = (mail: Mail) =>
     new MailComposer({
       from: from.includes('<') ? from : { name: 'Countersign', address: from },
-      to: { name: letter.to.name, address: letter.to.email },
-      subject: letter.subject,
-      text: letterText(letter),
-      html: letterHtml(letter),
-      replyTo: letter.replyTo && { name: letter.replyTo.name, address: letter.replyTo.email },
-      attachments: letter.attachment
-        ? [logo, { ...letter.attachment, content: Buffer.from(letter.attachment.content) }]
+      to: { name: mail.to.name, address: mail.to.email },
+      subject: mail.subject,
+      text: mailText(mail),
+      html: mailHtml(mail),
+      replyTo: mail.replyTo && { name: mail.replyTo.name, address: mail.replyTo.email },
+      attachments: mail.attachment
+        ? [logo, { ...mail.attachment, content: Buffer.from(mail.attachment.content) }]
         : [logo],
       headers: { 'Auto-Submitted': 'auto-generated' },
     }).compile();

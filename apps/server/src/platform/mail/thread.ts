@@ -1,10 +1,10 @@
 import { parentPort, workerData } from 'node:worker_threads';
-import type { CloseOptions, DeliveryOptions, Letter, MailOutcome, SmtpSettings } from './mailer';
+import type { CloseOptions, DeliveryOptions, Mail, MailOutcome, SmtpSettings } from './mailer';
 import { smtpMailer } from './smtp';
 
 export type ToMailThread =
-  | { type: 'send'; letter: Letter }
-  | { type: 'deliver'; id: number; letter: Letter; options?: DeliveryOptions }
+  | { type: 'send'; mail: Mail }
+  | { type: 'deliver'; id: number; mail: Mail; options?: DeliveryOptions }
   | { type: 'close'; options?: CloseOptions };
 
 export type FromMailThread =
@@ -21,9 +21,9 @@ mailer.watch?.((problem) => tell({ type: 'health', problem }));
 async function handle(message: ToMailThread): Promise<void> {
   switch (message.type) {
     case 'send':
-      return mailer.send(message.letter);
+      return mailer.send(message.mail);
     case 'deliver':
-      return tell({ type: 'outcome', id: message.id, outcome: await mailer.deliver(message.letter, message.options) });
+      return tell({ type: 'outcome', id: message.id, outcome: await mailer.deliver(message.mail, message.options) });
     case 'close':
       await mailer.close(message.options);
       return tell({ type: 'closed' });

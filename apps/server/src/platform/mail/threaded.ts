@@ -1,5 +1,5 @@
 import { Worker } from 'node:worker_threads';
-import { MAIL_THREAD } from '../../paths';
+import { MAIL_THREAD } from '../paths';
 import type { CloseOptions, Mailer, MailFailureReport, MailOutcome, MailWatcher, SmtpSettings } from './mailer';
 import type { FromMailThread, ToMailThread } from './thread';
 
@@ -55,11 +55,11 @@ export function threadedMailer(settings: SmtpSettings, report: MailFailureReport
   }
 
   return {
-    send: (letter) => post({ type: 'send', letter }),
-    deliver: (letter, options) =>
+    send: (mail) => post({ type: 'send', mail }),
+    deliver: (mail, options) =>
       new Promise((settle) => {
         awaited.set(posts, settle);
-        post({ type: 'deliver', id: posts, letter, options });
+        post({ type: 'deliver', id: posts, mail, options });
       }),
     watch: (listener) => (watcher = listener),
     close: (options) => (closing ??= finish(options).finally(() => (closing = undefined))),

@@ -1,6 +1,6 @@
 import { dayIn, invoiceDigitsKey, shareOfOrder } from '@countersign/core';
 import { sql, type Kysely } from 'kysely';
-import { batchesOf } from '../batches';
+import { batchesOf } from '../tables/batches';
 
 interface Entry {
   requestSeq: number;

@@ -1,10 +1,10 @@
 import { convertAcceptances, convertInvoices, convertRequests } from './009-payables-data';
-import type { SchemaStep } from './tools';
+import type { Migration } from './tools';
 
 const ofRequest = { requestSeq: 'number -> requests.seq', position: 'number' } as const;
 const key = ['requestSeq', 'position'];
 
-export const payables: SchemaStep = async ({ createTable, addColumn, dropColumn, rebuildTable, convert }) => {
+export const payables: Migration = async ({ createTable, addColumn, dropColumn, rebuildTable, convert }) => {
   await addColumn('requests', 'tolerancePercent', 'text', '0');
   await addColumn('requests', 'deliveryReopened', 'bit', 0);
   await addColumn('requests', 'askedFor', 'text?');

@@ -1,7 +1,7 @@
 import { rateWindowStart, taxKeyOf } from '@countersign/core';
 import type { Kysely } from 'kysely';
-import { batchesOf } from '../batches';
-import type { SchemaStep } from './tools';
+import { batchesOf } from '../tables/batches';
+import type { Migration } from './tools';
 
 interface Stored {
   suppliers: { id: string; taxNumber: string; taxKey: string | null };
@@ -43,7 +43,7 @@ async function recallFormerRates(db: Kysely<Stored>): Promise<void> {
   for (const row of recent.values()) await db.insertInto('formerRates').values(row).execute();
 }
 
-export const controls: SchemaStep = async ({ createTable, rebuildTable, convert }) => {
+export const controls: Migration = async ({ createTable, rebuildTable, convert }) => {
   // Stored suppliers may turn out to share a tax number, so `taxKey` is no longer unique.
   await rebuildTable('suppliers', {
     columns: {

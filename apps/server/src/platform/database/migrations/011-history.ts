@@ -1,7 +1,7 @@
 import { addDays, dayIn } from '@countersign/core';
 import { sql, type Kysely } from 'kysely';
-import { batchesOf } from '../batches';
-import type { SchemaStep } from './tools';
+import { batchesOf } from '../tables/batches';
+import type { Migration } from './tools';
 
 interface Part {
   requestSeq: number;
@@ -150,7 +150,7 @@ async function replaceIndexes({ schema }: Kysely<Schema>): Promise<void> {
 const ofRequest = { requestSeq: 'number -> requests.seq', position: 'number' } as const;
 const key = ['requestSeq', 'position'];
 
-export const history: SchemaStep = async ({ createTable, addColumn, convert }) => {
+export const history: Migration = async ({ createTable, addColumn, convert }) => {
   await addColumn('requests', 'submittedAt', 'number', 0);
   await createTable('approvalRates', {
     columns: { ...ofRequest, currency: 'text', rate: 'text?' },

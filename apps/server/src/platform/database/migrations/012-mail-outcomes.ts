@@ -1,5 +1,5 @@
 import { sql, type Kysely } from 'kysely';
-import type { SchemaStep } from './tools';
+import type { Migration } from './tools';
 
 interface Schema {
   requests: { seq: number; stage: string; mailingAt: number | null };
@@ -27,7 +27,7 @@ async function markUnconfirmedOrders(db: Kysely<Schema>): Promise<void> {
     .execute();
 }
 
-export const mailOutcomes: SchemaStep = async ({ addColumn, rebuildTable, convert }) => {
+export const mailOutcomes: Migration = async ({ addColumn, rebuildTable, convert }) => {
   await addColumn('requests', 'mailingAt', 'number?');
   await addColumn('invitations', 'mail', 'text', 'sent');
   await rebuildTable('welcomes', {

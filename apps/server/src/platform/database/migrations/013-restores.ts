@@ -1,6 +1,6 @@
-import type { SchemaStep } from './tools';
+import type { Migration } from './tools';
 
-export const restores: SchemaStep = async ({ addColumn, createTable }) => {
+export const restores: Migration = async ({ addColumn, createTable }) => {
   await addColumn('apiKeys', 'pausedAt', 'number?');
   await addColumn('webhooks', 'pausedAt', 'number?');
   await createTable('restoreNotice', {

@@ -12,9 +12,9 @@ import { history } from './011-history';
 import { mailOutcomes } from './012-mail-outcomes';
 import { restores } from './013-restores';
 import { dailyUploads } from './014-daily-uploads';
-import type { SchemaSteps } from './tools';
+import type { Migrations } from './tools';
 
-export const MIGRATIONS: SchemaSteps = {
+export const MIGRATIONS: Migrations = {
   '001-company': company,
   '002-sign-in': signIn,
   '003-requests': requests,

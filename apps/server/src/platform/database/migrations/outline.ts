@@ -1,4 +1,4 @@
-import type { SchemaSteps, Table } from './tools';
+import type { Migrations, Table } from './tools';
 
 export interface Outline {
   /** Each comes after those that it refers to. */
@@ -24,7 +24,7 @@ function referredToFirst(tables: Map<string, Table>): Map<string, Table> {
 }
 
 /** What these steps make, learnt by running them with tools that only take notes. */
-export async function outlineOf(steps: SchemaSteps): Promise<Outline> {
+export async function outlineOf(migrations: Migrations): Promise<Outline> {
   const tables = new Map<string, Table>();
   const tokenIndexes: string[] = [];
   const skip = () => Promise.resolve();
@@ -38,8 +38,8 @@ export async function outlineOf(steps: SchemaSteps): Promise<Outline> {
     return noteTable(name, { ...before, columns: change(before.columns) });
   }
 
-  for (const step of Object.values(steps)) {
-    await step({
+  for (const migration of Object.values(migrations)) {
+    await migration({
       createTable: noteTable,
       rebuildTable: noteTable,
       addColumn: (table, name, column) => noteColumns(table, (columns) => ({ ...columns, [name]: column })),

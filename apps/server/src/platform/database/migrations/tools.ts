@@ -1,5 +1,5 @@
 import { sql, type ColumnDefinitionBuilder, type CreateTableBuilder, type Kysely } from 'kysely';
-import type { Dialect } from '../dialect';
+import type { Dialect } from '../dialects/dialect';
 
 type Type = 'text' | 'number' | 'bit' | 'serial';
 
@@ -15,10 +15,13 @@ export interface Table {
   indexes?: string[];
 }
 
-export type SchemaStep = (tools: ReturnType<typeof schemaTools>) => Promise<void>;
+export type Migration = (tools: ReturnType<typeof schemaTools>) => Promise<void>;
+
+/** The name that the migrations of 0.1.0 use. They are never edited. */
+export type SchemaStep = Migration;
 
 /** By name, in the order in which they run. */
-export type SchemaSteps = Record<string, SchemaStep>;
+export type Migrations = Record<string, Migration>;
 
 export const serialsOf = ({ columns }: Table) =>
   Object.keys(columns).filter((name) => columns[name]?.startsWith('serial'));

@@ -1,5 +1,5 @@
 import type {
-  BalanceSpell,
+  BalancePeriod,
   BudgetUse,
   CompanyFigures,
   Day,
@@ -32,7 +32,7 @@ export interface ReportTables {
   budgetTotals: BudgetUse & { costCentreKey: string; month: Month };
   /** Each time that a request left a stage, with the tenths of a day that it had been there. */
   stageStays: { requestSeq: number; version: number; stage: Stage; leftAt: Instant; leftOn: Day; tenths: number };
-  balanceSpells: BalanceSpell & { requestSeq: number };
+  balanceSpells: BalancePeriod & { requestSeq: number };
   /** `position` and `outstanding` are the invoice's, and the rest is its request's. */
   openInvoices: OfRequest & {
     outstanding: number;

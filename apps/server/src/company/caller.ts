@@ -1,0 +1,16 @@
+import type { Person } from '@countersign/core';
+import type { Row } from '../platform/database/tables';
+import type { CompanySnapshot } from './snapshot';
+
+/** Who is asking, and how the company stood when they did. */
+export interface Caller {
+  person: Person;
+  company: CompanySnapshot;
+}
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Set on every route behind `requireSession`. */
+    caller: Caller & { user: Row<'users'>; sessionId: string; token: string };
+  }
+}

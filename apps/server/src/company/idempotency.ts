@@ -1,0 +1,57 @@
+import { refuse } from '@countersign/core';
+import * as z from 'zod';
+import type { Database } from '../platform/database/database';
+import { prepared, type Given } from '../platform/database/prepared';
+import type { Row } from '../platform/database/tables';
+import { Refused } from '../platform/http/refused';
+import type { Caller } from './caller';
+
+const headerText = z
+  .string()
+  .regex(/^[ -~]{1,200}$/, 'Use 1 to 200 ASCII characters')
+  .optional();
+
+export const IdempotencyHeader = z.looseObject({ 'idempotency-key': headerText });
+
+/** A caller that edits a write between two tries keeps the key and changes the fingerprint. */
+export const FingerprintedHeaders = IdempotencyHeader.extend({ 'idempotency-fingerprint': headerText });
+
+export interface Once {
+  key: string | undefined;
+  /** What the key is for. Using it for anything else is a mistake, which must not pass for a repeat. */
+  operation: string;
+}
+
+export function onceOf(headers: z.infer<typeof FingerprintedHeaders>, operation: string): Once {
+  const fingerprint = headers['idempotency-fingerprint'];
+  return { key: headers['idempotency-key'], operation: fingerprint ? `${operation} ${fingerprint}` : operation };
+}
+
+const insertKey = prepared((query, row: Given<Row<'idempotencyKeys'>>) =>
+  query
+    .insertInto('idempotencyKeys')
+    .values(row)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('key'),
+);
+
+/** Takes the key for a write to this request or file. If an earlier write took it, gives that write's id instead. */
+export async function claimKey(
+  db: Database,
+  { person, company }: Caller,
+  { key, operation }: Once,
+  id: string,
+): Promise<string | undefined> {
+  if (key === undefined) return undefined;
+  const [claimed] = await insertKey(db, { userId: person.id, key, operation, requestId: id, createdAt: company.now });
+  if (claimed) return undefined;
+
+  const earlier = await db.query
+    .selectFrom('idempotencyKeys')
+    .selectAll()
+    .where('userId', '=', person.id)
+    .where('key', '=', key)
+    .executeTakeFirstOrThrow();
+  if (earlier.operation !== operation) throw new Refused(refuse('idempotency_key_reused'));
+  return earlier.requestId;
+}

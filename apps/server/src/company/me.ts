@@ -1,0 +1,8 @@
+import type { Me } from '@countersign/core';
+import type { Row } from '../platform/database/tables';
+import { toUser } from './people';
+import type { CompanySnapshot } from './snapshot';
+
+export function toMe(user: Row<'users'>, { name, currency, timeZone, today }: CompanySnapshot): Me {
+  return { ...toUser(user), company: { name, currency, timeZone, today } };
+}

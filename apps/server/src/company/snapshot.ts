@@ -1,0 +1,82 @@
+import { dayIn, itemOf, type CompanyData, type Day, type Delegation, type Instant } from '@countersign/core';
+import type { Database } from '../platform/database/database';
+import { prepared } from '../platform/database/prepared';
+import { only } from '../platform/database/rows';
+import type { Row } from '../platform/database/tables';
+import type { Platform } from '../platform/installation/platform';
+import { toPerson } from './people';
+
+type Stored = Row<'company'> & Pick<CompanyData, 'roleHolders' | 'delegations' | 'rates' | 'ratesUpdatedAt'>;
+
+/** The company's policy, officers, deputies and rates as they stand now. Nearly every call needs them. */
+export type CompanySnapshot = Stored & CompanyData;
+
+/** Administration holds it alone, and writes to requests share it, so that none acts on a limit that is just being lowered. */
+export const COMPANY_LOCK = 'company';
+
+const lastRead = new WeakMap<Database, Stored>();
+
+/** Those that had not ended on the last day for which work was routed, since routing compares that day with this. */
+async function readDelegations(db: Database, today: Day): Promise<Delegation[]> {
+  const current = db.query
+    .selectFrom('delegations')
+    // That day lies ahead if the clock has been put back.
+    .where((eb) => eb('endsOn', '>=', eb.selectFrom('routedDay').select('day')).or('endsOn', '>=', today));
+  const rows = await current.selectAll().orderBy('startsOn').orderBy('id').execute();
+  if (rows.length === 0) return [];
+  const ids = new Set(rows.flatMap(({ fromUserId, toUserId }) => [fromUserId, toUserId]));
+  const people = (
+    await db.query
+      .selectFrom('users')
+      .selectAll()
+      .where('id', 'in', [...ids])
+      .execute()
+  ).map(toPerson);
+  return rows.map(({ fromUserId, toUserId, lendsAuthority, ...row }) => ({
+    ...row,
+    from: itemOf(people, fromUserId),
+    to: itemOf(people, toUserId),
+    lendsAuthority: lendsAuthority === 1,
+  }));
+}
+
+async function readStored(db: Database, now: Instant): Promise<Stored> {
+  const company = await db.query.selectFrom('company').selectAll().executeTakeFirstOrThrow();
+  const roleHolders = await db.query
+    .selectFrom('users')
+    .selectAll()
+    .where('officer', '=', 1)
+    .orderBy('sortKey')
+    .execute();
+  const rates = await db.query.selectFrom('exchangeRates').selectAll().execute();
+  return {
+    ...company,
+    roleHolders: roleHolders.map(toPerson),
+    delegations: await readDelegations(db, dayIn(company.timeZone, now)),
+    ratesUpdatedAt: Object.fromEntries(rates.map(({ currency, updatedAt }) => [currency, updatedAt])),
+    rates: { [company.currency]: '1', ...Object.fromEntries(rates.map(({ currency, rate }) => [currency, rate])) },
+  };
+}
+
+/** The last reading is used only while it bears the revision just seen in the database, so it is never stale. */
+export async function snapshotAt(
+  { db, now }: Pick<Platform, 'db' | 'now'>,
+  revision: string,
+): Promise<CompanySnapshot> {
+  const instant = now();
+  const known = lastRead.get(db);
+  const stored = known?.revision === revision ? known : await readStored(db, instant);
+  lastRead.set(db, stored);
+  return { ...stored, now: instant, today: dayIn(stored.timeZone, instant) };
+}
+
+const readRevision = prepared((query) => query.selectFrom('company').select('revision'));
+
+export async function currentSnapshot(services: Pick<Platform, 'db' | 'now'>): Promise<CompanySnapshot> {
+  return snapshotAt(services, only(await readRevision(services.db)).revision);
+}
+
+/** Undefined until the installation is set up. */
+export async function companyName(db: Database): Promise<string | undefined> {
+  return (await db.query.selectFrom('company').select('name').executeTakeFirst())?.name;
+}

@@ -1,0 +1,24 @@
+import { fold, refuse, type CheckResult } from '@countersign/core';
+import { bit } from '../../platform/database/tables';
+
+// What people, suppliers and cost centres have in common: they are listed, searched and edited alike.
+
+interface Listed {
+  id: string;
+  name: string;
+  active: boolean;
+  version: number;
+}
+
+/** It sorts by the first of its words, and is found by any. */
+export function listedColumns({ id, name, active, version }: Listed, words: [string, ...string[]]) {
+  return { id, name, version, active: bit(active), sortKey: fold(words[0]), search: words.map(fold).join('\n') };
+}
+
+/** A change that names no version overwrites on purpose. */
+export function checkVersion(
+  stored: { version: number },
+  { version = stored.version }: { version?: number },
+): CheckResult {
+  return version === stored.version ? undefined : refuse('stale_version');
+}

@@ -1,0 +1,62 @@
+import {
+  checkAmount,
+  checkLoosening,
+  Company,
+  invalid,
+  money,
+  policyLoosenings,
+  toDecimal,
+  type CompanyChange,
+  type Decimal,
+} from '@countersign/core';
+import type { Audited } from '../../company/audit-log';
+import { replaceLogo, type Logo } from '../../company/logo';
+import { findUser } from '../../company/people';
+import type { Database } from '../../platform/database/database';
+import { enforce } from '../../platform/http/refused';
+import { renameBudgetYears } from '../budgets/financial-year';
+import type { Administration } from './administer';
+import { checkVersion } from './list-records';
+
+type AuditedPolicy = Omit<Company, 'escalateToId'>;
+
+export function auditedPolicy(before: AuditedPolicy | null, after: AuditedPolicy): Audited {
+  return { subject: 'company', subjectId: 'company', subjectName: after.name, before, after };
+}
+
+/** The log outlives any change to a person, so it keeps who they were and not their id. */
+async function withNames(db: Database, { escalateToId, ...policy }: Company) {
+  const person = escalateToId ? await findUser(db, 'id', escalateToId) : undefined;
+  return { ...policy, escalateTo: person ? `${person.name} (${person.email})` : null };
+}
+
+function threshold(path: string, amount: Decimal, { currency }: Company): Decimal {
+  enforce(checkAmount(path, amount, currency));
+  return toDecimal(money(amount, currency));
+}
+
+export async function changePolicy(
+  { services, actor, company, audit, controlNotices }: Administration,
+  { logo, ...change }: Omit<CompanyChange, 'logo'> & { logo?: Logo | null },
+): Promise<Company> {
+  enforce(checkVersion(company, change));
+  const before = Company.parse(company);
+  const logoId = logo === undefined ? before.logoId : await replaceLogo(services.db, logo);
+  const after = { ...before, ...change, logoId, version: before.version + 1 };
+  after.warnAbove = threshold('warnAbove', after.warnAbove, after);
+  after.secondApprovalAbove &&= threshold('secondApprovalAbove', after.secondApprovalAbove, after);
+  if (
+    after.escalateToId &&
+    after.escalateToId !== before.escalateToId &&
+    !(await findUser(services.db, 'id', after.escalateToId))?.active
+  )
+    enforce(invalid('escalateToId', 'Choose an active person'));
+  for (const loosening of policyLoosenings(before, after)) {
+    enforce(checkLoosening(actor, loosening, company));
+    controlNotices.push(loosening.notice);
+  }
+  await services.db.query.updateTable('company').set(after).execute();
+  await renameBudgetYears(services.db, company, after.financialYearStartMonth);
+  await audit(auditedPolicy(await withNames(services.db, before), await withNames(services.db, after)));
+  return after;
+}

@@ -1,0 +1,81 @@
+import { refuse, type Person } from '@countersign/core';
+import type { FastifyRequest } from 'fastify';
+import type { CompanySnapshot } from '../../company/snapshot';
+import type { Database } from '../../platform/database/database';
+import { ById } from '../../platform/http/params';
+import { Refused } from '../../platform/http/refused';
+import { findFile } from '../../purchases/store/file-records';
+
+/** All that a key may read. A new route is closed to keys until it is named here. */
+const READABLE = new Set([
+  '/requests',
+  '/requests/:id',
+  '/requests/:id/order.pdf',
+  '/requests/:id/dossier.pdf',
+  '/files',
+  '/files/:id',
+  '/company',
+  '/company/logo',
+  '/users',
+  '/users/:id',
+  '/suppliers',
+  '/suppliers/:id',
+  '/suppliers/:id/scores',
+  '/cost-centres',
+  '/cost-centres/:id',
+  '/exchange-rates',
+  '/metrics',
+]);
+const REPORT_OR_EXPORT = /^\/(reports|exports)\/[\w.-]+$/;
+
+/** Takes a route's pattern, never the address that was asked for. */
+export function isOpenToKeys(method: string, route: string): boolean {
+  return (method === 'GET' || method === 'HEAD') && (READABLE.has(route) || REPORT_OR_EXPORT.test(route));
+}
+
+const notForKeys = () =>
+  new Refused(
+    refuse('not_allowed', { message: 'An API key only reads requests, reports, exports and the company’s lists' }),
+  );
+
+export async function admitKey(db: Database, { method, routeOptions, params }: FastifyRequest): Promise<void> {
+  if (!isOpenToKeys(method, routeOptions.url ?? '')) throw notForKeys();
+  if (routeOptions.url === '/files/:id' && (await findFile(db, ById.parse(params).id))?.hidden)
+    throw new Refused(refuse('not_found'));
+}
+
+/** Sees what an administrator sees, but is nobody: whatever asks for its account or session refuses the call. */
+export class KeyCaller {
+  readonly person: Person;
+
+  constructor(
+    { id, name }: Pick<Person, 'id' | 'name'>,
+    readonly company: CompanySnapshot,
+  ) {
+    const approvalLimit = { minor: 0, currency: company.currency };
+    this.person = { id, name, email: '', department: '', roles: ['admin'], approvalLimit, active: true };
+  }
+
+  get user(): never {
+    throw notForKeys();
+  }
+
+  get sessionId(): never {
+    throw notForKeys();
+  }
+
+  get token(): never {
+    throw notForKeys();
+  }
+}
+
+const isRecord = (value: unknown): value is Record<string, unknown> => typeof value === 'object' && value !== null;
+
+/** An administrator's answer less what is not a key's, at any depth: buttons, and files that their owners hid. */
+export function asSeenByKey(answer: unknown): unknown {
+  if (Array.isArray(answer)) return answer.filter((item) => !(isRecord(item) && item.hidden)).map(asSeenByKey);
+  if (!isRecord(answer)) return answer;
+  return Object.fromEntries(
+    Object.entries(answer).map(([name, value]) => [name, name === 'actions' ? [] : asSeenByKey(value)]),
+  );
+}

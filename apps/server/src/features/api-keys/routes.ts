@@ -1,0 +1,35 @@
+import * as core from '@countersign/core';
+import { IdempotencyHeader } from '../../company/idempotency';
+import { onePage } from '../../platform/http/paging';
+import { ById } from '../../platform/http/params';
+import { enforce } from '../../platform/http/refused';
+import type { Http } from '../../platform/http/server';
+import type { Services } from '../../purchases/services';
+import { createApiKey, listApiKeys, resumeApiKey, revokeApiKey } from './api-keys';
+
+export function apiKeyRoutes(app: Http, services: Services): void {
+  app.addHook('preHandler', ({ caller }, _, done) => {
+    enforce(core.checkAdministrator(caller.person));
+    done();
+  });
+
+  app.get('/api-keys', { schema: { response: { 200: core.pageOf(core.ApiKey) } } }, async () =>
+    onePage(await listApiKeys(services.db)),
+  );
+
+  app.post(
+    '/api-keys',
+    { schema: { headers: IdempotencyHeader, body: core.ApiKeyInput, response: { 200: core.NewApiKey } } },
+    (call) => createApiKey(services, call, call.body.name),
+  );
+
+  app.delete('/api-keys/:id', { schema: { params: ById } }, async ({ caller, params }, reply) => {
+    await revokeApiKey(services, caller, params.id);
+    return reply.code(204).send();
+  });
+
+  app.post('/api-keys/:id/resume', { schema: { params: ById } }, async ({ caller, params }, reply) => {
+    await resumeApiKey(services, caller, params.id);
+    return reply.code(204).send();
+  });
+}

@@ -1,0 +1,18 @@
+import { caseless, invalid, type CheckResult } from '@countersign/core';
+import type { Database } from '../../platform/database/database';
+
+/** Requests name their cost centre by its code, so under a new one they would drop out of its budget. */
+export async function checkCodeChange(db: Database, id: string, code: string): Promise<CheckResult> {
+  const stored = await db.query
+    .selectFrom('costCentres')
+    .select(['code', 'codeKey'])
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (!stored || stored.codeKey === caseless(code)) return undefined;
+  const inUse = await db.query.selectFrom('requests').select('costCentre').distinct().execute();
+  if (inUse.every(({ costCentre }) => caseless(costCentre) !== stored.codeKey)) return undefined;
+  return invalid(
+    'code',
+    `Requests already use ${stored.code}, so it cannot change. Deactivate this cost centre and add a new one`,
+  );
+}

@@ -1,0 +1,32 @@
+import { seesBudgets, type CostCentre, type CostCentreQuery, type CountedPage } from '@countersign/core';
+import { sql } from 'kysely';
+import type { Caller } from '../../company/caller';
+import { toCostCentre, withBudgets } from '../../company/cost-centres';
+import type { Database } from '../../platform/database/database';
+import { byNumber, byText, sortedPage } from '../administration/sorted-page';
+
+function seenBy({ person, company }: Caller, row: Parameters<typeof toCostCentre>[0]): CostCentre {
+  return toCostCentre(seesBudgets(person, company) ? row : { ...row, budget: null }, company);
+}
+
+export function listCostCentres(
+  db: Database,
+  caller: Caller,
+  query: CostCentreQuery,
+): Promise<CountedPage<CostCentre>> {
+  const rankings = {
+    code: undefined,
+    name: byText('nameSortKey'),
+    department: byText('departmentSortKey'),
+    // The order, and the cursor, would give the budgets away.
+    budget: seesBudgets(caller.person, caller.company) ? byNumber(sql`amount`) : undefined,
+  };
+  return sortedPage(withBudgets(db, caller.company), query, rankings[query.sort ?? 'code'], (row) =>
+    seenBy(caller, row),
+  );
+}
+
+export async function findCostCentre(db: Database, caller: Caller, id: string): Promise<CostCentre | undefined> {
+  const row = await withBudgets(db, caller.company).where('id', '=', id).executeTakeFirst();
+  return row && seenBy(caller, row);
+}

@@ -1,0 +1,112 @@
+import {
+  caseless,
+  checkAmount,
+  financialYear,
+  financialYearName,
+  fold,
+  money,
+  refuse,
+  toDecimal,
+  type CostCentre,
+  type CostCentreChange,
+  type CostCentreInput,
+} from '@countersign/core';
+import { budgetYear, toCostCentre, withBudgets } from '../../company/cost-centres';
+import { enforce, found } from '../../platform/http/refused';
+import { newId } from '../../platform/ids';
+import type { Administration } from '../administration/administer';
+import { overwriting, saveOne, type Edit, type OpenListEditor } from '../administration/list-editor';
+import { checkVersion, listedColumns } from '../administration/list-records';
+
+async function loadCostCentre({ services, company }: Administration, id: string): Promise<CostCentre> {
+  return toCostCentre(found(await withBudgets(services.db, company).where('id', '=', id).executeTakeFirst()), company);
+}
+
+async function save(
+  { services, company, audit }: Administration,
+  edits: readonly Edit<CostCentre>[],
+  year: number,
+): Promise<void> {
+  const { query } = services.db;
+  const rows = edits.map(({ after }) => {
+    const { code, name, department } = after;
+    return {
+      code,
+      codeKey: caseless(code),
+      nameSortKey: fold(name),
+      department,
+      departmentMatch: department && caseless(department),
+      departmentSortKey: fold(department ?? ''),
+      ...listedColumns(after, [code, name]),
+    };
+  });
+  await query
+    .insertInto('costCentres')
+    .values(rows)
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(overwriting(rows)))
+    .execute();
+
+  const ids = rows.map(({ id }) => id);
+  const budgets = edits.flatMap(({ after: { id, budget } }) =>
+    budget === null ? [] : { costCentreId: id, year, amount: money(budget, company.currency).minor },
+  );
+  await query.deleteFrom('budgets').where('costCentreId', 'in', ids).where('year', '=', year).execute();
+  if (budgets.length > 0) await query.insertInto('budgets').values(budgets).execute();
+
+  const otherYear =
+    year === budgetYear(company) ? '' : ` (budget for ${financialYearName(financialYear(company, year))})`;
+  await audit(
+    ...edits.map(({ before, after }) => ({
+      subject: 'cost_centre' as const,
+      subjectId: after.id,
+      subjectName: `${after.code} ${after.name}${otherYear}`,
+      before,
+      after,
+    })),
+  );
+}
+
+/** The budgets that it reads and saves are this financial year's, unless another is named. */
+export const costCentreEditorFor =
+  (namedYear?: number): OpenListEditor<CostCentre, CostCentreInput> =>
+  ({ services: { db }, company }) => {
+    const year = namedYear ?? budgetYear(company);
+    const byCode = new Map<string, CostCentre>();
+    return {
+      save: (administration, edits) => save(administration, edits, year),
+      async load(inputs) {
+        const codeKeys = inputs.map(({ code }) => caseless(code));
+        for (const row of await withBudgets(db, company, year).where('codeKey', 'in', codeKeys).execute())
+          if (!byCode.has(row.codeKey)) byCode.set(row.codeKey, toCostCentre(row, company));
+      },
+      find: ({ code }) => byCode.get(caseless(code)) ?? null,
+      propose(before, input) {
+        const after = before
+          ? { ...before, ...input, version: before.version + 1 }
+          : { id: newId(), department: null, budget: null, active: true, version: 1, ...input };
+        const badBudget = checkAmount('budget', after.budget ?? '0', company.currency);
+        if (badBudget) return badBudget;
+        const holder = byCode.get(caseless(after.code));
+        if (holder && holder.id !== after.id)
+          return refuse('already_exists', { path: 'code', message: `${holder.name} already has this code` });
+
+        after.budget &&= toDecimal(money(after.budget, company.currency));
+        byCode.set(caseless(after.code), after);
+        return { ok: true, before, after };
+      },
+    };
+  };
+
+export function createCostCentre(administration: Administration, input: CostCentreInput): Promise<CostCentre> {
+  return saveOne(administration, costCentreEditorFor(), null, input);
+}
+
+export async function changeCostCentre(
+  administration: Administration,
+  id: string,
+  change: CostCentreChange,
+): Promise<CostCentre> {
+  const before = await loadCostCentre(administration, id);
+  enforce(checkVersion(before, change));
+  return saveOne(administration, costCentreEditorFor(), before, { ...before, ...change });
+}

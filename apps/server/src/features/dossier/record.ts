@@ -1,0 +1,32 @@
+import type { Instant, RequestDetail } from '@countersign/core';
+import type { Caller } from '../../company/caller';
+import type { Link } from '../../company/seal-chain';
+import { detailOf, openForChange } from '../../purchases/actions/transactions';
+import type { Services } from '../../purchases/services';
+
+/** A request as one person may see it, which is all that their dossier is made from. */
+export interface DossierRecord {
+  request: RequestDetail;
+  head: Pick<Link, 'position' | 'seal'>;
+  company: { name: string; address: string; timeZone: string; currency: string };
+  viewer: string;
+  madeAt: Instant;
+}
+
+/** Writers are kept off meanwhile, so that the seal covers exactly what is shown. */
+export function readRecord(services: Services, caller: Caller, requestId: string): Promise<DossierRecord> {
+  const { db } = services;
+  const { name, address, timeZone, currency, now } = caller.company;
+  return db.write(async () => {
+    const request = await openForChange(db, caller, requestId);
+    const head = await db.query
+      .selectFrom('timeline')
+      .select(['position', 'seal'])
+      .where('requestSeq', '=', request.seq)
+      .orderBy('position', 'desc')
+      .limit(1)
+      .executeTakeFirstOrThrow();
+    const company = { name, address, timeZone, currency };
+    return { request: await detailOf(services, request), head, company, viewer: caller.person.name, madeAt: now };
+  });
+}

@@ -1,0 +1,56 @@
+import { field, fileItem, fold, seesHiddenFiles, type FileQuery, type ListedFile, type Page } from '@countersign/core';
+import { sql } from 'kysely';
+import { MAX } from 'uuid';
+import * as z from 'zod';
+import type { Caller } from '../../company/caller';
+import type { Database } from '../../platform/database/database';
+import { contains } from '../../platform/database/dialects/dialect';
+import { readCursor, sequence, toPage } from '../../platform/http/paging';
+import { newestOn } from '../../purchases/listing/list-query';
+import { planListQuery } from '../../purchases/listing/search';
+import { selectFiles, toStoredFile } from '../../purchases/store/file-records';
+import { loadVisible } from '../../purchases/store/load-purchase';
+
+/** Private files sort as if their request were newer than any other. */
+const PRIVATE = Number.MAX_SAFE_INTEGER - 1;
+const Position = z.tuple([sequence, field.id()]);
+
+export async function listFiles(db: Database, caller: Caller, query: FileQuery): Promise<Page<ListedFile>> {
+  const { person } = caller;
+  const limit = query.limit + 1;
+  const term = fold(query.q ?? '');
+  const [afterSeq, afterId] = readCursor(query, Position) ?? [PRIVATE, MAX];
+  const isWanted = sql<boolean>`(coalesce(files."requestSeq", ${PRIVATE}), files.id) < (${afterSeq}, ${afterId})
+    and ${term ? sql`(${contains('files.search', term)} or ${contains('requests.search', term)})` : sql`true`}
+    and ${seesHiddenFiles(person) ? sql`true` : sql`hidden = 0`}`;
+
+  const wanted = selectFiles(db)
+    .select(['number', 'title'])
+    .where(isWanted)
+    // Adding 0 keeps PostgreSQL from walking all files in this order.
+    .orderBy(sql`files."requestSeq" + 0`, 'desc')
+    .orderBy('files.id', 'desc')
+    .limit(limit);
+  const requests = query.requestId
+    ? [(await loadVisible(db, caller, query.requestId)).seq]
+    : newestOn(
+        await planListQuery(db, caller, { limit, q: query.q, before: afterSeq + 1, withFiles: true }),
+        sql`exists (select 1 from files where files."requestSeq" = requests.seq and ${isWanted})`,
+      );
+  const rows = [
+    ...(query.requestId
+      ? []
+      : await wanted.where('files.requestSeq', 'is', null).where('ownerId', '=', person.id).execute()),
+    ...(await wanted.where('files.requestSeq', 'in', requests).execute()),
+  ];
+
+  return toPage(
+    rows,
+    query,
+    ({ requestSeq, id }) => [requestSeq ?? PRIVATE, id],
+    ({ number, title, ...row }) => ({
+      ...fileItem(toStoredFile(row), person),
+      request: row.requestId && number && title ? { id: row.requestId, number, title } : null,
+    }),
+  );
+}

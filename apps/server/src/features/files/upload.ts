@@ -1,0 +1,96 @@
+import {
+  allowedExtension,
+  checkUpload,
+  FILE_TYPES,
+  invalid,
+  MAX_FILE_BYTES,
+  refuse,
+  UploadFields,
+} from '@countersign/core';
+import type { FastifyRequest } from 'fastify';
+import type { FileStore, SavedContent } from '../../platform/file-store';
+import { leastFileBytes } from '../../platform/http/bytes-at-once';
+import { enforce, Refused } from '../../platform/http/refused';
+import { contentMatches } from './content-check';
+
+export type Upload = SavedContent & UploadFields & { mimeType: string };
+
+type NamedContent = SavedContent & { name: string };
+
+export interface ReceivedForm {
+  fields: Record<string, unknown>;
+  /** In the store, but not yet checked. Whoever does not keep it must remove it. */
+  file?: NamedContent;
+}
+
+// One byte past the limit is let through, which is how a file that is too large shows itself.
+// Likewise a text is cut only far beyond what any field accepts.
+const FORM = {
+  throwFileSizeLimit: false,
+  limits: { fileSize: MAX_FILE_BYTES + 1, files: 1, fields: 10, fieldSize: 64 * 1024 },
+};
+
+const isSystemError = (failure: unknown) => failure instanceof Error && 'syscall' in failure;
+
+const malformed = () => new Refused(invalid('file', 'Send one file as the part “file” of a multipart form'));
+
+/** Browsers escape quotes and line breaks in a file's name, and nothing else. */
+const nameAsChosen = (sent = '') => sent.replace(/%(22|0D|0A)/g, decodeURIComponent);
+
+/** Streams a multipart form's file into the store, unless `isWanted` says no to its name. */
+export async function receiveForm(
+  request: FastifyRequest,
+  store: FileStore,
+  isWanted: (name: string) => boolean = () => true,
+): Promise<ReceivedForm> {
+  const form: ReceivedForm = { fields: {} };
+  try {
+    for await (const part of request.parts(FORM)) {
+      if (part.type === 'field') form.fields[part.fieldname] = part.value;
+      else {
+        const name = nameAsChosen(part.filename);
+        if (isWanted(name)) form.file = { ...(await store.save(part.file)), name };
+        else part.file.resume();
+      }
+    }
+    return form;
+  } catch (failure) {
+    if (form.file) await store.remove(form.file.storagePath);
+    throw isSystemError(failure) ? failure : malformed();
+  }
+}
+
+/** Holds a file's name, size and content to the rules, whoever sent it. */
+export async function checkedUpload(
+  store: FileStore,
+  file: NamedContent,
+  fields: ReceivedForm['fields'] = {},
+): Promise<Upload> {
+  const upload = { ...file, ...UploadFields.parse({ name: file.name, ...fields }) };
+  enforce(checkUpload(upload));
+
+  const extension = allowedExtension(upload.name);
+  if (!extension || !(await contentMatches(store.locate(file.storagePath), extension))) {
+    throw new Refused(
+      refuse('file_type_not_allowed', { path: 'file', message: 'The file’s content is not what its name says' }),
+    );
+  }
+  return { ...upload, mimeType: FILE_TYPES[extension] };
+}
+
+/** Streams an upload into the store and hands it to `keep`. If anything goes wrong, nothing stays on disk. */
+export async function receiveUpload<Kept>(
+  request: FastifyRequest,
+  store: FileStore,
+  keep: (upload: Upload) => Promise<Kept>,
+): Promise<Kept> {
+  if (leastFileBytes(request) > MAX_FILE_BYTES) enforce(refuse('file_too_large', { path: 'file' }));
+  const { fields, file } = await receiveForm(request, store);
+  if (!file) throw malformed();
+  try {
+    return await keep(await checkedUpload(store, file, fields));
+  } catch (failure) {
+    await store.remove(file.storagePath);
+    throw failure;
+  }
+}

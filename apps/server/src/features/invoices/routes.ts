@@ -1,0 +1,31 @@
+import * as core from '@countersign/core';
+import type { Http } from '../../platform/http/server';
+import {
+  actionRouter,
+  CommentBody,
+  onItem,
+  onRequest,
+  version,
+  versionAndWarnings,
+} from '../../purchases/actions/action-route';
+import type { Services } from '../../purchases/services';
+import { similarInvoices } from './duplicates';
+
+export function invoiceRoutes(app: Http, services: Services): void {
+  const route = actionRouter(app, services);
+
+  route('POST', '/invoices', core.InvoiceInput.extend(version), async (input, _, request) => ({
+    name: 'record_invoice',
+    input: { ...input, similar: await similarInvoices(services.db, request, input.invoiceNumber) },
+  }));
+  route('POST', '/invoices/:itemId/void', CommentBody, onItem('void_invoice'));
+  route('POST', '/close-finance', CommentBody, onRequest('close_finance'));
+
+  route('POST', '/accept-overrun', core.AcceptanceInput.extend(versionAndWarnings), (input) => ({
+    name: core.SIGNINGS[input.kind].action,
+    input,
+  }));
+  route('POST', '/ask-approver', CommentBody, onRequest('ask_approver'));
+  route('POST', '/withdraw-ask', CommentBody, onRequest('withdraw_ask'));
+  route('POST', '/decline-ask', CommentBody.extend(versionAndWarnings), onRequest('decline_ask'));
+}

@@ -1,0 +1,91 @@
+import { setImmediate as otherCalls } from 'node:timers/promises';
+import {
+  checkNotFuture,
+  checkRunPayment,
+  holds,
+  money,
+  refuse,
+  settledInvoices,
+  toAmount,
+  type PaymentRunInput,
+  type PaymentRunResult,
+  type Refusal,
+  type RunPayment,
+} from '@countersign/core';
+import type { Caller } from '../../company/caller';
+import { enforce, Refused } from '../../platform/http/refused';
+import { act } from '../../purchases/actions/act';
+import { detailOf } from '../../purchases/actions/transactions';
+import type { Services } from '../../purchases/services';
+import { loadVisible } from '../../purchases/store/load-purchase';
+
+/** Gives the payment as it is stored. After a repeated key, that is what the first call sent. */
+async function recordPayment(
+  services: Services,
+  caller: Caller,
+  payment: RunPayment & Omit<PaymentRunInput, 'payments'>,
+  key: string | undefined,
+) {
+  const { requestId, version, amount, invoiceIds } = payment;
+  const detail = await act(services, caller, {
+    requestId,
+    key: key && `${key} ${requestId}`,
+    operation: `${requestId}/payment-run/${version}/${amount}`,
+    body: { version },
+    intent({ purchase }) {
+      enforce(checkRunPayment(purchase, payment));
+      return { name: 'record_payment', input: payment };
+    },
+  });
+  const [stored] = settledInvoices(detail, invoiceIds);
+  // The first call's payment has been voided since.
+  if (!stored) throw new Refused(refuse('stale_version'));
+  const { paidOn, reference } = stored;
+  return {
+    requestId,
+    number: detail.number,
+    amount: toAmount(money(amount, detail.total.currency)),
+    paidOn,
+    reference,
+  };
+}
+
+async function describeRefusal(
+  services: Services,
+  caller: Caller,
+  { requestId, invoiceIds }: RunPayment,
+  refusal: Refusal,
+) {
+  const refused = { requestId, code: refusal.code, detail: refusal.message, alreadyPaid: [] };
+  if (refusal.code !== 'stale_version' && refusal.code !== 'idempotency_key_reused') return refused;
+
+  const request = await detailOf(services, await loadVisible(services.db, caller, requestId));
+  const lastChange = request.timeline.findLast(({ kind }) => kind !== 'commented');
+  return { ...refused, lastChange, alreadyPaid: settledInvoices(request, invoiceIds) };
+}
+
+/** The money has already left the bank, so one request's refusal does not keep the others from being recorded. */
+export async function recordPaymentRun(
+  services: Services,
+  caller: Caller,
+  { payments, ...ofAll }: PaymentRunInput,
+  key: string | undefined,
+): Promise<PaymentRunResult> {
+  enforce(
+    holds(caller.person, 'finance')
+      ? checkNotFuture('paidOn', ofAll.paidOn, caller.company.today)
+      : refuse('not_allowed'),
+  );
+
+  const result: PaymentRunResult = { recorded: [], refused: [] };
+  for (const payment of payments) {
+    try {
+      result.recorded.push(await recordPayment(services, caller, { ...ofAll, ...payment }, key));
+    } catch (error) {
+      if (!(error instanceof Refused)) throw error;
+      result.refused.push(await describeRefusal(services, caller, payment, error.refusal));
+    }
+    await otherCalls();
+  }
+  return result;
+}

@@ -1,0 +1,111 @@
+import {
+  actingName,
+  checkDelegation,
+  checkManagesDeputies,
+  coveredRoles,
+  formatDay,
+  holds,
+  invalid,
+  type Delegation,
+  type DelegationInput,
+  type DelegationView,
+  type Person,
+} from '@countersign/core';
+import type { Audited } from '../../company/audit-log';
+import type { Caller } from '../../company/caller';
+import { findUser, toPerson } from '../../company/people';
+import { bit } from '../../platform/database/tables';
+import { enforce, found, Refused } from '../../platform/http/refused';
+import { newId } from '../../platform/ids';
+import type { Administration } from '../administration/administer';
+
+export function toDelegationView(delegation: Delegation): DelegationView {
+  const { from, to } = delegation;
+  const people = { fromUserId: from.id, from: actingName(from), toUserId: to.id, to: actingName(to) };
+  return { ...delegation, ...people, roles: coveredRoles(delegation) };
+}
+
+const involves = ({ from, to }: Delegation, userId: string) => from.id === userId || to.id === userId;
+
+const isSeenBy = (person: Person, delegation: Delegation) => holds(person, 'admin') || involves(delegation, person.id);
+
+/** Those in force or planned that the caller may see, or only one person's. */
+export function listDelegations({ person, company }: Caller, userId?: string): DelegationView[] {
+  return company.delegations
+    .filter((each) => each.endsOn >= company.today && isSeenBy(person, each) && (!userId || involves(each, userId)))
+    .map(toDelegationView);
+}
+
+function audited({ id, from, to, startsOn, endsOn, lendsAuthority }: Delegation, ended: boolean): Audited {
+  const terms = { deputy: to.name, startsOn, endsOn, lendsAuthority };
+  const about = { subject: 'delegation', subjectId: id, subjectName: from.name } as const;
+  return { ...about, before: ended ? terms : null, after: ended ? { ...terms, deputy: null } : terms };
+}
+
+/** Both people are told, unless it was their own doing. */
+function tell({ services, actor, company }: Administration, delegation: Delegation, ended: boolean): void {
+  const { from, to, startsOn, endsOn, lendsAuthority } = delegation;
+  const heading = `${to.name} ${ended ? 'no longer stands' : 'stands'} in for ${from.name}`;
+  const period = `from ${formatDay(startsOn)} to ${formatDay(endsOn)}`;
+  const authority = lendsAuthority
+    ? `with ${from.name}’s approver roles and limit`
+    : 'within their own roles and limit';
+  const sentence = ended
+    ? `The arrangement ${period} was ended.`
+    : `What waits for ${from.name} also waits for ${to.name} ${period}, ${authority}.`;
+  for (const { name, email } of [from, to].filter(({ id }) => id !== actor?.id)) {
+    services.db.afterCommit(() =>
+      services.mailer?.send({
+        to: { name, email },
+        subject: heading,
+        sender: company.name,
+        heading,
+        paragraphs: [sentence],
+        link: { label: 'Open Countersign', url: `${services.publicUrl}/app/` },
+        footnote: `${actor?.name ?? 'An administrator'} made this change.`,
+      }),
+    );
+  }
+}
+
+export async function delegate(
+  administration: Administration,
+  actor: Person,
+  input: DelegationInput,
+): Promise<Delegation> {
+  const { db } = administration.services;
+  const { fromUserId = actor.id, toUserId, startsOn, endsOn, lendsAuthority = false } = input;
+  async function named(path: string, id: string): Promise<Person> {
+    const user = await findUser(db, 'id', id);
+    if (!user) throw new Refused(invalid(path, 'Choose a person from the list'));
+    return toPerson(user);
+  }
+
+  const terms = { id: newId(), startsOn, endsOn, lendsAuthority };
+  const delegation = { ...terms, from: await named('fromUserId', fromUserId), to: await named('toUserId', toUserId) };
+  enforce(checkDelegation(actor, delegation, administration.company));
+  await db.query
+    .insertInto('delegations')
+    .values({ ...terms, fromUserId, toUserId, lendsAuthority: bit(lendsAuthority) })
+    .execute();
+  await administration.audit(audited(delegation, false));
+  tell(administration, delegation, false);
+  return delegation;
+}
+
+async function remove({ services, audit }: Administration, delegation: Delegation): Promise<void> {
+  await services.db.query.deleteFrom('delegations').where('id', '=', delegation.id).execute();
+  await audit(audited(delegation, true));
+}
+
+export async function endDelegation(administration: Administration, actor: Person, id: string): Promise<void> {
+  const delegation = found(administration.company.delegations.find((each) => each.id === id && isSeenBy(actor, each)));
+  enforce(checkManagesDeputies(actor, delegation.from.id));
+  await remove(administration, delegation);
+  tell(administration, delegation, true);
+}
+
+export async function endDelegationsOf(administration: Administration, leaverIds: readonly string[]): Promise<void> {
+  for (const delegation of administration.company.delegations)
+    if (leaverIds.some((id) => involves(delegation, id))) await remove(administration, delegation);
+}

@@ -1,0 +1,160 @@
+import {
+  MOST_WELCOMES,
+  refuse,
+  ROLE_NAMES,
+  toTimestamp,
+  type Person,
+  type Welcomed,
+  type WelcomeInput,
+} from '@countersign/core';
+import limit from 'p-limit';
+import type { Caller } from '../../company/caller';
+import { mailHealth } from '../../company/mail-health';
+import { toPerson } from '../../company/people';
+import type { Database } from '../../platform/database/database';
+import type { Row } from '../../platform/database/tables';
+import { enforce } from '../../platform/http/refused';
+import type { Http } from '../../platform/http/server';
+import type { Mail, Mailer, MailOutcome } from '../../platform/mail/mailer';
+import { hasLapsed, LOST_MAIL, mailTracker, type TrackedMail } from '../../platform/mail/tracking';
+import type { Services } from '../../purchases/services';
+
+const FAILURES_NAMED = 5;
+
+const activePeople = (db: Database) => db.query.selectFrom('users').where('active', '=', 1);
+
+/** Nobody counts as welcomed until the mail server has taken the mail, but one that is on its way is not sent twice. */
+const newPeople = ({ db, now }: Services) =>
+  activePeople(db)
+    .leftJoin('welcomes', 'welcomes.userId', 'users.id')
+    .where('sentAt', 'is', null)
+    .where((eb) =>
+      eb.and([
+        eb.or([eb('mailingAt', 'is', null), hasLapsed(now())]),
+        eb.not(
+          eb.exists(eb.selectFrom('sessions').select('sessions.userId').whereRef('sessions.userId', '=', 'users.id')),
+        ),
+        eb.not(eb.exists(eb.selectFrom('requests').select('seq').whereRef('requesterId', '=', 'users.id'))),
+      ]),
+    );
+
+export async function countWelcomes(services: Services) {
+  const { db, now } = services;
+  const outstanding = await newPeople(services)
+    .select(({ fn }) => [
+      fn.countAll<number>().as('notWelcomed'),
+      fn.count<number>('welcomes.userId').as('welcomesFailed'),
+    ])
+    .executeTakeFirstOrThrow();
+  const underWay = await db.query
+    .selectFrom('welcomes')
+    .select(({ fn }) => fn.count<number>('mailingAt').as('welcomesUnderWay'))
+    .where((eb) => eb.not(hasLapsed(now())))
+    .executeTakeFirstOrThrow();
+  const failed = await newPeople(services)
+    .where('welcomes.userId', 'is not', null)
+    .select('email')
+    .orderBy('email')
+    .limit(FAILURES_NAMED)
+    .execute();
+  return { ...outstanding, ...underWay, failedAddresses: failed.map(({ email }) => email) };
+}
+
+export async function welcomeOf({ db, now }: Services, userId: string) {
+  const welcome = await db.query
+    .selectFrom('welcomes')
+    .select(['sentAt', 'problem', hasLapsed(now()).as('lost')])
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  return {
+    welcomedAt: welcome?.sentAt ? toTimestamp(welcome.sentAt) : null,
+    welcomeProblem: welcome?.lost ? LOST_MAIL.reason : (welcome?.problem ?? null),
+  };
+}
+
+async function saveWelcomes(db: Database, userIds: string[], change: Partial<Row<'welcomes'>>): Promise<void> {
+  await db.query
+    .insertInto('welcomes')
+    .values(userIds.map((userId) => ({ ...change, userId })))
+    .onConflict((conflict) => conflict.column('userId').doUpdateSet(change))
+    .execute();
+}
+
+export const markWelcomed = ({ db, now }: Services, userIds: string[]) =>
+  saveWelcomes(db, userIds, { sentAt: now(), mailingAt: null, problem: null });
+
+const writeWelcomes = <Result>(db: Database, work: () => Promise<Result>) =>
+  db.write(() => db.lock('welcomes').then(work));
+
+function recordOutcome(services: Services, userId: string, outcome: MailOutcome): Promise<void> {
+  return writeWelcomes(services.db, () =>
+    outcome.state === 'sent'
+      ? markWelcomed(services, [userId])
+      : saveWelcomes(services.db, [userId], { mailingAt: null, problem: outcome.reason }),
+  );
+}
+
+const welcomeMail = ({ name, email, roles }: Person, { person: host, company }: Caller, publicUrl: string): Mail => ({
+  to: { name, email },
+  subject: `Welcome to purchasing at ${company.name}`,
+  sender: company.name,
+  heading: `Welcome, ${name}`,
+  paragraphs: [
+    `${company.name} uses Countersign to request and approve purchases, and you now have an account.`,
+    `Your ${roles.length === 1 ? 'role' : 'roles'}: ${roles.map((role) => ROLE_NAMES[role]).join(', ')}.`,
+    `Sign in with ${email}. There is no new password to remember.`,
+  ],
+  link: { label: 'Open Countersign', url: `${publicUrl}/app/` },
+  footnote: `Sent by ${host.name} (${host.email}), who can answer your questions.`,
+});
+
+function welcomeMails(services: Services, mailer: Mailer, caller: Caller, people: Person[]): TrackedMail {
+  const { db, now, publicUrl } = services;
+  const unsent = new Set(people.map(({ id }) => id));
+  // A dead mail server fails all of them at once, and their writes must not crowd out everyone else's.
+  const inTurn = limit(1);
+  async function welcome(person: Person) {
+    const outcome = await mailer.deliver(welcomeMail(person, caller, publicUrl));
+    unsent.delete(person.id);
+    await inTurn(() => recordOutcome(services, person.id, outcome));
+  }
+  return {
+    send: () => Promise.all(people.map(welcome)),
+    heartbeat: () =>
+      writeWelcomes(db, async () => {
+        if (unsent.size > 0) await saveWelcomes(db, [...unsent], { mailingAt: now() });
+      }),
+  };
+}
+
+export function welcomeSender(
+  app: Http,
+  services: Services,
+): (caller: Caller, input: WelcomeInput) => Promise<Welcomed> {
+  const { db, mailer, now } = services;
+  const track = mailTracker(app, mailer);
+  return (caller, { to }) =>
+    writeWelcomes(db, async () => {
+      const { problem } = await mailHealth(services);
+      if (problem && (!mailer || to === 'new'))
+        enforce(
+          refuse('invalid', {
+            message: mailer ? `Mail is failing. Send a test mail from Settings first (${problem})` : problem,
+          }),
+        );
+      if (!mailer || to.length === 0) return { sent: 0 };
+
+      const rows =
+        to === 'new'
+          ? await newPeople(services).selectAll('users').limit(MOST_WELCOMES).execute()
+          : await activePeople(db).where('id', 'in', to).selectAll().execute();
+      if (rows.length === 0) return { sent: 0 };
+      await saveWelcomes(
+        db,
+        rows.map(({ id }) => id),
+        { mailingAt: now(), problem: null },
+      );
+      db.afterCommit(() => track(welcomeMails(services, mailer, caller, rows.map(toPerson))));
+      return { sent: rows.length };
+    });
+}

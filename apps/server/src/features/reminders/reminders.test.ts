@@ -1,0 +1,237 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { MINUTE } from '@countersign/core';
+import { pino } from 'pino';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { startStandIn } from '../../../../../dev/stand-in';
+import { newDatabaseUrl } from '../../../../../test/support/server';
+import { BECAUSE, REJECT, startStory } from '../../../../../test/support/stories';
+import { connect } from '../../platform/database/connect';
+import { mailText } from '../../platform/mail/layout';
+import { sendReminders } from './send-reminders';
+
+// Every story begins on a Monday, at ten in Berlin.
+
+async function roundOf(services, { state = 'sent' } = {}) {
+  const mails = [];
+  const underWay = [];
+  const send = (mail) => (mails.push(mail), { state });
+  await sendReminders({ ...services, mailer: { send, deliver: send } }, (mail) => underWay.push(mail.send()));
+  await Promise.all(underWay);
+  return mails;
+}
+
+/** By first name, the lines of each mail that is sent so many days on. */
+async function mailsAfter({ passDays, services }, days) {
+  await passDays(days);
+  const linesOf = ({ heading, items }) =>
+    items.map(({ label, note }) => [heading, label.replace(/^PR-\S+ · /, ''), note].join(' | '));
+  const mails = await roundOf(services);
+  return Object.fromEntries(mails.map(({ to, sections }) => [to.name.split(' ')[0], sections.flatMap(linesOf)]));
+}
+
+const titled = (title, offer) => ({ request: { title }, offer });
+
+test('each person hears of what has waited two days, and of offers, deliveries and invoices as they fall due', async () => {
+  const story = await startStory();
+  const { buyer, day } = story;
+  await story.hire('Lola Low', ['final_approver'], { approvalLimit: '999' });
+  await story.hire('Otto Other', ['pre_approver'], { department: 'Sales' });
+  await story.submitted(titled('Files'));
+  await story.selected(titled('Saws', { validUntil: day(4) }));
+  await story.approved(titled('Drills'));
+  await buyer.requests.markOrdered(await story.approved(titled('Clamps')), { deliverBy: day(3) });
+  const invoiced = await story.invoice(await story.delivered(titled('Gloves')), '1000', {
+    invoiceNumber: 'B-7',
+    dueDate: day(7),
+  });
+  await story.pay(invoiced, '400');
+
+  expect(await mailsAfter(story, 1)).toEqual({});
+  expect(await mailsAfter(story, 1)).toEqual({
+    Hugo: ['Waiting for your decision | Files | Pre-approval · €1,000.00 · waiting for 2 days'],
+    Aron: ['Offers about to expire | Saws | Final approval · €1,000.00 · the offer from Birch Supplies ends in 2 days'],
+    Bea: [
+      'Offers about to expire | Saws | New or extended offer · €1,000.00 · the offer from Birch Supplies ends in 2 days',
+      'Not ordered yet | Drills | Birch Supplies · €1,000.00 · approved 2 days ago',
+    ],
+  });
+
+  const thursday = await mailsAfter(story, 1);
+  expect(thursday.Rita).toEqual(['Deliveries due or late | Clamps | Birch Supplies · due today']);
+  expect(thursday.Fay).toBeUndefined();
+  const friday = await mailsAfter(story, 1);
+  expect(friday.Bea).toContain('Deliveries due or late | Clamps | Birch Supplies · due yesterday');
+  expect(friday.Fay).toEqual(['Invoices falling due | Gloves | Birch Supplies · €600.00 · B-7 due in 3 days']);
+  expect([await mailsAfter(story, 1), await mailsAfter(story, 1)]).toEqual([{}, {}]);
+
+  const monday = await mailsAfter(story, 1);
+  expect(monday.Aron).toBeUndefined();
+  expect(monday.Ada).toEqual([expect.stringContaining('Files')]);
+  expect(monday.Bea).toEqual([
+    'Deliveries due or late | Clamps | Birch Supplies · due 4 days ago',
+    'Deliveries due or late | Drills | Birch Supplies · due today · not ordered yet',
+    'Still waiting for you | Saws | New or extended offer · €1,000.00 · waiting for 2 days',
+  ]);
+});
+
+test('a deputy is reminded instead, and after five working days the overseer learns what they may see', async () => {
+  const story = await startStory();
+  const { admin, head, finance, day } = story;
+  const deputy = await story.hire('Dora Deputy', ['pre_approver', 'finance'], { department: 'Sales' });
+  const { id, number } = await story.submitted();
+  await head.delegations.create({ toUserId: deputy.id, startsOn: day(), endsOn: day(7) });
+  await admin.company.update({ escalateToId: finance.id });
+
+  expect(await mailsAfter(story, 4)).toEqual({
+    Dora: [
+      'Waiting for your decision | Bench vices | Pre-approval · €1,000.00 · waiting for 4 days · as deputy for Hugo Head',
+    ],
+  });
+
+  await story.passDays(3);
+  const mails = await roundOf(story.services);
+  expect(mails.map(({ to }) => to.name).sort()).toEqual(['Dora Deputy', 'Fay Finance']);
+  const escalation = mails.find(({ to }) => to.email === finance.email);
+  expect(mailText(escalation)).toContain('5 working days with Hugo Head, Dora Deputy for Hugo Head');
+  expect(JSON.stringify(escalation)).not.toMatch(new RegExp(`${id}|${number}|vices|1,000|Rita|approval`));
+
+  await finance.delegations.create({ toUserId: deputy.id, startsOn: day(1), endsOn: day(1) });
+  expect(await mailsAfter(story, 1)).toEqual({
+    Hugo: [expect.stringContaining('waiting for 8 days')],
+    Dora: ['Stalled with others | A request that your roles do not show | 6 working days with Hugo Head'],
+  });
+
+  for (const leaver of [finance, head]) await admin.users.update(leaver.id, { active: false });
+  expect(await mailsAfter(story, 1)).toEqual({
+    Dora: [expect.stringContaining('waiting for 9 days')],
+    Ada: ['Stalled with others | Bench vices | Pre-approval · €1,000.00 · 7 working days with Dora Deputy'],
+  });
+});
+
+test('someone who is away is still reminded of what their deputy cannot do', async () => {
+  const story = await startStory();
+  const junior = await story.hire('Jo Junior', ['final_approver'], { approvalLimit: '500' });
+  await story.approver.delegations.create({ toUserId: junior.id, startsOn: story.day(), endsOn: story.day(7) });
+  await story.selected(titled('Files', { amount: '500' }));
+  await story.selected(titled('Saws'));
+
+  expect(await mailsAfter(story, 2)).toEqual({
+    Jo: [expect.stringContaining('Files')],
+    Aron: [expect.stringContaining('Saws')],
+  });
+});
+
+test('a decision has waited only since it came up, however old its offer or invoice', async () => {
+  const story = await startStory();
+  const { admin, buyer, day } = story;
+  const silent = await admin.suppliers.create({ name: 'Rowan Tools', email: 'sales@rowan.test' });
+  const invitation = { supplierIds: [silent.id], replyBy: day(20) };
+  const invited = await buyer.requests.inviteSuppliers(await story.preApproved(titled('Files')), invitation);
+  const quoted = await story.offer(invited, { validUntil: day(30) });
+  const lapsing = await story.selected(titled('Saws', { validUntil: day() }));
+  const invoiced = await story.invoice(await story.approved(titled('Drills')), '1000');
+
+  await story.passDays(7);
+  expect((await buyer.requests.get(lapsing.id)).waitingFor.since).toBe('2031-03-10T23:00:00.000Z');
+  await buyer.requests.revokeInvitation(quoted, quoted.quotes.invitations[0].id);
+  await buyer.requests.changeOffer(lapsing, lapsing.selectedOfferId, { validUntil: day(30) });
+  await story.deliver(invoiced, { lines: [], ...BECAUSE });
+  expect(Object.keys(await mailsAfter(story, 1))).toEqual(['Bea']);
+
+  await buyer.requests.comment(lapsing, { text: 'Any news?' });
+  expect((await mailsAfter(story, 6)).Ada).toEqual([
+    'Stalled with others | Files | Offer selection · €1,000.00 · 5 working days with Aron Approver',
+    'Stalled with others | Saws | Final approval · €1,000.00 · 5 working days with Aron Approver',
+    'Stalled with others | Drills | Overrun · €1,000.00 · 5 working days with Aron Approver',
+  ]);
+});
+
+test('whoever chooses the daily mail gets no other, and finds in it what is new, once', async () => {
+  const story = await startStory();
+  const { requester, head, services } = story;
+  const rejected = await story.submitted(titled('Files'));
+  expect(await head.notifications.mailChoice()).toEqual({ timing: 'at_once' });
+  for (const person of [requester, head]) await person.notifications.chooseMail({ timing: 'daily' });
+  expect(await head.notifications.mailChoice()).toEqual({ timing: 'daily' });
+
+  const send = vi.spyOn(services.mailer, 'send');
+  await head.requests.decide(rejected, REJECT);
+  await requester.requests.cancel(await story.submitted(titled('Drills')), {});
+  const open = await story.submitted(titled('Saws'));
+  await head.requests.comment(open, { text: 'Which blade?' });
+  await requester.notifications.chooseMail({ timing: 'daily' });
+  expect(send).not.toHaveBeenCalled();
+
+  expect(await mailsAfter(story, 1)).toEqual({
+    Hugo: ['New for you to do | Pre-approval needed | Saws · €1,000.00 · PR-2031-0003 from Rita Requester'],
+    Rita: [
+      'Since your last mail | Hugo Head commented | “Which blade?” · PR-2031-0003 · Saws',
+      'Since your last mail | Your request was rejected | Hugo Head: “Not this year” · PR-2031-0001 · Files',
+    ],
+  });
+  expect(await mailsAfter(story, 1)).toEqual({ Hugo: [expect.stringContaining('Waiting for your decision | Saws')] });
+
+  await requester.notifications.chooseMail({ timing: 'at_once' });
+  await head.requests.comment(open, { text: 'And how many?' });
+  expect(send.mock.calls).toMatchObject([[{ to: { email: requester.email }, heading: 'Hugo Head commented' }]]);
+});
+
+test('what a failed daily mail would have told is in the next one', async () => {
+  const story = await startStory();
+  await story.requester.notifications.chooseMail({ timing: 'daily' });
+  await story.head.requests.decide(await story.submitted(), REJECT);
+  await story.passDays(1);
+  expect(await roundOf(story.services, { state: 'failed' })).toHaveLength(1);
+
+  expect(await mailsAfter(story, 1)).toEqual({ Rita: [expect.stringContaining('Your request was rejected')] });
+  expect(await mailsAfter(story, 1)).toEqual({});
+});
+
+test('the daily mail keeps quiet about requests that its reader no longer sees, and leavers get none', async () => {
+  const story = await startStory();
+  const { admin, requester, head, day } = story;
+  const deputy = await story.hire('Dora Deputy', ['pre_approver'], { department: 'Sales' });
+  for (const person of [deputy, head, requester]) await person.notifications.chooseMail({ timing: 'daily' });
+  await head.delegations.create({ toUserId: deputy.id, startsOn: day(), endsOn: day() });
+  await admin.requests.comment(await story.submitted(), { text: 'Urgent' });
+  await admin.users.update(requester.id, { active: false });
+
+  expect((await deputy.notifications.list()).items).toHaveLength(2);
+  expect(Object.keys(await mailsAfter(story, 1))).toEqual(['Hugo']);
+});
+
+test('two processes and a restart send one mail between them, from seven in the company’s zone', async () => {
+  const place = { databaseUrl: await newDatabaseUrl(), dataDir: await mkdtemp(join(tmpdir(), 'countersign-test-')) };
+  onTestFinished(() => rm(place.dataDir, { recursive: true }));
+  const openDatabase = () => connect(place, pino({ level: 'error' }));
+  const { services, clock, mail, head, submitted, url } = await startStory({ db: await openDatabase() });
+  async function startAnother() {
+    const mailer = { send: (mail) => services.mailer.send(mail), close: () => Promise.resolve() };
+    const other = await startStandIn({ db: await openDatabase(), now: clock.now, publicUrl: url, mailer });
+    onTestFinished(other.close);
+    return other.services;
+  }
+  for (let count = 0; count < 12; count++) await submitted();
+  const second = await startAnother();
+
+  clock.set('2031-03-13T05:50:00Z');
+  expect(await roundOf(services)).toEqual([]);
+  clock.set('2031-03-13T06:00:00Z');
+  expect((await Promise.all([services, second].map(roundOf))).flat()).toMatchObject([
+    { subject: 'Today: 12 decisions' },
+  ]);
+
+  // As if the process had died before the end of its round.
+  await services.db.write(() => services.db.query.deleteFrom('remindedDays').execute());
+  vi.useFakeTimers({ toFake: ['setInterval'] });
+  onTestFinished(() => void vi.useRealTimers());
+  expect(await roundOf(await startAnother())).toEqual([]);
+
+  clock.set('2031-03-14T15:00:00Z');
+  vi.advanceTimersByTime(MINUTE);
+  const { text } = await mail.waitFor(head.email, ({ subject }) => subject.startsWith('Today'));
+  expect(text.match(/Bench vices/g)).toHaveLength(10);
+  expect(text).toMatch(/14 March 2031.*PR-2031-0001.*and 2 more\s+\S+\/app\/requests\?waiting=true/s);
+});

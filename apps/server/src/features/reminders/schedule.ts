@@ -1,0 +1,17 @@
+import { MINUTE } from '@countersign/core';
+import { repeatWhileServing } from '../../platform/http/repeat-while-serving';
+import type { Http } from '../../platform/http/server';
+import { mailTracker } from '../../platform/mail/tracking';
+import type { Services } from '../../purchases/services';
+import { sendReminders } from './send-reminders';
+
+export function watchReminders(app: Http, services: Services): void {
+  // Mail that is claimed while the server stops might never leave.
+  const stopping = new AbortController();
+  app.addHook('preClose', (done) => {
+    stopping.abort();
+    done();
+  });
+  const track = mailTracker(app, services.mailer);
+  repeatWhileServing(app, MINUTE, () => sendReminders(services, track, stopping.signal));
+}

@@ -1,0 +1,126 @@
+import { DailyDigest, isAway, isReminderTime, type Day } from '@countersign/core';
+import { loadPerson, toPerson } from '../../company/people';
+import { COMPANY_LOCK, companyName, currentSnapshot, type CompanySnapshot } from '../../company/snapshot';
+import type { Database } from '../../platform/database/database';
+import type { Mail } from '../../platform/mail/mailer';
+import type { MailTracker } from '../../platform/mail/tracking';
+import { batchesOf, inTurns } from '../../platform/turns';
+import type { Services, WriteServices } from '../../purchases/services';
+import { lastNotificationSeq } from '../notifications/mail-choice';
+import { dailyMail } from './daily-mail';
+import { allOpenWork } from './open-work';
+import { unmailedNotifications } from './unmailed-notifications';
+
+interface Round {
+  company: CompanySnapshot;
+  digest: DailyDigest;
+  /** The last notification that today's mails cover. */
+  lastSeq: number;
+}
+
+interface Draft {
+  userId: string;
+  mail: Mail;
+  coversNotifications: boolean;
+}
+
+async function isDue(db: Database, { timeZone, now, today }: CompanySnapshot): Promise<boolean> {
+  const done = await db.query.selectFrom('remindedDays').select('day').where('day', '=', today).executeTakeFirst();
+  return !done && isReminderTime(timeZone, now);
+}
+
+async function prepareRound(db: Database, company: CompanySnapshot): Promise<Round> {
+  // The lock waits out writes that are under way, so no notification can turn up later with a lower number.
+  const lastSeq = await db.write(() => db.lock(COMPANY_LOCK).then(() => lastNotificationSeq(db)));
+  const escalateTo = company.escalateToId ? await loadPerson(db, company.escalateToId) : undefined;
+  const digest = new DailyDigest(company, escalateTo);
+  for await (const work of allOpenWork(db)) digest.add(work);
+  return { company, digest, lastSeq };
+}
+
+async function draftMails({ db, publicUrl }: WriteServices, { company, digest, lastSeq }: Round, userIds: string[]) {
+  const users = await db.query
+    .selectFrom('users')
+    .leftJoin('dailyReaders', 'userId', 'id')
+    .selectAll('users')
+    .select('toldUpTo')
+    .where('id', 'in', userIds)
+    .execute();
+
+  const drafts: Draft[] = [];
+  for await (const { toldUpTo, ...user } of inTurns(users.filter(({ active }) => active))) {
+    const reader = { person: toPerson(user), company };
+    // What happens during an absence is kept for the first mail after it.
+    const coversNotifications = toldUpTo !== null && toldUpTo < lastSeq && !isAway(reader.person, company);
+    const notifications = coversNotifications ? await unmailedNotifications(db, reader, toldUpTo, lastSeq) : [];
+    const sections = digest.sectionsFor(reader.person, notifications);
+    if (sections.length > 0)
+      drafts.push({ userId: user.id, mail: dailyMail(reader, sections, publicUrl), coversNotifications });
+  }
+  return drafts;
+}
+
+/** Only the process that moves a person's row to today sends their mail. A later day came from a wrong clock. */
+function claim(db: Database, today: Day, drafts: Draft[]): Promise<Draft[]> {
+  return db.write(async () => {
+    await db.lock('daily mails');
+    const rows = await db.query
+      .insertInto('dailyMails')
+      .values(drafts.map(({ userId }) => ({ userId, day: today })))
+      .onConflict((conflict) =>
+        conflict.column('userId').doUpdateSet({ day: today }).where('dailyMails.day', '<>', today),
+      )
+      .returning('userId')
+      .execute();
+    return drafts.filter((draft) => rows.some(({ userId }) => userId === draft.userId));
+  });
+}
+
+/** Notifications count as told only once the mail server has taken their mail. Otherwise the next mail has them. */
+async function sendWithNotifications(
+  { db, mailer }: Services,
+  { userId, mail }: Draft,
+  lastSeq: number,
+): Promise<void> {
+  const outcome = await mailer?.deliver(mail);
+  if (outcome?.state !== 'sent') return;
+  await db.write(() =>
+    db.query
+      .updateTable('dailyReaders')
+      .set({ toldUpTo: lastSeq })
+      .where('userId', '=', userId)
+      .where('toldUpTo', '<', lastSeq)
+      .execute(),
+  );
+}
+
+export async function markReminded(db: Database, day: Day): Promise<void> {
+  await db.write(() =>
+    db.query
+      .insertInto('remindedDays')
+      .values({ day })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute(),
+  );
+}
+
+/** Sends the day's mails once it is time. A round that was cut short is taken up again by the next call. */
+export async function sendReminders(services: Services, track: MailTracker, stopping?: AbortSignal): Promise<void> {
+  const { db, mailer } = services;
+  if (!mailer || (await companyName(db)) === undefined) return;
+  const company = await currentSnapshot(services);
+  if (!(await isDue(db, company))) return;
+
+  const round = await prepareRound(db, company);
+  const people = await db.query.selectFrom('users').select('id').execute();
+  for await (const userIds of inTurns(batchesOf(people.map(({ id }) => id)))) {
+    const drafts = await draftMails(services, round, userIds);
+    if (stopping?.aborted) return;
+    if (drafts.length === 0) continue;
+    for (const draft of await claim(db, company.today, drafts)) {
+      if (draft.coversNotifications) track({ send: () => sendWithNotifications(services, draft, round.lastSeq) });
+      else mailer.send(draft.mail);
+    }
+  }
+  await markReminded(db, company.today);
+}

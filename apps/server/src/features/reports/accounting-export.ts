@@ -1,0 +1,61 @@
+import { dayIn, toDecimal, type PeriodQuery } from '@countersign/core';
+import { sql } from 'kysely';
+import type { Database } from '../../platform/database/database';
+import { openPeriod, seenFigures, within, type Asked } from './report-query';
+
+export type Book = 'invoices' | 'payments';
+type Batch = PeriodQuery & { requests: number[] };
+
+function standsIn(book: Book, query: PeriodQuery) {
+  return sql<boolean>`"voidedAt" is null and ${within(book === 'payments' ? 'paidOn' : 'issuedOn', openPeriod(query))}`;
+}
+
+export async function findBooked(db: Database, asked: Asked<PeriodQuery & { book: Book }>): Promise<number[]> {
+  const { book } = asked.query;
+  const rows = await db.query
+    .selectFrom(book)
+    .select('requestSeq')
+    .distinct()
+    .where(standsIn(book, asked.query))
+    .orderBy('requestSeq')
+    .execute();
+  return rows.map(({ requestSeq }) => requestSeq);
+}
+
+function purchases(db: Database, asked: Asked<Batch>) {
+  return seenFigures(db, asked)
+    .innerJoin('suppliers', 'suppliers.id', 'figures.supplierId')
+    .select(['requests.number as request', 'title', 'costCentre', 'department', 'figures.currency', 'rate'])
+    .select(['suppliers.name as supplier', 'taxNumber'])
+    .where('figures.requestSeq', 'in', asked.query.requests)
+    .orderBy('figures.requestSeq');
+}
+
+export async function bookedInvoices(db: Database, asked: Asked<Batch>) {
+  const rows = await purchases(db, asked)
+    .innerJoin('invoices', 'invoices.requestSeq', 'seq')
+    .select(['invoices.number', 'amount', 'recoverableTax', 'issuedOn', 'dueDate', 'recordedAt'])
+    .where(standsIn('invoices', asked.query))
+    .orderBy('position')
+    .execute();
+  return rows.map(({ amount, recoverableTax, recordedAt, ...row }) => ({
+    ...row,
+    recordedOn: dayIn(asked.company.timeZone, recordedAt),
+    amount: toDecimal({ minor: amount, currency: row.currency }),
+    tax: toDecimal({ minor: recoverableTax ?? 0, currency: row.currency }),
+    net: toDecimal({ minor: amount - (recoverableTax ?? 0), currency: row.currency }),
+  }));
+}
+
+export async function bookedPayments(db: Database, asked: Asked<Batch>) {
+  const rows = await purchases(db, asked)
+    .innerJoin('payments', 'payments.requestSeq', 'seq')
+    .select(['paidOn', 'amount', 'reference'])
+    .where(standsIn('payments', asked.query))
+    .orderBy('position')
+    .execute();
+  return rows.map((row) => ({ ...row, amount: toDecimal({ minor: row.amount, currency: row.currency }) }));
+}
+
+export type BookedInvoice = Awaited<ReturnType<typeof bookedInvoices>>[number];
+export type BookedPayment = Awaited<ReturnType<typeof bookedPayments>>[number];

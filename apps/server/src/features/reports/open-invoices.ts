@@ -1,0 +1,118 @@
+import {
+  dayIn,
+  fold,
+  referenceKey,
+  toAmount,
+  totalsPerCurrency,
+  type OpenInvoice,
+  type OpenInvoiceFilter,
+} from '@countersign/core';
+import { sumBy } from '../../platform/collections';
+import type { Database } from '../../platform/database/database';
+import { contains } from '../../platform/database/dialects/dialect';
+import type { OfRequest } from '../../platform/database/tables/columns';
+import { isVisibleTo } from '../../purchases/listing/visibility';
+import { rowCount, sumOf, type Asked, type Window } from './report-query';
+
+const SORT_COLUMNS = {
+  dueDate: 'invoices.dueDate',
+  supplier: 'suppliers.sortKey',
+  number: 'invoices.numberKey',
+} as const;
+
+function matching(db: Database, asked: Asked<OpenInvoiceFilter>) {
+  const { q, dueBy } = asked.query;
+  let found = db.query
+    .selectFrom('openInvoices as open')
+    .crossJoin('invoices')
+    .crossJoin('requests')
+    .crossJoin('suppliers')
+    .whereRef('invoices.requestSeq', '=', 'open.requestSeq')
+    .whereRef('invoices.position', '=', 'open.position')
+    .whereRef('requests.seq', '=', 'open.requestSeq')
+    .whereRef('suppliers.id', '=', 'invoices.supplierId')
+    .where(isVisibleTo(asked));
+  if (dueBy) found = found.where('invoices.dueDate', '<=', dueBy);
+  if (!q) return found;
+  return found.where((eb) =>
+    eb.or([
+      contains('invoices.numberKey', referenceKey(q)),
+      contains('suppliers.sortKey', fold(q)),
+      contains('requests.search', fold(q)),
+    ]),
+  );
+}
+
+export function findOpenInvoices(
+  db: Database,
+  asked: Asked<OpenInvoiceFilter & Partial<Window>>,
+): Promise<OfRequest[]> {
+  const { sort = 'dueDate', order = 'asc', offset = 0, limit } = asked.query;
+  const found = matching(db, asked)
+    .select(['open.requestSeq', 'open.position'])
+    .orderBy(SORT_COLUMNS[sort], order)
+    .orderBy('invoices.dueDate')
+    .orderBy('open.requestSeq')
+    .orderBy('open.position');
+  return (limit === undefined ? found : found.limit(limit).offset(offset)).execute();
+}
+
+const keyOf = ({ requestSeq, position }: OfRequest) => `${requestSeq} ${position}`;
+
+export async function describeOpenInvoices(db: Database, asked: Asked<OfRequest[]>): Promise<OpenInvoice[]> {
+  const requests = asked.query.map(({ requestSeq }) => requestSeq);
+  if (requests.length === 0) return [];
+  const rows = await matching(db, { ...asked, query: {} })
+    .selectAll('open')
+    .select(['invoices.id', 'invoices.number', 'invoices.amount', 'invoices.issuedOn', 'invoices.dueDate'])
+    .select(['invoices.supplierId', 'suppliers.name', 'totalCurrency as currency'])
+    .select(['requests.id as requestId', 'requests.number as requestNumber', 'title'])
+    .select(['requests.version', 'requests.createdAt'])
+    .where('open.requestSeq', 'in', requests)
+    .orderBy('open.requestSeq')
+    .orderBy('invoices.dueDate')
+    .orderBy('open.position')
+    .execute();
+
+  const byKey = new Map(rows.map((row, index) => [keyOf(row), { ...row, earlier: rows[index - 1] }]));
+  return asked.query
+    .flatMap((key) => byKey.get(keyOf(key)) ?? [])
+    .map(({ id, number, issuedOn, dueDate, currency, earlier, ...row }): OpenInvoice => {
+      const amountOf = (minor: number) => toAmount({ minor, currency });
+      const held = row.outstanding > row.payable;
+      const cause = row.overrun ? 'overrun' : 'goods';
+      return {
+        id,
+        number,
+        issuedOn,
+        dueDate,
+        supplier: { id: row.supplierId, name: row.name },
+        request: {
+          id: row.requestId,
+          number: row.requestNumber,
+          title: row.title,
+          version: row.version,
+          submittedOn: dayIn(asked.company.timeZone, row.createdAt),
+          payable: amountOf(row.payable),
+          uninvoiced: amountOf(row.uninvoiced),
+        },
+        amount: amountOf(row.amount),
+        outstanding: amountOf(row.outstanding),
+        held,
+        heldBy: held ? cause : null,
+        follows: earlier?.requestSeq === row.requestSeq ? { id: earlier.id, number: earlier.number } : null,
+      };
+    });
+}
+
+export async function openInvoicesReport(db: Database, asked: Asked<OpenInvoiceFilter & Window>) {
+  const sums = await matching(db, asked)
+    .select(['totalCurrency as currency', sumOf('outstanding').as('minor'), rowCount.as('count')])
+    .groupBy('totalCurrency')
+    .execute();
+  return {
+    total: sumBy(sums, ({ count }) => count),
+    outstanding: totalsPerCurrency(sums),
+    items: await describeOpenInvoices(db, { ...asked, query: await findOpenInvoices(db, asked) }),
+  };
+}

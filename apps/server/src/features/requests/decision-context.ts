@@ -1,0 +1,58 @@
+import {
+  assess,
+  budgetWith,
+  compareOffers,
+  isInScope,
+  isWarned,
+  offerUnderDecision,
+  scopeOf,
+  seesBudgets,
+  selectableOffers,
+  type Assessment,
+  type DecisionContext,
+  type Offer,
+} from '@countersign/core';
+import type { Database } from '../../platform/database/database';
+import type { OpenRequest } from '../../purchases/services';
+import { loadAudience } from '../../purchases/store/routings';
+import { readTimeline } from '../../purchases/store/timeline';
+import { costCentreBudget } from '../budgets/budget-balance';
+import { findDuplicate, findRelatedOrders } from './related-requests';
+
+/** Takes from warnings the links to requests that the viewer may not see. Each request is looked up once. */
+function linkHider(db: Database, { actor, data }: OpenRequest) {
+  const visible = new Map<string, boolean>();
+  return async (assessment: Assessment): Promise<Assessment> => {
+    const warnings = [];
+    for (const warning of assessment.warnings) {
+      const { request, ...unlinked } = warning;
+      if (request && !visible.has(request.id))
+        visible.set(request.id, isInScope(scopeOf(actor, data), await loadAudience(db, request.id)));
+      warnings.push(request && visible.get(request.id) ? warning : unlinked);
+    }
+    return { ...assessment, warnings };
+  };
+}
+
+/** What the viewer of a request is told beyond the purchase itself. */
+export async function decisionContext(db: Database, request: OpenRequest): Promise<DecisionContext> {
+  const { seq, purchase, actor, data } = request;
+  const timeline = await readTimeline(db, seq);
+  const budget = seesBudgets(actor, data)
+    ? await costCentreBudget(db, data, purchase.costCentre, purchase.approvedOn ?? data.today)
+    : null;
+  if (!isWarned(request)) return { timeline, budget: budget && budgetWith(purchase, budget, data), warnings: [] };
+
+  const comparison = compareOffers(purchase, data);
+  const [atHand, selectable] = [offerUnderDecision(request, comparison), selectableOffers(request)];
+  const duplicate = await findDuplicate(db, request);
+  const relatedOrders = await findRelatedOrders(db, request, atHand ? [atHand, ...selectable] : selectable);
+  const hideLinks = linkHider(db, request);
+  const assessWith = (offer: Offer | undefined) =>
+    hideLinks(assess(request, { timeline, comparison, budget, duplicate, relatedOrders }, offer));
+
+  const current = await assessWith(atHand);
+  const ifSelected = new Map<string, Assessment>();
+  for (const offer of selectable) ifSelected.set(offer.id, offer === atHand ? current : await assessWith(offer));
+  return { timeline, ...current, ifSelected };
+}

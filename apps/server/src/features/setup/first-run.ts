@@ -1,0 +1,64 @@
+import { FirstRunInput, HOUR, Me, refuse } from '@countersign/core';
+import { toMe } from '../../company/me';
+import { findUser } from '../../company/people';
+import { companyName, currentSnapshot } from '../../company/snapshot';
+import { found, Refused } from '../../platform/http/refused';
+import type { Http } from '../../platform/http/server';
+import { digest, newSecret } from '../../platform/secrets';
+import type { Services } from '../../purchases/services';
+import { markWelcomed } from '../people/welcome-mail';
+import { sessionCookie } from '../sign-in/cookie';
+import { openSession } from '../sign-in/sessions';
+import { createCompany } from './create-company';
+
+const DEAD_LINK = refuse('not_allowed', {
+  message: 'This link is incomplete or more than an hour old. Restart the server, and open the link that it prints',
+});
+const ALREADY_SET_UP = refuse('not_allowed', { message: 'This installation is already set up' });
+
+/** Nothing once there is a company. The secret stands after the `#`, so that no proxy logs it. */
+export async function issueSetupLink({ db, now, publicUrl }: Services): Promise<string | undefined> {
+  if (await companyName(db)) return undefined;
+  const secret = newSecret();
+  await db.write(() =>
+    db.query
+      .insertInto('setupLinks')
+      .values({ digest: digest(secret), expiresAt: now() + HOUR })
+      .execute(),
+  );
+  return `${publicUrl}/console/setup#${secret}`;
+}
+
+/** The link shows that its holder can read the server's terminal, so they are signed in without a mailed code. */
+function setUp(services: Services, { secret, ...input }: FirstRunInput) {
+  const { db, now } = services;
+  return db.write(async () => {
+    const link = await db.query
+      .selectFrom('setupLinks')
+      .select('expiresAt')
+      .where('digest', '=', digest(secret))
+      .executeTakeFirst();
+    // One that was made while the clock ran ahead must not last for longer.
+    if (!link || link.expiresAt <= now() || link.expiresAt > now() + 2 * HOUR) throw new Refused(DEAD_LINK);
+    const administrator = await createCompany(services, input);
+    if (!administrator) throw new Refused(ALREADY_SET_UP);
+
+    const userId = administrator.id;
+    await db.query.deleteFrom('setupLinks').execute();
+    await markWelcomed(services, [userId]);
+    const { token } = await openSession(services, { userId, deviceName: 'Web console', platform: 'web', inBrowser: 1 });
+    return { userId, token };
+  });
+}
+
+export function firstRunRoute(app: Http, services: Services): void {
+  const cookie = sessionCookie(services.publicUrl);
+
+  app.post('/setup', { schema: { body: FirstRunInput, response: { 200: Me } } }, async ({ body, ip, log }, reply) => {
+    if (await companyName(services.db)) throw new Refused(ALREADY_SET_UP);
+    const { userId, token } = await setUp(services, body);
+    log.info({ ip, userId }, 'Set the company up, and signed in');
+    void reply.setCookie(cookie.name, token, cookie.options);
+    return toMe(found(await findUser(services.db, 'id', userId)), await currentSnapshot(services));
+  });
+}

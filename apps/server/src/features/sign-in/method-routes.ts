@@ -1,0 +1,79 @@
+import { checkAdministrator, refuse, SignInMethods, SignInMethodsChange, type Person } from '@countersign/core';
+import { loadPerson } from '../../company/people';
+import { ById } from '../../platform/http/params';
+import { enforce, Refused } from '../../platform/http/refused';
+import type { Http } from '../../platform/http/server';
+import type { Services } from '../../purchases/services';
+import { administer, type Administration } from '../administration/administer';
+import { codesAreOn, switchCodesOff, switchCodesOn } from './code-switch';
+import { cancelCodes } from './codes';
+import { healthOf } from './health';
+import { CALLBACK_PATH } from './provider';
+import { contestedLinks, forgetLink, isLinked } from './provider-accounts';
+import { sendText } from './send-code';
+import { endSessions } from './sessions';
+
+async function methodsSeenBy(services: Services, viewer: Person): Promise<SignInMethods> {
+  const { db, oidc, publicUrl } = services;
+  return {
+    codeSignIn: await codesAreOn(services),
+    sms: await healthOf(services, 'sms'),
+    provider: {
+      ...(await healthOf(services, 'provider')),
+      issuer: oidc?.issuer ?? null,
+      redirectUri: publicUrl + CALLBACK_PATH,
+      worksForMe: oidc ? await isLinked(db, oidc.issuer, viewer.id) : false,
+      contested: oidc ? await contestedLinks(db, oidc.issuer) : [],
+    },
+  };
+}
+
+/** The account that was linked may have been the wrong one, so whatever it opened ends with the link. */
+async function unlink({ services: { db }, audit, accessChanges }: Administration, userId: string): Promise<void> {
+  if (!(await forgetLink(db, userId))) throw new Refused(refuse('not_found'));
+  const person = await loadPerson(db, userId);
+  await endSessions(db, { userId });
+  await cancelCodes(db, person);
+  accessChanges.push({
+    person,
+    formerEmail: person.email,
+    sentences: [`Company account: unlinked. The next one that signs in as ${person.email} takes its place.`],
+  });
+  await audit({
+    subject: 'user',
+    subjectId: userId,
+    subjectName: person.name,
+    before: { companyAccount: 'Linked' },
+    after: { companyAccount: null },
+  });
+}
+
+/** What administrators see and choose of the ways to sign in. */
+export function signInMethodRoutes(app: Http, services: Services): void {
+  const response = { 200: SignInMethods };
+
+  app.addHook('preHandler', ({ caller }, _, done) => {
+    enforce(checkAdministrator(caller.person));
+    done();
+  });
+
+  app.get('/sign-in-methods', { schema: { response } }, ({ caller }) => methodsSeenBy(services, caller.person));
+
+  app.patch('/sign-in-methods', { schema: { body: SignInMethodsChange, response } }, async ({ caller, body }) => {
+    if (body.codeSignIn) await administer(services, caller, switchCodesOn);
+    else await administer(services, caller, (administration) => switchCodesOff(administration, services.oidc));
+    return methodsSeenBy(services, caller.person);
+  });
+
+  app.post('/sign-in-methods/test-text', { schema: { response } }, async ({ caller }) => {
+    const { phone } = caller.user;
+    if (phone) await sendText(services, phone, 'Texts from Countersign work. You asked for this test in the console.');
+    else if (services.texter) enforce(refuse('invalid', { message: 'Add a phone number to your own account first' }));
+    return methodsSeenBy(services, caller.person);
+  });
+
+  app.delete('/sign-in-methods/links/:id', { schema: { params: ById } }, async ({ caller, params }, reply) => {
+    await administer(services, caller, (administration) => unlink(administration, params.id));
+    return reply.code(204).send();
+  });
+}

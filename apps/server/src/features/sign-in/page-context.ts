@@ -1,0 +1,46 @@
+import type { FastifyReply } from 'fastify';
+import * as z from 'zod';
+import { companyName } from '../../company/snapshot';
+import { sendPage } from '../../platform/pages/page';
+import type { Services } from '../../purchases/services';
+import { codesAreOn } from './code-switch';
+import type { Destination } from './hand-off';
+import { problemPage, type PageContext } from './pages';
+import { SIGN_IN_PROBLEMS, type SignInProblem } from './problems';
+
+const DestinationFields = z.object({
+  redirect_uri: z.string(),
+  state: z.string().regex(/^[ -~]{1,500}$/),
+  code_challenge: z.string().regex(/^[\w-]{43}$/),
+  code_challenge_method: z.literal('S256').optional(),
+});
+
+/** What the first page offers to someone who came with these fields. */
+export async function pageContextFor(
+  services: Services,
+  fields: unknown,
+): Promise<PageContext | { problem: SignInProblem }> {
+  const { db, mailer, texter, oidc, signInRedirects } = services;
+  const { data } = DestinationFields.safeParse(fields);
+  if (!data || !signInRedirects.includes(data.redirect_uri)) return { problem: 'bad_link' };
+  if (!mailer && !texter && !oidc) return { problem: 'no_way_in' };
+  const company = await companyName(db);
+  if (!company) return { problem: 'no_company' };
+  return {
+    company,
+    destination: { redirectUri: data.redirect_uri, state: data.state, codeChallenge: data.code_challenge },
+    byCode: Boolean(mailer ?? texter) && (await codesAreOn(services)),
+    byProvider: Boolean(oidc),
+  };
+}
+
+/** With a destination, the page leads back to the first one. */
+export function turnAway(reply: FastifyReply, problem: SignInProblem, destination?: Destination): FastifyReply {
+  reply.log.info({ ip: reply.request.ip, outcome: problem }, 'A sign-in was refused');
+  return sendPage(reply, SIGN_IN_PROBLEMS[problem].status, problemPage(SIGN_IN_PROBLEMS[problem], destination));
+}
+
+const LONGEST_ADDRESS = 47;
+
+/** A proxy may forward any text. Some add the port, which would make each connection a new asker. */
+export const bareAddress = (ip: string) => ip.slice(0, LONGEST_ADDRESS).replace(/(\.\d+|]):\d*$/, '$1');

@@ -1,0 +1,102 @@
+import { field, refuse, SessionInput, SignedIn } from '@countersign/core';
+import formBody from '@fastify/formbody';
+import * as z from 'zod';
+import { toMe } from '../../company/me';
+import { findUser } from '../../company/people';
+import { currentSnapshot } from '../../company/snapshot';
+import { found, Refused } from '../../platform/http/refused';
+import type { Http } from '../../platform/http/server';
+import { sendPage } from '../../platform/pages/page';
+import type { Services } from '../../purchases/services';
+import { issueCode, openAttempts, redeemCode, type Delivery } from './codes';
+import { attemptsCookie, sessionCookie } from './cookie';
+import { exchangeHandOff } from './hand-off';
+import { bareAddress, pageContextFor, turnAway } from './page-context';
+import { codePage, firstPage, noMoreCodesPage, spentCodePage } from './pages';
+import { providerRoutes } from './provider-routes';
+import { codeSender } from './send-code';
+
+// Whatever a person sends from a page is answered with a page, so these take anything.
+const typedText = z.string().max(1000).catch('');
+const EmailForm = z.looseObject({ email: typedText, by: typedText });
+const CodeForm = z.object({ attempt: typedText, code: typedText });
+
+function deliveryFor({ mailer, texter }: Services, wish: string): Delivery {
+  if (!mailer) return 'text';
+  return texter && wish !== 'mail' ? 'text_or_mail' : 'mail';
+}
+
+export function signInRoutes(app: Http, services: Services): void {
+  const { db, publicUrl } = services;
+  const cookie = sessionCookie(publicUrl);
+  const attempts = attemptsCookie(publicUrl);
+  const sendCode = codeSender(app, services);
+  app.register(formBody);
+  providerRoutes(app, services);
+
+  app.get('/auth/sign-in', async ({ query }, reply) => {
+    const pageContext = await pageContextFor(services, query);
+    if ('problem' in pageContext) return turnAway(reply, pageContext.problem);
+    return sendPage(reply, 200, firstPage(pageContext));
+  });
+
+  app.post('/auth/sign-in', { schema: { body: EmailForm } }, async (request, reply) => {
+    const { body, ip, log } = request;
+    const pageContext = await pageContextFor(services, body);
+    if ('problem' in pageContext) return turnAway(reply, pageContext.problem);
+    const { company, destination, byCode } = pageContext;
+    if (!byCode) return turnAway(reply, 'codes_off', destination);
+    const again = (status: number, problem: string) =>
+      sendPage(reply, status, firstPage(pageContext, { typed: body.email, problem }));
+
+    const { data: email } = field.email.safeParse(body.email);
+    if (!email) return again(422, 'This is not an e-mail address.');
+    const delivery = deliveryFor(services, body.by);
+    const step = { destination, email, delivery, linking: false };
+    const signIn = { ...destination, email, issuer: null, subject: null };
+    const [earlier] = await openAttempts(services, signIn, attempts.read(request));
+    const issued = await issueCode(services, { ...destination, email, delivery, ip: bareAddress(ip) });
+    if (!issued) {
+      log.warn({ ip }, 'Too many sign-in codes were asked for');
+      if (earlier) return sendPage(reply, 429, noMoreCodesPage(earlier.secret, step));
+      return again(429, 'Too many codes were asked for. Try again in an hour.');
+    }
+    const { attempt, recipient, code } = issued;
+    if (recipient) sendCode(delivery, { recipient, code, company });
+    attempts.add(reply, attempt);
+    return sendPage(reply, 200, codePage(attempt, { ...step, repeated: earlier !== undefined }));
+  });
+
+  app.post('/auth/code', { schema: { body: CodeForm } }, async (request, reply) => {
+    const { body, ip, log } = request;
+    const result = await redeemCode(services, body.attempt, attempts.read(request), body.code);
+    if (result.outcome === 'right') {
+      attempts.clear(reply);
+      return reply.redirect(result.handOff, 303);
+    }
+    if (result.outcome === 'unknown') return turnAway(reply, 'bad_link');
+    const { outcome, attempt } = result;
+    if (outcome === 'codes_off' || outcome === 'other_account') return turnAway(reply, outcome, attempt);
+
+    log.info({ ip, outcome }, 'A sign-in code was refused');
+    const { email, delivery, subject } = attempt;
+    const step = { destination: attempt, email, delivery, linking: subject !== null };
+    const mistake = { typed: body.code, problem: 'That is not the code. Check the newest one and try again.' };
+    return sendPage(reply, 422, outcome === 'spent' ? spentCodePage(step) : codePage(body.attempt, step, mistake));
+  });
+
+  app.post(
+    '/auth/session',
+    { schema: { body: SessionInput, response: { 200: SignedIn } } },
+    async ({ body, ip, log }, reply) => {
+      const session = await exchangeHandOff(services, body);
+      if (!session) throw new Refused(refuse('sign_in_failed'));
+      log.info({ ip, userId: session.userId }, 'Signed in');
+
+      const user = toMe(found(await findUser(db, 'id', session.userId)), await currentSnapshot(services));
+      if (!body.cookie) return { token: session.token, user };
+      void reply.setCookie(cookie.name, session.token, cookie.options);
+      return { user };
+    },
+  );
+}

@@ -1,0 +1,131 @@
+import {
+  formatDay,
+  formatNumber,
+  itemOf,
+  refuse,
+  supplierOf,
+  type Invitation,
+  type Line,
+  type Person,
+  type TimelineEntry,
+} from '@countersign/core';
+import type { Database } from '../../platform/database/database';
+import { Refused } from '../../platform/http/refused';
+import type { Http } from '../../platform/http/server';
+import type { Mail } from '../../platform/mail/mailer';
+import { mailTracker } from '../../platform/mail/tracking';
+import { mailHeartbeat, noteMailing } from '../../purchases/actions/mail-heartbeat';
+import { changeUnattended } from '../../purchases/actions/transactions';
+import type { OpenRequest, Services } from '../../purchases/services';
+import { readTimeline } from '../../purchases/store/timeline';
+import { recordInvitationOutcome } from './mail-outcome';
+import { discardLink, issueLink } from './quote-links';
+
+const LINES_IN_MAIL = 5;
+const SUBJECT_PREFIXES = { first: '', reminder: 'Reminder: ', extension: 'More time: ' };
+const NO_MAIL =
+  'Invitations go by mail, and no mail server is set up. Tell your administrator, or add the offers yourself';
+
+interface Mailing {
+  invitation: Invitation;
+  occasion: keyof typeof SUBJECT_PREFIXES;
+}
+
+/** The quote page must be the mail's first link, so text that holds another is left for the page to show. */
+const holdsLink = (text: string) => /:\/\/|www\./i.test(text);
+
+/** Grouped by spaces, since many suppliers would read 1,500 as one and a half. */
+export const quantityOf = ({ quantity, unit }: Line) =>
+  `${formatNumber(quantity).replaceAll(',', '\u00a0')} ${unit}`.trim();
+
+function listLines(lines: readonly Line[]): string[] {
+  const listed = lines
+    .map((line) => `• ${line.description}: ${quantityOf(line)}`)
+    .filter((text) => !holdsLink(text))
+    .slice(0, LINES_IN_MAIL);
+  return listed.length < lines.length ? [...listed, 'The page has the whole list.'] : listed;
+}
+
+function passOn(message: string | null, buyer: Person): string[] {
+  if (!message) return [];
+  return holdsLink(message) ? [`${buyer.name} has left you a message on the page.`] : `“${message}”`.split(/\n+/);
+}
+
+function wording(
+  { purchase, data }: OpenRequest,
+  { invitation, occasion }: Mailing,
+  buyer: Person,
+): Omit<Mail, 'to' | 'link'> {
+  const again = occasion !== 'first';
+  const quoted = invitation.status === 'quoted';
+  const replyBy = formatDay(invitation.replyBy);
+  const asks = again ? 'would still like' : 'asks for';
+  return {
+    replyTo: { name: buyer.name, email: buyer.email },
+    subject: `${SUBJECT_PREFIXES[occasion]}${data.name} asks for your quote (${purchase.number})`,
+    sender: data.name,
+    heading: again
+      ? `There is time to ${quoted ? 'change your quote' : 'quote'} until ${replyBy}`
+      : `Please quote by ${replyBy}`,
+    paragraphs: [
+      `${buyer.name} of ${data.name} ${quoted ? 'already has' : asks} your price for:`,
+      ...listLines(purchase.lines),
+      ...passOn(invitation.message, buyer),
+    ],
+    footnote: `You need no account, and can also decline on that page. Anyone who has the link can answer in your name. To ask ${buyer.name} a question, reply to this mail.`,
+  };
+}
+
+/** Whoever is reminded, is sent the invitation again, or has not yet been told their reply date. */
+async function mailingsDue(db: Database, { purchase }: OpenRequest, event?: TimelineEntry): Promise<Mailing[]> {
+  if (event?.kind === 'supplier_reminded')
+    return [{ invitation: itemOf(purchase.invitations, event.itemId), occasion: 'reminder' }];
+  if (event?.kind !== 'suppliers_invited') return [];
+  const links = await db.query
+    .selectFrom('quoteLinks')
+    .select(['invitationId', 'mailedReplyBy'])
+    .where('requestId', '=', purchase.id)
+    .execute();
+  return purchase.invitations.flatMap((invitation): Mailing[] => {
+    const told = links.filter((link) => link.invitationId === invitation.id).map((link) => link.mailedReplyBy);
+    const isDue = event.itemId
+      ? event.itemId === invitation.id
+      : invitation.mail === 'sending' && !told.includes(invitation.replyBy);
+    const isExtension = invitation.status === 'quoted' || told.some((day) => day !== invitation.replyBy);
+    return isDue ? [{ invitation, occasion: isExtension ? 'extension' : 'first' }] : [];
+  });
+}
+
+/** Gives the follow-up to inviting and reminding. It mails the suppliers after the commit, and records how that went. */
+export function invitationMailing(app: Http, services: Services): (request: OpenRequest) => Promise<void> {
+  const track = mailTracker(app, services.mailer);
+  return async (request) => {
+    const { db, mailer } = services;
+    const { seq, purchase, data, actor } = request;
+    // Otherwise the request would wait for answers that cannot come.
+    if (!mailer) throw new Refused(refuse('invalid', { message: NO_MAIL }));
+    await noteMailing(services, purchase.id);
+
+    for (const due of await mailingsDue(db, request, (await readTimeline(db, seq)).at(-1))) {
+      const { invitation, occasion } = due;
+      const { name, email } = supplierOf(invitation, data);
+      if (!email) continue;
+      const link = await issueLink(services, purchase.id, invitation);
+      const mail = {
+        ...wording(request, due, itemOf(data.roleHolders, actor.id)),
+        to: { name, email },
+        link: { label: invitation.status === 'quoted' ? 'See your quote' : 'Send your quote', url: link.url },
+      };
+      const { id: invitationId, replyBy } = invitation;
+      const mailing = { invitationId, replyBy, isReminder: occasion === 'reminder', buyerId: actor.id };
+      const send = async () => {
+        const outcome = await mailer.deliver(mail, { urgent: true });
+        await changeUnattended(services, purchase.id, async (current) => {
+          if (outcome.state === 'failed') await discardLink(db, link.token);
+          await recordInvitationOutcome(services, current, mailing, outcome);
+        });
+      };
+      db.afterCommit(() => track({ send, heartbeat: mailHeartbeat(services, purchase.id) }));
+    }
+  };
+}

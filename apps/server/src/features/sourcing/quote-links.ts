@@ -1,0 +1,87 @@
+import { HOUR, isLive, itemOf, type Invitation, type Purchase, type Quote } from '@countersign/core';
+import { currentSnapshot } from '../../company/snapshot';
+import type { Database } from '../../platform/database/database';
+import { newId } from '../../platform/ids';
+import { digest, newSecret } from '../../platform/secrets';
+import type { LoadedRequest, WriteServices } from '../../purchases/services';
+import { loadPurchase } from '../../purchases/store/load-purchase';
+
+const MOST_POSTS_AN_HOUR = 10;
+
+/** What a working link leads to. */
+export interface OpenLink extends LoadedRequest {
+  token: string;
+  invitation: Invitation;
+  lastQuote: Quote | undefined;
+}
+
+export const quotePath = (token: string) => `/quote/${token}`;
+
+/** Only its digest is stored, so a link cannot be sent again. An invitation gets a further one instead. */
+export async function issueLink(
+  { db, publicUrl }: WriteServices,
+  requestId: string,
+  { id, replyBy }: Invitation,
+): Promise<{ token: string; url: string }> {
+  const token = newSecret();
+  await db.query
+    .insertInto('quoteLinks')
+    .values({ digest: digest(token), requestId, invitationId: id, mailedReplyBy: replyBy })
+    .execute();
+  return { token, url: publicUrl + quotePath(token) };
+}
+
+/** For a link whose mail never left, so that the supplier does not count as having been told its date. */
+export async function discardLink(db: Database, token: string): Promise<void> {
+  await db.query.deleteFrom('quoteLinks').where('digest', '=', digest(token)).execute();
+}
+
+/** More time after the reply date makes a new invitation, so the quote may have come through an earlier one. */
+async function lastQuoteFor(db: Database, { invitations }: Purchase, { status, offerId }: Invitation) {
+  if (status === 'invited' || offerId === null) return undefined;
+  const ids = invitations.filter((each) => each.offerId === offerId).map(({ id }) => id);
+  const sent = await db.query.selectFrom('sentQuotes').selectAll().where('invitationId', 'in', ids).execute();
+  const last = sent.sort((a, b) => ids.indexOf(a.invitationId) - ids.indexOf(b.invitationId)).at(-1);
+  return last && (JSON.parse(last.terms) as Quote);
+}
+
+/** A link that has ended is as missing as one that never was. */
+export async function openLink(services: WriteServices, token: string): Promise<OpenLink | undefined> {
+  const { db } = services;
+  const linked = await db.query
+    .selectFrom('quoteLinks')
+    .innerJoin('requests', 'requests.id', 'requestId')
+    .selectAll('requests')
+    .select('invitationId')
+    .where('digest', '=', digest(token))
+    .executeTakeFirst();
+  if (!linked) return undefined;
+
+  const { invitationId, ...request } = linked;
+  const loaded = await loadPurchase(db, request, await currentSnapshot(services));
+  const invitation = itemOf(loaded.purchase.invitations, invitationId);
+  if (!isLive(invitation, loaded.purchase, loaded.data)) return undefined;
+
+  return { ...loaded, token, invitation, lastQuote: await lastQuoteFor(db, loaded.purchase, invitation) };
+}
+
+/** Counts a post against its invitation, in a transaction of its own so that one which is then refused counts too. */
+export function admitPost({ db, now }: WriteServices, { id: invitationId }: Invitation): Promise<boolean> {
+  return db.write(async () => {
+    await db.lock(`posts to ${invitationId}`);
+    const at = now();
+    await db.query
+      .deleteFrom('quotePosts')
+      .where('invitationId', '=', invitationId)
+      .where('at', '<=', at - HOUR)
+      .execute();
+    const recent = await db.query
+      .selectFrom('quotePosts')
+      .select('id')
+      .where('invitationId', '=', invitationId)
+      .execute();
+    if (recent.length >= MOST_POSTS_AN_HOUR) return false;
+    await db.query.insertInto('quotePosts').values({ invitationId, id: newId(), at }).execute();
+    return true;
+  });
+}

@@ -1,0 +1,113 @@
+import { MAX_FILE_BYTES, refuse, sharedFiles, toTypedAnswer, TypedAnswer, type RefusalCode } from '@countersign/core';
+import formBody from '@fastify/formbody';
+import multipart from '@fastify/multipart';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import * as z from 'zod';
+import { Refused } from '../../platform/http/refused';
+import type { Http } from '../../platform/http/server';
+import { sendPage } from '../../platform/pages/page';
+import type { Services } from '../../purchases/services';
+import { sendStoredFile } from '../files/download';
+import { receiveForm, type ReceivedForm } from '../files/upload';
+import type { Filling } from './quote-forms';
+import { admitPost, openLink, quotePath, type OpenLink } from './quote-links';
+import { deadLinkPage, quotePage } from './quote-page';
+import { takeAnswer } from './save-answer';
+
+const PAGE = quotePath(':token');
+const ByToken = z.object({ token: z.string() });
+const ByFile = ByToken.extend({ fileId: z.string() });
+
+/** A file that is too large is still read to its end, up to this, so that what was typed beside it can be shown again. */
+const MOST_READ_BYTES = 10 * MAX_FILE_BYTES;
+
+const FILE_STATUSES: Partial<Record<RefusalCode, number>> = { file_too_large: 413, file_type_not_allowed: 415 };
+
+const sendDeadLink = (reply: FastifyReply, unsent?: TypedAnswer) => sendPage(reply, 404, deadLinkPage(unsent));
+
+function firstFilling({ lastQuote, purchase }: OpenLink): Filling {
+  const { currency } = purchase.estimatedTotal;
+  return { typed: lastQuote ? toTypedAnswer(lastQuote) : TypedAnswer.parse({ currency }) };
+}
+
+function explain(failure: unknown): { status: number } & Pick<Filling, 'problems' | 'blocker'> {
+  if (failure instanceof z.ZodError) {
+    const problems: Filling['problems'] = {};
+    for (const { path, message } of failure.issues) problems[path[0] === 'name' ? 'file' : String(path[0])] ??= message;
+    return { status: 422, problems };
+  }
+  if (!(failure instanceof Refused)) throw failure;
+  const { code, path, message } = failure.refusal;
+  return { status: FILE_STATUSES[code] ?? 422, ...(path ? { problems: { [path]: message } } : { blocker: message }) };
+}
+
+async function readPost(
+  { fileStore }: Services,
+  request: FastifyRequest,
+  isWanted: (fileName: string) => boolean,
+): Promise<ReceivedForm & { fields: TypedAnswer }> {
+  if (Number(request.headers['content-length']) > MOST_READ_BYTES)
+    throw new Refused(refuse('file_too_large', { path: 'file' }));
+  const form = request.isMultipart() ? await receiveForm(request, fileStore, isWanted) : { fields: request.body ?? {} };
+  return { ...form, fields: TypedAnswer.parse(form.fields) };
+}
+
+/** A link can end while its form is being filled in. */
+async function answerLatePost(services: Services, request: FastifyRequest, reply: FastifyReply) {
+  const form = await readPost(services, request, () => false).catch(() => undefined);
+  return sendDeadLink(reply, form?.fields);
+}
+
+async function answerPost(services: Services, link: OpenLink, request: FastifyRequest, reply: FastifyReply) {
+  const admitted = await admitPost(services, link.invitation);
+  const filling = firstFilling(link);
+
+  // A file field that was left empty still sends a part, without a name.
+  function isWanted(name: string) {
+    filling.fileDropped = name !== '';
+    return admitted && name !== '';
+  }
+
+  try {
+    const form = await readPost(services, request, isWanted);
+    const { decline, reason } = form.fields;
+    filling.typed = decline ? { ...filling.typed, decline, reason } : form.fields;
+    if (!admitted) {
+      request.log.warn({ ip: request.ip, invitationId: link.invitation.id }, 'Too many posts to a quote page');
+      const blocker = 'This form was sent too often. Try again in an hour';
+      return await sendPage(reply, 429, quotePage(link, { ...filling, blocker }));
+    }
+    await takeAnswer(services, link, form);
+  } catch (failure) {
+    if (failure instanceof Refused && failure.refusal.code === 'not_found') return sendDeadLink(reply, filling.typed);
+    const { status, ...faults } = explain(failure);
+    return sendPage(reply, status, quotePage(link, { ...filling, ...faults }));
+  }
+  return reply.redirect(services.publicUrl + quotePath(link.token), 303);
+}
+
+export function quotePageRoutes(app: Http, services: Services): void {
+  app.register(formBody);
+  app.register(multipart);
+  // The address is the secret.
+  app.addHook('onRequest', (_, reply, done) => {
+    void reply.headers({ 'referrer-policy': 'no-referrer', 'x-robots-tag': 'noindex' });
+    done();
+  });
+
+  app.get(PAGE, { schema: { params: ByToken } }, async ({ params }, reply) => {
+    const link = await openLink(services, params.token);
+    return link ? sendPage(reply, 200, quotePage(link, firstFilling(link))) : sendDeadLink(reply);
+  });
+
+  app.post(PAGE, { schema: { params: ByToken } }, async (request, reply) => {
+    const link = await openLink(services, request.params.token);
+    return link ? answerPost(services, link, request, reply) : answerLatePost(services, request, reply);
+  });
+
+  app.get(`${PAGE}/files/:fileId`, { schema: { params: ByFile } }, async ({ params }, reply) => {
+    const link = await openLink(services, params.token);
+    const file = link && sharedFiles(link).find(({ id }) => id === params.fileId);
+    return file ? sendStoredFile(reply, services.fileStore, file) : sendDeadLink(reply);
+  });
+}

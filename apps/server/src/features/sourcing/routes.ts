@@ -1,0 +1,30 @@
+import * as core from '@countersign/core';
+import type { Http } from '../../platform/http/server';
+import { actionRouter, onItem, onRequest, version, versionAndWarnings } from '../../purchases/actions/action-route';
+import type { Services } from '../../purchases/services';
+import { invitationMailing } from './invitation-mail';
+
+export function sourcingRoutes(app: Http, services: Services): void {
+  const route = actionRouter(app, services);
+  const mailInvitations = invitationMailing(app, services);
+
+  route(
+    'POST',
+    '/quote-invitations',
+    core.InvitationInput.extend(version),
+    onRequest('invite_suppliers'),
+    mailInvitations,
+  );
+  route('POST', '/quote-invitations/:itemId/remind', core.Versioned, onItem('remind_supplier'), mailInvitations);
+  route('POST', '/quote-invitations/:itemId/revoke', core.Versioned, onItem('revoke_invitation'));
+
+  route('POST', '/offers', core.OfferInput.safeExtend(version), onRequest('add_offer'));
+  route('PATCH', '/offers/:itemId', core.OfferChange.extend(version), (input, itemId, request) => ({
+    name: core.offerAction(request, itemId, input),
+    input,
+    itemId,
+  }));
+  route('POST', '/select-offer', core.SelectionInput.extend(versionAndWarnings), (input) =>
+    onItem('select_offer')(input, input.offerId),
+  );
+}

@@ -1,0 +1,99 @@
+import {
+  problemAt,
+  type ImportChoices,
+  type ImportKind,
+  type ImportQuery,
+  type Person,
+  type PreviewedImport,
+  type RowOutcome,
+} from '@countersign/core';
+import { announce } from '../../company/announcements';
+import { currentSnapshot } from '../../company/snapshot';
+import { accepted } from '../../platform/http/refused';
+import { unpack, unpackInTurns } from '../../platform/packing';
+import type { Services } from '../../purchases/services';
+import { enterRows, type PackedSheet, type RowResults } from './import-rows';
+import { readSpreadsheet, saveSpreadsheet } from './jobs';
+
+const LARGE_FILE_BYTES = 256 * 1024;
+
+interface ImportJob extends Omit<ImportQuery, 'preview'> {
+  kind: ImportKind;
+  bytes: Uint8Array;
+  choices: ImportChoices;
+  /** From 0 to 1. */
+  onProgress?: (share: number) => void;
+}
+
+function resultOf(sheet: PackedSheet, { rows, outcomes, rejected, notes }: RowResults, saved = false): PreviewedImport {
+  const { headers, samples, columns, choices, problem } = sheet;
+  const count = (wanted: RowOutcome['outcome']) => outcomes.filter(({ outcome }) => outcome === wanted).length;
+  rejected.sort((a, b) => a.row - b.row);
+  return {
+    saved,
+    created: count('created'),
+    updated: count('updated'),
+    unchanged: count('unchanged'),
+    problems: problem ? [problemAt(sheet, problem)] : rejected.flatMap(({ problems }) => problems),
+    notes: [...sheet.notes, ...notes],
+    rows,
+    preview: { headers, samples, columns, choices, outcomes, rejected },
+  };
+}
+
+async function onlyRead(sheet: PackedSheet): Promise<RowResults> {
+  const rows = await unpack(sheet.rows);
+  return {
+    rows: rows.flatMap((row) => ('values' in row ? [row.values] : [])),
+    outcomes: [],
+    notes: [],
+    rejected: rows.filter((row) => 'problems' in row),
+  };
+}
+
+/** The one way in which a file is imported. The actor is null for the server's own command. */
+export async function importFile(services: Services, actor: Person | null, job: ImportJob): Promise<PreviewedImport> {
+  const { kind, bytes, choices, dryRun, skipProblems, onProgress } = job;
+  const { stepDown } = choices;
+  const { currency, today, financialYearStartMonth } = await currentSnapshot(services);
+  const reading = {
+    ...choices,
+    kind,
+    bytes,
+    currency: job.currency,
+    company: { currency, today, financialYearStartMonth },
+  };
+  const size = { large: bytes.length > LARGE_FILE_BYTES };
+  const sheet = accepted(await services.workers.run(readSpreadsheet, reading, size));
+  if (kind === 'lines' || sheet.problem) return resultOf(sheet, await onlyRead(sheet));
+
+  let batchesDone = 0;
+  const onBatch = onProgress && (() => onProgress(Math.min(++batchesDone / sheet.rows.batches.length, 1)));
+
+  if (dryRun) {
+    const { editor, results, batches } = enterRows(
+      { services, actor, company: await currentSnapshot(services) },
+      { kind, sheet, stepDown },
+    );
+    while (!(await batches.next()).done) onBatch?.();
+    const result = resultOf(sheet, results);
+    return { ...result, preview: { ...result.preview, stranded: await editor.stranded?.() } };
+  }
+
+  const { db, mailer, secretKey, publicUrl } = services;
+  const saving = { kind, sheet, stepDown, actor, skipProblems, onBatch, secretKey, publicUrl, at: services.now() };
+  const { saved, results, mails } = accepted(await services.workers.run(saveSpreadsheet, saving, size));
+  if (saved) announce(db, { type: 'everything' });
+  for await (const batch of unpackInTurns(mails)) for (const mail of batch) mailer?.send(mail);
+  const { rows, outcomes, rejected, notes } = results;
+  return resultOf(
+    sheet,
+    {
+      rows: await unpack(rows),
+      outcomes: await unpack(outcomes),
+      rejected: await unpack(rejected),
+      notes: await unpack(notes),
+    },
+    saved,
+  );
+}

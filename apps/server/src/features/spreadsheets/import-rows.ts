@@ -1,0 +1,152 @@
+import {
+  changedFields,
+  dayIn,
+  invalid,
+  problemAt,
+  recordFields,
+  taxKeyOf,
+  valuesOf,
+  type Fault,
+  type GoodRow,
+  type ImportNote,
+  type ListKind,
+  type Refusal,
+  type RejectedRow,
+  type RowOutcome,
+  type RowValues,
+  type SheetReading,
+} from '@countersign/core';
+import { unpackInTurns, type Packed } from '../../platform/packing';
+import type { EditContext } from '../administration/administer';
+import type { Edit, OpenListEditor } from '../administration/list-editor';
+import { costCentreEditorFor } from '../cost-centres/save';
+import { rateEditor } from '../exchange-rates/save';
+import { userEditor } from '../people/save';
+import { supplierEditor } from '../suppliers/save';
+
+export interface PackedSheet extends Omit<SheetReading, 'rows'> {
+  rows: Packed<GoodRow | RejectedRow>;
+}
+
+export interface SheetImport {
+  kind: ListKind;
+  sheet: PackedSheet;
+  /** The importer has confirmed that the file may take away their own Administrator role. */
+  stepDown?: boolean;
+}
+
+/** Rows have passed their kind's schema by now, which is why its register can take them as its input. */
+const REGISTERS: Record<ListKind, (sheet: PackedSheet) => OpenListEditor<object, object>> = {
+  users: () => userEditor,
+  suppliers: () => supplierEditor,
+  'cost-centres': ({ budgetYear }) => costCentreEditorFor(budgetYear),
+  'exchange-rates': () => rateEditor,
+};
+
+/** The field by which a row was matched to its record, and what to call it. */
+const MATCHED_BY: Record<ListKind, (values: RowValues) => [field: string, words: string]> = {
+  users: () => ['email', 'e-mail address'],
+  suppliers: ({ taxNumber = '' }) => (taxKeyOf(String(taxNumber)) ? ['taxNumber', 'supplier'] : ['name', 'supplier']),
+  'cost-centres': () => ['code', 'code'],
+  'exchange-rates': () => ['currency', 'currency'],
+};
+
+/** What became of a sheet's rows. */
+export interface RowResults {
+  rows: RowValues[];
+  outcomes: RowOutcome[];
+  rejected: RejectedRow[];
+  notes: ImportNote[];
+}
+
+const pick = (values: RowValues, names: string[]) => Object.fromEntries(names.map((name) => [name, values[name]]));
+
+const TAKES_OWN_ROLE = 'takes away your own Administrator role';
+
+function stepsDown({ actor }: EditContext, { id, roles, active }: RowValues): boolean {
+  const isImporter = id !== undefined && id === actor?.id;
+  return isImporter && Array.isArray(roles) && !(active && roles.includes('admin'));
+}
+
+function replacesNewerRate({ company }: EditContext, { currency, date }: RowValues): boolean {
+  const stored = typeof date === 'string' ? company.ratesUpdatedAt[String(currency)] : undefined;
+  return stored !== undefined && String(date) < dayIn(company.timeZone, stored);
+}
+
+/** Judges a sheet's rows against the records and against each other. It only reads. */
+export function enterRows(context: EditContext, { kind, sheet, stepDown }: SheetImport) {
+  const editor = REGISTERS[kind](sheet)(context);
+  const fields = recordFields(kind);
+  const results: RowResults = { rows: [], outcomes: [], rejected: [], notes: [] };
+  const outdated: string[] = [];
+  const rowOf = new Map<object, number>();
+  const edits: Edit<object>[] = [];
+
+  function enter({ row, values }: GoodRow): (Refusal & Fault) | undefined {
+    const record = editor.find(values);
+    const earlier = record && rowOf.get(record);
+    if (earlier) {
+      const [field, words] = MATCHED_BY[kind](values);
+      return invalid(field, `Same ${words} as row ${earlier}`);
+    }
+
+    const changed = record ? changedFields(fields, valuesOf(record), values) : [];
+    if (record && changed.length === 0) {
+      rowOf.set(record, row);
+      if (editor.renew) edits.push(editor.renew(record, values));
+      results.outcomes.push({ row, outcome: 'unchanged' });
+    } else {
+      const input = record ? { ...values, ...record, ...pick(values, changed) } : values;
+      const losesRole = stepsDown(context, input);
+      if (losesRole && !stepDown) {
+        const field = input.active ? 'roles' : 'active';
+        return {
+          ...invalid(field, `This row ${TAKES_OWN_ROLE}. Correct it, or confirm that you step down`),
+          choice: 'stepDown',
+        };
+      }
+      const edit = editor.propose(record, input);
+      if (!edit.ok) return edit;
+      if (losesRole) results.notes.push({ code: 'step_down', row, message: `Row ${row} ${TAKES_OWN_ROLE}` });
+      if (replacesNewerRate(context, values)) outdated.push(String(values.currency));
+      edits.push(edit);
+      rowOf.set(edit.after, row);
+      results.outcomes.push(
+        record ? { row, outcome: 'updated', before: pick(valuesOf(record), changed) } : { row, outcome: 'created' },
+      );
+    }
+    results.rows.push(values);
+    return undefined;
+  }
+
+  function reject({ row, cells }: GoodRow, { message, path, choice }: Refusal & Fault): void {
+    results.rejected.push({ row, cells, problems: [problemAt(sheet, { row, message, choice }, path)] });
+  }
+
+  async function* batchesOfEdits(): AsyncGenerator<Edit<object>[]> {
+    const postponed: GoodRow[] = [];
+    for await (const rows of unpackInTurns(sheet.rows)) {
+      const good = rows.filter((row) => 'values' in row);
+      results.rejected.push(...rows.filter((row) => 'problems' in row));
+      if (good.length > 0) await editor.load(good.map(({ values }) => values));
+      for (const row of good) {
+        const refusal = enter(row);
+        // A later row may name the successor.
+        if (refusal?.code === 'last_administrator') postponed.push(row);
+        else if (refusal) reject(row, refusal);
+      }
+      yield edits.splice(0);
+    }
+    for (const row of postponed) {
+      const refusal = enter(row);
+      if (refusal) reject(row, refusal);
+    }
+    if (outdated.length > 0) {
+      const message = `The file’s rates are older than those that they replace: ${outdated.join(', ')}`;
+      results.notes.push({ code: 'replaces_newer_rates', row: null, message });
+    }
+    yield edits;
+  }
+
+  return { editor, results, batches: batchesOfEdits() };
+}

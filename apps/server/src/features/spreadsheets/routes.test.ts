@@ -1,0 +1,107 @@
+import { IMPORT_KINDS, LIST_KINDS, SHEET_FORMATS } from '@countersign/core';
+import { readXlsx } from 'hucre/xlsx';
+import { expect, test } from 'vitest';
+import { startCompany } from '../../../../../test/support/server';
+import { clientFor } from '../../../../../test/support/signing-in';
+import { importing, sheetForm } from '../../../../../test/support/spreadsheets';
+
+const download = async (person, path) => Buffer.from(await (await person.fetch('GET', path)).arrayBuffer());
+const linesOf = (bytes) => new TextDecoder().decode(bytes).trimEnd().split('\r\n');
+
+test('lists are for administrators, and lines for requesters', async () => {
+  const { url, hire, requester, buyer, approver, finance } = await startCompany();
+  const [admin, head] = await Promise.all([hire('Otto Other', ['admin']), hire('Pia Pre', ['pre_approver'])]);
+  const stranger = clientFor(url);
+
+  for (const kind of IMPORT_KINDS) {
+    const calls = SHEET_FORMATS.flatMap((format) => [
+      ['GET', `/imports/${kind}/template.${format}`],
+      ['POST', `/imports/${kind}/problems.${format}`, sheetForm('Name')],
+      ...(kind === 'lines' ? [] : [['GET', `/exports/${kind}.${format}`]]),
+    ]);
+    for (const call of [['POST', `/imports/${kind}`, sheetForm('Name')], ...calls]) {
+      const replies = await Promise.all(
+        [admin, requester, head, buyer, approver, finance, stranger].map((person) => person.fetch(...call)),
+      );
+      await Promise.all(replies.map((reply) => reply.arrayBuffer()));
+      expect(
+        replies.map(({ status }) => status),
+        call[1],
+      ).toEqual([...(kind === 'lines' ? [403, 200] : [200, 403]), 403, 403, 403, 403, 401]);
+    }
+  }
+});
+
+test('an export keeps text as text, and imports again unchanged', async () => {
+  const { admin } = await startCompany();
+  const awkward = ['=1+1', "'=quoted", '＠wide', '-5.00', 'Ölçü "1"; <b>&, 😀', 'a_x0041_b', '007'];
+  for (const name of awkward) await admin.suppliers.create({ name, category: '-', active: name !== '007' });
+  await admin.users.create({
+    name: 'Una',
+    email: 'una@b.test',
+    phone: '+49 30 123456',
+    roles: ['buyer', 'final_approver'],
+    approvalLimit: null,
+  });
+  await admin.users.create({ name: 'Kai', email: 'kai@b.test', approvalLimit: '1.234', currency: 'KWD' });
+  await admin.costCentres.create({ code: '0070', name: 'Lab', budget: '999999999999.99' });
+  await admin.costCentres.create({ code: '80', name: 'Yard' });
+  await admin.exchangeRates.set('CZK', { rate: '24.378' });
+
+  const sizes = { users: 8, suppliers: 8, 'cost-centres': 2, 'exchange-rates': 1 };
+  for (const kind of LIST_KINDS) {
+    for (const format of SHEET_FORMATS) {
+      const result = await importing(admin, kind, await download(admin, `/exports/${kind}.${format}`));
+      expect(result, `${kind}.${format}`).toMatchObject({
+        created: 0,
+        updated: 0,
+        unchanged: sizes[kind],
+        problems: [],
+      });
+    }
+  }
+
+  expect(linesOf(await download(admin, '/exports/suppliers.csv?q=1%2B1'))[1]).toBe(`"'=1+1",,"'-",,"Yes"`);
+  const rowsOf = async (path) => (await readXlsx(await download(admin, path))).sheets[0].rows;
+  expect((await rowsOf('/exports/suppliers.xlsx?q=1%2B1'))[1]).toEqual(['=1+1', null, '-', null, 'Yes']);
+  expect((await rowsOf('/exports/cost-centres.xlsx'))[1]).toEqual(['0070', 'Lab', null, 999999999999.99, 'Yes']);
+});
+
+test('an export follows its list’s filters and order through every page', async () => {
+  const { admin } = await startCompany();
+  const names = Array.from({ length: 2100 }, (_, n) => `Works ${1000 + n}`);
+  await importing(admin, 'suppliers', ['Name,Active', 'Works closed,no', ...names].join('\n'));
+
+  const reply = await admin.fetch('GET', '/exports/suppliers.csv?q=works&active=true&order=desc');
+  expect(reply.headers.get('content-disposition')).toMatch(/^attachment; filename="?suppliers-[\d-]+\.csv/);
+  expect(linesOf(await reply.arrayBuffer()).slice(1)).toEqual(names.toReversed().map((name) => `"${name}",,,,"Yes"`));
+  expect(linesOf(await download(admin, '/exports/users.csv?role=buyer'))).toHaveLength(2);
+  expect((await admin.fetch('GET', '/exports/users.csv?role=welder')).status).toBe(422);
+});
+
+test('a filled-in template and the corrected problem rows can be imported', async () => {
+  const { admin } = await startCompany();
+  const file = `${await download(admin, '/imports/suppliers/template.csv')}Ash,,,,Yes\r\nElm,007,,,Maybe\r\n`;
+  expect(await importing(admin, 'suppliers', file, { skipProblems: true })).toMatchObject({ created: 1 });
+
+  const lines = linesOf(await admin.spreadsheets.problemRows('suppliers', 'csv', sheetForm(file)));
+  expect(lines.slice(1)).toEqual(['"3","Active: Use Yes or No","Elm","007",,,"Maybe"']);
+  expect(await importing(admin, 'suppliers', lines.join('\n').replace('Maybe', 'No'))).toMatchObject({
+    saved: true,
+    rows: [{ name: 'Elm', taxNumber: '007', active: false }],
+  });
+});
+
+test('the audit log exports as filtered, a row for each changed field', async () => {
+  const { admin, buyer, approver } = await startCompany();
+  await admin.users.update(buyer.id, { department: '=Stores', active: false });
+  const rows = linesOf(await download(admin, '/audit.csv?q=stores')).slice(1);
+  expect(rows.map((row) => row.split(',').slice(1).join())).toEqual([
+    `"${admin.name}","user","${buyer.name}","department","Workshop","'=Stores"`,
+    `"${admin.name}","user","${buyer.name}","active","true","false"`,
+  ]);
+
+  await admin.users.update(approver.id, { approvalLimit: null });
+  const [, newest] = linesOf(await download(admin, '/audit.csv?q=unlimited'));
+  expect(newest).toContain('"approvalLimit","5000.00","Unlimited"');
+});

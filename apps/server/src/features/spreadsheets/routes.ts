@@ -1,0 +1,118 @@
+import {
+  checkAdministrator,
+  checkImporter,
+  checkImportSize,
+  IMPORT_KINDS,
+  ImportChoices,
+  ImportQuery,
+  invalid,
+  LineImportQuery,
+  LIST_KINDS,
+  MAX_FILE_BYTES,
+  maxImportBytes,
+  SHEET_FORMATS,
+  type ImportKind,
+} from '@countersign/core';
+import multipart from '@fastify/multipart';
+import type { FastifyRequest } from 'fastify';
+import { leastFileBytes, limitBytesAtOnce } from '../../platform/http/bytes-at-once';
+import { enforce, Refused } from '../../platform/http/refused';
+import type { Http } from '../../platform/http/server';
+import { inTurns } from '../../platform/turns';
+import { forCall } from '../../platform/workers/for-call';
+import type { Services } from '../../purchases/services';
+import { auditTable, deputyTable, listTable, problemTable, templateTable } from './export-tables';
+import { importFile } from './import-file';
+import { longJson } from './long-json';
+import { sendTable } from './send-table';
+
+// One byte past the limit is let through, which is how a file that is too large shows itself.
+const formFor = (kind: ImportKind) => ({
+  throwFileSizeLimit: false,
+  limits: { fileSize: maxImportBytes(kind) + 1, files: 1, fields: 10, fieldSize: 16_384 },
+});
+
+/** An import is held in memory until it is answered. */
+const MOST_BYTES_AT_ONCE = 2 * MAX_FILE_BYTES;
+
+async function readInTurns(file: AsyncIterable<Buffer>): Promise<Buffer> {
+  const chunks = [];
+  for await (const chunk of inTurns(file)) chunks.push(chunk);
+  return Buffer.concat(chunks);
+}
+
+async function readForm(request: FastifyRequest, kind: ImportKind) {
+  const malformed = new Refused(invalid('file', 'Send one file as the part “file” of a multipart form'));
+  const fields: Record<string, unknown> = {};
+  let bytes: Buffer | undefined;
+  try {
+    for await (const part of request.parts(formFor(kind))) {
+      if (part.type === 'field') fields[part.fieldname] = part.value;
+      else bytes = await readInTurns(part.file);
+    }
+  } catch {
+    throw malformed;
+  }
+  if (!bytes) throw malformed;
+  enforce(checkImportSize(kind, bytes.length));
+  return { bytes, choices: ImportChoices.parse(fields) };
+}
+
+export function spreadsheetRoutes(app: Http, services: Services): void {
+  app.register(multipart);
+  const withinLimit = limitBytesAtOnce(
+    MOST_BYTES_AT_ONCE,
+    'Your other imports are still being read. Try again in a moment',
+  );
+
+  async function importUpload(request: FastifyRequest, kind: ImportKind, query: ImportQuery) {
+    const { person } = request.caller;
+    enforce(checkImporter(person, kind));
+    enforce(checkImportSize(kind, leastFileBytes(request)));
+    const workers = forCall(services.workers, request.call);
+    return withinLimit(request, maxImportBytes(kind), async () =>
+      importFile({ ...services, workers }, person, { ...query, ...(await readForm(request, kind)), kind }),
+    );
+  }
+
+  for (const kind of IMPORT_KINDS) {
+    const querystring = kind === 'lines' ? LineImportQuery : ImportQuery;
+    app.post(`/imports/${kind}`, { schema: { querystring } }, async (request, reply) => {
+      const { preview, ...result } = await importUpload(request, kind, request.query);
+      const answer = request.query.preview ? { ...result, preview } : result;
+      return reply.type('application/json; charset=utf-8').send(longJson(answer));
+    });
+
+    for (const format of SHEET_FORMATS) {
+      app.get(`/imports/${kind}/template.${format}`, ({ caller }, reply) => {
+        enforce(checkImporter(caller.person, kind));
+        return sendTable(reply, format, templateTable(kind));
+      });
+
+      app.post(`/imports/${kind}/problems.${format}`, async (request, reply) => {
+        const { preview } = await importUpload(request, kind, { ...querystring.parse(request.query), dryRun: true });
+        return sendTable(reply, format, problemTable(kind, preview));
+      });
+    }
+  }
+
+  // Not under /exports, all of which an API key may read.
+  for (const format of SHEET_FORMATS) {
+    app.get(`/audit.${format}`, ({ caller, query }, reply) => {
+      enforce(checkAdministrator(caller.person));
+      return sendTable(reply, format, auditTable(services.db, caller, query));
+    });
+    app.get(`/delegations.${format}`, ({ caller, query }, reply) =>
+      sendTable(reply, format, deputyTable(caller, query)),
+    );
+  }
+
+  for (const kind of LIST_KINDS) {
+    for (const format of SHEET_FORMATS) {
+      app.get(`/exports/${kind}.${format}`, ({ caller, query }, reply) => {
+        enforce(checkAdministrator(caller.person));
+        return sendTable(reply, format, listTable(services.db, caller, kind, query));
+      });
+    }
+  }
+}

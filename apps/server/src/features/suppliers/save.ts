@@ -1,0 +1,106 @@
+import { fold, taxKeyOf, type Supplier, type SupplierChange, type SupplierInput } from '@countersign/core';
+import { loadSuppliers, toSupplier } from '../../company/suppliers';
+import { enforce, found } from '../../platform/http/refused';
+import { newId } from '../../platform/ids';
+import type { Administration } from '../administration/administer';
+import { overwriting, saveOne, type Edit, type OpenListEditor } from '../administration/list-editor';
+import { checkVersion, listedColumns } from '../administration/list-records';
+import { Directory } from './directory';
+import { NO_SCORES } from './scores';
+
+async function save(
+  { services: { db }, audit, changed }: Administration,
+  edits: readonly Edit<Supplier>[],
+): Promise<void> {
+  const rows = edits.map(({ after }) => {
+    const { name, taxNumber, category, email } = after;
+    return {
+      taxNumber,
+      taxKey: taxKeyOf(taxNumber),
+      category,
+      categorySortKey: fold(category),
+      email,
+      ...listedColumns(after, [name, taxNumber, category]),
+    };
+  });
+  await db.query
+    .insertInto('suppliers')
+    .values(rows.map((row) => ({ ...NO_SCORES, ...row })))
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(overwriting(rows)))
+    .execute();
+  for (const { before, after } of edits)
+    if (before && before.active !== after.active) changed.supplierIds.push(after.id);
+  await audit(
+    ...edits.map(({ before, after }) => ({
+      subject: 'supplier' as const,
+      subjectId: after.id,
+      subjectName: after.name,
+      before,
+      after,
+    })),
+  );
+}
+
+function newSupplier(input: SupplierInput): Supplier {
+  return {
+    id: newId(),
+    taxNumber: '',
+    category: '',
+    email: null,
+    active: true,
+    avgScore: null,
+    evaluationCount: 0,
+    version: 1,
+    ...input,
+  };
+}
+
+export const supplierEditor: OpenListEditor<Supplier, SupplierInput> = ({ services: { db } }) => {
+  const directory = new Directory();
+  const loadedNames = new Set<string>();
+
+  async function loadBy(column: 'taxKey' | 'sortKey', keys: string[]): Promise<void> {
+    if (keys.length === 0) return;
+    for (const row of await db.query.selectFrom('suppliers').selectAll().where(column, 'in', keys).execute()) {
+      if (column === 'sortKey') loadedNames.add(row.sortKey);
+      if (!directory.ids.has(row.id)) directory.add(toSupplier(row));
+    }
+  }
+
+  return {
+    save,
+    async load(inputs) {
+      await loadBy(
+        'taxKey',
+        inputs.flatMap(({ taxNumber = '' }) => taxKeyOf(taxNumber) ?? []),
+      );
+      await loadBy(
+        'sortKey',
+        inputs.map(({ name }) => fold(name)).filter((name) => !loadedNames.has(name)),
+      );
+    },
+    find: (input) => directory.find(input) ?? null,
+    propose(before, input) {
+      const after = before ? { ...before, ...input, version: before.version + 1 } : newSupplier(input);
+      const refusal = directory.checkNotEnteredTwice(before, after);
+      if (refusal) return refusal;
+      if (before) directory.remove(before);
+      directory.add(after);
+      return { ok: true, before, after };
+    },
+  };
+};
+
+export function createSupplier(administration: Administration, input: SupplierInput): Promise<Supplier> {
+  return saveOne(administration, supplierEditor, null, input);
+}
+
+export async function changeSupplier(
+  administration: Administration,
+  id: string,
+  change: SupplierChange,
+): Promise<Supplier> {
+  const before = found((await loadSuppliers(administration.services.db, [id]))[0]);
+  enforce(checkVersion(before, change));
+  return saveOne(administration, supplierEditor, before, { ...before, ...change });
+}

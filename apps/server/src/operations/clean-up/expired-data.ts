@@ -1,0 +1,56 @@
+import { existsSync } from 'node:fs';
+import { DAY, HOUR } from '@countersign/core';
+import { sweepSignIn } from '../../features/sign-in/clean-up';
+import { repeatWhileServing } from '../../platform/http/repeat-while-serving';
+import type { Http } from '../../platform/http/server';
+import { batchesOf } from '../../platform/turns';
+import type { Services } from '../../purchases/services';
+
+const KEY_LIFE = 30 * DAY;
+const ABANDONED_AFTER = DAY;
+
+async function sweepSetupLinks({ db, now }: Services): Promise<void> {
+  await db.write(() => db.query.deleteFrom('setupLinks').where('expiresAt', '<=', now()).execute());
+}
+
+/** A submission's key stays: it is the id of a draft, which a phone that missed the answer may send again at any time. */
+async function sweepIdempotencyKeys({ db, now }: Services): Promise<void> {
+  await db.write(() =>
+    db.query
+      .deleteFrom('idempotencyKeys')
+      .where('operation', '<>', 'submit')
+      .where('createdAt', '<', now() - KEY_LIFE)
+      .execute(),
+  );
+}
+
+/** An empty database, or another installation's, has no record of any file in the store, and so no say over them. */
+async function databaseMatchesStore({ db, fileStore }: Services): Promise<boolean> {
+  const latest = await db.query.selectFrom('files').select('storagePath').orderBy('id', 'desc').limit(1).execute();
+  return latest.some(({ storagePath }) => existsSync(fileStore.locate(storagePath)));
+}
+
+/** Looks only at content that was never confirmed, so a file that once had a record is safe from any database. */
+export async function sweepUploads(services: Services): Promise<void> {
+  const { db, fileStore, now } = services;
+  for (const uploads of batchesOf(await fileStore.unconfirmed())) {
+    const paths = uploads.map(({ storagePath }) => storagePath);
+    const records = await db.query
+      .selectFrom('files')
+      .select('storagePath')
+      .where('storagePath', 'in', paths)
+      .execute();
+    const mayRemove = await databaseMatchesStore(services);
+    for (const { storagePath, savedAt } of uploads) {
+      if (records.some((record) => record.storagePath === storagePath)) await fileStore.confirm(storagePath);
+      else if (mayRemove && savedAt < now() - ABANDONED_AFTER) await fileStore.remove(storagePath);
+    }
+  }
+}
+
+/** Each is safe to run in several processes at once. */
+const SWEEPS = [sweepSignIn, sweepSetupLinks, sweepIdempotencyKeys, sweepUploads];
+
+export function sweepWhileServing(app: Http, services: Services): void {
+  for (const sweep of SWEEPS) repeatWhileServing(app, HOUR, () => sweep(services));
+}

@@ -1,0 +1,45 @@
+import { parseNumberRanges, type AuditEntry, type NumberRange } from '@countersign/core';
+import { ADMINISTRATION_CHAIN, type Link } from '../../company/seal-chain';
+import { inBatches } from '../../platform/database/tables/batches';
+import { auditedRecords } from './audited-records';
+import { chainFollower } from './chains';
+import type { VerifyContext } from './verify-context';
+
+export const HEAD = /^\d+:[\w-]{43}$/;
+const headAt = ({ position, seal }: Link) => `${position}:${seal}`;
+
+const numbersSkippedBy = ({ subject, after: { skippedNumbers } }: AuditEntry) =>
+  subject === 'company' && typeof skippedNumbers === 'string' ? parseNumberRanges(skippedNumbers) : [];
+
+/**
+ * Gives the log's head, and the request numbers that restores skipped. A head kept from an earlier run shows whether the
+ * log was cut or rewritten since.
+ */
+export async function verifyAuditLog(context: VerifyContext, earlierHead?: string) {
+  const { db, secretKey, report } = context;
+  const follow = chainFollower(secretKey, ADMINISTRATION_CHAIN);
+  const records = auditedRecords(context);
+  const skipped: NumberRange[] = [];
+  let head: string | undefined;
+  let [intact, passedEarlierHead] = [true, !earlierHead];
+
+  for await (const links of inBatches<Link>(db, 'audit', ['position'])) {
+    for (const link of links) {
+      const fault = follow(link);
+      if (fault) report('Audit log', fault);
+      else {
+        const entry = JSON.parse(link.text) as AuditEntry;
+        records.replay(entry);
+        skipped.push(...numbersSkippedBy(entry));
+      }
+      intact &&= !fault;
+      head = headAt(link);
+      passedEarlierHead ||= head === earlierHead;
+    }
+  }
+
+  if (!passedEarlierHead) report('Audit log', 'the head that you gave is not in it, so it was cut short or rewritten');
+  if (!head) report('Audit log', 'every entry is missing');
+  else if (intact) await records.compare();
+  return { head, skipped };
+}

@@ -1,0 +1,62 @@
+import { sql, type Kysely } from 'kysely';
+import { OperatorError, reasonOf } from '../../operator-error';
+import type { Dialect } from '../dialects/dialect';
+import type { Tables } from '../tables';
+import { outlineOf } from './outline';
+import { schemaTools, type Migrations } from './tools';
+
+// Kysely's migrator insists on a transaction of its own, and a restore must make tables and fill them in a single one.
+
+interface Connection {
+  query: Kysely<Tables>;
+  dialect: Dialect;
+}
+
+const HISTORY = 'migrations';
+
+/** The steps of these names. One that this release does not know can only come from a later one. */
+export function migrationsNamed(names: readonly string[], known: Migrations, what: string): Migrations {
+  if (names.some((name) => !Object.hasOwn(known, name)))
+    throw new OperatorError(`${what} is from a newer release of Countersign, so install that release or a later one.`);
+  return Object.fromEntries(Object.entries(known).filter(([name]) => names.includes(name)));
+}
+
+export const pendingMigrations = (done: Migrations, wanted: Migrations) =>
+  Object.entries(wanted).filter(([name]) => !(name in done));
+
+export async function appliedMigrations({ query, dialect }: Connection, known: Migrations): Promise<Migrations> {
+  if ((await dialect.findTable(HISTORY).execute(query)).rows.length === 0) return {};
+  const { rows } = await sql<{ name: string }>`select name from ${sql.table(HISTORY)}`.execute(query);
+  const names = rows.map(({ name }) => name);
+  return migrationsNamed(names, known, 'This data');
+}
+
+/** In `changeSchema`, SQLite checks no reference until it is asked to. */
+export async function checkReferences({ query, dialect }: Connection): Promise<void> {
+  const [broken] = (await dialect.referenceChecks?.firstBroken.execute(query))?.rows ?? [];
+  if (broken) throw new Error(`a foreign key of ${broken.table} refers to a row that ${broken.parent} does not have`);
+}
+
+/** Call it in `changeSchema`. With `tablesOnly` the tables stay empty, for rows that these steps have already converted. */
+export async function runMigrations(db: Connection, wanted: Migrations, { tablesOnly = false } = {}): Promise<void> {
+  const tools = schemaTools(db.query, db.dialect);
+  if (tablesOnly) tools.convert = () => Promise.resolve();
+  const done = await appliedMigrations(db, wanted);
+  if (Object.keys(done).length === 0) await tools.createTable(HISTORY, { columns: { name: 'text' }, key: ['name'] });
+  for (const [name, migration] of pendingMigrations(done, wanted)) {
+    try {
+      await migration(tools);
+      await checkReferences(db);
+    } catch (cause) {
+      throw new OperatorError(`Migration ${name} failed, and the data is as it was: ${reasonOf(cause)}.`, { cause });
+    }
+    await sql`insert into ${sql.table(HISTORY)} (name) values (${name})`.execute(db.query);
+  }
+}
+
+/** Drops all that any step has made. Call it in `changeSchema`. */
+export async function dropSchema(db: Connection, known: Migrations): Promise<void> {
+  const { tables, tokenIndexes } = await outlineOf(await appliedMigrations(db, known));
+  for (const name of [HISTORY, ...tables.keys(), ...tokenIndexes].reverse())
+    await db.query.schema.dropTable(name).ifExists().execute();
+}

@@ -1,0 +1,43 @@
+import type { Database } from '../database/database';
+import type { JobOwner } from '../fair-queue';
+
+/**
+ * Work that would hold up other calls. Its input and result are plain data, since they may cross threads.
+ * That goes for a refusal too: return it, do not throw it.
+ */
+export interface Job<Context, Input, Result> {
+  /** A worker finds the job by this. */
+  name: string;
+  run: (context: Context, input: Input) => Promise<Result>;
+}
+
+interface JobOptions {
+  /** It needs much memory, so it gets a thread that ends with it. */
+  large?: boolean;
+  /** Missing for the server's own work. Routes name it through `forCall`. */
+  owner?: JobOwner;
+}
+
+export interface Workers<Context> {
+  run<Input, Result>(job: Job<Context, Input, Result>, input: NoInfer<Input>, options?: JobOptions): Promise<Result>;
+  close(): Promise<void>;
+}
+
+export function inThisThread<Context>(context: Context): Workers<Context> {
+  return { run: (job, input) => job.run(context, input), close: () => Promise.resolve() };
+}
+
+type Query = (db: Database, input: never) => Promise<unknown>;
+
+type QueryJobs<Queries extends Record<string, Query>> = {
+  [Name in keyof Queries]: Job<{ db: Database }, Parameters<Queries[Name]>[1], Awaited<ReturnType<Queries[Name]>>>;
+};
+
+/** Makes a job of each function that needs only the database. */
+export function queryJobs<Queries extends Record<string, Query>>(queries: Queries): QueryJobs<Queries> {
+  const jobs = Object.entries(queries).map(([name, query]) => [
+    name,
+    { name, run: ({ db }: { db: Database }, input: never) => query(db, input) },
+  ]);
+  return Object.fromEntries(jobs) as QueryJobs<Queries>;
+}

@@ -1,0 +1,59 @@
+import {
+  CommentInput,
+  RequestDetail,
+  Versioned,
+  VersionedDecision,
+  type ActionInputs,
+  type ActionName,
+} from '@countersign/core';
+import * as z from 'zod';
+import { FingerprintedHeaders, onceOf } from '../../company/idempotency';
+import { pathId } from '../../platform/http/params';
+import type { Http } from '../../platform/http/server';
+import type { OpenRequest, Services } from '../services';
+import { act, type ActionBody, type Intent } from './act';
+
+const params = z.object({ id: pathId, itemId: pathId });
+
+/** The fields that an action's body has beside its own. */
+export const version = Versioned.shape;
+export const versionAndWarnings = VersionedDecision.shape;
+
+export const CommentBody = CommentInput.extend(version);
+
+export const onRequest =
+  <Name extends ActionName>(name: Name) =>
+  (input: ActionInputs[Name]) => ({ name, input });
+
+/** For an action on the offer, invitation, delivery, invoice or payment that the path names as `:itemId`. */
+export const onItem =
+  <Name extends ActionName>(name: Name) =>
+  (input: ActionInputs[Name], itemId: string) => ({ name, input, itemId });
+
+/** Gives a function that adds one action's route under `/requests/:id`. */
+export function actionRouter(app: Http, services: Services) {
+  return function route<Body extends ActionBody, Name extends ActionName>(
+    method: 'POST' | 'PUT' | 'PATCH',
+    path: string,
+    schema: z.ZodType<Body>,
+    intent: (input: Body, itemId: string, request: OpenRequest) => Intent<Name> | Promise<Intent<Name>>,
+    followUp?: (changed: OpenRequest) => Promise<void>,
+  ) {
+    app.route({
+      method,
+      url: `/requests/:id${path}`,
+      schema: { params, headers: FingerprintedHeaders, body: schema, response: { 200: RequestDetail } },
+      handler(call) {
+        const { id, itemId } = call.params;
+        const body = call.body as Body;
+        return act(services, call.caller, {
+          requestId: id,
+          ...onceOf(call.headers, id + path.replace(':itemId', itemId)),
+          body,
+          intent: (request) => intent(body, itemId, request),
+          followUp,
+        });
+      },
+    });
+  };
+}

@@ -1,0 +1,82 @@
+import {
+  assign,
+  openTasks,
+  refuse,
+  requestDetail,
+  type Change,
+  type Refusal,
+  type RequestDetail,
+} from '@countersign/core';
+import type { Caller } from '../../company/caller';
+import { loadPerson } from '../../company/people';
+import { COMPANY_LOCK, currentSnapshot } from '../../company/snapshot';
+import type { Database } from '../../platform/database/database';
+import { accepted, Refused } from '../../platform/http/refused';
+import type { LoadedRequest, OpenRequest, Services } from '../services';
+import { loadPurchase, loadVisible } from '../store/load-purchase';
+import { updatePurchase } from '../store/save-purchase';
+import { react } from './react';
+
+export async function detailOf({ db, decisionContext }: Services, request: OpenRequest): Promise<RequestDetail> {
+  return requestDetail(request, await decisionContext(db, request));
+}
+
+/** Opens a transaction in which the caller's roles and limit are current and stay so. */
+export function writeAs<Result>(
+  services: Services,
+  asked: Caller,
+  work: (caller: Caller) => Promise<Result>,
+): Promise<Result> {
+  const { db } = services;
+  return db.write(async () => {
+    await db.lock(COMPANY_LOCK, 'shared');
+    const company = await currentSnapshot(services);
+    const person =
+      company.roleHolders.find(({ id }) => id === asked.person.id) ?? (await loadPerson(db, asked.person.id));
+    if (!person.active) throw new Refused(refuse('not_signed_in'));
+    return work({ person, company });
+  });
+}
+
+const lockRequest = (db: Database, requestId: string) => db.lock(`request ${requestId}`);
+
+/** Opens a transaction for a change that no signed-in person makes, and keeps other writers off the request. */
+export function writeOn<Result>(db: Database, requestId: string, work: () => Promise<Result>): Promise<Result> {
+  return db.write(async () => {
+    await db.lock(COMPANY_LOCK, 'shared');
+    await lockRequest(db, requestId);
+    return work();
+  });
+}
+
+/** Inside `writeOn`: loads the request, whoever may see it. */
+export async function loadById(services: Services, requestId: string): Promise<LoadedRequest> {
+  const { db } = services;
+  const row = await db.query.selectFrom('requests').selectAll().where('id', '=', requestId).executeTakeFirstOrThrow();
+  return loadPurchase(db, row, await currentSnapshot(services));
+}
+
+export const changeUnattended = (
+  services: Services,
+  requestId: string,
+  work: (request: LoadedRequest) => Promise<void>,
+) => writeOn(services.db, requestId, async () => work(await loadById(services, requestId)));
+
+/** Inside `writeAs`: loads a request that the caller sees, and keeps other writers off it. */
+export async function openForChange(db: Database, caller: Caller, requestId: string): Promise<OpenRequest> {
+  await lockRequest(db, requestId);
+  return loadVisible(db, caller, requestId);
+}
+
+/** Saves what core made of a request, with all that follows from it, or throws core's refusal. */
+export async function commitChange<Open extends LoadedRequest>(
+  services: Services,
+  request: Open,
+  outcome: Change | Refusal,
+): Promise<Open> {
+  const { purchase, event } = accepted(outcome);
+  const { seq, data } = request;
+  await updatePurchase(services.db, seq, request.purchase, { purchase, event });
+  await react(services, { seq, data, purchase, event, before: assign(openTasks(request.purchase, data), data) });
+  return { ...request, purchase };
+}

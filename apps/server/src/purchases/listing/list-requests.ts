@@ -1,0 +1,57 @@
+import { requestRow, toTimestamp, type Instant, type RequestPage, type RequestQuery } from '@countersign/core';
+import * as z from 'zod';
+import type { Caller } from '../../company/caller';
+import type { Database } from '../../platform/database/database';
+import { prepared, type Given } from '../../platform/database/prepared';
+import { readCursor, sequence, toPage } from '../../platform/http/paging';
+import { advanceSyncCursor, readSyncCursor } from '../store/sync-cursor';
+import { newestOn, reachedBy, type ListQuery } from './list-query';
+import { planListQuery, type Search } from './search';
+
+const rowsOf = prepared((query, walk: Given<ListQuery>) => {
+  const rows = query
+    .selectFrom('requests')
+    .innerJoin('users', 'users.id', 'requesterId')
+    .select(['seq', 'requests.id', 'number', 'title', 'requesterId', 'users.name as requesterName', 'costCentre'])
+    .select(['requests.currency', 'estimatedTotal', 'total', 'totalCurrency', 'selectedOfferId', 'neededBy'])
+    .select(['stage', 'status', 'requests.version', 'createdAt', 'updatedAt']);
+  return walk.changed
+    ? rows.where('seq', 'in', reachedBy(walk)).orderBy('updatedAt').orderBy('seq').limit(walk.limit)
+    : rows.where('seq', 'in', newestOn(walk)).orderBy('seq', 'desc');
+});
+
+async function findPage(db: Database, caller: Caller, search: Search): Promise<RequestPage> {
+  return toPage(
+    await rowsOf(db, await planListQuery(db, caller, { ...search, limit: search.limit + 1 })),
+    search,
+    ({ updatedAt, seq }) => (search.changed ? [updatedAt, seq] : seq),
+    (row) =>
+      requestRow(
+        { ...row, estimatedTotal: { minor: row.estimatedTotal, currency: row.currency } },
+        { id: row.requesterId, name: row.requesterName },
+        { minor: row.total, currency: row.totalCurrency },
+      ),
+  );
+}
+
+const ChangePosition = z.tuple([sequence, sequence]);
+
+/** A request that changes meanwhile moves to the end, so paging skips none. Only the last page needs a new horizon. */
+async function listChanges(db: Database, caller: Caller, query: RequestQuery, since: Instant): Promise<RequestPage> {
+  const after = readCursor(query, ChangePosition) ?? [since, 0];
+  const upTo = (syncCursor: Instant) => findPage(db, caller, { ...query, changed: { after, syncCursor } });
+
+  const known = await readSyncCursor(db);
+  const settled = await upTo(known);
+  if (settled.nextCursor) return settled;
+
+  const syncCursor = await advanceSyncCursor(db, known);
+  const page = syncCursor === known ? settled : await upTo(syncCursor);
+  return page.nextCursor ? page : { ...page, nextUpdatedSince: toTimestamp(syncCursor) };
+}
+
+export function listRequests(db: Database, caller: Caller, query: RequestQuery): Promise<RequestPage> {
+  return query.updatedSince
+    ? listChanges(db, caller, query, Date.parse(query.updatedSince))
+    : findPage(db, caller, { ...query, before: readCursor(query, sequence) });
+}

@@ -1,0 +1,19 @@
+import { scopeOf, type Scope } from '@countersign/core';
+import { sql, type RawBuilder } from 'kysely';
+import type { Caller } from '../../company/caller';
+import type { Bindable } from '../../platform/database/prepared';
+
+/** Core's `isInScope` as a condition on `requests`. It uses no index, so it suits rows that were found some other way. */
+export function isVisible({ personId, preApprovers, reaches }: Bindable<Scope>): RawBuilder<boolean> {
+  const ways = [
+    sql`requests."requesterId" = ${personId}`,
+    ...reaches.map((reach) => sql`requests.reach = ${reach}`),
+    ...preApprovers.flatMap(({ id, departmentKey }) => [
+      sql`requests."departmentKey" = ${departmentKey}`,
+      sql`exists (select 1 from routings where routings."requestSeq" = requests.seq and "userId" = ${id})`,
+    ]),
+  ];
+  return sql`(${sql.join(ways, sql` or `)})`;
+}
+
+export const isVisibleTo = ({ person, company }: Caller) => isVisible(scopeOf(person, company));

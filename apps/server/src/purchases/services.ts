@@ -1,0 +1,42 @@
+import type { ActionContext, DecisionContext, Purchase, PurchaseUpdate, RuleData, Task } from '@countersign/core';
+import type { CompanySnapshot } from '../company/snapshot';
+import type { Database } from '../platform/database/database';
+import type { Platform } from '../platform/installation/platform';
+import type { Mailer } from '../platform/mail/mailer';
+import type { Workers } from '../platform/workers/jobs';
+
+/** A purchase as it is stored, with the data that the rules need. `seq` is its row's key. */
+export interface LoadedRequest {
+  seq: number;
+  purchase: Purchase;
+  data: RuleData & CompanySnapshot;
+}
+
+/** A purchase that was loaded for one person to read or to act on. */
+export type OpenRequest = LoadedRequest & ActionContext;
+
+/** A purchase that has just been saved, or whose approvers or rates have just changed. */
+export interface SavedChange extends PurchaseUpdate {
+  seq: number;
+  data: RuleData & CompanySnapshot;
+  tasks: readonly Task[];
+}
+
+/** Something that follows from a change to a purchase. It runs inside that change's transaction. */
+export type Reaction = (services: WriteServices, saved: SavedChange) => Promise<void>;
+
+/** The platform, and the parts of features that the wiring hands to the engine, which imports none itself. */
+export interface Services extends Platform {
+  reactions: readonly Reaction[];
+  /** Looks up the timeline, the budget and the warnings for a request's detail. */
+  decisionContext: (db: Database, request: OpenRequest) => Promise<DecisionContext>;
+  workers: Workers<JobContext>;
+}
+
+/** What a job has in a worker thread. */
+export type JobContext = Pick<Services, 'db' | 'reactions'>;
+
+/** The services that a change to the records needs. A worker thread or a restore can provide these too. */
+export interface WriteServices extends Pick<Services, 'db' | 'now' | 'publicUrl' | 'secretKey' | 'reactions'> {
+  mailer: Pick<Mailer, 'send'> | undefined;
+}

@@ -1,0 +1,67 @@
+import { caseless, type Audience, type Person } from '@countersign/core';
+import type { Database } from '../../platform/database/database';
+import { prepared, type Given } from '../../platform/database/prepared';
+import { bit, type Row } from '../../platform/database/tables';
+import type { Reaction } from '../services';
+
+type Routing = Row<'routings'>;
+
+const updateRoutings = prepared((query, seq: Given<number>, changes: Given<Partial<Routing>>) =>
+  query.updateTable('routings').set(changes).where('requestSeq', '=', seq),
+);
+
+export const addRoutings = prepared((query, routings: Given<Routing[]>) =>
+  query
+    .insertInto('routings')
+    .values(routings)
+    .onConflict((conflict) =>
+      conflict
+        .columns(['requestSeq', 'userId'])
+        .doUpdateSet((eb) => ({ fromElsewhere: eb.ref('excluded.fromElsewhere') })),
+    ),
+);
+
+/** Pre-approvers keep sight of every request that has ever waited for them in their own right, or that they decided as a deputy. */
+export const recordRouting: Reaction = async ({ db }, { seq, event, after, purchase: { stage, status } }) => {
+  // Once it is submitted again, it may come from another department.
+  if (event?.kind === 'resubmitted') await updateRoutings(db, seq, { stage, status, fromElsewhere: 1 });
+  else if (event?.kind !== 'submitted') await updateRoutings(db, seq, { stage, status });
+
+  const { task, people = [] } = after.find((assignment) => assignment.task.action === 'pre_approve') ?? {};
+  const deputy = event?.onBehalfOf && event.stage === 'pre_approval' ? event.actor : undefined;
+  const fromElsewhere = bit(typeof task?.department !== 'string');
+  const routed = deputy ? [deputy] : people.filter(({ onBehalfOf }) => !onBehalfOf);
+  const routings = routed.map(({ id }) => ({ requestSeq: seq, userId: id, fromElsewhere, stage, status }));
+  if (routings.length > 0) await addRoutings(db, routings);
+};
+
+/** For someone who is leaving a department, which will no longer show them what they were sent. */
+export async function keepRoutedVisible(db: Database, { id, department }: Person): Promise<void> {
+  await db.query
+    .updateTable('routings')
+    .set({ fromElsewhere: 1 })
+    .where('userId', '=', id)
+    .where(
+      'requestSeq',
+      'in',
+      db.query.selectFrom('requests').select('seq').where('departmentKey', '=', caseless(department)),
+    )
+    .execute();
+}
+
+const routingsOf = prepared((query, seq: Given<number>) =>
+  query.selectFrom('routings').select('userId').where('requestSeq', '=', seq),
+);
+
+export async function routedTo(db: Database, seq: number): Promise<string[]> {
+  return (await routingsOf(db, seq)).map(({ userId }) => userId);
+}
+
+export async function loadAudience(db: Database, requestId: string): Promise<Audience> {
+  const { seq, ...request } = await db.query
+    .selectFrom('requests')
+    .select(['seq', 'requesterId', 'departmentKey', 'reach'])
+    .where('id', '=', requestId)
+    .executeTakeFirstOrThrow();
+  return { ...request, routedTo: await routedTo(db, seq) };
+}

@@ -1,8 +1,0 @@
-import { isLoopback } from '../platform/loopback';
-
-/** Codes and tokens travel only over TLS, or without leaving this machine. */
-export function keepsSecrets(address = ''): boolean {
-  if (!URL.canParse(address)) return false;
-  const { protocol, hostname } = new URL(address);
-  return protocol === 'https:' || (protocol === 'http:' && isLoopback(hostname));
-}

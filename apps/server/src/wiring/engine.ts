@@ -1,0 +1,15 @@
+import { decisionContext } from '../features/requests/decision-context';
+import type { Database } from '../platform/database/database';
+import type { Platform } from '../platform/installation/platform';
+import { inThisThread } from '../platform/workers/jobs';
+import type { Services } from '../purchases/services';
+import { REACTIONS } from './reactions';
+
+/** What the engine is handed. Jobs run in this thread, unless the caller swaps in other workers. */
+export function engineParts(db: Database): Omit<Services, keyof Platform> {
+  return {
+    reactions: REACTIONS,
+    decisionContext: decisionContext,
+    workers: inThisThread({ db, reactions: REACTIONS }),
+  };
+}

@@ -1,0 +1,24 @@
+import { storeFigures } from '../features/figures/request-figures';
+import { recordStageStay } from '../features/figures/stage-times';
+import { notify } from '../features/notifications/notify';
+import { scoreSupplier } from '../features/suppliers/scores';
+import { recordWebhooks } from '../features/webhooks/events';
+import { indexForSearch } from '../purchases/listing/search-index';
+import type { Reaction } from '../purchases/services';
+import { recordRouting } from '../purchases/store/routings';
+import { appendToTimeline, recordDecision } from '../purchases/store/timeline';
+import { storeTasks } from '../purchases/tasks/task-store';
+
+// Those with running totals come last, since a total stays locked from its change until the commit.
+export const REACTIONS: Reaction[] = [
+  appendToTimeline,
+  recordDecision,
+  recordRouting,
+  indexForSearch,
+  recordStageStay,
+  scoreSupplier,
+  recordWebhooks,
+  storeTasks,
+  notify,
+  storeFigures,
+];

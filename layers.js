@@ -1,0 +1,25 @@
+// The order of the folders, from top to bottom. A folder imports only from those listed after it, type imports included.
+// `*` stands for the files that lie directly in the parent folder. ESLint enforces this.
+
+export const LAYERS = {
+  'apps/server/src': ['*', 'commands', 'wiring', 'operations', 'features', 'purchases', 'company', 'platform'],
+  'apps/server/src/operations': ['backup', 'verify', 'rebuild', 'doctor', 'monitoring', 'clean-up'],
+  'apps/server/src/features': [
+    ['requests', 'sourcing', 'orders', 'invoices', 'payments', 'dossier', 'reminders', 'reports', 'spreadsheets'],
+    ['setup', 'people', 'suppliers', 'cost-centres', 'exchange-rates', 'audit-log'],
+    ['sign-in', 'api-docs', 'api-keys', 'webhooks', 'administration'],
+    ['budgets', 'figures', 'documents', 'files', 'notifications'],
+  ].flat(),
+  'apps/server/src/features/documents': ['*', 'typesetting'],
+  'apps/server/src/purchases': ['actions', 'listing', 'store', 'tasks', '*'],
+  'apps/server/src/platform': ['installation', 'workers', 'mail', 'http', 'pages', 'database', '*'],
+  'apps/server/src/platform/database': ['*', 'migrations', 'dialects', 'tables'],
+
+  'packages/core/src': [
+    ['spreadsheets', 'reports', 'reminders', 'integrations', 'notifications', 'warnings', 'administration'],
+    ['workflow'],
+    ['evaluation', 'deliveries', 'finance', 'orders', 'approval', 'sourcing', 'requests', 'budgets'],
+    ['model', 'people', 'schemas', 'money', '*'],
+  ].flat(),
+  'packages/core/src/workflow': ['detail', '*'],
+};

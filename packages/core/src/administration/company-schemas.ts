@@ -1,0 +1,163 @@
+import Big from 'big.js';
+import * as z from 'zod';
+import { isTimeZone } from '../calendar';
+import type { Decimal } from '../money/money';
+import { flagParameter, Named, PageQuery, parameter, searchParameter } from '../schemas/common';
+import * as field from '../schemas/fields';
+import { sortedBy } from '../schemas/lists';
+
+const companyName = field.requiredLine(120, 'Enter the company’s name');
+const timeZone = field.line(60, 'Choose a time zone').refine(isTimeZone, 'Use a time zone such as Europe/Berlin');
+
+export const SetupInput = z.object({
+  company: companyName,
+  currency: field.currency,
+  timeZone,
+  adminName: field.requiredLine(120, 'Enter a name'),
+  adminEmail: field.email,
+});
+export type SetupInput = z.infer<typeof SetupInput>;
+
+export const Company = z.object({
+  name: z.string(),
+  address: z.string(),
+  /** Changes with the picture at `/company/logo`. Null while there is none. */
+  logoId: z.string().nullable(),
+  currency: z.string(),
+  timeZone: z.string(),
+  invoiceTolerancePercent: z.string(),
+  financialYearStartMonth: z.number(),
+  /** Above it, final approval takes two signatures. Null is off. */
+  secondApprovalAbove: z.string().nullable(),
+  /** Up to it, a single offer or one person in two roles raises no warning. */
+  warnAbove: z.string(),
+  /** Who hears of decisions that have waited five working days. */
+  escalateToId: z.string().nullable(),
+  /** What purchase orders say unless the buyer changes it. */
+  paymentTerms: z.string(),
+  version: z.number(),
+});
+export type Company = z.infer<typeof Company>;
+
+const MOST_LOGO_KB = 512;
+
+const MONTHS = 'Use a month from 1 to 12';
+
+export const CompanyChange = z
+  .strictObject(
+    {
+      name: companyName,
+      address: field.paragraph(400),
+      /** Null removes it. */
+      logo: z
+        .base64('Send a PNG or JPEG file in base64')
+        .max(Math.ceil((MOST_LOGO_KB * 1024) / 3) * 4, `A logo can be at most ${MOST_LOGO_KB} kB`)
+        .nullable(),
+      timeZone,
+      invoiceTolerancePercent: field.percent,
+      financialYearStartMonth: z.int(MONTHS).min(1, MONTHS).max(12, MONTHS),
+      secondApprovalAbove: field.notNegative('Enter an amount').nullable(),
+      warnAbove: field.notNegative('Enter an amount'),
+      escalateToId: field.id('Choose a person').nullable(),
+      paymentTerms: field.line(200),
+      version: field.version,
+    },
+    // A policy that was silently ignored would be believed to be in force.
+    { error: (issue) => (issue.code === 'unrecognized_keys' ? `${issue.keys.join(', ')} cannot be set` : undefined) },
+  )
+  .partial();
+export type CompanyChange = z.infer<typeof CompanyChange>;
+
+export const CostCentre = z.object({
+  id: z.string(),
+  code: z.string(),
+  name: z.string(),
+  department: z.string().nullable(),
+  /** This financial year's, in the company's currency. Null for people who are only requesters. */
+  budget: z.string().nullable(),
+  active: z.boolean(),
+  version: z.number(),
+});
+export type CostCentre = z.infer<typeof CostCentre>;
+
+export const CostCentreQuery = PageQuery.extend({
+  q: searchParameter,
+  active: flagParameter,
+  ...sortedBy('code', 'name', 'department', 'budget'),
+});
+export type CostCentreQuery = z.infer<typeof CostCentreQuery>;
+
+export const CostCentreInput = z.object({
+  code: field.requiredLine(60, 'Enter a code'),
+  name: field.requiredLine(120, 'Enter a name'),
+  department: field.clearable(field.line(80)),
+  budget: field.notNegative('Enter a budget').nullish(),
+  active: field.flag.optional(),
+});
+export type CostCentreInput = z.infer<typeof CostCentreInput>;
+
+export const CostCentreChange = CostCentreInput.extend({ version: field.version }).partial();
+export type CostCentreChange = z.infer<typeof CostCentreChange>;
+
+/** `rate` is how many units of `currency` one unit of the company's buys. */
+export const ExchangeRate = z.object({ currency: z.string(), rate: z.string(), updatedAt: z.string() });
+export type ExchangeRate = z.infer<typeof ExchangeRate>;
+
+export const RateQuery = PageQuery.extend({ q: searchParameter, ...sortedBy('currency', 'rate', 'updatedAt') });
+export type RateQuery = z.infer<typeof RateQuery>;
+
+export const CurrencyParameter = z.object({ currency: field.currency });
+
+export const RATE_DECIMALS = 12;
+
+export const RateInput = z.object({ rate: field.fine(field.positive('Enter a rate'), RATE_DECIMALS) });
+export type RateInput = z.infer<typeof RateInput>;
+
+/** With `replaces`, the rate as last seen or null for none, an edit made on stale data is refused. */
+export const RateChange = RateInput.extend({ replaces: field.decimal('Send the rate that you last loaded').nullish() });
+export type RateChange = z.infer<typeof RateChange>;
+
+export const RATE_JUMP_PERCENT = 10;
+
+/** A move this large is more often a slip, or a rate typed the wrong way round, than the market. */
+export function isRateJump(from: Decimal, to: Decimal): boolean {
+  return new Big(to).minus(from).abs().times(100).gt(new Big(from).times(RATE_JUMP_PERCENT));
+}
+
+export const AUDIT_SUBJECTS = [
+  'company',
+  'user',
+  'supplier',
+  'cost_centre',
+  'exchange_rate',
+  'delegation',
+  'api_key',
+  'webhook',
+] as const;
+
+const LANGUAGE_TAG = /^[a-z]{2,3}(-[A-Z][a-z]{3})?(-([A-Z]{2}|\d{3}))?$/;
+
+export const AuditQuery = PageQuery.extend({
+  /** Each of its words must be in the entry, either as stored or as the console shows it. */
+  q: searchParameter,
+  /** How amounts and days are written in `q`. */
+  locale: parameter(z.string().regex(LANGUAGE_TAG, 'Use a language tag such as en-GB')),
+  subject: parameter(z.enum(AUDIT_SUBJECTS)),
+  subjectId: parameter(field.line(60)),
+});
+export type AuditQuery = z.infer<typeof AuditQuery>;
+
+const auditedValues = z.record(z.string(), z.json());
+
+export const AuditEntry = z.object({
+  at: z.string(),
+  /** Null when it was done with the server's own command. */
+  actor: Named.nullable(),
+  subject: z.enum(AUDIT_SUBJECTS),
+  subjectId: z.string(),
+  subjectName: z.string(),
+  /** Only the fields that changed. Null for a new record. */
+  before: auditedValues.nullable(),
+  after: auditedValues,
+});
+export type AuditEntry = z.infer<typeof AuditEntry>;

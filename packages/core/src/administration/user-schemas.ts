@@ -1,0 +1,108 @@
+import * as z from 'zod';
+import { STAGES } from '../model/vocabulary';
+import { ROLES } from '../people/person';
+import { flagParameter, PageQuery, parameter, searchParameter } from '../schemas/common';
+import * as field from '../schemas/fields';
+import { sortedBy } from '../schemas/lists';
+
+export const User = z.object({
+  id: z.string(),
+  authSubject: z.string(),
+  name: z.string(),
+  email: z.string(),
+  /** Shown only to the person and to administrators. */
+  phone: z.string().nullable(),
+  department: z.string(),
+  roles: z.array(z.enum(ROLES)),
+  /** Null is unlimited. */
+  approvalLimit: z.string().nullable(),
+  currency: z.string(),
+  active: z.boolean(),
+  version: z.number(),
+});
+export type User = z.infer<typeof User>;
+
+export const Me = User.extend({
+  company: z.object({ name: z.string(), currency: z.string(), timeZone: z.string(), today: z.string() }),
+});
+export type Me = z.infer<typeof Me>;
+
+export const UserQuery = PageQuery.extend({
+  q: searchParameter,
+  active: flagParameter,
+  role: parameter(z.enum(ROLES)),
+  ...sortedBy('name', 'department', 'approvalLimit'),
+});
+export type UserQuery = z.infer<typeof UserQuery>;
+
+export const UserInput = z.object({
+  name: field.requiredLine(120, 'Enter a name'),
+  email: field.email,
+  phone: field.clearable(field.line(30).regex(/^(\+?[\d ()./-]{5,})?$/, 'This is not a phone number')),
+  department: field.line(80).optional(),
+  roles: field
+    .list(z.enum(ROLES, `Use ${ROLES.join(', ')}`), 20, {
+      missing: 'Give a list of roles',
+      tooMany: 'Name each role once',
+    })
+    .refine((chosen) => chosen.length > 0, 'Choose at least one role')
+    .transform((chosen) => ROLES.filter((role) => chosen.includes(role)))
+    .optional(),
+  approvalLimit: field.notNegative('Enter a limit').nullish(),
+  currency: field.currency.optional(),
+  active: field.flag.optional(),
+});
+export type UserInput = z.infer<typeof UserInput>;
+
+/** With `version`, an edit made on stale data is refused. */
+export const UserChange = UserInput.extend({ version: field.version }).partial();
+export type UserChange = z.infer<typeof UserChange>;
+
+/** How many there are, and the oldest few. */
+export const SomeRequests = z.object({
+  total: z.number(),
+  items: z.array(
+    z.object({
+      id: z.string(),
+      number: z.string(),
+      title: z.string(),
+      stage: z.enum(STAGES),
+      /** In the preview of a change: why it would be stuck. */
+      reason: z.string().optional(),
+      /** The stage at which it would get stuck, if that is not at once. */
+      stuckLaterAt: z.enum(STAGES).optional(),
+    }),
+  ),
+});
+export type SomeRequests = z.infer<typeof SomeRequests>;
+
+export const UserActivity = z.object({
+  sessions: z.number(),
+  lastActiveAt: z.string().nullable(),
+  /** When the mail server last took a welcome mail. */
+  welcomedAt: z.string().nullable(),
+  /** Why the latest welcome mail failed, if it did. */
+  welcomeProblem: z.string().nullable(),
+  waiting: SomeRequests,
+});
+export type UserActivity = z.infer<typeof UserActivity>;
+
+export const MOST_WELCOMES = 2000;
+
+/** `'new'` is everyone active who was never welcomed, is not signed in and has raised no request. */
+export const WelcomeInput = z.object({
+  to: z.union(
+    [
+      z.literal('new'),
+      field.list(field.id(), MOST_WELCOMES, {
+        missing: 'Give a list of ids',
+        tooMany: `Name at most ${MOST_WELCOMES} people`,
+      }),
+    ],
+    'Give a list of ids, or “new”',
+  ),
+});
+export type WelcomeInput = z.infer<typeof WelcomeInput>;
+
+export const Welcomed = z.object({ sent: z.number().describe('How many mails are on their way') });
+export type Welcomed = z.infer<typeof Welcomed>;

@@ -1,0 +1,69 @@
+import type { Guard } from '../model/action-context';
+import type { CommentInput } from '../model/action-inputs';
+import { actionResult, type Effect } from '../model/action-result';
+import { ratesToKeep } from '../model/approval-rates';
+import { requireComment } from '../model/input-checks';
+import { selectedOffer, totalOf } from '../model/purchase';
+import { toAmount } from '../money/money';
+import type { CheckResult } from '../refusal';
+import { closedInvitations } from '../sourcing/invitations';
+import { aboutOffer, checkUsable, declined, offersAfterChoosing } from '../sourcing/offer-actions';
+import { authorityUsed } from './approval-limit';
+import type { DecisionInput } from './schemas';
+import { checkMaySign, firstOfTwo, selectionToSign } from './second-signature';
+
+export function checkDecisionComment({ outcome, comment }: DecisionInput): CheckResult {
+  if (outcome === 'approved') return undefined;
+  return requireComment(comment, outcome === 'rejected' ? 'Add a comment to reject' : 'Add a comment to return');
+}
+
+export const preApprove: Effect<CommentInput> = ({ purchase }, { comment }) =>
+  actionResult(
+    { kind: 'pre_approved', comment, amount: toAmount(purchase.estimatedTotal) },
+    { stage: 'offer', reachedOffer: true },
+  );
+
+export const reject: Effect<CommentInput> = ({ purchase }, { comment }) =>
+  checkDecisionComment({ outcome: 'rejected', comment }) ??
+  actionResult({ kind: 'rejected', comment, amount: toAmount(totalOf(purchase)) }, { status: 'rejected' });
+
+export const sendBack: Effect<CommentInput> = ({ purchase }, { comment }) =>
+  checkDecisionComment({ outcome: 'returned', comment }) ??
+  actionResult(
+    { kind: 'returned', comment, amount: toAmount(totalOf(purchase)) },
+    {
+      stage: 'request',
+      status: 'draft',
+      selectedOfferId: null,
+      firstSignatures: [],
+      offers: purchase.offers.map(declined),
+      invitations: closedInvitations(purchase),
+    },
+  );
+
+export const maySignSelection: Guard = (context) => checkMaySign(context, selectionToSign(context.purchase));
+
+export const selectionStillUsable: Guard = ({ purchase, data }) => checkUsable(selectedOffer(purchase), data);
+
+export const finalApprove: Effect<CommentInput> = (context, { comment }) => {
+  const { purchase, actor, data } = context;
+  const offer = selectedOffer(purchase);
+  const signed = { comment, authority: authorityUsed(actor, offer.amount, data), ...aboutOffer(offer, data) };
+  const firstSignature = firstOfTwo(context, selectionToSign(purchase));
+  if (firstSignature) return actionResult({ kind: 'first_signed', ...signed }, { firstSignatures: [firstSignature] });
+
+  const tolerancePercent = data.invoiceTolerancePercent;
+  return actionResult(
+    { kind: 'approved', ...signed, tolerancePercent },
+    {
+      stage: 'delivery',
+      status: 'approved',
+      firstSignatures: [],
+      approvedOn: data.today,
+      tolerancePercent,
+      financeId: data.newId(),
+      offers: offersAfterChoosing(offer, purchase, data),
+      approvalRates: ratesToKeep(purchase, data),
+    },
+  );
+};

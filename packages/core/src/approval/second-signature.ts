@@ -1,0 +1,45 @@
+import type { ActionContext, CompanyData } from '../model/action-context';
+import { selectedOffer, type Purchase, type Signature, type ToSign } from '../model/purchase';
+import { convert } from '../money/exchange';
+import { money, type Money } from '../money/money';
+import { actingName, representedIds } from '../people/deputies';
+import { refuse, type CheckResult } from '../refusal';
+import { checkLimit } from './approval-limit';
+
+/** With no rate to compare by, two are needed. */
+export function needsTwoSignatures(amount: Money, { secondApprovalAbove, currency, rates }: CompanyData): boolean {
+  if (secondApprovalAbove === null) return false;
+  const converted = convert(amount, currency, rates);
+  return !converted || converted.minor > money(secondApprovalAbove, currency).minor;
+}
+
+export function selectionToSign(purchase: Purchase): ToSign {
+  return { kind: 'approval', total: selectedOffer(purchase).amount };
+}
+
+/** The signature that stands for it while a second one is needed. */
+export function awaitingSecond(purchase: Purchase, { kind, total }: ToSign, data: CompanyData): Signature | undefined {
+  const first = purchase.firstSignatures.find((each) => each.kind === kind && each.total.minor === total.minor);
+  return first && needsTwoSignatures(total, data) ? first : undefined;
+}
+
+/** Those who cannot give the second signature, because the first was theirs or in their name. */
+export function signedBy(purchase: Purchase, toSign: ToSign, data: CompanyData): string[] {
+  const first = awaitingSecond(purchase, toSign, data);
+  return first ? representedIds(first.by) : [];
+}
+
+export function checkMaySign({ purchase, actor, data }: ActionContext, toSign: ToSign): CheckResult {
+  const signers = signedBy(purchase, toSign, data);
+  if (signers.includes(actor.id)) return refuse('already_signed');
+  if (representedIds(actor).some((id) => signers.includes(id)))
+    return refuse('already_signed', { message: 'The person you stand in for has already signed' });
+  return checkLimit(actor, toSign.total, data.rates);
+}
+
+/** The actor's signature, if it is only the first of two. */
+export function firstOfTwo({ purchase, actor, data }: ActionContext, toSign: ToSign): Signature | undefined {
+  const { kind, total } = toSign;
+  if (!needsTwoSignatures(total, data) || awaitingSecond(purchase, toSign, data)) return undefined;
+  return { kind, total, by: actingName(actor), at: data.now };
+}

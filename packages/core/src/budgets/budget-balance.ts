@@ -1,0 +1,118 @@
+import type { Day } from '../calendar';
+import type { CompanyData } from '../model/action-context';
+import { netOf, type Offer, type Purchase } from '../model/purchase';
+import { convert } from '../money/exchange';
+import { money, subtract, sum, toDecimal, type Decimal } from '../money/money';
+import type { Period } from '../periods';
+import type { Budget, NamedBudget, RequestBudget } from './schemas';
+
+/** Minor units of one currency. What is spent or committed stays in a foreign one only while it has no rate. */
+export interface BudgetUse {
+  currency: string;
+  spent: number;
+  committed: number;
+  pending: number;
+}
+
+function byCurrency(uses: readonly BudgetUse[]): BudgetUse[] {
+  const sums = new Map<string, BudgetUse>();
+  for (const { currency, spent, committed, pending } of uses) {
+    const total = sums.get(currency) ?? { currency, spent: 0, committed: 0, pending: 0 };
+    total.spent += spent;
+    total.committed += committed;
+    total.pending += pending;
+    sums.set(currency, total);
+  }
+  return [...sums.values()].sort((a, b) => a.currency.localeCompare(b.currency));
+}
+
+/**
+ * Undecided requests have no fixed rate yet, so they count at today's. Nothing more can be charged to a `closed`
+ * budget, which therefore shrinks to what is used.
+ */
+export function budgetBalance(
+  amount: number | null,
+  uses: readonly BudgetUse[],
+  company: Pick<CompanyData, 'currency' | 'rates'>,
+  closed = false,
+): Budget {
+  const total = { currency: company.currency, spent: 0, committed: 0, pending: 0 };
+  const unrated: BudgetUse[] = [];
+  for (const use of byCurrency(uses)) {
+    const pending = convert({ minor: use.pending, currency: use.currency }, company.currency, company.rates);
+    total.pending += pending?.minor ?? 0;
+    if (use.currency === company.currency) Object.assign(total, { spent: use.spent, committed: use.committed });
+    else unrated.push({ ...use, pending: pending ? 0 : use.pending });
+  }
+
+  const written = (minor: number, currency = company.currency) => toDecimal({ minor, currency });
+  const view = ({ currency, spent, committed, pending }: BudgetUse) => ({
+    currency,
+    spent: written(spent, currency),
+    committed: written(committed, currency),
+    pending: written(pending, currency),
+  });
+  const used = total.spent + total.committed;
+  const withdrawn = closed && amount !== null ? Math.max(0, amount - used) : 0;
+  return {
+    ...view(total),
+    amount: amount === null ? null : written(amount - withdrawn),
+    left: amount === null ? null : written(amount - withdrawn - used),
+    withdrawn: withdrawn > 0 ? written(withdrawn) : null,
+    unrated: unrated.filter((use) => use.spent !== 0 || use.committed !== 0 || use.pending !== 0).map(view),
+  };
+}
+
+/** Deactivating a cost centre closes its budget, but changes no year that has ended. */
+export function isBudgetClosed(active: boolean, year: Period, today: Day): boolean {
+  return !active && year.to >= today;
+}
+
+function addUp<Figure extends string>(
+  parts: readonly Record<Figure, Decimal | null>[],
+  figure: Figure,
+  currency: string,
+): Decimal {
+  const amounts = parts.map((part) => money(part[figure] ?? '0', currency));
+  return toDecimal(sum(amounts, currency));
+}
+
+const addUpUses = (parts: Readonly<Budget['unrated']>, currency: string) => ({
+  currency,
+  spent: addUp(parts, 'spent', currency),
+  committed: addUp(parts, 'committed', currency),
+  pending: addUp(parts, 'pending', currency),
+});
+
+/** Each figure is the sum of the parts' own, so what is spent without a budget takes nothing from what others have left. */
+export function sumBudgets(budgets: readonly Budget[], currency: string): Budget {
+  const whereSet = (figure: 'amount' | 'left' | 'withdrawn') =>
+    budgets.some((budget) => budget[figure] !== null) ? addUp(budgets, figure, currency) : null;
+  const unrated = budgets.flatMap((budget) => budget.unrated);
+  const unratedIn = (foreign: string) => unrated.filter((use) => use.currency === foreign);
+  const foreignCurrencies = [...new Set(unrated.map((use) => use.currency))].sort();
+  return {
+    ...addUpUses(budgets, currency),
+    amount: whereSet('amount'),
+    left: whereSet('left'),
+    withdrawn: whereSet('withdrawn'),
+    unrated: foreignCurrencies.map((foreign) => addUpUses(unratedIn(foreign), foreign)),
+  };
+}
+
+/** An undecided purchase counts by this offer, or by its estimate while there is none. */
+export function budgetWith(
+  purchase: Purchase,
+  budget: NamedBudget,
+  { currency, rates }: CompanyData,
+  offer?: Offer,
+): RequestBudget {
+  const own = offer ? netOf(offer) : purchase.estimatedTotal;
+  const share = purchase.status === 'pending' ? convert(own, currency, rates) : null;
+  return {
+    ...budget,
+    thisRequest: share && toDecimal(share),
+    leftAfter: share && toDecimal(subtract(money(budget.left, currency), share)),
+    missingRate: purchase.status === 'pending' && !share ? own.currency : null,
+  };
+}

@@ -1,0 +1,113 @@
+import { endAcceptances, withLapsedDecisions } from '../finance/acceptances';
+import type { Guard } from '../model/action-context';
+import type { CommentInput } from '../model/action-inputs';
+import { actionResult, type Effect } from '../model/action-result';
+import { checkVoidReason, entryDays, hasRoomFor, hasRoomToCorrect, newEntry } from '../model/entries';
+import { checkEntryDate, requireComment, type EntryDays } from '../model/input-checks';
+import { itemOf, notVoided, replacing, type Delivery, type Purchase } from '../model/purchase';
+import {
+  afterReceiving,
+  goodsReceived,
+  lineProgress,
+  outstandingQty,
+  shareReceived,
+  surplusQty,
+  type LineProgress,
+} from '../orders/goods-received';
+import { invalid, refuse, type CheckResult } from '../refusal';
+import type { DeliveryInput } from './schemas';
+
+function checkLineIds(soFar: readonly LineProgress[], { lines }: DeliveryInput): CheckResult {
+  const unused = new Set(soFar.map(({ id }) => id));
+  const stray = lines.findIndex(({ lineId }) => !unused.delete(lineId));
+  return stray < 0 ? undefined : invalid(`lines.${stray}.lineId`, 'Name each of the request’s own lines at most once');
+}
+
+function checkQuantities(soFar: readonly LineProgress[], { lines, status, comment }: DeliveryInput): CheckResult {
+  const arriving = new Set(lines.filter(({ receivedQty }) => receivedQty !== '0').map(({ lineId }) => lineId));
+  if (status === 'partial' && arriving.size === 0) return invalid('lines', 'Enter what arrived');
+
+  const progress = afterReceiving(soFar, lines);
+  if (progress.some((line) => arriving.has(line.id) && surplusQty(line) !== '0')) {
+    return requireComment(comment, 'Say why more arrived than was ordered');
+  }
+  if (status === 'complete' && progress.some((line) => outstandingQty(line) !== '0')) {
+    return requireComment(comment, 'Say why the rest will not come');
+  }
+  return undefined;
+}
+
+export function checkDelivery(soFar: readonly LineProgress[], input: DeliveryInput, days: EntryDays): CheckResult {
+  return (
+    checkEntryDate('deliveredOn', input.deliveredOn, days, input.backdated) ??
+    checkLineIds(soFar, input) ??
+    checkQuantities(soFar, input)
+  );
+}
+
+export const deliveryIsOpen: Guard = ({ purchase }) => {
+  if (purchase.stage === 'delivery' || purchase.deliveryReopened) return undefined;
+  return refuse('wrong_stage', { message: 'The delivery is complete. To correct it, void the wrong entry first' });
+};
+
+/** Whether a correction has brought more goods than there were when the delivery was last completed. */
+function bringsMoreGoods(purchase: Purchase, deliveries: readonly Delivery[]): boolean {
+  const last = purchase.deliveries.findLastIndex(({ status }) => status === 'complete');
+  const completedAt = purchase.deliveries[last]?.recordedAt;
+  if (completedAt === undefined) return false;
+  const then = purchase.deliveries
+    .filter(({ voidedAt }, index) => index <= last && (voidedAt ?? completedAt) >= completedAt)
+    .map((delivery) => ({ ...delivery, voidedAt: null }));
+  const valueOf = (some: readonly Delivery[]) => goodsReceived({ ...purchase, deliveries: some }).value.minor;
+  return valueOf(deliveries) > valueOf(then);
+}
+
+export const recordDelivery: Effect<DeliveryInput> = (context, input) => {
+  const { purchase } = context;
+  const refusal = checkDelivery(lineProgress(purchase), input, entryDays(context));
+  if (refusal) return refusal;
+
+  const { deliveredOn, noteNumber, status, lines, comment = null } = input;
+  const delivery: Delivery = { ...newEntry(context), deliveredOn, noteNumber, status, lines, comment };
+  const deliveries = [...purchase.deliveries, delivery];
+  const about = { itemId: delivery.id, subject: noteNumber || undefined, comment };
+  const isShort = shareReceived({ ...purchase, deliveries }).lt(1);
+  // When finance said that no more invoices would come, it did not know of these goods.
+  const received = {
+    deliveries,
+    ...(purchase.invoicingClosedOn && bringsMoreGoods(purchase, deliveries) && { invoicingClosedOn: null }),
+  };
+  if (status === 'partial') {
+    const isPutRight = !isShort && notVoided(deliveries).some((each) => each.status === 'complete');
+    const set = withLapsedDecisions(purchase, {
+      ...received,
+      deliveryReopened: purchase.deliveryReopened && !isPutRight,
+    });
+    // There is always room for the complete one, as nothing else ends the wait for the goods.
+    return hasRoomFor('deliveries')(context) ?? actionResult({ kind: 'part_delivered', ...about }, set);
+  }
+
+  // Approvers signed for more goods than these.
+  const unsigned = isShort && { acceptances: endAcceptances(purchase, () => true), firstSignatures: [] };
+  const stage = purchase.stage === 'delivery' ? 'finance' : purchase.stage;
+  return actionResult(
+    { kind: 'delivered', ...about },
+    withLapsedDecisions(purchase, { ...received, stage, deliveryReopened: false, ...unsigned }),
+  );
+};
+
+/** After the Delivery stage, a void must leave room for the entry that puts it right. */
+export const canBeEnteredAgain: Guard = (context) =>
+  context.purchase.stage === 'delivery' ? undefined : hasRoomToCorrect('deliveries')(context);
+
+export const voidDelivery: Effect<CommentInput> = ({ purchase, data, itemId }, { comment }) => {
+  const delivery = { ...itemOf(purchase.deliveries, itemId), voidedAt: data.now };
+  const set = { deliveries: replacing(purchase.deliveries, delivery), deliveryReopened: purchase.stage !== 'delivery' };
+  return (
+    checkVoidReason(comment) ??
+    actionResult(
+      { kind: 'delivery_voided', itemId, subject: delivery.noteNumber || undefined, comment },
+      withLapsedDecisions(purchase, set),
+    )
+  );
+};

@@ -1,0 +1,73 @@
+import { authorityUsed } from '../approval/approval-limit';
+import { checkMaySign, firstOfTwo } from '../approval/second-signature';
+import type { ActionContext, Guard } from '../model/action-context';
+import type { CommentInput } from '../model/action-inputs';
+import { actionResult, type ActionResult, type Effect } from '../model/action-result';
+import { requireComment } from '../model/input-checks';
+import type { Acceptance } from '../model/purchase';
+import { SIGNINGS, type AcceptanceKind } from '../model/vocabulary';
+import { toAmount } from '../money/money';
+import { goodsReceived } from '../orders/goods-received';
+import { refuse, type CheckResult, type Refusal } from '../refusal';
+import { invoiceRecorders } from './acceptances';
+import { withSettlement } from './close-finance';
+import { bills } from './open-invoices';
+import { findExcess, type Excess } from './payable';
+
+const SENTENCES: Record<AcceptanceKind, { nothingToAccept: string; sayWhy: string }> = {
+  overrun: { nothingToAccept: 'No payment is held by an overrun', sayWhy: 'Say why the higher total is right' },
+  early: {
+    nothingToAccept: 'No invoice is waiting for goods',
+    sayWhy: 'Say why this may be paid before the goods arrive',
+  },
+  loss: {
+    nothingToAccept: 'No paid invoice is for goods that never came',
+    sayWhy: 'Say why the money will not come back',
+  },
+};
+
+export function checkAcceptanceReason(kind: AcceptanceKind, { comment }: CommentInput): CheckResult {
+  return requireComment(comment, SENTENCES[kind].sayWhy);
+}
+
+function checkNotOwnEntry({ purchase, actor }: ActionContext): CheckResult {
+  const recorders = invoiceRecorders(purchase);
+  if (recorders.includes(actor.id)) return refuse('own_entry');
+  if (!actor.onBehalfOf || !recorders.includes(actor.onBehalfOf.id)) return undefined;
+  return refuse('own_entry', { message: 'The person you stand in for recorded an invoice on this request' });
+}
+
+function sign(context: ActionContext, excess: Excess, { comment }: CommentInput): ActionResult {
+  const { purchase, actor, data } = context;
+  const { kind, total } = excess;
+  const signed = { comment, amount: toAmount(total), authority: authorityUsed(actor, total, data) };
+  const others = purchase.firstSignatures.filter((signature) => signature.kind !== kind);
+  const first = firstOfTwo(context, excess);
+  if (first) {
+    const askedFor = kind === 'overrun' ? purchase.askedFor : kind;
+    return actionResult({ kind: SIGNINGS[kind].first, ...signed }, { firstSignatures: [...others, first], askedFor });
+  }
+
+  const { share, moreMayCome } = goodsReceived(purchase);
+  const invoiceIds = bills(purchase.invoices).map(({ id }) => id);
+  const orderShare = moreMayCome ? '1' : share.toFixed();
+  const acceptance: Acceptance = { kind, total, orderShare, invoiceIds, paidWhenEnded: null };
+  return actionResult(
+    { kind: SIGNINGS[kind].last, ...signed, invoiceIds },
+    withSettlement(purchase, { acceptances: [...purchase.acceptances, acceptance], firstSignatures: others }),
+  );
+}
+
+/** The checks and the effect of accepting one kind of excess. It grants nothing of the other kinds. */
+export function accepting(kind: AcceptanceKind): { when: Guard; guards: Guard[]; effect: Effect<CommentInput> } {
+  function withExcess<Result>({ purchase }: ActionContext, judge: (excess: Excess) => Result): Result | Refusal {
+    const excess = findExcess(purchase, kind);
+    return excess ? judge(excess) : refuse('no_overrun', { message: SENTENCES[kind].nothingToAccept });
+  }
+  return {
+    when: (context) => withExcess(context, () => undefined),
+    guards: [checkNotOwnEntry, (context) => withExcess(context, (excess) => checkMaySign(context, excess))],
+    effect: (context, input) =>
+      checkAcceptanceReason(kind, input) ?? withExcess(context, (excess) => sign(context, excess, input)),
+  };
+}

@@ -1,0 +1,47 @@
+import type { Guard } from '../model/action-context';
+import type { CommentInput } from '../model/action-inputs';
+import { actionResult, type Effect } from '../model/action-result';
+import { requireComment } from '../model/input-checks';
+import type { Purchase } from '../model/purchase';
+import type { AskKind } from '../model/vocabulary';
+import { toAmount } from '../money/money';
+import { goodsReceived } from '../orders/goods-received';
+import { refuse, type CheckResult } from '../refusal';
+import { payableOf } from './payable';
+
+/** While goods may still come, finance can ask for an early release. Afterwards it can ask that a loss be accepted. */
+const askKindOf = (purchase: Purchase): AskKind => (goodsReceived(purchase).moreMayCome ? 'early' : 'loss');
+
+const askableExcess = (purchase: Purchase) => payableOf(purchase).excesses.find(({ kind }) => kind !== 'overrun');
+
+export const somethingToAsk: Guard = ({ purchase }) => {
+  const excess = askableExcess(purchase);
+  if (!excess) return refuse('no_overrun', { message: 'There is no early payment or loss to ask about' });
+  return excess.waitsForApprover ? refuse('already_asked') : undefined;
+};
+
+export const somethingAsked: Guard = ({ purchase }) => (purchase.askedFor ? undefined : refuse('nothing_asked'));
+
+export function checkAskReason({ comment }: CommentInput): CheckResult {
+  return requireComment(comment, 'Say why');
+}
+
+function askResult(purchase: Purchase, outcome: 'asked' | 'withdrawn' | 'declined', { comment }: CommentInput) {
+  const kind = askKindOf(purchase);
+  const total = askableExcess(purchase)?.total;
+  return actionResult(
+    { kind: `${kind === 'early' ? 'release' : 'loss'}_${outcome}`, comment, amount: total && toAmount(total) },
+    {
+      askedFor: outcome === 'asked' ? kind : null,
+      firstSignatures: purchase.firstSignatures.filter((signature) => signature.kind !== kind),
+    },
+  );
+}
+
+export const askApprover: Effect<CommentInput> = ({ purchase }, input) =>
+  checkAskReason(input) ?? askResult(purchase, 'asked', input);
+
+export const withdrawAsk: Effect<CommentInput> = ({ purchase }, input) => askResult(purchase, 'withdrawn', input);
+
+export const declineAsk: Effect<CommentInput> = ({ purchase }, input) =>
+  checkAskReason(input) ?? askResult(purchase, 'declined', input);

@@ -1,0 +1,46 @@
+import type { Guard } from '../model/action-context';
+import type { CommentInput } from '../model/action-inputs';
+import { actionResult, type Effect } from '../model/action-result';
+import { requireComment } from '../model/input-checks';
+import { isPastFinance, type Purchase } from '../model/purchase';
+import { refuse, type CheckResult } from '../refusal';
+import { withLapsedDecisions } from './acceptances';
+import { invoiceBalance } from './invoice-balance';
+import { findExcess } from './payable';
+import { uninvoicedRest } from './uninvoiced';
+
+function checkSettled(purchase: Purchase): CheckResult {
+  if (invoiceBalance(purchase).outstanding.minor !== 0) return refuse('balance_open');
+  const loss = findExcess(purchase, 'loss');
+  const remedy = 'Record a credit note and the refund, or ask a final approver to accept the loss';
+  return loss && refuse('balance_open', { message: `${loss.reason} ${remedy}` });
+}
+
+/** A change that settles the invoices ends the Finance stage. Voiding never does: the right entry is yet to come. */
+export function withSettlement(purchase: Purchase, change: Partial<Purchase>): Partial<Purchase> {
+  const set = withLapsedDecisions(purchase, change);
+  const after = { ...purchase, ...set };
+  const awaitsInvoice = invoiceBalance(after).status === 'awaiting_invoice' && !after.invoicingClosedOn;
+  const ends = purchase.stage === 'finance' && !awaitsInvoice && !checkSettled(after);
+  return ends ? { ...set, stage: 'evaluation' } : set;
+}
+
+export const canBeClosed: Guard = ({ purchase }) => {
+  if (!isPastFinance(purchase)) return checkSettled(purchase);
+  if (uninvoicedRest(purchase).minor > 0) return undefined;
+  return refuse('wrong_stage', { message: 'No further invoice is expected' });
+};
+
+export function checkClosingReason({ comment }: CommentInput): CheckResult {
+  return requireComment(comment, 'Say why no further invoice will come');
+}
+
+export const closeFinance: Effect<CommentInput> = ({ purchase, data }, { comment }) =>
+  checkClosingReason({ comment }) ??
+  actionResult(
+    { kind: 'finance_closed', comment },
+    {
+      stage: isPastFinance(purchase) ? purchase.stage : 'evaluation',
+      invoicingClosedOn: purchase.invoicingClosedOn ?? data.today,
+    },
+  );

@@ -1,0 +1,31 @@
+import Big from 'big.js';
+import type { Decimal } from '../money/money';
+import * as field from '../schemas/fields';
+import { InvoiceInput, PaymentInput } from './input-schemas';
+
+const signed = (amount: Decimal, negative: boolean) => (negative ? new Big(0).minus(amount).toFixed() : amount);
+
+/** People type a credit note's amounts as positive numbers, and say that it is one. */
+export const TypedInvoice = InvoiceInput.extend({
+  credit: field.flag,
+  invoiceAmount: field.positive('Enter the amount'),
+  recoverableTax: field.notNegative('Enter the tax').nullish(),
+  sharedTotal: field.positive('Enter the total of the whole invoice').nullish(),
+}).transform(({ credit, invoiceAmount, recoverableTax, sharedTotal, ...invoice }): InvoiceInput => ({
+  ...invoice,
+  invoiceAmount: signed(invoiceAmount, credit),
+  recoverableTax: recoverableTax && signed(recoverableTax, credit),
+  sharedTotal: sharedTotal && signed(sharedTotal, credit),
+}));
+
+/** Likewise a refund. A payment that is typed always names its invoices. */
+export const TypedPayment = PaymentInput.extend({
+  refund: field.flag,
+  amount: field.positive('Enter the amount'),
+})
+  .refine(({ refund, invoiceIds = [] }) => refund || invoiceIds.length > 0, {
+    path: ['invoiceIds'],
+    error: 'Tick the invoices that this pays',
+    when: () => true,
+  })
+  .transform(({ refund, amount, ...payment }): PaymentInput => ({ ...payment, amount: signed(amount, refund) }));

@@ -1,0 +1,29 @@
+import { expect, test } from 'vitest';
+import { money } from '../money/money';
+import { amountToSettle, isRefundDue, matchGaps, settlesBalance, sharePaid } from './open-balance';
+
+const finance = (invoiceAmount, paid, outstanding) => ({ currency: 'EUR', invoiceAmount, paid, outstanding });
+const open = finance('1000.00', '600.00', '400.00');
+const overpaid = finance('500.00', '600.00', '-100.00');
+
+test('a balance is settled by exactly what is outstanding, in either direction', () => {
+  expect([open, overpaid].map(isRefundDue)).toEqual([false, true]);
+  expect([open, overpaid].map(amountToSettle)).toEqual([money('400', 'EUR'), money('100', 'EUR')]);
+  expect(['400', '399.99', '-400'].map((amount) => settlesBalance(amount, open))).toEqual([true, false, false]);
+  expect(settlesBalance('-100', overpaid)).toBe(true);
+});
+
+test('the share paid stays between 0 and 1', () => {
+  expect([finance('0.00', '0.00', '0.00'), open, overpaid].map(sharePaid)).toEqual([0, 0.6, 1]);
+});
+
+test('order, receipt and invoices are matched', () => {
+  expect(matchGaps({ ...open, approved: '900.00', received: '750.00' })).toEqual({
+    undelivered: money('150', 'EUR'),
+    overInvoiced: money('100', 'EUR'),
+  });
+  expect(matchGaps({ ...open, approved: '1000.00', received: '1000.00' })).toEqual({
+    undelivered: null,
+    overInvoiced: null,
+  });
+});

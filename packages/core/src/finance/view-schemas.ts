@@ -1,0 +1,83 @@
+import * as z from 'zod';
+import { Signatures } from '../approval/schemas';
+import { ACCEPTANCE_KINDS, FINANCE_STATUSES, ITEM_ACTIONS } from '../model/vocabulary';
+import { buttonsNamed } from '../schemas/buttons';
+
+export const InvoiceView = z.object({
+  id: z.string(),
+  invoiceNumber: z.string(),
+  invoiceAmount: z.string(),
+  recoverableTax: z.string().nullable(),
+  issuedOn: z.string(),
+  dueDate: z.string(),
+  /** The invoice that a credit note is for, if it names one. */
+  creditsInvoiceId: z.string().nullable(),
+  /** The sum of the credit notes that name it. */
+  credited: z.string(),
+  /** What payments and credit notes have left of it. */
+  outstanding: z.string(),
+  sharedInvoice: z.boolean(),
+  /** The total of an invoice that covers several orders. */
+  sharedTotal: z.string().nullable(),
+  voided: z.boolean(),
+  actions: buttonsNamed(ITEM_ACTIONS.invoices),
+});
+export type InvoiceView = z.infer<typeof InvoiceView>;
+
+export const PaymentView = z.object({
+  id: z.string(),
+  financeId: z.string(),
+  paidOn: z.string(),
+  amount: z.string(),
+  reference: z.string(),
+  invoiceIds: z.array(z.string()),
+  voided: z.boolean(),
+  actions: buttonsNamed(ITEM_ACTIONS.payments),
+});
+export type PaymentView = z.infer<typeof PaymentView>;
+
+/** Money that is invoiced or paid beyond what the goods and the signatures cover. */
+export const ExcessView = z.object({
+  kind: z.enum(ACCEPTANCE_KINDS),
+  /** What is held back or, for a loss, what was paid for nothing. */
+  amount: z.string(),
+  /** What an approver would sign for. */
+  total: z.string(),
+  reason: z.string(),
+  waitsForApprover: z.boolean(),
+  /** Null unless accepting it takes two. */
+  signatures: Signatures.nullable(),
+});
+export type ExcessView = z.infer<typeof ExcessView>;
+
+export const FinanceView = z.object({
+  id: z.string(),
+  requestId: z.string(),
+  invoiceNumber: z.string().nullable(),
+  invoiceAmount: z.string(),
+  dueDate: z.string().nullable(),
+  /** The due date of the first invoice that is not covered yet. */
+  nextDueDate: z.string().nullable(),
+  status: z.enum(FINANCE_STATUSES),
+  currency: z.string(),
+  approved: z.string(),
+  /** The approved amount times the share delivered so far, or 0 where that cannot be valued. */
+  received: z.string(),
+  /** False for a short delivery where a line is estimated at 0. */
+  canBeValued: z.boolean(),
+  /** The one that was in force at final approval. */
+  tolerancePercent: z.string(),
+  paid: z.string(),
+  /** Below 0 when a refund is due. */
+  outstanding: z.string(),
+  /** What may be paid now. */
+  payable: z.string(),
+  /** After the delivery is complete, the value received for which an invoice is still expected. */
+  uninvoiced: z.string(),
+  /** Whether an overrun holds all payments. */
+  held: z.boolean(),
+  excesses: z.array(ExcessView),
+  invoices: z.array(InvoiceView),
+  payments: z.array(PaymentView),
+});
+export type FinanceView = z.infer<typeof FinanceView>;

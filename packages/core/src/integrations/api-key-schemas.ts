@@ -1,0 +1,25 @@
+import * as z from 'zod';
+import { Named } from '../schemas/common';
+import * as field from '../schemas/fields';
+
+export const MAX_API_KEYS = 100;
+
+export const ApiKeyInput = z.object({ name: field.requiredLine(80, 'Name the system that will use the key') });
+export type ApiKeyInput = z.infer<typeof ApiKeyInput>;
+
+export const ApiKey = z.object({
+  id: z.string(),
+  name: z.string(),
+  /** The key's last characters, by which it can be told from others. */
+  ending: z.string(),
+  createdBy: Named,
+  createdAt: z.string(),
+  lastUsedAt: z.string().nullable(),
+  /** After a restore it is refused until an administrator resumes it. */
+  paused: z.boolean(),
+});
+export type ApiKey = z.infer<typeof ApiKey>;
+
+/** The only answer that holds the key itself. */
+export const NewApiKey = ApiKey.extend({ key: z.string() });
+export type NewApiKey = z.infer<typeof NewApiKey>;

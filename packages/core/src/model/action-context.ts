@@ -1,0 +1,52 @@
+import type { Instant } from '../calendar';
+import type { Rates } from '../money/exchange';
+import type { Decimal } from '../money/money';
+import type { Actor, DeputySchedule } from '../people/deputies';
+import type { Person } from '../people/person';
+import type { CheckResult } from '../refusal';
+import type { Purchase } from './purchase';
+import type { Task } from './task';
+
+export interface SupplierData {
+  id: string;
+  name: string;
+  email: string | null;
+  active: boolean;
+  avgScore: Decimal | null;
+  evaluationCount: number;
+}
+
+/** How the company stands at one moment. */
+export interface CompanyData extends DeputySchedule {
+  now: Instant;
+  timeZone: string;
+  address: string;
+  paymentTerms: string;
+  currency: string;
+  rates: Rates;
+  ratesUpdatedAt: Readonly<Record<string, Instant>>;
+  invoiceTolerancePercent: Decimal;
+  secondApprovalAbove: Decimal | null;
+  warnAbove: Decimal;
+  roleHolders: readonly Person[];
+}
+
+/** All that the rules need to know beyond the purchase, since they look nothing up. */
+export interface RuleData extends CompanyData {
+  requester: Person;
+  /** Those that the purchase or the input names. */
+  suppliers: readonly SupplierData[];
+  /** As the last change left them. Only they know since when work has waited. */
+  storedTasks: readonly Task[];
+  newId: () => string;
+}
+
+export interface ActionContext {
+  purchase: Purchase;
+  actor: Actor;
+  data: RuleData;
+  /** The offer, invitation, delivery, invoice or payment that is acted on. */
+  itemId?: string;
+}
+
+export type Guard = (context: ActionContext) => CheckResult;

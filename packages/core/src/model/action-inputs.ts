@@ -1,0 +1,37 @@
+import * as z from 'zod';
+import * as field from '../schemas/fields';
+import { MAX_FILES_PER_REQUEST } from './files';
+import { WARNING_CODES } from './vocabulary';
+
+export const MAX_LINES = 100;
+
+export const fileIds = field
+  .list(field.id(), MAX_FILES_PER_REQUEST, {
+    missing: 'Give a list of file ids',
+    tooMany: `A request can have at most ${MAX_FILES_PER_REQUEST} files`,
+  })
+  .optional();
+export const tooManyLines = `A request can have at most ${MAX_LINES} lines`;
+export const comment = field.clearable(field.paragraph());
+
+export const CommentInput = z.object({ comment });
+export type CommentInput = z.infer<typeof CommentInput>;
+
+export const warningCodes = field
+  .list(z.enum(WARNING_CODES, 'This is not a warning’s code'), WARNING_CODES.length, {
+    missing: 'Give a list of warning codes',
+    tooMany: 'Name each warning once',
+  })
+  .optional();
+
+export const backdated = field.flag
+  .optional()
+  .describe('Confirms a date that is more than 60 days before the request.');
+
+/** What every write to an existing request carries besides its own fields. */
+export const Versioned = z.object({ version: field.version });
+export type Versioned = z.infer<typeof Versioned>;
+
+/** A decision may name the warnings that were on screen. If another has come up since, it gets a conflict. */
+export const VersionedDecision = Versioned.extend({ seenWarnings: warningCodes });
+export type VersionedDecision = z.infer<typeof VersionedDecision>;

@@ -1,0 +1,47 @@
+import * as z from 'zod';
+import type { Person } from '../people/person';
+import { flagParameter, PageQuery } from '../schemas/common';
+import { STAGES } from './vocabulary';
+
+const NOTIFICATION_KINDS = ['action_needed', 'decided', 'stage_changed'] as const;
+export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
+
+/** What it is about, for choosing an icon: a stage, or how things turned out. */
+const NOTIFICATION_TOPICS = [...STAGES, 'approved', 'rejected', 'returned', 'cancelled', 'stuck', 'comment'] as const;
+export type NotificationTopic = (typeof NOTIFICATION_TOPICS)[number];
+
+export const Notification = z.object({
+  id: z.string(),
+  userId: z.string(),
+  requestId: z.string(),
+  requestNumber: z.string(),
+  kind: z.enum(NOTIFICATION_KINDS),
+  topic: z.enum(NOTIFICATION_TOPICS),
+  /** Never holds an amount, so it may stand on a lock screen. */
+  title: z.string(),
+  /** Two lines. */
+  body: z.string(),
+  read: z.boolean(),
+  createdAt: z.string(),
+});
+export type Notification = z.infer<typeof Notification>;
+
+export const NotificationQuery = PageQuery.extend({ unread: flagParameter });
+export type NotificationQuery = z.infer<typeof NotificationQuery>;
+
+/** One message of the event stream. It names what changed and carries no content. */
+export const LiveEvent = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('request'), requestId: z.string() }),
+  z.object({ type: z.literal('notifications') }),
+  /** People, suppliers, rates or policy changed, or the stream has just opened: anything may be stale. */
+  z.object({ type: z.literal('everything') }),
+]);
+export type LiveEvent = z.infer<typeof LiveEvent>;
+
+export interface NewNotification {
+  person: Person;
+  kind: NotificationKind;
+  topic: NotificationTopic;
+  title: string;
+  body: string;
+}

@@ -1,0 +1,261 @@
+import type { Day, Instant } from '../calendar';
+import { subtract, type Decimal, type Money } from '../money/money';
+import type { Acting } from '../schemas/common';
+import type { StoredFile } from './files';
+import type {
+  AcceptanceKind,
+  AskKind,
+  Criterion,
+  DeliveryStatus,
+  InvitationStatus,
+  MailState,
+  OfferStatus,
+  Stage,
+  Status,
+} from './vocabulary';
+
+export interface Line {
+  id: string;
+  description: string;
+  quantity: Decimal;
+  unit: string;
+  estUnitPrice: Decimal;
+}
+
+export interface Offer {
+  id: string;
+  supplierId: string;
+  /** The total payable, tax and freight included. */
+  amount: Money;
+  recoverableTax: Money | null;
+  /** The share that may be paid before the goods arrive, from 0 to 100. */
+  advancePercent: Decimal;
+  leadTimeDays: number;
+  validUntil: Day;
+  /** The supplier's own number for the quotation. */
+  reference: string | null;
+  notes: string | null;
+  status: OfferStatus;
+  /** It could have been selected, and was declined only because another was. */
+  passedOver: boolean;
+  /** A person, or the supplier if it quoted by link. */
+  createdBy: string;
+  createdAt: Instant;
+}
+
+export interface Invitation {
+  id: string;
+  supplierId: string;
+  replyBy: Day;
+  message: string | null;
+  /** The only files that the supplier is shown. */
+  fileIds: readonly string[];
+  status: InvitationStatus;
+  /** A selection or a return has ended its round. */
+  closed: boolean;
+  offerId: string | null;
+  invitedBy: string;
+  invitedAt: Instant;
+  remindedAt: Instant | null;
+  /** What became of the mail that names the reply date. */
+  mail: MailState;
+}
+
+/** What a final approver signs: the selected offer, or an excess. Their limit must cover the total. */
+export interface ToSign {
+  kind: 'approval' | AcceptanceKind;
+  total: Money;
+}
+
+/** The first of two. It holds only for the total that it was given for. */
+export interface Signature extends ToSign {
+  by: Acting;
+  at: Instant;
+}
+
+/** An overrun, an early release or a loss that final approvers have signed for. */
+export interface Acceptance {
+  kind: AcceptanceKind;
+  total: Money;
+  /** The share of the order that the total is for: what had arrived or, while more could come, all of it. */
+  orderShare: Decimal;
+  /** The invoices that stood when it was signed. */
+  invoiceIds: readonly string[];
+  /** Null while it holds. Once it has ended, it covers only what had been paid by then. */
+  paidWhenEnded: Money | null;
+}
+
+export interface Order {
+  deliverTo: string;
+  deliverBy: Day;
+  paymentTerms: string;
+  quoteReference: string;
+  /** Null until it is mailed or marked as ordered. */
+  placedOn: Day | null;
+  mailedTo: string | null;
+}
+
+/** A delivery date that was moved after it had passed. The delivery was late until the day of the move. */
+export interface MissedDate {
+  dueOn: Day;
+  movedOn: Day;
+}
+
+/** The rate of a foreign currency at final approval. If it had none then, it takes the first that is entered. */
+export interface ApprovalRate {
+  currency: string;
+  rate: Decimal | null;
+}
+
+/** Entries are never edited: a wrong one is voided and entered again. */
+export interface Entry {
+  id: string;
+  recordedBy: string;
+  recordedAt: Instant;
+  voidedAt: Instant | null;
+}
+
+export interface ReceivedLine {
+  lineId: string;
+  receivedQty: Decimal;
+}
+
+export interface Delivery extends Entry {
+  deliveredOn: Day;
+  noteNumber: string;
+  status: DeliveryStatus;
+  lines: readonly ReceivedLine[];
+  comment: string | null;
+}
+
+export interface Invoice extends Entry {
+  number: string;
+  amount: Money;
+  recoverableTax: Money | null;
+  issuedOn: Day;
+  dueDate: Day;
+  /** The invoice that a credit note is for, if it names one. */
+  creditsInvoiceId: string | null;
+  /** It is this order's share of an invoice for several. */
+  shared: boolean;
+  /** That whole invoice's total, where it was stated. */
+  sharedTotal: Money | null;
+}
+
+export interface Payment extends Entry {
+  paidOn: Day;
+  amount: Money;
+  reference: string;
+  /** The invoices that it pays. A refund names none. */
+  invoiceIds: readonly string[];
+  /** With this payment, finance said that no more invoices will come. */
+  lastInvoice: boolean;
+}
+
+export interface Evaluation extends Record<Criterion, number> {
+  id: string;
+  supplierId: string;
+  averageTenths: number;
+  comment: string | null;
+  evaluatorId: string;
+}
+
+/** A request with everything that has happened to it. Rules make a new one and never change the old. */
+export interface Purchase {
+  id: string;
+  number: string;
+  title: string;
+  requesterId: string;
+  /** The requester's on submitting. */
+  department: string;
+  costCentre: string;
+  neededBy: Day;
+  justification: string;
+  estimatedTotal: Money;
+  stage: Stage;
+  status: Status;
+  stageSince: Instant;
+  /** Stays true after a return. */
+  reachedOffer: boolean;
+  selectedOfferId: string | null;
+  /** At most one of each kind. */
+  firstSignatures: readonly Signature[];
+  approvedOn: Day | null;
+  /** The company's invoice tolerance at final approval, and 0 until then. */
+  tolerancePercent: Decimal;
+  /** Null until a buyer has confirmed its terms. */
+  order: Order | null;
+  /** The finance record's id, from final approval on. */
+  financeId: string | null;
+  /** A delivery was voided after the Delivery stage, and has not been put right yet. */
+  deliveryReopened: boolean;
+  /** What final approvers have been asked to accept. An overrun goes to them unasked. */
+  askedFor: AskKind | null;
+  acceptances: readonly Acceptance[];
+  /** The day on which finance said that no more invoices will come. */
+  invoicingClosedOn: Day | null;
+  version: number;
+  createdAt: Instant;
+  /** The last time, if it was returned and submitted again. */
+  submittedAt: Instant;
+  updatedAt: Instant;
+  lines: readonly Line[];
+  offers: readonly Offer[];
+  invitations: readonly Invitation[];
+  approvalRates: readonly ApprovalRate[];
+  missedDates: readonly MissedDate[];
+  deliveries: readonly Delivery[];
+  invoices: readonly Invoice[];
+  payments: readonly Payment[];
+  evaluation: Evaluation | null;
+  files: readonly StoredFile[];
+}
+
+export function requestNumber(year: number, serial: number): string {
+  return `PR-${year}-${String(serial).padStart(4, '0')}`;
+}
+
+export function isApproved({ status }: Pick<Purchase, 'status'>): boolean {
+  return status === 'approved' || status === 'closed';
+}
+
+export function isPastFinance({ stage }: Pick<Purchase, 'stage'>): boolean {
+  return stage === 'evaluation' || stage === 'done';
+}
+
+/** Rejecting and cancelling leave the stage as it was and end all further action. */
+export function isStopped({ status }: Pick<Purchase, 'status'>): boolean {
+  return status === 'rejected' || status === 'cancelled';
+}
+
+export function findSelectedOffer({ offers, selectedOfferId }: Purchase): Offer | undefined {
+  return offers.find(({ id }) => id === selectedOfferId);
+}
+
+/** For an id that is already known to be in the list. */
+export function itemOf<Item extends { id: string }>(items: readonly Item[], id: string | null | undefined): Item {
+  const item = items.find((each) => each.id === id);
+  if (!item) throw new RangeError(`There is no item ${String(id)}`);
+  return item;
+}
+
+export function selectedOffer(purchase: Purchase): Offer {
+  return itemOf(purchase.offers, purchase.selectedOfferId);
+}
+
+export function totalOf(purchase: Purchase): Money {
+  return findSelectedOffer(purchase)?.amount ?? purchase.estimatedTotal;
+}
+
+/** Without the tax that comes back. */
+export function netOf({ amount, recoverableTax }: Pick<Offer, 'amount' | 'recoverableTax'>): Money {
+  return recoverableTax ? subtract(amount, recoverableTax) : amount;
+}
+
+export function notVoided<Item extends Entry>(entries: readonly Item[]): Item[] {
+  return entries.filter(({ voidedAt }) => voidedAt === null);
+}
+
+export function replacing<Item extends { id: string }>(items: readonly Item[], changed: Item): Item[] {
+  return items.map((item) => (item.id === changed.id ? changed : item));
+}

@@ -1,0 +1,66 @@
+import { findExcess } from '../finance/payable';
+import type { NewNotification } from '../model/notification';
+import type { Purchase } from '../model/purchase';
+import type { TimelineEntry } from '../model/timeline';
+import { SIGNINGS, type TimelineKind } from '../model/vocabulary';
+import { formatAmount } from '../money/format';
+import { representedIds } from '../people/deputies';
+import { holds, type Person } from '../people/person';
+import { scopeOf } from '../workflow/visibility';
+import type { PurchaseUpdate } from './purchase-update';
+
+const ANSWERS: Partial<Record<TimelineKind, string>> = {
+  released_early: 'The payment was released early',
+  release_declined: 'The early release was declined',
+  loss_accepted: 'The loss was accepted',
+  loss_declined: 'The loss was not accepted',
+};
+
+const SIGNATURES: TimelineKind[] = Object.values(SIGNINGS).flatMap(({ first, last }) => [first, last]);
+
+/** The goods may be there already, with nobody having recorded them. */
+export function toReceivers({ purchase, event, after }: PurchaseUpdate): NewNotification[] {
+  const excess = event?.kind === 'invoice_recorded' && findExcess(purchase, 'early');
+  if (!excess) return [];
+  const body = `${excess.reason}\n${purchase.number} · ${purchase.title}`;
+  return after
+    .flatMap(({ task, people }) => (task.action === 'record_delivery' ? people : []))
+    .map((person) => ({
+      person,
+      kind: 'action_needed',
+      topic: 'delivery',
+      title: 'An invoice is waiting for the goods',
+      body,
+    }));
+}
+
+function tell(people: readonly Person[], title: string, purchase: Purchase, event: TimelineEntry): NewNotification[] {
+  const said = `${event.actor.name}: “${event.comment?.replace(/\s+/g, ' ') ?? ''}”`;
+  const body = `${event.amount ? `${formatAmount(event.amount)} · ` : ''}${said}\n${purchase.number} · ${purchase.title}`;
+  return people.map((person) => ({ person, kind: 'decided', topic: 'finance', title, body }));
+}
+
+/** An approver's answer need not give finance a new task, so they are told of it. */
+export function toFinance({ purchase, data, event }: PurchaseUpdate): NewNotification[] {
+  const answer = event && ANSWERS[event.kind];
+  if (!answer) return [];
+  const people = data.roleHolders.filter((holder) => holds(holder, 'finance'));
+  return tell(people, answer, purchase, event);
+}
+
+/** A voided payment can be paid again, so those who signed hear of it. If they voided it, the other final approvers do. */
+export function toApprovers(
+  { purchase, data, event }: PurchaseUpdate,
+  timeline: readonly TimelineEntry[],
+): NewNotification[] {
+  if (event?.kind !== 'payment_voided') return [];
+  const signerIds = timeline
+    .filter(({ kind }) => SIGNATURES.includes(kind))
+    .flatMap(({ actor, onBehalfOf }) => representedIds({ ...actor, onBehalfOf }));
+  const others = data.roleHolders.filter(({ id }) => id !== event.actor.id);
+  const signers = others.filter(
+    (holder) => signerIds.includes(holder.id) && scopeOf(holder, data).reaches.includes('approved'),
+  );
+  const people = signers.length > 0 ? signers : others.filter((holder) => holds(holder, 'final_approver'));
+  return tell(people, 'A payment was voided', purchase, event);
+}

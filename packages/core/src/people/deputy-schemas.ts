@@ -1,0 +1,31 @@
+import * as z from 'zod';
+import { Named, PageQuery, parameter } from '../schemas/common';
+import * as field from '../schemas/fields';
+import { ROLES } from './person';
+
+export const DelegationView = z.object({
+  id: z.string(),
+  fromUserId: z.string(),
+  from: Named,
+  toUserId: z.string(),
+  to: Named,
+  startsOn: z.string(),
+  endsOn: z.string(),
+  lendsAuthority: z.boolean(),
+  /** The roles that it covers as the two people stand now. */
+  roles: z.array(z.enum(ROLES)),
+});
+export type DelegationView = z.infer<typeof DelegationView>;
+
+/** `userId` keeps those from or to one person. Only administrators see other people's. */
+export const DelegationQuery = PageQuery.extend({ userId: parameter(field.id()) });
+export type DelegationQuery = z.infer<typeof DelegationQuery>;
+
+export const DelegationInput = z.object({
+  fromUserId: field.id('Choose who is away').optional(),
+  toUserId: field.id('Choose a deputy'),
+  startsOn: field.day('Choose the first day'),
+  endsOn: field.day('Choose the last day'),
+  lendsAuthority: field.flag.optional(),
+});
+export type DelegationInput = z.infer<typeof DelegationInput>;

@@ -1,0 +1,115 @@
+import type { CompanyData } from '../model/action-context';
+import type { NewNotification } from '../model/notification';
+import { WORKING_STAGES } from '../model/vocabulary';
+import { isMailed } from '../notifications/recipients';
+import { capacitiesOf, type Actor } from '../people/deputies';
+import { holds, type Person } from '../people/person';
+import { caseless } from '../text';
+import { canDo } from '../workflow/assignment';
+import { deputiesOf, heldByOthers, overseers, stalledDecision, stalledLine, type StalledDecision } from './escalation';
+import type { OpenWork, ReminderLine } from './open-work';
+import { REMINDER_TOPICS, reminderItemFor, type ReminderItem } from './reminder-items';
+
+const MOST_LINES = 10;
+
+export interface ReminderSection {
+  topic: ReminderItem['topic'] | 'stalled' | 'new_work' | 'news';
+  lines: ReminderLine[];
+  /** How many lines were left out. */
+  more: number;
+}
+
+/** A notice that was kept for the daily mail, about a request that its reader still sees. */
+export interface UnmailedNotification extends NewNotification {
+  requestId: string;
+  /** The request waits for the reader at the stage that is the notice's topic. */
+  stillWaits: boolean;
+}
+
+/** A mail names a request once for each stage, however many of its tasks the reader can do. */
+const taskKey = (requestId: string, stage: string) => [requestId, stage].join();
+
+type FiledItem = Omit<ReminderItem, 'topic'> & { key: string };
+
+function section<Item>(topic: ReminderSection['topic'], items: Item[], toLine: (item: Item) => ReminderLine) {
+  const lines = items.slice(0, MOST_LINES).map(toLine);
+  return { topic, lines, more: items.length - lines.length };
+}
+
+const isCallToAct = ({ kind, topic }: NewNotification) =>
+  kind === 'action_needed' && WORKING_STAGES.some((stage) => stage === topic);
+
+function notificationLine({ requestId, title, body }: UnmailedNotification): ReminderLine {
+  return { requestId, label: title, note: body.replaceAll('\n', ' · ') };
+}
+
+/** All that one morning's mails may speak of. Every open purchase is added, and then each person's part is asked for. */
+export class DailyDigest {
+  /** By topic and by the person, department or role that a task is for, so that nobody is tried against everyone's. */
+  private readonly items = new Map<string, FiledItem[]>();
+  private readonly stalled: StalledDecision[] = [];
+  private readonly overseerIds: Set<string>;
+
+  constructor(
+    private readonly data: CompanyData,
+    escalateTo: Person | undefined,
+  ) {
+    this.overseerIds = new Set(overseers(escalateTo, data).map(({ id }) => id));
+  }
+
+  add(work: OpenWork): void {
+    for (const task of work.tasks) {
+      const stalled = stalledDecision(task, work, this.data);
+      if (stalled) this.stalled.push(stalled);
+
+      const item = reminderItemFor(task, work, this.data);
+      if (!item) continue;
+      const group = [item.topic, task.personId ?? task.department ?? task.role].join(' ');
+      const filed = this.items.get(group) ?? [];
+      filed.push({ task: item.task, at: item.at, line: item.line, key: taskKey(work.id, task.stage) });
+      this.items.set(group, filed);
+    }
+  }
+
+  /** Empty for someone who needs no mail. */
+  sectionsFor(person: Person, notifications: readonly UnmailedNotification[]): ReminderSection[] {
+    const { data } = this;
+    const stalled = this.overseerIds.has(person.id) ? heldByOthers(this.stalled, person, data) : [];
+    return [
+      ...this.ownSections(person, notifications.filter(isMailed)),
+      section('stalled', stalled, (decision) => stalledLine(decision, person, data)),
+    ].filter(({ lines }) => lines.length > 0);
+  }
+
+  private ownSections(person: Person, notifications: UnmailedNotification[]): ReminderSection[] {
+    const mentioned = new Set<string>();
+    const isFirstMention = (key: string) => !mentioned.has(key) && mentioned.add(key);
+    const capacities = capacitiesOf(person, this.data);
+    const deputies = deputiesOf(person, this.data).flatMap((deputy) => capacitiesOf(deputy, this.data));
+    const isUncovered = ({ task }: FiledItem) => !deputies.some((deputy) => canDo(deputy, task, this.data));
+
+    const reminders = REMINDER_TOPICS.map((topic) => {
+      const items = capacities.flatMap((actor) => this.itemsFor(actor, topic)).sort((a, b) => a.at - b.at);
+      return section(
+        topic,
+        items.filter(isUncovered).filter(({ key }) => isFirstMention(key)),
+        ({ task, line }) => {
+          const absent = capacities.find((actor) => canDo(actor, task, this.data))?.onBehalfOf;
+          return absent ? { ...line, note: `${line.note} · as deputy for ${absent.name}` } : line;
+        },
+      );
+    });
+    const newWork = notifications
+      .filter((notification) => isCallToAct(notification) && notification.stillWaits)
+      .filter(({ requestId, topic }) => isFirstMention(taskKey(requestId, topic)));
+    const news = notifications.filter((notification) => !isCallToAct(notification));
+    return [...reminders, section('new_work', newWork, notificationLine), section('news', news, notificationLine)];
+  }
+
+  private itemsFor(actor: Actor, topic: ReminderItem['topic']): FiledItem[] {
+    const department = holds(actor, 'pre_approver') ? [caseless(actor.department)] : [];
+    return [actor.id, ...department, ...actor.roles].flatMap(
+      (addressee) => this.items.get(`${topic} ${addressee}`)?.filter(({ task }) => canDo(actor, task, this.data)) ?? [],
+    );
+  }
+}

@@ -1,0 +1,107 @@
+import { DAY, type Instant } from '../calendar';
+import type { CompanyData } from '../model/action-context';
+import type { Task } from '../model/task';
+import { formatMoney } from '../money/format';
+import { sum } from '../money/money';
+import { isOpenOffer } from '../sourcing/compare-offers';
+import { inDays } from '../warnings/warning-context';
+import { TRANSITIONS } from '../workflow/transitions';
+import type { OpenWork, ReminderLine } from './open-work';
+import { lineAbout, relativeDay, taskName } from './reminder-labels';
+import { nextWorkingDay } from './working-days';
+
+const REMIND_AFTER_DAYS = 2;
+
+/** In the order in which a mail has them. */
+export const REMINDER_TOPICS = ['expiring', 'decision', 'unordered', 'delivery', 'invoice', 'step'] as const;
+
+/** Something to be reminded of, for everyone who can do its task. */
+export interface ReminderItem {
+  topic: (typeof REMINDER_TOPICS)[number];
+  task: Task;
+  /** The earliest comes first. */
+  at: Instant;
+  line: ReminderLine;
+}
+
+type Rule = (task: Task, work: OpenWork, data: CompanyData) => ReminderItem | undefined;
+
+const daysWaited = ({ since }: Task, { now }: CompanyData) => Math.floor((now - since) / DAY);
+
+const longWait: Rule = (task, work, data) => {
+  const days = daysWaited(task, data);
+  if (days < REMIND_AFTER_DAYS) return undefined;
+  const line = lineAbout(work, taskName(task), formatMoney(task.amount ?? work.total), `waiting for ${inDays(days)}`);
+  return { topic: TRANSITIONS[task.action].decides ? 'decision' : 'step', task, at: task.since, line };
+};
+
+const expiringOffer: Rule = (task, work, { today }) => {
+  const horizon = nextWorkingDay(nextWorkingDay(today));
+  const selected = work.offers.filter(({ status, validUntil }) => status === 'selected' && validUntil >= today);
+  const [offer] = (selected.length > 0 ? selected : work.offers.filter(isOpenOffer))
+    .filter(({ validUntil }) => today <= validUntil && validUntil <= horizon)
+    .sort((a, b) => a.validUntil.localeCompare(b.validUntil));
+  if (!offer) return undefined;
+
+  const lapse = `the offer from ${offer.supplier} ends ${relativeDay(offer.validUntil, today)}`;
+  return {
+    topic: 'expiring',
+    // Buyers can have a selected offer extended before its lapse makes it their task.
+    task: task.action === 'add_offer' ? { ...task, opensOn: null } : task,
+    at: Date.parse(offer.validUntil),
+    line: lineAbout(work, taskName(task), formatMoney(work.total), lapse),
+  };
+};
+
+const dueDelivery: Rule = (task, work, { today }) => {
+  if (!work.order || work.order.dueOn > today) return undefined;
+  const { supplier, dueOn, underWay } = work.order;
+  const line = lineAbout(work, supplier, `due ${relativeDay(dueOn, today)}`, !underWay && 'not ordered yet');
+  return { topic: 'delivery', task, at: Date.parse(dueOn), line };
+};
+
+const unordered: Rule = (task, work, data) => {
+  const days = daysWaited(task, data);
+  if (task.role !== 'buyer' || !work.order || work.order.underWay || days < REMIND_AFTER_DAYS) return undefined;
+  const line = lineAbout(work, work.order.supplier, formatMoney(work.total), `approved ${inDays(days)} ago`);
+  return { topic: 'unordered', task, at: task.since, line };
+};
+
+const dueInvoices: Rule = (task, work, { today }) => {
+  const due = work.openInvoices
+    .filter(({ dueDate }) => dueDate <= nextWorkingDay(today))
+    .sort((a, b) => a.dueDate.localeCompare(b.dueDate));
+  const [first] = due;
+  if (!first || !work.order) return undefined;
+
+  const owed = sum(
+    due.map(({ outstanding }) => outstanding),
+    first.outstanding.currency,
+  );
+  const invoices = due.length > 1 ? `${due.length} invoices, the first` : first.number;
+  const line = lineAbout(
+    work,
+    work.order.supplier,
+    owed.minor > first.payable.minor
+      ? `${formatMoney(first.payable)} of ${formatMoney(owed)} can be paid`
+      : formatMoney(owed),
+    `${invoices} due ${relativeDay(first.dueDate, today)}`,
+  );
+  return { topic: 'invoice', task, at: Date.parse(first.dueDate), line };
+};
+
+export const reminderItemFor: Rule = (...about) => {
+  const [task, work] = about;
+  switch (task.action) {
+    case 'add_offer':
+    case 'select_offer':
+    case 'final_approve':
+      return expiringOffer(...about) ?? longWait(...about);
+    case 'record_delivery':
+      return work.order?.reopened ? longWait(...about) : (dueDelivery(...about) ?? unordered(...about));
+    case 'record_payment':
+      return work.openInvoices.length > 0 ? dueInvoices(...about) : longWait(...about);
+    default:
+      return longWait(...about);
+  }
+};

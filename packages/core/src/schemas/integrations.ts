@@ -1,4 +1,0 @@
-export * from '../purchase/milestones';
-export * from './api-keys';
-export * from './request-page';
-export * from './webhooks';

@@ -1,0 +1,72 @@
+import * as z from 'zod';
+import { Assessment } from '../budgets/schemas';
+import { comment, fileIds, warningCodes } from '../model/action-inputs';
+import { ITEM_ACTIONS, OFFER_STATUSES } from '../model/vocabulary';
+import { buttonsNamed } from '../schemas/buttons';
+import { AmountSchema, Named } from '../schemas/common';
+import * as field from '../schemas/fields';
+
+const LEAD_TIMES = 'Enter whole days, from 0 to 365';
+
+const OfferFields = z.object({
+  supplierId: field.id('Choose a supplier'),
+  amount: field.positive('Enter the amount'),
+  currency: field.currency,
+  leadTimeDays: field
+    .decimal(LEAD_TIMES)
+    .transform(Number)
+    .pipe(z.int(LEAD_TIMES).min(0, LEAD_TIMES).max(365, LEAD_TIMES)),
+  validUntil: field.day(),
+  recoverableTax: field.notNegative('Enter the tax').nullish(),
+  advancePercent: field.percent.nullish(),
+  reference: field.clearable(field.line(80)),
+  notes: comment,
+  fileIds,
+});
+
+export const OfferInput = OfferFields.superRefine(field.amountsInCurrency('amount', 'recoverableTax'));
+export type OfferInput = z.infer<typeof OfferInput>;
+
+export const OfferChange = OfferFields.partial().extend({
+  status: z.enum(['received', 'shortlisted', 'declined'], 'Use received, shortlisted or declined').optional(),
+});
+export type OfferChange = z.infer<typeof OfferChange>;
+
+export const SelectionInput = z.object({
+  offerId: field.id('Choose an offer'),
+  reason: comment,
+  seenOfferWarnings: warningCodes.describe('Like `seenWarnings`, for the warnings in the offer’s `ifSelected`'),
+});
+export type SelectionInput = z.infer<typeof SelectionInput>;
+
+export const OfferView = z.object({
+  id: z.string(),
+  requestId: z.string(),
+  supplierId: z.string(),
+  supplier: Named.extend({ active: z.boolean(), avgScore: z.string().nullable(), evaluationCount: z.number() }),
+  amount: z.string(),
+  currency: z.string(),
+  recoverableTax: z.string().nullable(),
+  /** The share that may be paid before the goods arrive, from 0 to 100. */
+  advancePercent: z.string(),
+  /** The amount in the company's currency; null without a rate. */
+  converted: z.string().nullable(),
+  /** How many units of the offer's currency one of the company's buys: today, or at final approval once that is given. */
+  rate: z.string().nullable(),
+  leadTimeDays: z.number(),
+  validUntil: z.string(),
+  reference: z.string().nullable(),
+  notes: z.string().nullable(),
+  status: z.enum(OFFER_STATUSES),
+  createdBy: z.string(),
+  cheapest: z.boolean(),
+  /** How much more than the cheapest it costs, recoverable tax aside. Null where it is not compared. */
+  aboveCheapest: AmountSchema.nullable(),
+  expired: z.boolean(),
+  /** Its supplier took the quote back. That stays so if a buyer reinstates the offer. */
+  withdrawn: z.boolean(),
+  /** The request's budget and warnings with this offer. Null unless the viewer can select it. */
+  ifSelected: Assessment.nullable(),
+  actions: buttonsNamed(ITEM_ACTIONS.offers),
+});
+export type OfferView = z.infer<typeof OfferView>;

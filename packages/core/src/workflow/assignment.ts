@@ -1,0 +1,59 @@
+import { checkLimit } from '../approval/approval-limit';
+import { isInDepartment } from '../approval/pre-approvers';
+import type { CompanyData, RuleData } from '../model/action-context';
+import { isDue, type Task, type TaskAction } from '../model/task';
+import { deputiesToday, representedIds, type Actor } from '../people/deputies';
+import { holds, type Person } from '../people/person';
+import { blockerOf, type Blocker } from './blockers';
+
+export function isAddressedTo(person: Actor, task: Task): boolean {
+  return (
+    (task.role ? holds(person, task.role) : person.active) &&
+    (task.personId ?? person.id) === person.id &&
+    representedIds(person).every(
+      (id) => id !== task.excludedId && !task.signedBy.includes(id) && !task.recordedBy.includes(id),
+    ) &&
+    isInDepartment(person, task.department)
+  );
+}
+
+export function canDo(person: Actor, task: Task, { today, rates }: CompanyData): boolean {
+  return isDue(task, today) && isAddressedTo(person, task) && !(task.amount && checkLimit(person, task.amount, rates));
+}
+
+/** Officers come before deputies, so that a person who can act in their own right is found as such. */
+export function possibleAssignees(data: CompanyData): Actor[] {
+  return [...data.roleHolders, ...deputiesToday(data)];
+}
+
+export function eachOnce(people: readonly Actor[]): Actor[] {
+  const seen = new Set<string>();
+  return people.filter(({ id }) => !seen.has(id) && seen.add(id));
+}
+
+/** One thing that is due today, and everyone who can do it. */
+export interface Assignment {
+  task: Task;
+  people: Actor[];
+  blocker?: Blocker;
+}
+
+export function assign(tasks: readonly Task[], data: CompanyData & Pick<RuleData, 'requester'>): Assignment[] {
+  const candidates = [data.requester, ...possibleAssignees(data).filter(({ id }) => id !== data.requester.id)];
+  const byAction = new Map<TaskAction, { task: Task; assignees: Actor[] }>();
+  for (const task of tasks.filter((each) => isDue(each, data.today))) {
+    const earlier = byAction.get(task.action)?.assignees ?? [];
+    const assignees = candidates.filter((person) => earlier.includes(person) || canDo(person, task, data));
+    byAction.set(task.action, { task, assignees });
+  }
+  return Array.from(byAction.values(), ({ task, assignees }) => ({
+    task,
+    people: eachOnce(assignees),
+    blocker: blockerOf(task, assignees, data),
+  }));
+}
+
+/** Whether work has passed altogether to other people, from nobody or to nobody included. */
+export function changesHands(from: readonly Person[], to: readonly Person[]): boolean {
+  return from.length + to.length > 0 && from.every(({ id }) => to.every((person) => person.id !== id));
+}

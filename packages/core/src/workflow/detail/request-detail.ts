@@ -1,0 +1,106 @@
+import { toTimestamp } from '../../calendar';
+import { tenthsToDecimal } from '../../evaluation/scores';
+import type { ActionContext } from '../../model/action-context';
+import { checkFileDeletion, type StoredFile } from '../../model/files';
+import { totalOf, type Purchase } from '../../model/purchase';
+import { ITEM_ACTIONS, REQUEST_ACTIONS } from '../../model/vocabulary';
+import { toAmount, toDecimal, type Money } from '../../money/money';
+import { lineProgress, outstandingQty } from '../../orders/goods-received';
+import type { Person } from '../../people/person';
+import { filesSeenBy } from '../../requests/attachments';
+import { lineTotal } from '../../requests/estimate';
+import type { FileItem } from '../../requests/file-schemas';
+import type { RequestRow } from '../../requests/schemas';
+import type { Named } from '../../schemas/common';
+import { compareOffers } from '../../sourcing/compare-offers';
+import { nextToSign } from '../next-to-sign';
+import { buttons } from '../permission';
+import { seesBudgets } from '../visibility';
+import { financeView } from './finance-view';
+import { orderView } from './order-view';
+import type { RequestDetail } from './schemas';
+import { signaturesView } from './signatures-view';
+import { offerView, quotesView, type OfferContext } from './sourcing-view';
+import { waitingFor } from './waiting-view';
+
+type Header = Pick<Purchase, Exclude<keyof RequestRow, 'requester' | 'currency' | 'total'>>;
+
+export function requestRow(header: Header, requester: Named, total: Money): RequestRow {
+  return {
+    id: header.id,
+    number: header.number,
+    title: header.title,
+    requesterId: header.requesterId,
+    requester: { id: requester.id, name: requester.name },
+    costCentre: header.costCentre,
+    currency: header.estimatedTotal.currency,
+    neededBy: header.neededBy,
+    stage: header.stage,
+    status: header.status,
+    estimatedTotal: toDecimal(header.estimatedTotal),
+    total: toAmount(total),
+    selectedOfferId: header.selectedOfferId,
+    version: header.version,
+    createdAt: toTimestamp(header.createdAt),
+    updatedAt: toTimestamp(header.updatedAt),
+  };
+}
+
+export function fileItem(file: StoredFile, viewer: Person): FileItem {
+  return {
+    id: file.id,
+    requestId: file.requestId,
+    attachedTo: file.attachedTo,
+    ownerId: file.ownerId,
+    owner: { id: file.ownerId, name: file.ownerName },
+    name: file.name,
+    mimeType: file.mimeType,
+    sizeBytes: file.sizeBytes,
+    sha256: file.sha256,
+    uploadedAt: toTimestamp(file.uploadedAt),
+    hidden: file.hidden,
+    actions: checkFileDeletion(file, viewer) ? [] : [{ name: 'delete_file', enabled: true }],
+  };
+}
+
+/** The parts of a detail that have to be looked up. */
+export type DecisionContext = Pick<RequestDetail, 'budget' | 'warnings'> & OfferContext;
+
+/** The purchase as one person sees it, with their buttons. */
+export function requestDetail(context: ActionContext, decision: DecisionContext): RequestDetail {
+  const { timeline, budget, warnings } = decision;
+  const { purchase, actor, data } = context;
+  const { id: requestId, evaluation } = purchase;
+  const comparison = compareOffers(purchase, data);
+  return {
+    ...requestRow(purchase, data.requester, totalOf(purchase)),
+    department: purchase.department,
+    justification: purchase.justification,
+    lines: lineProgress(purchase).map((line) => ({
+      ...line,
+      requestId,
+      total: toDecimal(lineTotal(line, purchase.estimatedTotal.currency)),
+      outstandingQty: outstandingQty(line),
+    })),
+    offers: purchase.offers.map((offer) => offerView(context, offer, comparison, decision)),
+    missingRates: comparison.missingRates,
+    quotes: quotesView(context),
+    signatures: signaturesView(context, nextToSign(purchase)),
+    order: orderView(context),
+    deliveries: purchase.deliveries.map((delivery) => ({
+      ...delivery,
+      requestId,
+      lines: [...delivery.lines],
+      voided: delivery.voidedAt !== null,
+      actions: buttons(ITEM_ACTIONS.deliveries, { ...context, itemId: delivery.id }),
+    })),
+    finance: purchase.financeId === null ? null : financeView(context, purchase.financeId),
+    evaluation: evaluation && { ...evaluation, requestId, average: tenthsToDecimal(evaluation.averageTenths) },
+    files: filesSeenBy(actor, purchase).map((file) => fileItem(file, actor)),
+    timeline: seesBudgets(actor, data) ? timeline : timeline.map((entry) => ({ ...entry, warnings: undefined })),
+    warnings,
+    budget,
+    actions: buttons(REQUEST_ACTIONS, context),
+    waitingFor: waitingFor(purchase, data),
+  };
+}

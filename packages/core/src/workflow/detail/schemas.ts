@@ -1,0 +1,67 @@
+import * as z from 'zod';
+import { Signatures } from '../../approval/schemas';
+import { NamedBudget, RequestBudget } from '../../budgets/schemas';
+import { DeliveryView } from '../../deliveries/schemas';
+import { EvaluationView } from '../../evaluation/schemas';
+import { FinanceView } from '../../finance/view-schemas';
+import { TimelineEntry } from '../../model/timeline';
+import { REQUEST_ACTIONS, WORKING_STAGES } from '../../model/vocabulary';
+import { Warning } from '../../model/warning';
+import { OrderView } from '../../orders/schemas';
+import { ROLES } from '../../people/person';
+import { FileItem } from '../../requests/file-schemas';
+import { LineView, RequestRow } from '../../requests/schemas';
+import { buttonsNamed } from '../../schemas/buttons';
+import { Acting, Named } from '../../schemas/common';
+import { OfferView } from '../../sourcing/offer-schemas';
+import { QuotesView } from '../../sourcing/quote-schemas';
+
+export const WaitingFor = z.object({
+  people: z.array(Acting),
+  roles: z.array(z.enum(ROLES)),
+  /** Null once nothing is left to do. */
+  since: z.string().nullable(),
+  /** Why the next step cannot be completed, when that is so, and what an administrator can do about it. */
+  stuck: z.string().nullable(),
+  /** If it is stuck only because someone is away: who, and their last day away. */
+  away: Named.extend({ until: z.string() }).nullable(),
+});
+export type WaitingFor = z.infer<typeof WaitingFor>;
+
+export const RequestDetail = RequestRow.extend({
+  department: z.string(),
+  justification: z.string(),
+  lines: z.array(LineView),
+  offers: z.array(OfferView),
+  /** Currencies that lack a rate, so that no offer is marked as the cheapest. */
+  missingRates: z.array(z.string()),
+  quotes: QuotesView,
+  /** Null unless a final approval or an excess waits for two. */
+  signatures: Signatures.nullable(),
+  /** Null before final approval. */
+  order: OrderView.nullable(),
+  deliveries: z.array(DeliveryView),
+  finance: FinanceView.nullable(),
+  evaluation: EvaluationView.nullable(),
+  files: z.array(FileItem),
+  timeline: z.array(TimelineEntry),
+  actions: buttonsNamed(REQUEST_ACTIONS),
+  waitingFor: WaitingFor,
+  warnings: z.array(Warning),
+  /** Null for people who are only requesters, and where the cost centre has none. */
+  budget: RequestBudget.nullable(),
+});
+export type RequestDetail = z.infer<typeof RequestDetail>;
+
+export const Home = z.object({
+  /** By the stage of the work: a prepayment counts under `finance` while its request is in `delivery`. */
+  waiting: z.record(z.enum(WORKING_STAGES), z.number()),
+  /** Counts a request once even if it needs this person for two things. */
+  waitingTotal: z.number(),
+  oldestWaitingSince: z.string().nullable(),
+  recent: z.array(RequestRow),
+  unread: z.number(),
+  /** Of the cost centres of the person's department, together. */
+  budget: NamedBudget.nullable(),
+});
+export type Home = z.infer<typeof Home>;

@@ -1,0 +1,73 @@
+import type { Assessment } from '../../budgets/schemas';
+import { toTimestamp } from '../../calendar';
+import type { ActionContext } from '../../model/action-context';
+import { ratesOf } from '../../model/approval-rates';
+import { isApproved, type Offer } from '../../model/purchase';
+import type { TimelineEntry } from '../../model/timeline';
+import { ITEM_ACTIONS, QUOTE_ACTIONS } from '../../model/vocabulary';
+import { convert } from '../../money/exchange';
+import { toAmount, toDecimal } from '../../money/money';
+import { isCheapest, isExpired, supplierOf, type Comparison } from '../../sourcing/compare-offers';
+import { awaitedInvitations, isLive, isWithdrawn } from '../../sourcing/invitations';
+import type { OfferView } from '../../sourcing/offer-schemas';
+import type { QuotesView } from '../../sourcing/quote-schemas';
+import { buttons } from '../permission';
+
+export interface OfferContext {
+  timeline: TimelineEntry[];
+  /** By the id of each offer that the viewer can select. */
+  ifSelected?: ReadonlyMap<string, Assessment>;
+}
+
+export function offerView(
+  context: ActionContext,
+  offer: Offer,
+  comparison: Comparison,
+  { timeline, ifSelected }: OfferContext,
+): OfferView {
+  const { purchase, data } = context;
+  const rates = ratesOf(purchase, data);
+  const converted = convert(offer.amount, data.currency, rates);
+  const aboveCheapest = comparison.aboveCheapest.get(offer.id);
+  return {
+    id: offer.id,
+    requestId: purchase.id,
+    supplierId: offer.supplierId,
+    supplier: supplierOf(offer, data),
+    ...toAmount(offer.amount),
+    recoverableTax: offer.recoverableTax && toDecimal(offer.recoverableTax),
+    advancePercent: offer.advancePercent,
+    converted: converted && toDecimal(converted),
+    rate: rates[offer.amount.currency] ?? null,
+    leadTimeDays: offer.leadTimeDays,
+    validUntil: offer.validUntil,
+    reference: offer.reference,
+    notes: offer.notes,
+    status: offer.status,
+    createdBy: offer.createdBy,
+    cheapest: isCheapest(offer, comparison),
+    aboveCheapest: aboveCheapest ? toAmount(aboveCheapest) : null,
+    // Final approval takes the offer up, after which its date no longer matters.
+    expired: !isApproved(purchase) && isExpired(offer, data.today),
+    withdrawn: isWithdrawn(offer, purchase, timeline),
+    ifSelected: ifSelected?.get(offer.id) ?? null,
+    actions: buttons(ITEM_ACTIONS.offers, { ...context, itemId: offer.id }),
+  };
+}
+
+export function quotesView(context: ActionContext): QuotesView {
+  const { purchase, data } = context;
+  const awaited = awaitedInvitations(purchase, data);
+  return {
+    invitations: purchase.invitations.map((invitation) => ({
+      ...invitation,
+      supplier: supplierOf(invitation, data),
+      live: isLive(invitation, purchase, data),
+      awaited: awaited.includes(invitation),
+      invitedAt: toTimestamp(invitation.invitedAt),
+      remindedAt: invitation.remindedAt === null ? null : toTimestamp(invitation.remindedAt),
+      actions: buttons(ITEM_ACTIONS.invitations, { ...context, itemId: invitation.id }),
+    })),
+    actions: buttons(QUOTE_ACTIONS, context),
+  };
+}

@@ -1,0 +1,44 @@
+import type { Purchase } from '../model/purchase';
+import type { Task } from '../model/task';
+import { STAGES } from '../model/vocabulary';
+import type { Money } from '../money/money';
+import { TRANSITIONS } from './transitions';
+
+/** The little that says whom a purchase will need, so that none has to be loaded whole. */
+export interface PurchaseOutline extends Pick<Purchase, 'stage' | 'requesterId'> {
+  tasks: readonly Task[];
+  /** What may come up for final approval: the selected offer, or else each open offer, or else the estimate. */
+  amounts: readonly Money[];
+}
+
+/** The steps that every purchase passes, from this one's stage on. An overrun cannot be foreseen. */
+export function laterTasks({ stage, requesterId, tasks, amounts }: PurchaseOutline): Task[] {
+  const steps: (Pick<Task, 'stage' | 'action' | 'role'> & Partial<Task>)[] = [
+    // Any pre-approver will do, since the others take over from a department that has none.
+    { stage: 'pre_approval', action: 'pre_approve', role: 'pre_approver' },
+    { stage: 'offer', action: 'add_offer', role: 'buyer' },
+    { stage: 'offer', action: 'select_offer', role: 'final_approver' },
+    ...amounts.map(
+      (amount) => ({ stage: 'final_approval', action: 'final_approve', role: 'final_approver', amount }) as const,
+    ),
+    { stage: 'finance', action: 'record_payment', role: 'finance' },
+    { stage: 'evaluation', action: 'evaluate', role: 'buyer' },
+  ];
+  // A late invoice brings work for finance back after its stage.
+  const first = Math.min(...[stage, ...tasks.map((task) => task.stage)].map((each) => STAGES.indexOf(each)));
+  const hasOffer = tasks.some(({ action }) => action === 'select_offer');
+  return steps
+    .filter((later) => STAGES.indexOf(later.stage) >= first && !(hasOffer && later.action === 'add_offer'))
+    .map((later) => ({
+      personId: null,
+      department: null,
+      excludedId: TRANSITIONS[later.action].decides ? requesterId : null,
+      signedBy: tasks.find(({ action }) => action === later.action)?.signedBy ?? [],
+      recordedBy: [],
+      amount: null,
+      opensOn: null,
+      closesAfter: null,
+      since: 0,
+      ...later,
+    }));
+}

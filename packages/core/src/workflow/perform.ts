@@ -1,0 +1,112 @@
+import type { ActionContext, RuleData } from '../model/action-context';
+import { actionResult, applyResult, type Change } from '../model/action-result';
+import type { Purchase } from '../model/purchase';
+import type { ActionName, WarningCode } from '../model/vocabulary';
+import type { Warning } from '../model/warning';
+import { toAmount } from '../money/money';
+import { holds } from '../people/person';
+import { refuse, type Refusal } from '../refusal';
+import { withAttachments, type Attachments } from '../requests/attachments';
+import { checkContent, submittedFields, type RequestContent } from '../requests/request-actions';
+import { permission } from './permission';
+import { TRANSITIONS, type ActionInputs, type Transition } from './transitions';
+
+export interface Command<Name extends ActionName> {
+  name: Name;
+  version: number;
+  itemId?: string;
+  input: ActionInputs[Name];
+  attachments?: Attachments;
+  /** For a decision: the warnings that stand now. */
+  warnings?: Warning[];
+  /** Those that were on the decider's screen, if their program says. */
+  seenWarnings?: WarningCode[];
+  /** For a selection: the same two for the picked offer. The timeline keeps these. */
+  offerWarnings?: Warning[];
+  seenOfferWarnings?: WarningCode[];
+}
+
+const hasUnseen = (warnings: Warning[], seen: WarningCode[] | undefined) =>
+  seen !== undefined && warnings.some(({ code }) => !seen.includes(code));
+
+export function isDecision(name: ActionName): boolean {
+  return TRANSITIONS[name].decides === true;
+}
+
+/** Refusals come in the order in which the API promises them: missing, stale, not yours, against a rule. */
+export function perform<Name extends ActionName>(
+  { purchase, actor, data }: ActionContext,
+  command: Command<Name>,
+): Change | Refusal {
+  const { name, version, itemId, input, attachments = [], warnings = [], offerWarnings = warnings } = command;
+  const { on, decides, effect }: Transition<ActionInputs[Name]> = TRANSITIONS[name];
+  if (on && !purchase[on].some(({ id }) => id === itemId)) return refuse('not_found');
+  // Another request can raise a warning without touching this one's version.
+  const unseen = hasUnseen(warnings, command.seenWarnings) || hasUnseen(offerWarnings, command.seenOfferWarnings);
+  if (version !== purchase.version || unseen) return refuse('stale_version');
+
+  const { context, refusal } = permission(name, { purchase, actor, data, itemId });
+  const outcome = refusal ?? effect(context, input);
+  const done = outcome.ok ? withAttachments(context, outcome, attachments) : outcome;
+  if (!done.ok) return done;
+
+  const evidence = decides && {
+    files: purchase.files.map((file) => (file.decidedOn ? file : { ...file, decidedOn: true })),
+  };
+  const shown = offerWarnings.length > 0 && { warnings: offerWarnings.map(({ code, message }) => ({ code, message })) };
+  return applyResult(
+    context,
+    actionResult({ ...done.event, ...shown }, { ...done.set, ...evidence, version: version + 1 }),
+  );
+}
+
+export interface Submission {
+  id: string;
+  number: string;
+  content: RequestContent;
+  attachments?: Attachments;
+}
+
+export function submit(data: RuleData, { id, number, content, attachments = [] }: Submission): Change | Refusal {
+  const { requester, now } = data;
+  const refusal = holds(requester, 'requester') ? checkContent(content, data) : refuse('not_allowed');
+  if (refusal) return refusal;
+
+  const fields = submittedFields(content, requester, data);
+  const draft: Purchase = {
+    ...fields,
+    id,
+    number,
+    requesterId: requester.id,
+    stage: 'request',
+    status: 'draft',
+    stageSince: now,
+    reachedOffer: false,
+    selectedOfferId: null,
+    firstSignatures: [],
+    approvedOn: null,
+    tolerancePercent: '0',
+    order: null,
+    financeId: null,
+    deliveryReopened: false,
+    askedFor: null,
+    acceptances: [],
+    invoicingClosedOn: null,
+    version: 1,
+    createdAt: now,
+    updatedAt: now,
+    offers: [],
+    invitations: [],
+    approvalRates: [],
+    missedDates: [],
+    deliveries: [],
+    invoices: [],
+    payments: [],
+    evaluation: null,
+    files: [],
+  };
+  const context = { purchase: draft, actor: requester, data };
+  const submitted = actionResult({ kind: 'submitted', amount: toAmount(fields.estimatedTotal) }, fields);
+  const done = withAttachments(context, submitted, attachments);
+  return done.ok ? applyResult(context, done) : done;
+}

@@ -1,0 +1,73 @@
+import type { ActionContext } from '../model/action-context';
+import { isStopped } from '../model/purchase';
+import type { ActionName } from '../model/vocabulary';
+import { capacitiesOf } from '../people/deputies';
+import { refuse, type CheckResult } from '../refusal';
+import type { Button } from '../schemas/buttons';
+import { deputiesDeciding } from './deputy-decisions';
+import { TRANSITIONS } from './transitions';
+
+function checkNotOwn({ purchase: { requesterId }, actor }: ActionContext): CheckResult {
+  if (actor.id === requesterId) return refuse('own_request');
+  if (actor.onBehalfOf?.id !== requesterId) return undefined;
+  return refuse('own_request', { message: 'A deputy has no say over the absent person’s own requests' });
+}
+
+/** Objects when the action is not this person's, or has no place now. */
+function checkOffered(name: ActionName, context: ActionContext): CheckResult {
+  const { by, decides, when } = TRANSITIONS[name];
+  const { purchase } = context;
+  const conflict = decides && checkNotOwn(context);
+  if (conflict) return conflict;
+
+  const mayAct = by[purchase.stage];
+  const allowed = mayAct ? mayAct(context) : Object.values(by).some((elsewhere) => elsewhere(context));
+  if (!allowed) return refuse('not_allowed');
+  if (isStopped(purchase)) return refuse('wrong_stage', { message: `This request was ${purchase.status}` });
+  return mayAct ? when?.(context) : refuse('wrong_stage');
+}
+
+interface Permission {
+  context: ActionContext;
+  /** Whether the button is shown. */
+  offered: boolean;
+  refusal: CheckResult;
+  /** How far the checks came. */
+  progress: number;
+}
+
+function tryAs(name: ActionName, context: ActionContext): Permission {
+  const unoffered = checkOffered(name, context);
+  if (unoffered)
+    return { context, offered: false, refusal: unoffered, progress: unoffered.code === 'not_allowed' ? -2 : -1 };
+  for (const [progress, guard] of (TRANSITIONS[name].guards ?? []).entries()) {
+    const refusal = guard(context);
+    if (refusal) return { context, offered: true, refusal, progress };
+  }
+  return { context, offered: true, refusal: undefined, progress: Infinity };
+}
+
+/**
+ * A deputy decides in the absent person's name on work that waits for that person. Otherwise people act in their own
+ * right where they can, and failing that as whichever deputy comes furthest.
+ */
+export function permission(name: ActionName, context: ActionContext): Permission {
+  return [...deputiesDeciding(name, context), ...capacitiesOf(context.actor, context.data)]
+    .map((actor) => tryAs(name, { ...context, actor }))
+    .reduce((best, other) => (other.progress > best.progress ? other : best));
+}
+
+export function buttons<Name extends ActionName>(names: readonly Name[], context: ActionContext): Button<Name>[] {
+  const ofThisStage = names.filter((name) => TRANSITIONS[name].by[context.purchase.stage]);
+  return ofThisStage.flatMap((name) => {
+    const { offered, refusal, context: acting } = permission(name, context);
+    if (!offered) return [];
+    const { onBehalfOf } = acting.actor;
+    return {
+      name,
+      enabled: !refusal,
+      ...(refusal && { code: refusal.code, reason: refusal.message }),
+      ...(onBehalfOf && { onBehalfOf }),
+    };
+  });
+}

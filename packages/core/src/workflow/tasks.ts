@@ -1,0 +1,148 @@
+import { preApprovingDepartment } from '../approval/pre-approvers';
+import { selectionToSign, signedBy } from '../approval/second-signature';
+import { addDays, startOfDay, type Day } from '../calendar';
+import { invoiceRecorders } from '../finance/acceptances';
+import { invoiceBalance } from '../finance/invoice-balance';
+import { unpaidInvoices } from '../finance/open-invoices';
+import { payableOf } from '../finance/payable';
+import { uninvoicedRest } from '../finance/uninvoiced';
+import type { RuleData } from '../model/action-context';
+import { isApproved, isStopped, selectedOffer, type Purchase, type ToSign } from '../model/purchase';
+import { isDue, isSameWork, type Task } from '../model/task';
+import { SIGNINGS } from '../model/vocabulary';
+import { goodsReceived } from '../orders/goods-received';
+import { isOpenOffer, supplierOf } from '../sourcing/compare-offers';
+import { lastReplyDay } from '../sourcing/invitations';
+import { TRANSITIONS } from './transitions';
+
+type TaskFields = Pick<Task, 'action'> & Partial<Task>;
+
+function selection(purchase: Purchase, data: RuleData, from: Partial<Task> = {}): TaskFields[] {
+  const offers = purchase.offers.filter((offer) => isOpenOffer(offer) && supplierOf(offer, data).active);
+  const closesAfter = offers
+    .map(({ validUntil }) => validUntil)
+    .sort()
+    .at(-1);
+  return closesAfter ? [{ action: 'select_offer', role: 'final_approver', ...from, closesAfter }] : [];
+}
+
+function openingAfter(day: Day, { timeZone }: RuleData) {
+  const opensOn = addDays(day, 1);
+  return { opensOn, since: startOfDay(timeZone, opensOn) };
+}
+
+/** Approvers are not called while invited suppliers may still answer, unless a buyer recommends an offer already. */
+function sourcing(purchase: Purchase, data: RuleData): TaskFields[] {
+  const buying = { action: 'add_offer', role: 'buyer' } as const;
+  const lastReply = lastReplyDay(purchase, data);
+  if (!lastReply) return [buying, ...selection(purchase, data)];
+
+  const afterwards = openingAfter(lastReply, data);
+  const recommended = purchase.offers.some(({ status }) => status === 'shortlisted');
+  // The buyers' task is cut at the reply date, so that the next day looks at the request even if no offer came.
+  return [
+    { ...buying, closesAfter: lastReply },
+    { ...buying, opensOn: afterwards.opensOn },
+    ...selection(purchase, data, recommended ? {} : afterwards),
+  ];
+}
+
+const signing = (purchase: Purchase, toSign: ToSign, data: RuleData) =>
+  ({ role: 'final_approver', amount: toSign.total, signedBy: signedBy(purchase, toSign, data) }) as const;
+
+/** Once the selected offer lapses or loses its supplier, sourcing opens again within the stage. */
+function finalApproval(purchase: Purchase, data: RuleData): TaskFields[] {
+  const offer = selectedOffer(purchase);
+  if (!supplierOf(offer, data).active) return [{ action: 'add_offer', role: 'buyer' }, ...selection(purchase, data)];
+
+  const lapse = openingAfter(offer.validUntil, data);
+  return [
+    { action: 'final_approve', ...signing(purchase, selectionToSign(purchase), data), closesAfter: offer.validUntil },
+    { action: 'add_offer', role: 'buyer', ...lapse },
+    ...selection(purchase, data, lapse),
+  ];
+}
+
+function stageWork(purchase: Purchase, data: RuleData): TaskFields[] {
+  switch (purchase.stage) {
+    case 'request':
+      return [{ action: 'edit', role: 'requester', personId: purchase.requesterId }];
+    case 'pre_approval':
+      return [
+        { action: 'pre_approve', role: 'pre_approver', department: preApprovingDepartment(purchase, data.roleHolders) },
+      ];
+    case 'offer':
+      return sourcing(purchase, data);
+    case 'final_approval':
+      return finalApproval(purchase, data);
+    case 'evaluation':
+      return [{ action: 'evaluate', role: 'buyer' }];
+    case 'delivery':
+    case 'finance':
+    case 'done':
+      return [];
+  }
+}
+
+/** Goods that are outstanding wait for their receivers at any stage after approval. */
+function deliveryWork(purchase: Purchase): TaskFields[] {
+  if (!goodsReceived(purchase).moreMayCome) return [];
+  const receiving = { action: 'record_delivery', stage: 'delivery', since: 0 } as const;
+  return [
+    { ...receiving, personId: purchase.requesterId },
+    { ...receiving, role: 'buyer' },
+  ];
+}
+
+/** So does money that is not settled. A change of stage does not start its wait again. */
+function financeWork(purchase: Purchase, data: RuleData): TaskFields[] {
+  const { outstanding } = invoiceBalance(purchase);
+  const { amount: payable, excesses } = payableOf(purchase);
+  const work = excesses
+    .filter(({ waitsForApprover }) => waitsForApprover)
+    .map((excess): TaskFields => ({
+      action: SIGNINGS[excess.kind].action,
+      ...signing(purchase, excess, data),
+      recordedBy: invoiceRecorders(purchase),
+    }));
+
+  if (outstanding.minor < 0) work.push({ action: 'record_payment' });
+  if (payable.minor > 0) {
+    const since = Math.min(...unpaidInvoices(purchase).map(({ invoice }) => invoice.recordedAt));
+    work.push({ action: 'record_payment', since });
+  }
+  if (excesses.some(({ kind }) => kind === 'loss')) work.push({ action: 'ask_approver' });
+  else if (outstanding.minor === 0 && (purchase.stage === 'finance' || uninvoicedRest(purchase).minor > 0))
+    work.push({ action: 'record_invoice' });
+  return work.map((terms) => ({ stage: 'finance', role: 'finance', since: 0, ...terms }));
+}
+
+/** Work that was not due before has not waited yet. A further invoice changes a total to sign, but not how long it has waited. */
+function dated(task: Task, { storedTasks, today, now }: RuleData): Task {
+  const continues = (stored: Task) =>
+    isSameWork(task.stage === 'finance' ? { ...stored, amount: task.amount } : stored, task);
+  const earlier = storedTasks.find((stored) => continues(stored) && isDue(stored, today));
+  // Only work that opens on a later day starts in the future. Any other such start came from a clock that ran ahead.
+  const start = task.opensOn === null && task.since > now ? 0 : task.since;
+  return { ...task, since: Math.max(start, earlier?.since ?? now) };
+}
+
+export function openTasks(purchase: Purchase, data: RuleData): Task[] {
+  if (isStopped(purchase)) return [];
+  const fulfilment = isApproved(purchase) ? [...deliveryWork(purchase), ...financeWork(purchase, data)] : [];
+  const tasks = [...stageWork(purchase, data), ...fulfilment].map((terms): Task => ({
+    stage: purchase.stage === 'done' ? 'finance' : purchase.stage,
+    role: null,
+    personId: null,
+    department: null,
+    excludedId: TRANSITIONS[terms.action].decides ? purchase.requesterId : null,
+    signedBy: [],
+    recordedBy: [],
+    amount: null,
+    opensOn: null,
+    closesAfter: null,
+    since: purchase.stageSince,
+    ...terms,
+  }));
+  return tasks.map((task) => dated(task, data));
+}

@@ -1,0 +1,227 @@
+import {
+  finalApprove,
+  maySignSelection,
+  preApprove,
+  reject,
+  selectionStillUsable,
+  sendBack,
+} from '../approval/decisions';
+import { isInDepartment, preApprovingDepartment } from '../approval/pre-approvers';
+import { canBeEnteredAgain, deliveryIsOpen, recordDelivery, voidDelivery } from '../deliveries/delivery-actions';
+import type { DeliveryInput } from '../deliveries/schemas';
+import { evaluate } from '../evaluation/evaluate';
+import type { EvaluationInput } from '../evaluation/schemas';
+import { accepting } from '../finance/acceptance-actions';
+import { askApprover, declineAsk, somethingAsked, somethingToAsk, withdrawAsk } from '../finance/ask-approver';
+import { canBeClosed, closeFinance } from '../finance/close-finance';
+import type { PaymentInput } from '../finance/input-schemas';
+import { leavesNoCreditBehind, recordInvoice, voidInvoice, type InvoiceContent } from '../finance/invoice-actions';
+import {
+  leavesNoRefundBehind,
+  notSettled,
+  recordPayment,
+  somethingIsPayable,
+  voidPayment,
+} from '../finance/payment-actions';
+import type { ActionContext, Guard } from '../model/action-context';
+import type { CommentInput } from '../model/action-inputs';
+import type { Effect } from '../model/action-result';
+import { hasRoomFor, hasRoomToCorrect, isNotVoided } from '../model/entries';
+import type { ActionName, ItemKind, Stage } from '../model/vocabulary';
+import { markOrdered, notPlacedYet, sendOrder, supplierHasEmail, updateOrder } from '../orders/order-actions';
+import type { OrderInput } from '../orders/schemas';
+import { holds, type Role } from '../people/person';
+import { cancel, resubmit, type RequestContent } from '../requests/request-actions';
+import {
+  awaitedOrUndelivered,
+  inviteSuppliers,
+  notJustReminded,
+  remindSupplier,
+  revokeInvitation,
+  stillLive,
+} from '../sourcing/invitation-actions';
+import {
+  addOffer,
+  changeOffer,
+  offerIs,
+  offerIsSelectable,
+  selectionIsOpen,
+  selectOffer,
+  supplierStillActive,
+} from '../sourcing/offer-actions';
+import type { OfferChange, OfferInput, SelectionInput } from '../sourcing/offer-schemas';
+import type { InvitationInput } from '../sourcing/quote-schemas';
+
+export interface ActionInputs {
+  edit: RequestContent;
+  cancel: CommentInput;
+  pre_approve: CommentInput;
+  reject: CommentInput;
+  return: CommentInput;
+  invite_suppliers: InvitationInput;
+  remind_supplier: unknown;
+  revoke_invitation: unknown;
+  add_offer: OfferInput;
+  correct_offer: OfferChange;
+  extend_offer: OfferChange;
+  shortlist_offer: OfferChange;
+  unshortlist_offer: OfferChange;
+  decline_offer: OfferChange;
+  reinstate_offer: OfferChange;
+  select_offer: Pick<SelectionInput, 'reason'>;
+  final_approve: CommentInput;
+  send_order: OrderInput;
+  mark_ordered: OrderInput;
+  update_order: OrderInput;
+  record_delivery: DeliveryInput;
+  void_delivery: CommentInput;
+  record_invoice: InvoiceContent;
+  void_invoice: CommentInput;
+  accept_overrun: CommentInput;
+  release_early: CommentInput;
+  accept_loss: CommentInput;
+  ask_approver: CommentInput;
+  withdraw_ask: CommentInput;
+  decline_ask: CommentInput;
+  record_payment: PaymentInput;
+  void_payment: CommentInput;
+  close_finance: CommentInput;
+  evaluate: EvaluationInput;
+}
+
+type ActorCheck = (context: ActionContext) => boolean;
+
+export interface Transition<Input> {
+  /** Who may do it, at each stage where it can be done. */
+  by: Partial<Record<Stage, ActorCheck>>;
+  /** Nobody decides on their own request. */
+  decides?: true;
+  /** The list that `itemId` points into. */
+  on?: ItemKind;
+  /** While this objects, the button is left out. */
+  when?: Guard;
+  /** While one of these objects, the button is disabled and shows the reason. */
+  guards?: Guard[];
+  effect: Effect<Input>;
+}
+
+const anyone =
+  (role: Role): ActorCheck =>
+  ({ actor }) =>
+    holds(actor, role);
+const buyer = anyone('buyer');
+const finalApprover = anyone('final_approver');
+const finance = anyone('finance');
+const owner: ActorCheck = ({ purchase, actor }) => actor.id === purchase.requesterId;
+const ownerOr =
+  (role: Role): ActorCheck =>
+  (context) =>
+    owner(context) || holds(context.actor, role);
+const ownerStillRequester: ActorCheck = (context) => owner(context) && holds(context.actor, 'requester');
+const itsPreApprover: ActorCheck = ({ purchase, actor, data }) =>
+  holds(actor, 'pre_approver') && isInDepartment(actor, preApprovingDepartment(purchase, data.roleHolders));
+
+const whileSourcing = (mayAct: ActorCheck) => ({ offer: mayAct, final_approval: mayAct });
+const untilApproved = (mayAct: ActorCheck) => ({ request: mayAct, pre_approval: mayAct, ...whileSourcing(mayAct) });
+const onceApproved = (mayAct: ActorCheck) => ({ delivery: mayAct, finance: mayAct, evaluation: mayAct, done: mayAct });
+const invitationUpkeep = { by: { offer: buyer }, on: 'invitations' } as const;
+const offerUpkeep = { by: whileSourcing(buyer), on: 'offers' } as const;
+const excessDecision = { by: onceApproved(finalApprover), decides: true } as const;
+
+/** The whole workflow. It guards every write and yields every button. */
+export const TRANSITIONS: { [Name in ActionName]: Transition<ActionInputs[Name]> } = {
+  edit: { by: { request: ownerStillRequester }, effect: resubmit },
+  cancel: { by: untilApproved(ownerOr('admin')), effect: cancel },
+
+  pre_approve: { by: { pre_approval: itsPreApprover }, decides: true, effect: preApprove },
+  reject: { by: { pre_approval: itsPreApprover, ...whileSourcing(finalApprover) }, decides: true, effect: reject },
+  return: {
+    by: {
+      pre_approval: itsPreApprover,
+      offer: (context) => finalApprover(context) || buyer(context),
+      final_approval: finalApprover,
+    },
+    decides: true,
+    effect: sendBack,
+  },
+
+  invite_suppliers: { by: { offer: buyer }, guards: [hasRoomFor('invitations')], effect: inviteSuppliers },
+  remind_supplier: {
+    ...invitationUpkeep,
+    when: awaitedOrUndelivered,
+    guards: [notJustReminded],
+    effect: remindSupplier,
+  },
+  revoke_invitation: { ...invitationUpkeep, when: stillLive, effect: revokeInvitation },
+
+  add_offer: { by: whileSourcing(buyer), guards: [hasRoomFor('offers')], effect: addOffer },
+  correct_offer: { ...offerUpkeep, when: offerIs('received', 'shortlisted'), effect: changeOffer('offer_corrected') },
+  extend_offer: { ...offerUpkeep, when: offerIs('selected'), effect: changeOffer('offer_extended') },
+  shortlist_offer: { ...offerUpkeep, when: offerIs('received'), effect: changeOffer('offer_shortlisted') },
+  unshortlist_offer: { ...offerUpkeep, when: offerIs('shortlisted'), effect: changeOffer('offer_unshortlisted') },
+  decline_offer: { ...offerUpkeep, when: offerIs('received', 'shortlisted'), effect: changeOffer('offer_declined') },
+  reinstate_offer: {
+    ...offerUpkeep,
+    when: offerIs('declined'),
+    guards: [supplierStillActive],
+    effect: changeOffer('offer_reinstated'),
+  },
+  select_offer: {
+    by: whileSourcing(finalApprover),
+    decides: true,
+    on: 'offers',
+    when: selectionIsOpen,
+    guards: [offerIsSelectable],
+    effect: selectOffer,
+  },
+  final_approve: {
+    by: { final_approval: finalApprover },
+    decides: true,
+    guards: [maySignSelection, selectionStillUsable],
+    effect: finalApprove,
+  },
+
+  send_order: { by: { delivery: buyer }, guards: [supplierHasEmail], effect: sendOrder },
+  mark_ordered: { by: { delivery: buyer }, when: notPlacedYet, effect: markOrdered },
+  update_order: { by: { delivery: buyer }, effect: updateOrder },
+
+  record_delivery: { by: onceApproved(ownerOr('buyer')), when: deliveryIsOpen, effect: recordDelivery },
+  void_delivery: {
+    by: onceApproved(ownerOr('buyer')),
+    on: 'deliveries',
+    when: isNotVoided('deliveries'),
+    guards: [canBeEnteredAgain],
+    effect: voidDelivery,
+  },
+
+  record_invoice: { by: onceApproved(finance), guards: [hasRoomToCorrect('invoices')], effect: recordInvoice },
+  void_invoice: {
+    by: onceApproved(finance),
+    on: 'invoices',
+    when: isNotVoided('invoices'),
+    guards: [leavesNoCreditBehind],
+    effect: voidInvoice,
+  },
+  accept_overrun: { ...excessDecision, ...accepting('overrun') },
+  release_early: { ...excessDecision, ...accepting('early') },
+  accept_loss: { ...excessDecision, ...accepting('loss') },
+  ask_approver: { by: onceApproved(finance), when: somethingToAsk, effect: askApprover },
+  withdraw_ask: { by: onceApproved(finance), when: somethingAsked, effect: withdrawAsk },
+  decline_ask: { ...excessDecision, when: somethingAsked, effect: declineAsk },
+  record_payment: {
+    by: onceApproved(finance),
+    when: notSettled,
+    guards: [somethingIsPayable],
+    effect: recordPayment,
+  },
+  void_payment: {
+    by: onceApproved(finance),
+    on: 'payments',
+    when: isNotVoided('payments'),
+    guards: [leavesNoRefundBehind, hasRoomToCorrect('payments')],
+    effect: voidPayment,
+  },
+  close_finance: { by: { finance, evaluation: finance, done: finance }, when: canBeClosed, effect: closeFinance },
+
+  evaluate: { by: { evaluation: buyer }, effect: evaluate },
+};
