@@ -23,9 +23,10 @@ function layerZones([parent, layers]) {
   }));
 }
 
-/** Imports point one way: apps → client → core. Nothing that ships imports the tooling. */
+/** Imports point one way: apps → client → core → messages. Nothing that ships imports the tooling. */
 const boundaries = [
   { target: 'packages/core', from: ['packages/client', 'packages/design'] },
+  { target: 'packages/messages', from: ['packages/client', 'packages/core', 'packages/design'] },
   { target: 'packages/design', from: ['packages/client', 'packages/core'] },
   { target: 'packages', from: ['apps', ...TOOLING] },
   ...APPS.map((app) => ({ target: app, from: [...APPS.filter((other) => other !== app), ...TOOLING] })),

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
-import { formatAmount, ROLE_NAMES } from '@countersign/core';
+import { formatAmount } from '@countersign/core';
+import { t } from '../apps/server/src/platform/messages';
 import { COMPANY } from './sample/company';
 import { PEOPLE, type SamplePerson } from './sample/people';
 
@@ -8,7 +9,9 @@ function describe({ name, email, department, roles, approvalLimit }: SamplePerso
     approvalLimit === null
       ? 'no limit'
       : `up to ${formatAmount({ amount: approvalLimit, currency: COMPANY.currency })}`;
-  const parts = roles.map((role) => (role === 'final_approver' ? `${ROLE_NAMES[role]} (${limit})` : ROLE_NAMES[role]));
+  const parts = roles.map((role) =>
+    role === 'final_approver' ? `${t(`role.${role}`)} (${limit})` : t(`role.${role}`),
+  );
   return `  ${email.padEnd(23)}${name.padEnd(16)}${department.padEnd(16)}${parts.join(', ')}`;
 }
 

@@ -1,5 +1,6 @@
 // An approved purchase that tests take further by core's rules alone, with no server.
 import * as core from '@countersign/core';
+import { t } from './english';
 
 const BECAUSE = { comment: 'Agreed with the supplier' };
 
@@ -80,7 +81,7 @@ export function approvedPurchase({ amount = '1000', lines = [[10, 100]], advance
   Object.assign(data, company);
 
   const detail = (actor = FAY) =>
-    core.requestDetail({ purchase, actor, data }, { timeline, budget: null, warnings: [] });
+    core.requestDetail({ purchase, actor, data, t }, { timeline, budget: null, warnings: [] });
   const receive = (status) => (quantities, fields) =>
     act(BEA, 'record_delivery', {
       deliveredOn: data.today,
@@ -99,7 +100,7 @@ export function approvedPurchase({ amount = '1000', lines = [[10, 100]], advance
     stage: () => purchase.stage,
     tasks: () => [...new Set(data.storedTasks.map(({ action }) => action))],
     /** Of the last action. */
-    told: () => notifications.map(({ person, title }) => `${person.name}: ${title}`),
+    told: () => notifications.map(({ person, title }) => `${person.name}: ${t(title)}`),
     passDays(days) {
       data.now += days * core.DAY;
       data.today = core.addDays(data.today, days);

@@ -1,4 +1,5 @@
 import { addDays, perform, requestDetail, submit } from '@countersign/core';
+import { t } from './english';
 
 const person = (name, role) => ({ id: name, name, department: '', roles: [role], approvalLimit: null, active: true });
 
@@ -49,7 +50,7 @@ export function sourcingStory({ estimate = '1000', currency = 'EUR', rates = {} 
     day,
     offerOf,
     context,
-    detail: () => requestDetail(context(), { timeline: [], budget: null, warnings: [] }),
+    detail: () => requestDetail({ ...context(), t }, { timeline: [], budget: null, warnings: [] }),
     passDays: (days) => Object.assign(data, { today: day(days), now: data.now + days * 86_400_000 }),
     deactivate: (supplier) => (data.suppliers.find(({ id }) => id === supplier).active = false),
     offer: (supplierId, amount, terms?) =>

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useApi } from '@/context/services';
 import { withSheetForm } from '@/device/sheet-form';
 import type { SheetSource } from '@/device/sheet-picker';
+import { showMessage } from '@/i18n';
 
 interface Order {
   source: SheetSource;
@@ -15,7 +16,7 @@ export type LineReading = Awaited<ReturnType<typeof readLines>>;
 
 async function readLines({ spreadsheets }: Api, currency: string, { source, picked = {} }: Order) {
   const tooLarge = typeof source !== 'string' && checkImportSize('lines', source.size ?? 0);
-  if (tooLarge) throw new Error(tooLarge.message);
+  if (tooLarge) throw new Error(showMessage(tooLarge.message));
   const { rows, problems, notes, preview } = await withSheetForm(source, (form) => {
     for (const [name, text] of formFieldsOf(picked)) form.append(name, text);
     return spreadsheets.preview('lines', form, { currency });

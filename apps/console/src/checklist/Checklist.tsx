@@ -1,4 +1,4 @@
-import { ROLE_NAMES, type CompanySummary, type Role } from '@countersign/core';
+import type { CompanySummary, Role } from '@countersign/core';
 import { Box, Button, Grid, Group, Stack, Text, VisuallyHidden } from '@mantine/core';
 import {
   mdiAccountCheckOutline,
@@ -14,8 +14,9 @@ import { Link } from 'react-router';
 import { useSummary } from '../company/queries';
 import { useMe } from '../session/me';
 import { Card } from '../ui/Card';
-import { formatCount } from '../ui/format';
 import { IconDisc } from '../ui/IconDisc';
+import { formatCount } from '../ui/format';
+import { t } from '../ui/messages';
 import { WelcomeBanner } from '../users/WelcomeBanner';
 import { AppAddress } from './AppAddress';
 import { MailState, TestMailButton } from './mail';
@@ -34,7 +35,7 @@ const goTo = (to: string, label: string) => (
   </Button>
 );
 
-const vacancy = (role: Role) => (role === 'final_approver' ? `${ROLE_NAMES[role]} with a limit` : ROLE_NAMES[role]);
+const vacancy = (role: Role) => (role === 'final_approver' ? `${t(`role.${role}`)} with a limit` : t(`role.${role}`));
 
 function stepsOf({ mail, users, unstaffedRoles, suppliers, costCentres, hasRequests }: CompanySummary): Step[] {
   return [

@@ -1,25 +1,26 @@
-import { DelegationQuery, ROLE_NAMES, type DelegationView } from '@countersign/core';
+import { DelegationQuery, type DelegationView } from '@countersign/core';
 import { Button } from '@mantine/core';
 import { mdiAccountSwitchOutline, mdiAlertOutline, mdiCalendarOutline, mdiCheck, mdiPlus } from '@mdi/js';
 import { useState } from 'react';
 import { api } from '../api';
-import { linkTo } from '../reports/links';
 import { Narrowed } from '../reports/Narrowed';
+import { linkTo } from '../reports/links';
 import { TwoLines } from '../reports/request-columns';
 import { useMe } from '../session/me';
 import { FormatMenu } from '../spreadsheets/FormatMenu';
-import { Badge } from '../ui/badges';
 import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { PageHeader } from '../ui/PageHeader';
+import { PagedTable } from '../ui/PagedTable';
+import { Person } from '../ui/Person';
+import { SmallButton } from '../ui/SmallButton';
+import type { Column } from '../ui/Table';
+import { Badge } from '../ui/badges';
 import { confirm } from '../ui/confirm';
 import { FilterBar } from '../ui/filters';
 import { formatDays, NOTHING } from '../ui/format';
-import { Icon } from '../ui/Icon';
-import { PagedTable } from '../ui/PagedTable';
-import { PageHeader } from '../ui/PageHeader';
-import { Person } from '../ui/Person';
-import { SmallButton } from '../ui/SmallButton';
+import { t } from '../ui/messages';
 import { EmptyState } from '../ui/states';
-import type { Column } from '../ui/Table';
 import { toast } from '../ui/toast';
 import { useAction } from '../ui/useAction';
 import { usePagedList } from '../ui/usePagedList';
@@ -37,7 +38,7 @@ function Covers({ roles, lendsAuthority }: DelegationView) {
   if (roles.length === 0) return NOTHING;
   return (
     <TwoLines
-      main={roles.map((role) => ROLE_NAMES[role]).join(', ')}
+      main={roles.map((role) => t(`role.${role}`)).join(', ')}
       below={lendsAuthority ? 'With lent authority' : 'With their own authority'}
     />
   );

@@ -1,4 +1,4 @@
-import { holderName, ROLE_NAMES, type Role, type WaitingRequest } from '@countersign/core';
+import { actorLabel, type Role, type WaitingRequest } from '@countersign/core';
 import { Group } from '@mantine/core';
 import {
   mdiAccountAlertOutline,
@@ -10,13 +10,14 @@ import {
 } from '@mdi/js';
 import { api } from '../api';
 import { useMe } from '../session/me';
-import { Badge } from '../ui/badges';
-import { formatCount, formatDay } from '../ui/format';
 import { IconDisc } from '../ui/IconDisc';
 import { Person } from '../ui/Person';
 import { SmallButton } from '../ui/SmallButton';
-import { EmptyState } from '../ui/states';
 import type { Column } from '../ui/Table';
+import { Badge } from '../ui/badges';
+import { formatCount, formatDay } from '../ui/format';
+import { t } from '../ui/messages';
+import { EmptyState } from '../ui/states';
 import { toast } from '../ui/toast';
 import { useAction } from '../ui/useAction';
 import { REQUEST_COLUMNS, TwoLines, unsortable } from './request-columns';
@@ -33,7 +34,7 @@ function WhoHasIt({ requester, waitingFor: { people, roles, stuck, away } }: Wai
         <Badge tone="red" icon={mdiAlertOutline} label="Nobody" />
       </span>
     );
-  const names = people.length > 1 ? `${holderName(first)} +${people.length - 1}` : holderName(first);
+  const names = people.length > 1 ? `${t(actorLabel(first))} +${people.length - 1}` : t(actorLabel(first));
   if (stuck)
     return (
       <Group gap={10} wrap="nowrap" title={stuck}>
@@ -46,14 +47,14 @@ function WhoHasIt({ requester, waitingFor: { people, roles, stuck, away } }: Wai
         </div>
       </Group>
     );
-  if (people.length === 1) return <Person name={holderName(first)} />;
+  if (people.length === 1) return <Person name={t(actorLabel(first))} />;
   const withRequester = people.some(({ id }) => id === requester.id);
   const holders = new Set<Role>(withRequester ? ['requester', ...roles] : roles);
   return (
-    <Group gap={10} wrap="nowrap" title={formatList(people.map(holderName))}>
+    <Group gap={10} wrap="nowrap" title={formatList(people.map((actor) => t(actorLabel(actor))))}>
       <IconDisc icon={mdiAccountMultipleOutline} tone="violet" size={32} />
       <div>
-        <TwoLines main={[...holders].map((role) => ROLE_NAMES[role]).join(', ')} below={names} />
+        <TwoLines main={[...holders].map((role) => t(`role.${role}`)).join(', ')} below={names} />
       </div>
     </Group>
   );

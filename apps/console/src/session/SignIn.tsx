@@ -1,8 +1,8 @@
-import { refuse } from '@countersign/core';
 import { Button } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import { useLocation } from 'react-router';
 import { Banner } from '../ui/Banner';
+import { t } from '../ui/messages';
 import { ErrorState } from '../ui/states';
 import { Doorway } from './Doorway';
 import { leaveForSignIn } from './hand-off';
@@ -23,7 +23,7 @@ export function SignIn({ failed = false }: { failed?: boolean }) {
   }
   return (
     <Doorway title={installation.company} lead="The console for purchasing reports and administration.">
-      {failed && <Banner tone="red">{refuse('sign_in_failed').message}</Banner>}
+      {failed && <Banner tone="red">{t('refusal.sign_in_failed')}</Banner>}
       <Button size="md" onClick={() => leaveForSignIn(installation.url, failed ? '/' : pathname + search)}>
         Sign in
       </Button>

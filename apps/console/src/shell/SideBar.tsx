@@ -1,4 +1,3 @@
-import { ROLE_NAMES } from '@countersign/core';
 import { Tooltip, UnstyledButton, useComputedColorScheme, useMantineColorScheme } from '@mantine/core';
 import { mdiCellphone, mdiLogout, mdiWeatherNight, mdiWhiteBalanceSunny } from '@mdi/js';
 import { NavLink } from 'react-router';
@@ -9,8 +8,9 @@ import { useSignOut } from '../session/useSignOut';
 import { Icon } from '../ui/Icon';
 import { Logo } from '../ui/Logo';
 import { Avatar } from '../ui/Person';
-import { mayOpen, PAGES } from './pages';
+import { t } from '../ui/messages';
 import classes from './Shell.module.css';
+import { mayOpen, PAGES } from './pages';
 
 function Entry({ icon, label }: { icon: string; label: string }) {
   return (
@@ -61,7 +61,7 @@ export function SideBar() {
         <Avatar name={me.name} size={36} />
         <div className={classes.words}>
           <b>{me.name}</b>
-          <small>{ROLE_NAMES[me.roles.at(-1) ?? 'requester']}</small>
+          <small>{t(`role.${me.roles.at(-1) ?? 'requester'}`)}</small>
         </div>
         <Tooltip label="Sign out">
           <UnstyledButton aria-label="Sign out" className={classes.disc} onClick={signOut.run}>

@@ -1,7 +1,6 @@
 import {
   formFieldsOf,
   MAX_FILE_BYTES,
-  refuse,
   type ListKind,
   type PickedChoices,
   type PreviewedImport,
@@ -10,6 +9,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { api, isUnanswered, refreshAll } from '../api';
 import { confirm } from '../ui/confirm';
+import { t } from '../ui/messages';
 import { toastFailure } from '../ui/toast';
 import { useLeaveGuard } from '../ui/useLeaveGuard';
 import { download } from './download';
@@ -41,7 +41,7 @@ function formOf({ file, choices }: Upload, stepDown = true): FormData {
 
 /** What is imported must be what was previewed, even if the file on disk changes meanwhile. */
 async function copyOf(file: File): Promise<File> {
-  if (file.size > MAX_FILE_BYTES) throw new Error(refuse('file_too_large').message);
+  if (file.size > MAX_FILE_BYTES) throw new Error(t('refusal.file_too_large'));
   return new File([await file.arrayBuffer()], file.name);
 }
 

@@ -1,4 +1,4 @@
-import { ROLE_NAMES, STAGE_NAMES, type FinanceStatus, type Role, type Stage, type Status } from '@countersign/core';
+import type { FinanceStatus, Role, Stage, Status } from '@countersign/core';
 import { Group } from '@mantine/core';
 import {
   mdiAccountCheckOutline,
@@ -19,6 +19,7 @@ import {
   mdiTruckOutline,
 } from '@mdi/js';
 import { Icon } from './Icon';
+import { t } from './messages';
 import { toned, type AnyTone } from './tones';
 
 interface Mark {
@@ -28,14 +29,14 @@ interface Mark {
 }
 
 export const STAGE_MARKS: Record<Stage, Required<Mark>> = {
-  request: { label: STAGE_NAMES.request, tone: 'grey', icon: mdiPencilOutline },
-  pre_approval: { label: STAGE_NAMES.pre_approval, tone: 'amber', icon: mdiAccountCheckOutline },
-  offer: { label: STAGE_NAMES.offer, tone: 'blue', icon: mdiTagOutline },
-  final_approval: { label: STAGE_NAMES.final_approval, tone: 'violet', icon: mdiDrawPen },
-  delivery: { label: STAGE_NAMES.delivery, tone: 'teal', icon: mdiTruckOutline },
-  finance: { label: STAGE_NAMES.finance, tone: 'pink', icon: mdiCashMultiple },
-  evaluation: { label: STAGE_NAMES.evaluation, tone: 'olive', icon: mdiStarOutline },
-  done: { label: STAGE_NAMES.done, tone: 'green', icon: mdiCheckAll },
+  request: { label: t('stage.request'), tone: 'grey', icon: mdiPencilOutline },
+  pre_approval: { label: t('stage.pre_approval'), tone: 'amber', icon: mdiAccountCheckOutline },
+  offer: { label: t('stage.offer'), tone: 'blue', icon: mdiTagOutline },
+  final_approval: { label: t('stage.final_approval'), tone: 'violet', icon: mdiDrawPen },
+  delivery: { label: t('stage.delivery'), tone: 'teal', icon: mdiTruckOutline },
+  finance: { label: t('stage.finance'), tone: 'pink', icon: mdiCashMultiple },
+  evaluation: { label: t('stage.evaluation'), tone: 'olive', icon: mdiStarOutline },
+  done: { label: t('stage.done'), tone: 'green', icon: mdiCheckAll },
 };
 
 export const STATUS_MARKS: Record<Status | FinanceStatus | 'active' | 'deactivated', Required<Mark>> = {
@@ -80,7 +81,7 @@ export const StatusBadge = ({ status }: { status: keyof typeof STATUS_MARKS }) =
 
 /** The weightiest role, and how many more there are. */
 export function RoleBadges({ roles }: { roles: readonly Role[] }) {
-  const names = roles.map((role) => ROLE_NAMES[role]);
+  const names = roles.map((role) => t(`role.${role}`));
   return (
     <Group gap={4} wrap="nowrap" title={names.join(', ')}>
       <Badge tone="violet" label={names.at(-1) ?? ''} />

@@ -1,4 +1,5 @@
 import { ApiError } from '@countersign/client';
+import { withWordedErrors } from '@countersign/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useCallbackRef } from '@mantine/hooks';
 import { useEffect, useRef, useState, type BaseSyntheticEvent } from 'react';
@@ -6,6 +7,7 @@ import { useForm, type DefaultValues, type FieldValues, type Path } from 'react-
 import type { z } from 'zod';
 import { isSessionEnd, isUnanswered, refreshAll } from '../api';
 import { mergeEdits } from './merge-edits';
+import { t } from './messages';
 import { useRescuedInput } from './rescued-input';
 import { useOneAtATime } from './useOneAtATime';
 import type { StoredChange } from './useStored';
@@ -42,7 +44,7 @@ export function useSavingForm<Values extends FieldValues, Input>({
   reload,
 }: Options<Values, Input>) {
   const form = useForm<Values, unknown, Input>({
-    resolver: zodResolver(schema),
+    resolver: zodResolver(withWordedErrors(schema, t)),
     defaultValues: values as DefaultValues<Values>,
   });
   const [problem, setProblem] = useState<FormState['problem']>();

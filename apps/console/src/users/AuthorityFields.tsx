@@ -1,9 +1,10 @@
-import { CURRENCIES, ROLE_NAMES, ROLES, type Role, type User, type UserInput } from '@countersign/core';
+import { CURRENCIES, ROLES, type Role, type User, type UserInput } from '@countersign/core';
 import { Checkbox, Grid, Group, Text } from '@mantine/core';
 import { useController, type Control } from 'react-hook-form';
 import type { z } from 'zod';
 import { NumberField, SelectField } from '../ui/fields';
 import { formatMoney } from '../ui/format';
+import { t } from '../ui/messages';
 
 const DUTIES: Record<Role, string> = {
   requester: 'Raises requests',
@@ -40,12 +41,12 @@ export function AuthorityFields({ control, stored }: Props) {
         onChange={(values) => roles.field.onChange(ROLES.filter((role) => values.includes(role)))}
         error={roles.fieldState.error?.message}
         description={
-          stored && roles.fieldState.isDirty && `Was ${stored.roles.map((role) => ROLE_NAMES[role]).join(', ')}.`
+          stored && roles.fieldState.isDirty && `Was ${stored.roles.map((role) => t(`role.${role}`)).join(', ')}.`
         }
       >
         {ROLES.map((role) => (
           <Group key={role} justify="space-between" wrap="nowrap" mih={34}>
-            <Checkbox value={role} label={ROLE_NAMES[role]} fw={chosen.includes(role) ? 600 : 400} />
+            <Checkbox value={role} label={t(`role.${role}`)} fw={chosen.includes(role) ? 600 : 400} />
             <Text size="xs" c="dimmed">
               {DUTIES[role]}
             </Text>

@@ -1,7 +1,8 @@
-import { STAGE_NAMES, type SomeRequests } from '@countersign/core';
+import type { SomeRequests } from '@countersign/core';
 import { Anchor, Box, Group, Stack, Text } from '@mantine/core';
 import { StageBadge } from '../ui/badges';
 import { formatDecimal } from '../ui/format';
+import { t } from '../ui/messages';
 
 export function FewRequests({ total, items }: SomeRequests) {
   return (
@@ -13,7 +14,7 @@ export function FewRequests({ total, items }: SomeRequests) {
               {title}
             </Anchor>
             <Text size="xs" c="dimmed">
-              {[number, stuckLaterAt && `Later, at ${STAGE_NAMES[stuckLaterAt]}`, reason].filter(Boolean).join(' · ')}
+              {[number, stuckLaterAt && `Later, at ${t(`stage.${stuckLaterAt}`)}`, reason].filter(Boolean).join(' · ')}
             </Text>
           </Box>
           <StageBadge stage={stage} />

@@ -1,12 +1,13 @@
-import { fold, ROLE_NAMES, workingRoles, type User } from '@countersign/core';
+import { fold, workingRoles, type User } from '@countersign/core';
 import { Group, Select, Text } from '@mantine/core';
 import { useDebouncedValue } from '@mantine/hooks';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { api, queryClient } from '../api';
-import { chevron, useField, type FieldProps } from '../ui/fields';
 import { Avatar } from '../ui/Person';
+import { chevron, useField, type FieldProps } from '../ui/fields';
+import { t } from '../ui/messages';
 import { useUser } from './queries';
 
 function Candidate({ user }: { user: User }) {
@@ -16,7 +17,7 @@ function Candidate({ user }: { user: User }) {
       <div>
         <b>{user.name}</b>
         <Text size="xs">
-          {[user.department || user.email, ...workingRoles(user).map((role) => ROLE_NAMES[role])].join(' · ')}
+          {[user.department || user.email, ...workingRoles(user).map((role) => t(`role.${role}`))].join(' · ')}
         </Text>
       </div>
     </Group>

@@ -1,22 +1,23 @@
-import { ROLE_NAMES, ROLES, UserQuery, type User } from '@countersign/core';
+import { ROLES, UserQuery, type User } from '@countersign/core';
 import { useState } from 'react';
 import { api } from '../api';
 import { ActiveChips, describeCounts, ListActions, NothingMatches } from '../company/list-parts';
 import { useSummary } from '../company/queries';
-import { RoleBadges, StatusBadge } from '../ui/badges';
 import { Card } from '../ui/Card';
-import { FilterBar, FilterMenu, SearchBox } from '../ui/filters';
-import { NOTHING } from '../ui/format';
-import { PagedTable } from '../ui/PagedTable';
 import { PageHeader } from '../ui/PageHeader';
+import { PagedTable } from '../ui/PagedTable';
 import { Person } from '../ui/Person';
 import type { Column } from '../ui/Table';
+import { RoleBadges, StatusBadge } from '../ui/badges';
+import { FilterBar, FilterMenu, SearchBox } from '../ui/filters';
+import { NOTHING } from '../ui/format';
+import { t } from '../ui/messages';
 import { usePagedList } from '../ui/usePagedList';
 import { formatLimit } from './AuthorityFields';
 import { UserDrawer } from './UserDrawer';
 import { WelcomeBanner } from './WelcomeBanner';
 
-const ROLE_OPTIONS = ROLES.map((value) => ({ value, label: ROLE_NAMES[value] }));
+const ROLE_OPTIONS = ROLES.map((value) => ({ value, label: t(`role.${value}`) }));
 
 const COLUMNS: Column<User>[] = [
   { header: 'Name', sort: 'name', cell: ({ name, email }) => <Person name={name} detail={email} /> },

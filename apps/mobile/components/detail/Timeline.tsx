@@ -165,7 +165,7 @@ function Happened({ entry, last }: EntryProps) {
   return (
     <Stop dot={mark ? <MarkIcon {...mark} size={24} /> : tick} rail={!last && 'bg-end'}>
       <Spread>
-        <Text strong>{t(`timeline.kinds.${kind}`)}</Text>
+        <Text strong>{t(`timelineTitle.${kind}`)}</Text>
         <Note variant="caption">{showMoment(at)}</Note>
       </Spread>
       <Note selectable>{comment ? t('timeline.said', { name, comment }) : dotted(name, particulars)}</Note>

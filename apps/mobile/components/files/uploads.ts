@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCrashRecovery } from '@/components/form/crash-recovery';
 import type { LocalFile } from '@/device/types';
+import { showMessage } from '@/i18n';
 import { messageOf } from '@/queries/failures';
 import { useFileCalls } from '@/queries/files';
 
@@ -74,7 +75,7 @@ export function useUploads({ request, start = [], atOnce }: UploadPlan) {
     const refusals: string[] = [];
     for (const file of picked) {
       const refusal = checkUpload(file) ?? (limited ? checkRequestFileCount(count + accepted.length + 1) : undefined);
-      if (refusal) refusals.push(`${file.name}: ${refusal.message}`);
+      if (refusal) refusals.push(`${file.name}: ${showMessage(refusal.message)}`);
       else accepted.push(file);
     }
     setProblem(refusals.join('\n'));

@@ -13,7 +13,7 @@ function showEvents(events: TimelineEntry[]): string {
   const listed = events
     .slice(-EVENTS_LISTED)
     .reverse()
-    .map(({ kind, actor, amount }) => dotted(t(`timeline.kinds.${kind}`), actor.name, amount && showAmount(amount)));
+    .map(({ kind, actor, amount }) => dotted(t(`timelineTitle.${kind}`), actor.name, amount && showAmount(amount)));
   const count = events.length - listed.length;
   return (count > 0 ? [...listed, t('form.earlierChanges', { count })] : listed).join('\n');
 }

@@ -1,5 +1,6 @@
 import { ApiError } from '@countersign/client';
-import type { TimelineEntry, CheckResult } from '@countersign/core';
+import { withWordedErrors, type CheckResult, type TimelineEntry } from '@countersign/core';
+import { toFieldError } from '@countersign/messages';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
@@ -11,6 +12,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import { z } from 'zod';
+import { showMessage } from '@/i18n';
 import { isWorthRetrying, SavedEarlier } from '@/queries/failures';
 import { useChanges, type Changes, type SendingState } from './changes';
 import { useRecoverableForm } from './crash-recovery';
@@ -55,9 +57,14 @@ export function useCheckedForm<Values extends FieldValues, Input>({
   const shape = z.transform((values: Values) => read({ ...values, ...held })).pipe(schema);
   const rules = shape.superRefine((input, context) => {
     const refusal = check?.(input);
-    if (refusal) context.addIssue({ code: 'custom', path: refusal.path?.split('.'), message: refusal.message });
+    if (refusal)
+      context.addIssue({ code: 'custom', path: refusal.path?.split('.'), message: toFieldError(refusal.message) });
   });
-  const form = useRecoverableForm<Values>(start, entered, zodResolver(rules, undefined, { raw: true }));
+  const form = useRecoverableForm<Values>(
+    start,
+    entered,
+    zodResolver(withWordedErrors(rules, showMessage), undefined, { raw: true }),
+  );
   const [sending, setSending] = useState<SendingState>('unsaved');
   const changes = useChanges(form, start, sending);
 

@@ -1,4 +1,4 @@
-import { refuse, SelectionInput, type RequestDetail } from '@countersign/core';
+import { SelectionInput, type RequestDetail } from '@countersign/core';
 import { useState, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -87,7 +87,7 @@ export function SelectionForm({ request, wanted, footnotes, children }: Selectio
   // Nobody should confirm a selection only to have it refused.
   function ask() {
     if (!needsReason || form.getValues('reason').trim()) void form.handleSubmit(() => setAsking(true))();
-    else form.setError('reason', { message: refuse('reason_required').message }, { shouldFocus: true });
+    else form.setError('reason', { message: t('refusal.reason_required') }, { shouldFocus: true });
   }
 
   function select() {

@@ -6,11 +6,11 @@ import {
   ImportChoices,
   LIST_KINDS,
   MAX_FILE_BYTES,
-  refuse,
   type ImportPreview,
   type ImportResult,
   type ListKind,
 } from '@countersign/core';
+import { fromFieldError } from '@countersign/messages';
 import { Argument, Command } from 'commander';
 import { companyName } from '../company/snapshot';
 import { importFile } from '../features/spreadsheets/import-file';
@@ -19,6 +19,7 @@ import { Refused } from '../platform/http/refused';
 import { readSettings } from '../platform/installation/settings';
 import { commandLog } from '../platform/installation/stored-data';
 import { threadedMailer } from '../platform/mail/threaded';
+import { t } from '../platform/messages';
 import { OperatorError, usingSetting } from '../platform/operator-error';
 import { openInstallation } from '../wiring/installation';
 import { SETUP_EXAMPLE } from './setup';
@@ -48,7 +49,7 @@ const optionFor = (choice: PropertyKey = '') => `--${String(choice).replace(/[A-
 async function readAtMost(path: string): Promise<Buffer> {
   // `end` is inclusive, so a file that is too large shows itself by one byte.
   const bytes = await usingSetting(path, () => buffer(createReadStream(path, { end: MAX_FILE_BYTES })));
-  if (bytes.length > MAX_FILE_BYTES) throw new OperatorError(`${refuse('file_too_large').message}.`);
+  if (bytes.length > MAX_FILE_BYTES) throw new OperatorError(`${t('refusal.file_too_large')}.`);
   return bytes;
 }
 
@@ -89,7 +90,9 @@ export const importList = new Command('import')
     const { data: choices, error } = ImportChoices.safeParse(options);
     if (error)
       throw new OperatorError(
-        error.issues.map(({ path: [choice], message }) => `${optionFor(choice)}: ${message}.`).join('\n'),
+        error.issues
+          .map(({ path: [choice], message }) => `${optionFor(choice)}: ${t(fromFieldError(message))}.`)
+          .join('\n'),
       );
     const bytes = await readAtMost(path);
 

@@ -1,4 +1,5 @@
 import { holds, UserInput, type User } from '@countersign/core';
+import { fromFieldError } from '@countersign/messages';
 import { Command } from 'commander';
 import { findUser, toPerson } from '../company/people';
 import { companyName } from '../company/snapshot';
@@ -7,6 +8,7 @@ import { changeUser, createUser } from '../features/people/save';
 import { readSettings } from '../platform/installation/settings';
 import { commandLog, requireCurrent, withStoredData } from '../platform/installation/stored-data';
 import { threadedMailer } from '../platform/mail/threaded';
+import { t } from '../platform/messages';
 import { OperatorError } from '../platform/operator-error';
 import { openInstallation } from '../wiring/installation';
 import { SETUP_EXAMPLE } from './setup';
@@ -49,7 +51,7 @@ export const restoreAccess = new Command('restore-access')
   .addHelpText('after', HELP)
   .action(async (email: string, options: { name?: string }) => {
     const { data: input, error } = Input.safeParse({ email, ...options });
-    if (error) throw new OperatorError(error.issues.map(({ message }) => `${message}.`).join('\n'));
+    if (error) throw new OperatorError(error.issues.map(({ message }) => `${t(fromFieldError(message))}.`).join('\n'));
     const settings = readSettings(process.env);
     await withStoredData(settings, async (data) => {
       requireCurrent(data);

@@ -1,8 +1,10 @@
 import { SetupInput } from '@countersign/core';
+import { fromFieldError } from '@countersign/messages';
 import { Command } from 'commander';
 import { createCompany } from '../features/setup/create-company';
 import { readSettings } from '../platform/installation/settings';
 import { commandLog } from '../platform/installation/stored-data';
+import { t } from '../platform/messages';
 import { OperatorError } from '../platform/operator-error';
 import { openInstallation } from '../wiring/installation';
 
@@ -21,7 +23,9 @@ export const setup = new Command('setup')
     const { data: input, error } = SetupInput.safeParse(options);
     if (error) {
       const flagOf = (name: unknown) => command.options.find((option) => option.attributeName() === name)?.long ?? '';
-      throw new OperatorError(error.issues.map(({ path, message }) => `${flagOf(path[0])}: ${message}.`).join('\n'));
+      throw new OperatorError(
+        error.issues.map(({ path, message }) => `${flagOf(path[0])}: ${t(fromFieldError(message))}.`).join('\n'),
+      );
     }
 
     const services = await openInstallation(readSettings(process.env), commandLog());

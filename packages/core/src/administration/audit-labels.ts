@@ -1,5 +1,6 @@
+import { role as ROLE_NAMES } from '@countersign/messages/en/shared';
 import { formatAmount, formatNumber } from '../money/format';
-import { ROLE_NAMES, ROLES } from '../people/person';
+import { ROLES } from '../people/person';
 import type { AuditEntry } from './company-schemas';
 
 // The console shows the audit log in these words, and the server searches the same words.

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { t } from '../../../../test/support/english';
 import { DAY } from '../calendar';
 import { checkLoosening, lostOversightNotice, policyLoosenings, rateLoosening } from './spending-controls';
 
@@ -17,7 +18,10 @@ const lent = (from, to, fields) => ({
   ...fields,
 });
 const RAISING = { path: 'invoiceTolerancePercent', request: 'raise it', notice: '' };
-const answerTo = (actor, ...company) => checkLoosening(actor, RAISING, staff(...company))?.message;
+function answerTo(actor, ...company) {
+  const refusal = checkLoosening(actor, RAISING, staff(...company));
+  return refusal && t(refusal.message);
+}
 
 test.for([
   [{ invoiceTolerancePercent: '5.01' }, ['Invoice tolerance: now 5.01%; was 5%.']],

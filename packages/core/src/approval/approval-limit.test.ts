@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { t } from '../../../../test/support/english';
 import { convert } from '../money/exchange';
 import { money } from '../money/money';
 import { approvalCeiling, authorityUsed, checkLimit } from './approval-limit';
@@ -22,7 +23,7 @@ test.each([
 
 test('a limit in a currency with no rate works in that currency alone, and says which rate is missing', () => {
   expect(checkLimit(limitedTo('100', 'GBP'), money('100', 'GBP'), rates)).toBeUndefined();
-  expect(checkLimit(limitedTo('100', 'GBP'), money('1', 'EUR'), rates).message).toContain('rate for GBP');
+  expect(t(checkLimit(limitedTo('100', 'GBP'), money('1', 'EUR'), rates).message)).toContain('rate for GBP');
 });
 
 test('a decision keeps the limit, the rate and the converted amount', () => {

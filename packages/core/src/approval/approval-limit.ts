@@ -1,3 +1,4 @@
+import { msg } from '@countersign/messages';
 import Big from 'big.js';
 import type { Authority } from '../model/timeline';
 import { currencyDigits } from '../money/currency';
@@ -32,7 +33,7 @@ export function checkLimit(person: Person, amount: Money, rates: Rates): CheckRe
   const ceiling = approvalCeiling(person, amount.currency, rates);
   if (ceiling !== null) return amount.minor > ceiling ? refuse('above_limit') : undefined;
   return refuse('no_exchange_rate', {
-    message: `There is no exchange rate for ${currencyWithoutRate(person, amount, rates)}. Ask an administrator to enter one`,
+    message: msg('approval.noRate', { currency: currencyWithoutRate(person, amount, rates) }),
   });
 }
 

@@ -1,3 +1,4 @@
+import { msg } from '@countersign/messages';
 import type { Guard } from '../model/action-context';
 import type { CommentInput } from '../model/action-inputs';
 import { actionResult, type Effect } from '../model/action-result';
@@ -14,7 +15,10 @@ import { checkMaySign, firstOfTwo, selectionToSign } from './second-signature';
 
 export function checkDecisionComment({ outcome, comment }: DecisionInput): CheckResult {
   if (outcome === 'approved') return undefined;
-  return requireComment(comment, outcome === 'rejected' ? 'Add a comment to reject' : 'Add a comment to return');
+  return requireComment(
+    comment,
+    outcome === 'rejected' ? msg('approval.commentToReject') : msg('approval.commentToReturn'),
+  );
 }
 
 export const preApprove: Effect<CommentInput> = ({ purchase }, { comment }) =>

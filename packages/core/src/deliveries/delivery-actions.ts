@@ -1,3 +1,4 @@
+import { msg } from '@countersign/messages';
 import { endAcceptances, withLapsedDecisions } from '../finance/acceptances';
 import type { Guard } from '../model/action-context';
 import type { CommentInput } from '../model/action-inputs';
@@ -20,19 +21,19 @@ import type { DeliveryInput } from './schemas';
 function checkLineIds(soFar: readonly LineProgress[], { lines }: DeliveryInput): CheckResult {
   const unused = new Set(soFar.map(({ id }) => id));
   const stray = lines.findIndex(({ lineId }) => !unused.delete(lineId));
-  return stray < 0 ? undefined : invalid(`lines.${stray}.lineId`, 'Name each of the request’s own lines at most once');
+  return stray < 0 ? undefined : invalid(`lines.${stray}.lineId`, msg('receiving.unknownLine'));
 }
 
 function checkQuantities(soFar: readonly LineProgress[], { lines, status, comment }: DeliveryInput): CheckResult {
   const arriving = new Set(lines.filter(({ receivedQty }) => receivedQty !== '0').map(({ lineId }) => lineId));
-  if (status === 'partial' && arriving.size === 0) return invalid('lines', 'Enter what arrived');
+  if (status === 'partial' && arriving.size === 0) return invalid('lines', msg('receiving.nothingArrived'));
 
   const progress = afterReceiving(soFar, lines);
   if (progress.some((line) => arriving.has(line.id) && surplusQty(line) !== '0')) {
-    return requireComment(comment, 'Say why more arrived than was ordered');
+    return requireComment(comment, msg('receiving.sayWhyMore'));
   }
   if (status === 'complete' && progress.some((line) => outstandingQty(line) !== '0')) {
-    return requireComment(comment, 'Say why the rest will not come');
+    return requireComment(comment, msg('receiving.sayWhyShort'));
   }
   return undefined;
 }
@@ -47,7 +48,7 @@ export function checkDelivery(soFar: readonly LineProgress[], input: DeliveryInp
 
 export const deliveryIsOpen: Guard = ({ purchase }) => {
   if (purchase.stage === 'delivery' || purchase.deliveryReopened) return undefined;
-  return refuse('wrong_stage', { message: 'The delivery is complete. To correct it, void the wrong entry first' });
+  return refuse('wrong_stage', { message: msg('receiving.alreadyComplete') });
 };
 
 /** Whether a correction has brought more goods than there were when the delivery was last completed. */

@@ -1,3 +1,4 @@
+import { fieldError } from '@countersign/messages';
 import * as z from 'zod';
 import { backdated, comment, fileIds, MAX_LINES, tooManyLines } from '../model/action-inputs';
 import { DELIVERY_STATUSES, ITEM_ACTIONS } from '../model/vocabulary';
@@ -6,14 +7,17 @@ import * as field from '../schemas/fields';
 
 const ReceivedLineInput = z.object({
   lineId: field.id(),
-  receivedQty: field.fine(field.notNegative('Enter a quantity')),
+  receivedQty: field.fine(field.notNegative(fieldError('field.enterQuantity'))),
 });
 
 export const DeliveryInput = z.object({
   deliveredOn: field.day(),
   noteNumber: field.line(80).default(''),
-  status: z.enum(DELIVERY_STATUSES, 'Choose partial or complete'),
-  lines: field.list(ReceivedLineInput, MAX_LINES, { missing: 'List the received quantities', tooMany: tooManyLines }),
+  status: z.enum(DELIVERY_STATUSES, fieldError('receiving.chooseStatus')),
+  lines: field.list(ReceivedLineInput, MAX_LINES, {
+    missing: fieldError('receiving.listQuantities'),
+    tooMany: tooManyLines,
+  }),
   comment,
   backdated,
   fileIds,

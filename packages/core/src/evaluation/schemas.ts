@@ -1,7 +1,8 @@
+import { fieldError } from '@countersign/messages';
 import * as z from 'zod';
 import { comment } from '../model/action-inputs';
 
-const SCORES = 'Give 1 to 5 stars';
+const SCORES = fieldError('field.stars');
 const score = z.int(SCORES).min(1, SCORES).max(5, SCORES);
 
 export const EvaluationInput = z.object({

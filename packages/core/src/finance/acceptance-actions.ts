@@ -1,3 +1,4 @@
+import { msg } from '@countersign/messages';
 import { authorityUsed } from '../approval/approval-limit';
 import { checkMaySign, firstOfTwo } from '../approval/second-signature';
 import type { ActionContext, Guard } from '../model/action-context';
@@ -14,27 +15,15 @@ import { withSettlement } from './close-finance';
 import { bills } from './open-invoices';
 import { findExcess, type Excess } from './payable';
 
-const SENTENCES: Record<AcceptanceKind, { nothingToAccept: string; sayWhy: string }> = {
-  overrun: { nothingToAccept: 'No payment is held by an overrun', sayWhy: 'Say why the higher total is right' },
-  early: {
-    nothingToAccept: 'No invoice is waiting for goods',
-    sayWhy: 'Say why this may be paid before the goods arrive',
-  },
-  loss: {
-    nothingToAccept: 'No paid invoice is for goods that never came',
-    sayWhy: 'Say why the money will not come back',
-  },
-};
-
 export function checkAcceptanceReason(kind: AcceptanceKind, { comment }: CommentInput): CheckResult {
-  return requireComment(comment, SENTENCES[kind].sayWhy);
+  return requireComment(comment, msg(`excess.${kind}.sayWhy`));
 }
 
 function checkNotOwnEntry({ purchase, actor }: ActionContext): CheckResult {
   const recorders = invoiceRecorders(purchase);
   if (recorders.includes(actor.id)) return refuse('own_entry');
   if (!actor.onBehalfOf || !recorders.includes(actor.onBehalfOf.id)) return undefined;
-  return refuse('own_entry', { message: 'The person you stand in for recorded an invoice on this request' });
+  return refuse('own_entry', { message: msg('excess.recordedByAbsent') });
 }
 
 function sign(context: ActionContext, excess: Excess, { comment }: CommentInput): ActionResult {
@@ -62,7 +51,7 @@ function sign(context: ActionContext, excess: Excess, { comment }: CommentInput)
 export function accepting(kind: AcceptanceKind): { when: Guard; guards: Guard[]; effect: Effect<CommentInput> } {
   function withExcess<Result>({ purchase }: ActionContext, judge: (excess: Excess) => Result): Result | Refusal {
     const excess = findExcess(purchase, kind);
-    return excess ? judge(excess) : refuse('no_overrun', { message: SENTENCES[kind].nothingToAccept });
+    return excess ? judge(excess) : refuse('no_overrun', { message: msg(`excess.${kind}.nothingToAccept`) });
   }
   return {
     when: (context) => withExcess(context, () => undefined),

@@ -1,3 +1,4 @@
+import { msg } from '@countersign/messages';
 import type { Guard } from '../model/action-context';
 import type { CommentInput } from '../model/action-inputs';
 import { actionResult, type Effect } from '../model/action-result';
@@ -16,14 +17,14 @@ const askableExcess = (purchase: Purchase) => payableOf(purchase).excesses.find(
 
 export const somethingToAsk: Guard = ({ purchase }) => {
   const excess = askableExcess(purchase);
-  if (!excess) return refuse('no_overrun', { message: 'There is no early payment or loss to ask about' });
+  if (!excess) return refuse('no_overrun', { message: msg('excess.nothingToAsk') });
   return excess.waitsForApprover ? refuse('already_asked') : undefined;
 };
 
 export const somethingAsked: Guard = ({ purchase }) => (purchase.askedFor ? undefined : refuse('nothing_asked'));
 
 export function checkAskReason({ comment }: CommentInput): CheckResult {
-  return requireComment(comment, 'Say why');
+  return requireComment(comment, msg('excess.sayWhy'));
 }
 
 function askResult(purchase: Purchase, outcome: 'asked' | 'withdrawn' | 'declined', { comment }: CommentInput) {

@@ -1,3 +1,4 @@
+import { msg } from '@countersign/messages';
 import type { Guard } from '../model/action-context';
 import type { CommentInput } from '../model/action-inputs';
 import { actionResult, type Effect } from '../model/action-result';
@@ -12,8 +13,7 @@ import { uninvoicedRest } from './uninvoiced';
 function checkSettled(purchase: Purchase): CheckResult {
   if (invoiceBalance(purchase).outstanding.minor !== 0) return refuse('balance_open');
   const loss = findExcess(purchase, 'loss');
-  const remedy = 'Record a credit note and the refund, or ask a final approver to accept the loss';
-  return loss && refuse('balance_open', { message: `${loss.reason} ${remedy}` });
+  return loss && refuse('balance_open', { message: msg('excess.loss.settleFirst', { reason: loss.reason }) });
 }
 
 /** A change that settles the invoices ends the Finance stage. Voiding never does: the right entry is yet to come. */
@@ -28,11 +28,11 @@ export function withSettlement(purchase: Purchase, change: Partial<Purchase>): P
 export const canBeClosed: Guard = ({ purchase }) => {
   if (!isPastFinance(purchase)) return checkSettled(purchase);
   if (uninvoicedRest(purchase).minor > 0) return undefined;
-  return refuse('wrong_stage', { message: 'No further invoice is expected' });
+  return refuse('wrong_stage', { message: msg('invoicing.noneExpected') });
 };
 
 export function checkClosingReason({ comment }: CommentInput): CheckResult {
-  return requireComment(comment, 'Say why no further invoice will come');
+  return requireComment(comment, msg('invoicing.sayWhyNoMore'));
 }
 
 export const closeFinance: Effect<CommentInput> = ({ purchase, data }, { comment }) =>

@@ -1,6 +1,6 @@
+import { msg } from '@countersign/messages';
 import { DAY, daysBetween } from '../calendar';
 import type { Invoice } from '../model/purchase';
-import { formatMoney } from '../money/format';
 import { sum, type Money } from '../money/money';
 import { invalid, refuse, type CheckResult } from '../refusal';
 import { fold } from '../text';
@@ -57,17 +57,24 @@ export function duplicatesOf(invoice: RecordedInvoice, recorded: readonly Record
 }
 
 const requestsOf = (invoices: readonly RecordedInvoice[]) =>
-  [...new Set(invoices.map(({ requestNumber }) => requestNumber))].sort().join(', ');
+  [...new Set(invoices.map(({ requestNumber }) => requestNumber))].sort();
 
 function checkShares(invoice: RecordedInvoice, total: Money, duplicates: readonly RecordedInvoice[]): CheckResult {
   const path = 'sharedTotal';
   const others = duplicates.filter(({ amount }) => amount.minor < 0 === total.minor < 0);
   const foreign = others.find(({ amount }) => amount.currency !== total.currency);
-  if (foreign) return invalid(path, `This invoice is in ${foreign.amount.currency} on ${foreign.requestNumber}`);
+  if (foreign)
+    return invalid(
+      path,
+      msg('invoicing.sharedInOtherCurrency', {
+        currency: foreign.amount.currency,
+        requestNumber: foreign.requestNumber,
+      }),
+    );
 
   for (const { sharedTotal, requestNumber } of others)
     if (sharedTotal && sharedTotal.minor !== total.minor)
-      return invalid(path, `This invoice’s total was given as ${formatMoney(sharedTotal)} on ${requestNumber}`);
+      return invalid(path, msg('invoicing.sharedWithOtherTotal', { sharedTotal, requestNumber }));
 
   const recorded = sum(
     others.map(({ amount }) => amount),
@@ -76,7 +83,7 @@ function checkShares(invoice: RecordedInvoice, total: Money, duplicates: readonl
   if (Math.abs(recorded.minor + invoice.amount.minor) <= Math.abs(total.minor)) return undefined;
   return refuse('duplicate_invoice', {
     path,
-    message: `${formatMoney(recorded)} of this invoice is already recorded on ${requestsOf(others)}. With this share it would come to more than its total of ${formatMoney(total)}`,
+    message: msg('invoicing.sharesAboveTotal', { recorded, requests: requestsOf(others), total }),
   });
 }
 
@@ -93,6 +100,10 @@ export function checkNotDuplicate(
   if (!first || (differentInvoice && !invoice.sharedTotal)) return undefined;
   return refuse('duplicate_invoice', {
     path: here.length > 0 ? 'invoiceNumber' : 'sharedInvoice',
-    message: `Invoice ${first.number} from this supplier, for ${formatMoney(first.sharedTotal ?? first.amount)}, is already recorded on ${requestsOf(found)}`,
+    message: msg('invoicing.duplicate', {
+      number: first.number,
+      amount: first.sharedTotal ?? first.amount,
+      requests: requestsOf(found),
+    }),
   });
 }

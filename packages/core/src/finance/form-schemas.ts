@@ -1,3 +1,4 @@
+import { fieldError } from '@countersign/messages';
 import Big from 'big.js';
 import type { Decimal } from '../money/money';
 import * as field from '../schemas/fields';
@@ -8,9 +9,9 @@ const signed = (amount: Decimal, negative: boolean) => (negative ? new Big(0).mi
 /** People type a credit note's amounts as positive numbers, and say that it is one. */
 export const TypedInvoice = InvoiceInput.extend({
   credit: field.flag,
-  invoiceAmount: field.positive('Enter the amount'),
-  recoverableTax: field.notNegative('Enter the tax').nullish(),
-  sharedTotal: field.positive('Enter the total of the whole invoice').nullish(),
+  invoiceAmount: field.positive(fieldError('field.enterAmount')),
+  recoverableTax: field.notNegative(fieldError('field.enterTax')).nullish(),
+  sharedTotal: field.positive(fieldError('invoicing.enterSharedTotal')).nullish(),
 }).transform(({ credit, invoiceAmount, recoverableTax, sharedTotal, ...invoice }): InvoiceInput => ({
   ...invoice,
   invoiceAmount: signed(invoiceAmount, credit),
@@ -21,11 +22,11 @@ export const TypedInvoice = InvoiceInput.extend({
 /** Likewise a refund. A payment that is typed always names its invoices. */
 export const TypedPayment = PaymentInput.extend({
   refund: field.flag,
-  amount: field.positive('Enter the amount'),
+  amount: field.positive(fieldError('field.enterAmount')),
 })
   .refine(({ refund, invoiceIds = [] }) => refund || invoiceIds.length > 0, {
     path: ['invoiceIds'],
-    error: 'Tick the invoices that this pays',
+    error: fieldError('paying.tickInvoices'),
     when: () => true,
   })
   .transform(({ refund, amount, ...payment }): PaymentInput => ({ ...payment, amount: signed(amount, refund) }));

@@ -1,10 +1,10 @@
+import { msg } from '@countersign/messages';
 import type { ActionContext, Guard } from '../model/action-context';
 import type { CommentInput } from '../model/action-inputs';
 import { actionResult, type Effect } from '../model/action-result';
 import { checkVoidReason, entryDays, hasRoomFor, newEntry } from '../model/entries';
 import { checkAmount, checkEntryDate, checkRecoverableTax, type EntryDays } from '../model/input-checks';
 import { itemOf, replacing, selectedOffer, type Invoice, type Purchase } from '../model/purchase';
-import { formatMoney } from '../money/format';
 import { money, toAmount, toBig, toDecimal, type Money } from '../money/money';
 import { goodsReceived } from '../orders/goods-received';
 import { invalid, refuse, type CheckResult } from '../refusal';
@@ -22,9 +22,8 @@ export interface InvoiceContent extends InvoiceInput {
 }
 
 function checkSharedTotal({ sharedInvoice, sharedTotal, invoiceAmount }: InvoiceInput, currency: string): CheckResult {
-  if (!sharedTotal) return sharedInvoice ? invalid('sharedTotal', 'Enter the total of the whole invoice') : undefined;
-  if (Number(sharedTotal) / Number(invoiceAmount) < 1)
-    return invalid('sharedTotal', 'The total cannot be less than this order’s share');
+  if (!sharedTotal) return sharedInvoice ? invalid('sharedTotal', msg('invoicing.enterSharedTotal')) : undefined;
+  if (Number(sharedTotal) / Number(invoiceAmount) < 1) return invalid('sharedTotal', msg('invoicing.totalBelowShare'));
   return checkAmount('sharedTotal', sharedTotal, currency);
 }
 
@@ -40,13 +39,13 @@ export function checkInvoice(input: InvoiceInput, currency: string, days: EntryD
 
 function checkCredited({ invoices }: Purchase, { creditsInvoiceId, amount }: Invoice): CheckResult {
   if (!creditsInvoiceId) return undefined;
-  if (amount.minor > 0) return invalid('creditsInvoiceId', 'Only a credit note can name an invoice');
+  if (amount.minor > 0) return invalid('creditsInvoiceId', msg('invoicing.onlyCreditNotesName'));
   const credited = bills(invoices).find(({ id }) => id === creditsInvoiceId);
-  if (!credited) return invalid('creditsInvoiceId', 'Choose one of this request’s invoices');
+  if (!credited) return invalid('creditsInvoiceId', msg('invoicing.chooseOwnInvoice'));
 
   const left = { ...amount, minor: credited.amount.minor - (creditsByInvoice(invoices).get(credited.id) ?? 0) };
   if (left.minor + amount.minor >= 0) return undefined;
-  const message = `Only ${formatMoney(left)} of invoice ${credited.number} is left to credit`;
+  const message = msg('invoicing.leftToCredit', { left, number: credited.number });
   return refuse('credit_exceeds_invoices', { path: 'invoiceAmount', message });
 }
 
@@ -140,5 +139,5 @@ export const leavesNoCreditBehind: Guard = ({ purchase, itemId }) => {
   const { id, amount } = itemOf(purchase.invoices, itemId);
   if (invoiceBalance(purchase).invoiced.minor >= amount.minor && !creditsByInvoice(purchase.invoices).has(id))
     return undefined;
-  return refuse('credit_exceeds_invoices', { message: 'Void its credit note first' });
+  return refuse('credit_exceeds_invoices', { message: msg('invoicing.voidCreditNoteFirst') });
 };

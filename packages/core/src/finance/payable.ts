@@ -1,7 +1,7 @@
+import { msg, type Message } from '@countersign/messages';
 import Big from 'big.js';
 import { selectedOffer, type Acceptance, type Purchase } from '../model/purchase';
 import type { AcceptanceKind } from '../model/vocabulary';
-import { formatMoney, formatNumber } from '../money/format';
 import { scale, subtract, type Money } from '../money/money';
 import { goodsReceived, type GoodsReceived } from '../orders/goods-received';
 import { invoiceBalance, type InvoiceBalance } from './invoice-balance';
@@ -15,7 +15,7 @@ export interface Excess {
   /** What an approver signs for: all that is invoiced or, for a loss, all of that which is paid. */
   total: Money;
   /** Why, in a sentence with its figures. */
-  reason: string;
+  reason: Message;
   waitsForApprover: boolean;
 }
 
@@ -54,12 +54,17 @@ function goodsCover(basis: PayableBasis, acceptances: readonly Acceptance[]): nu
   return Math.max(withTolerance(basis.goods.value, basis.purchase), ...accepted);
 }
 
-function describeGoods({ share, canBeValued, value, moreMayCome }: GoodsReceived): string {
-  if (share.eq(0)) return moreMayCome ? 'nothing has arrived yet' : 'nothing arrived';
-  const goods = moreMayCome ? 'what has arrived so far' : 'the delivery was short, and what arrived';
-  return canBeValued
-    ? `${goods} is worth ${formatMoney(value)}`
-    : `${goods} cannot be valued, because a line is estimated at 0`;
+/** How a delivery that has ended falls short of the order. */
+function shortfall({ share, canBeValued }: GoodsReceived) {
+  if (share.eq(0)) return 'none';
+  return canBeValued ? 'short' : 'unvaluedShort';
+}
+
+function invoicedAboveGoods(total: Money, goods: GoodsReceived): Message {
+  const { share, canBeValued, value, moreMayCome } = goods;
+  if (!moreMayCome) return msg(`excess.invoiced.${shortfall(goods)}`, { total, value });
+  if (share.eq(0)) return msg('excess.invoiced.noneYet', { total });
+  return msg(canBeValued ? 'excess.invoiced.partSoFar' : 'excess.invoiced.unvaluedSoFar', { total, value });
 }
 
 function overrun(basis: PayableBasis): Excess | undefined {
@@ -72,10 +77,11 @@ function overrun(basis: PayableBasis): Excess | undefined {
     : goodsCover(basis, acceptances);
   if (outstanding.minor <= 0 || invoiced.minor <= most) return undefined;
 
-  const signed =
-    accepted.minor > approved.minor ? `${formatMoney(accepted)} was accepted` : `${formatMoney(approved)} was approved`;
-  const cause = goods.moreMayCome || goods.share.eq(1) ? signed : describeGoods(goods);
-  const reason = `${formatMoney(invoiced)} is invoiced, but ${cause}.`;
+  const aboveSigned =
+    accepted.minor > approved.minor
+      ? msg('excess.invoiced.aboveAccepted', { total: invoiced, accepted })
+      : msg('excess.invoiced.aboveApproved', { total: invoiced, approved });
+  const reason = goods.moreMayCome || goods.share.eq(1) ? aboveSigned : invoicedAboveGoods(invoiced, goods);
   return { kind: 'overrun', amount: outstanding, total: invoiced, reason, waitsForApprover: true };
 }
 
@@ -87,12 +93,12 @@ function aheadOfGoods(basis: PayableBasis): Excess | undefined {
   const minor = invoiced.minor - Math.max(earned, highestTotal(inForce(purchase, 'early')), paid.minor);
   if (minor <= 0) return undefined;
 
-  const terms = advance.minor > 0 ? ` The approved advance is ${formatNumber(advancePercent)}%.` : '';
+  const reason = invoicedAboveGoods(invoiced, goods);
   return {
     kind: 'early',
     amount: { ...invoiced, minor },
     total: invoiced,
-    reason: `${formatMoney(invoiced)} is invoiced, but ${describeGoods(goods)}.${terms}`,
+    reason: advance.minor > 0 ? msg('excess.early.withAdvance', { reason, advancePercent }) : reason,
     waitsForApprover: purchase.askedFor === 'early' || !goods.canBeValued,
   };
 }
@@ -113,7 +119,7 @@ function loss(basis: PayableBasis): Excess | undefined {
     kind: 'loss',
     amount: subtract(total, goods.value),
     total,
-    reason: `${formatMoney(total)} is invoiced and paid, but ${describeGoods(goods)}.`,
+    reason: msg(`excess.paid.${shortfall(goods)}`, { total, value: goods.value }),
     waitsForApprover: purchase.askedFor === 'loss',
   };
 }

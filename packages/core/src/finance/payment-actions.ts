@@ -1,10 +1,10 @@
+import { msg } from '@countersign/messages';
 import type { ActionContext, Guard } from '../model/action-context';
 import type { CommentInput } from '../model/action-inputs';
 import { actionResult, type Effect } from '../model/action-result';
-import { checkVoidReason, entryDays, hasRoomFor, newEntry } from '../model/entries';
+import { checkVoidReason, entryDays, hasRoomFor, MOST_PER_REQUEST, newEntry } from '../model/entries';
 import { checkAmount, checkEntryDate, type EntryDays } from '../model/input-checks';
 import { itemOf, replacing, type Payment, type Purchase } from '../model/purchase';
-import { formatMoney } from '../money/format';
 import { money, negate, toAmount, type Money } from '../money/money';
 import { goodsReceived } from '../orders/goods-received';
 import { invalid, refuse, type CheckResult, type Refusal } from '../refusal';
@@ -18,7 +18,7 @@ import { payableOf } from './payable';
 export const notSettled: Guard = ({ purchase }) => {
   const { status, outstanding } = invoiceBalance(purchase);
   if (status !== 'paid' || outstanding.minor < 0) return undefined;
-  return refuse('overpayment', { path: 'amount', message: 'Nothing is outstanding' });
+  return refuse('overpayment', { path: 'amount', message: msg('paying.nothingOutstanding') });
 };
 
 /** A refund is money coming back, so nothing holds it. */
@@ -29,10 +29,9 @@ function checkNotHeld(purchase: Purchase, minor: number): CheckResult {
 
   const code = goodsReceived(purchase).moreMayCome ? 'not_received' : 'payment_held';
   if (hold.kind === 'overrun') return { ...refuse('payment_held'), code };
-  const until = 'until more goods arrive, or a final approver releases the payment early';
   return amount.minor > 0
-    ? refuse(code, { path: 'amount', message: `Only ${formatMoney(amount)} can be paid ${until}` })
-    : refuse(code, { message: `Nothing can be paid ${until}` });
+    ? refuse(code, { path: 'amount', message: msg('paying.partHeld', { amount }) })
+    : refuse(code, { message: msg('paying.allHeld') });
 }
 
 export const somethingIsPayable: Guard = ({ purchase }) => {
@@ -45,20 +44,19 @@ function checkAgainstBalance(amount: Money, outstanding: Money): CheckResult {
   const path = 'amount';
   if (outstanding.minor < 0) {
     if (amount.minor < 0 && amount.minor >= outstanding.minor) return undefined;
-    const message = `A refund of ${formatMoney(negate(outstanding))} is due, and nothing more`;
+    const message = msg('paying.onlyRefundDue', { amount: negate(outstanding) });
     return refuse('overpayment', { path, message });
   }
   if (amount.minor < 0) return refuse('no_refund_due', { path });
   if (amount.minor <= outstanding.minor) return undefined;
-  return refuse('overpayment', { path, message: `Only ${formatMoney(outstanding)} is outstanding` });
+  return refuse('overpayment', { path, message: msg('paying.aboveBalance', { outstanding }) });
 }
 
 /** The invoices that a payment reaches, of those that it names or else of all, in the order of their due dates. */
 function invoicesPaid(purchase: Purchase, amount: Money, named: readonly string[]): string[] | Refusal {
   if (amount.minor < 0) return [];
   const unpaid = unpaidInvoices(purchase).filter(({ invoice }) => named.length === 0 || named.includes(invoice.id));
-  if (unpaid.length < named.length)
-    return invalid('invoiceIds', 'Name each of the request’s open invoices at most once');
+  if (unpaid.length < named.length) return invalid('invoiceIds', msg('paying.unknownInvoice'));
 
   const ids = [];
   let minor = 0;
@@ -67,10 +65,9 @@ function invoicesPaid(purchase: Purchase, amount: Money, named: readonly string[
     minor += outstanding.minor;
     if (minor >= amount.minor) return ids;
   }
-  const which = ids.length === 1 ? 'this invoice' : 'these invoices';
   return refuse('overpayment', {
     path: 'amount',
-    message: `Only ${formatMoney({ ...amount, minor })} is outstanding on ${which}`,
+    message: msg('paying.aboveInvoices', { count: ids.length, outstanding: { ...amount, minor } }),
   });
 }
 
@@ -93,7 +90,7 @@ function checkRoom(context: ActionContext, { minor }: Money): CheckResult {
   return {
     ...full,
     path: 'amount',
-    message: `${full.message}, which is ${formatMoney(minor < 0 ? negate(due) : due)}`,
+    message: msg('paying.lastOneOnly', { max: MOST_PER_REQUEST.payments, amount: minor < 0 ? negate(due) : due }),
   };
 }
 

@@ -1,10 +1,11 @@
+import { fieldError } from '@countersign/messages';
 import * as z from 'zod';
 import { Named } from '../schemas/common';
 import * as field from '../schemas/fields';
 
 export const MAX_API_KEYS = 100;
 
-export const ApiKeyInput = z.object({ name: field.requiredLine(80, 'Name the system that will use the key') });
+export const ApiKeyInput = z.object({ name: field.requiredLine(80, fieldError('integration.nameKey')) });
 export type ApiKeyInput = z.infer<typeof ApiKeyInput>;
 
 export const ApiKey = z.object({

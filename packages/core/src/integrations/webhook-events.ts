@@ -1,3 +1,4 @@
+import type { Translate } from '@countersign/messages';
 import { invoiceBalance } from '../finance/invoice-balance';
 import type { RuleData } from '../model/action-context';
 import { findSelectedOffer, isPastFinance, totalOf, type Purchase } from '../model/purchase';
@@ -42,6 +43,7 @@ export function webhookTypeOf(purchase: Purchase, { kind, stage }: TimelineEntry
 export function webhookData(
   { purchase, data, event }: { purchase: Purchase; data: RuleData; event: TimelineEntry },
   lookedUp: Pick<WebhookData, 'url' | 'supplier'>,
+  t: Translate,
 ): WebhookData {
   const offer = findSelectedOffer(purchase);
   // Parsing drops the buttons, and whatever else the schema does not declare.
@@ -68,6 +70,6 @@ export function webhookData(
       lines: [...delivery.lines],
       voided: delivery.voidedAt !== null,
     })),
-    finance: purchase.financeId ? financeView({ purchase, data, actor: data.requester }, purchase.financeId) : null,
+    finance: purchase.financeId ? financeView({ purchase, data, actor: data.requester, t }, purchase.financeId) : null,
   } satisfies WebhookData);
 }

@@ -1,3 +1,4 @@
+import { fieldError } from '@countersign/messages';
 import * as z from 'zod';
 import { DeliveryView } from '../deliveries/schemas';
 import { FinanceView, InvoiceView, PaymentView } from '../finance/view-schemas';
@@ -22,17 +23,17 @@ export type WebhookType = (typeof WEBHOOK_TYPES)[number];
 /** What the Test button sends, with empty `data`. */
 export const WEBHOOK_TEST = 'webhook.test';
 
-const WEB_ADDRESS = 'Enter a full address, such as https://ledger.example.com/countersign';
+const WEB_ADDRESS = fieldError('integration.fullAddress');
 
 export const WebhookInput = z.object({
   url: field
-    .requiredLine(2000, 'Enter the receiver’s address')
+    .requiredLine(2000, fieldError('integration.enterAddress'))
     .pipe(z.url({ protocol: /^https?$/, normalize: true, error: WEB_ADDRESS }))
-    .refine((url) => !/^\w+:\/\/[^/]*@/.test(url), 'Leave out the user name and password. Messages are signed instead'),
+    .refine((url) => !/^\w+:\/\/[^/]*@/.test(url), fieldError('integration.noCredentials')),
 });
 export type WebhookInput = z.infer<typeof WebhookInput>;
 
-const deliveryStatus = z.enum(['waiting', 'delivered', 'failed'], 'Use waiting, delivered or failed');
+const deliveryStatus = z.enum(['waiting', 'delivered', 'failed'], fieldError('integration.statusValues'));
 
 export const WebhookDeliveryQuery = PageQuery.extend({ status: parameter(deliveryStatus) });
 export type WebhookDeliveryQuery = z.infer<typeof WebhookDeliveryQuery>;

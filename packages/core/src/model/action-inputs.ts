@@ -1,3 +1,4 @@
+import { fieldError } from '@countersign/messages';
 import * as z from 'zod';
 import * as field from '../schemas/fields';
 import { MAX_FILES_PER_REQUEST } from './files';
@@ -7,20 +8,20 @@ export const MAX_LINES = 100;
 
 export const fileIds = field
   .list(field.id(), MAX_FILES_PER_REQUEST, {
-    missing: 'Give a list of file ids',
-    tooMany: `A request can have at most ${MAX_FILES_PER_REQUEST} files`,
+    missing: fieldError('field.fileIds'),
+    tooMany: fieldError('file.tooManyOnRequest', { max: MAX_FILES_PER_REQUEST }),
   })
   .optional();
-export const tooManyLines = `A request can have at most ${MAX_LINES} lines`;
+export const tooManyLines = fieldError('request.tooManyLines', { max: MAX_LINES });
 export const comment = field.clearable(field.paragraph());
 
 export const CommentInput = z.object({ comment });
 export type CommentInput = z.infer<typeof CommentInput>;
 
 export const warningCodes = field
-  .list(z.enum(WARNING_CODES, 'This is not a warning’s code'), WARNING_CODES.length, {
-    missing: 'Give a list of warning codes',
-    tooMany: 'Name each warning once',
+  .list(z.enum(WARNING_CODES, fieldError('field.notAWarning')), WARNING_CODES.length, {
+    missing: fieldError('field.warningCodes'),
+    tooMany: fieldError('field.repeatedWarning'),
   })
   .optional();
 

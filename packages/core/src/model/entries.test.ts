@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { approvedPurchase, FAY } from '../../../../test/support/approved-purchase';
+import { t } from '../../../../test/support/english';
 import { perform } from '../workflow/perform';
 import { hasRoomFor } from './entries';
 
@@ -18,11 +19,9 @@ test('at the limit on payments, all that is payable can still be paid, corrected
 
   const [purchase, { data }] = [order.purchase(), order];
   const payment = { name: 'record_payment', input: { paidOn: data.today, amount: '1' }, version: purchase.version };
-  expect(perform({ purchase, data, actor: FAY }, payment)).toMatchObject({
-    code: 'too_many_entries',
-    path: 'amount',
-    message: expect.stringMatching(/still room .* €400.00$/),
-  });
+  const { code, path, message } = perform({ purchase, data, actor: FAY }, payment);
+  expect([code, path]).toEqual(['too_many_entries', 'amount']);
+  expect(t(message)).toMatch(/still room .* €400.00$/);
   expect([order.pay('400'), order.complete([6]), order.pay('579')]).toEqual(['ok', 'ok', 'too_many_entries']);
   expect([order.pay('580'), order.stage()]).toEqual(['ok', 'evaluation']);
   expect([order.voidPayment(1001), order.pay('580')]).toEqual(['ok', 'ok']);
@@ -59,5 +58,5 @@ test.each([
   ['deliveries', 500, 'one complete delivery'],
 ])('the refusal of further %s says how to go on', (kind, length, wayOn) => {
   const refusalAt = (count) => hasRoomFor(kind)({ purchase: { [kind]: Array.from({ length: count }) } });
-  expect([refusalAt(length - 1), refusalAt(length).message]).toEqual([undefined, expect.stringContaining(wayOn)]);
+  expect([refusalAt(length - 1), t(refusalAt(length).message)]).toEqual([undefined, expect.stringContaining(wayOn)]);
 });

@@ -1,3 +1,4 @@
+import { msg } from '@countersign/messages';
 import { dayIn } from '../calendar';
 import { refuse, type CheckResult } from '../refusal';
 import type { ActionContext, Guard } from './action-context';
@@ -5,7 +6,7 @@ import { requireComment, type EntryDays } from './input-checks';
 import { itemOf, type Entry } from './purchase';
 import type { ItemKind } from './vocabulary';
 
-const MOST_PER_REQUEST: Record<ItemKind, number> = {
+export const MOST_PER_REQUEST: Record<ItemKind, number> = {
   offers: 200,
   invitations: 100,
   deliveries: 500,
@@ -15,15 +16,6 @@ const MOST_PER_REQUEST: Record<ItemKind, number> = {
 
 /** Past a limit, this many more entries can be made to put wrong ones right. */
 const ROOM_FOR_CORRECTIONS = 100;
-
-/** How a request goes on at each limit. */
-const WAY_ON: Record<ItemKind, string> = {
-  offers: 'Correct one of them to the new offer’s supplier and terms instead',
-  invitations: 'Ask the supplier yourself, and add its offer',
-  deliveries: 'There is still room for the last one: record all the rest as one complete delivery',
-  invoices: 'There is still room for credit notes, and for one invoice that covers the rest of the order',
-  payments: 'There is still room for one that settles all that can be paid or refunded now',
-};
 
 export function newEntry({ actor, data }: ActionContext): Entry {
   return { id: data.newId(), recordedBy: actor.id, recordedAt: data.now, voidedAt: null };
@@ -37,7 +29,7 @@ export const hasRoomFor =
   (kind: ItemKind): Guard =>
   ({ purchase }) => {
     if (purchase[kind].length < MOST_PER_REQUEST[kind]) return undefined;
-    const message = `A request can have at most ${MOST_PER_REQUEST[kind]} ${kind}. ${WAY_ON[kind]}`;
+    const message = msg(`entry.limitReached.${kind}`, { max: MOST_PER_REQUEST[kind] });
     return refuse('too_many_entries', { message });
   };
 
@@ -48,7 +40,7 @@ export const hasRoomToCorrect =
   (kind: Correctable): Guard =>
   ({ purchase }) => {
     if (purchase[kind].length < MOST_PER_REQUEST[kind] + ROOM_FOR_CORRECTIONS) return undefined;
-    const message = `This request has no room left to correct its ${kind}. Finish it as it stands, note the difference in a comment, and raise a new request for any rest`;
+    const message = msg(`entry.noRoomToCorrect.${kind}`);
     return refuse('too_many_entries', { message });
   };
 
@@ -58,5 +50,5 @@ export const isNotVoided =
     itemOf<Entry>(purchase[kind], itemId).voidedAt === null ? undefined : refuse('already_voided');
 
 export function checkVoidReason(comment: string | null | undefined): CheckResult {
-  return requireComment(comment, 'Say why this entry is wrong');
+  return requireComment(comment, msg('entry.sayWhyWrong'));
 }

@@ -1,3 +1,4 @@
+import { msg } from '@countersign/messages';
 import type { Instant } from '../calendar';
 import { holds, type Person } from '../people/person';
 import { invalid, refuse, type CheckResult } from '../refusal';
@@ -69,18 +70,18 @@ export function allowedExtension(name: string): FileExtension | undefined {
 export function checkUpload({ name, sizeBytes }: { name: string; sizeBytes: number }): CheckResult {
   if (!allowedExtension(name)) return refuse('file_type_not_allowed', { path: 'file' });
   if (sizeBytes > MAX_FILE_BYTES) return refuse('file_too_large', { path: 'file' });
-  return sizeBytes === 0 ? invalid('file', 'The file is empty') : undefined;
+  return sizeBytes === 0 ? invalid('file', msg('file.empty')) : undefined;
 }
 
 export function checkRequestFileCount(count: number): CheckResult {
   if (count <= MAX_FILES_PER_REQUEST) return undefined;
-  return refuse('too_many_files', { message: `A request can have at most ${MAX_FILES_PER_REQUEST} files` });
+  return refuse('too_many_files', { message: msg('file.tooManyOnRequest', { max: MAX_FILES_PER_REQUEST }) });
 }
 
 export function checkPrivateFileCount(count: number): CheckResult {
   if (count <= MAX_PRIVATE_FILES) return undefined;
   return refuse('too_many_files', {
-    message: `You can keep at most ${MAX_PRIVATE_FILES} files outside requests. Delete some first`,
+    message: msg('file.tooManyPrivate', { max: MAX_PRIVATE_FILES }),
   });
 }
 
@@ -90,5 +91,5 @@ export function checkDailyUploads(totalBytes: number): CheckResult {
 
 export function checkFileDeletion(file: StoredFile, person: Person): CheckResult {
   if (file.ownerId === person.id || holds(person, 'admin')) return undefined;
-  return refuse('not_allowed', { message: 'Only its owner or an administrator can delete a file' });
+  return refuse('not_allowed', { message: msg('file.notYoursToDelete') });
 }

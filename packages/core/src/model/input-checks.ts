@@ -1,18 +1,19 @@
+import { msg, type Message } from '@countersign/messages';
 import { daysBetween, type Day } from '../calendar';
 import { amountProblem, type Decimal } from '../money/money';
 import { invalid, refuse, type CheckResult } from '../refusal';
 import type { SupplierData } from './action-context';
 
-export function requireComment(comment: string | null | undefined, message: string): CheckResult {
+export function requireComment(comment: string | null | undefined, message: Message): CheckResult {
   return comment ? undefined : refuse('comment_required', { path: 'comment', message });
 }
 
 export function checkNotPast(path: string, day: Day, today: Day): CheckResult {
-  return day < today ? invalid(path, 'Choose today or a later date') : undefined;
+  return day < today ? invalid(path, msg('field.datePassed')) : undefined;
 }
 
 export function checkNotFuture(path: string, day: Day, today: Day): CheckResult {
-  return day > today ? invalid(path, 'The date cannot be in the future') : undefined;
+  return day > today ? invalid(path, msg('field.futureDate')) : undefined;
 }
 
 const BACKDATED_AFTER_DAYS = 60;
@@ -30,7 +31,7 @@ export function isBackdated(day: Day, { submittedOn }: EntryDays): boolean {
 
 export function checkEntryDate(path: string, day: Day, days: EntryDays, confirmed = false): CheckResult {
   if (confirmed || !isBackdated(day, days)) return checkNotFuture(path, day, days.today);
-  const message = `This date is ${daysBetween(day, days.submittedOn)} days before the request. Correct it, or confirm that it is right`;
+  const message = msg('field.backdated', { days: daysBetween(day, days.submittedOn) });
   return refuse('date_too_early', { path, message });
 }
 
@@ -43,11 +44,11 @@ export function checkAmount(path: string, amount: Decimal, currency: string): Ch
 export function checkRecoverableTax(tax: Decimal | null | undefined, amount: Decimal, currency: string): CheckResult {
   if (!tax) return undefined;
   const share = Number(tax) / Number(amount);
-  if (share < 0 || share > 1) return invalid('recoverableTax', 'The tax must be between 0 and the amount');
+  if (share < 0 || share > 1) return invalid('recoverableTax', msg('field.taxOutOfRange'));
   return checkAmount('recoverableTax', tax, currency);
 }
 
 export function checkHasEmail({ name, email }: SupplierData, path?: string): CheckResult {
   if (email) return undefined;
-  return refuse('no_supplier_email', { path, message: `${name} has no e-mail address. An administrator can add one` });
+  return refuse('no_supplier_email', { path, message: msg('sourcing.supplierHasNoEmail', { name }) });
 }

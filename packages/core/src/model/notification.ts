@@ -1,6 +1,8 @@
+import { msg, type Message } from '@countersign/messages';
 import * as z from 'zod';
 import type { Person } from '../people/person';
 import { flagParameter, PageQuery } from '../schemas/common';
+import type { Purchase } from './purchase';
 import { STAGES } from './vocabulary';
 
 const NOTIFICATION_KINDS = ['action_needed', 'decided', 'stage_changed'] as const;
@@ -42,6 +44,11 @@ export interface NewNotification {
   person: Person;
   kind: NotificationKind;
   topic: NotificationTopic;
-  title: string;
-  body: string;
+  title: Message;
+  body: Message;
+}
+
+/** The usual body: one line of news, and under it the request's number and title. */
+export function aboutRequest({ number, title }: Purchase, news: Message): Message {
+  return msg('notification.body.aboutRequest', { news, number, title });
 }

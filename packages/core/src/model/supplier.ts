@@ -1,3 +1,4 @@
+import { fieldError } from '@countersign/messages';
 import * as z from 'zod';
 import { flagParameter, PageQuery, searchParameter } from '../schemas/common';
 import * as field from '../schemas/fields';
@@ -29,7 +30,7 @@ export const SupplierQuery = PageQuery.extend({
 export type SupplierQuery = z.infer<typeof SupplierQuery>;
 
 export const SupplierInput = z.object({
-  name: field.requiredLine(200, 'Enter a name'),
+  name: field.requiredLine(200, fieldError('field.enterName')),
   taxNumber: field.line(40).optional(),
   category: field.line(80).optional(),
   email: field.clearable(field.line(254)).pipe(field.email.nullish()),

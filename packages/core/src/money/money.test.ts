@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import { expect, test } from 'vitest';
+import { t } from '../../../../test/support/english';
 import { currencyDigits, isCurrency } from './currency';
 import { formatAmount } from './format';
 import { amountProblem, money, scale, subtract, sum, toDecimal } from './money';
@@ -40,7 +41,8 @@ test.each([
   ['-1000000000000', 'EUR', 'The amount is too large'],
   ['9'.repeat(30), 'EUR', 'The amount is too large'],
 ])('the problem with %s %s is: %s', (value, currency, problem) => {
-  expect(amountProblem(value, currency)).toBe(problem);
+  const message = amountProblem(value, currency);
+  expect(message && t(message)).toBe(problem);
 });
 
 test('sums are exact, and never mix currencies', () => {

@@ -1,3 +1,4 @@
+import { msg, type Message } from '@countersign/messages';
 import Big from 'big.js';
 import { currencyDigits } from './currency';
 
@@ -19,16 +20,14 @@ export interface Amount {
 const TRILLION = new Big('1e12');
 
 /** Why a number cannot be an amount of this currency, if it cannot. */
-export function amountProblem(value: Decimal | Big, currency: string): string | undefined {
+export function amountProblem(value: Decimal | Big, currency: string): Message | undefined {
   const digits = currencyDigits(currency);
   const amount = new Big(value);
   if (!amount.round(digits).eq(amount)) {
-    return digits === 0
-      ? `${currency} amounts have no decimals`
-      : `${currency} amounts have at most ${digits} decimals`;
+    return digits === 0 ? msg('field.noDecimals', { currency }) : msg('field.currencyDecimals', { currency, digits });
   }
   if (amount.abs().gte(TRILLION) || !Number.isSafeInteger(money(amount, currency).minor)) {
-    return 'The amount is too large';
+    return msg('field.amountTooLarge');
   }
   return undefined;
 }

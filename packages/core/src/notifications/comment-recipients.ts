@@ -1,8 +1,10 @@
+import { msg } from '@countersign/messages';
 import type { ActionContext } from '../model/action-context';
-import type { NewNotification } from '../model/notification';
+import { aboutRequest, type NewNotification } from '../model/notification';
 import type { Person } from '../people/person';
 import { assign } from '../workflow/assignment';
 import { openTasks } from '../workflow/tasks';
+import { quoted } from './quoted-comment';
 
 /**
  * A comment goes to the `participants`, who have acted on the request or commented and still see it. It also goes to
@@ -23,7 +25,7 @@ export function commentNotifications(
       person,
       kind: 'action_needed',
       topic: 'comment',
-      title: `${actor.name} commented`,
-      body: `“${text.replace(/\s+/g, ' ')}”\n${purchase.number} · ${purchase.title}`,
+      title: msg('notification.commented', { name: actor.name }),
+      body: aboutRequest(purchase, quoted(text)),
     }));
 }

@@ -1,19 +1,20 @@
+import { msg, type Message } from '@countersign/messages';
 import { findExcess } from '../finance/payable';
-import type { NewNotification } from '../model/notification';
+import { aboutRequest, type NewNotification } from '../model/notification';
 import type { Purchase } from '../model/purchase';
 import type { TimelineEntry } from '../model/timeline';
 import { SIGNINGS, type TimelineKind } from '../model/vocabulary';
-import { formatAmount } from '../money/format';
 import { representedIds } from '../people/deputies';
 import { holds, type Person } from '../people/person';
 import { scopeOf } from '../workflow/visibility';
 import type { PurchaseUpdate } from './purchase-update';
+import { quotedWithAuthor } from './quoted-comment';
 
-const ANSWERS: Partial<Record<TimelineKind, string>> = {
-  released_early: 'The payment was released early',
-  release_declined: 'The early release was declined',
-  loss_accepted: 'The loss was accepted',
-  loss_declined: 'The loss was not accepted',
+const ANSWERS: Partial<Record<TimelineKind, Message>> = {
+  released_early: msg('notification.news.released_early'),
+  release_declined: msg('notification.news.release_declined'),
+  loss_accepted: msg('notification.news.loss_accepted'),
+  loss_declined: msg('notification.news.loss_declined'),
 };
 
 const SIGNATURES: TimelineKind[] = Object.values(SIGNINGS).flatMap(({ first, last }) => [first, last]);
@@ -22,21 +23,24 @@ const SIGNATURES: TimelineKind[] = Object.values(SIGNINGS).flatMap(({ first, las
 export function toReceivers({ purchase, event, after }: PurchaseUpdate): NewNotification[] {
   const excess = event?.kind === 'invoice_recorded' && findExcess(purchase, 'early');
   if (!excess) return [];
-  const body = `${excess.reason}\n${purchase.number} · ${purchase.title}`;
+  const body = aboutRequest(purchase, excess.reason);
   return after
     .flatMap(({ task, people }) => (task.action === 'record_delivery' ? people : []))
     .map((person) => ({
       person,
       kind: 'action_needed',
       topic: 'delivery',
-      title: 'An invoice is waiting for the goods',
+      title: msg('notification.invoiceWaitsForGoods'),
       body,
     }));
 }
 
-function tell(people: readonly Person[], title: string, purchase: Purchase, event: TimelineEntry): NewNotification[] {
-  const said = `${event.actor.name}: “${event.comment?.replace(/\s+/g, ' ') ?? ''}”`;
-  const body = `${event.amount ? `${formatAmount(event.amount)} · ` : ''}${said}\n${purchase.number} · ${purchase.title}`;
+function tell(people: readonly Person[], title: Message, purchase: Purchase, event: TimelineEntry): NewNotification[] {
+  const comment = quotedWithAuthor(event);
+  const body = aboutRequest(
+    purchase,
+    event.amount ? msg('notification.body.amountAndComment', { amount: event.amount, comment }) : comment,
+  );
   return people.map((person) => ({ person, kind: 'decided', topic: 'finance', title, body }));
 }
 
@@ -62,5 +66,5 @@ export function toApprovers(
     (holder) => signerIds.includes(holder.id) && scopeOf(holder, data).reaches.includes('approved'),
   );
   const people = signers.length > 0 ? signers : others.filter((holder) => holds(holder, 'final_approver'));
-  return tell(people, 'A payment was voided', purchase, event);
+  return tell(people, msg('notification.news.payment_voided'), purchase, event);
 }

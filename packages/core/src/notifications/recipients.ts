@@ -1,11 +1,11 @@
+import { msg, type Message } from '@countersign/messages';
 import { invoiceBalance } from '../finance/invoice-balance';
 import { THE_SERVER } from '../model/action-result';
-import type { NewNotification } from '../model/notification';
+import { aboutRequest, type NewNotification } from '../model/notification';
 import { itemOf, totalOf, type Invitation, type Purchase } from '../model/purchase';
-import { isSameWork, type Task, type TaskAction } from '../model/task';
+import { isSameWork, type Task } from '../model/task';
 import type { TimelineEntry } from '../model/timeline';
 import type { Stage, TimelineKind } from '../model/vocabulary';
-import { formatAmount, formatMoney } from '../money/format';
 import { holds } from '../people/person';
 import { isValidOffer, supplierOf } from '../sourcing/compare-offers';
 import { invitersOf } from '../sourcing/invitations';
@@ -13,63 +13,40 @@ import { canDo, changesHands, possibleAssignees, type Assignment } from '../work
 import { newlyStuckTask, whyStuck } from '../workflow/stuck';
 import { toApprovers, toFinance, toReceivers } from './finance-recipients';
 import type { PurchaseUpdate } from './purchase-update';
+import { quoted, quotedWithAuthor } from './quoted-comment';
 
 type Headline = Pick<NewNotification, 'kind' | 'topic' | 'title'>;
 
 const EVENT_NEWS: Partial<Record<TimelineKind, Headline>> = {
-  pre_approved: { kind: 'decided', topic: 'approved', title: 'Your request was pre-approved' },
-  offer_selected: { kind: 'decided', topic: 'offer', title: 'An offer was selected' },
-  first_signed: { kind: 'decided', topic: 'final_approval', title: 'Your request has the first of two signatures' },
-  approved: { kind: 'decided', topic: 'approved', title: 'Your request was approved' },
-  overrun_accepted: { kind: 'decided', topic: 'finance', title: 'The overrun was accepted' },
-  rejected: { kind: 'decided', topic: 'rejected', title: 'Your request was rejected' },
-  returned: { kind: 'decided', topic: 'returned', title: 'Returned for changes' },
-  cancelled: { kind: 'decided', topic: 'cancelled', title: 'Your request was cancelled' },
+  pre_approved: { kind: 'decided', topic: 'approved', title: msg('notification.news.pre_approved') },
+  offer_selected: { kind: 'decided', topic: 'offer', title: msg('notification.news.offer_selected') },
+  first_signed: { kind: 'decided', topic: 'final_approval', title: msg('notification.news.first_signed') },
+  approved: { kind: 'decided', topic: 'approved', title: msg('notification.news.approved') },
+  overrun_accepted: { kind: 'decided', topic: 'finance', title: msg('notification.news.overrun_accepted') },
+  rejected: { kind: 'decided', topic: 'rejected', title: msg('notification.news.rejected') },
+  returned: { kind: 'decided', topic: 'returned', title: msg('notification.news.returned') },
+  cancelled: { kind: 'decided', topic: 'cancelled', title: msg('notification.news.cancelled') },
 };
 
-const STAGE_NEWS: Partial<Record<Stage, string>> = {
-  finance: 'Delivered and moved to Finance',
-  evaluation: 'Settled and moved to Evaluation',
-  done: 'Your request is done',
+const STAGE_NEWS: Partial<Record<Stage, Message>> = {
+  finance: msg('notification.movedTo.finance'),
+  evaluation: msg('notification.movedTo.evaluation'),
+  done: msg('notification.movedTo.done'),
 };
 
-const SUPPLIER_DEEDS: Partial<Record<TimelineKind, string>> = {
-  offer_added: 'sent a quote',
-  offer_corrected: 'changed its quote',
-  quote_declined: 'declined to quote',
-};
-
-const CALLS_TO_ACTION: Record<TaskAction, string> = {
-  edit: 'Changes needed',
-  pre_approve: 'Pre-approval needed',
-  add_offer: 'Offers needed',
-  select_offer: 'Offer selection needed',
-  final_approve: 'Final approval needed',
-  record_delivery: 'Approved and awaiting delivery',
-  record_invoice: 'Invoice needed',
-  accept_overrun: 'Overrun decision needed',
-  release_early: 'Early release asked for',
-  accept_loss: 'Loss decision needed',
-  ask_approver: 'Paid for goods that did not come',
-  record_payment: 'Payment needed',
-  evaluate: 'Evaluation needed',
-};
+const SUPPLIER_ANSWERS = ['offer_added', 'offer_corrected', 'quote_declined'] as const;
 
 export function isMailed({ kind }: NewNotification): boolean {
   return kind !== 'stage_changed';
 }
 
-function summary(purchase: Purchase, task?: Task): string {
-  return `${purchase.title} · ${formatMoney(task?.amount ?? totalOf(purchase))}`;
-}
-
-function callToAction({ action, stage, signedBy }: Task, purchase: Purchase): string {
-  if (signedBy.length > 0) return 'Second signature needed';
-  if (action === 'add_offer' && stage === 'final_approval') return 'The selected offer is no longer valid';
-  if (action === 'record_delivery' && purchase.deliveryReopened)
-    return 'A delivery was voided, and goods are outstanding';
-  if (action === 'record_payment' && invoiceBalance(purchase).outstanding.minor < 0) return 'Refund due';
-  return CALLS_TO_ACTION[action];
+function callToAction({ action, stage, signedBy }: Task, purchase: Purchase): Message {
+  if (signedBy.length > 0) return msg('notification.needed.secondSignature');
+  if (action === 'add_offer' && stage === 'final_approval') return msg('notification.needed.validOffer');
+  if (action === 'record_delivery' && purchase.deliveryReopened) return msg('notification.needed.correctedDelivery');
+  if (action === 'record_payment' && invoiceBalance(purchase).outstanding.minor < 0)
+    return msg('notification.needed.refund');
+  return msg(`notification.needed.${action}`);
 }
 
 function toRequester({ purchase, data, event }: PurchaseUpdate): NewNotification[] {
@@ -80,10 +57,11 @@ function toRequester({ purchase, data, event }: PurchaseUpdate): NewNotification
     : EVENT_NEWS[event.kind];
   if (!headline) return [];
 
+  const { title, number } = purchase;
   const body =
     event.comment && !moved
-      ? `${event.actor.name}: “${event.comment.replace(/\s+/g, ' ')}”\n${purchase.number} · ${purchase.title}`
-      : `${summary(purchase)}\n${purchase.number} by ${event.actor.name}`;
+      ? aboutRequest(purchase, quotedWithAuthor(event))
+      : msg('notification.body.doneBy', { title, amount: totalOf(purchase), number, name: event.actor.name });
   return [{ ...headline, person: data.requester, body }];
 }
 
@@ -93,7 +71,12 @@ function toNewAssignees({ purchase, data, before, after }: PurchaseUpdate): NewN
     const earlier = before.find((assignment) => isSameWork(assignment.task, task))?.people ?? [];
     if (!changesHands(earlier, people)) return [];
     const title = callToAction(task, purchase);
-    const body = `${summary(purchase, task)}\n${purchase.number} from ${data.requester.name}`;
+    const body = msg('notification.body.requestedBy', {
+      title: purchase.title,
+      amount: task.amount ?? totalOf(purchase),
+      number: purchase.number,
+      name: data.requester.name,
+    });
     return people.map((person) => ({ person, kind: 'action_needed' as const, topic: task.stage, title, body }));
   });
 }
@@ -110,8 +93,9 @@ function toSigners({ purchase, data, event, after }: PurchaseUpdate): NewNotific
     signing.people.length > 0
       ? signing.people
       : possibleAssignees(data).filter((actor) => canDo(actor, selecting, data));
-  const body = `${supplierOf(competitor, data).name} · ${formatMoney(competitor.amount)}\n${purchase.number} · ${purchase.title}`;
-  const headline = { kind: 'action_needed', topic: 'final_approval', title: 'Another offer to consider' } as const;
+  const offer = { supplier: supplierOf(competitor, data).name, amount: competitor.amount };
+  const body = aboutRequest(purchase, msg('notification.body.offer', offer));
+  const headline = { kind: 'action_needed', topic: 'final_approval', title: msg('notification.anotherOffer') } as const;
   return people.map((person) => ({ ...headline, person, body }));
 }
 
@@ -130,34 +114,28 @@ function toInviters(update: PurchaseUpdate): NewNotification[] {
   const { purchase, data, event } = update;
   const round = purchase.invitations.filter(({ closed }) => !closed);
   const answered = round.filter(({ supplierId }) => supplierId === event?.actor.id).slice(-1);
-  const deed = event && answered.length > 0 ? SUPPLIER_DEEDS[event.kind] : undefined;
-  const news = event && deed && `${event.actor.name} ${deed}`;
-  const tell = (invitations: Invitation[], title: string, text: string) =>
+  const answer = SUPPLIER_ANSWERS.find((kind) => kind === event?.kind && answered.length > 0);
+  const news = event && answer && msg(`notification.supplier.${answer}`, { name: event.actor.name });
+  const tell = (invitations: Invitation[], title: Message, text: Message) =>
     invitersOf(invitations, data).map((person): NewNotification => {
-      const body = `${text}\n${purchase.number} · ${purchase.title}`;
+      const body = aboutRequest(purchase, text);
       return { person, kind: 'action_needed', topic: 'offer', title, body };
     });
 
   if (endsWithoutQuotes(update)) {
-    const cause = news ?? 'No more answers can come';
-    return tell(round, 'No quote to choose from', `${cause}. Invite other suppliers or add an offer.`);
+    const cause = news ?? msg('notification.noQuote.noMoreAnswers');
+    return tell(round, msg('notification.noQuote.title'), msg('notification.noQuote.advice', { cause }));
   }
   if (!news) return [];
-  const reason = event.comment ? `“${event.comment.replace(/\s+/g, ' ')}”` : 'No reason was given';
-  return tell(answered, news, event.amount ? formatAmount(event.amount) : reason);
+  const reason = event.comment ? quoted(event.comment) : msg('notification.body.noReason');
+  return tell(answered, news, event.amount ? msg('general.amount', { amount: event.amount }) : reason);
 }
-
-const STUCK_TITLES = {
-  nobody: 'Nobody can act on a request',
-  one_signer: 'A request lacks a second signer',
-  away: 'A request waits for someone who is away',
-};
 
 function toAdministrators({ purchase, data, before, after }: PurchaseUpdate): NewNotification[] {
   const stuck = newlyStuckTask(before, after);
   if (!stuck) return [];
-  const title = STUCK_TITLES[stuck.blocker.kind];
-  const body = `${whyStuck(stuck, data)}\n${purchase.number} · ${purchase.title}`;
+  const title = msg(`notification.stuck.${stuck.blocker.kind}`);
+  const body = aboutRequest(purchase, whyStuck(stuck, data));
   return data.roleHolders
     .filter((holder) => holds(holder, 'admin'))
     .map((person) => ({ person, kind: 'action_needed', topic: 'stuck', title, body }));

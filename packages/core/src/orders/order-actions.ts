@@ -1,3 +1,4 @@
+import { msg } from '@countersign/messages';
 import type { ActionContext, Guard } from '../model/action-context';
 import { actionResult, type Effect } from '../model/action-result';
 import { checkHasEmail, checkNotPast } from '../model/input-checks';
@@ -16,7 +17,7 @@ export const supplierHasEmail: Guard = (context) => checkHasEmail(orderedFrom(co
 export const notPlacedYet: Guard = ({ purchase }) => (purchase.order?.placedOn ? refuse('already_ordered') : undefined);
 
 const checkAddress = ({ deliverTo }: Order): CheckResult =>
-  deliverTo ? undefined : invalid('deliverTo', 'Enter the address that the supplier should deliver to');
+  deliverTo ? undefined : invalid('deliverTo', msg('ordering.enterAddress'));
 
 function confirmOrder(context: ActionContext, input: OrderInput, kind: TimelineKind, placing: Partial<Order> = {}) {
   const { purchase, data } = context;

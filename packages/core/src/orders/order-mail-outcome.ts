@@ -1,8 +1,9 @@
+import { msg, type Message } from '@countersign/messages';
 import type { Instant } from '../calendar';
 import type { ActionContext } from '../model/action-context';
 import { actionResult, applyResult, THE_SERVER, type Change } from '../model/action-result';
 import type { MailProblem } from '../model/mail-problem';
-import type { NewNotification } from '../model/notification';
+import { aboutRequest, type NewNotification } from '../model/notification';
 import { itemOf, selectedOffer } from '../model/purchase';
 import type { TimelineEntry } from '../model/timeline';
 import type { MailState, TimelineKind } from '../model/vocabulary';
@@ -40,17 +41,17 @@ export function orderMailState(mailedTo: string | null, timeline: readonly Timel
   return outcome.kind === 'order_unconfirmed' ? 'unconfirmed' : 'failed';
 }
 
-function explain(to: string, state: MailProblem['state']): { kind: TimelineKind; title: string; advice: string } {
+function explain(to: string, state: MailProblem['state']): { kind: TimelineKind; title: Message; advice: Message } {
   if (state === 'unconfirmed')
     return {
       kind: 'order_unconfirmed',
-      title: 'The order’s mail was not confirmed',
-      advice: 'It may have arrived. Ask the supplier, then mark it as ordered or send it again',
+      title: msg('notification.orderMail.unconfirmed'),
+      advice: msg('notification.orderMail.advice.unconfirmed'),
     };
   return {
     kind: 'order_not_sent',
-    title: 'The order was not mailed',
-    advice: `Check the address ${to}, then send it again or share the PDF yourself`,
+    title: msg('notification.orderMail.failed'),
+    advice: msg('notification.orderMail.advice.failed', { to }),
   };
 }
 
@@ -72,7 +73,7 @@ export function withdrawMailing(
   const { kind, title, advice } = explain(to, state);
   const done = actionResult({ kind, itemId, subject: to, comment: reason }, { order });
 
-  const body = `${advice}\n${purchase.number} · ${purchase.title}`;
+  const body = aboutRequest(purchase, advice);
   const told = sentSince ? [] : data.roleHolders.filter(({ id, active }) => active && id === buyerId);
   return {
     change: applyResult({ purchase, data, actor: THE_SERVER }, done),

@@ -1,3 +1,4 @@
+import { msg } from '@countersign/messages';
 import { addDays, daysBetween, type Day } from '../calendar';
 import type { CompanyData } from '../model/action-context';
 import {
@@ -89,7 +90,7 @@ export function purchaseOrder(
   data: CompanyData & { name: string; suppliers: readonly Supplier[] },
   timeline: readonly TimelineEntry[],
 ): { ok: true; order: PurchaseOrder } | Refusal {
-  if (!purchase.approvedOn) return refuse('wrong_stage', { message: 'There is no order before final approval' });
+  if (!purchase.approvedOn) return refuse('wrong_stage', { message: msg('ordering.notApprovedYet') });
   const offer = selectedOffer(purchase);
   const { name, email, taxNumber } = itemOf(data.suppliers, offer.supplierId);
   const { deliverTo, deliverBy, paymentTerms, quoteReference, placedOn } = orderOf(purchase, data);

@@ -1,7 +1,8 @@
+import { msg, verbatim, type Message } from '@countersign/messages';
 import { addDays, type Day } from '../calendar';
 import { invalid, refuse, type CheckResult } from '../refusal';
 import type { Acting, Named } from '../schemas/common';
-import { holds, ROLE_NAMES, workingRoles, type Person, type Role } from './person';
+import { holds, roleName, workingRoles, type Person, type Role } from './person';
 
 export interface Delegation {
   id: string;
@@ -68,6 +69,11 @@ export function actingName({ id, name, onBehalfOf }: Actor): Acting {
   return onBehalfOf ? { id, name, onBehalfOf } : { id, name };
 }
 
+/** A deputy reads "B for A". */
+export function actorLabel({ name, onBehalfOf }: Acting): Message {
+  return onBehalfOf ? msg('deputy.actingFor', { name, absent: onBehalfOf.name }) : verbatim(name);
+}
+
 /** A person and the deputy acting for them count as one. */
 export function representedIds({ id, onBehalfOf }: Acting): string[] {
   return onBehalfOf ? [id, onBehalfOf.id] : [id];
@@ -75,27 +81,27 @@ export function representedIds({ id, onBehalfOf }: Acting): string[] {
 
 export function checkManagesDeputies(actor: Person, absentId: string): CheckResult {
   if (actor.id === absentId || holds(actor, 'admin')) return undefined;
-  return refuse('not_allowed', { message: 'Only administrators can arrange someone else’s deputy' });
+  return refuse('not_allowed', { message: msg('deputy.onlyAdministratorsArrange') });
 }
 
 function checkLending(actor: Person, deputy: Person): CheckResult {
-  if (!holds(actor, 'admin')) return refuse('not_allowed', { message: 'Only administrators can lend authority' });
+  if (!holds(actor, 'admin')) return refuse('not_allowed', { message: msg('deputy.onlyAdministratorsLend') });
   if (actor.id !== deputy.id) return undefined;
-  return refuse('own_authority', { message: 'Ask another administrator to lend you this authority' });
+  return refuse('own_authority', { message: msg('deputy.lendToSelf') });
 }
 
 /** A deputy who could do nothing would let work stall while everyone believes it covered. */
 function checkDeputy(delegation: Omit<Delegation, 'id'>): CheckResult {
   const { from, to } = delegation;
-  if (!from.active) return invalid('fromUserId', `${from.name} is deactivated`);
-  if (!to.active) return invalid('toUserId', `${to.name} is deactivated`);
-  if (to.id === from.id) return invalid('toUserId', 'Choose someone else');
+  if (!from.active) return invalid('fromUserId', msg('deputy.deactivated', { name: from.name }));
+  if (!to.active) return invalid('toUserId', msg('deputy.deactivated', { name: to.name }));
+  if (to.id === from.id) return invalid('toUserId', msg('deputy.chooseSomeoneElse'));
   if (coveredRoles(delegation).length > 0) return undefined;
 
-  const needed = workingRoles(from).map((role) => ROLE_NAMES[role]);
+  const needed = workingRoles(from).map(roleName);
   return needed.length === 0
-    ? invalid('fromUserId', `${from.name} has no work for a deputy to take over`)
-    : invalid('toUserId', `${to.name} does not have the role ${needed.join(' or ')}`);
+    ? invalid('fromUserId', msg('deputy.noWork', { name: from.name }))
+    : invalid('toUserId', msg('deputy.lacksRole', { name: to.name, roles: needed }));
 }
 
 export function checkDelegation(
@@ -106,16 +112,16 @@ export function checkDelegation(
   const { from, to, startsOn, endsOn, lendsAuthority } = delegation;
   const objection = checkManagesDeputies(actor, from.id) ?? (lendsAuthority ? checkLending(actor, to) : undefined);
   if (objection) return objection;
-  if (endsOn < schedule.today) return invalid('endsOn', 'Choose today or a later date');
-  if (endsOn < startsOn) return invalid('endsOn', 'The last day cannot be before the first');
+  if (endsOn < schedule.today) return invalid('endsOn', msg('field.datePassed'));
+  if (endsOn < startsOn) return invalid('endsOn', msg('deputy.endsBeforeStart'));
 
   const planned = schedule.delegations.filter((other) => other.from.id === from.id && other.endsOn >= schedule.today);
   if (planned.some((other) => other.to.id === to.id && other.startsOn <= endsOn && startsOn <= other.endsOn))
     return refuse('already_exists', {
       path: 'toUserId',
-      message: `${to.name} already stands in on some of these days`,
+      message: msg('deputy.overlaps', { name: to.name }),
     });
   if (planned.length >= MOST_DELEGATIONS)
-    return refuse('too_many_entries', { message: `At most ${MOST_DELEGATIONS} absences can be planned at once` });
+    return refuse('too_many_entries', { message: msg('deputy.tooManyAbsences', { max: MOST_DELEGATIONS }) });
   return checkDeputy(delegation);
 }

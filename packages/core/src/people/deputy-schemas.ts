@@ -1,3 +1,4 @@
+import { fieldError } from '@countersign/messages';
 import * as z from 'zod';
 import { Named, PageQuery, parameter } from '../schemas/common';
 import * as field from '../schemas/fields';
@@ -22,10 +23,10 @@ export const DelegationQuery = PageQuery.extend({ userId: parameter(field.id()) 
 export type DelegationQuery = z.infer<typeof DelegationQuery>;
 
 export const DelegationInput = z.object({
-  fromUserId: field.id('Choose who is away').optional(),
-  toUserId: field.id('Choose a deputy'),
-  startsOn: field.day('Choose the first day'),
-  endsOn: field.day('Choose the last day'),
+  fromUserId: field.id(fieldError('deputy.chooseAbsent')).optional(),
+  toUserId: field.id(fieldError('deputy.chooseDeputy')),
+  startsOn: field.day(fieldError('deputy.chooseFirstDay')),
+  endsOn: field.day(fieldError('deputy.chooseLastDay')),
   lendsAuthority: field.flag.optional(),
 });
 export type DelegationInput = z.infer<typeof DelegationInput>;

@@ -1,16 +1,10 @@
+import { msg } from '@countersign/messages';
 import type { Money } from '../money/money';
 
 export const ROLES = ['requester', 'pre_approver', 'buyer', 'final_approver', 'finance', 'admin'] as const;
 export type Role = (typeof ROLES)[number];
 
-export const ROLE_NAMES: Record<Role, string> = {
-  requester: 'Requester',
-  pre_approver: 'Pre-approver',
-  buyer: 'Buyer',
-  final_approver: 'Final approver',
-  finance: 'Finance',
-  admin: 'Administrator',
-};
+export const roleName = (role: Role) => msg(`role.${role}`);
 
 export interface Person {
   id: string;

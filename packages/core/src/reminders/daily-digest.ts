@@ -1,3 +1,4 @@
+import { msg } from '@countersign/messages';
 import type { CompanyData } from '../model/action-context';
 import type { NewNotification } from '../model/notification';
 import { WORKING_STAGES } from '../model/vocabulary';
@@ -40,7 +41,7 @@ const isCallToAct = ({ kind, topic }: NewNotification) =>
   kind === 'action_needed' && WORKING_STAGES.some((stage) => stage === topic);
 
 function notificationLine({ requestId, title, body }: UnmailedNotification): ReminderLine {
-  return { requestId, label: title, note: body.replaceAll('\n', ' · ') };
+  return { requestId, label: title, notes: [body] };
 }
 
 /** All that one morning's mails may speak of. Every open purchase is added, and then each person's part is asked for. */
@@ -95,7 +96,7 @@ export class DailyDigest {
         items.filter(isUncovered).filter(({ key }) => isFirstMention(key)),
         ({ task, line }) => {
           const absent = capacities.find((actor) => canDo(actor, task, this.data))?.onBehalfOf;
-          return absent ? { ...line, note: `${line.note} · as deputy for ${absent.name}` } : line;
+          return absent ? { ...line, notes: [...line.notes, msg('reminder.asDeputy', { name: absent.name })] } : line;
         },
       );
     });

@@ -1,14 +1,14 @@
+import { msg, type Message } from '@countersign/messages';
 import { dayIn } from '../calendar';
 import type { CompanyData } from '../model/action-context';
 import { isDue, type Task } from '../model/task';
-import { formatMoney } from '../money/format';
-import { capacitiesOf, coveredRoles, isAway, isInForce, type DeputySchedule } from '../people/deputies';
+import { actorLabel, capacitiesOf, coveredRoles, isAway, isInForce, type DeputySchedule } from '../people/deputies';
 import { holds, type Person } from '../people/person';
-import { canDo, possibleAssignees } from '../workflow/assignment';
+import { canDo, eachOnce, possibleAssignees } from '../workflow/assignment';
 import { TRANSITIONS } from '../workflow/transitions';
 import { isInScope, scopeOf, type Audience } from '../workflow/visibility';
 import type { OpenWork, ReminderLine } from './open-work';
-import { holderName, lineAbout, taskName } from './reminder-labels';
+import { amountNote, lineAbout, taskName } from './reminder-labels';
 import { workingDaysBetween } from './working-days';
 
 export const ESCALATE_AFTER_WORKING_DAYS = 5;
@@ -26,7 +26,7 @@ export function stalledDecision(task: Task, work: OpenWork, data: CompanyData): 
   if (!TRANSITIONS[task.action].decides || !isDue(task, today)) return undefined;
   const workingDays = workingDaysBetween(dayIn(timeZone, task.since), today);
   if (workingDays < ESCALATE_AFTER_WORKING_DAYS) return undefined;
-  const line = lineAbout(work, taskName(task), formatMoney(task.amount ?? work.total));
+  const line = lineAbout(work, taskName(task), amountNote(task.amount ?? work.total));
   return { task, workingDays, audience: work.audience, line };
 }
 
@@ -53,19 +53,19 @@ export function heldByOthers(stalled: readonly StalledDecision[], overseer: Pers
     .sort((a, b) => a.task.since - b.task.since);
 }
 
-function holdersOf(task: Task, data: CompanyData): string {
-  const names = new Map<string, string>();
-  for (const actor of possibleAssignees(data))
-    if (!names.has(actor.id) && canDo(actor, task, data)) names.set(actor.id, holderName(actor));
-  const first = [...names.values()].slice(0, MOST_NAMES).join(', ') || 'nobody';
-  return names.size > MOST_NAMES ? `${first} and ${names.size - MOST_NAMES} more` : first;
+function heldBy({ task, workingDays }: StalledDecision, data: CompanyData): Message {
+  const people = eachOnce(possibleAssignees(data).filter((actor) => canDo(actor, task, data)));
+  const names = people.slice(0, MOST_NAMES).map(actorLabel);
+  const more = people.length - names.length;
+  if (names.length === 0) return msg('reminder.stalled.withNobody', { workingDays });
+  return msg(more > 0 ? 'reminder.stalled.withMany' : 'reminder.stalled.with', { workingDays, names, more });
 }
 
 /** Of a request that they may not see, an overseer learns only who holds the decision and for how long. */
 export function stalledLine(stalled: StalledDecision, overseer: Person, data: CompanyData): ReminderLine {
-  const { task, workingDays, audience, line } = stalled;
-  const held = `${workingDays} working days with ${holdersOf(task, data)}`;
+  const { audience, line } = stalled;
+  const held = heldBy(stalled, data);
   return isInScope(scopeOf(overseer, data), audience)
-    ? { ...line, note: `${line.note} · ${held}` }
-    : { requestId: null, label: 'A request that your roles do not show', note: held };
+    ? { ...line, notes: [...line.notes, held] }
+    : { requestId: null, label: msg('reminder.stalled.hiddenRequest'), notes: [held] };
 }

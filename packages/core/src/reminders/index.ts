@@ -1,5 +1,4 @@
 export * from './daily-digest';
 export { ESCALATE_AFTER_WORKING_DAYS } from './escalation';
 export type { OpenWork } from './open-work';
-export { holderName } from './reminder-labels';
 export { isReminderTime } from './working-days';

@@ -1,3 +1,4 @@
+import type { Message } from '@countersign/messages';
 import type { Day } from '../calendar';
 import type { Task } from '../model/task';
 import type { OfferStatus } from '../model/vocabulary';
@@ -23,6 +24,6 @@ export interface OpenWork {
 export interface ReminderLine {
   /** Null for a request that the reader may not see. */
   requestId: string | null;
-  label: string;
-  note: string;
+  label: Message;
+  notes: Message[];
 }

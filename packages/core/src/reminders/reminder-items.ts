@@ -1,13 +1,12 @@
+import { msg, verbatim } from '@countersign/messages';
 import { DAY, type Instant } from '../calendar';
 import type { CompanyData } from '../model/action-context';
 import type { Task } from '../model/task';
-import { formatMoney } from '../money/format';
 import { sum } from '../money/money';
 import { isOpenOffer } from '../sourcing/compare-offers';
-import { inDays } from '../warnings/warning-context';
 import { TRANSITIONS } from '../workflow/transitions';
 import type { OpenWork, ReminderLine } from './open-work';
-import { lineAbout, relativeDay, taskName } from './reminder-labels';
+import { amountNote, lineAbout, relativeDay, taskName } from './reminder-labels';
 import { nextWorkingDay } from './working-days';
 
 const REMIND_AFTER_DAYS = 2;
@@ -31,39 +30,54 @@ const daysWaited = ({ since }: Task, { now }: CompanyData) => Math.floor((now - 
 const longWait: Rule = (task, work, data) => {
   const days = daysWaited(task, data);
   if (days < REMIND_AFTER_DAYS) return undefined;
-  const line = lineAbout(work, taskName(task), formatMoney(task.amount ?? work.total), `waiting for ${inDays(days)}`);
+  const line = lineAbout(
+    work,
+    taskName(task),
+    amountNote(task.amount ?? work.total),
+    msg('reminder.waitingFor', { count: days }),
+  );
   return { topic: TRANSITIONS[task.action].decides ? 'decision' : 'step', task, at: task.since, line };
 };
 
 const expiringOffer: Rule = (task, work, { today }) => {
-  const horizon = nextWorkingDay(nextWorkingDay(today));
+  const lastDay = nextWorkingDay(nextWorkingDay(today));
   const selected = work.offers.filter(({ status, validUntil }) => status === 'selected' && validUntil >= today);
   const [offer] = (selected.length > 0 ? selected : work.offers.filter(isOpenOffer))
-    .filter(({ validUntil }) => today <= validUntil && validUntil <= horizon)
+    .filter(({ validUntil }) => today <= validUntil && validUntil <= lastDay)
     .sort((a, b) => a.validUntil.localeCompare(b.validUntil));
   if (!offer) return undefined;
 
-  const lapse = `the offer from ${offer.supplier} ends ${relativeDay(offer.validUntil, today)}`;
+  const lapse = msg('reminder.offerEnds', { supplier: offer.supplier, when: relativeDay(offer.validUntil, today) });
   return {
     topic: 'expiring',
     // Buyers can have a selected offer extended before its lapse makes it their task.
     task: task.action === 'add_offer' ? { ...task, opensOn: null } : task,
     at: Date.parse(offer.validUntil),
-    line: lineAbout(work, taskName(task), formatMoney(work.total), lapse),
+    line: lineAbout(work, taskName(task), amountNote(work.total), lapse),
   };
 };
 
 const dueDelivery: Rule = (task, work, { today }) => {
   if (!work.order || work.order.dueOn > today) return undefined;
   const { supplier, dueOn, underWay } = work.order;
-  const line = lineAbout(work, supplier, `due ${relativeDay(dueOn, today)}`, !underWay && 'not ordered yet');
+  const line = lineAbout(
+    work,
+    verbatim(supplier),
+    msg('reminder.deliveryDue', { when: relativeDay(dueOn, today) }),
+    !underWay && msg('reminder.notOrdered'),
+  );
   return { topic: 'delivery', task, at: Date.parse(dueOn), line };
 };
 
 const unordered: Rule = (task, work, data) => {
   const days = daysWaited(task, data);
   if (task.role !== 'buyer' || !work.order || work.order.underWay || days < REMIND_AFTER_DAYS) return undefined;
-  const line = lineAbout(work, work.order.supplier, formatMoney(work.total), `approved ${inDays(days)} ago`);
+  const line = lineAbout(
+    work,
+    verbatim(work.order.supplier),
+    amountNote(work.total),
+    msg('reminder.approvedAgo', { count: days }),
+  );
   return { topic: 'unordered', task, at: task.since, line };
 };
 
@@ -78,14 +92,14 @@ const dueInvoices: Rule = (task, work, { today }) => {
     due.map(({ outstanding }) => outstanding),
     first.outstanding.currency,
   );
-  const invoices = due.length > 1 ? `${due.length} invoices, the first` : first.number;
+  const when = relativeDay(first.dueDate, today);
   const line = lineAbout(
     work,
-    work.order.supplier,
-    owed.minor > first.payable.minor
-      ? `${formatMoney(first.payable)} of ${formatMoney(owed)} can be paid`
-      : formatMoney(owed),
-    `${invoices} due ${relativeDay(first.dueDate, today)}`,
+    verbatim(work.order.supplier),
+    owed.minor > first.payable.minor ? msg('reminder.partPayable', { payable: first.payable, owed }) : amountNote(owed),
+    due.length > 1
+      ? msg('reminder.invoicesDue', { invoices: due.length, when })
+      : msg('reminder.invoiceDue', { number: first.number, when }),
   );
   return { topic: 'invoice', task, at: Date.parse(first.dueDate), line };
 };

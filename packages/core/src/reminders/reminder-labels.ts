@@ -1,42 +1,28 @@
+import { msg, verbatim, type Message } from '@countersign/messages';
 import { daysBetween, type Day } from '../calendar';
-import type { Task, TaskAction } from '../model/task';
-import type { Acting } from '../schemas/common';
-import { inDays } from '../warnings/warning-context';
+import type { Task } from '../model/task';
+import type { Money } from '../money/money';
 import type { OpenWork, ReminderLine } from './open-work';
 
-const TASK_NAMES: Record<TaskAction, string> = {
-  edit: 'Returned for changes',
-  pre_approve: 'Pre-approval',
-  add_offer: 'Offers',
-  select_offer: 'Offer selection',
-  final_approve: 'Final approval',
-  record_delivery: 'Delivery',
-  record_invoice: 'Invoice to record',
-  accept_overrun: 'Overrun',
-  release_early: 'Early release',
-  accept_loss: 'Loss',
-  ask_approver: 'Paid for goods that did not come',
-  // A payment that is owed is named by its invoice.
-  record_payment: 'Refund due',
-  evaluate: 'Evaluation',
-};
-
-export function taskName({ action, stage, signedBy }: Task): string {
-  if (signedBy.length > 0) return 'Second signature';
-  return action === 'add_offer' && stage === 'final_approval' ? 'New or extended offer' : TASK_NAMES[action];
+export function taskName({ action, stage, signedBy }: Task): Message {
+  if (signedBy.length > 0) return msg('reminder.task.secondSignature');
+  return action === 'add_offer' && stage === 'final_approval'
+    ? msg('reminder.task.validOffer')
+    : msg(`reminder.task.${action}`);
 }
 
-/** A deputy reads "B for A". */
-export const holderName = ({ name, onBehalfOf }: Acting) => (onBehalfOf ? `${name} for ${onBehalfOf.name}` : name);
-
-export function relativeDay(day: Day, today: Day): string {
+export function relativeDay(day: Day, today: Day): Message {
   const days = daysBetween(today, day);
-  return ['yesterday', 'today', 'tomorrow'][days + 1] ?? (days > 0 ? `in ${inDays(days)}` : `${inDays(-days)} ago`);
+  const near = (['yesterday', 'today', 'tomorrow'] as const)[days + 1];
+  if (near) return msg(`reminder.when.${near}`);
+  return msg(days > 0 ? 'reminder.when.ahead' : 'reminder.when.ago', { count: Math.abs(days) });
 }
+
+export const amountNote = (amount: Money) => msg('general.amount', { amount });
 
 export function lineAbout(
   { id, number, title }: Pick<OpenWork, 'id' | 'number' | 'title'>,
-  ...notes: (string | false)[]
+  ...notes: (Message | false)[]
 ): ReminderLine {
-  return { requestId: id, label: `${number} · ${title}`, note: notes.filter(Boolean).join(' · ') };
+  return { requestId: id, label: verbatim(`${number} · ${title}`), notes: notes.filter((note) => note !== false) };
 }

@@ -1,6 +1,6 @@
+import { msg } from '@countersign/messages';
 import { unpaidInvoices } from '../finance/open-invoices';
 import { isApproved, type Purchase } from '../model/purchase';
-import { formatMoney } from '../money/format';
 import { money, sum, toAmount, toBig, type Amount, type Money } from '../money/money';
 import { invalid, refuse, type CheckResult } from '../refusal';
 import type { RequestDetail } from '../workflow/detail/schemas';
@@ -56,13 +56,12 @@ export function checkRunPayment(purchase: Purchase, { version, invoiceIds, amoun
   const open = isApproved(purchase) ? unpaidInvoices(purchase) : [];
   const named = open.filter(({ invoice }) => invoiceIds.includes(invoice.id));
   const [first] = named;
-  if (!first || named.length < invoiceIds.length)
-    return invalid('invoiceIds', 'Name each of the request’s open invoices at most once');
+  if (!first || named.length < invoiceIds.length) return invalid('invoiceIds', msg('paying.unknownInvoice'));
 
   const outstanding = sum(
     named.map((each) => each.outstanding),
     first.outstanding.currency,
   );
   if (toBig(outstanding).eq(amount)) return undefined;
-  return invalid('amount', `${formatMoney(outstanding)} is outstanding on these invoices`);
+  return invalid('amount', msg('paying.runAmountDiffers', { outstanding }));
 }

@@ -1,10 +1,11 @@
+import { fieldError } from '@countersign/messages';
 import * as z from 'zod';
 import { InvoiceIds, PaymentInput } from '../finance/input-schemas';
 import { STAGES, STATUSES } from '../model/vocabulary';
 import { flagParameter, PageQuery, parameter, searchParameter } from '../schemas/common';
 import * as field from '../schemas/fields';
 
-const YEARS = 'Use a year such as 2027';
+const YEARS = fieldError('field.year');
 const day = parameter(field.day());
 const order = parameter(z.enum(['asc', 'desc']));
 
@@ -16,7 +17,10 @@ export type YearQuery = z.infer<typeof YearQuery>;
 
 export const PeriodQuery = z
   .object({ from: day, to: day })
-  .refine(({ from, to }) => !from || !to || from <= to, { path: ['to'], error: 'The period ends before it starts' });
+  .refine(({ from, to }) => !from || !to || from <= to, {
+    path: ['to'],
+    error: fieldError('field.periodEndsBeforeStart'),
+  });
 export type PeriodQuery = z.infer<typeof PeriodQuery>;
 
 export const SPEND_GROUPINGS = ['month', 'costCentre', 'department', 'supplier'] as const;
@@ -92,20 +96,20 @@ const RunPayment = PaymentInput.pick({ lastInvoice: true, backdated: true }).ext
   version: field.version,
   invoiceIds: InvoiceIds,
   /** All that is outstanding on those invoices. */
-  amount: field.positive('Enter the amount'),
+  amount: field.positive(fieldError('field.enterAmount')),
 });
 export type RunPayment = z.infer<typeof RunPayment>;
 
 export const PaymentRunInput = PaymentInput.omit({ amount: true, invoiceIds: true }).extend({
   payments: field
     .list(RunPayment, MOST_RUN_PAYMENTS, {
-      missing: 'Tick the invoices that were paid',
-      tooMany: `One run can pay at most ${MOST_RUN_PAYMENTS} requests`,
+      missing: fieldError('paying.tickPaidInvoices'),
+      tooMany: fieldError('paying.runTooLarge', { max: MOST_RUN_PAYMENTS }),
     })
-    .refine((payments) => payments.length > 0, 'Tick the invoices that were paid')
+    .refine((payments) => payments.length > 0, fieldError('paying.tickPaidInvoices'))
     .refine(
       (payments) => new Set(payments.map(({ requestId }) => requestId)).size === payments.length,
-      'Name each request once',
+      fieldError('paying.repeatedRequest'),
     ),
 });
 export type PaymentRunInput = z.infer<typeof PaymentRunInput>;

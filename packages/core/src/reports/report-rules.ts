@@ -1,3 +1,4 @@
+import { msg } from '@countersign/messages';
 import { DAY, type Instant } from '../calendar';
 import type { ActionContext } from '../model/action-context';
 import type { NewNotification } from '../model/notification';
@@ -25,5 +26,8 @@ export function reminderNotifications({ purchase, actor, data }: ActionContext):
   const after = assign(openTasks(purchase, data), data).map(({ task, people }) => ({ task, people }));
   return notificationsFor({ purchase, data, before: [], after })
     .filter(({ person }) => person.id !== actor.id)
-    .map((notification) => ({ ...notification, title: `Reminder from ${actor.name}: ${notification.title}` }));
+    .map((notification) => ({
+      ...notification,
+      title: msg('notification.reminderFrom', { name: actor.name, title: notification.title }),
+    }));
 }

@@ -1,3 +1,4 @@
+import { msg } from '@countersign/messages';
 import type { ActionContext } from '../model/action-context';
 import { actionResult, applyResult, type ActionResult, type Change } from '../model/action-result';
 import { checkFileDeletion, checkRequestFileCount, type StoredFile } from '../model/files';
@@ -29,7 +30,7 @@ export function withAttachments(
   for (const [index, file] of attachments.entries()) {
     if (file?.requestId === purchase.id) continue;
     if (file?.requestId !== null || file.ownerId !== actor.id) {
-      return invalid(`fileIds.${index}`, 'This file is no longer available. Attach it again');
+      return invalid(`fileIds.${index}`, msg('file.gone'));
     }
     added.set(file.id, { ...file, requestId: purchase.id, attachedTo: done.event.itemId ?? null });
   }

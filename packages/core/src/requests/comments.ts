@@ -1,3 +1,4 @@
+import { msg } from '@countersign/messages';
 import type { ActionContext } from '../model/action-context';
 import { actionResult, applyResult, type Change } from '../model/action-result';
 import type { TimelineEntry } from '../model/timeline';
@@ -8,6 +9,6 @@ const MOST_COMMENTS = 500;
 /** Anyone who sees a request may comment. The version stays, so nobody's open form goes stale. */
 export function addComment(context: ActionContext, timeline: readonly TimelineEntry[], text: string): Change | Refusal {
   if (timeline.filter(({ kind }) => kind === 'commented').length >= MOST_COMMENTS)
-    return refuse('too_many_entries', { message: `A request can have at most ${MOST_COMMENTS} comments` });
+    return refuse('too_many_entries', { message: msg('request.tooManyComments', { max: MOST_COMMENTS }) });
   return applyResult(context, actionResult({ kind: 'commented', comment: text }, {}));
 }

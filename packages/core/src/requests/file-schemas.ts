@@ -1,3 +1,4 @@
+import { fieldError } from '@countersign/messages';
 import * as z from 'zod';
 import { buttonsNamed } from '../schemas/buttons';
 import { flagParameter, Named, PageQuery, parameter, searchParameter } from '../schemas/common';
@@ -35,7 +36,7 @@ export const FileDeletion = z.object({ onlyPrivate: flagParameter });
 export type FileDeletion = z.infer<typeof FileDeletion>;
 
 // A download is saved under this name, so it must not lead into another folder.
-const fileName = requiredLine(255, 'The file needs a name').overwrite((name) => name.replace(/[/\\]/g, '_'));
+const fileName = requiredLine(255, fieldError('file.needsName')).overwrite((name) => name.replace(/[/\\]/g, '_'));
 
 /** `name` replaces the file part's own, since phones upload from a copy under another name. */
 export const UploadFields = z.object({ requestId: parameter(id()), name: fileName });

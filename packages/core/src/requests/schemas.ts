@@ -1,3 +1,4 @@
+import { fieldError } from '@countersign/messages';
 import * as z from 'zod';
 import { fileIds, MAX_LINES, tooManyLines } from '../model/action-inputs';
 import { STAGES, STATUSES } from '../model/vocabulary';
@@ -6,7 +7,7 @@ import { AmountSchema, flagParameter, Named, pageOf, PageQuery, parameter, searc
 import * as field from '../schemas/fields';
 import { estimateFits } from './estimate';
 
-const TIMESTAMPS = 'Give a time such as 2031-03-10T09:00:00Z';
+const TIMESTAMPS = fieldError('field.timestamp');
 
 export const RequestQuery = PageQuery.extend({
   status: parameter(z.enum(STATUSES)),
@@ -21,32 +22,32 @@ export const RequestQuery = PageQuery.extend({
 export type RequestQuery = z.infer<typeof RequestQuery>;
 
 export const LineInput = z.object({
-  description: field.requiredLine(500, 'Describe the item'),
-  quantity: field.fine(field.positive('Enter a quantity')),
+  description: field.requiredLine(500, fieldError('request.describeItem')),
+  quantity: field.fine(field.positive(fieldError('field.enterQuantity'))),
   unit: field.line(30).default(''),
-  estUnitPrice: field.fine(field.notNegative('Enter a price')),
+  estUnitPrice: field.fine(field.notNegative(fieldError('field.enterPrice'))),
 });
 export type LineInput = z.infer<typeof LineInput>;
 
 export const RequestInput = z
   .object({
-    title: field.line(120, 'Enter a title').min(3, 'Use at least 3 characters'),
+    title: field.line(120, fieldError('request.enterTitle')).min(3, fieldError('request.titleTooShort')),
     neededBy: field.day(),
-    costCentre: field.requiredLine(60, 'Enter a cost centre'),
+    costCentre: field.requiredLine(60, fieldError('request.enterCostCentre')),
     currency: field.currency,
     justification: field.paragraph(4000).default(''),
     lines: field
-      .list(LineInput, MAX_LINES, { missing: 'Add at least one line', tooMany: tooManyLines })
-      .refine((lines) => lines.length > 0, 'Add at least one line'),
+      .list(LineInput, MAX_LINES, { missing: fieldError('request.noLines'), tooMany: tooManyLines })
+      .refine((lines) => lines.length > 0, fieldError('request.noLines')),
     fileIds,
   })
   .refine(({ lines, currency }) => !isCurrency(currency) || estimateFits(lines, currency), {
     path: ['lines'],
-    error: 'The total is too large',
+    error: fieldError('request.totalTooLarge'),
   });
 export type RequestInput = z.infer<typeof RequestInput>;
 
-export const NewCommentInput = z.object({ text: field.paragraph().min(1, 'Write a comment') });
+export const NewCommentInput = z.object({ text: field.paragraph().min(1, fieldError('request.writeComment')) });
 export type NewCommentInput = z.infer<typeof NewCommentInput>;
 
 export const RequestRow = z.object({

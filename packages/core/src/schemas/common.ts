@@ -1,3 +1,4 @@
+import { fieldError } from '@countersign/messages';
 import * as z from 'zod';
 import { line } from './fields';
 
@@ -22,10 +23,10 @@ export type Problem = z.infer<typeof Problem>;
 export const parameter = <Schema extends z.ZodType>(schema: Schema) =>
   z.preprocess((value) => (value === '' ? undefined : value), schema.optional()).optional();
 
-export const flagParameter = parameter(z.stringbool('Use true or false'));
+export const flagParameter = parameter(z.stringbool(fieldError('field.notAFlag')));
 export const searchParameter = parameter(line(200));
 
-const PAGE_SIZES = 'Use a whole number from 1 to 100';
+const PAGE_SIZES = fieldError('field.pageSize');
 
 export const PageQuery = z.object({
   limit: parameter(z.coerce.number(PAGE_SIZES).int(PAGE_SIZES).min(1, PAGE_SIZES).max(100, PAGE_SIZES)).transform(

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { issueText } from '../../../../test/support/english';
 import { email, notNegative } from './fields';
 
 test.each(['bea@example.com', "o'neil+orders@mail.example.co.uk", 'bea@corp.internal', 'bea@xn--80a1acny.xn--p1ai'])(
@@ -7,7 +8,7 @@ test.each(['bea@example.com', "o'neil+orders@mail.example.co.uk", 'bea@corp.inte
 );
 
 test.each(['bea@n', 'bea.buyer@example', 'bea@example.', 'bea@example,com', 'bea'])('%s is none', (address) =>
-  expect(email.safeParse(address).error?.issues).toMatchObject([{ message: 'This is not an e-mail address' }]),
+  expect(email.safeParse(address).error?.issues.map(issueText)).toEqual(['This is not an e-mail address']),
 );
 
 test('an empty number is refused, with or without a message for it', () => {

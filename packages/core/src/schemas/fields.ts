@@ -1,3 +1,4 @@
+import { fieldError, toFieldError } from '@countersign/messages';
 import Big from 'big.js';
 import * as z from 'zod';
 import { isCurrency } from '../money/currency';
@@ -6,20 +7,21 @@ import { amountProblem, type Decimal } from '../money/money';
 
 function trimmedText(max: number, missing: string, tidy: (text: string) => string) {
   return z
-    .string({ error: ({ input }) => (input === undefined || input === null ? missing : 'This must be text') })
+    .string({ error: ({ input }) => (input === undefined || input === null ? missing : fieldError('field.notText')) })
     .overwrite(tidy)
     .trim()
-    .max(max, `Use at most ${max} characters`)
-    .refine((text) => !/[^\P{Cc}\n\t]/u.test(text), 'Remove the invisible control characters');
+    .max(max, fieldError('field.tooLong', { max }))
+    .refine((text) => !/[^\P{Cc}\n\t]/u.test(text), fieldError('field.controlCharacters'));
 }
 
 /** One line of text. Pasted line breaks and tabs become spaces. */
-export const line = (max: number, missing = 'Fill this in') =>
+export const line = (max: number, missing = fieldError('field.required')) =>
   trimmedText(max, missing, (text) => text.replace(/[\t\r\n]+/g, ' '));
 
 export const requiredLine = (max: number, missing: string) => line(max, missing).min(1, missing);
 
-export const paragraph = (max = 2000) => trimmedText(max, 'Fill this in', (text) => text.replace(/\r\n?/g, '\n'));
+export const paragraph = (max = 2000) =>
+  trimmedText(max, fieldError('field.required'), (text) => text.replace(/\r\n?/g, '\n'));
 
 /** Null or empty text clears a field; leaving it out leaves it alone. */
 export const clearable = (text: z.ZodString) =>
@@ -28,34 +30,34 @@ export const clearable = (text: z.ZodString) =>
     .transform((value) => value || null)
     .optional();
 
-export const id = (missing = 'This is not a valid id') => z.guid(missing).toLowerCase();
+export const id = (missing = fieldError('field.notAnId')) => z.guid(missing).toLowerCase();
 
-export const day = (missing = 'Choose a date') =>
+export const day = (missing = fieldError('field.chooseDate')) =>
   z.iso
-    .date({ error: ({ input }) => (input ? 'Give a real date as YYYY-MM-DD' : missing), abort: true })
-    .refine((value) => value >= '2000' && value < '2200', 'Check the year');
+    .date({ error: ({ input }) => (input ? fieldError('field.notADate') : missing), abort: true })
+    .refine((value) => value >= '2000' && value < '2200', fieldError('field.checkYear'));
 
 export const currency = z
-  .string('Choose a currency')
+  .string(fieldError('field.chooseCurrency'))
   .trim()
   .toUpperCase()
-  .refine(isCurrency, 'Use an ISO 4217 currency code, such as EUR');
+  .refine(isCurrency, fieldError('field.notACurrency'));
 
 /** A browser's rule also takes `bea@example`, which is nearly always an address cut short, and no code would reach it. */
 const isAddress = (text: string) => z.regexes.html5Email.test(text) && /@.+\./.test(text);
 
-export const email = requiredLine(254, 'Enter an e-mail address')
+export const email = requiredLine(254, fieldError('field.enterEmail'))
   .toLowerCase()
-  .refine((value) => value === '' || isAddress(value), 'This is not an e-mail address');
+  .refine((value) => value === '' || isAddress(value), fieldError('field.notAnEmail'));
 
 /** Counts before it checks any item, so that an oversized list is refused at once. */
 export const list = <Item extends z.ZodType>(item: Item, max: number, messages: { missing: string; tooMany: string }) =>
   z.array(z.custom<z.input<Item>>(), messages.missing).max(max, messages.tooMany).pipe(z.array(item));
 
-export const flag = z.boolean('Use true or false');
+export const flag = z.boolean(fieldError('field.notAFlag'));
 
 export const version = z
-  .int('Send the version that you last loaded')
+  .int(fieldError('field.sendVersion'))
   .min(0)
   .max(2 ** 31 - 1);
 
@@ -66,27 +68,32 @@ export const decimal = (missing: string) =>
   z.union([z.string(), z.number()], missing).transform((value, context): Decimal => {
     const text = typeof value === 'number' ? new Big(value).toFixed() : value.trim();
     if (DECIMAL.test(text)) return new Big(text).toFixed();
-    context.issues.push({ code: 'custom', input: value, message: text === '' ? missing : 'This is not a number' });
+    context.issues.push({
+      code: 'custom',
+      input: value,
+      message: text === '' ? missing : fieldError('field.notANumber'),
+    });
     return z.NEVER;
   });
 
-export const positive = (missing: string) => decimal(missing).refine((value) => Number(value) > 0, 'Enter more than 0');
+export const positive = (missing: string) =>
+  decimal(missing).refine((value) => Number(value) > 0, fieldError('field.notPositive'));
 
 export const notNegative = (missing: string) =>
-  decimal(missing).refine((value) => Number(value) >= 0, 'Enter 0 or more');
+  decimal(missing).refine((value) => Number(value) >= 0, fieldError('field.negative'));
 
 export const notZero = (missing: string) =>
-  decimal(missing).refine((value) => Number(value) !== 0, 'The amount cannot be 0');
+  decimal(missing).refine((value) => Number(value) !== 0, fieldError('field.zeroAmount'));
 
 /** For quantities, unit prices and rates, which are finer than amounts. */
 export const fine = (number: ReturnType<typeof decimal>, decimals = FINE_DECIMALS) =>
   number
-    .refine((value) => new Big(value).round(decimals).eq(value), `Use at most ${decimals} decimals`)
-    .refine((value) => new Big(value).lt(1e12), 'This number is too large');
+    .refine((value) => new Big(value).round(decimals).eq(value), fieldError('field.tooManyDecimals', { decimals }))
+    .refine((value) => new Big(value).lt(1e12), fieldError('field.numberTooLarge'));
 
-export const percent = fine(notNegative('Enter a percentage'), 2).refine(
+export const percent = fine(notNegative(fieldError('field.enterPercentage')), 2).refine(
   (value) => Number(value) <= 100,
-  'Enter at most 100',
+  fieldError('field.aboveHundred'),
 );
 
 /** Holds an object's amounts to the digits of its own `currency` field. */
@@ -96,7 +103,7 @@ export function amountsInCurrency<Field extends string>(...fields: Field[]) {
     for (const field of fields) {
       const amount = value[field];
       const message = amount ? amountProblem(amount, value.currency) : undefined;
-      if (message) context.addIssue({ code: 'custom', path: [field], message });
+      if (message) context.addIssue({ code: 'custom', path: [field], message: toFieldError(message) });
     }
   };
 }

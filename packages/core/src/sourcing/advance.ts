@@ -1,5 +1,5 @@
+import { msg, type Message } from '@countersign/messages';
 import Big from 'big.js';
-import { formatAmount, formatNumber } from '../money/format';
 import { money, toAmount, type Amount, type Decimal } from '../money/money';
 
 interface AdvanceTerms extends Amount {
@@ -13,7 +13,7 @@ export function advanceOf({ amount, currency, advancePercent }: AdvanceTerms): A
 }
 
 /** As pages, mails and documents write it: "30% (€300.00)". */
-export function formatAdvance(terms: AdvanceTerms): string | undefined {
+export function advanceLabel(terms: AdvanceTerms): Message | undefined {
   const advance = advanceOf(terms);
-  return advance && `${formatNumber(terms.advancePercent ?? '0')}% (${formatAmount(advance)})`;
+  return advance && msg('sourcing.advance', { percent: terms.advancePercent ?? '0', advance });
 }

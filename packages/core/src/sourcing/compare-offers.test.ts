@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { t } from '../../../../test/support/english';
 import { sourcingStory } from '../../../../test/support/sourcing-story';
 import { assess } from '../warnings/assess';
 import { compareOffers } from './compare-offers';
@@ -11,6 +12,7 @@ function notCheapest({ context, offerOf, data }, supplier) {
     context(),
     { comparison, timeline: [], budget: null, relatedOrders: [] },
     offerOf(supplier),
+    t,
   );
   return warnings.find(({ code }) => code === 'not_cheapest')?.message;
 }

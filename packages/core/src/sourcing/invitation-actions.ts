@@ -1,4 +1,5 @@
-import { addDays, formatDay, HOUR } from '../calendar';
+import { msg } from '@countersign/messages';
+import { addDays, HOUR } from '../calendar';
 import type { ActionContext, Guard } from '../model/action-context';
 import { actionResult, type Effect } from '../model/action-result';
 import { checkHasEmail, checkNotPast } from '../model/input-checks';
@@ -24,8 +25,8 @@ function checkInvitable(context: ActionContext, supplierId: string, { replyBy, e
   const supplier = supplierOf({ supplierId }, data);
   const earlier = earlierInvitation(context, supplierId);
   if (earlier && isLive(earlier, purchase, data)) {
-    if (!extend) return invalid(path, `${supplier.name} is already invited`);
-    if (replyBy <= earlier.replyBy) return invalid('replyBy', `Choose a date after ${formatDay(earlier.replyBy)}`);
+    if (!extend) return invalid(path, msg('quote.alreadyInvited', { name: supplier.name }));
+    if (replyBy <= earlier.replyBy) return invalid('replyBy', msg('quote.chooseLaterDate', { day: earlier.replyBy }));
   }
   return checkHasEmail(supplier, path);
 }
@@ -34,10 +35,7 @@ function checkInvitable(context: ActionContext, supplierId: string, { replyBy, e
 function checkShareable({ purchase }: ActionContext, fileIds: string[] = []): CheckResult {
   const file = purchase.files.find(({ id, attachedTo, hidden }) => fileIds.includes(id) && (hidden || attachedTo));
   if (!file) return undefined;
-  return invalid(
-    'fileIds',
-    file.hidden ? 'One of these files was deleted' : `${file.name} belongs to an offer and cannot be shared`,
-  );
+  return invalid('fileIds', file.hidden ? msg('quote.fileDeleted') : msg('quote.fileOfOffer', { name: file.name }));
 }
 
 /** Links that have ended never work again, so an invitation that has is followed by a new one, for the same offer. */
@@ -72,7 +70,7 @@ export const inviteSuppliers: Effect<InvitationInput> = (context, input) => {
     supplierIds.map((id) => checkInvitable(context, id, input)).find(Boolean) ??
     checkNotPast('replyBy', replyBy, data.today) ??
     (replyBy > addDays(data.today, LONGEST_REPLY_DAYS)
-      ? invalid('replyBy', 'Choose a date within a year')
+      ? invalid('replyBy', msg('quote.replyWithinYear'))
       : undefined) ??
     checkShareable(context, fileIds);
   if (refusal) return refusal;

@@ -1,8 +1,9 @@
+import { msg } from '@countersign/messages';
 import type { Day } from '../calendar';
 import type { ActionContext } from '../model/action-context';
 import { actionResult, applyResult, THE_SERVER } from '../model/action-result';
 import type { MailProblem } from '../model/mail-problem';
-import type { NewNotification } from '../model/notification';
+import { aboutRequest, type NewNotification } from '../model/notification';
 import { itemOf, replacing, type Invitation, type Purchase } from '../model/purchase';
 import type { TimelineEntry } from '../model/timeline';
 import { supplierOf } from './compare-offers';
@@ -20,20 +21,6 @@ interface Recorded {
   purchase: Purchase;
   event?: TimelineEntry;
   notifications: NewNotification[];
-}
-
-function explain(mail: string, state: MailProblem['state']) {
-  if (state === 'failed')
-    return {
-      kind: 'invitation_not_sent',
-      title: `${mail} was not mailed`,
-      advice: 'The timeline says why. Send it again once that is put right',
-    } as const;
-  return {
-    kind: 'invitation_unconfirmed',
-    title: `${mail} was not confirmed`,
-    advice: 'It may have arrived. Ask the supplier, or send it again',
-  } as const;
 }
 
 /** What the outcome of a mail to an invited supplier changes, if anything. */
@@ -60,9 +47,10 @@ export function recordInvitationMail(
   if (!isLive(invitation, purchase, data)) return quietly(change);
 
   const { name } = supplierOf(invitation, data);
-  const { kind, title, advice } = explain(`The ${isReminder ? 'reminder' : 'invitation'} to ${name}`, outcome.state);
+  const kind = outcome.state === 'failed' ? 'invitation_not_sent' : 'invitation_unconfirmed';
   const done = actionResult({ kind, itemId: invitationId, subject: name, comment: outcome.reason }, changing(change));
-  const body = `${advice}\n${purchase.number} · ${purchase.title}`;
+  const title = msg(`notification.${isReminder ? 'reminderMail' : 'invitationMail'}.${outcome.state}`, { name });
+  const body = aboutRequest(purchase, msg(`notification.invitationMail.advice.${outcome.state}`));
   const buyers = invitersOf([{ ...invitation, invitedBy: buyerId }], data);
   return {
     ...applyResult({ purchase, data, actor: THE_SERVER }, done),

@@ -1,3 +1,4 @@
+import { msg } from '@countersign/messages';
 import type { Guard, RuleData } from '../model/action-context';
 import { actionResult, type Effect } from '../model/action-result';
 import { checkAmount, checkNotPast, checkRecoverableTax } from '../model/input-checks';
@@ -38,11 +39,11 @@ export function offersAfterChoosing(chosen: Offer, purchase: Purchase, data: Rul
 
 export function checkSupplier(supplierId: string, { suppliers }: RuleData, path = 'supplierId'): CheckResult {
   const supplier = suppliers.find(({ id }) => id === supplierId);
-  if (!supplier) return invalid(path, 'Choose a supplier from the list');
+  if (!supplier) return invalid(path, msg('sourcing.unknownSupplier'));
   if (supplier.active) return undefined;
   return refuse('supplier_inactive', {
     path,
-    message: `${supplier.name} is no longer an active supplier`,
+    message: msg('sourcing.supplierInactive', { name: supplier.name }),
   });
 }
 
@@ -87,7 +88,7 @@ export const offerIs =
     if (statuses.includes(status)) return undefined;
     return status === 'selected'
       ? refuse('offer_locked')
-      : refuse('wrong_offer_status', { message: `This offer is ${status}` });
+      : refuse('wrong_offer_status', { message: msg(`sourcing.is.${status}`) });
   };
 
 export const supplierStillActive: Guard = ({ purchase, data, itemId }) =>
@@ -157,7 +158,9 @@ export const selectionIsOpen: Guard = ({ purchase, itemId }) => {
   const offer = itemOf(purchase.offers, itemId);
   return isOpenOffer(offer)
     ? undefined
-    : refuse('wrong_offer_status', { message: `This offer is already ${offer.status}` });
+    : refuse('wrong_offer_status', {
+        message: msg(offer.status === 'selected' ? 'sourcing.alreadySelected' : 'sourcing.alreadyDeclined'),
+      });
 };
 
 export const offerIsSelectable: Guard = ({ purchase, data, itemId }) => {

@@ -1,3 +1,4 @@
+import { fieldError } from '@countersign/messages';
 import * as z from 'zod';
 import { Assessment } from '../budgets/schemas';
 import { comment, fileIds, warningCodes } from '../model/action-inputs';
@@ -6,18 +7,18 @@ import { buttonsNamed } from '../schemas/buttons';
 import { AmountSchema, Named } from '../schemas/common';
 import * as field from '../schemas/fields';
 
-const LEAD_TIMES = 'Enter whole days, from 0 to 365';
+const LEAD_TIMES = fieldError('sourcing.leadTime');
 
 const OfferFields = z.object({
-  supplierId: field.id('Choose a supplier'),
-  amount: field.positive('Enter the amount'),
+  supplierId: field.id(fieldError('sourcing.chooseSupplier')),
+  amount: field.positive(fieldError('field.enterAmount')),
   currency: field.currency,
   leadTimeDays: field
     .decimal(LEAD_TIMES)
     .transform(Number)
     .pipe(z.int(LEAD_TIMES).min(0, LEAD_TIMES).max(365, LEAD_TIMES)),
   validUntil: field.day(),
-  recoverableTax: field.notNegative('Enter the tax').nullish(),
+  recoverableTax: field.notNegative(fieldError('field.enterTax')).nullish(),
   advancePercent: field.percent.nullish(),
   reference: field.clearable(field.line(80)),
   notes: comment,
@@ -28,12 +29,12 @@ export const OfferInput = OfferFields.superRefine(field.amountsInCurrency('amoun
 export type OfferInput = z.infer<typeof OfferInput>;
 
 export const OfferChange = OfferFields.partial().extend({
-  status: z.enum(['received', 'shortlisted', 'declined'], 'Use received, shortlisted or declined').optional(),
+  status: z.enum(['received', 'shortlisted', 'declined'], fieldError('sourcing.statusValues')).optional(),
 });
 export type OfferChange = z.infer<typeof OfferChange>;
 
 export const SelectionInput = z.object({
-  offerId: field.id('Choose an offer'),
+  offerId: field.id(fieldError('sourcing.chooseOffer')),
   reason: comment,
   seenOfferWarnings: warningCodes.describe('Like `seenWarnings`, for the warnings in the offer’s `ifSelected`'),
 });

@@ -1,3 +1,4 @@
+import { fieldError } from '@countersign/messages';
 import * as z from 'zod';
 import { fileIds } from '../model/action-inputs';
 import { INVITATION_STATUSES, ITEM_ACTIONS, MAIL_STATES, QUOTE_ACTIONS } from '../model/vocabulary';
@@ -13,11 +14,11 @@ const MOST_INVITED_AT_ONCE = 20;
 
 export const InvitationInput = z.object({
   supplierIds: field
-    .list(field.id('Choose a supplier'), MOST_INVITED_AT_ONCE, {
-      missing: 'Choose at least one supplier',
-      tooMany: `Invite at most ${MOST_INVITED_AT_ONCE} suppliers at once`,
+    .list(field.id(fieldError('sourcing.chooseSupplier')), MOST_INVITED_AT_ONCE, {
+      missing: fieldError('quote.chooseSuppliers'),
+      tooMany: fieldError('quote.tooManySuppliers', { max: MOST_INVITED_AT_ONCE }),
     })
-    .refine((ids) => ids.length > 0, 'Choose at least one supplier')
+    .refine((ids) => ids.length > 0, fieldError('quote.chooseSuppliers'))
     .transform((ids) => [...new Set(ids)]),
   replyBy: field.day(),
   message: field.clearable(field.paragraph()),
@@ -78,10 +79,12 @@ const readsTwoWays = (text: string) => readTypedNumber(text, '.') !== readTypedN
 
 function numberProblem(text: string, currency: string): string | undefined {
   if (readsTwoWays(text)) {
-    const orDecimals = isCurrency(currency) && currencyDigits(currency) > 2 ? `, or ${text}0 for decimals` : '';
-    return `“${text}” could be read two ways. Type ${text.replace(/[.,]/, '')} for a whole number${orDecimals}`;
+    const whole = text.replace(/[.,]/, '');
+    return isCurrency(currency) && currencyDigits(currency) > 2
+      ? fieldError('quote.wholeOrDecimals', { text, whole })
+      : fieldError('quote.ambiguousNumber', { text, whole });
   }
-  return text === '' || readTypedNumber(text, '.') ? undefined : 'Type the number alone, such as 950.50 or 950,50';
+  return text === '' || readTypedNumber(text, '.') ? undefined : fieldError('quote.typeNumberAlone');
 }
 
 const { supplierId: _supplierId, fileIds: _fileIds, ...quotedTerms } = OfferInput.shape;

@@ -1,3 +1,4 @@
+import { msg } from '@countersign/messages';
 import type { RuleData } from '../model/action-context';
 import { actionResult, applyResult, type ActionResult, type Change } from '../model/action-result';
 import type { StoredFile } from '../model/files';
@@ -80,7 +81,7 @@ function withQuotation(invited: Invited, done: ActionResult, quotation: Quotatio
   const files = purchase.files.filter((other) => other !== earlier);
   const attached = withAttachments({ purchase: { ...purchase, files }, actor: supplier }, done, [file]);
   if (attached.ok) return attached;
-  return { ...attached, path: 'file', message: 'There is no room for another file. Send the quote without it' };
+  return { ...attached, path: 'file', message: msg('quote.noRoomForFile') };
 }
 
 function decline(invited: Invited, comment?: string | null): ActionResult {

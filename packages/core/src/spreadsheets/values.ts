@@ -1,6 +1,7 @@
+import { role as ROLE_NAMES } from '@countersign/messages/en/shared';
 import Big from 'big.js';
 import type { DecimalSeparator } from '../money/typed-number';
-import { ROLE_NAMES, ROLES } from '../people/person';
+import { ROLES } from '../people/person';
 import { taxKeyOf } from '../tax-number';
 import { referenceKey } from '../text';
 import { daysIn } from './day-cells';

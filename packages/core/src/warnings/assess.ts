@@ -1,3 +1,4 @@
+import type { Translate } from '@countersign/messages';
 import { budgetWith } from '../budgets/budget-balance';
 import type { Assessment } from '../budgets/schemas';
 import type { ActionContext } from '../model/action-context';
@@ -61,7 +62,12 @@ export function selectableOffers(context: ActionContext): Offer[] {
  * The budget and the warnings with this offer as the one that is bought. Until one is picked from several,
  * the budget counts the cheapest. Warnings inform, and never block.
  */
-export function assess(context: ActionContext, inputs: WarningInputs, offer: Offer | undefined): Assessment {
+export function assess(
+  context: ActionContext,
+  inputs: WarningInputs,
+  offer: Offer | undefined,
+  t: Translate,
+): Assessment {
   const { purchase, data } = context;
   const { comparison } = inputs;
   const counted = offer ?? comparison.offers.find((each) => isCheapest(each, comparison));
@@ -69,7 +75,7 @@ export function assess(context: ActionContext, inputs: WarningInputs, offer: Off
   const warningContext = { ...context, ...inputs, offer, budget, rates: ratesOf(purchase, data) };
   const warnings = WARNING_CODES.flatMap((code) => {
     const warning = CHECKS[code](warningContext);
-    return warning ? { code, ...warning } : [];
+    return warning ? { code, ...warning, title: t(warning.title), message: t(warning.message) } : [];
   });
   return { budget, warnings };
 }

@@ -1,11 +1,11 @@
+import { msg } from '@countersign/messages';
 import Big from 'big.js';
 import { addDays, daysBetween } from '../calendar';
 import { isApproved, netOf } from '../model/purchase';
 import { convert } from '../money/exchange';
-import { formatMoney } from '../money/format';
 import { isCheapest, supplierOf } from '../sourcing/compare-offers';
 import { isWithdrawn } from '../sourcing/invitations';
-import { competingOffers, inDays, type Check } from './warning-context';
+import { competingOffers, type Check } from './warning-context';
 
 const ESTIMATE_TOLERANCE_PERCENT = 10;
 const LOW_SCORE = 3;
@@ -15,14 +15,14 @@ export const notCheapest: Check = ({ offer, comparison, data }) => {
   const cheapest = comparison.offers.find((each) => isCheapest(each, comparison));
   if (!cheapest || !extra?.minor) return undefined;
   return {
-    title: 'Not the cheapest offer',
-    message: `${supplierOf(cheapest, data).name} offered it for ${formatMoney(extra)} less.`,
+    title: msg('warning.not_cheapest.title'),
+    message: msg('warning.not_cheapest.text', { supplier: supplierOf(cheapest, data).name, extra }),
   };
 };
 
 export const singleOffer: Check = (context) => {
   if (!context.offer || competingOffers(context).length > 0) return undefined;
-  return { title: 'Only one offer', message: 'There is no other offer to compare this one with.' };
+  return { title: msg('warning.single_offer.title'), message: msg('warning.single_offer.text') };
 };
 
 export const aboveEstimate: Check = ({ offer, purchase: { estimatedTotal }, rates }) => {
@@ -32,8 +32,10 @@ export const aboveEstimate: Check = ({ offer, purchase: { estimatedTotal }, rate
   if (excess.lte(new Big(estimatedTotal.minor).times(ESTIMATE_TOLERANCE_PERCENT))) return undefined;
   return {
     title:
-      estimatedTotal.minor > 0 ? `${excess.div(estimatedTotal.minor).toFixed(0)}% above estimate` : 'Above estimate',
-    message: `The offer costs ${formatMoney(cost)}, against an estimate of ${formatMoney(estimatedTotal)}.`,
+      estimatedTotal.minor > 0
+        ? msg('warning.above_estimate.titleWithPercent', { percent: excess.div(estimatedTotal.minor).toFixed(0) })
+        : msg('warning.above_estimate.title'),
+    message: msg('warning.above_estimate.text', { cost, estimatedTotal }),
   };
 };
 
@@ -42,8 +44,8 @@ export const arrivesLate: Check = ({ offer, purchase, data }) => {
   const late = daysBetween(purchase.neededBy, addDays(data.today, offer.leadTimeDays));
   if (late <= 0) return undefined;
   return {
-    title: `Arrives ${inDays(late)} late`,
-    message: `Ordered today, it would arrive ${inDays(late)} after it is needed.`,
+    title: msg('warning.arrives_late.title', { count: late }),
+    message: msg('warning.arrives_late.text', { count: late }),
   };
 };
 
@@ -51,15 +53,15 @@ export const lowSupplierScore: Check = ({ offer, data }) => {
   const supplier = offer && supplierOf(offer, data);
   if (!supplier?.avgScore || Number(supplier.avgScore) >= LOW_SCORE) return undefined;
   return {
-    title: 'Low supplier score',
-    message: `${supplier.name} scored ${supplier.avgScore} out of 5 in earlier purchases.`,
+    title: msg('warning.low_supplier_score.title'),
+    message: msg('warning.low_supplier_score.text', { supplier: supplier.name, score: supplier.avgScore }),
   };
 };
 
 export const quoteWithdrawn: Check = ({ offer, purchase, timeline, data }) => {
   if (!offer || isApproved(purchase) || !isWithdrawn(offer, purchase, timeline)) return undefined;
   return {
-    title: 'Withdrawn by the supplier',
-    message: `${supplierOf(offer, data).name} withdrew this quote, and a buyer reinstated it.`,
+    title: msg('warning.quote_withdrawn.title'),
+    message: msg('warning.quote_withdrawn.text', { supplier: supplierOf(offer, data).name }),
   };
 };

@@ -1,3 +1,4 @@
+import { msg } from '@countersign/messages';
 import { checkLimit } from '../approval/approval-limit';
 import { needsTwoSignatures } from '../approval/second-signature';
 import { DAY } from '../calendar';
@@ -5,21 +6,20 @@ import type { ActionContext } from '../model/action-context';
 import { isApproved } from '../model/purchase';
 import { SIGNINGS, type TimelineKind } from '../model/vocabulary';
 import { convert, isOldRate } from '../money/exchange';
-import { formatMoney } from '../money/format';
 import { money, negate, sum, type Money } from '../money/money';
 import { holds, type Person } from '../people/person';
 import { nextToSign } from '../workflow/next-to-sign';
-import { buttons, permission } from '../workflow/permission';
-import { competingOffers, inDays, RELATED_WITHIN_DAYS, type Check, type WarningContext } from './warning-context';
+import { offeredActions, permission } from '../workflow/permission';
+import { competingOffers, RELATED_WITHIN_DAYS, type Check, type WarningContext } from './warning-context';
 
 export const overBudget: Check = ({ budget }) => {
   if (!budget) return undefined;
   const over = negate(money(budget.leftAfter ?? budget.left, budget.currency));
   if (over.minor <= 0) return undefined;
-  const why = budget.withdrawn === null ? '' : ' It is deactivated, so its unused budget no longer counts.';
+  const text = budget.withdrawn === null ? 'warning.over_budget.text' : 'warning.over_budget.deactivated';
   return {
-    title: 'Over budget',
-    message: `With this purchase, ${budget.name} is ${formatMoney(over)} over its budget for ${budget.yearName}.${why}`,
+    title: msg('warning.over_budget.title'),
+    message: msg(text, { name: budget.name, over, year: budget.yearName }),
   };
 };
 
@@ -45,21 +45,21 @@ function currenciesAtTodaysRate(context: WarningContext): string[] {
 
 export const oldRate: Check = (context) => {
   const { purchase, data } = context;
-  const effect = isApproved(purchase) ? ' The approval limit is compared at that rate.' : '';
+  const text = isApproved(purchase) ? 'warning.old_rate.usedForLimit' : 'warning.old_rate.text';
   for (const used of currenciesAtTodaysRate(context)) {
     const updatedAt = data.ratesUpdatedAt[used];
     if (updatedAt === undefined || !isOldRate(updatedAt, data.now)) continue;
-    const age = inDays(Math.floor((data.now - updatedAt) / DAY));
-    return { title: 'Old exchange rate', message: `The rate for ${used} was last updated ${age} ago.${effect}` };
+    const days = Math.floor((data.now - updatedAt) / DAY);
+    return { title: msg('warning.old_rate.title'), message: msg(text, { currency: used, days }) };
   }
   return undefined;
 };
 
-const DECIDED: Partial<Record<TimelineKind, string>> = {
-  pre_approved: 'pre-approved the request',
-  offer_selected: 'made the selection',
-  first_signed: 'gave the first signature',
-  approved: 'gave final approval',
+const DECIDED: Partial<Record<TimelineKind, 'preApproved' | 'selected' | 'signedFirst' | 'approved'>> = {
+  pre_approved: 'preApproved',
+  offer_selected: 'selected',
+  first_signed: 'signedFirst',
+  approved: 'approved',
 };
 
 /** Nobody decides on their own request, so of any two parts one is always entering the offer. */
@@ -68,17 +68,17 @@ export const samePerson: Check = (context) => {
   const authors = timeline
     .filter(({ kind, itemId }) => itemId === offer?.id && (kind === 'offer_added' || kind === 'offer_corrected'))
     .map((entry) => entry.actor);
-  const title = 'One person in two roles';
+  const title = msg('warning.same_person.title');
 
   for (const { id, name } of authors) {
     const [decided] = timeline.flatMap((entry) => (entry.actor.id === id && DECIDED[entry.kind]) || []);
-    const other = id === purchase.requesterId ? 'raised the request' : decided;
-    if (other) return { title, message: `${name} entered the offer and also ${other}.` };
+    const other = id === purchase.requesterId ? 'requested' : decided;
+    if (other) return { title, message: msg(`warning.same_person.${other}`, { name }) };
     if (
       id === actor.id &&
-      buttons(['select_offer', ...Object.values(SIGNINGS).map(({ action }) => action)], context).length > 0
+      offeredActions(['select_offer', ...Object.values(SIGNINGS).map(({ action }) => action)], context).length > 0
     )
-      return { title, message: `${name} entered the offer and is also deciding on it.` };
+      return { title, message: msg('warning.same_person.deciding', { name }) };
   }
   return undefined;
 };
@@ -86,11 +86,10 @@ export const samePerson: Check = (context) => {
 export const possibleDuplicate: Check = ({ duplicate, purchase }) => {
   if (!duplicate) return undefined;
   const apart = Math.round((purchase.submittedAt - duplicate.submittedAt) / DAY);
-  const when =
-    apart === 0 ? 'within a day of this one' : `${inDays(Math.abs(apart))} ${apart > 0 ? 'earlier' : 'later'}`;
+  const when = apart === 0 ? 'sameDay' : apart > 0 ? 'earlier' : 'later';
   return {
-    title: 'Possible duplicate',
-    message: `A request with the same cost centre, title and total was submitted ${when}.`,
+    title: msg('warning.possible_duplicate.title'),
+    message: msg(`warning.possible_duplicate.${when}`, { count: Math.abs(apart) }),
     request: { id: duplicate.id, number: duplicate.number },
   };
 };
@@ -98,7 +97,7 @@ export const possibleDuplicate: Check = ({ duplicate, purchase }) => {
 interface Threshold {
   amount: Money;
   isExceededBy: (total: Money) => boolean;
-  wording: string;
+  kind: 'limit' | 'secondSignature';
 }
 
 /** The amounts that an order could be split to stay under: the viewer's limit, and that for a second signature. */
@@ -110,14 +109,14 @@ export function splitThresholds(context: ActionContext): Threshold[] {
     thresholds.push({
       amount: signer.approvalLimit,
       isExceededBy: (total) => checkLimit(signer, total, data.rates) !== undefined,
-      wording: 'more than the limit of',
+      kind: 'limit',
     });
   }
   if (data.secondApprovalAbove !== null) {
     thresholds.push({
       amount: money(data.secondApprovalAbove, data.currency),
       isExceededBy: (total) => needsTwoSignatures(total, data),
-      wording: 'one order would need a second signature above',
+      kind: 'secondSignature',
     });
   }
   return thresholds;
@@ -128,7 +127,7 @@ export const possibleSplit: Check = (context) => {
   const relatedOrders = context.relatedOrders.filter(({ supplierId }) => supplierId === offer?.supplierId);
   if (!offer || relatedOrders.length === 0) return undefined;
 
-  for (const { amount, isExceededBy, wording } of splitThresholds(context)) {
+  for (const { amount, isExceededBy, kind } of splitThresholds(context)) {
     const parts = relatedOrders.filter(({ total }) => !isExceededBy(total));
     const totals = [offer.amount, ...parts.map(({ total }) => total)];
     const converted = totals.flatMap((total) => convert(total, amount.currency, rates) ?? []);
@@ -136,8 +135,13 @@ export const possibleSplit: Check = (context) => {
     const latest = parts.at(-1);
     if (!latest || isExceededBy(offer.amount) || together.minor <= amount.minor) continue;
     return {
-      title: 'Possible split',
-      message: `${totals.length} orders to this supplier within ${RELATED_WITHIN_DAYS} days, from one requester or cost centre, come to ${formatMoney(together)}: ${wording} ${formatMoney(amount)}.`,
+      title: msg('warning.possible_split.title'),
+      message: msg(`warning.possible_split.${kind}`, {
+        orders: totals.length,
+        days: RELATED_WITHIN_DAYS,
+        together,
+        amount,
+      }),
       request: { id: latest.id, number: latest.number },
     };
   }

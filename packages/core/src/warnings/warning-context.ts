@@ -1,3 +1,4 @@
+import type { Message } from '@countersign/messages';
 import type { NamedBudget, RequestBudget } from '../budgets/schemas';
 import type { Instant } from '../calendar';
 import type { ActionContext } from '../model/action-context';
@@ -40,11 +41,11 @@ export interface WarningContext extends ActionContext, WarningInputs {
   budget: RequestBudget | null;
 }
 
-export type Check = (context: WarningContext) => Omit<Warning, 'code'> | undefined;
+export type Check = (
+  context: WarningContext,
+) => (Pick<Warning, 'request'> & { title: Message; message: Message }) | undefined;
 
 /** The offers that the one at hand was chosen over, and those that could still be chosen. */
 export function competingOffers({ offer, purchase, comparison }: WarningContext): Offer[] {
   return purchase.offers.filter((other) => other !== offer && (other.passedOver || comparison.offers.includes(other)));
 }
-
-export const inDays = (count: number) => `${count} ${count === 1 ? 'day' : 'days'}`;

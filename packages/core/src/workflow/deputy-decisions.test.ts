@@ -1,10 +1,13 @@
 import { expect, test } from 'vitest';
+import { t } from '../../../../test/support/english';
 import { money } from '../money/money';
-import { holderName } from '../reminders/reminder-labels';
+import { actorLabel } from '../people/deputies';
 import { RequestInput } from '../requests/schemas';
 import { OfferInput } from '../sourcing/offer-schemas';
 import { waitingFor } from './detail/waiting-view';
 import { perform, submit } from './perform';
+
+const holderName = (actor) => t(actorLabel(actor));
 
 const TODAY = '2031-03-10';
 const SUPPLIER_ID = '00000000-0000-4000-8000-000000000001';
@@ -65,7 +68,7 @@ function story({ absent = ann, requester = rita, others = [cy] } = {}) {
     act(buyer, 'add_offer', OfferInput.parse(offer));
     return act(bob, 'select_offer');
   }
-  return { act, select, waiting: () => waitingFor(purchase, data) };
+  return { act, select, waiting: () => waitingFor(purchase, data, t) };
 }
 
 test.each(['pre_approve', 'reject', 'return'])(

@@ -1,16 +1,16 @@
+import { msg } from '@countersign/messages';
 import type { ActionContext } from '../model/action-context';
 import { isStopped } from '../model/purchase';
 import type { ActionName } from '../model/vocabulary';
 import { capacitiesOf } from '../people/deputies';
 import { refuse, type CheckResult } from '../refusal';
-import type { Button } from '../schemas/buttons';
 import { deputiesDeciding } from './deputy-decisions';
 import { TRANSITIONS } from './transitions';
 
 function checkNotOwn({ purchase: { requesterId }, actor }: ActionContext): CheckResult {
   if (actor.id === requesterId) return refuse('own_request');
   if (actor.onBehalfOf?.id !== requesterId) return undefined;
-  return refuse('own_request', { message: 'A deputy has no say over the absent person’s own requests' });
+  return refuse('own_request', { message: msg('deputy.absentsOwnRequest') });
 }
 
 /** Objects when the action is not this person's, or has no place now. */
@@ -23,7 +23,10 @@ function checkOffered(name: ActionName, context: ActionContext): CheckResult {
   const mayAct = by[purchase.stage];
   const allowed = mayAct ? mayAct(context) : Object.values(by).some((elsewhere) => elsewhere(context));
   if (!allowed) return refuse('not_allowed');
-  if (isStopped(purchase)) return refuse('wrong_stage', { message: `This request was ${purchase.status}` });
+  if (isStopped(purchase))
+    return refuse('wrong_stage', {
+      message: msg(purchase.status === 'rejected' ? 'request.wasRejected' : 'request.wasCancelled'),
+    });
   return mayAct ? when?.(context) : refuse('wrong_stage');
 }
 
@@ -57,17 +60,10 @@ export function permission(name: ActionName, context: ActionContext): Permission
     .reduce((best, other) => (other.progress > best.progress ? other : best));
 }
 
-export function buttons<Name extends ActionName>(names: readonly Name[], context: ActionContext): Button<Name>[] {
-  const ofThisStage = names.filter((name) => TRANSITIONS[name].by[context.purchase.stage]);
-  return ofThisStage.flatMap((name) => {
-    const { offered, refusal, context: acting } = permission(name, context);
-    if (!offered) return [];
-    const { onBehalfOf } = acting.actor;
-    return {
-      name,
-      enabled: !refusal,
-      ...(refusal && { code: refusal.code, reason: refusal.message }),
-      ...(onBehalfOf && { onBehalfOf }),
-    };
-  });
+/** Those of the actions whose buttons this person is shown, enabled or not. */
+export function offeredActions<Name extends ActionName>(names: readonly Name[], context: ActionContext) {
+  return names
+    .filter((name) => TRANSITIONS[name].by[context.purchase.stage])
+    .map((name) => ({ name, ...permission(name, context) }))
+    .filter(({ offered }) => offered);
 }

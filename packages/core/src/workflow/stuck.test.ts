@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { t } from '../../../../test/support/english';
 import { money } from '../money/money';
 import { assign } from './assignment';
 import { stuckView } from './detail/waiting-view';
@@ -35,7 +36,7 @@ function signing(amount, roleHolders, delegations = [], signedBy = []) {
   const policy = { today: march(10), currency: 'EUR', rates: { EUR: '1' }, secondApprovalAbove: '5000' };
   const data = { ...policy, roleHolders, delegations, requester: rita };
   const assignments = assign([{ ...task, signedBy }], data);
-  return { assignments, ...stuckView(assignments, data) };
+  return { assignments, ...stuckView(assignments, data, t) };
 }
 
 test.each([

@@ -1,10 +1,9 @@
+import { msg, type Message } from '@countersign/messages';
 import { checkLimit, currencyWithoutRate } from '../approval/approval-limit';
-import { formatDay } from '../calendar';
 import type { CompanyData } from '../model/action-context';
 import type { Task } from '../model/task';
-import { formatMoney } from '../money/format';
 import { representedIds } from '../people/deputies';
-import { holds, ROLE_NAMES, type Person } from '../people/person';
+import { holds, roleName, type Person } from '../people/person';
 import { canDo, isAddressedTo, type Assignment } from './assignment';
 import { needsTwoPeople, type Blocker } from './blockers';
 import { TRANSITIONS } from './transitions';
@@ -33,51 +32,53 @@ export function newlyStuckTask(before: readonly Assignment[], after: readonly As
 }
 
 interface Explanation {
-  cause: string;
-  /** Completes "An administrator can". */
-  remedy: string;
+  cause: Message;
+  remedy: Message;
 }
 
 function explainNobody(task: Task, data: CompanyData): Explanation {
   const { roleHolders, rates } = data;
   const { amount, role, excludedId } = task;
   if (!role || task.personId)
-    return { cause: 'Its requester can no longer change it', remedy: 'restore their access or cancel the request' };
+    return { cause: msg('stuck.cause.requesterGone'), remedy: msg('stuck.remedy.restoreAccess') };
 
   const recorder = roleHolders.find(
     (holder) => task.recordedBy.includes(holder.id) && canDo(holder, { ...task, recordedBy: [] }, data),
   );
   if (recorder && amount) {
-    const remedy = `give someone else the role Final approver and a limit of ${formatMoney(amount)}`;
-    return { cause: `${recorder.name} recorded an invoice on this request, and so may not sign`, remedy };
+    const remedy = msg('stuck.remedy.addApprover', { amount });
+    return { cause: msg('stuck.cause.recordedInvoice', { name: recorder.name }), remedy };
   }
 
   const addressed = roleHolders.filter((holder) => isAddressedTo(holder, task));
   const isSecond = task.signedBy.length > 0;
   if (!amount || addressed.length === 0) {
-    const remedy = `give someone else the role ${ROLE_NAMES[role]}`;
-    if (isSecond) return { cause: 'No other final approver can give the second signature', remedy };
+    const remedy = msg('stuck.remedy.addRoleHolder', { role: roleName(role) });
+    if (isSecond) return { cause: msg('stuck.cause.noSecondApprover'), remedy };
     return roleHolders.some((holder) => holder.id === excludedId && holds(holder, role))
-      ? { cause: `Nobody but the requester has the role ${ROLE_NAMES[role]}`, remedy: 'give it to someone else' }
-      : { cause: `Nobody has the role ${ROLE_NAMES[role]}`, remedy: 'give it to someone' };
+      ? {
+          cause: msg('stuck.cause.onlyRequesterHasRole', { role: roleName(role) }),
+          remedy: msg('stuck.remedy.giveRoleToAnother'),
+        }
+      : { cause: msg('stuck.cause.nobodyHasRole', { role: roleName(role) }), remedy: msg('stuck.remedy.giveRole') };
   }
 
   const unrated = addressed.find((holder) => checkLimit(holder, amount, rates)?.code === 'no_exchange_rate');
   if (unrated) {
     const currency = currencyWithoutRate(unrated, amount, rates);
-    return { cause: `There is no exchange rate for ${currency}`, remedy: `enter a rate for ${currency}` };
+    return { cause: msg('stuck.cause.noRate', { currency }), remedy: msg('stuck.remedy.enterRate', { currency }) };
   }
-  return {
-    cause: `No ${isSecond ? 'other ' : ''}final approver’s limit covers ${formatMoney(amount)}`,
-    remedy: `raise ${isSecond ? 'another' : 'an'} approver’s limit`,
-  };
+  return isSecond
+    ? { cause: msg('stuck.cause.aboveOtherLimits', { amount }), remedy: msg('stuck.remedy.raiseAnotherLimit') }
+    : { cause: msg('stuck.cause.aboveAllLimits', { amount }), remedy: msg('stuck.remedy.raiseLimit') };
 }
 
-function remedyForAbsence({ action, role, personId }: Task, absent: Person, takesTwo: boolean): string {
-  if (!role || personId) return 'cancel the request if it cannot wait';
-  return TRANSITIONS[action].decides
-    ? `lend ${absent.name}’s authority to a deputy${takesTwo ? ' who is not the other signer' : ''}`
-    : `give someone else the role ${ROLE_NAMES[role]}`;
+function remedyForAbsence({ action, role, personId }: Task, absent: Person, takesTwo: boolean): Message {
+  if (!role || personId) return msg('stuck.remedy.cancel');
+  if (!TRANSITIONS[action].decides) return msg('stuck.remedy.addRoleHolder', { role: roleName(role) });
+  return takesTwo
+    ? msg('stuck.remedy.lendToThirdPerson', { name: absent.name })
+    : msg('stuck.remedy.lend', { name: absent.name });
 }
 
 function explain({ task, blocker }: StuckTask, data: CompanyData): Explanation {
@@ -86,14 +87,14 @@ function explain({ task, blocker }: StuckTask, data: CompanyData): Explanation {
       return explainNobody(task, data);
     case 'one_signer':
       return {
-        cause: `Two signatures are needed, and only ${blocker.person.name} can sign`,
+        cause: msg('stuck.cause.oneSigner', { name: blocker.person.name }),
         remedy: explainNobody({ ...task, signedBy: representedIds(blocker.person) }, data).remedy,
       };
     case 'away': {
       const takesTwo = task.signedBy.length > 0 || needsTwoPeople(task, data);
-      const step = takesTwo ? 'give the second signature' : 'take this step';
+      const absence = { name: blocker.person.name, until: blocker.until };
       return {
-        cause: `${blocker.person.name} is away until ${formatDay(blocker.until)}, and nobody at work can ${step}`,
+        cause: takesTwo ? msg('stuck.cause.secondSignerAway', absence) : msg('stuck.cause.away', absence),
         remedy: remedyForAbsence(task, blocker.person, takesTwo),
       };
     }
@@ -101,7 +102,6 @@ function explain({ task, blocker }: StuckTask, data: CompanyData): Explanation {
 }
 
 /** What holds the step up, and what an administrator can do about it. */
-export function whyStuck(step: StuckTask, data: CompanyData): string {
-  const { cause, remedy } = explain(step, data);
-  return `${cause}. An administrator can ${remedy}.`;
+export function whyStuck(step: StuckTask, data: CompanyData): Message {
+  return msg('stuck.explanation', explain(step, data));
 }

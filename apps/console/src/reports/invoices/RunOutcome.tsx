@@ -1,13 +1,8 @@
-import {
-  TIMELINE_TITLES,
-  totalsPerCurrency,
-  type Day,
-  type OpenInvoice,
-  type PaymentRunResult,
-} from '@countersign/core';
+import { totalsPerCurrency, type Day, type OpenInvoice, type PaymentRunResult } from '@countersign/core';
 import { Stack } from '@mantine/core';
 import { Banner } from '../../ui/Banner';
 import { formatCount, formatDay } from '../../ui/format';
+import { t } from '../../ui/messages';
 import { formatAmounts, formatFirstFew } from '../wording';
 
 interface PaymentDetails {
@@ -71,7 +66,7 @@ export function RunOutcome({ invoices, recorded, refused, paidOn, reference }: R
                 </b>{' '}
                 {detail}.
                 {lastChange &&
-                  ` Last change: ${TIMELINE_TITLES[lastChange.kind]}, by ${lastChange.actor.name}. Check what is outstanding now, and tick it again if it is still to be recorded.`}
+                  ` Last change: ${t(`timelineTitle.${lastChange.kind}`)}, by ${lastChange.actor.name}. Check what is outstanding now, and tick it again if it is still to be recorded.`}
               </div>
             ))}
           </Stack>

@@ -1,6 +1,7 @@
-import { formatMoney, holds, ROLE_NAMES, type Person, type User } from '@countersign/core';
+import { formatMoney, holds, type Person, type User } from '@countersign/core';
 import type { CompanySnapshot } from '../../company/snapshot';
 import type { Mail } from '../../platform/mail/mailer';
+import { t } from '../../platform/messages';
 
 /** Sign-in codes go to the phone number, so it opens the account just as the e-mail address does. */
 export type AccountHolder = Person & Pick<User, 'phone'>;
@@ -8,7 +9,7 @@ export type AccountHolder = Person & Pick<User, 'phone'>;
 const NONE = 'none';
 
 const ACCESS: Record<string, (person: AccountHolder) => string> = {
-  Roles: ({ roles }) => roles.map((role) => ROLE_NAMES[role]).join(', '),
+  Roles: ({ roles }) => roles.map((role) => t(`role.${role}`)).join(', '),
   'Approval limit': ({ approvalLimit }) => (approvalLimit ? formatMoney(approvalLimit) : 'unlimited'),
   'E-mail address': ({ email }) => email,
   'Phone number': ({ phone }) => phone ?? NONE,

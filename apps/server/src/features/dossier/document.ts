@@ -1,4 +1,5 @@
-import { formatAmount, formatDay, formatNumber, STAGE_NAMES, type RequestDetail } from '@countersign/core';
+import { formatAmount, formatDay, formatNumber, type RequestDetail } from '@countersign/core';
+import { t } from '../../platform/messages';
 import { facts, heading, strong, table, title, type Block, type Content } from '../documents/typesetting/content';
 import { decisions, files, history, seal } from './evidence';
 import { finance } from './finance';
@@ -11,7 +12,7 @@ function summary(request: RequestDetail): Block[] {
   const selected = request.offers.find(({ id }) => id === request.selectedOfferId);
   const standing = {
     Status: strong(statusName(request.status)),
-    Stage: STAGE_NAMES[request.stage],
+    Stage: t(`stage.${request.stage}`),
     [selected ? 'Selected offer' : 'Estimate']: strong(formatAmount(request.total)),
     Supplier: selected?.supplier.name,
   };

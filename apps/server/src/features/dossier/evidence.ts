@@ -2,10 +2,10 @@ import {
   DECISION_OUTCOMES,
   formatAmount,
   formatNumber,
-  TIMELINE_TITLES,
   type RequestDetail,
   type TimelineEntry,
 } from '@countersign/core';
+import { t } from '../../platform/messages';
 import {
   code,
   facts,
@@ -51,7 +51,7 @@ export function decisions({ timeline }: RequestDetail, clock: Clock): Block[] {
         title: 'Decision',
         width: 47,
         cell: ({ kind, subject, comment, warnings = [] }) => [
-          strong(TIMELINE_TITLES[kind]),
+          strong(t(`timelineTitle.${kind}`)),
           subject,
           quoted(comment),
           warnings.map(({ message }) => warning(`Warning: ${message}`)),
@@ -93,7 +93,7 @@ function happening(entry: TimelineEntry): Passage {
     average && `average ${average}`,
     ...files.map(({ name }) => phrase`${name}`),
   ];
-  return [TIMELINE_TITLES[kind], quiet(particulars.filter(Boolean).join(' · ')), quoted(comment)];
+  return [t(`timelineTitle.${kind}`), quiet(particulars.filter(Boolean).join(' · ')), quoted(comment)];
 }
 
 export function history({ timeline }: RequestDetail, clock: Clock): Block[] {

@@ -1,4 +1,5 @@
-import { formatAdvance, formatAmount, formatDay, type OfferView, type RequestDetail } from '@countersign/core';
+import { advanceLabel, formatAmount, formatDay, type OfferView, type RequestDetail } from '@countersign/core';
+import { t } from '../../platform/messages';
 import { facts, heading, quiet, strong, table, type Block } from '../documents/typesetting/content';
 import { phrase } from '../documents/typesetting/direction';
 import { exchanged, inDays, shortDay, statusName, type Clock } from './labels';
@@ -30,7 +31,8 @@ const offerer = ({ supplier, reference, notes }: OfferView) => [
 
 function price(offer: OfferView, companyCurrency: string) {
   const { amount, currency, recoverableTax, converted, rate } = offer;
-  const advance = formatAdvance(offer);
+  const advanceTerms = advanceLabel(offer);
+  const advance = advanceTerms && t(advanceTerms);
   const exchange =
     converted && rate
       ? exchanged({ amount: converted, currency: companyCurrency }, rate, currency)

@@ -1,6 +1,8 @@
 import { toTimestamp, type Notification, type NotificationQuery, type Page } from '@countersign/core';
 import type { Database } from '../../platform/database/database';
 import { readCursor, sequence, toPage } from '../../platform/http/paging';
+import { t } from '../../platform/messages';
+import { fromStoredWording } from './stored-wording';
 import { readUnreadCount } from './unread-counts';
 
 export async function listNotifications(
@@ -22,6 +24,15 @@ export async function listNotifications(
     rows,
     query,
     ({ seq }) => seq,
-    (row) => ({ ...row, read: row.read === 1 || row.seq <= readUpTo, createdAt: toTimestamp(row.createdAt) }),
+    (row) => {
+      const { title, body } = fromStoredWording(row);
+      return {
+        ...row,
+        title: t(title),
+        body: t(body),
+        read: row.read === 1 || row.seq <= readUpTo,
+        createdAt: toTimestamp(row.createdAt),
+      };
+    },
   );
 }

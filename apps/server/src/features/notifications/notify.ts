@@ -2,26 +2,29 @@ import { isMailed, notificationsFor, type NewNotification, type Purchase } from 
 import { announce } from '../../company/announcements';
 import { newId } from '../../platform/ids';
 import type { Mail } from '../../platform/mail/mailer';
+import { t } from '../../platform/messages';
 import type { Reaction, SavedChange, WriteServices } from '../../purchases/services';
 import { readTimeline } from '../../purchases/store/timeline';
 import { dailyReadersAmong } from './mail-choice';
+import { toStoredWording } from './stored-wording';
 import { storeNotifications } from './unread-counts';
 
-function whyMailed({ person, kind, topic }: NewNotification, { requesterId }: Purchase): string {
-  if (kind === 'action_needed' && topic !== 'comment') return 'the request needs you';
-  return person.id === requesterId ? 'you raised the request' : 'you have a part in the request';
+function whyMailed({ person, kind, topic }: NewNotification, { requesterId }: Purchase) {
+  if (kind === 'action_needed' && topic !== 'comment') return 'needed';
+  return person.id === requesterId ? 'requester' : 'involved';
 }
 
 function toMail(notification: NewNotification, purchase: Purchase, company: string, publicUrl: string): Mail {
-  const { person, title, body } = notification;
+  const { person } = notification;
+  const title = t(notification.title);
   return {
     to: { name: person.name, email: person.email },
-    subject: `${title}: ${purchase.number} ${purchase.title}`,
+    subject: t('notificationMail.subject', { title, number: purchase.number, request: purchase.title }),
     sender: company,
     heading: title,
-    paragraphs: body.split('\n'),
-    link: { label: 'Open the request', url: `${publicUrl}/app/requests/${purchase.id}` },
-    footnote: `You get this mail because ${whyMailed(notification, purchase)}. On Profile you can choose one mail a day instead.`,
+    paragraphs: t(notification.body).split('\n'),
+    link: { label: t('notificationMail.open'), url: `${publicUrl}/app/requests/${purchase.id}` },
+    footnote: t(`notificationMail.footnote.${whyMailed(notification, purchase)}`),
   };
 }
 
@@ -36,6 +39,7 @@ async function storeAndMail(
   const rows = notifications.map(({ person, ...notification }) => ({
     ...notification,
     ...about,
+    ...toStoredWording(notification),
     id: newId(),
     userId: person.id,
   }));

@@ -1,10 +1,12 @@
-import { formatAdvance, formatAmount, formatDay, type PurchaseOrder } from '@countersign/core';
+import { advanceLabel, formatAmount, formatDay, type PurchaseOrder } from '@countersign/core';
 import type { Mail } from '../../platform/mail/mailer';
+import { t } from '../../platform/messages';
 import type { PdfFile } from '../documents/draw-pdf';
 
 export function orderMail(order: PurchaseOrder, email: string, attachment: PdfFile): Mail {
   const { number, company, supplier, contact, quoteReference } = order;
-  const advance = formatAdvance({ ...order.total, advancePercent: order.advancePercent });
+  const advanceTerms = advanceLabel({ ...order.total, advancePercent: order.advancePercent });
+  const advance = advanceTerms && t(advanceTerms);
   return {
     to: { name: supplier.name, email },
     replyTo: contact,

@@ -1,18 +1,20 @@
 import {
-  formatAdvance,
+  advanceLabel,
   formatAmount,
   formatDay,
   formatNumber,
   type Instant,
   type PurchaseOrder,
 } from '@countersign/core';
+import { t } from '../../platform/messages';
 import { facts, prose, quiet, strong, table, title, type Content } from '../documents/typesetting/content';
 import { phrase } from '../documents/typesetting/direction';
 
 export function orderDocument(order: PurchaseOrder, madeAt: Instant): Content {
   const { number, company, supplier, contact } = order;
   const taxNumber = supplier.taxNumber && phrase`Tax number ${supplier.taxNumber}`;
-  const advance = formatAdvance({ ...order.total, advancePercent: order.advancePercent });
+  const advanceTerms = advanceLabel({ ...order.total, advancePercent: order.advancePercent });
+  const advance = advanceTerms && t(advanceTerms);
   return {
     name: 'Purchase order',
     number,

@@ -1,12 +1,4 @@
-import {
-  MOST_WELCOMES,
-  refuse,
-  ROLE_NAMES,
-  toTimestamp,
-  type Person,
-  type Welcomed,
-  type WelcomeInput,
-} from '@countersign/core';
+import { MOST_WELCOMES, refuse, toTimestamp, type Person, type Welcomed, type WelcomeInput } from '@countersign/core';
 import limit from 'p-limit';
 import type { Caller } from '../../company/caller';
 import { mailHealth } from '../../company/mail-health';
@@ -17,6 +9,7 @@ import { enforce } from '../../platform/http/refused';
 import type { Http } from '../../platform/http/server';
 import type { Mail, Mailer, MailOutcome } from '../../platform/mail/mailer';
 import { hasLapsed, LOST_MAIL, mailTracker, type TrackedMail } from '../../platform/mail/tracking';
+import { t } from '../../platform/messages';
 import type { Services } from '../../purchases/services';
 
 const FAILURES_NAMED = 5;
@@ -101,7 +94,7 @@ const welcomeMail = ({ name, email, roles }: Person, { person: host, company }: 
   heading: `Welcome, ${name}`,
   paragraphs: [
     `${company.name} uses Countersign to request and approve purchases, and you now have an account.`,
-    `Your ${roles.length === 1 ? 'role' : 'roles'}: ${roles.map((role) => ROLE_NAMES[role]).join(', ')}.`,
+    `Your ${roles.length === 1 ? 'role' : 'roles'}: ${roles.map((role) => t(`role.${role}`)).join(', ')}.`,
     `Sign in with ${email}. There is no new password to remember.`,
   ],
   link: { label: 'Open Countersign', url: `${publicUrl}/app/` },

@@ -20,6 +20,7 @@ import { toPerson } from '../../company/people';
 import { groupBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
 import type { Row } from '../../platform/database/tables';
+import { t } from '../../platform/messages';
 import { batchesOf, inTurns } from '../../platform/turns';
 import { assignQuickly, enoughFor } from '../../purchases/tasks/quick-assignment';
 import { toTask } from '../../purchases/tasks/task-store';
@@ -124,9 +125,9 @@ async function strandedAmong(
   function findingOn(request: OpenRequest): Finding | undefined {
     const afterwards = assignmentsOf({ ...request, requester: current(request.requester) }, after);
     const now = newlyStuckTask(assignmentsOf(request, company), afterwards);
-    if (now) return { reason: whyStuck(now, after) };
+    if (now) return { reason: t(whyStuck(now, after)) };
     const later = stuckLater(request, withEveryoneAtWork(company), withEveryoneAtWork(after));
-    return later && { reason: whyStuck(later, after), stuckLaterAt: later.task.stage };
+    return later && { reason: t(whyStuck(later, after)), stuckLaterAt: later.task.stage };
   }
 
   const findings = new Map<number, Finding>();

@@ -1,6 +1,7 @@
 import { formatDay, formatNumber, type ReminderSection } from '@countersign/core';
 import type { Caller } from '../../company/caller';
 import type { Mail } from '../../platform/mail/mailer';
+import { t } from '../../platform/messages';
 
 const WAITING = 'requests?waiting=true';
 const MOST_IN_SUBJECT = 3;
@@ -52,9 +53,9 @@ export function dailyMail({ person, company }: Caller, sections: ReminderSection
   const app = `${publicUrl}/app/`;
   function listed({ topic, lines, more }: ReminderSection) {
     const { heading, all } = TOPICS[topic];
-    const items = lines.map(({ requestId, label, note }) => ({
-      label,
-      note,
+    const items = lines.map(({ requestId, label, notes }) => ({
+      label: t(label),
+      note: notes.flatMap((note) => t(note).split('\n')).join(' · '),
       url: requestId ? `${app}requests/${requestId}` : app,
     }));
     if (more > 0) items.push({ label: `and ${formatNumber(String(more))} more`, note: '', url: app + all });

@@ -4,6 +4,7 @@ import type { Caller } from '../../company/caller';
 import type { Database } from '../../platform/database/database';
 import { isVisibleTo } from '../../purchases/listing/visibility';
 import { tasksWaitingFor } from '../../purchases/tasks/work-queues';
+import { fromStoredWording } from '../notifications/stored-wording';
 
 /** The reader's notifications after one `seq` and up to another, newest first. */
 export async function unmailedNotifications(
@@ -19,12 +20,18 @@ export async function unmailedNotifications(
     .selectFrom('notifications')
     .crossJoin('requests')
     .whereRef('requests.id', '=', 'requestId')
-    .select((eb) => ['requestId', 'kind', 'topic', 'notifications.title', 'body', eb.exists(waiting).as('stillWaits')])
+    .select(['requestId', 'kind', 'topic', 'notifications.title', 'body', 'isPlainText'])
+    .select((eb) => eb.exists(waiting).as('stillWaits'))
     .where('userId', '=', reader.person.id)
     .where('notifications.seq', '>', after)
     .where('notifications.seq', '<=', upTo)
     .where(isVisibleTo(reader))
     .orderBy('notifications.seq', 'desc')
     .execute();
-  return rows.map((row) => ({ ...row, person: reader.person, stillWaits: Boolean(row.stillWaits) }));
+  return rows.map((row) => ({
+    ...row,
+    ...fromStoredWording(row),
+    person: reader.person,
+    stillWaits: Boolean(row.stillWaits),
+  }));
 }

@@ -4,6 +4,7 @@ import type { Caller } from '../../company/caller';
 import { toPerson } from '../../company/people';
 import { groupBy, sumBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
+import { t } from '../../platform/messages';
 import { assignQuickly, enoughFor } from '../../purchases/tasks/quick-assignment';
 import { isDueOn } from '../../purchases/tasks/reassigned-tasks';
 import { toTask } from '../../purchases/tasks/task-store';
@@ -62,7 +63,7 @@ async function stuckRequests(db: Database, caller: Caller): Promise<AttentionRep
     const { id, number, title, requesterId } = ofRequest[0];
     const requester = requesters.get(requesterId);
     if (!requester) return [];
-    const { stuck, away } = stuckView(assignQuickly(ofRequest.map(toTask), requester, company), company);
+    const { stuck, away } = stuckView(assignQuickly(ofRequest.map(toTask), requester, company), company, t);
     return stuck ? [{ id, number, title, reason: stuck, away }] : [];
   });
 }

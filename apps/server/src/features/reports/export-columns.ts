@@ -1,4 +1,5 @@
 import * as core from '@countersign/core';
+import { t } from '../../platform/messages';
 import type { Column } from '../spreadsheets/send-table';
 import type { BookedInvoice, BookedPayment } from './accounting-export';
 
@@ -48,7 +49,11 @@ export const requests = (currency: string): Columns<core.ReportedRequest> => [
 
 export const waiting: Columns<core.WaitingRequest> = [
   ...whichRequest,
-  text('Who has it', ({ waitingFor }) => waitingFor.stuck ?? waitingFor.people.map(core.holderName).join(', '), 40),
+  text(
+    'Who has it',
+    ({ waitingFor }) => waitingFor.stuck ?? waitingFor.people.map((actor) => t(core.actorLabel(actor))).join(', '),
+    40,
+  ),
   number('Days waiting', (row) => row.daysWaiting),
 ];
 

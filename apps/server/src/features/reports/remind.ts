@@ -1,6 +1,7 @@
 import { checkSeesReports, refuse, reminderNotifications, waitingFor, type Reminded } from '@countersign/core';
 import type { Caller } from '../../company/caller';
 import { enforce } from '../../platform/http/refused';
+import { t } from '../../platform/messages';
 import { openForChange, writeAs } from '../../purchases/actions/transactions';
 import type { Services } from '../../purchases/services';
 import { sendNotifications } from '../notifications/notify';
@@ -12,7 +13,7 @@ export function remind(services: Services, asked: Caller, requestId: string): Pr
     enforce(checkSeesReports(caller.person));
     const request = await openForChange(db, caller, requestId);
     const { seq, purchase, data } = request;
-    const { since, stuck } = waitingFor(purchase, data);
+    const { since, stuck } = waitingFor(purchase, data, t);
     const notifications = reminderNotifications(request);
     if (notifications.length === 0)
       enforce(refuse('wrong_stage', { message: stuck ?? 'This request waits for nobody else' }));

@@ -1,6 +1,7 @@
 import { DAY, isFreshReminder, waitingFor, type WaitingRequest } from '@countersign/core';
 import type { Caller } from '../../company/caller';
 import type { Database } from '../../platform/database/database';
+import { t } from '../../platform/messages';
 import { isVisibleTo } from '../../purchases/listing/visibility';
 import { loadPurchase } from '../../purchases/store/load-purchase';
 import { isDueOn } from '../../purchases/tasks/reassigned-tasks';
@@ -43,7 +44,7 @@ export async function describeWaiting(db: Database, asked: Asked<number[]>): Pro
   for (const [seq, request] of await describeRequests(db, asked)) {
     const row = await db.query.selectFrom('requests').selectAll().where('seq', '=', seq).executeTakeFirstOrThrow();
     const { purchase, data } = await loadPurchase(db, row, asked.company);
-    const waiting = waitingFor(purchase, data);
+    const waiting = waitingFor(purchase, data, t);
     items.push({
       ...request,
       waitingFor: waiting,

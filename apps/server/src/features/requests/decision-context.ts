@@ -13,6 +13,7 @@ import {
   type Offer,
 } from '@countersign/core';
 import type { Database } from '../../platform/database/database';
+import { t } from '../../platform/messages';
 import type { OpenRequest } from '../../purchases/services';
 import { loadAudience } from '../../purchases/store/routings';
 import { readTimeline } from '../../purchases/store/timeline';
@@ -49,7 +50,7 @@ export async function decisionContext(db: Database, request: OpenRequest): Promi
   const relatedOrders = await findRelatedOrders(db, request, atHand ? [atHand, ...selectable] : selectable);
   const hideLinks = linkHider(db, request);
   const assessWith = (offer: Offer | undefined) =>
-    hideLinks(assess(request, { timeline, comparison, budget, duplicate, relatedOrders }, offer));
+    hideLinks(assess(request, { timeline, comparison, budget, duplicate, relatedOrders }, offer, t));
 
   const current = await assessWith(atHand);
   const ifSelected = new Map<string, Assessment>();

@@ -1,5 +1,6 @@
 import { assign, openTasks, revokeInvitationsAfterRestore } from '@countersign/core';
 import type { CompanySnapshot } from '../../company/snapshot';
+import { t } from '../../platform/messages';
 import { react } from '../../purchases/actions/react';
 import type { WriteServices } from '../../purchases/services';
 import { loadPurchase } from '../../purchases/store/load-purchase';
@@ -19,7 +20,7 @@ export async function endAllLinks(services: WriteServices, company: CompanySnaps
   let changed = 0;
   for (const row of await db.query.selectFrom('requests').selectAll().where('seq', 'in', invited).execute()) {
     const request = await loadPurchase(db, row, company);
-    const revoked = revokeInvitationsAfterRestore(request);
+    const revoked = revokeInvitationsAfterRestore(request, t);
     if (!revoked) continue;
     const { seq, data } = request;
     const { purchase, event, notifications } = revoked;

@@ -9,7 +9,7 @@ export interface Filling {
   /** By the name of the field. */
   problems?: Partial<Record<string, string>>;
   /** Why nothing was saved, if no field is to blame. */
-  blocker?: string;
+  formProblem?: string;
   /** A page cannot put a chosen file back into its field. */
   fileDropped?: boolean;
 }
@@ -76,11 +76,11 @@ function Field({ children, ...field }: FieldProps) {
   );
 }
 
-export function NotSent({ filling: { problems, blocker, fileDropped } }: { filling: Filling }) {
-  if (!problems && !blocker) return null;
+export function NotSent({ filling: { problems, formProblem, fileDropped } }: { filling: Filling }) {
+  if (!problems && !formProblem) return null;
   return (
-    <p class="banner" role="alert" tabindex={-1} autofocus={blocker !== undefined}>
-      Your answer was not sent. {blocker ?? 'Check the marked fields'}.
+    <p class="banner" role="alert" tabindex={-1} autofocus={formProblem !== undefined}>
+      Your answer was not sent. {formProblem ?? 'Check the marked fields'}.
       {fileDropped && !problems?.file && ' You will have to choose your file again.'}
     </p>
   );

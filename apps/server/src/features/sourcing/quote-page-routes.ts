@@ -1,10 +1,12 @@
 import { MAX_FILE_BYTES, refuse, sharedFiles, toTypedAnswer, TypedAnswer, type RefusalCode } from '@countersign/core';
+import { fromFieldError } from '@countersign/messages';
 import formBody from '@fastify/formbody';
 import multipart from '@fastify/multipart';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import { Refused } from '../../platform/http/refused';
 import type { Http } from '../../platform/http/server';
+import { t } from '../../platform/messages';
 import { sendPage } from '../../platform/pages/page';
 import type { Services } from '../../purchases/services';
 import { sendStoredFile } from '../files/download';
@@ -30,15 +32,20 @@ function firstFilling({ lastQuote, purchase }: OpenLink): Filling {
   return { typed: lastQuote ? toTypedAnswer(lastQuote) : TypedAnswer.parse({ currency }) };
 }
 
-function explain(failure: unknown): { status: number } & Pick<Filling, 'problems' | 'blocker'> {
+function explain(failure: unknown): { status: number } & Pick<Filling, 'problems' | 'formProblem'> {
   if (failure instanceof z.ZodError) {
     const problems: Filling['problems'] = {};
-    for (const { path, message } of failure.issues) problems[path[0] === 'name' ? 'file' : String(path[0])] ??= message;
+    for (const { path, message } of failure.issues)
+      problems[path[0] === 'name' ? 'file' : String(path[0])] ??= t(fromFieldError(message));
     return { status: 422, problems };
   }
   if (!(failure instanceof Refused)) throw failure;
-  const { code, path, message } = failure.refusal;
-  return { status: FILE_STATUSES[code] ?? 422, ...(path ? { problems: { [path]: message } } : { blocker: message }) };
+  const { code, path } = failure.refusal;
+  const message = t(failure.refusal.message);
+  return {
+    status: FILE_STATUSES[code] ?? 422,
+    ...(path ? { problems: { [path]: message } } : { formProblem: message }),
+  };
 }
 
 async function readPost(
@@ -74,8 +81,8 @@ async function answerPost(services: Services, link: OpenLink, request: FastifyRe
     filling.typed = decline ? { ...filling.typed, decline, reason } : form.fields;
     if (!admitted) {
       request.log.warn({ ip: request.ip, invitationId: link.invitation.id }, 'Too many posts to a quote page');
-      const blocker = 'This form was sent too often. Try again in an hour';
-      return await sendPage(reply, 429, quotePage(link, { ...filling, blocker }));
+      const formProblem = 'This form was sent too often. Try again in an hour';
+      return await sendPage(reply, 429, quotePage(link, { ...filling, formProblem }));
     }
     await takeAnswer(services, link, form);
   } catch (failure) {

@@ -1,6 +1,6 @@
 /** @jsxRuntime automatic @jsxImportSource preact */
 import {
-  formatAdvance,
+  advanceLabel,
   formatAmount,
   formatDay,
   ownQuotation,
@@ -8,6 +8,7 @@ import {
   supplierOf,
   type TypedAnswer,
 } from '@countersign/core';
+import { t } from '../../platform/messages';
 import { Page } from '../../platform/pages/page';
 import { quantityOf } from './invitation-mail';
 import { DeclineForm, NotSent, QuoteForm, UnsentAnswer, type Filling } from './quote-forms';
@@ -28,7 +29,8 @@ function Receipt({ link }: { link: OpenLink }) {
   if (!lastQuote) return null;
 
   const { currency, recoverableTax, leadTimeDays, validUntil } = lastQuote;
-  const advance = formatAdvance(lastQuote);
+  const advanceTerms = advanceLabel(lastQuote);
+  const advance = advanceTerms && t(advanceTerms);
   const terms = [
     recoverableTax && `Includes ${formatAmount({ amount: recoverableTax, currency })} VAT`,
     advance && `Advance ${advance}`,
@@ -85,7 +87,7 @@ function Needs({ link }: { link: OpenLink }) {
 export function quotePage(link: OpenLink, filling: Filling) {
   const { purchase, data, invitation } = link;
   const buyer = data.roleHolders.find(({ id }) => id === invitation.invitedBy);
-  const refused = filling.problems ?? filling.blocker;
+  const refused = filling.problems ?? filling.formProblem;
   return (
     <Page title="Request for quotation" brand={data.name} styles={QUOTE_STYLES}>
       <p>

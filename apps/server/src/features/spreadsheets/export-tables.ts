@@ -6,7 +6,6 @@ import {
   isNumeric,
   RateQuery,
   recordFields,
-  ROLE_NAMES,
   SupplierQuery,
   UserQuery,
   valuesOf,
@@ -23,6 +22,7 @@ import {
 import type { z } from 'zod';
 import type { Caller } from '../../company/caller';
 import type { Database } from '../../platform/database/database';
+import { t } from '../../platform/messages';
 import { listAudit } from '../audit-log/list';
 import { listCostCentres } from '../cost-centres/list';
 import { listRates } from '../exchange-rates/list';
@@ -109,7 +109,7 @@ export function deputyTable(caller: Caller, filters: unknown): Table<DelegationV
       { header: 'Deputy', value: ({ to }) => to.name },
       { header: 'First day', type: 'date', value: ({ startsOn }) => startsOn },
       { header: 'Last day', type: 'date', value: ({ endsOn }) => endsOn },
-      { header: 'Stands in as', value: ({ roles }) => roles.map((role) => ROLE_NAMES[role]).join(', ') },
+      { header: 'Stands in as', value: ({ roles }) => roles.map((role) => t(`role.${role}`)).join(', ') },
       { header: 'Lent authority', value: ({ lendsAuthority }) => (lendsAuthority ? 'Yes' : 'No') },
     ],
   };

@@ -16,6 +16,7 @@ import {
   type RowValues,
   type SheetReading,
 } from '@countersign/core';
+import { t } from '../../platform/messages';
 import { unpackInTurns, type Packed } from '../../platform/packing';
 import type { EditContext } from '../administration/administer';
 import type { Edit, OpenListEditor } from '../administration/list-editor';
@@ -82,7 +83,7 @@ export function enterRows(context: EditContext, { kind, sheet, stepDown }: Sheet
   const rowOf = new Map<object, number>();
   const edits: Edit<object>[] = [];
 
-  function enter({ row, values }: GoodRow): (Refusal & Fault) | undefined {
+  function enter({ row, values }: GoodRow): (Refusal & Pick<Fault, 'choice'>) | undefined {
     const record = editor.find(values);
     const earlier = record && rowOf.get(record);
     if (earlier) {
@@ -119,8 +120,8 @@ export function enterRows(context: EditContext, { kind, sheet, stepDown }: Sheet
     return undefined;
   }
 
-  function reject({ row, cells }: GoodRow, { message, path, choice }: Refusal & Fault): void {
-    results.rejected.push({ row, cells, problems: [problemAt(sheet, { row, message, choice }, path)] });
+  function reject({ row, cells }: GoodRow, { message, path, choice }: Refusal & Pick<Fault, 'choice'>): void {
+    results.rejected.push({ row, cells, problems: [problemAt(sheet, { row, message: t(message), choice }, path)] });
   }
 
   async function* batchesOfEdits(): AsyncGenerator<Edit<object>[]> {

@@ -5,7 +5,7 @@ import tls from 'node:tls';
 import type { Services } from '../../purchases/services';
 import { checkedAddresses, hostOf } from './address-guard';
 import { resultOfAnswer, resultOfFailure, undelivered, type SendResult } from './results';
-import { signatureHeaders, signingKey, type Message } from './signature';
+import { signatureHeaders, signingKey, type WebhookMessage } from './signature';
 
 const MOST_ANSWER_BYTES = 64 * 1024;
 const HEADERS = { 'content-type': 'application/json', 'user-agent': 'Countersign' };
@@ -48,7 +48,7 @@ export function openConnection(
     },
   });
 
-  async function send(message: Message): Promise<SendResult> {
+  async function send(message: WebhookMessage): Promise<SendResult> {
     const { signal } = (sending = new AbortController());
     const limit = setTimeout(() => sending?.abort(), network.timeLimitMs);
     try {

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { loadSuppliers } from '../../company/suppliers';
 import type { Database } from '../../platform/database/database';
 import { newId } from '../../platform/ids';
+import { t } from '../../platform/messages';
 import type { Reaction } from '../../purchases/services';
 import { sendSoon } from './delivery';
 
@@ -23,7 +24,11 @@ export const recordWebhooks: Reaction = async ({ db, publicUrl }, { purchase, da
 
   const offer = findSelectedOffer(purchase);
   const [supplier = null] = await loadSuppliers(db, offer ? [offer.supplierId] : []);
-  const payload = webhookData({ purchase, data, event }, { supplier, url: `${publicUrl}/app/requests/${purchase.id}` });
+  const payload = webhookData(
+    { purchase, data, event },
+    { supplier, url: `${publicUrl}/app/requests/${purchase.id}` },
+    t,
+  );
   const body = JSON.stringify({ type, timestamp: event.at, data: payload } satisfies WebhookEvent);
 
   const id = newId();

@@ -1,8 +1,10 @@
 import { STATUS_CODES } from 'node:http';
 import { Writable } from 'node:stream';
 import type { Problem, RefusalCode } from '@countersign/core';
+import { fromFieldError } from '@countersign/messages';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ZodError } from 'zod';
+import { t } from '../messages';
 import { Outage, outageBehind, OUTAGES } from '../outages';
 import { sendPage } from '../pages/page';
 import { Refused } from './refused';
@@ -36,13 +38,14 @@ function fieldOf(issue: ZodError['issues'][number]): string {
 
 function describe(failure: FastifyError | Refused | ZodError): Problem {
   if (failure instanceof Refused) {
-    const { code, message, path } = failure.refusal;
+    const { code, path } = failure.refusal;
+    const message = t(failure.refusal.message);
     return { status: STATUSES[code] ?? 422, code, detail: message, errors: path ? [{ path, message }] : undefined };
   }
   if (failure instanceof ZodError) {
     const errors = failure.issues
       .slice(0, MOST_ERRORS)
-      .map((issue) => ({ path: fieldOf(issue), message: issue.message }));
+      .map((issue) => ({ path: fieldOf(issue), message: t(fromFieldError(issue.message)) }));
     const [detail = ''] = errors.map(({ path, message }) => (path ? `${message} (${path})` : message));
     return { status: 422, code: 'invalid', detail, errors };
   }

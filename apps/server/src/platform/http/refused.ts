@@ -1,9 +1,10 @@
 import { refuse, type CheckResult, type Refusal } from '@countersign/core';
+import { t } from '../messages';
 
 /** Carries a refusal out of its transaction, which undoes whatever was written before it. */
 export class Refused extends Error {
   constructor(readonly refusal: Refusal) {
-    super(refusal.message);
+    super(t(refusal.message));
   }
 }
 

@@ -12,13 +12,14 @@ import { loadPerson } from '../../company/people';
 import { COMPANY_LOCK, currentSnapshot } from '../../company/snapshot';
 import type { Database } from '../../platform/database/database';
 import { accepted, Refused } from '../../platform/http/refused';
+import { t } from '../../platform/messages';
 import type { LoadedRequest, OpenRequest, Services } from '../services';
 import { loadPurchase, loadVisible } from '../store/load-purchase';
 import { updatePurchase } from '../store/save-purchase';
 import { react } from './react';
 
 export async function detailOf({ db, decisionContext }: Services, request: OpenRequest): Promise<RequestDetail> {
-  return requestDetail(request, await decisionContext(db, request));
+  return requestDetail({ ...request, t }, await decisionContext(db, request));
 }
 
 /** Opens a transaction in which the caller's roles and limit are current and stay so. */

@@ -3,15 +3,14 @@ import { bills, creditsByInvoice, unpaidInvoices } from '../../finance/open-invo
 import { payableOf } from '../../finance/payable';
 import { uninvoicedRest } from '../../finance/uninvoiced';
 import type { FinanceView } from '../../finance/view-schemas';
-import type { ActionContext } from '../../model/action-context';
 import { selectedOffer } from '../../model/purchase';
 import { ITEM_ACTIONS } from '../../model/vocabulary';
 import { toDecimal } from '../../money/money';
 import { goodsReceived } from '../../orders/goods-received';
-import { buttons } from '../permission';
+import { buttons, type ViewContext } from './buttons';
 import { signaturesView } from './signatures-view';
 
-export function financeView(context: ActionContext, financeId: string): FinanceView {
+export function financeView(context: ViewContext, financeId: string): FinanceView {
   const { purchase } = context;
   const { invoiced, paid, outstanding, status } = invoiceBalance(purchase);
   const { amount: payable, excesses } = payableOf(purchase);
@@ -40,6 +39,7 @@ export function financeView(context: ActionContext, financeId: string): FinanceV
     held: excesses.some(({ kind }) => kind === 'overrun'),
     excesses: excesses.map((excess) => ({
       ...excess,
+      reason: context.t(excess.reason),
       amount: toDecimal(excess.amount),
       total: toDecimal(excess.total),
       signatures: signaturesView(context, excess),

@@ -1,12 +1,11 @@
-import type { ActionContext } from '../../model/action-context';
 import { selectedOffer } from '../../model/purchase';
 import { ORDER_ACTIONS } from '../../model/vocabulary';
 import { daysLate, deliveredOn, deliveryDueOn, isNotOrderedYet, orderOf } from '../../orders/order';
 import type { OrderView } from '../../orders/schemas';
 import { supplierOf } from '../../sourcing/compare-offers';
-import { buttons } from '../permission';
+import { buttons, type ViewContext } from './buttons';
 
-export function orderView(context: ActionContext): OrderView | null {
+export function orderView(context: ViewContext): OrderView | null {
   const { purchase, data } = context;
   const dueOn = deliveryDueOn(purchase);
   if (dueOn === null) return null;

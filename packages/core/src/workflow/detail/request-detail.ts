@@ -1,6 +1,5 @@
 import { toTimestamp } from '../../calendar';
 import { tenthsToDecimal } from '../../evaluation/scores';
-import type { ActionContext } from '../../model/action-context';
 import { checkFileDeletion, type StoredFile } from '../../model/files';
 import { totalOf, type Purchase } from '../../model/purchase';
 import { ITEM_ACTIONS, REQUEST_ACTIONS } from '../../model/vocabulary';
@@ -14,8 +13,8 @@ import type { RequestRow } from '../../requests/schemas';
 import type { Named } from '../../schemas/common';
 import { compareOffers } from '../../sourcing/compare-offers';
 import { nextToSign } from '../next-to-sign';
-import { buttons } from '../permission';
 import { seesBudgets } from '../visibility';
+import { buttons, type ViewContext } from './buttons';
 import { financeView } from './finance-view';
 import { orderView } from './order-view';
 import type { RequestDetail } from './schemas';
@@ -67,7 +66,7 @@ export function fileItem(file: StoredFile, viewer: Person): FileItem {
 export type DecisionContext = Pick<RequestDetail, 'budget' | 'warnings'> & OfferContext;
 
 /** The purchase as one person sees it, with their buttons. */
-export function requestDetail(context: ActionContext, decision: DecisionContext): RequestDetail {
+export function requestDetail(context: ViewContext, decision: DecisionContext): RequestDetail {
   const { timeline, budget, warnings } = decision;
   const { purchase, actor, data } = context;
   const { id: requestId, evaluation } = purchase;
@@ -101,6 +100,6 @@ export function requestDetail(context: ActionContext, decision: DecisionContext)
     warnings,
     budget,
     actions: buttons(REQUEST_ACTIONS, context),
-    waitingFor: waitingFor(purchase, data),
+    waitingFor: waitingFor(purchase, data, context.t),
   };
 }

@@ -1,6 +1,5 @@
 import type { Assessment } from '../../budgets/schemas';
 import { toTimestamp } from '../../calendar';
-import type { ActionContext } from '../../model/action-context';
 import { ratesOf } from '../../model/approval-rates';
 import { isApproved, type Offer } from '../../model/purchase';
 import type { TimelineEntry } from '../../model/timeline';
@@ -11,7 +10,7 @@ import { isCheapest, isExpired, supplierOf, type Comparison } from '../../sourci
 import { awaitedInvitations, isLive, isWithdrawn } from '../../sourcing/invitations';
 import type { OfferView } from '../../sourcing/offer-schemas';
 import type { QuotesView } from '../../sourcing/quote-schemas';
-import { buttons } from '../permission';
+import { buttons, type ViewContext } from './buttons';
 
 export interface OfferContext {
   timeline: TimelineEntry[];
@@ -20,7 +19,7 @@ export interface OfferContext {
 }
 
 export function offerView(
-  context: ActionContext,
+  context: ViewContext,
   offer: Offer,
   comparison: Comparison,
   { timeline, ifSelected }: OfferContext,
@@ -55,7 +54,7 @@ export function offerView(
   };
 }
 
-export function quotesView(context: ActionContext): QuotesView {
+export function quotesView(context: ViewContext): QuotesView {
   const { purchase, data } = context;
   const awaited = awaitedInvitations(purchase, data);
   return {

@@ -1,3 +1,4 @@
+import type { Translate } from '@countersign/messages';
 import { toTimestamp } from '../../calendar';
 import type { CompanyData, RuleData } from '../../model/action-context';
 import type { Purchase } from '../../model/purchase';
@@ -13,17 +14,21 @@ function rolesAtHand({ task: { role }, people }: Assignment): Role[] {
   return role && people.some((person) => holds(person, role)) ? [role] : [];
 }
 
-export function stuckView(assignments: readonly Assignment[], data: CompanyData): Pick<WaitingFor, 'stuck' | 'away'> {
+export function stuckView(
+  assignments: readonly Assignment[],
+  data: CompanyData,
+  t: Translate,
+): Pick<WaitingFor, 'stuck' | 'away'> {
   const [stuck] = stuckTasks(assignments);
   if (!stuck) return { stuck: null, away: null };
   const { blocker } = stuck;
   return {
-    stuck: whyStuck(stuck, data),
+    stuck: t(whyStuck(stuck, data)),
     away: blocker.kind === 'away' ? { id: blocker.person.id, name: blocker.person.name, until: blocker.until } : null,
   };
 }
 
-export function waitingFor(purchase: Purchase, data: RuleData): WaitingFor {
+export function waitingFor(purchase: Purchase, data: RuleData, t: Translate): WaitingFor {
   const assignments = assign(openTasks(purchase, data), data);
   // A call that waited for another's change read the clock before that was made.
   const now = Math.max(data.now, purchase.updatedAt);
@@ -31,6 +36,6 @@ export function waitingFor(purchase: Purchase, data: RuleData): WaitingFor {
     people: eachOnce(assignments.flatMap((assignment) => asRecorded(assignment, data))).map(actingName),
     roles: [...new Set(assignments.flatMap(rolesAtHand))],
     since: assignments.length > 0 ? toTimestamp(Math.min(now, ...assignments.map(({ task }) => task.since))) : null,
-    ...stuckView(assignments, data),
+    ...stuckView(assignments, data, t),
   };
 }

@@ -12,6 +12,8 @@ import { history } from './011-history';
 import { mailOutcomes } from './012-mail-outcomes';
 import { restores } from './013-restores';
 import { dailyUploads } from './014-daily-uploads';
+import { notificationMessages } from './015-notification-messages';
+import { search } from './016-search';
 import type { Migrations } from './tools';
 
 export const MIGRATIONS: Migrations = {
@@ -29,4 +31,6 @@ export const MIGRATIONS: Migrations = {
   '012-mail-outcomes': mailOutcomes,
   '013-restores': restores,
   '014-daily-uploads': dailyUploads,
+  '015-notification-messages': notificationMessages,
+  '016-search': search,
 };

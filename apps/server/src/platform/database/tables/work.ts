@@ -81,8 +81,11 @@ export interface WorkTables {
     requestNumber: string;
     kind: NotificationKind;
     topic: NotificationTopic;
+    /** This and `body` are messages as JSON. */
     title: string;
     body: string;
+    /** 0.1.0 stored them as English sentences. */
+    isPlainText: Bit;
     /** It was opened by itself. It is also read if its inbox's `readUpTo` has passed it. */
     read: Bit;
     createdAt: Instant;

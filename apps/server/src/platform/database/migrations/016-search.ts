@@ -1,0 +1,3 @@
+import type { Migration } from './tools';
+
+export const search: Migration = () => Promise.resolve();

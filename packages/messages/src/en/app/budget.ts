@@ -1,0 +1,23 @@
+export const budget = {
+  title: '{{name}} budget',
+  titleWithYear: '{{name}} budget {{year}}',
+  inYear: '{{amount}} in {{year}}',
+  used: '{{share}} used',
+  leftOf: '{{amount}} left of {{budget}}',
+  overOf: 'Over by {{amount}}, on {{budget}}',
+  spent: 'Spent',
+  committed: 'Committed',
+  thisRequest: 'This request',
+  left: 'Left',
+  leftAfter: 'Left after',
+  over: 'Over by',
+  pending: 'Undecided requests come to {{amount}} in all.',
+  noRate: 'This request is not counted: {{currency}} has no exchange rate.',
+  unrated: 'Not counted, for lack of a rate: {{amounts}}',
+  withdrawn: 'Not counted: {{amount}} of unused budget in a deactivated cost centre.',
+  unratedUse: {
+    spent: '{{amount}} spent',
+    committed: '{{amount}} committed',
+    pending: '{{amount}} undecided',
+  },
+} as const;

@@ -1,0 +1,33 @@
+export const invoice = {
+  kinds: {
+    invoice: {
+      name: 'Invoice',
+      title: 'Record invoice',
+      number: 'Invoice number',
+      amount: 'Invoice amount',
+      date: 'Invoice date',
+      save: 'Save invoice',
+    },
+    credit: {
+      name: 'Credit note',
+      title: 'Record credit note',
+      number: 'Credit note number',
+      amount: 'Credited amount',
+      date: 'Credit note date',
+      save: 'Save credit note',
+    },
+  },
+  dueDate: 'Due date',
+  credits: 'For invoice',
+  credited: 'Credited in full',
+  different: 'It is a different invoice',
+  confirmedDifferent: 'Confirmed as a different invoice',
+  shared: 'One invoice, several orders',
+  sharedTotal: 'Total for all orders',
+  sharedHint: 'Below, enter only this order’s share.',
+  approved: '{{amount}} approved',
+  kind: 'Kind of document',
+  creditHint: 'It is taken off the invoiced total.',
+  file: 'File',
+  open: '{{amount}} to pay',
+} as const;

@@ -1,0 +1,15 @@
+export const list = {
+  mine: 'Mine',
+  filters: 'Filters',
+  all: 'All',
+  choose: 'Choose a request',
+  chooseText: 'Its details and your next step will open here.',
+  search: 'Number or title',
+  submitted: 'Submitted',
+  partial: 'Only what is on this device. There may be more once you reconnect.',
+  noMatches: 'No matching requests',
+  noMatchesText: 'Try another search or fewer filters.',
+  empty: 'No requests yet',
+  emptyText: 'Ask for what you need and follow it here, from approval to delivery.',
+  emptyForOfficers: 'Requests will appear here once they reach you.',
+} as const;

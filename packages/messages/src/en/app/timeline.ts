@@ -1,0 +1,8 @@
+export const timeline = {
+  title: 'Timeline',
+  now: 'Now',
+  said: '{{name}}: “{{comment}}”',
+  showAll: 'Show all {{count}} entries',
+  replyBy: 'reply by {{day}}',
+  dueOn: 'due {{day}}',
+} as const;

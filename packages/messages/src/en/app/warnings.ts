@@ -1,0 +1,4 @@
+export const warnings = {
+  title: 'Warnings',
+  open: 'Open {{number}}',
+} as const;

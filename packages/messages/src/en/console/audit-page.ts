@@ -1,0 +1,1 @@
+export const auditPage = {} as const;

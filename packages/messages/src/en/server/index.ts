@@ -1,0 +1,3 @@
+export * from './administration';
+export * from './operator';
+export * from './purchasing';

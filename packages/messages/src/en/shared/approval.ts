@@ -1,0 +1,6 @@
+export const approval = {
+  noRate: 'There is no exchange rate for {{currency}}. Ask an administrator to enter one',
+  commentToReject: 'Add a comment to reject',
+  commentToReturn: 'Add a comment to return',
+  outcomeValues: 'Use approved, rejected or returned',
+} as const;

@@ -1,0 +1,18 @@
+export const deputy = {
+  onlyAdministratorsArrange: 'Only administrators can arrange someone else’s deputy',
+  onlyAdministratorsLend: 'Only administrators can lend authority',
+  lendToSelf: 'Ask another administrator to lend you this authority',
+  chooseSomeoneElse: 'Choose someone else',
+  endsBeforeStart: 'The last day cannot be before the first',
+  deactivated: '{{name}} is deactivated',
+  noWork: '{{name}} has no work for a deputy to take over',
+  lacksRole: '{{name}} does not have the role {{roles, or}}',
+  overlaps: '{{name}} already stands in on some of these days',
+  tooManyAbsences: 'At most {{max}} absences can be planned at once',
+  actingFor: '{{name}} for {{absent}}',
+  chooseAbsent: 'Choose who is away',
+  chooseDeputy: 'Choose a deputy',
+  chooseFirstDay: 'Choose the first day',
+  chooseLastDay: 'Choose the last day',
+  absentsOwnRequest: 'A deputy has no say over the absent person’s own requests',
+} as const;

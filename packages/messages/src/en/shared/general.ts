@@ -1,0 +1,5 @@
+export const general = {
+  verbatim: '{{text}}',
+  language: 'en-GB',
+  amount: '{{amount, money}}',
+} as const;

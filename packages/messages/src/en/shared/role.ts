@@ -1,0 +1,8 @@
+export const role = {
+  requester: 'Requester',
+  pre_approver: 'Pre-approver',
+  buyer: 'Buyer',
+  final_approver: 'Final approver',
+  finance: 'Finance',
+  admin: 'Administrator',
+} as const;

@@ -1,0 +1,4 @@
+export type { CodeOf } from './catalogue-types';
+export * from './field-errors';
+export * from './message';
+export * from './translator';
