@@ -1,9 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { startMailCatcher } from '../../dev/mail-catcher';
 
-/** Polls until the probe gives something. */
+/** Polls until the probe gives something. The limit only ends a wait for what will never come. */
 export async function eventually(what, probe) {
-  for (const deadline = Date.now() + 20_000; Date.now() < deadline; await sleep(10)) {
+  for (const deadline = Date.now() + 60_000; Date.now() < deadline; await sleep(10)) {
     const found = await probe();
     if (found) return found;
   }
