@@ -1,4 +1,5 @@
-import { expect, test } from 'vitest';
+import { sql } from 'kysely';
+import { expect, test, vi } from 'vitest';
 import { startCompany } from '../../../../../test/support/server';
 import { insertInto, prepared } from './prepared';
 
@@ -25,6 +26,39 @@ test('a prepared query is built once for each shape, and always runs with the va
   expect(await read({ above: undefined, years: [1, 2, 3] })).toEqual([10, 20, 30]);
   expect(await read({ years: [1, 2], newestFirst: true })).toEqual([20, 10]);
   expect(await read({ years: [1, 2], newestFirst: false })).toEqual([10, 20]);
+});
+
+test('a builder that tests a value takes the branch that the real value takes', async () => {
+  const { db } = (await startCompany()).services;
+  const branchFor = (value) => (value ? 'some' : `none: ${String(value)}`);
+  const branches = prepared(
+    (_, value, { nested }) => sql`select ${sql.lit(branchFor(value))} as a, ${sql.lit(branchFor(nested[0]))} as b`,
+  );
+  const values = ['text', '', 7, 0, null, undefined, false, true];
+
+  for (const a of values)
+    for (const b of values)
+      expect(await branches(db, a, { nested: [b] })).toEqual([{ a: branchFor(a), b: branchFor(b) }]);
+});
+
+test('0 is stored and found like any other number, and inserts need no shape for it', async () => {
+  const { db } = (await startCompany()).services;
+  const insert = insertInto('requestCounters');
+  const find = prepared((query, last, from) =>
+    query.selectFrom('requestCounters').select('year').where('last', '=', last).where('year', '>=', from),
+  );
+  await db.write(async () => {
+    const building = vi.spyOn(db.query, 'insertInto');
+    await insert(db, { year: 0, last: 5 });
+    await insert(db, { year: 1, last: 0 });
+    expect(building).toHaveBeenCalledOnce();
+  });
+
+  expect([await find(db, 5, 0), await find(db, 0, 1), await find(db, 0, 2)]).toEqual([
+    [{ year: 0 }],
+    [{ year: 1 }],
+    [],
+  ]);
 });
 
 test('a prepared query sees its own write, and nobody else’s before the commit', async () => {
