@@ -19,7 +19,7 @@ const { metafile } = await build({
     countersign: 'src/main.ts',
     'mail-thread': 'src/platform/mail/thread.ts',
     'worker-thread': 'src/wiring/worker-thread.ts',
-    typesetter: 'src/features/documents/typesetting/typeset.ts',
+    'worker-process': 'src/wiring/worker-process.ts',
   },
   outdir: 'dist',
   bundle: true,
@@ -27,7 +27,7 @@ const { metafile } = await build({
   platform: 'node',
   format: 'esm',
   target: 'node20',
-  external: ['better-sqlite3', 'piscina', 'tinypool', '@myriaddreamin/typst-ts-node-compiler', ...NEVER_LOADED],
+  external: ['better-sqlite3', 'tinypool', '@myriaddreamin/typst-ts-node-compiler', ...NEVER_LOADED],
   // Less to read at the start. Names stay, for the sake of stack traces.
   minifyWhitespace: true,
   minifySyntax: true,

@@ -1,4 +1,4 @@
-/** Whom work is done for. */
+/** The person for whom a job runs. */
 export interface JobOwner {
   /** Or an API key's id. */
   personId: string;
@@ -6,7 +6,8 @@ export interface JobOwner {
   signal?: AbortSignal;
 }
 
-interface Places {
+/** How many jobs may run at once. */
+export interface Limits {
   total: number;
   perPerson: number;
 }
@@ -16,15 +17,15 @@ interface PersonsJobs {
   waiting: Set<() => void>;
 }
 
-/** Shares places among people. A free one goes to whoever holds the fewest, and among those to each in turn. */
+/** Limits how many jobs run at once. The person with the fewest running goes next, and people who tie take turns. */
 export class FairQueue {
   /** In the order of their turns. */
   private readonly people = new Map<string, PersonsJobs>();
   private running = 0;
 
-  constructor(private readonly places: Places) {}
+  constructor(private readonly limits: Limits) {}
 
-  /** Work whose asker leaves while it waits is never begun. */
+  /** If the owner leaves while the work is waiting, it never starts. */
   async run<Result>({ personId, signal }: JobOwner, work: () => Promise<Result>): Promise<Result> {
     signal?.throwIfAborted();
     const jobs = this.people.get(personId) ?? { running: 0, waiting: new Set() };
@@ -61,9 +62,9 @@ export class FairQueue {
   }
 
   private startNext(): void {
-    if (this.running === this.places.total) return;
+    if (this.running === this.limits.total) return;
     const [jobs] = [...this.people.values()]
-      .filter(({ running, waiting }) => waiting.size > 0 && running < this.places.perPerson)
+      .filter(({ running, waiting }) => waiting.size > 0 && running < this.limits.perPerson)
       .sort((a, b) => a.running - b.running);
     const [begin] = jobs?.waiting ?? [];
     if (!jobs || !begin) return;

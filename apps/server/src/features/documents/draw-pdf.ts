@@ -1,24 +1,14 @@
 import { loadLogo } from '../../company/logo';
-import type { Job } from '../../platform/workers/jobs';
 import type { Services } from '../../purchases/services';
-import type { Content, TypesetInput } from './typesetting/content';
+import { drawContent, type PdfFile, type PdfJob } from './pdf-jobs';
+import type { Content } from './typesetting/content';
 
-const typesetJob: Job<unknown, TypesetInput, Uint8Array> = {
-  name: 'typeset',
-  run: async (_, input) => (await import('./typesetting/typeset')).typeset(input),
-};
-
-export interface PdfFile {
-  filename: string;
-  contentType: string;
-  content: Uint8Array;
+export async function runPdfJob<Source>(
+  { db, workers }: Services,
+  job: PdfJob<Source>,
+  source: Source,
+): Promise<PdfFile> {
+  return workers.run(job, { source, logo: (await loadLogo(db))?.content });
 }
 
-export async function drawPdf({ db, workers }: Services, content: Content): Promise<PdfFile> {
-  const logo = (await loadLogo(db))?.content;
-  return {
-    filename: `${content.name} ${content.number}.pdf`,
-    contentType: 'application/pdf',
-    content: await workers.run(typesetJob, { content, logo }),
-  };
-}
+export const drawPdf = (services: Services, content: Content) => runPdfJob(services, drawContent, content);

@@ -1,17 +1,12 @@
-import { setImmediate as otherCalls } from 'node:timers/promises';
 import { ById } from '../../platform/http/params';
 import type { Http } from '../../platform/http/server';
 import type { Services } from '../../purchases/services';
 import { sendPdf } from '../documents/send-pdf';
-import { dossierDocument } from './document';
+import { drawDossier } from './job';
 import { readRecord } from './record';
 
 export function dossierRoute(app: Http, services: Services): void {
   app.get('/requests/:id/dossier.pdf', { schema: { params: ById } }, ({ caller, params }, reply) =>
-    sendPdf(services, reply, async () => {
-      const record = await readRecord(services, caller, params.id);
-      await otherCalls();
-      return dossierDocument(record);
-    }),
+    sendPdf(services, reply, drawDossier, async () => JSON.stringify(await readRecord(services, caller, params.id))),
   );
 }

@@ -1,7 +1,7 @@
 import { advanceLabel, formatAmount, formatDay, type PurchaseOrder } from '@countersign/core';
 import type { Mail } from '../../platform/mail/mailer';
 import { t } from '../../platform/messages';
-import type { PdfFile } from '../documents/draw-pdf';
+import type { PdfFile } from '../documents/pdf-jobs';
 
 export function orderMail(order: PurchaseOrder, email: string, attachment: PdfFile): Mail {
   const { number, company, supplier, contact, quoteReference } = order;

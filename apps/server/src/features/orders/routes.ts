@@ -4,6 +4,7 @@ import type { Http } from '../../platform/http/server';
 import { actionRouter, CommentBody, onItem, onRequest, version } from '../../purchases/actions/action-route';
 import type { Services } from '../../purchases/services';
 import { loadVisible } from '../../purchases/store/load-purchase';
+import { drawContent } from '../documents/pdf-jobs';
 import { sendPdf } from '../documents/send-pdf';
 import { readOrder } from './load-order';
 import { orderDocument } from './order-pdf';
@@ -23,7 +24,7 @@ export function orderRoutes(app: Http, services: Services): void {
   route('POST', '/evaluation', core.EvaluationInput.extend(version), onRequest('evaluate'));
 
   app.get('/requests/:id/order.pdf', { schema: { params: ById } }, ({ caller, params }, reply) =>
-    sendPdf(services, reply, async () => {
+    sendPdf(services, reply, drawContent, async () => {
       const order = await readOrder(services.db, await loadVisible(services.db, caller, params.id));
       return orderDocument(order, caller.company.now);
     }),

@@ -26,5 +26,5 @@ const returningRefusal =
     }
   };
 
-export const readSpreadsheet = { name: 'readSpreadsheet', run: returningRefusal(readFile) };
+export const readSpreadsheet = { name: 'readSpreadsheet', run: returningRefusal(readFile), stoppable: true };
 export const saveSpreadsheet = { name: 'saveSpreadsheet', run: returningRefusal(saveSheet) };

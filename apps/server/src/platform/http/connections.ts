@@ -10,13 +10,28 @@ const CLOSING_POLL_MS = 10;
 /** A phone that loses its network closes nothing, and would hold a half-written file for ever. */
 export function dropStalledUploads(http: FastifyInstance): void {
   http.addHook('onRequest', ({ method, raw }, reply, done) => {
-    // Once the body is in, the silence is the server's own.
+    // Once the whole body has arrived, it is the server that is slow, so the call goes on.
     if (method !== 'GET') reply.raw.setTimeout(STALL_MS, () => raw.complete || raw.destroy());
     done();
   });
 }
 
-/** On closing, refuses new calls, lets those under way finish, and then drops the connections that only stand open. */
+/**
+ * A call can be refused before its body is read. Node would then discard the body in runs of 2 MB for each connection,
+ * and other calls would wait. This takes one chunk in each turn of the event loop.
+ */
+export function discardRefusedUploads(http: FastifyInstance): void {
+  http.addHook('onSend', ({ method, raw }, _reply, payload, done) => {
+    if (method !== 'GET' && raw.readableFlowing === null)
+      raw.on('data', () => {
+        raw.pause();
+        setImmediate(() => raw.resume());
+      });
+    done(null, payload);
+  });
+}
+
+/** On closing, refuses new calls, lets those under way finish, and then drops the idle connections. */
 export function finishCallsOnClose(http: FastifyInstance, calls: OpenCalls): void {
   let closing = false;
 

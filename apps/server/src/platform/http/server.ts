@@ -6,7 +6,7 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import helmet from 'helmet';
 import type { Log } from '../log';
 import { followCalls } from './calls';
-import { dropStalledUploads, finishCallsOnClose } from './connections';
+import { discardRefusedUploads, dropStalledUploads, finishCallsOnClose } from './connections';
 import { shedOverload } from './overload';
 import { sendProblem } from './problems';
 import { Refused } from './refused';
@@ -47,6 +47,7 @@ export function createHttpServer({ log, trustedProxies, formTargets }: HttpSetti
   });
   const calls = followCalls(http);
   dropStalledUploads(http);
+  discardRefusedUploads(http);
   finishCallsOnClose(http, calls);
   shedOverload(http, calls);
   http.register(cookie);

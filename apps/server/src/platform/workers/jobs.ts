@@ -9,6 +9,12 @@ export interface Job<Context, Input, Result> {
   /** A worker finds the job by this. */
   name: string;
   run: (context: Context, input: Input) => Promise<Result>;
+  /** It runs in a child process instead of a thread, and has no database there. */
+  inChildProcess?: boolean;
+  /** Its worker is ended if the caller leaves. That is not safe for a job that uses the database. */
+  stoppable?: boolean;
+  /** If so, its worker is ended afterwards to give the memory back. */
+  usedMuchMemory?: (result: Result) => boolean;
 }
 
 interface JobOptions {
@@ -25,6 +31,15 @@ export interface Workers<Context> {
 
 export function inThisThread<Context>(context: Context): Workers<Context> {
   return { run: (job, input) => job.run(context, input), close: () => Promise.resolve() };
+}
+
+/** What a worker's entry file exports: it runs the job that each task names. */
+export function jobRunner<Context>(jobs: Pick<Job<Context, never, unknown>, 'name' | 'run'>[], context: Context) {
+  return ({ name, input }: { name: string; input: never }) => {
+    const job = jobs.find((each) => each.name === name);
+    if (!job) throw new Error(`The worker has no job named ${name}`);
+    return job.run(context, input);
+  };
 }
 
 type Query = (db: Database, input: never) => Promise<unknown>;

@@ -1,14 +1,65 @@
+import type { Options } from 'tinypool';
 import type { Location } from '../database/connect';
+import { FairQueue, type JobOwner, type Limits } from '../fair-queue';
+import { WORKER_PROCESS, WORKER_THREAD } from '../paths';
 import type { Workers } from './jobs';
+import { WorkerPool } from './pool';
 
-/** The pools' libraries are slow to load, so that waits for the first job. */
-export function inOtherThreads<Context>(location: Location): Workers<Context> {
-  let pools: Promise<Workers<Context>> | undefined;
+const THE_SERVER: JobOwner = { personId: 'the server' };
+
+/** A job that ends within this time costs less than a new worker would. */
+const GRACE_MS = 250;
+
+const PROCESS: Options = {
+  filename: WORKER_PROCESS,
+  runtime: 'child_process',
+  serialization: 'advanced',
+  // Typst would otherwise use every core.
+  env: { RAYON_NUM_THREADS: '1' },
+  execArgv: [],
+};
+
+async function stopSoonAfter<Result>(left: AbortSignal | undefined, work: (stop: AbortSignal) => Promise<Result>) {
+  const stop = new AbortController();
+  let grace: NodeJS.Timeout | undefined;
+  const stopSoon = () => (grace = setTimeout(() => stop.abort(), GRACE_MS));
+  left?.addEventListener('abort', stopSoon);
+  try {
+    return await work(stop.signal);
+  } finally {
+    left?.removeEventListener('abort', stopSoon);
+    clearTimeout(grace);
+  }
+}
+
+const queuedPool = (options: Options, limits: Limits) => ({
+  pool: new WorkerPool(options),
+  queue: new FairQueue(limits),
+});
+
+/** Workers start when there is work, and give their memory back soon after. */
+export function inOtherThreads<Context>({ databaseUrl, dataDir }: Location): Workers<Context> {
+  const thread: Options = {
+    filename: WORKER_THREAD,
+    workerData: { databaseUrl, dataDir },
+    resourceLimits: { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 768 },
+    // An idle thread must notice when the database closes its connection.
+    useAtomics: false,
+  };
+  // Nobody may hold a whole pool, so a colleague's job finds a worker at once.
+  const threads = queuedPool(thread, { total: 3, perPerson: 2 });
+  const oneOffThreads = queuedPool(thread, { total: 2, perPerson: 1 });
+  const processes = queuedPool(PROCESS, { total: 2, perPerson: 1 });
+
   return {
-    run(job, input, options) {
-      pools ??= import('./pools').then(({ openPools }) => openPools(location));
-      return pools.then((opened) => opened.run(job, input, options));
+    run({ name, inChildProcess, stoppable, usedMuchMemory }, input, { large, owner = THE_SERVER } = {}) {
+      const { pool, queue } = inChildProcess ? processes : large ? oneOffThreads : threads;
+      const work = (signal?: AbortSignal) =>
+        pool.run<never>({ name, input }, { signal, keepWorker: (result) => !large && !usedMuchMemory?.(result) });
+      return queue.run(owner, () => (stoppable ? stopSoonAfter(owner.signal, work) : work()));
     },
-    close: async () => (await pools)?.close(),
+    async close() {
+      await Promise.all([threads, oneOffThreads, processes].map(({ pool }) => pool.close()));
+    },
   };
 }

@@ -4,6 +4,7 @@ export const field = {
   amountTooLarge: 'The amount is too large',
   notText: 'This must be text',
   controlCharacters: 'Remove the invisible control characters',
+  brokenCharacter: 'Remove the broken character',
   required: 'Fill this in',
   notAnId: 'This is not a valid id',
   chooseDate: 'Choose a date',
