@@ -5,13 +5,13 @@ import { QueryClient } from '@tanstack/react-query';
 import { forgetRescuedInput } from './ui/rescued-input';
 import { hasUnsavedWork } from './ui/unsaved-work';
 
-/** `ended` is set while the page is kept, covered, for the person to sign in again. */
+/** `ended` means that the session expired while a page had unsaved work. The page stays, hidden, until sign-in. */
 export type Session = Me & { ended?: true };
 
-/** Holds the session, or null. */
+/** The query key of the session, whose value is null when nobody is signed in. */
 export const SESSION_KEY = 'session';
 
-/** Holds the ticks of Open invoices in the tab's session storage. */
+/** Where the tab's session storage keeps the invoices that are ticked in Open invoices. */
 export const TICKS_KEY = 'ticked-invoices';
 
 export const queryClient = new QueryClient({
@@ -28,7 +28,7 @@ export function forgetSession(): void {
 
 export const isSessionEnd = (failure: unknown) => failure instanceof ApiError && failure.code === 'not_signed_in';
 
-/** The call was not refused, so the server may have carried it out. */
+/** The connection or the server failed, so it is not known whether the call was carried out. */
 export const isUnanswered = (failure: unknown): failure is ApiError =>
   failure instanceof ApiError && (failure.status === 0 || failure.status >= 500);
 

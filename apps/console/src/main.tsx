@@ -13,6 +13,9 @@ import { queryClient } from './api';
 import { router } from './shell/router';
 import { cssVariables, theme } from './theme/theme';
 import { DoubleClickShield } from './ui/DoubleClickShield';
+import { t } from './ui/messages';
+
+document.documentElement.lang = t('general.language');
 
 createRoot(document.getElementById('root') ?? document.body).render(
   <StrictMode>

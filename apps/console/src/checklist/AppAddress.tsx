@@ -2,6 +2,7 @@ import type { CompanySummary } from '@countersign/core';
 import { palette, RADII } from '@countersign/design';
 import { Anchor, Stack, Text } from '@mantine/core';
 import { QRCodeSVG } from 'qrcode.react';
+import { t } from '../ui/messages';
 
 // Scanners need dark on light, in either theme.
 const { text, line } = palette('light');
@@ -11,7 +12,7 @@ export function AppAddress({ appUrl, appUrlIsLocal }: CompanySummary) {
     <Stack gap={8} align="center" ta="center">
       <QRCodeSVG
         value={appUrl}
-        title="QR code of the app’s address"
+        title={t('appAddress.qrCode')}
         size={148}
         marginSize={3}
         fgColor={text}
@@ -21,9 +22,7 @@ export function AppAddress({ appUrl, appUrlIsLocal }: CompanySummary) {
         {appUrl}
       </Anchor>
       <Text size="xs" c={appUrlIsLocal ? 'var(--cs-amber-text)' : 'dimmed'}>
-        {appUrlIsLocal
-          ? 'This address works only on the server’s own machine. Set PUBLIC_URL and HOST so that phones can reach it.'
-          : 'People open it on their phones, and sign in with their e-mail address.'}
+        {appUrlIsLocal ? t('appAddress.localOnly') : t('appAddress.hint')}
       </Text>
     </Stack>
   );

@@ -15,7 +15,6 @@ import { useSummary } from '../company/queries';
 import { useMe } from '../session/me';
 import { Card } from '../ui/Card';
 import { IconDisc } from '../ui/IconDisc';
-import { formatCount } from '../ui/format';
 import { t } from '../ui/messages';
 import { WelcomeBanner } from '../users/WelcomeBanner';
 import { AppAddress } from './AppAddress';
@@ -35,62 +34,57 @@ const goTo = (to: string, label: string) => (
   </Button>
 );
 
-const vacancy = (role: Role) => (role === 'final_approver' ? `${t(`role.${role}`)} with a limit` : t(`role.${role}`));
+const missingRole = (role: Role) => (role === 'final_approver' ? t('checklist.approverWithLimit') : t(`role.${role}`));
 
 function stepsOf({ mail, users, unstaffedRoles, suppliers, costCentres, hasRequests }: CompanySummary): Step[] {
   return [
     {
-      title: 'Mail works',
+      title: t('checklist.mailWorks'),
       icon: mdiEmailOutline,
       done: mail.state === 'working',
       detail: <MailState {...mail} />,
       action: <TestMailButton {...mail} />,
     },
     {
-      title: 'People',
+      title: t('checklist.people'),
       icon: mdiAccountMultipleOutline,
       done: users.active > 1,
-      detail:
-        users.active > 1
-          ? `${formatCount(users.active, 'person', 'people')} can sign in.`
-          : 'Any list with names and e-mail addresses will do.',
-      action: goTo('/import?kind=users', 'Import people'),
+      detail: users.active > 1 ? t('checklist.peopleDone', { count: users.active }) : t('checklist.peopleToDo'),
+      action: goTo('/import?kind=users', t('checklist.importPeople')),
     },
     {
-      title: 'Someone for every stage',
+      title: t('checklist.roles'),
       icon: mdiAccountCheckOutline,
       done: unstaffedRoles.length === 0,
       detail:
         unstaffedRoles.length > 0
-          ? `Still needed: ${unstaffedRoles.map(vacancy).join(', ')}.`
-          : 'Each role has a holder.',
-      action: goTo('/users', 'Give roles'),
+          ? t('checklist.rolesToDo', { roles: unstaffedRoles.map(missingRole) })
+          : t('checklist.rolesDone'),
+      action: goTo('/users', t('checklist.giveRoles')),
     },
     {
-      title: 'Suppliers',
+      title: t('checklist.suppliers'),
       icon: mdiStoreOutline,
       done: suppliers.active > 0,
       detail:
-        suppliers.active > 0
-          ? `Buyers choose from ${formatCount(suppliers.active, 'supplier')}.`
-          : 'Buyers need them to enter offers. Names are enough.',
-      action: goTo('/import?kind=suppliers', 'Import suppliers'),
+        suppliers.active > 0 ? t('checklist.suppliersDone', { count: suppliers.active }) : t('checklist.suppliersToDo'),
+      action: goTo('/import?kind=suppliers', t('checklist.importSuppliers')),
     },
     {
-      title: 'Cost centres and budgets',
+      title: t('checklist.costCentres'),
       icon: mdiWalletOutline,
       done: costCentres.active > 0,
       detail:
         costCentres.active > 0
-          ? `Requesters choose from ${formatCount(costCentres.active, 'cost centre')}.`
-          : 'Optional. Without them, requesters type their own.',
-      action: goTo('/import?kind=cost-centres', 'Import cost centres'),
+          ? t('checklist.costCentresDone', { count: costCentres.active })
+          : t('checklist.costCentresToDo'),
+      action: goTo('/import?kind=cost-centres', t('checklist.importCostCentres')),
     },
     {
-      title: 'The first request',
+      title: t('checklist.firstRequest'),
       icon: mdiCellphone,
       done: hasRequests,
-      detail: hasRequests ? 'Purchasing has begun.' : 'Pass on the app’s address, or send the welcome mail.',
+      detail: hasRequests ? t('checklist.firstRequestDone') : t('checklist.firstRequestToDo'),
       action: null,
     },
   ];
@@ -104,21 +98,21 @@ function Steps() {
   const steps = stepsOf(summary);
   const progress = (
     <Text fz={13} c="dimmed">
-      {steps.filter(({ done }) => done).length} of {steps.length} done
+      {t('checklist.progress', { done: steps.filter(({ done }) => done).length, total: steps.length })}
     </Text>
   );
   return (
-    <Card title="Get your company ready" aside={progress}>
+    <Card title={t('checklist.title')} aside={progress}>
       <Stack>
         <Grid gap={32} align="center">
           <Grid.Col span={{ base: 12, sm: 8 }}>
-            <Stack component="ol" aria-label="Set-up steps" gap={14} m={0} p={0}>
+            <Stack component="ol" aria-label={t('checklist.listLabel')} gap={14} m={0} p={0}>
               {steps.map(({ title, icon, done, detail, action }) => (
                 <Group component="li" key={title} gap={12} wrap="nowrap">
                   <IconDisc size={36} icon={done ? mdiCheck : icon} tone={done ? 'green' : 'ink'} />
                   <Box flex={1}>
                     <Text fw={600}>
-                      <VisuallyHidden>{done ? 'Done: ' : 'To do: '}</VisuallyHidden>
+                      <VisuallyHidden>{done ? t('checklist.done') : t('checklist.toDo')} </VisuallyHidden>
                       {title}
                     </Text>
                     <Text component="div" fz={13} c="dimmed">
@@ -140,7 +134,7 @@ function Steps() {
   );
 }
 
-/** Shown to administrators until the company can take a purchase through every stage, and has begun its first. */
+/** Shown to administrators until every role is filled, there is a supplier, and the first request has been raised. */
 export function Checklist() {
   return useMe().roles.includes('admin') && <Steps />;
 }

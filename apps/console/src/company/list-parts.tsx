@@ -5,17 +5,13 @@ import type { ReactNode } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { Link } from 'react-router';
 import { ExportButton } from '../spreadsheets/ExportButton';
-import { FilterChip } from '../ui/filters';
-import { formatCount, formatDecimal } from '../ui/format';
 import { Icon } from '../ui/Icon';
+import { FilterChip } from '../ui/filters';
+import { t } from '../ui/messages';
 import { EmptyState } from '../ui/states';
 import type { ParamChanges } from '../ui/useUrlParams';
 
 // What the lists of people, suppliers, cost centres and rates have in common.
-
-export function describeCounts(counts: { total: number; active: number } | undefined, one: string, many?: string) {
-  return counts && `${formatCount(counts.total, one, many)} · ${formatDecimal(counts.active)} active`;
-}
 
 interface ActionProps {
   kind: ListKind;
@@ -34,7 +30,7 @@ export function ListActions({ kind, filters, addLabel, onAdd }: ActionProps) {
         variant="outline"
         leftSection={<Icon path={mdiTrayArrowUp} />}
       >
-        Import
+        {t('companyList.import')}
       </Button>
       <Button leftSection={<Icon path={mdiPlus} />} onClick={onAdd}>
         {addLabel}
@@ -47,7 +43,7 @@ export function ActiveChips({ params, set }: { params: { active?: boolean }; set
   return [true, false].map((active) => (
     <FilterChip
       key={String(active)}
-      label={active ? 'Active' : 'Deactivated'}
+      label={active ? t('statusBadge.active') : t('statusBadge.deactivated')}
       on={params.active === active}
       onChange={(on) => set({ active: on ? active : undefined })}
     />
@@ -56,8 +52,8 @@ export function ActiveChips({ params, set }: { params: { active?: boolean }; set
 
 export function NothingMatches() {
   return (
-    <EmptyState icon={mdiMagnify} title="Nothing matches">
-      Try other words, or turn a filter off.
+    <EmptyState icon={mdiMagnify} title={t('common.nothingMatches')}>
+      {t('companyList.nothingMatchesHint')}
     </EmptyState>
   );
 }
@@ -74,7 +70,9 @@ export function ActiveField<Values extends FieldValues, Input>({
   description,
 }: ActiveProps<Values, Input>) {
   const { value, ...field } = useController({ control, name }).field;
-  return <Checkbox {...field} mt={8} checked={Boolean(value)} label="Active" description={description} />;
+  return (
+    <Checkbox {...field} mt={8} checked={Boolean(value)} label={t('statusBadge.active')} description={description} />
+  );
 }
 
 export function HistoryLink({ subjectId }: { subjectId: string }) {
@@ -87,7 +85,7 @@ export function HistoryLink({ subjectId }: { subjectId: string }) {
       py={4}
       style={{ alignSelf: 'start' }}
     >
-      History in the audit log
+      {t('companyList.history')}
     </Anchor>
   );
 }

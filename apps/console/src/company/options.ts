@@ -1,7 +1,10 @@
-export const MONTH_OPTIONS = Array.from({ length: 12 }, (_, index) => ({
-  value: index + 1,
-  label: new Date(2000, index).toLocaleString('en', { month: 'long' }),
-}));
+import { t } from '../ui/messages';
+
+export const monthOptions = () =>
+  Array.from({ length: 12 }, (_, index) => ({
+    value: index + 1,
+    label: new Date(2000, index).toLocaleString(t('general.language'), { month: 'long' }),
+  }));
 
 /** Browsers list only one of a zone's names, so the one in use is added. */
 export const timeZoneOptions = (inUse: string) =>

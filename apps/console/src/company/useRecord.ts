@@ -1,3 +1,4 @@
+import { t } from '../ui/messages';
 import { toast } from '../ui/toast';
 import { useAdding } from '../ui/useAdding';
 import { useStored } from '../ui/useStored';
@@ -18,7 +19,7 @@ export function useRecord<Item extends { id: string; name: string; version: numb
   const { stored, setStored, catchUp } = useStored(opened);
   const add = useAdding(calls.create, {
     update(added, input) {
-      // Should the correction fail, the drawer goes on as the editor of what was added.
+      // If this update fails, the drawer stays open and edits the record that was added.
       setStored(added);
       return calls.update(added.id, { ...input, version: FIRST_VERSION });
     },
@@ -29,7 +30,7 @@ export function useRecord<Item extends { id: string; name: string; version: numb
     reload: stored && (() => catchUp(stored.id, calls.get(stored.id))),
     save: async (input: Input) => {
       const saved = await (stored ? calls.update(stored.id, { ...input, version: stored.version }) : add(input));
-      toast(`${saved.name} is saved`);
+      toast(t('companyList.saved', { name: saved.name }));
       return saved;
     },
   };

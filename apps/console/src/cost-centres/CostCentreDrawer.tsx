@@ -5,8 +5,9 @@ import { ActiveField, HistoryLink } from '../company/list-parts';
 import { useSummary } from '../company/queries';
 import { useRecord } from '../company/useRecord';
 import { useMe } from '../session/me';
-import { NumberField, SuggestingField, TextField } from '../ui/fields';
 import { FormDrawer } from '../ui/FormDrawer';
+import { NumberField, SuggestingField, TextField } from '../ui/fields';
+import { t } from '../ui/messages';
 import { useSavingForm } from '../ui/useSavingForm';
 
 export function CostCentreDrawer({ opened, onClose }: { opened: CostCentre | undefined; onClose: () => void }) {
@@ -29,37 +30,33 @@ export function CostCentreDrawer({ opened, onClose }: { opened: CostCentre | und
 
   return (
     <FormDrawer
-      title={centre?.name ?? 'New cost centre'}
-      subtitle={centre?.code ?? 'Each request is booked to one'}
+      title={centre?.name ?? t('costCentresPage.newTitle')}
+      subtitle={centre?.code ?? t('costCentresPage.newSubtitle')}
       icon={mdiWalletOutline}
       form={form}
-      submitLabel={centre ? 'Save changes' : 'Add cost centre'}
+      submitLabel={centre ? t('common.saveChanges') : t('costCentresPage.addCostCentre')}
       onClose={onClose}
     >
       <TextField
         control={control}
         name="code"
-        label="Code"
-        description="It cannot change once a request uses it."
+        label={t('costCentresPage.code')}
+        description={t('costCentresPage.codeHint')}
         first
       />
-      <TextField control={control} name="name" label="Name" />
-      <SuggestingField control={control} name="department" label="Department" suggestions={departments} />
+      <TextField control={control} name="name" label={t('common.name')} />
+      <SuggestingField control={control} name="department" label={t('common.department')} suggestions={departments} />
       <NumberField
         control={control}
         name="budget"
-        label="Budget for this financial year"
+        label={t('costCentresPage.budget')}
         unit={currency}
         whenEmpty={null}
-        description="Leave it empty for none. A budget never blocks a purchase."
+        description={t('costCentresPage.budgetHint')}
       />
       {centre && (
         <>
-          <ActiveField
-            control={control}
-            name="active"
-            description="New requests cannot use a deactivated cost centre."
-          />
+          <ActiveField control={control} name="active" description={t('costCentresPage.activeHint')} />
           <HistoryLink subjectId={centre.id} />
         </>
       )}

@@ -7,22 +7,25 @@ import { api } from '../api';
 import { ActiveChips, ListActions, NothingMatches } from '../company/list-parts';
 import { useSummary } from '../company/queries';
 import { useMe } from '../session/me';
-import { StatusBadge } from '../ui/badges';
 import { Card } from '../ui/Card';
+import { PageHeader } from '../ui/PageHeader';
+import { PagedTable } from '../ui/PagedTable';
+import type { Column } from '../ui/Table';
+import { StatusBadge } from '../ui/badges';
 import { FilterBar, SearchBox } from '../ui/filters';
 import { formatDay, formatMoney, NOTHING } from '../ui/format';
-import { PagedTable } from '../ui/PagedTable';
-import { PageHeader } from '../ui/PageHeader';
+import { t } from '../ui/messages';
 import { EmptyState } from '../ui/states';
-import type { Column } from '../ui/Table';
 import { usePagedList } from '../ui/usePagedList';
 import { CostCentreDrawer } from './CostCentreDrawer';
 
-const noCostCentres = (
-  <EmptyState icon={mdiWalletOutline} title="No cost centres yet">
-    Until you list the first, requesters type their cost centre as free text, and there are no budgets.
-  </EmptyState>
-);
+function NoCostCentres() {
+  return (
+    <EmptyState icon={mdiWalletOutline} title={t('costCentresPage.emptyTitle')}>
+      {t('costCentresPage.emptyHint')}
+    </EmptyState>
+  );
+}
 
 export function CostCentresPage() {
   const { currency } = useMe().company;
@@ -42,16 +45,21 @@ export function CostCentresPage() {
   const left = (amount: Decimal | null | undefined) =>
     amount?.startsWith('-') ? (
       <Text span fw={600} c="var(--cs-red-text)">
-        Over by {money(amount.slice(1))}
+        {t('budgetFigure.overBy', { amount: money(amount.slice(1)) })}
       </Text>
     ) : (
       <b>{money(amount)}</b>
     );
 
   const columns: Column<CostCentre>[] = [
-    { header: 'Code', sort: 'code', nowrap: true, cell: ({ code }) => <Text c="dimmed">{code}</Text> },
     {
-      header: 'Name',
+      header: t('costCentresPage.code'),
+      sort: 'code',
+      nowrap: true,
+      cell: ({ code }) => <Text c="dimmed">{code}</Text>,
+    },
+    {
+      header: t('common.name'),
       sort: 'name',
       cell: ({ name, active }) => (
         <Group gap={8}>
@@ -60,37 +68,46 @@ export function CostCentresPage() {
         </Group>
       ),
     },
-    { header: 'Department', sort: 'department', minor: true, cell: ({ department }) => department ?? NOTHING },
-    { header: 'Budget', sort: 'budget', align: 'right', cell: ({ budget }) => money(budget) },
-    { header: 'Spent', align: 'right', cell: (centre) => money(budgetOf(centre)?.spent) },
-    { header: 'Committed', align: 'right', cell: (centre) => money(budgetOf(centre)?.committed) },
-    { header: 'Left', align: 'right', cell: (centre) => left(budgetOf(centre)?.left) },
+    {
+      header: t('common.department'),
+      sort: 'department',
+      minor: true,
+      cell: ({ department }) => department ?? NOTHING,
+    },
+    { header: t('budgetFigure.amount'), sort: 'budget', align: 'right', cell: ({ budget }) => money(budget) },
+    { header: t('budgetFigure.spent'), align: 'right', cell: (centre) => money(budgetOf(centre)?.spent) },
+    { header: t('budgetFigure.committed'), align: 'right', cell: (centre) => money(budgetOf(centre)?.committed) },
+    { header: t('budgetFigure.left'), align: 'right', cell: (centre) => left(budgetOf(centre)?.left) },
   ];
-  const period = year && `Budgets for ${formatDay(year.from)} to ${formatDay(year.to)}`;
+  const period = year && t('costCentresPage.subtitle', { from: formatDay(year.from), to: formatDay(year.to) });
 
   return (
     <>
-      <PageHeader title="Cost centres" subtitle={period}>
+      <PageHeader title={t('costCentresPage.title')} subtitle={period}>
         <ListActions
           kind="cost-centres"
           filters={list.params}
-          addLabel="Add cost centre"
+          addLabel={t('costCentresPage.addCostCentre')}
           onAdd={() => setEditing({})}
         />
       </PageHeader>
       <FilterBar>
-        <SearchBox placeholder="Code or name" value={list.params.q} onChange={(q) => list.set({ q })} />
+        <SearchBox
+          placeholder={t('costCentresPage.searchHint')}
+          value={list.params.q}
+          onChange={(q) => list.set({ q })}
+        />
         <ActiveChips {...list} />
       </FilterBar>
       <Card flush>
         <PagedTable
-          label="Cost centres"
+          label={t('costCentresPage.title')}
           list={list}
           columns={columns}
           rowKey={({ id }) => id}
-          open={{ label: ({ name }) => `Edit ${name}`, run: (centre) => setEditing({ centre }) }}
+          open={{ label: ({ name }) => t('common.editNamed', { name }), run: (centre) => setEditing({ centre }) }}
           isSelected={({ id }) => id === editing?.centre?.id}
-          empty={counts?.total === 0 ? noCostCentres : <NothingMatches />}
+          empty={counts?.total === 0 ? <NoCostCentres /> : <NothingMatches />}
         />
       </Card>
       {editing && <CostCentreDrawer opened={editing.centre} onClose={() => setEditing(undefined)} />}

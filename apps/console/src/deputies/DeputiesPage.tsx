@@ -29,46 +29,50 @@ import { DeputyDrawer } from './DeputyDrawer';
 
 function State({ startsOn, roles }: DelegationView) {
   const { today } = useMe().company;
-  if (roles.length === 0) return <Badge tone="red" icon={mdiAlertOutline} label="No role in common" />;
-  if (startsOn > today) return <Badge tone="blue" icon={mdiCalendarOutline} label="Planned" />;
-  return <Badge tone="green" icon={mdiCheck} label="In force" />;
+  if (roles.length === 0) return <Badge tone="red" icon={mdiAlertOutline} label={t('deputiesPage.noRoleInCommon')} />;
+  if (startsOn > today) return <Badge tone="blue" icon={mdiCalendarOutline} label={t('deputiesPage.planned')} />;
+  return <Badge tone="green" icon={mdiCheck} label={t('deputiesPage.inForce')} />;
 }
 
 function Covers({ roles, lendsAuthority }: DelegationView) {
   if (roles.length === 0) return NOTHING;
   return (
     <TwoLines
-      main={roles.map((role) => t(`role.${role}`)).join(', ')}
-      below={lendsAuthority ? 'With lent authority' : 'With their own authority'}
+      main={t('common.commaList', { items: roles.map((role) => t(`role.${role}`)) })}
+      below={lendsAuthority ? t('deputiesPage.withLentAuthority') : t('deputiesPage.withTheirOwnAuthority')}
     />
   );
 }
 
 function EndButton({ id, from, to }: DelegationView) {
   const end = useAction(
-    () => api.delegations.remove(id).then(() => toast(`${to.name} no longer stands in for ${from.name}`)),
+    () => api.delegations.remove(id).then(() => toast(t('deputiesPage.ended', { deputy: to.name, absent: from.name }))),
     () =>
       confirm({
-        title: `Stop ${to.name} standing in for ${from.name}?`,
-        body: 'This takes effect at once. Decisions that were already made stand.',
-        confirmLabel: 'End it',
+        title: t('deputiesPage.endTitle', { deputy: to.name, absent: from.name }),
+        body: t('deputiesPage.endBody'),
+        confirmLabel: t('deputiesPage.endConfirm'),
         destructive: true,
       }),
   );
   return (
-    <SmallButton aria-label={`End ${to.name} for ${from.name}`} loading={end.busy} onClick={end.run}>
-      End
+    <SmallButton
+      aria-label={t('deputiesPage.endNamed', { deputy: to.name, absent: from.name })}
+      loading={end.busy}
+      onClick={end.run}
+    >
+      {t('deputiesPage.end')}
     </SmallButton>
   );
 }
 
-const COLUMNS: Column<DelegationView>[] = [
-  { header: 'Away', cell: ({ from }) => <Person name={from.name} /> },
-  { header: 'Deputy', cell: ({ to }) => <Person name={to.name} /> },
-  { header: 'Days', cell: ({ startsOn, endsOn }) => formatDays(startsOn, endsOn) },
-  { header: 'Stands in as', cell: (delegation) => <Covers {...delegation} /> },
-  { header: 'Status', cell: (delegation) => <State {...delegation} /> },
-  { header: 'End', heading: null, align: 'right', cell: (delegation) => <EndButton {...delegation} /> },
+const deputyColumns = (): Column<DelegationView>[] => [
+  { header: t('deputiesPage.away'), cell: ({ from }) => <Person name={from.name} /> },
+  { header: t('deputiesPage.deputy'), cell: ({ to }) => <Person name={to.name} /> },
+  { header: t('deputiesPage.days'), cell: ({ startsOn, endsOn }) => formatDays(startsOn, endsOn) },
+  { header: t('deputiesPage.standsInAs'), cell: (delegation) => <Covers {...delegation} /> },
+  { header: t('common.status'), cell: (delegation) => <State {...delegation} /> },
+  { header: t('deputiesPage.end'), heading: null, align: 'right', cell: (delegation) => <EndButton {...delegation} /> },
 ];
 
 export function DeputiesPage() {
@@ -78,27 +82,38 @@ export function DeputiesPage() {
   const [adding, setAdding] = useState(false);
 
   const nobodyAway = (
-    <EmptyState icon={mdiAccountSwitchOutline} title={person ? `No deputy for ${person.name}` : 'Nobody is away'}>
-      Add a deputy, so that requests keep moving during an absence. People can also name their own, on Profile in the
-      app.
+    <EmptyState
+      icon={mdiAccountSwitchOutline}
+      title={person ? t('deputiesPage.noDeputyFor', { name: person.name }) : t('deputiesPage.emptyTitle')}
+    >
+      {t('deputiesPage.emptyHint')}
     </EmptyState>
   );
 
   return (
     <>
-      <PageHeader title="Deputies" subtitle="Who stands in while someone is away">
-        <FormatMenu label="Export" urlOf={(format) => linkTo(`/delegations.${format}`, { userId })} />
+      <PageHeader title={t('deputiesPage.title')} subtitle={t('deputiesPage.subtitle')}>
+        <FormatMenu label={t('common.export')} urlOf={(format) => linkTo(`/delegations.${format}`, { userId })} />
         <Button leftSection={<Icon path={mdiPlus} />} onClick={() => setAdding(true)}>
-          Add deputy
+          {t('deputiesPage.addDeputy')}
         </Button>
       </PageHeader>
       {userId && (
         <FilterBar>
-          <Narrowed label={person?.name ?? 'One person'} onClear={() => list.set({ userId: undefined })} />
+          <Narrowed
+            label={person?.name ?? t('deputiesPage.onePerson')}
+            onClear={() => list.set({ userId: undefined })}
+          />
         </FilterBar>
       )}
       <Card flush>
-        <PagedTable label="Deputies" list={list} columns={COLUMNS} rowKey={({ id }) => id} empty={nobodyAway} />
+        <PagedTable
+          label={t('deputiesPage.title')}
+          list={list}
+          columns={deputyColumns()}
+          rowKey={({ id }) => id}
+          empty={nobodyAway}
+        />
       </Card>
       {adding && <DeputyDrawer absentId={person?.id} onClose={() => setAdding(false)} />}
     </>

@@ -5,8 +5,9 @@ import { useController, useWatch } from 'react-hook-form';
 import { api } from '../api';
 import { useMe } from '../session/me';
 import { Banner } from '../ui/Banner';
-import { TextField } from '../ui/fields';
 import { FormDrawer } from '../ui/FormDrawer';
+import { TextField } from '../ui/fields';
+import { t } from '../ui/messages';
 import { toast } from '../ui/toast';
 import { useAdding } from '../ui/useAdding';
 import { useSavingForm } from '../ui/useSavingForm';
@@ -14,18 +15,20 @@ import { formatLimit } from '../users/AuthorityFields';
 import { PersonField } from '../users/PersonField';
 import { useUser } from '../users/queries';
 
-/** Whose limit applies is what an administrator most needs to see before saving. */
+/** Shows which approval limit the deputy will have, so that the administrator sees it before saving. */
 function LimitInForce({ fromUserId, toUserId, lendsAuthority }: Partial<DelegationInput>) {
   const [absent, deputy] = [useUser(fromUserId), useUser(toUserId)];
   if (!deputy || !absent?.roles.includes('final_approver')) return null;
   const source = lendsAuthority ? absent : deputy;
-  const limit = source.approvalLimit === null ? 'with no limit' : `up to ${formatLimit(source)}`;
-  return source.roles.includes('final_approver') ? (
+  const { name } = deputy;
+  if (!source.roles.includes('final_approver'))
+    return <Banner tone="amber">{t('deputyDrawer.cannotApprove', { name })}</Banner>;
+  return (
     <Banner>
-      {deputy.name} can give final approval {limit}.
+      {source.approvalLimit === null
+        ? t('deputyDrawer.approvesUnlimited', { name })
+        : t('deputyDrawer.approvesUpTo', { name, limit: formatLimit(source) })}
     </Banner>
-  ) : (
-    <Banner tone="amber">{deputy.name} can give no final approval unless you lend the authority.</Banner>
   );
 }
 
@@ -37,7 +40,7 @@ export function DeputyDrawer({ absentId = '', onClose }: { absentId: string | un
     values: { fromUserId: absentId, toUserId: '', startsOn: today, endsOn: '', lendsAuthority: false },
     async save(input) {
       const { from, to } = await add(input);
-      toast(`${to.name} stands in for ${from.name}`);
+      toast(t('deputyDrawer.saved', { deputy: to.name, absent: from.name }));
       onClose();
     },
   });
@@ -47,37 +50,37 @@ export function DeputyDrawer({ absentId = '', onClose }: { absentId: string | un
 
   return (
     <FormDrawer
-      title="New deputy"
-      subtitle="Also for work that is already waiting"
+      title={t('deputyDrawer.title')}
+      subtitle={t('deputyDrawer.subtitle')}
       icon={mdiAccountSwitchOutline}
       form={form}
-      submitLabel="Save deputy"
+      submitLabel={t('deputyDrawer.submit')}
       onClose={onClose}
     >
       <PersonField
         control={control}
         name="fromUserId"
-        label="Who is away"
-        placeholder="Type a name"
+        label={t('deputyDrawer.whoIsAway')}
+        placeholder={t('deputyDrawer.typeAName')}
         first={!absentId}
       />
       <PersonField
         control={control}
         name="toUserId"
-        label="Deputy"
-        placeholder="Type a name"
+        label={t('deputyDrawer.deputy')}
+        placeholder={t('deputyDrawer.typeAName')}
         first={Boolean(absentId)}
       />
       <SimpleGrid cols={2} spacing={8}>
-        <TextField control={control} name="startsOn" label="First day" type="date" />
-        <TextField control={control} name="endsOn" label="Last day" type="date" />
+        <TextField control={control} name="startsOn" label={t('deputyDrawer.firstDay')} type="date" />
+        <TextField control={control} name="endsOn" label={t('deputyDrawer.lastDay')} type="date" />
       </SimpleGrid>
       <Checkbox
         {...lending}
         my={8}
         checked={lends}
-        label="Lend authority"
-        description="The deputy decides with the absent person’s approver roles and limit. Otherwise they must hold the role, and keep their own limit."
+        label={t('deputyDrawer.lendAuthority')}
+        description={t('deputyDrawer.lendAuthorityHint')}
       />
       <LimitInForce {...typed} />
     </FormDrawer>

@@ -4,29 +4,39 @@ import { useInterval } from '@mantine/hooks';
 import { mdiRefresh, mdiSendOutline } from '@mdi/js';
 import { api } from '../api';
 import { Card } from '../ui/Card';
-import { FilterBar, FilterChip } from '../ui/filters';
 import { PagedTable } from '../ui/PagedTable';
 import { SmallButton } from '../ui/SmallButton';
-import { EmptyState } from '../ui/states';
 import type { Column } from '../ui/Table';
+import { FilterBar, FilterChip } from '../ui/filters';
+import { t } from '../ui/messages';
+import { EmptyState } from '../ui/states';
 import { toast } from '../ui/toast';
 import { useAction } from '../ui/useAction';
 import { usePagedList } from '../ui/usePagedList';
 import { Moment } from './parts';
 import { REFRESH_MS, Result } from './webhook-parts';
 
-const FILTERS = { delivered: 'Delivered', waiting: 'Waiting', failed: 'Failed' };
+const FILTERS = ['delivered', 'waiting', 'failed'] as const;
 
 /** "PR-2031-0007 approved". */
 const titleOf = ({ type, requestNumber }: WebhookDelivery) =>
-  requestNumber ? `${requestNumber} ${type.replace('request.', '')}` : 'Test message';
+  requestNumber && type !== WEBHOOK_TEST
+    ? t(`webhookPage.event.${type}`, { number: requestNumber })
+    : t('webhookPage.testMessage');
 
 function RetryButton({ webhookId, delivery }: { webhookId: string; delivery: WebhookDelivery }) {
-  const retry = useAction(() => api.integrations.retry(webhookId, delivery.id).then(() => toast('Trying again')));
+  const retry = useAction(() =>
+    api.integrations.retry(webhookId, delivery.id).then(() => toast(t('webhookPage.tryingAgain'))),
+  );
   if (delivery.status === 'delivered' || delivery.tries === 0 || delivery.type === WEBHOOK_TEST) return null;
   return (
-    <SmallButton icon={mdiRefresh} aria-label={`Retry ${titleOf(delivery)}`} loading={retry.busy} onClick={retry.run}>
-      Retry
+    <SmallButton
+      icon={mdiRefresh}
+      aria-label={t('webhookPage.retryNamed', { title: titleOf(delivery) })}
+      loading={retry.busy}
+      onClick={retry.run}
+    >
+      {t('common.retry')}
     </SmallButton>
   );
 }
@@ -41,7 +51,7 @@ export function Deliveries({ webhookId }: { webhookId: string }) {
 
   const columns: Column<WebhookDelivery>[] = [
     {
-      header: 'Message',
+      header: t('webhookPage.message'),
       nowrap: true,
       cell: (delivery) => (
         <>
@@ -53,20 +63,18 @@ export function Deliveries({ webhookId }: { webhookId: string }) {
       ),
     },
     {
-      header: 'Result',
+      header: t('webhookPage.result'),
       cell: (delivery) => (
         <Result delivery={delivery}>
-          {delivery.tries > 0 && delivery.nextTryAt && (
-            <>
-              Next try <Moment at={delivery.nextTryAt} />
-            </>
-          )}
+          {delivery.tries > 0 &&
+            delivery.nextTryAt &&
+            t.parts('webhookPage.nextTry', { time: <Moment key="time" at={delivery.nextTryAt} /> })}
         </Result>
       ),
     },
-    { header: 'Tries', align: 'right', nowrap: true, cell: ({ tries }) => tries },
+    { header: t('webhookPage.tries'), align: 'right', nowrap: true, cell: ({ tries }) => tries },
     {
-      header: 'Actions',
+      header: t('common.actions'),
       heading: null,
       align: 'right',
       width: 130,
@@ -74,25 +82,34 @@ export function Deliveries({ webhookId }: { webhookId: string }) {
     },
   ];
   const empty = (
-    <EmptyState icon={mdiSendOutline} title={list.params.status ? 'None like this' : 'No messages yet'}>
-      Each message is listed here for 30 days. Press Test to send one now.
+    <EmptyState
+      icon={mdiSendOutline}
+      title={list.params.status ? t('webhookPage.noMatchTitle') : t('webhookPage.emptyTitle')}
+    >
+      {t('webhookPage.emptyHint')}
     </EmptyState>
   );
 
   return (
     <>
       <FilterBar>
-        {Object.entries(FILTERS).map(([status, label]) => (
+        {FILTERS.map((status) => (
           <FilterChip
             key={status}
-            label={label}
+            label={t(`webhookPage.filter.${status}`)}
             on={list.params.status === status}
             onChange={(on) => list.set({ status: on ? status : undefined })}
           />
         ))}
       </FilterBar>
       <Card flush>
-        <PagedTable label="Messages" list={list} columns={columns} rowKey={({ id }) => id} empty={empty} />
+        <PagedTable
+          label={t('webhookPage.tableLabel')}
+          list={list}
+          columns={columns}
+          rowKey={({ id }) => id}
+          empty={empty}
+        />
       </Card>
     </>
   );

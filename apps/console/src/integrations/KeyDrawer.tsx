@@ -2,8 +2,9 @@ import { ApiKeyInput } from '@countersign/core';
 import { mdiKeyOutline } from '@mdi/js';
 import { api } from '../api';
 import { Banner } from '../ui/Banner';
-import { TextField } from '../ui/fields';
 import { FormDrawer } from '../ui/FormDrawer';
+import { TextField } from '../ui/fields';
+import { t } from '../ui/messages';
 import { useAdding } from '../ui/useAdding';
 import { useSavingForm } from '../ui/useSavingForm';
 import { showSecret } from './showSecret';
@@ -16,28 +17,31 @@ export function KeyDrawer({ onClose }: { onClose: () => void }) {
     async save(input) {
       const { key } = await add(input);
       onClose();
-      showSecret('The key is ready', {
-        label: 'API key',
+      showSecret(t('apiKeysCard.secretTitle'), {
+        label: t('apiKeysCard.secretLabel'),
         value: key,
-        advice: 'The other system sends it as a bearer token with each call. Guard it like a password.',
+        advice: t('apiKeysCard.secretAdvice'),
       });
     },
   });
 
   return (
     <FormDrawer
-      title="New API key"
-      subtitle="Give each system its own"
+      title={t('apiKeysCard.newTitle')}
+      subtitle={t('apiKeysCard.newSubtitle')}
       icon={mdiKeyOutline}
       form={form}
-      submitLabel="Create key"
+      submitLabel={t('apiKeysCard.createKey')}
       onClose={onClose}
     >
-      <TextField control={form.control} name="name" label="Name" description="The system that will use it" first />
-      <Banner>
-        It reads every request with its files, all reports and exports, and the lists of people, suppliers, cost centres
-        and rates. It changes nothing, and works until it is revoked.
-      </Banner>
+      <TextField
+        control={form.control}
+        name="name"
+        label={t('common.name')}
+        description={t('apiKeysCard.nameHint')}
+        first
+      />
+      <Banner>{t('apiKeysCard.scope')}</Banner>
     </FormDrawer>
   );
 }

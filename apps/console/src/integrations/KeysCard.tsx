@@ -5,11 +5,12 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { api } from '../api';
 import { Card } from '../ui/Card';
-import { confirm } from '../ui/confirm';
-import { formatAgo } from '../ui/format';
 import { SmallButton } from '../ui/SmallButton';
-import { EmptyState, Loaded, RowsSkeleton } from '../ui/states';
 import { Table, type Column } from '../ui/Table';
+import { confirm } from '../ui/confirm';
+import { formatAgo } from '../ui/format-ago';
+import { t } from '../ui/messages';
+import { EmptyState, Loaded, RowsSkeleton } from '../ui/states';
 import { toast } from '../ui/toast';
 import { useAction } from '../ui/useAction';
 import { KeyDrawer } from './KeyDrawer';
@@ -17,63 +18,78 @@ import { Moment, NameCell } from './parts';
 
 function RevokeButton({ id, name }: ApiKey) {
   const revoke = useAction(
-    () => api.integrations.revokeKey(id).then(() => toast(`The key for ${name} is revoked`)),
+    () => api.integrations.revokeKey(id).then(() => toast(t('apiKeysCard.revoked', { name }))),
     () =>
       confirm({
-        title: `Revoke the key for ${name}?`,
-        body: 'It stops working at once. This cannot be undone.',
-        confirmLabel: 'Revoke',
+        title: t('apiKeysCard.revokeTitle', { name }),
+        body: t('apiKeysCard.revokeBody'),
+        confirmLabel: t('apiKeysCard.revoke'),
         destructive: true,
       }),
   );
   return (
-    <SmallButton icon={mdiCancel} color="red" aria-label={`Revoke ${name}`} loading={revoke.busy} onClick={revoke.run}>
-      Revoke
+    <SmallButton
+      icon={mdiCancel}
+      color="red"
+      aria-label={t('apiKeysCard.revokeNamed', { name })}
+      loading={revoke.busy}
+      onClick={revoke.run}
+    >
+      {t('apiKeysCard.revoke')}
     </SmallButton>
   );
 }
 
 function ResumeButton({ id, name }: ApiKey) {
   const resume = useAction(
-    () => api.integrations.resumeKey(id).then(() => toast(`The key for ${name} works again`)),
+    () => api.integrations.resumeKey(id).then(() => toast(t('apiKeysCard.resumed', { name }))),
     () =>
       confirm({
-        title: `Resume the key for ${name}?`,
-        body: 'A restore paused it. If it was revoked after the backup was taken, revoke it again instead.',
-        confirmLabel: 'Resume',
+        title: t('apiKeysCard.resumeTitle', { name }),
+        body: t('apiKeysCard.resumeBody'),
+        confirmLabel: t('apiKeysCard.resume'),
       }),
   );
   return (
-    <SmallButton icon={mdiPlay} aria-label={`Resume ${name}`} loading={resume.busy} onClick={resume.run}>
-      Resume
+    <SmallButton
+      icon={mdiPlay}
+      aria-label={t('apiKeysCard.resumeNamed', { name })}
+      loading={resume.busy}
+      onClick={resume.run}
+    >
+      {t('apiKeysCard.resume')}
     </SmallButton>
   );
 }
 
-const COLUMNS: Column<ApiKey>[] = [
+const keyColumns = (): Column<ApiKey>[] => [
   {
-    header: 'Name',
+    header: t('common.name'),
     cell: ({ name, ending, paused }) => (
       <NameCell icon={mdiKeyOutline} name={name} paused={paused}>
-        Ends in {ending}
+        {t('apiKeysCard.endsIn', { ending })}
       </NameCell>
     ),
   },
   {
-    header: 'Created',
+    header: t('apiKeysCard.created'),
     nowrap: true,
     cell: ({ createdAt, createdBy }) => (
       <>
         <Moment at={createdAt} />
         <Text size="xs" c="dimmed">
-          by {createdBy.name}
+          {t('apiKeysCard.createdBy', { name: createdBy.name })}
         </Text>
       </>
     ),
   },
-  { header: 'Last used', nowrap: true, cell: ({ lastUsedAt }) => (lastUsedAt ? formatAgo(lastUsedAt) : 'Never') },
   {
-    header: 'Actions',
+    header: t('apiKeysCard.lastUsed'),
+    nowrap: true,
+    cell: ({ lastUsedAt }) => (lastUsedAt ? formatAgo(lastUsedAt) : t('apiKeysCard.never')),
+  },
+  {
+    header: t('common.actions'),
     heading: null,
     align: 'right',
     cell: (key) => (
@@ -90,19 +106,19 @@ export function KeysCard() {
   const [adding, setAdding] = useState(false);
   const add = (
     <SmallButton icon={mdiPlus} onClick={() => setAdding(true)}>
-      New key
+      {t('apiKeysCard.newKey')}
     </SmallButton>
   );
 
   return (
-    <Card title="API keys" aside={add} flush>
+    <Card title={t('apiKeysCard.title')} aside={add} flush>
       <Loaded query={keys} skeleton={<RowsSkeleton rows={2} />}>
         {({ items }) =>
           items.length > 0 ? (
-            <Table label="API keys" columns={COLUMNS} rows={items} rowKey={({ id }) => id} />
+            <Table label={t('apiKeysCard.title')} columns={keyColumns()} rows={items} rowKey={({ id }) => id} />
           ) : (
-            <EmptyState icon={mdiKeyOutline} title="No API keys yet">
-              With a key, another system can read requests, reports and exports. It can change nothing.
+            <EmptyState icon={mdiKeyOutline} title={t('apiKeysCard.emptyTitle')}>
+              {t('apiKeysCard.emptyHint')}
             </EmptyState>
           )
         }

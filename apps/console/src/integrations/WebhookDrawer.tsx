@@ -2,8 +2,9 @@ import { WebhookInput } from '@countersign/core';
 import { mdiWebhook } from '@mdi/js';
 import { api } from '../api';
 import { Banner } from '../ui/Banner';
-import { TextField } from '../ui/fields';
 import { FormDrawer } from '../ui/FormDrawer';
+import { TextField } from '../ui/fields';
+import { t } from '../ui/messages';
 import { useAdding } from '../ui/useAdding';
 import { useSavingForm } from '../ui/useSavingForm';
 import { showSecret } from './showSecret';
@@ -16,28 +17,25 @@ export function WebhookDrawer({ onClose }: { onClose: () => void }) {
     async save(input) {
       const { secret } = await add(input);
       onClose();
-      showSecret('The webhook is added', {
-        label: 'Signing secret',
+      showSecret(t('webhooksCard.secretTitle'), {
+        label: t('webhooksCard.secretLabel'),
         value: secret,
-        advice: 'Give this secret to the receiver, which checks each message’s signature with it. Then press Test.',
+        advice: t('webhooksCard.secretAdvice'),
       });
     },
   });
 
   return (
     <FormDrawer
-      title="New webhook"
-      subtitle="Tells another system what happens"
+      title={t('webhooksCard.newWebhook')}
+      subtitle={t('webhooksCard.newSubtitle')}
       icon={mdiWebhook}
       form={form}
-      submitLabel="Add webhook"
+      submitLabel={t('webhooksCard.addWebhook')}
       onClose={onClose}
     >
-      <TextField control={form.control} name="url" label="Receiver’s address" placeholder="https://" first />
-      <Banner>
-        It is sent a request, with its lines, supplier, invoices and payments, whenever one is submitted, approved,
-        rejected, cancelled, delivered, paid or closed.
-      </Banner>
+      <TextField control={form.control} name="url" label={t('webhooksCard.url')} placeholder="https://" first />
+      <Banner>{t('webhooksCard.scope')}</Banner>
     </FormDrawer>
   );
 }

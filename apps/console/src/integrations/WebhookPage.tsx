@@ -4,11 +4,11 @@ import { mdiTrashCanOutline } from '@mdi/js';
 import { Navigate, useParams } from 'react-router';
 import { api } from '../api';
 import { Banner } from '../ui/Banner';
-import { confirm } from '../ui/confirm';
-import { formatCount } from '../ui/format';
 import { Icon } from '../ui/Icon';
 import { PageHeader } from '../ui/PageHeader';
 import { SmallButton } from '../ui/SmallButton';
+import { confirm } from '../ui/confirm';
+import { t } from '../ui/messages';
 import { Loaded, PageSkeleton } from '../ui/states';
 import { toast } from '../ui/toast';
 import { useAction } from '../ui/useAction';
@@ -19,24 +19,28 @@ function Details({ webhook }: { webhook: Webhook }) {
   const { id, url, paused, undelivered } = webhook;
   const [test, retry] = [useTest(webhook), useRetryAll(webhook)];
   const remove = useAction(
-    () => api.integrations.deleteWebhook(id).then(() => toast('The webhook is deleted')),
+    () => api.integrations.deleteWebhook(id).then(() => toast(t('webhookPage.deleted'))),
     () =>
       confirm({
-        title: 'Delete this webhook?',
-        body: `Nothing more is sent to ${hostOf(webhook)}, not even what is still undelivered. This cannot be undone.`,
-        confirmLabel: 'Delete',
+        title: t('webhookPage.deleteTitle'),
+        body: t('webhookPage.deleteBody', { host: hostOf(webhook) }),
+        confirmLabel: t('webhookPage.delete'),
         destructive: true,
       }),
   );
   const retryAll = (
     <SmallButton icon={retry.icon} loading={retry.busy} onClick={retry.run}>
-      Retry all
+      {t('webhookPage.retryAll')}
     </SmallButton>
   );
 
   return (
     <>
-      <PageHeader title="Webhook" subtitle={url} back={{ to: '/integrations', label: 'All integrations' }}>
+      <PageHeader
+        title={t('webhookPage.title')}
+        subtitle={url}
+        back={{ to: '/integrations', label: t('webhookPage.allIntegrations') }}
+      >
         <Button
           variant="outline"
           color="red"
@@ -44,21 +48,20 @@ function Details({ webhook }: { webhook: Webhook }) {
           loading={remove.busy}
           onClick={remove.run}
         >
-          Delete
+          {t('webhookPage.delete')}
         </Button>
         <Button leftSection={<Icon path={test.icon} />} loading={test.busy} onClick={test.run}>
-          Test
+          {t('webhookPage.test')}
         </Button>
       </PageHeader>
       {paused && (
         <Banner tone="amber" action={<ResumeButton webhook={webhook} />}>
-          A restore paused this webhook. Its messages wait until you resume it.
+          {t('webhookPage.paused')}
         </Banner>
       )}
       {!paused && undelivered > 0 && (
         <Banner tone="amber" action={retryAll}>
-          {formatCount(undelivered, 'message is', 'messages are')} undelivered. Each is tried for a day, and after that
-          only when you retry it.
+          {t('webhookPage.undelivered', { count: undelivered })}
         </Banner>
       )}
       <Deliveries webhookId={id} />

@@ -4,13 +4,14 @@ import { mdiPlus, mdiWebhook } from '@mdi/js';
 import { useState } from 'react';
 import { useNavigate } from 'react-router';
 import { Card } from '../ui/Card';
-import { formatAgo, formatDecimal } from '../ui/format';
 import { SmallButton } from '../ui/SmallButton';
-import { EmptyState, Loaded, RowsSkeleton } from '../ui/states';
 import { Table, type Column } from '../ui/Table';
+import { formatAgo } from '../ui/format-ago';
+import { t } from '../ui/messages';
+import { EmptyState, Loaded, RowsSkeleton } from '../ui/states';
+import { WebhookDrawer } from './WebhookDrawer';
 import { NameCell } from './parts';
 import { hostOf, Result, ResumeButton, useRetryAll, useTest, useWebhooks } from './webhook-parts';
-import { WebhookDrawer } from './WebhookDrawer';
 
 function Actions({ webhook }: { webhook: Webhook }) {
   const [test, retry, host] = [useTest(webhook), useRetryAll(webhook), hostOf(webhook)];
@@ -18,20 +19,30 @@ function Actions({ webhook }: { webhook: Webhook }) {
     <Group gap={8} justify="end" wrap="nowrap">
       {webhook.paused && <ResumeButton webhook={webhook} />}
       {!webhook.paused && webhook.undelivered > 0 && (
-        <SmallButton icon={retry.icon} aria-label={`Retry ${host}`} loading={retry.busy} onClick={retry.run}>
-          Retry
+        <SmallButton
+          icon={retry.icon}
+          aria-label={t('webhooksCard.retryNamed', { host })}
+          loading={retry.busy}
+          onClick={retry.run}
+        >
+          {t('common.retry')}
         </SmallButton>
       )}
-      <SmallButton icon={test.icon} aria-label={`Test ${host}`} loading={test.busy} onClick={test.run}>
-        Test
+      <SmallButton
+        icon={test.icon}
+        aria-label={t('webhooksCard.testNamed', { host })}
+        loading={test.busy}
+        onClick={test.run}
+      >
+        {t('webhooksCard.test')}
       </SmallButton>
     </Group>
   );
 }
 
-const COLUMNS: Column<Webhook>[] = [
+const webhookColumns = (): Column<Webhook>[] => [
   {
-    header: 'Receiver',
+    header: t('webhooksCard.receiver'),
     cell: (webhook) => (
       <NameCell icon={mdiWebhook} name={hostOf(webhook)} paused={webhook.paused}>
         {new URL(webhook.url).pathname}
@@ -39,19 +50,19 @@ const COLUMNS: Column<Webhook>[] = [
     ),
   },
   {
-    header: 'Last result',
+    header: t('webhooksCard.lastResult'),
     width: '45%',
     cell: ({ latest, undelivered }) =>
       latest?.lastTriedAt ? (
         <Result delivery={latest}>
           {formatAgo(latest.lastTriedAt)}
-          {undelivered > 0 && <b> · {formatDecimal(undelivered)} undelivered</b>}
+          {undelivered > 0 && <b> · {t('webhooksCard.undelivered', { count: undelivered })}</b>}
         </Result>
       ) : (
-        'None yet'
+        t('webhooksCard.noneYet')
       ),
   },
-  { header: 'Actions', heading: null, align: 'right', cell: (webhook) => <Actions webhook={webhook} /> },
+  { header: t('common.actions'), heading: null, align: 'right', cell: (webhook) => <Actions webhook={webhook} /> },
 ];
 
 export function WebhooksCard() {
@@ -60,28 +71,28 @@ export function WebhooksCard() {
   const [adding, setAdding] = useState(false);
   const add = (
     <SmallButton icon={mdiPlus} onClick={() => setAdding(true)}>
-      New webhook
+      {t('webhooksCard.newWebhook')}
     </SmallButton>
   );
 
   return (
-    <Card title="Webhooks" aside={add} flush>
+    <Card title={t('webhooksCard.title')} aside={add} flush>
       <Loaded query={webhooks} skeleton={<RowsSkeleton rows={2} />}>
         {({ items }) =>
           items.length > 0 ? (
             <Table
-              label="Webhooks"
-              columns={COLUMNS}
+              label={t('webhooksCard.title')}
+              columns={webhookColumns()}
               rows={items}
               rowKey={({ id }) => id}
               open={{
-                label: (webhook) => `Results of ${hostOf(webhook)}`,
+                label: (webhook) => t('webhooksCard.resultsOf', { host: hostOf(webhook) }),
                 run: ({ id }) => navigate(`/integrations/webhooks/${id}`),
               }}
             />
           ) : (
-            <EmptyState icon={mdiWebhook} title="No webhooks yet">
-              A webhook tells another system the moment a request is approved, delivered or paid.
+            <EmptyState icon={mdiWebhook} title={t('webhooksCard.emptyTitle')}>
+              {t('webhooksCard.emptyHint')}
             </EmptyState>
           )
         }

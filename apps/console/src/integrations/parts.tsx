@@ -2,9 +2,10 @@ import { Box, Group, Text } from '@mantine/core';
 import { mdiPause } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { useMe } from '../session/me';
+import { IconDisc } from '../ui/IconDisc';
 import { Badge } from '../ui/badges';
 import { formatMoment } from '../ui/format';
-import { IconDisc } from '../ui/IconDisc';
+import { t } from '../ui/messages';
 
 interface NameCellProps {
   icon: string;
@@ -20,7 +21,7 @@ export function NameCell({ icon, name, paused, children }: NameCellProps) {
       <Box miw={120} style={{ overflowWrap: 'anywhere' }}>
         <Group gap={8}>
           <b>{name}</b>
-          {paused && <Badge label="Paused" tone="amber" icon={mdiPause} />}
+          {paused && <Badge label={t('integrationsPage.paused')} tone="amber" icon={mdiPause} />}
         </Group>
         <Text size="xs" c="dimmed" lineClamp={1}>
           {children}

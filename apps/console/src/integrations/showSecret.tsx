@@ -4,6 +4,7 @@ import { modals } from '@mantine/modals';
 import { mdiCheck, mdiContentCopy } from '@mdi/js';
 import { Banner } from '../ui/Banner';
 import { Icon } from '../ui/Icon';
+import { t } from '../ui/messages';
 
 interface Secret {
   label: string;
@@ -21,21 +22,21 @@ function ShownOnce({ label, value, advice }: Secret) {
         label={label}
         value={value}
         readOnly
-        error={error && 'The browser did not allow copying. Select the text and copy it yourself'}
+        error={error && t('secretDialog.copyFailed')}
         styles={{ input: { fontFamily: 'var(--mantine-font-family-monospace)', fontSize: 13 } }}
         onFocus={({ target }) => target.select()}
       />
-      <Banner tone="amber">Copy it now. It is not shown again.</Banner>
+      <Banner tone="amber">{t('secretDialog.shownOnce')}</Banner>
       <Group grow gap={8}>
         <Button variant="default" onClick={() => modals.closeAll()}>
-          Done
+          {t('secretDialog.done')}
         </Button>
         <Button
           data-autofocus
           leftSection={<Icon path={copied ? mdiCheck : mdiContentCopy} />}
           onClick={() => copy(value)}
         >
-          {copied ? 'Copied' : 'Copy'}
+          {copied ? t('secretDialog.copied') : t('secretDialog.copy')}
         </Button>
       </Group>
     </Stack>

@@ -4,13 +4,14 @@ import { mdiAlertCircleOutline, mdiCheck, mdiClockOutline, mdiPlay, mdiRefresh, 
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { api } from '../api';
+import { SmallButton } from '../ui/SmallButton';
 import { Badge } from '../ui/badges';
 import { confirm } from '../ui/confirm';
-import { SmallButton } from '../ui/SmallButton';
+import { t } from '../ui/messages';
 import { toast } from '../ui/toast';
 import { useAction } from '../ui/useAction';
 
-/** Messages go out in the background, so what shows them keeps looking. */
+/** Messages are sent in the background, so the pages that show them poll. */
 export const REFRESH_MS = 3000;
 
 export const useWebhooks = () =>
@@ -21,50 +22,56 @@ export const hostOf = ({ url }: Webhook) => new URL(url).host;
 export function useTest({ id }: Webhook) {
   const test = useAction(async () => {
     const { status, result } = await api.integrations.testWebhook(id);
-    if (status !== 'delivered') throw new Error(`The test failed. ${result ?? ''}`);
-    toast('The test message was delivered');
+    if (status !== 'delivered') throw new Error(t('webhookPage.testFailed', { result: result ?? '' }));
+    toast(t('webhookPage.testDelivered'));
   });
   return { ...test, icon: mdiSendOutline };
 }
 
 export function useRetryAll({ id }: Webhook) {
-  const retry = useAction(() => api.integrations.retryAll(id).then(() => toast('Trying again')));
+  const retry = useAction(() => api.integrations.retryAll(id).then(() => toast(t('webhookPage.tryingAgain'))));
   return { ...retry, icon: mdiRefresh };
 }
 
 export function ResumeButton({ webhook }: { webhook: Webhook }) {
   const host = hostOf(webhook);
   const resume = useAction(
-    () => api.integrations.resumeWebhook(webhook.id).then(() => toast(`Messages go to ${host} again`)),
+    () => api.integrations.resumeWebhook(webhook.id).then(() => toast(t('webhookPage.resumed', { host }))),
     () =>
       confirm({
-        title: `Resume sending to ${host}?`,
-        body: 'The messages that have waited since the restore are sent too. If this webhook was deleted after the backup was taken, delete it again instead.',
-        confirmLabel: 'Resume',
+        title: t('webhookPage.resumeTitle', { host }),
+        body: t('webhookPage.resumeBody'),
+        confirmLabel: t('webhookPage.resume'),
       }),
   );
   return (
-    <SmallButton icon={mdiPlay} aria-label={`Resume ${host}`} loading={resume.busy} onClick={resume.run}>
-      Resume
+    <SmallButton
+      icon={mdiPlay}
+      aria-label={t('webhookPage.resumeNamed', { host })}
+      loading={resume.busy}
+      onClick={resume.run}
+    >
+      {t('webhookPage.resume')}
     </SmallButton>
   );
 }
 
-const MARKS = {
-  delivered: { label: 'Delivered', tone: 'green', icon: mdiCheck },
-  waiting: { label: 'Will retry', tone: 'amber', icon: mdiRefresh },
-  failed: { label: 'Failed', tone: 'red', icon: mdiAlertCircleOutline },
-  untried: { label: 'Queued', tone: 'grey', icon: mdiClockOutline },
+const BADGE_STYLES = {
+  delivered: { tone: 'green', icon: mdiCheck },
+  waiting: { tone: 'amber', icon: mdiRefresh },
+  failed: { tone: 'red', icon: mdiAlertCircleOutline },
+  untried: { tone: 'grey', icon: mdiClockOutline },
 } as const;
 
 export function Result({ delivery, children }: { delivery: WebhookDelivery; children?: ReactNode }) {
+  const status = delivery.tries === 0 ? 'untried' : delivery.status;
   return (
     <Group gap={10} wrap="nowrap">
       <Group w={96} flex="none">
-        <Badge {...MARKS[delivery.tries === 0 ? 'untried' : delivery.status]} />
+        <Badge label={t(`webhookPage.badge.${status}`)} {...BADGE_STYLES[status]} />
       </Group>
       <div style={{ minWidth: 180 }}>
-        {delivery.result ?? 'Not sent yet'}
+        {delivery.result ?? t('webhookPage.notSentYet')}
         <Text size="xs" c="dimmed">
           {children}
         </Text>

@@ -6,10 +6,11 @@ import type { z } from 'zod';
 import { api } from '../api';
 import { HistoryLink } from '../company/list-parts';
 import { useMe } from '../session/me';
+import { FormDrawer } from '../ui/FormDrawer';
 import { confirm } from '../ui/confirm';
 import { CURRENCY_OPTIONS, NumberField, SelectField } from '../ui/fields';
-import { formatAgo } from '../ui/format';
-import { FormDrawer } from '../ui/FormDrawer';
+import { formatAgo } from '../ui/format-ago';
+import { t } from '../ui/messages';
 import { toast } from '../ui/toast';
 import { toned } from '../ui/tones';
 import { useSavingForm } from '../ui/useSavingForm';
@@ -35,25 +36,25 @@ function BothWays({ own, quote, label }: { own: string; quote: Quote; label?: st
   );
 }
 
-/** Asks before a large move, and before "Add rate" overwrites a rate that the person may not know of. */
+/** Asks before a large change, and before "Add rate" overwrites a rate that the person may not know of. */
 function confirmChange(own: string, from: Quote, to: Quote, { adding }: { adding: boolean }) {
   const jumps = isRateJump(from.rate, to.rate);
   const replaces = adding && from.rate !== to.rate;
   if (!jumps && !replaces) return Promise.resolve(true);
   return confirm({
     title: replaces
-      ? `Replace the rate for ${to.currency}?`
-      : `Change ${to.currency} by more than ${RATE_JUMP_PERCENT}%?`,
-    confirmLabel: replaces ? 'Replace it' : 'Save this rate',
+      ? t('rateDrawer.replaceTitle', { currency: to.currency })
+      : t('rateDrawer.largeChangeTitle', { currency: to.currency, percent: RATE_JUMP_PERCENT }),
+    confirmLabel: replaces ? t('rateDrawer.replaceConfirm') : t('rateDrawer.largeChangeConfirm'),
     body: (
       <Stack gap={8}>
         <Text mb={8}>
-          {replaces && `${to.currency} already has a rate. `}
-          {jumps && 'Check that the new one is the right way round. '}
-          Approval limits follow the change at once.
+          {replaces && <>{t('rateDrawer.alreadyHasRate', { currency: to.currency })} </>}
+          {jumps && <>{t('rateDrawer.checkDirection')} </>}
+          {t('rateDrawer.affectsLimits')}
         </Text>
-        <BothWays own={own} quote={from} label="Until now" />
-        <BothWays own={own} quote={to} label="From now on" />
+        <BothWays own={own} quote={from} label={t('rateDrawer.untilNow')} />
+        <BothWays own={own} quote={to} label={t('rateDrawer.fromNowOn')} />
       </Stack>
     ),
   });
@@ -75,7 +76,7 @@ export function RateDrawer({ opened, onClose }: { opened: ExchangeRate | undefin
       const former = stored ?? (await loadRate(quote.currency));
       if (former && !(await confirmChange(own, former, quote, { adding: !stored }))) return;
       await api.exchangeRates.set(quote.currency, { rate: quote.rate, replaces: former?.rate ?? null });
-      toast(`The rate for ${quote.currency} is saved`);
+      toast(t('rateDrawer.saved', { currency: quote.currency }));
       onClose();
     },
     reload: stored && (() => catchUp(stored.currency, loadRate(stored.currency))),
@@ -86,26 +87,36 @@ export function RateDrawer({ opened, onClose }: { opened: ExchangeRate | undefin
 
   return (
     <FormDrawer
-      title={stored ? currencyName(stored.currency) : 'New exchange rate'}
-      subtitle={stored ? `Updated ${formatAgo(stored.updatedAt)}` : `Against ${own}`}
+      title={stored ? currencyName(stored.currency) : t('rateDrawer.newTitle')}
+      subtitle={
+        stored
+          ? t('rateDrawer.updated', { ago: formatAgo(stored.updatedAt) })
+          : t('rateDrawer.newSubtitle', { currency: own })
+      }
       icon={mdiSwapHorizontal}
       form={form}
-      submitLabel="Save rate"
+      submitLabel={t('rateDrawer.submit')}
       onClose={onClose}
     >
       {!stored && (
         <SelectField
           control={control}
           name="currency"
-          label="Currency"
+          label={t('common.currency')}
           options={CURRENCY_OPTIONS.filter(({ value }) => value !== own)}
-          // Another currency would leave behind the rate that may have been saved.
+          // The rate may already be saved under this currency, so a retry must use the same one.
           disabled={form.inDoubt}
           searchable
           first
         />
       )}
-      <NumberField control={control} name="rate" label={`1 ${own} buys`} unit={typed.currency} first />
+      <NumberField
+        control={control}
+        name="rate"
+        label={t('rateDrawer.rate', { currency: own })}
+        unit={typed.currency}
+        first
+      />
       <div aria-live="polite">{quote && <BothWays own={own} quote={quote} />}</div>
       {stored && <RemoveRate currency={stored.currency} onRemoved={onClose} />}
       {stored && <HistoryLink subjectId={stored.currency} />}

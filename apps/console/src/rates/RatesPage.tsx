@@ -5,14 +5,15 @@ import { useState } from 'react';
 import { api } from '../api';
 import { ListActions, NothingMatches } from '../company/list-parts';
 import { useMe } from '../session/me';
-import { Badge } from '../ui/badges';
 import { Card } from '../ui/Card';
+import { PageHeader } from '../ui/PageHeader';
+import { PagedTable } from '../ui/PagedTable';
+import type { Column } from '../ui/Table';
+import { Badge } from '../ui/badges';
 import { FilterBar, SearchBox } from '../ui/filters';
 import { formatMoment } from '../ui/format';
-import { PagedTable } from '../ui/PagedTable';
-import { PageHeader } from '../ui/PageHeader';
+import { t } from '../ui/messages';
 import { EmptyState } from '../ui/states';
-import type { Column } from '../ui/Table';
 import { usePagedList } from '../ui/usePagedList';
 import { RateDrawer } from './RateDrawer';
 import { bothWays, currencyName } from './wording';
@@ -29,7 +30,7 @@ export function RatesPage() {
 
   const columns: Column<ExchangeRate>[] = [
     {
-      header: 'Currency',
+      header: t('common.currency'),
       sort: 'currency',
       cell: ({ currency }) => (
         <>
@@ -40,42 +41,50 @@ export function RatesPage() {
         </>
       ),
     },
-    { header: 'Rate', sort: 'rate', nowrap: true, cell: (rate) => <b>{bothWays(own, rate).forth}</b> },
-    { header: 'The other way round', nowrap: true, cell: (rate) => bothWays(own, rate).back },
+    { header: t('ratesPage.rate'), sort: 'rate', nowrap: true, cell: (rate) => <b>{bothWays(own, rate).forth}</b> },
+    { header: t('ratesPage.inverse'), nowrap: true, cell: (rate) => bothWays(own, rate).back },
     {
-      header: 'Updated',
+      header: t('ratesPage.updated'),
       sort: 'updatedAt',
       cell: ({ updatedAt }) => (
         <Group gap={8}>
           {formatMoment(updatedAt, timeZone)}
           {isOldRate(Date.parse(updatedAt), list.query.dataUpdatedAt) && (
-            <Badge tone="amber" icon={mdiAlertOutline} label={`Over ${OLD_RATE_DAYS} days old`} />
+            <Badge tone="amber" icon={mdiAlertOutline} label={t('ratesPage.old', { days: OLD_RATE_DAYS })} />
           )}
         </Group>
       ),
     },
   ];
   const noRates = (
-    <EmptyState icon={mdiSwapHorizontal} title="No exchange rates yet">
-      An offer that is not in {own} needs a rate before it can be held against an approval limit.
+    <EmptyState icon={mdiSwapHorizontal} title={t('ratesPage.emptyTitle')}>
+      {t('ratesPage.emptyHint', { currency: own })}
     </EmptyState>
   );
 
   return (
     <>
-      <PageHeader title="Exchange rates" subtitle={`Against ${own}, for limits and budgets`}>
-        <ListActions kind="exchange-rates" filters={list.params} addLabel="Add rate" onAdd={() => setEditing({})} />
+      <PageHeader title={t('ratesPage.title')} subtitle={t('ratesPage.subtitle', { currency: own })}>
+        <ListActions
+          kind="exchange-rates"
+          filters={list.params}
+          addLabel={t('ratesPage.addRate')}
+          onAdd={() => setEditing({})}
+        />
       </PageHeader>
       <FilterBar>
-        <SearchBox placeholder="Currency code or name" value={list.params.q} onChange={(q) => list.set({ q })} />
+        <SearchBox placeholder={t('ratesPage.searchHint')} value={list.params.q} onChange={(q) => list.set({ q })} />
       </FilterBar>
       <Card flush>
         <PagedTable
-          label="Exchange rates"
+          label={t('ratesPage.title')}
           list={list}
           columns={columns}
           rowKey={({ currency }) => currency}
-          open={{ label: ({ currency }) => `Edit ${currency}`, run: (rate) => setEditing({ rate }) }}
+          open={{
+            label: ({ currency }) => t('common.editNamed', { name: currency }),
+            run: (rate) => setEditing({ rate }),
+          }}
           isSelected={({ currency }) => currency === editing?.rate?.currency}
           empty={list.params.q ? <NothingMatches /> : noRates}
         />

@@ -1,17 +1,18 @@
 import type { Day, PeriodQuery } from '@countersign/core';
 import { useRef, useState } from 'react';
+import { t } from '../ui/messages';
 import classes from './DayFilter.module.css';
 
 interface Props {
   label: string;
   value: Day | undefined;
-  /** Typing passes through days that are not meant. One that does not fit waits until the field is left. */
+  /** Typing a date passes through other dates. One that fails this check is applied only when the field is left. */
   fits?: (day: Day) => boolean;
   onChange: (day: Day | undefined) => void;
 }
 
 export function DayFilter({ label, value = '', fits = () => true, onChange }: Props) {
-  // A date that is half typed leads until it is whole.
+  // A half-typed date is kept here until it is complete.
   const [typed, setTyped] = useState<string>();
   const byKeyboard = useRef(false);
 
@@ -48,18 +49,18 @@ export function DayFilter({ label, value = '', fits = () => true, onChange }: Pr
 
 const inOrder = (from: Day | undefined, to: Day | undefined) => !from || !to || from <= to;
 
-/** A day that is chosen beyond the other end clears that end. */
+/** Choosing a start after the end clears the end, and the other way round. */
 export function DayRange({ from, to, onChange }: PeriodQuery & { onChange: (period: PeriodQuery) => void }) {
   return (
     <>
       <DayFilter
-        label="From"
+        label={t('filters.from')}
         value={from}
         fits={(day) => inOrder(day, to)}
         onChange={(day) => onChange({ from: day, to: inOrder(day, to) ? to : undefined })}
       />
       <DayFilter
-        label="To"
+        label={t('filters.to')}
         value={to}
         fits={(day) => inOrder(from, day)}
         onChange={(day) => onChange({ from: inOrder(from, day) ? from : undefined, to: day })}

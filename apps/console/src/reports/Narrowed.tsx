@@ -3,14 +3,15 @@ import { mdiClose } from '@mdi/js';
 import { useQuery } from '@tanstack/react-query';
 import { api } from '../api';
 import { Icon } from '../ui/Icon';
+import { t } from '../ui/messages';
 
-/** A filter that a link brought along. It shows while it applies, and can only be taken off. */
+/** A filter that was set by a link and has no menu of its own. Pressing it removes the filter. */
 export function Narrowed({ label, onClear }: { label: string; onClear: () => void }) {
   return (
     <Button
       size="xs"
       h={34}
-      aria-label={`Remove the filter ${label}`}
+      aria-label={t('filters.remove', { label })}
       rightSection={<Icon path={mdiClose} size={16} />}
       onClick={onClear}
     >
@@ -21,5 +22,5 @@ export function Narrowed({ label, onClear }: { label: string; onClear: () => voi
 
 export function NarrowedToSupplier({ id, onClear }: { id: string; onClear: () => void }) {
   const { data } = useQuery({ queryKey: ['supplier', id], queryFn: () => api.suppliers.get(id) });
-  return <Narrowed label={data?.name ?? 'Supplier'} onClear={onClear} />;
+  return <Narrowed label={data?.name ?? t('common.supplier')} onClear={onClear} />;
 }

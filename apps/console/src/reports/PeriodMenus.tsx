@@ -13,8 +13,9 @@ import { mdiCalendarMonthOutline, mdiCheck, mdiChevronDown } from '@mdi/js';
 import { useQuery } from '@tanstack/react-query';
 import { api } from '../api';
 import { useMe } from '../session/me';
-import { FilterMenu } from '../ui/filters';
 import { Icon } from '../ui/Icon';
+import { FilterMenu } from '../ui/filters';
+import { t } from '../ui/messages';
 import { DayRange } from './DayFilter';
 
 const EARLIER_YEARS = 5;
@@ -30,7 +31,8 @@ export function YearMenu({ year, onChange }: YearQuery & { onChange: (query: Yea
   const chosen = year ?? thisYear;
   const years = Array.from({ length: 1 + EARLIER_YEARS }, (_, back) => thisYear - back);
 
-  const nameOf = (each: number) => (each === thisYear ? 'This year' : financialYearName(financialYear(calendar, each)));
+  const nameOf = (each: number) =>
+    each === thisYear ? t('filters.thisYear') : financialYearName(financialYear(calendar, each));
   return (
     <Menu position="bottom-end" withinPortal={false} withInitialFocusPlaceholder={false}>
       <Menu.Target>
@@ -57,30 +59,31 @@ export function YearMenu({ year, onChange }: YearQuery & { onChange: (query: Yea
   );
 }
 
-/** The usual periods by name, and any other by its days. */
+/** A menu of the usual periods, and two date fields for any other. */
 export function PeriodMenu({ from, to, onChange }: PeriodQuery & { onChange: (period: PeriodQuery) => void }) {
   const calendar = useCalendar();
   const thisYear = financialYear(calendar);
   const monthsAgo = (months: number) => addMonths(monthOf(calendar.today), -months);
   const usual = [
-    { label: 'Last year', ...financialYear(calendar, thisYear.year - 1) },
-    { label: 'This month', ...daysOfMonths(monthsAgo(0)) },
-    { label: 'Last month', ...daysOfMonths(monthsAgo(1)) },
-    { label: 'Last 12 months', ...daysOfMonths(monthsAgo(11), 12) },
+    { value: 'lastYear', label: t('filters.lastYear'), ...financialYear(calendar, thisYear.year - 1) },
+    { value: 'thisMonth', label: t('filters.thisMonth'), ...daysOfMonths(monthsAgo(0)) },
+    { value: 'lastMonth', label: t('filters.lastMonth'), ...daysOfMonths(monthsAgo(1)) },
+    { value: 'last12Months', label: t('filters.last12Months'), ...daysOfMonths(monthsAgo(11), 12) },
   ];
+  const custom = { value: 'custom', label: t('filters.chosenDays'), from, to };
   const isChosen = (period: PeriodQuery) => period.from === from && period.to === to;
-  const periods = (from ?? to) && !usual.some(isChosen) ? [...usual, { label: 'Chosen days', from, to }] : usual;
+  const periods = (from ?? to) && !usual.some(isChosen) ? [...usual, custom] : usual;
 
-  function choose(label: string | undefined) {
-    const period = periods.find((each) => each.label === label);
+  function choose(value: string | undefined) {
+    const period = periods.find((each) => each.value === value);
     onChange({ from: period?.from, to: period?.to });
   }
   return (
     <>
       <FilterMenu
-        anyLabel="This year"
-        options={periods.map(({ label }) => ({ label, value: label }))}
-        value={periods.find(isChosen)?.label}
+        anyLabel={t('filters.thisYear')}
+        options={periods}
+        value={periods.find(isChosen)?.value}
         onChange={choose}
       />
       <DayRange {...reportPeriod(calendar, { from, to })} onChange={onChange} />

@@ -1,21 +1,21 @@
 import { caseless, STAGES, STATUSES, TIMED_STAGES, type RequestFilter } from '@countersign/core';
 import { api } from '../api';
-import { STAGE_MARKS, STATUS_MARKS } from '../ui/badges';
 import { FilterBar, FilterMenu, SearchBox } from '../ui/filters';
+import { t } from '../ui/messages';
 import type { ParamChanges } from '../ui/useUrlParams';
 import { DayRange } from './DayFilter';
 import { Narrowed, NarrowedToSupplier } from './Narrowed';
 import { useReport } from './useReport';
 
-const STATUS_OPTIONS = [
-  { value: 'open', label: 'Open' },
-  ...STATUSES.map((value) => ({ value, label: STATUS_MARKS[value].label })),
+const statusOptions = () => [
+  { value: 'open', label: t('requestsPage.open') },
+  ...STATUSES.map((value) => ({ value, label: t(`statusBadge.${value}`) })),
 ];
-const STAGE_OPTIONS = STAGES.map((value) => ({ value, label: STAGE_MARKS[value].label }));
-const DATE_OPTIONS = [
-  { value: 'approved', label: 'Given final approval' },
-  { value: 'late', label: 'Delivery overdue' },
-  ...TIMED_STAGES.map((value) => ({ value, label: `Moved on from ${STAGE_MARKS[value].label}` })),
+const stageOptions = () => STAGES.map((value) => ({ value, label: t(`stage.${value}`) }));
+const dateOptions = () => [
+  { value: 'approved', label: t('requestsPage.givenFinalApproval') },
+  { value: 'late', label: t('requestsPage.deliveryOverdue') },
+  ...TIMED_STAGES.map((value) => ({ value, label: t('requestsPage.movedOnFrom', { stage: t(`stage.${value}`) }) })),
 ];
 
 interface ChoiceProps {
@@ -37,27 +37,27 @@ export function RequestFilters({ filter, set }: { filter: RequestFilter; set: (c
   return (
     <>
       <FilterBar>
-        <SearchBox placeholder="Number, title, requester or supplier" value={filter.q} onChange={(q) => set({ q })} />
+        <SearchBox placeholder={t('requestsPage.searchHint')} value={filter.q} onChange={(q) => set({ q })} />
         <FilterMenu
-          anyLabel="Any status"
-          options={STATUS_OPTIONS}
+          anyLabel={t('requestsPage.anyStatus')}
+          options={statusOptions()}
           value={filter.status}
           onChange={(status) => set({ status })}
         />
         <FilterMenu
-          anyLabel="Any stage"
-          options={STAGE_OPTIONS}
+          anyLabel={t('requestsPage.anyStage')}
+          options={stageOptions()}
           value={filter.stage}
           onChange={(stage) => set({ stage })}
         />
         <ChoiceMenu
-          anyLabel="Any cost centre"
+          anyLabel={t('requestsPage.anyCostCentre')}
           choices={choices?.costCentres}
           value={filter.costCentre}
           onChange={(costCentre) => set({ costCentre })}
         />
         <ChoiceMenu
-          anyLabel="Any department"
+          anyLabel={t('requestsPage.anyDepartment')}
           choices={choices?.departments}
           value={filter.department}
           onChange={(department) => set({ department, noDepartment: undefined })}
@@ -65,8 +65,8 @@ export function RequestFilters({ filter, set }: { filter: RequestFilter; set: (c
       </FilterBar>
       <FilterBar>
         <FilterMenu
-          anyLabel="Submitted"
-          options={DATE_OPTIONS}
+          anyLabel={t('requestsPage.submitted')}
+          options={dateOptions()}
           value={filter.dated}
           onChange={(dated) => set({ dated })}
         />
@@ -74,9 +74,14 @@ export function RequestFilters({ filter, set }: { filter: RequestFilter; set: (c
         {filter.supplierId && (
           <NarrowedToSupplier id={filter.supplierId} onClear={() => set({ supplierId: undefined })} />
         )}
-        {filter.noDepartment && <Narrowed label="No department" onClear={() => set({ noDepartment: undefined })} />}
+        {filter.noDepartment && (
+          <Narrowed label={t('common.noDepartment')} onClear={() => set({ noDepartment: undefined })} />
+        )}
         {filter.unrated && (
-          <Narrowed label={`No rate for ${filter.unrated}`} onClear={() => set({ unrated: undefined })} />
+          <Narrowed
+            label={t('requestsPage.noRateFor', { currency: filter.unrated })}
+            onClear={() => set({ unrated: undefined })}
+          />
         )}
       </FilterBar>
     </>

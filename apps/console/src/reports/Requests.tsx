@@ -5,49 +5,48 @@ import { Link, useLocation } from 'react-router';
 import { api } from '../api';
 import { ExportButton } from '../spreadsheets/ExportButton';
 import { Card } from '../ui/Card';
-import { formatCount, formatDay } from '../ui/format';
-import { PagedTable } from '../ui/PagedTable';
 import { PageHeader } from '../ui/PageHeader';
-import { EmptyState } from '../ui/states';
+import { PagedTable } from '../ui/PagedTable';
 import type { Column } from '../ui/Table';
+import { formatDay } from '../ui/format';
+import { t } from '../ui/messages';
+import { EmptyState } from '../ui/states';
 import { usePagedList } from '../ui/usePagedList';
-import { OPENS_REQUESTS, REQUEST_COLUMNS, RequestLink, TwoLines } from './request-columns';
 import { RequestFilters } from './RequestFilters';
+import { OPENS_REQUESTS, requestColumns, RequestLink, TwoLines } from './request-columns';
 import { useMoney } from './wording';
 
-const { number, title, requester, costCentre, supplier, stage, total } = REQUEST_COLUMNS;
-const numberAndDay: Column<ReportedRequest> = {
-  ...number,
-  cell: (request) => <TwoLines main={<RequestLink request={request} />} below={formatDay(request.submittedOn)} />,
-};
+function NoMatch() {
+  return (
+    <EmptyState
+      icon={mdiMagnify}
+      title={t('requestsPage.noMatchTitle')}
+      action={
+        <Button component={Link} to="/requests" variant="outline">
+          {t('requestsPage.clearTheFilters')}
+        </Button>
+      }
+    >
+      {t('requestsPage.noMatchHint')}
+    </EmptyState>
+  );
+}
 
-const noMatch = (
-  <EmptyState
-    icon={mdiMagnify}
-    title="No request matches"
-    action={
-      <Button component={Link} to="/requests" variant="outline">
-        Clear the filters
-      </Button>
-    }
-  >
-    Try other words, or fewer filters.
-  </EmptyState>
-);
-
-const noneYet = (
-  <EmptyState
-    icon={mdiClipboardTextOutline}
-    title="No requests yet"
-    action={
-      <Button component="a" href="/app/" variant="outline">
-        Open the app
-      </Button>
-    }
-  >
-    People raise requests in the app. Those that you may see are listed here.
-  </EmptyState>
-);
+function NoRequests() {
+  return (
+    <EmptyState
+      icon={mdiClipboardTextOutline}
+      title={t('requestsPage.emptyTitle')}
+      action={
+        <Button component="a" href="/app/" variant="outline">
+          {t('common.openApp')}
+        </Button>
+      }
+    >
+      {t('requestsPage.emptyHint')}
+    </EmptyState>
+  );
+}
 
 export function Requests() {
   const money = useMoney();
@@ -59,8 +58,13 @@ export function Requests() {
     fetch: api.reports.requests,
   });
   const sums = list.query.data;
+  const { number, title, requester, costCentre, supplier, stage, total } = requestColumns();
+  const numberAndDay: Column<ReportedRequest> = {
+    ...number,
+    cell: (request) => <TwoLines main={<RequestLink request={request} />} below={formatDay(request.submittedOn)} />,
+  };
   const saving: Column<ReportedRequest> = {
-    header: 'Saving',
+    header: t('requestsPage.saving'),
     sort: 'saving',
     align: 'right',
     cell: (row) => money.exact(row.saving),
@@ -73,10 +77,14 @@ export function Requests() {
   return (
     <>
       <PageHeader
-        title="Requests"
+        title={t('requestsPage.title')}
         subtitle={
           sums &&
-          `${formatCount(sums.total, 'request')} · ${money.whole(sums.spent)} spent · ${money.whole(sums.committed)} committed`
+          t('requestsPage.totals', {
+            count: sums.total,
+            spent: money.whole(sums.spent),
+            committed: money.whole(sums.committed),
+          })
         }
       >
         <ExportButton name="requests" filters={list.params} variant="filled" />
@@ -84,10 +92,10 @@ export function Requests() {
       <RequestFilters filter={list.params} set={list.set} />
       <Card flush>
         <PagedTable
-          label="Requests"
+          label={t('requestsPage.title')}
           list={list}
           columns={columns}
-          empty={filtered ? noMatch : noneYet}
+          empty={filtered ? <NoMatch /> : <NoRequests />}
           {...OPENS_REQUESTS}
         />
       </Card>

@@ -4,12 +4,11 @@ import { mdiClipboardTextOutline } from '@mdi/js';
 import { api } from '../api';
 import { Card } from '../ui/Card';
 import { PagedTable } from '../ui/PagedTable';
+import { t } from '../ui/messages';
 import { EmptyState } from '../ui/states';
 import { usePagedList } from '../ui/usePagedList';
-import { OPENS_REQUESTS, REQUEST_COLUMNS } from './request-columns';
+import { OPENS_REQUESTS, requestColumns } from './request-columns';
 import { useMoney } from './wording';
-
-const { number, title, requester, approvedOn, stage, total } = REQUEST_COLUMNS;
 
 export function SupplierPurchases({ supplierId }: { supplierId: string }) {
   const money = useMoney();
@@ -20,20 +19,21 @@ export function SupplierPurchases({ supplierId }: { supplierId: string }) {
     fetch: api.reports.requests,
   });
   const sums = list.query.data;
+  const { number, title, requester, approvedOn, stage, total } = requestColumns();
   const aside = sums && sums.total > 0 && (
     <Text fz={13} c="dimmed">
-      {money.whole(sums.spent)} spent · {money.whole(sums.committed)} committed
+      {t('supplierPage.purchaseTotals', { spent: money.whole(sums.spent), committed: money.whole(sums.committed) })}
     </Text>
   );
   const empty = (
-    <EmptyState icon={mdiClipboardTextOutline} title="No purchases yet">
-      A purchase is listed here once this supplier’s offer has had final approval.
+    <EmptyState icon={mdiClipboardTextOutline} title={t('supplierPage.noPurchasesTitle')}>
+      {t('supplierPage.noPurchasesHint')}
     </EmptyState>
   );
   return (
-    <Card flush title="Purchases" aside={aside}>
+    <Card flush title={t('supplierPage.purchases')} aside={aside}>
       <PagedTable
-        label="Purchases"
+        label={t('supplierPage.purchases')}
         list={list}
         columns={[number, title, requester, approvedOn, stage, total]}
         empty={empty}

@@ -3,18 +3,18 @@ import { Anchor } from '@mantine/core';
 import { Link } from 'react-router';
 import { Banner } from '../ui/Banner';
 import { formatMoney } from '../ui/format';
+import { t } from '../ui/messages';
 import { requestsLink } from './links';
-import { formatList } from './wording';
 
 function NotCounted({ currency, amounts }: { currency: string; amounts: string }) {
   const link = (
     <Anchor component={Link} to={requestsLink({ unrated: currency })} c="inherit" fz="inherit" underline="always">
-      See the requests
+      {t('common.seeRequests')}
     </Anchor>
   );
   return (
     <Banner tone="amber" action={link}>
-      Not counted until {currency} has an exchange rate: <b>{amounts}</b>.
+      {t.parts('missingRate.notCounted', { amounts: <b key="amounts">{amounts}</b> }, { currency })}
     </Banner>
   );
 }
@@ -27,9 +27,9 @@ export function Unrated({ amounts }: { amounts: Amount[] }) {
 
 export function UnratedInBudget({ budget }: { budget: Budget }) {
   return budget.unrated.map(({ currency, ...parts }) => {
-    const amounts = Object.entries(parts)
-      .filter(([, amount]) => Number(amount) !== 0)
-      .map(([part, amount]) => `${formatMoney({ amount, currency })} ${part}`);
-    return <NotCounted key={currency} currency={currency} amounts={formatList(amounts)} />;
+    const items = (['spent', 'committed', 'pending'] as const)
+      .filter((part) => Number(parts[part]) !== 0)
+      .map((part) => t(`missingRate.${part}`, { amount: { amount: parts[part], currency } }));
+    return <NotCounted key={currency} currency={currency} amounts={t('common.andList', { items })} />;
   });
 }

@@ -1,9 +1,10 @@
 import { isStopped, type ReportedRequest } from '@countersign/core';
 import { Anchor, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
+import type { Column } from '../ui/Table';
 import { StageBadge, StatusBadge } from '../ui/badges';
 import { formatDay, formatMoney, NOTHING } from '../ui/format';
-import type { Column } from '../ui/Table';
+import { t } from '../ui/messages';
 import { requestAddress } from './links';
 
 type Identified = Pick<ReportedRequest, 'id' | 'number'>;
@@ -31,39 +32,50 @@ export function TwoLines({ main, below }: { main: ReactNode; below: ReactNode })
 export const OPENS_REQUESTS = {
   rowKey: ({ id }: Identified) => id,
   open: {
-    label: ({ number }: Identified) => `Open ${number}`,
+    label: ({ number }: Identified) => t('common.openNamed', { name: number }),
     run: (request: Identified) => location.assign(requestAddress(request)),
   },
 };
 
 const dayOrNothing = (day: string | null) => (day ? formatDay(day) : NOTHING);
 
-export const REQUEST_COLUMNS = {
-  number: { header: 'Number', sort: 'number', cell: (request) => <RequestLink request={request} /> },
-  title: { header: 'Title', sort: 'title', cell: ({ title }) => <b>{title}</b> },
-  requester: {
-    header: 'Requester',
-    sort: 'requester',
-    cell: ({ requester, department }) => <TwoLines main={requester.name} below={department} />,
-  },
-  costCentre: { header: 'Cost centre', sort: 'costCentre', minor: true, cell: ({ costCentre }) => costCentre },
-  supplier: { header: 'Supplier', sort: 'supplier', cell: ({ supplier }) => supplier?.name ?? NOTHING },
-  stage: {
-    header: 'Stage',
-    sort: 'stage',
-    cell: (request) =>
-      isStopped(request) ? <StatusBadge status={request.status} /> : <StageBadge stage={request.stage} />,
-  },
-  approvedOn: {
-    header: 'Approved',
-    sort: 'approvedOn',
-    minor: true,
-    nowrap: true,
-    cell: ({ approvedOn }) => dayOrNothing(approvedOn),
-  },
-  dueOn: { header: 'Due', sort: 'dueOn', nowrap: true, cell: ({ dueOn }) => dayOrNothing(dueOn) },
-  total: { header: 'Total', sort: 'total', align: 'right', cell: ({ total }) => <b>{formatMoney(total)}</b> },
-} satisfies Record<string, Column<ReportedRequest>>;
+export const requestColumns = () =>
+  ({
+    number: { header: t('requestColumn.number'), sort: 'number', cell: (request) => <RequestLink request={request} /> },
+    title: { header: t('requestColumn.title'), sort: 'title', cell: ({ title }) => <b>{title}</b> },
+    requester: {
+      header: t('requestColumn.requester'),
+      sort: 'requester',
+      cell: ({ requester, department }) => <TwoLines main={requester.name} below={department} />,
+    },
+    costCentre: {
+      header: t('common.costCentre'),
+      sort: 'costCentre',
+      minor: true,
+      cell: ({ costCentre }) => costCentre,
+    },
+    supplier: { header: t('common.supplier'), sort: 'supplier', cell: ({ supplier }) => supplier?.name ?? NOTHING },
+    stage: {
+      header: t('requestColumn.stage'),
+      sort: 'stage',
+      cell: (request) =>
+        isStopped(request) ? <StatusBadge status={request.status} /> : <StageBadge stage={request.stage} />,
+    },
+    approvedOn: {
+      header: t('requestColumn.approved'),
+      sort: 'approvedOn',
+      minor: true,
+      nowrap: true,
+      cell: ({ approvedOn }) => dayOrNothing(approvedOn),
+    },
+    dueOn: { header: t('requestColumn.due'), sort: 'dueOn', nowrap: true, cell: ({ dueOn }) => dayOrNothing(dueOn) },
+    total: {
+      header: t('requestColumn.total'),
+      sort: 'total',
+      align: 'right',
+      cell: ({ total }) => <b>{formatMoney(total)}</b>,
+    },
+  }) satisfies Record<string, Column<ReportedRequest>>;
 
 export const unsortable = (column: Column<ReportedRequest>): Column<ReportedRequest> => ({
   ...column,

@@ -15,13 +15,12 @@ import { Person } from '../ui/Person';
 import { SmallButton } from '../ui/SmallButton';
 import type { Column } from '../ui/Table';
 import { Badge } from '../ui/badges';
-import { formatCount, formatDay } from '../ui/format';
+import { formatDay } from '../ui/format';
 import { t } from '../ui/messages';
 import { EmptyState } from '../ui/states';
 import { toast } from '../ui/toast';
 import { useAction } from '../ui/useAction';
-import { REQUEST_COLUMNS, TwoLines, unsortable } from './request-columns';
-import { formatList } from './wording';
+import { requestColumns, TwoLines, unsortable } from './request-columns';
 
 const MOST_NAMES = 3;
 
@@ -31,7 +30,7 @@ function WhoHasIt({ requester, waitingFor: { people, roles, stuck, away } }: Wai
   if (!first)
     return (
       <span title={stuck ?? undefined}>
-        <Badge tone="red" icon={mdiAlertOutline} label="Nobody" />
+        <Badge tone="red" icon={mdiAlertOutline} label={t('waitingReport.nobody')} />
       </span>
     );
   const names = people.length > 1 ? `${t(actorLabel(first))} +${people.length - 1}` : t(actorLabel(first));
@@ -42,7 +41,11 @@ function WhoHasIt({ requester, waitingFor: { people, roles, stuck, away } }: Wai
         <div>
           <TwoLines
             main={away?.name ?? names}
-            below={away ? `Away until ${formatDay(away.until)}` : 'Needs an administrator'}
+            below={
+              away
+                ? t('waitingReport.awayUntil', { day: formatDay(away.until) })
+                : t('waitingReport.needsAnAdministrator')
+            }
           />
         </div>
       </Group>
@@ -51,10 +54,13 @@ function WhoHasIt({ requester, waitingFor: { people, roles, stuck, away } }: Wai
   const withRequester = people.some(({ id }) => id === requester.id);
   const holders = new Set<Role>(withRequester ? ['requester', ...roles] : roles);
   return (
-    <Group gap={10} wrap="nowrap" title={formatList(people.map((actor) => t(actorLabel(actor))))}>
+    <Group gap={10} wrap="nowrap" title={t('common.andList', { items: people.map(actorLabel) })}>
       <IconDisc icon={mdiAccountMultipleOutline} tone="violet" size={32} />
       <div>
-        <TwoLines main={[...holders].map((role) => t(`role.${role}`)).join(', ')} below={names} />
+        <TwoLines
+          main={t('common.commaList', { items: [...holders].map((role) => t(`role.${role}`)) })}
+          below={names}
+        />
       </div>
     </Group>
   );
@@ -64,46 +70,51 @@ function RemindButton({ request }: { request: WaitingRequest }) {
   const me = useMe();
   const remind = useAction(async () => {
     const names = (await api.reports.remind(request.id)).people.map(({ name }) => name);
-    if (names.length === 0) toast('They were already reminded in the last 24 hours');
-    else toast(`Reminded ${names.length > MOST_NAMES ? `${names.length} people` : formatList(names)}`);
+    if (names.length === 0) toast(t('waitingReport.alreadyReminded'));
+    else if (names.length > MOST_NAMES) toast(t('waitingReport.remindedCount', { count: names.length }));
+    else toast(t('waitingReport.remindedNames', { names }));
   });
   if (request.waitingFor.people.every(({ id }) => id === me.id)) return null;
-  if (request.reminded) return <Badge tone="grey" icon={mdiCheck} label="Reminded" />;
+  if (request.reminded) return <Badge tone="grey" icon={mdiCheck} label={t('waitingReport.reminded')} />;
   return (
     <SmallButton
-      aria-label={`Remind about ${request.number}`}
+      aria-label={t('waitingReport.remindAbout', { number: request.number })}
       icon={mdiBellOutline}
       loading={remind.busy}
       onClick={remind.run}
     >
-      Remind
+      {t('waitingReport.remind')}
     </SmallButton>
   );
 }
 
-const { number, title, stage, total } = REQUEST_COLUMNS;
+export function waitingColumns(): Column<WaitingRequest>[] {
+  const { number, title, stage, total } = requestColumns();
+  return [
+    ...[number, title].map(unsortable),
+    { ...unsortable(stage), minor: true },
+    { header: t('waitingReport.whoHasIt'), cell: (request) => <WhoHasIt {...request} /> },
+    {
+      header: t('waitingReport.waitingFor'),
+      nowrap: true,
+      cell: ({ daysWaiting }) =>
+        daysWaiting > 0 ? t('reportsPage.days', { count: daysWaiting }) : t('waitingReport.underADay'),
+    },
+    { ...unsortable(total), minor: true },
+    {
+      header: t('waitingReport.remind'),
+      heading: null,
+      align: 'right',
+      width: 140,
+      cell: (request) => <RemindButton request={request} />,
+    },
+  ];
+}
 
-export const WAITING_COLUMNS: Column<WaitingRequest>[] = [
-  ...[number, title].map(unsortable),
-  { ...unsortable(stage), minor: true },
-  { header: 'Who has it', cell: (request) => <WhoHasIt {...request} /> },
-  {
-    header: 'For',
-    nowrap: true,
-    cell: ({ daysWaiting }) => (daysWaiting > 0 ? formatCount(daysWaiting, 'day') : 'Under a day'),
-  },
-  { ...unsortable(total), minor: true },
-  {
-    header: 'Remind',
-    heading: null,
-    align: 'right',
-    width: 140,
-    cell: (request) => <RemindButton request={request} />,
-  },
-];
-
-export const nothingWaits = (
-  <EmptyState icon={mdiCheckAll} title="Nothing is waiting">
-    Requests that wait for someone are listed here, the oldest first.
-  </EmptyState>
-);
+export function NothingWaiting() {
+  return (
+    <EmptyState icon={mdiCheckAll} title={t('waitingReport.emptyTitle')}>
+      {t('waitingReport.emptyHint')}
+    </EmptyState>
+  );
+}

@@ -1,16 +1,16 @@
 import type { Amount, Day, Decimal, Month, Period } from '@countersign/core';
 import { useMe } from '../session/me';
-import { formatDecimal, formatMoney, NOTHING } from '../ui/format';
+import { formatMoney, NOTHING } from '../ui/format';
+import { t } from '../ui/messages';
 
 const dates = (options: Intl.DateTimeFormatOptions) =>
   new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' });
 const longDays = dates({ dateStyle: 'long' });
 const months = dates({ month: 'short', year: 'numeric' });
-const lists = new Intl.ListFormat('en-GB');
 
 export const formatMonth = (month: Month) => months.format(Date.parse(month));
 
-/** A period that is still running is named up to today. */
+/** A period that has not ended yet is shown as ending today. */
 export const formatPeriod = ({ from, to }: Period, today: Day) =>
   longDays.formatRange(Date.parse(from), Date.parse(from <= today && today < to ? today : to));
 
@@ -18,17 +18,15 @@ export const formatTenths = (value: number) => value.toLocaleString(undefined, {
 
 export const formatShare = (share: number) => share.toLocaleString(undefined, { style: 'percent' });
 
-export const formatList = (words: string[]) => lists.format(words);
-
 const MOST_NAMED = 5;
 
-/** "A, B, C, D, E and 495 more". */
-export function formatFirstFew(words: string[]): string {
-  const more = words.length - MOST_NAMED;
-  return formatList(more > 1 ? [...words.slice(0, MOST_NAMED), `${formatDecimal(more)} more`] : words);
+/** Shortens a long list, so that it reads "A, B, C, D, E and 495 more". */
+export function firstFew(items: string[]): string[] {
+  const count = items.length - MOST_NAMED;
+  return count > 1 ? [...items.slice(0, MOST_NAMED), t('common.more', { count })] : items;
 }
 
-export const formatAmounts = (amounts: Amount[]) => formatList(amounts.map(formatMoney));
+export const formatAmounts = (amounts: Amount[]) => t('common.andList', { items: amounts.map(formatMoney) });
 
 /** Amounts in the company's currency: exact in tables, whole in headlines, and short above a chart's columns. */
 export function useMoney() {

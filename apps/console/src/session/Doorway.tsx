@@ -2,16 +2,17 @@ import { Box, Text, Title } from '@mantine/core';
 import { useDocumentTitle } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { Logo } from '../ui/Logo';
+import { t } from '../ui/messages';
 import classes from './Doorway.module.css';
 
-/** The frame of the pages that come before the console itself. It matches the server's sign-in page, which follows it. */
+/** The layout of the pages that are shown before sign-in. It matches the server's own sign-in page. */
 export function Doorway({ title, lead, children }: { title: string; lead?: ReactNode; children?: ReactNode }) {
-  useDocumentTitle(`${title} · Countersign`);
+  useDocumentTitle(t('common.documentTitle', { title }));
   return (
     <div className={classes.doorway}>
       <header className={classes.brand}>
         <Logo size={72} />
-        Countersign
+        {t('common.productName')}
       </header>
       <main className={classes.sheet}>
         <Box ta="center">

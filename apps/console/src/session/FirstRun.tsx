@@ -4,20 +4,21 @@ import { useQuery } from '@tanstack/react-query';
 import { Link, Navigate, useLocation } from 'react-router';
 import { api, queryClient } from '../api';
 import { timeZoneOptions } from '../company/options';
-import { CURRENCY_OPTIONS, SelectField, TextField } from '../ui/fields';
 import { FormProblem } from '../ui/FormProblem';
+import { CURRENCY_OPTIONS, SelectField, TextField } from '../ui/fields';
+import { t } from '../ui/messages';
 import { useSavingForm } from '../ui/useSavingForm';
 import { Doorway } from './Doorway';
 import { installationQuery, sessionQuery } from './me';
 
 const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
 
-/** The form's answer was lost, or someone else was first. */
+/** Shown if the company was created but the answer was lost, or if someone else created it first. */
 function AlreadySetUp({ company }: { company: string }) {
   return (
-    <Doorway title={`${company} is set up`} lead="Its administrator can now sign in.">
+    <Doorway title={t('setupPage.doneTitle', { company })} lead={t('setupPage.doneLead')}>
       <Button component={Link} to="/" replace size="md">
-        Continue
+        {t('setupPage.continue')}
       </Button>
     </Doorway>
   );
@@ -37,38 +38,38 @@ export function FirstRun() {
   if (!secret || company) return <Navigate to="/" replace />;
 
   return (
-    <Doorway title="Name your company" lead="You become its first administrator, and are signed in at once.">
+    <Doorway title={t('setupPage.title')} lead={t('setupPage.lead')}>
       <form noValidate onSubmit={submit}>
         <Stack gap={12}>
           <FormProblem problem={problem} />
-          <TextField control={control} name="company" label="Company name" />
+          <TextField control={control} name="company" label={t('setupPage.companyName')} />
           <SimpleGrid cols={{ base: 1, xs: 2 }} spacing={8}>
             <SelectField
               control={control}
               name="currency"
-              label="Currency"
-              description="It cannot be changed later."
+              label={t('common.currency')}
+              description={t('setupPage.currencyHint')}
               options={CURRENCY_OPTIONS}
               searchable
             />
             <SelectField
               control={control}
               name="timeZone"
-              label="Time zone"
+              label={t('common.timeZone')}
               options={timeZoneOptions(timeZone)}
               searchable
             />
           </SimpleGrid>
-          <TextField control={control} name="adminName" label="Your name" />
+          <TextField control={control} name="adminName" label={t('setupPage.yourName')} />
           <TextField
             control={control}
             name="adminEmail"
-            label="Your e-mail address"
+            label={t('setupPage.yourEmailAddress')}
             type="email"
-            description="Your sign-in codes will go here."
+            description={t('setupPage.emailHint')}
           />
           <Button type="submit" size="md" mt={8} loading={busy}>
-            Create the company
+            {t('setupPage.submit')}
           </Button>
         </Stack>
       </form>

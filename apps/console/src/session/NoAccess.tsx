@@ -1,4 +1,5 @@
 import { Button } from '@mantine/core';
+import { t } from '../ui/messages';
 import { Doorway } from './Doorway';
 import { useMe } from './me';
 import { useSignOut } from './useSignOut';
@@ -7,15 +8,12 @@ export function NoAccess() {
   const { name } = useMe();
   const signOut = useSignOut();
   return (
-    <Doorway
-      title="Your work is in the app"
-      lead={`You are signed in as ${name}. This console is for buyers, final approvers, finance and administrators. Your requests and approvals are in the app.`}
-    >
+    <Doorway title={t('noAccessPage.title')} lead={t('noAccessPage.lead', { name })}>
       <Button component="a" href="/app/" size="md">
-        Open the app
+        {t('common.openApp')}
       </Button>
       <Button variant="default" size="md" loading={signOut.busy} onClick={signOut.run}>
-        Sign out
+        {t('common.signOut')}
       </Button>
     </Doorway>
   );

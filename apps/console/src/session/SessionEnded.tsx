@@ -1,6 +1,7 @@
 import { Button, Group, Modal } from '@mantine/core';
 import { useEffect } from 'react';
 import { forgetSession } from '../api';
+import { t } from '../ui/messages';
 import { Doorway } from './Doorway';
 import { signInInNewTab } from './hand-off';
 import { useMe } from './me';
@@ -10,19 +11,19 @@ export function SessionEnded() {
   return (
     <Modal
       opened
-      title="Your session has ended"
+      title={t('sessionEnded.title')}
       size={480}
       zIndex={1000}
       overlayProps={{ bg: 'var(--cs-page)' }}
       onClose={() => undefined}
     >
-      Your unsaved work is kept here. Sign in again as {useMe().email}, in the tab that opens, and carry on.
+      {t('sessionEnded.body', { email: useMe().email })}
       <Group grow gap={8} mt={24}>
         <Button variant="default" onClick={forgetSession}>
-          Discard my work
+          {t('sessionEnded.discard')}
         </Button>
         <Button data-autofocus onClick={signInInNewTab}>
-          Sign in again
+          {t('sessionEnded.signInAgain')}
         </Button>
       </Group>
     </Modal>
@@ -32,5 +33,5 @@ export function SessionEnded() {
 export function SignedInAgain() {
   // A browser may refuse this, after a visit to the company's sign-in provider.
   useEffect(() => close(), []);
-  return <Doorway title="You are signed in" lead="Close this tab and carry on where you left off." />;
+  return <Doorway title={t('sessionEnded.signedInTitle')} lead={t('sessionEnded.signedInLead')} />;
 }

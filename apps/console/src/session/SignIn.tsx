@@ -14,18 +14,13 @@ export function SignIn({ failed = false }: { failed?: boolean }) {
 
   if (!installation) return error && <ErrorState error={error} onRetry={refetch} />;
   if (!installation.company) {
-    return (
-      <Doorway
-        title="Not set up yet"
-        lead="To name the company, open the link that the server printed in its terminal when it started."
-      />
-    );
+    return <Doorway title={t('signInPage.notSetUpTitle')} lead={t('signInPage.notSetUpLead')} />;
   }
   return (
-    <Doorway title={installation.company} lead="The console for purchasing reports and administration.">
+    <Doorway title={installation.company} lead={t('signInPage.lead')}>
       {failed && <Banner tone="red">{t('refusal.sign_in_failed')}</Banner>}
       <Button size="md" onClick={() => leaveForSignIn(installation.url, failed ? '/' : pathname + search)}>
-        Sign in
+        {t('signInPage.signIn')}
       </Button>
     </Doorway>
   );

@@ -2,13 +2,12 @@ import { handOffCode, signInPageUrl } from '@countersign/client';
 import { replace, type LoaderFunctionArgs } from 'react-router';
 import { z } from 'zod';
 import { api, queryClient, randomText, refreshAll } from '../api';
+import { t } from '../ui/messages';
 import { sessionQuery } from './me';
 
 const KEY = 'console-sign-in';
 
 const Departure = z.object({ state: z.string(), codeVerifier: z.string(), from: z.string() });
-
-const DEVICE = { deviceName: 'Web console', platform: 'web' };
 
 export const SIGNED_IN_AGAIN = '/signed-in-again';
 
@@ -22,12 +21,12 @@ function startAttempt(from: string): string {
 }
 
 export function leaveForSignIn(publicUrl: string, from: string): void {
-  // The attempt is kept by this origin, so it can only be finished here.
+  // The attempt is kept in this origin's storage, so sign-in must start at the address to which it returns.
   location.assign(location.origin === publicUrl ? startAttempt(from) : publicUrl + location.pathname + location.search);
 }
 
 export function signInInNewTab(): void {
-  // The new tab needs its copy of the attempt, which `noopener` would deny it.
+  // The new tab needs a copy of this tab's session storage, which it would not get with `noopener`.
   const tab = open(startAttempt(SIGNED_IN_AGAIN));
   if (tab) tab.opener = null;
   sessionStorage.removeItem(KEY);
@@ -39,7 +38,13 @@ export async function finishSignIn({ request }: LoaderFunctionArgs): Promise<Res
   sessionStorage.removeItem(KEY);
   const code = handOffCode(location.origin, request.url, departure);
   if (!code) throw new Error('The sign-in page answered another attempt');
-  const { user } = await api.sessions.open({ code, codeVerifier: departure.codeVerifier, cookie: true, ...DEVICE });
+  const { user } = await api.sessions.open({
+    code,
+    codeVerifier: departure.codeVerifier,
+    cookie: true,
+    deviceName: t('signInPage.deviceName'),
+    platform: 'web',
+  });
   queryClient.setQueryData(sessionQuery.queryKey, user);
   otherTabs.postMessage('signed in');
   return replace(departure.from);

@@ -1,6 +1,7 @@
 import { api, forgetSession, isSessionEnd } from '../api';
 import { hasTicks } from '../reports/invoices/useTicksGuard';
 import { confirm } from '../ui/confirm';
+import { t } from '../ui/messages';
 import { hasUnsavedWork } from '../ui/unsaved-work';
 import { useAction } from '../ui/useAction';
 
@@ -10,7 +11,7 @@ async function signOut() {
   } catch (failure) {
     // Only the server can end the session, and it may have done so although its answer was lost.
     const ended = await api.me().then(() => false, isSessionEnd);
-    if (!ended) throw new Error('Signing out failed, so you are still signed in. Try again.', { cause: failure });
+    if (!ended) throw new Error(t('signOut.failed'), { cause: failure });
   }
   forgetSession();
 }
@@ -18,12 +19,10 @@ async function signOut() {
 const confirmSignOut = async () =>
   !(hasUnsavedWork() || hasTicks()) ||
   confirm({
-    title: 'Sign out and discard your work?',
-    body: hasUnsavedWork()
-      ? 'What you entered on this page has not been saved.'
-      : 'You have ticked invoices in Open invoices and not yet recorded their payments.',
-    confirmLabel: 'Discard and sign out',
-    cancelLabel: 'Stay',
+    title: t('signOut.confirmTitle'),
+    body: hasUnsavedWork() ? t('signOut.unsavedForm') : t('signOut.tickedInvoices'),
+    confirmLabel: t('signOut.confirm'),
+    cancelLabel: t('signOut.stay'),
     destructive: true,
   });
 

@@ -6,6 +6,7 @@ import { useController, type Control } from 'react-hook-form';
 import type { z } from 'zod';
 import { api } from '../api';
 import { Icon } from '../ui/Icon';
+import { t } from '../ui/messages';
 
 const LARGEST = { width: 560, height: 220 };
 
@@ -42,9 +43,9 @@ export function LogoField({ control, storedId }: Props) {
 
   return (
     <Input.Wrapper
-      label="Logo"
+      label={t('settingsPage.logo')}
       labelElement="div"
-      error={unreadable ? 'This file is not a picture. Use a PNG, JPEG, WebP or SVG' : fieldState.error?.message}
+      error={unreadable ? t('settingsPage.notAPicture') : fieldState.error?.message}
     >
       <Group gap={8}>
         <Center
@@ -57,7 +58,7 @@ export function LogoField({ control, storedId }: Props) {
           bg={shown ? 'white' : 'var(--cs-field)'}
         >
           {shown ? (
-            <Image src={shown} alt="The company’s logo" h="100%" fit="contain" />
+            <Image src={shown} alt={t('settingsPage.logoAlt')} h="100%" fit="contain" />
           ) : (
             <Icon path={mdiImageOutline} size={28} colour="var(--cs-outline)" />
           )}
@@ -65,18 +66,18 @@ export function LogoField({ control, storedId }: Props) {
         <FileButton
           key={shown}
           accept="image/png,image/jpeg,image/webp,image/svg+xml"
-          inputProps={{ 'aria-label': 'Logo file' }}
+          inputProps={{ 'aria-label': t('settingsPage.logoFile') }}
           onChange={choose}
         >
           {(opener) => (
             <Button {...opener} size="xs" variant="outline">
-              {shown ? 'Replace' : 'Choose a picture'}
+              {shown ? t('settingsPage.replaceLogo') : t('settingsPage.chooseLogo')}
             </Button>
           )}
         </FileButton>
         {shown && (
           <Button size="xs" variant="subtle" color="red" onClick={() => field.onChange(null)}>
-            Remove
+            {t('settingsPage.removeLogo')}
           </Button>
         )}
       </Group>

@@ -4,6 +4,7 @@ import type { Control } from 'react-hook-form';
 import type { z } from 'zod';
 import { Card } from '../ui/Card';
 import { NumberField, TextField } from '../ui/fields';
+import { t } from '../ui/messages';
 import { PersonField } from '../users/PersonField';
 
 interface Props {
@@ -14,50 +15,50 @@ interface Props {
 export function PolicyCards({ control, currency }: Props) {
   return (
     <>
-      <Card title="Approvals">
+      <Card title={t('settingsPage.approvals')}>
         <Stack gap={12}>
           <SimpleGrid cols={{ base: 1, xs: 2 }} spacing={12}>
             <NumberField
               control={control}
               name="secondApprovalAbove"
-              label="Second signature above"
+              label={t('settingsPage.secondSignature')}
               unit={currency}
               whenEmpty={null}
-              placeholder="Never"
-              description="Larger purchases need two final approvers. Leave it empty if one is always enough."
+              placeholder={t('settingsPage.never')}
+              description={t('settingsPage.secondSignatureHint')}
             />
             <NumberField
               control={control}
               name="warnAbove"
-              label="Routine purchases up to"
+              label={t('settingsPage.warnAbove')}
               unit={currency}
-              description="Above this, approvers are warned of a single offer, or of one person in two roles."
+              description={t('settingsPage.warnAboveHint')}
             />
           </SimpleGrid>
           <PersonField
             control={control}
             name="escalateToId"
-            label="Stalled decisions go to"
-            placeholder="The administrators"
-            description={`They are told by mail when a decision has waited ${ESCALATE_AFTER_WORKING_DAYS} working days.`}
+            label={t('settingsPage.escalateTo')}
+            placeholder={t('settingsPage.escalateToDefault')}
+            description={t('settingsPage.escalateToHint', { count: ESCALATE_AFTER_WORKING_DAYS })}
             optional
           />
         </Stack>
       </Card>
-      <Card title="Orders and invoices">
+      <Card title={t('settingsPage.ordersAndInvoices')}>
         <SimpleGrid cols={{ base: 1, xs: 2 }} spacing={12}>
           <TextField
             control={control}
             name="paymentTerms"
-            label="Payment terms"
-            description="Such as “30 days net”. Purchase orders say this unless the buyer changes it."
+            label={t('settingsPage.paymentTerms')}
+            description={t('settingsPage.paymentTermsHint')}
           />
           <NumberField
             control={control}
             name="invoiceTolerancePercent"
-            label="Invoice tolerance"
+            label={t('settingsPage.invoiceTolerance')}
             unit="%"
-            description="How far invoices may exceed the value received. Approved purchases keep the tolerance that they had."
+            description={t('settingsPage.invoiceToleranceHint')}
           />
         </SimpleGrid>
       </Card>

@@ -6,6 +6,7 @@ import { MailState, TestMailButton } from '../checklist/mail';
 import { useCompany, useSummary } from '../company/queries';
 import { Card } from '../ui/Card';
 import { PageHeader } from '../ui/PageHeader';
+import { t } from '../ui/messages';
 import { Loaded } from '../ui/states';
 import { CompanyForm } from './CompanyForm';
 import { SignInCard } from './SignInCard';
@@ -17,7 +18,7 @@ export function SettingsPage() {
 
   return (
     <>
-      <PageHeader title="Settings" subtitle="Every change goes into the audit log" />
+      <PageHeader title={t('settingsPage.title')} subtitle={t('settingsPage.subtitle')} />
       <Grid>
         <Grid.Col span={{ base: 12, md: 8 }} mb={{ base: 24, md: 0 }}>
           <Loaded query={company}>
@@ -34,11 +35,11 @@ export function SettingsPage() {
           <Loaded query={summary}>
             {(loaded) => (
               <Stack>
-                <Card title="Mail" aside={<TestMailButton {...loaded.mail} />}>
+                <Card title={t('settingsPage.mail')} aside={<TestMailButton {...loaded.mail} />}>
                   <MailState {...loaded.mail} />
                 </Card>
                 <SignInCard />
-                <Card title="The app’s address">
+                <Card title={t('settingsPage.appAddress')}>
                   <AppAddress {...loaded} />
                 </Card>
               </Stack>

@@ -8,7 +8,8 @@ import { leaveForSignIn } from '../session/hand-off';
 import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
 import { confirm } from '../ui/confirm';
-import { formatAgo } from '../ui/format';
+import { formatAgo } from '../ui/format-ago';
+import { t } from '../ui/messages';
 import { Loaded, RowsSkeleton } from '../ui/states';
 import { toast } from '../ui/toast';
 import { useAction } from '../ui/useAction';
@@ -40,34 +41,36 @@ function Note({ children }: { children: ReactNode }) {
 }
 
 function LastTry({ problem, at }: SignInHealth) {
-  if (!at) return <Note>It has not been tried yet.</Note>;
-  if (!problem) return <Note>It worked {formatAgo(at)}.</Note>;
-  return (
-    <Banner tone="red">
-      It failed {formatAgo(at)}. {problem}.
-    </Banner>
-  );
+  if (!at) return <Note>{t('signInCard.untried')}</Note>;
+  if (!problem) return <Note>{t('signInCard.worked', { ago: formatAgo(at) })}</Note>;
+  return <Banner tone="red">{t('signInCard.failed', { ago: formatAgo(at), problem })}</Banner>;
 }
 
 function Contested({ id, name, at }: Provider['contested'][number]) {
   const unlink = useAction(
-    () => api.signInMethods.unlink(id).then(() => toast(`${name} can now sign in with the new account`)),
+    () => api.signInMethods.unlink(id).then(() => toast(t('signInCard.unlinked', { name }))),
     () =>
       confirm({
-        title: `Unlink ${name}’s old account?`,
-        body: 'Do this only if you know that their company account was created anew. They are signed out everywhere, and the next account that signs in with their e-mail address takes its place.',
-        confirmLabel: 'Unlink',
+        title: t('signInCard.unlinkTitle', { name }),
+        body: t('signInCard.unlinkBody'),
+        confirmLabel: t('signInCard.unlink'),
         destructive: true,
       }),
   );
   const button = (
-    <Button {...SMALL} variant="default" aria-label={`Unlink ${name}`} loading={unlink.busy} onClick={unlink.run}>
-      Unlink
+    <Button
+      {...SMALL}
+      variant="default"
+      aria-label={t('signInCard.unlinkNamed', { name })}
+      loading={unlink.busy}
+      onClick={unlink.run}
+    >
+      {t('signInCard.unlink')}
     </Button>
   );
   return (
     <Banner tone="amber" action={button}>
-      A second account with {name}’s address was refused {formatAgo(at)}.
+      {t('signInCard.secondAccount', { name, ago: formatAgo(at) })}
     </Banner>
   );
 }
@@ -76,12 +79,12 @@ function CompanySignIn(provider: Provider) {
   const { pathname } = useLocation();
   const tryIt = (
     <Button {...SMALL} onClick={() => leaveForSignIn(new URL(provider.redirectUri).origin, pathname)}>
-      Try it
+      {t('signInCard.tryIt')}
     </Button>
   );
   return (
-    <Part title="Company sign-in" action={tryIt}>
-      <Note>People sign in at {provider.issuer}, where this redirect address must be registered:</Note>
+    <Part title={t('signInCard.companySignIn')} action={tryIt}>
+      <Note>{t('signInCard.provider', { issuer: provider.issuer ?? '' })}</Note>
       <Code px={8} py={6} style={{ overflowWrap: 'anywhere', userSelect: 'all' }}>
         {provider.redirectUri}
       </Code>
@@ -95,33 +98,28 @@ function CompanySignIn(provider: Provider) {
 
 const confirmCodesOff = () =>
   confirm({
-    title: 'Switch codes off?',
-    body: (
-      <>
-        Everyone then needs a company account to sign in. Those who are signed in stay so. If company sign-in breaks,{' '}
-        <Code>countersign enable-codes</Code> on the server brings codes back.
-      </>
-    ),
-    confirmLabel: 'Switch off',
+    title: t('signInCard.codesOffTitle'),
+    body: t.parts('signInCard.codesOffBody', { command: <Code key="command">countersign enable-codes</Code> }),
+    confirmLabel: t('signInCard.codesOffConfirm'),
   });
 
 function Codes({ codeSignIn, provider }: SignInMethods) {
-  const next = codeSignIn ? 'off' : 'on';
+  const switched = codeSignIn ? t('signInCard.switchedOff') : t('signInCard.switchedOn');
   const tooEarly = codeSignIn && !provider.worksForMe;
   const flip = useAction(
-    () => api.signInMethods.update({ codeSignIn: !codeSignIn }).then(() => toast(`Codes are switched ${next}`)),
+    () => api.signInMethods.update({ codeSignIn: !codeSignIn }).then(() => toast(switched)),
     codeSignIn ? confirmCodesOff : undefined,
   );
   const button = (
     <Button {...SMALL} disabled={tooEarly} loading={flip.busy} onClick={flip.run}>
-      Switch codes {next}
+      {codeSignIn ? t('signInCard.switchOff') : t('signInCard.switchOn')}
     </Button>
   );
   return (
-    <Part title={codeSignIn ? 'Codes are on' : 'Codes are off'} action={button}>
+    <Part title={codeSignIn ? t('signInCard.codesAreOn') : t('signInCard.codesAreOff')} action={button}>
       <Note>
-        {codeSignIn ? 'People can also sign in with a code.' : 'Company sign-in is the only way in.'}
-        {tooEarly && ' You can switch that off once company sign-in has worked for you.'}
+        {codeSignIn ? t('signInCard.codesOnHint') : t('signInCard.codesOffHint')}
+        {tooEarly && <> {t('signInCard.tryProviderFirst')}</>}
       </Note>
     </Part>
   );
@@ -129,28 +127,32 @@ function Codes({ codeSignIn, provider }: SignInMethods) {
 
 function Texts(sms: SignInHealth) {
   const test = useAction(async () => {
-    if ((await api.signInMethods.sendTestText()).sms.problem) throw new Error('The test text could not be sent');
-    toast('A test text was sent to your phone');
+    if ((await api.signInMethods.sendTestText()).sms.problem) throw new Error(t('signInCard.testFailed'));
+    toast(t('signInCard.testSent'));
   });
   const button = (
     <Button {...SMALL} loading={test.busy} onClick={test.run}>
-      Send test text
+      {t('signInCard.sendTestText')}
     </Button>
   );
   return (
-    <Part title="Codes by SMS" action={button}>
-      <Note>People with a phone number get a text. When that fails, the code is mailed.</Note>
+    <Part title={t('signInCard.codesBySms')} action={button}>
+      <Note>{t('signInCard.smsHint')}</Note>
       <LastTry {...sms} />
     </Part>
   );
 }
 
+/** Names the server settings of the sign-in methods that are not set up. */
+function setupHint({ hasProvider, hasSms }: { hasProvider: boolean; hasSms: boolean }): string | undefined {
+  if (hasSms) return hasProvider ? undefined : t('signInCard.setUpProvider');
+  return hasProvider ? t('signInCard.setUpSms') : t('signInCard.setUpEither');
+}
+
 function Methods(methods: SignInMethods) {
   const { provider, sms } = methods;
   const hasSms = sms.state !== 'not_configured';
-  const unused = [!provider.issuer && 'OIDC_ISSUER for company sign-in', !hasSms && 'SMS_URL for codes by SMS'].filter(
-    Boolean,
-  );
+  const hint = setupHint({ hasProvider: Boolean(provider.issuer), hasSms });
   return (
     <Stack gap={16}>
       {provider.issuer && (
@@ -162,11 +164,7 @@ function Methods(methods: SignInMethods) {
         </>
       )}
       {hasSms && <Texts {...sms} />}
-      {methods.codeSignIn && unused.length > 0 && (
-        <Note>
-          {!hasSms && 'Codes go by mail. '}On the server, set {unused.join(', or ')}.
-        </Note>
-      )}
+      {methods.codeSignIn && hint && <Note>{hint}</Note>}
     </Stack>
   );
 }
@@ -174,7 +172,7 @@ function Methods(methods: SignInMethods) {
 export function SignInCard() {
   const methods = useQuery({ queryKey: ['sign-in-methods'], queryFn: api.signInMethods.get });
   return (
-    <Card title="Signing in">
+    <Card title={t('signInCard.title')}>
       <Loaded query={methods} skeleton={<RowsSkeleton rows={1} />}>
         {(loaded) => <Methods {...loaded} />}
       </Loaded>

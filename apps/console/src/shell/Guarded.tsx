@@ -3,21 +3,24 @@ import { mdiAlertCircleOutline, mdiLockOutline, mdiMapMarkerQuestionOutline } fr
 import { useLayoutEffect } from 'react';
 import { Link, useLocation } from 'react-router';
 import { useMe } from '../session/me';
+import { t } from '../ui/messages';
 import { rescueOpenForms } from '../ui/rescued-input';
 import { EmptyState } from '../ui/states';
 import { mayOpen, type ConsolePage } from './pages';
 
-const toOverview = (
-  <Button component={Link} to="/">
-    Go to the overview
-  </Button>
-);
+function OverviewButton() {
+  return (
+    <Button component={Link} to="/">
+      {t('errorPage.toOverview')}
+    </Button>
+  );
+}
 
 export function Guarded({ page }: { page: ConsolePage }) {
   if (!mayOpen(useMe(), page)) {
     return (
-      <EmptyState wholePage icon={mdiLockOutline} title="Your roles do not open this page" action={toOverview}>
-        Ask an administrator if you need it.
+      <EmptyState wholePage icon={mdiLockOutline} title={t('errorPage.forbiddenTitle')} action={<OverviewButton />}>
+        {t('errorPage.forbiddenHint')}
       </EmptyState>
     );
   }
@@ -26,8 +29,13 @@ export function Guarded({ page }: { page: ConsolePage }) {
 
 export function NotFound() {
   return (
-    <EmptyState wholePage icon={mdiMapMarkerQuestionOutline} title="There is no such page" action={toOverview}>
-      Check the address, or start again from the overview.
+    <EmptyState
+      wholePage
+      icon={mdiMapMarkerQuestionOutline}
+      title={t('errorPage.notFoundTitle')}
+      action={<OverviewButton />}
+    >
+      {t('errorPage.notFoundHint')}
     </EmptyState>
   );
 }
@@ -37,13 +45,12 @@ export function Crashed() {
   useLayoutEffect(() => rescueOpenForms(), []);
   const retry = (
     <Button component={Link} to={{ pathname, search, hash }} replace>
-      Try again
+      {t('common.tryAgain')}
     </Button>
   );
   return (
-    <EmptyState wholePage icon={mdiAlertCircleOutline} title="This page could not be shown" action={retry}>
-      If you were filling in a form, open it again and you will find what you typed. If the page keeps failing, reload
-      it, since Countersign may just have been updated.
+    <EmptyState wholePage icon={mdiAlertCircleOutline} title={t('errorPage.crashedTitle')} action={retry}>
+      {t('errorPage.crashedHint')}
     </EmptyState>
   );
 }

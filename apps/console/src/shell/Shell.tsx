@@ -2,15 +2,15 @@ import { REPORT_ROLES } from '@countersign/core';
 import { useQuery } from '@tanstack/react-query';
 import { Outlet, ScrollRestoration } from 'react-router';
 import { useTicksGuard } from '../reports/invoices/useTicksGuard';
-import { MeContext, sessionQuery } from '../session/me';
 import { NoAccess } from '../session/NoAccess';
 import { SessionEnded } from '../session/SessionEnded';
 import { SignIn } from '../session/SignIn';
+import { MeContext, sessionQuery } from '../session/me';
 import { ErrorState } from '../ui/states';
-import { mayOpen } from './pages';
 import { RestoreBanner } from './RestoreBanner';
 import classes from './Shell.module.css';
 import { SideBar } from './SideBar';
+import { mayOpen } from './pages';
 
 export function Shell() {
   const { data: me, error, refetch } = useQuery(sessionQuery);

@@ -34,28 +34,31 @@ export function SideBar() {
   return (
     <header className={classes.bar}>
       <a href="#content" className={classes.skip}>
-        Skip to the page
+        {t('sideBar.skip')}
       </a>
       <div className={classes.brand}>
         <Logo size={36} />
         <div className={classes.words}>
-          <b>Countersign</b>
+          <b>{t('common.productName')}</b>
           <small>{me.company.name}</small>
         </div>
       </div>
       {logoId && <img src={api.company.logoUrl(logoId)} alt="" className={classes.logo} />}
-      <nav aria-label="Console" className={classes.pages}>
-        {pages.map(({ path, entry: [label, icon] }) => (
+      <nav aria-label={t('sideBar.label')} className={classes.pages}>
+        {pages.map(({ path, entry: [title, icon] }) => (
           <NavLink key={path} to={path} end={path === '/'} className={classes.entry}>
-            <Entry icon={icon} label={label} />
+            <Entry icon={icon} label={t(title)} />
           </NavLink>
         ))}
       </nav>
       <a href="/app/" className={classes.entry}>
-        <Entry icon={mdiCellphone} label="Open the app" />
+        <Entry icon={mdiCellphone} label={t('common.openApp')} />
       </a>
       <UnstyledButton className={classes.entry} onClick={toggleColorScheme}>
-        <Entry icon={dark ? mdiWhiteBalanceSunny : mdiWeatherNight} label={dark ? 'Light theme' : 'Dark theme'} />
+        <Entry
+          icon={dark ? mdiWhiteBalanceSunny : mdiWeatherNight}
+          label={dark ? t('sideBar.lightTheme') : t('sideBar.darkTheme')}
+        />
       </UnstyledButton>
       <div className={classes.account}>
         <Avatar name={me.name} size={36} />
@@ -63,8 +66,8 @@ export function SideBar() {
           <b>{me.name}</b>
           <small>{t(`role.${me.roles.at(-1) ?? 'requester'}`)}</small>
         </div>
-        <Tooltip label="Sign out">
-          <UnstyledButton aria-label="Sign out" className={classes.disc} onClick={signOut.run}>
+        <Tooltip label={t('common.signOut')}>
+          <UnstyledButton aria-label={t('common.signOut')} className={classes.disc} onClick={signOut.run}>
             <Icon path={mdiLogout} size={22} />
           </UnstyledButton>
         </Tooltip>

@@ -1,4 +1,5 @@
 import { REPORT_ROLES, type Me, type Role } from '@countersign/core';
+import type { Message } from '@countersign/messages';
 import * as icons from '@mdi/js';
 import type { ComponentType } from 'react';
 import { AuditPage } from '../audit/AuditPage';
@@ -7,14 +8,15 @@ import { DeputiesPage } from '../deputies/DeputiesPage';
 import { IntegrationsPage } from '../integrations/IntegrationsPage';
 import { WebhookPage } from '../integrations/WebhookPage';
 import { RatesPage } from '../rates/RatesPage';
+import { Requests } from '../reports/Requests';
 import { OpenInvoices } from '../reports/invoices/OpenInvoices';
 import { Overview } from '../reports/overview/Overview';
-import { Requests } from '../reports/Requests';
 import { Reports } from '../reports/views/Reports';
 import { SettingsPage } from '../settings/SettingsPage';
 import { ImportPage } from '../spreadsheets/ImportPage';
 import { SupplierPage } from '../suppliers/SupplierPage';
 import { SuppliersPage } from '../suppliers/SuppliersPage';
+import { msg } from '../ui/messages';
 import { UsersPage } from '../users/UsersPage';
 
 export interface ConsolePage {
@@ -22,8 +24,8 @@ export interface ConsolePage {
   path: string;
   component: ComponentType;
   /** Its entry in the side bar. A page without one is reached only by links. */
-  entry?: [label: string, icon: string];
-  /** Any of these opens it. The server checks every call all the same. */
+  entry?: [title: Message, icon: string];
+  /** Any one of these roles opens the page. The server still checks every call. */
   roles: readonly Role[];
 }
 
@@ -32,25 +34,33 @@ const openTo = (roles: readonly Role[], pages: Omit<ConsolePage, 'roles'>[]) =>
 
 export const PAGES: ConsolePage[] = [
   ...openTo(REPORT_ROLES, [
-    { path: '/', component: Overview, entry: ['Overview', icons.mdiViewDashboardOutline] },
-    { path: '/requests', component: Requests, entry: ['Requests', icons.mdiClipboardTextOutline] },
-    { path: '/invoices', component: OpenInvoices, entry: ['Open invoices', icons.mdiReceiptTextOutline] },
-    { path: '/reports', component: Reports, entry: ['Reports', icons.mdiChartBoxOutline] },
+    { path: '/', component: Overview, entry: [msg('sideBar.overview'), icons.mdiViewDashboardOutline] },
+    { path: '/requests', component: Requests, entry: [msg('sideBar.requests'), icons.mdiClipboardTextOutline] },
+    { path: '/invoices', component: OpenInvoices, entry: [msg('sideBar.openInvoices'), icons.mdiReceiptTextOutline] },
+    { path: '/reports', component: Reports, entry: [msg('sideBar.reports'), icons.mdiChartBoxOutline] },
   ]),
   ...openTo(
     ['admin'],
     [
-      { path: '/users', component: UsersPage, entry: ['Users', icons.mdiAccountMultipleOutline] },
-      { path: '/deputies', component: DeputiesPage, entry: ['Deputies', icons.mdiAccountSwitchOutline] },
-      { path: '/suppliers', component: SuppliersPage, entry: ['Suppliers', icons.mdiStoreOutline] },
+      { path: '/users', component: UsersPage, entry: [msg('sideBar.users'), icons.mdiAccountMultipleOutline] },
+      { path: '/deputies', component: DeputiesPage, entry: [msg('sideBar.deputies'), icons.mdiAccountSwitchOutline] },
+      { path: '/suppliers', component: SuppliersPage, entry: [msg('sideBar.suppliers'), icons.mdiStoreOutline] },
       { path: '/suppliers/:id', component: SupplierPage },
-      { path: '/cost-centres', component: CostCentresPage, entry: ['Cost centres', icons.mdiWalletOutline] },
-      { path: '/exchange-rates', component: RatesPage, entry: ['Exchange rates', icons.mdiSwapHorizontal] },
-      { path: '/import', component: ImportPage, entry: ['Import', icons.mdiTrayArrowUp] },
-      { path: '/integrations', component: IntegrationsPage, entry: ['Integrations', icons.mdiPowerPlugOutline] },
+      {
+        path: '/cost-centres',
+        component: CostCentresPage,
+        entry: [msg('sideBar.costCentres'), icons.mdiWalletOutline],
+      },
+      { path: '/exchange-rates', component: RatesPage, entry: [msg('sideBar.exchangeRates'), icons.mdiSwapHorizontal] },
+      { path: '/import', component: ImportPage, entry: [msg('sideBar.import'), icons.mdiTrayArrowUp] },
+      {
+        path: '/integrations',
+        component: IntegrationsPage,
+        entry: [msg('sideBar.integrations'), icons.mdiPowerPlugOutline],
+      },
       { path: '/integrations/webhooks/:id', component: WebhookPage },
-      { path: '/audit', component: AuditPage, entry: ['Audit log', icons.mdiHistory] },
-      { path: '/settings', component: SettingsPage, entry: ['Settings', icons.mdiCogOutline] },
+      { path: '/audit', component: AuditPage, entry: [msg('sideBar.auditLog'), icons.mdiHistory] },
+      { path: '/settings', component: SettingsPage, entry: [msg('sideBar.settings'), icons.mdiCogOutline] },
     ],
   ),
 ];

@@ -1,11 +1,11 @@
 import { createBrowserRouter } from 'react-router';
 import { FirstRun } from '../session/FirstRun';
-import { finishSignIn, SIGNED_IN_AGAIN } from '../session/hand-off';
 import { SignedInAgain } from '../session/SessionEnded';
 import { SignIn } from '../session/SignIn';
+import { finishSignIn, SIGNED_IN_AGAIN } from '../session/hand-off';
 import { Crashed, Guarded, NotFound } from './Guarded';
-import { PAGES } from './pages';
 import { Shell } from './Shell';
+import { PAGES } from './pages';
 
 export const router = createBrowserRouter(
   [

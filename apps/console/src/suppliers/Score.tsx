@@ -1,8 +1,9 @@
 import type { Decimal } from '@countersign/core';
 import { Group, Text } from '@mantine/core';
 import { mdiStar } from '@mdi/js';
-import { DECIMAL_SEPARATOR, formatCount, NOTHING } from '../ui/format';
 import { Icon } from '../ui/Icon';
+import { DECIMAL_SEPARATOR, NOTHING } from '../ui/format';
+import { t } from '../ui/messages';
 
 export const formatScore = (score: Decimal) => score.replace('.', DECIMAL_SEPARATOR);
 
@@ -13,7 +14,7 @@ export function Score({ avgScore, evaluationCount }: { avgScore: Decimal | null;
       <Icon path={mdiStar} size={16} colour="var(--cs-ink)" />
       <b>{formatScore(avgScore)}</b>
       <Text span size="xs" c="dimmed" ml={4}>
-        {formatCount(evaluationCount, 'evaluation')}
+        {t('supplierPage.evaluations', { count: evaluationCount })}
       </Text>
     </Group>
   );

@@ -4,8 +4,9 @@ import { api } from '../api';
 import { ActiveField, HistoryLink } from '../company/list-parts';
 import { useSummary } from '../company/queries';
 import { useRecord } from '../company/useRecord';
-import { SuggestingField, TextField } from '../ui/fields';
 import { FormDrawer } from '../ui/FormDrawer';
+import { SuggestingField, TextField } from '../ui/fields';
+import { t } from '../ui/messages';
 import { useSavingForm } from '../ui/useSavingForm';
 
 export function SupplierDrawer({ opened, onClose }: { opened: Supplier | undefined; onClose: () => void }) {
@@ -27,24 +28,20 @@ export function SupplierDrawer({ opened, onClose }: { opened: Supplier | undefin
 
   return (
     <FormDrawer
-      title={supplier?.name ?? 'New supplier'}
-      subtitle={supplier ? 'Supplier' : 'Only the name is needed'}
+      title={supplier?.name ?? t('suppliersPage.newTitle')}
+      subtitle={supplier ? t('common.supplier') : t('suppliersPage.newSubtitle')}
       icon={mdiStoreOutline}
       form={form}
-      submitLabel={supplier ? 'Save changes' : 'Add supplier'}
+      submitLabel={supplier ? t('common.saveChanges') : t('suppliersPage.addSupplier')}
       onClose={onClose}
     >
-      <TextField control={control} name="name" label="Name" first />
-      <TextField control={control} name="taxNumber" label="Tax number" />
-      <SuggestingField control={control} name="category" label="Category" suggestions={categories} />
-      <TextField control={control} name="email" label="E-mail address" type="email" />
+      <TextField control={control} name="name" label={t('common.name')} first />
+      <TextField control={control} name="taxNumber" label={t('suppliersPage.taxNumber')} />
+      <SuggestingField control={control} name="category" label={t('suppliersPage.category')} suggestions={categories} />
+      <TextField control={control} name="email" label={t('common.emailAddress')} type="email" />
       {supplier && (
         <>
-          <ActiveField
-            control={control}
-            name="active"
-            description="Offers of a deactivated supplier cannot be entered, selected or approved. Approved purchases finish."
-          />
+          <ActiveField control={control} name="active" description={t('suppliersPage.activeHint')} />
           <HistoryLink subjectId={supplier.id} />
         </>
       )}

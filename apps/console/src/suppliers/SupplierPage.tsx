@@ -1,4 +1,4 @@
-import { CRITERIA, type Criterion, type Supplier } from '@countersign/core';
+import { CRITERIA, type Supplier } from '@countersign/core';
 import { Anchor, Button, Group, Progress, SimpleGrid, Skeleton, Stack, Text } from '@mantine/core';
 import { mdiPencilOutline } from '@mdi/js';
 import { useQuery } from '@tanstack/react-query';
@@ -6,27 +6,21 @@ import { useState } from 'react';
 import { useParams } from 'react-router';
 import { api } from '../api';
 import { SupplierPurchases } from '../reports/SupplierPurchases';
-import { StatusBadge } from '../ui/badges';
 import { Card } from '../ui/Card';
-import { formatCount, NOTHING } from '../ui/format';
 import { Icon } from '../ui/Icon';
 import { PageHeader } from '../ui/PageHeader';
+import { StatusBadge } from '../ui/badges';
+import { NOTHING } from '../ui/format';
+import { t } from '../ui/messages';
 import { Loaded, PageSkeleton } from '../ui/states';
 import { formatScore } from './Score';
 import { SupplierDrawer } from './SupplierDrawer';
 
 const BEST_SCORE = 5;
 
-const CRITERION_NAMES: Record<Criterion, string> = {
-  quality: 'Quality',
-  timeliness: 'Delivery time',
-  price: 'Price',
-  communication: 'Communication',
-};
-
 function Scores({ id, avgScore }: Supplier) {
   const scores = useQuery({ queryKey: ['supplier-scores', id], queryFn: () => api.suppliers.scores(id) });
-  if (avgScore === null) return <Text c="dimmed">No scores yet. A buyer gives them at the end of each purchase.</Text>;
+  if (avgScore === null) return <Text c="dimmed">{t('supplierPage.noScores')}</Text>;
 
   return (
     <Group gap={28} wrap="nowrap">
@@ -35,15 +29,21 @@ function Scores({ id, avgScore }: Supplier) {
           {formatScore(avgScore)}
         </Text>
         <Text size="xs" c="dimmed">
-          out of {BEST_SCORE}
+          {t('supplierPage.outOf', { best: BEST_SCORE })}
         </Text>
       </Stack>
       <Stack gap={8} flex={1}>
         <Loaded query={scores} skeleton={<Skeleton height={105} />}>
           {(means) =>
             CRITERIA.map((criterion) => (
-              <Group key={criterion} gap={12} wrap="nowrap" role="group" aria-label={CRITERION_NAMES[criterion]}>
-                <Text w={108}>{CRITERION_NAMES[criterion]}</Text>
+              <Group
+                key={criterion}
+                gap={12}
+                wrap="nowrap"
+                role="group"
+                aria-label={t(`supplierPage.criterion.${criterion}`)}
+              >
+                <Text w={108}>{t(`supplierPage.criterion.${criterion}`)}</Text>
                 <Progress
                   aria-hidden
                   flex={1}
@@ -65,22 +65,23 @@ function Scores({ id, avgScore }: Supplier) {
 }
 
 function Details({ active, category, taxNumber, email }: Supplier) {
-  const facts = {
-    Status: <StatusBadge status={active ? 'active' : 'deactivated'} />,
-    Category: category,
-    'Tax number': taxNumber,
-    'E-mail address': email && (
-      <Anchor href={`mailto:${email.split('@').map(encodeURIComponent).join('@')}`}>{email}</Anchor>
-    ),
-  };
+  const mailLink = email && (
+    <Anchor href={`mailto:${email.split('@').map(encodeURIComponent).join('@')}`}>{email}</Anchor>
+  );
+  const details = [
+    { label: t('common.status'), value: <StatusBadge status={active ? 'active' : 'deactivated'} /> },
+    { label: t('suppliersPage.category'), value: category },
+    { label: t('suppliersPage.taxNumber'), value: taxNumber },
+    { label: t('common.emailAddress'), value: mailLink },
+  ];
   return (
     <SimpleGrid component="dl" cols={2} m={0} style={{ overflowWrap: 'anywhere' }}>
-      {Object.entries(facts).map(([label, fact]) => (
+      {details.map(({ label, value }) => (
         <div key={label}>
           <Text component="dt" size="xs" c="dimmed" mb={2}>
             {label}
           </Text>
-          <Text component="dd">{fact || NOTHING}</Text>
+          <Text component="dd">{value || NOTHING}</Text>
         </div>
       ))}
     </SimpleGrid>
@@ -96,20 +97,24 @@ export function SupplierPage() {
     <Loaded query={query} skeleton={<PageSkeleton />}>
       {(supplier) => (
         <>
-          <PageHeader title={supplier.name} subtitle="Supplier" back={{ to: '/suppliers', label: 'All suppliers' }}>
+          <PageHeader
+            title={supplier.name}
+            subtitle={t('common.supplier')}
+            back={{ to: '/suppliers', label: t('supplierPage.allSuppliers') }}
+          >
             <Button leftSection={<Icon path={mdiPencilOutline} />} onClick={() => setEditing(true)}>
-              Edit
+              {t('common.edit')}
             </Button>
           </PageHeader>
           <SimpleGrid type="container" cols={{ base: 1, '800px': 2 }}>
-            <Card title="Details">
+            <Card title={t('supplierPage.details')}>
               <Details {...supplier} />
             </Card>
             <Card
-              title="Scores"
+              title={t('supplierPage.scores')}
               aside={
                 <Text size="xs" c="dimmed">
-                  {formatCount(supplier.evaluationCount, 'evaluation')}
+                  {t('supplierPage.evaluations', { count: supplier.evaluationCount })}
                 </Text>
               }
             >

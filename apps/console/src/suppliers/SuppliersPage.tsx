@@ -4,24 +4,25 @@ import { mdiStoreOutline } from '@mdi/js';
 import { useState } from 'react';
 import { useNavigate } from 'react-router';
 import { api } from '../api';
-import { ActiveChips, describeCounts, ListActions, NothingMatches } from '../company/list-parts';
+import { ActiveChips, ListActions, NothingMatches } from '../company/list-parts';
 import { useSummary } from '../company/queries';
-import { StatusBadge } from '../ui/badges';
 import { Card } from '../ui/Card';
+import { PageHeader } from '../ui/PageHeader';
+import { PagedTable } from '../ui/PagedTable';
+import { Person } from '../ui/Person';
+import type { Column } from '../ui/Table';
+import { StatusBadge } from '../ui/badges';
 import { FilterBar, SearchBox } from '../ui/filters';
 import { NOTHING } from '../ui/format';
-import { PagedTable } from '../ui/PagedTable';
-import { PageHeader } from '../ui/PageHeader';
-import { Person } from '../ui/Person';
+import { t } from '../ui/messages';
 import { EmptyState } from '../ui/states';
-import type { Column } from '../ui/Table';
 import { usePagedList } from '../ui/usePagedList';
 import { Score } from './Score';
 import { SupplierDrawer } from './SupplierDrawer';
 
-const COLUMNS: Column<Supplier>[] = [
+const supplierColumns = (): Column<Supplier>[] => [
   {
-    header: 'Name',
+    header: t('common.name'),
     sort: 'name',
     cell: ({ name, email, active }) => (
       <Group gap={8}>
@@ -30,16 +31,18 @@ const COLUMNS: Column<Supplier>[] = [
       </Group>
     ),
   },
-  { header: 'Category', sort: 'category', cell: ({ category }) => category || NOTHING },
-  { header: 'Tax number', cell: ({ taxNumber }) => taxNumber || NOTHING },
-  { header: 'Score', sort: 'avgScore', nowrap: true, cell: (supplier) => <Score {...supplier} /> },
+  { header: t('suppliersPage.category'), sort: 'category', cell: ({ category }) => category || NOTHING },
+  { header: t('suppliersPage.taxNumber'), cell: ({ taxNumber }) => taxNumber || NOTHING },
+  { header: t('suppliersPage.score'), sort: 'avgScore', nowrap: true, cell: (supplier) => <Score {...supplier} /> },
 ];
 
-const noSuppliers = (
-  <EmptyState icon={mdiStoreOutline} title="No suppliers yet">
-    Buyers choose from this list when they enter an offer. Import the list that you have, or add the first.
-  </EmptyState>
-);
+function NoSuppliers() {
+  return (
+    <EmptyState icon={mdiStoreOutline} title={t('suppliersPage.emptyTitle')}>
+      {t('suppliersPage.emptyHint')}
+    </EmptyState>
+  );
+}
 
 export function SuppliersPage() {
   const list = usePagedList({
@@ -54,21 +57,33 @@ export function SuppliersPage() {
 
   return (
     <>
-      <PageHeader title="Suppliers" subtitle={describeCounts(counts, 'supplier')}>
-        <ListActions kind="suppliers" filters={list.params} addLabel="Add supplier" onAdd={() => setAdding(true)} />
+      <PageHeader
+        title={t('suppliersPage.title')}
+        subtitle={counts && t('suppliersPage.counts', { count: counts.total, active: counts.active })}
+      >
+        <ListActions
+          kind="suppliers"
+          filters={list.params}
+          addLabel={t('suppliersPage.addSupplier')}
+          onAdd={() => setAdding(true)}
+        />
       </PageHeader>
       <FilterBar>
-        <SearchBox placeholder="Name, tax number or category" value={list.params.q} onChange={(q) => list.set({ q })} />
+        <SearchBox
+          placeholder={t('suppliersPage.searchHint')}
+          value={list.params.q}
+          onChange={(q) => list.set({ q })}
+        />
         <ActiveChips {...list} />
       </FilterBar>
       <Card flush>
         <PagedTable
-          label="Suppliers"
+          label={t('suppliersPage.title')}
           list={list}
-          columns={COLUMNS}
+          columns={supplierColumns()}
           rowKey={({ id }) => id}
-          open={{ label: ({ name }) => `Open ${name}`, run: ({ id }) => navigate(`/suppliers/${id}`) }}
-          empty={counts?.total === 0 ? noSuppliers : <NothingMatches />}
+          open={{ label: ({ name }) => t('common.openNamed', { name }), run: ({ id }) => navigate(`/suppliers/${id}`) }}
+          empty={counts?.total === 0 ? <NoSuppliers /> : <NothingMatches />}
         />
       </Card>
       {adding && <SupplierDrawer opened={undefined} onClose={() => setAdding(false)} />}

@@ -8,6 +8,7 @@ import classes from './FormDrawer.module.css';
 import { FormProblem } from './FormProblem';
 import { Icon } from './Icon';
 import { IconDisc } from './IconDisc';
+import { t } from './messages';
 import { confirmDiscard, useLeaveGuard } from './useLeaveGuard';
 import type { FormState } from './useSavingForm';
 
@@ -24,7 +25,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** Stays true for the rest of the event that closes a question, so that its Escape does not close the drawer too. */
+/** Whether a dialog covers the drawer. It stays true a moment longer, so that one Escape does not close both. */
 function useCovered(asking: boolean) {
   const covered = useRef(false);
   useLayoutEffect(() => {
@@ -69,7 +70,7 @@ export function FormDrawer({ title, subtitle, icon, picture, form, submitLabel, 
                 {subtitle}
               </Text>
             </Box>
-            <ActionIcon size={40} aria-label="Close" onClick={close}>
+            <ActionIcon size={40} aria-label={t('common.close')} onClick={close}>
               <Icon path={mdiClose} size={20} />
             </ActionIcon>
           </Group>
@@ -81,7 +82,7 @@ export function FormDrawer({ title, subtitle, icon, picture, form, submitLabel, 
           </div>
           <Group grow gap={8}>
             <Button variant="default" onClick={close}>
-              Cancel
+              {t('common.cancel')}
             </Button>
             <Button type="submit" loading={form.busy && !asking} leftSection={<Icon path={mdiCheck} />}>
               {submitLabel}

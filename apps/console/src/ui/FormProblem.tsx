@@ -1,6 +1,15 @@
 import { List } from '@mantine/core';
 import { Banner } from './Banner';
+import { t } from './messages';
 import type { FormState } from './useSavingForm';
+import type { StoredChange } from './useStored';
+
+function Change({ author, was, ...change }: StoredChange) {
+  const bold = { label: <b key="label">{change.label}</b>, now: <b key="now">{change.now}</b> };
+  return (
+    <li>{was ? t.parts('form.changedFromTo', bold, { author, was }) : t.parts('form.changedTo', bold, { author })}</li>
+  );
+}
 
 export function FormProblem({ problem }: Pick<FormState, 'problem'>) {
   if (!problem) return null;
@@ -10,10 +19,8 @@ export function FormProblem({ problem }: Pick<FormState, 'problem'>) {
       {message}
       {changes.length > 0 && (
         <List fz="inherit" mt={4} spacing={2}>
-          {changes.map(({ field, author, label, was, now }) => (
-            <li key={field}>
-              {author} changed <b>{label}</b> {was && `from ${was} `}to <b>{now}</b>.
-            </li>
+          {changes.map((change) => (
+            <Change key={change.field} {...change} />
           ))}
         </List>
       )}

@@ -1,6 +1,7 @@
 import { ActionIcon } from '@mantine/core';
 import { mdiChevronLeft, mdiChevronRight } from '@mdi/js';
 import { Icon } from './Icon';
+import { t } from './messages';
 
 interface Props {
   hasPrevious: boolean;
@@ -12,10 +13,16 @@ interface Props {
 export function PageArrows({ hasPrevious, hasNext, previous, next }: Props) {
   return (
     <>
-      <ActionIcon data-repeats variant="light" aria-label="Previous page" disabled={!hasPrevious} onClick={previous}>
+      <ActionIcon
+        data-repeats
+        variant="light"
+        aria-label={t('table.previousPage')}
+        disabled={!hasPrevious}
+        onClick={previous}
+      >
         <Icon path={mdiChevronLeft} size={20} />
       </ActionIcon>
-      <ActionIcon data-repeats variant="light" aria-label="Next page" disabled={!hasNext} onClick={next}>
+      <ActionIcon data-repeats variant="light" aria-label={t('table.nextPage')} disabled={!hasNext} onClick={next}>
         <Icon path={mdiChevronRight} size={20} />
       </ActionIcon>
     </>

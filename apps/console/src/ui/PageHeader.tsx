@@ -4,6 +4,7 @@ import { mdiChevronLeft } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 import { Icon } from './Icon';
+import { t } from './messages';
 
 interface Props {
   title: string;
@@ -14,7 +15,7 @@ interface Props {
 }
 
 export function PageHeader({ title, subtitle, back, children }: Props) {
-  useDocumentTitle(`${title} · Countersign`);
+  useDocumentTitle(t('common.documentTitle', { title }));
   return (
     <Group gap={12}>
       {back && (

@@ -2,10 +2,10 @@ import type { Page, PageQuery } from '@countersign/core';
 import { Group, Text } from '@mantine/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { formatDecimal } from './format';
 import { PageArrows } from './PageArrows';
-import { Loaded, RowsSkeleton } from './states';
 import { Table, type TableProps } from './Table';
+import { t } from './messages';
+import { Loaded, RowsSkeleton } from './states';
 import type { PagedList } from './usePagedList';
 
 interface Props<Row> extends Omit<TableProps<Row>, 'rows' | 'sorting'> {
@@ -14,6 +14,10 @@ interface Props<Row> extends Omit<TableProps<Row>, 'rows' | 'sorting'> {
   };
   /** An `<EmptyState>`. */
   empty: ReactNode;
+}
+
+function describeRange(first: number, last: number, total: number | undefined): string {
+  return total === undefined ? t('table.range', { first, last }) : t('table.rangeOfTotal', { first, last, total });
 }
 
 /** Shows a `usePagedList`, with its skeleton, error and empty states. Put it in a `<Card flush>`. */
@@ -30,8 +34,7 @@ export function PagedTable<Row>({ list: { query, sorting, paging }, empty, ...ta
             <Table {...table} rows={items} sorting={sorting} />
             <Group gap={8} h={52} px={20} style={{ borderTop: '1px solid var(--cs-line)' }}>
               <Text fz={13} c="dimmed" flex={1} aria-live="polite">
-                {formatDecimal(paging.skipped + 1)}–{formatDecimal(paging.skipped + items.length)}
-                {total !== undefined && ` of ${formatDecimal(total)}`}
+                {describeRange(paging.skipped + 1, paging.skipped + items.length, total)}
               </Text>
               <PageArrows {...paging} />
             </Group>

@@ -3,6 +3,7 @@ import { mdiArrowDown, mdiArrowUp, mdiChevronRight } from '@mdi/js';
 import type { MouseEvent, ReactNode } from 'react';
 import { Icon } from './Icon';
 import classes from './Table.module.css';
+import { t } from './messages';
 
 export interface Column<Row> {
   header: string;
@@ -62,7 +63,7 @@ export function Table<Row>({ label, columns, rows, rowKey, open, isSelected, sor
             ))}
             {open && (
               <th scope="col" className={classes.opener}>
-                <VisuallyHidden>Open</VisuallyHidden>
+                <VisuallyHidden>{t('table.open')}</VisuallyHidden>
               </th>
             )}
           </tr>

@@ -22,39 +22,38 @@ import { Icon } from './Icon';
 import { t } from './messages';
 import { toned, type AnyTone } from './tones';
 
-interface Mark {
-  label: string;
+interface BadgeStyle {
   tone: AnyTone;
   icon?: string;
 }
 
-export const STAGE_MARKS: Record<Stage, Required<Mark>> = {
-  request: { label: t('stage.request'), tone: 'grey', icon: mdiPencilOutline },
-  pre_approval: { label: t('stage.pre_approval'), tone: 'amber', icon: mdiAccountCheckOutline },
-  offer: { label: t('stage.offer'), tone: 'blue', icon: mdiTagOutline },
-  final_approval: { label: t('stage.final_approval'), tone: 'violet', icon: mdiDrawPen },
-  delivery: { label: t('stage.delivery'), tone: 'teal', icon: mdiTruckOutline },
-  finance: { label: t('stage.finance'), tone: 'pink', icon: mdiCashMultiple },
-  evaluation: { label: t('stage.evaluation'), tone: 'olive', icon: mdiStarOutline },
-  done: { label: t('stage.done'), tone: 'green', icon: mdiCheckAll },
+const STAGE_STYLES: Record<Stage, BadgeStyle> = {
+  request: { tone: 'grey', icon: mdiPencilOutline },
+  pre_approval: { tone: 'amber', icon: mdiAccountCheckOutline },
+  offer: { tone: 'blue', icon: mdiTagOutline },
+  final_approval: { tone: 'violet', icon: mdiDrawPen },
+  delivery: { tone: 'teal', icon: mdiTruckOutline },
+  finance: { tone: 'pink', icon: mdiCashMultiple },
+  evaluation: { tone: 'olive', icon: mdiStarOutline },
+  done: { tone: 'green', icon: mdiCheckAll },
 };
 
-export const STATUS_MARKS: Record<Status | FinanceStatus | 'active' | 'deactivated', Required<Mark>> = {
-  draft: { label: 'Draft', tone: 'grey', icon: mdiFileOutline },
-  pending: { label: 'Pending', tone: 'amber', icon: mdiClockOutline },
-  approved: { label: 'Approved', tone: 'green', icon: mdiCheck },
-  rejected: { label: 'Rejected', tone: 'red', icon: mdiCloseCircleOutline },
-  cancelled: { label: 'Cancelled', tone: 'grey', icon: mdiCancel },
-  closed: { label: 'Closed', tone: 'green', icon: mdiLockOutline },
-  awaiting_invoice: { label: 'Awaiting invoice', tone: 'amber', icon: mdiClockOutline },
-  invoiced: { label: 'Invoiced', tone: 'blue', icon: mdiReceipt },
-  part_paid: { label: 'Part paid', tone: 'violet', icon: mdiCircleHalfFull },
-  paid: { label: 'Paid', tone: 'green', icon: mdiCheck },
-  active: { label: 'Active', tone: 'green', icon: mdiCheck },
-  deactivated: { label: 'Deactivated', tone: 'grey', icon: mdiCancel },
+const STATUS_STYLES: Record<Status | FinanceStatus | 'active' | 'deactivated', BadgeStyle> = {
+  draft: { tone: 'grey', icon: mdiFileOutline },
+  pending: { tone: 'amber', icon: mdiClockOutline },
+  approved: { tone: 'green', icon: mdiCheck },
+  rejected: { tone: 'red', icon: mdiCloseCircleOutline },
+  cancelled: { tone: 'grey', icon: mdiCancel },
+  closed: { tone: 'green', icon: mdiLockOutline },
+  awaiting_invoice: { tone: 'amber', icon: mdiClockOutline },
+  invoiced: { tone: 'blue', icon: mdiReceipt },
+  part_paid: { tone: 'violet', icon: mdiCircleHalfFull },
+  paid: { tone: 'green', icon: mdiCheck },
+  active: { tone: 'green', icon: mdiCheck },
+  deactivated: { tone: 'grey', icon: mdiCancel },
 };
 
-export function Badge({ label, tone, icon }: Mark) {
+export function Badge({ label, tone, icon }: BadgeStyle & { label: string }) {
   return (
     <Group
       component="span"
@@ -75,15 +74,19 @@ export function Badge({ label, tone, icon }: Mark) {
   );
 }
 
-export const StageBadge = ({ stage }: { stage: Stage }) => <Badge {...STAGE_MARKS[stage]} />;
+export const StageBadge = ({ stage }: { stage: Stage }) => (
+  <Badge label={t(`stage.${stage}`)} {...STAGE_STYLES[stage]} />
+);
 
-export const StatusBadge = ({ status }: { status: keyof typeof STATUS_MARKS }) => <Badge {...STATUS_MARKS[status]} />;
+export const StatusBadge = ({ status }: { status: keyof typeof STATUS_STYLES }) => (
+  <Badge label={t(`statusBadge.${status}`)} {...STATUS_STYLES[status]} />
+);
 
-/** The weightiest role, and how many more there are. */
+/** The highest role, and how many more there are. */
 export function RoleBadges({ roles }: { roles: readonly Role[] }) {
   const names = roles.map((role) => t(`role.${role}`));
   return (
-    <Group gap={4} wrap="nowrap" title={names.join(', ')}>
+    <Group gap={4} wrap="nowrap" title={t('common.commaList', { items: names })}>
       <Badge tone="violet" label={names.at(-1) ?? ''} />
       {names.length > 1 && <Badge tone="violet" label={`+${names.length - 1}`} />}
     </Group>

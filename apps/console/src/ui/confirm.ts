@@ -1,5 +1,6 @@
 import { modals } from '@mantine/modals';
 import type { ReactNode } from 'react';
+import { t } from './messages';
 
 interface Question {
   title: string;
@@ -14,7 +15,7 @@ export function confirm({
   title,
   body,
   confirmLabel,
-  cancelLabel = 'Cancel',
+  cancelLabel = t('common.cancel'),
   destructive,
 }: Question): Promise<boolean> {
   return new Promise((resolve) =>

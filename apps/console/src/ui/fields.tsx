@@ -3,8 +3,9 @@ import { Autocomplete, Select, Textarea, TextInput, type ComboboxItem } from '@m
 import { mdiChevronDown } from '@mdi/js';
 import { useState, type ReactNode } from 'react';
 import { get, useController, type Control, type FieldValues, type Path } from 'react-hook-form';
-import { DECIMAL_SEPARATOR, formatForTyping } from './format';
 import { Icon } from './Icon';
+import { DECIMAL_SEPARATOR, formatForTyping } from './format';
+import { t } from './messages';
 
 export interface FieldProps<Values extends FieldValues, Input> {
   control: Control<Values, unknown, Input>;
@@ -24,7 +25,7 @@ export const chevron = {
 
 const asText = (value: unknown) => (typeof value === 'string' || typeof value === 'number' ? String(value) : '');
 
-/** `inWords` gives a stored value as the field would show it, if that is known. */
+/** `formatStored` writes a stored value as the field would show it, or gives undefined if it cannot. */
 export function useField<Values extends FieldValues, Input>(
   { control, name, description, first, ...shown }: FieldProps<Values, Input>,
   inWords: (stored: string) => string | undefined = (stored) => stored,
@@ -35,7 +36,7 @@ export function useField<Values extends FieldValues, Input>(
   const value = asText(field.value);
   const contested = stored !== storedAtFirst && stored !== value;
   const theirs = inWords(stored);
-  const warning = theirs ? `Someone else changed this to “${theirs}”.` : 'Someone else changed this too.';
+  const warning = theirs ? t('form.changedByOtherTo', { theirs }) : t('form.changedByOther');
   return {
     ...field,
     ...shown,
@@ -58,7 +59,7 @@ export function ParagraphField<Values extends FieldValues, Input>(props: FieldPr
   return <Textarea {...useField(props)} rows={4} />;
 }
 
-/** Free text, with the usual answers on offer. */
+/** Free text with suggestions. */
 export function SuggestingField<Values extends FieldValues, Input>({
   suggestions,
   ...props
@@ -66,7 +67,7 @@ export function SuggestingField<Values extends FieldValues, Input>({
   return <Autocomplete {...useField(props)} {...(suggestions.length > 0 && chevron)} data={suggestions} limit={50} />;
 }
 
-/** Typed as the person's locale has it. The form holds a plain decimal, or the text itself if that is no number. */
+/** Accepts the number format of the person's locale. The form gets a plain decimal, or the text if it is no number. */
 export function NumberField<Values extends FieldValues, Input>({
   unit,
   whenEmpty = '',
@@ -109,13 +110,13 @@ export function SelectField<Values extends FieldValues, Input>({
 }: FieldProps<Values, Input> & Choices) {
   const data = options.map(({ value, label }) => ({ value: String(value), label }));
   const field = useField(props, (stored) => data.find(({ value }) => value === stored)?.label);
-  // Leaving takes the best match for what was typed, but merely passing through changes nothing.
+  // Leaving the field selects the best match only if something was typed.
   const [typing, setTyping] = useState(false);
   return (
     <Select
       {...field}
       {...chevron}
-      error={field.error && (field.value ? field.error : 'Choose from the list')}
+      error={field.error && (field.value ? field.error : t('form.choose'))}
       data={data}
       searchable={searchable}
       filter={({ search }) => bestFirst(data, search)}
@@ -125,7 +126,7 @@ export function SelectField<Values extends FieldValues, Input>({
       onInput={() => setTyping(true)}
       onDropdownClose={() => setTyping(false)}
       allowDeselect={false}
-      nothingFoundMessage="Nothing matches"
+      nothingFoundMessage={t('common.nothingMatches')}
       onFocus={({ target }) => searchable && target.select()}
       onChange={(chosen) => field.onChange(options.find(({ value }) => String(value) === chosen)?.value)}
     />

@@ -2,8 +2,9 @@ import { Button, Group, Menu, TextInput } from '@mantine/core';
 import { useDebouncedCallback } from '@mantine/hooks';
 import { mdiCheck, mdiChevronDown, mdiMagnify } from '@mdi/js';
 import { useState, type ReactNode } from 'react';
-import classes from './filters.module.css';
 import { Icon } from './Icon';
+import classes from './filters.module.css';
+import { t } from './messages';
 
 const TYPING_PAUSE_MS = 200;
 
@@ -19,13 +20,13 @@ interface SearchProps {
 }
 
 export function SearchBox({ placeholder, value = '', onChange }: SearchProps) {
-  // While someone types, their text leads and the address follows.
+  // While someone types, the box shows their text, and the URL is updated after a pause.
   const [typed, setTyped] = useState<string>();
   const search = useDebouncedCallback(onChange, TYPING_PAUSE_MS);
   return (
     <TextInput
       type="search"
-      aria-label="Search"
+      aria-label={t('filters.search')}
       className={classes.search}
       placeholder={placeholder}
       maxLength={200}
@@ -67,7 +68,7 @@ interface MenuProps<Value> {
   onChange: (value: Value | undefined) => void;
 }
 
-/** A chip that opens a choice. */
+/** A filter chip with a drop-down menu. */
 export function FilterMenu<Value extends string>({ anyLabel, options, value, onChange }: MenuProps<Value>) {
   const chosen = options.find((option) => option.value === value);
   return (

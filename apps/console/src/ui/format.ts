@@ -1,9 +1,6 @@
 import {
-  DAY,
   formatAmount,
   formatNumber,
-  HOUR,
-  MINUTE,
   type Amount,
   type Day,
   type Decimal,
@@ -14,20 +11,19 @@ export const LOCALE = new Intl.NumberFormat().resolvedOptions().locale;
 
 export const DECIMAL_SEPARATOR: DecimalSeparator = formatNumber('1.5', LOCALE).includes(',') ? ',' : '.';
 
-/** Stands in an empty cell. */
+/** Shown in an empty cell. */
 export const NOTHING = '–';
 
 export const formatMoney = (amount: Amount) => formatAmount(amount, LOCALE);
 
 export const formatDecimal = (value: Decimal | number) => formatNumber(String(value), LOCALE);
 
-/** Only a number with decimals is grouped. In a whole one, a deleted digit would turn 25,000 into 25,00, which is 25. */
+/** Groups thousands only if there are decimals. Otherwise deleting a digit would turn 25,000 into 25,00, which is 25. */
 export function formatForTyping(value: Decimal): string {
   const [, whole, fraction = ''] = /^(-?\d+)\.(\d+)$/.exec(value) ?? [];
   return whole ? formatDecimal(whole) + DECIMAL_SEPARATOR + fraction : value;
 }
 
-/** "1 request", "1,200 requests". */
 export const formatCount = (count: number, one: string, many = `${one}s`) =>
   `${formatDecimal(count)} ${count === 1 ? one : many}`;
 
@@ -46,12 +42,4 @@ export function formatMoment(timestamp: string, timeZone: string): string {
 
   const parts = new Intl.DateTimeFormat(LOCALE, { timeZone, timeZoneName: 'short' }).formatToParts(moment);
   return `${atCompany} ${parts.find(({ type }) => type === 'timeZoneName')?.value ?? timeZone}`;
-}
-
-/** "just now", "5 minutes ago", "3 days ago". */
-export function formatAgo(timestamp: string): string {
-  const elapsed = Date.now() - Date.parse(timestamp);
-  const [unit, length] =
-    Object.entries({ day: DAY, hour: HOUR, minute: MINUTE }).find(([, each]) => elapsed >= 2 * each) ?? [];
-  return unit && length ? `${formatCount(Math.floor(elapsed / length), unit)} ago` : 'just now';
 }

@@ -4,13 +4,13 @@ const isList = (value: unknown): value is unknown[] => Array.isArray(value);
 
 function mergeField(before: unknown, typed: unknown, stored: unknown): unknown {
   if (!isList(before) || !isList(typed) || !isList(stored)) return typed === before ? stored : typed;
-  // A list is a group of ticks, each of which is a field of its own.
+  // A list is a group of checkboxes, and each is merged by itself.
   return [...new Set([...stored, ...typed])].filter((tick) =>
     mergeField(before.includes(tick), typed.includes(tick), stored.includes(tick)),
   );
 }
 
-/** What a form holds once its record has changed: what the person edited, and the new stored value everywhere else. */
+/** Merges a changed record into its form. Edited fields keep what was typed, and the others take the stored value. */
 export function mergeEdits<Values extends FieldValues>(
   { before, typed, stored }: Record<'before' | 'typed' | 'stored', Values>,
   alwaysTyped: string[] = [],

@@ -1,7 +1,12 @@
 import { messageFormats } from '@countersign/core';
-import { createTranslator } from '@countersign/messages';
+import { createTranslator, messageMaker } from '@countersign/messages';
 import * as pages from '@countersign/messages/en/console';
 import * as shared from '@countersign/messages/en/shared';
 import { LOCALE } from './format';
 
-export const t = createTranslator({ ...shared, ...pages }, messageFormats(LOCALE));
+const catalogue = { ...shared, ...pages };
+
+export const t = createTranslator(catalogue, messageFormats(LOCALE));
+
+/** For a constant, which is made before the language is known. Word it with `t` when it is shown. */
+export const msg = messageMaker<typeof catalogue>();

@@ -4,14 +4,14 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
 const openForms = new Set<() => void>();
 const rescued = new Map<string, FieldValues>();
 
-/** Call it when a fault has replaced the page, before the forms' effects are cleaned up. */
+/** Call it when a page has crashed, before its forms' effects are cleaned up. */
 export function rescueOpenForms(): void {
   for (const rescue of openForms) rescue();
 }
 
 export const forgetRescuedInput = () => rescued.clear();
 
-/** Gives a form back what it held when its page failed. `name` tells it from other forms and other records. */
+/** Restores what was typed in a form when its page crashed. `name` identifies the form and its record. */
 export function useRescuedInput<Values extends FieldValues>(
   name: string,
   { getValues, reset }: Pick<UseFormReturn<Values>, 'getValues' | 'reset'>,
@@ -22,7 +22,7 @@ export function useRescuedInput<Values extends FieldValues>(
     if (restored) reset(restored, { keepDefaultValues: true });
 
     function rescue() {
-      // Input that fails again as soon as it is back is the cause, and would lock the person out of the form.
+      // If restored values crash the page again, they are the cause. Keeping them would lock the person out.
       if (JSON.stringify(getValues()) !== JSON.stringify(restored)) rescued.set(name, getValues());
     }
     openForms.add(rescue);

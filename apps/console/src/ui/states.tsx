@@ -4,6 +4,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Card } from './Card';
 import { IconDisc } from './IconDisc';
+import { t } from './messages';
 
 interface EmptyProps {
   icon: string;
@@ -33,12 +34,12 @@ export function EmptyState({ icon, title, wholePage = false, action, children }:
 export function ErrorState({ error, onRetry }: { error: Error; onRetry: () => unknown }) {
   const retry = (
     <Button variant="outline" onClick={() => onRetry()}>
-      Retry
+      {t('common.retry')}
     </Button>
   );
   return (
     <div role="alert">
-      <EmptyState icon={mdiCloudAlertOutline} title="This could not be loaded" action={retry}>
+      <EmptyState icon={mdiCloudAlertOutline} title={t('loadState.failed')} action={retry}>
         {error.message}
       </EmptyState>
     </div>
@@ -47,7 +48,7 @@ export function ErrorState({ error, onRetry }: { error: Error; onRetry: () => un
 
 export function RowsSkeleton({ rows = 6 }: { rows?: number }) {
   return (
-    <div role="status" aria-label="Loading">
+    <div role="status" aria-label={t('common.loading')}>
       {Array.from({ length: rows }, (_, row) => (
         <Group key={row} h={52} px={20} wrap="nowrap">
           <Skeleton circle height={32} flex="none" />

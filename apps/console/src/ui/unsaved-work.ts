@@ -4,7 +4,7 @@ let holders = 0;
 
 export const hasUnsavedWork = () => holders > 0;
 
-/** While this is true, the page outlasts the end of the session. */
+/** While `unsaved` is true, the page is kept if the session ends. */
 export function useUnsavedWork(unsaved: boolean): void {
   useEffect(() => {
     if (!unsaved) return undefined;

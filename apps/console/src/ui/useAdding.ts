@@ -11,8 +11,8 @@ type Correction<Item, Input> =
   { update: (added: Item, input: Input) => Promise<Item> } | { remove: (id: string) => Promise<unknown> };
 
 /**
- * Adds a record once, however often it is tried. The person may edit the form after a try whose answer was lost. If that
- * try was saved, `correction` brings its record in line.
+ * Creates a record once, however often the save is retried. If the answer to a save was lost and the person edits the
+ * form before retrying, `correction` applies those edits to the record that the first save created.
  */
 export function useAdding<Item extends { id: string }, Input extends object>(
   create: (input: Input, key: string) => Promise<Item>,

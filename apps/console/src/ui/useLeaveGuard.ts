@@ -2,21 +2,19 @@ import { useWindowEvent } from '@mantine/hooks';
 import { useEffect, useEffectEvent } from 'react';
 import { useBlocker, type Location } from 'react-router';
 import { confirm } from './confirm';
+import { t } from './messages';
 import { useUnsavedWork } from './unsaved-work';
 
 export const confirmDiscard = ({ inDoubt, busy }: { inDoubt: boolean; busy: boolean }) =>
   confirm({
-    title: 'Discard your changes?',
-    body:
-      inDoubt || busy
-        ? 'Your last try has had no answer, so it may have been saved. Discarding does not undo that.'
-        : 'What you typed has not been saved.',
-    confirmLabel: 'Discard',
-    cancelLabel: 'Keep editing',
+    title: t('form.discardTitle'),
+    body: inDoubt || busy ? t('form.discardMaybeSaved') : t('form.discardUnsaved'),
+    confirmLabel: t('form.discard'),
+    cancelLabel: t('form.keepEditing'),
     destructive: true,
   });
 
-/** Asks before unsaved work is lost to another page, a reload or a closed tab. `placeOf` says what another page is. */
+/** Asks before navigation, a reload or closing the tab loses unsaved work. Locations with one `pageOf` are one page. */
 export function useLeaveGuard(
   unsaved: boolean,
   confirmLeaving: () => Promise<boolean>,

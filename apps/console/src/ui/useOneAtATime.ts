@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 
-/** Ignores a start while the one before is under way. A key that is held down repeats before a button is disabled. */
+/** Ignores a call while the last one is still running. A held key repeats faster than a button becomes disabled. */
 export function useOneAtATime() {
   const running = useRef(false);
   return (work: () => Promise<unknown>): void => {

@@ -15,7 +15,7 @@ interface Source<Query, Reply> {
   /** Names the list in the cache. */
   name: string;
   schema: z.ZodType<Query>;
-  /** As they would stand in the address, such as `{ active: 'true', sort: 'name' }`. */
+  /** Written as URL parameters, such as `{ active: 'true', sort: 'name' }`. */
   defaults?: Record<string, string>;
   fetch: (query: Query) => Promise<Reply>;
 }
@@ -24,7 +24,7 @@ export type PagedList<Query extends PageQuery, Reply extends Page<unknown>> = Re
   typeof usePagedList<Query, Reply>
 >;
 
-/** A list that the server searches, sorts (`sort`, `order`) and pages, with all of that kept in the address. */
+/** A list that the server searches, sorts (`sort`, `order`) and pages, with all of that kept in the URL. */
 export function usePagedList<Query extends PageQuery, Reply extends Page<unknown>>({
   name,
   schema,
@@ -41,7 +41,7 @@ export function usePagedList<Query extends PageQuery, Reply extends Page<unknown
   const previous = () =>
     set({ cursor: trail.at(-1), page: trail.length > 0 ? page - 1 : undefined }, trail.slice(0, -1));
 
-  // A later page whose last rows are gone does not mean that the list is empty.
+  // If the last rows of a later page are removed, go back a page instead of showing an empty list.
   const emptied = hasPrevious && !query.isFetching && query.data?.items.length === 0;
   const turnBack = useEffectEvent(previous);
   useEffect(() => {

@@ -15,11 +15,11 @@ import type { StoredChange } from './useStored';
 interface Options<Values extends FieldValues, Input> {
   /** The schema from core with which the server checks the same input. */
   schema: z.ZodType<Input, Values>;
-  /** As stored. When they change, the fields that the person has not touched follow. */
+  /** The stored values. When they change, the fields that the person has not edited are updated. */
   values: NoInfer<Values>;
   /** It must be safe to repeat: send the record's version, or add through `useAdding`. */
   save: (input: Input) => Promise<unknown>;
-  /** Loads the record anew after someone else has changed it. See `useStored`. */
+  /** Reloads the record after someone else has changed it. See `useStored`. */
   reload?: () => Promise<StoredChange[]>;
 }
 
@@ -29,13 +29,9 @@ export interface FormState {
   dirty: boolean;
   /** What went wrong, unless it is shown under a field. */
   problem: { tone: 'red' | 'amber'; message: string; changes?: StoredChange[] } | undefined;
-  /** A try got no answer, so it may have been saved. */
+  /** A save got no answer, so it may have succeeded. */
   inDoubt: boolean;
 }
-
-const CONFLICT = 'Changed by someone else. The fields that you edited keep what you typed. Check them and save again.';
-const SESSION_ENDED = 'Your session had ended, so this is not saved yet. Save it again.';
-const IN_DOUBT = 'It is not known whether this was saved. Try again: nothing is saved twice.';
 
 export function useSavingForm<Values extends FieldValues, Input>({
   schema,
@@ -49,7 +45,7 @@ export function useSavingForm<Values extends FieldValues, Input>({
   });
   const [problem, setProblem] = useState<FormState['problem']>();
   const [busy, setBusy] = useState(false);
-  /** The edited fields of the tries that got no answer. */
+  /** The fields that were edited in saves that got no answer. */
   const [unanswered, setUnanswered] = useState<string[]>();
   const oneAtATime = useOneAtATime();
   const isField = (path: string): path is Path<Values> => path in values;
@@ -68,8 +64,9 @@ export function useSavingForm<Values extends FieldValues, Input>({
   function show(failure: unknown) {
     const [first] = failure instanceof ApiError ? failure.errors : [];
     if (first && isField(first.path)) form.setError(first.path, { message: first.message }, { shouldFocus: true });
-    else if (isSessionEnd(failure)) setProblem({ tone: 'amber', message: SESSION_ENDED });
-    else if (isUnanswered(failure)) setProblem({ tone: 'amber', message: `${failure.message}. ${IN_DOUBT}` });
+    else if (isSessionEnd(failure)) setProblem({ tone: 'amber', message: t('form.sessionEnded') });
+    else if (isUnanswered(failure))
+      setProblem({ tone: 'amber', message: t('form.maybeSaved', { problem: failure.message }) });
     else setProblem({ tone: 'red', message: failure instanceof Error ? failure.message : String(failure) });
   }
 
@@ -77,7 +74,7 @@ export function useSavingForm<Values extends FieldValues, Input>({
     form.handleSubmit((input) => save(input).finally(() => void refreshAll()))(),
   );
 
-  /** A conflict with nothing but the person's own unanswered try is none, and `carryOn` takes over. */
+  /** If the conflict is only with the person's own unanswered save, it calls `retry` instead of showing a warning. */
   async function writeOrCatchUp(write: () => Promise<unknown>, carryOn?: () => Promise<unknown>) {
     try {
       await write();
@@ -85,7 +82,7 @@ export function useSavingForm<Values extends FieldValues, Input>({
       if (!reload || !(failure instanceof ApiError) || failure.status !== 409) throw failure;
       const changes = await reload();
       if (unanswered && changes.every(({ own }) => own)) await carryOn?.();
-      else setProblem({ tone: 'amber', message: CONFLICT, changes });
+      else setProblem({ tone: 'amber', message: t('form.conflict'), changes });
     }
   }
 
@@ -113,7 +110,7 @@ export function useSavingForm<Values extends FieldValues, Input>({
   };
   return {
     ...state,
-    /** Runs any other write to the form's record with the same care as saving it. */
+    /** Runs another write to the form's record, and handles conflicts and failures as a save does. */
     attempt: (write: () => Promise<unknown>) => oneAtATime(() => run(write).then(() => void refreshAll())),
     control: form.control,
     setValue: form.setValue,

@@ -4,9 +4,9 @@ import { modals } from '@mantine/modals';
 import { mdiAccountCheckOutline, mdiAccountOffOutline, mdiEmailOutline, mdiLogout } from '@mdi/js';
 import { api } from '../api';
 import { Banner } from '../ui/Banner';
-import { confirm } from '../ui/confirm';
-import { formatCount } from '../ui/format';
 import { Icon } from '../ui/Icon';
+import { confirm } from '../ui/confirm';
+import { t } from '../ui/messages';
 import { toast } from '../ui/toast';
 import { useAction } from '../ui/useAction';
 import { FewRequests } from './FewRequests';
@@ -20,27 +20,23 @@ interface Props {
 function Waiting({ name, waiting }: { name: string; waiting: UserActivity['waiting'] }) {
   const show = () =>
     modals.open({
-      title: `Waiting for ${name}`,
+      title: t('userAccount.waitingTitle', { name }),
       size: 480,
       children: (
         <Stack gap={24}>
           <FewRequests {...waiting} />
           <Button variant="default" data-autofocus onClick={() => modals.closeAll()}>
-            Close
+            {t('common.close')}
           </Button>
         </Stack>
       ),
     });
   const view = (
     <Anchor component="button" type="button" fz={13} underline="always" onClick={show}>
-      View
+      {t('userAccount.view')}
     </Anchor>
   );
-  return (
-    <Banner action={view}>
-      {formatCount(waiting.total, 'request is', 'requests are')} waiting for {name}.
-    </Banner>
-  );
+  return <Banner action={view}>{t('userAccount.waitingCount', { count: waiting.total, name })}</Banner>;
 }
 
 const small = (icon: string) => ({
@@ -52,42 +48,42 @@ const small = (icon: string) => ({
 
 export function AccountActions({ user, activity, onToggleActive }: Props) {
   const signOut = useAction(
-    () => api.users.signOutEverywhere(user.id).then(() => toast(`${user.name} is signed out everywhere`)),
+    () => api.users.signOutEverywhere(user.id).then(() => toast(t('userAccount.signedOut', { name: user.name }))),
     () =>
       confirm({
-        title: `Sign ${user.name} out everywhere?`,
-        body: 'Every phone and browser is signed out at once. They can sign in again.',
-        confirmLabel: 'Sign out',
+        title: t('userAccount.signOutTitle', { name: user.name }),
+        body: t('userAccount.signOutBody'),
+        confirmLabel: t('common.signOut'),
       }),
   );
   const welcome = useAction(() =>
-    api.users.welcome({ to: [user.id] }).then(() => toast(`The welcome mail is on its way to ${user.email}`)),
+    api.users.welcome({ to: [user.id] }).then(() => toast(t('userAccount.welcomeSent', { email: user.email }))),
   );
 
   return (
     <>
       {activity && activity.waiting.total > 0 && <Waiting name={user.name} waiting={activity.waiting} />}
       {user.active && activity?.sessions === 0 && activity.welcomeProblem && (
-        <Banner tone="amber">There was a problem with the welcome mail: {activity.welcomeProblem}</Banner>
+        <Banner tone="amber">{t('userAccount.welcomeProblem', { problem: activity.welcomeProblem })}</Banner>
       )}
       {user.active ? (
         <SimpleGrid cols={2} spacing={8}>
           {activity?.sessions === 0 ? (
             <Button {...small(mdiEmailOutline)} loading={welcome.busy} onClick={welcome.run}>
-              {activity.welcomedAt ? 'Resend welcome' : 'Send welcome mail'}
+              {activity.welcomedAt ? t('userAccount.resendWelcome') : t('userAccount.sendWelcomeMail')}
             </Button>
           ) : (
             <Button {...small(mdiLogout)} loading={signOut.busy} onClick={signOut.run}>
-              Sign out everywhere
+              {t('userAccount.signOutEverywhere')}
             </Button>
           )}
           <Button {...small(mdiAccountOffOutline)} color="red" onClick={onToggleActive}>
-            Deactivate
+            {t('userAccount.deactivate')}
           </Button>
         </SimpleGrid>
       ) : (
         <Button {...small(mdiAccountCheckOutline)} flex="none" onClick={onToggleActive}>
-          Activate
+          {t('userAccount.activate')}
         </Button>
       )}
     </>

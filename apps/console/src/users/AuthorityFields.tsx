@@ -1,4 +1,4 @@
-import { CURRENCIES, ROLES, type Role, type User, type UserInput } from '@countersign/core';
+import { CURRENCIES, ROLES, type User, type UserInput } from '@countersign/core';
 import { Checkbox, Grid, Group, Text } from '@mantine/core';
 import { useController, type Control } from 'react-hook-form';
 import type { z } from 'zod';
@@ -6,19 +6,10 @@ import { NumberField, SelectField } from '../ui/fields';
 import { formatMoney } from '../ui/format';
 import { t } from '../ui/messages';
 
-const DUTIES: Record<Role, string> = {
-  requester: 'Raises requests',
-  pre_approver: 'Accepts, returns or rejects',
-  buyer: 'Offers, deliveries, evaluations',
-  final_approver: 'Approves the spend',
-  finance: 'Invoices and payments',
-  admin: 'Manages people and settings',
-};
-
 const CURRENCY_CODES = CURRENCIES.map(({ code }) => ({ value: code, label: code }));
 
 export const formatLimit = ({ approvalLimit, currency }: User) =>
-  approvalLimit === null ? 'Unlimited' : formatMoney({ amount: approvalLimit, currency });
+  approvalLimit === null ? t('userDrawer.unlimited') : formatMoney({ amount: approvalLimit, currency });
 
 interface Props {
   control: Control<z.input<typeof UserInput>, unknown, UserInput>;
@@ -34,21 +25,23 @@ export function AuthorityFields({ control, stored }: Props) {
   return (
     <>
       <Checkbox.Group
-        label="Roles"
+        label={t('userDrawer.roles')}
         labelProps={{ fz: 'lg', fw: 700, c: 'var(--cs-ink)', mx: 0 }}
         mt={4}
         value={chosen}
         onChange={(values) => roles.field.onChange(ROLES.filter((role) => values.includes(role)))}
         error={roles.fieldState.error?.message}
         description={
-          stored && roles.fieldState.isDirty && `Was ${stored.roles.map((role) => t(`role.${role}`)).join(', ')}.`
+          stored &&
+          roles.fieldState.isDirty &&
+          t('userDrawer.formerRoles', { roles: stored.roles.map((role) => t(`role.${role}`)) })
         }
       >
         {ROLES.map((role) => (
           <Group key={role} justify="space-between" wrap="nowrap" mih={34}>
             <Checkbox value={role} label={t(`role.${role}`)} fw={chosen.includes(role) ? 600 : 400} />
             <Text size="xs" c="dimmed">
-              {DUTIES[role]}
+              {t(`userDrawer.duties.${role}`)}
             </Text>
           </Group>
         ))}
@@ -58,20 +51,26 @@ export function AuthorityFields({ control, stored }: Props) {
           <NumberField
             control={control}
             name="approvalLimit"
-            label="Approval limit"
+            label={t('userDrawer.approvalLimit')}
             disabled={unlimited}
-            placeholder={unlimited ? 'No limit' : undefined}
+            placeholder={unlimited ? t('userDrawer.noLimit') : undefined}
             description={
               stored && limit.fieldState.isDirty
-                ? `Was ${formatLimit(stored)}.`
-                : 'The most that they may finally approve.'
+                ? t('userDrawer.formerLimit', { limit: formatLimit(stored) })
+                : t('userDrawer.limitHint')
             }
           />
         </Grid.Col>
         <Grid.Col span={4}>
-          <SelectField control={control} name="currency" label="Currency" options={CURRENCY_CODES} searchable />
+          <SelectField
+            control={control}
+            name="currency"
+            label={t('common.currency')}
+            options={CURRENCY_CODES}
+            searchable
+          />
           <Checkbox
-            label="Unlimited"
+            label={t('userDrawer.unlimited')}
             size="xs"
             mt={6}
             ml={4}

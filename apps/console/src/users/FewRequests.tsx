@@ -1,7 +1,6 @@
 import type { SomeRequests } from '@countersign/core';
 import { Anchor, Box, Group, Stack, Text } from '@mantine/core';
 import { StageBadge } from '../ui/badges';
-import { formatDecimal } from '../ui/format';
 import { t } from '../ui/messages';
 
 export function FewRequests({ total, items }: SomeRequests) {
@@ -14,13 +13,19 @@ export function FewRequests({ total, items }: SomeRequests) {
               {title}
             </Anchor>
             <Text size="xs" c="dimmed">
-              {[number, stuckLaterAt && `Later, at ${t(`stage.${stuckLaterAt}`)}`, reason].filter(Boolean).join(' · ')}
+              {t('common.dottedList', {
+                items: [
+                  number,
+                  stuckLaterAt && t('userAccount.stuckLater', { stage: t(`stage.${stuckLaterAt}`) }),
+                  reason,
+                ].flatMap((item) => item || []),
+              })}
             </Text>
           </Box>
           <StageBadge stage={stage} />
         </Group>
       ))}
-      {total > items.length && <Text c="dimmed">and {formatDecimal(total - items.length)} more</Text>}
+      {total > items.length && <Text c="dimmed">{t('userAccount.moreRequests', { count: total - items.length })}</Text>}
     </Stack>
   );
 }

@@ -17,7 +17,9 @@ function Candidate({ user }: { user: User }) {
       <div>
         <b>{user.name}</b>
         <Text size="xs">
-          {[user.department || user.email, ...workingRoles(user).map((role) => t(`role.${role}`))].join(' · ')}
+          {t('common.dottedList', {
+            items: [user.department || user.email, ...workingRoles(user).map((role) => t(`role.${role}`))],
+          })}
         </Text>
       </div>
     </Group>
@@ -40,7 +42,7 @@ export function PersonField<Values extends FieldValues, Input>({
   const chosen = useUser(field.value);
   const listed = found.data?.items ?? [];
   const byName = listed.filter(({ name }) => fold(name).includes(fold(typed.trim())));
-  // Until the server has answered, a quick Enter must not take someone from the list before.
+  // Until the server answers, show only matching names, so that a quick Enter cannot pick from the last search.
   const answered = q === typed.trim() && !found.isPlaceholderData;
   const matches = answered ? [...new Set([...byName, ...listed])] : byName;
   const people = new Map([...matches, ...(chosen ? [chosen] : [])].map((user) => [user.id, user]));
@@ -64,8 +66,10 @@ export function PersonField<Values extends FieldValues, Input>({
       allowDeselect={false}
       clearable={optional}
       clearSectionMode="clear"
-      clearButtonProps={{ 'aria-label': 'Choose nobody', 'aria-hidden': false, tabIndex: 0 }}
-      nothingFoundMessage={found.error?.message ?? (found.isFetching ? 'Searching…' : 'Nobody matches')}
+      clearButtonProps={{ 'aria-label': t('personField.chooseNobody'), 'aria-hidden': false, tabIndex: 0 }}
+      nothingFoundMessage={
+        found.error?.message ?? (found.isFetching ? t('personField.searching') : t('personField.nobodyMatches'))
+      }
       onFocus={({ target }) => target.select()}
       onInput={({ currentTarget }) => setTyped(currentTarget.value)}
       onDropdownClose={() => setTyped('')}

@@ -1,15 +1,14 @@
 import type { SomeRequests } from '@countersign/core';
 import { Stack } from '@mantine/core';
 import { Banner } from '../ui/Banner';
-import { formatCount } from '../ui/format';
+import { t } from '../ui/messages';
 import { FewRequests } from './FewRequests';
 
 export function Stranded(requests: SomeRequests) {
-  if (requests.total === 0)
-    return <Banner tone="green">No open request would get stuck, now or at a later step.</Banner>;
+  if (requests.total === 0) return <Banner tone="green">{t('userAccount.noneStuck')}</Banner>;
   return (
     <Stack>
-      <Banner tone="amber">{formatCount(requests.total, 'open request')} would get stuck.</Banner>
+      <Banner tone="amber">{t('userAccount.wouldGetStuck', { count: requests.total })}</Banner>
       <FewRequests {...requests} />
     </Stack>
   );

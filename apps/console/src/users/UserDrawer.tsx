@@ -9,10 +9,11 @@ import { HistoryLink } from '../company/list-parts';
 import { useSummary } from '../company/queries';
 import { useRecord } from '../company/useRecord';
 import { useMe } from '../session/me';
-import { SuggestingField, TextField } from '../ui/fields';
-import { formatAgo, formatCount } from '../ui/format';
 import { FormDrawer } from '../ui/FormDrawer';
 import { Avatar } from '../ui/Person';
+import { SuggestingField, TextField } from '../ui/fields';
+import { formatAgo } from '../ui/format-ago';
+import { t } from '../ui/messages';
 import { toastFailure } from '../ui/toast';
 import { useSavingForm } from '../ui/useSavingForm';
 import { AccountActions } from './AccountActions';
@@ -20,8 +21,10 @@ import { AuthorityFields } from './AuthorityFields';
 import { confirmChange } from './confirmChange';
 
 function describePresence({ active }: User, { lastActiveAt, sessions }: UserActivity): string {
-  if (!active) return 'Deactivated';
-  return lastActiveAt ? `Active ${formatAgo(lastActiveAt)} · ${formatCount(sessions, 'session')}` : 'Not signed in';
+  if (!active) return t('statusBadge.deactivated');
+  return lastActiveAt
+    ? t('userDrawer.lastActive', { ago: formatAgo(lastActiveAt), count: sessions })
+    : t('userDrawer.notSignedIn');
 }
 
 /** Adds a person, or edits the one that was opened. */
@@ -65,25 +68,25 @@ export function UserDrawer({ opened, onClose }: { opened: User | undefined; onCl
 
   return (
     <FormDrawer
-      title={user?.name ?? 'New user'}
-      subtitle={user ? activity && describePresence(user, activity) : 'They sign in with their e-mail address'}
+      title={user?.name ?? t('userDrawer.newTitle')}
+      subtitle={user ? activity && describePresence(user, activity) : t('userDrawer.newSubtitle')}
       icon={mdiAccountPlusOutline}
       picture={user && <Avatar name={user.name} size={48} strong />}
       form={form}
-      submitLabel={user ? 'Save changes' : 'Add user'}
+      submitLabel={user ? t('common.saveChanges') : t('userDrawer.addUser')}
       onClose={onClose}
     >
       <SimpleGrid cols={2} spacing={8}>
-        <TextField control={control} name="name" label="Name" first />
+        <TextField control={control} name="name" label={t('common.name')} first />
         <SuggestingField
           control={control}
           name="department"
-          label="Department"
+          label={t('common.department')}
           suggestions={summary?.departments ?? []}
         />
       </SimpleGrid>
-      <TextField control={control} name="email" label="E-mail address" type="email" />
-      <TextField control={control} name="phone" label="Phone number" type="tel" />
+      <TextField control={control} name="email" label={t('common.emailAddress')} type="email" />
+      <TextField control={control} name="phone" label={t('userDrawer.phoneNumber')} type="tel" />
       <AuthorityFields control={control} stored={user} />
       {user ? (
         <>
@@ -96,7 +99,7 @@ export function UserDrawer({ opened, onClose }: { opened: User | undefined; onCl
             <HistoryLink subjectId={user.id} />
             {user.active && (
               <Anchor component={Link} to={`/deputies?userId=${user.id}`} fz={13} py={4}>
-                Absences and deputies
+                {t('userDrawer.absencesAndDeputies')}
               </Anchor>
             )}
           </Group>
@@ -104,8 +107,8 @@ export function UserDrawer({ opened, onClose }: { opened: User | undefined; onCl
       ) : (
         <Checkbox
           mt={8}
-          label="Send a welcome mail"
-          description="With their roles, the app’s address and how to sign in."
+          label={t('userDrawer.sendAWelcomeMail')}
+          description={t('userDrawer.welcomeHint')}
           checked={welcome}
           onChange={({ target }) => setWelcome(target.checked)}
         />

@@ -1,7 +1,7 @@
 import { ROLES, UserQuery, type User } from '@countersign/core';
 import { useState } from 'react';
 import { api } from '../api';
-import { ActiveChips, describeCounts, ListActions, NothingMatches } from '../company/list-parts';
+import { ActiveChips, ListActions, NothingMatches } from '../company/list-parts';
 import { useSummary } from '../company/queries';
 import { Card } from '../ui/Card';
 import { PageHeader } from '../ui/PageHeader';
@@ -17,17 +17,17 @@ import { formatLimit } from './AuthorityFields';
 import { UserDrawer } from './UserDrawer';
 import { WelcomeBanner } from './WelcomeBanner';
 
-const ROLE_OPTIONS = ROLES.map((value) => ({ value, label: t(`role.${value}`) }));
+const roleOptions = () => ROLES.map((value) => ({ value, label: t(`role.${value}`) }));
 
-const COLUMNS: Column<User>[] = [
-  { header: 'Name', sort: 'name', cell: ({ name, email }) => <Person name={name} detail={email} /> },
-  { header: 'Department', sort: 'department', cell: ({ department }) => department || NOTHING },
+const userColumns = (): Column<User>[] => [
+  { header: t('common.name'), sort: 'name', cell: ({ name, email }) => <Person name={name} detail={email} /> },
+  { header: t('common.department'), sort: 'department', cell: ({ department }) => department || NOTHING },
   {
-    header: 'Roles',
+    header: t('usersPage.roles'),
     cell: ({ roles, active }) => (active ? <RoleBadges roles={roles} /> : <StatusBadge status="deactivated" />),
   },
   {
-    header: 'Approval limit',
+    header: t('usersPage.approvalLimit'),
     sort: 'approvalLimit',
     align: 'right',
     cell: (user) => (user.roles.includes('final_approver') ? formatLimit(user) : NOTHING),
@@ -46,27 +46,35 @@ export function UsersPage() {
 
   return (
     <>
-      <PageHeader title="Users" subtitle={describeCounts(counts, 'person', 'people')}>
-        <ListActions kind="users" filters={list.params} addLabel="Add user" onAdd={() => setEditing({})} />
+      <PageHeader
+        title={t('usersPage.title')}
+        subtitle={counts && t('usersPage.counts', { count: counts.total, active: counts.active })}
+      >
+        <ListActions
+          kind="users"
+          filters={list.params}
+          addLabel={t('usersPage.addUser')}
+          onAdd={() => setEditing({})}
+        />
       </PageHeader>
       <WelcomeBanner />
       <FilterBar>
-        <SearchBox placeholder="Name, e-mail or department" value={list.params.q} onChange={(q) => list.set({ q })} />
+        <SearchBox placeholder={t('usersPage.searchHint')} value={list.params.q} onChange={(q) => list.set({ q })} />
         <ActiveChips {...list} />
         <FilterMenu
-          anyLabel="Any role"
-          options={ROLE_OPTIONS}
+          anyLabel={t('usersPage.anyRole')}
+          options={roleOptions()}
           value={list.params.role}
           onChange={(role) => list.set({ role })}
         />
       </FilterBar>
       <Card flush>
         <PagedTable
-          label="Users"
+          label={t('usersPage.title')}
           list={list}
-          columns={COLUMNS}
+          columns={userColumns()}
           rowKey={({ id }) => id}
-          open={{ label: ({ name }) => `Edit ${name}`, run: (user) => setEditing({ user }) }}
+          open={{ label: ({ name }) => t('common.editNamed', { name }), run: (user) => setEditing({ user }) }}
           isSelected={({ id }) => id === editing?.user?.id}
           empty={<NothingMatches />}
         />

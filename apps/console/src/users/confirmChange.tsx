@@ -2,6 +2,7 @@ import type { User, UserChange } from '@countersign/core';
 import { Stack } from '@mantine/core';
 import { api } from '../api';
 import { confirm } from '../ui/confirm';
+import { t } from '../ui/messages';
 import { Stranded } from './Stranded';
 
 /** Asks before a deactivation, and before any change that would get open requests stuck. */
@@ -11,13 +12,14 @@ export async function confirmChange(user: User, change: UserChange): Promise<boo
   if (!leaves && stranded.total === 0) return true;
 
   return confirm({
-    title: leaves ? `Deactivate ${user.name}?` : `Change what ${user.name} may do?`,
-    confirmLabel: leaves ? 'Deactivate' : 'Save anyway',
+    title: leaves
+      ? t('userAccount.deactivateTitle', { name: user.name })
+      : t('userAccount.changeTitle', { name: user.name }),
+    confirmLabel: leaves ? t('userAccount.deactivate') : t('userAccount.saveAnyway'),
     destructive: true,
     body: (
       <Stack>
-        {leaves &&
-          'They are signed out at once and get no more mail. Their history stays, and you can activate them again.'}
+        {leaves && t('userAccount.deactivateBody')}
         <Stranded {...stranded} />
       </Stack>
     ),

@@ -2,6 +2,7 @@ import type { Budget, BudgetReport } from '@countersign/core';
 import { mdiAlertOutline, mdiCancel, mdiWalletOutline } from '@mdi/js';
 import { Badge } from '../../ui/badges';
 import { NOTHING } from '../../ui/format';
+import { t } from '../../ui/messages';
 import { EmptyState } from '../../ui/states';
 import { groupLink } from '../links';
 import { formatShare, useMoney } from '../wording';
@@ -15,10 +16,14 @@ const usedOf = ({ spent, committed }: Budget) => Number(spent) + Number(committe
 function ShareUsed({ budget }: { budget: Budget }) {
   const money = useMoney();
   if (budget.amount === null) return NOTHING;
-  if (budget.withdrawn) return <Badge tone="grey" icon={mdiCancel} label="Deactivated" />;
+  if (budget.withdrawn) return <Badge tone="grey" icon={mdiCancel} label={t('statusBadge.deactivated')} />;
   if (Number(budget.left) < 0)
     return (
-      <Badge tone="red" icon={mdiAlertOutline} label={`Over by ${money.whole(Math.ceil(-Number(budget.left)))}`} />
+      <Badge
+        tone="red"
+        icon={mdiAlertOutline}
+        label={t('budgetFigure.overBy', { amount: money.whole(Math.ceil(-Number(budget.left))) })}
+      />
     );
   const share = usedOf(budget) / Number(budget.amount) || 0;
   return share < NEARLY_USED ? (
@@ -28,25 +33,30 @@ function ShareUsed({ budget }: { budget: Budget }) {
   );
 }
 
-export const budgetLegend = <Legend strong="Spent" soft="Committed" rest="Left" />;
+export function BudgetLegend() {
+  return <Legend strong={t('budgetFigure.spent')} soft={t('budgetFigure.committed')} rest={t('budgetFigure.left')} />;
+}
 
 export function BudgetChart({ report, most }: { report: BudgetReport; most?: number }) {
   const money = useMoney();
   if (report.items.length === 0) {
     return (
-      <EmptyState icon={mdiWalletOutline} title="Nothing approved in this year">
-        Each cost centre gets a bar once it has a budget or an approved purchase.
+      <EmptyState icon={mdiWalletOutline} title={t('budgetsReport.emptyTitle')}>
+        {t('budgetsReport.emptyHint')}
       </EmptyState>
     );
   }
   const bars = report.items.slice(0, most).map((item) => ({
     key: item.code,
     label: item.name ?? item.code,
-    detail: money.whole(usedOf(item)) + (item.amount === null ? ', no budget' : ` of ${money.whole(item.amount)}`),
+    detail:
+      item.amount === null
+        ? t('budgetsReport.usedWithoutBudget', { used: money.whole(usedOf(item)) })
+        : t('budgetsReport.usedOfBudget', { used: money.whole(usedOf(item)), budget: money.whole(item.amount) }),
     parts: spendParts(item),
     outOf: item.amount === null ? undefined : Number(item.amount),
     value: <ShareUsed budget={item} />,
     to: groupLink('costCentre', item.code, report),
   }));
-  return <Bars label="Spend by cost centre" bars={bars} />;
+  return <Bars label={t('budgetsReport.chartTitle')} bars={bars} />;
 }

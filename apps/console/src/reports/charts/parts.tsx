@@ -1,5 +1,6 @@
 import { Group, Skeleton, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
+import { t } from '../../ui/messages';
 import classes from './charts.module.css';
 
 type Shade = 'strong' | 'soft' | 'rest' | 'negative';
@@ -44,4 +45,6 @@ export const Note = ({ children }: { children: ReactNode }) => (
   </Text>
 );
 
-export const chartSkeleton = <Skeleton role="status" aria-label="Loading" height={264} radius="lg" />;
+export function ChartSkeleton() {
+  return <Skeleton role="status" aria-label={t('common.loading')} height={264} radius="lg" />;
+}

@@ -7,31 +7,35 @@ import { useMe } from '../../session/me';
 import { ExportButton } from '../../spreadsheets/ExportButton';
 import { ActionBar } from '../../ui/ActionBar';
 import { Card } from '../../ui/Card';
-import { FilterBar, SearchBox } from '../../ui/filters';
-import { formatCount } from '../../ui/format';
 import { Icon } from '../../ui/Icon';
-import { PagedTable } from '../../ui/PagedTable';
 import { PageHeader } from '../../ui/PageHeader';
+import { PagedTable } from '../../ui/PagedTable';
+import { FilterBar, SearchBox } from '../../ui/filters';
+import { t } from '../../ui/messages';
 import { EmptyState } from '../../ui/states';
 import { usePagedList } from '../../ui/usePagedList';
 import { DayFilter } from '../DayFilter';
 import { formatAmounts } from '../wording';
-import { invoiceColumns, tickColumn } from './invoice-columns';
 import { outstandingOn, PaymentRunDrawer } from './PaymentRunDrawer';
 import { RunOutcome, type Run } from './RunOutcome';
+import { invoiceColumns, tickColumn } from './invoice-columns';
 import { useTicks } from './useTicks';
 
-const noMatch = (
-  <EmptyState icon={mdiMagnify} title="No open invoice matches">
-    Try other words, or a later due date.
-  </EmptyState>
-);
+function NoMatch() {
+  return (
+    <EmptyState icon={mdiMagnify} title={t('invoicesPage.noMatchTitle')}>
+      {t('invoicesPage.noMatchHint')}
+    </EmptyState>
+  );
+}
 
-const allPaid = (
-  <EmptyState icon={mdiCheckAll} title="No open invoices">
-    An invoice is listed here from when it is recorded in the app until it is paid.
-  </EmptyState>
-);
+function NoOpenInvoices() {
+  return (
+    <EmptyState icon={mdiCheckAll} title={t('invoicesPage.emptyTitle')}>
+      {t('invoicesPage.emptyHint')}
+    </EmptyState>
+  );
+}
 
 export function OpenInvoices() {
   const { roles, company } = useMe();
@@ -46,49 +50,53 @@ export function OpenInvoices() {
   const onPage = report?.items ?? [];
   const complete = !filtered && !list.query.isPlaceholderData && onPage.length === report?.total;
   const ticks = useTicks({ invoices: onPage, complete });
-  // The run keeps its invoices as they were, so that a retry sends the same payments.
+  // A copy of the ticked invoices, so that a retry sends the same payments even if the list has changed.
   const [recording, setRecording] = useState<OpenInvoice[]>();
   const [lastRun, setLastRun] = useState<Run>();
 
   const { ticked } = ticks;
   const pays = roles.includes('finance');
   const columns = [...(pays ? [tickColumn(ticks, onPage)] : []), ...invoiceColumns(company.today, ticks)];
-  const owed = report?.total ? ` · ${formatAmounts(report.outstanding)} outstanding` : '';
+  const subtitle =
+    report &&
+    (report.total > 0
+      ? t('invoicesPage.countAndOutstanding', { count: report.total, amounts: formatAmounts(report.outstanding) })
+      : t('invoicesPage.count', { count: report.total }));
   const tickedSum = (
     <Text span fw={600} c="var(--cs-text)">
-      {formatCount(ticked.length, 'invoice')} ticked · {outstandingOn(ticked)}
+      {t('invoicesPage.ticked', { count: ticked.length, amounts: outstandingOn(ticked) })}
     </Text>
   );
 
   return (
     <>
-      <PageHeader title="Open invoices" subtitle={report && formatCount(report.total, 'invoice') + owed}>
+      <PageHeader title={t('invoicesPage.title')} subtitle={subtitle}>
         <ExportButton name="open-invoices" filters={list.params} variant={pays ? 'outline' : 'filled'} />
       </PageHeader>
       {lastRun && <RunOutcome {...lastRun} />}
       <FilterBar>
-        <SearchBox
-          placeholder="Supplier, invoice number or request"
-          value={list.params.q}
-          onChange={(q) => list.set({ q })}
+        <SearchBox placeholder={t('invoicesPage.searchHint')} value={list.params.q} onChange={(q) => list.set({ q })} />
+        <DayFilter
+          label={t('invoicesPage.dueBy')}
+          value={list.params.dueBy}
+          onChange={(dueBy) => list.set({ dueBy })}
         />
-        <DayFilter label="Due by" value={list.params.dueBy} onChange={(dueBy) => list.set({ dueBy })} />
       </FilterBar>
       <Card flush>
         <PagedTable
-          label="Open invoices"
+          label={t('invoicesPage.title')}
           list={list}
           columns={columns}
           rowKey={({ id }) => id}
           isSelected={ticks.has}
-          empty={filtered ? noMatch : allPaid}
+          empty={filtered ? <NoMatch /> : <NoOpenInvoices />}
         />
       </Card>
       {pays && (ticked.length > 0 || Boolean(report?.total)) && (
-        <ActionBar status={ticked.length > 0 ? tickedSum : 'Tick the invoices that a payment run paid.'}>
+        <ActionBar status={ticked.length > 0 ? tickedSum : t('invoicesPage.tickHint')}>
           {ticked.length > 0 && (
             <Button variant="default" onClick={ticks.clear}>
-              Clear
+              {t('invoicesPage.clear')}
             </Button>
           )}
           <Button
@@ -96,7 +104,7 @@ export function OpenInvoices() {
             leftSection={<Icon path={mdiCashMultiple} />}
             onClick={() => setRecording(ticked)}
           >
-            Record payments
+            {t('invoicesPage.recordPayments')}
           </Button>
         </ActionBar>
       )}

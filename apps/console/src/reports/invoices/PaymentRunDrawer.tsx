@@ -13,13 +13,14 @@ import { useController, type Control } from 'react-hook-form';
 import { z } from 'zod';
 import { api, randomText } from '../../api';
 import { useMe } from '../../session/me';
+import { FormDrawer } from '../../ui/FormDrawer';
 import { confirm } from '../../ui/confirm';
 import { TextField } from '../../ui/fields';
-import { formatCount, formatDay, formatMoney } from '../../ui/format';
-import { FormDrawer } from '../../ui/FormDrawer';
+import { formatDay, formatMoney } from '../../ui/format';
+import { t } from '../../ui/messages';
 import { useSavingForm } from '../../ui/useSavingForm';
 import { TwoLines } from '../request-columns';
-import { formatAmounts, formatFirstFew } from '../wording';
+import { firstFew, formatAmounts } from '../wording';
 import type { Run } from './RunOutcome';
 
 const RunDetails = PaymentRunInput.pick({ paidOn: true, reference: true }).extend({
@@ -34,10 +35,10 @@ export const outstandingOn = (invoices: OpenInvoice[]) =>
 
 const confirmEarlyDate = (paidOn: Day, later: PaidRequest[]) =>
   confirm({
-    title: `Was this paid on ${formatDay(paidOn)}?`,
-    body: `That is long before ${formatFirstFew(later.map(({ number }) => number))} ${later.length === 1 ? 'was' : 'were'} requested. A wrong date changes the figures of a period that may be closed.`,
-    confirmLabel: 'The date is right',
-    cancelLabel: 'Correct it',
+    title: t('paymentRun.earlyDateTitle', { paidOn: formatDay(paidOn) }),
+    body: t('paymentRun.earlyDateBody', { count: later.length, numbers: firstFew(later.map(({ number }) => number)) }),
+    confirmLabel: t('paymentRun.earlyDateConfirm'),
+    cancelLabel: t('paymentRun.earlyDateCancel'),
   });
 
 interface QuestionProps {
@@ -50,15 +51,15 @@ function MoreInvoicesQuestion({ control, request: { id, number, title, uninvoice
   const { value: ids, onChange } = useController({ control, name: 'fullyInvoicedIds' }).field;
   return (
     <Radio.Group
-      label={`Will more invoices come for ${number}?`}
-      description={`${title}: ${formatMoney(uninvoiced)} is received and not yet invoiced.`}
+      label={t('paymentRun.moreInvoices', { number })}
+      description={t('paymentRun.moreInvoicesHint', { title, uninvoiced })}
       inputWrapperOrder={['label', 'description', 'input']}
       value={ids.includes(id) ? 'no' : 'yes'}
       onChange={(answer) => onChange(answer === 'no' ? [...ids, id] : ids.filter((other) => other !== id))}
     >
       <Stack gap={8} mt={8} px={4}>
-        <Radio value="yes" label="Yes, keep the rest committed" disabled={disabled} />
-        <Radio value="no" label="No, free the rest of the budget" disabled={disabled} />
+        <Radio value="yes" label={t('paymentRun.moreInvoicesYes')} disabled={disabled} />
+        <Radio value="no" label={t('paymentRun.moreInvoicesNo')} disabled={disabled} />
       </Stack>
     </Radio.Group>
   );
@@ -78,7 +79,7 @@ export function PaymentRunDrawer({ invoices, onRecorded, onClose }: Props) {
     schema: RunDetails,
     values: { paidOn: today, reference: '', fullyInvoicedIds: [] },
     async save({ paidOn, reference, fullyInvoicedIds }) {
-      // Asked first, because the server would record a wrong date for the requests that are old enough to allow it.
+      // Asks before sending, because the server would accept a wrong date for the older requests in the run.
       const later = requests.filter(({ submittedOn }) => isBackdated(paidOn, { submittedOn, today }));
       const backdated = later.length > 0;
       if (backdated && !(await confirmEarlyDate(paidOn, later))) return;
@@ -93,19 +94,19 @@ export function PaymentRunDrawer({ invoices, onRecorded, onClose }: Props) {
   });
   return (
     <FormDrawer
-      title="Record a payment run"
-      subtitle={`${formatCount(invoices.length, 'invoice')} · ${outstandingOn(invoices)}`}
+      title={t('paymentRun.title')}
+      subtitle={t('paymentRun.subtitle', { count: invoices.length, amounts: outstandingOn(invoices) })}
       icon={mdiCashMultiple}
       form={form}
-      submitLabel="Record as paid"
+      submitLabel={t('paymentRun.submit')}
       onClose={onClose}
     >
-      <TextField control={form.control} name="paidOn" label="Paid on" type="date" />
+      <TextField control={form.control} name="paidOn" label={t('paymentRun.paidOn')} type="date" />
       <TextField
         control={form.control}
         name="reference"
-        label="Reference"
-        description="Optional, such as the bank’s number for the run."
+        label={t('paymentRun.reference')}
+        description={t('paymentRun.referenceHint')}
         first
       />
       {requests

@@ -1,9 +1,9 @@
 import { totalsPerCurrency, type Day, type OpenInvoice, type PaymentRunResult } from '@countersign/core';
 import { Stack } from '@mantine/core';
 import { Banner } from '../../ui/Banner';
-import { formatCount, formatDay } from '../../ui/format';
+import { formatDay } from '../../ui/format';
 import { t } from '../../ui/messages';
-import { formatAmounts, formatFirstFew } from '../wording';
+import { firstFew, formatAmounts } from '../wording';
 
 interface PaymentDetails {
   paidOn: Day;
@@ -15,10 +15,14 @@ export interface Run extends PaymentRunResult, PaymentDetails {
   invoices: OpenInvoice[];
 }
 
-const numbersOf = (invoices: OpenInvoice[]) => formatFirstFew(invoices.map(({ number }) => number));
+const numbersOf = (invoices: OpenInvoice[]) => firstFew(invoices.map(({ number }) => number));
 
 const describeDetails = ({ paidOn, reference }: PaymentDetails) =>
-  `on ${formatDay(paidOn)} with ${reference ? `the reference “${reference}”` : 'no reference'}`;
+  reference
+    ? t('paymentRun.withReference', { day: formatDay(paidOn), reference })
+    : t('paymentRun.withoutReference', { day: formatDay(paidOn) });
+
+const boldHeading = (text: string) => ({ heading: <b key="heading">{text}</b> });
 
 export function RunOutcome({ invoices, recorded, refused, paidOn, reference }: Run) {
   const invoicesOf = ({ requestId }: { requestId: string }) =>
@@ -27,6 +31,7 @@ export function RunOutcome({ invoices, recorded, refused, paidOn, reference }: R
 
   const asEntered = recorded.filter(isAsEntered);
   const paidNow = asEntered.flatMap(invoicesOf);
+  const amounts = formatAmounts(totalsPerCurrency(asEntered.map(({ amount }) => amount)));
   const earlier = [
     ...recorded
       .filter((payment) => !isAsEntered(payment))
@@ -42,31 +47,49 @@ export function RunOutcome({ invoices, recorded, refused, paidOn, reference }: R
     <>
       {paidNow.length > 0 && (
         <Banner tone="green">
-          <b>
-            Recorded {formatAmounts(totalsPerCurrency(asEntered.map(({ amount }) => amount)))} for{' '}
-            {formatCount(paidNow.length, 'invoice')}:
-          </b>{' '}
-          {numbersOf(paidNow)}.
+          {t.parts(
+            'paymentRun.recorded',
+            boldHeading(t('paymentRun.recordedHeading', { amounts, count: paidNow.length })),
+            { numbers: numbersOf(paidNow) },
+          )}
         </Banner>
       )}
       {paidEarlier.length > 0 && (
         <Banner tone="amber">
-          <b>Already recorded: {numbersOf(paidEarlier)},</b> as paid{' '}
-          {formatFirstFew([...new Set(earlier.map(describeDetails))])}. What you entered now did not change that. To
-          correct a payment, void it in the app and record it again.
+          {t.parts(
+            'paymentRun.alreadyRecorded',
+            boldHeading(t('paymentRun.alreadyRecordedHeading', { numbers: numbersOf(paidEarlier) })),
+            { payments: firstFew([...new Set(earlier.map(describeDetails))]) },
+          )}
         </Banner>
       )}
       {failures.length > 0 && (
         <Banner tone="red">
-          <Stack gap={4} mah={160} role="group" aria-label="Not recorded" tabIndex={0} style={{ overflowY: 'auto' }}>
+          <Stack
+            gap={4}
+            mah={160}
+            role="group"
+            aria-label={t('paymentRun.notRecorded')}
+            tabIndex={0}
+            style={{ overflowY: 'auto' }}
+          >
             {failures.map(({ requestId, lastChange, detail, unpaid }) => (
               <div key={requestId}>
-                <b>
-                  Not recorded: {numbersOf(unpaid)} on {unpaid[0]?.request.number}.
-                </b>{' '}
-                {detail}.
+                {t.parts(
+                  'paymentRun.refused',
+                  boldHeading(
+                    t('paymentRun.refusedHeading', {
+                      numbers: numbersOf(unpaid),
+                      request: unpaid[0]?.request.number ?? '',
+                    }),
+                  ),
+                  { reason: detail },
+                )}{' '}
                 {lastChange &&
-                  ` Last change: ${t(`timelineTitle.${lastChange.kind}`)}, by ${lastChange.actor.name}. Check what is outstanding now, and tick it again if it is still to be recorded.`}
+                  t('paymentRun.lastChange', {
+                    change: t(`timelineTitle.${lastChange.kind}`),
+                    name: lastChange.actor.name,
+                  })}
               </div>
             ))}
           </Stack>

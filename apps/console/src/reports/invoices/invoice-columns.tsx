@@ -1,18 +1,19 @@
 import { daysBetween, type Day, type OpenInvoice } from '@countersign/core';
 import { Checkbox, Text } from '@mantine/core';
 import { mdiPauseCircleOutline } from '@mdi/js';
-import { Badge } from '../../ui/badges';
-import { formatCount, formatDay, formatMoney } from '../../ui/format';
 import type { Column } from '../../ui/Table';
+import { Badge } from '../../ui/badges';
+import { formatDay, formatMoney } from '../../ui/format';
+import { t } from '../../ui/messages';
 import { RequestLink, TwoLines } from '../request-columns';
 import classes from './OpenInvoices.module.css';
 import type { Ticks } from './useTicks';
 
 function dueIn(days: number) {
-  if (days >= 0) return days === 0 ? 'Today' : `In ${formatCount(days, 'day')}`;
+  if (days >= 0) return days === 0 ? t('common.today') : t('invoicesPage.dueIn', { count: days });
   return (
     <Text span inherit fw={600} c="var(--cs-red-text)">
-      {formatCount(-days, 'day')} overdue
+      {t('invoicesPage.overdue', { count: -days })}
     </Text>
   );
 }
@@ -21,52 +22,53 @@ function dueIn(days: number) {
 function blockerOf(invoice: OpenInvoice, ticks: Ticks): string | undefined {
   const { payable } = invoice.request;
   if (ticks.has(invoice) || ticks.canAdd(invoice)) return undefined;
-  if (invoice.heldBy === 'overrun') return 'Until the overrun is accepted';
-  if (Number(payable.amount) === 0) return 'Until the goods arrive';
-  return `Only ${formatMoney(payable)} may be paid on this request until more goods arrive`;
+  if (invoice.heldBy === 'overrun') return t('invoicesPage.heldForOverrun');
+  if (Number(payable.amount) === 0) return t('invoicesPage.heldForGoods');
+  return t('invoicesPage.partlyPayable', { payable });
 }
 
 function InvoiceName({ invoice, ticks }: { invoice: OpenInvoice; ticks: Ticks }) {
   const name = (
     <>
-      {invoice.number} {invoice.held && <Badge tone="amber" icon={mdiPauseCircleOutline} label="Held" />}
+      {invoice.number}{' '}
+      {invoice.held && <Badge tone="amber" icon={mdiPauseCircleOutline} label={t('invoicesPage.held')} />}
     </>
   );
   const skipped = ticks.has(invoice) && invoice.follows && !ticks.has(invoice.follows) ? invoice.follows : undefined;
   return (
     <TwoLines
       main={name}
-      below={blockerOf(invoice, ticks) ?? (skipped && `${skipped.number} is due first, and stays open`)}
+      below={blockerOf(invoice, ticks) ?? (skipped && t('invoicesPage.earlierStaysOpen', { number: skipped.number }))}
     />
   );
 }
 
 export const invoiceColumns = (today: Day, ticks: Ticks): Column<OpenInvoice>[] => [
-  { header: 'Supplier', sort: 'supplier', cell: ({ supplier }) => <b>{supplier.name}</b> },
+  { header: t('common.supplier'), sort: 'supplier', cell: ({ supplier }) => <b>{supplier.name}</b> },
   {
-    header: 'Invoice',
+    header: t('invoicesPage.invoice'),
     sort: 'number',
     width: '26%',
     cell: (invoice) => <InvoiceName invoice={invoice} ticks={ticks} />,
   },
   {
-    header: 'Request',
+    header: t('invoicesPage.request'),
     cell: ({ request }) => <TwoLines main={<RequestLink request={request} />} below={request.title} />,
   },
-  { header: 'Invoice date', minor: true, nowrap: true, cell: ({ issuedOn }) => formatDay(issuedOn) },
+  { header: t('invoicesPage.invoiceDate'), minor: true, nowrap: true, cell: ({ issuedOn }) => formatDay(issuedOn) },
   {
-    header: 'Due',
+    header: t('invoicesPage.due'),
     sort: 'dueDate',
     nowrap: true,
     cell: ({ dueDate }) => <TwoLines main={formatDay(dueDate)} below={dueIn(daysBetween(today, dueDate))} />,
   },
   {
-    header: 'Outstanding',
+    header: t('invoicesPage.outstanding'),
     align: 'right',
     cell: ({ amount, outstanding }) => (
       <TwoLines
         main={<b>{formatMoney(outstanding)}</b>}
-        below={amount.amount !== outstanding.amount && `of ${formatMoney(amount)}`}
+        below={amount.amount !== outstanding.amount && t('invoicesPage.ofAmount', { amount })}
       />
     ),
   },
@@ -75,12 +77,12 @@ export const invoiceColumns = (today: Day, ticks: Ticks): Column<OpenInvoice>[] 
 export function tickColumn(ticks: Ticks, onPage: OpenInvoice[]): Column<OpenInvoice> {
   const [some, more] = [onPage.some(ticks.has), onPage.some(ticks.canAdd)];
   return {
-    header: 'Paid',
+    header: t('invoicesPage.paid'),
     width: 1,
     heading: (
       <Checkbox
         className={classes.tick}
-        aria-label="Tick all on this page"
+        aria-label={t('invoicesPage.tickAll')}
         checked={some && !more}
         indeterminate={some && more}
         disabled={!some && !more}
@@ -90,7 +92,7 @@ export function tickColumn(ticks: Ticks, onPage: OpenInvoice[]): Column<OpenInvo
     cell: (invoice) => (
       <Checkbox
         className={classes.tick}
-        aria-label={`Paid: ${invoice.number} from ${invoice.supplier.name}`}
+        aria-label={t('invoicesPage.tick', { number: invoice.number, supplier: invoice.supplier.name })}
         checked={ticks.has(invoice)}
         disabled={!ticks.has(invoice) && !ticks.canAdd(invoice)}
         onChange={({ target }) => ticks.set([invoice], target.checked)}

@@ -18,7 +18,10 @@ interface Listed {
   complete: boolean;
 }
 
-/** A tick follows the list while its amount stays. If that changes, the tick keeps the old version and is refused. */
+/**
+ * Takes the list's newer version of a ticked invoice if its amount is the same. If the amount has changed, the tick
+ * keeps the old version, so that the server refuses the payment.
+ */
 function updated(ticked: OpenInvoice, { invoices, complete }: Listed): OpenInvoice[] {
   const listed = invoices.find(({ id }) => id === ticked.id);
   if (!listed) return complete ? [] : [ticked];
@@ -34,7 +37,7 @@ export function useTicks(listed: Listed) {
   const [kept, setKept] = useState(() => loadTicks(userId));
   const ticked = withinPayable(kept.flatMap((invoice) => updated(invoice, listed)));
   useUnsavedWork(ticked.length > 0);
-  // Ticks also end when someone else pays their invoices.
+  // Clears the storage also when someone else has paid the ticked invoices.
   useEffect(() => {
     if (ticked.length === 0) sessionStorage.removeItem(TICKS_KEY);
   });

@@ -2,18 +2,21 @@ import { LONG_WAIT_DAYS, type OverviewReport } from '@countersign/core';
 import { SimpleGrid, Skeleton } from '@mantine/core';
 import { mdiCashMultiple, mdiClipboardTextOutline, mdiFileSign, mdiTimerOutline } from '@mdi/js';
 import { FigureCard } from '../../ui/Card';
-import { formatCount, formatDecimal, NOTHING } from '../../ui/format';
+import { formatDecimal, NOTHING } from '../../ui/format';
+import { t } from '../../ui/messages';
 import { formatShare, formatTenths, useMoney } from '../wording';
 
 const COLUMNS = { base: 1, xs: 2, lg: 4 };
 
-export const figuresSkeleton = (
-  <SimpleGrid cols={COLUMNS} role="status" aria-label="Loading">
-    {[1, 2, 3, 4].map((card) => (
-      <Skeleton key={card} height={104} radius="lg" />
-    ))}
-  </SimpleGrid>
-);
+export function FiguresSkeleton() {
+  return (
+    <SimpleGrid cols={COLUMNS} role="status" aria-label={t('common.loading')}>
+      {[1, 2, 3, 4].map((card) => (
+        <Skeleton key={card} height={104} radius="lg" />
+      ))}
+    </SimpleGrid>
+  );
+}
 
 export function Figures({ budget, openRequests, waitingLong, submittedToApproved: { days, count } }: OverviewReport) {
   const money = useMoney();
@@ -22,31 +25,34 @@ export function Figures({ budget, openRequests, waitingLong, submittedToApproved
     <SimpleGrid cols={COLUMNS}>
       <FigureCard
         icon={mdiCashMultiple}
-        label="Spent"
+        label={t('budgetFigure.spent')}
         value={money.whole(budget.spent)}
         note={
           budgeted > 0
-            ? `${formatShare(Number(budget.spent) / budgeted)} of ${money.whole(budgeted)}`
-            : 'No budget is set'
+            ? t('overviewPage.shareOfBudget', {
+                share: formatShare(Number(budget.spent) / budgeted),
+                budget: money.whole(budgeted),
+              })
+            : t('overviewPage.noBudget')
         }
       />
       <FigureCard
         icon={mdiFileSign}
-        label="Committed"
+        label={t('budgetFigure.committed')}
         value={money.whole(budget.committed)}
-        note="Approved, not yet paid"
+        note={t('budgetFigure.committedNote')}
       />
       <FigureCard
         icon={mdiClipboardTextOutline}
-        label="Open requests"
+        label={t('overviewPage.openRequests')}
         value={formatDecimal(openRequests)}
-        note={`${formatDecimal(waitingLong)} waiting ${LONG_WAIT_DAYS} days or more`}
+        note={t('overviewPage.waitingLong', { requests: waitingLong, count: LONG_WAIT_DAYS })}
       />
       <FigureCard
         icon={mdiTimerOutline}
-        label="Submitted to approved"
-        value={days === null ? NOTHING : `${formatTenths(days)} days`}
-        note={days === null ? 'Nothing approved yet' : `Median of ${formatCount(count, 'request')}`}
+        label={t('overviewPage.submittedToApproved')}
+        value={days === null ? NOTHING : t('overviewPage.medianDays', { days: formatTenths(days) })}
+        note={days === null ? t('overviewPage.nothingApproved') : t('overviewPage.medianOf', { count })}
       />
     </SimpleGrid>
   );

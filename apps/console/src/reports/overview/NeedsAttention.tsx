@@ -8,11 +8,10 @@ import { TestMailButton } from '../../checklist/mail';
 import { useSummary } from '../../company/queries';
 import { useMe } from '../../session/me';
 import { Card } from '../../ui/Card';
-import { formatCount } from '../../ui/format';
+import { t } from '../../ui/messages';
 import { ErrorState } from '../../ui/states';
 import { requestAddress, requestsLink } from '../links';
 import { useReport } from '../useReport';
-import { formatList } from '../wording';
 import { AttentionItem } from './AttentionItem';
 import { TwinSuppliers } from './TwinSuppliers';
 
@@ -24,7 +23,7 @@ function RetryMail() {
   return summary && <TestMailButton {...summary.mail} />;
 }
 
-/** Takes no room while all is well. */
+/** Renders nothing if nothing needs attention. */
 export function NeedsAttention() {
   const administers = useMe().roles.includes('admin');
   const [expanded, setExpanded] = useState(false);
@@ -32,7 +31,7 @@ export function NeedsAttention() {
   if (!data)
     return (
       error && (
-        <Card title="Needs attention">
+        <Card title={t('needsAttention.title')}>
           <ErrorState error={error} onRetry={refetch} />
         </Card>
       )
@@ -49,17 +48,17 @@ export function NeedsAttention() {
     );
   const toggle = stuckCount > STUCK_AT_FIRST && (
     <Anchor component="button" fz={13} aria-expanded={expanded} onClick={() => setExpanded(!expanded)}>
-      {expanded ? 'Show fewer' : `Show more of the ${formatCount(stuckCount, 'stuck request')}`}
+      {expanded ? t('needsAttention.fewerStuck') : t('needsAttention.moreStuck', { count: stuckCount })}
     </Anchor>
   );
   return (
-    <Card title="Needs attention" aside={toggle}>
-      <Stack component="ul" aria-label="Needs attention" gap={12} m={0} p={0}>
+    <Card title={t('needsAttention.title')} aside={toggle}>
+      <Stack component="ul" aria-label={t('needsAttention.title')} gap={12} m={0} p={0}>
         {mailProblem && (
           <AttentionItem
             icon={mdiEmailAlertOutline}
             tone="red"
-            title="Mail is not going out, sign-in codes included"
+            title={t('needsAttention.mailFailing')}
             detail={mailProblem}
           >
             <RetryMail />
@@ -70,11 +69,14 @@ export function NeedsAttention() {
             key={request.id}
             icon={mdiAccountAlertOutline}
             tone={request.away ? 'amber' : 'red'}
-            title={`${request.number}, ${request.title}, ${request.away ? 'waits for someone who is away' : 'is stuck'}`}
+            title={t(request.away ? 'needsAttention.away' : 'needsAttention.stuck', {
+              number: request.number,
+              title: request.title,
+            })}
             detail={request.reason}
           >
             <Button {...BUTTON} component="a" href={requestAddress(request)}>
-              Open the request
+              {t('needsAttention.openTheRequest')}
             </Button>
           </AttentionItem>
         ))}
@@ -83,23 +85,23 @@ export function NeedsAttention() {
             key={currency}
             icon={mdiSwapHorizontal}
             tone="amber"
-            title={`${currency} has no exchange rate`}
-            detail={`${formatCount(requests, 'request')} cannot be counted in full until it has one`}
+            title={t('needsAttention.missingRate', { currency })}
+            detail={t('needsAttention.missingRateDetail', { count: requests })}
           >
             <Button {...BUTTON} component={Link} to={requestsLink({ unrated: currency })}>
-              See the requests
+              {t('common.seeRequests')}
             </Button>
-            {toRates('Enter a rate')}
+            {toRates(t('needsAttention.enterARate'))}
           </AttentionItem>
         ))}
         {oldRates.length > 0 && (
           <AttentionItem
             icon={mdiClockAlertOutline}
             tone="amber"
-            title={`${formatCount(oldRates.length, 'exchange rate is', 'exchange rates are')} over ${OLD_RATE_DAYS} days old`}
-            detail={formatList(oldRates.map(({ currency }) => currency))}
+            title={t('needsAttention.oldRates', { count: oldRates.length, days: OLD_RATE_DAYS })}
+            detail={t('common.andList', { items: oldRates.map(({ currency }) => currency) })}
           >
-            {toRates('Update rates')}
+            {toRates(t('needsAttention.updateRates'))}
           </AttentionItem>
         )}
         <TwinSuppliers groups={data.twinSuppliers} total={twinSupplierCount} editable={administers} />

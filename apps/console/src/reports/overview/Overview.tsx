@@ -6,22 +6,22 @@ import { Checklist } from '../../checklist/Checklist';
 import { useMe } from '../../session/me';
 import { ExportButton } from '../../spreadsheets/ExportButton';
 import { Card } from '../../ui/Card';
-import { formatCount } from '../../ui/format';
 import { PageHeader } from '../../ui/PageHeader';
-import { Loaded } from '../../ui/states';
 import { Table } from '../../ui/Table';
+import { t } from '../../ui/messages';
+import { Loaded } from '../../ui/states';
 import { useUrlParams } from '../../ui/useUrlParams';
-import { BudgetChart, budgetLegend } from '../charts/BudgetChart';
-import { chartSkeleton } from '../charts/parts';
-import { StageTimesCard } from '../charts/StageTimesCard';
-import { linkTo } from '../links';
 import { YearMenu } from '../PeriodMenus';
-import { OPENS_REQUESTS } from '../request-columns';
 import { UnratedInBudget } from '../Unrated';
+import { BudgetChart, BudgetLegend } from '../charts/BudgetChart';
+import { StageTimesCard } from '../charts/StageTimesCard';
+import { ChartSkeleton } from '../charts/parts';
+import { linkTo } from '../links';
+import { OPENS_REQUESTS } from '../request-columns';
 import { useReport } from '../useReport';
-import { nothingWaits, WAITING_COLUMNS } from '../waiting-columns';
+import { NothingWaiting, waitingColumns } from '../waiting-columns';
 import { formatPeriod } from '../wording';
-import { Figures, figuresSkeleton } from './Figures';
+import { Figures, FiguresSkeleton } from './Figures';
 import { NeedsAttention } from './NeedsAttention';
 
 const COST_CENTRES_SHOWN = 6;
@@ -40,14 +40,17 @@ export function Overview() {
   return (
     <>
       <PageHeader
-        title="Overview"
-        subtitle={overview.data && `${formatPeriod(overview.data, company.today)}, in ${company.currency}`}
+        title={t('overviewPage.title')}
+        subtitle={
+          overview.data &&
+          t('overviewPage.subtitle', { period: formatPeriod(overview.data, company.today), currency: company.currency })
+        }
       >
         <YearMenu year={params.year} onChange={set} />
         <ExportButton name="budgets" filters={params} variant="filled" />
       </PageHeader>
       <Checklist />
-      <Loaded query={overview} skeleton={figuresSkeleton}>
+      <Loaded query={overview} skeleton={<FiguresSkeleton />}>
         {(report) => (
           <>
             <Figures {...report} />
@@ -58,13 +61,13 @@ export function Overview() {
       <NeedsAttention />
       <Grid>
         <Grid.Col span={{ base: 12, lg: 6, xl: 7 }} display="grid">
-          <Card title="Spend by cost centre" aside={budgetLegend}>
-            <Loaded query={budgets} skeleton={chartSkeleton}>
+          <Card title={t('budgetsReport.chartTitle')} aside={<BudgetLegend />}>
+            <Loaded query={budgets} skeleton={<ChartSkeleton />}>
               {(report) => <BudgetChart report={report} most={COST_CENTRES_SHOWN} />}
             </Loaded>
             {costCentres > COST_CENTRES_SHOWN && (
               <Anchor component={Link} to={linkTo('/reports', params)} display="inline-block" fz={13} mt={12}>
-                See all {formatCount(costCentres, 'cost centre')}
+                {t('overviewPage.allCostCentres', { count: costCentres })}
               </Anchor>
             )}
           </Card>
@@ -75,19 +78,19 @@ export function Overview() {
       </Grid>
       <Card
         flush
-        title="Waiting longest"
+        title={t('waitingReport.title')}
         aside={
           <Anchor component={Link} to="/reports?show=waiting" fz={13}>
-            See all open requests
+            {t('overviewPage.allOpenRequests')}
           </Anchor>
         }
       >
         <Loaded query={waiting}>
           {({ items }) =>
             items.length > 0 ? (
-              <Table label="Waiting longest" columns={WAITING_COLUMNS} rows={items} {...OPENS_REQUESTS} />
+              <Table label={t('waitingReport.title')} columns={waitingColumns()} rows={items} {...OPENS_REQUESTS} />
             ) : (
-              nothingWaits
+              <NothingWaiting />
             )
           }
         </Loaded>

@@ -4,12 +4,11 @@ import { mdiStoreAlertOutline } from '@mdi/js';
 import { useState } from 'react';
 import { Link } from 'react-router';
 import { SupplierDrawer } from '../../suppliers/SupplierDrawer';
-import { formatCount } from '../../ui/format';
 import { SmallButton } from '../../ui/SmallButton';
+import { t } from '../../ui/messages';
 import { AttentionItem } from './AttentionItem';
 
 const SHOWN_AT_FIRST = 2;
-const ADVICE = 'If they are one company, keep one and deactivate the rest. If not, correct the wrong number.';
 
 function Twin({ supplier, onEdit }: { supplier: Supplier; onEdit?: (supplier: Supplier) => void }) {
   const { id, name, taxNumber } = supplier;
@@ -26,8 +25,12 @@ function Twin({ supplier, onEdit }: { supplier: Supplier; onEdit?: (supplier: Su
         · {taxNumber}
       </Text>
       {onEdit && (
-        <SmallButton flex="none" aria-label={`Edit ${name}, ${taxNumber}`} onClick={() => onEdit(supplier)}>
-          Edit
+        <SmallButton
+          flex="none"
+          aria-label={t('needsAttention.editSupplier', { name, taxNumber })}
+          onClick={() => onEdit(supplier)}
+        >
+          {t('common.edit')}
         </SmallButton>
       )}
     </Group>
@@ -51,12 +54,8 @@ export function TwinSuppliers({ groups, total, editable }: Props) {
           key={suppliers[0]?.id}
           icon={mdiStoreAlertOutline}
           tone="amber"
-          title={`${formatCount(suppliers.length, 'supplier')} have the same tax number`}
-          detail={
-            editable
-              ? ADVICE
-              : 'They count as one supplier for duplicate invoices. An administrator can put this right.'
-          }
+          title={t('needsAttention.sameTaxNumber', { count: suppliers.length })}
+          detail={editable ? t('needsAttention.sameTaxNumberAdvice') : t('needsAttention.sameTaxNumberDetail')}
           more={suppliers.map((supplier) => (
             <Twin key={supplier.id} supplier={supplier} onEdit={editable ? setEditing : undefined} />
           ))}
@@ -65,7 +64,7 @@ export function TwinSuppliers({ groups, total, editable }: Props) {
       {total > SHOWN_AT_FIRST && (
         <Group component="li" pl={48}>
           <Anchor component="button" fz={13} ta="left" aria-expanded={expanded} onClick={() => setExpanded(!expanded)}>
-            {expanded ? 'Show fewer tax numbers' : `Show more of the ${formatCount(total, 'shared tax number')}`}
+            {expanded ? t('needsAttention.fewerTaxNumbers') : t('needsAttention.moreTaxNumbers', { count: total })}
           </Anchor>
         </Group>
       )}

@@ -4,54 +4,46 @@ import { mdiCheckAll } from '@mdi/js';
 import { api } from '../../api';
 import { useMe } from '../../session/me';
 import { Card } from '../../ui/Card';
-import { FilterBar, FilterChip } from '../../ui/filters';
-import { formatCount, formatDay, formatMoney } from '../../ui/format';
 import { PagedTable } from '../../ui/PagedTable';
-import { EmptyState } from '../../ui/states';
 import type { Column } from '../../ui/Table';
+import { FilterBar, FilterChip } from '../../ui/filters';
+import { formatDay, formatMoney } from '../../ui/format';
+import { t } from '../../ui/messages';
+import { EmptyState } from '../../ui/states';
 import { usePagedList } from '../../ui/usePagedList';
-import { Bars, type Bar } from '../charts/Bars';
 import { DayFilter } from '../DayFilter';
-import { linkTo } from '../links';
 import { NarrowedToSupplier } from '../Narrowed';
-import { OPENS_REQUESTS, REQUEST_COLUMNS, TwoLines, unsortable } from '../request-columns';
 import { Unrated } from '../Unrated';
+import { Bars, type Bar } from '../charts/Bars';
+import { linkTo } from '../links';
+import { OPENS_REQUESTS, requestColumns, TwoLines, unsortable } from '../request-columns';
 import { useMoney } from '../wording';
 import { ReportHeader } from './ReportHeader';
 
 const SUPPLIERS_SHOWN = 5;
 
-const KINDS = {
-  'received-not-invoiced': {
-    fetch: api.reports.receivedNotInvoiced,
-    subtitle: 'What had arrived by the end of a day, less what had been invoiced, tax included',
-    allClear: 'Everything that had arrived by this day had been invoiced.',
-  },
-  'invoiced-not-paid': {
-    fetch: api.reports.invoicedNotPaid,
-    subtitle: 'What had been invoiced by the end of a day, less what had been paid, tax included',
-    allClear: 'Every invoice that had been recorded by this day had been paid.',
-  },
-};
+const KINDS = { 'received-not-invoiced': 'receivedNotInvoiced', 'invoiced-not-paid': 'invoicedNotPaid' } as const;
 
 function Balance({ balance, converted }: OpenBalance) {
   const money = useMoney();
   const foreign = balance.currency !== useMe().company.currency;
-  const inOurs = converted === null ? 'No exchange rate' : `≈ ${money.exact(converted)}`;
+  const inOurs = converted === null ? t('balancesReport.noExchangeRate') : `≈ ${money.exact(converted)}`;
   return <TwoLines main={<b>{formatMoney(balance)}</b>} below={foreign && inOurs} />;
 }
 
-const { number, title, supplier, costCentre, approvedOn } = REQUEST_COLUMNS;
-const COLUMNS: Column<OpenBalance>[] = [
-  ...[number, title, supplier, costCentre, approvedOn].map(unsortable),
-  { header: 'Balance', align: 'right', cell: (row) => <Balance {...row} /> },
-];
+function balanceColumns(): Column<OpenBalance>[] {
+  const { number, title, supplier, costCentre, approvedOn } = requestColumns();
+  return [
+    ...[number, title, supplier, costCentre, approvedOn].map(unsortable),
+    { header: t('balancesReport.balance'), align: 'right', cell: (row) => <Balance {...row} /> },
+  ];
+}
 
 export function Balances({ name }: { name: BalanceReportName }) {
   const { today } = useMe().company;
   const money = useMoney();
-  const { fetch, subtitle, allClear } = KINDS[name];
-  const list = usePagedList({ name, schema: PagedBalances, fetch });
+  const kind = KINDS[name];
+  const list = usePagedList({ name, schema: PagedBalances, fetch: api.reports[kind] });
   const { asOf = today, supplierId } = list.params;
   const lastMonthEnd = addDays(`${monthOf(today)}-01`, -1);
   const report = list.query.data;
@@ -59,33 +51,40 @@ export function Balances({ name }: { name: BalanceReportName }) {
   const bars = (report?.suppliers ?? []).slice(0, SUPPLIERS_SHOWN).map((each): Bar => ({
     key: each.key,
     label: each.name,
-    detail: formatCount(each.requests, 'purchase'),
+    detail: t('reportsPage.purchases', { count: each.requests }),
     value: money.exact(each.amount),
     parts: [{ shade: Number(each.amount) < 0 ? 'negative' : 'strong', size: Math.abs(Number(each.amount)) }],
     to: linkTo('/reports', { show: name, asOf, supplierId: each.key }),
   }));
   const sum = report && (
     <Text c="dimmed">
-      Total on {formatDay(report.asOf)}:{' '}
-      <Text span size="xl" fw={700} c="var(--cs-text)">
-        {money.exact(report.amount)}
-      </Text>
+      {t.parts(
+        'balancesReport.totalOn',
+        {
+          total: (
+            <Text key="total" span size="xl" fw={700} c="var(--cs-text)">
+              {money.exact(report.amount)}
+            </Text>
+          ),
+        },
+        { day: formatDay(report.asOf) },
+      )}
     </Text>
   );
   const empty = (
-    <EmptyState icon={mdiCheckAll} title="Nothing was open">
-      {allClear}
+    <EmptyState icon={mdiCheckAll} title={t('balancesReport.emptyTitle')}>
+      {t(`balancesReport.${kind}.emptyHint`)}
     </EmptyState>
   );
 
   return (
     <>
-      <ReportHeader subtitle={subtitle} filters={list.params} />
+      <ReportHeader subtitle={t(`balancesReport.${kind}.subtitle`)} filters={list.params} />
       <FilterBar>
-        <DayFilter label="As of" value={asOf} onChange={(day) => list.set({ asOf: day })} />
-        <FilterChip label="Today" on={asOf === today} onChange={() => list.set({ asOf: undefined })} />
+        <DayFilter label={t('balancesReport.asOf')} value={asOf} onChange={(day) => list.set({ asOf: day })} />
+        <FilterChip label={t('common.today')} on={asOf === today} onChange={() => list.set({ asOf: undefined })} />
         <FilterChip
-          label="End of last month"
+          label={t('balancesReport.endOfLastMonth')}
           on={asOf === lastMonthEnd}
           onChange={() => list.set({ asOf: lastMonthEnd })}
         />
@@ -93,12 +92,18 @@ export function Balances({ name }: { name: BalanceReportName }) {
       </FilterBar>
       <Unrated amounts={report?.unrated ?? []} />
       {bars.length > 0 && (
-        <Card title="Largest by supplier" aside={sum}>
-          <Bars label="Largest by supplier" bars={bars} />
+        <Card title={t('balancesReport.chartTitle')} aside={sum}>
+          <Bars label={t('balancesReport.chartTitle')} bars={bars} />
         </Card>
       )}
       <Card flush>
-        <PagedTable label="Open balances" list={list} columns={COLUMNS} empty={empty} {...OPENS_REQUESTS} />
+        <PagedTable
+          label={t('balancesReport.tableLabel')}
+          list={list}
+          columns={balanceColumns()}
+          empty={empty}
+          {...OPENS_REQUESTS}
+        />
       </Card>
     </>
   );

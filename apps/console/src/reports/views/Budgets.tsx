@@ -2,52 +2,45 @@ import { MOST_GROUPS, YearQuery, type BudgetReport } from '@countersign/core';
 import { Text } from '@mantine/core';
 import { api } from '../../api';
 import { Card } from '../../ui/Card';
+import { Table, type Column } from '../../ui/Table';
 import { FilterBar } from '../../ui/filters';
 import { formatDay } from '../../ui/format';
+import { t } from '../../ui/messages';
 import { Loaded } from '../../ui/states';
-import { Table, type Column } from '../../ui/Table';
 import { useUrlParams } from '../../ui/useUrlParams';
-import { BudgetChart, budgetLegend } from '../charts/BudgetChart';
-import { chartSkeleton, Note } from '../charts/parts';
 import { YearMenu } from '../PeriodMenus';
-import { TwoLines } from '../request-columns';
 import { UnratedInBudget } from '../Unrated';
+import { BudgetChart, BudgetLegend } from '../charts/BudgetChart';
+import { ChartSkeleton, Note } from '../charts/parts';
+import { TwoLines } from '../request-columns';
 import { useReport } from '../useReport';
 import { useMoney } from '../wording';
 import { ReportHeader } from './ReportHeader';
 
-const FIGURES = [
-  ['Budget', 'amount'],
-  ['Spent', 'spent'],
-  ['Committed', 'committed'],
-  ['Left', 'left'],
-  ['Pending', 'pending'],
-] as const;
+const FIGURES = ['amount', 'spent', 'committed', 'left', 'pending'] as const;
 
 type BudgetRow = BudgetReport['items'][number];
 
 function BudgetTable({ items, total, unbudgeted }: BudgetReport) {
   const money = useMoney();
-  const allTogether = { ...total, code: '', name: 'Total' };
+  const allTogether = { ...total, code: '', name: t('budgetsReport.total') };
   function noteOn(row: BudgetRow): string {
     if (row === allTogether)
-      return Number(unbudgeted) === 0
-        ? ''
-        : `${money.exact(unbudgeted)} was used without a budget, and is not taken from Left`;
-    if (row.name === null) return 'Not a listed cost centre';
+      return Number(unbudgeted) === 0 ? '' : t('budgetsReport.unbudgeted', { amount: money.exact(unbudgeted) });
+    if (row.name === null) return t('budgetsReport.unlisted');
     return row.withdrawn
-      ? `${row.code} · Deactivated, so its unused ${money.exact(row.withdrawn)} is not counted`
+      ? t('budgetsReport.deactivated', { code: row.code, amount: money.exact(row.withdrawn) })
       : row.code;
   }
   const columns: Column<BudgetRow>[] = [
     {
-      header: 'Cost centre',
+      header: t('common.costCentre'),
       cell: (row) => <TwoLines main={<b>{row.name ?? row.code}</b>} below={noteOn(row)} />,
     },
   ];
-  for (const [header, figure] of FIGURES) {
+  for (const figure of FIGURES) {
     columns.push({
-      header,
+      header: t(`budgetFigure.${figure}`),
       align: 'right',
       cell: (row) => (
         <Text
@@ -60,7 +53,14 @@ function BudgetTable({ items, total, unbudgeted }: BudgetReport) {
       ),
     });
   }
-  return <Table label="Budgets" columns={columns} rows={[...items, allTogether]} rowKey={({ code }) => code} />;
+  return (
+    <Table
+      label={t('budgetsReport.tableLabel')}
+      columns={columns}
+      rows={[...items, allTogether]}
+      rowKey={({ code }) => code}
+    />
+  );
 }
 
 export function Budgets() {
@@ -68,23 +68,18 @@ export function Budgets() {
   const query = useReport('budgets', api.reports.budgets, params);
   return (
     <>
-      <ReportHeader
-        subtitle="Each purchase counts in the year of its final approval, without recoverable tax"
-        filters={params}
-      />
+      <ReportHeader subtitle={t('budgetsReport.subtitle')} filters={params} />
       <FilterBar>
         <YearMenu year={params.year} onChange={set} />
         {query.data && (
-          <Note>
-            {formatDay(query.data.from)} to {formatDay(query.data.to)}
-          </Note>
+          <Note>{t('budgetsReport.period', { from: formatDay(query.data.from), to: formatDay(query.data.to) })}</Note>
         )}
       </FilterBar>
-      <Loaded query={query} skeleton={chartSkeleton}>
+      <Loaded query={query} skeleton={<ChartSkeleton />}>
         {(report) => (
           <>
             <UnratedInBudget budget={report.total} />
-            <Card title="Spend by cost centre" aside={budgetLegend}>
+            <Card title={t('budgetsReport.chartTitle')} aside={<BudgetLegend />}>
               <BudgetChart report={report} most={MOST_GROUPS} />
             </Card>
             {report.items.length > 0 && (

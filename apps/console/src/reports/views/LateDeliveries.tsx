@@ -1,53 +1,71 @@
 import { PagedRequests, PeriodQuery, type LateDeliveriesReport, type ReportedRequest } from '@countersign/core';
 import { mdiClockAlertOutline, mdiTruckCheckOutline } from '@mdi/js';
 import { api } from '../../api';
-import { Badge } from '../../ui/badges';
 import { Card } from '../../ui/Card';
-import { FilterBar } from '../../ui/filters';
-import { formatCount, formatDay, formatDecimal } from '../../ui/format';
 import { PagedTable } from '../../ui/PagedTable';
-import { EmptyState, Loaded } from '../../ui/states';
 import type { Column } from '../../ui/Table';
+import { Badge } from '../../ui/badges';
+import { FilterBar } from '../../ui/filters';
+import { formatDay } from '../../ui/format';
+import { t } from '../../ui/messages';
+import { EmptyState, Loaded } from '../../ui/states';
 import { usePagedList } from '../../ui/usePagedList';
 import { useUrlParams } from '../../ui/useUrlParams';
-import { Bars, type Bar } from '../charts/Bars';
-import { chartSkeleton, Legend } from '../charts/parts';
-import { requestsLink } from '../links';
 import { PeriodMenu } from '../PeriodMenus';
-import { OPENS_REQUESTS, REQUEST_COLUMNS, TwoLines } from '../request-columns';
+import { Bars, type Bar } from '../charts/Bars';
+import { ChartSkeleton, Legend } from '../charts/parts';
+import { requestsLink } from '../links';
+import { OPENS_REQUESTS, requestColumns, TwoLines } from '../request-columns';
 import { useReport } from '../useReport';
 import { ReportHeader } from './ReportHeader';
 
 const SUPPLIERS_SHOWN = 5;
 
-const { number, title, supplier, dueOn, total } = REQUEST_COLUMNS;
-const COLUMNS: Column<ReportedRequest>[] = [
-  number,
-  title,
-  supplier,
-  {
-    ...dueOn,
-    minor: true,
-    cell: (request) => {
-      const [missed] = request.missedDates;
-      return <TwoLines main={dueOn.cell(request)} below={missed && `Missed ${formatDay(missed.dueOn)}`} />;
+function lateColumns(): Column<ReportedRequest>[] {
+  const { number, title, supplier, dueOn, total } = requestColumns();
+  return [
+    number,
+    title,
+    supplier,
+    {
+      ...dueOn,
+      minor: true,
+      cell: (request) => {
+        const [missed] = request.missedDates;
+        return (
+          <TwoLines
+            main={dueOn.cell(request)}
+            below={missed && t('lateDeliveriesReport.missed', { day: formatDay(missed.dueOn) })}
+          />
+        );
+      },
     },
-  },
-  {
-    header: 'Delivered',
-    nowrap: true,
-    cell: ({ deliveredOn }) =>
-      deliveredOn ? formatDay(deliveredOn) : <Badge tone="amber" icon={mdiClockAlertOutline} label="Still open" />,
-  },
-  { header: 'Late by', align: 'right', cell: ({ daysLate }) => formatCount(daysLate, 'day') },
-  { ...total, minor: true },
-];
+    {
+      header: t('lateDeliveriesReport.delivered'),
+      nowrap: true,
+      cell: ({ deliveredOn }) =>
+        deliveredOn ? (
+          formatDay(deliveredOn)
+        ) : (
+          <Badge tone="amber" icon={mdiClockAlertOutline} label={t('lateDeliveriesReport.stillOpen')} />
+        ),
+    },
+    {
+      header: t('lateDeliveriesReport.lateBy'),
+      align: 'right',
+      cell: ({ daysLate }) => t('reportsPage.days', { count: daysLate }),
+    },
+    { ...total, minor: true },
+  ];
+}
 
-const noneLate = (
-  <EmptyState icon={mdiTruckCheckOutline} title="No late deliveries">
-    Nothing was overdue in this period.
-  </EmptyState>
-);
+function NoLateDeliveries() {
+  return (
+    <EmptyState icon={mdiTruckCheckOutline} title={t('lateDeliveriesReport.emptyTitle')}>
+      {t('lateDeliveriesReport.emptyHint')}
+    </EmptyState>
+  );
+}
 
 function LateFigures({ from, to, items }: LateDeliveriesReport) {
   const list = usePagedList({
@@ -59,8 +77,11 @@ function LateFigures({ from, to, items }: LateDeliveriesReport) {
   const bars = items.slice(0, SUPPLIERS_SHOWN).map(({ key, name, late, stillOpen }): Bar => ({
     key,
     label: name,
-    detail: stillOpen > 0 ? `${formatDecimal(stillOpen)} still open` : 'All have arrived',
-    value: `${formatDecimal(late)} late`,
+    detail:
+      stillOpen > 0
+        ? t('lateDeliveriesReport.stillOpenCount', { count: stillOpen })
+        : t('lateDeliveriesReport.allHaveArrived'),
+    value: t('lateDeliveriesReport.lateCount', { count: late }),
     parts: [
       { shade: 'strong', size: stillOpen },
       { shade: 'soft', size: late - stillOpen },
@@ -70,12 +91,21 @@ function LateFigures({ from, to, items }: LateDeliveriesReport) {
   return (
     <>
       {bars.length > 0 && (
-        <Card title="Most often late" aside={<Legend strong="Still open" soft="Arrived late" />}>
-          <Bars label="Most often late" bars={bars} />
+        <Card
+          title={t('lateDeliveriesReport.chartTitle')}
+          aside={<Legend strong={t('lateDeliveriesReport.stillOpen')} soft={t('lateDeliveriesReport.arrivedLate')} />}
+        >
+          <Bars label={t('lateDeliveriesReport.chartTitle')} bars={bars} />
         </Card>
       )}
       <Card flush>
-        <PagedTable label="Late deliveries" list={list} columns={COLUMNS} empty={noneLate} {...OPENS_REQUESTS} />
+        <PagedTable
+          label={t('lateDeliveriesReport.tableLabel')}
+          list={list}
+          columns={lateColumns()}
+          empty={<NoLateDeliveries />}
+          {...OPENS_REQUESTS}
+        />
       </Card>
     </>
   );
@@ -86,14 +116,11 @@ export function LateDeliveries() {
   const query = useReport('late-deliveries', api.reports.lateDeliveries, params);
   return (
     <>
-      <ReportHeader
-        subtitle="Deliveries that were overdue in the period. A new date does not remove the days already late"
-        filters={params}
-      />
+      <ReportHeader subtitle={t('lateDeliveriesReport.subtitle')} filters={params} />
       <FilterBar>
         <PeriodMenu {...params} onChange={set} />
       </FilterBar>
-      <Loaded query={query} skeleton={chartSkeleton}>
+      <Loaded query={query} skeleton={<ChartSkeleton />}>
         {(report) => <LateFigures {...report} />}
       </Loaded>
     </>

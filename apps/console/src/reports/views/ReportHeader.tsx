@@ -1,20 +1,21 @@
-import { useSearchParams, Link } from 'react-router';
 import type { ReactNode } from 'react';
+import { Link, useSearchParams } from 'react-router';
 import { ExportButton } from '../../spreadsheets/ExportButton';
 import { PageHeader } from '../../ui/PageHeader';
+import { msg, t } from '../../ui/messages';
 import { linkTo } from '../links';
 import classes from './ReportHeader.module.css';
 
 const REPORTS = [
-  { name: 'budgets', label: 'Budgets' },
-  { name: 'spend', label: 'Spend' },
-  { name: 'savings', label: 'Savings' },
-  { name: 'stage-times', label: 'Cycle time' },
-  { name: 'waiting', label: 'Waiting' },
-  { name: 'late-deliveries', label: 'Late deliveries' },
-  { name: 'received-not-invoiced', label: 'Received, not invoiced' },
-  { name: 'invoiced-not-paid', label: 'Invoiced, not paid' },
-  { name: 'books', label: 'For the books' },
+  { name: 'budgets', label: msg('reportsPage.tab.budgets') },
+  { name: 'spend', label: msg('reportsPage.tab.spend') },
+  { name: 'savings', label: msg('reportsPage.tab.savings') },
+  { name: 'stage-times', label: msg('reportsPage.tab.stageTimes') },
+  { name: 'waiting', label: msg('reportsPage.tab.waiting') },
+  { name: 'late-deliveries', label: msg('reportsPage.tab.lateDeliveries') },
+  { name: 'received-not-invoiced', label: msg('reportsPage.tab.receivedNotInvoiced') },
+  { name: 'invoiced-not-paid', label: msg('reportsPage.tab.invoicedNotPaid') },
+  { name: 'books', label: msg('reportsPage.tab.accountingExports') },
 ] as const;
 export type ReportName = (typeof REPORTS)[number]['name'];
 
@@ -36,13 +37,13 @@ export function ReportHeader({ subtitle, filters }: Props) {
   const period = Object.fromEntries([...search].filter(([name]) => ['from', 'to', 'asOf', 'year'].includes(name)));
   return (
     <>
-      <PageHeader title="Reports" subtitle={subtitle}>
+      <PageHeader title={t('reportsPage.title')} subtitle={subtitle}>
         {filters && <ExportButton name={shown} filters={filters} variant="filled" />}
       </PageHeader>
-      <nav className={classes.tabs} aria-label="Reports">
+      <nav className={classes.tabs} aria-label={t('reportsPage.title')}>
         {REPORTS.map(({ name, label }) => (
           <Link key={name} to={linkTo('/reports', { show: name, ...period })} aria-current={name === shown && 'page'}>
-            {label}
+            {t(label)}
           </Link>
         ))}
       </nav>

@@ -3,31 +3,31 @@ import { SimpleGrid } from '@mantine/core';
 import { mdiCalculatorVariantOutline, mdiFileSign, mdiTrendingDown, mdiTrendingUp } from '@mdi/js';
 import { api } from '../../api';
 import { Card, FigureCard } from '../../ui/Card';
-import { formatCount } from '../../ui/format';
+import { t } from '../../ui/messages';
 import { Loaded } from '../../ui/states';
 import { useUrlParams } from '../../ui/useUrlParams';
-import { Bars, type Bar } from '../charts/Bars';
-import { chartSkeleton, Legend } from '../charts/parts';
-import { groupLink } from '../links';
 import { Unrated } from '../Unrated';
+import { Bars, type Bar } from '../charts/Bars';
+import { ChartSkeleton, Legend } from '../charts/parts';
+import { groupLink } from '../links';
 import { useReport } from '../useReport';
 import { formatShare, useMoney } from '../wording';
-import { GROUPING_NAMES, GroupingFilters, groupName, nothingApproved, OnlyTheLargest } from './grouping';
 import { ReportHeader } from './ReportHeader';
+import { GroupingFilters, groupName, NothingApproved, OnlyTheLargest } from './grouping';
 
 function SavingsFigures(report: SavingsReport) {
   const money = useMoney();
   const { by, total, items, unrated } = report;
-  const title = `Savings by ${GROUPING_NAMES[by]}`;
+  const title = t(`savingsReport.chartTitle.${by}`);
   const gap = total.saving.replace('-', '');
   const outcome =
     Number(total.saving) < 0
-      ? ({ icon: mdiTrendingUp, tone: 'red', label: 'Above the estimates' } as const)
-      : ({ icon: mdiTrendingDown, tone: 'green', label: 'Saved' } as const);
+      ? ({ icon: mdiTrendingUp, tone: 'red', label: t('savingsReport.aboveTheEstimates') } as const)
+      : ({ icon: mdiTrendingDown, tone: 'green', label: t('savingsReport.saved') } as const);
   const bars = items.map(({ key, name, estimate, approved, saving }): Bar => ({
     key,
     label: groupName(by, name),
-    detail: `${money.whole(approved)} against ${money.whole(estimate)}`,
+    detail: t('savingsReport.comparison', { approved: money.whole(approved), estimate: money.whole(estimate) }),
     value: money.whole(saving),
     parts: [{ shade: Number(saving) < 0 ? 'negative' : 'strong', size: Math.abs(Number(saving)) }],
     to: groupLink(by, key, report, { sort: 'saving', order: 'desc' }),
@@ -37,25 +37,28 @@ function SavingsFigures(report: SavingsReport) {
       <SimpleGrid cols={{ base: 1, sm: 3 }}>
         <FigureCard
           icon={mdiCalculatorVariantOutline}
-          label="Estimated"
+          label={t('savingsReport.estimated')}
           value={money.exact(total.estimate)}
-          note={formatCount(total.requests, 'purchase')}
+          note={t('reportsPage.purchases', { count: total.requests })}
         />
         <FigureCard
           icon={mdiFileSign}
-          label="Approved"
+          label={t('savingsReport.approved')}
           value={money.exact(total.approved)}
-          note="The selected offers"
+          note={t('savingsReport.approvedNote')}
         />
         <FigureCard
           {...outcome}
           value={money.exact(gap)}
-          note={`${formatShare(Number(gap) / Number(total.estimate) || 0)} of the estimates`}
+          note={t('savingsReport.shareOfEstimates', { share: formatShare(Number(gap) / Number(total.estimate) || 0) })}
         />
       </SimpleGrid>
       <Unrated amounts={unrated} />
-      <Card title={title} aside={<Legend strong="Saved" negative="Above the estimate" />}>
-        {total.requests > 0 ? <Bars label={title} bars={bars} /> : nothingApproved}
+      <Card
+        title={title}
+        aside={<Legend strong={t('savingsReport.saved')} negative={t('savingsReport.aboveTheEstimate')} />}
+      >
+        {total.requests > 0 ? <Bars label={title} bars={bars} /> : <NothingApproved />}
         <OnlyTheLargest shown={items.length} />
       </Card>
     </>
@@ -67,9 +70,9 @@ export function Savings() {
   const query = useReport('savings', api.reports.savings, params);
   return (
     <>
-      <ReportHeader subtitle="What requesters estimated, less what was approved" filters={params} />
+      <ReportHeader subtitle={t('savingsReport.subtitle')} filters={params} />
       <GroupingFilters params={params} set={set} />
-      <Loaded query={query} skeleton={chartSkeleton}>
+      <Loaded query={query} skeleton={<ChartSkeleton />}>
         {(report) => <SavingsFigures {...report} />}
       </Loaded>
     </>

@@ -3,27 +3,27 @@ import { SimpleGrid } from '@mantine/core';
 import { mdiCashMultiple, mdiFileSign, mdiSigma } from '@mdi/js';
 import { api } from '../../api';
 import { Card, FigureCard } from '../../ui/Card';
-import { formatCount } from '../../ui/format';
+import { t } from '../../ui/messages';
 import { Loaded } from '../../ui/states';
 import { useUrlParams } from '../../ui/useUrlParams';
+import { Unrated } from '../Unrated';
 import { Bars } from '../charts/Bars';
 import { Columns } from '../charts/Columns';
-import { chartSkeleton, Legend, spendParts } from '../charts/parts';
+import { ChartSkeleton, Legend, spendParts } from '../charts/parts';
 import { groupLink } from '../links';
-import { Unrated } from '../Unrated';
 import { useReport } from '../useReport';
 import { useMoney } from '../wording';
-import { GROUPING_NAMES, GroupingFilters, groupName, nothingApproved, OnlyTheLargest } from './grouping';
 import { ReportHeader } from './ReportHeader';
+import { GroupingFilters, groupName, NothingApproved, OnlyTheLargest } from './grouping';
 
 function SpendFigures(report: SpendReport) {
   const money = useMoney();
   const { by, total, items, unrated } = report;
-  const title = `Spend by ${GROUPING_NAMES[by]}`;
+  const title = t(`spendReport.chartTitle.${by}`);
   const marks = items.map((item) => ({
     key: item.key,
     label: groupName(by, item.name),
-    detail: `${formatCount(item.requests, 'purchase')} · ${money.whole(item.spent)} spent`,
+    detail: t('spendReport.groupDetail', { count: item.requests, spent: money.whole(item.spent) }),
     value: by === 'month' ? money.short(item.total) : money.whole(item.total),
     parts: spendParts(item),
     to: groupLink(by, item.key, report),
@@ -32,23 +32,28 @@ function SpendFigures(report: SpendReport) {
   return (
     <>
       <SimpleGrid cols={{ base: 1, sm: 3 }}>
-        <FigureCard icon={mdiCashMultiple} label="Spent" value={money.exact(total.spent)} note="Paid so far" />
+        <FigureCard
+          icon={mdiCashMultiple}
+          label={t('budgetFigure.spent')}
+          value={money.exact(total.spent)}
+          note={t('spendReport.paidSoFar')}
+        />
         <FigureCard
           icon={mdiFileSign}
-          label="Committed"
+          label={t('budgetFigure.committed')}
           value={money.exact(total.committed)}
-          note="Approved, not yet paid"
+          note={t('budgetFigure.committedNote')}
         />
         <FigureCard
           icon={mdiSigma}
-          label="Together"
+          label={t('spendReport.together')}
           value={money.exact(total.total)}
-          note={formatCount(total.requests, 'purchase')}
+          note={t('reportsPage.purchases', { count: total.requests })}
         />
       </SimpleGrid>
       <Unrated amounts={unrated} />
-      <Card title={title} aside={<Legend strong="Spent" soft="Committed" />}>
-        {total.requests > 0 ? chart : nothingApproved}
+      <Card title={title} aside={<Legend strong={t('budgetFigure.spent')} soft={t('budgetFigure.committed')} />}>
+        {total.requests > 0 ? chart : <NothingApproved />}
         <OnlyTheLargest shown={items.length} />
       </Card>
     </>
@@ -60,9 +65,9 @@ export function Spend() {
   const query = useReport('spend', api.reports.spend, params);
   return (
     <>
-      <ReportHeader subtitle="Purchases by the day of their final approval, without recoverable tax" filters={params} />
+      <ReportHeader subtitle={t('spendReport.subtitle')} filters={params} />
       <GroupingFilters params={params} set={set} />
-      <Loaded query={query} skeleton={chartSkeleton}>
+      <Loaded query={query} skeleton={<ChartSkeleton />}>
         {(report) => <SpendFigures {...report} />}
       </Loaded>
     </>

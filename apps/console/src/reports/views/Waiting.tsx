@@ -2,22 +2,23 @@ import { PageQuery } from '@countersign/core';
 import { api } from '../../api';
 import { Card } from '../../ui/Card';
 import { PagedTable } from '../../ui/PagedTable';
+import { t } from '../../ui/messages';
 import { usePagedList } from '../../ui/usePagedList';
 import { OPENS_REQUESTS } from '../request-columns';
-import { nothingWaits, WAITING_COLUMNS } from '../waiting-columns';
+import { NothingWaiting, waitingColumns } from '../waiting-columns';
 import { ReportHeader } from './ReportHeader';
 
 export function Waiting() {
   const list = usePagedList({ name: 'waiting', schema: PageQuery, fetch: api.reports.waiting });
   return (
     <>
-      <ReportHeader subtitle="Every request that waits for someone, the longest wait first" filters={{}} />
+      <ReportHeader subtitle={t('waitingReport.subtitle')} filters={{}} />
       <Card flush>
         <PagedTable
-          label="Waiting longest"
+          label={t('waitingReport.title')}
           list={list}
-          columns={WAITING_COLUMNS}
-          empty={nothingWaits}
+          columns={waitingColumns()}
+          empty={<NothingWaiting />}
           {...OPENS_REQUESTS}
         />
       </Card>

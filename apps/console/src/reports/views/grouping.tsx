@@ -2,20 +2,14 @@ import { MOST_GROUPS, SPEND_GROUPINGS, type SpendGrouping, type SpendQuery } fro
 import { Group, Text } from '@mantine/core';
 import { mdiChartBoxOutline } from '@mdi/js';
 import { FilterBar, FilterChip } from '../../ui/filters';
+import { t } from '../../ui/messages';
 import { EmptyState } from '../../ui/states';
 import type { ParamChanges } from '../../ui/useUrlParams';
 import { PeriodMenu } from '../PeriodMenus';
 import { formatMonth } from '../wording';
 
-export const GROUPING_NAMES: Record<SpendGrouping, string> = {
-  month: 'month',
-  costCentre: 'cost centre',
-  department: 'department',
-  supplier: 'supplier',
-};
-
 export const groupName = (by: SpendGrouping, name: string) =>
-  by === 'month' ? formatMonth(name) : name || 'No department';
+  by === 'month' ? formatMonth(name) : name || t('common.noDepartment');
 
 export function GroupingFilters({ params, set }: { params: SpendQuery; set: (changes: ParamChanges) => void }) {
   return (
@@ -25,7 +19,7 @@ export function GroupingFilters({ params, set }: { params: SpendQuery; set: (cha
         {SPEND_GROUPINGS.map((by) => (
           <FilterChip
             key={by}
-            label={`By ${GROUPING_NAMES[by]}`}
+            label={t(`reportsPage.groupBy.${by}`)}
             on={by === (params.by ?? 'month')}
             onChange={() => set({ by })}
           />
@@ -39,14 +33,16 @@ export function OnlyTheLargest({ shown }: { shown: number }) {
   return (
     shown === MOST_GROUPS && (
       <Text fz={13} c="dimmed" mt={16}>
-        These are the {MOST_GROUPS} largest. The totals and the export cover all.
+        {t('reportsPage.onlyLargest', { shown: MOST_GROUPS })}
       </Text>
     )
   );
 }
 
-export const nothingApproved = (
-  <EmptyState icon={mdiChartBoxOutline} title="Nothing approved in this period">
-    Choose another period. A purchase counts from the day of its final approval.
-  </EmptyState>
-);
+export function NothingApproved() {
+  return (
+    <EmptyState icon={mdiChartBoxOutline} title={t('reportsPage.nothingApprovedTitle')}>
+      {t('reportsPage.nothingApprovedHint')}
+    </EmptyState>
+  );
+}

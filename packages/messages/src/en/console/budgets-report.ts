@@ -1,0 +1,14 @@
+export const budgetsReport = {
+  usedWithoutBudget: '{{used}}, no budget',
+  usedOfBudget: '{{used}} of {{budget}}',
+  emptyTitle: 'Nothing approved in this year',
+  emptyHint: 'Each cost centre gets a bar once it has a budget or an approved purchase.',
+  chartTitle: 'Spend by cost centre',
+  total: 'Total',
+  unbudgeted: '{{amount}} was used without a budget, and is not taken from Left',
+  unlisted: 'Not a listed cost centre',
+  deactivated: '{{code}} · Deactivated, so its unused {{amount}} is not counted',
+  tableLabel: 'Budgets',
+  subtitle: 'Each purchase counts in the year of its final approval, without recoverable tax',
+  period: '{{from}} to {{to}}',
+} as const;

@@ -1,0 +1,15 @@
+export const costCentresPage = {
+  newTitle: 'New cost centre',
+  newSubtitle: 'Each request is booked to one',
+  addCostCentre: 'Add cost centre',
+  code: 'Code',
+  codeHint: 'It cannot change once a request uses it.',
+  budget: 'Budget for this financial year',
+  budgetHint: 'Leave it empty for none. A budget never blocks a purchase.',
+  activeHint: 'New requests cannot use a deactivated cost centre.',
+  emptyTitle: 'No cost centres yet',
+  emptyHint: 'Until you list the first, requesters type their cost centre as free text, and there are no budgets.',
+  subtitle: 'Budgets for {{from}} to {{to}}',
+  title: 'Cost centres',
+  searchHint: 'Code or name',
+} as const;

@@ -1,0 +1,16 @@
+export const form = {
+  changedFromTo: '{{author}} changed {{label}} from {{was}} to {{now}}.',
+  changedTo: '{{author}} changed {{label}} to {{now}}.',
+  changedByOtherTo: 'Someone else changed this to “{{theirs}}”.',
+  changedByOther: 'Someone else changed this too.',
+  choose: 'Choose from the list',
+  maybeDone: '{{problem}}. It is not known whether this was done, so check before you try again.',
+  discardTitle: 'Discard your changes?',
+  discardMaybeSaved: 'Your last try has had no answer, so it may have been saved. Discarding does not undo that.',
+  discardUnsaved: 'What you typed has not been saved.',
+  discard: 'Discard',
+  keepEditing: 'Keep editing',
+  sessionEnded: 'Your session had ended, so this is not saved yet. Save it again.',
+  conflict: 'Changed by someone else. The fields that you edited keep what you typed. Check them and save again.',
+  maybeSaved: '{{problem}}. It is not known whether this was saved. Try again: nothing is saved twice.',
+} as const;

@@ -1,0 +1,17 @@
+export const lateDeliveriesReport = {
+  missed: 'Missed {{day}}',
+  delivered: 'Delivered',
+  stillOpen: 'Still open',
+  lateBy: 'Late by',
+  emptyTitle: 'No late deliveries',
+  emptyHint: 'Nothing was overdue in this period.',
+  stillOpenCount_one: '{{count, number}} still open',
+  stillOpenCount_other: '{{count, number}} still open',
+  allHaveArrived: 'All have arrived',
+  lateCount_one: '{{count, number}} late',
+  lateCount_other: '{{count, number}} late',
+  chartTitle: 'Most often late',
+  arrivedLate: 'Arrived late',
+  tableLabel: 'Late deliveries',
+  subtitle: 'Deliveries that were overdue in the period. A new date does not remove the days already late',
+} as const;

@@ -1,0 +1,17 @@
+export const overviewPage = {
+  title: 'Overview',
+  subtitle: '{{period}}, in {{currency}}',
+  allCostCentres_one: 'See all {{count, number}} cost centre',
+  allCostCentres_other: 'See all {{count, number}} cost centres',
+  allOpenRequests: 'See all open requests',
+  waitingLong_one: '{{requests, number}} waiting {{count}} day or more',
+  waitingLong_other: '{{requests, number}} waiting {{count}} days or more',
+  shareOfBudget: '{{share}} of {{budget}}',
+  noBudget: 'No budget is set',
+  openRequests: 'Open requests',
+  submittedToApproved: 'Submitted to approved',
+  medianDays: '{{days}} days',
+  nothingApproved: 'Nothing approved yet',
+  medianOf_one: 'Median of {{count, number}} request',
+  medianOf_other: 'Median of {{count, number}} requests',
+} as const;

@@ -1,0 +1,27 @@
+export const reportsPage = {
+  groupBy: {
+    month: 'By month',
+    costCentre: 'By cost centre',
+    department: 'By department',
+    supplier: 'By supplier',
+  },
+  purchases_one: '{{count, number}} purchase',
+  purchases_other: '{{count, number}} purchases',
+  days_one: '{{count, number}} day',
+  days_other: '{{count, number}} days',
+  tab: {
+    budgets: 'Budgets',
+    spend: 'Spend',
+    savings: 'Savings',
+    stageTimes: 'Cycle time',
+    waiting: 'Waiting',
+    lateDeliveries: 'Late deliveries',
+    receivedNotInvoiced: 'Received, not invoiced',
+    invoicedNotPaid: 'Invoiced, not paid',
+    accountingExports: 'For the books',
+  },
+  title: 'Reports',
+  onlyLargest: 'These are the {{shown}} largest. The totals and the export cover all.',
+  nothingApprovedTitle: 'Nothing approved in this period',
+  nothingApprovedHint: 'Choose another period. A purchase counts from the day of its final approval.',
+} as const;

@@ -1,0 +1,15 @@
+export const suppliersPage = {
+  counts_one: '{{count, number}} supplier · {{active, number}} active',
+  counts_other: '{{count, number}} suppliers · {{active, number}} active',
+  category: 'Category',
+  taxNumber: 'Tax number',
+  score: 'Score',
+  emptyTitle: 'No suppliers yet',
+  emptyHint: 'Buyers choose from this list when they enter an offer. Import the list that you have, or add the first.',
+  addSupplier: 'Add supplier',
+  searchHint: 'Name, tax number or category',
+  title: 'Suppliers',
+  newTitle: 'New supplier',
+  newSubtitle: 'Only the name is needed',
+  activeHint: 'Offers of a deactivated supplier cannot be entered, selected or approved. Approved purchases finish.',
+} as const;

@@ -1,0 +1,23 @@
+export const webhooksCard = {
+  secretTitle: 'The webhook is added',
+  secretLabel: 'Signing secret',
+  secretAdvice: 'Give this secret to the receiver, which checks each message’s signature with it. Then press Test.',
+  newWebhook: 'New webhook',
+  newSubtitle: 'Tells another system what happens',
+  addWebhook: 'Add webhook',
+  url: 'Receiver’s address',
+  scope:
+    'It is sent a request, with its lines, supplier, invoices and payments, whenever one is submitted, approved, rejected, cancelled, delivered, paid or closed.',
+  undelivered_one: '{{count, number}} undelivered',
+  undelivered_other: '{{count, number}} undelivered',
+  retryNamed: 'Retry {{host}}',
+  testNamed: 'Test {{host}}',
+  test: 'Test',
+  receiver: 'Receiver',
+  lastResult: 'Last result',
+  noneYet: 'None yet',
+  title: 'Webhooks',
+  resultsOf: 'Results of {{host}}',
+  emptyTitle: 'No webhooks yet',
+  emptyHint: 'A webhook tells another system the moment a request is approved, delivered or paid.',
+} as const;
