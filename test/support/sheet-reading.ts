@@ -1,12 +1,15 @@
-import { readSheet } from '@countersign/core';
+import { readSheet, sheetWords, translateReading } from '@countersign/core';
+import { t as english } from './english';
 
 /** Each line is a row, with `|` between its cells. It is 10 March 2027, in a company that counts in euros. */
-export function read(kind, lines, { company, sheet, ...options } = {}) {
+export function read(kind, lines, { company, sheet, t = english, ...options } = {}) {
   const rows = lines.map((line, index) => ({ row: index + 1, cells: Array.isArray(line) ? line : line.split('|') }));
-  const reading = readSheet(
+  const untranslated = readSheet(
     { rows, ...sheet },
     { kind, company: { currency: 'EUR', today: '2027-03-10', financialYearStartMonth: 1, ...company }, ...options },
+    sheetWords(t),
   );
+  const reading = translateReading(untranslated, t);
   const all = [...reading.rows];
   return {
     ...reading,

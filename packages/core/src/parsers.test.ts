@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { t } from '../../../test/support/english';
 import { addDays, formatDay } from './calendar';
 import { amountProblem, money, toDecimal } from './money/money';
 import { readTypedNumber } from './money/typed-number';
@@ -8,6 +9,7 @@ import { PeriodQuery } from './reports/queries';
 import * as field from './schemas/fields';
 import { listBankRates } from './spreadsheets/bank-rates';
 import { numbersIn } from './spreadsheets/number-cells';
+import { sheetWords } from './spreadsheets/words';
 
 const RUNS = { seed: 2027, numRuns: 2000 };
 const DECIMAL = /^-?\d+(\.\d+)?$/;
@@ -63,8 +65,8 @@ test('a bank’s table of any dates and numbers gives a list or one problem', ()
   fc.assert(
     fc.property(days, fc.constantFrom('EUR', 'USD'), (table, own) => {
       const rows = [['Date', 'USD', 'GBP'], ...table].map((cells, index) => ({ row: index + 1, cells }));
-      const result = listBankRates(rows, { company: { currency: own, today: '2027-03-10' } });
-      if (!Array.isArray(result)) return void expect(result.problem.message).toMatch(/rates/);
+      const result = listBankRates(rows, { company: { currency: own, today: '2027-03-10' } }, sheetWords(t));
+      if (!Array.isArray(result)) return void expect(t(result.problem.message)).toMatch(/rates/);
       for (const { cells } of result) for (const rate of numbersIn(cells[1])) expect(rate).toMatch(DECIMAL);
     }),
     RUNS,

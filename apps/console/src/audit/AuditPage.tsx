@@ -1,5 +1,4 @@
 import {
-  AUDIT_SUBJECT_NAMES,
   AUDIT_SUBJECTS,
   auditActorName,
   auditEventName,
@@ -26,13 +25,14 @@ import { linkTo } from '../reports/links';
 import { useMe } from '../session/me';
 import { FormatMenu } from '../spreadsheets/FormatMenu';
 import { Card } from '../ui/Card';
-import { FilterBar, FilterChip, FilterMenu, SearchBox } from '../ui/filters';
-import { formatMoment, LOCALE } from '../ui/format';
 import { IconDisc } from '../ui/IconDisc';
-import { PagedTable } from '../ui/PagedTable';
 import { PageHeader } from '../ui/PageHeader';
+import { PagedTable } from '../ui/PagedTable';
 import { Person } from '../ui/Person';
 import type { Column } from '../ui/Table';
+import { FilterBar, FilterChip, FilterMenu, SearchBox } from '../ui/filters';
+import { formatMoment, LOCALE } from '../ui/format';
+import { t } from '../ui/messages';
 import { usePagedList } from '../ui/usePagedList';
 
 const ICONS: Record<AuditEntry['subject'], string> = {
@@ -51,14 +51,12 @@ const { language, script, region } = new Intl.Locale(LOCALE);
 /** Lets the server find amounts and days as they are written on this screen. */
 const locale = [language, script, region].filter(Boolean).join('-');
 
-const SUBJECT_OPTIONS = AUDIT_SUBJECTS.map((value) => ({ value, label: AUDIT_SUBJECT_NAMES[value].many }));
-
 function Actor({ actor }: AuditEntry) {
   if (actor) return <Person name={actor.name} />;
   return (
     <Group gap={10} wrap="nowrap">
       <IconDisc icon={mdiServerOutline} tone="grey" size={32} />
-      {auditActorName({ actor })}
+      {auditActorName({ actor }, t)}
     </Group>
   );
 }
@@ -71,7 +69,7 @@ function Subject(entry: AuditEntry) {
       <div>
         <b>{subjectName}</b>
         <Text size="xs" c="dimmed">
-          {auditEventName(entry)}
+          {t(auditEventName(entry))}
         </Text>
       </div>
     </Group>
@@ -84,7 +82,7 @@ function Change({ label, was, now }: ChangeInWords) {
       {label}:{' '}
       {was && (
         <>
-          <VisuallyHidden>was </VisuallyHidden>
+          <VisuallyHidden>{t('auditPage.was')} </VisuallyHidden>
           <s>{was}</s> →{' '}
         </>
       )}
@@ -106,15 +104,19 @@ export function AuditPage() {
   const record = list.query.data?.items.find((entry) => entry.subjectId === subjectId);
 
   const columns: Column<AuditEntry>[] = [
-    { header: 'When', nowrap: true, cell: ({ at }) => <Text c="dimmed">{formatMoment(at, timeZone)}</Text> },
-    { header: 'Who', nowrap: true, cell: (entry) => <Actor {...entry} /> },
-    { header: 'What', width: '24%', cell: (entry) => <Subject {...entry} /> },
     {
-      header: 'Old and new values',
+      header: t('auditPage.when'),
+      nowrap: true,
+      cell: ({ at }) => <Text c="dimmed">{formatMoment(at, timeZone)}</Text>,
+    },
+    { header: t('auditPage.who'), nowrap: true, cell: (entry) => <Actor {...entry} /> },
+    { header: t('auditPage.what'), width: '24%', cell: (entry) => <Subject {...entry} /> },
+    {
+      header: t('auditPage.values'),
       width: '44%',
       cell: (entry) => (
         <Flex direction={entry.before ? 'column' : 'row'} wrap="wrap" columnGap={12}>
-          {changesInWords(entry, { currency, locale }).map((change) => (
+          {changesInWords(entry, { t, currency, locale }).map((change) => (
             <Change key={change.label} {...change} />
           ))}
         </Flex>
@@ -124,31 +126,31 @@ export function AuditPage() {
 
   return (
     <>
-      <PageHeader
-        title="Audit log"
-        subtitle="Every change to people, deputies, suppliers, budgets, rates, integrations and settings"
-      >
-        <FormatMenu label="Export" urlOf={(format) => linkTo(`/audit.${format}`, { q, subject, subjectId, locale })} />
+      <PageHeader title={t('auditPage.title')} subtitle={t('auditPage.subtitle')}>
+        <FormatMenu
+          label={t('exportMenu.label')}
+          urlOf={(format) => linkTo(`/audit.${format}`, { q, subject, subjectId, locale })}
+        />
       </PageHeader>
       <FilterBar>
-        <SearchBox placeholder="Record, person or value" value={q} onChange={(text) => list.set({ q: text })} />
+        <SearchBox placeholder={t('auditPage.search')} value={q} onChange={(text) => list.set({ q: text })} />
         {subjectId && (
           <FilterChip
             on
-            label={`Only ${record?.subjectName ?? 'one record'}`}
+            label={record ? t('auditPage.only', { name: record.subjectName }) : t('auditPage.onlyOneRecord')}
             onChange={() => list.set({ subjectId: undefined })}
           />
         )}
         <FilterMenu
-          anyLabel="Any kind"
-          options={SUBJECT_OPTIONS}
+          anyLabel={t('auditPage.anyKind')}
+          options={AUDIT_SUBJECTS.map((value) => ({ value, label: t(`auditPage.subject.${value}`) }))}
           value={subject}
           onChange={(kind) => list.set({ subject: kind })}
         />
       </FilterBar>
       <Card flush>
         <PagedTable
-          label="Audit log"
+          label={t('auditPage.title')}
           list={list}
           columns={columns}
           rowKey={(entry) => JSON.stringify(entry)}

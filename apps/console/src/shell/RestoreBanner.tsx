@@ -6,22 +6,23 @@ import { Link } from 'react-router';
 import { api } from '../api';
 import { useMe } from '../session/me';
 import { Banner } from '../ui/Banner';
+import { SmallButton } from '../ui/SmallButton';
 import { confirm } from '../ui/confirm';
 import { formatMoment } from '../ui/format';
-import { SmallButton } from '../ui/SmallButton';
+import { t } from '../ui/messages';
 import { useAction } from '../ui/useAction';
 
 function DismissButton() {
   const dismiss = useAction(api.company.dismissRestoreNotice, () =>
     confirm({
-      title: 'Have the records been checked?',
-      body: 'This removes the notice for everyone. The audit log keeps the backup’s date and the skipped numbers.',
-      confirmLabel: 'Remove notice',
+      title: t('restoreBanner.confirmTitle'),
+      body: t('restoreBanner.confirmBody'),
+      confirmLabel: t('restoreBanner.confirm'),
     }),
   );
   return (
     <SmallButton icon={mdiCheck} loading={dismiss.busy} onClick={dismiss.run}>
-      Mark as checked
+      {t('restoreBanner.markChecked')}
     </SmallButton>
   );
 }
@@ -35,24 +36,28 @@ export function RestoreBanner() {
   const isAdministrator = roles.includes('admin');
   return (
     <Banner tone="amber" action={isAdministrator && <DismissButton />}>
-      <b>The records were restored from a backup of {formatMoment(restore.takenAt, company.timeZone)}.</b> What happened
-      between then and {formatMoment(restore.restoredAt, company.timeZone)} is missing, and the numbers{' '}
-      {restore.skippedNumbers} are skipped.{' '}
+      <b>{t('restoreBanner.restored', { time: formatMoment(restore.takenAt, company.timeZone) })}</b>{' '}
+      {t('restoreBanner.missing', {
+        time: formatMoment(restore.restoredAt, company.timeZone),
+        numbers: restore.skippedNumbers,
+      })}{' '}
       {isAdministrator ? (
         <List fz="inherit" mt={4}>
           {CHECKS_AFTER_RESTORE.map((check) => (
-            <List.Item key={check}>{check}</List.Item>
+            <List.Item key={check.code}>{t(check)}</List.Item>
           ))}
           <List.Item>
-            Under{' '}
-            <Anchor component={Link} to="/integrations" inherit c="inherit" underline="always">
-              Integrations
-            </Anchor>
-            , resume the API keys and webhooks that you still use.
+            {t.parts('restoreBanner.resume', {
+              link: (
+                <Anchor key="link" component={Link} to="/integrations" inherit c="inherit" underline="always">
+                  {t('restoreBanner.integrations')}
+                </Anchor>
+              ),
+            })}
           </List.Item>
         </List>
       ) : (
-        'Before you order or pay, check that it has not been done already.'
+        t('restoreBanner.checkFirst')
       )}
     </Banner>
   );

@@ -1,17 +1,29 @@
 import { LIST_KINDS, MAX_IMPORT_ROWS, recordFields, type ListKind } from '@countersign/core';
 import { Button, Center, Grid, Group, Radio, SimpleGrid, Stack, Text } from '@mantine/core';
-import { mdiTrayArrowUp } from '@mdi/js';
+import {
+  mdiAccountMultipleOutline,
+  mdiStoreOutline,
+  mdiSwapHorizontal,
+  mdiTrayArrowUp,
+  mdiWalletOutline,
+} from '@mdi/js';
 import { useState } from 'react';
-import { Badge } from '../ui/badges';
 import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
-import { formatDecimal } from '../ui/format';
 import { IconDisc } from '../ui/IconDisc';
+import { Badge } from '../ui/badges';
+import { t } from '../ui/messages';
 import { EmptyState } from '../ui/states';
 import classes from './Import.module.css';
+import { UploadProgress } from './UploadProgress';
 import { ACCEPTED_FILES, type Importing } from './useImport';
-import { KINDS } from './wording';
-import { Working } from './Working';
+
+const ICONS: Record<ListKind, string> = {
+  users: mdiAccountMultipleOutline,
+  suppliers: mdiStoreOutline,
+  'cost-centres': mdiWalletOutline,
+  'exchange-rates': mdiSwapHorizontal,
+};
 
 function DropArea({ onFile }: { onFile: (file: File) => void }) {
   const [dragging, setDragging] = useState(false);
@@ -19,16 +31,16 @@ function DropArea({ onFile }: { onFile: (file: File) => void }) {
     <div className={classes.drop} data-dragging={dragging || undefined}>
       <EmptyState
         icon={mdiTrayArrowUp}
-        title="Drop your spreadsheet here"
-        action={<Button component="span">Choose a file</Button>}
+        title={t('importPage.file.drop')}
+        action={<Button component="span">{t('importPage.file.choose')}</Button>}
       >
-        Excel (XLSX) or CSV, as you already have it.
+        {t('importPage.file.formats')}
         <br />
-        Up to {formatDecimal(MAX_IMPORT_ROWS)} rows and 25 MB.
+        {t('importPage.file.limits', { rows: MAX_IMPORT_ROWS })}
       </EmptyState>
       <input
         type="file"
-        aria-label="Choose a file"
+        aria-label={t('importPage.file.choose')}
         title=""
         accept={ACCEPTED_FILES}
         onDragEnter={() => setDragging(true)}
@@ -42,11 +54,19 @@ function DropArea({ onFile }: { onFile: (file: File) => void }) {
 
 function ExpectedColumns({ kind }: { kind: ListKind }) {
   const groups = [
-    { title: 'Needed', tone: 'violet', fields: recordFields(kind).filter(({ use }) => use === 'required') },
-    { title: 'Optional', tone: 'grey', fields: recordFields(kind).filter(({ use }) => use === 'optional') },
+    {
+      title: t('importPage.needed'),
+      tone: 'violet',
+      fields: recordFields(kind).filter(({ use }) => use === 'required'),
+    },
+    {
+      title: t('importPage.optional'),
+      tone: 'grey',
+      fields: recordFields(kind).filter(({ use }) => use === 'optional'),
+    },
   ] as const;
   return (
-    <Card title="Columns">
+    <Card title={t('importPage.file.columns')}>
       <Stack gap={12}>
         {groups
           .filter(({ fields }) => fields.length > 0)
@@ -56,18 +76,17 @@ function ExpectedColumns({ kind }: { kind: ListKind }) {
                 {title}
               </Text>
               <Group gap={6}>
-                {fields.map(({ label }) => (
-                  <Badge key={label} tone={tone} label={label} />
+                {fields.map(({ name }) => (
+                  <Badge key={name} tone={tone} label={t(`sheetColumn.${name}`)} />
                 ))}
               </Group>
             </div>
           ))}
         <Text fz={13} c="dimmed" mt={4}>
-          A row with a known {KINDS[kind].matchedBy} updates that record. A field without a column stays as it is, and
-          nothing is removed.
+          {t(`importPage.kind.${kind}.matching`)}
         </Text>
         <Text fz={13} c="dimmed">
-          {KINDS[kind].hint}
+          {t(`importPage.kind.${kind}.hint`)}
         </Text>
       </Stack>
     </Card>
@@ -83,16 +102,16 @@ interface Props {
 export function ChooseFile({ kind, importing: { opening, open, uploaded }, onKind }: Props) {
   return (
     <>
-      <Radio.Group aria-label="What to import" value={kind} onChange={onKind}>
+      <Radio.Group aria-label={t('importPage.file.whatToImport')} value={kind} onChange={onKind}>
         <SimpleGrid cols={{ base: 1, xs: 2, md: 4 }}>
           {LIST_KINDS.map((each) => (
             <Radio.Card key={each} value={each} radius="lg" className={classes.kind} disabled={opening.isPending}>
               <Group gap={12} wrap="nowrap">
-                <IconDisc icon={KINDS[each].icon} tone={each === kind ? 'ink' : 'grey'} />
+                <IconDisc icon={ICONS[each]} tone={each === kind ? 'ink' : 'grey'} />
                 <div>
-                  <Text fw={600}>{KINDS[each].name}</Text>
+                  <Text fw={600}>{t(`importPage.kind.${each}.name`)}</Text>
                   <Text size="xs" c="dimmed">
-                    {KINDS[each].source}
+                    {t(`importPage.kind.${each}.source`)}
                   </Text>
                 </div>
                 <Radio.Indicator ml="auto" visibleFrom="xl" />
@@ -103,14 +122,21 @@ export function ChooseFile({ kind, importing: { opening, open, uploaded }, onKin
       </Radio.Group>
       {opening.error && (
         <Banner tone="red">
-          <b>{opening.variables.name}</b> could not be read. {opening.error.message}.
+          {t.parts(
+            'importPage.file.unreadable',
+            { name: <b key="name">{opening.variables.name}</b> },
+            { reason: opening.error.message },
+          )}
         </Banner>
       )}
       <Grid>
         <Grid.Col span={{ base: 12, md: 8 }} display="grid">
           {opening.isPending ? (
             <Center className={classes.drop} role="status" p={20}>
-              <Working uploaded={uploaded} task={`Reading ${opening.variables.name}…`} />
+              <UploadProgress
+                uploaded={uploaded}
+                task={t('importPage.file.reading', { name: opening.variables.name })}
+              />
             </Center>
           ) : (
             <DropArea onFile={open} />

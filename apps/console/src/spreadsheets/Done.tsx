@@ -2,26 +2,25 @@ import { Button, Group, Stack, Text, Title } from '@mantine/core';
 import { mdiCheck } from '@mdi/js';
 import { Link } from 'react-router';
 import { Card } from '../ui/Card';
-import { formatCount } from '../ui/format';
 import { IconDisc } from '../ui/IconDisc';
+import { t } from '../ui/messages';
 import { WelcomeBanner } from '../users/WelcomeBanner';
-import { Figures } from './Figures';
+import { ResultCounts } from './ResultCounts';
 import { isDatedToday, rowsToSave } from './rows-to-save';
 import type { StepProps } from './useImport';
-import { KINDS } from './wording';
 
 export function Done({ kind, importing: { saving, startOver, problemRows }, result: previewed }: StepProps) {
   const result = saving.data ?? previewed;
   const rejected = previewed.rows.length + previewed.preview.rejected.length - result.rows.length;
   return (
     <>
-      <Figures
+      <ResultCounts
         counts={{ ...result, rejected }}
         notes={{
-          created: 'Added',
-          updated: 'Saved',
-          unchanged: isDatedToday(kind, result) ? 'Dated today' : 'Already up to date',
-          rejected: 'Skipped',
+          created: t('importPage.done.added'),
+          updated: t('importPage.done.saved'),
+          unchanged: isDatedToday(kind, result) ? t('importPage.done.datedToday') : t('importPage.upToDate'),
+          rejected: t('importPage.done.skipped'),
         }}
       />
       <Card>
@@ -29,25 +28,23 @@ export function Done({ kind, importing: { saving, startOver, problemRows }, resu
           <IconDisc icon={mdiCheck} tone="green" size={80} />
           <div role="status">
             <Title order={2} fz="xl" mt={12} mb={4}>
-              {formatCount(rowsToSave(kind, result), 'row')} imported
+              {t('importPage.done.imported', { count: rowsToSave(kind, result) })}
             </Title>
             <Text c="dimmed">
-              {rejected > 0
-                ? `${formatCount(rejected, 'row was', 'rows were')} skipped. The download says what to fix.`
-                : 'The changes are in effect now.'}
+              {rejected > 0 ? t('importPage.done.rowsSkipped', { count: rejected }) : t('importPage.done.inEffect')}
             </Text>
           </div>
           <Group gap={8} justify="center" mt={16}>
             <Button variant="default" onClick={startOver}>
-              Import another file
+              {t('importPage.done.another')}
             </Button>
             {rejected > 0 && (
               <Button variant="outline" loading={problemRows.busy} onClick={problemRows.download}>
-                Download problem rows
+                {t('importPage.downloadProblems')}
               </Button>
             )}
             <Button component={Link} to={`/${kind}`}>
-              See {KINDS[kind].name.toLowerCase()}
+              {t(`importPage.kind.${kind}.see`)}
             </Button>
           </Group>
         </Stack>

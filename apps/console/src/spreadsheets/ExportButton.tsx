@@ -1,5 +1,6 @@
 import type { ButtonProps } from '@mantine/core';
 import { api } from '../api';
+import { t } from '../ui/messages';
 import { FormatMenu } from './FormatMenu';
 
 interface Props extends Pick<ButtonProps, 'variant' | 'size'> {
@@ -10,7 +11,7 @@ interface Props extends Pick<ButtonProps, 'variant' | 'size'> {
   label?: string;
 }
 
-export function ExportButton({ name, filters, label = 'Export', ...button }: Props) {
+export function ExportButton({ name, filters, label = t('exportMenu.label'), ...button }: Props) {
   const query = { ...filters, limit: undefined, cursor: undefined, page: undefined };
   return (
     <FormatMenu

@@ -4,12 +4,13 @@ import { mdiFileDelimitedOutline, mdiFileTableOutline, mdiTrayArrowDown } from '
 import type { MouseEvent } from 'react';
 import { api, isSessionEnd } from '../api';
 import { Icon } from '../ui/Icon';
+import { t } from '../ui/messages';
 import { toastFailure } from '../ui/toast';
 import { download } from './download';
 
 const FORMATS = [
-  { format: 'xlsx', name: 'Excel (XLSX)', icon: mdiFileTableOutline },
-  { format: 'csv', name: 'CSV', icon: mdiFileDelimitedOutline },
+  { format: 'xlsx', icon: mdiFileTableOutline },
+  { format: 'csv', icon: mdiFileDelimitedOutline },
 ] as const;
 
 interface Props extends Pick<ButtonProps, 'variant' | 'size'> {
@@ -25,9 +26,7 @@ function checkAndDownload(event: MouseEvent<HTMLAnchorElement>) {
     () => download(href),
     (failure: unknown) =>
       toastFailure({
-        message: isSessionEnd(failure)
-          ? 'Your session had ended, so nothing was downloaded. Sign in and try again.'
-          : 'The server did not answer, so nothing was downloaded. Try again.',
+        message: isSessionEnd(failure) ? t('exportMenu.sessionEnded') : t('exportMenu.noAnswer'),
       }),
   );
 }
@@ -42,7 +41,7 @@ export function FormatMenu({ label, urlOf, variant = 'outline', size }: Props) {
         </Button>
       </Menu.Target>
       <Menu.Dropdown miw={180}>
-        {FORMATS.map(({ format, name, icon }) => (
+        {FORMATS.map(({ format, icon }) => (
           <Menu.Item
             key={format}
             component="a"
@@ -51,7 +50,7 @@ export function FormatMenu({ label, urlOf, variant = 'outline', size }: Props) {
             leftSection={<Icon path={icon} />}
             onClick={checkAndDownload}
           >
-            {name}
+            {t(`exportMenu.${format}`)}
           </Menu.Item>
         ))}
       </Menu.Dropdown>

@@ -1,8 +1,8 @@
 import { LIST_KINDS, type PreviewedImport } from '@countersign/core';
 import { z } from 'zod';
 import { api } from '../api';
-import { formatCount } from '../ui/format';
 import { PageHeader } from '../ui/PageHeader';
+import { t } from '../ui/messages';
 import { useUrlParams } from '../ui/useUrlParams';
 import { ChooseFile } from './ChooseFile';
 import { Done } from './Done';
@@ -11,16 +11,15 @@ import { MatchColumns } from './MatchColumns';
 import { Preview } from './Preview';
 import { ChosenFile, Steps } from './Steps';
 import { useImport } from './useImport';
-import { KINDS } from './wording';
 
 const Params = z.object({ kind: z.enum(LIST_KINDS).default('users') });
 
 const LATER_STEPS = { columns: MatchColumns, preview: Preview, done: Done };
 
-function factsOf({ rows, preview }: PreviewedImport): string {
+function summaryOf({ rows, preview }: PreviewedImport): string {
   const rowCount = rows.length + preview.rejected.length;
-  const matched = `${formatCount(Object.keys(preview.columns).length, 'column')} matched`;
-  return rowCount > 0 ? `${formatCount(rowCount, 'row')} · ${matched}` : matched;
+  const matched = t('importPage.file.columnsMatched', { count: Object.keys(preview.columns).length });
+  return rowCount > 0 ? t('importPage.file.summary', { count: rowCount, matched }) : matched;
 }
 
 export function ImportPage() {
@@ -33,16 +32,19 @@ export function ImportPage() {
   return (
     <>
       <PageHeader
-        title={`Import ${KINDS[kind].name.toLowerCase()}`}
-        subtitle={step === 'done' ? 'Every change is in the audit log.' : 'Nothing is saved until you confirm.'}
+        title={t(`importPage.kind.${kind}.title`)}
+        subtitle={step === 'done' ? t('importPage.done.subtitle') : t('importPage.subtitle')}
       >
-        <FormatMenu label="Download template" urlOf={(format) => api.spreadsheets.templateEndpoint(kind, format).url} />
+        <FormatMenu
+          label={t('importPage.downloadTemplate')}
+          urlOf={(format) => api.spreadsheets.templateEndpoint(kind, format).url}
+        />
       </PageHeader>
       <Steps current={step}>
         {checked && (
           <ChosenFile
             name={checked.file.name}
-            facts={factsOf(checked.result)}
+            summary={summaryOf(checked.result)}
             onReplace={step === 'done' || saving.isPending ? undefined : open}
           />
         )}

@@ -2,12 +2,13 @@ import { matchableFields, type SheetField } from '@countersign/core';
 import { Button, Group, NativeSelect, Text } from '@mantine/core';
 import { mdiChevronDown } from '@mdi/js';
 import { ActionBar } from '../ui/ActionBar';
-import { Badge } from '../ui/badges';
 import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
-import { NOTHING } from '../ui/format';
 import { Icon } from '../ui/Icon';
 import { Table, type Column } from '../ui/Table';
+import { Badge } from '../ui/badges';
+import { NOTHING } from '../ui/format';
+import { t } from '../ui/messages';
 import { ReadingNotes } from './ReadingNotes';
 import { ignoredHeaders, sheetProblem, type StepProps } from './useImport';
 
@@ -22,25 +23,31 @@ export function MatchColumns({ kind, importing, result }: StepProps) {
 
   const table: Column<SheetField>[] = [
     {
-      header: 'Field',
+      header: t('importPage.columns.field'),
       width: 220,
       cell: (field) => (
         <Group gap={8} wrap="nowrap">
-          <Text fw={600}>{field.label}</Text>
+          <Text fw={600}>{t(`sheetColumn.${field.name}`)}</Text>
           {field.use === 'required' && !isJoined(field) && (
-            <Badge tone={chosen[field.name] ? 'violet' : 'red'} label="Needed" />
+            <Badge tone={chosen[field.name] ? 'violet' : 'red'} label={t('importPage.needed')} />
           )}
         </Group>
       ),
     },
     {
-      header: 'Column in your file',
+      header: t('importPage.columns.column'),
       width: 300,
       cell: (field) => (
         <NativeSelect
-          aria-label={`Column for ${field.label}`}
+          aria-label={t('importPage.columns.columnFor', { field: t(`sheetColumn.${field.name}`) })}
           miw={180}
-          data={[{ value: '', label: isJoined(field) ? 'First and last name, joined' : 'Not imported' }, ...headers]}
+          data={[
+            {
+              value: '',
+              label: isJoined(field) ? t('importPage.columns.joinedName') : t('importPage.columns.notImported'),
+            },
+            ...headers,
+          ]}
           value={chosen[field.name] ?? ''}
           rightSection={<Icon path={mdiChevronDown} colour="var(--cs-ink)" />}
           styles={{ input: chosen[field.name] ? { fontWeight: 600 } : { color: 'var(--cs-muted)' } }}
@@ -49,7 +56,7 @@ export function MatchColumns({ kind, importing, result }: StepProps) {
       ),
     },
     {
-      header: 'First values',
+      header: t('importPage.columns.samples'),
       cell: ({ name }) => (
         <Text c="dimmed" lineClamp={1}>
           {samples[headers.indexOf(chosen[name] ?? '')]?.join(' · ') || NOTHING}
@@ -60,27 +67,29 @@ export function MatchColumns({ kind, importing, result }: StepProps) {
 
   return (
     <>
-      {problem && <Banner tone="red">{problem}.</Banner>}
+      {problem && <Banner tone="red">{t('importPage.sentence', { text: problem })}</Banner>}
       <ReadingNotes importing={importing} result={result} />
       {headers.length > 0 && (
         <Card flush>
-          <Table label="Matched columns" columns={table} rows={fields} rowKey={({ name }) => name} />
+          <Table label={t('importPage.columns.table')} columns={table} rows={fields} rowKey={({ name }) => name} />
         </Card>
       )}
       <ActionBar
         status={
           headers.length > 0 && (
             <Text lineClamp={2}>
-              {ignored.length > 0 ? `Left out: ${ignored.join(', ')}.` : 'Every column of your file is used.'}
+              {ignored.length > 0
+                ? t('importPage.columns.leftOut', { headers: ignored })
+                : t('importPage.columns.allUsed')}
             </Text>
           )
         }
       >
         <Button variant="default" onClick={startOver}>
-          Back
+          {t('importPage.back')}
         </Button>
         <Button disabled={problem !== undefined} loading={matching.isPending} onClick={() => goTo('preview')}>
-          Preview rows
+          {t('importPage.columns.next')}
         </Button>
       </ActionBar>
     </>

@@ -5,19 +5,19 @@ import { useMemo } from 'react';
 import { isSessionEnd, isUnanswered } from '../api';
 import { ActionBar } from '../ui/ActionBar';
 import { Banner } from '../ui/Banner';
-import { confirm } from '../ui/confirm';
-import { formatCount } from '../ui/format';
 import { Icon } from '../ui/Icon';
+import { confirm } from '../ui/confirm';
+import { t } from '../ui/messages';
 import { Stranded } from '../users/Stranded';
-import { Figures } from './Figures';
-import { rateJumps, type PreviewRow } from './preview-columns';
+import { ResultCounts } from './ResultCounts';
 import { PreviewTable } from './PreviewTable';
 import { ReadingNotes } from './ReadingNotes';
+import { UploadProgress } from './UploadProgress';
+import { rateJumps, type PreviewRow } from './preview-columns';
 import { isDatedToday, rowsToSave } from './rows-to-save';
 import { stepDownNote, type StepProps } from './useImport';
-import { Working } from './Working';
 
-/** What needs a look comes first. */
+/** Problems come first, then updates, new rows and unchanged ones. */
 function rowsOf({ rows, preview }: PreviewedImport): PreviewRow[] {
   const read = preview.outcomes.map((outcome, key) => ({ key, values: rows[key] ?? {}, ...outcome }));
   return [
@@ -26,15 +26,15 @@ function rowsOf({ rows, preview }: PreviewedImport): PreviewRow[] {
   ];
 }
 
-/** What an edit of the same records would ask first. */
-function questionOn({ preview: { stranded } }: PreviewedImport, rows: PreviewRow[]) {
+/** An import asks for the same confirmations as editing these records by hand. */
+function confirmationFor({ preview: { stranded } }: PreviewedImport, rows: PreviewRow[]) {
   if (stranded?.total)
-    return { title: 'Change what these people may do?', body: <Stranded {...stranded} />, destructive: true };
+    return { title: t('importPage.confirm.strandedTitle'), body: <Stranded {...stranded} />, destructive: true };
   const jumps = rows.flatMap((row) => (row.outcome === 'updated' && rateJumps(row) ? String(row.values.currency) : []));
   if (jumps.length === 0) return undefined;
   return {
-    title: `${formatCount(jumps.length, 'rate moves', 'rates move')} by over ${RATE_JUMP_PERCENT}%`,
-    body: `Check ${jumps.join(', ')}. Approval limits are compared at these rates as soon as they are saved.`,
+    title: t('importPage.confirm.ratesTitle', { count: jumps.length, percent: RATE_JUMP_PERCENT }),
+    body: t('importPage.confirm.ratesBody', { currencies: jumps }),
   };
 }
 
@@ -42,23 +42,20 @@ async function confirmStepDown(result: PreviewedImport): Promise<boolean> {
   const note = stepDownNote(result);
   if (!note) return true;
   return confirm({
-    title: 'Give up your Administrator role?',
-    body: `${note.message}. Only another administrator can give it back.`,
-    confirmLabel: 'Import and step down',
+    title: t('importPage.confirm.stepDownTitle'),
+    body: t('importPage.confirm.stepDownBody', { note: note.message }),
+    confirmLabel: t('importPage.confirm.stepDown'),
     destructive: true,
   });
 }
 
 function Readiness({ ready, rejected }: Record<'ready' | 'rejected', number>) {
-  const later =
-    rejected === 1
-      ? 'Fix the problem row and import it later.'
-      : `Fix the ${formatCount(rejected, 'problem row')} and import them later.`;
-  const instead = rejected > 0 ? 'Fix the problems, then replace the file.' : 'Everything in this file is up to date.';
+  const later = t('importPage.preview.fixLater', { count: rejected });
+  const instead = rejected > 0 ? t('importPage.preview.fixFirst') : t('importPage.preview.allUpToDate');
   return (
     <>
       <Text span fw={600} c="var(--cs-text)">
-        {ready > 0 ? `${formatCount(ready, 'row is', 'rows are')} ready.` : 'Nothing to import.'}
+        {ready > 0 ? t('importPage.preview.ready', { count: ready }) : t('importPage.preview.nothing')}
       </Text>{' '}
       {ready === 0 ? instead : rejected > 0 && later}
     </>
@@ -66,9 +63,9 @@ function Readiness({ ready, rejected }: Record<'ready' | 'rejected', number>) {
 }
 
 function describeFailure(failure: Error): string {
-  if (isSessionEnd(failure)) return 'Your session had ended, so nothing is imported yet';
+  if (isSessionEnd(failure)) return t('importPage.preview.sessionEnded');
   if (!isUnanswered(failure)) return failure.message;
-  return `${failure.message}. It is not known whether the rows were imported. Try again: nothing is saved twice`;
+  return t('importPage.preview.noAnswer', { reason: failure.message });
 }
 
 export function Preview({ kind, importing, result }: StepProps) {
@@ -77,36 +74,43 @@ export function Preview({ kind, importing, result }: StepProps) {
   const ready = rowsToSave(kind, result);
   const rejected = result.preview.rejected.length;
   const failure =
-    (saving.error && describeFailure(saving.error)) ??
-    (saving.data && 'Nothing was saved, because the records changed meanwhile. Check the rows again');
+    (saving.error && describeFailure(saving.error)) ?? (saving.data && t('importPage.preview.changedMeanwhile'));
 
   async function confirmAndSave() {
     if (!(await confirmStepDown(result))) return;
-    const question = questionOn(result, rows);
-    if (!question || (await confirm({ ...question, confirmLabel: 'Import anyway' }))) save();
+    const question = confirmationFor(result, rows);
+    if (!question || (await confirm({ ...question, confirmLabel: t('importPage.confirm.anyway') }))) save();
   }
 
-  const idle = failure ? <Banner tone="red">{failure}.</Banner> : <Readiness ready={ready} rejected={rejected} />;
+  const idle = failure ? (
+    <Banner tone="red">{t('importPage.sentence', { text: failure })}</Banner>
+  ) : (
+    <Readiness ready={ready} rejected={rejected} />
+  );
   return (
     <>
       <ReadingNotes importing={importing} result={result} />
-      <Figures
+      <ResultCounts
         counts={{ ...result, rejected }}
         notes={{
-          created: 'Will be added',
-          updated: 'Will be changed',
-          unchanged: isDatedToday(kind, result) ? 'Will be dated today' : 'Already up to date',
-          rejected: 'Will be skipped',
+          created: t('importPage.preview.willAdd'),
+          updated: t('importPage.preview.willChange'),
+          unchanged: isDatedToday(kind, result) ? t('importPage.preview.willDate') : t('importPage.upToDate'),
+          rejected: t('importPage.preview.willSkip'),
         }}
       />
       <PreviewTable kind={kind} outline={result.preview} rows={rows} />
       <ActionBar
         status={
-          saving.isPending ? <Working uploaded={uploaded} task={`Importing ${formatCount(ready, 'row')}…`} /> : idle
+          saving.isPending ? (
+            <UploadProgress uploaded={uploaded} task={t('importPage.preview.importing', { count: ready })} />
+          ) : (
+            idle
+          )
         }
       >
         <Button variant="default" disabled={saving.isPending} onClick={() => goTo('columns')}>
-          Back
+          {t('importPage.back')}
         </Button>
         {rejected > 0 && (
           <Button
@@ -115,7 +119,7 @@ export function Preview({ kind, importing, result }: StepProps) {
             disabled={saving.isPending}
             onClick={problemRows.download}
           >
-            Download problem rows
+            {t('importPage.downloadProblems')}
           </Button>
         )}
         <Button
@@ -124,7 +128,7 @@ export function Preview({ kind, importing, result }: StepProps) {
           loading={saving.isPending}
           onClick={() => void confirmAndSave()}
         >
-          Import {ready > 0 && formatCount(ready, 'row')}
+          {ready > 0 ? t('importPage.preview.importRows', { count: ready }) : t('importPage.preview.import')}
         </Button>
       </ActionBar>
     </>

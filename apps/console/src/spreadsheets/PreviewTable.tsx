@@ -2,11 +2,11 @@ import type { ListKind, SheetOutline } from '@countersign/core';
 import { Group, Text } from '@mantine/core';
 import { useState } from 'react';
 import { Card } from '../ui/Card';
-import { FilterChip } from '../ui/filters';
-import { formatDecimal } from '../ui/format';
 import { PageArrows } from '../ui/PageArrows';
 import { Table } from '../ui/Table';
-import { RESULTS, type RowResult } from './Figures';
+import { FilterChip } from '../ui/filters';
+import { t } from '../ui/messages';
+import type { RowResult } from './ResultCounts';
 import { previewColumns, type PreviewRow } from './preview-columns';
 
 const PAGE_SIZE = 25;
@@ -26,20 +26,24 @@ export function PreviewTable({ kind, outline, rows }: Props) {
   return (
     <Card flush>
       <Group gap={8} px={20} py={10}>
-        <FilterChip label={`All ${formatDecimal(rows.length)}`} on={!only} onChange={() => show({ skipped: 0 })} />
+        <FilterChip
+          label={t('importPage.table.all', { rows: rows.length })}
+          on={!only}
+          onChange={() => show({ skipped: 0 })}
+        />
         {results.length > 1 &&
           results.map((result) => (
             <FilterChip
               key={result}
-              label={RESULTS[result].plural}
+              label={t(`importPage.results.${result}`)}
               on={only === result}
               onChange={(on) => show({ only: on ? result : undefined, skipped: 0 })}
             />
           ))}
         <Text fz={13} c="dimmed" ml="auto" aria-live="polite">
           {matching.length > PAGE_SIZE
-            ? `${formatDecimal(skipped + 1)}–${formatDecimal(skipped + page.length)} of ${formatDecimal(matching.length)}`
-            : !only && results.includes('rejected') && 'Problems are listed first'}
+            ? t('importPage.table.range', { first: skipped + 1, last: skipped + page.length, total: matching.length })
+            : !only && results.includes('rejected') && t('importPage.table.problemsFirst')}
         </Text>
         {matching.length > PAGE_SIZE && (
           <PageArrows
@@ -51,7 +55,7 @@ export function PreviewTable({ kind, outline, rows }: Props) {
         )}
       </Group>
       <Table
-        label="Rows of the file"
+        label={t('importPage.table.label')}
         columns={previewColumns(kind, outline, page)}
         rows={page}
         rowKey={({ key }) => key}

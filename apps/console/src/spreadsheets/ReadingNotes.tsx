@@ -1,23 +1,23 @@
-import { CHOICE_LABELS, withChoice, withRowKept, type ImportNote } from '@countersign/core';
+import { withChoice, withRowKept, type ImportNote } from '@countersign/core';
 import { Button, Group, NativeSelect, Stack } from '@mantine/core';
 import { mdiChevronDown } from '@mdi/js';
 import { useState } from 'react';
 import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
-import { formatCount } from '../ui/format';
 import { Icon } from '../ui/Icon';
+import { t } from '../ui/messages';
 import type { StepProps } from './useImport';
 
 /** A long list with subtotals must not push its rows out of sight. */
-const NOTES_SHOWN_UNASKED = 5;
+const NOTES_SHOWN_AT_FIRST = 5;
 
-/** What the file leaves open and what was left out of it. For most files this is nothing. */
+/** Notes on how the file was read, and the choices that it needs. Most files have neither. */
 export function ReadingNotes({ importing: { picked, pick, saving }, result }: Omit<StepProps, 'kind'>) {
   const { preview } = result;
   // The sheet is named where it can be chosen.
   const notes = result.notes.filter(({ code }) => code !== 'sheet');
   const [whole, setWhole] = useState(false);
-  const shown = whole ? notes : notes.slice(0, NOTES_SHOWN_UNASKED);
+  const shown = whole ? notes : notes.slice(0, NOTES_SHOWN_AT_FIRST);
   if (notes.length + preview.choices.length === 0) return null;
 
   function actionFor({ code, row }: ImportNote) {
@@ -30,7 +30,7 @@ export function ReadingNotes({ importing: { picked, pick, saving }, result }: Om
         disabled={saving.isPending}
         onClick={() => pick(withRowKept(picked, row, keeps))}
       >
-        {keeps ? 'Keep it' : 'Leave it out'}
+        {keeps ? t('importPage.notes.keepRow') : t('importPage.notes.leaveRowOut')}
       </Button>
     );
   }
@@ -39,12 +39,12 @@ export function ReadingNotes({ importing: { picked, pick, saving }, result }: Om
     <Stack gap={8}>
       {shown.map((note) => (
         <Banner key={note.message} tone={note.code === 'encoding' ? 'ink' : 'amber'} action={actionFor(note)}>
-          {note.message}.
+          {t('importPage.sentence', { text: note.message })}
         </Banner>
       ))}
       {shown.length < notes.length && (
         <Button variant="subtle" size="xs" mr="auto" onClick={() => setWhole(true)}>
-          Show all {formatCount(notes.length, 'note')}
+          {t('importPage.notes.showAll', { count: notes.length })}
         </Button>
       )}
       {preview.choices.length > 0 && (
@@ -53,9 +53,13 @@ export function ReadingNotes({ importing: { picked, pick, saving }, result }: Om
             {preview.choices.map(({ name, options, value }) => (
               <NativeSelect
                 key={name}
-                label={CHOICE_LABELS[name]}
+                label={t(`sheetChoice.label.${name}`)}
                 w={320}
-                data={value === null ? [{ value: '', label: 'Choose', disabled: true }, ...options] : options}
+                data={
+                  value === null
+                    ? [{ value: '', label: t('importPage.notes.choose'), disabled: true }, ...options]
+                    : options
+                }
                 value={picked[name] ?? value ?? ''}
                 disabled={saving.isPending}
                 rightSection={<Icon path={mdiChevronDown} colour="var(--cs-ink)" />}

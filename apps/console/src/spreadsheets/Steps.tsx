@@ -3,18 +3,17 @@ import { mdiCheck, mdiFileTableOutline } from '@mdi/js';
 import { useRef, type ReactNode } from 'react';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
+import { t } from '../ui/messages';
 import { toned } from '../ui/tones';
 import classes from './Import.module.css';
 import { ACCEPTED_FILES, STEPS, type Step } from './useImport';
-
-const NAMES: Record<Step, string> = { file: 'Choose file', columns: 'Match columns', preview: 'Preview', done: 'Done' };
 
 export function Steps({ current, children }: { current: Step; children: ReactNode }) {
   const reached = STEPS.indexOf(current);
   return (
     <Card flush>
       <Group justify="space-between" mih={64} px={20} py={12}>
-        <ol className={classes.steps} aria-label="Steps">
+        <ol className={classes.steps} aria-label={t('importPage.steps')}>
           {STEPS.map((step, index) => (
             <li
               key={step}
@@ -25,7 +24,7 @@ export function Steps({ current, children }: { current: Step; children: ReactNod
               <span className={classes.number} aria-hidden>
                 {index < reached || current === 'done' ? <Icon path={mdiCheck} size={16} /> : index + 1}
               </span>
-              {NAMES[step]}
+              {t(`importPage.step.${step}`)}
             </li>
           ))}
         </ol>
@@ -37,15 +36,15 @@ export function Steps({ current, children }: { current: Step; children: ReactNod
 
 interface ChosenProps {
   name: string;
-  facts: string;
+  summary: string;
   onReplace?: (file: File) => void;
 }
 
-export function ChosenFile({ name, facts, onReplace }: ChosenProps) {
+export function ChosenFile({ name, summary, onReplace }: ChosenProps) {
   const forget = useRef<() => void>(null);
   function replace(file: File | null) {
     if (file) onReplace?.(file);
-    // A corrected file usually has the same name, and would otherwise count as no choice.
+    // A corrected file usually has the same name, and the browser would otherwise ignore it.
     forget.current?.();
   }
   return (
@@ -58,14 +57,14 @@ export function ChosenFile({ name, facts, onReplace }: ChosenProps) {
           {name}
         </Text>
         <Text size="xs" c="dimmed">
-          {facts}
+          {summary}
         </Text>
       </div>
       {onReplace && (
         <FileButton accept={ACCEPTED_FILES} resetRef={forget} onChange={replace}>
           {(opening) => (
             <Button size="xs" variant="outline" {...opening}>
-              Replace
+              {t('importPage.file.replace')}
             </Button>
           )}
         </FileButton>

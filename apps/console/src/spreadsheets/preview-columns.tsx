@@ -3,6 +3,7 @@ import {
   isRateJump,
   RATE_JUMP_PERCENT,
   recordFields,
+  sheetWords,
   writeCell,
   type FieldValue,
   type ListKind,
@@ -16,10 +17,11 @@ import { Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { bothWays } from '../rates/wording';
 import { useMe } from '../session/me';
+import type { Column } from '../ui/Table';
 import { Badge } from '../ui/badges';
 import { formatDecimal, formatForTyping, NOTHING } from '../ui/format';
-import type { Column } from '../ui/Table';
-import { RESULTS } from './Figures';
+import { t } from '../ui/messages';
+import { RESULTS } from './ResultCounts';
 import classes from './Import.module.css';
 
 type ReadRow = RowOutcome & { values: RowValues };
@@ -29,7 +31,7 @@ export const rateJumps = ({ before, values }: ReadRow) =>
   typeof before?.rate === 'string' && isRateJump(before.rate, String(values.rate));
 
 function shown(field: SheetField, value: FieldValue | undefined): string {
-  if (typeof value !== 'string' || !isNumeric(field)) return writeCell(field, value);
+  if (typeof value !== 'string' || !isNumeric(field)) return writeCell(field, value, sheetWords(t));
   // Every decimal that was read is shown, however many a rate has.
   return value.includes('.') ? formatForTyping(value) : formatDecimal(value);
 }
@@ -48,11 +50,11 @@ function readCell(field: SheetField, { values, before = {} }: ReadRow): ReactNod
   return (
     <Text span fw={400}>
       <Text component={was ? 'del' : 'span'} c="dimmed" td={was && 'line-through'}>
-        {was || 'Empty'}
+        {was || t('importPage.table.empty')}
       </Text>
       {' → '}
       <Text component="ins" fw={600} td="none">
-        {now || 'Empty'}
+        {now || t('importPage.table.empty')}
       </Text>
     </Text>
   );
@@ -69,25 +71,30 @@ function rejectedCell(
     .join(' ')
     .trim()
     .slice(0, 200);
-  return problems.some(({ field }) => field === name) ? <span className={classes.fault}>{text || 'Empty'}</span> : text;
+  return problems.some(({ field }) => field === name) ? (
+    <span className={classes.fault}>{text || t('importPage.table.empty')}</span>
+  ) : (
+    text
+  );
 }
-
-const DEACTIVATED: Partial<Record<ListKind, string>> = {
-  users: 'Can no longer sign in',
-  suppliers: 'Hidden from new offers',
-  'cost-centres': 'Hidden from new requests',
-};
 
 function noteOn(row: PreviewRow, kind: ListKind): ReactNode {
   if (row.outcome === 'rejected')
     return row.problems.map(({ field, column, message }) => (
       <Text key={field} c="var(--cs-red-text)" miw={180}>
-        {column && <b>{column}: </b>}
-        {message}
+        {column
+          ? t.parts(
+              'importPage.table.problem',
+              { column: <b key="column">{t('importPage.table.problemColumn', { column })}</b> },
+              { message },
+            )
+          : message}
       </Text>
     ));
-  if (rateJumps(row)) return <Badge tone="amber" label={`Moves by over ${RATE_JUMP_PERCENT}%`} />;
-  return row.before?.active === true && <Text c="dimmed">{DEACTIVATED[kind]}</Text>;
+  if (rateJumps(row))
+    return <Badge tone="amber" label={t('importPage.table.rateJump', { percent: RATE_JUMP_PERCENT })} />;
+  if (kind === 'exchange-rates' || row.before?.active !== true) return null;
+  return <Text c="dimmed">{t(`importPage.kind.${kind}.deactivated`)}</Text>;
 }
 
 /** A file does not say which way round its rates are. */
@@ -96,21 +103,25 @@ function RateMeaning({ currency, rate }: RowValues) {
   return <Text c="dimmed">{`${forth} · ${back}`}</Text>;
 }
 
-const RATE_MEANING: Column<PreviewRow> = {
-  header: 'Means',
+const rateMeaningColumn = (): Column<PreviewRow> => ({
+  header: t('importPage.table.means'),
   cell: (row) => row.outcome !== 'rejected' && <RateMeaning {...row.values} />,
-};
+});
 
 export function previewColumns(kind: ListKind, outline: SheetOutline, rows: PreviewRow[]): Column<PreviewRow>[] {
   const fields = recordFields(kind).filter(({ name, use }) => use === 'required' || outline.columns[name]);
-  const notes: Column<PreviewRow> = { header: 'Note', cell: (row) => noteOn(row, kind) };
+  const notes: Column<PreviewRow> = { header: t('importPage.table.note'), cell: (row) => noteOn(row, kind) };
   return [
-    { header: 'Row', width: 64, nowrap: true, cell: ({ row }) => <Text c="dimmed">{row}</Text> },
-    { header: 'Result', width: 124, cell: ({ outcome }) => <Badge {...RESULTS[outcome]} /> },
+    { header: t('importPage.table.row'), width: 64, nowrap: true, cell: ({ row }) => <Text c="dimmed">{row}</Text> },
+    {
+      header: t('importPage.table.result'),
+      width: 124,
+      cell: ({ outcome }) => <Badge {...RESULTS[outcome]} label={t(`importPage.result.${outcome}`)} />,
+    },
     // Ahead of the file's own columns, which can be wider than the screen.
     ...(rows.some((row) => Boolean(notes.cell(row))) ? [notes] : []),
     ...fields.map((field, position): Column<PreviewRow> => ({
-      header: field.label,
+      header: t(`sheetColumn.${field.name}`),
       align: isNumeric(field) ? 'right' : undefined,
       cell: (row) => (
         <Text fw={position === 0 ? 600 : undefined}>
@@ -118,6 +129,6 @@ export function previewColumns(kind: ListKind, outline: SheetOutline, rows: Prev
         </Text>
       ),
     })),
-    ...(kind === 'exchange-rates' ? [RATE_MEANING] : []),
+    ...(kind === 'exchange-rates' ? [rateMeaningColumn()] : []),
   ];
 }

@@ -62,12 +62,10 @@ export const ignoredHeaders = ({ preview: { headers, columns } }: PreviewedImpor
 
 const confirmLeaving = (inDoubt = false) =>
   confirm({
-    title: 'Leave this import?',
-    body: inDoubt
-      ? 'Your last try has had no answer, so the rows may have been imported.'
-      : 'Nothing has been imported yet.',
-    confirmLabel: 'Leave',
-    cancelLabel: 'Stay',
+    title: t('importPage.leave.title'),
+    body: inDoubt ? t('importPage.leave.maybeImported') : t('importPage.leave.notImported'),
+    confirmLabel: t('importPage.leave.confirm'),
+    cancelLabel: t('importPage.leave.cancel'),
     destructive: true,
   });
 
@@ -93,7 +91,7 @@ export function useImport(kind: ListKind) {
       const { problems, created, updated, unchanged } = seen.result;
       const form = formOf(seen, stepDownNote(seen.result) !== undefined);
       const result = await api.spreadsheets.import(kind, form, { skipProblems: problems.length > 0 }, watching);
-      // If nothing was left to do, the unanswered try did what the preview promised.
+      // If the retry changes nothing, the unanswered attempt was saved, so show the preview's counts.
       const doneBefore = seen.inDoubt && result.created + result.updated === 0;
       return doneBefore ? { ...result, created, updated, unchanged } : result;
     },

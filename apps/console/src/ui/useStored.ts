@@ -4,6 +4,7 @@ import { flushSync } from 'react-dom';
 import { api } from '../api';
 import { useMe } from '../session/me';
 import { LOCALE } from './format';
+import { t } from './messages';
 
 export interface StoredChange extends ChangeInWords {
   author: string;
@@ -26,9 +27,9 @@ export function useStored<Item extends object | undefined>(opened: Item) {
   const [stored, setStored] = useState(opened);
 
   const changesIn = (entry: AuditEntry): StoredChange[] =>
-    changesInWords(entry, { locale: LOCALE, currency: me.company.currency }).map((change) => ({
+    changesInWords(entry, { t, locale: LOCALE, currency: me.company.currency }).map((change) => ({
       ...change,
-      author: auditActorName(entry),
+      author: auditActorName(entry, t),
       own: entry.actor?.id === me.id,
     }));
 

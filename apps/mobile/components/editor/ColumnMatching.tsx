@@ -1,6 +1,3 @@
-import { matchableFields, type ColumnChoices, type SheetField, type SheetOutline } from '@countersign/core';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { OptionList } from '@/components/form/PickerField';
 import { Divided, RowsCard } from '@/components/ui/Card';
 import { Fold } from '@/components/ui/Fold';
@@ -8,6 +5,9 @@ import { Chevron, Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Note } from '@/components/ui/Text';
 import { dotted } from '@/i18n/format';
+import { matchableFields, type ColumnChoices, type SheetField, type SheetOutline } from '@countersign/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 interface ColumnMatchingProps {
   outline: SheetOutline;
@@ -27,7 +27,7 @@ export function ColumnMatching({ outline: { headers, samples, columns }, picked,
   const none = { id: '', title: t('lineImport.noColumn'), note: '' };
   const showColumn = (header?: string) => (header ? t('lineImport.from', { header }) : none.title);
 
-  /** A field that had the column gets the other's in exchange. */
+  /** If another field already has this column, the two fields swap columns. */
   function match({ name }: SheetField, header: string) {
     const holder = fields.find((field) => columns[field.name] === header);
     onMatch({ ...picked, ...(holder && { [holder.name]: columns[name] ?? null }), [name]: header || null });
@@ -45,7 +45,12 @@ export function ColumnMatching({ outline: { headers, samples, columns }, picked,
         >
           <Divided>
             {fields.map((field) => (
-              <Row key={field.name} title={field.label} trailing={<Chevron />} onPress={() => setChoosing(field)}>
+              <Row
+                key={field.name}
+                title={t(`sheetColumn.${field.name}`)}
+                trailing={<Chevron />}
+                onPress={() => setChoosing(field)}
+              >
                 {isMissing(field) ? (
                   <Note colour="red">{t('lineImport.chooseColumn')}</Note>
                 ) : (
@@ -57,7 +62,12 @@ export function ColumnMatching({ outline: { headers, samples, columns }, picked,
         </Fold>
       </RowsCard>
       {choosing && (
-        <Sheet tall title={choosing.label} text={t('lineImport.whichColumn')} onClose={() => setChoosing(undefined)}>
+        <Sheet
+          tall
+          title={t(`sheetColumn.${choosing.name}`)}
+          text={t('lineImport.whichColumn')}
+          onClose={() => setChoosing(undefined)}
+        >
           <OptionList
             options={choosing.use === 'required' ? options : [none, ...options]}
             searchHint={t('lineImport.headerOrValue')}

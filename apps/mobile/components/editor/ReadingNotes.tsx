@@ -1,14 +1,3 @@
-import {
-  CHOICE_LABELS,
-  withChoice,
-  withRowKept,
-  type ImportNote,
-  type OfferedChoice,
-  type PickedChoices,
-} from '@countersign/core';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { OptionRow } from '@/components/form/PickerField';
 import { Banner } from '@/components/ui/Banner';
 import { RowsCard } from '@/components/ui/Card';
@@ -16,6 +5,10 @@ import { Chevron, Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Note } from '@/components/ui/Text';
 import type { LineReading } from '@/queries/line-import';
+import { withChoice, withRowKept, type ImportNote, type OfferedChoice, type PickedChoices } from '@countersign/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 interface Props {
   reading: LineReading;
@@ -45,7 +38,7 @@ export function ReadingNotes({ reading: { notes, picked }, onPick }: Props) {
     ));
 }
 
-/** What the file leaves open, such as its sheet or decimal mark. Most files leave nothing. */
+/** The choices that the file needs, such as its sheet or decimal mark. Most files need none. */
 export function ReadingChoices({ reading: { choices, picked }, onPick }: Props) {
   const { t } = useTranslation();
   const [choosing, setChoosing] = useState<OfferedChoice>();
@@ -62,7 +55,7 @@ export function ReadingChoices({ reading: { choices, picked }, onPick }: Props) 
         {choices.map((choice) => (
           <Row
             key={choice.name}
-            title={CHOICE_LABELS[choice.name]}
+            title={t(`sheetChoice.label.${choice.name}`)}
             trailing={<Chevron />}
             onPress={() => setChoosing(choice)}
           >
@@ -75,7 +68,7 @@ export function ReadingChoices({ reading: { choices, picked }, onPick }: Props) 
         ))}
       </RowsCard>
       {choosing && (
-        <Sheet title={CHOICE_LABELS[choosing.name]} onClose={() => setChoosing(undefined)}>
+        <Sheet title={t(`sheetChoice.label.${choosing.name}`)} onClose={() => setChoosing(undefined)}>
           <View>
             {choosing.options.map(({ value, label }) => (
               <OptionRow

@@ -2,7 +2,6 @@ import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import {
-  formatNumber,
   ImportChoices,
   LIST_KINDS,
   MAX_FILE_BYTES,
@@ -14,7 +13,7 @@ import { fromFieldError } from '@countersign/messages';
 import { Argument, Command } from 'commander';
 import { companyName } from '../company/snapshot';
 import { importFile } from '../features/spreadsheets/import-file';
-import { longJson } from '../features/spreadsheets/long-json';
+import { jsonStream } from '../features/spreadsheets/json-stream';
 import { Refused } from '../platform/http/refused';
 import { readSettings } from '../platform/installation/settings';
 import { commandLog } from '../platform/installation/stored-data';
@@ -31,93 +30,90 @@ interface Options {
   json?: boolean;
 }
 
-const EXAMPLES = `
-Examples:
-  countersign import users staff.xlsx --dry-run
-  countersign import suppliers vendors.csv --columns '{"name": "Creditor"}'
-  countersign import cost-centres plan.xlsx --sheet Budgets
-  countersign import exchange-rates eurofxref.zip --json
+const MAX_PROBLEMS_SHOWN = 50;
 
-The exit code is 1 when there are problems.`;
-
-const MOST_PROBLEMS_SHOWN = 50;
-
-const counted = (count: number) => formatNumber(String(count));
+const sentence = (text: string) => t('importCommand.sentence', { text });
 
 const optionFor = (choice: PropertyKey = '') => `--${String(choice).replace(/[A-Z]/g, '-$&').toLowerCase()}`;
 
 async function readAtMost(path: string): Promise<Buffer> {
-  // `end` is inclusive, so a file that is too large shows itself by one byte.
+  // `end` is inclusive, so this reads one byte more than the limit if the file is too large.
   const bytes = await usingSetting(path, () => buffer(createReadStream(path, { end: MAX_FILE_BYTES })));
-  if (bytes.length > MAX_FILE_BYTES) throw new OperatorError(`${t('refusal.file_too_large')}.`);
+  if (bytes.length > MAX_FILE_BYTES) throw new OperatorError(sentence(t('refusal.file_too_large')));
   return bytes;
 }
 
 function* report(result: ImportResult, { headers, columns, choices }: ImportPreview, { dryRun }: Options) {
   const { saved, created, updated, unchanged, problems, notes } = result;
   const ignored = headers.filter((header) => !Object.values(columns).includes(header));
-  if (ignored.length > 0 && ignored.length < headers.length) yield `Columns left out: ${ignored.join(', ')}.`;
+  if (ignored.length > 0 && ignored.length < headers.length)
+    yield t('importCommand.columnsLeftOut', { headers: ignored });
   for (const { code, row, message } of notes)
-    yield code === 'total_left_out' ? `${message}. To keep it, add --keep-rows ${String(row)}.` : `${message}.`;
-  for (const { row, column, message } of problems.slice(0, MOST_PROBLEMS_SHOWN))
-    yield `Row ${row}${column ? `, ${column}` : ''}: ${message}.`;
-  if (problems.length > MOST_PROBLEMS_SHOWN) yield 'Add --json to see the other problems.';
+    yield code === 'total_left_out' ? t('importCommand.keepRow', { message, row: String(row) }) : sentence(message);
+  for (const { row, column, message } of problems.slice(0, MAX_PROBLEMS_SHOWN))
+    yield column
+      ? t('importCommand.cellProblem', { row, column, message })
+      : t('importCommand.rowProblem', { row, message });
+  if (problems.length > MAX_PROBLEMS_SHOWN) yield t('importCommand.moreProblems');
   for (const { name, options } of choices.filter(({ value }) => value === null))
-    yield `Choose with ${optionFor(name)}: ${options.map(({ value }) => `'${value}'`).join(' or ')}.`;
+    yield t('importCommand.choose', { option: optionFor(name), values: options.map(({ value }) => `'${value}'`) });
 
-  const problemCount = `${counted(problems.length)} problem${problems.length === 1 ? '' : 's'}`;
-  yield `${counted(created)} new, ${counted(updated)} updated, ${counted(unchanged)} unchanged, ${problemCount}.`;
-  if (saved) yield problems.length > 0 ? 'Saved, without the rows that have problems.' : 'Saved.';
-  else yield dryRun ? 'Nothing was saved, because this is a dry run.' : 'Nothing was saved.';
+  yield t('importCommand.summary', { created, updated, unchanged, count: problems.length });
+  if (saved) yield problems.length > 0 ? t('importCommand.savedGoodRows') : t('importCommand.saved');
+  else yield dryRun ? t('importCommand.dryRun') : t('importCommand.notSaved');
 }
 
 export const importList = new Command('import')
-  .description('add or update people, suppliers, cost centres or exchange rates from a spreadsheet')
-  .addArgument(new Argument('<kind>', 'what the file lists').choices(LIST_KINDS))
-  .argument('<file>', 'a CSV or XLSX file, or a ZIP of CSV files')
-  .option('--dry-run', 'check the file and count the changes, but save nothing')
-  .option('--skip-problems', 'save the good rows even if others have problems')
-  .option('--columns <json>', 'match fields to headers that are not recognised')
-  .option('--sheet <name>', 'the sheet of a workbook, or the file in a ZIP')
-  .option('--encoding <name>', 'for text that is not Unicode, such as windows-1250')
-  .option('--decimal-mark <mark>', 'a point or a comma, for numbers like 1,234')
-  .option('--date-order <order>', 'day-first or month-first, for dates like 01/02/2027')
-  .option('--budget-year <year>', 'the year in which the budgets’ financial year starts')
-  .option('--keep-rows <rows>', 'keep these rows although they look like totals, such as 5,9')
-  .option('--json', 'print the result as JSON')
-  .addHelpText('after', EXAMPLES)
+  .description(t('importCommand.help.description'))
+  .addArgument(new Argument('<kind>', t('importCommand.help.kind')).choices(LIST_KINDS))
+  .argument('<file>', t('importCommand.help.file'))
+  .option('--dry-run', t('importCommand.help.dryRun'))
+  .option('--skip-problems', t('importCommand.help.skipProblems'))
+  .option('--columns <json>', t('importCommand.help.columns'))
+  .option('--sheet <name>', t('importCommand.help.sheet'))
+  .option('--encoding <name>', t('importCommand.help.encoding'))
+  .option('--decimal-mark <mark>', t('importCommand.help.decimalMark'))
+  .option('--date-order <order>', t('importCommand.help.dateOrder'))
+  .option('--budget-year <year>', t('importCommand.help.budgetYear'))
+  .option('--keep-rows <rows>', t('importCommand.help.keepRows'))
+  .option('--json', t('importCommand.help.json'))
+  .addHelpText('after', t('importCommand.help.examples'))
   .action(async (kind: ListKind, path: string, options: Options) => {
     const { data: choices, error } = ImportChoices.safeParse(options);
     if (error)
       throw new OperatorError(
         error.issues
-          .map(({ path: [choice], message }) => `${optionFor(choice)}: ${t(fromFieldError(message))}.`)
+          .map(({ path: [choice], message }) =>
+            t('importCommand.invalidOption', { option: optionFor(choice), problem: fromFieldError(message) }),
+          )
           .join('\n'),
       );
     const bytes = await readAtMost(path);
 
     const settings = readSettings(process.env);
     const mailer =
-      settings.smtp && threadedMailer(settings.smtp, (reason) => console.error(`A mail could not be sent: ${reason}`));
+      settings.smtp &&
+      threadedMailer(settings.smtp, (reason) => console.error(t('importCommand.mailFailed', { reason })));
     const services = { ...(await openInstallation(settings, commandLog())), mailer };
     try {
       if (!(await companyName(services.db)))
-        throw new OperatorError(`This installation is empty. Create the company first:\n\n  ${SETUP_EXAMPLE}`);
-      showProgress('Reading the file');
+        throw new OperatorError(t('importCommand.noCompany', { example: SETUP_EXAMPLE }));
+      showProgress(t('importCommand.reading'));
       const { preview, ...result } = await importFile(services, null, {
         ...options,
         kind,
         bytes,
         choices,
-        onProgress: (share) => showProgress(options.dryRun ? 'Checking' : 'Importing', share),
+        onProgress: (share) =>
+          showProgress(options.dryRun ? t('importCommand.checking') : t('importCommand.importing'), share),
       }).finally(clearProgress);
 
-      if (options.json) await pipeline(longJson(result), process.stdout, { end: false });
+      if (options.json) await pipeline(jsonStream(result), process.stdout, { end: false });
       const lines = options.json ? [''] : report(result, preview, options);
       for (const line of lines) say(line);
       if (result.problems.length > 0) process.exitCode = 1;
     } catch (failure) {
-      throw failure instanceof Refused ? new OperatorError(`${failure.message}.`) : failure;
+      throw failure instanceof Refused ? new OperatorError(sentence(t(failure.refusal.message))) : failure;
     } finally {
       await mailer?.close({ waitForLimit: true });
       await services.db.close();

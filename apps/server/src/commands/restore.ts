@@ -5,9 +5,10 @@ import { inspect } from '../operations/backup/inspect';
 import { restore as restoreFrom } from '../operations/backup/restore';
 import type { Safeguards } from '../operations/backup/restore-safeguards';
 import { readSettings } from '../platform/installation/settings';
+import { msg, t } from '../platform/messages';
 import { OperatorError, reasonOf } from '../platform/operator-error';
 import { REACTIONS } from '../wiring/reactions';
-import { countOf, say, showProgress } from './terminal';
+import { say, showProgress } from './terminal';
 
 interface Options {
   check?: boolean;
@@ -15,48 +16,31 @@ interface Options {
   moving?: boolean;
 }
 
-const HELP = `
-Stop the server first. A backup of either database restores into either, in the
-same release or a later one.
-
-Access may have been revoked, and numbers given out, since the backup. So a
-restore ends all sessions and suppliers' links, pauses API keys and webhooks, and
-skips request numbers. --moving keeps everything: use it only if the server was
-stopped before the backup and has not run since.
-
-Examples:
-  countersign restore countersign.tar.gz
-  DATABASE_URL=postgres://… countersign restore move.tar.gz --moving
-  countersign restore countersign.tar.gz --check
-
-If an installation has lost its key, back it up and restore that with --lost-key.
-Whatever was altered before then can no longer be told.`;
-
-const describe = (manifest: Manifest) => `${manifest.company} as of ${timeTaken(manifest)}`;
+const describe = (manifest: Manifest) => ({ company: manifest.company, time: timeTaken(manifest) });
 
 function explain(
   { skippedNumbers, pausedKeys, pausedWebhooks, requestsToInviteAgain }: Safeguards,
   manifest: Manifest,
 ) {
-  say('Everyone is signed out, and suppliers’ links no longer work.');
-  if (requestsToInviteAgain > 0)
-    say(`The app asks the buyers of ${countOf(requestsToInviteAgain, 'request')} to invite suppliers again.`);
+  say(t('restoreCommand.signedOut'));
+  if (requestsToInviteAgain > 0) say(t('restoreCommand.inviteAgain', { count: requestsToInviteAgain }));
   if (pausedKeys + pausedWebhooks > 0) {
-    const paused = `${countOf(pausedKeys, 'API key')} and ${countOf(pausedWebhooks, 'webhook')}`;
-    say(`${paused} are paused. Resume those that you still use in the console, under Integrations.`);
+    const keys = msg('restoreCommand.keys', { count: pausedKeys });
+    const webhooks = msg('restoreCommand.webhooks', { count: pausedWebhooks });
+    say(t('restoreCommand.paused', { keys, webhooks }));
   }
-  say(`The numbers ${skippedNumbers} are skipped, because some may have been given out.`);
+  say(t('restoreCommand.skipped', { numbers: skippedNumbers }));
   say('');
-  say(`Whatever happened after ${timeTaken(manifest)} is missing:`);
-  for (const check of CHECKS_AFTER_RESTORE) say(`- ${check}`);
+  say(t('restoreCommand.missing', { time: timeTaken(manifest) }));
+  for (const check of CHECKS_AFTER_RESTORE) say(`- ${t(check)}`);
   say('');
 }
 
 async function run(file: string, { check, lostKey, moving }: Options): Promise<void> {
   if (check) {
     const { manifest, key } = await inspect(file, showProgress);
-    const contents = `${describe(manifest)}, from release ${manifest.release}, ${key ? 'with' : 'without'} its key`;
-    return say(`${file} is whole. It holds ${contents}.`);
+    const contents = { ...describe(manifest), file, release: manifest.release };
+    return say(t(key ? 'restoreCommand.wholeWithKey' : 'restoreCommand.wholeWithoutKey', contents));
   }
   const restored = await restoreFrom(readSettings(process.env), file, {
     lostKey,
@@ -65,21 +49,29 @@ async function run(file: string, { check, lostKey, moving }: Options): Promise<v
     reactions: REACTIONS,
   });
   const { manifest, requests, files, resealed, safeguards } = restored;
-  say(`Restored ${describe(manifest)}: ${countOf(requests, 'request')} and ${countOf(files, 'file')}.`);
-  if (resealed) say('The records are sealed under a new key, and the audit log says so.');
+  say(
+    t('restoreCommand.restored', {
+      ...describe(manifest),
+      requests: msg('restoreCommand.requests', { count: requests }),
+      files: msg('restoreCommand.files', { count: files }),
+    }),
+  );
+  if (resealed) say(t('restoreCommand.resealed'));
   if (safeguards) explain(safeguards, manifest);
-  say('Start it with “countersign serve”.');
+  say(t('restoreCommand.start'));
 }
 
 export const restore = new Command('restore')
-  .description('fill an empty installation from a backup')
-  .argument('<file>', 'an archive that “countersign backup” wrote')
-  .option('--check', 'only check that the archive is whole')
-  .option('--moving', 'keep sessions, links, keys, webhooks and numbering, for a planned move')
-  .option('--lost-key', 'seal the records again under a new key, because theirs is lost')
-  .addHelpText('after', HELP)
+  .description(t('restoreCommand.help.description'))
+  .argument('<file>', t('restoreCommand.help.file'))
+  .option('--check', t('restoreCommand.help.check'))
+  .option('--moving', t('restoreCommand.help.moving'))
+  .option('--lost-key', t('restoreCommand.help.lostKey'))
+  .addHelpText('after', t('restoreCommand.help.details'))
   .action((file: string, options: Options) =>
     run(file, options).catch((cause: unknown) => {
-      throw cause instanceof OperatorError ? cause : new OperatorError(`Nothing was restored: ${reasonOf(cause)}.`);
+      throw cause instanceof OperatorError
+        ? cause
+        : new OperatorError(t('restoreCommand.failed', { reason: reasonOf(cause) }));
     }),
   );

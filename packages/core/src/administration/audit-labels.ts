@@ -1,107 +1,122 @@
-import { role as ROLE_NAMES } from '@countersign/messages/en/shared';
+import { msg, type Message, type Translate } from '@countersign/messages';
 import { formatAmount, formatNumber } from '../money/format';
 import { ROLES } from '../people/person';
-import type { AuditEntry } from './company-schemas';
+import { AUDIT_SUBJECTS, type AuditEntry } from './company-schemas';
 
 // The console shows the audit log in these words, and the server searches the same words.
-
-export const AUDIT_SUBJECT_NAMES: Record<AuditEntry['subject'], { one: string; many: string }> = {
-  user: { one: 'User', many: 'Users' },
-  supplier: { one: 'Supplier', many: 'Suppliers' },
-  cost_centre: { one: 'Cost centre', many: 'Cost centres' },
-  exchange_rate: { one: 'Exchange rate', many: 'Exchange rates' },
-  delegation: { one: 'Deputy', many: 'Deputies' },
-  api_key: { one: 'API key', many: 'API keys' },
-  webhook: { one: 'Webhook', many: 'Webhooks' },
-  company: { one: 'Company', many: 'Settings' },
-};
 
 type Values = Record<string, unknown>;
 
 export interface AuditReader {
+  t: Translate;
   locale: string;
   /** The company's. */
   currency: string;
 }
 
-/** Kept with a new record, but set by nobody. */
+/** The server sets these on a new record, so they are not shown. */
 const AUTOMATIC_FIELDS = ['authSubject', 'avgScore', 'evaluationCount'];
 
-/** Any other field is called what it is named: `taxNumber` is "Tax number". */
-const LABELS: Record<string, string> = {
-  email: 'E-mail address',
-  active: 'Status',
-  logoId: 'Logo',
-  invoiceTolerancePercent: 'Invoice tolerance',
-  financialYearStartMonth: 'Financial year starts in',
-  secondApprovalAbove: 'Second signature above',
-  warnAbove: 'Routine purchases up to',
-  escalateTo: 'Stalled decisions go to',
-  codeSignIn: 'Sign-in by code',
-  startsOn: 'First day',
-  endsOn: 'Last day',
-};
+const LABELLED_FIELDS = [
+  'active',
+  'address',
+  'approvalLimit',
+  'budget',
+  'category',
+  'checkedAfterRestore',
+  'code',
+  'codeSignIn',
+  'companyAccount',
+  'currency',
+  'department',
+  'deputy',
+  'email',
+  'endsOn',
+  'escalateTo',
+  'financialYearStartMonth',
+  'invoiceTolerancePercent',
+  'lendsAuthority',
+  'logoId',
+  'name',
+  'paused',
+  'paymentTerms',
+  'phone',
+  'rate',
+  'receiver',
+  'restoredBackup',
+  'roles',
+  'seals',
+  'secondApprovalAbove',
+  'sessions',
+  'skippedNumbers',
+  'startsOn',
+  'taxNumber',
+  'timeZone',
+  'warnAbove',
+] as const;
 
-/** The fields in which no value means something other than none. */
-export const AUDIT_NULL_MEANINGS: Record<string, string> = {
-  approvalLimit: 'Unlimited',
-  secondApprovalAbove: 'Never',
-  escalateTo: 'The administrators',
-};
+/** The fields in which null has a meaning of its own, such as an unlimited approval limit. */
+const NULLABLE_FIELDS = ['approvalLimit', 'secondApprovalAbove', 'escalateTo'] as const;
 
-/** A word that is written anywhere else in this file cannot be searched for. */
+const REMOVABLE_SUBJECTS = ['exchange_rate', 'api_key', 'webhook'] as const;
+
+/** Search finds only the words that `auditVocabulary` knows, so list every new one here. */
 const WORDS = {
-  server: 'The server',
-  yes: 'Yes',
-  no: 'No',
-  none: 'None',
-  active: 'Active',
-  deactivated: 'Deactivated',
-  picture: 'Picture',
-  session: 'session',
-  sessions: 'sessions',
-  signedOut: 'Signed out everywhere',
-  added: 'added',
-  changed: 'changed',
-  ended: 'ended',
-  removed: 'removed',
-  revoked: 'revoked',
+  server: msg('auditEntry.server'),
+  yes: msg('auditEntry.value.yes'),
+  no: msg('auditEntry.value.no'),
+  none: msg('auditEntry.value.none'),
+  active: msg('auditEntry.value.active'),
+  deactivated: msg('auditEntry.value.deactivated'),
+  signedOut: msg('auditEntry.value.signedOut'),
 };
+const picture = (id: string) => msg('auditEntry.value.picture', { id });
+const sessions = (count: number) => msg('auditEntry.value.sessions', { count });
 
-const MONTHS = 'January February March April May June July August September October November December'.split(' ');
-
-const formats = new Map<string, { day: Intl.DateTimeFormat; rate: Intl.NumberFormat }>();
+const formats = new Map<string, { day: Intl.DateTimeFormat; month: Intl.DateTimeFormat; rate: Intl.NumberFormat }>();
 
 function formatsFor(locale: string) {
   const known = formats.get(locale) ?? {
     day: new Intl.DateTimeFormat(locale, { dateStyle: 'medium', timeZone: 'UTC' }),
+    month: new Intl.DateTimeFormat(locale, { month: 'long', timeZone: 'UTC' }),
     rate: new Intl.NumberFormat(locale, { maximumFractionDigits: 12 }),
   };
   formats.set(locale, known);
   return known;
 }
 
-const labelOf = (field: string) =>
-  LABELS[field] ?? field.charAt(0).toUpperCase() + field.slice(1).replace(/[A-Z]/g, ' $&').toLowerCase();
+const monthName = (month: number, t: Translate) =>
+  formatsFor(t(msg('general.language'))).month.format(Date.UTC(2000, month - 1));
 
-function asText(value: unknown): string {
-  if (typeof value === 'boolean') return value ? WORDS.yes : WORDS.no;
+/** A field that has no label is shown by its stored name. */
+function labelOf(field: string, t: Translate): string {
+  const known = LABELLED_FIELDS.find((each) => each === field);
+  return known ? t(msg(`auditEntry.field.${known}`)) : field;
+}
+
+export function auditNullMeaning(field: string, t: Translate): string | undefined {
+  const known = NULLABLE_FIELDS.find((each) => each === field);
+  return known && t(msg(`auditEntry.whenNull.${known}`));
+}
+
+function asText(value: unknown, t: Translate): string {
+  if (typeof value === 'boolean') return t(value ? WORDS.yes : WORDS.no);
   return typeof value === 'string' ? value : JSON.stringify(value);
 }
 
-function inWords(field: string, values: Values, subjectId: string, { locale, currency }: AuditReader) {
+function inWords(field: string, values: Values, subjectId: string, { t, locale, currency }: AuditReader) {
   const value = values[field];
-  if (value === null) return AUDIT_NULL_MEANINGS[field];
+  if (value === null) return auditNullMeaning(field, t);
   if (value === undefined || value === '') return undefined;
-  const text = asText(value);
+  const text = asText(value, t);
 
   switch (field) {
     case 'roles':
       return ROLES.filter((role) => Array.isArray(value) && value.includes(role))
-        .map((role) => ROLE_NAMES[role])
+        .map((role) => t(msg(`role.${role}`)))
         .join(', ');
     case 'active':
-      return value === true ? WORDS.active : WORDS.deactivated;
+      return t(value === true ? WORDS.active : WORDS.deactivated);
     case 'approvalLimit':
       return formatAmount(
         { amount: text, currency: typeof values.currency === 'string' ? values.currency : currency },
@@ -119,27 +134,25 @@ function inWords(field: string, values: Values, subjectId: string, { locale, cur
     case 'invoiceTolerancePercent':
       return `${formatNumber(text, locale)}%`;
     case 'financialYearStartMonth':
-      return MONTHS[Number(value) - 1];
+      return monthName(Number(value), t);
     case 'logoId':
-      return `${WORDS.picture} ${text.slice(0, 6)}`;
+      return t(picture(text.slice(0, 6)));
     case 'sessions':
-      return value !== 0 ? `${text} ${value === 1 ? WORDS.session : WORDS.sessions}` : WORDS.signedOut;
+      return t(value === 0 ? WORDS.signedOut : sessions(Number(value)));
     default:
       return text.replaceAll('\n', ', ');
   }
 }
 
-export const auditActorName = ({ actor }: Pick<AuditEntry, 'actor'>) => actor?.name ?? WORDS.server;
+export const auditActorName = ({ actor }: Pick<AuditEntry, 'actor'>, t: Translate) => actor?.name ?? t(WORDS.server);
 
-function whatHappened({ subject, before, after }: AuditEntry): string {
-  if (!before) return WORDS.added;
-  if (subject === 'delegation') return WORDS.ended;
-  if ((subject === 'webhook' && after.active === false) || after.rate === null) return WORDS.removed;
-  return subject === 'api_key' && after.active === false ? WORDS.revoked : WORDS.changed;
+/** Such as "Supplier added". */
+export function auditEventName({ subject, before, after }: AuditEntry): Message {
+  if (!before) return msg(`auditEntry.added.${subject}`);
+  const removable = REMOVABLE_SUBJECTS.find((each) => each === subject);
+  if (removable && (after.active === false || after.rate === null)) return msg(`auditEntry.removed.${removable}`);
+  return msg(`auditEntry.changed.${subject}`);
 }
-
-/** "Supplier added". */
-export const auditEventName = (entry: AuditEntry) => `${AUDIT_SUBJECT_NAMES[entry.subject].one} ${whatHappened(entry)}`;
 
 export interface ChangeInWords {
   field: string;
@@ -153,22 +166,37 @@ export function changesInWords(
   { subjectId, before, after }: { subjectId: string; before: Values | null; after: Values },
   reader: AuditReader,
 ): ChangeInWords[] {
+  const none = reader.t(WORDS.none);
   return Object.keys(after).flatMap((field): ChangeInWords[] => {
     if (before?.[field] === after[field]) return [];
-    const [label, now] = [labelOf(field), inWords(field, after, subjectId, reader)];
-    if (before)
-      return [{ field, label, was: inWords(field, before, subjectId, reader) ?? WORDS.none, now: now ?? WORDS.none }];
-    const goesWithoutSaying = AUTOMATIC_FIELDS.includes(field) || field === 'name' || now === WORDS.active;
-    return now === undefined || goesWithoutSaying ? [] : [{ field, label, now }];
+    const [label, now] = [labelOf(field, reader.t), inWords(field, after, subjectId, reader)];
+    if (before) return [{ field, label, was: inWords(field, before, subjectId, reader) ?? none, now: now ?? none }];
+    const isObvious =
+      AUTOMATIC_FIELDS.includes(field) || field === 'name' || (field === 'active' && after.active === true);
+    return now === undefined || isObvious ? [] : [{ field, label, now }];
   });
 }
 
-/** All the text that the wording can add to what an entry itself holds. */
-export function auditVocabulary({ locale, currency }: AuditReader): string[] {
+const COUNT_OF_EACH_PLURAL_FORM = [1, 2, 3, 5, 11, 100];
+
+/** Every word that can be shown for an entry without being in its stored text. */
+export function auditVocabulary({ t, locale, currency }: AuditReader): string[] {
+  const messages = [
+    ...Object.values(WORDS),
+    picture(''),
+    ...COUNT_OF_EACH_PLURAL_FORM.map(sessions),
+    ...NULLABLE_FIELDS.map((field) => msg(`auditEntry.whenNull.${field}`)),
+    ...ROLES.map((role) => msg(`role.${role}`)),
+    ...AUDIT_SUBJECTS.flatMap((subject) => [msg(`auditEntry.added.${subject}`), msg(`auditEntry.changed.${subject}`)]),
+    ...REMOVABLE_SUBJECTS.map((subject) => msg(`auditEntry.removed.${subject}`)),
+  ];
+  const months = Array.from({ length: 12 }, (_, index) => index + 1);
+  // "Tax number" is left out, because the stored text has it as `taxNumber`.
+  const isStored = (field: string) => labelOf(field, t).replaceAll(' ', '').toLowerCase() === field.toLowerCase();
   return [
-    ...[WORDS, LABELS, AUDIT_NULL_MEANINGS, ROLE_NAMES].flatMap((words) => Object.values(words)),
-    ...Object.values(AUDIT_SUBJECT_NAMES).map(({ one }) => one),
-    ...MONTHS.flatMap((name, month) => [name, formatsFor(locale).day.format(Date.UTC(2000, month))]),
+    ...messages.map((message) => t(message)),
+    ...LABELLED_FIELDS.filter((field) => !isStored(field)).map((field) => labelOf(field, t)),
+    ...months.flatMap((month) => [monthName(month, t), formatsFor(locale).day.format(Date.UTC(2000, month - 1))]),
     `1 ${currency}`,
     formatAmount({ amount: '1', currency }, locale),
   ];

@@ -1,3 +1,4 @@
+import { fieldError } from '@countersign/messages';
 import Big from 'big.js';
 import * as z from 'zod';
 import { isTimeZone } from '../calendar';
@@ -6,14 +7,16 @@ import { flagParameter, Named, PageQuery, parameter, searchParameter } from '../
 import * as field from '../schemas/fields';
 import { sortedBy } from '../schemas/lists';
 
-const companyName = field.requiredLine(120, 'Enter the company’s name');
-const timeZone = field.line(60, 'Choose a time zone').refine(isTimeZone, 'Use a time zone such as Europe/Berlin');
+const companyName = field.requiredLine(120, fieldError('adminField.enterCompanyName'));
+const timeZone = field
+  .line(60, fieldError('adminField.chooseTimeZone'))
+  .refine(isTimeZone, fieldError('adminField.notATimeZone'));
 
 export const SetupInput = z.object({
   company: companyName,
   currency: field.currency,
   timeZone,
-  adminName: field.requiredLine(120, 'Enter a name'),
+  adminName: field.requiredLine(120, fieldError('field.enterName')),
   adminEmail: field.email,
 });
 export type SetupInput = z.infer<typeof SetupInput>;
@@ -39,9 +42,9 @@ export const Company = z.object({
 });
 export type Company = z.infer<typeof Company>;
 
-const MOST_LOGO_KB = 512;
+const MAX_LOGO_KB = 512;
 
-const MONTHS = 'Use a month from 1 to 12';
+const MONTHS = fieldError('adminField.notAMonth');
 
 export const CompanyChange = z
   .strictObject(
@@ -50,20 +53,23 @@ export const CompanyChange = z
       address: field.paragraph(400),
       /** Null removes it. */
       logo: z
-        .base64('Send a PNG or JPEG file in base64')
-        .max(Math.ceil((MOST_LOGO_KB * 1024) / 3) * 4, `A logo can be at most ${MOST_LOGO_KB} kB`)
+        .base64(fieldError('adminField.logoFormat'))
+        .max(Math.ceil((MAX_LOGO_KB * 1024) / 3) * 4, fieldError('adminField.logoTooLarge', { kilobytes: MAX_LOGO_KB }))
         .nullable(),
       timeZone,
       invoiceTolerancePercent: field.percent,
       financialYearStartMonth: z.int(MONTHS).min(1, MONTHS).max(12, MONTHS),
-      secondApprovalAbove: field.notNegative('Enter an amount').nullable(),
-      warnAbove: field.notNegative('Enter an amount'),
-      escalateToId: field.id('Choose a person').nullable(),
+      secondApprovalAbove: field.notNegative(fieldError('adminField.enterAmount')).nullable(),
+      warnAbove: field.notNegative(fieldError('adminField.enterAmount')),
+      escalateToId: field.id(fieldError('adminField.choosePerson')).nullable(),
       paymentTerms: field.line(200),
       version: field.version,
     },
-    // A policy that was silently ignored would be believed to be in force.
-    { error: (issue) => (issue.code === 'unrecognized_keys' ? `${issue.keys.join(', ')} cannot be set` : undefined) },
+    // Unknown fields are refused, or the caller would believe that a misspelt setting is in force.
+    {
+      error: (issue) =>
+        issue.code === 'unrecognized_keys' ? fieldError('adminField.cannotBeSet', { fields: issue.keys }) : undefined,
+    },
   )
   .partial();
 export type CompanyChange = z.infer<typeof CompanyChange>;
@@ -88,10 +94,10 @@ export const CostCentreQuery = PageQuery.extend({
 export type CostCentreQuery = z.infer<typeof CostCentreQuery>;
 
 export const CostCentreInput = z.object({
-  code: field.requiredLine(60, 'Enter a code'),
-  name: field.requiredLine(120, 'Enter a name'),
+  code: field.requiredLine(60, fieldError('adminField.enterCode')),
+  name: field.requiredLine(120, fieldError('field.enterName')),
   department: field.clearable(field.line(80)),
-  budget: field.notNegative('Enter a budget').nullish(),
+  budget: field.notNegative(fieldError('adminField.enterBudget')).nullish(),
   active: field.flag.optional(),
 });
 export type CostCentreInput = z.infer<typeof CostCentreInput>;
@@ -110,16 +116,20 @@ export const CurrencyParameter = z.object({ currency: field.currency });
 
 export const RATE_DECIMALS = 12;
 
-export const RateInput = z.object({ rate: field.fine(field.positive('Enter a rate'), RATE_DECIMALS) });
+export const RateInput = z.object({
+  rate: field.fine(field.positive(fieldError('adminField.enterRate')), RATE_DECIMALS),
+});
 export type RateInput = z.infer<typeof RateInput>;
 
 /** With `replaces`, the rate as last seen or null for none, an edit made on stale data is refused. */
-export const RateChange = RateInput.extend({ replaces: field.decimal('Send the rate that you last loaded').nullish() });
+export const RateChange = RateInput.extend({
+  replaces: field.decimal(fieldError('adminField.sendLastRate')).nullish(),
+});
 export type RateChange = z.infer<typeof RateChange>;
 
 export const RATE_JUMP_PERCENT = 10;
 
-/** A move this large is more often a slip, or a rate typed the wrong way round, than the market. */
+/** A change this large is usually a typing mistake or an inverted rate. */
 export function isRateJump(from: Decimal, to: Decimal): boolean {
   return new Big(to).minus(from).abs().times(100).gt(new Big(from).times(RATE_JUMP_PERCENT));
 }
@@ -141,7 +151,7 @@ export const AuditQuery = PageQuery.extend({
   /** Each of its words must be in the entry, either as stored or as the console shows it. */
   q: searchParameter,
   /** How amounts and days are written in `q`. */
-  locale: parameter(z.string().regex(LANGUAGE_TAG, 'Use a language tag such as en-GB')),
+  locale: parameter(z.string().regex(LANGUAGE_TAG, fieldError('adminField.notALanguageTag'))),
   subject: parameter(z.enum(AUDIT_SUBJECTS)),
   subjectId: parameter(field.line(60)),
 });

@@ -1,3 +1,4 @@
+import { msg } from '@countersign/messages';
 import { checkLimit } from '../approval/approval-limit';
 import type { Rates } from '../money/exchange';
 import type { Delegation } from '../people/deputies';
@@ -20,7 +21,7 @@ interface PersonChange {
   delegations: readonly Delegation[];
 }
 
-/** Lent authority follows the lender's, so to raise theirs is to raise one's own. */
+/** A deputy with lent authority uses the lender's roles and limit, so raising those raises the deputy's own. */
 function isOwnAuthority({ actorId, before, delegations }: PersonChange): boolean {
   const lent = delegations.filter(({ to, lendsAuthority }) => lendsAuthority && to.id === actorId);
   return actorId === before.id || lent.some(({ from }) => from.id === before.id);
@@ -39,5 +40,5 @@ export function checkPersonChange(change: PersonChange): CheckResult {
 }
 
 export function checkAdministrator(person: Person): CheckResult {
-  return holds(person, 'admin') ? undefined : refuse('not_allowed', { message: 'Only administrators can do this' });
+  return holds(person, 'admin') ? undefined : refuse('not_allowed', { message: msg('adminRule.onlyAdministrators') });
 }

@@ -1,12 +1,13 @@
+import { msg } from '@countersign/messages';
 import { dayIn, HOUR, yearOf, type Instant } from '../calendar';
 import { requestNumber } from '../model/purchase';
 
 /** What only people can put right after a restore. The command and the console both list it. */
 export const CHECKS_AFTER_RESTORE = [
-  'Deactivate the people who have left since then. Until you do, they can sign in again.',
-  'Repeat later changes to roles, limits, deputies, suppliers, sign-in and settings.',
-  'Record again what was ordered, delivered, invoiced or paid since then, so that nothing is ordered or paid twice.',
-  'Reject or cancel again the requests that were stopped since then.',
+  msg('restoreCheck.leavers'),
+  msg('restoreCheck.settings'),
+  msg('restoreCheck.records'),
+  msg('restoreCheck.stoppedRequests'),
 ];
 
 export interface NumberRange {

@@ -1,9 +1,10 @@
+import { fieldError } from '@countersign/messages';
 import * as z from 'zod';
 import { ROLES } from '../people/person';
 import { line } from '../schemas/fields';
 import { SetupInput } from './company-schemas';
 
-export const FirstRunInput = SetupInput.extend({ secret: line(200, 'Open the link that the server printed') });
+export const FirstRunInput = SetupInput.extend({ secret: line(200, fieldError('adminField.openSetupLink')) });
 export type FirstRunInput = z.infer<typeof FirstRunInput>;
 
 export const MailHealth = z.object({

@@ -1,3 +1,4 @@
+import { fieldError } from '@countersign/messages';
 import * as z from 'zod';
 import { flag, requiredLine } from '../schemas/fields';
 import { MailHealth } from './setup-schemas';
@@ -17,12 +18,14 @@ export const Installation = z.object({
 });
 export type Installation = z.infer<typeof Installation>;
 
-const platform = requiredLine(30, 'Name the platform');
+const platform = requiredLine(30, fieldError('sessionField.namePlatform'));
 
 export const SessionInput = z.object({
-  code: requiredLine(200, 'Send the code from the redirect'),
-  codeVerifier: z.string('Send the PKCE verifier').regex(/^[\w.~-]{43,128}$/, 'Use 43 to 128 URL-safe characters'),
-  deviceName: requiredLine(120, 'Name the device'),
+  code: requiredLine(200, fieldError('sessionField.sendCode')),
+  codeVerifier: z
+    .string(fieldError('sessionField.sendVerifier'))
+    .regex(/^[\w.~-]{43,128}$/, fieldError('sessionField.verifierFormat')),
+  deviceName: requiredLine(120, fieldError('sessionField.nameDevice')),
   platform,
   cookie: flag.optional(),
 });
@@ -42,7 +45,7 @@ export const Session = z.object({
 });
 export type Session = z.infer<typeof Session>;
 
-export const DeviceTokenInput = z.object({ token: requiredLine(500, 'Send the token'), platform });
+export const DeviceTokenInput = z.object({ token: requiredLine(500, fieldError('sessionField.sendToken')), platform });
 export type DeviceTokenInput = z.infer<typeof DeviceTokenInput>;
 
 /** How the last call to the SMS gateway or the sign-in provider went, told in the same way as for mail. */
@@ -55,9 +58,9 @@ export const SignInMethods = z.object({
     issuer: z.string().nullable(),
     /** To be registered with the provider. */
     redirectUri: z.string(),
-    /** Whether it has let the caller in, which is what allows them to switch codes off. */
+    /** Whether the caller has signed in through it. Only then may they switch sign-in codes off. */
     worksForMe: z.boolean(),
-    /** Linked people whose address another account at the provider has come with, latest first. */
+    /** Linked people whose e-mail address was used by a different account at the provider, latest first. */
     contested: z.array(z.object({ id: z.string(), name: z.string(), at: z.string() })),
   }),
 });

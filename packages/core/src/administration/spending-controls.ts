@@ -1,22 +1,25 @@
+import { msg, type Message } from '@countersign/messages';
 import Big from 'big.js';
 import { DAY, type Instant } from '../calendar';
-import { formatAmount } from '../money/format';
 import type { Decimal } from '../money/money';
 import { coveredRoles, type DeputySchedule } from '../people/deputies';
 import { holds, type Person } from '../people/person';
 import { refuse, type CheckResult } from '../refusal';
 import { isRateJump, RATE_JUMP_PERCENT, type Company } from './company-schemas';
 
-// Nobody loosens a control on themselves. The controls are the tolerance, the second signature and the exchange rates.
+// The spending controls are the invoice tolerance, the second signature and the exchange rates.
+// An administrator who also approves or pays must ask one who does not to loosen them.
+
+type ConflictOfInterest = 'approver' | 'finance' | 'deputy';
 
 /** A change that can let more money through, or let it through with fewer signatures. */
 export interface Loosening {
   /** The input field that asks for it. */
   path: string;
-  /** Completes "Ask an administrator to …". */
-  request: string;
+  /** Tells someone who may not make the change whom to ask. */
+  refusalMessage: (conflict: ConflictOfInterest, names: string[]) => Message;
   /** What the other administrators and finance are told once it is made. */
-  notice: string;
+  announcement: Message;
 }
 
 type Policy = Pick<Company, 'currency' | 'invoiceTolerancePercent' | 'secondApprovalAbove'>;
@@ -24,11 +27,20 @@ type Policy = Pick<Company, 'currency' | 'invoiceTolerancePercent' | 'secondAppr
 function secondSignatureLoosening({ secondApprovalAbove: was }: Policy, after: Policy): Loosening | undefined {
   const { secondApprovalAbove: now, currency } = after;
   if (was === null || (now !== null && new Big(now).lte(was))) return undefined;
-  const above = (amount: Decimal) => `above ${formatAmount({ amount, currency })}`;
+  const path = 'secondApprovalAbove';
+  if (now === null)
+    return {
+      path,
+      refusalMessage: (conflict, names) => msg(`adminRule.askToEndSecondSignature.${conflict}`, { names }),
+      announcement: msg('adminRule.loosened.secondSignatureOff', { was: { amount: was, currency } }),
+    };
   return {
-    path: 'secondApprovalAbove',
-    request: now === null ? 'switch the second signature off' : 'raise the amount that needs a second signature',
-    notice: `Second signature: now ${now === null ? 'never' : above(now)}; was ${above(was)}.`,
+    path,
+    refusalMessage: (conflict, names) => msg(`adminRule.askToRaiseSecondSignature.${conflict}`, { names }),
+    announcement: msg('adminRule.loosened.secondSignatureRaised', {
+      now: { amount: now, currency },
+      was: { amount: was, currency },
+    }),
   };
 }
 
@@ -37,8 +49,8 @@ function toleranceLoosening({ invoiceTolerancePercent: was }: Policy, after: Pol
   if (new Big(now).lte(was)) return undefined;
   return {
     path: 'invoiceTolerancePercent',
-    request: 'raise the invoice tolerance',
-    notice: `Invoice tolerance: now ${now}%; was ${was}%.`,
+    refusalMessage: (conflict, names) => msg(`adminRule.askToRaiseTolerance.${conflict}`, { names }),
+    announcement: msg('adminRule.loosened.tolerance', { now, was }),
   };
 }
 
@@ -61,26 +73,34 @@ interface RateMove {
   /** Undefined while the currency has no rate, also after one was removed. */
   from: Decimal | undefined;
   to: Decimal;
-  /** Those since the last move that was a loosening, which has been allowed and announced already. */
+  /** The rates since the last large move. Earlier ones do not count, because that move was already announced. */
   formerRates: readonly FormerRate[];
 }
 
 /** Either direction counts, since a rate converts both offers and limits. Small moves add up. */
 export function rateLoosening(move: RateMove, company: { currency: string; now: Instant }): Loosening | undefined {
   const { currency, from, to, formerRates } = move;
-  const now = `Exchange rate for ${currency}: now 1 ${company.currency} = ${to} ${currency}`;
+  const newRate = { currency, own: company.currency, now: to };
   if (from === undefined)
-    return { path: 'rate', request: `enter the first rate for ${currency}`, notice: `${now}; there was none.` };
+    return {
+      path: 'rate',
+      refusalMessage: (conflict, names) => msg(`adminRule.askToEnterRate.${conflict}`, { names, currency }),
+      announcement: msg('adminRule.loosened.firstRate', newRate),
+    };
   if (new Big(from).eq(to)) return undefined;
 
   const recent = formerRates.filter(({ replacedAt }) => replacedAt > rateWindowStart(company.now));
   const distant = [from, ...recent.map(({ rate }) => rate)].find((rate) => isRateJump(rate, to));
   if (distant === undefined) return undefined;
-  const earlier = distant === from ? '' : `, and ${distant} within the last ${RATE_WINDOW_DAYS} days`;
+  const days = RATE_WINDOW_DAYS;
   return {
     path: 'rate',
-    request: `move ${currency} by more than ${RATE_JUMP_PERCENT}% within ${RATE_WINDOW_DAYS} days (from ${distant})`,
-    notice: `${now}; was ${from}${earlier}.`,
+    refusalMessage: (conflict, names) =>
+      msg(`adminRule.askToMoveRate.${conflict}`, { names, currency, percent: RATE_JUMP_PERCENT, days, from: distant }),
+    announcement:
+      distant === from
+        ? msg('adminRule.loosened.rate', { ...newRate, was: from })
+        : msg('adminRule.loosened.rateInSmallMoves', { ...newRate, was: from, earlier: distant, days }),
   };
 }
 
@@ -107,11 +127,11 @@ function administratorsToAsk(person: Person, staff: Staff): Person[] {
   return administrators.filter((each) => involvementOf(each, staff) === least);
 }
 
-const MOST_NAMED = 2;
+const MAX_NAMED = 2;
 
-function whyInvolved(person: Person): string {
-  if (holds(person, 'final_approver')) return 'You are a final approver';
-  return holds(person, 'finance') ? 'You are in finance' : 'A final approver’s authority is lent to you';
+function conflictOf(person: Person): ConflictOfInterest {
+  if (holds(person, 'final_approver')) return 'approver';
+  return holds(person, 'finance') ? 'finance' : 'deputy';
 }
 
 /** The actor is null for the server's own command, which is run by whoever holds the database anyway. */
@@ -121,15 +141,15 @@ export function checkLoosening(actor: Person | null, loosening: Loosening | unde
   if (names.length === 0) return undefined;
   return refuse('own_authority', {
     path: loosening.path,
-    message: `${whyInvolved(actor)}, so ask ${names.slice(0, MOST_NAMED).join(' or ')} to ${loosening.request}`,
+    message: loosening.refusalMessage(conflictOf(actor), names.slice(0, MAX_NAMED)),
   });
 }
 
 /**
- * A leaver must be deactivated even if they were the last administrator whom the actor had to ask. So that is not
- * refused, and neither is a change of their roles, but it is announced as a loosening is.
+ * The announcement for when the actor has removed the last administrator whom they had to ask.
+ * That is allowed, because someone who leaves the company must be deactivated.
  */
-export function lostOversightNotice(actorId: string | undefined, before: Staff, after: Staff): string | undefined {
+export function lostOversight(actorId: string | undefined, before: Staff, after: Staff): Message | undefined {
   const actor = before.roleHolders.find(({ id }) => id === actorId);
   const [overseer] = actor ? administratorsToAsk(actor, before) : [];
   const remaining = after.roleHolders.filter((holder) => holds(holder, 'admin'));
@@ -138,5 +158,5 @@ export function lostOversightNotice(actorId: string | undefined, before: Staff, 
   const oversees = (other: Person) =>
     other.id !== actorId && involvementOf(other, after) < involvementOf(actor, before);
   if (remaining.some(oversees)) return undefined;
-  return `${actor.name} can now change the invoice tolerance, the second signature and exchange rates without asking ${overseer.name}.`;
+  return msg('adminRule.loosened.oversight', { name: actor.name, other: overseer.name });
 }

@@ -1,3 +1,4 @@
+import { fieldError } from '@countersign/messages';
 import * as z from 'zod';
 import { STAGES } from '../model/vocabulary';
 import { ROLES } from '../people/person';
@@ -36,19 +37,19 @@ export const UserQuery = PageQuery.extend({
 export type UserQuery = z.infer<typeof UserQuery>;
 
 export const UserInput = z.object({
-  name: field.requiredLine(120, 'Enter a name'),
+  name: field.requiredLine(120, fieldError('field.enterName')),
   email: field.email,
-  phone: field.clearable(field.line(30).regex(/^(\+?[\d ()./-]{5,})?$/, 'This is not a phone number')),
+  phone: field.clearable(field.line(30).regex(/^(\+?[\d ()./-]{5,})?$/, fieldError('adminField.notAPhoneNumber'))),
   department: field.line(80).optional(),
   roles: field
-    .list(z.enum(ROLES, `Use ${ROLES.join(', ')}`), 20, {
-      missing: 'Give a list of roles',
-      tooMany: 'Name each role once',
+    .list(z.enum(ROLES, fieldError('field.useOneOf', { values: ROLES })), 20, {
+      missing: fieldError('adminField.listRoles'),
+      tooMany: fieldError('adminField.repeatedRole'),
     })
-    .refine((chosen) => chosen.length > 0, 'Choose at least one role')
+    .refine((chosen) => chosen.length > 0, fieldError('adminField.chooseRole'))
     .transform((chosen) => ROLES.filter((role) => chosen.includes(role)))
     .optional(),
-  approvalLimit: field.notNegative('Enter a limit').nullish(),
+  approvalLimit: field.notNegative(fieldError('adminField.enterLimit')).nullish(),
   currency: field.currency.optional(),
   active: field.flag.optional(),
 });
@@ -87,19 +88,19 @@ export const UserActivity = z.object({
 });
 export type UserActivity = z.infer<typeof UserActivity>;
 
-export const MOST_WELCOMES = 2000;
+export const MAX_WELCOMES = 2000;
 
 /** `'new'` is everyone active who was never welcomed, is not signed in and has raised no request. */
 export const WelcomeInput = z.object({
   to: z.union(
     [
       z.literal('new'),
-      field.list(field.id(), MOST_WELCOMES, {
-        missing: 'Give a list of ids',
-        tooMany: `Name at most ${MOST_WELCOMES} people`,
+      field.list(field.id(), MAX_WELCOMES, {
+        missing: fieldError('adminField.listIds'),
+        tooMany: fieldError('adminField.tooManyPeople', { max: MAX_WELCOMES }),
       }),
     ],
-    'Give a list of ids, or “new”',
+    fieldError('adminField.listIdsOrNew'),
   ),
 });
 export type WelcomeInput = z.infer<typeof WelcomeInput>;

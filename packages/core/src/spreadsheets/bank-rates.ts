@@ -1,3 +1,4 @@
+import { msg, type Message } from '@countersign/messages';
 import { RATE_DECIMALS } from '../administration/company-schemas';
 import { isCurrency } from '../money/currency';
 import { rateBetween } from '../money/exchange';
@@ -6,10 +7,11 @@ import { numbersIn, separatorsShown } from './number-cells';
 import { HEADER_SEARCH_ROWS, type Cell, type SheetRow } from './sheet';
 import { columnAt, type Findings, type ReadingOptions } from './table';
 import { cellText, meansNothing } from './text-cells';
+import type { SheetWords } from './words';
 
 const codeIn = (cell: Cell) => cellText(cell).toUpperCase();
 
-/** Several currencies and no number: a list that runs down has its rate beside the currency. */
+/** A bank's header has several currencies and no number. A row of an ordinary list has its rate too. */
 function namesCurrencies({ cells }: SheetRow): boolean {
   return cells.map(codeIn).filter(isCurrency).length > 1 && cells.every((cell) => numbersIn(cell).length === 0);
 }
@@ -28,6 +30,7 @@ function newest(rows: SheetRow[], dateColumn: number, daysOf: (cell?: Cell) => s
 export function listBankRates(
   rows: SheetRow[],
   { company, decimalMark, dateOrder }: ReadingOptions,
+  { header: headerOf }: SheetWords,
 ): SheetRow[] | Findings {
   const ownCurrency = company.currency;
   const header = rows.slice(0, HEADER_SEARCH_ROWS).find(namesCurrencies);
@@ -38,28 +41,25 @@ export function listBankRates(
   const dateColumn = header.cells.findIndex((cell, at) => codeIn(cell) === 'DATE' || isDate(cell, at));
   const top = [
     ...rows.filter(({ row }) => row < header.row),
-    { row: header.row, cells: ['Currency', 'Rate', ...(dateColumn < 0 ? [] : ['Date'])] },
+    { row: header.row, cells: [headerOf('currency'), headerOf('rate'), ...(dateColumn < 0 ? [] : [headerOf('date')])] },
   ];
   if (days.length === 0) return top;
-  const { daysOf, offer } = pastDays(columnAt({ rows: days }, dateColumn), company.today, dateOrder);
+  const { daysOf, openChoice } = pastDays(columnAt({ rows: days }, dateColumn), company.today, dateOrder);
   const day = newest(days, dateColumn, daysOf);
   if (!day) {
-    const advice = offer ? 'choose the order of day and month' : 'keep one or date each as YYYY-MM-DD';
-    return {
-      offer,
-      problem: { row: header.row, message: `There are several rows of rates, so ${advice}`, choice: offer?.name },
-    };
+    const message = openChoice ? msg('sheetProblem.rateRowsNeedOrder') : msg('sheetProblem.rateRowsNeedDates');
+    return { openChoice, problem: { row: header.row, message, choice: openChoice?.name } };
   }
-  // A date that only the person's choice settles stays as written, so that the choice stays on offer.
+  // An ambiguous date is passed on as written, so that the person can still change the order of day and month.
   const written = day.cells[dateColumn] ?? '';
-  const date = dateColumn < 0 ? [] : [offer ? written : (daysOf(written)[0] ?? written)];
-  const refusal = (message: string) => ({ problem: { row: day.row, message } });
+  const date = dateColumn < 0 ? [] : [openChoice ? written : (daysOf(written)[0] ?? written)];
+  const withProblem = (message: Message) => ({ problem: { row: day.row, message } });
 
   const quotes = header.cells
     .map((cell, position) => ({ currency: codeIn(cell), cell: day.cells[position] ?? '' }))
     .filter(({ currency, cell }) => isCurrency(currency) && !meansNothing(cellText(cell)));
   if (day.cells.some((cell, position) => cellText(cell) && position > 0 && !cellText(header.cells[position]))) {
-    return refusal('This row has more cells than the header, so its rates cannot be told apart');
+    return withProblem(msg('sheetProblem.extraRateCells'));
   }
   if (!header.cells.map(codeIn).includes('EUR')) quotes.push({ currency: 'EUR', cell: 1 });
 
@@ -71,7 +71,7 @@ export function listBankRates(
   };
   const own = rateIn(quotes.find(({ currency }) => currency === ownCurrency)?.cell);
   if (!own) {
-    return refusal(`These rates cannot be converted without a clear rate for ${ownCurrency}`);
+    return withProblem(msg('sheetProblem.noOwnRate', { currency: ownCurrency }));
   }
 
   const listed = quotes.map(({ currency, cell }) => {

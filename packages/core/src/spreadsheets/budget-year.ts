@@ -1,3 +1,4 @@
+import { msg, verbatim, type Message } from '@countersign/messages';
 import { isCurrency } from '../money/currency';
 import { financialYear, financialYearName } from '../periods';
 import type { OfferedChoice } from './choices';
@@ -6,7 +7,7 @@ import { BUDGET } from './kinds';
 import type { ImportNote } from './schemas';
 import type { Sheet } from './sheet';
 import { cellOf, headingAt, textOf, type Findings, type ReadingOptions, type Table } from './table';
-import { cellText, squash } from './text-cells';
+import { cellText, matchKey } from './text-cells';
 
 /** The first year of `2027`, `FY27` or `2027/28`. */
 export function yearIn(text: string): number | undefined {
@@ -32,17 +33,17 @@ function budgetColumns(table: Table): number[] {
   return table.header.cells.flatMap((cell, at) => {
     if (taken.includes(at) || !yearIn(cellText(cell))) return [];
     const words = `${textAbove(table, at)} ${cellText(cell).replace(YEARS, '')}`;
-    return !squash(words) || isCurrency(squash(words).toUpperCase()) || isHeaderOf(BUDGET, words) ? at : [];
+    return !matchKey(words) || isCurrency(matchKey(words).toUpperCase()) || isHeaderOf(BUDGET, words) ? at : [];
   });
 }
 
-/** A list needs no budgets, so their absence is pointed out only where a column may have them. */
-function unreadBudgets({ headers, positions }: Table): ImportNote[] {
+/** Budgets are optional, so there is a note only if an unmatched column looks like one. */
+function unreadBudgets({ headers, positions }: Table): ImportNote<Message>[] {
   const taken = [...positions.values()];
   const unread = headers.filter((_, at) => !taken.includes(at));
   const header = unread.find((text) => /budget/i.test(text)) ?? unread.find(yearIn);
   if (!header) return [];
-  const message = `No budgets are imported. If “${header}” has them, match that column to Budget`;
+  const message = msg('sheetNote.noBudgets', { header });
   return [{ code: 'no_budgets', row: null, message }];
 }
 
@@ -73,20 +74,27 @@ export function withBudgetYear(
     [headingOf(position), likeliest(years, String, chosen ?? thisYear) ?? '', ...titles].find(yearIn) ?? '';
   const writtenYear = yearIn(source);
 
-  // Companies name a year that runs from April to March after either of its ends.
-  let offer: OfferedChoice | undefined;
+  // Companies name a year that runs from April to March after the year in which it starts, or the one in which it ends.
+  let openChoice: OfferedChoice<Message> | undefined;
   if (writtenYear && writtenYear !== thisYear && company.financialYearStartMonth > 1 && !YEARS.exec(source)?.[3]) {
-    const options = [writtenYear - 1, writtenYear].map((year) => ({ value: String(year), label: nameOf(year) }));
-    offer = { name: 'budgetYear', options, value: chosen ? String(chosen) : null };
-    const message = `“${source}” could mean ${nameOf(writtenYear - 1)} or ${nameOf(writtenYear)}. Choose the financial year`;
-    if (!chosen) return { table, offer, problem: { row: table.header.row, message, choice: 'budgetYear' } };
+    const options = [writtenYear - 1, writtenYear].map((year) => ({
+      value: String(year),
+      label: verbatim(nameOf(year)),
+    }));
+    openChoice = { name: 'budgetYear', options, value: chosen ? String(chosen) : null };
+    const message = msg('sheetProblem.ambiguousYear', {
+      text: source,
+      earlier: nameOf(writtenYear - 1),
+      later: nameOf(writtenYear),
+    });
+    if (!chosen) return { table, openChoice, problem: { row: table.header.row, message, choice: 'budgetYear' } };
   }
 
   const budgetYear = chosen ?? writtenYear ?? thisYear;
-  const message = `These budgets are for ${nameOf(budgetYear)}. Those for ${nameOf(thisYear)} stay as they are`;
+  const message = msg('sheetNote.otherYear', { year: nameOf(budgetYear), thisYear: nameOf(thisYear) });
   return {
     table,
-    offer,
+    openChoice,
     budgetYear,
     writtenYear,
     notes: budgetYear === thisYear ? [] : [{ code: 'other_year', row: null, message }],

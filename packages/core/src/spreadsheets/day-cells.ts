@@ -1,3 +1,4 @@
+import { msg, type Message } from '@countersign/messages';
 import { addDays, type Day } from '../calendar';
 import * as field from '../schemas/fields';
 import { fold } from '../text';
@@ -42,12 +43,12 @@ export function daysIn(text: string, wanted?: DateOrder): Day[] {
   return [...new Set(days)];
 }
 
-const ORDERS: { value: DateOrder; label: string }[] = [
-  { value: 'day-first', label: 'Day first, as in 31/12/2027' },
-  { value: 'month-first', label: 'Month first, as in 12/31/2027' },
+const ORDERS: { value: DateOrder; label: Message }[] = [
+  { value: 'day-first', label: msg('sheetChoice.dayFirst') },
+  { value: 'month-first', label: msg('sheetChoice.monthFirst') },
 ];
 
-/** The last day that has begun anywhere: it may be tomorrow already where a file was made. */
+/** The latest date that a file may have. It can be tomorrow already in the time zone where the file was made. */
 export const latestDay = (today: Day) => addDays(today, 1);
 
 /** Reads a column of days that have passed. Their order is the one chosen, or else the only one that fits them all. */
@@ -61,9 +62,9 @@ export function pastDays(column: readonly Cell[], today: Day, chosen?: DateOrder
   );
   const shown = fitting.length === 1 ? fitting[0]?.value : undefined;
   const isOpen = !shown && slashed.some((text) => daysIn(text).length > 1);
-  const offer: OfferedChoice | undefined = isOpen
+  const openChoice: OfferedChoice<Message> | undefined = isOpen
     ? { name: 'dateOrder', options: ORDERS, value: chosen ?? null }
     : undefined;
   const days = new Map([...new Set(column)].map((cell) => [cell, daysIn(cellText(cell), chosen ?? shown)]));
-  return { offer, daysOf: (cell: Cell = '') => days.get(cell) ?? [] };
+  return { openChoice, daysOf: (cell: Cell = '') => days.get(cell) ?? [] };
 }

@@ -1,3 +1,4 @@
+import { msg, type Message } from '@countersign/messages';
 import { currencyDigits, isCurrency } from '../money/currency';
 import type { DecimalSeparator } from '../money/typed-number';
 import type { OfferedChoice } from './choices';
@@ -14,8 +15,8 @@ import { isNumeric } from './values';
 export type DecimalMarks = Map<number, DecimalSeparator | undefined>;
 
 const OPTIONS = [
-  { value: '.', label: 'Point, as in 1,234.50' },
-  { value: ',', label: 'Comma, as in 1.234,50' },
+  { value: '.', label: msg('sheetChoice.point') },
+  { value: ',', label: msg('sheetChoice.comma') },
 ];
 
 const only = <Item>(items: Item[]) => (new Set(items).size === 1 ? items[0] : undefined);
@@ -23,7 +24,7 @@ const only = <Item>(items: Item[]) => (new Set(items).size === 1 ? items[0] : un
 const isAmbiguous = (cell: Cell = '') =>
   typeof cell === 'string' && /[.,]\d{3}/.test(cell) && numbersIn(cell).length > 1;
 
-/** Nobody writes fifty euros as `€50,000`. A unit price can have three decimals, so it takes more to be sure of one. */
+/** Whether the separator must mean thousands, as in `€50,000`. Unit prices can have three decimals, so need more evidence. */
 function showsThousands({ type }: SheetField, row: SheetRow, position: number, currency: string): boolean {
   if (!isCurrency(currency) || currencyDigits(currency) > 2) return false;
   const [text, mark] = [cellText(row.cells[position]), currencyMarkAt(row, position)];
@@ -45,7 +46,7 @@ export function decimalMarksOf(table: Table, options: ReadingOptions): Findings 
   const currencyAt = (row: SheetRow) => cellText(cellOf(table, row, 'currency')).toUpperCase() || currencyOf(options);
 
   const marks: DecimalMarks = new Map();
-  let offer: OfferedChoice | undefined;
+  let openChoice: OfferedChoice<Message> | undefined;
   for (const [position, own] of shown) {
     const field = fields.get(position);
     const ambiguous = table.rows.filter(({ cells }) => isAmbiguous(cells[position]));
@@ -55,9 +56,9 @@ export function decimalMarksOf(table: Table, options: ReadingOptions): Findings 
     const mark = only([own, implied].find((each) => each.length > 0) ?? [...shown.values()].flat());
     marks.set(position, decimalMark ?? mark);
     if (field && !mark && ambiguous.length > 0)
-      offer = { name: 'decimalMark', options: OPTIONS, value: decimalMark ?? null };
+      openChoice = { name: 'decimalMark', options: OPTIONS, value: decimalMark ?? null };
   }
-  return { marks, offer };
+  return { marks, openChoice };
 }
 
 /** Near enough to tell whether figures add up. NaN unless the cell is one clear number. */

@@ -1,9 +1,11 @@
+import { msg, type Message } from '@countersign/messages';
 import { isCurrency } from '../money/currency';
 import type { ColumnChoices } from './choices';
 import type { SheetField } from './kinds';
 import { HEADER_SEARCH_ROWS, type Cell, type SheetRow } from './sheet';
 import type { Positions, Table } from './table';
-import { cellText, squash } from './text-cells';
+import { cellText, matchKey } from './text-cells';
+import type { SheetWords } from './words';
 
 /**
  * `2027`, `FY27`, `'27` or `2027/28`, but not the year of a date.
@@ -12,12 +14,12 @@ import { cellText, squash } from './text-cells';
 export const YEARS =
   /(?:(?:fy[ _-]?['‘’]?(?:20)?|(?<!\d|\d [a-z]+ )['‘’])(\d\d)|(?<!\d[./-]?|\d [a-z]+ )20(\d\d))(?: ?[/–-] ?((?:20)?\d\d))?(?![./-]?\d)/i;
 
-export function headersOf(cells: readonly Cell[]): string[] {
+export function headersOf(cells: readonly Cell[], words: SheetWords): string[] {
   const seen = new Map<string, number>();
   const texts = cells.map((cell) => cellText(cell).slice(0, 200));
   while (texts.at(-1) === '') texts.pop();
   return texts.map((text, position) => {
-    const header = text || `Column ${position + 1}`;
+    const header = text || words.unnamedColumn(position);
     const count = (seen.get(header) ?? 0) + 1;
     seen.set(header, count);
     return count === 1 ? header : `${header} (${count})`;
@@ -32,28 +34,33 @@ function withoutRemarks(header: string): string {
     .replace(/(?: in)?[ _]([a-z]{3})\s*$/i, (remark, code: string) => (isCurrency(code.toUpperCase()) ? '' : remark));
 }
 
-export const bareHeader = (header: string) => squash(withoutRemarks(header));
+export const bareHeader = (header: string) => matchKey(withoutRemarks(header));
 
-export const isHeaderOf = ({ label, aliases }: SheetField, header: string) =>
-  [label, ...aliases].map(squash).includes(bareHeader(header));
+export const isHeaderOf = ({ name, aliases }: SheetField, header: string) =>
+  [name, ...aliases].map(matchKey).includes(bareHeader(header));
 
-export function matchColumns(fields: readonly SheetField[], headers: string[], choices: ColumnChoices): Positions {
+export function matchColumns(
+  fields: readonly SheetField[],
+  headers: string[],
+  choices: ColumnChoices,
+  words: SheetWords,
+): Positions {
   const positions: Positions = new Map();
-  const spellings = [headers.map(squash), headers.map(bareHeader)] as const;
+  const spellings = [headers.map(matchKey), headers.map(bareHeader)] as const;
 
   for (const { name } of fields) {
     const chosen = choices[name];
     if (!chosen) continue;
-    const position = headers.includes(chosen) ? headers.indexOf(chosen) : spellings[0].indexOf(squash(chosen));
+    const position = headers.includes(chosen) ? headers.indexOf(chosen) : spellings[0].indexOf(matchKey(chosen));
     if (position >= 0) positions.set(name, position);
   }
-  for (const words of spellings) {
-    for (const { name, label, aliases } of fields) {
+  for (const keys of spellings) {
+    for (const { name, aliases } of fields) {
       if (name in choices || positions.has(name)) continue;
       const taken = new Set(positions.values());
-      const position = [label, name, ...aliases]
-        .map(squash)
-        .map((alias) => words.findIndex((word, at) => word === alias && !taken.has(at)))
+      const position = [words.header(name), name, ...aliases]
+        .map(matchKey)
+        .map((alias) => keys.findIndex((key, at) => key === alias && !taken.has(at)))
         .find((at) => at >= 0);
       if (position !== undefined) positions.set(name, position);
     }
@@ -67,15 +74,20 @@ function repeats(header: SheetRow, { cells }: SheetRow): boolean {
 }
 
 /** The header is the row that names the most fields. Where two name as many, it is the fuller one, then the first. */
-export function findTable(fields: readonly SheetField[], rows: SheetRow[], choices: ColumnChoices): Table | undefined {
-  const extras = fields.filter(({ use }) => use === 'extra').map(({ name }) => name);
+export function findTable(
+  fields: readonly SheetField[],
+  rows: SheetRow[],
+  choices: ColumnChoices,
+  words: SheetWords,
+): Table | undefined {
+  const extras: string[] = fields.filter(({ use }) => use === 'extra').map(({ name }) => name);
   const [best] = rows
     .slice(0, HEADER_SEARCH_ROWS)
     .map((header, index) => {
-      const headers = headersOf(header.cells);
-      const positions = matchColumns(fields, headers, choices);
+      const headers = headersOf(header.cells, words);
+      const positions = matchColumns(fields, headers, choices, words);
       // Leaving a column out must not make another row the header.
-      const matches = [...positions, ...matchColumns(fields, headers, {})];
+      const matches = [...positions, ...matchColumns(fields, headers, {}, words)];
       const named = new Set(matches.flatMap(([name, position]) => (extras.includes(name) ? [] : position))).size;
       return { header, headers, positions, index, named, filled: header.cells.filter((cell) => cellText(cell)).length };
     })
@@ -90,17 +102,17 @@ export function matchingProblem(
   fields: readonly SheetField[],
   table: Table,
   choices: ColumnChoices,
-): string | undefined {
+): Message | undefined {
   const { positions } = table;
   for (const [name, header] of Object.entries(choices)) {
     if (fields.every((field) => field.name !== name))
-      return `There is no field “${name}”. Use ${fields.map((field) => field.name).join(', ')}`;
-    if (header && !positions.has(name)) return `The file has no column “${header}”`;
+      return msg('sheetProblem.unknownField', { name, fields: fields.map((field) => field.name) });
+    if (header && !positions.has(name)) return msg('sheetProblem.unknownColumn', { header });
   }
   const hasParts = fields.some(({ name, use }) => use === 'part' && positions.has(name));
   const missing = fields
     .filter(({ name, use }) => use === 'required' && !positions.has(name) && !(name === 'name' && hasParts))
-    .map(({ label }) => `“${label}”`);
+    .map(({ name }) => msg('sheetProblem.quoted', { text: msg(`sheetColumn.${name}`) }));
   if (missing.length === 0) return undefined;
-  return `No column was found for ${missing.join(' or ')}, so name ${missing.length > 1 ? 'them' : 'it'} in a header row or match the columns yourself`;
+  return msg('sheetProblem.missingColumns', { fields: missing, count: missing.length });
 }

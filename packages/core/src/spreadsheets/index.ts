@@ -1,5 +1,4 @@
 export {
-  CHOICE_LABELS,
   ColumnChoices,
   formFieldsOf,
   ImportChoices,
@@ -14,7 +13,9 @@ export * from './kinds';
 export * from './read-sheet';
 export { problemAt, type GoodRow } from './rows';
 export * from './schemas';
-export { HEADER_SEARCH_ROWS, UNCALCULATED, type Cell, type Fault, type Sheet, type SheetRow } from './sheet';
+export { HEADER_SEARCH_ROWS, UNCALCULATED, type Cell, type ReadProblem, type Sheet, type SheetRow } from './sheet';
 export type { ReadingOptions } from './table';
 export { changedFields, isNumeric, valuesOf, writeCell } from './values';
 export * from './sizes';
+export * from './translate-reading';
+export { sheetWords } from './words';

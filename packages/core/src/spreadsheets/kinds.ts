@@ -1,3 +1,4 @@
+import type { SharedCatalogue } from '@countersign/messages';
 import type { z } from 'zod';
 import { CostCentreInput, CurrencyParameter, RateInput } from '../administration/company-schemas';
 import { checkAdministrator } from '../administration/person-changes';
@@ -24,13 +25,12 @@ export function checkImporter(person: Person, kind: ImportKind): CheckResult {
 }
 
 export interface SheetField {
-  name: string;
-  /** Its header in exports and templates. */
-  label: string;
+  /** The catalogue has its header under this name. */
+  name: keyof SharedCatalogue['sheetColumn'];
   type: 'text' | 'code' | 'number' | 'price' | 'amount' | 'limit' | 'day' | 'flag' | 'roles';
   /** A `part` is joined into the name, and an `extra` says what the other columns mean. Neither is exported. */
   use: 'required' | 'optional' | 'part' | 'extra';
-  /** Other usual headers, the likeliest first. */
+  /** Other headers that an import recognises, the likeliest first. */
   aliases: string[];
 }
 
@@ -43,9 +43,8 @@ export interface SheetLayout {
 
 const fieldFor =
   (use: SheetField['use']) =>
-  (name: string, label: string, type: SheetField['type'], aliases: string): SheetField => ({
+  (name: SheetField['name'], type: SheetField['type'], aliases: string): SheetField => ({
     name,
-    label,
     type,
     use,
     aliases: aliases.split(','),
@@ -53,32 +52,27 @@ const fieldFor =
 const [required, optional, part] = [fieldFor('required'), fieldFor('optional'), fieldFor('part')];
 const extra = fieldFor('extra');
 
-const EMAIL = 'work email, business email, primary email, mail, e-mail-adresse, courriel';
+const EMAIL = 'e-mail address, work email, business email, primary email, mail, e-mail-adresse, courriel';
 const CURRENCY = 'currency code, ccy, curr, crcy, währung, devise, moneda, valuta, waluta';
-const department = optional('department', 'Department', 'text', 'dept, department name, division, team, abteilung');
-const active = optional('active', 'Active', 'flag', 'activated, is active, enabled, account enabled, status, aktiv');
-const amountsIn = extra('currency', 'Currency', 'text', CURRENCY);
-export const BUDGET = optional(
-  'budget',
-  'Budget',
-  'amount',
-  'annual budget, yearly budget, budget amount, jahresbudget',
-);
+const department = optional('department', 'text', 'dept, department name, division, team, abteilung');
+const active = optional('active', 'flag', 'activated, is active, enabled, account enabled, status, aktiv');
+const amountsIn = extra('currency', 'text', CURRENCY);
+export const BUDGET = optional('budget', 'amount', 'annual budget, yearly budget, budget amount, jahresbudget');
 
 export const SHEET_LAYOUTS: Record<ImportKind, SheetLayout> = {
   users: {
     schema: UserInput,
     maxRows: MAX_IMPORT_ROWS,
     fields: [
-      required('name', 'Name', 'text', 'full name, display name, employee name, staff name, employee, person'),
-      part('firstName', 'First name', 'text', 'given name, forename, first, vorname, prénom'),
-      part('lastName', 'Last name', 'text', 'surname, family name, last, nachname, nom'),
-      required('email', 'E-mail address', 'text', `${EMAIL}, company email, user principal name`),
+      required('name', 'text', 'full name, display name, employee name, staff name, employee, person'),
+      part('firstName', 'text', 'given name, forename, first, vorname, prénom'),
+      part('lastName', 'text', 'surname, family name, last, nachname, nom'),
+      required('email', 'text', `${EMAIL}, company email, user principal name`),
       department,
-      optional('roles', 'Roles', 'roles', 'role, rollen, rolle'),
-      optional('approvalLimit', 'Approval limit', 'limit', 'limit, spending limit, signing limit, freigabelimit'),
-      optional('currency', 'Currency', 'text', `limit currency, ${CURRENCY}`),
-      optional('phone', 'Phone', 'code', 'mobile, mobile phone, mobile number, phone number, telephone, tel, telefon'),
+      optional('roles', 'roles', 'role, rollen, rolle'),
+      optional('approvalLimit', 'limit', 'limit, spending limit, signing limit, freigabelimit'),
+      optional('currency', 'text', `limit currency, ${CURRENCY}`),
+      optional('phone', 'code', 'mobile, mobile phone, mobile number, phone number, telephone, tel, telefon'),
       active,
     ],
   },
@@ -88,20 +82,18 @@ export const SHEET_LAYOUTS: Record<ImportKind, SheetLayout> = {
     fields: [
       required(
         'name',
-        'Name',
         'text',
         `supplier name, vendor name, company name, business name, legal name, supplier, vendor, company, organisation,
          organization, display name, lieferant, firma, fournisseur`,
       ),
       optional(
         'taxNumber',
-        'Tax number',
         'code',
         `tax id, tax no, vat number, vat id, vat no, vat registration number, vat reg no, vat, tin, ein, abn, gstin,
          ust-idnr, ust-id, steuernummer`,
       ),
-      optional('category', 'Category', 'text', 'supplier category, supplier group, group, industry, kategorie'),
-      optional('email', 'E-mail address', 'text', `${EMAIL}, order email, contact email`),
+      optional('category', 'text', 'supplier category, supplier group, group, industry, kategorie'),
+      optional('email', 'text', `${EMAIL}, order email, contact email`),
       active,
     ],
   },
@@ -111,14 +103,12 @@ export const SHEET_LAYOUTS: Record<ImportKind, SheetLayout> = {
     fields: [
       required(
         'code',
-        'Code',
         'code',
         `cost centre code, cost center code, cost centre number, cost center number, cost centre id, cost center id,
          cost centre, cost center, kostenstelle, number, no, id`,
       ),
       required(
         'name',
-        'Name',
         'text',
         'cost centre name, cost center name, cost centre, cost center, title, description, bezeichnung',
       ),
@@ -126,23 +116,22 @@ export const SHEET_LAYOUTS: Record<ImportKind, SheetLayout> = {
       BUDGET,
       active,
       amountsIn,
-      extra('year', 'Year', 'text', 'budget year, financial year, fiscal year, fy, jahr, geschäftsjahr, exercice'),
+      extra('year', 'text', 'budget year, financial year, fiscal year, fy, jahr, geschäftsjahr, exercice'),
     ],
   },
   'exchange-rates': {
     schema: CurrencyParameter.extend({ ...RateInput.shape, date: field.day().optional() }),
     maxRows: MAX_IMPORT_ROWS,
     fields: [
-      required('currency', 'Currency', 'text', `${CURRENCY}, iso code, code`),
-      required('rate', 'Rate', 'number', 'exchange rate, fx rate, kurs, wechselkurs, taux'),
+      required('currency', 'text', `${CURRENCY}, iso code, code`),
+      required('rate', 'number', 'exchange rate, fx rate, kurs, wechselkurs, taux'),
       extra(
         'date',
-        'Date',
         'day',
         'rate date, as of, as at, valid from, effective date, start date, updated, last updated, day, datum',
       ),
-      extra('units', 'Units', 'text', 'unit, per, nominal, amount, quantity, multiplier, factor, einheit, einheiten'),
-      extra('base', 'Base currency', 'text', 'base, from currency, basiswährung'),
+      extra('units', 'text', 'unit, per, nominal, amount, quantity, multiplier, factor, einheit, einheiten'),
+      extra('base', 'text', 'base currency, from currency, basiswährung'),
     ],
   },
   lines: {
@@ -151,27 +140,20 @@ export const SHEET_LAYOUTS: Record<ImportKind, SheetLayout> = {
     fields: [
       required(
         'description',
-        'Description',
         'text',
         `item description, product description, product name, item name, name, title, product, item, article,
          bezeichnung, beschreibung, artikel`,
       ),
-      required('quantity', 'Quantity', 'number', 'qty, order qty, order quantity, count, menge, anzahl, quantité'),
-      optional('unit', 'Unit', 'text', 'uom, unit of measure, einheit, unité'),
+      required('quantity', 'number', 'qty, order qty, order quantity, count, menge, anzahl, quantité'),
+      optional('unit', 'text', 'uom, unit of measure, einheit, unité'),
       required(
         'estUnitPrice',
-        'Unit price',
         'price',
-        `estimated unit price, price per unit, price each, unit cost, cost each, einzelpreis, stückpreis, prix unitaire,
+        `unit price, estimated unit price, price per unit, price each, unit cost, cost each, einzelpreis, stückpreis, prix unitaire,
          price, preis, each`,
       ),
       amountsIn,
-      extra(
-        'discount',
-        'Discount',
-        'text',
-        'disc, discount percent, discount amount, line discount, rebate, rabatt, remise',
-      ),
+      extra('discount', 'text', 'disc, discount percent, discount amount, line discount, rebate, rabatt, remise'),
     ],
   },
 };

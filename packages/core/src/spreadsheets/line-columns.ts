@@ -9,7 +9,7 @@ const NO_TOTAL = /weight|gewicht|qty|quantity|units|items|pcs|pieces|^(total)?(t
 const UNIT_PRICE_HEADER = /unit|each|einzel|stuck/;
 
 /** Every pair of columns is tried, so a very wide sheet is looked at only this far. */
-const MOST_NUMBER_COLUMNS = 30;
+const MAX_NUMBER_COLUMNS = 30;
 
 interface NumberColumn {
   position: number;
@@ -22,7 +22,7 @@ const numberColumn = (table: Table, position: number): NumberColumn => ({
   numbers: columnAt(table, position).map((cell) => numbersIn(cell).map(Number)),
 });
 
-const numbersTheRows = ({ numbers }: NumberColumn) => numbers.flat().every((number, index) => number === index + 1);
+const isRowCounter = ({ numbers }: NumberColumn) => numbers.flat().every((number, index) => number === index + 1);
 
 /** A printed unit price is often rounded, so half a percent is close enough. */
 const isAbout = (product: number, total: number) =>
@@ -38,8 +38,8 @@ function products(table: Table): { price: number; total: number }[] {
   const columns = [...headers.keys()]
     .filter((position) => !taken.includes(position))
     .map((position) => numberColumn(table, position))
-    .filter((column) => !numbersTheRows(column))
-    .slice(0, MOST_NUMBER_COLUMNS);
+    .filter((column) => !isRowCounter(column))
+    .slice(0, MAX_NUMBER_COLUMNS);
 
   function multiplyOut(price: NumberColumn, total: NumberColumn): boolean {
     const verdicts = quantities.flatMap((counts, index) => {

@@ -42,4 +42,4 @@ export function separatorsShown(column: readonly Cell[]): DecimalSeparator[] {
 }
 
 /** `1.234` is written as `1.2340`, which nobody can take for a thousand. */
-export const unmistakable = (number: Decimal): Decimal => (numbersIn(number).length > 1 ? `${number}0` : number);
+export const unambiguous = (number: Decimal): Decimal => (numbersIn(number).length > 1 ? `${number}0` : number);

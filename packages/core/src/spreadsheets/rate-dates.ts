@@ -1,4 +1,5 @@
-import { daysBetween, formatDay, type Day } from '../calendar';
+import { msg } from '@countersign/messages';
+import { daysBetween, type Day } from '../calendar';
 import { OLD_RATE_DAYS } from '../money/exchange';
 import { daysIn, latestDay, pastDays } from './day-cells';
 import type { SheetRow } from './sheet';
@@ -17,18 +18,18 @@ export function withRateDates(
   const headings = [headingAt(table, table.positions.get('rate') ?? 0), ...table.titles.map(textOf)];
   const heading = (position === undefined ? headings.find((text) => daysIn(text).length > 0) : undefined) ?? '';
   const dateCell = (row: SheetRow) => cellOf(table, row, 'date') || heading;
-  const { daysOf, offer } = pastDays(table.rows.map(dateCell), company.today, dateOrder);
+  const { daysOf, openChoice } = pastDays(table.rows.map(dateCell), company.today, dateOrder);
   const [date, otherDate] = daysOf(heading);
   if (otherDate) {
-    const message = `The date in “${heading}” could be read two ways. Choose the order of day and month`;
-    return { table, offer, problem: { row: table.header.row, message, choice: 'dateOrder' } };
+    const message = msg('sheetProblem.ambiguousHeadingDate', { heading });
+    return { table, openChoice, problem: { row: table.header.row, message, choice: 'dateOrder' } };
   }
 
   const dated = table.rows.map((row) => {
     const [day = '', other] = daysOf(dateCell(row));
     return { row, day: other ? '' : day, currency: cellText(cellOf(table, row, 'currency')).toUpperCase() };
   });
-  // A row of the future replaces no other. It is kept so that it gets its problem.
+  // A row with a future date never counts as the newest. It is kept so that it is reported as a problem.
   const latest = latestDay(company.today);
   const newest = new Map<string, Day>();
   for (const { currency, day } of dated)
@@ -38,7 +39,12 @@ export function withRateDates(
     .map(({ row, day }) => ({ ...row, cells: row.cells.map((cell, at) => (at === position && day) || cell) }));
 
   const [oldest = company.today] = [...newest.values()].sort();
-  const message = `Rates of ${formatDay(oldest)} are more than ${OLD_RATE_DAYS} days old, so they are marked as old`;
+  const message = msg('sheetNote.oldRates', { date: oldest, days: OLD_RATE_DAYS });
   const isOld = daysBetween(oldest, company.today) > OLD_RATE_DAYS;
-  return { table: { ...table, rows }, date, offer, notes: isOld ? [{ code: 'old_rates', row: null, message }] : [] };
+  return {
+    table: { ...table, rows },
+    date,
+    openChoice,
+    notes: isOld ? [{ code: 'old_rates', row: null, message }] : [],
+  };
 }

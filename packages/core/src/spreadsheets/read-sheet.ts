@@ -1,9 +1,9 @@
-import { formatNumber } from '../money/format';
+import { msg, type Message } from '@countersign/messages';
 import { listBankRates } from './bank-rates';
 import { withBudgetYear } from './budget-year';
 import type { OfferedChoice } from './choices';
 import { decimalMarksOf } from './decimal-marks';
-import { checkEncoding } from './garbled-text';
+import { checkEncoding } from './encoding';
 import { findTable, matchingProblem } from './headers';
 import { SHEET_LAYOUTS, type ImportKind } from './kinds';
 import { totalColumns, withUnitPrice } from './line-columns';
@@ -12,27 +12,28 @@ import { withRateDates } from './rate-dates';
 import { readRows, type GoodRow } from './rows';
 import type { ImportNote, RejectedRow, SheetOutline } from './schemas';
 import { HEADER_SEARCH_ROWS, type Sheet, type SheetProblem, type SheetRow } from './sheet';
-import { differences } from './stated-totals';
+import { differenceNotes } from './stated-totals';
 import { currencyOf, type Findings, type ReadingOptions, type Table } from './table';
 import { cellText } from './text-cells';
 import { withoutTotalRows } from './total-rows';
 import { scaleProblem, withUnitsRow } from './units-row';
 import { isNumeric } from './values';
+import type { SheetWords } from './words';
 
-export interface SheetReading extends SheetOutline {
-  problem?: SheetProblem;
+export interface SheetReading<Text = string> extends SheetOutline {
+  problem?: SheetProblem<Text>;
   /** Whether the sheet has the columns that are needed, and rows under them. */
   hasList: boolean;
-  notes: ImportNote[];
-  choices: OfferedChoice[];
+  notes: ImportNote<Text>[];
+  choices: OfferedChoice<Text>[];
   /** The financial year that the budgets are for. */
   budgetYear?: number;
   /** Each is read when it is asked for. There are none if the sheet has a problem. */
-  rows: Iterable<GoodRow | RejectedRow>;
+  rows: Iterable<GoodRow | RejectedRow<Text>>;
 }
 
 /** Reading more rows than this, empty ones apart, would only confirm that there are too many. */
-export const rowsWorthReading = (kind: ImportKind) => SHEET_LAYOUTS[kind].maxRows + 2 * HEADER_SEARCH_ROWS;
+export const maxRowsToRead = (kind: ImportKind) => SHEET_LAYOUTS[kind].maxRows + 2 * HEADER_SEARCH_ROWS;
 
 function outlineOf({ headers, positions, rows }: Table): SheetOutline {
   const first = rows.slice(0, HEADER_SEARCH_ROWS);
@@ -47,62 +48,62 @@ function outlineOf({ headers, positions, rows }: Table): SheetOutline {
 
 function sizeProblem(kind: ImportKind, { header, rows }: Table, sheet: Sheet): SheetProblem | undefined {
   const { maxRows } = SHEET_LAYOUTS[kind];
-  if (rows.length === 0) return { row: header.row, message: 'There are no rows below the header' };
+  if (rows.length === 0) return { row: header.row, message: msg('sheetProblem.noRows') };
   const message =
     kind === 'lines'
-      ? `A request can have at most ${maxRows} lines`
-      : `A file can have at most ${formatNumber(String(maxRows))} rows, so split this one`;
+      ? msg('request.tooManyLines', { max: maxRows })
+      : msg('sheetProblem.tooManyRows', { max: maxRows });
   // Rows that are left out must not hide that the file was not read to its end.
-  const surplus = rows[maxRows] ?? sheet.rows[rowsWorthReading(kind) - 1];
+  const surplus = rows[maxRows] ?? sheet.rows[maxRowsToRead(kind) - 1];
   return surplus && { row: surplus.row, message };
 }
 
 function hiddenCells({ hiddenRowCount = 0, hiddenColumns = [] }: Sheet, table?: Table): Findings {
-  const notes: ImportNote[] = [];
-  const counted = hiddenRowCount === 1 ? '1 hidden row is' : `${formatNumber(String(hiddenRowCount))} hidden rows are`;
-  if (hiddenRowCount > 0) notes.push({ code: 'hidden_rows', row: null, message: `${counted} left out` });
+  const notes: ImportNote<Message>[] = [];
+  if (hiddenRowCount > 0)
+    notes.push({ code: 'hidden_rows', row: null, message: msg('sheetNote.hiddenRows', { count: hiddenRowCount }) });
   for (const position of table?.positions.values() ?? []) {
     if (hiddenColumns.some(({ from, to }) => from <= position && position <= to))
       notes.push({
         code: 'hidden_column',
         row: null,
-        message: `The hidden column “${table?.headers[position] ?? ''}” is read`,
+        message: msg('sheetNote.hiddenColumn', { header: table?.headers[position] ?? '' }),
       });
   }
   return { notes };
 }
 
-function tableIn(rows: SheetRow[], { kind, columns = {} }: ReadingOptions): Table | undefined {
+function tableIn(rows: SheetRow[], { kind, columns = {} }: ReadingOptions, words: SheetWords): Table | undefined {
   const { fields } = SHEET_LAYOUTS[kind];
-  const found = findTable(fields, rows, columns);
+  const found = findTable(fields, rows, columns, words);
   const table = found && withUnitsRow(fields, found);
   if (!table || kind !== 'lines') return table;
   const headed = withUnitPrice(table, columns);
-  const pasted = matchingProblem(fields, headed, columns) ? pastedLines(rows, columns) : undefined;
+  const pasted = matchingProblem(fields, headed, columns) ? pastedLines(rows, columns, words) : undefined;
   return pasted ? withUnitPrice(pasted, columns) : headed;
 }
 
-/** The first problem counts, so the findings come in the order in which a person should settle them. */
-function gathered(findings: (Findings | undefined)[]) {
+/** Only the first problem is reported, so pass the findings in the order in which a person should fix them. */
+function mergeFindings(findings: (Findings | undefined)[]) {
   return {
     problem: findings.find((each) => each?.problem)?.problem,
     notes: findings.flatMap((each) => each?.notes ?? []),
-    choices: findings.flatMap((each) => each?.offer ?? []),
+    choices: findings.flatMap((each) => each?.openChoice ?? []),
   };
 }
 
-/** Says what a sheet's rows mean. */
-export function readSheet(sheet: Sheet, options: ReadingOptions): SheetReading {
+/** Finds the table in a sheet, and reads its rows as records of the given kind. */
+export function readSheet(sheet: Sheet, options: ReadingOptions, words: SheetWords): SheetReading<Message> {
   const { kind } = options;
   const { fields } = SHEET_LAYOUTS[kind];
   const unread = { headers: [], samples: [], columns: {}, rows: [] };
 
-  const listed = kind === 'exchange-rates' ? listBankRates(sheet.rows, options) : sheet.rows;
-  if (!Array.isArray(listed)) return { ...unread, hasList: true, ...gathered([listed]) };
-  const found = tableIn(listed, options);
+  const listed = kind === 'exchange-rates' ? listBankRates(sheet.rows, options, words) : sheet.rows;
+  if (!Array.isArray(listed)) return { ...unread, hasList: true, ...mergeFindings([listed]) };
+  const found = tableIn(listed, options, words);
   if (!found) {
-    const problem = { row: 1, message: sheet.hiddenRowCount ? 'Every row is hidden' : 'The file is empty' };
-    return { ...unread, hasList: false, ...gathered([{ problem }, hiddenCells(sheet)]) };
+    const problem = { row: 1, message: sheet.hiddenRowCount ? msg('sheetProblem.allHidden') : msg('file.empty') };
+    return { ...unread, hasList: false, ...mergeFindings([{ problem }, hiddenCells(sheet)]) };
   }
 
   const budgets = kind === 'cost-centres' ? withBudgetYear(found, sheet, options) : undefined;
@@ -116,7 +117,7 @@ export function readSheet(sheet: Sheet, options: ReadingOptions): SheetReading {
 
   const outline = outlineOf(table);
   const unmatched = matchingProblem(fields, table, options.columns ?? {});
-  const { problem, notes, choices } = gathered([
+  const { problem, notes, choices } = mergeFindings([
     { problem: unmatched ? { row: table.header.row, message: unmatched } : sizeProblem(kind, table, sheet) },
     checkEncoding(sheet, table, options),
     { problem: scaleProblem(fields, table) },
@@ -131,7 +132,7 @@ export function readSheet(sheet: Sheet, options: ReadingOptions): SheetReading {
 
   const rows = readRows(
     table,
-    { outline, marks: decimals.marks, writtenYear: budgets?.writtenYear, date: rates?.date },
+    { outline, words, marks: decimals.marks, writtenYear: budgets?.writtenYear, date: rates?.date },
     options,
   );
   if (kind !== 'lines') return { ...reading, budgetYear: budgets?.budgetYear, rows };
@@ -142,7 +143,7 @@ export function readSheet(sheet: Sheet, options: ReadingOptions): SheetReading {
     ...reading,
     notes: [
       ...notes,
-      ...differences(
+      ...differenceNotes(
         lines.filter((row) => 'values' in row),
         stated,
       ),

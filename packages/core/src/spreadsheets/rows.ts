@@ -1,6 +1,7 @@
+import { fromFieldError, msg, type Message } from '@countersign/messages';
 import Big from 'big.js';
 import { RATE_DECIMALS } from '../administration/company-schemas';
-import { formatDay, type Day } from '../calendar';
+import type { Day } from '../calendar';
 import { currencyDigits, isCurrency } from '../money/currency';
 import { FINE_DECIMALS } from '../money/format';
 import type { Decimal } from '../money/money';
@@ -11,10 +12,11 @@ import type { DecimalMarks } from './decimal-marks';
 import { SHEET_LAYOUTS, type SheetField } from './kinds';
 import { numbersIn } from './number-cells';
 import type { ImportProblem, RejectedRow, RowValues, SheetOutline } from './schemas';
-import type { Cell, Fault, SheetProblem, SheetRow } from './sheet';
+import type { Cell, ReadProblem, SheetProblem, SheetRow } from './sheet';
 import { currencyOf, headingAt, type ReadingOptions, type Table } from './table';
 import { cellText } from './text-cells';
 import { isMoney, isNumeric, joinedName, readCell, valuesOf } from './values';
+import type { SheetWords } from './words';
 
 export interface GoodRow {
   row: number;
@@ -23,8 +25,9 @@ export interface GoodRow {
 }
 
 /** What has been found out about the table as a whole. */
-interface Context {
+interface TableContext {
   outline: SheetOutline;
+  words: SheetWords;
   marks: DecimalMarks;
   /** The year that the file gives its budgets. */
   writtenYear?: number;
@@ -32,11 +35,11 @@ interface Context {
   date?: Day;
 }
 
-export function problemAt(
+export function problemAt<Text>(
   { columns }: Pick<SheetOutline, 'columns'>,
-  { row, message, choice }: SheetProblem,
+  { row, message, choice }: SheetProblem<Text>,
   field: string | null = null,
-): ImportProblem {
+): ImportProblem<Text> {
   const parts = field === 'name' ? (columns.firstName ?? columns.lastName) : undefined;
   return { row, column: (field && (columns[field] ?? parts)) ?? null, field, message, ...(choice && { choice }) };
 }
@@ -53,21 +56,31 @@ function rounded(value: Decimal, cell: Cell | undefined, decimals: number): Deci
   return fraction.length > decimals && isCalculated ? new Big(value).round(decimals).toFixed() : value;
 }
 
-/** The faults that the columns show which are read only to check the others. */
-function* contradictions(values: RowValues, { writtenYear }: Context, own: string): Generator<[string, string]> {
-  const { units, base, year } = values;
+/** Checks the Units, Base currency and Year columns, which are not saved but can change what a row means. */
+function* extraColumnProblems(
+  values: RowValues,
+  { writtenYear }: TableContext,
+  own: string,
+): Generator<[string, Message]> {
+  const { units, base, year, currency } = values;
   if (typeof units === 'string' && numbersIn(units).some((number) => Number(number) !== 1))
     yield [
       'units',
-      `This rate is for ${units} units. Give how much ${String(values.currency ?? 'of the currency')} 1 ${own} buys`,
+      typeof currency === 'string'
+        ? msg('sheetProblem.rateForUnits', { units, currency, own })
+        : msg('sheetProblem.unnamedRateForUnits', { units, own }),
     ];
   if (typeof base === 'string' && isCurrency(base.toUpperCase()) && base.toUpperCase() !== own)
-    yield ['base', `This rate is against ${base}. Give it against ${own}`];
+    yield ['base', msg('sheetProblem.otherBase', { base, own })];
   if (typeof year === 'string' && writtenYear && (yearIn(year) ?? writtenYear) !== writtenYear)
-    yield ['year', `This row is for ${year}, not ${writtenYear}. Import one year at a time`];
+    yield ['year', msg('sheetProblem.otherYear', { year, expected: writtenYear })];
 }
 
-export function* readRows(table: Table, context: Context, options: ReadingOptions): Generator<GoodRow | RejectedRow> {
+export function* readRows(
+  table: Table,
+  context: TableContext,
+  options: ReadingOptions,
+): Generator<GoodRow | RejectedRow<Message>> {
   const { kind } = options;
   const currency = currencyOf(options);
   const { fields, schema } = SHEET_LAYOUTS[kind];
@@ -80,22 +93,22 @@ export function* readRows(table: Table, context: Context, options: ReadingOption
   const numbers = columns.filter(({ field }) => isNumeric(field));
   const knowsCurrency = kind !== 'lines' || options.currency !== undefined;
   const latest = latestDay(options.company.today);
-  // An empty surplus cell shows a shifted row too, unless every row ends with one.
+  // Even an empty extra cell means that a row's cells have shifted, unless every row ends with one.
   const shortest = table.rows.reduce((least, { cells }) => Math.min(least, cells.length), Infinity);
   const width = Math.max(table.header.cells.length, shortest);
 
-  function read(row: SheetRow): RowValues | Map<string | null, Fault> {
+  function read(row: SheetRow): RowValues | Map<string | null, ReadProblem> {
     const { cells } = row;
-    const faults = new Map<string | null, Fault>();
+    const problems = new Map<string | null, ReadProblem>();
     if (cells.length > width || cells.slice(table.headers.length).some((cell) => cellText(cell))) {
-      return faults.set(null, {
-        message: 'This row has more cells than the header. Put text that holds a separator in quotes',
+      return problems.set(null, {
+        message: msg('sheetProblem.extraCells'),
       });
     }
     const values: RowValues = context.date ? { date: context.date } : {};
     for (const { field, position, mark } of columns) {
-      const reading = readCell(field, cells[position] ?? '', mark);
-      if ('message' in reading) faults.set(field.name, reading);
+      const reading = readCell(field, cells[position] ?? '', mark, context.words);
+      if ('message' in reading) problems.set(field.name, reading);
       else if (reading.value !== undefined) values[field.name] = reading.value;
     }
 
@@ -109,20 +122,20 @@ export function* readRows(table: Table, context: Context, options: ReadingOption
       if (!isMoney(field) || !knowsCurrency || Number(value) === 0 || !isCurrency(meant)) continue;
       const marks = [currencyMarkAt(row, position), headed].filter((mark) => mark !== undefined);
       const other = marks.find((mark) => !canMean(mark, meant)) ?? (named && !namesCurrency(named, meant) && named);
-      if (other) faults.set(field.name, { message: `Give this amount in ${meant}, not ${other}` });
+      if (other) problems.set(field.name, { message: msg('sheetProblem.otherCurrency', { currency: meant, other }) });
       // Otherwise a limit of €500 would become $500 for someone whose limit was in dollars.
       else if (kind === 'users' && marks.length > 0) values.currency = meant;
     }
-    for (const [name, message] of contradictions(values, context, currency)) faults.set(name, { message });
+    for (const [name, message] of extraColumnProblems(values, context, currency)) problems.set(name, { message });
     if (typeof values.date === 'string' && values.date > latest)
-      faults.set('date', { message: `This rate is dated ${formatDay(values.date)}, which is in the future` });
+      problems.set('date', { message: msg('sheetProblem.futureRate', { date: values.date }) });
     if (joinsName) values.name = joinedName(values);
 
     const { data, error } = schema.safeParse(values);
     for (const { path, message } of error?.issues ?? []) {
-      if (!faults.has(String(path[0]))) faults.set(String(path[0]), { message });
+      if (!problems.has(String(path[0]))) problems.set(String(path[0]), { message: fromFieldError(message) });
     }
-    return data && faults.size === 0 ? valuesOf(data) : faults;
+    return data && problems.size === 0 ? valuesOf(data) : problems;
   }
 
   for (const sheetRow of table.rows) {
@@ -133,7 +146,7 @@ export function* readRows(table: Table, context: Context, options: ReadingOption
       yield {
         row,
         cells,
-        problems: [...result].map(([field, fault]) => problemAt(context.outline, { row, ...fault }, field)),
+        problems: [...result].map(([field, problem]) => problemAt(context.outline, { row, ...problem }, field)),
       };
     } else if (!(result.currency === currency && result.rate === '1')) {
       // Lists of rates often name the company's own currency, at 1.

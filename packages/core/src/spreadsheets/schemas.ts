@@ -15,18 +15,19 @@ export type FieldValue = string | boolean | null | readonly string[];
 /** A row as read. A field that it leaves alone is absent. */
 export type RowValues = Partial<Record<string, FieldValue>>;
 
-export interface ImportProblem {
+/** Here and below, `Text` is a `Message` while a sheet is read, and a sentence in the API's answer. */
+export interface ImportProblem<Text = string> {
   /** The file's first row is 1. */
   row: number;
   /** The header in the file, and the field that it fills. Null when the whole row is at fault. */
   column: string | null;
   field: string | null;
-  message: string;
+  message: Text;
   /** The choice that would settle it, if one would. */
   choice?: keyof ImportChoices;
 }
 
-/** Something that the person should know about how the file was read. It keeps nothing from being saved. */
+/** Something that the person should know about how the file was read. It does not stop the import. */
 export const ImportNote = z.object({
   code: z.enum([
     'sheet',
@@ -48,12 +49,12 @@ export const ImportNote = z.object({
   row: z.number().nullable(),
   message: z.string(),
 });
-export type ImportNote = z.infer<typeof ImportNote>;
+export type ImportNote<Text = string> = Omit<z.infer<typeof ImportNote>, 'message'> & { message: Text };
 
-export interface RejectedRow {
+export interface RejectedRow<Text = string> {
   row: number;
   cells: string[];
-  problems: ImportProblem[];
+  problems: ImportProblem<Text>[];
 }
 
 export interface RowOutcome {

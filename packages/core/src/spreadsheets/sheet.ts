@@ -1,3 +1,4 @@
+import type { Message } from '@countersign/messages';
 import type { ImportChoices } from './choices';
 
 /** Only a workbook has number cells. In delimited text everything is text. */
@@ -24,14 +25,14 @@ export interface Sheet {
   encoding?: string;
 }
 
-export interface Fault {
-  message: string;
+export interface ReadProblem<Text = Message> {
+  message: Text;
   /** The choice that would settle it. */
   choice?: keyof ImportChoices;
 }
 
 /** Something that keeps the whole file from being read, so it cannot be skipped. */
-export interface SheetProblem extends Fault {
+export interface SheetProblem<Text = Message> extends ReadProblem<Text> {
   row: number;
 }
 

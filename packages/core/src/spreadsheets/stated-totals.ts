@@ -1,5 +1,5 @@
-import { formatMoney } from '../money/format';
-import { money, negate, subtract, sum, type Money } from '../money/money';
+import { msg, type Message } from '@countersign/messages';
+import { money, subtract, sum, type Money } from '../money/money';
 import { lineTotal } from '../requests/estimate';
 import { canMean, currencyMarkAt, currencyNamedIn } from './currency-marks';
 import { figureAt, type DecimalMarks } from './decimal-marks';
@@ -22,11 +22,13 @@ interface Figures {
 
 type Line = SheetRow & { total: Money };
 
-const MOST_ROWS_NAMED = 5;
+const MAX_ROWS_NAMED = 5;
 
-function rowList(lines: Line[]): string {
-  const named = lines.slice(0, MOST_ROWS_NAMED).map(({ row }) => row);
-  return `${lines.length === 1 ? 'row' : 'rows'} ${named.join(', ')}${lines.length > named.length ? ' and more' : ''}`;
+function rowList(lines: Line[]): Message {
+  const rows = lines.slice(0, MAX_ROWS_NAMED).map(({ row }) => String(row));
+  return lines.length > rows.length
+    ? msg('sheetNote.rowsAndMore', { rows })
+    : msg('sheetNote.rows', { rows, count: rows.length });
 }
 
 const totalOf = (lines: Line[], currency: string) =>
@@ -39,19 +41,27 @@ const totalOf = (lines: Line[], currency: string) =>
 const amountOf = (figure: number, currency: string) =>
   Math.abs(figure) < 1e12 ? money(String(figure), currency) : undefined;
 
-function comparison(stated: Money, ours: Money): string {
-  const difference = subtract(ours, stated);
-  const gap = difference.minor > 0 ? `${formatMoney(difference)} more` : `${formatMoney(negate(difference))} less`;
-  return `${formatMoney(stated)}, but quantity × unit price comes to ${formatMoney(ours)}, which is ${gap}`;
+/** `direction` says whether the calculated total is more or less than the one that the file states. */
+function compare(stated: Money, calculated: Money) {
+  const isMore = calculated.minor > stated.minor;
+  const difference = isMore ? subtract(calculated, stated) : subtract(stated, calculated);
+  return { direction: isMore ? 'more' : 'less', amounts: { stated, calculated, difference } } as const;
 }
 
-function* columnDifferences(lines: Line[], { table, marks, totalColumns, currency }: Figures): Generator<ImportNote> {
+function* columnDifferences(
+  lines: Line[],
+  { table, marks, totalColumns, currency }: Figures,
+): Generator<ImportNote<Message>> {
   for (const position of totalColumns) {
     const statedFor = (line: Line) => amountOf(figureAt(line, position, marks), currency) ?? line.total;
     const differing = lines.filter((line) => statedFor(line).minor !== line.total.minor);
     if (!differing[0]) continue;
-    const compared = comparison(sum(differing.map(statedFor), currency), totalOf(differing, currency));
-    const message = `In ${rowList(differing)}, “${headingAt(table, position)}” says ${compared}`;
+    const { direction, amounts } = compare(sum(differing.map(statedFor), currency), totalOf(differing, currency));
+    const message = msg(`sheetNote.columnDiffers.${direction}`, {
+      ...amounts,
+      rows: rowList(differing),
+      heading: headingAt(table, position),
+    });
     yield { code: 'total_differs', row: differing[0].row, message };
   }
 }
@@ -59,13 +69,13 @@ function* columnDifferences(lines: Line[], { table, marks, totalColumns, currenc
 function* rowDifferences(
   lines: Line[],
   { table, marks, totals, totalColumns, currency }: Figures,
-): Generator<ImportNote> {
+): Generator<ImportNote<Message>> {
   const moneyColumns = [table.positions.get('estUnitPrice'), ...totalColumns];
   let sectionStart = 0;
   for (const total of [...table.titles.filter(isCalledTotal), ...totals]) {
     const isTitle = total.row < table.header.row;
     const covered = isTitle ? lines : lines.filter(({ row }) => row < total.row);
-    const ours = totalOf(covered.length > 0 ? covered : lines, currency);
+    const calculated = totalOf(covered.length > 0 ? covered : lines, currency);
     const section = totalOf(
       covered.filter(({ row }) => row > sectionStart),
       currency,
@@ -75,14 +85,15 @@ function* rowDifferences(
     const amountsAt = (positions: (number | undefined)[]) =>
       positions.flatMap((at) => amountOf(figureAt(total, at, marks), currency) ?? []);
     const elsewhere = [...total.cells.keys()].filter((at) => isTitle || at !== table.positions.get('quantity'));
-    const amounts = [...amountsAt(elsewhere), ...amountsAt(moneyColumns)];
-    const stated = amounts.at(-1);
-    if (stated && stated.minor !== ours.minor && stated.minor !== section.minor)
-      yield { code: 'total_differs', row: total.row, message: `${rowName(total)} says ${comparison(stated, ours)}` };
+    const stated = [...amountsAt(elsewhere), ...amountsAt(moneyColumns)].at(-1);
+    if (!stated || stated.minor === calculated.minor || stated.minor === section.minor) continue;
+    const { direction, amounts } = compare(stated, calculated);
+    const message = msg(`sheetNote.rowDiffers.${direction}`, { ...amounts, row: rowName(total) });
+    yield { code: 'total_differs', row: total.row, message };
   }
 }
 
-function* discounts(lines: Line[], { table, marks, totalColumns, currency }: Figures): Generator<ImportNote> {
+function* discounts(lines: Line[], { table, marks, totalColumns, currency }: Figures): Generator<ImportNote<Message>> {
   const position = table.positions.get('discount');
   if (position === undefined) return;
   const heading = headingAt(table, position);
@@ -102,14 +113,17 @@ function* discounts(lines: Line[], { table, marks, totalColumns, currency }: Fig
     const isAmount = currencyMarkAt(line, position) ?? currencyNamedIn(heading) ?? /amount/i.exec(heading);
     return (isAmount ? amountOf(figureOf(line), currency) : undefined) ?? [];
   });
-  const quoted = discounted.slice(0, MOST_ROWS_NAMED).map((line) => textAt(line).slice(0, 20));
-  const size = amounts.length === discounted.length ? formatMoney(sum(amounts, currency)) : quoted.join(', ');
-  const message = `“${heading}” (${size} in ${rowList(discounted)}) is not taken off the unit prices`;
+  const quoted = discounted.slice(0, MAX_ROWS_NAMED).map((line) => textAt(line).slice(0, 20));
+  const where = { heading, rows: rowList(discounted) };
+  const message =
+    amounts.length === discounted.length
+      ? msg('sheetNote.discountTotal', { ...where, total: sum(amounts, currency) })
+      : msg('sheetNote.discountCells', { ...where, cells: quoted });
   yield { code: 'discount', row: discounted[0].row, message };
 }
 
-/** What is left to say where a row is not refused for its currency: none was named, or only a total shows another. */
-function* otherCurrency(lines: Line[], { table, totalColumns, currency }: Figures): Generator<ImportNote> {
+/** Another currency is only a note, and no problem, if the request's currency was not given or only a total shows it. */
+function* otherCurrency(lines: Line[], { table, totalColumns, currency }: Figures): Generator<ImportNote<Message>> {
   const marks = [table.positions.get('estUnitPrice') ?? 0, ...totalColumns].flatMap((position) => [
     currencyNamedIn(headingAt(table, position)),
     ...lines.map((line) => currencyMarkAt(line, position)),
@@ -120,12 +134,12 @@ function* otherCurrency(lines: Line[], { table, totalColumns, currency }: Figure
     yield {
       code: 'other_currency',
       row: null,
-      message: `The file has amounts in ${other}, and they are not converted to ${currency}`,
+      message: msg('sheetNote.otherCurrency', { other, currency }),
     };
 }
 
-/** Where the file's own figures say something else than the lines that were read from it. */
-export function differences(read: GoodRow[], figures: Figures): ImportNote[] {
+/** Notes on where the file's totals, discounts or currency differ from the lines that were read. */
+export function differenceNotes(read: GoodRow[], figures: Figures): ImportNote<Message>[] {
   const lines = figures.table.rows.flatMap((sheetRow) => {
     const { quantity, estUnitPrice } = read.find(({ row }) => row === sheetRow.row)?.values ?? {};
     if (typeof quantity !== 'string' || typeof estUnitPrice !== 'string') return [];

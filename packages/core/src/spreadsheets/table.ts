@@ -1,3 +1,4 @@
+import type { Message } from '@countersign/messages';
 import type { Day } from '../calendar';
 import type { ImportChoices, OfferedChoice } from './choices';
 import type { ImportKind } from './kinds';
@@ -31,11 +32,11 @@ export interface Table {
   rows: SheetRow[];
 }
 
-/** What a step of reading has to tell or ask the person. */
+/** What one check of the table has to tell or ask the person. */
 export interface Findings {
   problem?: SheetProblem;
-  notes?: ImportNote[];
-  offer?: OfferedChoice;
+  notes?: ImportNote<Message>[];
+  openChoice?: OfferedChoice<Message>;
 }
 
 export const columnAt = ({ rows }: Pick<Table, 'rows'>, position: number) =>

@@ -3,6 +3,7 @@ import { ROLES, type Role } from '../people/person';
 import { fold } from '../text';
 import { unguardFormula } from './formats';
 import type { Cell } from './sheet';
+import type { SheetWords } from './words';
 
 export const tidyText = (text: string) =>
   text
@@ -19,14 +20,15 @@ export function cellText(cell: Cell = ''): string {
 export const meansNothing = (text: string) => /^(|NULL|null|[nN]\/[aA]|[-–—])$/.test(text);
 
 /** A word as it is recognised: without case, accents, spaces or punctuation. */
-export const squash = (text: string) => fold(text).replace(/[^\p{L}\p{N}]/gu, '');
+export const matchKey = (text: string) => fold(text).replace(/[^\p{L}\p{N}]/gu, '');
 
 const YES = /^(y|yes|true|1|x|on|active|activated|enabled|ja|wahr|aktiv|oui|vrai)$/i;
 const NO = /^(n|no|false|0|off|inactive|deactivated|disabled|suspended|terminated|left|nein|falsch|inaktiv|non|faux)$/i;
 
-export function readFlag(text: string): boolean | undefined {
+export function readFlag(text: string, { yes, no }: SheetWords): boolean | undefined {
   if (YES.test(text)) return true;
-  return NO.test(text) ? false : undefined;
+  if (NO.test(text) || matchKey(text) === matchKey(no)) return false;
+  return matchKey(text) === matchKey(yes) ? true : undefined;
 }
 
 const ROLE_WORDS = new Map<string, Role>([
@@ -34,13 +36,20 @@ const ROLE_WORDS = new Map<string, Role>([
   ['requestor', 'requester'],
   ['purchaser', 'buyer'],
   ['financeuser', 'finance'],
-  ...ROLES.map((role) => [squash(role), role] as const),
+  ...ROLES.map((role) => [matchKey(role), role] as const),
 ]);
 const ROLE_WORD = new RegExp([...ROLE_WORDS.keys(), 'and'].join('|'), 'g');
 
-/** Undefined if anything in the cell is not a role. */
-export function readRoles(text: string): Role[] | undefined {
-  const squashed = squash(text);
-  const words = squashed.match(ROLE_WORD) ?? [];
-  return words.join('') === squashed ? words.flatMap((word) => ROLE_WORDS.get(word) ?? []) : undefined;
+function englishRoles(text: string): Role[] | undefined {
+  const key = matchKey(text);
+  const words = key.match(ROLE_WORD) ?? [];
+  return words.join('') === key ? words.flatMap((word) => ROLE_WORDS.get(word) ?? []) : undefined;
 }
+
+function exportedRoles(text: string, words: SheetWords): Role[] | undefined {
+  const roles = text.split(/[,;]/).map((name) => ROLES.find((role) => matchKey(words.role(role)) === matchKey(name)));
+  return roles.every((role) => role !== undefined) ? roles : undefined;
+}
+
+/** Undefined if anything in the cell is not a role. */
+export const readRoles = (text: string, words: SheetWords) => englishRoles(text) ?? exportedRoles(text, words);

@@ -1,3 +1,4 @@
+import { msg, type Message } from '@countersign/messages';
 import { fold } from '../text';
 import { isCurrencyMark } from './currency-marks';
 import { figureAt, type DecimalMarks } from './decimal-marks';
@@ -33,7 +34,18 @@ export const isCalledTotal = (row: SheetRow) =>
   mentionsTotal(row) &&
   wordsOf(row).every((word) => TOTAL_WORD.test(word) || BESIDE_TOTAL.test(word) || isCurrencyMark(word.toUpperCase()));
 
-export const rowName = (row: SheetRow) => `Row ${row.row}${labelOf(row) && ` (“${labelOf(row)}”)`}`;
+export function rowName(row: SheetRow): Message {
+  const label = labelOf(row);
+  return label ? msg('sheetNote.labelledRow', { row: row.row, label }) : msg('sheetNote.row', { row: row.row });
+}
+
+/** Each note on a row that may be a total, with the code that it has in the API. */
+const NOTE_CODES = {
+  totalLeftOut: 'total_left_out',
+  totalKept: 'total_kept',
+  possibleBudgetTotal: 'possible_total',
+  possibleLineTotal: 'possible_total',
+} as const;
 
 const noSums = () => ({ count: 0, quantity: 0, price: 0, amount: 0, stated: 0 });
 type Sums = ReturnType<typeof noSums>;
@@ -71,7 +83,7 @@ export function withoutTotalRows(
     needed.every(({ name }) => !meansNothing(String(cellOf(table, row, name)).trim()));
   const last = [...table.rows].reverse().find(isComplete);
 
-  /** The row without its remarks, which say nothing about what it is. */
+  /** Only the row's required cells, so that “Total” in a remark or a brand does not make it a total. */
   function titleOf(row: SheetRow): SheetRow {
     const title = { row: row.row, cells: needed.map(({ name }) => cellOf(table, row, name)) };
     return labelOf(title) ? title : row;
@@ -128,7 +140,7 @@ export function withoutTotalRows(
     return addsUp(own, all) && linesInNextTotal(all, below) > all.count;
   }
 
-  /** Two real lines have the same amount too often for the second to be left out. */
+  /** Such a row only gets a note, because two real lines often have the same amount. */
   function mayBeTotalOfOneLine(row: SheetRow, own: Sums, line: Sums): boolean {
     if (line.count !== 1 || !addsUp(own, line) || ![1, line.quantity].includes(own.quantity)) return false;
     // Lists often begin with several things at one price.
@@ -136,29 +148,30 @@ export function withoutTotalRows(
     return isComplete(row) && linesInNextTotal(plus(line, own), rowsBelow(row)) === 0;
   }
 
-  const [rows, totals, notes]: [SheetRow[], SheetRow[], ImportNote[]] = [[], [], []];
+  const [rows, totals, notes]: [SheetRow[], SheetRow[], ImportNote<Message>[]] = [[], [], []];
   let [all, section] = [noSums(), noSums()];
   for (const [index, row] of table.rows.entries()) {
     const [own, complete] = [figuresOf(row), isComplete(row)];
-    const note = (code: ImportNote['code'], words: string) =>
-      notes.push({ code, row: row.row, message: `${rowName(titleOf(row))} ${words}` });
+    const note = (name: keyof typeof NOTE_CODES) =>
+      notes.push({
+        code: NOTE_CODES[name],
+        row: row.row,
+        message: msg(`sheetNote.${name}`, { row: rowName(titleOf(row)) }),
+      });
     const nameDecides = kind === 'lines' || !complete || index >= table.rows.length - CLOSING_ROWS;
 
     if (isTotal(row, own, all, section) || (nameDecides && isCalledTotal(titleOf(row)))) {
       if (!keepRows.includes(row.row)) {
-        if (complete || !isCalledTotal(titleOf(row))) note('total_left_out', 'looks like a total, so it is left out');
+        if (complete || !isCalledTotal(titleOf(row))) note('totalLeftOut');
         totals.push(row);
         section = noSums();
         continue;
       }
-      note('total_kept', 'looks like a total, but is kept');
+      note('totalKept');
     } else if (kind === 'cost-centres' && row === last && all.count > 1 && addsUp(own, all)) {
-      note('possible_total', 'has the sum of the other budgets. If it is a total, take it out of the file');
+      note('possibleBudgetTotal');
     } else if (kind === 'lines' && mayBeTotalOfOneLine(row, own, section)) {
-      note(
-        'possible_total',
-        'may be the total of the line above. It is added as a line, so remove it if it is a total',
-      );
+      note('possibleLineTotal');
     }
 
     rows.push(row);

@@ -1,3 +1,4 @@
+import { msg } from '@countersign/messages';
 import { currencyNamedIn } from './currency-marks';
 import { YEARS } from './headers';
 import type { SheetField } from './kinds';
@@ -41,6 +42,6 @@ export function scaleProblem(fields: readonly SheetField[], table: Table): Sheet
   if (!scaled) return undefined;
   return {
     row: table.header.row,
-    message: `The figures under “${scaled}” are not in single units. Write them out in full, and change the heading`,
+    message: msg('sheetProblem.scaled', { heading: scaled }),
   };
 }

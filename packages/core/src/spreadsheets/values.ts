@@ -1,15 +1,16 @@
-import { role as ROLE_NAMES } from '@countersign/messages/en/shared';
+import { msg, type Message } from '@countersign/messages';
 import Big from 'big.js';
 import type { DecimalSeparator } from '../money/typed-number';
 import { ROLES } from '../people/person';
 import { taxKeyOf } from '../tax-number';
-import { referenceKey } from '../text';
+import { caseless, referenceKey } from '../text';
 import { daysIn } from './day-cells';
 import type { SheetField } from './kinds';
-import { numbersIn, unmistakable } from './number-cells';
+import { numbersIn, unambiguous } from './number-cells';
 import type { FieldValue, RowValues } from './schemas';
-import { UNCALCULATED, type Cell, type Fault } from './sheet';
+import { UNCALCULATED, type Cell, type ReadProblem } from './sheet';
 import { cellText, meansNothing, readFlag, readRoles, tidyText } from './text-cells';
+import type { SheetWords } from './words';
 
 export const UNLIMITED = /^(unlimited|∞|unbegrenzt|illimitée?)$/i;
 const FORMULA_ERROR = /^#(N\/A|NV|DIV\/0!|[A-Z]{3,8}[!?])$/;
@@ -27,62 +28,69 @@ function emptyValue({ name, type, use }: SheetField): FieldValue | undefined {
     : '';
 }
 
-type Reading = { value: FieldValue | undefined } | Fault;
+const UNKNOWN_ROLE = msg('sheetProblem.unknownRole', { roles: ROLES.map((role) => msg(`role.${role}`)) });
+
+type Reading = { value: FieldValue | undefined } | ReadProblem;
 
 function readNumber(cell: Cell, separator: DecimalSeparator | undefined): Reading {
   const [value, other] = numbersIn(cell, separator).sort((a, b) => Number(b) - Number(a));
-  if (value === undefined) return { message: 'This is not a number' };
+  if (value === undefined) return { message: msg('field.notANumber') };
   if (other === undefined) return { value };
   return {
     choice: 'decimalMark',
-    message: `${cellText(cell)} could be read two ways, with a thousands or a decimal separator. Choose the decimal mark, or write ${value} or ${unmistakable(other)}`,
+    message: msg('sheetProblem.ambiguousNumber', { text: cellText(cell), larger: value, smaller: unambiguous(other) }),
   };
 }
 
 function readDay(text: string): Reading {
   const [value, other] = daysIn(text);
-  if (value === undefined) return { message: 'Write this date as YYYY-MM-DD' };
+  if (value === undefined) return { message: msg('sheetProblem.notADate') };
   if (other === undefined) return { value };
   return {
     choice: 'dateOrder',
-    message: `${text} could be read two ways. Choose the order of day and month, or write ${value} or ${other}`,
+    message: msg('sheetProblem.ambiguousDate', { text, first: value, second: other }),
   };
 }
 
-export function readCell(field: SheetField, cell: Cell, separator: DecimalSeparator | undefined): Reading {
+export function readCell(
+  field: SheetField,
+  cell: Cell,
+  separator: DecimalSeparator | undefined,
+  words: SheetWords,
+): Reading {
   const text = cellText(cell);
   const mayBeAName = field.use === 'required' && !isNumeric(field) && text !== '' && text !== 'NULL';
   if (meansNothing(text) && !mayBeAName) return { value: emptyValue(field) };
-  if (text.includes('\ufffd'))
-    return { message: 'Some letters could not be read. Save the file as XLSX or as CSV UTF-8' };
-  if (text === UNCALCULATED)
-    return { message: 'This formula has no saved result. Open the file in a spreadsheet program and save it again' };
-  if (FORMULA_ERROR.test(text)) return { message: 'A formula has failed here. Correct or clear the cell' };
+  if (text.includes('\ufffd')) return { message: msg('sheetProblem.unreadableLetters') };
+  if (text === UNCALCULATED) return { message: msg('sheetProblem.formulaWithoutResult') };
+  if (FORMULA_ERROR.test(text)) return { message: msg('sheetProblem.formulaFailed') };
 
-  const or = (value: FieldValue | undefined, message: string) => (value === undefined ? { message } : { value });
+  const or = (value: FieldValue | undefined, message: Message) => (value === undefined ? { message } : { value });
   switch (field.type) {
     case 'text':
       return { value: text };
     case 'code':
-      return or(SHORTENED.test(text) ? undefined : text, 'A spreadsheet has cut digits off. Format the column as text');
+      return or(SHORTENED.test(text) ? undefined : text, msg('sheetProblem.digitsCutOff'));
     case 'day':
       return readDay(text);
     case 'flag':
-      return or(readFlag(text), 'Use Yes or No');
+      return or(readFlag(text, words), msg('sheetProblem.notAFlag'));
     case 'roles':
-      return or(readRoles(text), `Use these roles: ${Object.values(ROLE_NAMES).join(', ')}`);
+      return or(readRoles(text, words), UNKNOWN_ROLE);
     default:
-      return field.type === 'limit' && UNLIMITED.test(text) ? { value: null } : readNumber(cell, separator);
+      if (field.type === 'limit' && (UNLIMITED.test(text) || caseless(text) === caseless(words.unlimited)))
+        return { value: null };
+      return readNumber(cell, separator);
   }
 }
 
 /** A value as an export writes it, which `readCell` reads back. */
-export function writeCell(field: SheetField, value: FieldValue | undefined): string {
-  if (value === null && field.type === 'limit') return 'Unlimited';
+export function writeCell(field: SheetField, value: FieldValue | undefined, words: SheetWords): string {
+  if (value === null && field.type === 'limit') return words.unlimited;
   if (value === null || value === undefined) return '';
-  if (typeof value === 'boolean') return value ? 'Yes' : 'No';
-  if (typeof value === 'string') return isNumeric(field) ? unmistakable(value) : value;
-  return ROLES.flatMap((role) => (value.includes(role) ? ROLE_NAMES[role] : [])).join(', ');
+  if (typeof value === 'boolean') return value ? words.yes : words.no;
+  if (typeof value === 'string') return isNumeric(field) ? unambiguous(value) : value;
+  return ROLES.flatMap((role) => (value.includes(role) ? words.role(role) : [])).join(', ');
 }
 
 function comparable(field: SheetField, value: FieldValue | undefined): string {
@@ -97,7 +105,7 @@ function comparable(field: SheetField, value: FieldValue | undefined): string {
 /** A record seen by the names of its sheet's fields. */
 export const valuesOf = (record: object) => record as RowValues;
 
-/** The names of the fields in which a row says something else than its record. Another spelling of the same is no change. */
+/** The fields in which a row differs from its record. Another spelling of a value, such as 5.0 for 5, is no change. */
 export function changedFields(fields: readonly SheetField[], record: RowValues, values: RowValues): string[] {
   const differs = (field: SheetField, value = values[field.name], stored = record[field.name]) =>
     value !== undefined && value !== stored && comparable(field, value) !== comparable(field, stored);

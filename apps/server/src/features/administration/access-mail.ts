@@ -6,16 +6,16 @@ import { t } from '../../platform/messages';
 /** Sign-in codes go to the phone number, so it opens the account just as the e-mail address does. */
 export type AccountHolder = Person & Pick<User, 'phone'>;
 
-const NONE = 'none';
+const ACCESS_FIELDS = ['roles', 'approvalLimit', 'email', 'phone'] as const;
 
-const ACCESS: Record<string, (person: AccountHolder) => string> = {
-  Roles: ({ roles }) => roles.map((role) => t(`role.${role}`)).join(', '),
-  'Approval limit': ({ approvalLimit }) => (approvalLimit ? formatMoney(approvalLimit) : 'unlimited'),
-  'E-mail address': ({ email }) => email,
-  'Phone number': ({ phone }) => phone ?? NONE,
+const DESCRIBE: Record<(typeof ACCESS_FIELDS)[number], (person: AccountHolder) => string> = {
+  roles: ({ roles }) => roles.map((role) => t(`role.${role}`)).join(', '),
+  approvalLimit: ({ approvalLimit }) => (approvalLimit ? formatMoney(approvalLimit) : t('accessMail.unlimited')),
+  email: ({ email }) => email,
+  phone: ({ phone }) => phone ?? t('accessMail.noPhone'),
 };
 
-const MOST_LISTED = 200;
+const MAX_LISTED = 200;
 
 export interface AccessChange {
   person: Person;
@@ -25,49 +25,43 @@ export interface AccessChange {
 }
 
 export function accessChange(before: AccountHolder, after: AccountHolder): AccessChange | undefined {
-  const sentences = Object.entries(ACCESS).flatMap(([label, describe]) => {
-    const [was, now] = [describe(before), describe(after)];
-    return was === now ? [] : `${label}: now ${now}; was ${was}.`;
+  const sentences = ACCESS_FIELDS.flatMap((field) => {
+    const [was, now] = [DESCRIBE[field](before), DESCRIBE[field](after)];
+    return was === now ? [] : t(`accessMail.changed.${field}`, { now, was });
   });
   return sentences.length > 0 ? { person: after, formerEmail: before.email, sentences } : undefined;
 }
 
-/** Otherwise an administrator could get round the rule on their own authority, unseen, with a second account. */
+/** A new administrator or final approver is announced, so that nobody can secretly give themselves a second account. */
 export function newAuthority(person: AccountHolder): AccessChange[] {
   if (!holds(person, 'admin') && !holds(person, 'final_approver')) return [];
-  return [
-    {
-      person,
-      sentences: [
-        'Added as a new person.',
-        ...Object.entries(ACCESS)
-          .filter(([, describe]) => describe(person) !== NONE)
-          .map(([label, describe]) => `${label}: ${describe(person)}.`),
-      ],
-    },
-  ];
+  const given = ACCESS_FIELDS.filter((field) => field !== 'phone' || person.phone !== null).map((field) =>
+    t(`accessMail.given.${field}`, { value: DESCRIBE[field](person) }),
+  );
+  return [{ person, sentences: [t('accessMail.added'), ...given] }];
 }
 
 function wordingOf(changes: readonly AccessChange[]): Pick<Mail, 'heading' | 'paragraphs'> {
   const [first, second] = changes;
-  if (first && !second) return { heading: `${first.person.name}’s access was changed`, paragraphs: first.sentences };
+  if (first && !second)
+    return { heading: t('accessMail.heading', { name: first.person.name }), paragraphs: first.sentences };
   const paragraphs = changes
-    .slice(0, MOST_LISTED)
-    .map(({ person, sentences }) => `${person.name}. ${sentences.join(' ')}`);
-  if (changes.length > MOST_LISTED) paragraphs.push('The audit log lists the others.');
-  return { heading: `${changes.length} people’s access was changed`, paragraphs };
+    .slice(0, MAX_LISTED)
+    .map(({ person, sentences }) => t('accessMail.person', { name: person.name, changes: sentences.join(' ') }));
+  if (changes.length > MAX_LISTED) paragraphs.push(t('accessMail.others'));
+  return { heading: t('accessMail.headingForMany', { count: changes.length }), paragraphs };
 }
 
 /**
  * Tells each person, at their old address too, and the other administrators, so that no access changes unseen.
- * An administrator gets one letter, however many people an import changed.
+ * An administrator gets one mail, however many people an import changed.
  */
 export function* accessMails(
   changes: readonly AccessChange[],
   actor: Person | null,
   company: CompanySnapshot,
 ): Generator<Mail> {
-  const footnote = `Changed ${actor ? `by ${actor.name}` : 'on the server'}. If this looks wrong, tell an administrator.`;
+  const footnote = actor ? t('accessMail.changedBy', { name: actor.name }) : t('accessMail.changedOnServer');
   const mail = (to: Mail['to'], about: readonly AccessChange[]): Mail => {
     const wording = wordingOf(about);
     return { ...wording, to, subject: wording.heading, sender: company.name, footnote };

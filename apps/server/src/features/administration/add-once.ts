@@ -16,7 +16,7 @@ interface Addition<Item> {
   find: (id: string) => Promise<Item | undefined> | Item | undefined;
 }
 
-/** A repeat of the call's key adds nothing, and gives the record as it is now. Call it under the company's lock. */
+/** A repeated Idempotency-Key adds nothing, and returns the existing record. Call it under the company's lock. */
 export async function addOnce<Item extends { id: string }>(
   db: Database,
   { caller, headers: { 'idempotency-key': key } }: RepeatableCall,

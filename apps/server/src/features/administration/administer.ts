@@ -1,4 +1,5 @@
-import { checkAdministrator, lostOversightNotice, type CheckResult, type Person } from '@countersign/core';
+import { checkAdministrator, lostOversight, type CheckResult, type Person } from '@countersign/core';
+import type { Message } from '@countersign/messages';
 import { announce } from '../../company/announcements';
 import { audit, type Audited } from '../../company/audit-log';
 import { loadPerson } from '../../company/people';
@@ -16,7 +17,7 @@ export interface EditContext {
   services: WriteServices;
   /** Null for the server's own commands and jobs. */
   actor: Person | null;
-  /** As it stood before. */
+  /** The company before the change. */
   company: CompanySnapshot;
 }
 
@@ -25,16 +26,16 @@ export interface Administration extends EditContext {
   changed: Changed;
   /** Mailed after the commit. */
   accessChanges: AccessChange[];
-  /** A sentence for each control that was loosened. Mailed after the commit. */
-  controlNotices: string[];
+  /** A message for each control that was loosened. Mailed after the commit. */
+  loosenedControls: Message[];
 }
 
-async function post({ mailer }: WriteServices, ...groups: Iterable<Mail>[]): Promise<void> {
+async function sendMails({ mailer }: WriteServices, ...groups: Iterable<Mail>[]): Promise<void> {
   for (const mails of groups)
     for await (const batch of inTurns(batchesOf(mails))) for (const mail of batch) mailer?.send(mail);
 }
 
-/** The one way to change people, deputies, suppliers, rates or policy. Waiting work follows the change in the same transaction. */
+/** The one way to change people, deputies, suppliers, rates or policy. Open tasks are reassigned in the same transaction. */
 export async function administer<Result>(
   services: WriteServices,
   caller: { person: Person } | null,
@@ -42,7 +43,7 @@ export async function administer<Result>(
   checkActor: (actor: Person) => CheckResult = checkAdministrator,
 ): Promise<Result> {
   const { db } = services;
-  let posting: Promise<void> | undefined;
+  let sending: Promise<void> | undefined;
   const outcome = await db.write(async () => {
     await db.lock(COMPANY_LOCK);
     const actor = caller && (await loadPerson(db, caller.person.id));
@@ -51,23 +52,27 @@ export async function administer<Result>(
     const before = await currentSnapshot(services);
     const changed: Changed = { people: [], supplierIds: [] };
     const accessChanges: AccessChange[] = [];
-    const controlNotices: string[] = [];
+    const loosenedControls: Message[] = [];
     const result = await work({
       services,
       actor,
       company: before,
       changed,
       accessChanges,
-      controlNotices,
+      loosenedControls,
       audit: (...changes) => audit(services, actor, ...changes),
     });
 
     await db.query.updateTable('company').set({ revision: newId() }).execute();
     const after = await currentSnapshot(services);
-    const unwatched = lostOversightNotice(actor?.id, before, after);
-    if (unwatched) controlNotices.push(unwatched);
+    const oversightLost = lostOversight(actor?.id, before, after);
+    if (oversightLost) loosenedControls.push(oversightLost);
     db.afterCommit(() => {
-      posting = post(services, controlMails(controlNotices, actor, after), accessMails(accessChanges, actor, before));
+      sending = sendMails(
+        services,
+        controlMails(loosenedControls, actor, after),
+        accessMails(accessChanges, actor, before),
+      );
     });
 
     const { day } = await db.query.selectFrom('routedDay').select('day').executeTakeFirstOrThrow();
@@ -76,6 +81,6 @@ export async function administer<Result>(
     announce(db, { type: 'everything' });
     return result;
   });
-  await posting;
+  await sending;
   return outcome;
 }

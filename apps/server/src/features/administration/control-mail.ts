@@ -1,13 +1,15 @@
 import { holds, type Person } from '@countersign/core';
+import type { Message } from '@countersign/messages';
 import type { CompanySnapshot } from '../../company/snapshot';
 import type { Mail } from '../../platform/mail/mailer';
+import { t } from '../../platform/messages';
 
-/** One letter for each other administrator and each person in finance, however many rates an import changed. */
-export function controlMails(notices: string[], actor: Person | null, company: CompanySnapshot): Mail[] {
-  if (notices.length === 0) return [];
-  const heading =
-    notices.length === 1 ? 'A spending control was changed' : `${notices.length} spending controls were changed`;
-  const footnote = `Changed ${actor ? `by ${actor.name}` : 'on the server'}. Administrators and finance are told of such changes because they affect what can be approved and paid.`;
+/** One mail for each other administrator and each person in finance, however many rates an import changed. */
+export function controlMails(changes: Message[], actor: Person | null, company: CompanySnapshot): Mail[] {
+  if (changes.length === 0) return [];
+  const heading = t('controlMail.heading', { count: changes.length });
+  const paragraphs = changes.map((change) => t(change));
+  const footnote = actor ? t('controlMail.changedBy', { name: actor.name }) : t('controlMail.changedOnServer');
   return company.roleHolders
     .filter((holder) => holder.id !== actor?.id && (holds(holder, 'admin') || holds(holder, 'finance')))
     .map(({ name, email }) => ({
@@ -15,7 +17,7 @@ export function controlMails(notices: string[], actor: Person | null, company: C
       subject: heading,
       sender: company.name,
       heading,
-      paragraphs: notices,
+      paragraphs,
       footnote,
     }));
 }

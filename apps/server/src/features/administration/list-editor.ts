@@ -3,38 +3,38 @@ import { sql } from 'kysely';
 import { accepted } from '../../platform/http/refused';
 import type { Administration, EditContext } from './administer';
 
-export interface Edit<Kept> {
+export interface Edit<Item> {
   ok: true;
-  before: Kept | null;
-  after: Kept;
+  before: Item | null;
+  after: Item;
 }
 
 /**
  * Holds the rules for saving one kind of record, whether one is edited or a file of them is imported.
  * Only `save` writes, so a dry run is the same work without it.
  */
-interface ListEditor<Kept, Input> {
-  /** Reads the stored records that these inputs could mean or clash with. It comes before anything else. */
+interface ListEditor<Item, Input> {
+  /** Reads the stored records that these inputs could mean or clash with. Call it first. */
   load(inputs: readonly Input[]): Promise<void>;
   /** The record that an imported row means. */
-  find(input: Input): Kept | null;
+  find(input: Input): Item | null;
   /** Once an edit is accepted, later ones are judged as if it were saved. */
-  propose(before: Kept | null, input: Input): Edit<Kept> | Refusal;
-  /** Where an imported row that changes nothing is saved all the same, to renew the record's date. */
-  renew?(record: Kept, input: Input): Edit<Kept>;
-  /** The waiting requests that the accepted edits would leave with nobody. */
+  propose(before: Item | null, input: Input): Edit<Item> | Refusal;
+  /** For records whose date is updated even when an imported row changes nothing, such as exchange rates. */
+  renew?(record: Item, input: Input): Edit<Item>;
+  /** The waiting requests that the accepted edits would leave with nobody who can act. */
   stranded?(): Promise<SomeRequests> | undefined;
-  save(administration: Administration, edits: readonly Edit<Kept>[]): Promise<void>;
+  save(administration: Administration, edits: readonly Edit<Item>[]): Promise<void>;
 }
 
-export type OpenListEditor<Kept, Input> = (context: EditContext) => ListEditor<Kept, Input>;
+export type OpenListEditor<Item, Input> = (context: EditContext) => ListEditor<Item, Input>;
 
-export async function saveOne<Kept, Input>(
+export async function saveOne<Item, Input>(
   administration: Administration,
-  open: OpenListEditor<Kept, Input>,
-  before: NoInfer<Kept> | null,
+  open: OpenListEditor<Item, Input>,
+  before: NoInfer<Item> | null,
   input: NoInfer<Input>,
-): Promise<Kept> {
+): Promise<Item> {
   const editor = open(administration);
   await editor.load([input]);
   const edit = accepted(editor.propose(before, input));

@@ -10,7 +10,7 @@ interface Listed {
   version: number;
 }
 
-/** It sorts by the first of its words, and is found by any. */
+/** The record is sorted by the first of `words`, and a search looks in all of them. */
 export function listedColumns({ id, name, active, version }: Listed, words: [string, ...string[]]) {
   return { id, name, version, active: bit(active), sortKey: fold(words[0]), search: words.map(fold).join('\n') };
 }

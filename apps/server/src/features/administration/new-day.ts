@@ -5,7 +5,7 @@ import type { Http } from '../../platform/http/server';
 import type { Services } from '../../purchases/services';
 import { administer } from './administer';
 
-/** Offers lapse overnight, which can hand a request to other people with nobody having touched it. */
+/** Offers expire at midnight, which can change whom a request waits for, so tasks are reassigned once a day. */
 export async function beginNewDay(services: Services): Promise<void> {
   const routed = await services.db.query.selectFrom('routedDay').select('day').executeTakeFirst();
   if (routed && routed.day !== (await currentSnapshot(services)).today)

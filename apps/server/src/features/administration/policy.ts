@@ -14,6 +14,7 @@ import { replaceLogo, type Logo } from '../../company/logo';
 import { findUser } from '../../company/people';
 import type { Database } from '../../platform/database/database';
 import { enforce } from '../../platform/http/refused';
+import { msg } from '../../platform/messages';
 import { renameBudgetYears } from '../budgets/financial-year';
 import type { Administration } from './administer';
 import { checkVersion } from './list-records';
@@ -24,7 +25,7 @@ export function auditedPolicy(before: AuditedPolicy | null, after: AuditedPolicy
   return { subject: 'company', subjectId: 'company', subjectName: after.name, before, after };
 }
 
-/** The log outlives any change to a person, so it keeps who they were and not their id. */
+/** The audit log stores the person's name and address, since they may change later. */
 async function withNames(db: Database, { escalateToId, ...policy }: Company) {
   const person = escalateToId ? await findUser(db, 'id', escalateToId) : undefined;
   return { ...policy, escalateTo: person ? `${person.name} (${person.email})` : null };
@@ -36,7 +37,7 @@ function threshold(path: string, amount: Decimal, { currency }: Company): Decima
 }
 
 export async function changePolicy(
-  { services, actor, company, audit, controlNotices }: Administration,
+  { services, actor, company, audit, loosenedControls }: Administration,
   { logo, ...change }: Omit<CompanyChange, 'logo'> & { logo?: Logo | null },
 ): Promise<Company> {
   enforce(checkVersion(company, change));
@@ -50,10 +51,10 @@ export async function changePolicy(
     after.escalateToId !== before.escalateToId &&
     !(await findUser(services.db, 'id', after.escalateToId))?.active
   )
-    enforce(invalid('escalateToId', 'Choose an active person'));
+    enforce(invalid('escalateToId', msg('companyEdit.chooseActivePerson')));
   for (const loosening of policyLoosenings(before, after)) {
     enforce(checkLoosening(actor, loosening, company));
-    controlNotices.push(loosening.notice);
+    loosenedControls.push(loosening.announcement);
   }
   await services.db.query.updateTable('company').set(after).execute();
   await renameBudgetYears(services.db, company, after.financialYearStartMonth);

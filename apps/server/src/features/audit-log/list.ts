@@ -13,14 +13,15 @@ import {
 import type { Caller } from '../../company/caller';
 import type { Database } from '../../platform/database/database';
 import { readCursor, sequence, toPage } from '../../platform/http/paging';
+import { t } from '../../platform/messages';
 import { ITEMS_PER_TURN } from '../../platform/turns';
 
 const storedWords = ({ subjectName, before, after }: AuditEntry) =>
   [subjectName, ...Object.values(before ?? {}), ...Object.values(after)].filter((value) => typeof value === 'string');
 
 const shownWords = (entry: AuditEntry, reader: AuditReader) => [
-  auditActorName(entry),
-  auditEventName(entry),
+  auditActorName(entry, t),
+  t(auditEventName(entry)),
   ...changesInWords(entry, reader).map(({ label, was, now }) => `${label}: ${was ? `${was} → ` : ''}${now}`),
 ];
 
@@ -42,7 +43,7 @@ const ESCAPE_OR_BEYOND_ASCII = /[^ -[\]-~]/;
 const LETTERS_OR_DIGITS = /\p{L}{3,}|[1-9](\d*[1-9])?/gu;
 
 /** Rules most entries out without parsing them. In plain ASCII, folding a word only lowers its case. */
-function sieve({ q = '', subjectId = '' }: AuditQuery, reader: AuditReader) {
+function prefilter({ q = '', subjectId = '' }: AuditQuery, reader: AuditReader) {
   const vocabulary = fold(auditVocabulary(reader).join(' '));
   const runs = (fold(q).match(LETTERS_OR_DIGITS) ?? []).filter((run) => !vocabulary.includes(run));
   return (text: string) =>
@@ -50,10 +51,10 @@ function sieve({ q = '', subjectId = '' }: AuditQuery, reader: AuditReader) {
     (runs.every((run) => text.toLowerCase().includes(run)) || ESCAPE_OR_BEYOND_ASCII.test(text));
 }
 
-/** Newest first. It sifts the sealed text itself, because an index beside it could be altered to hide an entry. */
+/** Newest first. It searches the sealed text itself, because an index beside it could be altered to hide an entry. */
 export async function listAudit(db: Database, { company }: Caller, query: AuditQuery): Promise<Page<AuditEntry>> {
-  const reader = { currency: company.currency, locale: query.locale ?? 'en-GB' };
-  const [mayMatch, matches] = [sieve(query, reader), matcher(query, reader)];
+  const reader = { t, currency: company.currency, locale: query.locale ?? t('general.language') };
+  const [mayMatch, matches] = [prefilter(query, reader), matcher(query, reader)];
   const found: { position: number; entry: AuditEntry }[] = [];
   let before: number | undefined = readCursor(query, sequence) ?? Number.MAX_SAFE_INTEGER;
 

@@ -1,5 +1,6 @@
 import { caseless, invalid, type CheckResult } from '@countersign/core';
 import type { Database } from '../../platform/database/database';
+import { msg } from '../../platform/messages';
 
 /** Requests name their cost centre by its code, so under a new one they would drop out of its budget. */
 export async function checkCodeChange(db: Database, id: string, code: string): Promise<CheckResult> {
@@ -11,8 +12,5 @@ export async function checkCodeChange(db: Database, id: string, code: string): P
   if (!stored || stored.codeKey === caseless(code)) return undefined;
   const inUse = await db.query.selectFrom('requests').select('costCentre').distinct().execute();
   if (inUse.every(({ costCentre }) => caseless(costCentre) !== stored.codeKey)) return undefined;
-  return invalid(
-    'code',
-    `Requests already use ${stored.code}, so it cannot change. Deactivate this cost centre and add a new one`,
-  );
+  return invalid('code', msg('companyEdit.codeInUse', { code: stored.code }));
 }

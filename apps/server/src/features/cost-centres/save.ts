@@ -14,6 +14,7 @@ import {
 import { budgetYear, toCostCentre, withBudgets } from '../../company/cost-centres';
 import { enforce, found } from '../../platform/http/refused';
 import { newId } from '../../platform/ids';
+import { msg, t } from '../../platform/messages';
 import type { Administration } from '../administration/administer';
 import { overwriting, saveOne, type Edit, type OpenListEditor } from '../administration/list-editor';
 import { checkVersion, listedColumns } from '../administration/list-records';
@@ -54,7 +55,9 @@ async function save(
   if (budgets.length > 0) await query.insertInto('budgets').values(budgets).execute();
 
   const otherYear =
-    year === budgetYear(company) ? '' : ` (budget for ${financialYearName(financialYear(company, year))})`;
+    year === budgetYear(company)
+      ? ''
+      : ` (${t('companyEdit.budgetForYear', { year: financialYearName(financialYear(company, year)) })})`;
   await audit(
     ...edits.map(({ before, after }) => ({
       subject: 'cost_centre' as const,
@@ -88,7 +91,10 @@ export const costCentreEditorFor =
         if (badBudget) return badBudget;
         const holder = byCode.get(caseless(after.code));
         if (holder && holder.id !== after.id)
-          return refuse('already_exists', { path: 'code', message: `${holder.name} already has this code` });
+          return refuse('already_exists', {
+            path: 'code',
+            message: msg('companyEdit.codeTaken', { name: holder.name }),
+          });
 
         after.budget &&= toDecimal(money(after.budget, company.currency));
         byCode.set(caseless(after.code), after);

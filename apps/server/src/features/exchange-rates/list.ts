@@ -4,7 +4,7 @@ import { readCursor, sequence, toPage } from '../../platform/http/paging';
 
 const SEARCHED = new Map(CURRENCIES.map(({ code, name }) => [code, fold(`${code} ${name}`)]));
 
-/** There are fewer than 200 currencies, and their names are not in the database, so they are sifted here. */
+/** There are fewer than 200 currencies, and their names are not in the database, so they are filtered here. */
 export async function listRates(db: Database, query: RateQuery): Promise<CountedPage<ExchangeRate>> {
   const { q = '', sort = 'currency', order, limit } = query;
   const all = await db.query.selectFrom('exchangeRates').selectAll().orderBy('currency').execute();

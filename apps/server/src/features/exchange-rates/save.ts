@@ -14,13 +14,14 @@ import {
 import type { Audited } from '../../company/audit-log';
 import type { Row } from '../../platform/database/tables';
 import { enforce, found } from '../../platform/http/refused';
+import { msg } from '../../platform/messages';
 import type { Administration } from '../administration/administer';
 import { saveOne, type Edit, type OpenListEditor } from '../administration/list-editor';
 import { rateWaitingAmounts } from '../figures/missing-rates';
 import { addFormerRate, clearFormerRates, loadFormerRates } from './former-rates';
 
 /** `date` is the day that a file gives for the rate. */
-type Quote = Pick<ExchangeRate, 'currency' | 'rate'> & { date?: Day };
+type DatedRate = Pick<ExchangeRate, 'currency' | 'rate'> & { date?: Day };
 
 /** A rate that is removed becomes null. */
 function auditedRate(currency: string, from: Decimal | undefined, to: Decimal | null): Audited {
@@ -29,12 +30,12 @@ function auditedRate(currency: string, from: Decimal | undefined, to: Decimal | 
 }
 
 function checkForeign(currency: string, company: { currency: string }): CheckResult {
-  return currency === company.currency ? invalid('currency', `${currency} is the company’s own currency`) : undefined;
+  return currency === company.currency ? invalid('currency', msg('companyEdit.ownCurrency', { currency })) : undefined;
 }
 
 async function saveRate(
-  { services: { db }, company, audit, controlNotices }: Administration,
-  { before, after: { currency, rate, date } }: Edit<Quote>,
+  { services: { db }, company, audit, loosenedControls }: Administration,
+  { before, after: { currency, rate, date } }: Edit<DatedRate>,
   loosening: Loosening | undefined,
 ): Promise<void> {
   // The date says only how old the rate is. Moves are judged by when they were saved, which no file can change.
@@ -47,7 +48,7 @@ async function saveRate(
     .onConflict((conflict) => conflict.column('currency').doUpdateSet(row))
     .execute();
   if (loosening) {
-    controlNotices.push(loosening.notice);
+    loosenedControls.push(loosening.announcement);
     // Otherwise every small move for a month after a devaluation would count as a large one.
     await clearFormerRates(db, currency);
   } else if (before && before.rate !== rate) await addFormerRate(db, currency, before.rate, company.now);
@@ -55,8 +56,8 @@ async function saveRate(
   await audit(auditedRate(currency, before?.rate, rate));
 }
 
-export const rateEditor: OpenListEditor<Quote, Quote> = ({ services: { db }, actor, company }) => {
-  const quotes = new Map(Object.entries(company.rates).map(([currency, rate]) => [currency, { currency, rate }]));
+export const rateEditor: OpenListEditor<DatedRate, DatedRate> = ({ services: { db }, actor, company }) => {
+  const currentRates = new Map(Object.entries(company.rates).map(([currency, rate]) => [currency, { currency, rate }]));
   const loosenings = new Map<string, Loosening | undefined>();
   let history: Row<'formerRates'>[] = [];
 
@@ -67,14 +68,14 @@ export const rateEditor: OpenListEditor<Quote, Quote> = ({ services: { db }, act
         inputs.map(({ currency }) => currency),
       );
     },
-    find: ({ currency }) => quotes.get(currency) ?? null,
+    find: ({ currency }) => currentRates.get(currency) ?? null,
     propose(before, after) {
       const { currency, rate } = after;
       const formerRates = history.filter((former) => former.currency === currency);
       const loosening = rateLoosening({ currency, from: before?.rate, to: rate, formerRates }, company);
       const refusal = checkForeign(currency, company) ?? checkLoosening(actor, loosening, company);
       if (refusal) return refusal;
-      quotes.set(currency, after);
+      currentRates.set(currency, after);
       loosenings.set(currency, loosening);
       return { ok: true, before, after };
     },
@@ -92,7 +93,7 @@ export async function setRate(administration: Administration, currency: string, 
   return { currency, rate, updatedAt: toTimestamp(now) };
 }
 
-/** This loosens nothing: with no rate, limits let nothing through. Approved purchases keep the rate that they have. */
+/** Any administrator may do this, since no limit covers an amount without a rate. Approved purchases keep their rate. */
 export async function removeRate(
   { services: { db }, company, audit }: Administration,
   currency: string,

@@ -3,7 +3,6 @@ import {
   checkDelegation,
   checkManagesDeputies,
   coveredRoles,
-  formatDay,
   holds,
   invalid,
   type Delegation,
@@ -17,6 +16,7 @@ import { findUser, toPerson } from '../../company/people';
 import { bit } from '../../platform/database/tables';
 import { enforce, found, Refused } from '../../platform/http/refused';
 import { newId } from '../../platform/ids';
+import { msg, t } from '../../platform/messages';
 import type { Administration } from '../administration/administer';
 
 export function toDelegationView(delegation: Delegation): DelegationView {
@@ -42,17 +42,14 @@ function audited({ id, from, to, startsOn, endsOn, lendsAuthority }: Delegation,
   return { ...about, before: ended ? terms : null, after: ended ? { ...terms, deputy: null } : terms };
 }
 
-/** Both people are told, unless it was their own doing. */
-function tell({ services, actor, company }: Administration, delegation: Delegation, ended: boolean): void {
+/** Mails the absent person and the deputy, except the one who made the change. */
+function mailBoth({ services, actor, company }: Administration, delegation: Delegation, ended: boolean): void {
   const { from, to, startsOn, endsOn, lendsAuthority } = delegation;
-  const heading = `${to.name} ${ended ? 'no longer stands' : 'stands'} in for ${from.name}`;
-  const period = `from ${formatDay(startsOn)} to ${formatDay(endsOn)}`;
-  const authority = lendsAuthority
-    ? `with ${from.name}’s approver roles and limit`
-    : 'within their own roles and limit';
+  const params = { deputy: to.name, absent: from.name, startsOn, endsOn };
+  const heading = t(ended ? 'deputyMail.endedHeading' : 'deputyMail.heading', params);
   const sentence = ended
-    ? `The arrangement ${period} was ended.`
-    : `What waits for ${from.name} also waits for ${to.name} ${period}, ${authority}.`;
+    ? t('deputyMail.ended', params)
+    : t(lendsAuthority ? 'deputyMail.withLentAuthority' : 'deputyMail.withOwnAuthority', params);
   for (const { name, email } of [from, to].filter(({ id }) => id !== actor?.id)) {
     services.db.afterCommit(() =>
       services.mailer?.send({
@@ -61,8 +58,8 @@ function tell({ services, actor, company }: Administration, delegation: Delegati
         sender: company.name,
         heading,
         paragraphs: [sentence],
-        link: { label: 'Open Countersign', url: `${services.publicUrl}/app/` },
-        footnote: `${actor?.name ?? 'An administrator'} made this change.`,
+        link: { label: t('deputyMail.open'), url: `${services.publicUrl}/app/` },
+        footnote: actor ? t('deputyMail.changedBy', { name: actor.name }) : t('deputyMail.changedOnServer'),
       }),
     );
   }
@@ -77,7 +74,7 @@ export async function delegate(
   const { fromUserId = actor.id, toUserId, startsOn, endsOn, lendsAuthority = false } = input;
   async function named(path: string, id: string): Promise<Person> {
     const user = await findUser(db, 'id', id);
-    if (!user) throw new Refused(invalid(path, 'Choose a person from the list'));
+    if (!user) throw new Refused(invalid(path, msg('companyEdit.choosePerson')));
     return toPerson(user);
   }
 
@@ -89,7 +86,7 @@ export async function delegate(
     .values({ ...terms, fromUserId, toUserId, lendsAuthority: bit(lendsAuthority) })
     .execute();
   await administration.audit(audited(delegation, false));
-  tell(administration, delegation, false);
+  mailBoth(administration, delegation, false);
   return delegation;
 }
 
@@ -102,7 +99,7 @@ export async function endDelegation(administration: Administration, actor: Perso
   const delegation = found(administration.company.delegations.find((each) => each.id === id && isSeenBy(actor, each)));
   enforce(checkManagesDeputies(actor, delegation.from.id));
   await remove(administration, delegation);
-  tell(administration, delegation, true);
+  mailBoth(administration, delegation, true);
 }
 
 export async function endDelegationsOf(administration: Administration, leaverIds: readonly string[]): Promise<void> {

@@ -29,7 +29,7 @@ function byLimit(rates: Rates): Ranking {
 export function listUsers(db: Database, { person, company }: Caller, query: UserQuery): Promise<CountedPage<User>> {
   let holders = db.query.selectFrom('users').selectAll();
   if (query.role) holders = holders.where(contains('roles', query.role));
-  // Officers are few, and have an index of their own.
+  // Role holders are few, and have an index of their own.
   if (query.role && isRoleHolder({ active: query.active === true, roles: [query.role] }))
     holders = holders.where('officer', '=', 1);
   const rankings = { name: undefined, department: byText('departmentSortKey'), approvalLimit: byLimit(company.rates) };

@@ -18,6 +18,7 @@ import { findUser, toUser } from '../../company/people';
 import { bit, type Row } from '../../platform/database/tables';
 import { enforce, found } from '../../platform/http/refused';
 import { newId } from '../../platform/ids';
+import { msg } from '../../platform/messages';
 import { keepRoutedVisible } from '../../purchases/store/routings';
 import { queueOf } from '../../purchases/tasks/task-store';
 import { accessChange, newAuthority, type AccountHolder } from '../administration/access-mail';
@@ -64,8 +65,8 @@ function newUser(input: UserInput, currency: string): User {
   };
 }
 
-/** What follows from changing people who were already there. */
-async function followUp(administration: Administration, edits: readonly Edit<User>[]) {
+/** Ends the sessions, sign-in codes and deputy arrangements that a change to existing people makes invalid. */
+async function applyConsequences(administration: Administration, edits: readonly Edit<User>[]) {
   const {
     services: { db },
     company,
@@ -86,8 +87,8 @@ async function followUp(administration: Administration, edits: readonly Edit<Use
     if (left || after.email !== before.email || after.phone !== before.phone) await cancelCodes(db, before);
     if (after.email !== before.email) await forgetLink(db, after.id);
     if (caseless(after.department) !== caseless(before.department)) await keepRoutedVisible(db, before);
-    const restaffed = before.active !== after.active || before.roles.join() !== after.roles.join();
-    if (restaffed && waiting.some((task) => task.queue === queue)) changed.people.push(before);
+    const rolesOrStatusChanged = before.active !== after.active || before.roles.join() !== after.roles.join();
+    if (rolesOrStatusChanged && waiting.some((task) => task.queue === queue)) changed.people.push(before);
     const access = accessChange(before, after);
     if (access) accessChanges.push(access);
   }
@@ -104,7 +105,7 @@ async function save(administration: Administration, edits: readonly Edit<User>[]
     .values(rows)
     .onConflict((conflict) => conflict.column('id').doUpdateSet(overwriting(rows)))
     .execute();
-  await followUp(administration, edits);
+  await applyConsequences(administration, edits);
   administration.accessChanges.push(
     ...edits.flatMap(({ before, after }) => (before ? [] : newAuthority(personOf(after)))),
   );
@@ -121,15 +122,15 @@ async function save(administration: Administration, edits: readonly Edit<User>[]
 
 export const userEditor: OpenListEditor<User, UserInput> = ({ services: { db }, actor, company }) => {
   const byEmail = new Map<string, User>();
-  const atFirst = company.roleHolders.filter((officer) => holds(officer, 'admin'));
-  const administrators = new Map(atFirst.map((person) => [person.id, person]));
+  const originalAdministrators = company.roleHolders.filter((holder) => holds(holder, 'admin'));
+  const administrators = new Map(originalAdministrators.map((person) => [person.id, person]));
   const reassigned: Person[] = [];
   let mayStrand = false;
 
   function checkChange(before: Person, after: Person): CheckResult {
-    // Raising one's own authority is judged without the edits so far, or a file could clear its own way.
+    // A raise is checked against the administrators from before the import, or a file could remove the others first.
     const stepsDown = holds(before, 'admin') && !holds(after, 'admin');
-    const roleHolders = stepsDown ? [...administrators.values()] : atFirst;
+    const roleHolders = stepsDown ? [...administrators.values()] : originalAdministrators;
     return checkPersonChange({ ...company, actorId: actor?.id, before, after, roleHolders });
   }
 
@@ -148,7 +149,10 @@ export const userEditor: OpenListEditor<User, UserInput> = ({ services: { db }, 
       if (badLimit) return badLimit;
       const holder = byEmail.get(after.email);
       if (holder && holder.id !== after.id)
-        return refuse('already_exists', { path: 'email', message: `${holder.name} already has this e-mail address` });
+        return refuse('already_exists', {
+          path: 'email',
+          message: msg('companyEdit.emailTaken', { name: holder.name }),
+        });
       const person = personOf(after);
       const refusal = before && checkChange(personOf(before), person);
       if (refusal) return refusal;

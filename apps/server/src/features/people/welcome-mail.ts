@@ -1,4 +1,5 @@
-import { MOST_WELCOMES, refuse, toTimestamp, type Person, type Welcomed, type WelcomeInput } from '@countersign/core';
+import { MAX_WELCOMES, refuse, toTimestamp, type Person, type Welcomed, type WelcomeInput } from '@countersign/core';
+import { verbatim } from '@countersign/messages';
 import limit from 'p-limit';
 import type { Caller } from '../../company/caller';
 import { mailHealth } from '../../company/mail-health';
@@ -9,7 +10,7 @@ import { enforce } from '../../platform/http/refused';
 import type { Http } from '../../platform/http/server';
 import type { Mail, Mailer, MailOutcome } from '../../platform/mail/mailer';
 import { hasLapsed, LOST_MAIL, mailTracker, type TrackedMail } from '../../platform/mail/tracking';
-import { t } from '../../platform/messages';
+import { msg, t } from '../../platform/messages';
 import type { Services } from '../../purchases/services';
 
 const FAILURES_NAMED = 5;
@@ -87,18 +88,18 @@ function recordOutcome(services: Services, userId: string, outcome: MailOutcome)
   );
 }
 
-const welcomeMail = ({ name, email, roles }: Person, { person: host, company }: Caller, publicUrl: string): Mail => ({
+const welcomeMail = ({ name, email, roles }: Person, { person: sender, company }: Caller, publicUrl: string): Mail => ({
   to: { name, email },
-  subject: `Welcome to purchasing at ${company.name}`,
+  subject: t('welcomeMail.subject', { company: company.name }),
   sender: company.name,
-  heading: `Welcome, ${name}`,
+  heading: t('welcomeMail.heading', { name }),
   paragraphs: [
-    `${company.name} uses Countersign to request and approve purchases, and you now have an account.`,
-    `Your ${roles.length === 1 ? 'role' : 'roles'}: ${roles.map((role) => t(`role.${role}`)).join(', ')}.`,
-    `Sign in with ${email}. There is no new password to remember.`,
+    t('welcomeMail.introduction', { company: company.name }),
+    t('welcomeMail.roles', { count: roles.length, roles: roles.map((role) => msg(`role.${role}`)) }),
+    t('welcomeMail.signIn', { email }),
   ],
-  link: { label: 'Open Countersign', url: `${publicUrl}/app/` },
-  footnote: `Sent by ${host.name} (${host.email}), who can answer your questions.`,
+  link: { label: t('welcomeMail.open'), url: `${publicUrl}/app/` },
+  footnote: t('welcomeMail.sentBy', { name: sender.name, email: sender.email }),
 });
 
 function welcomeMails(services: Services, mailer: Mailer, caller: Caller, people: Person[]): TrackedMail {
@@ -132,14 +133,14 @@ export function welcomeSender(
       if (problem && (!mailer || to === 'new'))
         enforce(
           refuse('invalid', {
-            message: mailer ? `Mail is failing. Send a test mail from Settings first (${problem})` : problem,
+            message: mailer ? msg('welcomeMail.mailFailing', { problem }) : verbatim(problem),
           }),
         );
       if (!mailer || to.length === 0) return { sent: 0 };
 
       const rows =
         to === 'new'
-          ? await newPeople(services).selectAll('users').limit(MOST_WELCOMES).execute()
+          ? await newPeople(services).selectAll('users').limit(MAX_WELCOMES).execute()
           : await activePeople(db).where('id', 'in', to).selectAll().execute();
       if (rows.length === 0) return { sent: 0 };
       await saveWelcomes(

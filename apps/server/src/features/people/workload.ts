@@ -98,16 +98,16 @@ function assignmentsOf({ tasks, department, requester }: OpenRequest, company: C
   return assignQuickly(routed, requester, company);
 }
 
-/** The first step still to come that has enough people before the change, and not after it. */
+/** The first future task that has enough people before the change, and not after it. */
 function stuckLater(request: OpenRequest, before: CompanyData, after: CompanyData): StuckTask | undefined {
   const task = laterTasks(request).find((each) => !enoughFor(each, after) && enoughFor(each, before));
   if (!task) return undefined;
-  const takers = after.roleHolders.filter((holder) => canDo(holder, task, after));
-  const blocker = blockerOf(task, takers, after);
+  const assignees = after.roleHolders.filter((holder) => canDo(holder, task, after));
+  const blocker = blockerOf(task, assignees, after);
   return blocker && { task, blocker };
 }
 
-/** Who is away today says nothing about the day on which a later step comes up. */
+/** Today's absences may be over by the time that a future task comes up. */
 const withEveryoneAtWork = (company: CompanyData): CompanyData => ({ ...company, delegations: [] });
 
 async function strandedAmong(
@@ -154,7 +154,7 @@ function hasPeers(person: Person, { roleHolders }: CompanyData): boolean {
   });
 }
 
-/** The requests that would be stuck, at once or at a later step, if the person became `changed`. */
+/** The requests that would be stuck, at once or at a later stage, if the person became `changed`. */
 export async function strandedBy(db: Database, holder: Caller, changed: Person): Promise<SomeRequests> {
   const { person, company } = holder;
   return hasPeers(person, company)

@@ -1,5 +1,6 @@
 import * as core from '@countersign/core';
-import { t } from '../../platform/messages';
+import type { Message } from '@countersign/messages';
+import { msg, t } from '../../platform/messages';
 import type { Column } from '../spreadsheets/send-table';
 import type { BookedInvoice, BookedPayment } from './accounting-export';
 
@@ -7,144 +8,142 @@ type Columns<Row> = Column<Row>[];
 type ItemOf<Report extends { items: unknown[] }> = Report['items'][number];
 type Value<Row> = Column<Row>['value'];
 
-const text = <Row>(header: string, value: Value<Row>, width?: number): Column<Row> => ({ header, value, width });
-const number = <Row>(header: string, value: Value<Row>): Column<Row> => ({ header, value, type: 'number' });
-const date = <Row>(header: string, value: Value<Row>): Column<Row> => ({ header, value, type: 'date' });
+const text = <Row>(header: Message, value: Value<Row>, width?: number): Column<Row> => ({ header, value, width });
+const number = <Row>(header: Message, value: Value<Row>): Column<Row> => ({ header, value, type: 'number' });
+const date = <Row>(header: Message, value: Value<Row>): Column<Row> => ({ header, value, type: 'date' });
 
-const GROUP_HEADERS: Record<core.SpendGrouping, string> = {
-  month: 'Month',
-  costCentre: 'Cost centre',
-  department: 'Department',
-  supplier: 'Supplier',
+const GROUP_HEADERS: Record<core.SpendGrouping, Message> = {
+  month: msg('reportExport.column.month'),
+  costCentre: msg('reportExport.column.costCentre'),
+  department: msg('reportExport.column.department'),
+  supplier: msg('reportExport.column.supplier'),
 };
 
 const whichRequest: Columns<core.ReportedRequest> = [
-  text('Number', (row) => row.number, 16),
-  text('Title', (row) => row.title, 40),
-  text('Requester', (row) => row.requester.name),
-  text('Department', (row) => row.department),
-  text('Cost centre', (row) => row.costCentre, 14),
-  text('Supplier', (row) => row.supplier?.name),
-  text('Stage', (row) => row.stage, 16),
-  text('Status', (row) => row.status, 12),
-  number('Total', (row) => row.total.amount),
-  text('Currency', (row) => row.total.currency, 10),
+  text(msg('reportExport.column.number'), (row) => row.number, 16),
+  text(msg('reportExport.column.title'), (row) => row.title, 40),
+  text(msg('reportExport.column.requester'), (row) => row.requester.name),
+  text(msg('reportExport.column.department'), (row) => row.department),
+  text(msg('reportExport.column.costCentre'), (row) => row.costCentre, 14),
+  text(msg('reportExport.column.supplier'), (row) => row.supplier?.name),
+  text(msg('reportExport.column.stage'), (row) => row.stage, 16),
+  text(msg('reportExport.column.status'), (row) => row.status, 12),
+  number(msg('reportExport.column.total'), (row) => row.total.amount),
+  text(msg('reportExport.column.currency'), (row) => row.total.currency, 10),
 ];
 
 export const requests = (currency: string): Columns<core.ReportedRequest> => [
   ...whichRequest,
-  date('Submitted', (row) => row.submittedOn),
-  date('Needed by', (row) => row.neededBy),
-  date('Approved', (row) => row.approvedOn),
-  date('Delivery due', (row) => row.dueOn),
-  date('Delivered', (row) => row.deliveredOn),
-  number('Days late', (row) => row.dueOn && row.daysLate),
-  number(`Estimate (${currency})`, (row) => row.estimate),
-  number(`Approved (${currency})`, (row) => row.approved),
-  number(`Saving (${currency})`, (row) => row.saving),
-  number(`Spent (${currency})`, (row) => row.spent),
-  number(`Committed (${currency})`, (row) => row.committed),
-  date('First missed date', (row) => row.missedDates[0]?.dueOn),
+  date(msg('reportExport.column.submitted'), (row) => row.submittedOn),
+  date(msg('reportExport.column.neededBy'), (row) => row.neededBy),
+  date(msg('reportExport.column.approved'), (row) => row.approvedOn),
+  date(msg('reportExport.column.deliveryDue'), (row) => row.dueOn),
+  date(msg('reportExport.column.delivered'), (row) => row.deliveredOn),
+  number(msg('reportExport.column.daysLate'), (row) => row.dueOn && row.daysLate),
+  number(msg('reportExport.inCurrency.estimate', { currency }), (row) => row.estimate),
+  number(msg('reportExport.inCurrency.approved', { currency }), (row) => row.approved),
+  number(msg('reportExport.inCurrency.saving', { currency }), (row) => row.saving),
+  number(msg('reportExport.inCurrency.spent', { currency }), (row) => row.spent),
+  number(msg('reportExport.inCurrency.committed', { currency }), (row) => row.committed),
+  date(msg('reportExport.column.firstMissedDate'), (row) => row.missedDates[0]?.dueOn),
 ];
 
 export const waiting: Columns<core.WaitingRequest> = [
   ...whichRequest,
   text(
-    'Who has it',
+    msg('reportExport.column.whoHasIt'),
     ({ waitingFor }) => waitingFor.stuck ?? waitingFor.people.map((actor) => t(core.actorLabel(actor))).join(', '),
     40,
   ),
-  number('Days waiting', (row) => row.daysWaiting),
+  number(msg('reportExport.column.daysWaiting'), (row) => row.daysWaiting),
 ];
 
 export const balances = (currency: string): Columns<core.OpenBalance> => [
   ...whichRequest,
-  number('Balance', (row) => row.balance.amount),
-  number(`Balance (${currency})`, (row) => row.converted),
+  number(msg('reportExport.column.balance'), (row) => row.balance.amount),
+  number(msg('reportExport.inCurrency.balance', { currency }), (row) => row.converted),
 ];
 
 export const budgets = (currency: string): Columns<ItemOf<core.BudgetReport>> => [
-  text('Code', (row) => row.code, 14),
-  text('Cost centre', (row) => row.name),
-  number(`Budget (${currency})`, (row) => row.amount),
-  number(`Spent (${currency})`, (row) => row.spent),
-  number(`Committed (${currency})`, (row) => row.committed),
-  number(`Left (${currency})`, (row) => row.left),
-  number(`Pending (${currency})`, (row) => row.pending),
-  text('With no exchange rate', ({ unrated }) =>
-    unrated
-      .map((use) => `${use.currency}: ${use.spent} spent, ${use.committed} committed, ${use.pending} pending`)
-      .join('; '),
+  text(msg('reportExport.column.code'), (row) => row.code, 14),
+  text(msg('reportExport.column.costCentre'), (row) => row.name),
+  number(msg('reportExport.inCurrency.budget', { currency }), (row) => row.amount),
+  number(msg('reportExport.inCurrency.spent', { currency }), (row) => row.spent),
+  number(msg('reportExport.inCurrency.committed', { currency }), (row) => row.committed),
+  number(msg('reportExport.inCurrency.left', { currency }), (row) => row.left),
+  number(msg('reportExport.inCurrency.pending', { currency }), (row) => row.pending),
+  text(msg('reportExport.column.withNoExchangeRate'), ({ unrated }) =>
+    unrated.map((use) => t('reportExport.unratedUse', use)).join('; '),
   ),
-  number(`Unused when deactivated (${currency})`, (row) => row.withdrawn),
+  number(msg('reportExport.inCurrency.unusedWhenDeactivated', { currency }), (row) => row.withdrawn),
 ];
 
 /** A last row for each amount that the sums leave out, with nothing in the columns that get added up. */
 export const withUnrated = <Item>({ items, unrated }: { items: Item[]; unrated: core.Amount[] }) => [
   ...items,
-  ...unrated.map(({ amount, currency }) => ({ name: `Not counted, no exchange rate: ${amount} ${currency}` })),
+  ...unrated.map(({ amount, currency }) => ({ name: t('reportExport.notCounted', { amount, currency }) })),
 ];
 
 export const spend = (currency: string, by: core.SpendGrouping): Columns<Partial<ItemOf<core.SpendReport>>> => [
   text(GROUP_HEADERS[by], (row) => row.name, 32),
-  number('Requests', (row) => row.requests),
-  number(`Spent (${currency})`, (row) => row.spent),
-  number(`Committed (${currency})`, (row) => row.committed),
-  number(`Total (${currency})`, (row) => row.total),
+  number(msg('reportExport.column.requests'), (row) => row.requests),
+  number(msg('reportExport.inCurrency.spent', { currency }), (row) => row.spent),
+  number(msg('reportExport.inCurrency.committed', { currency }), (row) => row.committed),
+  number(msg('reportExport.inCurrency.total', { currency }), (row) => row.total),
 ];
 
 export const savings = (currency: string, by: core.SpendGrouping): Columns<Partial<ItemOf<core.SavingsReport>>> => [
   text(GROUP_HEADERS[by], (row) => row.name, 32),
-  number('Requests', (row) => row.requests),
-  number(`Estimate (${currency})`, (row) => row.estimate),
-  number(`Approved (${currency})`, (row) => row.approved),
-  number(`Saving (${currency})`, (row) => row.saving),
+  number(msg('reportExport.column.requests'), (row) => row.requests),
+  number(msg('reportExport.inCurrency.estimate', { currency }), (row) => row.estimate),
+  number(msg('reportExport.inCurrency.approved', { currency }), (row) => row.approved),
+  number(msg('reportExport.inCurrency.saving', { currency }), (row) => row.saving),
 ];
 
 export const stageTimes: Columns<ItemOf<core.StageTimesReport>> = [
-  text('Stage', (row) => row.stage),
-  number('Times passed', (row) => row.count),
-  number('Median days', (row) => row.days),
+  text(msg('reportExport.column.stage'), (row) => row.stage),
+  number(msg('reportExport.column.timesPassed'), (row) => row.count),
+  number(msg('reportExport.column.medianDays'), (row) => row.days),
 ];
 
 export const openInvoices: Columns<core.OpenInvoice> = [
-  text('Supplier', (row) => row.supplier.name),
-  text('Invoice', (row) => row.number),
-  date('Due', (row) => row.dueDate),
-  number('Amount', (row) => row.amount.amount),
-  number('Outstanding', (row) => row.outstanding.amount),
-  text('Currency', (row) => row.amount.currency, 10),
-  text('Held', (row) => (row.held ? 'Yes' : 'No'), 8),
-  text('Request', (row) => row.request.number, 16),
-  text('Title', (row) => row.request.title, 40),
-  date('Invoice date', (row) => row.issuedOn),
+  text(msg('reportExport.column.supplier'), (row) => row.supplier.name),
+  text(msg('reportExport.column.invoice'), (row) => row.number),
+  date(msg('reportExport.column.due'), (row) => row.dueDate),
+  number(msg('reportExport.column.amount'), (row) => row.amount.amount),
+  number(msg('reportExport.column.outstanding'), (row) => row.outstanding.amount),
+  text(msg('reportExport.column.currency'), (row) => row.amount.currency, 10),
+  text(msg('reportExport.column.held'), (row) => t(row.held ? 'sheetCell.yes' : 'sheetCell.no'), 8),
+  text(msg('reportExport.column.request'), (row) => row.request.number, 16),
+  text(msg('reportExport.column.title'), (row) => row.request.title, 40),
+  date(msg('reportExport.column.invoiceDate'), (row) => row.issuedOn),
 ];
 
 const whichPurchase = (currency: string): Columns<BookedInvoice | BookedPayment> => [
-  text('Currency', (row) => row.currency, 10),
-  number(`Rate at approval (per ${currency})`, (row) => row.rate),
-  text('Supplier', (row) => row.supplier),
-  text('Tax number', (row) => row.taxNumber),
-  text('Cost centre', (row) => row.costCentre, 14),
-  text('Department', (row) => row.department),
-  text('Request', (row) => row.request, 16),
-  text('Title', (row) => row.title, 40),
+  text(msg('reportExport.column.currency'), (row) => row.currency, 10),
+  number(msg('reportExport.inCurrency.rateAtApproval', { currency }), (row) => row.rate),
+  text(msg('reportExport.column.supplier'), (row) => row.supplier),
+  text(msg('reportExport.column.taxNumber'), (row) => row.taxNumber),
+  text(msg('reportExport.column.costCentre'), (row) => row.costCentre, 14),
+  text(msg('reportExport.column.department'), (row) => row.department),
+  text(msg('reportExport.column.request'), (row) => row.request, 16),
+  text(msg('reportExport.column.title'), (row) => row.title, 40),
 ];
 
 export const invoices = (currency: string): Columns<BookedInvoice> => [
-  text('Invoice', (row) => row.number),
-  date('Recorded', (row) => row.recordedOn),
-  date('Due', (row) => row.dueDate),
-  number('Net', (row) => row.net),
-  number('Recoverable tax', (row) => row.tax),
-  number('Amount', (row) => row.amount),
+  text(msg('reportExport.column.invoice'), (row) => row.number),
+  date(msg('reportExport.column.recorded'), (row) => row.recordedOn),
+  date(msg('reportExport.column.due'), (row) => row.dueDate),
+  number(msg('reportExport.column.net'), (row) => row.net),
+  number(msg('reportExport.column.recoverableTax'), (row) => row.tax),
+  number(msg('reportExport.column.amount'), (row) => row.amount),
   ...whichPurchase(currency),
-  date('Invoice date', (row) => row.issuedOn),
+  date(msg('reportExport.column.invoiceDate'), (row) => row.issuedOn),
 ];
 
 export const payments = (currency: string): Columns<BookedPayment> => [
-  date('Paid', (row) => row.paidOn),
-  text('Reference', (row) => row.reference),
-  number('Amount', (row) => row.amount),
+  date(msg('reportExport.column.paid'), (row) => row.paidOn),
+  text(msg('reportExport.column.reference'), (row) => row.reference),
+  number(msg('reportExport.column.amount'), (row) => row.amount),
   ...whichPurchase(currency),
 ];

@@ -9,7 +9,7 @@ import { isLoopback } from '../../platform/loopback';
 import type { Services } from '../../purchases/services';
 import { countWelcomes } from '../people/welcome-mail';
 
-const MOST_SUGGESTIONS = 500;
+const MAX_SUGGESTIONS = 500;
 
 function count(db: Database, table: 'users' | 'suppliers' | 'costCentres') {
   return db.query
@@ -23,7 +23,7 @@ async function wordsInUse(db: Database, table: 'users' | 'suppliers', column: 'd
     .selectFrom(table)
     .select(sql.ref<string>(column).as('word'))
     .distinct()
-    .limit(MOST_SUGGESTIONS)
+    .limit(MAX_SUGGESTIONS)
     .execute();
   const spellings = new Map(rows.filter(({ word }) => word).map(({ word }) => [caseless(word), word]));
   return [...spellings.values()].sort((one, other) => one.localeCompare(other));

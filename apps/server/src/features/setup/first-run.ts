@@ -4,6 +4,7 @@ import { findUser } from '../../company/people';
 import { companyName, currentSnapshot } from '../../company/snapshot';
 import { found, Refused } from '../../platform/http/refused';
 import type { Http } from '../../platform/http/server';
+import { msg, t } from '../../platform/messages';
 import { digest, newSecret } from '../../platform/secrets';
 import type { Services } from '../../purchases/services';
 import { markWelcomed } from '../people/welcome-mail';
@@ -11,12 +12,12 @@ import { sessionCookie } from '../sign-in/cookie';
 import { openSession } from '../sign-in/sessions';
 import { createCompany } from './create-company';
 
-const DEAD_LINK = refuse('not_allowed', {
-  message: 'This link is incomplete or more than an hour old. Restart the server, and open the link that it prints',
+const EXPIRED_LINK = refuse('not_allowed', {
+  message: msg('companySetup.linkExpired'),
 });
-const ALREADY_SET_UP = refuse('not_allowed', { message: 'This installation is already set up' });
+const ALREADY_SET_UP = refuse('not_allowed', { message: msg('companySetup.alreadyDone') });
 
-/** Nothing once there is a company. The secret stands after the `#`, so that no proxy logs it. */
+/** Returns undefined once there is a company. The secret comes after the `#`, so that no proxy logs it. */
 export async function issueSetupLink({ db, now, publicUrl }: Services): Promise<string | undefined> {
   if (await companyName(db)) return undefined;
   const secret = newSecret();
@@ -38,15 +39,20 @@ function setUp(services: Services, { secret, ...input }: FirstRunInput) {
       .select('expiresAt')
       .where('digest', '=', digest(secret))
       .executeTakeFirst();
-    // One that was made while the clock ran ahead must not last for longer.
-    if (!link || link.expiresAt <= now() || link.expiresAt > now() + 2 * HOUR) throw new Refused(DEAD_LINK);
+    // The upper bound rejects a link that was made while the server's clock ran ahead.
+    if (!link || link.expiresAt <= now() || link.expiresAt > now() + 2 * HOUR) throw new Refused(EXPIRED_LINK);
     const administrator = await createCompany(services, input);
     if (!administrator) throw new Refused(ALREADY_SET_UP);
 
     const userId = administrator.id;
     await db.query.deleteFrom('setupLinks').execute();
     await markWelcomed(services, [userId]);
-    const { token } = await openSession(services, { userId, deviceName: 'Web console', platform: 'web', inBrowser: 1 });
+    const { token } = await openSession(services, {
+      userId,
+      deviceName: t('companySetup.deviceName'),
+      platform: 'web',
+      inBrowser: 1,
+    });
     return { userId, token };
   });
 }

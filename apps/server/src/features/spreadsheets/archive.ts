@@ -4,10 +4,11 @@ import { checkUnpackedSize, type ImportKind } from '@countersign/core';
 import { SaxesParser } from 'saxes';
 import { fromBufferPromise, type Entry } from 'yauzl';
 import { enforce } from '../../platform/http/refused';
+import { msg } from '../../platform/messages';
 import { unreadable } from './unreadable';
 
-const MOST_ENTRIES = 1000;
-const MOST_DEPTH = 50;
+const MAX_ENTRIES = 1000;
+const MAX_DEPTH = 50;
 
 /** An XML element that has just ended. Names have no namespace prefix. */
 export interface Element {
@@ -33,11 +34,11 @@ async function* elementsOf(chunks: AsyncIterable<string>): AsyncGenerator<Elemen
   }
 
   parser.on('doctype', () => {
-    throw unreadable('invalid', 'A workbook may not declare XML entities');
+    throw unreadable('invalid', msg('importFile.xmlEntities'));
   });
   parser.on('opentag', ({ name, attributes }) => {
     const element = { name: name.slice(name.indexOf(':') + 1), parent: open.at(-1)?.name, attributes, text: '' };
-    if (open.push(element) > MOST_DEPTH) parser.fail('nested too deeply');
+    if (open.push(element) > MAX_DEPTH) parser.fail('nested too deeply');
   });
   parser.on('text', addText);
   parser.on('cdata', addText);
@@ -52,16 +53,17 @@ async function* elementsOf(chunks: AsyncIterable<string>): AsyncGenerator<Elemen
 
 export async function openArchive(bytes: Buffer, kind: ImportKind): Promise<Archive> {
   const zip = await fromBufferPromise(bytes, { validateEntrySizes: true });
-  if (zip.entryCount > MOST_ENTRIES) throw unreadable('file_too_large', 'A workbook can have at most 1,000 parts');
+  if (zip.entryCount > MAX_ENTRIES)
+    throw unreadable('file_too_large', msg('importFile.tooManyParts', { max: MAX_ENTRIES }));
 
   const entries = new Map<string, Entry>();
   let unpacked = 0;
   for await (const entry of zip.eachEntry()) {
     unpacked += entry.uncompressedSize;
     enforce(checkUnpackedSize(kind, unpacked));
-    // This proves the stated size: unpacking stops at the first byte too many.
+    // A ZIP can lie about its sizes. Unpacking fails at the first byte beyond the stated size.
     await finished((await zip.openReadStreamPromise(entry)).resume()).catch(() => {
-      throw unreadable('invalid', 'This workbook is damaged, or larger than it says');
+      throw unreadable('invalid', msg('importFile.damaged'));
     });
     entries.set(`/${entry.fileName.toLowerCase()}`, entry);
   }

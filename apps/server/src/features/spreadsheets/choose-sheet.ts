@@ -1,36 +1,39 @@
 import {
   HEADER_SEARCH_ROWS,
+  maxRowsToRead,
   readSheet,
-  rowsWorthReading,
+  sheetWords,
+  translateReading,
   type OfferedChoice,
   type ReadingOptions,
   type SheetReading,
 } from '@countersign/core';
+import { msg, t } from '../../platform/messages';
 import { openFile, type OpenSheet } from './open-file';
 
-const quoted = (sheets: OpenSheet[]) => sheets.map(({ name }) => `“${name}”`).join(', ');
+const quoted = (sheets: OpenSheet[]) => sheets.map(({ name }) => msg('sheetProblem.quoted', { text: name }));
 
-/** Many a workbook still has the blank sheets that it was created with. */
+/** Workbooks often still have the blank sheets that they were created with. */
 async function notEmpty(sheets: OpenSheet[]): Promise<OpenSheet[]> {
   const filled = [];
   for (const sheet of sheets) if ((await sheet.read(1)).rows.length > 0) filled.push(sheet);
   return filled;
 }
 
-/** Reads the sheet that was chosen, or else the first. If that has no list, it is the only one that has. */
+/** Reads the chosen sheet, or else the first. If the first has no list and exactly one other has, it reads that one. */
 export async function readChosenSheet(bytes: Buffer, options: ReadingOptions): Promise<SheetReading> {
   const all = await openFile(bytes, options);
   const sheets = all.length > 1 ? await notEmpty(all) : all;
   const [first = all[0], ...later] = sheets;
-  const read = async (sheet: OpenSheet, most = rowsWorthReading(options.kind)) =>
-    readSheet(await sheet.read(most), options);
-  const offer = (value: string | null): OfferedChoice => ({
+  const read = async (sheet: OpenSheet, maxRows = maxRowsToRead(options.kind)) =>
+    translateReading(readSheet(await sheet.read(maxRows), options, sheetWords(t)), t);
+  const sheetChoice = (value: string | null): OfferedChoice => ({
     name: 'sheet',
     options: sheets.map(({ name }) => ({ value: name, label: name })),
     value,
   });
 
-  function asking(message: string): SheetReading {
+  function askForSheet(message: string): SheetReading {
     const problem = { row: 1, message, choice: 'sheet' } as const;
     return {
       headers: [],
@@ -40,21 +43,22 @@ export async function readChosenSheet(bytes: Buffer, options: ReadingOptions): P
       hasList: false,
       notes: [],
       problem,
-      choices: [offer(null)],
+      choices: [sheetChoice(null)],
     };
   }
 
-  function naming({ name }: OpenSheet, reading: SheetReading): SheetReading {
+  function withSheetNote({ name }: OpenSheet, reading: SheetReading): SheetReading {
     if (later.length === 0) return reading;
-    const note = { code: 'sheet', row: null, message: `Of ${sheets.length} sheets, only “${name}” is read` } as const;
-    return { ...reading, notes: [note, ...reading.notes], choices: [offer(name), ...reading.choices] };
+    const message = t('importFile.onlyOneSheet', { count: sheets.length, name });
+    const note = { code: 'sheet', row: null, message } as const;
+    return { ...reading, notes: [note, ...reading.notes], choices: [sheetChoice(name), ...reading.choices] };
   }
 
   if (options.sheet !== undefined && first.name !== '') {
     const chosen = sheets.find(({ name }) => name.toLowerCase() === options.sheet?.toLowerCase());
     return chosen
-      ? naming(chosen, await read(chosen))
-      : asking(`The file has no sheet “${options.sheet}”. Choose one of ${quoted(sheets)}`);
+      ? withSheetNote(chosen, await read(chosen))
+      : askForSheet(t('importFile.unknownSheet', { name: options.sheet, sheets: quoted(sheets) }));
   }
 
   const reading = await read(first);
@@ -62,6 +66,6 @@ export async function readChosenSheet(bytes: Buffer, options: ReadingOptions): P
   for (const sheet of reading.hasList ? [] : later) {
     if ((await read(sheet, 2 * HEADER_SEARCH_ROWS)).hasList) withList.push(sheet);
   }
-  if (withList.length > 1) return asking(`Several sheets could be meant. Choose one of ${quoted(withList)}`);
-  return withList[0] ? naming(withList[0], await read(withList[0])) : naming(first, reading);
+  if (withList.length > 1) return askForSheet(t('importFile.severalSheets', { sheets: quoted(withList) }));
+  return withList[0] ? withSheetNote(withList[0], await read(withList[0])) : withSheetNote(first, reading);
 }

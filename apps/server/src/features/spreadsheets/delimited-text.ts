@@ -7,7 +7,7 @@ import Papa from 'papaparse';
 import type { SheetInfo } from './sheet-source';
 import { noSpreadsheet } from './unreadable';
 
-// A row is built whole before it can be counted. Past a spreadsheet's last column, separators count as its text.
+// The parser builds a whole row before we can count its cells, so it must stop splitting after Excel's last column.
 const WIDEST_ROW = { ignore_last_delimiters: 16_385, max_record_size: 1024 * 1024 };
 
 const CHUNK_BYTES = 64 * 1024;
@@ -38,10 +38,10 @@ function* chunksOf(text: string): Generator<Buffer> {
   for (let start = 0; start < bytes.length; start += CHUNK_BYTES) yield bytes.subarray(start, start + CHUNK_BYTES);
 }
 
-export async function* textRows(bytes: Buffer, facts: SheetInfo, codePage = 'windows-1252'): AsyncGenerator<SheetRow> {
-  facts.encoding = isUtf8(bytes) || getBOMEncoding(bytes) ? undefined : codePage;
+export async function* textRows(bytes: Buffer, sheet: SheetInfo, codePage = 'windows-1252'): AsyncGenerator<SheetRow> {
+  sheet.encoding = isUtf8(bytes) || getBOMEncoding(bytes) ? undefined : codePage;
   // A byte-order mark, which UTF-16 files have, overrules the encoding given here.
-  const text = decode(bytes, facts.encoding ?? 'utf-8');
+  const text = decode(bytes, sheet.encoding ?? 'utf-8');
   const beginning = text.slice(0, CHUNK_BYTES);
   if (isBinary(beginning) || MARKUP_OR_JSON.test(beginning)) throw noSpreadsheet();
   const declared = /^"?sep=(.)/i.exec(text)?.[1];

@@ -1,11 +1,13 @@
 import {
-  AUDIT_NULL_MEANINGS,
+  auditActorName,
+  auditNullMeaning,
   AuditQuery,
   CostCentreQuery,
   DelegationQuery,
   isNumeric,
   RateQuery,
   recordFields,
+  sheetWords,
   SupplierQuery,
   UserQuery,
   valuesOf,
@@ -19,10 +21,11 @@ import {
   type PageQuery,
   type RejectedRow,
 } from '@countersign/core';
+import { verbatim } from '@countersign/messages';
 import type { z } from 'zod';
 import type { Caller } from '../../company/caller';
 import type { Database } from '../../platform/database/database';
-import { t } from '../../platform/messages';
+import { msg, t } from '../../platform/messages';
 import { listAudit } from '../audit-log/list';
 import { listCostCentres } from '../cost-centres/list';
 import { listRates } from '../exchange-rates/list';
@@ -59,10 +62,11 @@ const LISTS: Record<ListKind, Rows> = {
 };
 
 function columnsOf(kind: ImportKind): Column<object>[] {
+  const words = sheetWords(t);
   return recordFields(kind).map((field) => ({
-    header: field.label,
+    header: msg(`sheetColumn.${field.name}`),
     type: isNumeric(field) ? 'number' : 'text',
-    value: (record) => writeCell(field, valuesOf(record)[field.name]),
+    value: (record) => writeCell(field, valuesOf(record)[field.name], words),
   }));
 }
 
@@ -80,7 +84,7 @@ async function* fieldChanges(entries: AsyncIterable<AuditEntry>): AsyncGenerator
 
 function asLogged(field: string, values: AuditEntry['before']): string | undefined {
   const value = values?.[field];
-  if (value === null) return AUDIT_NULL_MEANINGS[field];
+  if (value === null) return auditNullMeaning(field, t);
   return value === undefined || typeof value === 'string' ? value : JSON.stringify(value);
 }
 
@@ -89,13 +93,13 @@ export function auditTable(db: Database, caller: Caller, filters: unknown): Tabl
     name: `audit-log-${caller.company.today}`,
     rows: fieldChanges(auditEntries(db, caller, filters)),
     columns: [
-      { header: 'When (UTC)', value: ({ at }) => at },
-      { header: 'Who', value: ({ actor }) => actor?.name ?? 'The server' },
-      { header: 'Kind', value: ({ subject }) => subject },
-      { header: 'Record', value: ({ subjectName }) => subjectName },
-      { header: 'Field', value: ({ field }) => field },
-      { header: 'Old value', value: ({ before, field }) => asLogged(field, before) },
-      { header: 'New value', value: ({ after, field }) => asLogged(field, after) },
+      { header: msg('listExport.audit.when'), value: ({ at }) => at },
+      { header: msg('listExport.audit.who'), value: (entry) => auditActorName(entry, t) },
+      { header: msg('listExport.audit.kind'), value: ({ subject }) => subject },
+      { header: msg('listExport.audit.record'), value: ({ subjectName }) => subjectName },
+      { header: msg('listExport.audit.field'), value: ({ field }) => field },
+      { header: msg('listExport.audit.oldValue'), value: ({ before, field }) => asLogged(field, before) },
+      { header: msg('listExport.audit.newValue'), value: ({ after, field }) => asLogged(field, after) },
     ],
   };
 }
@@ -105,12 +109,18 @@ export function deputyTable(caller: Caller, filters: unknown): Table<DelegationV
     name: `deputies-${caller.company.today}`,
     rows: listDelegations(caller, DelegationQuery.parse(filters).userId),
     columns: [
-      { header: 'Away', value: ({ from }) => from.name },
-      { header: 'Deputy', value: ({ to }) => to.name },
-      { header: 'First day', type: 'date', value: ({ startsOn }) => startsOn },
-      { header: 'Last day', type: 'date', value: ({ endsOn }) => endsOn },
-      { header: 'Stands in as', value: ({ roles }) => roles.map((role) => t(`role.${role}`)).join(', ') },
-      { header: 'Lent authority', value: ({ lendsAuthority }) => (lendsAuthority ? 'Yes' : 'No') },
+      { header: msg('listExport.deputies.away'), value: ({ from }) => from.name },
+      { header: msg('listExport.deputies.deputy'), value: ({ to }) => to.name },
+      { header: msg('listExport.deputies.firstDay'), type: 'date', value: ({ startsOn }) => startsOn },
+      { header: msg('listExport.deputies.lastDay'), type: 'date', value: ({ endsOn }) => endsOn },
+      {
+        header: msg('listExport.deputies.roles'),
+        value: ({ roles }) => roles.map((role) => t(`role.${role}`)).join(', '),
+      },
+      {
+        header: msg('listExport.deputies.lentAuthority'),
+        value: ({ lendsAuthority }) => t(lendsAuthority ? 'sheetCell.yes' : 'sheetCell.no'),
+      },
     ],
   };
 }
@@ -120,22 +130,22 @@ export function templateTable(kind: ImportKind): Table<object> {
   return { name: `${kind}-template`, columns: columnsOf(kind), rows: [] };
 }
 
-/** The rows as they were, so that they can be corrected and imported in their turn. */
+/** The rows as they were, so that they can be corrected and imported again. */
 export function problemTable(kind: ImportKind, { headers, rejected }: ImportPreview): Table<RejectedRow> {
-  const width = rejected.reduce((most, { cells }) => Math.max(most, cells.length), headers.length);
+  const width = rejected.reduce((maxRows, { cells }) => Math.max(maxRows, cells.length), headers.length);
   return {
     name: `${kind}-problems`,
     rows: rejected,
     columns: [
-      { header: 'Row', type: 'number', width: 6, value: ({ row }) => row },
+      { header: msg('listExport.problems.row'), type: 'number', width: 6, value: ({ row }) => row },
       {
-        header: 'Problem',
+        header: msg('listExport.problems.problem'),
         width: 60,
         value: ({ problems }) =>
           problems.map(({ column, message }) => (column ? `${column}: ${message}` : message)).join('. '),
       },
       ...Array.from({ length: width }, (_, position): Column<RejectedRow> => ({
-        header: headers[position] ?? '',
+        header: verbatim(headers[position] ?? ''),
         value: ({ cells }) => cells[position],
       })),
     ],

@@ -12,7 +12,7 @@ import { currentSnapshot } from '../../company/snapshot';
 import { accepted } from '../../platform/http/refused';
 import { unpack, unpackInTurns } from '../../platform/packing';
 import type { Services } from '../../purchases/services';
-import { enterRows, type PackedSheet, type RowResults } from './import-rows';
+import { checkRows, type PackedSheet, type RowResults } from './import-rows';
 import { readSpreadsheet, saveSpreadsheet } from './jobs';
 
 const LARGE_FILE_BYTES = 256 * 1024;
@@ -41,7 +41,7 @@ function resultOf(sheet: PackedSheet, { rows, outcomes, rejected, notes }: RowRe
   };
 }
 
-async function onlyRead(sheet: PackedSheet): Promise<RowResults> {
+async function unsavedResults(sheet: PackedSheet): Promise<RowResults> {
   const rows = await unpack(sheet.rows);
   return {
     rows: rows.flatMap((row) => ('values' in row ? [row.values] : [])),
@@ -65,13 +65,13 @@ export async function importFile(services: Services, actor: Person | null, job: 
   };
   const size = { large: bytes.length > LARGE_FILE_BYTES };
   const sheet = accepted(await services.workers.run(readSpreadsheet, reading, size));
-  if (kind === 'lines' || sheet.problem) return resultOf(sheet, await onlyRead(sheet));
+  if (kind === 'lines' || sheet.problem) return resultOf(sheet, await unsavedResults(sheet));
 
   let batchesDone = 0;
   const onBatch = onProgress && (() => onProgress(Math.min(++batchesDone / sheet.rows.batches.length, 1)));
 
   if (dryRun) {
-    const { editor, results, batches } = enterRows(
+    const { editor, results, batches } = checkRows(
       { services, actor, company: await currentSnapshot(services) },
       { kind, sheet, stepDown },
     );

@@ -6,17 +6,17 @@ import {
   recordFields,
   taxKeyOf,
   valuesOf,
-  type Fault,
   type GoodRow,
   type ImportNote,
   type ListKind,
+  type ReadProblem,
   type Refusal,
   type RejectedRow,
   type RowOutcome,
   type RowValues,
   type SheetReading,
 } from '@countersign/core';
-import { t } from '../../platform/messages';
+import { msg, t } from '../../platform/messages';
 import { unpackInTurns, type Packed } from '../../platform/packing';
 import type { EditContext } from '../administration/administer';
 import type { Edit, OpenListEditor } from '../administration/list-editor';
@@ -36,20 +36,20 @@ export interface SheetImport {
   stepDown?: boolean;
 }
 
-/** Rows have passed their kind's schema by now, which is why its register can take them as its input. */
-const REGISTERS: Record<ListKind, (sheet: PackedSheet) => OpenListEditor<object, object>> = {
+/** Rows have passed their kind's schema by now, so its editor can take them as input. */
+const EDITORS: Record<ListKind, (sheet: PackedSheet) => OpenListEditor<object, object>> = {
   users: () => userEditor,
   suppliers: () => supplierEditor,
   'cost-centres': ({ budgetYear }) => costCentreEditorFor(budgetYear),
   'exchange-rates': () => rateEditor,
 };
 
-/** The field by which a row was matched to its record, and what to call it. */
-const MATCHED_BY: Record<ListKind, (values: RowValues) => [field: string, words: string]> = {
-  users: () => ['email', 'e-mail address'],
-  suppliers: ({ taxNumber = '' }) => (taxKeyOf(String(taxNumber)) ? ['taxNumber', 'supplier'] : ['name', 'supplier']),
-  'cost-centres': () => ['code', 'code'],
-  'exchange-rates': () => ['currency', 'currency'],
+/** The field by which a row was matched to its record. */
+const MATCHED_BY: Record<ListKind, (values: RowValues) => string> = {
+  users: () => 'email',
+  suppliers: ({ taxNumber = '' }) => (taxKeyOf(String(taxNumber)) ? 'taxNumber' : 'name'),
+  'cost-centres': () => 'code',
+  'exchange-rates': () => 'currency',
 };
 
 /** What became of a sheet's rows. */
@@ -62,8 +62,6 @@ export interface RowResults {
 
 const pick = (values: RowValues, names: string[]) => Object.fromEntries(names.map((name) => [name, values[name]]));
 
-const TAKES_OWN_ROLE = 'takes away your own Administrator role';
-
 function stepsDown({ actor }: EditContext, { id, roles, active }: RowValues): boolean {
   const isImporter = id !== undefined && id === actor?.id;
   return isImporter && Array.isArray(roles) && !(active && roles.includes('admin'));
@@ -74,22 +72,19 @@ function replacesNewerRate({ company }: EditContext, { currency, date }: RowValu
   return stored !== undefined && String(date) < dayIn(company.timeZone, stored);
 }
 
-/** Judges a sheet's rows against the records and against each other. It only reads. */
-export function enterRows(context: EditContext, { kind, sheet, stepDown }: SheetImport) {
-  const editor = REGISTERS[kind](sheet)(context);
+/** Checks a sheet's rows against the stored records and each other, and yields the edits. It saves nothing. */
+export function checkRows(context: EditContext, { kind, sheet, stepDown }: SheetImport) {
+  const editor = EDITORS[kind](sheet)(context);
   const fields = recordFields(kind);
   const results: RowResults = { rows: [], outcomes: [], rejected: [], notes: [] };
   const outdated: string[] = [];
   const rowOf = new Map<object, number>();
   const edits: Edit<object>[] = [];
 
-  function enter({ row, values }: GoodRow): (Refusal & Pick<Fault, 'choice'>) | undefined {
+  function checkRow({ row, values }: GoodRow): (Refusal & Pick<ReadProblem, 'choice'>) | undefined {
     const record = editor.find(values);
     const earlier = record && rowOf.get(record);
-    if (earlier) {
-      const [field, words] = MATCHED_BY[kind](values);
-      return invalid(field, `Same ${words} as row ${earlier}`);
-    }
+    if (earlier) return invalid(MATCHED_BY[kind](values), msg(`importRow.repeated.${kind}`, { row: earlier }));
 
     const changed = record ? changedFields(fields, valuesOf(record), values) : [];
     if (record && changed.length === 0) {
@@ -102,13 +97,13 @@ export function enterRows(context: EditContext, { kind, sheet, stepDown }: Sheet
       if (losesRole && !stepDown) {
         const field = input.active ? 'roles' : 'active';
         return {
-          ...invalid(field, `This row ${TAKES_OWN_ROLE}. Correct it, or confirm that you step down`),
+          ...invalid(field, msg('importRow.confirmStepDown')),
           choice: 'stepDown',
         };
       }
       const edit = editor.propose(record, input);
       if (!edit.ok) return edit;
-      if (losesRole) results.notes.push({ code: 'step_down', row, message: `Row ${row} ${TAKES_OWN_ROLE}` });
+      if (losesRole) results.notes.push({ code: 'step_down', row, message: t('importRow.stepDown', { row }) });
       if (replacesNewerRate(context, values)) outdated.push(String(values.currency));
       edits.push(edit);
       rowOf.set(edit.after, row);
@@ -120,7 +115,7 @@ export function enterRows(context: EditContext, { kind, sheet, stepDown }: Sheet
     return undefined;
   }
 
-  function reject({ row, cells }: GoodRow, { message, path, choice }: Refusal & Pick<Fault, 'choice'>): void {
+  function reject({ row, cells }: GoodRow, { message, path, choice }: Refusal & Pick<ReadProblem, 'choice'>): void {
     results.rejected.push({ row, cells, problems: [problemAt(sheet, { row, message: t(message), choice }, path)] });
   }
 
@@ -131,19 +126,19 @@ export function enterRows(context: EditContext, { kind, sheet, stepDown }: Sheet
       results.rejected.push(...rows.filter((row) => 'problems' in row));
       if (good.length > 0) await editor.load(good.map(({ values }) => values));
       for (const row of good) {
-        const refusal = enter(row);
-        // A later row may name the successor.
+        const refusal = checkRow(row);
+        // A later row may make someone else an administrator.
         if (refusal?.code === 'last_administrator') postponed.push(row);
         else if (refusal) reject(row, refusal);
       }
       yield edits.splice(0);
     }
     for (const row of postponed) {
-      const refusal = enter(row);
+      const refusal = checkRow(row);
       if (refusal) reject(row, refusal);
     }
     if (outdated.length > 0) {
-      const message = `The file’s rates are older than those that they replace: ${outdated.join(', ')}`;
+      const message = t('importRow.olderRates', { currencies: outdated });
       results.notes.push({ code: 'replaces_newer_rates', row: null, message });
     }
     yield edits;

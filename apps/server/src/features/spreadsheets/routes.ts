@@ -18,22 +18,23 @@ import type { FastifyRequest } from 'fastify';
 import { leastFileBytes, limitBytesAtOnce } from '../../platform/http/bytes-at-once';
 import { enforce, Refused } from '../../platform/http/refused';
 import type { Http } from '../../platform/http/server';
+import { msg, t } from '../../platform/messages';
 import { inTurns } from '../../platform/turns';
 import { forCall } from '../../platform/workers/for-call';
 import type { Services } from '../../purchases/services';
 import { auditTable, deputyTable, listTable, problemTable, templateTable } from './export-tables';
 import { importFile } from './import-file';
-import { longJson } from './long-json';
+import { jsonStream } from './json-stream';
 import { sendTable } from './send-table';
 
-// One byte past the limit is let through, which is how a file that is too large shows itself.
+// One byte more than the limit is read, to tell a file that is too large from one that just fits.
 const formFor = (kind: ImportKind) => ({
   throwFileSizeLimit: false,
   limits: { fileSize: maxImportBytes(kind) + 1, files: 1, fields: 10, fieldSize: 16_384 },
 });
 
 /** An import is held in memory until it is answered. */
-const MOST_BYTES_AT_ONCE = 2 * MAX_FILE_BYTES;
+const MAX_BYTES_AT_ONCE = 2 * MAX_FILE_BYTES;
 
 async function readInTurns(file: AsyncIterable<Buffer>): Promise<Buffer> {
   const chunks = [];
@@ -42,7 +43,7 @@ async function readInTurns(file: AsyncIterable<Buffer>): Promise<Buffer> {
 }
 
 async function readForm(request: FastifyRequest, kind: ImportKind) {
-  const malformed = new Refused(invalid('file', 'Send one file as the part “file” of a multipart form'));
+  const malformed = new Refused(invalid('file', msg('importFile.malformedForm')));
   const fields: Record<string, unknown> = {};
   let bytes: Buffer | undefined;
   try {
@@ -60,10 +61,7 @@ async function readForm(request: FastifyRequest, kind: ImportKind) {
 
 export function spreadsheetRoutes(app: Http, services: Services): void {
   app.register(multipart);
-  const withinLimit = limitBytesAtOnce(
-    MOST_BYTES_AT_ONCE,
-    'Your other imports are still being read. Try again in a moment',
-  );
+  const withinLimit = limitBytesAtOnce(MAX_BYTES_AT_ONCE, t('importFile.busy'));
 
   async function importUpload(request: FastifyRequest, kind: ImportKind, query: ImportQuery) {
     const { person } = request.caller;
@@ -80,7 +78,7 @@ export function spreadsheetRoutes(app: Http, services: Services): void {
     app.post(`/imports/${kind}`, { schema: { querystring } }, async (request, reply) => {
       const { preview, ...result } = await importUpload(request, kind, request.query);
       const answer = request.query.preview ? { ...result, preview } : result;
-      return reply.type('application/json; charset=utf-8').send(longJson(answer));
+      return reply.type('application/json; charset=utf-8').send(jsonStream(answer));
     });
 
     for (const format of SHEET_FORMATS) {

@@ -3,7 +3,7 @@ import type { Mail } from '../../platform/mail/mailer';
 import { pack, type Packed } from '../../platform/packing';
 import type { JobContext, WriteServices } from '../../purchases/services';
 import { administer } from '../administration/administer';
-import { enterRows, type RowResults, type SheetImport } from './import-rows';
+import { checkRows, type RowResults, type SheetImport } from './import-rows';
 
 export interface SaveJob extends SheetImport, Pick<WriteServices, 'secretKey' | 'publicUrl'> {
   actor: Person | null;
@@ -15,7 +15,7 @@ export interface SaveJob extends SheetImport, Pick<WriteServices, 'secretKey' | 
 
 type PackedRowResults = { [Part in keyof RowResults]: Packed<RowResults[Part][number]> };
 
-/** Leaves the transaction, which undoes the rows that were saved before the first problem showed. */
+/** Thrown to roll back the rows that were saved before the first problem. */
 class NothingSaved extends Error {
   constructor(readonly results: RowResults) {
     super('The file has problems');
@@ -40,7 +40,7 @@ export async function saveSheet({ db, reactions }: JobContext, job: SaveJob) {
   };
   try {
     const saved = await administer(services, actor && { person: actor }, async (administration) => {
-      const { editor, results, batches } = enterRows(administration, job);
+      const { editor, results, batches } = checkRows(administration, job);
       const stopped = () => results.rejected.length > 0 && !skipProblems;
       for await (const edits of batches) {
         if (edits.length > 0 && !stopped()) await editor.save(administration, edits);

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SHEET_FORMATS } from '@countersign/core';
+import { verbatim } from '@countersign/messages';
 import Fastify from 'fastify';
 import { readXlsx } from 'hucre/xlsx';
 import { expect, onTestFinished, test } from 'vitest';
@@ -8,7 +9,7 @@ import { eventually } from '../../../../../test/support/mailbox';
 import { sendTable } from './send-table';
 
 const columns = ['text', 'number', 'date'].map((type, position) => ({
-  header: type,
+  header: verbatim(type),
   type,
   value: (row) => row[position],
 }));

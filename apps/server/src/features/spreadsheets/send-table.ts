@@ -1,15 +1,17 @@
 import { pipeline, Readable } from 'node:stream';
 import { setImmediate as otherCalls } from 'node:timers/promises';
 import { guardFormula, type SheetFormat } from '@countersign/core';
+import type { Message } from '@countersign/messages';
 import { create as attachmentNamed } from 'content-disposition';
 import type { FastifyReply } from 'fastify';
+import { t } from '../../platform/messages';
 import { ITEMS_PER_TURN } from '../../platform/turns';
 
 /** A number may be a decimal such as `"80.00"`, and a date is `YYYY-MM-DD`. */
 type Value = string | number | null | undefined;
 
 export interface Column<Row> {
-  header: string;
+  header: Message;
   /** Text unless it says otherwise. */
   type?: 'text' | 'number' | 'date';
   /** In characters. */
@@ -48,7 +50,7 @@ async function toCsv<Row>(table: Table<Row>): Promise<Readable> {
     // Without the mark, Excel does not read the file as UTF-8.
     bom: true,
     header: true,
-    columns: table.columns.map(({ header }) => guardFormula(header)),
+    columns: table.columns.map(({ header }) => guardFormula(t(header))),
     quoted: true,
     record_delimiter: 'windows',
   });
@@ -69,8 +71,8 @@ async function toXlsx<Row>(table: Table<Row>): Promise<Readable> {
     date: (day) => new Date(day),
   });
   const columns = table.columns.map(({ header, type = 'text', width = type === 'text' ? 24 : 14 }) => ({
-    header,
-    width: Math.max(width, header.length + 2),
+    header: t(header),
+    width: Math.max(width, t(header).length + 2),
   }));
   const bytes = writeXlsxStream(cells, { name: 'Countersign', columns, freezePane: { rows: 1 } });
   return Readable.from(bytes, { objectMode: false });

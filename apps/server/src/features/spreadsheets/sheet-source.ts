@@ -6,5 +6,5 @@ export type SheetInfo = Pick<Sheet, 'encoding' | 'hiddenColumns'>;
 /** A workbook's sheet, a file in a ZIP, or a whole text file. */
 export interface SheetSource {
   name: string;
-  rows(facts: SheetInfo): AsyncIterable<SheetRow & { hidden?: boolean }>;
+  rows(info: SheetInfo): AsyncIterable<SheetRow & { hidden?: boolean }>;
 }

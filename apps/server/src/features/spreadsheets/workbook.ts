@@ -2,12 +2,13 @@
 import { posix } from 'node:path';
 import { currencyNamedIn, UNCALCULATED, type Cell, type SheetRow } from '@countersign/core';
 import { isDateFormat, parseCellRef, serialToDate } from 'hucre';
+import { t } from '../../platform/messages';
 import type { Archive, Element } from './archive';
 import type { SheetInfo, SheetSource } from './sheet-source';
 import { noSpreadsheet } from './unreadable';
 
-const MOST_COLUMNS = 16_384;
-const MOST_SHEETS = 255;
+const MAX_COLUMNS = 16_384;
+const MAX_SHEETS = 255;
 const BUILT_IN_DATE_FORMATS = ['14', '15', '16', '17', '22'];
 
 async function elementsNamed(archive: Archive, path: string, ...names: string[]): Promise<Element[]> {
@@ -72,7 +73,7 @@ const currencyShownBy = (format: string) =>
 const isOn = (flag?: string) => flag === '1' || flag === 'true';
 
 /** What all of a workbook's sheets share. */
-interface Shared {
+interface WorkbookData {
   strings: string[];
   formats: string[];
   currencyOfFormat: Map<string | undefined, string | undefined>;
@@ -81,7 +82,7 @@ interface Shared {
 }
 
 /** A formula gives the result that was saved with it. */
-async function* sheetRows(elements: AsyncIterable<Element[]>, shared: Shared, facts: SheetInfo) {
+async function* sheetRows(elements: AsyncIterable<Element[]>, shared: WorkbookData, info: SheetInfo) {
   const { strings, formats, currencyOfFormat, awaitsCalculation } = shared;
   let [row, column, isFormula] = [0, -1, false];
   let text: string | undefined;
@@ -104,7 +105,7 @@ async function* sheetRows(elements: AsyncIterable<Element[]>, shared: Shared, fa
       else if (name === 'f') isFormula = true;
       else if (name === 'c') {
         column = attributes.r ? parseCellRef(attributes.r).col : column + 1;
-        if (column >= MOST_COLUMNS) throw noSpreadsheet();
+        if (column >= MAX_COLUMNS) throw noSpreadsheet();
         const cell = cellOf(attributes);
         if (cell !== '') cells[column] = cell;
         const currency = typeof cell === 'number' && currencyOfFormat.get(formats[Number(attributes.s ?? 0)]);
@@ -117,7 +118,7 @@ async function* sheetRows(elements: AsyncIterable<Element[]>, shared: Shared, fa
         yield { row, cells: filled, ...(currencies && { currencies }), ...(hidden && { hidden }) };
         [cells, column, currencies] = [[], -1, undefined];
       } else if (name === 'col' && isOn(attributes.hidden)) {
-        (facts.hiddenColumns ??= []).push({ from: Number(attributes.min) - 1, to: Number(attributes.max) - 1 });
+        (info.hiddenColumns ??= []).push({ from: Number(attributes.min) - 1, to: Number(attributes.max) - 1 });
       }
     }
   }
@@ -129,7 +130,7 @@ export async function workbookSheets(archive: Archive): Promise<SheetSource[]> {
   const partOf = await partsRelatedTo(archive, workbook);
   const elements = await elementsNamed(archive, workbook, 'sheet', 'calcPr');
   const formats = await numberFormats(archive, partOf('styles'));
-  const shared: Shared = {
+  const shared: WorkbookData = {
     strings: await sharedStrings(archive, partOf('sharedStrings')),
     formats,
     currencyOfFormat: new Map([...new Set(formats)].map((format) => [format, currencyShownBy(format.slice(0, 255))])),
@@ -138,13 +139,13 @@ export async function workbookSheets(archive: Archive): Promise<SheetSource[]> {
 
   // By path, so that no part is read more than once however many sheets point to it.
   const names = new Map<string, string>();
-  for (const { attributes } of elements.slice(0, MOST_SHEETS)) {
+  for (const { attributes } of elements.slice(0, MAX_SHEETS)) {
     const [, id] = Object.entries(attributes).find(([name]) => name.endsWith(':id')) ?? [];
-    const { state = 'visible', name = `Sheet ${names.size + 1}` } = attributes;
+    const { state = 'visible', name = t('importFile.unnamedSheet', { number: names.size + 1 }) } = attributes;
     if (id && state === 'visible') names.set(partOf(id), name.slice(0, 100));
   }
   return [...names].map(([path, name]) => ({
     name,
-    rows: (facts) => sheetRows(archive.elements(path), shared, facts),
+    rows: (info) => sheetRows(archive.elements(path), shared, info),
   }));
 }

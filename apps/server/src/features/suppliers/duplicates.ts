@@ -2,7 +2,7 @@ import type { AttentionReport } from '@countersign/core';
 import { toSupplier } from '../../company/suppliers';
 import type { Database } from '../../platform/database/database';
 
-const MOST_LISTED = 20;
+const MAX_LISTED = 20;
 
 /** Active suppliers that share a tax number. Deactivating all but one settles it, and so does correcting a number. */
 export async function twinSuppliers(
@@ -16,7 +16,7 @@ export async function twinSuppliers(
     .having((eb) => eb(eb.fn.countAll(), '>', 1))
     .orderBy('taxKey')
     .execute();
-  const listed = shared.slice(0, MOST_LISTED).map(({ taxKey }) => taxKey);
+  const listed = shared.slice(0, MAX_LISTED).map(({ taxKey }) => taxKey);
   const twins = active.selectAll().where('taxKey', 'in', listed).orderBy('sortKey').orderBy('id');
   const rows = listed.length > 0 ? await twins.execute() : [];
   return {

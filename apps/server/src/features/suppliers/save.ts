@@ -5,7 +5,7 @@ import { newId } from '../../platform/ids';
 import type { Administration } from '../administration/administer';
 import { overwriting, saveOne, type Edit, type OpenListEditor } from '../administration/list-editor';
 import { checkVersion, listedColumns } from '../administration/list-records';
-import { Directory } from './directory';
+import { SupplierMatcher } from './matching';
 import { NO_SCORES } from './scores';
 
 async function save(
@@ -56,14 +56,14 @@ function newSupplier(input: SupplierInput): Supplier {
 }
 
 export const supplierEditor: OpenListEditor<Supplier, SupplierInput> = ({ services: { db } }) => {
-  const directory = new Directory();
+  const matcher = new SupplierMatcher();
   const loadedNames = new Set<string>();
 
   async function loadBy(column: 'taxKey' | 'sortKey', keys: string[]): Promise<void> {
     if (keys.length === 0) return;
     for (const row of await db.query.selectFrom('suppliers').selectAll().where(column, 'in', keys).execute()) {
       if (column === 'sortKey') loadedNames.add(row.sortKey);
-      if (!directory.ids.has(row.id)) directory.add(toSupplier(row));
+      if (!matcher.ids.has(row.id)) matcher.add(toSupplier(row));
     }
   }
 
@@ -79,13 +79,13 @@ export const supplierEditor: OpenListEditor<Supplier, SupplierInput> = ({ servic
         inputs.map(({ name }) => fold(name)).filter((name) => !loadedNames.has(name)),
       );
     },
-    find: (input) => directory.find(input) ?? null,
+    find: (input) => matcher.find(input) ?? null,
     propose(before, input) {
       const after = before ? { ...before, ...input, version: before.version + 1 } : newSupplier(input);
-      const refusal = directory.checkNotEnteredTwice(before, after);
+      const refusal = matcher.checkNotEnteredTwice(before, after);
       if (refusal) return refusal;
-      if (before) directory.remove(before);
-      directory.add(after);
+      if (before) matcher.remove(before);
+      matcher.add(after);
       return { ok: true, before, after };
     },
   };

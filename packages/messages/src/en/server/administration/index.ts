@@ -1,1 +1,12 @@
-export {};
+export * from './access-mail';
+export * from './company-edit';
+export * from './company-setup';
+export * from './control-mail';
+export * from './deputy-mail';
+export * from './import-command';
+export * from './import-file';
+export * from './import-row';
+export * from './list-export';
+export * from './report-export';
+export * from './restore-command';
+export * from './welcome-mail';

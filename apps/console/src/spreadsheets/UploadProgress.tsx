@@ -1,4 +1,5 @@
 import { Progress, Stack, Text } from '@mantine/core';
+import { t } from '../ui/messages';
 
 interface Props {
   /** The share of the file that has reached the server. */
@@ -7,9 +8,9 @@ interface Props {
   task: string;
 }
 
-export function Working({ uploaded, task }: Props) {
+export function UploadProgress({ uploaded, task }: Props) {
   const percent = Math.round(uploaded * 100);
-  const label = uploaded < 1 ? `Uploading… ${percent}%` : task;
+  const label = uploaded < 1 ? t('importPage.file.uploading', { percent }) : task;
   return (
     <Stack gap={6} w="100%" maw={360}>
       <Text fw={600} c="var(--cs-text)" truncate>

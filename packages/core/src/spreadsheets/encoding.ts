@@ -1,9 +1,10 @@
+import { msg } from '@countersign/messages';
 import { ENCODINGS } from './choices';
 import type { Sheet } from './sheet';
 import type { Findings, ReadingOptions, Table } from './table';
 import { cellText } from './text-cells';
 
-/** What Western text hardly ever has. It only makes us ask: the encoding is never guessed from it. */
+/** Signs of a wrong encoding. A match makes the import ask for the encoding; it never guesses one. */
 const UNLIKELY = [
   /\p{L}[£¥¹³¿¯¼¾]\p{L}|[£¥¯ª]\p{Ll}{2}|\p{L}{3}[¹³]|[\x80-\x9f]/u, // signs within words: Ma³gorzata
   /[À-ÖØ-öø-ÿ]{4}/, // whole words of accents: Èâàí
@@ -12,13 +13,13 @@ const UNLIKELY = [
   /[aeiouy]œ|Œ[lmw]|[a-z]Ÿ|õ(?!e)|(?<!\p{L})ß/u, // letters out of place: Wiœniewski, Gyõzõ
 ];
 
-const OPTIONS = Object.entries(ENCODINGS).map(([value, label]) => ({ value, label }));
+const OPTIONS = ENCODINGS.map((value) => ({ value, label: msg(`sheetChoice.encoding.${value}`) }));
 
-/** Text that is not Unicode does not say which letters it means, so the person can, and must if it looks wrong. */
+/** A file that is not Unicode does not name its encoding. The person may choose one, and must if the text looks wrong. */
 export function checkEncoding({ encoding }: Sheet, { rows, positions }: Table, options: ReadingOptions): Findings {
   if (!encoding) return {};
-  const offer = { name: 'encoding', options: OPTIONS, value: encoding } as const;
-  if (options.encoding) return { offer };
+  const openChoice = { name: 'encoding', options: OPTIONS, value: encoding } as const;
+  if (options.encoding) return { openChoice };
 
   const used = [...positions.values()];
   let example: { row: number; text: string } | undefined;
@@ -27,11 +28,11 @@ export function checkEncoding({ encoding }: Sheet, { rows, positions }: Table, o
       const quoted = () => ({ row, text: cellText(cell).slice(0, 80) });
       example ??= quoted();
       if (!UNLIKELY.some((pattern) => pattern.test(cell))) continue;
-      const message = `“${quoted().text}” may have wrong letters, because the file does not name its encoding. Choose the encoding, or save the file as CSV UTF-8`;
-      return { offer: { ...offer, value: null }, problem: { row, message, choice: 'encoding' } };
+      const message = msg('sheetProblem.wrongLetters', { text: quoted().text });
+      return { openChoice: { ...openChoice, value: null }, problem: { row, message, choice: 'encoding' } };
     }
   }
-  if (!example) return { offer };
-  const message = `The file is read as Western European text. If “${example.text}” looks wrong, choose another encoding`;
-  return { offer, notes: [{ code: 'encoding', row: example.row, message }] };
+  if (!example) return { openChoice };
+  const message = msg('sheetNote.encoding', { text: example.text });
+  return { openChoice, notes: [{ code: 'encoding', row: example.row, message }] };
 }

@@ -7,8 +7,9 @@ import {
   type Supplier,
   type SupplierInput,
 } from '@countersign/core';
+import { msg } from '../../platform/messages';
 
-/** Suppliers by something that several may share. One whose key is null is left out. */
+/** Suppliers grouped by a key, such as their name. One whose key is null is left out. */
 class Index {
   private readonly groups = new Map<string | null, Map<string, Supplier>>();
 
@@ -32,7 +33,7 @@ class Index {
 const hasOtherThan = (id: string, group: Map<string, Supplier>) => group.size > (group.has(id) ? 1 : 0);
 
 /** The suppliers that an edit or an import could mean or clash with. */
-export class Directory {
+export class SupplierMatcher {
   readonly ids = new Set<string>();
   private readonly byTaxKey = new Index(({ taxNumber }) => taxKeyOf(taxNumber));
   private readonly byName = new Index(({ name }) => fold(name));
@@ -70,8 +71,10 @@ export class Directory {
 
     const [holder, twin] = this.byTaxKey.get(taxKey).values();
     if (renumbered && holder) {
-      const who = twin ? `${holder.name} and ${twin.name} both have` : `${holder.name} already has`;
-      return refuse('already_exists', { path: 'taxNumber', message: `${who} this tax number` });
+      const message = twin
+        ? msg('companyEdit.taxNumberTakenTwice', { name: holder.name, other: twin.name })
+        : msg('companyEdit.taxNumberTaken', { name: holder.name });
+      return refuse('already_exists', { path: 'taxNumber', message });
     }
 
     const lookalikes = (taxKey ? this.unnumberedByName : this.byName).get(fold(name));
@@ -79,7 +82,7 @@ export class Directory {
     if (!(renamed || losesNumber) || !hasOtherThan(id, lookalikes)) return undefined;
     return refuse('already_exists', {
       path: 'name',
-      message: 'There is already a supplier of this name. Give both a tax number with digits to tell them apart',
+      message: msg('companyEdit.supplierNameTaken'),
     });
   }
 }

@@ -3,12 +3,13 @@ import { SimpleGrid } from '@mantine/core';
 import { mdiAlertCircleOutline, mdiEqual, mdiPencilOutline, mdiPlus } from '@mdi/js';
 import { FigureCard } from '../ui/Card';
 import { formatDecimal } from '../ui/format';
+import { t } from '../ui/messages';
 
 export const RESULTS = {
-  created: { label: 'New', plural: 'New', tone: 'green', icon: mdiPlus },
-  updated: { label: 'Update', plural: 'Updates', tone: 'blue', icon: mdiPencilOutline },
-  unchanged: { label: 'No change', plural: 'No change', tone: 'grey', icon: mdiEqual },
-  rejected: { label: 'Problem', plural: 'Problems', tone: 'red', icon: mdiAlertCircleOutline },
+  created: { tone: 'green', icon: mdiPlus },
+  updated: { tone: 'blue', icon: mdiPencilOutline },
+  unchanged: { tone: 'grey', icon: mdiEqual },
+  rejected: { tone: 'red', icon: mdiAlertCircleOutline },
 } as const;
 export type RowResult = keyof typeof RESULTS;
 
@@ -17,20 +18,20 @@ interface Props {
   notes: Record<RowResult, string>;
 }
 
-export function Figures({ counts, notes }: Props) {
+export function ResultCounts({ counts, notes }: Props) {
   return (
     <SimpleGrid cols={{ base: 1, xs: 2, md: 4 }}>
       {(['created', 'updated', 'unchanged', 'rejected'] as const).map((result) => {
         const allClear = result === 'rejected' && counts.rejected === 0;
-        const { plural, tone, icon } = RESULTS[result];
+        const { tone, icon } = RESULTS[result];
         return (
           <FigureCard
             key={result}
-            label={plural}
+            label={t(`importPage.results.${result}`)}
             icon={icon}
             tone={allClear ? 'grey' : tone}
             value={formatDecimal(counts[result])}
-            note={allClear ? 'Every row is fine' : notes[result]}
+            note={allClear ? t('importPage.noProblems') : notes[result]}
           />
         );
       })}

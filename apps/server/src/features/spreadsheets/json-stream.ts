@@ -21,6 +21,6 @@ function* piecesOf(value: unknown): Generator<string> {
 }
 
 /** Plain data with long lists as JSON, written a little at a time so that other calls are answered meanwhile. */
-export function longJson(data: object): Readable {
+export function jsonStream(data: object): Readable {
   return Readable.from(inTurns(piecesOf(data)), { objectMode: false });
 }

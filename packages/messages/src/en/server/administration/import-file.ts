@@ -1,0 +1,17 @@
+export const importFile = {
+  xmlEntities: 'A workbook may not declare XML entities',
+  damaged: 'This workbook is damaged, or larger than it says',
+  tooManyParts: 'A workbook can have at most {{max, number}} parts',
+  onlyOneSheet_one: 'Of {{count}} sheet, only “{{name}}” is read',
+  onlyOneSheet_other: 'Of {{count}} sheets, only “{{name}}” is read',
+  unknownSheet: 'The file has no sheet “{{name}}”. Choose one of {{sheets, list}}',
+  severalSheets: 'Several sheets could be meant. Choose one of {{sheets, list}}',
+  openQuote: 'A quotation mark in row {{row}} is never closed',
+  rowTooLarge: 'A row can be at most 1 MB. Look for a quotation mark that is never closed',
+  tooManyCells: 'A file can have at most {{cells, number}} cells and {{rows, number}} rows, empty ones included',
+  tooManyColumns: 'A file can have at most {{max, number}} columns',
+  busy: 'Your other imports are still being read. Try again in a moment',
+  malformedForm: 'Send one file as the part “file” of a multipart form',
+  notASpreadsheet: 'This file is not a spreadsheet in CSV or XLSX format',
+  unnamedSheet: 'Sheet {{number}}',
+} as const;

@@ -1,0 +1,44 @@
+export const adminRule = {
+  onlyAdministrators: 'Only administrators can do this',
+  loosened: {
+    secondSignatureOff: 'Second signature: now never; was above {{was, money}}.',
+    secondSignatureRaised: 'Second signature: now above {{now, money}}; was above {{was, money}}.',
+    tolerance: 'Invoice tolerance: now {{now}}%; was {{was}}%.',
+    firstRate: 'Exchange rate for {{currency}}: now 1 {{own}} = {{now}} {{currency}}; there was none.',
+    rate: 'Exchange rate for {{currency}}: now 1 {{own}} = {{now}} {{currency}}; was {{was}}.',
+    rateInSmallMoves:
+      'Exchange rate for {{currency}}: now 1 {{own}} = {{now}} {{currency}}; was {{was}}, and {{earlier}} within the last {{days}} days.',
+    oversight:
+      '{{name}} can now change the invoice tolerance, the second signature and exchange rates without asking {{other}}.',
+  },
+  askToEndSecondSignature: {
+    approver: 'You are a final approver, so ask {{names, or}} to switch the second signature off',
+    finance: 'You are in finance, so ask {{names, or}} to switch the second signature off',
+    deputy: 'A final approver’s authority is lent to you, so ask {{names, or}} to switch the second signature off',
+  },
+  askToRaiseSecondSignature: {
+    approver: 'You are a final approver, so ask {{names, or}} to raise the amount that needs a second signature',
+    finance: 'You are in finance, so ask {{names, or}} to raise the amount that needs a second signature',
+    deputy:
+      'A final approver’s authority is lent to you, so ask {{names, or}} to raise the amount that needs a second signature',
+  },
+  askToRaiseTolerance: {
+    approver: 'You are a final approver, so ask {{names, or}} to raise the invoice tolerance',
+    finance: 'You are in finance, so ask {{names, or}} to raise the invoice tolerance',
+    deputy: 'A final approver’s authority is lent to you, so ask {{names, or}} to raise the invoice tolerance',
+  },
+  askToEnterRate: {
+    approver: 'You are a final approver, so ask {{names, or}} to enter the first rate for {{currency}}',
+    finance: 'You are in finance, so ask {{names, or}} to enter the first rate for {{currency}}',
+    deputy:
+      'A final approver’s authority is lent to you, so ask {{names, or}} to enter the first rate for {{currency}}',
+  },
+  askToMoveRate: {
+    approver:
+      'You are a final approver, so ask {{names, or}} to move {{currency}} by more than {{percent}}% within {{days}} days (from {{from}})',
+    finance:
+      'You are in finance, so ask {{names, or}} to move {{currency}} by more than {{percent}}% within {{days}} days (from {{from}})',
+    deputy:
+      'A final approver’s authority is lent to you, so ask {{names, or}} to move {{currency}} by more than {{percent}}% within {{days}} days (from {{from}})',
+  },
+} as const;

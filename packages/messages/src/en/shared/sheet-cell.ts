@@ -1,0 +1,6 @@
+export const sheetCell = {
+  yes: 'Yes',
+  no: 'No',
+  unlimited: 'Unlimited',
+  unnamedColumn: 'Column {{number}}',
+} as const;
