@@ -117,8 +117,8 @@ export const FORMS = {
       told: 'Otto Other changed Rate from 1 EUR = 1.04 USD to 1 EUR = 1.044 USD.',
     };
   },
-  DeputyDrawer: ({ admin, other, buyer, hire, day }) => {
-    const deputy = hire('Dora Deputy', ['buyer']);
+  DeputyDrawer: async ({ admin, other, buyer, hire, day }) => {
+    const deputy = await hire('Dora Deputy', ['buyer']);
     const theirs = (round) => ({ startsOn: day(round), endsOn: day(round), lendsAuthority: true });
     return {
       path: '/deputies',
@@ -130,8 +130,7 @@ export const FORMS = {
         (await admin.delegations.list()).items
           .filter(({ lendsAuthority }) => !lendsAuthority)
           .map(({ endsOn }) => daysBetween(day(), endsOn)),
-      conflict: async (round) =>
-        other.delegations.create({ fromUserId: buyer.id, toUserId: (await deputy).id, ...theirs(round) }),
+      conflict: (round) => other.delegations.create({ fromUserId: buyer.id, toUserId: deputy.id, ...theirs(round) }),
       told: 'Dora Deputy already stands in on some of these days',
     };
   },

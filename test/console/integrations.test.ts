@@ -47,6 +47,8 @@ test('a key is created, tried in the API docs and revoked', async ({ page, conte
   expect([...origins]).toEqual([company.url]);
   await docs.close();
 
+  // The server answers without waiting for its note of the key's use.
+  await expect.poll(async () => (await company.admin.integrations.listKeys()).items[0].lastUsedAt).not.toBeNull();
   await page.reload();
   await expect(rowsOf(page, 'API keys')).toContainText('just now');
   await press(page, 'Revoke Ledger');

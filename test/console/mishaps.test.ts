@@ -11,6 +11,8 @@ test('a fault in a list or a page loses neither the console nor what was typed',
   // React logs the faults that this test causes.
   await page.addInitScript(() => (console.error = () => undefined));
   await openConsole(page, company, company.admin, '/users');
+  // The list is not loaded again while its first load is under way.
+  await expect(rowsOf(page, 'Users')).toContainText(['Ada Admin']);
   await press(page, 'Add user');
   const name = page.getByRole('dialog').getByLabel('Name');
   await name.fill('Nina New');

@@ -98,6 +98,7 @@ test('ticks outlast a look at the request, and paying the last page leads to the
   await tick(page, 'N-1').check();
   await press(page, 'Record payments');
   await dropReply(page, () => press(page, 'Record as paid'));
+  await expect(page.getByText('It is not known whether')).toBeVisible();
   await press(page, 'Cancel');
   await press(page, 'Record payments');
   await press(page, 'Record as paid');

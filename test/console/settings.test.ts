@@ -35,9 +35,12 @@ test('settings are saved together, with a logo, and are not lost on the way', as
   });
   expect((await admin.fetch('GET', '/company/logo')).headers.get('content-type')).toBe('image/png');
 
+  const bannerLogo = page.getByRole('banner').locator('img');
+  await expect(bannerLogo).toHaveCount(1);
   await press(page, 'Remove');
   await press(page, 'Save changes');
-  await expect(page.getByRole('banner').locator('img')).toHaveCount(0);
+  await expect(bannerLogo).toHaveCount(0);
+  await expect(page.getByText('No unsaved changes.')).toBeVisible();
   await page.getByRole('link', { name: 'Users' }).click();
   await expect(page.getByRole('heading', { name: 'Users' })).toBeVisible();
   expect(await admin.company.get()).toMatchObject({ logoId: null });

@@ -62,6 +62,7 @@ test('an administrator tries company sign-in and makes it the only way into the 
   await press(page, 'Switch codes off');
   await press(page, 'Switch off');
   await expect(page.getByRole('heading', { name: 'Codes are off' })).toBeVisible();
+  await expect(page.getByText('A second account')).toBeVisible();
   await press(page, 'Unlink Bea Buyer');
   await press(page, 'Unlink');
   await expect(page.getByText('A second account')).toBeHidden();

@@ -144,7 +144,7 @@ test('on SIGTERM a call under way finishes, its mail leaves, and neither streams
   const [reply] = await once(call.end(JSON.stringify({ to: [kim.id] })), 'response');
 
   expect(reply.statusCode).toBe(200);
-  await expect.poll(() => server.child.exitCode, { timeout: 20_000 }).toBe(0);
+  await expect.poll(() => server.child.exitCode).toBe(0);
   expect(command.mail.to(kim.email)).toHaveLength(1);
   expect(server.output.stderr).toBe('');
 });

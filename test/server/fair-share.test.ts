@@ -14,7 +14,6 @@ import { importing, textCells, workbook } from '../support/spreadsheets';
 import { APPROVE, outcome } from '../support/stories';
 
 const MB = 1024 * 1024;
-const PATIENTLY = { timeout: 30_000 };
 
 const times = (count, make) => Array.from({ length: count }, make);
 
@@ -79,7 +78,7 @@ testOnce('a call whose caller leaves before its turn is not run', async () => {
   app.server.on('request', (_, reply) => closed.push(once(reply, 'close')));
 
   const calls = times(3 * MOST_AT_WORK, () => begin(url, requester, 'POST', '/notifications/read-all'));
-  await expect.poll(() => [closed.length, begun()], PATIENTLY).toEqual([calls.length, MOST_AT_WORK]);
+  await expect.poll(() => [closed.length, begun()]).toEqual([calls.length, MOST_AT_WORK]);
   for (const { leave } of calls) leave();
   await Promise.all(closed);
   release();
@@ -106,7 +105,7 @@ testOnce('documents that hang hold up no colleague’s, and are dropped when the
   expect(await begin(url, buyer, 'GET', path).status).toBe(200);
 
   for (const { leave } of calls) leave();
-  await expect.poll(typesetters, { ...PATIENTLY, interval: 250 }).not.toContain(hanging);
+  await expect.poll(typesetters, { interval: 250 }).not.toContain(hanging);
   expect(await begin(url, requester, 'GET', path).status).toBe(200);
   expect([server.output.stderr, logOf(server).filter(({ err }) => err)]).toEqual(['', []]);
 });
@@ -129,7 +128,7 @@ testOnce('line imports have smaller limits than lists, and what is too much is r
     expect(await Promise.race(calls.map(({ status }) => status))).toBe(429);
     expect([await outcome(sendSmall(requester)), await outcome(sendSmall(head))]).toEqual(['429 too_many_calls', 'ok']);
     for (const { leave } of calls) leave();
-    await expect.poll(() => outcome(sendSmall(requester)), PATIENTLY).toBe('ok');
+    await expect.poll(() => outcome(sendSmall(requester))).toBe('ok');
   }
 });
 

@@ -67,9 +67,7 @@ test.runIf(process.platform === 'linux')(
     const download = await requester.fetch('GET', `/files/${file.id}`);
     expect(await download.json()).toMatchObject({ ...NO_FILES, detail: expect.stringContaining('stored files') });
     await expect
-      .poll(() => logOf(server).filter(({ reqId }) => reqId === download.headers.get('x-request-id')), {
-        timeout: 20_000,
-      })
+      .poll(() => logOf(server).filter(({ reqId }) => reqId === download.headers.get('x-request-id')))
       .toMatchObject([{ err: { code: 'ENOENT' } }, { route: '/files/:id', userId: requester.id, ...NO_FILES }]);
     expect((await company.submitted()).number).toMatch(/-0002$/);
     expect(existsSync(folder)).toBe(false);
@@ -97,5 +95,5 @@ testOnce('the health check gives up on a database that does not answer', async (
   expect(await health()).toMatchObject({ status: 503, code: 'database_unavailable' });
 
   hanging.mockRestore();
-  await expect.poll(health, { timeout: 20_000 }).toEqual({ status: 'ok', setUp: false });
+  await expect.poll(health).toEqual({ status: 'ok', setUp: false });
 });

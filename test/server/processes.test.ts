@@ -8,7 +8,6 @@ import { askForCode, clientFor, postForm, receiveCode } from '../support/signing
 import { APPROVE, outcome } from '../support/stories';
 import { openReceiver } from '../support/webhook-receiver';
 
-const PATIENTLY = { timeout: 20_000 };
 const MONDAY_MORNING = Date.parse('2031-03-10T09:00:00Z');
 
 test.runIf(inject('postgresUrl'))('two processes on one database and one folder act as one server', async () => {
@@ -46,7 +45,7 @@ test.runIf(inject('postgresUrl'))('two processes on one database and one folder 
     .pipeThrough(new TextDecoderStream())
     .pipeTo(new WritableStream({ write: (text) => void (events += text) }));
   const waiting = await company.submitted();
-  await expect.poll(() => events, PATIENTLY).toContain(waiting.id);
+  await expect.poll(() => events).toContain(waiting.id);
   const file = await requester.files.upload(fileForm({ requestId: waiting.id }));
   expect(await (await tablet.fetch('GET', `/files/${file.id}`)).text()).toBe(SAMPLES.pdf.toString());
   await head.sessions.revokeOthers();
@@ -64,7 +63,7 @@ test.runIf(inject('postgresUrl'))('two processes on one database and one folder 
 
   // Both look for webhooks and reminders all the while. Stopping sends whatever either has claimed.
   const statuses = async () => (await admin.integrations.listDeliveries(webhook.id)).items.map(({ status }) => status);
-  await expect.poll(statuses, PATIENTLY).toEqual(Array(5).fill('delivered'));
+  await expect.poll(statuses).toEqual(Array(5).fill('delivered'));
   const isReminder = ({ text }) => text.includes('waiting for 2 days');
   for (const { child } of servers) child.kill('SIGUSR2');
   await mail.waitFor(head.email, isReminder);

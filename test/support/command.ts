@@ -32,8 +32,8 @@ export async function openCommandFolder(settings = {}) {
       env: { ...defaults, ...settings, ...moreSettings },
     });
     const output = { stdout: '', stderr: '' };
-    child.stdout.on('data', (text) => (output.stdout += text));
-    child.stderr.on('data', (text) => (output.stderr += text));
+    child.stdout.setEncoding('utf8').on('data', (text) => (output.stdout += text));
+    child.stderr.setEncoding('utf8').on('data', (text) => (output.stderr += text));
     const ended = once(child, 'close').then(([exitCode]) => ({ ...output, exitCode }));
     const running = { child, output, ended, stop: (signal) => (child.kill(signal), ended) };
     started.push(running);
@@ -43,7 +43,8 @@ export async function openCommandFolder(settings = {}) {
   async function serve(moreSettings) {
     const server = start(['serve'], moreSettings);
     await eventually('the server to start', () => {
-      if (server.child.exitCode !== null) throw new Error(server.output.stderr);
+      const ending = server.child.exitCode ?? server.child.signalCode;
+      if (ending !== null) throw new Error(`The server ended with ${ending}: ${server.output.stderr}`);
       return server.output.stdout.includes('Countersign is at');
     });
     return server;

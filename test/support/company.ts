@@ -1,4 +1,5 @@
-import { addDays, dayIn } from '@countersign/core';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { addDays, dayIn, startOfDay } from '@countersign/core';
 import { signIn, withSession } from './signing-in';
 
 export const FOUNDING = {
@@ -9,8 +10,18 @@ export const FOUNDING = {
   adminEmail: 'ada@aldergate.test',
 };
 
+const LONG_TEST_MS = 90_000;
+
+/** A test that ran into the company's midnight would find that “today” has become yesterday. */
+async function avoidMidnight() {
+  const { timeZone } = FOUNDING;
+  const left = startOfDay(timeZone, addDays(dayIn(timeZone, Date.now()), 1)) - Date.now();
+  if (left < LONG_TEST_MS) await sleep(left + 1000);
+}
+
 /** Gives a newly set up installation one person in each role and a supplier, and short ways to reach each stage. */
 export async function staffCompany(installation, now = Date.now) {
+  await avoidMidnight();
   const admin = await signIn(installation, FOUNDING.adminEmail);
   let serial = 0;
 

@@ -37,13 +37,16 @@ export async function tryInstalled(command, folder) {
     MAIL_FROM: 'purchasing@aldergate.test',
   };
   const options = { cwd: folder, env };
-  const server = spawn(command, ['serve'], { ...options, stdio: ['ignore', 'pipe', 'inherit'] });
+  const server = spawn(command, ['serve'], options);
   const ended = once(server, 'close');
   let output = '';
-  server.stdout.on('data', (text) => (output += text));
+  for (const stream of [server.stdout, server.stderr]) stream.on('data', (text) => (output += text));
   try {
     await run(command, SETUP_ARGUMENTS, options);
-    await eventually('the server to start', () => output.includes('Countersign is at'));
+    await eventually('the server to start', () => {
+      assert.equal(server.exitCode, null, output);
+      return output.includes('Countersign is at');
+    });
     for (const path of ['/app/', '/console/', '/docs']) await checkPage(url + path);
 
     const { buyer, approved } = await staffCompany({ url, mail });

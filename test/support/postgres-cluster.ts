@@ -35,9 +35,12 @@ export async function startCluster() {
   async function start() {
     server = spawn(join(programs, 'postgres'), args, options);
     ended = once(server, 'exit');
-    let ready = false;
-    server.stderr.on('data', (text) => (ready ||= text.includes('ready to accept connections')));
-    await eventually('PostgreSQL to start', () => ready);
+    let log = '';
+    server.stderr.on('data', (text) => (log += text));
+    await eventually('PostgreSQL to start', () => {
+      if (server.exitCode !== null) throw new Error(log);
+      return log.includes('ready to accept connections');
+    });
   }
 
   /** SIGINT shuts it down in good order. SIGQUIT is a crash, from which the next start must recover. */

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { signInPageUrl } from '@countersign/client';
 import { Provider } from 'oidc-provider';
+import { freePort } from '../../dev/free-port';
 import { clientFor, postForm } from './signing-in';
 
 const { privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
@@ -22,7 +23,7 @@ function reissue(idToken, { keepSignature, ...claims }) {
 export async function openProvider({ clientSecret = 'a secret & more', ...configuration } = {}) {
   let provider;
   const server = createServer((request, response) => (fake.instead ?? answer)(request, response)).listen(
-    0,
+    await freePort(),
     '127.0.0.1',
   );
   await once(server, 'listening');

@@ -4,6 +4,7 @@ import { createServer } from 'node:net';
 import pg from 'pg';
 import { inject, onTestFinished } from 'vitest';
 import { createCompany } from '../../apps/server/src/features/setup/create-company';
+import { freePort } from '../../dev/free-port';
 import { FOUNDING } from './company';
 import { openTestInstallation, withCompany } from './installation';
 
@@ -69,7 +70,10 @@ export async function startFounded(parts) {
 /** Takes connections and never says a word. */
 export async function startSilentServer() {
   const sockets = [];
-  const server = createServer((socket) => sockets.push(socket.on('error', () => undefined))).listen(0, '127.0.0.1');
+  const server = createServer((socket) => sockets.push(socket.on('error', () => undefined))).listen(
+    await freePort(),
+    '127.0.0.1',
+  );
   await once(server, 'listening');
   onTestFinished(() => {
     server.close();

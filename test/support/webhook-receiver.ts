@@ -3,6 +3,7 @@ import { createServer } from 'node:http';
 import { connect } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { webhookNetwork } from '../../apps/server/src/platform/webhook-network';
+import { freePort } from '../../dev/free-port';
 
 /** Counts as public. Only the fake connector below is ever given it. */
 export const PUBLIC_ADDRESS = '11.22.33.44';
@@ -15,7 +16,7 @@ export async function openReceiver() {
     const message = { path: request.url, headers: request.headers, body, ...JSON.parse(body) };
     receiver.messages.push(message);
     receiver.answer(reply, message);
-  }).listen(0, '127.0.0.1');
+  }).listen(await freePort(), '127.0.0.1');
   await once(server, 'listening');
   const { port } = server.address();
   const close = () => server.close().closeAllConnections();

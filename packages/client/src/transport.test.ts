@@ -3,6 +3,7 @@ import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
 import { ApiError, createApi, whileProgressing } from '.';
+import { freePort } from '../../../dev/free-port';
 
 const TIMED_OUT = { status: 0, code: 'timeout' };
 const UNREACHABLE = { status: 0, code: 'unreachable' };
@@ -11,7 +12,7 @@ afterEach(() => vi.useRealTimers());
 const holdTime = () => vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
 
 async function connectTo(answer) {
-  const server = createServer(answer).listen(0, '127.0.0.1');
+  const server = createServer(answer).listen(await freePort(), '127.0.0.1');
   await once(server, 'listening');
   onTestFinished(() => server.close().closeAllConnections());
   const [url, onOutcome] = [`http://127.0.0.1:${server.address().port}`, vi.fn()];

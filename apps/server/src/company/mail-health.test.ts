@@ -24,7 +24,7 @@ async function startMoodyServer() {
 test('the state of mail follows the test mail and ordinary mail, in the server’s own words', async () => {
   const { mood, url } = await startMoodyServer();
   const admin = await administratorWith(smtpMailer({ url, from: 'purchasing@aldergate.test' }, () => undefined));
-  const eventualState = () => expect.poll(async () => (await admin.company.summary()).mail, { timeout: 20_000 });
+  const eventualState = () => expect.poll(async () => (await admin.company.summary()).mail);
   const { id } = await admin.users.create({ name: 'Nina New', email: 'nina@aldergate.test' });
   await eventualState().toEqual({ state: 'untried', problem: null, at: null });
 
@@ -57,7 +57,7 @@ test('a welcome mail that is refused or lost does not count, and a bad address i
   mail.refuse(nina.email, 550);
   await admin.users.welcome({ to: 'new' });
   await expect
-    .poll(counts, { timeout: 20_000 })
+    .poll(counts)
     .toMatchObject({ notWelcomed: 1, welcomesFailed: 1, failedAddresses: [nina.email], welcomesUnderWay: 0 });
   expect(await admin.users.activity(nina.id)).toMatchObject({
     welcomedAt: null,

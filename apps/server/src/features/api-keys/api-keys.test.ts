@@ -17,7 +17,7 @@ test('a key is shown once, is stored and audited without its secret, shows its l
     clock.advance(minutes * MINUTE);
     const before = clock.now();
     expect(await listed(ledger)).toEqual([request.id]);
-    await expect.poll(lastUse, { timeout: 30_000 }).toBeGreaterThanOrEqual(before);
+    await expect.poll(lastUse).toBeGreaterThanOrEqual(before);
   }
   expect((await fetch(`${url}/requests`, { headers: { cookie: `countersign=${key}` } })).status).toBe(401);
   const stored = await services.db.query.selectFrom('apiKeys').selectAll().execute();

@@ -3,6 +3,7 @@ import { readdir } from 'node:fs/promises';
 import { request as httpRequest } from 'node:http';
 import { expect, test } from 'vitest';
 import { FOUNDING } from '../../../../../test/support/company';
+import { eventually } from '../../../../../test/support/mailbox';
 import {
   fileForm,
   illustratedDocx,
@@ -13,7 +14,6 @@ import {
 import { startFounded } from '../../../../../test/support/server';
 import { signIn } from '../../../../../test/support/signing-in';
 
-const PATIENTLY = { timeout: 10_000 };
 const LIMIT = 25 * 1024 * 1024;
 const MULTIPART = { 'content-type': 'multipart/form-data; boundary=b' };
 const FILE_PART = '--b\r\nContent-Disposition: form-data; name="file"; filename="offer.pdf"\r\n\r\n%PDF-1.4\n';
@@ -101,18 +101,19 @@ test('an upload that is cut off, or stalls for 15 seconds, leaves nothing behind
   for (let cuts = 0; cuts < 20; cuts++) (await beginUpload(FILE_PART)).destroy();
   for (const start of [FILE_PART + 'x'.repeat(100_000), `${FILE_PART}\r\n--b\r\n`]) {
     const call = await beginUpload(start);
-    await expect.poll(onDisk, PATIENTLY).toHaveLength(1);
+    await expect.poll(onDisk).toHaveLength(1);
     call.destroy();
-    await expect.poll(onDisk, PATIENTLY).toEqual([]);
+    await expect.poll(onDisk).toEqual([]);
   }
 
-  const connected = new Promise((resolve) => app.server.once('connection', resolve));
-  await beginUpload(FILE_PART);
-  await expect.poll(onDisk, PATIENTLY).toHaveLength(1);
-  const socket = await connected;
+  const sockets = [];
+  app.server.on('request', (call) => sockets.push(call.socket));
+  const { localPort } = (await beginUpload(FILE_PART)).socket;
+  const socket = await eventually('the upload', () => sockets.find(({ remotePort }) => remotePort === localPort));
+  await expect.poll(onDisk).toHaveLength(1);
   expect.soft(socket.timeout).toBe(15_000);
   socket.setTimeout(1);
-  await expect.poll(onDisk, PATIENTLY).toEqual([]);
+  await expect.poll(onDisk).toEqual([]);
   expect((await ada.files.list()).items).toEqual([]);
 });
 

@@ -52,7 +52,7 @@ test.runIf(onPostgres)('a first notification that arrives amid â€œMark all readâ
   await db.write(async () => {
     await storeNotifications(db, [{ ...notification, seq: undefined, id: newId(), userId: requester.id }]);
     arrive();
-    await expect.poll(async () => (await waiters.execute(db.query)).rows, { timeout: 30_000 }).toHaveLength(1);
+    await expect.poll(async () => (await waiters.execute(db.query)).rows).toHaveLength(1);
   });
   await marking;
 

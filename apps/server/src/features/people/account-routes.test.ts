@@ -126,7 +126,5 @@ test('new people are welcomed only when asked, and only once unless named', asyn
   for (const part of [`${url}/app/`, 'Your role: Buyer', nina.email]) expect(text).toContain(part);
 
   expect(await admin.users.welcome({ to: [omar.id, gone.id] })).toEqual({ sent: 1 });
-  await expect
-    .poll(() => [nina, omar, gone].map(({ email }) => mail.to(email).length), { timeout: 20_000 })
-    .toEqual([1, 2, 0]);
+  await expect.poll(() => [nina, omar, gone].map(({ email }) => mail.to(email).length)).toEqual([1, 2, 0]);
 });

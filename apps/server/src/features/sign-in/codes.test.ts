@@ -91,7 +91,7 @@ test('a flood from one address locks nobody out, and one from many ends after an
 
   const flood = await times(9, () => askForCode(server, ADA.toUpperCase(), from('192.0.2.1')));
   expect([having(200, flood), having(429, flood)]).toEqual([5, 4]);
-  await expect.poll(() => server.mail.to(ADA), { timeout: 20_000 }).toHaveLength(6);
+  await expect.poll(() => server.mail.to(ADA)).toHaveLength(6);
 
   for (let signIns = 0; signIns < 6; signIns++) {
     const { enter, code } = await receiveCode(server, ADA, from('192.0.2.2'));

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { pino } from 'pino';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { freePort } from '../../../../../dev/free-port';
 import { startSmsCatcher } from '../../../../../dev/sms-catcher';
 import { FOUNDING } from '../../../../../test/support/company';
 import { eventually } from '../../../../../test/support/mailbox';
@@ -93,7 +94,10 @@ test('when the gateway refuses, talks nonsense or is dead, the code is mailed an
     '/page': (_, response) => response.end('<!DOCTYPE html><h1>It works</h1>'),
     '/noise': ({ socket }) => socket.end('220 mail.aldergate.test\r\n'),
   };
-  const odd = createServer((request, response) => answers[request.url](request, response)).listen(0, '127.0.0.1');
+  const odd = createServer((request, response) => answers[request.url](request, response)).listen(
+    await freePort(),
+    '127.0.0.1',
+  );
   await once(odd, 'listening');
   onTestFinished(() => odd.close().closeAllConnections());
   for (const [path, pattern] of Object.entries({ echo: /500/, moved: /307/, page: /web page/, noise: /HTTP/ })) {

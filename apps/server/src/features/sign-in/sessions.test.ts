@@ -60,7 +60,7 @@ test('a session ends after 14 idle days or 30 in all, and an administrator’s b
     server.clock.advance(time);
     const lastActive = async () =>
       Date.parse((await busy.sessions.list()).items.find(({ current }) => current).lastActiveAt);
-    await expect.poll(lastActive, { timeout: 20_000 }).toBeGreaterThan(server.clock.now() - MINUTE);
+    await expect.poll(lastActive).toBeGreaterThan(server.clock.now() - MINUTE);
   }
 
   await keepBusyFor(12 * HOUR - 5 * MINUTE);

@@ -14,8 +14,6 @@ import { APPROVE, startStory } from '../../../../../test/support/stories';
 import { issueSetupLink } from '../../features/setup/first-run';
 import { sweepUploads } from '../clean-up/expired-data';
 
-const PATIENTLY = { timeout: 20_000 };
-
 test('metrics are for API keys, and count calls by pattern and requests by stage', async () => {
   const { url, admin, requester, submitted, offered, clock } = await startStory();
   const { key } = await admin.integrations.createKey({ name: 'Prometheus' });
@@ -62,7 +60,7 @@ test('what has expired is swept every hour, but a draft that is sent again weeks
 
   const rows = (table) => () => services.db.query.selectFrom(table).selectAll().execute();
   for (const [table, left] of Object.entries({ setupLinks: 0, signInAttempts: 1, sessions: 1, idempotencyKeys: 2 }))
-    await expect.poll(rows(table), PATIENTLY).toHaveLength(left);
+    await expect.poll(rows(table)).toHaveLength(left);
   expect((await rows('idempotencyKeys')()).map(({ key }) => key).sort()).toEqual(['draft', 'new']);
   expect(await returning.requests.submit(draft(), 'draft')).toMatchObject({ id: request.id });
 });
@@ -129,14 +127,14 @@ testOnce('a crowd that is kept waiting makes new calls get 503, until it has bee
     `POST /notifications/read-all HTTP/1.1\r\nHost: here\r\nAuthorization: Bearer ${token}\r\n\r\n`;
   for (const person of [head, buyer, approver, finance]) socket.write(callBy(person).repeat(126));
 
-  await expect.poll(status, { ...PATIENTLY, interval: 250 }).toBe(503);
+  await expect.poll(status, { interval: 250 }).toBe(503);
   const refused = await requester.fetch('GET', '/home');
   expect([refused.headers.get('retry-after'), await refused.json()]).toMatchObject(['5', { code: 'overloaded' }]);
   expect((await fetch(`${url}/health`)).status).toBe(200);
 
   release();
-  await expect.poll(() => answers.match(/HTTP\/1.1 204/g), PATIENTLY).toHaveLength(504);
-  await expect.poll(() => requester.home(), PATIENTLY).toMatchObject({ unread: 0 });
+  await expect.poll(() => answers.match(/HTTP\/1.1 204/g)).toHaveLength(504);
+  await expect.poll(() => requester.home()).toMatchObject({ unread: 0 });
   socket.destroy();
 });
 

@@ -16,9 +16,8 @@ test.runIf(inject('postgresUrl'))(
     await owner.connect();
     onTestFinished(() => Promise.all([db.close(), owner.end()]));
     const heard = [];
-    const patiently = { timeout: 30_000 };
     onAnnouncement(db, (announcement) => heard.push(announcement));
-    await expect.poll(db.dialect.isInUse, patiently).toBe(true);
+    await expect.poll(db.dialect.isInUse).toBe(true);
     const ask = () => sql`select 1`.execute(db.query);
     await Promise.all([ask(), ask(), ask()]);
 
@@ -31,9 +30,9 @@ test.runIf(inject('postgresUrl'))(
     await expect(ask()).rejects.toThrow();
 
     await owner.query(`alter database ${name} allow_connections true`);
-    await expect.poll(() => heard, patiently).toEqual([{ type: 'everything' }]);
+    await expect.poll(() => heard).toEqual([{ type: 'everything' }]);
     await Promise.all(Array.from({ length: 20 }, () => db.write(ask)));
     announce(db, { type: 'request', requestId: '1' });
-    await expect.poll(() => heard.slice(1), patiently).toEqual([{ type: 'request', requestId: '1' }]);
+    await expect.poll(() => heard.slice(1)).toEqual([{ type: 'request', requestId: '1' }]);
   },
 );
