@@ -1,4 +1,5 @@
 import { field, holds } from '@countersign/core';
+import { verbatim } from '@countersign/messages';
 import { Command } from 'commander';
 import { toPerson } from '../company/people';
 import { checkAddress } from '../operations/doctor/address';
@@ -9,51 +10,45 @@ import { checkDatabase, checkFileStore } from '../operations/doctor/storage';
 import type { Database } from '../platform/database/database';
 import { readSettings } from '../platform/installation/settings';
 import { withStoredData } from '../platform/installation/stored-data';
+import { t } from '../platform/messages';
 import { OperatorError, reasonOf } from '../platform/operator-error';
-import { countOf, say, showProgress } from './terminal';
+import { say, showProgress } from './terminal';
 
-const HELP = `
-Run it with the server's own account and settings. It changes nothing, and sends
-one test mail. The exit code is 1 when there is something to fix.
+type Subject = 'database' | 'files' | 'mail' | 'signIn' | 'web';
 
-Examples:
-  countersign doctor
-  countersign doctor --mail-to you@example.com`;
-
-async function anAdministratorsAddress(db: Database): Promise<string | undefined> {
+async function firstAdministratorEmail(db: Database): Promise<string | undefined> {
   const roleHolders = await db.query.selectFrom('users').selectAll().where('officer', '=', 1).orderBy('id').execute();
   return roleHolders.map(toPerson).find((person) => holds(person, 'admin'))?.email;
 }
 
 export const doctor = new Command('doctor')
-  .description('try the database, the file store, the mail server and the other settings, and say what to fix')
-  .option('--mail-to <address>', 'where the test mail goes (default: the first administrator, or else MAIL_FROM)')
-  .addHelpText('after', HELP)
+  .description(t('doctor.description'))
+  .option('--mail-to <address>', t('doctor.mailToOption'))
+  .addHelpText('after', t('doctor.help'))
   .action(async ({ mailTo }: { mailTo?: string }) => {
-    if (!field.email.optional().safeParse(mailTo).success)
-      throw new OperatorError('--mail-to must be an e-mail address.');
+    if (!field.email.optional().safeParse(mailTo).success) throw new OperatorError(t('doctor.badMailTo'));
     const settings = readSettings(process.env);
     let toFix = 0;
 
-    function tell(subject: string, { level, sentence }: Finding) {
+    function printFinding(subject: Subject, { level, message }: Finding) {
       if (level === 'fix') toFix++;
-      say(`${(level === 'fix' ? 'FIX' : level).padEnd(6)}${subject.padEnd(10)}${sentence}`);
+      say(`${t(`doctor.level.${level}`).padEnd(5)} ${t(`doctor.subject.${subject}`).padEnd(9)} ${t(message)}`);
     }
-    const failed = (subject: string) => (failure: unknown) => tell(subject, fix(reasonOf(failure)));
-    async function examine(subject: string, findings: AsyncIterable<Finding> | Iterable<Finding>) {
-      showProgress(subject);
-      for await (const finding of findings) tell(subject, finding);
+    const failed = (subject: Subject) => (failure: unknown) => printFinding(subject, fix(verbatim(reasonOf(failure))));
+    async function examine(subject: Subject, findings: AsyncIterable<Finding> | Iterable<Finding>) {
+      showProgress(t(`doctor.subject.${subject}`));
+      for await (const finding of findings) printFinding(subject, finding);
     }
 
     await withStoredData(settings, async (data) => {
-      await examine('Database', checkDatabase(settings, data));
-      mailTo ??= await anAdministratorsAddress(data.db);
-    }).catch(failed('Database'));
-    await examine('Files', checkFileStore(settings)).catch(failed('Files'));
-    await examine('Mail', checkMail(settings, mailTo)).catch(failed('Mail'));
-    if (settings.oidc) await examine('Sign-in', checkProvider(settings.oidc));
-    await examine('Web', checkAddress(settings));
+      await examine('database', checkDatabase(settings, data));
+      mailTo ??= await firstAdministratorEmail(data.db);
+    }).catch(failed('database'));
+    await examine('files', checkFileStore(settings)).catch(failed('files'));
+    await examine('mail', checkMail(settings, mailTo)).catch(failed('mail'));
+    if (settings.oidc) await examine('signIn', checkProvider(settings.oidc));
+    await examine('web', checkAddress(settings));
 
-    say(toFix > 0 ? `${countOf(toFix, 'thing')} to fix.` : 'Nothing to fix.');
+    say(toFix > 0 ? t('doctor.toFix', { count: toFix }) : t('doctor.nothingToFix'));
     if (toFix > 0) process.exitCode = 1;
   });

@@ -14,16 +14,6 @@ import { openInstallation } from '../wiring/installation';
 import { SETUP_EXAMPLE } from './setup';
 import { say } from './terminal';
 
-const HELP = `
-For when no administrator can sign in. The change goes into the audit log, and
-is mailed to the other administrators.
-
-Examples:
-  countersign restore-access ada@example.com
-  countersign restore-access new.admin@example.com --name "Noor Haddad"
-
-If company sign-in is what fails, see “countersign enable-codes”.`;
-
 const Input = UserInput.pick({ email: true, name: true }).partial({ name: true });
 
 /** Undefined if there was nothing to change. */
@@ -33,7 +23,7 @@ async function makeAdministrator(
 ): Promise<User | undefined> {
   const row = await findUser(administration.services.db, 'email', email);
   if (!row) {
-    if (!name) throw new OperatorError(`Nobody has the address ${email}. To add them as a new person, give --name.`);
+    if (!name) throw new OperatorError(t('restoreAccessCommand.unknownAddress', { email }));
     return createUser(administration, { email, name, roles: ['requester', 'admin'] });
   }
   const person = toPerson(row);
@@ -45,27 +35,37 @@ async function makeAdministrator(
 }
 
 export const restoreAccess = new Command('restore-access')
-  .description('make someone an active administrator')
-  .argument('<email>', 'the address to which their sign-in codes go')
-  .option('--name <name>', 'their name, if they have no account yet')
-  .addHelpText('after', HELP)
+  .description(t('restoreAccessCommand.description'))
+  .argument('<email>', t('restoreAccessCommand.emailArgument'))
+  .option('--name <name>', t('restoreAccessCommand.nameOption'))
+  .addHelpText('after', t('restoreAccessCommand.help'))
   .action(async (email: string, options: { name?: string }) => {
     const { data: input, error } = Input.safeParse({ email, ...options });
-    if (error) throw new OperatorError(error.issues.map(({ message }) => `${t(fromFieldError(message))}.`).join('\n'));
+    if (error)
+      throw new OperatorError(
+        error.issues
+          .map(({ message }) => t('restoreAccessCommand.badInput', { problem: t(fromFieldError(message)) }))
+          .join('\n'),
+      );
     const settings = readSettings(process.env);
     await withStoredData(settings, async (data) => {
       requireCurrent(data);
       if (!(await companyName(data.db)))
-        throw new OperatorError(`This installation is empty. Create the company first:\n\n  ${SETUP_EXAMPLE}`);
+        throw new OperatorError(t('restoreAccessCommand.empty', { command: SETUP_EXAMPLE }));
     });
 
     const mailer =
-      settings.smtp && threadedMailer(settings.smtp, (reason) => console.error(`A mail could not be sent: ${reason}`));
+      settings.smtp &&
+      threadedMailer(settings.smtp, (reason) => console.error(t('restoreAccessCommand.mailFailed', { reason })));
     const services = { ...(await openInstallation(settings, commandLog())), mailer };
     try {
       const changed = await administer(services, null, (administration) => makeAdministrator(administration, input));
-      const state = changed ? 'is now an administrator' : 'is already an administrator';
-      say(`${input.email} ${state}, and can sign in at ${settings.publicUrl}/console/`);
+      say(
+        t(changed ? 'restoreAccessCommand.done' : 'restoreAccessCommand.unchanged', {
+          email: input.email,
+          publicUrl: settings.publicUrl,
+        }),
+      );
     } finally {
       await mailer?.close();
       await services.db.close();

@@ -8,28 +8,33 @@ import { t } from '../platform/messages';
 import { OperatorError } from '../platform/operator-error';
 import { openInstallation } from '../wiring/installation';
 
-export const SETUP_EXAMPLE =
-  'countersign setup --company "Your company" --currency EUR --time-zone Europe/Berlin --admin-name "Your name" --admin-email you@example.com';
+export const SETUP_EXAMPLE = t('setupCommand.example');
 
 export const setup = new Command('setup')
-  .description('create the company and its first administrator, once')
-  .requiredOption('--company <name>', 'the company’s name')
-  .requiredOption('--currency <code>', 'its currency, such as EUR; this cannot be changed later')
-  .requiredOption('--time-zone <zone>', 'the time zone in which its days begin, such as Europe/Berlin')
-  .requiredOption('--admin-name <name>', 'the first administrator’s name')
-  .requiredOption('--admin-email <address>', 'the address to which their sign-in codes go')
-  .addHelpText('after', `\nExample:\n  ${SETUP_EXAMPLE}`)
+  .description(t('setupCommand.description'))
+  .requiredOption('--company <name>', t('setupCommand.option.company'))
+  .requiredOption('--currency <code>', t('setupCommand.option.currency'))
+  .requiredOption('--time-zone <zone>', t('setupCommand.option.timeZone'))
+  .requiredOption('--admin-name <name>', t('setupCommand.option.adminName'))
+  .requiredOption('--admin-email <address>', t('setupCommand.option.adminEmail'))
+  .addHelpText('after', t('setupCommand.help', { example: SETUP_EXAMPLE }))
   .action(async (options: unknown, command: Command) => {
     const { data: input, error } = SetupInput.safeParse(options);
     if (error) {
       const flagOf = (name: unknown) => command.options.find((option) => option.attributeName() === name)?.long ?? '';
       throw new OperatorError(
-        error.issues.map(({ path, message }) => `${flagOf(path[0])}: ${t(fromFieldError(message))}.`).join('\n'),
+        error.issues
+          .map(({ path, message }) =>
+            t('setupCommand.badOption', { option: flagOf(path[0]), problem: t(fromFieldError(message)) }),
+          )
+          .join('\n'),
       );
     }
 
     const services = await openInstallation(readSettings(process.env), commandLog());
     const administrator = await createCompany(services, input).finally(() => services.db.close());
-    if (!administrator) throw new OperatorError('This installation is already set up.');
-    console.log(`${input.company} is set up. ${administrator.email} can sign in at ${services.publicUrl}/app/`);
+    if (!administrator) throw new OperatorError(t('setupCommand.alreadySetUp'));
+    console.log(
+      t('setupCommand.done', { company: input.company, email: administrator.email, publicUrl: services.publicUrl }),
+    );
   });

@@ -1,3 +1,4 @@
+import { t } from '../platform/messages';
 import type { Progress } from '../platform/progress';
 
 const MOST_LINES = 50;
@@ -13,7 +14,11 @@ function rewriteLine(text: string): void {
 }
 
 export const showProgress: Progress = (doing, share) =>
-  rewriteLine(share === undefined ? `${doing}…` : `${doing}… ${Math.min(100, Math.round(share * 100))}%`);
+  rewriteLine(
+    share === undefined
+      ? t('terminal.progress', { doing })
+      : t('terminal.progressWithShare', { doing, percent: Math.min(100, Math.round(share * 100)) }),
+  );
 
 export const clearProgress = () => rewriteLine('');
 
@@ -28,5 +33,5 @@ export const countOf = (count: number, one: string, many = `${one}s`) =>
 
 export function sayAtMost(lines: readonly string[], stream?: NodeJS.WriteStream): void {
   for (const line of lines.slice(0, MOST_LINES)) say(line, stream);
-  if (lines.length > MOST_LINES) say(`And ${countOf(lines.length - MOST_LINES, 'other')}.`, stream);
+  if (lines.length > MOST_LINES) say(t('terminal.moreLines', { count: lines.length - MOST_LINES }), stream);
 }

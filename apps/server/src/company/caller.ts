@@ -2,7 +2,7 @@ import type { Person } from '@countersign/core';
 import type { Row } from '../platform/database/tables';
 import type { CompanySnapshot } from './snapshot';
 
-/** Who is asking, and how the company stood when they did. */
+/** Who is calling, and the company's snapshot at that moment. */
 export interface Caller {
   person: Person;
   company: CompanySnapshot;

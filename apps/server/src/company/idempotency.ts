@@ -1,14 +1,16 @@
 import { refuse } from '@countersign/core';
+import { toFieldError } from '@countersign/messages';
 import * as z from 'zod';
 import type { Database } from '../platform/database/database';
 import { prepared, type Given } from '../platform/database/prepared';
 import type { Row } from '../platform/database/tables';
 import { Refused } from '../platform/http/refused';
+import { msg } from '../platform/messages';
 import type { Caller } from './caller';
 
 const headerText = z
   .string()
-  .regex(/^[ -~]{1,200}$/, 'Use 1 to 200 ASCII characters')
+  .regex(/^[ -~]{1,200}$/, toFieldError(msg('httpProblem.idempotencyHeader')))
   .optional();
 
 export const IdempotencyHeader = z.looseObject({ 'idempotency-key': headerText });

@@ -2,6 +2,7 @@ import { invalid } from '@countersign/core';
 import { fileTypeFromBuffer } from 'file-type';
 import type { Database } from '../platform/database/database';
 import { Refused } from '../platform/http/refused';
+import { msg } from '../platform/messages';
 import { digest } from '../platform/secrets';
 
 /** What browsers, mail programs and PDFs can all show. */
@@ -15,7 +16,7 @@ export interface Logo {
 export async function readLogo(base64: string): Promise<Logo> {
   const content = Buffer.from(base64, 'base64');
   const detected = await fileTypeFromBuffer(content).catch(() => undefined);
-  if (!detected || !PICTURES.includes(detected.mime)) throw new Refused(invalid('logo', 'Use a PNG or JPEG picture'));
+  if (!detected || !PICTURES.includes(detected.mime)) throw new Refused(invalid('logo', msg('upload.logoType')));
   return { mimeType: detected.mime, content };
 }
 

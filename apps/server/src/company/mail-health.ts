@@ -1,20 +1,17 @@
 import { AsyncResource } from 'node:async_hooks';
 import { MINUTE, toTimestamp, type MailHealth } from '@countersign/core';
 import type { Platform } from '../platform/installation/platform';
+import { t } from '../platform/messages';
 import type { Caller } from './caller';
 
 /** Shorter than a client waits for its answer. */
-const TEST_PATIENCE_MS = 13_500;
+const TEST_TIMEOUT_MS = 13_500;
 
-const NOT_CONFIGURED: MailHealth = {
-  state: 'not_configured',
-  problem: 'No mail server is named. Set SMTP_URL and MAIL_FROM on the server, then restart it',
-  at: null,
-};
+const notConfigured = (): MailHealth => ({ state: 'not_configured', problem: t('testMail.noMailServer'), at: null });
 
 /** Whether mail last worked or is failing, and why. `problem` is null while nothing needs attention. */
 export async function mailHealth({ db, mailer }: Pick<Platform, 'db' | 'mailer'>): Promise<MailHealth> {
-  if (!mailer) return NOT_CONFIGURED;
+  if (!mailer) return notConfigured();
   const last = await db.query.selectFrom('mailHealth').selectAll().executeTakeFirst();
   if (!last) return { state: 'untried', problem: null, at: null };
   return { state: last.problem === null ? 'working' : 'failing', problem: last.problem, at: toTimestamp(last.at) };
@@ -38,7 +35,7 @@ export function watchMail(platform: Platform): { stop: () => Promise<void> } {
   let recorded = Promise.resolve();
 
   // Bound, so that it never runs as part of the transaction that caused the mail.
-  const hear = AsyncResource.bind((problem: string | null) => {
+  const onHealthChange = AsyncResource.bind((problem: string | null) => {
     const works = problem === null;
     if (last?.works === works && Math.abs(now() - last.at) < MINUTE) return;
     last = { works, at: now() };
@@ -46,7 +43,7 @@ export function watchMail(platform: Platform): { stop: () => Promise<void> } {
       .then(() => record(platform, problem))
       .catch((err: unknown) => log.warn({ err }, 'The state of mail could not be noted'));
   });
-  mailer?.watch?.(hear);
+  mailer?.watch?.(onHealthChange);
 
   return {
     stop() {
@@ -57,16 +54,16 @@ export function watchMail(platform: Platform): { stop: () => Promise<void> } {
 }
 
 export async function sendTestMail(platform: Platform, { person, company }: Caller): Promise<MailHealth> {
-  if (!platform.mailer) return NOT_CONFIGURED;
+  if (!platform.mailer) return notConfigured();
   const mail = {
     to: { name: person.name, email: person.email },
-    subject: 'Mail from Countersign works',
+    subject: t('testMail.subject'),
     sender: company.name,
-    heading: 'Mail works',
-    paragraphs: ['Sign-in codes and notifications will reach people in the same way as this message.'],
-    footnote: 'You asked for this test in the console.',
+    heading: t('testMail.heading'),
+    paragraphs: [t('testMail.fromConsole.text')],
+    footnote: t('testMail.fromConsole.footnote'),
   };
-  const outcome = await platform.mailer.deliver(mail, { once: true, withinMs: TEST_PATIENCE_MS });
+  const outcome = await platform.mailer.deliver(mail, { once: true, withinMs: TEST_TIMEOUT_MS });
   // The caller hears that their own address was refused, but mail as a whole is not failing.
   if (outcome.state !== 'sent' && outcome.onlyThisMail)
     return { ...(await mailHealth(platform)), problem: outcome.reason };

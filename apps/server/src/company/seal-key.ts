@@ -1,5 +1,6 @@
 import type { Database } from '../platform/database/database';
 import type { Settings } from '../platform/installation/settings';
+import { t } from '../platform/messages';
 import { OperatorError } from '../platform/operator-error';
 import { keyFileIn } from '../platform/secrets';
 import { ADMINISTRATION_CHAIN, sealOf, type Link } from './seal-chain';
@@ -20,13 +21,10 @@ export async function keyProblem(db: Database, settings: Settings, key: string |
   const links = await db.query.selectFrom('audit').selectAll().orderBy('position').limit(LINKS_TRIED).execute();
   if (keyFits(key, links)) return undefined;
   const source = settings.secretKey ? 'SECRET_KEY' : keyFileIn(settings.dataDir);
-  const fault = key
-    ? `${source} is not the key that sealed these records`
-    : 'The key that sealed these records is missing';
-  return `${fault}. Put the right one in SECRET_KEY or secret.key; if it is lost, see “countersign restore --help”.`;
+  return key ? t('storedData.wrongKey', { source }) : t('storedData.missingKey');
 }
 
-/** Going on under another key would break every chain for good. */
+/** Sealing new entries with another key would break every chain of seals for good. */
 export async function requireFittingKey(db: Database, settings: Settings, key: string | undefined): Promise<void> {
   const problem = await keyProblem(db, settings, key);
   if (problem) throw new OperatorError(problem);

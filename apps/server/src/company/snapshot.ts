@@ -8,15 +8,15 @@ import { toPerson } from './people';
 
 type Stored = Row<'company'> & Pick<CompanyData, 'roleHolders' | 'delegations' | 'rates' | 'ratesUpdatedAt'>;
 
-/** The company's policy, officers, deputies and rates as they stand now. Nearly every call needs them. */
+/** The company's policy, role holders, deputies and rates as they are now. Nearly every call needs them. */
 export type CompanySnapshot = Stored & CompanyData;
 
-/** Administration holds it alone, and writes to requests share it, so that none acts on a limit that is just being lowered. */
+/** Exclusive for administration and shared for writes to requests, so that no approval uses a limit being lowered. */
 export const COMPANY_LOCK = 'company';
 
 const lastRead = new WeakMap<Database, Stored>();
 
-/** Those that had not ended on the last day for which work was routed, since routing compares that day with this. */
+/** Includes those that ended after work was last routed, since routing compares that day's deputies with today's. */
 async function readDelegations(db: Database, today: Day): Promise<Delegation[]> {
   const current = db.query
     .selectFrom('delegations')
@@ -58,7 +58,7 @@ async function readStored(db: Database, now: Instant): Promise<Stored> {
   };
 }
 
-/** The last reading is used only while it bears the revision just seen in the database, so it is never stale. */
+/** The cached snapshot is used only if it has the revision just read from the database, so it is never stale. */
 export async function snapshotAt(
   { db, now }: Pick<Platform, 'db' | 'now'>,
   revision: string,

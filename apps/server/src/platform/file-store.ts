@@ -35,13 +35,13 @@ const savedAtOf = (name: string) => Number(`0x${name.slice(-TIME_DIGITS)}`);
 
 const storagePathOf = (name: string) => `${name.slice(0, 2)}/${name}`;
 
-const unless = (code: string) => (failure: unknown) => {
+const ignoring = (code: string) => (failure: unknown) => {
   if ((failure as NodeJS.ErrnoException).code !== code) throw failure;
   return undefined;
 };
 
-/** Never its parents: a store that has gone away must not be replaced by an empty one. */
-const makeFolder = (path: string) => mkdir(path, { mode: 0o700 }).catch(unless('EEXIST'));
+/** Makes no parent folders, so that a store whose disk is not mounted is not replaced by an empty one. */
+const makeFolder = (path: string) => mkdir(path, { mode: 0o700 }).catch(ignoring('EEXIST'));
 
 export function folderStore(folder: string): FileStore {
   // An empty folder in here marks the content of the same name as unconfirmed.
@@ -97,7 +97,7 @@ export function folderStore(folder: string): FileStore {
   }
 
   async function unconfirmed() {
-    const names = (await readdir(marks).catch(unless('ENOENT'))) ?? [];
+    const names = (await readdir(marks).catch(ignoring('ENOENT'))) ?? [];
     return names.map((name) => ({ storagePath: storagePathOf(name), savedAt: savedAtOf(name) }));
   }
 

@@ -1,31 +1,19 @@
-/** What is wrong with the server for now, through no fault of the caller's or of the program's. */
-export const OUTAGES = {
-  disk_full: {
-    status: 507,
-    detail: 'The server’s disk is full, so this was not saved. Tell an administrator, and try again later',
-  },
-  files_unavailable: {
-    status: 503,
-    detail: 'The server cannot reach its stored files. Tell an administrator, and try again later',
-  },
-  database_unavailable: { status: 503, detail: 'The server cannot reach its database. Try again in a moment' },
-  overloaded: { status: 503, detail: 'The server has too much to do. Try again in a moment' },
-  stopping: { status: 503, detail: 'The server is restarting. Try again in a moment' },
-};
+import { t } from './messages';
 
-type OutageCode = keyof typeof OUTAGES;
+/** A temporary failure of the server that is neither the caller's mistake nor a bug. */
+type OutageCode = 'disk_full' | 'files_unavailable' | 'database_unavailable' | 'overloaded' | 'stopping';
 
 export class Outage extends Error {
   constructor(readonly code: OutageCode) {
-    super(OUTAGES[code].detail);
+    super(t(`httpProblem.outage.${code}`));
   }
 }
 
 /**
- * How the system, SQLite and PostgreSQL say so, matched against `code syscall message`. Words count too, because
- * some errors have no code. On the way from a thread, PostgreSQL's lose their code and SQLite's their words.
+ * Errors of the system, SQLite and PostgreSQL, matched against `code syscall message`. Both code and message are
+ * needed: an error from another thread loses its code if it is PostgreSQL's, and its message if it is SQLite's.
  */
-const SIGNS: [OutageCode, RegExp][] = [
+const ERROR_PATTERNS: [OutageCode, RegExp][] = [
   ['disk_full', /^(ENOSPC|EDQUOT|EFBIG|SQLITE_FULL|SQLITE_IOERR_(WRITE|SHMSIZE)|53100) |No space left on device$/],
   ['database_unavailable', /^(SQLITE_(BUSY|IOERR|CANTOPEN|READONLY)\w*|0800\d|57P0\d|53300|25006) /],
   ['database_unavailable', /^(ECONNREFUSED|ETIMEDOUT|ECONNRESET (read|write)|EPIPE|\w+ (connect|getaddrinfo)) /],
@@ -36,5 +24,5 @@ const SIGNS: [OutageCode, RegExp][] = [
 export function outageBehind(failure: unknown): OutageCode | undefined {
   if (failure instanceof Outage) return failure.code;
   const { code = '-', syscall = '-', message = '' } = Object(failure) as Partial<NodeJS.ErrnoException>;
-  return SIGNS.find(([, sign]) => sign.test(`${code} ${syscall} ${message}`))?.[0];
+  return ERROR_PATTERNS.find(([, pattern]) => pattern.test(`${code} ${syscall} ${message}`))?.[0];
 }

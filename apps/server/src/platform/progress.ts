@@ -1,2 +1,2 @@
-/** Hears what long work is busy with, and what share of that is done. */
+/** Reports what a long job is doing, and what share of it is done. */
 export type Progress = (doing: string, share?: number) => void;

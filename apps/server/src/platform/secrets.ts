@@ -2,6 +2,7 @@ import { createHmac, hash, randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { link, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { t } from './messages';
 
 export const SHORTEST_KEY = 32;
 
@@ -25,7 +26,7 @@ export async function readStoredKey(dataDir: string): Promise<string | undefined
   const path = keyFileIn(dataDir);
   if (!existsSync(path)) return undefined;
   const key = (await readFile(path, 'utf8')).trim();
-  if (key.length < SHORTEST_KEY) throw new Error(`${path} is damaged and must be restored from a backup`);
+  if (key.length < SHORTEST_KEY) throw new Error(t('storedData.damagedKeyFile', { path }));
   return key;
 }
 
@@ -39,7 +40,7 @@ export async function storedKey(dataDir: string, ifNone = newSecret()): Promise<
     await rm(candidate);
   }
   const key = await readStoredKey(dataDir);
-  if (!key) throw new Error(`${path} cannot be made`);
+  if (!key) throw new Error(t('storedData.keyFileNotMade', { path }));
   return key;
 }
 

@@ -1,4 +1,5 @@
 import type { Log } from './log';
+import { t } from './messages';
 import { reasonOf } from './operator-error';
 
 export interface Texter {
@@ -22,7 +23,8 @@ async function isWebPage(body: AsyncIterable<Uint8Array> | null): Promise<boolea
   return false;
 }
 
-async function complaintOf({ url, token }: Gateway, to: string, text: string): Promise<string | undefined> {
+/** Gives the reason if the gateway did not take the text. */
+async function trySending({ url, token }: Gateway, to: string, text: string): Promise<string | undefined> {
   const signal = AbortSignal.timeout(TIME_LIMIT_SECONDS * 1000);
   try {
     const { ok, status, body } = await fetch(url, {
@@ -34,19 +36,18 @@ async function complaintOf({ url, token }: Gateway, to: string, text: string): P
     });
     // The answer itself is never quoted, since it may repeat the code.
     const page = await isWebPage(body);
-    if (!ok)
-      return `The gateway answered with status ${status}${[401, 403].includes(status) ? '. Check SMS_TOKEN' : ''}`;
-    return page ? 'The gateway answered with a web page. Check SMS_URL' : undefined;
+    if (!ok) return t([401, 403].includes(status) ? 'smsFailure.unauthorised' : 'smsFailure.refused', { status });
+    return page ? t('smsFailure.webPage') : undefined;
   } catch (failure) {
-    if (signal.aborted) return `The gateway did not answer within ${TIME_LIMIT_SECONDS} seconds`;
-    return `The gateway could not be reached (${reasonOf((failure instanceof Error && failure.cause) || failure)})`;
+    if (signal.aborted) return t('smsFailure.timedOut', { seconds: TIME_LIMIT_SECONDS });
+    return t('smsFailure.unreachable', { reason: reasonOf((failure instanceof Error && failure.cause) || failure) });
   }
 }
 
 export function gatewayTexter(gateway: Gateway, log: Log): Texter {
   return {
     async send(to, text) {
-      const reason = await complaintOf(gateway, to, text);
+      const reason = await trySending(gateway, to, text);
       if (!reason) return;
       log.warn({ reason }, 'A text could not be sent');
       throw new Error(reason);

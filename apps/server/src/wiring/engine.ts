@@ -9,7 +9,7 @@ import { REACTIONS } from './reactions';
 export function engineParts(db: Database): Omit<Services, keyof Platform> {
   return {
     reactions: REACTIONS,
-    decisionContext: decisionContext,
+    decisionContext,
     workers: inThisThread({ db, reactions: REACTIONS }),
   };
 }

@@ -4,6 +4,7 @@ import type { Database } from '../../platform/database/database';
 import type { Row } from '../../platform/database/tables';
 import { enforce, found } from '../../platform/http/refused';
 import { newId } from '../../platform/ids';
+import { msg } from '../../platform/messages';
 import { digest } from '../../platform/secrets';
 import type { Services } from '../../purchases/services';
 import { addOnce, type RepeatableCall } from '../administration/add-once';
@@ -41,7 +42,7 @@ async function addApiKey(
   name: string,
 ): Promise<NewApiKey> {
   if ((await listApiKeys(db)).length >= MAX_API_KEYS)
-    enforce(refuse('too_many_entries', { message: `There can be at most ${MAX_API_KEYS} keys. Revoke one first` }));
+    enforce(refuse('too_many_entries', { message: msg('apiKey.tooMany', { max: MAX_API_KEYS }) }));
 
   const [id, key] = [newId(), newApiKey()];
   const row = {
@@ -58,10 +59,10 @@ async function addApiKey(
   return { ...toApiKey(row, caller.person.name), key };
 }
 
-/** Only a digest is kept, so a key whose answer was lost gets a new secret. One that has been used was not lost. */
+/** For a repeated call. Only a digest is stored, so the key gets a new secret, unless the first is already in use. */
 async function reissueApiKey(db: Database, id: string): Promise<NewApiKey> {
   const earlier = found((await listApiKeys(db)).find((each) => each.id === id));
-  if (earlier.lastUsedAt) enforce(refuse('already_exists', { message: 'This key was created before, and is in use' }));
+  if (earlier.lastUsedAt) enforce(refuse('already_exists', { message: msg('apiKey.alreadyInUse') }));
   const key = newApiKey();
   const stored = storedFormOf(key);
   await db.query.updateTable('apiKeys').set(stored).where('id', '=', id).execute();

@@ -4,6 +4,7 @@ import type { CompanySnapshot } from '../../company/snapshot';
 import type { Database } from '../../platform/database/database';
 import { ById } from '../../platform/http/params';
 import { Refused } from '../../platform/http/refused';
+import { msg } from '../../platform/messages';
 import { findFile } from '../../purchases/store/file-records';
 
 /** All that a key may read. A new route is closed to keys until it is named here. */
@@ -33,10 +34,7 @@ export function isOpenToKeys(method: string, route: string): boolean {
   return (method === 'GET' || method === 'HEAD') && (READABLE.has(route) || REPORT_OR_EXPORT.test(route));
 }
 
-const notForKeys = () =>
-  new Refused(
-    refuse('not_allowed', { message: 'An API key only reads requests, reports, exports and the company’s lists' }),
-  );
+const notForKeys = () => new Refused(refuse('not_allowed', { message: msg('apiKey.onlyReads') }));
 
 export async function admitKey(db: Database, { method, routeOptions, params }: FastifyRequest): Promise<void> {
   if (!isOpenToKeys(method, routeOptions.url ?? '')) throw notForKeys();
@@ -44,7 +42,7 @@ export async function admitKey(db: Database, { method, routeOptions, params }: F
     throw new Refused(refuse('not_found'));
 }
 
-/** Sees what an administrator sees, but is nobody: whatever asks for its account or session refuses the call. */
+/** Sees what an administrator sees, but has no account or session. A route that asks for either is refused. */
 export class KeyCaller {
   readonly person: Person;
 
@@ -71,7 +69,7 @@ export class KeyCaller {
 
 const isRecord = (value: unknown): value is Record<string, unknown> => typeof value === 'object' && value !== null;
 
-/** An administrator's answer less what is not a key's, at any depth: buttons, and files that their owners hid. */
+/** Removes the actions and the hidden files from an administrator's answer, at any depth. */
 export function asSeenByKey(answer: unknown): unknown {
   if (Array.isArray(answer)) return answer.filter((item) => !(isRecord(item) && item.hidden)).map(asSeenByKey);
   if (!isRecord(answer)) return answer;

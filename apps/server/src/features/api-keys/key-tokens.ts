@@ -9,7 +9,7 @@ import type { Services } from '../../purchases/services';
 export const newApiKey = () => `csk_${newSecret()}`;
 export const isApiKey = (token: string) => /^csk_[\w-]{43}$/.test(token);
 
-/** Looked up on every call, so that revoking bites at once. */
+/** Looked up on every call, so that revoking takes effect at once. */
 export function findApiKey(db: Database, token: string) {
   return db.query
     .selectFrom('apiKeys')

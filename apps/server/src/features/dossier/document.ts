@@ -1,71 +1,80 @@
 import { formatAmount, formatDay, formatNumber, type RequestDetail } from '@countersign/core';
 import { t } from '../../platform/messages';
-import { facts, heading, strong, table, title, type Block, type Content } from '../documents/typesetting/content';
+import {
+  fields,
+  heading,
+  strong,
+  table,
+  title,
+  titleAndFooter,
+  type Block,
+  type Content,
+  type Field,
+} from '../documents/typesetting/content';
 import { decisions, files, history, seal } from './evidence';
-import { finance } from './finance';
+import { invoicesAndPayments } from './finance';
 import { deliveries, evaluation } from './fulfilment';
-import { clockIn, statusName, type Clock } from './labels';
+import { statusName, timeFormatter, type FormatTime } from './labels';
 import type { DossierRecord } from './record';
 import { invitations, offers, order } from './sourcing';
 
 function summary(request: RequestDetail): Block[] {
   const selected = request.offers.find(({ id }) => id === request.selectedOfferId);
-  const standing = {
-    Status: strong(statusName(request.status)),
-    Stage: t(`stage.${request.stage}`),
-    [selected ? 'Selected offer' : 'Estimate']: strong(formatAmount(request.total)),
-    Supplier: selected?.supplier.name,
-  };
-  return [title(request.title), facts(standing, { boxed: true })];
+  const overview: Field[] = [
+    [t('dossier.summary.status'), strong(statusName(request.status))],
+    [t('dossier.summary.stage'), t(`stage.${request.stage}`)],
+    [selected ? t('dossier.summary.selectedOffer') : t('dossier.estimate'), strong(formatAmount(request.total))],
+    [t('dossier.supplier'), selected?.supplier.name],
+  ];
+  return [title(request.title), fields(overview, { boxed: true })];
 }
 
-function need(request: RequestDetail, clock: Clock): Block[] {
+function requestDetails(request: RequestDetail, formatTime: FormatTime): Block[] {
   const money = (amount: string) => formatAmount({ amount, currency: request.currency });
   return [
-    heading('Request'),
-    facts({
-      'Requested by': [request.requester.name, request.department],
-      Submitted: clock(request.createdAt),
-      'Cost centre': request.costCentre,
-      'Needed by': formatDay(request.neededBy),
-    }),
-    facts({ Justification: request.justification }, { across: 1 }),
+    heading(t('dossier.request.title')),
+    fields([
+      [t('dossier.request.requestedBy'), [request.requester.name, request.department]],
+      [t('dossier.request.submitted'), formatTime(request.createdAt)],
+      [t('dossier.request.costCentre'), request.costCentre],
+      [t('dossier.request.neededBy'), formatDay(request.neededBy)],
+    ]),
+    fields([[t('dossier.request.justification'), request.justification]], { across: 1 }),
     table(
       request.lines,
       [
-        { title: 'No.', width: 6, cell: (_, index) => String(index + 1) },
-        { title: 'Description', width: 41, cell: (line) => line.description },
-        { title: 'Quantity', width: 11, align: 'right', cell: (line) => formatNumber(line.quantity) },
-        { title: 'Unit', width: 10, cell: (line) => line.unit },
-        { title: 'Est. unit price', width: 16, align: 'right', cell: (line) => money(line.estUnitPrice) },
-        { title: 'Estimate', width: 17, align: 'right', cell: (line) => money(line.total) },
+        { title: t('pdf.column.number'), width: 6, cell: (_, index) => String(index + 1) },
+        { title: t('pdf.column.description'), width: 41, cell: (line) => line.description },
+        { title: t('pdf.column.quantity'), width: 11, align: 'right', cell: (line) => formatNumber(line.quantity) },
+        { title: t('pdf.column.unit'), width: 10, cell: (line) => line.unit },
+        { title: t('dossier.request.unitPrice'), width: 16, align: 'right', cell: (line) => money(line.estUnitPrice) },
+        { title: t('dossier.estimate'), width: 17, align: 'right', cell: (line) => money(line.total) },
       ],
-      { label: 'Estimated total', amount: money(request.estimatedTotal) },
+      { label: t('dossier.request.total'), amount: money(request.estimatedTotal) },
     ),
   ];
 }
 
 export function dossierDocument(record: DossierRecord): Content {
   const { request, company, madeAt } = record;
-  const clock = clockIn(company.timeZone);
+  const formatTime = timeFormatter(company.timeZone);
   const sections = [
     summary,
-    need,
+    requestDetails,
     invitations,
     () => offers(request, company.currency),
     decisions,
     order,
     deliveries,
-    finance,
+    invoicesAndPayments,
     evaluation,
     files,
     history,
   ];
   return {
-    name: 'Dossier',
-    number: request.number,
+    ...titleAndFooter(t('dossier.name'), request.number),
     company,
     madeAt,
-    blocks: [...sections.flatMap((section) => section(request, clock)), ...seal(record, clock)],
+    blocks: [...sections.flatMap((section) => section(request, formatTime)), ...seal(record, formatTime)],
   };
 }

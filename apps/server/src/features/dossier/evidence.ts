@@ -1,14 +1,8 @@
-import {
-  DECISION_OUTCOMES,
-  formatAmount,
-  formatNumber,
-  type RequestDetail,
-  type TimelineEntry,
-} from '@countersign/core';
+import { DECISION_OUTCOMES, formatAmount, type RequestDetail, type TimelineEntry } from '@countersign/core';
 import { t } from '../../platform/messages';
 import {
   code,
-  facts,
+  fields,
   heading,
   quiet,
   strong,
@@ -17,15 +11,13 @@ import {
   type Block,
   type Passage,
 } from '../documents/typesetting/content';
-import { phrase } from '../documents/typesetting/direction';
-import { exchanged, shortDay, whoActed, type Clock } from './labels';
+import { isolated } from '../documents/typesetting/direction';
+import { exchanged, shortDay, whoActed, type FormatTime } from './labels';
 import type { DossierRecord } from './record';
 
-const isDecided = ({ kind }: TimelineEntry) => kind in DECISION_OUTCOMES || kind === 'offer_selected';
+const isDecision = ({ kind }: TimelineEntry) => kind in DECISION_OUTCOMES || kind === 'offer_selected';
 
-const quoted = (comment: string | undefined) => comment && phrase`“${comment}”`;
-
-const percentage = (label: string, percent: string | undefined) => percent && `${label} ${formatNumber(percent)}%`;
+const quoted = (comment: string | undefined) => comment && t('dossier.comment', { comment: isolated(comment) });
 
 function authorityInForce({ amount, authority, advancePercent, tolerancePercent }: TimelineEntry): Passage {
   if (!amount || !authority) return amount && formatAmount(amount);
@@ -34,87 +26,97 @@ function authorityInForce({ amount, authority, advancePercent, tolerancePercent 
   return [
     formatAmount(amount),
     quiet(isForeign && exchanged(converted, rate, amount.currency)),
-    quiet(`Limit: ${limit ? formatAmount(limit) : 'unlimited'}`),
-    quiet(percentage('Advance:', advancePercent)),
-    quiet(percentage('Invoice tolerance:', tolerancePercent)),
+    quiet(limit ? t('dossier.decisions.limit', { limit }) : t('dossier.decisions.noLimit')),
+    quiet(advancePercent && t('dossier.decisions.advance', { percent: advancePercent })),
+    quiet(tolerancePercent && t('dossier.decisions.tolerance', { percent: tolerancePercent })),
   ];
 }
 
-export function decisions({ timeline }: RequestDetail, clock: Clock): Block[] {
-  const decided = timeline.filter(isDecided);
+export function decisions({ timeline }: RequestDetail, formatTime: FormatTime): Block[] {
+  const decided = timeline.filter(isDecision);
   if (decided.length === 0) return [];
   return [
-    heading('Decisions'),
+    heading(t('dossier.decisions.title')),
     table(decided, [
-      { title: 'By', width: 28, cell: (entry) => [whoActed(entry), quiet(clock(entry.at))] },
+      { title: t('dossier.decisions.by'), width: 28, cell: (entry) => [whoActed(entry), quiet(formatTime(entry.at))] },
       {
-        title: 'Decision',
+        title: t('dossier.decisions.decision'),
         width: 47,
         cell: ({ kind, subject, comment, warnings = [] }) => [
           strong(t(`timelineTitle.${kind}`)),
           subject,
           quoted(comment),
-          warnings.map(({ message }) => warning(`Warning: ${message}`)),
+          warnings.map(({ message }) => warning(t('dossier.decisions.warning', { message }))),
         ],
       },
-      { title: 'Amount', width: 25, align: 'right', cell: authorityInForce },
+      { title: t('dossier.amount'), width: 25, align: 'right', cell: authorityInForce },
     ]),
   ];
 }
 
 /** The timeline knows every file that was ever attached, so the deleted ones are listed too. */
-export function files(request: RequestDetail, clock: Clock): Block[] {
+export function files(request: RequestDetail, formatTime: FormatTime): Block[] {
   const mentions = request.timeline.flatMap((entry) => (entry.files ?? []).map((file) => ({ ...file, entry })));
   const attached = mentions.filter(({ entry }) => entry.kind !== 'file_deleted');
   if (attached.length === 0) return [];
 
   function deletion(fileId: string) {
     const deleted = mentions.find(({ id, entry }) => id === fileId && entry.kind === 'file_deleted')?.entry;
-    return deleted && warning(phrase`Deleted by ${whoActed(deleted)} on ${clock(deleted.at)}`);
+    return (
+      deleted &&
+      warning(t('dossier.files.deleted', { name: isolated(whoActed(deleted)), time: formatTime(deleted.at) }))
+    );
   }
   return [
-    heading('Files'),
+    heading(t('dossier.files.title')),
     table(attached, [
-      { title: 'Name and SHA-256', width: 72, cell: ({ id, name, sha256 }) => [name, code(sha256), deletion(id)] },
-      { title: 'Attached by', width: 28, cell: ({ entry }) => [whoActed(entry), quiet(clock(entry.at))] },
+      { title: t('dossier.files.name'), width: 72, cell: ({ id, name, sha256 }) => [name, code(sha256), deletion(id)] },
+      {
+        title: t('dossier.files.attachedBy'),
+        width: 28,
+        cell: ({ entry }) => [whoActed(entry), quiet(formatTime(entry.at))],
+      },
     ]),
   ];
 }
 
-function happening(entry: TimelineEntry): Passage {
+function describeEntry(entry: TimelineEntry): Passage {
   const { kind, subject, amount, advancePercent, validUntil, dueOn, lastInvoice, average, comment, files = [] } = entry;
-  const particulars = [
-    subject && phrase`${subject}`,
+  const details = [
+    subject && isolated(subject),
     amount && formatAmount(amount),
-    percentage('advance', advancePercent),
-    validUntil && `valid until ${shortDay(validUntil)}`,
-    dueOn && `due ${shortDay(dueOn)}`,
-    lastInvoice && 'no more invoices will come',
-    average && `average ${average}`,
-    ...files.map(({ name }) => phrase`${name}`),
+    advancePercent && t('dossier.timeline.advance', { percent: advancePercent }),
+    validUntil && t('dossier.timeline.validUntil', { day: shortDay(validUntil) }),
+    dueOn && t('dossier.timeline.due', { day: shortDay(dueOn) }),
+    lastInvoice && t('dossier.timeline.lastInvoice'),
+    average && t('dossier.timeline.average', { average }),
+    ...files.map(({ name }) => isolated(name)),
   ];
-  return [t(`timelineTitle.${kind}`), quiet(particulars.filter(Boolean).join(' · ')), quoted(comment)];
+  return [t(`timelineTitle.${kind}`), quiet(details.filter(Boolean).join(' · ')), quoted(comment)];
 }
 
-export function history({ timeline }: RequestDetail, clock: Clock): Block[] {
+export function history({ timeline }: RequestDetail, formatTime: FormatTime): Block[] {
   return [
-    heading('Timeline and comments'),
+    heading(t('dossier.timeline.title')),
     table(timeline, [
-      { title: 'No.', width: 6, cell: (_, index) => String(index + 1) },
-      { title: 'When', width: 20, cell: ({ at }) => clock(at) },
-      { title: 'Who', width: 24, cell: whoActed },
-      { title: 'What', width: 50, cell: happening },
+      { title: t('pdf.column.number'), width: 6, cell: (_, index) => String(index + 1) },
+      { title: t('dossier.timeline.when'), width: 20, cell: ({ at }) => formatTime(at) },
+      { title: t('dossier.timeline.who'), width: 24, cell: whoActed },
+      { title: t('dossier.timeline.what'), width: 50, cell: describeEntry },
     ]),
   ];
 }
 
-export function seal({ head, company, viewer, madeAt }: DossierRecord, clock: Clock): Block[] {
+export function seal({ head, company, viewer, madeAt }: DossierRecord, formatTime: FormatTime): Block[] {
   const proof = [
     code(head.seal),
-    quiet('This seal covers every timeline entry above. Changing, removing or reordering one would give another seal.'),
+    quiet(t('dossier.seal.covers')),
     quiet(
-      phrase`Made for ${viewer} on ${clock(madeAt)}, from what they may see. All times are in ${company.timeZone}.`,
+      t('dossier.seal.madeFor', { viewer: isolated(viewer), time: formatTime(madeAt), timeZone: company.timeZone }),
     ),
   ];
-  return [heading('Seal'), facts({ [`Head of the chain: entry ${head.position}`]: proof }, { across: 1, boxed: true })];
+  return [
+    heading(t('dossier.seal.title')),
+    fields([[t('dossier.seal.head', { position: head.position }), proof]], { across: 1, boxed: true }),
+  ];
 }

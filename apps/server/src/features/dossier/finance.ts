@@ -1,100 +1,124 @@
+import { formatAmount, type FinanceView, type InvoiceView, type RequestDetail } from '@countersign/core';
+import { t } from '../../platform/messages';
 import {
-  formatAmount,
-  type AcceptanceKind,
-  type FinanceView,
-  type InvoiceView,
-  type RequestDetail,
-} from '@countersign/core';
-import { facts, heading, prose, quiet, strong, table, warning, type Block } from '../documents/typesetting/content';
-import { phrase } from '../documents/typesetting/direction';
+  fields,
+  heading,
+  prose,
+  quiet,
+  strong,
+  table,
+  warning,
+  type Block,
+  type Field,
+} from '../documents/typesetting/content';
+import { isolated } from '../documents/typesetting/direction';
 import { shortDay } from './labels';
 import { unlessVoided, whyVoided } from './voided';
-
-const EXCESS_LABELS: Record<AcceptanceKind, string> = {
-  overrun: 'is held as an overrun',
-  early: 'waits for the goods',
-  loss: 'was paid for what never came',
-};
 
 const amountIn = ({ currency }: FinanceView, amount: string) => formatAmount({ amount, currency });
 
 function forInvoices({ invoices }: FinanceView, ids: (string | null)[]): string {
-  const numbers = invoices.filter(({ id }) => ids.includes(id)).map(({ invoiceNumber }) => phrase`${invoiceNumber}`);
-  return numbers.length > 0 ? `For ${numbers.join(', ')}` : '';
+  const numbers = invoices.filter(({ id }) => ids.includes(id)).map(({ invoiceNumber }) => isolated(invoiceNumber));
+  return numbers.length > 0 ? t('dossier.finance.forInvoices', { numbers }) : '';
 }
 
-function notesOn(invoice: InvoiceView, { timeline }: RequestDetail, books: FinanceView) {
+function notesOn(invoice: InvoiceView, { timeline }: RequestDetail, finance: FinanceView) {
   const { id, invoiceAmount, creditsInvoiceId, sharedInvoice, sharedTotal } = invoice;
   const isDifferent = timeline.some(({ itemId, differentInvoice }) => itemId === id && differentInvoice);
-  const whole = sharedTotal ? `: ${amountIn(books, sharedTotal)} in all` : '';
+  const shared = sharedTotal
+    ? t('dossier.finance.sharedWithTotal', { total: amountIn(finance, sharedTotal) })
+    : t('dossier.finance.shared');
   return [
-    Number(invoiceAmount) < 0 && 'Credit note',
-    forInvoices(books, [creditsInvoiceId]),
-    sharedInvoice && `One invoice, several orders${whole}`,
-    isDifferent && 'Looked like a duplicate. Finance said that it is a different invoice',
+    Number(invoiceAmount) < 0 && t('dossier.finance.creditNote'),
+    forInvoices(finance, [creditsInvoiceId]),
+    sharedInvoice && shared,
+    isDifferent && t('dossier.finance.notADuplicate'),
   ].map(quiet);
 }
 
-function invoiceTable(request: RequestDetail, books: FinanceView): Block {
-  return table(books.invoices, [
+function invoiceTable(request: RequestDetail, finance: FinanceView): Block {
+  return table(finance.invoices, [
     {
-      title: 'Invoice',
+      title: t('dossier.finance.invoice'),
       width: 46,
-      cell: (each) => [unlessVoided(each, each.invoiceNumber), notesOn(each, request, books), whyVoided(request, each)],
-    },
-    { title: 'Dated', width: 15, cell: (each) => unlessVoided(each, shortDay(each.issuedOn)) },
-    { title: 'Due', width: 15, cell: (each) => unlessVoided(each, shortDay(each.dueDate)) },
-    {
-      title: 'Amount',
-      width: 24,
-      align: 'right',
       cell: (each) => [
-        unlessVoided(each, amountIn(books, each.invoiceAmount)),
-        quiet(each.recoverableTax && `${amountIn(books, each.recoverableTax)} recoverable tax`),
-      ],
-    },
-  ]);
-}
-
-function paymentTable(request: RequestDetail, books: FinanceView): Block {
-  return table(books.payments, [
-    {
-      title: 'Payment',
-      width: 61,
-      cell: (each) => [
-        unlessVoided(each, each.reference),
-        quiet(Number(each.amount) < 0 ? 'Refund' : forInvoices(books, each.invoiceIds)),
+        unlessVoided(each, each.invoiceNumber),
+        notesOn(each, request, finance),
         whyVoided(request, each),
       ],
     },
-    { title: 'Paid', width: 15, cell: (each) => unlessVoided(each, shortDay(each.paidOn)) },
-    { title: 'Amount', width: 24, align: 'right', cell: (each) => unlessVoided(each, amountIn(books, each.amount)) },
+    { title: t('dossier.finance.issuedOn'), width: 15, cell: (each) => unlessVoided(each, shortDay(each.issuedOn)) },
+    { title: t('dossier.finance.dueOn'), width: 15, cell: (each) => unlessVoided(each, shortDay(each.dueDate)) },
+    {
+      title: t('dossier.amount'),
+      width: 24,
+      align: 'right',
+      cell: (each) => [
+        unlessVoided(each, amountIn(finance, each.invoiceAmount)),
+        quiet(
+          each.recoverableTax &&
+            t('dossier.recoverableTax', { tax: { amount: each.recoverableTax, currency: finance.currency } }),
+        ),
+      ],
+    },
   ]);
 }
 
-function balance(books: FinanceView): Block[] {
-  const { approved, invoiceAmount, uninvoiced, paid, outstanding, payable, excesses } = books;
-  const shown = (amount: string) => amountIn(books, amount);
-  const figures = {
-    Approved: shown(approved),
-    Invoiced: [shown(invoiceAmount), quiet(Number(uninvoiced) > 0 && `${shown(uninvoiced)} is not invoiced yet`)],
-    Paid: shown(paid),
-    Outstanding: [
-      strong(shown(outstanding)),
-      quiet(Number(payable) < Number(outstanding) && `${shown(payable)} may be paid now`),
-    ],
-  };
-  const reasons = excesses.map(({ kind, amount, reason }) => `${shown(amount)} ${EXCESS_LABELS[kind]}. ${reason}`);
-  return [facts(figures, { boxed: true }), ...reasons.map((reason) => prose(warning(reason)))];
+function paymentTable(request: RequestDetail, finance: FinanceView): Block {
+  return table(finance.payments, [
+    {
+      title: t('dossier.finance.payment'),
+      width: 61,
+      cell: (each) => [
+        unlessVoided(each, each.reference),
+        quiet(Number(each.amount) < 0 ? t('dossier.finance.refund') : forInvoices(finance, each.invoiceIds)),
+        whyVoided(request, each),
+      ],
+    },
+    { title: t('dossier.finance.paidOn'), width: 15, cell: (each) => unlessVoided(each, shortDay(each.paidOn)) },
+    {
+      title: t('dossier.amount'),
+      width: 24,
+      align: 'right',
+      cell: (each) => unlessVoided(each, amountIn(finance, each.amount)),
+    },
+  ]);
 }
 
-export function finance(request: RequestDetail): Block[] {
-  const books = request.finance;
-  if (!books?.invoices.length) return [];
+function balance(finance: FinanceView): Block[] {
+  const { approved, invoiceAmount, uninvoiced, paid, outstanding, payable, excesses } = finance;
+  const shown = (amount: string) => amountIn(finance, amount);
+  const figures: Field[] = [
+    [t('dossier.finance.approved'), shown(approved)],
+    [
+      t('dossier.finance.invoiced'),
+      [
+        shown(invoiceAmount),
+        quiet(Number(uninvoiced) > 0 && t('dossier.finance.uninvoiced', { amount: shown(uninvoiced) })),
+      ],
+    ],
+    [t('dossier.finance.paid'), shown(paid)],
+    [
+      t('dossier.finance.outstanding'),
+      [
+        strong(shown(outstanding)),
+        quiet(Number(payable) < Number(outstanding) && t('dossier.finance.payable', { amount: shown(payable) })),
+      ],
+    ],
+  ];
+  const reasons = excesses.map(({ kind, amount, reason }) =>
+    t(`dossier.finance.excess.${kind}`, { amount: shown(amount), reason }),
+  );
+  return [fields(figures, { boxed: true }), ...reasons.map((reason) => prose(warning(reason)))];
+}
+
+export function invoicesAndPayments(request: RequestDetail): Block[] {
+  const finance = request.finance;
+  if (!finance?.invoices.length) return [];
   return [
-    heading('Invoices and payments'),
-    invoiceTable(request, books),
-    ...(books.payments.length > 0 ? [paymentTable(request, books)] : []),
-    ...balance(books),
+    heading(t('dossier.finance.title')),
+    invoiceTable(request, finance),
+    ...(finance.payments.length > 0 ? [paymentTable(request, finance)] : []),
+    ...balance(finance),
   ];
 }

@@ -1,13 +1,6 @@
-import {
-  formatMoney,
-  formatNumber,
-  money,
-  subtract,
-  type DeliveryView,
-  type LineView,
-  type RequestDetail,
-} from '@countersign/core';
-import { facts, heading, quiet, strong, table, type Block } from '../documents/typesetting/content';
+import { formatMoney, money, subtract, type DeliveryView, type LineView, type RequestDetail } from '@countersign/core';
+import { t } from '../../platform/messages';
+import { fields, heading, quiet, strong, table, type Block, type Field } from '../documents/typesetting/content';
 import { isolated } from '../documents/typesetting/direction';
 import { shortDay, statusName } from './labels';
 import { unlessVoided, whyVoided } from './voided';
@@ -16,14 +9,17 @@ import { unlessVoided, whyVoided } from './voided';
 function listQuantities(lines: LineView[], quantityOf: (line: LineView) => string): string {
   const listed = lines.map((line, index) => {
     const quantity = quantityOf(line);
-    return Number(quantity) > 0 && `Line ${index + 1}: ${formatNumber(quantity)} ${isolated(line.unit)}`.trim();
+    return (
+      Number(quantity) > 0 &&
+      t('dossier.deliveries.line', { line: index + 1, quantity, unit: isolated(line.unit) }).trim()
+    );
   });
   return listed.filter(Boolean).join('; ');
 }
 
 function received({ lines }: RequestDetail, delivery: DeliveryView): string {
   const quantities = new Map(delivery.lines.map(({ lineId, receivedQty }) => [lineId, receivedQty]));
-  return listQuantities(lines, ({ id }) => quantities.get(id) ?? '0') || 'Nothing';
+  return listQuantities(lines, ({ id }) => quantities.get(id) ?? '0') || t('dossier.deliveries.nothing');
 }
 
 function valueReceived({ lines, deliveries: all, finance }: RequestDetail): Block[] {
@@ -32,30 +28,41 @@ function valueReceived({ lines, deliveries: all, finance }: RequestDetail): Bloc
   const [ordered, value] = [money(finance.approved, currency), money(finance.received, currency)];
   const missing = listQuantities(lines, ({ outstandingQty }) => outstandingQty);
   const isComplete = all.some(({ status, voided }) => status === 'complete' && !voided);
-  const figures = {
-    Ordered: formatMoney(ordered),
-    'Value received': canBeValued ? strong(formatMoney(value)) : 'Unknown, because a line is estimated at 0',
-    [isComplete ? 'Shortfall' : 'Still to come']: missing && [
-      strong(canBeValued && formatMoney(subtract(ordered, value))),
-      quiet(missing),
+  const figures: Field[] = [
+    [t('dossier.deliveries.valueOrdered'), formatMoney(ordered)],
+    [
+      t('dossier.deliveries.valueReceived'),
+      canBeValued ? strong(formatMoney(value)) : t('dossier.deliveries.valueUnknown'),
     ],
-  };
-  return [facts(figures, { across: 3, boxed: true })];
+    [
+      isComplete ? t('dossier.deliveries.shortfall') : t('dossier.deliveries.stillToCome'),
+      missing && [strong(canBeValued && formatMoney(subtract(ordered, value))), quiet(missing)],
+    ],
+  ];
+  return [fields(figures, { across: 3, boxed: true })];
 }
 
 export function deliveries(request: RequestDetail): Block[] {
   if (request.deliveries.length === 0) return [];
   return [
-    heading('Deliveries'),
+    heading(t('dossier.deliveries.title')),
     table(request.deliveries, [
-      { title: 'Delivered', width: 15, cell: (each) => unlessVoided(each, shortDay(each.deliveredOn)) },
-      { title: 'Delivery note', width: 20, cell: (each) => unlessVoided(each, each.noteNumber) },
       {
-        title: 'Received',
+        title: t('dossier.deliveries.deliveredOn'),
+        width: 15,
+        cell: (each) => unlessVoided(each, shortDay(each.deliveredOn)),
+      },
+      { title: t('dossier.deliveries.note'), width: 20, cell: (each) => unlessVoided(each, each.noteNumber) },
+      {
+        title: t('dossier.deliveries.received'),
         width: 51,
         cell: (each) => [unlessVoided(each, received(request, each)), quiet(each.comment), whyVoided(request, each)],
       },
-      { title: 'Status', width: 14, cell: ({ voided, status }) => (voided ? 'Voided' : statusName(status)) },
+      {
+        title: t('dossier.deliveries.status'),
+        width: 14,
+        cell: ({ voided, status }) => (voided ? t('dossier.deliveries.voided') : statusName(status)),
+      },
     ]),
     ...valueReceived(request),
   ];
@@ -64,17 +71,17 @@ export function deliveries(request: RequestDetail): Block[] {
 export function evaluation({ evaluation: scores }: RequestDetail): Block[] {
   if (!scores) return [];
   return [
-    heading('Evaluation'),
-    facts(
-      {
-        Quality: `${scores.quality} of 5`,
-        Timeliness: `${scores.timeliness} of 5`,
-        Price: `${scores.price} of 5`,
-        Communication: `${scores.communication} of 5`,
-        Average: strong(scores.average),
-      },
+    heading(t('dossier.evaluation.title')),
+    fields(
+      [
+        [t('dossier.evaluation.quality'), t('dossier.evaluation.score', { score: scores.quality })],
+        [t('dossier.evaluation.timeliness'), t('dossier.evaluation.score', { score: scores.timeliness })],
+        [t('dossier.evaluation.price'), t('dossier.evaluation.score', { score: scores.price })],
+        [t('dossier.evaluation.communication'), t('dossier.evaluation.score', { score: scores.communication })],
+        [t('dossier.evaluation.average'), strong(scores.average)],
+      ],
       { across: 5 },
     ),
-    facts({ Comment: scores.comment }, { across: 1 }),
+    fields([[t('dossier.evaluation.comment'), scores.comment]], { across: 1 }),
   ];
 }

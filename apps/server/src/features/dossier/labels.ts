@@ -1,32 +1,33 @@
-import {
-  formatAmount,
-  type Amount,
-  type DeliveryStatus,
-  type InvitationStatus,
-  type OfferStatus,
-  type Status,
-  type TimelineEntry,
-} from '@countersign/core';
-import { phrase } from '../documents/typesetting/direction';
+import type { Amount, DeliveryStatus, InvitationStatus, OfferStatus, Status, TimelineEntry } from '@countersign/core';
+import { t } from '../../platform/messages';
+import { isolated } from '../documents/typesetting/direction';
 
-export const statusName = (status: Status | OfferStatus | InvitationStatus | DeliveryStatus) =>
-  status.charAt(0).toUpperCase() + status.slice(1);
+export const statusName = (status: Status | OfferStatus | Exclude<InvitationStatus, 'invited'> | DeliveryStatus) =>
+  t(`dossier.status.${status}`);
 
 export const whoActed = ({ actor, onBehalfOf }: TimelineEntry) =>
-  onBehalfOf ? phrase`${actor.name} for ${onBehalfOf.name}` : actor.name;
+  onBehalfOf ? t('dossier.asDeputy', { deputy: isolated(actor.name), absent: isolated(onBehalfOf.name) }) : actor.name;
 
-export const inDays = (days: number) => (days === 1 ? '1 day' : `${days} days`);
+export const inDays = (count: number) => t('dossier.days', { count });
 
 export const exchanged = (converted: Amount, rate: string, currency: string) =>
-  `${formatAmount(converted)} at\n1 ${converted.currency} = ${rate} ${currency}`;
+  t('dossier.exchanged', { converted, companyCurrency: converted.currency, rate, currency });
 
-const SHORT_DAY = new Intl.DateTimeFormat('en-GB', { dateStyle: 'medium', timeZone: 'UTC' });
+// Making a format is slow, and a dossier has many dates.
+const shortDayFormats: Record<string, Intl.DateTimeFormat> = {};
 
-export const shortDay = (day: string) => SHORT_DAY.format(new Date(day));
+export function shortDay(day: string): string {
+  const language = t('general.language');
+  const format = (shortDayFormats[language] ??= new Intl.DateTimeFormat(language, {
+    dateStyle: 'medium',
+    timeZone: 'UTC',
+  }));
+  return format.format(new Date(day));
+}
 
-export type Clock = (timestamp: string | number) => string;
+export type FormatTime = (timestamp: string | number) => string;
 
-export function clockIn(timeZone: string): Clock {
-  const format = new Intl.DateTimeFormat('en-GB', { dateStyle: 'medium', timeStyle: 'short', timeZone });
+export function timeFormatter(timeZone: string): FormatTime {
+  const format = new Intl.DateTimeFormat(t('general.language'), { dateStyle: 'medium', timeStyle: 'short', timeZone });
   return (timestamp) => format.format(new Date(timestamp));
 }

@@ -1,90 +1,98 @@
 import { advanceLabel, formatAmount, formatDay, type OfferView, type RequestDetail } from '@countersign/core';
 import { t } from '../../platform/messages';
-import { facts, heading, quiet, strong, table, type Block } from '../documents/typesetting/content';
-import { phrase } from '../documents/typesetting/direction';
-import { exchanged, inDays, shortDay, statusName, type Clock } from './labels';
+import { fields, heading, quiet, strong, table, type Block } from '../documents/typesetting/content';
+import { isolated } from '../documents/typesetting/direction';
+import { exchanged, inDays, shortDay, statusName, type FormatTime } from './labels';
 
-const UNANSWERED = { sending: 'No answer', sent: 'No answer', failed: 'Not sent', unconfirmed: 'Mail not confirmed' };
-
-export function invitations({ quotes }: RequestDetail, clock: Clock): Block[] {
+export function invitations({ quotes }: RequestDetail, formatTime: FormatTime): Block[] {
   if (quotes.invitations.length === 0) return [];
   return [
-    heading('Invitations to quote'),
+    heading(t('dossier.invitations.title')),
     table(quotes.invitations, [
-      { title: 'Supplier', width: 46, cell: ({ supplier }) => supplier.name },
-      { title: 'Invited', width: 25, cell: ({ invitedAt }) => clock(invitedAt) },
-      { title: 'Reply by', width: 15, cell: ({ replyBy }) => shortDay(replyBy) },
+      { title: t('dossier.supplier'), width: 46, cell: ({ supplier }) => supplier.name },
+      { title: t('dossier.invitations.invited'), width: 25, cell: ({ invitedAt }) => formatTime(invitedAt) },
+      { title: t('dossier.invitations.replyBy'), width: 15, cell: ({ replyBy }) => shortDay(replyBy) },
       {
-        title: 'Outcome',
+        title: t('dossier.invitations.outcome'),
         width: 14,
-        cell: ({ status, mail }) => (status === 'invited' ? UNANSWERED[mail] : statusName(status)),
+        cell: ({ status, mail }) =>
+          status === 'invited' ? t(`dossier.invitations.unanswered.${mail}`) : statusName(status),
       },
     ]),
   ];
 }
 
-const offerer = ({ supplier, reference, notes }: OfferView) => [
+const supplierCell = ({ supplier, reference, notes }: OfferView) => [
   supplier.name,
-  quiet(reference && phrase`Quotation ${reference}`),
+  quiet(reference && t('dossier.offers.quotation', { reference: isolated(reference) })),
   quiet(notes),
 ];
 
-function price(offer: OfferView, companyCurrency: string) {
+function priceCell(offer: OfferView, companyCurrency: string) {
   const { amount, currency, recoverableTax, converted, rate } = offer;
-  const advanceTerms = advanceLabel(offer);
-  const advance = advanceTerms && t(advanceTerms);
+  const advance = advanceLabel(offer);
   const exchange =
     converted && rate
       ? exchanged({ amount: converted, currency: companyCurrency }, rate, currency)
-      : 'No exchange rate';
+      : t('dossier.offers.noRate');
   return [
     formatAmount({ amount, currency }),
     quiet(currency !== companyCurrency && exchange),
-    quiet(recoverableTax && `${formatAmount({ amount: recoverableTax, currency })} recoverable tax`),
-    quiet(advance && `Advance ${advance}`),
+    quiet(recoverableTax && t('dossier.recoverableTax', { tax: { amount: recoverableTax, currency } })),
+    quiet(advance && t('dossier.offers.advance', { advance })),
   ];
 }
 
-const standing = ({ status, cheapest, expired, withdrawn }: OfferView) => [
+const statusCell = ({ status, cheapest, expired, withdrawn }: OfferView) => [
   status === 'selected' ? strong(statusName(status)) : statusName(status),
-  quiet(cheapest && 'Cheapest'),
-  quiet(expired && 'Expired'),
-  quiet(withdrawn && 'Withdrawn'),
+  quiet(cheapest && t('dossier.offers.cheapest')),
+  quiet(expired && t('dossier.offers.expired')),
+  quiet(withdrawn && t('dossier.offers.withdrawn')),
 ];
 
 export function offers(request: RequestDetail, companyCurrency: string): Block[] {
   if (request.offers.length === 0) return [];
   return [
-    heading('Offers'),
+    heading(t('dossier.offers.title')),
     table(request.offers, [
-      { title: 'Supplier', width: 35, cell: offerer },
-      { title: 'Total payable', width: 24, align: 'right', cell: (offer) => price(offer, companyCurrency) },
-      { title: 'Lead time', width: 12, cell: ({ leadTimeDays }) => inDays(leadTimeDays) },
-      { title: 'Valid until', width: 15, cell: ({ validUntil }) => shortDay(validUntil) },
-      { title: 'Status', width: 14, cell: standing },
+      { title: t('dossier.supplier'), width: 35, cell: supplierCell },
+      {
+        title: t('dossier.offers.total'),
+        width: 24,
+        align: 'right',
+        cell: (offer) => priceCell(offer, companyCurrency),
+      },
+      { title: t('dossier.offers.leadTime'), width: 12, cell: ({ leadTimeDays }) => inDays(leadTimeDays) },
+      { title: t('dossier.offers.validUntil'), width: 15, cell: ({ validUntil }) => shortDay(validUntil) },
+      { title: t('dossier.offers.status'), width: 14, cell: statusCell },
     ]),
   ];
 }
 
 export function order({ order: terms }: RequestDetail): Block[] {
   if (!terms) return [];
-  const unplaced = terms.notOrderedYet ? 'Not ordered yet' : 'Not recorded';
+  const unplaced = terms.notOrderedYet ? t('dossier.order.notOrdered') : t('dossier.order.notRecorded');
   return [
-    heading('Order'),
-    facts(
-      {
-        Ordered: terms.placedOn ? formatDay(terms.placedOn) : unplaced,
-        'Mailed to': terms.mailedTo,
-        'Delivery due': formatDay(terms.dueOn),
-        Late: terms.daysLate > 0 && [
-          strong(inDays(terms.daysLate)),
-          terms.missedDates.map(({ dueOn, movedOn }) => quiet(`Due ${shortDay(dueOn)}, moved ${shortDay(movedOn)}`)),
+    heading(t('dossier.order.title')),
+    fields(
+      [
+        [t('dossier.order.placedOn'), terms.placedOn ? formatDay(terms.placedOn) : unplaced],
+        [t('dossier.order.mailedTo'), terms.mailedTo],
+        [t('dossier.order.dueOn'), formatDay(terms.dueOn)],
+        [
+          t('dossier.order.late'),
+          terms.daysLate > 0 && [
+            strong(inDays(terms.daysLate)),
+            terms.missedDates.map(({ dueOn, movedOn }) =>
+              quiet(t('dossier.order.moved', { dueOn: shortDay(dueOn), movedOn: shortDay(movedOn) })),
+            ),
+          ],
         ],
         // Until the order is placed, these two are only the company's defaults of today.
-        'Deliver to': terms.placedOn && terms.deliverTo,
-        'Payment terms': terms.placedOn && terms.paymentTerms,
-        Quotation: terms.quoteReference,
-      },
+        [t('dossier.order.deliverTo'), terms.placedOn && terms.deliverTo],
+        [t('dossier.order.paymentTerms'), terms.placedOn && terms.paymentTerms],
+        [t('dossier.order.quotation'), terms.quoteReference],
+      ],
       { across: 3 },
     ),
   ];

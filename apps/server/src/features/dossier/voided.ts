@@ -1,6 +1,7 @@
 import type { RequestDetail } from '@countersign/core';
+import { t } from '../../platform/messages';
 import { struck, warning } from '../documents/typesetting/content';
-import { phrase } from '../documents/typesetting/direction';
+import { isolated } from '../documents/typesetting/direction';
 import { whoActed } from './labels';
 
 interface Voidable {
@@ -10,8 +11,10 @@ interface Voidable {
 
 export const unlessVoided = ({ voided }: Voidable, text: string) => (voided ? struck(text) : text);
 
-/** Voiding is the last thing that can happen to an entry. */
+/** Nothing happens to a record after it is voided, so its last timeline entry holds the reason. */
 export function whyVoided({ timeline }: RequestDetail, { id, voided }: Voidable) {
   const entry = voided && timeline.findLast(({ itemId }) => itemId === id);
-  return entry && warning(phrase`Voided by ${whoActed(entry)}: ${entry.comment ?? ''}`);
+  return (
+    entry && warning(t('dossier.voidedBy', { name: isolated(whoActed(entry)), reason: isolated(entry.comment ?? '') }))
+  );
 }

@@ -19,7 +19,7 @@ const UTF16_MARK = /^(\xff\xfe|\xfe\xff)/;
 const DOCUMENT_START =
   /^[\s\x80-\xff]*(%PDF-|<(!doctype|!--|\?xml|(html|head|body|script|style|svg|iframe|meta|title|table|div|img|h1|a|p)[\s/>]))/i;
 
-/** Text has no signature, so it is known by what it is not. */
+/** Text has no signature, so this only rules out binary content, PDF and markup. */
 async function isPlainText(path: string): Promise<boolean> {
   const start = (await buffer(createReadStream(path, { end: 4095 }))).toString('latin1');
   return (UTF16_MARK.test(start) || !start.includes('\0')) && !DOCUMENT_START.test(start.replaceAll('\0', ''));
@@ -50,6 +50,6 @@ export function contentMatches(path: string, extension: FileExtension): Promise<
   const check = ['docx', 'xlsx', 'pptx'].includes(extension)
     ? isOfficeXml(path, FILE_TYPES[extension])
     : hasSignatureOf(path, extension);
-  // A damaged archive makes the libraries throw, and is no more a document than anything else they cannot name.
+  // The libraries throw on a damaged archive, which counts as a mismatch.
   return check.catch(() => false);
 }

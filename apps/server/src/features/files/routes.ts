@@ -4,6 +4,7 @@ import { IdempotencyHeader } from '../../company/idempotency';
 import { leastFileBytes, limitBytesAtOnce } from '../../platform/http/bytes-at-once';
 import { ById } from '../../platform/http/params';
 import type { Http } from '../../platform/http/server';
+import { msg } from '../../platform/messages';
 import type { Services } from '../../purchases/services';
 import { refuseEarly } from './daily-limit';
 import { sendStoredFile } from './download';
@@ -17,10 +18,7 @@ const MOST_BYTES_AT_ONCE = 32 * MAX_FILE_BYTES;
 export function fileRoutes(app: Http, services: Services): void {
   const { db, fileStore } = services;
   app.register(multipart);
-  const withinLimit = limitBytesAtOnce(
-    MOST_BYTES_AT_ONCE,
-    'Your other uploads are still under way. Try again in a moment',
-  );
+  const withinLimit = limitBytesAtOnce(MOST_BYTES_AT_ONCE, msg('upload.tooManyAtOnce'));
 
   app.get(
     '/files',

@@ -13,6 +13,7 @@ import { claimKey } from '../../company/idempotency';
 import type { Database } from '../../platform/database/database';
 import { enforce, found, Refused } from '../../platform/http/refused';
 import { newId } from '../../platform/ids';
+import { msg } from '../../platform/messages';
 import { commitChange, openForChange, writeAs } from '../../purchases/actions/transactions';
 import type { Services } from '../../purchases/services';
 import { findFile, lockPrivateFiles, saveFile, selectFiles } from '../../purchases/store/file-records';
@@ -22,8 +23,7 @@ import type { Upload } from './upload';
 
 async function earlierUpload(db: Database, id: string): Promise<StoredFile> {
   const file = await findFile(db, id);
-  if (!file || file.hidden)
-    throw new Refused(refuse('not_found', { message: 'This file was uploaded before, and has been deleted since' }));
+  if (!file || file.hidden) throw new Refused(refuse('not_found', { message: msg('upload.deletedSince') }));
   return file;
 }
 

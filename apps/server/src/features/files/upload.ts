@@ -11,6 +11,7 @@ import type { FastifyRequest } from 'fastify';
 import type { FileStore, SavedContent } from '../../platform/file-store';
 import { leastFileBytes } from '../../platform/http/bytes-at-once';
 import { enforce, Refused } from '../../platform/http/refused';
+import { msg } from '../../platform/messages';
 import { contentMatches } from './content-check';
 
 export type Upload = SavedContent & UploadFields & { mimeType: string };
@@ -32,7 +33,7 @@ const FORM = {
 
 const isSystemError = (failure: unknown) => failure instanceof Error && 'syscall' in failure;
 
-const malformed = () => new Refused(invalid('file', 'Send one file as the part “file” of a multipart form'));
+const malformed = () => new Refused(invalid('file', msg('upload.malformed')));
 
 /** Browsers escape quotes and line breaks in a file's name, and nothing else. */
 const nameAsChosen = (sent = '') => sent.replace(/%(22|0D|0A)/g, decodeURIComponent);
@@ -60,7 +61,7 @@ export async function receiveForm(
   }
 }
 
-/** Holds a file's name, size and content to the rules, whoever sent it. */
+/** Checks a file's name, size and content, whoever sent it. */
 export async function checkedUpload(
   store: FileStore,
   file: NamedContent,
@@ -71,9 +72,7 @@ export async function checkedUpload(
 
   const extension = allowedExtension(upload.name);
   if (!extension || !(await contentMatches(store.locate(file.storagePath), extension))) {
-    throw new Refused(
-      refuse('file_type_not_allowed', { path: 'file', message: 'The file’s content is not what its name says' }),
-    );
+    throw new Refused(refuse('file_type_not_allowed', { path: 'file', message: msg('upload.wrongContent') }));
   }
   return { ...upload, mimeType: FILE_TYPES[extension] };
 }

@@ -1,27 +1,26 @@
-import { advanceLabel, formatAmount, formatDay, type PurchaseOrder } from '@countersign/core';
+import { advanceLabel, type PurchaseOrder } from '@countersign/core';
 import type { Mail } from '../../platform/mail/mailer';
 import { t } from '../../platform/messages';
 import type { PdfFile } from '../documents/pdf-jobs';
 
 export function orderMail(order: PurchaseOrder, email: string, attachment: PdfFile): Mail {
   const { number, company, supplier, contact, quoteReference } = order;
-  const advanceTerms = advanceLabel({ ...order.total, advancePercent: order.advancePercent });
-  const advance = advanceTerms && t(advanceTerms);
+  const advance = advanceLabel({ ...order.total, advancePercent: order.advancePercent });
   return {
     to: { name: supplier.name, email },
     replyTo: contact,
-    subject: `Purchase order ${number} from ${company.name}`,
+    subject: t('orderMail.subject', { number, company: company.name }),
     sender: company.name,
-    heading: `Purchase order ${number}`,
+    heading: t('orderMail.heading', { number }),
     paragraphs: [
-      `Our order for “${order.title}” is attached.`,
-      ...(quoteReference ? [`Your quotation: ${quoteReference}`] : []),
-      `Agreed total: ${formatAmount(order.total)}, tax and freight included`,
-      ...(advance ? [`Advance: ${advance}`] : []),
-      `Deliver by: ${formatDay(order.deliverBy)}`,
-      `Please reply to confirm, and quote ${number} on your delivery notes and invoices.`,
+      t('orderMail.attached', { title: order.title }),
+      ...(quoteReference ? [t('orderMail.quotation', { reference: quoteReference })] : []),
+      t('orderMail.total', { total: order.total }),
+      ...(advance ? [t('orderMail.advance', { advance })] : []),
+      t('orderMail.deliverBy', { deliverBy: order.deliverBy }),
+      t('orderMail.confirm', { number }),
     ],
     attachment,
-    footnote: `This replaces any earlier copy of ${number}. It is one order, however often you receive it.`,
+    footnote: t('orderMail.footnote', { number }),
   };
 }

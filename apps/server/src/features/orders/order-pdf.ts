@@ -7,50 +7,57 @@ import {
   type PurchaseOrder,
 } from '@countersign/core';
 import { t } from '../../platform/messages';
-import { facts, prose, quiet, strong, table, title, type Content } from '../documents/typesetting/content';
-import { phrase } from '../documents/typesetting/direction';
+import {
+  fields,
+  prose,
+  quiet,
+  strong,
+  table,
+  title,
+  titleAndFooter,
+  type Content,
+} from '../documents/typesetting/content';
+import { isolated } from '../documents/typesetting/direction';
 
 export function orderDocument(order: PurchaseOrder, madeAt: Instant): Content {
   const { number, company, supplier, contact } = order;
-  const taxNumber = supplier.taxNumber && phrase`Tax number ${supplier.taxNumber}`;
-  const advanceTerms = advanceLabel({ ...order.total, advancePercent: order.advancePercent });
-  const advance = advanceTerms && t(advanceTerms);
+  const taxNumber = supplier.taxNumber && t('orderPdf.taxNumber', { number: isolated(supplier.taxNumber) });
+  const advance = advanceLabel({ ...order.total, advancePercent: order.advancePercent });
   return {
-    name: 'Purchase order',
-    number,
+    ...titleAndFooter(t('orderPdf.name'), number),
     company,
     madeAt,
     blocks: [
-      facts(
-        {
-          Supplier: [strong(supplier.name), supplier.email, taxNumber],
-          'Deliver to': order.deliverTo && [strong(company.name), order.deliverTo],
-          'Your contact': contact && [strong(contact.name), contact.email],
-        },
+      fields(
+        [
+          [t('orderPdf.supplier'), [strong(supplier.name), supplier.email, taxNumber]],
+          [t('orderPdf.deliverTo'), order.deliverTo && [strong(company.name), order.deliverTo]],
+          [t('orderPdf.contact'), contact && [strong(contact.name), contact.email]],
+        ],
         { across: 3 },
       ),
-      facts(
-        {
-          'Order date': formatDay(order.date),
-          'Deliver by': strong(formatDay(order.deliverBy)),
-          'Payment terms': [advance && `${advance} in advance`, order.paymentTerms],
-          'Your quotation': order.quoteReference,
-        },
+      fields(
+        [
+          [t('orderPdf.date'), formatDay(order.date)],
+          [t('orderPdf.deliverBy'), strong(formatDay(order.deliverBy))],
+          [t('orderPdf.paymentTerms'), [advance && t('orderPdf.advance', { advance }), order.paymentTerms]],
+          [t('orderPdf.quotation'), order.quoteReference],
+        ],
         { boxed: true },
       ),
-      prose(quiet(`Please quote ${number} on your delivery notes and invoices.`)),
+      prose(quiet(t('orderPdf.quoteNumber', { number }))),
       title(order.title),
       table(
         order.lines,
         [
-          { title: 'No.', width: 6, cell: (_, index) => String(index + 1) },
-          { title: 'Description', width: 64, cell: (line) => line.description },
-          { title: 'Quantity', width: 17, align: 'right', cell: (line) => formatNumber(line.quantity) },
-          { title: 'Unit', width: 13, cell: (line) => line.unit },
+          { title: t('pdf.column.number'), width: 6, cell: (_, index) => String(index + 1) },
+          { title: t('pdf.column.description'), width: 64, cell: (line) => line.description },
+          { title: t('pdf.column.quantity'), width: 17, align: 'right', cell: (line) => formatNumber(line.quantity) },
+          { title: t('pdf.column.unit'), width: 13, cell: (line) => line.unit },
         ],
         {
-          label: `Agreed total (${order.total.currency})`,
-          note: 'Tax and freight included',
+          label: t('orderPdf.total', { currency: order.total.currency }),
+          note: t('orderPdf.totalNote'),
           amount: formatAmount(order.total),
         },
       ),

@@ -5,6 +5,7 @@ import { found } from '../../platform/http/refused';
 import type { Http } from '../../platform/http/server';
 import type { Mail, Mailer, MailOutcome } from '../../platform/mail/mailer';
 import { mailTracker } from '../../platform/mail/tracking';
+import { t } from '../../platform/messages';
 import { mailHeartbeat, noteMailing } from '../../purchases/actions/mail-heartbeat';
 import type { OpenRequest, Services } from '../../purchases/services';
 import { readTimeline } from '../../purchases/store/timeline';
@@ -18,9 +19,9 @@ import { orderDocument } from './order-pdf';
 const PAUSES_MS = [2000, 10_000, 45_000];
 
 /** Waits, and then says whether another try still makes sense. */
-type Patience = (pauseMs: number) => Promise<boolean>;
+type RetryPause = (pauseMs: number) => Promise<boolean>;
 
-async function keepTrying(mailer: Mailer, mail: Mail, stillWantedAfter: Patience): Promise<MailOutcome> {
+async function keepTrying(mailer: Mailer, mail: Mail, stillWantedAfter: RetryPause): Promise<MailOutcome> {
   const tryOnce = () => mailer.deliver(mail, { urgent: true, once: true });
   let outcome = await tryOnce();
   for (const pause of PAUSES_MS) {
@@ -30,15 +31,20 @@ async function keepTrying(mailer: Mailer, mail: Mail, stillWantedAfter: Patience
   return outcome;
 }
 
-async function post(services: Services, order: PurchaseOrder, to: string, patience: Patience): Promise<MailOutcome> {
+async function mailOrder(
+  services: Services,
+  order: PurchaseOrder,
+  to: string,
+  stillWantedAfter: RetryPause,
+): Promise<MailOutcome> {
   const { mailer, log, now } = services;
-  if (!mailer) return { state: 'failed', reason: 'No mail server is set up' };
+  if (!mailer) return { state: 'failed', reason: t('orderMail.noMailServer') };
   try {
     const pdf = await drawPdf(services, orderDocument(order, now()));
-    return await keepTrying(mailer, orderMail(order, to, pdf), patience);
+    return await keepTrying(mailer, orderMail(order, to, pdf), stillWantedAfter);
   } catch (err) {
     log.error({ err }, `${order.number} could not be mailed`);
-    return { state: 'failed', reason: 'Something went wrong on the server' };
+    return { state: 'failed', reason: t('orderMail.serverError') };
   }
 }
 
@@ -58,13 +64,14 @@ export function orderMailing(app: Http, services: Services): (request: OpenReque
     const mailing = found(mailingUnderWay(request, await readTimeline(db, request.seq)));
 
     // Older terms must not reach the supplier after newer ones.
-    const patience: Patience = async (pauseMs) => {
+    const stillWantedAfter: RetryPause = async (pauseMs) => {
       await Promise.allSettled([sleep(pauseMs, undefined, { signal: stopping.signal })]);
       const since = (await readTimeline(db, request.seq)).slice(mailing.position);
       return !stopping.signal.aborted && !since.some(({ kind }) => kind === 'order_sent');
     };
     const { id } = request.purchase;
-    const send = async () => recordOutcome(services, id, mailing, await post(services, order, mailing.to, patience));
+    const send = async () =>
+      recordOutcome(services, id, mailing, await mailOrder(services, order, mailing.to, stillWantedAfter));
     await noteMailing(services, id);
     db.afterCommit(() => track({ send, heartbeat: mailHeartbeat(services, id) }));
   };

@@ -69,19 +69,19 @@ async function describeRefusal(
 export async function recordPaymentRun(
   services: Services,
   caller: Caller,
-  { payments, ...ofAll }: PaymentRunInput,
+  { payments, ...common }: PaymentRunInput,
   key: string | undefined,
 ): Promise<PaymentRunResult> {
   enforce(
     holds(caller.person, 'finance')
-      ? checkNotFuture('paidOn', ofAll.paidOn, caller.company.today)
+      ? checkNotFuture('paidOn', common.paidOn, caller.company.today)
       : refuse('not_allowed'),
   );
 
   const result: PaymentRunResult = { recorded: [], refused: [] };
   for (const payment of payments) {
     try {
-      result.recorded.push(await recordPayment(services, caller, { ...ofAll, ...payment }, key));
+      result.recorded.push(await recordPayment(services, caller, { ...common, ...payment }, key));
     } catch (error) {
       if (!(error instanceof Refused)) throw error;
       result.refused.push(await describeRefusal(services, caller, payment, error.refusal));

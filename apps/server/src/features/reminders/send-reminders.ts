@@ -60,7 +60,7 @@ async function draftMails({ db, publicUrl }: WriteServices, { company, digest, l
   return drafts;
 }
 
-/** Only the process that moves a person's row to today sends their mail. A later day came from a wrong clock. */
+/** The process that sets a person's row to today sends their mail. A later day, from a wrong clock, is replaced too. */
 function claim(db: Database, today: Day, drafts: Draft[]): Promise<Draft[]> {
   return db.write(async () => {
     await db.lock('daily mails');
@@ -76,7 +76,7 @@ function claim(db: Database, today: Day, drafts: Draft[]): Promise<Draft[]> {
   });
 }
 
-/** Notifications count as told only once the mail server has taken their mail. Otherwise the next mail has them. */
+/** Notifications count as mailed only once the mail server has taken their mail. Otherwise the next mail has them. */
 async function sendWithNotifications(
   { db, mailer }: Services,
   { userId, mail }: Draft,

@@ -28,7 +28,7 @@ async function participants(
   return users.map(toPerson).filter((person) => isInScope(scopeOf(person, data), audience));
 }
 
-interface Remark extends Once {
+interface NewComment extends Once {
   requestId: string;
   text: string;
 }
@@ -36,7 +36,7 @@ interface Remark extends Once {
 export function comment(
   services: Services,
   asked: Caller,
-  { requestId, text, ...once }: Remark,
+  { requestId, text, ...once }: NewComment,
 ): Promise<RequestDetail> {
   const { db } = services;
   return writeAs(services, asked, async (caller) => {

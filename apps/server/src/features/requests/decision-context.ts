@@ -20,7 +20,7 @@ import { readTimeline } from '../../purchases/store/timeline';
 import { costCentreBudget } from '../budgets/budget-balance';
 import { findDuplicate, findRelatedOrders } from './related-requests';
 
-/** Takes from warnings the links to requests that the viewer may not see. Each request is looked up once. */
+/** Removes from warnings the links to requests that the viewer may not see. Each request is looked up once. */
 function linkHider(db: Database, { actor, data }: OpenRequest) {
   const visible = new Map<string, boolean>();
   return async (assessment: Assessment): Promise<Assessment> => {
@@ -35,7 +35,7 @@ function linkHider(db: Database, { actor, data }: OpenRequest) {
   };
 }
 
-/** What the viewer of a request is told beyond the purchase itself. */
+/** The timeline, budget and warnings that go into a request's detail for this viewer. */
 export async function decisionContext(db: Database, request: OpenRequest): Promise<DecisionContext> {
   const { seq, purchase, actor, data } = request;
   const timeline = await readTimeline(db, seq);
@@ -45,15 +45,19 @@ export async function decisionContext(db: Database, request: OpenRequest): Promi
   if (!isWarned(request)) return { timeline, budget: budget && budgetWith(purchase, budget, data), warnings: [] };
 
   const comparison = compareOffers(purchase, data);
-  const [atHand, selectable] = [offerUnderDecision(request, comparison), selectableOffers(request)];
+  const [underDecision, selectable] = [offerUnderDecision(request, comparison), selectableOffers(request)];
   const duplicate = await findDuplicate(db, request);
-  const relatedOrders = await findRelatedOrders(db, request, atHand ? [atHand, ...selectable] : selectable);
+  const relatedOrders = await findRelatedOrders(
+    db,
+    request,
+    underDecision ? [underDecision, ...selectable] : selectable,
+  );
   const hideLinks = linkHider(db, request);
   const assessWith = (offer: Offer | undefined) =>
     hideLinks(assess(request, { timeline, comparison, budget, duplicate, relatedOrders }, offer, t));
 
-  const current = await assessWith(atHand);
+  const current = await assessWith(underDecision);
   const ifSelected = new Map<string, Assessment>();
-  for (const offer of selectable) ifSelected.set(offer.id, offer === atHand ? current : await assessWith(offer));
+  for (const offer of selectable) ifSelected.set(offer.id, offer === underDecision ? current : await assessWith(offer));
   return { timeline, ...current, ifSelected };
 }

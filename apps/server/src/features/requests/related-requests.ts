@@ -52,7 +52,7 @@ const firstDuplicate = prepared(
       .limit(1),
 );
 
-/** Selecting an offer changes a request's total, so two that began with the same estimate are twins too. */
+/** Selecting an offer changes a request's total, so two that began with the same estimate are duplicates too. */
 export async function findDuplicate(db: Database, request: OpenRequest): Promise<Related | undefined> {
   const { purchase } = request;
   const window = windowAround(request);
@@ -66,7 +66,7 @@ const relatedOrders = prepared((query, window: SearchWindow, supplierId: Given<s
     .where((eb) => eb.or({ requesterId, costCentreMatch: window.costCentreMatch })),
 );
 
-/** They matter only where there is an amount that a split could stay under. */
+/** Other orders that may be parts of one split purchase. Looked up only if there is a limit that a split could avoid. */
 export async function findRelatedOrders(
   db: Database,
   request: OpenRequest,

@@ -1,18 +1,18 @@
 import { refuse, SAME_SITE_HEADER } from '@countersign/core';
+import type { Message } from '@countersign/messages';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { toPerson } from '../../company/people';
 import { snapshotAt } from '../../company/snapshot';
 import { Refused } from '../../platform/http/refused';
 import type { Http } from '../../platform/http/server';
+import { msg } from '../../platform/messages';
 import type { Services } from '../../purchases/services';
 import { admitKey, asSeenByKey, KeyCaller } from '../api-keys/key-access';
 import { findApiKey, isApiKey, noteUse } from '../api-keys/key-tokens';
 import { sessionCookie } from './cookie';
 import { findSession, noteActivity } from './sessions';
 
-const KEY_PAUSED = 'This key was paused by a restore from a backup. An administrator can resume it under Integrations';
-
-function notSignedIn(reply: FastifyReply, details?: { message: string }): Refused {
+function notSignedIn(reply: FastifyReply, details?: { message: Message }): Refused {
   void reply.header('www-authenticate', 'Bearer');
   return new Refused(refuse('not_signed_in', details));
 }
@@ -21,7 +21,7 @@ async function keyCaller(services: Services, request: FastifyRequest, reply: Fas
   const key = await findApiKey(services.db, token);
   if (!key) return undefined;
   request.callerId = key.id;
-  if (key.pausedAt !== null) throw notSignedIn(reply, { message: KEY_PAUSED });
+  if (key.pausedAt !== null) throw notSignedIn(reply, { message: msg('apiKey.paused') });
 
   await noteUse(services, key);
   await admitKey(services.db, request);

@@ -1,5 +1,6 @@
 import { invalid } from '@countersign/core';
 import { Refused } from '../../platform/http/refused';
+import { msg } from '../../platform/messages';
 import type { Services } from '../../purchases/services';
 import type { Administration } from '../administration/administer';
 import { cancelHandOffs } from './hand-off';
@@ -32,7 +33,7 @@ export async function switchCodesOff(administration: Administration, oidc: Servi
   const { db } = administration.services;
   if (!(await codesAreOn({ db, oidc }))) return;
   if (!oidc || !actor || !(await isLinked(db, oidc.issuer, actor.id)))
-    throw new Refused(invalid('codeSignIn', 'Use company sign-in yourself first, so that you are not locked out'));
+    throw new Refused(invalid('codeSignIn', msg('signIn.useProviderFirst')));
   await db.query.insertInto('codesOff').values({ issuer: oidc.issuer }).execute();
   await cancelHandOffs(db);
   await auditSwitch(administration, false);

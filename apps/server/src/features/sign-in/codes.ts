@@ -14,15 +14,15 @@ export const CODE_DIGITS = 8;
 export const CODE_MINUTES = 10;
 const MOST_TRIES = 5;
 
-/** Per hour. Only codes that nobody used count, and an address is never shut out by one other machine. */
+/** Limits per hour on codes that nobody used. One machine alone cannot use up the limit of an e-mail address. */
 export const MOST_UNUSED = { byEmailAndIp: 5, byEmail: 20, byIp: 500 };
 
 type Attempt = Row<'signInAttempts'>;
-type JobOwner = Pick<Attempt, 'email' | 'ip'>;
+type EmailAndIp = Pick<Attempt, 'email' | 'ip'>;
 export type Delivery = Attempt['delivery'];
-type Wish = JobOwner & Destination & Partial<Account> & { delivery: Delivery };
+type CodeRequest = EmailAndIp & Destination & Partial<Account> & { delivery: Delivery };
 
-async function isFlooded({ db, now }: Services, { email, ip }: JobOwner): Promise<boolean> {
+async function isRateLimited({ db, now }: Services, { email, ip }: EmailAndIp): Promise<boolean> {
   const unused = await db.query
     .selectFrom('signInAttempts')
     .select(['email', 'ip'])
@@ -31,7 +31,7 @@ async function isFlooded({ db, now }: Services, { email, ip }: JobOwner): Promis
     .where('redeemedAt', 'is', null)
     .execute();
   const byEmail = unused.filter((attempt) => attempt.email === email);
-  const fromHere = (attempts: JobOwner[]) => attempts.filter((attempt) => attempt.ip === ip).length;
+  const fromHere = (attempts: EmailAndIp[]) => attempts.filter((attempt) => attempt.ip === ip).length;
   return (
     fromHere(byEmail) >= MOST_UNUSED.byEmailAndIp ||
     byEmail.length >= MOST_UNUSED.byEmail ||
@@ -41,23 +41,26 @@ async function isFlooded({ db, now }: Services, { email, ip }: JobOwner): Promis
 
 const sealCode = (key: string, attempt: string, code: string) => sign(key, 'sign-in code', attempt, code);
 
-/** An unknown address gets an attempt too, with no recipient, so that it looks and counts the same. Undefined when flooded. */
-export function issueCode(services: Services, wish: Wish) {
+/**
+ * An unknown address gets an attempt too, with no recipient, so that nobody can tell it from a known one.
+ * Gives undefined when too many codes were asked for.
+ */
+export function issueCode(services: Services, codeRequest: CodeRequest) {
   const { db, now, secretKey } = services;
   return db.write(async () => {
     await db.lock(COMPANY_LOCK, 'shared');
-    await db.lock(`sign-in as ${wish.email}`);
-    await db.lock(`sign-in from ${wish.ip}`);
-    if (await isFlooded(services, wish)) return undefined;
+    await db.lock(`sign-in as ${codeRequest.email}`);
+    await db.lock(`sign-in from ${codeRequest.ip}`);
+    if (await isRateLimited(services, codeRequest)) return undefined;
 
-    const user = await findUser(db, 'email', wish.email);
+    const user = await findUser(db, 'email', codeRequest.email);
     const recipient = user?.active ? user : undefined;
     const attempt = newSecret();
     const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
     await db.query
       .insertInto('signInAttempts')
       .values({
-        ...wish,
+        ...codeRequest,
         digest: digest(attempt),
         userId: recipient?.id,
         codeSeal: sealCode(secretKey, attempt, code),
@@ -95,7 +98,7 @@ export type CodeResult =
   | { outcome: 'wrong' | 'spent' | 'codes_off' | 'other_account'; attempt: Attempt }
   | { outcome: 'right'; attempt: Attempt; handOff: string };
 
-/** Takes any code of the page's sign-in. A wrong try counts against them all, so that none is guessed at six times. */
+/** Accepts any open code of this sign-in. A wrong try counts against all of them, so none gets extra guesses. */
 export function redeemCode(
   services: Services,
   pageSecret: string,
@@ -137,7 +140,7 @@ export function redeemCode(
   });
 }
 
-/** Also those that were typed in and have not yet become a session. */
+/** Also cancels codes that were typed in and have not yet been exchanged for a session. */
 export async function cancelCodes(db: Database, { id, email }: Pick<Person, 'id' | 'email'>): Promise<void> {
   await db.query.updateTable('signInAttempts').set({ userId: null }).where('email', '=', email).execute();
   await cancelHandOffs(db, { userId: id });

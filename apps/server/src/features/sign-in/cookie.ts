@@ -2,7 +2,7 @@ import { DAY, HOUR } from '@countersign/core';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { SESSION_LIFE } from './sessions';
 
-function hiddenCookie(publicUrl: string, name: string, sameSite: 'strict' | 'lax', life: number) {
+function httpOnlyCookie(publicUrl: string, name: string, sameSite: 'strict' | 'lax', life: number) {
   const secure = publicUrl.startsWith('https:');
   return {
     name: secure ? `__Host-${name}` : name,
@@ -11,16 +11,16 @@ function hiddenCookie(publicUrl: string, name: string, sameSite: 'strict' | 'lax
 }
 
 /** Browsers have no secure store, so their session lives where scripts cannot read it. */
-export const sessionCookie = (publicUrl: string) => hiddenCookie(publicUrl, 'countersign', 'strict', SESSION_LIFE);
+export const sessionCookie = (publicUrl: string) => httpOnlyCookie(publicUrl, 'countersign', 'strict', SESSION_LIFE);
 
-/** Tells the browser that left for the provider from any other. It is lax, since it must come back from another site. */
-export const browserCookie = (publicUrl: string) => hiddenCookie(publicUrl, 'countersign-browser', 'lax', DAY);
+/** Identifies the browser that began a company sign-in. It is lax, since the browser comes back from another site. */
+export const browserCookie = (publicUrl: string) => httpOnlyCookie(publicUrl, 'countersign-browser', 'lax', DAY);
 
 const MOST_ATTEMPTS_KEPT = 10;
 
 /** Holds the secrets of a browser's latest attempts, so that asking for a new code does not lose the earlier ones. */
 export function attemptsCookie(publicUrl: string) {
-  const { name, options } = hiddenCookie(publicUrl, 'countersign-attempts', 'strict', HOUR);
+  const { name, options } = httpOnlyCookie(publicUrl, 'countersign-attempts', 'strict', HOUR);
   const read = ({ cookies }: FastifyRequest) => cookies[name]?.split('.', MOST_ATTEMPTS_KEPT) ?? [];
   return {
     read,

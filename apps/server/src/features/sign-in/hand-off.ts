@@ -22,7 +22,7 @@ export function allowedRedirects(publicUrl: string): string[] {
   ];
 }
 
-/** How every way of signing in ends. Gives the address that takes the person back to the app or the console. */
+/** The last part of every sign-in. Gives the address, with a one-time code, that leads back to the app or console. */
 export async function issueHandOff(
   { db, now, publicUrl }: Services,
   userId: string,

@@ -3,6 +3,7 @@ import { loadPerson } from '../../company/people';
 import { ById } from '../../platform/http/params';
 import { enforce, Refused } from '../../platform/http/refused';
 import type { Http } from '../../platform/http/server';
+import { msg, t } from '../../platform/messages';
 import type { Services } from '../../purchases/services';
 import { administer, type Administration } from '../administration/administer';
 import { codesAreOn, switchCodesOff, switchCodesOn } from './code-switch';
@@ -28,7 +29,7 @@ async function methodsSeenBy(services: Services, viewer: Person): Promise<SignIn
   };
 }
 
-/** The account that was linked may have been the wrong one, so whatever it opened ends with the link. */
+/** The account that was linked may have been the wrong one, so its sessions and codes end with the link. */
 async function unlink({ services: { db }, audit, accessChanges }: Administration, userId: string): Promise<void> {
   if (!(await forgetLink(db, userId))) throw new Refused(refuse('not_found'));
   const person = await loadPerson(db, userId);
@@ -37,7 +38,7 @@ async function unlink({ services: { db }, audit, accessChanges }: Administration
   accessChanges.push({
     person,
     formerEmail: person.email,
-    sentences: [`Company account: unlinked. The next one that signs in as ${person.email} takes its place.`],
+    sentences: [t('signIn.unlinked', { email: person.email })],
   });
   await audit({
     subject: 'user',
@@ -67,8 +68,8 @@ export function signInMethodRoutes(app: Http, services: Services): void {
 
   app.post('/sign-in-methods/test-text', { schema: { response } }, async ({ caller }) => {
     const { phone } = caller.user;
-    if (phone) await sendText(services, phone, 'Texts from Countersign work. You asked for this test in the console.');
-    else if (services.texter) enforce(refuse('invalid', { message: 'Add a phone number to your own account first' }));
+    if (phone) await sendText(services, phone, t('signIn.testSms'));
+    else if (services.texter) enforce(refuse('invalid', { message: msg('signIn.addPhoneFirst') }));
     return methodsSeenBy(services, caller.person);
   });
 

@@ -2,14 +2,15 @@ import { field } from '@countersign/core';
 import * as client from 'openid-client';
 import * as z from 'zod';
 import type { OidcSettings } from '../../platform/installation/platform';
+import { t } from '../../platform/messages';
 import { reasonOf } from '../../platform/operator-error';
-import { keepsSecrets } from '../../platform/safe-address';
+import { isSafeAddress } from '../../platform/safe-address';
 import type { Proofs } from './provider';
-import type { Visitor } from './provider-accounts';
+import type { ProviderIdentity } from './provider-accounts';
 
 const TIME_LIMIT_SECONDS = 10;
 
-/** Checked before it is lower-cased, which would turn a look-alike such as the Kelvin sign into someone's letter. */
+/** Checked before it is lower-cased, which would turn a look-alike such as the Kelvin sign into a plain k. */
 const ClaimedAddress = z.string().regex(z.regexes.html5Email).pipe(field.email);
 
 function authentication(secret: string | undefined): client.ClientAuth {
@@ -20,12 +21,12 @@ function authentication(secret: string | undefined): client.ClientAuth {
   };
 }
 
-/** Asked anew each time. Sign-ins are rare, and so nobody is sent off to a provider that has died since the last. */
+/** Not cached: sign-ins are rare, and this way nobody is redirected to a provider that is down. */
 export async function discover({ issuer, clientId, clientSecret }: OidcSettings): Promise<client.Configuration> {
   const address = new URL(issuer);
   const execute = [client.enableNonRepudiationChecks];
   // eslint-disable-next-line @typescript-eslint/no-deprecated -- The library marks it so only to make it stand out.
-  if (address.protocol === 'http:' && keepsSecrets(issuer)) execute.push(client.allowInsecureRequests);
+  if (address.protocol === 'http:' && isSafeAddress(issuer)) execute.push(client.allowInsecureRequests);
   const configuration = await client.discovery(address, clientId, undefined, authentication(clientSecret), {
     execute,
     timeout: TIME_LIMIT_SECONDS,
@@ -33,14 +34,15 @@ export async function discover({ issuer, clientId, clientSecret }: OidcSettings)
 
   const found = configuration.serverMetadata();
   // The library lets some shared hosts name any tenant as the issuer.
-  if (new URL(found.issuer).href !== address.href) throw new Error(`it calls itself ${found.issuer}`);
+  if (new URL(found.issuer).href !== address.href)
+    throw new Error(t('signIn.provider.otherIssuer', { issuer: found.issuer }));
   const endpoints = [
     found.authorization_endpoint,
     found.token_endpoint,
     found.jwks_uri,
     found.userinfo_endpoint ?? issuer,
   ];
-  if (!endpoints.every((endpoint) => keepsSecrets(endpoint))) throw new Error('an endpoint is missing or is not HTTPS');
+  if (!endpoints.every((endpoint) => isSafeAddress(endpoint))) throw new Error(t('signIn.provider.badEndpoint'));
   return configuration;
 }
 
@@ -82,7 +84,7 @@ async function claimsWithAddress(
   return userInfo.email === idToken.email ? userInfo : idToken;
 }
 
-export async function identify(oidc: OidcSettings, cameBackTo: URL, proofs: Proofs): Promise<Visitor> {
+export async function identify(oidc: OidcSettings, cameBackTo: URL, proofs: Proofs): Promise<ProviderIdentity> {
   const configuration = await discover(oidc);
   const tokens = await client.authorizationCodeGrant(configuration, cameBackTo, {
     expectedState: proofs.state,
@@ -90,7 +92,7 @@ export async function identify(oidc: OidcSettings, cameBackTo: URL, proofs: Proo
     pkceCodeVerifier: proofs.codeVerifier,
   });
   const claims = tokens.claims();
-  if (!claims || !/^\P{C}{1,255}$/u.test(claims.sub)) throw new Error('the ID token has no usable subject');
+  if (!claims || !/^\P{C}{1,255}$/u.test(claims.sub)) throw new Error(t('signIn.provider.noSubject'));
 
   const details = await claimsWithAddress(configuration, claims, tokens.access_token);
   return {
@@ -100,7 +102,7 @@ export async function identify(oidc: OidcSettings, cameBackTo: URL, proofs: Proo
   };
 }
 
-/** A parser's complaint quotes what it read, which may be a token. */
+/** Stops above a SyntaxError, whose message quotes what was parsed and so may hold a token. */
 function rootOf(failure: unknown): unknown {
   const cause = failure instanceof Error && failure.cause;
   return cause instanceof Error && !(cause instanceof SyntaxError) ? rootOf(cause) : failure;
@@ -110,13 +112,15 @@ function rootOf(failure: unknown): unknown {
 export function explain(failure: unknown): string {
   const named = failure instanceof client.ResponseBodyError || failure instanceof client.AuthorizationResponseError;
   if (failure instanceof client.WWWAuthenticateChallengeError || (named && failure.error === 'invalid_client'))
-    return 'The provider does not accept this server. Check OIDC_CLIENT_ID and OIDC_CLIENT_SECRET';
+    return t('signIn.provider.clientRefused');
   // Anyone can write an error into the address that they come back to, so no free text is passed on.
   if (named)
-    return `The provider refused (${/^[a-z_]{1,40}$/.test(failure.error) ? failure.error : 'no reason given'})`;
+    return /^[a-z_]{1,40}$/.test(failure.error)
+      ? t('signIn.provider.refused', { reason: failure.error })
+      : t('signIn.provider.refusedWithoutReason');
   const root = rootOf(failure);
   if (root instanceof Error && root.name === 'TimeoutError')
-    return `The provider did not answer within ${TIME_LIMIT_SECONDS} seconds`;
+    return t('signIn.provider.timedOut', { seconds: TIME_LIMIT_SECONDS });
   const unreached = failure instanceof TypeError && root !== failure;
-  return `${unreached ? 'The provider could not be reached' : 'The provider’s answer could not be used'} (${reasonOf(root)})`;
+  return t(unreached ? 'signIn.provider.unreachable' : 'signIn.provider.badAnswer', { reason: reasonOf(root) });
 }

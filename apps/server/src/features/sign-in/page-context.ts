@@ -15,7 +15,7 @@ const DestinationFields = z.object({
   code_challenge_method: z.literal('S256').optional(),
 });
 
-/** What the first page offers to someone who came with these fields. */
+/** Checks the fields of a sign-in link, and says which ways to sign in the page offers. */
 export async function pageContextFor(
   services: Services,
   fields: unknown,
@@ -34,13 +34,13 @@ export async function pageContextFor(
   };
 }
 
-/** With a destination, the page leads back to the first one. */
-export function turnAway(reply: FastifyReply, problem: SignInProblem, destination?: Destination): FastifyReply {
+/** With a destination, the page has a button back to the sign-in page. */
+export function refuseSignIn(reply: FastifyReply, problem: SignInProblem, destination?: Destination): FastifyReply {
   reply.log.info({ ip: reply.request.ip, outcome: problem }, 'A sign-in was refused');
-  return sendPage(reply, SIGN_IN_PROBLEMS[problem].status, problemPage(SIGN_IN_PROBLEMS[problem], destination));
+  return sendPage(reply, SIGN_IN_PROBLEMS[problem].status, problemPage(problem, destination));
 }
 
 const LONGEST_ADDRESS = 47;
 
-/** A proxy may forward any text. Some add the port, which would make each connection a new asker. */
-export const bareAddress = (ip: string) => ip.slice(0, LONGEST_ADDRESS).replace(/(\.\d+|]):\d*$/, '$1');
+/** A proxy may forward any text. Some add the port, which would give each connection a limit of its own. */
+export const ipWithoutPort = (ip: string) => ip.slice(0, LONGEST_ADDRESS).replace(/(\.\d+|]):\d*$/, '$1');

@@ -1,8 +1,9 @@
 /** @jsxRuntime automatic @jsxImportSource preact */
+import { t } from '../../platform/messages';
 import { Page } from '../../platform/pages/page';
 import { CODE_DIGITS, CODE_MINUTES, type Delivery } from './codes';
 import type { Destination } from './hand-off';
-import type { Explanation } from './problems';
+import { SIGN_IN_PROBLEMS, type ProblemResponse, type SignInProblem } from './problems';
 
 const asFields = ({ redirectUri, state, codeChallenge }: Destination) => ({
   redirect_uri: redirectUri,
@@ -20,21 +21,21 @@ function Hidden({ fields }: { fields: Record<string, string> }) {
   );
 }
 
-interface Mistake {
+interface InvalidInput {
   typed: string;
   problem: string;
 }
 
-function Problem({ mistake }: { mistake?: Mistake }) {
-  return mistake ? (
+function FieldError({ invalidInput }: { invalidInput?: InvalidInput }) {
+  return invalidInput ? (
     <p id="problem" class="problem" role="alert">
-      {mistake.problem}
+      {invalidInput.problem}
     </p>
   ) : null;
 }
 
-const flagged = (mistake?: Mistake) =>
-  mistake && { value: mistake.typed, 'aria-invalid': true, 'aria-describedby': 'problem' };
+const invalidAttributes = (invalidInput?: InvalidInput) =>
+  invalidInput && { value: invalidInput.typed, 'aria-invalid': true, 'aria-describedby': 'problem' };
 
 const CHOICE_STYLES = `
 .or { display: flex; align-items: center; gap: 12px; margin: 24px 0 -8px; font-size: 13px; }
@@ -49,53 +50,49 @@ export interface PageContext {
   byProvider: boolean;
 }
 
-export function firstPage({ company, destination, byCode, byProvider }: PageContext, mistake?: Mistake) {
+export function signInPage({ company, destination, byCode, byProvider }: PageContext, invalidInput?: InvalidInput) {
   return (
-    <Page title={`Sign in to ${company}`} styles={CHOICE_STYLES}>
-      <p>
-        {byProvider
-          ? 'Use the account that you have at work.'
-          : 'Enter your work e-mail address, and we will send you a code.'}
-      </p>
+    <Page title={t('signInPage.title', { company })} styles={CHOICE_STYLES}>
+      <p>{byProvider ? t('signInPage.introWithProvider') : t('signInPage.introWithCode')}</p>
       {byProvider && (
         <form method="post" action="/auth/company">
           <Hidden fields={asFields(destination)} />
-          <button>Continue with company sign-in</button>
+          <button>{t('signInPage.useProvider')}</button>
         </form>
       )}
-      {byProvider && byCode && <p class="or">or get a code</p>}
+      {byProvider && byCode && <p class="or">{t('signInPage.orCode')}</p>}
       {byCode && (
         <form method="post" action="/auth/sign-in">
           <Hidden fields={asFields(destination)} />
-          <label for="email">E-mail address</label>
+          <label for="email">{t('signInPage.email')}</label>
           <input
             id="email"
             name="email"
             type="email"
             autocomplete="email"
             required
-            autofocus={!byProvider || mistake !== undefined}
-            {...flagged(mistake)}
+            autofocus={!byProvider || invalidInput !== undefined}
+            {...invalidAttributes(invalidInput)}
           />
-          <Problem mistake={mistake} />
-          <button>Send me a code</button>
+          <FieldError invalidInput={invalidInput} />
+          <button>{t('signInPage.sendCode')}</button>
         </form>
       )}
-      <p class="footnote">No account yet? Ask your administrator.</p>
+      <p class="footnote">{t('signInPage.noAccount')}</p>
     </Page>
   );
 }
 
-function WayBack({ destination }: { destination: Destination }) {
+function BackToSignIn({ destination }: { destination: Destination }) {
   return (
     <form method="get" action="/auth/sign-in">
       <Hidden fields={asFields(destination)} />
-      <button>Back to sign-in</button>
+      <button>{t('signInPage.back')}</button>
     </form>
   );
 }
 
-interface CodeStep {
+interface CodePrompt {
   destination: Destination;
   email: string;
   delivery: Delivery;
@@ -105,36 +102,27 @@ interface CodeStep {
   repeated?: boolean;
 }
 
-function NewCodeForm({ destination, email, delivery, quiet }: CodeStep & { quiet?: boolean }) {
+function NewCodeForm({ destination, email, delivery, quiet }: CodePrompt & { quiet?: boolean }) {
   return (
     <form method="post" action="/auth/sign-in">
       <Hidden fields={{ ...asFields(destination), email }} />
       <button name="by" value={delivery} class={quiet ? 'quiet' : undefined}>
-        Send a new code
+        {t('signInPage.sendNewCode')}
       </button>
       {delivery === 'text_or_mail' && (
         <button name="by" value="mail" class="quiet">
-          No text? Get a code by mail
+          {t('signInPage.mailInstead')}
         </button>
       )}
     </form>
   );
 }
 
-const PROMISES: Record<Delivery, { title: string; how: string }> = {
-  mail: { title: 'Check your mail', how: '' },
-  text: { title: 'Check your phone', how: ' by text, provided that the account has a phone number' },
-  text_or_mail: {
-    title: 'Check your phone or mail',
-    how: ': by text if the account has a phone number, or else by mail',
-  },
-};
-
-function CodeForm({ attempt, mistake }: { attempt: string; mistake?: Mistake }) {
+function CodeForm({ attempt, invalidInput }: { attempt: string; invalidInput?: InvalidInput }) {
   return (
     <form method="post" action="/auth/code">
       <Hidden fields={{ attempt }} />
-      <label for="code">Code</label>
+      <label for="code">{t('signInPage.code')}</label>
       <input
         id="code"
         name="code"
@@ -143,44 +131,45 @@ function CodeForm({ attempt, mistake }: { attempt: string; mistake?: Mistake }) 
         autocomplete="one-time-code"
         required
         autofocus
-        {...flagged(mistake)}
+        {...invalidAttributes(invalidInput)}
       />
-      <Problem mistake={mistake} />
-      <button>Sign in</button>
+      <FieldError invalidInput={invalidInput} />
+      <button>{t('signInPage.submit')}</button>
     </form>
   );
 }
 
-const firstPageUrl = (destination: Destination) =>
+const signInPageUrl = (destination: Destination) =>
   `/auth/sign-in?${new URLSearchParams(asFields(destination)).toString()}`;
 
 function OtherAddress({ destination }: { destination: Destination }) {
   return (
     <p class="footnote">
-      Wrong address? <a href={firstPageUrl(destination)}>Use another one</a>
+      {t.parts('signInPage.wrongAddress', {
+        link: <a href={signInPageUrl(destination)}>{t('signInPage.useAnotherAddress')}</a>,
+      })}
     </p>
   );
 }
 
-export function codePage(attempt: string, step: CodeStep, mistake?: Mistake) {
-  const { destination, email, delivery, linking, repeated } = step;
-  const { title, how } = PROMISES[delivery];
+export function codePage(attempt: string, prompt: CodePrompt, invalidInput?: InvalidInput) {
+  const { destination, email, delivery, linking, repeated } = prompt;
+  const intro = linking
+    ? 'signInPage.linking.sent'
+    : (`signInPage.sent.${delivery}.${repeated ? 'again' : 'first'}` as const);
   return (
-    <Page title={linking ? 'Confirm your address, once' : title}>
-      <p>
-        If <strong>{email}</strong> has an account, a {repeated && 'new '}code of {CODE_DIGITS} digits is on its way
-        {linking ? ' by mail' : how}. It works for {CODE_MINUTES} minutes, on this page only.
-        {repeated && ' The one before it still works too.'}
-      </p>
-      <CodeForm attempt={attempt} mistake={mistake} />
+    <Page title={t(linking ? 'signInPage.linking.title' : `signInPage.sent.${delivery}.title`)}>
+      <p>{t.parts(intro, { email: <strong>{email}</strong> }, { digits: CODE_DIGITS, minutes: CODE_MINUTES })}</p>
+      <CodeForm attempt={attempt} invalidInput={invalidInput} />
       {linking ? (
         <p class="footnote">
-          No mail? Ask your administrator whether you have an account, or{' '}
-          <a href={firstPageUrl(destination)}>start again</a>.
+          {t.parts('signInPage.linking.noMail', {
+            link: <a href={signInPageUrl(destination)}>{t('signInPage.linking.startAgain')}</a>,
+          })}
         </p>
       ) : (
         <>
-          <NewCodeForm {...step} quiet />
+          <NewCodeForm {...prompt} quiet />
           <OtherAddress destination={destination} />
         </>
       )}
@@ -188,39 +177,37 @@ export function codePage(attempt: string, step: CodeStep, mistake?: Mistake) {
   );
 }
 
-export function noMoreCodesPage(attempt: string, { destination, email }: CodeStep) {
+export function noMoreCodesPage(attempt: string, { destination, email }: CodePrompt) {
   return (
-    <Page title="No new code was sent">
-      <p>
-        Too many codes were asked for. Type the newest one that you have for <strong>{email}</strong>, or try again in
-        an hour.
-      </p>
+    <Page title={t('signInPage.noMoreCodes.title')}>
+      <p>{t.parts('signInPage.noMoreCodes.text', { email: <strong>{email}</strong> })}</p>
       <CodeForm attempt={attempt} />
       <OtherAddress destination={destination} />
     </Page>
   );
 }
 
-export function spentCodePage(step: CodeStep) {
+export function spentCodePage(prompt: CodePrompt) {
   return (
-    <Page title="That code no longer works">
-      <p>It has expired, was already used or was mistyped too often.</p>
-      {step.linking ? <WayBack {...step} /> : <NewCodeForm {...step} />}
+    <Page title={t('signInPage.spentCode.title')}>
+      <p>{t('signInPage.spentCode.text')}</p>
+      {prompt.linking ? <BackToSignIn {...prompt} /> : <NewCodeForm {...prompt} />}
     </Page>
   );
 }
 
-export function problemPage({ title, text, ofTheAccount }: Explanation, destination?: Destination) {
+export function problemPage(problem: SignInProblem, destination?: Destination) {
+  const { offersOtherAccount }: ProblemResponse = SIGN_IN_PROBLEMS[problem];
   return (
-    <Page title={title}>
+    <Page title={t(`signInProblem.${problem}.title`)}>
       <p class="banner" role="alert">
-        {text}
+        {t(`signInProblem.${problem}.text`)}
       </p>
-      {destination && <WayBack destination={destination} />}
-      {destination && ofTheAccount && (
+      {destination && <BackToSignIn destination={destination} />}
+      {destination && offersOtherAccount && (
         <form method="post" action="/auth/company">
           <Hidden fields={{ ...asFields(destination), account: 'another' }} />
-          <button class="quiet">Use another company account</button>
+          <button class="quiet">{t('signInPage.useAnotherAccount')}</button>
         </form>
       )}
     </Page>

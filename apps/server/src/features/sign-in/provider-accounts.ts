@@ -14,7 +14,7 @@ export interface Account {
   subject: string;
 }
 
-export interface Visitor {
+export interface ProviderIdentity {
   account: Account;
   email: string | undefined;
   emailVerified: boolean;
@@ -67,9 +67,9 @@ export type Admission =
   | { outcome: 'no_email' | 'stranger' | 'leaver' | 'other_account' };
 
 /** An address that the provider does not vouch for is not even looked up, since anyone may have claimed it. */
-export function admit(services: Services, visitor: Visitor, destination: Destination): Promise<Admission> {
+export function admit(services: Services, identity: ProviderIdentity, destination: Destination): Promise<Admission> {
   const { db } = services;
-  const { account, email, emailVerified } = visitor;
+  const { account, email, emailVerified } = identity;
 
   async function admitAs(by: 'id' | 'email', value: string): Promise<Admission> {
     const user = await findUser(db, by, value);

@@ -5,7 +5,7 @@ import { MOST_UNUSED } from './codes';
 import type { Destination } from './hand-off';
 import type { Proofs } from './provider';
 
-const LONGEST_STAY = 15 * MINUTE;
+const ATTEMPT_LIFE = 15 * MINUTE;
 
 /** `state` travels by way of the provider, and `browser` stays behind in a cookie. */
 interface Ticket {
@@ -23,18 +23,18 @@ export const proofsOf = (services: Services, ticket: Ticket): Proofs => ({
   codeVerifier: derive(services, 'verifier', ticket),
 });
 
-/** Undefined when flooded. */
+/** Gives undefined when this IP address has begun too many. */
 export function beginAttempt(
   services: Services,
-  { browser, ...wish }: Destination & { ip: string; browser: string },
+  { browser, ...attempt }: Destination & { ip: string; browser: string },
 ): Promise<Ticket | undefined> {
   const { db, now } = services;
   return db.write(async () => {
-    await db.lock(`company sign-in from ${wish.ip}`);
+    await db.lock(`company sign-in from ${attempt.ip}`);
     const { unfinished } = await db.query
       .selectFrom('providerAttempts')
       .select(({ fn }) => fn.countAll<number>().as('unfinished'))
-      .where('ip', '=', wish.ip)
+      .where('ip', '=', attempt.ip)
       .where('createdAt', '>', now() - HOUR)
       .where('progress', '!=', 'identified')
       .executeTakeFirstOrThrow();
@@ -43,13 +43,13 @@ export function beginAttempt(
     const ticket = { state: newSecret(), browser };
     await db.query
       .insertInto('providerAttempts')
-      .values({ ...wish, digest: derive(services, 'attempt', ticket), createdAt: now(), progress: 'away' })
+      .values({ ...attempt, digest: derive(services, 'attempt', ticket), createdAt: now(), progress: 'away' })
       .execute();
     return ticket;
   });
 }
 
-/** Undefined for any browser but the one that left. An attempt is `open` only once, and only in time. */
+/** Gives undefined unless this browser began the attempt. It is `open` only the first time, and until it expires. */
 export async function resumeAttempt(services: Services, ticket: Ticket) {
   const { db, now } = services;
   const key = derive(services, 'attempt', ticket);
@@ -65,14 +65,14 @@ export async function resumeAttempt(services: Services, ticket: Ticket) {
       .set({ progress: 'back' })
       .where('digest', '=', key)
       .where('progress', '=', 'away')
-      .where('createdAt', '>', now() - LONGEST_STAY)
+      .where('createdAt', '>', now() - ATTEMPT_LIFE)
       .returning('digest')
       .execute(),
   );
   return { destination, open: claimed.length > 0 };
 }
 
-/** From now on it does not count towards the limit. */
+/** An attempt that identified someone no longer counts towards the limit. */
 export async function markIdentified(services: Services, ticket: Ticket): Promise<void> {
   const { db } = services;
   await db.write(() =>

@@ -10,7 +10,7 @@ import { browserCookie } from './cookie';
 import type { Destination } from './hand-off';
 import { noteHealth } from './health';
 import type * as OpenId from './open-id';
-import { bareAddress, pageContextFor, turnAway } from './page-context';
+import { ipWithoutPort, pageContextFor, refuseSignIn } from './page-context';
 import { codePage } from './pages';
 import { CALLBACK_PATH } from './provider';
 import { admit, type Account } from './provider-accounts';
@@ -32,7 +32,7 @@ async function askProvider<Answer>(services: Services, ask: (openId: typeof Open
   }
 }
 
-/** Browsers hold every redirect after a form to `form-action`, and a provider may pass people on to hosts of its choice. */
+/** Browsers check every redirect after a form against `form-action`, and a provider may redirect to any host. */
 function letFormsReach(app: Http, issuer: string): void {
   const schemes = [...new Set(['https:', new URL(issuer).protocol])].join(' ');
   app.addHook('preHandler', (_, reply, done) => {
@@ -49,11 +49,11 @@ export function providerRoutes(app: Http, services: Services): void {
   if (oidc) letFormsReach(app, oidc.issuer);
 
   async function confirmByMail(reply: FastifyReply, destination: Destination, account: Account, email: string) {
-    if (!mailer) return turnAway(reply, 'cannot_confirm', destination);
+    if (!mailer) return refuseSignIn(reply, 'cannot_confirm', destination);
     const company = (await currentSnapshot(services)).name;
-    const ip = bareAddress(reply.request.ip);
+    const ip = ipWithoutPort(reply.request.ip);
     const issued = await issueCode(services, { ...destination, ...account, email, ip, delivery: 'mail' });
-    if (!issued) return turnAway(reply, 'flooded', destination);
+    if (!issued) return refuseSignIn(reply, 'flooded', destination);
     const { attempt, recipient, code } = issued;
     if (recipient) setImmediate(() => mailer.send(linkingMail({ recipient, code, company })));
     return sendPage(reply, 200, codePage(attempt, { destination, email, delivery: 'mail', linking: true }));
@@ -61,18 +61,22 @@ export function providerRoutes(app: Http, services: Services): void {
 
   app.post('/auth/company', async ({ body, headers, cookies, ip }, reply) => {
     const pageContext = await pageContextFor(services, body);
-    if ('problem' in pageContext) return turnAway(reply, pageContext.problem);
+    if ('problem' in pageContext) return refuseSignIn(reply, pageContext.problem);
     // The provider may let the person through unasked, so only a press on our own page may set this off.
-    if (!oidc || (headers.origin ?? publicUrl) !== publicUrl) return turnAway(reply, 'bad_link');
+    if (!oidc || (headers.origin ?? publicUrl) !== publicUrl) return refuseSignIn(reply, 'bad_link');
 
     const { destination } = pageContext;
     // Kept if there is one, so that a second tab does not undo the first.
     const browser = /^[\w-]{43}$/.exec(cookies[cookie.name] ?? '')?.[0] ?? newSecret();
-    const ticket = await beginAttempt(services, { ...destination, ip: bareAddress(ip), browser });
-    if (!ticket) return turnAway(reply, 'flooded', destination);
-    const wish = { ...proofsOf(services, ticket), callback, logInAnew: WithAnotherAccount.safeParse(body).success };
-    const address = await askProvider(services, (openId) => openId.authorizationUrl(oidc, wish));
-    if (!address) return turnAway(reply, 'provider_failed', destination);
+    const ticket = await beginAttempt(services, { ...destination, ip: ipWithoutPort(ip), browser });
+    if (!ticket) return refuseSignIn(reply, 'flooded', destination);
+    const parameters = {
+      ...proofsOf(services, ticket),
+      callback,
+      logInAnew: WithAnotherAccount.safeParse(body).success,
+    };
+    const address = await askProvider(services, (openId) => openId.authorizationUrl(oidc, parameters));
+    if (!address) return refuseSignIn(reply, 'provider_failed', destination);
     return reply.setCookie(cookie.name, browser, cookie.options).redirect(address, 303);
   });
 
@@ -80,20 +84,20 @@ export function providerRoutes(app: Http, services: Services): void {
     const { search, searchParams } = new URL(url, publicUrl);
     const ticket = { state: searchParams.get('state') ?? '', browser: cookies[cookie.name] ?? '' };
     const attempt = oidc && (await resumeAttempt(services, ticket));
-    if (!attempt) return turnAway(reply, 'other_browser');
+    if (!attempt) return refuseSignIn(reply, 'other_browser');
     const { destination, open } = attempt;
-    if (!open) return turnAway(reply, 'expired', destination);
-    if (searchParams.get('error') === 'access_denied') return turnAway(reply, 'cancelled', destination);
+    if (!open) return refuseSignIn(reply, 'expired', destination);
+    if (searchParams.get('error') === 'access_denied') return refuseSignIn(reply, 'cancelled', destination);
 
     const proofs = proofsOf(services, ticket);
-    const visitor = await askProvider(services, (openId) => openId.identify(oidc, new URL(callback + search), proofs));
-    if (!visitor) return turnAway(reply, 'provider_failed', destination);
+    const identity = await askProvider(services, (openId) => openId.identify(oidc, new URL(callback + search), proofs));
+    if (!identity) return refuseSignIn(reply, 'provider_failed', destination);
     await markIdentified(services, ticket);
     await noteHealth(services, 'provider', null);
 
-    const admission = await admit(services, visitor, destination);
+    const admission = await admit(services, identity, destination);
     if (admission.outcome === 'admitted') return reply.redirect(admission.handOff, 303);
-    if (admission.outcome === 'unproven') return confirmByMail(reply, destination, visitor.account, admission.email);
-    return turnAway(reply, admission.outcome, destination);
+    if (admission.outcome === 'unproven') return confirmByMail(reply, destination, identity.account, admission.email);
+    return refuseSignIn(reply, admission.outcome, destination);
   });
 }

@@ -6,13 +6,14 @@ import { findUser } from '../../company/people';
 import { currentSnapshot } from '../../company/snapshot';
 import { found, Refused } from '../../platform/http/refused';
 import type { Http } from '../../platform/http/server';
+import { t } from '../../platform/messages';
 import { sendPage } from '../../platform/pages/page';
 import type { Services } from '../../purchases/services';
 import { issueCode, openAttempts, redeemCode, type Delivery } from './codes';
 import { attemptsCookie, sessionCookie } from './cookie';
 import { exchangeHandOff } from './hand-off';
-import { bareAddress, pageContextFor, turnAway } from './page-context';
-import { codePage, firstPage, noMoreCodesPage, spentCodePage } from './pages';
+import { ipWithoutPort, pageContextFor, refuseSignIn } from './page-context';
+import { codePage, noMoreCodesPage, signInPage, spentCodePage } from './pages';
 import { providerRoutes } from './provider-routes';
 import { codeSender } from './send-code';
 
@@ -21,9 +22,9 @@ const typedText = z.string().max(1000).catch('');
 const EmailForm = z.looseObject({ email: typedText, by: typedText });
 const CodeForm = z.object({ attempt: typedText, code: typedText });
 
-function deliveryFor({ mailer, texter }: Services, wish: string): Delivery {
+function deliveryFor({ mailer, texter }: Services, preferred: string): Delivery {
   if (!mailer) return 'text';
-  return texter && wish !== 'mail' ? 'text_or_mail' : 'mail';
+  return texter && preferred !== 'mail' ? 'text_or_mail' : 'mail';
 }
 
 export function signInRoutes(app: Http, services: Services): void {
@@ -36,35 +37,35 @@ export function signInRoutes(app: Http, services: Services): void {
 
   app.get('/auth/sign-in', async ({ query }, reply) => {
     const pageContext = await pageContextFor(services, query);
-    if ('problem' in pageContext) return turnAway(reply, pageContext.problem);
-    return sendPage(reply, 200, firstPage(pageContext));
+    if ('problem' in pageContext) return refuseSignIn(reply, pageContext.problem);
+    return sendPage(reply, 200, signInPage(pageContext));
   });
 
   app.post('/auth/sign-in', { schema: { body: EmailForm } }, async (request, reply) => {
     const { body, ip, log } = request;
     const pageContext = await pageContextFor(services, body);
-    if ('problem' in pageContext) return turnAway(reply, pageContext.problem);
+    if ('problem' in pageContext) return refuseSignIn(reply, pageContext.problem);
     const { company, destination, byCode } = pageContext;
-    if (!byCode) return turnAway(reply, 'codes_off', destination);
-    const again = (status: number, problem: string) =>
-      sendPage(reply, status, firstPage(pageContext, { typed: body.email, problem }));
+    if (!byCode) return refuseSignIn(reply, 'codes_off', destination);
+    const askAgain = (status: number, problem: string) =>
+      sendPage(reply, status, signInPage(pageContext, { typed: body.email, problem }));
 
     const { data: email } = field.email.safeParse(body.email);
-    if (!email) return again(422, 'This is not an e-mail address.');
+    if (!email) return askAgain(422, t('signInPage.notAnEmail'));
     const delivery = deliveryFor(services, body.by);
-    const step = { destination, email, delivery, linking: false };
+    const prompt = { destination, email, delivery, linking: false };
     const signIn = { ...destination, email, issuer: null, subject: null };
     const [earlier] = await openAttempts(services, signIn, attempts.read(request));
-    const issued = await issueCode(services, { ...destination, email, delivery, ip: bareAddress(ip) });
+    const issued = await issueCode(services, { ...destination, email, delivery, ip: ipWithoutPort(ip) });
     if (!issued) {
       log.warn({ ip }, 'Too many sign-in codes were asked for');
-      if (earlier) return sendPage(reply, 429, noMoreCodesPage(earlier.secret, step));
-      return again(429, 'Too many codes were asked for. Try again in an hour.');
+      if (earlier) return sendPage(reply, 429, noMoreCodesPage(earlier.secret, prompt));
+      return askAgain(429, t('signInPage.tooManyCodes'));
     }
     const { attempt, recipient, code } = issued;
     if (recipient) sendCode(delivery, { recipient, code, company });
     attempts.add(reply, attempt);
-    return sendPage(reply, 200, codePage(attempt, { ...step, repeated: earlier !== undefined }));
+    return sendPage(reply, 200, codePage(attempt, { ...prompt, repeated: earlier !== undefined }));
   });
 
   app.post('/auth/code', { schema: { body: CodeForm } }, async (request, reply) => {
@@ -74,15 +75,15 @@ export function signInRoutes(app: Http, services: Services): void {
       attempts.clear(reply);
       return reply.redirect(result.handOff, 303);
     }
-    if (result.outcome === 'unknown') return turnAway(reply, 'bad_link');
+    if (result.outcome === 'unknown') return refuseSignIn(reply, 'bad_link');
     const { outcome, attempt } = result;
-    if (outcome === 'codes_off' || outcome === 'other_account') return turnAway(reply, outcome, attempt);
+    if (outcome === 'codes_off' || outcome === 'other_account') return refuseSignIn(reply, outcome, attempt);
 
     log.info({ ip, outcome }, 'A sign-in code was refused');
     const { email, delivery, subject } = attempt;
-    const step = { destination: attempt, email, delivery, linking: subject !== null };
-    const mistake = { typed: body.code, problem: 'That is not the code. Check the newest one and try again.' };
-    return sendPage(reply, 422, outcome === 'spent' ? spentCodePage(step) : codePage(body.attempt, step, mistake));
+    const prompt = { destination: attempt, email, delivery, linking: subject !== null };
+    const mistake = { typed: body.code, problem: t('signInPage.wrongCode') };
+    return sendPage(reply, 422, outcome === 'spent' ? spentCodePage(prompt) : codePage(body.attempt, prompt, mistake));
   });
 
   app.post(

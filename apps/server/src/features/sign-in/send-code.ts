@@ -2,38 +2,36 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Row } from '../../platform/database/tables';
 import type { Http } from '../../platform/http/server';
 import type { Mail } from '../../platform/mail/mailer';
+import { t } from '../../platform/messages';
 import { reasonOf } from '../../platform/operator-error';
 import type { Services } from '../../purchases/services';
 import { CODE_MINUTES, type Delivery } from './codes';
 import { noteHealth } from './health';
 
-interface Issued {
+interface IssuedCode {
   recipient: Row<'users'>;
   code: string;
   company: string;
 }
 
-const codeMail = ({ recipient: { name, email }, company, code }: Issued): Mail => ({
+const codeMail = ({ recipient: { name, email }, company, code }: IssuedCode): Mail => ({
   to: { name, email },
-  subject: 'Your Countersign sign-in code',
+  subject: t('signIn.codeMail.subject'),
   sender: company,
-  heading: 'Your sign-in code',
-  paragraphs: [`Type this code on the sign-in page. It works once, for ${CODE_MINUTES} minutes.`],
+  heading: t('signIn.codeMail.heading'),
+  paragraphs: [t('signIn.codeMail.text', { minutes: CODE_MINUTES })],
   code,
-  footnote: 'Never pass it on. If you did not ask for it, you can ignore this mail.',
+  footnote: t('signIn.codeMail.footnote'),
 });
 
-export const linkingMail = (issued: Issued): Mail => ({
+export const linkingMail = (issued: IssuedCode): Mail => ({
   ...codeMail(issued),
-  subject: 'Confirm your company sign-in for Countersign',
-  heading: 'Confirm your company sign-in',
-  paragraphs: [
-    `Type this code on the sign-in page, within ${CODE_MINUTES} minutes. From then on, the company account that was just used opens your Countersign account.`,
-  ],
+  subject: t('signIn.linkingMail.subject'),
+  heading: t('signIn.linkingMail.heading'),
+  paragraphs: [t('signIn.linkingMail.text', { minutes: CODE_MINUTES })],
 });
 
-const codeText = (code: string) =>
-  `${code} is your Countersign sign-in code. It works once, for ${CODE_MINUTES} minutes. Never pass it on.`;
+const codeText = (code: string) => t('signIn.codeSms', { code, minutes: CODE_MINUTES });
 
 /** Says whether the gateway took it, and notes that for administrators. */
 export async function sendText(services: Services, phone: string, text: string): Promise<boolean> {
@@ -43,14 +41,14 @@ export async function sendText(services: Services, phone: string, text: string):
   return problem === null;
 }
 
-async function deliver(services: Services, delivery: Delivery, issued: Issued): Promise<void> {
+async function deliver(services: Services, delivery: Delivery, issued: IssuedCode): Promise<void> {
   const { phone } = issued.recipient;
   const texted = delivery !== 'mail' && phone && (await sendText(services, phone, codeText(issued.code)));
   if (!texted) services.mailer?.send(codeMail(issued));
 }
 
-/** Sends after the answer, whose timing then tells nothing about the person. Closing waits for what is under way. */
-export function codeSender(app: Http, services: Services): (delivery: Delivery, issued: Issued) => void {
+/** Sends after the response, so that its timing does not reveal who has an account. Closing waits for the sending. */
+export function codeSender(app: Http, services: Services): (delivery: Delivery, issued: IssuedCode) => void {
   const underWay = new Set<Promise<void>>();
   app.addHook('onClose', () => Promise.all(underWay));
   return (delivery, issued) => {

@@ -1,16 +1,18 @@
 import { DeviceTokenInput, field, pageOf, PageQuery, refuse, Session, toTimestamp } from '@countersign/core';
+import { toFieldError } from '@countersign/messages';
 import * as z from 'zod';
 import { readCursor, toPage } from '../../platform/http/paging';
 import { pathId } from '../../platform/http/params';
 import { Refused } from '../../platform/http/refused';
 import type { Http } from '../../platform/http/server';
+import { msg } from '../../platform/messages';
 import type { Services } from '../../purchases/services';
 import { sessionCookie } from './cookie';
 import { signInMethodRoutes } from './method-routes';
 import { endSessions, isLive, saveDeviceToken } from './sessions';
 
 const OneSession = z.object({ id: z.union([z.literal('current'), pathId]) });
-const OtherSessions = z.object({ others: z.literal('true', 'Add others=true to revoke all other sessions') });
+const OtherSessions = z.object({ others: z.literal('true', toFieldError(msg('signIn.sayOtherSessions'))) });
 
 export function sessionRoutes(app: Http, services: Services): void {
   const { db, now, publicUrl } = services;

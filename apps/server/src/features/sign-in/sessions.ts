@@ -45,7 +45,7 @@ const sessionByDigest = prepared((query, tokenDigest: Given<string>) =>
     .where('tokenDigest', '=', tokenDigest),
 );
 
-/** Looked up on every call, which is what makes revoking and role changes bite at once. */
+/** Looked up on every call, so that revoking a session or changing a role takes effect at once. */
 export async function findSession({ db, now }: Services, token: string) {
   const [row] = await sessionByDigest(db, digest(token));
   return row && isLive(row, toPerson(row), now()) ? row : undefined;
@@ -107,7 +107,7 @@ export async function endLapsedSessions(db: Database, person: Person, now: Insta
     await endSessions(db, { userId: person.id, only: id });
 }
 
-/** However a session lapsed, it has been idle since, so this finds them all in time. */
+/** A session that ended for any other reason is idle from then on, so this deletes it too. */
 export function forgetOldSessions({ db, now }: Services): Promise<void> {
   return db.write(async () => {
     const idle = db.query

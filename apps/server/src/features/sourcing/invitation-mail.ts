@@ -1,5 +1,4 @@
 import {
-  formatDay,
   formatNumber,
   itemOf,
   refuse,
@@ -14,6 +13,7 @@ import { Refused } from '../../platform/http/refused';
 import type { Http } from '../../platform/http/server';
 import type { Mail } from '../../platform/mail/mailer';
 import { mailTracker } from '../../platform/mail/tracking';
+import { msg, t } from '../../platform/messages';
 import { mailHeartbeat, noteMailing } from '../../purchases/actions/mail-heartbeat';
 import { changeUnattended } from '../../purchases/actions/transactions';
 import type { OpenRequest, Services } from '../../purchases/services';
@@ -22,17 +22,14 @@ import { recordInvitationOutcome } from './mail-outcome';
 import { discardLink, issueLink } from './quote-links';
 
 const LINES_IN_MAIL = 5;
-const SUBJECT_PREFIXES = { first: '', reminder: 'Reminder: ', extension: 'More time: ' };
-const NO_MAIL =
-  'Invitations go by mail, and no mail server is set up. Tell your administrator, or add the offers yourself';
 
 interface Mailing {
   invitation: Invitation;
-  occasion: keyof typeof SUBJECT_PREFIXES;
+  occasion: 'first' | 'reminder' | 'extension';
 }
 
 /** The quote page must be the mail's first link, so text that holds another is left for the page to show. */
-const holdsLink = (text: string) => /:\/\/|www\./i.test(text);
+const containsLink = (text: string) => /:\/\/|www\./i.test(text);
 
 /** Grouped by spaces, since many suppliers would read 1,500 as one and a half. */
 export const quantityOf = ({ quantity, unit }: Line) =>
@@ -40,15 +37,17 @@ export const quantityOf = ({ quantity, unit }: Line) =>
 
 function listLines(lines: readonly Line[]): string[] {
   const listed = lines
-    .map((line) => `• ${line.description}: ${quantityOf(line)}`)
-    .filter((text) => !holdsLink(text))
+    .map((line) => t('invitationMail.line', { description: line.description, quantity: quantityOf(line) }))
+    .filter((text) => !containsLink(text))
     .slice(0, LINES_IN_MAIL);
-  return listed.length < lines.length ? [...listed, 'The page has the whole list.'] : listed;
+  return listed.length < lines.length ? [...listed, t('invitationMail.moreLines')] : listed;
 }
 
-function passOn(message: string | null, buyer: Person): string[] {
+function buyerMessage(message: string | null, buyer: Person): string[] {
   if (!message) return [];
-  return holdsLink(message) ? [`${buyer.name} has left you a message on the page.`] : `“${message}”`.split(/\n+/);
+  return containsLink(message)
+    ? [t('invitationMail.messageOnPage', { buyer: buyer.name })]
+    : t('invitationMail.message', { message }).split(/\n+/);
 }
 
 function wording(
@@ -56,27 +55,23 @@ function wording(
   { invitation, occasion }: Mailing,
   buyer: Person,
 ): Omit<Mail, 'to' | 'link'> {
-  const again = occasion !== 'first';
-  const quoted = invitation.status === 'quoted';
-  const replyBy = formatDay(invitation.replyBy);
-  const asks = again ? 'would still like' : 'asks for';
+  const unanswered = occasion === 'first' ? 'first' : 'again';
+  const variant = invitation.status === 'quoted' ? 'quoted' : unanswered;
   return {
     replyTo: { name: buyer.name, email: buyer.email },
-    subject: `${SUBJECT_PREFIXES[occasion]}${data.name} asks for your quote (${purchase.number})`,
+    subject: t(`invitationMail.subject.${occasion}`, { company: data.name, number: purchase.number }),
     sender: data.name,
-    heading: again
-      ? `There is time to ${quoted ? 'change your quote' : 'quote'} until ${replyBy}`
-      : `Please quote by ${replyBy}`,
+    heading: t(`invitationMail.heading.${variant}`, { replyBy: invitation.replyBy }),
     paragraphs: [
-      `${buyer.name} of ${data.name} ${quoted ? 'already has' : asks} your price for:`,
+      t(`invitationMail.intro.${variant}`, { buyer: buyer.name, company: data.name }),
       ...listLines(purchase.lines),
-      ...passOn(invitation.message, buyer),
+      ...buyerMessage(invitation.message, buyer),
     ],
-    footnote: `You need no account, and can also decline on that page. Anyone who has the link can answer in your name. To ask ${buyer.name} a question, reply to this mail.`,
+    footnote: t('invitationMail.footnote', { buyer: buyer.name }),
   };
 }
 
-/** Whoever is reminded, is sent the invitation again, or has not yet been told their reply date. */
+/** The suppliers to mail: those who are reminded, are invited again, or have not yet been told their reply date. */
 async function mailingsDue(db: Database, { purchase }: OpenRequest, event?: TimelineEntry): Promise<Mailing[]> {
   if (event?.kind === 'supplier_reminded')
     return [{ invitation: itemOf(purchase.invitations, event.itemId), occasion: 'reminder' }];
@@ -103,7 +98,7 @@ export function invitationMailing(app: Http, services: Services): (request: Open
     const { db, mailer } = services;
     const { seq, purchase, data, actor } = request;
     // Otherwise the request would wait for answers that cannot come.
-    if (!mailer) throw new Refused(refuse('invalid', { message: NO_MAIL }));
+    if (!mailer) throw new Refused(refuse('invalid', { message: msg('invitationMail.noMailServer') }));
     await noteMailing(services, purchase.id);
 
     for (const due of await mailingsDue(db, request, (await readTimeline(db, seq)).at(-1))) {
@@ -114,7 +109,10 @@ export function invitationMailing(app: Http, services: Services): (request: Open
       const mail = {
         ...wording(request, due, itemOf(data.roleHolders, actor.id)),
         to: { name, email },
-        link: { label: invitation.status === 'quoted' ? 'See your quote' : 'Send your quote', url: link.url },
+        link: {
+          label: invitation.status === 'quoted' ? t('invitationMail.seeQuote') : t('invitationMail.sendQuote'),
+          url: link.url,
+        },
       };
       const { id: invitationId, replyBy } = invitation;
       const mailing = { invitationId, replyBy, isReminder: occasion === 'reminder', buyerId: actor.id };

@@ -1,10 +1,11 @@
 /** @jsxRuntime automatic @jsxImportSource preact */
 import { CURRENCIES, FILE_TYPES, ownQuotation, type TypedAnswer } from '@countersign/core';
 import type { ComponentChildren } from 'preact';
+import { t } from '../../platform/messages';
 import { quotePath, type OpenLink } from './quote-links';
 
-/** What stands in the forms, and what is wrong with it. */
-export interface Filling {
+/** What the supplier typed, and what is wrong with it. */
+export interface FormState {
   typed: TypedAnswer;
   /** By the name of the field. */
   problems?: Partial<Record<string, string>>;
@@ -16,27 +17,27 @@ export interface Filling {
 
 interface FormProps {
   link: OpenLink;
-  filling: Filling;
+  formState: FormState;
 }
 
-const LABELS = {
-  amount: 'Total amount',
-  currency: 'Currency',
-  leadTimeDays: 'Lead time in days',
-  validUntil: 'Valid until',
-  recoverableTax: 'VAT included in the total',
-  advancePercent: 'Advance payment in %',
-  reference: 'Your quotation number',
-  notes: 'Notes',
-  file: 'Quotation file',
-  reason: 'Reason',
-};
+const FIELDS = [
+  'amount',
+  'currency',
+  'leadTimeDays',
+  'validUntil',
+  'recoverableTax',
+  'advancePercent',
+  'reference',
+  'notes',
+  'file',
+  'reason',
+] as const;
 
 interface FieldProps {
-  name: keyof typeof LABELS;
+  name: (typeof FIELDS)[number];
   hint?: string;
   optional?: boolean;
-  filling: Filling;
+  formState: FormState;
   children: (attributes: ReturnType<typeof attributesOf>) => ComponentChildren;
 }
 
@@ -44,13 +45,13 @@ const ACCEPTED_FILES = Object.keys(FILE_TYPES)
   .map((extension) => `.${extension}`)
   .join();
 
-function attributesOf({ name, hint, optional, filling: { typed, problems = {} } }: Omit<FieldProps, 'children'>) {
+function attributesOf({ name, hint, optional, formState: { typed, problems = {} } }: Omit<FieldProps, 'children'>) {
   return {
     id: name,
     name,
     value: name === 'file' ? undefined : typed[name],
     required: !optional,
-    // Without script, focus is the only way to bring a fault into sight.
+    // Without script, focus is the only way to scroll to an invalid field.
     autofocus: name in problems,
     'aria-invalid': name in problems || undefined,
     'aria-describedby': (problems[name] ?? hint) && `${name}-note`,
@@ -58,13 +59,13 @@ function attributesOf({ name, hint, optional, filling: { typed, problems = {} } 
 }
 
 function Field({ children, ...field }: FieldProps) {
-  const { name, hint, optional, filling } = field;
-  const problem = filling.problems?.[name];
+  const { name, hint, optional, formState } = field;
+  const problem = formState.problems?.[name];
   return (
     <div>
       <label for={name}>
-        {LABELS[name]}
-        {optional && <span> (optional)</span>}
+        {t(`quotePage.label.${name}`)}
+        {optional && <span> {t('quotePage.optional')}</span>}
       </label>
       {children(attributesOf(field))}
       {(problem ?? hint) && (
@@ -76,27 +77,31 @@ function Field({ children, ...field }: FieldProps) {
   );
 }
 
-export function NotSent({ filling: { problems, formProblem, fileDropped } }: { filling: Filling }) {
+export function NotSent({ formState: { problems, formProblem, fileDropped } }: { formState: FormState }) {
   if (!problems && !formProblem) return null;
   return (
     <p class="banner" role="alert" tabindex={-1} autofocus={formProblem !== undefined}>
-      Your answer was not sent. {formProblem ?? 'Check the marked fields'}.
-      {fileDropped && !problems?.file && ' You will have to choose your file again.'}
+      {t(fileDropped && !problems?.file ? 'quotePage.notSent.withReasonAndFile' : 'quotePage.notSent.withReason', {
+        reason: formProblem ?? t('quotePage.notSent.checkFields'),
+      })}
     </p>
   );
 }
 
 /** In a field, so that it is easy to copy and cannot pass for our own words. */
 export function UnsentAnswer({ typed }: { typed: Partial<Record<string, string>> }) {
-  const lines = Object.entries(LABELS).flatMap(([name, label]) => (typed[name] ? `${label}: ${typed[name]}` : []));
+  const lines = FIELDS.flatMap((name) => {
+    const value = typed[name];
+    return value ? t('quotePage.notSent.typedLine', { label: t(`quotePage.label.${name}`), value }) : [];
+  });
   return (
     <>
       <p class="banner" role="alert">
-        Your answer was not sent.
+        {t('quotePage.notSent.linkEnded')}
       </p>
       {lines.length > 0 && (
         <>
-          <label for="unsent">What you typed, to copy into your mail</label>
+          <label for="unsent">{t('quotePage.notSent.typed')}</label>
           <textarea id="unsent" readonly rows={8} value={lines.join('\n')} />
         </>
       )}
@@ -104,15 +109,15 @@ export function UnsentAnswer({ typed }: { typed: Partial<Record<string, string>>
   );
 }
 
-export function QuoteForm({ link, filling }: FormProps) {
+export function QuoteForm({ link, formState }: FormProps) {
   const attached = ownQuotation(link);
   return (
     <form method="post" action={quotePath(link.token)} enctype="multipart/form-data">
       <div class="pair">
-        <Field filling={filling} name="amount">
+        <Field formState={formState} name="amount">
           {(field) => <input {...field} inputmode="decimal" autocomplete="off" />}
         </Field>
-        <Field filling={filling} name="currency">
+        <Field formState={formState} name="currency">
           {(field) => (
             <select {...field}>
               {CURRENCIES.map(({ code, name }) => (
@@ -122,60 +127,51 @@ export function QuoteForm({ link, filling }: FormProps) {
           )}
         </Field>
       </div>
-      <p class="hint">The total payable for all lines, tax and freight included.</p>
+      <p class="hint">{t('quotePage.hint.amount')}</p>
       <div class="pair">
-        <Field filling={filling} name="leadTimeDays">
+        <Field formState={formState} name="leadTimeDays">
           {(field) => <input {...field} inputmode="numeric" autocomplete="off" />}
         </Field>
-        <Field filling={filling} name="validUntil">
+        <Field formState={formState} name="validUntil">
           {(field) => <input {...field} type="date" min={link.data.today} />}
         </Field>
       </div>
-      <Field filling={filling} name="recoverableTax" hint="As an amount, not a percentage." optional>
+      <Field formState={formState} name="recoverableTax" hint={t('quotePage.hint.recoverableTax')} optional>
         {(field) => <input {...field} inputmode="decimal" autocomplete="off" />}
       </Field>
-      <Field
-        filling={filling}
-        name="advancePercent"
-        hint="The share of the total that you need before you deliver."
-        optional
-      >
+      <Field formState={formState} name="advancePercent" hint={t('quotePage.hint.advancePercent')} optional>
         {(field) => <input {...field} inputmode="decimal" autocomplete="off" />}
       </Field>
-      <Field filling={filling} name="reference" optional>
+      <Field formState={formState} name="reference" optional>
         {(field) => <input {...field} autocomplete="off" />}
       </Field>
-      <Field filling={filling} name="notes" optional>
+      <Field formState={formState} name="notes" optional>
         {(field) => <textarea {...field} rows={3} />}
       </Field>
       <Field
-        filling={filling}
+        formState={formState}
         name="file"
-        hint={
-          attached
-            ? `We have ${attached.name}. A new file replaces it.`
-            : 'A PDF, image or office document of up to 25 MB.'
-        }
+        hint={attached ? t('quotePage.hint.replaceFile', { name: attached.name }) : t('quotePage.hint.file')}
         optional
       >
         {(field) => <input {...field} type="file" accept={ACCEPTED_FILES} />}
       </Field>
-      <button>{link.invitation.status === 'quoted' ? 'Send corrected quote' : 'Send quote'}</button>
+      <button>{link.invitation.status === 'quoted' ? t('quotePage.sendCorrected') : t('quotePage.send')}</button>
     </form>
   );
 }
 
-export function DeclineForm({ link: { token, invitation }, filling }: FormProps) {
+export function DeclineForm({ link: { token, invitation }, formState }: FormProps) {
   const quoted = invitation.status === 'quoted';
   return (
-    <details open={filling.typed.decline !== ''}>
-      <summary>{quoted ? 'Withdraw your quote' : 'Not quoting this time?'}</summary>
+    <details open={formState.typed.decline !== ''}>
+      <summary>{quoted ? t('quotePage.withdraw.open') : t('quotePage.decline.open')}</summary>
       <form method="post" action={quotePath(token)}>
-        <Field filling={filling} name="reason" optional>
+        <Field formState={formState} name="reason" optional>
           {(field) => <textarea {...field} rows={2} />}
         </Field>
         <button name="decline" value="yes">
-          {quoted ? 'Withdraw quote' : 'Decline to quote'}
+          {quoted ? t('quotePage.withdraw.submit') : t('quotePage.decline.submit')}
         </button>
       </form>
     </details>

@@ -17,7 +17,7 @@ export interface OpenLink extends LoadedRequest {
 
 export const quotePath = (token: string) => `/quote/${token}`;
 
-/** Only its digest is stored, so a link cannot be sent again. An invitation gets a further one instead. */
+/** Only its digest is stored, so a link cannot be sent again. Each mail gets a new one. */
 export async function issueLink(
   { db, publicUrl }: WriteServices,
   requestId: string,
@@ -36,7 +36,7 @@ export async function discardLink(db: Database, token: string): Promise<void> {
   await db.query.deleteFrom('quoteLinks').where('digest', '=', digest(token)).execute();
 }
 
-/** More time after the reply date makes a new invitation, so the quote may have come through an earlier one. */
+/** Extending a reply date that has passed makes a new invitation, so the quote may belong to an earlier one. */
 async function lastQuoteFor(db: Database, { invitations }: Purchase, { status, offerId }: Invitation) {
   if (status === 'invited' || offerId === null) return undefined;
   const ids = invitations.filter((each) => each.offerId === offerId).map(({ id }) => id);
@@ -45,7 +45,7 @@ async function lastQuoteFor(db: Database, { invitations }: Purchase, { status, o
   return last && (JSON.parse(last.terms) as Quote);
 }
 
-/** A link that has ended is as missing as one that never was. */
+/** Gives undefined both for a link that has ended and for one that never existed. */
 export async function openLink(services: WriteServices, token: string): Promise<OpenLink | undefined> {
   const { db } = services;
   const linked = await db.query

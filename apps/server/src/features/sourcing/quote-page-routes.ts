@@ -11,10 +11,10 @@ import { sendPage } from '../../platform/pages/page';
 import type { Services } from '../../purchases/services';
 import { sendStoredFile } from '../files/download';
 import { receiveForm, type ReceivedForm } from '../files/upload';
-import type { Filling } from './quote-forms';
+import type { FormState } from './quote-forms';
 import { admitPost, openLink, quotePath, type OpenLink } from './quote-links';
 import { deadLinkPage, quotePage } from './quote-page';
-import { takeAnswer } from './save-answer';
+import { saveAnswer } from './save-answer';
 
 const PAGE = quotePath(':token');
 const ByToken = z.object({ token: z.string() });
@@ -27,14 +27,14 @@ const FILE_STATUSES: Partial<Record<RefusalCode, number>> = { file_too_large: 41
 
 const sendDeadLink = (reply: FastifyReply, unsent?: TypedAnswer) => sendPage(reply, 404, deadLinkPage(unsent));
 
-function firstFilling({ lastQuote, purchase }: OpenLink): Filling {
+function initialFormState({ lastQuote, purchase }: OpenLink): FormState {
   const { currency } = purchase.estimatedTotal;
   return { typed: lastQuote ? toTypedAnswer(lastQuote) : TypedAnswer.parse({ currency }) };
 }
 
-function explain(failure: unknown): { status: number } & Pick<Filling, 'problems' | 'formProblem'> {
+function explain(failure: unknown): { status: number } & Pick<FormState, 'problems' | 'formProblem'> {
   if (failure instanceof z.ZodError) {
-    const problems: Filling['problems'] = {};
+    const problems: FormState['problems'] = {};
     for (const { path, message } of failure.issues)
       problems[path[0] === 'name' ? 'file' : String(path[0])] ??= t(fromFieldError(message));
     return { status: 422, problems };
@@ -67,28 +67,28 @@ async function answerLatePost(services: Services, request: FastifyRequest, reply
 
 async function answerPost(services: Services, link: OpenLink, request: FastifyRequest, reply: FastifyReply) {
   const admitted = await admitPost(services, link.invitation);
-  const filling = firstFilling(link);
+  const formState = initialFormState(link);
 
   // A file field that was left empty still sends a part, without a name.
   function isWanted(name: string) {
-    filling.fileDropped = name !== '';
+    formState.fileDropped = name !== '';
     return admitted && name !== '';
   }
 
   try {
     const form = await readPost(services, request, isWanted);
     const { decline, reason } = form.fields;
-    filling.typed = decline ? { ...filling.typed, decline, reason } : form.fields;
+    formState.typed = decline ? { ...formState.typed, decline, reason } : form.fields;
     if (!admitted) {
       request.log.warn({ ip: request.ip, invitationId: link.invitation.id }, 'Too many posts to a quote page');
-      const formProblem = 'This form was sent too often. Try again in an hour';
-      return await sendPage(reply, 429, quotePage(link, { ...filling, formProblem }));
+      const formProblem = t('quotePage.sentTooOften');
+      return await sendPage(reply, 429, quotePage(link, { ...formState, formProblem }));
     }
-    await takeAnswer(services, link, form);
+    await saveAnswer(services, link, form);
   } catch (failure) {
-    if (failure instanceof Refused && failure.refusal.code === 'not_found') return sendDeadLink(reply, filling.typed);
+    if (failure instanceof Refused && failure.refusal.code === 'not_found') return sendDeadLink(reply, formState.typed);
     const { status, ...faults } = explain(failure);
-    return sendPage(reply, status, quotePage(link, { ...filling, ...faults }));
+    return sendPage(reply, status, quotePage(link, { ...formState, ...faults }));
   }
   return reply.redirect(services.publicUrl + quotePath(link.token), 303);
 }
@@ -96,7 +96,7 @@ async function answerPost(services: Services, link: OpenLink, request: FastifyRe
 export function quotePageRoutes(app: Http, services: Services): void {
   app.register(formBody);
   app.register(multipart);
-  // The address is the secret.
+  // The address holds the supplier's token, so it must not leak.
   app.addHook('onRequest', (_, reply, done) => {
     void reply.headers({ 'referrer-policy': 'no-referrer', 'x-robots-tag': 'noindex' });
     done();
@@ -104,7 +104,7 @@ export function quotePageRoutes(app: Http, services: Services): void {
 
   app.get(PAGE, { schema: { params: ByToken } }, async ({ params }, reply) => {
     const link = await openLink(services, params.token);
-    return link ? sendPage(reply, 200, quotePage(link, firstFilling(link))) : sendDeadLink(reply);
+    return link ? sendPage(reply, 200, quotePage(link, initialFormState(link))) : sendDeadLink(reply);
   });
 
   app.post(PAGE, { schema: { params: ByToken } }, async (request, reply) => {

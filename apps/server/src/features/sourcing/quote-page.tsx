@@ -11,55 +11,54 @@ import {
 import { t } from '../../platform/messages';
 import { Page } from '../../platform/pages/page';
 import { quantityOf } from './invitation-mail';
-import { DeclineForm, NotSent, QuoteForm, UnsentAnswer, type Filling } from './quote-forms';
+import { DeclineForm, NotSent, QuoteForm, UnsentAnswer, type FormState } from './quote-forms';
 import { quotePath, type OpenLink } from './quote-links';
 import { QUOTE_STYLES } from './quote-page-styles';
 
 /** The supplier's answer as it was understood. */
-function Receipt({ link }: { link: OpenLink }) {
+function SavedAnswer({ link }: { link: OpenLink }) {
   const { invitation, lastQuote } = link;
   if (invitation.status === 'declined') {
     return (
       <section class="panel" role="status">
-        <h2>You have declined</h2>
-        <p>Thank you for telling us. If you change your mind, send a quote below.</p>
+        <h2>{t('quotePage.declined.title')}</h2>
+        <p>{t('quotePage.declined.text')}</p>
       </section>
     );
   }
   if (!lastQuote) return null;
 
   const { currency, recoverableTax, leadTimeDays, validUntil } = lastQuote;
-  const advanceTerms = advanceLabel(lastQuote);
-  const advance = advanceTerms && t(advanceTerms);
+  const advance = advanceLabel(lastQuote);
   const terms = [
-    recoverableTax && `Includes ${formatAmount({ amount: recoverableTax, currency })} VAT`,
-    advance && `Advance ${advance}`,
-    `Lead time ${leadTimeDays} ${leadTimeDays === 1 ? 'day' : 'days'}`,
-    `Valid until ${formatDay(validUntil)}`,
+    recoverableTax && t('quotePage.received.tax', { tax: { amount: recoverableTax, currency } }),
+    advance && t('quotePage.received.advance', { advance }),
+    t('quotePage.received.leadTime', { count: leadTimeDays }),
+    t('quotePage.received.validUntil', { validUntil }),
     ownQuotation(link)?.name,
   ];
   return (
     <section class="panel received" role="status">
-      <h2>Thank you. We have your quote</h2>
+      <h2>{t('quotePage.received.title')}</h2>
       <p class="amount">{formatAmount(lastQuote)}</p>
       <p>{terms.filter(Boolean).join(' · ')}</p>
       <p>
-        Not what you meant? <a href="#quote">Correct it</a>
+        {t.parts('quotePage.received.notMeant', { link: <a href="#quote">{t('quotePage.received.correctIt')}</a> })}
       </p>
     </section>
   );
 }
 
-function Needs({ link }: { link: OpenLink }) {
+function RequestedItems({ link }: { link: OpenLink }) {
   const files = sharedFiles(link);
   return (
     <section>
-      <h2>What we need</h2>
+      <h2>{t('quotePage.items.title')}</h2>
       <table>
         <thead>
           <tr>
-            <th>Item</th>
-            <th>Quantity</th>
+            <th>{t('quotePage.items.item')}</th>
+            <th>{t('quotePage.items.quantity')}</th>
           </tr>
         </thead>
         <tbody>
@@ -72,7 +71,7 @@ function Needs({ link }: { link: OpenLink }) {
         </tbody>
       </table>
       {files.length > 0 && (
-        <ul aria-label="Files to download">
+        <ul aria-label={t('quotePage.items.files')}>
           {files.map(({ id, name }) => (
             <li>
               <a href={`${quotePath(link.token)}/files/${id}`}>{name}</a>
@@ -84,59 +83,60 @@ function Needs({ link }: { link: OpenLink }) {
   );
 }
 
-export function quotePage(link: OpenLink, filling: Filling) {
+export function quotePage(link: OpenLink, formState: FormState) {
   const { purchase, data, invitation } = link;
   const buyer = data.roleHolders.find(({ id }) => id === invitation.invitedBy);
-  const refused = filling.problems ?? filling.formProblem;
+  const refused = formState.problems ?? formState.formProblem;
   return (
-    <Page title="Request for quotation" brand={data.name} styles={QUOTE_STYLES}>
+    <Page title={t('quotePage.title')} brand={data.name} styles={QUOTE_STYLES}>
       <p>
-        {purchase.number} for <strong>{supplierOf(invitation, data).name}</strong>
+        {t.parts(
+          'quotePage.numberForSupplier',
+          { supplier: <strong>{supplierOf(invitation, data).name}</strong> },
+          { number: purchase.number },
+        )}
       </p>
-      {!refused && <Receipt link={link} />}
+      {!refused && <SavedAnswer link={link} />}
       <dl class="panel pair">
         <div>
-          <dt>Reply by</dt>
+          <dt>{t('quotePage.replyBy')}</dt>
           <dd>{formatDay(invitation.replyBy)}</dd>
         </div>
         <div>
-          <dt>Needed by</dt>
+          <dt>{t('quotePage.neededBy')}</dt>
           <dd>{formatDay(purchase.neededBy)}</dd>
         </div>
       </dl>
       {invitation.message && (
         <section class="panel">
-          <p class="hint">{buyer?.name ?? data.name} writes</p>
+          <p class="hint">{t('quotePage.buyerWrites', { name: buyer?.name ?? data.name })}</p>
           <p class="message">{invitation.message}</p>
         </section>
       )}
-      <Needs link={link} />
+      <RequestedItems link={link} />
       <section id="quote">
-        <h2>{invitation.status === 'quoted' ? 'Correct your quote' : 'Your quote'}</h2>
-        {invitation.status === 'invited' && invitation.offerId && <p>This answer replaces your earlier one.</p>}
-        <NotSent filling={filling} />
-        <QuoteForm link={link} filling={filling} />
+        <h2>{invitation.status === 'quoted' ? t('quotePage.correctQuote') : t('quotePage.yourQuote')}</h2>
+        {invitation.status === 'invited' && invitation.offerId && <p>{t('quotePage.replacesEarlier')}</p>}
+        <NotSent formState={formState} />
+        <QuoteForm link={link} formState={formState} />
       </section>
-      {invitation.status !== 'declined' && <DeclineForm link={link} filling={filling} />}
-      <p class="footnote">
-        You can change your answer until the end of {formatDay(invitation.replyBy)} ({data.timeZone}), unless we choose
-        an offer sooner. Other suppliers do not see it.
-      </p>
+      {invitation.status !== 'declined' && <DeclineForm link={link} formState={formState} />}
+      <p class="footnote">{t('quotePage.deadline', { replyBy: invitation.replyBy, timeZone: data.timeZone })}</p>
       {buyer && (
         <p class="footnote">
-          Questions? Write to <a href={`mailto:${buyer.email}`}>{buyer.name}</a>.
+          {t.parts('quotePage.questions', { buyer: <a href={`mailto:${buyer.email}`}>{buyer.name}</a> })}
         </p>
       )}
     </Page>
   );
 }
 
-/** The same for a link that has ended and one that never was. */
+/** A link that has ended and one that never existed get the same page. */
 export function deadLinkPage(unsent?: TypedAnswer) {
   return (
-    <Page title="This link does not work" styles={QUOTE_STYLES}>
-      <p>The time to answer may be over, the request may be closed, or the link may be incomplete.</p>
-      <p>If you would still like to quote, reply to the mail that brought you here.</p>
+    <Page title={t('quotePage.deadLink.title')} styles={QUOTE_STYLES}>
+      <p>{t('quotePage.deadLink.why')}</p>
+      <p>{t('quotePage.deadLink.advice')}</p>
       {unsent && <UnsentAnswer typed={unsent} />}
     </Page>
   );

@@ -46,7 +46,7 @@ function recordAnswer(services: Services, { token, purchase: { id } }: OpenLink,
 }
 
 /** Records what a supplier sent, or throws why not. Either way only the file that the offer has stays on disk. */
-export async function takeAnswer(services: Services, link: OpenLink, form: ReceivedForm): Promise<void> {
+export async function saveAnswer(services: Services, link: OpenLink, form: ReceivedForm): Promise<void> {
   const { fileStore } = services;
   let unused: (SavedContent | undefined)[] = [form.file];
   try {

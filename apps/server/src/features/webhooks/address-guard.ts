@@ -1,12 +1,17 @@
 import { addAbortListener } from 'node:events';
 import { isIP } from 'node:net';
+import type { Message } from '@countersign/messages';
 import ipaddr from 'ipaddr.js';
+import { msg, t } from '../../platform/messages';
 import type { WebhookNetwork } from '../../platform/webhook-network';
 
 type Address = ipaddr.IPv4 | ipaddr.IPv6;
 
-/** Its message is for the administrator. */
-export class ForbiddenAddress extends Error {}
+export class ForbiddenAddress extends Error {
+  constructor(readonly reason: Message) {
+    super(t(reason));
+  }
+}
 
 const GLOBAL_IPV6 = ipaddr.parseCIDR('2000::/3');
 
@@ -39,11 +44,7 @@ export async function checkedAddresses(network: WebhookNetwork, url: URL, signal
   const unlisted = answers
     .map((answer) => ipaddr.process(answer))
     .filter((address) => !listed.some((entry) => isWithin(address, entry)));
-  if (!unlisted.every(isPublic))
-    throw new ForbiddenAddress(
-      `${host} is on a private network. To allow it, add it to the server’s WEBHOOK_PRIVATE_HOSTS`,
-    );
-  if (unlisted.length > 0 && url.protocol !== 'https:')
-    throw new ForbiddenAddress('Use https, so that purchases do not cross the internet unencrypted');
+  if (!unlisted.every(isPublic)) throw new ForbiddenAddress(msg('webhook.privateNetwork', { host }));
+  if (unlisted.length > 0 && url.protocol !== 'https:') throw new ForbiddenAddress(msg('webhook.useHttps'));
   return answers;
 }

@@ -8,9 +8,9 @@ import type { SendResult } from './results';
 /** Held by every write that changes deliveries. Adding them needs no lock, so no purchase waits for it. */
 export const WEBHOOKS_LOCK = 'webhooks';
 
-/** Far longer than a turn can last. It runs out only when a process has died. */
+/** Far longer than sending one batch can take. It runs out only when a process has died. */
 export const CLAIM_LIFE = MINUTE;
-const MOST_PER_TURN = 100;
+const MOST_PER_BATCH = 100;
 const FIRST_PAUSES = [5000, 30_000, 2 * MINUTE, 10 * MINUTE, 30 * MINUTE, HOUR];
 export const LONGEST_PAUSE = 2 * HOUR;
 const KEPT_FOR = 30 * DAY;
@@ -22,7 +22,7 @@ export interface Tried extends SendResult, Pick<Row<'webhookDeliveries'>, 'tries
 }
 
 /** The webhooks that have something due and that no process is sending to. */
-export async function findUnattended({ db, now }: WriteServices): Promise<string[]> {
+export async function findUnclaimed({ db, now }: WriteServices): Promise<string[]> {
   const rows = await db.query
     .selectFrom('webhooks')
     .select('id')
@@ -57,29 +57,29 @@ export function readDue({ db, now }: WriteServices, webhookId: string) {
     .where('dueAt', '<=', now())
     .orderBy('dueAt')
     .orderBy('messageId')
-    .limit(MOST_PER_TURN)
+    .limit(MOST_PER_BATCH)
     .execute();
 }
 
-function standingAfter({ delivered, sentence: result, tries, firstTriedAt }: Tried, now: Instant) {
+function stateAfter({ delivered, sentence: result, tries, firstTriedAt }: Tried, now: Instant) {
   if (delivered) return { result, status: 'delivered', dueAt: null } as const;
   if (now - (firstTriedAt ?? now) >= DAY) return { result, status: 'failed', dueAt: null } as const;
   return { result, status: 'waiting', dueAt: now + (FIRST_PAUSES[tries] ?? LONGEST_PAUSE) } as const;
 }
 
-/** Stores a turn's results, with one statement for all that ended alike, and gives up its claim. */
-export async function endTurn({ db, now }: WriteServices, claim: Claim, tried: Tried[]): Promise<void> {
+/** Stores a batch's results, with one statement for all that ended alike, and gives up its claim. */
+export async function endBatch({ db, now }: WriteServices, claim: Claim, tried: Tried[]): Promise<void> {
   const at = now();
-  const groups = new Map<string, { standing: ReturnType<typeof standingAfter>; ids: string[] }>();
+  const groups = new Map<string, { state: ReturnType<typeof stateAfter>; ids: string[] }>();
   for (const each of tried) {
-    const standing = standingAfter(each, at);
-    const alike = JSON.stringify(standing);
-    if (!groups.get(alike)?.ids.push(each.id)) groups.set(alike, { standing, ids: [each.id] });
+    const state = stateAfter(each, at);
+    const alike = JSON.stringify(state);
+    if (!groups.get(alike)?.ids.push(each.id)) groups.set(alike, { state, ids: [each.id] });
   }
-  for (const { standing, ids } of groups.values()) {
+  for (const { state, ids } of groups.values()) {
     await db.query
       .updateTable('webhookDeliveries')
-      .set({ ...standing, tries: sql`tries + 1`, firstTriedAt: sql`coalesce("firstTriedAt", ${at})`, lastTriedAt: at })
+      .set({ ...state, tries: sql`tries + 1`, firstTriedAt: sql`coalesce("firstTriedAt", ${at})`, lastTriedAt: at })
       .where('webhookId', '=', claim.id)
       .where('messageId', 'in', ids)
       .where('status', '=', 'waiting')

@@ -1,4 +1,6 @@
 import { STATUS_CODES } from 'node:http';
+import type { Message } from '@countersign/messages';
+import { msg, t } from '../../platform/messages';
 import { ForbiddenAddress } from './address-guard';
 
 /** How one try ended. The sentence holds nothing that the receiver wrote. */
@@ -10,22 +12,23 @@ export interface SendResult {
 export const undelivered = (sentence: string): SendResult => ({ delivered: false, sentence });
 
 export function resultOfAnswer(status: number): SendResult {
-  const answered = `The receiver answered ${status} ${STATUS_CODES[status] ?? ''}`.trim();
-  if (status >= 300 && status < 400) return undelivered(`${answered}. Redirects are not followed`);
-  return { delivered: status >= 200 && status < 300, sentence: answered };
+  const answer = { status: `${status} ${STATUS_CODES[status] ?? ''}`.trim() };
+  if (status >= 300 && status < 400) return undelivered(t('webhook.result.redirected', answer));
+  return { delivered: status >= 200 && status < 300, sentence: t('webhook.result.answered', answer) };
 }
 
-const SENTENCES_BY_CODE: [RegExp, string][] = [
-  [/^(ENOTFOUND|EAI_)/, 'The receiver’s name could not be found'],
-  [/^ECONNREFUSED/, 'The receiver refused the connection'],
-  [/^(ECONNRESET|EPIPE)/, 'The receiver closed the connection without an answer'],
-  [/CERT|^UNABLE_TO_/, 'The receiver’s certificate is not trusted'],
-  [/^(EPROTO|ERR_SSL|ERR_TLS)/, 'No secure connection could be made'],
-  [/^HPE_/, 'The receiver’s answer was not HTTP'],
+const REASONS_BY_CODE: [RegExp, Message][] = [
+  [/^(ENOTFOUND|EAI_)/, msg('webhook.result.unknownHost')],
+  [/^ECONNREFUSED/, msg('webhook.result.refused')],
+  [/^(ECONNRESET|EPIPE)/, msg('webhook.result.closed')],
+  [/CERT|^UNABLE_TO_/, msg('webhook.result.badCertificate')],
+  [/^(EPROTO|ERR_SSL|ERR_TLS)/, msg('webhook.result.noTls')],
+  [/^HPE_/, msg('webhook.result.notHttp')],
 ];
 
 export function resultOfFailure(failure: unknown): SendResult {
   if (failure instanceof ForbiddenAddress) return undelivered(failure.message);
   const code = failure instanceof Error && 'code' in failure ? String(failure.code) : '';
-  return undelivered(SENTENCES_BY_CODE.find(([codes]) => codes.test(code))?.[1] ?? 'The receiver could not be reached');
+  const reason = REASONS_BY_CODE.find(([codes]) => codes.test(code))?.[1];
+  return undelivered(t(reason ?? msg('webhook.result.unreachable')));
 }

@@ -1,23 +1,23 @@
 import type { Services } from '../../purchases/services';
 import { openConnection, type WebhookConnection } from './connection';
-import { claimWebhooks, endTurn, findUnattended, readDue, WEBHOOKS_LOCK, type Claim, type Tried } from './queue';
+import { claimWebhooks, endBatch, findUnclaimed, readDue, WEBHOOKS_LOCK, type Claim, type Tried } from './queue';
 
 /** What happens within this time shares one write. */
 const GATHER_MS = 200;
-/** After this a turn begins no further message, so it ends well within its claim. */
-const TURN_MS = 1000;
+/** After this a batch begins no further message, so it ends well within its claim. */
+const BATCH_MS = 1000;
 
-/** One process's go at one webhook's due messages. */
-interface Turn {
+/** The due messages of one webhook that this process sends under one claim. */
+interface Batch {
   claim: Claim;
   connection: WebhookConnection;
   tried: Tried[];
   ended: boolean;
 }
 
-/** Each webhook takes its turns by itself, so one that hangs holds up no other. */
+/** Each webhook has batches of its own, so one that hangs holds up no other. */
 export class WebhookSender {
-  private readonly turns = new Map<Turn, Promise<void>>();
+  private readonly batches = new Map<Batch, Promise<void>>();
   private dispatching = Promise.resolve();
   private waking: NodeJS.Timeout | undefined;
   private stopped = false;
@@ -32,9 +32,9 @@ export class WebhookSender {
     }, GATHER_MS).unref();
   }
 
-  /** Stores the turns that have ended and begins those that are due. After a failure the next call makes up for it. */
+  /** Stores the batches that have ended and begins those that are due. If it fails, the next call does the work. */
   dispatch(): Promise<void> {
-    return (this.dispatching = this.dispatching.then(() => this.changeTurns()).catch(this.report));
+    return (this.dispatching = this.dispatching.then(() => this.rotateBatches()).catch(this.report));
   }
 
   /** A message that is broken off stays due, for the next start or another process. */
@@ -42,41 +42,41 @@ export class WebhookSender {
     this.stopped = true;
     clearTimeout(this.waking);
     await this.dispatching;
-    for (const { connection } of this.turns.keys()) connection.close();
-    await Promise.all(this.turns.values());
+    for (const { connection } of this.batches.keys()) connection.close();
+    await Promise.all(this.batches.values());
     await this.dispatch();
   }
 
   private readonly report = (err: unknown) => this.services.log.warn({ err }, 'Webhooks have to wait for the database');
 
-  private async findWanted(): Promise<string[]> {
+  private async findDueWebhooks(): Promise<string[]> {
     if (this.stopped) return [];
-    const busy = [...this.turns.keys()].filter(({ ended }) => !ended).map(({ claim }) => claim.id);
-    return (await findUnattended(this.services)).filter((id) => !busy.includes(id));
+    const busy = [...this.batches.keys()].filter(({ ended }) => !ended).map(({ claim }) => claim.id);
+    return (await findUnclaimed(this.services)).filter((id) => !busy.includes(id));
   }
 
-  private async changeTurns(): Promise<void> {
+  private async rotateBatches(): Promise<void> {
     const { db } = this.services;
-    const ended = [...this.turns.keys()].filter((turn) => turn.ended);
-    if (ended.length === 0 && (await this.findWanted()).length === 0) return;
+    const ended = [...this.batches.keys()].filter((batch) => batch.ended);
+    if (ended.length === 0 && (await this.findDueWebhooks()).length === 0) return;
 
     const claims = await db.write(async () => {
       await db.lock(WEBHOOKS_LOCK);
-      for (const { claim, tried } of ended) await endTurn(this.services, claim, tried);
-      return claimWebhooks(this.services, await this.findWanted());
+      for (const { claim, tried } of ended) await endBatch(this.services, claim, tried);
+      return claimWebhooks(this.services, await this.findDueWebhooks());
     });
-    for (const turn of ended) this.turns.delete(turn);
+    for (const batch of ended) this.batches.delete(batch);
     for (const claim of claims) {
-      const turn = { claim, connection: openConnection(this.services, claim), tried: [], ended: false };
-      this.turns.set(turn, this.take(turn).catch(this.report));
+      const batch = { claim, connection: openConnection(this.services, claim), tried: [], ended: false };
+      this.batches.set(batch, this.sendBatch(batch).catch(this.report));
     }
   }
 
-  private async take(turn: Turn): Promise<void> {
-    const { claim, connection, tried } = turn;
+  private async sendBatch(batch: Batch): Promise<void> {
+    const { claim, connection, tried } = batch;
     try {
       const due = await readDue(this.services, claim.id);
-      const until = performance.now() + TURN_MS;
+      const until = performance.now() + BATCH_MS;
       for (const { body, ...delivery } of due) {
         if (connection.isClosed() || performance.now() > until) break;
         const result = await connection.send({ id: delivery.id, body });
@@ -84,7 +84,7 @@ export class WebhookSender {
       }
     } finally {
       connection.close();
-      turn.ended = true;
+      batch.ended = true;
       this.wake();
     }
   }

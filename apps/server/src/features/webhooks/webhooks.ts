@@ -2,6 +2,7 @@ import { invalid, MAX_WEBHOOKS, refuse, toTimestamp, type NewWebhook, type Webho
 import type { Caller } from '../../company/caller';
 import { enforce, found } from '../../platform/http/refused';
 import { newId } from '../../platform/ids';
+import { msg } from '../../platform/messages';
 import type { Services } from '../../purchases/services';
 import { addOnce, type RepeatableCall } from '../administration/add-once';
 import { administer, type Administration } from '../administration/administer';
@@ -34,7 +35,7 @@ const audited = (id: string, url: string) =>
 async function addWebhook({ services: { db, now }, audit }: Administration, url: string): Promise<Webhook> {
   const others = await db.query.selectFrom('webhooks').select('url').execute();
   if (others.length >= MAX_WEBHOOKS)
-    enforce(refuse('too_many_entries', { message: `There can be at most ${MAX_WEBHOOKS} webhooks` }));
+    enforce(refuse('too_many_entries', { message: msg('webhook.tooMany', { max: MAX_WEBHOOKS }) }));
 
   const [id, createdAt] = [newId(), now()];
   await db.query.insertInto('webhooks').values({ id, url, createdAt, claimedUntil: 0 }).execute();
@@ -44,10 +45,10 @@ async function addWebhook({ services: { db, now }, audit }: Administration, url:
 
 export async function createWebhook(services: Services, call: RepeatableCall, url: string): Promise<NewWebhook> {
   const { db, secretKey, webhookNetwork } = services;
-  // Only to say so early: each send is checked anew. A name that does not resolve yet may do so later.
+  // An early warning only, since each send is checked again. A name that does not resolve yet may do so later.
   await checkedAddresses(webhookNetwork, new URL(url), AbortSignal.timeout(LONGEST_LOOKUP_MS)).catch(
     (failure: unknown) => {
-      if (failure instanceof ForbiddenAddress) enforce(invalid('url', failure.message));
+      if (failure instanceof ForbiddenAddress) enforce(invalid('url', failure.reason));
     },
   );
 

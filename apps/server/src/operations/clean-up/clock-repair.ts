@@ -9,7 +9,7 @@ import type { Http } from '../../platform/http/server';
 import type { Services } from '../../purchases/services';
 
 // A clock that ran ahead leaves times in the future. Whatever is measured from them would stand still until they come.
-// Times that only record what happened, as in timelines, stay. So does the change horizon, which connected systems hold.
+// Times that only record what happened, as in timelines, stay. So does the sync cursor, which connected systems hold.
 
 /** The clocks of several processes may differ by this much. */
 const CLOCK_TOLERANCE = 5 * MINUTE;

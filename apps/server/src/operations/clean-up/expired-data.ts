@@ -24,13 +24,13 @@ async function sweepIdempotencyKeys({ db, now }: Services): Promise<void> {
   );
 }
 
-/** An empty database, or another installation's, has no record of any file in the store, and so no say over them. */
+/** An empty database, or another installation's, has no record of any file in the store, and must not delete them. */
 async function databaseMatchesStore({ db, fileStore }: Services): Promise<boolean> {
   const latest = await db.query.selectFrom('files').select('storagePath').orderBy('id', 'desc').limit(1).execute();
   return latest.some(({ storagePath }) => existsSync(fileStore.locate(storagePath)));
 }
 
-/** Looks only at content that was never confirmed, so a file that once had a record is safe from any database. */
+/** Removes abandoned uploads. It looks only at unconfirmed content, so a file that once had a record is never removed. */
 export async function sweepUploads(services: Services): Promise<void> {
   const { db, fileStore, now } = services;
   for (const uploads of batchesOf(await fileStore.unconfirmed())) {

@@ -1,9 +1,11 @@
+import type { Message } from '@countersign/messages';
+
 export interface Finding {
   /** `fix` is something that does not work; `note` works, but is probably not what was meant. */
   level: 'ok' | 'note' | 'fix';
-  sentence: string;
+  message: Message;
 }
 
-export const ok = (sentence: string): Finding => ({ level: 'ok', sentence });
-export const note = (sentence: string): Finding => ({ level: 'note', sentence });
-export const fix = (sentence: string): Finding => ({ level: 'fix', sentence });
+export const ok = (message: Message): Finding => ({ level: 'ok', message });
+export const note = (message: Message): Finding => ({ level: 'note', message });
+export const fix = (message: Message): Finding => ({ level: 'fix', message });

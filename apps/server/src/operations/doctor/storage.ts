@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { access, constants, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { verbatim } from '@countersign/messages';
 import { sql } from 'kysely';
 import { keyProblem } from '../../company/seal-key';
 import { sqliteFileIn } from '../../platform/database/connect';
@@ -10,6 +11,7 @@ import { pendingMigrations } from '../../platform/database/migrations/runner';
 import { folderStore } from '../../platform/file-store';
 import type { Settings } from '../../platform/installation/settings';
 import { filesFolderIn, type StoredData } from '../../platform/installation/stored-data';
+import { msg } from '../../platform/messages';
 import { reasonOf, usingSetting } from '../../platform/operator-error';
 import { fix, note, ok } from './finding';
 
@@ -21,8 +23,8 @@ async function* checkSqlite(db: Database, path: string) {
   const { rows } = await sql<{ quick_check: string }>`pragma quick_check(1)`.execute(db.query);
   const verdict = rows[0]?.quick_check;
   yield verdict === 'ok'
-    ? ok(`SQLite, in ${path}.`)
-    : fix(`${path} is damaged (${String(verdict)}). Restore a backup.`);
+    ? ok(msg('doctor.database.sqlite', { path }))
+    : fix(msg('doctor.database.damaged', { path, reason: String(verdict) }));
 }
 
 async function* checkPostgres(db: Database) {
@@ -30,22 +32,21 @@ async function* checkPostgres(db: Database) {
     db.query,
   );
   const server = Object.fromEntries(rows.map(({ name, setting }) => [name, setting]));
-  yield ok(`PostgreSQL ${parseInt(String(server.server_version))} answers.`);
-  if (server.transaction_read_only === 'on') yield fix('It only reads. DATABASE_URL must name the primary server.');
+  yield ok(msg('doctor.database.postgres', { version: parseInt(String(server.server_version)) }));
+  if (server.transaction_read_only === 'on') yield fix(msg('doctor.database.readOnly'));
   if (server.server_encoding !== 'UTF8')
-    yield fix(`Its encoding is ${String(server.server_encoding)}. Move to a database made with ENCODING 'UTF8'.`);
+    yield fix(msg('doctor.database.encoding', { encoding: String(server.server_encoding) }));
   for (const name of ['fsync', 'synchronous_commit'])
-    if (server[name] === 'off') yield note(`Its ${name} is off, so a crash can lose what was saved. Turn it on.`);
+    if (server[name] === 'off') yield note(msg('doctor.database.unsafeSetting', { name }));
 }
 
 export async function* checkDatabase(settings: Settings, { db, migrations, secretKey, fileStore }: StoredData) {
   yield* settings.databaseUrl ? checkPostgres(db) : checkSqlite(db, sqliteFileIn(settings.dataDir));
-  if (pendingMigrations(migrations, MIGRATIONS).length > 0)
-    yield note('The data is from an earlier release. “countersign serve” will upgrade it, so take a backup first.');
+  if (pendingMigrations(migrations, MIGRATIONS).length > 0) yield note(msg('doctor.database.needsUpgrade'));
   if (!(await db.query.selectFrom('company').select('name').executeTakeFirst()))
-    yield note('There is no company yet. “countersign serve” prints a link to set it up.');
+    yield note(msg('doctor.database.noCompany'));
   const aboutKey = await keyProblem(db, settings, secretKey);
-  if (aboutKey) yield fix(aboutKey);
+  if (aboutKey) yield fix(verbatim(aboutKey));
 
   const newest = await db.query
     .selectFrom('files')
@@ -54,7 +55,7 @@ export async function* checkDatabase(settings: Settings, { db, migrations, secre
     .limit(FILES_TRIED)
     .execute();
   if (newest.length > 0 && !newest.some(({ storagePath }) => existsSync(fileStore.locate(storagePath))))
-    yield fix(`Its files are not in ${filesFolderIn(settings.dataDir)}. Check DATA_DIR, and that its disk is mounted.`);
+    yield fix(msg('doctor.database.filesMissing', { folder: filesFolderIn(settings.dataDir) }));
 }
 
 export async function* checkFileStore({ dataDir }: Settings) {
@@ -66,16 +67,15 @@ export async function* checkFileStore({ dataDir }: Settings) {
   } catch (failure) {
     yield fix(
       existsSync(folder)
-        ? `Nothing can be saved in ${folder} (${reasonOf(failure)}). Check its owner and the room on its disk.`
-        : `${folder} does not exist. Check DATA_DIR, and that its disk is mounted.`,
+        ? msg('doctor.files.notWritable', { folder, reason: reasonOf(failure) })
+        : msg('doctor.files.noFolder', { folder }),
     );
     return;
   }
 
   const gigabytes = (await folderStore(folder).freeBytes()) / 1e9;
   yield gigabytes < LITTLE_ROOM_GB
-    ? note(`${folder} has only ${(gigabytes * 1000).toFixed(0)} MB free. Make room on its disk.`)
-    : ok(`${folder} takes files, and has ${gigabytes.toFixed(0)} GB free.`);
-  if ((await stat(dataDir)).mode & constants.S_IXOTH)
-    yield note(`Every account on this machine can look into ${dataDir}. Run “chmod o-rwx” on it.`);
+    ? note(msg('doctor.files.littleRoom', { folder, megabytes: (gigabytes * 1000).toFixed(0) }))
+    : ok(msg('doctor.files.ok', { folder, gigabytes: gigabytes.toFixed(0) }));
+  if ((await stat(dataDir)).mode & constants.S_IXOTH) yield note(msg('doctor.files.openToAll', { dataDir }));
 }

@@ -10,7 +10,7 @@ const SECONDS = [0.005, 0.025, 0.1, 0.25, 1, 5, 15];
 
 let ofProcess: Registry | undefined;
 
-/** Watching the process has a price, so it starts only once someone asks. */
+/** Collecting these costs time, so it starts with the first scrape. */
 function processMetrics(): Registry {
   if (!ofProcess) collectDefaultMetrics({ register: (ofProcess = new Registry()) });
   return ofProcess;

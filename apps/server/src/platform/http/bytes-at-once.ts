@@ -1,4 +1,5 @@
 import { refuse } from '@countersign/core';
+import type { Message } from '@countersign/messages';
 import type { FastifyRequest } from 'fastify';
 import { enforce } from './refused';
 
@@ -13,7 +14,7 @@ export const leastFileBytes = (request: FastifyRequest) =>
   Math.max(1, (declaredBytes(request) ?? 0) - FORM_OVERHEAD_BYTES);
 
 /** Limits how much each person may be sending at once. A body that does not state its length counts as the `largest`. */
-export function limitBytesAtOnce(most: number, message: string) {
+export function limitBytesAtOnce(most: number, message: Message | string) {
   const underWay = new Map<string, number>();
   const of = (personId: string) => underWay.get(personId) ?? 0;
 

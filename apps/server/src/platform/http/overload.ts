@@ -8,7 +8,7 @@ declare module 'fastify' {
   }
 }
 
-const CROWD = 500;
+const MANY_CALLS = 500;
 const LONG_WAIT_MS = 5000;
 const LONG_TURN_MS = 2000;
 const COUNT_EVERY_MS = 250;
@@ -17,32 +17,32 @@ const COUNT_EVERY_MS = 250;
 export const NEVER_SHED = { config: { neverShed: true } };
 
 /**
- * Overload is a crowd of calls that is kept waiting: inside the server, as for the database, or within one turn of the
- * event loop. Slowness alone is not, since refusing a few callers on a slow machine would help nobody. It is judged as
- * calls arrive, because a real crowd keeps timers from running.
+ * Refuses new calls while many are kept waiting, either for the database or within one turn of the event loop. A
+ * slow server with few callers refuses none, since that would help nobody. The check runs as calls arrive, because
+ * timers do not fire under real overload.
  */
 export function shedOverload(http: FastifyInstance, calls: OpenCalls): void {
   const overloaded = new Outage('overloaded');
-  let kept = { count: 0, countedAt: 0 };
+  let waiting = { count: 0, countedAt: 0 };
   let turn: { taken: number; startedAt: number } | undefined;
 
-  function keepsCrowdWaiting(now: number): boolean {
-    if (now - kept.countedAt > COUNT_EVERY_MS) {
+  function areManyWaiting(now: number): boolean {
+    if (now - waiting.countedAt > COUNT_EVERY_MS) {
       const unanswered = calls().filter(({ raw, request }) => request.raw.complete && !raw.headersSent);
-      kept = { count: unanswered.filter(({ elapsedTime }) => elapsedTime > LONG_WAIT_MS).length, countedAt: now };
+      waiting = { count: unanswered.filter(({ elapsedTime }) => elapsedTime > LONG_WAIT_MS).length, countedAt: now };
     }
-    return kept.count > CROWD;
+    return waiting.count > MANY_CALLS;
   }
 
   function isTurnFull(now: number): boolean {
     if (!turn) setImmediate(() => (turn = undefined));
     turn ??= { taken: 0, startedAt: now };
-    return ++turn.taken > CROWD && now - turn.startedAt > LONG_TURN_MS;
+    return ++turn.taken > MANY_CALLS && now - turn.startedAt > LONG_TURN_MS;
   }
 
   http.addHook('onRequest', (request, _, done) => {
     const now = performance.now();
-    const shed = (isTurnFull(now) || keepsCrowdWaiting(now)) && !request.routeOptions.config.neverShed;
+    const shed = (isTurnFull(now) || areManyWaiting(now)) && !request.routeOptions.config.neverShed;
     done(shed ? overloaded : undefined);
   });
 }

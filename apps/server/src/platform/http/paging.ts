@@ -1,5 +1,6 @@
 import { invalid, type Page, type PageQuery } from '@countersign/core';
 import * as z from 'zod';
+import { msg } from '../messages';
 import { Refused } from './refused';
 
 export const sequence = z.int().min(0);
@@ -13,7 +14,7 @@ export function readCursor<Position>(
   try {
     return shape.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   } catch {
-    throw new Refused(invalid('cursor', 'Use the nextCursor of the previous page'));
+    throw new Refused(invalid('cursor', msg('httpProblem.badCursor')));
   }
 }
 

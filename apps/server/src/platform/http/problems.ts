@@ -5,10 +5,10 @@ import { fromFieldError } from '@countersign/messages';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ZodError } from 'zod';
 import { t } from '../messages';
-import { Outage, outageBehind, OUTAGES } from '../outages';
+import { Outage, outageBehind } from '../outages';
 import { sendPage } from '../pages/page';
+import { errorPage } from './error-page';
 import { Refused } from './refused';
-import { troublePage } from './trouble-page';
 
 /** Any other refusal is a 422. */
 const STATUSES: Partial<Record<RefusalCode, number>> = {
@@ -50,15 +50,15 @@ function describe(failure: FastifyError | Refused | ZodError): Problem {
     return { status: 422, code: 'invalid', detail, errors };
   }
   const status = failure.statusCode ?? 500;
-  if (status === 413) return { status, code: 'too_large', detail: 'A body can be at most 1 MB' };
-  if (status === 415) return { status, code: 'unsupported_type', detail: 'Send the body as application/json' };
+  if (status === 413) return { status, code: 'too_large', detail: t('httpProblem.tooLarge') };
+  if (status === 415) return { status, code: 'unsupported_type', detail: t('httpProblem.notJson') };
   if (status < 500) return { status: 422, code: 'invalid', detail: failure.message };
   const code = outageBehind(failure);
-  if (code) return { ...OUTAGES[code], code };
-  return { status: 500, code: 'server_error', detail: 'Something went wrong on the server. Try again in a moment' };
+  if (code) return { status: code === 'disk_full' ? 507 : 503, detail: t(`httpProblem.outage.${code}`), code };
+  return { status: 500, code: 'server_error', detail: t('httpProblem.serverError') };
 }
 
-/** Takes one chunk in each turn of the event loop, where Node would read megabytes from every such sender. */
+/** Drops one chunk per turn of the event loop, so that refused uploads do not crowd out other calls. */
 const discarding = () => new Writable({ write: (_chunk, _encoding, next) => setImmediate(next) });
 
 const isCutShort = (failure: Error) =>
@@ -82,7 +82,7 @@ export function sendProblem(
   const passesSoon = problem.status === 503 || problem.code === 'too_many_calls';
   if (passesSoon) void reply.header('retry-after', RETRY_AFTER_SECONDS);
   if ((passesSoon || problem.status >= 500) && request.headers.accept?.startsWith('text/html'))
-    return void sendPage(reply, problem.status, troublePage(problem.detail));
+    return void sendPage(reply, problem.status, errorPage(problem.detail));
   void reply
     .code(problem.status)
     .header('x-request-id', request.id)

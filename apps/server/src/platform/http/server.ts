@@ -15,7 +15,7 @@ import { schemaController } from './validation';
 interface HttpSettings {
   log: Log;
   trustedProxies: string[];
-  /** Where a form may redirect to. Browsers hold that to `form-action` too. */
+  /** Where a form may redirect to. Browsers check that against `form-action` too. */
   formTargets: string[];
 }
 

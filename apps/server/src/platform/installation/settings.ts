@@ -1,25 +1,26 @@
 import { resolve } from 'node:path';
+import { fromFieldError, toFieldError } from '@countersign/messages';
 import * as z from 'zod';
 import type { SmtpSettings } from '../mail/mailer';
+import { msg, t } from '../messages';
 import { OperatorError } from '../operator-error';
-import { keepsSecrets } from '../safe-address';
+import { isSafeAddress } from '../safe-address';
 import { SHORTEST_KEY } from '../secrets';
 
-const PORTS = 'must be a port number from 1 to 65535';
-const ADDRESS =
-  'must be the address at which people reach this server, with no path, such as https://purchasing.example.com';
-const PROXIES = 'must list IP addresses or ranges, separated by commas';
-const MAIL_LIMIT = 'must be a whole number, 2 or more';
+const PORTS = toFieldError(msg('setting.port'));
+const ADDRESS = toFieldError(msg('setting.publicUrl'));
+const PROXIES = toFieldError(msg('setting.proxies'));
+const MAIL_LIMIT = toFieldError(msg('setting.mailsPerMinute'));
 
 const MICROSOFT_365 = { host: /(^|\.)(office365\.(com|us)|smtp-mail\.outlook\.com)$/i, mailsPerMinute: 30 };
 
 const commaList = z.string().transform((list) => list.split(/[\s,]+/).filter(Boolean));
 
-const serviceAddress = (what: string) =>
+const serviceAddress = (name: 'SMTP_TOKEN_URL' | 'SMS_URL' | 'OIDC_ISSUER') =>
   z
-    .url({ protocol: /^https?$/, error: `must be the address of ${what}`, abort: true })
-    .refine(keepsSecrets, 'must start with https://, unless it is on this machine')
-    .regex(/^\w+:\/\/[^/@]+(\/|$)/, 'must have no user name or password in it');
+    .url({ protocol: /^https?$/, error: toFieldError(msg(`setting.address.${name}`)), abort: true })
+    .refine(isSafeAddress, toFieldError(msg('setting.needsHttps', { name })))
+    .regex(/^\w+:\/\/[^/@]+(\/|$)/, toFieldError(msg('setting.noCredentials', { name })));
 
 const Environment = z
   .object({
@@ -33,61 +34,57 @@ const Environment = z
     DATA_DIR: z.string().default('data'),
     DATABASE_URL: z
       .string()
-      .regex(/^postgres(ql)?:\/\//, 'must start with postgres://, or be left out to use SQLite')
+      .regex(/^postgres(ql)?:\/\//, toFieldError(msg('setting.databaseUrl')))
       .optional(),
-    SECRET_KEY: z.string().min(SHORTEST_KEY, `must be at least ${SHORTEST_KEY} characters long`).optional(),
+    SECRET_KEY: z
+      .string()
+      .min(SHORTEST_KEY, toFieldError(msg('setting.shortKey', { min: SHORTEST_KEY })))
+      .optional(),
     SMTP_URL: z
-      .url({ protocol: /^smtps?$/, hostname: /./, error: 'must look like smtp://user:password@mail.example.com:587' })
-      .regex(
-        /^\w+:\/\/[^/?#]+\/?(\?\w[\w.]*=[^#]*)?$/,
-        'must have / ? and # in its password written as %2F, %3F and %23',
-      )
+      .url({ protocol: /^smtps?$/, hostname: /./, error: toFieldError(msg('setting.smtpUrl')) })
+      .regex(/^\w+:\/\/[^/?#]+\/?(\?\w[\w.]*=[^#]*)?$/, toFieldError(msg('setting.smtpPassword')))
       .optional(),
     MAIL_FROM: z
       .string()
-      .regex(/^([^\s<>@]+@[^\s<>@]+|[^<>\r\n]*<[^\s<>@]+@[^\s<>@]+>)$/, 'must be an e-mail address')
+      .regex(/^([^\s<>@]+@[^\s<>@]+|[^<>\r\n]*<[^\s<>@]+@[^\s<>@]+>)$/, toFieldError(msg('setting.mailFrom')))
       .optional(),
     SMTP_MAILS_PER_MINUTE: z.coerce.number(MAIL_LIMIT).int(MAIL_LIMIT).min(2, MAIL_LIMIT).optional(),
-    SMTP_TOKEN_URL: serviceAddress('an OAuth token endpoint').optional(),
+    SMTP_TOKEN_URL: serviceAddress('SMTP_TOKEN_URL').optional(),
     SMTP_CLIENT_ID: z.string().optional(),
     SMTP_CLIENT_SECRET: z.string().optional(),
     SMTP_SCOPE: z.string().default('https://outlook.office365.com/.default'),
-    SMS_URL: serviceAddress('an HTTP gateway').optional(),
+    SMS_URL: serviceAddress('SMS_URL').optional(),
     SMS_TOKEN: z
       .string()
-      .regex(/^[!-~]+$/, 'must be the token alone, without spaces')
+      .regex(/^[!-~]+$/, toFieldError(msg('setting.smsToken')))
       .optional(),
-    OIDC_ISSUER: serviceAddress('an OpenID Connect provider')
-      .refine(
-        (issuer) => !/\/\.well-known\/|[?#]/.test(issuer),
-        'must be the issuer alone, without /.well-known/… or a query',
-      )
+    OIDC_ISSUER: serviceAddress('OIDC_ISSUER')
+      .refine((issuer) => !/\/\.well-known\/|[?#]/.test(issuer), toFieldError(msg('setting.issuerAlone')))
       .transform((issuer) => new URL(issuer).href)
       .optional(),
     OIDC_CLIENT_ID: z.string().optional(),
     OIDC_CLIENT_SECRET: z.string().optional(),
     WEBHOOK_PRIVATE_HOSTS: commaList.default([]),
     TRUST_PROXY: commaList
-      .refine((ranges) => !ranges.some((range) => range.endsWith('/0')), 'must name your proxies, not every address')
+      .refine((ranges) => !ranges.some((range) => range.endsWith('/0')), toFieldError(msg('setting.everyProxy')))
       .pipe(z.array(z.union([z.ipv4(PROXIES), z.ipv6(), z.cidrv4(), z.cidrv6()], PROXIES)))
       .default([]),
   })
   .refine(({ SMTP_URL, MAIL_FROM }) => !SMTP_URL || MAIL_FROM, {
     path: ['MAIL_FROM'],
-    error: 'must be set along with SMTP_URL, to the address that mail is sent from',
+    error: toFieldError(msg('setting.mailFromMissing')),
   })
   .refine((set) => !set.SMTP_TOKEN_URL === !set.SMTP_CLIENT_ID && !set.SMTP_TOKEN_URL === !set.SMTP_CLIENT_SECRET, {
     path: ['SMTP_TOKEN_URL'],
-    error: 'must be set together with SMTP_CLIENT_ID and SMTP_CLIENT_SECRET',
+    error: toFieldError(msg('setting.oauthIncomplete')),
   })
   .refine(({ SMTP_TOKEN_URL, SMTP_URL }) => !SMTP_TOKEN_URL || !SMTP_URL || /^\w+:\/\/[^/:]+@[^@]+$/.test(SMTP_URL), {
     path: ['SMTP_URL'],
-    error:
-      'must name the mailbox and no password when SMTP_TOKEN_URL is set, as in smtp://purchasing@example.com@smtp.office365.com:587',
+    error: toFieldError(msg('setting.oauthMailbox')),
   })
   .refine(({ OIDC_ISSUER, OIDC_CLIENT_ID }) => !OIDC_ISSUER === !OIDC_CLIENT_ID, {
     path: ['OIDC_ISSUER'],
-    error: 'and OIDC_CLIENT_ID must be set together',
+    error: toFieldError(msg('setting.oidcIncomplete')),
   });
 
 function smtpSettings(data: z.infer<typeof Environment>): SmtpSettings | undefined {
@@ -111,7 +108,7 @@ export function readSettings(environment: Record<string, string | undefined>) {
   const given = Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]);
   const { data, error } = Environment.safeParse(Object.fromEntries(given));
   if (error) {
-    const [sentence] = error.issues.map(({ path, message }) => `${String(path[0])} ${message}.`);
+    const [sentence] = error.issues.map(({ message }) => t(fromFieldError(message)));
     throw new OperatorError(sentence);
   }
   return {

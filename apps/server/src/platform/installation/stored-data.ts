@@ -10,11 +10,12 @@ import { appliedMigrations, pendingMigrations } from '../database/migrations/run
 import type { Migrations } from '../database/migrations/tools';
 import { folderStore, type FileStore } from '../file-store';
 import type { Log } from '../log';
+import { t } from '../messages';
 import { OperatorError, usingSetting } from '../operator-error';
 import { readStoredKey } from '../secrets';
 import type { Settings } from './settings';
 
-/** An installation as it was found. */
+/** An installation's data, opened without migrating it. */
 export interface StoredData {
   db: Database;
   /** The migrations that it has been through. */
@@ -39,10 +40,7 @@ export function openDatabase(settings: Settings, log = commandLog()): Promise<Da
 }
 
 function noInstallation({ databaseUrl, dataDir }: Settings): OperatorError {
-  const [place, setting] = databaseUrl ? ['this PostgreSQL database', 'DATABASE_URL'] : [dataDir, 'DATA_DIR'];
-  return new OperatorError(
-    `There is no installation in ${place}. Check ${setting}, or start one with “countersign serve”.`,
-  );
+  return new OperatorError(databaseUrl ? t('storedData.noneInDatabase') : t('storedData.noneInFolder', { dataDir }));
 }
 
 /** Creates nothing and migrates nothing. */
@@ -64,6 +62,5 @@ export async function withStoredData<Result>(
 }
 
 export function requireCurrent({ migrations }: StoredData): void {
-  if (pendingMigrations(migrations, MIGRATIONS).length > 0)
-    throw new OperatorError('This data is from an earlier release. Start “countersign serve” once to upgrade it.');
+  if (pendingMigrations(migrations, MIGRATIONS).length > 0) throw new OperatorError(t('storedData.needsUpgrade'));
 }

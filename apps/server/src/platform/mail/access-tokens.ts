@@ -1,19 +1,13 @@
-import { reasonOf } from '../operator-error';
+import { reasonOf } from '../failure-reason';
+import { MailError, mailMsg } from './failures';
 import type { OAuthSettings } from './mailer';
 
 const TIMEOUT_SECONDS = 8;
 /** For a token that does not say how long it lasts. */
 const USUAL_LIFE_SECONDS = 600;
 
-/** `permanent` means what it does on Nodemailer's errors: another try will not help. */
-class TokenError extends Error {
-  constructor(
-    reason: string,
-    readonly permanent: boolean,
-  ) {
-    super(`No OAuth token was issued: ${reason}`);
-  }
-}
+const tokenError = (reason: string, permanent: boolean) =>
+  new MailError(mailMsg('mailFailure.noToken', { reason }), permanent);
 
 async function requestToken({ tokenUrl, clientId, clientSecret, scope }: OAuthSettings) {
   const client = await import('openid-client');
@@ -26,11 +20,11 @@ async function requestToken({ tokenUrl, clientId, clientSecret, scope }: OAuthSe
   } catch (failure) {
     if (failure instanceof client.ResponseBodyError) {
       const [description] = failure.error_description?.split(/[\r\n]| Trace ID/) ?? [];
-      throw new TokenError([failure.error, description].filter(Boolean).join(': '), failure.status !== 429);
+      throw tokenError([failure.error, description].filter(Boolean).join(': '), failure.status !== 429);
     }
-    if (failure instanceof client.WWWAuthenticateChallengeError) throw new TokenError('invalid_client', true);
+    if (failure instanceof client.WWWAuthenticateChallengeError) throw tokenError('invalid_client', true);
     const cause = failure instanceof Error && failure.cause instanceof Error ? failure.cause : failure;
-    throw new TokenError(reasonOf(cause), false);
+    throw tokenError(reasonOf(cause), false);
   }
 }
 

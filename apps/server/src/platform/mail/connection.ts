@@ -1,8 +1,9 @@
+import type { Message } from '@countersign/messages';
 import type MimeNode from 'nodemailer/lib/mime-node';
 import SMTPConnection, { type SMTPConnectionOptions } from 'nodemailer/lib/smtp-connection';
 import XOAuth2 from 'nodemailer/lib/xoauth2';
 import type { AccessTokens } from './access-tokens';
-import { classify, type FailedTry } from './failures';
+import { classify, MailError, type FailedTry } from './failures';
 
 /** Servers limit how many messages one connection may carry. */
 const MOST_MESSAGES = 100;
@@ -25,7 +26,7 @@ export class Connection {
   private smtp: SMTPConnection | undefined;
   private messages = 0;
   private activeAt = 0;
-  private failStep: ((error: Error) => void) | undefined;
+  private failExchange: ((error: Error) => void) | undefined;
 
   constructor(private readonly server: MailServer) {}
 
@@ -45,7 +46,7 @@ export class Connection {
         this.activeAt = performance.now();
       });
       this.messages++;
-      await this.step((done) => smtp.send(message.getEnvelope(), content, done));
+      await this.exchange((done) => smtp.send(message.getEnvelope(), content, done));
       return undefined;
     } catch (error) {
       this.smtp?.close();
@@ -57,8 +58,8 @@ export class Connection {
   }
 
   /** Ends the try that is under way. */
-  abandon(reason: string): void {
-    this.failStep?.(new Error(reason));
+  abandon(reason: Message): void {
+    this.failExchange?.(new MailError(reason));
   }
 
   quit(): void {
@@ -67,10 +68,10 @@ export class Connection {
     this.smtp = undefined;
   }
 
-  private step(start: (done: Done) => void): Promise<void> {
+  private exchange(start: (done: Done) => void): Promise<void> {
     this.activeAt = performance.now();
     return new Promise((resolve, reject) => {
-      this.failStep = reject;
+      this.failExchange = reject;
       start((error) => (error ? reject(error) : resolve()));
     });
   }
@@ -79,19 +80,19 @@ export class Connection {
     const { options, login, tokens } = this.server;
     let oauth2: XOAuth2 | undefined;
     if (tokens)
-      await this.step((done) => {
+      await this.exchange((done) => {
         tokens.current().then((accessToken) => {
           oauth2 = new XOAuth2({ user: login?.user, accessToken });
           done();
         }, done);
       });
 
-    const smtp = new SMTPConnection(options).on('error', (error: Error) => this.failStep?.(error));
+    const smtp = new SMTPConnection(options).on('error', (error: Error) => this.failExchange?.(error));
     this.smtp = smtp;
     this.messages = 0;
-    await this.step((done) => smtp.connect(done));
+    await this.exchange((done) => smtp.connect(done));
     try {
-      if (login && smtp.allowsAuth) await this.step((done) => smtp.login(oauth2 ? { oauth2 } : { ...login }, done));
+      if (login && smtp.allowsAuth) await this.exchange((done) => smtp.login(oauth2 ? { oauth2 } : { ...login }, done));
     } catch (error) {
       tokens?.forget();
       throw error;

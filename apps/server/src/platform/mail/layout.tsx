@@ -23,9 +23,12 @@ const styles = {
   quiet: `font-size:13px;line-height:18px;font-weight:400;color:${colours.muted}`,
 };
 
-export function mailHtml({ subject, sender, heading, paragraphs, code, sections = [], link, footnote }: Mail): string {
+export function mailHtml(
+  { subject, sender, heading, paragraphs, code, sections = [], link, footnote }: Mail,
+  language: string,
+): string {
   return `<!doctype html>${renderToString(
-    <html lang="en">
+    <html lang={language}>
       <head>
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>{subject}</title>

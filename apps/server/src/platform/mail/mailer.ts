@@ -6,7 +6,7 @@ export interface Mail {
   sender: string;
   heading: string;
   paragraphs: string[];
-  /** A sign-in code. Such letters go ahead of all others. */
+  /** A sign-in code. Such mails go ahead of all others. */
   code?: string;
   link?: { label: string; url: string };
   /** Lists below the paragraphs, each item a link with a line under it. */
@@ -16,17 +16,18 @@ export interface Mail {
   footnote: string;
 }
 
-export interface MailFailure {
+/** `Reason` is a message inside the mail queue, and text everywhere else. */
+export interface MailFailure<Reason = string> {
   /** `unconfirmed` means that the whole message went out and no answer came, so it may have arrived. */
   state: 'failed' | 'unconfirmed';
-  reason: string;
+  reason: Reason;
   /** It certainly did not arrive, and a later try may succeed. */
   temporary?: boolean;
   /** The mail server refused this address or this message, which says nothing about other mail. */
   onlyThisMail?: boolean;
 }
 
-export type MailOutcome = { state: 'sent' } | MailFailure;
+export type MailOutcome<Reason = string> = { state: 'sent' } | MailFailure<Reason>;
 
 export interface DeliveryOptions {
   /** Goes ahead of everything but sign-in codes. */
@@ -42,17 +43,17 @@ export interface CloseOptions {
   waitForLimit?: boolean;
 }
 
-/** Hears why mail is not going out, or null when it is. */
-export type MailWatcher = (problem: string | null) => void;
+/** Called with the reason why mail is not going out, or with null when it is. */
+export type MailWatcher<Reason> = (problem: Reason | null) => void;
 
-export interface Mailer {
+export interface Mailer<Reason = string> {
   /** Returns at once and never throws: mail must not fail or slow what caused it. */
   send(mail: Mail): void;
   /** Sends likewise, and says how it ended. It never rejects. */
-  deliver(mail: Mail, options?: DeliveryOptions): Promise<MailOutcome>;
+  deliver(mail: Mail, options?: DeliveryOptions): Promise<MailOutcome<Reason>>;
   /** Left out by a mailer that cannot tell. */
-  watch?(watcher: MailWatcher): void;
-  /** Sends what still waits, for as long as the mail server keeps taking it. A later letter opens it again. */
+  watch?(watcher: MailWatcher<Reason>): void;
+  /** Sends what still waits, for as long as the mail server keeps taking it. A later mail opens it again. */
   close(options?: CloseOptions): Promise<void>;
 }
 
@@ -72,5 +73,5 @@ export interface SmtpSettings {
   oauth?: OAuthSettings;
 }
 
-/** Hears of each try that fails. */
-export type MailFailureReport = (reason: string) => void;
+/** Called for each try that fails. */
+export type MailFailureReport<Reason = string> = (reason: Reason) => void;

@@ -1,6 +1,7 @@
+import type { Message } from '@countersign/messages';
 import type MimeNode from 'nodemailer/lib/mime-node';
 import { Connection, type MailServer } from './connection';
-import type { FailedTry } from './failures';
+import { mailMsg, type FailedTry } from './failures';
 import type {
   CloseOptions,
   DeliveryOptions,
@@ -36,7 +37,7 @@ const MOST_TRIES = 25;
 const THROTTLED_MS = 95_000;
 /** When this many addresses in a row are refused, the fault is not theirs. */
 const MOST_REFUSED_IN_A_ROW = 5;
-const CLOSING_PATIENCE_MS = 10_000;
+const CLOSING_TIMEOUT_MS = 10_000;
 const CLOSING_PAUSE_MS = 1000;
 
 const LANES = ['codes', 'urgent', 'ordinary'] as const;
@@ -50,8 +51,8 @@ interface Entry {
   deadline: number;
   tries: number;
   failedAt: number;
-  lastReason?: string;
-  settle?: (outcome: MailOutcome) => void;
+  lastReason?: Message;
+  settle?: (outcome: MailOutcome<Message>) => void;
 }
 
 interface Slot {
@@ -64,25 +65,25 @@ interface QueueParts {
   server: MailServer;
   pace: Pace;
   compose: (mail: Mail) => MimeNode;
-  report: MailFailureReport;
+  report: MailFailureReport<Message>;
 }
 
 const now = () => performance.now();
 const isOverdue = ({ deadline }: Entry) => now() >= deadline;
-const silence = (ms: number) => `The mail server gave no answer for ${Math.round(ms / 1000)} seconds`;
+const silence = (ms: number) => mailMsg('mailFailure.silent', { seconds: Math.round(ms / 1000) });
 
-/** Holds letters in memory, and decides which goes next, how long to wait for an answer and when to give up. */
-export function mailQueue({ server, pace, compose, report }: QueueParts): Mailer {
+/** Holds mails in memory, and decides which goes next, how long to wait for an answer and when to give up. */
+export function mailQueue({ server, pace, compose, report }: QueueParts): Mailer<Message> {
   const slots = Array.from({ length: CONNECTIONS }, (): Slot => ({ connection: new Connection(server) }));
   const waiting: Record<Entry['lane'], Entry[]> = { codes: [], urgent: [], ordinary: [] };
-  /** Letters that wait out a pause of their own, while others pass them. */
+  /** Mails that wait out a pause of their own, while others pass them. */
   const postponed = new Set<Entry>();
   const refusedInARow = new Set<string>();
   let lastSentAt = -Infinity;
   let failingSince: number | undefined;
-  let closing: (CloseOptions & { patientSince: number }) | undefined;
+  let closing: (CloseOptions & { waitingSince: number }) | undefined;
   const whenEmpty: (() => void)[] = [];
-  let watcher: MailWatcher | undefined;
+  let watcher: MailWatcher<Message> | undefined;
   let timer: NodeJS.Timeout | undefined;
 
   const underWay = () => slots.filter(({ entry }) => entry).length;
@@ -92,7 +93,7 @@ export function mailQueue({ server, pace, compose, report }: QueueParts): Mailer
   function enqueue(mail: Mail, { urgent, once, withinMs }: DeliveryOptions = {}, settle?: Entry['settle']) {
     const lane = mail.code || withinMs ? 'codes' : urgent ? 'urgent' : 'ordinary';
     if (lane === 'ordinary' && unsettled() >= MOST_WAITING) {
-      const reason = 'Too many mails are waiting';
+      const reason = mailMsg('mailFailure.queueFull');
       report(reason);
       return settle?.({ state: 'failed', reason });
     }
@@ -157,12 +158,12 @@ export function mailQueue({ server, pace, compose, report }: QueueParts): Mailer
     pace.slowDown(deferred, longestPause());
     const throttled = deferred && entry.lane !== 'codes' && now() - lastSentAt < THROTTLED_MS;
     if (!throttled) watcher?.(reason);
-    // Time in the queue counts against a letter only while the mail server takes nothing at all.
+    // Time in the queue counts against a mail only while the mail server takes nothing at all.
     failingSince ??= now();
     if (now() - failingSince >= RETRY_FOR_MS) giveUp(reason, ({ queuedAt }) => now() - queuedAt >= RETRY_FOR_MS);
   }
 
-  function giveUp(reason: string, isDue: (entry: Entry) => boolean, lanes: readonly Entry['lane'][] = LANES): void {
+  function giveUp(reason: Message, isDue: (entry: Entry) => boolean, lanes: readonly Entry['lane'][] = LANES): void {
     const due = [...postponed, ...lanes.flatMap((lane) => waiting[lane])].filter(isDue);
     const dropped = new Set(due);
     for (const lane of lanes) waiting[lane] = waiting[lane].filter((entry) => !dropped.has(entry));
@@ -172,7 +173,7 @@ export function mailQueue({ server, pace, compose, report }: QueueParts): Mailer
     }
   }
 
-  function patienceFor({ lane, tries }: Entry, { messageSent }: Connection): number {
+  function timeoutFor({ lane, tries }: Entry, { messageSent }: Connection): number {
     if (lane !== 'codes') return messageSent ? AFTER_MESSAGE_MS : BEFORE_MESSAGE_MS;
     if (!messageSent) return CODE_BEFORE_MESSAGE_MS * Math.min(tries, 3);
     return waiting.codes.length > 0 ? CODE_AFTER_MESSAGE_MS : AFTER_MESSAGE_MS;
@@ -183,7 +184,7 @@ export function mailQueue({ server, pace, compose, report }: QueueParts): Mailer
     const { silentMs } = connection;
     if (!entry) {
       if (silentMs >= IDLE_MS) connection.quit();
-    } else if (silentMs >= patienceFor(entry, connection) || isOverdue(entry)) {
+    } else if (silentMs >= timeoutFor(entry, connection) || isOverdue(entry)) {
       connection.abandon(silence(silentMs));
     } else if (silentMs >= HUNG_MS) {
       if (!slot.hung) report(silence(silentMs));
@@ -194,20 +195,20 @@ export function mailQueue({ server, pace, compose, report }: QueueParts): Mailer
 
   function checkClosing(): void {
     if (!closing) return;
-    if (closing.waitForLimit && !pace.hasRoom(0)) closing.patientSince = now();
-    if (now() - Math.max(closing.patientSince, lastSentAt) < CLOSING_PATIENCE_MS) return;
+    if (closing.waitForLimit && !pace.hasRoom(0)) closing.waitingSince = now();
+    if (now() - Math.max(closing.waitingSince, lastSentAt) < CLOSING_TIMEOUT_MS) return;
 
-    report(`The mail server takes no more, which leaves ${unsettled()} unsent`);
-    giveUp('Countersign was stopped before the mail left', () => true);
+    report(mailMsg('mailFailure.leftUnsent', { unsent: unsettled() }));
+    giveUp(mailMsg('mailFailure.stoppedBeforeSending'), () => true);
     for (const { connection, entry } of slots) {
       if (entry) entry.once = true;
-      connection.abandon('Countersign was stopped before the mail server answered');
+      connection.abandon(mailMsg('mailFailure.stoppedBeforeAnswer'));
     }
   }
 
   function tick(): void {
     slots.forEach(checkOn);
-    giveUp('Every connection to the mail server is busy', isOverdue, ['codes']);
+    giveUp(mailMsg('mailFailure.busy'), isOverdue, ['codes']);
     checkClosing();
     for (const entry of postponed) {
       if (now() - entry.failedAt < Math.min(pauseAfter(entry.tries), longestPause())) continue;
@@ -223,7 +224,7 @@ export function mailQueue({ server, pace, compose, report }: QueueParts): Mailer
     watch: (listener) => (watcher = listener),
     close: (options) =>
       new Promise((resolve) => {
-        closing ??= { ...options, patientSince: now() };
+        closing ??= { ...options, waitingSince: now() };
         whenEmpty.push(resolve);
         dispatch();
       }),

@@ -1,6 +1,7 @@
 import { parentPort, workerData } from 'node:worker_threads';
-import type { CloseOptions, DeliveryOptions, Mail, MailOutcome, SmtpSettings } from './mailer';
-import { smtpMailer } from './smtp';
+import type { Message } from '@countersign/messages';
+import type { CloseOptions, DeliveryOptions, Mail, MailOutcome } from './mailer';
+import { smtpQueue, type SmtpQueueSettings } from './smtp-queue';
 
 export type ToMailThread =
   | { type: 'send'; mail: Mail }
@@ -8,14 +9,14 @@ export type ToMailThread =
   | { type: 'close'; options?: CloseOptions };
 
 export type FromMailThread =
-  | { type: 'failure'; reason: string }
-  | { type: 'health'; problem: string | null }
-  | { type: 'outcome'; id: number; outcome: MailOutcome }
+  | { type: 'failure'; reason: Message }
+  | { type: 'health'; problem: Message | null }
+  | { type: 'outcome'; id: number; outcome: MailOutcome<Message> }
   | { type: 'closed' };
 
 const tell = (message: FromMailThread) => parentPort?.postMessage(message);
 
-const mailer = smtpMailer(workerData as SmtpSettings, (reason) => tell({ type: 'failure', reason }));
+const mailer = smtpQueue(workerData as SmtpQueueSettings, (reason) => tell({ type: 'failure', reason }));
 mailer.watch?.((problem) => tell({ type: 'health', problem }));
 
 async function handle(message: ToMailThread): Promise<void> {

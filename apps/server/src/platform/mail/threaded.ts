@@ -1,13 +1,16 @@
 import { Worker } from 'node:worker_threads';
+import { verbatim, type Message } from '@countersign/messages';
+import { msg } from '../messages';
 import { MAIL_THREAD } from '../paths';
 import type { CloseOptions, Mailer, MailFailureReport, MailOutcome, MailWatcher, SmtpSettings } from './mailer';
+import type { SmtpQueueSettings } from './smtp-queue';
 import type { FromMailThread, ToMailThread } from './thread';
+import { translatedMailer } from './translated-mailer';
 
-/** On the main thread, mail would take time from calls and starve when they are many. */
-export function threadedMailer(settings: SmtpSettings, report: MailFailureReport): Mailer {
-  const awaited = new Map<number, (outcome: MailOutcome) => void>();
+function threadedQueue(settings: SmtpQueueSettings, report: MailFailureReport<Message>): Mailer<Message> {
+  const awaited = new Map<number, (outcome: MailOutcome<Message>) => void>();
   let thread: Worker | undefined;
-  let watcher: MailWatcher | undefined;
+  let watcher: MailWatcher<Message> | undefined;
   let posts = 0;
   let closing: Promise<void> | undefined;
   let onClosed: (() => void) | undefined;
@@ -27,9 +30,9 @@ export function threadedMailer(settings: SmtpSettings, report: MailFailureReport
   }
 
   function onCrash(failure: Error): void {
-    report(failure.message);
+    report(verbatim(failure.message));
     thread = undefined;
-    for (const settle of awaited.values()) settle({ state: 'unconfirmed', reason: 'Sending was interrupted' });
+    for (const settle of awaited.values()) settle({ state: 'unconfirmed', reason: msg('mailFailure.interrupted') });
     awaited.clear();
     onClosed?.();
   }
@@ -42,7 +45,7 @@ export function threadedMailer(settings: SmtpSettings, report: MailFailureReport
     thread.postMessage(message);
   }
 
-  /** The outcome of one letter can cause another, so the thread ends only once none has come in meanwhile. */
+  /** The outcome of one mail can cause another, so the thread ends only once none has come in meanwhile. */
   async function finish(options?: CloseOptions): Promise<void> {
     for (let covered = -1; thread && covered !== posts;) {
       post({ type: 'close', options });
@@ -65,3 +68,7 @@ export function threadedMailer(settings: SmtpSettings, report: MailFailureReport
     close: (options) => (closing ??= finish(options).finally(() => (closing = undefined))),
   };
 }
+
+/** Sends from another thread. On the main one, mail would slow calls down, and many calls would hold mail up. */
+export const threadedMailer = (settings: SmtpSettings, report: MailFailureReport) =>
+  translatedMailer(threadedQueue, settings, report);

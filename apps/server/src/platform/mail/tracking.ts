@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE, type Instant } from '@countersign/core';
 import { sql } from 'kysely';
 import type { Http } from '../http/server';
+import { t } from '../messages';
 import type { Mailer, MailFailure } from './mailer';
 
 /** Mail whose process has shown no sign of life for this long was lost with that process. */
@@ -11,7 +12,12 @@ export const MAIL_LOST_AFTER = 5 * MINUTE;
 export const hasLapsed = (now: Instant) =>
   sql<boolean>`("mailingAt" is not null and "mailingAt" not between ${now - MAIL_LOST_AFTER} and ${now + MAIL_LOST_AFTER})`;
 
-export const LOST_MAIL: MailFailure = { state: 'unconfirmed', reason: 'The server stopped while sending it' };
+export const LOST_MAIL: MailFailure = {
+  state: 'unconfirmed',
+  get reason() {
+    return t('mailFailure.lost');
+  },
+};
 
 export interface TrackedMail {
   /** Sends it, and records the outcome on the thing that it is about. */

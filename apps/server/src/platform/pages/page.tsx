@@ -3,6 +3,7 @@ import { LOGO, palette } from '@countersign/design';
 import type { FastifyReply } from 'fastify';
 import type { ComponentChildren, VNode } from 'preact';
 import { renderToString } from 'preact-render-to-string';
+import { t } from '../messages';
 import { PAGE_STYLES } from './styles';
 
 function Logo({ colour }: { colour: string }) {
@@ -34,7 +35,7 @@ interface PageProps {
 /** The frame of the pages that the server draws. They work without script. */
 export function Page({ title, brand = 'Countersign', styles = '', children }: PageProps) {
   return (
-    <html lang="en">
+    <html lang={t('general.language')}>
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />

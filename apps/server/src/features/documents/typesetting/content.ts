@@ -1,4 +1,5 @@
 import type { Instant } from '@countersign/core';
+import { t } from '../../../platform/messages';
 
 export interface Paragraph {
   text: string;
@@ -26,13 +27,17 @@ interface Total {
 export type Block =
   | { kind: 'title' | 'heading'; text: string }
   | { kind: 'prose'; paragraphs: Paragraph[] }
-  | { kind: 'facts'; across: number; boxed: boolean; facts: { label: string; paragraphs: Paragraph[] }[] }
+  | { kind: 'fields'; across: number; boxed: boolean; fields: { label: string; paragraphs: Paragraph[] }[] }
   | { kind: 'table'; columns: Column[]; rows: Paragraph[][][]; total?: Total };
 
 /** All that a document says. It is plain text throughout, and `layout.typ` draws it. */
 export interface Content {
   name: string;
   number: string;
+  /** An ISO 639 code, such as `en`. */
+  language: string;
+  /** Text, and the places where the layout fills in a page number. */
+  footer: (string | { page: 'current' | 'last' })[];
   company: { name: string; address: string };
   madeAt: Instant;
   blocks: Block[];
@@ -43,12 +48,22 @@ export interface TypesetInput {
   logo: Buffer | undefined;
 }
 
-const looking = (look: Paragraph['look']) => (text: string | Missing) => text && { text, look };
-export const strong = looking('strong');
-export const quiet = looking('quiet');
-export const code = looking('code');
-export const warning = looking('warning');
-export const struck = looking('struck');
+export function titleAndFooter(name: string, number: string): Pick<Content, 'name' | 'number' | 'language' | 'footer'> {
+  const pageNumbers = { page: { page: 'current' }, pages: { page: 'last' } } as const;
+  return {
+    name,
+    number,
+    language: new Intl.Locale(t('general.language')).language,
+    footer: t.parts('pdf.footer', pageNumbers, { name, number }),
+  };
+}
+
+const withLook = (look: Paragraph['look']) => (text: string | Missing) => text && { text, look };
+export const strong = withLook('strong');
+export const quiet = withLook('quiet');
+export const code = withLook('code');
+export const warning = withLook('warning');
+export const struck = withLook('struck');
 
 function paragraphsOf(passage: Passage): Paragraph[] {
   if (!passage) return [];
@@ -62,10 +77,12 @@ export const heading = (text: string): Block => ({ kind: 'heading', text });
 
 export const prose = (passage: Passage): Block => ({ kind: 'prose', paragraphs: paragraphsOf(passage) });
 
-/** Labelled values side by side. One with nothing to say is left out. */
-export function facts(labelled: Record<string, Passage>, { across = 4, boxed = false } = {}): Block {
-  const all = Object.entries(labelled).map(([label, passage]) => ({ label, paragraphs: paragraphsOf(passage) }));
-  return { kind: 'facts', across, boxed, facts: all.filter(({ paragraphs }) => paragraphs.length > 0) };
+export type Field = [label: string, value: Passage];
+
+/** Labelled values side by side. One that is empty is left out. */
+export function fields(labelled: Field[], { across = 4, boxed = false } = {}): Block {
+  const all = labelled.map(([label, value]) => ({ label, paragraphs: paragraphsOf(value) }));
+  return { kind: 'fields', across, boxed, fields: all.filter(({ paragraphs }) => paragraphs.length > 0) };
 }
 
 export function table<Item>(

@@ -71,7 +71,7 @@
   paragraphs.map(each => each.text.split("\n").len() + each.text.codepoints().len() / 40).sum(default: 0) > 25
 }
 
-// Typst remembers every call of a function of ours, so none is called for each word.
+// Typst caches every call of a user function, so calling one for each word would cost memory.
 #let longest-words(paragraph) = {
   let words = paragraph.text.split().rev().sorted(key: str.len).rev()
   let first = words.position(word => word.len() < 100)
@@ -95,13 +95,13 @@
   widths.zip(lacks, spares).map(((width, lack, spare)) => width + moved * (lack / lacks.sum() - spare / spares.sum()))
 }
 
-#let draw-facts(part) = context {
+#let draw-fields(part) = context {
   let (gutter, inset) = (14pt, if part.boxed { 12pt } else { 0pt })
   let width = (page-width - 2 * inset - (part.across - 1) * gutter) / part.across
-  let column(index) = part.facts.chunks(part.across).map(row => row.at(index, default: (paragraphs: ())).paragraphs)
+  let column(index) = part.fields.chunks(part.across).map(row => row.at(index, default: (paragraphs: ())).paragraphs)
   let widths = widened((width,) * part.across, range(part.across).map(index => room-needed(column(index).flatten())))
-  let breakable = part.facts.any(each => is-tall(each.paragraphs))
-  let fact((index, each)) = grid.cell(breakable: breakable, {
+  let breakable = part.fields.any(each => is-tall(each.paragraphs))
+  let field((index, each)) = grid.cell(breakable: breakable, {
     block(below: 6.5pt, sticky: true, caption(each.label))
     passage(each.paragraphs, widths.at(calc.rem(index, part.across)))
   })
@@ -109,7 +109,7 @@
     fill: if part.boxed { colour.field },
     inset: if part.boxed { inset } else { (top: 4pt) },
     radius: 6pt,
-    grid(columns: widths, gutter: gutter, ..part.facts.enumerate().map(fact)),
+    grid(columns: widths, gutter: gutter, ..part.fields.enumerate().map(field)),
   )
 }
 
@@ -156,7 +156,7 @@
   title: part => block(above: 22pt, text(size: 13pt, weight: "bold", fitted(part.text, page-width))),
   heading: part => heading(part.text),
   prose: part => block(passage(part.paragraphs, page-width)),
-  facts: draw-facts,
+  fields: draw-fields,
   table: draw-table,
 )
 
@@ -182,17 +182,18 @@
 }
 
 #let footer = context {
+  let page-numbers = (current: counter(page).get(), last: counter(page).final())
   set text(size: 7.5pt, fill: colour.muted)
   grid(
     columns: (1fr, auto),
     gutter: 18pt,
     fitted(doc.company.name, page-width / 2),
-    [#doc.name #doc.number · Page #counter(page).display() of #counter(page).final().first()],
+    doc.footer.map(part => if type(part) == str { part } else { str(page-numbers.at(part.page).first()) }).join(),
   )
 }
 
 #set document(title: doc.name + " " + doc.number, author: doc.company.name)
-#set text(font: doc.fonts, size: 9pt, fill: colour.text, lang: "en", ligatures: false)
+#set text(font: doc.fonts, size: 9pt, fill: colour.text, lang: doc.language, ligatures: false)
 #set par(spacing: 16pt)
 #set page(paper: "a4", margin: (rest: margin, bottom: 24mm), footer: footer)
 #show heading: set text(size: 11.5pt, fill: colour.ink)

@@ -4,7 +4,7 @@ import { readPdf } from '../../../../../../test/support/documents';
 import { SAMPLES } from '../../../../../../test/support/sample-files';
 import { LOGO_IMAGE } from '../../../platform/paths';
 import { orderDocument } from '../../orders/order-pdf';
-import { phrase } from './direction';
+import { isolated } from './direction';
 import { typeset } from './typeset';
 
 const [RIGHT_MARGIN, FOOTER] = [545, 35];
@@ -59,7 +59,7 @@ test('names in any script are drawn, and right-to-left ones leave their neighbou
   const { text, places, glyphs } = await orderOf([
     ...spelledOut,
     ...shaped,
-    phrase`${'דנה 12'} for ${'ورد'}`,
+    `${isolated('דנה 12')} for ${isolated('ورد')}`,
     'Pay \u202E1234',
   ]);
   for (const name of spelledOut) expect(text).toContain(name);

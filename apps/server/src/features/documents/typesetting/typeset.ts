@@ -42,7 +42,7 @@ export function typeset({ content, logo }: TypesetInput): Uint8Array {
   try {
     return draw(content, true);
   } catch {
-    // A damaged picture must not keep the company from ordering. Any other fault comes again.
+    // A damaged logo must not keep the company from ordering. Any other error is thrown again by this second try.
     return draw(content, false);
   }
 }

@@ -1,0 +1,15 @@
+export const orderPdf = {
+  name: 'Purchase order',
+  taxNumber: 'Tax number {{number}}',
+  supplier: 'Supplier',
+  deliverTo: 'Deliver to',
+  contact: 'Your contact',
+  date: 'Order date',
+  deliverBy: 'Deliver by',
+  paymentTerms: 'Payment terms',
+  advance: '{{advance}} in advance',
+  quotation: 'Your quotation',
+  quoteNumber: 'Please quote {{number}} on your delivery notes and invoices.',
+  total: 'Agreed total ({{currency}})',
+  totalNote: 'Tax and freight included',
+} as const;

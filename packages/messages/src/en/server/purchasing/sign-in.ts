@@ -1,0 +1,30 @@
+export const signIn = {
+  sayOtherSessions: 'Add others=true to revoke all other sessions',
+  codeMail: {
+    subject: 'Your Countersign sign-in code',
+    heading: 'Your sign-in code',
+    text: 'Type this code on the sign-in page. It works once, for {{minutes}} minutes.',
+    footnote: 'Never pass it on. If you did not ask for it, you can ignore this mail.',
+  },
+  linkingMail: {
+    subject: 'Confirm your company sign-in for Countersign',
+    heading: 'Confirm your company sign-in',
+    text: 'Type this code on the sign-in page, within {{minutes}} minutes. From then on, the company account that was just used opens your Countersign account.',
+  },
+  codeSms: '{{code}} is your Countersign sign-in code. It works once, for {{minutes}} minutes. Never pass it on.',
+  unlinked: 'Company account: unlinked. The next one that signs in as {{email}} takes its place.',
+  testSms: 'Texts from Countersign work. You asked for this test in the console.',
+  addPhoneFirst: 'Add a phone number to your own account first',
+  useProviderFirst: 'Use company sign-in yourself first, so that you are not locked out',
+  provider: {
+    otherIssuer: 'it calls itself {{issuer}}',
+    badEndpoint: 'an endpoint is missing or is not HTTPS',
+    noSubject: 'the ID token has no usable subject',
+    clientRefused: 'The provider does not accept this server. Check OIDC_CLIENT_ID and OIDC_CLIENT_SECRET',
+    timedOut: 'The provider did not answer within {{seconds}} seconds',
+    refused: 'The provider refused ({{reason}})',
+    refusedWithoutReason: 'The provider refused (no reason given)',
+    unreachable: 'The provider could not be reached ({{reason}})',
+    badAnswer: 'The provider’s answer could not be used ({{reason}})',
+  },
+} as const;
