@@ -15,7 +15,7 @@ export interface LineProgress {
   receivedQty: Decimal;
 }
 
-/** One receipt for each line, with all that these hold of it. */
+/** Adds up the receipts, to one for each line. */
 export function totalReceipts(receipts: (readonly ReceivedLine[])[]): ReceivedLine[] {
   // Most quantities are whole and small, and those add up exactly, and far faster, as plain numbers.
   const totals = new Map<string, { whole: number; other: Big }>();
