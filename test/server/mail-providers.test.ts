@@ -5,6 +5,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { checkMail } from '../../apps/server/src/operations/doctor/mail';
 import { readSettings } from '../../apps/server/src/platform/installation/settings';
 import { smtpMailer } from '../../apps/server/src/platform/mail/smtp';
+import { t } from '../../apps/server/src/platform/messages';
 import { openCommandFolder, SETUP_ARGUMENTS } from '../support/command';
 import { FOUNDING, staffCompany } from '../support/company';
 import { startExim } from '../support/exim';
@@ -18,7 +19,7 @@ const MAIL = { to: { name: 'Kim', email: 'kim@aldergate.test' }, subject: 'Hello
 
 async function doctorSays(environment) {
   const { value } = await checkMail(readSettings({ MAIL_FROM: MAILBOX, ...environment })).next();
-  return value.sentence;
+  return t(value.message);
 }
 
 /** Stands in for Microsoft 365: a token endpoint, and a mail server that takes only its latest token. */

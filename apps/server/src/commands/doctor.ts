@@ -8,10 +8,11 @@ import { checkMail } from '../operations/doctor/mail';
 import { checkProvider } from '../operations/doctor/provider';
 import { checkDatabase, checkFileStore } from '../operations/doctor/storage';
 import type { Database } from '../platform/database/database';
+import { reasonOf } from '../platform/failure-reason';
 import { readSettings } from '../platform/installation/settings';
 import { withStoredData } from '../platform/installation/stored-data';
 import { t } from '../platform/messages';
-import { OperatorError, reasonOf } from '../platform/operator-error';
+import { OperatorError } from '../platform/operator-error';
 import { say, showProgress } from './terminal';
 
 type Subject = 'database' | 'files' | 'mail' | 'signIn' | 'web';

@@ -1,6 +1,6 @@
+import { reasonOf } from './failure-reason';
 import type { Log } from './log';
 import { t } from './messages';
-import { reasonOf } from './operator-error';
 
 export interface Texter {
   /** Rejects, with a sentence fit for administrators, unless the gateway took the text. */

@@ -1,9 +1,9 @@
 import { field } from '@countersign/core';
 import * as client from 'openid-client';
 import * as z from 'zod';
+import { reasonOf } from '../../platform/failure-reason';
 import type { OidcSettings } from '../../platform/installation/platform';
 import { t } from '../../platform/messages';
-import { reasonOf } from '../../platform/operator-error';
 import { isSafeAddress } from '../../platform/safe-address';
 import type { Proofs } from './provider';
 import type { ProviderIdentity } from './provider-accounts';

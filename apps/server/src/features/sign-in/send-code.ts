@@ -1,9 +1,9 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Row } from '../../platform/database/tables';
+import { reasonOf } from '../../platform/failure-reason';
 import type { Http } from '../../platform/http/server';
 import type { Mail } from '../../platform/mail/mailer';
 import { t } from '../../platform/messages';
-import { reasonOf } from '../../platform/operator-error';
 import type { Services } from '../../purchases/services';
 import { CODE_MINUTES, type Delivery } from './codes';
 import { noteHealth } from './health';

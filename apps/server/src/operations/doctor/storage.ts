@@ -8,11 +8,12 @@ import { sqliteFileIn } from '../../platform/database/connect';
 import type { Database } from '../../platform/database/database';
 import { MIGRATIONS } from '../../platform/database/migrations';
 import { pendingMigrations } from '../../platform/database/migrations/runner';
+import { reasonOf } from '../../platform/failure-reason';
 import { folderStore } from '../../platform/file-store';
 import type { Settings } from '../../platform/installation/settings';
 import { filesFolderIn, type StoredData } from '../../platform/installation/stored-data';
 import { msg } from '../../platform/messages';
-import { reasonOf, usingSetting } from '../../platform/operator-error';
+import { usingSetting } from '../../platform/operator-error';
 import { fix, note, ok } from './finding';
 
 const FILES_TRIED = 20;
