@@ -22,13 +22,16 @@ export const meansNothing = (text: string) => /^(|NULL|null|[nN]\/[aA]|[-–—]
 /** A word as it is recognised: without case, accents, spaces or punctuation. */
 export const matchKey = (text: string) => fold(text).replace(/[^\p{L}\p{N}]/gu, '');
 
+export const isWord = (text: string, word: string) =>
+  text.length === word.length && text.toLowerCase() === word.toLowerCase();
+
 const YES = /^(y|yes|true|1|x|on|active|activated|enabled|ja|wahr|aktiv|oui|vrai)$/i;
 const NO = /^(n|no|false|0|off|inactive|deactivated|disabled|suspended|terminated|left|nein|falsch|inaktiv|non|faux)$/i;
 
 export function readFlag(text: string, { yes, no }: SheetWords): boolean | undefined {
   if (YES.test(text)) return true;
-  if (NO.test(text) || matchKey(text) === matchKey(no)) return false;
-  return matchKey(text) === matchKey(yes) ? true : undefined;
+  if (NO.test(text) || isWord(text, no)) return false;
+  return isWord(text, yes) ? true : undefined;
 }
 
 const ROLE_WORDS = new Map<string, Role>([
@@ -47,7 +50,7 @@ function englishRoles(text: string): Role[] | undefined {
 }
 
 function exportedRoles(text: string, words: SheetWords): Role[] | undefined {
-  const roles = text.split(/[,;]/).map((name) => ROLES.find((role) => matchKey(words.role(role)) === matchKey(name)));
+  const roles = text.split(/[,;]/).map((name) => words.roles.find(({ label }) => isWord(name.trim(), label))?.role);
   return roles.every((role) => role !== undefined) ? roles : undefined;
 }
 

@@ -3,13 +3,13 @@ import Big from 'big.js';
 import type { DecimalSeparator } from '../money/typed-number';
 import { ROLES } from '../people/person';
 import { taxKeyOf } from '../tax-number';
-import { caseless, referenceKey } from '../text';
+import { referenceKey } from '../text';
 import { daysIn } from './day-cells';
 import type { SheetField } from './kinds';
 import { numbersIn, unambiguous } from './number-cells';
 import type { FieldValue, RowValues } from './schemas';
 import { UNCALCULATED, type Cell, type ReadProblem } from './sheet';
-import { cellText, meansNothing, readFlag, readRoles, tidyText } from './text-cells';
+import { cellText, isWord, meansNothing, readFlag, readRoles, tidyText } from './text-cells';
 import type { SheetWords } from './words';
 
 export const UNLIMITED = /^(unlimited|∞|unbegrenzt|illimitée?)$/i;
@@ -78,8 +78,7 @@ export function readCell(
     case 'roles':
       return or(readRoles(text, words), UNKNOWN_ROLE);
     default:
-      if (field.type === 'limit' && (UNLIMITED.test(text) || caseless(text) === caseless(words.unlimited)))
-        return { value: null };
+      if (field.type === 'limit' && (UNLIMITED.test(text) || isWord(text, words.unlimited))) return { value: null };
       return readNumber(cell, separator);
   }
 }
@@ -90,7 +89,7 @@ export function writeCell(field: SheetField, value: FieldValue | undefined, word
   if (value === null || value === undefined) return '';
   if (typeof value === 'boolean') return value ? words.yes : words.no;
   if (typeof value === 'string') return isNumeric(field) ? unambiguous(value) : value;
-  return ROLES.flatMap((role) => (value.includes(role) ? words.role(role) : [])).join(', ');
+  return words.roles.flatMap(({ role, label }) => (value.includes(role) ? label : [])).join(', ');
 }
 
 function comparable(field: SheetField, value: FieldValue | undefined): string {

@@ -1,5 +1,5 @@
 import { msg, type Translate } from '@countersign/messages';
-import type { Role } from '../people/person';
+import { ROLES } from '../people/person';
 import type { SheetField } from './kinds';
 
 /** The words that exports and templates write. An import recognises them too, so an export can always be imported. */
@@ -9,7 +9,7 @@ export function sheetWords(t: Translate) {
     yes: t(msg('sheetCell.yes')),
     no: t(msg('sheetCell.no')),
     unlimited: t(msg('sheetCell.unlimited')),
-    role: (role: Role) => t(msg(`role.${role}`)),
+    roles: ROLES.map((role) => ({ role, label: t(msg(`role.${role}`)) })),
     header: (name: SheetField['name']) => t(msg(`sheetColumn.${name}`)),
     unnamedColumn: (position: number) =>
       (unnamedColumns[position] ??= t(msg('sheetCell.unnamedColumn', { number: position + 1 }))),

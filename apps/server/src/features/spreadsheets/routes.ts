@@ -18,7 +18,7 @@ import type { FastifyRequest } from 'fastify';
 import { leastFileBytes, limitBytesAtOnce } from '../../platform/http/bytes-at-once';
 import { enforce, Refused } from '../../platform/http/refused';
 import type { Http } from '../../platform/http/server';
-import { msg, t } from '../../platform/messages';
+import { msg } from '../../platform/messages';
 import { inTurns } from '../../platform/turns';
 import { forCall } from '../../platform/workers/for-call';
 import type { Services } from '../../purchases/services';
@@ -61,7 +61,7 @@ async function readForm(request: FastifyRequest, kind: ImportKind) {
 
 export function spreadsheetRoutes(app: Http, services: Services): void {
   app.register(multipart);
-  const withinLimit = limitBytesAtOnce(MAX_BYTES_AT_ONCE, t('importFile.busy'));
+  const withinLimit = limitBytesAtOnce(MAX_BYTES_AT_ONCE, msg('importFile.busy'));
 
   async function importUpload(request: FastifyRequest, kind: ImportKind, query: ImportQuery) {
     const { person } = request.caller;
