@@ -14,7 +14,7 @@ export const leastFileBytes = (request: FastifyRequest) =>
   Math.max(1, (declaredBytes(request) ?? 0) - FORM_OVERHEAD_BYTES);
 
 /** Limits how much each person may be sending at once. A body that does not state its length counts as the `largest`. */
-export function limitBytesAtOnce(most: number, message: Message | string) {
+export function limitBytesAtOnce(most: number, message: Message) {
   const underWay = new Map<string, number>();
   const of = (personId: string) => underWay.get(personId) ?? 0;
 
