@@ -8,7 +8,7 @@ import type { Mailer } from '../../apps/server/src/platform/mail/mailer';
 import type { Services } from '../../apps/server/src/purchases/services';
 import { buildApp } from '../../apps/server/src/wiring/app';
 import { actAs } from '../act-as';
-import { recountInboxes } from '../recount-inboxes';
+import { resetUnreadCounts } from '../reset-unread-counts';
 import { seededChance } from './chance';
 import { COMPANY, COST_CENTRES, NEARLY_SPENT, POLICY, SUPPLIERS } from './company';
 import { ADMINISTRATOR, PEOPLE } from './people';
@@ -93,7 +93,7 @@ export async function createSampleCompany(installation: Services): Promise<void>
       .set({ read: 1 })
       .where('createdAt', '<', end - 3 * DAY)
       .execute();
-    await recountInboxes(db);
+    await resetUnreadCounts(db);
     await db.query.deleteFrom('sessions').execute();
   });
   // Otherwise everyone's daily mail would push the tour off the terminal.

@@ -11,6 +11,7 @@ import { outlineOf } from '../../apps/server/src/platform/database/migrations/ou
 import { batchesOf } from '../../apps/server/src/platform/database/tables/batches';
 import { folderStore } from '../../apps/server/src/platform/file-store';
 import { freePort } from '../../dev/free-port';
+import { version } from '../../package.json';
 import { SETUP_ARGUMENTS } from '../support/command';
 import { FIRST_MIGRATIONS, restored } from '../support/first-release';
 import { newDatabaseUrl } from '../support/server';
@@ -193,4 +194,17 @@ test('a migration that would break a reference or leave a column unfilled change
     expect(await everyRow(db)).toEqual(before);
   }
   await expect(db.write(() => db.query.deleteFrom('suppliers').execute())).rejects.toThrow(/foreign key/i);
+});
+
+test('a restore has every index that an upgrade makes', async () => {
+  async function indexesOf({ db, settings }) {
+    const names = settings.databaseUrl
+      ? sql`select indexname as name from pg_indexes where schemaname = 'public'`
+      : sql`select name from sqlite_schema where type = 'index'`;
+    return (await sql`${names} order by 1`.execute(db.query)).rows;
+  }
+  const ofThisRelease = join(import.meta.dirname, `../releases/${version}/backup.tar.gz`);
+  expect(await indexesOf(await restored(MIGRATIONS, ofThisRelease))).toEqual(
+    await indexesOf(await restored(MIGRATIONS)),
+  );
 });

@@ -67,13 +67,15 @@ const TAMPERINGS = {
     '0001: payment 2 (Transfer) is 990.00 EUR, but the timeline says 400.00 EUR',
   'update payments set "voidedAt" = null':
     '0001: payment 1 (Transfer) stands, but the timeline says that it was voided',
-  'delete from payments where position = 1':
+  'delete from "paymentInvoices"': '0001: payment 2 (Transfer) is for other invoices than the timeline says',
+  'update invoices set "creditsInvoiceId" = id': '0001: invoice 1 (R-1) is for other invoices than the timeline says',
+  'delete from "paymentInvoices"; delete from payments where position = 1':
     '0001: the payment “Transfer” of 400.00 EUR is in the timeline, but its record is missing',
-  'insert into payments select "requestSeq", 2, id, "recordedBy", "recordedAt", "voidedAt", "paidOn", amount, reference, "invoiceIds", "lastInvoice" from payments where position = 1':
+  [`insert into payments select "requestSeq", 2, 'forged', "recordedBy", "recordedAt", "voidedAt", "paidOn", amount, reference, "lastInvoice" from payments where position = 1`]:
     '0001: payment 3 (Transfer) is not in the timeline',
   [`update requests set status = 'approved', stage = 'delivery' where seq = 2`]:
     '0002: it counts as approved, but its timeline has no final approval',
-  [`update requests set "selectedOfferId" = 'another' where seq = 1`]:
+  'update requests set "selectedOfferId" = (select id from offers where "requestSeq" = 2) where seq = 1':
     '0001: its selected offer is not the one that was approved',
   [`insert into acceptances values (1, 0, 'overrun', 500000, '1', '', null)`]: '0001: it counts an overrun as accepted',
   [`insert into acceptances values (1, 0, 'early', 1, '1', '', null)`]: '0001: it counts an early release as accepted',

@@ -4,13 +4,15 @@ import { Command } from 'commander';
 import { version } from '../package.json';
 import { clearProgress } from './commands/terminal';
 import { growHeapSlowly, limitYoungHeap } from './platform/heap';
+import { t } from './platform/messages';
 import { OperatorError } from './platform/operator-error';
 
 const [commandName = ''] = process.argv.slice(2);
 
 growHeapSlowly();
 
-const examples = (...lines: string[]) => ['', 'Examples:', ...lines.map((line) => `  ${line}`)].join('\n');
+const examples = (...lines: string[]) =>
+  ['', t('commandHelp.examples'), ...lines.map((line) => `  ${line}`)].join('\n');
 
 const COMMANDS: Record<string, () => Promise<Command>> = {
   serve: async () =>
@@ -22,7 +24,8 @@ const COMMANDS: Record<string, () => Promise<Command>> = {
   import: async () => (await import('./commands/import')).importList,
   backup: async () => (await import('./commands/backup')).backup,
   restore: async () => (await import('./commands/restore')).restore,
-  verify: async () => (await import('./commands/verify')).verify,
+  verify: async () => (await import('./commands/verify')).verifyCommand(),
+  rebuild: async () => (await import('./commands/rebuild')).rebuildCommand(),
   doctor: async () => (await import('./commands/doctor')).doctor,
   'restore-access': async () => (await import('./commands/restore-access')).restoreAccess,
   'enable-codes': async () =>
@@ -35,7 +38,7 @@ process.stdout.on('error', () => undefined);
 if (existsSync('.env')) process.loadEnvFile();
 
 const program = new Command('countersign')
-  .description('Purchase approval that a company runs on its own server. Settings come from the environment or .env.')
+  .description(t('commandHelp.description'))
   .version(version)
   .addHelpText(
     'after',
@@ -47,7 +50,7 @@ const named = Object.entries(COMMANDS).filter(([name]) => name === commandName);
 for (const [, load] of named.length > 0 ? named : Object.entries(COMMANDS)) program.addCommand(await load());
 
 // These pass every row through the young heap.
-if (!['backup', 'restore', 'verify'].includes(commandName)) limitYoungHeap();
+if (!['backup', 'restore', 'verify', 'rebuild'].includes(commandName)) limitYoungHeap();
 
 try {
   await program.parseAsync().finally(clearProgress);

@@ -1,5 +1,7 @@
 import { ITEM_ACTIONS, REQUEST_ACTIONS, STAGES, STATUSES } from '@countersign/core';
 import { expect, test } from 'vitest';
+import { findingsIn, rebuild } from '../../support/rebuilding';
+import { everyRow } from '../../support/stored-company';
 import { CASES } from './cases';
 import { startRandomCompany } from './company';
 import { diceFrom } from './dice';
@@ -53,12 +55,20 @@ const EVERYTHING = [
   ...REFUSALS,
 ];
 
+async function checkDerivedTables(services) {
+  expect(await findingsIn(services)).toEqual([]);
+  const before = await everyRow(services.db);
+  expect(await rebuild(services)).toMatchObject({ repaired: 0, unreadable: new Map() });
+  expect(await everyRow(services.db)).toEqual(before);
+}
+
 async function runCompany(seed, reached) {
   const dice = diceFrom(seed);
   const company = await startRandomCompany(dice, reached);
   try {
     for (let turn = 0; turn < TURNS; turn++) for (const name of await takeTurn(company, dice)) reached.add(name);
     await checkViews(company, dice);
+    await checkDerivedTables(company.installation.services);
   } catch (cause) {
     const [number] = `${cause.message} ${company.history.at(-1)}`.match(/PR-[\d-]+/) ?? [];
     const story = company.history.filter((line, index, all) => line.includes(number) || index >= all.length - 5);

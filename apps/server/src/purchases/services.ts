@@ -5,10 +5,14 @@ import type { Platform } from '../platform/installation/platform';
 import type { Mailer } from '../platform/mail/mailer';
 import type { Workers } from '../platform/workers/jobs';
 
-/** A purchase as it is stored, with the data that the rules need. `seq` is its row's key. */
-export interface LoadedRequest {
+export interface StoredPurchase {
+  /** The key of its row in `requests`. */
   seq: number;
   purchase: Purchase;
+}
+
+/** A stored purchase with the data that the rules need. */
+export interface LoadedRequest extends StoredPurchase {
   data: RuleData & CompanySnapshot;
 }
 

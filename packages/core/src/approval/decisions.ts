@@ -64,6 +64,7 @@ export const finalApprove: Effect<CommentInput> = (context, { comment }) => {
       status: 'approved',
       firstSignatures: [],
       approvedOn: data.today,
+      approvedAt: data.now,
       tolerancePercent,
       financeId: data.newId(),
       offers: offersAfterChoosing(offer, purchase, data),

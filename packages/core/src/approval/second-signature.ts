@@ -1,3 +1,4 @@
+import { msg } from '@countersign/messages';
 import type { ActionContext, CompanyData } from '../model/action-context';
 import { selectedOffer, type Purchase, type Signature, type ToSign } from '../model/purchase';
 import { convert } from '../money/exchange';
@@ -33,7 +34,7 @@ export function checkMaySign({ purchase, actor, data }: ActionContext, toSign: T
   const signers = signedBy(purchase, toSign, data);
   if (signers.includes(actor.id)) return refuse('already_signed');
   if (representedIds(actor).some((id) => signers.includes(id)))
-    return refuse('already_signed', { message: 'The person you stand in for has already signed' });
+    return refuse('already_signed', { message: msg('approval.principalSigned') });
   return checkLimit(actor, toSign.total, data.rates);
 }
 

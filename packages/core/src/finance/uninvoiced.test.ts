@@ -12,8 +12,9 @@ function paidOnce(amount, fields) {
 }
 
 const accruedOn = (order, day) =>
-  (balancePeriods(order.purchase(), '2031-03-10').find(({ since, until }) => since <= day && !(until <= day))
-    ?.uninvoiced ?? 0) / 100;
+  (balancePeriods({ ...order.purchase(), settledOn: '2031-03-10' }).find(
+    ({ since, until }) => since <= day && !(until <= day),
+  )?.uninvoiced ?? 0) / 100;
 
 /** What is committed, what is received and not invoiced, and whether finance is waited for. */
 const rest = (order) => [
@@ -110,7 +111,7 @@ test('an invoice counts at month end from its own date', () => {
   order.complete([10]);
   order.passDays(25);
   order.invoice('1000', { issuedOn: '2031-03-28' });
-  expect(balancePeriods(order.purchase(), null)).toEqual([
+  expect(balancePeriods({ ...order.purchase(), settledOn: null })).toEqual([
     { since: '2031-03-10', until: '2031-03-28', uninvoiced: 100000, unpaid: 0 },
     { since: '2031-03-28', until: null, uninvoiced: 0, unpaid: 100000 },
   ]);

@@ -33,9 +33,11 @@ export function applyResult(
   { set, event }: ActionResult,
 ): Change {
   const moved = set.stage !== undefined && set.stage !== purchase.stage;
+  const stageSince = moved ? data.now : purchase.stageSince;
+  const settledOn = purchase.settledOn ?? (set.stage === 'evaluation' ? data.today : null);
   return {
     ok: true,
-    purchase: { ...purchase, ...set, stageSince: moved ? data.now : purchase.stageSince, updatedAt: data.now },
+    purchase: { ...purchase, ...set, stageSince, settledOn, updatedAt: data.now },
     event: {
       ...event,
       comment: event.comment ?? undefined,

@@ -1,6 +1,7 @@
 import type { Rates } from '../money/exchange';
+import type { Decimal } from '../money/money';
 import type { CompanyData } from './action-context';
-import type { ApprovalRate, Purchase } from './purchase';
+import { isApproved, type ApprovalRate, type Purchase } from './purchase';
 
 /** The currencies of the estimate and of all offers, besides the company's own. */
 export function foreignCurrencies({ estimatedTotal, offers }: Purchase, companyCurrency: string): string[] {
@@ -13,6 +14,13 @@ export function ratesToKeep(purchase: Purchase, data: CompanyData): ApprovalRate
     currency,
     rate: data.rates[currency] ?? null,
   }));
+}
+
+/** Null before final approval, and while the currency has never had a rate since. */
+export function approvedRate(purchase: Purchase, currency: string, data: CompanyData): Decimal | null {
+  if (!isApproved(purchase)) return null;
+  if (currency === data.currency) return '1';
+  return purchase.approvalRates.find((kept) => kept.currency === currency)?.rate ?? null;
 }
 
 /** The rates at which a purchase is shown: today's, and from final approval on those of the approval. */

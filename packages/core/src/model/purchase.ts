@@ -79,7 +79,7 @@ export interface Acceptance {
   total: Money;
   /** The share of the order that the total is for: what had arrived or, while more could come, all of it. */
   orderShare: Decimal;
-  /** The invoices that stood when it was signed. */
+  /** The invoices that were not voided when it was signed. */
   invoiceIds: readonly string[];
   /** Null while it holds. Once it has ended, it covers only what had been paid by then. */
   paidWhenEnded: Money | null;
@@ -181,6 +181,7 @@ export interface Purchase {
   /** At most one of each kind. */
   firstSignatures: readonly Signature[];
   approvedOn: Day | null;
+  approvedAt: Instant | null;
   /** The company's invoice tolerance at final approval, and 0 until then. */
   tolerancePercent: Decimal;
   /** Null until a buyer has confirmed its terms. */
@@ -194,8 +195,12 @@ export interface Purchase {
   acceptances: readonly Acceptance[];
   /** The day on which finance said that no more invoices will come. */
   invoicingClosedOn: Day | null;
+  /** The day on which the Finance stage ended. */
+  settledOn: Day | null;
   version: number;
   createdAt: Instant;
+  /** The day of `createdAt`, in the time zone that the company had then. */
+  createdOn: Day;
   /** The last time, if it was returned and submitted again. */
   submittedAt: Instant;
   updatedAt: Instant;

@@ -21,8 +21,8 @@ const sumUpTo = (entries: { day: Day; minor: number }[], last: Day) =>
  * Every entry counts from its own date. A voided entry was a mistake, so it counts on no day.
  * From `settledOn`, when the Finance stage ended, no invoice is expected for a rest within the tolerance.
  */
-export function balancePeriods(purchase: Purchase, settledOn: Day | null): BalancePeriod[] {
-  const { invoicingClosedOn: closedOn, tolerancePercent } = purchase;
+export function balancePeriods(purchase: Purchase): BalancePeriod[] {
+  const { invoicingClosedOn: closedOn, settledOn, tolerancePercent } = purchase;
   const deliveries = notVoided(purchase.deliveries);
   const deliveryDays = new Set(deliveries.map(({ deliveredOn }) => deliveredOn));
   const invoices = notVoided(purchase.invoices).map((each) => ({ ...each.amount, day: each.issuedOn }));

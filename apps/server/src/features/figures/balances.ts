@@ -1,19 +1,18 @@
-import { balancePeriods, payableOf, uninvoicedRest, unpaidInvoices, type Day } from '@countersign/core';
+import { balancePeriods, isApproved, payableOf, uninvoicedRest, unpaidInvoices } from '@countersign/core';
 import type { Database } from '../../platform/database/database';
-import { bit } from '../../platform/database/tables';
-import type { SavedChange } from '../../purchases/services';
+import { bit, type Row } from '../../platform/database/tables';
+import type { StoredPurchase } from '../../purchases/services';
+import { replaceDerivedRows } from '../../purchases/store/derived-rows';
 
-/** Keeps what the month-end reports and Open invoices read. `settledOn` is the day on which the Finance stage ended. */
-export async function storeBalances(
-  db: Database,
-  { seq, purchase }: Pick<SavedChange, 'seq' | 'purchase'>,
-  settledOn: Day | null,
-): Promise<void> {
-  const periods = balancePeriods(purchase, settledOn).map((period) => ({ ...period, requestSeq: seq }));
-  await db.query.deleteFrom('balanceSpells').where('requestSeq', '=', seq).execute();
-  if (periods.length > 0) await db.query.insertInto('balanceSpells').values(periods).execute();
-  if (purchase.invoices.length === 0) return;
+/** What the month-end reports read. */
+export function balanceRowsOf({ seq, purchase }: StoredPurchase): Row<'balanceSpells'>[] {
+  return isApproved(purchase) ? balancePeriods(purchase).map((period) => ({ ...period, requestSeq: seq })) : [];
+}
 
+/** What the Open invoices report and the reminders read. */
+export function openInvoiceRowsOf({ seq, purchase }: StoredPurchase): Row<'openInvoices'>[] {
+  const unpaid = purchase.invoices.length > 0 ? unpaidInvoices(purchase) : [];
+  if (unpaid.length === 0) return [];
   const { amount, excesses } = payableOf(purchase);
   const ofRequest = {
     requestSeq: seq,
@@ -21,11 +20,15 @@ export async function storeBalances(
     overrun: bit(excesses.some(({ kind }) => kind === 'overrun')),
     uninvoiced: uninvoicedRest(purchase).minor,
   };
-  const open = unpaidInvoices(purchase).map(({ invoice, outstanding }) => ({
+  return unpaid.map(({ invoice, outstanding }) => ({
     ...ofRequest,
-    position: purchase.invoices.indexOf(invoice),
+    invoiceId: invoice.id,
     outstanding: outstanding.minor,
   }));
-  await db.query.deleteFrom('openInvoices').where('requestSeq', '=', seq).execute();
-  if (open.length > 0) await db.query.insertInto('openInvoices').values(open).execute();
+}
+
+export async function storeBalances(db: Database, request: StoredPurchase): Promise<void> {
+  await replaceDerivedRows(db, 'balanceSpells', request.seq, balanceRowsOf(request));
+  if (request.purchase.invoices.length > 0)
+    await replaceDerivedRows(db, 'openInvoices', request.seq, openInvoiceRowsOf(request));
 }

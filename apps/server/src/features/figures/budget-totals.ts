@@ -21,29 +21,28 @@ function shareOf(figures: Figures, companyCurrency: string): Total {
   };
 }
 
-interface Move {
-  before: readonly Figures[];
-  after: readonly Figures[];
-}
-
-/** In the order of their keys, so that two writes never hold a row that the other waits for. */
-function differences({ before, after }: Move, companyCurrency: string): Total[] {
+/** Adds purchases' figures up by cost centre, month and currency. */
+export function budgetSums(companyCurrency: string) {
   const sums = new Map<string, Total>();
-  function add(figures: Figures, sign: 1 | -1) {
-    const share = shareOf(figures, companyCurrency);
-    const key = `${share.month} ${share.currency} ${share.costCentreKey}`;
-    const total = sums.get(key) ?? { ...share, spent: 0, committed: 0, pending: 0 };
-    total.spent += sign * share.spent;
-    total.committed += sign * share.committed;
-    total.pending += sign * share.pending;
-    sums.set(key, total);
-  }
-  for (const figures of before) add(figures, -1);
-  for (const figures of after) add(figures, 1);
-  return [...sums]
-    .sort(([a], [b]) => (a < b ? -1 : 1))
-    .map(([, total]) => total)
-    .filter(({ spent, committed, pending }) => spent !== 0 || committed !== 0 || pending !== 0);
+  return {
+    add(all: readonly Figures[], sign: 1 | -1 = 1): void {
+      for (const figures of all) {
+        const share = shareOf(figures, companyCurrency);
+        const key = `${share.month} ${share.currency} ${share.costCentreKey}`;
+        const total = sums.get(key) ?? { ...share, spent: 0, committed: 0, pending: 0 };
+        total.spent += sign * share.spent;
+        total.committed += sign * share.committed;
+        total.pending += sign * share.pending;
+        sums.set(key, total);
+      }
+    },
+    /** Those that are not zero, sorted by key. Writes that lock them in this order cannot deadlock. */
+    rows: (): Total[] =>
+      [...sums]
+        .sort(([a], [b]) => (a < b ? -1 : 1))
+        .map(([, total]) => total)
+        .filter(({ spent, committed, pending }) => spent !== 0 || committed !== 0 || pending !== 0),
+  };
 }
 
 const addToTotal = prepared((query, total: Given<Total>) =>
@@ -60,6 +59,13 @@ const addToTotal = prepared((query, total: Given<Total>) =>
 );
 
 /** Takes purchases' former figures out of the running totals and puts their new ones in. */
-export async function moveTotals(db: Database, companyCurrency: string, move: Move): Promise<void> {
-  for (const difference of differences(move, companyCurrency)) await addToTotal(db, difference);
+export async function updateBudgetTotals(
+  db: Database,
+  companyCurrency: string,
+  { before, after }: Record<'before' | 'after', readonly Figures[]>,
+): Promise<void> {
+  const differences = budgetSums(companyCurrency);
+  differences.add(before, -1);
+  differences.add(after);
+  for (const difference of differences.rows()) await addToTotal(db, difference);
 }

@@ -1,7 +1,7 @@
 import { companyFigures, type Decimal } from '@countersign/core';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database/database';
-import { moveTotals } from './budget-totals';
+import { updateBudgetTotals } from './budget-totals';
 
 /** Spelled as the index on `figures` spells it. */
 const awaitsRate = sql<boolean>`"approvedOn" is not null and (rate is null or "estimateRate" is null)`;
@@ -33,5 +33,5 @@ export async function rateWaitingAmounts(db: Database, currency: string, rate: D
     await db.query.updateTable('figures').set(change).where('requestSeq', '=', figures.requestSeq).execute();
     after.push({ ...figures, ...change });
   }
-  await moveTotals(db, company.currency, { before, after });
+  await updateBudgetTotals(db, company.currency, { before, after });
 }

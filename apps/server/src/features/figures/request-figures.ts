@@ -1,12 +1,11 @@
 import {
+  approvedRate,
   caseless,
   companyFigures,
   deliveredOn,
   deliveryDueOn,
   findSelectedOffer,
-  isApproved,
   ownFigures,
-  selectedOffer,
   tenthsOfDays,
   totalOf,
   type TimelineKind,
@@ -14,9 +13,9 @@ import {
 import { insertInto, prepared, type Given } from '../../platform/database/prepared';
 import { changedColumns, only } from '../../platform/database/rows';
 import type { Row } from '../../platform/database/tables';
-import type { Reaction, SavedChange } from '../../purchases/services';
+import type { LoadedRequest, Reaction } from '../../purchases/services';
 import { storeBalances } from './balances';
-import { moveTotals } from './budget-totals';
+import { updateBudgetTotals } from './budget-totals';
 
 type Figures = Row<'figures'>;
 
@@ -37,36 +36,24 @@ const CHANGES_NO_FIGURE = new Set<TimelineKind>([
   'file_deleted',
 ]);
 
-/** What final approval fixes for good. */
-function approvalOf({ purchase, data }: SavedChange, stored: Figures | undefined) {
-  if (stored?.approvedOn) {
-    const { approvedOn, approvalTenths, rate, estimateRate } = stored;
-    return { approvedOn, approvalTenths, rate, estimateRate };
-  }
-  if (!isApproved(purchase)) return { approvedOn: null, approvalTenths: null, rate: null, estimateRate: null };
-  const { amount } = selectedOffer(purchase);
-  return {
-    approvedOn: data.today,
-    approvalTenths: tenthsOfDays(data.now - purchase.createdAt),
-    rate: data.rates[amount.currency] ?? null,
-    estimateRate: data.rates[purchase.estimatedTotal.currency] ?? null,
-  };
-}
-
-function figuresOf(saved: SavedChange, stored: Figures | undefined): Figures {
-  const { seq, purchase, data } = saved;
+export function figuresOf({ seq, purchase, data }: LoadedRequest): Figures {
+  const { estimatedTotal, approvedAt, createdAt } = purchase;
+  const { currency } = totalOf(purchase);
   const figures = {
     requestSeq: seq,
     costCentreKey: caseless(purchase.costCentre),
     supplierId: findSelectedOffer(purchase)?.supplierId ?? null,
-    submittedOn: stored?.submittedOn ?? data.today,
+    submittedOn: purchase.createdOn,
+    approvedOn: purchase.approvedOn,
+    approvalTenths: approvedAt === null ? null : tenthsOfDays(approvedAt - createdAt),
     dueOn: deliveryDueOn(purchase),
     deliveredOn: deliveredOn(purchase),
-    settledOn: stored?.settledOn ?? (purchase.stage === 'evaluation' ? data.today : null),
-    currency: totalOf(purchase).currency,
-    estimateCurrency: purchase.estimatedTotal.currency,
-    ownEstimate: purchase.estimatedTotal.minor,
-    ...approvalOf(saved, stored),
+    settledOn: purchase.settledOn,
+    currency,
+    rate: approvedRate(purchase, currency, data),
+    estimateCurrency: estimatedTotal.currency,
+    estimateRate: approvedRate(purchase, estimatedTotal.currency, data),
+    ownEstimate: estimatedTotal.minor,
     ...ownFigures(purchase),
   };
   return { ...figures, ...companyFigures(figures, data.currency) };
@@ -86,15 +73,15 @@ export const storeFigures: Reaction = async ({ db }, saved) => {
   if (!event || CHANGES_NO_FIGURE.has(event.kind)) return;
 
   if (event.kind === 'submitted') {
-    const figures = figuresOf(saved, undefined);
+    const figures = figuresOf(saved);
     await insertFigures(db, figures);
-    return moveTotals(db, data.currency, { before: [], after: [figures] });
+    return updateBudgetTotals(db, data.currency, { before: [], after: [figures] });
   }
 
   const stored = only(await figuresOfRequest(db, seq));
-  const figures = figuresOf(saved, stored);
+  const figures = figuresOf(saved);
   const changes = changedColumns(stored, figures);
   if (Object.keys(changes).length > 0) await updateFigures(db, seq, changes);
-  if (stored.approvedOn) await storeBalances(db, saved, figures.settledOn);
-  await moveTotals(db, data.currency, { before: [stored], after: [figures] });
+  if (stored.approvedOn) await storeBalances(db, saved);
+  await updateBudgetTotals(db, data.currency, { before: [stored], after: [figures] });
 };

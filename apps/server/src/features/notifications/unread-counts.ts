@@ -17,17 +17,17 @@ export async function countUnread(db: Database, userId: string): Promise<number>
   return (await readUnreadCount(db, userId)).unread;
 }
 
-const addUnread = prepared((query, inboxes: Given<Row<'inboxes'>[]>) =>
+const addUnread = prepared((query, counts: Given<Row<'inboxes'>[]>) =>
   query
     .insertInto('inboxes')
-    .values(inboxes)
+    .values(counts)
     .onConflict((conflict) => conflict.column('userId').doUpdateSet({ unread: sql`inboxes.unread + excluded.unread` })),
 );
 const insertNotifications = insertInto('notifications');
 
 /**
- * Counting locks the inbox, so a person's notifications are numbered in the order in which they commit, and `readUpTo`
- * passes none that is still to come. Inboxes are locked in order, so that two writes never wait for each other.
+ * Raising a person's count locks its row. Their notifications are thus numbered in the order in which they commit, and
+ * `readUpTo` skips none that is still to come. The rows are locked in the order of their ids, so writes cannot deadlock.
  */
 export async function storeNotifications(
   db: Database,
@@ -61,11 +61,31 @@ export function markRead(db: Database, userId: string, id: string): Promise<void
 
 export function markAllRead(db: Database, userId: string): Promise<void> {
   return db.write(async () => {
-    const inbox = db.query.updateTable('inboxes').where('userId', '=', userId);
+    const count = db.query.updateTable('inboxes').where('userId', '=', userId);
     const newest = sql<number>`(select coalesce(max(seq), 0) from notifications where "userId" = ${userId})`;
-    // The first takes the inbox's lock, so that the second sees every notification that was counted.
-    if (!(await inbox.set({ unread: 0 }).returning('userId').executeTakeFirst())) return;
-    await inbox.set({ readUpTo: newest }).execute();
+    // The first update locks the row, so that the second sees every notification that was counted.
+    if (!(await count.set({ unread: 0 }).returning('userId').executeTakeFirst())) return;
+    await count.set({ readUpTo: newest }).execute();
     announce(db, { type: 'notifications', userId });
   });
+}
+
+const countedAfresh = (userIdColumn: string) => sql<number>`(select count(*) from notifications
+  where notifications."userId" = ${sql.ref(userIdColumn)} and read = 0 and seq > coalesce("readUpTo", 0))`;
+
+export function peopleWithWrongUnreadCount(db: Database) {
+  return db.query
+    .selectFrom('users')
+    .leftJoin('inboxes', 'inboxes.userId', 'users.id')
+    .select(['id', 'name', 'email'])
+    .where(sql<number>`coalesce(unread, 0)`, '<>', countedAfresh('users.id'))
+    .orderBy('id')
+    .execute();
+}
+
+export async function recountUnread(db: Database, userId: string): Promise<void> {
+  // This locks the row first, so that a notification which is read meanwhile is taken off only once.
+  await addUnread(db, [{ userId, unread: 0, readUpTo: 0 }]);
+  const unread = countedAfresh('inboxes.userId');
+  await db.query.updateTable('inboxes').set({ unread }).where('userId', '=', userId).execute();
 }

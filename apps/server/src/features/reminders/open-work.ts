@@ -55,16 +55,18 @@ async function readOpenWork(db: Database, seqs: number[]): Promise<OpenWork[]> {
       .whereRef('suppliers.id', '=', 'supplierId')
       .select(['requestSeq', 'name as supplier', 'status', 'validUntil'])
       .where('requestSeq', 'in', seqs)
-      .where('active', '=', 1),
+      .where('active', '=', 1)
+      .orderBy('position'),
   );
   const invoices = await byRequest(
     query
       .selectFrom('openInvoices as open')
       .crossJoin('invoices')
       .whereRef('invoices.requestSeq', '=', 'open.requestSeq')
-      .whereRef('invoices.position', '=', 'open.position')
+      .whereRef('invoices.id', '=', 'open.invoiceId')
       .select(['open.requestSeq', 'number', 'dueDate', 'outstanding', 'payable'])
-      .where('open.requestSeq', 'in', seqs),
+      .where('open.requestSeq', 'in', seqs)
+      .orderBy('position'),
   );
 
   return (await readRequests(db, seqs)).map((row) => {

@@ -10,9 +10,11 @@ import {
 import { sumBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
 import { contains } from '../../platform/database/dialects/dialect';
-import type { OfRequest } from '../../platform/database/tables/columns';
+import type { Row } from '../../platform/database/tables';
 import { isVisibleTo } from '../../purchases/listing/visibility';
 import { rowCount, sumOf, type Asked, type Window } from './report-query';
+
+type InvoiceKey = Pick<Row<'openInvoices'>, 'requestSeq' | 'invoiceId'>;
 
 const SORT_COLUMNS = {
   dueDate: 'invoices.dueDate',
@@ -28,7 +30,7 @@ function matching(db: Database, asked: Asked<OpenInvoiceFilter>) {
     .crossJoin('requests')
     .crossJoin('suppliers')
     .whereRef('invoices.requestSeq', '=', 'open.requestSeq')
-    .whereRef('invoices.position', '=', 'open.position')
+    .whereRef('invoices.id', '=', 'open.invoiceId')
     .whereRef('requests.seq', '=', 'open.requestSeq')
     .whereRef('suppliers.id', '=', 'invoices.supplierId')
     .where(isVisibleTo(asked));
@@ -46,20 +48,18 @@ function matching(db: Database, asked: Asked<OpenInvoiceFilter>) {
 export function findOpenInvoices(
   db: Database,
   asked: Asked<OpenInvoiceFilter & Partial<Window>>,
-): Promise<OfRequest[]> {
+): Promise<InvoiceKey[]> {
   const { sort = 'dueDate', order = 'asc', offset = 0, limit } = asked.query;
   const found = matching(db, asked)
-    .select(['open.requestSeq', 'open.position'])
+    .select(['open.requestSeq', 'invoiceId'])
     .orderBy(SORT_COLUMNS[sort], order)
     .orderBy('invoices.dueDate')
     .orderBy('open.requestSeq')
-    .orderBy('open.position');
+    .orderBy('invoices.position');
   return (limit === undefined ? found : found.limit(limit).offset(offset)).execute();
 }
 
-const keyOf = ({ requestSeq, position }: OfRequest) => `${requestSeq} ${position}`;
-
-export async function describeOpenInvoices(db: Database, asked: Asked<OfRequest[]>): Promise<OpenInvoice[]> {
+export async function describeOpenInvoices(db: Database, asked: Asked<InvoiceKey[]>): Promise<OpenInvoice[]> {
   const requests = asked.query.map(({ requestSeq }) => requestSeq);
   if (requests.length === 0) return [];
   const rows = await matching(db, { ...asked, query: {} })
@@ -71,12 +71,12 @@ export async function describeOpenInvoices(db: Database, asked: Asked<OfRequest[
     .where('open.requestSeq', 'in', requests)
     .orderBy('open.requestSeq')
     .orderBy('invoices.dueDate')
-    .orderBy('open.position')
+    .orderBy('invoices.position')
     .execute();
 
-  const byKey = new Map(rows.map((row, index) => [keyOf(row), { ...row, earlier: rows[index - 1] }]));
+  const byId = new Map(rows.map((row, index) => [row.id, { ...row, earlier: rows[index - 1] }]));
   return asked.query
-    .flatMap((key) => byKey.get(keyOf(key)) ?? [])
+    .flatMap(({ invoiceId }) => byId.get(invoiceId) ?? [])
     .map(({ id, number, issuedOn, dueDate, currency, earlier, ...row }): OpenInvoice => {
       const amountOf = (minor: number) => toAmount({ minor, currency });
       const held = row.outstanding > row.payable;

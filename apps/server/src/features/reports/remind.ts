@@ -1,7 +1,8 @@
 import { checkSeesReports, refuse, reminderNotifications, waitingFor, type Reminded } from '@countersign/core';
+import { verbatim } from '@countersign/messages';
 import type { Caller } from '../../company/caller';
 import { enforce } from '../../platform/http/refused';
-import { t } from '../../platform/messages';
+import { msg, t } from '../../platform/messages';
 import { openForChange, writeAs } from '../../purchases/actions/transactions';
 import type { Services } from '../../purchases/services';
 import { sendNotifications } from '../notifications/notify';
@@ -16,7 +17,7 @@ export function remind(services: Services, asked: Caller, requestId: string): Pr
     const { since, stuck } = waitingFor(purchase, data, t);
     const notifications = reminderNotifications(request);
     if (notifications.length === 0)
-      enforce(refuse('wrong_stage', { message: stuck ?? 'This request waits for nobody else' }));
+      enforce(refuse('wrong_stage', { message: stuck ? verbatim(stuck) : msg('manualReminder.nobodyToRemind') }));
     if (await wasJustReminded(db, seq, since, data.now)) return { people: [] };
 
     await db.query

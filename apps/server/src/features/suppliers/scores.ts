@@ -11,21 +11,37 @@ export const NO_SCORES = {
   communicationPoints: 0,
 };
 
+/** Each sum on a supplier's row, and the part of an evaluation that it adds up. */
+const SUMS = [
+  ['scoreTenths', 'averageTenths'],
+  ['qualityPoints', 'quality'],
+  ['timelinessPoints', 'timeliness'],
+  ['pricePoints', 'price'],
+  ['communicationPoints', 'communication'],
+] as const;
+
 export const scoreSupplier: Reaction = async ({ db }, { event, purchase: { evaluation } }) => {
   if (event?.kind !== 'evaluated' || !evaluation) return;
   await db.query
     .updateTable('suppliers')
     .set((eb) => ({
       evaluationCount: eb('evaluationCount', '+', 1),
-      scoreTenths: eb('scoreTenths', '+', evaluation.averageTenths),
-      qualityPoints: eb('qualityPoints', '+', evaluation.quality),
-      timelinessPoints: eb('timelinessPoints', '+', evaluation.timeliness),
-      pricePoints: eb('pricePoints', '+', evaluation.price),
-      communicationPoints: eb('communicationPoints', '+', evaluation.communication),
+      ...Object.fromEntries(SUMS.map(([sum, part]) => [sum, eb(sum, '+', evaluation[part])])),
     }))
     .where('id', '=', evaluation.supplierId)
     .execute();
 };
+
+/** What `scoreSupplier` should have arrived at, by supplier. Those without evaluations are left out. */
+export async function sumEvaluations(db: Database): Promise<Map<string, typeof NO_SCORES>> {
+  const rows = await db.query
+    .selectFrom('evaluations')
+    .select(({ fn }) => ['supplierId', fn.countAll<number>().as('evaluationCount')])
+    .select(({ fn }) => SUMS.map(([sum, part]) => fn.sum<number>(part).as(sum)))
+    .groupBy('supplierId')
+    .execute();
+  return new Map(rows.map(({ supplierId, ...scores }) => [supplierId, scores]));
+}
 
 export async function scoresOf(db: Database, id: string): Promise<SupplierScores | undefined> {
   const supplier = await db.query.selectFrom('suppliers').selectAll().where('id', '=', id).executeTakeFirst();

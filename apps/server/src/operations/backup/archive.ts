@@ -6,6 +6,7 @@ import { pipeline } from 'node:stream/promises';
 import { promisify } from 'node:util';
 import { createGunzip, gzip } from 'node:zlib';
 import { extract, pack } from 'tar-stream';
+import { t } from '../../platform/messages';
 import { OperatorError, reasonOf, usingSetting } from '../../platform/operator-error';
 
 // A gzipped tar whose last entry is the hash of all before it, so that it shows when it was cut or repacked.
@@ -48,7 +49,7 @@ export async function writeArchive<Result>(path: string, fill: (add: AddEntry) =
   const add: AddEntry = (name, given) =>
     new Promise((added, failed) => {
       const content = typeof given === 'string' ? Buffer.from(given) : given;
-      if (content.length > LARGEST_ENTRY_BYTES) throw new Error(`${name} is too large`);
+      if (content.length > LARGEST_ENTRY_BYTES) throw new Error(t('backupArchive.fileTooLarge', { name }));
       cover(hash, { name, content });
       tar.entry({ name, mode: 0o600 }, content, (error) => (error ? failed(error) : added())).on('error', failed);
     });
@@ -75,7 +76,7 @@ export async function writeArchive<Result>(path: string, fill: (add: AddEntry) =
 }
 
 export const damaged = (path: string, reason: string) =>
-  new OperatorError(`${path} is damaged, or is not a Countersign backup (${reason}). Nothing was restored.`);
+  new OperatorError(t('backupArchive.damaged', { path, reason }));
 
 /** Only an archive that is read to its end without a throw is whole. */
 export async function* readArchive(path: string, onProgress: (share: number) => void): AsyncGenerator<ArchiveEntry> {
@@ -90,7 +91,7 @@ export async function* readArchive(path: string, onProgress: (share: number) => 
   try {
     for await (const stream of tar) {
       const { name, size: length = 0 } = stream.header;
-      if (length > LARGEST_ENTRY_BYTES) throw new Error('an entry is too large');
+      if (length > LARGEST_ENTRY_BYTES) throw new Error(t('backupArchive.damage.entryTooLarge'));
       const content = Buffer.alloc(length);
       let filled = 0;
       for await (const chunk of stream as AsyncIterable<Buffer>) filled += chunk.copy(content, filled);
@@ -105,5 +106,5 @@ export async function* readArchive(path: string, onProgress: (share: number) => 
     if (failure instanceof Error && 'syscall' in failure) throw failure;
     throw damaged(path, reasonOf(failure));
   }
-  if (!whole) throw damaged(path, 'its checksum is missing or wrong');
+  if (!whole) throw damaged(path, t('backupArchive.damage.checksum'));
 }

@@ -10,6 +10,7 @@ import { appliedMigrations } from '../../platform/database/migrations/runner';
 import { countRows } from '../../platform/database/tables/batches';
 import type { Settings } from '../../platform/installation/settings';
 import type { StoredData } from '../../platform/installation/stored-data';
+import { t } from '../../platform/messages';
 import { OperatorError } from '../../platform/operator-error';
 import type { Progress } from '../../platform/progress';
 import { readingAhead } from '../../platform/reading-ahead';
@@ -43,7 +44,9 @@ function fileCopier({ db, fileStore }: StoredData, { outline, add, progress }: W
     const outcome = { files: 0, lost: [] as string[], newlyAbsent: false };
 
     async function* untried() {
-      for await (const storagePaths of namedFiles(db, outline, (share) => progress('Copying files', share))) {
+      for await (const storagePaths of namedFiles(db, outline, (share) =>
+        progress(t('backupArchive.progress.copyingFiles'), share),
+      )) {
         for (const storagePath of storagePaths) {
           if (absent.has(storagePath)) outcome.lost.push(fileStore.locate(storagePath));
           else outcome.files++;
@@ -73,7 +76,7 @@ async function copyRecords(db: Database, { outline, add, progress }: Writing): P
     let batch = 0;
     for await (const { json, count } of batchesIn(db, table, shape)) {
       await add(recordsEntry(table, ++batch), json);
-      progress('Copying records', (done += count) / total);
+      progress(t('backupArchive.progress.copyingRecords'), (done += count) / total);
     }
   }
 }
@@ -90,7 +93,7 @@ async function copyContents(data: StoredData, writing: Writing) {
   for (;;) {
     const copied = await db.snapshot(async () => {
       await appliedMigrations(db, migrations).catch((cause: unknown) => {
-        throw cause instanceof OperatorError ? new Error('the data was upgraded meanwhile') : cause;
+        throw cause instanceof OperatorError ? new Error(t('backupArchive.upgradedMeanwhile')) : cause;
       });
       const { newlyAbsent, ...files } = await copyFiles();
       if (newlyAbsent) return undefined;
@@ -104,8 +107,7 @@ async function copyContents(data: StoredData, writing: Writing) {
 async function requireReplaceable(path: string): Promise<void> {
   if (!existsSync(path)) return;
   const start = (await stat(path)).isFile() && (await buffer(createReadStream(path, { end: 1 }))).toString('hex');
-  if (start !== '' && start !== GZIP_START)
-    throw new OperatorError(`${path} exists and is not a backup. Name a new file, such as countersign.tar.gz.`);
+  if (start !== '' && start !== GZIP_START) throw new OperatorError(t('backupArchive.notReplaceable', { path }));
 }
 
 export async function backUp(
@@ -116,7 +118,7 @@ export async function backUp(
 ): Promise<Backup> {
   const { db, migrations, secretKey } = data;
   const company = await db.query.selectFrom('company').select('name').executeTakeFirst();
-  if (!company) throw new OperatorError('This installation is empty, so there is nothing to back up.');
+  if (!company) throw new OperatorError(t('backupArchive.emptyInstallation'));
   await requireReplaceable(target);
   const aboutKey = await keyProblem(db, settings, secretKey);
   const outline = await outlineOf(migrations);
@@ -135,7 +137,10 @@ export async function backUp(
       if (secretKey && !settings.secretKey && !aboutKey) await add(KEY_ENTRY, secretKey);
       return copyContents(data, { outline, add, progress });
     });
-    const gaps = [...(aboutKey ? [aboutKey] : []), ...lost.map((file) => `${file} is missing.`)];
+    const gaps = [
+      ...(aboutKey ? [aboutKey] : []),
+      ...lost.map((file) => t('backupArchive.fileMissing', { path: file })),
+    ];
     // One with gaps must never take the place of a whole one.
     const path = gaps.length > 0 ? `${target}.incomplete` : target;
     await rename(unfinished, path);

@@ -1,4 +1,5 @@
 import type { Link } from '../../company/seal-chain';
+import { t } from '../../platform/messages';
 import type { Progress } from '../../platform/progress';
 import { damaged, readArchive } from './archive';
 import { KEY_ENTRY, Manifest, MANIFEST_ENTRY, recordsEntry, storagePathIn, tableIn } from './format';
@@ -16,13 +17,16 @@ const FIRST_LINKS_ENTRY = recordsEntry('audit', 1);
 /** Reads the whole archive and changes nothing. */
 export async function inspect(path: string, progress: Progress): Promise<Inspection> {
   const texts = new Map<string, string>();
-  for await (const { name, content } of readArchive(path, (share) => progress('Checking the archive', share))) {
+  for await (const { name, content } of readArchive(path, (share) =>
+    progress(t('backupArchive.progress.checking'), share),
+  )) {
     if ([MANIFEST_ENTRY, KEY_ENTRY, FIRST_LINKS_ENTRY].includes(name)) texts.set(name, content.toString());
-    else if (!storagePathIn(name) && !tableIn(name)) throw damaged(path, `it holds ${JSON.stringify(name)}`);
+    else if (!storagePathIn(name) && !tableIn(name))
+      throw damaged(path, t('backupArchive.damage.strangeEntry', { name: JSON.stringify(name) }));
   }
 
   const { data: manifest } = Manifest.safeParse(JSON.parse(texts.get(MANIFEST_ENTRY) ?? '{}'));
-  if (!manifest) throw damaged(path, 'it has no manifest');
+  if (!manifest) throw damaged(path, t('backupArchive.damage.noManifest'));
   return {
     manifest,
     key: texts.get(KEY_ENTRY),

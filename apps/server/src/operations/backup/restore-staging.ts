@@ -2,6 +2,7 @@ import { existsSync, mkdirSync, readdirSync, renameSync, rmSync, writeFileSync }
 import { dirname, join } from 'node:path';
 import type { Database } from '../../platform/database/database';
 import type { Outline } from '../../platform/database/migrations/outline';
+import { t } from '../../platform/messages';
 import type { Progress } from '../../platform/progress';
 import { namedFiles } from './records';
 
@@ -32,7 +33,9 @@ export function restoreStaging(filesFolder: string) {
   async function admit(db: Database, outline: Outline, progress: Progress): Promise<number> {
     const waiting = unnamed.size;
     if (waiting === 0) return 0;
-    for await (const storagePaths of namedFiles(db, outline, (share) => progress('Putting files in place', share)))
+    for await (const storagePaths of namedFiles(db, outline, (share) =>
+      progress(t('backupArchive.progress.placingFiles'), share),
+    ))
       for (const storagePath of storagePaths) unnamed.delete(storagePath);
     for (const storagePath of unnamed) rmSync(join(folder, storagePath));
     moveInto(filesFolder, folder);

@@ -10,6 +10,7 @@ import { outlineOf, type Outline } from '../../platform/database/migrations/outl
 import {
   appliedMigrations,
   checkReferences,
+  deferReferences,
   dropSchema,
   migrationsNamed,
   runMigrations,
@@ -18,11 +19,13 @@ import { serialsOf, type Migrations } from '../../platform/database/migrations/t
 import { countRows, inBatches } from '../../platform/database/tables/batches';
 import type { Settings } from '../../platform/installation/settings';
 import { filesFolderIn, openDatabase, usingDatabase } from '../../platform/installation/stored-data';
+import { t } from '../../platform/messages';
 import { OperatorError, usingSetting } from '../../platform/operator-error';
 import type { Progress } from '../../platform/progress';
 import { newSecret, readStoredKey, replaceStoredKey } from '../../platform/secrets';
 import { indexRequest } from '../../purchases/listing/search-index';
 import type { Reaction } from '../../purchases/services';
+import { refreshOutdated } from '../rebuild/outdated-requests';
 import { readArchive } from './archive';
 import { storagePathIn, tableIn } from './format';
 import { inspect, type Inspection } from './inspect';
@@ -46,23 +49,15 @@ interface Options {
 async function chooseKey({ secretKey, dataDir }: Settings, archive: Inspection, { lostKey }: Options) {
   const key = secretKey ?? archive.key ?? (await usingSetting('DATA_DIR', () => readStoredKey(dataDir))) ?? newSecret();
   if (keyFits(key, archive.firstLinks)) return { key, isNew: false };
-  if (secretKey && archive.key)
-    throw new OperatorError(
-      'SECRET_KEY is not the key that sealed this backup. The backup holds the right one, so restore without SECRET_KEY.',
-    );
+  if (secretKey && archive.key) throw new OperatorError(t('backupArchive.wrongKey'));
   if (lostKey) return { key, isNew: true };
-  throw new OperatorError(
-    'This backup needs the SECRET_KEY of the installation that it was taken from. If that is lost, add --lost-key.',
-  );
+  throw new OperatorError(t('backupArchive.needsKey'));
 }
 
 async function requireEmpty(db: Database, known: Migrations): Promise<void> {
   if (Object.keys(await appliedMigrations(db, known)).length === 0) return;
   const company = await db.query.selectFrom('company').select('name').executeTakeFirst();
-  if (company)
-    throw new OperatorError(
-      `This installation is not empty: it holds ${company.name}. Restore into a new DATA_DIR or a new database.`,
-    );
+  if (company) throw new OperatorError(t('backupArchive.notEmpty', { company: company.name }));
 }
 
 async function finishFilling(db: Database, { tables }: Outline): Promise<void> {
@@ -75,7 +70,7 @@ async function rebuildSearch(db: Database, total: number, progress: Progress): P
   let done = 0;
   for await (const requests of inBatches<{ seq: number }>(db, 'requests', ['seq'], { only: [] })) {
     for (const { seq } of requests) await indexRequest(db, seq);
-    progress('Rebuilding the search index', (done += requests.length) / total);
+    progress(t('backupArchive.progress.indexing'), (done += requests.length) / total);
     await anySignal();
   }
 }
@@ -90,7 +85,7 @@ export async function restore(settings: Settings, path: string, options: Options
   const { progress, reactions, migrations = MIGRATIONS } = options;
   const archive = await inspect(path, progress);
   const { manifest } = archive;
-  const itsMigrations = migrationsNamed(manifest.migrations, migrations, 'This backup');
+  const itsMigrations = migrationsNamed(manifest.migrations, migrations, 'backup');
   const { key: secretKey, isNew } = await chooseKey(settings, archive, options);
 
   const filesFolder = filesFolderIn(settings.dataDir);
@@ -100,12 +95,14 @@ export async function restore(settings: Settings, path: string, options: Options
   const reseal = isNew ? resealer(db, secretKey) : undefined;
 
   async function unpack({ tables }: Outline): Promise<void> {
-    for await (const { name, content } of readArchive(path, (share) => progress('Restoring', share))) {
+    for await (const { name, content } of readArchive(path, (share) =>
+      progress(t('backupArchive.progress.restoring'), share),
+    )) {
       const [storagePath, table] = [storagePathIn(name), tableIn(name)];
       if (storagePath) staging.put(storagePath, content);
       if (!table) continue;
       const [shape, names] = [tables.get(table), manifest.columns[table]];
-      if (!shape || !names) throw new Error(`its release had no table “${table}”`);
+      if (!shape || !names) throw new Error(t('backupArchive.damage.strangeTable', { table }));
       await insertBatch(db, table, shape, names, reseal ? await reseal(table, names, content) : content);
     }
   }
@@ -115,19 +112,22 @@ export async function restore(settings: Settings, path: string, options: Options
     await dropSchema(db, migrations);
     await runMigrations(db, itsMigrations, { tablesOnly: true });
     const itsOutline = await outlineOf(itsMigrations);
+    await deferReferences(db);
     await unpack(itsOutline);
     await finishFilling(db, itsOutline);
     await runMigrations(db, migrations);
     const requests = await countRows(db, 'requests');
     await rebuildSearch(db, requests, progress);
     const services = { ...settings, db, secretKey, reactions, now: Date.now, mailer: undefined };
+    const outline = await outlineOf(migrations);
+    if (outline.tables.has('outdatedRequests')) await refreshOutdated(services);
     if (isNew) {
       const about = { subject: 'company', subjectId: 'company', subjectName: manifest.company } as const;
       const change = { before: { seals: 'Under a key that was lost' }, after: { seals: 'Made again, unchecked' } };
       await audit(services, null, { ...about, ...change });
     }
     const safeguards = options.moving ? undefined : await applySafeguards(services, manifest);
-    const files = await staging.admit(db, await outlineOf(migrations), progress);
+    const files = await staging.admit(db, outline, progress);
     if (!settings.secretKey) await replaceStoredKey(settings.dataDir, secretKey);
     await flushDisksOf(settings.dataDir, filesFolder);
     return { manifest, requests, files, resealed: isNew, safeguards };
@@ -137,7 +137,7 @@ export async function restore(settings: Settings, path: string, options: Options
     const inUse = await usingDatabase(settings, db.dialect.isInUse);
     await db.changeSchema(() => requireEmpty(db, migrations));
     // It would go on sealing with the key that it started with.
-    if (inUse) throw new OperatorError('A server is running on this installation. Stop it, then restore.');
+    if (inUse) throw new OperatorError(t('backupArchive.serverRunning'));
     db.dialect.beforeFilling?.();
     return await db.changeSchema(async () => {
       await requireEmpty(db, migrations);

@@ -1,8 +1,9 @@
 import { parseNumberRanges, type AuditEntry, type NumberRange } from '@countersign/core';
 import { ADMINISTRATION_CHAIN, type Link } from '../../company/seal-chain';
 import { inBatches } from '../../platform/database/tables/batches';
+import { t } from '../../platform/messages';
 import { auditedRecords } from './audited-records';
-import { chainFollower } from './chains';
+import { chainChecker } from './chains';
 import type { VerifyContext } from './verify-context';
 
 export const HEAD = /^\d+:[\w-]{43}$/;
@@ -17,7 +18,8 @@ const numbersSkippedBy = ({ subject, after: { skippedNumbers } }: AuditEntry) =>
  */
 export async function verifyAuditLog(context: VerifyContext, earlierHead?: string) {
   const { db, secretKey, report } = context;
-  const follow = chainFollower(secretKey, ADMINISTRATION_CHAIN);
+  const place = t('verify.place.auditLog');
+  const checkLink = chainChecker(secretKey, ADMINISTRATION_CHAIN, 'auditLog');
   const records = auditedRecords(context);
   const skipped: NumberRange[] = [];
   let head: string | undefined;
@@ -25,8 +27,8 @@ export async function verifyAuditLog(context: VerifyContext, earlierHead?: strin
 
   for await (const links of inBatches<Link>(db, 'audit', ['position'])) {
     for (const link of links) {
-      const fault = follow(link);
-      if (fault) report('Audit log', fault);
+      const fault = checkLink(link);
+      if (fault) report(place, t(fault));
       else {
         const entry = JSON.parse(link.text) as AuditEntry;
         records.replay(entry);
@@ -38,8 +40,8 @@ export async function verifyAuditLog(context: VerifyContext, earlierHead?: strin
     }
   }
 
-  if (!passedEarlierHead) report('Audit log', 'the head that you gave is not in it, so it was cut short or rewritten');
-  if (!head) report('Audit log', 'every entry is missing');
+  if (!passedEarlierHead) report(place, t('verify.auditLog.headMissing'));
+  if (!head) report(place, t('verify.auditLog.empty'));
   else if (intact) await records.compare();
   return { head, skipped };
 }

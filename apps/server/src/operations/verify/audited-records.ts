@@ -5,32 +5,25 @@ import { toSupplier } from '../../company/suppliers';
 import type { Database } from '../../platform/database/database';
 import type { Row } from '../../platform/database/tables';
 import { inBatches } from '../../platform/database/tables/batches';
+import { msg, t } from '../../platform/messages';
 import type { VerifyContext } from './verify-context';
 
-type Subject = AuditEntry['subject'];
 type Values = Record<string, unknown>;
 
-/** What decides who signs in as whom, what they may approve, and where the money goes. */
-const COMPARED: Partial<Record<Subject, Record<string, string>>> = {
-  user: {
-    name: 'name',
-    email: 'e-mail address',
-    phone: 'phone number',
-    department: 'department',
-    roles: 'roles',
-    approvalLimit: 'approval limit',
-    currency: 'limit’s currency',
-    active: 'status',
-  },
-  supplier: { name: 'name', taxNumber: 'tax number', email: 'e-mail address', active: 'status' },
-  company: {
-    currency: 'currency',
-    invoiceTolerancePercent: 'invoice tolerance',
-    secondApprovalAbove: 'the amount that needs a second approval',
-  },
-  exchange_rate: { rate: 'rate' },
-  delegation: { startsOn: 'first day', endsOn: 'last day', lendsAuthority: 'lent authority' },
-};
+/** The fields that decide who signs in as whom, what they may approve, and where the money goes. */
+const COMPARED = {
+  user: ['name', 'email', 'phone', 'department', 'roles', 'approvalLimit', 'currency', 'active'],
+  supplier: ['name', 'taxNumber', 'email', 'active'],
+  company: ['currency', 'invoiceTolerancePercent', 'secondApprovalAbove'],
+  exchange_rate: ['rate'],
+  delegation: ['startsOn', 'endsOn', 'lendsAuthority'],
+} as const;
+type Subject = keyof typeof COMPARED;
+
+const isCompared = (subject: AuditEntry['subject']): subject is Subject => subject in COMPARED;
+
+const labelOf = (subject: Subject, field: (typeof COMPARED)[Subject][number]) =>
+  subject === 'user' && field === 'currency' ? msg('verify.field.limitCurrency') : msg(`verify.field.${field}`);
 
 async function* storedRecords(db: Database): AsyncGenerator<[Subject, id: string, place: string, Values]> {
   for await (const rows of inBatches<Row<'users'>>(db, 'users', ['id']))
@@ -43,7 +36,12 @@ async function* storedRecords(db: Database): AsyncGenerator<[Subject, id: string
     yield ['exchange_rate', row.currency, row.currency, row];
   const delegations = db.query.selectFrom('delegations').innerJoin('users', 'users.id', 'fromUserId');
   for (const row of await delegations.selectAll('delegations').select('users.name').execute())
-    yield ['delegation', row.id, `${row.name}’s deputy`, { ...row, lendsAuthority: row.lendsAuthority === 1 }];
+    yield [
+      'delegation',
+      row.id,
+      t('verify.place.deputy', { name: row.name }),
+      { ...row, lendsAuthority: row.lendsAuthority === 1 },
+    ];
 }
 
 const isRemoval = ({ subject, after }: AuditEntry) =>
@@ -51,17 +49,16 @@ const isRemoval = ({ subject, after }: AuditEntry) =>
 
 const unordered = (value: unknown) => (Array.isArray(value) ? new Set(value) : value);
 
-/** Gathers what the audit log last said of each record, and then holds the records to that. */
+/** Gathers what the audit log last said of each record, and then compares the records with that. */
 export function auditedRecords({ db, report }: VerifyContext) {
   const logged = new Map<string, Values>();
   const loggedRates = new Set<string>();
 
   function replay(entry: AuditEntry): void {
     const { subject, subjectId, after } = entry;
-    const fields = COMPARED[subject];
-    if (!fields) return;
+    if (!isCompared(subject)) return;
     const values = logged.get(subjectId) ?? {};
-    for (const field of Object.keys(fields)) if (field in after) values[field] = after[field];
+    for (const field of COMPARED[subject]) if (field in after) values[field] = after[field];
     if (isRemoval(entry)) logged.delete(subjectId);
     else logged.set(subjectId, values);
     if (subject === 'exchange_rate') loggedRates.add(subjectId);
@@ -70,15 +67,14 @@ export function auditedRecords({ db, report }: VerifyContext) {
   async function compare(): Promise<void> {
     for await (const [subject, id, place, stored] of storedRecords(db)) {
       const values = logged.get(id);
-      const changed = Object.entries(COMPARED[subject] ?? {}).flatMap(([field, label]) =>
-        isDeepStrictEqual(unordered(stored[field]), unordered(values?.[field])) ? [] : label,
-      );
-      const what = values ? `a change of ${changed.join(', ')}` : `this ${subject.replace('_', ' ')}`;
-      if (changed.length > 0) report(place, `the audit log has no entry for ${what}`);
+      const fields = COMPARED[subject]
+        .filter((field) => !isDeepStrictEqual(unordered(stored[field]), unordered(values?.[field])))
+        .map((field) => labelOf(subject, field));
+      if (fields.length > 0)
+        report(place, values ? t('verify.auditLog.noChange', { fields }) : t(`verify.auditLog.noRecord.${subject}`));
       loggedRates.delete(id);
     }
-    for (const currency of loggedRates)
-      if (logged.has(currency)) report(currency, 'the audit log has no entry for the removal of this exchange rate');
+    for (const currency of loggedRates) if (logged.has(currency)) report(currency, t('verify.auditLog.noRateRemoval'));
   }
 
   return { replay, compare };

@@ -1,15 +1,17 @@
+import type { Message } from '@countersign/messages';
 import { sealOf, type Link } from '../../company/seal-chain';
+import { msg } from '../../platform/messages';
 
-/** Takes one chain's links in order, and says what is wrong at each, if anything. */
-export function chainFollower(key: string, chain: string): (link: Link) => string | undefined {
+/** Gives a function that takes one chain's links in order, and says what is wrong with each, if anything. */
+export function chainChecker(key: string, chain: string, kind: 'timeline' | 'auditLog') {
   let last: Link | undefined;
-  return (link) => {
+  return (link: Link): Message | undefined => {
     const previous = last;
     last = link;
     const [expected, before] = [(previous?.position ?? 0) + 1, link.position - 1];
-    if (before === expected) return `entry ${expected} is missing`;
-    if (before > expected) return `entries ${expected} to ${before} are missing`;
+    if (before === expected) return msg(`verify.${kind}.entryMissing`, { position: expected });
+    if (before > expected) return msg(`verify.${kind}.entriesMissing`, { first: expected, last: before });
     if (link.seal === sealOf(key, chain, previous, link.text)) return undefined;
-    return `entry ${link.position} was edited, or no longer follows the entry that it did`;
+    return msg(`verify.${kind}.entryEdited`, { position: link.position });
   };
 }

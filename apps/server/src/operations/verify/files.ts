@@ -1,19 +1,23 @@
 import { createHash } from 'node:crypto';
 import type { Row } from '../../platform/database/tables';
 import { countRows, inBatches } from '../../platform/database/tables/batches';
+import { t } from '../../platform/messages';
 import { reasonOf } from '../../platform/operator-error';
 import { readingAhead, type Content } from '../../platform/reading-ahead';
 import type { VerifyContext } from './verify-context';
 
 type StoredFile = Pick<Row<'files'>, 'id' | 'sha256' | 'storagePath'>;
 
-function faultOf(content: Content, sha256: string): string | undefined {
-  if (!Buffer.isBuffer(content))
-    return content.code === 'ENOENT' ? 'is missing' : `cannot be read: ${reasonOf(content)}`;
-  return createHash('sha256').update(content).digest('hex') === sha256 ? undefined : 'was changed';
+const isIntact = (content: Content, sha256: string) =>
+  Buffer.isBuffer(content) && createHash('sha256').update(content).digest('hex') === sha256;
+
+function describeFault(content: Content, file: { name: string; path: string }): string {
+  if (Buffer.isBuffer(content)) return t('verify.file.changed', file);
+  if (content.code === 'ENOENT') return t('verify.file.missing', file);
+  return t('verify.file.unreadable', { ...file, reason: reasonOf(content) });
 }
 
-async function reportFile({ db, fileStore, report }: VerifyContext, { id, storagePath }: StoredFile, fault: string) {
+async function reportFile({ db, fileStore, report }: VerifyContext, { id, storagePath }: StoredFile, content: Content) {
   const path = fileStore.locate(storagePath);
   // Content is deleted after its record, so a file that someone has just deleted is no longer found here.
   const record = await db.query
@@ -22,7 +26,8 @@ async function reportFile({ db, fileStore, report }: VerifyContext, { id, storag
     .select(['requests.number', 'files.name'])
     .where('files.id', '=', id)
     .executeTakeFirst();
-  if (record) report(record.number ?? 'Private files', `the file “${record.name}” at ${path} ${fault}`);
+  if (!record) return;
+  report(record.number ?? t('verify.place.privateFiles'), describeFault(content, { name: record.name, path }));
 }
 
 export async function verifyFiles(context: VerifyContext): Promise<number> {
@@ -33,13 +38,12 @@ export async function verifyFiles(context: VerifyContext): Promise<number> {
   async function* storedFiles() {
     for await (const files of inBatches<StoredFile>(db, 'files', ['id'], { only: ['sha256', 'storagePath'] })) {
       yield* files;
-      progress('Checking files', (done += files.length) / total);
+      progress(t('verify.progress.files'), (done += files.length) / total);
     }
   }
 
   for await (const [file, content] of readingAhead(storedFiles(), ({ storagePath }) => fileStore.locate(storagePath))) {
-    const fault = faultOf(content, file.sha256);
-    if (fault) await reportFile(context, file, fault);
+    if (!isIntact(content, file.sha256)) await reportFile(context, file, content);
   }
   return done;
 }

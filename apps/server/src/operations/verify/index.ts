@@ -7,7 +7,7 @@ import type { VerifyContext } from './verify-context';
 export async function verifyEverything(context: VerifyContext, earlierHead?: string) {
   const records = await context.db.snapshot(async () => {
     const { head, skipped } = await verifyAuditLog(context, earlierHead);
-    return { head, requests: await verifyRequests(context, skipped) };
+    return { head, ...(await verifyRequests(context, skipped)) };
   });
   return { ...records, files: await verifyFiles(context) };
 }

@@ -9,15 +9,9 @@ import {
   type TimelineEntry,
   type TimelineKind,
 } from '@countersign/core';
-import type { Row } from '../../platform/database/tables';
-
-export type Part =
-  'timeline' | 'decisions' | 'signatures' | 'offers' | 'deliveries' | 'invoices' | 'payments' | 'acceptances' | 'files';
-
-export type RequestRecords = { request: Row<'requests'> } & { [Table in Part]: Row<Table>[] };
-
-/** Says where a request's records differ from its timeline, which is known to be as it was sealed. */
-export type Check = (records: RequestRecords, entries: TimelineEntry[]) => Iterable<string>;
+import type { Message } from '@countersign/messages';
+import { msg } from '../../platform/messages';
+import { itemName, lastOf, type Check, type ItemType } from './check';
 
 interface Item {
   id: string;
@@ -32,47 +26,47 @@ const ITEM_ENTRIES = {
   delivery: { recorded: ['part_delivered', 'delivered'], voided: 'delivery_voided' },
   invoice: { recorded: ['invoice_recorded', 'credit_note_recorded'], voided: 'invoice_voided' },
   payment: { recorded: ['payment_recorded', 'refund_recorded'], voided: 'payment_voided' },
-} satisfies Record<string, { recorded: TimelineKind[]; voided: TimelineKind | undefined }>;
+} satisfies Record<ItemType, { recorded: TimelineKind[]; voided: TimelineKind | undefined }>;
 
-const written = (amount: Amount | undefined) => (amount ? `${amount.amount} ${amount.currency}` : 'nothing');
-const lastOf = (entries: TimelineEntry[], ...kinds: TimelineKind[]) =>
-  entries.findLast(({ kind }) => kinds.includes(kind));
+const written = ({ amount, currency }: Amount) => `${amount} ${currency}`;
 
-function* compareAmount(what: string, stored: Money, entry: TimelineEntry | undefined) {
-  const [is, was] = [written(toAmount(stored)), written(entry?.amount)];
-  if (is !== was) yield `${what} is ${is}, but the timeline says ${was}`;
+/** Both amounts, if they differ. */
+function differingAmounts(amount: Money, entry: TimelineEntry | undefined) {
+  const [stored, sealed] = [written(toAmount(amount)), entry?.amount ? written(entry.amount) : msg('verify.noAmount')];
+  return stored === sealed ? undefined : { stored, sealed };
 }
 
-function* compareItems(type: keyof typeof ITEM_ENTRIES, items: Item[], entries: TimelineEntry[]) {
+function lostItemName(type: ItemType, { subject, amount }: TimelineEntry): Message {
+  const plain = msg(`verify.lostItem.${type}`);
+  const item = subject ? msg('verify.lostItem.withSubject', { item: plain, subject }) : plain;
+  return amount ? msg('verify.lostItem.withAmount', { item, amount: written(amount) }) : item;
+}
+
+function* compareItems(type: ItemType, items: Item[], entries: TimelineEntry[]) {
   const { recorded, voided } = ITEM_ENTRIES[type];
   const recordings = entries.filter(({ kind }) => recorded.some((each) => each === kind));
-  for (const { itemId, subject, amount } of recordings) {
-    const known = [subject && ` “${subject}”`, amount && ` of ${written(amount)}`].join('');
-    if (!items.some(({ id }) => id === itemId))
-      yield `the ${type}${known} is in the timeline, but its record is missing`;
-  }
+  for (const recording of recordings)
+    if (!items.some(({ id }) => id === recording.itemId))
+      yield msg('verify.lostItem.missing', { item: lostItemName(type, recording) });
 
   const unmatched = new Map(recordings.map((entry) => [entry.itemId, entry]));
   for (const [index, { id, amount, subject, voidedAt = null }] of items.entries()) {
-    const what = `${type} ${index + 1}${subject ? ` (${subject})` : ''}`;
+    const item = itemName(type, index, subject);
     const recording = unmatched.get(id);
     unmatched.delete(id);
     if (!recording) {
-      yield `${what} is not in the timeline`;
+      yield msg('verify.item.notInTimeline', { item });
       continue;
     }
     const history = entries.filter(({ itemId }) => itemId === id);
-    if (amount)
-      yield* compareAmount(
-        what,
-        amount,
-        history.findLast((entry) => entry.amount),
-      );
+    const lastAmount = history.findLast((entry) => entry.amount);
+    const amounts = amount && differingAmounts(amount, lastAmount);
+    if (amounts) yield msg('verify.item.otherAmount', { item, ...amounts });
     if (subject !== undefined && subject !== (recording.subject ?? ''))
-      yield `${what} was recorded as “${recording.subject ?? ''}”`;
+      yield msg('verify.item.otherSubject', { item, subject: recording.subject ?? '' });
     const wasVoided = history.some(({ kind }) => kind === voided);
-    if (wasVoided && voidedAt === null) yield `${what} stands, but the timeline says that it was voided`;
-    if (!wasVoided && voidedAt !== null) yield `${what} is voided, but the timeline does not say so`;
+    if (wasVoided && voidedAt === null) yield msg('verify.item.notVoided', { item });
+    if (!wasVoided && voidedAt !== null) yield msg('verify.item.voided', { item });
   }
 }
 
@@ -89,21 +83,23 @@ const checkItems: Check = function* ({ request, offers, deliveries, invoices, pa
 };
 
 const checkEnd: Check = function* ({ request: { timelineLength } }, { length }) {
-  if (length < timelineLength) yield `its timeline ends at entry ${length}, but the request was changed after that`;
-  if (length > timelineLength) yield `its record ends at entry ${timelineLength}, but its timeline goes on`;
+  if (length < timelineLength) yield msg('verify.timeline.tooShort', { position: length });
+  if (length > timelineLength) yield msg('verify.timeline.tooLong', { position: timelineLength });
 };
+
+const ENDINGS = ['approved', 'rejected', 'cancelled'] as const;
 
 const checkApproval: Check = function* ({ request }, entries) {
   const { stage, status, financeId, selectedOfferId } = request;
   const approval = lastOf(entries, 'approved');
   const isPastApproval = STAGES.indexOf(stage) > STAGES.indexOf('final_approval');
-  if (!approval && (isApproved(request) || isPastApproval || financeId))
-    yield 'it counts as approved, but its timeline has no final approval';
-  if (approval && approval.itemId !== selectedOfferId) yield 'its selected offer is not the one that was approved';
+  if (!approval && (isApproved(request) || isPastApproval || financeId)) yield msg('verify.request.notApproved');
+  if (approval && approval.itemId !== selectedOfferId) yield msg('verify.request.otherOffer');
 
-  const ending = lastOf(entries, 'approved', 'rejected', 'cancelled')?.kind;
+  const last = lastOf(entries, ...ENDINGS);
+  const ending = ENDINGS.find((kind) => kind === last?.kind);
   if (ending && ending !== (isApproved(request) ? 'approved' : status))
-    yield `its status is ${status}, but the timeline says that it was ${ending}`;
+    yield msg(`verify.request.otherStatus.${ending}`, { status });
 };
 
 /** Orders go to the offer's supplier, and payment runs to the invoice's. */
@@ -115,18 +111,20 @@ const checkSuppliers: Check = function* ({ request, offers, invoices }, entries)
 
   const { selectedOfferId, selectedSupplierId } = request;
   for (const [index, { id, supplierId }] of offers.entries())
-    if (differs(supplierId, id)) yield `offer ${index + 1} is from another supplier than the timeline says`;
-  if (differs(selectedSupplierId, selectedOfferId)) yield 'its supplier is not the one that was selected';
+    if (differs(supplierId, id)) yield msg('verify.item.otherSupplier', { item: itemName('offer', index) });
+  if (differs(selectedSupplierId, selectedOfferId)) yield msg('verify.request.otherSupplier');
   for (const [index, { number, supplierId }] of invoices.entries())
     if (differs(supplierId, selectedOfferId))
-      yield `invoice ${index + 1} (${number}) is owed to another supplier than was approved`;
+      yield msg('verify.item.otherCreditor', { item: itemName('invoice', index, number) });
 };
 
 const checkTotals: Check = function* ({ request }, entries) {
   const submission = lastOf(entries, 'submitted', 'resubmitted');
   const basis = request.selectedOfferId ? lastOf(entries, 'offer_selected') : submission;
-  yield* compareAmount('its estimate', { minor: request.estimatedTotal, currency: request.currency }, submission);
-  yield* compareAmount('its total', { minor: request.total, currency: request.totalCurrency }, basis);
+  const estimates = differingAmounts({ minor: request.estimatedTotal, currency: request.currency }, submission);
+  if (estimates) yield msg('verify.request.otherEstimate', estimates);
+  const totals = differingAmounts({ minor: request.total, currency: request.totalCurrency }, basis);
+  if (totals) yield msg('verify.request.otherTotal', totals);
 };
 
 const checkDecisions: Check = function* ({ decisions }, entries) {
@@ -136,7 +134,7 @@ const checkDecisions: Check = function* ({ decisions }, entries) {
   const sealed = entries.flatMap(({ at, kind, actor, comment }) =>
     kind in DECISION_OUTCOMES ? [at, DECISION_OUTCOMES[kind], actor.id, comment].join() : [],
   );
-  if (stored.sort().join() !== sealed.sort().join()) yield 'its decisions are not those of its timeline';
+  if (stored.sort().join() !== sealed.sort().join()) yield msg('verify.request.otherDecisions');
 };
 
 /** A supplier's new quotation takes the place of its earlier one. */
@@ -158,17 +156,19 @@ const checkFiles: Check = function* ({ files }, entries) {
   for (const { id, name, sha256, hidden } of files) {
     const sealed = latest.get(id);
     latest.delete(id);
-    if (!sealed) yield `the file “${name}” is not in the timeline`;
-    else if (sealed.sha256 !== sha256 || sealed.name !== name)
-      yield `the file “${sealed.name}” was replaced or renamed`;
-    else if (hidden && !sealed.gone) yield `the file “${name}” is hidden, but nobody deleted it`;
+    if (!sealed) yield msg('verify.file.notInTimeline', { name });
+    else if (sealed.sha256 !== sha256 || sealed.name !== name) yield msg('verify.file.replaced', { name: sealed.name });
+    else if (hidden && !sealed.gone) yield msg('verify.file.hidden', { name });
   }
-  for (const { name, gone } of latest.values())
-    if (!gone) yield `the file “${name}” is in the timeline, but its record is missing`;
+  for (const { name, gone } of latest.values()) if (!gone) yield msg('verify.file.recordMissing', { name });
 };
 
-const CHECKS = [checkEnd, checkApproval, checkDecisions, checkTotals, checkSuppliers, checkItems, checkFiles];
-
-export const mismatches: Check = function* (records, entries) {
-  for (const check of CHECKS) yield* check(records, entries);
-};
+export const RECORD_CHECKS = [
+  checkEnd,
+  checkApproval,
+  checkDecisions,
+  checkTotals,
+  checkSuppliers,
+  checkItems,
+  checkFiles,
+];

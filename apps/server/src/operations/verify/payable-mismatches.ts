@@ -1,7 +1,8 @@
 import { money, SIGNINGS, type TimelineEntry } from '@countersign/core';
-import type { Check } from './mismatches';
+import { msg } from '../../platform/messages';
+import { itemName, type Check } from './check';
 
-// Entries that release 0.1.0 sealed hold no tolerance, invoice date or `invoiceIds`, so those are compared where they are.
+// Entries that release 0.1.0 sealed hold no tolerance, invoice date or `invoiceIds`, so those are compared only if present.
 
 const minorOf = ({ amount }: TimelineEntry) => (amount ? money(amount.amount, amount.currency).minor : 0);
 
@@ -9,12 +10,9 @@ const minorOf = ({ amount }: TimelineEntry) => (amount ? money(amount.amount, am
 const checkFirstSignatures: Check = function* ({ signatures }, entries) {
   for (const { kind, signerId, amount } of signatures) {
     const sealed = entries.findLast((entry) => entry.kind === SIGNINGS[kind].first);
-    if (sealed?.actor.id !== signerId || minorOf(sealed) !== amount)
-      yield 'it counts a first signature that its timeline does not';
+    if (sealed?.actor.id !== signerId || minorOf(sealed) !== amount) yield msg('verify.request.unsealedSignature');
   }
 };
-
-const ACCEPTED = { overrun: 'an overrun', early: 'an early release', loss: 'a loss' };
 
 const checkAcceptances: Check = function* ({ acceptances, invoices }, entries) {
   const paidBeforeUpgrade = entries
@@ -30,31 +28,38 @@ const checkAcceptances: Check = function* ({ acceptances, invoices }, entries) {
     const outlivesInvoice =
       paidWhenEnded === null && invoices.some(({ id, voidedAt }) => voidedAt !== null && invoiceIds.includes(id));
     if (outlivesInvoice || !(isSealed || (kind !== 'overrun' && total <= paidBeforeUpgrade)))
-      yield `it counts ${ACCEPTED[kind]} as accepted that its timeline does not`;
+      yield msg(`verify.request.unsealedAcceptance.${kind}`);
   }
 };
 
 const checkTerms: Check = function* ({ request, offers }, entries) {
   const sealed = entries.findLast(({ kind }) => kind === 'approved')?.tolerancePercent;
-  if (sealed && sealed !== request.tolerancePercent) yield 'its tolerance is not the one that was approved';
+  if (sealed && sealed !== request.tolerancePercent) yield msg('verify.request.otherTolerance');
   for (const [index, { id, advancePercent }] of offers.entries()) {
     const terms = entries.findLast(({ itemId, supplierId }) => supplierId && itemId === id);
     if ((terms?.advancePercent ?? '0') !== advancePercent)
-      yield `offer ${index + 1} has another advance than the timeline says`;
+      yield msg('verify.item.otherAdvance', { item: itemName('offer', index) });
   }
 };
 
 const checkInvoices: Check = function* ({ invoices }, entries) {
   for (const [index, { id, number, issuedOn, recordedBy }] of invoices.entries()) {
     const sealed = entries.find(({ itemId }) => itemId === id);
-    const what = `invoice ${index + 1} (${number})`;
-    if (sealed?.issuedOn && sealed.issuedOn !== issuedOn) yield `${what} has another date than the timeline says`;
-    if (sealed && sealed.actor.id !== recordedBy) yield `${what} was recorded by someone else than it says`;
+    const item = itemName('invoice', index, number);
+    if (sealed?.issuedOn && sealed.issuedOn !== issuedOn) yield msg('verify.item.otherDate', { item });
+    if (sealed && sealed.actor.id !== recordedBy) yield msg('verify.item.otherRecorder', { item });
   }
 };
 
-/** The records that decide what may be paid, and who may sign for more. */
-export const payableMismatches: Check = function* (records, entries) {
-  for (const check of [checkFirstSignatures, checkAcceptances, checkTerms, checkInvoices])
-    yield* check(records, entries);
+const checkInvoiceLinks: Check = function* ({ invoices, payments }, entries) {
+  const sealedFor = (id: string) => entries.find(({ itemId }) => itemId === id)?.invoiceIds?.join(' ') ?? '';
+  for (const [index, { id, number, creditsInvoiceId }] of invoices.entries())
+    if (sealedFor(id) !== (creditsInvoiceId ?? ''))
+      yield msg('verify.item.otherInvoices', { item: itemName('invoice', index, number) });
+  for (const [index, { id, reference, invoiceIds }] of payments.entries())
+    if (sealedFor(id) !== (invoiceIds ?? ''))
+      yield msg('verify.item.otherInvoices', { item: itemName('payment', index, reference) });
 };
+
+/** These cover the records that decide what may be paid, and who may sign for more. */
+export const PAYABLE_CHECKS = [checkFirstSignatures, checkAcceptances, checkTerms, checkInvoices, checkInvoiceLinks];

@@ -1,100 +1,87 @@
-import { requestNumber, type NumberRange, type TimelineEntry } from '@countersign/core';
-import { sql } from 'kysely';
+import type { NumberRange } from '@countersign/core';
+import type { Message } from '@countersign/messages';
 import { requestChain } from '../../company/seal-chain';
+import { currentSnapshot, type CompanySnapshot } from '../../company/snapshot';
 import type { Database } from '../../platform/database/database';
 import type { Row } from '../../platform/database/tables';
 import { countRows, inBatches } from '../../platform/database/tables/batches';
+import { msg, t } from '../../platform/messages';
 import { reasonOf } from '../../platform/operator-error';
-import { chainFollower } from './chains';
-import { mismatches, type Part, type RequestRecords } from './mismatches';
-import { payableMismatches } from './payable-mismatches';
+import { readPartsOfMany } from '../../purchases/store/read-parts';
+import { auditEntriesAbout, readCalendar } from '../rebuild/company-history';
+import type { Discrepancy } from '../rebuild/discrepancy';
+import { parseRequest, readWithDerivedRows, requestDiscrepancies, type StoredRequest } from '../rebuild/request-rows';
+import { TOTALS_CHECKS } from '../rebuild/running-totals';
+import { chainChecker } from './chains';
+import type { CompanyHistory } from './check';
+import { checkApprovalRates, checkDays, checkMissedDates } from './dates-and-rates';
+import { RECORD_CHECKS } from './mismatches';
+import { reportGaps } from './number-gaps';
+import { PAYABLE_CHECKS } from './payable-mismatches';
 import type { VerifyContext } from './verify-context';
 
-async function withParts(db: Database, requests: Row<'requests'>[]): Promise<RequestRecords[]> {
-  const records = new Map<number, RequestRecords>();
-  for (const request of requests) {
-    const parts = {
-      timeline: [],
-      decisions: [],
-      signatures: [],
-      offers: [],
-      deliveries: [],
-      invoices: [],
-      payments: [],
-      acceptances: [],
-      files: [],
-    };
-    records.set(request.seq, { request, ...parts });
-  }
+const CHECKS = [...RECORD_CHECKS, ...PAYABLE_CHECKS, checkDays, checkApprovalRates, checkMissedDates];
 
-  async function read(table: Part, order: 'position' | 'id') {
-    const { rows } = await sql<{ requestSeq: number }>`select * from ${sql.table(table)}
-      where "requestSeq" between ${requests[0]?.seq} and ${requests.at(-1)?.seq}
-      order by "requestSeq", ${sql.ref(order)}`.execute(db.query);
-    for (const row of rows) (records.get(row.requestSeq)?.[table] as object[] | undefined)?.push(row);
-  }
-  for (const table of [
-    'timeline',
-    'signatures',
-    'offers',
-    'deliveries',
-    'invoices',
-    'payments',
-    'acceptances',
-  ] as const)
-    await read(table, 'position');
-  for (const table of ['decisions', 'files'] as const) await read(table, 'id');
-  return [...records.values()];
+async function readHistory(db: Database, company: CompanySnapshot): Promise<CompanyHistory> {
+  const changes = await auditEntriesAbout(db, 'exchange_rate');
+  const rates = new Set(changes.map(({ subjectId, after }) => `${subjectId} ${String(after.rate)}`));
+  return {
+    currency: company.currency,
+    dayAt: await readCalendar(db, company),
+    hadRate: (currency, rate) => (rate === null ? !(currency in company.rates) : rates.has(`${currency} ${rate}`)),
+  };
 }
 
-function faultsOf(key: string, records: RequestRecords): string[] {
-  const { request, timeline } = records;
-  if (timeline.length === 0) return ['its whole timeline is missing'];
-  const follow = chainFollower(key, requestChain(request.id));
-  const breaks = timeline.flatMap((link) => follow(link) ?? []);
-  // A broken timeline proves nothing about the other records.
-  if (breaks.length > 0) return breaks.map((fault) => `timeline ${fault}`);
+/** Each step relies on the one before: the seals prove the timeline, that proves the records, and they give the derived rows. */
+function checkRequest(
+  { db, secretKey }: VerifyContext,
+  stored: StoredRequest,
+  decisions: Row<'decisions'>[],
+  history: CompanyHistory,
+): { faults?: Message[]; discrepancies?: Discrepancy[] } {
+  if (stored.timeline.length === 0) return { faults: [msg('verify.timeline.missing')] };
+  const checkLink = chainChecker(secretKey, requestChain(stored.rows.request.id), 'timeline');
+  const breaks = stored.timeline.flatMap((link) => checkLink(link) ?? []);
+  if (breaks.length > 0) return { faults: breaks };
+  const faults: Message[] = [];
   try {
-    const entries = timeline.map(({ text }) => JSON.parse(text) as TimelineEntry);
-    return [...mismatches(records, entries), ...payableMismatches(records, entries)];
+    const request = parseRequest(stored);
+    const records = { ...request.rows, purchase: request.purchase, decisions };
+    for (const check of CHECKS) faults.push(...check(records, request.entries, history));
+    if (faults.length > 0) return { faults };
+    return { discrepancies: requestDiscrepancies(db, request, history.dayAt) };
   } catch (failure) {
-    return [`its records cannot be read: ${reasonOf(failure)}`];
+    return { faults: [...faults, msg('verify.request.unreadable', { reason: reasonOf(failure) })] };
   }
 }
 
-/** Only a restore skips numbers, so any other gap is a request that was deleted whole. */
-async function reportGaps(
-  { db, report }: VerifyContext,
-  numbers: ReadonlySet<string>,
-  skipped: readonly NumberRange[],
-): Promise<void> {
-  for (const { year, last } of await db.query.selectFrom('requestCounters').selectAll().orderBy('year').execute()) {
-    const isSkipped = (serial: number) =>
-      skipped.some((range) => range.year === year && range.first <= serial && serial <= range.last);
-    const isMissing = (serial: number) =>
-      serial <= last && !isSkipped(serial) && !numbers.has(requestNumber(year, serial));
-    for (let serial = 1; serial <= last; serial++) {
-      if (!isMissing(serial)) continue;
-      const first = serial;
-      while (isMissing(serial + 1)) serial++;
-      if (serial === first) report(requestNumber(year, serial), 'this request is missing');
-      else report(`${requestNumber(year, first)} to ${requestNumber(year, serial)}`, 'these requests are missing');
-    }
-  }
-}
-
-export async function verifyRequests(context: VerifyContext, skipped: readonly NumberRange[]): Promise<number> {
-  const { db, secretKey, report, progress } = context;
+/** Checks every request, and the totals and counts that are kept over all of them. */
+export async function verifyRequests(context: VerifyContext, skipped: readonly NumberRange[]) {
+  const { db, report, progress } = context;
+  const company = await currentSnapshot({ db, now: Date.now });
+  const history = await readHistory(db, company);
   const total = await countRows(db, 'requests');
   const numbers = new Set<string>();
+  let needsRebuild = false;
+  function reportDiscrepancy({ place, fault }: Discrepancy) {
+    needsRebuild = true;
+    report(place, t(fault));
+  }
+
   for await (const requests of inBatches<Row<'requests'>>(db, 'requests', ['seq'])) {
-    for (const records of await withParts(db, requests)) {
-      const { number } = records.request;
+    const seqs = requests.map(({ seq }) => seq);
+    const decisionsOf = await readPartsOfMany(db, 'decisions', seqs);
+    for (const stored of await readWithDerivedRows(db, requests, company)) {
+      const { seq, number } = stored.rows.request;
       numbers.add(number);
-      for (const fault of faultsOf(secretKey, records)) report(number, fault);
+      const { faults = [], discrepancies = [] } = checkRequest(context, stored, decisionsOf(seq), history);
+      for (const fault of faults) report(number, t(fault));
+      discrepancies.forEach(reportDiscrepancy);
     }
-    progress('Checking requests', numbers.size / total);
+    progress(t('verify.progress.requests'), numbers.size / total);
   }
   await reportGaps(context, numbers, skipped);
-  return total;
+  progress(t('verify.progress.totals'));
+  for (const check of TOTALS_CHECKS) (await check(db, company)).forEach(reportDiscrepancy);
+  return { requests: total, needsRebuild };
 }

@@ -1,4 +1,4 @@
-import { actingName, foreignCurrencies, isInScope, scopeOf, type Purchase, type Signature } from '@countersign/core';
+import { isInScope, itemOf, scopeOf, type Person } from '@countersign/core';
 import type { Caller } from '../../company/caller';
 import { loadPerson } from '../../company/people';
 import type { CompanySnapshot } from '../../company/snapshot';
@@ -10,106 +10,51 @@ import { found } from '../../platform/http/refused';
 import { newId } from '../../platform/ids';
 import type { LoadedRequest, OpenRequest } from '../services';
 import { toTask } from '../tasks/task-store';
-import { readDeliveryLines } from './delivery-lines';
 import { filesOfRequest } from './file-records';
-import { readParts } from './parts';
+import { readParts } from './read-parts';
 import { routedTo } from './routings';
+import { signerIds, supplierIds, toPurchase, type PurchaseRows } from './to-purchase';
 
-const optionalMoney = (minor: number | null, currency: string) => (minor === null ? null : { minor, currency });
-
-const toIds = (joined: string) => joined.split(' ').filter(Boolean);
-
-async function readFirstSignatures(db: Database, { seq, totalCurrency }: Row<'requests'>): Promise<Signature[]> {
-  const signatures = [];
-  for (const { kind, signerId, onBehalfOfId, amount, at } of await readParts(db, 'signatures', seq)) {
-    const onBehalfOf = onBehalfOfId ? actingName(await loadPerson(db, onBehalfOfId)) : undefined;
-    const by = actingName({ ...(await loadPerson(db, signerId)), onBehalfOf });
-    signatures.push({ kind, by, total: { minor: amount, currency: totalCurrency }, at });
-  }
-  return signatures;
-}
-
-async function readSourcing(db: Database, row: Row<'requests'>) {
-  const { seq, reach, hasInvitations, hasSignature } = row;
-  if (reach === 'submitted') return { offers: [], invitations: [], firstSignatures: [] };
+/** Skips each table in which the request cannot have rows. */
+async function readRows(db: Database, request: Row<'requests'>, company: CompanySnapshot): Promise<PurchaseRows> {
+  const { seq, reach } = request;
+  const approved = reach === 'approved';
+  const offers = reach === 'submitted' ? [] : await readParts(db, 'offers', seq);
+  const orders = approved ? await readParts(db, 'orders', seq) : [];
+  const hasRates = approved && [request, ...offers].some(({ currency }) => currency !== company.currency);
   return {
-    offers: (await readParts(db, 'offers', seq)).map(({ currency, ...offer }) => ({
-      ...offer,
-      amount: { minor: offer.amount, currency },
-      recoverableTax: optionalMoney(offer.recoverableTax, currency),
-      passedOver: offer.passedOver === 1,
-    })),
-    invitations: (hasInvitations ? await readParts(db, 'invitations', seq) : []).map((invitation) => ({
-      ...invitation,
-      fileIds: toIds(invitation.fileIds),
-      closed: invitation.closed === 1,
-    })),
-    firstSignatures: hasSignature ? await readFirstSignatures(db, row) : [],
+    request,
+    requestLines: await readParts(db, 'requestLines', seq),
+    offers,
+    invitations: request.hasInvitations ? await readParts(db, 'invitations', seq) : [],
+    signatures: request.hasSignature ? await readParts(db, 'signatures', seq) : [],
+    orders,
+    approvalRates: hasRates ? await readParts(db, 'approvalRates', seq) : [],
+    missedDates: orders.length > 0 ? await readParts(db, 'missedDates', seq) : [],
+    deliveries: approved ? await readParts(db, 'deliveries', seq) : [],
+    invoices: approved ? await readParts(db, 'invoices', seq) : [],
+    payments: approved ? await readParts(db, 'payments', seq) : [],
+    acceptances: request.hasAcceptances ? await readParts(db, 'acceptances', seq) : [],
+    evaluations: request.stage === 'done' ? await readParts(db, 'evaluations', seq) : [],
+    files: request.hasFiles ? await filesOfRequest(db, seq) : [],
+    tasks: await readParts(db, 'tasks', seq),
   };
 }
 
-async function readFulfilment(db: Database, row: Row<'requests'>) {
-  const { seq, reach, stage, hasAcceptances, totalCurrency: currency } = row;
-  if (reach !== 'approved')
-    return { order: null, deliveries: [], invoices: [], payments: [], acceptances: [], evaluation: null };
-  const deliveries = await readParts(db, 'deliveries', seq);
-  const received = deliveries.length > 0 ? await readDeliveryLines(db, seq) : undefined;
-  return {
-    order: (await readParts(db, 'orders', seq))[0] ?? null,
-    deliveries: deliveries.map((delivery) => ({ ...delivery, lines: received?.get(delivery.id) ?? [] })),
-    invoices: (await readParts(db, 'invoices', seq)).map((invoice) => ({
-      ...invoice,
-      amount: { minor: invoice.amount, currency },
-      recoverableTax: optionalMoney(invoice.recoverableTax, currency),
-      shared: invoice.shared === 1,
-      sharedTotal: optionalMoney(invoice.sharedTotal, currency),
-    })),
-    payments: (await readParts(db, 'payments', seq)).map((payment) => ({
-      ...payment,
-      amount: { minor: payment.amount, currency },
-      invoiceIds: toIds(payment.invoiceIds),
-      lastInvoice: payment.lastInvoice === 1,
-    })),
-    acceptances: (hasAcceptances ? await readParts(db, 'acceptances', seq) : []).map((acceptance) => ({
-      ...acceptance,
-      total: { minor: acceptance.total, currency },
-      invoiceIds: toIds(acceptance.invoiceIds),
-      paidWhenEnded: optionalMoney(acceptance.paidWhenEnded, currency),
-    })),
-    evaluation: stage === 'done' ? ((await readParts(db, 'evaluations', seq))[0] ?? null) : null,
-  };
-}
-
-/** The request's own row is read before its parts, so a read that races a write bears the older version and cannot be acted on. */
+/** `row` was read before the parts. So if a write comes in between, the purchase has the older version and no action accepts it. */
 export async function loadPurchase(
   db: Database,
   row: Row<'requests'>,
   company: CompanySnapshot,
 ): Promise<LoadedRequest> {
-  const { seq } = row;
-  const purchase: Purchase = {
-    ...row,
-    estimatedTotal: { minor: row.estimatedTotal, currency: row.currency },
-    deliveryReopened: row.deliveryReopened === 1,
-    approvedOn: row.signedOn,
-    reachedOffer: row.reach !== 'submitted',
-    lines: await readParts(db, 'requestLines', seq),
-    ...(await readSourcing(db, row)),
-    ...(await readFulfilment(db, row)),
-    files: row.hasFiles ? await filesOfRequest(db, seq) : [],
-    approvalRates: [],
-    missedDates: [],
-  };
-  if (purchase.approvedOn && foreignCurrencies(purchase, company.currency).length > 0)
-    purchase.approvalRates = await readParts(db, 'approvalRates', seq);
-  if (purchase.order) purchase.missedDates = await readParts(db, 'missedDates', seq);
+  const rows = await readRows(db, row, company);
+  const signers: Person[] = [];
+  for (const id of signerIds(rows)) signers.push(await loadPerson(db, id));
+  const purchase = toPurchase(rows, (id) => itemOf(signers, id));
   const requester = await loadPerson(db, row.requesterId);
-  const suppliers = await loadSuppliers(
-    db,
-    [...purchase.offers, ...purchase.invitations].map(({ supplierId }) => supplierId),
-  );
-  const storedTasks = (await readParts(db, 'tasks', seq)).map(toTask);
-  return { seq, purchase, data: { ...company, requester, suppliers, storedTasks, newId } };
+  const suppliers = await loadSuppliers(db, supplierIds(rows));
+  const storedTasks = rows.tasks.map(toTask);
+  return { seq: row.seq, purchase, data: { ...company, requester, suppliers, storedTasks, newId } };
 }
 
 async function sees(db: Database, { person, company }: Caller, row: Row<'requests'>): Promise<boolean> {
@@ -123,7 +68,7 @@ const requestById = prepared((query, id: Given<string>) =>
   query.selectFrom('requests').selectAll().where('id', '=', id),
 );
 
-/** A request that is not the caller's to see is as missing as one that does not exist. */
+/** Answers "not found" both for a request that does not exist and for one that the caller may not see. */
 export async function loadVisible(db: Database, caller: Caller, id: string): Promise<OpenRequest> {
   const [row] = await requestById(db, id);
   const visible = found(row && (await sees(db, caller, row)) ? row : undefined);

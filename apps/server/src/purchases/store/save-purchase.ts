@@ -13,13 +13,13 @@ import {
 } from '@countersign/core';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database/database';
-import { prepared, type Given } from '../../platform/database/prepared';
+import { insertInto, prepared, type Given } from '../../platform/database/prepared';
 import { changedColumns, only } from '../../platform/database/rows';
 import { bit, type Row } from '../../platform/database/tables';
 import type { SavedChange } from '../services';
 import { saveRequestFiles } from './file-records';
-import { writeParts } from './parts';
 import { nextUpdatedAt, notBeforeSyncCursor } from './sync-cursor';
+import { writeParts } from './write-parts';
 
 type RequestColumns = Omit<Row<'requests'>, 'seq' | 'timelineLength' | 'mailingAt'>;
 
@@ -51,6 +51,8 @@ function toRow(purchase: Purchase): RequestColumns {
     hasSignature: bit(purchase.firstSignatures.length > 0),
     hasInvitations: bit(purchase.invitations.length > 0),
     signedOn: purchase.approvedOn,
+    approvedAt: purchase.approvedAt,
+    settledOn: purchase.settledOn,
     financeId: purchase.financeId,
     tolerancePercent: purchase.tolerancePercent,
     deliveryReopened: bit(purchase.deliveryReopened),
@@ -60,6 +62,7 @@ function toRow(purchase: Purchase): RequestColumns {
     hasFiles: bit(purchase.files.length > 0),
     version: purchase.version,
     createdAt: purchase.createdAt,
+    createdOn: purchase.createdOn,
     submittedAt: purchase.submittedAt,
     // Callers compare it with timestamps, which carry only whole milliseconds.
     updatedAt: Math.floor(purchase.updatedAt),
@@ -68,11 +71,18 @@ function toRow(purchase: Purchase): RequestColumns {
 
 const entryColumns = ({ id, recordedBy, recordedAt, voidedAt }: Entry) => ({ id, recordedBy, recordedAt, voidedAt });
 
+const insertDeliveryLines = insertInto('deliveryLines');
+const insertPaymentInvoices = insertInto('paymentInvoices');
+
+/** Each table is written after those that it refers to. */
 async function saveParts(db: Database, seq: number, earlier: Purchase | undefined, purchase: Purchase): Promise<void> {
   const both = <Part>(partsOf: (version: Purchase) => readonly Part[]) => ({
     before: earlier ? partsOf(earlier) : [],
     after: partsOf(purchase),
   });
+  /** An entry can only be voided, so its lines or invoices are written once, when it is added. */
+  const added = <Part extends Entry>(entriesOf: (version: Purchase) => readonly Part[]) =>
+    entriesOf(purchase).slice(earlier ? entriesOf(earlier).length : 0);
 
   await writeParts(db, 'requestLines', seq, { ...both(({ lines }) => lines), toRow: (line) => line });
   await writeParts(db, 'offers', seq, {
@@ -112,13 +122,11 @@ async function saveParts(db: Database, seq: number, earlier: Purchase | undefine
       comment,
     }),
   });
-  await writeParts(db, 'deliveryLines', seq, {
-    ...both(({ deliveries }) => deliveries.flatMap(({ lines }) => lines)),
-    toRow: (line) => ({
-      ...line,
-      deliveryId: String(purchase.deliveries.findLast(({ lines }) => lines.includes(line))?.id),
-    }),
-  });
+  for (const { id: deliveryId, lines } of added(({ deliveries }) => deliveries))
+    await insertDeliveryLines(
+      db,
+      ...lines.map((line, position) => ({ ...line, requestSeq: seq, deliveryId, position })),
+    );
   await writeParts(db, 'invoices', seq, {
     ...both(({ invoices }) => invoices),
     toRow: (invoice) => ({
@@ -134,13 +142,18 @@ async function saveParts(db: Database, seq: number, earlier: Purchase | undefine
   });
   await writeParts(db, 'payments', seq, {
     ...both(({ payments }) => payments),
-    toRow: (payment) => ({
-      ...payment,
-      amount: payment.amount.minor,
-      invoiceIds: payment.invoiceIds.join(' '),
-      lastInvoice: bit(payment.lastInvoice),
+    toRow: ({ paidOn, amount, reference, lastInvoice, ...entry }) => ({
+      ...entryColumns(entry),
+      paidOn,
+      amount: amount.minor,
+      reference,
+      lastInvoice: bit(lastInvoice),
     }),
   });
+  for (const { id: paymentId, invoiceIds } of added(({ payments }) => payments)) {
+    const links = invoiceIds.map((invoiceId, position) => ({ requestSeq: seq, paymentId, invoiceId, position }));
+    await insertPaymentInvoices(db, ...links);
+  }
   await writeParts(db, 'acceptances', seq, {
     ...both(({ acceptances }) => acceptances),
     toRow: (acceptance) => ({

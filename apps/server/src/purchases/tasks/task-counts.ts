@@ -18,29 +18,46 @@ const addToCounts = prepared((query, counts: Given<TaskCount[]>) =>
     .returningAll(),
 );
 
-const dropCount = prepared((query, { queue, stage, excludedId }: Given<TaskCount>) =>
+const deleteCount = prepared((query, { queue, stage, excludedId }: Given<TaskCount>) =>
   query.deleteFrom('taskTallies').where((eb) => eb.and({ queue, stage, excludedId })),
 );
 
-/** Takes former tasks out of the running counts, and puts new ones in. */
+/** Counts tasks by queue and stage: once for everyone, and once more for the person who may not do them. */
+export function taskCounter() {
+  const counts = new Map<string, TaskCount>();
+  return {
+    add(tasks: readonly Counted[], sign: 1 | -1 = 1): void {
+      for (const { queue, stage, excludedId, role } of tasks.filter(({ tallied }) => tallied)) {
+        for (const excluded of new Set(['', excludedId ?? ''])) {
+          const key = [queue, excluded, stage].join();
+          counts.set(key, {
+            queue,
+            stage,
+            excludedId: excluded,
+            role,
+            requests: (counts.get(key)?.requests ?? 0) + sign,
+          });
+        }
+      }
+    },
+    /** Those that are not zero, sorted by key. Writes that lock them in this order cannot deadlock. */
+    rows: (): TaskCount[] =>
+      [...counts]
+        .sort(([a], [b]) => (a < b ? -1 : 1))
+        .map(([, count]) => count)
+        .filter(({ requests }) => requests !== 0),
+  };
+}
+
+/** Takes a request's former tasks out of the running counts, and puts its new ones in. */
 export async function updateTaskCounts(
   db: Database,
-  move: Record<'before' | 'after', readonly Counted[]>,
+  { before, after }: Record<'before' | 'after', readonly Counted[]>,
 ): Promise<void> {
-  const changes = new Map<string, TaskCount>();
-  function add({ queue, stage, excludedId, role, tallied }: Counted, sign: 1 | -1) {
-    for (const whose of new Set(['', excludedId ?? ''])) {
-      const key = [queue, whose, stage].join();
-      const requests = (changes.get(key)?.requests ?? 0) + sign * tallied;
-      changes.set(key, { queue, stage, excludedId: whose, role, requests });
-    }
-  }
-  for (const task of move.before) add(task, -1);
-  for (const task of move.after) add(task, 1);
-
-  // In the order of their keys, so that two writes never hold a row that the other waits for.
-  const inOrder = [...changes].sort(([a], [b]) => (a < b ? -1 : 1)).map(([, change]) => change);
-  const moved = inOrder.filter(({ requests }) => requests !== 0);
-  for (const count of moved.length > 0 ? await addToCounts(db, moved) : [])
-    if (count.requests === 0) await dropCount(db, count);
+  const counter = taskCounter();
+  counter.add(before, -1);
+  counter.add(after);
+  const differences = counter.rows();
+  if (differences.length === 0) return;
+  for (const count of await addToCounts(db, differences)) if (count.requests === 0) await deleteCount(db, count);
 }

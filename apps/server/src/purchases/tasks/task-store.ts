@@ -3,6 +3,7 @@ import { insertInto, prepared, type Given } from '../../platform/database/prepar
 import { bit, type Row } from '../../platform/database/tables';
 import type { Reaction } from '../services';
 import { updateTaskCounts } from './task-counts';
+import { saveWaitingSince } from './waiting-since';
 
 export function queueOf({
   personId,
@@ -23,16 +24,8 @@ export function toTask({ amount, currency, signedBy, recordedBy, ...row }: Row<'
 
 const isUnconditional = ({ amount, opensOn, closesAfter }: Task) => !amount && !opensOn && !closesAfter;
 
-const countedTasks = prepared((query, seq: Given<number>) =>
-  query.selectFrom('tasks').select(['queue', 'stage', 'excludedId', 'role', 'tallied']).where('requestSeq', '=', seq),
-);
-const dropTasks = prepared((query, seq: Given<number>) => query.deleteFrom('tasks').where('requestSeq', '=', seq));
-const insertTasks = insertInto('tasks');
-
-export const storeTasks: Reaction = async ({ db }, { seq, tasks }) => {
-  const before = await countedTasks(db, seq);
-  if (before.length > 0) await dropTasks(db, seq);
-  const after = tasks.map((task, position) => ({
+export const toTaskRows = (seq: number, tasks: readonly Task[]): Row<'tasks'>[] =>
+  tasks.map((task, position) => ({
     ...task,
     requestSeq: seq,
     position,
@@ -41,9 +34,22 @@ export const storeTasks: Reaction = async ({ db }, { seq, tasks }) => {
     recordedBy: task.recordedBy.join(' ') || null,
     amount: task.amount?.minor ?? null,
     currency: task.amount?.currency ?? null,
-    // Of several tasks, one person might be able to do two, and the request must still count once.
+    // A request with several tasks stays out of the running counts, where it could count twice for one person.
     tallied: bit(tasks.length === 1 && isUnconditional(task)),
   }));
+
+const deleteTasks = prepared((query, seq: Given<number>) =>
+  query
+    .deleteFrom('tasks')
+    .where('requestSeq', '=', seq)
+    .returning(['queue', 'stage', 'excludedId', 'role', 'tallied']),
+);
+const insertTasks = insertInto('tasks');
+
+export const storeTasks: Reaction = async ({ db }, saved) => {
+  const before = saved.event?.kind === 'submitted' ? [] : await deleteTasks(db, saved.seq);
+  const after = toTaskRows(saved.seq, saved.tasks);
   await insertTasks(db, ...after);
+  await saveWaitingSince(db, saved);
   await updateTaskCounts(db, { before, after });
 };

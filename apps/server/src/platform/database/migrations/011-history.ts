@@ -130,27 +130,10 @@ export async function convertPurchases(db: Kysely<Schema>): Promise<void> {
   }
 }
 
-/** Warnings now find related requests by their last submission. */
-async function replaceIndexes({ schema }: Kysely<Schema>): Promise<void> {
-  await schema.dropIndex('requests_titleMatch_costCentreMatch_createdAt').execute();
-  await schema.dropIndex('requests_selectedSupplierId_createdAt_requesterId_some').execute();
-  await schema
-    .createIndex('requests_titleMatch_costCentreMatch_submittedAt')
-    .on('requests')
-    .columns(['titleMatch', 'costCentreMatch', 'submittedAt', 'estimatedTotal', 'total', 'createdAt'])
-    .execute();
-  await schema
-    .createIndex('requests_selectedSupplierId_submittedAt_requesterId_some')
-    .on('requests')
-    .columns(['selectedSupplierId', 'submittedAt', 'requesterId', 'costCentreMatch', 'createdAt', 'status'])
-    .where(sql<boolean>`"selectedSupplierId" is not null`)
-    .execute();
-}
-
 const ofRequest = { requestSeq: 'number -> requests.seq', position: 'number' } as const;
 const key = ['requestSeq', 'position'];
 
-export const history: Migration = async ({ createTable, addColumn, convert }) => {
+export const history: Migration = async ({ createTable, addColumn, addIndex, dropIndex, convert }) => {
   await addColumn('requests', 'submittedAt', 'number', 0);
   await createTable('approvalRates', {
     columns: { ...ofRequest, currency: 'text', rate: 'text?' },
@@ -159,5 +142,13 @@ export const history: Migration = async ({ createTable, addColumn, convert }) =>
   });
   await createTable('missedDates', { columns: { ...ofRequest, dueOn: 'text', movedOn: 'text' }, key });
   await convert(convertPurchases);
-  await convert(replaceIndexes);
+
+  // Warnings now find related requests by their last submission.
+  await dropIndex('requests_titleMatch_costCentreMatch_createdAt');
+  await dropIndex('requests_selectedSupplierId_createdAt_requesterId_some');
+  await addIndex('requests', 'titleMatch, costCentreMatch, submittedAt, estimatedTotal, total, createdAt');
+  await addIndex(
+    'requests',
+    'selectedSupplierId, submittedAt, requesterId, costCentreMatch, createdAt, status where "selectedSupplierId" is not null',
+  );
 };

@@ -1,4 +1,4 @@
-import { sql, type Kysely } from 'kysely';
+import type { Kysely } from 'kysely';
 import type { Migration } from './tools';
 
 interface Schema {
@@ -19,15 +19,9 @@ async function markUnconfirmedOrders(db: Kysely<Schema>): Promise<void> {
     .where('stage', '=', 'delivery')
     .where('seq', 'in', unconfirmed)
     .execute();
-  await db.schema
-    .createIndex('requests_mailingAt_some')
-    .on('requests')
-    .column('mailingAt')
-    .where(sql<boolean>`"mailingAt" is not null`)
-    .execute();
 }
 
-export const mailOutcomes: Migration = async ({ addColumn, rebuildTable, convert }) => {
+export const mailOutcomes: Migration = async ({ addColumn, addIndex, rebuildTable, convert }) => {
   await addColumn('requests', 'mailingAt', 'number?');
   await addColumn('invitations', 'mail', 'text', 'sent');
   await rebuildTable('welcomes', {
@@ -35,4 +29,5 @@ export const mailOutcomes: Migration = async ({ addColumn, rebuildTable, convert
     key: ['userId'],
   });
   await convert(markUnconfirmedOrders);
+  await addIndex('requests', 'mailingAt where "mailingAt" is not null');
 };

@@ -14,6 +14,8 @@ import { restores } from './013-restores';
 import { dailyUploads } from './014-daily-uploads';
 import { notificationMessages } from './015-notification-messages';
 import { search } from './016-search';
+import { recordIds } from './017-record-ids';
+import { derivedTables } from './018-derived-tables';
 import type { Migrations } from './tools';
 
 export const MIGRATIONS: Migrations = {
@@ -33,4 +35,6 @@ export const MIGRATIONS: Migrations = {
   '014-daily-uploads': dailyUploads,
   '015-notification-messages': notificationMessages,
   '016-search': search,
+  '017-record-ids': recordIds,
+  '018-derived-tables': derivedTables,
 };

@@ -1,4 +1,4 @@
-import type { Migrations, Table } from './tools';
+import { parentsOf, type Migrations, type Table } from './tools';
 
 export interface Outline {
   /** Each comes after those that it refers to. */
@@ -6,24 +6,24 @@ export interface Outline {
   tokenIndexes: string[];
 }
 
-/** A later step can make an old table refer to a newer one, so the order of their making is not enough. */
+/** A later migration can make an old table refer to a newer one, so the order of their making is not enough. */
 function referredToFirst(tables: Map<string, Table>): Map<string, Table> {
   const sorted = new Map<string, Table>();
   function place(name: string, referrers: string[]) {
     const table = tables.get(name);
     if (!table || sorted.has(name)) return;
     if (referrers.includes(name)) throw new Error(`References from ${name} lead back to it, so no restore can fill it`);
-    for (const column of Object.values(table.columns)) {
-      const target = / -> (\w+)/.exec(column)?.[1];
-      if (target) place(target, [...referrers, name]);
-    }
+    for (const parent of parentsOf(table)) place(parent, [...referrers, name]);
     sorted.set(name, table);
   }
   for (const name of tables.keys()) place(name, []);
   return sorted;
 }
 
-/** What these steps make, learnt by running them with tools that only take notes. */
+const without = (columns: Table['columns'], name: string) =>
+  Object.fromEntries(Object.entries(columns).filter(([each]) => each !== name));
+
+/** What these migrations make. It runs them with tools that only take notes. */
 export async function outlineOf(migrations: Migrations): Promise<Outline> {
   const tables = new Map<string, Table>();
   const tokenIndexes: string[] = [];
@@ -43,8 +43,11 @@ export async function outlineOf(migrations: Migrations): Promise<Outline> {
       createTable: noteTable,
       rebuildTable: noteTable,
       addColumn: (table, name, column) => noteColumns(table, (columns) => ({ ...columns, [name]: column })),
-      dropColumn: (table, name) =>
-        noteColumns(table, (columns) => Object.fromEntries(Object.entries(columns).filter(([each]) => each !== name))),
+      dropColumn: (table, name) => noteColumns(table, (columns) => without(columns, name)),
+      addReference: (table, name, column) =>
+        noteColumns(table, (columns) => ({ ...without(columns, name), [name]: column })),
+      addIndex: skip,
+      dropIndex: skip,
       createTokenIndex(name) {
         tokenIndexes.push(name);
         return Promise.resolve();

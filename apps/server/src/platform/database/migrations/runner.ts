@@ -1,4 +1,5 @@
 import { sql, type Kysely } from 'kysely';
+import { t } from '../../messages';
 import { OperatorError, reasonOf } from '../../operator-error';
 import type { Dialect } from '../dialects/dialect';
 import type { Tables } from '../tables';
@@ -14,30 +15,38 @@ interface Connection {
 
 const HISTORY = 'migrations';
 
-/** The steps of these names. One that this release does not know can only come from a later one. */
-export function migrationsNamed(names: readonly string[], known: Migrations, what: string): Migrations {
-  if (names.some((name) => !Object.hasOwn(known, name)))
-    throw new OperatorError(`${what} is from a newer release of Countersign, so install that release or a later one.`);
+/** The migrations of these names. One that this release does not know can only come from a later one. */
+export function migrationsNamed(names: readonly string[], known: Migrations, source: 'data' | 'backup'): Migrations {
+  if (names.some((name) => !Object.hasOwn(known, name))) throw new OperatorError(t(`migration.tooNew.${source}`));
   return Object.fromEntries(Object.entries(known).filter(([name]) => names.includes(name)));
 }
 
 export const pendingMigrations = (done: Migrations, wanted: Migrations) =>
   Object.entries(wanted).filter(([name]) => !(name in done));
 
-export async function appliedMigrations({ query, dialect }: Connection, known: Migrations): Promise<Migrations> {
-  if ((await dialect.findTable(HISTORY).execute(query)).rows.length === 0) return {};
-  const { rows } = await sql<{ name: string }>`select name from ${sql.table(HISTORY)}`.execute(query);
-  const names = rows.map(({ name }) => name);
-  return migrationsNamed(names, known, 'This data');
+async function hasTable({ query, dialect }: Connection, name: string): Promise<boolean> {
+  return (await dialect.findTable(name).execute(query)).rows.length > 0;
 }
 
-/** In `changeSchema`, SQLite checks no reference until it is asked to. */
+export async function appliedMigrations(db: Connection, known: Migrations): Promise<Migrations> {
+  if (!(await hasTable(db, HISTORY))) return {};
+  const { rows } = await sql<{ name: string }>`select name from ${sql.table(HISTORY)}`.execute(db.query);
+  const names = rows.map(({ name }) => name);
+  return migrationsNamed(names, known, 'data');
+}
+
+/** Lets `deferrable` references wait until `checkReferences`. In `changeSchema` on SQLite, all references do. */
+export async function deferReferences({ query, dialect }: Connection): Promise<void> {
+  if (!dialect.referenceChecks) await sql`set constraints all deferred`.execute(query);
+}
+
 export async function checkReferences({ query, dialect }: Connection): Promise<void> {
+  if (!dialect.referenceChecks) await sql`set constraints all immediate`.execute(query);
   const [broken] = (await dialect.referenceChecks?.firstBroken.execute(query))?.rows ?? [];
   if (broken) throw new Error(`a foreign key of ${broken.table} refers to a row that ${broken.parent} does not have`);
 }
 
-/** Call it in `changeSchema`. With `tablesOnly` the tables stay empty, for rows that these steps have already converted. */
+/** Call it in `changeSchema`. With `tablesOnly` the tables stay empty, for rows that these migrations have already converted. */
 export async function runMigrations(db: Connection, wanted: Migrations, { tablesOnly = false } = {}): Promise<void> {
   const tools = schemaTools(db.query, db.dialect);
   if (tablesOnly) tools.convert = () => Promise.resolve();
@@ -48,15 +57,15 @@ export async function runMigrations(db: Connection, wanted: Migrations, { tables
       await migration(tools);
       await checkReferences(db);
     } catch (cause) {
-      throw new OperatorError(`Migration ${name} failed, and the data is as it was: ${reasonOf(cause)}.`, { cause });
+      throw new OperatorError(t('migration.failed', { name, reason: reasonOf(cause) }), { cause });
     }
     await sql`insert into ${sql.table(HISTORY)} (name) values (${name})`.execute(db.query);
   }
 }
 
-/** Drops all that any step has made. Call it in `changeSchema`. */
+/** Drops all that any migration has made. Call it in `changeSchema`. */
 export async function dropSchema(db: Connection, known: Migrations): Promise<void> {
   const { tables, tokenIndexes } = await outlineOf(await appliedMigrations(db, known));
   for (const name of [HISTORY, ...tables.keys(), ...tokenIndexes].reverse())
-    await db.query.schema.dropTable(name).ifExists().execute();
+    if (await hasTable(db, name)) await db.dialect.rebuilding.drop(name).execute(db.query);
 }

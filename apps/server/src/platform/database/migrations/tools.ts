@@ -3,13 +3,23 @@ import type { Dialect } from '../dialects/dialect';
 
 type Type = 'text' | 'number' | 'bit' | 'serial';
 
-/** A type, with `?` if it may be null, then the column that it refers to, if any. */
+/** A type, with `?` if it may be null, then the column that it refers to, if any, and whether that is ` deferrable`. */
 type Column = `${Type}${'' | '?'}${'' | ` -> ${string}.${string}`}`;
+
+/** A foreign key of several columns. */
+export interface Reference {
+  columns: string[];
+  table: string;
+  key: string[];
+  /** It leads back to its own table, so a restore can check it only once all the rows are in. */
+  deferrable?: boolean;
+}
 
 export interface Table {
   columns: Record<string, Column>;
   key: string[];
   unique?: string[];
+  references?: Reference[];
   checks?: string[];
   /** Each a list of columns, optionally followed by ` where ` and a condition. */
   indexes?: string[];
@@ -30,8 +40,16 @@ export const serialsOf = ({ columns }: Table) =>
 export const castTypeOf = (column: Column | undefined) => (column?.startsWith('text') ? 'text' : 'bigint');
 
 function partsOf(column: Column) {
-  const [type = '', target] = column.split(' -> ');
-  return { type: type.replace('?', '') as Type, nullable: type.endsWith('?'), target };
+  const [type = '', , target, deferrable] = column.split(' ');
+  return { type: type.replace('?', '') as Type, nullable: type.endsWith('?'), target, deferrable: Boolean(deferrable) };
+}
+
+/** The tables that must be filled before this one. */
+export function parentsOf({ columns, references = [] }: Table): string[] {
+  const ofColumns = Object.values(columns)
+    .map(partsOf)
+    .map(({ target, deferrable }) => ({ table: target?.split('.')[0], deferrable }));
+  return [...ofColumns, ...references].flatMap(({ table, deferrable }) => (table && !deferrable ? table : []));
 }
 
 export function schemaTools<Tables>(db: Kysely<Tables>, dialect: Dialect) {
@@ -42,30 +60,40 @@ export function schemaTools<Tables>(db: Kysely<Tables>, dialect: Dialect) {
   }
 
   function definitionOf(column: Column, fill?: string | number) {
-    const { type, nullable, target } = partsOf(column);
+    const { type, nullable, target, deferrable } = partsOf(column);
     const constrain = (plain: ColumnDefinitionBuilder) => {
       const required = nullable ? plain : plain.notNull();
       const filled = fill === undefined ? required : required.defaultTo(fill);
-      return target ? filled.references(target) : filled;
+      const referring = target ? filled.references(target) : filled;
+      return deferrable ? referring.modifyEnd(sql`deferrable`) : referring;
     };
     return [types[type], constrain] as const;
   }
 
-  async function createIndexes(table: string, { indexes = [] }: Table) {
-    for (const index of indexes) {
-      const [list = '', condition] = index.split(' where ');
-      const columns = list.split(', ');
-      const name = [table, ...columns.slice(0, 3), ...(condition ? ['some'] : [])].join('_');
-      const builder = db.schema.createIndex(name).on(table).columns(columns);
-      await (condition ? builder.where(sql.raw<boolean>(condition)) : builder).execute();
-    }
+  async function addIndex(table: string, index: string) {
+    const [list = '', condition] = index.split(' where ');
+    const columns = list.split(', ');
+    const name = [table, ...columns.slice(0, 3), ...(condition ? ['some'] : [])].join('_');
+    const builder = db.schema.createIndex(name).on(table).columns(columns);
+    await (condition ? builder.where(sql.raw<boolean>(condition)) : builder).execute();
   }
 
-  async function createWithoutIndexes(name: string, { columns, key, unique = [], checks = [] }: Table) {
+  async function createIndexes(table: string, { indexes = [] }: Table) {
+    for (const index of indexes) await addIndex(table, index);
+  }
+
+  async function createWithoutIndexes(
+    name: string,
+    { columns, key, unique = [], references = [], checks = [] }: Table,
+  ) {
     let table: CreateTableBuilder<string, string> = db.schema.createTable(name);
     for (const [column, type] of Object.entries(columns)) table = table.addColumn(column, ...definitionOf(type));
     table = table.addPrimaryKeyConstraint(`${name}_key`, key);
     for (const column of unique) table = table.addUniqueConstraint(`${name}_${column}_unique`, [column]);
+    for (const { columns: own, table: parent, key: parentKey, deferrable } of references)
+      table = table.addForeignKeyConstraint([name, ...own, 'fkey'].join('_'), own, parent, parentKey, (constraint) =>
+        deferrable ? constraint.deferrable() : constraint,
+      );
     for (const [index, check] of checks.entries())
       table = table.addCheckConstraint(`${name}_check_${index}`, sql.raw(check));
     await (key.length > 1 ? dialect.clustered(table) : table).execute();
@@ -87,6 +115,17 @@ export function schemaTools<Tables>(db: Kysely<Tables>, dialect: Dialect) {
       .execute();
     if (nullable && fill !== undefined)
       await sql`update ${sql.table(table)} set ${sql.ref(name)} = ${fill}`.execute(db);
+  }
+
+  const dropColumn = (table: string, name: string) => db.schema.alterTable(table).dropColumn(name).execute();
+
+  /** Makes a nullable column refer to another table. SQLite can do that only for a new column, so it moves to the end. */
+  async function addReference(table: string, name: string, column: Column) {
+    const former = `${name}_former`;
+    await db.schema.alterTable(table).renameColumn(name, former).execute();
+    await addColumn(table, name, column);
+    await run([`update "${table}" set "${name}" = "${former}" where "${former}" is not null`]);
+    await dropColumn(table, former);
   }
 
   /**
@@ -113,7 +152,10 @@ export function schemaTools<Tables>(db: Kysely<Tables>, dialect: Dialect) {
     await run(attached.map(({ statement }) => statement));
   }
 
-  /** `Schema` declares the columns that the work uses, as they are at this step. `batchesOf` walks a large table. */
+  /**
+   * Changes rows, and nothing else: a restore skips it. `Schema` declares the columns that the work uses, as they are at
+   * this migration. Use `batchesOf` to go through a large table.
+   */
   async function convert<Schema>(work: (db: Kysely<Schema>) => Promise<unknown>) {
     await work(db as unknown as Kysely<Schema>);
   }
@@ -121,7 +163,10 @@ export function schemaTools<Tables>(db: Kysely<Tables>, dialect: Dialect) {
   return {
     createTable,
     addColumn,
-    dropColumn: (table: string, name: string) => db.schema.alterTable(table).dropColumn(name).execute(),
+    dropColumn,
+    addReference,
+    addIndex,
+    dropIndex: (name: string) => db.schema.dropIndex(name).execute(),
     rebuildTable,
     convert,
     makeAppendOnly: (table: string) => run(dialect.appendOnly(table)),

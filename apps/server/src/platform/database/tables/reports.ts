@@ -8,7 +8,7 @@ import type {
   RatedFigures,
   Stage,
 } from '@countersign/core';
-import type { Bit, OfRequest } from './columns';
+import type { Bit } from './columns';
 
 export interface ReportTables {
   /** One row for each request. */
@@ -31,10 +31,12 @@ export interface ReportTables {
   /** Running sums of `figures`. They go by month, so they hold whenever the financial year starts. */
   budgetTotals: BudgetUse & { costCentreKey: string; month: Month };
   /** Each time that a request left a stage, with the tenths of a day that it had been there. */
-  stageStays: { requestSeq: number; version: number; stage: Stage; leftAt: Instant; leftOn: Day; tenths: number };
+  stageStays: { requestSeq: number; position: number; stage: Stage; leftAt: Instant; leftOn: Day; tenths: number };
   balanceSpells: BalancePeriod & { requestSeq: number };
-  /** `position` and `outstanding` are the invoice's, and the rest is its request's. */
-  openInvoices: OfRequest & {
+  /** `outstanding` is the invoice's own. The other amounts are those of its whole request. */
+  openInvoices: {
+    requestSeq: number;
+    invoiceId: string;
     outstanding: number;
     payable: number;
     overrun: Bit;

@@ -57,6 +57,8 @@ export interface RequestTables {
     hasInvitations: Bit;
     /** The day of final approval. */
     signedOn: Day | null;
+    approvedAt: Instant | null;
+    settledOn: Day | null;
     financeId: string | null;
     tolerancePercent: Decimal;
     deliveryReopened: Bit;
@@ -66,14 +68,15 @@ export interface RequestTables {
     hasFiles: Bit;
     /** When a process was last known to be sending its order or an invitation. */
     mailingAt: Instant | null;
-    /** A chain of seals does not show that its last entries were dropped. This does. */
+    /** Lets `verify` notice that the last entries of the timeline were deleted, which the seals alone do not show. */
     timelineLength: number;
     version: number;
     createdAt: Instant;
+    createdOn: Day;
     submittedAt: Instant;
     updatedAt: Instant;
   };
-  /** One row, from the first catch-up on. No change can still get an `updatedAt` before it. */
+  /** The sync cursor: one row, once a connected system has caught up. No change can get an earlier `updatedAt`. */
   changeHorizon: { id: 1; at: Instant };
   requestLines: OfRequest & { id: string; description: string; quantity: Decimal; unit: string; estUnitPrice: Decimal };
   offers: OfRequest & {
@@ -120,8 +123,10 @@ export interface RequestTables {
     shared: Bit;
     sharedTotal: number | null;
   };
-  /** Here and in `acceptances`, `invoiceIds` are separated by spaces. */
-  payments: Entry & { paidOn: Day; amount: number; reference: string; invoiceIds: string; lastInvoice: Bit };
+  payments: Entry & { paidOn: Day; amount: number; reference: string; lastInvoice: Bit };
+  /** The invoices that each payment is for. */
+  paymentInvoices: OfRequest & { paymentId: string; invoiceId: string };
+  /** `invoiceIds` are separated by spaces. */
   acceptances: OfRequest & {
     kind: AcceptanceKind;
     total: number;

@@ -33,7 +33,9 @@ export interface WorkTables {
     /** It is counted in `taskTallies`. */
     tallied: Bit;
   };
-  /** Running counts of the tasks that are all alike but for their request. */
+  /** When a task came up, if that was not when its request entered the stage. */
+  waitingSince: { requestSeq: number; action: TaskAction; since: Instant };
+  /** Running counts of the tasks that differ only in their request. */
   taskTallies: {
     queue: string;
     stage: WorkingStage;
@@ -42,7 +44,7 @@ export interface WorkTables {
     role: Role | null;
     requests: number;
   };
-  /** Requests whose tasks and balances were worked out under an earlier release's rules. */
+  /** Requests whose derived rows were worked out under an earlier release's rules. */
   outdatedRequests: { requestSeq: number };
   /** Every pre-approver that a request has waited for. */
   routings: {
@@ -86,10 +88,10 @@ export interface WorkTables {
     body: string;
     /** 0.1.0 stored them as English sentences. */
     isPlainText: Bit;
-    /** It was opened by itself. It is also read if its inbox's `readUpTo` has passed it. */
+    /** It was opened by itself. It is also read if the person's `readUpTo` has passed it. */
     read: Bit;
     createdAt: Instant;
   };
-  /** With this, counting what is unread and marking all read each touch one row. */
+  /** Each person's unread count, and the notification up to which they have marked all as read. */
   inboxes: { userId: string; unread: number; readUpTo: number };
 }

@@ -1,0 +1,30 @@
+import type { Purchase, TimelineEntry, TimelineKind } from '@countersign/core';
+import type { Message } from '@countersign/messages';
+import type { Row } from '../../platform/database/tables';
+import { msg } from '../../platform/messages';
+import type { PurchaseRows } from '../../purchases/store/to-purchase';
+import type { DayAt } from '../rebuild/company-history';
+
+/** What the audit log knows about the company's past. */
+export interface CompanyHistory {
+  currency: string;
+  dayAt: DayAt;
+  /** With null: whether the currency has no rate now. */
+  hadRate: (currency: string, rate: string | null) => boolean;
+}
+
+export type RequestRecords = PurchaseRows & { purchase: Purchase; decisions: Row<'decisions'>[] };
+
+/** Says where a request's records differ from its timeline, whose seals have been checked. */
+export type Check = (records: RequestRecords, entries: TimelineEntry[], company: CompanyHistory) => Iterable<Message>;
+
+export const lastOf = (entries: TimelineEntry[], ...kinds: TimelineKind[]) =>
+  entries.findLast(({ kind }) => kinds.includes(kind));
+
+export type ItemType = 'offer' | 'delivery' | 'invoice' | 'payment';
+
+/** As in "invoice 2 (R-17)". */
+export function itemName(type: ItemType, index: number, subject?: string): Message {
+  const item = msg(`verify.item.${type}`, { position: index + 1 });
+  return subject ? msg('verify.item.withSubject', { item, subject }) : item;
+}

@@ -1,0 +1,81 @@
+import { actingName, type Person, type Purchase, type ReceivedLine, type StoredFile } from '@countersign/core';
+import type { Row } from '../../platform/database/tables';
+import type { PartRows } from './read-parts';
+
+/** All that is stored of one purchase. */
+export interface PurchaseRows extends PartRows {
+  request: Row<'requests'>;
+  files: StoredFile[];
+}
+
+const optionalMoney = (minor: number | null, currency: string) => (minor === null ? null : { minor, currency });
+
+const toIds = (joined: string | null) => (joined ? joined.split(' ') : []);
+
+function toReceivedLine(text: string): ReceivedLine {
+  const gap = text.lastIndexOf(' ');
+  return { lineId: text.slice(0, gap), receivedQty: text.slice(gap + 1) };
+}
+
+/** The people that `toPurchase` will ask for. */
+export const signerIds = ({ signatures }: PurchaseRows) =>
+  signatures.flatMap(({ signerId, onBehalfOfId }) => (onBehalfOfId ? [signerId, onBehalfOfId] : signerId));
+
+export const supplierIds = ({ offers, invitations }: PurchaseRows) =>
+  [...offers, ...invitations].map(({ supplierId }) => supplierId);
+
+export function toPurchase(rows: PurchaseRows, personOf: (id: string) => Person): Purchase {
+  const { request } = rows;
+  const currency = request.totalCurrency;
+  return {
+    ...request,
+    estimatedTotal: { minor: request.estimatedTotal, currency: request.currency },
+    deliveryReopened: request.deliveryReopened === 1,
+    approvedOn: request.signedOn,
+    reachedOffer: request.reach !== 'submitted',
+    lines: rows.requestLines,
+    offers: rows.offers.map((offer) => ({
+      ...offer,
+      amount: { minor: offer.amount, currency: offer.currency },
+      recoverableTax: optionalMoney(offer.recoverableTax, offer.currency),
+      passedOver: offer.passedOver === 1,
+    })),
+    invitations: rows.invitations.map((invitation) => ({
+      ...invitation,
+      fileIds: toIds(invitation.fileIds),
+      closed: invitation.closed === 1,
+    })),
+    firstSignatures: rows.signatures.map(({ kind, signerId, onBehalfOfId, amount, at }) => {
+      const onBehalfOf = onBehalfOfId ? actingName(personOf(onBehalfOfId)) : undefined;
+      return { kind, by: actingName({ ...personOf(signerId), onBehalfOf }), total: { minor: amount, currency }, at };
+    }),
+    order: rows.orders[0] ?? null,
+    approvalRates: rows.approvalRates,
+    missedDates: rows.missedDates,
+    deliveries: rows.deliveries.map((delivery) => ({
+      ...delivery,
+      lines: delivery.lines?.split(',').map(toReceivedLine) ?? [],
+    })),
+    invoices: rows.invoices.map((invoice) => ({
+      ...invoice,
+      amount: { minor: invoice.amount, currency },
+      recoverableTax: optionalMoney(invoice.recoverableTax, currency),
+      shared: invoice.shared === 1,
+      sharedTotal: optionalMoney(invoice.sharedTotal, currency),
+    })),
+    payments: rows.payments.map((payment) => ({
+      ...payment,
+      amount: { minor: payment.amount, currency },
+      invoiceIds: toIds(payment.invoiceIds),
+      lastInvoice: payment.lastInvoice === 1,
+    })),
+    acceptances: rows.acceptances.map((acceptance) => ({
+      ...acceptance,
+      total: { minor: acceptance.total, currency },
+      invoiceIds: toIds(acceptance.invoiceIds),
+      paidWhenEnded: optionalMoney(acceptance.paidWhenEnded, currency),
+    })),
+    evaluation: rows.evaluations[0] ?? null,
+    files: rows.files,
+  };
+}

@@ -1,0 +1,25 @@
+import type { Purchase, Task } from '@countersign/core';
+import type { Database } from '../../platform/database/database';
+import { insertInto, prepared, type Given } from '../../platform/database/prepared';
+import type { Row } from '../../platform/database/tables';
+import type { SavedChange } from '../services';
+
+// The rules say which tasks a purchase has, but not how long each has waited. Most have waited since the stage began.
+// For the others the start is kept with the purchase, so that `tasks` can be rebuilt without losing it.
+
+const clearStarts = prepared((query, seq: Given<number>) =>
+  query.deleteFrom('waitingSince').where('requestSeq', '=', seq),
+);
+const insertStarts = insertInto('waitingSince');
+
+export async function saveWaitingSince(db: Database, { seq, purchase, tasks, event }: SavedChange): Promise<void> {
+  const starts = new Map<Task['action'], Row<'waitingSince'>>();
+  for (const { action, since } of tasks)
+    if (since !== purchase.stageSince) starts.set(action, { requestSeq: seq, action, since });
+  if (event?.kind !== 'submitted') await clearStarts(db, seq);
+  await insertStarts(db, ...starts.values());
+}
+
+export function withWaitingSince(task: Task, { stageSince }: Purchase, starts: Row<'waitingSince'>[]): Task {
+  return { ...task, since: starts.find(({ action }) => action === task.action)?.since ?? stageSince };
+}
