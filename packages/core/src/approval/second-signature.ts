@@ -18,7 +18,7 @@ export function selectionToSign(purchase: Purchase): ToSign {
   return { kind: 'approval', total: selectedOffer(purchase).amount };
 }
 
-/** The signature that stands for it while a second one is needed. */
+/** The first signature for this total, while a second one is needed. */
 export function awaitingSecond(purchase: Purchase, { kind, total }: ToSign, data: CompanyData): Signature | undefined {
   const first = purchase.firstSignatures.find((each) => each.kind === kind && each.total.minor === total.minor);
   return first && needsTwoSignatures(total, data) ? first : undefined;

@@ -30,7 +30,7 @@ function hasNothingInvoicedOrPaid(purchase: Purchase): boolean {
 }
 
 /**
- * Adds to a change of the books what lapses with it: an ask whose excess is gone, a first signature for another total,
+ * Adds to a change of invoices, payments or deliveries what lapses with it: an ask whose excess is gone, a first signature for another total,
  * and "no more invoices" once all that was invoiced and paid is undone.
  */
 export function withLapsedDecisions(purchase: Purchase, change: Partial<Purchase>): Partial<Purchase> {

@@ -59,7 +59,7 @@ export interface UnpaidInvoice {
 export function unpaidInvoices({ invoices, payments }: Pick<Purchase, 'invoices' | 'payments'>): UnpaidInvoice[] {
   const dueFirst = bills(invoices).sort(byDueDate);
   const open = new Map(dueFirst.map(({ id, amount }) => [id, amount.minor]));
-  // Refunds lower this, and so undo the covering that comes last.
+  // Refunds lower this, so the invoice that was covered last is open again.
   let toCover = totalOf(dueFirst) - totalOf(notVoided(invoices)) + totalOf(notVoided(payments));
   const schedule = (minor: number, ids: readonly string[]) => (toCover -= deduct(open, Math.min(minor, toCover), ids));
 

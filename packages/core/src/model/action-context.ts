@@ -16,7 +16,7 @@ export interface SupplierData {
   evaluationCount: number;
 }
 
-/** How the company stands at one moment. */
+/** The company's people, rates and policy at one moment. */
 export interface CompanyData extends DeputySchedule {
   now: Instant;
   timeZone: string;
@@ -36,7 +36,7 @@ export interface RuleData extends CompanyData {
   requester: Person;
   /** Those that the purchase or the input names. */
   suppliers: readonly SupplierData[];
-  /** As the last change left them. Only they know since when work has waited. */
+  /** As the last change left them. A task that continues takes its waiting time from here. */
   storedTasks: readonly Task[];
   newId: () => string;
 }

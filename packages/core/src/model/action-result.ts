@@ -25,7 +25,7 @@ export interface Change {
   event: TimelineEntry;
 }
 
-/** Stands in the timeline for what no person did. */
+/** The actor of timeline entries that no person caused. */
 export const THE_SERVER = { id: 'countersign', name: 'Countersign' };
 
 export function applyResult(

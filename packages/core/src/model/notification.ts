@@ -19,7 +19,7 @@ export const Notification = z.object({
   requestNumber: z.string(),
   kind: z.enum(NOTIFICATION_KINDS),
   topic: z.enum(NOTIFICATION_TOPICS),
-  /** Never holds an amount, so it may stand on a lock screen. */
+  /** Never holds an amount, so it may be shown on a lock screen. */
   title: z.string(),
   /** Two lines. */
   body: z.string(),

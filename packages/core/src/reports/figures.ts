@@ -40,7 +40,7 @@ export function ownFigures(purchase: Purchase): OwnFigures {
   const balance = invoiceBalance(purchase);
   const approved = netOf(offer);
   const invoiced = sum(notVoided(purchase.invoices).map(netOf), approved.currency);
-  // Money can be out while no invoice stands. Then only the offer says how much of it is tax.
+  // Money can have been paid although every invoice is now voided or credited. Then only the offer says how much of it is tax.
   const [net, whole] = balance.invoiced.minor > 0 ? [invoiced, balance.invoiced] : [approved, offer.amount];
   const spent = money(toBig(balance.paid).times(net.minor).div(whole.minor), approved.currency).minor;
 

@@ -3,7 +3,7 @@ import { isInvoicedInFull } from '../finance/uninvoiced';
 import { notVoided, selectedOffer, type Purchase, type ReceivedLine } from '../model/purchase';
 import { goodsReceived, totalReceipts } from '../orders/goods-received';
 
-/** A stretch of days at whose ends a purchase's balances were the same, in minor units of its own currency. */
+/** A run of days on which a purchase had the same closing balances, in minor units of its own currency. */
 export interface BalancePeriod {
   since: Day;
   /** The first day on which it no longer held. */

@@ -21,7 +21,7 @@ export function isFreshReminder(remindedAt: Instant, waitingSince: Instant, now:
   return remindedAt >= waitingSince && now - remindedAt < DAY;
 }
 
-/** The call to action once more, for everyone whom the request waits for but the person who reminds. */
+/** Notifies again everyone whom the request waits for, except the person who sends the reminder. */
 export function reminderNotifications({ purchase, actor, data }: ActionContext): NewNotification[] {
   const after = assign(openTasks(purchase, data), data).map(({ task, people }) => ({ task, people }));
   return notificationsFor({ purchase, data, before: [], after })

@@ -21,7 +21,7 @@ export function canDo(person: Actor, task: Task, { today, rates }: CompanyData):
   return isDue(task, today) && isAddressedTo(person, task) && !(task.amount && checkLimit(person, task.amount, rates));
 }
 
-/** Officers come before deputies, so that a person who can act in their own right is found as such. */
+/** Role holders come before deputies, so that a person who can act in their own right is found as such. */
 export function possibleAssignees(data: CompanyData): Actor[] {
   return [...data.roleHolders, ...deputiesToday(data)];
 }

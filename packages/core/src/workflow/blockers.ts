@@ -26,7 +26,7 @@ export function blockerOf(task: Task, assignees: readonly Actor[], data: Company
   const present = assignees.filter((person) => !isAway(person, data));
   if (areEnough(present)) return undefined;
 
-  // The task waits for the person whose return first makes them enough.
+  // The task waits for the first day on which enough people are back.
   return assignees
     .flatMap((person) => {
       const until = awayUntil(person, data);

@@ -4,16 +4,16 @@ import { STAGES } from '../model/vocabulary';
 import type { Money } from '../money/money';
 import { TRANSITIONS } from './transitions';
 
-/** The little that says whom a purchase will need, so that none has to be loaded whole. */
+/** Just enough of a purchase to tell whom it will need, so that it need not be loaded whole. */
 export interface PurchaseOutline extends Pick<Purchase, 'stage' | 'requesterId'> {
   tasks: readonly Task[];
   /** What may come up for final approval: the selected offer, or else each open offer, or else the estimate. */
   amounts: readonly Money[];
 }
 
-/** The steps that every purchase passes, from this one's stage on. An overrun cannot be foreseen. */
+/** The tasks that every purchase has, from this one's stage on. An overrun cannot be foreseen. */
 export function laterTasks({ stage, requesterId, tasks, amounts }: PurchaseOutline): Task[] {
-  const steps: (Pick<Task, 'stage' | 'action' | 'role'> & Partial<Task>)[] = [
+  const everyTask: (Pick<Task, 'stage' | 'action' | 'role'> & Partial<Task>)[] = [
     // Any pre-approver will do, since the others take over from a department that has none.
     { stage: 'pre_approval', action: 'pre_approve', role: 'pre_approver' },
     { stage: 'offer', action: 'add_offer', role: 'buyer' },
@@ -27,7 +27,7 @@ export function laterTasks({ stage, requesterId, tasks, amounts }: PurchaseOutli
   // A late invoice brings work for finance back after its stage.
   const first = Math.min(...[stage, ...tasks.map((task) => task.stage)].map((each) => STAGES.indexOf(each)));
   const hasOffer = tasks.some(({ action }) => action === 'select_offer');
-  return steps
+  return everyTask
     .filter((later) => STAGES.indexOf(later.stage) >= first && !(hasOffer && later.action === 'add_offer'))
     .map((later) => ({
       personId: null,

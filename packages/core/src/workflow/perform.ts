@@ -17,7 +17,7 @@ export interface Command<Name extends ActionName> {
   itemId?: string;
   input: ActionInputs[Name];
   attachments?: Attachments;
-  /** For a decision: the warnings that stand now. */
+  /** For a decision: the warnings that apply now. */
   warnings?: Warning[];
   /** Those that were on the decider's screen, if their program says. */
   seenWarnings?: WarningCode[];

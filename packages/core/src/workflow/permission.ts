@@ -13,7 +13,7 @@ function checkNotOwn({ purchase: { requesterId }, actor }: ActionContext): Check
   return refuse('own_request', { message: msg('deputy.absentsOwnRequest') });
 }
 
-/** Objects when the action is not this person's, or has no place now. */
+/** Refuses if this person may not take the action, or not at this stage. */
 function checkOffered(name: ActionName, context: ActionContext): CheckResult {
   const { by, decides, when } = TRANSITIONS[name];
   const { purchase } = context;

@@ -15,7 +15,7 @@ export interface StuckTask {
 
 const endsByItself = ({ blocker }: StuckTask) => blocker.kind === 'away';
 
-/** Those that no return will cure come first. A lack of buyers stops nothing while there is an offer to select. */
+/** Tasks that stay stuck even when everyone is back come first. A lack of buyers stops nothing while there is an offer to select. */
 export function stuckTasks(assignments: readonly Assignment[]): StuckTask[] {
   const selectable = assignments.some(({ task }) => task.action === 'select_offer');
   return assignments
@@ -23,7 +23,7 @@ export function stuckTasks(assignments: readonly Assignment[]): StuckTask[] {
     .sort((a, b) => Number(endsByItself(a)) - Number(endsByItself(b)));
 }
 
-/** A step that lacked a second signer is not stuck anew when the only signer signs. */
+/** A task that already lacked a second signer does not count as newly stuck when the only signer signs. */
 export function newlyStuckTask(before: readonly Assignment[], after: readonly Assignment[]): StuckTask | undefined {
   const known = stuckTasks(before);
   return stuckTasks(after).find(
@@ -101,7 +101,7 @@ function explain({ task, blocker }: StuckTask, data: CompanyData): Explanation {
   }
 }
 
-/** What holds the step up, and what an administrator can do about it. */
+/** What holds the task up, and what an administrator can do about it. */
 export function whyStuck(step: StuckTask, data: CompanyData): Message {
   return msg('stuck.explanation', explain(step, data));
 }

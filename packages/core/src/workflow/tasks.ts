@@ -39,7 +39,7 @@ function sourcing(purchase: Purchase, data: RuleData): TaskFields[] {
 
   const afterwards = openingAfter(lastReply, data);
   const recommended = purchase.offers.some(({ status }) => status === 'shortlisted');
-  // The buyers' task is cut at the reply date, so that the next day looks at the request even if no offer came.
+  // The buyers' task is split at the reply date, so that the request is looked at again the day after, even if no offer came.
   return [
     { ...buying, closesAfter: lastReply },
     { ...buying, opensOn: afterwards.opensOn },
@@ -94,7 +94,7 @@ function deliveryWork(purchase: Purchase): TaskFields[] {
   ];
 }
 
-/** So does money that is not settled. A change of stage does not start its wait again. */
+/** Unsettled invoices and payments wait at any stage after approval. A new stage does not restart their waiting time. */
 function financeWork(purchase: Purchase, data: RuleData): TaskFields[] {
   const { outstanding } = invoiceBalance(purchase);
   const { amount: payable, excesses } = payableOf(purchase);
@@ -118,7 +118,7 @@ function financeWork(purchase: Purchase, data: RuleData): TaskFields[] {
 }
 
 /** Work that was not due before has not waited yet. A further invoice changes a total to sign, but not how long it has waited. */
-function dated(task: Task, { storedTasks, today, now }: RuleData): Task {
+function withWaitingTime(task: Task, { storedTasks, today, now }: RuleData): Task {
   const continues = (stored: Task) =>
     isSameWork(task.stage === 'finance' ? { ...stored, amount: task.amount } : stored, task);
   const earlier = storedTasks.find((stored) => continues(stored) && isDue(stored, today));
@@ -144,5 +144,5 @@ export function openTasks(purchase: Purchase, data: RuleData): Task[] {
     since: purchase.stageSince,
     ...terms,
   }));
-  return tasks.map((task) => dated(task, data));
+  return tasks.map((task) => withWaitingTime(task, data));
 }

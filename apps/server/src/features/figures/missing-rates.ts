@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../platform/database/database';
 import { updateBudgetTotals } from './budget-totals';
 
-/** Spelled as the index on `figures` spells it. */
+/** It must match the condition of the partial index on `figures` word for word. */
 const awaitsRate = sql<boolean>`"approvedOn" is not null and (rate is null or "estimateRate" is null)`;
 
 /** Purchases that were approved while a currency had no rate take the first that is entered. All others keep theirs. */

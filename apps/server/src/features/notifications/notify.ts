@@ -56,13 +56,13 @@ async function storeAndMail(
   });
 }
 
-/** Stores notices about a request, mails those that are mailed, and tells open screens that it has news. */
+/** Stores notifications about a request, mails those that go by mail too, and tells open screens that it changed. */
 export const sendNotifications: typeof storeAndMail = (services, request, notifications) => {
   announce(services.db, { type: 'request', requestId: request.purchase.id });
   return storeAndMail(services, request, notifications);
 };
 
-/** With no event it is the company that changed, which open screens hear of once for all requests. */
+/** Without an event, the company changed and not the request. Open screens are told of that once, not for each request. */
 export const notify: Reaction = async (services, saved) => {
   const timeline = saved.event?.kind === 'payment_voided' ? await readTimeline(services.db, saved.seq) : [];
   await (saved.event ? sendNotifications : storeAndMail)(services, saved, notificationsFor(saved, timeline));

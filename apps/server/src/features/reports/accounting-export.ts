@@ -3,20 +3,23 @@ import { sql } from 'kysely';
 import type { Database } from '../../platform/database/database';
 import { openPeriod, seenFigures, within, type Asked } from './report-query';
 
-export type Book = 'invoices' | 'payments';
+type EntryTable = 'invoices' | 'payments';
 type Batch = PeriodQuery & { requests: number[] };
 
-function standsIn(book: Book, query: PeriodQuery) {
-  return sql<boolean>`"voidedAt" is null and ${within(book === 'payments' ? 'paidOn' : 'issuedOn', openPeriod(query))}`;
+function countsInPeriod(table: EntryTable, query: PeriodQuery) {
+  return sql<boolean>`"voidedAt" is null and ${within(table === 'payments' ? 'paidOn' : 'issuedOn', openPeriod(query))}`;
 }
 
-export async function findBooked(db: Database, asked: Asked<PeriodQuery & { book: Book }>): Promise<number[]> {
-  const { book } = asked.query;
+export async function findRequestsWithEntries(
+  db: Database,
+  asked: Asked<PeriodQuery & { table: EntryTable }>,
+): Promise<number[]> {
+  const { table } = asked.query;
   const rows = await db.query
-    .selectFrom(book)
+    .selectFrom(table)
     .select('requestSeq')
     .distinct()
-    .where(standsIn(book, asked.query))
+    .where(countsInPeriod(table, asked.query))
     .orderBy('requestSeq')
     .execute();
   return rows.map(({ requestSeq }) => requestSeq);
@@ -35,7 +38,7 @@ export async function bookedInvoices(db: Database, asked: Asked<Batch>) {
   const rows = await purchases(db, asked)
     .innerJoin('invoices', 'invoices.requestSeq', 'seq')
     .select(['invoices.number', 'amount', 'recoverableTax', 'issuedOn', 'dueDate', 'recordedAt'])
-    .where(standsIn('invoices', asked.query))
+    .where(countsInPeriod('invoices', asked.query))
     .orderBy('position')
     .execute();
   return rows.map(({ amount, recoverableTax, recordedAt, ...row }) => ({
@@ -51,7 +54,7 @@ export async function bookedPayments(db: Database, asked: Asked<Batch>) {
   const rows = await purchases(db, asked)
     .innerJoin('payments', 'payments.requestSeq', 'seq')
     .select(['paidOn', 'amount', 'reference'])
-    .where(standsIn('payments', asked.query))
+    .where(countsInPeriod('payments', asked.query))
     .orderBy('position')
     .execute();
   return rows.map((row) => ({ ...row, amount: toDecimal({ minor: row.amount, currency: row.currency }) }));

@@ -15,7 +15,7 @@ import { dueTasks } from './waiting';
 const MOST_STUCK_LISTED = 100;
 const ANY_DUE_TASK = { requestSeq: 0, position: 0, opensOn: null, closesAfter: null, since: 0, tallied: 0 } as const;
 
-/** Tasks that differ only in their amount are tried as one, with the largest, so that sound queues need not be read. */
+/** Of tasks that differ only in their amount, the largest is tried first. If it is not stuck, the others need not be read. */
 async function doubtfulQueues(db: Database, company: CompanyData): Promise<string[]> {
   const terms = [
     'queue',

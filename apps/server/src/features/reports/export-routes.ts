@@ -95,7 +95,10 @@ export function exportRoutes(app: Http, services: Services): void {
   });
 
   offer('invoices', core.PeriodQuery, async ({ query, ...caller }, workers) => {
-    const found = await workers.run(REPORT_JOBS.findBooked, asking(caller, { ...query, book: 'invoices' }));
+    const found = await workers.run(
+      REPORT_JOBS.findRequestsWithEntries,
+      asking(caller, { ...query, table: 'invoices' }),
+    );
     const rows = inBatches(found, (requests) =>
       workers.run(REPORT_JOBS.bookedInvoices, asking(caller, { ...query, requests })),
     );
@@ -103,7 +106,10 @@ export function exportRoutes(app: Http, services: Services): void {
   });
 
   offer('payments', core.PeriodQuery, async ({ query, ...caller }, workers) => {
-    const found = await workers.run(REPORT_JOBS.findBooked, asking(caller, { ...query, book: 'payments' }));
+    const found = await workers.run(
+      REPORT_JOBS.findRequestsWithEntries,
+      asking(caller, { ...query, table: 'payments' }),
+    );
     const rows = inBatches(found, (requests) =>
       workers.run(REPORT_JOBS.bookedPayments, asking(caller, { ...query, requests })),
     );

@@ -1,5 +1,5 @@
 import { queryJobs } from '../../platform/workers/jobs';
-import { bookedInvoices, bookedPayments, findBooked } from './accounting-export';
+import { bookedInvoices, bookedPayments, findRequestsWithEntries } from './accounting-export';
 import { attentionReport } from './attention';
 import { balanceReport, describeBalances, findBalances } from './balances';
 import { budgetReport } from './budgets';
@@ -29,7 +29,7 @@ export const REPORT_JOBS = queryJobs({
   // An export finds its rows' keys once, then fetches the rows a batch at a time.
   findBalances,
   describeBalances,
-  findBooked,
+  findRequestsWithEntries,
   bookedInvoices,
   bookedPayments,
   findOpenInvoices,

@@ -13,7 +13,7 @@ export function asking<Query>({ person, company }: Caller, query: Query): Asked<
   return { person, company, query };
 }
 
-/** A stretch of a sorted list. */
+/** One page of a sorted list. */
 export interface Window {
   offset: number;
   limit: number;

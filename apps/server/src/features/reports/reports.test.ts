@@ -121,7 +121,7 @@ test('the table filters, sorts and pages, and its export holds the same rows wit
   ]);
 });
 
-test('the books list a period’s invoices, credit notes and payments, and no voided entry', async () => {
+test('the accounting exports list a period’s invoices, credit notes and payments, and no voided entry', async () => {
   const company = await startCompany();
   const { finance, approved, invoice, pay, day, clock } = company;
   let request = await invoice(await approved(IN_ADVANCE), '99', { invoiceNumber: 'Wrong' });

@@ -12,7 +12,7 @@ import { REPORT_JOBS } from './jobs';
 import { remind } from './remind';
 import { asking, type Window } from './report-query';
 
-/** Sorted lists can be turned to any order, so their cursor is the number of rows already seen. */
+/** These lists can be sorted by any column, so their cursor is the number of rows already seen. */
 async function paged<Report extends { items: unknown[] }>(
   query: core.PageQuery,
   run: (window: Window) => Promise<Report>,

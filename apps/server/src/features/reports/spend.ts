@@ -34,7 +34,7 @@ interface Measure {
   only?: RawBuilder<boolean>;
   /** Whether a purchase has the rates that it needs to be counted. */
   rated: RawBuilder<boolean>;
-  /** What is listed apart when it has not. */
+  /** The amount that is listed separately while a rate is missing. */
   apart: { minor: RawBuilder<number>; currency: RawBuilder<string> };
   size: (sums: Sums) => number;
 }

@@ -41,19 +41,19 @@ interface Action<Name extends ActionName> extends Once {
   requestId: string;
   body: ActionBody;
   intent: (request: OpenRequest) => Intent<Name> | Promise<Intent<Name>>;
-  /** Runs in the same transaction, and not for a repeat. */
+  /** Runs in the same transaction, unless the call repeats an earlier one. */
   followUp?: (changed: OpenRequest) => Promise<void>;
 }
 
 /** Every action on an existing request goes through here. */
 export function act<Name extends ActionName>(
   services: Services,
-  asked: Caller,
+  signedIn: Caller,
   action: Action<Name>,
 ): Promise<RequestDetail> {
   const { db } = services;
   const { version, seenWarnings, supplierId, supplierIds = supplierId ? [supplierId] : [], fileIds } = action.body;
-  return writeAs(services, asked, async (caller) => {
+  return writeAs(services, signedIn, async (caller) => {
     const loaded = await openForChange(db, caller, action.requestId);
     if (await claimKey(db, caller, action, action.requestId)) return detailOf(services, loaded);
 
@@ -91,12 +91,12 @@ const nextNumber = async (db: Database, year: number) => requestNumber(year, onl
 
 export function submitRequest(
   services: Services,
-  asked: Caller,
+  signedIn: Caller,
   input: RequestInput,
   key?: string,
 ): Promise<RequestDetail> {
   const { db } = services;
-  return writeAs(services, asked, async (caller) => {
+  return writeAs(services, signedIn, async (caller) => {
     const { person, company } = caller;
     const id = newId();
     const earlierId = await claimKey(db, caller, { key, operation: 'submit' }, id);

@@ -7,11 +7,11 @@ import { indexRequest } from '../listing/search-index';
 import type { WriteServices } from '../services';
 import { loadPurchase } from '../store/load-purchase';
 import { addRoutings } from '../store/routings';
-import { reassignedTasks, type ChangedTask } from '../tasks/reassigned-tasks';
+import { reassignedTasks, type ReassignedTask } from '../tasks/reassigned-tasks';
 import { queueOf } from '../tasks/task-store';
 import { react } from './react';
 
-/** What an act of administration changed that the company's standing does not show. */
+/** What an administrator changed that the company snapshot does not show. */
 export interface Changed {
   /** As they were before. */
   people: Person[];
@@ -36,8 +36,8 @@ async function sourcedFrom(db: Database, supplierIds: string[]) {
   return parts.filter(({ supplierId }) => suppliers.has(supplierId));
 }
 
-/** Those with one signature whose need for a second may have changed. */
-async function halfSigned(db: Database, before: CompanyData, after: CompanyData) {
+/** Requests with one signature, where a new threshold or rate may change whether they need a second. */
+async function withOneSignature(db: Database, before: CompanyData, after: CompanyData) {
   const all = waitingIn(db, queueOf({ role: 'final_approver' })).where('hasSignature', '=', 1);
   if (before.secondApprovalAbove !== after.secondApprovalAbove) return all.execute();
   const rerated = Object.keys({ ...before.rates, ...after.rates }).filter(
@@ -46,9 +46,9 @@ async function halfSigned(db: Database, before: CompanyData, after: CompanyData)
   return rerated.length > 0 ? all.where('totalCurrency', 'in', rerated).execute() : [];
 }
 
-/** Requests whose tasks may be others now. */
-async function withOtherTasks(db: Database, before: CompanyData, after: CompanyData, changed: Changed) {
-  const groups = [await sourcedFrom(db, changed.supplierIds), await halfSigned(db, before, after)];
+/** Requests that may have different tasks now, and not just different people for the same tasks. */
+async function withChangedTasks(db: Database, before: CompanyData, after: CompanyData, changed: Changed) {
+  const groups = [await sourcedFrom(db, changed.supplierIds), await withOneSignature(db, before, after)];
   const newlyAway = after.delegations
     .map(({ from }) => from)
     .filter((from) => isAway(from, after) && !isAway(from, before));
@@ -57,8 +57,8 @@ async function withOtherTasks(db: Database, before: CompanyData, after: CompanyD
   return groups.flat();
 }
 
-/** A pre-approval that only gains takers is otherwise as it was, and nobody is told. */
-async function share(db: Database, { requestSeq, department, newcomerIds }: ChangedTask): Promise<void> {
+/** Lets new pre-approvers see a request that still waits for its earlier ones too. Nobody is notified. */
+async function showToNewcomers(db: Database, { requestSeq, department, newcomerIds }: ReassignedTask): Promise<void> {
   const routing = {
     requestSeq,
     stage: 'pre_approval',
@@ -72,7 +72,7 @@ async function share(db: Database, { requestSeq, department, newcomerIds }: Chan
   await indexRequest(db, requestSeq);
 }
 
-/** Lets waiting work follow a change in the company: its new takers are told, or the administrators if it is stuck. */
+/** Updates waiting work after a change in the company. Its new assignees are notified, or the administrators if it is stuck. */
 export async function reroute(
   services: WriteServices,
   before: CompanyData,
@@ -80,10 +80,13 @@ export async function reroute(
   changed: Changed,
 ): Promise<void> {
   const { db } = services;
-  const retaken = await reassignedTasks(db, before, after);
-  for await (const task of inTurns(retaken.filter(({ moves }) => !moves))) await share(db, task);
+  const reassigned = await reassignedTasks(db, before, after);
+  for await (const task of inTurns(reassigned.filter(({ moves }) => !moves))) await showToNewcomers(db, task);
 
-  const affected = [...retaken.filter(({ moves }) => moves), ...(await withOtherTasks(db, before, after, changed))];
+  const affected = [
+    ...reassigned.filter(({ moves }) => moves),
+    ...(await withChangedTasks(db, before, after, changed)),
+  ];
   for await (const seq of inTurns(new Set(affected.map(({ requestSeq }) => requestSeq)))) {
     const row = await db.query.selectFrom('requests').selectAll().where('seq', '=', seq).executeTakeFirstOrThrow();
     const loaded = await loadPurchase(db, row, after);

@@ -22,10 +22,10 @@ export async function detailOf({ db, decisionContext }: Services, request: OpenR
   return requestDetail({ ...request, t }, await decisionContext(db, request));
 }
 
-/** Opens a transaction in which the caller's roles and limit are current and stay so. */
+/** Opens a transaction and reads the caller's roles and limit again. No administrator can change them until it ends. */
 export function writeAs<Result>(
   services: Services,
-  asked: Caller,
+  signedIn: Caller,
   work: (caller: Caller) => Promise<Result>,
 ): Promise<Result> {
   const { db } = services;
@@ -33,7 +33,7 @@ export function writeAs<Result>(
     await db.lock(COMPANY_LOCK, 'shared');
     const company = await currentSnapshot(services);
     const person =
-      company.roleHolders.find(({ id }) => id === asked.person.id) ?? (await loadPerson(db, asked.person.id));
+      company.roleHolders.find(({ id }) => id === signedIn.person.id) ?? (await loadPerson(db, signedIn.person.id));
     if (!person.active) throw new Refused(refuse('not_signed_in'));
     return work({ person, company });
   });
@@ -69,7 +69,7 @@ export async function openForChange(db: Database, caller: Caller, requestId: str
   return loadVisible(db, caller, requestId);
 }
 
-/** Saves what core made of a request, with all that follows from it, or throws core's refusal. */
+/** Saves the changed purchase and runs the reactions, or throws core's refusal. */
 export async function commitChange<Open extends LoadedRequest>(
   services: Services,
   request: Open,

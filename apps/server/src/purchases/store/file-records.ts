@@ -26,7 +26,7 @@ export async function filesOfRequest(db: Database, seq: number): Promise<StoredF
   return (await selectFiles(db).where('files.requestSeq', '=', seq).orderBy('files.id').execute()).map(toStoredFile);
 }
 
-/** Keeps a person's loose files from being attached twice, deleted while attached, or miscounted. */
+/** Keeps a person's unattached files from being attached twice, deleted while attached, or miscounted. */
 export const lockPrivateFiles = (db: Database, owner: Person) => db.lock(`files of ${owner.id}`);
 
 export async function claimFiles(db: Database, owner: Person, ids: string[] = []): Promise<Attachments> {

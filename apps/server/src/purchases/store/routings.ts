@@ -21,7 +21,7 @@ export const addRoutings = prepared((query, routings: Given<Routing[]>) =>
     ),
 );
 
-/** Pre-approvers keep sight of every request that has ever waited for them in their own right, or that they decided as a deputy. */
+/** A pre-approver can go on seeing every request that ever waited for them personally, or that they decided as a deputy. */
 export const recordRouting: Reaction = async ({ db }, { seq, event, after, purchase: { stage, status } }) => {
   // Once it is submitted again, it may come from another department.
   if (event?.kind === 'resubmitted') await updateRoutings(db, seq, { stage, status, fromElsewhere: 1 });
@@ -35,7 +35,7 @@ export const recordRouting: Reaction = async ({ db }, { seq, event, after, purch
   if (routings.length > 0) await addRoutings(db, routings);
 };
 
-/** For someone who is leaving a department, which will no longer show them what they were sent. */
+/** Lets a pre-approver who leaves a department still find the requests that were sent to them there. */
 export async function keepRoutedVisible(db: Database, { id, department }: Person): Promise<void> {
   await db.query
     .updateTable('routings')

@@ -76,7 +76,7 @@ const insertPaymentInvoices = insertInto('paymentInvoices');
 
 /** Each table is written after those that it refers to. */
 async function saveParts(db: Database, seq: number, earlier: Purchase | undefined, purchase: Purchase): Promise<void> {
-  const both = <Part>(partsOf: (version: Purchase) => readonly Part[]) => ({
+  const versions = <Part>(partsOf: (version: Purchase) => readonly Part[]) => ({
     before: earlier ? partsOf(earlier) : [],
     after: partsOf(purchase),
   });
@@ -84,9 +84,9 @@ async function saveParts(db: Database, seq: number, earlier: Purchase | undefine
   const added = <Part extends Entry>(entriesOf: (version: Purchase) => readonly Part[]) =>
     entriesOf(purchase).slice(earlier ? entriesOf(earlier).length : 0);
 
-  await writeParts(db, 'requestLines', seq, { ...both(({ lines }) => lines), toRow: (line) => line });
+  await writeParts(db, 'requestLines', seq, { ...versions(({ lines }) => lines), toRow: (line) => line });
   await writeParts(db, 'offers', seq, {
-    ...both(({ offers }) => offers),
+    ...versions(({ offers }) => offers),
     toRow: ({ amount, recoverableTax, ...offer }) => ({
       ...offer,
       amount: amount.minor,
@@ -96,11 +96,11 @@ async function saveParts(db: Database, seq: number, earlier: Purchase | undefine
     }),
   });
   await writeParts(db, 'invitations', seq, {
-    ...both(({ invitations }) => invitations),
+    ...versions(({ invitations }) => invitations),
     toRow: (invitation) => ({ ...invitation, fileIds: invitation.fileIds.join(' '), closed: bit(invitation.closed) }),
   });
   await writeParts(db, 'signatures', seq, {
-    ...both(({ firstSignatures }) => firstSignatures),
+    ...versions(({ firstSignatures }) => firstSignatures),
     toRow: ({ kind, by, total, at }) => ({
       kind,
       signerId: by.id,
@@ -109,11 +109,14 @@ async function saveParts(db: Database, seq: number, earlier: Purchase | undefine
       at,
     }),
   });
-  await writeParts(db, 'orders', seq, { ...both(({ order }) => (order ? [order] : [])), toRow: (order) => order });
-  await writeParts(db, 'approvalRates', seq, { ...both(({ approvalRates }) => approvalRates), toRow: (rate) => rate });
-  await writeParts(db, 'missedDates', seq, { ...both(({ missedDates }) => missedDates), toRow: (date) => date });
+  await writeParts(db, 'orders', seq, { ...versions(({ order }) => (order ? [order] : [])), toRow: (order) => order });
+  await writeParts(db, 'approvalRates', seq, {
+    ...versions(({ approvalRates }) => approvalRates),
+    toRow: (rate) => rate,
+  });
+  await writeParts(db, 'missedDates', seq, { ...versions(({ missedDates }) => missedDates), toRow: (date) => date });
   await writeParts(db, 'deliveries', seq, {
-    ...both(({ deliveries }) => deliveries),
+    ...versions(({ deliveries }) => deliveries),
     toRow: ({ deliveredOn, noteNumber, status, comment, ...entry }) => ({
       ...entryColumns(entry),
       deliveredOn,
@@ -128,7 +131,7 @@ async function saveParts(db: Database, seq: number, earlier: Purchase | undefine
       ...lines.map((line, position) => ({ ...line, requestSeq: seq, deliveryId, position })),
     );
   await writeParts(db, 'invoices', seq, {
-    ...both(({ invoices }) => invoices),
+    ...versions(({ invoices }) => invoices),
     toRow: (invoice) => ({
       ...invoice,
       supplierId: selectedOffer(purchase).supplierId,
@@ -141,7 +144,7 @@ async function saveParts(db: Database, seq: number, earlier: Purchase | undefine
     }),
   });
   await writeParts(db, 'payments', seq, {
-    ...both(({ payments }) => payments),
+    ...versions(({ payments }) => payments),
     toRow: ({ paidOn, amount, reference, lastInvoice, ...entry }) => ({
       ...entryColumns(entry),
       paidOn,
@@ -155,7 +158,7 @@ async function saveParts(db: Database, seq: number, earlier: Purchase | undefine
     await insertPaymentInvoices(db, ...links);
   }
   await writeParts(db, 'acceptances', seq, {
-    ...both(({ acceptances }) => acceptances),
+    ...versions(({ acceptances }) => acceptances),
     toRow: (acceptance) => ({
       ...acceptance,
       total: acceptance.total.minor,
@@ -164,7 +167,7 @@ async function saveParts(db: Database, seq: number, earlier: Purchase | undefine
     }),
   });
   await writeParts(db, 'evaluations', seq, {
-    ...both(({ evaluation }) => (evaluation ? [evaluation] : [])),
+    ...versions(({ evaluation }) => (evaluation ? [evaluation] : [])),
     toRow: (evaluation) => evaluation,
   });
   await saveRequestFiles(db, seq, earlier?.files ?? [], purchase.files);

@@ -4,8 +4,9 @@ import { COMPANY_LOCK } from '../../company/snapshot';
 import type { Database } from '../../platform/database/database';
 import type { Given } from '../../platform/database/prepared';
 
-// Changes commit out of order and clocks differ, so "all changes before this time" is known only up to a horizon:
-// those stamped before it are committed, and no other will be stamped before it.
+// Changes commit out of order and clocks differ, so a connected system cannot simply ask for changes since its last call.
+// The sync cursor is a safe time to ask from: every change stamped before it is committed, and no later one will be
+// stamped before it.
 
 /** The `updatedAt` to store, in a write that shares the company's lock. */
 export function notBeforeSyncCursor(at: Given<Instant>) {
@@ -13,7 +14,7 @@ export function notBeforeSyncCursor(at: Given<Instant>) {
 }
 
 /**
- * The same for a change to a stored request. After a clock that ran ahead, the horizon stays in the future, and the app
+ * The same for a change to a stored request. After a clock that ran ahead, the cursor stays in the future, and the app
  * must still be able to tell each change from the last by its `updatedAt`.
  */
 export function nextUpdatedAt(at: Given<Instant>) {
@@ -31,7 +32,7 @@ async function afterLastChange(db: Database): Promise<Instant> {
   return Math.max(...rows.map(({ at }) => at ?? 0));
 }
 
-/** Moves it past every committed change, once the writes under way have ended. Without news it holds nobody up. */
+/** Moves the cursor past every committed change. It waits for the writes under way, unless nothing has changed. */
 export async function advanceSyncCursor(db: Database, known: Instant): Promise<Instant> {
   if ((await afterLastChange(db)) <= known) return known;
   return db.write(async () => {

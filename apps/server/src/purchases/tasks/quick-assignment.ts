@@ -10,7 +10,7 @@ import {
   type Task,
 } from '@countersign/core';
 
-/** Just enough officers at work to complete the task, if there are. Finding those is far quicker than finding all. */
+/** The first one or two role holders who can complete the task today, or undefined if there are too few. */
 export function enoughFor(task: Task, company: CompanyData, among = company.roleHolders): Person[] | undefined {
   const needed = needsTwoPeople(task, company) ? 2 : 1;
   const found = [];
@@ -21,7 +21,7 @@ export function enoughFor(task: Task, company: CompanyData, among = company.role
   return undefined;
 }
 
-/** Has the same obstacles as core's `assign`, but may name fewer people. */
+/** Finds the same blockers as core's `assign`, far more quickly, but may name fewer people. */
 export function assignQuickly(tasks: readonly Task[], requester: Person, company: CompanyData): Assignment[] {
   const roleHolders = tasks
     .filter((task) => !task.personId && isDue(task, company.today))

@@ -28,23 +28,23 @@ export const isDueOn = (day: Day) =>
 const assigneesAs = (role: Role, data: CompanyData) =>
   possibleAssignees(data).filter(({ roles }) => roles.includes(role));
 
-interface Course {
-  /** It gets stuck, or passes altogether to other people or to another department. */
+interface Reassignment {
+  /** The task gets stuck, or goes to entirely different people or to another department. */
   moves: boolean;
   /** Pre-approvers who are sent it for the first time, which lets them see it. */
   newcomerIds: string[];
 }
 
-export type ChangedTask = Course & Pick<Row<'tasks'>, 'requestSeq' | 'department'>;
+export type ReassignedTask = Reassignment & Pick<Row<'tasks'>, 'requestSeq' | 'department'>;
 
-/** Those who take one role's work, before and after a change in the company. */
+/** The people who do one role's tasks, before and after a change in the company. */
 class Assignees {
   readonly haveChanged: boolean;
   private readonly former: Actor[];
   private readonly current: Actor[];
-  private readonly staying: Actor[];
+  private readonly unchanged: Actor[];
   private readonly roleHolders: Actor[];
-  private readonly byOrigin = new Map<string, Course>();
+  private readonly byOrigin = new Map<string, Reassignment>();
   private readonly ids: Set<string>;
 
   constructor(
@@ -63,52 +63,52 @@ class Assignees {
     [this.former, this.current] = [assigneesAs(role, before), assigneesAs(role, after)];
     this.ids = new Set([...this.former, ...this.current].map(({ id }) => id));
     const formerTerms = new Set(this.former.map((actor) => termsOf(actor, before)));
-    this.staying = this.current.filter((actor) => formerTerms.has(termsOf(actor, after)));
+    this.unchanged = this.current.filter((actor) => formerTerms.has(termsOf(actor, after)));
     this.roleHolders = this.current.filter(({ onBehalfOf }) => !onBehalfOf);
     this.haveChanged = !isDeepStrictEqual(formerTerms, new Set(this.current.map((actor) => termsOf(actor, after))));
   }
 
   moves(task: Task): boolean {
-    return this.handOver(task) || this.getsStuck(task);
+    return this.passesToOthers(task) || this.getsStuck(task);
   }
 
   private getsStuck(task: Task): boolean {
     if (!isDue(task, this.after.today) || enoughFor(task, this.after, this.roleHolders)) return false;
-    const [former, current] = this.of(task);
+    const [former, current] = this.assigneesOf(task);
     const blocker = blockerOf(task, current, this.after);
     const known = isDue(task, this.before.today) ? blockerOf(task, former, this.before) : undefined;
     return blocker !== undefined && blocker.kind !== known?.kind;
   }
 
-  private handOver(task: Task): boolean {
-    // Most tasks keep a taker, and finding one is far quicker than finding them all.
-    const keepsOne = this.staying.some((actor) => canDo(actor, task, this.before) && canDo(actor, task, this.after));
-    return !keepsOne && changesHands(...this.of(task));
+  private passesToOthers(task: Task): boolean {
+    // Most tasks keep an assignee, and finding one is far quicker than finding them all.
+    const keepsOne = this.unchanged.some((actor) => canDo(actor, task, this.before) && canDo(actor, task, this.after));
+    return !keepsOne && changesHands(...this.assigneesOf(task));
   }
 
-  preApproval(task: Task, origin: { requesterId: string; department: string }): Course {
+  preApproval(task: Task, origin: { requesterId: string; department: string }): Reassignment {
     // A department's requests all go the same way, unless a pre-approver raised them.
     const key = JSON.stringify([
       origin.department,
       task.department,
       this.ids.has(origin.requesterId) && origin.requesterId,
     ]);
-    const course = this.byOrigin.get(key) ?? {
+    const reassignment = this.byOrigin.get(key) ?? {
       moves: preApprovingDepartment(origin, this.after.roleHolders) !== task.department || this.moves(task),
-      newcomerIds: this.newTo(task),
+      newcomerIds: this.newcomersTo(task),
     };
-    this.byOrigin.set(key, course);
-    return course;
+    this.byOrigin.set(key, reassignment);
+    return reassignment;
   }
 
-  private newTo(task: Task): string[] {
-    const [former = [], current = []] = this.of(task).map((actors) =>
+  private newcomersTo(task: Task): string[] {
+    const [former = [], current = []] = this.assigneesOf(task).map((actors) =>
       actors.flatMap(({ id, onBehalfOf }) => (onBehalfOf ? [] : id)),
     );
     return current.filter((id) => !former.includes(id));
   }
 
-  private of(task: Task): [Actor[], Actor[]] {
+  private assigneesOf(task: Task): [Actor[], Actor[]] {
     return [
       this.former.filter((actor) => canDo(actor, task, this.before)),
       this.current.filter((actor) => canDo(actor, task, this.after)),
@@ -116,8 +116,12 @@ class Assignees {
   }
 }
 
-/** The tasks that wait for other officers now. Judging them is far quicker than loading their requests. */
-export async function reassignedTasks(db: Database, before: CompanyData, after: CompanyData): Promise<ChangedTask[]> {
+/** The tasks that wait for other people after a change in the company. It loads no request, which would be far slower. */
+export async function reassignedTasks(
+  db: Database,
+  before: CompanyData,
+  after: CompanyData,
+): Promise<ReassignedTask[]> {
   const assignees = new Map(workingRoles({ roles: ROLES }).map((role) => [role, new Assignees(role, before, after)]));
   const roles = [...assignees].filter(([, { haveChanged }]) => haveChanged).map(([role]) => role);
   const causes = [
@@ -128,11 +132,11 @@ export async function reassignedTasks(db: Database, before: CompanyData, after: 
   ].filter(Boolean);
   if (causes.length === 0) return [];
 
-  const touched = db.query.selectFrom('tasks').where(sql<boolean>`(${sql.join(causes, sql` or `)})`);
-  const candidates = await touched.select('requestSeq').distinct().execute();
+  const affected = db.query.selectFrom('tasks').where(sql<boolean>`(${sql.join(causes, sql` or `)})`);
+  const candidates = await affected.select('requestSeq').distinct().execute();
   const changed = [];
   for await (const seqs of inTurns(batchesOf(candidates.map(({ requestSeq }) => requestSeq)))) {
-    const rows = await touched
+    const rows = await affected
       .crossJoin('requests')
       .whereRef('seq', '=', 'requestSeq')
       .selectAll('tasks')

@@ -5,7 +5,7 @@ import type { Database } from '../../platform/database/database';
 import { prepared, type Given } from '../../platform/database/prepared';
 import { canBeDoneFrom, holdsRole, inAnyOf, isAddressedTo, workQueuesOf, type WorkQueue } from './work-queues';
 
-interface Share {
+interface StageCount {
   stage: WorkingStage | null;
   requests: number;
   since: Instant | null;
@@ -13,27 +13,27 @@ interface Share {
 
 const isUncounted: typeof canBeDoneFrom = (workQueue) => sql`tallied = 0 and ${canBeDoneFrom(workQueue)}`;
 
-/** Each queue's total, and the part of it that is barred to this desk. */
-const concerns: typeof canBeDoneFrom = (workQueue) =>
+/** Picks each queue's count, and the counts of the tasks in it that this person may not do. */
+const isRelevantCount: typeof canBeDoneFrom = (workQueue) =>
   sql`"excludedId" in ('', ${sql.join(workQueue.representedIds)}) and ${holdsRole(workQueue)}`;
 
-/** What is barred to one desk may be open to another. */
-const countsAs = (workQueues: Given<WorkQueue[]>) =>
+/** Subtracts the tasks that a person may not do. A deputy who may not do one for one colleague may still do it for another. */
+const signedCount = (workQueues: Given<WorkQueue[]>) =>
   sql`case when "excludedId" = '' then requests when ${inAnyOf(workQueues, isAddressedTo)} then 0 else -requests end`;
 
-/** Counts the tasks that no tally holds, adds up the tallies, and finds the oldest tallied task of each queue. */
-const sharesAt = prepared((_, workQueues: Given<WorkQueue[]>) => {
+/** Counts the tasks that are in no running count, adds up the running counts, and finds each queue's oldest counted task. */
+const countByStage = prepared((_, workQueues: Given<WorkQueue[]>) => {
   const oldest = workQueues.flatMap((workQueue) =>
     workQueue.queues.map(
       (queue) => sql`select null, 0,
         (select since from tasks where queue = ${queue} and tallied = 1 and ${isAddressedTo(workQueue)} order by since limit 1)`,
     ),
   );
-  return sql<Share>`
+  return sql<StageCount>`
     select stage, count(distinct "requestSeq") as requests, min(since) as since
       from tasks where ${inAnyOf(workQueues, isUncounted)} group by stage
-    union all select stage, sum(${countsAs(workQueues)}), null
-      from "taskTallies" where ${inAnyOf(workQueues, concerns)} group by stage
+    union all select stage, sum(${signedCount(workQueues)}), null
+      from "taskTallies" where ${inAnyOf(workQueues, isRelevantCount)} group by stage
     union all ${sql.join(oldest, sql` union all `)}`;
 });
 
@@ -50,7 +50,7 @@ export async function countWaiting(db: Database, caller: Caller): Promise<Omit<H
   const workQueues = workQueuesOf(caller);
   const waiting = Object.fromEntries(WORKING_STAGES.map((stage) => [stage, 0])) as Home['waiting'];
   let [total, oldest] = [0, caller.company.now];
-  for (const { stage, requests, since } of await sharesAt(db, workQueues)) {
+  for (const { stage, requests, since } of await countByStage(db, workQueues)) {
     if (stage) waiting[stage] += requests;
     total += requests;
     oldest = Math.min(oldest, since ?? oldest);

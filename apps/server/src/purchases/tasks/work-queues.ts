@@ -50,7 +50,7 @@ function withinLimit({ ceilings }: Bindable<WorkQueue>): RawBuilder<boolean> {
 export const holdsRole = ({ roles }: Bindable<WorkQueue>) =>
   sql<boolean>`(role is null or role in (${sql.join(roles)}))`;
 
-/** Core's `canDo` for a task in one of a desk's queues, as far as it is the same for a whole tally of them. */
+/** The part of core's `canDo` that also applies to running counts: the role, and that nobody decides their own request. */
 export function isAddressedTo(workQueue: Bindable<WorkQueue>): RawBuilder<boolean> {
   return sql`${holdsRole(workQueue)} and ("excludedId" is null or "excludedId" not in (${sql.join(workQueue.representedIds)}))`;
 }

@@ -25,7 +25,7 @@ export interface ReportTables {
       dueOn: Day | null;
       /** The day of the delivery that completed it. */
       deliveredOn: Day | null;
-      /** The day on which the finance step ended. */
+      /** The day on which the Finance stage ended. */
       settledOn: Day | null;
     };
   /** Running sums of `figures`. They go by month, so they hold whenever the financial year starts. */
