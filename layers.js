@@ -5,7 +5,18 @@ export const LAYERS = {
   'apps/server/src': ['*', 'commands', 'wiring', 'operations', 'features', 'purchases', 'company', 'platform'],
   'apps/server/src/operations': ['backup', 'verify', 'rebuild', 'doctor', 'monitoring', 'clean-up'],
   'apps/server/src/features': [
-    ['requests', 'sourcing', 'orders', 'invoices', 'payments', 'dossier', 'reminders', 'reports', 'spreadsheets'],
+    [
+      'requests',
+      'sourcing',
+      'orders',
+      'goods-in',
+      'invoices',
+      'payments',
+      'dossier',
+      'reminders',
+      'reports',
+      'spreadsheets',
+    ],
     ['setup', 'people', 'suppliers', 'cost-centres', 'exchange-rates', 'audit-log'],
     ['sign-in', 'api-docs', 'api-keys', 'webhooks', 'administration'],
     ['budgets', 'figures', 'documents', 'files', 'notifications'],
@@ -18,7 +29,7 @@ export const LAYERS = {
   'packages/core/src': [
     ['spreadsheets', 'reports', 'reminders', 'integrations', 'notifications', 'warnings', 'administration'],
     ['workflow'],
-    ['evaluation', 'deliveries', 'finance', 'orders', 'approval', 'sourcing', 'requests', 'budgets'],
+    ['evaluation', 'order-changes', 'deliveries', 'finance', 'orders', 'approval', 'sourcing', 'requests', 'budgets'],
     ['model', 'people', 'schemas', 'money', '*'],
   ].flat(),
   'packages/core/src/workflow': ['detail', '*'],

@@ -17,6 +17,8 @@ export interface Target extends Idempotent {
 
 export type Api = ReturnType<typeof createApi>;
 
+type GoodsInAnswer = core.ExpectedDelivery | core.RequestDetail;
+
 export function createApi(connection: Connection) {
   const transport = createTransport(connection);
   const { call, endpoint } = transport;
@@ -27,8 +29,13 @@ export function createApi(connection: Connection) {
     (params: Partial<Query> = {}) =>
       call<core.CountedPage<Item>>('GET', path, { params });
 
-  const write = (method: string, { id, version, key, fingerprint, seenWarnings }: Target, path: string, body: object) =>
-    call<core.RequestDetail>(method, at('/requests', id) + path, {
+  const write = <Answer = core.RequestDetail>(
+    method: string,
+    { id, version, key, fingerprint, seenWarnings }: Target,
+    path: string,
+    body: object,
+  ) =>
+    call<Answer>(method, at('/requests', id) + path, {
       key,
       fingerprint,
       data: { ...body, version, seenWarnings },
@@ -65,7 +72,7 @@ export function createApi(connection: Connection) {
     },
 
     requests: {
-      list: list<core.RequestRow, core.RequestQuery>('/requests'),
+      list: list<core.ListedRequest, core.RequestQuery>('/requests'),
       get: (id: string) => call<core.RequestDetail>('GET', at('/requests', id)),
       submit: (data: z.input<typeof core.RequestInput>, key?: string) =>
         call<core.RequestDetail>('POST', '/requests', { data, key }),
@@ -83,13 +90,22 @@ export function createApi(connection: Connection) {
       changeOffer: (target: Target, offerId: string, body: z.input<typeof core.OfferChange>) =>
         write('PATCH', target, at('/offers', offerId), body),
       selectOffer: action<typeof core.SelectionInput>('/select-offer'),
+      split: action<typeof core.SplitInput>('/split'),
       sendOrder: action<typeof core.OrderInput>('/send-order'),
       markOrdered: action<typeof core.OrderInput>('/mark-ordered'),
       updateOrder: (target: Target, body: z.input<typeof core.OrderInput>) => write('PATCH', target, '/order', body),
-      documentEndpoint: (id: string, document: 'order' | 'dossier') =>
-        endpoint(`${at('/requests', id)}/${document}.pdf`),
+      confirmOrder: action<typeof core.ConfirmationInput>('/confirm-order'),
+      changeOrder: action<typeof core.OrderChangeInput>('/change-order'),
+      withdrawChange: action<typeof core.CommentInput>('/withdraw-change'),
+      decideChange: action<typeof core.ChangeDecisionInput>('/decide-change'),
+      endOrder: action<typeof core.EndOrderInput>('/end-order'),
+      reorder: (target: Target) => write('POST', target, '/reorder', {}),
+      documentEndpoint: (id: string, document: 'order' | 'dossier', revision?: number) =>
+        endpoint(`${at('/requests', id)}/${document}.pdf${revision ? `?revision=${revision}` : ''}`),
       recordDelivery: action<typeof core.DeliveryInput>('/deliveries'),
       voidDelivery: voiding('/deliveries'),
+      returnGoods: action<typeof core.ReturnInput>('/returns'),
+      voidReturn: voiding('/returns'),
       recordInvoice: action<typeof core.InvoiceInput>('/invoices'),
       voidInvoice: voiding('/invoices'),
       recordPayment: action<typeof core.PaymentInput>('/payments'),
@@ -100,6 +116,22 @@ export function createApi(connection: Connection) {
       declineAsk: action<typeof core.CommentInput>('/decline-ask'),
       closeFinance: action<typeof core.CommentInput>('/close-finance'),
       evaluate: action<typeof core.EvaluationInput>('/evaluation'),
+    },
+
+    /** These writes answer with the expected delivery for a receiver who does not see the request, and otherwise with its detail. */
+    goodsIn: {
+      list: list<core.ExpectedDelivery, core.ExpectedDeliveryQuery>('/expected-deliveries'),
+      get: (id: string) => call<core.ExpectedDelivery>('GET', at('/expected-deliveries', id)),
+      recordDelivery: (target: Target, body: z.input<typeof core.DeliveryInput>) =>
+        write<GoodsInAnswer>('POST', target, '/deliveries', body),
+      returnGoods: (target: Target, body: z.input<typeof core.ReturnInput>) =>
+        write<GoodsInAnswer>('POST', target, '/returns', body),
+      voidEntry: (
+        target: Target,
+        kind: 'deliveries' | 'returns',
+        id: string,
+        body: z.input<typeof core.CommentInput>,
+      ) => write<GoodsInAnswer>('POST', target, `${at(`/${kind}`, id)}/void`, body),
     },
 
     files: {

@@ -8,6 +8,7 @@ import { costCentreRoutes } from '../features/cost-centres/routes';
 import { dossierRoute } from '../features/dossier/routes';
 import { exchangeRateRoutes } from '../features/exchange-rates/routes';
 import { fileRoutes } from '../features/files/routes';
+import { goodsInRoutes } from '../features/goods-in/routes';
 import { invoiceRoutes } from '../features/invoices/routes';
 import { eventStreamRoute } from '../features/notifications/event-stream';
 import { mailChoiceRoutes } from '../features/notifications/mail-choice-routes';
@@ -59,6 +60,7 @@ const SIGNED_IN_ROUTES = [
   requestRoutes,
   sourcingRoutes,
   orderRoutes,
+  goodsInRoutes,
   invoiceRoutes,
   paymentRoutes,
   dossierRoute,

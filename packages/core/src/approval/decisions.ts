@@ -9,7 +9,7 @@ import { toAmount } from '../money/money';
 import type { CheckResult } from '../refusal';
 import { closedInvitations } from '../sourcing/invitations';
 import { aboutOffer, checkUsable, declined, offersAfterChoosing } from '../sourcing/offer-actions';
-import { authorityUsed } from './approval-limit';
+import { aboutAuthority } from './linked-total';
 import type { DecisionInput } from './schemas';
 import { checkMaySign, firstOfTwo, selectionToSign } from './second-signature';
 
@@ -50,15 +50,15 @@ export const maySignSelection: Guard = (context) => checkMaySign(context, select
 export const selectionStillUsable: Guard = ({ purchase, data }) => checkUsable(selectedOffer(purchase), data);
 
 export const finalApprove: Effect<CommentInput> = (context, { comment }) => {
-  const { purchase, actor, data } = context;
+  const { purchase, data } = context;
   const offer = selectedOffer(purchase);
-  const signed = { comment, authority: authorityUsed(actor, offer.amount, data), ...aboutOffer(offer, data) };
+  const signed = { comment, ...aboutAuthority(context, offer.amount), ...aboutOffer(offer, data) };
   const firstSignature = firstOfTwo(context, selectionToSign(purchase));
   if (firstSignature) return actionResult({ kind: 'first_signed', ...signed }, { firstSignatures: [firstSignature] });
 
   const tolerancePercent = data.invoiceTolerancePercent;
   return actionResult(
-    { kind: 'approved', ...signed, tolerancePercent },
+    { kind: 'approved', ...signed, tolerancePercent, ...(offer.lines && { lines: [...offer.lines] }) },
     {
       stage: 'delivery',
       status: 'approved',

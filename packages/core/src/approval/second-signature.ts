@@ -5,7 +5,7 @@ import { convert } from '../money/exchange';
 import { money, type Money } from '../money/money';
 import { actingName, representedIds } from '../people/deputies';
 import { refuse, type CheckResult } from '../refusal';
-import { checkLimit } from './approval-limit';
+import { amountToCover, checkLimitWithLinked, linkedTotal } from './linked-total';
 
 /** With no rate to compare by, two are needed. */
 export function needsTwoSignatures(amount: Money, { secondApprovalAbove, currency, rates }: CompanyData): boolean {
@@ -21,7 +21,8 @@ export function selectionToSign(purchase: Purchase): ToSign {
 /** The first signature for this total, while a second one is needed. */
 export function awaitingSecond(purchase: Purchase, { kind, total }: ToSign, data: CompanyData): Signature | undefined {
   const first = purchase.firstSignatures.find((each) => each.kind === kind && each.total.minor === total.minor);
-  return first && needsTwoSignatures(total, data) ? first : undefined;
+  if (!first || first.linkedTotal.minor < linkedTotal(total, purchase, data).total.minor) return undefined;
+  return needsTwoSignatures(amountToCover(total, purchase, data), data) ? first : undefined;
 }
 
 /** Those who cannot give the second signature, because the first was theirs or in their name. */
@@ -35,12 +36,13 @@ export function checkMaySign({ purchase, actor, data }: ActionContext, toSign: T
   if (signers.includes(actor.id)) return refuse('already_signed');
   if (representedIds(actor).some((id) => signers.includes(id)))
     return refuse('already_signed', { message: msg('approval.principalSigned') });
-  return checkLimit(actor, toSign.total, data.rates);
+  return checkLimitWithLinked({ purchase, actor, data }, toSign.total);
 }
 
 /** The actor's signature, if it is only the first of two. */
 export function firstOfTwo({ purchase, actor, data }: ActionContext, toSign: ToSign): Signature | undefined {
   const { kind, total } = toSign;
-  if (!needsTwoSignatures(total, data) || awaitingSecond(purchase, toSign, data)) return undefined;
-  return { kind, total, by: actingName(actor), at: data.now };
+  if (!needsTwoSignatures(amountToCover(total, purchase, data), data) || awaitingSecond(purchase, toSign, data))
+    return undefined;
+  return { kind, total, by: actingName(actor), at: data.now, linkedTotal: linkedTotal(total, purchase, data).total };
 }

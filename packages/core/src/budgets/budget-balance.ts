@@ -1,6 +1,6 @@
 import type { Day } from '../calendar';
 import type { CompanyData } from '../model/action-context';
-import { netOf, type Offer, type Purchase } from '../model/purchase';
+import { netOf, orderPrice, waitingChange, type Offer, type Purchase } from '../model/purchase';
 import { convert } from '../money/exchange';
 import { money, subtract, sum, toDecimal, type Decimal } from '../money/money';
 import type { Period } from '../periods';
@@ -100,19 +100,22 @@ export function sumBudgets(budgets: readonly Budget[], currency: string): Budget
   };
 }
 
-/** An undecided purchase counts by this offer, or by its estimate while there is none. */
+/** An undecided purchase counts by this offer, or by its estimate while there is none. A change counts by what it adds. */
 export function budgetWith(
   purchase: Purchase,
   budget: NamedBudget,
   { currency, rates }: CompanyData,
   offer?: Offer,
 ): RequestBudget {
-  const own = offer ? netOf(offer) : purchase.estimatedTotal;
-  const share = purchase.status === 'pending' ? convert(own, currency, rates) : null;
+  const change = waitingChange(purchase);
+  const isUndecided = purchase.status === 'pending' || change !== undefined;
+  const whole = offer ? netOf(offer) : purchase.estimatedTotal;
+  const own = change ? subtract(netOf(change), netOf(orderPrice(purchase))) : whole;
+  const share = isUndecided ? convert(own, currency, rates) : null;
   return {
     ...budget,
     thisRequest: share && toDecimal(share),
     leftAfter: share && toDecimal(subtract(money(budget.left, currency), share)),
-    missingRate: purchase.status === 'pending' && !share ? own.currency : null,
+    missingRate: isUndecided && !share ? own.currency : null,
   };
 }

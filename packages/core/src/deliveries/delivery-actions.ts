@@ -4,25 +4,20 @@ import type { Guard } from '../model/action-context';
 import type { CommentInput } from '../model/action-inputs';
 import { actionResult, type Effect } from '../model/action-result';
 import { checkVoidReason, entryDays, hasRoomFor, hasRoomToCorrect, newEntry } from '../model/entries';
-import { checkEntryDate, requireComment, type EntryDays } from '../model/input-checks';
+import { checkEntryDate, checkLineIds, requireComment, type EntryDays } from '../model/input-checks';
 import { itemOf, notVoided, replacing, type Delivery, type Purchase } from '../model/purchase';
+import { goodsMayCome, goodsReceived } from '../orders/goods-received';
 import {
   afterReceiving,
-  goodsReceived,
+  isDeliveryOpen,
   lineProgress,
   outstandingQty,
-  shareReceived,
   surplusQty,
   type LineProgress,
-} from '../orders/goods-received';
+} from '../orders/line-progress';
 import { invalid, refuse, type CheckResult } from '../refusal';
+import { afterReplacing, awaitingNothing } from './replacements';
 import type { DeliveryInput } from './schemas';
-
-function checkLineIds(soFar: readonly LineProgress[], { lines }: DeliveryInput): CheckResult {
-  const unused = new Set(soFar.map(({ id }) => id));
-  const stray = lines.findIndex(({ lineId }) => !unused.delete(lineId));
-  return stray < 0 ? undefined : invalid(`lines.${stray}.lineId`, msg('receiving.unknownLine'));
-}
 
 function checkQuantities(soFar: readonly LineProgress[], { lines, status, comment }: DeliveryInput): CheckResult {
   const arriving = new Set(lines.filter(({ receivedQty }) => receivedQty !== '0').map(({ lineId }) => lineId));
@@ -41,14 +36,16 @@ function checkQuantities(soFar: readonly LineProgress[], { lines, status, commen
 export function checkDelivery(soFar: readonly LineProgress[], input: DeliveryInput, days: EntryDays): CheckResult {
   return (
     checkEntryDate('deliveredOn', input.deliveredOn, days, input.backdated) ??
-    checkLineIds(soFar, input) ??
+    checkLineIds(soFar, input.lines) ??
     checkQuantities(soFar, input)
   );
 }
 
 export const deliveryIsOpen: Guard = ({ purchase }) => {
-  if (purchase.stage === 'delivery' || purchase.deliveryReopened) return undefined;
-  return refuse('wrong_stage', { message: msg('receiving.alreadyComplete') });
+  if (isDeliveryOpen(purchase) || goodsMayCome(purchase)) return undefined;
+  return refuse('wrong_stage', {
+    message: msg(purchase.orderEndedOn ? 'ordering.ended' : 'receiving.alreadyComplete'),
+  });
 };
 
 /** Whether a correction has brought more goods than there were when the delivery was last completed. */
@@ -69,14 +66,18 @@ export const recordDelivery: Effect<DeliveryInput> = (context, input) => {
   if (refusal) return refusal;
 
   const { deliveredOn, noteNumber, status, lines, comment = null } = input;
-  const delivery: Delivery = { ...newEntry(context), deliveredOn, noteNumber, status, lines, comment };
+  const isReplacement = !isDeliveryOpen(purchase);
+  const delivery: Delivery = { ...newEntry(context), deliveredOn, noteNumber, status, lines, comment, isReplacement };
   const deliveries = [...purchase.deliveries, delivery];
   const about = { itemId: delivery.id, subject: noteNumber || undefined, comment };
-  const isShort = shareReceived({ ...purchase, deliveries }).lt(1);
+  const isShort = afterReceiving(lineProgress(purchase), lines).some((line) => outstandingQty(line) !== '0');
   // When finance said that no more invoices would come, it did not know of these goods.
   const received = {
     deliveries,
-    ...(purchase.invoicingClosedOn && bringsMoreGoods(purchase, deliveries) && { invoicingClosedOn: null }),
+    returns: status === 'complete' ? awaitingNothing(purchase.returns) : afterReplacing(purchase.returns, lines),
+    ...(purchase.invoicingClosedOn &&
+      !isReplacement &&
+      bringsMoreGoods(purchase, deliveries) && { invoicingClosedOn: null }),
   };
   if (status === 'partial') {
     const isPutRight = !isShort && notVoided(deliveries).some((each) => each.status === 'complete');

@@ -1,5 +1,5 @@
 import { msg } from '@countersign/messages';
-import { authorityUsed } from '../approval/approval-limit';
+import { aboutAuthority } from '../approval/linked-total';
 import { checkMaySign, firstOfTwo } from '../approval/second-signature';
 import type { ActionContext, Guard } from '../model/action-context';
 import type { CommentInput } from '../model/action-inputs';
@@ -27,9 +27,9 @@ function checkNotOwnEntry({ purchase, actor }: ActionContext): CheckResult {
 }
 
 function sign(context: ActionContext, excess: Excess, { comment }: CommentInput): ActionResult {
-  const { purchase, actor, data } = context;
+  const { purchase } = context;
   const { kind, total } = excess;
-  const signed = { comment, amount: toAmount(total), authority: authorityUsed(actor, total, data) };
+  const signed = { comment, amount: toAmount(total), ...aboutAuthority(context, total) };
   const others = purchase.firstSignatures.filter((signature) => signature.kind !== kind);
   const first = firstOfTwo(context, excess);
   if (first) {
@@ -39,7 +39,7 @@ function sign(context: ActionContext, excess: Excess, { comment }: CommentInput)
 
   const { share, moreMayCome } = goodsReceived(purchase);
   const invoiceIds = bills(purchase.invoices).map(({ id }) => id);
-  const orderShare = moreMayCome ? '1' : share.toFixed();
+  const orderShare = moreMayCome && kind !== 'loss' ? '1' : share.toFixed();
   const acceptance: Acceptance = { kind, total, orderShare, invoiceIds, paidWhenEnded: null };
   return actionResult(
     { kind: SIGNINGS[kind].last, ...signed, invoiceIds },

@@ -42,8 +42,10 @@ export function withLapsedDecisions(purchase: Purchase, change: Partial<Purchase
   return {
     ...set,
     askedFor: excesses.some(({ kind }) => kind === after.askedFor) ? after.askedFor : null,
-    firstSignatures: after.firstSignatures.filter((signature) =>
-      excesses.some(({ kind, total }) => kind === signature.kind && total.minor === signature.total.minor),
+    firstSignatures: after.firstSignatures.filter(
+      (signature) =>
+        signature.kind === 'change' ||
+        excesses.some(({ kind, total }) => kind === signature.kind && total.minor === signature.total.minor),
     ),
   };
 }

@@ -4,21 +4,17 @@ import type { CommentInput } from '../model/action-inputs';
 import { actionResult, type Effect } from '../model/action-result';
 import { requireComment } from '../model/input-checks';
 import type { Purchase } from '../model/purchase';
-import type { AskKind } from '../model/vocabulary';
 import { toAmount } from '../money/money';
-import { goodsReceived } from '../orders/goods-received';
 import { refuse, type CheckResult } from '../refusal';
-import { payableOf } from './payable';
+import { findExcess, payableOf } from './payable';
 
-/** While goods may still come, finance can ask for an early release. Afterwards it can ask that a loss be accepted. */
-const askKindOf = (purchase: Purchase): AskKind => (goodsReceived(purchase).moreMayCome ? 'early' : 'loss');
-
+/** Finance can ask for an early release, or that a loss be accepted. */
 const askableExcess = (purchase: Purchase) => payableOf(purchase).excesses.find(({ kind }) => kind !== 'overrun');
 
 export const somethingToAsk: Guard = ({ purchase }) => {
   const excess = askableExcess(purchase);
   if (!excess) return refuse('no_overrun', { message: msg('excess.nothingToAsk') });
-  return excess.waitsForApprover ? refuse('already_asked') : undefined;
+  return purchase.askedFor || excess.waitsForApprover ? refuse('already_asked') : undefined;
 };
 
 export const somethingAsked: Guard = ({ purchase }) => (purchase.askedFor ? undefined : refuse('nothing_asked'));
@@ -28,8 +24,8 @@ export function checkAskReason({ comment }: CommentInput): CheckResult {
 }
 
 function askResult(purchase: Purchase, outcome: 'asked' | 'withdrawn' | 'declined', { comment }: CommentInput) {
-  const kind = askKindOf(purchase);
-  const total = askableExcess(purchase)?.total;
+  const kind = purchase.askedFor ?? (askableExcess(purchase)?.kind === 'early' ? 'early' : 'loss');
+  const total = findExcess(purchase, kind)?.total;
   return actionResult(
     { kind: `${kind === 'early' ? 'release' : 'loss'}_${outcome}`, comment, amount: total && toAmount(total) },
     {

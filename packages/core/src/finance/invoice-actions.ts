@@ -4,7 +4,7 @@ import type { CommentInput } from '../model/action-inputs';
 import { actionResult, type Effect } from '../model/action-result';
 import { checkVoidReason, entryDays, hasRoomFor, newEntry } from '../model/entries';
 import { checkAmount, checkEntryDate, checkRecoverableTax, type EntryDays } from '../model/input-checks';
-import { itemOf, replacing, selectedOffer, type Invoice, type Purchase } from '../model/purchase';
+import { itemOf, orderPrice, replacing, selectedOffer, type Invoice, type Purchase } from '../model/purchase';
 import { money, toAmount, toBig, toDecimal, type Money } from '../money/money';
 import { goodsReceived } from '../orders/goods-received';
 import { invalid, refuse, type CheckResult } from '../refusal';
@@ -61,7 +61,7 @@ function checkRoom(context: ActionContext, invoice: Invoice): CheckResult {
   const full = hasRoomFor('invoices')(context);
   if (!full || invoice.amount.minor < 0) return undefined;
   const { value, moreMayCome } = goodsReceived(purchase);
-  const toBill = moreMayCome ? selectedOffer(purchase).amount : value;
+  const toBill = moreMayCome ? orderPrice(purchase).amount : value;
   const after = { ...purchase, invoices: [...purchase.invoices, invoice] };
   return isInvoicedInFull(toBill, after) ? undefined : { ...full, path: 'invoiceAmount' };
 }

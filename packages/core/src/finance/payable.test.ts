@@ -33,7 +33,10 @@ describe('while goods may still come', () => {
     expect(order.tasks()).toEqual(['record_delivery']);
 
     order.receive([45]);
-    expect([order.finance().payable, order.told()]).toEqual(['5190.00', ['Fay: Payment needed']]);
+    expect([order.finance().payable, order.told()]).toEqual([
+      '5190.00',
+      ['Rita: Some of your goods are in', 'Fay: Payment needed'],
+    ]);
   });
 
   test('an advance counts only on what is still to come, and takes no tolerance', () => {

@@ -1,9 +1,9 @@
 import { msg, type Message } from '@countersign/messages';
 import Big from 'big.js';
-import { selectedOffer, type Acceptance, type Purchase } from '../model/purchase';
+import { appliedChange, notVoided, orderPrice, selectedOffer, type Acceptance, type Purchase } from '../model/purchase';
 import type { AcceptanceKind } from '../model/vocabulary';
 import { scale, subtract, type Money } from '../money/money';
-import { goodsReceived, type GoodsReceived } from '../orders/goods-received';
+import { goodsReceived, shareExpected, type GoodsReceived } from '../orders/goods-received';
 import { invoiceBalance, type InvoiceBalance } from './invoice-balance';
 import { totalBilled } from './open-invoices';
 
@@ -60,8 +60,11 @@ function shortfall({ share, canBeValued }: GoodsReceived) {
   return canBeValued ? 'short' : 'unvaluedShort';
 }
 
-function invoicedAboveGoods(total: Money, goods: GoodsReceived): Message {
+const hasReturns = ({ returns }: Purchase) => notVoided(returns).length > 0;
+
+function invoicedAboveGoods({ purchase, goods, invoiced: total }: PayableBasis): Message {
   const { share, canBeValued, value, moreMayCome } = goods;
+  if (canBeValued && hasReturns(purchase)) return msg('excess.invoiced.returned', { total, value });
   if (!moreMayCome) return msg(`excess.invoiced.${shortfall(goods)}`, { total, value });
   if (share.eq(0)) return msg('excess.invoiced.noneYet', { total });
   return msg(canBeValued ? 'excess.invoiced.partSoFar' : 'excess.invoiced.unvaluedSoFar', { total, value });
@@ -69,7 +72,7 @@ function invoicedAboveGoods(total: Money, goods: GoodsReceived): Message {
 
 function overrun(basis: PayableBasis): Excess | undefined {
   const { purchase, goods, invoiced, outstanding } = basis;
-  const approved = selectedOffer(purchase).amount;
+  const approved = orderPrice(purchase).amount;
   const acceptances = inForce(purchase, 'overrun');
   const accepted = { ...approved, minor: highestTotal(acceptances) };
   const most = goods.moreMayCome
@@ -81,19 +84,27 @@ function overrun(basis: PayableBasis): Excess | undefined {
     accepted.minor > approved.minor
       ? msg('excess.invoiced.aboveAccepted', { total: invoiced, accepted })
       : msg('excess.invoiced.aboveApproved', { total: invoiced, approved });
-  const reason = goods.moreMayCome || goods.share.eq(1) ? aboveSigned : invoicedAboveGoods(invoiced, goods);
+  const reason = goods.moreMayCome || goods.share.eq(1) ? aboveSigned : invoicedAboveGoods(basis);
   return { kind: 'overrun', amount: outstanding, total: invoiced, reason, waitsForApprover: true };
+}
+
+/** The approved share of what is still to come. */
+function advanceDue({ purchase, goods }: PayableBasis): Money {
+  const expected = scale(orderPrice(purchase).amount, purchase.orderEndedOn ? new Big(0) : shareExpected(purchase));
+  const toCome = { ...expected, minor: goods.moreMayCome ? Math.max(0, expected.minor - goods.value.minor) : 0 };
+  return scale(toCome, new Big(selectedOffer(purchase).advancePercent).div(100));
 }
 
 function aheadOfGoods(basis: PayableBasis): Excess | undefined {
   const { purchase, goods, invoiced, paid } = basis;
-  const { amount: approved, advancePercent } = selectedOffer(purchase);
-  const advance = scale(subtract(approved, goods.value), new Big(advancePercent).div(100));
+  if (!goods.moreMayCome) return undefined;
+  const { advancePercent } = selectedOffer(purchase);
+  const advance = advanceDue(basis);
   const earned = goodsCover(basis, inForce(purchase, 'overrun')) + advance.minor;
   const minor = invoiced.minor - Math.max(earned, highestTotal(inForce(purchase, 'early')), paid.minor);
   if (minor <= 0) return undefined;
 
-  const reason = invoicedAboveGoods(invoiced, goods);
+  const reason = invoicedAboveGoods(basis);
   return {
     kind: 'early',
     amount: { ...invoiced, minor },
@@ -110,16 +121,43 @@ function acceptedAsBilled({ acceptances, invoices }: Purchase): Acceptance[] {
     .map((each) => ({ ...each, total: { ...each.total, minor: Math.min(each.total.minor, totalBilled(invoices)) } }));
 }
 
+/** While goods may still come, what was released early covers as much of them as is still expected. */
+function releasedCover({ purchase, goods }: PayableBasis): number {
+  const releases = goods.moreMayCome ? purchase.acceptances.filter(({ kind }) => kind === 'early') : [];
+  const released = Math.max(
+    0,
+    ...releases.map(({ total, paidWhenEnded }) => Math.min(total.minor, paidWhenEnded?.minor ?? Infinity)),
+  );
+  return Math.min(released, withTolerance(scale(orderPrice(purchase).amount, shareExpected(purchase)), purchase));
+}
+
 /** What is paid beyond the invoices is a refund due, so a loss is only what is both invoiced and paid. */
 function loss(basis: PayableBasis): Excess | undefined {
   const { purchase, goods, invoiced, paid } = basis;
   const total = paid.minor < invoiced.minor ? paid : invoiced;
-  if (goods.share.eq(1) || total.minor <= goodsCover(basis, acceptedAsBilled(purchase))) return undefined;
+  // Only a return or a change can make a payment too much before the delivery has ended short.
+  const wasReduced = hasReturns(purchase) || appliedChange(purchase) !== undefined;
+  if (!wasReduced && (goods.moreMayCome || goods.share.eq(1))) return undefined;
+  const advance = advanceDue(basis);
+  const released = releasedCover(basis);
+  if (total.minor <= Math.max(goodsCover(basis, acceptedAsBilled(purchase)) + advance.minor, released))
+    return undefined;
+
+  const covered = {
+    ...total,
+    minor: Math.max(
+      goods.value.minor + advance.minor,
+      Math.min(released, scale(orderPrice(purchase).amount, shareExpected(purchase)).minor),
+    ),
+  };
   return {
     kind: 'loss',
-    amount: subtract(total, goods.value),
+    amount: subtract(total, covered),
     total,
-    reason: msg(`excess.paid.${shortfall(goods)}`, { total, value: goods.value }),
+    reason:
+      goods.moreMayCome || goods.share.eq(1) || hasReturns(purchase)
+        ? msg('excess.paid.reduced', { total, covered })
+        : msg(`excess.paid.${shortfall(goods)}`, { total, value: goods.value }),
     waitsForApprover: purchase.askedFor === 'loss',
   };
 }
@@ -131,9 +169,7 @@ export function payableOf(purchase: Purchase): Payable {
   if (invoiced.minor === 0) return { amount: invoiced, excesses: [] };
 
   const basis = { ...balance, purchase, goods: goodsReceived(purchase) };
-  const excesses = [overrun(basis), basis.goods.moreMayCome ? aheadOfGoods(basis) : loss(basis)].filter(
-    (excess) => excess !== undefined,
-  );
+  const excesses = [overrun(basis), aheadOfGoods(basis), loss(basis)].filter((excess) => excess !== undefined);
   const held = excesses.find(({ kind }) => kind !== 'loss')?.amount.minor ?? 0;
   return { amount: { ...outstanding, minor: Math.max(0, outstanding.minor - held) }, excesses };
 }

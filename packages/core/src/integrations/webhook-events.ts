@@ -5,7 +5,7 @@ import { findSelectedOffer, isPastFinance, totalOf, type Purchase } from '../mod
 import type { TimelineEntry } from '../model/timeline';
 import type { TimelineKind } from '../model/vocabulary';
 import { toDecimal } from '../money/money';
-import { lineProgress } from '../orders/goods-received';
+import { lineProgress } from '../orders/line-progress';
 import { lineTotal } from '../requests/estimate';
 import { financeView } from '../workflow/detail/finance-view';
 import { requestRow } from '../workflow/detail/request-detail';

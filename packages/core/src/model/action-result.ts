@@ -11,6 +11,8 @@ export interface ActionResult {
   ok: true;
   set: Partial<Purchase>;
   event: Omit<TimelineEntry, 'stage' | 'actor' | 'onBehalfOf' | 'at' | 'comment'> & { comment?: string | null };
+  /** The linked requests that it starts. */
+  created?: Change[];
 }
 
 export function actionResult(event: ActionResult['event'], set: ActionResult['set']): ActionResult {
@@ -23,6 +25,7 @@ export interface Change {
   ok: true;
   purchase: Purchase;
   event: TimelineEntry;
+  created?: Change[];
 }
 
 /** The actor of timeline entries that no person caused. */
@@ -30,13 +33,14 @@ export const THE_SERVER = { id: 'countersign', name: 'Countersign' };
 
 export function applyResult(
   { purchase, actor, data }: Omit<ActionContext, 'actor'> & { actor: Acting },
-  { set, event }: ActionResult,
+  { set, event, created }: ActionResult,
 ): Change {
   const moved = set.stage !== undefined && set.stage !== purchase.stage;
   const stageSince = moved ? data.now : purchase.stageSince;
   const settledOn = purchase.settledOn ?? (set.stage === 'evaluation' ? data.today : null);
   return {
     ok: true,
+    created,
     purchase: { ...purchase, ...set, stageSince, settledOn, updatedAt: data.now },
     event: {
       ...event,
@@ -54,6 +58,9 @@ export const DECISION_OUTCOMES: Partial<Record<TimelineKind, Outcome>> = {
   pre_approved: 'approved',
   first_signed: 'approved',
   approved: 'approved',
+  change_first_signed: 'approved',
+  change_approved: 'approved',
+  change_rejected: 'rejected',
   overrun_first_signed: 'approved',
   overrun_accepted: 'approved',
   release_first_signed: 'approved',

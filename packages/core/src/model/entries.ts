@@ -10,6 +10,7 @@ export const MOST_PER_REQUEST: Record<ItemKind, number> = {
   offers: 200,
   invitations: 100,
   deliveries: 500,
+  returns: 500,
   invoices: 500,
   payments: 1000,
 };
@@ -33,7 +34,7 @@ export const hasRoomFor =
     return refuse('too_many_entries', { message });
   };
 
-type Correctable = Exclude<ItemKind, 'offers' | 'invitations'>;
+type Correctable = Exclude<ItemKind, 'offers' | 'invitations' | 'returns'>;
 
 /** Entries that are let past a limit could otherwise be voided and entered again without end. */
 export const hasRoomToCorrect =
@@ -45,7 +46,7 @@ export const hasRoomToCorrect =
   };
 
 export const isNotVoided =
-  (kind: Correctable): Guard =>
+  (kind: Correctable | 'returns'): Guard =>
   ({ purchase, itemId }) =>
     itemOf<Entry>(purchase[kind], itemId).voidedAt === null ? undefined : refuse('already_voided');
 

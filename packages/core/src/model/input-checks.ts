@@ -52,3 +52,9 @@ export function checkHasEmail({ name, email }: SupplierData, path?: string): Che
   if (email) return undefined;
   return refuse('no_supplier_email', { path, message: msg('sourcing.supplierHasNoEmail', { name }) });
 }
+
+export function checkLineIds(own: readonly { id: string }[], named: readonly { lineId: string }[]): CheckResult {
+  const unused = new Set(own.map(({ id }) => id));
+  const stray = named.findIndex(({ lineId }) => !unused.delete(lineId));
+  return stray < 0 ? undefined : invalid(`lines.${stray}.lineId`, msg('receiving.unknownLine'));
+}

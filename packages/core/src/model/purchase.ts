@@ -2,6 +2,8 @@ import type { Day, Instant } from '../calendar';
 import { subtract, type Decimal, type Money } from '../money/money';
 import type { Acting } from '../schemas/common';
 import type { StoredFile } from './files';
+import type { LinkedRequest } from './linked-request';
+import type { MissedDate, Order, OrderChange, OrderContent, OrderLine } from './order';
 import type {
   AcceptanceKind,
   AskKind,
@@ -22,6 +24,10 @@ export interface Line {
   estUnitPrice: Decimal;
 }
 
+export interface OfferLine extends OrderLine {
+  unitPrice: Decimal;
+}
+
 export interface Offer {
   id: string;
   supplierId: string;
@@ -30,6 +36,8 @@ export interface Offer {
   recoverableTax: Money | null;
   /** The share that may be paid before the goods arrive, from 0 to 100. */
   advancePercent: Decimal;
+  /** Null for an offer that states only its total. */
+  lines: readonly OfferLine[] | null;
   leadTimeDays: number;
   validUntil: Day;
   /** The supplier's own number for the quotation. */
@@ -61,9 +69,9 @@ export interface Invitation {
   mail: MailState;
 }
 
-/** What a final approver signs: the selected offer, or an excess. Their limit must cover the total. */
+/** What a final approver signs: the selected offer, a change to the order, or an excess. Their limit must cover the total. */
 export interface ToSign {
-  kind: 'approval' | AcceptanceKind;
+  kind: 'approval' | 'change' | AcceptanceKind;
   total: Money;
 }
 
@@ -71,6 +79,8 @@ export interface ToSign {
 export interface Signature extends ToSign {
   by: Acting;
   at: Instant;
+  /** The total together with the linked requests. The signature lapses if that rises. */
+  linkedTotal: Money;
 }
 
 /** An overrun, an early release or a loss that final approvers have signed for. */
@@ -83,22 +93,6 @@ export interface Acceptance {
   invoiceIds: readonly string[];
   /** Null while it holds. Once it has ended, it covers only what had been paid by then. */
   paidWhenEnded: Money | null;
-}
-
-export interface Order {
-  deliverTo: string;
-  deliverBy: Day;
-  paymentTerms: string;
-  quoteReference: string;
-  /** Null until it is mailed or marked as ordered. */
-  placedOn: Day | null;
-  mailedTo: string | null;
-}
-
-/** A delivery date that was moved after it had passed. The delivery was late until the day of the move. */
-export interface MissedDate {
-  dueOn: Day;
-  movedOn: Day;
 }
 
 /** The rate of a foreign currency at final approval. If it had none then, it takes the first that is entered. */
@@ -126,6 +120,22 @@ export interface Delivery extends Entry {
   status: DeliveryStatus;
   lines: readonly ReceivedLine[];
   comment: string | null;
+  /** It replaced returned goods after the order was complete, so it does not make the order late. */
+  isReplacement: boolean;
+}
+
+export interface ReturnedLine {
+  lineId: string;
+  quantity: Decimal;
+  /** How many replacements are still to come. */
+  awaitedQty: Decimal;
+}
+
+export interface GoodsReturn extends Entry {
+  returnedOn: Day;
+  lines: readonly ReturnedLine[];
+  replacement: boolean;
+  comment: string;
 }
 
 export interface Invoice extends Entry {
@@ -186,6 +196,15 @@ export interface Purchase {
   tolerancePercent: Decimal;
   /** Null until a buyer has confirmed its terms. */
   order: Order | null;
+  orderChanges: readonly OrderChange[];
+  /** The day on which a buyer said that the outstanding goods will not come. */
+  orderEndedOn: Day | null;
+  /** The request that was started for what an ended order left missing. */
+  reorderId: string | null;
+  /** Shared by requests that were split or reordered from one another. It is the id of the first. */
+  groupId: string | null;
+  /** The other requests of its group, as they were when it was loaded. */
+  linked: readonly LinkedRequest[];
   /** The finance record's id, from final approval on. */
   financeId: string | null;
   /** A delivery was voided after the Delivery stage, and has not been put right yet. */
@@ -210,6 +229,7 @@ export interface Purchase {
   approvalRates: readonly ApprovalRate[];
   missedDates: readonly MissedDate[];
   deliveries: readonly Delivery[];
+  returns: readonly GoodsReturn[];
   invoices: readonly Invoice[];
   payments: readonly Payment[];
   evaluation: Evaluation | null;
@@ -248,8 +268,22 @@ export function selectedOffer(purchase: Purchase): Offer {
   return itemOf(purchase.offers, purchase.selectedOfferId);
 }
 
+/** The change that the order follows now, or followed at the end of a day. */
+export function appliedChange({ orderChanges }: Purchase, day?: Day): OrderChange | undefined {
+  return orderChanges.findLast(({ appliedOn }) => appliedOn !== null && appliedOn <= (day ?? appliedOn));
+}
+
+export function waitingChange({ orderChanges }: Purchase): OrderChange | undefined {
+  return orderChanges.find(({ status }) => status === 'waiting');
+}
+
+/** What the order costs: the selected offer, or its last change. */
+export function orderPrice(purchase: Purchase): Pick<OrderContent, 'amount' | 'recoverableTax'> {
+  return appliedChange(purchase) ?? selectedOffer(purchase);
+}
+
 export function totalOf(purchase: Purchase): Money {
-  return findSelectedOffer(purchase)?.amount ?? purchase.estimatedTotal;
+  return purchase.selectedOfferId ? orderPrice(purchase).amount : purchase.estimatedTotal;
 }
 
 /** Without the tax that comes back. */

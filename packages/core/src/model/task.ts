@@ -11,6 +11,7 @@ export type TaskAction = Extract<
   | 'add_offer'
   | 'select_offer'
   | 'final_approve'
+  | 'approve_change'
   | 'record_delivery'
   | 'record_invoice'
   | 'accept_overrun'

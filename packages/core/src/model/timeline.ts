@@ -12,6 +12,8 @@ export const Authority = z.object({
 });
 export type Authority = z.infer<typeof Authority>;
 
+export const OrderLineView = z.object({ lineId: z.string(), quantity: z.string(), unitPrice: z.string().nullable() });
+
 export const TimelineEntry = z.object({
   kind: z.enum(TIMELINE_KINDS),
   /** The stage in which it happened. */
@@ -31,6 +33,22 @@ export const TimelineEntry = z.object({
   /** The day by which a quote or a delivery is asked for. */
   dueOn: z.string().optional(),
   authority: Authority.optional(),
+  /** The amount together with the linked requests, which is what the signer's limit covered. */
+  linkedTotal: AmountSchema.optional(),
+  /** The quantities and prices that were approved or changed. */
+  lines: z.array(OrderLineView).optional(),
+  /** The requests that a split or a reorder made, or the one that this was made from. */
+  requests: z.array(z.object({ id: z.string(), number: z.string() })).optional(),
+  /** The offers to which a split gave a new total. */
+  offers: z.array(z.object({ id: z.string(), supplierId: z.string(), amount: AmountSchema })).optional(),
+  /** The pre-approval that a linked request keeps from the one that it was made from. */
+  preApproval: z.object({ actor: Named, onBehalfOf: Named.optional(), at: z.string() }).optional(),
+  /** The order's revision afterwards, if it is past the first. */
+  revision: z.number().optional(),
+  returned: z.array(z.object({ lineId: z.string(), quantity: z.string() })).optional(),
+  replacement: z.boolean().optional(),
+  /** The supplier was to be mailed that the order has ended. */
+  tellSupplier: z.boolean().optional(),
   /** Those that the decider was shown. */
   warnings: z.array(Warning.pick({ code: true, message: true })).optional(),
   advancePercent: z.string().optional(),

@@ -44,6 +44,14 @@ export type InvitationStatus = (typeof INVITATION_STATUSES)[number];
 export const DELIVERY_STATUSES = ['partial', 'complete'] as const;
 export type DeliveryStatus = (typeof DELIVERY_STATUSES)[number];
 
+/** `dropped` means that the order was ended while the change waited. */
+export const CHANGE_STATUSES = ['waiting', 'applied', 'rejected', 'withdrawn', 'dropped'] as const;
+export type ChangeStatus = (typeof CHANGE_STATUSES)[number];
+
+/** What lists say of an order whose goods have not all come. */
+export const ORDER_STATES = ['not_ordered', 'on_its_way', 'late', 'ended'] as const;
+export type OrderState = (typeof ORDER_STATES)[number];
+
 export const FINANCE_STATUSES = ['awaiting_invoice', 'invoiced', 'part_paid', 'paid'] as const;
 export type FinanceStatus = (typeof FINANCE_STATUSES)[number];
 
@@ -63,8 +71,12 @@ export const REQUEST_ACTIONS = [
   'return',
   'add_offer',
   'select_offer',
+  'split',
   'final_approve',
+  'approve_change',
+  'reject_change',
   'record_delivery',
+  'return_goods',
   'record_invoice',
   'accept_overrun',
   'release_early',
@@ -79,7 +91,16 @@ export const REQUEST_ACTIONS = [
 ] as const;
 export type RequestAction = (typeof REQUEST_ACTIONS)[number];
 
-export const ORDER_ACTIONS = ['send_order', 'mark_ordered', 'update_order'] as const;
+export const ORDER_ACTIONS = [
+  'send_order',
+  'mark_ordered',
+  'update_order',
+  'confirm_order',
+  'change_order',
+  'withdraw_change',
+  'end_order',
+  'reorder',
+] as const;
 export const QUOTE_ACTIONS = ['invite_suppliers'] as const;
 
 /** The buttons of one offer, invitation, delivery, invoice or payment. */
@@ -95,6 +116,7 @@ export const ITEM_ACTIONS = {
   ],
   invitations: ['remind_supplier', 'revoke_invitation'],
   deliveries: ['void_delivery'],
+  returns: ['void_return'],
   invoices: ['void_invoice'],
   payments: ['void_payment'],
 } as const;
@@ -126,6 +148,9 @@ export const TIMELINE_KINDS = [
   'offer_unshortlisted',
   'offer_declined',
   'offer_reinstated',
+  'split',
+  'split_off',
+  'reordered',
   'offer_selected',
   'first_signed',
   'approved',
@@ -134,9 +159,21 @@ export const TIMELINE_KINDS = [
   'order_sent',
   'order_not_sent',
   'order_unconfirmed',
+  'supplier_confirmed',
+  'supplier_objected',
+  'order_changed',
+  'change_proposed',
+  'change_withdrawn',
+  'change_rejected',
+  'change_first_signed',
+  'change_approved',
+  'order_ended',
+  'reorder_started',
   'part_delivered',
   'delivered',
   'delivery_voided',
+  'goods_returned',
+  'return_voided',
   'invoice_recorded',
   'credit_note_recorded',
   'invoice_voided',
@@ -163,9 +200,14 @@ export const TIMELINE_KINDS = [
 ] as const;
 export type TimelineKind = (typeof TIMELINE_KINDS)[number];
 
+/** Whether an entry is the first of its timeline. */
+export const startsRequest = (kind: TimelineKind | undefined) =>
+  kind === 'submitted' || kind === 'split_off' || kind === 'reordered';
+
 /** For each thing that final approvers sign: its action, and the timeline entries of the first and the last signature. */
 export const SIGNINGS = {
   approval: { action: 'final_approve', first: 'first_signed', last: 'approved' },
+  change: { action: 'approve_change', first: 'change_first_signed', last: 'change_approved' },
   overrun: { action: 'accept_overrun', first: 'overrun_first_signed', last: 'overrun_accepted' },
   early: { action: 'release_early', first: 'release_first_signed', last: 'released_early' },
   loss: { action: 'accept_loss', first: 'loss_first_signed', last: 'loss_accepted' },

@@ -9,9 +9,12 @@ import type { Stage, TimelineKind } from '../model/vocabulary';
 import { holds } from '../people/person';
 import { isValidOffer, supplierOf } from '../sourcing/compare-offers';
 import { invitersOf } from '../sourcing/invitations';
+import { coversAllLines } from '../sourcing/offer-lines';
 import { canDo, changesHands, possibleAssignees, type Assignment } from '../workflow/assignment';
+import { nextToSign } from '../workflow/next-to-sign';
 import { newlyStuckTask, whyStuck } from '../workflow/stuck';
 import { toApprovers, toFinance, toReceivers } from './finance-recipients';
+import { orderNotifications } from './order-recipients';
 import type { PurchaseUpdate } from './purchase-update';
 import { quoted, quotedWithAuthor } from './quoted-comment';
 
@@ -23,6 +26,10 @@ const EVENT_NEWS: Partial<Record<TimelineKind, Headline>> = {
   first_signed: { kind: 'decided', topic: 'final_approval', title: msg('notification.news.first_signed') },
   approved: { kind: 'decided', topic: 'approved', title: msg('notification.news.approved') },
   overrun_accepted: { kind: 'decided', topic: 'finance', title: msg('notification.news.overrun_accepted') },
+  split: { kind: 'stage_changed', topic: 'offer', title: msg('notification.news.split') },
+  order_ended: { kind: 'decided', topic: 'cancelled', title: msg('notification.news.order_ended') },
+  reordered: { kind: 'stage_changed', topic: 'offer', title: msg('notification.news.reordered') },
+  goods_returned: { kind: 'decided', topic: 'delivery', title: msg('notification.news.goods_returned') },
   rejected: { kind: 'decided', topic: 'rejected', title: msg('notification.news.rejected') },
   returned: { kind: 'decided', topic: 'returned', title: msg('notification.news.returned') },
   cancelled: { kind: 'decided', topic: 'cancelled', title: msg('notification.news.cancelled') },
@@ -46,15 +53,25 @@ function callToAction({ action, stage, signedBy }: Task, purchase: Purchase): Me
   if (action === 'record_delivery' && purchase.deliveryReopened) return msg('notification.needed.correctedDelivery');
   if (action === 'record_payment' && invoiceBalance(purchase).outstanding.minor < 0)
     return msg('notification.needed.refund');
+  if (action === 'ask_approver' && purchase.returns.length > 0) return msg('notification.needed.refundForReturn');
   return msg(`notification.needed.${action}`);
+}
+
+function goodsAreIn({ kind, itemId }: TimelineEntry, { deliveries }: Purchase): Headline | undefined {
+  if (kind !== 'delivered' && kind !== 'part_delivered') return undefined;
+  if (itemOf(deliveries, itemId).lines.every(({ receivedQty }) => receivedQty === '0')) return undefined;
+  return {
+    kind: 'decided',
+    topic: 'delivery',
+    title: msg(kind === 'delivered' ? 'notification.news.delivered' : 'notification.news.part_delivered'),
+  };
 }
 
 function toRequester({ purchase, data, event }: PurchaseUpdate): NewNotification[] {
   if (!event) return [];
-  const moved = event.stage === purchase.stage ? undefined : STAGE_NEWS[purchase.stage];
-  const headline = moved
-    ? { kind: 'stage_changed' as const, topic: purchase.stage, title: moved }
-    : EVENT_NEWS[event.kind];
+  const news = goodsAreIn(event, purchase) ?? EVENT_NEWS[event.kind];
+  const moved = news || event.stage === purchase.stage ? undefined : STAGE_NEWS[purchase.stage];
+  const headline = moved ? { kind: 'stage_changed' as const, topic: purchase.stage, title: moved } : news;
   if (!headline) return [];
 
   const { title, number } = purchase;
@@ -66,14 +83,16 @@ function toRequester({ purchase, data, event }: PurchaseUpdate): NewNotification
 }
 
 /** Only when work is new or changes hands altogether, so that a new colleague is not sent the whole backlog. */
-function toNewAssignees({ purchase, data, before, after }: PurchaseUpdate): NewNotification[] {
+function toNewAssignees({ purchase, data, event, before, after }: PurchaseUpdate): NewNotification[] {
   return after.flatMap(({ task, people }) => {
-    const earlier = before.find((assignment) => isSameWork(assignment.task, task))?.people ?? [];
+    // Without an event of its own, a request's total to sign moves only with its linked requests, which is no new work.
+    const earlier =
+      before.find((old) => isSameWork(event ? old.task : { ...old.task, amount: task.amount }, task))?.people ?? [];
     if (!changesHands(earlier, people)) return [];
     const title = callToAction(task, purchase);
     const body = msg('notification.body.requestedBy', {
       title: purchase.title,
-      amount: task.amount ?? totalOf(purchase),
+      amount: (task.amount && purchase.groupId ? nextToSign(purchase)?.total : task.amount) ?? totalOf(purchase),
       number: purchase.number,
       name: data.requester.name,
     });
@@ -86,7 +105,7 @@ function toSigners({ purchase, data, event, after }: PurchaseUpdate): NewNotific
   if (event?.kind !== 'offer_added' && event?.kind !== 'offer_reinstated') return [];
   const competitor = itemOf(purchase.offers, event.itemId);
   const signing = after.find(({ task }) => task.action === 'final_approve');
-  if (!signing || !isValidOffer(competitor, data.today)) return [];
+  if (!signing || !isValidOffer(competitor, data.today) || !coversAllLines(competitor, purchase)) return [];
 
   const selecting = { ...signing.task, amount: null, signedBy: [] };
   const people =
@@ -105,7 +124,7 @@ const awaitsQuotes = (assignments: readonly Assignment[]) =>
 /** The last supplier has declined, withdrawn or run out of time, and there is no offer to select. */
 function endsWithoutQuotes({ event, before, after }: PurchaseUpdate): boolean {
   // A mail that went astray, and a restore, each have a notice of their own.
-  if (event?.actor.id === THE_SERVER.id) return false;
+  if (event?.actor.id === THE_SERVER.id || event?.kind === 'split') return false;
   const ends = (awaitsQuotes(before) || event?.kind === 'quote_declined') && !awaitsQuotes(after);
   return ends && after.length > 0 && after.every(({ task }) => task.action === 'add_offer');
 }
@@ -150,5 +169,5 @@ export function notificationsFor(update: PurchaseUpdate, timeline: readonly Time
   const personal = [...news.filter(isMailed), ...calls, ...news].filter(
     ({ person }) => person.active && !told.has(person.id) && told.add(person.id),
   );
-  return [...personal, ...toApprovers(update, timeline), ...toAdministrators(update)];
+  return [...personal, ...orderNotifications(update), ...toApprovers(update, timeline), ...toAdministrators(update)];
 }

@@ -1,8 +1,13 @@
 import { expect, test } from 'vitest';
-import { lineProgress, outstandingQty, shareReceived, stepQuantity, surplusQty } from './goods-received';
+import { shareOfOrder } from './goods-received';
+import { lineProgress, outstandingQty, receiptsOf, stepQuantity, surplusQty } from './line-progress';
+
+const shareReceived = (purchase) => shareOfOrder(purchase.lines, receiptsOf(purchase));
 
 function order(prices, ...deliveries) {
   return {
+    stage: 'delivery',
+    returns: [],
     lines: prices.map((estUnitPrice, id) => ({ id, quantity: ['4', '10'][id], estUnitPrice })),
     deliveries: deliveries.map((quantities) => ({
       voidedAt: null,

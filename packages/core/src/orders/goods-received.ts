@@ -1,86 +1,23 @@
 import Big from 'big.js';
+import type { OrderContent } from '../model/order';
+import type { Line, Purchase, ReceivedLine } from '../model/purchase';
+import { scale, type Money } from '../money/money';
 import {
-  notVoided,
-  selectedOffer,
-  type Delivery,
-  type Line,
-  type Purchase,
-  type ReceivedLine,
-} from '../model/purchase';
-import { scale, type Decimal, type Money } from '../money/money';
+  afterReceiving,
+  awaitsReplacement,
+  lineProgress,
+  notReceived,
+  outstandingQty,
+  receiptsOf,
+} from './line-progress';
+import { orderContent, pricedLines } from './order-content';
 
-export interface LineProgress {
-  id: string;
-  quantity: Decimal;
-  receivedQty: Decimal;
-}
+type WeighedLine = Pick<Line, 'id' | 'quantity' | 'estUnitPrice'>;
 
-/** Adds up the receipts, to one for each line. */
-export function totalReceipts(receipts: (readonly ReceivedLine[])[]): ReceivedLine[] {
-  // Most quantities are whole and small, and those add up exactly, and far faster, as plain numbers.
-  const totals = new Map<string, { whole: number; other: Big }>();
-  for (const lines of receipts) {
-    for (const { lineId, receivedQty } of lines) {
-      let total = totals.get(lineId);
-      if (!total) totals.set(lineId, (total = { whole: 0, other: new Big(0) }));
-      if (/^\d{1,9}$/.test(receivedQty)) total.whole += Number(receivedQty);
-      else total.other = total.other.plus(receivedQty);
-    }
-  }
-  return Array.from(totals, ([lineId, { whole, other }]) => ({ lineId, receivedQty: other.plus(whole).toFixed() }));
-}
-
-/** What has arrived of each line once these receipts are added. */
-export function afterReceiving<Progress extends LineProgress>(
-  lines: readonly Progress[],
-  receipts: readonly ReceivedLine[],
-): Progress[] {
-  const arrived = new Map<string, Big>();
-  for (const { lineId, receivedQty } of receipts)
-    arrived.set(lineId, new Big(receivedQty).plus(arrived.get(lineId) ?? 0));
-  return lines.map((line) => ({
-    ...line,
-    receivedQty: arrived.get(line.id)?.plus(line.receivedQty).toFixed() ?? line.receivedQty,
-  }));
-}
-
-const notReceived = <Ordered>(line: Ordered) => ({ ...line, receivedQty: '0' });
-
-const knownReceipts = new WeakMap<readonly Delivery[], ReceivedLine[]>();
-
-/** Many rules ask this for one detail or write. A list of deliveries is never altered in place, so it is added up once. */
-function receiptsOf({ deliveries }: Purchase): ReceivedLine[] {
-  const receipts = knownReceipts.get(deliveries) ?? totalReceipts(notVoided(deliveries).map(({ lines }) => lines));
-  knownReceipts.set(deliveries, receipts);
-  return receipts;
-}
-
-export function lineProgress(purchase: Purchase): (Line & LineProgress)[] {
-  return afterReceiving(purchase.lines.map(notReceived), receiptsOf(purchase));
-}
-
-const excess = (quantity: Decimal, over: Decimal): Decimal =>
-  new Big(quantity).gt(over) ? new Big(quantity).minus(over).toFixed() : '0';
-
-export function outstandingQty({ quantity, receivedQty }: LineProgress): Decimal {
-  return excess(quantity, receivedQty);
-}
-
-export function surplusQty({ quantity, receivedQty }: LineProgress): Decimal {
-  return excess(receivedQty, quantity);
-}
-
-/** One more or one fewer, never below 0. */
-export function stepQuantity(quantity: Decimal, by: 1 | -1): Decimal {
-  return excess(quantity, String(-by));
-}
-
-type OrderedLine = Pick<Line, 'id' | 'quantity' | 'estUnitPrice'>;
-
-const hasEstimate = ({ estUnitPrice }: OrderedLine) => Number(estUnitPrice) > 0;
+const hasEstimate = ({ estUnitPrice }: WeighedLine) => Number(estUnitPrice) > 0;
 
 /** From 0 to 1. Lines weigh by their estimates, or equally if one has none; a surplus adds nothing. */
-export function shareOfOrder(order: readonly OrderedLine[], receipts: readonly ReceivedLine[]): Big {
+export function shareOfOrder(order: readonly WeighedLine[], receipts: readonly ReceivedLine[]): Big {
   if (receipts.length === 0) return new Big(0);
   const lines = afterReceiving(order.map(notReceived), receipts);
   if (lines.every(({ quantity, receivedQty }) => quantity === receivedQty)) return new Big(1);
@@ -95,26 +32,56 @@ export function shareOfOrder(order: readonly OrderedLine[], receipts: readonly R
   return ordered.minus(missing).div(ordered);
 }
 
-export const shareReceived = (purchase: Purchase) => shareOfOrder(purchase.lines, receiptsOf(purchase));
-
-/** What has arrived of an approved purchase. */
-export interface GoodsReceived {
+/** What some goods are worth under an order. */
+export interface Valuation {
   share: Big;
-  /** False for a short delivery where a line is estimated at 0, since that line may be worth anything. */
+  /** False for a short delivery where a line has no price and is estimated at 0, since that line may be worth anything. */
   canBeValued: boolean;
-  /** The offer times the share, or 0 where it cannot be valued. */
+  /** The order's total times the share, or 0 where it cannot be valued. */
   value: Money;
+}
+
+/** Agreed prices take the estimates' place. A line that the supplier gives for free is worth nothing. */
+function weighedLines({ lines: requested }: Pick<Purchase, 'lines'>, content: OrderContent): WeighedLine[] {
+  const lines = content.lines.filter(({ quantity }) => quantity !== '0');
+  const paidFor = pricedLines(lines)?.filter(({ unitPrice }) => unitPrice !== '0') ?? [];
+  if (paidFor.length > 0)
+    return paidFor.map(({ lineId, quantity, unitPrice }) => ({ id: lineId, quantity, estUnitPrice: unitPrice }));
+  const estimates = new Map(requested.map(({ id, estUnitPrice }) => [id, estUnitPrice]));
+  return lines.map(({ lineId, quantity }) => ({ id: lineId, quantity, estUnitPrice: estimates.get(lineId) ?? '0' }));
+}
+
+export function valueUnder(
+  content: OrderContent,
+  purchase: Pick<Purchase, 'lines'>,
+  receipts: readonly ReceivedLine[],
+): Valuation {
+  const lines = weighedLines(purchase, content);
+  const share = shareOfOrder(lines, receipts);
+  const canBeValued = share.eq(0) || share.eq(1) || lines.every(hasEstimate);
+  return { share, canBeValued, value: scale(content.amount, canBeValued ? share : new Big(0)) };
+}
+
+export const hasOutstandingGoods = (purchase: Purchase) =>
+  lineProgress(purchase).some((line) => outstandingQty(line) !== '0');
+
+export function goodsMayCome(purchase: Purchase): boolean {
+  if (purchase.stage === 'delivery') return true;
+  return (purchase.deliveryReopened || awaitsReplacement(purchase)) && hasOutstandingGoods(purchase);
+}
+
+/** What has arrived of an approved purchase, and was not sent back. */
+export interface GoodsReceived extends Valuation {
   moreMayCome: boolean;
 }
 
-/** `receipts` may be fewer than all, to value what had arrived by a certain day. */
-export function goodsReceived(purchase: Purchase, receipts = receiptsOf(purchase)): GoodsReceived {
-  const share = shareOfOrder(purchase.lines, receipts);
-  const canBeValued = share.eq(0) || share.eq(1) || purchase.lines.every(hasEstimate);
-  return {
-    share,
-    canBeValued,
-    value: scale(selectedOffer(purchase).amount, canBeValued ? share : new Big(0)),
-    moreMayCome: purchase.stage === 'delivery' || (purchase.deliveryReopened && share.lt(1)),
-  };
+export function goodsReceived(purchase: Purchase): GoodsReceived {
+  return { ...valueUnder(orderContent(purchase), purchase, receiptsOf(purchase)), moreMayCome: goodsMayCome(purchase) };
+}
+
+/** The share of the order that will be here in the end. It is below 1 after a return for good, or once the order is ended. */
+export function shareExpected(purchase: Purchase): Big {
+  if (purchase.returns.length === 0 && !purchase.orderEndedOn) return new Big(1);
+  const expected = lineProgress(purchase).map(({ id, expectedQty }) => ({ lineId: id, receivedQty: expectedQty }));
+  return valueUnder(orderContent(purchase), purchase, expected).share;
 }

@@ -1,52 +1,70 @@
 import { msg } from '@countersign/messages';
+import type { Day } from '../calendar';
 import type { ActionContext, Guard } from '../model/action-context';
 import { actionResult, type Effect } from '../model/action-result';
 import { checkHasEmail, checkNotPast } from '../model/input-checks';
-import { selectedOffer, type Order } from '../model/purchase';
+import type { Order } from '../model/order';
+import { selectedOffer, totalOf } from '../model/purchase';
 import type { TimelineKind } from '../model/vocabulary';
 import { toAmount } from '../money/money';
 import { invalid, refuse, type CheckResult } from '../refusal';
 import { supplierOf } from '../sourcing/compare-offers';
-import { missedDatesAfterMoving, orderOf } from './order';
+import { hasUnsentRevision, missedDatesAfterMoving, NOT_CONFIRMED, orderOf, revised } from './order';
 import type { OrderInput } from './schemas';
 
-const orderedFrom = ({ purchase, data }: ActionContext) => supplierOf(selectedOffer(purchase), data);
+export const orderedFrom = ({ purchase, data }: ActionContext) => supplierOf(selectedOffer(purchase), data);
 
 export const supplierHasEmail: Guard = (context) => checkHasEmail(orderedFrom(context));
 
-export const notPlacedYet: Guard = ({ purchase }) => (purchase.order?.placedOn ? refuse('already_ordered') : undefined);
+export const notPlacedYet: Guard = ({ purchase: { order } }) =>
+  order?.placedOn && !hasUnsentRevision(order) ? refuse('already_ordered') : undefined;
+
+/** A change can be approved after the goods have come, and its revision must still reach the supplier. */
+export const canBeSent: Guard = ({ purchase: { stage, order, orderEndedOn } }) =>
+  stage === 'delivery' || (order && hasUnsentRevision(order) && !orderEndedOn) ? undefined : refuse('wrong_stage');
 
 const checkAddress = ({ deliverTo }: Order): CheckResult =>
   deliverTo ? undefined : invalid('deliverTo', msg('ordering.enterAddress'));
 
-function confirmOrder(context: ActionContext, input: OrderInput, kind: TimelineKind, placing: Partial<Order> = {}) {
+const TERMS = ['deliverTo', 'deliverBy', 'paymentTerms', 'quoteReference'] as const;
+
+function withTerms(former: Order, input: OrderInput): Order {
+  const order = { ...former };
+  for (const term of TERMS) order[term] = input[term] ?? former[term];
+  return TERMS.some((term) => order[term] !== former[term]) ? revised(order) : order;
+}
+
+/** The supplier's answer holds only for the revision that it was given to. */
+function placed(order: Order, today: Day): Order {
+  const revision = Math.max(1, order.revision);
+  const answer = revision > order.sentRevision && { ...NOT_CONFIRMED, mailedTo: null };
+  return { ...order, ...answer, revision, sentRevision: revision, placedOn: order.placedOn ?? today };
+}
+
+function saveOrder(context: ActionContext, input: OrderInput, kind: TimelineKind, place = (order: Order) => order) {
   const { purchase, data } = context;
   const former = orderOf(purchase, data);
-  const {
-    deliverTo = former.deliverTo,
-    deliverBy = former.deliverBy,
-    paymentTerms = former.paymentTerms,
-    quoteReference = former.quoteReference,
-  } = input;
-  const order = { ...former, deliverTo, deliverBy, paymentTerms, quoteReference, ...placing };
+  const order = place(withTerms(former, input));
+  const { deliverBy, revision } = order;
   // No supplier is sent a new order for a day that has passed.
   const isNewDate = deliverBy !== former.deliverBy || (kind === 'order_sent' && !former.placedOn);
   const missedDates = missedDatesAfterMoving(purchase, deliverBy, data.today);
-  const amount = toAmount(selectedOffer(purchase).amount);
+  const about = { subject: orderedFrom(context).name, amount: toAmount(totalOf(purchase)), dueOn: deliverBy };
   return (
     (kind === 'order_sent' ? checkAddress(order) : undefined) ??
     (isNewDate ? checkNotPast('deliverBy', deliverBy, data.today) : undefined) ??
-    actionResult({ kind, subject: orderedFrom(context).name, amount, dueOn: deliverBy }, { order, missedDates })
+    actionResult({ kind, ...about, ...(revision > 1 && { revision }) }, { order, missedDates })
   );
 }
 
-const placed = ({ purchase, data }: ActionContext) => ({ placedOn: purchase.order?.placedOn ?? data.today });
-
-export const updateOrder: Effect<OrderInput> = (context, input) => confirmOrder(context, input, 'order_updated');
+export const updateOrder: Effect<OrderInput> = (context, input) => saveOrder(context, input, 'order_updated');
 
 export const markOrdered: Effect<OrderInput> = (context, input) =>
-  confirmOrder(context, input, 'order_placed', placed(context));
+  saveOrder(context, input, 'order_placed', (order) => placed(order, context.data.today));
 
 /** It counts as mailed only once the mail server has taken it. */
 export const sendOrder: Effect<OrderInput> = (context, input) =>
-  confirmOrder(context, input, 'order_sent', { ...placed(context), mailedTo: null });
+  saveOrder(context, input, 'order_sent', (unsent) => {
+    const order = placed(unsent, context.data.today);
+    return { ...order, mailedTo: null, confirmationAskedOn: order.confirmationAskedOn ?? context.data.today };
+  });

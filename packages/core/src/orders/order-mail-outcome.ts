@@ -7,7 +7,7 @@ import { aboutRequest, type NewNotification } from '../model/notification';
 import { itemOf, selectedOffer } from '../model/purchase';
 import type { TimelineEntry } from '../model/timeline';
 import type { MailState, TimelineKind } from '../model/vocabulary';
-import { orderOf } from './order';
+import { NOT_CONFIRMED, orderOf } from './order';
 
 export interface Mailing {
   /** Of its `order_sent` in the timeline, from 1. */
@@ -64,12 +64,17 @@ export function withdrawMailing(
 ): { change: Change; notifications: NewNotification[] } {
   const itemId = mailingId(position);
   const withdrawn = new Set([itemId, ...timeline.map((entry) => entry.itemId)]);
-  const kinds = timeline.map(({ kind }, index) => (withdrawn.has(mailingId(index + 1)) ? undefined : kind));
   const sentSince = timeline.slice(position).some(({ kind }) => kind === 'order_sent');
-  const placed = kinds.includes('order_sent') || kinds.includes('order_placed');
+  const placings = timeline.filter(
+    ({ kind }, index) => (kind === 'order_sent' || kind === 'order_placed') && !withdrawn.has(mailingId(index + 1)),
+  );
+  const sentRevision = Math.max(0, ...placings.map(({ revision = 1 }) => revision));
 
   const claimed = orderOf(purchase, data);
-  const order = { ...claimed, placedOn: placed ? claimed.placedOn : null };
+  const order =
+    sentRevision === claimed.sentRevision
+      ? claimed
+      : { ...claimed, ...NOT_CONFIRMED, sentRevision, placedOn: sentRevision > 0 ? claimed.placedOn : null };
   const { kind, title, advice } = explain(to, state);
   const done = actionResult({ kind, itemId, subject: to, comment: reason }, { order });
 

@@ -1,21 +1,10 @@
-import { msg } from '@countersign/messages';
 import { addDays, daysBetween, type Day } from '../calendar';
 import type { CompanyData } from '../model/action-context';
-import {
-  itemOf,
-  notVoided,
-  selectedOffer,
-  type Line,
-  type MissedDate,
-  type Order,
-  type Purchase,
-} from '../model/purchase';
-import type { Supplier } from '../model/supplier';
-import type { TimelineEntry } from '../model/timeline';
-import { toAmount, type Amount, type Decimal } from '../money/money';
-import type { Person } from '../people/person';
-import { refuse, type Refusal } from '../refusal';
-import { goodsReceived } from './goods-received';
+import type { MissedDate, Order } from '../model/order';
+import { notVoided, selectedOffer, type Purchase } from '../model/purchase';
+import type { OrderState } from '../model/vocabulary';
+import { goodsMayCome } from './goods-received';
+import { isDeliveryOpen } from './line-progress';
 
 /** The order's date once a buyer has confirmed one, and until then the offer's lead time from final approval. */
 export function deliveryDueOn(purchase: Purchase): Day | null {
@@ -23,11 +12,17 @@ export function deliveryDueOn(purchase: Purchase): Day | null {
   return order?.deliverBy ?? (approvedOn && addDays(approvedOn, selectedOffer(purchase).leadTimeDays));
 }
 
-/** The day on which the delivery was completed. After a correction, several entries may say "complete", or none. */
+/**
+ * The day on which the delivery was completed or the order ended. After a correction, several entries may say
+ * "complete", or none.
+ */
 export function deliveredOn(purchase: Purchase): Day | null {
-  const deliveries = notVoided(purchase.deliveries).sort((a, b) => a.deliveredOn.localeCompare(b.deliveredOn));
-  const last = deliveries.findLast(({ status }) => status === 'complete') ?? deliveries.at(-1);
-  return last && !goodsReceived(purchase).moreMayCome ? last.deliveredOn : null;
+  if (isDeliveryOpen(purchase) && goodsMayCome(purchase)) return null;
+  const deliveries = notVoided(purchase.deliveries)
+    .filter(({ isReplacement }) => !isReplacement)
+    .sort((a, b) => a.deliveredOn.localeCompare(b.deliveredOn));
+  const completed = deliveries.findLast(({ status }) => status === 'complete');
+  return completed?.deliveredOn ?? purchase.orderEndedOn ?? deliveries.at(-1)?.deliveredOn ?? null;
 }
 
 interface DeliveryDates {
@@ -51,6 +46,8 @@ export function missedDatesAfterMoving(purchase: Purchase, newDate: Day, today: 
   return isMissed ? [...purchase.missedDates, { dueOn, movedOn: today }] : purchase.missedDates;
 }
 
+export const NOT_CONFIRMED = { confirmationAskedOn: null, confirmedDeliveryOn: null, supplierProblem: null };
+
 /** An approved purchase's order as it was confirmed, or else as the company and the offer suggest it. */
 export function orderOf(purchase: Purchase, data: CompanyData): Order {
   const { leadTimeDays, reference } = selectedOffer(purchase);
@@ -62,7 +59,10 @@ export function orderOf(purchase: Purchase, data: CompanyData): Order {
       paymentTerms: data.paymentTerms,
       quoteReference: reference ?? '',
       placedOn: null,
+      revision: 0,
+      sentRevision: 0,
       mailedTo: null,
+      ...NOT_CONFIRMED,
     }
   );
 }
@@ -71,45 +71,29 @@ export function isNotOrderedYet({ stage, order, deliveries }: Purchase): boolean
   return stage === 'delivery' && !order?.placedOn && notVoided(deliveries).length === 0;
 }
 
-/** All that a supplier may learn of a purchase. The order and its mail are made from this alone. */
-export interface PurchaseOrder extends Omit<Order, 'placedOn' | 'mailedTo'> {
-  number: string;
-  title: string;
-  date: Day;
-  company: { name: string; address: string };
-  supplier: Pick<Supplier, 'name' | 'email' | 'taxNumber'>;
-  /** The buyer who last confirmed the terms. */
-  contact: Pick<Person, 'name' | 'email'> | undefined;
-  lines: Pick<Line, 'description' | 'quantity' | 'unit'>[];
-  total: Amount;
-  advancePercent: Decimal;
+/** An order that was placed is never rewritten, so a change to it makes the next revision. */
+export const revised = (order: Order): Order =>
+  order.revision > 0 ? { ...order, revision: order.revision + 1 } : order;
+
+/** A revision that the supplier has not been sent, of an order that it has been sent. */
+export const hasUnsentRevision = ({ revision, sentRevision }: Pick<Order, 'revision' | 'sentRevision'>) =>
+  sentRevision > 0 && revision > sentRevision;
+
+/** What lists need in order to tell an order's state on any day. */
+export interface OrderProgress {
+  orderProgress: Exclude<OrderState, 'late'> | null;
+  /** Null where no date was agreed, as for replacements. */
+  goodsDueOn: Day | null;
 }
 
-export function purchaseOrder(
-  purchase: Purchase,
-  data: CompanyData & { name: string; suppliers: readonly Supplier[] },
-  timeline: readonly TimelineEntry[],
-): { ok: true; order: PurchaseOrder } | Refusal {
-  if (!purchase.approvedOn) return refuse('wrong_stage', { message: msg('ordering.notApprovedYet') });
-  const offer = selectedOffer(purchase);
-  const { name, email, taxNumber } = itemOf(data.suppliers, offer.supplierId);
-  const { deliverTo, deliverBy, paymentTerms, quoteReference, placedOn } = orderOf(purchase, data);
-  const confirmed = timeline.findLast(({ kind, dueOn }) => kind.startsWith('order_') && dueOn);
-  const buyer = data.roleHolders.find(({ id, active }) => active && id === confirmed?.actor.id);
-  const order = {
-    number: purchase.number,
-    title: purchase.title,
-    date: placedOn ?? (isNotOrderedYet(purchase) ? data.today : purchase.approvedOn),
-    company: { name: data.name, address: data.address },
-    supplier: { name, email, taxNumber },
-    contact: buyer && { name: buyer.name, email: buyer.email },
-    lines: purchase.lines.map(({ description, quantity, unit }) => ({ description, quantity, unit })),
-    total: toAmount(offer.amount),
-    advancePercent: offer.advancePercent,
-    deliverTo,
-    deliverBy,
-    paymentTerms,
-    quoteReference,
+export function orderProgress(purchase: Purchase): OrderProgress {
+  if (!goodsMayCome(purchase)) return { orderProgress: purchase.orderEndedOn ? 'ended' : null, goodsDueOn: null };
+  return {
+    orderProgress: isNotOrderedYet(purchase) ? 'not_ordered' : 'on_its_way',
+    goodsDueOn: isDeliveryOpen(purchase) ? deliveryDueOn(purchase) : null,
   };
-  return { ok: true, order };
+}
+
+export function orderStateOn(today: Day, { orderProgress, goodsDueOn }: OrderProgress): OrderState | null {
+  return orderProgress === 'on_its_way' && goodsDueOn !== null && goodsDueOn < today ? 'late' : orderProgress;
 }

@@ -6,12 +6,12 @@ import {
   isPastFinance,
   netOf,
   notVoided,
-  selectedOffer,
+  orderPrice,
   type Purchase,
 } from '../model/purchase';
 import { convert } from '../money/exchange';
 import { money, scale, sum, toBig, type Decimal, type Money } from '../money/money';
-import { goodsReceived } from '../orders/goods-received';
+import { goodsReceived, shareExpected } from '../orders/goods-received';
 
 /** What a purchase means to a budget: minor units of its total's currency, without the tax that comes back. */
 export interface OwnFigures {
@@ -25,7 +25,7 @@ export interface OwnFigures {
 function expectedCost(purchase: Purchase, approved: Money): number {
   if (purchase.invoicingClosedOn && purchase.stage !== 'delivery') return 0;
   const { share, moreMayCome } = goodsReceived(purchase);
-  if (moreMayCome || !isPastFinance(purchase)) return approved.minor;
+  if (moreMayCome || !isPastFinance(purchase)) return scale(approved, shareExpected(purchase)).minor;
   return uninvoicedRest(purchase).minor > 0 ? scale(approved, share).minor : 0;
 }
 
@@ -36,12 +36,12 @@ export function ownFigures(purchase: Purchase): OwnFigures {
     return { ownPending: purchase.status === 'pending' ? minor : 0, ownApproved: 0, ownSpent: 0, ownCommitted: 0 };
   }
 
-  const offer = selectedOffer(purchase);
+  const price = orderPrice(purchase);
   const balance = invoiceBalance(purchase);
-  const approved = netOf(offer);
+  const approved = netOf(price);
   const invoiced = sum(notVoided(purchase.invoices).map(netOf), approved.currency);
   // Money can have been paid although every invoice is now voided or credited. Then only the offer says how much of it is tax.
-  const [net, whole] = balance.invoiced.minor > 0 ? [invoiced, balance.invoiced] : [approved, offer.amount];
+  const [net, whole] = balance.invoiced.minor > 0 ? [invoiced, balance.invoiced] : [approved, price.amount];
   const spent = money(toBig(balance.paid).times(net.minor).div(whole.minor), approved.currency).minor;
 
   const cost = Math.max(expectedCost(purchase, approved), invoiced.minor);

@@ -1,7 +1,9 @@
 import type { Day } from '../calendar';
 import { isInvoicedInFull } from '../finance/uninvoiced';
 import { notVoided, selectedOffer, type Purchase, type ReceivedLine } from '../model/purchase';
-import { goodsReceived, totalReceipts } from '../orders/goods-received';
+import { valueUnder } from '../orders/goods-received';
+import { asReceipts, totalReceipts } from '../orders/line-progress';
+import { orderContent } from '../orders/order-content';
 
 /** A run of days on which a purchase had the same closing balances, in minor units of its own currency. */
 export interface BalancePeriod {
@@ -23,12 +25,19 @@ const sumUpTo = (entries: { day: Day; minor: number }[], last: Day) =>
  */
 export function balancePeriods(purchase: Purchase): BalancePeriod[] {
   const { invoicingClosedOn: closedOn, settledOn, tolerancePercent } = purchase;
-  const deliveries = notVoided(purchase.deliveries);
-  const deliveryDays = new Set(deliveries.map(({ deliveredOn }) => deliveredOn));
+  const movements = [
+    ...notVoided(purchase.deliveries).map(({ deliveredOn, lines }) => ({ day: deliveredOn, lines })),
+    ...notVoided(purchase.returns).map((each) => ({ day: each.returnedOn, lines: asReceipts(each) })),
+  ];
+  // A change to the order revalues the goods from its own day on, and leaves earlier months as they were.
+  const goodsDays = new Set([
+    ...movements.map(({ day }) => day),
+    ...purchase.orderChanges.map(({ appliedOn }) => appliedOn),
+  ]);
   const invoices = notVoided(purchase.invoices).map((each) => ({ ...each.amount, day: each.issuedOn }));
   const payments = notVoided(purchase.payments).map((each) => ({ ...each.amount, day: each.paidOn }));
   const moneyDays = [...invoices, ...payments].map(({ day }) => day);
-  const days = [...new Set([...deliveryDays, ...moneyDays, settledOn, closedOn])].filter((day) => day !== null).sort();
+  const days = [...new Set([...goodsDays, ...moneyDays, settledOn, closedOn])].filter((day) => day !== null).sort();
 
   const periods: BalancePeriod[] = [];
   let receipts: ReceivedLine[] = [];
@@ -40,10 +49,10 @@ export function balancePeriods(purchase: Purchase): BalancePeriod[] {
     return !isInvoicedInFull(received, { invoices: issued, tolerancePercent });
   }
   for (const [index, since] of days.entries()) {
-    if (deliveryDays.has(since)) {
-      const thatDay = deliveries.filter(({ deliveredOn }) => deliveredOn === since);
+    if (goodsDays.has(since)) {
+      const thatDay = movements.filter(({ day }) => day === since);
       receipts = totalReceipts([receipts, ...thatDay.map(({ lines }) => lines)]);
-      received = goodsReceived(purchase, receipts).value;
+      received = valueUnder(orderContent(purchase, since), purchase, receipts).value;
     }
     const invoiced = sumUpTo(invoices, since);
     // A credit note can be dated before its invoice, and must not pass for goods.

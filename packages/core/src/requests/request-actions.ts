@@ -2,6 +2,7 @@ import type { RuleData } from '../model/action-context';
 import type { CommentInput } from '../model/action-inputs';
 import { actionResult, type Effect } from '../model/action-result';
 import { checkNotPast } from '../model/input-checks';
+import type { Line, Offer } from '../model/purchase';
 import { toAmount } from '../money/money';
 import type { Person } from '../people/person';
 import { refuse, type CheckResult } from '../refusal';
@@ -34,11 +35,30 @@ export function submittedFields(content: RequestContent, requester: Person, { ne
   } as const;
 }
 
-export const resubmit: Effect<RequestContent> = ({ actor, data }, content) => {
+/** A line that asks for the same as before keeps its id, and with it the prices that were offered for it. */
+function keepingIds(lines: readonly Line[], former: readonly Line[]): Line[] {
+  const unused = new Set(former);
+  return lines.map((line) => {
+    const same = [...unused].find(
+      ({ description, quantity, unit }) =>
+        description === line.description && quantity === line.quantity && unit === line.unit,
+    );
+    return same && unused.delete(same) ? { ...line, id: same.id } : line;
+  });
+}
+
+/** An offer whose total includes a line that is gone has to be priced again before it can be selected. */
+function withoutStalePrices(offer: Offer, lines: readonly Line[]): Offer {
+  return offer.lines?.some(({ lineId }) => lines.every(({ id }) => id !== lineId)) ? { ...offer, lines: [] } : offer;
+}
+
+export const resubmit: Effect<RequestContent> = ({ purchase, actor, data }, content) => {
   const fields = submittedFields(content, actor, data);
+  const lines = keepingIds(fields.lines, purchase.lines);
+  const offers = purchase.offers.map((offer) => withoutStalePrices(offer, lines));
   return (
     checkContent(content, data) ??
-    actionResult({ kind: 'resubmitted', amount: toAmount(fields.estimatedTotal) }, fields)
+    actionResult({ kind: 'resubmitted', amount: toAmount(fields.estimatedTotal) }, { ...fields, lines, offers })
   );
 };
 

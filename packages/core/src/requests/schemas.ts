@@ -1,7 +1,7 @@
 import { fieldError } from '@countersign/messages';
 import * as z from 'zod';
 import { fileIds, MAX_LINES, tooManyLines } from '../model/action-inputs';
-import { STAGES, STATUSES } from '../model/vocabulary';
+import { ORDER_STATES, STAGES, STATUSES } from '../model/vocabulary';
 import { isCurrency } from '../money/currency';
 import { AmountSchema, flagParameter, Named, pageOf, PageQuery, parameter, searchParameter } from '../schemas/common';
 import * as field from '../schemas/fields';
@@ -71,6 +71,14 @@ export const RequestRow = z.object({
 });
 export type RequestRow = z.infer<typeof RequestRow>;
 
+export const ListedRequest = RequestRow.extend({
+  /** Of the selected offer. */
+  supplier: Named.nullable(),
+  /** Null before final approval, and once the goods have come. */
+  orderState: z.enum(ORDER_STATES).nullable(),
+});
+export type ListedRequest = z.infer<typeof ListedRequest>;
+
 export const LineView = z.object({
   id: z.string(),
   requestId: z.string(),
@@ -79,12 +87,20 @@ export const LineView = z.object({
   unit: z.string(),
   estUnitPrice: z.string(),
   total: z.string(),
+  /** It differs from `quantity` where the selected offer or a change to the order says so. */
+  orderedQty: z.string(),
+  /** The agreed price, in the order's currency. Null where only a total was agreed. */
+  unitPrice: z.string().nullable(),
+  /** What was delivered, less what was returned. */
   receivedQty: z.string(),
+  returnedQty: z.string(),
+  /** How many should be here in the end: what was ordered, less what was returned for good or will not come. */
+  expectedQty: z.string(),
   outstandingQty: z.string(),
 });
 export type LineView = z.infer<typeof LineView>;
 
-export const RequestPage = pageOf(RequestRow).extend({
+export const RequestPage = pageOf(ListedRequest).extend({
   nextUpdatedSince: z.string().optional().describe('On the last page of a call with `updatedSince`.'),
 });
 export type RequestPage = z.infer<typeof RequestPage>;

@@ -1,9 +1,19 @@
+import Big from 'big.js';
 import type { Day } from '../calendar';
 import type { RuleData, SupplierData } from '../model/action-context';
 import { ratesOf } from '../model/approval-rates';
-import { findSelectedOffer, isApproved, itemOf, netOf, type Offer, type Purchase } from '../model/purchase';
-import { convert } from '../money/exchange';
+import {
+  findSelectedOffer,
+  isApproved,
+  itemOf,
+  netOf,
+  type Offer,
+  type OfferLine,
+  type Purchase,
+} from '../model/purchase';
+import { convert, exchange } from '../money/exchange';
 import type { Money } from '../money/money';
+import { coversAllLines } from './offer-lines';
 
 /** A shortlisted offer counts as received. */
 export function isOpenOffer({ status }: Pick<Offer, 'status'>): boolean {
@@ -28,10 +38,10 @@ function isUsable(offer: Offer, data: RuleData): boolean {
 }
 
 /**
- * The offers among which the cheapest is found. Those that were passed over count for as long as the selection holds,
- * even past their last day, or else waiting would turn a dearer selection into the cheapest. Final approval fixes the list.
+ * The offers that are still in the running. Those that were passed over count for as long as the selection holds, even
+ * past their last day, or else waiting would turn a dearer selection into the cheapest. Final approval fixes the list.
  */
-export function comparedOffers(purchase: Purchase, data: RuleData): Offer[] {
+function currentOffers(purchase: Purchase, data: RuleData): Offer[] {
   const offers = purchase.offers.filter(({ status, passedOver }) => status !== 'declined' || passedOver);
   if (isApproved(purchase)) return offers;
   const selected = findSelectedOffer(purchase);
@@ -39,6 +49,31 @@ export function comparedOffers(purchase: Purchase, data: RuleData): Offer[] {
   return offers.filter((offer) =>
     offer.passedOver && selectionHolds ? supplierOf(offer, data).active : isUsable(offer, data),
   );
+}
+
+/** The offers among which the cheapest is found. */
+export function comparedOffers(purchase: Purchase, data: RuleData): Offer[] {
+  return currentOffers(purchase, data).filter((offer) => coversAllLines(offer, purchase));
+}
+
+/** For each line, the prices that cost least for the quantity offered. A line with a rate missing has none. */
+export function lowestPrices(purchase: Purchase, data: RuleData): Set<OfferLine> {
+  const offers = currentOffers(purchase, data).filter(({ lines }) => lines);
+  const rates = ratesOf(purchase, data);
+  const mixed = new Set(offers.map(({ amount }) => amount.currency)).size > 1;
+  const lowest = new Map<string, { cost: Big; lines: OfferLine[] }>();
+  const unrated = new Set<string>();
+  for (const { lines, amount } of offers) {
+    for (const line of lines ?? []) {
+      const own = new Big(line.quantity).times(line.unitPrice);
+      const cost = mixed ? exchange(own, amount.currency, data.currency, rates) : own;
+      const best = lowest.get(line.lineId);
+      if (!cost) unrated.add(line.lineId);
+      else if (!best || cost.lt(best.cost)) lowest.set(line.lineId, { cost, lines: [line] });
+      else if (cost.eq(best.cost)) best.lines.push(line);
+    }
+  }
+  return new Set([...lowest].flatMap(([lineId, { lines }]) => (unrated.has(lineId) ? [] : lines)));
 }
 
 export interface Comparison {

@@ -1,5 +1,5 @@
 import { msg } from '@countersign/messages';
-import type { Guard, RuleData } from '../model/action-context';
+import type { ActionContext, Guard, RuleData } from '../model/action-context';
 import { actionResult, type Effect } from '../model/action-result';
 import { checkAmount, checkNotPast, checkRecoverableTax } from '../model/input-checks';
 import { itemOf, replacing, type Offer, type Purchase } from '../model/purchase';
@@ -8,6 +8,7 @@ import { money, toAmount, toDecimal } from '../money/money';
 import { invalid, refuse, type CheckResult, type Refusal } from '../refusal';
 import { comparedOffers, compareOffers, isCheapest, isExpired, isOpenOffer, supplierOf } from './compare-offers';
 import { closedInvitations } from './invitations';
+import { checkOfferLines, coversAllLines, toOfferLines } from './offer-lines';
 import type { OfferChange, OfferInput, SelectionInput } from './offer-schemas';
 
 export function aboutOffer(offer: Offer, data: RuleData) {
@@ -51,11 +52,16 @@ export function checkUsable(offer: Offer, data: RuleData): CheckResult {
   return isExpired(offer, data.today) ? refuse('offer_expired') : checkSupplier(offer.supplierId, data);
 }
 
-export function newOffer(input: OfferInput, createdBy: string, data: RuleData): Offer | Refusal {
+export function newOffer(
+  input: OfferInput,
+  createdBy: string,
+  { purchase, data }: Omit<ActionContext, 'actor'>,
+): Offer | Refusal {
   const refusal =
     checkSupplier(input.supplierId, data) ??
     checkNotPast('validUntil', input.validUntil, data.today) ??
-    checkRecoverableTax(input.recoverableTax, input.amount, input.currency);
+    checkRecoverableTax(input.recoverableTax, input.amount, input.currency) ??
+    checkOfferLines(purchase.lines, input.lines, input.currency);
   if (refusal) return refusal;
 
   return {
@@ -64,6 +70,7 @@ export function newOffer(input: OfferInput, createdBy: string, data: RuleData): 
     amount: money(input.amount, input.currency),
     recoverableTax: input.recoverableTax ? money(input.recoverableTax, input.currency) : null,
     advancePercent: input.advancePercent ?? '0',
+    lines: toOfferLines(purchase.lines, input.lines),
     leadTimeDays: input.leadTimeDays,
     validUntil: input.validUntil,
     reference: input.reference ?? null,
@@ -76,7 +83,7 @@ export function newOffer(input: OfferInput, createdBy: string, data: RuleData): 
 }
 
 export const addOffer: Effect<OfferInput> = ({ purchase, actor, data }, input) => {
-  const offer = newOffer(input, actor.id, data);
+  const offer = newOffer(input, actor.id, { purchase, data });
   if ('code' in offer) return offer;
   return actionResult({ kind: 'offer_added', ...aboutOffer(offer, data) }, { offers: [...purchase.offers, offer] });
 };
@@ -94,7 +101,11 @@ export const offerIs =
 export const supplierStillActive: Guard = ({ purchase, data, itemId }) =>
   checkSupplier(itemOf(purchase.offers, itemId).supplierId, data);
 
-function withChange(offer: Offer, change: OfferChange, data: RuleData): Offer | Refusal {
+function withChange(
+  offer: Offer,
+  change: OfferChange,
+  { purchase, data }: Omit<ActionContext, 'actor'>,
+): Offer | Refusal {
   const {
     supplierId = offer.supplierId,
     currency = offer.amount.currency,
@@ -112,12 +123,14 @@ function withChange(offer: Offer, change: OfferChange, data: RuleData): Offer | 
     (supplierId === offer.supplierId ? undefined : checkSupplier(supplierId, data)) ??
     (validUntil === offer.validUntil ? undefined : checkNotPast('validUntil', validUntil, data.today)) ??
     checkAmount('amount', amount, currency) ??
+    checkOfferLines(purchase.lines, change.lines, currency) ??
     checkRecoverableTax(recoverableTax, amount, currency) ?? {
       ...offer,
       supplierId,
       amount: money(amount, currency),
       recoverableTax: recoverableTax ? money(recoverableTax, currency) : null,
       advancePercent: advancePercent ?? '0',
+      lines: change.lines === undefined ? offer.lines : toOfferLines(purchase.lines, change.lines),
       leadTimeDays,
       validUntil,
       reference,
@@ -128,13 +141,23 @@ function withChange(offer: Offer, change: OfferChange, data: RuleData): Offer | 
   );
 }
 
-const termsOf = ({ supplierId, amount, recoverableTax, advancePercent, leadTimeDays, reference, notes }: Offer) =>
+const termsOf = ({
+  supplierId,
+  amount,
+  recoverableTax,
+  advancePercent,
+  lines,
+  leadTimeDays,
+  reference,
+  notes,
+}: Offer) =>
   JSON.stringify([
     supplierId,
     amount.minor,
     amount.currency,
     recoverableTax?.minor,
     advancePercent,
+    lines?.map(({ lineId, quantity, unitPrice }) => [lineId, quantity, unitPrice]),
     leadTimeDays,
     reference,
     notes,
@@ -144,7 +167,7 @@ export const changeOffer =
   (kind: TimelineKind): Effect<OfferChange> =>
   ({ purchase, data, itemId }, change) => {
     const before = itemOf(purchase.offers, itemId);
-    const offer = withChange(before, change, data);
+    const offer = withChange(before, change, { purchase, data });
     if ('code' in offer) return offer;
     if (before.status === 'selected' && termsOf(offer) !== termsOf(before)) return refuse('offer_locked');
     return actionResult({ kind, ...aboutOffer(offer, data) }, { offers: replacing(purchase.offers, offer) });
@@ -165,7 +188,9 @@ export const selectionIsOpen: Guard = ({ purchase, itemId }) => {
 
 export const offerIsSelectable: Guard = ({ purchase, data, itemId }) => {
   const candidates = itemId === undefined ? purchase.offers.filter(isOpenOffer) : [itemOf(purchase.offers, itemId)];
-  const objections = candidates.map((offer) => checkUsable(offer, data));
+  const objections = candidates.map(
+    (offer) => checkUsable(offer, data) ?? (coversAllLines(offer, purchase) ? undefined : refuse('offer_incomplete')),
+  );
   return objections.includes(undefined) ? undefined : (objections[0] ?? refuse('no_offer'));
 };
 

@@ -1,13 +1,22 @@
 import { fieldError } from '@countersign/messages';
 import * as z from 'zod';
 import { Assessment } from '../budgets/schemas';
-import { comment, fileIds, warningCodes } from '../model/action-inputs';
+import { comment, fileIds, MAX_LINES, tooManyLines, warningCodes } from '../model/action-inputs';
 import { ITEM_ACTIONS, OFFER_STATUSES } from '../model/vocabulary';
 import { buttonsNamed } from '../schemas/buttons';
 import { AmountSchema, Named } from '../schemas/common';
 import * as field from '../schemas/fields';
 
 const LEAD_TIMES = fieldError('sourcing.leadTime');
+
+const OfferLineInput = z.object({
+  lineId: field.id(),
+  unitPrice: field.fine(field.notNegative(fieldError('field.enterPrice'))).describe('Without recoverable tax.'),
+  quantity: field
+    .fine(field.positive(fieldError('field.enterQuantity')))
+    .optional()
+    .describe('More than was asked for, where packs require it.'),
+});
 
 const OfferFields = z.object({
   supplierId: field.id(fieldError('sourcing.chooseSupplier')),
@@ -19,6 +28,9 @@ const OfferFields = z.object({
     .pipe(z.int(LEAD_TIMES).min(0, LEAD_TIMES).max(365, LEAD_TIMES)),
   validUntil: field.day(),
   recoverableTax: field.notNegative(fieldError('field.enterTax')).nullish(),
+  lines: field
+    .list(OfferLineInput, MAX_LINES, { missing: fieldError('sourcing.listPrices'), tooMany: tooManyLines })
+    .nullish(),
   advancePercent: field.percent.nullish(),
   reference: field.clearable(field.line(80)),
   notes: comment,
@@ -40,6 +52,30 @@ export const SelectionInput = z.object({
 });
 export type SelectionInput = z.infer<typeof SelectionInput>;
 
+const SplitPart = z.object({
+  lineIds: field
+    .list(field.id(), MAX_LINES, { missing: fieldError('sourcing.chooseLines'), tooMany: tooManyLines })
+    .refine((ids) => ids.length > 0, fieldError('sourcing.chooseLines')),
+});
+
+export const SplitInput = z.object({
+  parts: field
+    .list(SplitPart, MAX_LINES, { missing: fieldError('sourcing.chooseLines'), tooMany: tooManyLines })
+    .refine((parts) => parts.length > 0, fieldError('sourcing.chooseLines'))
+    .describe('Each part becomes a request. At least one line stays.'),
+});
+export type SplitInput = z.infer<typeof SplitInput>;
+
+export const OfferLineView = z.object({
+  lineId: z.string(),
+  quantity: z.string(),
+  unitPrice: z.string(),
+  total: z.string(),
+  /** No other offer in the comparison has this line for less. */
+  lowest: z.boolean(),
+});
+export type OfferLineView = z.infer<typeof OfferLineView>;
+
 export const OfferView = z.object({
   id: z.string(),
   requestId: z.string(),
@@ -48,6 +84,12 @@ export const OfferView = z.object({
   amount: z.string(),
   currency: z.string(),
   recoverableTax: z.string().nullable(),
+  /** Empty for an offer that states only its total. */
+  lines: z.array(OfferLineView),
+  /** It has no price for some lines, so it cannot be selected. */
+  incomplete: z.boolean(),
+  /** What the total holds besides its lines and recoverable tax. Below 0 it is a discount. Null without prices by line. */
+  freight: z.string().nullable(),
   /** The share that may be paid before the goods arrive, from 0 to 100. */
   advancePercent: z.string(),
   /** The amount in the company's currency; null without a rate. */

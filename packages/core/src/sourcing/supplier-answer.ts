@@ -43,7 +43,7 @@ export function ownQuotation(invited: Invited): StoredFile | undefined {
 /** New terms are judged afresh: neither a buyer's recommendation nor their refusal carries over. */
 function quote(invited: Invited, terms: Quote): ActionResult | Refusal {
   const { purchase, data, invitation } = invited;
-  const entered = newOffer({ ...terms, supplierId: invitation.supplierId }, invitation.supplierId, data);
+  const entered = newOffer({ ...terms, supplierId: invitation.supplierId }, invitation.supplierId, invited);
   if ('code' in entered) return entered;
 
   const earlier = ownOffer(invited);

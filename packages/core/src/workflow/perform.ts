@@ -1,12 +1,12 @@
 import type { ActionContext, RuleData } from '../model/action-context';
 import { actionResult, applyResult, type Change } from '../model/action-result';
-import type { Purchase } from '../model/purchase';
 import type { ActionName, WarningCode } from '../model/vocabulary';
 import type { Warning } from '../model/warning';
 import { toAmount } from '../money/money';
 import { holds } from '../people/person';
 import { refuse, type Refusal } from '../refusal';
 import { withAttachments, type Attachments } from '../requests/attachments';
+import { newPurchase } from '../requests/new-purchase';
 import { checkContent, submittedFields, type RequestContent } from '../requests/request-actions';
 import { permission } from './permission';
 import { TRANSITIONS, type ActionInputs, type Transition } from './transitions';
@@ -54,10 +54,11 @@ export function perform<Name extends ActionName>(
     files: purchase.files.map((file) => (file.decidedOn ? file : { ...file, decidedOn: true })),
   };
   const shown = offerWarnings.length > 0 && { warnings: offerWarnings.map(({ code, message }) => ({ code, message })) };
-  return applyResult(
-    context,
-    actionResult({ ...done.event, ...shown }, { ...done.set, ...evidence, version: version + 1 }),
-  );
+  return applyResult(context, {
+    ...done,
+    event: { ...done.event, ...shown },
+    set: { ...done.set, ...evidence, version: version + 1 },
+  });
 }
 
 export interface Submission {
@@ -68,46 +69,12 @@ export interface Submission {
 }
 
 export function submit(data: RuleData, { id, number, content, attachments = [] }: Submission): Change | Refusal {
-  const { requester, now } = data;
+  const { requester } = data;
   const refusal = holds(requester, 'requester') ? checkContent(content, data) : refuse('not_allowed');
   if (refusal) return refusal;
 
   const fields = submittedFields(content, requester, data);
-  const draft: Purchase = {
-    ...fields,
-    id,
-    number,
-    requesterId: requester.id,
-    stage: 'request',
-    status: 'draft',
-    stageSince: now,
-    reachedOffer: false,
-    selectedOfferId: null,
-    firstSignatures: [],
-    approvedOn: null,
-    approvedAt: null,
-    tolerancePercent: '0',
-    order: null,
-    financeId: null,
-    deliveryReopened: false,
-    askedFor: null,
-    acceptances: [],
-    invoicingClosedOn: null,
-    settledOn: null,
-    version: 1,
-    createdAt: now,
-    createdOn: data.today,
-    updatedAt: now,
-    offers: [],
-    invitations: [],
-    approvalRates: [],
-    missedDates: [],
-    deliveries: [],
-    invoices: [],
-    payments: [],
-    evaluation: null,
-    files: [],
-  };
+  const draft = newPurchase({ ...fields, id, number, requesterId: requester.id }, data);
   const context = { purchase: draft, actor: requester, data };
   const submitted = actionResult({ kind: 'submitted', amount: toAmount(fields.estimatedTotal) }, fields);
   const done = withAttachments(context, submitted, attachments);

@@ -47,7 +47,12 @@ function explainNobody(task: Task, data: CompanyData): Explanation {
   );
   if (recorder && amount) {
     const remedy = msg('stuck.remedy.addApprover', { amount });
-    return { cause: msg('stuck.cause.recordedInvoice', { name: recorder.name }), remedy };
+    return {
+      cause: msg(task.action === 'approve_change' ? 'stuck.cause.proposedChange' : 'stuck.cause.recordedInvoice', {
+        name: recorder.name,
+      }),
+      remedy,
+    };
   }
 
   const addressed = roleHolders.filter((holder) => isAddressedTo(holder, task));

@@ -1,3 +1,4 @@
+import { amountToCover } from '../approval/linked-total';
 import { preApprovingDepartment } from '../approval/pre-approvers';
 import { selectionToSign, signedBy } from '../approval/second-signature';
 import { addDays, startOfDay, type Day } from '../calendar';
@@ -7,18 +8,22 @@ import { unpaidInvoices } from '../finance/open-invoices';
 import { payableOf } from '../finance/payable';
 import { uninvoicedRest } from '../finance/uninvoiced';
 import type { RuleData } from '../model/action-context';
-import { isApproved, isStopped, selectedOffer, type Purchase, type ToSign } from '../model/purchase';
+import { isApproved, isStopped, selectedOffer, waitingChange, type Purchase, type ToSign } from '../model/purchase';
 import { isDue, isSameWork, type Task } from '../model/task';
 import { SIGNINGS } from '../model/vocabulary';
-import { goodsReceived } from '../orders/goods-received';
+import { changeToSign } from '../order-changes/change-actions';
+import { goodsMayCome } from '../orders/goods-received';
 import { isOpenOffer, supplierOf } from '../sourcing/compare-offers';
 import { lastReplyDay } from '../sourcing/invitations';
+import { coversAllLines } from '../sourcing/offer-lines';
 import { TRANSITIONS } from './transitions';
 
 type TaskFields = Pick<Task, 'action'> & Partial<Task>;
 
 function selection(purchase: Purchase, data: RuleData, from: Partial<Task> = {}): TaskFields[] {
-  const offers = purchase.offers.filter((offer) => isOpenOffer(offer) && supplierOf(offer, data).active);
+  const offers = purchase.offers.filter(
+    (offer) => isOpenOffer(offer) && coversAllLines(offer, purchase) && supplierOf(offer, data).active,
+  );
   const closesAfter = offers
     .map(({ validUntil }) => validUntil)
     .sort()
@@ -48,7 +53,11 @@ function sourcing(purchase: Purchase, data: RuleData): TaskFields[] {
 }
 
 const signing = (purchase: Purchase, toSign: ToSign, data: RuleData) =>
-  ({ role: 'final_approver', amount: toSign.total, signedBy: signedBy(purchase, toSign, data) }) as const;
+  ({
+    role: 'final_approver',
+    amount: amountToCover(toSign.total, purchase, data),
+    signedBy: signedBy(purchase, toSign, data),
+  }) as const;
 
 /** Once the selected offer lapses or loses its supplier, sourcing opens again within the stage. */
 function finalApproval(purchase: Purchase, data: RuleData): TaskFields[] {
@@ -84,9 +93,16 @@ function stageWork(purchase: Purchase, data: RuleData): TaskFields[] {
   }
 }
 
+function changeWork(purchase: Purchase, data: RuleData): TaskFields[] {
+  const change = waitingChange(purchase);
+  if (!change) return [];
+  const signers = { ...signing(purchase, changeToSign(change), data), recordedBy: [change.proposedBy] };
+  return [{ action: 'approve_change', stage: 'delivery', since: change.proposedAt, ...signers }];
+}
+
 /** Goods that are outstanding wait for their receivers at any stage after approval. */
 function deliveryWork(purchase: Purchase): TaskFields[] {
-  if (!goodsReceived(purchase).moreMayCome) return [];
+  if (!goodsMayCome(purchase)) return [];
   const receiving = { action: 'record_delivery', stage: 'delivery', since: 0 } as const;
   return [
     { ...receiving, personId: purchase.requesterId },
@@ -117,10 +133,10 @@ function financeWork(purchase: Purchase, data: RuleData): TaskFields[] {
   return work.map((terms) => ({ stage: 'finance', role: 'finance', since: 0, ...terms }));
 }
 
-/** Work that was not due before has not waited yet. A further invoice changes a total to sign, but not how long it has waited. */
-function withWaitingTime(task: Task, { storedTasks, today, now }: RuleData): Task {
+/** Work that was not due before has not waited yet. A further invoice or a linked request changes a total to sign, but not how long it has waited. */
+function withWaitingTime(task: Task, { groupId }: Purchase, { storedTasks, today, now }: RuleData): Task {
   const continues = (stored: Task) =>
-    isSameWork(task.stage === 'finance' ? { ...stored, amount: task.amount } : stored, task);
+    isSameWork(task.stage === 'finance' || groupId ? { ...stored, amount: task.amount } : stored, task);
   const earlier = storedTasks.find((stored) => continues(stored) && isDue(stored, today));
   // Only work that opens on a later day starts in the future. Any other such start came from a clock that ran ahead.
   const start = task.opensOn === null && task.since > now ? 0 : task.since;
@@ -129,7 +145,9 @@ function withWaitingTime(task: Task, { storedTasks, today, now }: RuleData): Tas
 
 export function openTasks(purchase: Purchase, data: RuleData): Task[] {
   if (isStopped(purchase)) return [];
-  const fulfilment = isApproved(purchase) ? [...deliveryWork(purchase), ...financeWork(purchase, data)] : [];
+  const fulfilment = isApproved(purchase)
+    ? [...changeWork(purchase, data), ...deliveryWork(purchase), ...financeWork(purchase, data)]
+    : [];
   const tasks = [...stageWork(purchase, data), ...fulfilment].map((terms): Task => ({
     stage: purchase.stage === 'done' ? 'finance' : purchase.stage,
     role: null,
@@ -144,5 +162,5 @@ export function openTasks(purchase: Purchase, data: RuleData): Task[] {
     since: purchase.stageSince,
     ...terms,
   }));
-  return tasks.map((task) => withWaitingTime(task, data));
+  return tasks.map((task) => withWaitingTime(task, purchase, data));
 }

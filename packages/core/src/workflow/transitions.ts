@@ -8,7 +8,8 @@ import {
 } from '../approval/decisions';
 import { isInDepartment, preApprovingDepartment } from '../approval/pre-approvers';
 import { canBeEnteredAgain, deliveryIsOpen, recordDelivery, voidDelivery } from '../deliveries/delivery-actions';
-import type { DeliveryInput } from '../deliveries/schemas';
+import { goodsAreHere, leavesNoReturnBehind, returnGoods, voidReturn } from '../deliveries/return-actions';
+import type { DeliveryInput, ReturnInput } from '../deliveries/schemas';
 import { evaluate } from '../evaluation/evaluate';
 import type { EvaluationInput } from '../evaluation/schemas';
 import { accepting } from '../finance/acceptance-actions';
@@ -28,9 +29,31 @@ import type { CommentInput } from '../model/action-inputs';
 import type { Effect } from '../model/action-result';
 import { hasRoomFor, hasRoomToCorrect, isNotVoided } from '../model/entries';
 import type { ActionName, ItemKind, Stage } from '../model/vocabulary';
-import { markOrdered, notPlacedYet, sendOrder, supplierHasEmail, updateOrder } from '../orders/order-actions';
-import type { OrderInput } from '../orders/schemas';
+import {
+  aChangeWaits,
+  approveChange,
+  changeOrder,
+  changeStillFits,
+  hasRoomForChange,
+  isNotOwnChange,
+  maySignChange,
+  noChangeWaits,
+  rejectChange,
+  withdrawChange,
+} from '../order-changes/change-actions';
+import { endOrder, goodsAreOutstanding, reorder, somethingToReorder } from '../order-changes/end-order';
+import { awaitsConfirmation, confirmOrder } from '../orders/confirmation';
+import {
+  canBeSent,
+  markOrdered,
+  notPlacedYet,
+  sendOrder,
+  supplierHasEmail,
+  updateOrder,
+} from '../orders/order-actions';
+import type { ConfirmationInput, EndOrderInput, OrderChangeInput, OrderInput } from '../orders/schemas';
 import { holds, type Role } from '../people/person';
+import type { Linking } from '../requests/linked-requests';
 import { cancel, resubmit, type RequestContent } from '../requests/request-actions';
 import {
   awaitedOrUndelivered,
@@ -51,6 +74,7 @@ import {
 } from '../sourcing/offer-actions';
 import type { OfferChange, OfferInput, SelectionInput } from '../sourcing/offer-schemas';
 import type { InvitationInput } from '../sourcing/quote-schemas';
+import { hasLinesToSplit, split, type SplitContent } from '../sourcing/split';
 
 export interface ActionInputs {
   edit: RequestContent;
@@ -69,12 +93,22 @@ export interface ActionInputs {
   decline_offer: OfferChange;
   reinstate_offer: OfferChange;
   select_offer: Pick<SelectionInput, 'reason'>;
+  split: SplitContent;
   final_approve: CommentInput;
   send_order: OrderInput;
   mark_ordered: OrderInput;
   update_order: OrderInput;
+  confirm_order: ConfirmationInput;
+  change_order: OrderChangeInput;
+  withdraw_change: CommentInput;
+  approve_change: CommentInput;
+  reject_change: CommentInput;
+  end_order: EndOrderInput;
+  reorder: Linking;
   record_delivery: DeliveryInput;
   void_delivery: CommentInput;
+  return_goods: ReturnInput;
+  void_return: CommentInput;
   record_invoice: InvoiceContent;
   void_invoice: CommentInput;
   accept_overrun: CommentInput;
@@ -117,6 +151,7 @@ const ownerOr =
   (role: Role): ActorCheck =>
   (context) =>
     owner(context) || holds(context.actor, role);
+const receivers: ActorCheck = (context) => ownerOr('buyer')(context) || holds(context.actor, 'receiver');
 const ownerStillRequester: ActorCheck = (context) => owner(context) && holds(context.actor, 'requester');
 const itsPreApprover: ActorCheck = ({ purchase, actor, data }) =>
   holds(actor, 'pre_approver') && isInDepartment(actor, preApprovingDepartment(purchase, data.roleHolders));
@@ -126,7 +161,7 @@ const untilApproved = (mayAct: ActorCheck) => ({ request: mayAct, pre_approval: 
 const onceApproved = (mayAct: ActorCheck) => ({ delivery: mayAct, finance: mayAct, evaluation: mayAct, done: mayAct });
 const invitationUpkeep = { by: { offer: buyer }, on: 'invitations' } as const;
 const offerUpkeep = { by: whileSourcing(buyer), on: 'offers' } as const;
-const excessDecision = { by: onceApproved(finalApprover), decides: true } as const;
+const laterDecision = { by: onceApproved(finalApprover), decides: true } as const;
 
 /** The whole workflow. It guards every write and yields every button. */
 export const TRANSITIONS: { [Name in ActionName]: Transition<ActionInputs[Name]> } = {
@@ -174,6 +209,7 @@ export const TRANSITIONS: { [Name in ActionName]: Transition<ActionInputs[Name]>
     guards: [offerIsSelectable],
     effect: selectOffer,
   },
+  split: { by: { offer: buyer }, when: hasLinesToSplit, effect: split },
   final_approve: {
     by: { final_approval: finalApprover },
     decides: true,
@@ -181,18 +217,42 @@ export const TRANSITIONS: { [Name in ActionName]: Transition<ActionInputs[Name]>
     effect: finalApprove,
   },
 
-  send_order: { by: { delivery: buyer }, guards: [supplierHasEmail], effect: sendOrder },
-  mark_ordered: { by: { delivery: buyer }, when: notPlacedYet, effect: markOrdered },
+  send_order: { by: onceApproved(buyer), when: canBeSent, guards: [supplierHasEmail], effect: sendOrder },
+  mark_ordered: {
+    by: onceApproved(buyer),
+    when: (context) => canBeSent(context) ?? notPlacedYet(context),
+    effect: markOrdered,
+  },
   update_order: { by: { delivery: buyer }, effect: updateOrder },
+  confirm_order: { by: { delivery: buyer }, when: awaitsConfirmation, effect: confirmOrder },
 
-  record_delivery: { by: onceApproved(ownerOr('buyer')), when: deliveryIsOpen, effect: recordDelivery },
+  change_order: { by: { delivery: buyer }, guards: [noChangeWaits, hasRoomForChange], effect: changeOrder },
+  withdraw_change: { by: onceApproved(buyer), when: aChangeWaits, effect: withdrawChange },
+  approve_change: {
+    ...laterDecision,
+    when: aChangeWaits,
+    guards: [isNotOwnChange, maySignChange, changeStillFits],
+    effect: approveChange,
+  },
+  reject_change: { ...laterDecision, when: aChangeWaits, guards: [isNotOwnChange], effect: rejectChange },
+  end_order: { by: onceApproved(buyer), when: goodsAreOutstanding, effect: endOrder },
+  reorder: { by: onceApproved(buyer), when: somethingToReorder, effect: reorder },
+
+  record_delivery: { by: onceApproved(receivers), when: deliveryIsOpen, effect: recordDelivery },
   void_delivery: {
-    by: onceApproved(ownerOr('buyer')),
+    by: onceApproved(receivers),
     on: 'deliveries',
     when: isNotVoided('deliveries'),
-    guards: [canBeEnteredAgain],
+    guards: [leavesNoReturnBehind, canBeEnteredAgain],
     effect: voidDelivery,
   },
+  return_goods: {
+    by: onceApproved(receivers),
+    when: goodsAreHere,
+    guards: [hasRoomFor('returns')],
+    effect: returnGoods,
+  },
+  void_return: { by: onceApproved(receivers), on: 'returns', when: isNotVoided('returns'), effect: voidReturn },
 
   record_invoice: { by: onceApproved(finance), guards: [hasRoomToCorrect('invoices')], effect: recordInvoice },
   void_invoice: {
@@ -202,12 +262,12 @@ export const TRANSITIONS: { [Name in ActionName]: Transition<ActionInputs[Name]>
     guards: [leavesNoCreditBehind],
     effect: voidInvoice,
   },
-  accept_overrun: { ...excessDecision, ...accepting('overrun') },
-  release_early: { ...excessDecision, ...accepting('early') },
-  accept_loss: { ...excessDecision, ...accepting('loss') },
+  accept_overrun: { ...laterDecision, ...accepting('overrun') },
+  release_early: { ...laterDecision, ...accepting('early') },
+  accept_loss: { ...laterDecision, ...accepting('loss') },
   ask_approver: { by: onceApproved(finance), when: somethingToAsk, effect: askApprover },
   withdraw_ask: { by: onceApproved(finance), when: somethingAsked, effect: withdrawAsk },
-  decline_ask: { ...excessDecision, when: somethingAsked, effect: declineAsk },
+  decline_ask: { ...laterDecision, when: somethingAsked, effect: declineAsk },
   record_payment: {
     by: onceApproved(finance),
     when: notSettled,

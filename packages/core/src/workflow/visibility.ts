@@ -1,6 +1,6 @@
 import { isApproved, type Purchase } from '../model/purchase';
 import { capacitiesOf, type DeputySchedule } from '../people/deputies';
-import { holds, isRoleHolder, type Person } from '../people/person';
+import { holds, workingRoles, type Person } from '../people/person';
 import { caseless } from '../text';
 
 /** How far a request has ever come, which decides the roles that see it. */
@@ -37,9 +37,11 @@ export function scopeOf(person: Person, schedule: DeputySchedule): Scope {
   };
 }
 
-/** People who are only requesters see no budgets, nor the warnings, which speak of budgets and of other requests. */
+/** People who are only requesters or receivers see no budgets, nor the warnings, which speak of budgets and of other requests. */
 export function seesBudgets(person: Person, schedule: DeputySchedule): boolean {
-  return capacitiesOf(person, schedule).some(isRoleHolder);
+  return capacitiesOf(person, schedule).some(
+    (actor) => holds(actor, 'admin') || (actor.active && workingRoles(actor).length > 0),
+  );
 }
 
 /** All that decides who sees a request. */

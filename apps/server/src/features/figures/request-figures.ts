@@ -6,6 +6,7 @@ import {
   deliveryDueOn,
   findSelectedOffer,
   ownFigures,
+  startsRequest,
   tenthsOfDays,
   totalOf,
   type TimelineKind,
@@ -72,7 +73,7 @@ export const storeFigures: Reaction = async ({ db }, saved) => {
   const { seq, event, data } = saved;
   if (!event || CHANGES_NO_FIGURE.has(event.kind)) return;
 
-  if (event.kind === 'submitted') {
+  if (startsRequest(event.kind)) {
     const figures = figuresOf(saved);
     await insertFigures(db, figures);
     return updateBudgetTotals(db, data.currency, { before: [], after: [figures] });

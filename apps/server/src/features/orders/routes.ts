@@ -1,7 +1,14 @@
 import * as core from '@countersign/core';
 import { ById } from '../../platform/http/params';
 import type { Http } from '../../platform/http/server';
-import { actionRouter, CommentBody, onItem, onRequest, version } from '../../purchases/actions/action-route';
+import {
+  actionRouter,
+  CommentBody,
+  onRequest,
+  version,
+  versionAndWarnings,
+} from '../../purchases/actions/action-route';
+import { prepareLinking } from '../../purchases/actions/linking';
 import type { Services } from '../../purchases/services';
 import { loadVisible } from '../../purchases/store/load-purchase';
 import { drawContent } from '../documents/pdf-jobs';
@@ -14,12 +21,25 @@ export function orderRoutes(app: Http, services: Services): void {
   const route = actionRouter(app, services);
   const OrderBody = core.OrderInput.extend(version);
 
-  route('POST', '/send-order', OrderBody, onRequest('send_order'), orderMailing(app, services));
+  route('POST', '/send-order', OrderBody, onRequest('send_order'), { followUp: orderMailing(app, services) });
   route('POST', '/mark-ordered', OrderBody, onRequest('mark_ordered'));
   route('PATCH', '/order', OrderBody, onRequest('update_order'));
+  route('POST', '/confirm-order', core.ConfirmationInput.extend(version), onRequest('confirm_order'));
 
-  route('POST', '/deliveries', core.DeliveryInput.extend(version), onRequest('record_delivery'));
-  route('POST', '/deliveries/:itemId/void', CommentBody, onItem('void_delivery'));
+  route('POST', '/change-order', core.OrderChangeInput.extend(version), onRequest('change_order'));
+  route('POST', '/withdraw-change', CommentBody, onRequest('withdraw_change'));
+  route('POST', '/decide-change', core.ChangeDecisionInput.extend(versionAndWarnings), (input) => ({
+    name: input.outcome === 'approved' ? 'approve_change' : 'reject_change',
+    input,
+  }));
+  route('POST', '/end-order', core.EndOrderInput.extend(version), onRequest('end_order'));
+  route(
+    'POST',
+    '/reorder',
+    core.Versioned,
+    async (_input, _, request) => ({ name: 'reorder', input: await prepareLinking(services.db, request, 1) }),
+    { startsRequests: true },
+  );
 
   route('POST', '/evaluation', core.EvaluationInput.extend(version), onRequest('evaluate'));
 

@@ -14,8 +14,9 @@ import type { Database } from '../../platform/database/database';
 import { prepared, type Given } from '../../platform/database/prepared';
 import type { OpenRequest } from '../../purchases/services';
 
-const windowAround = ({ seq, purchase: { createdAt, submittedAt, costCentre } }: OpenRequest) => ({
+const windowAround = ({ seq, purchase: { id, groupId, createdAt, submittedAt, costCentre } }: OpenRequest) => ({
   seq,
+  groupId: groupId ?? id,
   from: createdAt - RELATED_WITHIN_DAYS * DAY,
   to: submittedAt + RELATED_WITHIN_DAYS * DAY,
   costCentreMatch: caseless(costCentre),
@@ -24,13 +25,14 @@ const windowAround = ({ seq, purchase: { createdAt, submittedAt, costCentre } }:
 type SearchWindow = Given<ReturnType<typeof windowAround>>;
 
 /** A request that was submitted again counts from its first submission to its last. */
-const submittedIn = (query: Database['query'], { seq, from, to }: SearchWindow) =>
+const submittedIn = (query: Database['query'], { seq, groupId, from, to }: SearchWindow) =>
   query
     .selectFrom('requests')
     .select(['id', 'number', 'total', 'totalCurrency', 'selectedSupplierId as supplierId', 'submittedAt'])
     .where('submittedAt', '>=', from)
     .where('createdAt', '<=', to)
     .where('seq', '<>', seq)
+    .where((eb) => eb('groupId', 'is', null).or('groupId', '<>', groupId))
     .where('status', 'not in', ['rejected', 'cancelled'])
     .orderBy('submittedAt');
 

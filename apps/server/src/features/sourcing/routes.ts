@@ -1,6 +1,7 @@
 import * as core from '@countersign/core';
 import type { Http } from '../../platform/http/server';
 import { actionRouter, onItem, onRequest, version, versionAndWarnings } from '../../purchases/actions/action-route';
+import { prepareLinking } from '../../purchases/actions/linking';
 import type { Services } from '../../purchases/services';
 import { invitationMailing } from './invitation-mail';
 
@@ -8,14 +9,12 @@ export function sourcingRoutes(app: Http, services: Services): void {
   const route = actionRouter(app, services);
   const mailInvitations = invitationMailing(app, services);
 
-  route(
-    'POST',
-    '/quote-invitations',
-    core.InvitationInput.extend(version),
-    onRequest('invite_suppliers'),
-    mailInvitations,
-  );
-  route('POST', '/quote-invitations/:itemId/remind', core.Versioned, onItem('remind_supplier'), mailInvitations);
+  route('POST', '/quote-invitations', core.InvitationInput.extend(version), onRequest('invite_suppliers'), {
+    followUp: mailInvitations,
+  });
+  route('POST', '/quote-invitations/:itemId/remind', core.Versioned, onItem('remind_supplier'), {
+    followUp: mailInvitations,
+  });
   route('POST', '/quote-invitations/:itemId/revoke', core.Versioned, onItem('revoke_invitation'));
 
   route('POST', '/offers', core.OfferInput.safeExtend(version), onRequest('add_offer'));
@@ -24,6 +23,16 @@ export function sourcingRoutes(app: Http, services: Services): void {
     input,
     itemId,
   }));
+  route(
+    'POST',
+    '/split',
+    core.SplitInput.extend(version),
+    async (input, _, request) => ({
+      name: 'split',
+      input: { ...input, ...(await prepareLinking(services.db, request, input.parts.length)) },
+    }),
+    { startsRequests: true },
+  );
   route('POST', '/select-offer', core.SelectionInput.extend(versionAndWarnings), (input) =>
     onItem('select_offer')(input, input.offerId),
   );

@@ -1,7 +1,6 @@
 import {
   isDecision,
   perform,
-  requestNumber,
   submit,
   yearOf,
   type ActionName,
@@ -15,15 +14,14 @@ import type { Caller } from '../../company/caller';
 import { lookUpCostCentre } from '../../company/cost-centres';
 import { claimKey, type Once } from '../../company/idempotency';
 import { loadSuppliers } from '../../company/suppliers';
-import type { Database } from '../../platform/database/database';
-import { prepared, type Given } from '../../platform/database/prepared';
-import { only } from '../../platform/database/rows';
 import { accepted } from '../../platform/http/refused';
 import { newId } from '../../platform/ids';
 import type { OpenRequest, Services } from '../services';
 import { claimFiles } from '../store/file-records';
 import { loadVisible } from '../store/load-purchase';
+import { nextNumber } from '../store/request-numbers';
 import { insertPurchase } from '../store/save-purchase';
+import { lockIfLinked } from './linking';
 import { react } from './react';
 import { commitChange, detailOf, openForChange, writeAs } from './transactions';
 
@@ -37,9 +35,11 @@ export interface ActionBody extends VersionedDecision, Pick<SelectionInput, 'see
 /** Which of core's actions a body asks for, with whatever has to be looked up for it. */
 export type Intent<Name extends ActionName> = Pick<Command<Name>, 'name' | 'itemId' | 'input'>;
 
-interface Action<Name extends ActionName> extends Once {
+export interface Action<Name extends ActionName> extends Once {
   requestId: string;
   body: ActionBody;
+  /** It starts linked requests. */
+  startsRequests?: boolean;
   intent: (request: OpenRequest) => Intent<Name> | Promise<Intent<Name>>;
   /** Runs in the same transaction, unless the call repeats an earlier one. */
   followUp?: (changed: OpenRequest) => Promise<void>;
@@ -53,7 +53,7 @@ export function act<Name extends ActionName>(
 ): Promise<RequestDetail> {
   const { db } = services;
   const { version, seenWarnings, supplierId, supplierIds = supplierId ? [supplierId] : [], fileIds } = action.body;
-  return writeAs(services, signedIn, async (caller) => {
+  async function work(caller: Caller) {
     const loaded = await openForChange(db, caller, action.requestId);
     if (await claimKey(db, caller, action, action.requestId)) return detailOf(services, loaded);
 
@@ -73,21 +73,12 @@ export function act<Name extends ActionName>(
     const changed = await commitChange(services, request, perform(request, command));
     await action.followUp?.(changed);
     return detailOf(services, changed);
+  }
+  return db.write(async () => {
+    await lockIfLinked(db, action.requestId, action.startsRequests);
+    return writeAs(services, signedIn, work);
   });
 }
-
-/** The counter moves inside the request's own transaction, so a refusal leaves no gap. */
-const countRequest = prepared((query, year: Given<number>) =>
-  query
-    .insertInto('requestCounters')
-    .values({ year, last: 1 })
-    .onConflict((conflict) =>
-      conflict.column('year').doUpdateSet((eb) => ({ last: eb('requestCounters.last', '+', 1) })),
-    )
-    .returning('last'),
-);
-
-const nextNumber = async (db: Database, year: number) => requestNumber(year, only(await countRequest(db, year)).last);
 
 export function submitRequest(
   services: Services,

@@ -11,7 +11,7 @@ import { FingerprintedHeaders, onceOf } from '../../company/idempotency';
 import { pathId } from '../../platform/http/params';
 import type { Http } from '../../platform/http/server';
 import type { OpenRequest, Services } from '../services';
-import { act, type ActionBody, type Intent } from './act';
+import { act, type Action, type ActionBody, type Intent } from './act';
 
 const params = z.object({ id: pathId, itemId: pathId });
 
@@ -37,7 +37,7 @@ export function actionRouter(app: Http, services: Services) {
     path: string,
     schema: z.ZodType<Body>,
     intent: (input: Body, itemId: string, request: OpenRequest) => Intent<Name> | Promise<Intent<Name>>,
-    followUp?: (changed: OpenRequest) => Promise<void>,
+    options?: Pick<Action<Name>, 'followUp' | 'startsRequests'>,
   ) {
     app.route({
       method,
@@ -51,7 +51,7 @@ export function actionRouter(app: Http, services: Services) {
           ...onceOf(call.headers, id + path.replace(':itemId', itemId)),
           body,
           intent: (request) => intent(body, itemId, request),
-          followUp,
+          ...options,
         });
       },
     });

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { assign, isAway, type CompanyData, type Person } from '@countersign/core';
 import type { CompanySnapshot } from '../../company/snapshot';
 import type { Database } from '../../platform/database/database';
@@ -46,9 +47,21 @@ async function withOneSignature(db: Database, before: CompanyData, after: Compan
   return rerated.length > 0 ? all.where('totalCurrency', 'in', rerated).execute() : [];
 }
 
+/** The total of linked requests in several currencies moves with the rates. */
+async function linkedAtOtherRates(db: Database, before: CompanyData, after: CompanyData) {
+  if (isDeepStrictEqual(before.rates, after.rates)) return [];
+  return waitingIn(db, queueOf({ role: 'final_approver' }))
+    .where('groupId', 'is not', null)
+    .execute();
+}
+
 /** Requests that may have different tasks now, and not just different people for the same tasks. */
 async function withChangedTasks(db: Database, before: CompanyData, after: CompanyData, changed: Changed) {
-  const groups = [await sourcedFrom(db, changed.supplierIds), await withOneSignature(db, before, after)];
+  const groups = [
+    await sourcedFrom(db, changed.supplierIds),
+    await withOneSignature(db, before, after),
+    await linkedAtOtherRates(db, before, after),
+  ];
   const newlyAway = after.delegations
     .map(({ from }) => from)
     .filter((from) => isAway(from, after) && !isAway(from, before));

@@ -16,6 +16,7 @@ import { t } from '../../platform/messages';
 import type { LoadedRequest, OpenRequest, Services } from '../services';
 import { loadPurchase, loadVisible } from '../store/load-purchase';
 import { updatePurchase } from '../store/save-purchase';
+import { lockIfLinked, saveCreated, updateLinked, withNewLinks } from './linking';
 import { react } from './react';
 
 export async function detailOf({ db, decisionContext }: Services, request: OpenRequest): Promise<RequestDetail> {
@@ -44,6 +45,7 @@ const lockRequest = (db: Database, requestId: string) => db.lock(`request ${requ
 /** Opens a transaction for a change that no signed-in person makes, and keeps other writers off the request. */
 export function writeOn<Result>(db: Database, requestId: string, work: () => Promise<Result>): Promise<Result> {
   return db.write(async () => {
+    await lockIfLinked(db, requestId);
     await db.lock(COMPANY_LOCK, 'shared');
     await lockRequest(db, requestId);
     return work();
@@ -75,9 +77,11 @@ export async function commitChange<Open extends LoadedRequest>(
   request: Open,
   outcome: Change | Refusal,
 ): Promise<Open> {
-  const { purchase, event } = accepted(outcome);
+  const { purchase, event, created } = withNewLinks(accepted(outcome));
   const { seq, data } = request;
   await updatePurchase(services.db, seq, request.purchase, { purchase, event });
   await react(services, { seq, data, purchase, event, before: assign(openTasks(request.purchase, data), data) });
+  await saveCreated(services, request, created);
+  await updateLinked(services, request, purchase);
   return { ...request, purchase };
 }

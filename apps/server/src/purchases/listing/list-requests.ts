@@ -1,4 +1,11 @@
-import { requestRow, toTimestamp, type Instant, type RequestPage, type RequestQuery } from '@countersign/core';
+import {
+  orderStateOn,
+  requestRow,
+  toTimestamp,
+  type Instant,
+  type RequestPage,
+  type RequestQuery,
+} from '@countersign/core';
 import * as z from 'zod';
 import type { Caller } from '../../company/caller';
 import type { Database } from '../../platform/database/database';
@@ -12,6 +19,8 @@ const rowsOf = prepared((query, walk: Given<ListQuery>) => {
   const rows = query
     .selectFrom('requests')
     .innerJoin('users', 'users.id', 'requesterId')
+    .leftJoin('suppliers', 'suppliers.id', 'selectedSupplierId')
+    .select(['selectedSupplierId as supplierId', 'suppliers.name as supplierName', 'orderProgress', 'goodsDueOn'])
     .select(['seq', 'requests.id', 'number', 'title', 'requesterId', 'users.name as requesterName', 'costCentre'])
     .select(['requests.currency', 'estimatedTotal', 'total', 'totalCurrency', 'selectedOfferId', 'neededBy'])
     .select(['stage', 'status', 'requests.version', 'createdAt', 'updatedAt']);
@@ -25,12 +34,15 @@ async function findPage(db: Database, caller: Caller, search: Search): Promise<R
     await rowsOf(db, await planListQuery(db, caller, { ...search, limit: search.limit + 1 })),
     search,
     ({ updatedAt, seq }) => (search.changed ? [updatedAt, seq] : seq),
-    (row) =>
-      requestRow(
+    (row) => ({
+      ...requestRow(
         { ...row, estimatedTotal: { minor: row.estimatedTotal, currency: row.currency } },
         { id: row.requesterId, name: row.requesterName },
         { minor: row.total, currency: row.totalCurrency },
       ),
+      supplier: row.supplierId && row.supplierName ? { id: row.supplierId, name: row.supplierName } : null,
+      orderState: orderStateOn(caller.company.today, row),
+    }),
   );
 }
 

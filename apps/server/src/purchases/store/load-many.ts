@@ -1,5 +1,5 @@
-import type { CompanySnapshot } from '../../company/snapshot';
 import { toPerson } from '../../company/people';
+import type { CompanySnapshot } from '../../company/snapshot';
 import { loadSuppliers } from '../../company/suppliers';
 import { groupBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
@@ -10,6 +10,7 @@ import { batchesOf } from '../../platform/turns';
 import type { LoadedRequest } from '../services';
 import { toTask } from '../tasks/task-store';
 import { selectFiles, toStoredFile } from './file-records';
+import { readLinked } from './linked-requests';
 import { PART_TABLES, readPartsOfMany, type PartRows, type PartTable } from './read-parts';
 import { signerIds, supplierIds, toPurchase, type PurchaseRows } from './to-purchase';
 
@@ -19,8 +20,10 @@ async function readRows(db: Database, requests: Row<'requests'>[]): Promise<Purc
   for (const table of PART_TABLES) parts.push([table, await readPartsOfMany(db, table, seqs)]);
   const allFiles = await selectFiles(db).where('files.requestSeq', 'in', seqs).orderBy('files.id').execute();
   const files = groupBy(allFiles, ({ requestSeq }) => requestSeq);
+  const linkedTo = await readLinked(db, requests);
   return requests.map((request) => ({
     request,
+    linked: linkedTo(request),
     ...(Object.fromEntries(parts.map(([table, rowsOf]) => [table, rowsOf(request.seq)])) as PartRows),
     files: files.get(request.seq)?.map(toStoredFile) ?? [],
   }));

@@ -11,6 +11,7 @@ import { newId } from '../../platform/ids';
 import type { LoadedRequest, OpenRequest } from '../services';
 import { toTask } from '../tasks/task-store';
 import { filesOfRequest } from './file-records';
+import { readLinked } from './linked-requests';
 import { readParts } from './read-parts';
 import { routedTo } from './routings';
 import { signerIds, supplierIds, toPurchase, type PurchaseRows } from './to-purchase';
@@ -26,17 +27,23 @@ async function readRows(db: Database, request: Row<'requests'>, company: Company
     request,
     requestLines: await readParts(db, 'requestLines', seq),
     offers,
+    offerLines: offers.some(({ hasLines }) => hasLines) ? await readParts(db, 'offerLines', seq) : [],
     invitations: request.hasInvitations ? await readParts(db, 'invitations', seq) : [],
     signatures: request.hasSignature ? await readParts(db, 'signatures', seq) : [],
     orders,
+    orderChanges: request.hasOrderChanges ? await readParts(db, 'orderChanges', seq) : [],
+    orderChangeLines: request.hasOrderChanges ? await readParts(db, 'orderChangeLines', seq) : [],
     approvalRates: hasRates ? await readParts(db, 'approvalRates', seq) : [],
     missedDates: orders.length > 0 ? await readParts(db, 'missedDates', seq) : [],
     deliveries: approved ? await readParts(db, 'deliveries', seq) : [],
+    returns: request.hasReturns ? await readParts(db, 'returns', seq) : [],
+    returnLines: request.hasReturns ? await readParts(db, 'returnLines', seq) : [],
     invoices: approved ? await readParts(db, 'invoices', seq) : [],
     payments: approved ? await readParts(db, 'payments', seq) : [],
     acceptances: request.hasAcceptances ? await readParts(db, 'acceptances', seq) : [],
     evaluations: request.stage === 'done' ? await readParts(db, 'evaluations', seq) : [],
     files: request.hasFiles ? await filesOfRequest(db, seq) : [],
+    linked: request.groupId ? (await readLinked(db, [request]))(request) : [],
     tasks: await readParts(db, 'tasks', seq),
   };
 }

@@ -2,7 +2,7 @@ import { caseless, type Audience, type Person } from '@countersign/core';
 import type { Database } from '../../platform/database/database';
 import { prepared, type Given } from '../../platform/database/prepared';
 import { bit, type Row } from '../../platform/database/tables';
-import type { Reaction } from '../services';
+import type { Reaction, StoredPurchase } from '../services';
 
 type Routing = Row<'routings'>;
 
@@ -64,4 +64,18 @@ export async function loadAudience(db: Database, requestId: string): Promise<Aud
     .where('id', '=', requestId)
     .executeTakeFirstOrThrow();
   return { ...request, routedTo: await routedTo(db, seq) };
+}
+
+/** Those who see a request because it was sent to them also see the requests that are made from it. */
+export async function copyRoutings(
+  db: Database,
+  fromSeq: number,
+  { seq, purchase: { stage, status } }: StoredPurchase,
+): Promise<void> {
+  const routings = await db.query.selectFrom('routings').selectAll().where('requestSeq', '=', fromSeq).execute();
+  if (routings.length > 0)
+    await addRoutings(
+      db,
+      routings.map((routing) => ({ ...routing, requestSeq: seq, stage, status })),
+    );
 }

@@ -1,4 +1,13 @@
-import { actingName, type Person, type Purchase, type ReceivedLine, type StoredFile } from '@countersign/core';
+import {
+  actingName,
+  type LinkedRequest,
+  type OrderLine,
+  type Person,
+  type Purchase,
+  type ReceivedLine,
+  type StoredFile,
+} from '@countersign/core';
+import { groupBy } from '../../platform/collections';
 import type { Row } from '../../platform/database/tables';
 import type { PartRows } from './read-parts';
 
@@ -6,6 +15,7 @@ import type { PartRows } from './read-parts';
 export interface PurchaseRows extends PartRows {
   request: Row<'requests'>;
   files: StoredFile[];
+  linked: LinkedRequest[];
 }
 
 const optionalMoney = (minor: number | null, currency: string) => (minor === null ? null : { minor, currency });
@@ -17,6 +27,12 @@ function toReceivedLine(text: string): ReceivedLine {
   return { lineId: text.slice(0, gap), receivedQty: text.slice(gap + 1) };
 }
 
+const toOrderLine = <Price>({ lineId, quantity, unitPrice }: OrderLine & { unitPrice: Price }) => ({
+  lineId,
+  quantity,
+  unitPrice,
+});
+
 /** The people that `toPurchase` will ask for. */
 export const signerIds = ({ signatures }: PurchaseRows) =>
   signatures.flatMap(({ signerId, onBehalfOfId }) => (onBehalfOfId ? [signerId, onBehalfOfId] : signerId));
@@ -27,6 +43,9 @@ export const supplierIds = ({ offers, invitations }: PurchaseRows) =>
 export function toPurchase(rows: PurchaseRows, personOf: (id: string) => Person): Purchase {
   const { request } = rows;
   const currency = request.totalCurrency;
+  const offerLines = groupBy(rows.offerLines, ({ offerId }) => offerId);
+  const changeLines = groupBy(rows.orderChangeLines, ({ changeId }) => changeId);
+  const returnLines = groupBy(rows.returnLines, ({ returnId }) => returnId);
   return {
     ...request,
     estimatedTotal: { minor: request.estimatedTotal, currency: request.currency },
@@ -38,6 +57,7 @@ export function toPurchase(rows: PurchaseRows, personOf: (id: string) => Person)
       ...offer,
       amount: { minor: offer.amount, currency: offer.currency },
       recoverableTax: optionalMoney(offer.recoverableTax, offer.currency),
+      lines: offer.hasLines ? (offerLines.get(offer.id)?.map(toOrderLine) ?? []) : null,
       passedOver: offer.passedOver === 1,
     })),
     invitations: rows.invitations.map((invitation) => ({
@@ -45,16 +65,36 @@ export function toPurchase(rows: PurchaseRows, personOf: (id: string) => Person)
       fileIds: toIds(invitation.fileIds),
       closed: invitation.closed === 1,
     })),
-    firstSignatures: rows.signatures.map(({ kind, signerId, onBehalfOfId, amount, at }) => {
+    firstSignatures: rows.signatures.map(({ kind, signerId, onBehalfOfId, amount, linkedTotal, at }) => {
       const onBehalfOf = onBehalfOfId ? actingName(personOf(onBehalfOfId)) : undefined;
-      return { kind, by: actingName({ ...personOf(signerId), onBehalfOf }), total: { minor: amount, currency }, at };
+      return {
+        kind,
+        by: actingName({ ...personOf(signerId), onBehalfOf }),
+        total: { minor: amount, currency },
+        linkedTotal: { minor: linkedTotal, currency },
+        at,
+      };
     }),
     order: rows.orders[0] ?? null,
+    orderChanges: rows.orderChanges.map((change) => ({
+      ...change,
+      amount: { minor: change.amount, currency },
+      recoverableTax: optionalMoney(change.recoverableTax, currency),
+      lines: changeLines.get(change.id)?.map(toOrderLine) ?? [],
+    })),
+    linked: rows.linked,
     approvalRates: rows.approvalRates,
     missedDates: rows.missedDates,
     deliveries: rows.deliveries.map((delivery) => ({
       ...delivery,
+      isReplacement: delivery.isReplacement === 1,
       lines: delivery.lines?.split(',').map(toReceivedLine) ?? [],
+    })),
+    returns: rows.returns.map((entry) => ({
+      ...entry,
+      replacement: entry.replacement === 1,
+      lines:
+        returnLines.get(entry.id)?.map(({ lineId, quantity, awaitedQty }) => ({ lineId, quantity, awaitedQty })) ?? [],
     })),
     invoices: rows.invoices.map((invoice) => ({
       ...invoice,

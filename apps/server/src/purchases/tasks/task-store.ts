@@ -1,4 +1,4 @@
-import type { Task } from '@countersign/core';
+import { startsRequest, type Task } from '@countersign/core';
 import { insertInto, prepared, type Given } from '../../platform/database/prepared';
 import { bit, type Row } from '../../platform/database/tables';
 import type { Reaction } from '../services';
@@ -47,7 +47,7 @@ const deleteTasks = prepared((query, seq: Given<number>) =>
 const insertTasks = insertInto('tasks');
 
 export const storeTasks: Reaction = async ({ db }, saved) => {
-  const before = saved.event?.kind === 'submitted' ? [] : await deleteTasks(db, saved.seq);
+  const before = startsRequest(saved.event?.kind) ? [] : await deleteTasks(db, saved.seq);
   const after = toTaskRows(saved.seq, saved.tasks);
   await insertTasks(db, ...after);
   await saveWaitingSince(db, saved);

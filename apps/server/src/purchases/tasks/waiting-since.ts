@@ -1,4 +1,4 @@
-import type { Purchase, Task } from '@countersign/core';
+import { startsRequest, type Purchase, type Task } from '@countersign/core';
 import type { Database } from '../../platform/database/database';
 import { insertInto, prepared, type Given } from '../../platform/database/prepared';
 import type { Row } from '../../platform/database/tables';
@@ -16,7 +16,7 @@ export async function saveWaitingSince(db: Database, { seq, purchase, tasks, eve
   const starts = new Map<Task['action'], Row<'waitingSince'>>();
   for (const { action, since } of tasks)
     if (since !== purchase.stageSince) starts.set(action, { requestSeq: seq, action, since });
-  if (event?.kind !== 'submitted') await clearStarts(db, seq);
+  if (!startsRequest(event?.kind)) await clearStarts(db, seq);
   await insertStarts(db, ...starts.values());
 }
 

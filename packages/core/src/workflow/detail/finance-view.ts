@@ -3,7 +3,7 @@ import { bills, creditsByInvoice, unpaidInvoices } from '../../finance/open-invo
 import { payableOf } from '../../finance/payable';
 import { uninvoicedRest } from '../../finance/uninvoiced';
 import type { FinanceView } from '../../finance/view-schemas';
-import { selectedOffer } from '../../model/purchase';
+import { orderPrice } from '../../model/purchase';
 import { ITEM_ACTIONS } from '../../model/vocabulary';
 import { toDecimal } from '../../money/money';
 import { goodsReceived } from '../../orders/goods-received';
@@ -28,7 +28,7 @@ export function financeView(context: ViewContext, financeId: string): FinanceVie
     nextDueDate: unpaid[0]?.invoice.dueDate ?? null,
     status,
     currency: invoiced.currency,
-    approved: toDecimal(selectedOffer(purchase).amount),
+    approved: toDecimal(orderPrice(purchase).amount),
     received: toDecimal(goods.value),
     canBeValued: goods.canBeValued,
     tolerancePercent: purchase.tolerancePercent,

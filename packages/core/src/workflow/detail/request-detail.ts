@@ -1,21 +1,24 @@
 import { toTimestamp } from '../../calendar';
 import { tenthsToDecimal } from '../../evaluation/scores';
 import { checkFileDeletion, type StoredFile } from '../../model/files';
-import { totalOf, type Purchase } from '../../model/purchase';
-import { ITEM_ACTIONS, REQUEST_ACTIONS } from '../../model/vocabulary';
+import { findSelectedOffer, totalOf, type Purchase } from '../../model/purchase';
+import { REQUEST_ACTIONS } from '../../model/vocabulary';
 import { toAmount, toDecimal, type Money } from '../../money/money';
-import { lineProgress, outstandingQty } from '../../orders/goods-received';
+import { lineProgress, outstandingQty } from '../../orders/line-progress';
+import { orderProgress, orderStateOn } from '../../orders/order';
 import type { Person } from '../../people/person';
 import { filesSeenBy } from '../../requests/attachments';
 import { lineTotal } from '../../requests/estimate';
 import type { FileItem } from '../../requests/file-schemas';
 import type { RequestRow } from '../../requests/schemas';
 import type { Named } from '../../schemas/common';
-import { compareOffers } from '../../sourcing/compare-offers';
+import { compareOffers, lowestPrices, supplierOf } from '../../sourcing/compare-offers';
 import { nextToSign } from '../next-to-sign';
 import { seesBudgets } from '../visibility';
 import { buttons, type ViewContext } from './buttons';
+import { deliveryViews } from './delivery-view';
 import { financeView } from './finance-view';
+import { linkedView } from './linked-view';
 import { orderView } from './order-view';
 import type { RequestDetail } from './schemas';
 import { signaturesView } from './signatures-view';
@@ -70,9 +73,13 @@ export function requestDetail(context: ViewContext, decision: DecisionContext): 
   const { timeline, budget, warnings } = decision;
   const { purchase, actor, data } = context;
   const { id: requestId, evaluation } = purchase;
-  const comparison = compareOffers(purchase, data);
+  const comparison = { ...compareOffers(purchase, data), lowest: lowestPrices(purchase, data) };
+  const selected = findSelectedOffer(purchase);
   return {
     ...requestRow(purchase, data.requester, totalOf(purchase)),
+    ...linkedView(context),
+    supplier: selected ? supplierOf(selected, data) : null,
+    orderState: orderStateOn(data.today, orderProgress(purchase)),
     department: purchase.department,
     justification: purchase.justification,
     lines: lineProgress(purchase).map((line) => ({
@@ -86,13 +93,7 @@ export function requestDetail(context: ViewContext, decision: DecisionContext): 
     quotes: quotesView(context),
     signatures: signaturesView(context, nextToSign(purchase)),
     order: orderView(context),
-    deliveries: purchase.deliveries.map((delivery) => ({
-      ...delivery,
-      requestId,
-      lines: [...delivery.lines],
-      voided: delivery.voidedAt !== null,
-      actions: buttons(ITEM_ACTIONS.deliveries, { ...context, itemId: delivery.id }),
-    })),
+    ...deliveryViews(context),
     finance: purchase.financeId === null ? null : financeView(context, purchase.financeId),
     evaluation: evaluation && { ...evaluation, requestId, average: tenthsToDecimal(evaluation.averageTenths) },
     files: filesSeenBy(actor, purchase).map((file) => fileItem(file, actor)),

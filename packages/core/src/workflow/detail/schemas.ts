@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { Signatures } from '../../approval/schemas';
 import { NamedBudget, RequestBudget } from '../../budgets/schemas';
-import { DeliveryView } from '../../deliveries/schemas';
+import { DeliveryView, ReturnView } from '../../deliveries/schemas';
 import { EvaluationView } from '../../evaluation/schemas';
 import { FinanceView } from '../../finance/view-schemas';
 import { TimelineEntry } from '../../model/timeline';
@@ -10,9 +10,9 @@ import { Warning } from '../../model/warning';
 import { OrderView } from '../../orders/schemas';
 import { ROLES } from '../../people/person';
 import { FileItem } from '../../requests/file-schemas';
-import { LineView, RequestRow } from '../../requests/schemas';
+import { LineView, ListedRequest, RequestRow } from '../../requests/schemas';
 import { buttonsNamed } from '../../schemas/buttons';
-import { Acting, Named } from '../../schemas/common';
+import { Acting, AmountSchema, Named } from '../../schemas/common';
 import { OfferView } from '../../sourcing/offer-schemas';
 import { QuotesView } from '../../sourcing/quote-schemas';
 
@@ -28,7 +28,11 @@ export const WaitingFor = z.object({
 });
 export type WaitingFor = z.infer<typeof WaitingFor>;
 
-export const RequestDetail = RequestRow.extend({
+export const RequestDetail = ListedRequest.extend({
+  /** The other requests of a split or a reorder that the viewer may see. */
+  linked: z.array(RequestRow.pick({ id: true, number: true, stage: true, status: true, total: true })),
+  /** While something waits to be signed: its total together with the linked requests, which is what a limit must cover. */
+  linkedTotal: AmountSchema.nullable(),
   department: z.string(),
   justification: z.string(),
   lines: z.array(LineView),
@@ -41,6 +45,7 @@ export const RequestDetail = RequestRow.extend({
   /** Null before final approval. */
   order: OrderView.nullable(),
   deliveries: z.array(DeliveryView),
+  returns: z.array(ReturnView),
   finance: FinanceView.nullable(),
   evaluation: EvaluationView.nullable(),
   files: z.array(FileItem),
@@ -59,7 +64,7 @@ export const Home = z.object({
   /** Counts a request once even if it needs this person for two things. */
   waitingTotal: z.number(),
   oldestWaitingSince: z.string().nullable(),
-  recent: z.array(RequestRow),
+  recent: z.array(ListedRequest),
   unread: z.number(),
   /** Of the cost centres of the person's department, together. */
   budget: NamedBudget.nullable(),

@@ -1,13 +1,14 @@
 import type { Assessment } from '../../budgets/schemas';
 import { toTimestamp } from '../../calendar';
 import { ratesOf } from '../../model/approval-rates';
-import { isApproved, type Offer } from '../../model/purchase';
+import { isApproved, type Offer, type OfferLine } from '../../model/purchase';
 import type { TimelineEntry } from '../../model/timeline';
 import { ITEM_ACTIONS, QUOTE_ACTIONS } from '../../model/vocabulary';
 import { convert } from '../../money/exchange';
 import { toAmount, toDecimal } from '../../money/money';
 import { isCheapest, isExpired, supplierOf, type Comparison } from '../../sourcing/compare-offers';
 import { awaitedInvitations, isLive, isWithdrawn } from '../../sourcing/invitations';
+import { coversAllLines, freightOf, priceTimesQuantity } from '../../sourcing/offer-lines';
 import type { OfferView } from '../../sourcing/offer-schemas';
 import type { QuotesView } from '../../sourcing/quote-schemas';
 import { buttons, type ViewContext } from './buttons';
@@ -21,7 +22,7 @@ export interface OfferContext {
 export function offerView(
   context: ViewContext,
   offer: Offer,
-  comparison: Comparison,
+  comparison: Comparison & { lowest: ReadonlySet<OfferLine> },
   { timeline, ifSelected }: OfferContext,
 ): OfferView {
   const { purchase, data } = context;
@@ -35,6 +36,13 @@ export function offerView(
     supplier: supplierOf(offer, data),
     ...toAmount(offer.amount),
     recoverableTax: offer.recoverableTax && toDecimal(offer.recoverableTax),
+    lines: (offer.lines ?? []).map((line) => ({
+      ...line,
+      total: toDecimal(priceTimesQuantity(line, offer.amount.currency)),
+      lowest: comparison.lowest.has(line),
+    })),
+    incomplete: !coversAllLines(offer, purchase),
+    freight: offer.lines?.length ? toDecimal(freightOf(offer, offer.lines)) : null,
     advancePercent: offer.advancePercent,
     converted: converted && toDecimal(converted),
     rate: rates[offer.amount.currency] ?? null,

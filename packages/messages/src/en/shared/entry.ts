@@ -9,6 +9,8 @@ export const entry = {
       'A request can have at most {{max}} invoices. There is still room for credit notes, and for one invoice that covers the rest of the order',
     payments:
       'A request can have at most {{max}} payments. There is still room for one that settles all that can be paid or refunded now',
+    returns:
+      'A request can have at most {{max}} returns. Ask the supplier for a credit note, and note the goods in a comment',
   },
   noRoomToCorrect: {
     deliveries:

@@ -28,6 +28,7 @@ export const excess = {
       '{{total, money}} is invoiced, but the delivery was short, and what arrived cannot be valued, because a line is estimated at 0.',
     aboveAccepted: '{{total, money}} is invoiced, but {{accepted, money}} was accepted.',
     aboveApproved: '{{total, money}} is invoiced, but {{approved, money}} was approved.',
+    returned: '{{total, money}} is invoiced, but goods were returned, and what is left is worth {{value, money}}.',
   },
   paid: {
     none: '{{total, money}} is invoiced and paid, but nothing arrived.',
@@ -35,5 +36,6 @@ export const excess = {
       '{{total, money}} is invoiced and paid, but the delivery was short, and what arrived is worth {{value, money}}.',
     unvaluedShort:
       '{{total, money}} is invoiced and paid, but the delivery was short, and what arrived cannot be valued, because a line is estimated at 0.',
+    reduced: '{{total, money}} is invoiced and paid, but after returns or changes only {{covered, money}} is covered.',
   },
 } as const;

@@ -48,6 +48,12 @@ export const notification = {
     rejected: 'Your request was rejected',
     returned: 'Returned for changes',
     cancelled: 'Your request was cancelled',
+    split: 'Your request was split between suppliers',
+    order_ended: 'The order was ended',
+    reordered: 'The missing goods are being ordered again',
+    goods_returned: 'Some of your goods were sent back',
+    delivered: 'Your goods are in',
+    part_delivered: 'Some of your goods are in',
   },
   invoiceWaitsForGoods: 'An invoice is waiting for the goods',
   movedTo: {
@@ -73,6 +79,8 @@ export const notification = {
     ask_approver: 'Paid for goods that did not come',
     record_payment: 'Payment needed',
     evaluate: 'Evaluation needed',
+    approve_change: 'Change to an order needs approval',
+    refundForReturn: 'Refund to chase for returned goods',
   },
   anotherOffer: 'Another offer to consider',
   noQuote: {
@@ -91,4 +99,15 @@ export const notification = {
     away: 'A request waits for someone who is away',
   },
   reminderFrom: 'Reminder from {{name}}: {{title}}',
+  order: {
+    changeStuck: 'Nobody can sign your change to the order',
+    changeRejected: 'Your change to the order was rejected',
+    sendRevision: 'Your change was approved. Send the revised order',
+    changeApproved: 'Your change to the order was approved',
+    problem: '{{name}} reported a problem with the order',
+    confirmedLater: '{{name}} will deliver later than ordered',
+    confirmed: '{{name}} confirmed the order',
+    deliveryOn: 'Delivery on {{day, day}}',
+    returned: 'Invoiced goods were returned',
+  },
 } as const;

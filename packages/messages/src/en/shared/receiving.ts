@@ -6,4 +6,10 @@ export const receiving = {
   alreadyComplete: 'The delivery is complete. To correct it, void the wrong entry first',
   chooseStatus: 'Choose partial or complete',
   listQuantities: 'List the received quantities',
+  nothingToReturn: 'There are no goods here to return',
+  nothingReturned: 'Enter what goes back',
+  moreThanReceived: 'You can return at most the {{receivedQty, number}} that are here',
+  sayWhyReturned: 'Say why the goods go back',
+  returnedBeforeDelivery: 'These goods had not been delivered by then',
+  voidReturnFirst: 'Some of these goods were returned. Void the return first',
 } as const;

@@ -48,4 +48,7 @@ export const refusal = {
   last_administrator: 'The company needs at least one active administrator',
   already_exists: 'This already exists',
   idempotency_key_reused: 'This Idempotency-Key was already used for another action',
+  offer_incomplete: 'This offer leaves lines out. A buyer can complete it, or split the request',
+  no_change: 'No change is waiting on this order',
+  change_waiting: 'Another change is waiting for approval. Withdraw it first',
 } as const;

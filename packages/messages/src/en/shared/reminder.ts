@@ -5,6 +5,7 @@ export const reminder = {
     add_offer: 'Offers',
     select_offer: 'Offer selection',
     final_approve: 'Final approval',
+    approve_change: 'Change to the order',
     record_delivery: 'Delivery',
     record_invoice: 'Invoice to record',
     accept_overrun: 'Overrun',

@@ -5,4 +5,5 @@ export const role = {
   final_approver: 'Final approver',
   finance: 'Finance',
   admin: 'Administrator',
+  receiver: 'Receiver',
 } as const;

@@ -14,4 +14,8 @@ export const sourcing = {
   chooseSupplier: 'Choose a supplier',
   statusValues: 'Use received, shortlisted or declined',
   chooseOffer: 'Choose an offer',
+  tooFew: 'Offer at least the {{least, number}} that were asked for, or leave the line out',
+  listPrices: 'List the prices by line',
+  chooseLines: 'Choose the lines to move',
+  oneLineStays: 'At least one line must stay on this request',
 } as const;

@@ -11,6 +11,7 @@ export const stuck = {
     oneSigner: 'Two signatures are needed, and only {{name}} can sign.',
     secondSignerAway: '{{name}} is away until {{until, day}}, and nobody at work can give the second signature.',
     away: '{{name}} is away until {{until, day}}, and nobody at work can take this step.',
+    proposedChange: '{{name}} proposed the change, and so may not sign it.',
   },
   remedy: {
     restoreAccess: 'An administrator can restore their access or cancel the request.',

@@ -16,6 +16,9 @@ import { notificationMessages } from './015-notification-messages';
 import { search } from './016-search';
 import { recordIds } from './017-record-ids';
 import { derivedTables } from './018-derived-tables';
+import { orders } from './019-orders';
+import { supplierDetails } from './020-supplier-details';
+import { orderDocuments } from './021-order-documents';
 import type { Migrations } from './tools';
 
 export const MIGRATIONS: Migrations = {
@@ -37,4 +40,7 @@ export const MIGRATIONS: Migrations = {
   '016-search': search,
   '017-record-ids': recordIds,
   '018-derived-tables': derivedTables,
+  '019-orders': orders,
+  '020-supplier-details': supplierDetails,
+  '021-order-documents': orderDocuments,
 };

@@ -9,10 +9,16 @@ import type {
   Instant,
   Invitation,
   MissedDate,
+  OfferLine,
   OfferStatus,
   Order,
+  OrderChange,
+  OrderContent,
+  OrderLine,
+  OrderProgress,
   Outcome,
   Reach,
+  ReturnedLine,
   Stage,
   Status,
   ToSign,
@@ -55,6 +61,15 @@ export interface RequestTables {
     selectedSupplierId: string | null;
     hasSignature: Bit;
     hasInvitations: Bit;
+    hasOrderChanges: Bit;
+    hasReturns: Bit;
+    groupId: string | null;
+    /** What it adds to its group's total, as JSON, so that a linked request need not load it whole. */
+    countsAs: string | null;
+    reorderId: string | null;
+    orderEndedOn: Day | null;
+    orderProgress: OrderProgress['orderProgress'];
+    goodsDueOn: Day | null;
     /** The day of final approval. */
     signedOn: Day | null;
     approvedAt: Instant | null;
@@ -92,9 +107,11 @@ export interface RequestTables {
     notes: string | null;
     status: OfferStatus;
     passedOver: Bit;
+    hasLines: Bit;
     createdBy: string;
     createdAt: Instant;
   };
+  offerLines: OfRequest & OfferLine & { offerId: string };
   /** `fileIds` are separated by spaces. */
   invitations: OfRequest & Omit<Invitation, 'fileIds' | 'closed'> & { fileIds: string; closed: Bit };
   /** A first signature that awaits its second. */
@@ -103,13 +120,24 @@ export interface RequestTables {
     signerId: string;
     onBehalfOfId: string | null;
     amount: number;
+    linkedTotal: number;
     at: Instant;
   };
   orders: OfRequest & Order;
+  orderChanges: OfRequest & Omit<OrderChange, keyof OrderContent> & { amount: number; recoverableTax: number | null };
+  orderChangeLines: OfRequest & OrderLine & { changeId: string };
   approvalRates: OfRequest & ApprovalRate;
   missedDates: OfRequest & MissedDate;
-  deliveries: Entry & { deliveredOn: Day; noteNumber: string; status: DeliveryStatus; comment: string | null };
+  deliveries: Entry & {
+    deliveredOn: Day;
+    noteNumber: string;
+    status: DeliveryStatus;
+    comment: string | null;
+    isReplacement: Bit;
+  };
   deliveryLines: OfRequest & { deliveryId: string; lineId: string; receivedQty: Decimal };
+  returns: Entry & { returnedOn: Day; replacement: Bit; comment: string };
+  returnLines: OfRequest & ReturnedLine & { returnId: string };
   invoices: Entry & {
     supplierId: string;
     number: string;

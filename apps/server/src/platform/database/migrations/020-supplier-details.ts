@@ -1,0 +1,3 @@
+import type { Migration } from './tools';
+
+export const supplierDetails: Migration = () => Promise.resolve();

@@ -1,0 +1,3 @@
+import type { Migration } from './tools';
+
+export const orderDocuments: Migration = () => Promise.resolve();

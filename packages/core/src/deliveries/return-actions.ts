@@ -1,0 +1,91 @@
+import { msg } from '@countersign/messages';
+import Big from 'big.js';
+import type { Day } from '../calendar';
+import { endAcceptances, withLapsedDecisions } from '../finance/acceptances';
+import type { Guard } from '../model/action-context';
+import type { CommentInput } from '../model/action-inputs';
+import { actionResult, type Effect } from '../model/action-result';
+import { checkVoidReason, newEntry } from '../model/entries';
+import { checkLineIds, checkNotFuture, requireComment } from '../model/input-checks';
+import { itemOf, notVoided, replacing, type GoodsReturn, type Purchase } from '../model/purchase';
+import {
+  afterReceiving,
+  lineProgress,
+  outstandingQty,
+  totalReceipts,
+  type LineProgress,
+} from '../orders/line-progress';
+import { invalid, refuse, type CheckResult } from '../refusal';
+import type { ReturnInput } from './schemas';
+
+export const goodsAreHere: Guard = ({ purchase }) =>
+  purchase.deliveries.length > 0 && lineProgress(purchase).some(({ receivedQty }) => receivedQty !== '0')
+    ? undefined
+    : refuse('wrong_stage', { message: msg('receiving.nothingToReturn') });
+
+function checkReturnedQuantities(soFar: readonly LineProgress[], { lines }: ReturnInput): CheckResult {
+  if (lines.every(({ quantity }) => quantity === '0')) return invalid('lines', msg('receiving.nothingReturned'));
+  for (const [index, { lineId, quantity }] of lines.entries()) {
+    const { receivedQty } = itemOf(soFar, lineId);
+    if (new Big(quantity).gt(receivedQty))
+      return invalid(`lines.${index}.quantity`, msg('receiving.moreThanReceived', { receivedQty }));
+  }
+  return undefined;
+}
+
+export function checkReturn(soFar: readonly LineProgress[], input: ReturnInput, today: Day): CheckResult {
+  return (
+    checkNotFuture('returnedOn', input.returnedOn, today) ??
+    checkLineIds(soFar, input.lines) ??
+    checkReturnedQuantities(soFar, input) ??
+    requireComment(input.comment, msg('receiving.sayWhyReturned'))
+  );
+}
+
+/** Month-end figures would otherwise count fewer than no goods for the days in between. */
+function checkNotBeforeDelivery({ deliveries }: Purchase, { returnedOn, lines }: ReturnInput): CheckResult {
+  const byThen = notVoided(deliveries).filter(({ deliveredOn }) => deliveredOn <= returnedOn);
+  const returned = lines.map(({ lineId, quantity }) => ({ id: lineId, quantity, receivedQty: '0' }));
+  const wereHere = afterReceiving(returned, totalReceipts(byThen.map((delivery) => delivery.lines))).every(
+    (line) => outstandingQty(line) === '0',
+  );
+  return wereHere ? undefined : invalid('returnedOn', msg('receiving.returnedBeforeDelivery'));
+}
+
+export const returnGoods: Effect<ReturnInput> = (context, input) => {
+  const { purchase, data } = context;
+  const refusal = checkReturn(lineProgress(purchase), input, data.today) ?? checkNotBeforeDelivery(purchase, input);
+  if (refusal) return refusal;
+
+  const { returnedOn, replacement } = input;
+  const comment = input.comment ?? '';
+  const returned = input.lines.filter(({ quantity }) => quantity !== '0');
+  const lines = returned.map((line) => ({ ...line, awaitedQty: replacement ? line.quantity : '0' }));
+  const entry: GoodsReturn = { ...newEntry(context), returnedOn, lines, replacement, comment };
+  return actionResult(
+    { kind: 'goods_returned', itemId: entry.id, returned, replacement, comment },
+    // Those who released a payment early, or began to sign for an excess, counted on these goods.
+    withLapsedDecisions(purchase, {
+      returns: [...purchase.returns, entry],
+      acceptances: endAcceptances(purchase, ({ kind }) => kind === 'early'),
+      firstSignatures: purchase.firstSignatures.filter(({ kind }) => kind === 'change'),
+    }),
+  );
+};
+
+export const voidReturn: Effect<CommentInput> = ({ purchase, data, itemId }, { comment }) => {
+  const returns = replacing(purchase.returns, { ...itemOf(purchase.returns, itemId), voidedAt: data.now });
+  return (
+    checkVoidReason(comment) ??
+    actionResult({ kind: 'return_voided', itemId, comment }, withLapsedDecisions(purchase, { returns }))
+  );
+};
+
+export const leavesNoReturnBehind: Guard = ({ purchase, itemId }) => {
+  if (purchase.returns.length === 0) return undefined;
+  const here = new Map(lineProgress(purchase).map(({ id, receivedQty }) => [id, receivedQty]));
+  const wasReturned = itemOf(purchase.deliveries, itemId).lines.some(({ lineId, receivedQty }) =>
+    new Big(receivedQty).gt(here.get(lineId) ?? 0),
+  );
+  return wasReturned ? refuse('invalid', { message: msg('receiving.voidReturnFirst') }) : undefined;
+};

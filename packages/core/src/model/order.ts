@@ -1,0 +1,52 @@
+import type { Day, Instant } from '../calendar';
+import type { Decimal, Money } from '../money/money';
+import type { ChangeStatus } from './vocabulary';
+
+export interface Order {
+  deliverTo: string;
+  deliverBy: Day;
+  paymentTerms: string;
+  quoteReference: string;
+  /** Null until it is mailed or marked as ordered. */
+  placedOn: Day | null;
+  /** 0 until it is first mailed or marked. From then on its document is fixed, and each change makes the next. */
+  revision: number;
+  /** The last revision that was mailed or marked, or 0. */
+  sentRevision: number;
+  /** Set once the mail server has taken the last mail. */
+  mailedTo: string | null;
+  /** The day on which a mail first asked the supplier to confirm the sent revision. */
+  confirmationAskedOn: Day | null;
+  /** The supplier's answer to the sent revision is one of these two. */
+  confirmedDeliveryOn: Day | null;
+  supplierProblem: string | null;
+}
+
+/** A delivery date that was moved after it had passed. The delivery was late until the day of the move. */
+export interface MissedDate {
+  dueOn: Day;
+  movedOn: Day;
+}
+
+export interface OrderLine {
+  lineId: string;
+  quantity: Decimal;
+  /** Without recoverable tax. Null where only a total was agreed. */
+  unitPrice: Decimal | null;
+}
+
+/** What is ordered, and for how much. It has an entry for each of the request's lines. */
+export interface OrderContent {
+  amount: Money;
+  recoverableTax: Money | null;
+  lines: readonly OrderLine[];
+}
+
+export interface OrderChange extends OrderContent {
+  id: string;
+  comment: string;
+  proposedBy: string;
+  proposedAt: Instant;
+  status: ChangeStatus;
+  appliedOn: Day | null;
+}

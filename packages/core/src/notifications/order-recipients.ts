@@ -1,0 +1,85 @@
+import { msg, type Message } from '@countersign/messages';
+import { invoiceBalance } from '../finance/invoice-balance';
+import { findExcess } from '../finance/payable';
+import { aboutRequest, type NewNotification } from '../model/notification';
+import { holds, type Person, type Role } from '../people/person';
+import { newlyStuckTask, whyStuck } from '../workflow/stuck';
+import type { PurchaseUpdate } from './purchase-update';
+import { quoted, quotedWithAuthor } from './quoted-comment';
+
+function tell(
+  people: readonly Person[],
+  { purchase }: PurchaseUpdate,
+  news: Pick<NewNotification, 'kind' | 'topic' | 'title'>,
+  text: Message,
+): NewNotification[] {
+  return people.map((person) => ({ ...news, person, body: aboutRequest(purchase, text) }));
+}
+
+const holdersOf = (role: Role, { data }: PurchaseUpdate) => data.roleHolders.filter((person) => holds(person, role));
+
+/** The proposer hears how their change was decided, or that nobody can sign it. */
+function toProposer(update: PurchaseUpdate): NewNotification[] {
+  const { purchase, data, event, before, after } = update;
+  const change = purchase.orderChanges.at(-1);
+  if (!change) return [];
+  const proposer = holdersOf('buyer', update).filter(({ id }) => id === change.proposedBy);
+  const stuck = newlyStuckTask(before, after);
+  if (stuck?.task.action === 'approve_change') {
+    const title = msg('notification.order.changeStuck');
+    return tell(proposer, update, { kind: 'action_needed', topic: 'stuck', title }, whyStuck(stuck, data));
+  }
+  if (event?.kind !== 'change_approved' && event?.kind !== 'change_rejected') return [];
+  const text = event.comment ? quotedWithAuthor(event) : msg('general.amount', { amount: change.amount });
+  if (event.kind === 'change_rejected')
+    return tell(
+      proposer,
+      update,
+      { kind: 'decided', topic: 'rejected', title: msg('notification.order.changeRejected') },
+      text,
+    );
+  const title = msg(purchase.order?.placedOn ? 'notification.order.sendRevision' : 'notification.order.changeApproved');
+  return tell(proposer, update, { kind: 'decided', topic: 'approved', title }, text);
+}
+
+/** A confirmation on time is only news. A problem or a later date needs a buyer. */
+function toBuyers(update: PurchaseUpdate): NewNotification[] {
+  const {
+    purchase: { order },
+    event,
+  } = update;
+  if (event?.kind !== 'supplier_objected' && event?.kind !== 'supplier_confirmed') return [];
+  const buyers = holdersOf('buyer', update);
+  const { id, name } = event.actor;
+  if (!order || buyers.some((buyer) => buyer.id === id)) return [];
+  const day = order.confirmedDeliveryOn;
+  if (!day) {
+    const title = msg('notification.order.problem', { name });
+    return tell(buyers, update, { kind: 'action_needed', topic: 'delivery', title }, quoted(event.comment ?? ''));
+  }
+  const isLater = day > order.deliverBy;
+  const title = msg(isLater ? 'notification.order.confirmedLater' : 'notification.order.confirmed', { name });
+  return tell(
+    buyers,
+    update,
+    { kind: isLater ? 'action_needed' : 'stage_changed', topic: 'delivery', title },
+    msg('notification.order.deliveryOn', { day }),
+  );
+}
+
+/** Even a return within the tolerance, which holds no payment, is worth a credit note. */
+function toFinanceOnReturn(update: PurchaseUpdate): NewNotification[] {
+  const { purchase, event } = update;
+  if (event?.kind !== 'goods_returned' || invoiceBalance(purchase).invoiced.minor === 0 || findExcess(purchase, 'loss'))
+    return [];
+  const others = holdersOf('finance', update).filter(({ id }) => id !== event.actor.id);
+  return tell(
+    others,
+    update,
+    { kind: 'decided', topic: 'finance', title: msg('notification.order.returned') },
+    quotedWithAuthor(event),
+  );
+}
+
+export const orderNotifications = (update: PurchaseUpdate) =>
+  [toProposer, toBuyers, toFinanceOnReturn].flatMap((address) => address(update));

@@ -1,0 +1,103 @@
+import { msg } from '@countersign/messages';
+import { awaitingNothing } from '../deliveries/replacements';
+import { endAcceptances, withLapsedDecisions } from '../finance/acceptances';
+import { invoiceBalance } from '../finance/invoice-balance';
+import type { Guard } from '../model/action-context';
+import type { CommentInput } from '../model/action-inputs';
+import { actionResult, type Effect } from '../model/action-result';
+import { checkHasEmail, requireComment } from '../model/input-checks';
+import { isPastFinance, type Purchase } from '../model/purchase';
+import { goodsMayCome } from '../orders/goods-received';
+import { lineProgress, outstandingQty, type OrderedLine } from '../orders/line-progress';
+import { orderedFrom } from '../orders/order-actions';
+import type { EndOrderInput } from '../orders/schemas';
+import { refuse, type CheckResult } from '../refusal';
+import { aboutRequests, groupIdOf, startLinkedRequest, type Linking } from '../requests/linked-requests';
+
+export const goodsAreOutstanding: Guard = ({ purchase }) => {
+  if (goodsMayCome(purchase)) return undefined;
+  return refuse('wrong_stage', {
+    message: msg(purchase.orderEndedOn ? 'ordering.ended' : 'ordering.nothingOutstanding'),
+  });
+};
+
+export function checkEndingReason({ comment }: CommentInput): CheckResult {
+  return requireComment(comment, msg('receiving.sayWhyShort'));
+}
+
+function leavesNothingToSettle(purchase: Purchase): boolean {
+  const { invoiced, paid } = invoiceBalance(purchase);
+  return (
+    invoiced.minor === 0 && paid.minor === 0 && lineProgress(purchase).every(({ receivedQty }) => receivedQty === '0')
+  );
+}
+
+export const endOrder: Effect<EndOrderInput> = (context, { comment, tellSupplier }) => {
+  const { purchase, data } = context;
+  const supplier = orderedFrom(context);
+  const refusal =
+    checkEndingReason({ comment }) ?? (tellSupplier ? checkHasEmail(supplier, 'tellSupplier') : undefined);
+  if (refusal) return refusal;
+
+  const closesFinance = leavesNothingToSettle(purchase);
+  const nextStage = closesFinance ? 'evaluation' : 'finance';
+  return actionResult(
+    {
+      kind: 'order_ended',
+      subject: supplier.name,
+      comment,
+      ...(tellSupplier && { tellSupplier }),
+      ...(closesFinance && { lastInvoice: true }),
+    },
+    withLapsedDecisions(purchase, {
+      stage: isPastFinance(purchase) ? purchase.stage : nextStage,
+      orderEndedOn: purchase.orderEndedOn ?? data.today,
+      deliveryReopened: false,
+      returns: awaitingNothing(purchase.returns),
+      orderChanges: purchase.orderChanges.map((change) =>
+        change.status === 'waiting' ? { ...change, status: 'dropped' } : change,
+      ),
+      acceptances: endAcceptances(purchase, () => true),
+      firstSignatures: [],
+      invoicingClosedOn: purchase.invoicingClosedOn ?? (closesFinance ? data.today : null),
+    }),
+  );
+};
+
+/** The lines of an ended order that fell short, each with the quantity that will not come. */
+export function missingLines<Ordered extends Pick<OrderedLine, 'id' | 'quantity' | 'orderedQty' | 'expectedQty'>>(
+  lines: readonly Ordered[],
+): Ordered[] {
+  return lines
+    .map((line) => ({
+      ...line,
+      quantity: outstandingQty({ id: line.id, quantity: line.orderedQty, receivedQty: line.expectedQty }),
+    }))
+    .filter(({ quantity }) => quantity !== '0');
+}
+
+export const somethingToReorder: Guard = ({ purchase }) => {
+  if (purchase.reorderId) return refuse('already_exists', { message: msg('ordering.alreadyReordered') });
+  if (purchase.orderEndedOn && missingLines(lineProgress(purchase)).length > 0) return undefined;
+  return refuse('wrong_stage', { message: msg('ordering.nothingToReorder') });
+};
+
+export const reorder: Effect<Linking> = (context, { numbers, timeline }) => {
+  const { purchase, data } = context;
+  const lines = missingLines(lineProgress(purchase)).map(({ description, quantity, unit, estUnitPrice }) => ({
+    id: data.newId(),
+    description,
+    quantity,
+    unit,
+    estUnitPrice,
+  }));
+  const created = numbers.map((number) =>
+    startLinkedRequest(context, { number, lines, offers: [] }, { kind: 'reordered' }, timeline),
+  );
+  const requests = created.map((each) => each.purchase);
+  const done = actionResult(
+    { kind: 'reorder_started', ...aboutRequests(requests) },
+    { reorderId: requests[0]?.id ?? null, groupId: groupIdOf(purchase) },
+  );
+  return { ...done, created };
+};

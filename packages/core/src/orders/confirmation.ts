@@ -1,0 +1,61 @@
+import { msg } from '@countersign/messages';
+import type { Day } from '../calendar';
+import type { ActionContext, Guard } from '../model/action-context';
+import { actionResult, applyResult, type ActionResult, type Change, type Effect } from '../model/action-result';
+import { checkNotPast } from '../model/input-checks';
+import type { Order } from '../model/order';
+import { selectedOffer, type Purchase } from '../model/purchase';
+import { refuse, type Refusal } from '../refusal';
+import { supplierOf } from '../sourcing/compare-offers';
+import { orderOf } from './order';
+import type { ConfirmationInput, OrderAnswer } from './schemas';
+
+export const awaitsConfirmation: Guard = ({ purchase: { order } }) => {
+  if (!order?.placedOn) return refuse('wrong_stage', { message: msg('ordering.notPlaced') });
+  return order.confirmedDeliveryOn ? refuse('wrong_stage', { message: msg('ordering.alreadyConfirmed') }) : undefined;
+};
+
+function recordAnswer(order: Order, answer: OrderAnswer, today: Day): ActionResult | Refusal {
+  const about = order.sentRevision > 1 && { revision: order.sentRevision };
+  if ('problem' in answer)
+    return actionResult(
+      { kind: 'supplier_objected', ...about, comment: answer.problem },
+      { order: { ...order, confirmedDeliveryOn: null, supplierProblem: answer.problem } },
+    );
+  const { deliveryOn, comment } = answer;
+  return (
+    checkNotPast('deliveryOn', deliveryOn, today) ??
+    actionResult(
+      { kind: 'supplier_confirmed', ...about, dueOn: deliveryOn, comment },
+      { order: { ...order, confirmedDeliveryOn: deliveryOn, supplierProblem: null } },
+    )
+  );
+}
+
+/** A buyer records a confirmation that came by phone or by mail. */
+export const confirmOrder: Effect<ConfirmationInput> = ({ purchase, data }, input) =>
+  recordAnswer(orderOf(purchase, data), input, data.today);
+
+/** A link answers for the revision that it was mailed with, until a later one is sent or no goods are outstanding. */
+export function canAnswerOrder({ stage, order }: Purchase, revision: number): boolean {
+  return stage === 'delivery' && order !== null && revision >= order.sentRevision;
+}
+
+/**
+ * The supplier's own answer. The order's date stays, since a supplier cannot move the day from which it is late, and so
+ * does the version. An answer also proves that a mail arrived whose sending was never confirmed.
+ */
+export function answerOrder(
+  { purchase, data }: Omit<ActionContext, 'actor'>,
+  revision: number,
+  answer: OrderAnswer,
+): Change | Refusal {
+  if (!canAnswerOrder(purchase, revision)) return refuse('not_found');
+  const order = orderOf(purchase, data);
+  const done = recordAnswer(
+    { ...order, sentRevision: revision, placedOn: order.placedOn ?? data.today },
+    answer,
+    data.today,
+  );
+  return done.ok ? applyResult({ purchase, data, actor: supplierOf(selectedOffer(purchase), data) }, done) : done;
+}

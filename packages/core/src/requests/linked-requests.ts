@@ -1,0 +1,47 @@
+import type { ActionContext } from '../model/action-context';
+import { actionResult, applyResult, type ActionResult, type Change } from '../model/action-result';
+import type { Purchase } from '../model/purchase';
+import type { TimelineEntry } from '../model/timeline';
+import { toAmount } from '../money/money';
+import { estimatedTotal } from './estimate';
+import { newPurchase } from './new-purchase';
+
+/** What the server looks up for an action that starts linked requests. */
+export interface Linking {
+  /** One for each new request. */
+  numbers: readonly string[];
+  timeline: readonly TimelineEntry[];
+}
+
+function preApprovalIn(timeline: readonly TimelineEntry[]): TimelineEntry['preApproval'] {
+  const entry = timeline.findLast(({ kind, preApproval }) => kind === 'pre_approved' || preApproval);
+  return entry && (entry.preApproval ?? { actor: entry.actor, onBehalfOf: entry.onBehalfOf, at: entry.at });
+}
+
+export const groupIdOf = ({ id, groupId }: Purchase) => groupId ?? id;
+
+export const aboutRequests = (requests: readonly Purchase[]) => ({
+  subject: requests.map(({ number }) => number).join(', '),
+  requests: requests.map(({ id, number }) => ({ id, number })),
+});
+
+/** A request that keeps this one's requester and pre-approval, and starts at Offer. */
+export function startLinkedRequest(
+  context: ActionContext,
+  { number, lines, offers }: Pick<Purchase, 'number' | 'lines' | 'offers'>,
+  event: Pick<ActionResult['event'], 'kind' | 'offers'>,
+  timeline: readonly TimelineEntry[],
+): Change {
+  const { purchase: origin, data } = context;
+  const { requesterId, title, department, costCentre, neededBy, justification } = origin;
+  const estimate = estimatedTotal(lines, origin.estimatedTotal.currency);
+  const header = { requesterId, title, department, costCentre, neededBy, justification, estimatedTotal: estimate };
+  const draft = newPurchase({ ...header, id: data.newId(), number, lines }, data);
+  return applyResult(
+    { ...context, purchase: { ...draft, stage: 'offer' } },
+    actionResult(
+      { ...event, ...aboutRequests([origin]), amount: toAmount(estimate), preApproval: preApprovalIn(timeline) },
+      { status: 'pending', reachedOffer: true, groupId: groupIdOf(origin), offers },
+    ),
+  );
+}

@@ -1,0 +1,60 @@
+import type { CompanyData } from '../model/action-context';
+import type { Purchase } from '../model/purchase';
+
+type Header = Pick<
+  Purchase,
+  | 'id'
+  | 'number'
+  | 'requesterId'
+  | 'title'
+  | 'department'
+  | 'costCentre'
+  | 'neededBy'
+  | 'justification'
+  | 'lines'
+  | 'estimatedTotal'
+>;
+
+/** A draft to which nothing has happened yet. */
+export function newPurchase(header: Header, data: CompanyData): Purchase {
+  const { now } = data;
+  return {
+    ...header,
+    stage: 'request',
+    status: 'draft',
+    stageSince: now,
+    reachedOffer: false,
+    selectedOfferId: null,
+    firstSignatures: [],
+    approvedOn: null,
+    approvedAt: null,
+    tolerancePercent: '0',
+    order: null,
+    orderChanges: [],
+    orderEndedOn: null,
+    reorderId: null,
+    groupId: null,
+    linked: [],
+    financeId: null,
+    deliveryReopened: false,
+    askedFor: null,
+    acceptances: [],
+    invoicingClosedOn: null,
+    settledOn: null,
+    version: 1,
+    createdAt: now,
+    createdOn: data.today,
+    submittedAt: now,
+    updatedAt: now,
+    offers: [],
+    invitations: [],
+    approvalRates: [],
+    missedDates: [],
+    deliveries: [],
+    returns: [],
+    invoices: [],
+    payments: [],
+    evaluation: null,
+    files: [],
+  };
+}

@@ -1,0 +1,29 @@
+import { linkedTotal } from '../../approval/linked-total';
+import type { ActionContext } from '../../model/action-context';
+import type { Purchase } from '../../model/purchase';
+import { toAmount } from '../../money/money';
+import { caseless } from '../../text';
+import { nextToSign } from '../next-to-sign';
+import { isInScope, reachOf, scopeOf } from '../visibility';
+import type { RequestDetail } from './schemas';
+
+export function linkedView({ purchase, actor, data }: ActionContext): Pick<RequestDetail, 'linked' | 'linkedTotal'> {
+  if (purchase.linked.length === 0) return { linked: [], linkedTotal: null };
+  const scope = scopeOf(actor, data);
+  const group = { requesterId: purchase.requesterId, departmentKey: caseless(purchase.department), routedTo: [] };
+  const sees = ({ status }: Pick<Purchase, 'status'>) =>
+    isInScope(scope, { ...group, reach: reachOf({ status, reachedOffer: true }) });
+  // Whoever sees this request only because it was routed to them was given its linked requests too.
+  const visible = sees(purchase) ? purchase.linked.filter(sees) : purchase.linked;
+  const toSign = nextToSign(purchase);
+  return {
+    linked: visible.map(({ id, number, stage, status, total }) => ({
+      id,
+      number,
+      stage,
+      status,
+      total: toAmount(total),
+    })),
+    linkedTotal: toSign ? toAmount(linkedTotal(toSign.total, purchase, data).total) : null,
+  };
+}
