@@ -82,6 +82,7 @@ export * from './src/sourcing/invitations';
 export * from './src/sourcing/invitations-after-restore';
 export * from './src/sourcing/offer-lines';
 export * from './src/sourcing/offer-schemas';
+export { readPastedPrices, type PastedPrices } from './src/sourcing/pasted-prices';
 export * from './src/sourcing/quote-schemas';
 export * from './src/sourcing/supplier-answer';
 export * from './src/spreadsheets';

@@ -11,4 +11,8 @@ export const quote = {
   wholeOrDecimals: '“{{text}}” could be read two ways. Type {{whole}} for a whole number, or {{text}}0 for decimals',
   ambiguousNumber: '“{{text}}” could be read two ways. Type {{whole}} for a whole number',
   endedByRestore: 'The records were restored from a backup, which ends all suppliers’ links',
+  paste: {
+    notAPrice: '“{{text}}” is not a price. Leave the row empty for an item without one.',
+    severalColumns: 'Paste only the column with the unit prices.',
+  },
 } as const;
