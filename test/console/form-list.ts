@@ -192,7 +192,7 @@ export const FORMS = {
     conflict: (round) => other.costCentres.create({ code: `T${round}`, name: `Trial ${round}`, active: false }),
     told: '0 rows imported',
   }),
-  FirstRun: ({ page }) => {
+  SetupPage: ({ page }) => {
     const installations = [];
     page.on('close', () => installations.forEach((each) => each.close()));
     return {

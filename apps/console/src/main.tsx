@@ -9,7 +9,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { StrictMode } from 'react';
 import { createRoot } from 'react-dom/client';
 import { RouterProvider } from 'react-router/dom';
-import { queryClient } from './api';
+import { queryClient } from './services/api';
 import { router } from './shell/router';
 import { cssVariables, theme } from './theme/theme';
 import { DoubleClickShield } from './ui/DoubleClickShield';

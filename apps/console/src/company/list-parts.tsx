@@ -4,7 +4,7 @@ import { mdiMagnify, mdiPlus, mdiTrayArrowUp } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { Link } from 'react-router';
-import { ExportButton } from '../spreadsheets/ExportButton';
+import { ExportButton } from '../ui/ExportButton';
 import { Icon } from '../ui/Icon';
 import { FilterChip } from '../ui/filters';
 import { t } from '../ui/messages';

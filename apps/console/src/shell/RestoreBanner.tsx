@@ -3,12 +3,12 @@ import { Anchor, List } from '@mantine/core';
 import { mdiCheck } from '@mdi/js';
 import { useQuery } from '@tanstack/react-query';
 import { Link } from 'react-router';
-import { api } from '../api';
-import { useMe } from '../session/me';
+import { api } from '../services/api';
+import { useMe } from '../services/session';
 import { Banner } from '../ui/Banner';
 import { SmallButton } from '../ui/SmallButton';
 import { confirm } from '../ui/confirm';
-import { formatMoment } from '../ui/format';
+import { formatDateTime } from '../ui/format';
 import { t } from '../ui/messages';
 import { useAction } from '../ui/useAction';
 
@@ -36,9 +36,9 @@ export function RestoreBanner() {
   const isAdministrator = roles.includes('admin');
   return (
     <Banner tone="amber" action={isAdministrator && <DismissButton />}>
-      <b>{t('restoreBanner.restored', { time: formatMoment(restore.takenAt, company.timeZone) })}</b>{' '}
+      <b>{t('restoreBanner.restored', { time: formatDateTime(restore.takenAt, company.timeZone) })}</b>{' '}
       {t('restoreBanner.missing', {
-        time: formatMoment(restore.restoredAt, company.timeZone),
+        time: formatDateTime(restore.restoredAt, company.timeZone),
         numbers: restore.skippedNumbers,
       })}{' '}
       {isAdministrator ? (

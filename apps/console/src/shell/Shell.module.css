@@ -68,7 +68,7 @@
   border-top: 1px solid rgb(255 255 255 / 25%);
 }
 
-.words {
+.label {
   flex: 1;
   min-width: 0;
 
@@ -167,7 +167,7 @@ button.disc:hover {
     display: none;
   }
 
-  .words {
+  .label {
     position: absolute;
     width: 1px;
     clip-path: inset(50%);

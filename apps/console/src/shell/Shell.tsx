@@ -1,11 +1,11 @@
 import { REPORT_ROLES } from '@countersign/core';
 import { useQuery } from '@tanstack/react-query';
 import { Outlet, ScrollRestoration } from 'react-router';
-import { useTicksGuard } from '../reports/invoices/useTicksGuard';
-import { NoAccess } from '../session/NoAccess';
-import { SessionEnded } from '../session/SessionEnded';
-import { SignIn } from '../session/SignIn';
-import { MeContext, sessionQuery } from '../session/me';
+import { useTicksGuard } from '../features/invoices/useTicksGuard';
+import { NoAccessPage } from '../features/sign-in/NoAccessPage';
+import { SessionEnded } from '../features/sign-in/SessionEnded';
+import { SignInPage } from '../features/sign-in/SignInPage';
+import { MeContext, sessionQuery } from '../services/session';
 import { ErrorState } from '../ui/states';
 import { RestoreBanner } from './RestoreBanner';
 import classes from './Shell.module.css';
@@ -16,7 +16,7 @@ export function Shell() {
   const { data: me, error, refetch } = useQuery(sessionQuery);
   useTicksGuard();
   if (me === undefined) return error && <ErrorState error={error} onRetry={refetch} />;
-  if (me === null) return <SignIn />;
+  if (me === null) return <SignInPage />;
 
   return (
     <MeContext key={me.id} value={me}>
@@ -30,7 +30,7 @@ export function Shell() {
           <ScrollRestoration />
         </div>
       ) : (
-        <NoAccess />
+        <NoAccessPage />
       )}
       {me.ended && <SessionEnded />}
     </MeContext>

@@ -1,10 +1,10 @@
 import { Tooltip, UnstyledButton, useComputedColorScheme, useMantineColorScheme } from '@mantine/core';
 import { mdiCellphone, mdiLogout, mdiWeatherNight, mdiWhiteBalanceSunny } from '@mdi/js';
 import { NavLink } from 'react-router';
-import { api } from '../api';
 import { useCompany } from '../company/queries';
-import { useMe } from '../session/me';
-import { useSignOut } from '../session/useSignOut';
+import { useSignOut } from '../features/sign-in/useSignOut';
+import { api } from '../services/api';
+import { useMe } from '../services/session';
 import { Icon } from '../ui/Icon';
 import { Logo } from '../ui/Logo';
 import { Avatar } from '../ui/Person';
@@ -18,7 +18,7 @@ function Entry({ icon, label }: { icon: string; label: string }) {
       <span className={classes.disc} title={label}>
         <Icon path={icon} size={20} />
       </span>
-      <span className={classes.words}>{label}</span>
+      <span className={classes.label}>{label}</span>
     </>
   );
 }
@@ -38,7 +38,7 @@ export function SideBar() {
       </a>
       <div className={classes.brand}>
         <Logo size={36} />
-        <div className={classes.words}>
+        <div className={classes.label}>
           <b>{t('common.productName')}</b>
           <small>{me.company.name}</small>
         </div>
@@ -62,7 +62,7 @@ export function SideBar() {
       </UnstyledButton>
       <div className={classes.account}>
         <Avatar name={me.name} size={36} />
-        <div className={classes.words}>
+        <div className={classes.label}>
           <b>{me.name}</b>
           <small>{t(`role.${me.roles.at(-1) ?? 'requester'}`)}</small>
         </div>

@@ -2,22 +2,22 @@ import { REPORT_ROLES, type Me, type Role } from '@countersign/core';
 import type { Message } from '@countersign/messages';
 import * as icons from '@mdi/js';
 import type { ComponentType } from 'react';
-import { AuditPage } from '../audit/AuditPage';
-import { CostCentresPage } from '../cost-centres/CostCentresPage';
-import { DeputiesPage } from '../deputies/DeputiesPage';
-import { IntegrationsPage } from '../integrations/IntegrationsPage';
-import { WebhookPage } from '../integrations/WebhookPage';
-import { RatesPage } from '../rates/RatesPage';
-import { Requests } from '../reports/Requests';
-import { OpenInvoices } from '../reports/invoices/OpenInvoices';
-import { Overview } from '../reports/overview/Overview';
-import { Reports } from '../reports/views/Reports';
-import { SettingsPage } from '../settings/SettingsPage';
-import { ImportPage } from '../spreadsheets/ImportPage';
-import { SupplierPage } from '../suppliers/SupplierPage';
-import { SuppliersPage } from '../suppliers/SuppliersPage';
+import { AuditPage } from '../features/audit-log/AuditPage';
+import { CostCentresPage } from '../features/cost-centres/CostCentresPage';
+import { DeputiesPage } from '../features/deputies/DeputiesPage';
+import { RatesPage } from '../features/exchange-rates/RatesPage';
+import { ImportPage } from '../features/import/ImportPage';
+import { IntegrationsPage } from '../features/integrations/IntegrationsPage';
+import { WebhookPage } from '../features/integrations/WebhookPage';
+import { OpenInvoicesPage } from '../features/invoices/OpenInvoicesPage';
+import { OverviewPage } from '../features/overview/OverviewPage';
+import { ReportsPage } from '../features/reports/ReportsPage';
+import { RequestsPage } from '../features/requests/RequestsPage';
+import { SettingsPage } from '../features/settings/SettingsPage';
+import { SupplierPage } from '../features/suppliers/SupplierPage';
+import { SuppliersPage } from '../features/suppliers/SuppliersPage';
+import { UsersPage } from '../features/users/UsersPage';
 import { msg } from '../ui/messages';
-import { UsersPage } from '../users/UsersPage';
 
 export interface ConsolePage {
   /** Below `/console`. */
@@ -34,10 +34,14 @@ const openTo = (roles: readonly Role[], pages: Omit<ConsolePage, 'roles'>[]) =>
 
 export const PAGES: ConsolePage[] = [
   ...openTo(REPORT_ROLES, [
-    { path: '/', component: Overview, entry: [msg('sideBar.overview'), icons.mdiViewDashboardOutline] },
-    { path: '/requests', component: Requests, entry: [msg('sideBar.requests'), icons.mdiClipboardTextOutline] },
-    { path: '/invoices', component: OpenInvoices, entry: [msg('sideBar.openInvoices'), icons.mdiReceiptTextOutline] },
-    { path: '/reports', component: Reports, entry: [msg('sideBar.reports'), icons.mdiChartBoxOutline] },
+    { path: '/', component: OverviewPage, entry: [msg('sideBar.overview'), icons.mdiViewDashboardOutline] },
+    { path: '/requests', component: RequestsPage, entry: [msg('sideBar.requests'), icons.mdiClipboardTextOutline] },
+    {
+      path: '/invoices',
+      component: OpenInvoicesPage,
+      entry: [msg('sideBar.openInvoices'), icons.mdiReceiptTextOutline],
+    },
+    { path: '/reports', component: ReportsPage, entry: [msg('sideBar.reports'), icons.mdiChartBoxOutline] },
   ]),
   ...openTo(
     ['admin'],

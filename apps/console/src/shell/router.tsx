@@ -1,10 +1,11 @@
 import { createBrowserRouter } from 'react-router';
-import { FirstRun } from '../session/FirstRun';
-import { SignedInAgain } from '../session/SessionEnded';
-import { SignIn } from '../session/SignIn';
-import { finishSignIn, SIGNED_IN_AGAIN } from '../session/hand-off';
-import { Crashed, Guarded, NotFound } from './Guarded';
+import { SetupPage } from '../features/setup/SetupPage';
+import { SignedInAgain } from '../features/sign-in/SessionEnded';
+import { SignInPage } from '../features/sign-in/SignInPage';
+import { finishSignIn, SIGNED_IN_AGAIN } from '../features/sign-in/sign-in-flow';
+import { RoleGuard } from './RoleGuard';
 import { Shell } from './Shell';
+import { CrashedPage, NotFoundPage } from './error-pages';
 import { PAGES } from './pages';
 
 export const router = createBrowserRouter(
@@ -14,20 +15,20 @@ export const router = createBrowserRouter(
       loader: finishSignIn,
       element: null,
       hydrateFallbackElement: <div />,
-      errorElement: <SignIn failed />,
+      errorElement: <SignInPage failed />,
     },
     { path: SIGNED_IN_AGAIN, element: <SignedInAgain /> },
-    { path: '/setup', element: <FirstRun />, errorElement: <Crashed /> },
+    { path: '/setup', element: <SetupPage />, errorElement: <CrashedPage /> },
     {
       element: <Shell />,
-      errorElement: <Crashed />,
+      errorElement: <CrashedPage />,
       children: [
         ...PAGES.map((page) => ({
           path: page.path,
-          element: <Guarded key={page.path} page={page} />,
-          errorElement: <Crashed />,
+          element: <RoleGuard key={page.path} page={page} />,
+          errorElement: <CrashedPage />,
         })),
-        { path: '*', element: <NotFound /> },
+        { path: '*', element: <NotFoundPage /> },
       ],
     },
   ],

@@ -2,7 +2,7 @@ import { Box, Group } from '@mantine/core';
 import { mdiAlertCircleOutline, mdiAlertOutline, mdiCheckCircleOutline, mdiInformationOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { Icon } from './Icon';
-import { toned } from './tones';
+import { toneProps } from './tones';
 
 const ICONS = {
   ink: mdiInformationOutline,
@@ -20,7 +20,7 @@ interface Props {
 export function Banner({ tone = 'ink', action, children }: Props) {
   const role = tone === 'red' || tone === 'amber' ? 'alert' : 'status';
   return (
-    <Group role={role} gap={8} wrap="nowrap" px={12} py={10} bdrs="md" fz={13} {...toned(tone)}>
+    <Group role={role} gap={8} wrap="nowrap" px={12} py={10} bdrs="md" fz={13} {...toneProps(tone)}>
       <Icon path={ICONS[tone]} size={20} />
       <Box flex={1} style={{ overflowWrap: 'anywhere' }}>
         {children}

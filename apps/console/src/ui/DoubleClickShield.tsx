@@ -5,7 +5,7 @@ import classes from './DoubleClickShield.module.css';
 const DOUBLE_CLICK_MS = 500;
 
 /** Whatever acts on a click. Give a button `data-repeats` if it is meant to be pressed many times in a row. */
-const ACTS = 'button:not([data-repeats]), a, [role=option], tr[data-opens], .mantine-Overlay-root';
+const CLICKABLE = 'button:not([data-repeats]), a, [role=option], tr[data-opens], .mantine-Overlay-root';
 
 function absorb(event: SyntheticEvent) {
   event.preventDefault();
@@ -22,7 +22,7 @@ export function DoubleClickShield() {
   useEffect(() => {
     function cover({ target, detail, clientX, clientY }: MouseEvent) {
       const byPointer = detail > 0;
-      if (byPointer && target instanceof Element && target.closest(ACTS)) setSpot({ left: clientX, top: clientY });
+      if (byPointer && target instanceof Element && target.closest(CLICKABLE)) setSpot({ left: clientX, top: clientY });
     }
     document.addEventListener('click', cover, true);
     return () => document.removeEventListener('click', cover, true);

@@ -22,8 +22,8 @@ function describeRange(first: number, last: number, total: number | undefined): 
 
 /** Shows a `usePagedList`, with its skeleton, error and empty states. Put it in a `<Card flush>`. */
 export function PagedTable<Row>({ list: { query, sorting, paging }, empty, ...table }: Props<Row>) {
-  const onItsWay = paging.hasPrevious || query.isPlaceholderData;
-  const withoutRows = onItsWay ? <RowsSkeleton /> : empty;
+  const isLoadingRows = paging.hasPrevious || query.isPlaceholderData;
+  const withoutRows = isLoadingRows ? <RowsSkeleton /> : empty;
   return (
     <Loaded query={query}>
       {({ items, nextCursor, total = nextCursor ? undefined : paging.skipped + items.length }) =>

@@ -1,6 +1,6 @@
 import { Center, Group, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { toned } from './tones';
+import { toneProps } from './tones';
 
 function initials(name: string): string {
   const [first = '', ...others] = name.match(/(?<=^|\s)[\p{L}\p{N}]/gu) ?? [];
@@ -8,7 +8,7 @@ function initials(name: string): string {
 }
 
 export function Avatar({ name, size = 32, strong = false }: { name: string; size?: number; strong?: boolean }) {
-  const colours = strong ? { bg: 'var(--cs-gradient)', c: 'white' } : toned('violet');
+  const colours = strong ? { bg: 'var(--cs-gradient)', c: 'white' } : toneProps('violet');
   return (
     <Center
       component="span"

@@ -20,7 +20,7 @@ import {
 } from '@mdi/js';
 import { Icon } from './Icon';
 import { t } from './messages';
-import { toned, type AnyTone } from './tones';
+import { toneProps, type AnyTone } from './tones';
 
 interface BadgeStyle {
   tone: AnyTone;
@@ -66,7 +66,7 @@ export function Badge({ label, tone, icon }: BadgeStyle & { label: string }) {
       fz="xs"
       fw={600}
       style={{ whiteSpace: 'nowrap', verticalAlign: 'middle' }}
-      {...toned(tone)}
+      {...toneProps(tone)}
     >
       {icon && <Icon path={icon} size={14} />}
       {label}

@@ -5,6 +5,8 @@ import {
   type Day,
   type Decimal,
   type DecimalSeparator,
+  type Month,
+  type Period,
 } from '@countersign/core';
 
 export const LOCALE = new Intl.NumberFormat().resolvedOptions().locale;
@@ -12,20 +14,17 @@ export const LOCALE = new Intl.NumberFormat().resolvedOptions().locale;
 export const DECIMAL_SEPARATOR: DecimalSeparator = formatNumber('1.5', LOCALE).includes(',') ? ',' : '.';
 
 /** Shown in an empty cell. */
-export const NOTHING = '–';
+export const EMPTY_CELL = '–';
 
 export const formatMoney = (amount: Amount) => formatAmount(amount, LOCALE);
 
 export const formatDecimal = (value: Decimal | number) => formatNumber(String(value), LOCALE);
 
-/** Groups thousands only if there are decimals. Otherwise deleting a digit would turn 25,000 into 25,00, which is 25. */
+/** Groups thousands only if there are decimals. Otherwise deleting a digit turns 25,000 into 25,00, which is 25. */
 export function formatForTyping(value: Decimal): string {
   const [, whole, fraction = ''] = /^(-?\d+)\.(\d+)$/.exec(value) ?? [];
   return whole ? formatDecimal(whole) + DECIMAL_SEPARATOR + fraction : value;
 }
-
-export const formatCount = (count: number, one: string, many = `${one}s`) =>
-  `${formatDecimal(count)} ${count === 1 ? one : many}`;
 
 const days = new Intl.DateTimeFormat(LOCALE, { dateStyle: 'medium', timeZone: 'UTC' });
 
@@ -34,7 +33,7 @@ export const formatDay = (day: Day) => days.format(Date.parse(day));
 export const formatDays = (first: Day, last: Day) => days.formatRange(Date.parse(first), Date.parse(last));
 
 /** Give it the company's time zone, so that everyone reads the same time. A reader elsewhere is told the zone. */
-export function formatMoment(timestamp: string, timeZone: string): string {
+export function formatDateTime(timestamp: string, timeZone: string): string {
   const moment = new Date(timestamp);
   const style = { dateStyle: 'medium', timeStyle: 'short' } as const;
   const atCompany = moment.toLocaleString(LOCALE, { ...style, timeZone });
@@ -43,3 +42,18 @@ export function formatMoment(timestamp: string, timeZone: string): string {
   const parts = new Intl.DateTimeFormat(LOCALE, { timeZone, timeZoneName: 'short' }).formatToParts(moment);
   return `${atCompany} ${parts.find(({ type }) => type === 'timeZoneName')?.value ?? timeZone}`;
 }
+
+const dateFormat = (options: Intl.DateTimeFormatOptions) =>
+  new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' });
+const longDays = dateFormat({ dateStyle: 'long' });
+const months = dateFormat({ month: 'short', year: 'numeric' });
+
+export const formatMonth = (month: Month) => months.format(Date.parse(month));
+
+/** A period that has not ended yet is shown as ending today. */
+export const formatPeriod = ({ from, to }: Period, today: Day) =>
+  longDays.formatRange(Date.parse(from), Date.parse(from <= today && today < to ? today : to));
+
+export const formatTenths = (value: number) => value.toLocaleString(undefined, { minimumFractionDigits: 1 });
+
+export const formatShare = (share: number) => share.toLocaleString(undefined, { style: 'percent' });

@@ -4,7 +4,7 @@ import type { Tone } from '@countersign/design';
 export type AnyTone = Tone | 'ink';
 
 /** Mantine's style props for a tone's fill and text. */
-export function toned(tone: AnyTone) {
+export function toneProps(tone: AnyTone) {
   return tone === 'ink'
     ? { bg: 'var(--cs-tint)', c: 'var(--cs-ink)' }
     : { bg: `var(--cs-${tone}-fill)`, c: `var(--cs-${tone}-text)` };

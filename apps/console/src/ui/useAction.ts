@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { isUnanswered, refreshAll } from '../api';
+import { isUnanswered, refreshAll } from '../services/api';
 import { t } from './messages';
 import { toastFailure } from './toast';
 import { useOneAtATime } from './useOneAtATime';

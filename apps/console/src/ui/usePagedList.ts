@@ -9,7 +9,7 @@ const PageNumber = z.object({ page: z.coerce.number().int().min(1).default(1) })
 const Sorting = z.object({ sort: z.string().optional(), order: z.enum(['asc', 'desc']).default('asc') });
 
 /** The cursors of the pages between the first and this one. They live in the browser's history entry. */
-const Trail = z.array(z.string()).catch([]);
+const EarlierCursors = z.array(z.string()).catch([]);
 
 interface Source<Query, Reply> {
   /** Names the list in the cache. */
@@ -34,12 +34,15 @@ export function usePagedList<Query extends PageQuery, Reply extends Page<unknown
   const { params, set } = useUrlParams(schema, defaults);
   const { page } = useUrlParams(PageNumber).params;
   const { sort, order } = Sorting.parse(params);
-  const trail = Trail.parse(useLocation().state);
+  const earlierCursors = EarlierCursors.parse(useLocation().state);
   const query = useQuery({ queryKey: [name, params], queryFn: () => fetch(params), placeholderData: keepPreviousData });
   const nextCursor = query.isPlaceholderData ? null : query.data?.nextCursor;
   const hasPrevious = params.cursor !== undefined;
   const previous = () =>
-    set({ cursor: trail.at(-1), page: trail.length > 0 ? page - 1 : undefined }, trail.slice(0, -1));
+    set(
+      { cursor: earlierCursors.at(-1), page: earlierCursors.length > 0 ? page - 1 : undefined },
+      earlierCursors.slice(0, -1),
+    );
 
   // If the last rows of a later page are removed, go back a page instead of showing an empty list.
   const emptied = hasPrevious && !query.isFetching && query.data?.items.length === 0;
@@ -63,7 +66,8 @@ export function usePagedList<Query extends PageQuery, Reply extends Page<unknown
       hasNext: Boolean(query.data?.nextCursor),
       previous,
       next: () => {
-        if (nextCursor) set({ cursor: nextCursor, page: page + 1 }, params.cursor ? [...trail, params.cursor] : []);
+        if (nextCursor)
+          set({ cursor: nextCursor, page: page + 1 }, params.cursor ? [...earlierCursors, params.cursor] : []);
       },
     },
   };

@@ -20,7 +20,6 @@ export const common = {
   tryAgain: 'Try again',
   retry: 'Retry',
   edit: 'Edit',
-  export: 'Export',
   editNamed: 'Edit {{name}}',
   openNamed: 'Open {{name}}',
   signOut: 'Sign out',

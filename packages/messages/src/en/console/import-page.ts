@@ -62,7 +62,7 @@ export const importPage = {
   sentence: '{{text}}.',
   back: 'Back',
   confirm: {
-    strandedTitle: 'Change what these people may do?',
+    stuckTitle: 'Change what these people may do?',
     ratesTitle_one: '{{count, number}} rate moves by over {{percent}}%',
     ratesTitle_other: '{{count, number}} rates move by over {{percent}}%',
     ratesBody: 'Check {{currencies, list}}. Approval limits are compared at these rates as soon as they are saved.',
@@ -94,7 +94,6 @@ export const importPage = {
   },
   table: {
     all: 'All {{rows, number}}',
-    range: '{{first, number}}–{{last, number}} of {{total, number}}',
     problemsFirst: 'Problems are listed first',
     label: 'Rows of the file',
     empty: 'Empty',
@@ -168,12 +167,4 @@ export const importPage = {
       hint: 'A rate is how much of that currency one unit of yours buys. The European Central Bank’s CSV or ZIP file works as it is.',
     },
   },
-} as const;
-
-export const exportMenu = {
-  label: 'Export',
-  xlsx: 'Excel (XLSX)',
-  csv: 'CSV',
-  sessionEnded: 'Your session had ended, so nothing was downloaded. Sign in and try again.',
-  noAnswer: 'The server did not answer, so nothing was downloaded. Try again.',
 } as const;

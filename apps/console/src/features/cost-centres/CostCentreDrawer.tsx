@@ -1,0 +1,65 @@
+import { CostCentreInput, type CostCentre } from '@countersign/core';
+import { mdiWalletOutline } from '@mdi/js';
+import { ActiveField, HistoryLink } from '../../company/list-parts';
+import { useSummary } from '../../company/queries';
+import { useRecordEditor } from '../../company/useRecordEditor';
+import { FormDrawer } from '../../forms/FormDrawer';
+import { NumberField, SuggestingField, TextField } from '../../forms/fields';
+import { useSavingForm } from '../../forms/useSavingForm';
+import { api } from '../../services/api';
+import { useMe } from '../../services/session';
+import { t } from '../../ui/messages';
+
+export function CostCentreDrawer({ opened, onClose }: { opened: CostCentre | undefined; onClose: () => void }) {
+  const { currency } = useMe().company;
+  const departments = useSummary().data?.departments ?? [];
+  const { stored: centre, save, reload } = useRecordEditor(api.costCentres, opened);
+  const form = useSavingForm({
+    schema: CostCentreInput,
+    values: {
+      code: centre?.code ?? '',
+      name: centre?.name ?? '',
+      department: centre?.department ?? '',
+      budget: centre?.budget ?? null,
+      active: centre?.active ?? true,
+    },
+    save: (input) => save(input).then(onClose),
+    reload,
+  });
+  const { control } = form;
+
+  return (
+    <FormDrawer
+      title={centre?.name ?? t('costCentresPage.newTitle')}
+      subtitle={centre?.code ?? t('costCentresPage.newSubtitle')}
+      icon={mdiWalletOutline}
+      form={form}
+      submitLabel={centre ? t('common.saveChanges') : t('costCentresPage.addCostCentre')}
+      onClose={onClose}
+    >
+      <TextField
+        control={control}
+        name="code"
+        label={t('costCentresPage.code')}
+        description={t('costCentresPage.codeHint')}
+        first
+      />
+      <TextField control={control} name="name" label={t('common.name')} />
+      <SuggestingField control={control} name="department" label={t('common.department')} suggestions={departments} />
+      <NumberField
+        control={control}
+        name="budget"
+        label={t('costCentresPage.budget')}
+        unit={currency}
+        whenEmpty={null}
+        description={t('costCentresPage.budgetHint')}
+      />
+      {centre && (
+        <>
+          <ActiveField control={control} name="active" description={t('costCentresPage.activeHint')} />
+          <HistoryLink subjectId={centre.id} />
+        </>
+      )}
+    </FormDrawer>
+  );
+}

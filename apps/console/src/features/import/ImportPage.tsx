@@ -1,0 +1,59 @@
+import { LIST_KINDS, type PreviewedImport } from '@countersign/core';
+import { z } from 'zod';
+import { api } from '../../services/api';
+import { FormatMenu } from '../../ui/FormatMenu';
+import { PageHeader } from '../../ui/PageHeader';
+import { t } from '../../ui/messages';
+import { useUrlParams } from '../../ui/useUrlParams';
+import { ChooseFile } from './ChooseFile';
+import { ImportDone } from './ImportDone';
+import { ChosenFile, ImportStepper } from './ImportStepper';
+import { MatchColumns } from './MatchColumns';
+import { Preview } from './Preview';
+import { useImport } from './useImport';
+
+const Params = z.object({ kind: z.enum(LIST_KINDS).default('users') });
+
+const LATER_STEPS = { columns: MatchColumns, preview: Preview, done: ImportDone };
+
+function summaryOf({ rows, preview }: PreviewedImport): string {
+  const rowCount = rows.length + preview.rejected.length;
+  const matched = t('importPage.file.columnsMatched', { count: Object.keys(preview.columns).length });
+  return rowCount > 0 ? t('importPage.file.summary', { count: rowCount, matched }) : matched;
+}
+
+export function ImportPage() {
+  const { params, set } = useUrlParams(Params);
+  const { kind } = params;
+  const importState = useImport(kind);
+  const { step, previewed, saving, open } = importState;
+  const LaterStep = step !== 'file' && LATER_STEPS[step];
+
+  return (
+    <>
+      <PageHeader
+        title={t(`importPage.kind.${kind}.title`)}
+        subtitle={step === 'done' ? t('importPage.done.subtitle') : t('importPage.subtitle')}
+      >
+        <FormatMenu
+          label={t('importPage.downloadTemplate')}
+          urlOf={(format) => api.spreadsheets.templateEndpoint(kind, format).url}
+        />
+      </PageHeader>
+      <ImportStepper current={step}>
+        {previewed && (
+          <ChosenFile
+            name={previewed.file.name}
+            summary={summaryOf(previewed.result)}
+            onReplace={step === 'done' || saving.isPending ? undefined : open}
+          />
+        )}
+      </ImportStepper>
+      {previewed && LaterStep ? (
+        <LaterStep kind={kind} importState={importState} result={previewed.result} />
+      ) : (
+        <ChooseFile kind={kind} importState={importState} onKind={(chosen) => set({ kind: chosen })} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,103 @@
+import { daysBetween, type Day, type OpenInvoice } from '@countersign/core';
+import { Checkbox, Text } from '@mantine/core';
+import { mdiPauseCircleOutline } from '@mdi/js';
+import type { Column } from '../../ui/Table';
+import { TwoLines } from '../../ui/TwoLines';
+import { Badge } from '../../ui/badges';
+import { formatDay, formatMoney } from '../../ui/format';
+import { t } from '../../ui/messages';
+import { RequestLink } from '../requests/request-columns';
+import classes from './invoice-columns.module.css';
+import type { Ticks } from './useTicks';
+
+function dueIn(days: number) {
+  if (days >= 0) return days === 0 ? t('common.today') : t('invoicesPage.dueIn', { count: days });
+  return (
+    <Text span inherit fw={600} c="var(--cs-red-text)">
+      {t('invoicesPage.overdue', { count: -days })}
+    </Text>
+  );
+}
+
+/** Why an invoice cannot be ticked. */
+function blockerOf(invoice: OpenInvoice, ticks: Ticks): string | undefined {
+  const { payable } = invoice.request;
+  if (ticks.has(invoice) || ticks.canAdd(invoice)) return undefined;
+  if (invoice.heldBy === 'overrun') return t('invoicesPage.heldForOverrun');
+  if (Number(payable.amount) === 0) return t('invoicesPage.heldForGoods');
+  return t('invoicesPage.partlyPayable', { payable });
+}
+
+function InvoiceName({ invoice, ticks }: { invoice: OpenInvoice; ticks: Ticks }) {
+  const name = (
+    <>
+      {invoice.number}{' '}
+      {invoice.held && <Badge tone="amber" icon={mdiPauseCircleOutline} label={t('invoicesPage.held')} />}
+    </>
+  );
+  const skipped = ticks.has(invoice) && invoice.follows && !ticks.has(invoice.follows) ? invoice.follows : undefined;
+  return (
+    <TwoLines
+      main={name}
+      below={blockerOf(invoice, ticks) ?? (skipped && t('invoicesPage.earlierStaysOpen', { number: skipped.number }))}
+    />
+  );
+}
+
+export const invoiceColumns = (today: Day, ticks: Ticks): Column<OpenInvoice>[] => [
+  { header: t('common.supplier'), sort: 'supplier', cell: ({ supplier }) => <b>{supplier.name}</b> },
+  {
+    header: t('invoicesPage.invoice'),
+    sort: 'number',
+    width: '26%',
+    cell: (invoice) => <InvoiceName invoice={invoice} ticks={ticks} />,
+  },
+  {
+    header: t('invoicesPage.request'),
+    cell: ({ request }) => <TwoLines main={<RequestLink request={request} />} below={request.title} />,
+  },
+  { header: t('invoicesPage.invoiceDate'), minor: true, nowrap: true, cell: ({ issuedOn }) => formatDay(issuedOn) },
+  {
+    header: t('invoicesPage.due'),
+    sort: 'dueDate',
+    nowrap: true,
+    cell: ({ dueDate }) => <TwoLines main={formatDay(dueDate)} below={dueIn(daysBetween(today, dueDate))} />,
+  },
+  {
+    header: t('invoicesPage.outstanding'),
+    align: 'right',
+    cell: ({ amount, outstanding }) => (
+      <TwoLines
+        main={<b>{formatMoney(outstanding)}</b>}
+        below={amount.amount !== outstanding.amount && t('invoicesPage.ofAmount', { amount })}
+      />
+    ),
+  },
+];
+
+export function tickColumn(ticks: Ticks, onPage: OpenInvoice[]): Column<OpenInvoice> {
+  const [some, more] = [onPage.some(ticks.has), onPage.some(ticks.canAdd)];
+  return {
+    header: t('invoicesPage.paid'),
+    width: 1,
+    heading: (
+      <Checkbox
+        className={classes.tick}
+        aria-label={t('invoicesPage.tickAll')}
+        checked={some && !more}
+        indeterminate={some && more}
+        disabled={!some && !more}
+        onChange={() => ticks.set(onPage, more)}
+      />
+    ),
+    cell: (invoice) => (
+      <Checkbox
+        className={classes.tick}
+        aria-label={t('invoicesPage.tick', { number: invoice.number, supplier: invoice.supplier.name })}
+        checked={ticks.has(invoice)}
+        disabled={!ticks.has(invoice) && !ticks.canAdd(invoice)}
+        onChange={({ target }) => ticks.set([invoice], target.checked)}
+      />
+    ),
+  };
+}

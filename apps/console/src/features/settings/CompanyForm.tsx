@@ -1,0 +1,100 @@
+import { CompanyChange, financialYear, financialYearName, type Company, type FinancialYear } from '@countersign/core';
+import { Button, SimpleGrid, Stack, TextInput } from '@mantine/core';
+import { mdiCheck, mdiLockOutline } from '@mdi/js';
+import { monthOptions, timeZoneOptions } from '../../company/options';
+import { FormProblem } from '../../forms/FormProblem';
+import { ParagraphField, SelectField, TextField } from '../../forms/fields';
+import { confirmDiscard, useLeaveGuard } from '../../forms/useLeaveGuard';
+import { useSavingForm } from '../../forms/useSavingForm';
+import { useStoredRecord } from '../../forms/useStoredRecord';
+import { api } from '../../services/api';
+import { useMe } from '../../services/session';
+import { ActionBar } from '../../ui/ActionBar';
+import { Card } from '../../ui/Card';
+import { Icon } from '../../ui/Icon';
+import { confirm } from '../../ui/confirm';
+import { formatDay } from '../../ui/format';
+import { t } from '../../ui/messages';
+import { toast } from '../../ui/toast';
+import { currencyName } from '../exchange-rates/format-rate';
+import { LogoField } from './LogoField';
+import { PolicyCards } from './PolicyCards';
+
+const confirmYearChange = (year: FinancialYear) =>
+  confirm({
+    title: t('settingsPage.yearChangeTitle'),
+    body: t('settingsPage.yearChangeBody', {
+      year: financialYearName(year),
+      from: formatDay(year.from),
+      to: formatDay(year.to),
+    }),
+    confirmLabel: t('settingsPage.yearChangeConfirm'),
+  });
+
+export function CompanyForm({ newest, onSaved }: { newest: Company; onSaved: (company: Company) => void }) {
+  const { today } = useMe().company;
+  const { stored: company, setStored, reloadWithChanges } = useStoredRecord(newest);
+  const { name, address, timeZone, financialYearStartMonth, invoiceTolerancePercent, currency, version } = company;
+  const { secondApprovalAbove, warnAbove, escalateToId, paymentTerms } = company;
+  const policy = { secondApprovalAbove, warnAbove, escalateToId, paymentTerms, invoiceTolerancePercent };
+  const form = useSavingForm({
+    schema: CompanyChange,
+    values: { name, address, timeZone, financialYearStartMonth, ...policy, logo: undefined },
+    async save(change) {
+      const year = financialYear({ today, financialYearStartMonth, ...change });
+      if (change.financialYearStartMonth !== financialYearStartMonth && !(await confirmYearChange(year))) return;
+      onSaved(await api.company.update({ ...change, version }));
+      toast(t('settingsPage.saved'));
+    },
+    reload: () => reloadWithChanges('company', api.company.get()),
+  });
+  const { control } = form;
+  const progress = form.dirty ? t('settingsPage.unsaved') : t('settingsPage.nothingUnsaved');
+  useLeaveGuard(form.dirty, () => confirmDiscard(form));
+  // The form opens with the cached settings, and takes newer ones until the person starts to edit.
+  if (newest.version > version && !form.dirty && !form.maybeSaved) setStored(newest);
+
+  return (
+    <Stack component="form" onSubmit={form.submit}>
+      <Card title={t('settingsPage.company')}>
+        <Stack gap={12}>
+          <TextField control={control} name="name" label={t('common.name')} />
+          <ParagraphField control={control} name="address" label={t('settingsPage.address')} />
+          <LogoField control={control} storedId={company.logoId} />
+        </Stack>
+      </Card>
+      <Card title={t('settingsPage.datesAndMoney')}>
+        <SimpleGrid cols={{ base: 1, xs: 3 }} spacing={12}>
+          <SelectField
+            control={control}
+            name="timeZone"
+            label={t('common.timeZone')}
+            description={t('settingsPage.timeZoneHint')}
+            options={timeZoneOptions(timeZone)}
+            searchable
+          />
+          <SelectField
+            control={control}
+            name="financialYearStartMonth"
+            label={t('settingsPage.yearStart')}
+            description={t('settingsPage.yearStartHint')}
+            options={monthOptions()}
+          />
+          <TextInput
+            label={t('common.currency')}
+            readOnly
+            value={`${currency} · ${currencyName(currency)}`}
+            rightSection={<Icon path={mdiLockOutline} />}
+            description={t('settingsPage.currencyHint')}
+          />
+        </SimpleGrid>
+      </Card>
+      <PolicyCards control={control} currency={currency} />
+      <ActionBar status={form.problem ? <FormProblem problem={form.problem} /> : progress}>
+        <Button type="submit" loading={form.busy} leftSection={<Icon path={mdiCheck} />}>
+          {t('common.saveChanges')}
+        </Button>
+      </ActionBar>
+    </Stack>
+  );
+}

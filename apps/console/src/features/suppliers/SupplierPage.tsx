@@ -1,0 +1,130 @@
+import { CRITERIA, type Supplier } from '@countersign/core';
+import { Anchor, Button, Group, Progress, SimpleGrid, Skeleton, Stack, Text } from '@mantine/core';
+import { mdiPencilOutline } from '@mdi/js';
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useParams } from 'react-router';
+import { api } from '../../services/api';
+import { Card } from '../../ui/Card';
+import { Icon } from '../../ui/Icon';
+import { PageHeader } from '../../ui/PageHeader';
+import { StatusBadge } from '../../ui/badges';
+import { EMPTY_CELL } from '../../ui/format';
+import { t } from '../../ui/messages';
+import { Loaded, PageSkeleton } from '../../ui/states';
+import { formatScore } from './Score';
+import { SupplierDrawer } from './SupplierDrawer';
+import { SupplierPurchases } from './SupplierPurchases';
+
+const BEST_SCORE = 5;
+
+function Scores({ id, avgScore }: Supplier) {
+  const scores = useQuery({ queryKey: ['supplier-scores', id], queryFn: () => api.suppliers.scores(id) });
+  if (avgScore === null) return <Text c="dimmed">{t('supplierPage.noScores')}</Text>;
+
+  return (
+    <Group gap={28} wrap="nowrap">
+      <Stack gap={0} align="center" px={8}>
+        <Text fz={44} lh={1.1} fw={700}>
+          {formatScore(avgScore)}
+        </Text>
+        <Text size="xs" c="dimmed">
+          {t('supplierPage.outOf', { best: BEST_SCORE })}
+        </Text>
+      </Stack>
+      <Stack gap={8} flex={1}>
+        <Loaded query={scores} skeleton={<Skeleton height={105} />}>
+          {(means) =>
+            CRITERIA.map((criterion) => (
+              <Group
+                key={criterion}
+                gap={12}
+                wrap="nowrap"
+                role="group"
+                aria-label={t(`supplierPage.criterion.${criterion}`)}
+              >
+                <Text w={108}>{t(`supplierPage.criterion.${criterion}`)}</Text>
+                <Progress
+                  aria-hidden
+                  flex={1}
+                  size={10}
+                  radius="xl"
+                  bg="var(--cs-line)"
+                  value={(Number(means[criterion]) / BEST_SCORE) * 100}
+                />
+                <Text fw={600} w={24} ta="right">
+                  {formatScore(means[criterion] ?? EMPTY_CELL)}
+                </Text>
+              </Group>
+            ))
+          }
+        </Loaded>
+      </Stack>
+    </Group>
+  );
+}
+
+function Details({ active, category, taxNumber, email }: Supplier) {
+  const mailLink = email && (
+    <Anchor href={`mailto:${email.split('@').map(encodeURIComponent).join('@')}`}>{email}</Anchor>
+  );
+  const details = [
+    { label: t('common.status'), value: <StatusBadge status={active ? 'active' : 'deactivated'} /> },
+    { label: t('suppliersPage.category'), value: category },
+    { label: t('suppliersPage.taxNumber'), value: taxNumber },
+    { label: t('common.emailAddress'), value: mailLink },
+  ];
+  return (
+    <SimpleGrid component="dl" cols={2} m={0} style={{ overflowWrap: 'anywhere' }}>
+      {details.map(({ label, value }) => (
+        <div key={label}>
+          <Text component="dt" size="xs" c="dimmed" mb={2}>
+            {label}
+          </Text>
+          <Text component="dd">{value || EMPTY_CELL}</Text>
+        </div>
+      ))}
+    </SimpleGrid>
+  );
+}
+
+export function SupplierPage() {
+  const { id = '' } = useParams();
+  const query = useQuery({ queryKey: ['supplier', id], queryFn: () => api.suppliers.get(id) });
+  const [editing, setEditing] = useState(false);
+
+  return (
+    <Loaded query={query} skeleton={<PageSkeleton />}>
+      {(supplier) => (
+        <>
+          <PageHeader
+            title={supplier.name}
+            subtitle={t('common.supplier')}
+            back={{ to: '/suppliers', label: t('supplierPage.allSuppliers') }}
+          >
+            <Button leftSection={<Icon path={mdiPencilOutline} />} onClick={() => setEditing(true)}>
+              {t('common.edit')}
+            </Button>
+          </PageHeader>
+          <SimpleGrid type="container" cols={{ base: 1, '800px': 2 }}>
+            <Card title={t('supplierPage.details')}>
+              <Details {...supplier} />
+            </Card>
+            <Card
+              title={t('supplierPage.scores')}
+              aside={
+                <Text size="xs" c="dimmed">
+                  {t('supplierPage.evaluations', { count: supplier.evaluationCount })}
+                </Text>
+              }
+            >
+              <Scores {...supplier} />
+            </Card>
+          </SimpleGrid>
+          <SupplierPurchases supplierId={supplier.id} />
+          {editing && <SupplierDrawer opened={supplier} onClose={() => setEditing(false)} />}
+        </>
+      )}
+    </Loaded>
+  );
+}
