@@ -4,9 +4,20 @@ import { prepared, type Given } from '../platform/database/prepared';
 import type { Row } from '../platform/database/tables';
 
 export function toSupplier(row: Row<'suppliers'>): Supplier {
-  const { id, name, taxNumber, category, email, evaluationCount, version } = row;
-  const avgScore = supplierScore(row.scoreTenths, evaluationCount);
-  return { id, name, taxNumber, category, email, active: row.active === 1, avgScore, evaluationCount, version };
+  const { id, name, taxNumber, category, email, street, postcode, town, country, paymentDays, evaluationCount } = row;
+  return {
+    id,
+    name,
+    taxNumber,
+    category,
+    email,
+    address: { street, postcode, town, country },
+    paymentDays,
+    active: row.active === 1,
+    avgScore: supplierScore(row.scoreTenths, evaluationCount),
+    evaluationCount,
+    version: row.version,
+  };
 }
 
 const suppliersById = prepared((query, ids: Given<string[]>) =>

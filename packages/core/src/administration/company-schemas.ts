@@ -24,6 +24,7 @@ export type SetupInput = z.infer<typeof SetupInput>;
 export const Company = z.object({
   name: z.string(),
   address: z.string(),
+  taxNumber: z.string(),
   /** Changes with the picture at `/company/logo`. Null while there is none. */
   logoId: z.string().nullable(),
   currency: z.string(),
@@ -51,6 +52,7 @@ export const CompanyChange = z
     {
       name: companyName,
       address: field.paragraph(400),
+      taxNumber: field.line(40),
       /** Null removes it. */
       logo: z
         .base64(fieldError('adminField.logoFormat'))

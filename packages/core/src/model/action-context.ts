@@ -11,6 +11,7 @@ export interface SupplierData {
   id: string;
   name: string;
   email: string | null;
+  paymentDays: number | null;
   active: boolean;
   avgScore: Decimal | null;
   evaluationCount: number;

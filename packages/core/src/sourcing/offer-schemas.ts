@@ -80,7 +80,12 @@ export const OfferView = z.object({
   id: z.string(),
   requestId: z.string(),
   supplierId: z.string(),
-  supplier: Named.extend({ active: z.boolean(), avgScore: z.string().nullable(), evaluationCount: z.number() }),
+  supplier: Named.extend({
+    active: z.boolean(),
+    avgScore: z.string().nullable(),
+    evaluationCount: z.number(),
+    paymentDays: z.number().nullable(),
+  }),
   amount: z.string(),
   currency: z.string(),
   recoverableTax: z.string().nullable(),

@@ -17,6 +17,7 @@ export function createCompany(services: Services, input: SetupInput): Promise<Us
     const policy = {
       name,
       address: '',
+      taxNumber: '',
       logoId: null,
       currency,
       timeZone,

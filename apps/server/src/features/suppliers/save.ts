@@ -1,4 +1,12 @@
-import { fold, taxKeyOf, type Supplier, type SupplierChange, type SupplierInput } from '@countersign/core';
+import {
+  flatSupplier,
+  fold,
+  NO_ADDRESS,
+  taxKeyOf,
+  type Supplier,
+  type SupplierChange,
+  type SupplierInput,
+} from '@countersign/core';
 import { loadSuppliers, toSupplier } from '../../company/suppliers';
 import { enforce, found } from '../../platform/http/refused';
 import { newId } from '../../platform/ids';
@@ -13,13 +21,15 @@ async function save(
   edits: readonly Edit<Supplier>[],
 ): Promise<void> {
   const rows = edits.map(({ after }) => {
-    const { name, taxNumber, category, email } = after;
+    const { name, taxNumber, category, email, address, paymentDays } = after;
     return {
       taxNumber,
       taxKey: taxKeyOf(taxNumber),
       category,
       categorySortKey: fold(category),
       email,
+      ...address,
+      paymentDays,
       ...listedColumns(after, [name, taxNumber, category]),
     };
   });
@@ -35,24 +45,30 @@ async function save(
       subject: 'supplier' as const,
       subjectId: after.id,
       subjectName: after.name,
-      before,
-      after,
+      before: before && flatSupplier(before),
+      after: flatSupplier(after),
     })),
   );
 }
 
-function newSupplier(input: SupplierInput): Supplier {
+function blankSupplier(): Supplier {
   return {
     id: newId(),
+    name: '',
     taxNumber: '',
     category: '',
     email: null,
+    address: NO_ADDRESS,
+    paymentDays: null,
     active: true,
     avgScore: null,
     evaluationCount: 0,
-    version: 1,
-    ...input,
+    version: 0,
   };
+}
+
+function edited(supplier: Supplier, input: SupplierInput): Supplier {
+  return { ...supplier, ...input, address: { ...supplier.address, ...input.address }, version: supplier.version + 1 };
 }
 
 export const supplierEditor: OpenListEditor<Supplier, SupplierInput> = ({ services: { db } }) => {
@@ -81,7 +97,7 @@ export const supplierEditor: OpenListEditor<Supplier, SupplierInput> = ({ servic
     },
     find: (input) => matcher.find(input) ?? null,
     propose(before, input) {
-      const after = before ? { ...before, ...input, version: before.version + 1 } : newSupplier(input);
+      const after = edited(before ?? blankSupplier(), input);
       const refusal = matcher.checkNotEnteredTwice(before, after);
       if (refusal) return refusal;
       if (before) matcher.remove(before);

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { AuditEntry } from '@countersign/core';
+import { flatSupplier, NO_ADDRESS, type AuditEntry } from '@countersign/core';
 import { toUser } from '../../company/people';
 import { toSupplier } from '../../company/suppliers';
 import type { Database } from '../../platform/database/database';
@@ -13,12 +13,18 @@ type Values = Record<string, unknown>;
 /** The fields that decide who signs in as whom, what they may approve, and where the money goes. */
 const COMPARED = {
   user: ['name', 'email', 'phone', 'department', 'roles', 'approvalLimit', 'currency', 'active'],
-  supplier: ['name', 'taxNumber', 'email', 'active'],
-  company: ['currency', 'invoiceTolerancePercent', 'secondApprovalAbove'],
+  supplier: ['name', 'taxNumber', 'email', 'street', 'postcode', 'town', 'country', 'paymentDays', 'active'],
+  company: ['taxNumber', 'currency', 'invoiceTolerancePercent', 'secondApprovalAbove'],
   exchange_rate: ['rate'],
   delegation: ['startsOn', 'endsOn', 'lendsAuthority'],
 } as const;
 type Subject = keyof typeof COMPARED;
+
+/** The log says nothing of a field that an upgrade added until someone changes it, so it has the upgrade's value. */
+const ADDED_BY_UPGRADE: Partial<Record<Subject, Values>> = {
+  supplier: { ...NO_ADDRESS, paymentDays: null },
+  company: { taxNumber: '' },
+};
 
 const isCompared = (subject: AuditEntry['subject']): subject is Subject => subject in COMPARED;
 
@@ -29,7 +35,7 @@ async function* storedRecords(db: Database): AsyncGenerator<[Subject, id: string
   for await (const rows of inBatches<Row<'users'>>(db, 'users', ['id']))
     for (const row of rows) yield ['user', row.id, `${row.name} <${row.email}>`, toUser(row)];
   for await (const rows of inBatches<Row<'suppliers'>>(db, 'suppliers', ['id']))
-    for (const row of rows) yield ['supplier', row.id, row.name, toSupplier(row)];
+    for (const row of rows) yield ['supplier', row.id, row.name, flatSupplier(toSupplier(row))];
   for (const row of await db.query.selectFrom('company').selectAll().execute())
     yield ['company', 'company', row.name, row];
   for (const row of await db.query.selectFrom('exchangeRates').selectAll().execute())
@@ -57,7 +63,7 @@ export function auditedRecords({ db, report }: VerifyContext) {
   function replay(entry: AuditEntry): void {
     const { subject, subjectId, after } = entry;
     if (!isCompared(subject)) return;
-    const values = logged.get(subjectId) ?? {};
+    const values = logged.get(subjectId) ?? { ...ADDED_BY_UPGRADE[subject] };
     for (const field of COMPARED[subject]) if (field in after) values[field] = after[field];
     if (isRemoval(entry)) logged.delete(subjectId);
     else logged.set(subjectId, values);

@@ -8,6 +8,8 @@ export const adminField = {
   enterAmount: 'Enter an amount',
   choosePerson: 'Choose a person',
   cannotBeSet: '{{fields, list}} cannot be set',
+  paymentDays: 'Enter a whole number of days from 0 to 365',
+  addressParts: 'Give the address as street, postcode, town and country',
   enterCode: 'Enter a code',
   enterBudget: 'Enter a budget',
   enterRate: 'Enter a rate',

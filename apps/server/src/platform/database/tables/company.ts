@@ -16,6 +16,7 @@ export interface CompanyTables {
     id: 1;
     name: string;
     address: string;
+    taxNumber: string;
     logoId: string | null;
     currency: string;
     timeZone: string;
@@ -67,6 +68,11 @@ export interface CompanyTables {
     category: string;
     categorySortKey: string;
     email: string | null;
+    street: string;
+    postcode: string;
+    town: string;
+    country: string;
+    paymentDays: number | null;
     evaluationCount: number;
     /** This and the points are sums over all its evaluations. */
     scoreTenths: number;
