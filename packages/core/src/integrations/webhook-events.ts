@@ -4,10 +4,12 @@ import type { RuleData } from '../model/action-context';
 import { findSelectedOffer, isPastFinance, totalOf, type Purchase } from '../model/purchase';
 import type { TimelineEntry } from '../model/timeline';
 import type { TimelineKind } from '../model/vocabulary';
-import { toDecimal } from '../money/money';
+import { toAmount, toDecimal } from '../money/money';
 import { lineProgress } from '../orders/line-progress';
 import { lineTotal } from '../requests/estimate';
+import { deliveryViews } from '../workflow/detail/delivery-view';
 import { financeView } from '../workflow/detail/finance-view';
+import { orderView } from '../workflow/detail/order-view';
 import { requestRow } from '../workflow/detail/request-detail';
 import { WebhookData, type WebhookType } from './webhook-schemas';
 
@@ -17,7 +19,14 @@ const WEBHOOK_TYPE_BY_EVENT: Partial<Record<TimelineKind, WebhookType>> = {
   approved: 'request.approved',
   rejected: 'request.rejected',
   cancelled: 'request.cancelled',
+  split: 'request.split',
+  split_off: 'request.split_off',
+  reordered: 'request.reordered',
+  order_changed: 'request.order_changed',
+  change_approved: 'request.order_changed',
+  order_ended: 'request.order_ended',
   delivered: 'request.delivered',
+  goods_returned: 'request.goods_returned',
   evaluated: 'request.closed',
 };
 
@@ -36,6 +45,8 @@ function isPaidUp(purchase: Purchase): boolean {
 
 /** What other systems are told of a change, if anything. */
 export function webhookTypeOf(purchase: Purchase, { kind, stage }: TimelineEntry): WebhookType | undefined {
+  // A correction or a replacement can complete an ended order's delivery, but not all of its goods have come.
+  if (kind === 'delivered' && purchase.orderEndedOn) return undefined;
   const maySettle = stage === 'finance' || MAY_SETTLE.includes(kind);
   return maySettle && isPaidUp(purchase) ? 'request.paid' : WEBHOOK_TYPE_BY_EVENT[kind];
 }
@@ -46,6 +57,7 @@ export function webhookData(
   t: Translate,
 ): WebhookData {
   const offer = findSelectedOffer(purchase);
+  const context = { purchase, data, actor: data.requester, t };
   // Parsing drops the buttons, and whatever else the schema does not declare.
   return WebhookData.parse({
     ...requestRow(purchase, data.requester, totalOf(purchase)),
@@ -65,11 +77,9 @@ export function webhookData(
           recoverableTax: offer.recoverableTax && toDecimal(offer.recoverableTax),
         }
       : null,
-    deliveries: purchase.deliveries.map((delivery) => ({
-      ...delivery,
-      lines: [...delivery.lines],
-      voided: delivery.voidedAt !== null,
-    })),
-    finance: purchase.financeId ? financeView({ purchase, data, actor: data.requester, t }, purchase.financeId) : null,
+    order: orderView(context),
+    linked: purchase.linked.map((other) => ({ ...other, total: toAmount(other.total) })),
+    ...deliveryViews(context),
+    finance: purchase.financeId ? financeView(context, purchase.financeId) : null,
   } satisfies WebhookData);
 }

@@ -1,11 +1,14 @@
 import { fieldError } from '@countersign/messages';
 import * as z from 'zod';
-import { DeliveryView } from '../deliveries/schemas';
+import { DeliveryView, ReturnView } from '../deliveries/schemas';
 import { FinanceView, InvoiceView, PaymentView } from '../finance/view-schemas';
+import { Supplier } from '../model/supplier';
+import { OrderView } from '../orders/schemas';
 import { LineView, RequestRow } from '../requests/schemas';
-import { Acting, Named, PageQuery, parameter } from '../schemas/common';
+import { Acting, PageQuery, parameter } from '../schemas/common';
 import * as field from '../schemas/fields';
 import { OfferView } from '../sourcing/offer-schemas';
+import { RequestDetail } from '../workflow/detail/schemas';
 
 export const MAX_WEBHOOKS = 20;
 
@@ -14,7 +17,13 @@ export const WEBHOOK_TYPES = [
   'request.approved',
   'request.rejected',
   'request.cancelled',
+  'request.split',
+  'request.split_off',
+  'request.reordered',
+  'request.order_changed',
+  'request.order_ended',
   'request.delivered',
+  'request.goods_returned',
   'request.paid',
   'request.closed',
 ] as const;
@@ -77,7 +86,7 @@ export const WebhookData = RequestRow.extend({
   department: z.string(),
   approvedOn: z.string().nullable(),
   lines: z.array(LineView.omit({ requestId: true, outstandingQty: true })),
-  supplier: Named.extend({ taxNumber: z.string() }).nullable(),
+  supplier: Supplier.pick({ id: true, name: true, taxNumber: true, address: true, paymentDays: true }).nullable(),
   offer: OfferView.pick({
     id: true,
     amount: true,
@@ -86,7 +95,14 @@ export const WebhookData = RequestRow.extend({
     advancePercent: true,
     reference: true,
   }).nullable(),
+  order: OrderView.pick({ price: true, revision: true, placedOn: true, endedOn: true, reorderId: true })
+    .nullable()
+    .describe(
+      'Null before final approval. Its `price` follows a changed order, while `offer` stays as it was selected.',
+    ),
+  linked: RequestDetail.shape.linked,
   deliveries: z.array(DeliveryView.omit({ requestId: true, actions: true })),
+  returns: z.array(ReturnView.omit({ actions: true })),
   finance: FinanceView.omit({ excesses: true })
     .extend({
       invoices: z.array(InvoiceView.omit({ actions: true })),

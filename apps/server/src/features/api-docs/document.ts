@@ -18,7 +18,13 @@ const SENT_WHEN: Record<WebhookType, string> = {
   'request.approved': 'Final approval is complete',
   'request.rejected': 'A request was rejected',
   'request.cancelled': 'A request was cancelled',
-  'request.delivered': 'The delivery is complete',
+  'request.split': 'Lines were moved from this request into linked requests',
+  'request.split_off': 'This request was started by a split',
+  'request.reordered': 'This request was started for what an ended order left missing',
+  'request.order_changed': 'A change to the order’s quantities, prices or total took effect',
+  'request.order_ended': 'The order was ended, so its outstanding goods will not come',
+  'request.delivered': 'The delivery is complete. It is never sent for an ended order',
+  'request.goods_returned': 'Goods were sent back to the supplier',
   'request.paid': 'The finance step has ended and nothing is owed',
   'request.closed': 'The supplier was evaluated',
 };
@@ -61,7 +67,9 @@ export function openApiDocument(routes: ServedRoute[], publicUrl: string): Stati
         },
       },
       securitySchemes: {
-        apiKey: bearer('An API key. It only reads: requests, files, reports, exports and the company’s lists'),
+        apiKey: bearer(
+          'An API key. It only reads: requests, expected deliveries, files, reports, exports and the company’s lists',
+        ),
         session: bearer('A person’s session token, from `POST /auth/session`'),
       },
     },

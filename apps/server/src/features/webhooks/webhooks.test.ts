@@ -73,6 +73,64 @@ test('each milestone is sent once, in order, and the reference library accepts i
   });
 });
 
+test('splits, changes, returns, endings and reorders are sent, and an ended order is never delivered', async () => {
+  const company = await startWithReceiver(startStory);
+  const { buyer, approver, offer, deliver, day, receiver } = company;
+  let request = await company.preApproved();
+  const [vice, jaws] = request.lines.map(({ id }) => id);
+  const prices = [
+    { lineId: vice, unitPrice: '200' },
+    { lineId: jaws, unitPrice: '40' },
+  ];
+  const change = (amount, unitPrice) =>
+    buyer.requests.changeOrder(request, { amount, lines: [{ lineId: vice, quantity: '3', unitPrice }], ...BECAUSE });
+  const vices = (status, receivedQty) => deliver(request, { status, lines: [{ lineId: vice, receivedQty }] });
+  const oneBack = () =>
+    buyer.requests.returnGoods(request, {
+      returnedOn: day(),
+      lines: [{ lineId: vice, quantity: '1' }],
+      replacement: true,
+      ...BECAUSE,
+    });
+
+  request = await offer(request, { amount: '800', lines: prices });
+  request = await buyer.requests.split(request, { parts: [{ lineIds: [jaws] }] });
+  request = await approver.requests.selectOffer(request, { offerId: request.offers[0].id });
+  request = await approver.requests.decide(request, APPROVE);
+  request = await change('570', '190');
+  request = await approver.requests.decideChange(await change('900', '300'), REJECT);
+  request = await approver.requests.decideChange(await change('640', '210'), APPROVE);
+  request = await vices('partial', '2');
+  request = await buyer.requests.endOrder(request, BECAUSE);
+  request = await oneBack();
+  request = await vices('complete', '1');
+  request = await buyer.requests.reorder(request);
+
+  await company.allSent();
+  const events = receiver.messages.map(({ body }) => JSON.parse(body));
+  expect(events.map((event) => WebhookEvent.parse(event))).toEqual(events);
+  expect(events.map(({ type, data }) => `${data.number.slice(-1)} ${type} ${data.total.amount}`)).toEqual([
+    '1 request.submitted 1000.00',
+    '1 request.split 750.00',
+    '2 request.split_off 250.00',
+    '1 request.approved 600.00',
+    '1 request.order_changed 570.00',
+    '1 request.order_changed 640.00',
+    '1 request.order_ended 640.00',
+    '1 request.goods_returned 640.00',
+    '3 request.reordered 250.00',
+  ]);
+  const dataOf = (type) => events.find((event) => event.type === `request.${type}`).data;
+  expect(dataOf('split').linked).toMatchObject([{ id: dataOf('split_off').id, total: { amount: '250.00' } }]);
+  expect(dataOf('split_off')).toMatchObject({ linked: [{ id: request.id }], order: null });
+  expect(dataOf('goods_returned')).toMatchObject({
+    offer: { amount: '600.00' },
+    order: { price: { amount: '640.00', freight: '10.00' }, endedOn: day() },
+    lines: [{ orderedQty: '3', unitPrice: '210', receivedQty: '1', returnedQty: '1', expectedQty: '2' }],
+    returns: [{ replacement: true, lines: [{ lineId: vice, quantity: '1' }] }],
+  });
+});
+
 test('a change that is rolled back sends nothing, and the database holds no secret', async () => {
   const { services, admin, approver, integrations, selected, webhook, results } = await startWithReceiver(startStory, {
     databaseUrl: await newDatabaseUrl(),
