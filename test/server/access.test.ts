@@ -1,5 +1,6 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { startCompanyWithRoutes, SUBJECTS } from '../support/routes';
+import { fileForm } from '../support/sample-files';
 import { clientFor } from '../support/signing-in';
 
 const PUBLIC = SUBJECTS.flatMap((subject) => subject.PUBLIC ?? []);
@@ -52,4 +53,66 @@ test('each role gets what the table says, and an entry is reached only through i
       expect.soft(await send({ ...call, params }), name).toMatchObject({ status: 404 });
     }
   }
+});
+
+const GOODS_IN = /^GET \/expected-deliveries|^POST \/requests\/:id\/(deliveries|returns)/;
+const FOR_REQUESTERS = /^POST \/requests$|\/imports\/lines/;
+
+/** The usual test purchase's title, justification, prices, invoices and files, and its cost centre's budget. */
+const CONFIDENTIAL =
+  /Bench vices|old ones slip|1,?000\.00|"(250|750)(\.00)?"|INV-\d|offer\.pdf|77,?777\.|"(\w*[uU]nitPrice|amount|offers|timeline)"/;
+
+test('on every route, a receiver gets only goods-in and what anyone gets, and no price, offer or other person’s file', async () => {
+  const company = await startCompanyWithRoutes();
+  const { routes, services, admin, requester, buyer, day, invoice, pay } = company;
+  const mails = vi.spyOn(services.mailer, 'send');
+  const [centre] = (await admin.costCentres.list()).items;
+  await admin.costCentres.update(centre.id, { department: 'Workshop', budget: '77777' });
+  await admin.company.update({ warnAbove: '2' });
+  const receiver = await company.hire('Wim Warehouse', ['receiver']);
+
+  // The receiver takes part in this purchase, which then goes on without them.
+  let order = await company.approved();
+  const lines = order.lines.map(({ id, quantity }) => ({ lineId: id, receivedQty: quantity }));
+  order = await receiver.goodsIn.recordDelivery(order, { deliveredOn: day(), status: 'complete', lines });
+  order = await pay(await invoice(order, '1000'), '1000');
+  await buyer.requests.comment(order, { text: 'They cost 1000.00' });
+  const file = await requester.files.upload(fileForm({ requestId: order.id }));
+  const records = {
+    requests: order,
+    'expected-deliveries': order,
+    reports: order,
+    files: file,
+    'cost-centres': centre,
+  };
+
+  const shownToAdministrator = [];
+  for (const { name, method, url, prepare, fetch } of routes.filter((route) => route.name in DECLARED)) {
+    async function answerTo(call) {
+      const reply = await fetch(call);
+      const text = url === '/events' ? await reply.body.cancel() : await reply.text();
+      return { status: String(reply.ok ? 'ok' : reply.status), shown: CONFIDENTIAL.exec(text)?.[0] };
+    }
+    const usual = FOR_REQUESTERS.test(name) ? '403' : DECLARED[name].split(' ')[0];
+    const call = { ...(await prepare()), as: receiver };
+    expect.soft(await answerTo(call), name).toEqual({ status: GOODS_IN.test(name) ? 'ok' : usual });
+
+    const record = records[url.split('/')[1]];
+    const onOrder = { ...call, params: { ...call.params, id: record?.id } };
+    if (record) {
+      const { status, shown } = await answerTo(onOrder);
+      expect.soft(shown, name).toBeUndefined();
+      if (!GOODS_IN.test(name)) expect.soft(status, name).toBe(usual);
+      if (method === 'GET' && (await answerTo({ ...onOrder, as: admin })).shown) shownToAdministrator.push(url);
+    }
+  }
+
+  expect(shownToAdministrator).toEqual(
+    expect.arrayContaining(['/requests', '/files', '/cost-centres', '/reports/spend']),
+  );
+  for (const q of [order.number, 'vice', 'offer'])
+    expect([(await receiver.requests.list({ q })).items, (await receiver.files.list({ q })).items]).toEqual([[], []]);
+  expect((await receiver.notifications.list()).items).toEqual([]);
+  const mailed = mails.mock.calls.map(([{ to }]) => to.email);
+  expect([mailed.includes(requester.email), mailed.includes(receiver.email)]).toEqual([true, false]);
 });

@@ -57,7 +57,10 @@ export function goodCalls({ requester, head, admin, supplier, day }) {
     'POST /suppliers': () => ({ body: { name: `Supplier ${++serial}` } }),
     'PATCH /suppliers/:id': async () => ({
       params: await admin.suppliers.create({ name: `Supplier ${++serial}` }),
-      body: { category: 'Tools' },
+      body: {
+        category: 'Tools',
+        address: { street: 'Birkenweg 4', postcode: '01067', town: 'Dresden', country: 'DE' },
+      },
     }),
     'GET /cost-centres/:id': async () => ({ params: await admin.costCentres.create(centre()) }),
     'POST /cost-centres': () => ({ body: centre() }),

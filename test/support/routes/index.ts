@@ -26,14 +26,17 @@ export async function startCompanyWithRoutes(parts) {
 
   function describe(method, { url, schema = {} }) {
     const name = `${method} ${url}`;
-    async function send({ as, params, query, body, headers }) {
+    function fetch({ as, params, query, body, headers }) {
       const path = url.replace(/:(\w+)|\*/g, (_, param) => params[param ?? '*'] ?? '');
-      const reply = await as.fetch(method, `${path}?${new URLSearchParams(query)}`, body, headers);
+      return as.fetch(method, `${path}?${new URLSearchParams(query)}`, body, headers);
+    }
+    async function send(call) {
+      const reply = await fetch(call);
       const isProblem = reply.headers.get('content-type')?.includes('problem+json');
       return { ...(isProblem ? await reply.json() : await reply.body?.cancel()), status: reply.status };
     }
     const prepare = async () => ({ as: company.admin, params: {}, ...(await calls[name]?.()) });
-    return { name, method, url, schema, prepare, send };
+    return { name, method, url, schema, prepare, fetch, send };
   }
 
   const routes = registered

@@ -52,6 +52,7 @@ export function goodCalls(company) {
 
   const comment = { comment: 'As agreed' };
   const terms = { supplierId: supplier.id, amount: '900', currency: 'EUR', leadTimeDays: 7, validUntil: day(9) };
+  const pricedTerms = ({ lines }) => ({ ...terms, lines: [{ lineId: lines[0].id, unitPrice: '200', quantity: '4' }] });
   const oneVice = ({ lines }) => ({ status: 'partial', lines: [{ lineId: lines[0].id, receivedQty: '1' }] });
   const invitation = { supplierIds: [supplier.id], replyBy: day(3), message: 'Please quote' };
   const order = { deliverTo: 'Gate 2', deliverBy: day(9), paymentTerms: '30 days', quoteReference: 'Q-1' };
@@ -74,8 +75,8 @@ export function goodCalls(company) {
     'PUT /requests/:id': on(returned, requester, draft()),
     'POST /requests/:id/cancel': on(preApproved, requester, comment),
     'POST /requests/:id/decisions': on(selected, approver, { outcome: 'approved' }),
-    'POST /requests/:id/offers': on(preApproved, buyer, terms),
-    'PATCH /requests/:id/offers/:itemId': on(offered, buyer, terms, ({ offers }) => offers),
+    'POST /requests/:id/offers': on(preApproved, buyer, pricedTerms),
+    'PATCH /requests/:id/offers/:itemId': on(offered, buyer, pricedTerms, ({ offers }) => offers),
     'POST /requests/:id/select-offer': on(offered, approver, ({ offers }) => ({ offerId: offers[0].id })),
     'POST /requests/:id/deliveries': on(approved, buyer, (request) => ({ ...oneVice(request), deliveredOn: day() })),
     'POST /requests/:id/deliveries/:itemId/void': on(partDelivered, buyer, comment, ({ deliveries }) => deliveries),

@@ -2,6 +2,7 @@ import { fieldError } from '@countersign/messages';
 import * as z from 'zod';
 import { backdated, comment, fileIds, MAX_LINES, tooManyLines } from '../model/action-inputs';
 import { DELIVERY_STATUSES, ITEM_ACTIONS, ORDER_STATES } from '../model/vocabulary';
+import { FileItem } from '../requests/file-schemas';
 import { LineView } from '../requests/schemas';
 import { buttonsNamed } from '../schemas/buttons';
 import { flagParameter, Named, PageQuery, searchParameter } from '../schemas/common';
@@ -60,7 +61,13 @@ export type ReturnInput = z.infer<typeof ReturnInput>;
 export const ReturnView = z.object({
   id: z.string(),
   returnedOn: z.string(),
-  lines: z.array(z.object({ lineId: z.string(), quantity: z.string(), awaitedQty: z.string() })),
+  lines: z.array(
+    z.object({
+      lineId: z.string(),
+      quantity: z.string(),
+      awaitedQty: z.string().describe('How many replacements are still to come.'),
+    }),
+  ),
   replacement: z.boolean(),
   comment: z.string(),
   recordedBy: z.string(),
@@ -69,34 +76,34 @@ export const ReturnView = z.object({
 });
 export type ReturnView = z.infer<typeof ReturnView>;
 
-/** An order as goods-in sees it. It holds no price, offer, justification or file. */
+/** An order as goods-in sees it. It holds no price, offer, justification or other people's file. */
 export const ExpectedDelivery = z.object({
   id: z.string(),
   number: z.string(),
   version: z.number(),
   supplier: Named,
   requester: Named,
-  /** Dates are checked against the day on which the request was made. */
-  createdAt: z.string(),
+  createdAt: z.string().describe('When the request was made. A delivery long before that needs `backdated`.'),
   deliverTo: z.string(),
   dueOn: z.string().nullable(),
-  /** Null once all has arrived. */
-  orderState: z.enum(ORDER_STATES).nullable(),
-  /** Here `quantity` is what was ordered. */
-  lines: z.array(
-    LineView.pick({
-      id: true,
-      description: true,
-      quantity: true,
-      unit: true,
-      receivedQty: true,
-      returnedQty: true,
-      expectedQty: true,
-      outstandingQty: true,
-    }),
-  ),
+  orderState: z.enum(ORDER_STATES).nullable().describe('Null once the delivery is complete.'),
+  lines: z
+    .array(
+      LineView.pick({
+        id: true,
+        description: true,
+        quantity: true,
+        unit: true,
+        receivedQty: true,
+        returnedQty: true,
+        expectedQty: true,
+        outstandingQty: true,
+      }),
+    )
+    .describe('Here `quantity` is what was ordered.'),
   deliveries: z.array(DeliveryView),
   returns: z.array(ReturnView),
+  files: z.array(FileItem).describe('Those that the caller attached to its deliveries and returns.'),
   actions: buttonsNamed(['record_delivery', 'return_goods']),
 });
 export type ExpectedDelivery = z.infer<typeof ExpectedDelivery>;

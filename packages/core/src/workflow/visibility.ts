@@ -44,6 +44,15 @@ export function seesBudgets(person: Person, schedule: DeputySchedule): boolean {
   );
 }
 
+/** They see the goods of every approved request. That alone shows nothing else of it. */
+export function seesGoodsIn(person: Person): boolean {
+  return holds(person, 'receiver') || holds(person, 'buyer') || holds(person, 'admin');
+}
+
+export function seesGoodsOf(person: Person, { reach }: Pick<Audience, 'reach'>): boolean {
+  return reach === 'approved' && seesGoodsIn(person);
+}
+
 /** All that decides who sees a request. */
 export interface Audience {
   requesterId: string;

@@ -13,6 +13,8 @@ const READABLE = new Set([
   '/requests/:id',
   '/requests/:id/order.pdf',
   '/requests/:id/dossier.pdf',
+  '/expected-deliveries',
+  '/expected-deliveries/:id',
   '/files',
   '/files/:id',
   '/company',

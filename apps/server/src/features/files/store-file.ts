@@ -4,6 +4,7 @@ import {
   deleteFile,
   filesSeenBy,
   itemOf,
+  ownDeliveryFiles,
   refuse,
   type FileDeletion,
   type StoredFile,
@@ -14,10 +15,10 @@ import type { Database } from '../../platform/database/database';
 import { enforce, found, Refused } from '../../platform/http/refused';
 import { newId } from '../../platform/ids';
 import { msg } from '../../platform/messages';
-import { commitChange, openForChange, writeAs } from '../../purchases/actions/transactions';
+import { commitChange, openForChange, openForGoodsIn, writeAs } from '../../purchases/actions/transactions';
 import type { Services } from '../../purchases/services';
 import { findFile, lockPrivateFiles, saveFile, selectFiles } from '../../purchases/store/file-records';
-import { loadVisible } from '../../purchases/store/load-purchase';
+import { loadForGoodsIn } from '../../purchases/store/load-purchase';
 import { checkRoomFor } from './daily-limit';
 import type { Upload } from './upload';
 
@@ -74,12 +75,13 @@ export async function keepUpload(services: Services, asked: Caller, upload: Uplo
   return file;
 }
 
-/** A file is seen by those who see its request, or by its owner alone while it has none. */
+/** A file is seen by those who see its request, or by its owner alone while it has none. Receivers keep their own. */
 export async function loadVisibleFile(db: Database, caller: Caller, id: string): Promise<StoredFile> {
   const file = found(await findFile(db, id));
   if (file.requestId === null) return found(file.ownerId === caller.person.id ? file : undefined);
-  const { purchase } = await loadVisible(db, caller, file.requestId);
-  return found(filesSeenBy(caller.person, purchase).find((seen) => seen.id === id));
+  const request = await loadForGoodsIn(db, caller, file.requestId);
+  const files = request.goodsOnly ? ownDeliveryFiles(request) : filesSeenBy(caller.person, request.purchase);
+  return found(files.find((seen) => seen.id === id));
 }
 
 export async function removeFile(
@@ -94,7 +96,7 @@ export async function removeFile(
   const { storagePath } = await writeAs(services, asked, async (caller) => {
     const file = await loadVisibleFile(db, caller, id);
     if (file.requestId && !onlyPrivate) {
-      const request = await openForChange(db, caller, file.requestId);
+      const request = await openForGoodsIn(db, caller, file.requestId);
       await commitChange(services, request, deleteFile(request, id));
     } else {
       await lockPrivateFiles(db, caller.person);

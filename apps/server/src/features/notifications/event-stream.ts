@@ -1,4 +1,4 @@
-import { isInScope, scopeOf, type Person, type Scope } from '@countersign/core';
+import { isInScope, scopeOf, seesGoodsOf, type Person, type Scope } from '@countersign/core';
 import { onAnnouncement, type Announcement } from '../../company/announcements';
 import { toPerson } from '../../company/people';
 import { currentSnapshot, type CompanySnapshot } from '../../company/snapshot';
@@ -63,7 +63,9 @@ export function eventStreamRoute(app: Http, services: Services): void {
       case 'request': {
         const audience = await loadAudience(db, announcement.requestId);
         const company = await currentSnapshot(services);
-        const viewers = [...listeners].filter(({ person }) => isInScope(currentScope(person, company), audience));
+        const viewers = [...listeners].filter(
+          ({ person }) => isInScope(currentScope(person, company), audience) || seesGoodsOf(person, audience),
+        );
         return streams.send(viewers, lineOf(announcement));
       }
     }

@@ -1,10 +1,12 @@
 import {
+  expectedDelivery,
   isDecision,
   perform,
   submit,
   yearOf,
   type ActionName,
   type Command,
+  type ExpectedDelivery,
   type RequestDetail,
   type RequestInput,
   type SelectionInput,
@@ -16,14 +18,15 @@ import { claimKey, type Once } from '../../company/idempotency';
 import { loadSuppliers } from '../../company/suppliers';
 import { accepted } from '../../platform/http/refused';
 import { newId } from '../../platform/ids';
+import { t } from '../../platform/messages';
 import type { OpenRequest, Services } from '../services';
 import { claimFiles } from '../store/file-records';
-import { loadVisible } from '../store/load-purchase';
+import { loadVisible, type GoodsInRequest } from '../store/load-purchase';
 import { nextNumber } from '../store/request-numbers';
 import { insertPurchase } from '../store/save-purchase';
 import { lockIfLinked } from './linking';
 import { react } from './react';
-import { commitChange, detailOf, openForChange, writeAs } from './transactions';
+import { commitChange, detailOf, openForChange, openForGoodsIn, writeAs } from './transactions';
 
 /** The fields that mean the same in any action's body. */
 export interface ActionBody extends VersionedDecision, Pick<SelectionInput, 'seenOfferWarnings'> {
@@ -45,17 +48,24 @@ export interface Action<Name extends ActionName> extends Once {
   followUp?: (changed: OpenRequest) => Promise<void>;
 }
 
+/** Which requests the caller reaches, and what they are shown of one. */
+interface Access<Answer> {
+  open: typeof openForGoodsIn;
+  viewOf: (services: Services, request: GoodsInRequest) => Answer | Promise<Answer>;
+}
+
 /** Every action on an existing request goes through here. */
-export function act<Name extends ActionName>(
+function runAction<Name extends ActionName, Answer>(
   services: Services,
   signedIn: Caller,
   action: Action<Name>,
-): Promise<RequestDetail> {
+  { open, viewOf }: Access<Answer>,
+): Promise<Answer> {
   const { db } = services;
   const { version, seenWarnings, supplierId, supplierIds = supplierId ? [supplierId] : [], fileIds } = action.body;
   async function work(caller: Caller) {
-    const loaded = await openForChange(db, caller, action.requestId);
-    if (await claimKey(db, caller, action, action.requestId)) return detailOf(services, loaded);
+    const loaded = await open(db, caller, action.requestId);
+    if (await claimKey(db, caller, action, action.requestId)) return viewOf(services, loaded);
 
     const suppliers = [...loaded.data.suppliers, ...(await loadSuppliers(db, supplierIds))];
     const request = { ...loaded, data: { ...loaded.data, suppliers } };
@@ -72,12 +82,27 @@ export function act<Name extends ActionName>(
     };
     const changed = await commitChange(services, request, perform(request, command));
     await action.followUp?.(changed);
-    return detailOf(services, changed);
+    return viewOf(services, changed);
   }
   return db.write(async () => {
     await lockIfLinked(db, action.requestId, action.startsRequests);
     return writeAs(services, signedIn, work);
   });
+}
+
+export function act<Name extends ActionName>(services: Services, signedIn: Caller, action: Action<Name>) {
+  return runAction(services, signedIn, action, { open: openForChange, viewOf: detailOf });
+}
+
+const GOODS_IN: Access<RequestDetail | ExpectedDelivery> = {
+  open: openForGoodsIn,
+  viewOf: (services, request) =>
+    request.goodsOnly ? expectedDelivery({ ...request, t }) : detailOf(services, request),
+};
+
+/** Like `act`, but a receiver may take it on a request that they do not see, and then gets its expected delivery. */
+export function actOnGoods<Name extends ActionName>(services: Services, signedIn: Caller, action: Action<Name>) {
+  return runAction(services, signedIn, action, GOODS_IN);
 }
 
 export function submitRequest(

@@ -1,5 +1,6 @@
 import {
   CommentInput,
+  ExpectedDelivery,
   RequestDetail,
   Versioned,
   VersionedDecision,
@@ -11,9 +12,13 @@ import { FingerprintedHeaders, onceOf } from '../../company/idempotency';
 import { pathId } from '../../platform/http/params';
 import type { Http } from '../../platform/http/server';
 import type { OpenRequest, Services } from '../services';
-import { act, type Action, type ActionBody, type Intent } from './act';
+import { act, actOnGoods, type Action, type ActionBody, type Intent } from './act';
 
 const params = z.object({ id: pathId, itemId: pathId });
+
+const GoodsInAnswer = z
+  .union([RequestDetail, ExpectedDelivery])
+  .describe('A receiver who may not see the request gets its expected delivery.');
 
 /** The fields that an action's body has beside its own. */
 export const version = Versioned.shape;
@@ -37,16 +42,18 @@ export function actionRouter(app: Http, services: Services) {
     path: string,
     schema: z.ZodType<Body>,
     intent: (input: Body, itemId: string, request: OpenRequest) => Intent<Name> | Promise<Intent<Name>>,
-    options?: Pick<Action<Name>, 'followUp' | 'startsRequests'>,
+    options?: Pick<Action<Name>, 'followUp' | 'startsRequests'> & { openToReceivers?: boolean },
   ) {
+    const response = { 200: options?.openToReceivers ? GoodsInAnswer : RequestDetail };
+    const run: typeof actOnGoods = options?.openToReceivers ? actOnGoods : act;
     app.route({
       method,
       url: `/requests/:id${path}`,
-      schema: { params, headers: FingerprintedHeaders, body: schema, response: { 200: RequestDetail } },
+      schema: { params, headers: FingerprintedHeaders, body: schema, response },
       handler(call) {
         const { id, itemId } = call.params;
         const body = call.body as Body;
-        return act(services, call.caller, {
+        return run(services, call.caller, {
           requestId: id,
           ...onceOf(call.headers, id + path.replace(':itemId', itemId)),
           body,

@@ -14,7 +14,7 @@ import type { Database } from '../../platform/database/database';
 import { accepted, Refused } from '../../platform/http/refused';
 import { t } from '../../platform/messages';
 import type { LoadedRequest, OpenRequest, Services } from '../services';
-import { loadPurchase, loadVisible } from '../store/load-purchase';
+import { loadForGoodsIn, loadPurchase, loadVisible, type GoodsInRequest } from '../store/load-purchase';
 import { updatePurchase } from '../store/save-purchase';
 import { lockIfLinked, saveCreated, updateLinked, withNewLinks } from './linking';
 import { react } from './react';
@@ -69,6 +69,12 @@ export const changeUnattended = (
 export async function openForChange(db: Database, caller: Caller, requestId: string): Promise<OpenRequest> {
   await lockRequest(db, requestId);
   return loadVisible(db, caller, requestId);
+}
+
+/** Like `openForChange`, but a receiver reaches anyone's approved request. */
+export async function openForGoodsIn(db: Database, caller: Caller, requestId: string): Promise<GoodsInRequest> {
+  await lockRequest(db, requestId);
+  return loadForGoodsIn(db, caller, requestId);
 }
 
 /** Saves the changed purchase and runs the reactions, or throws core's refusal. */

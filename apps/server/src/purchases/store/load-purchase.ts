@@ -1,4 +1,4 @@
-import { isInScope, itemOf, scopeOf, type Person } from '@countersign/core';
+import { isInScope, itemOf, scopeOf, seesGoodsOf, type Person } from '@countersign/core';
 import type { Caller } from '../../company/caller';
 import { loadPerson } from '../../company/people';
 import type { CompanySnapshot } from '../../company/snapshot';
@@ -80,4 +80,17 @@ export async function loadVisible(db: Database, caller: Caller, id: string): Pro
   const [row] = await requestById(db, id);
   const visible = found(row && (await sees(db, caller, row)) ? row : undefined);
   return { ...(await loadPurchase(db, visible, caller.company)), actor: caller.person };
+}
+
+export interface GoodsInRequest extends OpenRequest {
+  /** The caller may not see the request, so they must be shown nothing but its expected delivery. */
+  goodsOnly?: boolean;
+}
+
+/** Like `loadVisible`, but a receiver reaches anyone's approved request. */
+export async function loadForGoodsIn(db: Database, caller: Caller, id: string): Promise<GoodsInRequest> {
+  const row = found((await requestById(db, id))[0]);
+  const goodsOnly = !(await sees(db, caller, row));
+  const reached = found(!goodsOnly || seesGoodsOf(caller.person, row) ? row : undefined);
+  return { ...(await loadPurchase(db, reached, caller.company)), actor: caller.person, goodsOnly };
 }

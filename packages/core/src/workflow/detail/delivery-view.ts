@@ -1,11 +1,14 @@
 import { toTimestamp } from '../../calendar';
 import { ExpectedDelivery, type DeliveryView, type ReturnView } from '../../deliveries/schemas';
+import type { ActionContext } from '../../model/action-context';
+import type { StoredFile } from '../../model/files';
 import { selectedOffer } from '../../model/purchase';
 import { ITEM_ACTIONS } from '../../model/vocabulary';
 import { lineProgress, outstandingQty } from '../../orders/line-progress';
 import { orderOf, orderProgress, orderStateOn } from '../../orders/order';
 import { supplierOf } from '../../sourcing/compare-offers';
 import { buttons, type ViewContext } from './buttons';
+import { fileItem } from './file-view';
 
 export function deliveryViews(context: ViewContext): { deliveries: DeliveryView[]; returns: ReturnView[] } {
   const { purchase } = context;
@@ -24,6 +27,14 @@ export function deliveryViews(context: ViewContext): { deliveries: DeliveryView[
       actions: buttons(ITEM_ACTIONS.returns, { ...context, itemId: entry.id }),
     })),
   };
+}
+
+/** The only files that the Receiver role opens: those that this person attached to a delivery or a return. */
+export function ownDeliveryFiles({ purchase, actor }: ActionContext): StoredFile[] {
+  const entryIds = new Set<string | null>([...purchase.deliveries, ...purchase.returns].map(({ id }) => id));
+  return purchase.files.filter(
+    ({ ownerId, attachedTo, hidden }) => ownerId === actor.id && entryIds.has(attachedTo) && !hidden,
+  );
 }
 
 /** All that the Receiver role shows of an approved purchase. */
@@ -45,6 +56,7 @@ export function expectedDelivery(context: ViewContext): ExpectedDelivery {
       quantity: line.orderedQty,
       outstandingQty: outstandingQty(line),
     })),
+    files: ownDeliveryFiles(context).map((file) => fileItem(file, context.actor)),
     actions: buttons(['record_delivery', 'return_goods'], context),
   } satisfies ExpectedDelivery);
 }

@@ -1,15 +1,12 @@
 import { toTimestamp } from '../../calendar';
 import { tenthsToDecimal } from '../../evaluation/scores';
-import { checkFileDeletion, type StoredFile } from '../../model/files';
 import { findSelectedOffer, totalOf, type Purchase } from '../../model/purchase';
 import { REQUEST_ACTIONS } from '../../model/vocabulary';
 import { toAmount, toDecimal, type Money } from '../../money/money';
 import { lineProgress, outstandingQty } from '../../orders/line-progress';
 import { orderProgress, orderStateOn } from '../../orders/order';
-import type { Person } from '../../people/person';
 import { filesSeenBy } from '../../requests/attachments';
 import { lineTotal } from '../../requests/estimate';
-import type { FileItem } from '../../requests/file-schemas';
 import type { RequestRow } from '../../requests/schemas';
 import type { Named } from '../../schemas/common';
 import { compareOffers, lowestPrices, supplierOf } from '../../sourcing/compare-offers';
@@ -17,6 +14,7 @@ import { nextToSign } from '../next-to-sign';
 import { seesBudgets } from '../visibility';
 import { buttons, type ViewContext } from './buttons';
 import { deliveryViews } from './delivery-view';
+import { fileItem } from './file-view';
 import { financeView } from './finance-view';
 import { linkedView } from './linked-view';
 import { orderView } from './order-view';
@@ -45,23 +43,6 @@ export function requestRow(header: Header, requester: Named, total: Money): Requ
     version: header.version,
     createdAt: toTimestamp(header.createdAt),
     updatedAt: toTimestamp(header.updatedAt),
-  };
-}
-
-export function fileItem(file: StoredFile, viewer: Person): FileItem {
-  return {
-    id: file.id,
-    requestId: file.requestId,
-    attachedTo: file.attachedTo,
-    ownerId: file.ownerId,
-    owner: { id: file.ownerId, name: file.ownerName },
-    name: file.name,
-    mimeType: file.mimeType,
-    sizeBytes: file.sizeBytes,
-    sha256: file.sha256,
-    uploadedAt: toTimestamp(file.uploadedAt),
-    hidden: file.hidden,
-    actions: checkFileDeletion(file, viewer) ? [] : [{ name: 'delete_file', enabled: true }],
   };
 }
 
