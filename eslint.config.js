@@ -33,6 +33,16 @@ const boundaries = [
   ...Object.entries(LAYERS).flatMap(layerZones),
 ];
 
+/** Two words or more that start like a sentence. Errors and log lines are for developers, and `describe` for the API's reference. */
+const SENTENCE = '/^[A-Z][a-z’]* [a-z]/';
+const FOR_DEVELOPERS =
+  ':matches(NewExpression[callee.name=/^(Range|Type)?Error$/], CallExpression[callee.type="Super"], CallExpression[callee.property.name=/^(describe|debug|info|warn|error)$/]) *';
+const wordingInCode = [
+  `Literal[value=${SENTENCE}]:not(${FOR_DEVELOPERS})`,
+  `TemplateElement[value.raw=${SENTENCE}]:not(${FOR_DEVELOPERS})`,
+  'JSXText[value=/[A-Za-z]{2}/]:not([value=/^\\s*[Cc]ountersign/])',
+].map((selector) => ({ selector, message: 'Put what people read into packages/messages.' }));
+
 export default defineConfig(
   globalIgnores([
     '**/dist',
@@ -75,6 +85,11 @@ export default defineConfig(
       '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
       'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: boundaries }],
     },
+  },
+  {
+    files: ['apps/**/*.{ts,tsx}', 'packages/{client,core}/**/*.ts'],
+    ignores: [...TESTS, 'apps/server/src/features/api-docs/**', 'apps/server/src/operations/monitoring/**'],
+    rules: { 'no-restricted-syntax': ['error', ...wordingInCode] },
   },
   {
     files: ['packages/core/src/**'],

@@ -22,4 +22,11 @@ export const LAYERS = {
     ['model', 'people', 'schemas', 'money', '*'],
   ].flat(),
   'packages/core/src/workflow': ['detail', '*'],
+
+  'apps/console/src': ['*', 'shell', 'features', 'company', 'forms', 'ui', 'services', 'theme'],
+  'apps/console/src/features': [
+    ['overview', 'settings', 'setup', 'import', 'deputies', 'suppliers', 'invoices', 'reports'],
+    ['audit-log', 'cost-centres', 'integrations', 'exchange-rates', 'users', 'requests', 'sign-in'],
+  ].flat(),
+  'apps/console/src/features/reports': ['*', 'charts'],
 };

@@ -16,20 +16,21 @@ const examples = (...lines: string[]) =>
 
 const COMMANDS: Record<string, () => Promise<Command>> = {
   serve: async () =>
-    (await import('./commands/serve')).serve.addHelpText(
-      'after',
-      examples('countersign serve', 'PORT=8080 DATA_DIR=/var/lib/countersign countersign serve'),
-    ),
-  setup: async () => (await import('./commands/setup')).setup,
-  import: async () => (await import('./commands/import')).importList,
-  backup: async () => (await import('./commands/backup')).backup,
-  restore: async () => (await import('./commands/restore')).restore,
+    (await import('./commands/serve'))
+      .serveCommand()
+      .addHelpText('after', examples('countersign serve', 'PORT=8080 DATA_DIR=/var/lib/countersign countersign serve')),
+  setup: async () => (await import('./commands/setup')).setupCommand(),
+  import: async () => (await import('./commands/import')).importCommand(),
+  backup: async () => (await import('./commands/backup')).backupCommand(),
+  restore: async () => (await import('./commands/restore')).restoreCommand(),
   verify: async () => (await import('./commands/verify')).verifyCommand(),
   rebuild: async () => (await import('./commands/rebuild')).rebuildCommand(),
-  doctor: async () => (await import('./commands/doctor')).doctor,
-  'restore-access': async () => (await import('./commands/restore-access')).restoreAccess,
+  doctor: async () => (await import('./commands/doctor')).doctorCommand(),
+  'restore-access': async () => (await import('./commands/restore-access')).restoreAccessCommand(),
   'enable-codes': async () =>
-    (await import('./commands/enable-codes')).enableCodes.addHelpText('after', examples('countersign enable-codes')),
+    (await import('./commands/enable-codes'))
+      .enableCodesCommand()
+      .addHelpText('after', examples('countersign enable-codes')),
 };
 
 // Output that nobody reads any more, as after `| head`, stops no command and no server.

@@ -1,4 +1,4 @@
-import { msg, verbatim, type Message, type SharedCatalogue } from '@countersign/messages';
+import { msg, type Message, type SharedCatalogue } from '@countersign/messages';
 
 /** Every reason for which a rule says no. The catalogue lists them, each with its usual sentence. */
 export type RefusalCode = keyof SharedCatalogue['refusal'];
@@ -14,16 +14,15 @@ export interface Refusal {
 /** A guard's answer: nothing, or its objection. */
 export type CheckResult = Refusal | undefined;
 
-export function refuse(code: RefusalCode, details: { message?: Message | string; path?: string } = {}): Refusal {
+export function refuse(code: RefusalCode, details: { message?: Message; path?: string } = {}): Refusal {
   return {
     ok: false,
     code,
-    message:
-      typeof details.message === 'string' ? verbatim(details.message) : (details.message ?? msg(`refusal.${code}`)),
+    message: details.message ?? msg(`refusal.${code}`),
     path: details.path,
   };
 }
 
-export function invalid(path: string, message: Message | string): Refusal {
+export function invalid(path: string, message: Message): Refusal {
   return refuse('invalid', { path, message });
 }

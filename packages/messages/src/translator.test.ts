@@ -41,3 +41,8 @@ test('an element takes its place inside the sentence', () => {
   const link = { href: '/guide' };
   expect(t.parts('sample.help', { link }, { name: 'link' })).toEqual(['Ask link, or read ', link, ' first.']);
 });
+
+test('a value that its format cannot write is an error', () => {
+  expect(() => t('sample.roles', { roles: 7 })).toThrow('sample.roles has a faulty parameter');
+  expect(t('sample.roles', { roles: ['Buyer'] })).toBe('Buyer; Buyer; Buyer');
+});

@@ -50,8 +50,19 @@ export function createTranslator<Catalogue extends SharedCatalogue>(
     // Whatever draws the text escapes it.
     interpolation: { escapeValue: false },
   });
-  for (const [name, format] of Object.entries({ ...formats, ...listFormats(language) }))
-    i18next.services.formatter?.add(name, (value) => format(value as never));
+
+  // i18next would hide a format's error and write the raw value, which must not pass for an amount in a mail or a document.
+  const failures: unknown[] = [];
+  for (const [name, format] of Object.entries({ ...formats, ...listFormats(language) })) {
+    i18next.services.formatter?.add(name, (value) => {
+      try {
+        return format(value as never);
+      } catch (failure) {
+        failures.push(failure);
+        throw failure;
+      }
+    });
+  }
 
   const lookUp = i18next.t as (code: string, options?: object) => string;
   // An export asks for the same few labels in every row.
@@ -68,7 +79,10 @@ export function createTranslator<Catalogue extends SharedCatalogue>(
       return labels.get(code) ?? code;
     }
     const replace = Object.fromEntries(Object.entries(params).map(([name, param]) => [name, inWords(param)]));
-    return lookUp(code, { count: replace.count, replace });
+    failures.length = 0;
+    const text = lookUp(code, { count: replace.count, replace });
+    if (failures.length > 0) throw new Error(`The message ${code} has a faulty parameter`, { cause: failures[0] });
+    return text;
   }
 
   function parts(code: string, elements: Record<string, unknown>, params?: object) {

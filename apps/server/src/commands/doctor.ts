@@ -22,34 +22,36 @@ async function firstAdministratorEmail(db: Database): Promise<string | undefined
   return roleHolders.map(toPerson).find((person) => holds(person, 'admin'))?.email;
 }
 
-export const doctor = new Command('doctor')
-  .description(t('doctor.description'))
-  .option('--mail-to <address>', t('doctor.mailToOption'))
-  .addHelpText('after', t('doctor.help'))
-  .action(async ({ mailTo }: { mailTo?: string }) => {
-    if (!field.email.optional().safeParse(mailTo).success) throw new OperatorError(t('doctor.badMailTo'));
-    const settings = readSettings(process.env);
-    let toFix = 0;
+export const doctorCommand = () =>
+  new Command('doctor')
+    .description(t('doctor.description'))
+    .option('--mail-to <address>', t('doctor.mailToOption'))
+    .addHelpText('after', t('doctor.help'))
+    .action(async ({ mailTo }: { mailTo?: string }) => {
+      if (!field.email.optional().safeParse(mailTo).success) throw new OperatorError(t('doctor.badMailTo'));
+      const settings = readSettings(process.env);
+      let toFix = 0;
 
-    function printFinding(subject: Subject, { level, message }: Finding) {
-      if (level === 'fix') toFix++;
-      say(`${t(`doctor.level.${level}`).padEnd(5)} ${t(`doctor.subject.${subject}`).padEnd(9)} ${t(message)}`);
-    }
-    const failed = (subject: Subject) => (failure: unknown) => printFinding(subject, fix(verbatim(reasonOf(failure))));
-    async function examine(subject: Subject, findings: AsyncIterable<Finding> | Iterable<Finding>) {
-      showProgress(t(`doctor.subject.${subject}`));
-      for await (const finding of findings) printFinding(subject, finding);
-    }
+      function printFinding(subject: Subject, { level, message }: Finding) {
+        if (level === 'fix') toFix++;
+        say(`${t(`doctor.level.${level}`).padEnd(5)} ${t(`doctor.subject.${subject}`).padEnd(9)} ${t(message)}`);
+      }
+      const failed = (subject: Subject) => (failure: unknown) =>
+        printFinding(subject, fix(verbatim(reasonOf(failure))));
+      async function examine(subject: Subject, findings: AsyncIterable<Finding> | Iterable<Finding>) {
+        showProgress(t(`doctor.subject.${subject}`));
+        for await (const finding of findings) printFinding(subject, finding);
+      }
 
-    await withStoredData(settings, async (data) => {
-      await examine('database', checkDatabase(settings, data));
-      mailTo ??= await firstAdministratorEmail(data.db);
-    }).catch(failed('database'));
-    await examine('files', checkFileStore(settings)).catch(failed('files'));
-    await examine('mail', checkMail(settings, mailTo)).catch(failed('mail'));
-    if (settings.oidc) await examine('signIn', checkProvider(settings.oidc));
-    await examine('web', checkAddress(settings));
+      await withStoredData(settings, async (data) => {
+        await examine('database', checkDatabase(settings, data));
+        mailTo ??= await firstAdministratorEmail(data.db);
+      }).catch(failed('database'));
+      await examine('files', checkFileStore(settings)).catch(failed('files'));
+      await examine('mail', checkMail(settings, mailTo)).catch(failed('mail'));
+      if (settings.oidc) await examine('signIn', checkProvider(settings.oidc));
+      await examine('web', checkAddress(settings));
 
-    say(toFix > 0 ? t('doctor.toFix', { count: toFix }) : t('doctor.nothingToFix'));
-    if (toFix > 0) process.exitCode = 1;
-  });
+      say(toFix > 0 ? t('doctor.toFix', { count: toFix }) : t('doctor.nothingToFix'));
+      if (toFix > 0) process.exitCode = 1;
+    });

@@ -8,9 +8,8 @@ import { t } from '../platform/messages';
 import { OperatorError } from '../platform/operator-error';
 import { openInstallation } from '../wiring/installation';
 
-export const enableCodes = new Command('enable-codes')
-  .description(t('enableCodesCommand.description'))
-  .action(async () => {
+export const enableCodesCommand = () =>
+  new Command('enable-codes').description(t('enableCodesCommand.description')).action(async () => {
     const services = await openInstallation(readSettings(process.env), pino({ level: 'warn' }));
     try {
       if (!(await companyName(services.db))) throw new OperatorError(t('enableCodesCommand.noCompany'));

@@ -21,7 +21,6 @@ import { threadedMailer } from '../platform/mail/threaded';
 import { t } from '../platform/messages';
 import { OperatorError, usingSetting } from '../platform/operator-error';
 import { openInstallation } from '../wiring/installation';
-import { SETUP_EXAMPLE } from './setup';
 import { clearProgress, say, showProgress } from './terminal';
 
 interface Options {
@@ -63,59 +62,60 @@ function* report(result: ImportResult, { headers, columns, choices }: ImportPrev
   else yield dryRun ? t('importCommand.dryRun') : t('importCommand.notSaved');
 }
 
-export const importList = new Command('import')
-  .description(t('importCommand.help.description'))
-  .addArgument(new Argument('<kind>', t('importCommand.help.kind')).choices(LIST_KINDS))
-  .argument('<file>', t('importCommand.help.file'))
-  .option('--dry-run', t('importCommand.help.dryRun'))
-  .option('--skip-problems', t('importCommand.help.skipProblems'))
-  .option('--columns <json>', t('importCommand.help.columns'))
-  .option('--sheet <name>', t('importCommand.help.sheet'))
-  .option('--encoding <name>', t('importCommand.help.encoding'))
-  .option('--decimal-mark <mark>', t('importCommand.help.decimalMark'))
-  .option('--date-order <order>', t('importCommand.help.dateOrder'))
-  .option('--budget-year <year>', t('importCommand.help.budgetYear'))
-  .option('--keep-rows <rows>', t('importCommand.help.keepRows'))
-  .option('--json', t('importCommand.help.json'))
-  .addHelpText('after', t('importCommand.help.examples'))
-  .action(async (kind: ListKind, path: string, options: Options) => {
-    const { data: choices, error } = ImportChoices.safeParse(options);
-    if (error)
-      throw new OperatorError(
-        error.issues
-          .map(({ path: [choice], message }) =>
-            t('importCommand.invalidOption', { option: optionFor(choice), problem: fromFieldError(message) }),
-          )
-          .join('\n'),
-      );
-    const bytes = await readAtMost(path);
+export const importCommand = () =>
+  new Command('import')
+    .description(t('importCommand.help.description'))
+    .addArgument(new Argument('<kind>', t('importCommand.help.kind')).choices(LIST_KINDS))
+    .argument('<file>', t('importCommand.help.file'))
+    .option('--dry-run', t('importCommand.help.dryRun'))
+    .option('--skip-problems', t('importCommand.help.skipProblems'))
+    .option('--columns <json>', t('importCommand.help.columns'))
+    .option('--sheet <name>', t('importCommand.help.sheet'))
+    .option('--encoding <name>', t('importCommand.help.encoding'))
+    .option('--decimal-mark <mark>', t('importCommand.help.decimalMark'))
+    .option('--date-order <order>', t('importCommand.help.dateOrder'))
+    .option('--budget-year <year>', t('importCommand.help.budgetYear'))
+    .option('--keep-rows <rows>', t('importCommand.help.keepRows'))
+    .option('--json', t('importCommand.help.json'))
+    .addHelpText('after', t('importCommand.help.examples'))
+    .action(async (kind: ListKind, path: string, options: Options) => {
+      const { data: choices, error } = ImportChoices.safeParse(options);
+      if (error)
+        throw new OperatorError(
+          error.issues
+            .map(({ path: [choice], message }) =>
+              t('importCommand.invalidOption', { option: optionFor(choice), problem: fromFieldError(message) }),
+            )
+            .join('\n'),
+        );
+      const bytes = await readAtMost(path);
 
-    const settings = readSettings(process.env);
-    const mailer =
-      settings.smtp &&
-      threadedMailer(settings.smtp, (reason) => console.error(t('importCommand.mailFailed', { reason })));
-    const services = { ...(await openInstallation(settings, commandLog())), mailer };
-    try {
-      if (!(await companyName(services.db)))
-        throw new OperatorError(t('importCommand.noCompany', { example: SETUP_EXAMPLE }));
-      showProgress(t('importCommand.reading'));
-      const { preview, ...result } = await importFile(services, null, {
-        ...options,
-        kind,
-        bytes,
-        choices,
-        onProgress: (share) =>
-          showProgress(options.dryRun ? t('importCommand.checking') : t('importCommand.importing'), share),
-      }).finally(clearProgress);
+      const settings = readSettings(process.env);
+      const mailer =
+        settings.smtp &&
+        threadedMailer(settings.smtp, (reason) => console.error(t('importCommand.mailFailed', { reason })));
+      const services = { ...(await openInstallation(settings, commandLog())), mailer };
+      try {
+        if (!(await companyName(services.db)))
+          throw new OperatorError(t('importCommand.noCompany', { example: t('setupCommand.example') }));
+        showProgress(t('importCommand.reading'));
+        const { preview, ...result } = await importFile(services, null, {
+          ...options,
+          kind,
+          bytes,
+          choices,
+          onProgress: (share) =>
+            showProgress(options.dryRun ? t('importCommand.checking') : t('importCommand.importing'), share),
+        }).finally(clearProgress);
 
-      if (options.json) await pipeline(jsonStream(result), process.stdout, { end: false });
-      const lines = options.json ? [''] : report(result, preview, options);
-      for (const line of lines) say(line);
-      if (result.problems.length > 0) process.exitCode = 1;
-    } catch (failure) {
-      throw failure instanceof Refused ? new OperatorError(sentence(t(failure.refusal.message))) : failure;
-    } finally {
-      await mailer?.close({ waitForLimit: true });
-      await services.db.close();
-    }
-  });
+        if (options.json) await pipeline(jsonStream(result), process.stdout, { end: false });
+        const lines = options.json ? [''] : report(result, preview, options);
+        for (const line of lines) say(line);
+        if (result.problems.length > 0) process.exitCode = 1;
+      } catch (failure) {
+        throw failure instanceof Refused ? new OperatorError(sentence(t(failure.refusal.message))) : failure;
+      } finally {
+        await mailer?.close({ waitForLimit: true });
+        await services.db.close();
+      }
+    });

@@ -11,7 +11,6 @@ import { threadedMailer } from '../platform/mail/threaded';
 import { t } from '../platform/messages';
 import { OperatorError } from '../platform/operator-error';
 import { openInstallation } from '../wiring/installation';
-import { SETUP_EXAMPLE } from './setup';
 import { say } from './terminal';
 
 const Input = UserInput.pick({ email: true, name: true }).partial({ name: true });
@@ -34,40 +33,41 @@ async function makeAdministrator(
   });
 }
 
-export const restoreAccess = new Command('restore-access')
-  .description(t('restoreAccessCommand.description'))
-  .argument('<email>', t('restoreAccessCommand.emailArgument'))
-  .option('--name <name>', t('restoreAccessCommand.nameOption'))
-  .addHelpText('after', t('restoreAccessCommand.help'))
-  .action(async (email: string, options: { name?: string }) => {
-    const { data: input, error } = Input.safeParse({ email, ...options });
-    if (error)
-      throw new OperatorError(
-        error.issues
-          .map(({ message }) => t('restoreAccessCommand.badInput', { problem: t(fromFieldError(message)) }))
-          .join('\n'),
-      );
-    const settings = readSettings(process.env);
-    await withStoredData(settings, async (data) => {
-      requireCurrent(data);
-      if (!(await companyName(data.db)))
-        throw new OperatorError(t('restoreAccessCommand.empty', { command: SETUP_EXAMPLE }));
-    });
+export const restoreAccessCommand = () =>
+  new Command('restore-access')
+    .description(t('restoreAccessCommand.description'))
+    .argument('<email>', t('restoreAccessCommand.emailArgument'))
+    .option('--name <name>', t('restoreAccessCommand.nameOption'))
+    .addHelpText('after', t('restoreAccessCommand.help'))
+    .action(async (email: string, options: { name?: string }) => {
+      const { data: input, error } = Input.safeParse({ email, ...options });
+      if (error)
+        throw new OperatorError(
+          error.issues
+            .map(({ message }) => t('restoreAccessCommand.badInput', { problem: t(fromFieldError(message)) }))
+            .join('\n'),
+        );
+      const settings = readSettings(process.env);
+      await withStoredData(settings, async (data) => {
+        requireCurrent(data);
+        if (!(await companyName(data.db)))
+          throw new OperatorError(t('restoreAccessCommand.empty', { command: t('setupCommand.example') }));
+      });
 
-    const mailer =
-      settings.smtp &&
-      threadedMailer(settings.smtp, (reason) => console.error(t('restoreAccessCommand.mailFailed', { reason })));
-    const services = { ...(await openInstallation(settings, commandLog())), mailer };
-    try {
-      const changed = await administer(services, null, (administration) => makeAdministrator(administration, input));
-      say(
-        t(changed ? 'restoreAccessCommand.done' : 'restoreAccessCommand.unchanged', {
-          email: input.email,
-          publicUrl: settings.publicUrl,
-        }),
-      );
-    } finally {
-      await mailer?.close();
-      await services.db.close();
-    }
-  });
+      const mailer =
+        settings.smtp &&
+        threadedMailer(settings.smtp, (reason) => console.error(t('restoreAccessCommand.mailFailed', { reason })));
+      const services = { ...(await openInstallation(settings, commandLog())), mailer };
+      try {
+        const changed = await administer(services, null, (administration) => makeAdministrator(administration, input));
+        say(
+          t(changed ? 'restoreAccessCommand.done' : 'restoreAccessCommand.unchanged', {
+            email: input.email,
+            publicUrl: settings.publicUrl,
+          }),
+        );
+      } finally {
+        await mailer?.close();
+        await services.db.close();
+      }
+    });

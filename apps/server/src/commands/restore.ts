@@ -2,11 +2,12 @@ import { CHECKS_AFTER_RESTORE } from '@countersign/core';
 import { Command } from 'commander';
 import { timeTaken, type Manifest } from '../operations/backup/format';
 import { inspect } from '../operations/backup/inspect';
-import { restore as restoreFrom } from '../operations/backup/restore';
+import { restore } from '../operations/backup/restore';
 import type { Safeguards } from '../operations/backup/restore-safeguards';
+import { reasonOf } from '../platform/failure-reason';
 import { readSettings } from '../platform/installation/settings';
 import { msg, t } from '../platform/messages';
-import { OperatorError, reasonOf } from '../platform/operator-error';
+import { OperatorError } from '../platform/operator-error';
 import { REACTIONS } from '../wiring/reactions';
 import { say, showProgress } from './terminal';
 
@@ -42,7 +43,7 @@ async function run(file: string, { check, lostKey, moving }: Options): Promise<v
     const contents = { ...describe(manifest), file, release: manifest.release };
     return say(t(key ? 'restoreCommand.wholeWithKey' : 'restoreCommand.wholeWithoutKey', contents));
   }
-  const restored = await restoreFrom(readSettings(process.env), file, {
+  const restored = await restore(readSettings(process.env), file, {
     lostKey,
     moving,
     progress: showProgress,
@@ -61,17 +62,18 @@ async function run(file: string, { check, lostKey, moving }: Options): Promise<v
   say(t('restoreCommand.start'));
 }
 
-export const restore = new Command('restore')
-  .description(t('restoreCommand.help.description'))
-  .argument('<file>', t('restoreCommand.help.file'))
-  .option('--check', t('restoreCommand.help.check'))
-  .option('--moving', t('restoreCommand.help.moving'))
-  .option('--lost-key', t('restoreCommand.help.lostKey'))
-  .addHelpText('after', t('restoreCommand.help.details'))
-  .action((file: string, options: Options) =>
-    run(file, options).catch((cause: unknown) => {
-      throw cause instanceof OperatorError
-        ? cause
-        : new OperatorError(t('restoreCommand.failed', { reason: reasonOf(cause) }));
-    }),
-  );
+export const restoreCommand = () =>
+  new Command('restore')
+    .description(t('restoreCommand.help.description'))
+    .argument('<file>', t('restoreCommand.help.file'))
+    .option('--check', t('restoreCommand.help.check'))
+    .option('--moving', t('restoreCommand.help.moving'))
+    .option('--lost-key', t('restoreCommand.help.lostKey'))
+    .addHelpText('after', t('restoreCommand.help.details'))
+    .action((file: string, options: Options) =>
+      run(file, options).catch((cause: unknown) => {
+        throw cause instanceof OperatorError
+          ? cause
+          : new OperatorError(t('restoreCommand.failed', { reason: reasonOf(cause) }));
+      }),
+    );

@@ -28,9 +28,6 @@ export function say(line: string, stream: NodeJS.WriteStream = process.stdout): 
   stream.write(`${line.replace(/\p{Cc}/gu, ' ')}\n`);
 }
 
-export const countOf = (count: number, one: string, many = `${one}s`) =>
-  `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
-
 export function sayAtMost(lines: readonly string[], stream?: NodeJS.WriteStream): void {
   for (const line of lines.slice(0, MOST_LINES)) say(line, stream);
   if (lines.length > MOST_LINES) say(t('terminal.moreLines', { count: lines.length - MOST_LINES }), stream);

@@ -4,8 +4,6 @@ import { t } from './messages';
 /** Something that whoever runs the server can put right. The command prints its one sentence and no stack. */
 export class OperatorError extends Error {}
 
-export { reasonOf };
-
 /** Blames a setting for whatever goes wrong while it is first used. */
 export async function usingSetting<Result>(name: string, attempt: () => Result | Promise<Result>): Promise<Result> {
   try {

@@ -29,8 +29,10 @@ async function prepareFilesFolder(db: Database, folder: string): Promise<void> {
 async function makeReady(db: Database, settings: Settings): Promise<string> {
   await usingDatabase(settings, () => db.migrate());
   await usingSetting('DATA_DIR', () => prepareFilesFolder(db, filesFolderIn(settings.dataDir)));
+  // Another process may be setting the company up. It stores its key before it seals anything, so look in this order.
+  const anySealed = await db.query.selectFrom('audit').select('position').limit(1).executeTakeFirst();
   const key = settings.secretKey ?? (await usingSetting('DATA_DIR', () => readStoredKey(settings.dataDir)));
-  await requireFittingKey(db, settings, key);
+  if (anySealed) await requireFittingKey(db, settings, key);
   return key ?? usingSetting('DATA_DIR', () => storedKey(settings.dataDir));
 }
 

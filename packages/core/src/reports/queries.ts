@@ -15,12 +15,10 @@ export const YearQuery = z.object({
 });
 export type YearQuery = z.infer<typeof YearQuery>;
 
-export const PeriodQuery = z
-  .object({ from: day, to: day })
-  .refine(({ from, to }) => !from || !to || from <= to, {
-    path: ['to'],
-    error: fieldError('field.periodEndsBeforeStart'),
-  });
+export const PeriodQuery = z.object({ from: day, to: day }).refine(({ from, to }) => !from || !to || from <= to, {
+  path: ['to'],
+  error: fieldError('field.periodEndsBeforeStart'),
+});
 export type PeriodQuery = z.infer<typeof PeriodQuery>;
 
 export const SPEND_GROUPINGS = ['month', 'costCentre', 'department', 'supplier'] as const;

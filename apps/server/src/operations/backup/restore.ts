@@ -123,7 +123,10 @@ export async function restore(settings: Settings, path: string, options: Options
     if (outline.tables.has('outdatedRequests')) await refreshOutdated(services);
     if (isNew) {
       const about = { subject: 'company', subjectId: 'company', subjectName: manifest.company } as const;
-      const change = { before: { seals: 'Under a key that was lost' }, after: { seals: 'Made again, unchecked' } };
+      const change = {
+        before: { seals: t('backupArchive.sealsBefore') },
+        after: { seals: t('backupArchive.sealsAfter') },
+      };
       await audit(services, null, { ...about, ...change });
     }
     const safeguards = options.moving ? undefined : await applySafeguards(services, manifest);

@@ -1,5 +1,5 @@
-import type { CompanySnapshot } from '../../company/snapshot';
 import { toPerson } from '../../company/people';
+import type { CompanySnapshot } from '../../company/snapshot';
 import { loadSuppliers } from '../../company/suppliers';
 import { groupBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';

@@ -1,7 +1,7 @@
 import { PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
+import { reasonOf } from '../../failure-reason';
 import type { Log } from '../../log';
-import { reasonOf } from '../../operator-error';
 import { ANYTHING_MAY_HAVE_CHANGED, type Dialect } from './dialect';
 import { withPreparedStatements } from './postgres-statements';
 import { ginIndex } from './postgres-tokens';

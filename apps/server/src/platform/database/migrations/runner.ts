@@ -1,6 +1,7 @@
 import { sql, type Kysely } from 'kysely';
+import { reasonOf } from '../../failure-reason';
 import { t } from '../../messages';
-import { OperatorError, reasonOf } from '../../operator-error';
+import { OperatorError } from '../../operator-error';
 import type { Dialect } from '../dialects/dialect';
 import type { Tables } from '../tables';
 import { outlineOf } from './outline';

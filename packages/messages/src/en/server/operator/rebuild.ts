@@ -14,12 +14,3 @@ Examples:
   repaired_one: 'Repaired {{count, number}} difference from the records.',
   repaired_other: 'Repaired {{count, number}} differences from the records.',
 } as const;
-
-export const commandHelp = {
-  description: 'Purchase approval that a company runs on its own server. Settings come from the environment or .env.',
-  examples: 'Examples:',
-} as const;
-
-export const manualReminder = {
-  nobodyToRemind: 'This request waits for nobody else',
-} as const;

@@ -1,0 +1,7 @@
+export const migration = {
+  tooNew: {
+    data: 'This data is from a newer release of Countersign, so install that release or a later one.',
+    backup: 'This backup is from a newer release of Countersign, so install that release or a later one.',
+  },
+  failed: 'Migration {{name}} failed, and the data is as it was: {{reason}}.',
+} as const;

@@ -1,0 +1,3 @@
+export const manualReminder = {
+  nobodyToRemind: 'This request waits for nobody else',
+} as const;
