@@ -1,8 +1,8 @@
 import { closeSync, fstatSync, openSync, read } from 'node:fs';
 import { promisify } from 'node:util';
 
-const MOST_FILES = 128;
-const MOST_BYTES = 8 * 1024 * 1024;
+const MAX_FILES = 128;
+const MAX_BYTES = 8 * 1024 * 1024;
 
 export type Content = Buffer | NodeJS.ErrnoException;
 
@@ -42,7 +42,7 @@ export async function* readingAhead<Item>(
 
   const underWay: Promise<[Item, Content]>[] = [];
   for await (const item of items) {
-    if (underWay.push(withContent(item)) < MOST_FILES && bytesHeld < MOST_BYTES) continue;
+    if (underWay.push(withContent(item)) < MAX_FILES && bytesHeld < MAX_BYTES) continue;
     yield* underWay.splice(0);
     bytesHeld = 0;
   }

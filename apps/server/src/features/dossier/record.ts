@@ -13,7 +13,7 @@ export interface DossierRecord {
   madeAt: Instant;
 }
 
-/** Writers are kept off meanwhile, so that the seal covers exactly what is shown. */
+/** The request is locked meanwhile, so that the seal covers exactly what is shown. */
 export function readRecord(services: Services, caller: Caller, requestId: string): Promise<DossierRecord> {
   const { db } = services;
   const { name, address, timeZone, currency, now } = caller.company;

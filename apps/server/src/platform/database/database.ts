@@ -23,7 +23,7 @@ export class Database {
   constructor(readonly dialect: Dialect) {
     this.root = new Kysely({ dialect: dialect.kysely });
     const alone: Transact = (work) => this.root.transaction().execute(work);
-    // Where writers have no locks they take turns anyway.
+    // Without locks, as on SQLite, writes run one at a time anyway, so they can share a commit.
     this.transact = dialect.lock ? alone : inGroups(alone);
     this.reader = dialect.reader && new Kysely({ dialect: dialect.reader });
   }

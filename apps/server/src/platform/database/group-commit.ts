@@ -6,28 +6,28 @@ export type Transact = <Result>(work: (transaction: Kysely<Tables>) => Promise<R
 
 type Member = (transaction: Kysely<Tables>) => Promise<unknown>;
 
-const LARGEST_GROUP = 32;
+const MAX_GROUP_SIZE = 32;
 
 /** No read is answered while a group is written, so one that takes longer than this lets reads in between its writes. */
-const LONGEST_RUN_MS = 20;
+const MAX_RUN_MS = 20;
 
-const [MARK, KEEP, UNDO] = [
+const [SAVEPOINT, RELEASE, ROLLBACK] = [
   CompiledQuery.raw('savepoint member'),
   CompiledQuery.raw('release member'),
   CompiledQuery.raw('rollback to member'),
 ];
 
-/** A write that fails is undone alone, unless the database has undone them all, as it does when the disk is full. */
-async function runApart(member: Member, transaction: Kysely<Tables>): Promise<void> {
-  await transaction.executeQuery(MARK);
+/** Only the write that fails is rolled back, unless the database has rolled back the whole group, as on a full disk. */
+async function runInSavepoint(member: Member, transaction: Kysely<Tables>): Promise<void> {
+  await transaction.executeQuery(SAVEPOINT);
   try {
     await member(transaction);
   } catch (failure) {
-    await transaction.executeQuery(UNDO).catch(() => {
+    await transaction.executeQuery(ROLLBACK).catch(() => {
       throw failure;
     });
   }
-  await transaction.executeQuery(KEEP);
+  await transaction.executeQuery(RELEASE);
 }
 
 /** Writes that arrive together run one after another in a single transaction, and so wait for the disk only once. */
@@ -40,17 +40,17 @@ export function inGroups(transact: Transact): Transact {
     await transact(async (transaction) => {
       let runningSince = performance.now();
       for (const member of members) {
-        if (performance.now() - runningSince > LONGEST_RUN_MS) {
+        if (performance.now() - runningSince > MAX_RUN_MS) {
           await endOfTurn();
           runningSince = performance.now();
         }
-        await (members.length === 1 ? member(transaction) : runApart(member, transaction));
+        await (members.length === 1 ? member(transaction) : runInSavepoint(member, transaction));
       }
     });
   }
 
   return async <Result>(work: (transaction: Kysely<Tables>) => Promise<Result>) => {
-    if (!gathering || gathering.members.length === LARGEST_GROUP) {
+    if (!gathering || gathering.members.length === MAX_GROUP_SIZE) {
       const members: Member[] = [];
       gathering = { members, committed: commit(members) };
     }

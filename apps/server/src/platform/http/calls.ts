@@ -28,7 +28,7 @@ function logCall({ request, statusCode, elapsedTime, raw }: FastifyReply, ip: st
   );
 }
 
-/** Gives each call its id and one line in the log, and keeps those that are under way. */
+/** Gives each call its id and one line in the log, and tracks those that are under way. */
 export function followCalls(http: FastifyInstance): OpenCalls {
   const open = new Map<FastifyReply, Socket>();
   http.decorateRequest('callerId').decorateRequest('problemCode');
@@ -42,7 +42,7 @@ export function followCalls(http: FastifyInstance): OpenCalls {
     done();
   });
   return () => {
-    // A call that was queued behind another on its connection never hears that it was lost.
+    // A pipelined call gets no `close` event when its connection is lost.
     for (const [call, socket] of open) if (socket.destroyed) open.delete(call);
     return [...open.keys()];
   };

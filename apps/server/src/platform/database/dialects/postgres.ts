@@ -9,11 +9,11 @@ import { ginIndex } from './postgres-tokens';
 const CHANNEL = 'countersign';
 const RECONNECT_MS = 1000;
 /** Every server shares this lock for as long as it listens. */
-const SERVING = `hashtextextended('serving', 0)`;
-/** Without probes, a connection to a machine that has vanished would wait for ever. */
-const PROBING = { keepAlive: true, keepAliveInitialDelayMillis: 3000, connectionTimeoutMillis: 10_000 };
+const SERVING_LOCK = `hashtextextended('serving', 0)`;
+/** Without these, a connection to a machine that has vanished would wait for ever. */
+const KEEP_ALIVE = { keepAlive: true, keepAliveInitialDelayMillis: 3000, connectionTimeoutMillis: 10_000 };
 
-const idOf = (table: string) => sql`to_regclass(quote_ident(${table}))`;
+const oidOf = (table: string) => sql`to_regclass(quote_ident(${table}))`;
 
 function toSafeNumber(text: string): number {
   const value = Number(text);
@@ -23,7 +23,7 @@ function toSafeNumber(text: string): number {
 
 function listeningChannel(pool: pg.Pool, server: pg.ClientConfig, log: Log): Dialect['channel'] {
   const listeners: ((message: string) => void)[] = [];
-  const tell = (message: string) => listeners.forEach((hear) => hear(message));
+  const notify = (message: string) => listeners.forEach((listener) => listener(message));
   const report = (failure: unknown) => log.warn({ reason: reasonOf(failure) }, 'Live updates lost the database');
   let client: pg.Client | undefined;
   let closed = false;
@@ -36,12 +36,12 @@ function listeningChannel(pool: pg.Pool, server: pg.ClientConfig, log: Log): Dia
       void next.end();
     };
     next.on('error', giveUp);
-    next.on('notification', ({ payload = '' }) => tell(payload));
+    next.on('notification', ({ payload = '' }) => notify(payload));
     next.once('end', () => setTimeout(() => void connect({ again: true }), RECONNECT_MS).unref());
     try {
       await next.connect();
-      await next.query(`listen ${CHANNEL}; select pg_advisory_lock_shared(${SERVING})`);
-      if (again) tell(ANYTHING_MAY_HAVE_CHANGED);
+      await next.query(`listen ${CHANNEL}; select pg_advisory_lock_shared(${SERVING_LOCK})`);
+      if (again) notify(ANYTHING_MAY_HAVE_CHANGED);
     } catch (failure) {
       giveUp(failure);
     }
@@ -49,8 +49,8 @@ function listeningChannel(pool: pg.Pool, server: pg.ClientConfig, log: Log): Dia
 
   return {
     send: (message) => void pool.query('select pg_notify($1, $2)', [CHANNEL, message]).catch(report),
-    listen(hear) {
-      if (listeners.push(hear) === 1) void connect({ again: false });
+    listen(listener) {
+      if (listeners.push(listener) === 1) void connect({ again: false });
     },
     async close() {
       closed = true;
@@ -63,7 +63,7 @@ export function postgresDialect(connectionString: string, log: Log): Dialect {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, toSafeNumber);
   types.setTypeParser(pg.types.builtins.NUMERIC, toSafeNumber);
-  const server = { connectionString, ...PROBING };
+  const server = { connectionString, ...KEEP_ALIVE };
   const pool = new pg.Pool({ ...server, types, max: 10 });
 
   // Without listeners, a database that goes away takes the process with it.
@@ -83,15 +83,15 @@ export function postgresDialect(connectionString: string, log: Log): Dialect {
         for each statement execute function refuse_change()`,
     ],
     tokenIndex: ginIndex,
-    findTable: (table) => sql`select 1 where ${idOf(table)} is not null`,
+    findTable: (table) => sql`select 1 where ${oidOf(table)} is not null`,
     rebuilding: {
       columns: (table) =>
-        sql`select attname as name from pg_attribute where attrelid = ${idOf(table)} and attnum > 0 and not attisdropped`,
+        sql`select attname as name from pg_attribute where attrelid = ${oidOf(table)} and attnum > 0 and not attisdropped`,
       attached: (table) => sql`
-        select pg_get_triggerdef(oid) as statement from pg_trigger where tgrelid = ${idOf(table)} and not tgisinternal
+        select pg_get_triggerdef(oid) as statement from pg_trigger where tgrelid = ${oidOf(table)} and not tgisinternal
         union all
         select format('alter table %s add constraint %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid))
-        from pg_constraint where confrelid = ${idOf(table)} and conrelid <> confrelid`,
+        from pg_constraint where confrelid = ${oidOf(table)} and conrelid <> confrelid`,
       drop: (table) => sql`drop table ${sql.table(table)} cascade`,
     },
     jsonRows: {
@@ -105,7 +105,8 @@ export function postgresDialect(connectionString: string, log: Log): Dialect {
       ),
       sql`analyze ${sql.table(table)}`,
     ],
-    isInUse: async () => (await pool.query(`select 1 where not pg_try_advisory_xact_lock(${SERVING})`)).rowCount === 1,
+    isInUse: async () =>
+      (await pool.query(`select 1 where not pg_try_advisory_xact_lock(${SERVING_LOCK})`)).rowCount === 1,
     lock: (name, mode) =>
       mode === 'shared'
         ? sql`select pg_advisory_xact_lock_shared(hashtextextended(${name}, 0))`
