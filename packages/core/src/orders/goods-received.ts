@@ -46,17 +46,23 @@ export function afterReceiving<Progress extends LineProgress>(
 
 const notReceived = <Ordered>(line: Ordered) => ({ ...line, receivedQty: '0' });
 
-const knownReceipts = new WeakMap<readonly Delivery[], ReceivedLine[]>();
+const knownTotals = new WeakMap<
+  readonly Delivery[],
+  { lines: readonly Line[]; receipts: ReceivedLine[]; share: Big }
+>();
 
-/** Many rules ask this for one detail or write. A list of deliveries is never altered in place, so it is added up once. */
-function receiptsOf({ deliveries }: Purchase): ReceivedLine[] {
-  const receipts = knownReceipts.get(deliveries) ?? totalReceipts(notVoided(deliveries).map(({ lines }) => lines));
-  knownReceipts.set(deliveries, receipts);
-  return receipts;
+/** Many rules ask for these in one detail or write. Lists are never changed in place, so each is added up only once. */
+function totalsOf({ lines, deliveries }: Purchase) {
+  const known = knownTotals.get(deliveries);
+  if (known?.lines === lines) return known;
+  const receipts = totalReceipts(notVoided(deliveries).map((delivery) => delivery.lines));
+  const totals = { lines, receipts, share: shareOfOrder(lines, receipts) };
+  knownTotals.set(deliveries, totals);
+  return totals;
 }
 
 export function lineProgress(purchase: Purchase): (Line & LineProgress)[] {
-  return afterReceiving(purchase.lines.map(notReceived), receiptsOf(purchase));
+  return afterReceiving(purchase.lines.map(notReceived), totalsOf(purchase).receipts);
 }
 
 const excess = (quantity: Decimal, over: Decimal): Decimal =>
@@ -95,7 +101,7 @@ export function shareOfOrder(order: readonly OrderedLine[], receipts: readonly R
   return ordered.minus(missing).div(ordered);
 }
 
-export const shareReceived = (purchase: Purchase) => shareOfOrder(purchase.lines, receiptsOf(purchase));
+export const shareReceived = (purchase: Purchase) => totalsOf(purchase).share;
 
 /** What has arrived of an approved purchase. */
 export interface GoodsReceived {
@@ -108,8 +114,8 @@ export interface GoodsReceived {
 }
 
 /** `receipts` may be fewer than all, to value what had arrived by a certain day. */
-export function goodsReceived(purchase: Purchase, receipts = receiptsOf(purchase)): GoodsReceived {
-  const share = shareOfOrder(purchase.lines, receipts);
+export function goodsReceived(purchase: Purchase, receipts?: readonly ReceivedLine[]): GoodsReceived {
+  const share = receipts ? shareOfOrder(purchase.lines, receipts) : shareReceived(purchase);
   const canBeValued = share.eq(0) || share.eq(1) || purchase.lines.every(hasEstimate);
   return {
     share,

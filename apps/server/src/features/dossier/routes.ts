@@ -1,3 +1,4 @@
+import { setImmediate as otherCalls } from 'node:timers/promises';
 import { ById } from '../../platform/http/params';
 import type { Http } from '../../platform/http/server';
 import type { Services } from '../../purchases/services';
@@ -7,6 +8,10 @@ import { readRecord } from './record';
 
 export function dossierRoute(app: Http, services: Services): void {
   app.get('/requests/:id/dossier.pdf', { schema: { params: ById } }, ({ caller, params }, reply) =>
-    sendPdf(services, reply, drawDossier, async () => JSON.stringify(await readRecord(services, caller, params.id))),
+    sendPdf(services, reply, drawDossier, async () => {
+      const record = await readRecord(services, caller, params.id);
+      await otherCalls();
+      return JSON.stringify(record);
+    }),
   );
 }

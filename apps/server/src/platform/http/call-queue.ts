@@ -1,7 +1,7 @@
 /** Fewer than PostgreSQL's connections, so that one person never holds them all. */
 export const MOST_AT_WORK = 8;
 
-/** A call that takes longer is waiting for something, and need not keep its person's other calls back. */
+/** A call that takes longer is waiting for something, so it no longer counts towards that limit. */
 export const PLACE_HELD_MS = 2000;
 
 const TURN_MS = 5;
@@ -17,13 +17,14 @@ export type Start = () => void;
  */
 export class CallQueue {
   private readonly waiting = new Set<Start>();
-  private readonly atWork = new Map<Start, NodeJS.Timeout>();
+  private readonly interrupted: Start[] = [];
+  private readonly running = new Map<Start, NodeJS.Timeout>();
   private turnBeganAt: number | undefined;
 
   constructor(private readonly onIdle: () => void) {}
 
   get isIdle(): boolean {
-    return this.turnBeganAt === undefined && this.waiting.size + this.atWork.size === 0;
+    return this.turnBeganAt === undefined && this.interrupted.length + this.waiting.size + this.running.size === 0;
   }
 
   add(start: Start): void {
@@ -31,22 +32,33 @@ export class CallQueue {
     this.startNext();
   }
 
-  /** Gives up the place of a call that has started. */
+  /** Goes on with a call that has started. If this turn is already long, it goes first in the person's next one. */
+  proceed(rest: Start): void {
+    if (performance.now() - (this.turnBeganAt ?? Infinity) > LONG_TURN_MS) this.interrupted.push(rest);
+    else rest();
+  }
+
+  /** Stops counting a call as running, so that another can start. */
   release(start: Start): void {
-    clearTimeout(this.atWork.get(start));
-    if (this.atWork.delete(start) && this.waiting.size > 0) setImmediate(this.startNext);
+    clearTimeout(this.running.get(start));
+    if (this.running.delete(start) && this.waiting.size > 0) setImmediate(this.startNext);
     if (this.isIdle) this.onIdle();
+  }
+
+  /** Begins a turn unless one is under way, and gives how long it has lasted. */
+  private takeTurn(): number {
+    const now = performance.now();
+    if (this.turnBeganAt === undefined) setImmediate(this.endTurn, now);
+    return now - (this.turnBeganAt ??= now);
   }
 
   private readonly startNext = (): void => {
     const [start] = this.waiting;
-    if (!start || this.atWork.size === MOST_AT_WORK) return;
-    const now = performance.now();
-    if (this.turnBeganAt === undefined) setImmediate(this.endTurn, now);
-    if (now - (this.turnBeganAt ??= now) > TURN_MS) return;
+    if (!start || this.running.size === MOST_AT_WORK) return;
+    if (this.takeTurn() > TURN_MS) return;
 
     this.waiting.delete(start);
-    this.atWork.set(start, setTimeout(() => this.release(start), PLACE_HELD_MS).unref());
+    this.running.set(start, setTimeout(() => this.release(start), PLACE_HELD_MS).unref());
     start();
   };
 
@@ -63,8 +75,12 @@ export class CallQueue {
 
   private readonly resume = (): void => {
     this.turnBeganAt = undefined;
+    for (const rest of this.interrupted.splice(0)) {
+      this.takeTurn();
+      rest();
+    }
     // Each by itself, so that one call's work is done, and timed, before the next starts.
-    const places = Math.min(this.waiting.size, MOST_AT_WORK - this.atWork.size);
+    const places = Math.min(this.waiting.size, MOST_AT_WORK - this.running.size);
     for (let place = 0; place < places; place++) setImmediate(this.startNext);
     if (this.isIdle) this.onIdle();
   };

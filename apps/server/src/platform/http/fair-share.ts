@@ -32,7 +32,7 @@ class OpenCall implements JobOwner {
   constructor(
     readonly personId: string,
     readonly socket: Socket,
-    private readonly queue: CallQueue,
+    readonly queue: CallQueue,
   ) {}
 
   private get isOver(): boolean {
@@ -62,7 +62,7 @@ class OpenCall implements JobOwner {
 }
 
 function isFull(open: Set<OpenCall>): boolean {
-  // A call that was queued behind another on its connection never hears that it was lost.
+  // A pipelined call gets no `close` event when its connection is lost.
   if (open.size >= MOST_OPEN_CALLS) for (const call of open) if (call.socket.destroyed) open.delete(call);
   return open.size >= MOST_OPEN_CALLS;
 }
@@ -105,8 +105,12 @@ export function shareFairly(app: Http): void {
     done();
   });
   app.addHook('preValidation', ({ call }, _, done) => call.awaitTurn(done));
+  app.addHook('preSerialization', ({ call }: { call?: OpenCall }, _, payload, done) => {
+    if (call) call.queue.proceed(() => done(null, payload));
+    else done(null, payload);
+  });
   app.addHook('onSend', ({ call }: { call?: OpenCall }, _, payload, done) => {
-    // One that was refused at the door has none.
+    // A request that was refused in `onRequest` has no call.
     call?.stepAside();
     done(null, payload);
   });
