@@ -29,7 +29,7 @@ export type RequestTable = {
 
 /** Child rows come joined into one text: a request can have 50,000 delivery lines, and reading a row for each is slow. */
 interface Children {
-  /** As in `LINE-ID 2.5,LINE-ID 10`. */
+  /** Each line's position, id and quantity, as in `1 LINE-ID 2.5 0 LINE-ID 10`. Sorting them would slow the query by half. */
   deliveries: { lines: string | null };
   /** Separated by spaces. */
   payments: { invoiceIds: string | null };
@@ -41,7 +41,7 @@ export type PartRow<Table extends RequestTable> = Row<Table> &
 export type PartRows = { [Table in PartTable]: PartRow<Table>[] };
 
 const COLUMNS: Partial<Record<RequestTable, string>> = {
-  deliveries: `*, (select string_agg("lineId" || ' ' || "receivedQty", ',' order by child.position)
+  deliveries: `*, (select string_agg(child.position || ' ' || "lineId" || ' ' || "receivedQty", ' ')
     from "deliveryLines" as child where child."requestSeq" = part."requestSeq" and "deliveryId" = part.id) as lines`,
   payments: `*, (select string_agg("invoiceId", ' ' order by child.position)
     from "paymentInvoices" as child where child."requestSeq" = part."requestSeq" and "paymentId" = part.id) as "invoiceIds"`,

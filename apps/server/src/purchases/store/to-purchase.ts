@@ -12,9 +12,15 @@ const optionalMoney = (minor: number | null, currency: string) => (minor === nul
 
 const toIds = (joined: string | null) => (joined ? joined.split(' ') : []);
 
-function toReceivedLine(text: string): ReceivedLine {
-  const gap = text.lastIndexOf(' ');
-  return { lineId: text.slice(0, gap), receivedQty: text.slice(gap + 1) };
+/** Lines share the strings in `lineIds`, since a copy for each would be slow to collect, to look up and to write as JSON. */
+function toReceivedLines(joined: string | null, lineIds: ReadonlyMap<string, string>): ReceivedLine[] {
+  const words = joined?.split(' ') ?? [];
+  const lines: ReceivedLine[] = [];
+  for (let at = 0; at < words.length; at += 3) {
+    const lineId = String(words[at + 1]);
+    lines[Number(words[at])] = { lineId: lineIds.get(lineId) ?? lineId, receivedQty: String(words[at + 2]) };
+  }
+  return lines;
 }
 
 /** The people that `toPurchase` will ask for. */
@@ -27,6 +33,7 @@ export const supplierIds = ({ offers, invitations }: PurchaseRows) =>
 export function toPurchase(rows: PurchaseRows, personOf: (id: string) => Person): Purchase {
   const { request } = rows;
   const currency = request.totalCurrency;
+  const lineIds = new Map(rows.requestLines.map(({ id }) => [id, id]));
   return {
     ...request,
     estimatedTotal: { minor: request.estimatedTotal, currency: request.currency },
@@ -54,7 +61,7 @@ export function toPurchase(rows: PurchaseRows, personOf: (id: string) => Person)
     missedDates: rows.missedDates,
     deliveries: rows.deliveries.map((delivery) => ({
       ...delivery,
-      lines: delivery.lines?.split(',').map(toReceivedLine) ?? [],
+      lines: toReceivedLines(delivery.lines, lineIds),
     })),
     invoices: rows.invoices.map((invoice) => ({
       ...invoice,
