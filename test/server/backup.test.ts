@@ -55,8 +55,12 @@ test('a company moves from SQLite to this database and back, and carries on wher
   await restore(third.settings, archiveIn(second), { progress, reactions: REACTIONS, moving: true });
   const { mailHealth, ...original } = await everyRow(services.db);
   for (const place of [second, third]) expect(await everyRow(await place.connect())).toMatchObject(original);
-  // A restore rebuilds this index, and would have to learn of another.
-  expect((await outlineOf(MIGRATIONS)).tokenIndexes).toEqual(['requestSearch']);
+  // A restore rebuilds these tables, and would have to learn of another.
+  expect((await outlineOf(MIGRATIONS)).searchTables).toEqual([
+    'requestSearchTexts',
+    'requestSearchIndex',
+    'requestSearchFileIndex',
+  ]);
 
   await second.serve();
   const moved = clientFor(second.url, requester.token);

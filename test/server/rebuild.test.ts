@@ -86,9 +86,9 @@ test('verify names each damage to a derived table, and rebuild puts back exactly
 test('rebuild makes the search index anew', async () => {
   const { services, admin, paid, buyer } = await startStory();
   const { id, title } = await buyer.requests.evaluate(await paid(), SCORES);
-  await run(services.db, 'delete from "requestSearch"');
+  await run(services.db, 'delete from "requestSearchIndex"');
   await rebuild(services);
-  expect((await sql`select 1 from "requestSearch"`.execute(services.db.query)).rows).toHaveLength(1);
+  expect((await sql`select 1 from "requestSearchIndex"`.execute(services.db.query)).rows).toHaveLength(1);
   expect(await listed(admin, { q: title })).toEqual([id]);
 });
 

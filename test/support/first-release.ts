@@ -8,7 +8,11 @@ import { newPlace } from './stored-company';
 const FIRST_BACKUP = join(import.meta.dirname, '../releases/0.1.0/backup.tar.gz');
 
 /** The migrations of release 0.1.0. */
-export const FIRST_MIGRATIONS = Object.fromEntries(Object.entries(MIGRATIONS).slice(0, 8));
+export const FIRST_MIGRATIONS = {
+  ...Object.fromEntries(Object.entries(MIGRATIONS).slice(0, 8)),
+  // A restore fills the search tables. This migration makes those and changes no other.
+  '016-search': MIGRATIONS['016-search'],
+};
 
 /** A backup, by default that of release 0.1.0, as a release with these migrations restores it. */
 export async function restored(migrations, archive = FIRST_BACKUP) {

@@ -1,4 +1,4 @@
-import { fold, type RequestRow } from '@countersign/core';
+import { matchesSearch, requestSearchText, type RequestRow } from '@countersign/core';
 import { useQueryClient } from '@tanstack/react-query';
 import { useUser } from '@/context/account';
 import { useOnline } from '@/context/online';
@@ -23,7 +23,7 @@ export function useListedRequests(filter: ListFilter) {
     (!status || row.status === status) &&
     (!stage || row.stage === stage) &&
     (!mine || row.requester.id === user.id) &&
-    fold(`${row.number} ${row.title}`).includes(fold(q));
+    matchesSearch(requestSearchText({ ...row, requesterName: row.requester.name }), q);
   const data = loaded?.data ? itemsOf(loaded.data).filter(matches) : [];
   if (!loaded || data.length === 0) return { requests, partial: false };
   return { requests: { ...requests, data, dataUpdatedAt: loaded.dataUpdatedAt }, partial: true };

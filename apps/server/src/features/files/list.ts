@@ -1,13 +1,14 @@
-import { field, fileItem, fold, seesHiddenFiles, type FileQuery, type ListedFile, type Page } from '@countersign/core';
+import { field, fileItem, seesHiddenFiles, type FileQuery, type ListedFile, type Page } from '@countersign/core';
 import { sql } from 'kysely';
 import { MAX } from 'uuid';
 import * as z from 'zod';
 import type { Caller } from '../../company/caller';
 import type { Database } from '../../platform/database/database';
-import { contains } from '../../platform/database/dialects/dialect';
+import { matchesAll } from '../../platform/database/dialects/dialect';
 import { readCursor, sequence, toPage } from '../../platform/http/paging';
-import { newestOn } from '../../purchases/listing/list-query';
-import { planListQuery } from '../../purchases/listing/search';
+import { newestSeqs } from '../../purchases/listing/list-query';
+import { planListQuery } from '../../purchases/listing/plan-list-query';
+import { searchFor, textMatches } from '../../purchases/listing/search';
 import { selectFiles, toStoredFile } from '../../purchases/store/file-records';
 import { loadVisible } from '../../purchases/store/load-purchase';
 
@@ -18,22 +19,22 @@ const Position = z.tuple([sequence, field.id()]);
 export async function listFiles(db: Database, caller: Caller, query: FileQuery): Promise<Page<ListedFile>> {
   const { person } = caller;
   const limit = query.limit + 1;
-  const term = fold(query.q ?? '');
+  const search = searchFor(db, query.q);
   const [afterSeq, afterId] = readCursor(query, Position) ?? [PRIVATE, MAX];
   const isWanted = sql<boolean>`(coalesce(files."requestSeq", ${PRIVATE}), files.id) < (${afterSeq}, ${afterId})
-    and ${term ? sql`(${contains('files.search', term)} or ${contains('requests.search', term)})` : sql`true`}
+    and ${search ? sql`(${matchesAll('files.search', search.textPatterns)} or ${textMatches(search)})` : sql`true`}
     and ${seesHiddenFiles(person) ? sql`true` : sql`hidden = 0`}`;
 
   const wanted = selectFiles(db)
     .select(['number', 'title'])
     .where(isWanted)
-    // Adding 0 keeps PostgreSQL from walking all files in this order.
+    // Adding 0 keeps PostgreSQL from scanning all files in this order.
     .orderBy(sql`files."requestSeq" + 0`, 'desc')
     .orderBy('files.id', 'desc')
     .limit(limit);
   const requests = query.requestId
     ? [(await loadVisible(db, caller, query.requestId)).seq]
-    : newestOn(
+    : newestSeqs(
         await planListQuery(db, caller, { limit, q: query.q, before: afterSeq + 1, withFiles: true }),
         sql`exists (select 1 from files where files."requestSeq" = requests.seq and ${isWanted})`,
       );

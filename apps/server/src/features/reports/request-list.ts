@@ -3,7 +3,6 @@ import {
   CURRENCIES,
   currencyDigits,
   daysLate,
-  fold,
   STAGES,
   toAmount,
   type ReportedRequest,
@@ -14,7 +13,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { CompanySnapshot } from '../../company/snapshot';
 import { groupBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
-import { contains } from '../../platform/database/dialects/dialect';
+import { isFoundBy } from '../../purchases/listing/search';
 import { wasOverdueIn } from './late-deliveries';
 import {
   inCompanyCurrency,
@@ -44,17 +43,11 @@ function awaitsRateOf(currency: string, { rates }: CompanySnapshot): RawBuilder<
     or "estimateCurrency" = ${currency} and "estimateRate" is null and "approvedOn" is not null)`;
 }
 
-function mentions(term: string): RawBuilder<boolean> {
-  return sql`(${contains('requests.search', term)}
-    or "requesterId" in (select id from users where ${contains('users.sortKey', term)})
-    or "supplierId" in (select id from suppliers where ${contains('suppliers.sortKey', term)}))`;
-}
-
 function matching(db: Database, asked: Asked<RequestFilter>) {
   const { q, status, stage, costCentre, department, noDepartment, supplierId, unrated } = asked.query;
   const conditions = [
     isDated(asked),
-    q && mentions(fold(q)),
+    q && isFoundBy(q),
     status && (status === 'open' ? isOpen : sql`requests.status = ${status}`),
     stage && sql`requests.stage = ${stage}`,
     costCentre && sql`"costCentreKey" = ${caseless(costCentre)}`,

@@ -2,6 +2,7 @@ import { fold, taxKeyOf, type Supplier, type SupplierChange, type SupplierInput 
 import { loadSuppliers, toSupplier } from '../../company/suppliers';
 import { enforce, found } from '../../platform/http/refused';
 import { newId } from '../../platform/ids';
+import { indexNewNames } from '../../purchases/listing/search-index';
 import type { Administration } from '../administration/administer';
 import { overwriting, saveOne, type Edit, type OpenListEditor } from '../administration/list-editor';
 import { checkVersion, listedColumns } from '../administration/list-records';
@@ -28,6 +29,7 @@ async function save(
     .values(rows.map((row) => ({ ...NO_SCORES, ...row })))
     .onConflict((conflict) => conflict.column('id').doUpdateSet(overwriting(rows)))
     .execute();
+  await indexNewNames(db, 'selectedSupplierId', edits);
   for (const { before, after } of edits)
     if (before && before.active !== after.active) changed.supplierIds.push(after.id);
   await audit(

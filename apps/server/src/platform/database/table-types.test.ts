@@ -30,5 +30,9 @@ function declaredColumns() {
 testOnce('the table types have the tables, columns, kinds and nulls that the migrations make', async () => {
   const { tables } = await outlineOf(MIGRATIONS);
   const describe = (column) => column.split(' ')[0].replace(/bit|serial/, 'number');
-  expect(declaredColumns()).toEqual(mapped(tables, ({ columns }) => mapped(Object.entries(columns), describe)));
+  expect(declaredColumns()).toEqual({
+    ...mapped(tables, ({ columns }) => mapped(Object.entries(columns), describe)),
+    // The outline has only the names of the search tables, since backups leave them out.
+    requestSearchTexts: { seq: 'number', text: 'text' },
+  });
 });

@@ -3,7 +3,6 @@ import type { CompanySnapshot } from '../../company/snapshot';
 import type { Database } from '../../platform/database/database';
 import { bit } from '../../platform/database/tables';
 import { inTurns } from '../../platform/turns';
-import { indexRequest } from '../listing/search-index';
 import type { WriteServices } from '../services';
 import { loadPurchase } from '../store/load-purchase';
 import { addRoutings } from '../store/routings';
@@ -69,7 +68,6 @@ async function showToNewcomers(db: Database, { requestSeq, department, newcomerI
     db,
     newcomerIds.map((userId) => ({ ...routing, userId })),
   );
-  await indexRequest(db, requestSeq);
 }
 
 /** Updates waiting work after a change in the company. Its new assignees are notified, or the administrators if it is stuck. */

@@ -1,144 +1,153 @@
 import { REACHES, type Instant, type Scope, type Stage, type Status } from '@countersign/core';
 import { sql, type RawBuilder } from 'kysely';
-import { matches, type TokenSearch } from '../../platform/database/dialects/dialect';
 import type { Bindable } from '../../platform/database/prepared';
 import { canBeDoneFrom, type WorkQueue } from '../tasks/work-queues';
+import { textMatches, type Search } from './search';
+import { SEARCH_INDEXES } from './search-index';
 import { isVisible } from './visibility';
+
+// A person sees a request for one of several reasons: it is their own, their department's, was routed to them, or has come
+// far enough for their role. Each reason has its own index. A list scans each index until it has one page, and merges the
+// results, so its cost does not grow with the company.
 
 export interface State {
   status: Status;
   stage: Stage;
 }
 
-/** Which requests are wanted, and through which indexes they are reached. */
-export interface ListQuery {
+/** Which requests are wanted, and which indexes to scan for them. `planListQuery` makes one. */
+export interface ListQuery extends Partial<State> {
   scope: Scope;
-  /** Only what waits at these. */
-  workQueues?: WorkQueue[];
-  /** Searches of the index, which stand in for whatever `states` leaves out. */
-  candidates?: TokenSearch[];
-  /** With `workQueues`, which otherwise need no scope. */
-  onlyOwn?: boolean;
-  /** Routings have no index by time of change, so where there are many, the changes are walked instead. */
-  manyRouted?: boolean;
-  status?: Status;
-  stage?: Stage;
-  /** Only the requests in these are walked. An index holds those of each state in order. */
-  states?: State[];
-  /** A pattern that the number or title must match. */
-  like?: string;
+  search?: Search;
+  /** Only requests with files. `search` then only finds candidates, also by file name, for the caller to check. */
   withFiles?: boolean;
   /** Only requests older than this `seq`. */
   before?: number;
-  /** Only requests changed after this `updatedAt` and `seq` and before `syncCursor`, taken in the order of their changes. */
+  /** Only requests changed after this `updatedAt` and `seq` and before `syncCursor`, in the order of their changes. */
   changed?: { after: [Instant, number]; syncCursor: Instant };
   limit: number;
+
+  /** Scans the tasks in these queues. Whoever has a task sees its request. */
+  workQueues?: WorkQueue[];
+  /** Keeps only those of the tasks' requests that are in `scope`. */
+  onlyOwn?: boolean;
+  /** Scans the indexes of `scope` once for each of these. `{}` stands for every state. */
+  states: Partial<State>[];
+  /** Scans the search index, for the states that `states` leaves out. */
+  useSearchIndex?: boolean;
+  /** Routings have no index by time of change, so where a person has many, the changed requests are scanned instead. */
+  manyRouted?: boolean;
 }
 
-/** One index that can be walked newest first, over rows that include `requests`. */
-interface Path {
+/** The rows that one index holds in the list's order. `from` includes `requests`. */
+interface Scan {
   from: RawBuilder<unknown>;
-  seq: string;
   where: RawBuilder<unknown>;
-  /** The index's first column, if it is to be named in the order. */
-  leading?: string;
+  seqColumn: string;
+  /** The index's first column, where `order by` has to name it. */
+  firstColumn?: string;
 }
 
-type Filter = Partial<Bindable<State>>;
+type Query = Bindable<ListQuery>;
+type StateFilter = Partial<Bindable<State>>;
 
 const allOf = (...conditions: unknown[]) => sql.join([sql`true`, ...conditions.filter(Boolean)], sql` and `);
+const unionOf = (selects: RawBuilder<unknown>[]) => sql.join(selects, sql` union all `);
 
-const isIn = ({ status, stage }: Filter, table = 'requests') =>
-  allOf(status && sql`${sql.table(table)}.status = ${status}`, stage && sql`${sql.table(table)}.stage = ${stage}`);
+const isIn = ({ status, stage }: StateFilter, table = 'requests') =>
+  allOf(
+    status !== undefined && sql`${sql.table(table)}.status = ${status}`,
+    stage !== undefined && sql`${sql.table(table)}.stage = ${stage}`,
+  );
 
-/** With `=`, or ordered by `seq` alone, PostgreSQL may walk all requests in the hope of an early match. */
-const byColumn = (column: string, value: Bindable<string>, filter: Filter): Path => ({
+/** With `=`, or ordered by `seq` alone, PostgreSQL may scan all requests in the hope of an early match. */
+const byColumn = (column: string, value: Bindable<string>, state: StateFilter): Scan => ({
   from: sql`requests`,
-  seq: 'requests.seq',
-  where: sql`${sql.ref(column)} in (${value}, ${value}) and ${isIn(filter)}`,
-  leading: column,
+  where: sql`${sql.ref(column)} in (${value}, ${value}) and ${isIn(state)}`,
+  seqColumn: 'requests.seq',
+  firstColumn: column,
 });
 
-const routedTo = (userId: Bindable<string>, filter: Filter): Path => ({
+const routedTo = (userId: Bindable<string>, state: StateFilter): Scan => ({
   from: sql`routings cross join requests`,
-  seq: 'requestSeq',
-  where: sql`seq = "requestSeq" and "userId" = ${userId} and "fromElsewhere" = 1 and ${isIn(filter, 'routings')}`,
+  where: sql`seq = "requestSeq" and "userId" = ${userId} and "fromElsewhere" = 1 and ${isIn(state, 'routings')}`,
+  seqColumn: 'requestSeq',
 });
 
-const changedAndRoutedTo = (userId: Bindable<string>, filter: Filter): Path[] =>
+const changedAndRoutedTo = (userId: Bindable<string>, state: StateFilter): Scan[] =>
   REACHES.map((reach) => ({
     from: sql`requests`,
-    seq: 'requests.seq',
-    where: sql`reach = ${reach} and (select count(*) from routings where ${routedTo(userId, filter).where}) > 0`,
+    where: sql`reach = ${reach} and (select count(*) from routings where ${routedTo(userId, state).where}) > 0`,
+    seqColumn: 'requests.seq',
   }));
 
-const waitingAt = (workQueue: Bindable<WorkQueue>, { status, stage }: Filter): Path[] =>
+const scopeScans = ({ scope, manyRouted }: Query, state: StateFilter): Scan[] => [
+  byColumn('requesterId', scope.personId, state),
+  ...scope.reaches.map((reach) => byColumn('reach', reach, state)),
+  ...scope.preApprovers.flatMap(({ id, departmentKey }) => [
+    byColumn('departmentKey', departmentKey, state),
+    ...(manyRouted ? changedAndRoutedTo(id, state) : [routedTo(id, state)]),
+  ]),
+];
+
+const taskScans = ({ status, stage, scope, onlyOwn }: Query, workQueue: Bindable<WorkQueue>): Scan[] =>
   workQueue.queues.map((queue) => ({
     from: sql`tasks cross join requests`,
-    seq: 'requestSeq',
     where: allOf(
       sql`seq = "requestSeq" and queue = ${queue}`,
       isIn({ stage }, 'tasks'),
       canBeDoneFrom(workQueue),
       isIn({ status }),
+      onlyOwn && isVisible(scope),
     ),
+    seqColumn: 'requestSeq',
   }));
 
-function visiblePaths({ scope, manyRouted }: Bindable<ListQuery>, filter: Filter): Path[] {
-  return [
-    byColumn('requesterId', scope.personId, filter),
-    ...scope.reaches.map((reach) => byColumn('reach', reach, filter)),
-    ...scope.preApprovers.flatMap(({ id, departmentKey }) => [
-      byColumn('departmentKey', departmentKey, filter),
-      ...(manyRouted ? changedAndRoutedTo(id, filter) : [routedTo(id, filter)]),
-    ]),
+/** The `seq` of the first `limit` wanted requests in one scan. */
+function firstPageOf(scan: Scan, query: Query, condition?: RawBuilder<unknown>) {
+  const { search, withFiles, before, changed, limit } = query;
+  const seq = sql.ref(scan.seqColumn);
+  const where = allOf(
+    scan.where,
+    // SQLite's search index would ignore the bound as a floating-point number.
+    before !== undefined && sql`${seq} < cast(${before} as bigint)`,
+    changed && sql`(requests."updatedAt", requests.seq) > (${changed.after[0]}, ${changed.after[1]})`,
+    changed && sql`requests."updatedAt" < ${changed.syncCursor}`,
+    // PostgreSQL drops what a partial index implies, and could then not seek `before` without the second half.
+    withFiles && sql`"hasFiles" = 1 and "hasFiles" <= (select 1)`,
+    search && !withFiles && textMatches(search),
+    condition,
+  );
+  const columns = [scan.firstColumn ?? [], changed ? ['requests.updatedAt', 'requests.seq'] : scan.seqColumn].flat();
+  const order = sql.join(columns.map((column) => sql`${sql.ref(column)} ${sql.raw(changed ? 'asc' : 'desc')}`));
+  return sql`select seq from (select ${seq} as seq from ${scan.from} where ${where} order by ${order} limit ${limit}) as page`;
+}
+
+function firstPagesOfSearch(query: Query, condition?: RawBuilder<unknown>) {
+  const { search, useSearchIndex, scope, withFiles, before, changed, limit } = query;
+  if (!search || !useSearchIndex) return [];
+  const where = allOf(sql`requests.seq = candidates.seq`, isIn(query), isVisible(scope));
+  return (withFiles ? Object.values(SEARCH_INDEXES) : [SEARCH_INDEXES.requests]).map((index) => {
+    const pages = search.findCandidates(index, search.indexPatterns, before).map((candidates) => {
+      const from = sql`${candidates} as candidates cross join requests`;
+      return firstPageOf({ from, where, seqColumn: 'candidates.seq' }, query, condition);
+    });
+    // With the limit, older candidates are looked up only if the newer ones do not fill the page.
+    return changed ? unionOf(pages) : sql`select seq from (${unionOf(pages)} limit ${limit}) as pages`;
+  });
+}
+
+/** A list of `seq`, in no order and with repeats, that includes the first `limit` wanted requests. */
+export function listedSeqs(query: Query, condition?: RawBuilder<unknown>): RawBuilder<number> {
+  const scans = [
+    ...(query.workQueues ?? []).flatMap((workQueue) => taskScans(query, workQueue)),
+    ...query.states.flatMap((state) => scopeScans(query, state)),
   ];
+  const pages = [...scans.map((scan) => firstPageOf(scan, query, condition)), ...firstPagesOfSearch(query, condition)];
+  return sql`(${unionOf(pages)})`;
 }
 
-const inTurn = (walks: RawBuilder<unknown>[]) => sql.join(walks, sql` union all `);
-
-/**
- * A list of `seq` that includes the first `limit` wanted requests. Each path is walked on its own and stops at the limit,
- * so the cost does not grow with the company.
- */
-export function reachedBy(walk: Bindable<ListQuery>, condition?: RawBuilder<unknown>): RawBuilder<number> {
-  const { scope, workQueues, candidates = [], states, onlyOwn, like, withFiles, before, changed, limit } = walk;
-
-  function along(path: Path) {
-    const seq = sql.ref(path.seq);
-    const where = allOf(
-      path.where,
-      // SQLite's search index would ignore the bound as a floating-point number.
-      before !== undefined && sql`${seq} < cast(${before} as bigint)`,
-      changed && sql`(requests."updatedAt", requests.seq) > (${changed.after[0]}, ${changed.after[1]})`,
-      changed && sql`requests."updatedAt" < ${changed.syncCursor}`,
-      onlyOwn && isVisible(scope),
-      // PostgreSQL drops what a partial index implies, and could then not seek `before` without the second half.
-      withFiles && sql`"hasFiles" = 1 and "hasFiles" <= (select 1)`,
-      like && matches('requests.search', like),
-      condition,
-    );
-    const columns = [path.leading ?? [], changed ? ['requests.updatedAt', 'requests.seq'] : path.seq].flat();
-    const order = sql.join(columns.map((column) => sql`${sql.ref(column)} ${sql.raw(changed ? 'asc' : 'desc')}`));
-    return sql`select seq from (select ${seq} as seq from ${path.from} where ${where} order by ${order} limit ${limit}) as walk`;
-  }
-
-  /** An older span is searched only if the newer ones have not reached the limit. */
-  function among({ spans, terms }: Bindable<TokenSearch>) {
-    const where = allOf(sql`requests.seq = candidates.seq`, isIn(walk), isVisible(scope));
-    const walks = spans(terms, before).map((span) =>
-      along({ from: sql`${span} as candidates cross join requests`, seq: 'candidates.seq', where }),
-    );
-    return changed ? inTurn(walks) : sql`select seq from (${inTurn(walks)} limit ${limit}) as spans`;
-  }
-
-  const paths = workQueues
-    ? workQueues.flatMap((workQueue) => waitingAt(workQueue, walk))
-    : (states ?? [walk]).flatMap((filter) => visiblePaths(walk, filter));
-  return sql`(${inTurn([...paths.map(along), ...candidates.map(among)])})`;
-}
-
-/** Only the newest `limit` of them. A limit further out would tempt PostgreSQL to walk all requests and look each up here. */
-export function newestOn(walk: Bindable<ListQuery>, condition?: RawBuilder<unknown>): RawBuilder<number> {
-  return sql`(select distinct seq from ${reachedBy(walk, condition)} as reached order by seq desc limit ${walk.limit})`;
+/** Only the newest `limit` of them. A limit further out would tempt PostgreSQL to scan all requests and look each up here. */
+export function newestSeqs(query: Query, condition?: RawBuilder<unknown>): RawBuilder<number> {
+  return sql`(select distinct seq from ${listedSeqs(query, condition)} as listed order by seq desc limit ${query.limit})`;
 }

@@ -5,26 +5,26 @@ import type { Database } from '../../platform/database/database';
 import { prepared, type Given } from '../../platform/database/prepared';
 import { readCursor, sequence, toPage } from '../../platform/http/paging';
 import { advanceSyncCursor, readSyncCursor } from '../store/sync-cursor';
-import { newestOn, reachedBy, type ListQuery } from './list-query';
-import { planListQuery, type Search } from './search';
+import { listedSeqs, newestSeqs, type ListQuery } from './list-query';
+import { planListQuery, type ListFilter } from './plan-list-query';
 
-const rowsOf = prepared((query, walk: Given<ListQuery>) => {
+const rowsOf = prepared((query, list: Given<ListQuery>) => {
   const rows = query
     .selectFrom('requests')
     .innerJoin('users', 'users.id', 'requesterId')
     .select(['seq', 'requests.id', 'number', 'title', 'requesterId', 'users.name as requesterName', 'costCentre'])
     .select(['requests.currency', 'estimatedTotal', 'total', 'totalCurrency', 'selectedOfferId', 'neededBy'])
     .select(['stage', 'status', 'requests.version', 'createdAt', 'updatedAt']);
-  return walk.changed
-    ? rows.where('seq', 'in', reachedBy(walk)).orderBy('updatedAt').orderBy('seq').limit(walk.limit)
-    : rows.where('seq', 'in', newestOn(walk)).orderBy('seq', 'desc');
+  return list.changed
+    ? rows.where('seq', 'in', listedSeqs(list)).orderBy('updatedAt').orderBy('seq').limit(list.limit)
+    : rows.where('seq', 'in', newestSeqs(list)).orderBy('seq', 'desc');
 });
 
-async function findPage(db: Database, caller: Caller, search: Search): Promise<RequestPage> {
+async function findPage(db: Database, caller: Caller, filter: ListFilter): Promise<RequestPage> {
   return toPage(
-    await rowsOf(db, await planListQuery(db, caller, { ...search, limit: search.limit + 1 })),
-    search,
-    ({ updatedAt, seq }) => (search.changed ? [updatedAt, seq] : seq),
+    await rowsOf(db, await planListQuery(db, caller, { ...filter, limit: filter.limit + 1 })),
+    filter,
+    ({ updatedAt, seq }) => (filter.changed ? [updatedAt, seq] : seq),
     (row) =>
       requestRow(
         { ...row, estimatedTotal: { minor: row.estimatedTotal, currency: row.currency } },
@@ -36,7 +36,7 @@ async function findPage(db: Database, caller: Caller, search: Search): Promise<R
 
 const ChangePosition = z.tuple([sequence, sequence]);
 
-/** A request that changes meanwhile moves to the end, so paging skips none. Only the last page needs a new horizon. */
+/** A request that changes meanwhile moves to the end, so paging skips none. Only the last page needs a new sync cursor. */
 async function listChanges(db: Database, caller: Caller, query: RequestQuery, since: Instant): Promise<RequestPage> {
   const after = readCursor(query, ChangePosition) ?? [since, 0];
   const upTo = (syncCursor: Instant) => findPage(db, caller, { ...query, changed: { after, syncCursor } });

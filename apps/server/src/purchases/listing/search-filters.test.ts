@@ -1,4 +1,4 @@
-import { fold, STAGES_BY_STATUS, STATUSES } from '@countersign/core';
+import { STAGES_BY_STATUS, STATUSES } from '@countersign/core';
 import { expect, test } from 'vitest';
 import { ids, startStory } from '../../../../../test/support/stories';
 import { newId } from '../../platform/ids';
@@ -30,8 +30,7 @@ async function withLongHistory() {
     const common = { status: nth % 2 ? 'pending' : 'rejected', stage: 'offer' };
     const state = nth < 225 ? STATES[Math.floor(nth / 15)] : common;
     const departmentKey = nth < 225 && nth % 3 ? 'elsewhere' : first.departmentKey;
-    const search = fold(`${number} ${title}`);
-    return { ...first, ...state, seq: nth + 2, id: newId(), number, title, search, departmentKey };
+    return { ...first, ...state, seq: nth + 2, id: newId(), number, title, departmentKey };
   });
   const routed = copies.filter(({ seq, departmentKey }) => departmentKey === 'elsewhere' && seq % 3 === 0);
   await db.write(async () => {

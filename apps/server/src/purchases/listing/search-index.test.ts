@@ -15,12 +15,12 @@ test('in a history too long to read, search finds every match once, newest first
   const rejected = await head.requests.decide(await submitted(), REJECT);
   const first = await db.query.selectFrom('requests').selectAll().executeTakeFirst();
 
-  // Ever further apart, as if 300,000 others lay between them, and some where an era of the index starts.
+  // Ever further apart, as if 300,000 others lay between them, and some where a block of the index starts.
   const copies = Array.from({ length: 560 }, (_, age) => {
     const [number, title] = [`N-${age}`, `${age % 3 ? 'pallet racking' : 'headsets 🎧'} ${age % 50}`];
     const seq = 2 ** 19 - age * age;
     const status = { 1: 'pending', 2: 'cancelled' }[age % 29] ?? 'rejected';
-    return { ...first, seq, id: newId(), number, title, search: `n-${age} ${title}`, status };
+    return { ...first, seq, id: newId(), number, title, status };
   });
   await db.write(async () => {
     await db.query.insertInto('requests').values(copies).execute();
@@ -40,8 +40,10 @@ test('in a history too long to read, search finds every match once, newest first
     [admin, { q: 'n-' }],
     [admin, { q: 'pallets' }],
   ]) {
+    const words = query.q.toLowerCase().split(' ');
     const matches = copies.filter(
-      ({ search, status }) => search.includes(query.q.toLowerCase()) && status === (query.status ?? status),
+      ({ number, title, status }) =>
+        words.every((word) => `${number.toLowerCase()} ${title}`.includes(word)) && status === (query.status ?? status),
     );
     expect(await everyPage(person.requests.list, query), query.q).toMatchObject(matches.map(({ id }) => ({ id })));
   }

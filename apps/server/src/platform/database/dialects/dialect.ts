@@ -1,27 +1,24 @@
+import { searchWords, type SearchWord } from '@countersign/core';
 import {
   sql,
   type CompiledQuery,
   type CreateTableBuilder,
   type Dialect as KyselyDialect,
-  type Expression,
   type RawBuilder,
 } from 'kysely';
 
-/** Subqueries, with their values kept apart so that they can be prepared. */
-export interface TokenSearch {
-  terms: string[];
-  /** Each covers a span of `seq` below that of the one before. Together they cover all below `before`. */
-  spans: (terms: readonly unknown[], before?: unknown) => RawBuilder<{ seq: number }>[];
-}
+/** A row matches if it matches at least one pattern of every group. */
+export type Patterns<Pattern = string> = readonly (readonly Pattern[])[];
 
-/** An inverted index, from whole numbers to the `seq` of the rows that were filed under them. */
-interface TokenIndex {
+/** The database's own index for finding part of a text. It holds a `trigramRow` for each text. */
+export interface TrigramIndex {
   create: (table: string) => string[];
-  /** Tokens as one value, for `put`. */
-  encode: (tokens: number[]) => string;
-  put: (table: string, seq: Expression<number>, encoded: Expression<string>) => RawBuilder<unknown>;
-  /** The `seq` filed under `all` of one list and, unless it is empty, under `any` of another. */
-  find: (table: string, tokens: { all: number[]; any: number[] }) => TokenSearch;
+  /** Adds rows, or replaces them. */
+  put: (table: string, rows: readonly Record<'seq' | 'text', unknown>[]) => RawBuilder<unknown>;
+  /** The pattern that finds one of the `trigramTerms`. */
+  pattern: (term: string) => string;
+  /** The matching rows as subqueries, each older than the one before. Those from `before` on may be left out. */
+  find: (table: string, patterns: Patterns<unknown>, before?: unknown) => RawBuilder<{ seq: number }>[];
 }
 
 /** What a channel's listeners hear in place of messages that may have been lost. */
@@ -40,7 +37,7 @@ export interface Dialect {
   /** Stores rows in the order of their primary key, where the database can. */
   clustered: (table: CreateTableBuilder<string, string>) => CreateTableBuilder<string, string>;
   appendOnly: (table: string) => string[];
-  tokenIndex: TokenIndex;
+  trigramIndex: TrigramIndex;
   /** One row if the table exists, and none otherwise. */
   findTable: (table: string) => RawBuilder<unknown>;
   rebuilding: {
@@ -78,15 +75,21 @@ export interface Dialect {
   };
 }
 
-/** A pattern for `matches`. `%`, `_` and `\` in the term are ordinary characters. */
-export const containing = (term: string) => `%${term.replace(/[%_\\]/g, '\\$&')}%`;
+/** Patterns for `matchesAll`. `%`, `_` and `\` in a word are ordinary characters. */
+export const likePatterns = (words: readonly SearchWord[]): Patterns =>
+  words.map((word) => word.map((spelling) => `%${spelling.replace(/[%_\\]/g, '\\$&')}%`));
 
-/** Joining the pattern to nothing keeps SQLite from planning the query anew for each one. */
-export function matches(column: string, pattern: string | Expression<string>): RawBuilder<boolean> {
-  return sql`${sql.ref(column)} like ${pattern} || '' escape '\\'`;
+export function matchesAll(column: string, patterns: Patterns<unknown>): RawBuilder<boolean> {
+  // Joining the pattern to nothing keeps SQLite from planning the query anew for each one.
+  const matches = (pattern: unknown) => sql`${sql.ref(column)} like ${pattern} || '' escape '\\'`;
+  const groups = patterns.map((choices) => sql`(${sql.join(choices.map(matches), sql` or `)})`);
+  return groups.length > 0 ? sql`(${sql.join(groups, sql` and `)})` : sql`true`;
 }
 
-export const contains = (column: string, term: string) => matches(column, containing(term));
+/** Whether a column holds every word of a query. Fold the query first, as the column is. */
+export const containsWords = (column: string, query: string) => matchesAll(column, likePatterns(searchWords(query)));
+
+export const contains = (column: string, part: string) => matchesAll(column, likePatterns([[part]]));
 
 /** After such a statement, one that was prepared earlier may have other columns than it was prepared with. */
 export const changesTable = (statement: string) => /^(alter|drop) table /.test(statement);

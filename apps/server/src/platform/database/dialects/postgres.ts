@@ -4,7 +4,7 @@ import { reasonOf } from '../../failure-reason';
 import type { Log } from '../../log';
 import { ANYTHING_MAY_HAVE_CHANGED, type Dialect } from './dialect';
 import { withPreparedStatements } from './postgres-statements';
-import { ginIndex } from './postgres-tokens';
+import { postgresTrigrams } from './postgres-trigrams';
 
 const CHANNEL = 'countersign';
 const RECONNECT_MS = 1000;
@@ -82,7 +82,7 @@ export function postgresDialect(connectionString: string, log: Log): Dialect {
       `create trigger "${table}_append_only" before update or delete or truncate on "${table}"
         for each statement execute function refuse_change()`,
     ],
-    tokenIndex: ginIndex,
+    trigramIndex: postgresTrigrams,
     findTable: (table) => sql`select 1 where ${oidOf(table)} is not null`,
     rebuilding: {
       columns: (table) =>

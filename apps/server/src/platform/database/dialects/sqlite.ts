@@ -5,6 +5,7 @@ import { CompiledQuery, sql, SqliteDialect, SqliteDriver, type DatabaseConnectio
 import retry from 'p-retry';
 import { isBusy, type Dialect } from './dialect';
 import { withStatementCache } from './sqlite-statements';
+import { sqliteTrigrams } from './sqlite-trigrams';
 
 /** The system caches the file too, so more than this many kB for each connection gains little. */
 const CACHE = 'cache_size = -6000';
@@ -99,20 +100,7 @@ export function sqliteDialect(path: string): Dialect {
         (change) => `create trigger "${table}_no_${change}" before ${change} on "${table}"
           begin select raise(abort, '${table} is append-only'); end`,
       ),
-    tokenIndex: {
-      create: (table) => [
-        `create virtual table "${table}" using fts5(tokens, content='', contentless_delete=1, detail=none, tokenize=ascii)`,
-        // Small pages let a search skip through the list of a common token.
-        `insert into "${table}" ("${table}", rank) values ('pgsz', 512)`,
-      ],
-      encode: (tokens) => tokens.join(' '),
-      put: (table, seq, encoded) =>
-        sql`insert or replace into ${sql.table(table)} (rowid, tokens) values (cast(${seq} as integer), ${encoded})`,
-      find: (table, { all, any }) => ({
-        terms: [[...all, ...(any.length > 0 ? [`(${any.join(' OR ')})`] : [])].join(' AND ')],
-        spans: ([query]) => [sql`(select rowid as seq from ${sql.table(table)}(${query}))`],
-      }),
-    },
+    trigramIndex: sqliteTrigrams,
     findTable: (table) => sql`select 1 from sqlite_schema where name = ${table}`,
     rebuilding: {
       columns: (table) => sql`select name from pragma_table_info(${table})`,

@@ -3,7 +3,7 @@ import { parentsOf, type Migrations, type Table } from './tools';
 export interface Outline {
   /** Each comes after those that it refers to. */
   tables: Map<string, Table>;
-  tokenIndexes: string[];
+  searchTables: string[];
 }
 
 /** A later migration can make an old table refer to a newer one, so the order of their making is not enough. */
@@ -26,10 +26,14 @@ const without = (columns: Table['columns'], name: string) =>
 /** What these migrations make. It runs them with tools that only take notes. */
 export async function outlineOf(migrations: Migrations): Promise<Outline> {
   const tables = new Map<string, Table>();
-  const tokenIndexes: string[] = [];
+  const searchTables: string[] = [];
   const skip = () => Promise.resolve();
   function noteTable(name: string, table: Table) {
     tables.set(name, table);
+    return Promise.resolve();
+  }
+  function noteSearchTable(name: string) {
+    searchTables.push(name);
     return Promise.resolve();
   }
   function noteColumns(name: string, change: (columns: Table['columns']) => Table['columns']) {
@@ -48,13 +52,11 @@ export async function outlineOf(migrations: Migrations): Promise<Outline> {
         noteColumns(table, (columns) => ({ ...without(columns, name), [name]: column })),
       addIndex: skip,
       dropIndex: skip,
-      createTokenIndex(name) {
-        tokenIndexes.push(name);
-        return Promise.resolve();
-      },
+      searchTools: { createTexts: noteSearchTable, createIndex: noteSearchTable, addToIndex: skip, drop: skip },
+      createTokenIndex: skip,
       convert: skip,
       makeAppendOnly: skip,
     });
   }
-  return { tables: referredToFirst(tables), tokenIndexes };
+  return { tables: referredToFirst(tables), searchTables };
 }

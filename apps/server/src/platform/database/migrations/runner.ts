@@ -66,7 +66,7 @@ export async function runMigrations(db: Connection, wanted: Migrations, { tables
 
 /** Drops all that any migration has made. Call it in `changeSchema`. */
 export async function dropSchema(db: Connection, known: Migrations): Promise<void> {
-  const { tables, tokenIndexes } = await outlineOf(await appliedMigrations(db, known));
-  for (const name of [HISTORY, ...tables.keys(), ...tokenIndexes].reverse())
+  const { tables, searchTables } = await outlineOf(await appliedMigrations(db, known));
+  for (const name of [HISTORY, ...tables.keys(), ...searchTables].reverse())
     if (await hasTable(db, name)) await db.dialect.rebuilding.drop(name).execute(db.query);
 }

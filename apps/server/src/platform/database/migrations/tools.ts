@@ -1,5 +1,6 @@
 import { sql, type ColumnDefinitionBuilder, type CreateTableBuilder, type Kysely } from 'kysely';
 import type { Dialect } from '../dialects/dialect';
+import { searchTools } from './search-tools';
 
 type Type = 'text' | 'number' | 'bit' | 'serial';
 
@@ -29,6 +30,9 @@ export type Migration = (tools: ReturnType<typeof schemaTools>) => Promise<void>
 
 /** The name that the migrations of 0.1.0 use. They are never edited. */
 export type SchemaStep = Migration;
+
+/** Made the search index of 0.1.0. A later migration drops that, so a new database can do without it. */
+const createTokenIndex: (table: string) => Promise<void> = () => Promise.resolve();
 
 /** By name, in the order in which they run. */
 export type Migrations = Record<string, Migration>;
@@ -170,6 +174,7 @@ export function schemaTools<Tables>(db: Kysely<Tables>, dialect: Dialect) {
     rebuildTable,
     convert,
     makeAppendOnly: (table: string) => run(dialect.appendOnly(table)),
-    createTokenIndex: (table: string) => run(dialect.tokenIndex.create(table)),
+    searchTools: searchTools(db, dialect),
+    createTokenIndex,
   };
 }

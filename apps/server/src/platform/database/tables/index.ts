@@ -5,6 +5,7 @@ import type { QuoteTables } from './quotes';
 import type { ReminderTables } from './reminders';
 import type { ReportTables } from './reports';
 import type { RequestTables } from './requests';
+import type { SearchTables } from './search';
 import type { SignInTables } from './sign-in';
 import type { WorkTables } from './work';
 
@@ -13,6 +14,7 @@ export { bit } from './columns';
 export type Tables = CompanyTables &
   SignInTables &
   RequestTables &
+  SearchTables &
   WorkTables &
   ReportTables &
   QuoteTables &
