@@ -75,8 +75,16 @@ export interface GoodsReceived extends Valuation {
   moreMayCome: boolean;
 }
 
+const knownGoods = new WeakMap<Purchase, GoodsReceived>();
+
+/** Many rules ask for this in one detail or write. A purchase is never changed in place, so each is valued only once. */
 export function goodsReceived(purchase: Purchase): GoodsReceived {
-  return { ...valueUnder(orderContent(purchase), purchase, receiptsOf(purchase)), moreMayCome: goodsMayCome(purchase) };
+  const goods = knownGoods.get(purchase) ?? {
+    ...valueUnder(orderContent(purchase), purchase, receiptsOf(purchase)),
+    moreMayCome: goodsMayCome(purchase),
+  };
+  knownGoods.set(purchase, goods);
+  return goods;
 }
 
 /** The share of the order that will be here in the end. It is below 1 after a return for good, or once the order is ended. */

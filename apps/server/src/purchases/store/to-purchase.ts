@@ -22,9 +22,15 @@ const optionalMoney = (minor: number | null, currency: string) => (minor === nul
 
 const toIds = (joined: string | null) => (joined ? joined.split(' ') : []);
 
-function toReceivedLine(text: string): ReceivedLine {
-  const gap = text.lastIndexOf(' ');
-  return { lineId: text.slice(0, gap), receivedQty: text.slice(gap + 1) };
+/** Lines share the strings in `lineIds`, since a copy for each would be slow to collect, to look up and to write as JSON. */
+function toReceivedLines(joined: string | null, lineIds: ReadonlyMap<string, string>): ReceivedLine[] {
+  const words = joined?.split(' ') ?? [];
+  const lines: ReceivedLine[] = [];
+  for (let at = 0; at < words.length; at += 3) {
+    const lineId = String(words[at + 1]);
+    lines[Number(words[at])] = { lineId: lineIds.get(lineId) ?? lineId, receivedQty: String(words[at + 2]) };
+  }
+  return lines;
 }
 
 const toOrderLine = <Price>({ lineId, quantity, unitPrice }: OrderLine & { unitPrice: Price }) => ({
@@ -46,6 +52,7 @@ export function toPurchase(rows: PurchaseRows, personOf: (id: string) => Person)
   const offerLines = groupBy(rows.offerLines, ({ offerId }) => offerId);
   const changeLines = groupBy(rows.orderChangeLines, ({ changeId }) => changeId);
   const returnLines = groupBy(rows.returnLines, ({ returnId }) => returnId);
+  const lineIds = new Map(rows.requestLines.map(({ id }) => [id, id]));
   return {
     ...request,
     estimatedTotal: { minor: request.estimatedTotal, currency: request.currency },
@@ -88,7 +95,7 @@ export function toPurchase(rows: PurchaseRows, personOf: (id: string) => Person)
     deliveries: rows.deliveries.map((delivery) => ({
       ...delivery,
       isReplacement: delivery.isReplacement === 1,
-      lines: delivery.lines?.split(',').map(toReceivedLine) ?? [],
+      lines: toReceivedLines(delivery.lines, lineIds),
     })),
     returns: rows.returns.map((entry) => ({
       ...entry,
