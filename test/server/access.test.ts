@@ -108,7 +108,7 @@ test('on every route, a receiver gets only goods-in and what anyone gets, and no
   }
 
   expect(shownToAdministrator).toEqual(
-    expect.arrayContaining(['/requests', '/files', '/cost-centres', '/reports/spend']),
+    expect.arrayContaining(['/requests', '/files', '/cost-centres', '/reports/requests']),
   );
   for (const q of [order.number, 'vice', 'offer'])
     expect([(await receiver.requests.list({ q })).items, (await receiver.files.list({ q })).items]).toEqual([[], []]);

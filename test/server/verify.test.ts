@@ -45,6 +45,8 @@ const TAMPERINGS = {
   [`update users set phone = '+4915112345678' where name like 'Aron%'`]: 'no entry for a change of phone number',
   [`update suppliers set name = 'Eve', email = 'eve@elsewhere.test' where id = ${ALDER}`]:
     'Eve: the audit log has no entry for a change of name, e-mail address',
+  [`update suppliers set town = 'Elsewhere', "paymentDays" = 0 where id = ${ALDER}`]: 'a change of town, payment days',
+  [`update company set "taxNumber" = 'DE1'`]: 'no entry for a change of tax number',
   [`update company set "invoiceTolerancePercent" = '90'`]: 'no entry for a change of invoice tolerance',
   [`update "exchangeRates" set rate = '0.01'`]: 'CHF: the audit log has no entry for a change of rate',
   'delete from "exchangeRates"': /^CHF: the audit log has no entry for the removal of this exchange rate$/,

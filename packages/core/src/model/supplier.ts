@@ -47,7 +47,7 @@ export type SupplierQuery = z.infer<typeof SupplierQuery>;
 
 const PAYMENT_DAYS = fieldError('adminField.paymentDays');
 
-const PostalAddressInput = z
+export const PostalAddressInput = z
   .object(
     { street: field.line(200), postcode: field.line(20), town: field.line(120), country: field.line(80) },
     fieldError('adminField.addressParts'),

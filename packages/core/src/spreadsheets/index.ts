@@ -14,6 +14,7 @@ export * from './read-sheet';
 export { problemAt, type GoodRow } from './rows';
 export * from './schemas';
 export { HEADER_SEARCH_ROWS, UNCALCULATED, type Cell, type ReadProblem, type Sheet, type SheetRow } from './sheet';
+export { rowToSupplierInput, supplierToRow } from './supplier-rows';
 export type { ReadingOptions } from './table';
 export { changedFields, isNumeric, valuesOf, writeCell } from './values';
 export * from './sizes';

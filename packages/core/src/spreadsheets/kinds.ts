@@ -4,11 +4,11 @@ import { CostCentreInput, CurrencyParameter, RateInput } from '../administration
 import { checkAdministrator } from '../administration/person-changes';
 import { UserInput } from '../administration/user-schemas';
 import { MAX_LINES } from '../model/action-inputs';
-import { SupplierInput } from '../model/supplier';
 import { holds, type Person } from '../people/person';
 import { refuse, type CheckResult } from '../refusal';
 import { LineInput } from '../requests/schemas';
 import * as field from '../schemas/fields';
+import { SupplierRow } from './supplier-rows';
 
 /** The lists that administrators import and export. */
 export const LIST_KINDS = ['users', 'suppliers', 'cost-centres', 'exchange-rates'] as const;
@@ -27,7 +27,7 @@ export function checkImporter(person: Person, kind: ImportKind): CheckResult {
 export interface SheetField {
   /** The catalogue has its header under this name. */
   name: keyof SharedCatalogue['sheetColumn'];
-  type: 'text' | 'code' | 'number' | 'price' | 'amount' | 'limit' | 'day' | 'flag' | 'roles';
+  type: 'text' | 'code' | 'number' | 'price' | 'amount' | 'limit' | 'day' | 'terms' | 'flag' | 'roles';
   /** A `part` is joined into the name, and an `extra` says what the other columns mean. Neither is exported. */
   use: 'required' | 'optional' | 'part' | 'extra';
   /** Other headers that an import recognises, the likeliest first. */
@@ -77,7 +77,7 @@ export const SHEET_LAYOUTS: Record<ImportKind, SheetLayout> = {
     ],
   },
   suppliers: {
-    schema: SupplierInput,
+    schema: SupplierRow,
     maxRows: MAX_IMPORT_ROWS,
     fields: [
       required(
@@ -95,6 +95,41 @@ export const SHEET_LAYOUTS: Record<ImportKind, SheetLayout> = {
       optional('category', 'text', 'supplier category, supplier group, group, industry, kategorie'),
       optional('email', 'text', `${EMAIL}, order email, contact email`),
       active,
+      optional(
+        'street',
+        'text',
+        `street address, street and number, street name, street 1, address line 1, address 1, po address line 1,
+         billing street, billing address, postal address, address, straße, straße und hausnummer, straße hausnummer,
+         straße nr, str, anschrift, adresse, rue, calle, dirección, straat`,
+      ),
+      extra(
+        'houseNumber',
+        'code',
+        'house no, street number, street no, building number, hausnummer, hausnr, huisnummer',
+      ),
+      extra(
+        'street2',
+        'text',
+        'address 2, street address 2, po address line 2, billing street 2, adresszusatz, adresse 2',
+      ),
+      optional(
+        'postcode',
+        'code',
+        `postal code, zip, zip code, zip/postal code, po postal code, billing zip, billing postal code, plz, postleitzahl,
+         code postal, código postal`,
+      ),
+      optional('town', 'text', 'city, town/city, city/town, po city, billing city, ort, stadt, ville, ciudad, plaats'),
+      optional(
+        'country',
+        'text',
+        'country/region, country code, country/region code, po country, billing country, land, pays, país',
+      ),
+      optional(
+        'paymentDays',
+        'terms',
+        `net days, due days, credit days, days to pay, payment terms, payment term, terms of payment, terms, zahlungsziel,
+         zahlungsfrist, zahlungsbedingungen, délai de paiement, plazo de pago, betalingstermijn`,
+      ),
     ],
   },
   'cost-centres': {

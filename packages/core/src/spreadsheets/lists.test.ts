@@ -254,3 +254,9 @@ test.each(['Wiœniewski', 'Œwiderski', 'KoŸlak', 'Kovács Gyõzõ', 'ßí Ëè
     });
   },
 );
+
+test.each(['Receiver', 'Goods-in', 'goods receiver', 'Receiving'])('%s is the role Receiver', (role) => {
+  expect(read('users', ['Name|Email|Roles', `Wim|wim@b.test|Requester and ${role}`]).values).toMatchObject([
+    { roles: ['requester', 'receiver'] },
+  ]);
+});

@@ -13,6 +13,7 @@ import { SHEET_LAYOUTS, type SheetField } from './kinds';
 import { numbersIn } from './number-cells';
 import type { ImportProblem, RejectedRow, RowValues, SheetOutline } from './schemas';
 import type { Cell, ReadProblem, SheetProblem, SheetRow } from './sheet';
+import { joinedStreet } from './supplier-rows';
 import { currencyOf, headingAt, type ReadingOptions, type Table } from './table';
 import { cellText } from './text-cells';
 import { isMoney, isNumeric, joinedName, readCell, valuesOf } from './values';
@@ -130,6 +131,7 @@ export function* readRows(
     if (typeof values.date === 'string' && values.date > latest)
       problems.set('date', { message: msg('sheetProblem.futureRate', { date: values.date }) });
     if (joinsName) values.name = joinedName(values);
+    if (values.street !== undefined) values.street = joinedStreet(values, table.positions);
 
     const { data, error } = schema.safeParse(values);
     for (const { path, message } of error?.issues ?? []) {

@@ -38,6 +38,9 @@ const ROLE_WORDS = new Map<string, Role>([
   ['administrator', 'admin'],
   ['requestor', 'requester'],
   ['purchaser', 'buyer'],
+  ['goodsreceiver', 'receiver'],
+  ['goodsin', 'receiver'],
+  ['receiving', 'receiver'],
   ['financeuser', 'finance'],
   ...ROLES.map((role) => [matchKey(role), role] as const),
 ]);

@@ -9,6 +9,7 @@ import type { SheetField } from './kinds';
 import { numbersIn, unambiguous } from './number-cells';
 import type { FieldValue, RowValues } from './schemas';
 import { UNCALCULATED, type Cell, type ReadProblem } from './sheet';
+import { readPaymentDays } from './supplier-rows';
 import { cellText, isWord, meansNothing, readFlag, readRoles, tidyText } from './text-cells';
 import type { SheetWords } from './words';
 
@@ -22,7 +23,7 @@ export const isNumeric = (field: SheetField) => field.type === 'number' || isMon
 /** What an empty cell gives. Where that is undefined, the field is left alone. */
 function emptyValue({ name, type, use }: SheetField): FieldValue | undefined {
   if (type === 'limit') return '0';
-  if (type === 'amount') return null;
+  if (type === 'amount' || type === 'terms') return null;
   return type === 'flag' || type === 'roles' || name === 'currency' || use === 'required' || use === 'extra'
     ? undefined
     : '';
@@ -73,6 +74,8 @@ export function readCell(
       return or(SHORTENED.test(text) ? undefined : text, msg('sheetProblem.digitsCutOff'));
     case 'day':
       return readDay(text);
+    case 'terms':
+      return or(readPaymentDays(text), msg('sheetProblem.notPaymentDays'));
     case 'flag':
       return or(readFlag(text, words), msg('sheetProblem.notAFlag'));
     case 'roles':

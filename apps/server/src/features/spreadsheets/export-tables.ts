@@ -9,6 +9,7 @@ import {
   recordFields,
   sheetWords,
   SupplierQuery,
+  supplierToRow,
   UserQuery,
   valuesOf,
   writeCell,
@@ -56,7 +57,10 @@ function everyPage<Query extends PageQuery, Row>(
 
 const LISTS: Record<ListKind, Rows> = {
   users: everyPage(UserQuery, listUsers),
-  suppliers: everyPage(SupplierQuery, (db, _, query) => listSuppliers(db, query)),
+  suppliers: everyPage(SupplierQuery, async (db, _, query) => {
+    const page = await listSuppliers(db, query);
+    return { ...page, items: page.items.map(supplierToRow) };
+  }),
   'cost-centres': everyPage(CostCentreQuery, listCostCentres),
   'exchange-rates': everyPage(RateQuery, (db, _, query) => listRates(db, query)),
 };

@@ -4,6 +4,8 @@ import {
   invalid,
   problemAt,
   recordFields,
+  rowToSupplierInput,
+  supplierToRow,
   taxKeyOf,
   valuesOf,
   type GoodRow,
@@ -15,6 +17,7 @@ import {
   type RowOutcome,
   type RowValues,
   type SheetReading,
+  type Supplier,
 } from '@countersign/core';
 import { msg, t } from '../../platform/messages';
 import { unpackInTurns, type Packed } from '../../platform/packing';
@@ -60,6 +63,10 @@ export interface RowResults {
   notes: ImportNote[];
 }
 
+const rowOfRecord = (kind: ListKind, record: object) =>
+  valuesOf(kind === 'suppliers' ? supplierToRow(record as Supplier) : record);
+const inputOfRow = (kind: ListKind, values: RowValues) => (kind === 'suppliers' ? rowToSupplierInput(values) : values);
+
 const pick = (values: RowValues, names: string[]) => Object.fromEntries(names.map((name) => [name, values[name]]));
 
 function stepsDown({ actor }: EditContext, { id, roles, active }: RowValues): boolean {
@@ -86,13 +93,14 @@ export function checkRows(context: EditContext, { kind, sheet, stepDown }: Sheet
     const earlier = record && rowOf.get(record);
     if (earlier) return invalid(MATCHED_BY[kind](values), msg(`importRow.repeated.${kind}`, { row: earlier }));
 
-    const changed = record ? changedFields(fields, valuesOf(record), values) : [];
+    const stored = record && rowOfRecord(kind, record);
+    const changed = stored ? changedFields(fields, stored, values) : [];
     if (record && changed.length === 0) {
       rowOf.set(record, row);
       if (editor.renew) edits.push(editor.renew(record, values));
       results.outcomes.push({ row, outcome: 'unchanged' });
     } else {
-      const input = record ? { ...values, ...record, ...pick(values, changed) } : values;
+      const input = stored ? { ...values, ...stored, ...pick(values, changed) } : values;
       const losesRole = stepsDown(context, input);
       if (losesRole && !stepDown) {
         const field = input.active ? 'roles' : 'active';
@@ -101,14 +109,14 @@ export function checkRows(context: EditContext, { kind, sheet, stepDown }: Sheet
           choice: 'stepDown',
         };
       }
-      const edit = editor.propose(record, input);
+      const edit = editor.propose(record, inputOfRow(kind, input));
       if (!edit.ok) return edit;
       if (losesRole) results.notes.push({ code: 'step_down', row, message: t('importRow.stepDown', { row }) });
       if (replacesNewerRate(context, values)) outdated.push(String(values.currency));
       edits.push(edit);
       rowOf.set(edit.after, row);
       results.outcomes.push(
-        record ? { row, outcome: 'updated', before: pick(valuesOf(record), changed) } : { row, outcome: 'created' },
+        stored ? { row, outcome: 'updated', before: pick(stored, changed) } : { row, outcome: 'created' },
       );
     }
     results.rows.push(values);

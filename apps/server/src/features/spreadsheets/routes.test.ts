@@ -33,9 +33,11 @@ test('lists are for administrators, and lines for requesters', async () => {
 });
 
 test('an export keeps text as text, and imports again unchanged', async () => {
-  const { admin } = await startCompany();
+  const { admin, supplier } = await startCompany();
   const awkward = ['=1+1', "'=quoted", '＠wide', '-5.00', 'Ölçü "1"; <b>&, 😀', 'a_x0041_b', '007'];
   for (const name of awkward) await admin.suppliers.create({ name, category: '-', active: name !== '007' });
+  const address = { street: 'Hof 2, Birkenweg 4', postcode: '01067', town: 'Dresden', country: 'DE' };
+  await admin.suppliers.update(supplier.id, { address, paymentDays: 0 });
   await admin.users.create({
     name: 'Una',
     email: 'una@b.test',
@@ -61,9 +63,16 @@ test('an export keeps text as text, and imports again unchanged', async () => {
     }
   }
 
-  expect(linesOf(await download(admin, '/exports/suppliers.csv?q=1%2B1'))[1]).toBe(`"'=1+1",,"'-",,"Yes"`);
+  expect(linesOf(await download(admin, '/exports/suppliers.csv?q=1%2B1'))[1]).toBe(`"'=1+1",,"'-",,"Yes",,,,,`);
   const rowsOf = async (path) => (await readXlsx(await download(admin, path))).sheets[0].rows;
-  expect((await rowsOf('/exports/suppliers.xlsx?q=1%2B1'))[1]).toEqual(['=1+1', null, '-', null, 'Yes']);
+  expect((await rowsOf('/exports/suppliers.xlsx?q=1%2B1'))[1]).toEqual([
+    '=1+1',
+    null,
+    '-',
+    null,
+    'Yes',
+    ...Array(5).fill(null),
+  ]);
   expect((await rowsOf('/exports/cost-centres.xlsx'))[1]).toEqual(['0070', 'Lab', null, 999999999999.99, 'Yes']);
 });
 
@@ -74,7 +83,9 @@ test('an export follows its list’s filters and order through every page', asyn
 
   const reply = await admin.fetch('GET', '/exports/suppliers.csv?q=works&active=true&order=desc');
   expect(reply.headers.get('content-disposition')).toMatch(/^attachment; filename="?suppliers-[\d-]+\.csv/);
-  expect(linesOf(await reply.arrayBuffer()).slice(1)).toEqual(names.toReversed().map((name) => `"${name}",,,,"Yes"`));
+  expect(linesOf(await reply.arrayBuffer()).slice(1)).toEqual(
+    names.toReversed().map((name) => `"${name}",,,,"Yes",,,,,`),
+  );
   expect(linesOf(await download(admin, '/exports/users.csv?role=buyer'))).toHaveLength(2);
   expect((await admin.fetch('GET', '/exports/users.csv?role=welder')).status).toBe(422);
 });
@@ -85,7 +96,7 @@ test('a filled-in template and the corrected problem rows can be imported', asyn
   expect(await importing(admin, 'suppliers', file, { skipProblems: true })).toMatchObject({ created: 1 });
 
   const lines = linesOf(await admin.spreadsheets.problemRows('suppliers', 'csv', sheetForm(file)));
-  expect(lines.slice(1)).toEqual(['"3","Active: Use Yes or No","Elm","007",,,"Maybe"']);
+  expect(lines.slice(1)).toEqual(['"3","Active: Use Yes or No","Elm","007",,,"Maybe",,,,,']);
   expect(await importing(admin, 'suppliers', lines.join('\n').replace('Maybe', 'No'))).toMatchObject({
     saved: true,
     rows: [{ name: 'Elm', taxNumber: '007', active: false }],

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { importing } from '../../../../../test/support/spreadsheets';
 import { outcome, startStory } from '../../../../../test/support/stories';
 
 const ADDRESS = { street: 'Birkenweg 4', postcode: '01067', town: 'Dresden', country: 'Germany' };
@@ -27,6 +28,22 @@ test('payment days run from 0 to 365, can be cleared, and come with the supplier
   for (const days of [-1, 366, 1.5, 'soon']) expect(await outcome(set(days))).toBe('422 invalid paymentDays');
   for (const days of [365, null, 0]) expect(await set(days)).toMatchObject({ paymentDays: days });
   expect((await offered()).offers).toMatchObject([{ supplier: { paymentDays: 0 } }]);
+});
+
+test('an import sets the columns that it has, and leaves the rest of the address alone', async () => {
+  const { admin, supplier } = await startStory();
+  await admin.suppliers.update(supplier.id, { address: ADDRESS, paymentDays: 30 });
+  const file = 'Vendor,City,Terms\nBirch Supplies,Leipzig,Net 30\nElm,Leeds,Due on receipt';
+  expect(await importing(admin, 'suppliers', file)).toMatchObject({ created: 1, updated: 1 });
+  expect(await importing(admin, 'suppliers', file)).toMatchObject({ unchanged: 2 });
+  expect((await admin.suppliers.list()).items).toMatchObject([
+    { address: { ...ADDRESS, town: 'Leipzig' }, paymentDays: 30 },
+    { address: { street: '', town: 'Leeds' }, paymentDays: 0 },
+  ]);
+
+  await importing(admin, 'suppliers', 'Name,Postcode,Payment days\nBirch Supplies,,');
+  const [{ after }] = (await admin.company.audit({ subjectId: supplier.id })).items;
+  expect(after).toEqual({ postcode: '', paymentDays: null });
 });
 
 test('the company has a tax number', async () => {

@@ -37,5 +37,6 @@ export const sheetProblem = {
   formulaFailed: 'A formula has failed here. Correct or clear the cell',
   digitsCutOff: 'A spreadsheet has cut digits off. Format the column as text',
   notAFlag: 'Use Yes or No',
+  notPaymentDays: 'Write the days from the invoice’s date, such as 30 or Net 30, or leave this column out',
   unknownRole: 'Use these roles: {{roles, list}}',
 } as const;
