@@ -4,7 +4,7 @@ import { t } from './english';
 
 const BECAUSE = { comment: 'Agreed with the supplier' };
 
-const person = (name, roles, limit = null) => ({
+export const person = (name, roles, limit = null) => ({
   id: name.toLowerCase(),
   name,
   email: '',
@@ -14,18 +14,18 @@ const person = (name, roles, limit = null) => ({
   active: true,
 });
 
-const RITA = person('Rita', ['requester']);
+export const RITA = person('Rita', ['requester']);
 export const BEA = person('Bea', ['pre_approver', 'buyer']);
 export const ARON = person('Aron', ['final_approver']);
 export const JO = person('Jo', ['final_approver'], '5000');
 export const FAY = person('Fay', ['finance']);
 export const MAX = person('Max', ['finance', 'final_approver']);
-const ADA = person('Ada', ['admin']);
+export const ADA = person('Ada', ['admin']);
 
-/** `lines` are pairs of a quantity and an estimated unit price. Each action answers `ok` or its refusal's code. */
-export function approvedPurchase({ amount = '1000', lines = [[10, 100]], advancePercent, ...company } = {}) {
+/** A company on 10 March 2031, as the rules see it. */
+export function companyData() {
   let serial = 0;
-  const data = {
+  return {
     now: Date.parse('2031-03-10T09:00:00Z'),
     today: '2031-03-10',
     timeZone: 'UTC',
@@ -41,7 +41,11 @@ export function approvedPurchase({ amount = '1000', lines = [[10, 100]], advance
     storedTasks: [],
     newId: () => `id${++serial}`,
   };
-  const content = {
+}
+
+/** `lines` are pairs of a quantity and an estimated unit price. */
+export function requestContent(lines, data) {
+  return {
     title: 'Goods',
     neededBy: data.today,
     costCentre: 'LAB',
@@ -49,6 +53,13 @@ export function approvedPurchase({ amount = '1000', lines = [[10, 100]], advance
     currency: 'EUR',
     lines: lines.map(([quantity, price]) => ({ quantity: String(quantity), estUnitPrice: String(price) })),
   };
+}
+
+/** `prices` are the offer's unit prices, if it has any. Each action answers `ok` or its refusal's code. */
+export function approvedPurchase({ amount = '1000', lines = [[10, 100]], prices, advancePercent, ...company } = {}) {
+  let serial = 0;
+  const data = companyData();
+  const content = requestContent(lines, data);
   let { purchase } = core.submit(data, { id: 'request', number: 'PR-1', content });
   let notifications = [];
   const timeline = [];
@@ -73,6 +84,7 @@ export function approvedPurchase({ amount = '1000', lines = [[10, 100]], advance
     amount,
     currency: 'EUR',
     advancePercent,
+    lines: prices?.map((price, index) => ({ lineId: purchase.lines[index].id, unitPrice: String(price) })),
     leadTimeDays: 7,
     validUntil: data.today,
   });
@@ -107,6 +119,31 @@ export function approvedPurchase({ amount = '1000', lines = [[10, 100]], advance
     },
     receive: receive('partial'),
     complete: receive('complete'),
+    /** `changed` has a quantity for each line, and may have a unit price. */
+    change: (total, changed = [], by = BEA) =>
+      act(by, 'change_order', {
+        amount: total,
+        lines: changed.map(([quantity, price], index) => ({
+          lineId: purchase.lines[index].id,
+          quantity: String(quantity),
+          unitPrice: price?.toString(),
+        })),
+        ...BECAUSE,
+      }),
+    end: () => act(BEA, 'end_order'),
+    returnGoods: (quantities, fields) =>
+      act(BEA, 'return_goods', {
+        returnedOn: data.today,
+        replacement: false,
+        lines: quantities.map((quantity, index) => ({ lineId: purchase.lines[index].id, quantity: String(quantity) })),
+        ...BECAUSE,
+        ...fields,
+      }),
+    voidReturn: (index) => act(BEA, 'void_return', BECAUSE, purchase.returns[index].id),
+    /** As in `loss 200.00`. */
+    excesses: () => core.payableOf(purchase).excesses.map((each) => `${each.kind} ${core.toDecimal(each.amount)}`),
+    /** In whole euros. */
+    committed: () => core.ownFigures(purchase).ownCommitted / 100,
     invoice: (invoiceAmount, { by = FAY, ...fields } = {}) =>
       act(by, 'record_invoice', {
         invoiceNumber: `INV-${++serial}`,

@@ -1,6 +1,7 @@
 import { msg } from '@countersign/messages';
 import type { ActionContext, CompanyData } from '../model/action-context';
 import type { Purchase } from '../model/purchase';
+import { unknownAmount } from '../model/task';
 import { convert } from '../money/exchange';
 import { toAmount, type Money } from '../money/money';
 import { refuse, type CheckResult } from '../refusal';
@@ -36,10 +37,10 @@ export function linkedTotal(
   return { total: { minor, currency: own.currency }, unrated };
 }
 
-/** What limits and the second signature are tested on. With a rate missing it is the amount that lacks it, which fails both tests. */
+/** What limits and the second signature are tested on. With a rate missing, it fails both tests. */
 export function amountToCover(own: Money, purchase: Pick<Purchase, 'linked'>, data: CompanyData): Money {
   const { total, unrated } = linkedTotal(own, purchase, data);
-  return unrated ?? total;
+  return unrated ? unknownAmount(unrated.currency) : total;
 }
 
 export function checkLimitWithLinked({ purchase, actor, data }: ActionContext, own: Money): CheckResult {

@@ -60,13 +60,20 @@ function bringsMoreGoods(purchase: Purchase, deliveries: readonly Delivery[]): b
   return valueOf(deliveries) > valueOf(then);
 }
 
+/** Voiding a replacement opens the delivery again, but the entry that puts it right is still a replacement. */
+function takesReplacements(purchase: Purchase): boolean {
+  if (!isDeliveryOpen(purchase)) return true;
+  const lastVoid = Math.max(...purchase.deliveries.map(({ voidedAt }) => voidedAt ?? 0));
+  return purchase.deliveries.find(({ voidedAt }) => voidedAt === lastVoid)?.isReplacement ?? false;
+}
+
 export const recordDelivery: Effect<DeliveryInput> = (context, input) => {
   const { purchase } = context;
   const refusal = checkDelivery(lineProgress(purchase), input, entryDays(context));
   if (refusal) return refusal;
 
   const { deliveredOn, noteNumber, status, lines, comment = null } = input;
-  const isReplacement = !isDeliveryOpen(purchase);
+  const isReplacement = takesReplacements(purchase);
   const delivery: Delivery = { ...newEntry(context), deliveredOn, noteNumber, status, lines, comment, isReplacement };
   const deliveries = [...purchase.deliveries, delivery];
   const about = { itemId: delivery.id, subject: noteNumber || undefined, comment };
@@ -76,7 +83,7 @@ export const recordDelivery: Effect<DeliveryInput> = (context, input) => {
     deliveries,
     returns: status === 'complete' ? awaitingNothing(purchase.returns) : afterReplacing(purchase.returns, lines),
     ...(purchase.invoicingClosedOn &&
-      !isReplacement &&
+      isDeliveryOpen(purchase) &&
       bringsMoreGoods(purchase, deliveries) && { invoicingClosedOn: null }),
   };
   if (status === 'partial') {

@@ -74,10 +74,16 @@ export const returnGoods: Effect<ReturnInput> = (context, input) => {
 };
 
 export const voidReturn: Effect<CommentInput> = ({ purchase, data, itemId }, { comment }) => {
-  const returns = replacing(purchase.returns, { ...itemOf(purchase.returns, itemId), voidedAt: data.now });
+  const voided = { ...itemOf(purchase.returns, itemId), voidedAt: data.now };
+  const { invoicingClosedOn: closedOn } = purchase;
+  const set = {
+    returns: replacing(purchase.returns, voided),
+    // Whoever has since said that no more invoices would come took these goods for gone.
+    invoicingClosedOn: closedOn && closedOn < voided.returnedOn ? closedOn : null,
+  };
   return (
     checkVoidReason(comment) ??
-    actionResult({ kind: 'return_voided', itemId, comment }, withLapsedDecisions(purchase, { returns }))
+    actionResult({ kind: 'return_voided', itemId, comment }, withLapsedDecisions(purchase, set))
   );
 };
 

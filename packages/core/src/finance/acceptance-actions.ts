@@ -8,12 +8,11 @@ import { requireComment } from '../model/input-checks';
 import type { Acceptance } from '../model/purchase';
 import { SIGNINGS, type AcceptanceKind } from '../model/vocabulary';
 import { toAmount } from '../money/money';
-import { goodsReceived } from '../orders/goods-received';
 import { refuse, type CheckResult, type Refusal } from '../refusal';
 import { invoiceRecorders } from './acceptances';
 import { withSettlement } from './close-finance';
 import { bills } from './open-invoices';
-import { findExcess, type Excess } from './payable';
+import { findExcess, shareSignedFor, type Excess } from './payable';
 
 export function checkAcceptanceReason(kind: AcceptanceKind, { comment }: CommentInput): CheckResult {
   return requireComment(comment, msg(`excess.${kind}.sayWhy`));
@@ -37,9 +36,8 @@ function sign(context: ActionContext, excess: Excess, { comment }: CommentInput)
     return actionResult({ kind: SIGNINGS[kind].first, ...signed }, { firstSignatures: [...others, first], askedFor });
   }
 
-  const { share, moreMayCome } = goodsReceived(purchase);
   const invoiceIds = bills(purchase.invoices).map(({ id }) => id);
-  const orderShare = moreMayCome && kind !== 'loss' ? '1' : share.toFixed();
+  const orderShare = shareSignedFor(purchase, kind).toFixed();
   const acceptance: Acceptance = { kind, total, orderShare, invoiceIds, paidWhenEnded: null };
   return actionResult(
     { kind: SIGNINGS[kind].last, ...signed, invoiceIds },

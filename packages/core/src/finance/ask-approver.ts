@@ -8,8 +8,8 @@ import { toAmount } from '../money/money';
 import { refuse, type CheckResult } from '../refusal';
 import { findExcess, payableOf } from './payable';
 
-/** Finance can ask for an early release, or that a loss be accepted. */
-const askableExcess = (purchase: Purchase) => payableOf(purchase).excesses.find(({ kind }) => kind !== 'overrun');
+/** Finance can ask for an early release, or that a loss be accepted. Where there are both, the loss comes first. */
+const askableExcess = (purchase: Purchase) => payableOf(purchase).excesses.findLast(({ kind }) => kind !== 'overrun');
 
 export const somethingToAsk: Guard = ({ purchase }) => {
   const excess = askableExcess(purchase);

@@ -1,9 +1,18 @@
 import { msg, type Message } from '@countersign/messages';
 import Big from 'big.js';
-import { appliedChange, notVoided, orderPrice, selectedOffer, type Acceptance, type Purchase } from '../model/purchase';
+import {
+  appliedChange,
+  coveredBy,
+  notVoided,
+  orderPrice,
+  selectedOffer,
+  type Acceptance,
+  type Purchase,
+} from '../model/purchase';
 import type { AcceptanceKind } from '../model/vocabulary';
 import { scale, subtract, type Money } from '../money/money';
-import { goodsReceived, shareExpected, type GoodsReceived } from '../orders/goods-received';
+import { goodsExpected, goodsReceived, shareExpected, wholeOrder, type GoodsReceived } from '../orders/goods-received';
+import { isDeliveryOpen } from '../orders/line-progress';
 import { invoiceBalance, type InvoiceBalance } from './invoice-balance';
 import { totalBilled } from './open-invoices';
 
@@ -42,8 +51,9 @@ const highestTotal = (acceptances: readonly Acceptance[]) =>
   Math.max(0, ...acceptances.map(({ total }) => total.minor));
 
 /** An accepted total values the goods in the offer's place, but no tolerance takes it higher than was signed. */
-function acceptedCover({ total, orderShare, paidWhenEnded }: Acceptance, { purchase, goods }: PayableBasis): number {
-  const most = Math.min(total.minor, paidWhenEnded?.minor ?? Infinity);
+function acceptedCover(acceptance: Acceptance, { purchase, goods }: PayableBasis): number {
+  const { total, orderShare } = acceptance;
+  const most = coveredBy(acceptance);
   if (goods.share.gte(orderShare)) return most;
   return goods.canBeValued ? Math.min(most, withTolerance(scale(total, goods.share.div(orderShare)), purchase)) : 0;
 }
@@ -70,21 +80,25 @@ function invoicedAboveGoods({ purchase, goods, invoiced: total }: PayableBasis):
   return msg(canBeValued ? 'excess.invoiced.partSoFar' : 'excess.invoiced.unvaluedSoFar', { total, value });
 }
 
-function overrun(basis: PayableBasis): Excess | undefined {
+/** The goods that invoices may be for: the whole order while its delivery is open, and then what is here or being replaced. */
+function goodsToInvoice({ purchase, goods }: PayableBasis): GoodsReceived {
+  if (!goods.moreMayCome) return goods;
+  return { ...goods, ...(isDeliveryOpen(purchase) ? wholeOrder(purchase) : goodsExpected(purchase)) };
+}
+
+function overrun(received: PayableBasis): Excess | undefined {
+  const basis = { ...received, goods: goodsToInvoice(received) };
   const { purchase, goods, invoiced, outstanding } = basis;
   const approved = orderPrice(purchase).amount;
   const acceptances = inForce(purchase, 'overrun');
   const accepted = { ...approved, minor: highestTotal(acceptances) };
-  const most = goods.moreMayCome
-    ? Math.max(withTolerance(approved, purchase), accepted.minor)
-    : goodsCover(basis, acceptances);
-  if (outstanding.minor <= 0 || invoiced.minor <= most) return undefined;
+  if (outstanding.minor <= 0 || invoiced.minor <= goodsCover(basis, acceptances)) return undefined;
 
   const aboveSigned =
     accepted.minor > approved.minor
       ? msg('excess.invoiced.aboveAccepted', { total: invoiced, accepted })
       : msg('excess.invoiced.aboveApproved', { total: invoiced, approved });
-  const reason = goods.moreMayCome || goods.share.eq(1) ? aboveSigned : invoicedAboveGoods(basis);
+  const reason = goods.share.eq(1) ? aboveSigned : invoicedAboveGoods(basis);
   return { kind: 'overrun', amount: outstanding, total: invoiced, reason, waitsForApprover: true };
 }
 
@@ -121,35 +135,55 @@ function acceptedAsBilled({ acceptances, invoices }: Purchase): Acceptance[] {
     .map((each) => ({ ...each, total: { ...each.total, minor: Math.min(each.total.minor, totalBilled(invoices)) } }));
 }
 
-/** While goods may still come, what was released early covers as much of them as is still expected. */
-function releasedCover({ purchase, goods }: PayableBasis): number {
-  const releases = goods.moreMayCome ? purchase.acceptances.filter(({ kind }) => kind === 'early') : [];
-  const released = Math.max(
-    0,
-    ...releases.map(({ total, paidWhenEnded }) => Math.min(total.minor, paidWhenEnded?.minor ?? Infinity)),
-  );
-  return Math.min(released, withTolerance(scale(orderPrice(purchase).amount, shareExpected(purchase)), purchase));
+/** Only a return or a change can make a payment too much before the delivery has ended short. */
+const hasReturnsOrChanges = (purchase: Purchase) => hasReturns(purchase) || appliedChange(purchase) !== undefined;
+
+/** What may have been paid by now. An early release covers no more than the goods that are still expected. */
+function paymentsCover(basis: PayableBasis): number {
+  const { purchase, goods } = basis;
+  const overruns = acceptedAsBilled(purchase).filter(({ kind }) => kind === 'overrun');
+  const earned = goodsCover(basis, overruns) + advanceDue(basis).minor;
+  const releases = purchase.acceptances.filter(({ kind }) => kind === 'early');
+  if (!goods.moreMayCome || releases.length === 0) return earned;
+
+  const share = shareExpected(purchase);
+  const expected = { ...goods, share, canBeValued: true, value: scale(orderPrice(purchase).amount, share) };
+  const released = Math.max(...releases.map(coveredBy));
+  return Math.max(earned, Math.min(released, goodsCover({ ...basis, goods: expected }, overruns)));
+}
+
+const coverWithoutTolerance = (basis: PayableBasis) =>
+  paymentsCover({ ...basis, purchase: { ...basis.purchase, tolerancePercent: '0' } });
+
+/** Accepting a loss writes off only what was uncovered then, so that a later one is chased afresh. */
+function writtenOff(purchase: Purchase, paid: Money): number {
+  const losses = purchase.acceptances
+    .filter(({ kind }) => kind === 'loss')
+    .map(
+      (each) =>
+        Math.min(coveredBy(each), paid.minor) - scale(orderPrice(purchase).amount, new Big(each.orderShare)).minor,
+    );
+  return Math.max(0, ...losses);
+}
+
+/** The part of what was paid that is no loss, unless that is all of it to within the tolerance. */
+function partCovered(basis: PayableBasis, paid: Money): Money | undefined {
+  const { purchase, goods } = basis;
+  if (hasReturnsOrChanges(purchase)) {
+    const accepted = writtenOff(purchase, paid);
+    if (paid.minor <= paymentsCover(basis) + accepted) return undefined;
+    return { ...paid, minor: coverWithoutTolerance(basis) + accepted };
+  }
+  if (goods.moreMayCome || goods.share.eq(1)) return undefined;
+  return paid.minor <= goodsCover(basis, acceptedAsBilled(purchase)) ? undefined : goods.value;
 }
 
 /** What is paid beyond the invoices is a refund due, so a loss is only what is both invoiced and paid. */
 function loss(basis: PayableBasis): Excess | undefined {
   const { purchase, goods, invoiced, paid } = basis;
   const total = paid.minor < invoiced.minor ? paid : invoiced;
-  // Only a return or a change can make a payment too much before the delivery has ended short.
-  const wasReduced = hasReturns(purchase) || appliedChange(purchase) !== undefined;
-  if (!wasReduced && (goods.moreMayCome || goods.share.eq(1))) return undefined;
-  const advance = advanceDue(basis);
-  const released = releasedCover(basis);
-  if (total.minor <= Math.max(goodsCover(basis, acceptedAsBilled(purchase)) + advance.minor, released))
-    return undefined;
-
-  const covered = {
-    ...total,
-    minor: Math.max(
-      goods.value.minor + advance.minor,
-      Math.min(released, scale(orderPrice(purchase).amount, shareExpected(purchase)).minor),
-    ),
-  };
+  const covered = partCovered(basis, total);
+  if (!covered) return undefined;
   return {
     kind: 'loss',
     amount: subtract(total, covered),
@@ -160,6 +194,13 @@ function loss(basis: PayableBasis): Excess | undefined {
         : msg(`excess.paid.${shortfall(goods)}`, { total, value: goods.value }),
     waitsForApprover: purchase.askedFor === 'loss',
   };
+}
+
+/** The `orderShare` of an acceptance that is signed now. */
+export function shareSignedFor(purchase: Purchase, kind: AcceptanceKind): Big {
+  const basis = { ...invoiceBalance(purchase), purchase, goods: goodsReceived(purchase) };
+  if (kind !== 'loss' || !hasReturnsOrChanges(purchase)) return goodsToInvoice(basis).share;
+  return new Big(coverWithoutTolerance(basis)).div(orderPrice(purchase).amount.minor);
 }
 
 /** What may be paid on an approved purchase, and why not more. Every payment, task, screen and report asks here. */

@@ -47,6 +47,8 @@ export interface OrderChange extends OrderContent {
   comment: string;
   proposedBy: string;
   proposedAt: Instant;
+  /** False for one that applied at once. */
+  needsApproval: boolean;
   status: ChangeStatus;
   appliedOn: Day | null;
 }

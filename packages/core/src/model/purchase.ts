@@ -87,13 +87,17 @@ export interface Signature extends ToSign {
 export interface Acceptance {
   kind: AcceptanceKind;
   total: Money;
-  /** The share of the order that the total is for: what had arrived or, while more could come, all of it. */
+  /** The share of the order that the total is for: what had arrived or could still come. For a loss, what was covered. */
   orderShare: Decimal;
   /** The invoices that were not voided when it was signed. */
   invoiceIds: readonly string[];
   /** Null while it holds. Once it has ended, it covers only what had been paid by then. */
   paidWhenEnded: Money | null;
 }
+
+/** In minor units. */
+export const coveredBy = ({ total, paidWhenEnded }: Acceptance) =>
+  Math.min(total.minor, paidWhenEnded?.minor ?? Infinity);
 
 /** The rate of a foreign currency at final approval. If it had none then, it takes the first that is entered. */
 export interface ApprovalRate {

@@ -35,7 +35,7 @@ export interface Task {
   excludedId: string | null;
   /** Those whose signature it has, while it needs a second. */
   signedBy: string[];
-  /** Those who may not sign, because they recorded an invoice. */
+  /** Those who may not sign, because they recorded an invoice or proposed the change. */
   recordedBy: string[];
   /** What the person's limit must cover. */
   amount: Money | null;
@@ -44,6 +44,12 @@ export interface Task {
   /** When it came up, or will. */
   since: Instant;
 }
+
+/** Stands for a total of linked requests while this currency has no rate. No limit covers it. */
+export const unknownAmount = (currency: string): Money => ({ minor: Number.MAX_SAFE_INTEGER, currency });
+
+/** The task's amount, if it can be shown. */
+export const knownAmount = ({ amount }: Task) => (amount?.minor === Number.MAX_SAFE_INTEGER ? null : amount);
 
 export function isDue({ opensOn, closesAfter }: Task, today: Day): boolean {
   return (opensOn ?? today) <= today && today <= (closesAfter ?? today);

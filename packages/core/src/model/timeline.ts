@@ -14,6 +14,15 @@ export type Authority = z.infer<typeof Authority>;
 
 export const OrderLineView = z.object({ lineId: z.string(), quantity: z.string(), unitPrice: z.string().nullable() });
 
+const SplitOffer = z.object({
+  id: z.string(),
+  supplierId: z.string(),
+  amount: AmountSchema,
+  advancePercent: z.string(),
+  /** Those who had entered or corrected it. */
+  authors: z.array(Named),
+});
+
 export const TimelineEntry = z.object({
   kind: z.enum(TIMELINE_KINDS),
   /** The stage in which it happened. */
@@ -40,7 +49,7 @@ export const TimelineEntry = z.object({
   /** The requests that a split or a reorder made, or the one that this was made from. */
   requests: z.array(z.object({ id: z.string(), number: z.string() })).optional(),
   /** The offers to which a split gave a new total. */
-  offers: z.array(z.object({ id: z.string(), supplierId: z.string(), amount: AmountSchema })).optional(),
+  offers: z.array(SplitOffer).optional(),
   /** The pre-approval that a linked request keeps from the one that it was made from. */
   preApproval: z.object({ actor: Named, onBehalfOf: Named.optional(), at: z.string() }).optional(),
   /** The order's revision afterwards, if it is past the first. */
@@ -66,3 +75,12 @@ export const TimelineEntry = z.object({
   files: z.array(z.object({ id: z.string(), name: z.string(), sha256: z.string() })).optional(),
 });
 export type TimelineEntry = z.infer<typeof TimelineEntry>;
+
+/** Those who entered or corrected an offer, here or on the request that it was split from. */
+export function offerAuthors(offerId: string | undefined, timeline: readonly TimelineEntry[]): Named[] {
+  const authors = timeline.flatMap(({ kind, itemId, actor, offers }) => {
+    if (kind === 'split_off') return offers?.find(({ id }) => id === offerId)?.authors ?? [];
+    return itemId === offerId && (kind === 'offer_added' || kind === 'offer_corrected') ? actor : [];
+  });
+  return [...new Map(authors.map((author) => [author.id, author])).values()];
+}

@@ -8,21 +8,15 @@ import type { ActionContext, Guard } from '../model/action-context';
 import type { CommentInput } from '../model/action-inputs';
 import { actionResult, type ActionResult, type Effect } from '../model/action-result';
 import type { OrderChange } from '../model/order';
-import { replacing, waitingChange, type Purchase, type ToSign } from '../model/purchase';
+import { itemOf, replacing, waitingChange, type Purchase, type ToSign } from '../model/purchase';
 import { toAmount } from '../money/money';
 import { lineProgress } from '../orders/line-progress';
 import { revised } from '../orders/order';
-import { orderContent } from '../orders/order-content';
+import { orderContent, signedContent } from '../orders/order-content';
 import type { OrderChangeInput } from '../orders/schemas';
 import { representedIds } from '../people/deputies';
 import { refuse, type Refusal } from '../refusal';
-import {
-  changedContent,
-  changeNeedsApproval,
-  checkNotBelowReceived,
-  checkOrderChange,
-  hasHigher,
-} from './change-rules';
+import { changedContent, changeNeedsApproval, checkNotBelowReceived, checkOrderChange } from './change-rules';
 
 const aboutChange = ({ id, amount, lines }: OrderChange) => ({
   itemId: id,
@@ -48,7 +42,11 @@ function applyChange(purchase: Purchase, change: OrderChange, event: ActionResul
     ...acceptance,
     orderShare: new Big(acceptance.orderShare).times(before.amount.minor).div(change.amount.minor).toFixed(),
   }));
-  const ordersMore = hasHigher('quantity', before, change);
+  const progress = lineProgress(purchase);
+  const ordersMore = change.lines.some(({ lineId, quantity }) => {
+    const { orderedQty, receivedQty } = itemOf(progress, lineId);
+    return new Big(quantity).gt(orderedQty) && new Big(quantity).gt(receivedQty);
+  });
   return actionResult(
     { ...event, ...(order?.revision && { revision: order.revision }) },
     withLapsedDecisions(purchase, {
@@ -69,10 +67,13 @@ export const changeOrder: Effect<OrderChangeInput> = ({ purchase, actor, data },
   if (refusal) return refusal;
 
   const comment = input.comment ?? '';
-  const proposal = { id: data.newId(), comment, proposedBy: actor.id, proposedAt: data.now };
-  const change: OrderChange = { ...changedContent(before, input), ...proposal, status: 'waiting', appliedOn: null };
+  const after = changedContent(before, input);
+  // Two changes in a row must not reach what one would need approval for.
+  const needsApproval = [before, signedContent(purchase)].some((old) => changeNeedsApproval(old, after, purchase));
+  const proposal = { id: data.newId(), comment, proposedBy: actor.id, proposedAt: data.now, needsApproval };
+  const change: OrderChange = { ...after, ...proposal, status: 'waiting', appliedOn: null };
   const about = { ...aboutChange(change), comment };
-  return changeNeedsApproval(before, change, purchase)
+  return needsApproval
     ? actionResult({ kind: 'change_proposed', ...about }, { orderChanges: [...purchase.orderChanges, change] })
     : applyChange(
         purchase,

@@ -74,7 +74,7 @@ export function checkOrderChange(
 }
 
 /** Whether any line has more of it than before. A price where there was none counts as higher. */
-export function hasHigher(figure: 'quantity' | 'unitPrice', before: OrderContent, after: OrderContent): boolean {
+function hasHigher(figure: 'quantity' | 'unitPrice', before: OrderContent, after: OrderContent): boolean {
   return after.lines.some((line, index) => new Big(line[figure] ?? -1).gt(before.lines[index]?.[figure] ?? -1));
 }
 

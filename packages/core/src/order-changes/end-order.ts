@@ -1,4 +1,5 @@
 import { msg } from '@countersign/messages';
+import Big from 'big.js';
 import { awaitingNothing } from '../deliveries/replacements';
 import { endAcceptances, withLapsedDecisions } from '../finance/acceptances';
 import { invoiceBalance } from '../finance/invoice-balance';
@@ -8,14 +9,18 @@ import { actionResult, type Effect } from '../model/action-result';
 import { checkHasEmail, requireComment } from '../model/input-checks';
 import { isPastFinance, type Purchase } from '../model/purchase';
 import { goodsMayCome } from '../orders/goods-received';
-import { lineProgress, outstandingQty, type OrderedLine } from '../orders/line-progress';
+import { isDeliveryOpen, lineProgress, outstandingQty, type OrderedLine } from '../orders/line-progress';
 import { orderedFrom } from '../orders/order-actions';
 import type { EndOrderInput } from '../orders/schemas';
 import { refuse, type CheckResult } from '../refusal';
+import { estimateFits } from '../requests/estimate';
 import { aboutRequests, groupIdOf, startLinkedRequest, type Linking } from '../requests/linked-requests';
 
+const isShort = (purchase: Purchase) =>
+  lineProgress(purchase).some(({ orderedQty, receivedQty }) => new Big(receivedQty).lt(orderedQty));
+
 export const goodsAreOutstanding: Guard = ({ purchase }) => {
-  if (goodsMayCome(purchase)) return undefined;
+  if (goodsMayCome(purchase) && isShort(purchase)) return undefined;
   return refuse('wrong_stage', {
     message: msg(purchase.orderEndedOn ? 'ordering.ended' : 'ordering.nothingOutstanding'),
   });
@@ -78,7 +83,9 @@ export function missingLines<Ordered extends Pick<OrderedLine, 'id' | 'quantity'
 
 export const somethingToReorder: Guard = ({ purchase }) => {
   if (purchase.reorderId) return refuse('already_exists', { message: msg('ordering.alreadyReordered') });
-  if (purchase.orderEndedOn && missingLines(lineProgress(purchase)).length > 0) return undefined;
+  // While a voided delivery is being put right, nobody knows what is missing.
+  const hasEnded = purchase.orderEndedOn && !(isDeliveryOpen(purchase) && goodsMayCome(purchase));
+  if (hasEnded && missingLines(lineProgress(purchase)).length > 0) return undefined;
   return refuse('wrong_stage', { message: msg('ordering.nothingToReorder') });
 };
 
@@ -91,6 +98,8 @@ export const reorder: Effect<Linking> = (context, { numbers, timeline }) => {
     unit,
     estUnitPrice,
   }));
+  if (!estimateFits(lines, purchase.estimatedTotal.currency))
+    return refuse('invalid', { message: msg('field.amountTooLarge') });
   const created = numbers.map((number) =>
     startLinkedRequest(context, { number, lines, offers: [] }, { kind: 'reordered' }, timeline),
   );

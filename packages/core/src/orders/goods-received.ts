@@ -1,6 +1,7 @@
 import Big from 'big.js';
+import type { Day } from '../calendar';
 import type { OrderContent } from '../model/order';
-import type { Line, Purchase, ReceivedLine } from '../model/purchase';
+import { appliedChange, orderPrice, type Line, type Purchase, type ReceivedLine } from '../model/purchase';
 import { scale, type Money } from '../money/money';
 import {
   afterReceiving,
@@ -10,7 +11,7 @@ import {
   outstandingQty,
   receiptsOf,
 } from './line-progress';
-import { orderContent, pricedLines } from './order-content';
+import { orderContent, pricedLines, signedContent } from './order-content';
 
 type WeighedLine = Pick<Line, 'id' | 'quantity' | 'estUnitPrice'>;
 
@@ -26,7 +27,8 @@ export function shareOfOrder(order: readonly WeighedLine[], receipts: readonly R
   let missing = new Big(0);
   for (const line of lines) {
     ordered = ordered.plus(estimated ? new Big(line.quantity).times(line.estUnitPrice) : 1);
-    const outstanding = new Big(outstandingQty(line));
+    // A corrected delivery can be dated after its return, which leaves less than nothing for the days in between.
+    const outstanding = new Big(line.receivedQty.startsWith('-') ? line.quantity : outstandingQty(line));
     missing = missing.plus(estimated ? outstanding.times(line.estUnitPrice) : outstanding.div(line.quantity));
   }
   return ordered.minus(missing).div(ordered);
@@ -62,6 +64,19 @@ export function valueUnder(
   return { share, canBeValued, value: scale(content.amount, canBeValued ? share : new Big(0)) };
 }
 
+/**
+ * A change that nobody signed never makes goods worth more. A buyer could otherwise price the missing lines at 0, keep
+ * the total, and have all of it paid for the rest.
+ */
+export function valueOfGoods(purchase: Purchase, receipts: readonly ReceivedLine[], day?: Day): Valuation {
+  const content = orderContent(purchase, day);
+  const current = valueUnder(content, purchase, receipts);
+  if (appliedChange(purchase, day)?.needsApproval !== false) return current;
+  const signed = valueUnder(signedContent(purchase, day), purchase, receipts);
+  if (current.value.minor <= signed.value.minor) return current;
+  return { ...signed, share: new Big(signed.value.minor).div(content.amount.minor) };
+}
+
 export const hasOutstandingGoods = (purchase: Purchase) =>
   lineProgress(purchase).some((line) => outstandingQty(line) !== '0');
 
@@ -80,16 +95,22 @@ const knownGoods = new WeakMap<Purchase, GoodsReceived>();
 /** Many rules ask for this in one detail or write. A purchase is never changed in place, so each is valued only once. */
 export function goodsReceived(purchase: Purchase): GoodsReceived {
   const goods = knownGoods.get(purchase) ?? {
-    ...valueUnder(orderContent(purchase), purchase, receiptsOf(purchase)),
+    ...valueOfGoods(purchase, receiptsOf(purchase)),
     moreMayCome: goodsMayCome(purchase),
   };
   knownGoods.set(purchase, goods);
   return goods;
 }
 
-/** The share of the order that will be here in the end. It is below 1 after a return for good, or once the order is ended. */
-export function shareExpected(purchase: Purchase): Big {
-  if (purchase.returns.length === 0 && !purchase.orderEndedOn) return new Big(1);
-  const expected = lineProgress(purchase).map(({ id, expectedQty }) => ({ lineId: id, receivedQty: expectedQty }));
-  return valueUnder(orderContent(purchase), purchase, expected).share;
+export function wholeOrder(purchase: Purchase): Valuation {
+  return { share: new Big(1), canBeValued: true, value: orderPrice(purchase).amount };
 }
+
+/** What will be here in the end. It is less than the order after a return for good, or once the order is ended. */
+export function goodsExpected(purchase: Purchase): Valuation {
+  if (purchase.returns.length === 0 && !purchase.orderEndedOn) return wholeOrder(purchase);
+  const expected = lineProgress(purchase).map(({ id, expectedQty }) => ({ lineId: id, receivedQty: expectedQty }));
+  return valueOfGoods(purchase, expected);
+}
+
+export const shareExpected = (purchase: Purchase) => goodsExpected(purchase).share;

@@ -112,11 +112,10 @@ export function lineProgress(purchase: Purchase): OrderedLine[] {
   return afterReceiving(purchase.lines.map(notReceived), receiptsOf(purchase)).map((line) => {
     const { quantity: orderedQty, unitPrice = null } = ordered.get(line.id) ?? { quantity: line.quantity };
     const { all, forGood, awaited } = returned.get(line.id) ?? NOTHING_RETURNED;
-    let expectedQty = orderedQty;
-    if (onlyReplacementsCome) expectedQty = smaller(orderedQty, awaited.plus(line.receivedQty).toFixed());
-    // Sending a surplus back takes nothing off the order.
-    else if (forGood.gt(0))
-      expectedQty = excess(orderedQty, smaller(forGood.toFixed(), excess(orderedQty, line.receivedQty)));
+    // Goods that went back for good were delivered once, and will not come again.
+    const undelivered = onlyReplacementsCome ? '0' : excess(orderedQty, forGood.plus(line.receivedQty).toFixed());
+    const toCome = awaited.gt(undelivered) ? awaited : new Big(undelivered);
+    const expectedQty = smaller(toCome.plus(line.receivedQty).toFixed(), orderedQty);
     return { ...line, orderedQty, unitPrice, returnedQty: all.toFixed(), expectedQty };
   });
 }

@@ -12,6 +12,11 @@ export function orderContent(purchase: Purchase, day?: Day): OrderContent {
   };
 }
 
+/** What approvers last signed for. It leaves out the changes that applied at once. */
+export function signedContent(purchase: Purchase, day?: Day): OrderContent {
+  return orderContent({ ...purchase, orderChanges: purchase.orderChanges.filter((each) => each.needsApproval) }, day);
+}
+
 /** The lines if each has a price, and otherwise nothing. */
 export function pricedLines(lines: readonly OrderLine[]): readonly OfferLine[] | undefined {
   return lines.every((line): line is OfferLine => line.unitPrice !== null) ? lines : undefined;

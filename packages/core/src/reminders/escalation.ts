@@ -1,7 +1,7 @@
 import { msg, type Message } from '@countersign/messages';
 import { dayIn } from '../calendar';
 import type { CompanyData } from '../model/action-context';
-import { isDue, type Task } from '../model/task';
+import { isDue, knownAmount, type Task } from '../model/task';
 import { actorLabel, capacitiesOf, coveredRoles, isAway, isInForce, type DeputySchedule } from '../people/deputies';
 import { holds, type Person } from '../people/person';
 import { canDo, eachOnce, possibleAssignees } from '../workflow/assignment';
@@ -26,7 +26,7 @@ export function stalledDecision(task: Task, work: OpenWork, data: CompanyData): 
   if (!TRANSITIONS[task.action].decides || !isDue(task, today)) return undefined;
   const workingDays = workingDaysBetween(dayIn(timeZone, task.since), today);
   if (workingDays < ESCALATE_AFTER_WORKING_DAYS) return undefined;
-  const line = lineAbout(work, taskName(task), amountNote(task.amount ?? work.total));
+  const line = lineAbout(work, taskName(task), amountNote(knownAmount(task) ?? work.total));
   return { task, workingDays, audience: work.audience, line };
 }
 

@@ -1,7 +1,7 @@
 import { msg, verbatim } from '@countersign/messages';
 import { DAY, type Instant } from '../calendar';
 import type { CompanyData } from '../model/action-context';
-import type { Task } from '../model/task';
+import { knownAmount, type Task } from '../model/task';
 import { sum } from '../money/money';
 import { isOpenOffer } from '../sourcing/compare-offers';
 import { TRANSITIONS } from '../workflow/transitions';
@@ -33,7 +33,7 @@ const longWait: Rule = (task, work, data) => {
   const line = lineAbout(
     work,
     taskName(task),
-    amountNote(task.amount ?? work.total),
+    amountNote(knownAmount(task) ?? work.total),
     msg('reminder.waitingFor', { count: days }),
   );
   return { topic: TRANSITIONS[task.action].decides ? 'decision' : 'step', task, at: task.since, line };

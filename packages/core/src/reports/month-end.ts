@@ -1,9 +1,8 @@
 import type { Day } from '../calendar';
 import { isInvoicedInFull } from '../finance/uninvoiced';
 import { notVoided, selectedOffer, type Purchase, type ReceivedLine } from '../model/purchase';
-import { valueUnder } from '../orders/goods-received';
+import { valueOfGoods } from '../orders/goods-received';
 import { asReceipts, totalReceipts } from '../orders/line-progress';
-import { orderContent } from '../orders/order-content';
 
 /** A run of days on which a purchase had the same closing balances, in minor units of its own currency. */
 export interface BalancePeriod {
@@ -52,7 +51,7 @@ export function balancePeriods(purchase: Purchase): BalancePeriod[] {
     if (goodsDays.has(since)) {
       const thatDay = movements.filter(({ day }) => day === since);
       receipts = totalReceipts([receipts, ...thatDay.map(({ lines }) => lines)]);
-      received = valueUnder(orderContent(purchase, since), purchase, receipts).value;
+      received = valueOfGoods(purchase, receipts, since).value;
     }
     const invoiced = sumUpTo(invoices, since);
     // A credit note can be dated before its invoice, and must not pass for goods.

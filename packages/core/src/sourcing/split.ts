@@ -3,10 +3,12 @@ import Big from 'big.js';
 import type { Guard } from '../model/action-context';
 import { actionResult, type Effect } from '../model/action-result';
 import type { Line, Offer } from '../model/purchase';
+import { offerAuthors } from '../model/timeline';
 import { toAmount, type Money } from '../money/money';
 import { invalid, type CheckResult } from '../refusal';
 import { estimatedTotal } from '../requests/estimate';
 import { aboutRequests, groupIdOf, startLinkedRequest, type Linking } from '../requests/linked-requests';
+import type { Named } from '../schemas/common';
 import { isOpenOffer } from './compare-offers';
 import { closedInvitations } from './invitations';
 import { declined } from './offer-actions';
@@ -53,8 +55,9 @@ function divideOffer(offer: Offer, groups: readonly ReadonlySet<string>[]): (Off
   });
 }
 
-const aboutOffers = (offers: readonly Offer[]) =>
-  offers.map(({ id, supplierId, amount }) => ({ id, supplierId, amount: toAmount(amount) }));
+function aboutShare({ id, supplierId, amount, advancePercent }: Offer, authors: Named[]) {
+  return { id, supplierId, amount: toAmount(amount), advancePercent, authors };
+}
 
 export const split: Effect<SplitContent> = (context, { parts, numbers, timeline }) => {
   const { purchase, data } = context;
@@ -65,15 +68,18 @@ export const split: Effect<SplitContent> = (context, { parts, numbers, timeline 
   const lines = purchase.lines.filter(({ id }) => moved.every((ids) => !ids.has(id)));
   const divided = purchase.offers.map((offer) => {
     const [staying, ...moving] = divideOffer(offer, [new Set(lines.map(({ id }) => id)), ...moved]);
-    return { offer, staying, moving: isOpenOffer(offer) ? moving : [] };
+    return { offer, staying, moving: isOpenOffer(offer) ? moving : [], authors: offerAuthors(offer.id, timeline) };
   });
 
   const created = numbers.map((number, index) => {
-    const offers = divided
-      .flatMap(({ moving }) => moving[index] ?? [])
-      .map((offer) => ({ ...offer, id: data.newId() }));
+    const shares = divided.flatMap(({ moving, authors }) => {
+      const share = moving[index];
+      return share ? { offer: { ...share, id: data.newId() }, authors } : [];
+    });
+    const offers = shares.map(({ offer }) => offer);
+    const about = shares.map(({ offer, authors }) => aboutShare(offer, authors));
     const part = { number, offers, lines: purchase.lines.filter(({ id }) => moved[index]?.has(id)) };
-    return startLinkedRequest(context, part, { kind: 'split_off', offers: aboutOffers(offers) }, timeline);
+    return startLinkedRequest(context, part, { kind: 'split_off', offers: about }, timeline);
   });
 
   const estimate = estimatedTotal(lines, purchase.estimatedTotal.currency);
@@ -82,7 +88,7 @@ export const split: Effect<SplitContent> = (context, { parts, numbers, timeline 
       kind: 'split',
       ...aboutRequests(created.map((part) => part.purchase)),
       amount: toAmount(estimate),
-      offers: aboutOffers(divided.flatMap(({ staying }) => staying ?? [])),
+      offers: divided.flatMap(({ staying, authors }) => (staying ? aboutShare(staying, authors) : [])),
     },
     {
       lines,

@@ -4,6 +4,7 @@ import { needsTwoSignatures } from '../approval/second-signature';
 import { DAY } from '../calendar';
 import type { ActionContext } from '../model/action-context';
 import { isApproved } from '../model/purchase';
+import { offerAuthors } from '../model/timeline';
 import { SIGNINGS, type TimelineKind } from '../model/vocabulary';
 import { convert, isOldRate } from '../money/exchange';
 import { money, negate, sum, type Money } from '../money/money';
@@ -65,13 +66,13 @@ const DECIDED: Partial<Record<TimelineKind, 'preApproved' | 'selected' | 'signed
 /** Nobody decides on their own request, so of any two parts one is always entering the offer. */
 export const samePerson: Check = (context) => {
   const { offer, purchase, actor, timeline } = context;
-  const authors = timeline
-    .filter(({ kind, itemId }) => itemId === offer?.id && (kind === 'offer_added' || kind === 'offer_corrected'))
-    .map((entry) => entry.actor);
+  const decisions = timeline.map(({ kind, actor: by, preApproval }) =>
+    preApproval ? { by: preApproval.actor, what: DECIDED.pre_approved } : { by, what: DECIDED[kind] },
+  );
   const title = msg('warning.same_person.title');
 
-  for (const { id, name } of authors) {
-    const [decided] = timeline.flatMap((entry) => (entry.actor.id === id && DECIDED[entry.kind]) || []);
+  for (const { id, name } of offerAuthors(offer?.id, timeline)) {
+    const decided = decisions.find(({ by, what }) => what && by.id === id)?.what;
     const other = id === purchase.requesterId ? 'requested' : decided;
     if (other) return { title, message: msg(`warning.same_person.${other}`, { name }) };
     if (

@@ -1,15 +1,23 @@
 import type { CountedAmount } from '../model/linked-request';
-import { isStopped, totalOf, type Purchase } from '../model/purchase';
-import { scale } from '../money/money';
+import { coveredBy, isApproved, isStopped, totalOf, type Purchase } from '../model/purchase';
+import { scale, type Money } from '../money/money';
 import { shareExpected } from '../orders/goods-received';
 import { isOpenOffer } from '../sourcing/compare-offers';
 import { coversAllLines } from '../sourcing/offer-lines';
 
+/** Without the overruns, each part could be raised in turn by all that the approver's limit leaves. */
+function approvedAmount(purchase: Purchase): Money {
+  const total = totalOf(purchase);
+  // The request for the missing goods counts in their place.
+  const ordered = purchase.reorderId ? scale(total, shareExpected(purchase)) : total;
+  const overruns = purchase.acceptances.filter(({ kind }) => kind === 'overrun').map(coveredBy);
+  return { ...total, minor: Math.max(ordered.minor, ...overruns) };
+}
+
 /** What a request adds to the total on which its group's approvals are tested. */
 export function countedAmount(purchase: Purchase): CountedAmount | null {
   if (isStopped(purchase)) return null;
-  // The request for the missing goods counts in their place.
-  if (purchase.reorderId) return { amount: scale(totalOf(purchase), shareExpected(purchase)), offers: [] };
+  if (isApproved(purchase)) return { amount: approvedAmount(purchase), offers: [] };
   const open = purchase.selectedOfferId
     ? []
     : purchase.offers.filter((offer) => isOpenOffer(offer) && coversAllLines(offer, purchase));

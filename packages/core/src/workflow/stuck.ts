@@ -1,7 +1,7 @@
 import { msg, type Message } from '@countersign/messages';
 import { checkLimit, currencyWithoutRate } from '../approval/approval-limit';
 import type { CompanyData } from '../model/action-context';
-import type { Task } from '../model/task';
+import { knownAmount, type Task } from '../model/task';
 import { representedIds } from '../people/deputies';
 import { holds, roleName, type Person } from '../people/person';
 import { canDo, isAddressedTo, type Assignment } from './assignment';
@@ -36,11 +36,17 @@ interface Explanation {
   remedy: Message;
 }
 
+const explainNoRate = (currency: string): Explanation => ({
+  cause: msg('stuck.cause.noRate', { currency }),
+  remedy: msg('stuck.remedy.enterRate', { currency }),
+});
+
 function explainNobody(task: Task, data: CompanyData): Explanation {
   const { roleHolders, rates } = data;
   const { amount, role, excludedId } = task;
   if (!role || task.personId)
     return { cause: msg('stuck.cause.requesterGone'), remedy: msg('stuck.remedy.restoreAccess') };
+  if (amount && !knownAmount(task)) return explainNoRate(amount.currency);
 
   const recorder = roleHolders.find(
     (holder) => task.recordedBy.includes(holder.id) && canDo(holder, { ...task, recordedBy: [] }, data),
@@ -69,10 +75,7 @@ function explainNobody(task: Task, data: CompanyData): Explanation {
   }
 
   const unrated = addressed.find((holder) => checkLimit(holder, amount, rates)?.code === 'no_exchange_rate');
-  if (unrated) {
-    const currency = currencyWithoutRate(unrated, amount, rates);
-    return { cause: msg('stuck.cause.noRate', { currency }), remedy: msg('stuck.remedy.enterRate', { currency }) };
-  }
+  if (unrated) return explainNoRate(currencyWithoutRate(unrated, amount, rates));
   return isSecond
     ? { cause: msg('stuck.cause.aboveOtherLimits', { amount }), remedy: msg('stuck.remedy.raiseAnotherLimit') }
     : { cause: msg('stuck.cause.aboveAllLimits', { amount }), remedy: msg('stuck.remedy.raiseLimit') };

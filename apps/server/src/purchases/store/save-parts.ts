@@ -62,6 +62,7 @@ export async function saveParts(
     ...changes,
     toRow: ({ amount, recoverableTax, lines: _lines, ...change }) => ({
       ...change,
+      needsApproval: bit(change.needsApproval),
       amount: amount.minor,
       recoverableTax: recoverableTax?.minor ?? null,
     }),

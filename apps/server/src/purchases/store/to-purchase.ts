@@ -85,6 +85,7 @@ export function toPurchase(rows: PurchaseRows, personOf: (id: string) => Person)
     order: rows.orders[0] ?? null,
     orderChanges: rows.orderChanges.map((change) => ({
       ...change,
+      needsApproval: change.needsApproval === 1,
       amount: { minor: change.amount, currency },
       recoverableTax: optionalMoney(change.recoverableTax, currency),
       lines: changeLines.get(change.id)?.map(toOrderLine) ?? [],

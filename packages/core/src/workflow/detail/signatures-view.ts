@@ -1,3 +1,4 @@
+import { amountToCover } from '../../approval/linked-total';
 import type { Signatures } from '../../approval/schemas';
 import { awaitingSecond, needsTwoSignatures } from '../../approval/second-signature';
 import { toTimestamp } from '../../calendar';
@@ -10,7 +11,7 @@ import { asRecorded } from '../deputy-decisions';
 import { openTasks } from '../tasks';
 
 export function signaturesView({ purchase, data }: ActionContext, toSign: ToSign | undefined): Signatures | null {
-  if (!toSign || !needsTwoSignatures(toSign.total, data)) return null;
+  if (!toSign || !needsTwoSignatures(amountToCover(toSign.total, purchase, data), data)) return null;
   const first = awaitingSecond(purchase, toSign, data);
   const signing = openTasks(purchase, data).filter(({ action }) => action === SIGNINGS[toSign.kind].action);
   return {

@@ -49,6 +49,7 @@ export const orders: Migration = async ({ addColumn, addIndex, createTable, conv
       comment: 'text',
       proposedBy: 'text -> users.id',
       proposedAt: 'number',
+      needsApproval: 'bit',
       status: 'text',
       appliedOn: 'text?',
     },

@@ -124,7 +124,12 @@ export interface RequestTables {
     at: Instant;
   };
   orders: OfRequest & Order;
-  orderChanges: OfRequest & Omit<OrderChange, keyof OrderContent> & { amount: number; recoverableTax: number | null };
+  orderChanges: OfRequest &
+    Omit<OrderChange, keyof OrderContent | 'needsApproval'> & {
+      amount: number;
+      recoverableTax: number | null;
+      needsApproval: Bit;
+    };
   orderChangeLines: OfRequest & OrderLine & { changeId: string };
   approvalRates: OfRequest & ApprovalRate;
   missedDates: OfRequest & MissedDate;
