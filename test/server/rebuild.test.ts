@@ -2,9 +2,9 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { verifyRequests } from '../../apps/server/src/operations/verify/requests';
-import { findingsIn, rebuild } from '../support/rebuilding';
+import { findingsIn, rebuild, rowsThatCount } from '../support/rebuilding';
 import { newDatabaseUrl } from '../support/server';
-import { everyRow, newPlace, refusalOf, startCompanyIn } from '../support/stored-company';
+import { newPlace, refusalOf, startCompanyIn } from '../support/stored-company';
 import { APPROVE, listed, RETURN, SCORES, startStory } from '../support/stories';
 
 const run = (db, statements) =>
@@ -61,12 +61,6 @@ async function startBusyCompany() {
   await requester.requests.resubmit(returned, story.draft());
   await passDays(1);
   return story;
-}
-
-/** A budget total that has gone back to zero may keep its row or not. */
-async function rowsThatCount(db) {
-  const { budgetTotals, ...rest } = await everyRow(db);
-  return { ...rest, budgetTotals: budgetTotals.filter((row) => !row.includes('"spent":0,"committed":0,"pending":0')) };
 }
 
 test('verify names each damage to a derived table, and rebuild puts back exactly what was there', async () => {

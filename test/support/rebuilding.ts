@@ -1,5 +1,6 @@
 import { rebuildEverything } from '../../apps/server/src/operations/rebuild';
 import { verifyEverything } from '../../apps/server/src/operations/verify';
+import { everyRow } from './stored-company';
 
 const progress = () => undefined;
 
@@ -10,4 +11,10 @@ export async function findingsIn(services) {
   const findings = [];
   await verifyEverything({ ...services, progress, report: (place, fault) => findings.push(`${place}: ${fault}`) });
   return findings;
+}
+
+/** A budget total that has gone back to zero may keep its row or not, and a mail may still be on its way. */
+export async function rowsThatCount(db) {
+  const { budgetTotals, mailHealth: _mailHealth, ...rest } = await everyRow(db);
+  return { ...rest, budgetTotals: budgetTotals.filter((row) => !row.includes('"spent":0,"committed":0,"pending":0')) };
 }

@@ -52,7 +52,8 @@ export const deliveryIsOpen: Guard = ({ purchase }) => {
 function bringsMoreGoods(purchase: Purchase, deliveries: readonly Delivery[]): boolean {
   const last = purchase.deliveries.findLastIndex(({ status }) => status === 'complete');
   const completedAt = purchase.deliveries[last]?.recordedAt;
-  if (completedAt === undefined) return false;
+  // An order that was ended has no such entry to compare with.
+  if (completedAt === undefined) return purchase.orderEndedOn !== null;
   const then = purchase.deliveries
     .filter(({ voidedAt }, index) => index <= last && (voidedAt ?? completedAt) >= completedAt)
     .map((delivery) => ({ ...delivery, voidedAt: null }));

@@ -165,8 +165,9 @@ export function notificationsFor(update: PurchaseUpdate, timeline: readonly Time
   const told = new Set([update.event?.actor.id]);
   const news = toRequester(update);
   const calls = [toNewAssignees, toSigners, toInviters, toReceivers, toFinance].flatMap((address) => address(update));
-  // News that is not mailed gives way to a call to act, which is.
-  const personal = [...news.filter(isMailed), ...calls, ...news].filter(
+  // Only news of a decision comes before a call to act.
+  const decisions = news.filter((each) => isMailed(each) && each.topic !== 'delivery');
+  const personal = [...decisions, ...calls, ...news].filter(
     ({ person }) => person.active && !told.has(person.id) && told.add(person.id),
   );
   return [...personal, ...orderNotifications(update), ...toApprovers(update, timeline), ...toAdministrators(update)];

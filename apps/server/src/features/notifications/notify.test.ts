@@ -18,7 +18,7 @@ test('each step tells whoever is next and the requester; calls to act and decisi
     ['decided', 'Your request was pre-approved'],
     ['decided', 'An offer was selected'],
     ['decided', 'Your request was approved'],
-    ['stage_changed', 'Delivered and moved to Finance'],
+    ['decided', 'Your goods are in'],
     ['stage_changed', 'Settled and moved to Evaluation'],
     ['stage_changed', 'Your request is done'],
   ];

@@ -41,7 +41,7 @@ test('someone with every role and no limit decides nothing on their own request'
 
   request = await offer(await head.requests.decide(request, APPROVE));
   const selection = { offerId: request.offers[0].id };
-  await expectNoSay(request, ['add_offer', 'cancel']);
+  await expectNoSay(request, ['add_offer', 'split', 'cancel']);
   expect(await outcome(owner.requests.selectOffer(request, selection))).toBe('403 own_request');
 
   request = await approver.requests.selectOffer(request, selection);

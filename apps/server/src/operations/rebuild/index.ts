@@ -5,11 +5,12 @@ import { countRows, inBatches } from '../../platform/database/tables/batches';
 import { reasonOf } from '../../platform/failure-reason';
 import { msg, t } from '../../platform/messages';
 import type { Progress } from '../../platform/progress';
+import { batchesOf } from '../../platform/turns';
 import { indexRequest } from '../../purchases/listing/search-index';
 import type { Services } from '../../purchases/services';
 import { readCalendar, type DayAt } from './company-history';
 import type { Discrepancy } from './discrepancy';
-import { parseRequest, readWithDerivedRows, requestDiscrepancies } from './request-rows';
+import { parseRequest, readWithDerivedRows, requestDiscrepancies, summaryDiscrepancies } from './request-rows';
 import { TOTALS_CHECKS } from './running-totals';
 
 interface RebuildContext extends Pick<Services, 'db' | 'now'> {
@@ -41,20 +42,25 @@ export async function rebuildEverything(context: RebuildContext) {
   let [requests, repaired] = [0, 0];
   let calendar: { timeZone: string; dayAt: DayAt } | undefined;
 
-  async function checkRequests(seqs: number[], company: CompanySnapshot) {
+  async function checkRequests(seqs: number[], company: CompanySnapshot, compare = requestDiscrepancies) {
     if (calendar?.timeZone !== company.timeZone)
       calendar = { timeZone: company.timeZone, dayAt: await readCalendar(db, company) };
     const { dayAt } = calendar;
     const rows = await db.query.selectFrom('requests').selectAll().where('seq', 'in', seqs).execute();
     return (await readWithDerivedRows(db, rows, company)).flatMap((stored) => {
       try {
-        return requestDiscrepancies(db, parseRequest(stored), dayAt);
+        return compare(db, parseRequest(stored), dayAt);
       } catch (failure) {
         unreadable.set(stored.rows.request.number, msg('verify.request.unreadable', { reason: reasonOf(failure) }));
         return [];
       }
     });
   }
+
+  // A request's tasks depend on what its linked requests count as, so that is put right first.
+  const linked = await db.query.selectFrom('requests').select('seq').where('groupId', 'is not', null).execute();
+  for (const seqs of batchesOf(linked.map(({ seq }) => seq)))
+    repaired += await findAndRepair(context, (company) => checkRequests(seqs, company, summaryDiscrepancies));
 
   for await (const batch of inBatches<{ seq: number }>(db, 'requests', ['seq'], { only: [] })) {
     const seqs = batch.map(({ seq }) => seq);

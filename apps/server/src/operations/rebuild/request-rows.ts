@@ -10,6 +10,7 @@ import type { LoadedRequest } from '../../purchases/services';
 import { replaceDerivedRows, type DerivedTable } from '../../purchases/store/derived-rows';
 import { readPurchases } from '../../purchases/store/load-many';
 import { readPartsOfMany } from '../../purchases/store/read-parts';
+import { summaryColumns } from '../../purchases/store/save-purchase';
 import { toTaskRows } from '../../purchases/tasks/task-store';
 import { withWaitingSince } from '../../purchases/tasks/waiting-since';
 import type { DayAt } from './company-history';
@@ -53,6 +54,15 @@ export const parseRequest = (stored: StoredRequest): ParsedRequest => ({
   entries: stored.timeline.map(({ text }) => JSON.parse(text) as TimelineEntry),
 });
 
+export function summaryDiscrepancies(db: Database, { seq, purchase, rows }: ParsedRequest): Discrepancy[] {
+  const expected = summaryColumns(purchase);
+  if (sameRows([expected], [rows.request])) return [];
+  async function repair() {
+    await db.query.updateTable('requests').set(expected).where('seq', '=', seq).execute();
+  }
+  return [{ place: purchase.number, fault: msg('verify.derived.summary'), repair }];
+}
+
 /** Works a request's derived rows out with the functions that every write uses, and compares them with those stored. */
 export function requestDiscrepancies(db: Database, request: ParsedRequest, dayAt: DayAt): Discrepancy[] {
   const { seq, purchase, data, entries, waitingSince, derived } = request;
@@ -63,6 +73,7 @@ export function requestDiscrepancies(db: Database, request: ParsedRequest, dayAt
   }
   const tasks = openTasks(purchase, data).map((task) => withWaitingSince(task, purchase, waitingSince));
   return [
+    ...summaryDiscrepancies(db, request),
     ...compare('figures', [figuresOf(request)]),
     ...compare('stageStays', stageStaysOf(request, entries, dayAt)),
     ...compare('balanceSpells', balanceRowsOf(request)),

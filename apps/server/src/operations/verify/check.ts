@@ -21,7 +21,16 @@ export type Check = (records: RequestRecords, entries: TimelineEntry[], company:
 export const lastOf = (entries: TimelineEntry[], ...kinds: TimelineKind[]) =>
   entries.findLast(({ kind }) => kinds.includes(kind));
 
-export type ItemType = 'offer' | 'delivery' | 'invoice' | 'payment';
+/** The timeline with an entry for each offer that a split brought along or gave a new total. */
+export function withSplitOffers(entries: TimelineEntry[]): TimelineEntry[] {
+  return entries.flatMap((entry) => {
+    const { kind, stage, actor, at, offers } = entry;
+    const about = { kind: kind === 'split_off' ? 'offer_added' : 'offer_corrected', stage, actor, at } as const;
+    return offers?.map(({ id, ...terms }) => ({ ...about, ...terms, itemId: id })) ?? entry;
+  });
+}
+
+export type ItemType = 'offer' | 'change' | 'delivery' | 'return' | 'invoice' | 'payment';
 
 /** As in "invoice 2 (R-17)". */
 export function itemName(type: ItemType, index: number, subject?: string): Message {

@@ -11,7 +11,7 @@ import {
 } from '@countersign/core';
 import type { Message } from '@countersign/messages';
 import { msg } from '../../platform/messages';
-import { itemName, lastOf, type Check, type ItemType } from './check';
+import { itemName, lastOf, withSplitOffers, type Check, type ItemType } from './check';
 
 interface Item {
   id: string;
@@ -23,6 +23,8 @@ interface Item {
 
 const ITEM_ENTRIES = {
   offer: { recorded: ['offer_added'], voided: undefined },
+  change: { recorded: ['change_proposed', 'order_changed'], voided: undefined },
+  return: { recorded: ['goods_returned'], voided: 'return_voided' },
   delivery: { recorded: ['part_delivered', 'delivered'], voided: 'delivery_voided' },
   invoice: { recorded: ['invoice_recorded', 'credit_note_recorded'], voided: 'invoice_voided' },
   payment: { recorded: ['payment_recorded', 'refund_recorded'], voided: 'payment_voided' },
@@ -70,15 +72,19 @@ function* compareItems(type: ItemType, items: Item[], entries: TimelineEntry[]) 
   }
 }
 
-const checkItems: Check = function* ({ request, offers, deliveries, invoices, payments }, entries) {
+const checkItems: Check = function* (records, timeline) {
+  const { request, offers, orderChanges, deliveries, returns, invoices, payments } = records;
+  const entries = withSplitOffers(timeline);
   const amountOf = (minor: number, currency = request.totalCurrency) => ({ minor, currency });
   const items = {
     offer: offers.map(({ id, amount, currency }) => ({ id, amount: amountOf(amount, currency) })),
+    change: orderChanges.map(({ id, amount }) => ({ id, amount: amountOf(amount) })),
+    return: returns,
     delivery: deliveries.map(({ id, voidedAt, noteNumber }) => ({ id, voidedAt, subject: noteNumber })),
     invoice: invoices.map((row) => ({ ...row, amount: amountOf(row.amount), subject: row.number })),
     payment: payments.map((row) => ({ ...row, amount: amountOf(row.amount), subject: row.reference })),
   };
-  for (const type of ['offer', 'delivery', 'invoice', 'payment'] as const)
+  for (const type of ['offer', 'change', 'delivery', 'return', 'invoice', 'payment'] as const)
     yield* compareItems(type, items[type], entries);
 };
 
@@ -103,7 +109,8 @@ const checkApproval: Check = function* ({ request }, entries) {
 };
 
 /** Orders go to the offer's supplier, and payment runs to the invoice's. */
-const checkSuppliers: Check = function* ({ request, offers, invoices }, entries) {
+const checkSuppliers: Check = function* ({ request, offers, invoices }, timeline) {
+  const entries = withSplitOffers(timeline);
   function differs(stored: string | null, offerId: string | null): boolean {
     const sealed = entries.findLast(({ itemId, supplierId }) => supplierId && itemId === offerId);
     return sealed !== undefined && sealed.supplierId !== stored;
@@ -119,8 +126,10 @@ const checkSuppliers: Check = function* ({ request, offers, invoices }, entries)
 };
 
 const checkTotals: Check = function* ({ request }, entries) {
-  const submission = lastOf(entries, 'submitted', 'resubmitted');
-  const basis = request.selectedOfferId ? lastOf(entries, 'offer_selected') : submission;
+  const submission = lastOf(entries, 'submitted', 'resubmitted', 'split', 'split_off', 'reordered');
+  const basis = request.selectedOfferId
+    ? lastOf(entries, 'offer_selected', 'order_changed', 'change_approved')
+    : submission;
   const estimates = differingAmounts({ minor: request.estimatedTotal, currency: request.currency }, submission);
   if (estimates) yield msg('verify.request.otherEstimate', estimates);
   const totals = differingAmounts({ minor: request.total, currency: request.totalCurrency }, basis);

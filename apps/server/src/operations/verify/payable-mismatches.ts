@@ -1,18 +1,28 @@
-import { money, SIGNINGS, type TimelineEntry } from '@countersign/core';
+import { money, SIGNINGS, waitingChange, type AcceptanceKind, type TimelineEntry } from '@countersign/core';
 import { msg } from '../../platform/messages';
-import { itemName, type Check } from './check';
+import { itemName, withSplitOffers, type Check } from './check';
 
 // Entries that release 0.1.0 sealed hold no tolerance, invoice date or `invoiceIds`, so those are compared only if present.
 
-const minorOf = ({ amount }: TimelineEntry) => (amount ? money(amount.amount, amount.currency).minor : 0);
+const minorOf = ({ amount }: Pick<TimelineEntry, 'amount'>) =>
+  amount ? money(amount.amount, amount.currency).minor : 0;
 
 /** A forged one would let a single person approve what needs two. */
-const checkFirstSignatures: Check = function* ({ signatures }, entries) {
-  for (const { kind, signerId, amount } of signatures) {
+const checkFirstSignatures: Check = function* ({ signatures, purchase }, entries) {
+  for (const { kind, signerId, amount, linkedTotal } of signatures) {
     const sealed = entries.findLast((entry) => entry.kind === SIGNINGS[kind].first);
-    if (sealed?.actor.id !== signerId || minorOf(sealed) !== amount) yield msg('verify.request.unsealedSignature');
+    const isSealed =
+      sealed?.actor.id === signerId &&
+      minorOf(sealed) === amount &&
+      minorOf({ amount: sealed.linkedTotal ?? sealed.amount }) === linkedTotal &&
+      (kind !== 'change' || sealed.itemId === waitingChange(purchase)?.id);
+    if (!isSealed) yield msg('verify.request.unsealedSignature');
   }
 };
+
+const endsAcceptance = ({ kind }: TimelineEntry, accepted: AcceptanceKind) =>
+  ['order_changed', 'change_approved', 'order_ended'].includes(kind) ||
+  (kind === 'goods_returned' && accepted === 'early');
 
 const checkAcceptances: Check = function* ({ acceptances, invoices }, entries) {
   const paidBeforeUpgrade = entries
@@ -27,12 +37,15 @@ const checkAcceptances: Check = function* ({ acceptances, invoices }, entries) {
     );
     const outlivesInvoice =
       paidWhenEnded === null && invoices.some(({ id, voidedAt }) => voidedAt !== null && invoiceIds.includes(id));
-    if (outlivesInvoice || !(isSealed || (kind !== 'overrun' && total <= paidBeforeUpgrade)))
+    const last = entries.findLast((entry) => entry.kind === SIGNINGS[kind].last || endsAcceptance(entry, kind));
+    const outlivesOrder = paidWhenEnded === null && last !== undefined && endsAcceptance(last, kind);
+    if (outlivesInvoice || outlivesOrder || !(isSealed || (kind !== 'overrun' && total <= paidBeforeUpgrade)))
       yield msg(`verify.request.unsealedAcceptance.${kind}`);
   }
 };
 
-const checkTerms: Check = function* ({ request, offers }, entries) {
+const checkTerms: Check = function* ({ request, offers }, timeline) {
+  const entries = withSplitOffers(timeline);
   const sealed = entries.findLast(({ kind }) => kind === 'approved')?.tolerancePercent;
   if (sealed && sealed !== request.tolerancePercent) yield msg('verify.request.otherTolerance');
   for (const [index, { id, advancePercent }] of offers.entries()) {

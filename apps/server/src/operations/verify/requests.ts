@@ -17,10 +17,11 @@ import type { CompanyHistory } from './check';
 import { checkApprovalRates, checkDays, checkMissedDates } from './dates-and-rates';
 import { RECORD_CHECKS } from './mismatches';
 import { reportGaps } from './number-gaps';
+import { ORDER_CHECKS } from './order-mismatches';
 import { PAYABLE_CHECKS } from './payable-mismatches';
 import type { VerifyContext } from './verify-context';
 
-const CHECKS = [...RECORD_CHECKS, ...PAYABLE_CHECKS, checkDays, checkApprovalRates, checkMissedDates];
+const CHECKS = [...RECORD_CHECKS, ...PAYABLE_CHECKS, ...ORDER_CHECKS, checkDays, checkApprovalRates, checkMissedDates];
 
 async function readHistory(db: Database, company: CompanySnapshot): Promise<CompanyHistory> {
   const changes = await auditEntriesAbout(db, 'exchange_rate');

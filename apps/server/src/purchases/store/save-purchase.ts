@@ -20,9 +20,19 @@ import { nextUpdatedAt, notBeforeSyncCursor } from './sync-cursor';
 
 type RequestColumns = Omit<Row<'requests'>, 'seq' | 'timelineLength' | 'mailingAt'>;
 
+/** What lists, linked requests and loading need to know of a purchase's other tables. */
+export function summaryColumns(purchase: Purchase) {
+  const countsAs = purchase.groupId && countedAmount(purchase);
+  return {
+    hasOrderChanges: bit(purchase.orderChanges.length > 0),
+    hasReturns: bit(purchase.returns.length > 0),
+    countsAs: countsAs ? JSON.stringify(countsAs) : null,
+    ...orderProgress(purchase),
+  };
+}
+
 function toRow(purchase: Purchase): RequestColumns {
   const total = totalOf(purchase);
-  const countsAs = purchase.groupId && countedAmount(purchase);
   return {
     id: purchase.id,
     number: purchase.number,
@@ -48,13 +58,10 @@ function toRow(purchase: Purchase): RequestColumns {
     selectedSupplierId: findSelectedOffer(purchase)?.supplierId ?? null,
     hasSignature: bit(purchase.firstSignatures.length > 0),
     hasInvitations: bit(purchase.invitations.length > 0),
-    hasOrderChanges: bit(purchase.orderChanges.length > 0),
-    hasReturns: bit(purchase.returns.length > 0),
     groupId: purchase.groupId,
-    countsAs: countsAs ? JSON.stringify(countsAs) : null,
     reorderId: purchase.reorderId,
     orderEndedOn: purchase.orderEndedOn,
-    ...orderProgress(purchase),
+    ...summaryColumns(purchase),
     signedOn: purchase.approvedOn,
     approvedAt: purchase.approvedAt,
     settledOn: purchase.settledOn,

@@ -102,6 +102,9 @@ Examples:
     otherRate: 'its rate for {{currency}} is not the one that it was approved at',
     rateMissing: 'the rate for {{currency}} that it was approved at is missing',
     otherMissedDates: 'its missed delivery dates are not those of its timeline',
+    otherLines: 'its quantities or prices are not those that were approved',
+    otherEnding: 'the end of its order differs from the timeline',
+    otherLinks: 'its linked requests are not those of its timeline',
     unsealedSignature: 'it counts a first signature that its timeline does not',
     unsealedAcceptance: {
       overrun: 'it counts an overrun as accepted that its timeline does not',
@@ -113,6 +116,8 @@ Examples:
   item: {
     offer: 'offer {{position}}',
     delivery: 'delivery {{position}}',
+    change: 'change {{position}}',
+    return: 'return {{position}}',
     invoice: 'invoice {{position}}',
     payment: 'payment {{position}}',
     withSubject: '{{item}} ({{subject}})',
@@ -126,12 +131,17 @@ Examples:
     otherAdvance: '{{item}} has another advance than the timeline says',
     otherDate: '{{item}} has another date than the timeline says',
     otherRecorder: '{{item}} was recorded by someone else than it says',
+    otherLines: '{{item}} has other quantities or prices than the timeline says',
+    otherOutcome: '{{item}} has another outcome than the timeline says',
+    otherReplacement: '{{item}} awaits other replacements than the timeline says',
     otherInvoices: '{{item}} is for other invoices than the timeline says',
   },
   /** One that only the timeline still has. */
   lostItem: {
     offer: 'the offer',
     delivery: 'the delivery',
+    change: 'the change',
+    return: 'the return',
     invoice: 'the invoice',
     payment: 'the payment',
     withSubject: '{{item}} “{{subject}}”',
@@ -148,6 +158,7 @@ Examples:
     unreadable: 'the file “{{name}}” at {{path}} cannot be read: {{reason}}',
   },
   derived: {
+    summary: 'its order state, or what it adds to its linked requests, differs from its records',
     figures: 'its report figures differ from its records',
     stageStays: 'its times per stage differ from its records',
     balanceSpells: 'its month-end balances differ from its records',
