@@ -1,9 +1,11 @@
 import {
   expectedDelivery,
   fold,
+  matchesSearch,
   type ExpectedDelivery,
   type ExpectedDeliveryQuery,
   type Page,
+  type Scope,
 } from '@countersign/core';
 import { sql } from 'kysely';
 import type { Caller } from '../../company/caller';
@@ -12,43 +14,56 @@ import type { Database } from '../../platform/database/database';
 import { readCursor, sequence, toPage } from '../../platform/http/paging';
 import { t } from '../../platform/messages';
 import { inTurns, ITEMS_PER_TURN } from '../../platform/turns';
+import { newestSeqs } from '../../purchases/listing/list-query';
+import { searchFor, textMatches, type Search } from '../../purchases/listing/search';
 import { readPurchases } from '../../purchases/store/load-many';
 
 const hasArrivals = sql<boolean>`(select count(*) from deliveries join "deliveryLines" as lines
   on lines."requestSeq" = deliveries."requestSeq" and "deliveryId" = deliveries.id
   where deliveries."requestSeq" = requests.seq and "voidedAt" is null and "receivedQty" <> '0') > 0`;
 
+const ALL_APPROVED: Scope = { personId: '', preApprovers: [], reaches: ['approved'] };
+
 interface Batch {
   arrived?: boolean;
+  search?: Search;
   before: number;
   limit: number;
 }
 
-/** The `seq` of the newest orders. Each scan follows one index and stops at the limit. */
-async function nextOrders(db: Database, { arrived, before, limit }: Batch): Promise<number[]> {
+/** These pile up over the years, so a search goes through the index. */
+function arrivedOrders(db: Database, { search, before, limit }: Batch) {
+  const scans = search ? { search, useSearchIndex: true, states: [] } : { states: [{}] };
+  const newest = newestSeqs({ ...scans, scope: ALL_APPROVED, before, limit }, hasArrivals);
+  return db.query.selectFrom('requests').select('seq').where('seq', 'in', newest).execute();
+}
+
+async function openOrders(db: Database, { search, before, limit }: Batch) {
   // With `=`, or ordered by `seq` alone, PostgreSQL may scan all requests in the hope of an early match.
-  const scan = (column: 'reach' | 'orderProgress', value: string) =>
+  const scan = (progress: 'not_ordered' | 'on_its_way') =>
     db.query
       .selectFrom('requests')
       .select('seq')
-      .where(sql.ref(column), 'in', [value, value])
+      .where('orderProgress', 'in', [progress, progress])
       .where('seq', '<', before)
-      .orderBy(column, 'desc')
+      .where(search ? textMatches(search) : sql<boolean>`true`)
+      .orderBy('orderProgress', 'desc')
       .orderBy('seq', 'desc')
-      .limit(limit);
-  const rows = arrived
-    ? await scan('reach', 'approved').where(hasArrivals).execute()
-    : [
-        ...(await scan('orderProgress', 'not_ordered').execute()),
-        ...(await scan('orderProgress', 'on_its_way').execute()),
-      ];
+      .limit(limit)
+      .execute();
+  return [...(await scan('not_ordered')), ...(await scan('on_its_way'))];
+}
+
+/** The `seq` of the newest orders. */
+async function nextOrders(db: Database, batch: Batch): Promise<number[]> {
+  const rows = await (batch.arrived ? arrivedOrders : openOrders)(db, batch);
   return rows
     .map(({ seq }) => seq)
     .sort((a, b) => b - a)
-    .slice(0, limit);
+    .slice(0, batch.limit);
 }
 
-/** Looks only at what the list shows, so that a search gives away no title or invoice number. */
+/** A request's search text has its title and invoice numbers too. Only what the list shows may count as a match. */
 async function keepMatches(db: Database, seqs: number[], query: string): Promise<number[]> {
   const orders = await db.query
     .selectFrom('requests')
@@ -63,8 +78,7 @@ async function keepMatches(db: Database, seqs: number[], query: string): Promise
     .execute();
   const parts = groupBy([...orders, ...lines], ({ seq }) => seq);
   const textOf = (seq: number) => fold((parts.get(seq) ?? []).map(({ text }) => text).join(' '));
-  const words = fold(query).split(' ');
-  return seqs.filter((seq) => words.every((word) => textOf(seq).includes(word)));
+  return seqs.filter((seq) => matchesSearch(textOf(seq), query));
 }
 
 async function* allBatches(db: Database, first: Batch): AsyncGenerator<number[]> {
@@ -82,8 +96,9 @@ async function findOrders(db: Database, query: ExpectedDeliveryQuery): Promise<n
   const before = readCursor(query, sequence) ?? Number.MAX_SAFE_INTEGER;
   if (!q) return nextOrders(db, { arrived, before, limit: limit + 1 });
 
+  const first = { arrived, before, limit: ITEMS_PER_TURN, search: searchFor(db, q) };
   const matches: number[] = [];
-  for await (const seqs of inTurns(allBatches(db, { arrived, before, limit: ITEMS_PER_TURN }))) {
+  for await (const seqs of inTurns(allBatches(db, first))) {
     matches.push(...(await keepMatches(db, seqs, q)));
     if (matches.length > limit) break;
   }
