@@ -1,8 +1,8 @@
 import { TOUCH_AREA } from '@countersign/design';
 import { createContext, useCallback, useEffect, useRef, useState, type PropsWithChildren } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import { useProvided } from '@/context/provided';
-import { LEAVES_FOCUS, notePress } from '@/device/focus';
+import { useRequiredContext } from '@/context/required-context';
+import { notePress, TAKES_NO_FOCUS } from '@/device/focus';
 
 /** How long after one tap the next, in the same place, still belongs to a double tap. */
 const DOUBLE_TAP_MS = 450;
@@ -15,7 +15,12 @@ interface Tap {
   y: number;
 }
 
-/** Answers whether a tap may act. */
+interface Patch extends Tap {
+  /** A finger is on it. */
+  touched?: boolean;
+}
+
+/** Returns whether a tap may act. */
 const TapGuardContext = createContext<((tap: Tap) => boolean) | null>(null);
 
 /**
@@ -23,27 +28,33 @@ const TapGuardContext = createContext<((tap: Tap) => boolean) | null>(null);
  * screen and sheet, and takes the second tap. The rest of the window answers at once.
  */
 export function TapGuard({ children }: PropsWithChildren) {
-  const lastTap = useRef<Tap>(undefined);
-  const [patch, setPatch] = useState<Tap & { held?: boolean }>();
+  const [patch, setPatch] = useState<Patch>();
+  // On a busy phone, a second tap or an earlier patch's timer can come before React has drawn the newest patch.
+  const newest = useRef<Patch>(undefined);
 
-  const admit = useCallback((tap: Tap) => {
-    // A busy phone delivers the second tap before it has drawn the patch.
-    const last = lastTap.current;
-    if (last && Math.abs(tap.x - last.x) < REACH && Math.abs(tap.y - last.y) < REACH) return false;
-    lastTap.current = tap;
-    setPatch(tap);
-    return true;
+  const replacePatch = useCallback((next: Patch | undefined) => {
+    newest.current = next;
+    setPatch(next);
   }, []);
+
+  const admit = useCallback(
+    (tap: Tap) => {
+      const last = newest.current;
+      if (last && Math.abs(tap.x - last.x) < REACH && Math.abs(tap.y - last.y) < REACH) return false;
+      replacePatch(tap);
+      return true;
+    },
+    [replacePatch],
+  );
 
   useEffect(() => {
     // A browser clicks what lies under a finger as it lifts, so the patch stays while one is on it.
-    if (!patch || patch.held) return;
+    if (!patch || patch.touched) return;
     const timer = setTimeout(() => {
-      lastTap.current = undefined;
-      setPatch(undefined);
+      if (newest.current === patch) replacePatch(undefined);
     }, DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
-  }, [patch]);
+  }, [patch, replacePatch]);
 
   return (
     <TapGuardContext value={admit}>
@@ -51,14 +62,14 @@ export function TapGuard({ children }: PropsWithChildren) {
       {patch && (
         <View aria-hidden style={styles.window}>
           <View
-            {...LEAVES_FOCUS}
+            {...TAKES_NO_FOCUS}
             collapsable={false}
             className="absolute web:cursor-pointer web:touch-manipulation"
             style={{ left: patch.x - REACH, top: patch.y - REACH, width: 2 * REACH, height: 2 * REACH }}
             onStartShouldSetResponder={() => true}
-            onResponderGrant={() => setPatch({ ...patch, held: true })}
-            onResponderRelease={() => setPatch({ ...patch, held: false })}
-            onResponderTerminate={() => setPatch({ ...patch, held: false })}
+            onResponderGrant={() => replacePatch({ ...patch, touched: true })}
+            onResponderRelease={() => replacePatch({ ...patch, touched: false })}
+            onResponderTerminate={() => replacePatch({ ...patch, touched: false })}
           />
         </View>
       )}
@@ -71,7 +82,7 @@ export function TapGuard({ children }: PropsWithChildren) {
  * each of several quick taps. A key or a screen reader presses at no place, and is never held back.
  */
 export function useGuardedPress(onPress: () => void, repeatable = false) {
-  const admit = useProvided(TapGuardContext);
+  const admit = useRequiredContext(TapGuardContext);
   return (event?: GestureResponderEvent) => {
     const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
     if (!repeatable && x && y && !admit({ x, y })) return;
