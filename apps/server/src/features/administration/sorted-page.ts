@@ -1,7 +1,7 @@
 import { field, fold, type CountedPage, type PageQuery } from '@countersign/core';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import * as z from 'zod';
-import { contains } from '../../platform/database/dialects/dialect';
+import { containsWords } from '../../platform/database/dialects/dialect';
 import { bit } from '../../platform/database/tables';
 import { readCursor, toPage } from '../../platform/http/paging';
 
@@ -36,7 +36,7 @@ export async function sortedPage<
   toItem: (row: Found) => Item,
 ): Promise<CountedPage<Item>> {
   let matching = all;
-  if (query.q) matching = matching.where(contains('search', fold(query.q)));
+  if (query.q) matching = matching.where(containsWords('search', fold(query.q)));
   if (query.active !== undefined) matching = matching.where(sql<boolean>`active = ${bit(query.active)}`);
 
   const keys = [...(ranking ? [ranking.value] : []), sql.ref('sortKey'), sql.ref('id')];

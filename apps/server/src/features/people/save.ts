@@ -19,6 +19,7 @@ import { bit, type Row } from '../../platform/database/tables';
 import { enforce, found } from '../../platform/http/refused';
 import { newId } from '../../platform/ids';
 import { msg } from '../../platform/messages';
+import { indexNewNames } from '../../purchases/listing/search-index';
 import { keepRoutedVisible } from '../../purchases/store/routings';
 import { queueOf } from '../../purchases/tasks/task-store';
 import { accessChange, newAuthority, type AccountHolder } from '../administration/access-mail';
@@ -105,6 +106,7 @@ async function save(administration: Administration, edits: readonly Edit<User>[]
     .values(rows)
     .onConflict((conflict) => conflict.column('id').doUpdateSet(overwriting(rows)))
     .execute();
+  await indexNewNames(administration.services.db, 'requesterId', edits);
   await applyConsequences(administration, edits);
   administration.accessChanges.push(
     ...edits.flatMap(({ before, after }) => (before ? [] : newAuthority(personOf(after)))),

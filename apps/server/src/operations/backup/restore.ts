@@ -69,7 +69,7 @@ async function finishFilling(db: Database, { tables }: Outline): Promise<void> {
 async function rebuildSearch(db: Database, total: number, progress: Progress): Promise<void> {
   let done = 0;
   for await (const requests of inBatches<{ seq: number }>(db, 'requests', ['seq'], { only: [] })) {
-    for (const { seq } of requests) await indexRequest(db, seq);
+    await indexRequest(db, ...requests.map(({ seq }) => seq));
     progress(t('backupArchive.progress.indexing'), (done += requests.length) / total);
     await anySignal();
   }

@@ -59,9 +59,7 @@ export async function rebuildEverything(context: RebuildContext) {
   for await (const batch of inBatches<{ seq: number }>(db, 'requests', ['seq'], { only: [] })) {
     const seqs = batch.map(({ seq }) => seq);
     repaired += await findAndRepair(context, (company) => checkRequests(seqs, company));
-    await withCompanyLock(db, async () => {
-      for (const seq of seqs) await indexRequest(db, seq);
-    });
+    await withCompanyLock(db, () => indexRequest(db, ...seqs));
     progress(t('rebuild.progress.requests'), (requests += seqs.length) / total);
   }
   for (const [index, check] of TOTALS_CHECKS.entries()) {

@@ -61,19 +61,22 @@ test('the index finds every part of a word, in any script', async () => {
   expect(await listed(admin, { q: `${everyLetter} z` })).toEqual([]);
 });
 
-test('search follows a resubmission and a renamed supplier', async () => {
+test('search follows a resubmission, and a renamed supplier or requester', async () => {
   const { requester, head, admin, supplier, draft, submitted, selected } = await startStory();
   const returned = await head.requests.decide(await submitted(), RETURN);
   await requester.requests.resubmit(returned, draft({ title: 'Anvil', lines: [line('Cast steel')] }));
   const ordered = await selected();
   await admin.suppliers.update(supplier.id, { name: 'Larch Trading' });
+  await admin.users.update(requester.id, { name: 'Rita Wood' });
 
   for (const person of [requester, admin]) {
     expect(await listed(person, { q: 'steel anvil' })).toEqual([returned.id]);
     expect(await listed(person, { q: 'jaws' })).toEqual([ordered.id]);
     expect(await listed(person, { q: 'larch' })).toEqual([ordered.id]);
     expect(await listed(person, { q: 'birch' })).toEqual([]);
+    expect(await listed(person, { q: 'wood' })).toEqual([ordered.id, returned.id]);
   }
+  expect(ids((await admin.suppliers.list({ q: 'trading larch' })).items)).toEqual([supplier.id]);
 });
 
 test('search reveals neither a request nor a hidden file to someone who cannot see it', async () => {
