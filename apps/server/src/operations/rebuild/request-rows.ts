@@ -53,12 +53,14 @@ export const parseRequest = (stored: StoredRequest): ParsedRequest => ({
   entries: stored.timeline.map(({ text }) => JSON.parse(text) as TimelineEntry),
 });
 
+const faultIn = (table: DerivedTable) => msg(`verify.derived.${table}`);
+
 /** Works a request's derived rows out with the functions that every write uses, and compares them with those stored. */
 export function requestDiscrepancies(db: Database, request: ParsedRequest, dayAt: DayAt): Discrepancy[] {
   const { seq, purchase, data, entries, waitingSince, derived } = request;
   function compare<Table extends DerivedTable>(table: Table, expected: Row<Table>[]): Discrepancy[] {
     if (sameRows<Row<Table>>(derived[table], expected)) return [];
-    const fault = msg(`verify.derived.${table as DerivedTable}`);
+    const fault = faultIn(table);
     return [{ place: purchase.number, fault, repair: () => replaceDerivedRows(db, table, seq, expected) }];
   }
   const tasks = openTasks(purchase, data).map((task) => withWaitingSince(task, purchase, waitingSince));

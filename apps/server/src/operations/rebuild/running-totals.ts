@@ -12,13 +12,14 @@ import { sameRows, type Discrepancy } from './discrepancy';
 
 type TotalsCheck = (db: Database, company: CompanySnapshot) => Promise<Discrepancy[]>;
 type TotalsTable = 'budgetTotals' | 'taskTallies';
+type Total = Row<'budgetTotals'> | Row<'taskTallies'>;
 
-async function replaceAll(db: Database, table: TotalsTable, rows: Row<TotalsTable>[]): Promise<void> {
+async function replaceAll(db: Database, table: TotalsTable, rows: Total[]): Promise<void> {
   await db.query.deleteFrom(table).execute();
   for (const batch of batchesOf(rows)) await db.query.insertInto(table).values(batch).execute();
 }
 
-const wrongTotals = (db: Database, table: TotalsTable, expected: Row<TotalsTable>[]): Discrepancy => ({
+const wrongTotals = (db: Database, table: TotalsTable, expected: Total[]): Discrepancy => ({
   place: t(`verify.place.${table}`),
   fault: msg('verify.derived.totals'),
   repair: () => replaceAll(db, table, expected),

@@ -13,7 +13,7 @@ export interface CompanyHistory {
   hadRate: (currency: string, rate: string | null) => boolean;
 }
 
-export type RequestRecords = PurchaseRows & { purchase: Purchase; decisions: Row<'decisions'>[] };
+type RequestRecords = PurchaseRows & { purchase: Purchase; decisions: Row<'decisions'>[] };
 
 /** Says where a request's records differ from its timeline, whose seals have been checked. */
 export type Check = (records: RequestRecords, entries: TimelineEntry[], company: CompanyHistory) => Iterable<Message>;

@@ -24,7 +24,9 @@ const CHECKS = [...RECORD_CHECKS, ...PAYABLE_CHECKS, checkDays, checkApprovalRat
 
 async function readHistory(db: Database, company: CompanySnapshot): Promise<CompanyHistory> {
   const changes = await auditEntriesAbout(db, 'exchange_rate');
-  const rates = new Set(changes.map(({ subjectId, after }) => `${subjectId} ${String(after.rate)}`));
+  const rates = new Set(
+    changes.flatMap(({ subjectId, after: { rate } }) => (typeof rate === 'string' ? `${subjectId} ${rate}` : [])),
+  );
   return {
     currency: company.currency,
     dayAt: await readCalendar(db, company),

@@ -23,7 +23,7 @@ export const PART_TABLES = [
 export type PartTable = (typeof PART_TABLES)[number];
 
 /** Any table whose rows each belong to one request. */
-export type RequestTable = {
+type RequestTable = {
   [Table in keyof Tables]: Tables[Table] extends { requestSeq: number } ? Table : never;
 }[keyof Tables];
 
@@ -35,8 +35,7 @@ interface Children {
   payments: { invoiceIds: string | null };
 }
 
-export type PartRow<Table extends RequestTable> = Row<Table> &
-  (Table extends keyof Children ? Children[Table] : unknown);
+type PartRow<Table extends RequestTable> = Row<Table> & (Table extends keyof Children ? Children[Table] : unknown);
 
 export type PartRows = { [Table in PartTable]: PartRow<Table>[] };
 
