@@ -2,9 +2,9 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { verifyRequests } from '../../apps/server/src/operations/verify/requests';
-import { findingsIn, rebuild } from '../support/rebuilding';
+import { findingsIn, rebuild, storedRows } from '../support/rebuilding';
 import { newDatabaseUrl } from '../support/server';
-import { everyRow, newPlace, refusalOf, startCompanyIn } from '../support/stored-company';
+import { newPlace, refusalOf, startCompanyIn } from '../support/stored-company';
 import { APPROVE, listed, RETURN, SCORES, startStory } from '../support/stories';
 
 const run = (db, statements) =>
@@ -65,7 +65,7 @@ async function startBusyCompany() {
 
 /** A budget total that has gone back to zero may keep its row or not. */
 async function rowsThatCount(db) {
-  const { budgetTotals, ...rest } = await everyRow(db);
+  const { budgetTotals, ...rest } = await storedRows(db);
   return { ...rest, budgetTotals: budgetTotals.filter((row) => !row.includes('"spent":0,"committed":0,"pending":0')) };
 }
 

@@ -1,5 +1,6 @@
 import { rebuildEverything } from '../../apps/server/src/operations/rebuild';
 import { verifyEverything } from '../../apps/server/src/operations/verify';
+import { everyRow } from './stored-company';
 
 const progress = () => undefined;
 
@@ -11,3 +12,6 @@ export async function findingsIn(services) {
   await verifyEverything({ ...services, progress, report: (place, fault) => findings.push(`${place}: ${fault}`) });
   return findings;
 }
+
+/** Every row, except the note of the last mail, which the server writes in the background. */
+export const storedRows = async (db) => ({ ...(await everyRow(db)), mailHealth: [] });

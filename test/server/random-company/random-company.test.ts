@@ -1,7 +1,6 @@
 import { ITEM_ACTIONS, REQUEST_ACTIONS, STAGES, STATUSES } from '@countersign/core';
 import { expect, test } from 'vitest';
-import { findingsIn, rebuild } from '../../support/rebuilding';
-import { everyRow } from '../../support/stored-company';
+import { findingsIn, rebuild, storedRows } from '../../support/rebuilding';
 import { CASES } from './cases';
 import { startRandomCompany } from './company';
 import { diceFrom } from './dice';
@@ -57,9 +56,9 @@ const EVERYTHING = [
 
 async function checkDerivedTables(services) {
   expect(await findingsIn(services)).toEqual([]);
-  const before = await everyRow(services.db);
+  const before = await storedRows(services.db);
   expect(await rebuild(services)).toMatchObject({ repaired: 0, unreadable: new Map() });
-  expect(await everyRow(services.db)).toEqual(before);
+  expect(await storedRows(services.db)).toEqual(before);
 }
 
 async function runCompany(seed, reached) {
