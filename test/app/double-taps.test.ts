@@ -3,7 +3,12 @@ import { expect } from '@playwright/test';
 import { pathOf, test } from '../support/app';
 import { fileForm } from '../support/sample-files';
 
-const FINGER = { hasTouch: true };
+/** The fake clock cannot cancel a timer that was set before it was installed, so it is installed before any press. */
+async function openWithTouch(openApp, person, path) {
+  const app = await openApp(person, path, { hasTouch: true });
+  await app.page.clock.install();
+  return app;
+}
 
 /** Near its right end, where a bar's or a sheet's main action will be. */
 async function spotOn(button) {
@@ -39,7 +44,7 @@ async function tapRepeatedly(button, ...gaps) {
 test('a double tap on a decision opens its sheet and decides nothing', async ({ company, openApp }) => {
   const chief = await company.hire('Cleo Chief', ['pre_approver', 'final_approver'], { approvalLimit: null });
   const requests = { 'Pre-approve': await company.submitted(), 'Final approve': await company.selected() };
-  const app = await openApp(chief, '/', FINGER);
+  const app = await openWithTouch(openApp, chief, '/');
 
   for (const [decision, request] of Object.entries(requests)) {
     await app.visit(pathOf(request));
@@ -56,7 +61,7 @@ test('a double tap on a decision opens its sheet and decides nothing', async ({ 
 
 test('a second tap that lingers decides nothing either', async ({ company, openApp }) => {
   const request = await company.submitted();
-  const app = await openApp(company.head, pathOf(request), FINGER);
+  const app = await openWithTouch(openApp, company.head, pathOf(request));
   const { page } = app;
   const spot = await spotOn(app.button('Pre-approve'));
   const input = await page.context().newCDPSession(page);
@@ -74,7 +79,7 @@ test('a second tap that lingers decides nothing either', async ({ company, openA
 test('no double tap on the way through the editor submits the request', async ({ company, openApp }) => {
   const submitted = await company.submitted();
   const request = await company.head.requests.decide(submitted, { outcome: 'returned', comment: 'Add the jaws' });
-  const app = await openApp(company.requester, pathOf(request), FINGER);
+  const app = await openWithTouch(openApp, company.requester, pathOf(request));
 
   const writes = await tapRepeatedly(app.button('Edit request'), 330);
   await app.press('Add line');
@@ -98,7 +103,7 @@ test('no double tap on the way through the editor submits the request', async ({
 
 test('a double tap on a file’s Delete leaves the question open', async ({ company, openApp }) => {
   await company.requester.files.upload(fileForm({ name: 'Floor plan.pdf' }));
-  const app = await openApp(company.requester, '/files', FINGER);
+  const app = await openWithTouch(openApp, company.requester, '/files');
   await app.press(/^Floor plan\.pdf/);
   const writes = await tapRepeatedly(app.sheet.button('Delete'), 200);
   await app.finish('Go back');
@@ -108,7 +113,7 @@ test('a double tap on a file’s Delete leaves the question open', async ({ comp
 test('a stepper takes every one of several quick taps', async ({ company, openApp }) => {
   const lines = [{ description: 'Vice', quantity: '9', unit: 'pcs', estUnitPrice: '10' }];
   const request = await company.approved({ request: { lines } });
-  const app = await openApp(company.buyer, pathOf(request, '/delivery'), FINGER);
+  const app = await openWithTouch(openApp, company.buyer, pathOf(request, '/delivery'));
   const quantity = app.field(/Vice/);
   await quantity.clear();
   await expect(quantity).toHaveAttribute('placeholder', '0');

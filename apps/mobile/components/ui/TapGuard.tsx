@@ -15,7 +15,12 @@ interface Tap {
   y: number;
 }
 
-/** Answers whether a tap may act. */
+interface Patch extends Tap {
+  /** A finger is on it. */
+  touched?: boolean;
+}
+
+/** Returns whether a tap may act. */
 const TapGuardContext = createContext<((tap: Tap) => boolean) | null>(null);
 
 /**
@@ -23,27 +28,33 @@ const TapGuardContext = createContext<((tap: Tap) => boolean) | null>(null);
  * screen and sheet, and takes the second tap. The rest of the window answers at once.
  */
 export function TapGuard({ children }: PropsWithChildren) {
-  const lastTap = useRef<Tap>(undefined);
-  const [patch, setPatch] = useState<Tap & { held?: boolean }>();
+  const [patch, setPatch] = useState<Patch>();
+  // On a busy phone, a second tap or an earlier patch's timer can come before React has drawn the newest patch.
+  const newest = useRef<Patch>(undefined);
 
-  const admit = useCallback((tap: Tap) => {
-    // A busy phone delivers the second tap before it has drawn the patch.
-    const last = lastTap.current;
-    if (last && Math.abs(tap.x - last.x) < REACH && Math.abs(tap.y - last.y) < REACH) return false;
-    lastTap.current = tap;
-    setPatch(tap);
-    return true;
+  const replacePatch = useCallback((next: Patch | undefined) => {
+    newest.current = next;
+    setPatch(next);
   }, []);
+
+  const admit = useCallback(
+    (tap: Tap) => {
+      const last = newest.current;
+      if (last && Math.abs(tap.x - last.x) < REACH && Math.abs(tap.y - last.y) < REACH) return false;
+      replacePatch(tap);
+      return true;
+    },
+    [replacePatch],
+  );
 
   useEffect(() => {
     // A browser clicks what lies under a finger as it lifts, so the patch stays while one is on it.
-    if (!patch || patch.held) return;
+    if (!patch || patch.touched) return;
     const timer = setTimeout(() => {
-      lastTap.current = undefined;
-      setPatch(undefined);
+      if (newest.current === patch) replacePatch(undefined);
     }, DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
-  }, [patch]);
+  }, [patch, replacePatch]);
 
   return (
     <TapGuardContext value={admit}>
@@ -56,9 +67,9 @@ export function TapGuard({ children }: PropsWithChildren) {
             className="absolute web:cursor-pointer web:touch-manipulation"
             style={{ left: patch.x - REACH, top: patch.y - REACH, width: 2 * REACH, height: 2 * REACH }}
             onStartShouldSetResponder={() => true}
-            onResponderGrant={() => setPatch({ ...patch, held: true })}
-            onResponderRelease={() => setPatch({ ...patch, held: false })}
-            onResponderTerminate={() => setPatch({ ...patch, held: false })}
+            onResponderGrant={() => replacePatch({ ...patch, touched: true })}
+            onResponderRelease={() => replacePatch({ ...patch, touched: false })}
+            onResponderTerminate={() => replacePatch({ ...patch, touched: false })}
           />
         </View>
       )}
