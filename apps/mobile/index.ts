@@ -4,10 +4,10 @@ import { createApi, createEventChannel } from '@countersign/client';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from './app/App';
-import { checkInBackground } from './context/background';
+import { checkInBackground } from './context/check-in-background';
 import { createConnection } from './context/connection';
 import { backgroundCheck } from './device/background-check';
-import { keepAppOnDevice } from './device/home-screen';
+import { registerServiceWorker } from './device/installed-web-app';
 import { installToken } from './device/install-token';
 
 const connection = createConnection();
@@ -15,4 +15,4 @@ const services = { connection, api: createApi(connection), push: createEventChan
 
 backgroundCheck.define(() => checkInBackground(services));
 registerRootComponent(() => createElement(App, services));
-keepAppOnDevice();
+registerServiceWorker();

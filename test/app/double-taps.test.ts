@@ -23,7 +23,7 @@ async function withClockHeld(page, act) {
   await page.clock.resume();
 }
 
-/** Taps once, and again after each of the gaps. Gives the writes to requests and files from the first tap on. */
+/** Taps once, and again after each of the gaps. Returns the writes to requests and files from the first tap on. */
 async function tapRepeatedly(button, ...gaps) {
   const page = button.page();
   const { x, y } = await spotOn(button);

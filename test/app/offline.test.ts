@@ -3,7 +3,7 @@ import { pathOf, test } from '../support/app';
 import { SAMPLES } from '../support/sample-files';
 import { addLine, storedText } from './steps';
 
-/** The app's own files still load, as they do once it is installed. Gives the function that reconnects. */
+/** The app's own files still load, as they do once it is installed. Returns the function that reconnects. */
 async function cutOffServer({ page }) {
   const isCall = ({ protocol, pathname }) => protocol === 'http:' && !pathname.startsWith('/app/');
   let reachable = false;

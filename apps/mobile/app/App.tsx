@@ -24,7 +24,7 @@ import { useCostCentres } from '@/queries/company';
 import { useRemoveOutdatedDrafts } from '@/queries/drafts';
 import { useLiveUpdates } from '@/queries/live-updates';
 import { useFreshUser } from '@/queries/people';
-import { useFetchAhead } from '@/queries/requests';
+import { usePrefetchForOffline } from '@/queries/requests';
 import { CrashGuard } from './CrashGuard';
 import { useLastLink } from './linking';
 import { Screens } from './Screens';
@@ -38,7 +38,7 @@ export function App(services: Services) {
             <AccountProvider>
               <ThemeProvider>
                 <TapGuard>
-                  <Entrance />
+                  <SignInGate />
                 </TapGuard>
               </ThemeProvider>
             </AccountProvider>
@@ -49,7 +49,7 @@ export function App(services: Services) {
   );
 }
 
-function Entrance() {
+function SignInGate() {
   const { starting, user } = useAccount();
   const link = useLastLink();
   const ready = useFontsReady(IconSet.font) && !starting && link !== undefined;
@@ -60,10 +60,10 @@ function Entrance() {
   }, [ready]);
 
   if (!ready) return null;
-  return user ? <Inside key={user.id} user={user} link={link} /> : <Outside link={link} />;
+  return user ? <SignedInApp key={user.id} user={user} link={link} /> : <SignedOutApp link={link} />;
 }
 
-function Outside({ link }: { link: string | null }) {
+function SignedOutApp({ link }: { link: string | null }) {
   const [client] = useState(createQueryClient);
   const proposed = proposedServer(link);
   return (
@@ -74,7 +74,7 @@ function Outside({ link }: { link: string | null }) {
 }
 
 /** Everything in here belongs to one person, and is thrown away when they leave. */
-function Inside({ user, link }: { user: Me; link: string | null }) {
+function SignedInApp({ user, link }: { user: Me; link: string | null }) {
   const [cache] = useState(() => openCache(user.id));
   return (
     <UserContext value={user}>
@@ -86,16 +86,16 @@ function Inside({ user, link }: { user: Me; link: string | null }) {
             </OverlayHost>
           </CrashGuard>
         </ToastProvider>
-        <KeepFresh />
+        <DataSync />
       </PersistQueryClientProvider>
     </UserContext>
   );
 }
 
-/** Loads what must be at hand offline and follows the server's news, whichever screen is open. */
-function KeepFresh() {
+/** Loads the data needed offline and listens for changes on the server, whichever screen is open. */
+function DataSync() {
   useFreshUser();
-  useFetchAhead();
+  usePrefetchForOffline();
   useRemoveOutdatedDrafts();
   useCostCentres();
   useLiveUpdates();

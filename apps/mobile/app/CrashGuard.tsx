@@ -2,31 +2,31 @@ import { onlineManager, useQueryClient } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { Component, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { EntriesContext, type Entries } from '@/components/form/crash-recovery';
 import { LeaveGuard } from '@/components/form/LeaveGuard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
+import { UnsavedInputContext, type UnsavedInput } from '@/context/unsaved-input';
 
 interface CrashGuardProps extends PropsWithChildren {
   onRetry: () => void;
-  /** Stands above the message. `holdsEntries` says that something typed is waiting for Retry. */
-  header?: (holdsEntries: boolean) => ReactNode;
+  /** Drawn above the message. `hasUnsavedInput` is true if Retry will bring back something typed. */
+  header?: (hasUnsavedInput: boolean) => ReactNode;
 }
 
-/** Shows a way on in place of a blank screen when drawing fails, and holds what was typed until it is drawn again. */
-export class CrashGuard extends Component<CrashGuardProps, { crashed: boolean; holdsEntries: boolean }> {
-  override state = { crashed: false, holdsEntries: false };
+/** An error boundary. It shows Retry instead of a blank screen, and keeps what was typed for after the retry. */
+export class CrashGuard extends Component<CrashGuardProps, { crashed: boolean; hasUnsavedInput: boolean }> {
+  override state = { crashed: false, hasUnsavedInput: false };
 
-  private entries: Entries = { held: new Map(), beforeCrash: new Map() };
+  private unsavedInput: UnsavedInput = { latest: new Map(), beforeCrash: new Map() };
 
   static getDerivedStateFromError() {
     return { crashed: true };
   }
 
   override componentDidCatch() {
-    const { held, beforeCrash } = this.entries;
-    for (const [name, value] of held) beforeCrash.set(name, value);
-    this.setState({ holdsEntries: beforeCrash.size > 0 });
+    const { latest, beforeCrash } = this.unsavedInput;
+    for (const [name, value] of latest) beforeCrash.set(name, value);
+    this.setState({ hasUnsavedInput: beforeCrash.size > 0 });
   }
 
   private retry = () => {
@@ -35,15 +35,15 @@ export class CrashGuard extends Component<CrashGuardProps, { crashed: boolean; h
   };
 
   override render() {
-    const { crashed, holdsEntries } = this.state;
-    if (!crashed) return <EntriesContext value={this.entries}>{this.props.children}</EntriesContext>;
+    const { crashed, hasUnsavedInput } = this.state;
+    if (!crashed) return <UnsavedInputContext value={this.unsavedInput}>{this.props.children}</UnsavedInputContext>;
     return (
       <View role="main" className="flex-1 bg-page">
-        {this.props.header?.(holdsEntries)}
+        {this.props.header?.(hasUnsavedInput)}
         <EmptyState
           icon="exclamation"
           title={t('common.unexpected')}
-          text={holdsEntries ? t('form.crashed') : t('common.crashed')}
+          text={hasUnsavedInput ? t('form.crashed') : t('common.crashed')}
           action={{ label: t('common.retry'), icon: 'refresh', onPress: this.retry }}
         />
       </View>
@@ -51,22 +51,22 @@ export class CrashGuard extends Component<CrashGuardProps, { crashed: boolean; h
   }
 }
 
-/** Keeps a fault in one screen, or in one of its sheets, from the other screens. A tab has no `title` and no way back. */
+/** Confines a crash to one screen and its sheets. A tab has no `title`, and so no Back button. */
 export function ScreenGuard({ title, children }: PropsWithChildren<{ title?: string }>) {
   const queryClient = useQueryClient();
 
-  // The fault may lie in what the screen had loaded. Offline, nothing could take its place.
+  // Cached data may have caused the crash, so it is dropped, unless the app is offline and cannot fetch it again.
   function loadAgain() {
     if (!onlineManager.isOnline()) return;
     queryClient.removeQueries({ type: 'inactive' });
     void queryClient.invalidateQueries();
   }
 
-  const header = (holdsEntries: boolean) =>
+  const header = (hasUnsavedInput: boolean) =>
     title && (
       <>
         <Header title={title} />
-        <LeaveGuard unsaved={holdsEntries} />
+        <LeaveGuard unsaved={hasUnsavedInput} />
       </>
     );
   return (

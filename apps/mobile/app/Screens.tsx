@@ -17,8 +17,8 @@ import { EvaluationFormScreen } from '@/components/evaluation/EvaluationForm';
 import { FilesScreen } from '@/components/files/FilesScreen';
 import { FinanceScreen } from '@/components/finance/FinanceScreen';
 import { HomeScreen } from '@/components/home/HomeScreen';
-import { Desk } from '@/components/navigation/Desk';
 import { TabBar } from '@/components/navigation/TabBar';
+import { WideLayout } from '@/components/navigation/WideLayout';
 import { NotificationsScreen } from '@/components/notifications/NotificationsScreen';
 import { OfferComparisonScreen } from '@/components/offers/OfferComparison';
 import { OfferEditorScreen } from '@/components/offers/OfferEditor';
@@ -28,14 +28,14 @@ import { ProfileScreen } from '@/components/profile/ProfileScreen';
 import { SessionsScreen } from '@/components/profile/SessionsScreen';
 import { ThemeScreen } from '@/components/profile/ThemeScreen';
 import { RequestListScreen } from '@/components/requests/RequestList';
+import type { StackRoutes, TabRoutes } from '@/components/routes';
+import { useLayout } from '@/context/layout';
 import { useTheme } from '@/context/theme';
-import { useNewRelease } from '@/device/home-screen';
+import { useReloadOnNewRelease } from '@/device/installed-web-app';
 import { dotted } from '@/i18n/format';
-import { useLayout } from '@/theme/layout';
 import { navigationTheme } from '@/theme/library-themes';
 import { ScreenGuard } from './CrashGuard';
 import { linkingFrom } from './linking';
-import type { StackRoutes, TabRoutes } from './routes';
 import { TappedAlerts } from './TappedAlerts';
 
 const Stack = createStackNavigator<StackRoutes>();
@@ -43,11 +43,11 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 function Tabs() {
   const { t } = useTranslation();
-  const { desk } = useLayout();
+  const { wide } = useLayout();
   return (
     <Tab.Navigator
       backBehavior="fullHistory"
-      tabBar={(props) => (desk ? null : <TabBar {...props} />)}
+      tabBar={(props) => (wide ? null : <TabBar {...props} />)}
       screenOptions={({ route }) => ({ headerShown: false, title: t(`tabs.${route.name}`) })}
       screenLayout={({ route, children }) => (
         <TabScene name={route.name}>
@@ -69,16 +69,16 @@ function TabScene({ name, children }: PropsWithChildren<{ name: string }>) {
   return <View className={chosen ? 'flex-1' : 'flex-1 web:invisible'}>{children}</View>;
 }
 
-function Frame({ state, children }: PropsWithChildren<{ state: NavigationState }>) {
+function StackLayout({ state, children }: PropsWithChildren<{ state: NavigationState }>) {
   // Every form is a screen above the tabs.
-  useNewRelease(state.routes.length === 1);
-  return <Desk state={state}>{children}</Desk>;
+  useReloadOnNewRelease(state.routes.length === 1);
+  return <WideLayout state={state}>{children}</WideLayout>;
 }
 
 export function Screens({ firstLink }: { firstLink: string | null }) {
   const { t } = useTranslation();
   const theme = useTheme();
-  const still = useReducedMotion();
+  const reducedMotion = useReducedMotion();
   const [linking] = useState(() => linkingFrom(firstLink));
   const navigation = useNavigationContainerRef<StackRoutes>();
   const [ready, setReady] = useState(false);
@@ -91,14 +91,14 @@ export function Screens({ firstLink }: { firstLink: string | null }) {
       documentTitle={{ formatter: (options?: { title?: string }) => dotted(options?.title, t('common.product')) }}
     >
       <Stack.Navigator
-        layout={({ state, children }) => <Frame state={state}>{children}</Frame>}
+        layout={({ state, children }) => <StackLayout state={state}>{children}</StackLayout>}
         screenLayout={({ options, children }) => <ScreenGuard title={options.title}>{children}</ScreenGuard>}
-        screenOptions={{ headerShown: false, cardStyle: { flex: 1 }, ...(still && { animation: 'none' }) }}
+        screenOptions={{ headerShown: false, cardStyle: { flex: 1 }, ...(reducedMotion && { animation: 'none' }) }}
       >
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="NewRequest" component={NewRequestScreen} options={{ title: t('editor.new') }} />
         <Stack.Screen name="RequestDetail" component={RequestDetailScreen} options={{ title: t('detail.title') }} />
-        <Stack.Screen name="EditRequest" component={EditRequestScreen} options={{ title: t('action.edit') }} />
+        <Stack.Screen name="EditRequest" component={EditRequestScreen} options={{ title: t('action.edit.label') }} />
         <Stack.Screen name="OfferEditor" component={OfferEditorScreen} options={{ title: t('stage.offer') }} />
         <Stack.Screen
           name="OfferComparison"
@@ -109,7 +109,7 @@ export function Screens({ firstLink }: { firstLink: string | null }) {
         <Stack.Screen
           name="DeliveryEditor"
           component={DeliveryEditorScreen}
-          options={{ title: t('action.record_delivery') }}
+          options={{ title: t('action.record_delivery.label') }}
         />
         <Stack.Screen name="Finance" component={FinanceScreen} options={{ title: t('stage.finance') }} />
         <Stack.Screen

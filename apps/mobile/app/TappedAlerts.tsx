@@ -1,12 +1,12 @@
 import { StackActions, type NavigationContainerRef } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
+import type { StackRoutes } from '@/components/routes';
 import { useUser } from '@/context/account';
 import type { AlertSubject } from '@/device/alert-types';
 import { systemAlerts } from '@/device/system-alerts';
 import { useMarkRead } from '@/queries/notifications';
-import type { StackRoutes } from './routes';
 
-/** Opens the request of a tapped alert. A tap that started the app, or came before sign-in, has waited for this. */
+/** Opens the request of a tapped alert. That includes a tap that started the app or came before sign-in. */
 export function TappedAlerts({ navigation }: { navigation: NavigationContainerRef<StackRoutes> }) {
   const user = useUser();
   const { mutate: markRead } = useMarkRead();

@@ -2,9 +2,9 @@ import { APP_SCHEME } from '@countersign/core';
 import { findFocusedRoute, getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import * as Linking from 'expo-linking';
 import { useEffect, useState } from 'react';
+import type { StackRoutes } from '@/components/routes';
 import { useAccount } from '@/context/account';
 import { BASE_PATH } from '@/device/shell';
-import type { StackRoutes } from './routes';
 
 const config: LinkingOptions<StackRoutes>['config'] = {
   path: BASE_PATH || undefined,

@@ -1,5 +1,6 @@
 import { Installation, Me } from '@countersign/core';
 import { t } from 'i18next';
+import { wipeCaches } from '@/device/cache-storage';
 import { documents } from '@/device/documents';
 import { resetAddress } from '@/device/shell';
 import { signInBrowser } from '@/device/sign-in-browser';
@@ -9,16 +10,15 @@ import { transfers } from '@/device/transfers';
 import type { SignInReturn } from '@/device/types';
 import { loadServerAddress, readServerAddress, saveServerAddress } from '@/environment/server-address';
 import { setCompanyTimeZone } from '@/i18n/format';
-import { wipeCaches } from '@/queries/cache';
 import { clearAlerts } from './alerts';
-import { redeemSignIn, visitSignInPage } from './hand-off';
 import { createPendingSignOut, isSignOutPending, markSignOutPending } from './pending-sign-out';
 import type { Services } from './services';
+import { redeemSignIn, visitSignInPage } from './sign-in-flow';
 
 const USER_KEY = 'user';
 
 export interface AccountState {
-  /** True until the device has been asked who was here last. */
+  /** True until the stored session has been read. */
   starting: boolean;
   serverUrl: string | null;
   user: Me | null;
@@ -131,7 +131,7 @@ export function createAccountStore(services: Services) {
       return () => listeners.delete(listener);
     },
 
-    /** Gives the function that stops it. */
+    /** Returns the function that stops it. */
     start: () => {
       void restore()
         .catch((failure: unknown) => update({ failure }))

@@ -2,11 +2,11 @@ import type { ApiError, Connection } from '@countersign/client';
 
 type Listener = (error?: ApiError) => void;
 
-/** What the API client reads before each call and reports to after it. The app fills it in as it learns. */
+/** What the API client reads before each call and reports to after it. The app sets the address and the token. */
 export interface AppConnection extends Required<Connection> {
   setServerUrl: (url: string) => void;
   setToken: (token: string | null) => void;
-  /** Hears how each call ended. Gives the function that stops listening. */
+  /** The listener is told how each call ended. Returns the function that stops listening. */
   subscribe: (listener: Listener) => () => void;
 }
 

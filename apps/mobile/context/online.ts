@@ -1,8 +1,8 @@
+import { hasStatus } from '@countersign/client';
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { hasStatus } from '@/queries/failures';
 import { useServices } from './services';
 
 const PROBE_EVERY_MS = 5000;
@@ -34,19 +34,19 @@ export function useConnectionWatch(): void {
   });
 
   useEffect(() => {
-    // A proxy may break one kind of call alone, so it takes a second silence to count the server as lost.
-    let doubt: Promise<unknown> | undefined;
+    // A proxy may break one kind of call alone, so the app goes offline only if a second call gets no answer either.
+    let pendingCheck: Promise<unknown> | undefined;
     const stopCalls = connection.subscribe((error) => {
       if (!hasStatus(error, 0)) {
-        doubt = undefined;
+        pendingCheck = undefined;
         onlineManager.setOnline(true);
-      } else if (!doubt && onlineManager.isOnline()) {
+      } else if (!pendingCheck && onlineManager.isOnline()) {
         const check = api.installation().catch(() => {
-          if (doubt !== check) return;
-          doubt = undefined;
+          if (pendingCheck !== check) return;
+          pendingCheck = undefined;
           onlineManager.setOnline(false);
         });
-        doubt = check;
+        pendingCheck = check;
       }
     });
     const stopNetwork = NetInfo.addEventListener(({ isConnected }) => {
@@ -55,7 +55,7 @@ export function useConnectionWatch(): void {
     });
     const foreground = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
     return () => {
-      doubt = undefined;
+      pendingCheck = undefined;
       stopCalls();
       stopNetwork();
       foreground.remove();

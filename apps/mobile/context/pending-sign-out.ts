@@ -1,7 +1,6 @@
-import { createApi } from '@countersign/client';
+import { createApi, hasStatus } from '@countersign/client';
 import { store } from '@/device/store';
 import { tokenVault } from '@/device/token-vault';
-import { hasStatus } from '@/queries/failures';
 
 const KEY = 'unfinished-sign-out';
 const RETRY_EVERY_MS = 5000;
@@ -11,7 +10,7 @@ export const isSignOutPending = async () => (await store.getItem(KEY)) !== null;
 
 export const markSignOutPending = () => store.setItem(KEY, 'true');
 
-/** Keeps asking the server to end a session until it confirms. `onUnconfirmed` hears whether the last try failed. */
+/** Keeps asking the server to end a session until it confirms. `onUnconfirmed` is told whether the last try failed. */
 export function createPendingSignOut(onUnconfirmed: (unconfirmed: boolean) => void) {
   let sending = new AbortController();
   let timer: ReturnType<typeof setTimeout> | undefined;

@@ -2,8 +2,8 @@ import type { LiveEvent } from '@countersign/core';
 
 /** How the app hears that something changed on the server. */
 export interface PushChannel {
-  /** Gives the token by which the server knows this install. */
+  /** Returns the token by which the server knows this install. */
   register: () => Promise<string>;
-  /** Gives the function that stops listening. */
+  /** Returns the function that stops listening. */
   onMessage: (handler: (event: LiveEvent) => void) => () => void;
 }

@@ -1,8 +1,8 @@
 import type { Api } from '@countersign/client';
 import { createContext } from 'react';
 import type { AppConnection } from './connection';
-import { useProvided } from './provided';
 import type { PushChannel } from './push-channel';
+import { useRequiredContext } from './required-context';
 
 /** What the app is handed when it starts. */
 export interface Services {
@@ -13,5 +13,5 @@ export interface Services {
 
 export const ServicesContext = createContext<Services | null>(null);
 
-export const useServices = () => useProvided(ServicesContext);
+export const useServices = () => useRequiredContext(ServicesContext);
 export const useApi = () => useServices().api;

@@ -2,12 +2,12 @@ import { colorScheme, vars } from 'nativewind';
 import { createContext, useEffect, useMemo, useState, type PropsWithChildren } from 'react';
 import { useColorScheme, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
-import { tintTitleBar } from '@/device/home-screen';
+import { tintTitleBar } from '@/device/installed-web-app';
 import { paintShell } from '@/device/shell';
 import { paperTheme } from '@/theme/library-themes';
 import { loadPreferences, savePreferences, type Preferences } from '@/theme/preferences';
 import { createTheme, type Theme } from '@/theme/theme';
-import { useProvided } from './provided';
+import { useRequiredContext } from './required-context';
 
 interface ThemeChoice {
   theme: Theme;
@@ -17,7 +17,7 @@ interface ThemeChoice {
 
 const ThemeContext = createContext<ThemeChoice | null>(null);
 
-export const usePreferences = () => useProvided(ThemeContext);
+export const usePreferences = () => useRequiredContext(ThemeContext);
 export const useTheme = () => usePreferences().theme;
 
 export function ThemeProvider({ children }: PropsWithChildren) {
@@ -58,7 +58,7 @@ export function ThemeProvider({ children }: PropsWithChildren) {
   );
 }
 
-/** Gives the colour classes their values. */
+/** Sets the variables behind the colour classes. */
 function ThemeScope({ children }: PropsWithChildren) {
   const { colours } = useTheme();
   const variables = useMemo(

@@ -1,12 +1,11 @@
 import { useRef, useState, type TouchEvent } from 'react';
-import { View, type RefreshControlProps } from 'react-native';
-import { Spinner } from '@/components/ui/Progress';
+import { ActivityIndicator, View, type RefreshControlProps } from 'react-native';
 
 const FULL_PULL = 96;
 const FULL_HEIGHT = 48;
 
 /** react-native-web wraps a list in its refresh control, but its own does nothing. */
-export function PullToRefresh({ refreshing, onRefresh, children }: RefreshControlProps) {
+export function PullToRefresh({ refreshing, onRefresh, tintColor, children }: RefreshControlProps) {
   const grabbedAt = useRef<number>(undefined);
   const [share, setShare] = useState(0);
 
@@ -41,7 +40,7 @@ export function PullToRefresh({ refreshing, onRefresh, children }: RefreshContro
           className="items-center justify-center overflow-hidden"
           style={{ height: shown * FULL_HEIGHT, opacity: shown }}
         >
-          <Spinner size={24} />
+          <ActivityIndicator aria-hidden size={24} color={tintColor} />
         </View>
       )}
       {children}

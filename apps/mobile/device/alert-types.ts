@@ -11,7 +11,7 @@ type AlertPermission = 'granted' | 'denied' | 'unasked' | 'unsupported';
 export interface SystemAlerts {
   /** Whose settings hold the permission. */
   host: 'phone' | 'browser';
-  /** A browser puts the question only in answer to a tap. */
+  /** A browser asks for permission only after a tap. */
   asksWithoutTap: boolean;
   permission: () => Promise<AlertPermission>;
   ask: () => Promise<void>;
@@ -19,7 +19,7 @@ export interface SystemAlerts {
   raise: (alert: { title: string; body: string; data: AlertSubject }) => Promise<void>;
   dismiss: (id: string) => Promise<void>;
   dismissAll: () => Promise<void>;
-  /** Also hears a tap that came while nobody listened. Gives the function that stops listening. */
+  /** Also reports a tap that came while nobody listened. Returns the function that stops listening. */
   onTap: (listener: (subject: AlertSubject) => void) => () => void;
 }
 

@@ -3,7 +3,7 @@ import { defineTask } from 'expo-task-manager';
 import type { BackgroundCheck } from './alert-types';
 
 const TASK = 'check-notifications';
-/** The least that Android allows. iOS takes it as a wish. */
+/** The least that Android allows. iOS treats it as a hint. */
 const EVERY_MINUTES = 15;
 
 export const backgroundCheck: BackgroundCheck = {

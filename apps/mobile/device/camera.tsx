@@ -1,71 +1,46 @@
 import { CameraView, useCameraPermissions } from 'expo-camera';
+import { t } from 'i18next';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from '@/components/ui/IconButton';
-import { Overlay } from '@/components/ui/Overlay';
-import { Touchable } from '@/components/ui/Touchable';
+import { StyleSheet } from 'react-native';
 import type { CameraAccess, Photo } from './types';
 
-interface Shot {
+interface PendingPhoto {
   resolve: (photo: Photo | null) => void;
-  reject: (failure: Error) => void;
+  fail: () => void;
 }
 
 export function useCamera(): CameraAccess {
-  const { t } = useTranslation();
   const [, requestPermission] = useCameraPermissions({ get: false });
-  const [shot, setShot] = useState<Shot>();
+  const camera = useRef<CameraView>(null);
+  const [pending, setPending] = useState<PendingPhoto>();
+  const [ready, setReady] = useState(false);
 
   async function takePhoto() {
     const { granted } = await requestPermission();
     if (!granted) throw new Error(t('camera.denied'));
-    return new Promise<Photo | null>((resolve, reject) => setShot({ resolve, reject })).finally(() =>
-      setShot(undefined),
-    );
-  }
-
-  return { takePhoto, viewfinder: shot && <Viewfinder {...shot} /> };
-}
-
-function Viewfinder({ resolve, reject }: Shot) {
-  const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
-  const camera = useRef<CameraView>(null);
-  const [ready, setReady] = useState(false);
-  const fail = () => reject(new Error(t('camera.failed')));
-
-  function shoot() {
     setReady(false);
-    camera.current?.takePictureAsync().then(resolve, fail);
+    return new Promise<Photo | null>((resolve, reject) =>
+      setPending({ resolve, fail: () => reject(new Error(t('camera.failed'))) }),
+    ).finally(() => setPending(undefined));
   }
 
-  return (
-    <Overlay label={t('files.takePhoto')} onClose={() => resolve(null)}>
-      <View
-        className="flex-1 justify-between bg-black"
-        style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
-      >
+  return {
+    takePhoto,
+    openCamera: pending && {
+      picture: (
         <CameraView
           ref={camera}
           style={StyleSheet.absoluteFill}
           onCameraReady={() => setReady(true)}
-          onMountError={fail}
+          onMountError={pending.fail}
         />
-        <View className="items-start p-4">
-          <IconButton icon="close" label={t('common.close')} look="onAccent" onPress={() => resolve(null)} />
-        </View>
-        <Touchable
-          aria-label={t('camera.shutter')}
-          disabled={!ready}
-          onPress={shoot}
-          ripple="none"
-          className="mb-8 self-center rounded-full border-4 border-white p-1"
-        >
-          <View className="h-16 w-16 rounded-full bg-white" />
-        </Touchable>
-      </View>
-    </Overlay>
-  );
+      ),
+      ready,
+      shoot: () => {
+        setReady(false);
+        camera.current?.takePictureAsync().then(pending.resolve, pending.fail);
+      },
+      close: () => pending.resolve(null),
+    },
+  };
 }

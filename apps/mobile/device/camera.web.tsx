@@ -5,6 +5,5 @@ import type { CameraAccess } from './types';
 export function useCamera(): CameraAccess {
   return {
     takePhoto: async () => (await launchCameraAsync({ mediaTypes: 'images' })).assets?.[0] ?? null,
-    viewfinder: null,
   };
 }

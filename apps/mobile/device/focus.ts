@@ -9,7 +9,7 @@ import {
 } from 'react-native';
 
 /** For a view that is tapped without taking the focus from a field. On a phone no view takes it. */
-export const LEAVES_FOCUS: object = {};
+export const TAKES_NO_FOCUS: object = {};
 
 /** A phone does not tell where its screen reader is, so the control that was pressed last stands in for that. */
 let lastPressed: HostInstance | undefined;

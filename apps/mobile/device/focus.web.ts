@@ -1,7 +1,7 @@
 import { useEffectEvent, useLayoutEffect, useRef, type RefObject } from 'react';
 import type { GestureResponderEvent, View } from 'react-native';
 
-export const LEAVES_FOCUS: object = { onMouseDown: (event: MouseEvent) => event.preventDefault() };
+export const TAKES_NO_FOCUS: object = { onMouseDown: (event: MouseEvent) => event.preventDefault() };
 
 /** A browser moves the focus to what is pressed by itself. */
 export const notePress: (event: GestureResponderEvent) => void = () => undefined;
@@ -45,7 +45,7 @@ export function useDialogKeys(dialog: RefObject<View | null>, onTop: boolean, on
       if (event.key === 'Tab') wrapTab(elementOf(dialog), event);
       if (event.key === 'Escape' && !event.repeat && !event.isComposing) close();
     }
-    // On the way down, because a text field keeps its keys from rising.
+    // In the capture phase, because a text field stops its key events from bubbling.
     document.addEventListener('keydown', onKeyDown, true);
     return () => document.removeEventListener('keydown', onKeyDown, true);
   }, [dialog, onTop]);

@@ -6,7 +6,7 @@ import { t } from 'i18next';
 const BROWSERS = { Edg: 'Edge', OPR: 'Opera', Firefox: 'Firefox', Chrome: 'Chrome', Safari: 'Safari' };
 
 export function deviceIdentity(): Pick<SessionInput, 'deviceName' | 'platform'> {
-  const known = Object.entries(BROWSERS).find(([mark]) => navigator.userAgent.includes(mark));
+  const known = Object.entries(BROWSERS).find(([token]) => navigator.userAgent.includes(token));
   const browser = known?.[1] ?? t('sessions.unnamedBrowser');
   const system = Device.osName;
   return { deviceName: system ? t('sessions.browserOn', { browser, system }) : browser, platform: 'web' };

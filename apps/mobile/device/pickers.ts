@@ -8,7 +8,7 @@ import { sizeOf } from './transfers';
 import type { LocalFile } from './types';
 
 export async function pickDocuments(): Promise<LocalFile[]> {
-  // Systems disagree on the types of office files, so any file can be picked and `checkUpload` has the last word.
+  // Systems disagree on the types of office files, so any file can be picked and `checkUpload` decides.
   const picked = await openDocumentPicker({ multiple: true });
   return Promise.all(
     picked.map(async ({ uri, name, size }) => {

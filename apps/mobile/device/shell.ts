@@ -1,7 +1,7 @@
 import type { ColourMode } from '@countersign/design';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 
-/** What stands before every screen's address. */
+/** The prefix of every screen's URL. */
 export const BASE_PATH: string = '';
 
 /** Undefined is the system's font. */
@@ -14,7 +14,7 @@ export function paintShell(look: { page: string; mode: ColourMode }): void {
   void setBackgroundColorAsync(look.page);
 }
 
-/** A phone shows no address that the next person could start from. */
+/** Resets the address bar after signing out. A phone has none. */
 export const resetAddress: () => void = () => undefined;
 
 /** A phone's keyboard presses every kind of control by itself. */

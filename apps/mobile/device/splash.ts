@@ -1,6 +1,6 @@
 import * as SplashScreen from 'expo-splash-screen';
 
-// It would otherwise go at the first frame, which is empty while the device is asked who was here last.
+// It would otherwise go at the first frame, which is empty while the stored session is read.
 void SplashScreen.preventAutoHideAsync();
 
 export function hideSplash(): void {

@@ -13,7 +13,7 @@ Notifications.setNotificationHandler({
     Promise.resolve({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false }),
 });
 
-/** Android shows neither its question nor an alert before the app has a channel. */
+/** Android shows neither the permission prompt nor an alert before the app has a channel. */
 async function openChannel() {
   if (Platform.OS !== 'android') return null;
   await Notifications.setNotificationChannelAsync(CHANNEL, {

@@ -1,4 +1,4 @@
-import { ApiError, whileProgressing, type Api, type Endpoint } from '@countersign/client';
+import { ApiError, withStallTimeout, type Api, type Endpoint } from '@countersign/client';
 import { FileItem } from '@countersign/core';
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
@@ -39,7 +39,7 @@ function freeName(folder: Directory, wanted: string): string {
 
 async function fetchInto(copy: File, api: Api, { url, headers }: Endpoint): Promise<string> {
   try {
-    await whileProgressing({}, ({ signal, onProgress }) =>
+    await withStallTimeout({}, ({ signal, onProgress }) =>
       File.downloadFileAsync(url, copy, { headers, signal, idempotent: true, onProgress: () => onProgress(0) }),
     );
     return copy.uri;
@@ -57,7 +57,7 @@ export const transfers: Transfers = {
     if (!file.exists) throw new Error(t('files.gone'));
 
     const { url, headers } = api.files.uploadEndpoint();
-    const { status, body } = await whileProgressing(options, ({ signal, onProgress }) =>
+    const { status, body } = await withStallTimeout(options, ({ signal, onProgress }) =>
       file
         .upload(url, {
           uploadType: UploadType.MULTIPART,

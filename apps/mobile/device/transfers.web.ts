@@ -1,4 +1,4 @@
-import { ApiError, whileProgressing, type Endpoint } from '@countersign/client';
+import { ApiError, withStallTimeout, type Endpoint } from '@countersign/client';
 import { t } from 'i18next';
 import type { NamedFile, Transfers } from './types';
 
@@ -15,18 +15,20 @@ export async function sizeOf(uri: string): Promise<number> {
 }
 
 function fetchContent({ url, headers }: Endpoint, { mimeType }: NamedFile): Promise<Blob> {
-  return whileProgressing({}, async ({ signal, onProgress }) => {
-    const lost = () => Promise.reject(ApiError.unreachable());
-    const reply = await fetch(url, { headers, signal, cache: 'no-store' }).catch(lost);
-    if (!reply.ok) throw ApiError.fromReply(await reply.json().catch(lost));
+  return withStallTimeout({}, async ({ signal, onProgress }) => {
+    const unreachable = () => Promise.reject(ApiError.unreachable());
+    const reply = await fetch(url, { headers, signal, cache: 'no-store' }).catch(unreachable);
+    if (!reply.ok) throw ApiError.fromReply(await reply.json().catch(unreachable));
 
-    const pulse = new TransformStream<Uint8Array, Uint8Array>({
+    const progressStream = new TransformStream<Uint8Array, Uint8Array>({
       transform(chunk, stream) {
         onProgress(0);
         stream.enqueue(chunk);
       },
     });
-    return new Response(reply.body?.pipeThrough(pulse), { headers: { 'content-type': mimeType } }).blob().catch(lost);
+    return new Response(reply.body?.pipeThrough(progressStream), { headers: { 'content-type': mimeType } })
+      .blob()
+      .catch(unreachable);
   });
 }
 

@@ -1,7 +1,8 @@
 import type { Api, Endpoint, SignInAttempt, UploadOptions } from '@countersign/client';
 import type { Day, FileItem } from '@countersign/core';
+import type { ColourMode } from '@countersign/design';
 import type { DocumentPickerAsset } from 'expo-document-picker';
-import type { ReactNode } from 'react';
+import type { CSSProperties, ReactNode } from 'react';
 
 /** What a module and its `.web` sibling have in common. */
 
@@ -30,7 +31,7 @@ export interface SignInBrowser {
   open: (pageUrl: string, redirectUri: string, attempt: SignInAttempt) => Promise<SignInReturn | null>;
   /** The sign-in that started the app anew, if one did. */
   takeReturn: () => Promise<SignInReturn | null> | SignInReturn | null;
-  /** Hears of a sign-in that ends after `open` has given it up. Gives the function that stops listening. */
+  /** Listens for a sign-in that ends after `open` has given it up. Returns the function that stops listening. */
   onLateReturn?: (listener: (returned: SignInReturn) => unknown) => () => void;
 }
 
@@ -42,10 +43,19 @@ export interface Photo {
   mimeType?: string;
 }
 
+export interface OpenCamera {
+  /** The live picture, which fills its parent. */
+  picture: ReactNode;
+  ready: boolean;
+  shoot: () => void;
+  close: () => void;
+}
+
 export interface CameraAccess {
-  /** Null when the person closes the camera. Throws a sentence fit to show when it may not be used. */
+  /** Null when the person closes the camera. Throws an error fit to show when it may not be used. */
   takePhoto: () => Promise<Photo | null>;
-  viewfinder: ReactNode;
+  /** Set while the app must draw a viewfinder. A browser draws its own. */
+  openCamera?: OpenCamera;
 }
 
 /** A file on this device that the server does not have yet. */
@@ -58,13 +68,13 @@ export interface LocalFile {
   sizeBytes: number;
 }
 
-/** Gives what was picked, at addresses that the app may read. Empty when the person closes the picker. */
+/** Returns what was picked, at addresses that the app may read. Empty when the person closes the picker. */
 export type DocumentPicker = (options: { multiple: boolean }) => Promise<DocumentPickerAsset[]>;
 
 export interface DraftFiles {
   /** Copies a picked file to where it survives a restart. */
   keep: (file: LocalFile) => Promise<void>;
-  /** Gives the kept copy's present address. */
+  /** Returns the kept copy's present address. */
   reopen: (file: LocalFile) => Promise<LocalFile>;
   drop: (file: LocalFile) => Promise<void>;
 }
@@ -73,7 +83,7 @@ export type NamedFile = Pick<FileItem, 'name' | 'mimeType'>;
 
 export interface Transfers {
   upload: (api: Api, file: LocalFile, requestId: string | undefined, options: UploadOptions) => Promise<FileItem>;
-  /** Gives the address of a temporary copy. */
+  /** Returns the address of a temporary copy. */
   download: (api: Api, file: FileItem) => Promise<string>;
   /** The same for what the server makes anew each time, so that no earlier copy is used. */
   downloadFresh: (api: Api, endpoint: Endpoint, file: NamedFile) => Promise<string>;
@@ -94,17 +104,29 @@ export interface Documents {
   forget: () => void;
 }
 
-export interface DateInputProps {
-  label: string;
-  /** Empty until a day is chosen. */
+export interface DatePickerProps {
   value: Day;
   earliest?: Day;
   latest?: Day;
-  invalid: boolean;
   onChange: (day: Day) => void;
-  onFocusChange: (focused: boolean) => void;
-  /** How the field looks at rest. */
-  children: ReactNode;
 }
+
+export interface CalendarProps extends DatePickerProps {
+  mode: ColourMode;
+  accentColour: string;
+}
+
+export interface BrowserDateInputProps extends DatePickerProps {
+  label: string;
+  invalid: boolean;
+  font: CSSProperties;
+  onFocusChange: (focused: boolean) => void;
+}
+
+/** Android opens its own dialog, iOS has a calendar to put in a sheet, and a browser has its own input. */
+export type DatePicker =
+  | { kind: 'dialog'; open: (props: DatePickerProps) => void }
+  | { kind: 'calendar'; Calendar: (props: CalendarProps) => ReactNode }
+  | { kind: 'input'; Input: (props: BrowserDateInputProps) => ReactNode };
 
 export type DocumentViewer = ((props: { uri: string; name: string }) => ReactNode) | null;

@@ -1,2 +1,2 @@
-/** A phone closes an app without asking it. */
+/** A phone gives no chance to warn before an app is closed. */
 export const useUnloadWarning: (unsaved: boolean) => void = () => undefined;

@@ -21,7 +21,7 @@ function parse(typed: string): URL {
   }
 }
 
-/** Takes a bare host, or any link into the installation. Throws a sentence fit to show. */
+/** Takes a bare host, or any link into the installation. Throws an error fit to show. */
 export function readServerAddress(typed: string): string {
   const { protocol, hostname, origin } = parse(typed.trim());
   if (protocol === 'https:' || LOOPBACK.includes(hostname) || __DEV__) return origin;

@@ -1,7 +1,9 @@
 import {
+  DAY,
   dayAndTimeIn,
   formatAmount,
   formatNumber,
+  HOUR,
   MINUTE,
   readTypedNumber,
   toAmount,
@@ -13,7 +15,6 @@ import {
   type Money,
 } from '@countersign/core';
 import { format } from 'date-fns/format';
-import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
 import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
 import { parseISO } from 'date-fns/parseISO';
@@ -28,8 +29,9 @@ const separator = decimalSeparator === ',' ? ',' : '.';
 export const showAmount = (amount: Amount) => formatAmount(amount, languageTag);
 export const showMoney = (amount: Money) => showAmount(toAmount(amount));
 export const showNumber = (value: Decimal) => formatNumber(value, languageTag);
-export const showQuantity = (quantity: Decimal, unit: string) => `${showNumber(quantity)} ${unit}`.trim();
-export const showPercent = (share: number) => `${Math.round(share * 100)}%`;
+export const showQuantity = (quantity: Decimal, unit: string) =>
+  t('line.quantityWithUnit', { quantity: showNumber(quantity), unit }).trim();
+export const showPercent = (share: number) => t('common.percent', { percent: String(Math.round(share * 100)) });
 
 /** Keeps every digit and groups none, as fields and scores need. */
 export const toTyped = (value: Decimal) => toTypedNumber(value, separator);
@@ -37,10 +39,18 @@ export const toTyped = (value: Decimal) => toTypedNumber(value, separator);
 /** What is not a number is passed on as it is, for the schema to refuse. */
 export const fromTyped = (text: string) => readTypedNumber(text, separator) ?? text.trim();
 
-export const showDay = (day: Day) => format(parseISO(day), 'd MMM yyyy');
+const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'] as const;
+
+function dateParts(date: Date) {
+  const month = MONTHS[date.getMonth()] ?? 'jan';
+  return { day: String(date.getDate()), month: t(`time.months.${month}`), year: format(date, 'yyyy') };
+}
+
+export const showDay = (day: Day): string => t('time.dateWithYear', dateParts(parseISO(day)));
 export const showShortDay = (day: Day) => showDate(parseISO(day).getTime());
-export const showDate = (at: Moment) => format(at, isThisYear(at) ? 'd MMM' : 'd MMM yyyy');
-export const showMoment = (at: Moment) => `${showDate(at)}, ${showTime(at)}`;
+export const showDate = (at: Moment): string =>
+  t(isThisYear(at) ? 'time.date' : 'time.dateWithYear', dateParts(new Date(at)));
+export const showMoment = (at: Moment) => t('time.dateAndTime', { day: showDate(at), time: showTime(at) });
 export const showFileStamp = (at: Moment) => format(at, 'yyyy-MM-dd HH.mm.ss');
 
 let companyTimeZone: string | undefined;
@@ -63,12 +73,29 @@ export function showWhen(at: Moment): string {
 
 export const isJustNow = (at: Moment) => Date.now() - new Date(at).getTime() < MINUTE;
 
+const TIME_UNITS = [
+  ['years', 365 * DAY],
+  ['months', 30 * DAY],
+  ['days', DAY],
+  ['hours', HOUR],
+] as const;
+
+/** The time since then in its largest whole unit: 50 hours is 2 days. */
+function elapsedSince(at: Moment) {
+  const elapsed = Date.now() - new Date(at).getTime();
+  const [unit, length] = TIME_UNITS.find(([, size]) => elapsed >= size) ?? (['minutes', MINUTE] as const);
+  const count = Math.floor(elapsed / length);
+  return unit === 'months' && count === 12 ? ({ unit: 'years', count: 1 } as const) : { unit, count };
+}
+
 export function showDuration(since: Moment): string {
-  return isJustNow(since) ? t('time.underMinute') : formatDistanceToNowStrict(since, { roundingMethod: 'floor' });
+  const { unit, count } = elapsedSince(since);
+  return isJustNow(since) ? t('time.underMinute') : t(`time.duration.${unit}`, { count });
 }
 
 export function showAge(at: Moment): string {
-  return isJustNow(at) ? t('time.justNow') : t('time.ago', { duration: showDuration(at) });
+  const { unit, count } = elapsedSince(at);
+  return isJustNow(at) ? t('time.justNow') : t(`time.ago.${unit}`, { count });
 }
 
 export function showSize(bytes: number): string {
@@ -82,3 +109,9 @@ export const firstName = (name: string) => name.split(' ')[0] ?? name;
 
 /** Joins the parts that there are: "You · 4 hours ago". */
 export const dotted = (...parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(' · ');
+
+/** "Supplier: Birch". */
+export const labelled = (label: string, value: string): string => t('common.labelled', { label, value });
+
+/** Adds the full stop to a title or an error that is followed by more text. */
+export const asSentence = (text: string): string => t('common.sentence', { text });

@@ -1,3 +1,4 @@
+import { setApiErrorLanguage } from '@countersign/client';
 import { messageFormats } from '@countersign/core';
 import { createTranslator, type Translate } from '@countersign/messages';
 import * as app from '@countersign/messages/en/app';
@@ -7,6 +8,7 @@ import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 const catalogue = { ...shared, ...app };
+setApiErrorLanguage(catalogue);
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -6,7 +6,7 @@ import { useServices } from '@/context/services';
 import { backgroundCheck } from '@/device/background-check';
 import { deviceIdentity } from '@/device/identity';
 import { systemAlerts } from '@/device/system-alerts';
-import { PASSING } from './cache';
+import { NOT_PERSISTED } from './cache';
 import { useHome } from './home';
 import { useNotifications } from './notifications';
 
@@ -15,7 +15,11 @@ const PERMISSION_KEY = ['alert-permission'];
 /** Read again whenever the app returns to the foreground, as it does from the system's settings. */
 export function useAlertPermission() {
   const queryClient = useQueryClient();
-  const { data: permission } = useQuery({ queryKey: PERMISSION_KEY, queryFn: systemAlerts.permission, ...PASSING });
+  const { data: permission } = useQuery({
+    queryKey: PERMISSION_KEY,
+    queryFn: systemAlerts.permission,
+    ...NOT_PERSISTED,
+  });
   const { mutate: ask } = useMutation({
     mutationFn: systemAlerts.ask,
     onSettled: () => queryClient.invalidateQueries({ queryKey: PERMISSION_KEY }),
@@ -29,7 +33,7 @@ export function useAlerts(): void {
   const { data: notifications, dataUpdatedAt } = useNotifications();
   const [startedAt] = useState(Date.now);
   const fetched = dataUpdatedAt >= startedAt ? notifications : undefined;
-  // The question makes sense once there is something to hear about, and not at first sight of the app.
+  // Permission is asked for once the person has a request or a notification, not at the first start.
   const involved = Boolean(useHome().data?.recent.length) || Boolean(notifications?.length);
 
   useEffect(() => {

@@ -2,14 +2,10 @@ import { DAY } from '@countersign/core';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient, useMutation, useQueryClient, type InfiniteData } from '@tanstack/react-query';
 import type { PersistedClient, PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
-import { store } from '@/device/store';
-import { describeShapes } from './shapes';
+import { openCacheStorage } from '@/device/cache-storage';
+import { cacheVersion } from './cache-version';
 
-const PREFIX = 'cache/';
-const MOST_QUERIES_KEPT = 200;
-
-/** A write that is still on its way when the caches are wiped must not bring one back. */
-let wipes = 0;
+const MAX_STORED_QUERIES = 200;
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -33,10 +29,10 @@ function isPaged(data: unknown): data is InfiniteData<unknown> {
 }
 
 /** The newest answers and the first page of each list, marked to be fetched again, so that starting stays quick. */
-function worthKeeping({ clientState, ...stamp }: PersistedClient): PersistedClient {
+function trimForStorage({ clientState, ...stamp }: PersistedClient): PersistedClient {
   const queries = [...clientState.queries]
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .slice(0, MOST_QUERIES_KEPT)
+    .slice(0, MAX_STORED_QUERIES)
     .map(({ state, ...query }) => {
       const data = isPaged(state.data)
         ? { pages: state.data.pages.slice(0, 1), pageParams: state.data.pageParams.slice(0, 1) }
@@ -48,16 +44,11 @@ function worthKeeping({ clientState, ...stamp }: PersistedClient): PersistedClie
 
 /** One person's cache, kept on the device. */
 export function openCache(userId: string): Pick<PersistQueryClientProviderProps, 'client' | 'persistOptions'> {
-  const openedAfter = wipes;
   const persister = createAsyncStoragePersister({
-    key: PREFIX + userId,
+    key: userId,
     throttleTime: 300,
-    serialize: (cache) => JSON.stringify(worthKeeping(cache)),
-    storage: {
-      getItem: (key) => store.getItem(key),
-      setItem: (key, value) => (wipes === openedAfter ? store.setItem(key, value) : undefined),
-      removeItem: (key) => store.removeItem(key),
-    },
+    serialize: (cache) => JSON.stringify(trimForStorage(cache)),
+    storage: openCacheStorage(),
   });
 
   // Every screen that opens and every call that starts counts as a change, but only answers are worth writing.
@@ -76,20 +67,14 @@ export function openCache(userId: string): Pick<PersistQueryClientProviderProps,
     persistOptions: {
       persister: { ...persister, persistClient },
       maxAge: 30 * DAY,
-      buster: describeShapes(),
-      dehydrateOptions: { shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && !meta?.passing },
+      buster: cacheVersion(),
+      dehydrateOptions: { shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && !meta?.notPersisted },
     },
   };
 }
 
-/** For answers that are not worth a place on the device, such as searches. */
-export const PASSING = { gcTime: 0, meta: { passing: true } };
-
-export async function wipeCaches(): Promise<void> {
-  wipes += 1;
-  const keys = await store.getAllKeys();
-  await Promise.all(keys.filter((key) => key.startsWith(PREFIX)).map((key) => store.removeItem(key)));
-}
+/** Query options for data that is not stored on the device, such as search results. */
+export const NOT_PERSISTED = { gcTime: 0, meta: { notPersisted: true } };
 
 /** Fetches again whatever is on show. */
 export function useRefresh() {

@@ -2,7 +2,7 @@ import type { ExchangeRate, Rates } from '@countersign/core';
 import { useQuery } from '@tanstack/react-query';
 import { useUser } from '@/context/account';
 import { useApi } from '@/context/services';
-import { everyPage } from './paging';
+import { fetchAllPages } from './paging';
 
 export function useInstallation(serverUrl: string) {
   const api = useApi();
@@ -11,7 +11,7 @@ export function useInstallation(serverUrl: string) {
 
 export function useCostCentres() {
   const { costCentres } = useApi();
-  return useQuery({ queryKey: ['cost-centres'], queryFn: () => everyPage(costCentres.list) });
+  return useQuery({ queryKey: ['cost-centres'], queryFn: () => fetchAllPages(costCentres.list) });
 }
 
 /** The company's rates as core takes them, and as they were entered. */
@@ -20,7 +20,7 @@ export function useRates(): { rates: Rates; entered: ExchangeRate[] } {
   const { company } = useUser();
   const { data: entered = [] } = useQuery({
     queryKey: ['exchange-rates'],
-    queryFn: () => everyPage(exchangeRates.list),
+    queryFn: () => fetchAllPages(exchangeRates.list),
   });
   const rates = Object.fromEntries(entered.map(({ currency, rate }) => [currency, rate]));
   return { rates: { ...rates, [company.currency]: '1' }, entered };

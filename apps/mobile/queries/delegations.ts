@@ -1,16 +1,17 @@
+import { isWorthRetrying } from '@countersign/client';
 import { workingRoles, type DelegationInput, type User } from '@countersign/core';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { useUser } from '@/context/account';
 import { useApi } from '@/context/services';
-import { PASSING } from './cache';
-import { ignoreNotFound, isWorthRetrying, SavedEarlier } from './failures';
-import { everyPage } from './paging';
+import { NOT_PERSISTED } from './cache';
+import { ignoreNotFound, SavedEarlier } from './failures';
+import { fetchAllPages } from './paging';
 
 function useDelegationsQuery() {
   const { delegations } = useApi();
   const { id: userId } = useUser();
-  return { queryKey: ['delegations'], queryFn: () => everyPage((page) => delegations.list({ ...page, userId })) };
+  return { queryKey: ['delegations'], queryFn: () => fetchAllPages((page) => delegations.list({ ...page, userId })) };
 }
 
 /** This person's present and planned absences, and those in which they stand in. */
@@ -25,11 +26,11 @@ export function usePossibleDeputies() {
   const roles = workingRoles(me);
   async function findAll(): Promise<User[]> {
     const holders = await Promise.all(
-      roles.map((role) => everyPage((page) => users.list({ ...page, role, active: true }))),
+      roles.map((role) => fetchAllPages((page) => users.list({ ...page, role, active: true }))),
     );
     return [...new Map(holders.flat().map((user) => [user.id, user])).values()].filter(({ id }) => id !== me.id);
   }
-  return useQuery({ queryKey: ['possible-deputies', roles], queryFn: findAll, ...PASSING });
+  return useQuery({ queryKey: ['possible-deputies', roles], queryFn: findAll, ...NOT_PERSISTED });
 }
 
 const isSameAbsence = (a: DelegationInput, b: DelegationInput) =>

@@ -3,7 +3,7 @@ import type { RequestDetail } from '@countersign/core';
 import { useQuery } from '@tanstack/react-query';
 import { useApi } from '@/context/services';
 import type { NamedFile } from '@/device/types';
-import { PASSING } from './cache';
+import { NOT_PERSISTED } from './cache';
 import { useFileCalls } from './files';
 
 export type DocumentKind = Parameters<Api['requests']['documentEndpoint']>[1];
@@ -16,6 +16,6 @@ export function useDocument({ id }: RequestDetail, kind: DocumentKind, file: Nam
     queryKey: ['documents', id, kind],
     queryFn: () => downloadFresh(requests.documentEndpoint(id, kind), file),
     staleTime: 'static',
-    ...PASSING,
+    ...NOT_PERSISTED,
   });
 }

@@ -1,16 +1,16 @@
-import type { Instant, LineInput, Me, RequestDetail, RequestInput } from '@countersign/core';
+import { LineInput, type Instant, type Me, type RequestDetail, type RequestInput } from '@countersign/core';
 import { matchQuery, useQuery, useQueryClient, type Query } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useUser } from '@/context/account';
 import { draftFiles } from '@/device/draft-files';
 import { store } from '@/device/store';
 import type { LocalFile } from '@/device/types';
-import { PASSING } from './cache';
+import { NOT_PERSISTED } from './cache';
 import { requestKeys } from './requests';
 
 export type DraftValues = Omit<RequestInput, 'fileIds'>;
 
-/** A line whose sheet is still open, exactly as typed. One past the last line stands for a new one. */
+/** A line whose sheet is still open, exactly as typed. An index past the last line means a new line. */
 export interface OpenLine {
   index: number;
   typed: LineInput;
@@ -37,11 +37,11 @@ async function read(key: string): Promise<Draft | null> {
 }
 
 /** Copying a file takes a while, so reads and writes queue up to stay in order. */
-let lastTurn: Promise<unknown> = Promise.resolve();
+let lastQueued: Promise<unknown> = Promise.resolve();
 
-function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-  const turn = lastTurn.then(work, work);
-  lastTurn = turn;
+function enqueue<Result>(work: () => Promise<Result>): Promise<Result> {
+  const turn = lastQueued.then(work, work);
+  lastQueued = turn;
   return turn;
 }
 
@@ -61,7 +61,7 @@ export function useDrafts(): Draft[] {
     const drafts = (await Promise.all(keys.map(read))).filter((draft) => draft !== null);
     return drafts.filter(({ basedOn }) => basedOn === undefined).sort((a, b) => b.savedAt - a.savedAt);
   }
-  return useQuery({ queryKey: LIST_KEY, queryFn: () => inTurn(readAll), ...PASSING }).data ?? [];
+  return useQuery({ queryKey: LIST_KEY, queryFn: () => enqueue(readAll), ...NOT_PERSISTED }).data ?? [];
 }
 
 /** The draft as an editor finds it on opening, or null. */
@@ -71,7 +71,12 @@ export function useStoredDraft(id: string) {
     const draft = await read(key);
     return draft && { ...draft, files: await Promise.all(draft.files.map(draftFiles.reopen)) };
   }
-  return useQuery({ queryKey: ['drafts', 'opened', id], queryFn: () => inTurn(open), staleTime: 'static', ...PASSING });
+  return useQuery({
+    queryKey: ['drafts', 'opened', id],
+    queryFn: () => enqueue(open),
+    staleTime: 'static',
+    ...NOT_PERSISTED,
+  });
 }
 
 /** Saves a draft, or with null deletes it and its files. */
@@ -79,7 +84,7 @@ export function useWriteDraft() {
   const prefix = prefixFor(useUser());
   const queryClient = useQueryClient();
   return async (id: string, draft: Omit<Draft, 'id' | 'savedAt'> | null) => {
-    await inTurn(() => write(prefix + id, draft && { ...draft, id, savedAt: Date.now() }));
+    await enqueue(() => write(prefix + id, draft && { ...draft, id, savedAt: Date.now() }));
     await queryClient.invalidateQueries({ queryKey: LIST_KEY });
   };
 }
@@ -102,7 +107,7 @@ export function useRemoveOutdatedDrafts(): void {
       if (!matchQuery({ queryKey: requestKeys.details }, query)) return;
       const request = query.state.data as RequestDetail;
       // If this fails, it is tried again when the request is next loaded.
-      if (request.status !== 'draft') inTurn(() => removeIfOutdated(request)).catch(() => undefined);
+      if (request.status !== 'draft') enqueue(() => removeIfOutdated(request)).catch(() => undefined);
     });
   }, [prefix, queryClient]);
 }
@@ -111,11 +116,22 @@ export function useRemoveOutdatedDrafts(): void {
 export function useDraftCount() {
   const prefix = prefixFor(useUser());
   const count = async () => (await keysUnder(prefix)).length;
-  return useQuery({ queryKey: [...LIST_KEY, 'count'], queryFn: () => inTurn(count), ...PASSING });
+  return useQuery({ queryKey: [...LIST_KEY, 'count'], queryFn: () => enqueue(count), ...NOT_PERSISTED });
 }
 
 /** Deletes all of this person's drafts and their files. */
 export function useRemoveDrafts() {
   const prefix = prefixFor(useUser());
-  return () => inTurn(async () => Promise.all((await keysUnder(prefix)).map((key) => write(key, null))));
+  return () => enqueue(async () => Promise.all((await keysUnder(prefix)).map((key) => write(key, null))));
+}
+
+export function draftValuesOf({
+  title,
+  neededBy,
+  costCentre,
+  currency,
+  justification,
+  lines,
+}: RequestDetail): DraftValues {
+  return { title, neededBy, costCentre, currency, justification, lines: lines.map((line) => LineInput.parse(line)) };
 }

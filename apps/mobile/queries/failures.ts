@@ -1,16 +1,5 @@
-import { ApiError } from '@countersign/client';
+import { hasStatus } from '@countersign/client';
 import { t } from 'i18next';
-
-export function hasStatus(failure: unknown, status: number): boolean {
-  return failure instanceof ApiError && failure.status === status;
-}
-
-/** No answer came, or the server was busy or in trouble, so the same call may well work next time. */
-export function isWorthRetrying(failure: unknown): boolean {
-  return (
-    failure instanceof ApiError && (failure.status === 0 || failure.code === 'too_many_calls' || failure.status >= 500)
-  );
-}
 
 export function messageOf(failure: unknown): string {
   return failure instanceof Error ? failure.message : t('common.unexpected');

@@ -3,21 +3,21 @@ import { checkImportSize, formFieldsOf, LineInput, type PickedChoices } from '@c
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useApi } from '@/context/services';
-import { withSheetForm } from '@/device/sheet-form';
-import type { SheetSource } from '@/device/sheet-picker';
+import { withSpreadsheetForm } from '@/device/spreadsheet-form';
+import type { SpreadsheetSource } from '@/device/spreadsheet-picker';
 import { showMessage } from '@/i18n';
 
-interface Order {
-  source: SheetSource;
+interface ReadInput {
+  source: SpreadsheetSource;
   picked?: PickedChoices;
 }
 
 export type LineReading = Awaited<ReturnType<typeof readLines>>;
 
-async function readLines({ spreadsheets }: Api, currency: string, { source, picked = {} }: Order) {
+async function readLines({ spreadsheets }: Api, currency: string, { source, picked = {} }: ReadInput) {
   const tooLarge = typeof source !== 'string' && checkImportSize('lines', source.size ?? 0);
   if (tooLarge) throw new Error(showMessage(tooLarge.message));
-  const { rows, problems, notes, preview } = await withSheetForm(source, (form) => {
+  const { rows, problems, notes, preview } = await withSpreadsheetForm(source, (form) => {
     for (const [name, text] of formFieldsOf(picked)) form.append(name, text);
     return spreadsheets.preview('lines', form, { currency });
   });
@@ -29,9 +29,9 @@ export function useLineReader(currency: string) {
   const api = useApi();
   const [reading, setReading] = useState<LineReading>();
   const { mutate, reset, isPending, error, variables } = useMutation({
-    mutationFn: (order: Order) => readLines(api, currency, order),
+    mutationFn: (input: ReadInput) => readLines(api, currency, input),
   });
-  const read = (order: Order) => mutate(order, { onSuccess: setReading });
+  const read = (input: ReadInput) => mutate(input, { onSuccess: setReading });
   return {
     reading,
     busy: isPending,

@@ -7,8 +7,8 @@ import { useServices } from '@/context/services';
 import { FILES_KEY } from './files';
 import { HOME_KEY, useHome } from './home';
 import { NOTIFICATIONS_KEY } from './notifications';
-import { createPacedRefresh } from './paced-refresh';
 import { requestKeys } from './requests';
+import { createThrottledRefresh } from './throttled-refresh';
 
 const WAITING_LISTS = { queryKey: [...requestKeys.lists, { waiting: true }] };
 
@@ -40,7 +40,7 @@ function outdatedBy(event: LiveEvent): QueryFilters[] {
 export function useLiveUpdates(): void {
   const { push } = useServices();
   const queryClient = useQueryClient();
-  const [{ refresh, stop }] = useState(() => createPacedRefresh(queryClient));
+  const [{ refresh, stop }] = useState(() => createThrottledRefresh(queryClient));
   const online = useOnline();
   const listening = useForeground() && online;
   const home = useHome().data;

@@ -25,7 +25,7 @@ export function useMarkRead() {
   });
 }
 
-/** Whoever acts on a request has seen its news. If this fails, the notifications merely stay unread. */
+/** Marks a request's notifications as read after acting on it. If this fails, they stay unread. */
 export function useMarkReadAbout() {
   const { notifications } = useApi();
   const queryClient = useQueryClient();

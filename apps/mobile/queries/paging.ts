@@ -1,6 +1,6 @@
 import type { Page, PageQuery } from '@countersign/core';
 import { infiniteQueryOptions, type InfiniteData, type QueryKey } from '@tanstack/react-query';
-import { PASSING } from './cache';
+import { NOT_PERSISTED } from './cache';
 
 type FetchPage<Item, Filter> = (query: Filter & Partial<PageQuery>) => Promise<Page<Item>>;
 
@@ -20,12 +20,12 @@ export function pagedQuery<Item, Filter extends { q?: string }>(
     initialPageParam: '',
     getNextPageParam: ({ nextCursor }) => nextCursor,
     select: itemsOf<Item>,
-    ...(filter.q ? PASSING : {}),
+    ...(filter.q ? NOT_PERSISTED : {}),
   });
 }
 
 /** For the short lists that a screen needs whole. */
-export async function everyPage<Item>(fetchPage: FetchPage<Item, object>): Promise<Item[]> {
+export async function fetchAllPages<Item>(fetchPage: FetchPage<Item, object>): Promise<Item[]> {
   const all: Item[] = [];
   let cursor: string | undefined;
   do {

@@ -2,7 +2,7 @@ import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-qu
 import { useEffect } from 'react';
 import { useAccount } from '@/context/account';
 import { useApi } from '@/context/services';
-import { PASSING } from './cache';
+import { NOT_PERSISTED } from './cache';
 import { pagedQuery } from './paging';
 
 export function usePeople(q: string) {
@@ -13,7 +13,7 @@ export function usePeople(q: string) {
 export function useFreshUser(): void {
   const api = useApi();
   const { refreshUser } = useAccount();
-  const { data } = useQuery({ queryKey: ['me'], queryFn: api.me, ...PASSING });
+  const { data } = useQuery({ queryKey: ['me'], queryFn: api.me, ...NOT_PERSISTED });
   useEffect(() => {
     if (data) refreshUser(data);
   }, [data, refreshUser]);

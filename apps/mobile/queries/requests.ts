@@ -1,4 +1,4 @@
-import { ApiError, type Api, type Target } from '@countersign/client';
+import { ApiError, hasStatus, isWorthRetrying, type Api, type WriteTarget } from '@countersign/client';
 import { WORKING_STAGES, type RequestDetail, type RequestInput, type RequestQuery } from '@countersign/core';
 import {
   keepPreviousData,
@@ -12,7 +12,7 @@ import { useEffect, useRef } from 'react';
 import { useOnline } from '@/context/online';
 import { useApi } from '@/context/services';
 import { randomId } from '@/device/random';
-import { hasStatus, isWorthRetrying, SavedEarlier } from './failures';
+import { SavedEarlier } from './failures';
 import { HOME_KEY, useHome } from './home';
 import { NOTIFICATIONS_KEY, useMarkReadAbout } from './notifications';
 import { PAGE_SIZE, pagedQuery } from './paging';
@@ -41,7 +41,7 @@ export function useRequest(id: string) {
 }
 
 /** Fetches the first page of what waits for this person, and their recent requests, to be read offline. */
-export function useFetchAhead(): void {
+export function usePrefetchForOffline(): void {
   const api = useApi();
   const queryClient = useQueryClient();
   const online = useOnline();
@@ -69,7 +69,7 @@ export function useFetchAhead(): void {
       ),
     ];
 
-    // One at a time, so that what the person asks for is never behind a crowd.
+    // One at a time, so that the person's own calls do not have to wait.
     void (async () => {
       while (queue.length > 0)
         await queue
@@ -103,7 +103,7 @@ export function useSubmitRequest(draftId: string) {
 }
 
 /** One of the client's calls, such as `requests.recordPayment`. */
-export type RequestWrite<Input> = (target: Target, input: Input) => Promise<RequestDetail>;
+export type RequestWrite<Input> = (target: WriteTarget, input: Input) => Promise<RequestDetail>;
 
 /**
  * Writes to the request as it stood when the form opened, whatever has been fetched since, so that nobody
@@ -119,7 +119,7 @@ export function useRequestWrite<Input>(shown: RequestDetail, write: RequestWrite
   const seenVersion = useRef(version);
   const tries = useRef<{ key: string; contents: string[] }>(undefined);
 
-  function targetFor(input: Input): Target {
+  function targetFor(input: Input): WriteTarget {
     const { key, contents } = (tries.current ??= { key: randomId(), contents: [] });
     const content = JSON.stringify(input);
     if (!contents.includes(content)) contents.push(content);

@@ -2,13 +2,13 @@ import type { Session } from '@countersign/core';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '@/context/services';
 import { ignoreNotFound } from './failures';
-import { everyPage } from './paging';
+import { fetchAllPages } from './paging';
 
 const SESSIONS_KEY = ['sessions'];
 
 export function useSessions() {
   const { sessions } = useApi();
-  return useQuery({ queryKey: SESSIONS_KEY, queryFn: () => everyPage(sessions.list), refetchOnMount: 'always' });
+  return useQuery({ queryKey: SESSIONS_KEY, queryFn: () => fetchAllPages(sessions.list), refetchOnMount: 'always' });
 }
 
 export function useRevokeSession() {

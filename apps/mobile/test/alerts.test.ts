@@ -5,7 +5,7 @@ import { tapAlert } from './native/alerts';
 import { phone } from './native/phone';
 import { allInSqlite } from './native/storage';
 import { company, launch, launchAs, quit, setAppState, signOut, wakeInBackground } from './support/app';
-import { control, see, seeNo, tap } from './support/hands';
+import { control, see, seeNo, tap } from './support/interactions';
 
 const submit = (title) => company.submitted({ request: { title, justification: `For ${title}` } });
 const deviceTokens = () => company.services.db.query.selectFrom('deviceTokens').selectAll().execute();

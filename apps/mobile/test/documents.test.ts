@@ -3,7 +3,7 @@ import { Paths } from 'expo-file-system';
 import { filesIn } from './native/files';
 import { phone } from './native/phone';
 import { company, launchAs, openRequest, signOut } from './support/app';
-import { control, seeNo, sheetsClosed, tap } from './support/hands';
+import { control, seeNo, sheetsClosed, tap } from './support/interactions';
 
 const described = ({ name, content }) => `${name}: ${content.subarray(0, 5).toString()}`;
 

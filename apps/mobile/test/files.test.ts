@@ -3,12 +3,13 @@ import { MAX_FILE_BYTES, refuse } from '@countersign/core';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import { transfers } from '@/device/transfers';
+import { showMessage } from '@/i18n';
 import { contentOf, filesIn } from './native/files';
 import { setConnected } from './native/network';
 import { phone } from './native/phone';
 import { company, launchAs } from './support/app';
-import { control, inReach, see, sheetsClosed, tap } from './support/hands';
-import { attach, QUOTATION, uploaded } from './support/writing';
+import { control, inReach, see, sheetsClosed, tap } from './support/interactions';
+import { attach, QUOTATION, uploaded } from './support/new-request';
 
 const onServer = async () => (await company.requester.files.list()).items;
 
@@ -62,7 +63,7 @@ test('a document whose upload fails is sent by Retry, and can then be shared, do
 test('an upload that meets a limit says which', async () => {
   const upload = jest.spyOn(transfers, 'upload');
   for (const code of ['too_many_calls', 'daily_upload_limit'])
-    upload.mockRejectedValueOnce(new ApiError({ status: 429, code, detail: refuse(code).message }));
+    upload.mockRejectedValueOnce(new ApiError({ status: 429, code, detail: showMessage(refuse(code).message) }));
 
   await attach('Upload', 'Pick a file', [QUOTATION]);
   await see(/Upload failed.*too much under way/);

@@ -5,8 +5,8 @@ import { setConnected } from './native/network';
 import { phone } from './native/phone';
 import { allInSqlite } from './native/storage';
 import { company, launch, launchAs, linkTo, openLink, openRequest, quit, signIn, signOut } from './support/app';
-import { control, pullToRefresh, see, seeNo, sheetsClosed, tap } from './support/hands';
-import { attach, QUOTATION, uploaded, writeRequest } from './support/writing';
+import { control, pullToRefresh, see, seeNo, sheetsClosed, tap } from './support/interactions';
+import { attach, QUOTATION, uploaded, writeRequest } from './support/new-request';
 
 test('10. Offline: a request that was never opened is read from SQLite after a restart, with its actions disabled', async () => {
   await company.submitted();

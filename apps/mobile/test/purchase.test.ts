@@ -2,8 +2,8 @@ import { fireEvent, screen, waitFor, within } from '@testing-library/react-nativ
 import { parseISO } from 'date-fns/parseISO';
 import { phone } from './native/phone';
 import { company, launchAs, openRequest, signIn, signOut } from './support/app';
-import { field, pickDay, see, sheetsClosed, tap, type } from './support/hands';
-import { writeRequest } from './support/writing';
+import { field, pickDay, see, sheetsClosed, tap, type } from './support/interactions';
+import { writeRequest } from './support/new-request';
 
 async function handOver(person, request) {
   await signOut();

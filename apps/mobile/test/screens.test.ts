@@ -2,7 +2,7 @@ import { palette, RADII, TOUCH_AREA, TYPE_SCALE } from '@countersign/design';
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { company, launch, launchAs, linkTo, openLink, openRequest } from './support/app';
-import { control, pressBack, see, sheetsClosed, tap, type } from './support/hands';
+import { control, pressBack, see, sheetsClosed, tap, type } from './support/interactions';
 
 const page = () => screen.UNSAFE_root.findAll(({ type, props }) => type === 'View' && props.role === 'main').at(-1);
 

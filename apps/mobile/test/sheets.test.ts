@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Keyboard, Platform } from 'react-native';
 import { company, launchAs, openRequest } from './support/app';
-import { control, field, pressBack, see, sheetsClosed, tap, type } from './support/hands';
+import { control, field, pressBack, see, sheetsClosed, tap, type } from './support/interactions';
 
 test('a question lies over its sheet inside the app, and Discard uncovers the screen', async () => {
   await launchAs(company.requester);

@@ -4,7 +4,7 @@ import { filesIn } from './native/files';
 import { phone } from './native/phone';
 import { allInAsyncStorage, allInSqlite, secureStore } from './native/storage';
 import { company, connect, fillInPage, launch, launchAs, linkTo, openLink, signIn, signOut } from './support/app';
-import { field, see, seeNo, tap } from './support/hands';
+import { field, see, seeNo, tap } from './support/interactions';
 
 test('the mailed code signs in, and the token is in the secure store and nowhere else', async () => {
   await launchAs(company.requester);

@@ -3,8 +3,8 @@ import { filesIn } from './native/files';
 import { phone } from './native/phone';
 import { allInSqlite } from './native/storage';
 import { company, connect, launch, launchAs, linkTo, openLink, signIn, signOut } from './support/app';
-import { see, seeNo, tap } from './support/hands';
-import { attach, QUOTATION, writeRequest } from './support/writing';
+import { see, seeNo, tap } from './support/interactions';
+import { attach, QUOTATION, writeRequest } from './support/new-request';
 
 const UNCONFIRMED = /the server has not confirmed it yet/;
 

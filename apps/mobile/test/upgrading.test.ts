@@ -2,8 +2,8 @@ import { File, Paths } from 'expo-file-system';
 import { SQLiteStorage } from 'expo-sqlite/kv-store';
 import { updateApp } from './native/files';
 import { company, launchAs } from './support/app';
-import { see, tap } from './support/hands';
-import { QUOTATION } from './support/writing';
+import { see, tap } from './support/interactions';
+import { QUOTATION } from './support/new-request';
 
 /** Where and how release 0.1.0 stored a draft. Phones have this, so it must not follow changes to the app. */
 async function storeOldDraft(author) {

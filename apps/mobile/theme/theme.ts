@@ -51,9 +51,9 @@ export function createTheme(mode: ColourMode, accent: Accent, textSize: TextSize
     },
     colour,
     textColour: cachedStyles((name: Colour) => ({ color: colour(name) })),
-    /** What a press spreads over a control whose text has that colour. */
+    /** The ripple colour for a control whose text has that colour. */
     ripple: (name: Colour) => `${colour(name)}24`,
-    /** The pale ground on which text of that colour stands. */
+    /** The pale background for text of that colour. */
     fill: (name: Tone | 'ink') => (name === 'ink' ? colours.tint : toneColours(mode, name).fill),
   };
 }

@@ -1,4 +1,13 @@
 import { Problem } from '@countersign/core';
+import type { SharedCatalogue } from '@countersign/messages';
+import { general } from '@countersign/messages/en/shared';
+
+let catalogue = { general };
+
+/** Sets the language of the two errors that the client words itself. The default is English. */
+export function setApiErrorLanguage(readersCatalogue: SharedCatalogue): void {
+  catalogue = readersCatalogue;
+}
 
 /** A call that failed. `status` is 0 when no answer came, with the code `timeout` or `unreachable`. */
 export class ApiError extends Error {
@@ -15,11 +24,11 @@ export class ApiError extends Error {
   }
 
   static timeout(): ApiError {
-    return new ApiError({ status: 0, code: 'timeout', detail: 'The server took too long to answer' });
+    return new ApiError({ status: 0, code: 'timeout', detail: catalogue.general.noAnswer.timeout });
   }
 
   static unreachable(): ApiError {
-    return new ApiError({ status: 0, code: 'unreachable', detail: 'The server cannot be reached' });
+    return new ApiError({ status: 0, code: 'unreachable', detail: catalogue.general.noAnswer.unreachable });
   }
 
   /** An error page that is not ours comes from a proxy or a captive portal, so the server was not reached. */
@@ -27,4 +36,15 @@ export class ApiError extends Error {
     const problem = Problem.safeParse(body);
     return problem.success ? new ApiError(problem.data) : ApiError.unreachable();
   }
+}
+
+export function hasStatus(failure: unknown, status: number): boolean {
+  return failure instanceof ApiError && failure.status === status;
+}
+
+/** No answer came, or the server was busy or failed, so the same call may work next time. */
+export function isWorthRetrying(failure: unknown): boolean {
+  return (
+    failure instanceof ApiError && (failure.status === 0 || failure.code === 'too_many_calls' || failure.status >= 500)
+  );
 }

@@ -8,7 +8,7 @@ import { createTransport, type Connection, type Idempotent } from './transport';
 import { upload, type UploadOptions } from './upload';
 
 /** The request that a write is meant for, as the person last saw it. */
-export interface Target extends Idempotent {
+export interface WriteTarget extends Idempotent {
   id: string;
   version: number;
   /** For a decision: the warnings that were on screen. */
@@ -20,15 +20,20 @@ export type Api = ReturnType<typeof createApi>;
 export function createApi(connection: Connection) {
   const transport = createTransport(connection);
   const { call, endpoint } = transport;
-  const at = (path: string, id: string) => `${path}/${encodeURIComponent(id)}`;
+  const pathTo = (path: string, id: string) => `${path}/${encodeURIComponent(id)}`;
 
   const list =
     <Item, Query = core.PageQuery>(path: string) =>
     (params: Partial<Query> = {}) =>
       call<core.CountedPage<Item>>('GET', path, { params });
 
-  const write = (method: string, { id, version, key, fingerprint, seenWarnings }: Target, path: string, body: object) =>
-    call<core.RequestDetail>(method, at('/requests', id) + path, {
+  const write = (
+    method: string,
+    { id, version, key, fingerprint, seenWarnings }: WriteTarget,
+    path: string,
+    body: object,
+  ) =>
+    call<core.RequestDetail>(method, pathTo('/requests', id) + path, {
       key,
       fingerprint,
       data: { ...body, version, seenWarnings },
@@ -36,17 +41,17 @@ export function createApi(connection: Connection) {
 
   const action =
     <Schema extends z.ZodType<unknown, object>>(path: string) =>
-    (target: Target, body: z.input<Schema>) =>
+    (target: WriteTarget, body: z.input<Schema>) =>
       write('POST', target, path, body);
 
-  const voiding = (path: string) => (target: Target, itemId: string, body: z.input<typeof core.CommentInput>) =>
-    write('POST', target, `${at(path, itemId)}/void`, body);
+  const voidAction = (path: string) => (target: WriteTarget, itemId: string, body: z.input<typeof core.CommentInput>) =>
+    write('POST', target, `${pathTo(path, itemId)}/void`, body);
 
-  const records = <Item, Query, Input extends z.ZodType, Change extends z.ZodType>(path: string) => ({
+  const resourceCalls = <Item, Query, Input extends z.ZodType, Change extends z.ZodType>(path: string) => ({
     list: list<Item, Query>(path),
-    get: (id: string) => call<Item>('GET', at(path, id)),
+    get: (id: string) => call<Item>('GET', pathTo(path, id)),
     create: (data: z.input<Input>, key?: string) => call<Item>('POST', path, { data, key }),
-    update: (id: string, data: z.input<Change>) => call<Item>('PATCH', at(path, id), { data }),
+    update: (id: string, data: z.input<Change>) => call<Item>('PATCH', pathTo(path, id), { data }),
   });
 
   return {
@@ -58,7 +63,7 @@ export function createApi(connection: Connection) {
     sessions: {
       open: (data: core.SessionInput) => call<core.SignedIn>('POST', '/auth/session', { data }),
       list: list<core.Session>('/sessions'),
-      revoke: (id: string) => call<undefined>('DELETE', at('/sessions', id)),
+      revoke: (id: string) => call<undefined>('DELETE', pathTo('/sessions', id)),
       revokeOthers: () => call<undefined>('DELETE', '/sessions', { params: { others: true } }),
       signOut: () => call<undefined>('DELETE', '/sessions/current'),
       saveDeviceToken: (data: core.DeviceTokenInput) => call<undefined>('PUT', '/device-token', { data }),
@@ -66,34 +71,35 @@ export function createApi(connection: Connection) {
 
     requests: {
       list: list<core.RequestRow, core.RequestQuery>('/requests'),
-      get: (id: string) => call<core.RequestDetail>('GET', at('/requests', id)),
+      get: (id: string) => call<core.RequestDetail>('GET', pathTo('/requests', id)),
       submit: (data: z.input<typeof core.RequestInput>, key?: string) =>
         call<core.RequestDetail>('POST', '/requests', { data, key }),
-      resubmit: (target: Target, body: z.input<typeof core.RequestInput>) => write('PUT', target, '', body),
+      resubmit: (target: WriteTarget, body: z.input<typeof core.RequestInput>) => write('PUT', target, '', body),
       decide: action<typeof core.DecisionInput>('/decisions'),
       cancel: action<typeof core.CommentInput>('/cancel'),
-      comment: ({ id, key, fingerprint }: Omit<Target, 'version'>, data: core.NewCommentInput) =>
-        call<core.RequestDetail>('POST', `${at('/requests', id)}/comments`, { data, key, fingerprint }),
+      comment: ({ id, key, fingerprint }: Omit<WriteTarget, 'version'>, data: core.NewCommentInput) =>
+        call<core.RequestDetail>('POST', `${pathTo('/requests', id)}/comments`, { data, key, fingerprint }),
       inviteSuppliers: action<typeof core.InvitationInput>('/quote-invitations'),
-      remindSupplier: (target: Target, invitationId: string) =>
-        write('POST', target, `${at('/quote-invitations', invitationId)}/remind`, {}),
-      revokeInvitation: (target: Target, invitationId: string) =>
-        write('POST', target, `${at('/quote-invitations', invitationId)}/revoke`, {}),
+      remindSupplier: (target: WriteTarget, invitationId: string) =>
+        write('POST', target, `${pathTo('/quote-invitations', invitationId)}/remind`, {}),
+      revokeInvitation: (target: WriteTarget, invitationId: string) =>
+        write('POST', target, `${pathTo('/quote-invitations', invitationId)}/revoke`, {}),
       addOffer: action<typeof core.OfferInput>('/offers'),
-      changeOffer: (target: Target, offerId: string, body: z.input<typeof core.OfferChange>) =>
-        write('PATCH', target, at('/offers', offerId), body),
+      changeOffer: (target: WriteTarget, offerId: string, body: z.input<typeof core.OfferChange>) =>
+        write('PATCH', target, pathTo('/offers', offerId), body),
       selectOffer: action<typeof core.SelectionInput>('/select-offer'),
       sendOrder: action<typeof core.OrderInput>('/send-order'),
       markOrdered: action<typeof core.OrderInput>('/mark-ordered'),
-      updateOrder: (target: Target, body: z.input<typeof core.OrderInput>) => write('PATCH', target, '/order', body),
+      updateOrder: (target: WriteTarget, body: z.input<typeof core.OrderInput>) =>
+        write('PATCH', target, '/order', body),
       documentEndpoint: (id: string, document: 'order' | 'dossier') =>
-        endpoint(`${at('/requests', id)}/${document}.pdf`),
+        endpoint(`${pathTo('/requests', id)}/${document}.pdf`),
       recordDelivery: action<typeof core.DeliveryInput>('/deliveries'),
-      voidDelivery: voiding('/deliveries'),
+      voidDelivery: voidAction('/deliveries'),
       recordInvoice: action<typeof core.InvoiceInput>('/invoices'),
-      voidInvoice: voiding('/invoices'),
+      voidInvoice: voidAction('/invoices'),
       recordPayment: action<typeof core.PaymentInput>('/payments'),
-      voidPayment: voiding('/payments'),
+      voidPayment: voidAction('/payments'),
       acceptOverrun: action<typeof core.AcceptanceInput>('/accept-overrun'),
       askApprover: action<typeof core.CommentInput>('/ask-approver'),
       withdrawAsk: action<typeof core.CommentInput>('/withdraw-ask'),
@@ -107,14 +113,14 @@ export function createApi(connection: Connection) {
       /** The form holds `file`, and optionally `requestId` and `name`. */
       upload: (form: FormData, options?: UploadOptions & Pick<Idempotent, 'key'>) =>
         upload<core.FileItem>(transport, '/files', form, options),
-      remove: (id: string, params?: core.FileDeletion) => call<undefined>('DELETE', at('/files', id), { params }),
+      remove: (id: string, params?: core.FileDeletion) => call<undefined>('DELETE', pathTo('/files', id), { params }),
       uploadEndpoint: () => endpoint('/files'),
-      downloadEndpoint: (id: string) => endpoint(at('/files', id)),
+      downloadEndpoint: (id: string) => endpoint(pathTo('/files', id)),
     },
 
     notifications: {
       list: list<core.Notification, core.NotificationQuery>('/notifications'),
-      markRead: (id: string) => call<undefined>('POST', `${at('/notifications', id)}/read`, { data: {} }),
+      markRead: (id: string) => call<undefined>('POST', `${pathTo('/notifications', id)}/read`, { data: {} }),
       markAllRead: () => call<undefined>('POST', '/notifications/read-all', { data: {} }),
       mailChoice: () => call<core.MailChoice>('GET', '/me/mail'),
       chooseMail: (data: core.MailChoice) => call<core.MailChoice>('PUT', '/me/mail', { data }),
@@ -127,27 +133,27 @@ export function createApi(connection: Connection) {
     spreadsheets: spreadsheetCalls(transport),
 
     users: {
-      ...records<core.User, core.UserQuery, typeof core.UserInput, typeof core.UserChange>('/users'),
-      activity: (id: string) => call<core.UserActivity>('GET', `${at('/users', id)}/activity`),
+      ...resourceCalls<core.User, core.UserQuery, typeof core.UserInput, typeof core.UserChange>('/users'),
+      activity: (id: string) => call<core.UserActivity>('GET', `${pathTo('/users', id)}/activity`),
       /** The waiting requests that the change would leave with nobody. */
       previewChange: (id: string, data: z.input<typeof core.UserChange>) =>
-        call<core.SomeRequests>('POST', `${at('/users', id)}/preview`, { data }),
-      signOutEverywhere: (id: string) => call<undefined>('DELETE', `${at('/users', id)}/sessions`),
+        call<core.SomeRequests>('POST', `${pathTo('/users', id)}/preview`, { data }),
+      signOutEverywhere: (id: string) => call<undefined>('DELETE', `${pathTo('/users', id)}/sessions`),
       welcome: (data: core.WelcomeInput) => call<core.Welcomed>('POST', '/welcome-mails', { data }),
     },
     delegations: {
       list: list<core.DelegationView, core.DelegationQuery>('/delegations'),
       create: (data: core.DelegationInput, key?: string) =>
         call<core.DelegationView>('POST', '/delegations', { data, key }),
-      remove: (id: string) => call<undefined>('DELETE', at('/delegations', id)),
+      remove: (id: string) => call<undefined>('DELETE', pathTo('/delegations', id)),
     },
     suppliers: {
-      ...records<core.Supplier, core.SupplierQuery, typeof core.SupplierInput, typeof core.SupplierChange>(
+      ...resourceCalls<core.Supplier, core.SupplierQuery, typeof core.SupplierInput, typeof core.SupplierChange>(
         '/suppliers',
       ),
-      scores: (id: string) => call<core.SupplierScores>('GET', `${at('/suppliers', id)}/scores`),
+      scores: (id: string) => call<core.SupplierScores>('GET', `${pathTo('/suppliers', id)}/scores`),
     },
-    costCentres: records<
+    costCentres: resourceCalls<
       core.CostCentre,
       core.CostCentreQuery,
       typeof core.CostCentreInput,
@@ -156,8 +162,8 @@ export function createApi(connection: Connection) {
     exchangeRates: {
       list: list<core.ExchangeRate, core.RateQuery>('/exchange-rates'),
       set: (currency: string, data: z.input<typeof core.RateChange>) =>
-        call<core.ExchangeRate>('PUT', at('/exchange-rates', currency), { data }),
-      remove: (currency: string) => call<undefined>('DELETE', at('/exchange-rates', currency)),
+        call<core.ExchangeRate>('PUT', pathTo('/exchange-rates', currency), { data }),
+      remove: (currency: string) => call<undefined>('DELETE', pathTo('/exchange-rates', currency)),
     },
     company: {
       get: () => call<core.Company>('GET', '/company'),

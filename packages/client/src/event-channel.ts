@@ -13,8 +13,8 @@ const STEADY_MS = 5000;
 type Handler = (event: LiveEvent) => void;
 
 /** Reads one connection until it ends, falls silent or is aborted. */
-async function readStream({ url, headers }: Endpoint, line: AbortController, handler: Handler): Promise<void> {
-  let watchdog = setTimeout(() => line.abort(), TIMEOUT_MS);
+async function readStream({ url, headers }: Endpoint, controller: AbortController, handler: Handler): Promise<void> {
+  let watchdog = setTimeout(() => controller.abort(), TIMEOUT_MS);
   const decoder = new TextDecoder();
   const parser = createParser({
     onEvent({ data }) {
@@ -23,17 +23,17 @@ async function readStream({ url, headers }: Endpoint, line: AbortController, han
     },
   });
   try {
-    const reply = await fetch(url, { headers: { ...headers, accept: 'text/event-stream' }, signal: line.signal });
+    const reply = await fetch(url, { headers: { ...headers, accept: 'text/event-stream' }, signal: controller.signal });
     if (!reply.ok || !reply.body) throw ApiError.fromReply(await reply.json());
     const reader = reply.body.getReader();
-    for (let chunk = await reader.read(); !chunk.done && !line.signal.aborted; chunk = await reader.read()) {
+    for (let chunk = await reader.read(); !chunk.done && !controller.signal.aborted; chunk = await reader.read()) {
       clearTimeout(watchdog);
-      watchdog = setTimeout(() => line.abort(), SILENCE_MS);
+      watchdog = setTimeout(() => controller.abort(), SILENCE_MS);
       parser.feed(decoder.decode(chunk.value, { stream: true }));
     }
   } finally {
     clearTimeout(watchdog);
-    line.abort();
+    controller.abort();
   }
 }
 
@@ -43,14 +43,14 @@ const retryDelay = (failures: number) =>
 
 function followEvents(connection: Connection, handler: Handler): () => void {
   const { endpoint, call } = createTransport(connection);
-  let line: AbortController | undefined;
+  let controller: AbortController | undefined;
   let retry: ReturnType<typeof setTimeout> | undefined;
   let stopped = false;
 
   async function connect(failures: number) {
     const openedAt = Date.now();
-    line = new AbortController();
-    const failure = await readStream(endpoint('/events'), line, handler).catch((thrown: unknown) => thrown);
+    controller = new AbortController();
+    const failure = await readStream(endpoint('/events'), controller, handler).catch((thrown: unknown) => thrown);
     if (stopped) return;
     if (failure instanceof ApiError && failure.status === 401) return connection.onOutcome?.(failure);
 
@@ -64,7 +64,7 @@ function followEvents(connection: Connection, handler: Handler): () => void {
   return () => {
     stopped = true;
     clearTimeout(retry);
-    line?.abort();
+    controller?.abort();
   };
 }
 
@@ -72,7 +72,7 @@ function followEvents(connection: Connection, handler: Handler): () => void {
 export function createEventChannel(connection: Connection, installToken: () => Promise<string>) {
   return {
     register: installToken,
-    /** Stays connected until the session ends, or the function that it gives is called. */
+    /** Stays connected until the session ends, or the returned function is called. */
     onMessage: (handler: Handler) => followEvents(connection, handler),
   };
 }

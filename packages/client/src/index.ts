@@ -2,5 +2,5 @@ export * from './api';
 export * from './api-error';
 export * from './event-channel';
 export type { Connection, Endpoint } from './transport';
-export { whileProgressing, type UploadOptions } from './upload';
+export { withStallTimeout, type UploadOptions } from './upload';
 export * from './sign-in';

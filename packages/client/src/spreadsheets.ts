@@ -7,7 +7,7 @@ import type { UploadOptions } from './upload';
 const IMPORT_TIMEOUT_MS = 300_000;
 
 export function spreadsheetCalls({ call, endpoint }: Transport) {
-  const sending = (form: FormData, { onProgress, signal }: UploadOptions = {}) => ({
+  const uploadConfig = (form: FormData, { onProgress, signal }: UploadOptions = {}) => ({
     data: form,
     signal,
     timeout: IMPORT_TIMEOUT_MS,
@@ -17,7 +17,7 @@ export function spreadsheetCalls({ call, endpoint }: Transport) {
   // Each form holds `file`, and optionally the person's choices.
   return {
     import: (kind: ImportKind, form: FormData, params: Omit<ImportQuery, 'preview'> = {}, options?: UploadOptions) =>
-      call<ImportResult>('POST', `/imports/${kind}`, { ...sending(form, options), params }),
+      call<ImportResult>('POST', `/imports/${kind}`, { ...uploadConfig(form, options), params }),
     /** A dry run that also tells how the columns were matched and what each row would do. */
     preview: (
       kind: ImportKind,
@@ -25,12 +25,12 @@ export function spreadsheetCalls({ call, endpoint }: Transport) {
       { currency, ...options }: UploadOptions & Pick<ImportQuery, 'currency'> = {},
     ) =>
       call<PreviewedImport>('POST', `/imports/${kind}`, {
-        ...sending(form, options),
+        ...uploadConfig(form, options),
         params: { dryRun: true, preview: true, currency },
       }),
     problemRows: (kind: ImportKind, format: SheetFormat, form: FormData) =>
       call<ArrayBuffer>('POST', `/imports/${kind}/problems.${format}`, {
-        ...sending(form),
+        ...uploadConfig(form),
         responseType: 'arraybuffer',
       }),
     templateEndpoint: (kind: ImportKind, format: SheetFormat) => endpoint(`/imports/${kind}/template.${format}`),

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
-import { ApiError, createApi, whileProgressing } from '.';
+import { ApiError, createApi, withStallTimeout } from '.';
 import { freePort } from '../../../dev/free-port';
 
 const TIMED_OUT = { status: 0, code: 'timeout' };
@@ -89,7 +89,7 @@ test('an upload may take minutes while it makes progress', async () => {
   holdTime();
   const shares = [];
 
-  const aborted = await whileProgressing(
+  const aborted = await withStallTimeout(
     { onProgress: (share) => shares.push(share) },
     async ({ signal, onProgress }) => {
       for (let tenths = 1; tenths <= 10; tenths++) {

@@ -8,7 +8,7 @@ export interface Connection {
   serverUrl: () => string;
   /** Null when signed out, and in a browser, whose session is a cookie. */
   token: () => string | null;
-  /** Hears how each call ended: with nothing on success. This is how a 401 or a lost server is noticed. */
+  /** Called after each call, with no error on success. This is how a 401 or a lost server is noticed. */
   onOutcome?: (error?: ApiError) => void;
 }
 

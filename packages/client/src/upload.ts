@@ -8,7 +8,7 @@ export interface UploadOptions {
 }
 
 /** A large file may take minutes, so a transfer times out only when it stops making progress. */
-export async function whileProgressing<Result>(
+export async function withStallTimeout<Result>(
   { onProgress, signal }: UploadOptions,
   transfer: (options: Required<UploadOptions>) => Promise<Result>,
 ): Promise<Result> {
@@ -40,7 +40,7 @@ export function upload<Reply>(
   form: FormData,
   options: UploadOptions & Pick<Idempotent, 'key'> = {},
 ) {
-  return whileProgressing(options, ({ signal, onProgress }) =>
+  return withStallTimeout(options, ({ signal, onProgress }) =>
     call<Reply>('POST', path, {
       data: form,
       key: options.key,

@@ -26,11 +26,11 @@ export const FORMS = { ...REQUEST_FORMS, ...OTHER_FORMS };
 
 /** What a function in the source uses if it is a form, or a part of one. */
 export const SIGN_OF_A_FORM =
-  /\b(useForm|useCheckedForm|useRecoverableForm|useSubmission|useRequestWrite|useUploads)[(<]|<(FormSheet|ConfirmSheet|CommentSheet|StepForm|SubmitControl)\s/;
+  /\b(useForm|useValidatedForm|useRecoverableForm|useSubmission|useRequestWrite|useUploads)[(<]|<(FormSheet|ConfirmSheet|ConfirmWithCommentSheet|ActionForm|SubmitControl)\s/;
 
 export const NOT_TRIED = [
   // The parts that forms are built from.
-  ...['CommentSheet', 'ConfirmSheet', 'FormSheet', 'StepForm', 'useCheckedForm', 'useRecoverableForm'],
+  ...['ConfirmWithCommentSheet', 'ConfirmSheet', 'FormSheet', 'ActionForm', 'useValidatedForm', 'useRecoverableForm'],
   // Only a phone asks for the server's address. The journeys under Jest try that form.
   'ServerForm',
 ];

@@ -46,7 +46,7 @@ export const REQUEST_FORMS = {
     shows: ['Hugo Head: “Wrong figures”'],
   }),
 
-  RemarkSheet: ({ requester, head, submitted }) => ({
+  AddCommentSheet: ({ requester, head, submitted }) => ({
     by: requester,
     prepare: submitted,
     open: ['Add comment'],

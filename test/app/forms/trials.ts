@@ -53,7 +53,7 @@ export function trialsOf(form, company, openApp) {
   const scope = async () => ((await app.sheet.locator.count()) > 0 ? app.sheet : app);
   const send = async (name = submit) => (typeof name === 'function' ? name(app) : (await scope()).press(name));
 
-  /** Each trial that saves gets a subject of its own, in the same page. Gives what is stored before. */
+  /** Each trial that saves gets a subject of its own, in the same page. Returns what is stored before. */
   async function fillIn(open = form.open ?? []) {
     subject = await prepare?.();
     const address = path?.(subject) ?? pathOf(subject, screen);

@@ -1,6 +1,6 @@
-import { Bones, Skeleton, SkeletonCards, type Bone } from './Bones';
+import { Skeleton, SkeletonCards, SkeletonShapes, type SkeletonShape } from './SkeletonShapes';
 
-const REQUEST_ROW: Bone[] = [
+const REQUEST_ROW: SkeletonShape[] = [
   [0, 4, '30%', 12],
   ['72%', 0, '28%', 20],
   [0, 28, '68%', 14],
@@ -8,36 +8,36 @@ const REQUEST_ROW: Bone[] = [
   ['78%', 52, '22%', 12],
 ];
 
-const ICON_ROW: Bone[] = [
+const ICON_ROW: SkeletonShape[] = [
   [0, 0, 40, 40],
   [52, 4, '55%', 14],
   [52, 26, '35%', 11],
 ];
 
-const COUNTS: Bone[] = [
+const COUNTS: SkeletonShape[] = [
   [0, 10, '35%', 16],
-  ...[38, 106, 174, 242].flatMap((top): Bone[] => [
+  ...[38, 106, 174, 242].flatMap((top): SkeletonShape[] => [
     [0, top, '48%', 60],
     ['52%', top, '48%', 60],
   ]),
   [0, 322, '45%', 16],
 ];
 
-const DETAIL: Bone[] = [
+const DETAIL: SkeletonShape[] = [
   [0, 0, 110, 24],
   [118, 0, 84, 24],
   [0, 36, '75%', 20],
   [0, 64, '55%', 12],
   [0, 88, '45%', 28],
   [0, 132, '100%', 60],
-  ...[220, 276, 332].flatMap((top): Bone[] => [
+  ...[220, 276, 332].flatMap((top): SkeletonShape[] => [
     [4, top, 24, 24],
     [40, top, '40%', 14],
     [40, top + 22, '60%', 11],
   ]),
 ];
 
-const FIELDS = [0, 82, 164, 246].flatMap((top): Bone[] => [
+const FIELDS = [0, 82, 164, 246].flatMap((top): SkeletonShape[] => [
   [4, top + 2, '25%', 12],
   [0, top + 22, '100%', 48],
 ]);
@@ -45,7 +45,7 @@ const FIELDS = [0, 82, 164, 246].flatMap((top): Bone[] => [
 export function RequestListSkeleton() {
   return (
     <Skeleton>
-      <SkeletonCards count={4} bones={REQUEST_ROW} />
+      <SkeletonCards count={4} shapes={REQUEST_ROW} />
     </Skeleton>
   );
 }
@@ -53,8 +53,8 @@ export function RequestListSkeleton() {
 export function HomeSkeleton() {
   return (
     <Skeleton>
-      <Bones bones={COUNTS} />
-      <SkeletonCards count={2} bones={REQUEST_ROW} />
+      <SkeletonShapes shapes={COUNTS} />
+      <SkeletonCards count={2} shapes={REQUEST_ROW} />
     </Skeleton>
   );
 }
@@ -62,7 +62,7 @@ export function HomeSkeleton() {
 export function RequestDetailSkeleton() {
   return (
     <Skeleton>
-      <Bones bones={DETAIL} />
+      <SkeletonShapes shapes={DETAIL} />
     </Skeleton>
   );
 }
@@ -70,7 +70,7 @@ export function RequestDetailSkeleton() {
 export function FormSkeleton() {
   return (
     <Skeleton>
-      <Bones bones={FIELDS} />
+      <SkeletonShapes shapes={FIELDS} />
     </Skeleton>
   );
 }
@@ -79,7 +79,7 @@ export function FormSkeleton() {
 export function RowsSkeleton() {
   return (
     <Skeleton>
-      <SkeletonCards count={4} bones={ICON_ROW} />
+      <SkeletonCards count={4} shapes={ICON_ROW} />
     </Skeleton>
   );
 }

@@ -1,16 +1,16 @@
 import type { Decimal, RequestDetail } from '@countersign/core';
 import { t } from 'i18next';
 import { useId } from 'react';
-import { View, useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
 import { Card } from '@/components/ui/Card';
-import { Spread } from '@/components/ui/Row';
+import { SpaceBetween } from '@/components/ui/Row';
 import { Note, Text } from '@/components/ui/Text';
+import { useLayout } from '@/context/layout';
 import { useTheme } from '@/context/theme';
 import { showAmount } from '@/i18n/format';
-import { useLayout } from '@/theme/layout';
 import type { Colour } from '@/theme/theme';
-import { remainderOf, showUnrated, showWithdrawn } from './budget-words';
+import { remainderOf, showWithdrawn, showWithoutRate } from './budget-labels';
 
 interface Part {
   label: string;
@@ -45,16 +45,16 @@ export function BudgetEffect({ request: { budget, status } }: BudgetEffectProps)
       : { label: leftAfter ? t('budget.leftAfter') : t('budget.left'), paint: 'line', ...sized(left) },
   ];
   const title = t('budget.title', { name: budget.name });
-  const unrated = showUnrated(budget);
+  const unrated = showWithoutRate(budget);
   const withdrawn = showWithdrawn(budget);
 
   return (
     <Card className="px-3.5 py-3">
       <View role="group" aria-label={title} className="gap-2">
-        <Spread>
+        <SpaceBetween>
           <Text strong>{title}</Text>
           <Note>{t('budget.inYear', { amount: showAmount(budget), year: budget.yearName })}</Note>
-        </Spread>
+        </SpaceBetween>
         <Bar parts={parts} limit={over ? Number(budget.amount) : undefined} />
         <Legend parts={parts} />
         {budget.missingRate && (
@@ -72,7 +72,7 @@ export function BudgetEffect({ request: { budget, status } }: BudgetEffectProps)
   );
 }
 
-/** Once the parts outgrow the budget, `limit` marks where that ended. The legend says it all in words. */
+/** When over budget, `limit` draws a line at the budget's amount. Screen readers get the legend instead. */
 function Bar({ parts, limit }: { parts: Part[]; limit?: number }) {
   const { colour } = useTheme();
   const drawn = parts.filter(({ size }) => size > 0);

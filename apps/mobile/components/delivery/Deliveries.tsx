@@ -1,7 +1,7 @@
 import type { DeliveryView, RequestDetail } from '@countersign/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { VoidButton } from '@/components/detail/VoidButton';
+import { VoidButton } from '@/components/actions/VoidButton';
 import { FilesOf } from '@/components/files/FileChips';
 import { Badges, StatusBadge } from '@/components/ui/Badge';
 import { Divided } from '@/components/ui/Card';

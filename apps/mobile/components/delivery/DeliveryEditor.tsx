@@ -2,18 +2,18 @@ import { checkDelivery, DELIVERY_STATUSES, DeliveryInput, type LineView, type Re
 import { useController, useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { ScreenProps } from '@/app/routes';
+import { availabilityOf } from '@/components/actions/action-availability';
 import { PhotoField } from '@/components/files/FileFields';
 import { useUploads } from '@/components/files/uploads';
-import { useCheckedForm } from '@/components/form/checked-form';
 import { DateField } from '@/components/form/DateField';
 import { ConfirmEarlyDate, useEntryDays } from '@/components/form/EntryDate';
 import { FieldError, FieldLabel } from '@/components/form/Field';
-import { Tally } from '@/components/form/SubmitControl';
+import { TotalRow } from '@/components/form/SubmitControl';
 import { TextField } from '@/components/form/TextField';
-import { permitFor } from '@/components/requests/permits';
+import { useValidatedForm } from '@/components/form/validated-form';
+import { ActionForm } from '@/components/requests/ActionForm';
 import { RequestScreen } from '@/components/requests/RequestScreen';
-import { StepForm } from '@/components/requests/StepForm';
+import type { ScreenProps } from '@/components/routes';
 import { LinkButton } from '@/components/ui/Button';
 import { RowsCard } from '@/components/ui/Card';
 import { Segmented } from '@/components/ui/Choices';
@@ -21,13 +21,13 @@ import { Section, SideBySide } from '@/components/ui/Section';
 import { Note } from '@/components/ui/Text';
 import { useApi } from '@/context/services';
 import { fromTyped, toTyped } from '@/i18n/format';
-import { ReceiptRow } from './ReceiptRow';
-import { countFullLines, suggestedStatus, type DeliveryValues } from './typed-receipts';
+import { countFullLines, suggestedStatus, type DeliveryValues } from './delivery-values';
+import { DeliveryLineRow } from './DeliveryLineRow';
 
 export function DeliveryEditorScreen({ route }: ScreenProps<'DeliveryEditor'>) {
   const { t } = useTranslation();
   return (
-    <RequestScreen id={route.params.id} title={t('action.record_delivery')}>
+    <RequestScreen id={route.params.id} title={t('action.record_delivery.label')}>
       {(request) => <DeliveryForm request={request} />}
     </RequestScreen>
   );
@@ -41,7 +41,7 @@ function DeliveryForm({ request }: { request: RequestDetail }) {
   const { lines } = request;
   const allOutstanding = lines.map(({ id, outstandingQty }) => ({ lineId: id, receivedQty: toTyped(outstandingQty) }));
 
-  const form = useCheckedForm<DeliveryValues, DeliveryInput>({
+  const form = useValidatedForm<DeliveryValues, DeliveryInput>({
     start: {
       deliveredOn: days.today,
       backdated: false,
@@ -60,14 +60,14 @@ function DeliveryForm({ request }: { request: RequestDetail }) {
   });
 
   return (
-    <StepForm
+    <ActionForm
       request={request}
       form={form}
       uploads={uploads}
       write={requests.recordDelivery}
       submit={{
         label: t('delivery.save'),
-        permit: permitFor(request, 'record_delivery'),
+        availability: availabilityOf(request, 'record_delivery'),
         beside: <FullLines form={form} lines={lines} />,
       }}
     >
@@ -94,7 +94,7 @@ function DeliveryForm({ request }: { request: RequestDetail }) {
       >
         <RowsCard>
           {lines.map((line, index) => (
-            <ReceiptRow key={line.id} form={form} line={line} index={index} />
+            <DeliveryLineRow key={line.id} form={form} line={line} index={index} />
           ))}
         </RowsCard>
         <LinesError form={form} />
@@ -102,7 +102,7 @@ function DeliveryForm({ request }: { request: RequestDetail }) {
       <PhotoField label={t('delivery.photo')} uploads={uploads} />
       <StatusField form={form} lines={lines} />
       <TextField form={form} name="comment" multiline label={t('common.comment')} hint={t('delivery.commentHint')} />
-    </StepForm>
+    </ActionForm>
   );
 }
 
@@ -119,7 +119,7 @@ function LinesError({ form: { control } }: Pick<PartProps, 'form'>) {
 function FullLines({ form: { control }, lines }: PartProps) {
   const { t } = useTranslation();
   const full = countFullLines(lines, useWatch({ control, name: 'lines' }));
-  return <Tally label={t('delivery.inFull')} value={t('delivery.fullLines', { full, count: lines.length })} />;
+  return <TotalRow label={t('delivery.inFull')} value={t('delivery.fullLines', { full, count: lines.length })} />;
 }
 
 function StatusField({ form: { control }, lines }: PartProps) {

@@ -1,15 +1,15 @@
 import { NewCommentInput, type RequestDetail } from '@countersign/core';
 import { t } from 'i18next';
 import { useState } from 'react';
-import { useCheckedForm, useSubmission } from '@/components/form/checked-form';
+import { PermanenceNote } from '@/components/actions/PermanenceNote';
 import { FormSheet } from '@/components/form/FormSheet';
 import { TextField } from '@/components/form/TextField';
+import { useSubmission, useValidatedForm } from '@/components/form/validated-form';
 import { LinkButton } from '@/components/ui/Button';
 import { useToast } from '@/components/ui/Toast';
 import { useOnline } from '@/context/online';
 import { useApi } from '@/context/services';
 import { useRequestWrite } from '@/queries/requests';
-import { PermanenceNote } from './CommentSheet';
 
 export function AddComment({ request }: { request: RequestDetail }) {
   const online = useOnline();
@@ -18,34 +18,34 @@ export function AddComment({ request }: { request: RequestDetail }) {
     <>
       <LinkButton
         icon="comment-plus-outline"
-        label={t('remark.add')}
+        label={t('comment.add')}
         disabled={!online}
         onPress={() => setOpen(true)}
       />
-      {open && <RemarkSheet request={request} onClose={() => setOpen(false)} />}
+      {open && <AddCommentSheet request={request} onClose={() => setOpen(false)} />}
     </>
   );
 }
 
-function RemarkSheet({ request, onClose }: { request: RequestDetail; onClose: () => void }) {
+function AddCommentSheet({ request, onClose }: { request: RequestDetail; onClose: () => void }) {
   const toast = useToast();
   const send = useRequestWrite(request, useApi().requests.comment);
-  const form = useCheckedForm({ start: { text: '' }, focus: 'text', schema: NewCommentInput });
+  const form = useValidatedForm({ start: { text: '' }, focus: 'text', schema: NewCommentInput });
   const submission = useSubmission(form, async (input) => {
     await send(input);
-    toast(t('remark.sent'));
+    toast(t('comment.sent'));
     onClose();
   });
   return (
     <FormSheet
-      title={t('remark.title')}
-      text={t('remark.text')}
-      mark={{ icon: 'comment-text-outline', tone: 'ink' }}
+      title={t('comment.title')}
+      text={t('comment.text')}
+      titleIcon={{ icon: 'comment-text-outline', tone: 'ink' }}
       edited={form.formState.isDirty}
-      submit={{ label: t('remark.send'), submission }}
+      submit={{ label: t('comment.send'), submission }}
       onClose={onClose}
     >
-      <TextField form={form} name="text" multiline label={t('common.comment')} placeholder={t('remark.hint')} />
+      <TextField form={form} name="text" multiline label={t('common.comment')} placeholder={t('comment.hint')} />
       <PermanenceNote />
     </FormSheet>
   );

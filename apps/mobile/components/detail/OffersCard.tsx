@@ -1,20 +1,20 @@
 import { isOpenOffer, type RequestDetail } from '@countersign/core';
 import { t } from 'i18next';
 import { View } from 'react-native';
-import { useAppNavigation } from '@/app/routes';
-import { showAdvance } from '@/components/offers/offer-words';
-import { chosenOffer } from '@/components/requests/facts';
+import { showAdvance } from '@/components/offers/offer-labels';
+import { useAppNavigation } from '@/components/routes';
 import { Card } from '@/components/ui/Card';
-import { Icon, MarkIcon } from '@/components/ui/Icon';
+import { Icon, IconTile } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
+import { longWordsIn } from '@/components/ui/ShrinkToFitText';
 import { Text } from '@/components/ui/Text';
-import { longWordsIn } from '@/components/ui/WholeWords';
+import { useLayout } from '@/context/layout';
 import { dotted, showAmount } from '@/i18n/format';
-import { useLayout } from '@/theme/layout';
+import { selectedOfferOf } from '@/queries/request-selectors';
 
 function summaryOf(request: RequestDetail) {
   const { offers, status } = request;
-  const chosen = chosenOffer(request);
+  const chosen = selectedOfferOf(request);
   if (chosen)
     return {
       title: chosen.supplier.name,
@@ -42,7 +42,7 @@ export function OffersCard({ request }: { request: RequestDetail }) {
     <Card className="px-3.5 py-0.5" onPress={() => navigation.navigate('OfferComparison', { id: request.id })}>
       <Row
         {...summary}
-        leading={!(stacked && longName) && <MarkIcon icon={icon} tone="blue" />}
+        leading={!(stacked && longName) && <IconTile icon={icon} tone="blue" />}
         trailing={
           <View className="flex-row items-center">
             {!stacked && !longName && (

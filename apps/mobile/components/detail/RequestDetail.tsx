@@ -2,35 +2,36 @@ import { isStopped, type RequestDetail } from '@countersign/core';
 import { t } from 'i18next';
 import { memo } from 'react';
 import { View } from 'react-native';
-import type { ScreenProps } from '@/app/routes';
+import { requestBarActions } from '@/components/actions/action-display';
+import { RequestActionBar } from '@/components/actions/RequestActionBar';
 import { BudgetEffect } from '@/components/budget/BudgetEffect';
+import { Signatures } from '@/components/decisions/Signatures';
+import { useStartAction } from '@/components/decisions/start-action';
 import { OpenBalance } from '@/components/finance/OpenBalance';
-import { showConverted } from '@/components/offers/offer-words';
+import { showConverted } from '@/components/offers/offer-labels';
 import { OrderStatus } from '@/components/order/OrderStatus';
-import { chosenOffer, estimateOf } from '@/components/requests/facts';
+import { OutcomeBanner } from '@/components/requests/OutcomeBanner';
 import { RequestScreen } from '@/components/requests/RequestScreen';
+import type { ScreenProps } from '@/components/routes';
 import { RequestDetailSkeleton } from '@/components/Skeleton/Skeletons';
 import { Badges, StageBadge, StatusBadge } from '@/components/ui/Badge';
-import { Gradually } from '@/components/ui/Gradually';
+import { RenderGradually } from '@/components/ui/RenderGradually';
 import { Body } from '@/components/ui/Screen';
 import { Heading, MainAmount, Note, Text } from '@/components/ui/Text';
+import { WarningChips } from '@/components/warnings/Warnings';
 import { useUser } from '@/context/account';
 import { dotted, showAmount, showDay } from '@/i18n/format';
-import { Holder } from './Holder';
-import { LastWord } from './LastWord';
+import { estimateOf, selectedOfferOf } from '@/queries/request-selectors';
 import { OffersCard } from './OffersCard';
-import { Records } from './Records';
-import { RequestActions } from './RequestActions';
 import { RequestLines } from './RequestLines';
 import { RequestMenu } from './RequestMenu';
-import { Signatures } from './Signatures';
-import { useSteps } from './steps';
+import { RequestSections } from './RequestSections';
 import { Timeline } from './Timeline';
-import { WarningChips } from './Warnings';
+import { WaitingFor } from './WaitingFor';
 
 export function RequestDetailScreen({ route }: ScreenProps<'RequestDetail'>) {
   const { id } = route.params;
-  const { start, decisionSheet } = useSteps(id);
+  const { start, actionSheet } = useStartAction(id);
 
   return (
     <RequestScreen
@@ -41,15 +42,15 @@ export function RequestDetailScreen({ route }: ScreenProps<'RequestDetail'>) {
       {(request) => (
         <>
           <Contents request={request} />
-          <RequestActions request={request} onStart={start} />
-          {decisionSheet(request)}
+          <RequestActionBar request={request} actions={requestBarActions(request)} onStart={start} />
+          {actionSheet(request)}
         </>
       )}
     </RequestScreen>
   );
 }
 
-/** The order and the budget stand above the timeline only while the next step depends on them. */
+/** The order and the budget are above the timeline only while the next action depends on them. */
 const Contents = memo(function Contents({ request }: { request: RequestDetail }) {
   const { stage, status, order, finance } = request;
   const awaitingGoods = stage === 'delivery';
@@ -59,8 +60,8 @@ const Contents = memo(function Contents({ request }: { request: RequestDetail })
   return (
     <Body>
       <Overview request={request} />
-      <LastWord request={request} />
-      <Holder request={request} />
+      <OutcomeBanner request={request} />
+      <WaitingFor request={request} />
       <WarningChips request={request} />
       <Signatures request={request} />
       {awaitingGoods && orderCard}
@@ -68,12 +69,12 @@ const Contents = memo(function Contents({ request }: { request: RequestDetail })
       <OffersCard request={request} />
       <RequestLines request={request} />
       {awaitingDecision && budgetCard}
-      <Timeline request={request} stopsInSight={awaitingDecision && budgetCard ? 3 : 6} />
-      <Gradually>
-        <Records request={request} />
+      <Timeline request={request} visibleRows={awaitingDecision && budgetCard ? 3 : 6} />
+      <RenderGradually>
+        <RequestSections request={request} />
         {!awaitingGoods && orderCard}
         {!awaitingDecision && budgetCard}
-      </Gradually>
+      </RenderGradually>
     </Body>
   );
 });
@@ -81,7 +82,7 @@ const Contents = memo(function Contents({ request }: { request: RequestDetail })
 function Overview({ request }: { request: RequestDetail }) {
   const { title, stage, status, requester, neededBy, costCentre, department, total, justification } = request;
   const { currency } = useUser().company;
-  const offer = chosenOffer(request);
+  const offer = selectedOfferOf(request);
   return (
     <View className="gap-1">
       <Badges className="pb-1">

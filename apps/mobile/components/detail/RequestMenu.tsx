@@ -1,6 +1,8 @@
 import type { RequestDetail } from '@countersign/core';
 import { t } from 'i18next';
 import { useState } from 'react';
+import { actionLabel, requestBarActions } from '@/components/actions/action-display';
+import { actionEntry, ACTIONS, type UiAction } from '@/components/actions/action-table';
 import { DOCUMENT_ICONS, DocumentSheet } from '@/components/documents/DocumentSheet';
 import { useOrderAgain } from '@/components/requests/new-request';
 import { IconButton } from '@/components/ui/IconButton';
@@ -9,14 +11,13 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useOnline } from '@/context/online';
 import { useRefresh } from '@/queries/cache';
 import type { DocumentKind } from '@/queries/documents';
-import { ACTION_ICONS, actionLabel, offeredActions, type Step } from './action-looks';
 
 interface RequestMenuProps {
   request: RequestDetail;
-  onStart: (step: Step) => void;
+  onStart: (name: UiAction) => void;
 }
 
-/** The ⋯ button: the steps that are not in the bar, and the request's documents. */
+/** The ⋯ button: the actions that are not in the bar, and the request's documents. */
 export function RequestMenu(props: RequestMenuProps) {
   const [sheet, setSheet] = useState<'menu' | DocumentKind>();
   const close = () => setSheet(undefined);
@@ -41,7 +42,7 @@ function MenuSheet({ request, onStart, onDocument, onClose }: MenuSheetProps) {
   const online = useOnline();
   const { refresh } = useRefresh();
   const orderAgain = useOrderAgain(request);
-  const inBar = offeredActions(request);
+  const inBar = requestBarActions(request);
   const documents: DocumentKind[] = request.order ? ['order', 'dossier'] : ['dossier'];
   const closingAfter = (work: () => void) => () => {
     work();
@@ -55,10 +56,10 @@ function MenuSheet({ request, onStart, onDocument, onClose }: MenuSheetProps) {
           .map(({ name, enabled, reason }) => (
             <MenuItem
               key={name}
-              icon={ACTION_ICONS[name]}
+              icon={ACTIONS[name].icon}
               label={actionLabel(name, request)}
               note={reason}
-              danger={name === 'cancel'}
+              danger={actionEntry(name).danger}
               disabled={!enabled || !online}
               onPress={closingAfter(() => onStart(name))}
             />

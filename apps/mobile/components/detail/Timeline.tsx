@@ -12,21 +12,21 @@ import {
 import { t } from 'i18next';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { showActing } from '@/components/profile/person-words';
+import { showActor } from '@/components/people/person-labels';
 import { LinkButton } from '@/components/ui/Button';
-import { Gradually } from '@/components/ui/Gradually';
-import { Icon, MarkIcon } from '@/components/ui/Icon';
-import { Spread } from '@/components/ui/Row';
+import { Icon, IconTile } from '@/components/ui/Icon';
+import { RenderGradually } from '@/components/ui/RenderGradually';
+import { SpaceBetween } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
+import type { TonedIcon } from '@/components/ui/status-icons';
 import { Note, Text } from '@/components/ui/Text';
 import { useUser } from '@/context/account';
 import { dotted, showAmount, showMoment, showShortDay, toTyped } from '@/i18n/format';
-import type { Mark } from '@/theme/marks';
 import { AddComment } from './AddComment';
-import { useHolder } from './Holder';
+import { useWaitingFor } from './WaitingFor';
 
-/** Any other entry is a step forward, and gets a tick. */
-const MARKS: Partial<Record<TimelineKind, Mark>> = {
+/** Any other entry gets a tick. */
+const ENTRY_ICONS: Partial<Record<TimelineKind, TonedIcon>> = {
   order_not_sent: { icon: 'close', tone: 'red' },
   order_unconfirmed: { icon: 'help', tone: 'amber' },
   invitation_not_sent: { icon: 'close', tone: 'red' },
@@ -54,28 +54,28 @@ const SHORT_TIMELINE = 12;
 /** A comment is recent for this long, and for as long as the request stays in its stage. */
 const RECENT_DAYS = 14;
 
-function highlightsOf({ timeline, stage: present }: RequestDetail, timeZone: string): TimelineEntry[] {
+function highlightsOf({ timeline, stage: currentStage }: RequestDetail, timeZone: string): TimelineEntry[] {
   const recentFrom = addDays(dayIn(timeZone, Date.now()), -RECENT_DAYS);
-  const steps = timeline.filter(({ kind }) => kind !== 'commented');
-  const milestones = steps.filter(
-    ({ kind, stage }, index) => kind in DECISION_OUTCOMES || stage !== steps[index + 1]?.stage,
+  const events = timeline.filter(({ kind }) => kind !== 'commented');
+  const milestones = events.filter(
+    ({ kind, stage }, index) => kind in DECISION_OUTCOMES || stage !== events[index + 1]?.stage,
   );
-  const isRecent = ({ at, stage }: TimelineEntry) => at >= recentFrom || stage === present;
+  const isRecent = ({ at, stage }: TimelineEntry) => at >= recentFrom || stage === currentStage;
   return timeline.filter((entry) => (entry.kind === 'commented' ? isRecent(entry) : milestones.includes(entry)));
 }
 
 interface TimelineProps {
   request: RequestDetail;
   /** As many as a phone shows before it is scrolled. */
-  stopsInSight: number;
+  visibleRows: number;
 }
 
-export function Timeline({ request, stopsInSight }: TimelineProps) {
-  const holder = useHolder(request);
-  const [whole, setWhole] = useState(false);
+export function Timeline({ request, visibleRows }: TimelineProps) {
+  const waiting = useWaitingFor(request);
+  const [showAll, setShowAll] = useState(false);
   const { timeline } = request;
   const { timeZone } = useUser().company;
-  const entries = whole || timeline.length <= SHORT_TIMELINE ? timeline : highlightsOf(request, timeZone);
+  const entries = showAll || timeline.length <= SHORT_TIMELINE ? timeline : highlightsOf(request, timeZone);
   const [now, ...later] = isStopped(request) ? [] : WORKING_STAGES.slice(STAGES.indexOf(request.stage));
 
   return (
@@ -85,37 +85,37 @@ export function Timeline({ request, stopsInSight }: TimelineProps) {
           <LinkButton
             icon="unfold-more-horizontal"
             label={t('timeline.showAll', { count: timeline.length })}
-            onPress={() => setWhole(true)}
+            onPress={() => setShowAll(true)}
           />
         </View>
       )}
       <View role="list" aria-label={t('timeline.title')}>
-        <Gradually atOnce={stopsInSight}>
+        <RenderGradually atOnce={visibleRows}>
           {entries.map((entry, index) => {
-            const Entry = entry.kind === 'commented' ? Remark : Happened;
+            const Entry = entry.kind === 'commented' ? CommentEntry : EventEntry;
             return <Entry key={index} entry={entry} last={!now && index === entries.length - 1} />;
           })}
           {now && (
-            <Stop dot={<Dot outer="bg-soft" inner="bg-ink" />} rail={later.length > 0 && 'bg-line'}>
-              <Spread>
+            <TimelineRow dot={<Dot outer="bg-soft" inner="bg-ink" />} lineColour={later.length > 0 && 'bg-line'}>
+              <SpaceBetween>
                 <Text strong colour="ink">
                   {t(`stage.${now}`)}
                 </Text>
                 <Note variant="caption">{t('timeline.now')}</Note>
-              </Spread>
-              {holder && <Note>{holder.sentence}</Note>}
-            </Stop>
+              </SpaceBetween>
+              {waiting && <Note>{waiting.sentence}</Note>}
+            </TimelineRow>
           )}
           {later.map((stage, index) => (
-            <Stop
+            <TimelineRow
               key={stage}
               dot={<Dot outer="bg-field" inner="bg-outline opacity-40" />}
-              rail={index < later.length - 1 && 'bg-line'}
+              lineColour={index < later.length - 1 && 'bg-line'}
             >
               <Text colour="muted">{t(`stage.${stage}`)}</Text>
-            </Stop>
+            </TimelineRow>
           ))}
-        </Gradually>
+        </RenderGradually>
       </View>
     </Section>
   );
@@ -126,27 +126,27 @@ interface EntryProps {
   last: boolean;
 }
 
-function Remark({ entry: { actor, at, comment }, last }: EntryProps) {
+function CommentEntry({ entry: { actor, at, comment }, last }: EntryProps) {
   return (
-    <Stop dot={<MarkIcon icon="comment-text-outline" tone="ink" size={24} />} rail={!last && 'bg-end'}>
-      <Spread>
-        <Text strong>{t('remark.by', { name: actor.name })}</Text>
+    <TimelineRow dot={<IconTile icon="comment-text-outline" tone="ink" size={24} />} lineColour={!last && 'bg-end'}>
+      <SpaceBetween>
+        <Text strong>{t('notification.commented', { name: actor.name })}</Text>
         <Note variant="caption">{showMoment(at)}</Note>
-      </Spread>
+      </SpaceBetween>
       <View className="mt-1 max-w-full self-start rounded-banner rounded-tl-sm bg-field px-3 py-2">
         <Text selectable variant="small">
           {comment}
         </Text>
       </View>
-    </Stop>
+    </TimelineRow>
   );
 }
 
-function Happened({ entry, last }: EntryProps) {
+function EventEntry({ entry, last }: EntryProps) {
   const { kind, actor, at, comment, subject, amount, average, sharedInvoice, validUntil, dueOn, files = [] } = entry;
-  const name = showActing(actor.name, entry.onBehalfOf);
-  const mark = MARKS[kind];
-  const particulars = dotted(
+  const name = showActor(actor.name, entry.onBehalfOf);
+  const tonedIcon = ENTRY_ICONS[kind];
+  const details = dotted(
     subject !== actor.name && subject,
     amount && (subject !== undefined || entry.stage !== 'pre_approval') && showAmount(amount),
     average && t('evaluation.outOfFive', { score: toTyped(average) }),
@@ -163,14 +163,16 @@ function Happened({ entry, last }: EntryProps) {
     </View>
   );
   return (
-    <Stop dot={mark ? <MarkIcon {...mark} size={24} /> : tick} rail={!last && 'bg-end'}>
-      <Spread>
+    <TimelineRow dot={tonedIcon ? <IconTile {...tonedIcon} size={24} /> : tick} lineColour={!last && 'bg-end'}>
+      <SpaceBetween>
         <Text strong>{t(`timelineTitle.${kind}`)}</Text>
         <Note variant="caption">{showMoment(at)}</Note>
-      </Spread>
-      <Note selectable>{comment ? t('timeline.said', { name, comment }) : dotted(name, particulars)}</Note>
-      {comment && particulars ? <Note>{particulars}</Note> : null}
-    </Stop>
+      </SpaceBetween>
+      <Note selectable>
+        {comment ? t('notification.body.quotedWithAuthor', { name, comment }) : dotted(name, details)}
+      </Note>
+      {comment && details ? <Note>{details}</Note> : null}
+    </TimelineRow>
   );
 }
 
@@ -182,15 +184,15 @@ function Dot({ outer, inner }: { outer: string; inner: string }) {
   );
 }
 
-/** `rail` is the colour of the line down to the next stop. */
-function Stop({ dot, rail, children }: PropsWithChildren<{ dot: ReactNode; rail: string | false }>) {
+/** `lineColour` is the colour of the line down to the next stop. */
+function TimelineRow({ dot, lineColour, children }: PropsWithChildren<{ dot: ReactNode; lineColour: string | false }>) {
   return (
     <View role="listitem" className="flex-row gap-3 px-1">
       <View className="items-center">
         {dot}
-        {rail && <View className={`w-0.5 flex-1 ${rail}`} />}
+        {lineColour && <View className={`w-0.5 flex-1 ${lineColour}`} />}
       </View>
-      <View className={`flex-1 pt-px ${rail ? 'pb-3' : ''}`}>{children}</View>
+      <View className={`flex-1 pt-px ${lineColour ? 'pb-3' : ''}`}>{children}</View>
     </View>
   );
 }

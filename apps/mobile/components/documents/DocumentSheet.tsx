@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilePreview } from '@/components/files/FilePreview';
 import { FailureBanner } from '@/components/ui/Banner';
-import type { IconName } from '@/components/ui/Icon';
+import type { IconName } from '@/components/ui/icon-set';
 import { Menu, MenuItem } from '@/components/ui/Menu';
 import { Sheet } from '@/components/ui/Sheet';
 import { useToast } from '@/components/ui/Toast';
@@ -18,7 +18,7 @@ export const DOCUMENT_ICONS: Record<DocumentKind, IconName> = {
   dossier: 'file-certificate-outline',
 };
 
-type Use = 'preview' | 'print' | 'share' | 'download';
+type Purpose = 'preview' | 'print' | 'share' | 'download';
 
 interface DocumentSheetProps {
   request: RequestDetail;
@@ -36,7 +36,7 @@ export function DocumentSheet({ request, kind, onClose }: DocumentSheetProps) {
   const [previewUri, setPreviewUri] = useState<string>();
 
   const { mutate, variables, isPending, error } = useMutation({
-    async mutationFn(purpose: Use) {
+    async mutationFn(purpose: Purpose) {
       const uri = copy.data ?? (await copy.refetch({ cancelRefetch: false })).data;
       if (!uri) return;
       if (purpose === 'preview') setPreviewUri(uri);
@@ -47,10 +47,15 @@ export function DocumentSheet({ request, kind, onClose }: DocumentSheetProps) {
       }
     },
   });
-  const item = (purpose: Use) => ({ onPress: () => mutate(purpose), busy: isPending && variables === purpose });
+  const item = (purpose: Purpose) => ({ onPress: () => mutate(purpose), busy: isPending && variables === purpose });
 
   return (
-    <Sheet title={title} text={request.number} mark={{ icon: DOCUMENT_ICONS[kind], tone: 'ink' }} onClose={onClose}>
+    <Sheet
+      title={title}
+      text={request.number}
+      titleIcon={{ icon: DOCUMENT_ICONS[kind], tone: 'ink' }}
+      onClose={onClose}
+    >
       <FailureBanner
         failure={copy.error ?? error}
         onRetry={() => (variables ? mutate(variables) : void copy.refetch())}

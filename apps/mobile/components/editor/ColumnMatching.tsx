@@ -1,13 +1,13 @@
+import { matchableFields, type ColumnChoices, type SheetField, type SheetOutline } from '@countersign/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { OptionList } from '@/components/form/PickerField';
 import { Divided, RowsCard } from '@/components/ui/Card';
-import { Fold } from '@/components/ui/Fold';
+import { Collapsible } from '@/components/ui/Collapsible';
 import { Chevron, Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Note } from '@/components/ui/Text';
 import { dotted } from '@/i18n/format';
-import { matchableFields, type ColumnChoices, type SheetField, type SheetOutline } from '@countersign/core';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 interface ColumnMatchingProps {
   outline: SheetOutline;
@@ -16,7 +16,7 @@ interface ColumnMatchingProps {
   onMatch: (choices: ColumnChoices) => void;
 }
 
-/** Which column fills which field. It stays folded away unless one that is needed was not found. */
+/** Which column fills which field. It stays collapsed unless one that is needed was not found. */
 export function ColumnMatching({ outline: { headers, samples, columns }, picked, onMatch }: ColumnMatchingProps) {
   const { t } = useTranslation();
   const fields = matchableFields('lines', { ...columns, ...picked });
@@ -29,15 +29,19 @@ export function ColumnMatching({ outline: { headers, samples, columns }, picked,
 
   /** If another field already has this column, the two fields swap columns. */
   function match({ name }: SheetField, header: string) {
-    const holder = fields.find((field) => columns[field.name] === header);
-    onMatch({ ...picked, ...(holder && { [holder.name]: columns[name] ?? null }), [name]: header || null });
+    const previousField = fields.find((field) => columns[field.name] === header);
+    onMatch({
+      ...picked,
+      ...(previousField && { [previousField.name]: columns[name] ?? null }),
+      [name]: header || null,
+    });
     setChoosing(undefined);
   }
 
   return (
     <>
       <RowsCard>
-        <Fold
+        <Collapsible
           icon="table-column"
           title={t('lineImport.columns')}
           summary={t('lineImport.used', { used: Object.keys(columns).length, all: headers.length })}
@@ -59,7 +63,7 @@ export function ColumnMatching({ outline: { headers, samples, columns }, picked,
               </Row>
             ))}
           </Divided>
-        </Fold>
+        </Collapsible>
       </RowsCard>
       {choosing && (
         <Sheet

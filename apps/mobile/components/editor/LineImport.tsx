@@ -2,29 +2,29 @@ import { estimateFits, MAX_LINES, type LineInput } from '@countersign/core';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { DiscardSheet, LeaveGuard } from '@/components/form/LeaveGuard';
-import { SubmitControl, type Permit } from '@/components/form/SubmitControl';
-import { TextField } from '@/components/form/TextField';
-import { useAttempt } from '@/components/form/checked-form';
 import { useRecoverableForm } from '@/components/form/crash-recovery';
+import { DiscardSheet, LeaveGuard } from '@/components/form/LeaveGuard';
+import { SubmitControl, type Availability } from '@/components/form/SubmitControl';
+import { TextField } from '@/components/form/TextField';
+import { useAttempt } from '@/components/form/validated-form';
 import { AddTile } from '@/components/ui/AddTile';
 import { FailureBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
-import { pickSheet } from '@/device/sheet-picker';
+import { pickSpreadsheet } from '@/device/spreadsheet-picker';
 import { useLineReader } from '@/queries/line-import';
 import { LinePreview, PreviewTotal } from './LinePreview';
 
 interface LineImportProps {
   /** The lines that the request has already. */
-  present: LineInput[];
+  existing: LineInput[];
   currency: string;
   onAdd: (lines: LineInput[]) => void;
   onClose: () => void;
 }
 
 /** Two steps in one sheet: choose a file or paste cells, then check what was read. */
-export function LineImport({ present, currency, onAdd, onClose }: LineImportProps) {
+export function LineImport({ existing, currency, onAdd, onClose }: LineImportProps) {
   const { t } = useTranslation();
   const { reading, busy, failure, read, retry, forget } = useLineReader(currency);
   const form = useRecoverableForm({ cells: '' });
@@ -32,15 +32,15 @@ export function LineImport({ present, currency, onAdd, onClose }: LineImportProp
   const pasted = cells.trim() !== '';
   const [leaving, setLeaving] = useState(false);
   const picking = useAttempt(async () => {
-    const source = await pickSheet();
+    const source = await pickSpreadsheet();
     if (source) read({ source });
   });
 
-  function permitToAdd(lines: LineInput[]): Permit {
-    const room = MAX_LINES - present.length;
+  function availabilityOfAdding(lines: LineInput[]): Availability {
+    const room = MAX_LINES - existing.length;
     if (lines.length > room)
       return { enabled: false, reason: t('lineImport.noRoom', { count: room, most: MAX_LINES }) };
-    if (!estimateFits([...present, ...lines], currency)) return { enabled: false, reason: t('line.tooLarge') };
+    if (!estimateFits([...existing, ...lines], currency)) return { enabled: false, reason: t('request.totalTooLarge') };
     return { enabled: lines.length > 0 };
   }
 
@@ -64,14 +64,14 @@ export function LineImport({ present, currency, onAdd, onClose }: LineImportProp
               local
               icon="check"
               label={t('lineImport.add', { count: reading.lines.length })}
-              permit={permitToAdd(reading.lines)}
+              availability={availabilityOfAdding(reading.lines)}
               submission={{ run: () => onAdd(reading.lines), busy, failure: null }}
               beside={back}
             />
           ) : (
             <SubmitControl
               label={t('lineImport.read')}
-              permit={{ enabled: pasted }}
+              availability={{ enabled: pasted }}
               submission={{ run: () => read({ source: cells }), busy, failure: null }}
               beside={back}
             />

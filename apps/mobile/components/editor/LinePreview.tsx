@@ -6,15 +6,15 @@ import { LineRow } from '@/components/requests/LineRow';
 import { Banner } from '@/components/ui/Banner';
 import { LinkButton } from '@/components/ui/Button';
 import { RowsCard } from '@/components/ui/Card';
-import { Row, Spread } from '@/components/ui/Row';
+import { Row, SpaceBetween } from '@/components/ui/Row';
 import { Note, Text } from '@/components/ui/Text';
-import { dotted, showMoney } from '@/i18n/format';
+import { dotted, labelled, showMoney } from '@/i18n/format';
 import type { LineReading } from '@/queries/line-import';
 import { ColumnMatching } from './ColumnMatching';
 import { ReadingChoices, ReadingNotes } from './ReadingNotes';
 
 /** A wrong column spoils every row, and must not push the way to correct it out of sight. */
-const PROBLEMS_SHOWN_UNASKED = 3;
+const PROBLEMS_SHOWN_AT_FIRST = 3;
 
 interface LinePreviewProps {
   reading: LineReading;
@@ -53,11 +53,11 @@ export function LinePreview({ reading, currency, onPick }: LinePreviewProps) {
 
 function Problems({ reading: { problems, rejected } }: { reading: LineReading }) {
   const { t } = useTranslation();
-  const [whole, setWhole] = useState(false);
-  const shown = whole ? rejected : rejected.slice(0, PROBLEMS_SHOWN_UNASKED);
+  const [showAll, setShowAll] = useState(false);
+  const shown = showAll ? rejected : rejected.slice(0, PROBLEMS_SHOWN_AT_FIRST);
   const [first] = problems;
   if (!first) return null;
-  // With no row at fault, the whole sheet is.
+  // If no row was rejected, the problem concerns the whole spreadsheet.
   if (rejected.length === 0) {
     return (
       <Banner urgent tone="red" icon="alert-circle-outline">
@@ -71,17 +71,17 @@ function Problems({ reading: { problems, rejected } }: { reading: LineReading })
         {t('lineImport.leftOut', { count: rejected.length })}
       </Banner>
       <RowsCard>
-        {shown.map(({ row, cells, problems: faults }) => (
+        {shown.map(({ row, cells, problems: rowProblems }) => (
           <Row key={row} title={t('lineImport.row', { row: String(row) })}>
             <Note className="line-clamp-2">{dotted(...cells)}</Note>
-            {faults.map(({ field, column, message }) => (
+            {rowProblems.map(({ field, column, message }) => (
               <Note key={field} strong colour="red">
-                {column ? t('lineImport.fault', { column, message }) : message}
+                {column ? labelled(column, message) : message}
               </Note>
             ))}
           </Row>
         ))}
-        {shown.length < rejected.length && <LinkButton label={t('common.showAll')} onPress={() => setWhole(true)} />}
+        {shown.length < rejected.length && <LinkButton label={t('common.showAll')} onPress={() => setShowAll(true)} />}
       </RowsCard>
     </View>
   );
@@ -91,9 +91,9 @@ export function PreviewTotal({ lines, currency }: { lines: LineInput[]; currency
   const { t } = useTranslation();
   if (lines.length === 0 || !estimateFits(lines, currency)) return null;
   return (
-    <Spread role="status" className="px-1">
+    <SpaceBetween role="status" className="px-1">
       <Text colour="muted">{t('lineImport.total', { count: lines.length })}</Text>
       <Text variant="title">{showMoney(estimatedTotal(lines, currency))}</Text>
-    </Spread>
+    </SpaceBetween>
   );
 }

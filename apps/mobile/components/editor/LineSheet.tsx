@@ -1,13 +1,14 @@
 import { estimateFits, invalid, LineInput, lineTotal, type PricedLine } from '@countersign/core';
+import { msg } from '@countersign/messages';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useCheckedForm, useSubmission } from '@/components/form/checked-form';
 import { FormSheet } from '@/components/form/FormSheet';
 import { TextField } from '@/components/form/TextField';
+import { useSubmission, useValidatedForm } from '@/components/form/validated-form';
 import { LinkButton } from '@/components/ui/Button';
-import { Fact } from '@/components/ui/Row';
+import { LabelledValue } from '@/components/ui/Row';
 import { SideBySide } from '@/components/ui/Section';
 import { fromTyped, showMoney, toTyped } from '@/i18n/format';
 
@@ -32,7 +33,7 @@ const readNumbers = ({ quantity, estUnitPrice }: PricedLine) => ({
 
 export function LineSheet({ line, entered, currency, onType, onSave, onRemove, onClose }: LineSheetProps) {
   const { t } = useTranslation();
-  const form = useCheckedForm<LineInput, LineInput>({
+  const form = useValidatedForm<LineInput, LineInput>({
     start: line
       ? { ...line, quantity: toTyped(line.quantity), estUnitPrice: toTyped(line.estUnitPrice) }
       : { description: '', quantity: '1', unit: t('line.usualUnit'), estUnitPrice: '' },
@@ -40,7 +41,8 @@ export function LineSheet({ line, entered, currency, onType, onSave, onRemove, o
     focus: line ? undefined : 'description',
     read: (values) => ({ ...values, ...readNumbers(values) }),
     schema: LineInput,
-    check: (input) => (estimateFits([input], currency) ? undefined : invalid('estUnitPrice', t('line.tooLarge'))),
+    check: (input) =>
+      estimateFits([input], currency) ? undefined : invalid('estUnitPrice', msg('request.totalTooLarge')),
   });
   const { subscribe } = form;
   useEffect(
@@ -77,7 +79,7 @@ export function LineSheet({ line, entered, currency, onType, onSave, onRemove, o
         onSubmitEditing={submission.run}
       />
       <View className="px-1">
-        <Fact
+        <LabelledValue
           label={t('line.total')}
           value={priced && estimateFits([priced], currency) ? showMoney(lineTotal(priced, currency)) : '–'}
         />

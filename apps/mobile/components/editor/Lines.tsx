@@ -29,7 +29,7 @@ interface LinesProps {
 
 export function Lines({ lines, currency, error, openLine, onChange, onOpenLineChange }: LinesProps) {
   const { t } = useTranslation();
-  // One past the last line stands for a new one.
+  // An index past the last line means a new line.
   const [editing, setEditing] = useState(openLine?.index);
   const [entered, setEntered] = useState(openLine?.typed);
   const [importing, setImporting] = useState(false);
@@ -88,7 +88,7 @@ export function Lines({ lines, currency, error, openLine, onChange, onOpenLineCh
         </View>
       )}
       {importing && (
-        <LineImport present={lines} currency={currency} onAdd={append} onClose={() => setImporting(false)} />
+        <LineImport existing={lines} currency={currency} onAdd={append} onClose={() => setImporting(false)} />
       )}
       {editing !== undefined && (
         <LineSheet

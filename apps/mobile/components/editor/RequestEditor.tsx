@@ -1,15 +1,14 @@
 import { caseless, type RequestDetail } from '@countersign/core';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScreenProps } from '@/app/routes';
-import { draftValuesOf } from '@/components/requests/facts';
 import { RequestScreen } from '@/components/requests/RequestScreen';
+import type { ScreenProps } from '@/components/routes';
 import { Screen } from '@/components/ui/Screen';
 import { useUser } from '@/context/account';
 import { useApi } from '@/context/services';
 import { randomId } from '@/device/random';
 import { useCostCentres } from '@/queries/company';
-import { useStoredDraft } from '@/queries/drafts';
+import { draftValuesOf, useStoredDraft } from '@/queries/drafts';
 import { useRequestWrite, useSubmitRequest } from '@/queries/requests';
 import { RequestForm } from './RequestForm';
 
@@ -46,7 +45,7 @@ function NewRequest({ id }: { id: string }) {
 export function EditRequestScreen({ route }: ScreenProps<'EditRequest'>) {
   const { t } = useTranslation();
   return (
-    <RequestScreen id={route.params.id} title={t('action.edit')}>
+    <RequestScreen id={route.params.id} title={t('action.edit.label')}>
       {(request) => <ReturnedRequest request={request} />}
     </RequestScreen>
   );

@@ -2,24 +2,24 @@ import { checkNotPast, estimatedTotal, RequestInput, type LineInput, type Reques
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '@/app/routes';
-import { LastWord } from '@/components/detail/LastWord';
+import { availabilityOf } from '@/components/actions/action-availability';
 import { FileChips } from '@/components/files/FileChips';
 import { useUploads } from '@/components/files/uploads';
-import { useCheckedForm, useSubmission } from '@/components/form/checked-form';
 import { CurrencyField } from '@/components/form/CurrencyField';
 import { DateField } from '@/components/form/DateField';
 import { ConfirmSheet } from '@/components/form/FormSheet';
-import { useLeaveWhen } from '@/components/form/leaving';
+import { useLeaveWhen } from '@/components/form/leave-when-done';
 import { OptionList, PickerField } from '@/components/form/PickerField';
-import { FaultNotice, SubmitControl } from '@/components/form/SubmitControl';
+import { FieldErrorCount, SubmitControl } from '@/components/form/SubmitControl';
 import { TextField } from '@/components/form/TextField';
-import { permitFor } from '@/components/requests/permits';
+import { useSubmission, useValidatedForm } from '@/components/form/validated-form';
+import { OutcomeBanner } from '@/components/requests/OutcomeBanner';
+import { useAppNavigation } from '@/components/routes';
 import { Banner } from '@/components/ui/Banner';
 import { Button, LinkButton } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
-import { Spread } from '@/components/ui/Row';
+import { SpaceBetween } from '@/components/ui/Row';
 import { ActionBar, FormBody } from '@/components/ui/Screen';
 import { SideBySide } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -28,12 +28,12 @@ import { useToday } from '@/context/account';
 import { showMoney } from '@/i18n/format';
 import { useCostCentres } from '@/queries/company';
 import type { Draft, DraftValues } from '@/queries/drafts';
-import { useDraftKeeper, type HeaderValues, type RequestFormState } from './draft-keeper';
-import { checkForLateChanges } from './late-changes';
+import { useDraftAutosave, type HeaderValues, type RequestFormState } from './draft-autosave';
 import { Lines } from './Lines';
+import { checkRepeatedSubmit } from './repeated-submit';
 
 interface RequestFormProps {
-  /** The draft's. */
+  /** The draft's id. */
   id: string;
   /** What the form holds before anything is typed. */
   original: DraftValues;
@@ -55,25 +55,25 @@ export function RequestForm({ id, original, draft, returned, send }: RequestForm
   const [deleting, setDeleting] = useState(false);
   const [requestId, setRequestId] = useState<string>();
   const [done, setDone] = useState(false);
-  const [putAside, setPutAside] = useState(false);
+  const [savedAsDraft, setSavedAsDraft] = useState(false);
   const uploads = useUploads({ start: draft?.files, request: returned });
 
-  const form = useCheckedForm<HeaderValues, RequestInput>({
+  const form = useValidatedForm<HeaderValues, RequestInput>({
     start: headerOf(original),
     entered: draft ? headerOf(draft.values) : undefined,
-    held: { lines },
+    extraValues: { lines },
     schema: RequestInput,
     check: ({ neededBy }) => checkNotPast('neededBy', neededBy, today),
   });
-  const keeper = useDraftKeeper({ id, returned, original, draft, form, lines, files: uploads.files });
+  const autosave = useDraftAutosave({ id, returned, original, draft, form, lines, files: uploads.files });
   const currency = useWatch({ control: form.control, name: 'currency' });
   const { errors } = useFormState({ control: form.control, name: 'lines' });
 
   const submission = useSubmission(form, async (input) => {
     const request = await send({ ...input, fileIds: await uploads.sendAll() });
     setRequestId(request.id);
-    if (!returned) await checkForLateChanges(request, input, uploads);
-    keeper.discard();
+    if (!returned) await checkRepeatedSubmit(request, input, uploads);
+    autosave.discard();
     if (!navigation.isFocused()) toast(t('editor.submitted', { number: request.number }));
     setDone(true);
   });
@@ -82,16 +82,16 @@ export function RequestForm({ id, original, draft, returned, send }: RequestForm
     else if (requestId) navigation.replace('RequestDetail', { id: requestId });
     else navigation.goBack();
   });
-  useLeaveWhen(putAside, () => navigation.goBack());
+  useLeaveWhen(savedAsDraft, () => navigation.goBack());
 
   async function saveAndLeave() {
-    if (!(await keeper.saveNow())) return;
+    if (!(await autosave.saveNow())) return;
     toast(t('drafts.saved'));
-    setPutAside(true);
+    setSavedAsDraft(true);
   }
 
   function discardAndLeave() {
-    keeper.discard();
+    autosave.discard();
     uploads.files.forEach(uploads.remove);
     setDone(true);
   }
@@ -108,7 +108,7 @@ export function RequestForm({ id, original, draft, returned, send }: RequestForm
           title={t('editor.new')}
           subtitle={t('editor.kept')}
           control={
-            keeper.stored && (
+            autosave.stored && (
               <IconButton
                 icon="trash-can-outline"
                 look="grey"
@@ -120,7 +120,7 @@ export function RequestForm({ id, original, draft, returned, send }: RequestForm
         />
       )}
       <FormBody>
-        {returned && <LastWord request={returned} />}
+        {returned && <OutcomeBanner request={returned} />}
         <TextField form={form} name="title" label={t('editor.title')} placeholder={t('editor.titleHint')} />
         <SideBySide shares={[4, 3]}>
           <DateField form={form} name="neededBy" label={t('editor.neededBy')} earliest={today} />
@@ -140,10 +140,10 @@ export function RequestForm({ id, original, draft, returned, send }: RequestForm
           error={errors.lines?.message}
           openLine={draft?.openLine}
           onChange={changeLines}
-          onOpenLineChange={keeper.keepOpenLine}
+          onOpenLineChange={autosave.keepOpenLine}
         />
         <FileChips uploads={uploads} />
-        {returned && keeper.stored && (
+        {returned && autosave.stored && (
           <LinkButton
             icon="undo-variant"
             colour="red"
@@ -153,27 +153,27 @@ export function RequestForm({ id, original, draft, returned, send }: RequestForm
         )}
       </FormBody>
       <ActionBar>
-        <Spread className="px-1">
+        <SpaceBetween className="px-1">
           <Text colour="muted">{t('editor.total')}</Text>
           <Text variant="title">{showMoney(estimatedTotal(lines, currency))}</Text>
-        </Spread>
-        {keeper.failed && (
+        </SpaceBetween>
+        {autosave.failed && (
           <Banner urgent tone="red" icon="alert-circle-outline">
             {t('drafts.notSaved')}
           </Banner>
         )}
-        <FaultNotice form={form} />
+        <FieldErrorCount form={form} />
         <SubmitControl
           label={t('editor.submit')}
           icon="send-outline"
           submission={submission}
           onShowSaved={discardAndLeave}
-          permit={returned && permitFor(returned, 'edit')}
+          availability={returned && availabilityOf(returned, 'edit')}
           beside={
             <Button
               look="outline"
               label={t('editor.saveDraft')}
-              disabled={keeper.movedOn}
+              disabled={autosave.movedOn}
               onPress={() => void saveAndLeave()}
             />
           }

@@ -10,14 +10,13 @@ import {
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { ScreenProps } from '@/app/routes';
-import { useCheckedForm } from '@/components/form/checked-form';
+import { availabilityOf } from '@/components/actions/action-availability';
 import { TextField } from '@/components/form/TextField';
-import { showReputation } from '@/components/offers/offer-words';
-import { chosenOffer, notVoided } from '@/components/requests/facts';
-import { permitFor } from '@/components/requests/permits';
+import { useValidatedForm } from '@/components/form/validated-form';
+import { ActionForm } from '@/components/requests/ActionForm';
 import { RequestScreen } from '@/components/requests/RequestScreen';
-import { StepForm } from '@/components/requests/StepForm';
+import type { ScreenProps } from '@/components/routes';
+import { showSupplierScore } from '@/components/suppliers/supplier-labels';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge, Badges } from '@/components/ui/Badge';
 import { Card, Panel, RowsCard } from '@/components/ui/Card';
@@ -25,6 +24,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useApi } from '@/context/services';
 import { showMoney, toTyped } from '@/i18n/format';
+import { notVoided, selectedOfferOf } from '@/queries/request-selectors';
 import { SCORES, Stars } from './Stars';
 
 export function EvaluationFormScreen({ route }: ScreenProps<'EvaluationForm'>) {
@@ -39,17 +39,17 @@ export function EvaluationFormScreen({ route }: ScreenProps<'EvaluationForm'>) {
 function EvaluationForm({ request }: { request: RequestDetail }) {
   const { t } = useTranslation();
   const { requests } = useApi();
-  const form = useCheckedForm({
+  const form = useValidatedForm({
     start: { quality: 0, timeliness: 0, price: 0, communication: 0, comment: '' },
     schema: EvaluationInput,
   });
   const scores = EvaluationInput.safeParse({ ...useWatch({ control: form.control }), comment: null }).data;
   return (
-    <StepForm
+    <ActionForm
       request={request}
       form={form}
       write={requests.evaluate}
-      submit={{ label: t('evaluation.save'), icon: 'check-all', permit: permitFor(request, 'evaluate') }}
+      submit={{ label: t('evaluation.save'), icon: 'check-all', availability: availabilityOf(request, 'evaluate') }}
     >
       <TrackRecord request={request} />
       <RowsCard>
@@ -73,14 +73,14 @@ function EvaluationForm({ request }: { request: RequestDetail }) {
         />
       </Panel>
       <TextField form={form} name="comment" label={t('common.comment')} multiline />
-    </StepForm>
+    </ActionForm>
   );
 }
 
 /** The supplier, and what there is to remember of this purchase. */
 function TrackRecord({ request }: { request: RequestDetail }) {
   const { t } = useTranslation();
-  const supplier = chosenOffer(request)?.supplier;
+  const supplier = selectedOfferOf(request)?.supplier;
   if (!supplier || !request.finance) return null;
 
   const deliveries = notVoided(request.deliveries);
@@ -91,7 +91,7 @@ function TrackRecord({ request }: { request: RequestDetail }) {
       <Row
         leading={<Avatar pale name={supplier.name} size={48} />}
         title={supplier.name}
-        note={showReputation(supplier)}
+        note={showSupplierScore(supplier)}
       />
       <Badges>
         <Badge tone="grey" icon="truck-outline" label={t('evaluation.parts', { count: deliveries.length })} />

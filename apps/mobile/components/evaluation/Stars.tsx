@@ -7,8 +7,8 @@ import { FieldError } from '@/components/form/Field';
 import { Icon } from '@/components/ui/Icon';
 import { Note, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useLayout } from '@/context/layout';
 import { dotted } from '@/i18n/format';
-import { useLayout } from '@/theme/layout';
 
 export const SCORES = [1, 2, 3, 4, 5] as const;
 

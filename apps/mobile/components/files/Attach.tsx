@@ -8,12 +8,13 @@ import { shrinkPhoto } from '@/device/photos';
 import { pickDocuments, pickPhotos } from '@/device/pickers';
 import { showSize } from '@/i18n/format';
 import type { Uploads } from './uploads';
+import { Viewfinder } from './Viewfinder';
 
-/** The three ways to a file, each of which adds what it gets to `uploads`. */
+/** The camera, the photo library and the file picker. Each adds its files to `uploads`. */
 export function useFileSources(uploads: Uploads) {
-  const { takePhoto, viewfinder } = useCamera();
+  const { takePhoto, openCamera } = useCamera();
   return {
-    viewfinder,
+    viewfinder: openCamera && <Viewfinder {...openCamera} />,
     camera: () => uploads.add(takePhoto().then(async (photo) => (photo ? [await shrinkPhoto(photo)] : []))),
     photos: () => uploads.add(pickPhotos()),
     documents: () => uploads.add(pickDocuments()),

@@ -12,7 +12,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useTheme } from '@/context/theme';
 import { dotted, showPercent } from '@/i18n/format';
 import { Attach } from './Attach';
-import { fileMark, isPicture } from './file-kinds';
+import { fileIcon, isPicture } from './file-kinds';
 import { FileMenu } from './FileMenu';
 import { usePickedPreview } from './FilePreview';
 import { RemoveUpload, RetryUpload, showUploadFailure, type UploadProps } from './UploadRow';
@@ -21,10 +21,10 @@ import type { Uploads } from './uploads';
 /** The files of a request that is being written: those it already has, and those picked since. */
 export function FileChips({ uploads }: { uploads: Uploads }) {
   const { t } = useTranslation();
-  const tally = uploads.count > 0 && t('files.countOf', { count: uploads.count, most: MAX_FILES_PER_REQUEST });
+  const fileCount = uploads.count > 0 && t('files.countOf', { count: uploads.count, most: MAX_FILES_PER_REQUEST });
   return (
     <Section
-      title={dotted(t('files.title'), tally)}
+      title={dotted(t('files.title'), fileCount)}
       aside={
         <Attach uploads={uploads}>
           {(open) => <LinkButton icon="paperclip" label={t('files.attach')} onPress={open} />}
@@ -54,16 +54,16 @@ function UploadChip(props: UploadProps) {
   const { open, preview } = usePickedPreview(file);
   const pictured = isPicture(file) && !failed && progress === undefined;
   const layout = `min-h-touch shrink flex-row items-center rounded-sheet ${pictured ? 'pl-1.5' : 'pl-3.5'}`;
-  const mark = pictured ? (
+  const leading = pictured ? (
     <View aria-hidden>
       <Image source={{ uri: file.uri }} style={styles.thumbnail} />
     </View>
   ) : (
-    <Icon name={failed ? 'alert-circle-outline' : fileMark(file).icon} size={18} colour={tone} />
+    <Icon name={failed ? 'alert-circle-outline' : fileIcon(file).icon} size={18} colour={tone} />
   );
-  const face = (
+  const content = (
     <>
-      {progress === undefined ? mark : <Spinner size={18} />}
+      {progress === undefined ? leading : <Spinner size={18} />}
       <View className="shrink py-1 pl-1.5 pr-1">
         <Text strong variant="small" colour={tone}>
           {dotted(file.name, progress !== undefined && showPercent(progress))}
@@ -80,10 +80,10 @@ function UploadChip(props: UploadProps) {
     <View className="max-w-full flex-row items-center rounded-sheet" style={{ backgroundColor: fill(tone) }}>
       {open ? (
         <Touchable aria-label={t('files.previewNamed', { name: file.name })} onPress={open} className={layout}>
-          {face}
+          {content}
         </Touchable>
       ) : (
-        <View className={layout}>{face}</View>
+        <View className={layout}>{content}</View>
       )}
       {failed && <RetryUpload {...props} />}
       <RemoveUpload {...props} />
@@ -96,7 +96,7 @@ function FileChip({ file }: { file: FileItem }) {
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Button small look="tint" icon={fileMark(file).icon} label={file.name} onPress={() => setOpen(true)} />
+      <Button small look="tint" icon={fileIcon(file).icon} label={file.name} onPress={() => setOpen(true)} />
       {open && <FileMenu file={file} onClose={() => setOpen(false)} />}
     </>
   );

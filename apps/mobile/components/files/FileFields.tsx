@@ -14,7 +14,7 @@ interface FileFieldProps extends PropsWithChildren {
   uploads: Uploads;
 }
 
-function Picked({ label, uploads, children }: FileFieldProps) {
+function PickedFiles({ label, uploads, children }: FileFieldProps) {
   return (
     <View role="group" aria-label={label} className="gap-1.5">
       <FieldLabel>{label}</FieldLabel>
@@ -25,10 +25,10 @@ function Picked({ label, uploads, children }: FileFieldProps) {
   );
 }
 
-export function FileField({ invitation, children, ...props }: FileFieldProps & { invitation: string }) {
+export function FileField({ prompt, children, ...props }: FileFieldProps & { prompt: string }) {
   const { t } = useTranslation();
   return (
-    <Picked {...props}>
+    <PickedFiles {...props}>
       {children}
       <Attach uploads={props.uploads}>
         {(open) =>
@@ -37,11 +37,11 @@ export function FileField({ invitation, children, ...props }: FileFieldProps & {
               <LinkButton icon="paperclip" label={t('files.attachAnother')} onPress={open} />
             </View>
           ) : (
-            <AddTile icon="paperclip" label={invitation} onPress={open} />
+            <AddTile icon="paperclip" label={prompt} onPress={open} />
           )
         }
       </Attach>
-    </Picked>
+    </PickedFiles>
   );
 }
 
@@ -50,13 +50,13 @@ export function PhotoField(props: FileFieldProps) {
   const { t } = useTranslation();
   const { camera, photos, documents, viewfinder } = useFileSources(props.uploads);
   return (
-    <Picked {...props}>
+    <PickedFiles {...props}>
       <SideBySide>
         <AddTile icon="camera-outline" label={t('files.takePhoto')} onPress={() => void camera()} />
         <AddTile icon="image-outline" label={t('files.photos')} onPress={() => void photos()} />
         <AddTile icon="paperclip" label={t('files.pick')} onPress={() => void documents()} />
       </SideBySide>
       {viewfinder}
-    </Picked>
+    </PickedFiles>
   );
 }

@@ -2,8 +2,8 @@ import type { FileItem } from '@countersign/core';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { availabilityOf } from '@/components/actions/action-availability';
 import { ConfirmSheet } from '@/components/form/FormSheet';
-import { permitFor } from '@/components/requests/permits';
 import { FailureBanner } from '@/components/ui/Banner';
 import { Menu, MenuItem } from '@/components/ui/Menu';
 import { Sheet } from '@/components/ui/Sheet';
@@ -12,10 +12,10 @@ import { useOnline } from '@/context/online';
 import { transfers } from '@/device/transfers';
 import { dotted, showSize } from '@/i18n/format';
 import { useFileCalls } from '@/queries/files';
-import { fileMark, isShownInApp } from './file-kinds';
+import { fileIcon, isShownInApp } from './file-kinds';
 import { FilePreview } from './FilePreview';
 
-type Use = 'preview' | 'download' | 'share';
+type Purpose = 'preview' | 'download' | 'share';
 
 export function FileMenu({ file, onClose }: { file: FileItem; onClose: () => void }) {
   const { t } = useTranslation();
@@ -27,7 +27,7 @@ export function FileMenu({ file, onClose }: { file: FileItem; onClose: () => voi
   const shownHere = isShownInApp(file);
 
   const { mutate, variables, isPending, error } = useMutation({
-    async mutationFn(purpose: Use) {
+    async mutationFn(purpose: Purpose) {
       const uri = await calls.download(file);
       if (purpose === 'preview' && shownHere) return setPreviewUri(uri);
       if (purpose !== 'download') await transfers.share?.(uri, file);
@@ -35,7 +35,7 @@ export function FileMenu({ file, onClose }: { file: FileItem; onClose: () => voi
       onClose();
     },
   });
-  const item = (purpose: Use) => ({ onPress: () => mutate(purpose), busy: isPending && variables === purpose });
+  const item = (purpose: Purpose) => ({ onPress: () => mutate(purpose), busy: isPending && variables === purpose });
 
   if (previewUri) return <FilePreview file={file} uri={previewUri} onClose={onClose} />;
   if (deleting) {
@@ -58,7 +58,7 @@ export function FileMenu({ file, onClose }: { file: FileItem; onClose: () => voi
     <Sheet
       title={file.name}
       text={dotted(showSize(file.sizeBytes), file.owner.name)}
-      mark={fileMark(file)}
+      titleIcon={fileIcon(file)}
       onClose={onClose}
     >
       <FailureBanner failure={error} onRetry={variables && (() => mutate(variables))} />
@@ -68,7 +68,7 @@ export function FileMenu({ file, onClose }: { file: FileItem; onClose: () => voi
         )}
         <MenuItem icon="tray-arrow-down" label={t('files.download')} {...item('download')} />
         {transfers.share && <MenuItem icon="share-variant-outline" label={t('files.share')} {...item('share')} />}
-        {permitFor(file, 'delete_file').enabled && (
+        {availabilityOf(file, 'delete_file').enabled && (
           <MenuItem
             danger
             icon="trash-can-outline"

@@ -1,12 +1,12 @@
 import type { FileItem } from '@countersign/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Icon, MarkIcon } from '@/components/ui/Icon';
+import { Icon, IconTile } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { useUser } from '@/context/account';
+import { useLayout } from '@/context/layout';
 import { dotted, showDate, showSize } from '@/i18n/format';
-import { useLayout } from '@/theme/layout';
-import { fileMark } from './file-kinds';
+import { fileIcon } from './file-kinds';
 import { FileMenu } from './FileMenu';
 
 export function FileRow({ file }: { file: FileItem }) {
@@ -19,7 +19,7 @@ export function FileRow({ file }: { file: FileItem }) {
       <Row
         title={file.name}
         note={dotted(file.hidden && t('files.hidden'), showSize(file.sizeBytes), owner, showDate(file.uploadedAt))}
-        leading={!stacked && <MarkIcon square {...fileMark(file)} />}
+        leading={!stacked && <IconTile square {...fileIcon(file)} />}
         trailing={<Icon name="dots-vertical" size={22} colour="muted" />}
         onPress={() => setOpen(true)}
       />

@@ -1,18 +1,19 @@
+import { hasStatus, isWorthRetrying } from '@countersign/client';
 import { RADII } from '@countersign/design';
 import { t } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { LinkButton } from '@/components/ui/Button';
 import { RowsCard } from '@/components/ui/Card';
-import { MarkIcon } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { ProgressBar } from '@/components/ui/Progress';
 import { Row } from '@/components/ui/Row';
 import { Note } from '@/components/ui/Text';
+import { useLayout } from '@/context/layout';
 import { dotted, showPercent, showSize } from '@/i18n/format';
-import { hasStatus, isWorthRetrying, messageOf } from '@/queries/failures';
-import { useLayout } from '@/theme/layout';
-import { fileMark, isPicture } from './file-kinds';
+import { messageOf } from '@/queries/failures';
+import { fileIcon, isPicture } from './file-kinds';
 import { usePickedPreview } from './FilePreview';
 import type { Upload, Uploads } from './uploads';
 
@@ -64,7 +65,7 @@ export function UploadRow(props: UploadProps) {
               <Image source={{ uri: file.uri }} style={styles.thumbnail} />
             </View>
           ) : (
-            <MarkIcon square {...(failed ? { icon: 'alert-circle-outline', tone: 'red' } : fileMark(file))} />
+            <IconTile square {...(failed ? { icon: 'alert-circle-outline', tone: 'red' } : fileIcon(file))} />
           ))
         }
         control={

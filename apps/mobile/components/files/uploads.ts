@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useCrashRecovery } from '@/components/form/crash-recovery';
 import type { LocalFile } from '@/device/types';
 import { showMessage } from '@/i18n';
+import { labelled } from '@/i18n/format';
 import { messageOf } from '@/queries/failures';
 import { useFileCalls } from '@/queries/files';
 
@@ -18,7 +19,7 @@ export interface Upload {
 
 export type Uploads = ReturnType<typeof useUploads>;
 
-interface UploadPlan {
+interface UploadsOptions {
   /** The request that the files are for, whose own files count towards the limit. */
   request?: RequestDetail;
   start?: LocalFile[];
@@ -27,7 +28,7 @@ interface UploadPlan {
 }
 
 /** Files on their way from this device to the server. */
-export function useUploads({ request, start = [], atOnce }: UploadPlan) {
+export function useUploads({ request, start = [], atOnce }: UploadsOptions) {
   const { t } = useTranslation();
   const calls = useFileCalls();
   const { recovered, keep } = useCrashRecovery<LocalFile[]>(atOnce ? 'uploads' : 'attachments');
@@ -41,27 +42,28 @@ export function useUploads({ request, start = [], atOnce }: UploadPlan) {
   // After a lost reply the request may already have the form's own files.
   const others = request?.files.filter(({ id }) => items.every(({ savedAs }) => savedAs !== id)) ?? [];
   const count = files.length + others.filter(({ hidden }) => !hidden).length;
-  const note = ({ id }: LocalFile, state: Omit<Upload, 'file'>) => setStates((all) => ({ ...all, [id]: state }));
+  const setUploadState = ({ id }: LocalFile, state: Omit<Upload, 'file'>) =>
+    setStates((all) => ({ ...all, [id]: state }));
   const drop = ({ id }: LocalFile) => setFiles((all) => all.filter((file) => file.id !== id));
 
   async function transfer(file: LocalFile, signal: AbortSignal) {
-    note(file, { progress: 0 });
+    setUploadState(file, { progress: 0 });
     try {
       const saved = await calls.upload(file, atOnce ? request?.id : undefined, {
         signal,
-        onProgress: (progress) => note(file, { progress }),
+        onProgress: (progress) => setUploadState(file, { progress }),
       });
-      note(file, { savedAs: saved.id });
+      setUploadState(file, { savedAs: saved.id });
       if (atOnce) drop(file);
       return saved;
     } catch (failure) {
       sent.current.delete(file.id);
-      note(file, { failure });
+      setUploadState(file, { failure });
       throw failure;
     }
   }
 
-  /** Sends a file once, however often its form is tried. Gives null if that fails, which the file then shows. */
+  /** Sends a file once, however often its form is tried. Returns null if that fails, which the file then shows. */
   function send(file: LocalFile): Promise<FileItem | null> {
     const stop = new AbortController();
     const sending = sent.current.get(file.id) ?? { result: transfer(file, stop.signal), stop };
@@ -75,7 +77,7 @@ export function useUploads({ request, start = [], atOnce }: UploadPlan) {
     const refusals: string[] = [];
     for (const file of picked) {
       const refusal = checkUpload(file) ?? (limited ? checkRequestFileCount(count + accepted.length + 1) : undefined);
-      if (refusal) refusals.push(`${file.name}: ${showMessage(refusal.message)}`);
+      if (refusal) refusals.push(labelled(file.name, showMessage(refusal.message)));
       else accepted.push(file);
     }
     setProblem(refusals.join('\n'));
@@ -83,8 +85,8 @@ export function useUploads({ request, start = [], atOnce }: UploadPlan) {
     if (atOnce) for (const file of accepted) void send(file);
   }
 
-  /** A try whose reply was lost may have put the file on the request, and there it stays. */
-  function takeBack(saved: FileItem) {
+  /** A try whose reply was lost may have attached the file to the request. In that case it is not deleted. */
+  function deleteIfPrivate(saved: FileItem) {
     // If this fails, the file stays among the person's private ones, where they can delete it.
     return calls.remove(saved, { onlyPrivate: true }).catch(() => undefined);
   }
@@ -111,11 +113,11 @@ export function useUploads({ request, start = [], atOnce }: UploadPlan) {
     remove: (file: LocalFile) => {
       const sending = sent.current.get(file.id);
       sending?.stop.abort();
-      sending?.result.then(takeBack, () => undefined);
+      sending?.result.then(deleteIfPrivate, () => undefined);
       drop(file);
     },
 
-    /** Gives the ids to name in the form's `fileIds`. */
+    /** Returns the ids to name in the form's `fileIds`. */
     sendAll: async () => (await sendEach()).map(({ saved }) => saved.id),
     sendEach,
 
@@ -123,7 +125,7 @@ export function useUploads({ request, start = [], atOnce }: UploadPlan) {
     attachLate: async (file: LocalFile, saved: FileItem, requestId: string) => {
       const options = { signal: new AbortController().signal, onProgress: () => undefined };
       await calls.upload({ ...file, id: `${file.id}/${requestId}` }, requestId, options);
-      await takeBack(saved);
+      await deleteIfPrivate(saved);
     },
   };
 }

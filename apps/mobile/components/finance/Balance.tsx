@@ -2,20 +2,20 @@ import { matchGaps, sharePaid, type Decimal, type FinanceView } from '@countersi
 import { RADII } from '@countersign/design';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { notVoided } from '@/components/requests/facts';
 import { StatusBadge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Gradient } from '@/components/ui/Gradient';
 import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/Progress';
-import { Spread } from '@/components/ui/Row';
+import { SpaceBetween } from '@/components/ui/Row';
 import { MainAmount, Text } from '@/components/ui/Text';
 import { useToday } from '@/context/account';
+import { useLayout } from '@/context/layout';
 import { useTheme } from '@/context/theme';
 import { showAmount, showMoney } from '@/i18n/format';
-import { useLayout } from '@/theme/layout';
-import type { Books } from './Entries';
-import { balanceOf, showDue } from './finance-words';
+import { notVoided } from '@/queries/request-selectors';
+import { balanceOf, showDue } from './finance-labels';
+import type { FinanceProps } from './InvoicesAndPayments';
 
 export function Balance({ finance }: { finance: FinanceView }) {
   const { t } = useTranslation();
@@ -38,14 +38,14 @@ export function Balance({ finance }: { finance: FinanceView }) {
       {finance.status !== 'awaiting_invoice' && (
         <>
           <ProgressBar look="onAccent" label={t('finance.paidSoFar')} share={sharePaid(finance)} />
-          <Spread>
+          <SpaceBetween>
             <Text variant="small" colour="white">
               {t('finance.paidOf', { paid: show(finance.paid), invoiced: show(finance.invoiceAmount) })}
             </Text>
             <Text variant="small" colour="white">
               {showDue(finance, today)}
             </Text>
-          </Spread>
+          </SpaceBetween>
         </>
       )}
     </View>
@@ -53,7 +53,7 @@ export function Balance({ finance }: { finance: FinanceView }) {
 }
 
 /** Ordered, received and invoiced side by side, with any gap in amber. */
-export function Match({ request, finance }: Books) {
+export function ThreeWayMatch({ request, finance }: FinanceProps) {
   const { t } = useTranslation();
   const { stacked, roomy } = useLayout();
   const { fill } = useTheme();

@@ -1,22 +1,22 @@
 import { useTranslation } from 'react-i18next';
-import type { ScreenProps } from '@/app/routes';
-import { EXCESS_DECISIONS } from '@/components/detail/action-looks';
-import { RequestActions } from '@/components/detail/RequestActions';
-import { Signatures } from '@/components/detail/Signatures';
-import { useSteps } from '@/components/detail/steps';
+import { financeBarActions } from '@/components/actions/action-display';
+import { RequestActionBar } from '@/components/actions/RequestActionBar';
+import { Signatures } from '@/components/decisions/Signatures';
+import { useStartAction } from '@/components/decisions/start-action';
 import { RequestScreen } from '@/components/requests/RequestScreen';
+import type { ScreenProps } from '@/components/routes';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { RefreshButton } from '@/components/ui/Header';
 import { Body } from '@/components/ui/Screen';
-import { Balance, Match } from './Balance';
-import { Invoices, Payments } from './Entries';
-import { Holds } from './Holds';
+import { Balance, ThreeWayMatch } from './Balance';
+import { Invoices, Payments } from './InvoicesAndPayments';
 import { InvoiceSheet } from './InvoiceSheet';
+import { PaymentHolds } from './PaymentHolds';
 import { PaymentSheet } from './PaymentSheet';
 
 export function FinanceScreen({ route: { params }, navigation }: ScreenProps<'Finance'>) {
   const { t } = useTranslation();
-  const { start, decisionSheet } = useSteps(params.id);
+  const { start, actionSheet } = useStartAction(params.id);
   const closeEntry = () => navigation.replaceParams({ id: params.id });
 
   return (
@@ -25,25 +25,21 @@ export function FinanceScreen({ route: { params }, navigation }: ScreenProps<'Fi
         const { finance } = request;
         if (!finance)
           return <EmptyState icon="cash-multiple" title={t('detail.notStarted')} text={t('finance.notYet')} />;
-        const books = { request, finance };
+        const financeProps = { request, finance };
         return (
           <>
             <Body>
               <Balance finance={finance} />
-              <Holds {...books} onStart={start} />
+              <PaymentHolds {...financeProps} onStart={start} />
               <Signatures request={request} />
-              <Match {...books} />
-              <Invoices {...books} />
-              <Payments {...books} />
+              <ThreeWayMatch {...financeProps} />
+              <Invoices {...financeProps} />
+              <Payments {...financeProps} />
             </Body>
-            <RequestActions
-              request={request}
-              only={[...EXCESS_DECISIONS, 'record_payment', 'evaluate', 'record_invoice', 'close_finance']}
-              onStart={start}
-            />
-            {params.record === 'invoice' && <InvoiceSheet {...books} onClose={closeEntry} />}
-            {params.record === 'payment' && <PaymentSheet {...books} onClose={closeEntry} />}
-            {decisionSheet(request)}
+            <RequestActionBar request={request} actions={financeBarActions(request)} onStart={start} />
+            {params.record === 'invoice' && <InvoiceSheet {...financeProps} onClose={closeEntry} />}
+            {params.record === 'payment' && <PaymentSheet {...financeProps} onClose={closeEntry} />}
+            {actionSheet(request)}
           </>
         );
       }}

@@ -3,27 +3,27 @@ import { checkInvoice, TypedInvoice, type InvoiceInput } from '@countersign/core
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { availabilityOf } from '@/components/actions/action-availability';
 import { FileField } from '@/components/files/FileFields';
 import { useUploads } from '@/components/files/uploads';
-import { useCheckedForm, useSubmission } from '@/components/form/checked-form';
 import { DateField } from '@/components/form/DateField';
 import { ConfirmEarlyDate, useEntryDays } from '@/components/form/EntryDate';
 import { FormSheet } from '@/components/form/FormSheet';
 import { OptionList, PickerField } from '@/components/form/PickerField';
 import { TaxField } from '@/components/form/TaxField';
 import { TextField } from '@/components/form/TextField';
-import { chosenOffer, findExcess, notVoided } from '@/components/requests/facts';
-import { permitFor } from '@/components/requests/permits';
+import { useSubmission, useValidatedForm } from '@/components/form/validated-form';
 import { Segmented } from '@/components/ui/Choices';
 import { useApi } from '@/context/services';
 import { dotted, fromTyped, showAmount, showDay } from '@/i18n/format';
+import { findExcess, notVoided, selectedOfferOf } from '@/queries/request-selectors';
 import { useRequestWrite } from '@/queries/requests';
 import { DuplicateQuestion, type Duplicate, type InvoiceValues } from './DuplicateQuestion';
-import type { Books } from './Entries';
+import type { FinanceProps } from './InvoicesAndPayments';
 
 const KINDS = ['invoice', 'credit'] as const;
 
-export function InvoiceSheet({ request, finance, onClose }: Books & { onClose: () => void }) {
+export function InvoiceSheet({ request, finance, onClose }: FinanceProps & { onClose: () => void }) {
   const { t } = useTranslation();
   const { currency } = finance;
   const days = useEntryDays(request);
@@ -41,7 +41,7 @@ export function InvoiceSheet({ request, finance, onClose }: Books & { onClose: (
   // Fixed on opening, so that someone else's change cannot turn a half-typed invoice into a credit note.
   const [firstKind] = useState<InvoiceValues['kind']>(findExcess(request, 'loss') ? 'credit' : 'invoice');
 
-  const form = useCheckedForm<InvoiceValues, InvoiceInput>({
+  const form = useValidatedForm<InvoiceValues, InvoiceInput>({
     start: {
       kind: firstKind,
       invoiceNumber: '',
@@ -92,11 +92,18 @@ export function InvoiceSheet({ request, finance, onClose }: Books & { onClose: (
   return (
     <FormSheet
       title={t(`invoice.kinds.${kind}.title`)}
-      text={dotted(chosenOffer(request)?.supplier.name, t('invoice.approved', { amount: showAmount(request.total) }))}
-      mark={{ icon: 'receipt-text-outline', tone: 'blue' }}
+      text={dotted(
+        selectedOfferOf(request)?.supplier.name,
+        t('invoice.approved', { amount: showAmount(request.total) }),
+      )}
+      titleIcon={{ icon: 'receipt-text-outline', tone: 'blue' }}
       edited={form.formState.isDirty || uploads.items.length > 0}
       onClose={onClose}
-      submit={{ label: t(`invoice.kinds.${kind}.save`), permit: permitFor(request, 'record_invoice'), submission }}
+      submit={{
+        label: t(`invoice.kinds.${kind}.save`),
+        availability: availabilityOf(request, 'record_invoice'),
+        submission,
+      }}
     >
       {(creditable.length > 0 || kind === 'credit') && (
         <Segmented
@@ -137,7 +144,7 @@ export function InvoiceSheet({ request, finance, onClose }: Books & { onClose: (
       )}
       <DateField form={form} name="issuedOn" label={t(`invoice.kinds.${kind}.date`)} latest={days.today} />
       <ConfirmEarlyDate form={form} name="backdated" of="issuedOn" days={days} />
-      <FileField label={t('invoice.file')} invitation={t('files.attachOne')} uploads={uploads} />
+      <FileField label={t('invoice.file')} prompt={t('files.attachOne')} uploads={uploads} />
       <TaxField form={form} name="recoverableTax" currency={currency} />
     </FormSheet>
   );

@@ -1,44 +1,48 @@
 import { amountToSettle, type Day } from '@countersign/core';
 import { t } from 'i18next';
-import { useAppNavigation } from '@/app/routes';
+import { useAppNavigation } from '@/components/routes';
 import { Card } from '@/components/ui/Card';
-import { MarkIcon } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/Icon';
 import { Chevron, Row } from '@/components/ui/Row';
+import { EXCESS_ICONS, STAGE_ICONS, type TonedIcon } from '@/components/ui/status-icons';
 import { useToday } from '@/context/account';
+import { useLayout } from '@/context/layout';
 import { dotted } from '@/i18n/format';
-import { useLayout } from '@/theme/layout';
-import { STAGE_MARKS, type Mark } from '@/theme/marks';
-import type { Books } from './Entries';
-import { balanceOf, EXCESS_ICONS, showDue, showExcess, showRest } from './finance-words';
+import { balanceOf, showDue, showExcess, showUninvoiced } from './finance-labels';
+import type { FinanceProps } from './InvoicesAndPayments';
 
-function summaryOf(books: Books, today: Day): { title: string; note: string; mark: Mark } | undefined {
-  const { finance } = books;
+function summaryOf(
+  financeProps: FinanceProps,
+  today: Day,
+): { title: string; note: string; tonedIcon: TonedIcon } | undefined {
+  const { finance } = financeProps;
   const [excess] = finance.excesses;
   if (excess)
     return {
       title: showExcess(excess, finance),
       note: excess.reason,
-      mark: { icon: EXCESS_ICONS[excess.kind], tone: 'amber' },
+      tonedIcon: { icon: EXCESS_ICONS[excess.kind], tone: 'amber' },
     };
 
-  const mark = STAGE_MARKS.finance;
+  const tonedIcon = STAGE_ICONS.finance;
   const { label, value } = balanceOf(finance);
-  if (amountToSettle(finance).minor > 0) return { title: value, note: dotted(label, showDue(finance, today)), mark };
-  const rest = showRest(books);
-  return rest ? { title: rest, note: t('finance.restText'), mark } : undefined;
+  if (amountToSettle(finance).minor > 0)
+    return { title: value, note: dotted(label, showDue(finance, today)), tonedIcon };
+  const uninvoiced = showUninvoiced(financeProps);
+  return uninvoiced ? { title: uninvoiced, note: t('finance.uninvoicedText'), tonedIcon } : undefined;
 }
 
 /** On a request: what is left to settle or, if something stands in the way, why. It leads to the Finance screen. */
-export function OpenBalance(books: Books) {
+export function OpenBalance(financeProps: FinanceProps) {
   const navigation = useAppNavigation();
   const { stacked } = useLayout();
-  const summary = summaryOf(books, useToday());
+  const summary = summaryOf(financeProps, useToday());
   if (!summary) return null;
 
-  const { mark, ...words } = summary;
+  const { tonedIcon, ...texts } = summary;
   return (
-    <Card className="px-3.5 py-0.5" onPress={() => navigation.navigate('Finance', { id: books.request.id })}>
-      <Row {...words} leading={!stacked && <MarkIcon {...mark} />} trailing={<Chevron />} />
+    <Card className="px-3.5 py-0.5" onPress={() => navigation.navigate('Finance', { id: financeProps.request.id })}>
+      <Row {...texts} leading={!stacked && <IconTile {...tonedIcon} />} trailing={<Chevron />} />
     </Card>
   );
 }

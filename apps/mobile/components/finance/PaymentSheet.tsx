@@ -1,3 +1,4 @@
+import { isWorthRetrying } from '@countersign/client';
 import {
   amountToPay,
   amountToSettle,
@@ -15,24 +16,23 @@ import { t } from 'i18next';
 import { useState } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
-import { useCheckedForm, useSubmission } from '@/components/form/checked-form';
+import { availabilityOf } from '@/components/actions/action-availability';
 import { DateField } from '@/components/form/DateField';
 import { ConfirmEarlyDate, useEntryDays } from '@/components/form/EntryDate';
 import { FieldError, FieldLabel } from '@/components/form/Field';
 import { FormSheet } from '@/components/form/FormSheet';
 import { TextField } from '@/components/form/TextField';
-import { chosenOffer, findExcess } from '@/components/requests/facts';
-import { permitFor } from '@/components/requests/permits';
+import { useSubmission, useValidatedForm } from '@/components/form/validated-form';
 import { Panel } from '@/components/ui/Card';
 import { Checkbox, Segmented } from '@/components/ui/Choices';
 import { Row } from '@/components/ui/Row';
 import { Note } from '@/components/ui/Text';
 import { useApi } from '@/context/services';
-import { dotted, fromTyped, showAmount, showDay, showShortDay, toTyped } from '@/i18n/format';
-import { isWorthRetrying } from '@/queries/failures';
+import { dotted, fromTyped, labelled, showAmount, showDay, showShortDay, toTyped } from '@/i18n/format';
+import { findExcess, selectedOfferOf } from '@/queries/request-selectors';
 import { useRequestWrite } from '@/queries/requests';
-import type { Books } from './Entries';
-import { balanceOf, showPayable } from './finance-words';
+import { balanceOf, showPayable } from './finance-labels';
+import type { FinanceProps } from './InvoicesAndPayments';
 
 const MORE_INVOICES = ['yes', 'no'] as const;
 
@@ -53,7 +53,7 @@ interface PartProps {
 const unpaid = ({ invoices }: FinanceView) => invoices.filter(({ outstanding }) => Number(outstanding) > 0);
 const typed = (amount: Money) => (amount.minor === 0 ? '' : toTyped(toDecimal(amount)));
 
-export function PaymentSheet({ request, finance, onClose }: Books & { onClose: () => void }) {
+export function PaymentSheet({ request, finance, onClose }: FinanceProps & { onClose: () => void }) {
   const days = useEntryDays(request);
   // Fixed on opening, so that what was typed as a payment can never be sent as a refund.
   const [kind] = useState<'payment' | 'refund'>(isRefundDue(finance) ? 'refund' : 'payment');
@@ -63,7 +63,7 @@ export function PaymentSheet({ request, finance, onClose }: Books & { onClose: (
   const [only, another] = unpaid(finance);
   const invoiceIds = only && !another ? [only.id] : [];
 
-  const form = useCheckedForm<PaymentValues, PaymentInput>({
+  const form = useValidatedForm<PaymentValues, PaymentInput>({
     start: {
       amount: typed(kind === 'refund' ? amountToSettle(finance) : amountToPay(invoiceIds, finance)),
       paidOn: days.today,
@@ -91,7 +91,7 @@ export function PaymentSheet({ request, finance, onClose }: Books & { onClose: (
       throw failure;
     }
   });
-  const submit = { permit: permitFor(request, 'record_payment'), submission };
+  const submit = { availability: availabilityOf(request, 'record_payment'), submission };
   const balance = balanceOf(finance);
   const { isDirty } = form.formState;
 
@@ -102,13 +102,13 @@ export function PaymentSheet({ request, finance, onClose }: Books & { onClose: (
       <FormSheet
         title={t('payment.settleTitle')}
         text={movesOn ? t('payment.settleMoves') : t('payment.settleStays')}
-        mark={{ icon: 'check-all', tone: 'green' }}
+        titleIcon={{ icon: 'check-all', tone: 'green' }}
         onClose={() => setSettling(undefined)}
         submit={{ ...submit, label: t(`payment.kinds.${kind}.confirm`) }}
       >
         <Panel>
           <Row
-            title={chosenOffer(request)?.supplier.name ?? request.title}
+            title={selectedOfferOf(request)?.supplier.name ?? request.title}
             note={dotted(showDay(settling.paidOn), settling.reference)}
             value={showAmount({ amount: settling.amount, currency })}
           />
@@ -120,8 +120,8 @@ export function PaymentSheet({ request, finance, onClose }: Books & { onClose: (
   return (
     <FormSheet
       title={t(`payment.kinds.${kind}.title`)}
-      text={dotted(`${balance.label}: ${balance.value}`, showPayable(finance))}
-      mark={{ icon: 'bank-outline', tone: 'ink' }}
+      text={dotted(labelled(balance.label, balance.value), showPayable(finance))}
+      titleIcon={{ icon: 'bank-outline', tone: 'ink' }}
       edited={isDirty}
       onClose={onClose}
       submit={{ ...submit, label: t(`payment.kinds.${kind}.save`) }}

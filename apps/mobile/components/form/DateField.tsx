@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { DateInput } from '@/device/DateInput';
-import type { DateInputProps } from '@/device/types';
+import type { DatePickerProps } from '@/device/types';
 import { showDay } from '@/i18n/format';
-import { showChange } from './changes';
+import { showChange } from './concurrent-changes';
+import { DateInput } from './DateInput';
 import { Field, PickedValue, type FieldProps } from './Field';
 
-type DateFieldProps<Values extends FieldValues> = FieldProps<Values> & Pick<DateInputProps, 'earliest' | 'latest'>;
+type DateFieldProps<Values extends FieldValues> = FieldProps<Values> & Pick<DatePickerProps, 'earliest' | 'latest'>;
 
 export function DateField<Values extends FieldValues>({ form, name, label, hint, ...range }: DateFieldProps<Values>) {
   const { t } = useTranslation();

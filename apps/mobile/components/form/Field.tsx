@@ -1,13 +1,14 @@
 import type { PropsWithChildren } from 'react';
 import type { FieldPathByValue, FieldValues, UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
-import { Icon, type IconName } from '@/components/ui/Icon';
+import { Icon } from '@/components/ui/Icon';
+import type { IconName } from '@/components/ui/icon-set';
 import { Note, Text } from '@/components/ui/Text';
 import { useTheme } from '@/context/theme';
-import type { Changes } from './changes';
+import type { ConcurrentChanges } from './concurrent-changes';
 
 export interface FieldProps<Values extends FieldValues> {
-  form: Pick<UseFormReturn<Values>, 'control'> & { changes?: Changes };
+  form: Pick<UseFormReturn<Values>, 'control'> & { changes?: ConcurrentChanges };
   name: FieldPathByValue<Values, string>;
   label: string;
   hint?: string;
@@ -82,7 +83,7 @@ export function Field({ label, hint, error, errorId, change, focused, multiline,
   );
 }
 
-/** The face of a field whose value is picked, not typed. */
+/** Shows the value of a field that is picked, not typed. */
 export function PickedValue({ value, placeholder, icon }: { value: string; placeholder: string; icon: IconName }) {
   return (
     <View className="min-h-12 flex-row items-center gap-1 py-2 pl-4 pr-3.5">

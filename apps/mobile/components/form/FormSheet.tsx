@@ -1,17 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import type { IconName } from '@/components/ui/Icon';
+import type { IconName } from '@/components/ui/icon-set';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
-import { useAttempt } from './checked-form';
 import { DiscardSheet, LeaveGuard } from './LeaveGuard';
 import { SubmitControl, type SubmitControlProps } from './SubmitControl';
+import { useAttempt } from './validated-form';
 
 interface FormSheetProps extends Omit<SheetProps, 'footer' | 'tall'> {
   submit: Omit<SubmitControlProps, 'beside' | 'onShowSaved'>;
   /** Something is typed, so every way out of the sheet asks first. */
   edited?: boolean;
-  /** The person discards it by leaving the whole screen. */
+  /** Called when the person discards their input by leaving the screen. */
   onDiscard?: () => void;
 }
 
@@ -41,7 +41,7 @@ export function FormSheet({ submit, edited = false, onDiscard, onClose, children
     >
       {children}
       {asking && <DiscardSheet unanswered={unanswered} onKeep={() => setAsking(false)} onDiscard={onClose} />}
-      {/* A step that only confirms a form still holds what was typed in it. */}
+      {/* A confirmation sheet has no fields, but the form behind it may have unsaved input. */}
       <LeaveGuard unsaved={edited || submit.submission.edited === true} unanswered={unanswered} onDiscard={onDiscard} />
     </Sheet>
   );
@@ -60,6 +60,10 @@ export function ConfirmSheet({ icon, label, local, onConfirm, ...sheet }: Confir
     sheet.onClose();
   });
   return (
-    <FormSheet {...sheet} mark={{ icon, tone: 'red' }} submit={{ label, local, submission, look: 'destructive' }} />
+    <FormSheet
+      {...sheet}
+      titleIcon={{ icon, tone: 'red' }}
+      submit={{ label, local, submission, look: 'destructive' }}
+    />
   );
 }

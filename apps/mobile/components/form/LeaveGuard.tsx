@@ -1,7 +1,7 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '@/app/routes';
+import { useAppNavigation } from '@/components/routes';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { useUnloadWarning } from '@/device/unload-warning';
@@ -19,7 +19,7 @@ export function DiscardSheet({ unanswered, onKeep, onDiscard }: DiscardSheetProp
     <Sheet
       title={t('common.discardTitle')}
       text={unanswered ? t('form.maybeSaved') : t('common.discardText')}
-      mark={{ icon: 'pencil-off-outline', tone: 'amber' }}
+      titleIcon={{ icon: 'pencil-off-outline', tone: 'amber' }}
       onClose={onKeep}
       footer={
         <ButtonRow>

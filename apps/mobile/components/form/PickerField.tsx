@@ -4,16 +4,18 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { NoMatches } from '@/components/ui/EmptyState';
-import { Icon, type IconName } from '@/components/ui/Icon';
+import { Icon } from '@/components/ui/Icon';
+import type { IconName } from '@/components/ui/icon-set';
 import { Row } from '@/components/ui/Row';
 import { Column } from '@/components/ui/Screen';
 import { SearchPill } from '@/components/ui/SearchPill';
 import { Sheet } from '@/components/ui/Sheet';
 import { Touchable } from '@/components/ui/Touchable';
-import { showChange } from './changes';
+import { labelled } from '@/i18n/format';
+import { showChange } from './concurrent-changes';
 import { Field, PickedValue, type FieldProps } from './Field';
 
-export interface Picking {
+export interface PickerListProps {
   value: string;
   onPick: (value: string) => void;
 }
@@ -22,7 +24,7 @@ interface PickerFieldProps<Values extends FieldValues> extends FieldProps<Values
   icon?: IconName;
   nameOf: (value: string) => string;
   /** The list, which opens in a sheet. */
-  children: (picking: Picking) => ReactNode;
+  children: (picking: PickerListProps) => ReactNode;
 }
 
 export function PickerField<Values extends FieldValues>({
@@ -50,7 +52,7 @@ export function PickerField<Values extends FieldValues>({
   return (
     <Field label={label} hint={hint} error={error?.message} change={showChange(form.changes?.fields[name], nameOf)}>
       <Touchable
-        aria-label={shown ? `${label}: ${shown}` : label}
+        aria-label={shown ? labelled(label, shown) : label}
         aria-haspopup="dialog"
         onPress={() => setOpen(true)}
         className="flex-1 rounded-sheet"
@@ -72,7 +74,7 @@ export interface PickOption {
   note: string;
 }
 
-export function OptionRow({ option: { id, title, note }, value, onPick }: Picking & { option: PickOption }) {
+export function OptionRow({ option: { id, title, note }, value, onPick }: PickerListProps & { option: PickOption }) {
   return (
     <View className="border-b border-line px-1">
       <Row
@@ -91,7 +93,7 @@ export function OptionList({
   options,
   searchHint,
   ...picking
-}: Picking & { options: PickOption[]; searchHint: string }) {
+}: PickerListProps & { options: PickOption[]; searchHint: string }) {
   const [search, setSearch] = useState('');
   return (
     <>

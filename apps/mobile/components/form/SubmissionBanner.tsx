@@ -1,12 +1,13 @@
+import { hasStatus } from '@countersign/client';
 import type { TimelineEntry } from '@countersign/core';
 import { t } from 'i18next';
 import { Banner, FailureBanner } from '@/components/ui/Banner';
 import { Note } from '@/components/ui/Text';
 import { dotted, showAmount } from '@/i18n/format';
-import { hasStatus, SavedEarlier } from '@/queries/failures';
-import type { Submission } from './checked-form';
+import { SavedEarlier } from '@/queries/failures';
+import type { Submission } from './validated-form';
 
-/** The banner stands in a bar that does not scroll, and must leave room for the form. */
+/** The banner is in a bar that does not scroll, and must leave room for the form. */
 const EVENTS_LISTED = 2;
 
 function showEvents(events: TimelineEntry[]): string {

@@ -1,3 +1,4 @@
+import { isWorthRetrying } from '@countersign/client';
 import type { ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -5,21 +6,21 @@ import { View } from 'react-native';
 import { Button, ButtonRow, type ButtonProps } from '@/components/ui/Button';
 import { Note, Text } from '@/components/ui/Text';
 import { useOnline } from '@/context/online';
-import { isWorthRetrying, messageOf, SavedEarlier } from '@/queries/failures';
-import type { Submission } from './checked-form';
+import { messageOf, SavedEarlier } from '@/queries/failures';
 import { SubmissionBanner } from './SubmissionBanner';
+import type { Submission } from './validated-form';
 
-export interface Permit {
+export interface Availability {
   enabled: boolean;
   reason?: string;
 }
 
 export interface SubmitControlProps extends Pick<ButtonProps, 'label' | 'icon' | 'look'> {
   submission: Submission;
-  permit?: Permit;
+  availability?: Availability;
   /** It sends nothing to the server, so it also works offline. */
   local?: boolean;
-  /** Stands to the left of the button. */
+  /** Drawn to the left of the button. */
   beside?: ReactNode;
   /** Leaves the form. It takes the button's place once an earlier try turns out to be saved. */
   onShowSaved?: () => void;
@@ -28,7 +29,7 @@ export interface SubmitControlProps extends Pick<ButtonProps, 'label' | 'icon' |
 /** The button that sends, with its busy, offline, refused and failed states. */
 export function SubmitControl({
   submission,
-  permit = { enabled: true },
+  availability = { enabled: true },
   local,
   beside,
   onShowSaved,
@@ -37,7 +38,7 @@ export function SubmitControl({
   const { t } = useTranslation();
   const { run, busy, failure } = submission;
   const connected = useOnline() || local;
-  const { enabled, reason } = connected ? permit : { enabled: false, reason: t('connection.reconnectToSend') };
+  const { enabled, reason } = connected ? availability : { enabled: false, reason: t('connection.reconnectToSend') };
   const explained = isWorthRetrying(failure) || messageOf(failure) === reason;
   if (onShowSaved && failure instanceof SavedEarlier) {
     return (
@@ -60,7 +61,7 @@ export function SubmitControl({
 }
 
 /** A figure beside the button, such as the chosen offer's amount. */
-export function Tally({ label, value }: { label: string; value: string }) {
+export function TotalRow({ label, value }: { label: string; value: string }) {
   return (
     <View className="px-1">
       <Note>{label}</Note>
@@ -69,14 +70,14 @@ export function Tally({ label, value }: { label: string; value: string }) {
   );
 }
 
-/** Stands by the button of a long form, whose faulty field may be scrolled out of sight. */
-export function FaultNotice<Values extends FieldValues>({ form: { control } }: { form: UseFormReturn<Values> }) {
+/** Shown by the button of a long form, since the field with the error may be scrolled out of sight. */
+export function FieldErrorCount<Values extends FieldValues>({ form: { control } }: { form: UseFormReturn<Values> }) {
   const { t } = useTranslation();
   const count = Object.keys(useFormState({ control }).errors).length;
   return (
     count > 0 && (
       <Note colour="red" className="text-center">
-        {t('common.faults', { count })}
+        {t('common.fieldErrors', { count })}
       </Note>
     )
   );

@@ -1,7 +1,7 @@
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { FieldProps } from './Field';
-import { RareField } from './RareField';
+import { OptionalField } from './OptionalField';
 
 export function TaxField<Values extends FieldValues>({
   currency,
@@ -9,9 +9,9 @@ export function TaxField<Values extends FieldValues>({
 }: Pick<FieldProps<Values>, 'form' | 'name'> & { currency: string }) {
   const { t } = useTranslation();
   return (
-    <RareField
+    <OptionalField
       {...props}
-      invitation={t('common.addTax')}
+      prompt={t('common.addTax')}
       label={t('common.tax')}
       hint={t('common.taxHint')}
       unit={currency}

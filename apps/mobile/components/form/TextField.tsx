@@ -3,7 +3,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/context/theme';
-import { showChange } from './changes';
+import { showChange } from './concurrent-changes';
 import { Field, type FieldProps } from './Field';
 
 type InputOptions = Pick<
@@ -12,7 +12,7 @@ type InputOptions = Pick<
 >;
 
 export interface TextFieldProps<Values extends FieldValues> extends FieldProps<Values>, InputOptions {
-  /** Stands at the end of the field, such as "days". */
+  /** Shown at the end of the field, such as "days". */
   unit?: string;
 }
 

@@ -1,31 +1,23 @@
-import { createContext, use, useCallback, useEffect, useState } from 'react';
+import { use, useCallback, useEffect, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type Resolver } from 'react-hook-form';
+import { UnsavedInputContext } from '@/context/unsaved-input';
 
-/** What people have entered on one screen, by the name of the form that holds it. */
-export interface Entries {
-  held: Map<string, unknown>;
-  /** What the forms held when the screen crashed, until they open again. */
-  beforeCrash: Map<string, unknown>;
-}
-
-export const EntriesContext = createContext<Entries | null>(null);
-
-/** Gives back what a form of this name held when its screen crashed. `keep` takes undefined while nothing is entered. */
+/** Returns what a form of this name held when its screen crashed. `keep` takes undefined while nothing is entered. */
 export function useCrashRecovery<Value>(name: string) {
-  const entries = use(EntriesContext);
-  const [recovered] = useState(entries?.beforeCrash.get(name) as Value | undefined);
+  const unsavedInput = use(UnsavedInputContext);
+  const [recovered] = useState(unsavedInput?.beforeCrash.get(name) as Value | undefined);
 
   useEffect(() => {
-    entries?.beforeCrash.delete(name);
-    return () => void entries?.held.delete(name);
-  }, [entries, name]);
+    unsavedInput?.beforeCrash.delete(name);
+    return () => void unsavedInput?.latest.delete(name);
+  }, [unsavedInput, name]);
 
   const keep = useCallback(
     (value: Value | undefined) => {
-      if (value === undefined) entries?.held.delete(name);
-      else entries?.held.set(name, value);
+      if (value === undefined) unsavedInput?.latest.delete(name);
+      else unsavedInput?.latest.set(name, value);
     },
-    [entries, name],
+    [unsavedInput, name],
   );
   return { recovered, keep };
 }
@@ -55,7 +47,7 @@ export function useRecoverableForm<Values extends FieldValues>(
     keepValues();
     const stop = subscribe({
       formState: { values: true },
-      // Only once they are drawn, since a value that crashed the form would do so again.
+      // Values are kept only after they have rendered, since one that crashed the form would do so again.
       callback() {
         clearTimeout(timer);
         timer = setTimeout(keepValues);

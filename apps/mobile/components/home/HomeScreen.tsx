@@ -2,10 +2,10 @@ import { t } from 'i18next';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAppNavigation } from '@/app/routes';
 import { DepartmentBudget } from '@/components/budget/DepartmentBudget';
 import { Drafts } from '@/components/requests/Drafts';
 import { RequestCard } from '@/components/requests/RequestCard';
+import { useAppNavigation } from '@/components/routes';
 import { HomeSkeleton } from '@/components/Skeleton/Skeletons';
 import { Avatar } from '@/components/ui/Avatar';
 import { StaleBanner } from '@/components/ui/Banner';
@@ -17,18 +17,18 @@ import { Body, Column, Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Heading, Note } from '@/components/ui/Text';
 import { useUser } from '@/context/account';
+import { useLayout } from '@/context/layout';
 import { useTheme } from '@/context/theme';
 import { firstName } from '@/i18n/format';
 import { useHome } from '@/queries/home';
-import { useLayout } from '@/theme/layout';
 import { WaitingCounts } from './WaitingCounts';
 
 export function HomeScreen() {
   const navigation = useAppNavigation();
   const home = useHome();
-  const { stacked, low } = useLayout();
+  const { stacked, short } = useLayout();
   const budget = home.data?.budget && <DepartmentBudget budget={home.data.budget} />;
-  const pinned = !stacked && !low;
+  const pinned = !stacked && !short;
   const open = (id: string) => navigation.navigate('RequestDetail', { id });
   const seeAll = () => navigation.navigate('Tabs', { screen: 'Requests', params: { mine: true } });
   return (

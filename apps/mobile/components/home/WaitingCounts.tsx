@@ -1,16 +1,16 @@
 import { WORKING_STAGES, type Home, type WorkingStage } from '@countersign/core';
 import { t } from 'i18next';
 import { View } from 'react-native';
-import { useAppNavigation } from '@/app/routes';
 import { useNewRequest } from '@/components/requests/new-request';
+import { useAppNavigation } from '@/components/routes';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { MarkIcon } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/Icon';
 import { Section } from '@/components/ui/Section';
+import { STAGE_ICONS } from '@/components/ui/status-icons';
 import { Note, Text } from '@/components/ui/Text';
+import { useLayout } from '@/context/layout';
 import { showDuration, showNumber } from '@/i18n/format';
-import { useLayout } from '@/theme/layout';
-import { STAGE_MARKS } from '@/theme/marks';
 
 export function WaitingCounts({ home: { waiting, oldestWaitingSince } }: { home: Home }) {
   const { stacked } = useLayout();
@@ -57,7 +57,7 @@ function Count({ stage, count }: { stage: WorkingStage; count: number }) {
       onPress={() => navigation.navigate('Tabs', { screen: 'Requests', params: { waiting: true, stage } })}
       className="grow flex-row items-center gap-2.5 px-3 py-2"
     >
-      <MarkIcon size={36} {...STAGE_MARKS[stage]} {...(idle && { tone: 'grey', ground: 'field' })} />
+      <IconTile size={36} {...STAGE_ICONS[stage]} {...(idle && { tone: 'grey', background: 'field' })} />
       <View className={`flex-1 ${stacked ? 'flex-row-reverse items-center justify-between' : ''}`}>
         <Text variant="title" colour={idle ? 'muted' : 'text'} style={idle && { fontWeight: '400' }}>
           {showNumber(String(count))}

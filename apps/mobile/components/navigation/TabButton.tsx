@@ -1,13 +1,13 @@
 import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge as CountBadge } from 'react-native-paper';
-import type { TabRoutes } from '@/app/routes';
+import type { TabRoutes } from '@/components/routes';
 import { Gradient } from '@/components/ui/Gradient';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useLayout } from '@/context/layout';
 import { useHome } from '@/queries/home';
-import { useLayout } from '@/theme/layout';
 
 export const TABS = ['Home', 'Requests', 'Notifications', 'Profile'] as const;
 

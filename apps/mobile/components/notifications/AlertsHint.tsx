@@ -5,14 +5,14 @@ import { systemAlerts } from '@/device/system-alerts';
 import { useAlertPermission } from '@/queries/alerts';
 
 /** Offers alerts to someone who has not been asked yet. */
-export function AlertsInvitation({ className }: { className?: string }) {
+export function AlertsPrompt({ className }: { className?: string }) {
   const { t } = useTranslation();
   const { permission, ask } = useAlertPermission();
   if (permission !== 'unasked') return null;
   return (
     <View className={className}>
       <Banner tone="ink" icon="bell-ring-outline" action={{ label: t('alerts.turnOn'), onPress: () => ask() }}>
-        {t('alerts.invitation')}
+        {t('alerts.prompt')}
       </Banner>
     </View>
   );
@@ -23,7 +23,7 @@ export function AlertsHint() {
   const { t } = useTranslation();
   const { permission } = useAlertPermission();
   const { host, openSettings } = systemAlerts;
-  if (permission !== 'denied' && permission !== 'unsupported') return <AlertsInvitation />;
+  if (permission !== 'denied' && permission !== 'unsupported') return <AlertsPrompt />;
   return (
     <Banner
       tone="amber"

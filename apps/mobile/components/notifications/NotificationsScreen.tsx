@@ -2,31 +2,31 @@ import type { Notification, NotificationTopic } from '@countersign/core';
 import { isToday } from 'date-fns/isToday';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAppNavigation } from '@/app/routes';
+import { useAppNavigation } from '@/components/routes';
 import { RowsSkeleton } from '@/components/Skeleton/Skeletons';
 import { FailureBanner, StaleBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { BandHeader } from '@/components/ui/Header';
-import { MarkIcon } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/Icon';
 import { PagedList } from '@/components/ui/Loaded';
-import { Spread } from '@/components/ui/Row';
+import { SpaceBetween } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
+import { STAGE_ICONS, STATUS_ICONS, type TonedIcon } from '@/components/ui/status-icons';
 import { Heading, Note, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useLayout } from '@/context/layout';
 import { useOnline } from '@/context/online';
 import { dotted, showDate, showTime, showWhen } from '@/i18n/format';
 import { useHome } from '@/queries/home';
 import { useMarkRead, useNotifications } from '@/queries/notifications';
-import { useLayout } from '@/theme/layout';
-import { STAGE_MARKS, STATUS_MARKS, type Mark } from '@/theme/marks';
-import { AlertsInvitation } from './AlertsHint';
+import { AlertsPrompt } from './AlertsHint';
 
-const TOPIC_MARKS: Record<NotificationTopic, Mark> = {
-  ...STAGE_MARKS,
+const TOPIC_ICONS: Record<NotificationTopic, TonedIcon> = {
+  ...STAGE_ICONS,
   approved: { icon: 'check-circle-outline', tone: 'green' },
-  rejected: STATUS_MARKS.rejected,
-  cancelled: STATUS_MARKS.cancelled,
+  rejected: STATUS_ICONS.rejected,
+  cancelled: STATUS_ICONS.cancelled,
   returned: { icon: 'undo-variant', tone: 'amber' },
   comment: { icon: 'comment-text-outline', tone: 'grey' },
   stuck: { icon: 'account-alert-outline', tone: 'amber' },
@@ -74,7 +74,7 @@ export function NotificationsScreen() {
           markAll.error ? (
             <FailureBanner failure={markAll.error} onRetry={() => markAll.mutate('all')} />
           ) : (
-            <AlertsInvitation className="py-2" />
+            <AlertsPrompt className="py-2" />
           )
         }
         empty={<EmptyState icon="bell-outline" title={t('notifications.empty')} text={t('notifications.emptyText')} />}
@@ -82,10 +82,10 @@ export function NotificationsScreen() {
         {(notification, { before, after }) => (
           <>
             {(!before || groupOf(before) !== groupOf(notification)) && (
-              <Spread className="mb-1 min-h-touch">
+              <SpaceBetween className="mb-1 min-h-touch">
                 <Heading>{groupOf(notification)}</Heading>
                 {!before && markAllButton}
-              </Spread>
+              </SpaceBetween>
             )}
             <NotificationRow
               notification={notification}
@@ -116,7 +116,7 @@ function NotificationRow({
       onPress={onPress}
       className={`flex-row gap-3 rounded-card p-3 ${read ? '' : 'my-1 bg-tint'}`}
     >
-      {!stacked && <MarkIcon {...TOPIC_MARKS[topic]} {...(!read && { tone: 'ink', ground: 'card' })} />}
+      {!stacked && <IconTile {...TOPIC_ICONS[topic]} {...(!read && { tone: 'ink', background: 'card' })} />}
       <View className="flex-1">
         <View className="flex-row items-start gap-2">
           <Text className="flex-1" style={!read && { fontWeight: '700' }}>

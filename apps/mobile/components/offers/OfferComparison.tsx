@@ -2,10 +2,10 @@ import { isApproved, type RequestDetail } from '@countersign/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { ScreenProps } from '@/app/routes';
 import { FilesOf } from '@/components/files/FileChips';
 import { Invitations } from '@/components/quotes/Invitations';
 import { RequestScreen } from '@/components/requests/RequestScreen';
+import type { ScreenProps } from '@/components/routes';
 import { Banner } from '@/components/ui/Banner';
 import { RowsCard } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -15,7 +15,7 @@ import { Section } from '@/components/ui/Section';
 import { Note } from '@/components/ui/Text';
 import { useUser } from '@/context/account';
 import { useRates } from '@/queries/company';
-import { showApprovalRates, showNoOffers, showRate } from './offer-words';
+import { showApprovalRates, showNoOffers, showRate } from './offer-labels';
 import { OfferTable } from './OfferTable';
 import { SelectionForm } from './SelectionForm';
 
@@ -23,18 +23,18 @@ export function OfferComparisonScreen({ route: { params } }: ScreenProps<'OfferC
   const { t } = useTranslation();
   return (
     <RequestScreen id={params.id} title={t('comparison.title')}>
-      {(request) => <Offered request={request} wanted={params.offer} />}
+      {(request) => <Comparison request={request} initialOfferId={params.offer} />}
     </RequestScreen>
   );
 }
 
-interface OfferedProps {
+interface ComparisonProps {
   request: RequestDetail;
   /** The offer to start with. */
-  wanted?: string;
+  initialOfferId?: string;
 }
 
-function Offered({ request, wanted }: OfferedProps) {
+function Comparison({ request, initialOfferId }: ComparisonProps) {
   const { t } = useTranslation();
   // Once shown, the form stays, so that a typed reason survives someone else's selection.
   const [selecting, setSelecting] = useState(false);
@@ -43,17 +43,17 @@ function Offered({ request, wanted }: OfferedProps) {
   const empty = request.offers.length === 0;
   const inForm = selecting && !empty;
   const footnotes = <Footnotes request={request} />;
-  const particulars = (
+  const details = (
     <>
-      <SmallPrint request={request} />
-      {/* A write from within the form would give its selection a conflict with the same person. */}
+      <NotesAndQuotations request={request} />
+      {/* Changing an invitation here would raise the request's version, and the selection would then conflict. */}
       <Invitations request={request} readOnly={inForm} />
     </>
   );
   if (inForm) {
     return (
-      <SelectionForm request={request} wanted={wanted} footnotes={footnotes}>
-        {particulars}
+      <SelectionForm request={request} initialOfferId={initialOfferId} footnotes={footnotes}>
+        {details}
       </SelectionForm>
     );
   }
@@ -65,7 +65,7 @@ function Offered({ request, wanted }: OfferedProps) {
         <OfferTable request={request} pickedId={request.selectedOfferId} />
       )}
       {footnotes}
-      {particulars}
+      {details}
     </Body>
   );
 }
@@ -90,7 +90,7 @@ function Footnotes({ request }: { request: RequestDetail }) {
       )}
       {missingRates.length > 0 && (
         <Banner tone="amber" icon="swap-horizontal">
-          {t('comparison.missingRates', { currencies: missingRates.join(', ') })}
+          {t('comparison.missingRates', { currencies: missingRates })}
         </Banner>
       )}
     </>
@@ -98,14 +98,14 @@ function Footnotes({ request }: { request: RequestDetail }) {
 }
 
 /** Notes and quotations are too long for the table's columns. */
-function SmallPrint({ request }: { request: RequestDetail }) {
+function NotesAndQuotations({ request }: { request: RequestDetail }) {
   const { t } = useTranslation();
   const offers = request.offers.filter(
     ({ id, notes }) => notes !== null || request.files.some(({ attachedTo }) => attachedTo === id),
   );
   if (offers.length === 0) return null;
   return (
-    <Section title={t('comparison.smallPrint')}>
+    <Section title={t('comparison.notesAndQuotations')}>
       <RowsCard>
         {offers.map(({ id, supplier, notes }) => (
           <View key={id}>

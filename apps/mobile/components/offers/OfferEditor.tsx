@@ -13,34 +13,34 @@ import {
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { ScreenProps } from '@/app/routes';
+import { availabilityOf } from '@/components/actions/action-availability';
 import { FilesOf } from '@/components/files/FileChips';
 import { FileField } from '@/components/files/FileFields';
 import { useUploads } from '@/components/files/uploads';
-import { useCheckedForm } from '@/components/form/checked-form';
 import { CurrencyField } from '@/components/form/CurrencyField';
 import { DateField } from '@/components/form/DateField';
-import { RareField } from '@/components/form/RareField';
+import { OptionalField } from '@/components/form/OptionalField';
 import { TaxField } from '@/components/form/TaxField';
 import { TextField } from '@/components/form/TextField';
-import { permitFor } from '@/components/requests/permits';
+import { useValidatedForm } from '@/components/form/validated-form';
+import { ActionForm } from '@/components/requests/ActionForm';
 import { RequestScreen } from '@/components/requests/RequestScreen';
-import { StepForm } from '@/components/requests/StepForm';
+import type { ScreenProps } from '@/components/routes';
+import { SupplierField } from '@/components/suppliers/SupplierField';
 import { Banner } from '@/components/ui/Banner';
 import { SideBySide } from '@/components/ui/Section';
 import { Note } from '@/components/ui/Text';
 import { useToday, useUser } from '@/context/account';
+import { useLayout } from '@/context/layout';
 import { useApi } from '@/context/services';
 import { fromTyped, showMoney, toTyped } from '@/i18n/format';
 import { useRates } from '@/queries/company';
-import { useLayout } from '@/theme/layout';
-import { showRate } from './offer-words';
-import { SupplierField } from './SupplierField';
+import { showRate } from './offer-labels';
 
 export function OfferEditorScreen({ route: { params } }: ScreenProps<'OfferEditor'>) {
   const { t } = useTranslation();
   return (
-    <RequestScreen id={params.id} title={params.offer ? t('action.correct_offer') : t('action.add_offer')}>
+    <RequestScreen id={params.id} title={params.offer ? t('action.correct_offer.label') : t('action.add_offer.label')}>
       {(request) => {
         const offer = request.offers.find(({ id }) => id === params.offer);
         return <OfferForm key={offer?.id} request={request} offer={offer} />;
@@ -55,7 +55,7 @@ function OfferForm({ request, offer }: { request: RequestDetail; offer?: OfferVi
   const { requests } = useApi();
   const { stacked } = useLayout();
   const uploads = useUploads({ request });
-  const form = useCheckedForm({
+  const form = useValidatedForm({
     start: {
       supplierId: offer?.supplierId ?? '',
       amount: toTyped(offer?.amount ?? ''),
@@ -82,7 +82,7 @@ function OfferForm({ request, offer }: { request: RequestDetail; offer?: OfferVi
   const [amount, currency] = useWatch({ control: form.control, name: ['amount', 'currency'] });
 
   return (
-    <StepForm
+    <ActionForm
       request={request}
       form={form}
       uploads={uploads}
@@ -91,7 +91,7 @@ function OfferForm({ request, offer }: { request: RequestDetail; offer?: OfferVi
       }
       submit={{
         label: t('offer.save'),
-        permit: offer ? permitFor(offer, 'correct_offer') : permitFor(request, 'add_offer'),
+        availability: offer ? availabilityOf(offer, 'correct_offer') : availabilityOf(request, 'add_offer'),
       }}
     >
       <SupplierField form={form} name="supplierId" start={offer?.supplier} />
@@ -120,28 +120,28 @@ function OfferForm({ request, offer }: { request: RequestDetail; offer?: OfferVi
         <DateField form={form} name="validUntil" label={t('offer.validUntil')} earliest={today} />
       </SideBySide>
       <TextField form={form} name="notes" label={t('offer.notes')} multiline />
-      <FileField label={t('offer.quotation')} invitation={t('offer.attach')} uploads={uploads}>
+      <FileField label={t('offer.quotation')} prompt={t('offer.attach')} uploads={uploads}>
         {offer && <FilesOf request={request} itemId={offer.id} />}
       </FileField>
       <TaxField form={form} name="recoverableTax" currency={currency} />
-      <RareField
+      <OptionalField
         form={form}
         name="advancePercent"
-        invitation={t('offer.addAdvance')}
+        prompt={t('offer.addAdvance')}
         label={t('offer.advance')}
         hint={t('offer.advanceHint')}
         unit="%"
         inputMode="decimal"
       />
-      <RareField
+      <OptionalField
         form={form}
         name="reference"
-        invitation={t('offer.addReference')}
+        prompt={t('offer.addReference')}
         label={t('offer.reference')}
         hint={t('offer.referenceHint')}
         autoCorrect={false}
       />
-    </StepForm>
+    </ActionForm>
   );
 }
 

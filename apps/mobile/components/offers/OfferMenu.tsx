@@ -2,12 +2,12 @@ import { checkNotPast, OfferChange, type OfferView, type RequestDetail } from '@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '@/app/routes';
-import { ACTION_ICONS } from '@/components/detail/action-looks';
-import { useAttempt, useCheckedForm, useSubmission } from '@/components/form/checked-form';
+import { availabilityOf } from '@/components/actions/action-availability';
+import { actionEntry, actionHas, ACTIONS, type ActionWith } from '@/components/actions/action-table';
 import { DateField } from '@/components/form/DateField';
 import { FormSheet } from '@/components/form/FormSheet';
-import { permitFor } from '@/components/requests/permits';
+import { useAttempt, useSubmission, useValidatedForm } from '@/components/form/validated-form';
+import { useAppNavigation } from '@/components/routes';
 import { FailureBanner } from '@/components/ui/Banner';
 import { Menu, MenuItem } from '@/components/ui/Menu';
 import { Sheet } from '@/components/ui/Sheet';
@@ -22,13 +22,6 @@ interface OfferSheetProps {
   offer: OfferView;
   onClose: () => void;
 }
-
-const NEW_STATUS = {
-  shortlist_offer: 'shortlisted',
-  unshortlist_offer: 'received',
-  decline_offer: 'declined',
-  reinstate_offer: 'received',
-} as const;
 
 function useChangeOffer({ request, offer, onClose }: OfferSheetProps) {
   const { requests } = useApi();
@@ -46,18 +39,15 @@ export function OfferMenu(props: OfferSheetProps) {
   const [sheet, setSheet] = useState<'validity' | 'withdrawn'>();
   const change = useChangeOffer(props);
   const { mutate, variables, isPending, error } = useMutation({
-    mutationFn: (action: keyof typeof NEW_STATUS) => change({ status: NEW_STATUS[action] }),
+    mutationFn: (action: ActionWith<'offerStatus'>) => change({ status: ACTIONS[action].offerStatus }),
   });
 
   function start(action: OfferView['actions'][number]['name']) {
-    if (action === 'extend_offer') return setSheet('validity');
+    if (actionHas(action, 'offerSheet')) return setSheet(ACTIONS[action].offerSheet);
     if (action === 'reinstate_offer' && offer.withdrawn) return setSheet('withdrawn');
-    if (action !== 'correct_offer' && action !== 'select_offer') return mutate(action);
+    if (actionHas(action, 'offerStatus')) return mutate(action);
     onClose();
-    navigation.navigate(action === 'correct_offer' ? 'OfferEditor' : 'OfferComparison', {
-      id: request.id,
-      offer: offer.id,
-    });
+    navigation.navigate(ACTIONS[action].screen, { id: request.id, offer: offer.id });
   }
 
   if (sheet === 'validity') return <ValiditySheet {...props} />;
@@ -69,10 +59,10 @@ export function OfferMenu(props: OfferSheetProps) {
         {offer.actions.map(({ name, enabled, reason }) => (
           <MenuItem
             key={name}
-            icon={ACTION_ICONS[name]}
-            label={t(`action.${name}`)}
+            icon={ACTIONS[name].icon}
+            label={t(`action.${name}.label`)}
             note={reason}
-            danger={name === 'decline_offer'}
+            danger={actionEntry(name).danger}
             disabled={!enabled || !online || isPending}
             busy={isPending && variables === name}
             onPress={() => start(name)}
@@ -87,14 +77,18 @@ function WithdrawnSheet(props: OfferSheetProps) {
   const { t } = useTranslation();
   const { offer, onClose } = props;
   const change = useChangeOffer(props);
-  const submission = useAttempt(() => change({ status: NEW_STATUS.reinstate_offer }));
+  const submission = useAttempt(() => change({ status: ACTIONS.reinstate_offer.offerStatus }));
   return (
     <FormSheet
-      title={t('offer.reinstateTitle')}
-      text={t('offer.reinstateText', { supplier: offer.supplier.name })}
-      mark={{ icon: ACTION_ICONS.reinstate_offer, tone: 'amber' }}
+      title={t('action.reinstate_offer.question')}
+      text={t('action.reinstate_offer.effect', { supplier: offer.supplier.name })}
+      titleIcon={{ icon: ACTIONS.reinstate_offer.icon, tone: 'amber' }}
       onClose={onClose}
-      submit={{ label: t('offer.reinstateConfirm'), permit: permitFor(offer, 'reinstate_offer'), submission }}
+      submit={{
+        label: t('action.reinstate_offer.confirm'),
+        availability: availabilityOf(offer, 'reinstate_offer'),
+        submission,
+      }}
     />
   );
 }
@@ -103,7 +97,7 @@ export function ValiditySheet(props: OfferSheetProps) {
   const { t } = useTranslation();
   const { offer, onClose } = props;
   const today = useToday();
-  const form = useCheckedForm({
+  const form = useValidatedForm({
     start: { validUntil: offer.validUntil },
     schema: OfferChange.pick({ validUntil: true }).required(),
     check: ({ validUntil }) => checkNotPast('validUntil', validUntil, today),
@@ -111,12 +105,16 @@ export function ValiditySheet(props: OfferSheetProps) {
   const submission = useSubmission(form, useChangeOffer(props));
   return (
     <FormSheet
-      title={t('action.extend_offer')}
-      text={t('offer.extendText', { supplier: offer.supplier.name })}
-      mark={{ icon: ACTION_ICONS.extend_offer, tone: 'blue' }}
+      title={t('action.extend_offer.label')}
+      text={t('action.extend_offer.hint', { supplier: offer.supplier.name })}
+      titleIcon={{ icon: ACTIONS.extend_offer.icon, tone: 'blue' }}
       edited={submission.edited}
       onClose={onClose}
-      submit={{ label: t('offer.saveDate'), permit: permitFor(offer, 'extend_offer'), submission }}
+      submit={{
+        label: t('action.extend_offer.confirm'),
+        availability: availabilityOf(offer, 'extend_offer'),
+        submission,
+      }}
     >
       <DateField form={form} name="validUntil" label={t('offer.validUntil')} earliest={today} />
     </FormSheet>

@@ -1,24 +1,24 @@
 import { addDays, advanceOf, type OfferView, type RequestDetail } from '@countersign/core';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View, type ViewStyle } from 'react-native';
-import { permitFor } from '@/components/requests/permits';
+import { availabilityOf } from '@/components/actions/action-availability';
 import { StatusBadge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { ShrinkToFitText } from '@/components/ui/ShrinkToFitText';
 import { Note, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { WholeWords } from '@/components/ui/WholeWords';
 import { useToday, useUser } from '@/context/account';
 import { useTheme } from '@/context/theme';
 import { showAmount, showShortDay, toTyped } from '@/i18n/format';
 import { useColumnWidths } from './column-widths';
-import { showConverted } from './offer-words';
-import { OfferMarks } from './OfferMarks';
+import { showConverted } from './offer-labels';
+import { OfferBadges } from './OfferBadges';
 
 interface OfferTableProps {
   request: RequestDetail;
   pickedId?: string | null;
-  /** Without it the table is only read. */
+  /** Without it the table is read-only. */
   onPick?: (id: string) => void;
 }
 
@@ -39,7 +39,7 @@ function useFigures({ neededBy, stage, offers }: RequestDetail): { label: string
       const advance = advanceOf(offer);
       if (!advance) return { value: t('offer.noAdvance') };
       return {
-        value: t('offer.advanceShare', { percent: toTyped(offer.advancePercent) }),
+        value: t('common.percent', { percent: toTyped(offer.advancePercent) }),
         notes: [showAmount(advance)],
       };
     },
@@ -96,7 +96,7 @@ export function OfferTable({ request, pickedId, onPick }: OfferTableProps) {
   const { colours, fill } = useTheme();
   const figures = useFigures(request);
   const offers = [...request.offers].sort((a, b) => placeOf(a) - placeOf(b));
-  const { widthOf, overflowing, setRoom, rulers } = useColumnWidths(offers);
+  const { widthOf, overflowing, setAvailableWidth, measuringViews } = useColumnWidths(offers);
   const pickedAt = offers.findIndex(({ id }) => id === pickedId);
 
   function cellStyle(offer: OfferView): ViewStyle {
@@ -105,12 +105,12 @@ export function OfferTable({ request, pickedId, onPick }: OfferTableProps) {
     return { width, backgroundColor: offer.id === pickedId ? colours.tint : undefined };
   }
   const picker = (offer: OfferView) =>
-    onPick && permitFor(offer, 'select_offer').enabled ? () => onPick(offer.id) : undefined;
+    onPick && availabilityOf(offer, 'select_offer').enabled ? () => onPick(offer.id) : undefined;
 
   return (
     <Card className="overflow-hidden">
-      {rulers}
-      <ScrollView horizontal tabIndex={0} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}>
+      {measuringViews}
+      <ScrollView horizontal tabIndex={0} onLayout={({ nativeEvent }) => setAvailableWidth(nativeEvent.layout.width)}>
         <View role="table" aria-label={t('detail.offers')}>
           <View role="row" className="flex-row">
             {offers.map((offer) => (
@@ -204,11 +204,11 @@ function OfferHead({
   const contents = (
     <>
       <View className="grow justify-center self-stretch px-1">
-        <WholeWords strong className="text-center">
+        <ShrinkToFitText strong className="text-center">
           {offer.supplier.name}
-        </WholeWords>
+        </ShrinkToFitText>
       </View>
-      <OfferMarks offer={offer} />
+      <OfferBadges offer={offer} />
       {(offer.status !== 'received' || !(offer.cheapest || offer.expired)) && <StatusBadge status={offer.status} />}
     </>
   );

@@ -2,9 +2,9 @@ import type { OfferView, RequestDetail } from '@countersign/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAppNavigation } from '@/app/routes';
 import { FilesOf } from '@/components/files/FileChips';
 import { Invitations } from '@/components/quotes/Invitations';
+import { useAppNavigation } from '@/components/routes';
 import { Badges, StatusBadge } from '@/components/ui/Badge';
 import { LinkButton } from '@/components/ui/Button';
 import { Divided } from '@/components/ui/Card';
@@ -12,8 +12,8 @@ import { MoreButton, Row } from '@/components/ui/Row';
 import { Note, Text } from '@/components/ui/Text';
 import { useUser } from '@/context/account';
 import { dotted, showAmount, showShortDay } from '@/i18n/format';
-import { showAdvance, showConverted, showNoOffers } from './offer-words';
-import { OfferMarks } from './OfferMarks';
+import { showAdvance, showConverted, showNoOffers } from './offer-labels';
+import { OfferBadges } from './OfferBadges';
 import { OfferMenu } from './OfferMenu';
 
 export function Offers({ request }: { request: RequestDetail }) {
@@ -57,7 +57,12 @@ function OfferRow({ request, offer }: { request: RequestDetail; offer: OfferView
       <Row
         title={offer.supplier.name}
         control={
-          offer.actions.length > 0 && <MoreButton about={offer.supplier.name} onPress={() => setMenuOpen(true)} />
+          offer.actions.length > 0 && (
+            <MoreButton
+              label={t('common.actionsFor', { name: offer.supplier.name })}
+              onPress={() => setMenuOpen(true)}
+            />
+          )
         }
       >
         <Text>{dotted(showAmount(offer), showConverted(offer, currency))}</Text>
@@ -72,7 +77,7 @@ function OfferRow({ request, offer }: { request: RequestDetail; offer: OfferView
         {offer.notes && <Note>{offer.notes}</Note>}
         <Badges className="pt-1.5">
           <StatusBadge status={offer.status} />
-          <OfferMarks offer={offer} />
+          <OfferBadges offer={offer} />
         </Badges>
       </Row>
       <FilesOf request={request} itemId={offer.id} />

@@ -2,31 +2,31 @@ import { SelectionInput, type RequestDetail } from '@countersign/core';
 import { useState, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { availabilityOf } from '@/components/actions/action-availability';
 import { BudgetEffect } from '@/components/budget/BudgetEffect';
-import { WarningList } from '@/components/detail/Warnings';
-import { useCheckedForm, useSubmission } from '@/components/form/checked-form';
 import { FormSheet } from '@/components/form/FormSheet';
-import { FaultNotice, SubmitControl, Tally } from '@/components/form/SubmitControl';
+import { FieldErrorCount, SubmitControl, TotalRow } from '@/components/form/SubmitControl';
 import { TextField } from '@/components/form/TextField';
-import { showActing } from '@/components/profile/person-words';
-import { awaitedSuppliers, showNames } from '@/components/quotes/quote-words';
-import { permitFor } from '@/components/requests/permits';
-import { StepExit } from '@/components/requests/StepForm';
+import { useSubmission, useValidatedForm } from '@/components/form/validated-form';
+import { showActor } from '@/components/people/person-labels';
+import { awaitedSuppliers, showNames } from '@/components/quotes/invited-suppliers';
+import { ReturnToRequest } from '@/components/requests/ActionForm';
 import { Panel } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { ActionBar, FormBody } from '@/components/ui/Screen';
+import { WarningList } from '@/components/warnings/Warnings';
 import { useApi } from '@/context/services';
 import { showAmount } from '@/i18n/format';
 import { useRequestWrite } from '@/queries/requests';
-import { AdvanceNotice } from './AdvanceNotice';
+import { AdvanceBanner } from './AdvanceBanner';
 import { OfferTable } from './OfferTable';
 
 interface SelectionFormProps {
   request: RequestDetail;
   /** The offer to start with. */
-  wanted?: string;
+  initialOfferId?: string;
   footnotes: ReactNode;
-  /** Follows the reason. */
+  /** Drawn below the reason field. */
   children: ReactNode;
 }
 
@@ -37,7 +37,7 @@ function useQuestion(request: RequestDetail) {
   if (signer) {
     return {
       title: t('comparison.dropTitle'),
-      text: t('comparison.dropText', { name: showActing(signer.name, signer.onBehalfOf) }),
+      text: t('comparison.dropText', { name: showActor(signer.name, signer.onBehalfOf) }),
       icon: 'draw-pen',
       label: t('comparison.dropConfirm'),
     } as const;
@@ -52,14 +52,14 @@ function useQuestion(request: RequestDetail) {
   } as const;
 }
 
-export function SelectionForm({ request, wanted, footnotes, children }: SelectionFormProps) {
+export function SelectionForm({ request, initialOfferId, footnotes, children }: SelectionFormProps) {
   const { t } = useTranslation();
-  const selectable = request.offers.filter((offer) => permitFor(offer, 'select_offer').enabled);
-  const first = selectable.length === 1 ? selectable[0] : selectable.find(({ id }) => id === wanted);
+  const selectable = request.offers.filter((offer) => availabilityOf(offer, 'select_offer').enabled);
+  const first = selectable.length === 1 ? selectable[0] : selectable.find(({ id }) => id === initialOfferId);
   const [offerId, setOfferId] = useState(first?.id);
   const [asking, setAsking] = useState(false);
   const [saved, setSaved] = useState(false);
-  const form = useCheckedForm({ start: { reason: '' }, held: { offerId }, schema: SelectionInput });
+  const form = useValidatedForm({ start: { reason: '' }, extraValues: { offerId }, schema: SelectionInput });
   const { isDirty } = useFormState({ control: form.control });
 
   const picked = request.offers.find(({ id }) => id === offerId);
@@ -72,9 +72,9 @@ export function SelectionForm({ request, wanted, footnotes, children }: Selectio
 
   const needsReason = picked !== undefined && !picked.cheapest;
   const question = useQuestion(request);
-  const overall = permitFor(request, 'select_offer');
+  const overall = availabilityOf(request, 'select_offer');
   const unpicked = overall.enabled ? { enabled: false, reason: t('comparison.pickOne') } : overall;
-  const permit = picked ? permitFor(picked, 'select_offer') : unpicked;
+  const availability = picked ? availabilityOf(picked, 'select_offer') : unpicked;
   // A link would open its request underneath the sheet.
   const unlinkedWarnings = warnings.map((warning) => ({ ...warning, request: undefined }));
   if (asking && !question) setAsking(false);
@@ -101,7 +101,7 @@ export function SelectionForm({ request, wanted, footnotes, children }: Selectio
       <FormBody>
         <OfferTable request={request} pickedId={offerId} onPick={pick} />
         {footnotes}
-        {picked && <AdvanceNotice offer={picked} />}
+        {picked && <AdvanceBanner offer={picked} />}
         <WarningList request={{ warnings }} />
         <TextField
           form={form}
@@ -114,24 +114,24 @@ export function SelectionForm({ request, wanted, footnotes, children }: Selectio
         {children}
       </FormBody>
       <ActionBar>
-        <FaultNotice form={form} />
+        <FieldErrorCount form={form} />
         <SubmitControl
           icon="check"
-          label={t('action.select_offer')}
-          permit={permit}
-          beside={picked && <Tally label={picked.supplier.name} value={showAmount(picked)} />}
+          label={t('action.select_offer.label')}
+          availability={availability}
+          beside={picked && <TotalRow label={picked.supplier.name} value={showAmount(picked)} />}
           submission={{ ...submission, run: select, busy: submission.busy || saved }}
           onShowSaved={() => setSaved(true)}
         />
       </ActionBar>
-      <StepExit id={request.id} saved={saved} edited={isDirty} unanswered={submission.unanswered} />
+      <ReturnToRequest id={request.id} saved={saved} edited={isDirty} unanswered={submission.unanswered} />
       {asking && picked && question && (
         <FormSheet
           title={question.title}
           text={question.text}
-          mark={{ icon: question.icon, tone: 'amber' }}
+          titleIcon={{ icon: question.icon, tone: 'amber' }}
           onClose={() => setAsking(false)}
-          submit={{ label: question.label, permit, submission: { run: select, busy: false, failure: null } }}
+          submit={{ label: question.label, availability, submission: { run: select, busy: false, failure: null } }}
         >
           <Panel>
             <Row
@@ -140,7 +140,7 @@ export function SelectionForm({ request, wanted, footnotes, children }: Selectio
               value={showAmount(picked)}
             />
           </Panel>
-          <AdvanceNotice offer={picked} />
+          <AdvanceBanner offer={picked} />
           <WarningList request={{ warnings: unlinkedWarnings }} />
         </FormSheet>
       )}

@@ -1,14 +1,14 @@
 import { OrderInput } from '@countersign/core';
 import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ACTION_ICONS } from '@/components/detail/action-looks';
-import { useCheckedForm, useSubmission } from '@/components/form/checked-form';
+import { availabilityOf } from '@/components/actions/action-availability';
+import { ACTIONS } from '@/components/actions/action-table';
 import { DateField } from '@/components/form/DateField';
 import { SubmissionBanner } from '@/components/form/SubmissionBanner';
-import { FaultNotice, SubmitControl } from '@/components/form/SubmitControl';
+import { FieldErrorCount, SubmitControl } from '@/components/form/SubmitControl';
 import { TextField } from '@/components/form/TextField';
-import { permitFor } from '@/components/requests/permits';
-import { StepExit } from '@/components/requests/StepForm';
+import { useSubmission, useValidatedForm } from '@/components/form/validated-form';
+import { ReturnToRequest } from '@/components/requests/ActionForm';
 import { Button } from '@/components/ui/Button';
 import { ActionBar, FormBody } from '@/components/ui/Screen';
 import { Note } from '@/components/ui/Text';
@@ -17,19 +17,17 @@ import { useToday } from '@/context/account';
 import { useOnline } from '@/context/online';
 import { useApi } from '@/context/services';
 import { useRequestWrite } from '@/queries/requests';
-import type { Ordering } from './OrderStatus';
+import type { OrderProps } from './OrderStatus';
 
-const CALLS = { send_order: 'sendOrder', mark_ordered: 'markOrdered', update_order: 'updateOrder' } as const;
-
-type OrderAction = keyof typeof CALLS;
+type OrderAction = OrderProps['order']['actions'][number]['name'];
 type Press = 'main' | 'other' | 'preview';
 
-function buttonsFor({ placedOn, supplierEmail }: Ordering['order']): { main: OrderAction; other: OrderAction } {
+function buttonsFor({ placedOn, supplierEmail }: OrderProps['order']): { main: OrderAction; other: OrderAction } {
   if (placedOn) return { main: 'update_order', other: 'send_order' };
   return supplierEmail ? { main: 'send_order', other: 'mark_ordered' } : { main: 'mark_ordered', other: 'send_order' };
 }
 
-interface OrderFormProps extends Ordering, PropsWithChildren {
+interface OrderFormProps extends OrderProps, PropsWithChildren {
   onPreview: () => void;
 }
 
@@ -45,15 +43,15 @@ export function OrderForm({ request, order, onPreview, children }: OrderFormProp
   const [saved, setSaved] = useState(false);
   const [pressed, setPressed] = useState<Press>('main');
 
-  const form = useCheckedForm({ start: { deliverTo, deliverBy, paymentTerms, quoteReference }, schema: OrderInput });
+  const form = useValidatedForm({ start: { deliverTo, deliverBy, paymentTerms, quoteReference }, schema: OrderInput });
   const { isDirty } = form.formState;
   const send = useRequestWrite<[OrderAction, OrderInput]>(request, (target, [action, input]) =>
-    requests[CALLS[action]](target, input),
+    requests[ACTIONS[action].call](target, input),
   );
 
   const saving = (action: OrderAction) => async (input: OrderInput) => {
     await send([action, input]);
-    toast(t(`order.done.${action}`, { email: supplierEmail ?? '' }));
+    toast(t(`action.${action}.done`, { email: supplierEmail ?? '' }));
     setSaved(true);
   };
   const submissions = {
@@ -84,7 +82,7 @@ export function OrderForm({ request, order, onPreview, children }: OrderFormProp
   });
 
   const labelOf = (action: OrderAction) =>
-    action === 'send_order' && beforeSending.mailedTo ? t('order.mailAgain') : t(`action.${action}`);
+    action === 'send_order' && beforeSending.mailedTo ? t('action.send_order.again') : t(`action.${action}.label`);
 
   return (
     <>
@@ -110,30 +108,30 @@ export function OrderForm({ request, order, onPreview, children }: OrderFormProp
         />
       </FormBody>
       <ActionBar>
-        <FaultNotice form={form} />
+        <FieldErrorCount form={form} />
         {pressed !== 'main' && <SubmissionBanner submission={submissions[pressed]} />}
         {online && !failure && (
           <Note className="text-center">
-            {supplierEmail ? t('order.goesTo', { email: supplierEmail }) : permitFor(order, 'send_order').reason}
+            {supplierEmail ? t('order.goesTo', { email: supplierEmail }) : availabilityOf(order, 'send_order').reason}
           </Note>
         )}
         <SubmitControl
           label={labelOf(main)}
-          icon={ACTION_ICONS[main]}
-          permit={permitFor(order, main)}
+          icon={ACTIONS[main].icon}
+          availability={availabilityOf(order, main)}
           submission={submission('main')}
           beside={
             <Button
               look="outline"
               label={labelOf(other)}
-              disabled={!online || !permitFor(order, other).enabled}
+              disabled={!online || !availabilityOf(order, other).enabled}
               busy={submission('other').busy}
               onPress={submission('other').run}
             />
           }
         />
       </ActionBar>
-      <StepExit id={request.id} saved={saved} edited={isDirty} unanswered={unanswered} />
+      <ReturnToRequest id={request.id} saved={saved} edited={isDirty} unanswered={unanswered} />
     </>
   );
 }

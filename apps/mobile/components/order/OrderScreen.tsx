@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { ScreenProps } from '@/app/routes';
 import { DocumentSheet } from '@/components/documents/DocumentSheet';
-import { chosenOffer } from '@/components/requests/facts';
 import { RequestScreen } from '@/components/requests/RequestScreen';
+import type { ScreenProps } from '@/components/routes';
 import { Button } from '@/components/ui/Button';
 import { Panel, RowsCard } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -13,8 +12,9 @@ import { Body } from '@/components/ui/Screen';
 import { Note, Text } from '@/components/ui/Text';
 import { useOnline } from '@/context/online';
 import { showAmount } from '@/i18n/format';
+import { selectedOfferOf } from '@/queries/request-selectors';
 import { OrderForm } from './OrderForm';
-import { OrderStatus, type Ordering } from './OrderStatus';
+import { OrderStatus, type OrderProps } from './OrderStatus';
 
 export function OrderScreen({ route }: ScreenProps<'Order'>) {
   const { t } = useTranslation();
@@ -31,10 +31,10 @@ export function OrderScreen({ route }: ScreenProps<'Order'>) {
   );
 }
 
-function Order(ordering: Ordering) {
+function Order(orderProps: OrderProps) {
   const { t } = useTranslation();
   const online = useOnline();
-  const { request, order } = ordering;
+  const { request, order } = orderProps;
   const [previewing, setPreviewing] = useState(false);
   const preview = () => setPreviewing(true);
   const mayChange = order.actions.length > 0;
@@ -45,18 +45,18 @@ function Order(ordering: Ordering) {
     <>
       <Panel>
         <Row
-          title={chosenOffer(request)?.supplier.name ?? request.title}
+          title={selectedOfferOf(request)?.supplier.name ?? request.title}
           note={t('finance.lines', { count: request.lines.length })}
           value={showAmount(request.total)}
         />
       </Panel>
-      <OrderStatus {...ordering} />
+      <OrderStatus {...orderProps} />
     </>
   );
   return (
     <>
       {mayChange || openedAsForm ? (
-        <OrderForm {...ordering} onPreview={preview}>
+        <OrderForm {...orderProps} onPreview={preview}>
           {summary}
         </OrderForm>
       ) : (

@@ -1,28 +1,28 @@
 import { orderMailState, type OrderView, type RequestDetail } from '@countersign/core';
 import { t } from 'i18next';
-import { useAppNavigation } from '@/app/routes';
+import { useAppNavigation } from '@/components/routes';
 import { Badge, Badges } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
-import { MarkIcon } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/Icon';
 import { Chevron, Row } from '@/components/ui/Row';
 import { Note } from '@/components/ui/Text';
+import { useLayout } from '@/context/layout';
 import { showShortDay } from '@/i18n/format';
-import { useLayout } from '@/theme/layout';
 
-export interface Ordering {
+export interface OrderProps {
   request: RequestDetail;
   order: OrderView;
 }
 
 /** Whether the order has gone out, when it is due, and how late it is. `linked` leads to the Order screen. */
-export function OrderStatus({ request, order, linked }: Ordering & { linked?: boolean }) {
+export function OrderStatus({ request, order, linked }: OrderProps & { linked?: boolean }) {
   const navigation = useAppNavigation();
   const { stacked } = useLayout();
   const { notOrderedYet, placedOn, mailedTo, dueOn, daysLate } = order;
   const [firstMissed] = order.missedDates;
   // Once the goods are in, it no longer matters that a mail went astray.
   const mail = request.stage === 'delivery' ? orderMailState(mailedTo, request.timeline) : undefined;
-  const notOrdered = mail === 'unconfirmed' ? t('order.notConfirmed') : t('order.notOrdered');
+  const notOrdered = mail === 'unconfirmed' ? t('timelineTitle.order_unconfirmed') : t('order.notOrdered');
   const unplaced = notOrderedYet ? notOrdered : t('order.title');
   const mailNote = mail && mail !== 'sent' ? t(`order.mail.${mail}`) : undefined;
   const open = () => navigation.navigate('Order', { id: request.id });
@@ -31,7 +31,7 @@ export function OrderStatus({ request, order, linked }: Ordering & { linked?: bo
       <Row
         leading={
           !stacked && (
-            <MarkIcon icon={notOrderedYet ? 'cart-outline' : 'cart-check'} tone={notOrderedYet ? 'amber' : 'teal'} />
+            <IconTile icon={notOrderedYet ? 'cart-outline' : 'cart-check'} tone={notOrderedYet ? 'amber' : 'teal'} />
           )
         }
         title={placedOn ? t('order.placedOn', { day: showShortDay(placedOn) }) : unplaced}

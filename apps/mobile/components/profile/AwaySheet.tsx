@@ -2,10 +2,11 @@ import { checkNotPast, DelegationInput, workingRoles, type User } from '@counter
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { useCheckedForm, useSubmission } from '@/components/form/checked-form';
 import { DateField } from '@/components/form/DateField';
 import { FormSheet } from '@/components/form/FormSheet';
-import { OptionList, PickerField, type Picking } from '@/components/form/PickerField';
+import { OptionList, PickerField, type PickerListProps } from '@/components/form/PickerField';
+import { useSubmission, useValidatedForm } from '@/components/form/validated-form';
+import { showCover, showRoles } from '@/components/people/person-labels';
 import { RowsSkeleton } from '@/components/Skeleton/Skeletons';
 import { Banner } from '@/components/ui/Banner';
 import { EmptyState, LoadFailed } from '@/components/ui/EmptyState';
@@ -14,7 +15,6 @@ import { SideBySide } from '@/components/ui/Section';
 import { useToday, useUser } from '@/context/account';
 import { dotted } from '@/i18n/format';
 import { useDelegationCalls, usePossibleDeputies } from '@/queries/delegations';
-import { showCover, showRoles } from './person-words';
 
 const sharedRoles = (me: User, deputy: User) => workingRoles(me).filter((role) => deputy.roles.includes(role));
 
@@ -23,7 +23,7 @@ export function AwaySheet({ onClose }: { onClose: () => void }) {
   const me = useUser();
   const today = useToday();
   const { create } = useDelegationCalls();
-  const form = useCheckedForm({
+  const form = useValidatedForm({
     start: { startsOn: today, endsOn: '', toUserId: '' },
     schema: DelegationInput,
     check: ({ endsOn }) => checkNotPast('endsOn', endsOn, today),
@@ -37,7 +37,7 @@ export function AwaySheet({ onClose }: { onClose: () => void }) {
     <FormSheet
       title={t('away.title')}
       text={t('away.text')}
-      mark={{ icon: 'beach', tone: 'ink' }}
+      titleIcon={{ icon: 'beach', tone: 'ink' }}
       edited={form.formState.isDirty}
       submit={{ label: t('away.save'), submission }}
       onClose={onClose}
@@ -66,7 +66,7 @@ export function AwaySheet({ onClose }: { onClose: () => void }) {
 }
 
 /** Those who cover the most come first, and among them the person's own department. */
-function DeputyList(picking: Picking) {
+function DeputyList(picking: PickerListProps) {
   const { t } = useTranslation();
   const me = useUser();
   const { data, error } = usePossibleDeputies();

@@ -1,8 +1,9 @@
 import type { Supplier, User } from '@countersign/core';
 import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showReputation } from '@/components/offers/offer-words';
+import { showLimit } from '@/components/people/person-labels';
 import { RowsSkeleton } from '@/components/Skeleton/Skeletons';
+import { showSupplierScore } from '@/components/suppliers/supplier-labels';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge, Badges, StatusBadge } from '@/components/ui/Badge';
 import { StaleBanner } from '@/components/ui/Banner';
@@ -16,11 +17,10 @@ import { Column, Screen } from '@/components/ui/Screen';
 import { SearchPill } from '@/components/ui/SearchPill';
 import { Note } from '@/components/ui/Text';
 import { useUser } from '@/context/account';
+import { useLayout } from '@/context/layout';
 import { dotted } from '@/i18n/format';
 import { usePeople } from '@/queries/people';
 import { useSuppliers } from '@/queries/suppliers';
-import { useLayout } from '@/theme/layout';
-import { showLimit } from './person-words';
 
 const LISTS = ['people', 'suppliers'] as const;
 
@@ -73,7 +73,7 @@ export function CompanyScreen() {
   );
 }
 
-function Listing({ name, note, children }: PropsWithChildren<{ name: string; note: string }>) {
+function DirectoryCard({ name, note, children }: PropsWithChildren<{ name: string; note: string }>) {
   const { stacked } = useLayout();
   return (
     <Card className="mb-3 px-3.5 py-0.5">
@@ -88,7 +88,7 @@ function PersonCard({ person }: { person: User }) {
   const { t } = useTranslation();
   const limit = person.roles.includes('final_approver') && `${t('profile.limit')}: ${showLimit(person)}`;
   return (
-    <Listing name={person.name} note={dotted(person.department, limit)}>
+    <DirectoryCard name={person.name} note={dotted(person.department, limit)}>
       <Note selectable>{person.email}</Note>
       <Badges className="pt-1.5">
         {!person.active && <StatusBadge status="inactive" />}
@@ -96,19 +96,19 @@ function PersonCard({ person }: { person: User }) {
           <Badge key={role} tone="ink" label={t(`role.${role}`)} />
         ))}
       </Badges>
-    </Listing>
+    </DirectoryCard>
   );
 }
 
 function SupplierCard({ supplier }: { supplier: Supplier }) {
   return (
-    <Listing name={supplier.name} note={dotted(supplier.category, supplier.taxNumber)}>
-      <Note>{showReputation(supplier)}</Note>
+    <DirectoryCard name={supplier.name} note={dotted(supplier.category, supplier.taxNumber)}>
+      <Note>{showSupplierScore(supplier)}</Note>
       {!supplier.active && (
         <Badges className="pt-1.5">
           <StatusBadge status="inactive" />
         </Badges>
       )}
-    </Listing>
+    </DirectoryCard>
   );
 }

@@ -2,17 +2,17 @@ import type { DelegationView } from '@countersign/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/form/FormSheet';
+import { showRoles } from '@/components/people/person-labels';
 import { LinkButton } from '@/components/ui/Button';
 import { RowsCard } from '@/components/ui/Card';
-import { MarkIcon } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Note } from '@/components/ui/Text';
 import { useToday, useUser } from '@/context/account';
+import { useLayout } from '@/context/layout';
 import { useOnline } from '@/context/online';
 import { dotted, firstName, showShortDay } from '@/i18n/format';
 import { useDelegationCalls, useDelegations } from '@/queries/delegations';
-import { useLayout } from '@/theme/layout';
-import { showRoles } from './person-words';
 
 /** Who stands in for this person and whom they stand in for, now or later. */
 export function Deputies() {
@@ -45,7 +45,7 @@ function DelegationRow({ delegation }: { delegation: DelegationView }) {
   return (
     <>
       <Row
-        leading={!stacked && <MarkIcon icon={mine ? 'beach' : 'account-switch-outline'} tone="ink" />}
+        leading={!stacked && <IconTile icon={mine ? 'beach' : 'account-switch-outline'} tone="ink" />}
         title={mine ? t('away.mine', { name: to.name }) : t('away.theirs', { name: from.name })}
         note={dotted(period, showRoles(roles), lendsAuthority && roles.includes('final_approver') && lentLimit)}
         control={

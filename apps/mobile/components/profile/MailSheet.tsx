@@ -1,9 +1,9 @@
 import { MAIL_TIMINGS, type MailChoice } from '@countersign/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAttempt } from '@/components/form/checked-form';
 import { FormSheet } from '@/components/form/FormSheet';
-import { Bones, Skeleton } from '@/components/Skeleton/Bones';
+import { useAttempt } from '@/components/form/validated-form';
+import { Skeleton, SkeletonShapes } from '@/components/Skeleton/SkeletonShapes';
 import { Segmented } from '@/components/ui/Choices';
 import { Loaded } from '@/components/ui/Loaded';
 import { Note } from '@/components/ui/Text';
@@ -24,8 +24,8 @@ export function MailSheet({ onClose }: { onClose: () => void }) {
     <FormSheet
       title={t('mail.title')}
       text={t('mail.text', { email })}
-      mark={{ icon: 'email-outline', tone: 'ink' }}
-      submit={{ label: t('mail.save'), submission, permit: { enabled: stored.data !== undefined } }}
+      titleIcon={{ icon: 'email-outline', tone: 'ink' }}
+      submit={{ label: t('mail.save'), submission, availability: { enabled: stored.data !== undefined } }}
       edited={picked !== undefined && picked !== stored.data?.timing}
       onClose={onClose}
     >
@@ -33,7 +33,7 @@ export function MailSheet({ onClose }: { onClose: () => void }) {
         query={stored}
         skeleton={
           <Skeleton>
-            <Bones bones={[[0, 0, '100%', 48]]} />
+            <SkeletonShapes shapes={[[0, 0, '100%', 48]]} />
           </Skeleton>
         }
       >

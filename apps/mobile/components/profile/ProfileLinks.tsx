@@ -1,17 +1,17 @@
 import { workingRoles } from '@countersign/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '@/app/routes';
-import type { IconName } from '@/components/ui/Icon';
+import { useAppNavigation } from '@/components/routes';
+import type { IconName } from '@/components/ui/icon-set';
 import { Menu, MenuItem } from '@/components/ui/Menu';
 import { Chevron } from '@/components/ui/Row';
 import { Note } from '@/components/ui/Text';
 import { useUser } from '@/context/account';
+import { useLayout } from '@/context/layout';
 import { usePreferences } from '@/context/theme';
 import { dotted } from '@/i18n/format';
 import { useMailChoice } from '@/queries/notifications';
 import { useSessions } from '@/queries/sessions';
-import { useLayout } from '@/theme/layout';
 import { AwaySheet } from './AwaySheet';
 import { MailSheet } from './MailSheet';
 
@@ -53,7 +53,7 @@ export function ProfileLinks() {
           onPress={() => setSheet('mail')}
         />
         {hasWork && (
-          <Link icon="beach" label={t('away.title')} note={t('away.invitation')} onPress={() => setSheet('away')} />
+          <Link icon="beach" label={t('away.title')} note={t('away.prompt')} onPress={() => setSheet('away')} />
         )}
       </Menu>
       {sheet === 'away' && <AwaySheet onClose={close} />}

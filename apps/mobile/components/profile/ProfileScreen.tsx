@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AlertsHint } from '@/components/notifications/AlertsHint';
+import { showLimit } from '@/components/people/person-labels';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge, Badges } from '@/components/ui/Badge';
 import { StaleBanner } from '@/components/ui/Banner';
@@ -12,10 +13,9 @@ import { Icon } from '@/components/ui/Icon';
 import { Column, Screen, usePullToRefresh } from '@/components/ui/Screen';
 import { Heading, Note, Text } from '@/components/ui/Text';
 import { useUser } from '@/context/account';
+import { useLayout } from '@/context/layout';
 import { useHome } from '@/queries/home';
-import { useLayout } from '@/theme/layout';
 import { Deputies } from './Deputies';
-import { showLimit } from './person-words';
 import { ProfileLinks } from './ProfileLinks';
 import { SignOutButton } from './SignOut';
 
@@ -49,7 +49,7 @@ export function ProfileScreen() {
           </Column>
           <StaleBanner query={useHome()} />
           <Column className="gap-3">
-            <Standing user={user} />
+            <DepartmentAndLimit user={user} />
             <AlertsHint />
             <ProfileLinks />
             <Deputies />
@@ -61,16 +61,16 @@ export function ProfileScreen() {
   );
 }
 
-function Standing({ user }: { user: Me }) {
+function DepartmentAndLimit({ user }: { user: Me }) {
   const { t } = useTranslation();
   const { stacked } = useLayout();
-  const facts = [
+  const cells = [
     { icon: 'domain', label: t('profile.department'), value: user.department || '–' },
     { icon: 'shield-check-outline', label: t('profile.limit'), value: showLimit(user) },
   ] as const;
   return (
     <View className={`gap-3 rounded-card bg-end p-3 ${stacked ? '' : 'flex-row'}`}>
-      {facts.map(({ icon, label, value }, index) => (
+      {cells.map(({ icon, label, value }, index) => (
         <Fragment key={label}>
           {index > 0 && <View className="min-h-px min-w-px bg-white/30" />}
           <View className={`items-center gap-0.5 ${stacked ? '' : 'flex-1'}`}>

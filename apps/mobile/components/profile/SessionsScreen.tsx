@@ -8,16 +8,16 @@ import { Banner, StaleBanner } from '@/components/ui/Banner';
 import { Button, LinkButton } from '@/components/ui/Button';
 import { RowsCard } from '@/components/ui/Card';
 import { Header, RefreshButton } from '@/components/ui/Header';
-import { MarkIcon } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/Icon';
 import { Loaded } from '@/components/ui/Loaded';
 import { Row } from '@/components/ui/Row';
 import { ActionBar, Body, Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { useLayout } from '@/context/layout';
 import { useOnline } from '@/context/online';
 import { dotted, showAge } from '@/i18n/format';
 import { useRevokeSession, useSessions } from '@/queries/sessions';
-import { useLayout } from '@/theme/layout';
 import { SignOutSheet } from './SignOut';
 
 const PLATFORMS = ['ios', 'android', 'web'] as const;
@@ -102,7 +102,7 @@ function SessionRow({
   const known = PLATFORMS.find((name) => name === platform);
   return (
     <Row
-      leading={!stacked && <MarkIcon icon={platform === 'web' ? 'laptop' : 'cellphone'} tone="ink" size={48} />}
+      leading={!stacked && <IconTile icon={platform === 'web' ? 'laptop' : 'cellphone'} tone="ink" size={48} />}
       title={deviceName}
       note={dotted(
         known ? t(`sessions.platforms.${known}`) : platform,

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAttempt } from '@/components/form/checked-form';
 import { FormSheet } from '@/components/form/FormSheet';
+import { useAttempt } from '@/components/form/validated-form';
 import { Button } from '@/components/ui/Button';
 import { Checkbox } from '@/components/ui/Choices';
 import { Note } from '@/components/ui/Text';
@@ -45,7 +45,7 @@ export function SignOutSheet({ label, ...sheet }: SignOutSheetProps) {
   return (
     <FormSheet
       {...sheet}
-      mark={{ icon: 'logout', tone: 'red' }}
+      titleIcon={{ icon: 'logout', tone: 'red' }}
       submit={{ label, submission, local: true, look: 'destructive' }}
     >
       {count > 0 && (

@@ -12,9 +12,9 @@ import { Body, Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useLayout } from '@/context/layout';
 import { usePreferences } from '@/context/theme';
 import { useRequests } from '@/queries/requests';
-import { useLayout } from '@/theme/layout';
 import { THEME_MODES, type Preferences } from '@/theme/preferences';
 
 export function ThemeScreen() {

@@ -1,9 +1,9 @@
 import { isUndelivered } from '@countersign/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAttempt } from '@/components/form/checked-form';
+import { availabilityOf } from '@/components/actions/action-availability';
 import { ConfirmSheet } from '@/components/form/FormSheet';
-import { permitFor } from '@/components/requests/permits';
+import { useAttempt } from '@/components/form/validated-form';
 import { FailureBanner } from '@/components/ui/Banner';
 import { Menu, MenuItem } from '@/components/ui/Menu';
 import { Sheet } from '@/components/ui/Sheet';
@@ -30,8 +30,8 @@ export function InvitationMenu({ request, invitation, onClose }: InvitationSheet
     toast(t(undelivered ? 'quotes.sentAgain' : 'quotes.reminderSent', { supplier }));
     onClose();
   });
-  const mayRemind = permitFor(invitation, 'remind_supplier');
-  const mayRevoke = permitFor(invitation, 'revoke_invitation');
+  const mayRemind = availabilityOf(invitation, 'remind_supplier');
+  const mayRevoke = availabilityOf(invitation, 'revoke_invitation');
 
   if (chosen === 'moreTime') return <MoreTimeSheet request={request} invitation={invitation} onClose={onClose} />;
   if (chosen === 'revoke') {

@@ -5,14 +5,14 @@ import { View } from 'react-native';
 import { Badge, Badges } from '@/components/ui/Badge';
 import { LinkButton } from '@/components/ui/Button';
 import { Divided } from '@/components/ui/Card';
-import { MoreButton, Row, Spread } from '@/components/ui/Row';
+import { MoreButton, Row, SpaceBetween } from '@/components/ui/Row';
+import type { TonedIcon } from '@/components/ui/status-icons';
 import { Note, Text } from '@/components/ui/Text';
 import { useOnline } from '@/context/online';
 import { dotted, showAge, showShortDay } from '@/i18n/format';
-import type { Mark } from '@/theme/marks';
 import { InvitationMenu } from './InvitationMenu';
+import { currentInvitations } from './invited-suppliers';
 import { InviteSheet } from './InviteSheet';
-import { currentInvitations } from './quote-words';
 
 function stateOf({ status, mail, awaited }: InvitationView) {
   if (status !== 'invited') return status;
@@ -20,7 +20,7 @@ function stateOf({ status, mail, awaited }: InvitationView) {
   return awaited ? status : 'silent';
 }
 
-const MARKS: Record<ReturnType<typeof stateOf>, Mark> = {
+const STATE_ICONS: Record<ReturnType<typeof stateOf>, TonedIcon> = {
   sending: { icon: 'email-fast-outline', tone: 'blue' },
   failed: { icon: 'alert-circle-outline', tone: 'red' },
   unconfirmed: { icon: 'help', tone: 'amber' },
@@ -39,27 +39,32 @@ export function Invitations({ request, readOnly }: { request: RequestDetail; rea
   const invitations = currentInvitations(request);
   const asked = invitations.filter(({ status }) => status !== 'revoked');
   const answered = asked.filter(({ status }) => status !== 'invited');
-  const manages = !readOnly && request.quotes.actions.length > 0;
+  const canManage = !readOnly && request.quotes.actions.length > 0;
   return (
     <>
       {invitations.length > 0 && (
         <View role="group" aria-label={t('quotes.invited')} className="rounded-card border border-line bg-card px-3.5">
-          <Spread className="pt-3">
+          <SpaceBetween className="pt-3">
             <Text strong colour="ink">
               {t('quotes.invited')}
             </Text>
             {asked.length > 0 && (
               <Note>{t('quotes.answered', { answered: answered.length, count: asked.length })}</Note>
             )}
-          </Spread>
+          </SpaceBetween>
           <Divided>
             {invitations.map((invitation) => (
-              <InvitationRow key={invitation.supplierId} request={request} invitation={invitation} manages={manages} />
+              <InvitationRow
+                key={invitation.supplierId}
+                request={request}
+                invitation={invitation}
+                canManage={canManage}
+              />
             ))}
           </Divided>
         </View>
       )}
-      {manages && (
+      {canManage && (
         <LinkButton
           icon="email-fast-outline"
           label={invitations.length > 0 ? t('quotes.inviteMore') : t('quotes.invite')}
@@ -75,10 +80,10 @@ export function Invitations({ request, readOnly }: { request: RequestDetail; rea
 interface InvitationRowProps {
   request: RequestDetail;
   invitation: InvitationView;
-  manages: boolean;
+  canManage: boolean;
 }
 
-function InvitationRow({ request, invitation, manages }: InvitationRowProps) {
+function InvitationRow({ request, invitation, canManage }: InvitationRowProps) {
   const { t } = useTranslation();
   const [menuOpen, setMenuOpen] = useState(false);
   const { id, supplier, status, awaited, replyBy, remindedAt } = invitation;
@@ -95,20 +100,17 @@ function InvitationRow({ request, invitation, manages }: InvitationRowProps) {
           awaited && t('quotes.replyByDay', { day: showShortDay(replyBy) }),
           awaited && remindedAt && t('quotes.reminded', { age: showAge(remindedAt) }),
           undelivered && t(`quotes.mailProblems.${invitation.mail === 'failed' ? 'failed' : 'unconfirmed'}`),
-          reason && `“${reason}”`,
+          reason && t('common.quoted', { text: reason }),
         )}
         control={
-          manages &&
+          canManage &&
           status !== 'revoked' && (
-            <MoreButton
-              about={t('quotes.invitationOf', { supplier: supplier.name })}
-              onPress={() => setMenuOpen(true)}
-            />
+            <MoreButton label={t('quotes.actionsFor', { supplier: supplier.name })} onPress={() => setMenuOpen(true)} />
           )
         }
       >
         <Badges className="pt-1">
-          <Badge label={t(`quotes.states.${state}`)} {...MARKS[state]} />
+          <Badge label={t(`quotes.states.${state}`)} {...STATE_ICONS[state]} />
         </Badges>
       </Row>
       {menuOpen && <InvitationMenu request={request} invitation={invitation} onClose={() => setMenuOpen(false)} />}

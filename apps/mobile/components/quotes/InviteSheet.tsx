@@ -3,21 +3,22 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useCheckedForm, useSubmission } from '@/components/form/checked-form';
+import { availabilityOf } from '@/components/actions/action-availability';
 import { DateField } from '@/components/form/DateField';
 import { Field, FieldError, FieldLabel, PickedValue } from '@/components/form/Field';
 import { FormSheet } from '@/components/form/FormSheet';
 import { DiscardSheet, LeaveGuard } from '@/components/form/LeaveGuard';
 import { TextField } from '@/components/form/TextField';
-import { permitFor } from '@/components/requests/permits';
+import { useSubmission, useValidatedForm } from '@/components/form/validated-form';
 import { Checkbox } from '@/components/ui/Choices';
 import { Note } from '@/components/ui/Text';
 import { useToast } from '@/components/ui/Toast';
 import { Touchable } from '@/components/ui/Touchable';
 import { useToday } from '@/context/account';
 import { useApi } from '@/context/services';
+import { labelled } from '@/i18n/format';
 import { useRequestWrite } from '@/queries/requests';
-import { showNames } from './quote-words';
+import { showNames } from './invited-suppliers';
 import { SupplierChoice } from './SupplierChoice';
 
 const USUAL_REPLY_DAYS = 7;
@@ -35,7 +36,7 @@ export function InviteSheet({ request, onClose }: { request: RequestDetail; onCl
   const [chosen, setChosen] = useState<Named[]>([]);
   const [asking, setAsking] = useState(false);
   const shareable = request.files.filter(({ attachedTo, hidden }) => attachedTo === null && !hidden);
-  const form = useCheckedForm({
+  const form = useValidatedForm({
     start: {
       supplierIds: Array<string>(),
       replyBy: suggestedReplyDay(today, request.neededBy),
@@ -81,19 +82,19 @@ export function InviteSheet({ request, onClose }: { request: RequestDetail; onCl
     <FormSheet
       title={t('quotes.invite')}
       text={t('quotes.inviteText')}
-      mark={{ icon: 'email-fast-outline', tone: 'blue' }}
+      titleIcon={{ icon: 'email-fast-outline', tone: 'blue' }}
       edited={form.formState.isDirty}
       onClose={onClose}
       submit={{
         label: t('quotes.send'),
         icon: 'send-outline',
-        permit: permitFor(request.quotes, 'invite_suppliers'),
+        availability: availabilityOf(request.quotes, 'invite_suppliers'),
         submission,
       }}
     >
       <Field label={t('quotes.suppliers')} error={suppliers.fieldState.error?.message}>
         <Touchable
-          aria-label={`${t('quotes.suppliers')}: ${showNames(chosen)}`}
+          aria-label={labelled(t('quotes.suppliers'), showNames(chosen))}
           onPress={() => setStep('choosingAgain')}
           className="flex-1 rounded-sheet"
         >

@@ -1,9 +1,9 @@
 import { addDays, checkNotPast, InvitationInput, type InvitationView, type RequestDetail } from '@countersign/core';
 import { useTranslation } from 'react-i18next';
-import { useCheckedForm, useSubmission } from '@/components/form/checked-form';
+import { availabilityOf } from '@/components/actions/action-availability';
 import { DateField } from '@/components/form/DateField';
 import { FormSheet } from '@/components/form/FormSheet';
-import { permitFor } from '@/components/requests/permits';
+import { useSubmission, useValidatedForm } from '@/components/form/validated-form';
 import { useToast } from '@/components/ui/Toast';
 import { useToday } from '@/context/account';
 import { useApi } from '@/context/services';
@@ -23,9 +23,9 @@ export function MoreTimeSheet({ request, invitation, onClose }: InvitationSheetP
   const today = useToday();
   const toast = useToast();
   const supplier = invitation.supplier.name;
-  const form = useCheckedForm({
+  const form = useValidatedForm({
     start: { replyBy: addDays(invitation.live ? invitation.replyBy : today, USUAL_EXTRA_DAYS) },
-    held: { supplierIds: [invitation.supplierId], extend: true },
+    extraValues: { supplierIds: [invitation.supplierId], extend: true },
     schema: InvitationInput,
     check: ({ replyBy }) => checkNotPast('replyBy', replyBy, today),
   });
@@ -40,10 +40,14 @@ export function MoreTimeSheet({ request, invitation, onClose }: InvitationSheetP
     <FormSheet
       title={t('quotes.moreTime')}
       text={t('quotes.moreTimeText', { supplier })}
-      mark={{ icon: 'calendar-arrow-right', tone: 'blue' }}
+      titleIcon={{ icon: 'calendar-arrow-right', tone: 'blue' }}
       edited={submission.edited}
       onClose={onClose}
-      submit={{ label: t('quotes.sendDate'), permit: permitFor(request.quotes, 'invite_suppliers'), submission }}
+      submit={{
+        label: t('quotes.sendDate'),
+        availability: availabilityOf(request.quotes, 'invite_suppliers'),
+        submission,
+      }}
     >
       <DateField
         form={form}

@@ -1,8 +1,8 @@
 import type { Named, RequestDetail, Supplier } from '@countersign/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { showSupplierNote } from '@/components/offers/offer-words';
-import { SupplierList } from '@/components/offers/SupplierList';
+import { showSupplierNote } from '@/components/suppliers/supplier-labels';
+import { SupplierList } from '@/components/suppliers/SupplierList';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
@@ -25,7 +25,7 @@ export function SupplierChoice({ request, chosen, onChange, onNext, onClose }: S
     onChange(isChosen(supplier) ? chosen.filter(({ id }) => id !== supplier.id) : [...chosen, supplier]);
   }
 
-  function obstacleFor({ id, email }: Supplier) {
+  function blockerFor({ id, email }: Supplier) {
     if (!email) return t('quotes.noEmail');
     const invited = request.quotes.invitations.some(({ supplierId, live }) => live && supplierId === id);
     return invited ? t('quotes.alreadyInvited') : undefined;
@@ -49,7 +49,7 @@ export function SupplierChoice({ request, chosen, onChange, onNext, onClose }: S
           <Candidate
             supplier={supplier}
             on={isChosen(supplier)}
-            obstacle={obstacleFor(supplier)}
+            blocker={blockerFor(supplier)}
             onPress={() => toggle(supplier)}
           />
         )}
@@ -62,12 +62,12 @@ interface CandidateProps {
   supplier: Supplier;
   on: boolean;
   /** Why it cannot be invited. */
-  obstacle?: string;
+  blocker?: string;
   onPress: () => void;
 }
 
-function Candidate({ supplier, on, obstacle, onPress }: CandidateProps) {
-  const disabled = obstacle !== undefined && !on;
+function Candidate({ supplier, on, blocker, onPress }: CandidateProps) {
+  const disabled = blocker !== undefined && !on;
   const unticked = disabled ? 'cancel' : 'checkbox-blank-outline';
   return (
     <View className="border-b border-line px-1">
@@ -81,7 +81,7 @@ function Candidate({ supplier, on, obstacle, onPress }: CandidateProps) {
         <Row
           leading={<Icon name={on ? 'checkbox-marked' : unticked} size={24} colour={on ? 'ink' : 'outline'} />}
           title={supplier.name}
-          note={obstacle ?? showSupplierNote(supplier)}
+          note={blocker ?? showSupplierNote(supplier)}
           colour={disabled ? 'muted' : 'text'}
         />
       </Touchable>

@@ -1,16 +1,16 @@
 import { estimatedTotal } from '@countersign/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAppNavigation } from '@/app/routes';
+import { useAppNavigation } from '@/components/routes';
 import { StatusBadge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
-import { Spread } from '@/components/ui/Row';
+import { SpaceBetween } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Note, Text } from '@/components/ui/Text';
 import { showAge, showMoney } from '@/i18n/format';
 import { useDrafts, type Draft } from '@/queries/drafts';
 
-/** `nextTitle` heads the rows that follow, which need a title only when drafts stand above them. */
+/** `nextTitle` heads the rows that follow, which need a title only when there are drafts above them. */
 export function Drafts({ nextTitle }: { nextTitle?: string }) {
   const { t } = useTranslation();
   const drafts = useDrafts();
@@ -32,14 +32,14 @@ function DraftCard({ draft: { id, values, savedAt } }: { draft: Draft }) {
   const navigation = useAppNavigation();
   return (
     <Card onPress={() => navigation.navigate('NewRequest', { draft: id })} className="gap-0.5 px-4 py-3">
-      <Spread>
+      <SpaceBetween>
         <Text strong>{values.title.trim() || t('drafts.untitled')}</Text>
         <StatusBadge status="draft" />
-      </Spread>
-      <Spread>
+      </SpaceBetween>
+      <SpaceBetween>
         <Note>{t('drafts.savedAgo', { age: showAge(savedAt) })}</Note>
         <Text strong>{showMoney(estimatedTotal(values.lines, values.currency))}</Text>
-      </Spread>
+      </SpaceBetween>
     </Card>
   );
 }

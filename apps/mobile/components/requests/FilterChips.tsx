@@ -3,10 +3,10 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Chip } from '@/components/ui/Choices';
+import { useLayout } from '@/context/layout';
 import type { ListFilter } from '@/queries/requests';
-import { useLayout } from '@/theme/layout';
 
-export interface Filtering {
+export interface FilterProps {
   filter: ListFilter;
   onFilter: (filter: ListFilter) => void;
 }
@@ -14,10 +14,10 @@ export interface Filtering {
 const LISTED_STATUSES = ['pending', 'approved', 'rejected', 'cancelled'] as const;
 
 /** One status, one stage and the two personal filters can be on together. */
-export function FilterChips({ filter, onFilter }: Filtering) {
+export function FilterChips({ filter, onFilter }: FilterProps) {
   const { t } = useTranslation();
   const scroller = useRef<ScrollView>(null);
-  const { desk } = useLayout();
+  const { wide } = useLayout();
 
   function chip<Key extends keyof ListFilter>(label: string, key: Key, value: ListFilter[Key]) {
     const on = filter[key] === value;
@@ -38,7 +38,7 @@ export function FilterChips({ filter, onFilter }: Filtering) {
 
   return (
     <View role="group" aria-label={t('list.filters')} className="pb-1">
-      <ScrollView ref={scroller} horizontal showsHorizontalScrollIndicator={desk} keyboardShouldPersistTaps="handled">
+      <ScrollView ref={scroller} horizontal showsHorizontalScrollIndicator={wide} keyboardShouldPersistTaps="handled">
         <View className="flex-row gap-2 px-4">
           <Chip label={t('list.all')} on={active.length === 0} onPress={() => onFilter({ q: filter.q })} />
           {[...active, ...chips.filter(({ on }) => !on)].map((props) => (

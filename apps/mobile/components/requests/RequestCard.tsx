@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import { memo } from 'react';
 import { Badges, StageBadge, StatusBadge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
-import { Spread } from '@/components/ui/Row';
+import { SpaceBetween } from '@/components/ui/Row';
 import { Note, Text } from '@/components/ui/Text';
 import { useUser } from '@/context/account';
 import { dotted, showAge, showAmount } from '@/i18n/format';
@@ -32,20 +32,20 @@ const Contents = memo(function Contents({ request, anonymous }: Pick<RequestCard
   const stopped = isStopped(request);
   return (
     <>
-      <Spread>
+      <SpaceBetween>
         <Note>{number}</Note>
         <Badges>
           <StageBadge stage={stage} stopped={stopped} />
           {stopped && <StatusBadge status={status} />}
         </Badges>
-      </Spread>
+      </SpaceBetween>
       <Text strong>{title}</Text>
-      <Spread>
+      <SpaceBetween>
         <Note className="shrink grow basis-32">{dotted(!anonymous && who, showAge(createdAt))}</Note>
         <Text strong className="ml-auto self-end">
           {showAmount(total)}
         </Text>
-      </Spread>
+      </SpaceBetween>
     </>
   );
 });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { FilterParams, useAppNavigation, type TabProps } from '@/app/routes';
+import { FilterParams, useAppNavigation, type TabProps } from '@/components/routes';
 import { RequestListSkeleton } from '@/components/Skeleton/Skeletons';
 import { StaleBanner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -10,21 +10,21 @@ import { PagedList } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { SearchPill } from '@/components/ui/SearchPill';
 import { Note } from '@/components/ui/Text';
-import { useListedRequests } from '@/queries/offline-rows';
-import { useLayout } from '@/theme/layout';
+import { useLayout } from '@/context/layout';
+import { useListedRequests } from '@/queries/offline-search';
 import { Drafts } from './Drafts';
-import { FilterChips, type Filtering } from './FilterChips';
+import { FilterChips, type FilterProps } from './FilterChips';
 import { useNewRequest } from './new-request';
 import { RequestCard } from './RequestCard';
 
 export function RequestListScreen({ route, navigation: tab }: TabProps<'Requests'>) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { desk } = useLayout();
-  // At a desk the list stands beside the screens, and this one waits for a request to be opened.
+  const { wide } = useLayout();
+  // In a wide window `WideLayout` draws the list, so this screen only asks the person to choose a request.
   return (
-    <Screen onAccent={!desk}>
-      {desk ? (
+    <Screen onAccent={!wide}>
+      {wide ? (
         <EmptyState icon="arrow-left" title={t('list.choose')} text={t('list.chooseText')} />
       ) : (
         <RequestList
@@ -37,7 +37,7 @@ export function RequestListScreen({ route, navigation: tab }: TabProps<'Requests
   );
 }
 
-interface RequestListProps extends Filtering {
+interface RequestListProps extends FilterProps {
   openId?: string;
   onOpen: (id: string) => void;
 }
@@ -84,7 +84,7 @@ export function RequestList({ filter, onFilter, openId, onOpen }: RequestListPro
             <EmptyState
               icon="plus"
               title={t('list.empty')}
-              text={newRequest ? t('list.emptyText') : t('list.emptyForOfficers')}
+              text={newRequest ? t('list.emptyText') : t('list.emptyForOtherRoles')}
               action={newRequest}
             />
           )

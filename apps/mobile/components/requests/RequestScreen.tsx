@@ -1,17 +1,17 @@
+import { hasStatus } from '@countersign/client';
 import type { RequestDetail } from '@countersign/core';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useAppNavigation } from '@/app/routes';
-import { ShownRequestContext } from '@/components/form/changes';
+import { useAppNavigation } from '@/components/routes';
 import { FormSkeleton } from '@/components/Skeleton/Skeletons';
 import { StaleBanner } from '@/components/ui/Banner';
 import { LoadFailed } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { Body, Screen } from '@/components/ui/Screen';
+import { useLayout } from '@/context/layout';
+import { ShownRequestContext } from '@/context/shown-request';
 import { dotted } from '@/i18n/format';
-import { hasStatus } from '@/queries/failures';
 import { useRequest } from '@/queries/requests';
-import { useLayout } from '@/theme/layout';
 
 interface RequestScreenProps {
   id: string;

@@ -1,11 +1,10 @@
 import { addDays, dayIn, daysBetween, type RequestDetail } from '@countersign/core';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '@/app/routes';
+import { useAppNavigation } from '@/components/routes';
 import { useToast } from '@/components/ui/Toast';
 import { useToday, useUser } from '@/context/account';
 import { randomId } from '@/device/random';
-import { useWriteDraft } from '@/queries/drafts';
-import { draftValuesOf } from './facts';
+import { draftValuesOf, useWriteDraft } from '@/queries/drafts';
 
 const useMayRequest = () => useUser().roles.includes('requester');
 
@@ -29,8 +28,8 @@ export function useOrderAgain(request: RequestDetail) {
   const writeDraft = useWriteDraft();
 
   function start() {
-    const notice = daysBetween(dayIn(timeZone, Date.parse(request.createdAt)), request.neededBy);
-    const values = { ...draftValuesOf(request), neededBy: addDays(today, Math.max(0, notice)) };
+    const daysAhead = daysBetween(dayIn(timeZone, Date.parse(request.createdAt)), request.neededBy);
+    const values = { ...draftValuesOf(request), neededBy: addDays(today, Math.max(0, daysAhead)) };
     const draft = randomId();
     writeDraft(draft, { values, files: [] }).then(
       () => navigation.navigate('NewRequest', { draft }),

@@ -5,21 +5,21 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { z } from 'zod';
-import { useCheckedForm, useSubmission } from '@/components/form/checked-form';
 import { TextField } from '@/components/form/TextField';
+import { useSubmission, useValidatedForm } from '@/components/form/validated-form';
 import { Banner, FailureBanner } from '@/components/ui/Banner';
 import { Button, LinkButton } from '@/components/ui/Button';
 import { Panel } from '@/components/ui/Card';
 import { Backdrop } from '@/components/ui/Gradient';
-import { MarkIcon } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/Icon';
 import { Logo } from '@/components/ui/Logo';
 import { Row } from '@/components/ui/Row';
 import { Heading, Note, Text } from '@/components/ui/Text';
 import { useAccount } from '@/context/account';
+import { useLayout } from '@/context/layout';
 import { fixedServerAddress } from '@/device/fixed-server';
 import { useInstallation } from '@/queries/company';
 import { messageOf } from '@/queries/failures';
-import { useLayout } from '@/theme/layout';
 
 /** `proposed` is a server's address that came with a link, which the person has yet to confirm. */
 export function SignInScreen({ proposed }: { proposed: string | null }) {
@@ -96,7 +96,7 @@ function CompanySignIn({ serverUrl, onChange }: { serverUrl: string; onChange?: 
       <Intro title={t('signIn.title')} text={t('signIn.text')} />
       <Panel>
         <Row
-          leading={<MarkIcon icon="domain" tone="ink" ground="card" />}
+          leading={<IconTile icon="domain" tone="ink" background="card" />}
           title={company ?? t('signIn.yourCompany')}
           note={new URL(serverUrl).host}
           control={onChange && <LinkButton label={t('server.change')} onPress={onChange} />}
@@ -129,7 +129,7 @@ const Address = z.object({ address: z.string() });
 function ServerForm({ address, onChosen }: { address: string; onChosen: () => void }) {
   const { t } = useTranslation();
   const { chooseServer } = useAccount();
-  const form = useCheckedForm({ start: { address }, schema: Address });
+  const form = useValidatedForm({ start: { address }, schema: Address });
   const { run, busy } = useSubmission(form, (typed) =>
     chooseServer(typed.address).then(onChosen, (failure: unknown) =>
       form.setError('address', { message: messageOf(failure) }),

@@ -1,4 +1,5 @@
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
+import type { IconName } from './icon-set';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

@@ -2,11 +2,12 @@ import type { Stage } from '@countersign/core';
 import { t } from 'i18next';
 import { View, type ViewProps } from 'react-native';
 import { useTheme } from '@/context/theme';
-import { STAGE_MARKS, STATUS_MARKS, type AnyStatus, type Mark } from '@/theme/marks';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
+import type { IconName } from './icon-set';
+import { STAGE_ICONS, STATUS_ICONS, type AnyStatus, type TonedIcon } from './status-icons';
 import { Text } from './Text';
 
-export function Badge({ label, tone, icon }: { label: string; tone: Mark['tone']; icon?: IconName }) {
+export function Badge({ label, tone, icon }: { label: string; tone: TonedIcon['tone']; icon?: IconName }) {
   const { fill } = useTheme();
   return (
     <View
@@ -23,12 +24,12 @@ export function Badge({ label, tone, icon }: { label: string; tone: Mark['tone']
 
 /** Grey once the request has stopped at this stage for good. */
 export function StageBadge({ stage, stopped }: { stage: Stage; stopped?: boolean }) {
-  const { icon, tone } = STAGE_MARKS[stage];
+  const { icon, tone } = STAGE_ICONS[stage];
   return <Badge label={t(`stage.${stage}`)} icon={icon} tone={stopped ? 'grey' : tone} />;
 }
 
 export function StatusBadge({ status }: { status: AnyStatus }) {
-  return <Badge label={t(`status.${status}`)} {...STATUS_MARKS[status]} />;
+  return <Badge label={t(`status.${status}`)} {...STATUS_ICONS[status]} />;
 }
 
 export function Badges({ children, className = '' }: ViewProps) {

@@ -1,21 +1,22 @@
+import { hasStatus, isWorthRetrying } from '@countersign/client';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { t } from 'i18next';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
+import { useLayout } from '@/context/layout';
 import { useOnline } from '@/context/online';
 import { useTheme } from '@/context/theme';
-import { showWhen } from '@/i18n/format';
+import { asSentence, showWhen } from '@/i18n/format';
 import { useRefresh } from '@/queries/cache';
-import { hasStatus, isWorthRetrying, messageOf } from '@/queries/failures';
-import { useLayout } from '@/theme/layout';
-import type { Mark } from '@/theme/marks';
+import { messageOf } from '@/queries/failures';
 import { LinkButton } from './Button';
 import { Icon } from './Icon';
 import { Spinner } from './Progress';
 import { Column } from './Screen';
+import type { TonedIcon } from './status-icons';
 import { Text } from './Text';
 
-interface BannerProps extends Mark, PropsWithChildren {
+interface BannerProps extends TonedIcon, PropsWithChildren {
   /** The opening words, in bold. */
   lead?: string;
   action?: { label: string; onPress: () => void; busy?: boolean };
@@ -84,7 +85,7 @@ export function StaleBanner({ query }: { query: Freshness }) {
         urgent
         tone={online ? 'red' : 'grey'}
         icon={online ? 'alert-circle-outline' : 'cloud-off-outline'}
-        lead={online ? `${messageOf(query.error)}.` : t('connection.offline')}
+        lead={online ? asSentence(messageOf(query.error)) : t('connection.offline')}
         action={{ label: t('common.retry'), onPress: refresh, busy: refreshing }}
       >
         {t('connection.lastUpdated', { when: showWhen(query.dataUpdatedAt) })}

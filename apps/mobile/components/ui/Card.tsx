@@ -2,7 +2,7 @@ import { Children, Fragment, isValidElement, type PropsWithChildren } from 'reac
 import { View, type ViewProps } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { useTheme } from '@/context/theme';
-import { Gradually } from './Gradually';
+import { RenderGradually } from './RenderGradually';
 import { Touchable } from './Touchable';
 
 interface CardProps extends Pick<ViewProps, 'children' | 'className' | 'aria-label'> {
@@ -30,7 +30,7 @@ export function Panel({ children }: PropsWithChildren) {
   return <View className="rounded-card bg-tint px-3.5">{children}</View>;
 }
 
-const ROWS_IN_SIGHT = 8;
+const VISIBLE_ROWS = 8;
 
 export function Divided({ children }: PropsWithChildren) {
   const rows = Children.toArray(children)
@@ -41,7 +41,7 @@ export function Divided({ children }: PropsWithChildren) {
         {row}
       </Fragment>
     ));
-  return <Gradually atOnce={ROWS_IN_SIGHT}>{rows}</Gradually>;
+  return <RenderGradually atOnce={VISIBLE_ROWS}>{rows}</RenderGradually>;
 }
 
 export function RowsCard({ children }: PropsWithChildren) {

@@ -1,4 +1,4 @@
-// These stand on Paper's ripple. Its own chip, check box and segments do not tell a browser whether they are checked.
+// Built on Paper's ripple. Its own chip, check box and segments do not tell a browser whether they are checked.
 import { View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';

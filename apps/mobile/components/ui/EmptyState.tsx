@@ -1,17 +1,19 @@
+import { hasStatus } from '@countersign/client';
 import { t } from 'i18next';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
+import { useLayout } from '@/context/layout';
 import { useOnline } from '@/context/online';
 import { useTheme } from '@/context/theme';
 import { useRefresh } from '@/queries/cache';
-import { hasStatus, messageOf } from '@/queries/failures';
-import { useLayout } from '@/theme/layout';
+import { messageOf } from '@/queries/failures';
 import { Button, type ButtonProps } from './Button';
 import { Gradient } from './Gradient';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
+import type { IconName } from './icon-set';
 import { Heading, Text } from './Text';
 
-/** A signed form on a clipboard, stamped with what is missing. */
+/** A signed form on a clipboard, with the icon in a corner. */
 function Drawing({ icon }: { icon: IconName }) {
   const { ink, tint, soft, card } = useTheme().colours;
   return (

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAppNavigation } from '@/app/routes';
+import { useAppNavigation } from '@/components/routes';
 import { ALWAYS_HAS_TOUCH } from '@/device/shell';
 import { useRefresh } from '@/queries/cache';
 import { Gradient } from './Gradient';
@@ -24,7 +24,7 @@ function BackButton({ look, onBack }: { look: Look; onBack?: () => void }) {
   );
 }
 
-/** Stands in for pulling, which a mouse cannot do. */
+/** Replaces pull-to-refresh, which a mouse cannot do. */
 export function RefreshButton({ look = 'grey' }: { look?: Look }) {
   const { refresh, refreshing } = useRefresh();
   if (ALWAYS_HAS_TOUCH) return null;
@@ -57,12 +57,12 @@ interface HeaderProps extends TitleProps {
   onBack?: () => void;
 }
 
-export function Header({ control, onBack, ...words }: HeaderProps) {
+export function Header({ control, onBack, ...texts }: HeaderProps) {
   const { top } = useSafeAreaInsets();
   return (
     <Column className="flex-row items-center gap-2 pb-2" style={{ paddingTop: top + 10 }}>
       <BackButton look="grey" onBack={onBack} />
-      <Title {...words} look="grey" />
+      <Title {...texts} look="grey" />
       <View className="w-touch">{control}</View>
     </Column>
   );
@@ -70,11 +70,11 @@ export function Header({ control, onBack, ...words }: HeaderProps) {
 
 interface BandHeaderProps extends TitleProps {
   withBack?: boolean;
-  /** Lies across the band's lower edge. */
+  /** Drawn across the band's lower edge. */
   search?: ReactNode;
 }
 
-export function BandHeader({ withBack, search, ...words }: BandHeaderProps) {
+export function BandHeader({ withBack, search, ...texts }: BandHeaderProps) {
   const { top } = useSafeAreaInsets();
   return (
     <View className="z-10 pb-2">
@@ -82,7 +82,7 @@ export function BandHeader({ withBack, search, ...words }: BandHeaderProps) {
         <Gradient />
         <Column className="min-h-touch flex-row items-center gap-2">
           <View className="w-touch">{withBack && <BackButton look="onAccent" />}</View>
-          <Title {...words} look="onAccent" />
+          <Title {...texts} look="onAccent" />
           <View className="w-touch">
             <RefreshButton look="onAccent" />
           </View>

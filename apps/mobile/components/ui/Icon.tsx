@@ -1,12 +1,9 @@
 import { Text as NativeText, View } from 'react-native';
 import { useTheme } from '@/context/theme';
-import type { Mark } from '@/theme/marks';
 import { cachedStyles } from '@/theme/style-cache';
 import type { Colour } from '@/theme/theme';
-import IconSet from './icon-set';
-
-/** `icon-set.ts` says how to add one. */
-export type IconName = keyof typeof IconSet.glyphMap;
+import IconSet, { type IconName } from './icon-set';
+import type { TonedIcon } from './status-icons';
 
 const glyphOfSize = cachedStyles((size: number) => ({
   fontFamily: IconSet.getFontFamily(),
@@ -26,19 +23,19 @@ export function Icon({ name, size = 20, colour = 'ink' }: { name: IconName; size
   );
 }
 
-interface MarkIconProps extends Mark {
+interface IconTileProps extends TonedIcon {
   size?: number;
   square?: boolean;
   /** Replaces the tone's own fill. */
-  ground?: Colour;
+  background?: Colour;
 }
 
-export function MarkIcon({ icon, tone, size = 40, square, ground }: MarkIconProps) {
+export function IconTile({ icon, tone, size = 40, square, background }: IconTileProps) {
   const { fill, colour } = useTheme();
   return (
     <View
       className={`items-center justify-center ${square ? 'rounded-banner' : 'rounded-full'}`}
-      style={{ width: size, height: size, backgroundColor: ground ? colour(ground) : fill(tone) }}
+      style={{ width: size, height: size, backgroundColor: background ? colour(background) : fill(tone) }}
     >
       <Icon name={icon} colour={tone} size={Math.round(size * 0.55)} />
     </View>

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton as PaperIconButton } from 'react-native-paper';
 import { useTheme } from '@/context/theme';
 import { Gradient } from './Gradient';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
+import type { IconName } from './icon-set';
 import { Spinner } from './Progress';
 import { useBottomInset } from './Screen';
 import { useGuardedPress } from './TapGuard';
@@ -25,7 +26,7 @@ export function IconButton({ icon, label, onPress, look = 'plain', disabled, bus
   const { colours, ripple } = useTheme();
   const press = useGuardedPress(onPress, repeatable);
   const colour = disabled ? 'outline' : ICON_COLOURS[look];
-  const grounds = { plain: 'transparent', grey: colours.field, tint: colours.tint, onAccent: `${colours.white}33` };
+  const backgrounds = { plain: 'transparent', grey: colours.field, tint: colours.tint, onAccent: `${colours.white}33` };
   return (
     <PaperIconButton
       icon={() => (busy ? <Spinner colour={colour} /> : <Icon name={icon} size={22} colour={colour} />)}
@@ -34,7 +35,7 @@ export function IconButton({ icon, label, onPress, look = 'plain', disabled, bus
       disabled={disabled}
       rippleColor={ripple(colour)}
       hitSlop={0}
-      style={[styles.button, { backgroundColor: grounds[look] }]}
+      style={[styles.button, { backgroundColor: backgrounds[look] }]}
     />
   );
 }

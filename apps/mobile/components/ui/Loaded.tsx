@@ -37,7 +37,7 @@ export function PagedList<Item extends { id: string }>({
   const loading = <Column>{skeleton}</Column>;
   const nothingYet = error ? <LoadFailed failure={error} /> : loading;
 
-  // The end may be reached while the list is being refreshed, so the wish for more is kept until then.
+  // The end may be reached while the list is being refreshed, so the next page is fetched once that is done.
   const [wantsMoreThan, setWantsMoreThan] = useState<number>();
   useEffect(() => {
     if (moreToCome && !isFetching && wantsMoreThan === data?.length) void fetchNextPage();

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { List } from 'react-native-paper';
 import { useTheme } from '@/context/theme';
 import { Divided } from './Card';
-import { MarkIcon, type IconName } from './Icon';
+import { IconTile } from './Icon';
+import type { IconName } from './icon-set';
 import { Spinner } from './Progress';
 import { useGuardedPress } from './TapGuard';
 import { Note, Text } from './Text';
@@ -34,7 +35,7 @@ export function MenuItem({
   const colour = danger ? 'red' : 'text';
   const { ripple } = useTheme();
   const press = useGuardedPress(onPress);
-  const mark = danger && !disabled ? ({ tone: 'red' } as const) : ({ tone: 'grey', ground: 'field' } as const);
+  const tonedIcon = danger && !disabled ? ({ tone: 'red' } as const) : ({ tone: 'grey', background: 'field' } as const);
   return (
     <List.Item
       role="button"
@@ -43,13 +44,13 @@ export function MenuItem({
       disabled={disabled || busy}
       onPress={press}
       rippleColor={ripple('ink')}
-      left={() => <MarkIcon icon={icon} size={36} {...mark} />}
+      left={() => <IconTile icon={icon} size={36} {...tonedIcon} />}
       title={() => <Text colour={disabled ? 'outline' : colour}>{label}</Text>}
       description={note && (() => <Note>{note}</Note>)}
       right={() => (busy ? <Spinner /> : trailing)}
       style={styles.item}
       containerStyle={styles.row}
-      contentStyle={styles.words}
+      contentStyle={styles.content}
     />
   );
 }
@@ -65,5 +66,5 @@ export function Menu({ children }: PropsWithChildren) {
 const styles = StyleSheet.create({
   item: { marginHorizontal: -8, paddingLeft: 8, paddingRight: 8, paddingVertical: 0, borderRadius: RADII.banner },
   row: { minHeight: 40, alignItems: 'center', gap: 12 },
-  words: { flexBasis: 0, paddingLeft: 0 },
+  content: { flexBasis: 0, paddingLeft: 0 },
 });

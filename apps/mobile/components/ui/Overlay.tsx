@@ -19,9 +19,9 @@ import {
 } from 'react';
 import { View } from 'react-native';
 import { Portal } from 'react-native-paper';
-import { ShownRequestContext } from '@/components/form/changes';
-import { EntriesContext } from '@/components/form/crash-recovery';
-import { useProvided } from '@/context/provided';
+import { useRequiredContext } from '@/context/required-context';
+import { ShownRequestContext } from '@/context/shown-request';
+import { UnsavedInputContext } from '@/context/unsaved-input';
 import { useDialogKeys, useLayerFocus } from '@/device/focus';
 
 /** Changes the list of the open overlays' ids, of which the last is on top. */
@@ -52,7 +52,7 @@ interface OverlayProps extends PropsWithChildren {
   onClose: () => void;
 }
 
-/** Lies over the whole app. It steps aside while an alert or a link has put another screen in front of its own. */
+/** Covers the whole app. It is hidden while an alert or a link has opened another screen over its own. */
 export function Overlay(props: OverlayProps) {
   const inFront = useIsFocused();
   // A screen at the back may still have a question, such as whether to discard its form.
@@ -62,7 +62,7 @@ export function Overlay(props: OverlayProps) {
 
 function OpenOverlay(props: OverlayProps) {
   const id = useId();
-  const setOpen = useProvided(SetOpenContext);
+  const setOpen = useRequiredContext(SetOpenContext);
   useLayoutEffect(() => {
     setOpen((open) => [...open, id]);
     return () => setOpen((open) => open.filter((other) => other !== id));
@@ -104,9 +104,9 @@ function ScreenPortal({ children }: PropsWithChildren) {
           <NavigationRouteContext value={use(NavigationRouteContext)}>
             <PreventRemoveContext value={use(PreventRemoveContext)}>
               <ShownRequestContext value={use(ShownRequestContext)}>
-                <EntriesContext value={use(EntriesContext)}>
+                <UnsavedInputContext value={use(UnsavedInputContext)}>
                   <ErrorRelay onError={setError}>{children}</ErrorRelay>
-                </EntriesContext>
+                </UnsavedInputContext>
               </ShownRequestContext>
             </PreventRemoveContext>
           </NavigationRouteContext>

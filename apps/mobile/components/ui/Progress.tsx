@@ -3,7 +3,7 @@ import { Bar } from 'react-native-progress';
 import { useTheme } from '@/context/theme';
 import type { Colour } from '@/theme/theme';
 
-/** Whatever holds it says that it is busy. */
+/** Hidden from screen readers, since its parent announces the busy state. */
 export function Spinner({ size = 20, colour = 'ink' }: { size?: number; colour?: Colour }) {
   const theme = useTheme();
   return (

@@ -1,19 +1,18 @@
-import { t } from 'i18next';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import type { Colour } from '@/theme/theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { ShrinkToFitText } from './ShrinkToFitText';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { WholeWords } from './WholeWords';
 
 const NARROWEST_TITLE = 128;
 
 interface RowProps extends PropsWithChildren {
   title: string;
   note?: string | null;
-  /** Stands opposite the title, or under it when there is no room. */
+  /** Shown opposite the title, or under it when there is no room. */
   value?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -35,13 +34,13 @@ export function Row({ title, note, value, leading, trailing, control, colour, st
       {leading}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
         <View className="shrink grow" style={{ flexBasis: Math.max(NARROWEST_TITLE, titleWord, noteWord) }}>
-          <WholeWords strong {...look} onMeasure={setTitleWord}>
+          <ShrinkToFitText strong {...look} onMeasure={setTitleWord}>
             {title}
-          </WholeWords>
+          </ShrinkToFitText>
           {note ? (
-            <WholeWords variant="small" colour="muted" onMeasure={setNoteWord}>
+            <ShrinkToFitText variant="small" colour="muted" onMeasure={setNoteWord}>
               {note}
-            </WholeWords>
+            </ShrinkToFitText>
           ) : null}
           {children}
         </View>
@@ -69,7 +68,7 @@ export function Row({ title, note, value, leading, trailing, control, colour, st
 }
 
 /** Two things at opposite ends of a line, which wraps when they do not fit. */
-export function Spread({ className = '', ...props }: ViewProps) {
+export function SpaceBetween({ className = '', ...props }: ViewProps) {
   return (
     <View
       {...props}
@@ -78,20 +77,20 @@ export function Spread({ className = '', ...props }: ViewProps) {
   );
 }
 
-export function Fact({ label, value }: { label: string; value: string }) {
+export function LabelledValue({ label, value }: { label: string; value: string }) {
   return (
-    <Spread className="py-1">
+    <SpaceBetween className="py-1">
       <Text colour="muted">{label}</Text>
       <Text strong>{value}</Text>
-    </Spread>
+    </SpaceBetween>
   );
 }
 
 /** A row's ⋮ button, drawn into the card's padding. */
-export function MoreButton({ about, onPress }: { about: string; onPress: () => void }) {
+export function MoreButton({ label, onPress }: { label: string; onPress: () => void }) {
   return (
     <View className="-mr-2.5">
-      <IconButton icon="dots-vertical" label={t('common.actionsFor', { name: about })} onPress={onPress} />
+      <IconButton icon="dots-vertical" label={label} onPress={onPress} />
     </View>
   );
 }

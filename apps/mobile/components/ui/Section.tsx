@@ -1,7 +1,7 @@
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useLayout } from '@/theme/layout';
-import { Spread } from './Row';
+import { useLayout } from '@/context/layout';
+import { SpaceBetween } from './Row';
 import { Heading } from './Text';
 
 interface SectionProps extends PropsWithChildren {
@@ -13,10 +13,10 @@ interface SectionProps extends PropsWithChildren {
 export function Section({ title, aside, children }: SectionProps) {
   return (
     <View className="-mt-1.5">
-      <Spread className="min-h-touch">
+      <SpaceBetween className="min-h-touch">
         <Heading>{title}</Heading>
         {aside}
-      </Spread>
+      </SpaceBetween>
       <View className="gap-3">{children}</View>
     </View>
   );

@@ -5,21 +5,21 @@ import { ScrollView, StyleSheet, View, type GestureResponderEvent } from 'react-
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { LEAVES_FOCUS } from '@/device/focus';
-import { useLayout } from '@/theme/layout';
-import type { Mark } from '@/theme/marks';
-import { MarkIcon } from './Icon';
+import { useLayout } from '@/context/layout';
+import { TAKES_NO_FOCUS } from '@/device/focus';
+import { IconTile } from './Icon';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { ShrinkToFitText } from './ShrinkToFitText';
+import type { TonedIcon } from './status-icons';
 import { useGuardedPress } from './TapGuard';
 import { Heading, Note } from './Text';
-import { WholeWords } from './WholeWords';
 
 export interface SheetProps extends PropsWithChildren {
   title: string;
   /** What will happen. */
   text?: string;
-  mark?: Mark;
+  titleIcon?: TonedIcon;
   footer?: ReactNode;
   /** The content is a list that scrolls by itself, in a sheet of full height. */
   tall?: boolean;
@@ -31,7 +31,7 @@ export interface SheetProps extends PropsWithChildren {
 const rise = (drop: SharedValue<number>) => drop.set(withTiming(0, { duration: MOTION_MS }));
 
 /** Open for as long as it is rendered. */
-export function Sheet({ title, text, mark, footer, tall, step, onClose, children }: SheetProps) {
+export function Sheet({ title, text, titleIcon, footer, tall, step, onClose, children }: SheetProps) {
   const { roomy, stacked } = useLayout();
   const { top, bottom } = useSafeAreaInsets();
   const pressBackdrop = useGuardedPress(onClose);
@@ -41,11 +41,11 @@ export function Sheet({ title, text, mark, footer, tall, step, onClose, children
 
   const heading = (
     <View className="flex-row items-center gap-3 pb-1">
-      {mark && !stacked && <MarkIcon {...mark} size={48} />}
+      {titleIcon && !stacked && <IconTile {...titleIcon} size={48} />}
       <View className="flex-1">
-        <WholeWords as={Heading} variant="title" colour="text">
+        <ShrinkToFitText as={Heading} variant="title" colour="text">
           {title}
-        </WholeWords>
+        </ShrinkToFitText>
         {text && <Note>{text}</Note>}
       </View>
       {!footer && <IconButton icon="close" look="grey" label={t('common.close')} onPress={onClose} />}
@@ -55,13 +55,13 @@ export function Sheet({ title, text, mark, footer, tall, step, onClose, children
   return (
     <Overlay label={title} onClose={onClose}>
       <View
-        {...LEAVES_FOCUS}
+        {...TAKES_NO_FOCUS}
         aria-hidden
         className="absolute inset-0 bg-black/50"
         onStartShouldSetResponder={() => true}
         onResponderRelease={pressBackdrop}
       />
-      <KeyboardAvoidingView behavior="padding" style={[styles.stage, roomy && styles.centred, { marginTop: top }]}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.container, roomy && styles.centred, { marginTop: top }]}>
         <Animated.View style={[styles.sheet, tall && styles.tall, roomy && styles.dialog, rising]}>
           <View
             tabIndex={-1}
@@ -117,7 +117,7 @@ function Handle({ drop, onClose }: { drop: SharedValue<number>; onClose: () => v
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, justifyContent: 'flex-end', paddingTop: 24, pointerEvents: 'box-none' },
+  container: { flex: 1, justifyContent: 'flex-end', paddingTop: 24, pointerEvents: 'box-none' },
   centred: { justifyContent: 'center', paddingBottom: 24 },
   sheet: { flexShrink: 1, width: '100%' },
   dialog: { maxWidth: 520, alignSelf: 'center' },

@@ -1,8 +1,8 @@
 import { TOUCH_AREA } from '@countersign/design';
 import { createContext, useCallback, useEffect, useRef, useState, type PropsWithChildren } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import { useProvided } from '@/context/provided';
-import { LEAVES_FOCUS, notePress } from '@/device/focus';
+import { useRequiredContext } from '@/context/required-context';
+import { notePress, TAKES_NO_FOCUS } from '@/device/focus';
 
 /** How long after one tap the next, in the same place, still belongs to a double tap. */
 const DOUBLE_TAP_MS = 450;
@@ -62,7 +62,7 @@ export function TapGuard({ children }: PropsWithChildren) {
       {patch && (
         <View aria-hidden style={styles.window}>
           <View
-            {...LEAVES_FOCUS}
+            {...TAKES_NO_FOCUS}
             collapsable={false}
             className="absolute web:cursor-pointer web:touch-manipulation"
             style={{ left: patch.x - REACH, top: patch.y - REACH, width: 2 * REACH, height: 2 * REACH }}
@@ -82,7 +82,7 @@ export function TapGuard({ children }: PropsWithChildren) {
  * each of several quick taps. A key or a screen reader presses at no place, and is never held back.
  */
 export function useGuardedPress(onPress: () => void, repeatable = false) {
-  const admit = useProvided(TapGuardContext);
+  const admit = useRequiredContext(TapGuardContext);
   return (event?: GestureResponderEvent) => {
     const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
     if (!repeatable && x && y && !admit({ x, y })) return;

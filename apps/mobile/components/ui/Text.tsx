@@ -1,6 +1,6 @@
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { useLayout } from '@/context/layout';
 import { useTheme } from '@/context/theme';
-import { useLayout } from '@/theme/layout';
 import type { Colour, TextVariant } from '@/theme/theme';
 
 export interface TextProps extends NativeTextProps {

@@ -3,7 +3,7 @@ import { createContext, useState, type PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useProvided } from '@/context/provided';
+import { useRequiredContext } from '@/context/required-context';
 import { Text } from './Text';
 
 /** At the bottom it would cover the buttons of a bar, whose height varies. */
@@ -11,8 +11,8 @@ const UNDER_HEADER = 56;
 
 const ToastContext = createContext<((message: string) => void) | null>(null);
 
-/** Says in passing that something worked, where the screen does not show it by itself. */
-export const useToast = () => useProvided(ToastContext);
+/** Briefly says that something worked, where the screen does not show it by itself. */
+export const useToast = () => useRequiredContext(ToastContext);
 
 export function ToastProvider({ children }: PropsWithChildren) {
   const [message, setMessage] = useState<string>();

@@ -11,7 +11,7 @@ const Ripple = cssInterop(TouchableRipple, { className: 'style' });
 export interface TouchableProps extends ViewProps {
   onPress: () => void;
   disabled?: boolean;
-  /** The colour that a press spreads. With `none` it fades instead, which suits what is smaller than its touch area. */
+  /** The ripple's colour. With `none` it fades instead, which suits what is smaller than its touch area. */
   ripple?: Colour | 'none';
   /** It takes each of several quick taps, as radios, check boxes and tabs do. */
   repeatable?: boolean;

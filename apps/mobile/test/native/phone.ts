@@ -11,7 +11,7 @@ const asNew = () => ({
   keychain: new Map(),
   folder: 'file:///mock/document/first-install/',
   allows: { camera: true, photos: true, notifications: true },
-  /** What the person does in the system's browser. Gives the address that they are sent back to. */
+  /** What the person does in the system's browser. Returns the address that they are sent back to. */
   browse: async () => null,
   /** What the person chooses in the next picker. Null closes it. */
   choice: null,

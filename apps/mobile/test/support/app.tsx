@@ -4,14 +4,14 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { act, render } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { App } from '@/app/App';
-import { checkInBackground } from '@/context/background';
+import { checkInBackground } from '@/context/check-in-background';
 import { createConnection } from '@/context/connection';
 import { backgroundCheck } from '@/device/background-check';
 import { installToken } from '@/device/install-token';
 import { runBackgroundTasks } from '../native/alerts';
 import { dropCalls } from '../native/network';
 import { announce, phone } from '../native/phone';
-import { see, tap, type } from './hands';
+import { see, tap, type } from './interactions';
 
 /** A real server with one person in each role, new for every test. */
 export let company;
@@ -55,7 +55,7 @@ export function launch(link = null, push = undefined) {
   running = render(<App {...load(push)} />);
 }
 
-/** The system starts the app for its tasks alone, with no screen. Gives what they report. */
+/** The system starts the app for its tasks alone, with no screen. Returns what they report. */
 export function wakeInBackground() {
   phone.appState = 'background';
   load();

@@ -1,33 +1,115 @@
+const STILL_WAITING = 'The invoices go on waiting for the goods.';
+const STILL_CHASING = 'Finance goes on chasing the money.';
+const VOID_EFFECT = 'It stays on record but no longer counts. You can then enter it again.';
+
+/** For each action: its button's `label`, and the `question` and `effect` on the sheet that confirms it. */
 export const action = {
-  edit: 'Edit request',
-  cancel: 'Cancel request',
-  pre_approve: 'Pre-approve',
-  final_approve: 'Final approve',
-  reject: 'Reject',
-  return: 'Return',
-  add_offer: 'Add offer',
-  select_offer: 'Select offer',
-  correct_offer: 'Correct offer',
-  extend_offer: 'Extend validity',
-  shortlist_offer: 'Shortlist',
-  unshortlist_offer: 'Remove from shortlist',
-  decline_offer: 'Decline offer',
-  reinstate_offer: 'Reinstate offer',
-  place_order: 'Place order',
-  send_order: 'Mail to supplier',
-  mark_ordered: 'Mark as ordered',
-  update_order: 'Save changes',
-  record_delivery: 'Record delivery',
-  void_delivery: 'Void delivery',
-  record_invoice: 'Record invoice',
-  void_invoice: 'Void invoice',
-  accept_overrun: 'Accept overrun',
-  release_early: 'Release early',
-  accept_loss: 'Accept loss',
-  withdraw_ask: 'Stop asking',
-  decline_ask: 'Decline',
-  record_payment: 'Record payment',
-  void_payment: 'Void payment',
-  close_finance: 'Close finance',
-  evaluate: 'Evaluate',
+  edit: { label: 'Edit request' },
+  cancel: { label: 'Cancel request', question: 'Cancel this request?', effect: 'This ends it. It cannot be reopened.' },
+  pre_approve: {
+    label: 'Pre-approve',
+    question: 'Pre-approve this request?',
+    effect: 'It goes to the buyers, who collect offers.',
+  },
+  final_approve: {
+    label: 'Final approve',
+    question: 'Approve this purchase?',
+    effect: 'The order can then go to the supplier.',
+    effectOfFirstSignature: 'Nothing can be ordered until a second person has signed too.',
+  },
+  reject: { label: 'Reject', question: 'Reject this request?', effect: 'This ends it. {{name}} will be told.' },
+  return: {
+    label: 'Return',
+    question: 'Return this request?',
+    effect: '{{name}} can change it and submit it again, for a fresh pre-approval.',
+  },
+
+  add_offer: { label: 'Add offer' },
+  select_offer: { label: 'Select offer' },
+  correct_offer: { label: 'Correct offer' },
+  extend_offer: {
+    label: 'Extend validity',
+    hint: 'Enter the date that {{supplier}} has confirmed.',
+    confirm: 'Save date',
+  },
+  shortlist_offer: { label: 'Shortlist' },
+  unshortlist_offer: { label: 'Remove from shortlist' },
+  decline_offer: { label: 'Decline offer' },
+  reinstate_offer: {
+    label: 'Reinstate offer',
+    question: 'Reinstate a withdrawn quote?',
+    effect: '{{supplier}} withdrew this quote and may not honour it. Ask them first. Approvers will be warned.',
+    confirm: 'Reinstate anyway',
+  },
+
+  place_order: { label: 'Place order' },
+  send_order: { label: 'Mail to supplier', again: 'Mail again', done: 'The order is on its way to {{email}}' },
+  mark_ordered: { label: 'Mark as ordered', done: 'Marked as ordered' },
+  update_order: { label: 'Save changes', done: 'Saved. The supplier was not mailed.' },
+  record_delivery: { label: 'Record delivery' },
+  void_delivery: { label: 'Void delivery', question: 'Void this delivery?', effect: VOID_EFFECT },
+
+  record_invoice: { label: 'Record invoice' },
+  void_invoice: { label: 'Void invoice', question: 'Void this invoice?', effect: VOID_EFFECT },
+  accept_overrun: {
+    label: 'Accept overrun',
+    question: 'Accept the higher total?',
+    effect: 'Finance can then pay this total, except for goods that are still to come.',
+    effectWithLoss:
+      'Finance can then pay this total, and stops chasing the {{amount}} that was paid for missing goods.',
+    effectOfFirstSignature: 'Payments stay held until a second person has accepted the overrun too.',
+  },
+  release_early: {
+    label: 'Release early',
+    question: 'Pay before the goods arrive?',
+    effect: 'Finance can then pay these invoices without waiting for the goods.',
+    effectOfFirstSignature: 'The invoices go on waiting for the goods until a second person has released them too.',
+  },
+  accept_loss: {
+    label: 'Accept loss',
+    question: 'Accept the loss?',
+    effect: 'Finance then stops chasing the money, and it stays in the books as spent.',
+    effectOfFirstSignature: 'Finance goes on chasing the money until a second person has accepted the loss too.',
+  },
+  ask_approver: {
+    label: 'Ask for early release',
+    question: 'Ask for an early release?',
+    effect: 'A final approver decides whether the invoices may be paid before the goods arrive.',
+    confirm: 'Ask',
+    forLoss: {
+      label: 'Ask to accept the loss',
+      question: 'Ask to accept the loss?',
+      effect: 'A final approver decides whether to give the money up.',
+    },
+  },
+  withdraw_ask: {
+    label: 'Stop asking',
+    question: 'Stop asking for an early release?',
+    effect: STILL_WAITING,
+    forLoss: { label: 'Stop asking', question: 'Stop asking to accept the loss?', effect: STILL_CHASING },
+  },
+  decline_ask: {
+    label: 'Decline',
+    question: 'Decline the early release?',
+    effect: STILL_WAITING,
+    forLoss: { label: 'Decline', question: 'Decline to accept the loss?', effect: STILL_CHASING },
+  },
+  record_payment: { label: 'Record payment' },
+  void_payment: { label: 'Void payment', question: 'Void this payment?', effect: VOID_EFFECT },
+  close_finance: {
+    label: 'Close finance',
+    question: 'Close the finance step?',
+    effect: 'Nothing is outstanding. The request moves on to Evaluation.',
+    uninvoiced: {
+      question: 'Expect no more invoices?',
+      effect:
+        '{{amount}} is received but not invoiced. It goes back to the budget. Nothing is outstanding. The request moves on to Evaluation.',
+    },
+    afterFinance: {
+      label: 'No more invoices',
+      effect: '{{amount}} is received but not invoiced. It goes back to the budget.',
+    },
+  },
+
+  evaluate: { label: 'Evaluate' },
 } as const;

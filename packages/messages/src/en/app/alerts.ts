@@ -4,7 +4,7 @@ export const alerts = {
     browser: 'Allow notifications for this site in your browser’s settings.',
   },
   channel: 'Requests and approvals',
-  invitation: 'Get an alert when a request needs you.',
+  prompt: 'Get an alert when a request needs you.',
   turnOn: 'Turn on',
   off: 'Alerts are off.',
   openSettings: 'Open',

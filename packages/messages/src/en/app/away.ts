@@ -1,9 +1,8 @@
 export const away = {
-  actingFor: '{{name}} for {{absent}}',
   deciding: 'You decide as a deputy. It is recorded as “{{name}}”.',
   title: 'I’m away',
   text: 'On these days, what waits for you also waits for your deputy.',
-  invitation: 'Name a deputy',
+  prompt: 'Name a deputy',
   startsOn: 'First day',
   endsOn: 'Last day',
   deputy: 'Deputy',

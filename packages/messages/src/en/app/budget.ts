@@ -13,9 +13,9 @@ export const budget = {
   over: 'Over by',
   pending: 'Undecided requests come to {{amount}} in all.',
   noRate: 'This request is not counted: {{currency}} has no exchange rate.',
-  unrated: 'Not counted, for lack of a rate: {{amounts}}',
+  withoutRate: 'Not counted, for lack of a rate: {{amounts}}',
   withdrawn: 'Not counted: {{amount}} of unused budget in a deactivated cost centre.',
-  unratedUse: {
+  withoutRateUse: {
     spent: '{{amount}} spent',
     committed: '{{amount}} committed',
     pending: '{{amount}} undecided',

@@ -1,5 +1,5 @@
 export const detail = {
-  lastWord: {
+  outcome: {
     returned: 'Returned by {{name}}.',
     rejected: 'Rejected by {{name}}.',
     cancelled: 'Cancelled by {{name}}.',

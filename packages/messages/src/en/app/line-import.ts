@@ -12,7 +12,6 @@ export const lineImport = {
   leftOut_one: '{{count}} row has a problem and will be left out',
   leftOut_other: '{{count}} rows have problems and will be left out',
   row: 'Row {{row}}',
-  fault: '{{column}}: {{message}}',
   keepRow: 'Keep it',
   leaveRowOut: 'Leave it out',
   columns: 'Columns',

@@ -1,6 +1,6 @@
 export const line = {
   usualUnit: 'pcs',
-  tooLarge: 'The total is too large',
+  quantityWithUnit: '{{quantity}} {{unit}}',
   edit: 'Edit line',
   save: 'Save line',
   description: 'Description',

@@ -11,5 +11,5 @@ export const list = {
   noMatchesText: 'Try another search or fewer filters.',
   empty: 'No requests yet',
   emptyText: 'Ask for what you need and follow it here, from approval to delivery.',
-  emptyForOfficers: 'Requests will appear here once they reach you.',
+  emptyForOtherRoles: 'Requests will appear here once they reach you.',
 } as const;

@@ -9,7 +9,6 @@ export const order = {
     failed: 'The mail did not go out. The timeline says why.',
     unconfirmed: 'The mail may have arrived. Ask the supplier before sending it again.',
   },
-  notConfirmed: 'Order mail not confirmed',
   dueOn: 'Due {{day}}',
   firstDueOn: 'Missed {{day}} before the date was moved',
   wasDueOn: 'Was due {{day}}',
@@ -23,12 +22,6 @@ export const order = {
   goesTo: 'Mailing sends the PDF to {{email}}',
   preview: 'Preview the PDF',
   saveAndPreview: 'Save and preview the PDF',
-  mailAgain: 'Mail again',
-  done: {
-    send_order: 'The order is on its way to {{email}}',
-    mark_ordered: 'Marked as ordered',
-    update_order: 'Saved. The supplier was not mailed.',
-  },
   again: 'Order again',
   againNote: 'A new draft with the same lines',
 } as const;

@@ -38,7 +38,7 @@ export const quotes = {
   answered: '{{answered, number}} of {{count}} answered',
   replyByDay: 'Reply by {{day}}',
   reminded: 'reminded {{age}}',
-  invitationOf: 'the invitation to {{supplier}}',
+  actionsFor: 'Actions for the invitation to {{supplier}}',
   remind: 'Send a reminder',
   reminderSent: 'A reminder is on its way to {{supplier}}',
   moreTime: 'Give more time',
@@ -53,5 +53,5 @@ export const quotes = {
   earlyText_one: '{{names}} has not answered yet, and can no longer quote once you select.',
   earlyText_other: '{{names}} have not answered yet, and can no longer quote once you select.',
   selectNow: 'Select now',
-  and: '{{others}} and {{last}}',
+  and: '{{others, list}} and {{last}}',
 } as const;

@@ -8,12 +8,6 @@ export const signatures = {
   showAll: 'Show all {{count}} people',
   sign: 'Sign',
   firstQuestion: 'Give the first signature?',
-  firstEffect: {
-    final_approve: 'Nothing can be ordered until a second person has signed too.',
-    accept_overrun: 'Payments stay held until a second person has accepted the overrun too.',
-    release_early: 'The invoices go on waiting for the goods until a second person has released them too.',
-    accept_loss: 'Finance goes on chasing the money until a second person has accepted the loss too.',
-  },
   secondEffect: '{{name}} has signed, and yours is the second signature. {{effect}}',
   firstGiven: 'Signed. It now waits for a second signature.',
 } as const;

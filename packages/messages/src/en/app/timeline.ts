@@ -1,7 +1,6 @@
 export const timeline = {
   title: 'Timeline',
   now: 'Now',
-  said: '{{name}}: “{{comment}}”',
   showAll: 'Show all {{count}} entries',
   replyBy: 'reply by {{day}}',
   dueOn: 'due {{day}}',

@@ -1,0 +1,45 @@
+import type { Button as ActionButton, RequestDetail } from '@countersign/core';
+import { t } from 'i18next';
+import { Button, ButtonRow } from '@/components/ui/Button';
+import { ActionBar } from '@/components/ui/Screen';
+import { Note } from '@/components/ui/Text';
+import { useOnline } from '@/context/online';
+import { actionLabel } from './action-display';
+import { actionEntry, ACTIONS, type UiAction } from './action-table';
+
+interface RequestActionBarProps {
+  request: RequestDetail;
+  actions: ActionButton<UiAction>[];
+  onStart: (name: UiAction) => void;
+}
+
+/** The bar of this person's actions. The main one is the first that can move the request on. */
+export function RequestActionBar({ request, actions, onStart }: RequestActionBarProps) {
+  const online = useOnline();
+  const main = actions.find(({ name, enabled }) => enabled && !actionEntry(name).danger) ?? actions[0];
+  if (!main) return null;
+
+  const others = actions.filter((action) => action !== main).reverse();
+  const reasons = online ? new Set(actions.flatMap(({ reason }) => reason ?? [])) : [t('connection.reconnectToAct')];
+  const button = ({ name, enabled }: typeof main) => ({
+    label: actionLabel(name, request),
+    disabled: !enabled || !online,
+    onPress: () => onStart(name),
+  });
+
+  return (
+    <ActionBar>
+      {[...reasons].map((reason) => (
+        <Note key={reason} className="text-center">
+          {reason}
+        </Note>
+      ))}
+      <ButtonRow>
+        {others.map((action) => (
+          <Button key={action.name} {...button(action)} look={actionEntry(action.name).danger ? 'danger' : 'outline'} />
+        ))}
+        <Button {...button(main)} icon={ACTIONS[main.name].icon} />
+      </ButtonRow>
+    </ActionBar>
+  );
+}

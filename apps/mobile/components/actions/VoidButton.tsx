@@ -1,0 +1,58 @@
+import {
+  checkVoidReason,
+  type ActionName,
+  type DeliveryView,
+  type InvoiceView,
+  type PaymentView,
+  type RequestDetail,
+} from '@countersign/core';
+import { t } from 'i18next';
+import { useState } from 'react';
+import { LinkButton } from '@/components/ui/Button';
+import { useOnline } from '@/context/online';
+import { useApi } from '@/context/services';
+import { dotted } from '@/i18n/format';
+import { availabilityOf } from './action-availability';
+import { ACTIONS } from './action-table';
+import { ConfirmWithCommentSheet } from './ConfirmWithCommentSheet';
+
+interface VoidButtonProps {
+  request: RequestDetail;
+  action: Extract<ActionName, `void_${string}`>;
+  entry: DeliveryView | InvoiceView | PaymentView;
+  summary: { title: string; note: string; value?: string };
+}
+
+/** For a wrong delivery, invoice or payment, which is voided and entered again, never edited. */
+export function VoidButton({ request, action, entry, summary }: VoidButtonProps) {
+  const online = useOnline();
+  const { requests } = useApi();
+  const [open, setOpen] = useState(false);
+  const label = t(`action.${action}.label`);
+  return (
+    <>
+      {entry.actions.length > 0 && (
+        <LinkButton
+          colour="red"
+          label={t('common.void')}
+          spokenLabel={`${label} ${dotted(summary.title, summary.value)}`}
+          disabled={!online}
+          onPress={() => setOpen(true)}
+        />
+      )}
+      {open && (
+        <ConfirmWithCommentSheet
+          request={request}
+          title={t(`action.${action}.question`)}
+          text={t(`action.${action}.effect`)}
+          titleIcon={{ tone: 'red', icon: ACTIONS[action].icon }}
+          summary={summary}
+          check={({ comment }) => checkVoidReason(comment)}
+          write={(target, input) => requests[ACTIONS[action].call](target, entry.id, input)}
+          submit={{ label, look: 'destructive', availability: availabilityOf<ActionName>(entry, action) }}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import type { Button, RequestDetail } from '@countersign/core';
+import { t } from 'i18next';
+import { actionEntry, actionHas, ACTIONS, type UiAction } from './action-table';
+
+export function actionLabel(name: UiAction, request: RequestDetail): string {
+  return actionEntry(name).texts?.(request)?.label ?? t(`action.${name}.label`);
+}
+
+/** This person's buttons that someone waits for, in the table's order. */
+function awaitedActions(request: RequestDetail): Button<UiAction>[] {
+  const buttons = (Object.keys(ACTIONS) as (keyof typeof ACTIONS)[]).flatMap((name): Button<UiAction>[] => {
+    if (!actionHas(name, 'isOffered')) return request.actions.filter((button) => button.name === name);
+    return ACTIONS[name].isOffered(request) ? [{ name, enabled: true }] : [];
+  });
+  return buttons.filter((button) => actionEntry(button.name).isAwaited?.(request, button) ?? true);
+}
+
+export function requestBarActions(request: RequestDetail): Button<UiAction>[] {
+  return awaitedActions(request).filter(({ name }) => actionEntry(name).inBar?.(request));
+}
+
+export function financeBarActions(request: RequestDetail): Button<UiAction>[] {
+  const rankOf = ({ name }: Button<UiAction>) => actionEntry(name).financeBarRank ?? 0;
+  return awaitedActions(request)
+    .filter((button) => rankOf(button) > 0)
+    .sort((a, b) => rankOf(a) - rankOf(b));
+}

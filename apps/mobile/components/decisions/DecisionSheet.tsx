@@ -1,0 +1,77 @@
+import { isDecision, type RequestDetail } from '@countersign/core';
+import { t } from 'i18next';
+import { availabilityOf } from '@/components/actions/action-availability';
+import { ACTIONS, type Decision } from '@/components/actions/action-table';
+import { ConfirmWithCommentSheet } from '@/components/actions/ConfirmWithCommentSheet';
+import { AdvanceBanner } from '@/components/offers/AdvanceBanner';
+import { showConverted } from '@/components/offers/offer-labels';
+import { showActor } from '@/components/people/person-labels';
+import { Banner } from '@/components/ui/Banner';
+import { EXCESS_ICONS } from '@/components/ui/status-icons';
+import { Note } from '@/components/ui/Text';
+import { useToast } from '@/components/ui/Toast';
+import { WarningList } from '@/components/warnings/Warnings';
+import { useUser } from '@/context/account';
+import { useApi } from '@/context/services';
+import { dotted, showAmount } from '@/i18n/format';
+import { selectedOfferOf } from '@/queries/request-selectors';
+import { decisionTexts, excessFor, signaturesFor, type DecisionName } from './decision-texts';
+
+/** The timeline entries that hold finance's reason for asking. */
+const ASK_ENTRIES = { early: 'release_asked', loss: 'loss_asked', overrun: undefined } as const;
+
+interface DecisionSheetProps {
+  request: RequestDetail;
+  decision: DecisionName;
+  onClose: () => void;
+}
+
+export function DecisionSheet({ request, decision, onClose }: DecisionSheetProps) {
+  const toast = useToast();
+  const { requests } = useApi();
+  const { name, company } = useUser();
+  const { label, ...texts } = decisionTexts(decision, request);
+  const availability = availabilityOf(request, decision);
+  const { tone, call, check }: Decision = ACTIONS[decision].decision;
+  const { total } = request;
+  const offer = selectedOfferOf(request);
+  const excess = excessFor(decision, request);
+  const ask = request.timeline.findLast(({ kind }) => excess?.waitsForApprover && kind === ASK_ENTRIES[excess.kind]);
+  return (
+    <ConfirmWithCommentSheet
+      {...texts}
+      request={request}
+      write={call(requests)}
+      check={check}
+      summary={{
+        title: request.title,
+        note: dotted(request.number, offer?.supplier.name, offer && !excess && showConverted(offer, company.currency)),
+        value: showAmount({ ...total, amount: excess?.total ?? total.amount }),
+      }}
+
+      submit={{ label, look: tone === 'red' ? 'destructive' : 'primary', availability }}
+      onSaved={(saved) => {
+        if (signaturesFor(decision, saved)?.signed.length) toast(t('signatures.firstGiven'));
+      }}
+      onClose={onClose}
+    >
+      {availability.onBehalfOf && (
+        <Banner tone="blue" icon="account-switch-outline">
+          {t('away.deciding', { name: showActor(name, availability.onBehalfOf) })}
+        </Banner>
+      )}
+      {decision === 'final_approve' && offer && <AdvanceBanner offer={offer} />}
+      {excess && (
+        <Banner tone="amber" icon={EXCESS_ICONS[excess.kind]}>
+          {excess.reason}
+        </Banner>
+      )}
+      {ask?.comment && (
+        <Note className="px-1">
+          {t('notification.body.quotedWithAuthor', { name: ask.actor.name, comment: ask.comment })}
+        </Note>
+      )}
+      {isDecision(decision) && <WarningList request={request} />}
+    </ConfirmWithCommentSheet>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ExchangeRate, OfferView, RequestDetail } from '@countersign/core';
+import { t } from 'i18next';
+import { showAmount, showDate, toTyped } from '@/i18n/format';
+
+/** "≈ €10,948.00", for an offer in another currency that has a rate. */
+export function showConverted({ converted, currency }: OfferView, companyCurrency: string): string | undefined {
+  if (converted === null || currency === companyCurrency) return undefined;
+  return `≈\u00a0${showAmount({ amount: converted, currency: companyCurrency })}`;
+}
+
+export function showAdvance({ advancePercent }: OfferView): string | undefined {
+  return Number(advancePercent) > 0 ? t('offer.advanceIs', { percent: toTyped(advancePercent) }) : undefined;
+}
+
+export function showRate({ currency, rate, updatedAt }: ExchangeRate, companyCurrency: string): string {
+  return t('offer.rate', { base: companyCurrency, rate: toTyped(rate), currency, day: showDate(updatedAt) });
+}
+
+export function showApprovalRates(offers: OfferView[], companyCurrency: string): string[] {
+  const notes = offers.flatMap(({ currency, rate }) =>
+    rate && currency !== companyCurrency
+      ? t('offer.approvalRate', { base: companyCurrency, rate: toTyped(rate), currency })
+      : [],
+  );
+  return [...new Set(notes)];
+}
+
+export function showNoOffers({ quotes }: RequestDetail): string {
+  if (quotes.invitations.some(({ awaited }) => awaited)) return t('quotes.noneYet');
+  return quotes.actions.length > 0 ? t('quotes.twoWays') : t('offer.notYet');
+}

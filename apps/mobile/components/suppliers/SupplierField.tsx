@@ -1,0 +1,44 @@
+import type { OfferView } from '@countersign/core';
+import { useState } from 'react';
+import { useWatch, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { FieldProps } from '@/components/form/Field';
+import { OptionRow, PickerField } from '@/components/form/PickerField';
+import { showSupplierNote } from './supplier-labels';
+import { SupplierList } from './SupplierList';
+
+export function SupplierField<Values extends FieldValues>({
+  start,
+  ...props
+}: Pick<FieldProps<Values>, 'form' | 'name'> & { start?: OfferView['supplier'] }) {
+  const { t } = useTranslation();
+  // The value also changes when someone else corrects the offer.
+  const [known, setKnown] = useState(start ? [start] : []);
+  const find = (id: string) => known.find((supplier) => supplier.id === id);
+  if (start && !find(start.id)) setKnown([...known, start]);
+  const chosen = find(useWatch({ control: props.form.control, name: props.name }));
+  return (
+    <PickerField
+      {...props}
+      label={t('offer.supplier')}
+      icon="magnify"
+      hint={chosen && showSupplierNote(chosen)}
+      nameOf={(id) => find(id)?.name ?? ''}
+    >
+      {({ value, onPick }) => (
+        <SupplierList>
+          {(supplier) => (
+            <OptionRow
+              option={{ id: supplier.id, title: supplier.name, note: showSupplierNote(supplier) }}
+              value={value}
+              onPick={() => {
+                setKnown([...known, supplier]);
+                onPick(supplier.id);
+              }}
+            />
+          )}
+        </SupplierList>
+      )}
+    </PickerField>
+  );
+}

@@ -1,0 +1,28 @@
+import { hasStatus } from '@countersign/client';
+import { tokenVault } from '@/device/token-vault';
+import { loadServerAddress } from '@/environment/server-address';
+import { forgetOnDevice } from './account-store';
+import { ALERT_WINDOW, updateAlerts } from './alerts';
+import { isSignOutPending } from './pending-sign-out';
+import type { Services } from './services';
+
+/** Checks for notifications in the background. No screen may have started, so it loads the address and token itself. */
+export async function checkInBackground({ api, connection }: Services): Promise<void> {
+  if (await isSignOutPending()) return;
+  if (!connection.serverUrl()) {
+    const [address, token] = await Promise.all([loadServerAddress(), tokenVault.load()]);
+    connection.setServerUrl(address ?? '');
+    connection.setToken(token);
+  }
+  const token = connection.token();
+  if (!token && !tokenVault.usesCookie) return;
+
+  try {
+    const { items } = await api.notifications.list({ limit: ALERT_WINDOW });
+    if (connection.token() === token) await updateAlerts(items);
+  } catch (failure) {
+    if (!hasStatus(failure, 401)) throw failure;
+    connection.setToken(null);
+    await forgetOnDevice();
+  }
+}
