@@ -65,6 +65,7 @@ export * from './src/requests/estimate';
 export * from './src/requests/file-schemas';
 export * from './src/requests/schemas';
 export * from './src/requests/search';
+export * from './src/requests/search-tags';
 export * from './src/schemas/buttons';
 export * from './src/schemas/common';
 export * from './src/schemas/lists';

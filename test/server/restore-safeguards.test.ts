@@ -6,7 +6,7 @@ import { backUp } from '../../apps/server/src/operations/backup/back-up';
 import { restore } from '../../apps/server/src/operations/backup/restore';
 import { openInstallation } from '../../apps/server/src/wiring/installation';
 import { webhookNetwork } from '../../apps/server/src/platform/webhook-network';
-import { findUnattended } from '../../apps/server/src/features/webhooks/queue';
+import { findUnclaimed } from '../../apps/server/src/features/webhooks/queue';
 import { withStoredData } from '../../apps/server/src/platform/installation/stored-data';
 import { REACTIONS } from '../../apps/server/src/wiring/reactions';
 import { eventually } from '../support/mailbox';
@@ -73,7 +73,7 @@ test('a restore revives no session, link, key or webhook', async () => {
   expect(await outcome(ledger.requests.list())).toBe('ok');
 
   const { number } = await requester.requests.submit(old.draft());
-  expect([await findUnattended(restored.services), receiver.messages]).toEqual([[], []]);
+  expect([await findUnclaimed(restored.services), receiver.messages]).toEqual([[], []]);
   expect((await admin.integrations.listWebhooks()).items).toMatchObject([{ paused: true, undelivered: 1 }]);
   await admin.integrations.resumeWebhook(webhook.id);
   await eventually('the message that waited', () => receiver.messages[0]?.data.number === number);

@@ -55,6 +55,9 @@ function repairsAt(now: Instant, today: Day): Repair[] {
     deleting('dailyMails', sql`day > ${today}`),
     drop('manualReminders', 'remindedAt'),
     reset('invitations', 'remindedAt', { among: sql`"requestSeq" in ${openRequests}` }),
+    reset('waitingSince', 'since', {
+      among: sql`("requestSeq", action) in (select "requestSeq", action from tasks where coalesce("opensOn", ${today}) <= ${today})`,
+    }),
     reset('tasks', 'since', { among: sql`coalesce("opensOn", ${today}) <= ${today}` }),
     reset('requests', 'stageSince', { among: sql`seq in ${openRequests}` }),
 

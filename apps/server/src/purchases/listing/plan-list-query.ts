@@ -1,4 +1,4 @@
-import { REACHES, scopeOf, STAGES_BY_STATUS, STATUSES, type RequestQuery } from '@countersign/core';
+import { REACHES, scopeOf, searchTagsFor, STAGES_BY_STATUS, STATUSES, type RequestQuery } from '@countersign/core';
 import { sql } from 'kysely';
 import type { Caller } from '../../company/caller';
 import type { Database } from '../../platform/database/database';
@@ -16,8 +16,6 @@ const FEW_ROUTINGS = 500;
 const CANDIDATE_COST = 4;
 /** For someone who sees this share of all requests, a few hundred matches are enough to fill a page. */
 const LARGE_SHARE = 0.1;
-
-const THROUGH_INDEX = { useSearchIndex: true, states: [] };
 
 const STATES = STATUSES.flatMap((status) => STAGES_BY_STATUS[status].map((stage) => ({ status, stage })));
 
@@ -49,17 +47,17 @@ async function estimate(db: Database, list: ListQuery) {
 
 /** A search can read the person's list and keep the matches, or ask the index for all matches and keep the visible. */
 async function isIndexQuicker(db: Database, list: ListQuery, search: Search): Promise<boolean> {
-  const listsMost = list.scope.reaches.length > 0 && !list.status && !list.stage;
-  if (listsMost) return true;
   const states = list.states.filter(includesEnded);
   if (states.length === 0) return false;
+  const seesMost = list.scope.reaches.length > 0 && !(list.changed && (list.status ?? list.stage));
+  if (seesMost) return true;
   const listed = await estimate(db, { ...list, states, limit: 200 });
   if (listed.length <= FEW_REQUESTS) return false;
   if (listed.share >= LARGE_SHARE) return true;
 
   const { before, withFiles } = list;
   const scope = { ...list.scope, preApprovers: [], reaches: REACHES };
-  const matches = await estimate(db, { ...THROUGH_INDEX, search, scope, before, withFiles, limit: 20 });
+  const matches = await estimate(db, { useSearchIndex: true, states: [], search, scope, before, withFiles, limit: 20 });
   return matches.share * CANDIDATE_COST < listed.share;
 }
 
@@ -68,9 +66,13 @@ export async function planListQuery(db: Database, caller: Caller, filter: ListFi
   const { q, waiting, mine, status, stage, before, changed, withFiles, limit } = filter;
   const scope = { ...scopeOf(caller.person, caller.company), ...(mine && { preApprovers: [], reaches: [] }) };
   const list: ListQuery = { scope, status, stage, before, changed, withFiles, limit, states: statesFor(filter) };
-  const search = searchFor(db, q);
+  const tags = changed ? [] : searchTagsFor(filter);
+  const search = searchFor(db, q, tags);
   if (waiting) return { ...list, search, states: [], workQueues: workQueuesOf(caller), onlyOwn: mine };
-  if (search && (await isIndexQuicker(db, list, search))) return { ...list, ...THROUGH_INDEX, search };
+  if (search && (await isIndexQuicker(db, list, search))) {
+    const untagged = tags.length > 0 ? list.states.filter((state) => !includesEnded(state)) : [];
+    return { ...list, useSearchIndex: true, states: untagged, search };
+  }
 
   const routedIds = changed ? scope.preApprovers.map(({ id }) => id) : [];
   const manyRouted = routedIds.length > 0 && (await routingAfterFew(db, routedIds)).length > 0;

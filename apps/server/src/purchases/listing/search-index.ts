@@ -1,4 +1,11 @@
-import { findSelectedOffer, fold, requestSearchText } from '@countersign/core';
+import {
+  findSelectedOffer,
+  fold,
+  isStopped,
+  requestSearchText,
+  withSearchTags,
+  type Purchase,
+} from '@countersign/core';
 import { groupBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
 import type { TrigramIndex } from '../../platform/database/dialects/dialect';
@@ -34,9 +41,15 @@ const storeTexts = prepared((query, texts: Given<SearchText[]>) =>
     .onConflict((conflict) => conflict.column('seq').doUpdateSet((eb) => ({ text: eb.ref('excluded.text') }))),
 );
 
-async function saveTexts(db: Database, texts: SearchText[]): Promise<void> {
-  await storeTexts(db, texts);
-  await indexTexts(db, texts);
+async function saveTexts(db: Database, texts: (SearchText & Pick<Purchase, 'status' | 'stage'>)[]): Promise<void> {
+  await storeTexts(
+    db,
+    texts.map(({ seq, text }) => ({ seq, text })),
+  );
+  await indexTexts(
+    db,
+    texts.map((request) => ({ seq: request.seq, text: withSearchTags(request.text, request) })),
+  );
 }
 
 /** Most changes leave the text as it is, and then nothing is written. */
@@ -51,7 +64,8 @@ export const indexForSearch: Reaction = async ({ db }, { seq, purchase, data, ev
     invoiceNumbers: purchase.invoices.map(({ number }) => number),
   });
   const [stored] = await storedText(db, seq);
-  if (stored?.text !== text) await saveTexts(db, [{ seq, text }]);
+  const { status, stage } = purchase;
+  if (stored?.text !== text || isStopped(purchase)) await saveTexts(db, [{ seq, text, status, stage }]);
   if (event?.files) await indexFileNames(db, [{ seq, text: purchase.files.map(({ name }) => fold(name)).join(' ') }]);
 };
 
@@ -60,7 +74,8 @@ const headersOf = prepared((query, seqs: Given<number[]>) =>
     .selectFrom('requests')
     .innerJoin('users', 'users.id', 'requesterId')
     .leftJoin('suppliers', 'suppliers.id', 'selectedSupplierId')
-    .select(['seq', 'number', 'title', 'users.name as requesterName', 'suppliers.name as supplierName'])
+    .select(['seq', 'status', 'stage'])
+    .select(['number', 'title', 'users.name as requesterName', 'suppliers.name as supplierName'])
     .where('seq', 'in', seqs)
     .orderBy('seq'),
 );
@@ -80,8 +95,10 @@ const bySeq = <Part extends { requestSeq: number | null }>(parts: Part[]) =>
 async function rebuildTexts(db: Database, seqs: number[]): Promise<void> {
   const lines = bySeq(await linesOf(db, seqs));
   const invoices = bySeq(await invoicesOf(db, seqs));
-  const texts = (await headersOf(db, seqs)).map(({ seq, ...header }) => ({
+  const texts = (await headersOf(db, seqs)).map(({ seq, status, stage, ...header }) => ({
     seq,
+    status,
+    stage,
     text: requestSearchText({
       ...header,
       lineDescriptions: lines.get(seq)?.map(({ description }) => description),

@@ -19,12 +19,18 @@ export interface Search {
 }
 
 /** Undefined if the query has no words. */
-export function searchFor({ dialect: { trigramIndex } }: Database, query = ''): Search | undefined {
+export function searchFor(
+  { dialect: { trigramIndex } }: Database,
+  query = '',
+  tags: string[] = [],
+): Search | undefined {
   const words = searchWords(fold(query));
   if (words.length === 0) return undefined;
   return {
     textPatterns: likePatterns(words),
-    indexPatterns: trigramTerms(words).map((terms) => terms.map(trigramIndex.pattern)),
+    indexPatterns: [...tags.map((tag) => [tag]), ...trigramTerms(words)].map((terms) =>
+      terms.map(trigramIndex.pattern),
+    ),
     findCandidates: trigramIndex.find,
   };
 }

@@ -4,7 +4,7 @@ export const list = {
   all: 'All',
   choose: 'Choose a request',
   chooseText: 'Its details and your next step will open here.',
-  search: 'Number or title',
+  search: 'Number, title, item or supplier',
   submitted: 'Submitted',
   partial: 'Only what is on this device. There may be more once you reconnect.',
   noMatches: 'No matching requests',

@@ -3,7 +3,7 @@ export const requestsPage = {
   givenFinalApproval: 'Given final approval',
   deliveryOverdue: 'Delivery overdue',
   movedOnFrom: 'Moved on from {{stage}}',
-  searchHint: 'Number, title, requester or supplier',
+  searchHint: 'Number, title, item, name or invoice',
   anyStatus: 'Any status',
   anyStage: 'Any stage',
   anyCostCentre: 'Any cost centre',

@@ -1,11 +1,19 @@
-import { requestSearchText } from '@countersign/core';
+import { requestSearchText, withSearchTags, type Stage, type Status } from '@countersign/core';
 import type { Kysely } from 'kysely';
 import { groupBy } from '../../collections';
 import { batchesOf } from '../tables/batches';
 import type { Migration } from './tools';
 
 interface Stored {
-  requests: { seq: number; number: string; title: string; requesterId: string; selectedSupplierId: string | null };
+  requests: {
+    seq: number;
+    number: string;
+    title: string;
+    requesterId: string;
+    selectedSupplierId: string | null;
+    status: Status;
+    stage: Stage;
+  };
   users: { id: string; name: string };
   suppliers: { id: string; name: string };
   requestLines: { requestSeq: number; description: string };
@@ -29,13 +37,16 @@ async function textsOf(db: Kysely<Stored>, seqs: number[]) {
     .selectFrom('requests')
     .innerJoin('users', 'users.id', 'requesterId')
     .leftJoin('suppliers', 'suppliers.id', 'selectedSupplierId')
-    .select(['seq', 'number', 'title', 'users.name as requesterName', 'suppliers.name as supplierName'])
+    .select(['seq', 'status', 'stage'])
+    .select(['number', 'title', 'users.name as requesterName', 'suppliers.name as supplierName'])
     .where('seq', 'in', seqs)
     .orderBy('seq')
     .execute();
   return {
-    texts: requests.map(({ seq, ...request }) => ({
+    texts: requests.map(({ seq, status, stage, ...request }) => ({
       seq,
+      status,
+      stage,
       text: requestSearchText({ ...request, lineDescriptions: lines(seq), invoiceNumbers: invoices(seq) }),
     })),
     fileNames: seqs.map((seq) => ({ seq, text: files(seq).join(' ') })).filter(({ text }) => text),
@@ -51,8 +62,14 @@ export const search: Migration = async ({ searchTools, convert }) => {
     for await (const requests of batchesOf(db, 'requests', ['seq'])) {
       const seqs = requests.map(({ seq }) => seq);
       const { texts, fileNames } = await textsOf(db, seqs);
-      await db.insertInto('requestSearchTexts').values(texts).execute();
-      await searchTools.addToIndex('requestSearchIndex', texts);
+      await db
+        .insertInto('requestSearchTexts')
+        .values(texts.map(({ seq, text }) => ({ seq, text })))
+        .execute();
+      await searchTools.addToIndex(
+        'requestSearchIndex',
+        texts.map((request) => ({ seq: request.seq, text: withSearchTags(request.text, request) })),
+      );
       await searchTools.addToIndex('requestSearchFileIndex', fileNames);
     }
   });
