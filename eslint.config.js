@@ -9,11 +9,12 @@ import { LAYERS } from './layers.js';
 const TESTS = ['**/*.test.{ts,tsx}', '**/test/**', '*.config.ts'];
 const APPS = ['apps/server', 'apps/mobile', 'apps/console'];
 const TOOLING = ['dev', 'test', 'bench', 'scripts'];
+const GENERATED = ['.expo', 'android', 'dist', 'ios', 'node_modules'];
 
 /** Forbids each of a parent's folders to import from those above it. */
 function layerZones([parent, layers]) {
   const entries = readdirSync(join(import.meta.dirname, parent), { withFileTypes: true });
-  const unlisted = entries.find((entry) => entry.isDirectory() && !layers.includes(entry.name));
+  const unlisted = entries.find((entry) => entry.isDirectory() && ![...layers, ...GENERATED].includes(entry.name));
   if (unlisted) throw new Error(`Give ${parent}/${unlisted.name} its place in layers.js.`);
   const globs = layers.map((layer) => (layer === '*' ? `${parent}/*` : `${parent}/${layer}/**`));
   return globs.slice(1).map((target, index) => ({

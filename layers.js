@@ -23,6 +23,17 @@ export const LAYERS = {
   ].flat(),
   'packages/core/src/workflow': ['detail', '*'],
 
+  'apps/mobile': [
+    ['test', 'scripts', '*', 'plugins', 'modules', 'public'],
+    ['app', 'components', 'queries', 'context', 'environment', 'theme', 'device', 'i18n', 'assets'],
+  ].flat(),
+  'apps/mobile/components': [
+    ['navigation', 'home', 'profile', 'notifications', 'sign-in', 'detail', 'editor'],
+    ['evaluation', 'finance', 'delivery', 'order', 'decisions', 'offers', 'quotes'],
+    ['requests', 'documents', 'files', 'actions', 'suppliers', 'people', 'budget', 'warnings'],
+    ['form', 'Skeleton', 'ui', '*'],
+  ].flat(),
+
   'apps/console/src': ['*', 'shell', 'features', 'company', 'forms', 'ui', 'services', 'theme'],
   'apps/console/src/features': [
     ['overview', 'settings', 'setup', 'import', 'deputies', 'suppliers', 'invoices', 'reports'],
