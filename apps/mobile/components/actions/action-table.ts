@@ -118,6 +118,7 @@ export const ACTIONS = {
   },
   select_offer: { icon: 'tag-check-outline', inBar: whileSourcing, screen: 'OfferComparison' },
   add_offer: { icon: 'plus', inBar: whileSourcing, screen: 'OfferEditor' },
+  split: { icon: 'call-split' },
   return: {
     icon: 'undo-variant',
     texts: textsNamingRequester('return'),
@@ -132,6 +133,9 @@ export const ACTIONS = {
     decision: approvalDecision('rejected', 'red'),
   },
   cancel: { icon: 'cancel', danger: true, decision: { tone: 'red', call: (requests) => requests.cancel } },
+
+  approve_change: { icon: 'check' },
+  reject_change: { icon: 'close-circle-outline', danger: true },
 
   accept_overrun: {
     icon: 'check',
@@ -185,6 +189,7 @@ export const ACTIONS = {
     screen: 'Order',
   },
   record_delivery: { icon: 'truck-outline', inBar: onceApproved, screen: 'DeliveryEditor' },
+  return_goods: { icon: 'undo-variant' },
   evaluate: { icon: 'star-outline', inBar: atStages('evaluation'), financeBarRank: 2, screen: 'EvaluationForm' },
   record_payment: {
     icon: 'plus',
@@ -235,8 +240,9 @@ export const ACTIONS = {
   mark_ordered: { icon: 'cart-check', call: 'markOrdered' },
   update_order: { icon: 'check', call: 'updateOrder' },
 
-  // On a delivery, an invoice or a payment.
+  // On a delivery, a return, an invoice or a payment.
   void_delivery: { icon: 'cancel', call: 'voidDelivery' },
+  void_return: { icon: 'cancel', call: 'voidReturn' },
   void_invoice: { icon: 'cancel', call: 'voidInvoice' },
   void_payment: { icon: 'cancel', call: 'voidPayment' },
 } satisfies Record<UiAction, ActionEntry> & Partial<Record<ActionName, ActionEntry>>;

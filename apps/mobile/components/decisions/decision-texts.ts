@@ -7,7 +7,7 @@ import { STAGE_ICONS } from '@/components/ui/status-icons';
 import { findExcess } from '@/queries/request-selectors';
 
 export type DecisionName = ActionWith<'decision'>;
-type Signing = (typeof SIGNINGS)[keyof typeof SIGNINGS]['action'];
+type Signing = DecisionName & (typeof SIGNINGS)[keyof typeof SIGNINGS]['action'];
 
 const ASK_DECISIONS: DecisionName[] = ['ask_approver', 'withdraw_ask', 'decline_ask'];
 

@@ -16,7 +16,7 @@ export function useStartAction(id: string) {
     if (actionHas(name, 'screen')) navigation.navigate(ACTIONS[name].screen, { id });
     else if (actionHas(name, 'financeSheet'))
       navigation.navigate('Finance', { id, record: ACTIONS[name].financeSheet });
-    else setOpen(name);
+    else if (actionHas(name, 'decision') || actionHas(name, 'offerSheet')) setOpen(name);
   }
 
   function actionSheet(request: RequestDetail) {

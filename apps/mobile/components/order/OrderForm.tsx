@@ -19,7 +19,7 @@ import { useApi } from '@/context/services';
 import { useRequestWrite } from '@/queries/requests';
 import type { OrderProps } from './OrderStatus';
 
-type OrderAction = OrderProps['order']['actions'][number]['name'];
+type OrderAction = 'send_order' | 'mark_ordered' | 'update_order';
 type Press = 'main' | 'other' | 'preview';
 
 function buttonsFor({ placedOn, supplierEmail }: OrderProps['order']): { main: OrderAction; other: OrderAction } {

@@ -26,6 +26,7 @@ export const action = {
 
   add_offer: { label: 'Add offer' },
   select_offer: { label: 'Select offer' },
+  split: { label: 'Split request' },
   correct_offer: { label: 'Correct offer' },
   extend_offer: {
     label: 'Extend validity',
@@ -42,12 +43,17 @@ export const action = {
     confirm: 'Reinstate anyway',
   },
 
+  approve_change: { label: 'Approve change' },
+  reject_change: { label: 'Reject change' },
+
   place_order: { label: 'Place order' },
   send_order: { label: 'Mail to supplier', again: 'Mail again', done: 'The order is on its way to {{email}}' },
   mark_ordered: { label: 'Mark as ordered', done: 'Marked as ordered' },
   update_order: { label: 'Save changes', done: 'Saved. The supplier was not mailed.' },
   record_delivery: { label: 'Record delivery' },
   void_delivery: { label: 'Void delivery', question: 'Void this delivery?', effect: VOID_EFFECT },
+  return_goods: { label: 'Return goods' },
+  void_return: { label: 'Void return', question: 'Void this return?', effect: VOID_EFFECT },
 
   record_invoice: { label: 'Record invoice' },
   void_invoice: { label: 'Void invoice', question: 'Void this invoice?', effect: VOID_EFFECT },
