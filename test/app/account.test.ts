@@ -141,7 +141,7 @@ test('with drafts on the device, Sign out offers to remove them, also offline', 
   await expectAccessible(rita.page);
   await rita.finish('Sign out');
   await rita.sees('Sign in to your company');
-  expect(await storedText(rita)).not.toContain('Leaving present');
+  await expect.poll(() => storedText(rita)).not.toContain('Leaving present');
 });
 
 test('times say their zone only where the clock differs from the company’s', async ({ company, openApp }) => {

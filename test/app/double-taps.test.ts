@@ -18,7 +18,8 @@ async function spotOn(button) {
 }
 
 async function withClockHeld(page, act) {
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+  // The clock cannot pause at a time that has passed, as it may have on a busy machine.
+  await expect(async () => page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000)).toPass();
   await act();
   await page.clock.resume();
 }

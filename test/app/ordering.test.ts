@@ -46,6 +46,7 @@ test('a buyer looks at the order, mails it, and moves its date when it is late',
   const { text } = await readPdf(attachments.find(({ filename }) => filename?.endsWith('.pdf')).content);
   for (const term of ['Gate 2, Kiel', '14 days net', 'Q-77']) expect(text).toContain(term);
 
+  await bea.sees('Mailed to sales@birch.test');
   company.clock.advance(3 * DAY);
   await bea.press(/Mailed to sales@birch\.test/);
   await bea.sees('2 days late');

@@ -121,5 +121,5 @@ test('a buyer sees that an invitation was not sent, and sends it again', async (
   await bea.press(/the invitation to/);
   await bea.page.getByText('Send again').click();
   await bea.sees('Awaiting answer');
-  expect(mail.to(supplier.email)).toHaveLength(1);
+  await expect.poll(() => mail.to(supplier.email)).toHaveLength(1);
 });

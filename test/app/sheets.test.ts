@@ -25,6 +25,8 @@ test('the topmost sheet has the focus, the keys and the screen reader, and gives
   await expect(sheet.field('Description')).toHaveValue('Anvil');
 
   await page.keyboard.press('Escape');
+  await expect(sheet.locator).toHaveAccessibleName('Discard what you entered?');
+  await expect(sheet.locator).toBeFocused();
   await page.keyboard.press('Shift+Tab');
   await page.keyboard.press('Enter');
   await expect(sheet.locator).toHaveCount(0);
