@@ -11,11 +11,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { DeliveryEditorScreen } from '@/components/delivery/DeliveryEditor';
+import { ReturnEditorScreen } from '@/components/delivery/ReturnEditor';
 import { RequestDetailScreen } from '@/components/detail/RequestDetail';
 import { EditRequestScreen, NewRequestScreen } from '@/components/editor/RequestEditor';
 import { EvaluationFormScreen } from '@/components/evaluation/EvaluationForm';
 import { FilesScreen } from '@/components/files/FilesScreen';
 import { FinanceScreen } from '@/components/finance/FinanceScreen';
+import { GoodsInDeliveryScreen, GoodsInReturnScreen } from '@/components/goods-in/GoodsInForms';
+import { GoodsInListScreen } from '@/components/goods-in/GoodsInList';
+import { GoodsInOrderScreen } from '@/components/goods-in/GoodsInOrder';
 import { HomeScreen } from '@/components/home/HomeScreen';
 import { TabBar } from '@/components/navigation/TabBar';
 import { WideLayout } from '@/components/navigation/WideLayout';
@@ -111,11 +115,28 @@ export function Screens({ firstLink }: { firstLink: string | null }) {
           component={DeliveryEditorScreen}
           options={{ title: t('action.record_delivery.label') }}
         />
+        <Stack.Screen
+          name="ReturnEditor"
+          component={ReturnEditorScreen}
+          options={{ title: t('action.return_goods.label') }}
+        />
         <Stack.Screen name="Finance" component={FinanceScreen} options={{ title: t('stage.finance') }} />
         <Stack.Screen
           name="EvaluationForm"
           component={EvaluationFormScreen}
           options={{ title: t('evaluation.title') }}
+        />
+        <Stack.Screen name="GoodsIn" component={GoodsInListScreen} options={{ title: t('goodsIn.title') }} />
+        <Stack.Screen name="GoodsInOrder" component={GoodsInOrderScreen} options={{ title: t('goodsIn.order') }} />
+        <Stack.Screen
+          name="GoodsInDelivery"
+          component={GoodsInDeliveryScreen}
+          options={{ title: t('action.record_delivery.label') }}
+        />
+        <Stack.Screen
+          name="GoodsInReturn"
+          component={GoodsInReturnScreen}
+          options={{ title: t('action.return_goods.label') }}
         />
         <Stack.Screen name="Files" component={FilesScreen} options={{ title: t('files.title') }} />
         <Stack.Screen name="Sessions" component={SessionsScreen} options={{ title: t('sessions.title') }} />

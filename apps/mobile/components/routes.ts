@@ -12,7 +12,10 @@ export type TabRoutes = {
   Profile: undefined;
 };
 
-/** Routes carry ids, never records. `id` is always a request's. */
+/**
+ * Routes carry ids, never records. `id` is always a request's.
+ * Goods-in calls it `orderId`, since a receiver may not open that request.
+ */
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   NewRequest: { draft?: string } | undefined;
@@ -22,8 +25,13 @@ export type StackRoutes = {
   OfferComparison: { id: string; offer?: string };
   Order: { id: string };
   DeliveryEditor: { id: string };
+  ReturnEditor: { id: string };
   Finance: { id: string; record?: 'invoice' | 'payment' };
   EvaluationForm: { id: string };
+  GoodsIn: undefined;
+  GoodsInOrder: { orderId: string };
+  GoodsInDelivery: { orderId: string };
+  GoodsInReturn: { orderId: string };
   Files: undefined;
   Sessions: undefined;
   Theme: undefined;

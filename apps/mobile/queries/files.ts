@@ -6,6 +6,7 @@ import { useApi, useServices } from '@/context/services';
 import { transfers } from '@/device/transfers';
 import type { LocalFile, NamedFile } from '@/device/types';
 import { ignoreNotFound } from './failures';
+import { goodsInKeys } from './goods-in';
 import { pagedQuery } from './paging';
 import { requestKeys } from './requests';
 
@@ -31,7 +32,7 @@ export function useFileCalls() {
   }
 
   function showChanged(requestId?: string | null) {
-    const keys = requestId ? [FILES_KEY, requestKeys.detail(requestId)] : [FILES_KEY];
+    const keys = requestId ? [FILES_KEY, requestKeys.detail(requestId), goodsInKeys.order(requestId)] : [FILES_KEY];
     return Promise.all(keys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
   }
 

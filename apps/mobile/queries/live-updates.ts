@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { useForeground, useOnline } from '@/context/online';
 import { useServices } from '@/context/services';
 import { FILES_KEY } from './files';
+import { goodsInKeys } from './goods-in';
 import { HOME_KEY, useHome } from './home';
 import { NOTIFICATIONS_KEY } from './notifications';
 import { requestKeys } from './requests';
@@ -28,6 +29,8 @@ function outdatedBy(event: LiveEvent): QueryFilters[] {
         { queryKey: requestKeys.detail(event.requestId) },
         { queryKey: HOME_KEY },
         { queryKey: FILES_KEY },
+        { queryKey: goodsInKeys.order(event.requestId) },
+        { queryKey: goodsInKeys.lists },
         {
           queryKey: requestKeys.lists,
           predicate: (list) => !matchQuery(WAITING_LISTS, list) || shows(list, event.requestId),

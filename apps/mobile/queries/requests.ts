@@ -11,8 +11,10 @@ import {
 import { useEffect, useRef } from 'react';
 import { useOnline } from '@/context/online';
 import { useApi } from '@/context/services';
+import { isDetail, type ShownRequest } from '@/context/shown-request';
 import { randomId } from '@/device/random';
 import { SavedEarlier } from './failures';
+import { expectedDeliveryQuery, goodsInKeys } from './goods-in';
 import { HOME_KEY, useHome } from './home';
 import { NOTIFICATIONS_KEY, useMarkReadAbout } from './notifications';
 import { PAGE_SIZE, pagedQuery } from './paging';
@@ -27,6 +29,8 @@ export const requestKeys = {
 
 const detailQuery = (api: Api, id: string) =>
   queryOptions({ queryKey: requestKeys.detail(id), queryFn: () => api.requests.get(id) });
+
+const keyOf = (request: ShownRequest) => (isDetail(request) ? requestKeys.detail : goodsInKeys.order)(request.id);
 
 export function useRequests(filter: ListFilter) {
   const api = useApi();
@@ -82,12 +86,12 @@ export function usePrefetchForOffline(): void {
   }, [api, queryClient, online, waiting, counts, recent]);
 }
 
-/** Every write answers with the whole request, and may change any list or count. */
-function showChanged(queryClient: QueryClient, request: RequestDetail): void {
-  const detailKey = requestKeys.detail(request.id);
-  void queryClient.cancelQueries({ queryKey: detailKey });
-  queryClient.setQueryData(detailKey, request);
-  for (const queryKey of [requestKeys.lists, HOME_KEY, NOTIFICATIONS_KEY])
+/** Every write answers with all that the person sees of the request, and may change any list or count. */
+function showChanged(queryClient: QueryClient, request: ShownRequest): void {
+  const ownKey = keyOf(request);
+  void queryClient.cancelQueries({ queryKey: ownKey });
+  queryClient.setQueryData(ownKey, request);
+  for (const queryKey of [requestKeys.lists, goodsInKeys.lists, HOME_KEY, NOTIFICATIONS_KEY])
     void queryClient.invalidateQueries({ queryKey });
 }
 
@@ -103,7 +107,7 @@ export function useSubmitRequest(draftId: string) {
 }
 
 /** One of the client's calls, such as `requests.recordPayment`. */
-export type RequestWrite<Input> = (target: WriteTarget, input: Input) => Promise<RequestDetail>;
+export type RequestWrite<Input, Answer = RequestDetail> = (target: WriteTarget, input: Input) => Promise<Answer>;
 
 /**
  * Writes to the request as it stood when the form opened, whatever has been fetched since, so that nobody
@@ -111,11 +115,15 @@ export type RequestWrite<Input> = (target: WriteTarget, input: Input) => Promise
  *
  * All tries share one key until one is known to be saved, so the server takes at most one of them.
  */
-export function useRequestWrite<Input>(shown: RequestDetail, write: RequestWrite<Input>) {
+export function useRequestWrite<Input, Answer extends ShownRequest = RequestDetail>(
+  shown: ShownRequest,
+  write: RequestWrite<Input, Answer>,
+) {
   const api = useApi();
   const queryClient = useQueryClient();
   const markReadAbout = useMarkReadAbout();
-  const { id, version, warnings } = shown;
+  const { id, version } = shown;
+  const warnings = isDetail(shown) ? shown.warnings : [];
   const seenVersion = useRef(version);
   const tries = useRef<{ key: string; contents: string[] }>(undefined);
 
@@ -127,26 +135,33 @@ export function useRequestWrite<Input>(shown: RequestDetail, write: RequestWrite
     return { id, version: seenVersion.current, key, fingerprint, seenWarnings: warnings.map(({ code }) => code) };
   }
 
-  function finish(request: RequestDetail): RequestDetail {
+  const reload = (): Promise<ShownRequest> =>
+    isDetail(shown)
+      ? queryClient.query({ ...detailQuery(api, id), staleTime: 0 })
+      : queryClient.query({ ...expectedDeliveryQuery(api, id), staleTime: 0 });
+
+  async function finish<Saved extends ShownRequest>(request: Saved): Promise<Saved> {
     tries.current = undefined;
     seenVersion.current = request.version;
     showChanged(queryClient, request);
     markReadAbout(id);
+    // At goods-in, someone who may see the whole request is answered with that, and not with what is on show.
+    if (isDetail(request) !== isDetail(shown)) await queryClient.invalidateQueries({ queryKey: keyOf(shown) });
     return request;
   }
 
   return async (input: Input) => {
     try {
-      return finish(await write(targetFor(input), input));
+      return await finish(await write(targetFor(input), input));
     } catch (failure) {
       if (failure instanceof ApiError && failure.code === 'idempotency_key_reused') {
-        finish(await api.requests.get(id));
+        await finish(await (isDetail(shown) ? api.requests : api.goodsIn).get(id));
         throw new SavedEarlier();
       }
       if (hasStatus(failure, 409)) {
-        seenVersion.current = (await queryClient.query({ ...detailQuery(api, id), staleTime: 0 })).version;
+        seenVersion.current = (await reload()).version;
       } else if (hasStatus(failure, 403) || isWorthRetrying(failure)) {
-        void queryClient.invalidateQueries({ queryKey: requestKeys.detail(id) });
+        void queryClient.invalidateQueries({ queryKey: keyOf(shown) });
       }
       throw failure;
     }

@@ -229,6 +229,20 @@ export const REQUEST_FORMS = {
     },
   }),
 
+  ReturnForm: ({ buyer, delivered }) => ({
+    by: buyer,
+    prepare: delivered,
+    open: ['More actions', 'Return goods'],
+    fill: { 'Returned: Vice': '2', Reason: 'Cracked' },
+    edit: { 'Returned: Vice': '1' },
+    submit: 'Save return',
+    stored: {
+      returns: [{ comment: 'Cracked', replacement: true }],
+      lines: [{ receivedQty: '1' }, { receivedQty: '5' }],
+    },
+    shows: ['2 pcs · Vice', 'Replacement awaited'],
+  }),
+
   VoidButton: ({ buyer, approved, deliver }) => ({
     ...COMMENT,
     by: buyer,

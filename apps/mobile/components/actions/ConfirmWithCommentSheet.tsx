@@ -1,4 +1,4 @@
-import { CommentInput, type CheckResult, type RequestDetail } from '@countersign/core';
+import { CommentInput, type CheckResult } from '@countersign/core';
 import { t } from 'i18next';
 import { FormSheet } from '@/components/form/FormSheet';
 import type { SubmitControlProps } from '@/components/form/SubmitControl';
@@ -7,26 +7,27 @@ import { useSubmission, useValidatedForm } from '@/components/form/validated-for
 import { Panel } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import type { SheetProps } from '@/components/ui/Sheet';
+import type { ShownRequest } from '@/context/shown-request';
 import { useRequestWrite, type RequestWrite } from '@/queries/requests';
 import { PermanenceNote } from './PermanenceNote';
 
-interface ConfirmWithCommentSheetProps extends Pick<
+interface ConfirmWithCommentSheetProps<Answer> extends Pick<
   SheetProps,
   'title' | 'text' | 'titleIcon' | 'children' | 'onClose'
 > {
-  request: RequestDetail;
+  request: ShownRequest;
   /** What is being decided on. */
   summary: { title: string; note: string; value?: string };
   /** Core's rule, where a comment is required. */
   check?: (input: CommentInput) => CheckResult;
   placeholder?: string;
-  write: RequestWrite<CommentInput>;
+  write: RequestWrite<CommentInput, Answer>;
   submit: Pick<SubmitControlProps, 'label' | 'look' | 'availability'>;
-  onSaved?: (request: RequestDetail) => void;
+  onSaved?: (request: Answer) => void;
 }
 
 /** Confirms an action whose only input is a comment. */
-export function ConfirmWithCommentSheet({
+export function ConfirmWithCommentSheet<Answer extends ShownRequest>({
   request,
   summary,
   check,
@@ -36,7 +37,7 @@ export function ConfirmWithCommentSheet({
   onSaved,
   children,
   ...sheet
-}: ConfirmWithCommentSheetProps) {
+}: ConfirmWithCommentSheetProps<Answer>) {
   const send = useRequestWrite(request, write);
   const form = useValidatedForm({ start: { comment: '' }, schema: CommentInput, check });
   const submission = useSubmission(form, async (input) => {

@@ -4,29 +4,30 @@ import {
   type DeliveryView,
   type InvoiceView,
   type PaymentView,
-  type RequestDetail,
+  type ReturnView,
 } from '@countersign/core';
 import { t } from 'i18next';
 import { useState } from 'react';
 import { LinkButton } from '@/components/ui/Button';
 import { useOnline } from '@/context/online';
 import { useApi } from '@/context/services';
+import type { ShownRequest } from '@/context/shown-request';
 import { dotted } from '@/i18n/format';
 import { availabilityOf } from './action-availability';
-import { ACTIONS } from './action-table';
+import { actionHas, ACTIONS } from './action-table';
 import { ConfirmWithCommentSheet } from './ConfirmWithCommentSheet';
 
 interface VoidButtonProps {
-  request: RequestDetail;
+  request: ShownRequest;
   action: Extract<ActionName, `void_${string}`>;
-  entry: DeliveryView | InvoiceView | PaymentView;
+  entry: DeliveryView | ReturnView | InvoiceView | PaymentView;
   summary: { title: string; note: string; value?: string };
 }
 
-/** For a wrong delivery, invoice or payment, which is voided and entered again, never edited. */
+/** For a wrong delivery, return, invoice or payment, which is voided and entered again, never edited. */
 export function VoidButton({ request, action, entry, summary }: VoidButtonProps) {
   const online = useOnline();
-  const { requests } = useApi();
+  const { requests, goodsIn } = useApi();
   const [open, setOpen] = useState(false);
   const label = t(`action.${action}.label`);
   return (
@@ -48,7 +49,11 @@ export function VoidButton({ request, action, entry, summary }: VoidButtonProps)
           titleIcon={{ tone: 'red', icon: ACTIONS[action].icon }}
           summary={summary}
           check={({ comment }) => checkVoidReason(comment)}
-          write={(target, input) => requests[ACTIONS[action].call](target, entry.id, input)}
+          write={(target, input) =>
+            actionHas(action, 'goodsEntries')
+              ? goodsIn.voidEntry(target, ACTIONS[action].goodsEntries, entry.id, input)
+              : requests[ACTIONS[action].call](target, entry.id, input)
+          }
           submit={{ label, look: 'destructive', availability: availabilityOf<ActionName>(entry, action) }}
           onClose={() => setOpen(false)}
         />

@@ -66,6 +66,8 @@ interface ActionEntry {
   offerStatus?: OfferChange['status'];
   /** What the order's form or a Void button calls. */
   call?: keyof Api['requests'];
+  /** A Void button that goods-in has too voids one of these. */
+  goodsEntries?: 'deliveries' | 'returns';
 }
 
 const atStages =
@@ -189,7 +191,7 @@ export const ACTIONS = {
     screen: 'Order',
   },
   record_delivery: { icon: 'truck-outline', inBar: onceApproved, screen: 'DeliveryEditor' },
-  return_goods: { icon: 'undo-variant' },
+  return_goods: { icon: 'undo-variant', screen: 'ReturnEditor' },
   evaluate: { icon: 'star-outline', inBar: atStages('evaluation'), financeBarRank: 2, screen: 'EvaluationForm' },
   record_payment: {
     icon: 'plus',
@@ -241,8 +243,8 @@ export const ACTIONS = {
   update_order: { icon: 'check', call: 'updateOrder' },
 
   // On a delivery, a return, an invoice or a payment.
-  void_delivery: { icon: 'cancel', call: 'voidDelivery' },
-  void_return: { icon: 'cancel', call: 'voidReturn' },
+  void_delivery: { icon: 'cancel', goodsEntries: 'deliveries' },
+  void_return: { icon: 'cancel', goodsEntries: 'returns' },
   void_invoice: { icon: 'cancel', call: 'voidInvoice' },
   void_payment: { icon: 'cancel', call: 'voidPayment' },
 } satisfies Record<UiAction, ActionEntry> & Partial<Record<ActionName, ActionEntry>>;

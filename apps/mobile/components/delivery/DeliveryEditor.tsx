@@ -1,5 +1,5 @@
-import { checkDelivery, DELIVERY_STATUSES, DeliveryInput, type LineView, type RequestDetail } from '@countersign/core';
-import { useController, useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
+import { checkDelivery, DELIVERY_STATUSES, DeliveryInput, type ActionName } from '@countersign/core';
+import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { availabilityOf } from '@/components/actions/action-availability';
@@ -7,22 +7,29 @@ import { PhotoField } from '@/components/files/FileFields';
 import { useUploads } from '@/components/files/uploads';
 import { DateField } from '@/components/form/DateField';
 import { ConfirmEarlyDate, useEntryDays } from '@/components/form/EntryDate';
-import { FieldError, FieldLabel } from '@/components/form/Field';
+import { FieldLabel } from '@/components/form/Field';
 import { TotalRow } from '@/components/form/SubmitControl';
 import { TextField } from '@/components/form/TextField';
 import { useValidatedForm } from '@/components/form/validated-form';
 import { ActionForm } from '@/components/requests/ActionForm';
 import { RequestScreen } from '@/components/requests/RequestScreen';
 import type { ScreenProps } from '@/components/routes';
+import { Badges } from '@/components/ui/Badge';
+import { Banner } from '@/components/ui/Banner';
 import { LinkButton } from '@/components/ui/Button';
 import { RowsCard } from '@/components/ui/Card';
 import { Segmented } from '@/components/ui/Choices';
 import { Section, SideBySide } from '@/components/ui/Section';
 import { Note } from '@/components/ui/Text';
 import { useApi } from '@/context/services';
-import { fromTyped, toTyped } from '@/i18n/format';
-import { countFullLines, suggestedStatus, type DeliveryValues } from './delivery-values';
-import { DeliveryLineRow } from './DeliveryLineRow';
+import { isDetail, type ShownRequest } from '@/context/shown-request';
+import { dotted, fromTyped, showNumber, showQuantity, toTyped } from '@/i18n/format';
+import { showItems, showReturned } from './delivery-labels';
+import { countFullLines, progressWith, suggestedStatus, type DeliveryValues } from './delivery-values';
+import { LinesError } from './LinesError';
+import { awaitedReplacements, orderedLines, type GoodsLine } from './ordered-lines';
+import { QuantityRow } from './QuantityRow';
+import { RemainderBadge } from './RemainderBadge';
 
 export function DeliveryEditorScreen({ route }: ScreenProps<'DeliveryEditor'>) {
   const { t } = useTranslation();
@@ -33,12 +40,13 @@ export function DeliveryEditorScreen({ route }: ScreenProps<'DeliveryEditor'>) {
   );
 }
 
-function DeliveryForm({ request }: { request: RequestDetail }) {
+export function DeliveryForm({ request }: { request: ShownRequest }) {
   const { t } = useTranslation();
   const days = useEntryDays(request);
-  const { requests } = useApi();
+  const { goodsIn } = useApi();
   const uploads = useUploads({ request });
-  const { lines } = request;
+  const lines = orderedLines(request);
+  const replacements = showItems(lines, awaitedReplacements(request.returns));
   const allOutstanding = lines.map(({ id, outstandingQty }) => ({ lineId: id, receivedQty: toTyped(outstandingQty) }));
 
   const form = useValidatedForm<DeliveryValues, DeliveryInput>({
@@ -64,13 +72,18 @@ function DeliveryForm({ request }: { request: RequestDetail }) {
       request={request}
       form={form}
       uploads={uploads}
-      write={requests.recordDelivery}
+      write={goodsIn.recordDelivery}
       submit={{
         label: t('delivery.save'),
-        availability: availabilityOf(request, 'record_delivery'),
+        availability: availabilityOf<ActionName>(request, 'record_delivery'),
         beside: <FullLines form={form} lines={lines} />,
       }}
     >
+      {replacements !== '' && (
+        <Banner tone="ink" icon="undo-variant" lead={t('returns.awaited')}>
+          {`\n${replacements}`}
+        </Banner>
+      )}
       <SideBySide>
         <DateField form={form} name="deliveredOn" label={t('delivery.date')} latest={days.today} />
         <TextField
@@ -94,13 +107,28 @@ function DeliveryForm({ request }: { request: RequestDetail }) {
       >
         <RowsCard>
           {lines.map((line, index) => (
-            <DeliveryLineRow key={line.id} form={form} line={line} index={index} />
+            <QuantityRow
+              key={line.id}
+              form={form}
+              name={`lines.${index}.receivedQty`}
+              label={t('delivery.quantity', { item: line.description })}
+              item={line.description}
+              note={dotted(
+                t('delivery.soFar', {
+                  ordered: showQuantity(line.quantity, line.unit),
+                  received: showNumber(line.receivedQty),
+                }),
+                showReturned(line),
+              )}
+            >
+              {(receivedQty) => <Remainder line={line} receivedQty={receivedQty} />}
+            </QuantityRow>
           ))}
         </RowsCard>
         <LinesError form={form} />
       </Section>
       <PhotoField label={t('delivery.photo')} uploads={uploads} />
-      <StatusField form={form} lines={lines} />
+      <StatusField form={form} lines={lines} movesStage={isDetail(request) && request.stage === 'delivery'} />
       <TextField form={form} name="comment" multiline label={t('common.comment')} hint={t('delivery.commentHint')} />
     </ActionForm>
   );
@@ -108,12 +136,16 @@ function DeliveryForm({ request }: { request: RequestDetail }) {
 
 interface PartProps {
   form: UseFormReturn<DeliveryValues>;
-  lines: LineView[];
+  lines: GoodsLine[];
 }
 
-function LinesError({ form: { control } }: Pick<PartProps, 'form'>) {
-  const { errors } = useFormState({ control, name: 'lines' });
-  return <FieldError message={errors.lines?.root?.message ?? errors.lines?.message} />;
+function Remainder({ line, receivedQty }: { line: GoodsLine; receivedQty: string }) {
+  const [progress = line] = progressWith([line], [{ lineId: line.id, receivedQty }]);
+  return (
+    <Badges className="pt-1.5">
+      <RemainderBadge line={progress} />
+    </Badges>
+  );
 }
 
 function FullLines({ form: { control }, lines }: PartProps) {
@@ -122,7 +154,7 @@ function FullLines({ form: { control }, lines }: PartProps) {
   return <TotalRow label={t('delivery.inFull')} value={t('delivery.fullLines', { full, count: lines.length })} />;
 }
 
-function StatusField({ form: { control }, lines }: PartProps) {
+function StatusField({ form: { control }, lines, movesStage }: PartProps & { movesStage: boolean }) {
   const { t } = useTranslation();
   const { value, onChange } = useController({ control, name: 'status' }).field;
   const typed = useWatch({ control, name: 'lines' });
@@ -137,7 +169,7 @@ function StatusField({ form: { control }, lines }: PartProps) {
         value={status}
         onChange={onChange}
       />
-      <Note className="px-1">{t(`delivery.effect.${status}`)}</Note>
+      <Note className="px-1">{t(`delivery.${movesStage ? 'effect' : 'effectOnGoods'}.${status}`)}</Note>
     </View>
   );
 }

@@ -1,13 +1,6 @@
-import {
-  afterReceiving,
-  field,
-  outstandingQty,
-  type Day,
-  type Decimal,
-  type DeliveryStatus,
-  type LineView,
-} from '@countersign/core';
+import { afterReceiving, field, outstandingQty, type Day, type Decimal, type DeliveryStatus } from '@countersign/core';
 import { fromTyped } from '@/i18n/format';
+import type { GoodsLine } from './ordered-lines';
 
 export interface DeliveryValues {
   deliveredOn: Day;
@@ -24,17 +17,17 @@ const Quantity = field.notNegative('').catch('0');
 /** Text that is not a valid number counts as 0. */
 export const typedQuantity = (typed: string): Decimal => Quantity.parse(fromTyped(typed));
 
-export function progressWith(lines: LineView[], typed: DeliveryValues['lines']): LineView[] {
+export function progressWith(lines: GoodsLine[], typed: DeliveryValues['lines']): GoodsLine[] {
   return afterReceiving(
     lines,
     typed.map(({ lineId, receivedQty }) => ({ lineId, receivedQty: typedQuantity(receivedQty) })),
   );
 }
 
-export function countFullLines(lines: LineView[], typed: DeliveryValues['lines']): number {
+export function countFullLines(lines: GoodsLine[], typed: DeliveryValues['lines']): number {
   return progressWith(lines, typed).filter((line) => outstandingQty(line) === '0').length;
 }
 
-export function suggestedStatus(lines: LineView[], typed: DeliveryValues['lines']): DeliveryStatus {
+export function suggestedStatus(lines: GoodsLine[], typed: DeliveryValues['lines']): DeliveryStatus {
   return countFullLines(lines, typed) === lines.length ? 'complete' : 'partial';
 }

@@ -1,30 +1,66 @@
-import type { RequestDetail } from '@countersign/core';
+import { estimatedTotal, lineTotal, type LineView, type RequestDetail } from '@countersign/core';
 import { t } from 'i18next';
-import { LineRow } from '@/components/requests/LineRow';
+import { LineReceipts } from '@/components/delivery/LineReceipts';
+import { showLinePrice } from '@/components/requests/LineRow';
 import { Divided, RowsCard } from '@/components/ui/Card';
 import { Collapsible } from '@/components/ui/Collapsible';
-import { dotted, showAmount } from '@/i18n/format';
-import { estimateOf } from '@/queries/request-selectors';
+import { Row } from '@/components/ui/Row';
+import { Note, Text } from '@/components/ui/Text';
+import { dotted, showMoney, showQuantity } from '@/i18n/format';
 
 const LINES_SHOWN_AT_FIRST = 10;
 
-/** What is being bought. A short list starts open until the request is pre-approved. */
+const asOrdered = (line: LineView): LineView => ({
+  ...line,
+  quantity: line.orderedQty,
+  estUnitPrice: line.unitPrice ?? line.estUnitPrice,
+});
+
+/**
+ * What is being bought: at the order's prices where it has them, and otherwise at the estimates.
+ * A short list starts open until the request is pre-approved.
+ */
 export function RequestLines({ request }: { request: RequestDetail }) {
-  const { stage, lines, currency } = request;
+  const { stage, lines, order, orderState, deliveries } = request;
+  const priced = order !== null && lines.every(({ unitPrice }) => unitPrice !== null);
+  const currency = priced ? request.total.currency : request.currency;
+  const shown = (line: LineView) => (priced ? asOrdered(line) : line);
+  const hasProgress = deliveries.length > 0 || orderState === 'ended';
   return (
     <RowsCard>
       <Collapsible
         icon="format-list-bulleted"
         title={t('detail.lines')}
-        summary={dotted(String(lines.length), showAmount(estimateOf(request)))}
+        summary={dotted(String(lines.length), showMoney(estimatedTotal(lines.map(shown), currency)))}
         openAtFirst={(stage === 'request' || stage === 'pre_approval') && lines.length <= LINES_SHOWN_AT_FIRST}
       >
         <Divided>
-          {lines.map((line, index) => (
-            <LineRow key={line.id} line={line} currency={currency} index={index} />
+          {lines.map((line) => (
+            <Row
+              key={line.id}
+              title={line.description}
+              note={showLinePrice(shown(line), currency)}
+              value={showMoney(lineTotal(shown(line), currency))}
+            >
+              {order && line.orderedQty !== line.quantity && <OtherQuantity line={line} priced={priced} />}
+              {hasProgress && (line.receivedQty !== line.orderedQty || line.returnedQty !== '0') && (
+                <LineReceipts line={asOrdered(line)} />
+              )}
+            </Row>
           ))}
         </Divided>
       </Collapsible>
     </RowsCard>
+  );
+}
+
+/** Where packs or a change made the order differ from the request, names the quantity that the row does not. */
+function OtherQuantity({ line: { quantity, orderedQty, unit }, priced }: { line: LineView; priced: boolean }) {
+  return priced ? (
+    <Note>{t('delivery.requested', { quantity: showQuantity(quantity, unit) })}</Note>
+  ) : (
+    <Text strong variant="small">
+      {t('delivery.ordered', { quantity: showQuantity(orderedQty, unit) })}
+    </Text>
   );
 }

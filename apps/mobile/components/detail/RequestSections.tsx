@@ -1,6 +1,7 @@
 import { CRITERIA, isOpenOffer, type Decimal, type EvaluationView, type RequestDetail } from '@countersign/core';
 import { t } from 'i18next';
 import { Deliveries } from '@/components/delivery/Deliveries';
+import { showDeliveryStatus } from '@/components/delivery/delivery-labels';
 import { showScore } from '@/components/evaluation/Stars';
 import { Attach } from '@/components/files/Attach';
 import { FileRow } from '@/components/files/FileRow';
@@ -17,13 +18,12 @@ import { LabelledValue } from '@/components/ui/Row';
 import { Note } from '@/components/ui/Text';
 import { useOnline } from '@/context/online';
 import { dotted, showAmount, toTyped } from '@/i18n/format';
-import { notVoided, selectedOfferOf } from '@/queries/request-selectors';
+import { selectedOfferOf } from '@/queries/request-selectors';
 
 /** Offers, deliveries, finance, evaluation and files as collapsible sections. The current stage's starts open. */
 export function RequestSections({ request }: { request: RequestDetail }) {
   const { stage, offers, quotes, finance, evaluation, files } = request;
   const supplier = selectedOfferOf(request)?.supplier.name;
-  const lastDelivery = notVoided(request.deliveries).at(-1);
   const notStarted = t('detail.notStarted');
   const sourcing = stage === 'offer' && offers.length + quotes.invitations.length + quotes.actions.length > 0;
   const hasAlternative =
@@ -46,8 +46,8 @@ export function RequestSections({ request }: { request: RequestDetail }) {
       <Collapsible
         icon="truck-outline"
         title={t('stage.delivery')}
-        summary={lastDelivery ? t(`status.${lastDelivery.status}`) : notStarted}
-        openAtFirst={stage === 'delivery' && request.deliveries.length > 0}
+        summary={showDeliveryStatus(request) ?? notStarted}
+        openAtFirst={(stage === 'delivery' && request.deliveries.length > 0) || request.returns.length > 0}
       >
         <Deliveries request={request} />
       </Collapsible>

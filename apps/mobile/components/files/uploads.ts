@@ -21,7 +21,7 @@ export type Uploads = ReturnType<typeof useUploads>;
 
 interface UploadsOptions {
   /** The request that the files are for, whose own files count towards the limit. */
-  request?: RequestDetail;
+  request?: Pick<RequestDetail, 'id' | 'files'>;
   start?: LocalFile[];
   /** Sends each file as it is picked. Otherwise files stay on the device until their form is sent. */
   atOnce?: boolean;

@@ -6,7 +6,7 @@ import { useToday, useUser } from '@/context/account';
 import { showDay } from '@/i18n/format';
 import type { FieldProps } from './Field';
 
-export function useEntryDays({ createdAt }: RequestDetail): EntryDays {
+export function useEntryDays({ createdAt }: Pick<RequestDetail, 'createdAt'>): EntryDays {
   return { submittedOn: dayIn(useUser().company.timeZone, Date.parse(createdAt)), today: useToday() };
 }
 

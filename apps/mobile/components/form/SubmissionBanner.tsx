@@ -1,16 +1,16 @@
 import { hasStatus } from '@countersign/client';
-import type { TimelineEntry } from '@countersign/core';
 import { t } from 'i18next';
 import { Banner, FailureBanner } from '@/components/ui/Banner';
 import { Note } from '@/components/ui/Text';
 import { dotted, showAmount } from '@/i18n/format';
 import { SavedEarlier } from '@/queries/failures';
+import type { RequestEvent } from './request-events';
 import type { Submission } from './validated-form';
 
 /** The banner is in a bar that does not scroll, and must leave room for the form. */
 const EVENTS_LISTED = 2;
 
-function showEvents(events: TimelineEntry[]): string {
+function showEvents(events: RequestEvent[]): string {
   const listed = events
     .slice(-EVENTS_LISTED)
     .reverse()

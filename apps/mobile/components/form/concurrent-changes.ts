@@ -1,9 +1,10 @@
-import type { TimelineEntry, TimelineKind } from '@countersign/core';
+import type { TimelineKind } from '@countersign/core';
 import { t } from 'i18next';
 import { use, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { get, type FieldPath, type FieldPathValue, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { UserContext } from '@/context/account';
 import { ShownRequestContext } from '@/context/shown-request';
+import { eventsBetween, type RequestEvent } from './request-events';
 
 export interface FieldChange {
   before: unknown;
@@ -16,7 +17,7 @@ export interface FieldChange {
 
 /** What others have done since a form opened. */
 export interface ConcurrentChanges {
-  events: TimelineEntry[];
+  events: RequestEvent[];
   fields: Partial<Record<string, FieldChange>>;
 }
 
@@ -60,9 +61,9 @@ export function useConcurrentChanges<Values extends FieldValues>(
     if (!request || request.version === earlier.request?.version) return;
     seen.current = { request, start };
 
-    const added = request.timeline
-      .slice(earlier.request?.timeline.length)
-      .filter(({ kind }) => !NEVER_IN_CONFLICT.includes(kind));
+    const added = eventsBetween(earlier.request ?? request, request).filter(
+      ({ kind }) => !NEVER_IN_CONFLICT.includes(kind),
+    );
     const events = added.filter(({ actor }) => sending === 'unsaved' || actor.id !== userId);
     // The only changes are this form's own.
     if (added.length > 0 && events.length === 0) return;

@@ -1,5 +1,5 @@
 import { ApiError, isWorthRetrying } from '@countersign/client';
-import { withWordedErrors, type CheckResult, type TimelineEntry } from '@countersign/core';
+import { withWordedErrors, type CheckResult } from '@countersign/core';
 import { toFieldError } from '@countersign/messages';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
@@ -16,6 +16,7 @@ import { showMessage } from '@/i18n';
 import { SavedEarlier } from '@/queries/failures';
 import { useConcurrentChanges, type ConcurrentChanges, type SendingState } from './concurrent-changes';
 import { useRecoverableForm } from './crash-recovery';
+import type { RequestEvent } from './request-events';
 
 interface FormRules<Values extends FieldValues, Input> {
   /** Work it out from the request on every render: untouched fields follow it when someone else changes the request. */
@@ -93,7 +94,7 @@ export interface Submission {
   /** A try got no answer, so it may have been saved. */
   unanswered?: boolean;
   /** What others have done to the request since the form opened. */
-  events?: TimelineEntry[];
+  events?: RequestEvent[];
 }
 
 /** For a button that sends something with no form to it. */

@@ -21,6 +21,7 @@ import { useLayout } from '@/context/layout';
 import { useTheme } from '@/context/theme';
 import { firstName } from '@/i18n/format';
 import { useHome } from '@/queries/home';
+import { GoodsInEntry, GoodsInLink, NewestOrders } from './GoodsInEntry';
 import { WaitingCounts } from './WaitingCounts';
 
 export function HomeScreen() {
@@ -28,36 +29,46 @@ export function HomeScreen() {
   const home = useHome();
   const { stacked, short } = useLayout();
   const budget = home.data?.budget && <DepartmentBudget budget={home.data.budget} />;
+  const { roles } = useUser();
+  const isReceiver = roles.includes('receiver');
+  // They have no counts or requests to show, unless they stand in for someone or once had another role.
+  const onlyReceives = isReceiver && roles.length === 1 && !home.data?.waitingTotal && !home.data?.recent.length;
   const pinned = !stacked && !short;
   const open = (id: string) => navigation.navigate('RequestDetail', { id });
   const seeAll = () => navigation.navigate('Tabs', { screen: 'Requests', params: { mine: true } });
   return (
     <Screen>
-      <Greeting waiting={home.data?.waitingTotal}>{pinned && budget}</Greeting>
+      <Greeting waiting={onlyReceives ? undefined : home.data?.waitingTotal}>{pinned && budget}</Greeting>
       <StaleBanner query={home} />
       <Body>
-        <Loaded query={home} skeleton={<HomeSkeleton />}>
-          {(data) => (
-            <>
-              <WaitingCounts home={data} />
-              {!pinned && budget}
-              <Drafts />
-              <Section
-                title={t('home.recent')}
-                aside={data.recent.length > 0 && <LinkButton label={t('home.seeAll')} onPress={seeAll} />}
-              >
-                {data.recent.map((request) => (
-                  <RequestCard key={request.id} request={request} anonymous onOpen={open} />
-                ))}
-                {data.recent.length === 0 && (
-                  <Card flat>
-                    <Note className="text-center">{t('home.noRecent')}</Note>
-                  </Card>
-                )}
-              </Section>
-            </>
-          )}
-        </Loaded>
+        {isReceiver && <GoodsInEntry />}
+        {onlyReceives ? (
+          <NewestOrders />
+        ) : (
+          <Loaded query={home} skeleton={<HomeSkeleton />}>
+            {(data) => (
+              <>
+                <WaitingCounts home={data} />
+                {!isReceiver && roles.includes('buyer') && <GoodsInLink />}
+                {!pinned && budget}
+                <Drafts />
+                <Section
+                  title={t('home.recent')}
+                  aside={data.recent.length > 0 && <LinkButton label={t('home.seeAll')} onPress={seeAll} />}
+                >
+                  {data.recent.map((request) => (
+                    <RequestCard key={request.id} request={request} anonymous onOpen={open} />
+                  ))}
+                  {data.recent.length === 0 && (
+                    <Card flat>
+                      <Note className="text-center">{t('home.noRecent')}</Note>
+                    </Card>
+                  )}
+                </Section>
+              </>
+            )}
+          </Loaded>
+        )}
       </Body>
     </Screen>
   );

@@ -3,7 +3,7 @@ import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showLimit } from '@/components/people/person-labels';
 import { RowsSkeleton } from '@/components/Skeleton/Skeletons';
-import { showSupplierScore } from '@/components/suppliers/supplier-labels';
+import { showAddress, showPaymentDays, showSupplierScore } from '@/components/suppliers/supplier-labels';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge, Badges, StatusBadge } from '@/components/ui/Badge';
 import { StaleBanner } from '@/components/ui/Banner';
@@ -101,8 +101,11 @@ function PersonCard({ person }: { person: User }) {
 }
 
 function SupplierCard({ supplier }: { supplier: Supplier }) {
+  const address = showAddress(supplier.address);
   return (
     <DirectoryCard name={supplier.name} note={dotted(supplier.category, supplier.taxNumber)}>
+      {address !== '' && <Note selectable>{address}</Note>}
+      {supplier.paymentDays !== null && <Note>{showPaymentDays(supplier.paymentDays)}</Note>}
       <Note>{showSupplierScore(supplier)}</Note>
       {!supplier.active && (
         <Badges className="pt-1.5">

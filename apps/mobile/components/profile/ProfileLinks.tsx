@@ -18,7 +18,8 @@ import { MailSheet } from './MailSheet';
 export function ProfileLinks() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const hasWork = workingRoles(useUser()).length > 0;
+  const user = useUser();
+  const hasWork = workingRoles(user).length > 0;
   const { themeMode, accent } = usePreferences().preferences;
   const sessions = useSessions().data;
   const mail = useMailChoice().data;
@@ -27,6 +28,9 @@ export function ProfileLinks() {
   return (
     <>
       <Menu>
+        {user.roles.includes('receiver') && (
+          <Link icon="truck-outline" label={t('goodsIn.title')} onPress={() => navigation.navigate('GoodsIn')} />
+        )}
         <Link icon="folder-outline" label={t('files.title')} onPress={() => navigation.navigate('Files')} />
         <Link
           icon="devices"

@@ -1,4 +1,3 @@
-import type { RequestDetail } from '@countersign/core';
 import { useState, type PropsWithChildren } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import type { Uploads } from '@/components/files/uploads';
@@ -8,14 +7,15 @@ import { FieldErrorCount, SubmitControl, type SubmitControlProps } from '@/compo
 import { useSubmission, type ValidatedForm } from '@/components/form/validated-form';
 import { useAppNavigation } from '@/components/routes';
 import { ActionBar, FormBody } from '@/components/ui/Screen';
+import { isDetail, type ShownRequest } from '@/context/shown-request';
 import { useRequestWrite, type RequestWrite } from '@/queries/requests';
 
 interface ActionFormProps<Values extends FieldValues, Input> extends PropsWithChildren {
-  request: RequestDetail;
+  request: ShownRequest;
   form: ValidatedForm<Values, Input>;
   /** Sent first, and then named in the input's `fileIds`. */
   uploads?: Uploads;
-  write: RequestWrite<Input>;
+  write: RequestWrite<Input, ShownRequest>;
   submit: Omit<SubmitControlProps, 'submission' | 'onShowSaved'>;
 }
 
@@ -56,6 +56,7 @@ export function ActionForm<Values extends FieldValues, Input>({
       </ActionBar>
       <ReturnToRequest
         id={request.id}
+        atGoodsIn={!isDetail(request)}
         saved={saved}
         edited={isDirty || Boolean(uploads?.items.length)}
         unanswered={submission.unanswered}
@@ -66,15 +67,18 @@ export function ActionForm<Values extends FieldValues, Input>({
 
 interface ReturnToRequestProps {
   id: string;
+  atGoodsIn?: boolean;
   saved: boolean;
   edited: boolean;
   unanswered?: boolean;
 }
 
 /** Saving leads back to the request; leaving sooner asks first. */
-export function ReturnToRequest({ id, saved, edited, unanswered }: ReturnToRequestProps) {
+export function ReturnToRequest({ id, atGoodsIn, saved, edited, unanswered }: ReturnToRequestProps) {
   const navigation = useAppNavigation();
   // This runs in an effect, so that `LeaveGuard` no longer blocks leaving.
-  useLeaveWhen(saved, () => navigation.popTo('RequestDetail', { id }));
+  useLeaveWhen(saved, () =>
+    atGoodsIn ? navigation.popTo('GoodsInOrder', { orderId: id }) : navigation.popTo('RequestDetail', { id }),
+  );
   return <LeaveGuard unsaved={!saved && edited} unanswered={unanswered} />;
 }

@@ -11,11 +11,15 @@ interface LineRowProps {
   onEdit?: (index: number) => void;
 }
 
+/** "3 pcs × €250.00". */
+export const showLinePrice = ({ quantity, unit, estUnitPrice }: LineInput, currency: string) =>
+  `${showQuantity(quantity, unit)} × ${showAmount({ amount: estUnitPrice, currency })}`;
+
 export const LineRow = memo(function LineRow({ line, currency, index, onEdit }: LineRowProps) {
   return (
     <Row
       title={line.description}
-      note={`${showQuantity(line.quantity, line.unit)} × ${showAmount({ amount: line.estUnitPrice, currency })}`}
+      note={showLinePrice(line, currency)}
       value={showMoney(lineTotal(line, currency))}
       trailing={onEdit && <Icon name="pencil-outline" />}
       onPress={onEdit && (() => onEdit(index))}

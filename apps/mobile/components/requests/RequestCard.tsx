@@ -1,4 +1,4 @@
-import { isStopped, type RequestRow } from '@countersign/core';
+import { isApproved, isStopped, type ListedRequest } from '@countersign/core';
 import { t } from 'i18next';
 import { memo } from 'react';
 import { Badges, StageBadge, StatusBadge } from '@/components/ui/Badge';
@@ -8,10 +8,8 @@ import { Note, Text } from '@/components/ui/Text';
 import { useUser } from '@/context/account';
 import { dotted, showAge, showAmount } from '@/i18n/format';
 
-type Shown = Pick<RequestRow, 'id' | 'number' | 'title' | 'requester' | 'stage' | 'status' | 'total' | 'createdAt'>;
-
 interface RequestCardProps {
-  request: Shown;
+  request: ListedRequest;
   /** Leaves out the requester, where all rows are one person's. */
   anonymous?: boolean;
   chosen?: boolean;
@@ -28,7 +26,11 @@ export function RequestCard({ request, anonymous, chosen, onOpen }: RequestCardP
 
 const Contents = memo(function Contents({ request, anonymous }: Pick<RequestCardProps, 'request' | 'anonymous'>) {
   const { number, title, requester, stage, status, total, createdAt } = request;
-  const who = requester.id === useUser().id ? t('common.you') : requester.name;
+  const user = useUser();
+  const who = requester.id === user.id ? t('common.you') : requester.name;
+  const followsOrder = user.roles.includes('buyer') && isApproved(request);
+  const supplier = followsOrder ? request.supplier : null;
+  const orderState = followsOrder || request.orderState === 'ended' ? request.orderState : null;
   const stopped = isStopped(request);
   return (
     <>
@@ -40,6 +42,12 @@ const Contents = memo(function Contents({ request, anonymous }: Pick<RequestCard
         </Badges>
       </SpaceBetween>
       <Text strong>{title}</Text>
+      {(supplier ?? orderState) && (
+        <Badges className="items-center py-0.5">
+          {orderState && <StatusBadge status={orderState} />}
+          {supplier && <Note className="shrink">{supplier.name}</Note>}
+        </Badges>
+      )}
       <SpaceBetween>
         <Note className="shrink grow basis-32">{dotted(!anonymous && who, showAge(createdAt))}</Note>
         <Text strong className="ml-auto self-end">

@@ -10,6 +10,7 @@ import { PagedList } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { SearchPill } from '@/components/ui/SearchPill';
 import { Note } from '@/components/ui/Text';
+import { useUser } from '@/context/account';
 import { useLayout } from '@/context/layout';
 import { useListedRequests } from '@/queries/offline-search';
 import { Drafts } from './Drafts';
@@ -81,12 +82,7 @@ export function RequestList({ filter, onFilter, openId, onOpen }: RequestListPro
               action={{ label: t('common.showAll'), look: 'outline', onPress: () => onFilter({}) }}
             />
           ) : (
-            <EmptyState
-              icon="plus"
-              title={t('list.empty')}
-              text={newRequest ? t('list.emptyText') : t('list.emptyForOtherRoles')}
-              action={newRequest}
-            />
+            <NoRequests />
           )
         }
       >
@@ -98,5 +94,23 @@ export function RequestList({ filter, onFilter, openId, onOpen }: RequestListPro
       </PagedList>
       {newRequest && requests.data?.length !== 0 && <FloatingButton {...newRequest} />}
     </>
+  );
+}
+
+function NoRequests() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const newRequest = useNewRequest();
+  const { roles } = useUser();
+  const title = t('list.empty');
+  if (newRequest) return <EmptyState icon="plus" title={title} text={t('list.emptyText')} action={newRequest} />;
+  if (!roles.includes('receiver')) return <EmptyState icon="plus" title={title} text={t('list.emptyForOtherRoles')} />;
+  return (
+    <EmptyState
+      icon="truck-outline"
+      title={title}
+      text={t('list.emptyForReceivers')}
+      action={{ label: t('goodsIn.title'), onPress: () => navigation.navigate('GoodsIn') }}
+    />
   );
 }

@@ -5,7 +5,7 @@ import { LoadFailed } from './EmptyState';
 import { Column, useBottomInset, usePullToRefresh } from './Screen';
 
 interface LoadedProps<Data> {
-  query: UseQueryResult<Data>;
+  query: Pick<UseQueryResult<Data>, 'data' | 'error'>;
   skeleton: ReactNode;
   children: (data: Data) => ReactNode;
 }

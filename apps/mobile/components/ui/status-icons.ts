@@ -1,4 +1,12 @@
-import type { AcceptanceKind, DeliveryStatus, FinanceStatus, OfferStatus, Stage, Status } from '@countersign/core';
+import type {
+  AcceptanceKind,
+  DeliveryStatus,
+  FinanceStatus,
+  OfferStatus,
+  OrderState,
+  Stage,
+  Status,
+} from '@countersign/core';
 import type { Tone } from '@countersign/design';
 import type { IconName } from './icon-set';
 
@@ -20,7 +28,16 @@ export const STAGE_ICONS: Record<Stage, TonedIcon> = {
 };
 
 export type AnyStatus =
-  Status | OfferStatus | DeliveryStatus | FinanceStatus | 'voided' | 'expired' | 'cheapest' | 'inactive';
+  | Status
+  | OfferStatus
+  | DeliveryStatus
+  | FinanceStatus
+  | OrderState
+  | 'arrived'
+  | 'voided'
+  | 'expired'
+  | 'cheapest'
+  | 'inactive';
 
 const waiting: TonedIcon = { tone: 'amber', icon: 'clock-outline' };
 const good: TonedIcon = { tone: 'green', icon: 'check' };
@@ -46,6 +63,11 @@ export const STATUS_ICONS: Record<AnyStatus, TonedIcon> = {
   invoiced: { tone: 'blue', icon: 'receipt-text-outline' },
   part_paid: { tone: 'violet', icon: 'circle-half-full' },
   paid: good,
+  not_ordered: { tone: 'amber', icon: 'cart-outline' },
+  on_its_way: { tone: 'blue', icon: 'cart-check' },
+  late: { tone: 'red', icon: 'clock-alert-outline' },
+  ended: withdrawn,
+  arrived: good,
   voided: withdrawn,
   inactive: withdrawn,
 };

@@ -3,6 +3,10 @@ export const delivery = {
     partial: 'A partial delivery keeps the request in this stage.',
     complete: 'A complete delivery moves the request on to Finance.',
   },
+  effectOnGoods: {
+    partial: 'The rest is still expected.',
+    complete: 'Nothing more is expected after this delivery.',
+  },
   notYet: 'The requester or a buyer records what arrives after final approval.',
   nothing: 'Nothing arrived',
   save: 'Save delivery',
@@ -22,5 +26,10 @@ export const delivery = {
   oneMore: 'One more: {{item}}',
   toCome: '{{quantity}} still to come',
   surplus: '{{quantity}} more than ordered',
+  unexpected: '{{quantity}} more than expected',
   allHere: 'All here',
+  noMore: 'No more expected',
+  here: '{{quantity}} here',
+  requested: '{{quantity}} requested',
+  ordered: '{{quantity}} ordered',
 } as const;

@@ -11,5 +11,6 @@ export const list = {
   noMatchesText: 'Try another search or fewer filters.',
   empty: 'No requests yet',
   emptyText: 'Ask for what you need and follow it here, from approval to delivery.',
+  emptyForReceivers: 'The orders whose goods you receive have a list of their own.',
   emptyForOtherRoles: 'Requests will appear here once they reach you.',
 } as const;

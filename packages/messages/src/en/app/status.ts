@@ -18,5 +18,10 @@ export const status = {
   paid: 'Paid',
   voided: 'Voided',
   inactive: 'Inactive',
+  not_ordered: 'Not ordered',
+  on_its_way: 'On its way',
+  late: 'Late',
+  ended: 'Order ended',
+  arrived: 'Arrived',
   expired: 'Offer expired',
 } as const;

@@ -1,0 +1,20 @@
+import { outstandingQty, surplusQty } from '@countersign/core';
+import { t } from 'i18next';
+import { Badge } from '@/components/ui/Badge';
+import { showNumber } from '@/i18n/format';
+import type { GoodsLine } from './ordered-lines';
+
+/** How a line stands against what is expected of it. */
+export function RemainderBadge({ line }: { line: GoodsLine }) {
+  const [missing, surplus] = [outstandingQty(line), surplusQty(line)];
+  // Fewer are expected than were ordered once goods have gone back for good, or the order was ended.
+  const expectsAll = line.expectedQty === line.quantity;
+  if (missing !== '0')
+    return <Badge tone="amber" icon="clock-outline" label={t('delivery.toCome', { quantity: showNumber(missing) })} />;
+  if (surplus !== '0') {
+    const label = t(expectsAll ? 'delivery.surplus' : 'delivery.unexpected', { quantity: showNumber(surplus) });
+    return <Badge tone="amber" icon="alert-outline" label={label} />;
+  }
+  if (expectsAll && line.quantity !== '0') return <Badge tone="green" icon="check" label={t('delivery.allHere')} />;
+  return <Badge tone="grey" icon="cancel" label={t('delivery.noMore')} />;
+}

@@ -1,0 +1,38 @@
+export const goodsIn = {
+  title: 'Expected deliveries',
+  purpose: 'Find an order, record what arrived or return goods',
+  newest: 'Newest orders',
+  search: 'Supplier, number or item',
+  show: 'Show',
+  lists: {
+    expected: {
+      name: 'Expected',
+      open: 'Look under Expected',
+      empty: 'No deliveries expected',
+      emptyText: 'Orders will appear here once they are approved.',
+    },
+    arrived: {
+      name: 'Arrived',
+      open: 'Look under Arrived',
+      empty: 'Nothing has arrived yet',
+      emptyText: 'Orders will appear here once a delivery is recorded.',
+    },
+  },
+  arrivedHint: 'Open an order to return goods or to correct a delivery.',
+  moreItems_one: 'and {{count}} more item',
+  moreItems_other: 'and {{count}} more items',
+  forPerson: 'For {{name}}',
+  dueOn: 'Due {{day}}',
+  lastDeliveryOn: 'Last delivery {{day}}',
+  order: 'Order',
+  states: {
+    not_ordered: 'No buyer has placed this order yet. If the goods come anyway, you can record them.',
+    ended: 'Nothing more will come.',
+  },
+  deliverTo: 'Deliver to',
+  openRequest: 'Open the request',
+  ordered: 'Ordered',
+  deliveries: 'Deliveries',
+  deliveriesAndReturns: 'Deliveries and returns',
+  reconnect: 'Reconnect to record a delivery or a return',
+} as const;

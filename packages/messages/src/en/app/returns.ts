@@ -1,0 +1,23 @@
+export const returns = {
+  date: 'Returned on',
+  goingBack: 'Going back',
+  quantity: 'Returned: {{item}}',
+  question: 'Will the supplier send a replacement?',
+  answers: { yes: 'Yes', no: 'No' },
+  effect: {
+    yes: 'These goods are expected again, and count as received once they are back.',
+    no: 'These goods will not come again, and no longer count as received.',
+  },
+  reason: 'Reason',
+  reasonHint: 'What is wrong with the goods?',
+  save: 'Save return',
+  returnedOn: 'Returned on {{day}}',
+  returned: '{{quantity}} returned',
+  count_one: '{{count}} return',
+  count_other: '{{count}} returns',
+  awaited: 'Replacement awaited',
+  stillAwaited: 'Still to come:\n{{items}}',
+  replaced: 'Replaced',
+  notReplaced: 'No replacement',
+  noLongerAwaited: 'No longer awaited',
+} as const;
