@@ -54,6 +54,7 @@ export * from './src/orders/goods-received';
 export * from './src/orders/line-progress';
 export * from './src/orders/order';
 export * from './src/orders/order-content';
+export * from './src/orders/order-differences';
 export * from './src/orders/order-mail-outcome';
 export * from './src/orders/purchase-order';
 export * from './src/orders/schemas';
@@ -87,6 +88,7 @@ export * from './src/sourcing/offer-schemas';
 export { readPastedPrices, type PastedPrices } from './src/sourcing/pasted-prices';
 export * from './src/sourcing/quote-schemas';
 export * from './src/sourcing/supplier-answer';
+export * from './src/sourcing/supplier-labels';
 export * from './src/spreadsheets';
 export * from './src/tax-number';
 export * from './src/text';
@@ -104,7 +106,14 @@ export * from './src/workflow/perform';
 export * from './src/workflow/stuck';
 export * from './src/workflow/tasks';
 export * from './src/workflow/visibility';
-export { answerOrder, canAnswerOrder } from './src/orders/confirmation';
+export {
+  answerOrder,
+  canAnswerOrder,
+  isRepeatedOrderAnswer,
+  ownOrderAnswer,
+  readOrderAnswer,
+  TypedOrderAnswer,
+} from './src/orders/confirmation';
 export { expectedDelivery, ownDeliveryFiles } from './src/workflow/detail/delivery-view';
 export type { Linking } from './src/requests/linked-requests';
 export { CommentInput, VersionedDecision, MAX_LINES, Versioned } from './src/model/action-inputs';

@@ -1,5 +1,7 @@
 import { on } from '../request-call';
 
+export const PUBLIC = ['GET /order/:token', 'POST /order/:token', 'GET /order/:token/order.pdf'];
+
 export const ACCESS = `
   req oth pre buy app fin adm
   404 404 ok  ok  ok  ok  ok   GET /requests/:id/order.pdf

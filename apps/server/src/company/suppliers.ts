@@ -2,6 +2,7 @@ import { supplierScore, type Supplier } from '@countersign/core';
 import type { Database } from '../platform/database/database';
 import { prepared, type Given } from '../platform/database/prepared';
 import type { Row } from '../platform/database/tables';
+import { t } from '../platform/messages';
 
 export function toSupplier(row: Row<'suppliers'>): Supplier {
   const { id, name, taxNumber, category, email, street, postcode, town, country, paymentDays, evaluationCount } = row;
@@ -26,4 +27,11 @@ const suppliersById = prepared((query, ids: Given<string[]>) =>
 
 export async function loadSuppliers(db: Database, ids: string[]): Promise<Supplier[]> {
   return ids.length > 0 ? (await suppliersById(db, ids)).map(toSupplier) : [];
+}
+
+/** An order keeps its payment terms as text, and the rules word nothing themselves. */
+export function withPaymentTerms(supplier: Supplier) {
+  const { paymentDays: count } = supplier;
+  if (count === null) return supplier;
+  return { ...supplier, paymentTerms: count === 0 ? t('orderPdf.dueOnReceipt') : t('orderPdf.paymentDays', { count }) };
 }

@@ -13,6 +13,7 @@ import { invoiceRoutes } from '../features/invoices/routes';
 import { eventStreamRoute } from '../features/notifications/event-stream';
 import { mailChoiceRoutes } from '../features/notifications/mail-choice-routes';
 import { notificationRoutes } from '../features/notifications/routes';
+import { orderPageRoutes } from '../features/orders/order-page-routes';
 import { orderRoutes } from '../features/orders/routes';
 import { paymentRoutes } from '../features/payments/routes';
 import { accountRoutes } from '../features/people/account-routes';
@@ -44,7 +45,7 @@ import { serveWebApp } from '../platform/http/web-app';
 import { APP_BUILD, CONSOLE_BUILD } from '../platform/paths';
 import type { Services } from '../purchases/services';
 
-const PUBLIC_ROUTES = [healthRoute, installationRoutes, firstRunRoute, signInRoutes, quotePageRoutes];
+const PUBLIC_ROUTES = [healthRoute, installationRoutes, firstRunRoute, signInRoutes, quotePageRoutes, orderPageRoutes];
 
 const SIGNED_IN_ROUTES = [
   sessionRoutes,

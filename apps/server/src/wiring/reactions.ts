@@ -1,6 +1,7 @@
 import { storeFigures } from '../features/figures/request-figures';
 import { recordStageStay } from '../features/figures/stage-times';
 import { notify } from '../features/notifications/notify';
+import { storeOrderRevision } from '../features/orders/revisions';
 import { scoreSupplier } from '../features/suppliers/scores';
 import { recordWebhooks } from '../features/webhooks/events';
 import { indexForSearch } from '../purchases/listing/search-index';
@@ -14,6 +15,7 @@ export const REACTIONS: Reaction[] = [
   appendToTimeline,
   recordDecision,
   recordRouting,
+  storeOrderRevision,
   indexForSearch,
   recordStageStay,
   scoreSupplier,

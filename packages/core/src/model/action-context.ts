@@ -15,6 +15,8 @@ export interface SupplierData {
   active: boolean;
   avgScore: Decimal | null;
   evaluationCount: number;
+  /** Its payment days in words, if it has any. */
+  paymentTerms?: string;
 }
 
 /** The company's people, rates and policy at one moment. */

@@ -159,6 +159,7 @@ export const TIMELINE_KINDS = [
   'order_sent',
   'order_not_sent',
   'order_unconfirmed',
+  'cancellation_not_sent',
   'supplier_confirmed',
   'supplier_objected',
   'order_changed',

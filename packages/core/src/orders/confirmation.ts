@@ -1,14 +1,19 @@
-import { msg } from '@countersign/messages';
+import { fieldError, msg } from '@countersign/messages';
+import * as z from 'zod';
 import type { Day } from '../calendar';
 import type { ActionContext, Guard } from '../model/action-context';
 import { actionResult, applyResult, type ActionResult, type Change, type Effect } from '../model/action-result';
 import { checkNotPast } from '../model/input-checks';
 import type { Order } from '../model/order';
 import { selectedOffer, type Purchase } from '../model/purchase';
+import type { TimelineEntry } from '../model/timeline';
 import { refuse, type Refusal } from '../refusal';
+import * as field from '../schemas/fields';
 import { supplierOf } from '../sourcing/compare-offers';
+import { typedText } from '../sourcing/quote-schemas';
 import { orderOf } from './order';
-import type { ConfirmationInput, OrderAnswer } from './schemas';
+import { isOrderAnswer } from './order-mail-outcome';
+import { ConfirmationInput, type OrderAnswer } from './schemas';
 
 export const awaitsConfirmation: Guard = ({ purchase: { order } }) => {
   if (!order?.placedOn) return refuse('wrong_stage', { message: msg('ordering.notPlaced') });
@@ -58,4 +63,31 @@ export function answerOrder(
     data.today,
   );
   return done.ok ? applyResult({ purchase, data, actor: supplierOf(selectedOffer(purchase), data) }, done) : done;
+}
+
+/** The fields of the supplier's page, as they were typed. The last two are those of its form for reporting a problem. */
+export const TypedOrderAnswer = z.object({
+  deliveryOn: typedText,
+  comment: typedText,
+  report: typedText,
+  problem: typedText,
+});
+export type TypedOrderAnswer = z.infer<typeof TypedOrderAnswer>;
+
+const ProblemReport = z.object({ problem: field.paragraph().min(1, fieldError('orderRevision.describeProblem')) });
+
+export function readOrderAnswer(typed: TypedOrderAnswer): OrderAnswer {
+  return typed.report || typed.problem ? ProblemReport.parse(typed) : ConfirmationInput.parse(typed);
+}
+
+/** The answer to a revision that holds now, if the supplier gave it itself. What a buyer noted is the company's own. */
+export function ownOrderAnswer(purchase: Purchase, revision: number, timeline: readonly TimelineEntry[]) {
+  const last = timeline.findLast((entry) => isOrderAnswer(entry) && (entry.revision ?? 1) === revision);
+  return last?.actor.id === selectedOffer(purchase).supplierId ? last : undefined;
+}
+
+/** A form without script can be sent twice, and the second time must disturb nobody. */
+export function isRepeatedOrderAnswer(last: TimelineEntry | undefined, answer: OrderAnswer): boolean {
+  if ('problem' in answer) return last?.kind === 'supplier_objected' && last.comment === answer.problem;
+  return last?.dueOn === answer.deliveryOn && (last.comment ?? '') === (answer.comment ?? '');
 }

@@ -1,7 +1,7 @@
 import { addDays, daysBetween, type Day } from '../calendar';
-import type { CompanyData } from '../model/action-context';
+import type { RuleData } from '../model/action-context';
 import type { MissedDate, Order } from '../model/order';
-import { notVoided, selectedOffer, type Purchase } from '../model/purchase';
+import { itemOf, notVoided, selectedOffer, type Purchase } from '../model/purchase';
 import type { OrderState } from '../model/vocabulary';
 import { goodsMayCome } from './goods-received';
 import { isDeliveryOpen } from './line-progress';
@@ -48,15 +48,15 @@ export function missedDatesAfterMoving(purchase: Purchase, newDate: Day, today: 
 
 export const NOT_CONFIRMED = { confirmationAskedOn: null, confirmedDeliveryOn: null, supplierProblem: null };
 
-/** An approved purchase's order as it was confirmed, or else as the company and the offer suggest it. */
-export function orderOf(purchase: Purchase, data: CompanyData): Order {
-  const { leadTimeDays, reference } = selectedOffer(purchase);
+/** An approved purchase's order as it was confirmed, or else as the company, the supplier and the offer suggest it. */
+export function orderOf(purchase: Purchase, data: RuleData): Order {
+  const { leadTimeDays, reference, supplierId } = selectedOffer(purchase);
   const leadTimeFrom = (!isNotOrderedYet(purchase) && purchase.approvedOn) || data.today;
   return (
     purchase.order ?? {
       deliverTo: data.address,
       deliverBy: addDays(leadTimeFrom, leadTimeDays),
-      paymentTerms: data.paymentTerms,
+      paymentTerms: itemOf(data.suppliers, supplierId).paymentTerms ?? data.paymentTerms,
       quoteReference: reference ?? '',
       placedOn: null,
       revision: 0,

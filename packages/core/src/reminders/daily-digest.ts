@@ -9,6 +9,7 @@ import { caseless } from '../text';
 import { canDo } from '../workflow/assignment';
 import { deputiesOf, heldByOthers, overseers, stalledDecision, stalledLine, type StalledDecision } from './escalation';
 import type { OpenWork, ReminderLine } from './open-work';
+import { orderFollowUp } from './order-follow-up';
 import { REMINDER_TOPICS, reminderItemFor, type ReminderItem } from './reminder-items';
 
 const MOST_LINES = 10;
@@ -63,13 +64,18 @@ export class DailyDigest {
       const stalled = stalledDecision(task, work, this.data);
       if (stalled) this.stalled.push(stalled);
 
-      const item = reminderItemFor(task, work, this.data);
-      if (!item) continue;
-      const group = [item.topic, task.personId ?? task.department ?? task.role].join(' ');
-      const filed = this.items.get(group) ?? [];
-      filed.push({ task: item.task, at: item.at, line: item.line, key: taskKey(work.id, task.stage) });
-      this.items.set(group, filed);
+      this.file(reminderItemFor(task, work, this.data), work);
     }
+    this.file(orderFollowUp(work, this.data), work);
+  }
+
+  private file(item: ReminderItem | undefined, work: OpenWork): void {
+    if (!item) return;
+    const { topic, task, at, line } = item;
+    const group = [topic, task.personId ?? task.department ?? task.role].join(' ');
+    const filed = this.items.get(group) ?? [];
+    filed.push({ task, at, line, key: taskKey(work.id, task.stage) });
+    this.items.set(group, filed);
   }
 
   /** Empty for someone who needs no mail. */

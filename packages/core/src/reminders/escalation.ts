@@ -1,14 +1,14 @@
 import { msg, type Message } from '@countersign/messages';
 import { dayIn } from '../calendar';
 import type { CompanyData } from '../model/action-context';
-import { isDue, knownAmount, type Task } from '../model/task';
+import { isDue, type Task } from '../model/task';
 import { actorLabel, capacitiesOf, coveredRoles, isAway, isInForce, type DeputySchedule } from '../people/deputies';
 import { holds, type Person } from '../people/person';
 import { canDo, eachOnce, possibleAssignees } from '../workflow/assignment';
 import { TRANSITIONS } from '../workflow/transitions';
 import { isInScope, scopeOf, type Audience } from '../workflow/visibility';
 import type { OpenWork, ReminderLine } from './open-work';
-import { amountNote, lineAbout, taskName } from './reminder-labels';
+import { amountNotes, lineAbout, taskName } from './reminder-labels';
 import { workingDaysBetween } from './working-days';
 
 export const ESCALATE_AFTER_WORKING_DAYS = 5;
@@ -26,7 +26,7 @@ export function stalledDecision(task: Task, work: OpenWork, data: CompanyData): 
   if (!TRANSITIONS[task.action].decides || !isDue(task, today)) return undefined;
   const workingDays = workingDaysBetween(dayIn(timeZone, task.since), today);
   if (workingDays < ESCALATE_AFTER_WORKING_DAYS) return undefined;
-  const line = lineAbout(work, taskName(task), amountNote(knownAmount(task) ?? work.total));
+  const line = lineAbout(work, taskName(task, work), ...amountNotes(task, work));
   return { task, workingDays, audience: work.audience, line };
 }
 

@@ -1,9 +1,26 @@
 import type { Message } from '@countersign/messages';
-import type { Day } from '../calendar';
+import type { Day, Instant } from '../calendar';
+import type { Order } from '../model/order';
 import type { Task } from '../model/task';
 import type { OfferStatus } from '../model/vocabulary';
 import type { Money } from '../money/money';
 import type { Audience } from '../workflow/visibility';
+
+interface OpenOrder {
+  supplier: string;
+  dueOn: Day;
+  /** It is placed, or something has arrived. */
+  underWay: boolean;
+  /** The request is at that stage. */
+  inDelivery: boolean;
+  /** Ordered goods are outstanding again at a later stage, as after a voided delivery. */
+  reopened: boolean;
+  ended: boolean;
+  /** When a delivery was last recorded. */
+  lastReceivedAt: Instant | null;
+  /** Once a buyer has saved its terms. */
+  record: Order | undefined;
+}
 
 /** The little that reminders need to know of a purchase, so that none has to be loaded whole. */
 export interface OpenWork {
@@ -11,12 +28,14 @@ export interface OpenWork {
   number: string;
   title: string;
   total: Money;
+  /** It belongs to a group of linked requests, so its tasks' amounts are the group's total. */
+  isLinked: boolean;
   audience: Audience;
   tasks: Task[];
   /** Those of active suppliers. */
-  offers: { supplier: string; status: OfferStatus; validUntil: Day }[];
-  /** From final approval on. `underWay` once it is placed, or something has arrived. `reopened` while a voided delivery is not put right. */
-  order: { supplier: string; dueOn: Day; underWay: boolean; reopened: boolean } | null;
+  offers: { supplier: string; status: OfferStatus; validUntil: Day; incomplete: boolean }[];
+  /** From final approval on. */
+  order: OpenOrder | null;
   /** `payable` is what may be paid now on all of them together. */
   openInvoices: { number: string; dueDate: Day; outstanding: Money; payable: Money }[];
 }

@@ -1,18 +1,28 @@
 import { msg, verbatim } from '@countersign/messages';
 import { DAY, type Instant } from '../calendar';
 import type { CompanyData } from '../model/action-context';
-import { knownAmount, type Task } from '../model/task';
+import type { Task } from '../model/task';
 import { sum } from '../money/money';
 import { isOpenOffer } from '../sourcing/compare-offers';
 import { TRANSITIONS } from '../workflow/transitions';
 import type { OpenWork, ReminderLine } from './open-work';
-import { amountNote, lineAbout, relativeDay, taskName } from './reminder-labels';
+import { amountNote, amountNotes, lineAbout, relativeDay, taskName } from './reminder-labels';
 import { nextWorkingDay } from './working-days';
 
 const REMIND_AFTER_DAYS = 2;
 
 /** In the order in which a mail has them. */
-export const REMINDER_TOPICS = ['expiring', 'decision', 'unordered', 'delivery', 'invoice', 'step'] as const;
+export const REMINDER_TOPICS = [
+  'expiring',
+  'decision',
+  'problem',
+  'unordered',
+  'unsent',
+  'unconfirmed',
+  'delivery',
+  'invoice',
+  'step',
+] as const;
 
 /** Something to be reminded of, for everyone who can do its task. */
 export interface ReminderItem {
@@ -32,8 +42,8 @@ const longWait: Rule = (task, work, data) => {
   if (days < REMIND_AFTER_DAYS) return undefined;
   const line = lineAbout(
     work,
-    taskName(task),
-    amountNote(knownAmount(task) ?? work.total),
+    taskName(task, work),
+    ...amountNotes(task, work),
     msg('reminder.waitingFor', { count: days }),
   );
   return { topic: TRANSITIONS[task.action].decides ? 'decision' : 'step', task, at: task.since, line };
@@ -42,7 +52,11 @@ const longWait: Rule = (task, work, data) => {
 const expiringOffer: Rule = (task, work, { today }) => {
   const lastDay = nextWorkingDay(nextWorkingDay(today));
   const selected = work.offers.filter(({ status, validUntil }) => status === 'selected' && validUntil >= today);
-  const [offer] = (selected.length > 0 ? selected : work.offers.filter(isOpenOffer))
+  // Approvers cannot select an offer that leaves lines out, but buyers can still split the request to use it.
+  const usable = work.offers.filter(
+    (offer) => isOpenOffer(offer) && (!offer.incomplete || task.action === 'add_offer'),
+  );
+  const [offer] = (selected.length > 0 ? selected : usable)
     .filter(({ validUntil }) => today <= validUntil && validUntil <= lastDay)
     .sort((a, b) => a.validUntil.localeCompare(b.validUntil));
   if (!offer) return undefined;
@@ -53,7 +67,13 @@ const expiringOffer: Rule = (task, work, { today }) => {
     // Buyers can have a selected offer extended before its lapse makes it their task.
     task: task.action === 'add_offer' ? { ...task, opensOn: null } : task,
     at: Date.parse(offer.validUntil),
-    line: lineAbout(work, taskName(task), amountNote(work.total), lapse),
+    line: lineAbout(
+      work,
+      taskName(task, work),
+      ...amountNotes(task, work),
+      lapse,
+      offer.incomplete && msg('reminder.incompleteOffer'),
+    ),
   };
 };
 
@@ -112,7 +132,7 @@ export const reminderItemFor: Rule = (...about) => {
     case 'final_approve':
       return expiringOffer(...about) ?? longWait(...about);
     case 'record_delivery':
-      return work.order?.reopened ? longWait(...about) : (dueDelivery(...about) ?? unordered(...about));
+      return work.order?.inDelivery ? (dueDelivery(...about) ?? unordered(...about)) : longWait(...about);
     case 'record_payment':
       return work.openInvoices.length > 0 ? dueInvoices(...about) : longWait(...about);
     default:

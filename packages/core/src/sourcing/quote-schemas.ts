@@ -1,14 +1,17 @@
-import { fieldError } from '@countersign/messages';
+import { fieldError, toFieldError } from '@countersign/messages';
+import Big from 'big.js';
 import * as z from 'zod';
-import { fileIds } from '../model/action-inputs';
+import { fileIds, MAX_LINES } from '../model/action-inputs';
+import type { Line } from '../model/purchase';
 import { INVITATION_STATUSES, ITEM_ACTIONS, MAIL_STATES, QUOTE_ACTIONS } from '../model/vocabulary';
 import { currencyDigits, isCurrency } from '../money/currency';
-import { money, toDecimal, type Decimal } from '../money/money';
-import { readTypedNumber } from '../money/typed-number';
+import type { Decimal } from '../money/money';
+import { readTypedNumber, type DecimalSeparator } from '../money/typed-number';
 import { buttonsNamed } from '../schemas/buttons';
 import { Named } from '../schemas/common';
 import * as field from '../schemas/fields';
 import { OfferInput } from './offer-schemas';
+import { readPastedPrices, separatorShownBy } from './pasted-prices';
 
 const MOST_INVITED_AT_ONCE = 20;
 
@@ -54,7 +57,7 @@ export const QuotesView = z.object({ invitations: z.array(InvitationView), actio
 export type QuotesView = z.infer<typeof QuotesView>;
 
 // Whatever comes from a page is answered with a page, so this takes anything.
-const typedText = z
+export const typedText = z
   .string()
   .overwrite((text) => text.replace(/\p{Cs}/gu, '\ufffd'))
   .catch('');
@@ -69,10 +72,28 @@ export const TypedAnswer = z.object({
   advancePercent: typedText,
   reference: typedText,
   notes: typedText,
+  pastedPrices: typedText,
   decline: typedText,
   reason: typedText,
 });
-export type TypedAnswer = z.infer<typeof TypedAnswer>;
+export type TypedAnswer = z.infer<typeof TypedAnswer> & Partial<Record<ReturnType<typeof lineField>, string>>;
+
+export const LINE_FIGURES = ['unitPrice', 'quantity'] as const;
+
+/** The name of a line's field on the supplier's page. */
+export const lineField = (index: number, figure: (typeof LINE_FIGURES)[number]) => `lines.${index}.${figure}` as const;
+
+const lineFields = () =>
+  Array.from({ length: MAX_LINES }, (_, index) => LINE_FIGURES.map((figure) => lineField(index, figure))).flat();
+
+export const MOST_QUOTE_FIELDS = Object.keys(TypedAnswer.shape).length + MAX_LINES * LINE_FIGURES.length;
+
+export function readTypedAnswer(posted: unknown): TypedAnswer {
+  const typed: TypedAnswer = TypedAnswer.parse(posted);
+  const fields = z.looseObject({}).parse(posted);
+  for (const name of lineFields()) if (fields[name]) typed[name] = typedText.parse(fields[name]);
+  return typed;
+}
 
 /** Nothing says which decimal sign a supplier uses, so a number counts only if both give the same. */
 const readsTwoWays = (text: string) => readTypedNumber(text, '.') !== readTypedNumber(text, ',');
@@ -90,41 +111,97 @@ function numberProblem(text: string, currency: string): string | undefined {
 const { supplierId: _supplierId, fileIds: _fileIds, ...quotedTerms } = OfferInput.shape;
 const QuotedTerms = z.object(quotedTerms).superRefine(field.amountsInCurrency('amount', 'recoverableTax'));
 
-export const Quote = TypedAnswer.transform((typed, context) => {
-  function read(name: 'amount' | 'recoverableTax') {
-    const message = numberProblem(typed[name].trim(), typed.currency);
-    if (message) context.addIssue({ code: 'custom', path: [name], message });
-    return readTypedNumber(typed[name], '.');
+export type Quote = z.infer<typeof QuotedTerms>;
+
+type RequestedLine = Pick<Line, 'id' | 'quantity'>;
+type Report = (field: string, message: string) => void;
+
+/** A unit price or a quantity, which can have three decimals in any currency. */
+function readFigure(typed: string | undefined, report: (message: string) => void, separator?: DecimalSeparator) {
+  const text = typed?.trim() ?? '';
+  const figure = readTypedNumber(text, separator ?? '.');
+  if (!separator && readsTwoWays(text))
+    report(fieldError('quote.wholeOrDecimals', { text, whole: text.replace(/[.,]/, '') }));
+  else if (text && !figure) report(fieldError('quote.typeNumberAlone'));
+  return figure;
+}
+
+/** A pasted column takes the place of the typed prices. With a row too few or too many, its prices may be out of step. */
+function readUnitPrices(typed: TypedAnswer, lines: number, report: Report): (Decimal | null)[] {
+  if (typed.pastedPrices.trim() === '') {
+    const names = Array.from({ length: lines }, (_, index) => lineField(index, 'unitPrice'));
+    const separator = separatorShownBy(names.map((name) => typed[name]?.trim() ?? ''));
+    return names.map((name) => readFigure(typed[name], (message) => report(name, message), separator));
   }
-  const leadTimeDays = readTypedNumber(typed.leadTimeDays, '.') ?? '';
-  const percent = typed.advancePercent.replace('%', '').trim();
-  const advancePercent = percent ? percent.replace(',', '.') : undefined;
-  const terms = {
-    ...typed,
-    amount: read('amount') ?? '',
-    recoverableTax: read('recoverableTax'),
-    advancePercent,
-    leadTimeDays,
-  };
-  // A pipe would stop at an unreadable number and keep the other faults for the next of the supplier's few posts.
-  const { data, error } = QuotedTerms.safeParse(terms);
-  for (const { path, message } of error?.issues ?? []) context.addIssue({ code: 'custom', path, message });
-  return data ?? z.NEVER;
-});
-export type Quote = z.infer<typeof Quote>;
+  const { prices, problem } = readPastedPrices(typed.pastedPrices);
+  if (problem) report('pastedPrices', toFieldError(problem));
+  else if (prices.length < lines || prices.slice(lines).some((price) => price !== null))
+    report('pastedPrices', fieldError('quote.paste.otherLength', { count: prices.length, lines }));
+  return prices;
+}
+
+function readLines(typed: TypedAnswer, requested: readonly RequestedLine[], report: Report) {
+  const prices = readUnitPrices(typed, requested.length, report);
+  return requested.flatMap(({ id: lineId, quantity: least }, index) => {
+    const name = lineField(index, 'quantity');
+    const quantity = readFigure(typed[name], (message) => report(name, message)) ?? undefined;
+    if (quantity && new Big(quantity).lt(least)) report(name, fieldError('sourcing.tooFew', { least }));
+    const unitPrice = prices[index];
+    if (quantity && !unitPrice) report(lineField(index, 'unitPrice'), fieldError('field.enterPrice'));
+    return unitPrice ? { index, lineId, unitPrice, quantity } : [];
+  });
+}
+
+/** Reads what a supplier typed as a quote for these lines. */
+export const quoteFor = (requested: readonly RequestedLine[]) =>
+  z.unknown().transform((posted, context): Quote => {
+    const typed = readTypedAnswer(posted);
+    const report: Report = (name, message) => context.addIssue({ code: 'custom', path: [name], message });
+    function read(name: 'amount' | 'recoverableTax') {
+      const message = numberProblem(typed[name].trim(), typed.currency);
+      if (message) report(name, message);
+      return readTypedNumber(typed[name], '.');
+    }
+    const lines = readLines(typed, requested, report);
+    function fieldAt([name, position, figure]: PropertyKey[]): string {
+      const line = lines[Number(position)];
+      if (!line) return String(name);
+      if (figure === 'quantity') return lineField(line.index, figure);
+      return typed.pastedPrices.trim() ? 'pastedPrices' : lineField(line.index, 'unitPrice');
+    }
+
+    const percent = typed.advancePercent.replace('%', '').trim();
+    // A pipe would stop at an unreadable number and keep the other faults for the next of the supplier's few posts.
+    const { data, error } = QuotedTerms.safeParse({
+      ...typed,
+      amount: read('amount') ?? '',
+      recoverableTax: read('recoverableTax'),
+      advancePercent: percent ? percent.replace(',', '.') : undefined,
+      leadTimeDays: readTypedNumber(typed.leadTimeDays, '.') ?? '',
+      lines: lines.length > 0 ? lines : undefined,
+    });
+    for (const { path, message } of error?.issues ?? []) report(fieldAt(path), message);
+    return data ?? z.NEVER;
+  });
 
 export const Declining = z.object({ reason: field.clearable(field.paragraph()) });
 
 /** A quote as it should stand in the form again, so that sending it untouched changes nothing. */
-export function toTypedAnswer(quote: Quote): TypedAnswer {
-  function spell(value: Decimal) {
-    const text = toDecimal(money(value, quote.currency));
+export function toTypedAnswer(quote: Quote, requested: readonly RequestedLine[]): TypedAnswer {
+  function spell(value: Decimal, leastDecimals = currencyDigits(quote.currency)) {
+    const text = new Big(value).round(leastDecimals).eq(value) ? new Big(value).toFixed(leastDecimals) : value;
     return readsTwoWays(text) ? `${text}0` : text;
   }
-  return TypedAnswer.parse({
+  const typed: TypedAnswer = TypedAnswer.parse({
     ...quote,
     amount: spell(quote.amount),
     recoverableTax: quote.recoverableTax && spell(quote.recoverableTax),
     leadTimeDays: String(quote.leadTimeDays),
   });
+  for (const [index, { id }] of requested.entries()) {
+    const line = quote.lines?.find(({ lineId }) => lineId === id);
+    if (line) typed[lineField(index, 'unitPrice')] = spell(line.unitPrice);
+    if (line?.quantity) typed[lineField(index, 'quantity')] = spell(line.quantity, 0);
+  }
+  return typed;
 }

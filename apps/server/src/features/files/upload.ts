@@ -43,12 +43,18 @@ export async function receiveForm(
   request: FastifyRequest,
   store: FileStore,
   isWanted: (name: string) => boolean = () => true,
+  mostFields = FORM.limits.fields,
 ): Promise<ReceivedForm> {
   const form: ReceivedForm = { fields: {} };
+  // A form with more fields has no more room for text in all.
+  let room = FORM.limits.fields * FORM.limits.fieldSize;
   try {
-    for await (const part of request.parts(FORM)) {
-      if (part.type === 'field') form.fields[part.fieldname] = part.value;
-      else {
+    for await (const part of request.parts({ ...FORM, limits: { ...FORM.limits, fields: mostFields } })) {
+      if (part.type === 'field') {
+        form.fields[part.fieldname] = part.value;
+        room -= (typeof part.value === 'string' ? part.value : JSON.stringify(part.value)).length;
+        if (room < 0) throw malformed();
+      } else {
         const name = nameAsChosen(part.filename);
         if (isWanted(name)) form.file = { ...(await store.save(part.file)), name };
         else part.file.resume();

@@ -1,25 +1,42 @@
-import { advanceLabel, type PurchaseOrder } from '@countersign/core';
+import { advanceLabel } from '@countersign/core';
 import type { Mail } from '../../platform/mail/mailer';
 import { t } from '../../platform/messages';
-import type { PdfFile } from '../documents/pdf-jobs';
+import { changesOf } from './order-wording';
+import type { OrderRevision } from './revisions';
 
-export function orderMail(order: PurchaseOrder, email: string, attachment: PdfFile): Mail {
-  const { number, company, supplier, contact, quoteReference } = order;
+interface Envelope extends Pick<Mail, 'replyTo' | 'attachment'> {
+  email: string;
+  /** Of the page on which the supplier answers, unless there is nothing left to confirm. */
+  url: string | undefined;
+}
+
+export function orderMail(stored: OrderRevision, { email, url, replyTo, attachment }: Envelope): Mail {
+  const { order } = stored;
+  const { number, title, revision, company, supplier, quoteReference } = order;
   const advance = advanceLabel({ ...order.total, advancePercent: order.advancePercent });
+  const changed = changesOf(stored);
+  const about = { number, company: company.name };
   return {
     to: { name: supplier.name, email },
-    replyTo: contact,
-    subject: t('orderMail.subject', { number, company: company.name }),
+    replyTo,
+    subject: changed ? t('orderMail.revised.subject', { ...about, revision }) : t('orderMail.subject', about),
     sender: company.name,
-    heading: t('orderMail.heading', { number }),
+    heading: t(changed ? 'orderMail.revised.heading' : 'orderMail.heading', { number }),
     paragraphs: [
-      t('orderMail.attached', { title: order.title }),
+      ...(changed
+        ? [
+            t('orderMail.revised.attached', { title, revision }),
+            t('orderMail.revised.changes', { heading: changed.heading }),
+            ...changed.changes.map((text) => t('orderMail.listItem', { text })),
+          ]
+        : [t('orderMail.attached', { title })]),
       ...(quoteReference ? [t('orderMail.quotation', { reference: quoteReference })] : []),
       t('orderMail.total', { total: order.total }),
       ...(advance ? [t('orderMail.advance', { advance })] : []),
       t('orderMail.deliverBy', { deliverBy: order.deliverBy }),
-      t('orderMail.confirm', { number }),
+      t(url ? 'orderMail.confirmByLink' : 'orderMail.confirm', { number }),
     ],
+    link: url ? { label: t('orderMail.link'), url } : undefined,
     attachment,
     footnote: t('orderMail.footnote', { number }),
   };

@@ -13,15 +13,20 @@ import type { Services } from '../../purchases/services';
 import { loadVisible } from '../../purchases/store/load-purchase';
 import { drawContent } from '../documents/pdf-jobs';
 import { sendPdf } from '../documents/send-pdf';
-import { readOrder } from './load-order';
+import { mailCancellation } from './cancellation-mail';
 import { orderDocument } from './order-pdf';
-import { orderMailing } from './send-order';
+import { readOrder } from './revisions';
+import { mailOrder } from './send-order';
+import { supplierMailer } from './supplier-mailer';
 
 export function orderRoutes(app: Http, services: Services): void {
   const route = actionRouter(app, services);
+  const mailSupplier = supplierMailer(app, services);
   const OrderBody = core.OrderInput.extend(version);
 
-  route('POST', '/send-order', OrderBody, onRequest('send_order'), { followUp: orderMailing(app, services) });
+  route('POST', '/send-order', OrderBody, onRequest('send_order'), {
+    followUp: (request) => mailOrder(services, mailSupplier, request),
+  });
   route('POST', '/mark-ordered', OrderBody, onRequest('mark_ordered'));
   route('PATCH', '/order', OrderBody, onRequest('update_order'));
   route('POST', '/confirm-order', core.ConfirmationInput.extend(version), onRequest('confirm_order'));
@@ -32,7 +37,9 @@ export function orderRoutes(app: Http, services: Services): void {
     name: input.outcome === 'approved' ? 'approve_change' : 'reject_change',
     input,
   }));
-  route('POST', '/end-order', core.EndOrderInput.extend(version), onRequest('end_order'));
+  route('POST', '/end-order', core.EndOrderInput.extend(version), onRequest('end_order'), {
+    followUp: (request) => mailCancellation(services, mailSupplier, request),
+  });
   route(
     'POST',
     '/reorder',
@@ -43,10 +50,13 @@ export function orderRoutes(app: Http, services: Services): void {
 
   route('POST', '/evaluation', core.EvaluationInput.extend(version), onRequest('evaluate'));
 
-  app.get('/requests/:id/order.pdf', { schema: { params: ById } }, ({ caller, params }, reply) =>
-    sendPdf(services, reply, drawContent, async () => {
-      const order = await readOrder(services.db, await loadVisible(services.db, caller, params.id));
-      return orderDocument(order, caller.company.now);
-    }),
+  app.get(
+    '/requests/:id/order.pdf',
+    { schema: { params: ById, querystring: core.OrderDocumentQuery } },
+    ({ caller, params, query }, reply) =>
+      sendPdf(services, reply, drawContent, async () => {
+        const order = await readOrder(services.db, await loadVisible(services.db, caller, params.id), query.revision);
+        return orderDocument(order, caller.company.now);
+      }),
   );
 }

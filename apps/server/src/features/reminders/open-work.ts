@@ -1,4 +1,5 @@
 import type { OpenWork, Task } from '@countersign/core';
+import { sql } from 'kysely';
 import { groupBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
 import { batchesOf, inTurns } from '../../platform/turns';
@@ -27,14 +28,27 @@ function compact(task: Task): Task {
   };
 }
 
+/** An offer that states only a total covers every line. */
+const linesLeftOut = sql<number>`case when "hasLines" = 0 then 0 else
+  (select count(*) from "requestLines" as asked where asked."requestSeq" = offers."requestSeq") -
+  (select count(*) from "offerLines" as priced where priced."requestSeq" = offers."requestSeq" and "offerId" = offers.id) end`;
+
 function readRequests({ query }: Database, seqs: number[]) {
   return query
     .selectFrom('requests')
     .leftJoin('figures', 'figures.requestSeq', 'seq')
-    .leftJoin('orders', 'orders.requestSeq', 'seq')
     .leftJoin('suppliers', 'suppliers.id', 'figures.supplierId')
     .select(['seq', 'requests.id', 'number', 'title', 'total', 'totalCurrency', 'deliveryReopened'])
-    .select(['requesterId', 'departmentKey', 'reach', 'dueOn', 'placedOn', 'suppliers.name as supplier'])
+    .select([
+      'requesterId',
+      'departmentKey',
+      'reach',
+      'stage',
+      'groupId',
+      'orderEndedOn',
+      'dueOn',
+      'suppliers.name as supplier',
+    ])
     .where('seq', 'in', seqs)
     .execute();
 }
@@ -46,14 +60,20 @@ async function readOpenWork(db: Database, seqs: number[]): Promise<OpenWork[]> {
     query.selectFrom('routings').select(['requestSeq', 'userId']).where('requestSeq', 'in', seqs),
   );
   const deliveries = await byRequest(
-    query.selectFrom('deliveries').select('requestSeq').where('requestSeq', 'in', seqs).where('voidedAt', 'is', null),
+    query
+      .selectFrom('deliveries')
+      .select(['requestSeq', 'recordedAt'])
+      .where('requestSeq', 'in', seqs)
+      .where('voidedAt', 'is', null),
   );
+  const orders = await byRequest(query.selectFrom('orders').selectAll().where('requestSeq', 'in', seqs));
   const offers = await byRequest(
     query
       .selectFrom('offers')
       .crossJoin('suppliers')
       .whereRef('suppliers.id', '=', 'supplierId')
       .select(['requestSeq', 'name as supplier', 'status', 'validUntil'])
+      .select(linesLeftOut.as('linesLeftOut'))
       .where('requestSeq', 'in', seqs)
       .where('active', '=', 1)
       .orderBy('position'),
@@ -71,19 +91,25 @@ async function readOpenWork(db: Database, seqs: number[]): Promise<OpenWork[]> {
 
   return (await readRequests(db, seqs)).map((row) => {
     const { seq, id, number, title, requesterId, departmentKey, reach, supplier, dueOn, totalCurrency: currency } = row;
-    const underWay = row.placedOn !== null || deliveries(seq).length > 0;
+    const [record] = orders(seq);
+    const receipts = deliveries(seq).map(({ recordedAt }) => recordedAt);
+    const progress = {
+      underWay: Boolean(record?.placedOn) || receipts.length > 0,
+      inDelivery: row.stage === 'delivery',
+      reopened: row.deliveryReopened === 1,
+      ended: row.orderEndedOn !== null,
+      lastReceivedAt: receipts.length > 0 ? Math.max(...receipts) : null,
+    };
     return {
       id,
       number,
       title,
       total: { minor: row.total, currency },
+      isLinked: row.groupId !== null,
       audience: { requesterId, departmentKey, reach, routedTo: routings(seq).map(({ userId }) => userId) },
       tasks: tasks(seq).map(toTask).map(compact),
-      offers: offers(seq),
-      order:
-        supplier !== null && dueOn !== null
-          ? { supplier, dueOn, underWay, reopened: row.deliveryReopened === 1 }
-          : null,
+      offers: offers(seq).map((offer) => ({ ...offer, incomplete: offer.linesLeftOut > 0 })),
+      order: supplier !== null && dueOn !== null ? { supplier, dueOn, record, ...progress } : null,
       openInvoices: invoices(seq).map((invoice) => ({
         ...invoice,
         outstanding: { minor: invoice.outstanding, currency },

@@ -5,6 +5,8 @@ import { MINUTE } from '@countersign/core';
 import { pino } from 'pino';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { startStandIn } from '../../../../../dev/stand-in';
+import { mailOrder } from '../../../../../test/support/priced-order';
+import { post } from '../../../../../test/support/quoting';
 import { newDatabaseUrl } from '../../../../../test/support/server';
 import { BECAUSE, REJECT, startStory } from '../../../../../test/support/stories';
 import { connect } from '../../platform/database/connect';
@@ -74,6 +76,83 @@ test('each person hears of what has waited two days, and of offers, deliveries a
     'Deliveries due or late | Drills | Birch Supplies · due today · not ordered yet',
     'Still waiting for you | Saws | New or extended offer · €1,000.00 · waiting for 2 days',
   ]);
+});
+
+test('buyers hear of unconfirmed orders after two working days, and of problems and unsent revisions at once', async () => {
+  const story = await startStory();
+  const { buyer, day } = story;
+  await story.passDays(4);
+  const current = ({ id }) => buyer.requests.get(id);
+  async function mailed(title) {
+    const request = await story.approved(titled(title));
+    return { id: request.id, link: await mailOrder(story, request) };
+  }
+  const [files, saws, drills] = [await mailed('Files'), await mailed('Saws'), await mailed('Drills')];
+  await post(drills.link, { report: 'yes', problem: 'Sold out' });
+  const marked = await buyer.requests.markOrdered(await story.approved(titled('Clamps')), {});
+  const clamps = await buyer.requests.updateOrder(marked, { deliverBy: day(20) });
+
+  const problem = 'Problems reported by suppliers | Drills | Birch Supplies · “Sold out”';
+  const unsent = 'Changed orders not sent yet | Clamps | Birch Supplies · revision 2';
+  const unconfirmed = (title) => `Not confirmed by the supplier | ${title} | Birch Supplies · mailed 4 days ago`;
+  expect(await mailsAfter(story, 3)).toEqual({ Bea: [problem, unsent] });
+  expect(await mailsAfter(story, 1)).toEqual({ Bea: [problem, unsent, unconfirmed('Files'), unconfirmed('Saws')] });
+
+  await post(files.link, { deliveryOn: day(3) });
+  const started = await current(saws);
+  await story.deliver(started, { status: 'partial', lines: [{ lineId: started.lines[0].id, receivedQty: '1' }] });
+  await buyer.requests.markOrdered(clamps, {});
+  expect(await mailsAfter(story, 1)).toEqual({ Bea: [problem] });
+  expect((await mailsAfter(story, 2)).Bea.filter((line) => line.includes('Drills'))).toEqual([
+    `${problem} · due today`,
+  ]);
+});
+
+test('a waiting change, an awaited replacement and an ended order are named for what they are', async () => {
+  const story = await startStory();
+  const { buyer, day } = story;
+  const placed = await buyer.requests.markOrdered(await story.approved(titled('Files')), { deliverBy: day(20) });
+  await buyer.requests.changeOrder(placed, { amount: '1200', ...BECAUSE });
+  const saws = await story.delivered(titled('Saws', { leadTimeDays: 0 }));
+  const lines = [{ lineId: saws.lines[0].id, quantity: '1' }];
+  await buyer.requests.returnGoods(saws, { returnedOn: day(), lines, replacement: true, ...BECAUSE });
+  const drills = await story.approved(titled('Drills', { leadTimeDays: 0 }));
+  await mailOrder(story, drills);
+  await buyer.requests.endOrder(await buyer.requests.get(drills.id), BECAUSE);
+
+  const replacement =
+    'Still waiting for you | Saws | Replacement for returned goods · Birch Supplies · waiting for 2 days';
+  expect(await mailsAfter(story, 2)).toEqual({
+    Aron: ['Waiting for your decision | Files | Change to the order · €1,200.00 · waiting for 2 days'],
+    Bea: [replacement, 'Still waiting for you | Drills | Evaluation · order ended · waiting for 2 days'],
+    Rita: [replacement],
+    Fay: ['Still waiting for you | Saws | Invoice to record · €1,000.00 · waiting for 2 days'],
+  });
+});
+
+test('approvers see a linked request’s own amount beside the group’s, and no offer that they cannot select', async () => {
+  const story = await startStory();
+  const { buyer, approver, day } = story;
+  const whole = await story.preApproved(titled('Files'));
+  const kept = await story.offer(await buyer.requests.split(whole, { parts: [{ lineIds: [whole.lines[1].id] }] }), {
+    amount: '700',
+  });
+  await approver.requests.selectOffer(kept, { offerId: kept.offers[0].id });
+  const saws = await story.offered(titled('Saws', { validUntil: day(20) }));
+  await story.offer(saws, {
+    amount: '600',
+    validUntil: day(3),
+    lines: [{ lineId: saws.lines[0].id, unitPrice: '200' }],
+  });
+
+  const { Aron, Bea } = await mailsAfter(story, 2);
+  expect(Aron).toEqual([
+    'Waiting for your decision | Files | Final approval · €700.00 · €950.00 with its linked requests · waiting for 2 days',
+    'Waiting for your decision | Saws | Offer selection · €1,000.00 · waiting for 2 days',
+  ]);
+  expect(Bea[0]).toBe(
+    'Offers about to expire | Saws | Offers · €1,000.00 · the offer from Birch Supplies ends tomorrow · it leaves lines out',
+  );
 });
 
 test('a deputy is reminded instead, and after five working days the overseer learns what they may see', async () => {

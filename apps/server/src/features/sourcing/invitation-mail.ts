@@ -1,6 +1,6 @@
 import {
-  formatNumber,
   itemOf,
+  quantityOf,
   refuse,
   supplierOf,
   type Invitation,
@@ -30,10 +30,6 @@ interface Mailing {
 
 /** The quote page must be the mail's first link, so text that holds another is left for the page to show. */
 const containsLink = (text: string) => /:\/\/|www\./i.test(text);
-
-/** Grouped by spaces, since many suppliers would read 1,500 as one and a half. */
-export const quantityOf = ({ quantity, unit }: Line) =>
-  `${formatNumber(quantity).replaceAll(',', '\u00a0')} ${unit}`.trim();
 
 function listLines(lines: readonly Line[]): string[] {
   const listed = lines

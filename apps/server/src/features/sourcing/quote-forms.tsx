@@ -1,23 +1,24 @@
 /** @jsxRuntime automatic @jsxImportSource preact */
-import { CURRENCIES, FILE_TYPES, ownQuotation, type TypedAnswer } from '@countersign/core';
-import type { ComponentChildren } from 'preact';
+import {
+  CURRENCIES,
+  FILE_TYPES,
+  LINE_FIGURES,
+  lineField,
+  MAX_LINES,
+  ownQuotation,
+  quantityOf,
+  type Line,
+  type TypedAnswer,
+} from '@countersign/core';
 import { t } from '../../platform/messages';
+import { attributesOf, Field, FieldNote, type FieldProps, type FormState } from '../../platform/pages/form';
 import { quotePath, type OpenLink } from './quote-links';
 
-/** What the supplier typed, and what is wrong with it. */
-export interface FormState {
-  typed: TypedAnswer;
-  /** By the name of the field. */
-  problems?: Partial<Record<string, string>>;
-  /** Why nothing was saved, if no field is to blame. */
-  formProblem?: string;
-  /** A page cannot put a chosen file back into its field. */
-  fileDropped?: boolean;
-}
+export type QuoteFormState = FormState<TypedAnswer>;
 
 interface FormProps {
   link: OpenLink;
-  formState: FormState;
+  formState: QuoteFormState;
 }
 
 const FIELDS = [
@@ -31,81 +32,73 @@ const FIELDS = [
   'notes',
   'file',
   'reason',
+  'pastedPrices',
 ] as const;
-
-interface FieldProps {
-  name: (typeof FIELDS)[number];
-  hint?: string;
-  optional?: boolean;
-  formState: FormState;
-  children: (attributes: ReturnType<typeof attributesOf>) => ComponentChildren;
-}
 
 const ACCEPTED_FILES = Object.keys(FILE_TYPES)
   .map((extension) => `.${extension}`)
   .join();
 
-function attributesOf({ name, hint, optional, formState: { typed, problems = {} } }: Omit<FieldProps, 'children'>) {
-  return {
-    id: name,
-    name,
-    value: name === 'file' ? undefined : typed[name],
-    required: !optional,
-    // Without script, focus is the only way to scroll to an invalid field.
-    autofocus: name in problems,
-    'aria-invalid': name in problems || undefined,
-    'aria-describedby': (problems[name] ?? hint) && `${name}-note`,
-  };
+/** Every field with its label. After a link has ended, nothing more of its request may be shown. */
+export function labelledFields(typed: FormState['typed']) {
+  const ofLines = Array.from({ length: MAX_LINES }, (_, index) =>
+    LINE_FIGURES.map((figure) => ({
+      label: t(`quotePage.prices.unsent.${figure}`, { position: index + 1 }),
+      value: typed[lineField(index, figure)],
+    })),
+  );
+  return [...FIELDS.map((name) => ({ label: t(`quotePage.label.${name}`), value: typed[name] })), ...ofLines.flat()];
 }
 
-function Field({ children, ...field }: FieldProps) {
-  const { name, hint, optional, formState } = field;
-  const problem = formState.problems?.[name];
+function QuoteField(field: Omit<FieldProps, 'label'> & { name: (typeof FIELDS)[number] }) {
+  return <Field {...field} label={t(`quotePage.label.${field.name}`)} />;
+}
+
+function LinePrice({ line, index, formState }: { line: Line; index: number; formState: QuoteFormState }) {
   return (
-    <div>
-      <label for={name}>
-        {t(`quotePage.label.${name}`)}
-        {optional && <span> {t('quotePage.optional')}</span>}
-      </label>
-      {children(attributesOf(field))}
-      {(problem ?? hint) && (
-        <p id={`${name}-note`} class={problem ? 'problem' : 'hint'}>
-          {problem ?? hint}
-        </p>
-      )}
-    </div>
+    <fieldset>
+      <legend>
+        {t('quotePage.prices.item', { position: index + 1, description: line.description })}
+        <span>{quantityOf(line)}</span>
+      </legend>
+      <div class="pair">
+        {LINE_FIGURES.map((figure) => {
+          const field = attributesOf({ name: lineField(index, figure), optional: true, formState });
+          return (
+            <div>
+              <label for={field.id}>{t(`quotePage.prices.${figure}`)}</label>
+              <input {...field} inputmode="decimal" autocomplete="off" />
+            </div>
+          );
+        })}
+      </div>
+      {LINE_FIGURES.map((figure) => (
+        <FieldNote name={lineField(index, figure)} formState={formState} />
+      ))}
+    </fieldset>
   );
 }
 
-export function NotSent({ formState: { problems, formProblem, fileDropped } }: { formState: FormState }) {
-  if (!problems && !formProblem) return null;
+function LinePrices({ link: { purchase }, formState }: FormProps) {
+  const { typed } = formState;
+  const inUse =
+    typed.pastedPrices !== '' ||
+    purchase.lines.some((_, index) => LINE_FIGURES.some((figure) => typed[lineField(index, figure)]));
+  // Browsers drop the first line break in a text area, which would move each price up when the first row is empty.
+  const pasted = typed.pastedPrices && `\n${typed.pastedPrices}`;
   return (
-    <p class="banner" role="alert" tabindex={-1} autofocus={formProblem !== undefined}>
-      {t(fileDropped && !problems?.file ? 'quotePage.notSent.withReasonAndFile' : 'quotePage.notSent.withReason', {
-        reason: formProblem ?? t('quotePage.notSent.checkFields'),
-      })}
-    </p>
-  );
-}
-
-/** In a field, so that it is easy to copy and cannot pass for our own words. */
-export function UnsentAnswer({ typed }: { typed: Partial<Record<string, string>> }) {
-  const lines = FIELDS.flatMap((name) => {
-    const value = typed[name];
-    return value ? t('quotePage.notSent.typedLine', { label: t(`quotePage.label.${name}`), value }) : [];
-  });
-  return (
-    <>
-      <p class="banner" role="alert">
-        {t('quotePage.notSent.linkEnded')}
-      </p>
-      {lines.length > 0 && (
-        <>
-          <label for="unsent">{t('quotePage.notSent.typed')}</label>
-          <textarea id="unsent" readonly rows={8} value={lines.join('\n')} />
-        </>
+    <details open={inUse}>
+      <summary>{inUse ? t('quotePage.prices.title') : t('quotePage.prices.open')}</summary>
+      <p class="hint">{t('quotePage.prices.hint')}</p>
+      {(purchase.lines.length > 1 || pasted) && (
+        <QuoteField formState={formState} name="pastedPrices" hint={t('quotePage.hint.pastedPrices')} optional>
+          {(field) => <textarea {...field} value={pasted} rows={3} />}
+        </QuoteField>
       )}
-    </>
+      {purchase.lines.map((line, index) => (
+        <LinePrice line={line} index={index} formState={formState} />
+      ))}
+    </details>
   );
 }
 
@@ -114,10 +107,10 @@ export function QuoteForm({ link, formState }: FormProps) {
   return (
     <form method="post" action={quotePath(link.token)} enctype="multipart/form-data">
       <div class="pair">
-        <Field formState={formState} name="amount">
+        <QuoteField formState={formState} name="amount">
           {(field) => <input {...field} inputmode="decimal" autocomplete="off" />}
-        </Field>
-        <Field formState={formState} name="currency">
+        </QuoteField>
+        <QuoteField formState={formState} name="currency">
           {(field) => (
             <select {...field}>
               {CURRENCIES.map(({ code, name }) => (
@@ -125,37 +118,38 @@ export function QuoteForm({ link, formState }: FormProps) {
               ))}
             </select>
           )}
-        </Field>
+        </QuoteField>
       </div>
       <p class="hint">{t('quotePage.hint.amount')}</p>
+      <LinePrices link={link} formState={formState} />
       <div class="pair">
-        <Field formState={formState} name="leadTimeDays">
+        <QuoteField formState={formState} name="leadTimeDays">
           {(field) => <input {...field} inputmode="numeric" autocomplete="off" />}
-        </Field>
-        <Field formState={formState} name="validUntil">
+        </QuoteField>
+        <QuoteField formState={formState} name="validUntil">
           {(field) => <input {...field} type="date" min={link.data.today} />}
-        </Field>
+        </QuoteField>
       </div>
-      <Field formState={formState} name="recoverableTax" hint={t('quotePage.hint.recoverableTax')} optional>
+      <QuoteField formState={formState} name="recoverableTax" hint={t('quotePage.hint.recoverableTax')} optional>
         {(field) => <input {...field} inputmode="decimal" autocomplete="off" />}
-      </Field>
-      <Field formState={formState} name="advancePercent" hint={t('quotePage.hint.advancePercent')} optional>
+      </QuoteField>
+      <QuoteField formState={formState} name="advancePercent" hint={t('quotePage.hint.advancePercent')} optional>
         {(field) => <input {...field} inputmode="decimal" autocomplete="off" />}
-      </Field>
-      <Field formState={formState} name="reference" optional>
+      </QuoteField>
+      <QuoteField formState={formState} name="reference" optional>
         {(field) => <input {...field} autocomplete="off" />}
-      </Field>
-      <Field formState={formState} name="notes" optional>
+      </QuoteField>
+      <QuoteField formState={formState} name="notes" optional>
         {(field) => <textarea {...field} rows={3} />}
-      </Field>
-      <Field
+      </QuoteField>
+      <QuoteField
         formState={formState}
         name="file"
         hint={attached ? t('quotePage.hint.replaceFile', { name: attached.name }) : t('quotePage.hint.file')}
         optional
       >
         {(field) => <input {...field} type="file" accept={ACCEPTED_FILES} />}
-      </Field>
+      </QuoteField>
       <button>{link.invitation.status === 'quoted' ? t('quotePage.sendCorrected') : t('quotePage.send')}</button>
     </form>
   );
@@ -167,9 +161,9 @@ export function DeclineForm({ link: { token, invitation }, formState }: FormProp
     <details open={formState.typed.decline !== ''}>
       <summary>{quoted ? t('quotePage.withdraw.open') : t('quotePage.decline.open')}</summary>
       <form method="post" action={quotePath(token)}>
-        <Field formState={formState} name="reason" optional>
+        <QuoteField formState={formState} name="reason" optional>
           {(field) => <textarea {...field} rows={2} />}
-        </Field>
+        </QuoteField>
         <button name="decline" value="yes">
           {quoted ? t('quotePage.withdraw.submit') : t('quotePage.decline.submit')}
         </button>

@@ -1,12 +1,9 @@
-import { HOUR, isLive, itemOf, type Invitation, type Purchase, type Quote } from '@countersign/core';
+import { isLive, itemOf, type Invitation, type Purchase, type Quote } from '@countersign/core';
 import { currentSnapshot } from '../../company/snapshot';
 import type { Database } from '../../platform/database/database';
-import { newId } from '../../platform/ids';
 import { digest, newSecret } from '../../platform/secrets';
 import type { LoadedRequest, WriteServices } from '../../purchases/services';
 import { loadPurchase } from '../../purchases/store/load-purchase';
-
-const MOST_POSTS_AN_HOUR = 10;
 
 /** What a working link leads to. */
 export interface OpenLink extends LoadedRequest {
@@ -63,25 +60,4 @@ export async function openLink(services: WriteServices, token: string): Promise<
   if (!isLive(invitation, loaded.purchase, loaded.data)) return undefined;
 
   return { ...loaded, token, invitation, lastQuote: await lastQuoteFor(db, loaded.purchase, invitation) };
-}
-
-/** Counts a post against its invitation, in a transaction of its own so that one which is then refused counts too. */
-export function admitPost({ db, now }: WriteServices, { id: invitationId }: Invitation): Promise<boolean> {
-  return db.write(async () => {
-    await db.lock(`posts to ${invitationId}`);
-    const at = now();
-    await db.query
-      .deleteFrom('quotePosts')
-      .where('invitationId', '=', invitationId)
-      .where('at', '<=', at - HOUR)
-      .execute();
-    const recent = await db.query
-      .selectFrom('quotePosts')
-      .select('id')
-      .where('invitationId', '=', invitationId)
-      .execute();
-    if (recent.length >= MOST_POSTS_AN_HOUR) return false;
-    await db.query.insertInto('quotePosts').values({ invitationId, id: newId(), at }).execute();
-    return true;
-  });
 }

@@ -1,18 +1,27 @@
-import { MAX_FILE_BYTES, refuse, sharedFiles, toTypedAnswer, TypedAnswer, type RefusalCode } from '@countersign/core';
-import { fromFieldError } from '@countersign/messages';
+import {
+  MAX_FILE_BYTES,
+  MOST_QUOTE_FIELDS,
+  readTypedAnswer,
+  refuse,
+  sharedFiles,
+  toTypedAnswer,
+  TypedAnswer,
+} from '@countersign/core';
 import formBody from '@fastify/formbody';
 import multipart from '@fastify/multipart';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
+import { formProblems } from '../../platform/http/form-problems';
 import { Refused } from '../../platform/http/refused';
 import type { Http } from '../../platform/http/server';
 import { t } from '../../platform/messages';
 import { sendPage } from '../../platform/pages/page';
+import { admitPost, keepAddressSecret } from '../../platform/pages/secret-links';
 import type { Services } from '../../purchases/services';
 import { sendStoredFile } from '../files/download';
 import { receiveForm, type ReceivedForm } from '../files/upload';
-import type { FormState } from './quote-forms';
-import { admitPost, openLink, quotePath, type OpenLink } from './quote-links';
+import type { QuoteFormState } from './quote-forms';
+import { openLink, quotePath, type OpenLink } from './quote-links';
 import { deadLinkPage, quotePage } from './quote-page';
 import { saveAnswer } from './save-answer';
 
@@ -23,29 +32,14 @@ const ByFile = ByToken.extend({ fileId: z.string() });
 /** A file that is too large is still read to its end, up to this, so that what was typed beside it can be shown again. */
 const MOST_READ_BYTES = 10 * MAX_FILE_BYTES;
 
-const FILE_STATUSES: Partial<Record<RefusalCode, number>> = { file_too_large: 413, file_type_not_allowed: 415 };
+/** A file's name, and a sum of lines that is too large, have no field of their own. */
+const BLAMED_FIELDS = { name: 'file', lines: 'amount' };
 
 const sendDeadLink = (reply: FastifyReply, unsent?: TypedAnswer) => sendPage(reply, 404, deadLinkPage(unsent));
 
-function initialFormState({ lastQuote, purchase }: OpenLink): FormState {
+function initialFormState({ lastQuote, purchase }: OpenLink): QuoteFormState {
   const { currency } = purchase.estimatedTotal;
-  return { typed: lastQuote ? toTypedAnswer(lastQuote) : TypedAnswer.parse({ currency }) };
-}
-
-function explain(failure: unknown): { status: number } & Pick<FormState, 'problems' | 'formProblem'> {
-  if (failure instanceof z.ZodError) {
-    const problems: FormState['problems'] = {};
-    for (const { path, message } of failure.issues)
-      problems[path[0] === 'name' ? 'file' : String(path[0])] ??= t(fromFieldError(message));
-    return { status: 422, problems };
-  }
-  if (!(failure instanceof Refused)) throw failure;
-  const { code, path } = failure.refusal;
-  const message = t(failure.refusal.message);
-  return {
-    status: FILE_STATUSES[code] ?? 422,
-    ...(path ? { problems: { [path]: message } } : { formProblem: message }),
-  };
+  return { typed: lastQuote ? toTypedAnswer(lastQuote, purchase.lines) : TypedAnswer.parse({ currency }) };
 }
 
 async function readPost(
@@ -55,8 +49,10 @@ async function readPost(
 ): Promise<ReceivedForm & { fields: TypedAnswer }> {
   if (Number(request.headers['content-length']) > MOST_READ_BYTES)
     throw new Refused(refuse('file_too_large', { path: 'file' }));
-  const form = request.isMultipart() ? await receiveForm(request, fileStore, isWanted) : { fields: request.body ?? {} };
-  return { ...form, fields: TypedAnswer.parse(form.fields) };
+  const form = request.isMultipart()
+    ? await receiveForm(request, fileStore, isWanted, MOST_QUOTE_FIELDS)
+    : { fields: request.body ?? {} };
+  return { ...form, fields: readTypedAnswer(form.fields) };
 }
 
 /** A link can end while its form is being filled in. */
@@ -66,7 +62,7 @@ async function answerLatePost(services: Services, request: FastifyRequest, reply
 }
 
 async function answerPost(services: Services, link: OpenLink, request: FastifyRequest, reply: FastifyReply) {
-  const admitted = await admitPost(services, link.invitation);
+  const admitted = await admitPost(services.db, 'quotePosts', link.invitation.id, services.now());
   const formState = initialFormState(link);
 
   // A file field that was left empty still sends a part, without a name.
@@ -81,13 +77,13 @@ async function answerPost(services: Services, link: OpenLink, request: FastifyRe
     formState.typed = decline ? { ...formState.typed, decline, reason } : form.fields;
     if (!admitted) {
       request.log.warn({ ip: request.ip, invitationId: link.invitation.id }, 'Too many posts to a quote page');
-      const formProblem = t('quotePage.sentTooOften');
+      const formProblem = t('supplierForm.sentTooOften');
       return await sendPage(reply, 429, quotePage(link, { ...formState, formProblem }));
     }
     await saveAnswer(services, link, form);
   } catch (failure) {
     if (failure instanceof Refused && failure.refusal.code === 'not_found') return sendDeadLink(reply, formState.typed);
-    const { status, ...faults } = explain(failure);
+    const { status, ...faults } = formProblems(failure, BLAMED_FIELDS);
     return sendPage(reply, status, quotePage(link, { ...formState, ...faults }));
   }
   return reply.redirect(services.publicUrl + quotePath(link.token), 303);
@@ -96,11 +92,7 @@ async function answerPost(services: Services, link: OpenLink, request: FastifyRe
 export function quotePageRoutes(app: Http, services: Services): void {
   app.register(formBody);
   app.register(multipart);
-  // The address holds the supplier's token, so it must not leak.
-  app.addHook('onRequest', (_, reply, done) => {
-    void reply.headers({ 'referrer-policy': 'no-referrer', 'x-robots-tag': 'noindex' });
-    done();
-  });
+  app.addHook('onRequest', keepAddressSecret);
 
   app.get(PAGE, { schema: { params: ByToken } }, async ({ params }, reply) => {
     const link = await openLink(services, params.token);

@@ -3,17 +3,56 @@ import {
   advanceLabel,
   formatAmount,
   formatDay,
+  formatMoney,
   ownQuotation,
+  priceBreakdown,
+  priceTimesQuantity,
+  quantityOf,
   sharedFiles,
   supplierOf,
+  toOfferLines,
+  type Line,
+  type Quote,
   type TypedAnswer,
 } from '@countersign/core';
 import { t } from '../../platform/messages';
+import { NotSent, UnsentAnswer } from '../../platform/pages/form';
 import { Page } from '../../platform/pages/page';
-import { quantityOf } from './invitation-mail';
-import { DeclineForm, NotSent, QuoteForm, UnsentAnswer, type FormState } from './quote-forms';
+import { PriceTable } from '../../platform/pages/price-table';
+import { SUPPLIER_STYLES } from '../../platform/pages/supplier-styles';
+import { DeclineForm, labelledFields, QuoteForm, type QuoteFormState } from './quote-forms';
 import { quotePath, type OpenLink } from './quote-links';
-import { QUOTE_STYLES } from './quote-page-styles';
+
+const MOST_LINES_SHOWN = 20;
+
+function SavedPrices({ quote, requested }: { quote: Quote; requested: readonly Line[] }) {
+  const lines = toOfferLines(requested, quote.lines);
+  if (!lines) return null;
+  const { currency } = quote;
+  const rows = requested.map(({ id, description, unit }) => {
+    const line = lines.find(({ lineId }) => lineId === id);
+    if (!line) return { description, figure: t('quotePage.prices.notOffered') };
+    const price = { amount: line.unitPrice, currency };
+    const note = t('supplierForm.atPrice', { quantity: quantityOf({ ...line, unit }), price });
+    return { description, note, figure: formatMoney(priceTimesQuantity(line, currency)) };
+  });
+  const sums = priceBreakdown(quote, quote.recoverableTax, lines).map(({ label, amount }) => ({
+    label: t(label),
+    amount: formatMoney(amount),
+  }));
+  const total = { label: t('supplierForm.total'), amount: formatAmount(quote) };
+  return (
+    <>
+      {lines.length < requested.length && (
+        <p>{t('quotePage.prices.leftOut', { count: requested.length - lines.length })}</p>
+      )}
+      <details open={requested.length <= MOST_LINES_SHOWN}>
+        <summary>{t('quotePage.prices.check')}</summary>
+        <PriceTable rows={rows} figures={t('supplierForm.amount')} sums={[...sums, total]} />
+      </details>
+    </>
+  );
+}
 
 /** The supplier's answer as it was understood. */
 function SavedAnswer({ link }: { link: OpenLink }) {
@@ -42,6 +81,7 @@ function SavedAnswer({ link }: { link: OpenLink }) {
       <h2>{t('quotePage.received.title')}</h2>
       <p class="amount">{formatAmount(lastQuote)}</p>
       <p>{terms.filter(Boolean).join(' · ')}</p>
+      <SavedPrices quote={lastQuote} requested={link.purchase.lines} />
       <p>
         {t.parts('quotePage.received.notMeant', { link: <a href="#quote">{t('quotePage.received.correctIt')}</a> })}
       </p>
@@ -57,8 +97,8 @@ function RequestedItems({ link }: { link: OpenLink }) {
       <table>
         <thead>
           <tr>
-            <th>{t('quotePage.items.item')}</th>
-            <th>{t('quotePage.items.quantity')}</th>
+            <th>{t('supplierForm.item')}</th>
+            <th>{t('supplierForm.quantity')}</th>
           </tr>
         </thead>
         <tbody>
@@ -83,15 +123,15 @@ function RequestedItems({ link }: { link: OpenLink }) {
   );
 }
 
-export function quotePage(link: OpenLink, formState: FormState) {
+export function quotePage(link: OpenLink, formState: QuoteFormState) {
   const { purchase, data, invitation } = link;
   const buyer = data.roleHolders.find(({ id }) => id === invitation.invitedBy);
   const refused = formState.problems ?? formState.formProblem;
   return (
-    <Page title={t('quotePage.title')} brand={data.name} styles={QUOTE_STYLES}>
+    <Page title={t('quotePage.title')} brand={data.name} styles={SUPPLIER_STYLES}>
       <p>
         {t.parts(
-          'quotePage.numberForSupplier',
+          'supplierForm.numberForSupplier',
           { supplier: <strong>{supplierOf(invitation, data).name}</strong> },
           { number: purchase.number },
         )}
@@ -124,7 +164,7 @@ export function quotePage(link: OpenLink, formState: FormState) {
       <p class="footnote">{t('quotePage.deadline', { replyBy: invitation.replyBy, timeZone: data.timeZone })}</p>
       {buyer && (
         <p class="footnote">
-          {t.parts('quotePage.questions', { buyer: <a href={`mailto:${buyer.email}`}>{buyer.name}</a> })}
+          {t.parts('supplierForm.questions', { buyer: <a href={`mailto:${buyer.email}`}>{buyer.name}</a> })}
         </p>
       )}
     </Page>
@@ -134,10 +174,10 @@ export function quotePage(link: OpenLink, formState: FormState) {
 /** A link that has ended and one that never existed get the same page. */
 export function deadLinkPage(unsent?: TypedAnswer) {
   return (
-    <Page title={t('quotePage.deadLink.title')} styles={QUOTE_STYLES}>
+    <Page title={t('quotePage.deadLink.title')} styles={SUPPLIER_STYLES}>
       <p>{t('quotePage.deadLink.why')}</p>
       <p>{t('quotePage.deadLink.advice')}</p>
-      {unsent && <UnsentAnswer typed={unsent} />}
+      {unsent && <UnsentAnswer fields={labelledFields(unsent)} />}
     </Page>
   );
 }

@@ -4,7 +4,7 @@ import {
   isRepeatedAnswer,
   itemOf,
   ownQuotation,
-  Quote,
+  quoteFor,
   type Answer,
 } from '@countersign/core';
 import type { FileStore, SavedContent } from '../../platform/file-store';
@@ -14,9 +14,9 @@ import type { Services } from '../../purchases/services';
 import { checkedUpload, type ReceivedForm } from '../files/upload';
 import { openLink, type OpenLink } from './quote-links';
 
-async function readAnswer(store: FileStore, { fields, file }: ReceivedForm): Promise<Answer> {
+async function readAnswer(store: FileStore, { purchase }: OpenLink, { fields, file }: ReceivedForm): Promise<Answer> {
   if (fields.decline) return { declines: true, ...Declining.parse(fields) };
-  return { quote: Quote.parse(fields), file: file && (await checkedUpload(store, file)) };
+  return { quote: quoteFor(purchase.lines).parse(fields), file: file && (await checkedUpload(store, file)) };
 }
 
 /** Gives the supplier's file as it was before the answer, and as it is after. */
@@ -50,7 +50,7 @@ export async function saveAnswer(services: Services, link: OpenLink, form: Recei
   const { fileStore } = services;
   let unused: (SavedContent | undefined)[] = [form.file];
   try {
-    const answer = await readAnswer(fileStore, form);
+    const answer = await readAnswer(fileStore, link, form);
     const { earlier, current } = await fileStore.confirmAfter(form.file, recordAnswer(services, link, answer));
     unused = [form.file, earlier].filter((file) => file?.storagePath !== current?.storagePath);
   } finally {

@@ -45,6 +45,7 @@ export async function applySafeguards(services: WriteServices, manifest: Manifes
 
   for (const table of SIGN_IN_TABLES) await db.query.deleteFrom(table).execute();
   const paused = await pauseIntegrations(db, company.now);
+  await db.query.deleteFrom('orderLinks').execute();
   const requestsToInviteAgain = await endAllLinks(services, company);
   const skippedNumbers = await skipNumbers(db, company, takenAt);
 

@@ -65,6 +65,7 @@ function repairsAt(now: Instant, today: Day): Repair[] {
     drop('providerAttempts', 'createdAt'),
     drop('handOffs', 'createdAt'),
     drop('quotePosts', 'at'),
+    drop('orderPosts', 'at'),
     reset('sessions', 'createdAt'),
     reset('sessions', 'lastActiveAt'),
 

@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { DAY, HOUR } from '@countersign/core';
+import { sweepOrderLinks } from '../../features/orders/order-links';
 import { sweepSignIn } from '../../features/sign-in/clean-up';
 import { repeatWhileServing } from '../../platform/http/repeat-while-serving';
 import type { Http } from '../../platform/http/server';
@@ -49,7 +50,7 @@ export async function sweepUploads(services: Services): Promise<void> {
 }
 
 /** Each is safe to run in several processes at once. */
-const SWEEPS = [sweepSignIn, sweepSetupLinks, sweepIdempotencyKeys, sweepUploads];
+const SWEEPS = [sweepSignIn, sweepSetupLinks, sweepOrderLinks, sweepIdempotencyKeys, sweepUploads];
 
 export function sweepWhileServing(app: Http, services: Services): void {
   for (const sweep of SWEEPS) repeatWhileServing(app, HOUR, () => sweep(services));

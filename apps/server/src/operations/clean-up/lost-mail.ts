@@ -1,4 +1,5 @@
 import { MINUTE } from '@countersign/core';
+import { recordLostCancellations } from '../../features/orders/cancellation-mail';
 import { withdrawLostOrder } from '../../features/orders/mail-outcome';
 import { recordLostInvitations } from '../../features/sourcing/mail-outcome';
 import { repeatWhileServing } from '../../platform/http/repeat-while-serving';
@@ -22,8 +23,9 @@ export async function findLostMail(services: Services): Promise<void> {
         .returning('id')
         .executeTakeFirst();
       if (!claimed) return;
-      if (request.purchase.stage === 'delivery') await withdrawLostOrder(services, request);
-      await recordLostInvitations(services, request);
+      const current = await recordLostCancellations(services, request);
+      if (current.purchase.order) await withdrawLostOrder(services, current);
+      await recordLostInvitations(services, current);
     });
 }
 

@@ -11,9 +11,15 @@ export interface CompanyHistory {
   dayAt: DayAt;
   /** With null: whether the currency has no rate now. */
   hadRate: (currency: string, rate: string | null) => boolean;
+  /** For a supplier's id, or for `company`. */
+  hadName: (id: string, name: string) => boolean;
 }
 
-type RequestRecords = PurchaseRows & { purchase: Purchase; decisions: Row<'decisions'>[] };
+export type RequestRecords = PurchaseRows & {
+  purchase: Purchase;
+  decisions: Row<'decisions'>[];
+  orderRevisions: Row<'orderRevisions'>[];
+};
 
 /** Says where a request's records differ from its timeline, whose seals have been checked. */
 export type Check = (records: RequestRecords, entries: TimelineEntry[], company: CompanyHistory) => Iterable<Message>;
@@ -23,7 +29,7 @@ export const lastOf = (entries: TimelineEntry[], ...kinds: TimelineKind[]) =>
 
 /** The timeline with an entry for each offer that a split brought along or gave a new total. */
 export function withSplitOffers(entries: TimelineEntry[]): TimelineEntry[] {
-  return entries.flatMap((entry) => {
+  return entries.flatMap<TimelineEntry>((entry) => {
     const { kind, stage, actor, at, offers } = entry;
     const about = { kind: kind === 'split_off' ? 'offer_added' : 'offer_corrected', stage, actor, at } as const;
     return offers?.map(({ id, ...terms }) => ({ ...about, ...terms, itemId: id })) ?? entry;

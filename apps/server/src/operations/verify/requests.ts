@@ -13,22 +13,36 @@ import type { Discrepancy } from '../rebuild/discrepancy';
 import { parseRequest, readWithDerivedRows, requestDiscrepancies, type StoredRequest } from '../rebuild/request-rows';
 import { TOTALS_CHECKS } from '../rebuild/running-totals';
 import { chainChecker } from './chains';
-import type { CompanyHistory } from './check';
+import type { CompanyHistory, RequestRecords } from './check';
 import { checkApprovalRates, checkDays, checkMissedDates } from './dates-and-rates';
 import { RECORD_CHECKS } from './mismatches';
 import { reportGaps } from './number-gaps';
 import { ORDER_CHECKS } from './order-mismatches';
+import { checkOrderRevisions } from './order-revisions';
 import { PAYABLE_CHECKS } from './payable-mismatches';
 import type { VerifyContext } from './verify-context';
 
-const CHECKS = [...RECORD_CHECKS, ...PAYABLE_CHECKS, ...ORDER_CHECKS, checkDays, checkApprovalRates, checkMissedDates];
+const CHECKS = [
+  ...RECORD_CHECKS,
+  ...PAYABLE_CHECKS,
+  ...ORDER_CHECKS,
+  checkDays,
+  checkApprovalRates,
+  checkMissedDates,
+  checkOrderRevisions,
+];
 
 async function readHistory(db: Database, company: CompanySnapshot): Promise<CompanyHistory> {
   const changes = await auditEntriesAbout(db, 'exchange_rate');
   const rates = new Set(
     changes.flatMap(({ subjectId, after: { rate } }) => (typeof rate === 'string' ? `${subjectId} ${rate}` : [])),
   );
+  const names = new Set<string>();
+  for (const subject of ['company', 'supplier'] as const)
+    for (const { subjectId, subjectName } of await auditEntriesAbout(db, subject))
+      names.add(`${subjectId} ${subjectName}`);
   return {
+    hadName: (id, name) => names.has(`${id} ${name}`),
     currency: company.currency,
     dayAt: await readCalendar(db, company),
     hadRate: (currency, rate) => (rate === null ? !(currency in company.rates) : rates.has(`${currency} ${rate}`)),
@@ -39,7 +53,7 @@ async function readHistory(db: Database, company: CompanySnapshot): Promise<Comp
 function checkRequest(
   { db, secretKey }: VerifyContext,
   stored: StoredRequest,
-  decisions: Row<'decisions'>[],
+  besides: Pick<RequestRecords, 'decisions' | 'orderRevisions'>,
   history: CompanyHistory,
 ): { faults?: Message[]; discrepancies?: Discrepancy[] } {
   if (stored.timeline.length === 0) return { faults: [msg('verify.timeline.missing')] };
@@ -49,7 +63,7 @@ function checkRequest(
   const faults: Message[] = [];
   try {
     const request = parseRequest(stored);
-    const records = { ...request.rows, purchase: request.purchase, decisions };
+    const records = { ...request.rows, purchase: request.purchase, ...besides };
     for (const check of CHECKS) faults.push(...check(records, request.entries, history));
     if (faults.length > 0) return { faults };
     return { discrepancies: requestDiscrepancies(db, request, history.dayAt) };
@@ -74,10 +88,12 @@ export async function verifyRequests(context: VerifyContext, skipped: readonly N
   for await (const requests of inBatches<Row<'requests'>>(db, 'requests', ['seq'])) {
     const seqs = requests.map(({ seq }) => seq);
     const decisionsOf = await readPartsOfMany(db, 'decisions', seqs);
+    const revisionsOf = await readPartsOfMany(db, 'orderRevisions', seqs);
     for (const stored of await readWithDerivedRows(db, requests, company)) {
       const { seq, number } = stored.rows.request;
       numbers.add(number);
-      const { faults = [], discrepancies = [] } = checkRequest(context, stored, decisionsOf(seq), history);
+      const besides = { decisions: decisionsOf(seq), orderRevisions: revisionsOf(seq) };
+      const { faults = [], discrepancies = [] } = checkRequest(context, stored, besides, history);
       for (const fault of faults) report(number, t(fault));
       discrepancies.forEach(reportDiscrepancy);
     }

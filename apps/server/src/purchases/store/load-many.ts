@@ -1,6 +1,6 @@
 import { toPerson } from '../../company/people';
 import type { CompanySnapshot } from '../../company/snapshot';
-import { loadSuppliers } from '../../company/suppliers';
+import { loadSuppliers, withPaymentTerms } from '../../company/suppliers';
 import { groupBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
 import { only } from '../../platform/database/rows';
@@ -50,7 +50,9 @@ export async function readPurchases(
     all.flatMap((rows) => [rows.request.requesterId, ...signerIds(rows)]),
     async (ids) => (await db.query.selectFrom('users').selectAll().where('id', 'in', ids).execute()).map(toPerson),
   );
-  const supplierOf = await lookUp(all.flatMap(supplierIds), (ids) => loadSuppliers(db, ids));
+  const supplierOf = await lookUp(all.flatMap(supplierIds), async (ids) =>
+    (await loadSuppliers(db, ids)).map(withPaymentTerms),
+  );
   function load(rows: PurchaseRows): LoadedRequest {
     const { seq, requesterId } = rows.request;
     const related = { requester: personOf(requesterId), suppliers: supplierIds(rows).map(supplierOf) };

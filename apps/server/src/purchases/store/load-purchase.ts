@@ -2,7 +2,7 @@ import { isInScope, itemOf, scopeOf, seesGoodsOf, type Person } from '@countersi
 import type { Caller } from '../../company/caller';
 import { loadPerson } from '../../company/people';
 import type { CompanySnapshot } from '../../company/snapshot';
-import { loadSuppliers } from '../../company/suppliers';
+import { loadSuppliers, withPaymentTerms } from '../../company/suppliers';
 import type { Database } from '../../platform/database/database';
 import { prepared, type Given } from '../../platform/database/prepared';
 import type { Row } from '../../platform/database/tables';
@@ -59,7 +59,7 @@ export async function loadPurchase(
   for (const id of signerIds(rows)) signers.push(await loadPerson(db, id));
   const purchase = toPurchase(rows, (id) => itemOf(signers, id));
   const requester = await loadPerson(db, row.requesterId);
-  const suppliers = await loadSuppliers(db, supplierIds(rows));
+  const suppliers = (await loadSuppliers(db, supplierIds(rows))).map(withPaymentTerms);
   const storedTasks = rows.tasks.map(toTask);
   return { seq: row.seq, purchase, data: { ...company, requester, suppliers, storedTasks, newId } };
 }

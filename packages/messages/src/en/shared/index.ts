@@ -11,6 +11,7 @@ export * from './general';
 export * from './integration';
 export * from './invoicing';
 export * from './notification';
+export * from './order-revision';
 export * from './ordering';
 export * from './paying';
 export * from './quote';

@@ -30,7 +30,7 @@ export const notification = {
     failed: 'The order was not mailed',
     advice: {
       unconfirmed: 'It may have arrived. Ask the supplier, then mark it as ordered or send it again',
-      failed: 'Check the address {{to}}, then send it again or share the PDF yourself',
+      failed: 'Check the address {{to}}, then send it again, or mark it as ordered and share the PDF yourself',
     },
   },
   commented: '{{name}} commented',

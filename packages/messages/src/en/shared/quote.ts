@@ -11,8 +11,11 @@ export const quote = {
   wholeOrDecimals: '“{{text}}” could be read two ways. Type {{whole}} for a whole number, or {{text}}0 for decimals',
   ambiguousNumber: '“{{text}}” could be read two ways. Type {{whole}} for a whole number',
   endedByRestore: 'The records were restored from a backup, which ends all suppliers’ links',
+  sum: { lines: 'Subtotal', freight: 'Freight and other charges', discount: 'Discount', tax: 'Tax' },
   paste: {
-    notAPrice: '“{{text}}” is not a price. Leave the row empty for an item without one.',
-    severalColumns: 'Paste only the column with the unit prices.',
+    notAPrice: '“{{text}}” is not a price. Leave the row empty for an item without one',
+    otherLength_one: 'The column has {{count}} row, and needs {{lines}}. Type a dash for an item without a price',
+    otherLength_other: 'The column has {{count}} rows, and needs {{lines}}. Type a dash for an item without a price',
+    severalColumns: 'Paste only the column with the unit prices',
   },
 } as const;

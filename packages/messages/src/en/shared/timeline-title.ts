@@ -25,6 +25,7 @@ export const timelineTitle = {
   order_placed: 'Marked as ordered',
   order_sent: 'Order mailed',
   order_not_sent: 'Order could not be mailed',
+  cancellation_not_sent: 'Cancellation may not have reached the supplier',
   order_unconfirmed: 'Order mail not confirmed',
   part_delivered: 'Partly delivered',
   delivered: 'Delivered',

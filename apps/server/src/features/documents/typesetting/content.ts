@@ -18,7 +18,11 @@ export interface Column {
   align?: 'right';
 }
 
+export type FilledColumn<Item> = Column & { cell: (item: Item, index: number) => Passage };
+
 interface Total {
+  /** What it is made of, in rows above it. */
+  sums?: { label: string; amount: string }[];
   label: string;
   note?: string;
   amount: string;
@@ -26,6 +30,7 @@ interface Total {
 
 export type Block =
   | { kind: 'title' | 'heading'; text: string }
+  | { kind: 'notice'; title: string; text: string }
   | { kind: 'prose'; paragraphs: Paragraph[] }
   | { kind: 'fields'; across: number; boxed: boolean; fields: { label: string; paragraphs: Paragraph[] }[] }
   | { kind: 'table'; columns: Column[]; rows: Paragraph[][][]; total?: Total };
@@ -75,6 +80,9 @@ export const title = (text: string): Block => ({ kind: 'title', text });
 
 export const heading = (text: string): Block => ({ kind: 'heading', text });
 
+/** A box that no reader can miss. */
+export const notice = (title: string, text: string): Block => ({ kind: 'notice', title, text });
+
 export const prose = (passage: Passage): Block => ({ kind: 'prose', paragraphs: paragraphsOf(passage) });
 
 export type Field = [label: string, value: Passage];
@@ -85,11 +93,7 @@ export function fields(labelled: Field[], { across = 4, boxed = false } = {}): B
   return { kind: 'fields', across, boxed, fields: all.filter(({ paragraphs }) => paragraphs.length > 0) };
 }
 
-export function table<Item>(
-  items: readonly Item[],
-  columns: (Column & { cell: (item: Item, index: number) => Passage })[],
-  total?: Total,
-): Block {
+export function table<Item>(items: readonly Item[], columns: FilledColumn<Item>[], total?: Total): Block {
   return {
     kind: 'table',
     columns: columns.map(({ cell: _, ...column }) => column),

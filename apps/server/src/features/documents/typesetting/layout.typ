@@ -117,7 +117,10 @@
   let wording = strong(total.label) + if "note" in total { linebreak() + (looks.quiet)(total.note) }
   let amount = text(size: 14pt, weight: "bold", total.amount)
   place(top + right, line(length: page-width, stroke: rule))
-  pad(top: 12pt, right: cell-inset.x, grid(columns: (1fr, auto), gutter: 18pt, align: right + horizon, wording, amount))
+  let sums = total.at("sums", default: ()).map(row => (row.label, row.amount)).flatten()
+  pad(top: 12pt, right: cell-inset.x, grid(
+    columns: (1fr, auto), column-gutter: 18pt, row-gutter: 10pt, align: right + horizon, ..sums, wording, amount,
+  ))
 }
 
 #let column-widths(part) = {
@@ -152,10 +155,16 @@
   )
 }
 
+#let draw-notice(part) = block(width: 100%, inset: 12pt, radius: 6pt, stroke: 1.5pt + colour.warning, {
+  block(below: 8pt, text(size: 13pt, weight: "bold", fill: colour.warning, part.title))
+  part.text
+})
+
 #let draw = (
   title: part => block(above: 22pt, text(size: 13pt, weight: "bold", fitted(part.text, page-width))),
   heading: part => heading(part.text),
   prose: part => block(passage(part.paragraphs, page-width)),
+  notice: draw-notice,
   fields: draw-fields,
   table: draw-table,
 )

@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { NO_ADDRESS } from '@countersign/core';
 import { expect, test } from 'vitest';
 import { readPdf } from '../../../../../../test/support/documents';
 import { SAMPLES } from '../../../../../../test/support/sample-files';
@@ -20,8 +21,9 @@ const ORDER = {
 };
 
 function orderOf(descriptions, { logo, quantity = '3', ...fields } = {}) {
-  const lines = descriptions.map((description) => ({ description, quantity, unit: 'pcs' }));
-  return readPdf(typeset({ content: orderDocument({ ...ORDER, lines, ...fields }, 0), logo }));
+  const lines = descriptions.map((description) => ({ description, quantity, unit: 'pcs', unitPrice: null }));
+  const supplier = { address: NO_ADDRESS, ...(fields.supplier ?? ORDER.supplier) };
+  return readPdf(typeset({ content: orderDocument({ order: { ...ORDER, lines, ...fields, supplier } }, 0), logo }));
 }
 
 test('100 lines break between rows, under a repeated header, and nothing leaves the page', async () => {
@@ -87,7 +89,10 @@ test('long names and units stay whole, and a long address is cut at its punctuat
   const [unit, name] = ['Verpackungseinheiten', 'Donaudampfschifffahrtsgesellschaft'];
   const description = 'Hochgeschwindigkeitspräzisionsfräsmaschine';
   const supplier = { name, email: 'auftragsbearbeitung.grosskunden@schifffahrtsgesellschaft.example' };
-  const { text, places } = await orderOf([], { supplier, lines: [{ description, quantity: '3', unit }] });
+  const { text, places } = await orderOf([], {
+    supplier,
+    lines: [{ description, quantity: '3', unit, unitPrice: null }],
+  });
   for (const word of [unit, name, description, 'grosskunden@', 'schifffahrtsgesellschaft.'])
     expect(text).toContain(word);
   expect((await places()).filter(({ right }) => right > RIGHT_MARGIN)).toEqual([]);

@@ -1,6 +1,7 @@
 import type { Selectable } from 'kysely';
 import type { CompanyTables } from './company';
 import type { IntegrationTables } from './integrations';
+import type { OrderDocumentTables } from './order-documents';
 import type { QuoteTables } from './quotes';
 import type { ReminderTables } from './reminders';
 import type { ReportTables } from './reports';
@@ -18,6 +19,7 @@ export type Tables = CompanyTables &
   WorkTables &
   ReportTables &
   QuoteTables &
+  OrderDocumentTables &
   ReminderTables &
   IntegrationTables;
 export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;

@@ -14,3 +14,4 @@ export * from './sms-failure';
 export * from './stored-data';
 export * from './terminal';
 export * from './verify';
+export * from './verify-revision';

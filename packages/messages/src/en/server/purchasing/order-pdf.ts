@@ -12,4 +12,21 @@ export const orderPdf = {
   quoteNumber: 'Please quote {{number}} on your delivery notes and invoices.',
   total: 'Agreed total ({{currency}})',
   totalNote: 'Tax and freight included',
+  unitPrice: 'Unit price',
+  lineTotal: 'Amount',
+  paymentDays_one: '{{count}} day net',
+  paymentDays_other: '{{count}} days net',
+  dueOnReceipt: 'Due on receipt',
+  revised: '{{number}}, revision {{revision}}',
+  revisedOn: 'Revised {{revisedOn, day}}',
+  changedSince: 'What changed since revision {{revision}}',
+  nothingChanged: 'The items, prices and terms are the same.',
+  unsent: {
+    yet: { title: 'Not sent yet', text: 'This revision has not been mailed to the supplier or marked as ordered.' },
+    never: { title: 'Never sent', text: 'This revision was not mailed to the supplier or marked as ordered.' },
+  },
+  ended: {
+    title: 'Order ended',
+    text: 'This order ended on {{endedOn, day}}. Whatever had not been delivered by then is cancelled.',
+  },
 } as const;

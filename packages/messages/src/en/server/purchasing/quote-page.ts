@@ -1,7 +1,5 @@
 export const quotePage = {
-  sentTooOften: 'This form was sent too often. Try again in an hour',
   title: 'Request for quotation',
-  numberForSupplier: '{{number}} for {{supplier}}',
   declined: {
     title: 'You have declined',
     text: 'Thank you for telling us. If you change your mind, send a quote below.',
@@ -18,8 +16,6 @@ export const quotePage = {
   },
   items: {
     title: 'What we need',
-    item: 'Item',
-    quantity: 'Quantity',
     files: 'Files to download',
   },
   replyBy: 'Reply by',
@@ -30,7 +26,6 @@ export const quotePage = {
   replacesEarlier: 'This answer replaces your earlier one.',
   deadline:
     'You can change your answer until the end of {{replyBy, day}} ({{timeZone}}), unless we choose an offer sooner. Other suppliers do not see it.',
-  questions: 'Questions? Write to {{buyer}}.',
   deadLink: {
     title: 'This link does not work',
     why: 'The time to answer may be over, the request may be closed, or the link may be incomplete.',
@@ -45,19 +40,25 @@ export const quotePage = {
     advancePercent: 'Advance payment in %',
     reference: 'Your quotation number',
     notes: 'Notes',
+    pastedPrices: 'Paste a column of prices',
     file: 'Quotation file',
     reason: 'Reason',
   },
-  optional: '(optional)',
-  notSent: {
-    withReasonAndFile: 'Your answer was not sent. {{reason}}. You will have to choose your file again.',
-    withReason: 'Your answer was not sent. {{reason}}.',
-    checkFields: 'Check the marked fields',
-    typedLine: '{{label}}: {{value}}',
-    linkEnded: 'Your answer was not sent.',
-    typed: 'What you typed, to copy into your mail',
+  prices: {
+    open: 'Add prices by item (optional)',
+    title: 'Prices by item',
+    hint: 'Give unit prices without VAT, and a quantity only where your packs hold more than we asked for. Whatever else the total holds counts as freight or discount. If you cannot supply an item, leave its price empty and leave it out of the total.',
+    item: '{{position}}. {{description}}',
+    unitPrice: 'Unit price',
+    quantity: 'Quantity, if larger',
+    unsent: { unitPrice: 'Unit price of item {{position}}', quantity: 'Quantity of item {{position}}' },
+    check: 'Check your prices',
+    notOffered: 'Not offered',
+    leftOut_one: 'It leaves out {{count}} item.',
+    leftOut_other: 'It leaves out {{count}} items.',
   },
   hint: {
+    pastedPrices: 'One row for each item, in the order below. Pasted prices replace the typed ones.',
     amount: 'The total payable for all lines, tax and freight included.',
     recoverableTax: 'As an amount, not a percentage.',
     advancePercent: 'The share of the total that you need before you deliver.',

@@ -5,7 +5,8 @@ function variables(mode: ColourMode): string {
   return `--green: ${text}; --green-fill: ${fill};`;
 }
 
-export const QUOTE_STYLES = `
+/** For the pages on which suppliers quote and confirm orders. */
+export const SUPPLIER_STYLES = `
 :root { ${variables('light')} scroll-padding-block: 30vh; }
 @media (prefers-color-scheme: dark) { :root { ${variables('dark')} } }
 header {
@@ -30,7 +31,8 @@ section p, details p { text-align: left; }
 .pair { display: flex; flex-wrap: wrap; column-gap: 8px; }
 .pair > * { flex: 1 1 9.5em; min-width: 0; }
 dt, .hint, thead { font-size: 13px; line-height: 18px; color: var(--muted); }
-dd { font-weight: 600; }
+dl.pair { row-gap: 10px; }
+dd { font-weight: 600; white-space: pre-line; }
 table { width: 100%; border-collapse: collapse; }
 th, td { padding: 10px 0; text-align: left; vertical-align: top; border-bottom: 1px solid var(--line); }
 th { font-weight: 400; }
@@ -64,5 +66,18 @@ form .hint, form .problem { margin: 6px 4px 0; line-height: 18px; }
 form button { margin-top: 24px; }
 summary { margin-top: 8px; padding: 14px; list-style: none; text-align: center; font-weight: 600; color: var(--ink); cursor: pointer; }
 summary::-webkit-details-marker { display: none; }
+form details { margin-top: 12px; border: 1px solid var(--line); border-radius: 24px; }
+form details[open] { padding: 0 12px 16px; border-radius: ${RADII.card}px; }
+form summary { margin: 0; }
+fieldset { min-width: 0; margin-top: 16px; padding: 12px 0 0; border: 0; border-top: 1px solid var(--line); }
+legend { float: left; width: 100%; padding: 0 4px; font-weight: 600; }
+legend span, td span { display: block; font-size: 13px; font-weight: 400; color: var(--muted); }
+fieldset .pair { clear: both; align-items: end; }
+fieldset .pair > * { flex-basis: 7em; }
+fieldset label { margin-top: 8px; font-weight: 400; }
+tfoot :is(th, td) { padding: 6px 0 0; border: 0; }
+tfoot td { text-align: right; }
+tfoot tr:last-child > * { font-size: 17px; font-weight: 700; }
+.received summary { margin: 0; padding: 12px 0; text-align: left; }
 details button { color: var(--red); background: none; border: 1px solid var(--red); }
 `;

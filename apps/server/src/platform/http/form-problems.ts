@@ -1,0 +1,28 @@
+import type { RefusalCode } from '@countersign/core';
+import { fromFieldError } from '@countersign/messages';
+import * as z from 'zod';
+import { t } from '../messages';
+import type { FormState } from '../pages/form';
+import { Refused } from './refused';
+
+const FILE_STATUSES: Partial<Record<RefusalCode, number>> = { file_too_large: 413, file_type_not_allowed: 415 };
+
+/** Why a page's form was refused. `fields` names the form's field for each path that is not one. Faults are thrown again. */
+export function formProblems(
+  failure: unknown,
+  fields: Partial<Record<string, string>> = {},
+): { status: number } & Pick<FormState, 'problems' | 'formProblem'> {
+  const fieldFor = (path: string) => fields[path] ?? path;
+  if (failure instanceof z.ZodError) {
+    const problems: FormState['problems'] = {};
+    for (const { path, message } of failure.issues) problems[fieldFor(String(path[0]))] ??= t(fromFieldError(message));
+    return { status: 422, problems };
+  }
+  if (!(failure instanceof Refused)) throw failure;
+  const { code, path } = failure.refusal;
+  const message = t(failure.refusal.message);
+  return {
+    status: FILE_STATUSES[code] ?? 422,
+    ...(path ? { problems: { [fieldFor(path)]: message } } : { formProblem: message }),
+  };
+}

@@ -1,0 +1,49 @@
+import { msg, verbatim, type Message } from '@countersign/messages';
+import { dayIn } from '../calendar';
+import type { CompanyData } from '../model/action-context';
+import type { Task } from '../model/task';
+import { quoted } from '../notifications/quoted-comment';
+import { hasUnsentRevision } from '../orders/order';
+import type { OpenWork } from './open-work';
+import type { ReminderItem } from './reminder-items';
+import { lineAbout, relativeDay } from './reminder-labels';
+import { workingDaysBetween } from './working-days';
+
+const CONFIRM_WITHIN_WORKING_DAYS = 2;
+
+/** Following an order up holds nothing back, so it is no stored task. It is for every buyer. */
+const BUYERS_TASK: Task = {
+  action: 'record_delivery',
+  stage: 'delivery',
+  role: 'buyer',
+  personId: null,
+  department: null,
+  excludedId: null,
+  signedBy: [],
+  recordedBy: [],
+  amount: null,
+  opensOn: null,
+  closesAfter: null,
+  since: 0,
+};
+
+/** What buyers have to take up with the supplier of a placed order, if anything. */
+export function orderFollowUp(work: OpenWork, { today, timeZone }: CompanyData): ReminderItem | undefined {
+  if (!work.order?.record || work.order.ended) return undefined;
+  const { supplier, dueOn, inDelivery, lastReceivedAt, record } = work.order;
+
+  // A mail names a request once, so this line also says what the one about a due delivery would.
+  function item(topic: ReminderItem['topic'], note: Message): ReminderItem {
+    const due = inDelivery && dueOn <= today && msg('reminder.deliveryDue', { when: relativeDay(dueOn, today) });
+    return { topic, task: BUYERS_TASK, at: Date.parse(dueOn), line: lineAbout(work, verbatim(supplier), note, due) };
+  }
+
+  if (hasUnsentRevision(record)) return item('unsent', msg('reminder.unsentRevision', { revision: record.revision }));
+  if (!inDelivery || record.confirmedDeliveryOn) return undefined;
+  if (record.supplierProblem) return item('problem', quoted(record.supplierProblem));
+
+  const askedOn = record.confirmationAskedOn;
+  if (!askedOn || workingDaysBetween(askedOn, today) < CONFIRM_WITHIN_WORKING_DAYS) return undefined;
+  if (lastReceivedAt !== null && dayIn(timeZone, lastReceivedAt) >= askedOn) return undefined;
+  return item('unconfirmed', msg('reminder.mailed', { when: relativeDay(askedOn, today) }));
+}

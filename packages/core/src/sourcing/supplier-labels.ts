@@ -1,0 +1,25 @@
+import { msg, type Message } from '@countersign/messages';
+import type { Line, OfferLine } from '../model/purchase';
+import { formatNumber } from '../money/format';
+import { money, type Amount, type Decimal, type Money } from '../money/money';
+import { freightOf, linesTotal } from './offer-lines';
+
+/** Grouped by spaces, since many suppliers would read 1,500 as one and a half. */
+export const quantityOf = ({ quantity, unit }: Pick<Line, 'quantity' | 'unit'>) =>
+  `${formatNumber(quantity).replaceAll(',', '\u00a0')} ${unit}`.trim();
+
+/** The rows that lead from priced lines to their total, as a supplier reads them. There are none if the two are equal. */
+export function priceBreakdown(
+  { amount, currency }: Amount,
+  tax: Decimal | null | undefined,
+  lines: readonly Omit<OfferLine, 'lineId'>[],
+): { label: Message; amount: Money }[] {
+  const recoverableTax = money(tax ?? '0', currency);
+  const freight = freightOf({ amount: money(amount, currency), recoverableTax }, lines);
+  const additions = [
+    { label: msg(freight.minor < 0 ? 'quote.sum.discount' : 'quote.sum.freight'), amount: freight },
+    { label: msg('quote.sum.tax'), amount: recoverableTax },
+  ].filter((row) => row.amount.minor !== 0);
+  if (additions.length === 0) return [];
+  return [{ label: msg('quote.sum.lines'), amount: linesTotal(lines, currency) }, ...additions];
+}

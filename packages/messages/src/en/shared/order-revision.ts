@@ -1,0 +1,27 @@
+export const orderRevision = {
+  notANumber: 'Use a revision’s number, from 1',
+  item: 'Item {{position}}, {{description}}',
+  removed: '{{item}}: no longer ordered (was {{was}})',
+  quantity: '{{item}}: quantity {{now}} (was {{was}})',
+  price: '{{item}}: unit price {{now, money}} (was {{was, money}})',
+  firstPrice: '{{item}}: unit price {{now, money}}',
+  tax: 'Tax: {{now, money}} (was {{was, money}})',
+  total: 'Total: {{now, money}} (was {{was, money}})',
+  deliverBy: 'Deliver by: {{now, day}} (was {{was, day}})',
+  deliverTo: 'Deliver to: {{now}} (was {{was}})',
+  paymentTerms: 'Payment terms: {{now}} (was {{was}})',
+  quoteReference: 'Your quotation: {{now}} (was {{was}})',
+  company: 'Our details: {{now}} (were {{was}})',
+  supplier: 'Your details: {{now}} (were {{was}})',
+  text: '“{{text}}”',
+  none: 'not stated',
+  describeProblem: 'Tell us what the problem is',
+  cancellation: {
+    failed: 'The supplier was not told that the order has ended',
+    unconfirmed: 'The supplier may not know that the order has ended',
+    advice: {
+      failed: 'The mail to {{to}} could not be sent. Tell the supplier yourself',
+      unconfirmed: 'The mail to {{to}} may not have arrived. Ask the supplier',
+    },
+  },
+} as const;
