@@ -47,8 +47,9 @@ export type SupplierQuery = z.infer<typeof SupplierQuery>;
 
 const PAYMENT_DAYS = fieldError('adminField.paymentDays');
 
+/** Unknown parts are refused, or a caller who sent `city` would believe that it was saved. */
 export const PostalAddressInput = z
-  .object(
+  .strictObject(
     { street: field.line(200), postcode: field.line(20), town: field.line(120), country: field.line(80) },
     fieldError('adminField.addressParts'),
   )

@@ -36,7 +36,7 @@ test('a key reads requests, files, reports, exports and the company’s lists, a
   const as = await keyOf(company);
   const isPublic = (name) => SUBJECTS.some((subject) => subject.PUBLIC?.includes(name));
   const READS = [
-    /^GET \/(requests|files|users|suppliers|cost-centres)(\/:id)?$/,
+    /^GET \/(requests|expected-deliveries|files|users|suppliers|cost-centres)(\/:id)?$/,
     /^GET \/(reports|exports)\//,
     /^GET \/(requests\/:id\/\w+\.pdf|suppliers\/:id\/scores|exchange-rates|company|company\/logo|metrics)$/,
   ];

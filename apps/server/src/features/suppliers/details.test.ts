@@ -9,6 +9,8 @@ test('a supplier’s address is changed part by part, and the audit log names ea
   expect(supplier).toMatchObject({ address: { street: '', postcode: '', town: '', country: '' }, paymentDays: null });
 
   await admin.suppliers.update(supplier.id, { address: ADDRESS, paymentDays: 30 });
+  const misnamed = admin.suppliers.update(supplier.id, { address: { city: 'Leipzig' } });
+  expect(await outcome(misnamed)).toBe('422 invalid address.city');
   await admin.suppliers.update(supplier.id, { address: { street: 'Ulmenweg 9', country: '' } });
   expect(await admin.suppliers.get(supplier.id)).toMatchObject({
     address: { ...ADDRESS, street: 'Ulmenweg 9', country: '' },
