@@ -1,7 +1,6 @@
 import { flatSupplier, PostalAddressInput, SupplierInput, type Supplier } from '../model/supplier';
 import { fold } from '../text';
 import type { RowValues } from './schemas';
-import type { Positions } from './table';
 
 // A row has a column for each part of the address, and holds its payment days as text, like all its numbers.
 
@@ -27,7 +26,10 @@ export function rowToSupplierInput({ street, postcode, town, country, paymentDay
 }
 
 /** The house number goes before or after the street, as its column does. */
-export function joinedStreet({ street, houseNumber, street2 }: RowValues, positions: Positions): string {
+export function joinedStreet(
+  { street, houseNumber, street2 }: RowValues,
+  positions: ReadonlyMap<string, number>,
+): string {
   const numberFirst = (positions.get('houseNumber') ?? Infinity) < (positions.get('street') ?? 0);
   const firstLine = (numberFirst ? [houseNumber, street] : [street, houseNumber]).filter(Boolean).join(' ');
   const lines = [firstLine, street2].join('\n').split(/[\r\n]/);
