@@ -49,6 +49,7 @@ export * from './src/notifications/comment-recipients';
 export * from './src/notifications/mail-choice';
 export * from './src/notifications/purchase-update';
 export * from './src/notifications/recipients';
+export * from './src/order-changes/change-preview';
 export * from './src/order-changes/change-rules';
 export * from './src/orders/goods-received';
 export * from './src/orders/line-progress';

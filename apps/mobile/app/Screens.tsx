@@ -26,6 +26,7 @@ import { WideLayout } from '@/components/navigation/WideLayout';
 import { NotificationsScreen } from '@/components/notifications/NotificationsScreen';
 import { OfferComparisonScreen } from '@/components/offers/OfferComparison';
 import { OfferEditorScreen } from '@/components/offers/OfferEditor';
+import { ChangeOrderScreen } from '@/components/order/ChangeOrderScreen';
 import { OrderScreen } from '@/components/order/OrderScreen';
 import { CompanyScreen } from '@/components/profile/CompanyScreen';
 import { ProfileScreen } from '@/components/profile/ProfileScreen';
@@ -110,6 +111,11 @@ export function Screens({ firstLink }: { firstLink: string | null }) {
           options={{ title: t('comparison.title') }}
         />
         <Stack.Screen name="Order" component={OrderScreen} options={{ title: t('order.title') }} />
+        <Stack.Screen
+          name="ChangeOrder"
+          component={ChangeOrderScreen}
+          options={{ title: t('action.change_order.label') }}
+        />
         <Stack.Screen
           name="DeliveryEditor"
           component={DeliveryEditorScreen}

@@ -17,6 +17,7 @@ const config: LinkingOptions<StackRoutes>['config'] = {
     OfferEditor: 'requests/:id/offer',
     OfferComparison: 'requests/:id/offers',
     Order: 'requests/:id/order',
+    ChangeOrder: 'requests/:id/change',
     DeliveryEditor: 'requests/:id/delivery',
     ReturnEditor: 'requests/:id/return-goods',
     Finance: 'requests/:id/finance',

@@ -24,6 +24,7 @@ export type StackRoutes = {
   OfferEditor: { id: string; offer?: string };
   OfferComparison: { id: string; offer?: string };
   Order: { id: string };
+  ChangeOrder: { id: string };
   DeliveryEditor: { id: string };
   ReturnEditor: { id: string };
   Finance: { id: string; record?: 'invoice' | 'payment' };

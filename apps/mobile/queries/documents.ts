@@ -9,12 +9,12 @@ import { useFileCalls } from './files';
 export type DocumentKind = Parameters<Api['requests']['documentEndpoint']>[1];
 
 /** The address of a copy on the device. The server draws a new one each time that it is opened. */
-export function useDocument({ id }: RequestDetail, kind: DocumentKind, file: NamedFile) {
+export function useDocument({ id }: RequestDetail, kind: DocumentKind, file: NamedFile, revision?: number) {
   const { requests } = useApi();
   const { downloadFresh } = useFileCalls();
   return useQuery({
-    queryKey: ['documents', id, kind],
-    queryFn: () => downloadFresh(requests.documentEndpoint(id, kind), file),
+    queryKey: ['documents', id, kind, revision],
+    queryFn: () => downloadFresh(requests.documentEndpoint(id, kind, revision), file),
     staleTime: 'static',
     ...NOT_PERSISTED,
   });

@@ -1,3 +1,4 @@
+import { ORDER_FORMS } from './order-forms';
 import { OTHER_FORMS } from './other-forms';
 import { REQUEST_FORMS } from './request-forms';
 
@@ -22,7 +23,7 @@ import { REQUEST_FORMS } from './request-forms';
  * A form that is about no request gives its `path` and a way to `read` what is stored. A `local` one sends nothing,
  * and one that is `keptAsDraft` does not ask before a reload.
  */
-export const FORMS = { ...REQUEST_FORMS, ...OTHER_FORMS };
+export const FORMS = { ...REQUEST_FORMS, ...ORDER_FORMS, ...OTHER_FORMS };
 
 /** What a function in the source uses if it is a form, or a part of one. */
 export const SIGN_OF_A_FORM =

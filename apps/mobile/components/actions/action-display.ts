@@ -1,9 +1,18 @@
 import type { Button, RequestDetail } from '@countersign/core';
 import { t } from 'i18next';
-import { actionEntry, actionHas, ACTIONS, type UiAction } from './action-table';
+import { actionEntry, actionHas, ACTIONS, ORDER_MENU_ACTIONS, type UiAction } from './action-table';
 
 export function actionLabel(name: UiAction, request: RequestDetail): string {
   return actionEntry(name).texts?.(request)?.label ?? t(`action.${name}.label`);
+}
+
+/** This person's buttons on the request and on its order. */
+export function listedActions({ actions, order }: RequestDetail): Button<UiAction>[] {
+  const onOrder = ORDER_MENU_ACTIONS.flatMap((name) => {
+    const button = order?.actions.find((action) => action.name === name);
+    return button ? { ...button, name } : [];
+  });
+  return [...actions, ...onOrder];
 }
 
 /** This person's buttons that someone waits for, in the table's order. */

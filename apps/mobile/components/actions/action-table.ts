@@ -4,6 +4,7 @@ import {
   checkAskReason,
   checkClosingReason,
   checkDecisionComment,
+  hasUnsentRevision,
   isPastFinance,
   isRefundDue,
   type AcceptanceKind,
@@ -22,12 +23,15 @@ import { t } from 'i18next';
 import type { RequestScreenName, StackRoutes } from '@/components/routes';
 import type { IconName } from '@/components/ui/icon-set';
 import { firstName, showAmount } from '@/i18n/format';
-import { findExcess } from '@/queries/request-selectors';
+import { askedExcess, findExcess } from '@/queries/request-selectors';
 import type { RequestWrite } from '@/queries/requests';
 import { availabilityOf } from './action-availability';
 
+/** The order's actions that the request's screen offers. The others are on the order's form. */
+export const ORDER_MENU_ACTIONS = ['confirm_order', 'change_order', 'withdraw_change', 'reorder', 'end_order'] as const;
+
 /** What a request's action bar and ⋯ menu can start. `place_order` only opens the order's form. */
-export type UiAction = RequestAction | 'place_order' | 'extend_offer';
+export type UiAction = RequestAction | (typeof ORDER_MENU_ACTIONS)[number] | 'place_order' | 'extend_offer';
 
 /** An action whose only input is a comment. It opens the decision sheet. */
 export interface Decision {
@@ -62,6 +66,7 @@ interface ActionEntry {
   /** Opens this sheet on the Finance screen. */
   financeSheet?: StackRoutes['Finance']['record'];
   offerSheet?: 'validity';
+  orderSheet?: 'confirmation' | 'ending' | 'reorder';
   /** Saves this status on the offer. */
   offerStatus?: OfferChange['status'];
   /** What the order's form or a Void button calls. */
@@ -77,10 +82,18 @@ const atStages =
 const whileSourcing = atStages('offer', 'final_approval');
 const onceApproved = atStages('delivery', 'finance', 'evaluation', 'done');
 
+/** A buyer who is also a final approver is not asked about their own change. */
+const isOthersChange = (_: RequestDetail, { code }: Button<UiAction>) => code !== 'own_entry';
+
 const approvalDecision = (outcome: Outcome, tone: Tone): Decision => ({
   tone,
   call: (requests) => (target, input) => requests.decide(target, { ...input, outcome }),
   check: (input) => checkDecisionComment({ ...input, outcome }),
+});
+
+const changeDecision = (outcome: 'approved' | 'rejected', tone: Tone): Decision => ({
+  ...approvalDecision(outcome, tone),
+  call: (requests) => (target, input) => requests.decideChange(target, { ...input, outcome }),
 });
 
 const excessDecision = (kind: AcceptanceKind): Decision => ({
@@ -97,11 +110,13 @@ const textsNamingRequester =
   });
 
 const textsForLoss = (name: 'ask_approver' | 'withdraw_ask' | 'decline_ask') => (request: RequestDetail) =>
-  findExcess(request, 'loss') && {
-    label: t(`action.${name}.forLoss.label`),
-    question: t(`action.${name}.forLoss.question`),
-    effect: t(`action.${name}.forLoss.effect`),
-  };
+  askedExcess(request, name)?.kind !== 'loss'
+    ? undefined
+    : {
+        label: t(`action.${name}.forLoss.label`),
+        question: t(`action.${name}.forLoss.question`),
+        effect: t(`action.${name}.forLoss.effect`),
+      };
 
 /**
  * How each action looks, where its button shows and what a press does. Its texts are in the catalogue's `action.ts`.
@@ -136,8 +151,24 @@ export const ACTIONS = {
   },
   cancel: { icon: 'cancel', danger: true, decision: { tone: 'red', call: (requests) => requests.cancel } },
 
-  approve_change: { icon: 'check' },
-  reject_change: { icon: 'close-circle-outline', danger: true },
+  approve_change: {
+    icon: 'check',
+    inBar: onceApproved,
+    isAwaited: isOthersChange,
+    decision: changeDecision('approved', 'green'),
+  },
+  reject_change: {
+    icon: 'close-circle-outline',
+    danger: true,
+    inBar: onceApproved,
+    isAwaited: isOthersChange,
+    decision: changeDecision('rejected', 'red'),
+  },
+  change_order: { icon: 'pencil-outline', screen: 'ChangeOrder' },
+  withdraw_change: { icon: 'undo-variant', decision: { tone: 'grey', call: (requests) => requests.withdrawChange } },
+  confirm_order: { icon: 'check-circle-outline', orderSheet: 'confirmation' },
+  end_order: { icon: 'cancel', danger: true, orderSheet: 'ending' },
+  reorder: { icon: 'plus-circle-outline', orderSheet: 'reorder' },
 
   accept_overrun: {
     icon: 'check',
@@ -186,8 +217,15 @@ export const ACTIONS = {
 
   place_order: {
     icon: 'cart-outline',
-    inBar: atStages('delivery'),
-    isOffered: ({ order }) => order?.notOrderedYet === true && order.actions.length > 0,
+    texts: ({ order }) =>
+      order && hasUnsentRevision(order)
+        ? { label: t('action.place_order.forRevision', { revision: order.revision }) }
+        : undefined,
+    inBar: onceApproved,
+    isOffered: ({ order }) =>
+      order !== null &&
+      (order.notOrderedYet || hasUnsentRevision(order)) &&
+      availabilityOf(order, 'mark_ordered').enabled,
     screen: 'Order',
   },
   record_delivery: { icon: 'truck-outline', inBar: onceApproved, screen: 'DeliveryEditor' },

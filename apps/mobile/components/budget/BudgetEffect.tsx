@@ -23,11 +23,11 @@ interface Part {
 const WIDTH_PER_CHARACTER = 9.7;
 
 interface BudgetEffectProps {
-  request: Pick<RequestDetail, 'budget' | 'status'>;
+  request: Pick<RequestDetail, 'budget' | 'status'> & Partial<Pick<RequestDetail, 'order'>>;
 }
 
-/** Where the cost centre's budget stands, and what an undecided request would do to it. */
-export function BudgetEffect({ request: { budget, status } }: BudgetEffectProps) {
+/** Where the cost centre's budget stands, and what an undecided request or change would do to it. */
+export function BudgetEffect({ request: { budget, status, order } }: BudgetEffectProps) {
   if (!budget) return null;
 
   const { currency, thisRequest, leftAfter, pending } = budget;
@@ -35,7 +35,8 @@ export function BudgetEffect({ request: { budget, status } }: BudgetEffectProps)
   const sized = (amount: Decimal) => ({ shown: show(amount), size: Math.max(0, Number(amount)) });
   const left = leftAfter ?? budget.left;
   const { over, shown } = remainderOf(left, currency);
-  const own: Part[] = thisRequest ? [{ label: t('budget.thisRequest'), paint: 'hatched', ...sized(thisRequest) }] : [];
+  const ownLabel = order?.change ? t('budget.thisChange') : t('budget.thisRequest');
+  const own: Part[] = thisRequest ? [{ label: ownLabel, paint: 'hatched', ...sized(thisRequest) }] : [];
   const parts: Part[] = [
     { label: t('budget.spent'), paint: 'start', ...sized(budget.spent) },
     { label: t('budget.committed'), paint: 'soft', ...sized(budget.committed) },

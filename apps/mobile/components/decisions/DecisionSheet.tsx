@@ -1,10 +1,12 @@
 import { isDecision, type RequestDetail } from '@countersign/core';
 import { t } from 'i18next';
 import { availabilityOf } from '@/components/actions/action-availability';
+import { listedActions } from '@/components/actions/action-display';
 import { ACTIONS, type Decision } from '@/components/actions/action-table';
 import { ConfirmWithCommentSheet } from '@/components/actions/ConfirmWithCommentSheet';
 import { AdvanceBanner } from '@/components/offers/AdvanceBanner';
-import { showConverted } from '@/components/offers/offer-labels';
+import { showConvertedTotal } from '@/components/order/order-labels';
+import { Proposal } from '@/components/order/WaitingChange';
 import { showActor } from '@/components/people/person-labels';
 import { Banner } from '@/components/ui/Banner';
 import { EXCESS_ICONS } from '@/components/ui/status-icons';
@@ -15,7 +17,7 @@ import { useUser } from '@/context/account';
 import { useApi } from '@/context/services';
 import { dotted, showAmount } from '@/i18n/format';
 import { selectedOfferOf } from '@/queries/request-selectors';
-import { decisionTexts, excessFor, signaturesFor, type DecisionName } from './decision-texts';
+import { changeFor, decisionTexts, excessFor, signaturesFor, type DecisionName } from './decision-texts';
 
 /** The timeline entries that hold finance's reason for asking. */
 const ASK_ENTRIES = { early: 'release_asked', loss: 'loss_asked', overrun: undefined } as const;
@@ -31,9 +33,10 @@ export function DecisionSheet({ request, decision, onClose }: DecisionSheetProps
   const { requests } = useApi();
   const { name, company } = useUser();
   const { label, ...texts } = decisionTexts(decision, request);
-  const availability = availabilityOf(request, decision);
+  const availability = availabilityOf({ actions: listedActions(request) }, decision);
   const { tone, call, check }: Decision = ACTIONS[decision].decision;
-  const { total } = request;
+  const change = changeFor(decision, request);
+  const total = change ?? request.total;
   const offer = selectedOfferOf(request);
   const excess = excessFor(decision, request);
   const ask = request.timeline.findLast(({ kind }) => excess?.waitsForApprover && kind === ASK_ENTRIES[excess.kind]);
@@ -45,7 +48,11 @@ export function DecisionSheet({ request, decision, onClose }: DecisionSheetProps
       check={check}
       summary={{
         title: request.title,
-        note: dotted(request.number, offer?.supplier.name, offer && !excess && showConverted(offer, company.currency)),
+        note: dotted(
+          request.number,
+          offer?.supplier.name,
+          !excess && showConvertedTotal(request, total, company.currency),
+        ),
         value: showAmount({ ...total, amount: excess?.total ?? total.amount }),
       }}
 
@@ -60,6 +67,8 @@ export function DecisionSheet({ request, decision, onClose }: DecisionSheetProps
           {t('away.deciding', { name: showActor(name, availability.onBehalfOf) })}
         </Banner>
       )}
+      {change && request.order && <Proposal request={request} order={request.order} />}
+      {decision === 'approve_change' && offer && <AdvanceBanner offer={{ ...offer, amount: total.amount }} />}
       {decision === 'final_approve' && offer && <AdvanceBanner offer={offer} />}
       {excess && (
         <Banner tone="amber" icon={EXCESS_ICONS[excess.kind]}>

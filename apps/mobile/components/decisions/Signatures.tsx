@@ -15,8 +15,8 @@ import { showWhen } from '@/i18n/format';
 
 const NAMES_SHOWN_AT_FIRST = 5;
 
-/** Who has signed and who still can, while a final approval or an acceptance needs two. */
-export function Signatures({ request: { signatures } }: { request: RequestDetail }) {
+/** Who has signed and who still can, while a final approval, a change or an acceptance needs two. */
+export function Signatures({ request: { signatures } }: { request: Pick<RequestDetail, 'signatures'> }) {
   const { id: myId } = useUser();
   const [showAll, setShowAll] = useState(false);
   if (!signatures) return null;

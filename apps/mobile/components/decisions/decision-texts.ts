@@ -4,25 +4,30 @@ import { actionLabel } from '@/components/actions/action-display';
 import { actionEntry, ACTIONS, type ActionWith } from '@/components/actions/action-table';
 import { showActor } from '@/components/people/person-labels';
 import { STAGE_ICONS } from '@/components/ui/status-icons';
-import { findExcess } from '@/queries/request-selectors';
+import { askedExcess } from '@/queries/request-selectors';
 
 export type DecisionName = ActionWith<'decision'>;
-type Signing = DecisionName & (typeof SIGNINGS)[keyof typeof SIGNINGS]['action'];
-
-const ASK_DECISIONS: DecisionName[] = ['ask_approver', 'withdraw_ask', 'decline_ask'];
+type Signing = (typeof SIGNINGS)[keyof typeof SIGNINGS]['action'];
 
 const isSigning = (decision: DecisionName): decision is Signing =>
   Object.values(SIGNINGS).some(({ action }) => action === decision);
 
 /** The overrun, early payment or loss that a decision is about, if it is about one. */
 export function excessFor(decision: DecisionName, request: RequestDetail): ExcessView | undefined {
-  // While goods may still come, finance asks for an early release. Afterwards it asks that a loss be accepted.
-  if (ASK_DECISIONS.includes(decision)) return findExcess(request, 'loss') ?? findExcess(request, 'early');
+  if (decision === 'ask_approver' || decision === 'withdraw_ask' || decision === 'decline_ask')
+    return askedExcess(request, decision);
   return request.finance?.excesses.find(({ kind }) => SIGNINGS[kind].action === decision);
 }
 
+/** The waiting change, if the decision is about it. */
+export function changeFor(decision: DecisionName, { order }: RequestDetail) {
+  const isAboutChange = decision === 'approve_change' || decision === 'reject_change' || decision === 'withdraw_change';
+  return isAboutChange ? order?.change : undefined;
+}
+
 export function signaturesFor(decision: DecisionName, request: RequestDetail) {
-  if (decision === 'final_approve') return request.signatures;
+  if (decision === 'final_approve' || (decision === 'approve_change' && request.order?.change))
+    return request.signatures;
   return isSigning(decision) ? excessFor(decision, request)?.signatures : undefined;
 }
 

@@ -1,7 +1,8 @@
 import type { RequestDetail } from '@countersign/core';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { actionHas, ACTIONS, type ActionWith, type UiAction } from '@/components/actions/action-table';
 import { ValiditySheet } from '@/components/offers/OfferMenu';
+import { ORDER_SHEETS } from '@/components/order/order-sheets';
 import { useAppNavigation } from '@/components/routes';
 import { selectedOfferOf } from '@/queries/request-selectors';
 import { DecisionSheet } from './DecisionSheet';
@@ -9,19 +10,27 @@ import { DecisionSheet } from './DecisionSheet';
 /** Opens the screen or the sheet that the action table names. The caller draws `actionSheet`. */
 export function useStartAction(id: string) {
   const navigation = useAppNavigation();
-  const [open, setOpen] = useState<ActionWith<'decision' | 'offerSheet'>>();
+  const [open, setOpen] = useState<ActionWith<'decision' | 'offerSheet' | 'orderSheet'>>();
   const close = () => setOpen(undefined);
 
-  function start(name: UiAction) {
-    if (actionHas(name, 'screen')) navigation.navigate(ACTIONS[name].screen, { id });
-    else if (actionHas(name, 'financeSheet'))
-      navigation.navigate('Finance', { id, record: ACTIONS[name].financeSheet });
-    else if (actionHas(name, 'decision') || actionHas(name, 'offerSheet')) setOpen(name);
-  }
+  const start = useCallback(
+    (name: UiAction) => {
+      if (actionHas(name, 'screen')) navigation.navigate(ACTIONS[name].screen, { id });
+      else if (actionHas(name, 'financeSheet'))
+        navigation.navigate('Finance', { id, record: ACTIONS[name].financeSheet });
+      else if (actionHas(name, 'decision') || actionHas(name, 'offerSheet') || actionHas(name, 'orderSheet'))
+        setOpen(name);
+    },
+    [id, navigation],
+  );
 
   function actionSheet(request: RequestDetail) {
     if (!open) return undefined;
     if (actionHas(open, 'decision')) return <DecisionSheet request={request} decision={open} onClose={close} />;
+    if (actionHas(open, 'orderSheet')) {
+      const OrderSheet = ORDER_SHEETS[ACTIONS[open].orderSheet];
+      return request.order && <OrderSheet request={request} order={request.order} onClose={close} />;
+    }
     const offer = selectedOfferOf(request);
     return offer && <ValiditySheet request={request} offer={offer} onClose={close} />;
   }

@@ -1,15 +1,17 @@
-import { isStopped, type RequestDetail } from '@countersign/core';
+import { hasUnsentRevision, isStopped, type RequestDetail } from '@countersign/core';
 import { t } from 'i18next';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { requestBarActions } from '@/components/actions/action-display';
+import type { UiAction } from '@/components/actions/action-table';
 import { RequestActionBar } from '@/components/actions/RequestActionBar';
 import { BudgetEffect } from '@/components/budget/BudgetEffect';
 import { Signatures } from '@/components/decisions/Signatures';
 import { useStartAction } from '@/components/decisions/start-action';
 import { OpenBalance } from '@/components/finance/OpenBalance';
-import { showConverted } from '@/components/offers/offer-labels';
+import { showConvertedTotal } from '@/components/order/order-labels';
 import { OrderStatus } from '@/components/order/OrderStatus';
+import { WaitingChange } from '@/components/order/WaitingChange';
 import { OutcomeBanner } from '@/components/requests/OutcomeBanner';
 import { RequestScreen } from '@/components/requests/RequestScreen';
 import type { ScreenProps } from '@/components/routes';
@@ -41,7 +43,7 @@ export function RequestDetailScreen({ route }: ScreenProps<'RequestDetail'>) {
     >
       {(request) => (
         <>
-          <Contents request={request} />
+          <Contents request={request} onStart={start} />
           <RequestActionBar request={request} actions={requestBarActions(request)} onStart={start} />
           {actionSheet(request)}
         </>
@@ -50,12 +52,20 @@ export function RequestDetailScreen({ route }: ScreenProps<'RequestDetail'>) {
   );
 }
 
+interface ContentsProps {
+  request: RequestDetail;
+  onStart: (name: UiAction) => void;
+}
+
 /** The order and the budget are above the timeline only while the next action depends on them. */
-const Contents = memo(function Contents({ request }: { request: RequestDetail }) {
+const Contents = memo(function Contents({ request, onStart }: ContentsProps) {
   const { stage, status, order, finance } = request;
-  const awaitingGoods = stage === 'delivery';
-  const awaitingDecision = status === 'pending' || finance?.excesses.some(({ waitsForApprover }) => waitsForApprover);
-  const orderCard = order && <OrderStatus linked request={request} order={order} />;
+  const orderMatters = stage === 'delivery' || (order !== null && (order.endedOn !== null || hasUnsentRevision(order)));
+  const awaitingDecision =
+    status === 'pending' ||
+    Boolean(order?.change) ||
+    finance?.excesses.some(({ waitsForApprover }) => waitsForApprover);
+  const orderCard = order && <OrderStatus request={request} order={order} onStart={onStart} />;
   const budgetCard = request.budget && <BudgetEffect request={request} />;
   return (
     <Body>
@@ -63,8 +73,9 @@ const Contents = memo(function Contents({ request }: { request: RequestDetail })
       <OutcomeBanner request={request} />
       <WaitingFor request={request} />
       <WarningChips request={request} />
+      {order && <WaitingChange request={request} order={order} onStart={onStart} />}
       <Signatures request={request} />
-      {awaitingGoods && orderCard}
+      {orderMatters && orderCard}
       {finance && <OpenBalance request={request} finance={finance} />}
       <OffersCard request={request} />
       <RequestLines request={request} />
@@ -72,7 +83,7 @@ const Contents = memo(function Contents({ request }: { request: RequestDetail })
       <Timeline request={request} visibleRows={awaitingDecision && budgetCard ? 3 : 6} />
       <RenderGradually>
         <RequestSections request={request} />
-        {!awaitingGoods && orderCard}
+        {!orderMatters && orderCard}
         {!awaitingDecision && budgetCard}
       </RenderGradually>
     </Body>
@@ -101,7 +112,7 @@ function Overview({ request }: { request: RequestDetail }) {
         <Note>
           {offer
             ? dotted(
-                showConverted(offer, currency),
+                showConvertedTotal(request, total, currency),
                 t('detail.estimateWas', { amount: showAmount(estimateOf(request)) }),
               )
             : t('detail.estimated')}

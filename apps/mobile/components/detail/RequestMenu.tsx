@@ -1,7 +1,7 @@
 import type { RequestDetail } from '@countersign/core';
 import { t } from 'i18next';
 import { useState } from 'react';
-import { actionLabel, requestBarActions } from '@/components/actions/action-display';
+import { actionLabel, listedActions, requestBarActions } from '@/components/actions/action-display';
 import { actionEntry, ACTIONS, type UiAction } from '@/components/actions/action-table';
 import { DOCUMENT_ICONS, DocumentSheet } from '@/components/documents/DocumentSheet';
 import { useOrderAgain } from '@/components/requests/new-request';
@@ -51,7 +51,7 @@ function MenuSheet({ request, onStart, onDocument, onClose }: MenuSheetProps) {
   return (
     <Sheet title={request.number} text={request.title} onClose={onClose}>
       <Menu>
-        {request.actions
+        {listedActions(request)
           .filter((action) => !inBar.includes(action))
           .map(({ name, enabled, reason }) => (
             <MenuItem

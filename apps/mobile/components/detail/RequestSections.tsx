@@ -54,7 +54,7 @@ export function RequestSections({ request }: { request: RequestDetail }) {
       <Collapsible
         icon="cash-multiple"
         title={t('stage.finance')}
-        summary={finance ? showFinanceStatus(finance) : notStarted}
+        summary={finance ? showFinanceStatus({ request, finance }) : notStarted}
         openAtFirst={stage === 'finance' || finance?.held}
       >
         <FinanceSummary request={request} />

@@ -13,6 +13,7 @@ import { t } from 'i18next';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { showActor } from '@/components/people/person-labels';
+import { useAppNavigation } from '@/components/routes';
 import { LinkButton } from '@/components/ui/Button';
 import { Icon, IconTile } from '@/components/ui/Icon';
 import { RenderGradually } from '@/components/ui/RenderGradually';
@@ -21,8 +22,9 @@ import { Section } from '@/components/ui/Section';
 import type { TonedIcon } from '@/components/ui/status-icons';
 import { Note, Text } from '@/components/ui/Text';
 import { useUser } from '@/context/account';
-import { dotted, showAmount, showMoment, showShortDay, toTyped } from '@/i18n/format';
+import { dotted, showMoment } from '@/i18n/format';
 import { AddComment } from './AddComment';
+import { showEntryDetails, showEntryText, showEntryTitle } from './timeline-labels';
 import { useWaitingFor } from './WaitingFor';
 
 /** Any other entry gets a tick. */
@@ -37,6 +39,18 @@ const ENTRY_ICONS: Partial<Record<TimelineKind, TonedIcon>> = {
   invitation_revoked: { icon: 'cancel', tone: 'grey' },
   quote_declined: { icon: 'close', tone: 'grey' },
   offer_declined: { icon: 'close', tone: 'grey' },
+  split: { icon: 'call-split', tone: 'blue' },
+  split_off: { icon: 'call-split', tone: 'blue' },
+  reordered: { icon: 'repeat', tone: 'blue' },
+  reorder_started: { icon: 'repeat', tone: 'blue' },
+  supplier_objected: { icon: 'exclamation', tone: 'red' },
+  order_changed: { icon: 'pencil-outline', tone: 'violet' },
+  change_proposed: { icon: 'pencil-outline', tone: 'amber' },
+  change_withdrawn: { icon: 'undo-variant', tone: 'grey' },
+  change_rejected: { icon: 'close', tone: 'red' },
+  order_ended: { icon: 'cancel', tone: 'grey' },
+  goods_returned: { icon: 'undo-variant', tone: 'amber' },
+  return_voided: { icon: 'cancel', tone: 'grey' },
   delivery_voided: { icon: 'cancel', tone: 'grey' },
   invoice_voided: { icon: 'cancel', tone: 'grey' },
   payment_voided: { icon: 'cancel', tone: 'grey' },
@@ -48,6 +62,17 @@ const ENTRY_ICONS: Partial<Record<TimelineKind, TonedIcon>> = {
   file_deleted: { icon: 'trash-can-outline', tone: 'grey' },
 };
 
+/** These change what is bought, so a shortened timeline keeps them. */
+const ALWAYS_SHOWN: TimelineKind[] = [
+  'split',
+  'split_off',
+  'reordered',
+  'order_changed',
+  'order_ended',
+  'goods_returned',
+  'return_voided',
+];
+
 /** Past this many entries, the timeline starts with those that ended a stage, recent comments and the latest. */
 const SHORT_TIMELINE = 12;
 
@@ -58,7 +83,8 @@ function highlightsOf({ timeline, stage: currentStage }: RequestDetail, timeZone
   const recentFrom = addDays(dayIn(timeZone, Date.now()), -RECENT_DAYS);
   const events = timeline.filter(({ kind }) => kind !== 'commented');
   const milestones = events.filter(
-    ({ kind, stage }, index) => kind in DECISION_OUTCOMES || stage !== events[index + 1]?.stage,
+    ({ kind, stage }, index) =>
+      kind in DECISION_OUTCOMES || ALWAYS_SHOWN.includes(kind) || stage !== events[index + 1]?.stage,
   );
   const isRecent = ({ at, stage }: TimelineEntry) => at >= recentFrom || stage === currentStage;
   return timeline.filter((entry) => (entry.kind === 'commented' ? isRecent(entry) : milestones.includes(entry)));
@@ -93,7 +119,7 @@ export function Timeline({ request, visibleRows }: TimelineProps) {
         <RenderGradually atOnce={visibleRows}>
           {entries.map((entry, index) => {
             const Entry = entry.kind === 'commented' ? CommentEntry : EventEntry;
-            return <Entry key={index} entry={entry} last={!now && index === entries.length - 1} />;
+            return <Entry key={index} request={request} entry={entry} last={!now && index === entries.length - 1} />;
           })}
           {now && (
             <TimelineRow dot={<Dot outer="bg-soft" inner="bg-ink" />} lineColour={later.length > 0 && 'bg-line'}>
@@ -122,6 +148,7 @@ export function Timeline({ request, visibleRows }: TimelineProps) {
 }
 
 interface EntryProps {
+  request: RequestDetail;
   entry: TimelineEntry;
   last: boolean;
 }
@@ -142,21 +169,12 @@ function CommentEntry({ entry: { actor, at, comment }, last }: EntryProps) {
   );
 }
 
-function EventEntry({ entry, last }: EntryProps) {
-  const { kind, actor, at, comment, subject, amount, average, sharedInvoice, validUntil, dueOn, files = [] } = entry;
+function EventEntry({ request, entry, last }: EntryProps) {
+  const { kind, actor, at, comment } = entry;
   const name = showActor(actor.name, entry.onBehalfOf);
   const tonedIcon = ENTRY_ICONS[kind];
-  const details = dotted(
-    subject !== actor.name && subject,
-    amount && (subject !== undefined || entry.stage !== 'pre_approval') && showAmount(amount),
-    average && t('evaluation.outOfFive', { score: toTyped(average) }),
-    kind === 'offer_extended' && validUntil && t('offer.validUntilDay', { day: showShortDay(validUntil) }),
-    dueOn && t(entry.stage === 'delivery' ? 'timeline.dueOn' : 'timeline.replyBy', { day: showShortDay(dueOn) }),
-    sharedInvoice && t('invoice.shared'),
-    entry.differentInvoice && t('invoice.confirmedDifferent'),
-    entry.lastInvoice && t('finance.noMoreInvoices'),
-    ...files.map(({ name }) => name),
-  );
+  const details = showEntryDetails(entry, request);
+  const text = showEntryText(entry, request);
   const tick = (
     <View className="h-6 w-6 items-center justify-center rounded-full bg-end">
       <Icon name="check" size={14} colour="white" />
@@ -165,14 +183,37 @@ function EventEntry({ entry, last }: EntryProps) {
   return (
     <TimelineRow dot={tonedIcon ? <IconTile {...tonedIcon} size={24} /> : tick} lineColour={!last && 'bg-end'}>
       <SpaceBetween>
-        <Text strong>{t(`timelineTitle.${kind}`)}</Text>
+        <Text strong>{showEntryTitle(entry, request)}</Text>
         <Note variant="caption">{showMoment(at)}</Note>
       </SpaceBetween>
       <Note selectable>
         {comment ? t('notification.body.quotedWithAuthor', { name, comment }) : dotted(name, details)}
       </Note>
       {comment && details ? <Note>{details}</Note> : null}
+      {text ? <Note selectable>{text}</Note> : null}
+      {entry.requests && <RequestLinks requests={entry.requests} linked={request.linked} />}
     </TimelineRow>
+  );
+}
+
+/** The other requests that an entry names. Those that this person may see are links. */
+function RequestLinks({ requests, linked }: Required<Pick<TimelineEntry, 'requests'>> & Pick<RequestDetail, 'linked'>) {
+  const navigation = useAppNavigation();
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-4">
+      {requests.map(({ id, number }) =>
+        linked.some((other) => other.id === id) ? (
+          <LinkButton
+            key={id}
+            underlined
+            label={t('warnings.open', { number })}
+            onPress={() => navigation.push('RequestDetail', { id })}
+          />
+        ) : (
+          <Note key={id}>{number}</Note>
+        ),
+      )}
+    </View>
   );
 }
 

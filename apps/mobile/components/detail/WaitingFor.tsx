@@ -69,7 +69,7 @@ function AssigneePanel({ request }: { request: RequestDetail }) {
   if (!waiting) return null;
 
   const step = STAGES.indexOf(request.stage) + 1;
-  const finalApproval = availabilityOf(request, 'final_approve');
+  const finalApproval = availabilityOf(request, request.order?.change ? 'approve_change' : 'final_approve');
   // A deputy may be acting with a lent limit.
   const limit = finalApproval.onBehalfOf
     ? t('waitingFor.withinDeputyLimit')

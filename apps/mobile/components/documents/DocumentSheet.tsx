@@ -11,6 +11,7 @@ import { useToast } from '@/components/ui/Toast';
 import { documents } from '@/device/documents';
 import { PdfViewer } from '@/device/PdfViewer';
 import { transfers } from '@/device/transfers';
+import { dotted } from '@/i18n/format';
 import { useDocument, type DocumentKind } from '@/queries/documents';
 
 export const DOCUMENT_ICONS: Record<DocumentKind, IconName> = {
@@ -23,16 +24,20 @@ type Purpose = 'preview' | 'print' | 'share' | 'download';
 interface DocumentSheetProps {
   request: RequestDetail;
   kind: DocumentKind;
+  /** An earlier revision of the order. */
+  revision?: number;
   onClose: () => void;
 }
 
 /** Fetches the PDF as it opens, because a browser shares only straight after a press. */
-export function DocumentSheet({ request, kind, onClose }: DocumentSheetProps) {
+export function DocumentSheet({ request, kind, revision, onClose }: DocumentSheetProps) {
   const { t } = useTranslation();
   const toast = useToast();
   const title = t(`documents.names.${kind}`);
-  const file = { name: t('documents.fileName', { name: title, number: request.number }), mimeType: FILE_TYPES.pdf };
-  const copy = useDocument(request, kind, file);
+  const named = { name: title, number: request.number };
+  const name = revision ? t('documents.revisionFileName', { ...named, revision }) : t('documents.fileName', named);
+  const file = { name, mimeType: FILE_TYPES.pdf };
+  const copy = useDocument(request, kind, file, revision);
   const [previewUri, setPreviewUri] = useState<string>();
 
   const { mutate, variables, isPending, error } = useMutation({
@@ -52,7 +57,7 @@ export function DocumentSheet({ request, kind, onClose }: DocumentSheetProps) {
   return (
     <Sheet
       title={title}
-      text={request.number}
+      text={dotted(request.number, revision !== undefined && t('order.revision', { revision }))}
       titleIcon={{ icon: DOCUMENT_ICONS[kind], tone: 'ink' }}
       onClose={onClose}
     >

@@ -86,6 +86,8 @@ function TrackRecord({ request }: { request: RequestDetail }) {
   const deliveries = notVoided(request.deliveries);
   const daysLate = daysBetween(request.neededBy, deliveries.at(-1)?.deliveredOn ?? request.neededBy);
   const { undelivered, overInvoiced } = matchGaps(request.finance);
+  const ended = Boolean(request.order?.endedOn);
+  const returned = notVoided(request.returns).length > 0;
   return (
     <Card className="px-3.5 pb-3 pt-0.5">
       <Row
@@ -94,9 +96,15 @@ function TrackRecord({ request }: { request: RequestDetail }) {
         note={showSupplierScore(supplier)}
       />
       <Badges>
-        <Badge tone="grey" icon="truck-outline" label={t('evaluation.parts', { count: deliveries.length })} />
+        {deliveries.length > 0 && (
+          <Badge tone="grey" icon="truck-outline" label={t('evaluation.parts', { count: deliveries.length })} />
+        )}
         {daysLate > 0 && <Badge tone="amber" icon="clock-outline" label={t('evaluation.late', { count: daysLate })} />}
-        {undelivered && <Badge tone="amber" icon="alert-outline" label={t('evaluation.short')} />}
+        {ended && <Badge tone="amber" icon="cancel" label={t('timelineTitle.order_ended')} />}
+        {returned && <Badge tone="amber" icon="undo-variant" label={t('timelineTitle.goods_returned')} />}
+        {undelivered && !ended && !returned && (
+          <Badge tone="amber" icon="alert-outline" label={t('evaluation.short')} />
+        )}
         {overInvoiced && (
           <Badge tone="amber" icon="alert-outline" label={t('evaluation.over', { amount: showMoney(overInvoiced) })} />
         )}

@@ -1,8 +1,9 @@
-import { matchGaps, sharePaid, type Decimal, type FinanceView } from '@countersign/core';
+import { matchGaps, sharePaid, type Decimal } from '@countersign/core';
 import { RADII } from '@countersign/design';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { StatusBadge } from '@/components/ui/Badge';
+import { showLineCount } from '@/components/order/order-labels';
+import { Badge, StatusBadge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Gradient } from '@/components/ui/Gradient';
 import { Icon } from '@/components/ui/Icon';
@@ -14,10 +15,10 @@ import { useLayout } from '@/context/layout';
 import { useTheme } from '@/context/theme';
 import { showAmount, showMoney } from '@/i18n/format';
 import { notVoided } from '@/queries/request-selectors';
-import { balanceOf, showDue } from './finance-labels';
+import { balanceOf, hasNothingToPay, showDue, showShortfall } from './finance-labels';
 import type { FinanceProps } from './InvoicesAndPayments';
 
-export function Balance({ finance }: { finance: FinanceView }) {
+export function Balance({ request, finance }: FinanceProps) {
   const { t } = useTranslation();
   const today = useToday();
   const { label, value } = balanceOf(finance);
@@ -31,7 +32,11 @@ export function Balance({ finance }: { finance: FinanceView }) {
           <Text strong variant="small" colour="white">
             {label}
           </Text>
-          <StatusBadge status={finance.status} />
+          {hasNothingToPay({ request, finance }) ? (
+            <Badge tone="grey" icon="cancel" label={t('finance.nothingToPay')} />
+          ) : (
+            <StatusBadge status={finance.status} />
+          )}
         </View>
         <MainAmount colour="white">{value}</MainAmount>
       </View>
@@ -66,7 +71,7 @@ export function ThreeWayMatch({ request, finance }: FinanceProps) {
       icon: 'cart-outline',
       label: t('finance.ordered'),
       value: show(finance.approved),
-      note: t('finance.lines', { count: request.lines.length }),
+      note: showLineCount(request),
       gap: null,
     },
     {
@@ -74,9 +79,7 @@ export function ThreeWayMatch({ request, finance }: FinanceProps) {
       label: t('finance.received'),
       value: finance.canBeValued ? show(finance.received) : t('finance.inPart'),
       note: t('finance.inFull'),
-      gap: finance.canBeValued
-        ? undelivered && t('finance.short', { amount: showMoney(undelivered) })
-        : t('finance.valueUnknown'),
+      gap: finance.canBeValued ? undelivered && showShortfall(request, undelivered) : t('finance.valueUnknown'),
     },
     {
       icon: 'receipt-text-outline',

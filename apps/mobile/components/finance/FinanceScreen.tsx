@@ -26,12 +26,13 @@ export function FinanceScreen({ route: { params }, navigation }: ScreenProps<'Fi
         if (!finance)
           return <EmptyState icon="cash-multiple" title={t('detail.notStarted')} text={t('finance.notYet')} />;
         const financeProps = { request, finance };
+        const toSign = finance.excesses.find(({ waitsForApprover }) => waitsForApprover);
         return (
           <>
             <Body>
-              <Balance finance={finance} />
+              <Balance {...financeProps} />
               <PaymentHolds {...financeProps} onStart={start} />
-              <Signatures request={request} />
+              {toSign && <Signatures request={toSign} />}
               <ThreeWayMatch {...financeProps} />
               <Invoices {...financeProps} />
               <Payments {...financeProps} />

@@ -18,6 +18,7 @@ import { useApi } from '@/context/services';
 import { dotted, fromTyped, showAmount, showDay } from '@/i18n/format';
 import { findExcess, notVoided, selectedOfferOf } from '@/queries/request-selectors';
 import { useRequestWrite } from '@/queries/requests';
+import { DueDateField, suggestedDueDate } from './DueDateField';
 import { DuplicateQuestion, type Duplicate, type InvoiceValues } from './DuplicateQuestion';
 import type { FinanceProps } from './InvoicesAndPayments';
 
@@ -37,6 +38,7 @@ export function InvoiceSheet({ request, finance, onClose }: FinanceProps & { onC
       title: dotted(invoiceNumber, showAmount({ amount: invoiceAmount, currency })),
       note: showDay(issuedOn),
     }));
+  const paymentDays = selectedOfferOf(request)?.supplier.paymentDays ?? null;
   const [only, another] = creditable;
   // Fixed on opening, so that someone else's change cannot turn a half-typed invoice into a credit note.
   const [firstKind] = useState<InvoiceValues['kind']>(findExcess(request, 'loss') ? 'credit' : 'invoice');
@@ -49,7 +51,7 @@ export function InvoiceSheet({ request, finance, onClose }: FinanceProps & { onC
       recoverableTax: '',
       issuedOn: days.today,
       backdated: false,
-      dueDate: '',
+      dueDate: suggestedDueDate(days.today, paymentDays),
       creditsInvoiceId: only && !another ? only.id : '',
       differentInvoice: false,
       sharedInvoice: false,
@@ -140,7 +142,7 @@ export function InvoiceSheet({ request, finance, onClose }: FinanceProps & { onC
           {(picking) => <OptionList {...picking} options={creditable} searchHint={t('invoice.kinds.invoice.number')} />}
         </PickerField>
       ) : (
-        <DateField form={form} name="dueDate" label={t('invoice.dueDate')} />
+        <DueDateField form={form} paymentDays={paymentDays} />
       )}
       <DateField form={form} name="issuedOn" label={t(`invoice.kinds.${kind}.date`)} latest={days.today} />
       <ConfirmEarlyDate form={form} name="backdated" of="issuedOn" days={days} />

@@ -11,38 +11,38 @@ import { dotted } from '@/i18n/format';
 import { balanceOf, showDue, showExcess, showUninvoiced } from './finance-labels';
 import type { FinanceProps } from './InvoicesAndPayments';
 
-function summaryOf(
-  financeProps: FinanceProps,
-  today: Day,
-): { title: string; note: string; tonedIcon: TonedIcon } | undefined {
+function summariesOf(financeProps: FinanceProps, today: Day): { title: string; note: string; tonedIcon: TonedIcon }[] {
   const { finance } = financeProps;
-  const [excess] = finance.excesses;
-  if (excess)
-    return {
-      title: showExcess(excess, finance),
-      note: excess.reason,
-      tonedIcon: { icon: EXCESS_ICONS[excess.kind], tone: 'amber' },
-    };
+  if (finance.excesses.length > 0)
+    // An overrun holds every payment, so an early one is no news beside it.
+    return finance.excesses
+      .filter(({ kind }, index) => index === 0 || kind === 'loss')
+      .map((excess) => ({
+        title: showExcess(excess, finance),
+        note: excess.reason,
+        tonedIcon: { icon: EXCESS_ICONS[excess.kind], tone: 'amber' },
+      }));
 
   const tonedIcon = STAGE_ICONS.finance;
   const { label, value } = balanceOf(finance);
   if (amountToSettle(finance).minor > 0)
-    return { title: value, note: dotted(label, showDue(finance, today)), tonedIcon };
+    return [{ title: value, note: dotted(label, showDue(finance, today)), tonedIcon }];
   const uninvoiced = showUninvoiced(financeProps);
-  return uninvoiced ? { title: uninvoiced, note: t('finance.uninvoicedText'), tonedIcon } : undefined;
+  return uninvoiced ? [{ title: uninvoiced, note: t('finance.uninvoicedText'), tonedIcon }] : [];
 }
 
 /** On a request: what is left to settle or, if something stands in the way, why. It leads to the Finance screen. */
 export function OpenBalance(financeProps: FinanceProps) {
   const navigation = useAppNavigation();
   const { stacked } = useLayout();
-  const summary = summaryOf(financeProps, useToday());
-  if (!summary) return null;
+  const summaries = summariesOf(financeProps, useToday());
+  if (summaries.length === 0) return null;
 
-  const { tonedIcon, ...texts } = summary;
   return (
     <Card className="px-3.5 py-0.5" onPress={() => navigation.navigate('Finance', { id: financeProps.request.id })}>
-      <Row {...texts} leading={!stacked && <IconTile {...tonedIcon} />} trailing={<Chevron />} />
+      {summaries.map(({ tonedIcon, ...texts }) => (
+        <Row key={texts.title} {...texts} leading={!stacked && <IconTile {...tonedIcon} />} trailing={<Chevron />} />
+      ))}
     </Card>
   );
 }

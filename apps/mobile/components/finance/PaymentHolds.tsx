@@ -7,7 +7,8 @@ import { Banner } from '@/components/ui/Banner';
 import { LinkButton } from '@/components/ui/Button';
 import { EXCESS_ICONS } from '@/components/ui/status-icons';
 import { useOnline } from '@/context/online';
-import { asSentence } from '@/i18n/format';
+import { asSentence, showAmount } from '@/i18n/format';
+import { askedExcess } from '@/queries/request-selectors';
 import { showExcess, showPayable, showUninvoiced } from './finance-labels';
 import type { FinanceProps } from './InvoicesAndPayments';
 
@@ -18,11 +19,17 @@ interface PaymentHoldsProps extends FinanceProps {
 /** What keeps this purchase from being settled, why, and what ends it. */
 export function PaymentHolds(props: PaymentHoldsProps) {
   const uninvoiced = showUninvoiced(props);
+  const change = props.request.order?.change;
   return (
     <>
       {props.finance.excesses.map((excess) => (
         <Excess key={excess.kind} {...props} excess={excess} />
       ))}
+      {change && (
+        <Banner tone="violet" icon="draw-pen" lead={asSentence(t('orderChange.waits'))}>
+          {t('orderChange.waitsInFinance', { amount: showAmount(change) })}
+        </Banner>
+      )}
       {uninvoiced && (
         <Banner tone="blue" icon="receipt-text-outline" lead={asSentence(uninvoiced)}>
           {t('finance.uninvoicedText')}
@@ -32,13 +39,23 @@ export function PaymentHolds(props: PaymentHoldsProps) {
   );
 }
 
+function showNext({ kind, waitsForApprover }: ExcessView, { orderState }: FinanceProps['request']): string {
+  if (kind === 'overrun' || waitsForApprover) return t('finance.withApprovers');
+  const goodsMayCome = orderState !== null && orderState !== 'ended';
+  return kind === 'loss' && goodsMayCome
+    ? t('finance.excess.loss.nextWhileGoodsCome')
+    : t(`finance.excess.${kind}.next`);
+}
+
 function Excess({ request, finance, excess, onStart }: PaymentHoldsProps & { excess: ExcessView }) {
   const online = useOnline();
   const { kind, reason, waitsForApprover } = excess;
-  const next = kind === 'overrun' || waitsForApprover ? t('finance.withApprovers') : t(`finance.excess.${kind}.next`);
-  const payNow = showPayable(finance);
+  const next = showNext(excess, request);
+  const payNow = kind !== 'loss' && showPayable(finance);
   // What waits for this person is in the action bar. These actions are optional.
-  const optional: RequestAction[] = waitsForApprover ? ['withdraw_ask'] : ['ask_approver', SIGNINGS[kind].action];
+  const ask = waitsForApprover ? 'withdraw_ask' : 'ask_approver';
+  const optional: RequestAction[] = waitsForApprover ? [] : [SIGNINGS[kind].action];
+  if (askedExcess(request, ask) === excess) optional.push(ask);
   const actions =
     kind === 'overrun' ? [] : request.actions.filter(({ name, enabled }) => enabled && optional.includes(name));
   return (

@@ -6,12 +6,20 @@ import {
   type Day,
   type ExcessView,
   type FinanceView,
+  type Money,
 } from '@countersign/core';
 import { t } from 'i18next';
 import { showAmount, showMoney } from '@/i18n/format';
 import type { FinanceProps } from './InvoicesAndPayments';
 
-export function showFinanceStatus(finance: FinanceView): string {
+/** The order ended with nothing received, invoiced or paid, so no invoice is awaited. */
+export function hasNothingToPay({ request, finance }: FinanceProps): boolean {
+  const nothingCame = request.orderState === 'ended' && request.lines.every(({ receivedQty }) => receivedQty === '0');
+  return nothingCame && finance.status === 'awaiting_invoice' && Number(finance.paid) === 0;
+}
+
+export function showFinanceStatus({ request, finance }: FinanceProps): string {
+  if (hasNothingToPay({ request, finance })) return t('finance.nothingToPay');
   return isRefundDue(finance) ? t('finance.refundDue') : t(`status.${finance.status}`);
 }
 
@@ -37,6 +45,16 @@ export function showExcess({ kind, amount }: ExcessView, { currency }: FinanceVi
 export function showUninvoiced({ request, finance: { uninvoiced, status, currency } }: FinanceProps): string | false {
   const isNews = Number(uninvoiced) > 0 && (status !== 'awaiting_invoice' || isPastFinance(request));
   return isNews && t('finance.uninvoiced', { amount: showAmount({ amount: uninvoiced, currency }) });
+}
+
+/** How far the goods fall short of the order, and why. */
+export function showShortfall({ orderState, lines }: FinanceProps['request'], undelivered: Money): string {
+  const amount = showMoney(undelivered);
+  if (orderState === 'ended') return t('finance.notComing', { amount });
+  const hasReturns = lines.some(
+    ({ returnedQty, receivedQty, orderedQty }) => returnedQty !== '0' && Number(receivedQty) < Number(orderedQty),
+  );
+  return t(hasReturns ? 'finance.shortAfterReturns' : 'finance.short', { amount });
 }
 
 export function showDue({ nextDueDate }: FinanceView, today: Day): string | undefined {

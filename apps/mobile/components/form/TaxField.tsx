@@ -1,12 +1,12 @@
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { FieldProps } from './Field';
 import { OptionalField } from './OptionalField';
+import type { TextFieldProps } from './TextField';
 
 export function TaxField<Values extends FieldValues>({
   currency,
   ...props
-}: Pick<FieldProps<Values>, 'form' | 'name'> & { currency: string }) {
+}: Pick<TextFieldProps<Values>, 'form' | 'name' | 'onTyped'> & { currency: string }) {
   const { t } = useTranslation();
   return (
     <OptionalField

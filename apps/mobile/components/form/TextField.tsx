@@ -14,6 +14,10 @@ type InputOptions = Pick<
 export interface TextFieldProps<Values extends FieldValues> extends FieldProps<Values>, InputOptions {
   /** Shown at the end of the field, such as "days". */
   unit?: string;
+  /** Says more than the label, where several fields share one. */
+  spokenLabel?: string;
+  /** Called when the person changes the value, and not when the form does. */
+  onTyped?: () => void;
 }
 
 export function TextField<Values extends FieldValues>({
@@ -22,6 +26,8 @@ export function TextField<Values extends FieldValues>({
   label,
   hint,
   unit,
+  spokenLabel = label,
+  onTyped,
   ...input
 }: TextFieldProps<Values>) {
   const { colours, inputFont } = useTheme();
@@ -45,11 +51,12 @@ export function TextField<Values extends FieldValues>({
       <View className="min-w-0 flex-1 web:block">
         <TextInput
           ref={ref}
-          aria-label={label}
+          aria-label={spokenLabel}
           aria-invalid={error !== undefined}
           aria-describedby={error && errorId}
           value={value}
           onChangeText={onChange}
+          onChange={onTyped}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
           autoComplete="off"

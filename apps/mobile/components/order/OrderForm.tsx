@@ -1,4 +1,4 @@
-import { OrderInput } from '@countersign/core';
+import { hasUnsentRevision, OrderInput } from '@countersign/core';
 import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { availabilityOf } from '@/components/actions/action-availability';
@@ -17,14 +17,16 @@ import { useToday } from '@/context/account';
 import { useOnline } from '@/context/online';
 import { useApi } from '@/context/services';
 import { useRequestWrite } from '@/queries/requests';
-import type { OrderProps } from './OrderStatus';
+import type { OrderProps } from './order-labels';
 
 type OrderAction = 'send_order' | 'mark_ordered' | 'update_order';
 type Press = 'main' | 'other' | 'preview';
 
-function buttonsFor({ placedOn, supplierEmail }: OrderProps['order']): { main: OrderAction; other: OrderAction } {
-  if (placedOn) return { main: 'update_order', other: 'send_order' };
-  return supplierEmail ? { main: 'send_order', other: 'mark_ordered' } : { main: 'mark_ordered', other: 'send_order' };
+function buttonsFor(order: OrderProps['order']): { main: OrderAction; other: OrderAction } {
+  if (order.placedOn && !hasUnsentRevision(order)) return { main: 'update_order', other: 'send_order' };
+  return order.supplierEmail
+    ? { main: 'send_order', other: 'mark_ordered' }
+    : { main: 'mark_ordered', other: 'send_order' };
 }
 
 interface OrderFormProps extends OrderProps, PropsWithChildren {
@@ -82,7 +84,9 @@ export function OrderForm({ request, order, onPreview, children }: OrderFormProp
   });
 
   const labelOf = (action: OrderAction) =>
-    action === 'send_order' && beforeSending.mailedTo ? t('action.send_order.again') : t(`action.${action}.label`);
+    action === 'send_order' && beforeSending.mailedTo && !hasUnsentRevision(beforeSending)
+      ? t('action.send_order.again')
+      : t(`action.${action}.label`);
 
   return (
     <>
@@ -98,6 +102,9 @@ export function OrderForm({ request, order, onPreview, children }: OrderFormProp
         />
         <TextField form={form} name="paymentTerms" label={t('order.paymentTerms')} />
         <TextField form={form} name="quoteReference" label={t('order.quoteReference')} autoCorrect={false} />
+        {order.sentRevision > 0 && isDirty && (
+          <Note className="px-1">{t('order.makesRevision', { revision: order.revision + 1 })}</Note>
+        )}
         <Button
           look="tint"
           icon="eye-outline"

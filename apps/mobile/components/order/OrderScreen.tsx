@@ -1,9 +1,11 @@
+import { hasUnsentRevision } from '@countersign/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DocumentSheet } from '@/components/documents/DocumentSheet';
 import { RequestScreen } from '@/components/requests/RequestScreen';
 import type { ScreenProps } from '@/components/routes';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Panel, RowsCard } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -13,8 +15,12 @@ import { Note, Text } from '@/components/ui/Text';
 import { useOnline } from '@/context/online';
 import { showAmount } from '@/i18n/format';
 import { selectedOfferOf } from '@/queries/request-selectors';
+import { EarlierRevisions } from './EarlierRevisions';
+import { showLineCount, type OrderProps } from './order-labels';
+import { OrderedLines } from './OrderedLines';
 import { OrderForm } from './OrderForm';
-import { OrderStatus, type OrderProps } from './OrderStatus';
+import { OrderStatus } from './OrderStatus';
+import { WaitingChange } from './WaitingChange';
 
 export function OrderScreen({ route }: ScreenProps<'Order'>) {
   const { t } = useTranslation();
@@ -35,9 +41,9 @@ function Order(orderProps: OrderProps) {
   const { t } = useTranslation();
   const online = useOnline();
   const { request, order } = orderProps;
-  const [previewing, setPreviewing] = useState(false);
-  const preview = () => setPreviewing(true);
-  const mayChange = order.actions.length > 0;
+  const [previewing, setPreviewing] = useState<{ revision?: number }>();
+  const preview = () => setPreviewing({});
+  const mayChange = order.actions.some(({ name }) => name === 'send_order');
   // A form stays, with what was typed, if the goods arrive meanwhile.
   const [openedAsForm] = useState(mayChange);
 
@@ -46,11 +52,19 @@ function Order(orderProps: OrderProps) {
       <Panel>
         <Row
           title={selectedOfferOf(request)?.supplier.name ?? request.title}
-          note={t('finance.lines', { count: request.lines.length })}
+          note={showLineCount(request)}
           value={showAmount(request.total)}
         />
       </Panel>
       <OrderStatus {...orderProps} />
+      {mayChange && hasUnsentRevision(order) && (
+        <Banner tone="amber" icon="send-outline">
+          {t('order.sendRevision', { sentRevision: order.sentRevision })}
+        </Banner>
+      )}
+      <WaitingChange {...orderProps} />
+      <OrderedLines {...orderProps} />
+      <EarlierRevisions {...orderProps} onOpen={(revision) => setPreviewing({ revision })} />
     </>
   );
   return (
@@ -73,7 +87,9 @@ function Order(orderProps: OrderProps) {
           <Button look="tint" icon="eye-outline" label={t('order.preview')} disabled={!online} onPress={preview} />
         </Body>
       )}
-      {previewing && <DocumentSheet request={request} kind="order" onClose={() => setPreviewing(false)} />}
+      {previewing && (
+        <DocumentSheet request={request} kind="order" {...previewing} onClose={() => setPreviewing(undefined)} />
+      )}
     </>
   );
 }

@@ -31,16 +31,19 @@ export function Chip({ label, on, onPress }: ToggleProps) {
   );
 }
 
-export function Checkbox({ label, on, onPress }: ToggleProps) {
+export function Checkbox({ label, on, disabled, onPress }: ToggleProps & { disabled?: boolean }) {
   return (
     <Touchable
+      disabled={disabled}
       role="checkbox"
       aria-checked={on}
       onPress={onPress}
       className="-mx-2 min-h-touch flex-row items-center gap-2.5 rounded-banner px-2 py-1.5"
     >
       <Icon name={on ? 'checkbox-marked' : 'checkbox-blank-outline'} size={24} colour={on ? 'ink' : 'outline'} />
-      <Text className="flex-1">{label}</Text>
+      <Text colour={disabled ? 'muted' : 'text'} className="flex-1">
+        {label}
+      </Text>
     </Touchable>
   );
 }

@@ -3,7 +3,7 @@ import Big from 'big.js';
 import { checkAmount, checkLineIds, checkRecoverableTax, requireComment } from '../model/input-checks';
 import type { OrderContent, OrderLine } from '../model/order';
 import { itemOf, type Purchase } from '../model/purchase';
-import { money, toBig } from '../money/money';
+import { money, toBig, type Money } from '../money/money';
 import { valueUnder } from '../orders/goods-received';
 import type { OrderedLine } from '../orders/line-progress';
 import type { OrderChangeInput } from '../orders/schemas';
@@ -35,6 +35,16 @@ const figuresIn = ({ amount, recoverableTax, lines }: OrderContent) =>
     lines.map(({ quantity, unitPrice }) => [quantity, unitPrice]),
   ]);
 
+export const isSameContent = (one: OrderContent, other: OrderContent) => figuresIn(one) === figuresIn(other);
+
+export function checkLineCosts(lines: readonly OrderLine[], currency: string): CheckResult {
+  const cost = lines.reduce(
+    (total, { quantity, unitPrice }) => total.plus(new Big(quantity).times(unitPrice ?? 0)),
+    new Big(0),
+  );
+  return checkAmount('lines', cost.toFixed(0), currency);
+}
+
 type Progress = Pick<OrderedLine, 'id' | 'orderedQty' | 'receivedQty'>;
 
 export function checkNotBelowReceived(
@@ -65,17 +75,22 @@ export function checkOrderChange(
 
   const after = changedContent(before, input);
   if (after.lines.every(({ quantity }) => quantity === '0')) return invalid('lines', msg('ordering.nothingLeft'));
-  if (figuresIn(after) === figuresIn(before)) return invalid('amount', msg('ordering.nothingChanged'));
-  const cost = after.lines.reduce(
-    (total, { quantity, unitPrice }) => total.plus(new Big(quantity).times(unitPrice ?? 0)),
-    new Big(0),
-  );
-  return checkAmount('lines', cost.toFixed(0), currency) ?? requireComment(comment, msg('ordering.sayWhyChanged'));
+  if (isSameContent(before, after)) return invalid('amount', msg('ordering.nothingChanged'));
+  return checkLineCosts(after.lines, currency) ?? requireComment(comment, msg('ordering.sayWhyChanged'));
 }
 
 /** Whether any line has more of it than before. A price where there was none counts as higher. */
 function hasHigher(figure: 'quantity' | 'unitPrice', before: OrderContent, after: OrderContent): boolean {
   return after.lines.some((line, index) => new Big(line[figure] ?? -1).gt(before.lines[index]?.[figure] ?? -1));
+}
+
+export const somethingRises = (before: OrderContent, after: OrderContent) =>
+  hasHigher('quantity', before, after) || hasHigher('unitPrice', before, after);
+
+/** What the new quantities cost under the old order. */
+export function costUnder(before: OrderContent, after: OrderContent, purchase: Pick<Purchase, 'lines'>): Money {
+  const quantities = after.lines.map(({ lineId, quantity }) => ({ lineId, receivedQty: quantity }));
+  return valueUnder(before, purchase, quantities).value;
 }
 
 /** A change applies at once only if nothing rises, and its total is at most what its quantities cost under the old order. */
@@ -84,7 +99,5 @@ export function changeNeedsApproval(
   after: OrderContent,
   purchase: Pick<Purchase, 'lines'>,
 ): boolean {
-  if (hasHigher('quantity', before, after) || hasHigher('unitPrice', before, after)) return true;
-  const quantities = after.lines.map(({ lineId, quantity }) => ({ lineId, receivedQty: quantity }));
-  return after.amount.minor > valueUnder(before, purchase, quantities).value.minor;
+  return somethingRises(before, after) || after.amount.minor > costUnder(before, after, purchase).minor;
 }

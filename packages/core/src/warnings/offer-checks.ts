@@ -1,7 +1,7 @@
 import { msg } from '@countersign/messages';
 import Big from 'big.js';
 import { addDays, daysBetween } from '../calendar';
-import { isApproved, netOf } from '../model/purchase';
+import { appliedChange, isApproved, netOf, waitingChange } from '../model/purchase';
 import { convert } from '../money/exchange';
 import { isCheapest, supplierOf } from '../sourcing/compare-offers';
 import { isWithdrawn } from '../sourcing/invitations';
@@ -25,8 +25,10 @@ export const singleOffer: Check = (context) => {
   return { title: msg('warning.single_offer.title'), message: msg('warning.single_offer.text') };
 };
 
-export const aboveEstimate: Check = ({ offer, purchase: { estimatedTotal }, rates }) => {
-  const cost = offer && convert(netOf(offer), estimatedTotal.currency, rates);
+export const aboveEstimate: Check = ({ offer, purchase, rates }) => {
+  const { estimatedTotal } = purchase;
+  const change = waitingChange(purchase) ?? appliedChange(purchase);
+  const cost = offer && convert(netOf(change ?? offer), estimatedTotal.currency, rates);
   if (!cost) return undefined;
   const excess = new Big(cost.minor - estimatedTotal.minor).times(100);
   if (excess.lte(new Big(estimatedTotal.minor).times(ESTIMATE_TOLERANCE_PERCENT))) return undefined;
@@ -35,7 +37,7 @@ export const aboveEstimate: Check = ({ offer, purchase: { estimatedTotal }, rate
       estimatedTotal.minor > 0
         ? msg('warning.above_estimate.titleWithPercent', { percent: excess.div(estimatedTotal.minor).toFixed(0) })
         : msg('warning.above_estimate.title'),
-    message: msg('warning.above_estimate.text', { cost, estimatedTotal }),
+    message: msg(change ? 'warning.above_estimate.changed' : 'warning.above_estimate.text', { cost, estimatedTotal }),
   };
 };
 

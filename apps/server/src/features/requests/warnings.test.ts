@@ -45,6 +45,15 @@ test('not the cheapest, above the estimate, and late', async () => {
   expect(await codes(ordinary({ ...small, ...taxed }))).toEqual([]);
 });
 
+test('a change is held against the estimate by its own total', async () => {
+  const { approver, buyer, ordinary } = await companyThatWarns();
+  const request = await approver.requests.decide(await ordinary(), APPROVE);
+  const { warnings } = await buyer.requests.changeOrder(request, { amount: '1300', comment: 'Steel is dearer' });
+  expect(warnings.map(({ message }) => message)).toEqual([
+    'The changed order costs €1,300.00, against an estimate of €1,000.00.',
+  ]);
+});
+
 test('a single offer, and one person in two roles, only above the company’s amount', async () => {
   const { admin, approver, buyer, ordinary, selected } = await companyThatWarns();
   const lone = await selected(costing('1000.01'));

@@ -43,10 +43,42 @@ export const action = {
     confirm: 'Reinstate anyway',
   },
 
-  approve_change: { label: 'Approve change' },
-  reject_change: { label: 'Reject change' },
+  change_order: { label: 'Change order' },
+  approve_change: {
+    label: 'Approve change',
+    question: 'Approve this change?',
+    effect: 'It replaces the current order, and the buyer can send it to the supplier.',
+    effectOfFirstSignature: 'The current order holds until a second person has signed too.',
+  },
+  reject_change: {
+    label: 'Reject change',
+    question: 'Reject this change?',
+    effect: 'The order stays as it is. The buyer will be told.',
+  },
+  withdraw_change: {
+    label: 'Withdraw change',
+    question: 'Withdraw this change?',
+    effect: 'The order stays as it is, and nobody needs to sign.',
+  },
+  confirm_order: {
+    label: 'Note confirmation',
+    question: 'Has the supplier confirmed?',
+    effect: 'Note what they told you by phone or by mail.',
+    confirm: 'Save confirmation',
+  },
+  end_order: {
+    label: 'End order',
+    question: 'End this order?',
+    effect: 'No more goods are expected, and the rest of its budget is freed. This cannot be undone.',
+  },
+  reorder: {
+    label: 'Request what is missing',
+    question: 'Request what is missing?',
+    effect: 'A linked request starts at Offer. It keeps the pre-approval, and {{name}} as its requester.',
+    confirm: 'Start request',
+  },
 
-  place_order: { label: 'Place order' },
+  place_order: { label: 'Place order', forRevision: 'Send revision {{revision}}' },
   send_order: { label: 'Mail to supplier', again: 'Mail again', done: 'The order is on its way to {{email}}' },
   mark_ordered: { label: 'Mark as ordered', done: 'Marked as ordered' },
   update_order: { label: 'Save changes', done: 'Saved. The supplier was not mailed.' },

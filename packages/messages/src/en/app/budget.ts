@@ -8,6 +8,7 @@ export const budget = {
   spent: 'Spent',
   committed: 'Committed',
   thisRequest: 'This request',
+  thisChange: 'This change',
   left: 'Left',
   leftAfter: 'Left after',
   over: 'Over by',

@@ -8,6 +8,7 @@ export const documents = {
     dossier: 'The whole record as one PDF',
   },
   fileName: '{{name}} {{number}}.pdf',
+  revisionFileName: '{{name}} {{number}} revision {{revision}}.pdf',
   print: 'Print',
   previewAndPrint: 'Preview and print',
   printFailed: 'The document could not be printed',

@@ -17,6 +17,9 @@ export const finance = {
   inPart: 'In part',
   valueUnknown: 'Value unknown',
   short: '{{amount}} short',
+  notComing: '{{amount}} will not come',
+  shortAfterReturns: '{{amount}} short after returns',
+  nothingToPay: 'Nothing to pay',
   documents_one: '{{count}} document',
   documents_other: '{{count}} documents',
   over: '{{amount}} over',
@@ -33,6 +36,8 @@ export const finance = {
     loss: {
       title: '{{amount}} should come back',
       next: 'Finance records a credit note and the refund, or a final approver accepts the loss.',
+      nextWhileGoodsCome:
+        'Goods that still arrive lower this. For the rest, finance records a credit note and the refund, or a final approver accepts the loss.',
     },
   },
   withApprovers: 'A final approver must decide.',

@@ -27,6 +27,8 @@ export * from './mail';
 export * from './notifications';
 export * from './offer';
 export * from './order';
+export * from './order-change';
+export * from './order-end';
 export * from './payment';
 export * from './profile';
 export * from './quotes';

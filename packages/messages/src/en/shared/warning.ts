@@ -10,6 +10,7 @@ export const warning = {
   above_estimate: {
     title: 'Above estimate',
     titleWithPercent: '{{percent}}% above estimate',
+    changed: 'The changed order costs {{cost, money}}, against an estimate of {{estimatedTotal, money}}.',
     text: 'The offer costs {{cost, money}}, against an estimate of {{estimatedTotal, money}}.',
   },
   low_supplier_score: {
