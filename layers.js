@@ -7,8 +7,8 @@ export const LAYERS = {
   'apps/server/src/features': [
     ['requests', 'sourcing', 'orders', 'invoices', 'payments', 'dossier', 'reminders', 'reports', 'spreadsheets'],
     ['setup', 'people', 'suppliers', 'cost-centres', 'exchange-rates', 'audit-log'],
-    ['sign-in', 'api-docs', 'api-keys', 'webhooks', 'administration'],
-    ['budgets', 'figures', 'documents', 'files', 'notifications'],
+    ['notifications', 'sign-in', 'api-docs', 'api-keys', 'webhooks', 'administration'],
+    ['budgets', 'figures', 'documents', 'files'],
   ].flat(),
   'apps/server/src/features/documents': ['*', 'typesetting'],
   'apps/server/src/purchases': ['actions', 'listing', 'store', 'tasks', '*'],

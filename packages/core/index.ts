@@ -94,7 +94,7 @@ export * from './src/workflow/stuck';
 export * from './src/workflow/tasks';
 export * from './src/workflow/visibility';
 export { CommentInput, VersionedDecision, MAX_LINES, Versioned } from './src/model/action-inputs';
-export { DECISION_OUTCOMES, THE_SERVER, type Change } from './src/model/action-result';
+export { DECISION_OUTCOMES, type Change } from './src/model/action-result';
 export * as field from './src/schemas/fields';
 export type { CompanyData, RuleData, ActionContext } from './src/model/action-context';
 export type { ActionInputs } from './src/workflow/transitions';

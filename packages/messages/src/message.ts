@@ -33,7 +33,7 @@ type Params<Placeholder> = {
 
 export type ParamsArgument<Placeholder> = [Placeholder] extends [never] ? [] : [params: Params<Placeholder>];
 
-export type MakeMessage<Catalogue> = <Code extends CodeOf<Catalogue>>(
+type MakeMessage<Catalogue> = <Code extends CodeOf<Catalogue>>(
   code: Code,
   ...params: ParamsArgument<Placeholders<Catalogue>[Code]>
 ) => Message;
