@@ -118,7 +118,7 @@ export {
 export { expectedDelivery, ownDeliveryFiles } from './src/workflow/detail/delivery-view';
 export type { Linking } from './src/requests/linked-requests';
 export { CommentInput, VersionedDecision, MAX_LINES, Versioned } from './src/model/action-inputs';
-export { DECISION_OUTCOMES, THE_SERVER, type Change } from './src/model/action-result';
+export { DECISION_OUTCOMES, type Change } from './src/model/action-result';
 export * as field from './src/schemas/fields';
 export type { CompanyData, RuleData, ActionContext } from './src/model/action-context';
 export type { ActionInputs } from './src/workflow/transitions';
