@@ -15,27 +15,36 @@ import { decisions, files, history, seal } from './evidence';
 import { invoicesAndPayments } from './finance';
 import { deliveries, evaluation } from './fulfilment';
 import { statusName, timeFormatter, type FormatTime } from './labels';
+import { linePrices } from './line-prices';
+import { linkedRequests } from './linked';
+import { order } from './order';
+import { orderChanges, wasChanged } from './order-changes';
 import type { DossierRecord } from './record';
-import { invitations, offers, order } from './sourcing';
+import { invitations, offers } from './sourcing';
 
 function summary(request: RequestDetail): Block[] {
-  const selected = request.offers.find(({ id }) => id === request.selectedOfferId);
+  const { stage, supplier, orderState } = request;
+  const agreed = wasChanged(request) ? t('dossier.summary.changedOrder') : t('dossier.summary.selectedOffer');
   const overview: Field[] = [
     [t('dossier.summary.status'), strong(statusName(request.status))],
-    [t('dossier.summary.stage'), t(`stage.${request.stage}`)],
-    [selected ? t('dossier.summary.selectedOffer') : t('dossier.estimate'), strong(formatAmount(request.total))],
-    [t('dossier.supplier'), selected?.supplier.name],
+    [
+      t('dossier.summary.stage'),
+      [t(`stage.${stage}`), strong(orderState === 'ended' && t('timelineTitle.order_ended'))],
+    ],
+    [supplier ? agreed : t('dossier.estimate'), strong(formatAmount(request.total))],
+    [t('dossier.supplier'), supplier?.name],
   ];
   return [title(request.title), fields(overview, { boxed: true })];
 }
 
 function requestDetails(request: RequestDetail, formatTime: FormatTime): Block[] {
   const money = (amount: string) => formatAmount({ amount, currency: request.currency });
+  const wasSubmitted = request.timeline[0]?.kind === 'submitted';
   return [
     heading(t('dossier.request.title')),
     fields([
       [t('dossier.request.requestedBy'), [request.requester.name, request.department]],
-      [t('dossier.request.submitted'), formatTime(request.createdAt)],
+      [t(wasSubmitted ? 'dossier.request.submitted' : 'dossier.request.started'), formatTime(request.createdAt)],
       [t('dossier.request.costCentre'), request.costCentre],
       [t('dossier.request.neededBy'), formatDay(request.neededBy)],
     ]),
@@ -61,10 +70,13 @@ export function dossierDocument(record: DossierRecord): Content {
   const sections = [
     summary,
     requestDetails,
+    linkedRequests,
     invitations,
     () => offers(request, company.currency),
+    linePrices,
     decisions,
     order,
+    orderChanges,
     deliveries,
     invoicesAndPayments,
     evaluation,

@@ -133,3 +133,60 @@ test('a long name, description and unit all stay whole', async () => {
   const { text } = await readDocument(buyer, request, 'dossier');
   for (const part of [`Supplier ${name}`, `${line.description} 1 ${line.unit}`]) expect(text).toContain(part);
 });
+
+test('the dossier of a split request follows its prices, changes, returns and ending', async () => {
+  const { admin, buyer, approver, preApproved, offer, deliver, day } = await startStory();
+  const rival = await admin.suppliers.create({ name: 'Rowan Tools' });
+  const textOf = async (request) => (await readDocument(buyer, request, 'dossier')).text.replace(/10:0\d/g, '10:00');
+
+  let origin = await preApproved();
+  const [vices, jaws] = origin.lines.map(({ id }) => ({ lineId: id }));
+  const prices = [
+    { ...vices, unitPrice: '200' },
+    { ...jaws, unitPrice: '40' },
+  ];
+  origin = await offer(origin, { amount: '840', lines: prices });
+  origin = await offer(origin, { supplierId: rival.id, amount: '150', lines: [{ ...jaws, unitPrice: '31.125' }] });
+  const compared = await textOf(origin);
+  for (const part of [
+    '€840.00 €40.00 freight',
+    '€150.00 €5.63 discount',
+    'Leaves lines out',
+    'Vice €600.00 3 × €200.00 Not offered',
+    'Soft jaws €200.00 5 × €40.00 €155.63 5 × €31.125',
+  ])
+    expect(compared).toContain(part);
+
+  origin = await buyer.requests.split(origin, { parts: [{ lineIds: [vices.lineId] }] });
+  let request = await approver.requests.get(origin.linked[0].id);
+  request = await approver.requests.selectOffer(request, { offerId: request.offers[0].id });
+  request = await buyer.requests.markOrdered(await approver.requests.decide(request, APPROVE), {});
+  request = await buyer.requests.confirmOrder(request, { deliveryOn: day(5) });
+  const change = (amount, quantity, unitPrice, comment) =>
+    buyer.requests.changeOrder(request, { amount, lines: [{ ...vices, quantity, unitPrice }], comment });
+  request = await approver.requests.decideChange(await change('930', 3, 300, 'New list'), REJECT);
+  request = await approver.requests.decideChange(await change('870', 4, 210, 'One more'), APPROVE);
+  request = await deliver(request, { status: 'partial', lines: [{ ...vices, receivedQty: 3 }] });
+  const sentBack = { returnedOn: day(), lines: [{ ...vices, quantity: 1 }], replacement: false, comment: 'Cracked' };
+  request = await buyer.requests.returnGoods(request, sentBack);
+  request = await buyer.requests.endOrder(await change('910', 4, 220, 'Dearer again'), { comment: 'Sold out' });
+
+  const text = await textOf(request);
+  for (const part of [
+    'Stage Finance Order ended Changed order €870.00',
+    `${origin.number} This request was split from it Offer Pending €250.00`,
+    `Hugo Head 10 Mar 2031, 10:00 Pre-approved Kept from ${origin.number}`,
+    '€630.00 With linked requests: €880.00',
+    '€870.00 With linked requests: €1,120.00',
+    'Revision 2 Not sent yet',
+    'Supplier confirmed delivery on 15 March 2031',
+    'Order ended 10 March 2031 “Sold out” Bea Buyer',
+    'Change 1: rejected Description Old New Vice 3 × €200.00 3 × €300.00 Total €630.00 €930.00',
+    'Change 2: applied Description Old New Vice 3 × €200.00 4 × €210.00 Total €630.00 €870.00',
+    '“One more” Change approved Aron Approver',
+    'Change 3: dropped when the order ended Description Old New Vice 4 × €210.00 4 × €220.00',
+    '10 Mar 2031 Line 1: 1 pcs Cracked None',
+    'Value received €435.00 Cancelled or returned €435.00 Line 1: 2 pcs',
+  ])
+    expect(text).toContain(part);
+});

@@ -12,19 +12,20 @@ import {
   type Passage,
 } from '../documents/typesetting/content';
 import { isolated } from '../documents/typesetting/direction';
-import { exchanged, shortDay, whoActed, type FormatTime } from './labels';
+import { exchanged, quoted, shortDay, whoActed, type FormatTime } from './labels';
+import { keptPreApproval } from './linked';
 import type { DossierRecord } from './record';
 
 const isDecision = ({ kind }: TimelineEntry) => kind in DECISION_OUTCOMES || kind === 'offer_selected';
 
-const quoted = (comment: string | undefined) => comment && t('dossier.comment', { comment: isolated(comment) });
-
-function authorityInForce({ amount, authority, advancePercent, tolerancePercent }: TimelineEntry): Passage {
+function authorityInForce(entry: TimelineEntry): Passage {
+  const { amount, linkedTotal, authority, advancePercent, tolerancePercent } = entry;
   if (!amount || !authority) return amount && formatAmount(amount);
   const { limit, rate, converted } = authority;
   const isForeign = rate && converted && converted.currency !== amount.currency;
   return [
     formatAmount(amount),
+    quiet(linkedTotal && t('dossier.decisions.linkedTotal', { total: linkedTotal })),
     quiet(isForeign && exchanged(converted, rate, amount.currency)),
     quiet(limit ? t('dossier.decisions.limit', { limit }) : t('dossier.decisions.noLimit')),
     quiet(advancePercent && t('dossier.decisions.advance', { percent: advancePercent })),
@@ -33,7 +34,7 @@ function authorityInForce({ amount, authority, advancePercent, tolerancePercent 
 }
 
 export function decisions({ timeline }: RequestDetail, formatTime: FormatTime): Block[] {
-  const decided = timeline.filter(isDecision);
+  const decided = timeline.map((entry) => keptPreApproval(entry) ?? entry).filter(isDecision);
   if (decided.length === 0) return [];
   return [
     heading(t('dossier.decisions.title')),
@@ -85,6 +86,7 @@ function describeEntry(entry: TimelineEntry): Passage {
   const details = [
     subject && isolated(subject),
     amount && formatAmount(amount),
+    entry.revision && t('dossier.timeline.revision', { revision: entry.revision }),
     advancePercent && t('dossier.timeline.advance', { percent: advancePercent }),
     validUntil && t('dossier.timeline.validUntil', { day: shortDay(validUntil) }),
     dueOn && t('dossier.timeline.due', { day: shortDay(dueOn) }),

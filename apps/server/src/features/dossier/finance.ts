@@ -13,6 +13,7 @@ import {
 } from '../documents/typesetting/content';
 import { isolated } from '../documents/typesetting/direction';
 import { shortDay } from './labels';
+import { wasChanged } from './order-changes';
 import { unlessVoided, whyVoided } from './voided';
 
 const amountIn = ({ currency }: FinanceView, amount: string) => formatAmount({ amount, currency });
@@ -85,7 +86,7 @@ function paymentTable(request: RequestDetail, finance: FinanceView): Block {
   ]);
 }
 
-function balance(finance: FinanceView): Block[] {
+function balance(request: RequestDetail, finance: FinanceView): Block[] {
   const { approved, invoiceAmount, uninvoiced, paid, outstanding, payable, excesses } = finance;
   const shown = (amount: string) => amountIn(finance, amount);
   const figures: Field[] = [
@@ -106,8 +107,9 @@ function balance(finance: FinanceView): Block[] {
       ],
     ],
   ];
+  const wasReduced = wasChanged(request) || request.returns.some(({ voided }) => !voided);
   const reasons = excesses.map(({ kind, amount, reason }) =>
-    t(`dossier.finance.excess.${kind}`, { amount: shown(amount), reason }),
+    t(`dossier.finance.excess.${kind === 'loss' && wasReduced ? 'overpaid' : kind}`, { amount: shown(amount), reason }),
   );
   return [fields(figures, { boxed: true }), ...reasons.map((reason) => prose(warning(reason)))];
 }
@@ -119,6 +121,6 @@ export function invoicesAndPayments(request: RequestDetail): Block[] {
     heading(t('dossier.finance.title')),
     invoiceTable(request, finance),
     ...(finance.payments.length > 0 ? [paymentTable(request, finance)] : []),
-    ...balance(finance),
+    ...balance(request, finance),
   ];
 }

@@ -1,4 +1,13 @@
-import { formatMoney, money, subtract, type DeliveryView, type LineView, type RequestDetail } from '@countersign/core';
+import {
+  formatMoney,
+  missingLines,
+  money,
+  subtract,
+  type DeliveryView,
+  type LineView,
+  type RequestDetail,
+  type ReturnView,
+} from '@countersign/core';
 import { t } from '../../platform/messages';
 import { fields, heading, quiet, strong, table, type Block, type Field } from '../documents/typesetting/content';
 import { isolated } from '../documents/typesetting/direction';
@@ -22,12 +31,15 @@ function received({ lines }: RequestDetail, delivery: DeliveryView): string {
   return listQuantities(lines, ({ id }) => quantities.get(id) ?? '0') || t('dossier.deliveries.nothing');
 }
 
-function valueReceived({ lines, deliveries: all, finance }: RequestDetail): Block[] {
+function valueReceived({ lines, deliveries: all, finance, orderState }: RequestDetail): Block[] {
   if (!finance) return [];
   const { currency, canBeValued } = finance;
   const [ordered, value] = [money(finance.approved, currency), money(finance.received, currency)];
-  const missing = listQuantities(lines, ({ outstandingQty }) => outstandingQty);
-  const isComplete = all.some(({ status, voided }) => status === 'complete' && !voided);
+  const outstanding = listQuantities(lines, ({ outstandingQty }) => outstandingQty);
+  const cancelled = listQuantities(lines, (line) => missingLines([line])[0]?.quantity ?? '0');
+  // The difference is the value of both kinds together, so it stands only beside one that is alone.
+  const difference = strong(canBeValued && !(outstanding && cancelled) && formatMoney(subtract(ordered, value)));
+  const isComplete = orderState === null && all.some(({ status, voided }) => status === 'complete' && !voided);
   const figures: Field[] = [
     [t('dossier.deliveries.valueOrdered'), formatMoney(ordered)],
     [
@@ -36,10 +48,40 @@ function valueReceived({ lines, deliveries: all, finance }: RequestDetail): Bloc
     ],
     [
       isComplete ? t('dossier.deliveries.shortfall') : t('dossier.deliveries.stillToCome'),
-      missing && [strong(canBeValued && formatMoney(subtract(ordered, value))), quiet(missing)],
+      outstanding && [difference, quiet(outstanding)],
     ],
+    [t('dossier.deliveries.notComing'), cancelled && [difference, quiet(cancelled)]],
   ];
   return [fields(figures, { across: 3, boxed: true })];
+}
+
+function returns(request: RequestDetail): Block[] {
+  if (request.returns.length === 0) return [];
+  function listOf({ lines }: ReturnView, figure: 'quantity' | 'awaitedQty'): string {
+    const quantities = new Map(lines.map((line) => [line.lineId, line[figure]]));
+    return listQuantities(request.lines, ({ id }) => quantities.get(id) ?? '0');
+  }
+  function replacementCell(each: ReturnView) {
+    if (each.voided) return t('dossier.deliveries.voided');
+    if (!each.replacement) return t('dossier.returns.none');
+    return t(listOf(each, 'awaitedQty') ? 'dossier.returns.awaited' : 'dossier.returns.agreed');
+  }
+  return [
+    heading(t('dossier.returns.title')),
+    table(request.returns, [
+      {
+        title: t('dossier.returns.returnedOn'),
+        width: 15,
+        cell: (each) => unlessVoided(each, shortDay(each.returnedOn)),
+      },
+      {
+        title: t('dossier.returns.goods'),
+        width: 68,
+        cell: (each) => [unlessVoided(each, listOf(each, 'quantity')), quiet(each.comment), whyVoided(request, each)],
+      },
+      { title: t('dossier.returns.replacement'), width: 17, cell: replacementCell },
+    ]),
+  ];
 }
 
 export function deliveries(request: RequestDetail): Block[] {
@@ -64,6 +106,7 @@ export function deliveries(request: RequestDetail): Block[] {
         cell: ({ voided, status }) => (voided ? t('dossier.deliveries.voided') : statusName(status)),
       },
     ]),
+    ...returns(request),
     ...valueReceived(request),
   ];
 }

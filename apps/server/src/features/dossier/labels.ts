@@ -1,4 +1,12 @@
-import type { Amount, DeliveryStatus, InvitationStatus, OfferStatus, Status, TimelineEntry } from '@countersign/core';
+import type {
+  Amount,
+  DeliveryStatus,
+  InvitationStatus,
+  OfferStatus,
+  OrderLine,
+  Status,
+  TimelineEntry,
+} from '@countersign/core';
 import { t } from '../../platform/messages';
 import { isolated } from '../documents/typesetting/direction';
 
@@ -7,6 +15,13 @@ export const statusName = (status: Status | OfferStatus | Exclude<InvitationStat
 
 export const whoActed = ({ actor, onBehalfOf }: TimelineEntry) =>
   onBehalfOf ? t('dossier.asDeputy', { deputy: isolated(actor.name), absent: isolated(onBehalfOf.name) }) : actor.name;
+
+export const quoted = (comment: string | undefined) => comment && t('dossier.comment', { comment: isolated(comment) });
+
+export const quantityAtPrice = ({ quantity, unitPrice }: OrderLine, currency: string) =>
+  unitPrice === null
+    ? t('dossier.quantity', { quantity })
+    : t('dossier.quantityAtPrice', { quantity, price: { amount: unitPrice, currency } });
 
 export const inDays = (count: number) => t('dossier.days', { count });
 

@@ -1,6 +1,6 @@
-import { advanceLabel, formatAmount, formatDay, type OfferView, type RequestDetail } from '@countersign/core';
+import { advanceLabel, formatAmount, isNegative, type OfferView, type RequestDetail } from '@countersign/core';
 import { t } from '../../platform/messages';
-import { fields, heading, quiet, strong, table, type Block } from '../documents/typesetting/content';
+import { heading, quiet, strong, table, type Block } from '../documents/typesetting/content';
 import { isolated } from '../documents/typesetting/direction';
 import { exchanged, inDays, shortDay, statusName, type FormatTime } from './labels';
 
@@ -28,6 +28,12 @@ const supplierCell = ({ supplier, reference, notes }: OfferView) => [
   quiet(notes),
 ];
 
+function freightNote({ freight, currency }: OfferView) {
+  if (!freight || Number(freight) === 0) return undefined;
+  const amount = { amount: freight.replace('-', ''), currency };
+  return t(isNegative(freight) ? 'dossier.offers.discount' : 'dossier.offers.freight', { amount });
+}
+
 function priceCell(offer: OfferView, companyCurrency: string) {
   const { amount, currency, recoverableTax, converted, rate } = offer;
   const advance = advanceLabel(offer);
@@ -39,13 +45,15 @@ function priceCell(offer: OfferView, companyCurrency: string) {
     formatAmount({ amount, currency }),
     quiet(currency !== companyCurrency && exchange),
     quiet(recoverableTax && t('dossier.recoverableTax', { tax: { amount: recoverableTax, currency } })),
+    quiet(freightNote(offer)),
     quiet(advance && t('dossier.offers.advance', { advance })),
   ];
 }
 
-const statusCell = ({ status, cheapest, expired, withdrawn }: OfferView) => [
+const statusCell = ({ status, cheapest, incomplete, expired, withdrawn }: OfferView) => [
   status === 'selected' ? strong(statusName(status)) : statusName(status),
   quiet(cheapest && t('dossier.offers.cheapest')),
+  quiet(incomplete && t('dossier.offers.incomplete')),
   quiet(expired && t('dossier.offers.expired')),
   quiet(withdrawn && t('dossier.offers.withdrawn')),
 ];
@@ -66,34 +74,5 @@ export function offers(request: RequestDetail, companyCurrency: string): Block[]
       { title: t('dossier.offers.validUntil'), width: 15, cell: ({ validUntil }) => shortDay(validUntil) },
       { title: t('dossier.offers.status'), width: 14, cell: statusCell },
     ]),
-  ];
-}
-
-export function order({ order: terms }: RequestDetail): Block[] {
-  if (!terms) return [];
-  const unplaced = terms.notOrderedYet ? t('dossier.order.notOrdered') : t('dossier.order.notRecorded');
-  return [
-    heading(t('dossier.order.title')),
-    fields(
-      [
-        [t('dossier.order.placedOn'), terms.placedOn ? formatDay(terms.placedOn) : unplaced],
-        [t('dossier.order.mailedTo'), terms.mailedTo],
-        [t('dossier.order.dueOn'), formatDay(terms.dueOn)],
-        [
-          t('dossier.order.late'),
-          terms.daysLate > 0 && [
-            strong(inDays(terms.daysLate)),
-            terms.missedDates.map(({ dueOn, movedOn }) =>
-              quiet(t('dossier.order.moved', { dueOn: shortDay(dueOn), movedOn: shortDay(movedOn) })),
-            ),
-          ],
-        ],
-        // Until the order is placed, these two are only the company's defaults of today.
-        [t('dossier.order.deliverTo'), terms.placedOn && terms.deliverTo],
-        [t('dossier.order.paymentTerms'), terms.placedOn && terms.paymentTerms],
-        [t('dossier.order.quotation'), terms.quoteReference],
-      ],
-      { across: 3 },
-    ),
   ];
 }
