@@ -250,7 +250,11 @@ async function checkBalances({ admin: { reports }, day }, approved) {
 
   const late = approved.filter(({ dueOn, deliveredOn = day() }) => deliveredOn > dueOn);
   const stillOpen = late.filter(({ deliveredOn }) => !deliveredOn).length;
-  expect((await reports.lateDeliveries({ from: '2026-01-01' })).total).toEqual({ late: late.length, stillOpen });
+  expect((await reports.lateDeliveries({ from: '2026-01-01' })).total).toEqual({
+    late: late.length,
+    stillOpen,
+    ended: 0,
+  });
 }
 
 test.each([11, 2027])('every report equals sums worked out from the requests’ details (seed %i)', async (seed) => {

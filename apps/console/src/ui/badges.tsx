@@ -1,12 +1,14 @@
-import type { FinanceStatus, Role, Stage, Status } from '@countersign/core';
+import type { FinanceStatus, OrderState, Role, Stage, Status } from '@countersign/core';
 import { Group } from '@mantine/core';
 import {
   mdiAccountCheckOutline,
   mdiCancel,
+  mdiCartOutline,
   mdiCashMultiple,
   mdiCheck,
   mdiCheckAll,
   mdiCircleHalfFull,
+  mdiClockAlertOutline,
   mdiClockOutline,
   mdiCloseCircleOutline,
   mdiDrawPen,
@@ -15,7 +17,9 @@ import {
   mdiPencilOutline,
   mdiReceipt,
   mdiStarOutline,
+  mdiStopCircleOutline,
   mdiTagOutline,
+  mdiTruckFastOutline,
   mdiTruckOutline,
 } from '@mdi/js';
 import { Icon } from './Icon';
@@ -38,7 +42,7 @@ const STAGE_STYLES: Record<Stage, BadgeStyle> = {
   done: { tone: 'green', icon: mdiCheckAll },
 };
 
-const STATUS_STYLES: Record<Status | FinanceStatus | 'active' | 'deactivated', BadgeStyle> = {
+const STATUS_STYLES: Record<Status | FinanceStatus | OrderState | 'active' | 'deactivated', BadgeStyle> = {
   draft: { tone: 'grey', icon: mdiFileOutline },
   pending: { tone: 'amber', icon: mdiClockOutline },
   approved: { tone: 'green', icon: mdiCheck },
@@ -49,6 +53,10 @@ const STATUS_STYLES: Record<Status | FinanceStatus | 'active' | 'deactivated', B
   invoiced: { tone: 'blue', icon: mdiReceipt },
   part_paid: { tone: 'violet', icon: mdiCircleHalfFull },
   paid: { tone: 'green', icon: mdiCheck },
+  not_ordered: { tone: 'amber', icon: mdiCartOutline },
+  on_its_way: { tone: 'blue', icon: mdiTruckFastOutline },
+  late: { tone: 'red', icon: mdiClockAlertOutline },
+  ended: { tone: 'grey', icon: mdiStopCircleOutline },
   active: { tone: 'green', icon: mdiCheck },
   deactivated: { tone: 'grey', icon: mdiCancel },
 };

@@ -1,10 +1,11 @@
 import { addDays, daysBetween, type Day } from '../calendar';
 import type { RuleData } from '../model/action-context';
 import type { MissedDate, Order } from '../model/order';
-import { itemOf, notVoided, selectedOffer, type Purchase } from '../model/purchase';
+import { itemOf, notVoided, selectedOffer, type Delivery, type Purchase } from '../model/purchase';
 import type { OrderState } from '../model/vocabulary';
 import { goodsMayCome } from './goods-received';
-import { isDeliveryOpen } from './line-progress';
+import { afterReceiving, isDeliveryOpen, outstandingQty } from './line-progress';
+import { orderContent } from './order-content';
 
 /** The order's date once a buyer has confirmed one, and until then the offer's lead time from final approval. */
 export function deliveryDueOn(purchase: Purchase): Day | null {
@@ -12,15 +13,30 @@ export function deliveryDueOn(purchase: Purchase): Day | null {
   return order?.deliverBy ?? (approvedOn && addDays(approvedOn, selectedOffer(purchase).leadTimeDays));
 }
 
+const originalDeliveries = ({ deliveries }: Purchase): Delivery[] =>
+  notVoided(deliveries)
+    .filter(({ isReplacement }) => !isReplacement)
+    .sort((a, b) => a.deliveredOn.localeCompare(b.deliveredOn));
+
+/** Where goods went back to be replaced: the day by which all had come once. Waiting for replacements is no lateness. */
+function deliveredOnceOn(purchase: Purchase): Day | undefined {
+  if (!notVoided(purchase.returns).some(({ replacement }) => replacement)) return undefined;
+  let lines = orderContent(purchase).lines.map(({ lineId, quantity }) => ({ id: lineId, quantity, receivedQty: '0' }));
+  return originalDeliveries(purchase).find((delivery) => {
+    lines = afterReceiving(lines, delivery.lines);
+    return lines.every((line) => outstandingQty(line) === '0');
+  })?.deliveredOn;
+}
+
 /**
  * The day on which the delivery was completed or the order ended. After a correction, several entries may say
  * "complete", or none.
  */
 export function deliveredOn(purchase: Purchase): Day | null {
+  const deliveredOnce = deliveredOnceOn(purchase);
+  if (deliveredOnce) return deliveredOnce;
   if (isDeliveryOpen(purchase) && goodsMayCome(purchase)) return null;
-  const deliveries = notVoided(purchase.deliveries)
-    .filter(({ isReplacement }) => !isReplacement)
-    .sort((a, b) => a.deliveredOn.localeCompare(b.deliveredOn));
+  const deliveries = originalDeliveries(purchase);
   const completed = deliveries.findLast(({ status }) => status === 'complete');
   return completed?.deliveredOn ?? purchase.orderEndedOn ?? deliveries.at(-1)?.deliveredOn ?? null;
 }
@@ -90,7 +106,7 @@ export function orderProgress(purchase: Purchase): OrderProgress {
   if (!goodsMayCome(purchase)) return { orderProgress: purchase.orderEndedOn ? 'ended' : null, goodsDueOn: null };
   return {
     orderProgress: isNotOrderedYet(purchase) ? 'not_ordered' : 'on_its_way',
-    goodsDueOn: isDeliveryOpen(purchase) ? deliveryDueOn(purchase) : null,
+    goodsDueOn: isDeliveryOpen(purchase) && !deliveredOnceOn(purchase) ? deliveryDueOn(purchase) : null,
   };
 }
 

@@ -12,13 +12,17 @@ import {
 import { convert } from '../money/exchange';
 import { money, scale, sum, toBig, type Decimal, type Money } from '../money/money';
 import { goodsReceived, shareExpected } from '../orders/goods-received';
+import { comparedEstimate } from './compared-estimate';
 
 /** What a purchase means to a budget: minor units of its total's currency, without the tax that comes back. */
 export interface OwnFigures {
   ownPending: number;
+  /** The order as it stands now, without what was cancelled or returned for good. */
   ownApproved: number;
   ownSpent: number;
   ownCommitted: number;
+  /** The estimate for the same goods, in the estimate's own currency. */
+  ownEstimate: number;
 }
 
 /** What stays committed even where less is invoiced: the order until it is settled, and then goods that await an invoice. */
@@ -33,7 +37,8 @@ export function ownFigures(purchase: Purchase): OwnFigures {
   if (!isApproved(purchase)) {
     const selected = findSelectedOffer(purchase);
     const { minor } = selected ? netOf(selected) : purchase.estimatedTotal;
-    return { ownPending: purchase.status === 'pending' ? minor : 0, ownApproved: 0, ownSpent: 0, ownCommitted: 0 };
+    const ownPending = purchase.status === 'pending' ? minor : 0;
+    return { ownPending, ownApproved: 0, ownSpent: 0, ownCommitted: 0, ownEstimate: purchase.estimatedTotal.minor };
   }
 
   const price = orderPrice(purchase);
@@ -45,14 +50,15 @@ export function ownFigures(purchase: Purchase): OwnFigures {
   const spent = money(toBig(balance.paid).times(net.minor).div(whole.minor), approved.currency).minor;
 
   const cost = Math.max(expectedCost(purchase, approved), invoiced.minor);
-  return { ownPending: 0, ownApproved: approved.minor, ownSpent: spent, ownCommitted: cost - spent };
+  const ownApproved = scale(approved, shareExpected(purchase)).minor;
+  const ownEstimate = comparedEstimate(purchase).minor;
+  return { ownPending: 0, ownApproved, ownSpent: spent, ownCommitted: cost - spent, ownEstimate };
 }
 
 /** The rates are those of the final approval, and null until there is one. */
 export interface RatedFigures extends OwnFigures {
   currency: string;
   rate: Decimal | null;
-  ownEstimate: number;
   estimateCurrency: string;
   estimateRate: Decimal | null;
 }

@@ -1,7 +1,7 @@
 import { fieldError } from '@countersign/messages';
 import * as z from 'zod';
 import { InvoiceIds, PaymentInput } from '../finance/input-schemas';
-import { STAGES, STATUSES } from '../model/vocabulary';
+import { ORDER_STATES, STAGES, STATUSES } from '../model/vocabulary';
 import { flagParameter, PageQuery, parameter, searchParameter } from '../schemas/common';
 import * as field from '../schemas/fields';
 
@@ -52,6 +52,7 @@ export const RequestFilter = PeriodQuery.safeExtend({
   q: searchParameter,
   status: parameter(z.enum([...STATUSES, 'open'])),
   stage: parameter(z.enum(STAGES)),
+  orderState: parameter(z.enum(ORDER_STATES)),
   costCentre: parameter(field.line(60)),
   department: parameter(field.line(80)),
   noDepartment: flagParameter,

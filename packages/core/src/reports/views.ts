@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { Budget } from '../budgets/schemas';
 import { Supplier } from '../model/supplier';
 import { TimelineEntry } from '../model/timeline';
-import { STAGES, STATUSES } from '../model/vocabulary';
+import { ORDER_STATES, STAGES, STATUSES } from '../model/vocabulary';
 import { MissedDates } from '../orders/schemas';
 import { AmountSchema, Named, pageOf } from '../schemas/common';
 import { WaitingFor } from '../workflow/detail/schemas';
@@ -81,12 +81,15 @@ export const ReportedRequest = RequestName.extend({
   supplier: Named.nullable(),
   stage: z.enum(STAGES),
   status: z.enum(STATUSES),
+  orderState: z.enum(ORDER_STATES).nullable(),
   total: AmountSchema,
   submittedOn: day,
   neededBy: day,
   approvedOn: day.nullable(),
   dueOn: day.nullable(),
+  /** Null for an order that was ended, whatever had arrived by then. */
   deliveredOn: day.nullable(),
+  orderEndedOn: day.nullable(),
   daysLate: count,
   missedDates: MissedDates,
   estimate: decimal.nullable(),
@@ -116,7 +119,8 @@ export type WaitingReport = z.infer<typeof WaitingReport>;
 export const Reminded = z.object({ people: z.array(Named) });
 export type Reminded = z.infer<typeof Reminded>;
 
-const Lateness = z.object({ late: count, stillOpen: count });
+/** Those of the `late` orders that are neither still open nor ended have arrived. */
+const Lateness = z.object({ late: count, stillOpen: count, ended: count });
 
 export const LateDeliveriesReport = z.object({ ...period, total: Lateness, items: z.array(Lateness.extend(group)) });
 export type LateDeliveriesReport = z.infer<typeof LateDeliveriesReport>;

@@ -6,7 +6,7 @@ import { Card } from '../../ui/Card';
 import { PagedTable } from '../../ui/PagedTable';
 import type { Column } from '../../ui/Table';
 import { TwoLines } from '../../ui/TwoLines';
-import { Badge } from '../../ui/badges';
+import { Badge, StatusBadge } from '../../ui/badges';
 import { FilterBar } from '../../ui/filters';
 import { formatDay } from '../../ui/format';
 import { t } from '../../ui/messages';
@@ -21,6 +21,20 @@ import { BarChart, type Bar } from './charts/BarChart';
 import { ChartSkeleton, Legend } from './charts/parts';
 
 const SUPPLIERS_SHOWN = 5;
+
+function outcomeCell({ deliveredOn, orderEndedOn }: ReportedRequest) {
+  if (orderEndedOn) return <TwoLines main={<StatusBadge status="ended" />} below={formatDay(orderEndedOn)} />;
+  if (deliveredOn) return formatDay(deliveredOn);
+  return <Badge tone="amber" icon={mdiClockAlertOutline} label={t('lateDeliveriesReport.stillOpen')} />;
+}
+
+function describeOutcomes({ stillOpen, ended }: Omit<LateDeliveriesReport['total'], 'late'>): string {
+  const items = [
+    ...(stillOpen > 0 ? [t('lateDeliveriesReport.stillOpenCount', { count: stillOpen })] : []),
+    ...(ended > 0 ? [t('lateDeliveriesReport.endedCount', { count: ended })] : []),
+  ];
+  return items.length > 0 ? t('common.commaList', { items }) : t('lateDeliveriesReport.allHaveArrived');
+}
 
 function lateColumns(): Column<ReportedRequest>[] {
   const { number, title, supplier, dueOn, total } = requestColumns();
@@ -44,12 +58,7 @@ function lateColumns(): Column<ReportedRequest>[] {
     {
       header: t('lateDeliveriesReport.delivered'),
       nowrap: true,
-      cell: ({ deliveredOn }) =>
-        deliveredOn ? (
-          formatDay(deliveredOn)
-        ) : (
-          <Badge tone="amber" icon={mdiClockAlertOutline} label={t('lateDeliveriesReport.stillOpen')} />
-        ),
+      cell: outcomeCell,
     },
     {
       header: t('lateDeliveriesReport.lateBy'),
@@ -68,20 +77,17 @@ function NoLateDeliveries() {
   );
 }
 
-function LateFigures({ from, to, items }: LateDeliveriesReport) {
+function LateFigures({ from, to, total, items }: LateDeliveriesReport) {
   const list = usePagedList({
     name: 'late deliveries',
     schema: PagedRequests,
     defaults: { dated: 'late', from, to, sort: 'dueOn', order: 'desc' },
     fetch: api.reports.requests,
   });
-  const bars = items.slice(0, SUPPLIERS_SHOWN).map(({ key, name, late, stillOpen }): Bar => ({
+  const bars = items.slice(0, SUPPLIERS_SHOWN).map(({ key, name, late, stillOpen, ended }): Bar => ({
     key,
     label: name,
-    detail:
-      stillOpen > 0
-        ? t('lateDeliveriesReport.stillOpenCount', { count: stillOpen })
-        : t('lateDeliveriesReport.allHaveArrived'),
+    detail: describeOutcomes({ stillOpen, ended }),
     value: t('lateDeliveriesReport.lateCount', { count: late }),
     parts: [
       { shade: 'strong', size: stillOpen },
@@ -89,12 +95,13 @@ function LateFigures({ from, to, items }: LateDeliveriesReport) {
     ],
     to: requestsLink({ dated: 'late', from, to, supplierId: key }),
   }));
+  const noLongerOpen = t(`lateDeliveriesReport.${total.ended > 0 ? 'arrivedLateOrEnded' : 'arrivedLate'}`);
   return (
     <>
       {bars.length > 0 && (
         <Card
           title={t('lateDeliveriesReport.chartTitle')}
-          aside={<Legend strong={t('lateDeliveriesReport.stillOpen')} soft={t('lateDeliveriesReport.arrivedLate')} />}
+          aside={<Legend strong={t('lateDeliveriesReport.stillOpen')} soft={noLongerOpen} />}
         >
           <BarChart label={t('lateDeliveriesReport.chartTitle')} bars={bars} />
         </Card>

@@ -1,4 +1,4 @@
-import { caseless, STAGES, STATUSES, TIMED_STAGES, type RequestFilter } from '@countersign/core';
+import { caseless, ORDER_STATES, STAGES, STATUSES, TIMED_STAGES, type RequestFilter } from '@countersign/core';
 import { api } from '../../services/api';
 import { useReport } from '../../services/useReport';
 import { DayRange } from '../../ui/DayFilter';
@@ -13,6 +13,7 @@ const statusOptions = () => [
   ...STATUSES.map((value) => ({ value, label: t(`statusBadge.${value}`) })),
 ];
 const stageOptions = () => STAGES.map((value) => ({ value, label: t(`stage.${value}`) }));
+const orderStateOptions = () => ORDER_STATES.map((value) => ({ value, label: t(`statusBadge.${value}`) }));
 const dateOptions = () => [
   { value: 'approved', label: t('requestsPage.givenFinalApproval') },
   { value: 'late', label: t('requestsPage.deliveryOverdue') },
@@ -50,6 +51,12 @@ export function RequestFilters({ filter, set }: { filter: RequestFilter; set: (c
           options={stageOptions()}
           value={filter.stage}
           onChange={(stage) => set({ stage })}
+        />
+        <FilterMenu
+          anyLabel={t('requestsPage.anyOrderState')}
+          options={orderStateOptions()}
+          value={filter.orderState}
+          onChange={(orderState) => set({ orderState })}
         />
         <ChoiceMenu
           anyLabel={t('requestsPage.anyCostCentre')}

@@ -1,5 +1,5 @@
 import { isStopped, type ReportedRequest } from '@countersign/core';
-import { Anchor } from '@mantine/core';
+import { Anchor, Stack } from '@mantine/core';
 import type { Column } from '../../ui/Table';
 import { TwoLines } from '../../ui/TwoLines';
 import { StageBadge, StatusBadge } from '../../ui/badges';
@@ -14,6 +14,17 @@ export function RequestLink({ request }: { request: Identified }) {
     <Anchor href={requestUrl(request)} c="dimmed" fw={400} style={{ whiteSpace: 'nowrap' }}>
       {request.number}
     </Anchor>
+  );
+}
+
+function Progress({ request }: { request: ReportedRequest }) {
+  const { stage, status, orderState } = request;
+  if (isStopped(request)) return <StatusBadge status={status} />;
+  return (
+    <Stack gap={4} align="flex-start">
+      <StageBadge stage={stage} />
+      {orderState && <StatusBadge status={orderState} />}
+    </Stack>
   );
 }
 
@@ -47,8 +58,7 @@ export const requestColumns = () =>
     stage: {
       header: t('requestColumn.stage'),
       sort: 'stage',
-      cell: (request) =>
-        isStopped(request) ? <StatusBadge status={request.status} /> : <StageBadge stage={request.stage} />,
+      cell: (request) => <Progress request={request} />,
     },
     approvedOn: {
       header: t('requestColumn.approved'),

@@ -30,6 +30,10 @@ const CHANGES_NO_FIGURE = new Set<TimelineKind>([
   'offer_declined',
   'offer_reinstated',
   'first_signed',
+  'change_proposed',
+  'change_first_signed',
+  'change_withdrawn',
+  'change_rejected',
   'overrun_first_signed',
   'evaluated',
   'commented',
@@ -38,7 +42,8 @@ const CHANGES_NO_FIGURE = new Set<TimelineKind>([
 ]);
 
 export function figuresOf({ seq, purchase, data }: LoadedRequest): Figures {
-  const { estimatedTotal, approvedAt, createdAt } = purchase;
+  const { estimatedTotal, approvedAt, createdAt, groupId } = purchase;
+  const wasSubmitted = groupId === null || groupId === purchase.id;
   const { currency } = totalOf(purchase);
   const figures = {
     requestSeq: seq,
@@ -46,7 +51,7 @@ export function figuresOf({ seq, purchase, data }: LoadedRequest): Figures {
     supplierId: findSelectedOffer(purchase)?.supplierId ?? null,
     submittedOn: purchase.createdOn,
     approvedOn: purchase.approvedOn,
-    approvalTenths: approvedAt === null ? null : tenthsOfDays(approvedAt - createdAt),
+    approvalTenths: approvedAt === null || !wasSubmitted ? null : tenthsOfDays(approvedAt - createdAt),
     dueOn: deliveryDueOn(purchase),
     deliveredOn: deliveredOn(purchase),
     settledOn: purchase.settledOn,
@@ -54,7 +59,6 @@ export function figuresOf({ seq, purchase, data }: LoadedRequest): Figures {
     rate: approvedRate(purchase, currency, data),
     estimateCurrency: estimatedTotal.currency,
     estimateRate: approvedRate(purchase, estimatedTotal.currency, data),
-    ownEstimate: estimatedTotal.minor,
     ...ownFigures(purchase),
   };
   return { ...figures, ...companyFigures(figures, data.currency) };

@@ -46,6 +46,8 @@ export const requests = (currency: string): Columns<core.ReportedRequest> => [
   number(msg('reportExport.inCurrency.spent', { currency }), (row) => row.spent),
   number(msg('reportExport.inCurrency.committed', { currency }), (row) => row.committed),
   date(msg('reportExport.column.firstMissedDate'), (row) => row.missedDates[0]?.dueOn),
+  text(msg('reportExport.column.orderState'), (row) => row.orderState, 14),
+  date(msg('reportExport.column.orderEnded'), (row) => row.orderEndedOn),
 ];
 
 export const waiting: Columns<core.WaitingRequest> = [

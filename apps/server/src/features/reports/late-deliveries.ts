@@ -22,10 +22,12 @@ export async function lateDeliveriesReport(db: Database, asked: Asked<PeriodQuer
     .where(wasOverdueIn(period, asked.company.today))
     .select([key.as('key'), name.as('name'), rowCount.as('late')])
     .select(sql<number>`count(*) - count("deliveredOn")`.as('stillOpen'))
+    .select(sql<number>`count("deliveredOn") filter (where "orderEndedOn" is not null)`.as('ended'))
     .groupBy(key)
     .orderBy('late', 'desc')
     .orderBy('name')
     .execute();
-  const total = { late: sumBy(items, ({ late }) => late), stillOpen: sumBy(items, ({ stillOpen }) => stillOpen) };
+  const totalOf = (count: keyof LateDeliveriesReport['total']) => sumBy(items, (item) => item[count]);
+  const total = { late: totalOf('late'), stillOpen: totalOf('stillOpen'), ended: totalOf('ended') };
   return { ...period, total, items };
 }

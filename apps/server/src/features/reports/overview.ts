@@ -15,6 +15,7 @@ export async function overviewReport(db: Database, asked: Asked<YearQuery>): Pro
     .select((eb) => eb.fn.count<number>('seq').distinct().as('count'))
     .executeTakeFirstOrThrow();
   const approvalTimes = await approvedIn(db, asked, { from, to })
+    .where('approvalTenths', 'is not', null)
     .select((eb) => [eb.ref('approvalTenths').$notNull().as('tenths'), rowCount.as('count')])
     .groupBy('approvalTenths')
     .orderBy('approvalTenths')

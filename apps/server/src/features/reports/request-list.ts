@@ -3,8 +3,11 @@ import {
   CURRENCIES,
   currencyDigits,
   daysLate,
+  orderStateOn,
   STAGES,
   toAmount,
+  type Day,
+  type OrderState,
   type ReportedRequest,
   type RequestFilter,
   type RequestSort,
@@ -43,13 +46,21 @@ function awaitsRateOf(currency: string, { rates }: CompanySnapshot): RawBuilder<
     or "estimateCurrency" = ${currency} and "estimateRate" is null and "approvedOn" is not null)`;
 }
 
+/** The condition under which `orderStateOn` gives this state. */
+function hasOrderState(state: OrderState, today: Day): RawBuilder<boolean> {
+  if (state === 'not_ordered' || state === 'ended') return sql`"orderProgress" = ${state}`;
+  const isLate = sql`coalesce("goodsDueOn" < ${today}, false)`;
+  return sql`"orderProgress" = 'on_its_way' and ${state === 'late' ? isLate : sql`not ${isLate}`}`;
+}
+
 function matching(db: Database, asked: Asked<RequestFilter>) {
-  const { q, status, stage, costCentre, department, noDepartment, supplierId, unrated } = asked.query;
+  const { q, status, stage, orderState, costCentre, department, noDepartment, supplierId, unrated } = asked.query;
   const conditions = [
     isDated(asked),
     q && isFoundBy(q),
     status && (status === 'open' ? isOpen : sql`requests.status = ${status}`),
     stage && sql`requests.stage = ${stage}`,
+    orderState && hasOrderState(orderState, asked.company.today),
     costCentre && sql`"costCentreKey" = ${caseless(costCentre)}`,
     department && sql`"departmentKey" = ${caseless(department)}`,
     noDepartment && sql`"departmentKey" = ''`,
@@ -106,6 +117,7 @@ export async function describeRequests(db: Database, asked: Asked<number[]>): Pr
     .select(['requestSeq', 'requests.id', 'number', 'title', 'requests.department', 'costCentre', 'stage', 'status'])
     .select(['requesterId', 'users.name as requesterName', 'supplierId', 'suppliers.name as supplierName'])
     .select(['submittedOn', 'neededBy', 'approvedOn', 'dueOn', 'deliveredOn'])
+    .select(['orderProgress', 'goodsDueOn', 'orderEndedOn'])
     .select(['total', 'totalCurrency', 'ownEstimate', 'estimate', 'approved', 'spent', 'committed'])
     .where('requestSeq', 'in', asked.query)
     .execute();
@@ -134,12 +146,15 @@ export async function describeRequests(db: Database, asked: Asked<number[]>): Pr
         supplier: row.supplierId && row.supplierName ? { id: row.supplierId, name: row.supplierName } : null,
         stage: row.stage,
         status: row.status,
+        orderState: orderStateOn(asked.company.today, row),
         total: toAmount({ minor: row.total, currency: row.totalCurrency }),
         submittedOn: row.submittedOn,
         neededBy: row.neededBy,
         approvedOn: row.approvedOn,
         dueOn: row.dueOn,
-        deliveredOn: row.deliveredOn,
+        deliveredOn: row.orderEndedOn ? null : row.deliveredOn,
+        // Voiding a delivery opens even an ended order again.
+        orderEndedOn: row.deliveredOn && row.orderEndedOn,
         daysLate: daysLate({ ...row, missedDates: missedDatesOf(row.requestSeq) }, asked.company.today),
         missedDates: missedDatesOf(row.requestSeq),
         estimate: written(row.estimate),

@@ -6,6 +6,7 @@ export const requestsPage = {
   searchHint: 'Number, title, item, name or invoice',
   anyStatus: 'Any status',
   anyStage: 'Any stage',
+  anyOrderState: 'Any order state',
   anyCostCentre: 'Any cost centre',
   anyDepartment: 'Any department',
   submitted: 'Submitted',

@@ -9,6 +9,10 @@ export const statusBadge = {
   invoiced: 'Invoiced',
   part_paid: 'Part paid',
   paid: 'Paid',
+  not_ordered: 'Not ordered',
+  on_its_way: 'On its way',
+  late: 'Late',
+  ended: 'Order ended',
   active: 'Active',
   deactivated: 'Deactivated',
 } as const;

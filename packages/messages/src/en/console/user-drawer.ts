@@ -4,6 +4,7 @@ export const userDrawer = {
     pre_approver: 'Accepts, returns or rejects',
     buyer: 'Offers, deliveries, evaluations',
     final_approver: 'Approves the spend',
+    receiver: 'Goods-in and returns, without prices',
     finance: 'Invoices and payments',
     admin: 'Manages people and settings',
   },

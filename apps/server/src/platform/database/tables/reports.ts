@@ -20,10 +20,10 @@ export interface ReportTables {
       supplierId: string | null;
       submittedOn: Day;
       approvedOn: Day | null;
-      /** Tenths of a day from submitting to final approval. */
+      /** Tenths of a day from submitting to final approval. Null for a request that a split or a reorder started. */
       approvalTenths: number | null;
       dueOn: Day | null;
-      /** The day of the delivery that completed it. */
+      /** The day of the delivery that completed it, or else the day on which the order was ended. */
       deliveredOn: Day | null;
       /** The day on which the Finance stage ended. */
       settledOn: Day | null;

@@ -20,6 +20,8 @@ export const reportExport = {
     delivered: 'Delivered',
     daysLate: 'Days late',
     firstMissedDate: 'First missed date',
+    orderState: 'Order state',
+    orderEnded: 'Order ended',
     whoHasIt: 'Who has it',
     daysWaiting: 'Days waiting',
     balance: 'Balance',
