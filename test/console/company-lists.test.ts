@@ -23,7 +23,13 @@ test('a supplier is added, and its page shows scores and purchases', async ({ pa
   await expectAccessibleInBothModes(page);
   await press(page, 'Edit');
   await drawer.getByLabel('Active').uncheck();
+  const details = { Street: '4 Mill Lane', Postcode: '07745', Town: 'Jena', Country: 'Germany', 'Payment days': '400' };
+  for (const [label, text] of Object.entries(details)) await drawer.getByLabel(label).fill(text);
   await press(drawer, 'Save changes');
+  await expect(drawer.getByLabel('Payment days')).toHaveAccessibleDescription(/0 to 365/);
+  await drawer.getByLabel('Payment days').fill('0');
+  await press(drawer, 'Save changes');
+  await expect(page.getByRole('definition')).toContainText(['4 Mill Lane 07745 Jena Germany', '0 days']);
   await expect(page.getByText('Deactivated', { exact: true })).toBeVisible();
   await page.getByRole('link', { name: 'All suppliers' }).click();
   await expect(rowsOf(page, 'Suppliers')).toHaveText([/Ash & Elm/]);

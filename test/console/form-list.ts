@@ -53,7 +53,7 @@ export const FORMS = {
   'SupplierDrawer, adding': ({ admin, other }) => ({
     path: '/suppliers',
     opener: 'Add supplier',
-    typed: (round) => ({ Name: `Trial ${round}`, 'Tax number': `DE${round}` }),
+    typed: (round) => ({ Name: `Trial ${round}`, 'Tax number': `DE${round}`, 'Payment days': '30' }),
     submit: 'Add supplier',
     adds: () => admin.suppliers.list(),
     conflict: (round) => other.suppliers.create({ name: 'Quick & Co', taxNumber: `DE${round}` }),
@@ -62,12 +62,12 @@ export const FORMS = {
   'SupplierDrawer, editing': ({ admin, other, supplier }) => ({
     path: `/suppliers/${supplier.id}`,
     opener: 'Edit',
-    typed: (round) => ({ Name: `Trial ${round}` }),
+    typed: (round) => ({ Street: `Trial ${round}` }),
     submit: 'Save changes',
     edits: () => admin.suppliers.get(supplier.id),
-    conflict: () => other.suppliers.update(supplier.id, { active: false }),
-    told: 'Otto Other changed Status from Active to Deactivated.',
-    merged: { active: false },
+    conflict: () => other.suppliers.update(supplier.id, { active: false, address: { town: 'Leeds' } }),
+    told: /Otto Other changed Status from Active to Deactivated.*Otto Other changed Town from None to Leeds/,
+    merged: { active: false, address: { town: 'Leeds' } },
   }),
   'CostCentreDrawer, adding': ({ admin, other }) => ({
     path: '/cost-centres',
@@ -158,12 +158,12 @@ export const FORMS = {
   },
   CompanyForm: ({ admin, other, finance }) => ({
     path: '/settings',
-    typed: (round) => ({ Name: `Trial ${round}` }),
+    typed: (round) => ({ Name: `Trial ${round}`, 'Tax number': `DE${round}` }),
     submit: 'Save changes',
     edits: admin.company.get,
     conflict: () => other.company.update({ escalateToId: finance.id }),
     told: 'Otto Other changed Stalled decisions go to from The administrators to Fay Finance',
-    merged: { escalateToId: finance.id },
+    merged: { escalateToId: finance.id, taxNumber: 'DE5' },
   }),
   PaymentRunDrawer: ({ page, url, finance, delivered, invoice, pay }) => {
     const requests = [];

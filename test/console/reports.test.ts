@@ -54,6 +54,9 @@ test('the overview shows budgets and what needs attention, reminds, and leads to
   await expect(rows).toHaveCount(4);
   await page.getByRole('button', { name: 'Title' }).click();
   await expect(rows).toHaveText([/Bench vices/, /Dollar drills/, /Gloves/, /Lathe/]);
+  await pick(page, 'Any order state', 'Not ordered');
+  await expect(rows).toHaveText([/Gloves.*Birch Supplies.*Not ordered/]);
+  await pick(page, 'Not ordered', 'Any order state');
   await pick(page, 'Any stage', 'Evaluation');
   await expect(rows).toHaveCount(1);
 

@@ -15,7 +15,15 @@ export interface StoredChange extends ChangeInWords {
 /** The audit log keeps this person's name in place of their id. */
 const LOGGED_AS: Record<string, string> = { escalateToId: 'escalateTo' };
 
-function changedFields(before: Record<string, unknown>, after: Record<string, unknown>): string[] {
+type Fields = Record<string, unknown>;
+
+/** The audit log has a field for each part of a supplier's address. */
+const asLogged = ({ address, ...fields }: Fields): Fields => ({
+  ...fields,
+  ...(typeof address === 'object' ? address : { address }),
+});
+
+function changedFields(before: Fields, after: Fields): string[] {
   return Object.keys({ ...before, ...after })
     .filter((field) => JSON.stringify(before[field]) !== JSON.stringify(after[field]))
     .map((field) => LOGGED_AS[field] ?? field);
@@ -39,7 +47,7 @@ export function useStoredRecord<Item extends object | undefined>(opened: Item) {
     const newestFirst = (await api.company.audit({ subjectId, limit: 100 })).items.flatMap(changesIn);
     // The form may save again at once, and must have the new version by then.
     flushSync(() => setStored(current));
-    return changedFields({ ...stored }, { ...current }).flatMap(
+    return changedFields(asLogged({ ...stored }), asLogged({ ...current })).flatMap(
       (field) => newestFirst.find((change) => change.field === field) ?? [],
     );
   }

@@ -34,12 +34,13 @@ const confirmYearChange = (year: FinancialYear) =>
 export function CompanyForm({ newest, onSaved }: { newest: Company; onSaved: (company: Company) => void }) {
   const { today } = useMe().company;
   const { stored: company, setStored, reloadWithChanges } = useStoredRecord(newest);
-  const { name, address, timeZone, financialYearStartMonth, invoiceTolerancePercent, currency, version } = company;
+  const { name, address, taxNumber, timeZone, financialYearStartMonth, invoiceTolerancePercent, currency, version } =
+    company;
   const { secondApprovalAbove, warnAbove, escalateToId, paymentTerms } = company;
   const policy = { secondApprovalAbove, warnAbove, escalateToId, paymentTerms, invoiceTolerancePercent };
   const form = useSavingForm({
     schema: CompanyChange,
-    values: { name, address, timeZone, financialYearStartMonth, ...policy, logo: undefined },
+    values: { name, address, taxNumber, timeZone, financialYearStartMonth, ...policy, logo: undefined },
     async save(change) {
       const year = financialYear({ today, financialYearStartMonth, ...change });
       if (change.financialYearStartMonth !== financialYearStartMonth && !(await confirmYearChange(year))) return;
@@ -60,6 +61,12 @@ export function CompanyForm({ newest, onSaved }: { newest: Company; onSaved: (co
         <Stack gap={12}>
           <TextField control={control} name="name" label={t('common.name')} />
           <ParagraphField control={control} name="address" label={t('settingsPage.address')} />
+          <TextField
+            control={control}
+            name="taxNumber"
+            label={t('settingsPage.taxNumber')}
+            description={t('settingsPage.taxNumberHint')}
+          />
           <LogoField control={control} storedId={company.logoId} />
         </Stack>
       </Card>

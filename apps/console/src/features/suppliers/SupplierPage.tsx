@@ -1,4 +1,4 @@
-import { CRITERIA, type Supplier } from '@countersign/core';
+import { addressLines, CRITERIA, type Supplier } from '@countersign/core';
 import { Anchor, Button, Group, Progress, SimpleGrid, Skeleton, Stack, Text } from '@mantine/core';
 import { mdiPencilOutline } from '@mdi/js';
 import { useQuery } from '@tanstack/react-query';
@@ -64,7 +64,7 @@ function Scores({ id, avgScore }: Supplier) {
   );
 }
 
-function Details({ active, category, taxNumber, email }: Supplier) {
+function Details({ active, category, taxNumber, email, address, paymentDays }: Supplier) {
   const mailLink = email && (
     <Anchor href={`mailto:${email.split('@').map(encodeURIComponent).join('@')}`}>{email}</Anchor>
   );
@@ -73,6 +73,11 @@ function Details({ active, category, taxNumber, email }: Supplier) {
     { label: t('suppliersPage.category'), value: category },
     { label: t('suppliersPage.taxNumber'), value: taxNumber },
     { label: t('common.emailAddress'), value: mailLink },
+    { label: t('supplierPage.address'), value: addressLines(address).join('\n') },
+    {
+      label: t('suppliersPage.paymentDays'),
+      value: paymentDays !== null && t('supplierPage.days', { count: paymentDays }),
+    },
   ];
   return (
     <SimpleGrid component="dl" cols={2} m={0} style={{ overflowWrap: 'anywhere' }}>
@@ -81,7 +86,9 @@ function Details({ active, category, taxNumber, email }: Supplier) {
           <Text component="dt" size="xs" c="dimmed" mb={2}>
             {label}
           </Text>
-          <Text component="dd">{value || EMPTY_CELL}</Text>
+          <Text component="dd" style={{ whiteSpace: 'pre-line' }}>
+            {value || EMPTY_CELL}
+          </Text>
         </div>
       ))}
     </SimpleGrid>

@@ -12,6 +12,8 @@ export const settingsPage = {
   nothingUnsaved: 'No unsaved changes.',
   company: 'Company',
   address: 'Address',
+  taxNumber: 'Tax number',
+  taxNumberHint: 'It is printed on purchase orders.',
   datesAndMoney: 'Dates and money',
   timeZoneHint: 'Decides when a day begins and an offer expires.',
   yearStart: 'Financial year starts in',

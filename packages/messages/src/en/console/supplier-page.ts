@@ -15,5 +15,8 @@ export const supplierPage = {
   outOf: 'out of {{best}}',
   allSuppliers: 'All suppliers',
   details: 'Details',
+  address: 'Address',
+  days_one: '{{count, number}} day',
+  days_other: '{{count, number}} days',
   scores: 'Scores',
 } as const;

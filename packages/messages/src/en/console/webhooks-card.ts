@@ -7,7 +7,7 @@ export const webhooksCard = {
   addWebhook: 'Add webhook',
   url: 'Receiver’s address',
   scope:
-    'It is sent a request, with its lines, supplier, invoices and payments, whenever one is submitted, approved, rejected, cancelled, delivered, paid or closed.',
+    'It is sent a request, with its lines, supplier, invoices and payments, whenever one is submitted, split, reordered, approved, rejected, cancelled, delivered, paid or closed, when its order is changed or ended, and when goods are returned.',
   undelivered_one: '{{count, number}} undelivered',
   undelivered_other: '{{count, number}} undelivered',
   retryNamed: 'Retry {{host}}',
