@@ -5,6 +5,7 @@ import { createCompany } from '../../apps/server/src/features/setup/create-compa
 import { openSession } from '../../apps/server/src/features/sign-in/sessions';
 import { found } from '../../apps/server/src/platform/http/refused';
 import type { Services } from '../../apps/server/src/purchases/services';
+import { addressOf } from '../sample/addresses';
 import { COMPANY, POLICY } from '../sample/company';
 
 export type Cast = Awaited<ReturnType<typeof foundSmallCompany>>;
@@ -33,6 +34,7 @@ export async function foundSmallCompany(services: Services, url: string) {
     buyer: await hire('buyer', 'Ravi Nair', 'buyer'),
     approver: await hire('approver', 'Maya Lindqvist', 'final_approver', '25000'),
     director: await hire('director', 'Tomas Varga', 'final_approver', null),
+    receiver: await hire('receiver', 'Piet Jansen', 'receiver'),
     finance: await hire('finance', 'Greta Sørensen', 'finance'),
   };
 
@@ -46,7 +48,13 @@ export async function foundSmallCompany(services: Services, url: string) {
   await people.director.notifications.chooseMail({ timing: 'daily' });
   tokens.key = (await admin.integrations.createKey({ name: 'Ledger' })).key;
 
-  const supplier = await admin.suppliers.create({ name: 'Lumen Labs', email: 'sales@lumen.example', taxNumber: 'EU1' });
+  const supplier = await admin.suppliers.create({
+    name: 'Lumen Labs',
+    email: 'sales@lumen.example',
+    taxNumber: 'EU1',
+    address: addressOf('Lumen Labs'),
+    paymentDays: 14,
+  });
   const rival = await admin.suppliers.create({ name: 'Corvane Scientific', email: 'sales@corvane.example' });
   return { ...people, tokens, day, supplier, rival };
 }

@@ -1,19 +1,13 @@
-import type { RequestDetail } from '@countersign/core';
 import type { Mail } from '../../apps/server/src/platform/mail/mailer';
 import type { Step } from './calls';
 import type { Cast } from './company';
-import { APPROVE, stagesOf } from './stages';
+import { leaveOrders } from './orders';
+import { APPROVE, firstId, next, stagesOf } from './stages';
 
 const SCORES = { quality: 5, timeliness: 4, price: 3, communication: 5, comment: 'Well packed' };
 const MISTAKE = { comment: 'Entered by mistake' };
 const PREPAYMENT = { comment: 'They ship only after payment' };
 const INSOLVENT = { comment: 'The supplier is insolvent' };
-
-const firstId = (items: { id: string }[] = []) => String(items[0]?.id);
-
-function next({ id, version }: RequestDetail, by: keyof Cast, action: string, body: object): Step {
-  return { requestId: id, by, method: 'POST', path: `/requests/${id}${action}`, body: { ...body, version } };
-}
 
 /** Leaves a purchase at every stage and status, and yields for each open one the step that it waits for. */
 export async function* leavePurchases(cast: Cast, mailed: Mail[]): AsyncGenerator<Step> {
@@ -63,6 +57,8 @@ export async function* leavePurchases(cast: Cast, mailed: Mail[]): AsyncGenerato
   const fileIds = await attach(requester, 'Delivery note');
   request = await requester.requests.recordDelivery(request, { ...fill.delivery(request, 'partial'), fileIds });
   yield next(request, 'requester', '/deliveries', fill.delivery(request, 'complete'));
+
+  yield* leaveOrders(cast);
 
   yield next(await reach.signed('Microscopes'), 'buyer', '/mark-ordered', {});
   yield next(await reach.signed('Climate chambers', '18000'), 'director', '/decisions', APPROVE);

@@ -28,6 +28,7 @@ export async function readEverything(read: (call: Call) => Promise<unknown>, peo
     const { items } = (await note('admin', list)) as Page<{ id: string }>;
     for (const { id } of items) await note('admin', `${list}/${id}${part}`);
   }
+  await note('receiver', '/expected-deliveries');
   await note('key', '/suppliers');
   return readings;
 }

@@ -1,9 +1,16 @@
 import type { Api } from '@countersign/client';
 import type { DeliveryStatus, RequestDetail } from '@countersign/core';
 import { sampleDocument } from '../sample/document';
+import type { Step } from './calls';
 import type { Cast } from './company';
 
 export const APPROVE = { outcome: 'approved' } as const;
+
+export const firstId = (items: { id: string }[] = []) => String(items[0]?.id);
+
+export function next({ id, version }: RequestDetail, by: keyof Cast, action: string, body: object): Step {
+  return { requestId: id, by, method: 'POST', path: `/requests/${id}${action}`, body: { ...body, version } };
+}
 
 /** What people fill in at each stage, and short ways to take a new request that far. */
 export function stagesOf({ requester, head, buyer, approver, finance, supplier, rival, day }: Cast) {

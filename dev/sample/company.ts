@@ -1,7 +1,10 @@
+import { addressOf } from './addresses';
+
 export const COMPANY = { company: 'Halden Instruments', currency: 'EUR', timeZone: 'Europe/Berlin' };
 
 export const POLICY = {
   address: 'Am Messfeld 12\n07745 Jena\nGermany',
+  taxNumber: 'DE000000100',
   paymentTerms: '30 days net',
   secondApprovalAbove: '15000',
 };
@@ -44,5 +47,7 @@ export const SUPPLIERS = Object.entries(SUPPLIERS_BY_CATEGORY)
       currency,
       taxNumber: `EU${String(101 + index).padStart(9, '0')}`,
       email: `sales@supplier-${index + 1}.example`,
+      address: addressOf(name),
+      paymentDays: [30, 14, 30, 45][index % 4],
     };
   });

@@ -4,6 +4,7 @@ import { DAY, dayIn, type Instant, type Role } from '@countersign/core';
 import { markWelcomed } from '../../apps/server/src/features/people/welcome-mail';
 import { markReminded } from '../../apps/server/src/features/reminders/send-reminders';
 import { createCompany } from '../../apps/server/src/features/setup/create-company';
+import { found } from '../../apps/server/src/platform/http/refused';
 import type { Mailer } from '../../apps/server/src/platform/mail/mailer';
 import type { Services } from '../../apps/server/src/purchases/services';
 import { buildApp } from '../../apps/server/src/wiring/app';
@@ -72,10 +73,12 @@ export async function createSampleCompany(installation: Services): Promise<void>
 
   const byLimit = people.toSorted((a, b) => Number(a.approvalLimit ?? 1e12) - Number(b.approvalLimit ?? 1e12));
   const holders = (role: Role) => byLimit.filter(({ roles }) => roles.includes(role)).map(({ id }) => id);
+  const ids = new Map([...people, ...suppliers].map(({ name, id }) => [name, id]));
   const world: World = {
     chance: seededChance(20_270_107),
     today: () => dayIn(COMPANY.timeZone, clock.now),
     as,
+    idOf: (name) => found(ids.get(name)),
     administratorId: founder.id,
     buyerIds: holders('buyer'),
     financeIds: holders('finance'),

@@ -88,3 +88,21 @@ export const CONVEYORS = [
   need('CC-110', 'Warehouse', 'Conveyor, second section', 'Takes the line on from the scales to the loading dock.',
     [11, 'm', 'Driven roller conveyor', 1050], [1, 'pcs', 'Curve, 90°', 2100]),
 ];
+
+/** Each is needed once, in the stories of orders.ts. */
+// prettier-ignore
+export const QUOTED_BY_LINE = {
+  handTools: need('CC-210', 'Tooling', 'Hand tools for the model shop', 'The two new benches have no tools of their own.',
+    [6, 'pcs', 'Side cutters', 25], [6, 'sets', 'Hex keys', 20], [4, 'pcs', 'Digital calliper, 150 mm', 95],
+    [4, 'sets', 'Needle files', 45], [10, 'pcs', 'Deburring tool', 12], [4, 'pcs', 'Bench vice, 100 mm', 65]),
+  labWear: need('CC-220', 'Safety', 'Protective wear for the lab', 'The new cleaning agent calls for better protection.',
+    [20, 'pcs', 'Lab coat', 32], [30, 'pcs', 'Goggles', 8], [60, 'boxes', 'Nitrile gloves', 11], [3, 'pcs', 'Eye wash station', 140]),
+  acousticPanels: need('CC-410', 'Furniture', 'Acoustic panels', 'Six people take calls in one room.',
+    [12, 'pcs', 'Wall panel, 120 × 60 cm', 90], [6, 'pcs', 'Desk divider', 125]),
+  cartons: need('CC-110', 'Warehouse', 'Shipping cartons', 'The new meter does not fit the cartons that we have.',
+    [2000, 'pcs', 'Carton, double wall', 0.9], [500, 'pcs', 'Foam insert', 1.5]),
+  backupPower: need('CC-120', 'IT hardware', 'Backup power for the server room', 'The last power cut took the file server down.',
+    [2, 'pcs', 'UPS, 1500 VA', 650], [4, 'pcs', 'Battery pack', 240]),
+  monitors: need('CC-410', 'IT hardware', 'Second monitors', 'Agents need the ticket and the manual side by side.',
+    [8, 'pcs', '27-inch monitor', 270], [8, 'pcs', 'DisplayPort cable', 12]),
+};

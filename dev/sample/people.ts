@@ -24,6 +24,8 @@ export const ADMINISTRATOR = person('Iris Calder', 'IT', ['admin']);
 export const NOOR = person('Noor Haddad', 'Operations', ['buyer', 'finance']);
 export const MAYA = person('Maya Lindqvist', 'Operations', ['pre_approver', 'final_approver'], '25000');
 
+export const PIET = person('Piet Jansen', 'Warehouse', ['receiver']);
+
 export const PEOPLE = [
   NOOR,
   MAYA,
@@ -36,6 +38,7 @@ export const PEOPLE = [
   person('Sofia Marín', 'Marketing'),
   person('Emre Yıldız', 'Support'),
   person('Ravi Nair', 'Purchasing', ['buyer']),
+  PIET,
   person('Greta Sørensen', 'Finance', ['finance']),
   person('Henrik Dahl', 'Management', ['final_approver'], '10000'),
   person('Tomas Varga', 'Management', ['final_approver'], null),

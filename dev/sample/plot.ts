@@ -44,6 +44,8 @@ export interface World {
   chance: Chance;
   today: () => Day;
   as: (personId: string) => Promise<Api>;
+  /** Of a person or a supplier. */
+  idOf: (name: string) => string;
   administratorId: string;
   buyerIds: string[];
   financeIds: string[];

@@ -2,6 +2,7 @@ import { addDays, DAY, dayIn, HOUR, type Day, type Instant, type User } from '@c
 import type { Chance } from './chance';
 import { COMPANY, COST_CENTRES, RATES } from './company';
 import { NEEDS } from './needs';
+import { ORDER_STORIES } from './orders';
 import type { Chapter, Plot, World } from './plot';
 import { story } from './story';
 import { ABSENCES, UNDER_WAY } from './under-way';
@@ -65,6 +66,7 @@ export async function playYear(world: World, people: User[], clock: { now: Insta
   });
   const running = [
     ...purchases,
+    ...ORDER_STORIES.map(({ daysAgo, tell }) => ({ at: end - daysAgo * DAY, steps: tell(world) })),
     { at: clock.now, steps: keepRatesFresh(world) },
     { at: end - 21 * DAY, steps: arrangeDeputies(world, people, dayIn(COMPANY.timeZone, end)) },
   ];
