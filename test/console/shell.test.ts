@@ -80,8 +80,10 @@ test('each role gets its own pages', async ({ page, company }) => {
   }
   await expectAccessibleInBothModes(page);
 
-  await openConsole(page, company, company.head);
-  await expect(page.getByRole('heading', { name: 'Your work is in the app' })).toBeVisible();
+  for (const person of [await company.hire('Gus Goods', ['receiver']), company.head]) {
+    await openConsole(page, company, person);
+    await expect(page.getByRole('heading', { name: 'Your work is in the app' })).toBeVisible();
+  }
   await expect(page.getByRole('link', { name: 'Open the app' })).toHaveAttribute('href', '/app/');
   await expectAccessibleInBothModes(page);
   await page.getByRole('button', { name: 'Sign out' }).click();
