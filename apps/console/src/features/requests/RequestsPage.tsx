@@ -73,7 +73,7 @@ export function RequestsPage() {
   const columns: Column<ReportedRequest>[] =
     list.params.sort === 'saving'
       ? [numberAndDay, title, costCentre, supplier, stage, total, saving]
-      : [numberAndDay, title, requester, costCentre, supplier, stage, total];
+      : [numberAndDay, title, { ...requester, minor: true }, costCentre, supplier, stage, total];
 
   return (
     <>

@@ -1,4 +1,4 @@
-import { CRITERIA, type PostalAddress, type Supplier } from '@countersign/core';
+import { addressLines, CRITERIA, type Supplier } from '@countersign/core';
 import { Anchor, Button, Group, Progress, SimpleGrid, Skeleton, Stack, Text } from '@mantine/core';
 import { mdiPencilOutline } from '@mdi/js';
 import { useQuery } from '@tanstack/react-query';
@@ -64,9 +64,6 @@ function Scores({ id, avgScore }: Supplier) {
   );
 }
 
-const formatAddress = ({ street, postcode, town, country }: PostalAddress) =>
-  [street, t('supplierPage.postcodeAndTown', { postcode, town }).trim(), country].filter(Boolean).join('\n');
-
 function Details({ active, category, taxNumber, email, address, paymentDays }: Supplier) {
   const mailLink = email && (
     <Anchor href={`mailto:${email.split('@').map(encodeURIComponent).join('@')}`}>{email}</Anchor>
@@ -76,7 +73,7 @@ function Details({ active, category, taxNumber, email, address, paymentDays }: S
     { label: t('suppliersPage.category'), value: category },
     { label: t('suppliersPage.taxNumber'), value: taxNumber },
     { label: t('common.emailAddress'), value: mailLink },
-    { label: t('supplierPage.address'), value: formatAddress(address) },
+    { label: t('supplierPage.address'), value: addressLines(address).join('\n') },
     {
       label: t('suppliersPage.paymentDays'),
       value: paymentDays !== null && t('supplierPage.days', { count: paymentDays }),

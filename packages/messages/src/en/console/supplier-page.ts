@@ -16,7 +16,6 @@ export const supplierPage = {
   allSuppliers: 'All suppliers',
   details: 'Details',
   address: 'Address',
-  postcodeAndTown: '{{postcode}} {{town}}',
   days_one: '{{count, number}} day',
   days_other: '{{count, number}} days',
   scores: 'Scores',
