@@ -1,3 +1,4 @@
+import { setApiErrorLanguage } from '@countersign/client';
 import { messageFormats } from '@countersign/core';
 import { createTranslator, messageMaker } from '@countersign/messages';
 import * as pages from '@countersign/messages/en/console';
@@ -5,6 +6,7 @@ import * as shared from '@countersign/messages/en/shared';
 import { LOCALE } from './format';
 
 const catalogue = { ...shared, ...pages };
+setApiErrorLanguage(catalogue);
 
 export const t = createTranslator(catalogue, messageFormats(LOCALE));
 
