@@ -37,7 +37,7 @@ const boundaries = [
 /** Two words or more that start like a sentence. Errors and log lines are for developers, and `describe` for the API's reference. */
 const SENTENCE = '/^[A-Z][a-z’]* [a-z]/';
 const FOR_DEVELOPERS =
-  ':matches(NewExpression[callee.name=/^(Range|Type)?Error$/], CallExpression[callee.type="Super"], CallExpression[callee.property.name=/^(describe|debug|info|warn|error)$/]) *';
+  ':matches(NewExpression[callee.name=/^(Axios|Range|Type)?Error$/], CallExpression[callee.type="Super"], CallExpression[callee.property.name=/^(describe|debug|info|warn|error)$/]) *';
 const wordingInCode = [
   `Literal[value=${SENTENCE}]:not(${FOR_DEVELOPERS})`,
   `TemplateElement[value.raw=${SENTENCE}]:not(${FOR_DEVELOPERS})`,
@@ -89,7 +89,13 @@ export default defineConfig(
   },
   {
     files: ['apps/**/*.{ts,tsx}', 'packages/{client,core}/**/*.ts'],
-    ignores: [...TESTS, 'apps/server/src/features/api-docs/**', 'apps/server/src/operations/monitoring/**'],
+    // Expo reads the app's configuration by itself, so the phones' permission texts cannot come from the catalogue.
+    ignores: [
+      ...TESTS,
+      'apps/mobile/app.config.ts',
+      'apps/server/src/features/api-docs/**',
+      'apps/server/src/operations/monitoring/**',
+    ],
     rules: { 'no-restricted-syntax': ['error', ...wordingInCode] },
   },
   {

@@ -1,7 +1,10 @@
+import { fieldError } from '@countersign/messages';
 import * as z from 'zod';
 
 export const MAIL_TIMINGS = ['at_once', 'daily'] as const;
 
-/** Whether a person is mailed each notice, or gets only the one mail a working day. */
-export const MailChoice = z.object({ timing: z.enum(MAIL_TIMINGS, 'Use at_once or daily') });
+/** Whether a person is mailed each notification, or gets only the one mail a working day. */
+export const MailChoice = z.object({
+  timing: z.enum(MAIL_TIMINGS, fieldError('field.useOneOf', { values: MAIL_TIMINGS })),
+});
 export type MailChoice = z.infer<typeof MailChoice>;

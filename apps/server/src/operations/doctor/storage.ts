@@ -64,7 +64,7 @@ export async function* checkFileStore({ dataDir }: Settings) {
   // The store's own way of saving makes folders, which would belong to whoever runs this.
   const trial = join(folder, `doctor-${process.pid}`);
   try {
-    await writeFile(trial, 'A trial', { flush: true }).finally(() => rm(trial, { force: true }));
+    await writeFile(trial, 'trial', { flush: true }).finally(() => rm(trial, { force: true }));
   } catch (failure) {
     yield fix(
       existsSync(folder)
