@@ -168,7 +168,7 @@ test('time shows in days per stage, late deliveries and waiting requests, whose 
   expect((await admin.reports.lateDeliveries(EVER)).items).toMatchObject([
     { name: 'Birch Supplies', late: 2, stillOpen: 1 },
   ]);
-  expect((await admin.reports.lateDeliveries({ from: day() })).total).toEqual({ late: 1, stillOpen: 1 });
+  expect((await admin.reports.lateDeliveries({ from: day() })).total).toEqual({ late: 1, stillOpen: 1, ended: 0 });
   expect(numbers(await admin.reports.requests({ dated: 'late' }))).toEqual([missing.number, late.number]);
   expect(await admin.reports.overview()).toMatchObject({ openRequests: 4, waitingLong: 2 });
   expect((await admin.reports.waiting({ limit: 2 })).items).toMatchObject([
