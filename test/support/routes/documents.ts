@@ -1,6 +1,6 @@
 import { on } from '../request-call';
 
-export const PUBLIC = ['GET /order/:token', 'POST /order/:token', 'GET /order/:token/order.pdf'];
+export const PUBLIC = ['GET /order/:token', 'POST /order/:token', 'GET /order/:token/document'];
 
 export const ACCESS = `
   req oth pre buy app fin adm

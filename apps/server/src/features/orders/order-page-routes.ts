@@ -89,7 +89,7 @@ export function orderPageRoutes(app: Http, services: Services): void {
 
   app.post(PAGE, { schema }, (request, reply) => answerPost(services, request.params.token, request, reply));
 
-  app.get(`${PAGE}/order.pdf`, { schema }, async ({ params }, reply) => {
+  app.get(`${PAGE}/document`, { schema }, async ({ params }, reply) => {
     const link = await openOrderLink(services, params.token);
     return link ? sendOrderPdf(services, link, reply) : sendDeadLink(reply);
   });

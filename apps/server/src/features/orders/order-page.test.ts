@@ -27,7 +27,7 @@ test('the supplier reads the order, confirms it, and can answer again, while a r
   expect(headers).toMatchObject({ 'referrer-policy': 'no-referrer', 'cache-control': 'no-store' });
   for (const shown of ['6 pairs at €25.50', '€952.00', 'Gate 2', `value="${day(7)}"`]) expect(page).toContain(shown);
   expect(page).not.toMatch(/<script|€1,000|old ones slip/);
-  const pdf = await readPdf(await (await fetch(`${link}/order.pdf`)).arrayBuffer());
+  const pdf = await readPdf(await (await fetch(`${link}/document`)).arrayBuffer());
   expect(pdf.text).toBe((await readDocument(buyer, request, 'order')).text);
   expect(await storedLinks(services)).toEqual([{ digest: digest(link.split('/').at(-1)) }]);
   expect(await current()).toEqual(before);
@@ -100,7 +100,7 @@ test.each(Object.keys(ENDINGS))('a link is like an unknown one once %s', async (
 
   const unknown = await visit(`${url}/order/${'a'.repeat(43)}`);
   expect(unknown.status).toBe(404);
-  expect([await visit(link), await visit(`${link}/order.pdf`)]).toEqual([unknown, unknown]);
+  expect([await visit(link), await visit(`${link}/document`)]).toEqual([unknown, unknown]);
   expect((await post(link, { report: 'yes', problem: 'No jaws' })).page).toContain('No jaws');
   if (ending !== 'a backup is restored') expect((await current()).order.supplierProblem).toBeNull();
 });

@@ -138,7 +138,7 @@ export function orderPage(link: OrderLink, formState: OrderFormState) {
         <OrderedItems order={order} />
         <ul>
           <li>
-            <a href={`${orderPath(link.token)}/order.pdf`}>{t('orderPage.download')}</a>
+            <a href={`${orderPath(link.token)}/document`}>{t('orderPage.download')}</a>
           </li>
         </ul>
       </section>

@@ -97,3 +97,29 @@ test('long names and units stay whole, and a long address is cut at its punctuat
     expect(text).toContain(word);
   expect((await places()).filter(({ right }) => right > RIGHT_MARGIN)).toEqual([]);
 });
+
+test('a revision that changes 100 priced lines lists them all, and keeps its sums with the last line', async () => {
+  const revision = (number, quantity, unitPrice, amount) => ({
+    ...ORDER,
+    revision: number,
+    revisedOn: ORDER.date,
+    deliverTo: '',
+    recoverableTax: null,
+    company: { ...ORDER.company, taxNumber: '' },
+    supplier: { ...ORDER.supplier, address: NO_ADDRESS, taxNumber: '' },
+    lines: Array.from({ length: 100 }, (_, n) => ({
+      description: `${'wide-necked flask '.repeat(n % 9)}no${n}`,
+      quantity,
+      unit: 'pcs',
+      unitPrice,
+    })),
+    total: { amount, currency: 'CHF' },
+  });
+  const [replaced, order] = [revision(1, '1', '5', '500.00'), revision(2, '1000', '12345.678901', '1234567900.00')];
+  const bytes = typeset({ content: orderDocument({ order, replaced }, 0) });
+  const { pages, text, places } = await readPdf(bytes);
+
+  expect(text.match(/Item \d+,/g)).toHaveLength(200);
+  expect(pages.at(-1)).toMatch(/no99 .*Subtotal CHF 1,234,567,890.00 Freight and other charges CHF 10.00/);
+  expect((await places()).filter(({ right }) => right > RIGHT_MARGIN)).toEqual([]);
+});
