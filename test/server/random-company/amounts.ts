@@ -6,14 +6,18 @@ export const RATES = { USD: [12_500, 11_684], JPY: [1_600_000, 1_000_000], KWD: 
 
 export const written = (minor, currency) => (minor / 10 ** DIGITS[currency]).toFixed(DIGITS[currency]);
 
-export function halfUp(minor, numerator, denominator) {
+export const toMinor = (amount) => Number(amount.replace('.', ''));
+
+export const inMinorUnits = (units, currency) => ({ minor: units * 10 ** DIGITS[currency], currency });
+
+function halfUp(minor, numerator, denominator) {
   return Number((2n * BigInt(minor) * BigInt(numerator) + BigInt(denominator)) / (2n * BigInt(denominator)));
 }
 
 /** Undefined without a rate. */
 export function converted({ minor, currency }, to, rates) {
   if (currency === to) return minor;
-  if (!rates[currency] || !rates[to]) return undefined;
+  if (!rates[currency] || !rates[to] || Number.isNaN(minor)) return undefined;
   return halfUp(minor, rates[to] * 10 ** DIGITS[to], rates[currency] * 10 ** DIGITS[currency]);
 }
 

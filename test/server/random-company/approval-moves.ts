@@ -1,5 +1,5 @@
 import { randomAmount, written } from './amounts';
-import { selection } from './money';
+import { selection } from './goods';
 import { inTheRunning, isAwaited, isCheapest, sign } from './oracle';
 
 /** Nearly always today or a little later. */
@@ -11,7 +11,9 @@ export const isGiven = (text) => Boolean(text?.trim());
 /** What submitting sends, and how it leaves the request, the first time and after a return alike. */
 export function randomSubmission({ company, person }, dice) {
   const neededBy = dayAhead(company, dice);
-  const lines = [1 + dice.below(90), dice.pick([0, 1, 2, 50])].map((price) => ({ quantity: dice.below(20), price }));
+  const estimates = [1 + dice.below(90), dice.pick([0, 0, 1, 2, 50]), ...(dice.chance(30) ? [20] : [])];
+  const lines = estimates.map((price) => ({ quantity: dice.below(20), price }));
+  const { currency } = randomAmount(dice);
   return {
     malformed: lines.some(({ quantity }) => quantity === 0),
     valid: neededBy >= company.today,
@@ -19,16 +21,29 @@ export function randomSubmission({ company, person }, dice) {
       title: 'Bench vices',
       neededBy: company.date(neededBy),
       costCentre: 'WS',
-      currency: randomAmount(dice).currency,
+      currency,
       lines: lines.map(({ quantity, price }) => ({ description: 'Vice', quantity, unit: 'pcs', estUnitPrice: price })),
     },
     fields: (detail) => ({
       stage: 'pre_approval',
       status: 'pending',
       department: person.department,
+      currency,
       lines: lines.map((line, index) => ({ ...line, id: detail.lines[index].id })),
     }),
   };
+}
+
+/** Half of the offers have prices by line. Some of those come in packs, give a line away or leave one out. */
+function randomPrices({ lines }, dice) {
+  if (dice.chance(50)) return undefined;
+  return lines
+    .filter((_, line) => line === 0 || dice.chance(88))
+    .map(({ id, quantity }) => ({
+      id,
+      quantity: quantity + dice.pick([0, 0, 3]),
+      price: dice.pick([0, 5, 12, 40, 75, 90]),
+    }));
 }
 
 function endRound(request, chosen, rivals = []) {
@@ -64,7 +79,12 @@ export const APPROVAL_MOVES = [
     weight: 20,
     attempt(scene, dice) {
       const { body, fields, ...verdict } = randomSubmission(scene, dice);
-      return { ...verdict, call: ['resubmit', body], apply: (detail) => Object.assign(scene.request, fields(detail)) };
+      function apply(detail) {
+        const { lines, offers } = Object.assign(scene.request, fields(detail));
+        const isGone = ({ id }) => lines.every((line) => line.id !== id);
+        for (const offer of offers) if (offer.lines?.some(isGone)) offer.lines = [];
+      }
+      return { ...verdict, call: ['resubmit', body], apply };
     },
   },
   {
@@ -126,7 +146,9 @@ export const APPROVAL_MOVES = [
       const { minor, currency } = randomAmount(dice);
       const [supplier, validUntil] = [dice.pick(company.suppliers), dayAhead(company, dice)];
       const advance = dice.pick([0, 0, 30, 100]);
+      const lines = randomPrices(request, dice);
       const terms = {
+        lines: lines?.map(({ id, quantity, price }) => ({ lineId: id, quantity, unitPrice: price })),
         advancePercent: advance || undefined,
         amount: written(minor, currency),
         currency,
@@ -143,6 +165,7 @@ export const APPROVAL_MOVES = [
             minor,
             currency,
             advance,
+            lines,
             validUntil,
             status: 'received',
           }),

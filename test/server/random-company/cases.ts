@@ -1,4 +1,5 @@
-import { awaitsGoods, balance, canBeValued, paid, selection, toAccept, uninvoiced, valueReceived } from './money';
+import { awaitsGoods, isDeliveryOpen, selection } from './goods';
+import { balance, canBeValued, paid, toAccept, uninvoiced, valueReceived } from './money';
 
 /** Cases that the moves must come to, or the rules about them would go untested. Each is asked after every move. */
 export const CASES = {
@@ -20,6 +21,15 @@ export const CASES = {
   'a payment names its invoice': ({ body }) => body.invoiceIds,
   'a credit note names its invoice': ({ body }) => body.creditsInvoiceId,
   'a payment is for the last invoice': ({ body }) => body.lastInvoice,
+  'a part delivery is valued at its prices': ({ kind, request }) =>
+    kind === 'part_delivered' && selection(request).lines,
+  'an offer goes along with its lines': ({ kind, request }) =>
+    kind === 'split' && request.group.at(-1).offers.length > 0,
+  'a limit covers a linked total': ({ detail: { timeline } }) =>
+    timeline.at(-1).linkedTotal && timeline.at(-1).authority.limit,
+  'a changed order is paid': ({ kind, request }) => kind === 'payment_recorded' && request.changes.length > 0,
+  'a return leaves a refund to chase': ({ kind, request }) => kind === 'goods_returned' && toAccept(request, 'loss'),
+  'a replacement is awaited after the delivery': ({ request }) => awaitsGoods(request) && !isDeliveryOpen(request),
   'a request is stuck': ({ detail }) => detail.waitingFor.stuck && !detail.waitingFor.away,
   'a request waits for someone who is away': ({ detail }) => detail.waitingFor.away,
 };

@@ -3,28 +3,19 @@ import { expect } from 'vitest';
 import { ids, listed, outcome } from '../../support/stories';
 import { written } from './amounts';
 import { BUDGET } from './company';
-import {
-  budgetUse,
-  invoiced,
-  isApproved,
-  isHeld,
-  paid,
-  payable,
-  selection,
-  toAccept,
-  uninvoiced,
-  valueReceived,
-} from './money';
+import { here, missing, order, ordered, selection } from './goods';
+import { budgetUse, invoiced, isApproved, isHeld, paid, payable, toAccept, uninvoiced, valueReceived } from './money';
 import { MOVES, scenesFor } from './moves';
-import { ACCEPTS, hatsOf, MAY, sees } from './oracle';
+import { ACCEPTS, hatsOf, MAY, sees, sends } from './oracle';
 import { stuckUntil, waitsUnder } from './waiting';
 
-function enabledButtons({ id, actions, offers, quotes, order, deliveries, finance }) {
+function enabledButtons({ id, actions, offers, quotes, order: placed, deliveries, returns, finance }) {
   const holders = [
-    { id, actions: [...actions, ...quotes.actions, ...(order?.actions ?? [])] },
+    { id, actions: [...actions, ...quotes.actions, ...(placed?.actions ?? [])] },
     ...quotes.invitations,
     ...offers,
     ...deliveries,
+    ...returns,
     ...(finance?.invoices ?? []),
     ...(finance?.payments ?? []),
   ];
@@ -39,10 +30,11 @@ function dueButtons(company, person, request) {
       .filter(MAY[move.name])
       .map(({ item = request }) => `${move.name} ${item.id}`),
   );
-  const along = (name, other) => (due.some((button) => button.startsWith(other)) ? [`${name} ${request.id}`] : []);
+  const selecting = due.some((button) => button.startsWith('select_offer')) ? [`select_offer ${request.id}`] : [];
   // Mailing an order draws a PDF, which is too slow for a move.
-  const mailing = selection(request)?.supplier.email ? along('send_order', 'update_order') : [];
-  return [...due, ...along('select_offer', 'select_offer'), ...mailing];
+  const mailing =
+    sends({ company, person, request }) && selection(request).supplier.email ? [`send_order ${request.id}`] : [];
+  return [...due, ...selecting, ...mailing];
 }
 
 const takers = (company, request) => company.people.filter((person) => waitsUnder(company, person, request).length > 0);
@@ -60,6 +52,7 @@ function checkBudget(company, person, budget) {
 function dueFinance(request) {
   const amount = (minor) => written(minor, selection(request).currency);
   return {
+    approved: amount(order(request).minor),
     invoiceAmount: amount(invoiced(request)),
     paid: amount(paid(request)),
     received: amount(valueReceived(request)),
@@ -81,6 +74,11 @@ export function checkDetail({ company, person, request }, detail) {
     version,
     selectedOfferId: selection(request)?.id ?? null,
     offers: offers.map((offer) => ({ status: offer.status, amount: written(offer.minor, offer.currency) })),
+    lines: request.lines.map((_, line) => ({
+      orderedQty: String(ordered(request)[line]),
+      receivedQty: String(here(request)[line]),
+      outstandingQty: String(missing(request)[line]),
+    })),
     finance: isApproved(request) ? dueFinance(request) : null,
   });
   expect(STAGES_BY_STATUS[status]).toContain(stage);

@@ -1,6 +1,7 @@
-import { balance, paid, selection, toAccept } from './money';
+import { selection } from './goods';
+import { balance, isApproved, paid, toAccept } from './money';
 import { MOVES, scenesFor } from './moves';
-import { ACCEPTS, holds, MAY, recorders, whyNotPayable } from './oracle';
+import { ACCEPTS, holds, isComplete, isOpen, MAY, recorders, whyNotPayable } from './oracle';
 
 export const present = ({ people }) => people.filter(({ active }) => active);
 
@@ -13,16 +14,34 @@ export function ruleRefusal(name, scene) {
     MAY[name]({ ...scene, item: { ...scene.item, validUntil: company.today } })
   )
     return '422 offer_expired';
+  if (name === 'select_offer' && MAY[name]({ ...scene, item: { ...scene.item, lines: undefined } }))
+    return '422 offer_incomplete';
   if (name === 'record_payment' && holds(person, 'finance') && balance(request) > 0)
     return `422 ${whyNotPayable(request)}`;
   const couldAccept = name in ACCEPTS && holds(person, 'final_approver') && toAccept(request, ACCEPTS[name]);
   return couldAccept && recorders(request).includes(person) ? '403 own_entry' : undefined;
 }
 
-/** Urgent requests take the shortest way to approval and to their advance, which leaves more turns for the money. */
+const PAY = ['record_invoice', 'record_payment'];
+
+/** Orders of events that chance alone would seldom come to. Other moves still come in between. */
+export const PLANS = [
+  [],
+  ['split', 'change_order', 'record_delivery', ...PAY],
+  ['split', 'record_delivery', ...PAY, 'return_goods', 'end_order', 'reorder'],
+  ['change_order', 'record_delivery', ...PAY, 'return_goods'],
+  ['record_invoice', 'release_early', 'record_payment', 'change_order', 'end_order'],
+  ['mark_ordered', 'confirm_order', 'record_delivery', 'record_invoice', 'void_delivery'],
+];
+
+/** Urgent requests take the shortest way to approval, through their plan and to their advance. */
 function nextStepOf(request) {
-  const { stage, offers } = request;
-  if (stage === 'offer') return offers.length > 0 ? 'select_offer' : 'add_offer';
+  const { stage, offers, plan, change } = request;
+  const offer = offers.findLast((each) => isOpen(each) && isComplete(request, each));
+  if (stage === 'offer' && plan[0] === 'split') return offer?.lines ? 'split' : 'add_offer';
+  if (stage === 'offer') return offer ? 'select_offer' : 'add_offer';
+  if (change) return 'approve_change';
+  if (isApproved(request) && plan.length > 0) return plan[0];
   if (stage === 'delivery' && selection(request).advance > 0 && paid(request) === 0)
     return balance(request) > 0 ? 'record_payment' : 'record_invoice';
   return { pre_approval: 'pre_approve', final_approval: 'final_approve' }[stage];

@@ -2,14 +2,17 @@ import { expect } from 'vitest';
 import { signIn } from '../../support/signing-in';
 import { outcome, startStory } from '../../support/stories';
 import { randomAmount, RATES, written } from './amounts';
-import { selection } from './money';
+import { selection } from './goods';
 
 export const BUDGET = 1_500_000;
 
 const ROLE_CHANCES = { requester: 70, pre_approver: 40, buyer: 35, final_approver: 50, finance: 35, admin: 10 };
+const FIRST_ROLES = ['requester', 'pre_approver', 'buyer', 'final_approver', 'finance'];
 
 async function changePerson({ admin }, dice, person) {
-  const roles = Object.keys(ROLE_CHANCES).filter((role) => dice.chance(ROLE_CHANCES[role]));
+  // People start with the role that they were hired for, or a company could spend all its turns stuck.
+  const kept = !person.roles && person.hiredAs;
+  const roles = Object.keys(ROLE_CHANCES).filter((role) => dice.chance(ROLE_CHANCES[role]) || role === kept);
   const { minor, currency } = randomAmount(dice);
   const limit = dice.chance(20) ? null : { minor: dice.chance(10) ? 0 : minor, currency };
   if (!person.roles || dice.chance(50)) person.roles = roles.length > 0 ? roles : ['requester'];
@@ -125,7 +128,13 @@ export async function startRandomCompany(dice, reached) {
     secondAbove: null,
     delegations: [],
     rates: { EUR: 10_000 },
-    people: staff.map((api) => ({ api, id: api.id, name: api.name.split(' ')[0], active: true })),
+    people: staff.map((api, index) => ({
+      api,
+      id: api.id,
+      name: api.name.split(' ')[0],
+      hiredAs: FIRST_ROLES[index],
+      active: true,
+    })),
     suppliers: [
       supplier,
       await admin.suppliers.create({ name: 'Cedar', email: 'sales@cedar.test' }),

@@ -1,28 +1,26 @@
 import { expect } from 'vitest';
-import { written } from './amounts';
+import { toMinor, written } from './amounts';
 import { dayPassed, explained } from './fulfilment-moves';
+import { notVoided, selection } from './goods';
 import {
   afterCredits,
-  awaitsGoods,
   balance,
   endAcceptances,
   invoiced,
   isApproved,
-  missing,
   mostToInvoice,
   mostToPay,
   payable,
-  selection,
-  standing,
+  shareToAccept,
   toAccept,
 } from './money';
 import { ACCEPTS, askable, sign, whyNotPayable } from './oracle';
 
 const currencyOf = (request) => selection(request)?.currency ?? 'EUR';
-const billsOf = (request) => standing(request.invoices).filter((each) => afterCredits(request, each) > 0);
+const billsOf = (request) => notVoided(request.invoices).filter((each) => afterCredits(request, each) > 0);
 
 export const invoicesShown = (finance) =>
-  (finance?.invoices ?? []).map(({ id, outstanding }) => ({ id, outstanding: Number(outstanding.replace('.', '')) }));
+  (finance?.invoices ?? []).map(({ id, outstanding }) => ({ id, outstanding: toMinor(outstanding) }));
 
 function leaveFinanceIfSettled(request) {
   if (request.stage === 'finance' && balance(request) === 0 && invoiced(request) > 0 && !toAccept(request, 'loss'))
@@ -71,7 +69,7 @@ function recordInvoice({ company, person, request }, dice) {
   const [number, differentInvoice] = [1 + dice.below(40), dice.chance(30)];
   const isDuplicate = company.requests.some(
     (other) =>
-      standing(other.invoices).some((invoice) => invoice.number === number) &&
+      notVoided(other.invoices).some((invoice) => invoice.number === number) &&
       selection(other).supplier === selection(request)?.supplier,
   );
   const fits = invoiced(request) + minor >= 0 && (!credits || afterCredits(request, credits) + minor >= 0);
@@ -116,9 +114,12 @@ function recordPayment({ company, request }, dice) {
     call: ['recordPayment', { ...payment, lastInvoice, invoiceIds: named && [named.id] }],
     apply({ finance }) {
       if (named) expectOnlyReduced(request, finance, named, minor);
-      const entry = { id: finance.payments.at(-1).id, minor };
-      request.payments.push(entry);
-      if (lastInvoice) request.noMoreInvoices ||= entry;
+      request.payments.push({
+        id: finance.payments.at(-1).id,
+        minor,
+        saidLast: lastInvoice && !request.noMoreInvoices,
+      });
+      if (lastInvoice) request.noMoreInvoices = true;
       else awaitInvoiceIfAllIsUndone(request);
       leaveFinanceIfSettled(request);
     },
@@ -133,7 +134,7 @@ const voidInvoice = explained('voidInvoice', ({ request, item }) => {
 
 const voidPayment = explained('voidPayment', ({ request, item }) => {
   item.voided = true;
-  if (request.noMoreInvoices === item) request.noMoreInvoices = false;
+  if (item.saidLast) request.noMoreInvoices = false;
   awaitInvoiceIfAllIsUndone(request);
 });
 
@@ -143,14 +144,15 @@ const accepting = (kind) =>
     (scene) => {
       const { request } = scene;
       const minor = toAccept(request, kind);
+      const isWhole = sign(scene, { kind, minor });
       // A first signature calls for the second, as if finance had asked.
-      if (kind !== 'overrun') request.asked = kind;
-      if (!sign(scene, { kind, minor })) return;
+      if (!isWhole && kind !== 'overrun') request.asked = kind;
+      if (!isWhole) return;
       request.acceptances.push({
         kind,
         minor,
         covers: billsOf(request),
-        missingAtEnd: awaitsGoods(request) ? undefined : missing(request),
+        share: shareToAccept(request, kind),
       });
       leaveFinanceIfSettled(request);
     },

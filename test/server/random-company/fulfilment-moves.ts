@@ -1,5 +1,6 @@
 import { isGiven, randomComment } from './approval-moves';
-import { endAcceptances, isShort, missing, paid, standing, valueReceived } from './money';
+import { delivered, goodsOf, here, isDeliveryOpen, missing, notVoided } from './goods';
+import { endAcceptances, paid, valueReceived } from './money';
 
 /** Nearly always today or earlier. */
 export const dayPassed = ({ today }, dice) => today + (dice.chance(8) ? 1 : dice.pick([0, -1]));
@@ -19,9 +20,35 @@ const ordering =
     return {
       valid: day >= company.today,
       call: [method, { deliverBy: company.date(day) }],
-      apply: () => (request.ordered ||= method === 'markOrdered'),
+      apply() {
+        request.unsent ||= request.ordered && day !== request.deliverBy;
+        request.deliverBy = day;
+        if (method === 'markOrdered') Object.assign(request, { ordered: true, unsent: false, confirmed: false });
+      },
     };
   };
+
+function confirmOrder({ company, request }, dice) {
+  const day = company.today + dice.pick([-1, 0, 3, 9]);
+  const call = ['confirmOrder', { deliveryOn: company.date(day) }];
+  return { valid: day >= company.today, call, apply: () => (request.confirmed = true) };
+}
+
+/** What arrives replaces the oldest return first. */
+function takeAsReplacements({ returns }, quantities) {
+  const left = [...quantities];
+  for (const entry of notVoided(returns))
+    entry.awaited = entry.awaited.map((count, line) => {
+      const taken = Math.min(count, left[line]);
+      left[line] -= taken;
+      return count - taken;
+    });
+}
+
+function hasMoreThanWhenCompleted(request) {
+  const { whenCompleted, ended } = request;
+  return whenCompleted ? valueReceived(request) > goodsOf(request, here(request, whenCompleted)).value : ended;
+}
 
 function recordDelivery({ company, request }, dice) {
   const rests = missing(request);
@@ -31,7 +58,8 @@ function recordDelivery({ company, request }, dice) {
   const [status, day] = [dice.pick(['partial', 'complete']), dayPassed(company, dice)];
   const comment = randomComment(dice);
   const surplus = quantities.some((quantity, index) => quantity > rests[index]);
-  const short = status === 'complete' && quantities.some((quantity, index) => quantity < rests[index]);
+  const leavesRest = quantities.some((quantity, index) => quantity < rests[index]);
+  const short = status === 'complete' && leavesRest;
   const empty = status === 'partial' && quantities.every((quantity) => quantity === 0);
   const lines = request.lines.map(({ id }, index) => ({ lineId: id, receivedQty: quantities[index] }));
   return {
@@ -39,11 +67,12 @@ function recordDelivery({ company, request }, dice) {
     call: ['recordDelivery', { deliveredOn: company.date(day), noteNumber: 'DN-1', status, lines, comment }],
     apply({ deliveries }) {
       request.deliveries.push({ id: deliveries.at(-1).id, quantities, status });
-      if (valueReceived(request) > request.valueWhenCompleted) request.noMoreInvoices = false;
-      if (status === 'complete') request.valueWhenCompleted = valueReceived(request);
+      if (isDeliveryOpen(request) && hasMoreThanWhenCompleted(request)) request.noMoreInvoices = false;
+      takeAsReplacements(request, status === 'complete' ? rests.map(() => Infinity) : quantities);
+      if (status === 'complete') request.whenCompleted = delivered(request);
       if (status === 'complete' && request.stage === 'delivery') request.stage = 'finance';
-      const isWholeAgain = !isShort(request) && standing(request.deliveries).some((each) => each.status === 'complete');
-      if (status === 'complete' || isWholeAgain) request.voidedSinceComplete = [];
+      const isWholeAgain = !leavesRest && notVoided(request.deliveries).some((each) => each.status === 'complete');
+      if (status === 'complete' || isWholeAgain) request.reopened = false;
       if (!short) return;
       request.signatures = {};
       endAcceptances(request, () => true);
@@ -53,7 +82,7 @@ function recordDelivery({ company, request }, dice) {
 
 const voidDelivery = explained('voidDelivery', ({ request, item }) => {
   item.voided = true;
-  request.voidedSinceComplete.push(item);
+  request.reopened = request.stage !== 'delivery';
 });
 
 function evaluate({ request }, dice) {
@@ -67,8 +96,9 @@ function evaluate({ request }, dice) {
 }
 
 export const FULFILMENT_MOVES = [
-  { name: 'mark_ordered', weight: 5, attempt: ordering('markOrdered') },
-  { name: 'update_order', weight: 3, attempt: ordering('updateOrder') },
+  { name: 'mark_ordered', weight: 4, attempt: ordering('markOrdered') },
+  { name: 'update_order', weight: 2, attempt: ordering('updateOrder') },
+  { name: 'confirm_order', weight: 2, attempt: confirmOrder },
   { name: 'record_delivery', weight: 25, attempt: recordDelivery },
   { name: 'void_delivery', weight: 4, on: 'deliveries', attempt: voidDelivery },
   { name: 'evaluate', weight: 15, attempt: evaluate },

@@ -1,11 +1,21 @@
 // What may be paid, worked out from docs/payments.md over the test's own record of a request, in minor units.
-import { converted, halfUp } from './amounts';
+import { converted } from './amounts';
+import {
+  awaitsGoods,
+  goodsOf,
+  inTheEnd,
+  isDeliveryOpen,
+  notVoided,
+  order,
+  partOfOrder,
+  selection,
+  shareOf,
+  stillExpected,
+  total,
+} from './goods';
 
-const total = (numbers) => numbers.reduce((sum, number) => sum + number, 0);
-const amountOf = (entries) => total(standing(entries).map(({ minor }) => minor));
+const amountOf = (entries) => total(notVoided(entries).map(({ minor }) => minor));
 
-export const standing = (entries) => entries.filter(({ voided }) => !voided);
-export const selection = ({ offers }) => offers.find(({ status }) => status === 'selected');
 export const isApproved = ({ status }) => status === 'approved' || status === 'closed';
 
 export const invoiced = ({ invoices }) => amountOf(invoices);
@@ -14,86 +24,99 @@ export const balance = (request) => invoiced(request) - paid(request);
 export const afterCredits = ({ invoices }, invoice) =>
   amountOf(invoices.filter((each) => each === invoice || each.credits === invoice));
 
-/** For each line, how many have not arrived. */
-export const missing = ({ lines, deliveries }) =>
-  lines.map(({ quantity }, line) =>
-    Math.max(0, quantity - total(standing(deliveries).map(({ quantities }) => quantities[line]))),
-  );
-export const isShort = (request) => missing(request).some((count) => count > 0);
-/** Voiding a delivery makes what is then outstanding expected again, until the next complete one. */
-export const awaitsGoods = (request) =>
-  request.stage === 'delivery' || (request.voidedSinceComplete.length > 0 && isShort(request));
-export const takesDeliveries = (request) =>
-  awaitsGoods(request) || request.voidedSinceComplete.some(({ status }) => status === 'complete');
-const hasNothing = (request) => missing(request).every((count, line) => count === request.lines[line].quantity);
-export const canBeValued = (request) =>
-  !isShort(request) || hasNothing(request) || request.lines.every(({ price }) => price > 0);
-
-/** What has arrived, if the whole order is worth `minor`. */
-export function valueReceived(request, minor = selection(request).minor) {
-  if (!canBeValued(request)) return 0;
-  const ordered = total(request.lines.map(({ quantity, price }) => quantity * price));
-  const absent = total(missing(request).map((count, line) => count * request.lines[line].price));
-  return halfUp(minor, ordered - absent, ordered);
-}
+export const valueReceived = (request) => goodsOf(request).value;
+export const canBeValued = (request) => goodsOf(request).canBeValued;
 
 const percentOf = (minor, percent) => Math.floor((minor * percent) / 100);
 const withTolerance = ({ tolerance }, minor) => minor + percentOf(minor, tolerance);
-/** One that has ended covers no more than what was paid under it, and no charge that was cancelled. */
-function accepted(request, kind, worth = ({ minor }) => minor) {
+
+/** One that has ended covers no more than what was paid under it. */
+export const coveredBy = ({ minor, paidByEnd = Infinity }) => Math.min(minor, paidByEnd);
+export const accepted = ({ acceptances }, ...kinds) => acceptances.filter(({ kind }) => kinds.includes(kind));
+const inForce = (request, kind) => accepted(request, kind).filter(({ paidByEnd }) => paidByEnd === undefined);
+
+/** A charge that was cancelled adds nothing to the value of the goods. */
+function asBilled(request, ...kinds) {
   const billed = amountOf(request.invoices.filter((each) => afterCredits(request, each) > 0));
-  const ofKind = request.acceptances
-    .filter((each) => each.kind === kind)
-    .map((each) => ({ ...each, minor: Math.min(each.minor, billed) }));
+  return accepted(request, ...kinds).map((each) => ({ ...each, minor: Math.min(each.minor, billed) }));
+}
+
+/** The most that some goods may cost. An acceptance is for its `share` of the order, and values less in proportion. */
+function worthOf(request, goods, acceptances) {
+  const under = ({ minor, share }) => {
+    if (goods.share >= share - 1e-12) return minor;
+    return goods.canBeValued ? withTolerance(request, shareOf(minor, goods.share / share)) : 0;
+  };
   return Math.max(
-    0,
-    ...ofKind.map((each) =>
-      Math.min(worth(each), each.paidByEnd === undefined ? Infinity : Math.min(each.paidByEnd, paid(request))),
-    ),
+    withTolerance(request, goods.value),
+    ...acceptances.map((each) => Math.min(coveredBy(each), under(each))),
   );
 }
 
-/** The most that the goods received may cost. What was accepted after the delivery holds while those goods stand. */
-function worthOfGoods(request) {
-  const overrun = accepted(request, 'overrun', ({ minor, missingAtEnd }) => {
-    if (missingAtEnd?.every((count, line) => missing(request)[line] <= count)) return minor;
-    const value = valueReceived(request, minor);
-    return awaitsGoods(request) ? Math.min(minor, withTolerance(request, value)) : value;
-  });
-  return Math.max(withTolerance(request, valueReceived(request)), overrun);
+function goodsToInvoice(request) {
+  if (!awaitsGoods(request)) return goodsOf(request);
+  return isDeliveryOpen(request) && accepted(request, 'early').length === 0
+    ? partOfOrder(request, 1)
+    : goodsOf(request, inTheEnd(request));
 }
 
 /** Invoices above this are an overrun. */
-export function mostToInvoice(request) {
-  return awaitsGoods(request)
-    ? Math.max(withTolerance(request, selection(request).minor), accepted(request, 'overrun'))
-    : worthOfGoods(request);
+export const mostToInvoice = (request) => worthOf(request, goodsToInvoice(request), inForce(request, 'overrun'));
+
+function advanceDue(request) {
+  if (request.ended || !awaitsGoods(request)) return 0;
+  return shareOf(Math.max(0, stillExpected(request).value - valueReceived(request)), selection(request).advance / 100);
 }
 
-/** The most that may have been paid in all. */
+/** The most that payments may be brought up to. */
 export function mostToPay(request) {
-  if (!awaitsGoods(request)) return worthOfGoods(request);
-  const { minor, advance } = selection(request);
+  const releases = awaitsGoods(request) ? inForce(request, 'early') : [];
   return Math.max(
-    worthOfGoods(request) + halfUp(minor - valueReceived(request), advance, 100),
-    accepted(request, 'early'),
+    worthOf(request, goodsOf(request), inForce(request, 'overrun')) + advanceDue(request),
+    ...releases.map(coveredBy),
   );
 }
+
+const wasReduced = ({ returns, changes }) => notVoided(returns).length + changes.length > 0;
+
+/** The most that may stay paid after a return or a change. */
+function mostToKeep(request) {
+  const worth = (goods) => worthOf(request, goods, asBilled(request, 'overrun'));
+  const releases = awaitsGoods(request) ? accepted(request, 'early') : [];
+  return Math.max(
+    worth(goodsOf(request)) + advanceDue(request),
+    ...releases.map((each) => Math.min(coveredBy(each), worth(stillExpected(request)))),
+  );
+}
+
+function isLoss(request, gone) {
+  if (gone <= 0) return false;
+  if (wasReduced(request)) {
+    const writtenOff = accepted(request, 'loss').map(
+      (each) => Math.min(coveredBy(each), gone) - partOfOrder(request, each.share).value,
+    );
+    return gone - Math.max(0, ...writtenOff) > mostToKeep(request);
+  }
+  const goods = goodsOf(request);
+  return (
+    !awaitsGoods(request) && goods.share < 1 && gone > worthOf(request, goods, asBilled(request, 'overrun', 'loss'))
+  );
+}
+
+export const shareToAccept = (request, kind) =>
+  kind === 'loss' && wasReduced(request)
+    ? mostToKeep({ ...request, tolerance: 0 }) / order(request).minor
+    : goodsToInvoice(request).share;
 
 /** The total that an approver would sign for to accept each kind of excess, or false while there is none. */
 export function toAccept(request, kind) {
   if (!isApproved(request)) return false;
-  const held = balance(request) > 0 && invoiced(request) > mostToInvoice(request);
-  if (kind === 'overrun') return held && invoiced(request);
+  if (kind === 'overrun')
+    return balance(request) > 0 && invoiced(request) > mostToInvoice(request) && invoiced(request);
   if (kind === 'early')
-    return awaitsGoods(request) && balance(request) > 0 && invoiced(request) > mostToPay(request) && invoiced(request);
+    return balance(request) > 0 && awaitsGoods(request) && invoiced(request) > mostToPay(request) && invoiced(request);
   const gone = Math.min(paid(request), invoiced(request));
-  return (
-    !awaitsGoods(request) &&
-    isShort(request) &&
-    gone > Math.max(worthOfGoods(request), accepted(request, 'loss')) &&
-    gone
-  );
+  return isLoss(request, gone) && gone;
 }
 
 export const isHeld = (request) => toAccept(request, 'overrun') !== false;
@@ -115,13 +138,13 @@ export function endAcceptances(request, isEnded) {
   for (const each of request.acceptances.filter(isEnded)) each.paidByEnd ??= paid(request);
 }
 
-/** The whole order counts until finance is done with it. From then on, what is invoiced or still awaits its invoice. */
+/** All that is still expected counts until finance is done with it. From then on, what is invoiced or still awaits its invoice. */
 function cost(request) {
   const { stage, noMoreInvoices } = request;
   const financeIsDone = stage !== 'delivery' && (noMoreInvoices || (stage !== 'finance' && !awaitsGoods(request)));
   return financeIsDone
     ? invoiced(request) + uninvoiced(request)
-    : Math.max(invoiced(request), selection(request).minor);
+    : Math.max(invoiced(request), stillExpected(request).value);
 }
 
 /** In euro cents, each purchase at the rate of its approval, or else at the first one entered after it. */

@@ -1,19 +1,30 @@
 // The rules, said a second time over the test's own record of the company. Nothing here asks the product.
 // A scene is `{ company, person, request, item }`, where the item is an offer, delivery, invoice or payment.
 // With `inNameOf`, the person may wear only that colleague's hat, or their own.
-import { converted } from './amounts';
+import { converted, inMinorUnits } from './amounts';
 import {
-  afterCredits,
   awaitsGoods,
+  here,
+  isAny,
+  isDeliveryOpen,
+  neverComing,
+  notVoided,
+  order,
+  ordered,
+  selection,
+  stillExpected,
+  total,
+} from './goods';
+import {
+  accepted,
+  afterCredits,
   balance,
   canBeValued,
+  coveredBy,
   invoiced,
   isApproved,
   paid,
   payable,
-  selection,
-  standing,
-  takesDeliveries,
   toAccept,
   uninvoiced,
 } from './money';
@@ -23,6 +34,7 @@ export const holds = (person, role) => person.active && person.roles.includes(ro
 const isStopped = ({ status }) => status === 'rejected' || status === 'cancelled';
 export const isOpen = ({ status }) => status === 'received' || status === 'shortlisted';
 export const isUsable = ({ today }, offer) => offer.validUntil >= today && offer.supplier.active;
+export const isComplete = (request, { lines = request.lines }) => lines.length === request.lines.length;
 export const isAwaited = ({ today }, { ended, replyBy, supplier }) => !ended && replyBy >= today && supplier.active;
 const sameDepartment = (person, request) => person.department.toLowerCase() === request.department.toLowerCase();
 
@@ -63,11 +75,13 @@ export function sees(company, person, request) {
 
 export function inTheRunning({ today }, request) {
   const usable = (offer) => offer?.supplier.active && offer.validUntil >= today;
-  return request.offers.filter((offer) =>
-    offer.status === 'declined'
-      ? offer.passedOver && offer.supplier.active && (usable(offer) || usable(selection(request)))
-      : usable(offer),
-  );
+  return request.offers
+    .filter((offer) => isComplete(request, offer))
+    .filter((offer) =>
+      offer.status === 'declined'
+        ? offer.passedOver && offer.supplier.active && (usable(offer) || usable(selection(request)))
+        : usable(offer),
+    );
 }
 
 export function isCheapest(company, request, offer) {
@@ -88,26 +102,48 @@ const decidingHats = (scene, role) =>
       );
 const decidesAs = (scene, role) => decidingHats(scene, role).length > 0;
 
-function needsTwo({ company: { secondAbove, rates }, request }, minor) {
-  return (
-    secondAbove !== null && !(converted({ minor, currency: selection(request).currency }, 'EUR', rates) <= secondAbove)
-  );
+/** A linked request counts at the first of these amounts, or at the cheapest of the others if that is higher. */
+function amountsOf(request) {
+  const { lines, offers, reordered } = request;
+  if (selection(request)) {
+    const minor = reordered ? stillExpected(request).value : order(request).minor;
+    return [{ ...selection(request), minor: Math.max(minor, ...accepted(request, 'overrun').map(coveredBy)) }];
+  }
+  const estimate = inMinorUnits(total(lines.map(({ quantity, price }) => quantity * price)), request.currency);
+  return [estimate, ...offers.filter((offer) => isOpen(offer) && isComplete(request, offer))];
 }
 
-// What is signed is `{ kind, minor }`: the approval, or one of the three kinds of excess.
+/** An amount together with the linked requests. It is not a number while a rate is missing; `known` is what has one. */
+function withLinked({ company: { rates }, request }, minor) {
+  const { currency } = selection(request);
+  const others = request.group
+    .filter((other) => other !== request && !isStopped(other))
+    .map((other) => amountsOf(other).map((amount) => converted(amount, currency, rates)));
+  const counted = ([first, ...offers]) => Math.max(first ?? 0, offers.length > 0 ? Math.min(...offers) || 0 : 0);
+  const known = minor + total(others.map(counted));
+  return { minor: others.flat().includes(undefined) ? NaN : known, currency, known };
+}
+
+function needsTwo(scene, minor) {
+  const { secondAbove, rates } = scene.company;
+  return secondAbove !== null && !(converted(withLinked(scene, minor), 'EUR', rates) <= secondAbove);
+}
+
+// What is signed is `{ kind, minor }`: the approval, a change, or one of the three kinds of excess.
 function signersSoFar(scene, { kind, minor }) {
   const signature = scene.request.signatures[kind];
-  return signature?.minor === minor && needsTwo(scene, minor) ? signature.people : [];
+  const stillHolds = signature?.minor === minor && withLinked(scene, minor).known <= signature.known;
+  return stillHolds && needsTwo(scene, minor) ? signature.people : [];
 }
 
-export const recorders = (request) => standing(request.invoices).flatMap(({ by, minor }) => (minor > 0 ? by : []));
+export const recorders = (request) => notVoided(request.invoices).flatMap(({ by, minor }) => (minor > 0 ? by : []));
 
 function signsFor(scene, signed) {
-  const { minor } = signed;
-  const amount = { minor, currency: selection(scene.request).currency };
+  const amount = withLinked(scene, signed.minor);
   const covers = (limit) =>
     limit === null || (limit.minor > 0 && converted(amount, limit.currency, scene.company.rates) <= limit.minor);
-  const barred = [...signersSoFar(scene, signed), ...recorders(scene.request)];
+  const authors = signed.kind === 'change' ? [scene.request.change.by] : recorders(scene.request);
+  const barred = [...signersSoFar(scene, signed), ...authors];
   return decidingHats(scene, 'final_approver').some(
     ({ of, limit }) => covers(limit) && !barred.includes(of) && !barred.includes(scene.person),
   );
@@ -119,7 +155,8 @@ export const lacksBothSignatures = (scene, signed) =>
 /** Records a signature, and says whether it completes the approval. */
 export function sign(scene, signed) {
   const whole = !lacksBothSignatures(scene, signed);
-  scene.request.signatures[signed.kind] = whole ? undefined : { ...signed, people: [scene.person, scene.inNameOf] };
+  const first = { ...signed, known: withLinked(scene, signed.minor).known, people: [scene.person, scene.inNameOf] };
+  scene.request.signatures[signed.kind] = whole ? undefined : first;
   return whole;
 }
 
@@ -131,13 +168,21 @@ const invites = (scene) => at(scene, 'offer') && actsAs(scene, 'buyer');
 const sources = (scene) => at(scene, 'offer', 'final_approval') && actsAs(scene, 'buyer');
 const reviews = (scene) => at(scene, 'offer', 'final_approval') && decidesAs(scene, 'final_approver');
 const orders = (scene) => at(scene, 'delivery') && actsAs(scene, 'buyer');
+const buys = (scene) => isApproved(scene.request) && actsAs(scene, 'buyer');
+export const sends = (scene) => orders(scene) || (buys(scene) && Boolean(scene.request.unsent) && !scene.request.ended);
 const receives = (scene) => isApproved(scene.request) && (owns(scene) || actsAs(scene, 'buyer'));
 const books = (scene) => isApproved(scene.request) && actsAs(scene, 'finance');
 
 const accepts = (kind) => (scene) => {
-  const minor = toAccept(scene.request, kind);
+  const minor = decidesAs(scene, 'final_approver') && toAccept(scene.request, kind);
   return minor !== false && signsFor(scene, { kind, minor });
 };
+
+export const signsChange = (scene) =>
+  scene.request.change !== undefined && signsFor(scene, { kind: 'change', minor: scene.request.change.minor });
+
+export const isBelowReceived = (request, lines) =>
+  lines.some(({ quantity }, line) => quantity < Math.min(here(request)[line], ordered(request)[line]));
 
 export const ACCEPTS = { accept_overrun: 'overrun', release_early: 'early', accept_loss: 'loss' };
 export const DECISIONS = [
@@ -146,16 +191,18 @@ export const DECISIONS = [
   'return',
   'select_offer',
   'final_approve',
+  'approve_change',
+  'reject_change',
   'decline_ask',
   ...Object.keys(ACCEPTS),
 ];
 
 /** The kind of excess that finance can put to the approvers. An overrun goes to them by itself. */
-export const askable = (request) => ['early', 'loss'].find((kind) => toAccept(request, kind));
+export const askable = (request) => ['loss', 'early'].find((kind) => toAccept(request, kind));
 
 const isAsked = ({ asked }) => asked !== undefined;
-export const isPutToApprovers = (request) =>
-  isAsked(request) || (askable(request) === 'early' && !canBeValued(request));
+export const isPutToApprovers = (request, kind) =>
+  kind === 'overrun' || kind === request.asked || (kind === 'early' && !canBeValued(request));
 
 /** A question and a first signature go with the excess that they were about. */
 export function dropWhatIsSettled(request) {
@@ -184,7 +231,12 @@ export const MAY = {
   unshortlist_offer: (scene) => sources(scene) && scene.item.status === 'shortlisted',
   decline_offer: (scene) => sources(scene) && isOpen(scene.item),
   reinstate_offer: (scene) => sources(scene) && scene.item.status === 'declined' && scene.item.supplier.active,
-  select_offer: (scene) => reviews(scene) && isOpen(scene.item) && isUsable(scene.company, scene.item),
+  select_offer: (scene) =>
+    reviews(scene) &&
+    isOpen(scene.item) &&
+    isUsable(scene.company, scene.item) &&
+    isComplete(scene.request, scene.item),
+  split: (scene) => invites(scene) && scene.request.lines.length > 1,
   final_approve(scene) {
     const offer = selection(scene.request);
     return (
@@ -193,10 +245,34 @@ export const MAY = {
       signsFor(scene, { kind: 'approval', minor: offer.minor })
     );
   },
-  mark_ordered: (scene) => orders(scene) && !scene.request.ordered,
+  mark_ordered: (scene) => sends(scene) && (!scene.request.ordered || scene.request.unsent),
   update_order: orders,
-  record_delivery: (scene) => receives(scene) && takesDeliveries(scene.request),
-  void_delivery: (scene) => receives(scene) && !scene.item.voided,
+  confirm_order: (scene) => orders(scene) && scene.request.ordered && !scene.request.confirmed,
+  change_order: (scene) => orders(scene) && !scene.request.change,
+  withdraw_change: (scene) => buys(scene) && scene.request.change,
+  approve_change: (scene) => signsChange(scene) && !isBelowReceived(scene.request, scene.request.change.lines),
+  reject_change(scene) {
+    const proposer = scene.request.change?.by;
+    return (
+      proposer && scene.person !== proposer && decidingHats(scene, 'final_approver').some(({ of }) => of !== proposer)
+    );
+  },
+  end_order(scene) {
+    const { request } = scene;
+    return buys(scene) && awaitsGoods(request) && here(request).some((count, line) => count < ordered(request)[line]);
+  },
+  reorder(scene) {
+    const { request } = scene;
+    const hasEnded = request.ended && !(isDeliveryOpen(request) && awaitsGoods(request));
+    return buys(scene) && hasEnded && !request.reordered && isAny(neverComing(request));
+  },
+  record_delivery: (scene) => receives(scene) && (isDeliveryOpen(scene.request) || awaitsGoods(scene.request)),
+  void_delivery: (scene) =>
+    receives(scene) &&
+    !scene.item.voided &&
+    here(scene.request).every((count, line) => scene.item.quantities[line] <= count),
+  return_goods: (scene) => receives(scene) && isAny(here(scene.request)),
+  void_return: (scene) => receives(scene) && !scene.item.voided,
   record_invoice: books,
   void_invoice: (scene) =>
     books(scene) &&
@@ -206,7 +282,10 @@ export const MAY = {
   accept_overrun: accepts('overrun'),
   release_early: accepts('early'),
   accept_loss: accepts('loss'),
-  ask_approver: (scene) => books(scene) && askable(scene.request) !== undefined && !isPutToApprovers(scene.request),
+  ask_approver(scene) {
+    const kind = books(scene) && !isAsked(scene.request) && askable(scene.request);
+    return kind && !isPutToApprovers(scene.request, kind);
+  },
   withdraw_ask: (scene) => books(scene) && isAsked(scene.request),
   decline_ask: (scene) => decidesAs(scene, 'final_approver') && isAsked(scene.request),
   record_payment: (scene) => books(scene) && (balance(scene.request) < 0 || payable(scene.request) > 0),

@@ -1,4 +1,4 @@
-import { ITEM_ACTIONS, REQUEST_ACTIONS, STAGES, STATUSES } from '@countersign/core';
+import { ITEM_ACTIONS, ORDER_ACTIONS, REQUEST_ACTIONS, STAGES, STATUSES } from '@countersign/core';
 import { expect, test } from 'vitest';
 import { findingsIn, rebuild, rowsThatCount } from '../../support/rebuilding';
 import { CASES } from './cases';
@@ -24,6 +24,7 @@ const REFUSALS = [
   'comment_required',
   'reason_required',
   'offer_expired',
+  'offer_incomplete',
   'supplier_inactive',
   'no_exchange_rate',
   'duplicate_invoice',
@@ -38,7 +39,9 @@ const EVERYTHING = [
   ...STATUSES.map((status) => `status ${status}`),
   ...REQUEST_ACTIONS,
   ...Object.values(ITEM_ACTIONS).flat(),
-  ...['mark_ordered', 'update_order', 'part_delivered', 'credit_note_recorded', 'refund_recorded'],
+  ...ORDER_ACTIONS.filter((name) => name !== 'send_order'),
+  ...['order_changed', 'change_first_signed', 'change_approved'],
+  ...['part_delivered', 'credit_note_recorded', 'refund_recorded'],
   ...[
     'first_signed',
     'overrun_first_signed',

@@ -4,10 +4,12 @@ import { outcome } from '../../support/stories';
 import { randomSubmission } from './approval-moves';
 import { CASES } from './cases';
 import { checkAlarms, checkDetail, checkLists, checkOpening } from './checks';
-import { chooseMove, chooseNewMove, present, ruleRefusal } from './choosing';
+import { chooseMove, chooseNewMove, PLANS, present, ruleRefusal } from './choosing';
 import { EVENTS } from './company';
 import { invoicesShown } from './finance-moves';
 import { DECISIONS, dropWhatIsSettled, holds, MAY, preApprovers, sees } from './oracle';
+import { checkPromises } from './promises';
+import { newRequest, nextNumber } from './requests';
 import { isUnfinished, namesFor } from './waiting';
 
 const REQUESTS_UNDER_WAY = 6;
@@ -23,8 +25,7 @@ function noteRouting(company) {
 async function submit(company, dice) {
   const person = dice.pick(present(company));
   const { malformed, valid, body, fields } = randomSubmission({ company, person }, dice);
-  const number = `PR-2031-${String(company.requests.length + 1).padStart(4, '0')}`;
-  company.history.push(`${person.name} submits ${number} ${JSON.stringify(body)}`);
+  company.history.push(`${person.name} submits ${nextNumber(company)} ${JSON.stringify(body)}`);
 
   const reply = person.api.requests.submit(body);
   const ending = await outcome(reply);
@@ -34,28 +35,8 @@ async function submit(company, dice) {
   if (ending !== 'ok') return [];
 
   const detail = await reply;
-  const start = {
-    id: detail.id,
-    number,
-    owner: person,
-    version: 1,
-    routedTo: new Set(),
-    acceptances: [],
-    signatures: {},
-  };
-  const request = {
-    ...start,
-    ...fields(detail),
-    urgent: dice.chance(65),
-    offers: [],
-    invitations: [],
-    deliveries: [],
-    voidedSinceComplete: [],
-    invoices: [],
-    shownInvoices: [],
-    payments: [],
-  };
-  company.requests.push(request);
+  const habits = dice.chance(75) && { urgent: true, plan: [...dice.pick(PLANS)] };
+  const request = newRequest(company, { id: detail.id, owner: person, ...fields(detail), ...habits });
   checkDetail({ company, person, request }, detail);
   return [];
 }
@@ -99,11 +80,14 @@ async function act({ move, scene }, dice) {
   const names = DECISIONS.includes(move.name) ? namesFor(move.name, scene) : [scene.person];
   scene.inNameOf = names.find(({ id }) => id === (onBehalfOf ?? scene.person).id);
   expect(scene.inNameOf, `acting for ${onBehalfOf?.name ?? 'nobody'}`).toBeDefined();
-  apply(detail);
+  await apply(detail);
+  request.noMoreInvoicesSince = request.noMoreInvoices ? (request.noMoreInvoicesSince ?? company.today) : undefined;
   dropWhatIsSettled(request);
   request.shownInvoices = invoicesShown(detail.finance);
   request.version++;
+  if (request.plan[0] === move.name) request.plan.shift();
   checkDetail(scene, detail);
+  checkPromises(scene, detail);
   // The mail's outcome changes the request, which must not happen during a later turn.
   if (isMailing(detail))
     await expect

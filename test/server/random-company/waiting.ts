@@ -1,5 +1,6 @@
 // Whom a request waits for, when it is stuck, and in whose name a deputy decides.
-import { awaitsGoods, balance, isApproved, payable, selection, toAccept, uninvoiced } from './money';
+import { awaitsGoods, selection } from './goods';
+import { balance, isApproved, payable, toAccept, uninvoiced } from './money';
 import {
   ACCEPTS,
   at,
@@ -7,19 +8,23 @@ import {
   DECISIONS,
   hatsOf,
   isAwaited,
+  isComplete,
   isOpen,
   isPutToApprovers,
   isUsable,
   lacksBothSignatures,
   MAY,
+  signsChange,
 } from './oracle';
+
+/** A change that deliveries have overtaken still waits for its signers, who can only reject it. */
+const IS_CALLED = { ...MAY, approve_change: signsChange };
 
 function financeSteps(request) {
   if (!isApproved(request)) return [];
-  const asked = isPutToApprovers(request);
   const signings = Object.entries(ACCEPTS)
     .map(([name, kind]) => ({ name, signs: { kind, minor: toAccept(request, kind) } }))
-    .filter(({ signs }) => signs.minor && (signs.kind === 'overrun' || asked));
+    .filter(({ signs }) => signs.minor && isPutToApprovers(request, signs.kind));
   const awaitsEntry =
     toAccept(request, 'loss') || (balance(request) === 0 && (request.stage === 'finance' || uninvoiced(request) > 0));
   return [
@@ -37,7 +42,7 @@ function openSteps(company, request) {
   const ripe =
     request.offers.some(({ status }) => status === 'shortlisted') ||
     !request.invitations.some((each) => isAwaited(company, each));
-  const offer = request.offers.find((each) => isOpen(each) && isUsable(company, each));
+  const offer = request.offers.find((each) => isOpen(each) && isUsable(company, each) && isComplete(request, each));
   return [
     isAt('request') && { name: 'edit' },
     isAt('pre_approval') && { name: 'pre_approve' },
@@ -45,6 +50,11 @@ function openSteps(company, request) {
     sourcing && ripe && offer && { name: 'select_offer', item: offer },
     signable && { name: 'final_approve', signs: { kind: 'approval', minor: selection(request).minor } },
     isAt('evaluation') && { name: 'evaluate' },
+    request.change && {
+      name: 'approve_change',
+      stage: 'delivery',
+      signs: { kind: 'change', minor: request.change.minor },
+    },
     awaitsGoods(request) && { name: 'record_delivery', stage: 'delivery' },
     ...financeSteps(request),
   ].filter(Boolean);
@@ -57,12 +67,12 @@ const waysToTake = ({ name, item }, company, request) =>
   company.people
     .filter(({ active }) => active)
     .flatMap((person) => hatsOf(company, person).map(({ of }) => ({ company, request, item, person, inNameOf: of })))
-    .filter(MAY[name]);
+    .filter(IS_CALLED[name]);
 
 /** The stages under which a request waits for a person: those whose next step they can take now. */
 export function waitsUnder(company, person, request) {
   return openSteps(company, request)
-    .filter(({ name, item }) => person.active && MAY[name]({ company, person, request, item }))
+    .filter(({ name, item }) => person.active && IS_CALLED[name]({ company, person, request, item }))
     .map(({ stage = request.stage }) => stage);
 }
 

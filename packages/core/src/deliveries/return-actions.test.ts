@@ -157,8 +157,19 @@ describe('what may be paid', () => {
     receive([5]);
     invoice('1000');
     act(ARON, 'release_early');
-    returnGoods([3]);
+    returnGoods([3], REPLACED);
     expect(finance().payable).toBe('210.00');
+  });
+
+  test('an early release pays for no goods that went back for good', () => {
+    const { act, invoice, receive, returnGoods, finance } = approvedPurchase();
+    receive([5]);
+    returnGoods([3]);
+    invoice('1000');
+    act(ARON, 'release_early');
+    expect(finance()).toMatchObject({ held: true, payable: '0.00' });
+    invoice('-300');
+    expect(finance().payable).toBe('700.00');
   });
 
   test('finance can ask about a loss while another invoice waits for goods', () => {

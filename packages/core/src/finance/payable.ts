@@ -80,10 +80,14 @@ function invoicedAboveGoods({ purchase, goods, invoiced: total }: PayableBasis):
   return msg(canBeValued ? 'excess.invoiced.partSoFar' : 'excess.invoiced.unvaluedSoFar', { total, value });
 }
 
-/** The goods that invoices may be for: the whole order while its delivery is open, and then what is here or being replaced. */
+/**
+ * The goods that invoices may be for: the whole order while its delivery is open, and then what is here or being
+ * replaced. After an early release it leaves out what went back for good, or the release would pay for that too.
+ */
 function goodsToInvoice({ purchase, goods }: PayableBasis): GoodsReceived {
   if (!goods.moreMayCome) return goods;
-  return { ...goods, ...(isDeliveryOpen(purchase) ? wholeOrder(purchase) : goodsExpected(purchase)) };
+  const isWhole = isDeliveryOpen(purchase) && purchase.acceptances.every(({ kind }) => kind !== 'early');
+  return { ...goods, ...(isWhole ? wholeOrder(purchase) : goodsExpected(purchase)) };
 }
 
 function overrun(received: PayableBasis): Excess | undefined {

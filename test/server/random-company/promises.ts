@@ -1,0 +1,56 @@
+// What must hold after any move, said as simply as possible. A mistake that the oracle shares with the product shows here.
+import { expect } from 'vitest';
+import { converted, toMinor } from './amounts';
+import { here, selection, signedOrder, total, valueUnder } from './goods';
+import { isApproved } from './money';
+import { holds } from './oracle';
+
+/** The goods at the prices that were signed, with the tolerance and the advance, and a cent for rounding. */
+function mostWithoutAcceptance(request) {
+  const signed = signedOrder(request);
+  const { value } = valueUnder(signed, request, here(request));
+  const advance = request.ended ? 0 : selection(request).advance;
+  return value + (value * request.tolerance + (signed.minor - value) * advance) / 100 + 1;
+}
+
+function checkPaid({ company, request }, { finance, timeline, waitingFor }) {
+  const most = (acceptances) => Math.max(mostWithoutAcceptance(request), ...acceptances.map(({ minor }) => minor));
+  const paid = toMinor(finance.paid);
+  if (timeline.at(-1).kind === 'payment_recorded') {
+    const inForce = request.acceptances.filter(({ kind, paidByEnd }) => kind !== 'loss' && paidByEnd === undefined);
+    expect(paid, 'what is paid after a payment').toBeLessThanOrEqual(most(inForce));
+  }
+  if (paid <= most(request.acceptances)) return;
+  const chasers = company.people.filter((person) => holds(person, 'finance')).map(({ id }) => id);
+  expect(
+    waitingFor.people.map(({ id }) => id),
+    'who chases an excess',
+  ).toEqual(expect.arrayContaining(chasers));
+  if (chasers.length === 0) expect(waitingFor.stuck).toBeTruthy();
+}
+
+/** The last signer could have approved, as one request, all the parts that are approved by now. */
+function checkAuthority({ company: { rates, secondAbove } }, detail) {
+  const { authority, itemId } = detail.timeline.at(-1);
+  const inMinor = ({ amount, currency }) => ({ minor: toMinor(amount), currency });
+  const { currency } = detail.total;
+  const parts = [detail, ...detail.linked]
+    .filter(isApproved)
+    .map((part) => converted(inMinor(part.total), currency, rates));
+  const wholeIn = (other) => converted({ minor: total(parts), currency }, other, rates);
+
+  if (authority.limit)
+    expect(wholeIn(authority.limit.currency), 'all the parts').toBeLessThanOrEqual(toMinor(authority.limit.amount));
+  if (secondAbove === null || wholeIn('EUR') <= secondAbove) return;
+  const signers = detail.timeline.filter((entry) => entry.authority && entry.itemId === itemId).slice(-2);
+  expect(new Set(signers.map(({ actor }) => actor.id)).size, 'how many signed').toBe(2);
+}
+
+export function checkPromises(scene, detail) {
+  if (!isApproved(detail)) return;
+  checkPaid(scene, detail);
+  // A reorder takes the place of goods that were approved, so it does not add to the whole.
+  const isSplitOnly = scene.request.group.every(({ reordered }) => !reordered);
+  if (isSplitOnly && ['approved', 'change_approved'].includes(detail.timeline.at(-1).kind))
+    checkAuthority(scene, detail);
+}

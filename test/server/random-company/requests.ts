@@ -1,0 +1,26 @@
+export const nextNumber = ({ requests }) => `PR-2031-${String(requests.length + 1).padStart(4, '0')}`;
+
+/** Adds a request to the test's record. `group` is the one list that it shares with its linked requests. */
+export function newRequest(company, fields) {
+  const request = {
+    number: nextNumber(company),
+    version: 1,
+    group: [],
+    plan: [],
+    routedTo: new Set(),
+    signatures: {},
+    offers: [],
+    invitations: [],
+    changes: [],
+    deliveries: [],
+    returns: [],
+    invoices: [],
+    shownInvoices: [],
+    payments: [],
+    acceptances: [],
+    ...fields,
+  };
+  request.group.push(request);
+  company.requests.push(request);
+  return request;
+}
