@@ -63,9 +63,12 @@ function goodsToInvoice(request) {
 /** Invoices above this are an overrun. */
 export const mostToInvoice = (request) => worthOf(request, goodsToInvoice(request), inForce(request, 'overrun'));
 
+const finalGoods = (request) =>
+  isDeliveryOpen(request) ? stillExpected(request) : goodsOf(request, inTheEnd(request));
+
 function advanceDue(request) {
   if (request.ended || !awaitsGoods(request)) return 0;
-  return shareOf(Math.max(0, stillExpected(request).value - valueReceived(request)), selection(request).advance / 100);
+  return shareOf(Math.max(0, finalGoods(request).value - valueReceived(request)), selection(request).advance / 100);
 }
 
 /** The most that payments may be brought up to. */
@@ -85,7 +88,7 @@ function mostToKeep(request) {
   const releases = awaitsGoods(request) ? accepted(request, 'early') : [];
   return Math.max(
     worth(goodsOf(request)) + advanceDue(request),
-    ...releases.map((each) => Math.min(coveredBy(each), worth(stillExpected(request)))),
+    ...releases.map((each) => Math.min(coveredBy(each), worth(finalGoods(request)))),
   );
 }
 

@@ -8,7 +8,7 @@ import { checkViews, takeTurn } from './turns';
 
 /** Set `SEED` to try other companies. Each takes the next seed. */
 const SEED = Number(process.env.SEED ?? 41);
-/** Beyond the fewest, companies are added only while something has not been reached. */
+/** Beyond the fewest, companies run only while something has not been reached. */
 const COMPANIES = { fewest: 3, most: 8 };
 const TURNS = 200;
 
@@ -64,11 +64,12 @@ async function checkDerivedTables(services) {
   expect(await rowsThatCount(services.db)).toEqual(before);
 }
 
-async function runCompany(seed, reached) {
+async function runCompany(seed, reached, isEnough) {
   const dice = diceFrom(seed);
   const company = await startRandomCompany(dice, reached);
   try {
-    for (let turn = 0; turn < TURNS; turn++) for (const name of await takeTurn(company, dice)) reached.add(name);
+    for (let turn = 0; turn < TURNS && !isEnough(); turn++)
+      for (const name of await takeTurn(company, dice)) reached.add(name);
     await checkViews(company, dice);
     await checkDerivedTables(company.installation.services);
   } catch (cause) {
@@ -84,7 +85,7 @@ test('whatever people try in a changing company, the server agrees with the rule
   const unreached = () => EVERYTHING.filter((name) => !reached.has(name));
 
   for (let count = 0; count < (unreached().length > 0 ? COMPANIES.most : COMPANIES.fewest); count++) {
-    await runCompany(SEED + count, reached);
+    await runCompany(SEED + count, reached, () => count >= COMPANIES.fewest && unreached().length === 0);
   }
   expect(unreached(), 'what was never reached').toEqual([]);
 });

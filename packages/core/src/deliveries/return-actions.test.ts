@@ -152,6 +152,21 @@ describe('what may be paid', () => {
     expect(excesses()).toEqual(['loss 300.00']);
   });
 
+  test('no advance is due on replacements for a short delivery that cannot be valued', () => {
+    const { complete, invoice, returnGoods, pay, excesses } = approvedPurchase({
+      lines: [
+        [5, 100],
+        [5, 0],
+      ],
+      advancePercent: '30',
+    });
+    invoice('100');
+    pay('100');
+    complete([0, 1]);
+    returnGoods([0, 1], REPLACED);
+    expect(excesses()).toEqual(['loss 100.00']);
+  });
+
   test('a return ends an early release for what is unpaid', () => {
     const { act, invoice, receive, returnGoods, finance } = approvedPurchase();
     receive([5]);

@@ -11,7 +11,7 @@ import {
 } from '../model/purchase';
 import type { AcceptanceKind } from '../model/vocabulary';
 import { scale, subtract, type Money } from '../money/money';
-import { goodsExpected, goodsReceived, shareExpected, wholeOrder, type GoodsReceived } from '../orders/goods-received';
+import { goodsExpected, goodsReceived, wholeOrder, type GoodsReceived } from '../orders/goods-received';
 import { isDeliveryOpen } from '../orders/line-progress';
 import { invoiceBalance, type InvoiceBalance } from './invoice-balance';
 import { totalBilled } from './open-invoices';
@@ -106,10 +106,18 @@ function overrun(received: PayableBasis): Excess | undefined {
   return { kind: 'overrun', amount: outstanding, total: invoiced, reason, waitsForApprover: true };
 }
 
+/** While the delivery is open, a return for good takes only its share off the order, even where that cannot be valued. */
+function goodsInTheEnd({ purchase, goods }: PayableBasis): GoodsReceived {
+  const expected = { ...goods, ...goodsExpected(purchase) };
+  if (expected.canBeValued || !isDeliveryOpen(purchase)) return expected;
+  return { ...expected, canBeValued: true, value: scale(orderPrice(purchase).amount, expected.share) };
+}
+
 /** The approved share of what is still to come. */
-function advanceDue({ purchase, goods }: PayableBasis): Money {
-  const expected = scale(orderPrice(purchase).amount, purchase.orderEndedOn ? new Big(0) : shareExpected(purchase));
-  const toCome = { ...expected, minor: goods.moreMayCome ? Math.max(0, expected.minor - goods.value.minor) : 0 };
+function advanceDue(basis: PayableBasis): Money {
+  const { purchase, goods } = basis;
+  const expected = goods.moreMayCome && !purchase.orderEndedOn ? goodsInTheEnd(basis) : goods;
+  const toCome = { ...goods.value, minor: Math.max(0, expected.value.minor - goods.value.minor) };
   return scale(toCome, new Big(selectedOffer(purchase).advancePercent).div(100));
 }
 
@@ -150,10 +158,8 @@ function paymentsCover(basis: PayableBasis): number {
   const releases = purchase.acceptances.filter(({ kind }) => kind === 'early');
   if (!goods.moreMayCome || releases.length === 0) return earned;
 
-  const share = shareExpected(purchase);
-  const expected = { ...goods, share, canBeValued: true, value: scale(orderPrice(purchase).amount, share) };
   const released = Math.max(...releases.map(coveredBy));
-  return Math.max(earned, Math.min(released, goodsCover({ ...basis, goods: expected }, overruns)));
+  return Math.max(earned, Math.min(released, goodsCover({ ...basis, goods: goodsInTheEnd(basis) }, overruns)));
 }
 
 const coverWithoutTolerance = (basis: PayableBasis) =>
