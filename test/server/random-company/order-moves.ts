@@ -1,7 +1,19 @@
 import { written } from './amounts';
 import { isGiven, randomComment } from './approval-moves';
 import { explained } from './fulfilment-moves';
-import { here, isAny, neverComing, order, ordered, selection, shareOf, signedOrder, total, valueUnder } from './goods';
+import {
+  awaitsGoods,
+  here,
+  isAny,
+  neverComing,
+  order,
+  ordered,
+  selection,
+  shareOf,
+  signedOrder,
+  total,
+  valueUnder,
+} from './goods';
 import { endAcceptances, invoiced, paid } from './money';
 import { isBelowReceived, isOpen, sign } from './oracle';
 import { newRequest } from './requests';
@@ -162,6 +174,7 @@ function returnGoods({ company, request }, dice) {
       quantities.every((count, line) => count <= kept[line]),
     call: ['returnGoods', { returnedOn: company.date(day), lines, replacement, comment }],
     apply({ returns }) {
+      request.reopened &&= awaitsGoods(request);
       const awaited = quantities.map((count) => (replacement ? count : 0));
       request.returns.push({ id: returns.at(-1).id, day, quantities, replacement, awaited });
       endAcceptances(request, ({ kind }) => kind === 'early');

@@ -8,6 +8,7 @@ import { actionResult, type Effect } from '../model/action-result';
 import { checkVoidReason, newEntry } from '../model/entries';
 import { checkLineIds, checkNotFuture, requireComment } from '../model/input-checks';
 import { itemOf, notVoided, replacing, type GoodsReturn, type Purchase } from '../model/purchase';
+import { goodsMayCome } from '../orders/goods-received';
 import {
   afterReceiving,
   lineProgress,
@@ -67,6 +68,7 @@ export const returnGoods: Effect<ReturnInput> = (context, input) => {
     // Those who released a payment early, or began to sign for an excess, counted on these goods.
     withLapsedDecisions(purchase, {
       returns: [...purchase.returns, entry],
+      deliveryReopened: purchase.deliveryReopened && goodsMayCome(purchase),
       acceptances: endAcceptances(purchase, ({ kind }) => kind === 'early'),
       firstSignatures: purchase.firstSignatures.filter(({ kind }) => kind === 'change'),
     }),

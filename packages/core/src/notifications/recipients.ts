@@ -164,10 +164,11 @@ function toAdministrators({ purchase, data, before, after }: PurchaseUpdate): Ne
 export function notificationsFor(update: PurchaseUpdate, timeline: readonly TimelineEntry[] = []): NewNotification[] {
   const told = new Set([update.event?.actor.id]);
   const news = toRequester(update);
-  const calls = [toNewAssignees, toSigners, toInviters, toReceivers, toFinance].flatMap((address) => address(update));
-  // Only news of a decision comes before a call to act.
-  const decisions = news.filter((each) => isMailed(each) && each.topic !== 'delivery');
-  const personal = [...decisions, ...calls, ...news].filter(
+  const newWork = toNewAssignees(update);
+  const calls = [toSigners, toInviters, toReceivers, toFinance].flatMap((address) => address(update));
+  // News gives way to a call to act if it is not mailed, or only says that the delivery is complete.
+  const first = update.event?.kind === 'delivered' ? newWork : [];
+  const personal = [...first, ...news.filter(isMailed), ...newWork, ...calls, ...news].filter(
     ({ person }) => person.active && !told.has(person.id) && told.add(person.id),
   );
   return [...personal, ...orderNotifications(update), ...toApprovers(update, timeline), ...toAdministrators(update)];
