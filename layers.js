@@ -39,8 +39,8 @@ export const LAYERS = {
     ['app', 'components', 'queries', 'context', 'environment', 'theme', 'device', 'i18n', 'assets'],
   ].flat(),
   'apps/mobile/components': [
-    ['navigation', 'home', 'profile', 'notifications', 'sign-in', 'detail', 'editor'],
-    ['evaluation', 'finance', 'delivery', 'order', 'decisions', 'offers', 'quotes'],
+    ['navigation', 'home', 'profile', 'notifications', 'sign-in', 'goods-in', 'detail', 'editor'],
+    ['evaluation', 'finance', 'delivery', 'decisions', 'order', 'offers', 'quotes'],
     ['requests', 'documents', 'files', 'actions', 'suppliers', 'people', 'budget', 'warnings'],
     ['form', 'Skeleton', 'ui', '*'],
   ].flat(),
