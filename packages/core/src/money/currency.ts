@@ -22,3 +22,9 @@ export function currencyDigits(code: string): number {
   if (digits === undefined) throw new RangeError(`${code} is not a currency`);
   return digits;
 }
+
+/** A pattern for the signs that people write beside an amount, such as `€`, `US$` and `kr.`. */
+export const SIGN = String.raw`[a-z]{0,2}\p{Sc}|kr\.?|zł|kč|ft|fr\.?`;
+const ONLY_A_SIGN = new RegExp(`^(${SIGN})\\.?$`, 'iu');
+
+export const isCurrencySign = (word: string) => ONLY_A_SIGN.test(word);

@@ -198,3 +198,13 @@ describe('what follows a change', () => {
     expect([excesses(), tasks()]).toEqual([['loss 500.00'], ['ask_approver']]);
   });
 });
+
+test('an order that is cut to what has arrived does not turn late', () => {
+  const order = priced();
+  order.receive([10, 5]);
+  order.change('660', [[10], [5]]);
+  order.passDays(30);
+  expect(order.detail()).toMatchObject({ orderState: 'on_its_way', order: { daysLate: 0 } });
+  expect(order.complete([0, 0], { comment: undefined })).toBe('ok');
+  expect(order.detail()).toMatchObject({ stage: 'finance', order: { daysLate: 0 } });
+});

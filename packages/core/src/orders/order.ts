@@ -1,7 +1,7 @@
 import { addDays, daysBetween, type Day } from '../calendar';
 import type { RuleData } from '../model/action-context';
 import type { MissedDate, Order } from '../model/order';
-import { itemOf, notVoided, selectedOffer, type Delivery, type Purchase } from '../model/purchase';
+import { appliedChange, itemOf, notVoided, selectedOffer, type Delivery, type Purchase } from '../model/purchase';
 import type { OrderState } from '../model/vocabulary';
 import { goodsMayCome } from './goods-received';
 import { afterReceiving, isDeliveryOpen, outstandingQty } from './line-progress';
@@ -18,9 +18,13 @@ const originalDeliveries = ({ deliveries }: Purchase): Delivery[] =>
     .filter(({ isReplacement }) => !isReplacement)
     .sort((a, b) => a.deliveredOn.localeCompare(b.deliveredOn));
 
-/** Where goods went back to be replaced: the day by which all had come once. Waiting for replacements is no lateness. */
+/**
+ * The day by which all goods had come once, where no entry may say "complete": some went back to be replaced, or the
+ * order was cut to what had come. Neither is lateness.
+ */
 function deliveredOnceOn(purchase: Purchase): Day | undefined {
-  if (!notVoided(purchase.returns).some(({ replacement }) => replacement)) return undefined;
+  const hasReplacements = notVoided(purchase.returns).some(({ replacement }) => replacement);
+  if (!hasReplacements && !appliedChange(purchase)) return undefined;
   let lines = orderContent(purchase).lines.map(({ lineId, quantity }) => ({ id: lineId, quantity, receivedQty: '0' }));
   return originalDeliveries(purchase).find((delivery) => {
     lines = afterReceiving(lines, delivery.lines);

@@ -1,5 +1,5 @@
 import { msg, type Message } from '@countersign/messages';
-import { isCurrency } from '../money/currency';
+import { isCurrency, isCurrencySign } from '../money/currency';
 import type { Decimal } from '../money/money';
 import { readTypedNumber, type DecimalSeparator } from '../money/typed-number';
 
@@ -11,14 +11,13 @@ export interface PastedPrices {
 }
 
 const NO_PRICE = /^(\p{Pd}*|#?n\/a)$/iu;
-const SIGN = /^([a-z]{0,2}\p{Sc}|kr|zł|kč|ft|fr)\.?$/iu;
 const WORD_AT_AN_END = /^(\p{L}*\p{Sc}|\p{L}+\.?)|[\p{L}\p{Sc}]+\.?$/gu;
 const LONGEST_CELL = 40;
 
 /** `€ 12,-` and `12 EUR` both become `12`. */
 function withoutCurrency(cell: string): string {
   return cell
-    .replace(WORD_AT_AN_END, (word) => (SIGN.test(word) || isCurrency(word.toUpperCase()) ? '' : word))
+    .replace(WORD_AT_AN_END, (word) => (isCurrencySign(word) || isCurrency(word.toUpperCase()) ? '' : word))
     .trim()
     .replace(/[.,]\p{Pd}+$/u, '');
 }

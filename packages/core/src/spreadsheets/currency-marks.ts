@@ -1,10 +1,8 @@
-import { CURRENCIES, isCurrency } from '../money/currency';
+import { CURRENCIES, isCurrency, isCurrencySign, SIGN } from '../money/currency';
 import type { Cell, SheetRow } from './sheet';
 import { cellText } from './text-cells';
 
-export const SIGN = String.raw`[a-z]{0,2}\p{Sc}|kr\.?|zł|kč|ft|fr\.?`;
 const SIGN_AT_AN_END = new RegExp(`^-?(${SIGN})|(${SIGN})$`, 'iu');
-const ONLY_A_SIGN = new RegExp(`^(${SIGN})$`, 'iu');
 
 /** The ISO code that stands before or after a number, as in `500 USD`. */
 export function currencyIn(cell: Cell | undefined): string | undefined {
@@ -22,7 +20,7 @@ export function currencyMarkAt({ cells, currencies }: Omit<SheetRow, 'row'>, pos
 }
 
 /** Among words, `Ft` is the forint and `ft` is a length. */
-export const isCurrencyMark = (word: string) => isCurrency(word) || (ONLY_A_SIGN.test(word) && word !== 'ft');
+export const isCurrencyMark = (word: string) => isCurrency(word) || (isCurrencySign(word) && word !== 'ft');
 
 /** The code or sign in a heading: `Budget (USD)`, `price_usd` or `Price in €`. */
 export function currencyNamedIn(heading: string): string | undefined {

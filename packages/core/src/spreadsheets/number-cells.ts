@@ -1,7 +1,8 @@
 import Big from 'big.js';
+import { SIGN } from '../money/currency';
 import type { Decimal } from '../money/money';
 import { readTypedNumber, type DecimalSeparator } from '../money/typed-number';
-import { currencyIn, SIGN } from './currency-marks';
+import { currencyIn } from './currency-marks';
 import type { Cell } from './sheet';
 import { cellText } from './text-cells';
 
