@@ -28,10 +28,10 @@ export const changeToSign = ({ amount }: OrderChange): ToSign => ({ kind: 'chang
 
 function withWaitingChange<Result>(
   { purchase }: ActionContext,
-  use: (change: OrderChange) => Result,
+  judge: (change: OrderChange) => Result,
 ): Result | Refusal {
   const change = waitingChange(purchase);
-  return change ? use(change) : refuse('no_change');
+  return change ? judge(change) : refuse('no_change');
 }
 
 /** Approvers accepted what they did for another order, so that now covers only what was paid. */
