@@ -54,8 +54,11 @@ test('a receiver finds an order, records it and returns goods, and meets no pric
   await expect(wim.button('note.pdf')).toBeVisible();
 
   await wim.press('Return goods');
-  await wim.fill({ 'Returned: Vice': '4', Reason: 'Cracked' });
   await wim.press('Save return');
+  await wim.sees('Enter what goes back');
+  await wim.press('One more: Vice');
+  await wim.seesNo('Enter what goes back');
+  await wim.fill({ 'Returned: Vice': '4', Reason: 'Cracked' });
   await wim.sees('You can return at most the 3 that are here');
   await inspect(wim, 'Return goods');
   await wim.fill({ 'Returned: Vice': '2' });
@@ -105,7 +108,7 @@ test('a buyer tells orders apart, and their lines follow packs, returns and repl
   await expect(rowOf(bea, late)).toHaveCount(0);
   await rowOf(bea, request).click();
   await bea.press('Record delivery');
-  await bea.sees('6 pairs ordered · 4 so far · 2 returned');
+  await bea.sees('6 pairs ordered · 4 so far', '2 returned');
   await expect(bea.field('Received: Soft jaws')).toHaveValue('2');
   await bea.press('Save delivery');
   await bea.sees('Replaced');
@@ -121,4 +124,10 @@ test('a buyer tells orders apart, and their lines follow packs, returns and repl
   await bea.sees('No replacement');
   await bea.press(/^Lines/);
   await bea.sees('6 pairs × €40.00', '5 pairs requested', '2 here · 1 returned', 'No more expected');
+
+  const oneVice = [{ lineId: late.lines[0].id, receivedQty: '1' }];
+  await company.deliver(late, { lines: oneVice, comment: 'The rest is sold out' });
+  await bea.visit(`/goods-in/${late.id}`);
+  await bea.sees('1 here', 'No more expected');
+  await bea.seesNo('still to come');
 });

@@ -23,7 +23,7 @@ import { Section, SideBySide } from '@/components/ui/Section';
 import { Note } from '@/components/ui/Text';
 import { useApi } from '@/context/services';
 import { isDetail, type ShownRequest } from '@/context/shown-request';
-import { dotted, fromTyped, showNumber, showQuantity, toTyped } from '@/i18n/format';
+import { fromTyped, showNumber, showQuantity, toTyped } from '@/i18n/format';
 import { showItems, showReturned } from './delivery-labels';
 import { countFullLines, progressWith, suggestedStatus, type DeliveryValues } from './delivery-values';
 import { LinesError } from './LinesError';
@@ -113,13 +113,10 @@ export function DeliveryForm({ request }: { request: ShownRequest }) {
               name={`lines.${index}.receivedQty`}
               label={t('delivery.quantity', { item: line.description })}
               item={line.description}
-              note={dotted(
-                t('delivery.soFar', {
-                  ordered: showQuantity(line.quantity, line.unit),
-                  received: showNumber(line.receivedQty),
-                }),
-                showReturned(line),
-              )}
+              note={t('delivery.soFar', {
+                ordered: showQuantity(line.quantity, line.unit),
+                received: showNumber(line.receivedQty),
+              })}
             >
               {(receivedQty) => <Remainder line={line} receivedQty={receivedQty} />}
             </QuantityRow>
@@ -142,9 +139,12 @@ interface PartProps {
 function Remainder({ line, receivedQty }: { line: GoodsLine; receivedQty: string }) {
   const [progress = line] = progressWith([line], [{ lineId: line.id, receivedQty }]);
   return (
-    <Badges className="pt-1.5">
-      <RemainderBadge line={progress} />
-    </Badges>
+    <>
+      {line.returnedQty !== '0' && <Note>{showReturned(line)}</Note>}
+      <Badges className="pt-1.5">
+        <RemainderBadge line={progress} moreMayCome />
+      </Badges>
+    </>
   );
 }
 

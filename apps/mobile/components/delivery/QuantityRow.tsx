@@ -1,7 +1,7 @@
 import { stepQuantity } from '@countersign/core';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import { useController, type FieldPath, type FieldValues } from 'react-hook-form';
 import { TextInput, View } from 'react-native';
 import { showChange } from '@/components/form/concurrent-changes';
 import { ChangeNote, FieldError, type FieldProps } from '@/components/form/Field';
@@ -29,10 +29,11 @@ export function QuantityRow<Values extends FieldValues>({
   children,
 }: QuantityRowProps<Values>) {
   const { inputFont, colours } = useTheme();
+  // Every change checks all the lines again, since an error may be about them as a whole.
   const {
     field: { ref, value, onChange },
     fieldState: { error },
-  } = useController({ control, name });
+  } = useController({ control, name, rules: { deps: 'lines' as FieldPath<Values> } });
   const typed: string = value;
   const step = (by: 1 | -1) => onChange(toTyped(stepQuantity(typedQuantity(typed), by)));
 

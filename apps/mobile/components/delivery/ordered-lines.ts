@@ -19,3 +19,6 @@ export function awaitedReplacements(returns: ReturnView[]): LineQuantity[] {
     .flatMap(({ lines }) => lines)
     .flatMap(({ lineId, awaitedQty }) => (awaitedQty === '0' ? [] : { lineId, quantity: awaitedQty }));
 }
+
+/** False once the delivery is complete or the order is ended, even if lines are still short. */
+export const expectsGoods = ({ orderState }: ShownRequest) => orderState !== null && orderState !== 'ended';

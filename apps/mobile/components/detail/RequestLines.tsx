@@ -1,6 +1,7 @@
 import { estimatedTotal, lineTotal, type LineView, type RequestDetail } from '@countersign/core';
 import { t } from 'i18next';
 import { LineReceipts } from '@/components/delivery/LineReceipts';
+import { expectsGoods } from '@/components/delivery/ordered-lines';
 import { showLinePrice } from '@/components/requests/LineRow';
 import { Divided, RowsCard } from '@/components/ui/Card';
 import { Collapsible } from '@/components/ui/Collapsible';
@@ -25,7 +26,9 @@ export function RequestLines({ request }: { request: RequestDetail }) {
   const priced = order !== null && lines.every(({ unitPrice }) => unitPrice !== null);
   const currency = priced ? request.total.currency : request.currency;
   const shown = (line: LineView) => (priced ? asOrdered(line) : line);
-  const hasProgress = deliveries.length > 0 || orderState === 'ended';
+  const showsReceipts =
+    (deliveries.length > 0 || orderState === 'ended') &&
+    lines.some((line) => line.receivedQty !== line.orderedQty || line.returnedQty !== '0');
   return (
     <RowsCard>
       <Collapsible
@@ -43,9 +46,7 @@ export function RequestLines({ request }: { request: RequestDetail }) {
               value={showMoney(lineTotal(shown(line), currency))}
             >
               {order && line.orderedQty !== line.quantity && <OtherQuantity line={line} priced={priced} />}
-              {hasProgress && (line.receivedQty !== line.orderedQty || line.returnedQty !== '0') && (
-                <LineReceipts line={asOrdered(line)} />
-              )}
+              {showsReceipts && <LineReceipts line={asOrdered(line)} moreMayCome={expectsGoods(request)} />}
             </Row>
           ))}
         </Divided>

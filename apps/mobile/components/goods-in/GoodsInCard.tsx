@@ -1,7 +1,7 @@
 import { fold, matchesSearch, type ExpectedDelivery } from '@countersign/core';
 import { t } from 'i18next';
 import { memo } from 'react';
-import type { GoodsLine } from '@/components/delivery/ordered-lines';
+import { expectsGoods, type GoodsLine } from '@/components/delivery/ordered-lines';
 import { useAppNavigation } from '@/components/routes';
 import { StatusBadge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
@@ -13,12 +13,12 @@ import { showTiming } from './goods-in-labels';
 
 const ITEMS_SHOWN = 3;
 
-function showItem({ quantity, unit, description, outstandingQty }: GoodsLine): string {
+function showItem({ quantity, unit, description, outstandingQty }: GoodsLine, moreMayCome: boolean): string {
   const partlyHere = outstandingQty !== '0' && outstandingQty !== quantity;
   return dotted(
     showQuantity(quantity, unit),
     description,
-    partlyHere && t('delivery.toCome', { quantity: showNumber(outstandingQty) }),
+    partlyHere && moreMayCome && t('delivery.toCome', { quantity: showNumber(outstandingQty) }),
   );
 }
 
@@ -37,7 +37,8 @@ interface GoodsInCardProps {
 export const GoodsInCard = memo(function GoodsInCard({ order, search = '' }: GoodsInCardProps) {
   const navigation = useAppNavigation();
   const lines = order.lines.filter(({ quantity }) => quantity !== '0');
-  const count = lines.length - ITEMS_SHOWN;
+  const items = firstItems(lines, search).map((line) => showItem(line, expectsGoods(order)));
+  const count = lines.length - items.length;
   return (
     <Card onPress={() => navigation.navigate('GoodsInOrder', { orderId: order.id })} className="gap-0.5 px-4 py-3">
       <SpaceBetween>
@@ -45,7 +46,7 @@ export const GoodsInCard = memo(function GoodsInCard({ order, search = '' }: Goo
         <StatusBadge status={order.orderState ?? 'arrived'} />
       </SpaceBetween>
       <ShrinkToFitText strong>{order.supplier.name}</ShrinkToFitText>
-      <Text variant="small">{firstItems(lines, search).map(showItem).join('\n')}</Text>
+      <Text variant="small">{items.join('\n')}</Text>
       {count > 0 && <Note>{t('goodsIn.moreItems', { count })}</Note>}
       <SpaceBetween className="pt-1">
         <Note className="shrink">{t('goodsIn.forPerson', { name: order.requester.name })}</Note>

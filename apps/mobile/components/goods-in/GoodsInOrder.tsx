@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { ACTIONS } from '@/components/actions/action-table';
 import { Deliveries } from '@/components/delivery/Deliveries';
 import { LineReceipts } from '@/components/delivery/LineReceipts';
+import { expectsGoods } from '@/components/delivery/ordered-lines';
 import { useAppNavigation, type ScreenProps } from '@/components/routes';
 import { Badges, StatusBadge } from '@/components/ui/Badge';
 import { Button, ButtonRow } from '@/components/ui/Button';
@@ -91,14 +92,15 @@ function Destination({ order: { id, requester, deliverTo } }: OrderProps) {
   );
 }
 
-function Lines({ order: { lines, deliveries, orderState } }: OrderProps) {
+function Lines({ order }: OrderProps) {
+  const { lines, deliveries, orderState } = order;
   const hasProgress = deliveries.length > 0 || orderState === 'ended';
   return (
     <Section title={t('goodsIn.ordered')}>
       <RowsCard>
         {lines.map((line) => (
           <Row key={line.id} title={line.description} value={showQuantity(line.quantity, line.unit)}>
-            {hasProgress && <LineReceipts line={line} />}
+            {hasProgress && <LineReceipts line={line} moreMayCome={expectsGoods(order)} />}
           </Row>
         ))}
       </RowsCard>

@@ -22,7 +22,9 @@ export function WideLayout({ state, children }: PropsWithChildren<{ state: Navig
 
   const tabs = state.routes[0]?.state;
   const openId = RequestParams.safeParse(state.routes[state.index]?.params).data?.id;
-  const activeTab = openId ? 'Requests' : (tabs?.routes[tabs.index ?? 0]?.name ?? 'Home');
+  const atGoodsIn = state.routes.some(({ name }) => name === 'GoodsIn');
+  const tabUnderneath = atGoodsIn ? undefined : tabs?.routes[tabs.index ?? 0]?.name;
+  const activeTab = openId ? 'Requests' : (tabUnderneath ?? 'Home');
   const filter = FilterParams.parse(tabs?.routes.find(({ name }) => name === 'Requests')?.params);
 
   function openTab(screen: keyof TabRoutes, params?: ListFilter) {

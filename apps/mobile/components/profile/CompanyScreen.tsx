@@ -1,9 +1,9 @@
-import type { Supplier, User } from '@countersign/core';
+import { addressLines, type Supplier, type User } from '@countersign/core';
 import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showLimit } from '@/components/people/person-labels';
 import { RowsSkeleton } from '@/components/Skeleton/Skeletons';
-import { showAddress, showPaymentDays, showSupplierScore } from '@/components/suppliers/supplier-labels';
+import { showPaymentDays, showSupplierScore } from '@/components/suppliers/supplier-labels';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge, Badges, StatusBadge } from '@/components/ui/Badge';
 import { StaleBanner } from '@/components/ui/Banner';
@@ -101,7 +101,7 @@ function PersonCard({ person }: { person: User }) {
 }
 
 function SupplierCard({ supplier }: { supplier: Supplier }) {
-  const address = showAddress(supplier.address);
+  const address = addressLines(supplier.address).join(', ');
   return (
     <DirectoryCard name={supplier.name} note={dotted(supplier.category, supplier.taxNumber)}>
       {address !== '' && <Note selectable>{address}</Note>}

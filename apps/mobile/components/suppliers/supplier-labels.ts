@@ -14,8 +14,5 @@ export function showSupplierNote(supplier: OfferView['supplier'] & { category?: 
   return dotted(showSupplierScore(supplier), supplier.category);
 }
 
-export const showAddress = ({ street, postcode, town, country }: Supplier['address']) =>
-  [street, `${postcode} ${town}`.trim(), country].filter(Boolean).join(', ');
-
 export const showPaymentDays = (count: number) =>
   count === 0 ? t('company.dueAtOnce') : t('company.paymentDays', { count });
