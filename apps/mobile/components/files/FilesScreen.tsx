@@ -6,7 +6,8 @@ import { Divider } from 'react-native-paper';
 import { FieldError } from '@/components/form/Field';
 import { useAppNavigation } from '@/components/routes';
 import { RowsSkeleton } from '@/components/Skeleton/Skeletons';
-import { Banner, StaleBanner } from '@/components/ui/Banner';
+import { Banner } from '@/components/ui/Banner';
+import { LastUpdatedBanner } from '@/components/ui/LastUpdatedBanner';
 import { EmptyState, NoMatches } from '@/components/ui/EmptyState';
 import { BandHeader } from '@/components/ui/Header';
 import { FloatingButton } from '@/components/ui/IconButton';
@@ -43,7 +44,7 @@ export function FilesScreen() {
         title={t('files.title')}
         search={<SearchPill hint={t('files.search')} value={q} onSearch={setQ} />}
       />
-      <StaleBanner query={files} />
+      <LastUpdatedBanner query={files} />
       {/* Outside the list, so that it is seen however far that is scrolled. */}
       <View className="max-h-[40%]">
         <ScrollView>

@@ -8,7 +8,7 @@ import { RequestCard } from '@/components/requests/RequestCard';
 import { useAppNavigation } from '@/components/routes';
 import { HomeSkeleton } from '@/components/Skeleton/Skeletons';
 import { Avatar } from '@/components/ui/Avatar';
-import { StaleBanner } from '@/components/ui/Banner';
+import { LastUpdatedBanner } from '@/components/ui/LastUpdatedBanner';
 import { Button, LinkButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
@@ -34,7 +34,7 @@ export function HomeScreen() {
   return (
     <Screen>
       <Greeting waiting={home.data?.waitingTotal}>{pinned && budget}</Greeting>
-      <StaleBanner query={home} />
+      <LastUpdatedBanner query={home} />
       <Body>
         <Loaded query={home} skeleton={<HomeSkeleton />}>
           {(data) => (

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAppNavigation } from '@/components/routes';
 import { RowsSkeleton } from '@/components/Skeleton/Skeletons';
-import { FailureBanner, StaleBanner } from '@/components/ui/Banner';
+import { FailureBanner } from '@/components/ui/Banner';
+import { LastUpdatedBanner } from '@/components/ui/LastUpdatedBanner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { BandHeader } from '@/components/ui/Header';
@@ -66,7 +67,7 @@ export function NotificationsScreen() {
         title={t('tabs.Notifications')}
         subtitle={unread > 0 ? t('notifications.unreadCount', { count: unread }) : undefined}
       />
-      <StaleBanner query={notifications} />
+      <LastUpdatedBanner query={notifications} />
       <PagedList
         query={notifications}
         skeleton={<RowsSkeleton />}

@@ -6,7 +6,7 @@ import { RowsSkeleton } from '@/components/Skeleton/Skeletons';
 import { showSupplierScore } from '@/components/suppliers/supplier-labels';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge, Badges, StatusBadge } from '@/components/ui/Badge';
-import { StaleBanner } from '@/components/ui/Banner';
+import { LastUpdatedBanner } from '@/components/ui/LastUpdatedBanner';
 import { Card } from '@/components/ui/Card';
 import { Segmented } from '@/components/ui/Choices';
 import { EmptyState, NoMatches } from '@/components/ui/EmptyState';
@@ -58,7 +58,7 @@ export function CompanyScreen() {
           onChange={setList}
         />
       </Column>
-      <StaleBanner query={list === 'people' ? people : suppliers} />
+      <LastUpdatedBanner query={list === 'people' ? people : suppliers} />
       {list === 'people' && (
         <PagedList query={people} {...shared}>
           {(person) => <PersonCard person={person} />}

@@ -7,7 +7,7 @@ import { AlertsHint } from '@/components/notifications/AlertsHint';
 import { showLimit } from '@/components/people/person-labels';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge, Badges } from '@/components/ui/Badge';
-import { StaleBanner } from '@/components/ui/Banner';
+import { LastUpdatedBanner } from '@/components/ui/LastUpdatedBanner';
 import { Backdrop } from '@/components/ui/Gradient';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Screen, usePullToRefresh } from '@/components/ui/Screen';
@@ -47,7 +47,7 @@ export function ProfileScreen() {
               ))}
             </Badges>
           </Column>
-          <StaleBanner query={useHome()} />
+          <LastUpdatedBanner query={useHome()} />
           <Column className="gap-3">
             <DepartmentAndLimit user={user} />
             <AlertsHint />

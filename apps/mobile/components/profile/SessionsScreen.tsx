@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/form/FormSheet';
 import { RowsSkeleton } from '@/components/Skeleton/Skeletons';
 import { Badge } from '@/components/ui/Badge';
-import { Banner, StaleBanner } from '@/components/ui/Banner';
+import { Banner } from '@/components/ui/Banner';
+import { LastUpdatedBanner } from '@/components/ui/LastUpdatedBanner';
 import { Button, LinkButton } from '@/components/ui/Button';
 import { RowsCard } from '@/components/ui/Card';
 import { Header, RefreshButton } from '@/components/ui/Header';
@@ -33,7 +34,7 @@ export function SessionsScreen() {
   return (
     <Screen>
       <Header title={t('sessions.title')} control={<RefreshButton />} />
-      <StaleBanner query={sessions} />
+      <LastUpdatedBanner query={sessions} />
       <Body>
         <Loaded query={sessions} skeleton={<RowsSkeleton />}>
           {() => (

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FilterParams, useAppNavigation, type TabProps } from '@/components/routes';
 import { RequestListSkeleton } from '@/components/Skeleton/Skeletons';
-import { StaleBanner } from '@/components/ui/Banner';
+import { LastUpdatedBanner } from '@/components/ui/LastUpdatedBanner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { BandHeader } from '@/components/ui/Header';
 import { FloatingButton } from '@/components/ui/IconButton';
@@ -61,7 +61,7 @@ export function RequestList({ filter, onFilter, openId, onOpen }: RequestListPro
         }
       />
       <FilterChips filter={filter} onFilter={(next) => onFilter(FilterParams.parse(next))} />
-      <StaleBanner query={requests} />
+      <LastUpdatedBanner query={requests} />
       <PagedList
         query={requests}
         skeleton={<RequestListSkeleton />}

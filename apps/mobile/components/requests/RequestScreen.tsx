@@ -4,7 +4,7 @@ import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '@/components/routes';
 import { FormSkeleton } from '@/components/Skeleton/Skeletons';
-import { StaleBanner } from '@/components/ui/Banner';
+import { LastUpdatedBanner } from '@/components/ui/LastUpdatedBanner';
 import { LoadFailed } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { Body, Screen } from '@/components/ui/Screen';
@@ -41,7 +41,7 @@ export function RequestScreen({ id, title, skeleton = <FormSkeleton />, control,
         // Also after a reload, when the request's own screen is not underneath.
         onBack={title ? () => navigation.popTo('RequestDetail', { id }) : undefined}
       />
-      <StaleBanner query={query} />
+      <LastUpdatedBanner query={query} />
       {request ? (
         <ShownRequestContext key={id} value={request}>
           {children(request)}

@@ -1,18 +1,13 @@
 import { hasStatus, isWorthRetrying } from '@countersign/client';
-import type { UseQueryResult } from '@tanstack/react-query';
 import { t } from 'i18next';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { useLayout } from '@/context/layout';
-import { useOnline } from '@/context/online';
 import { useTheme } from '@/context/theme';
-import { asSentence, showWhen } from '@/i18n/format';
-import { useRefresh } from '@/queries/cache';
 import { messageOf } from '@/queries/failures';
 import { LinkButton } from './Button';
 import { Icon } from './Icon';
 import { Spinner } from './Progress';
-import { Column } from './Screen';
 import type { TonedIcon } from './status-icons';
 import { Text } from './Text';
 
@@ -68,28 +63,5 @@ export function FailureBanner({ failure, onRetry }: { failure: unknown; onRetry?
     <Banner urgent tone="red" icon="alert-circle-outline" action={retry}>
       {messageOf(failure)}
     </Banner>
-  );
-}
-
-export type Freshness = Pick<UseQueryResult, 'dataUpdatedAt' | 'error'>;
-
-/** Says how old a screen's data is, when it cannot be brought up to date. */
-export function StaleBanner({ query }: { query: Freshness }) {
-  const online = useOnline();
-  const { refresh, refreshing } = useRefresh();
-  // The time is read last: a screen is drawn anew whenever a part of its query that was read changes.
-  if ((online && !isWorthRetrying(query.error)) || query.dataUpdatedAt === 0) return null;
-  return (
-    <Column className="pb-2">
-      <Banner
-        urgent
-        tone={online ? 'red' : 'grey'}
-        icon={online ? 'alert-circle-outline' : 'cloud-off-outline'}
-        lead={online ? asSentence(messageOf(query.error)) : t('connection.offline')}
-        action={{ label: t('common.retry'), onPress: refresh, busy: refreshing }}
-      >
-        {t('connection.lastUpdated', { when: showWhen(query.dataUpdatedAt) })}
-      </Banner>
-    </Column>
   );
 }
