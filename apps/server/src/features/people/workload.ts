@@ -34,9 +34,9 @@ async function waitingFor(db: Database, holder: Caller): Promise<number[]> {
   return [...new Set(rows.map(({ requestSeq }) => requestSeq))].sort((one, other) => one - other);
 }
 
-type Finding = Pick<SomeRequests['items'][number], 'reason' | 'stuckLaterAt'>;
+type StuckReason = Pick<SomeRequests['items'][number], 'reason' | 'stuckLaterAt'>;
 
-async function describe(db: Database, seqs: number[], findings?: Map<number, Finding>): Promise<SomeRequests> {
+async function describe(db: Database, seqs: number[], stuckReasons?: Map<number, StuckReason>): Promise<SomeRequests> {
   if (seqs.length === 0) return { total: 0, items: [] };
   const rows = await db.query
     .selectFrom('requests')
@@ -44,18 +44,18 @@ async function describe(db: Database, seqs: number[], findings?: Map<number, Fin
     .where('seq', 'in', seqs.slice(0, SHOWN))
     .orderBy('seq')
     .execute();
-  return { total: seqs.length, items: rows.map(({ seq, ...request }) => ({ ...request, ...findings?.get(seq) })) };
+  return { total: seqs.length, items: rows.map(({ seq, ...request }) => ({ ...request, ...stuckReasons?.get(seq) })) };
 }
 
 export async function workloadOf(db: Database, holder: Caller): Promise<SomeRequests> {
   return describe(db, await waitingFor(db, holder));
 }
 
-interface OpenRequest extends PurchaseOutline, Pick<Row<'requests'>, 'seq' | 'department'> {
+interface WaitingRequest extends PurchaseOutline, Pick<Row<'requests'>, 'seq' | 'department'> {
   requester: Person;
 }
 
-async function loadOpen(db: Database, seqs: number[]): Promise<OpenRequest[]> {
+async function loadWaiting(db: Database, seqs: number[]): Promise<WaitingRequest[]> {
   const tasks = await db.query
     .selectFrom('tasks')
     .selectAll()
@@ -90,7 +90,7 @@ async function loadOpen(db: Database, seqs: number[]): Promise<OpenRequest[]> {
   }));
 }
 
-function assignmentsOf({ tasks, department, requester }: OpenRequest, company: CompanyData) {
+function assignmentsOf({ tasks, department, requester }: WaitingRequest, company: CompanyData) {
   const origin = { department, requesterId: requester.id };
   const routed = tasks.map((task) =>
     task.action === 'pre_approve' ? { ...task, department: preApprovingDepartment(origin, company.roleHolders) } : task,
@@ -99,7 +99,7 @@ function assignmentsOf({ tasks, department, requester }: OpenRequest, company: C
 }
 
 /** The first future task that has enough people before the change, and not after it. */
-function stuckLater(request: OpenRequest, before: CompanyData, after: CompanyData): StuckTask | undefined {
+function stuckLater(request: WaitingRequest, before: CompanyData, after: CompanyData): StuckTask | undefined {
   const task = laterTasks(request).find((each) => !enoughFor(each, after) && enoughFor(each, before));
   if (!task) return undefined;
   const assignees = after.roleHolders.filter((holder) => canDo(holder, task, after));
@@ -122,7 +122,7 @@ async function strandedAmong(
   const delegations = company.delegations.map((each) => ({ ...each, from: current(each.from), to: current(each.to) }));
   const after = { ...company, roleHolders, delegations };
 
-  function findingOn(request: OpenRequest): Finding | undefined {
+  function stuckReasonOf(request: WaitingRequest): StuckReason | undefined {
     const afterwards = assignmentsOf({ ...request, requester: current(request.requester) }, after);
     const now = newlyStuckTask(assignmentsOf(request, company), afterwards);
     if (now) return { reason: t(whyStuck(now, after)) };
@@ -130,14 +130,14 @@ async function strandedAmong(
     return later && { reason: t(whyStuck(later, after)), stuckLaterAt: later.task.stage };
   }
 
-  const findings = new Map<number, Finding>();
+  const stuckReasons = new Map<number, StuckReason>();
   for await (const batch of inTurns(batchesOf(seqs))) {
-    for (const request of await loadOpen(db, batch)) {
-      const finding = findingOn(request);
-      if (finding) findings.set(request.seq, finding);
+    for (const request of await loadWaiting(db, batch)) {
+      const stuckReason = stuckReasonOf(request);
+      if (stuckReason) stuckReasons.set(request.seq, stuckReason);
     }
   }
-  return describe(db, [...findings.keys()], findings);
+  return describe(db, [...stuckReasons.keys()], stuckReasons);
 }
 
 /** Of three colleagues, one may be the requester and two can still sign. */

@@ -18,7 +18,7 @@ interface Round {
   lastSeq: number;
 }
 
-interface Draft {
+interface MailDraft {
   userId: string;
   mail: Mail;
   coversNotifications: boolean;
@@ -47,7 +47,7 @@ async function draftMails({ db, publicUrl }: WriteServices, { company, digest, l
     .where('id', 'in', userIds)
     .execute();
 
-  const drafts: Draft[] = [];
+  const drafts: MailDraft[] = [];
   for await (const { toldUpTo, ...user } of inTurns(users.filter(({ active }) => active))) {
     const reader = { person: toPerson(user), company };
     // What happens during an absence is kept for the first mail after it.
@@ -61,7 +61,7 @@ async function draftMails({ db, publicUrl }: WriteServices, { company, digest, l
 }
 
 /** The process that sets a person's row to today sends their mail. A later day, from a wrong clock, is replaced too. */
-function claim(db: Database, today: Day, drafts: Draft[]): Promise<Draft[]> {
+function claim(db: Database, today: Day, drafts: MailDraft[]): Promise<MailDraft[]> {
   return db.write(async () => {
     await db.lock('daily mails');
     const rows = await db.query
@@ -79,7 +79,7 @@ function claim(db: Database, today: Day, drafts: Draft[]): Promise<Draft[]> {
 /** Notifications count as mailed only once the mail server has taken their mail. Otherwise the next mail has them. */
 async function sendWithNotifications(
   { db, mailer }: Services,
-  { userId, mail }: Draft,
+  { userId, mail }: MailDraft,
   lastSeq: number,
 ): Promise<void> {
   const outcome = await mailer?.deliver(mail);

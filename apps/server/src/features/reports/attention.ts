@@ -28,20 +28,20 @@ async function doubtfulQueues(db: Database, company: CompanyData): Promise<strin
     'recordedBy',
     'currency',
   ] as const;
-  const excludedOfficer = sql<string | null>`(select id from users where id = "excludedId" and officer = 1)`;
+  const excludedRoleHolder = sql<string | null>`(select id from users where id = "excludedId" and officer = 1)`;
   const kinds = await db.query
     .selectFrom('tasks')
-    .select((eb) => [...terms, excludedOfficer.as('officerId'), eb.fn.max('amount').as('amount')])
+    .select((eb) => [...terms, excludedRoleHolder.as('roleHolderId'), eb.fn.max('amount').as('amount')])
     .where(isDueOn(company.today))
     // A task that needs no role is always the buyers' too.
     .where('role', 'is not', null)
-    .groupBy([...terms, 'officerId'])
+    .groupBy([...terms, 'roleHolderId'])
     .execute();
-  const untaken = kinds.filter((kind) => {
-    const task = toTask({ ...ANY_DUE_TASK, ...kind, excludedId: kind.officerId });
+  const unassigned = kinds.filter((kind) => {
+    const task = toTask({ ...ANY_DUE_TASK, ...kind, excludedId: kind.roleHolderId });
     return !enoughFor(task, company);
   });
-  return [...new Set(untaken.map(({ queue }) => queue))];
+  return [...new Set(unassigned.map(({ queue }) => queue))];
 }
 
 async function stuckRequests(db: Database, caller: Caller): Promise<AttentionReport['stuck']> {

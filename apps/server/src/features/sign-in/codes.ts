@@ -19,8 +19,8 @@ export const MOST_UNUSED = { byEmailAndIp: 5, byEmail: 20, byIp: 500 };
 
 type Attempt = Row<'signInAttempts'>;
 type EmailAndIp = Pick<Attempt, 'email' | 'ip'>;
-export type Delivery = Attempt['delivery'];
-type CodeRequest = EmailAndIp & Destination & Partial<Account> & { delivery: Delivery };
+export type CodeChannel = Attempt['delivery'];
+type CodeRequest = EmailAndIp & Destination & Partial<Account> & { delivery: CodeChannel };
 
 async function isRateLimited({ db, now }: Services, { email, ip }: EmailAndIp): Promise<boolean> {
   const unused = await db.query

@@ -1,7 +1,7 @@
 /** @jsxRuntime automatic @jsxImportSource preact */
 import { t } from '../../platform/messages';
 import { Page } from '../../platform/pages/page';
-import { CODE_DIGITS, CODE_MINUTES, type Delivery } from './codes';
+import { CODE_DIGITS, CODE_MINUTES, type CodeChannel } from './codes';
 import type { Destination } from './hand-off';
 import { SIGN_IN_PROBLEMS, type ProblemResponse, type SignInProblem } from './problems';
 
@@ -95,7 +95,7 @@ function BackToSignIn({ destination }: { destination: Destination }) {
 interface CodePrompt {
   destination: Destination;
   email: string;
-  delivery: Delivery;
+  delivery: CodeChannel;
   /** The code confirms a company account's address. */
   linking: boolean;
   /** An earlier code of this sign-in still works. */

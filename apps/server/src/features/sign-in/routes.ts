@@ -9,7 +9,7 @@ import type { Http } from '../../platform/http/server';
 import { t } from '../../platform/messages';
 import { sendPage } from '../../platform/pages/page';
 import type { Services } from '../../purchases/services';
-import { issueCode, openAttempts, redeemCode, type Delivery } from './codes';
+import { issueCode, openAttempts, redeemCode, type CodeChannel } from './codes';
 import { attemptsCookie, sessionCookie } from './cookie';
 import { exchangeHandOff } from './hand-off';
 import { ipWithoutPort, pageContextFor, refuseSignIn } from './page-context';
@@ -22,7 +22,7 @@ const typedText = z.string().max(1000).catch('');
 const EmailForm = z.looseObject({ email: typedText, by: typedText });
 const CodeForm = z.object({ attempt: typedText, code: typedText });
 
-function deliveryFor({ mailer, texter }: Services, preferred: string): Delivery {
+function channelFor({ mailer, texter }: Services, preferred: string): CodeChannel {
   if (!mailer) return 'text';
   return texter && preferred !== 'mail' ? 'text_or_mail' : 'mail';
 }
@@ -52,7 +52,7 @@ export function signInRoutes(app: Http, services: Services): void {
 
     const { data: email } = field.email.safeParse(body.email);
     if (!email) return askAgain(422, t('signInPage.notAnEmail'));
-    const delivery = deliveryFor(services, body.by);
+    const delivery = channelFor(services, body.by);
     const prompt = { destination, email, delivery, linking: false };
     const signIn = { ...destination, email, issuer: null, subject: null };
     const [earlier] = await openAttempts(services, signIn, attempts.read(request));

@@ -5,7 +5,7 @@ import type { Http } from '../../platform/http/server';
 import type { Mail } from '../../platform/mail/mailer';
 import { t } from '../../platform/messages';
 import type { Services } from '../../purchases/services';
-import { CODE_MINUTES, type Delivery } from './codes';
+import { CODE_MINUTES, type CodeChannel } from './codes';
 import { noteHealth } from './health';
 
 interface IssuedCode {
@@ -41,14 +41,14 @@ export async function sendText(services: Services, phone: string, text: string):
   return problem === null;
 }
 
-async function deliver(services: Services, delivery: Delivery, issued: IssuedCode): Promise<void> {
+async function deliver(services: Services, delivery: CodeChannel, issued: IssuedCode): Promise<void> {
   const { phone } = issued.recipient;
   const texted = delivery !== 'mail' && phone && (await sendText(services, phone, codeText(issued.code)));
   if (!texted) services.mailer?.send(codeMail(issued));
 }
 
 /** Sends after the response, so that its timing does not reveal who has an account. Closing waits for the sending. */
-export function codeSender(app: Http, services: Services): (delivery: Delivery, issued: IssuedCode) => void {
+export function codeSender(app: Http, services: Services): (delivery: CodeChannel, issued: IssuedCode) => void {
   const underWay = new Set<Promise<void>>();
   app.addHook('onClose', () => Promise.all(underWay));
   return (delivery, issued) => {

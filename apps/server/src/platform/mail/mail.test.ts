@@ -221,7 +221,7 @@ test('a queue is given up once the mail server has taken nothing for ten minutes
   expect(seen.reports.length).toBeLessThan(60);
 });
 
-test('closing sends what waits for as long as the mail server takes it, and gives every other letter its outcome', async () => {
+test('closing sends what waits for as long as the mail server takes it, and gives every other mail its outcome', async () => {
   const { rules, seen, mailer, postMany } = await start();
   rules.message = () => (seen.offered.length <= 6 ? after(7)() : never());
   const queue = postMany(9);
