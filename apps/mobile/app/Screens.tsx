@@ -63,7 +63,7 @@ function Tabs() {
   );
 }
 
-/** A browser only stacks the other tabs underneath, where the keyboard would still reach them. */
+/** Hides the other tabs in a browser, where they stay behind the chosen one and the keyboard could reach them. */
 function TabScene({ name, children }: PropsWithChildren<{ name: string }>) {
   const chosen = useNavigationState(({ routes, index }) => routes[index]?.name === name);
   return <View className={chosen ? 'flex-1' : 'flex-1 web:invisible'}>{children}</View>;

@@ -13,7 +13,7 @@ export class SavedEarlier extends Error {
   }
 }
 
-/** For a deletion: it is already gone when the reply to a first try was lost. */
+/** For retrying a deletion. A 404 means that the first try worked, and only its reply was lost. */
 export function ignoreNotFound(failure: unknown): void {
   if (!hasStatus(failure, 404)) throw failure;
 }

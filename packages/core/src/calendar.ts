@@ -56,7 +56,9 @@ export function dayAndTimeIn(timeZone: string, instant: Instant): string {
   return `${joinParts(parts, ['year', 'month', 'day'], '-')} ${joinParts(parts, ['hour', 'minute'], ':')}`;
 }
 
-/** Found by halving, which holds on the days that clocks change too. Every zone is whole quarter hours from UTC. */
+/**
+ * A binary search, which also works on days when the clocks change. Every zone's offset is a multiple of 15 minutes.
+ */
 export function startOfDay(timeZone: string, day: Day): Instant {
   let start = Date.parse(day) + 16 * HOUR;
   for (let jump = 16 * HOUR; jump >= 15 * MINUTE; jump /= 2) if (dayIn(timeZone, start - jump) >= day) start -= jump;

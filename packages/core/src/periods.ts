@@ -50,7 +50,10 @@ export function financialYearName({ year, to }: FinancialYear): string {
   return yearOf(to) === year ? String(year) : `${year}–${yearOf(to)}`;
 }
 
-/** A missing end is that of a financial year: the current one, unless the other end lies beyond it. */
+/**
+ * Fills in a missing `from` or `to` from the current financial year. If the given `to` is in the past, or the given
+ * `from` is in the future, it uses the financial year of that day.
+ */
 export function reportPeriod(company: Calendar, { from, to }: Partial<Period>): Period {
   const yearAround = (today: Day) => financialYear({ ...company, today });
   return {
@@ -63,7 +66,7 @@ export function tenthsOfDays(milliseconds: number): number {
   return Math.max(0, Math.round((milliseconds * 10) / DAY));
 }
 
-/** Takes how often each length occurred, shortest first. */
+/** `lengths` says how often each duration occurred, and must be sorted with the shortest first. */
 export function medianDays(lengths: readonly { tenths: number; count: number }[]) {
   const count = lengths.reduce((total, length) => total + length.count, 0);
   function nth(position: number): number {

@@ -121,7 +121,7 @@ export function useUploads({ request, start = [], atOnce }: UploadsOptions) {
     sendAll: async () => (await sendEach()).map(({ saved }) => saved.id),
     sendEach,
 
-    /** For a file that was picked too late for its form, whose earlier try had been saved. */
+    /** Attaches a file that was picked for a retry, when it turns out that the first try was already saved. */
     attachLate: async (file: LocalFile, saved: FileItem, requestId: string) => {
       const options = { signal: new AbortController().signal, onProgress: () => undefined };
       await calls.upload({ ...file, id: `${file.id}/${requestId}` }, requestId, options);

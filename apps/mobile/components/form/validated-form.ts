@@ -145,7 +145,7 @@ export function useSubmission<Values extends FieldValues, Input>(
   }
 
   function run() {
-    // The first try may have been saved, after which the further rules would refuse a second. Only the server knows.
+    // A retry skips the form's rules. If the first try was saved after all, they would refuse it as a second entry.
     const earlier = unanswered.current;
     const repeated = earlier?.typed === form.fingerprint();
     const input = earlier && (repeated ? earlier.input : form.parseUnchecked());

@@ -8,7 +8,7 @@ import { ADMINISTRATION_CHAIN, sealOf, type Link } from './seal-chain';
 /** Several are tried, so that one altered entry is not taken for a wrong key. */
 const LINKS_TRIED = 20;
 
-/** Whether this key sealed the audit log that starts with these links. Any fits while nothing is sealed. */
+/** Whether this key sealed the audit log that starts with these entries. Any key fits an empty log. */
 export function keyFits(key: string | undefined, links: readonly Link[]): boolean {
   if (links.length === 0) return true;
   return (

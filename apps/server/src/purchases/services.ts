@@ -29,7 +29,7 @@ export interface SavedChange extends PurchaseUpdate {
 /** Something that follows from a change to a purchase. It runs inside that change's transaction. */
 export type Reaction = (services: WriteServices, saved: SavedChange) => Promise<void>;
 
-/** The platform, and the parts of features that the wiring hands to the engine, which imports none itself. */
+/** The platform, plus what this layer needs from `features`. It may not import them, so `wiring` passes them in. */
 export interface Services extends Platform {
   reactions: readonly Reaction[];
   /** Looks up the timeline, the budget and the warnings for a request's detail. */

@@ -5,7 +5,9 @@ import { inThisThread } from '../platform/workers/jobs';
 import type { Services } from '../purchases/services';
 import { REACTIONS } from './reactions';
 
-/** What the engine is handed. Jobs run in this thread, unless the caller swaps in other workers. */
+/**
+ * What `purchases` needs from the layers above it. Jobs run in this thread, unless the caller swaps in other workers.
+ */
 export function engineParts(db: Database): Omit<Services, keyof Platform> {
   return {
     reactions: REACTIONS,

@@ -108,7 +108,10 @@ interface Staff extends DeputySchedule {
   roleHolders: readonly Person[];
 }
 
-/** Lent authority ranks below a role, or an approver could free themselves by lending theirs to the other administrator. */
+/**
+ * Being a deputy counts for less than holding the role. Otherwise an approver could make the other administrator their
+ * deputy, and would no longer have to ask them.
+ */
 const INVOLVEMENT = { none: 0, lentAuthority: 1, ownRole: 2 };
 
 function involvementOf(person: Person, { delegations, today }: DeputySchedule): number {

@@ -24,7 +24,7 @@ export function approvalCeiling({ approvalLimit }: Person, currency: string, rat
   return Math.min(converted.round(0, Big.roundUp).toNumber() - 1, Number.MAX_SAFE_INTEGER);
 }
 
-/** For an amount that cannot be compared with a person's limit: which of the two lacks its rate. */
+/** The currency whose missing rate keeps an amount from being compared with a person's limit. */
 export function currencyWithoutRate({ approvalLimit }: Person, amount: Money, rates: Rates): string {
   return approvalLimit && amount.currency in rates ? approvalLimit.currency : amount.currency;
 }

@@ -4,7 +4,10 @@ import { caseless } from '../text';
 
 type Origin = Pick<Purchase, 'department' | 'requesterId'>;
 
-/** The department whose pre-approvers decide, or null when it has none but the requester, so that all others do. */
+/**
+ * The department whose pre-approvers decide. Null if it has none besides the requester. Any other pre-approver in the
+ * company may then decide.
+ */
 export function preApprovingDepartment(
   { department, requesterId }: Origin,
   roleHolders: readonly Person[],

@@ -84,7 +84,7 @@ const addUpUses = (parts: Readonly<Budget['unrated']>, currency: string) => ({
   pending: addUp(parts, 'pending', currency),
 });
 
-/** Each figure is the sum of the parts' own, so what is spent without a budget takes nothing from what others have left. */
+/** Adds up each figure separately. So spending in a cost centre without a budget does not reduce the total left. */
 export function sumBudgets(budgets: readonly Budget[], currency: string): Budget {
   const whereSet = (figure: 'amount' | 'left' | 'withdrawn') =>
     budgets.some((budget) => budget[figure] !== null) ? addUp(budgets, figure, currency) : null;

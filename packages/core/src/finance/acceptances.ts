@@ -15,7 +15,9 @@ export function endAcceptances(purchase: Purchase, ends: (acceptance: Acceptance
   );
 }
 
-/** The acceptances once the invoices are these: one ends if an invoice that it covered is now voided or credited in full. */
+/**
+ * The acceptances after a change to the invoices. One ends if an invoice that it covered is voided or credited in full.
+ */
 export function acceptancesWith(purchase: Purchase, invoices: Purchase['invoices']): Acceptance[] {
   const gone = [bills, billsInForce].flatMap((among) => {
     const left = new Set(among(invoices).map(({ id }) => id));

@@ -16,7 +16,9 @@ function checkSettled(purchase: Purchase): CheckResult {
   return loss && refuse('balance_open', { message: msg('excess.loss.settleFirst', { reason: loss.reason }) });
 }
 
-/** A change that settles the invoices ends the Finance stage. Voiding never does: the right entry is yet to come. */
+/**
+ * A change that settles the invoices ends the Finance stage. Voiding does not, because a corrected entry will follow.
+ */
 export function withSettlement(purchase: Purchase, change: Partial<Purchase>): Partial<Purchase> {
   const set = withLapsedDecisions(purchase, change);
   const after = { ...purchase, ...set };

@@ -50,7 +50,7 @@ function isSameInvoice(one: RecordedInvoice, other: RecordedInvoice): boolean {
   );
 }
 
-/** Those that look like this invoice, and the other shares of any that is shared. */
+/** The recorded invoices that look like this one. If one covers several orders, its entries on all of them count. */
 export function duplicatesOf(invoice: RecordedInvoice, recorded: readonly RecordedInvoice[]): RecordedInvoice[] {
   const shares = recorded.filter((other) => other.shared && isSameInvoice(invoice, other));
   return recorded.filter((other) => [invoice, ...shares].some((each) => isSameInvoice(each, other)));

@@ -19,7 +19,7 @@ export const TypedInvoice = InvoiceInput.extend({
   sharedTotal: sharedTotal && signed(sharedTotal, credit),
 }));
 
-/** Likewise a refund. A payment that is typed always names its invoices. */
+/** People type a refund as a positive number too. A payment that is entered in the form must name its invoices. */
 export const TypedPayment = PaymentInput.extend({
   refund: field.flag,
   amount: field.positive(fieldError('field.enterAmount')),

@@ -55,7 +55,9 @@ function checkInvoicedSum(purchase: Purchase): CheckResult {
   return checkAmount('invoiceAmount', toDecimal(invoiced), invoiced.currency);
 }
 
-/** At the limit there is still room for the invoice that completes the billing, and for credit notes. */
+/**
+ * A request that has the most invoices allowed still accepts credit notes, and the invoice that completes the billing.
+ */
 function checkRoom(context: ActionContext, invoice: Invoice): CheckResult {
   const { purchase } = context;
   const full = hasRoomFor('invoices')(context);

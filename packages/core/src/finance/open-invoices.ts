@@ -6,7 +6,7 @@ const totalOf = (entries: readonly { amount: Money }[]) =>
 const idsOf = (invoices: readonly Invoice[]) => invoices.map(({ id }) => id);
 const byDueDate = (one: Invoice, other: Invoice) => one.dueDate.localeCompare(other.dueDate);
 
-/** Those that are neither voided nor credit notes. */
+/** The invoices that are neither voided nor credit notes. */
 export function bills(invoices: readonly Invoice[]): Invoice[] {
   return notVoided(invoices).filter(({ amount }) => amount.minor > 0);
 }

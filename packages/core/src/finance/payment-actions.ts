@@ -80,7 +80,9 @@ export function checkPayment(
   return checkAmount('amount', amount, currency) ?? checkEntryDate('paidOn', paidOn, days, backdated);
 }
 
-/** There is always room for the payment or refund that leaves nothing to do, since nothing else ends finance's wait. */
+/**
+ * A request that has the most payments allowed still accepts one for all that is due, or finance could never finish.
+ */
 function checkRoom(context: ActionContext, { minor }: Money): CheckResult {
   const { purchase } = context;
   const full = hasRoomFor('payments')(context);

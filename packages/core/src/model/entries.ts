@@ -35,7 +35,9 @@ export const hasRoomFor =
 
 type Correctable = Exclude<ItemKind, 'offers' | 'invitations'>;
 
-/** Entries that are let past a limit could otherwise be voided and entered again without end. */
+/**
+ * Limits corrections too. Otherwise the entries that are exempt from the limit could be voided and entered without end.
+ */
 export const hasRoomToCorrect =
   (kind: Correctable): Guard =>
   ({ purchase }) => {

@@ -24,7 +24,7 @@ export interface EntryDays {
   today: Day;
 }
 
-/** Such a date is nearly always a slip, such as last year's January, and would change a period that is closed. */
+/** A date long before the request is nearly always a typing mistake, and would change a closed period's figures. */
 export function isBackdated(day: Day, { submittedOn }: EntryDays): boolean {
   return daysBetween(day, submittedOn) > BACKDATED_AFTER_DAYS;
 }

@@ -3,7 +3,7 @@ import * as z from 'zod';
 
 export const MAIL_TIMINGS = ['at_once', 'daily'] as const;
 
-/** Whether a person is mailed each notification, or gets only the one mail a working day. */
+/** Whether a person is mailed each notification at once, or gets one mail each working day. */
 export const MailChoice = z.object({
   timing: z.enum(MAIL_TIMINGS, fieldError('field.useOneOf', { values: MAIL_TIMINGS })),
 });

@@ -81,7 +81,7 @@ function toNewAssignees({ purchase, data, before, after }: PurchaseUpdate): NewN
   });
 }
 
-/** A rival to the selected offer concerns those who are about to sign or, if nobody can, all who may select it. */
+/** Tells those who are about to sign of a competing offer. If nobody can sign, it tells all who may select an offer. */
 function toSigners({ purchase, data, event, after }: PurchaseUpdate): NewNotification[] {
   if (event?.kind !== 'offer_added' && event?.kind !== 'offer_reinstated') return [];
   const competitor = itemOf(purchase.offers, event.itemId);

@@ -50,7 +50,7 @@ export function deputyWith(roles: readonly Role[], { from, to, lendsAuthority }:
   return { ...to, roles, approvalLimit, department: from.department, onBehalfOf: { id: from.id, name: from.name } };
 }
 
-/** Buying and finance are open to every holder of the role, so only approvers' work needs a capacity of its own. */
+/** A deputy takes over only approvers' roles. Any buyer or finance user can already do an absent colleague's work. */
 function asDeputy(delegation: Delegation, today: Day): Actor[] {
   const roles = isInForce(delegation, today) ? coveredRoles(delegation).filter(isApproverRole) : [];
   return roles.length > 0 ? [deputyWith(roles, delegation)] : [];
@@ -69,7 +69,7 @@ export function actingName({ id, name, onBehalfOf }: Actor): Acting {
   return onBehalfOf ? { id, name, onBehalfOf } : { id, name };
 }
 
-/** A deputy reads "B for A". */
+/** The name to show, such as "Bea for Aron" when Bea acts as Aron's deputy. */
 export function actorLabel({ name, onBehalfOf }: Acting): Message {
   return onBehalfOf ? msg('deputy.actingFor', { name, absent: onBehalfOf.name }) : verbatim(name);
 }

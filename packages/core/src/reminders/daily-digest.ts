@@ -20,10 +20,10 @@ export interface ReminderSection {
   more: number;
 }
 
-/** A notice that was kept for the daily mail, about a request that its reader still sees. */
+/** A notification that was kept for the daily mail, about a request that its reader still sees. */
 export interface UnmailedNotification extends NewNotification {
   requestId: string;
-  /** The request waits for the reader at the stage that is the notice's topic. */
+  /** The request waits for the reader at the stage that the notification is about. */
   stillWaits: boolean;
 }
 
@@ -44,9 +44,9 @@ function notificationLine({ requestId, title, body }: UnmailedNotification): Rem
   return { requestId, label: title, notes: [body] };
 }
 
-/** All that one morning's mails may speak of. Every open purchase is added, and then each person's part is asked for. */
+/** The content of one morning's mails. Add every open purchase first, then ask for each person's part. */
 export class DailyDigest {
-  /** By topic and by the person, department or role that a task is for, so that nobody is tried against everyone's. */
+  /** Keyed by topic and by the task's person, department or role, so that one reader's items are quick to find. */
   private readonly items = new Map<string, FiledItem[]>();
   private readonly stalled: StalledDecision[] = [];
   private readonly overseerIds: Set<string>;

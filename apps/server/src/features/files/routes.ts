@@ -31,7 +31,7 @@ export function fileRoutes(app: Http, services: Services): void {
     const { caller } = request;
     const file = await withinLimit(request, MAX_FILE_BYTES, async () => {
       await refuseEarly(db, caller, Math.min(leastFileBytes(request), MAX_FILE_BYTES), key);
-      // A form whose sender has left would never end.
+      // If the caller has disconnected, reading their form would wait for ever.
       request.call.signal.throwIfAborted();
       return receiveUpload(request, fileStore, (upload) => keepUpload(services, caller, upload, key));
     });

@@ -13,7 +13,10 @@ import type { Database } from '../../platform/database/database';
 import { contains } from '../../platform/database/dialects/dialect';
 import { byNumber, byText, sortedPage, type Ranking } from '../administration/sorted-page';
 
-/** By worth in the company's currency. Unlimited ranks highest; a limit with no rate, then one with no role to use it, lowest. */
+/**
+ * Sorts limits by their value in the company's currency, with unlimited as the highest. Below all others come limits
+ * without an exchange rate, and below those the people who are not final approvers.
+ */
 function byLimit(rates: Rates): Ranking {
   const divisors = Object.entries(rates).map(
     ([currency, rate]) =>

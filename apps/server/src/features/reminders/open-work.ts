@@ -9,7 +9,10 @@ async function byRequest<Part extends { requestSeq: number }>(query: { execute: 
   return (seq: number): Part[] => parts.get(seq) ?? [];
 }
 
-/** A task that was spread from its row is several times as large and as slow to read, and a round keeps them all. */
+/**
+ * Copies a task field by field. All open tasks are held in memory at once, and an object that was made by spreading a
+ * row is several times larger and slower to read.
+ */
 function compact(task: Task): Task {
   return {
     action: task.action,

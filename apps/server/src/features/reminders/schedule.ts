@@ -6,7 +6,7 @@ import type { Services } from '../../purchases/services';
 import { sendReminders } from './send-reminders';
 
 export function watchReminders(app: Http, services: Services): void {
-  // Mail that is claimed while the server stops might never leave.
+  // A server that is stopping must claim no more mails, because it might not get to send them.
   const stopping = new AbortController();
   app.addHook('preClose', (done) => {
     stopping.abort();

@@ -32,7 +32,7 @@ export async function isLinked(db: Database, issuer: string, userId: string): Pr
   return (await findLink(db, { issuer, userId })) !== undefined;
 }
 
-/** Says whether there was one. */
+/** Unlinks a person from their account at the provider. Returns whether they were linked. */
 export async function forgetLink(db: Database, userId: string): Promise<boolean> {
   const removed = await db.query.deleteFrom('providerLinks').where('userId', '=', userId).returning('userId').execute();
   return removed.length > 0;
@@ -51,7 +51,7 @@ export async function link({ db, now, log }: Services, account: Account, userId:
     await markContested(db, userId, now());
     return false;
   }
-  // One may be left from a former provider.
+  // The person may still have a link to a former provider.
   await forgetLink(db, userId);
   await db.query
     .insertInto('providerLinks')

@@ -9,7 +9,7 @@ import { sendSoon } from './delivery';
 
 const lastRead = new WeakMap<Database, { revision: string; exist: boolean }>();
 
-/** Adding or deleting one gives the company a new revision, so a company without any pays not even a query. */
+/** Cached for each revision of the company. Adding or deleting a webhook makes a new revision. */
 async function hasWebhooks(db: Database, revision: string): Promise<boolean> {
   const known = lastRead.get(db);
   if (known?.revision === revision) return known.exist;

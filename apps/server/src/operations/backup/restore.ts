@@ -75,7 +75,7 @@ async function rebuildSearch(db: Database, total: number, progress: Progress): P
   }
 }
 
-/** One wait for a whole disk, which Node has no call for. Flushing each file takes ten times as long. */
+/** Runs `sync`, because Node cannot flush a whole disk, and flushing each file takes ten times as long. */
 async function flushDisksOf(...folders: string[]): Promise<void> {
   if (process.platform !== 'win32') await promisify(execFile)('sync', ['-f', ...folders]);
 }

@@ -13,7 +13,7 @@ import type { Mail, Mailer, MailFailureReport, SmtpSettings } from './mailer';
 import { Pace } from './pace';
 import { mailQueue } from './queue';
 
-/** The queue decides how long to wait for an answer, so the last two lie beyond its limits. */
+/** The greeting and socket timeouts are longer than the queue's own, so that the queue decides when to give up. */
 const TIMEOUTS = { dnsTimeout: 3000, connectionTimeout: 60_000, greetingTimeout: 120_000, socketTimeout: 660_000 };
 
 /** Clear text is allowed only on this machine, or when the URL ends in `?requireTLS=false`. */

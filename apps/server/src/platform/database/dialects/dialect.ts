@@ -30,7 +30,7 @@ export interface Dialect {
   kysely: KyselyDialect;
   /** A second connection for what is outside a write, where one connection would make reads wait for a long one. */
   reader?: KyselyDialect;
-  /** Spares a query the queue for a connection, if it is a write's own or free. Otherwise it gives undefined. */
+  /** Runs a query without queueing for a connection. Gives undefined if the connection is busy with other work. */
   runAtOnce?: (query: CompiledQuery, writing: boolean) => unknown[] | undefined;
   /** `text` sorts by code point, and `serial` is a whole number that counts up by itself. */
   types: Record<'text' | 'serial', RawBuilder<unknown>>;

@@ -1,7 +1,9 @@
 import { sql } from 'kysely';
 import type { TrigramIndex } from './dialect';
 
-/** An index without positions takes no term longer than a trigram. Every other trigram narrows it down well enough. */
+/**
+ * With `detail=none`, FTS5 can look up only single trigrams. Half of them are enough: "table" becomes "tab" AND "ble".
+ */
 function pattern(term: string): string {
   const trigrams = Array.from({ length: term.length / 2 }, (_, nth) => term.slice(0, nth * 2 + 3).slice(-3));
   return trigrams.map((trigram) => `"${trigram}"`).join(' AND ');
