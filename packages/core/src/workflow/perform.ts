@@ -1,8 +1,7 @@
 import type { ActionContext, RuleData } from '../model/action-context';
 import { actionResult, applyResult, type Change } from '../model/action-result';
 import type { Purchase } from '../model/purchase';
-import type { ActionName, WarningCode } from '../model/vocabulary';
-import type { Warning } from '../model/warning';
+import type { ActionName } from '../model/vocabulary';
 import { toAmount } from '../money/money';
 import { holds } from '../people/person';
 import { refuse, type Refusal } from '../refusal';
@@ -10,24 +9,14 @@ import { withAttachments, type Attachments } from '../requests/attachments';
 import { checkContent, submittedFields, type RequestContent } from '../requests/request-actions';
 import { permission } from './permission';
 import { TRANSITIONS, type ActionInputs, type Transition } from './transitions';
+import { isStale, type SeenState } from './version-conflict';
 
-export interface Command<Name extends ActionName> {
+export interface Command<Name extends ActionName> extends SeenState {
   name: Name;
-  version: number;
   itemId?: string;
   input: ActionInputs[Name];
   attachments?: Attachments;
-  /** For a decision: the warnings that apply now. */
-  warnings?: Warning[];
-  /** Those that were on the decider's screen, if their program says. */
-  seenWarnings?: WarningCode[];
-  /** For a selection: the same two for the picked offer. The timeline keeps these. */
-  offerWarnings?: Warning[];
-  seenOfferWarnings?: WarningCode[];
 }
-
-const hasUnseen = (warnings: Warning[], seen: WarningCode[] | undefined) =>
-  seen !== undefined && warnings.some(({ code }) => !seen.includes(code));
 
 export function isDecision(name: ActionName): boolean {
   return TRANSITIONS[name].decides === true;
@@ -41,9 +30,7 @@ export function perform<Name extends ActionName>(
   const { name, version, itemId, input, attachments = [], warnings = [], offerWarnings = warnings } = command;
   const { on, decides, effect }: Transition<ActionInputs[Name]> = TRANSITIONS[name];
   if (on && !purchase[on].some(({ id }) => id === itemId)) return refuse('not_found');
-  // Another request can raise a warning without touching this one's version.
-  const unseen = hasUnseen(warnings, command.seenWarnings) || hasUnseen(offerWarnings, command.seenOfferWarnings);
-  if (version !== purchase.version || unseen) return refuse('stale_version');
+  if (isStale(command, purchase)) return refuse('stale_version');
 
   const { context, refusal } = permission(name, { purchase, actor, data, itemId });
   const outcome = refusal ?? effect(context, input);
