@@ -29,6 +29,8 @@ const DAMAGES = {
   'update tasks set since = 1': '0003: its tasks differ',
   [`update tasks set queue = 'nobody'`]: '0004: its tasks differ',
   'delete from tasks': '0002: its tasks differ',
+  [`update "requestSearchTexts" set text = 'anvil'`]: '0001: the words that it is found by differ',
+  'delete from "requestSearchTexts"': '0004: the words that it is found by differ',
   'update "budgetTotals" set pending = pending + 1': 'Budget totals: they differ',
   'delete from "budgetTotals"': 'Budget totals: they differ',
   'update "taskTallies" set requests = 9': 'Task counts: they differ',

@@ -6,6 +6,7 @@ import { stageStaysOf } from '../../features/figures/stage-times';
 import type { Database } from '../../platform/database/database';
 import type { Row } from '../../platform/database/tables';
 import { msg } from '../../platform/messages';
+import { indexRequest, searchTextOf } from '../../purchases/listing/search-index';
 import type { LoadedRequest } from '../../purchases/services';
 import { replaceDerivedRows, type DerivedTable } from '../../purchases/store/derived-rows';
 import { readPurchases } from '../../purchases/store/load-many';
@@ -24,6 +25,8 @@ export async function readWithDerivedRows(db: Database, requests: Row<'requests'
   const stageStays = await readPartsOfMany(db, 'stageStays', seqs);
   const balanceSpells = await readPartsOfMany(db, 'balanceSpells', seqs);
   const openInvoices = await readPartsOfMany(db, 'openInvoices', seqs);
+  const texts = await db.query.selectFrom('requestSearchTexts').selectAll().where('seq', 'in', seqs).execute();
+  const searchTexts = new Map(texts.map(({ seq, text }) => [seq, text]));
   return (await readPurchases(db, requests, company)).map(({ rows, load }) => {
     const { seq } = rows.request;
     const derived: DerivedRows = {
@@ -33,7 +36,14 @@ export async function readWithDerivedRows(db: Database, requests: Row<'requests'
       openInvoices: openInvoices(seq),
       tasks: rows.tasks,
     };
-    return { rows, load, timeline: timeline(seq), waitingSince: waitingSince(seq), derived };
+    return {
+      rows,
+      load,
+      timeline: timeline(seq),
+      waitingSince: waitingSince(seq),
+      derived,
+      searchText: searchTexts.get(seq),
+    };
   });
 }
 
@@ -57,11 +67,15 @@ const faultIn = (table: DerivedTable) => msg(`verify.derived.${table}`);
 
 /** Works a request's derived rows out with the functions that every write uses, and compares them with those stored. */
 export function requestDiscrepancies(db: Database, request: ParsedRequest, dayAt: DayAt): Discrepancy[] {
-  const { seq, purchase, data, entries, waitingSince, derived } = request;
+  const { seq, purchase, data, entries, waitingSince, derived, searchText } = request;
   function compare<Table extends DerivedTable>(table: Table, expected: Row<Table>[]): Discrepancy[] {
     if (sameRows<Row<Table>>(derived[table], expected)) return [];
     const fault = faultIn(table);
     return [{ place: purchase.number, fault, repair: () => replaceDerivedRows(db, table, seq, expected) }];
+  }
+  function compareSearchText(): Discrepancy[] {
+    if (searchText === searchTextOf(purchase, data)) return [];
+    return [{ place: purchase.number, fault: msg('verify.derived.searchText'), repair: () => indexRequest(db, seq) }];
   }
   const tasks = openTasks(purchase, data).map((task) => withWaitingSince(task, purchase, waitingSince));
   return [
@@ -70,5 +84,6 @@ export function requestDiscrepancies(db: Database, request: ParsedRequest, dayAt
     ...compare('balanceSpells', balanceRowsOf(request)),
     ...compare('openInvoices', openInvoiceRowsOf(request)),
     ...compare('tasks', toTaskRows(seq, tasks)),
+    ...compareSearchText(),
   ];
 }

@@ -5,6 +5,7 @@ import {
   requestSearchText,
   withSearchTags,
   type Purchase,
+  type RuleData,
 } from '@countersign/core';
 import { groupBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
@@ -52,10 +53,9 @@ async function saveTexts(db: Database, texts: (SearchText & Pick<Purchase, 'stat
   );
 }
 
-/** Most changes leave the text as it is, and then nothing is written. */
-export const indexForSearch: Reaction = async ({ db }, { seq, purchase, data, event }) => {
+export function searchTextOf(purchase: Purchase, data: RuleData): string {
   const supplierId = findSelectedOffer(purchase)?.supplierId;
-  const text = requestSearchText({
+  return requestSearchText({
     number: purchase.number,
     title: purchase.title,
     requesterName: data.requester.name,
@@ -63,6 +63,11 @@ export const indexForSearch: Reaction = async ({ db }, { seq, purchase, data, ev
     lineDescriptions: purchase.lines.map(({ description }) => description),
     invoiceNumbers: purchase.invoices.map(({ number }) => number),
   });
+}
+
+/** Most changes leave the text as it is, and then nothing is written. */
+export const indexForSearch: Reaction = async ({ db }, { seq, purchase, data, event }) => {
+  const text = searchTextOf(purchase, data);
   const [stored] = await storedText(db, seq);
   const { status, stage } = purchase;
   if (stored?.text !== text || isStopped(purchase)) await saveTexts(db, [{ seq, text, status, stage }]);

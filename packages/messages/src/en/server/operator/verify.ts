@@ -148,6 +148,7 @@ Examples:
     balanceSpells: 'its month-end balances differ from its records',
     openInvoices: 'its open invoices differ from its records',
     tasks: 'its tasks differ from its records',
+    searchText: 'the words that it is found by differ from its records',
     totals: 'they differ from the records',
     unreadCount: 'their count of unread notifications differs from the records',
     scores: 'its scores differ from its evaluations',
