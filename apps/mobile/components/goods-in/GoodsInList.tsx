@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { RequestListSkeleton } from '@/components/Skeleton/Skeletons';
-import { StaleBanner } from '@/components/ui/Banner';
+import { LastUpdatedBanner } from '@/components/ui/LastUpdatedBanner';
 import { Segmented } from '@/components/ui/Choices';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { BandHeader } from '@/components/ui/Header';
@@ -40,7 +40,7 @@ export function GoodsInListScreen() {
           onChange={setList}
         />
       </Column>
-      <StaleBanner query={orders} />
+      <LastUpdatedBanner query={orders} />
       <PagedList
         key={list}
         query={orders}

@@ -4,7 +4,7 @@ import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '@/components/routes';
 import { FormSkeleton, RowsSkeleton } from '@/components/Skeleton/Skeletons';
-import { StaleBanner } from '@/components/ui/Banner';
+import { LastUpdatedBanner } from '@/components/ui/LastUpdatedBanner';
 import { LoadFailed } from '@/components/ui/EmptyState';
 import { Header, RefreshButton } from '@/components/ui/Header';
 import { Body, Screen } from '@/components/ui/Screen';
@@ -36,7 +36,7 @@ export function GoodsInScreen({ orderId, title, children }: GoodsInScreenProps) 
         // Also after a reload, when the screen before this one is not underneath.
         onBack={() => (title ? navigation.popTo('GoodsInOrder', { orderId }) : navigation.popTo('GoodsIn'))}
       />
-      <StaleBanner query={query} />
+      <LastUpdatedBanner query={query} />
       {order ? (
         <ShownRequestContext key={orderId} value={order}>
           {children(order)}
