@@ -214,7 +214,8 @@ test('awkward values are taken or refused, and never break the server', async ()
     if (places.length === 0) continue;
 
     const tries = fc.sample(fc.tuple(fc.constantFrom(...places), awkwardValue), { seed, numRuns: 5 * places.length });
-    for (const [[part, field], value] of tries) {
+    for (const [[part, field], drawn] of tries) {
+      const value = part === 'query' && typeof drawn === 'object' ? JSON.stringify(drawn) : drawn;
       const { status } = await route.send({ ...call, [part]: withValueAt(field, value, call[part] ?? {}) });
       expect.soft(status, `${route.name}: ${JSON.stringify(value)} as ${field}`).toBeLessThan(500);
       if (status < 300 && route.method !== 'GET') call = await route.prepare();

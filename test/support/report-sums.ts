@@ -15,7 +15,7 @@ export function toCents(amount, currency, rate) {
   return rate ? divide(amount * 1_000_000n, BigInt(Math.round(rate * 10_000)) * 10n ** DIGITS[currency]) : null;
 }
 
-const standing = (entries) => entries.filter(({ voided }) => !voided);
+const notVoided = (entries) => entries.filter(({ voided }) => !voided);
 
 /** The invoices that credit notes have not cancelled. One of the same amount goes first, and then those due first. */
 function billed(invoices) {
@@ -56,7 +56,7 @@ export function sumsOf(request, rates) {
   const net = minor(request.total.amount) - minor(offer?.recoverableTax);
   if (!request.finance) return { request, currency, pending: request.status === 'pending' ? net : 0n };
 
-  const [invoices, payments] = [standing(request.finance.invoices), standing(request.finance.payments)];
+  const [invoices, payments] = [notVoided(request.finance.invoices), notVoided(request.finance.payments)];
   const issuedBy = (day) => invoices.filter(({ issuedOn }) => issuedOn <= day);
   const invoicedBy = (day) => total(issuedBy(day), (each) => minor(each.invoiceAmount));
   const paidBy = (day) =>
@@ -80,7 +80,9 @@ export function sumsOf(request, rates) {
 
   function receivedBy(day, whole = minor(offer.amount)) {
     const price = (lineId) => BigInt(Number(request.lines.find(({ id }) => id === lineId).estUnitPrice));
-    const arrived = standing(request.deliveries).flatMap(({ deliveredOn, lines }) => (deliveredOn <= day ? lines : []));
+    const arrived = notVoided(request.deliveries).flatMap(({ deliveredOn, lines }) =>
+      deliveredOn <= day ? lines : [],
+    );
     const ordered = total(request.lines, ({ id, quantity }) => BigInt(quantity) * price(id));
     return divide(whole * total(arrived, ({ lineId, receivedQty }) => BigInt(receivedQty) * price(lineId)), ordered);
   }

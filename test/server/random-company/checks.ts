@@ -37,7 +37,8 @@ function dueButtons(company, person, request) {
   return [...due, ...selecting, ...mailing];
 }
 
-const takers = (company, request) => company.people.filter((person) => waitsUnder(company, person, request).length > 0);
+const assignees = (company, request) =>
+  company.people.filter((person) => waitsUnder(company, person, request).length > 0);
 
 function checkBudget(company, person, budget) {
   const onlyRequests = hatsOf(company, person).every(({ roles }) => roles.every((role) => role === 'requester'));
@@ -89,7 +90,7 @@ export function checkDetail({ company, person, request }, detail) {
   );
 
   const { people, stuck, away } = detail.waitingFor;
-  expect(ids(people).sort(), `who ${number} waits for`).toEqual(ids(takers(company, request)).sort());
+  expect(ids(people).sort(), `who ${number} waits for`).toEqual(ids(assignees(company, request)).sort());
   expect(away?.until ?? (stuck && 'for good'), `how long ${number} is stuck`).toBe(stuckUntil(company, request));
 }
 

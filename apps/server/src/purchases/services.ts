@@ -17,7 +17,7 @@ export interface LoadedRequest extends StoredPurchase {
 }
 
 /** A purchase that was loaded for one person to read or to act on. */
-export type OpenRequest = LoadedRequest & ActionContext;
+export type RequestWithActor = LoadedRequest & ActionContext;
 
 /** A purchase that has just been saved, or whose approvers or rates have just changed. */
 export interface SavedChange extends PurchaseUpdate {
@@ -33,7 +33,7 @@ export type Reaction = (services: WriteServices, saved: SavedChange) => Promise<
 export interface Services extends Platform {
   reactions: readonly Reaction[];
   /** Looks up the timeline, the budget and the warnings for a request's detail. */
-  decisionContext: (db: Database, request: OpenRequest) => Promise<DecisionContext>;
+  decisionContext: (db: Database, request: RequestWithActor) => Promise<DecisionContext>;
   workers: Workers<JobContext>;
 }
 

@@ -123,7 +123,7 @@ const awaitsQuotes = (assignments: readonly Assignment[]) =>
 
 /** The last supplier has declined, withdrawn or run out of time, and there is no offer to select. */
 function endsWithoutQuotes({ event, before, after }: PurchaseUpdate): boolean {
-  // A mail that went astray, and a restore, each have a notice of their own.
+  // A mail that went astray, and a restore, each have a notification of their own.
   if (event?.actor.id === THE_SERVER.id || event?.kind === 'split') return false;
   const ends = (awaitsQuotes(before) || event?.kind === 'quote_declined') && !awaitsQuotes(after);
   return ends && after.length > 0 && after.every(({ task }) => task.action === 'add_offer');

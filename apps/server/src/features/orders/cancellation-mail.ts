@@ -11,12 +11,12 @@ import type { Mail, MailOutcome } from '../../platform/mail/mailer';
 import { LOST_MAIL } from '../../platform/mail/tracking';
 import { t } from '../../platform/messages';
 import { changeUnattended, commitChange } from '../../purchases/actions/transactions';
-import type { LoadedRequest, OpenRequest, Services } from '../../purchases/services';
+import type { LoadedRequest, RequestWithActor, Services } from '../../purchases/services';
 import { readTimeline } from '../../purchases/store/timeline';
 import { sendNotifications } from '../notifications/notify';
 import type { SupplierMailer } from './supplier-mailer';
 
-function cancellationMail({ purchase, data, actor }: OpenRequest, reason: string): Mail {
+function cancellationMail({ purchase, data, actor }: RequestWithActor, reason: string): Mail {
   const { number, title } = purchase;
   const supplier = supplierOf(selectedOffer(purchase), data);
   const lines = lineProgress(purchase);
@@ -60,7 +60,7 @@ export const recordLostCancellations = (services: Services, request: LoadedReque
   settle(services, request, LOST_MAIL);
 
 /** Follows `end_order`, and tells the supplier if the buyer asked for that. */
-export async function mailCancellation(services: Services, mailSupplier: SupplierMailer, request: OpenRequest) {
+export async function mailCancellation(services: Services, mailSupplier: SupplierMailer, request: RequestWithActor) {
   const { db } = services;
   const { seq, purchase, actor } = request;
   const ending = (await readTimeline(db, seq)).findLast(({ kind }) => kind === 'order_ended');

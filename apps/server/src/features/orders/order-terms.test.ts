@@ -21,7 +21,7 @@ test('lateness counts from the confirmed date, and a new date does not remove it
   const { admin, buyer, approved, deliver, day, passDays } = await startStory();
   const placed = await buyer.requests.markOrdered(await approved(), { deliverBy: day(2), deliverTo: 'Gate 2' });
   expect(placed.order).toMatchObject({ placedOn: day(), notOrderedYet: false, daysLate: 0 });
-  expect(buttons(placed.order)).toEqual(['send_order', 'update_order']);
+  expect(buttons(placed.order)).toEqual(['send_order', 'update_order', 'confirm_order', 'change_order', 'end_order']);
 
   await passDays(3);
   expect((await buyer.requests.get(placed.id)).order.daysLate).toBe(1);

@@ -1,6 +1,6 @@
 import { canAnswerOrder, isOvertaken, mailingUnderWay, orderOf } from '@countersign/core';
 import { found } from '../../platform/http/refused';
-import type { OpenRequest, Services } from '../../purchases/services';
+import type { RequestWithActor, Services } from '../../purchases/services';
 import { readTimeline } from '../../purchases/store/timeline';
 import { drawPdf } from '../documents/draw-pdf';
 import { recordOutcome } from './mail-outcome';
@@ -11,7 +11,11 @@ import { readRevision } from './revisions';
 import type { SupplierMailer } from './supplier-mailer';
 
 /** Follows `send_order`, and mails the revision that it has stored. */
-export async function mailOrder(services: Services, mailSupplier: SupplierMailer, request: OpenRequest): Promise<void> {
+export async function mailOrder(
+  services: Services,
+  mailSupplier: SupplierMailer,
+  request: RequestWithActor,
+): Promise<void> {
   const { db, now } = services;
   const { seq, purchase, data, actor } = request;
   const { revision } = orderOf(purchase, data);

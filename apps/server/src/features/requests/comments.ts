@@ -12,14 +12,14 @@ import { claimKey, type Once } from '../../company/idempotency';
 import { toPerson } from '../../company/people';
 import type { Database } from '../../platform/database/database';
 import { commitChange, detailOf, openForChange, writeAs } from '../../purchases/actions/transactions';
-import type { OpenRequest, Services } from '../../purchases/services';
+import type { RequestWithActor, Services } from '../../purchases/services';
 import { loadAudience } from '../../purchases/store/routings';
 import { readTimeline } from '../../purchases/store/timeline';
 import { sendNotifications } from '../notifications/notify';
 
 async function participants(
   db: Database,
-  { purchase, data }: OpenRequest,
+  { purchase, data }: RequestWithActor,
   timeline: TimelineEntry[],
 ): Promise<Person[]> {
   const ids = [...new Set(timeline.map(({ actor }) => actor.id))];

@@ -14,14 +14,14 @@ import {
 } from '@countersign/core';
 import type { Database } from '../../platform/database/database';
 import { t } from '../../platform/messages';
-import type { OpenRequest } from '../../purchases/services';
+import type { RequestWithActor } from '../../purchases/services';
 import { loadAudience } from '../../purchases/store/routings';
 import { readTimeline } from '../../purchases/store/timeline';
 import { costCentreBudget } from '../budgets/budget-balance';
 import { findDuplicate, findRelatedOrders } from './related-requests';
 
 /** Removes from warnings the links to requests that the viewer may not see. Each request is looked up once. */
-function linkHider(db: Database, { actor, data }: OpenRequest) {
+function linkHider(db: Database, { actor, data }: RequestWithActor) {
   const visible = new Map<string, boolean>();
   return async (assessment: Assessment): Promise<Assessment> => {
     const warnings = [];
@@ -36,7 +36,7 @@ function linkHider(db: Database, { actor, data }: OpenRequest) {
 }
 
 /** The timeline, budget and warnings that go into a request's detail for this viewer. */
-export async function decisionContext(db: Database, request: OpenRequest): Promise<DecisionContext> {
+export async function decisionContext(db: Database, request: RequestWithActor): Promise<DecisionContext> {
   const { seq, purchase, actor, data } = request;
   const timeline = await readTimeline(db, seq);
   const budget = seesBudgets(actor, data)

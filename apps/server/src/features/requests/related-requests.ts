@@ -12,9 +12,9 @@ import {
 import type { InferResult } from 'kysely';
 import type { Database } from '../../platform/database/database';
 import { prepared, type Given } from '../../platform/database/prepared';
-import type { OpenRequest } from '../../purchases/services';
+import type { RequestWithActor } from '../../purchases/services';
 
-const windowAround = ({ seq, purchase: { id, groupId, createdAt, submittedAt, costCentre } }: OpenRequest) => ({
+const windowAround = ({ seq, purchase: { id, groupId, createdAt, submittedAt, costCentre } }: RequestWithActor) => ({
   seq,
   groupId: groupId ?? id,
   from: createdAt - RELATED_WITHIN_DAYS * DAY,
@@ -55,7 +55,7 @@ const firstDuplicate = prepared(
 );
 
 /** Selecting an offer changes a request's total, so two that began with the same estimate are duplicates too. */
-export async function findDuplicate(db: Database, request: OpenRequest): Promise<Related | undefined> {
+export async function findDuplicate(db: Database, request: RequestWithActor): Promise<Related | undefined> {
   const { purchase } = request;
   const window = windowAround(request);
   const duplicates = await firstDuplicate(db, window, fold(purchase.title), purchase.estimatedTotal, totalOf(purchase));
@@ -71,7 +71,7 @@ const relatedOrders = prepared((query, window: SearchWindow, supplierId: Given<s
 /** Other orders that may be parts of one split purchase. Looked up only if there is a limit that a split could avoid. */
 export async function findRelatedOrders(
   db: Database,
-  request: OpenRequest,
+  request: RequestWithActor,
   offers: readonly Offer[],
 ): Promise<Related[]> {
   if (offers.length === 0 || splitThresholds(request).length === 0) return [];

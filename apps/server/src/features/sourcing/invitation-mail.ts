@@ -16,7 +16,7 @@ import { mailTracker } from '../../platform/mail/tracking';
 import { msg, t } from '../../platform/messages';
 import { mailHeartbeat, noteMailing } from '../../purchases/actions/mail-heartbeat';
 import { changeUnattended } from '../../purchases/actions/transactions';
-import type { OpenRequest, Services } from '../../purchases/services';
+import type { RequestWithActor, Services } from '../../purchases/services';
 import { readTimeline } from '../../purchases/store/timeline';
 import { recordInvitationOutcome } from './mail-outcome';
 import { discardLink, issueLink } from './quote-links';
@@ -47,7 +47,7 @@ function buyerMessage(message: string | null, buyer: Person): string[] {
 }
 
 function wording(
-  { purchase, data }: OpenRequest,
+  { purchase, data }: RequestWithActor,
   { invitation, occasion }: Mailing,
   buyer: Person,
 ): Omit<Mail, 'to' | 'link'> {
@@ -68,7 +68,7 @@ function wording(
 }
 
 /** The suppliers to mail: those who are reminded, are invited again, or have not yet been told their reply date. */
-async function mailingsDue(db: Database, { purchase }: OpenRequest, event?: TimelineEntry): Promise<Mailing[]> {
+async function mailingsDue(db: Database, { purchase }: RequestWithActor, event?: TimelineEntry): Promise<Mailing[]> {
   if (event?.kind === 'supplier_reminded')
     return [{ invitation: itemOf(purchase.invitations, event.itemId), occasion: 'reminder' }];
   if (event?.kind !== 'suppliers_invited') return [];
@@ -88,7 +88,7 @@ async function mailingsDue(db: Database, { purchase }: OpenRequest, event?: Time
 }
 
 /** Gives the follow-up to inviting and reminding. It mails the suppliers after the commit, and records how that went. */
-export function invitationMailing(app: Http, services: Services): (request: OpenRequest) => Promise<void> {
+export function invitationMailing(app: Http, services: Services): (request: RequestWithActor) => Promise<void> {
   const track = mailTracker(app, services.mailer);
   return async (request) => {
     const { db, mailer } = services;

@@ -19,7 +19,7 @@ import { loadSuppliers } from '../../company/suppliers';
 import { accepted } from '../../platform/http/refused';
 import { newId } from '../../platform/ids';
 import { t } from '../../platform/messages';
-import type { OpenRequest, Services } from '../services';
+import type { RequestWithActor, Services } from '../services';
 import { claimFiles } from '../store/file-records';
 import { loadVisible, type GoodsInRequest } from '../store/load-purchase';
 import { nextNumber } from '../store/request-numbers';
@@ -43,9 +43,9 @@ export interface Action<Name extends ActionName> extends Once {
   body: ActionBody;
   /** It starts linked requests. */
   startsRequests?: boolean;
-  intent: (request: OpenRequest) => Intent<Name> | Promise<Intent<Name>>;
+  intent: (request: RequestWithActor) => Intent<Name> | Promise<Intent<Name>>;
   /** Runs in the same transaction, unless the call repeats an earlier one. */
-  followUp?: (changed: OpenRequest) => Promise<void>;
+  followUp?: (changed: RequestWithActor) => Promise<void>;
 }
 
 /** Which requests the caller reaches, and what they are shown of one. */

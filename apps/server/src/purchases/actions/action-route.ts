@@ -11,7 +11,7 @@ import * as z from 'zod';
 import { FingerprintedHeaders, onceOf } from '../../company/idempotency';
 import { pathId } from '../../platform/http/params';
 import type { Http } from '../../platform/http/server';
-import type { OpenRequest, Services } from '../services';
+import type { RequestWithActor, Services } from '../services';
 import { act, actOnGoods, type Action, type ActionBody, type Intent } from './act';
 
 const params = z.object({ id: pathId, itemId: pathId });
@@ -41,7 +41,7 @@ export function actionRouter(app: Http, services: Services) {
     method: 'POST' | 'PUT' | 'PATCH',
     path: string,
     schema: z.ZodType<Body>,
-    intent: (input: Body, itemId: string, request: OpenRequest) => Intent<Name> | Promise<Intent<Name>>,
+    intent: (input: Body, itemId: string, request: RequestWithActor) => Intent<Name> | Promise<Intent<Name>>,
     options?: Pick<Action<Name>, 'followUp' | 'startsRequests'> & { openToReceivers?: boolean },
   ) {
     const response = { 200: options?.openToReceivers ? GoodsInAnswer : RequestDetail };

@@ -13,13 +13,13 @@ import { COMPANY_LOCK, currentSnapshot } from '../../company/snapshot';
 import type { Database } from '../../platform/database/database';
 import { accepted, Refused } from '../../platform/http/refused';
 import { t } from '../../platform/messages';
-import type { LoadedRequest, OpenRequest, Services } from '../services';
+import type { LoadedRequest, RequestWithActor, Services } from '../services';
 import { loadForGoodsIn, loadPurchase, loadVisible, type GoodsInRequest } from '../store/load-purchase';
 import { updatePurchase } from '../store/save-purchase';
 import { lockIfLinked, saveCreated, updateLinked, withNewLinks } from './linking';
 import { react } from './react';
 
-export async function detailOf({ db, decisionContext }: Services, request: OpenRequest): Promise<RequestDetail> {
+export async function detailOf({ db, decisionContext }: Services, request: RequestWithActor): Promise<RequestDetail> {
   return requestDetail({ ...request, t }, await decisionContext(db, request));
 }
 
@@ -66,7 +66,7 @@ export const changeUnattended = (
 ) => writeOn(services.db, requestId, async () => work(await loadById(services, requestId)));
 
 /** Inside `writeAs`: loads a request that the caller sees, and keeps other writers off it. */
-export async function openForChange(db: Database, caller: Caller, requestId: string): Promise<OpenRequest> {
+export async function openForChange(db: Database, caller: Caller, requestId: string): Promise<RequestWithActor> {
   await lockRequest(db, requestId);
   return loadVisible(db, caller, requestId);
 }

@@ -8,7 +8,7 @@ import { prepared, type Given } from '../../platform/database/prepared';
 import type { Row } from '../../platform/database/tables';
 import { found } from '../../platform/http/refused';
 import { newId } from '../../platform/ids';
-import type { LoadedRequest, OpenRequest } from '../services';
+import type { LoadedRequest, RequestWithActor } from '../services';
 import { toTask } from '../tasks/task-store';
 import { filesOfRequest } from './file-records';
 import { readLinked } from './linked-requests';
@@ -76,13 +76,13 @@ const requestById = prepared((query, id: Given<string>) =>
 );
 
 /** Answers "not found" both for a request that does not exist and for one that the caller may not see. */
-export async function loadVisible(db: Database, caller: Caller, id: string): Promise<OpenRequest> {
+export async function loadVisible(db: Database, caller: Caller, id: string): Promise<RequestWithActor> {
   const [row] = await requestById(db, id);
   const visible = found(row && (await sees(db, caller, row)) ? row : undefined);
   return { ...(await loadPurchase(db, visible, caller.company)), actor: caller.person };
 }
 
-export interface GoodsInRequest extends OpenRequest {
+export interface GoodsInRequest extends RequestWithActor {
   /** The caller may not see the request, so they must be shown nothing but its expected delivery. */
   goodsOnly?: boolean;
 }
