@@ -8,6 +8,7 @@ import { PhotoField } from '@/components/files/FileFields';
 import { useUploads } from '@/components/files/uploads';
 import { DateField } from '@/components/form/DateField';
 import { FieldLabel } from '@/components/form/Field';
+import { LinesError } from '@/components/form/LinesError';
 import { TextField } from '@/components/form/TextField';
 import { useValidatedForm } from '@/components/form/validated-form';
 import { ActionForm } from '@/components/requests/ActionForm';
@@ -22,7 +23,6 @@ import { useApi } from '@/context/services';
 import type { ShownRequest } from '@/context/shown-request';
 import { dotted, fromTyped, showQuantity } from '@/i18n/format';
 import { showReturned } from './delivery-labels';
-import { LinesError } from './LinesError';
 import { orderedLines, type GoodsLine } from './ordered-lines';
 import { QuantityRow } from './QuantityRow';
 

@@ -9,7 +9,7 @@ import { BudgetEffect } from '@/components/budget/BudgetEffect';
 import { Signatures } from '@/components/decisions/Signatures';
 import { useStartAction } from '@/components/decisions/start-action';
 import { OpenBalance } from '@/components/finance/OpenBalance';
-import { showConvertedTotal } from '@/components/order/order-labels';
+import { showConvertedTotal, showEnding } from '@/components/order/order-labels';
 import { OrderStatus } from '@/components/order/OrderStatus';
 import { WaitingChange } from '@/components/order/WaitingChange';
 import { OutcomeBanner } from '@/components/requests/OutcomeBanner';
@@ -114,6 +114,7 @@ function Overview({ request }: { request: RequestDetail }) {
             ? dotted(
                 showConvertedTotal(request, total, currency),
                 t('detail.estimateWas', { amount: showAmount(estimateOf(request)) }),
+                showEnding(request),
               )
             : t('detail.estimated')}
         </Note>

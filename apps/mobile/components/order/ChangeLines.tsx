@@ -1,10 +1,10 @@
 import type { LineView } from '@countersign/core';
 import { t } from 'i18next';
 import { memo, useState } from 'react';
-import { useFormState, type UseFormReturn } from 'react-hook-form';
+import type { UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
 import type { ConcurrentChanges } from '@/components/form/concurrent-changes';
-import { FieldError } from '@/components/form/Field';
+import { LinesError } from '@/components/form/LinesError';
 import { TextField } from '@/components/form/TextField';
 import { LinkButton } from '@/components/ui/Button';
 import { RowsCard } from '@/components/ui/Card';
@@ -57,7 +57,7 @@ export const ChangeLines = memo(function ChangeLines({ lines, unchanged, getValu
           />
         ))}
       </RowsCard>
-      <LinesError control={shared.control} />
+      <LinesError form={shared} />
     </Section>
   );
 });
@@ -106,9 +106,4 @@ function ChangeLine({ line, index, currency, withPrice, openAtFirst, ...form }: 
       )}
     </View>
   );
-}
-
-function LinesError({ control }: Pick<ChangeLinesProps, 'control'>) {
-  const { errors } = useFormState({ control, name: 'lines' });
-  return <FieldError message={errors.lines?.root?.message ?? errors.lines?.message} />;
 }

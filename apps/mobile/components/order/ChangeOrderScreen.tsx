@@ -1,19 +1,14 @@
 import {
-  changeOutlook,
   checkOrderChange,
   freightOf,
-  isSameContent,
   OrderChangeInput,
-  orderedAfter,
   orderedIn,
   pricedLines,
   type ChangeOutlook,
   type OrderContent,
-  type RequestDetail,
 } from '@countersign/core';
 import { t } from 'i18next';
-import { useEffect, useEffectEvent, useMemo } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useMemo } from 'react';
 import { View } from 'react-native';
 import { availabilityOf } from '@/components/actions/action-availability';
 import { TotalRow } from '@/components/form/SubmitControl';
@@ -29,16 +24,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { LabelledValue } from '@/components/ui/Row';
 import { useApi } from '@/context/services';
 import { showMoney } from '@/i18n/format';
-import { selectedOfferOf } from '@/queries/request-selectors';
-import {
-  followingValues,
-  parseLines,
-  parsePrice,
-  readChange,
-  startValues,
-  totalOfLines,
-  type ChangeValues,
-} from './change-values';
+import { useChangePreview } from './change-preview';
+import { readChange, startValues, type ChangeValues } from './change-values';
 import { ChangeLines } from './ChangeLines';
 import type { OrderProps } from './order-labels';
 
@@ -56,13 +43,6 @@ export function ChangeOrderScreen({ route }: ScreenProps<'ChangeOrder'>) {
   );
 }
 
-function outlookOf(request: RequestDetail, before: OrderContent, after: OrderContent): ChangeOutlook | undefined {
-  const offer = selectedOfferOf(request);
-  if (!offer || isSameContent(before, after)) return undefined;
-  const lastSigned = request.timeline.findLast(({ kind }) => kind === 'change_approved');
-  return changeOutlook([before, orderedAfter(lastSigned, offer, request.lines)], after, request.lines);
-}
-
 function ChangeForm({ request, order }: OrderProps) {
   const { requests } = useApi();
   const { price } = order;
@@ -76,27 +56,7 @@ function ChangeForm({ request, order }: OrderProps) {
     check: (input) => checkOrderChange(before, request.lines, input),
   });
   const { control, getValues, setValue } = form;
-
-  // The reason is not watched, so that typing it works nothing out again.
-  const [typedLines, amount, recoverableTax, amountTyped, taxTyped] = useWatch({
-    control,
-    name: ['lines', 'amount', 'recoverableTax', 'amountTyped', 'taxTyped'],
-  });
-  const figures = { amount, recoverableTax, amountTyped, taxTyped };
-  const lines = parseLines(before, typedLines);
-  const linesTotal = lines && totalOfLines(before, lines, request.lines, figures);
-  const following = followingValues(before, figures, linesTotal);
-  const newPrice = parsePrice(following, currency);
-  const after = lines && newPrice && { ...newPrice, lines };
-  const outlook = after && outlookOf(request, before, after);
-
-  const follow = useEffectEvent((name: keyof typeof following, value: string) => {
-    if (getValues(name) === value || getValues(name === 'amount' ? 'amountTyped' : 'taxTyped')) return;
-    setValue(name, value, { shouldDirty: true });
-    form.clearErrors(name);
-  });
-  useEffect(() => follow('amount', following.amount), [following.amount]);
-  useEffect(() => follow('recoverableTax', following.recoverableTax), [following.recoverableTax]);
+  const { after, outlook, amountTyped, otherTotal } = useChangePreview(form, request, before);
 
   const verdict = outlook?.needsApproval ? t('orderChange.needsApproval') : t('orderChange.atOnce');
   return (
@@ -127,11 +87,11 @@ function ChangeForm({ request, order }: OrderProps) {
         inputMode="decimal"
         onTyped={() => setValue('amountTyped', true)}
       />
-      {amountTyped && linesTotal && linesTotal.minor !== newPrice?.amount.minor && (
+      {otherTotal && (
         <View className="-my-2 items-start px-1">
           <LinkButton
             icon="restore"
-            label={t('orderChange.followAgain', { amount: showMoney(linesTotal) })}
+            label={t('orderChange.followAgain', { amount: showMoney(otherTotal) })}
             onPress={() => setValue('amountTyped', false)}
           />
         </View>

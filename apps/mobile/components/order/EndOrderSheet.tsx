@@ -1,4 +1,4 @@
-import { checkEndingReason, EndOrderInput, isPastFinance } from '@countersign/core';
+import { checkEndingReason, EndOrderInput, isPastFinance, missingLines } from '@countersign/core';
 import { t } from 'i18next';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
@@ -77,16 +77,17 @@ function showMoneyEffect(request: OrderProps['request'], anyArrived: boolean): s
 }
 
 function Consequences({ request, order: { change } }: OrderProps) {
-  const linesBy = (figure: 'receivedQty' | 'outstandingQty') =>
-    request.lines.map((line) => ({ ...line, quantity: line[figure] })).filter(({ quantity }) => quantity !== '0');
-  const arrived = linesBy('receivedQty');
+  const arrived = request.lines
+    .map((line) => ({ ...line, quantity: line.receivedQty }))
+    .filter(({ quantity }) => quantity !== '0');
+  const missing = missingLines(request.lines.map((line) => ({ ...line, expectedQty: line.receivedQty })));
   const moneyEffect = showMoneyEffect(request, arrived.length > 0);
   return (
     <>
       <Panel>
         <View className="gap-2 py-3">
           <GoodsList title={t('orderEnd.arrived')} lines={arrived} />
-          <GoodsList title={t('orderEnd.willNotCome')} lines={linesBy('outstandingQty')} />
+          <GoodsList title={t('orderEnd.willNotCome')} lines={missing} />
           {moneyEffect && <Note>{moneyEffect}</Note>}
         </View>
       </Panel>

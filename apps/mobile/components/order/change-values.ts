@@ -6,9 +6,7 @@ import {
   money,
   netOf,
   OrderChangeInput,
-  suggestedPrice,
   toDecimal,
-  type LineView,
   type Money,
   type OrderContent,
 } from '@countersign/core';
@@ -85,17 +83,11 @@ export function parsePrice(
     : { amount, recoverableTax };
 }
 
-/** The total that goes with these lines, and with the tax if the buyer has typed one. */
-export function totalOfLines(
-  before: OrderContent,
-  lines: OrderContent['lines'],
-  requested: LineView[],
-  values: Figures,
-): Money | undefined {
-  const suggested = suggestedPrice(before, lines, requested);
+/** The suggested total, with the buyer's own tax if they have typed one. */
+export function totalOfLines(suggested: Omit<OrderContent, 'lines'>, values: Figures): Money | undefined {
   if (!Number.isSafeInteger(suggested.amount.minor)) return undefined;
   if (!values.taxTyped) return suggested.amount;
-  const tax = parseMoney(values.recoverableTax, before.amount.currency);
+  const tax = parseMoney(values.recoverableTax, suggested.amount.currency);
   return tax && { ...tax, minor: netOf(suggested).minor + tax.minor };
 }
 

@@ -39,6 +39,12 @@ export function showConvertedTotal(request: RequestDetail, { amount, currency }:
   return showConverted({ ...offer, converted: converted && toDecimal(converted) }, companyCurrency);
 }
 
+/** An ended order keeps its total, so this says how much of that arrived. */
+export function showEnding({ orderState, finance }: RequestDetail): string | undefined {
+  if (orderState !== 'ended' || !finance?.canBeValued) return undefined;
+  return t('orderEnd.endedAt', { amount: showAmount({ amount: finance.received, currency: finance.currency }) });
+}
+
 const ROWS_IN_BRIEF = 4;
 
 /** One text to a row, with a count in place of the rest of a long list. */

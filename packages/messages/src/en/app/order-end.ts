@@ -1,5 +1,6 @@
 export const orderEnd = {
   endedOn: 'Order ended on {{day}}',
+  endedAt: 'order ended with {{amount}} received',
   arrived: 'Has arrived',
   willNotCome: 'Will not come',
   nothing: 'Nothing',
@@ -7,7 +8,7 @@ export const orderEnd = {
   money: {
     none: 'There is nothing to pay, so Finance closes too.',
     toInvoice: 'Finance pays only for what has arrived.',
-    invoiced: 'Finance must get back whatever is invoiced or paid beyond what has arrived.',
+    invoiced: 'Anything invoiced or paid beyond what has arrived needs a credit note or a refund.',
   },
   tellSupplier: 'Tell the supplier',
   mail: {

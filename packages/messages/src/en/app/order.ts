@@ -42,7 +42,7 @@ export const order = {
   confirmedFor: 'Confirmed for {{day}}',
   laterThanOrdered_one: 'That is {{count}} day later than ordered.',
   laterThanOrdered_other: 'That is {{count}} days later than ordered.',
-  problem: 'The supplier has a problem',
+  problem: 'The supplier reports a problem',
   confirmedDate: 'Confirmed delivery date',
   confirmedDateHint: 'The order’s own date stays {{day}}, and lateness counts from it.',
   confirmsEarlier: 'This confirms revision {{sentRevision}}. To confirm revision {{revision}}, send or mark it first.',
