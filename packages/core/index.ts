@@ -88,6 +88,7 @@ export * from './src/sourcing/offer-lines';
 export * from './src/sourcing/offer-schemas';
 export { readPastedPrices, type PastedPrices } from './src/sourcing/pasted-prices';
 export * from './src/sourcing/quote-schemas';
+export * from './src/sourcing/split-preview';
 export * from './src/sourcing/supplier-answer';
 export * from './src/sourcing/supplier-labels';
 export * from './src/spreadsheets';

@@ -26,6 +26,7 @@ import { WideLayout } from '@/components/navigation/WideLayout';
 import { NotificationsScreen } from '@/components/notifications/NotificationsScreen';
 import { OfferComparisonScreen } from '@/components/offers/OfferComparison';
 import { OfferEditorScreen } from '@/components/offers/OfferEditor';
+import { SplitScreen } from '@/components/offers/split/SplitScreen';
 import { ChangeOrderScreen } from '@/components/order/ChangeOrderScreen';
 import { OrderScreen } from '@/components/order/OrderScreen';
 import { CompanyScreen } from '@/components/profile/CompanyScreen';
@@ -110,6 +111,7 @@ export function Screens({ firstLink }: { firstLink: string | null }) {
           component={OfferComparisonScreen}
           options={{ title: t('comparison.title') }}
         />
+        <Stack.Screen name="Split" component={SplitScreen} options={{ title: t('action.split.label') }} />
         <Stack.Screen name="Order" component={OrderScreen} options={{ title: t('order.title') }} />
         <Stack.Screen
           name="ChangeOrder"

@@ -16,6 +16,7 @@ const config: LinkingOptions<StackRoutes>['config'] = {
     EditRequest: 'requests/:id/edit',
     OfferEditor: 'requests/:id/offer',
     OfferComparison: 'requests/:id/offers',
+    Split: 'requests/:id/split',
     Order: 'requests/:id/order',
     ChangeOrder: 'requests/:id/change',
     DeliveryEditor: 'requests/:id/delivery',

@@ -23,6 +23,7 @@ export type StackRoutes = {
   EditRequest: { id: string };
   OfferEditor: { id: string; offer?: string };
   OfferComparison: { id: string; offer?: string };
+  Split: { id: string; by?: 'best-price' };
   Order: { id: string };
   ChangeOrder: { id: string };
   DeliveryEditor: { id: string };

@@ -5,6 +5,7 @@ import {
   formatNumber,
   HOUR,
   MINUTE,
+  readPastedPrices,
   readTypedNumber,
   toAmount,
   toTypedNumber,
@@ -38,6 +39,8 @@ export const toTyped = (value: Decimal) => toTypedNumber(value, separator);
 
 /** What is not a number is passed on as it is, for the schema to refuse. */
 export const fromTyped = (text: string) => readTypedNumber(text, separator) ?? text.trim();
+
+export const fromPastedColumn = (text: string) => readPastedPrices(text, separator);
 
 const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'] as const;
 

@@ -8,7 +8,7 @@ import { FILES_KEY } from './files';
 import { goodsInKeys } from './goods-in';
 import { HOME_KEY, useHome } from './home';
 import { NOTIFICATIONS_KEY } from './notifications';
-import { requestKeys } from './requests';
+import { detailsLinkedTo, requestKeys } from './requests';
 import { createThrottledRefresh } from './throttled-refresh';
 
 const WAITING_LISTS = { queryKey: [...requestKeys.lists, { waiting: true }] };
@@ -27,6 +27,7 @@ function outdatedBy(event: LiveEvent): QueryFilters[] {
     case 'request':
       return [
         { queryKey: requestKeys.detail(event.requestId) },
+        detailsLinkedTo(event.requestId),
         { queryKey: HOME_KEY },
         { queryKey: FILES_KEY },
         { queryKey: goodsInKeys.order(event.requestId) },

@@ -7,8 +7,10 @@ import {
   useQuery,
   useQueryClient,
   type QueryClient,
+  type QueryFilters,
 } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
+import { z } from 'zod';
 import { useOnline } from '@/context/online';
 import { useApi } from '@/context/services';
 import { isDetail, type ShownRequest } from '@/context/shown-request';
@@ -26,6 +28,14 @@ export const requestKeys = {
   details: ['requests', 'detail'],
   detail: (id: string) => ['requests', 'detail', id],
 };
+
+const Linked = z.object({ linked: z.array(z.object({ id: z.string() })) });
+
+/** The details that show this request's stage and total, and add it to what a limit must cover. */
+export const detailsLinkedTo = (requestId: string): QueryFilters => ({
+  queryKey: requestKeys.details,
+  predicate: ({ state }) => Linked.safeParse(state.data).data?.linked.some(({ id }) => id === requestId) ?? false,
+});
 
 const detailQuery = (api: Api, id: string) =>
   queryOptions({ queryKey: requestKeys.detail(id), queryFn: () => api.requests.get(id) });
@@ -91,6 +101,7 @@ function showChanged(queryClient: QueryClient, request: ShownRequest): void {
   const ownKey = keyOf(request);
   void queryClient.cancelQueries({ queryKey: ownKey });
   queryClient.setQueryData(ownKey, request);
+  void queryClient.invalidateQueries(detailsLinkedTo(request.id));
   for (const queryKey of [requestKeys.lists, goodsInKeys.lists, HOME_KEY, NOTIFICATIONS_KEY])
     void queryClient.invalidateQueries({ queryKey });
 }

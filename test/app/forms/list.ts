@@ -1,5 +1,6 @@
 import { ORDER_FORMS } from './order-forms';
 import { OTHER_FORMS } from './other-forms';
+import { PRICE_FORMS } from './price-forms';
 import { REQUEST_FORMS } from './request-forms';
 
 /**
@@ -23,7 +24,7 @@ import { REQUEST_FORMS } from './request-forms';
  * A form that is about no request gives its `path` and a way to `read` what is stored. A `local` one sends nothing,
  * and one that is `keptAsDraft` does not ask before a reload.
  */
-export const FORMS = { ...REQUEST_FORMS, ...ORDER_FORMS, ...OTHER_FORMS };
+export const FORMS = { ...REQUEST_FORMS, ...PRICE_FORMS, ...ORDER_FORMS, ...OTHER_FORMS };
 
 /** What a function in the source uses if it is a form, or a part of one. */
 export const SIGN_OF_A_FORM =
@@ -34,4 +35,6 @@ export const NOT_TRIED = [
   ...['ConfirmWithCommentSheet', 'ConfirmSheet', 'FormSheet', 'ActionForm', 'useValidatedForm', 'useRecoverableForm'],
   // Only a phone asks for the server's address. The journeys under Jest try that form.
   'ServerForm',
+  // Its button only opens `SplitSheet`.
+  'SplitPlanner',
 ];

@@ -135,7 +135,7 @@ export const ACTIONS = {
   },
   select_offer: { icon: 'tag-check-outline', inBar: whileSourcing, screen: 'OfferComparison' },
   add_offer: { icon: 'plus', inBar: whileSourcing, screen: 'OfferEditor' },
-  split: { icon: 'call-split' },
+  split: { icon: 'call-split', screen: 'Split' },
   return: {
     icon: 'undo-variant',
     texts: textsNamingRequester('return'),

@@ -5,6 +5,7 @@ import { listedActions } from '@/components/actions/action-display';
 import { ACTIONS, type Decision } from '@/components/actions/action-table';
 import { ConfirmWithCommentSheet } from '@/components/actions/ConfirmWithCommentSheet';
 import { AdvanceBanner } from '@/components/offers/AdvanceBanner';
+import { LinkedTotalBanner } from '@/components/offers/LinkedTotalBanner';
 import { showConvertedTotal } from '@/components/order/order-labels';
 import { Proposal } from '@/components/order/WaitingChange';
 import { showActor } from '@/components/people/person-labels';
@@ -17,7 +18,7 @@ import { useUser } from '@/context/account';
 import { useApi } from '@/context/services';
 import { dotted, showAmount } from '@/i18n/format';
 import { selectedOfferOf } from '@/queries/request-selectors';
-import { changeFor, decisionTexts, excessFor, signaturesFor, type DecisionName } from './decision-texts';
+import { changeFor, decisionTexts, excessFor, isSigning, signaturesFor, type DecisionName } from './decision-texts';
 
 /** The timeline entries that hold finance's reason for asking. */
 const ASK_ENTRIES = { early: 'release_asked', loss: 'loss_asked', overrun: undefined } as const;
@@ -67,6 +68,7 @@ export function DecisionSheet({ request, decision, onClose }: DecisionSheetProps
           {t('away.deciding', { name: showActor(name, availability.onBehalfOf) })}
         </Banner>
       )}
+      {isSigning(decision) && <LinkedTotalBanner request={request} total={(excess ?? request).linkedTotal} />}
       {change && request.order && <Proposal request={request} order={request.order} />}
       {decision === 'approve_change' && offer && <AdvanceBanner offer={{ ...offer, amount: total.amount }} />}
       {decision === 'final_approve' && offer && <AdvanceBanner offer={offer} />}

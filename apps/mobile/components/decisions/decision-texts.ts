@@ -9,7 +9,7 @@ import { askedExcess } from '@/queries/request-selectors';
 export type DecisionName = ActionWith<'decision'>;
 type Signing = (typeof SIGNINGS)[keyof typeof SIGNINGS]['action'];
 
-const isSigning = (decision: DecisionName): decision is Signing =>
+export const isSigning = (decision: DecisionName): decision is Signing =>
   Object.values(SIGNINGS).some(({ action }) => action === decision);
 
 /** The overrun, early payment or loss that a decision is about, if it is about one. */

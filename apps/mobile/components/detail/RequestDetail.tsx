@@ -9,6 +9,8 @@ import { BudgetEffect } from '@/components/budget/BudgetEffect';
 import { Signatures } from '@/components/decisions/Signatures';
 import { useStartAction } from '@/components/decisions/start-action';
 import { OpenBalance } from '@/components/finance/OpenBalance';
+import { LinkedRequests } from '@/components/offers/LinkedRequests';
+import { isSigner, LinkedTotalBanner } from '@/components/offers/LinkedTotalBanner';
 import { showConvertedTotal, showEnding } from '@/components/order/order-labels';
 import { OrderStatus } from '@/components/order/OrderStatus';
 import { WaitingChange } from '@/components/order/WaitingChange';
@@ -72,6 +74,7 @@ const Contents = memo(function Contents({ request, onStart }: ContentsProps) {
       <Overview request={request} />
       <OutcomeBanner request={request} />
       <WaitingFor request={request} />
+      {isSigner(request) && <LinkedTotalBanner request={request} total={request.linkedTotal} />}
       <WarningChips request={request} />
       {order && <WaitingChange request={request} order={order} onStart={onStart} />}
       <Signatures request={request} />
@@ -79,6 +82,7 @@ const Contents = memo(function Contents({ request, onStart }: ContentsProps) {
       {finance && <OpenBalance request={request} finance={finance} />}
       <OffersCard request={request} />
       <RequestLines request={request} />
+      <LinkedRequests request={request} />
       {awaitingDecision && budgetCard}
       <Timeline request={request} visibleRows={awaitingDecision && budgetCard ? 3 : 6} />
       <RenderGradually>

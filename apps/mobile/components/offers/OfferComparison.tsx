@@ -15,7 +15,9 @@ import { Section } from '@/components/ui/Section';
 import { Note } from '@/components/ui/Text';
 import { useUser } from '@/context/account';
 import { useRates } from '@/queries/company';
-import { showApprovalRates, showNoOffers, showRate } from './offer-labels';
+import { BestPriceLink } from './BestPriceLink';
+import { IncompleteOffers } from './IncompleteOffers';
+import { hasLinePrices, showApprovalRates, showNoOffers, showRate } from './offer-labels';
 import { OfferTable } from './OfferTable';
 import { SelectionForm } from './SelectionForm';
 
@@ -59,6 +61,8 @@ function Comparison({ request, initialOfferId }: ComparisonProps) {
   }
   return (
     <Body>
+      <IncompleteOffers request={request} />
+      <BestPriceLink request={request} />
       {empty ? (
         <EmptyState icon="tag-outline" title={t('comparison.empty')} text={showNoOffers(request)} />
       ) : (
@@ -80,6 +84,7 @@ function Footnotes({ request }: { request: RequestDetail }) {
       ? showApprovalRates(offers, company.currency)
       : used.map((rate) => showRate(rate, company.currency))),
     ...(offers.some(({ recoverableTax }) => recoverableTax) ? [t('comparison.netOfTax')] : []),
+    ...(hasLinePrices(request) ? [t('comparison.lowestByTotal')] : []),
   ];
   return (
     <>

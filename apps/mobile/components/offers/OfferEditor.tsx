@@ -1,15 +1,4 @@
-import {
-  advanceOf,
-  amountProblem,
-  checkNotPast,
-  checkRecoverableTax,
-  convert,
-  field,
-  money,
-  OfferInput,
-  type OfferView,
-  type RequestDetail,
-} from '@countersign/core';
+import { checkNotPast, checkRecoverableTax, convert, type OfferView, type RequestDetail } from '@countersign/core';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -33,9 +22,11 @@ import { Note } from '@/components/ui/Text';
 import { useToday, useUser } from '@/context/account';
 import { useLayout } from '@/context/layout';
 import { useApi } from '@/context/services';
-import { fromTyped, showMoney, toTyped } from '@/i18n/format';
+import { showMoney } from '@/i18n/format';
 import { useRates } from '@/queries/company';
+import { LinePrices } from './LinePrices';
 import { showRate } from './offer-labels';
+import { checkPrices, offerValues, OfferWithPrices, readOffer, typedMoney, type OfferFormState } from './offer-values';
 
 export function OfferEditorScreen({ route: { params } }: ScreenProps<'OfferEditor'>) {
   const { t } = useTranslation();
@@ -56,39 +47,25 @@ function OfferForm({ request, offer }: { request: RequestDetail; offer?: OfferVi
   const { stacked } = useLayout();
   const uploads = useUploads({ request });
   const form = useValidatedForm({
-    start: {
-      supplierId: offer?.supplierId ?? '',
-      amount: toTyped(offer?.amount ?? ''),
-      currency: offer?.currency ?? request.currency,
-      recoverableTax: toTyped(offer?.recoverableTax ?? ''),
-      advancePercent: offer && advanceOf(offer) ? toTyped(offer.advancePercent) : '',
-      leadTimeDays: String(offer?.leadTimeDays ?? ''),
-      validUntil: offer?.validUntil ?? '',
-      reference: offer?.reference ?? '',
-      notes: offer?.notes ?? '',
-    },
-    read: (values) => ({
-      ...values,
-      amount: fromTyped(values.amount),
-      recoverableTax: fromTyped(values.recoverableTax) || null,
-      advancePercent: fromTyped(values.advancePercent) || null,
-      leadTimeDays: fromTyped(values.leadTimeDays),
-    }),
-    schema: OfferInput,
-    check: ({ validUntil, recoverableTax, amount, currency }) =>
-      (validUntil === offer?.validUntil ? undefined : checkNotPast('validUntil', validUntil, today)) ??
-      checkRecoverableTax(recoverableTax, amount, currency),
+    start: offerValues(request, offer),
+    read: (values) => readOffer(request.lines, values),
+    schema: OfferWithPrices,
+    check: (input) =>
+      (input.validUntil === offer?.validUntil ? undefined : checkNotPast('validUntil', input.validUntil, today)) ??
+      checkRecoverableTax(input.recoverableTax, input.amount, input.currency) ??
+      checkPrices(request.lines, input),
   });
-  const [amount, currency] = useWatch({ control: form.control, name: ['amount', 'currency'] });
+  const currency = useWatch({ control: form.control, name: 'currency' });
 
   return (
     <ActionForm
       request={request}
       form={form}
       uploads={uploads}
-      write={(target, input) =>
-        offer ? requests.changeOffer(target, offer.id, input) : requests.addOffer(target, input)
-      }
+      write={(target, { prices, ...terms }) => {
+        const input = { ...terms, lines: Object.values(prices) };
+        return offer ? requests.changeOffer(target, offer.id, input) : requests.addOffer(target, input);
+      }}
       submit={{
         label: t('offer.save'),
         availability: offer ? availabilityOf(offer, 'correct_offer') : availabilityOf(request, 'add_offer'),
@@ -108,7 +85,7 @@ function OfferForm({ request, offer }: { request: RequestDetail; offer?: OfferVi
         </SideBySide>
         {!stacked && <Note className="px-1">{t('common.totalPayable')}</Note>}
       </View>
-      <Conversion typed={amount} currency={currency} />
+      <Conversion form={form} currency={currency} />
       <SideBySide shares={[3, 4]}>
         <TextField
           form={form}
@@ -119,6 +96,7 @@ function OfferForm({ request, offer }: { request: RequestDetail; offer?: OfferVi
         />
         <DateField form={form} name="validUntil" label={t('offer.validUntil')} earliest={today} />
       </SideBySide>
+      <LinePrices form={form} lines={request.lines} offer={offer} />
       <TextField form={form} name="notes" label={t('offer.notes')} multiline />
       <FileField label={t('offer.quotation')} prompt={t('offer.attach')} uploads={uploads}>
         {offer && <FilesOf request={request} itemId={offer.id} />}
@@ -146,10 +124,11 @@ function OfferForm({ request, offer }: { request: RequestDetail; offer?: OfferVi
 }
 
 /** What an amount in another currency comes to, as it is typed. */
-function Conversion({ typed, currency }: { typed: string; currency: string }) {
+function Conversion({ form: { control }, currency }: { form: OfferFormState; currency: string }) {
   const { t } = useTranslation();
   const { company } = useUser();
   const { rates, entered } = useRates();
+  const typed = useWatch({ control, name: 'amount' });
   if (currency === company.currency) return null;
 
   const rate = entered.find((candidate) => candidate.currency === currency);
@@ -160,9 +139,8 @@ function Conversion({ typed, currency }: { typed: string; currency: string }) {
       </Banner>
     );
   }
-  const amount = field.positive('').safeParse(fromTyped(typed)).data;
-  const converted =
-    amount && !amountProblem(amount, currency) ? convert(money(amount, currency), company.currency, rates) : null;
+  const amount = typedMoney(typed, currency);
+  const converted = amount?.minor ? convert(amount, company.currency, rates) : null;
   return (
     <Banner tone="ink" icon="swap-horizontal" lead={converted ? `≈ ${showMoney(converted)}` : undefined}>
       {converted && '\n'}

@@ -1,6 +1,6 @@
 import { addDays, advanceOf, type OfferView, type RequestDetail } from '@countersign/core';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, View, type ViewStyle } from 'react-native';
+import { Pressable, View, type ViewStyle } from 'react-native';
 import { availabilityOf } from '@/components/actions/action-availability';
 import { StatusBadge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
@@ -10,9 +10,11 @@ import { Note, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useToday, useUser } from '@/context/account';
 import { useTheme } from '@/context/theme';
+import { SidewaysScroll } from '@/device/SidewaysScroll';
 import { showAmount, showShortDay, toTyped } from '@/i18n/format';
 import { useColumnWidths } from './column-widths';
-import { showConverted } from './offer-labels';
+import { LinePriceRows } from './LinePriceRows';
+import { hasLinePrices, showConverted, showFreight } from './offer-labels';
 import { OfferBadges } from './OfferBadges';
 
 interface OfferTableProps {
@@ -23,12 +25,19 @@ interface OfferTableProps {
 }
 
 interface Figure {
+  /** Replaces the row's own. */
+  label?: string;
   value: string;
   notes?: (string | false | null | undefined)[];
   caution?: string | false;
 }
 
-function useFigures({ neededBy, stage, offers }: RequestDetail): { label: string; of: (offer: OfferView) => Figure }[] {
+function useFigures({
+  neededBy,
+  stage,
+  offers,
+  lines,
+}: RequestDetail): { label: string; of: (offer: OfferView) => Figure }[] {
   const { t } = useTranslation();
   const { currency } = useUser().company;
   const today = useToday();
@@ -44,6 +53,11 @@ function useFigures({ neededBy, stage, offers }: RequestDetail): { label: string
       };
     },
   };
+  const freights = {
+    label: t('prices.freightOrDiscount'),
+    of: ({ freight, currency }: OfferView) =>
+      freight === null ? { value: '–' } : showFreight({ amount: freight, currency }),
+  };
   return [
     {
       label: t('common.amount'),
@@ -57,6 +71,7 @@ function useFigures({ neededBy, stage, offers }: RequestDetail): { label: string
             recoverableTax && t('comparison.taxBack', { amount: showAmount({ ...offer, amount: recoverableTax }) }),
             aboveCheapest && !offer.cheapest && t('comparison.more', { amount: showAmount(aboveCheapest) }),
           ],
+          caution: offer.incomplete && t('offer.linesPriced', { priced: offer.lines.length, count: lines.length }),
         };
       },
     },
@@ -80,14 +95,16 @@ function useFigures({ neededBy, stage, offers }: RequestDetail): { label: string
           ? { value: '–', notes: [t('offer.unrated')] }
           : { value: `★ ${toTyped(avgScore)}`, notes: [t('comparison.evaluations', { count: evaluationCount })] },
     },
+    ...(hasLinePrices({ offers }) ? [freights] : []),
   ];
 }
 
 /** The offers that matter most come first, since the last columns may be out of sight. */
-function placeOf({ status, cheapest, expired }: OfferView): number {
+function placeOf({ status, cheapest, expired, incomplete }: OfferView): number {
   if (status === 'selected') return 0;
   if (cheapest) return 1;
-  return status === 'declined' || expired ? 3 : 2;
+  if (status === 'declined' || expired) return 4;
+  return incomplete ? 3 : 2;
 }
 
 /** A column for each offer. Past three, or with long amounts or names, it scrolls sideways. */
@@ -96,12 +113,12 @@ export function OfferTable({ request, pickedId, onPick }: OfferTableProps) {
   const { colours, fill } = useTheme();
   const figures = useFigures(request);
   const offers = [...request.offers].sort((a, b) => placeOf(a) - placeOf(b));
-  const { widthOf, overflowing, setAvailableWidth, measuringViews } = useColumnWidths(offers);
+  const { widthOf, overflowing, availableWidth, setAvailableWidth, measuringViews } = useColumnWidths(offers);
   const pickedAt = offers.findIndex(({ id }) => id === pickedId);
 
-  function cellStyle(offer: OfferView): ViewStyle {
+  function cellStyle(offer: OfferView, best = offer.cheapest): ViewStyle {
     const width = widthOf([offer]);
-    if (offer.cheapest) return { width, backgroundColor: `${fill('green')}80` };
+    if (best) return { width, backgroundColor: `${fill('green')}80` };
     return { width, backgroundColor: offer.id === pickedId ? colours.tint : undefined };
   }
   const picker = (offer: OfferView) =>
@@ -110,44 +127,57 @@ export function OfferTable({ request, pickedId, onPick }: OfferTableProps) {
   return (
     <Card className="overflow-hidden">
       {measuringViews}
-      <ScrollView horizontal tabIndex={0} onLayout={({ nativeEvent }) => setAvailableWidth(nativeEvent.layout.width)}>
+      <SidewaysScroll onLayout={({ nativeEvent }) => setAvailableWidth(nativeEvent.layout.width)}>
         <View role="table" aria-label={t('detail.offers')}>
-          <View role="row" className="flex-row">
-            {offers.map((offer) => (
-              <View key={offer.id} role="columnheader" style={cellStyle(offer)}>
-                <OfferHead
-                  offer={offer}
-                  picked={offer.id === pickedId}
-                  choosing={onPick !== undefined}
-                  onPick={picker(offer)}
-                />
-              </View>
-            ))}
-          </View>
-          {figures.map(({ label, of }) => (
-            <View key={label} role="row" className="flex-row border-t border-line">
+          <View role="rowgroup">
+            <View role="row" className="flex-row">
               {offers.map((offer) => (
-                <Pressable
-                  key={offer.id}
-                  role="cell"
-                  tabIndex={-1}
-                  onPress={picker(offer)}
-                  className="items-center px-1 py-2.5"
-                  style={cellStyle(offer)}
-                >
-                  <Cell label={label} figure={of(offer)} faded={offer.expired || offer.status === 'declined'} />
-                </Pressable>
+                <View key={offer.id} role="columnheader" style={cellStyle(offer)}>
+                  <OfferHead
+                    offer={offer}
+                    picked={offer.id === pickedId}
+                    choosing={onPick !== undefined}
+                    onPick={picker(offer)}
+                  />
+                </View>
               ))}
             </View>
-          ))}
+            {figures.map(({ label, of }) => (
+              <View key={label} role="row" className="flex-row border-t border-line">
+                {offers.map((offer) => (
+                  <Pressable
+                    key={offer.id}
+                    role="cell"
+                    tabIndex={-1}
+                    onPress={picker(offer)}
+                    className="items-center px-1 py-2.5"
+                    style={cellStyle(offer)}
+                  >
+                    <Cell figure={{ label, ...of(offer) }} faded={offer.expired || offer.status === 'declined'} />
+                  </Pressable>
+                ))}
+              </View>
+            ))}
+            {pickedAt >= 0 && (
+              <View
+                className="pointer-events-none absolute inset-y-0 rounded-[15px] border-2 border-ink"
+                style={{
+                  left: widthOf(offers.slice(0, pickedAt)),
+                  width: widthOf(offers.slice(pickedAt, pickedAt + 1)),
+                }}
+              />
+            )}
+          </View>
+          {hasLinePrices(request) && (
+            <LinePriceRows
+              lines={request.lines}
+              offers={offers}
+              cellStyle={cellStyle}
+              visibleWidth={availableWidth || widthOf(offers)}
+            />
+          )}
         </View>
-        {pickedAt >= 0 && (
-          <View
-            className="pointer-events-none absolute inset-y-0 rounded-[15px] border-2 border-ink"
-            style={{ left: widthOf(offers.slice(0, pickedAt)), width: widthOf(offers.slice(pickedAt, pickedAt + 1)) }}
-          />
-        )}
-      </ScrollView>
+      </SidewaysScroll>
       {overflowing && (
         <View className="border-t border-line px-3 py-2">
           <Note variant="caption" className="text-center">
@@ -159,19 +189,13 @@ export function OfferTable({ request, pickedId, onPick }: OfferTableProps) {
   );
 }
 
-function Cell({
-  label,
-  figure: { value, notes = [], caution },
-  faded,
-}: {
-  label: string;
-  figure: Figure;
-  faded: boolean;
-}) {
+function Cell({ figure: { label, value, notes = [], caution }, faded }: { figure: Figure; faded: boolean }) {
   const note = notes.filter(Boolean).join('\n');
   return (
     <>
-      <Note variant="caption">{label}</Note>
+      <Note variant="caption" className="text-center">
+        {label}
+      </Note>
       <Text strong colour={faded ? 'muted' : 'text'} className="text-center">
         {value}
       </Text>
@@ -209,7 +233,9 @@ function OfferHead({
         </ShrinkToFitText>
       </View>
       <OfferBadges offer={offer} />
-      {(offer.status !== 'received' || !(offer.cheapest || offer.expired)) && <StatusBadge status={offer.status} />}
+      {(offer.status !== 'received' || !(offer.cheapest || offer.expired || offer.incomplete)) && (
+        <StatusBadge status={offer.status} />
+      )}
     </>
   );
   if (!choosing) return <View className={layout}>{contents}</View>;

@@ -12,6 +12,7 @@ import { MoreButton, Row } from '@/components/ui/Row';
 import { Note, Text } from '@/components/ui/Text';
 import { useUser } from '@/context/account';
 import { dotted, showAmount, showShortDay } from '@/i18n/format';
+import { BestPriceLink } from './BestPriceLink';
 import { showAdvance, showConverted, showNoOffers } from './offer-labels';
 import { OfferBadges } from './OfferBadges';
 import { OfferMenu } from './OfferMenu';
@@ -44,6 +45,7 @@ function OfferList({ request }: { request: RequestDetail }) {
         label={t('comparison.title')}
         onPress={() => navigation.navigate('OfferComparison', { id: request.id })}
       />
+      <BestPriceLink request={request} />
     </>
   );
 }
@@ -68,6 +70,7 @@ function OfferRow({ request, offer }: { request: RequestDetail; offer: OfferView
         <Text>{dotted(showAmount(offer), showConverted(offer, currency))}</Text>
         <Note>
           {dotted(
+            offer.incomplete && t('offer.linesPriced', { priced: offer.lines.length, count: request.lines.length }),
             t('offer.days', { count: offer.leadTimeDays }),
             t('offer.validUntilDay', { day: showShortDay(offer.validUntil) }),
             showAdvance(offer),

@@ -14,11 +14,16 @@ import { ReturnToRequest } from '@/components/requests/ActionForm';
 import { Panel } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { ActionBar, FormBody } from '@/components/ui/Screen';
-import { WarningList } from '@/components/warnings/Warnings';
+import { WarningChips, WarningList } from '@/components/warnings/Warnings';
+import { useLayout } from '@/context/layout';
 import { useApi } from '@/context/services';
 import { showAmount } from '@/i18n/format';
 import { useRequestWrite } from '@/queries/requests';
 import { AdvanceBanner } from './AdvanceBanner';
+import { BestPriceLink } from './BestPriceLink';
+import { IncompleteOffers } from './IncompleteOffers';
+import { LinkedTotalBanner } from './LinkedTotalBanner';
+import { hasLinePrices } from './offer-labels';
 import { OfferTable } from './OfferTable';
 
 interface SelectionFormProps {
@@ -77,6 +82,10 @@ export function SelectionForm({ request, initialOfferId, footnotes, children }: 
   const availability = picked ? availabilityOf(picked, 'select_offer') : unpicked;
   // A link would open its request underneath the sheet.
   const unlinkedWarnings = warnings.map((warning) => ({ ...warning, request: undefined }));
+  const linkedTotal = picked && <LinkedTotalBanner request={request} total={picked.linkedTotal} />;
+  // The prices by line push whatever follows the table out of sight.
+  const { short, stacked } = useLayout();
+  const noticesInBar = picked !== undefined && hasLinePrices(request) && !short && !stacked;
   if (asking && !question) setAsking(false);
 
   function pick(id: string) {
@@ -99,8 +108,11 @@ export function SelectionForm({ request, initialOfferId, footnotes, children }: 
   return (
     <>
       <FormBody>
+        <IncompleteOffers request={request} />
+        <BestPriceLink request={request} />
         <OfferTable request={request} pickedId={offerId} onPick={pick} />
         {footnotes}
+        {!noticesInBar && linkedTotal}
         {picked && <AdvanceBanner offer={picked} />}
         <WarningList request={{ warnings }} />
         <TextField
@@ -114,6 +126,8 @@ export function SelectionForm({ request, initialOfferId, footnotes, children }: 
         {children}
       </FormBody>
       <ActionBar>
+        {noticesInBar && linkedTotal}
+        {noticesInBar && <WarningChips request={{ warnings }} />}
         <FieldErrorCount form={form} />
         <SubmitControl
           icon="check"
@@ -140,6 +154,7 @@ export function SelectionForm({ request, initialOfferId, footnotes, children }: 
               value={showAmount(picked)}
             />
           </Panel>
+          {linkedTotal}
           <AdvanceBanner offer={picked} />
           <WarningList request={{ warnings: unlinkedWarnings }} />
         </FormSheet>

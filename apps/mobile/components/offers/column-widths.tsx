@@ -50,6 +50,7 @@ export function useColumnWidths(offers: OfferView[]) {
   return {
     widthOf: (some: OfferView[]) => needed(some) + some.length * spareForEach,
     overflowing: availableWidth > 0 && needed(offers) > availableWidth,
+    availableWidth,
     setAvailableWidth,
     measuringViews,
   };

@@ -1,4 +1,4 @@
-import type { ExchangeRate, OfferView, RequestDetail } from '@countersign/core';
+import type { Amount, ExchangeRate, LineView, OfferLineView, OfferView, RequestDetail } from '@countersign/core';
 import { t } from 'i18next';
 import { showAmount, showDate, toTyped } from '@/i18n/format';
 
@@ -10,6 +10,18 @@ export function showConverted({ converted, currency }: OfferView, companyCurrenc
 
 export function showAdvance({ advancePercent }: OfferView): string | undefined {
   return Number(advancePercent) > 0 ? t('offer.advanceIs', { percent: toTyped(advancePercent) }) : undefined;
+}
+
+export const hasLinePrices = ({ offers }: Pick<RequestDetail, 'offers'>) =>
+  offers.some(({ lines }) => lines.length > 0);
+
+export const hasLargerQuantity = (price: OfferLineView, line: LineView) =>
+  Number(price.quantity) > Number(line.quantity);
+
+/** What an amount holds besides its lines and its tax. Below 0 it is a discount. */
+export function showFreight(freight: Amount): { label: string; value: string } {
+  if (Number(freight.amount) === 0) return { label: t('prices.freightOrDiscount'), value: t('prices.noFreight') };
+  return { label: Number(freight.amount) > 0 ? t('prices.freight') : t('prices.discount'), value: showAmount(freight) };
 }
 
 export function showRate({ currency, rate, updatedAt }: ExchangeRate, companyCurrency: string): string {

@@ -1,7 +1,7 @@
 // Built on Paper's ripple. Its own chip, check box and segments do not tell a browser whether they are checked.
 import { View } from 'react-native';
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { Note, Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface ToggleProps {
@@ -31,7 +31,7 @@ export function Chip({ label, on, onPress }: ToggleProps) {
   );
 }
 
-export function Checkbox({ label, on, disabled, onPress }: ToggleProps & { disabled?: boolean }) {
+export function Checkbox({ label, note, on, disabled, onPress }: ToggleProps & { note?: string; disabled?: boolean }) {
   return (
     <Touchable
       disabled={disabled}
@@ -41,9 +41,10 @@ export function Checkbox({ label, on, disabled, onPress }: ToggleProps & { disab
       className="-mx-2 min-h-touch flex-row items-center gap-2.5 rounded-banner px-2 py-1.5"
     >
       <Icon name={on ? 'checkbox-marked' : 'checkbox-blank-outline'} size={24} colour={on ? 'ink' : 'outline'} />
-      <Text colour={disabled ? 'muted' : 'text'} className="flex-1">
-        {label}
-      </Text>
+      <View className="flex-1">
+        <Text colour={disabled ? 'muted' : 'text'}>{label}</Text>
+        {note ? <Note>{note}</Note> : null}
+      </View>
     </Touchable>
   );
 }

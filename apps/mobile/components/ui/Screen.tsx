@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/context/theme';
 import { PullToRefresh } from '@/device/PullToRefresh';
 import { useRefresh } from '@/queries/cache';
+import { ScrollListenersContext, useScrollListeners } from './WindowedRows';
 
 /** `onAccent` says that the gradient lies under the status bar. */
 export function Screen({ children, onAccent }: PropsWithChildren<{ onAccent?: boolean }>) {
@@ -42,10 +43,11 @@ export function usePullToRefresh() {
 /** A screen's scrolling content. */
 export function Body({ children }: PropsWithChildren) {
   const paddingBottom = useBottomInset() + 24;
+  const { listeners, scrollProps } = useScrollListeners();
   return (
-    <ScrollView refreshControl={usePullToRefresh()} keyboardShouldPersistTaps="handled" tabIndex={0}>
+    <ScrollView {...scrollProps} refreshControl={usePullToRefresh()} keyboardShouldPersistTaps="handled" tabIndex={0}>
       <Column className="gap-3 pt-1" style={{ paddingBottom }}>
-        {children}
+        <ScrollListenersContext value={listeners}>{children}</ScrollListenersContext>
       </Column>
     </ScrollView>
   );
@@ -53,9 +55,12 @@ export function Body({ children }: PropsWithChildren) {
 
 /** Keeps the field that is being typed in above the keyboard. */
 export function FormBody({ children }: PropsWithChildren) {
+  const { listeners, scrollProps } = useScrollListeners();
   return (
-    <KeyboardAwareScrollView bottomOffset={48} keyboardShouldPersistTaps="handled">
-      <Column className="gap-3 pb-6 pt-1">{children}</Column>
+    <KeyboardAwareScrollView {...scrollProps} bottomOffset={48} keyboardShouldPersistTaps="handled">
+      <Column className="gap-3 pb-6 pt-1">
+        <ScrollListenersContext value={listeners}>{children}</ScrollListenersContext>
+      </Column>
     </KeyboardAwareScrollView>
   );
 }

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { Signatures } from '../approval/schemas';
 import { ACCEPTANCE_KINDS, FINANCE_STATUSES, ITEM_ACTIONS } from '../model/vocabulary';
 import { buttonsNamed } from '../schemas/buttons';
+import { AmountSchema } from '../schemas/common';
 
 export const InvoiceView = z.object({
   id: z.string(),
@@ -47,6 +48,8 @@ export const ExcessView = z.object({
   waitsForApprover: z.boolean(),
   /** Null unless accepting it takes two. */
   signatures: Signatures.nullable(),
+  /** `total` together with the linked requests, which is what a limit must cover. Null if they add nothing. */
+  linkedTotal: AmountSchema.nullable(),
 });
 export type ExcessView = z.infer<typeof ExcessView>;
 

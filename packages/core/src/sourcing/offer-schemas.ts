@@ -9,7 +9,7 @@ import * as field from '../schemas/fields';
 
 const LEAD_TIMES = fieldError('sourcing.leadTime');
 
-const OfferLineInput = z.object({
+export const OfferLineInput = z.object({
   lineId: field.id(),
   unitPrice: field.fine(field.notNegative(fieldError('field.enterPrice'))).describe('Without recoverable tax.'),
   quantity: field
@@ -110,6 +110,8 @@ export const OfferView = z.object({
   cheapest: z.boolean(),
   /** How much more than the cheapest it costs, recoverable tax aside. Null where it is not compared. */
   aboveCheapest: AmountSchema.nullable(),
+  /** While it is open: its amount together with the linked requests. Null if they add nothing. */
+  linkedTotal: AmountSchema.nullable(),
   expired: z.boolean(),
   /** Its supplier took the quote back. That stays so if a buyer reinstates the offer. */
   withdrawn: z.boolean(),

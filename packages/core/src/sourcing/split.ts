@@ -39,7 +39,10 @@ function apportion({ minor }: Money, weights: readonly Big[]): number[] {
 }
 
 /** The offer as it stands for each group of lines, or nothing where it has no price for any of them. */
-function divideOffer(offer: Offer, groups: readonly ReadonlySet<string>[]): (Offer | undefined)[] {
+export function divideOffer<Priced extends Pick<Offer, 'amount' | 'recoverableTax' | 'lines'>>(
+  offer: Priced,
+  groups: readonly ReadonlySet<string>[],
+): (Priced | undefined)[] {
   const priced = groups.map((ids) => offer.lines?.filter(({ lineId }) => ids.has(lineId)) ?? []);
   const weights = priced.map((lines) =>
     lines.reduce((total, { quantity, unitPrice }) => total.plus(new Big(quantity).times(unitPrice)), new Big(0)),

@@ -8,6 +8,7 @@ import { ITEM_ACTIONS } from '../../model/vocabulary';
 import { toDecimal } from '../../money/money';
 import { goodsReceived } from '../../orders/goods-received';
 import { buttons, type ViewContext } from './buttons';
+import { linkedTotalView } from './linked-view';
 import { signaturesView } from './signatures-view';
 
 export function financeView(context: ViewContext, financeId: string): FinanceView {
@@ -43,6 +44,7 @@ export function financeView(context: ViewContext, financeId: string): FinanceVie
       amount: toDecimal(excess.amount),
       total: toDecimal(excess.total),
       signatures: signaturesView(context, excess),
+      linkedTotal: linkedTotalView(context, excess.total),
     })),
     invoices: purchase.invoices.map((invoice) => ({
       id: invoice.id,

@@ -1,13 +1,20 @@
 import { linkedTotal } from '../../approval/linked-total';
 import type { ActionContext } from '../../model/action-context';
 import type { Purchase } from '../../model/purchase';
-import { toAmount } from '../../money/money';
+import { toAmount, type Amount, type Money } from '../../money/money';
 import { caseless } from '../../text';
 import { nextToSign } from '../next-to-sign';
 import { isInScope, reachOf, scopeOf } from '../visibility';
 import type { RequestDetail } from './schemas';
 
-export function linkedView({ purchase, actor, data }: ActionContext): Pick<RequestDetail, 'linked' | 'linkedTotal'> {
+/** Null unless linked requests add something to `own`. */
+export function linkedTotalView({ purchase, data }: ActionContext, own: Money): Amount | null {
+  const { total } = linkedTotal(own, purchase, data);
+  return total.minor > own.minor ? toAmount(total) : null;
+}
+
+export function linkedView(context: ActionContext): Pick<RequestDetail, 'linked' | 'linkedTotal'> {
+  const { purchase, actor, data } = context;
   if (purchase.linked.length === 0) return { linked: [], linkedTotal: null };
   const scope = scopeOf(actor, data);
   const group = { requesterId: purchase.requesterId, departmentKey: caseless(purchase.department), routedTo: [] };
@@ -24,6 +31,6 @@ export function linkedView({ purchase, actor, data }: ActionContext): Pick<Reque
       status,
       total: toAmount(total),
     })),
-    linkedTotal: toSign ? toAmount(linkedTotal(toSign.total, purchase, data).total) : null,
+    linkedTotal: toSign ? linkedTotalView(context, toSign.total) : null,
   };
 }

@@ -6,12 +6,13 @@ import type { TimelineEntry } from '../../model/timeline';
 import { ITEM_ACTIONS, QUOTE_ACTIONS } from '../../model/vocabulary';
 import { convert } from '../../money/exchange';
 import { toAmount, toDecimal } from '../../money/money';
-import { isCheapest, isExpired, supplierOf, type Comparison } from '../../sourcing/compare-offers';
+import { isCheapest, isExpired, isOpenOffer, supplierOf, type Comparison } from '../../sourcing/compare-offers';
 import { awaitedInvitations, isLive, isWithdrawn } from '../../sourcing/invitations';
 import { coversAllLines, freightOf, priceTimesQuantity } from '../../sourcing/offer-lines';
 import type { OfferView } from '../../sourcing/offer-schemas';
 import type { QuotesView } from '../../sourcing/quote-schemas';
 import { buttons, type ViewContext } from './buttons';
+import { linkedTotalView } from './linked-view';
 
 export interface OfferContext {
   timeline: TimelineEntry[];
@@ -54,6 +55,7 @@ export function offerView(
     createdBy: offer.createdBy,
     cheapest: isCheapest(offer, comparison),
     aboveCheapest: aboveCheapest ? toAmount(aboveCheapest) : null,
+    linkedTotal: isOpenOffer(offer) ? linkedTotalView(context, offer.amount) : null,
     // Final approval takes the offer up, after which its date no longer matters.
     expired: !isApproved(purchase) && isExpired(offer, data.today),
     withdrawn: isWithdrawn(offer, purchase, timeline),

@@ -18,4 +18,11 @@ export const comparison = {
   score: 'Supplier score',
   evaluations_one: '{{count}} evaluation',
   evaluations_other: '{{count}} evaluations',
+  lowest: 'Lowest',
+  lineTotal: '{{amount}} in all',
+  inPacks: '{{quantity}}, in packs',
+  noPrice: 'No price',
+  totalOnly: 'Total only',
+  lowestByTotal: 'Prices are per unit. “Lowest” goes by the line’s total.',
+  incomplete: 'An offer that leaves lines out cannot be selected. A buyer can complete it, or split the request.',
 } as const;

@@ -1,0 +1,100 @@
+import type { LineView } from '@countersign/core';
+import { t } from 'i18next';
+import { memo, useId, useImperativeHandle, useRef, type RefObject } from 'react';
+import { useController, type UseControllerReturn } from 'react-hook-form';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { showChange } from '@/components/form/concurrent-changes';
+import { ChangeNote, FieldError } from '@/components/form/Field';
+import { SpaceBetween } from '@/components/ui/Row';
+import { Note, Text } from '@/components/ui/Text';
+import { useTheme } from '@/context/theme';
+import { usePastedRows } from '@/device/pasted-rows';
+import { showQuantity, toTyped } from '@/i18n/format';
+import type { OfferFormState, OfferValues } from './offer-values';
+
+interface PriceFieldsProps extends Pick<OfferFormState, 'control' | 'changes'> {
+  line: LineView;
+  withQuantity: boolean;
+  onPaste: (line: LineView, column: string) => void;
+  onNext: (line: LineView) => void;
+}
+
+/** One line in the offer editor. A key that is typed in it draws none of the others again. */
+export const PriceFields = memo(function PriceFields(props: PriceFieldsProps) {
+  const { control, changes, line, withQuantity, onPaste, onNext } = props;
+  const price = useController({ control, name: `prices.${line.id}.unitPrice` });
+  const quantity = useController({ control, name: `prices.${line.id}.quantity` });
+  const [priceInput, quantityInput] = [useRef<TextInput>(null), useRef<TextInput>(null)];
+  usePastedRows(priceInput, (column) => onPaste(line, column));
+  const errorId = useId();
+  const item = line.description;
+
+  return (
+    <View className="-mx-1 gap-1 px-1 py-2.5 web:[contain:content]">
+      <SpaceBetween className="gap-y-1">
+        <View className="shrink grow basis-36">
+          <Text strong>{item}</Text>
+          <Note>{showQuantity(line.quantity, line.unit)}</Note>
+        </View>
+        <View className="ml-auto max-w-full flex-row gap-2">
+          {withQuantity && (
+            <NumberInput
+              controller={quantity}
+              input={quantityInput}
+              caption={t('line.quantity')}
+              errorId={errorId}
+              aria-label={t('prices.quantityOf', { item })}
+              placeholder={toTyped(line.quantity)}
+            />
+          )}
+          <NumberInput
+            controller={price}
+            input={priceInput}
+            caption={t('prices.unitPrice')}
+            errorId={errorId}
+            aria-label={t('prices.unitPriceOf', { item })}
+            enterKeyHint="next"
+            onSubmitEditing={() => onNext(line)}
+          />
+        </View>
+      </SpaceBetween>
+      <FieldError id={errorId} message={(price.fieldState.error ?? quantity.fieldState.error)?.message} />
+      <ChangeNote>{showChange(changes.fields[price.field.name] ?? changes.fields[quantity.field.name])}</ChangeNote>
+    </View>
+  );
+});
+
+interface NumberInputProps extends TextInputProps {
+  controller: UseControllerReturn<OfferValues, `prices.${string}.${'unitPrice' | 'quantity'}`>;
+  input: RefObject<TextInput | null>;
+  caption: string;
+  errorId: string;
+}
+
+function NumberInput({ controller, input, caption, errorId, ...options }: NumberInputProps) {
+  const { inputFont, colours, colour } = useTheme();
+  const { ref, value, onChange } = controller.field;
+  const { error } = controller.fieldState;
+  useImperativeHandle(ref, () => input.current, [input]);
+  return (
+    <View className="w-32 shrink gap-0.5">
+      <Note aria-hidden variant="caption" className="px-4 text-right">
+        {caption}
+      </Note>
+      <TextInput
+        {...options}
+        ref={input}
+        aria-invalid={error !== undefined}
+        aria-describedby={error && errorId}
+        value={value}
+        onChangeText={onChange}
+        inputMode="decimal"
+        autoComplete="off"
+        placeholderTextColor={colours.muted}
+        selectionColor={colours.soft}
+        className="min-h-touch w-full rounded-sheet border border-line bg-field px-4 focus:border-2 focus:border-ink focus:bg-card web:h-11 web:[contain:strict]"
+        style={{ ...inputFont, textAlign: 'right', ...(error && { borderWidth: 2, borderColor: colour('red') }) }}
+      />
+    </View>
+  );
+}

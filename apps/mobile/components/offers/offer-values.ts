@@ -1,0 +1,112 @@
+import {
+  advanceOf,
+  amountProblem,
+  checkOfferLines,
+  field,
+  linesTotal,
+  money,
+  OfferInput,
+  OfferLineInput,
+  toBig,
+  toOfferLines,
+  type CheckResult,
+  type Decimal,
+  type LineView,
+  type Money,
+  type OfferView,
+  type RequestDetail,
+} from '@countersign/core';
+import type { UseFormReturn } from 'react-hook-form';
+import { z } from 'zod';
+import type { ValidatedForm } from '@/components/form/validated-form';
+import { fromTyped, toTyped } from '@/i18n/format';
+import { hasLargerQuantity } from './offer-labels';
+
+/** By line id, so that an error finds its field although the lines without a price are not sent. */
+type TypedPrices = Record<string, { unitPrice: string; quantity: string }>;
+
+export const OfferWithPrices = OfferInput.safeExtend({ prices: z.record(z.string(), OfferLineInput) });
+type OfferWithPrices = z.infer<typeof OfferWithPrices>;
+
+export type OfferValues = ReturnType<typeof offerValues>;
+export type OfferFormState = ValidatedForm<OfferValues, OfferWithPrices>;
+
+export function typedPrices(lines: LineView[], offer?: OfferView): TypedPrices {
+  return Object.fromEntries(
+    lines.map((line) => {
+      const price = offer?.lines.find(({ lineId }) => lineId === line.id);
+      const quantity = price && hasLargerQuantity(price, line) ? price.quantity : '';
+      return [line.id, { unitPrice: toTyped(price?.unitPrice ?? ''), quantity: toTyped(quantity) }];
+    }),
+  );
+}
+
+export const offerValues = (request: RequestDetail, offer?: OfferView) => ({
+  supplierId: offer?.supplierId ?? '',
+  amount: toTyped(offer?.amount ?? ''),
+  currency: offer?.currency ?? request.currency,
+  recoverableTax: toTyped(offer?.recoverableTax ?? ''),
+  advancePercent: offer && advanceOf(offer) ? toTyped(offer.advancePercent) : '',
+  leadTimeDays: String(offer?.leadTimeDays ?? ''),
+  validUntil: offer?.validUntil ?? '',
+  reference: offer?.reference ?? '',
+  notes: offer?.notes ?? '',
+  prices: typedPrices(request.lines, offer),
+});
+
+/** Only the lines in which something is typed. */
+function readPrices(lines: LineView[], prices: TypedPrices) {
+  return lines.flatMap(({ id: lineId }) => {
+    const unitPrice = fromTyped(prices[lineId]?.unitPrice ?? '');
+    const quantity = fromTyped(prices[lineId]?.quantity ?? '');
+    return unitPrice || quantity ? { lineId, unitPrice, quantity: quantity || undefined } : [];
+  });
+}
+
+export const readOffer = (lines: LineView[], values: OfferValues) => ({
+  ...values,
+  amount: fromTyped(values.amount),
+  recoverableTax: fromTyped(values.recoverableTax) || null,
+  advancePercent: fromTyped(values.advancePercent) || null,
+  leadTimeDays: fromTyped(values.leadTimeDays),
+  prices: Object.fromEntries(readPrices(lines, values.prices).map((price) => [price.lineId, price])),
+});
+
+/** Core's rule, with its refusal moved to the form's field. */
+export function checkPrices(lines: LineView[], { prices, currency }: OfferWithPrices): CheckResult {
+  const offered = Object.values(prices);
+  const refusal = checkOfferLines(lines, offered, currency);
+  if (!refusal) return undefined;
+  const [, index, name] = refusal.path?.split('.') ?? [];
+  const line = offered[Number(index)];
+  return { ...refusal, path: line && name ? `prices.${line.lineId}.${name}` : 'amount' };
+}
+
+const TypedAmount = field.notNegative('');
+
+export function typedMoney(typed: string, currency: string): Money | null {
+  const amount = TypedAmount.safeParse(fromTyped(typed)).data;
+  return amount && !amountProblem(amount, currency) ? money(amount, currency) : null;
+}
+
+/** The prices that can be read so far, and their sum unless it is too large. */
+export function pricesSoFar(lines: LineView[], prices: TypedPrices, currency: string) {
+  const readable = readPrices(lines, prices).flatMap((price) => OfferLineInput.safeParse(price).data ?? []);
+  const priced = toOfferLines(lines, readable) ?? [];
+  const sum = linesTotal(priced, currency);
+  return { priced, sum: priced.length > 0 && !amountProblem(toBig(sum), currency) ? sum : undefined };
+}
+
+/** Fills downwards from the first of `lines`. A line whose cell is empty is left out of the offer. */
+export function fillPrices(
+  { setValue, clearErrors }: Pick<UseFormReturn<OfferValues>, 'setValue' | 'clearErrors'>,
+  lines: LineView[],
+  prices: (Decimal | null)[],
+): void {
+  for (const [index, { id }] of lines.slice(0, prices.length).entries()) {
+    const price = prices[index] ?? '';
+    setValue(`prices.${id}.unitPrice`, toTyped(price), { shouldDirty: true });
+    if (price === '') setValue(`prices.${id}.quantity`, '', { shouldDirty: true });
+  }
+  clearErrors();
+}

@@ -1,0 +1,101 @@
+import {
+  createContext,
+  startTransition,
+  use,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import { useWindowDimensions, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+
+/** What a screen's body calls as it scrolls. */
+export const ScrollListenersContext = createContext<Set<() => void> | null>(null);
+
+/** In points. Measuring after every frame would cost more than drawing the rows. */
+const SCROLL_STEP = 200;
+
+/** A scroll view takes `scrollProps`, and provides `listeners` to its content. */
+export function useScrollListeners() {
+  const [listeners] = useState(() => new Set<() => void>());
+  const lastOffset = useRef(0);
+  function onScroll({ nativeEvent: { contentOffset } }: NativeSyntheticEvent<NativeScrollEvent>) {
+    if (Math.abs(contentOffset.y - lastOffset.current) < SCROLL_STEP) return;
+    lastOffset.current = contentOffset.y;
+    listeners.forEach((listener) => listener());
+  }
+  return { listeners, scrollProps: { onScroll, scrollEventThrottle: 16 } };
+}
+
+/** How far above and below the window rows are drawn, in windows. */
+const AHEAD = 0.75;
+/** So few are drawn all at once, which lets a browser search and print them. */
+const FEW_ROWS = 15;
+
+const total = (heights: number[]) => heights.reduce((sum, height) => sum + height, 0);
+
+/** The rows that reach into the stretch between `from` and `to`, and the room that the others take. */
+function rangeWithin(heights: number[], from: number, to: number) {
+  let [first, end, top] = [0, 0, 0];
+  for (const height of heights) {
+    if (top + height < from) first += 1;
+    if (top < to) end += 1;
+    top += height;
+  }
+  return { first, end, above: total(heights.slice(0, first)), below: total(heights.slice(end)) };
+}
+
+interface WindowedRowsProps {
+  /** Stands in for a row's height until that row has been drawn. */
+  usualHeight: number;
+  children: ReactElement[];
+}
+
+/** Draws only the rows near the screen. A `FlatList` cannot, inside a table that also scrolls sideways. */
+export function WindowedRows(props: WindowedRowsProps) {
+  return props.children.length > FEW_ROWS ? <ManyRows {...props} /> : props.children;
+}
+
+function ManyRows({ usualHeight, children: rows }: WindowedRowsProps) {
+  const listeners = use(ScrollListenersContext);
+  const { height: windowHeight } = useWindowDimensions();
+  const count = rows.length;
+  const container = useRef<View>(null);
+  const measured = useRef<number[]>([]);
+  const [range, setRange] = useState({ first: 0, end: 0, above: 0, below: count * usualHeight });
+
+  const update = useCallback(() => {
+    container.current?.measureInWindow((_left, top, width) => {
+      // A screen that lies under another has no size.
+      if (!width) return;
+      const heights = Array.from({ length: count }, (_, index) => measured.current[index] ?? usualHeight);
+      const next = rangeWithin(heights, -top - AHEAD * windowHeight, -top + (1 + AHEAD) * windowHeight);
+      startTransition(() => setRange((shown) => (JSON.stringify(shown) === JSON.stringify(next) ? shown : next)));
+    });
+  }, [count, usualHeight, windowHeight]);
+
+  useEffect(() => {
+    update();
+    listeners?.add(update);
+    return () => void listeners?.delete(update);
+  }, [listeners, update]);
+
+  return (
+    <View ref={container} collapsable={false} onLayout={update}>
+      <View style={{ height: range.above }} />
+      {rows.slice(range.first, range.end).map((row, offset) => (
+        <View
+          key={row.key}
+          className="web:[contain:content]"
+          onLayout={({ nativeEvent: { layout } }) => {
+            if (layout.height > 0) measured.current[range.first + offset] = layout.height;
+          }}
+        >
+          {row}
+        </View>
+      ))}
+      <View style={{ height: range.below }} />
+    </View>
+  );
+}

@@ -1,0 +1,8 @@
+export const linked = {
+  title: 'Linked requests',
+  together: 'Together with {{requests}} this comes to {{total}}, which your limit must cover.',
+  howCounted:
+    'Until its offer is selected, a request shows its estimate. It counts at its cheapest offer if that is higher.',
+  several_one: '{{count}} linked request',
+  several_other: '{{count}} linked requests',
+} as const;
