@@ -50,7 +50,7 @@ const program = new Command('countersign')
 const named = Object.entries(COMMANDS).filter(([name]) => name === commandName);
 for (const [, load] of named.length > 0 ? named : Object.entries(COMMANDS)) program.addCommand(await load());
 
-// These pass every row through the young heap.
+// These commands make short-lived objects for every row, so they need a large young heap.
 if (!['backup', 'restore', 'verify', 'rebuild'].includes(commandName)) limitYoungHeap();
 
 try {

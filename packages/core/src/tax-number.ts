@@ -15,9 +15,9 @@ interface Identity {
 }
 
 /**
- * Which of the suppliers with its tax number an imported row means, if that is clear. There are several only where
- * release 0.1.0 took two spellings for two numbers. Then the name decides, and among namesakes the spelling. Failing
- * that, it is the only one that is still active.
+ * Picks the supplier that an imported row means from those with its tax number, or undefined if that is unclear. There
+ * can be several, since release 0.1.0 treated two spellings of a number as different. They are narrowed down by name,
+ * then by the number's spelling, then to the only active one.
  */
 export function holderMeant<Holder extends Identity & { active: boolean }>(
   row: Identity,

@@ -14,7 +14,10 @@ const PLAIN_LETTERS: Record<string, string> = {
 /** ASCII with single spaces, as most text is. */
 const isPlain = (text: string) => !/[^ -~]| {2}/.test(text);
 
-/** What search compares: text without case or accents, in any script, and without the curl that phones give quotes. */
+/**
+ * Normalises text for search: lower case, no accents, straight quotes and single spaces. Comments call the result
+ * "folded".
+ */
 export function fold(text: string): string {
   if (isPlain(text)) return text.toLowerCase();
   return text

@@ -6,7 +6,9 @@ import { t } from './messages';
 interface Props {
   label: string;
   value: Day | undefined;
-  /** Typing a date passes through other dates. One that fails this check is applied only when the field is left. */
+  /**
+   * A half-typed date can be a valid but wrong one. A date that fails this check is applied only on leaving the field.
+   */
   fits?: (day: Day) => boolean;
   onChange: (day: Day | undefined) => void;
 }

@@ -15,7 +15,7 @@ const headerText = z
 
 export const IdempotencyHeader = z.looseObject({ 'idempotency-key': headerText });
 
-/** A caller that edits a write between two tries keeps the key and changes the fingerprint. */
+/** If a client edits its input before retrying, it sends the same idempotency key with another fingerprint. */
 export const FingerprintedHeaders = IdempotencyHeader.extend({ 'idempotency-fingerprint': headerText });
 
 export interface Once {
@@ -37,7 +37,10 @@ const insertKey = prepared((query, row: Given<Row<'idempotencyKeys'>>) =>
     .returning('key'),
 );
 
-/** Takes the key for a write to this request or file. If an earlier write took it, gives that write's id instead. */
+/**
+ * Stores the idempotency key with this request's or file's id. For a repeated key, returns the id stored the first
+ * time.
+ */
 export async function claimKey(
   db: Database,
   { person, company }: Caller,

@@ -16,11 +16,13 @@ export const COMPANY_LOCK = 'company';
 
 const lastRead = new WeakMap<Database, Stored>();
 
-/** Includes those that ended after work was last routed, since routing compares that day's deputies with today's. */
+/**
+ * Includes delegations that ended since tasks were last reassigned, which compares that day's deputies with today's.
+ */
 async function readDelegations(db: Database, today: Day): Promise<Delegation[]> {
   const current = db.query
     .selectFrom('delegations')
-    // That day lies ahead if the clock has been put back.
+    // Also compares with today, because `routedDay` is in the future if the clock has been put back.
     .where((eb) => eb('endsOn', '>=', eb.selectFrom('routedDay').select('day')).or('endsOn', '>=', today));
   const rows = await current.selectAll().orderBy('startsOn').orderBy('id').execute();
   if (rows.length === 0) return [];

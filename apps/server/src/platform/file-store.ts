@@ -19,7 +19,10 @@ export interface FileStore {
   save(content: Readable): Promise<SavedContent>;
   /** Never fails: what it misses is confirmed by the next sweep. */
   confirm(storagePath: string): Promise<void>;
-  /** Awaits the write that records the content. If nobody knows how that ended, `remove` leaves it to the sweep. */
+  /**
+   * Confirms the content once `recording` has saved its record. If the database went away, the record may or may not
+   * exist, so `remove` then leaves the content for the sweep to decide.
+   */
   confirmAfter<Result>(content: SavedContent | undefined, recording: Promise<Result>): Promise<Result>;
   unconfirmed(): Promise<{ storagePath: string; savedAt: Instant }[]>;
   locate(storagePath: string): string;

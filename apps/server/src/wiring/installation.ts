@@ -25,7 +25,7 @@ async function prepareFilesFolder(db: Database, folder: string): Promise<void> {
   await access(folder, constants.W_OK);
 }
 
-/** The key is read after migrating, which waits for a restore that may be bringing one. */
+/** Reads the key only after migrating, because migrating waits for a running restore, which may bring its own key. */
 async function makeReady(db: Database, settings: Settings): Promise<string> {
   await usingDatabase(settings, () => db.migrate());
   await usingSetting('DATA_DIR', () => prepareFilesFolder(db, filesFolderIn(settings.dataDir)));

@@ -12,7 +12,7 @@ function raisesAuthority(before: Person, after: Person, rates: Rates): boolean {
 }
 
 interface PersonChange {
-  /** Nobody, when it is done with the server's own command. */
+  /** Undefined when the change comes from the server's command line. */
   actorId: string | undefined;
   before: Person;
   after: Person;

@@ -20,8 +20,8 @@ const ALWAYS_SKIPPED = 1000;
 const SKIPPED_PER_HOUR = 100;
 
 /**
- * The request numbers that may have been given out since a backup. The range grows faster than a company uses numbers,
- * so a second restore of the same backup also passes those that were given out after the first.
+ * The request numbers that may have been given out since a backup. The range grows with the backup's age, faster than a
+ * company uses numbers. So a second restore of the same backup also skips those given out after the first.
  */
 export function numbersToSkip(
   counters: readonly Omit<NumberRange, 'first'>[],

@@ -23,7 +23,7 @@ export const CompanySummary = z.object({
   mail: MailHealth,
   users: Counts.extend({
     notWelcomed: z.number(),
-    /** Those of them whose welcome mail failed. */
+    /** How many of `notWelcomed` had a welcome mail that failed. */
     welcomesFailed: z.number(),
     /** The first few of those. */
     failedAddresses: z.array(z.string()),
@@ -33,7 +33,7 @@ export const CompanySummary = z.object({
   costCentres: Counts,
   unstaffedRoles: z.array(z.enum(ROLES)),
   hasRequests: z.boolean(),
-  /** Those in use, to offer in forms. */
+  /** The departments in use, for forms to suggest. */
   departments: z.array(z.string()),
   categories: z.array(z.string()),
   appUrl: z.string(),

@@ -109,8 +109,8 @@ interface Staff extends DeputySchedule {
 }
 
 /**
- * Being a deputy counts for less than holding the role. Otherwise an approver could make the other administrator their
- * deputy, and would no longer have to ask them.
+ * How involved a person is in approving or paying. A deputy ranks below a role holder. Otherwise an approver could make
+ * the other administrator their deputy, and would no longer have to ask them.
  */
 const INVOLVEMENT = { none: 0, lentAuthority: 1, ownRole: 2 };
 
@@ -157,7 +157,7 @@ export function lostOversight(actorId: string | undefined, before: Staff, after:
   const [overseer] = actor ? administratorsToAsk(actor, before) : [];
   const remaining = after.roleHolders.filter((holder) => holds(holder, 'admin'));
   if (!actor || !overseer || !remaining.some(({ id }) => id === actorId)) return undefined;
-  // The actor counts as they were before, since one import can drop their own role too.
+  // Uses the actor's roles from before the change, since the same import may also remove one of those.
   const oversees = (other: Person) =>
     other.id !== actorId && involvementOf(other, after) < involvementOf(actor, before);
   if (remaining.some(oversees)) return undefined;

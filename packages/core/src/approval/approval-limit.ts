@@ -37,7 +37,10 @@ export function checkLimit(person: Person, amount: Money, rates: Rates): CheckRe
   });
 }
 
-/** The amount, rate and limit in force, as a decision keeps them. With no limit, the rate is that to the company's currency. */
+/**
+ * The limit, rate and converted amount to record with a decision. The amount is converted to the limit's currency, or
+ * to the company's if the person has no limit.
+ */
 export function authorityUsed(
   person: Person,
   amount: Money,

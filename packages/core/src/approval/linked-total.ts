@@ -7,8 +7,8 @@ import { toAmount, type Money } from '../money/money';
 import { refuse, type CheckResult } from '../refusal';
 import { authorityUsed, checkLimit } from './approval-limit';
 
-// Splitting a purchase never lowers the authority that it needs: whatever is signed on one request of a group is tested
-// together with all the others.
+// Limits and the second signature are checked against the total of all linked requests, so that splitting a purchase
+// cannot get around them.
 
 export interface LinkedTotal {
   /** In the currency of the amount to be signed. It leaves out what has no rate. */
@@ -37,7 +37,10 @@ export function linkedTotal(
   return { total: { minor, currency: own.currency }, unrated };
 }
 
-/** What limits and the second signature are tested on. With a rate missing, it fails both tests. */
+/**
+ * The amount that the approval limit and the second-signature threshold are compared with. If an exchange rate is
+ * missing, it counts as above both.
+ */
 export function amountToCover(own: Money, purchase: Pick<Purchase, 'linked'>, data: CompanyData): Money {
   const { total, unrated } = linkedTotal(own, purchase, data);
   return unrated ? unknownAmount(unrated.currency) : total;

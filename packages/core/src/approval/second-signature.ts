@@ -7,7 +7,7 @@ import { actingName, representedIds } from '../people/deputies';
 import { refuse, type CheckResult } from '../refusal';
 import { amountToCover, checkLimitWithLinked, linkedTotal } from './linked-total';
 
-/** With no rate to compare by, two are needed. */
+/** An amount that cannot be converted, because its exchange rate is missing, counts as above the threshold. */
 export function needsTwoSignatures(amount: Money, { secondApprovalAbove, currency, rates }: CompanyData): boolean {
   if (secondApprovalAbove === null) return false;
   const converted = convert(amount, currency, rates);

@@ -6,7 +6,9 @@ import { money, subtract, sum, toDecimal, type Decimal } from '../money/money';
 import type { Period } from '../periods';
 import type { Budget, NamedBudget, RequestBudget } from './schemas';
 
-/** Minor units of one currency. What is spent or committed stays in a foreign one only while it has no rate. */
+/**
+ * Amounts in minor units of `currency`. `spent` and `committed` are in a foreign currency only while it has no rate.
+ */
 export interface BudgetUse {
   currency: string;
   spent: number;
@@ -100,7 +102,10 @@ export function sumBudgets(budgets: readonly Budget[], currency: string): Budget
   };
 }
 
-/** An undecided purchase counts by this offer, or by its estimate while there is none. A change counts by what it adds. */
+/**
+ * The budget, plus what this request would take from it. That is the offer's net amount, or the estimate if there is no
+ * offer. For a waiting order change, it is the difference from the current order.
+ */
 export function budgetWith(
   purchase: Purchase,
   budget: NamedBudget,

@@ -52,7 +52,7 @@ export const deliveryIsOpen: Guard = ({ purchase }) => {
 function bringsMoreGoods(purchase: Purchase, deliveries: readonly Delivery[]): boolean {
   const last = purchase.deliveries.findLastIndex(({ status }) => status === 'complete');
   const completedAt = purchase.deliveries[last]?.recordedAt;
-  // An order that was ended has no such entry to compare with.
+  // There is no complete delivery to compare with. If the order was ended, any goods count as more.
   if (completedAt === undefined) return purchase.orderEndedOn !== null;
   const then = purchase.deliveries
     .filter(({ voidedAt }, index) => index <= last && (voidedAt ?? completedAt) >= completedAt)
@@ -61,7 +61,10 @@ function bringsMoreGoods(purchase: Purchase, deliveries: readonly Delivery[]): b
   return valueOf(deliveries) > valueOf(then);
 }
 
-/** Voiding a replacement opens the delivery again, but the entry that puts it right is still a replacement. */
+/**
+ * Whether the next delivery counts as a replacement for returned goods. It does once the delivery is closed, and also
+ * when it corrects a voided replacement, although that void reopened the delivery.
+ */
 function takesReplacements(purchase: Purchase): boolean {
   if (!isDeliveryOpen(purchase)) return true;
   const lastVoid = Math.max(...purchase.deliveries.map(({ voidedAt }) => voidedAt ?? 0));
@@ -79,7 +82,7 @@ export const recordDelivery: Effect<DeliveryInput> = (context, input) => {
   const deliveries = [...purchase.deliveries, delivery];
   const about = { itemId: delivery.id, subject: noteNumber || undefined, comment };
   const isShort = afterReceiving(lineProgress(purchase), lines).some((line) => outstandingQty(line) !== '0');
-  // When finance said that no more invoices would come, it did not know of these goods.
+  // If a correction brings more goods, "no more invoices" is undone: finance said it without knowing of them.
   const received = {
     deliveries,
     returns: status === 'complete' ? awaitingNothing(purchase.returns) : afterReplacing(purchase.returns, lines),
@@ -93,11 +96,11 @@ export const recordDelivery: Effect<DeliveryInput> = (context, input) => {
       ...received,
       deliveryReopened: purchase.deliveryReopened && !isPutRight,
     });
-    // There is always room for the complete one, as nothing else ends the wait for the goods.
+    // Only partial deliveries are limited in number. A complete one must stay possible, since it ends the wait.
     return hasRoomFor('deliveries')(context) ?? actionResult({ kind: 'part_delivered', ...about }, set);
   }
 
-  // Approvers signed for more goods than these.
+  // A short delivery ends acceptances and first signatures, since approvers gave them expecting more goods.
   const unsigned = isShort && { acceptances: endAcceptances(purchase, () => true), firstSignatures: [] };
   const stage = purchase.stage === 'delivery' ? 'finance' : purchase.stage;
   return actionResult(
@@ -106,7 +109,7 @@ export const recordDelivery: Effect<DeliveryInput> = (context, input) => {
   );
 };
 
-/** After the Delivery stage, a void must leave room for the entry that puts it right. */
+/** After the Delivery stage, a delivery may be voided only if the limit on entries still allows a corrected one. */
 export const canBeEnteredAgain: Guard = (context) =>
   context.purchase.stage === 'delivery' ? undefined : hasRoomToCorrect('deliveries')(context);
 

@@ -43,7 +43,7 @@ export function checkReturn(soFar: readonly LineProgress[], input: ReturnInput, 
   );
 }
 
-/** Month-end figures would otherwise count fewer than no goods for the days in between. */
+/** A return dated before its delivery would give month-end reports a negative quantity for the days in between. */
 function checkNotBeforeDelivery({ deliveries }: Purchase, { returnedOn, lines }: ReturnInput): CheckResult {
   const byThen = notVoided(deliveries).filter(({ deliveredOn }) => deliveredOn <= returnedOn);
   const returned = lines.map(({ lineId, quantity }) => ({ id: lineId, quantity, receivedQty: '0' }));
@@ -65,7 +65,7 @@ export const returnGoods: Effect<ReturnInput> = (context, input) => {
   const entry: GoodsReturn = { ...newEntry(context), returnedOn, lines, replacement, comment };
   return actionResult(
     { kind: 'goods_returned', itemId: entry.id, returned, replacement, comment },
-    // Those who released a payment early, or began to sign for an excess, counted on these goods.
+    // A return ends early releases and first signatures on an excess, since approvers gave them expecting these goods.
     withLapsedDecisions(purchase, {
       returns: [...purchase.returns, entry],
       deliveryReopened: purchase.deliveryReopened && goodsMayCome(purchase),
@@ -80,7 +80,7 @@ export const voidReturn: Effect<CommentInput> = ({ purchase, data, itemId }, { c
   const { invoicingClosedOn: closedOn } = purchase;
   const set = {
     returns: replacing(purchase.returns, voided),
-    // Whoever has since said that no more invoices would come took these goods for gone.
+    // Undoes a "no more invoices" from the day of the return or later, since it assumed that the goods were gone.
     invoicingClosedOn: closedOn && closedOn < voided.returnedOn ? closedOn : null,
   };
   return (

@@ -32,8 +32,10 @@ function hasNothingInvoicedOrPaid(purchase: Purchase): boolean {
 }
 
 /**
- * Adds to a change of invoices, payments or deliveries what lapses with it: an ask whose excess is gone, a first signature for another total,
- * and "no more invoices" once all that was invoiced and paid is undone.
+ * Extends a change so that it also clears the decisions that no longer apply:
+ * - `askedFor`, if that excess is gone
+ * - a first signature on an excess, if the excess is gone or has another total
+ * - "no more invoices", if nothing is invoiced or paid any more
  */
 export function withLapsedDecisions(purchase: Purchase, change: Partial<Purchase>): Partial<Purchase> {
   const after = { ...purchase, ...change };

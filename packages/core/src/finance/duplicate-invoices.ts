@@ -16,7 +16,7 @@ export interface RecordedInvoice extends Pick<
   requestNumber: string;
 }
 
-/** As typed, and after each run of digits has lost its leading zeros. */
+/** Two spellings of an invoice number: with its leading zeros, as in `R-007`, and without, as in `R-7`. */
 function spellings(number: string, ignored: RegExp): string[] {
   const typed = fold(number);
   return [typed, typed.replace(/\d+/g, (run) => run.replace(/^0+(?=\d)/, ''))].map((each) => each.replace(ignored, ''));

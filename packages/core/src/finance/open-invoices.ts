@@ -31,7 +31,10 @@ function deduct(open: Map<string, number>, minor: number, ids: readonly string[]
   return minor - left;
 }
 
-/** Those that are not credited in full. A credit note that names no invoice cancels one of exactly its amount, if there is one. */
+/**
+ * The invoices that are not voided or fully credited. A credit note that names no invoice cancels an invoice of exactly
+ * its amount, if there is one.
+ */
 export function billsInForce(invoices: readonly Invoice[]): Invoice[] {
   const open = new Map<string, number>();
   for (const { id, amount, creditsInvoiceId } of notVoided(invoices)) {
@@ -53,8 +56,9 @@ export interface UnpaidInvoice {
 }
 
 /**
- * In the order of their due dates. Credit notes and payments cover the invoices that they name, or else those due first.
- * What a payment leaves over, because its invoice was voided or credited, covers the newest: that is usually the replacement.
+ * The invoices with money outstanding, earliest due date first. Credit notes and payments go to the invoices that they
+ * name, or else to those due first. If a paid invoice was later voided or credited, its payment goes to the newest
+ * invoice, which is usually the replacement.
  */
 export function unpaidInvoices({ invoices, payments }: Pick<Purchase, 'invoices' | 'payments'>): UnpaidInvoice[] {
   const dueFirst = bills(invoices).sort(byDueDate);

@@ -19,9 +19,9 @@ import { totalBilled } from './open-invoices';
 /** Money that is invoiced or paid beyond what the goods and the signatures cover. Final approvers can accept it. */
 export interface Excess {
   kind: AcceptanceKind;
-  /** What is held back or, for a loss, what was paid for nothing. */
+  /** The amount that may not be paid yet. For a loss, the amount that was paid for goods that are not here. */
   amount: Money;
-  /** What an approver signs for: all that is invoiced or, for a loss, all of that which is paid. */
+  /** The amount that an approver signs for: the invoiced total. For a loss, only the part of it that was paid. */
   total: Money;
   /** Why, in a sentence with its figures. */
   reason: Message;
@@ -50,7 +50,10 @@ const inForce = ({ acceptances }: Purchase, kind: AcceptanceKind) =>
 const highestTotal = (acceptances: readonly Acceptance[]) =>
   Math.max(0, ...acceptances.map(({ total }) => total.minor));
 
-/** An accepted total values the goods in the offer's place, but no tolerance takes it higher than was signed. */
+/**
+ * How much an acceptance allows for the goods, in minor units. With only half of the goods that it was signed for, that
+ * is half of its total plus the tolerance. It is never more than was signed.
+ */
 function acceptedCover(acceptance: Acceptance, { purchase, goods }: PayableBasis): number {
   const { total, orderShare } = acceptance;
   const most = coveredBy(acceptance);
@@ -81,8 +84,9 @@ function invoicedAboveGoods({ purchase, goods, invoiced: total }: PayableBasis):
 }
 
 /**
- * The goods that invoices may be for: the whole order while its delivery is open, and then what is here or being
- * replaced. After an early release it leaves out what went back for good, or the release would pay for that too.
+ * The goods that the supplier may invoice: the whole order while its delivery is open, and after that what is here or
+ * being replaced. After an early release, goods returned without replacement are left out, so that the release does not
+ * pay for them.
  */
 function goodsToInvoice({ purchase, goods }: PayableBasis): GoodsReceived {
   if (!goods.moreMayCome) return goods;
@@ -106,14 +110,17 @@ function overrun(received: PayableBasis): Excess | undefined {
   return { kind: 'overrun', amount: outstanding, total: invoiced, reason, waitsForApprover: true };
 }
 
-/** While the delivery is open, a return for good takes only its share off the order, even where that cannot be valued. */
+/**
+ * The goods that are expected in the end. If they cannot be valued while the delivery is open, they take their share of
+ * the order's total, so that one return does not bring the value down to 0.
+ */
 function goodsInTheEnd({ purchase, goods }: PayableBasis): GoodsReceived {
   const expected = { ...goods, ...goodsExpected(purchase) };
   if (expected.canBeValued || !isDeliveryOpen(purchase)) return expected;
   return { ...expected, canBeValued: true, value: scale(orderPrice(purchase).amount, expected.share) };
 }
 
-/** The approved share of what is still to come. */
+/** What may be paid in advance: the offer's advance percentage of the value of the goods still to come. */
 function advanceDue(basis: PayableBasis): Money {
   const { purchase, goods } = basis;
   const expected = goods.moreMayCome && !purchase.orderEndedOn ? goodsInTheEnd(basis) : goods;
@@ -140,14 +147,17 @@ function aheadOfGoods(basis: PayableBasis): Excess | undefined {
   };
 }
 
-/** Ended acceptances still cover what was paid, but a charge that was voided or credited in full adds no value to the goods. */
+/**
+ * The accepted overruns and losses, ended ones included, since those still cover what was paid. Each is capped at what
+ * is billed now, so that a voided or fully credited invoice no longer raises what may be paid.
+ */
 function acceptedAsBilled({ acceptances, invoices }: Purchase): Acceptance[] {
   return acceptances
     .filter(({ kind }) => kind !== 'early')
     .map((each) => ({ ...each, total: { ...each.total, minor: Math.min(each.total.minor, totalBilled(invoices)) } }));
 }
 
-/** Only a return or a change can make a payment too much before the delivery has ended short. */
+/** Without a return or an order change, a loss can only come from a delivery that ended short. */
 const hasReturnsOrChanges = (purchase: Purchase) => hasReturns(purchase) || appliedChange(purchase) !== undefined;
 
 /** What may have been paid by now. An early release covers no more than the goods that are still expected. */
@@ -165,7 +175,7 @@ function paymentsCover(basis: PayableBasis): number {
 const coverWithoutTolerance = (basis: PayableBasis) =>
   paymentsCover({ ...basis, purchase: { ...basis.purchase, tolerancePercent: '0' } });
 
-/** Accepting a loss writes off only what was uncovered then, so that a later one is chased afresh. */
+/** The amount that approvers have accepted as lost. It does not grow after they sign, so a later loss shows up anew. */
 function writtenOff(purchase: Purchase, paid: Money): number {
   const losses = purchase.acceptances
     .filter(({ kind }) => kind === 'loss')
@@ -176,7 +186,7 @@ function writtenOff(purchase: Purchase, paid: Money): number {
   return Math.max(0, ...losses);
 }
 
-/** The part of what was paid that is no loss, unless that is all of it to within the tolerance. */
+/** If there is a loss, the part of `paid` that is not lost. Undefined if all of it is covered, within the tolerance. */
 function partCovered(basis: PayableBasis, paid: Money): Money | undefined {
   const { purchase, goods } = basis;
   if (hasReturnsOrChanges(purchase)) {

@@ -21,7 +21,7 @@ export const notSettled: Guard = ({ purchase }) => {
   return refuse('overpayment', { path: 'amount', message: msg('paying.nothingOutstanding') });
 };
 
-/** A refund is money coming back, so nothing holds it. */
+/** Refuses a payment of money that is held back. A refund is negative, so it always passes. */
 function checkNotHeld(purchase: Purchase, minor: number): CheckResult {
   const { amount, excesses } = payableOf(purchase);
   const hold = excesses.find(({ kind }) => kind !== 'loss');
@@ -52,7 +52,7 @@ function checkAgainstBalance(amount: Money, outstanding: Money): CheckResult {
   return refuse('overpayment', { path, message: msg('paying.aboveBalance', { outstanding }) });
 }
 
-/** The invoices that a payment reaches, of those that it names or else of all, in the order of their due dates. */
+/** The ids of the invoices that a payment goes to, earliest due date first. If it names invoices, only those count. */
 function invoicesPaid(purchase: Purchase, amount: Money, named: readonly string[]): string[] | Refusal {
   if (amount.minor < 0) return [];
   const unpaid = unpaidInvoices(purchase).filter(({ invoice }) => named.length === 0 || named.includes(invoice.id));
@@ -71,7 +71,10 @@ function invoicesPaid(purchase: Purchase, amount: Money, named: readonly string[
   });
 }
 
-/** The form asks this too. It leaves the balance to the server, since a retried payment may already be part of it. */
+/**
+ * The checks that the form shares with the server. They leave out the balance, because on a retry the balance may
+ * already include this payment.
+ */
 export function checkPayment(
   { amount, paidOn, backdated }: PaymentInput,
   currency: string,

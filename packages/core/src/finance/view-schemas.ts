@@ -15,7 +15,7 @@ export const InvoiceView = z.object({
   creditsInvoiceId: z.string().nullable(),
   /** The sum of the credit notes that name it. */
   credited: z.string(),
-  /** What payments and credit notes have left of it. */
+  /** The part of the invoice that is not yet paid or credited. */
   outstanding: z.string(),
   sharedInvoice: z.boolean(),
   /** The total of an invoice that covers several orders. */

@@ -37,9 +37,9 @@ export interface CompanyData extends DeputySchedule {
 /** All that the rules need to know beyond the purchase, since they look nothing up. */
 export interface RuleData extends CompanyData {
   requester: Person;
-  /** Those that the purchase or the input names. */
+  /** Only the suppliers that the purchase or the action's input refers to. */
   suppliers: readonly SupplierData[];
-  /** As the last change left them. A task that continues takes its waiting time from here. */
+  /** The tasks as the last change saved them. A task that is still open takes its waiting time from here. */
   storedTasks: readonly Task[];
   newId: () => string;
 }

@@ -9,7 +9,7 @@ export interface Order {
   quoteReference: string;
   /** Null until it is mailed or marked as ordered. */
   placedOn: Day | null;
-  /** 0 until it is first mailed or marked. From then on its document is fixed, and each change makes the next. */
+  /** 0 until the order is first mailed or marked as ordered. After that, each change makes a new revision. */
   revision: number;
   /** The last revision that was mailed or marked, or 0. */
   sentRevision: number;
@@ -17,7 +17,7 @@ export interface Order {
   mailedTo: string | null;
   /** The day on which a mail first asked the supplier to confirm the sent revision. */
   confirmationAskedOn: Day | null;
-  /** The supplier's answer to the sent revision is one of these two. */
+  /** The supplier answers the sent revision with either this date or a `supplierProblem`. */
   confirmedDeliveryOn: Day | null;
   supplierProblem: string | null;
 }

@@ -59,13 +59,13 @@ export interface Invitation {
   /** The only files that the supplier is shown. */
   fileIds: readonly string[];
   status: InvitationStatus;
-  /** A selection or a return has ended its round. */
+  /** True once an offer was selected or the request was returned for changes. The supplier can no longer answer. */
   closed: boolean;
   offerId: string | null;
   invitedBy: string;
   invitedAt: Instant;
   remindedAt: Instant | null;
-  /** What became of the mail that names the reply date. */
+  /** The state of the mail that told the supplier the current `replyBy` date. */
   mail: MailState;
 }
 
@@ -75,7 +75,7 @@ export interface ToSign {
   total: Money;
 }
 
-/** The first of two. It holds only for the total that it was given for. */
+/** The first signature, where two are needed. It is valid only for the total that was signed. */
 export interface Signature extends ToSign {
   by: Acting;
   at: Instant;
@@ -87,7 +87,10 @@ export interface Signature extends ToSign {
 export interface Acceptance {
   kind: AcceptanceKind;
   total: Money;
-  /** The share of the order that the total is for: what had arrived or could still come. For a loss, what was covered. */
+  /**
+   * The share of the order that `total` pays for: the goods that had arrived or could still come when it was signed.
+   * For a loss, the share that was not lost.
+   */
   orderShare: Decimal;
   /** The invoices that were not voided when it was signed. */
   invoiceIds: readonly string[];
@@ -180,7 +183,7 @@ export interface Purchase {
   number: string;
   title: string;
   requesterId: string;
-  /** The requester's on submitting. */
+  /** The requester's department at the time of submitting. */
   department: string;
   costCentre: string;
   neededBy: Day;
@@ -189,7 +192,7 @@ export interface Purchase {
   stage: Stage;
   status: Status;
   stageSince: Instant;
-  /** Stays true after a return. */
+  /** Whether it has ever reached the Offer stage. Stays true if the request is returned for changes. */
   reachedOffer: boolean;
   selectedOfferId: string | null;
   /** At most one of each kind. */
@@ -224,7 +227,7 @@ export interface Purchase {
   createdAt: Instant;
   /** The day of `createdAt`, in the time zone that the company had then. */
   createdOn: Day;
-  /** The last time, if it was returned and submitted again. */
+  /** When it was last submitted. A returned request can be submitted again. */
   submittedAt: Instant;
   updatedAt: Instant;
   lines: readonly Line[];
@@ -290,7 +293,7 @@ export function totalOf(purchase: Purchase): Money {
   return purchase.selectedOfferId ? orderPrice(purchase).amount : purchase.estimatedTotal;
 }
 
-/** Without the tax that comes back. */
+/** The amount without its recoverable tax. */
 export function netOf({ amount, recoverableTax }: Pick<Offer, 'amount' | 'recoverableTax'>): Money {
   return recoverableTax ? subtract(amount, recoverableTax) : amount;
 }

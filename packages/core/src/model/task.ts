@@ -3,7 +3,7 @@ import type { Money } from '../money/money';
 import type { Role } from '../people/person';
 import type { RequestAction, WorkingStage } from './vocabulary';
 
-/** `ask_approver` stands for chasing a loss, which a credit note ends too. */
+/** The actions that a task can ask for. `ask_approver` means resolving a loss, which a credit note can do as well. */
 export type TaskAction = Extract<
   RequestAction,
   | 'edit'
@@ -23,8 +23,8 @@ export type TaskAction = Extract<
 >;
 
 /**
- * A way to move a purchase on, and who may take it. It names no limit, rate or role holder,
- * so it can be stored and still follow changes to those at once.
+ * An action that a purchase waits for, and who may take it. It holds no approval limits, exchange rates or lists of
+ * role holders, so a stored task stays correct when those change.
  */
 export interface Task {
   action: TaskAction;
@@ -33,7 +33,7 @@ export interface Task {
   personId: string | null;
   department: string | null;
   excludedId: string | null;
-  /** Those whose signature it has, while it needs a second. */
+  /** While it needs a second signature: who gave the first, and whom they stood in for. */
   signedBy: string[];
   /** Those who may not sign, because they recorded an invoice or proposed the change. */
   recordedBy: string[];
@@ -41,11 +41,11 @@ export interface Task {
   amount: Money | null;
   opensOn: Day | null;
   closesAfter: Day | null;
-  /** When it came up, or will. */
+  /** When the wait started. It is in the future for a task that opens later. */
   since: Instant;
 }
 
-/** Stands for a total of linked requests while this currency has no rate. No limit covers it. */
+/** A placeholder for a total that cannot be calculated, because this currency has no rate. It is above every limit. */
 export const unknownAmount = (currency: string): Money => ({ minor: Number.MAX_SAFE_INTEGER, currency });
 
 /** The task's amount, if it can be shown. */

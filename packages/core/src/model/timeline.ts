@@ -6,7 +6,7 @@ import { Warning } from './warning';
 export const Authority = z.object({
   /** Null is unlimited. */
   limit: AmountSchema.nullable(),
-  /** How many units of the amount's currency one unit of `converted`'s bought. */
+  /** The exchange rate used: units of the amount's currency per unit of `converted`'s currency. */
   rate: z.string().nullable(),
   converted: AmountSchema.nullable(),
 });
@@ -19,7 +19,7 @@ const SplitOffer = z.object({
   supplierId: z.string(),
   amount: AmountSchema,
   advancePercent: z.string(),
-  /** Those who had entered or corrected it. */
+  /** The people who had entered or corrected the offer. */
   authors: z.array(Named),
 });
 
@@ -58,7 +58,7 @@ export const TimelineEntry = z.object({
   replacement: z.boolean().optional(),
   /** The supplier was to be mailed that the order has ended. */
   tellSupplier: z.boolean().optional(),
-  /** Those that the decider was shown. */
+  /** The warnings that the decider was shown. */
   warnings: z.array(Warning.pick({ code: true, message: true })).optional(),
   advancePercent: z.string().optional(),
   tolerancePercent: z.string().optional(),

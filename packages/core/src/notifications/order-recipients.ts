@@ -67,7 +67,7 @@ function toBuyers(update: PurchaseUpdate): NewNotification[] {
   );
 }
 
-/** Even a return within the tolerance, which holds no payment, is worth a credit note. */
+/** Tells finance of a return that causes no loss, such as one within the tolerance. A credit note may still be due. */
 function toFinanceOnReturn(update: PurchaseUpdate): NewNotification[] {
   const { purchase, event } = update;
   if (event?.kind !== 'goods_returned' || invoiceBalance(purchase).invoiced.minor === 0 || findExcess(purchase, 'loss'))

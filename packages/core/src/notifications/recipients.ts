@@ -82,10 +82,13 @@ function toRequester({ purchase, data, event }: PurchaseUpdate): NewNotification
   return [{ ...headline, person: data.requester, body }];
 }
 
-/** Only when work is new or changes hands altogether, so that a new colleague is not sent the whole backlog. */
+/**
+ * Notifies a task's assignees only if the task is new, or none of them had it before. Someone who joins a team is
+ * therefore not notified of its whole backlog.
+ */
 function toNewAssignees({ purchase, data, event, before, after }: PurchaseUpdate): NewNotification[] {
   return after.flatMap(({ task, people }) => {
-    // Without an event of its own, a request's total to sign moves only with its linked requests, which is no new work.
+    // Without an event, the amount changed only through linked requests, which does not make the task new.
     const earlier =
       before.find((old) => isSameWork(event ? old.task : { ...old.task, amount: task.amount }, task))?.people ?? [];
     if (!changesHands(earlier, people)) return [];
@@ -160,13 +163,14 @@ function toAdministrators({ purchase, data, before, after }: PurchaseUpdate): Ne
     .map((person) => ({ person, kind: 'action_needed', topic: 'stuck', title, body }));
 }
 
-/** People hear of one change once, and not of what they did themselves, unless it left the request with nobody. */
+/** Each person gets one notification for a change. The actor gets none, unless nobody can act on the request now. */
 export function notificationsFor(update: PurchaseUpdate, timeline: readonly TimelineEntry[] = []): NewNotification[] {
   const told = new Set([update.event?.actor.id]);
   const news = toRequester(update);
   const newWork = toNewAssignees(update);
   const calls = [toSigners, toInviters, toReceivers, toFinance].flatMap((address) => address(update));
-  // News gives way to a call to act if it is not mailed, or only says that the delivery is complete.
+  // Each person gets the first that applies to them: mailed news, then calls to act, then other news. After a complete
+  // delivery, new work goes first.
   const first = update.event?.kind === 'delivered' ? newWork : [];
   const personal = [...first, ...news.filter(isMailed), ...newWork, ...calls, ...news].filter(
     ({ person }) => person.active && !told.has(person.id) && told.add(person.id),

@@ -34,7 +34,7 @@ function withWaitingChange<Result>(
   return change ? judge(change) : refuse('no_change');
 }
 
-/** Approvers accepted what they did for another order, so that now covers only what was paid. */
+/** Also ends all acceptances, since they were signed for the old order. They then cover only what is already paid. */
 function applyChange(purchase: Purchase, change: OrderChange, event: ActionResult['event']): ActionResult {
   const before = orderContent(purchase);
   const order = purchase.order && revised(purchase.order);
@@ -68,7 +68,7 @@ export const changeOrder: Effect<OrderChangeInput> = ({ purchase, actor, data },
 
   const comment = input.comment ?? '';
   const after = changedContent(before, input);
-  // Two changes in a row must not reach what one would need approval for.
+  // Also compares with the order as last signed, so that several small changes cannot avoid an approval.
   const needsApproval = [before, signedContent(purchase)].some((old) => changeNeedsApproval(old, after, purchase));
   const proposal = { id: data.newId(), comment, proposedBy: actor.id, proposedAt: data.now, needsApproval };
   const change: OrderChange = { ...after, ...proposal, status: 'waiting', appliedOn: null };

@@ -49,7 +49,7 @@ export function changedLines<Requested>(
   });
 }
 
-/** How many times the old total the new lines come to. */
+/** The factor by which the changed lines move the total: 1.1 means 10% more. */
 function growthOf(before: OrderContent, lines: readonly OrderLine[], requested: readonly Line[]): Big {
   const [oldPrices, newPrices] = [pricedLines(before.lines), pricedLines(lines)];
   const ratio = (now: Big, old: Big) => (old.eq(0) ? new Big(1) : now.div(old));
@@ -79,7 +79,7 @@ export function suggestedPrice(before: OrderContent, lines: readonly OrderLine[]
 
 export type ChangeOutlook =
   | { needsApproval: false }
-  /** `highestTotal` is the most that would apply at once. There is none if a quantity or a price rises. */
+  /** `highestTotal` is the largest total that would need no approval. It is missing if a quantity or a price rises. */
   | { needsApproval: true; highestTotal?: Money };
 
 /** `earlier` are the order as it stands and as approvers last signed it. */

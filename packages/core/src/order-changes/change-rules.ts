@@ -79,7 +79,7 @@ export function checkOrderChange(
   return checkLineCosts(after.lines, currency) ?? requireComment(comment, msg('ordering.sayWhyChanged'));
 }
 
-/** Whether any line has more of it than before. A price where there was none counts as higher. */
+/** Whether this figure has risen on any line. A price where there was none counts as a rise. */
 function hasHigher(figure: 'quantity' | 'unitPrice', before: OrderContent, after: OrderContent): boolean {
   return after.lines.some((line, index) => new Big(line[figure] ?? -1).gt(before.lines[index]?.[figure] ?? -1));
 }

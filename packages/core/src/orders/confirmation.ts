@@ -41,14 +41,15 @@ function recordAnswer(order: Order, answer: OrderAnswer, today: Day): ActionResu
 export const confirmOrder: Effect<ConfirmationInput> = ({ purchase, data }, input) =>
   recordAnswer(orderOf(purchase, data), input, data.today);
 
-/** A link answers for the revision that it was mailed with, until a later one is sent or no goods are outstanding. */
+/** A supplier can answer a revision while the request is in Delivery and no later revision has been sent. */
 export function canAnswerOrder({ stage, order }: Purchase, revision: number): boolean {
   return stage === 'delivery' && order !== null && revision >= order.sentRevision;
 }
 
 /**
- * The supplier's own answer. The order's date stays, since a supplier cannot move the day from which it is late, and so
- * does the version. An answer also proves that a mail arrived whose sending was never confirmed.
+ * Records the answer from the supplier's page. It changes neither the request's version nor the order's delivery date,
+ * so a supplier cannot move its own deadline. The revision now counts as sent, since the answer proves that its mail
+ * arrived.
  */
 export function answerOrder(
   { purchase, data }: Omit<ActionContext, 'actor'>,
@@ -80,13 +81,13 @@ export function readOrderAnswer(typed: TypedOrderAnswer): OrderAnswer {
   return typed.report || typed.problem ? ProblemReport.parse(typed) : ConfirmationInput.parse(typed);
 }
 
-/** The answer to a revision that holds now, if the supplier gave it itself. What a buyer noted is the company's own. */
+/** The latest answer to a revision, if the supplier gave it. An answer that a buyer recorded is internal. */
 export function ownOrderAnswer(purchase: Purchase, revision: number, timeline: readonly TimelineEntry[]) {
   const last = timeline.findLast((entry) => isOrderAnswer(entry) && (entry.revision ?? 1) === revision);
   return last?.actor.id === selectedOffer(purchase).supplierId ? last : undefined;
 }
 
-/** A form without script can be sent twice, and the second time must disturb nobody. */
+/** Detects a form that was sent twice, which a page without script cannot prevent. A repeat must notify nobody. */
 export function isRepeatedOrderAnswer(last: TimelineEntry | undefined, answer: OrderAnswer): boolean {
   if ('problem' in answer) return last?.kind === 'supplier_objected' && last.comment === answer.problem;
   return last?.dueOn === answer.deliveryOn && (last.comment ?? '') === (answer.comment ?? '');

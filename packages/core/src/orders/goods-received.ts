@@ -17,7 +17,10 @@ type WeighedLine = Pick<Line, 'id' | 'quantity' | 'estUnitPrice'>;
 
 const hasEstimate = ({ estUnitPrice }: WeighedLine) => Number(estUnitPrice) > 0;
 
-/** From 0 to 1. Lines weigh by their estimates, or equally if one has none; a surplus adds nothing. */
+/**
+ * The share of the order that was received, from 0 to 1. Lines are weighted by their estimated value, or equally if any
+ * line has no estimate. Surplus goods add nothing.
+ */
 export function shareOfOrder(order: readonly WeighedLine[], receipts: readonly ReceivedLine[]): Big {
   if (receipts.length === 0) return new Big(0);
   const lines = afterReceiving(order.map(notReceived), receipts);
@@ -27,7 +30,7 @@ export function shareOfOrder(order: readonly WeighedLine[], receipts: readonly R
   let missing = new Big(0);
   for (const line of lines) {
     ordered = ordered.plus(estimated ? new Big(line.quantity).times(line.estUnitPrice) : 1);
-    // A corrected delivery can be dated after its return, which leaves less than nothing for the days in between.
+    // `receivedQty` can be negative on past days, if a corrected delivery is dated after its return. Count that as 0.
     const outstanding = new Big(line.receivedQty.startsWith('-') ? line.quantity : outstandingQty(line));
     missing = missing.plus(estimated ? outstanding.times(line.estUnitPrice) : outstanding.div(line.quantity));
   }

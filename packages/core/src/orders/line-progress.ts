@@ -18,7 +18,7 @@ export interface LineProgress {
   expectedQty?: Decimal;
 }
 
-/** Adds up the receipts, to one for each line. */
+/** Adds up the received quantities, giving one total for each line. */
 export function totalReceipts(receipts: (readonly ReceivedLine[])[]): ReceivedLine[] {
   // Most quantities are whole and small, and those add up exactly, and far faster, as plain numbers.
   const totals = new Map<string, { whole: number; other: Big }>();

@@ -11,7 +11,7 @@ import type { MailState, TimelineKind } from '../model/vocabulary';
 import { orderOf } from './order';
 
 export interface Mailing {
-  /** Of its `order_sent` in the timeline, from 1. */
+  /** The position of its `order_sent` entry in the timeline, counting from 1. */
   position: number;
   buyerId: string;
   to: string;
@@ -24,7 +24,10 @@ export const isPlacing = ({ kind }: TimelineEntry) => kind === 'order_sent' || k
 
 export const isOrderAnswer = ({ kind }: TimelineEntry) => kind === 'supplier_confirmed' || kind === 'supplier_objected';
 
-/** The entries by which a revision counts as sent: a mail that was not taken back, a marking, or the supplier's answer. */
+/**
+ * The timeline entries that show a revision was sent: a mail that has not been withdrawn as failed or lost, a buyer
+ * marking it as ordered, or the supplier's answer.
+ */
 function proofsOfSending(timeline: readonly TimelineEntry[], withdrawnIds = timeline.map(({ itemId }) => itemId)) {
   const withdrawn = new Set(withdrawnIds);
   return timeline.filter(
@@ -45,7 +48,7 @@ export function supplierMayHave(revision: number, timeline: readonly TimelineEnt
   return proofsOfSending(timeline, failedIds).some((entry) => (entry.revision ?? 1) === revision);
 }
 
-/** What these entries leave as the last sent revision, with its supplier's answer. */
+/** Works out the last sent revision, and the supplier's answer to it, from the `proofsOfSending`. */
 function sentState(proofs: readonly TimelineEntry[], timeZone: string) {
   const sentRevision = Math.max(0, ...proofs.map(({ revision = 1 }) => revision));
   const ofRevision = proofs.filter(({ revision = 1 }) => revision === sentRevision);
@@ -102,7 +105,10 @@ function explain(to: string, state: MailProblem['state']): { kind: TimelineKind;
   };
 }
 
-/** Takes back what a mail that is not known to have left had claimed, and no more: other sendings and markings still count. */
+/**
+ * Stops counting a failed or unconfirmed mail as sent. The order stays placed if it was also sent by another mail,
+ * marked as ordered or answered.
+ */
 export function withdrawMailing(
   { purchase, data }: Omit<ActionContext, 'actor'>,
   timeline: readonly TimelineEntry[],

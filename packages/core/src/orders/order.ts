@@ -19,8 +19,8 @@ const originalDeliveries = ({ deliveries }: Purchase): Delivery[] =>
     .sort((a, b) => a.deliveredOn.localeCompare(b.deliveredOn));
 
 /**
- * The day by which all goods had come once, where no entry may say "complete": some went back to be replaced, or the
- * order was cut to what had come. Neither is lateness.
+ * The first day by which all ordered goods had arrived. No delivery may be marked complete, because goods went back to
+ * be replaced or the order was reduced to what had come. Neither should make the order late.
  */
 function deliveredOnceOn(purchase: Purchase): Day | undefined {
   const hasReplacements = notVoided(purchase.returns).some(({ replacement }) => replacement);
@@ -59,7 +59,7 @@ export function daysLate({ dueOn, deliveredOn, missedDates }: DeliveryDates, tod
   return missedDates.reduce((days, missed) => days + overdue(missed.dueOn, missed.movedOn), overdue(dueOn, lastDay));
 }
 
-/** Moving a date before it has passed is no lateness. */
+/** Adds the old delivery date to the missed ones, but only if it had already passed when it was moved. */
 export function missedDatesAfterMoving(purchase: Purchase, newDate: Day, today: Day): readonly MissedDate[] {
   const dueOn = deliveryDueOn(purchase);
   const isMissed = dueOn !== null && dueOn < today && dueOn !== newDate;
@@ -95,7 +95,7 @@ export function isNotOrderedYet({ stage, order, deliveries }: Purchase): boolean
 export const revised = (order: Order): Order =>
   order.revision > 0 ? { ...order, revision: order.revision + 1 } : order;
 
-/** A revision that the supplier has not been sent, of an order that it has been sent. */
+/** Whether the supplier was sent the order, but not its newest revision. */
 export const hasUnsentRevision = ({ revision, sentRevision }: Pick<Order, 'revision' | 'sentRevision'>) =>
   sentRevision > 0 && revision > sentRevision;
 

@@ -60,7 +60,7 @@ export function deputiesToday({ delegations, today }: DeputySchedule): Actor[] {
   return delegations.flatMap((delegation) => asDeputy(delegation, today));
 }
 
-/** Every way in which a person can act today, their own right first. */
+/** The ways in which a person can act today: first as themselves, then as deputy for each absent colleague. */
 export function capacitiesOf(person: Person, { delegations, today }: DeputySchedule): Actor[] {
   return [person, ...deputiesToday({ today, delegations: delegations.filter(({ to }) => to.id === person.id) })];
 }

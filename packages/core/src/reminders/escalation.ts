@@ -45,7 +45,9 @@ export function overseers(named: Person | undefined, data: CompanyData): Person[
   return present.find((people) => people.length > 0) ?? administrators;
 }
 
-/** Longest first. Those that the overseer can take are in their own list already. */
+/**
+ * The stalled decisions, longest wait first. Those that the overseer can make are left out, being in their own list.
+ */
 export function heldByOthers(stalled: readonly StalledDecision[], overseer: Person, data: CompanyData) {
   const capacities = isAway(overseer, data) ? [] : capacitiesOf(overseer, data);
   return stalled

@@ -11,7 +11,7 @@ import { workingDaysBetween } from './working-days';
 
 const CONFIRM_WITHIN_WORKING_DAYS = 2;
 
-/** Following an order up holds nothing back, so it is no stored task. It is for every buyer. */
+/** Addresses a reminder to every buyer. It is never stored, since no purchase waits for a follow-up. */
 const BUYERS_TASK: Task = {
   action: 'record_delivery',
   stage: 'delivery',
@@ -32,7 +32,7 @@ export function orderFollowUp(work: OpenWork, { today, timeZone }: CompanyData):
   if (!work.order?.record || work.order.ended) return undefined;
   const { supplier, dueOn, inDelivery, lastReceivedAt, record } = work.order;
 
-  // A mail names a request once, so this line also says what the one about a due delivery would.
+  // The daily mail lists each request only once, so this line must also say if the delivery is due.
   function item(topic: ReminderItem['topic'], note: Message): ReminderItem {
     const due = inDelivery && dueOn <= today && msg('reminder.deliveryDue', { when: relativeDay(dueOn, today) });
     return { topic, task: BUYERS_TASK, at: Date.parse(dueOn), line: lineAbout(work, verbatim(supplier), note, due) };

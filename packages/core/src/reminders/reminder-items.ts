@@ -64,7 +64,7 @@ const expiringOffer: Rule = (task, work, { today }) => {
   const lapse = msg('reminder.offerEnds', { supplier: offer.supplier, when: relativeDay(offer.validUntil, today) });
   return {
     topic: 'expiring',
-    // Buyers can have a selected offer extended before its lapse makes it their task.
+    // The buyers' task opens only after the offer expires. Remind them now, while they can still have it extended.
     task: task.action === 'add_offer' ? { ...task, opensOn: null } : task,
     at: Date.parse(offer.validUntil),
     line: lineAbout(

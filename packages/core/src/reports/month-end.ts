@@ -54,7 +54,7 @@ export function balancePeriods(purchase: Purchase): BalancePeriod[] {
       received = valueOfGoods(purchase, receipts, since).value;
     }
     const invoiced = sumUpTo(invoices, since);
-    // A credit note can be dated before its invoice, and must not pass for goods.
+    // `invoiced` is negative if a credit note is dated before its invoice. That must not raise the uninvoiced value.
     const uninvoiced = expectsInvoice(since) ? Math.max(0, received.minor - Math.max(0, invoiced)) : 0;
     const unpaid = invoiced - sumUpTo(payments, since);
     periods.push({ since, until: days[index + 1] ?? null, uninvoiced, unpaid });

@@ -119,7 +119,7 @@ export type WaitingReport = z.infer<typeof WaitingReport>;
 export const Reminded = z.object({ people: z.array(Named) });
 export type Reminded = z.infer<typeof Reminded>;
 
-/** Those of the `late` orders that are neither still open nor ended have arrived. */
+/** `stillOpen` and `ended` are parts of `late`. The other late orders have arrived. */
 const Lateness = z.object({ late: count, stillOpen: count, ended: count });
 
 export const LateDeliveriesReport = z.object({ ...period, total: Lateness, items: z.array(Lateness.extend(group)) });

@@ -7,7 +7,7 @@ import { holds, type Person } from '../people/person';
 import { invalid, refuse, type Refusal } from '../refusal';
 import type { Named } from '../schemas/common';
 
-/** What an input's `fileIds` turned out to be, in their order; undefined where there is no such file. */
+/** The stored file for each of an input's `fileIds`, in the same order. Undefined where there is no such file. */
 export type Attachments = readonly (StoredFile | undefined)[];
 
 const fingerprint = ({ id, name, sha256 }: StoredFile) => ({ id, name, sha256 });
@@ -20,7 +20,7 @@ export function filesSeenBy(person: Person, { files }: Purchase): readonly Store
   return seesHiddenFiles(person) ? files : files.filter(({ hidden }) => !hidden);
 }
 
-/** Adds the actor's own loose files to a step. Naming one that is already on the request does nothing. */
+/** Attaches the actor's private files as part of an action. A file that is already on the request is skipped. */
 export function withAttachments(
   { purchase, actor }: { purchase: Purchase; actor: Named },
   done: ActionResult,
@@ -49,7 +49,10 @@ export function attachFile(context: ActionContext, file: StoredFile): Change | R
   return done.ok ? applyResult(context, done) : done;
 }
 
-/** An owner can only hide what a decision rested on. An administrator erases it. */
+/**
+ * A file that was attached when a decision was made is evidence: its owner only hides it, and an administrator erases
+ * it.
+ */
 export function deleteFile(context: ActionContext, fileId: string): Change | Refusal {
   const { purchase, actor } = context;
   const file = filesSeenBy(actor, purchase).find(({ id }) => id === fileId);

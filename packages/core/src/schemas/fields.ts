@@ -96,7 +96,7 @@ export const percent = fine(notNegative(fieldError('field.enterPercentage')), 2)
   fieldError('field.aboveHundred'),
 );
 
-/** Holds an object's amounts to the digits of its own `currency` field. */
+/** Checks that these amounts are valid in the object's `currency`. For example, yen have no decimals. */
 export function amountsInCurrency<Field extends string>(...fields: Field[]) {
   return (value: { currency?: string } & Partial<Record<Field, Decimal | null>>, context: z.RefinementCtx) => {
     if (!value.currency || !isCurrency(value.currency)) return;

@@ -31,14 +31,19 @@ function checkInvitable(context: ActionContext, supplierId: string, { replyBy, e
   return checkHasEmail(supplier, path);
 }
 
-/** What belongs to an offer is another supplier's business. */
+/**
+ * An invited supplier must not be sent a deleted file, or one that belongs to an offer, such as a rival's quotation.
+ */
 function checkShareable({ purchase }: ActionContext, fileIds: string[] = []): CheckResult {
   const file = purchase.files.find(({ id, attachedTo, hidden }) => fileIds.includes(id) && (hidden || attachedTo));
   if (!file) return undefined;
   return invalid('fileIds', file.hidden ? msg('quote.fileDeleted') : msg('quote.fileOfOffer', { name: file.name }));
 }
 
-/** Links that have ended never work again, so an invitation that has is followed by a new one, for the same offer. */
+/**
+ * Updates the supplier's invitation if its link still works. Otherwise makes a new one for the same offer, because an
+ * ended link must never work again.
+ */
 function invitationFor(context: ActionContext, supplierId: string, input: InvitationInput): Invitation {
   const { purchase, actor, data } = context;
   const earlier = earlierInvitation(context, supplierId);

@@ -173,7 +173,10 @@ export const changeOffer =
     return actionResult({ kind, ...aboutOffer(offer, data) }, { offers: replacing(purchase.offers, offer) });
   };
 
-/** At `offer` the button stays in sight, to say what is missing; later it needs an alternative to appear. */
+/**
+ * In the Offer stage, the request's Select button is always shown, so that it can say why it is disabled. Later it is
+ * shown only if there is another open offer.
+ */
 export const selectionIsOpen: Guard = ({ purchase, itemId }) => {
   if (itemId === undefined) {
     return purchase.stage === 'offer' || purchase.offers.some(isOpenOffer) ? undefined : refuse('no_offer');

@@ -56,7 +56,7 @@ export type InvitationView = z.infer<typeof InvitationView>;
 export const QuotesView = z.object({ invitations: z.array(InvitationView), actions: buttonsNamed(QUOTE_ACTIONS) });
 export type QuotesView = z.infer<typeof QuotesView>;
 
-// Whatever comes from a page is answered with a page, so this takes anything.
+// Never fails, so that bad input gets the form back with its errors, and not a JSON error.
 export const typedText = z
   .string()
   .overwrite((text) => text.replace(/\p{Cs}/gu, '\ufffd'))
@@ -171,7 +171,8 @@ export const quoteFor = (requested: readonly RequestedLine[]) =>
     }
 
     const percent = typed.advancePercent.replace('%', '').trim();
-    // A pipe would stop at an unreadable number and keep the other faults for the next of the supplier's few posts.
+    // Parsed here instead of with `.pipe()`, which would stop at an unreadable number. A supplier can post only a few
+    // times, so they must see all errors at once.
     const { data, error } = QuotedTerms.safeParse({
       ...typed,
       amount: read('amount') ?? '',

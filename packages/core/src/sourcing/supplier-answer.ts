@@ -10,7 +10,7 @@ import { isLive } from './invitations';
 import { aboutOffer, declined, newOffer } from './offer-actions';
 import type { Quote } from './quote-schemas';
 
-/** A purchase as one invited supplier comes to it. */
+/** The context of a supplier's answer: the purchase, and that supplier's invitation. */
 export interface Invited {
   purchase: Purchase;
   data: RuleData;
@@ -102,7 +102,7 @@ function resultOf(invited: Invited, answer: Answer): ActionResult | Refusal {
   return done.ok && answer.file ? withQuotation(invited, done, answer.file) : done;
 }
 
-/** A form without script can be sent twice, and the second time must disturb nobody. */
+/** Detects a form that was sent twice, which a page without script cannot prevent. A repeat must notify nobody. */
 export function isRepeatedAnswer(invited: Invited, lastQuote: Quote | undefined, answer: Answer): boolean {
   const { status } = invited.invitation;
   if ('declines' in answer) return status === 'declined';

@@ -1,7 +1,7 @@
 export const SHEET_FORMATS = ['csv', 'xlsx'] as const;
 export type SheetFormat = (typeof SHEET_FORMATS)[number];
 
-// Apostrophes that already stand in front count too, so that the guard can always be taken off again.
+// Also matches text that already starts with apostrophes, like `'=1`, so that removing one always restores the text.
 const FORMULA = /^'*[=+\-@＝＋－＠\t\r\n\0]/;
 
 /** A spreadsheet runs a CSV cell that begins like a formula, unless an apostrophe comes first. */

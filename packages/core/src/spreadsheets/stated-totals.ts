@@ -99,7 +99,8 @@ function* discounts(lines: Line[], { table, marks, totalColumns, currency }: Fig
   const heading = headingAt(table, position);
   const textAt = ({ cells }: Line) => cellText(cells[position]);
   const figureOf = (line: Line) => Math.abs(Number(numbersIn(textAt(line).replace('%', ''))[0]));
-  // A price that stands after the discount, and gives the line's total, has it taken off already.
+  // A price already includes the discount if its column follows the discount's, and quantity × price is the line's
+  // total.
   const isNet = (line: Line) =>
     position < Number(table.positions.get('estUnitPrice')) &&
     amountOf(figureAt(line, totalColumns.at(-1), marks), currency)?.minor === line.total.minor;

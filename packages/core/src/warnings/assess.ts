@@ -18,7 +18,7 @@ import type { Check, WarningInputs } from './warning-context';
 export { splitThresholds } from './request-checks';
 export { RELATED_WITHIN_DAYS, type Related } from './warning-context';
 
-/** Routine orders stay quiet. With no rate to tell by, an order does not count as routine. */
+/** Skips a warning for an offer of up to `warnAbove`. An offer whose exchange rate is missing is always checked. */
 const unlessRoutine =
   (check: Check): Check =>
   (context) => {

@@ -24,7 +24,7 @@ export const overBudget: Check = ({ budget }) => {
   };
 };
 
-/** The viewer in the capacity in which they would sign, if they are a final approver in any. */
+/** The viewer as they would sign, as themselves or as a deputy. Undefined if that is not as a final approver. */
 function signerOf(context: ActionContext): Person | undefined {
   const { action } = SIGNINGS[nextToSign(context.purchase)?.kind ?? 'approval'];
   const { actor } = permission(action, context).context;
@@ -63,7 +63,10 @@ const DECIDED: Partial<Record<TimelineKind, 'preApproved' | 'selected' | 'signed
   approved: 'approved',
 };
 
-/** Nobody decides on their own request, so of any two parts one is always entering the offer. */
+/**
+ * Warns if someone who entered the offer also raised the request, decided on it or is about to. Requester and decider
+ * need no comparing, since nobody can decide on their own request.
+ */
 export const samePerson: Check = (context) => {
   const { offer, purchase, actor, timeline } = context;
   const decisions = timeline.map(({ kind, actor: by, preApproval }) =>

@@ -3,7 +3,10 @@ import type { Outcome } from '../model/vocabulary';
 import { holds } from '../people/person';
 import type { OfferChange } from '../sourcing/offer-schemas';
 
-/** Which action a decision means. Away from both approval stages it is the one that fits the person, to be refused as such. */
+/**
+ * Which action a decision means. An approval outside the two approval stages will be refused. It maps to the action of
+ * the person's role, so that the refusal gives the right reason.
+ */
 export function decisionAction({ purchase, actor }: ActionContext, outcome: Outcome) {
   if (outcome === 'rejected') return 'reject';
   if (outcome === 'returned') return 'return';

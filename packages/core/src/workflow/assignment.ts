@@ -53,7 +53,7 @@ export function assign(tasks: readonly Task[], data: CompanyData & Pick<RuleData
   }));
 }
 
-/** Whether work has passed altogether to other people, from nobody or to nobody included. */
+/** Whether nobody is in both lists. That includes work going from nobody to somebody, and the reverse. */
 export function changesHands(from: readonly Person[], to: readonly Person[]): boolean {
   return from.length + to.length > 0 && from.every(({ id }) => to.every((person) => person.id !== id));
 }

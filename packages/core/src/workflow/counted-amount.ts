@@ -5,10 +5,12 @@ import { shareExpected } from '../orders/goods-received';
 import { isOpenOffer } from '../sourcing/compare-offers';
 import { coversAllLines } from '../sourcing/offer-lines';
 
-/** Without the overruns, each part could be raised in turn by all that the approver's limit leaves. */
+/**
+ * Includes accepted overruns. Otherwise an approver could use what is left of their limit once for each linked request.
+ */
 function approvedAmount(purchase: Purchase): Money {
   const total = totalOf(purchase);
-  // The request for the missing goods counts in their place.
+  // After a reorder, the missing goods count on the new request, so they are left out here.
   const ordered = purchase.reorderId ? scale(total, shareExpected(purchase)) : total;
   const overruns = purchase.acceptances.filter(({ kind }) => kind === 'overrun').map(coveredBy);
   return { ...total, minor: Math.max(ordered.minor, ...overruns) };

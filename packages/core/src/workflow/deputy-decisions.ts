@@ -44,7 +44,7 @@ export function deputiesDeciding(name: ActionName, { purchase, actor, data }: Ac
   if (!TRANSITIONS[name].decides || delegationsTo(actor, data).length === 0) return [];
   const due = openTasks(purchase, data).filter((task) => isDue(task, data.today));
   const asked = due.filter(({ action }) => action === name);
-  // No task asks for a rejection or a return, so those answer whatever is waiting.
+  // Rejecting and returning have no task of their own, so for those every due task counts.
   return (asked.length > 0 ? asked : due).flatMap((task) => deputiesOn(task, name, actor, data));
 }
 

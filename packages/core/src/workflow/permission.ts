@@ -35,7 +35,7 @@ interface Permission {
   /** Whether the button is shown. */
   offered: boolean;
   refusal: CheckResult;
-  /** How far the checks came. */
+  /** Higher the more checks it passed. `permission` picks the attempt with the highest. */
   progress: number;
 }
 
@@ -51,8 +51,9 @@ function tryAs(name: ActionName, context: ActionContext): Permission {
 }
 
 /**
- * A deputy decides in the absent person's name on work that waits for that person. Otherwise people act in their own
- * right where they can, and failing that as whichever deputy comes furthest.
+ * Whether a person may take an action, and in whose name. It tries them as deputy for those whom the decision waits
+ * for, then as themselves, then as any other deputy. The attempt that passes the most checks wins, or the earlier one
+ * in a tie.
  */
 export function permission(name: ActionName, context: ActionContext): Permission {
   return [...deputiesDeciding(name, context), ...capacitiesOf(context.actor, context.data)]

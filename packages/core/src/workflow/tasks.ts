@@ -44,7 +44,8 @@ function sourcing(purchase: Purchase, data: RuleData): TaskFields[] {
 
   const afterwards = openingAfter(lastReply, data);
   const recommended = purchase.offers.some(({ status }) => status === 'shortlisted');
-  // The buyers' task is split at the reply date, so that the request is looked at again the day after, even if no offer came.
+  // One buyers' task closes on the reply date and another opens the next day. That has the request looked at again
+  // then, even if no offer came.
   return [
     { ...buying, closesAfter: lastReply },
     { ...buying, opensOn: afterwards.opensOn },
@@ -133,7 +134,10 @@ function financeWork(purchase: Purchase, data: RuleData): TaskFields[] {
   return work.map((terms) => ({ stage: 'finance', role: 'finance', since: 0, ...terms }));
 }
 
-/** Work that was not due before has not waited yet. A further invoice or a linked request changes a total to sign, but not how long it has waited. */
+/**
+ * Sets when a task's wait started. A task that was already due keeps its start, even if a further invoice or a linked
+ * request has changed its amount. Any other starts now, or when it opens.
+ */
 function withWaitingTime(task: Task, { groupId }: Purchase, { storedTasks, today, now }: RuleData): Task {
   const continues = (stored: Task) =>
     isSameWork(task.stage === 'finance' || groupId ? { ...stored, amount: task.amount } : stored, task);

@@ -31,7 +31,7 @@ export function SessionEnded() {
 }
 
 export function SignedInAgain() {
-  // A browser may refuse this, after a visit to the company's sign-in provider.
+  // Closes the tab. A browser may refuse that after a visit to the sign-in provider, and then shows the page below.
   useEffect(() => close(), []);
   return <SignInLayout title={t('sessionEnded.signedInTitle')} lead={t('sessionEnded.signedInLead')} />;
 }

@@ -39,7 +39,7 @@ const embeddable = ({ $schema: _dialect, $defs: _definitions, ...schema }: JsonS
 export function answerSchema(root: z.core.$ZodType, { spelledOut = false } = {}): JsonSchema {
   return embeddable(
     z.toJSONSchema(root, {
-      // As output, objects would be closed, and any field added later would break strict clients.
+      // `output` would set `additionalProperties: false`, so any field added later would break strict clients.
       io: 'input',
       override({ zodSchema, jsonSchema }) {
         const name = spelledOut && zodSchema === root ? undefined : NAMES.get(zodSchema);
@@ -65,7 +65,7 @@ export function inputSchema(root: z.core.$ZodType): JsonSchema {
       override({ zodSchema, jsonSchema }) {
         if (jsonSchema.format) delete jsonSchema.pattern;
         if (!(zodSchema instanceof z.ZodPipe)) return;
-        // Lists are counted before their items are read, and flags in a query begin as text.
+        // For lists and flags, a pipe's input is an unchecked list or text, so describe what its output expects.
         if (zodSchema.out instanceof z.ZodArray) jsonSchema.items = inputSchema(zodSchema.out.element);
         if (zodSchema.out instanceof z.ZodBoolean) jsonSchema.type = 'boolean';
       },

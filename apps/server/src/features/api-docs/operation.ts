@@ -30,7 +30,9 @@ function parametersIn(place: 'query' | 'header', fields: ZodType | undefined) {
   }));
 }
 
-/** Nothing for the pages, which are what needs no token and has no declared answer. */
+/**
+ * A route's OpenAPI operation. Undefined for HTML pages, which are the routes with no token and no declared response.
+ */
 export function operationOf(route: ServedRoute) {
   const { method, url, needsToken, schema } = route;
   const name = `${method} ${url}`;

@@ -16,7 +16,7 @@ const swaggerUi = createRequire(import.meta.url)('@fastify/swagger-ui') as typeo
 const notFound = (request: FastifyRequest, reply: FastifyReply) =>
   sendProblem(new Refused(refuse('not_found')), request, reply);
 
-/** A server of its own that never listens, since one that has started takes no more plugins. */
+/** Puts Swagger UI on a second Fastify instance that never listens, since the running one accepts no more plugins. */
 export async function openViewer(routes: ServedRoute[], publicUrl: string): Promise<FastifyInstance> {
   const viewer = Fastify({ schemaController })
     .setNotFoundHandler(notFound)

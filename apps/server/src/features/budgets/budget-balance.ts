@@ -54,7 +54,7 @@ const totalsOf = prepared(
       .groupBy('currency'),
 );
 
-/** It adds up a dozen running totals or so for each cost centre. */
+/** What these cost centres have used in a financial year. It is cheap, since it reads monthly running totals. */
 export function readUses(db: Database, { current, from, to }: FinancialYear, codeKeys: string[]): Promise<BudgetUse[]> {
   return totalsOf(db, codeKeys, { from: monthOf(from), to: monthOf(to), current });
 }

@@ -3,12 +3,15 @@ import { sql } from 'kysely';
 import type { CompanySnapshot } from '../../company/snapshot';
 import type { Database } from '../../platform/database/database';
 
-/** Another start month can give the running year another name. Budgets are renamed with it, so this year's stay this year's. */
+/**
+ * Changing the start month can turn the current financial year from 2027 into 2026, say. This shifts all budgets
+ * likewise, so that the current budget stays current.
+ */
 export async function renameBudgetYears(db: Database, before: CompanySnapshot, startMonth: number): Promise<void> {
   const shift =
     financialYearOf(before.today, startMonth) - financialYearOf(before.today, before.financialYearStartMonth);
   if (shift === 0) return;
-  // By way of negative years, so that no two rows ever share a key.
+  // Negates the years first, so that no two rows have the same key during the update.
   await db.query
     .updateTable('budgets')
     .set({ year: sql`-year` })

@@ -37,7 +37,7 @@ function valueReceived({ lines, deliveries: all, finance, orderState }: RequestD
   const [ordered, value] = [money(finance.approved, currency), money(finance.received, currency)];
   const outstanding = listQuantities(lines, ({ outstandingQty }) => outstandingQty);
   const cancelled = listQuantities(lines, (line) => missingLines([line])[0]?.quantity ?? '0');
-  // The difference is the value of both kinds together, so it stands only beside one that is alone.
+  // The difference is the value of outstanding and cancelled goods together, so it is left out if there are both.
   const difference = strong(canBeValued && !(outstanding && cancelled) && formatMoney(subtract(ordered, value)));
   const isComplete = orderState === null && all.some(({ status, voided }) => status === 'complete' && !voided);
   const figures: Field[] = [

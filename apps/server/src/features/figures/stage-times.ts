@@ -8,7 +8,7 @@ type Stay = Row<'stageStays'>;
 const endsStay = (entry: TimelineEntry, next: Pick<Purchase, 'stage'>) =>
   entry.stage !== next.stage && entry.kind !== 'submitted';
 
-/** A stay began when the one before it ended, or else when the request was submitted. */
+/** A stay is the time that a request spent in one stage. It starts when the previous one ends, or at submission. */
 function stayEndedBy({ seq, purchase }: StoredPurchase, entry: TimelineEntry, leftOn: Day, previous?: Stay): Stay {
   const leftAt = Date.parse(entry.at);
   return {

@@ -24,8 +24,8 @@ export interface ReceivedForm {
   file?: NamedContent;
 }
 
-// One byte past the limit is let through, which is how a file that is too large shows itself.
-// Likewise a text is cut only far beyond what any field accepts.
+// Reads one byte more than the limit, to tell a file that is too large from one that just fits. For the same reason,
+// `fieldSize` is far above what any text field accepts.
 const FORM = {
   throwFileSizeLimit: false,
   limits: { fileSize: MAX_FILE_BYTES + 1, files: 1, fields: 10, fieldSize: 64 * 1024 },
@@ -46,7 +46,7 @@ export async function receiveForm(
   mostFields = FORM.limits.fields,
 ): Promise<ReceivedForm> {
   const form: ReceivedForm = { fields: {} };
-  // A form with more fields has no more room for text in all.
+  // The limit on all text together stays the same, even if `mostFields` allows more fields.
   let room = FORM.limits.fields * FORM.limits.fieldSize;
   try {
     for await (const part of request.parts({ ...FORM, limits: { ...FORM.limits, fields: mostFields } })) {

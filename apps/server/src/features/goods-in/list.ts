@@ -90,7 +90,7 @@ async function* allBatches(db: Database, first: Batch): AsyncGenerator<number[]>
   }
 }
 
-/** More than the page holds, if there are more. */
+/** The `seq` of the orders for one page. It returns more than `limit` if there is a next page. */
 async function findOrders(db: Database, query: ExpectedDeliveryQuery): Promise<number[]> {
   const { q, arrived, limit } = query;
   const before = readCursor(query, sequence) ?? Number.MAX_SAFE_INTEGER;

@@ -25,7 +25,7 @@ const invoicesWithDigits = prepared((query, supplierIds: Given<string[]>, digits
     .orderBy('recordedAt'),
 );
 
-/** The invoices from this purchase's supplier that one of this number could repeat. No other is added until the commit. */
+/** The supplier's invoices that this number could duplicate. A lock keeps others from adding one until the commit. */
 export async function similarInvoices(
   db: Database,
   { purchase }: ActionContext,

@@ -36,7 +36,7 @@ export function recordOutcome(services: Services, requestId: string, mailing: Ma
 export async function withdrawLostOrder(services: Services, request: LoadedRequest): Promise<void> {
   const timeline = await readTimeline(services.db, request.seq);
   const mailing = mailingUnderWay(request, timeline);
-  // Goods that have come prove that the order arrived, but not that a revision did which was mailed afterwards.
+  // If the request has left Delivery since the mail, the goods prove that it arrived. Any other mail is in doubt.
   const isInDoubt =
     request.purchase.stage === 'delivery' || timeline[(mailing?.position ?? 0) - 1]?.stage !== 'delivery';
   if (mailing && isInDoubt) await withdraw(services, { ...request, timeline }, mailing, LOST_MAIL);

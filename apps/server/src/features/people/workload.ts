@@ -140,7 +140,7 @@ async function strandedAmong(
   return describe(db, [...stuckReasons.keys()], stuckReasons);
 }
 
-/** Of three colleagues, one may be the requester and two can still sign. */
+/** With three, two can still sign even if one of them is the requester. */
 const ENOUGH_PEERS = 3;
 
 /** Whether enough others can do all that the person can, so that no purchase can come to depend on them. */

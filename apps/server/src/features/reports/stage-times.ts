@@ -3,7 +3,7 @@ import type { Database } from '../../platform/database/database';
 import { isVisible } from '../../purchases/listing/visibility';
 import { periodOf, rowCount, within, type Asked } from './report-query';
 
-/** Few requests are hidden from those who read reports, so leaving these out beats looking up each stay's request. */
+/** Finds the few requests that the reader may not see and excludes them, which is quicker than checking every stay. */
 export async function stageTimesReport(db: Database, asked: Asked<PeriodQuery>): Promise<StageTimesReport> {
   const period = periodOf(asked);
   const scope = scopeOf(asked.person, asked.company);

@@ -42,7 +42,10 @@ async function markContested(db: Database, userId: string, contestedAt: number |
   await db.query.updateTable('providerLinks').set({ contestedAt }).where('userId', '=', userId).execute();
 }
 
-/** For an account that has proved the person's address. False if either of the two is linked otherwise. */
+/**
+ * Links a provider account to a person. Call it only once the account has proved that it owns their e-mail address.
+ * Returns false if the account or the person already has a different link at this provider.
+ */
 export async function link({ db, now, log }: Services, account: Account, userId: string): Promise<boolean> {
   await db.lock('provider links');
   const existing = await findLink(db, account);

@@ -62,7 +62,7 @@ export function providerRoutes(app: Http, services: Services): void {
   app.post('/auth/company', async ({ body, headers, cookies, ip }, reply) => {
     const pageContext = await pageContextFor(services, body);
     if ('problem' in pageContext) return refuseSignIn(reply, pageContext.problem);
-    // The provider may let the person through unasked, so only a press on our own page may set this off.
+    // The provider may sign the person in without a prompt, so another site must not be able to start this.
     if (!oidc || (headers.origin ?? publicUrl) !== publicUrl) return refuseSignIn(reply, 'bad_link');
 
     const { destination } = pageContext;

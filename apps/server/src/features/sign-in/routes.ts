@@ -17,7 +17,7 @@ import { codePage, noMoreCodesPage, signInPage, spentCodePage } from './pages';
 import { providerRoutes } from './provider-routes';
 import { codeSender } from './send-code';
 
-// Whatever a person sends from a page is answered with a page, so these take anything.
+// Never fails, so that bad input gets the sign-in page back, and not a JSON error.
 const typedText = z.string().max(1000).catch('');
 const EmailForm = z.looseObject({ email: typedText, by: typedText });
 const CodeForm = z.object({ attempt: typedText, code: typedText });

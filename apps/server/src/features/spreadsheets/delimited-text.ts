@@ -14,7 +14,10 @@ const CHUNK_BYTES = 64 * 1024;
 const MARKUP_OR_JSON = /^\s*(<(!doctype|html|table|svg)\b|(\[\s*)?\{\s*")/i;
 const MARKDOWN_FENCE = /^`{3,} ?[a-z]*\s*$/i;
 
-/** A row of bare separators before another. A sheet can end in a million, which the parser skips quickly only as blank lines. */
+/**
+ * A row like `,,,` that is followed by another. A sheet can end in a million of them. They are made blank lines, which
+ * the parser skips quickly.
+ */
 const PADDING = /^[,;\t]+(?=\r?\n[,;\t]+$)/gm;
 
 const isBinary = (text: string) => (text.match(/[^\P{Cc}\s]/gu)?.length ?? 0) > 2 + text.length / 20;

@@ -111,7 +111,7 @@ export async function forgetUnusedMessages(db: Database): Promise<void> {
     .where((eb) =>
       eb.not(
         eb.exists(
-          // By way of each webhook, since that is how deliveries are indexed.
+          // Joins `webhooks` so that the index on deliveries, which starts with the webhook, can be used.
           eb
             .selectFrom('webhooks')
             .crossJoin('webhookDeliveries')

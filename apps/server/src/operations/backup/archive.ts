@@ -26,7 +26,7 @@ const CHUNK_BYTES = 1024 * 1024;
 const cover = (hash: Hash, { name, content }: ArchiveEntry) =>
   hash.update(`${name} ${content.length}\n`).update(content);
 
-/** Each part that is compressed makes a trip to another thread, and a small file alone would make three. */
+/** Gathers small chunks into large parts, since compressing each part costs a trip to another thread. */
 async function* inParts(chunks: AsyncIterable<Buffer>): AsyncGenerator<Buffer> {
   let [part, filled] = [Buffer.allocUnsafe(CHUNK_BYTES), 0];
   for await (const chunk of chunks) {

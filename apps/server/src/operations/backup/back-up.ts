@@ -39,7 +39,10 @@ function fileCopier({ db, fileStore }: StoredData, { outline, add, progress }: W
   const tried = new Set<string>();
   const absent = new Set<string>();
 
-  /** Copies what earlier calls have not. `files` and `lost` hold only if none is newly absent. */
+  /**
+   * Copies the files that earlier calls did not. If `newlyAbsent` is true, `files` and `lost` are not final: call it
+   * again.
+   */
   return async function copyFiles() {
     const outcome = { files: 0, lost: [] as string[], newlyAbsent: false };
 
@@ -82,8 +85,9 @@ async function copyRecords(db: Database, { outline, add, progress }: Writing): P
 }
 
 /**
- * The records are those of one moment, and every file that they name is there. A file's content is deleted only after
- * its record, so when one is absent a later moment is taken. If that still names it, it is truly lost.
+ * Copies the records from one snapshot, with every file that they refer to. A missing file may just have been deleted,
+ * so it tries again with a newer snapshot. Content is deleted after its record, so if the record is still there, the
+ * file is lost.
  */
 async function copyContents(data: StoredData, writing: Writing) {
   const { db, migrations } = data;
@@ -141,7 +145,7 @@ export async function backUp(
       ...(aboutKey ? [aboutKey] : []),
       ...lost.map((file) => t('backupArchive.fileMissing', { path: file })),
     ];
-    // One with gaps must never take the place of a whole one.
+    // An incomplete backup gets another name, so that it never replaces a complete one.
     const path = gaps.length > 0 ? `${target}.incomplete` : target;
     await rename(unfinished, path);
     return { path, gaps, ...counts };

@@ -139,7 +139,7 @@ export async function restore(settings: Settings, path: string, options: Options
   try {
     const inUse = await usingDatabase(settings, db.dialect.isInUse);
     await db.changeSchema(() => requireEmpty(db, migrations));
-    // It would go on sealing with the key that it started with.
+    // A running server would go on sealing entries with its old key, and not the restored one.
     if (inUse) throw new OperatorError(t('backupArchive.serverRunning'));
     db.dialect.beforeFilling?.();
     return await db.changeSchema(async () => {

@@ -45,7 +45,7 @@ const ORDER_ENTRIES = new Set<TimelineEntry['kind']>(['order_sent', 'order_place
 
 const asText = (dates: readonly MissedDate[]) => dates.map(({ dueOn, movedOn }) => `${dueOn} ${movedOn}`).join();
 
-/** Moves the delivery date again as each entry did. */
+/** Replays the timeline's changes to the delivery date, and compares the missed dates with the stored ones. */
 export const checkMissedDates: Check = function* ({ purchase }, entries, { dayAt }) {
   let replayed: Purchase = { ...purchase, order: null, missedDates: [] };
   for (const { kind, dueOn, at } of entries) {

@@ -99,7 +99,7 @@ export class Database {
     await this.reader?.destroy();
     await this.root.destroy();
     this.dialect.close?.();
-    // Until then, Node hands it on with every promise in the process.
+    // Until it is disabled, Node carries this AsyncLocalStorage along with every promise in the process.
     this.open.disable();
   }
 }

@@ -79,7 +79,7 @@ export class CallQueue {
       this.takeTurn();
       rest();
     }
-    // Each by itself, so that one call's work is done, and timed, before the next starts.
+    // One `setImmediate` for each call, so that its work is done, and timed, before the next starts.
     const places = Math.min(this.waiting.size, MOST_AT_WORK - this.running.size);
     for (let place = 0; place < places; place++) setImmediate(this.startNext);
     if (this.isIdle) this.onIdle();

@@ -7,7 +7,10 @@ import { Refused } from './refused';
 
 const FILE_STATUSES: Partial<Record<RefusalCode, number>> = { file_too_large: 413, file_type_not_allowed: 415 };
 
-/** Why a page's form was refused. `fields` names the form's field for each path that is not one. Faults are thrown again. */
+/**
+ * Turns a validation error or a refusal into problems to show on a page's form, and throws anything else again.
+ * `fields` maps an error's path to its form field, where the two differ.
+ */
 export function formProblems(
   failure: unknown,
   fields: Partial<Record<string, string>> = {},

@@ -1,4 +1,4 @@
-/** A second over, since the mail server's minute does not start exactly when ours does. */
+/** A minute plus a second, since the mail server's minute does not start exactly when ours does. */
 const WINDOW_MS = 61_000;
 const SHARE_FOR_CODES = 0.2;
 const PAUSE_SECONDS = [1, 2, 5, 10, 20];

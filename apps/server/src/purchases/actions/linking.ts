@@ -46,7 +46,7 @@ function asLinked(purchase: Purchase): LinkedRequest {
   return { id, number, stage, status, total: totalOf(purchase), countsAs: countedAmount(purchase) };
 }
 
-/** The change with the requests that it started among each other's linked requests. */
+/** If a change created requests, updates `linked` on the original and on each new one to list the rest of the group. */
 export function withNewLinks(change: Change): Required<Change> {
   const { created = [] } = change;
   if (created.length === 0) return { ...change, created };
@@ -70,7 +70,7 @@ export async function saveCreated(
   }
 }
 
-/** When a request counts for another amount, what its linked requests wait to have signed may need other approvers. */
+/** Updates the tasks of a changed request's linked requests, since the group's new total may need other approvers. */
 export async function updateLinked(
   services: WriteServices,
   { purchase: before, data }: LoadedRequest,

@@ -113,7 +113,7 @@ function firstPageOf(scan: Scan, query: Query, condition?: RawBuilder<unknown>) 
     before !== undefined && sql`${seq} < cast(${before} as bigint)`,
     changed && sql`(requests."updatedAt", requests.seq) > (${changed.after[0]}, ${changed.after[1]})`,
     changed && sql`requests."updatedAt" < ${changed.syncCursor}`,
-    // PostgreSQL drops what a partial index implies, and could then not seek `before` without the second half.
+    // PostgreSQL drops `= 1` because the partial index implies it. The second condition lets it still seek to `before`.
     withFiles && sql`"hasFiles" = 1 and "hasFiles" <= (select 1)`,
     search && !withFiles && textMatches(search),
     condition,

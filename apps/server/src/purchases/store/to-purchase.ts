@@ -22,7 +22,10 @@ const optionalMoney = (minor: number | null, currency: string) => (minor === nul
 
 const toIds = (joined: string | null) => (joined ? joined.split(' ') : []);
 
-/** Lines share the strings in `lineIds`, since a copy for each would be slow to collect, to look up and to write as JSON. */
+/**
+ * Reuses the id strings in `lineIds`. A new string for each line would slow garbage collection, lookups and JSON
+ * output.
+ */
 function toReceivedLines(joined: string | null, lineIds: ReadonlyMap<string, string>): ReceivedLine[] {
   const words = joined?.split(' ') ?? [];
   const lines: ReceivedLine[] = [];

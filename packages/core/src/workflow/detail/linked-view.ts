@@ -20,7 +20,7 @@ export function linkedView(context: ActionContext): Pick<RequestDetail, 'linked'
   const group = { requesterId: purchase.requesterId, departmentKey: caseless(purchase.department), routedTo: [] };
   const sees = ({ status }: Pick<Purchase, 'status'>) =>
     isInScope(scope, { ...group, reach: reachOf({ status, reachedOffer: true }) });
-  // Whoever sees this request only because it was routed to them was given its linked requests too.
+  // Otherwise the viewer sees this request only because it was routed to them, which covers its linked requests too.
   const visible = sees(purchase) ? purchase.linked.filter(sees) : purchase.linked;
   const toSign = nextToSign(purchase);
   return {

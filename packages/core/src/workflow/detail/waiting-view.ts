@@ -30,7 +30,7 @@ export function stuckView(
 
 export function waitingFor(purchase: Purchase, data: RuleData, t: Translate): WaitingFor {
   const assignments = assign(openTasks(purchase, data), data);
-  // A call that waited for another's change read the clock before that was made.
+  // `data.now` can be earlier than the last change, if this call read the clock and then waited for that change.
   const now = Math.max(data.now, purchase.updatedAt);
   return {
     people: eachOnce(assignments.flatMap((assignment) => asRecorded(assignment, data))).map(actingName),

@@ -80,7 +80,7 @@ export const likePatterns = (words: readonly SearchWord[]): Patterns =>
   words.map((word) => word.map((spelling) => `%${spelling.replace(/[%_\\]/g, '\\$&')}%`));
 
 export function matchesAll(column: string, patterns: Patterns<unknown>): RawBuilder<boolean> {
-  // Joining the pattern to nothing keeps SQLite from planning the query anew for each one.
+  // The `|| ''` keeps SQLite from planning the query again for each pattern.
   const matches = (pattern: unknown) => sql`${sql.ref(column)} like ${pattern} || '' escape '\\'`;
   const groups = patterns.map((choices) => sql`(${sql.join(choices.map(matches), sql` or `)})`);
   return groups.length > 0 ? sql`(${sql.join(groups, sql` and `)})` : sql`true`;

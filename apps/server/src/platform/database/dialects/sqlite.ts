@@ -18,7 +18,7 @@ const PRAGMAS = [
   'synchronous = FULL',
   'foreign_keys = ON',
   'wal_autocheckpoint = 10000',
-  // What undoes one write of a group would otherwise go through a temporary file.
+  // Keeps the savepoint journals of a group commit in memory instead of in a temporary file.
   'temp_store = MEMORY',
 ];
 
@@ -35,7 +35,10 @@ class WriterFirstDriver extends SqliteDriver {
     await run('begin immediate').catch(() => retry(() => run('begin immediate'), WHILE_ANOTHER_WRITES));
   }
 
-  /** SQLite itself undoes a write that it has no room for, and failing to do so again must not hide that error. */
+  /**
+   * On a full disk SQLite has already rolled back, so our rollback fails. That failure must not hide the original
+   * error.
+   */
   override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
     await super.rollbackTransaction(connection).catch((failure: unknown) => {
       if (!String(failure).endsWith('no transaction is active')) throw failure;
@@ -117,7 +120,7 @@ export function sqliteDialect(path: string): Dialect {
       gather: (columns) => sql`cast(json_group_array(json_array(${columns})) as blob)`,
       spread: (json) => sql`jsonb_each(cast(${json} as text))`,
     },
-    // With WAL every page is written twice, and indexes that outgrow the cache again and again.
+    // Speeds up a bulk load: WAL writes every page twice, and a small cache writes index pages many times.
     beforeFilling: () =>
       connection.exec('pragma journal_mode = delete; pragma synchronous = extra; pragma cache_size = -64000'),
     afterFilling: () => [],

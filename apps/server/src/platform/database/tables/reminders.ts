@@ -1,7 +1,9 @@
 import type { Day } from '@countersign/core';
 
 export interface ReminderTables {
-  /** The last day on which each person was sent the daily mail. Whoever moves it on sends that day's. */
+  /**
+   * The last day on which each person was sent the daily mail. The process that sets it to today sends today's mail.
+   */
   dailyMails: { userId: string; day: Day };
   /** The days on which everyone's daily mail has been seen to. */
   remindedDays: { day: Day };

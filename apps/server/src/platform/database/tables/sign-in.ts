@@ -10,7 +10,7 @@ export interface SignInTables {
     userId: string | null;
     codeSeal: string;
     tries: number;
-    /** What the page promised, which never depends on the person. */
+    /** How the page said the code would be sent. It never depends on the person, so it reveals no account. */
     delivery: 'mail' | 'text' | 'text_or_mail';
     /** The account at the provider that this code links, if that is what it is for. */
     issuer: string | null;
@@ -22,7 +22,7 @@ export interface SignInTables {
     redeemedAt: Instant | null;
   };
   providerAttempts: {
-    /** Of the state sent to the provider together with the browser's cookie, so that neither alone finds it. */
+    /** A digest of the `state` sent to the provider and the browser's cookie. Both are needed to find the attempt. */
     digest: string;
     ip: string;
     redirectUri: string;

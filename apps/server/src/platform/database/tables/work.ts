@@ -39,7 +39,9 @@ export interface WorkTables {
   taskTallies: {
     queue: string;
     stage: WorkingStage;
-    /** Empty for the count of all. Otherwise it counts those among them that this person may not do. */
+    /**
+     * Empty in the row that counts all tasks. A row with a person's id counts those of them that the person may not do.
+     */
     excludedId: string;
     role: Role | null;
     requests: number;
@@ -88,7 +90,7 @@ export interface WorkTables {
     body: string;
     /** 0.1.0 stored them as English sentences. */
     isPlainText: Bit;
-    /** It was opened by itself. It is also read if the person's `readUpTo` has passed it. */
+    /** Set when this one notification was opened. It also counts as read once the person's `readUpTo` has passed it. */
     read: Bit;
     createdAt: Instant;
   };
