@@ -7,7 +7,7 @@ import { pino } from 'pino';
 import { buildApp } from '../apps/server/src/wiring/app';
 import { openInstallation } from '../apps/server/src/wiring/installation';
 import { isLoopback } from '../apps/server/src/platform/loopback';
-import { smtpMailer } from '../apps/server/src/platform/mail/smtp';
+import { smtpMailer } from '../apps/server/src/platform/mail/same-thread';
 import { OperatorError, usingSetting } from '../apps/server/src/platform/operator-error';
 import { readSettings, type Settings } from '../apps/server/src/platform/installation/settings';
 import { freePort } from './free-port';

@@ -1,6 +1,6 @@
 import { expect, onTestFinished, test } from 'vitest';
 import { createCompany } from '../apps/server/src/features/setup/create-company';
-import { smtpMailer } from '../apps/server/src/platform/mail/smtp';
+import { smtpMailer } from '../apps/server/src/platform/mail/same-thread';
 import { FOUNDING, staffCompany } from '../test/support/company';
 import { openMailbox } from '../test/support/mailbox';
 import { startStandIn } from './stand-in';

@@ -4,7 +4,7 @@ import { text } from 'node:stream/consumers';
 import { expect, onTestFinished, test } from 'vitest';
 import { checkMail } from '../../apps/server/src/operations/doctor/mail';
 import { readSettings } from '../../apps/server/src/platform/installation/settings';
-import { smtpMailer } from '../../apps/server/src/platform/mail/smtp';
+import { smtpMailer } from '../../apps/server/src/platform/mail/same-thread';
 import { t } from '../../apps/server/src/platform/messages';
 import { openCommandFolder, SETUP_ARGUMENTS } from '../support/command';
 import { FOUNDING, staffCompany } from '../support/company';

@@ -4,7 +4,7 @@ import { FOUNDING } from '../../../../test/support/company';
 import { startCompany, startInstallation } from '../../../../test/support/server';
 import { refusal, startSmtpMock } from '../../../../test/support/smtp-mock';
 import { createCompany } from '../features/setup/create-company';
-import { smtpMailer } from '../platform/mail/smtp';
+import { smtpMailer } from '../platform/mail/same-thread';
 import { MAIL_LOST_AFTER } from '../platform/mail/tracking';
 
 async function administratorWith(mailer) {

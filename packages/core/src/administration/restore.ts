@@ -1,6 +1,6 @@
 import { msg } from '@countersign/messages';
 import { dayIn, HOUR, yearOf, type Instant } from '../calendar';
-import { requestNumber } from '../model/purchase';
+import { requestNumber } from '../requests/request-number';
 
 /** What only people can put right after a restore. The command and the console both list it. */
 export const CHECKS_AFTER_RESTORE = [

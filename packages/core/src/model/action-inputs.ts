@@ -1,7 +1,7 @@
 import { fieldError } from '@countersign/messages';
 import * as z from 'zod';
 import * as field from '../schemas/fields';
-import { MAX_FILES_PER_REQUEST } from './files';
+import { MAX_FILES_PER_REQUEST } from './file-limits';
 import { WARNING_CODES } from './vocabulary';
 
 export const MAX_LINES = 100;

@@ -243,10 +243,6 @@ export interface Purchase {
   files: readonly StoredFile[];
 }
 
-export function requestNumber(year: number, serial: number): string {
-  return `PR-${year}-${String(serial).padStart(4, '0')}`;
-}
-
 export function isApproved({ status }: Pick<Purchase, 'status'>): boolean {
   return status === 'approved' || status === 'closed';
 }

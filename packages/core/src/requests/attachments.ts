@@ -1,7 +1,8 @@
 import { msg } from '@countersign/messages';
 import type { ActionContext } from '../model/action-context';
 import { actionResult, applyResult, type ActionResult, type Change } from '../model/action-result';
-import { checkFileDeletion, checkRequestFileCount, type StoredFile } from '../model/files';
+import { checkRequestFileCount } from '../model/file-limits';
+import { checkFileDeletion, type StoredFile } from '../model/files';
 import { replacing, type Purchase } from '../model/purchase';
 import { holds, type Person } from '../people/person';
 import { invalid, refuse, type Refusal } from '../refusal';

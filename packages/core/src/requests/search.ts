@@ -1,5 +1,5 @@
-import { requestNumber } from '../model/purchase';
 import { fold, referenceKey } from '../text';
+import { requestNumber } from './request-number';
 
 /** One word of a search, as the spellings that count as a match. */
 export type SearchWord = readonly [typed: string, ...others: string[]];

@@ -1,5 +1,5 @@
 import { msg, type Message } from '@countersign/messages';
-import { MAX_FILE_BYTES } from '../model/files';
+import { MAX_FILE_BYTES } from '../model/file-limits';
 import { refuse, type CheckResult } from '../refusal';
 import type { ImportKind } from './kinds';
 

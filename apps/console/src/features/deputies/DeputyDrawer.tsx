@@ -11,7 +11,7 @@ import { useMe } from '../../services/session';
 import { Banner } from '../../ui/Banner';
 import { t } from '../../ui/messages';
 import { toast } from '../../ui/toast';
-import { formatLimit } from '../users/AuthorityFields';
+import { formatLimit } from '../users/RoleAndLimitFields';
 import { PersonField } from '../users/PersonField';
 import { useUser } from '../users/queries';
 

@@ -17,7 +17,7 @@ import { formatAgo } from '../../ui/format-ago';
 import { t } from '../../ui/messages';
 import { toastFailure } from '../../ui/toast';
 import { AccountActions } from './AccountActions';
-import { AuthorityFields } from './AuthorityFields';
+import { RoleAndLimitFields } from './RoleAndLimitFields';
 import { confirmChange } from './confirmChange';
 
 function describeActivity({ active }: User, { lastActiveAt, sessions }: UserActivity): string {
@@ -87,7 +87,7 @@ export function UserDrawer({ opened, onClose }: { opened: User | undefined; onCl
       </SimpleGrid>
       <TextField control={control} name="email" label={t('common.emailAddress')} type="email" />
       <TextField control={control} name="phone" label={t('userDrawer.phoneNumber')} type="tel" />
-      <AuthorityFields control={control} stored={user} />
+      <RoleAndLimitFields control={control} stored={user} />
       {user ? (
         <>
           <AccountActions

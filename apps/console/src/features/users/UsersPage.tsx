@@ -13,7 +13,7 @@ import { FilterBar, FilterMenu, SearchBox } from '../../ui/filters';
 import { EMPTY_CELL } from '../../ui/format';
 import { t } from '../../ui/messages';
 import { usePagedList } from '../../ui/usePagedList';
-import { formatLimit } from './AuthorityFields';
+import { formatLimit } from './RoleAndLimitFields';
 import { UserDrawer } from './UserDrawer';
 import { WelcomeBanner } from './WelcomeBanner';
 

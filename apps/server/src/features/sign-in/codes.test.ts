@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { FOUNDING } from '../../../../../test/support/company';
 import { startFounded, startSilentServer } from '../../../../../test/support/server';
 import { askForCode, receiveCode } from '../../../../../test/support/signing-in';
-import { smtpMailer } from '../../platform/mail/smtp';
+import { smtpMailer } from '../../platform/mail/same-thread';
 import { administer } from '../administration/administer';
 import { createUser } from '../people/save';
 

@@ -1,6 +1,6 @@
 import type { Message } from '@countersign/messages';
 import type MimeNode from 'nodemailer/lib/mime-node';
-import { Connection, type MailServer } from './connection';
+import { Connection, type MailServer } from './smtp-connection';
 import { mailMsg, type FailedTry } from './failures';
 import type {
   CloseOptions,

@@ -7,7 +7,7 @@ import { parseConnectionUrl } from 'nodemailer/lib/shared';
 import { isLoopback } from '../loopback';
 import { LOGO_IMAGE } from '../paths';
 import { accessTokens } from './access-tokens';
-import type { MailServer } from './connection';
+import type { MailServer } from './smtp-connection';
 import { LOGO_CID, mailHtml, mailText } from './layout';
 import type { Mail, Mailer, MailFailureReport, SmtpSettings } from './mailer';
 import { Pace } from './pace';

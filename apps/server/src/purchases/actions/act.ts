@@ -22,7 +22,7 @@ import { t } from '../../platform/messages';
 import type { RequestWithActor, Services } from '../services';
 import { claimFiles } from '../store/file-records';
 import { loadVisible, type GoodsInRequest } from '../store/load-purchase';
-import { nextNumber } from '../store/request-numbers';
+import { nextNumber } from '../store/request-counter';
 import { insertPurchase } from '../store/save-purchase';
 import { lockIfLinked } from './linking';
 import { react } from './react';

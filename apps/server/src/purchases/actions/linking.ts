@@ -16,7 +16,7 @@ import type { Database } from '../../platform/database/database';
 import { prepared, type Given } from '../../platform/database/prepared';
 import type { LoadedRequest, WriteServices } from '../services';
 import { loadPurchase } from '../store/load-purchase';
-import { nextNumber } from '../store/request-numbers';
+import { nextNumber } from '../store/request-counter';
 import { copyRoutings } from '../store/routings';
 import { insertPurchase } from '../store/save-purchase';
 import { readTimeline } from '../store/timeline';

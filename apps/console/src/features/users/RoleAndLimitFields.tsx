@@ -16,7 +16,7 @@ interface Props {
   stored: User | undefined;
 }
 
-export function AuthorityFields({ control, stored }: Props) {
+export function RoleAndLimitFields({ control, stored }: Props) {
   const roles = useController({ control, name: 'roles' });
   const limit = useController({ control, name: 'approvalLimit' });
   const chosen = roles.field.value ?? [];
