@@ -4,13 +4,13 @@ import { createRequire } from 'node:module';
 import { networkInterfaces } from 'node:os';
 import { join } from 'node:path';
 import { pino } from 'pino';
+import { readSettings, type Settings } from '../apps/server/src/platform/installation/settings';
+import { isLoopback } from '../apps/server/src/platform/loopback';
+import { OperatorError, usingSetting } from '../apps/server/src/platform/operator-error';
 import { buildApp } from '../apps/server/src/wiring/app';
 import { openInstallation } from '../apps/server/src/wiring/installation';
-import { isLoopback } from '../apps/server/src/platform/loopback';
-import { smtpMailer } from '../apps/server/src/platform/mail/same-thread';
-import { OperatorError, usingSetting } from '../apps/server/src/platform/operator-error';
-import { readSettings, type Settings } from '../apps/server/src/platform/installation/settings';
 import { freePort } from './free-port';
+import { smtpMailer } from './same-thread-mailer';
 import { sampleSettings } from './sample-settings';
 import { welcome } from './welcome';
 

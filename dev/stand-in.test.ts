@@ -1,8 +1,8 @@
 import { expect, onTestFinished, test } from 'vitest';
 import { createCompany } from '../apps/server/src/features/setup/create-company';
-import { smtpMailer } from '../apps/server/src/platform/mail/same-thread';
 import { FOUNDING, staffCompany } from '../test/support/company';
 import { openMailbox } from '../test/support/mailbox';
+import { smtpMailer } from './same-thread-mailer';
 import { startStandIn } from './stand-in';
 
 test('the in-memory stand-in gives the app’s client a 403 and a 409', async () => {

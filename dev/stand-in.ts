@@ -10,7 +10,7 @@ import { newSecret } from '../apps/server/src/platform/secrets';
 import { webhookNetwork } from '../apps/server/src/platform/webhook-network';
 import type { Services } from '../apps/server/src/purchases/services';
 import { buildApp } from '../apps/server/src/wiring/app';
-import { engineParts } from '../apps/server/src/wiring/engine';
+import { engineParts } from '../apps/server/src/wiring/purchase-services';
 import { freePort } from './free-port';
 
 /** The real server on an empty in-memory database, so that it cannot answer differently. Any part can be swapped. */

@@ -17,7 +17,7 @@ const { metafile } = await build({
   metafile: true,
   entryPoints: {
     countersign: 'src/main.ts',
-    'mail-thread': 'src/platform/mail/thread.ts',
+    'mail-thread': 'src/platform/mail/mail-thread.ts',
     'worker-thread': 'src/wiring/worker-thread.ts',
     'worker-process': 'src/wiring/worker-process.ts',
   },

@@ -9,7 +9,7 @@ import { backUp } from '../../apps/server/src/operations/backup/back-up';
 import { sqliteFileIn } from '../../apps/server/src/platform/database/connect';
 import { readSettings } from '../../apps/server/src/platform/installation/settings';
 import { withStoredData } from '../../apps/server/src/platform/installation/stored-data';
-import type { Mail, Mailer } from '../../apps/server/src/platform/mail/mailer';
+import type { Mail, Mailer } from '../../apps/server/src/platform/mail/mail-types';
 import { webhookNetwork } from '../../apps/server/src/platform/webhook-network';
 import type { Services } from '../../apps/server/src/purchases/services';
 import { openInstallation } from '../../apps/server/src/wiring/installation';

@@ -1,4 +1,4 @@
-import type { Mail } from '../../apps/server/src/platform/mail/mailer';
+import type { Mail } from '../../apps/server/src/platform/mail/mail-types';
 import type { Step } from './calls';
 import type { Cast } from './company';
 import { leaveOrders } from './orders';

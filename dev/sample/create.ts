@@ -5,7 +5,7 @@ import { markWelcomed } from '../../apps/server/src/features/people/welcome-mail
 import { markReminded } from '../../apps/server/src/features/reminders/send-reminders';
 import { createCompany } from '../../apps/server/src/features/setup/create-company';
 import { found } from '../../apps/server/src/platform/http/refused';
-import type { Mailer } from '../../apps/server/src/platform/mail/mailer';
+import type { Mailer } from '../../apps/server/src/platform/mail/mail-types';
 import type { Services } from '../../apps/server/src/purchases/services';
 import { buildApp } from '../../apps/server/src/wiring/app';
 import { actAs } from '../act-as';

@@ -5,7 +5,7 @@ import { readXlsx } from 'hucre/xlsx';
 import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import * as loopback from '../../apps/server/src/platform/loopback';
-import { smtpMailer } from '../../apps/server/src/platform/mail/same-thread';
+import { smtpMailer } from '../../dev/same-thread-mailer';
 import { openCommandFolder, SETUP_ARGUMENTS } from '../support/command';
 import { staffCompany } from '../support/company';
 import { testOnce } from '../support/databases';

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { pino } from 'pino';
 import { createCompany } from '../../apps/server/src/features/setup/create-company';
 import { connect } from '../../apps/server/src/platform/database/connect';
-import { smtpMailer } from '../../apps/server/src/platform/mail/same-thread';
+import { smtpMailer } from '../../dev/same-thread-mailer';
 import { startStandIn } from '../../dev/stand-in';
 import { FOUNDING, staffCompany } from './company';
 import { openMailbox } from './mailbox';

@@ -1,6 +1,6 @@
 import { budgetBalance, caseless, financialYear } from '@countersign/core';
 import { currentSnapshot } from '../../apps/server/src/company/snapshot';
-import { costCentreBudget, readUses } from '../../apps/server/src/features/budgets/budget-balance';
+import { costCentreBudget, readUses } from '../../apps/server/src/features/budgets/load-budgets';
 
 /** A cost centre's figures as the app is given them, from the running totals. They are kept without a budget too. */
 export async function runningBudget(services, code, inYear) {

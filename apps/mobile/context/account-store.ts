@@ -10,10 +10,10 @@ import { transfers } from '@/device/transfers';
 import type { SignInReturn } from '@/device/types';
 import { loadServerAddress, readServerAddress, saveServerAddress } from '@/environment/server-address';
 import { setCompanyTimeZone } from '@/i18n/format';
-import { clearAlerts } from './alerts';
 import { createPendingSignOut, isSignOutPending, markSignOutPending } from './pending-sign-out';
 import type { Services } from './services';
 import { redeemSignIn, visitSignInPage } from './sign-in-flow';
+import { clearAlerts } from './update-alerts';
 
 const USER_KEY = 'user';
 

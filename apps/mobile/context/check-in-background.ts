@@ -2,9 +2,9 @@ import { hasStatus } from '@countersign/client';
 import { tokenVault } from '@/device/token-vault';
 import { loadServerAddress } from '@/environment/server-address';
 import { forgetOnDevice } from './account-store';
-import { ALERT_WINDOW, updateAlerts } from './alerts';
 import { isSignOutPending } from './pending-sign-out';
 import type { Services } from './services';
+import { ALERT_WINDOW, updateAlerts } from './update-alerts';
 
 /** Checks for notifications in the background. No screen may have started, so it loads the address and token itself. */
 export async function checkInBackground({ api, connection }: Services): Promise<void> {

@@ -1,14 +1,11 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { updateAlerts } from '@/context/alerts';
-import { useOnline } from '@/context/online';
-import { useServices } from '@/context/services';
+import { updateAlerts } from '@/context/update-alerts';
 import { backgroundCheck } from '@/device/background-check';
-import { deviceIdentity } from '@/device/identity';
 import { systemAlerts } from '@/device/system-alerts';
-import { NOT_PERSISTED } from './cache';
 import { useHome } from './home';
 import { useNotifications } from './notifications';
+import { NOT_PERSISTED } from './offline-cache';
 
 const PERMISSION_KEY = ['alert-permission'];
 
@@ -47,17 +44,4 @@ export function useAlerts(): void {
   useEffect(() => {
     if (permission === 'granted') backgroundCheck.start().catch(console.warn);
   }, [permission]);
-}
-
-/** Tells the server this install's token. A try that fails is made again when the server is back. */
-export function useDeviceRegistration(): void {
-  const { api, push } = useServices();
-  const online = useOnline();
-  useEffect(() => {
-    if (!online) return;
-    push
-      .register()
-      .then((token) => api.sessions.saveDeviceToken({ token, platform: deviceIdentity().platform }))
-      .catch(() => undefined);
-  }, [api, push, online]);
 }

@@ -4,8 +4,8 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { useUser } from '@/context/account';
 import { useApi } from '@/context/services';
-import { NOT_PERSISTED } from './cache';
 import { ignoreNotFound, SavedEarlier } from './failures';
+import { NOT_PERSISTED } from './offline-cache';
 import { fetchAllPages } from './paging';
 
 function useDelegationsQuery() {

@@ -3,8 +3,8 @@ import type { RequestDetail } from '@countersign/core';
 import { useQuery } from '@tanstack/react-query';
 import { useApi } from '@/context/services';
 import type { NamedFile } from '@/device/types';
-import { NOT_PERSISTED } from './cache';
 import { useFileCalls } from './files';
+import { NOT_PERSISTED } from './offline-cache';
 
 export type DocumentKind = Parameters<Api['requests']['documentEndpoint']>[1];
 

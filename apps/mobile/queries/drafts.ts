@@ -5,7 +5,7 @@ import { useUser } from '@/context/account';
 import { draftFiles } from '@/device/draft-files';
 import { store } from '@/device/store';
 import type { LocalFile } from '@/device/types';
-import { NOT_PERSISTED } from './cache';
+import { NOT_PERSISTED } from './offline-cache';
 import { requestKeys } from './requests';
 
 export type DraftValues = Omit<RequestInput, 'fileIds'>;

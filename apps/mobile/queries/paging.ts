@@ -1,6 +1,6 @@
 import type { Page, PageQuery } from '@countersign/core';
 import { infiniteQueryOptions, type InfiniteData, type QueryKey } from '@tanstack/react-query';
-import { NOT_PERSISTED } from './cache';
+import { NOT_PERSISTED } from './offline-cache';
 
 type FetchPage<Item, Filter> = (query: Filter & Partial<PageQuery>) => Promise<Page<Item>>;
 

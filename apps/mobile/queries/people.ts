@@ -2,7 +2,7 @@ import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-qu
 import { useEffect } from 'react';
 import { useAccount } from '@/context/account';
 import { useApi } from '@/context/services';
-import { NOT_PERSISTED } from './cache';
+import { NOT_PERSISTED } from './offline-cache';
 import { pagedQuery } from './paging';
 
 export function usePeople(q: string) {

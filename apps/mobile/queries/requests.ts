@@ -1,5 +1,5 @@
 import { ApiError, hasStatus, isWorthRetrying, type Api, type WriteTarget } from '@countersign/client';
-import { WORKING_STAGES, type RequestDetail, type RequestInput, type RequestQuery } from '@countersign/core';
+import type { RequestDetail, RequestInput, RequestQuery } from '@countersign/core';
 import {
   keepPreviousData,
   queryOptions,
@@ -9,17 +9,16 @@ import {
   type QueryClient,
   type QueryFilters,
 } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 import { z } from 'zod';
-import { useOnline } from '@/context/online';
 import { useApi } from '@/context/services';
 import { isDetail, type ShownRequest } from '@/context/shown-request';
 import { randomId } from '@/device/random';
 import { SavedEarlier } from './failures';
 import { expectedDeliveryQuery, goodsInKeys } from './goods-in';
-import { HOME_KEY, useHome } from './home';
+import { HOME_KEY } from './home';
 import { NOTIFICATIONS_KEY, useMarkReadAbout } from './notifications';
-import { PAGE_SIZE, pagedQuery } from './paging';
+import { pagedQuery } from './paging';
 
 export type ListFilter = Partial<Pick<RequestQuery, 'status' | 'stage' | 'waiting' | 'mine' | 'q'>>;
 
@@ -37,7 +36,7 @@ export const detailsLinkedTo = (requestId: string): QueryFilters => ({
   predicate: ({ state }) => Linked.safeParse(state.data).data?.linked.some(({ id }) => id === requestId) ?? false,
 });
 
-const detailQuery = (api: Api, id: string) =>
+export const detailQuery = (api: Api, id: string) =>
   queryOptions({ queryKey: requestKeys.detail(id), queryFn: () => api.requests.get(id) });
 
 const keyOf = (request: ShownRequest) => (isDetail(request) ? requestKeys.detail : goodsInKeys.order)(request.id);
@@ -52,48 +51,6 @@ export function useRequests(filter: ListFilter) {
 
 export function useRequest(id: string) {
   return useQuery({ ...detailQuery(useApi(), id), refetchOnMount: 'always' });
-}
-
-/** Fetches the first page of what waits for this person, and their recent requests, to be read offline. */
-export function usePrefetchForOffline(): void {
-  const api = useApi();
-  const queryClient = useQueryClient();
-  const online = useOnline();
-  const { data: waiting } = useRequests({ waiting: true });
-  const home = useHome().data;
-  const [counts, recent] = [home?.waiting, home?.recent];
-
-  useEffect(() => {
-    if (!online || !waiting || !counts || !recent) return undefined;
-    const outdated = [...waiting.slice(0, PAGE_SIZE), ...recent].filter(
-      ({ id, updatedAt }) => queryClient.getQueryData(detailQuery(api, id).queryKey)?.updatedAt !== updatedAt,
-    );
-    const filters: ListFilter[] = [
-      {},
-      ...WORKING_STAGES.filter((stage) => counts[stage] > 0).map((stage) => ({ waiting: true, stage })),
-    ];
-    const queue = [
-      ...filters.map(
-        (filter) => () => queryClient.infiniteQuery(pagedQuery(requestKeys.lists, api.requests.list, filter)),
-      ),
-      ...outdated.map(
-        ({ id }) =>
-          () =>
-            queryClient.query(detailQuery(api, id)),
-      ),
-    ];
-
-    // One at a time, so that the person's own calls do not have to wait.
-    void (async () => {
-      while (queue.length > 0)
-        await queue
-          .shift()?.()
-          .catch(() => undefined);
-    })();
-    return () => {
-      queue.length = 0;
-    };
-  }, [api, queryClient, online, waiting, counts, recent]);
 }
 
 /** Every write answers with all that the person sees of the request, and may change any list or count. */

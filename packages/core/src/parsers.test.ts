@@ -5,7 +5,7 @@ import { addDays, formatDay } from './calendar';
 import { amountProblem, money, toDecimal } from './money/money';
 import { readTypedNumber } from './money/typed-number';
 import { monthsIn, reportPeriod } from './periods';
-import { PeriodQuery } from './reports/queries';
+import { PeriodQuery } from './reports/query-schemas';
 import * as field from './schemas/fields';
 import { listBankRates } from './spreadsheets/bank-rates';
 import { numbersIn } from './spreadsheets/number-cells';

@@ -1,4 +1,4 @@
-import { caseless, fold } from './text';
+import { caseless, fold } from './text-matching';
 
 /**
  * What tax numbers are compared by: their letters and digits, so `BE0123.456.749` is `BE0123456749`.

@@ -2,22 +2,22 @@ import { hasUnsentRevision, isStopped, type RequestDetail } from '@countersign/c
 import { t } from 'i18next';
 import { memo } from 'react';
 import { View } from 'react-native';
+import { RequestDetailSkeleton } from '@/components/Skeleton/Skeletons';
+import { RequestActionBar } from '@/components/actions/RequestActionBar';
 import { requestBarActions } from '@/components/actions/action-display';
 import type { UiAction } from '@/components/actions/action-table';
-import { RequestActionBar } from '@/components/actions/RequestActionBar';
 import { BudgetEffect } from '@/components/budget/BudgetEffect';
 import { Signatures } from '@/components/decisions/Signatures';
 import { useStartAction } from '@/components/decisions/start-action';
-import { OpenBalance } from '@/components/finance/OpenBalance';
+import { FinanceSummary } from '@/components/finance/FinanceSummary';
 import { LinkedRequests } from '@/components/offers/LinkedRequests';
 import { isSigner, LinkedTotalBanner } from '@/components/offers/LinkedTotalBanner';
-import { showConvertedTotal, showEnding } from '@/components/order/order-labels';
 import { OrderStatus } from '@/components/order/OrderStatus';
 import { WaitingChange } from '@/components/order/WaitingChange';
+import { showConvertedTotal, showEnding } from '@/components/order/order-labels';
 import { OutcomeBanner } from '@/components/requests/OutcomeBanner';
 import { RequestScreen } from '@/components/requests/RequestScreen';
 import type { ScreenProps } from '@/components/routes';
-import { RequestDetailSkeleton } from '@/components/Skeleton/Skeletons';
 import { Badges, StageBadge, StatusBadge } from '@/components/ui/Badge';
 import { RenderGradually } from '@/components/ui/RenderGradually';
 import { Body } from '@/components/ui/Screen';
@@ -79,7 +79,7 @@ const Contents = memo(function Contents({ request, onStart }: ContentsProps) {
       {order && <WaitingChange request={request} order={order} onStart={onStart} />}
       <Signatures request={request} />
       {orderMatters && orderCard}
-      {finance && <OpenBalance request={request} finance={finance} />}
+      {finance && <FinanceSummary request={request} finance={finance} />}
       <OffersCard request={request} />
       <RequestLines request={request} />
       <LinkedRequests request={request} />

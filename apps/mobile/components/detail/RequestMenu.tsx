@@ -9,8 +9,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Menu, MenuItem } from '@/components/ui/Menu';
 import { Sheet } from '@/components/ui/Sheet';
 import { useOnline } from '@/context/online';
-import { useRefresh } from '@/queries/cache';
 import type { DocumentKind } from '@/queries/documents';
+import { useRefresh } from '@/queries/offline-cache';
 
 interface RequestMenuProps {
   request: RequestDetail;

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { financeBarActions } from '@/components/actions/action-display';
 import { RequestActionBar } from '@/components/actions/RequestActionBar';
+import { financeBarActions } from '@/components/actions/action-display';
 import { Signatures } from '@/components/decisions/Signatures';
 import { useStartAction } from '@/components/decisions/start-action';
 import { RequestScreen } from '@/components/requests/RequestScreen';
@@ -8,11 +8,12 @@ import type { ScreenProps } from '@/components/routes';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { RefreshButton } from '@/components/ui/Header';
 import { Body } from '@/components/ui/Screen';
-import { Balance, ThreeWayMatch } from './Balance';
-import { Invoices, Payments } from './InvoicesAndPayments';
+import { Balance } from './Balance';
 import { InvoiceSheet } from './InvoiceSheet';
+import { Invoices, Payments } from './InvoicesAndPayments';
 import { PaymentHolds } from './PaymentHolds';
 import { PaymentSheet } from './PaymentSheet';
+import { ThreeWayMatch } from './ThreeWayMatch';
 
 export function FinanceScreen({ route: { params }, navigation }: ScreenProps<'Finance'>) {
   const { t } = useTranslation();

@@ -5,13 +5,13 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { useLayout } from '@/context/layout';
 import { useOnline } from '@/context/online';
 import { useTheme } from '@/context/theme';
-import { useRefresh } from '@/queries/cache';
 import { messageOf } from '@/queries/failures';
+import { useRefresh } from '@/queries/offline-cache';
 import { Button, type ButtonProps } from './Button';
 import { Gradient } from './Gradient';
 import { Icon } from './Icon';
-import type { IconName } from './icon-set';
 import { Heading, Text } from './Text';
+import type { IconName } from './icon-set';
 
 /** A signed form on a clipboard, with the icon in a corner. */
 function Drawing({ icon }: { icon: IconName }) {

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation } from '@/components/routes';
 import { ALWAYS_HAS_TOUCH } from '@/device/shell';
-import { useRefresh } from '@/queries/cache';
+import { useRefresh } from '@/queries/offline-cache';
 import { Gradient } from './Gradient';
 import { IconButton } from './IconButton';
 import { Column } from './Screen';

@@ -3,8 +3,8 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { useOnline } from '@/context/online';
 import { asSentence, showWhen } from '@/i18n/format';
-import { useRefresh } from '@/queries/cache';
 import { messageOf } from '@/queries/failures';
+import { useRefresh } from '@/queries/offline-cache';
 import { Banner } from './Banner';
 import { Column } from './Screen';
 

@@ -7,7 +7,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/context/theme';
 import { PullToRefresh } from '@/device/PullToRefresh';
-import { useRefresh } from '@/queries/cache';
+import { useRefresh } from '@/queries/offline-cache';
 import { ScrollListenersContext, useScrollListeners } from './WindowedRows';
 
 /** `onAccent` says that the gradient lies under the status bar. */

@@ -17,7 +17,7 @@ import { jsonStream } from '../features/spreadsheets/json-stream';
 import { Refused } from '../platform/http/refused';
 import { readSettings } from '../platform/installation/settings';
 import { commandLog } from '../platform/installation/stored-data';
-import { threadedMailer } from '../platform/mail/threaded';
+import { threadedMailer } from '../platform/mail/threaded-mailer';
 import { t } from '../platform/messages';
 import { OperatorError, usingSetting } from '../platform/operator-error';
 import { openInstallation } from '../wiring/installation';

@@ -7,7 +7,7 @@ import { administer, type Administration } from '../features/administration/admi
 import { changeUser, createUser } from '../features/people/save';
 import { readSettings } from '../platform/installation/settings';
 import { commandLog, requireCurrent, withStoredData } from '../platform/installation/stored-data';
-import { threadedMailer } from '../platform/mail/threaded';
+import { threadedMailer } from '../platform/mail/threaded-mailer';
 import { t } from '../platform/messages';
 import { OperatorError } from '../platform/operator-error';
 import { openInstallation } from '../wiring/installation';

@@ -1,10 +1,10 @@
 import { expect, onTestFinished, test } from 'vitest';
 import { actAs } from '../../../../dev/act-as';
+import { smtpMailer } from '../../../../dev/same-thread-mailer';
 import { FOUNDING } from '../../../../test/support/company';
 import { startCompany, startInstallation } from '../../../../test/support/server';
 import { refusal, startSmtpMock } from '../../../../test/support/smtp-mock';
 import { createCompany } from '../features/setup/create-company';
-import { smtpMailer } from '../platform/mail/same-thread';
 import { MAIL_LOST_AFTER } from '../platform/mail/tracking';
 
 async function administratorWith(mailer) {

@@ -2,7 +2,7 @@ import type { ActionContext, DecisionContext, Purchase, PurchaseUpdate, RuleData
 import type { CompanySnapshot } from '../company/snapshot';
 import type { Database } from '../platform/database/database';
 import type { Platform } from '../platform/installation/platform';
-import type { Mailer } from '../platform/mail/mailer';
+import type { Mailer } from '../platform/mail/mail-types';
 import type { Workers } from '../platform/workers/jobs';
 
 export interface StoredPurchase {

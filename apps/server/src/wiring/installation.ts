@@ -13,7 +13,7 @@ import { readStoredKey, storedKey } from '../platform/secrets';
 import { gatewayTexter } from '../platform/sms';
 import { webhookNetwork } from '../platform/webhook-network';
 import type { Services } from '../purchases/services';
-import { engineParts } from './engine';
+import { engineParts } from './purchase-services';
 
 const PRIVATE_FOLDER = { recursive: true, mode: 0o700 };
 

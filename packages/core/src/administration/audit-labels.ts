@@ -1,7 +1,7 @@
 import { msg, type Message, type Translate } from '@countersign/messages';
 import { formatAmount, formatNumber } from '../money/format';
 import { ROLES } from '../people/person';
-import { AUDIT_SUBJECTS, type AuditEntry } from './company-schemas';
+import { AUDIT_SUBJECTS, type AuditEntry } from './audit-schemas';
 
 // The console shows the audit log in these words, and the server searches the same words.
 

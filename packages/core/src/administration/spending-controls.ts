@@ -5,7 +5,8 @@ import type { Decimal } from '../money/money';
 import { coveredRoles, type DeputySchedule } from '../people/deputies';
 import { holds, type Person } from '../people/person';
 import { refuse, type CheckResult } from '../refusal';
-import { isRateJump, RATE_JUMP_PERCENT, type Company } from './company-schemas';
+import type { Company } from './company-schemas';
+import { isRateJump, RATE_JUMP_PERCENT } from './rate-jump';
 
 // The spending controls are the invoice tolerance, the second signature and the exchange rates.
 // An administrator who also approves or pays must ask one who does not to loosen them.

@@ -1,6 +1,6 @@
 import { fieldError } from '@countersign/messages';
 import * as z from 'zod';
-import { STAGES } from '../model/vocabulary';
+import { STAGES } from '../model/stages-and-statuses';
 import { ROLES } from '../people/person';
 import { flagParameter, PageQuery, parameter, searchParameter } from '../schemas/common';
 import * as field from '../schemas/fields';

@@ -1,6 +1,6 @@
 import type { Purchase } from '../model/purchase';
 import { holds, type Person } from '../people/person';
-import { caseless } from '../text';
+import { caseless } from '../text-matching';
 
 type Origin = Pick<Purchase, 'department' | 'requesterId'>;
 

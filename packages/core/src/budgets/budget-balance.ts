@@ -1,6 +1,7 @@
 import type { Day } from '../calendar';
 import type { CompanyData } from '../model/action-context';
-import { netOf, orderPrice, waitingChange, type Offer, type Purchase } from '../model/purchase';
+import { netOf, waitingChange, type Offer, type Purchase } from '../model/purchase';
+import { orderPrice } from '../model/purchase-total';
 import { convert } from '../money/exchange';
 import { money, subtract, sum, toDecimal, type Decimal } from '../money/money';
 import type { Period } from '../periods';

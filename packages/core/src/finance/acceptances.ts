@@ -1,6 +1,6 @@
 import type { Acceptance, Purchase } from '../model/purchase';
-import { invoiceBalance } from './invoice-balance';
 import { bills, billsInForce } from './open-invoices';
+import { invoiceBalance } from './outstanding-balance';
 import { payableOf } from './payable';
 
 /** Those who may not accept an excess on this purchase, because they recorded one of its invoices. */

@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { approvedPurchase, ARON, BEA, FAY } from '../../../../test/support/approved-purchase';
-import { totalOf } from '../model/purchase';
+import { totalOf } from '../model/purchase-total';
 import { SIGNINGS } from '../model/vocabulary';
 import { toDecimal } from '../money/money';
 import { goodsReceived } from '../orders/goods-received';
 import { lineProgress } from '../orders/line-progress';
-import { permission } from '../workflow/permission';
-import { invoiceBalance } from './invoice-balance';
+import { permission } from '../workflow/check-action';
+import { invoiceBalance } from './outstanding-balance';
 import { findExcess, payableOf } from './payable';
 
 const some = (entries, pick, act) => entries.length > 0 && act(pick % entries.length);

@@ -6,7 +6,7 @@ import { requireComment } from '../model/input-checks';
 import { isPastFinance, type Purchase } from '../model/purchase';
 import { refuse, type CheckResult } from '../refusal';
 import { withLapsedDecisions } from './acceptances';
-import { invoiceBalance } from './invoice-balance';
+import { invoiceBalance } from './outstanding-balance';
 import { findExcess } from './payable';
 import { uninvoicedRest } from './uninvoiced';
 

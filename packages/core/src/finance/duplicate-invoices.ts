@@ -3,7 +3,7 @@ import { DAY, daysBetween } from '../calendar';
 import type { Invoice } from '../model/purchase';
 import { sum, type Money } from '../money/money';
 import { invalid, refuse, type CheckResult } from '../refusal';
-import { fold } from '../text';
+import { fold } from '../text-matching';
 
 /** Suppliers may start their numbering again each year. */
 const NUMBERS_REPEAT_AFTER_DAYS = 365;

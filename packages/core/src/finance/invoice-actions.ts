@@ -2,9 +2,11 @@ import { msg } from '@countersign/messages';
 import type { ActionContext, Guard } from '../model/action-context';
 import type { CommentInput } from '../model/action-inputs';
 import { actionResult, type Effect } from '../model/action-result';
-import { checkVoidReason, entryDays, hasRoomFor, newEntry } from '../model/entries';
+import { checkVoidReason, entryDays, newEntry } from '../model/entries';
+import { hasRoomFor } from '../model/entry-limits';
 import { checkAmount, checkEntryDate, checkRecoverableTax, type EntryDays } from '../model/input-checks';
-import { itemOf, orderPrice, replacing, selectedOffer, type Invoice, type Purchase } from '../model/purchase';
+import { itemOf, replacing, selectedOffer, type Invoice, type Purchase } from '../model/purchase';
+import { orderPrice } from '../model/purchase-total';
 import { money, toAmount, toBig, toDecimal, type Money } from '../money/money';
 import { goodsReceived } from '../orders/goods-received';
 import { invalid, refuse, type CheckResult } from '../refusal';
@@ -12,8 +14,8 @@ import { acceptancesWith, withLapsedDecisions } from './acceptances';
 import { withSettlement } from './close-finance';
 import { checkNotDuplicate, duplicatesOf, type RecordedInvoice } from './duplicate-invoices';
 import type { InvoiceInput } from './input-schemas';
-import { invoiceBalance } from './invoice-balance';
 import { bills, creditsByInvoice } from './open-invoices';
+import { invoiceBalance } from './outstanding-balance';
 import { isInvoicedInFull } from './uninvoiced';
 
 export interface InvoiceContent extends InvoiceInput {

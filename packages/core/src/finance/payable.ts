@@ -1,20 +1,17 @@
 import { msg, type Message } from '@countersign/messages';
 import Big from 'big.js';
-import {
-  appliedChange,
-  coveredBy,
-  notVoided,
-  orderPrice,
-  selectedOffer,
-  type Acceptance,
-  type Purchase,
-} from '../model/purchase';
+import { appliedChange, notVoided, selectedOffer, type Acceptance, type Purchase } from '../model/purchase';
+import { orderPrice } from '../model/purchase-total';
 import type { AcceptanceKind } from '../model/vocabulary';
 import { scale, subtract, type Money } from '../money/money';
 import { goodsExpected, goodsReceived, wholeOrder, type GoodsReceived } from '../orders/goods-received';
 import { isDeliveryOpen } from '../orders/line-progress';
-import { invoiceBalance, type InvoiceBalance } from './invoice-balance';
 import { totalBilled } from './open-invoices';
+import { invoiceBalance, type InvoiceBalance } from './outstanding-balance';
+
+/** What an acceptance covers, in minor units. */
+export const coveredBy = ({ total, paidWhenEnded }: Acceptance) =>
+  Math.min(total.minor, paidWhenEnded?.minor ?? Infinity);
 
 /** Money that is invoiced or paid beyond what the goods and the signatures cover. Final approvers can accept it. */
 export interface Excess {

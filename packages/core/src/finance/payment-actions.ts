@@ -2,7 +2,8 @@ import { msg } from '@countersign/messages';
 import type { ActionContext, Guard } from '../model/action-context';
 import type { CommentInput } from '../model/action-inputs';
 import { actionResult, type Effect } from '../model/action-result';
-import { checkVoidReason, entryDays, hasRoomFor, MOST_PER_REQUEST, newEntry } from '../model/entries';
+import { checkVoidReason, entryDays, newEntry } from '../model/entries';
+import { hasRoomFor, MOST_PER_REQUEST } from '../model/entry-limits';
 import { checkAmount, checkEntryDate, type EntryDays } from '../model/input-checks';
 import { itemOf, replacing, type Payment, type Purchase } from '../model/purchase';
 import { money, negate, toAmount, type Money } from '../money/money';
@@ -11,8 +12,8 @@ import { invalid, refuse, type CheckResult, type Refusal } from '../refusal';
 import { withLapsedDecisions } from './acceptances';
 import { withSettlement } from './close-finance';
 import type { PaymentInput } from './input-schemas';
-import { invoiceBalance } from './invoice-balance';
 import { unpaidInvoices } from './open-invoices';
+import { invoiceBalance } from './outstanding-balance';
 import { payableOf } from './payable';
 
 export const notSettled: Guard = ({ purchase }) => {

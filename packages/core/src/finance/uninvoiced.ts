@@ -2,8 +2,8 @@ import Big from 'big.js';
 import type { Purchase } from '../model/purchase';
 import { subtract, sum, type Money } from '../money/money';
 import { goodsReceived } from '../orders/goods-received';
-import { invoiceBalance } from './invoice-balance';
 import { billsInForce } from './open-invoices';
+import { invoiceBalance } from './outstanding-balance';
 
 /** Whether goods of this value are invoiced, to within the tolerance. A part credit lowers the price and leaves them invoiced. */
 export function isInvoicedInFull(

@@ -1,7 +1,8 @@
 import type { Translate } from '@countersign/messages';
-import { invoiceBalance } from '../finance/invoice-balance';
+import { invoiceBalance } from '../finance/outstanding-balance';
 import type { RuleData } from '../model/action-context';
-import { findSelectedOffer, isPastFinance, totalOf, type Purchase } from '../model/purchase';
+import { findSelectedOffer, isPastFinance, type Purchase } from '../model/purchase';
+import { totalOf } from '../model/purchase-total';
 import type { TimelineEntry } from '../model/timeline';
 import type { TimelineKind } from '../model/vocabulary';
 import { toAmount, toDecimal } from '../money/money';

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 import { approvedPurchase, FAY } from '../../../../test/support/approved-purchase';
 import { t } from '../../../../test/support/english';
-import { perform } from '../workflow/perform';
-import { hasRoomFor } from './entries';
+import { perform } from '../workflow/perform-action';
+import { hasRoomFor } from './entry-limits';
 
 /** Fills a list with voided copies of its first entry, which is much quicker than recording and voiding each. */
 function fill(order, kind, length) {

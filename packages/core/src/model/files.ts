@@ -1,7 +1,4 @@
-import { msg } from '@countersign/messages';
 import type { Instant } from '../calendar';
-import { holds, type Person } from '../people/person';
-import { refuse, type CheckResult } from '../refusal';
 
 export interface StoredFile {
   id: string;
@@ -21,9 +18,4 @@ export interface StoredFile {
   decidedOn: boolean;
   /** Deleted by its owner but kept for administrators. */
   hidden: boolean;
-}
-
-export function checkFileDeletion(file: StoredFile, person: Person): CheckResult {
-  if (file.ownerId === person.id || holds(person, 'admin')) return undefined;
-  return refuse('not_allowed', { message: msg('file.notYoursToDelete') });
 }

@@ -1,5 +1,5 @@
 import type { Money } from '../money/money';
-import type { Stage, Status } from './vocabulary';
+import type { Stage, Status } from './stages-and-statuses';
 
 /** What a request adds to its group's total: `amount`, or the cheapest of `offers` if that is higher. */
 export interface CountedAmount {

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import type { Person } from '../people/person';
 import { flagParameter, PageQuery } from '../schemas/common';
 import type { Purchase } from './purchase';
-import { STAGES } from './vocabulary';
+import { STAGES } from './stages-and-statuses';
 
 const NOTIFICATION_KINDS = ['action_needed', 'decided', 'stage_changed'] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];

@@ -3,7 +3,8 @@ import { subtract, type Decimal, type Money } from '../money/money';
 import type { Acting } from '../schemas/common';
 import type { StoredFile } from './files';
 import type { LinkedRequest } from './linked-request';
-import type { MissedDate, Order, OrderChange, OrderContent, OrderLine } from './order';
+import type { MissedDate, Order, OrderChange, OrderLine } from './order';
+import type { Stage, Status } from './stages-and-statuses';
 import type {
   AcceptanceKind,
   AskKind,
@@ -12,8 +13,6 @@ import type {
   InvitationStatus,
   MailState,
   OfferStatus,
-  Stage,
-  Status,
 } from './vocabulary';
 
 export interface Line {
@@ -97,10 +96,6 @@ export interface Acceptance {
   /** Null while it holds. Once it has ended, it covers only what had been paid by then. */
   paidWhenEnded: Money | null;
 }
-
-/** In minor units. */
-export const coveredBy = ({ total, paidWhenEnded }: Acceptance) =>
-  Math.min(total.minor, paidWhenEnded?.minor ?? Infinity);
 
 /** The rate of a foreign currency at final approval. If it had none then, it takes the first that is entered. */
 export interface ApprovalRate {
@@ -278,15 +273,6 @@ export function appliedChange({ orderChanges }: Purchase, day?: Day): OrderChang
 
 export function waitingChange({ orderChanges }: Purchase): OrderChange | undefined {
   return orderChanges.find(({ status }) => status === 'waiting');
-}
-
-/** What the order costs: the selected offer, or its last change. */
-export function orderPrice(purchase: Purchase): Pick<OrderContent, 'amount' | 'recoverableTax'> {
-  return appliedChange(purchase) ?? selectedOffer(purchase);
-}
-
-export function totalOf(purchase: Purchase): Money {
-  return purchase.selectedOfferId ? orderPrice(purchase).amount : purchase.estimatedTotal;
 }
 
 /** The amount without its recoverable tax. */

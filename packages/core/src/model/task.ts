@@ -1,7 +1,8 @@
 import type { Day, Instant } from '../calendar';
 import type { Money } from '../money/money';
 import type { Role } from '../people/person';
-import type { RequestAction, WorkingStage } from './vocabulary';
+import type { WorkingStage } from './stages-and-statuses';
+import type { RequestAction } from './vocabulary';
 
 /** The actions that a task can ask for. `ask_approver` means resolving a loss, which a credit note can do as well. */
 export type TaskAction = Extract<

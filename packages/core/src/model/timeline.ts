@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { AmountSchema, Named } from '../schemas/common';
-import { STAGES, TIMELINE_KINDS } from './vocabulary';
+import { STAGES } from './stages-and-statuses';
+import { TIMELINE_KINDS } from './vocabulary';
 import { Warning } from './warning';
 
 export const Authority = z.object({

@@ -1,5 +1,5 @@
 import { msg, type Message } from '@countersign/messages';
-import { invoiceBalance } from '../finance/invoice-balance';
+import { invoiceBalance } from '../finance/outstanding-balance';
 import { findExcess } from '../finance/payable';
 import { aboutRequest, type NewNotification } from '../model/notification';
 import { holds, type Person, type Role } from '../people/person';

@@ -1,11 +1,13 @@
 import { msg, type Message } from '@countersign/messages';
-import { invoiceBalance } from '../finance/invoice-balance';
+import { invoiceBalance } from '../finance/outstanding-balance';
 import { THE_SERVER } from '../model/action-result';
 import { aboutRequest, type NewNotification } from '../model/notification';
-import { itemOf, totalOf, type Invitation, type Purchase } from '../model/purchase';
+import { itemOf, type Invitation, type Purchase } from '../model/purchase';
+import { totalOf } from '../model/purchase-total';
+import type { Stage } from '../model/stages-and-statuses';
 import { isSameWork, type Task } from '../model/task';
 import type { TimelineEntry } from '../model/timeline';
-import type { Stage, TimelineKind } from '../model/vocabulary';
+import type { TimelineKind } from '../model/vocabulary';
 import { holds } from '../people/person';
 import { isValidOffer, supplierOf } from '../sourcing/compare-offers';
 import { invitersOf } from '../sourcing/invitations';

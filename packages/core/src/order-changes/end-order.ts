@@ -2,7 +2,7 @@ import { msg } from '@countersign/messages';
 import Big from 'big.js';
 import { awaitingNothing } from '../deliveries/replacements';
 import { endAcceptances, withLapsedDecisions } from '../finance/acceptances';
-import { invoiceBalance } from '../finance/invoice-balance';
+import { invoiceBalance } from '../finance/outstanding-balance';
 import type { Guard } from '../model/action-context';
 import type { CommentInput } from '../model/action-inputs';
 import { actionResult, type Effect } from '../model/action-result';

@@ -11,8 +11,8 @@ import { refuse, type Refusal } from '../refusal';
 import * as field from '../schemas/fields';
 import { supplierOf } from '../sourcing/compare-offers';
 import { typedText } from '../sourcing/quote-schemas';
-import { orderOf } from './order';
 import { isOrderAnswer } from './order-mail-outcome';
+import { orderOf } from './order-state';
 import { ConfirmationInput, type OrderAnswer } from './schemas';
 
 export const awaitsConfirmation: Guard = ({ purchase: { order } }) => {

@@ -4,12 +4,14 @@ import type { ActionContext, Guard } from '../model/action-context';
 import { actionResult, type Effect } from '../model/action-result';
 import { checkHasEmail, checkNotPast } from '../model/input-checks';
 import type { Order } from '../model/order';
-import { selectedOffer, totalOf } from '../model/purchase';
+import { selectedOffer } from '../model/purchase';
+import { totalOf } from '../model/purchase-total';
 import type { TimelineKind } from '../model/vocabulary';
 import { toAmount } from '../money/money';
 import { invalid, refuse, type CheckResult } from '../refusal';
 import { supplierOf } from '../sourcing/compare-offers';
-import { hasUnsentRevision, missedDatesAfterMoving, NOT_CONFIRMED, orderOf, revised } from './order';
+import { missedDatesAfterMoving } from './late-delivery';
+import { hasUnsentRevision, NOT_CONFIRMED, orderOf, revised } from './order-state';
 import type { OrderInput } from './schemas';
 
 export const orderedFrom = ({ purchase, data }: ActionContext) => supplierOf(selectedOffer(purchase), data);

@@ -1,7 +1,7 @@
 import { msg, type Message } from '@countersign/messages';
 import { quantityOf } from '../sourcing/supplier-labels';
 import { pricedLines } from './order-content';
-import { addressLines, type PurchaseOrder } from './purchase-order';
+import { addressLines, type PurchaseOrder } from './order-for-supplier';
 
 type OrderedLine = PurchaseOrder['lines'][number];
 

@@ -8,7 +8,7 @@ import type { Order } from '../model/order';
 import { itemOf, selectedOffer } from '../model/purchase';
 import type { TimelineEntry } from '../model/timeline';
 import type { MailState, TimelineKind } from '../model/vocabulary';
-import { orderOf } from './order';
+import { orderOf } from './order-state';
 
 export interface Mailing {
   /** The position of its `order_sent` entry in the timeline, counting from 1. */

@@ -1,11 +1,11 @@
 import { msg } from '@countersign/messages';
 import type { CompanyData } from '../model/action-context';
 import type { NewNotification } from '../model/notification';
-import { WORKING_STAGES } from '../model/vocabulary';
+import { WORKING_STAGES } from '../model/stages-and-statuses';
 import { isMailed } from '../notifications/recipients';
 import { capacitiesOf, type Actor } from '../people/deputies';
 import { holds, type Person } from '../people/person';
-import { caseless } from '../text';
+import { caseless } from '../text-matching';
 import { canDo } from '../workflow/assignment';
 import { deputiesOf, heldByOthers, overseers, stalledDecision, stalledLine, type StalledDecision } from './escalation';
 import type { OpenWork, ReminderLine } from './open-work';

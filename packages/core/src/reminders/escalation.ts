@@ -5,7 +5,7 @@ import { isDue, type Task } from '../model/task';
 import { actorLabel, capacitiesOf, coveredRoles, isAway, isInForce, type DeputySchedule } from '../people/deputies';
 import { holds, type Person } from '../people/person';
 import { canDo, eachOnce, possibleAssignees } from '../workflow/assignment';
-import { TRANSITIONS } from '../workflow/transitions';
+import { TRANSITIONS } from '../workflow/transitions-and-permissions';
 import { isInScope, scopeOf, type Audience } from '../workflow/visibility';
 import type { OpenWork, ReminderLine } from './open-work';
 import { amountNotes, lineAbout, taskName } from './reminder-labels';

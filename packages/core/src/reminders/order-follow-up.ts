@@ -3,7 +3,7 @@ import { dayIn } from '../calendar';
 import type { CompanyData } from '../model/action-context';
 import type { Task } from '../model/task';
 import { quoted } from '../notifications/quoted-comment';
-import { hasUnsentRevision } from '../orders/order';
+import { hasUnsentRevision } from '../orders/order-state';
 import type { OpenWork } from './open-work';
 import type { ReminderItem } from './reminder-items';
 import { lineAbout, relativeDay } from './reminder-labels';

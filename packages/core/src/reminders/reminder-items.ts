@@ -4,7 +4,7 @@ import type { CompanyData } from '../model/action-context';
 import type { Task } from '../model/task';
 import { sum } from '../money/money';
 import { isOpenOffer } from '../sourcing/compare-offers';
-import { TRANSITIONS } from '../workflow/transitions';
+import { TRANSITIONS } from '../workflow/transitions-and-permissions';
 import type { OpenWork, ReminderLine } from './open-work';
 import { amountNote, amountNotes, lineAbout, relativeDay, taskName } from './reminder-labels';
 import { nextWorkingDay } from './working-days';

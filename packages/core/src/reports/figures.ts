@@ -1,14 +1,7 @@
-import { invoiceBalance } from '../finance/invoice-balance';
+import { invoiceBalance } from '../finance/outstanding-balance';
 import { uninvoicedRest } from '../finance/uninvoiced';
-import {
-  findSelectedOffer,
-  isApproved,
-  isPastFinance,
-  netOf,
-  notVoided,
-  orderPrice,
-  type Purchase,
-} from '../model/purchase';
+import { findSelectedOffer, isApproved, isPastFinance, netOf, notVoided, type Purchase } from '../model/purchase';
+import { orderPrice } from '../model/purchase-total';
 import { convert } from '../money/exchange';
 import { money, scale, sum, toBig, type Decimal, type Money } from '../money/money';
 import { goodsReceived, shareExpected } from '../orders/goods-received';

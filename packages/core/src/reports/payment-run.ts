@@ -4,8 +4,8 @@ import { isApproved, type Purchase } from '../model/purchase';
 import { money, sum, toAmount, toBig, type Amount, type Money } from '../money/money';
 import { invalid, refuse, type CheckResult } from '../refusal';
 import type { RequestDetail } from '../workflow/detail/schemas';
-import type { RunPayment } from './queries';
-import type { OpenInvoice } from './views';
+import type { RunPayment } from './query-schemas';
+import type { OpenInvoice } from './view-schemas';
 
 export function totalsPerCurrency(amounts: readonly (Money | Amount)[]): Amount[] {
   const totals = new Map<string, number>();

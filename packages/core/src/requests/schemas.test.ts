@@ -4,7 +4,8 @@ import { EvaluationInput } from '../evaluation/schemas';
 import { TypedInvoice, TypedPayment } from '../finance/form-schemas';
 import { InvoiceInput } from '../finance/input-schemas';
 import { OfferChange, OfferInput } from '../sourcing/offer-schemas';
-import { RequestInput, RequestQuery } from './schemas';
+import { RequestInput } from './request-validation';
+import { RequestQuery } from './schemas';
 
 const faults = (schema, input) => [...new Set(schema.safeParse(input).error?.issues.map(({ path }) => path.join('.')))];
 

@@ -1,11 +1,9 @@
 import { fieldError } from '@countersign/messages';
 import * as z from 'zod';
-import { fileIds, MAX_LINES, tooManyLines } from '../model/action-inputs';
-import { ORDER_STATES, STAGES, STATUSES } from '../model/vocabulary';
-import { isCurrency } from '../money/currency';
+import { STAGES, STATUSES } from '../model/stages-and-statuses';
+import { ORDER_STATES } from '../model/vocabulary';
 import { AmountSchema, flagParameter, Named, pageOf, PageQuery, parameter, searchParameter } from '../schemas/common';
 import * as field from '../schemas/fields';
-import { estimateFits } from './estimate';
 
 const TIMESTAMPS = fieldError('field.timestamp');
 
@@ -20,32 +18,6 @@ export const RequestQuery = PageQuery.extend({
   ),
 });
 export type RequestQuery = z.infer<typeof RequestQuery>;
-
-export const LineInput = z.object({
-  description: field.requiredLine(500, fieldError('request.describeItem')),
-  quantity: field.fine(field.positive(fieldError('field.enterQuantity'))),
-  unit: field.line(30).default(''),
-  estUnitPrice: field.fine(field.notNegative(fieldError('field.enterPrice'))),
-});
-export type LineInput = z.infer<typeof LineInput>;
-
-export const RequestInput = z
-  .object({
-    title: field.line(120, fieldError('request.enterTitle')).min(3, fieldError('request.titleTooShort')),
-    neededBy: field.day(),
-    costCentre: field.requiredLine(60, fieldError('request.enterCostCentre')),
-    currency: field.currency,
-    justification: field.paragraph(4000).default(''),
-    lines: field
-      .list(LineInput, MAX_LINES, { missing: fieldError('request.noLines'), tooMany: tooManyLines })
-      .refine((lines) => lines.length > 0, fieldError('request.noLines')),
-    fileIds,
-  })
-  .refine(({ lines, currency }) => !isCurrency(currency) || estimateFits(lines, currency), {
-    path: ['lines'],
-    error: fieldError('request.totalTooLarge'),
-  });
-export type RequestInput = z.infer<typeof RequestInput>;
 
 export const NewCommentInput = z.object({ text: field.paragraph().min(1, fieldError('request.writeComment')) });
 export type NewCommentInput = z.infer<typeof NewCommentInput>;

@@ -1,5 +1,5 @@
 import { isStopped, type Purchase } from '../model/purchase';
-import { STAGES, STATUSES, type Stage, type Status } from '../model/vocabulary';
+import { STAGES, STATUSES, type Stage, type Status } from '../model/stages-and-statuses';
 
 // Few requests are rejected or cancelled, and those never change again. The index holds a made-up word for the status and
 // the stage of each, so that a search among them need not go through every request that has a common word.

@@ -1,4 +1,4 @@
-import { fold, referenceKey } from '../text';
+import { fold, referenceKey } from '../text-matching';
 import { requestNumber } from './request-number';
 
 /** One word of a search, as the spellings that count as a match. */

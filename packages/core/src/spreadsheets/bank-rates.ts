@@ -1,5 +1,5 @@
 import { msg, type Message } from '@countersign/messages';
-import { RATE_DECIMALS } from '../administration/company-schemas';
+import { RATE_DECIMALS } from '../administration/exchange-rate-schemas';
 import { isCurrency } from '../money/currency';
 import { rateBetween } from '../money/exchange';
 import { daysIn, pastDays } from './day-cells';

@@ -1,7 +1,7 @@
 import { msg, type Message } from '@countersign/messages';
 import { addDays, type Day } from '../calendar';
 import * as field from '../schemas/fields';
-import { fold } from '../text';
+import { fold } from '../text-matching';
 import type { ImportChoices, OfferedChoice } from './choices';
 import type { Cell } from './sheet';
 import { cellText } from './text-cells';

@@ -17,6 +17,6 @@ export { HEADER_SEARCH_ROWS, UNCALCULATED, type Cell, type ReadProblem, type She
 export { rowToSupplierInput, supplierToRow } from './supplier-rows';
 export type { ReadingOptions } from './table';
 export { changedFields, isNumeric, valuesOf, writeCell } from './values';
-export * from './sizes';
+export * from './size-limits';
 export * from './translate-reading';
 export { sheetWords } from './words';

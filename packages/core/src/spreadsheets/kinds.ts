@@ -1,12 +1,13 @@
 import type { SharedCatalogue } from '@countersign/messages';
 import type { z } from 'zod';
-import { CostCentreInput, CurrencyParameter, RateInput } from '../administration/company-schemas';
+import { CostCentreInput } from '../administration/cost-centre-schemas';
+import { CurrencyParameter, RateInput } from '../administration/exchange-rate-schemas';
 import { checkAdministrator } from '../administration/person-changes';
 import { UserInput } from '../administration/user-schemas';
 import { MAX_LINES } from '../model/action-inputs';
 import { holds, type Person } from '../people/person';
 import { refuse, type CheckResult } from '../refusal';
-import { LineInput } from '../requests/schemas';
+import { LineInput } from '../requests/request-validation';
 import * as field from '../schemas/fields';
 import { SupplierRow } from './supplier-rows';
 

@@ -1,6 +1,6 @@
 import { fromFieldError, msg, type Message } from '@countersign/messages';
 import Big from 'big.js';
-import { RATE_DECIMALS } from '../administration/company-schemas';
+import { RATE_DECIMALS } from '../administration/exchange-rate-schemas';
 import type { Day } from '../calendar';
 import { currencyDigits, isCurrency } from '../money/currency';
 import { FINE_DECIMALS } from '../money/format';

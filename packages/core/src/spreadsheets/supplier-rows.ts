@@ -1,5 +1,5 @@
 import { flatSupplier, PostalAddressInput, SupplierInput, type Supplier } from '../model/supplier';
-import { fold } from '../text';
+import { fold } from '../text-matching';
 import type { RowValues } from './schemas';
 
 // A row has a column for each part of the address, and holds its payment days as text, like all its numbers.

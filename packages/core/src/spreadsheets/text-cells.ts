@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { ROLES, type Role } from '../people/person';
-import { fold } from '../text';
+import { fold } from '../text-matching';
 import { unguardFormula } from './formats';
 import type { Cell } from './sheet';
 import type { SheetWords } from './words';

@@ -1,5 +1,5 @@
 import { msg, type Message } from '@countersign/messages';
-import { fold } from '../text';
+import { fold } from '../text-matching';
 import { isCurrencyMark } from './currency-marks';
 import { figureAt, type DecimalMarks } from './decimal-marks';
 import { SHEET_LAYOUTS } from './kinds';

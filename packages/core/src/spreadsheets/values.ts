@@ -3,7 +3,7 @@ import Big from 'big.js';
 import type { DecimalSeparator } from '../money/typed-number';
 import { ROLES } from '../people/person';
 import { taxKeyOf } from '../tax-number';
-import { referenceKey } from '../text';
+import { referenceKey } from '../text-matching';
 import { daysIn } from './day-cells';
 import type { SheetField } from './kinds';
 import { numbersIn, unambiguous } from './number-cells';

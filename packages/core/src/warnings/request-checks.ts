@@ -9,8 +9,8 @@ import { SIGNINGS, type TimelineKind } from '../model/vocabulary';
 import { convert, isOldRate } from '../money/exchange';
 import { money, negate, sum, type Money } from '../money/money';
 import { holds, type Person } from '../people/person';
+import { offeredActions, permission } from '../workflow/check-action';
 import { nextToSign } from '../workflow/next-to-sign';
-import { offeredActions, permission } from '../workflow/permission';
 import { competingOffers, RELATED_WITHIN_DAYS, type Check, type WarningContext } from './warning-context';
 
 export const overBudget: Check = ({ budget }) => {

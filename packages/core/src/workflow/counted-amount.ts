@@ -1,5 +1,7 @@
+import { coveredBy } from '../finance/payable';
 import type { CountedAmount } from '../model/linked-request';
-import { coveredBy, isApproved, isStopped, totalOf, type Purchase } from '../model/purchase';
+import { isApproved, isStopped, type Purchase } from '../model/purchase';
+import { totalOf } from '../model/purchase-total';
 import { scale, type Money } from '../money/money';
 import { shareExpected } from '../orders/goods-received';
 import { isOpenOffer } from '../sourcing/compare-offers';

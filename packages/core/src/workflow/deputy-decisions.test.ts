@@ -2,10 +2,11 @@ import { expect, test } from 'vitest';
 import { t } from '../../../../test/support/english';
 import { money } from '../money/money';
 import { actorLabel } from '../people/deputies';
-import { RequestInput } from '../requests/schemas';
+import { RequestInput } from '../requests/request-validation';
+import { submit } from '../requests/submit-request';
 import { OfferInput } from '../sourcing/offer-schemas';
 import { waitingFor } from './detail/waiting-view';
-import { perform, submit } from './perform';
+import { perform } from './perform-action';
 
 const holderName = (actor) => t(actorLabel(actor));
 

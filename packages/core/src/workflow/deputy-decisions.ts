@@ -13,7 +13,7 @@ import type { Person } from '../people/person';
 import { canDo, type Assignment } from './assignment';
 import { needsTwoPeople } from './blockers';
 import { openTasks } from './tasks';
-import { TRANSITIONS } from './transitions';
+import { TRANSITIONS } from './transitions-and-permissions';
 
 const delegationsTo = ({ id }: Person, { delegations, today }: DeputySchedule) =>
   delegations.filter((delegation) => delegation.to.id === id && isInForce(delegation, today));

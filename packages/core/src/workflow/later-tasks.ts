@@ -1,8 +1,8 @@
 import type { Purchase } from '../model/purchase';
+import { STAGES } from '../model/stages-and-statuses';
 import type { Task } from '../model/task';
-import { STAGES } from '../model/vocabulary';
 import type { Money } from '../money/money';
-import { TRANSITIONS } from './transitions';
+import { TRANSITIONS } from './transitions-and-permissions';
 
 /** Just enough of a purchase to tell whom it will need, so that it need not be loaded whole. */
 export interface PurchaseOutline extends Pick<Purchase, 'stage' | 'requesterId'> {

@@ -6,7 +6,7 @@ import { representedIds } from '../people/deputies';
 import { holds, roleName, type Person } from '../people/person';
 import { canDo, isAddressedTo, type Assignment } from './assignment';
 import { needsTwoPeople, type Blocker } from './blockers';
-import { TRANSITIONS } from './transitions';
+import { TRANSITIONS } from './transitions-and-permissions';
 
 export interface StuckTask {
   task: Task;

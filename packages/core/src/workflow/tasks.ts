@@ -3,8 +3,8 @@ import { preApprovingDepartment } from '../approval/pre-approvers';
 import { selectionToSign, signedBy } from '../approval/second-signature';
 import { addDays, startOfDay, type Day } from '../calendar';
 import { invoiceRecorders } from '../finance/acceptances';
-import { invoiceBalance } from '../finance/invoice-balance';
 import { unpaidInvoices } from '../finance/open-invoices';
+import { invoiceBalance } from '../finance/outstanding-balance';
 import { payableOf } from '../finance/payable';
 import { uninvoicedRest } from '../finance/uninvoiced';
 import type { RuleData } from '../model/action-context';
@@ -16,7 +16,7 @@ import { goodsMayCome } from '../orders/goods-received';
 import { isOpenOffer, supplierOf } from '../sourcing/compare-offers';
 import { lastReplyDay } from '../sourcing/invitations';
 import { coversAllLines } from '../sourcing/offer-lines';
-import { TRANSITIONS } from './transitions';
+import { TRANSITIONS } from './transitions-and-permissions';
 
 type TaskFields = Pick<Task, 'action'> & Partial<Task>;
 

@@ -1,7 +1,7 @@
 import { isApproved, type Purchase } from '../model/purchase';
 import { capacitiesOf, type DeputySchedule } from '../people/deputies';
 import { holds, workingRoles, type Person } from '../people/person';
-import { caseless } from '../text';
+import { caseless } from '../text-matching';
 
 /** How far a request has ever come, which decides the roles that see it. */
 export const REACHES = ['submitted', 'sourced', 'approved'] as const;

@@ -1,6 +1,6 @@
 import { formatMoney, holds, type Person, type User } from '@countersign/core';
 import type { CompanySnapshot } from '../../company/snapshot';
-import type { Mail } from '../../platform/mail/mailer';
+import type { Mail } from '../../platform/mail/mail-types';
 import { t } from '../../platform/messages';
 
 /** Sign-in codes go to the phone number, so it opens the account just as the e-mail address does. */

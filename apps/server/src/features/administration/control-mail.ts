@@ -1,7 +1,7 @@
 import { holds, type Person } from '@countersign/core';
 import type { Message } from '@countersign/messages';
 import type { CompanySnapshot } from '../../company/snapshot';
-import type { Mail } from '../../platform/mail/mailer';
+import type { Mail } from '../../platform/mail/mail-types';
 import { t } from '../../platform/messages';
 
 /** One mail for each other administrator and each person in finance, however many rates an import changed. */

@@ -3,7 +3,7 @@ import { refuse } from '@countersign/core';
 import swagger from '@fastify/swagger';
 import type SwaggerUi from '@fastify/swagger-ui';
 import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
-import { sendProblem } from '../../platform/http/problems';
+import { sendProblem } from '../../platform/http/error-responses';
 import { Refused } from '../../platform/http/refused';
 import { schemaController } from '../../platform/http/validation';
 import { openApiDocument } from './document';

@@ -12,9 +12,9 @@ import {
 } from '@countersign/core';
 import type { Caller } from '../../company/caller';
 import type { Database } from '../../platform/database/database';
+import { ITEMS_PER_TURN } from '../../platform/event-loop-turns';
 import { readCursor, sequence, toPage } from '../../platform/http/paging';
 import { t } from '../../platform/messages';
-import { ITEMS_PER_TURN } from '../../platform/turns';
 
 const storedWords = ({ subjectName, before, after }: AuditEntry) =>
   [subjectName, ...Object.values(before ?? {}), ...Object.values(after)].filter((value) => typeof value === 'string');

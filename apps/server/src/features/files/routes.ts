@@ -8,8 +8,10 @@ import { msg } from '../../platform/messages';
 import type { Services } from '../../purchases/services';
 import { refuseEarly } from './daily-limit';
 import { sendStoredFile } from './download';
+import { loadVisibleFile } from './file-access';
 import { listFiles } from './list';
-import { keepUpload, loadVisibleFile, removeFile } from './store-file';
+import { removeFile } from './remove-from-store';
+import { keepUpload } from './store-file';
 import { receiveUpload } from './upload';
 
 /** An upload takes room on the disk before it counts towards the day's limit. */

@@ -9,7 +9,7 @@ import {
   versionAndWarnings,
 } from '../../purchases/actions/action-route';
 import type { Services } from '../../purchases/services';
-import { similarInvoices } from './duplicates';
+import { similarInvoices } from './find-similar-invoices';
 
 export function invoiceRoutes(app: Http, services: Services): void {
   const route = actionRouter(app, services);

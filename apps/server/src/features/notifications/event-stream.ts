@@ -2,10 +2,10 @@ import { isInScope, scopeOf, seesGoodsOf, type Person, type Scope } from '@count
 import { onAnnouncement, type Announcement } from '../../company/announcements';
 import { toPerson } from '../../company/people';
 import { currentSnapshot, type CompanySnapshot } from '../../company/snapshot';
+import { batchesOf, inTurns } from '../../platform/event-loop-turns';
 import { repeatWhileServing } from '../../platform/http/repeat-while-serving';
 import type { Http } from '../../platform/http/server';
 import { Outage } from '../../platform/outages';
-import { batchesOf, inTurns } from '../../platform/turns';
 import type { Services } from '../../purchases/services';
 import { loadAudience } from '../../purchases/store/routings';
 import { isLive } from '../sign-in/sessions';

@@ -1,7 +1,7 @@
 import { isMailed, notificationsFor, type NewNotification, type Purchase } from '@countersign/core';
 import { announce } from '../../company/announcements';
 import { newId } from '../../platform/ids';
-import type { Mail } from '../../platform/mail/mailer';
+import type { Mail } from '../../platform/mail/mail-types';
 import { t } from '../../platform/messages';
 import type { Reaction, SavedChange, WriteServices } from '../../purchases/services';
 import { readTimeline } from '../../purchases/store/timeline';

@@ -7,7 +7,7 @@ import {
   supplierOf,
 } from '@countersign/core';
 import { newId } from '../../platform/ids';
-import type { Mail, MailOutcome } from '../../platform/mail/mailer';
+import type { Mail, MailOutcome } from '../../platform/mail/mail-types';
 import { LOST_MAIL } from '../../platform/mail/tracking';
 import { t } from '../../platform/messages';
 import { changeUnattended, commitChange } from '../../purchases/actions/transactions';

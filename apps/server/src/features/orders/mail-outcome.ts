@@ -1,6 +1,6 @@
 import { mailingUnderWay, orderOf, withdrawMailing, type Mailing, type TimelineEntry } from '@countersign/core';
 import { announce } from '../../company/announcements';
-import type { MailFailure, MailOutcome } from '../../platform/mail/mailer';
+import type { MailFailure, MailOutcome } from '../../platform/mail/mail-types';
 import { LOST_MAIL } from '../../platform/mail/tracking';
 import { changeUnattended, commitChange } from '../../purchases/actions/transactions';
 import type { LoadedRequest, Services } from '../../purchases/services';

@@ -1,5 +1,5 @@
 import { advanceLabel } from '@countersign/core';
-import type { Mail } from '../../platform/mail/mailer';
+import type { Mail } from '../../platform/mail/mail-types';
 import { t } from '../../platform/messages';
 import { changesOf } from './order-wording';
 import type { OrderRevision } from './revisions';

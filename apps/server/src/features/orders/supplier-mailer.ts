@@ -2,7 +2,7 @@ import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Purchase } from '@countersign/core';
 import type { Http } from '../../platform/http/server';
-import type { Mail, MailOutcome } from '../../platform/mail/mailer';
+import type { Mail, MailOutcome } from '../../platform/mail/mail-types';
 import { mailTracker } from '../../platform/mail/tracking';
 import { t } from '../../platform/messages';
 import { mailHeartbeat, noteMailing } from '../../purchases/actions/mail-heartbeat';

@@ -15,7 +15,7 @@ import {
 import type { Caller } from '../../company/caller';
 import { enforce, Refused } from '../../platform/http/refused';
 import { t } from '../../platform/messages';
-import { act } from '../../purchases/actions/act';
+import { act } from '../../purchases/actions/run-action';
 import { detailOf } from '../../purchases/actions/transactions';
 import type { Services } from '../../purchases/services';
 import { loadVisible } from '../../purchases/store/load-purchase';

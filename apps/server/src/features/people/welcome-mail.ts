@@ -8,7 +8,7 @@ import type { Database } from '../../platform/database/database';
 import type { Row } from '../../platform/database/tables';
 import { enforce } from '../../platform/http/refused';
 import type { Http } from '../../platform/http/server';
-import type { Mail, Mailer, MailOutcome } from '../../platform/mail/mailer';
+import type { Mail, Mailer, MailOutcome } from '../../platform/mail/mail-types';
 import { hasLapsed, LOST_MAIL, mailTracker, type TrackedMail } from '../../platform/mail/tracking';
 import { msg, t } from '../../platform/messages';
 import type { Services } from '../../purchases/services';

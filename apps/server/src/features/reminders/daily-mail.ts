@@ -1,6 +1,6 @@
 import { formatDay, type ReminderSection } from '@countersign/core';
 import type { Caller } from '../../company/caller';
-import type { Mail } from '../../platform/mail/mailer';
+import type { Mail } from '../../platform/mail/mail-types';
 import { t } from '../../platform/messages';
 
 const WAITING = 'requests?waiting=true';

@@ -2,7 +2,7 @@ import type { OpenWork, Task } from '@countersign/core';
 import { sql } from 'kysely';
 import { groupBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
-import { batchesOf, inTurns } from '../../platform/turns';
+import { batchesOf, inTurns } from '../../platform/event-loop-turns';
 import { toTask } from '../../purchases/tasks/task-store';
 
 async function byRequest<Part extends { requestSeq: number }>(query: { execute: () => Promise<Part[]> }) {

@@ -2,9 +2,9 @@ import { DailyDigest, isAway, isReminderTime, type Day } from '@countersign/core
 import { loadPerson, toPerson } from '../../company/people';
 import { COMPANY_LOCK, companyName, currentSnapshot, type CompanySnapshot } from '../../company/snapshot';
 import type { Database } from '../../platform/database/database';
-import type { Mail } from '../../platform/mail/mailer';
+import { batchesOf, inTurns } from '../../platform/event-loop-turns';
+import type { Mail } from '../../platform/mail/mail-types';
 import type { MailTracker } from '../../platform/mail/tracking';
-import { batchesOf, inTurns } from '../../platform/turns';
 import type { Services, WriteServices } from '../../purchases/services';
 import { lastNotificationSeq } from '../notifications/mail-choice';
 import { dailyMail } from './daily-mail';

@@ -2,7 +2,7 @@ import type { UnmailedNotification } from '@countersign/core';
 import { sql } from 'kysely';
 import type { Caller } from '../../company/caller';
 import type { Database } from '../../platform/database/database';
-import { isVisibleTo } from '../../purchases/listing/visibility';
+import { isVisibleTo } from '../../purchases/listing/visibility-sql';
 import { tasksWaitingFor } from '../../purchases/tasks/work-queues';
 import { fromStoredWording } from '../notifications/stored-wording';
 

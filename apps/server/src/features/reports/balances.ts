@@ -9,7 +9,7 @@ import {
 } from '@countersign/core';
 import { groupBy, sumBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
-import { isVisibleTo } from '../../purchases/listing/visibility';
+import { isVisibleTo } from '../../purchases/listing/visibility-sql';
 import { inCompanyCurrency, type Asked, type Window } from './report-query';
 import { describeRequests } from './request-list';
 

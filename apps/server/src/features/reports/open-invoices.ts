@@ -11,7 +11,7 @@ import { sumBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
 import { contains } from '../../platform/database/dialects/dialect';
 import type { Row } from '../../platform/database/tables';
-import { isVisibleTo } from '../../purchases/listing/visibility';
+import { isVisibleTo } from '../../purchases/listing/visibility-sql';
 import { rowCount, sumOf, type Asked, type Window } from './report-query';
 
 type InvoiceKey = Pick<Row<'openInvoices'>, 'requestSeq' | 'invoiceId'>;

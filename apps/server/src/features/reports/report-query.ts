@@ -2,7 +2,7 @@ import { reportPeriod, toDecimal, type Decimal, type Period, type PeriodQuery } 
 import { sql, type RawBuilder } from 'kysely';
 import type { Caller } from '../../company/caller';
 import type { Database } from '../../platform/database/database';
-import { isVisibleTo } from '../../purchases/listing/visibility';
+import { isVisibleTo } from '../../purchases/listing/visibility-sql';
 
 /** What every report is given. It is plain data, so it can cross to another thread. */
 export interface Asked<Query> extends Caller {

@@ -1,6 +1,6 @@
 import { medianDays, REACHES, scopeOf, TIMED_STAGES, type PeriodQuery, type StageTimesReport } from '@countersign/core';
 import type { Database } from '../../platform/database/database';
-import { isVisible } from '../../purchases/listing/visibility';
+import { isVisible } from '../../purchases/listing/visibility-sql';
 import { periodOf, rowCount, within, type Asked } from './report-query';
 
 /** Finds the few requests that the reader may not see and excludes them, which is quicker than checking every stay. */

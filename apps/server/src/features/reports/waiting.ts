@@ -2,7 +2,7 @@ import { DAY, isFreshReminder, waitingFor, type WaitingRequest } from '@counters
 import type { Caller } from '../../company/caller';
 import type { Database } from '../../platform/database/database';
 import { t } from '../../platform/messages';
-import { isVisibleTo } from '../../purchases/listing/visibility';
+import { isVisibleTo } from '../../purchases/listing/visibility-sql';
 import { loadPurchase } from '../../purchases/store/load-purchase';
 import { isDueOn } from '../../purchases/tasks/reassigned-tasks';
 import type { Asked, Window } from './report-query';

@@ -17,7 +17,7 @@ import { t } from '../../platform/messages';
 import type { RequestWithActor } from '../../purchases/services';
 import { loadAudience } from '../../purchases/store/routings';
 import { readTimeline } from '../../purchases/store/timeline';
-import { costCentreBudget } from '../budgets/budget-balance';
+import { costCentreBudget } from '../budgets/load-budgets';
 import { findDuplicate, findRelatedOrders } from './related-requests';
 
 /** Removes from warnings the links to requests that the viewer may not see. Each request is looked up once. */

@@ -3,7 +3,7 @@ import type { Http } from '../../platform/http/server';
 import { listRequests } from '../../purchases/listing/list-requests';
 import type { Services } from '../../purchases/services';
 import { countWaiting } from '../../purchases/tasks/waiting-counts';
-import { departmentBudget } from '../budgets/budget-balance';
+import { departmentBudget } from '../budgets/load-budgets';
 import { countUnread } from '../notifications/unread-counts';
 
 const RECENT_REQUESTS = 5;

@@ -11,7 +11,6 @@ import { lookUpCostCentre } from '../../company/cost-centres';
 import { FingerprintedHeaders, IdempotencyHeader, onceOf } from '../../company/idempotency';
 import { ById } from '../../platform/http/params';
 import type { Http } from '../../platform/http/server';
-import { submitRequest } from '../../purchases/actions/act';
 import {
   actionRouter,
   CommentBody,
@@ -19,6 +18,7 @@ import {
   version,
   versionAndWarnings,
 } from '../../purchases/actions/action-route';
+import { submitRequest } from '../../purchases/actions/save-new-request';
 import { detailOf } from '../../purchases/actions/transactions';
 import { listRequests } from '../../purchases/listing/list-requests';
 import type { Services } from '../../purchases/services';

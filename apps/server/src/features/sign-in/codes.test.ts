@@ -1,9 +1,9 @@
 import { HOUR, MINUTE } from '@countersign/core';
 import { expect, test } from 'vitest';
+import { smtpMailer } from '../../../../../dev/same-thread-mailer';
 import { FOUNDING } from '../../../../../test/support/company';
 import { startFounded, startSilentServer } from '../../../../../test/support/server';
 import { askForCode, receiveCode } from '../../../../../test/support/signing-in';
-import { smtpMailer } from '../../platform/mail/same-thread';
 import { administer } from '../administration/administer';
 import { createUser } from '../people/save';
 

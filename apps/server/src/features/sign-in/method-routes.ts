@@ -8,9 +8,9 @@ import type { Services } from '../../purchases/services';
 import { administer, type Administration } from '../administration/administer';
 import { codesAreOn, switchCodesOff, switchCodesOn } from './code-switch';
 import { cancelCodes } from './codes';
-import { healthOf } from './health';
-import { CALLBACK_PATH } from './provider';
+import { healthOf } from './method-health';
 import { contestedLinks, forgetLink, isLinked } from './provider-accounts';
+import { CALLBACK_PATH } from './provider-proofs';
 import { sendText } from './send-code';
 import { endSessions } from './sessions';
 

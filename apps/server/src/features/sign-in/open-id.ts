@@ -5,8 +5,8 @@ import { reasonOf } from '../../platform/failure-reason';
 import type { OidcSettings } from '../../platform/installation/platform';
 import { t } from '../../platform/messages';
 import { isSafeAddress } from '../../platform/safe-address';
-import type { Proofs } from './provider';
 import type { ProviderIdentity } from './provider-accounts';
+import type { Proofs } from './provider-proofs';
 
 const TIME_LIMIT_SECONDS = 10;
 

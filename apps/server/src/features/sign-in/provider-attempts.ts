@@ -3,7 +3,7 @@ import { newSecret, sign } from '../../platform/secrets';
 import type { Services } from '../../purchases/services';
 import { MOST_UNUSED } from './codes';
 import type { Destination } from './hand-off';
-import type { Proofs } from './provider';
+import type { Proofs } from './provider-proofs';
 
 const ATTEMPT_LIFE = 15 * MINUTE;
 

@@ -8,13 +8,13 @@ import type { Services } from '../../purchases/services';
 import { issueCode } from './codes';
 import { browserCookie } from './cookie';
 import type { Destination } from './hand-off';
-import { noteHealth } from './health';
+import { noteHealth } from './method-health';
 import type * as OpenId from './open-id';
 import { ipWithoutPort, pageContextFor, refuseSignIn } from './page-context';
 import { codePage } from './pages';
-import { CALLBACK_PATH } from './provider';
 import { admit, type Account } from './provider-accounts';
 import { beginAttempt, markIdentified, proofsOf, resumeAttempt } from './provider-attempts';
+import { CALLBACK_PATH } from './provider-proofs';
 import { linkingMail } from './send-code';
 
 const WithAnotherAccount = z.object({ account: z.literal('another') });

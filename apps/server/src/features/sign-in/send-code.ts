@@ -2,11 +2,11 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Row } from '../../platform/database/tables';
 import { reasonOf } from '../../platform/failure-reason';
 import type { Http } from '../../platform/http/server';
-import type { Mail } from '../../platform/mail/mailer';
+import type { Mail } from '../../platform/mail/mail-types';
 import { t } from '../../platform/messages';
 import type { Services } from '../../purchases/services';
 import { CODE_MINUTES, type CodeChannel } from './codes';
-import { noteHealth } from './health';
+import { noteHealth } from './method-health';
 
 interface IssuedCode {
   recipient: Row<'users'>;

@@ -1,7 +1,7 @@
 import { assign, openTasks, revokeInvitationsAfterRestore } from '@countersign/core';
 import type { CompanySnapshot } from '../../company/snapshot';
 import { t } from '../../platform/messages';
-import { react } from '../../purchases/actions/react';
+import { react } from '../../purchases/actions/run-reactions';
 import type { WriteServices } from '../../purchases/services';
 import { loadPurchase } from '../../purchases/store/load-purchase';
 import { updatePurchase } from '../../purchases/store/save-purchase';

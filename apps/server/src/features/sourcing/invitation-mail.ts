@@ -11,7 +11,7 @@ import {
 import type { Database } from '../../platform/database/database';
 import { Refused } from '../../platform/http/refused';
 import type { Http } from '../../platform/http/server';
-import type { Mail } from '../../platform/mail/mailer';
+import type { Mail } from '../../platform/mail/mail-types';
 import { mailTracker } from '../../platform/mail/tracking';
 import { msg, t } from '../../platform/messages';
 import { mailHeartbeat, noteMailing } from '../../purchases/actions/mail-heartbeat';

@@ -1,7 +1,7 @@
 import { assign, openTasks, recordInvitationMail, type InvitationMailing } from '@countersign/core';
-import type { MailOutcome } from '../../platform/mail/mailer';
+import type { MailOutcome } from '../../platform/mail/mail-types';
 import { LOST_MAIL } from '../../platform/mail/tracking';
-import { react } from '../../purchases/actions/react';
+import { react } from '../../purchases/actions/run-reactions';
 import { loadById } from '../../purchases/actions/transactions';
 import type { LoadedRequest, Services } from '../../purchases/services';
 import { updatePurchase } from '../../purchases/store/save-purchase';

@@ -10,7 +10,7 @@ import {
 import { announce } from '../../company/announcements';
 import { currentSnapshot } from '../../company/snapshot';
 import { accepted } from '../../platform/http/refused';
-import { unpack, unpackInTurns } from '../../platform/packing';
+import { unpack, unpackInTurns } from '../../platform/packed-lists';
 import type { Services } from '../../purchases/services';
 import { checkRows, type PackedSheet, type RowResults } from './import-rows';
 import { readSpreadsheet, saveSpreadsheet } from './jobs';

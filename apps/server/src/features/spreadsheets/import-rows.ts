@@ -20,7 +20,7 @@ import {
   type Supplier,
 } from '@countersign/core';
 import { msg, t } from '../../platform/messages';
-import { unpackInTurns, type Packed } from '../../platform/packing';
+import { unpackInTurns, type Packed } from '../../platform/packed-lists';
 import type { EditContext } from '../administration/administer';
 import type { Edit, OpenListEditor } from '../administration/list-editor';
 import { costCentreEditorFor } from '../cost-centres/save';

@@ -1,6 +1,6 @@
 import type { ReadingOptions, Refusal } from '@countersign/core';
 import { Refused } from '../../platform/http/refused';
-import { pack } from '../../platform/packing';
+import { pack } from '../../platform/packed-lists';
 import type { JobContext } from '../../purchases/services';
 import type { PackedSheet } from './import-rows';
 import { saveSheet } from './save-sheet';

@@ -1,5 +1,5 @@
 import { Readable } from 'node:stream';
-import { batchesOf, inTurns } from '../../platform/turns';
+import { batchesOf, inTurns } from '../../platform/event-loop-turns';
 
 function* piecesOf(value: unknown): Generator<string> {
   if (Array.isArray(value) && value.length > 0) {

@@ -15,11 +15,11 @@ import {
 } from '@countersign/core';
 import multipart from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
+import { inTurns } from '../../platform/event-loop-turns';
 import { leastFileBytes, limitBytesAtOnce } from '../../platform/http/bytes-at-once';
 import { enforce, Refused } from '../../platform/http/refused';
 import type { Http } from '../../platform/http/server';
 import { msg } from '../../platform/messages';
-import { inTurns } from '../../platform/turns';
 import { forCall } from '../../platform/workers/for-call';
 import type { Services } from '../../purchases/services';
 import { auditTable, deputyTable, listTable, problemTable, templateTable } from './export-tables';

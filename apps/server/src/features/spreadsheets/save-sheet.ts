@@ -1,6 +1,6 @@
 import type { Instant, Person } from '@countersign/core';
-import type { Mail } from '../../platform/mail/mailer';
-import { pack, type Packed } from '../../platform/packing';
+import type { Mail } from '../../platform/mail/mail-types';
+import { pack, type Packed } from '../../platform/packed-lists';
 import type { JobContext, WriteServices } from '../../purchases/services';
 import { administer } from '../administration/administer';
 import { checkRows, type RowResults, type SheetImport } from './import-rows';

@@ -4,8 +4,8 @@ import { guardFormula, type SheetFormat } from '@countersign/core';
 import type { Message } from '@countersign/messages';
 import { create as attachmentNamed } from 'content-disposition';
 import type { FastifyReply } from 'fastify';
+import { ITEMS_PER_TURN } from '../../platform/event-loop-turns';
 import { t } from '../../platform/messages';
-import { ITEMS_PER_TURN } from '../../platform/turns';
 
 /** A number may be a decimal such as `"80.00"`, and a date is `YYYY-MM-DD`. */
 type Value = string | number | null | undefined;

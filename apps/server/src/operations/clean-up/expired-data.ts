@@ -2,9 +2,9 @@ import { existsSync } from 'node:fs';
 import { DAY, HOUR } from '@countersign/core';
 import { sweepOrderLinks } from '../../features/orders/order-links';
 import { sweepSignIn } from '../../features/sign-in/clean-up';
+import { batchesOf } from '../../platform/event-loop-turns';
 import { repeatWhileServing } from '../../platform/http/repeat-while-serving';
 import type { Http } from '../../platform/http/server';
-import { batchesOf } from '../../platform/turns';
 import type { Services } from '../../purchases/services';
 
 const KEY_LIFE = 30 * DAY;

@@ -1,6 +1,6 @@
 import type { Message } from '@countersign/messages';
 import type { Settings } from '../../platform/installation/settings';
-import type { SmtpSettings } from '../../platform/mail/mailer';
+import type { SmtpSettings } from '../../platform/mail/mail-types';
 import { senderAddress, smtpQueue } from '../../platform/mail/smtp-queue';
 import { failureText } from '../../platform/mail/translated-mailer';
 import { msg, t } from '../../platform/messages';

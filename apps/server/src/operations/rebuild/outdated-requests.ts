@@ -3,7 +3,7 @@ import { COMPANY_LOCK, currentSnapshot } from '../../company/snapshot';
 import type { Database } from '../../platform/database/database';
 import type { Row } from '../../platform/database/tables';
 import { inBatches } from '../../platform/database/tables/batches';
-import { react } from '../../purchases/actions/react';
+import { react } from '../../purchases/actions/run-reactions';
 import type { WriteServices } from '../../purchases/services';
 import { readCalendar, type DayAt } from './company-history';
 import { parseRequest, readWithDerivedRows, requestDiscrepancies, type StoredRequest } from './request-rows';

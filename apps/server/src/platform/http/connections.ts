@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyInstance } from 'fastify';
 import { Outage } from '../outages';
-import type { OpenCalls } from './calls';
+import type { OpenCalls } from './call-log';
 
 const STALL_MS = 15_000;
 const CLOSING_GRACE_MS = 30_000;

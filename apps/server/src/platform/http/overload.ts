@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { Outage } from '../outages';
-import type { OpenCalls } from './calls';
+import type { OpenCalls } from './call-log';
 
 declare module 'fastify' {
   interface FastifyContextConfig {

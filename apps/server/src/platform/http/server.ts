@@ -5,10 +5,10 @@ import Fastify, { LogController } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import helmet from 'helmet';
 import type { Log } from '../log';
-import { followCalls } from './calls';
+import { followCalls } from './call-log';
 import { discardRefusedUploads, dropStalledUploads, finishCallsOnClose } from './connections';
+import { sendProblem } from './error-responses';
 import { shedOverload } from './overload';
-import { sendProblem } from './problems';
 import { Refused } from './refused';
 import { schemaController } from './validation';
 

@@ -2,7 +2,7 @@ import type { Instant } from '@countersign/core';
 import type { Database } from '../database/database';
 import type { FileStore } from '../file-store';
 import type { Log } from '../log';
-import type { Mailer } from '../mail/mailer';
+import type { Mailer } from '../mail/mail-types';
 import type { Texter } from '../sms';
 import type { WebhookNetwork } from '../webhook-network';
 

@@ -1,7 +1,7 @@
 import { resolve } from 'node:path';
 import { fromFieldError, toFieldError } from '@countersign/messages';
 import * as z from 'zod';
-import type { SmtpSettings } from '../mail/mailer';
+import type { SmtpSettings } from '../mail/mail-types';
 import { msg, t } from '../messages';
 import { OperatorError } from '../operator-error';
 import { isSafeAddress } from '../safe-address';

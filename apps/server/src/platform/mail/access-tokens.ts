@@ -1,6 +1,6 @@
 import { reasonOf } from '../failure-reason';
 import { MailError, mailMsg } from './failures';
-import type { OAuthSettings } from './mailer';
+import type { OAuthSettings } from './mail-types';
 
 const TIMEOUT_SECONDS = 8;
 /** For a token that does not say how long it lasts. */

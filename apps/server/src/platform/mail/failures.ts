@@ -2,7 +2,7 @@ import { messageMaker, verbatim, type Message } from '@countersign/messages';
 import type { mailFailure } from '@countersign/messages/en/server';
 import type { NodemailerError } from 'nodemailer';
 import { reasonOf } from '../failure-reason';
-import type { MailFailure } from './mailer';
+import type { MailFailure } from './mail-types';
 
 /** Like the server's `msg`, whose module would load the translator and all of core into the mail thread. */
 export const mailMsg = messageMaker<{ mailFailure: typeof mailFailure }>();

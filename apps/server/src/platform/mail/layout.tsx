@@ -2,7 +2,7 @@
 import { palette, RADII } from '@countersign/design';
 import { renderToString } from 'preact-render-to-string';
 import { FONT } from '../pages/styles';
-import type { Mail } from './mailer';
+import type { Mail } from './mail-types';
 
 export const LOGO_CID = 'logo@countersign';
 

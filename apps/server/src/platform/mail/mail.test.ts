@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { smtpMailer } from '../../../../../dev/same-thread-mailer';
 import { refusal, startSmtpMock } from '../../../../../test/support/smtp-mock';
-import { smtpMailer } from './same-thread';
 
 const WORDS = { subject: 'Hello', sender: 'Us', heading: 'Hello', paragraphs: [], footnote: '' };
 const SENT = { state: 'sent' };

@@ -7,11 +7,11 @@ import { parseConnectionUrl } from 'nodemailer/lib/shared';
 import { isLoopback } from '../loopback';
 import { LOGO_IMAGE } from '../paths';
 import { accessTokens } from './access-tokens';
-import type { MailServer } from './smtp-connection';
 import { LOGO_CID, mailHtml, mailText } from './layout';
-import type { Mail, Mailer, MailFailureReport, SmtpSettings } from './mailer';
+import type { Mail, Mailer, MailFailureReport, SmtpSettings } from './mail-types';
 import { Pace } from './pace';
-import { mailQueue } from './queue';
+import { mailQueue } from './retry-queue';
+import type { MailServer } from './smtp-connection';
 
 /** The greeting and socket timeouts are longer than the queue's own, so that the queue decides when to give up. */
 const TIMEOUTS = { dnsTimeout: 3000, connectionTimeout: 60_000, greetingTimeout: 120_000, socketTimeout: 660_000 };

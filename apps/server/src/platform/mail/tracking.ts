@@ -3,7 +3,7 @@ import { MINUTE, type Instant } from '@countersign/core';
 import { sql } from 'kysely';
 import type { Http } from '../http/server';
 import { t } from '../messages';
-import type { Mailer, MailFailure } from './mailer';
+import type { Mailer, MailFailure } from './mail-types';
 
 /** Mail whose process has shown no sign of life for this long was lost with that process. */
 export const MAIL_LOST_AFTER = 5 * MINUTE;

@@ -1,6 +1,6 @@
 import type { Message } from '@countersign/messages';
 import { t } from '../messages';
-import type { Mailer, MailFailureReport, SmtpSettings } from './mailer';
+import type { Mailer, MailFailureReport, SmtpSettings } from './mail-types';
 import type { SmtpQueueSettings } from './smtp-queue';
 
 type OpenQueue = (settings: SmtpQueueSettings, report: MailFailureReport<Message>) => Mailer<Message>;

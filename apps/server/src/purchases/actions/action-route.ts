@@ -12,7 +12,7 @@ import { FingerprintedHeaders, onceOf } from '../../company/idempotency';
 import { pathId } from '../../platform/http/params';
 import type { Http } from '../../platform/http/server';
 import type { RequestWithActor, Services } from '../services';
-import { act, actOnGoods, type Action, type ActionBody, type Intent } from './act';
+import { act, actOnGoods, type Action, type ActionBody, type Intent } from './run-action';
 
 const params = z.object({ id: pathId, itemId: pathId });
 

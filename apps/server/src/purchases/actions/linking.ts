@@ -20,7 +20,7 @@ import { nextNumber } from '../store/request-counter';
 import { copyRoutings } from '../store/routings';
 import { insertPurchase } from '../store/save-purchase';
 import { readTimeline } from '../store/timeline';
-import { react } from './react';
+import { react } from './run-reactions';
 
 const groupOf = prepared((query, id: Given<string>) =>
   query.selectFrom('requests').select('groupId').where('id', '=', id),

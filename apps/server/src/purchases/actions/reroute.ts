@@ -3,13 +3,13 @@ import { assign, isAway, type CompanyData, type Person } from '@countersign/core
 import type { CompanySnapshot } from '../../company/snapshot';
 import type { Database } from '../../platform/database/database';
 import { bit } from '../../platform/database/tables';
-import { inTurns } from '../../platform/turns';
+import { inTurns } from '../../platform/event-loop-turns';
 import type { WriteServices } from '../services';
 import { loadPurchase } from '../store/load-purchase';
 import { addRoutings } from '../store/routings';
 import { reassignedTasks, type ReassignedTask } from '../tasks/reassigned-tasks';
 import { queueOf } from '../tasks/task-store';
-import { react } from './react';
+import { react } from './run-reactions';
 
 /** What an administrator changed that the company snapshot does not show. */
 export interface Changed {

@@ -17,7 +17,7 @@ import type { LoadedRequest, RequestWithActor, Services } from '../services';
 import { loadForGoodsIn, loadPurchase, loadVisible, type GoodsInRequest } from '../store/load-purchase';
 import { updatePurchase } from '../store/save-purchase';
 import { lockIfLinked, saveCreated, updateLinked, withNewLinks } from './linking';
-import { react } from './react';
+import { react } from './run-reactions';
 
 export async function detailOf({ db, decisionContext }: Services, request: RequestWithActor): Promise<RequestDetail> {
   return requestDetail({ ...request, t }, await decisionContext(db, request));

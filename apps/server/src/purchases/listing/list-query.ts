@@ -4,7 +4,7 @@ import type { Bindable } from '../../platform/database/prepared';
 import { canBeDoneFrom, type WorkQueue } from '../tasks/work-queues';
 import { textMatches, type Search } from './search';
 import { SEARCH_INDEXES } from './search-index';
-import { isVisible } from './visibility';
+import { isVisible } from './visibility-sql';
 
 // A person sees a request for one of several reasons: it is their own, their department's, was routed to them, or has come
 // far enough for their role. Each reason has its own index. A list scans each index until it has one page, and merges the

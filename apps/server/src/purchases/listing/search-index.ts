@@ -13,7 +13,7 @@ import type { TrigramIndex } from '../../platform/database/dialects/dialect';
 import { trigramRow } from '../../platform/database/dialects/trigram-text';
 import { prepared, type Given } from '../../platform/database/prepared';
 import type { SearchText } from '../../platform/database/tables/search';
-import { batchesOf, inTurns } from '../../platform/turns';
+import { batchesOf, inTurns } from '../../platform/event-loop-turns';
 import type { Reaction } from '../services';
 
 // Keeps up to date what `search.ts` reads: each request's search text, a trigram index of those texts, and another of the

@@ -3,8 +3,8 @@ import type { Database } from '../../platform/database/database';
 import { insertInto } from '../../platform/database/prepared';
 import { bit } from '../../platform/database/tables';
 import { saveRequestFiles } from './file-records';
+import { writeParts } from './write-changed-rows';
 import { deleteOldLines, insertNewLines } from './write-lines';
-import { writeParts } from './write-parts';
 
 const entryColumns = ({ id, recordedBy, recordedAt, voidedAt }: Entry) => ({ id, recordedBy, recordedAt, voidedAt });
 

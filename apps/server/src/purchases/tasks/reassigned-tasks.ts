@@ -18,7 +18,7 @@ import {
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database/database';
 import type { Row } from '../../platform/database/tables';
-import { batchesOf, inTurns } from '../../platform/turns';
+import { batchesOf, inTurns } from '../../platform/event-loop-turns';
 import { enoughFor } from './quick-assignment';
 import { toTask } from './task-store';
 

@@ -2,7 +2,7 @@ import type { Translate } from '@countersign/messages';
 import type { ActionContext } from '../../model/action-context';
 import type { ActionName } from '../../model/vocabulary';
 import type { Button } from '../../schemas/buttons';
-import { offeredActions } from '../permission';
+import { offeredActions } from '../check-action';
 
 /** A purchase as one person looks at it, in their language. */
 export interface ViewContext extends ActionContext {

@@ -5,7 +5,7 @@ import type { StoredFile } from '../../model/files';
 import { selectedOffer } from '../../model/purchase';
 import { ITEM_ACTIONS } from '../../model/vocabulary';
 import { lineProgress, outstandingQty } from '../../orders/line-progress';
-import { orderOf, orderProgress, orderStateOn } from '../../orders/order';
+import { orderOf, orderProgress, orderStateOn } from '../../orders/order-state';
 import { supplierOf } from '../../sourcing/compare-offers';
 import { buttons, type ViewContext } from './buttons';
 import { fileItem } from './file-view';

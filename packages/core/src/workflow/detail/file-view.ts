@@ -1,6 +1,7 @@
 import { toTimestamp } from '../../calendar';
-import { checkFileDeletion, type StoredFile } from '../../model/files';
+import type { StoredFile } from '../../model/files';
 import type { Person } from '../../people/person';
+import { checkFileDeletion } from '../../requests/delete-file';
 import type { FileItem } from '../../requests/file-schemas';
 
 export function fileItem(file: StoredFile, viewer: Person): FileItem {

@@ -1,9 +1,9 @@
-import { invoiceBalance } from '../../finance/invoice-balance';
 import { bills, creditsByInvoice, unpaidInvoices } from '../../finance/open-invoices';
+import { invoiceBalance } from '../../finance/outstanding-balance';
 import { payableOf } from '../../finance/payable';
 import { uninvoicedRest } from '../../finance/uninvoiced';
 import type { FinanceView } from '../../finance/view-schemas';
-import { orderPrice } from '../../model/purchase';
+import { orderPrice } from '../../model/purchase-total';
 import { ITEM_ACTIONS } from '../../model/vocabulary';
 import { toDecimal } from '../../money/money';
 import { goodsReceived } from '../../orders/goods-received';

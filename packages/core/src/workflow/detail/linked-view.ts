@@ -2,7 +2,7 @@ import { linkedTotal } from '../../approval/linked-total';
 import type { ActionContext } from '../../model/action-context';
 import type { Purchase } from '../../model/purchase';
 import { toAmount, type Amount, type Money } from '../../money/money';
-import { caseless } from '../../text';
+import { caseless } from '../../text-matching';
 import { nextToSign } from '../next-to-sign';
 import { isInScope, reachOf, scopeOf } from '../visibility';
 import type { RequestDetail } from './schemas';

@@ -1,10 +1,11 @@
 import { toTimestamp } from '../../calendar';
 import { tenthsToDecimal } from '../../evaluation/scores';
-import { findSelectedOffer, totalOf, type Purchase } from '../../model/purchase';
+import { findSelectedOffer, type Purchase } from '../../model/purchase';
+import { totalOf } from '../../model/purchase-total';
 import { REQUEST_ACTIONS } from '../../model/vocabulary';
 import { toAmount, toDecimal, type Money } from '../../money/money';
 import { lineProgress, outstandingQty } from '../../orders/line-progress';
-import { orderProgress, orderStateOn } from '../../orders/order';
+import { orderProgress, orderStateOn } from '../../orders/order-state';
 import { filesSeenBy } from '../../requests/attachments';
 import { lineTotal } from '../../requests/estimate';
 import type { RequestRow } from '../../requests/schemas';

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { formatNumberRanges, numbersToSkip, parseNumberRanges } from './restore';
+import { formatNumberRanges, numbersToSkip, parseNumberRanges } from './after-restore';
 
 const skippedAt = (now) =>
   numbersToSkip(

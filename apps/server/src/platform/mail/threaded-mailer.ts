@@ -2,9 +2,9 @@ import { Worker } from 'node:worker_threads';
 import { verbatim, type Message } from '@countersign/messages';
 import { msg } from '../messages';
 import { MAIL_THREAD } from '../paths';
-import type { CloseOptions, Mailer, MailFailureReport, MailOutcome, MailWatcher, SmtpSettings } from './mailer';
+import type { CloseOptions, Mailer, MailFailureReport, MailOutcome, MailWatcher, SmtpSettings } from './mail-types';
 import type { SmtpQueueSettings } from './smtp-queue';
-import type { FromMailThread, ToMailThread } from './thread';
+import type { FromMailThread, ToMailThread } from './mail-thread';
 import { translatedMailer } from './translated-mailer';
 
 function threadedQueue(settings: SmtpQueueSettings, report: MailFailureReport<Message>): Mailer<Message> {

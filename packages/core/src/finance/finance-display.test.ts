@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { money } from '../money/money';
-import { amountToSettle, isRefundDue, matchGaps, settlesBalance, sharePaid } from './open-balance';
+import { amountToSettle, isRefundDue, matchGaps, settlesBalance, sharePaid } from './finance-display';
 
 const finance = (invoiceAmount, paid, outstanding) => ({ currency: 'EUR', invoiceAmount, paid, outstanding });
 const open = finance('1000.00', '600.00', '400.00');

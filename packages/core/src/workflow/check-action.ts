@@ -1,17 +1,12 @@
 import { msg } from '@countersign/messages';
+import { checkNotOwn } from '../approval/self-approval';
 import type { ActionContext } from '../model/action-context';
 import { isStopped } from '../model/purchase';
 import type { ActionName } from '../model/vocabulary';
 import { capacitiesOf } from '../people/deputies';
 import { refuse, type CheckResult } from '../refusal';
 import { deputiesDeciding } from './deputy-decisions';
-import { TRANSITIONS } from './transitions';
-
-function checkNotOwn({ purchase: { requesterId }, actor }: ActionContext): CheckResult {
-  if (actor.id === requesterId) return refuse('own_request');
-  if (actor.onBehalfOf?.id !== requesterId) return undefined;
-  return refuse('own_request', { message: msg('deputy.absentsOwnRequest') });
-}
+import { TRANSITIONS } from './transitions-and-permissions';
 
 /** Refuses if this person may not take the action, or not at this stage. */
 function checkOffered(name: ActionName, context: ActionContext): CheckResult {

@@ -1,7 +1,8 @@
 import { fieldError } from '@countersign/messages';
 import * as z from 'zod';
 import { InvoiceIds, PaymentInput } from '../finance/input-schemas';
-import { ORDER_STATES, STAGES, STATUSES } from '../model/vocabulary';
+import { STAGES, STATUSES } from '../model/stages-and-statuses';
+import { ORDER_STATES } from '../model/vocabulary';
 import { flagParameter, PageQuery, parameter, searchParameter } from '../schemas/common';
 import * as field from '../schemas/fields';
 

@@ -1,4 +1,4 @@
-import { batchesOf, inTurns } from './turns';
+import { batchesOf, inTurns } from './event-loop-turns';
 
 /** A long list as batches of JSON, because taking 50,000 objects from another thread at once would hold up this one. */
 export interface Packed<Item> {

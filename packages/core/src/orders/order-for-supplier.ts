@@ -9,9 +9,9 @@ import type { TimelineEntry } from '../model/timeline';
 import { toAmount, toDecimal, type Amount, type Decimal } from '../money/money';
 import type { Person } from '../people/person';
 import { parameter } from '../schemas/common';
-import { isNotOrderedYet, orderOf } from './order';
 import { orderContent } from './order-content';
 import { sentRevisions } from './order-mail-outcome';
+import { isNotOrderedYet, orderOf } from './order-state';
 
 /**
  * All that a supplier may learn of a purchase. The order's PDF, mail and page are made from this alone. Each revision

@@ -1,12 +1,13 @@
 import * as z from 'zod';
 import { Budget } from '../budgets/schemas';
+import { STAGES, STATUSES } from '../model/stages-and-statuses';
 import { Supplier } from '../model/supplier';
 import { TimelineEntry } from '../model/timeline';
-import { ORDER_STATES, STAGES, STATUSES } from '../model/vocabulary';
+import { ORDER_STATES } from '../model/vocabulary';
 import { MissedDates } from '../orders/schemas';
 import { AmountSchema, Named, pageOf } from '../schemas/common';
 import { WaitingFor } from '../workflow/detail/schemas';
-import { SPEND_GROUPINGS, TIMED_STAGES } from './queries';
+import { SPEND_GROUPINGS, TIMED_STAGES } from './query-schemas';
 
 // A bare decimal is in the company's currency.
 const decimal = z.string();

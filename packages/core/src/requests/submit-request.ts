@@ -1,13 +1,14 @@
 import type { RuleData } from '../model/action-context';
-import type { CommentInput } from '../model/action-inputs';
-import { actionResult, type Effect } from '../model/action-result';
+import { actionResult, applyResult, type Change, type Effect } from '../model/action-result';
 import { checkNotPast } from '../model/input-checks';
 import type { Line, Offer } from '../model/purchase';
 import { toAmount } from '../money/money';
-import type { Person } from '../people/person';
-import { refuse, type CheckResult } from '../refusal';
+import { holds, type Person } from '../people/person';
+import { refuse, type CheckResult, type Refusal } from '../refusal';
+import { withAttachments, type Attachments } from './attachments';
 import { estimatedTotal } from './estimate';
-import type { RequestInput } from './schemas';
+import { newPurchase } from './new-purchase';
+import type { RequestInput } from './request-validation';
 
 export interface RequestContent extends RequestInput {
   /** Whether the company lists cost centres at all, and the active code that matches the one given. */
@@ -62,5 +63,22 @@ export const resubmit: Effect<RequestContent> = ({ purchase, actor, data }, cont
   );
 };
 
-export const cancel: Effect<CommentInput> = (_, { comment }) =>
-  actionResult({ kind: 'cancelled', comment }, { status: 'cancelled' });
+interface Submission {
+  id: string;
+  number: string;
+  content: RequestContent;
+  attachments?: Attachments;
+}
+
+export function submit(data: RuleData, { id, number, content, attachments = [] }: Submission): Change | Refusal {
+  const { requester } = data;
+  const refusal = holds(requester, 'requester') ? checkContent(content, data) : refuse('not_allowed');
+  if (refusal) return refusal;
+
+  const fields = submittedFields(content, requester, data);
+  const draft = newPurchase({ ...fields, id, number, requesterId: requester.id }, data);
+  const context = { purchase: draft, actor: requester, data };
+  const submitted = actionResult({ kind: 'submitted', amount: toAmount(fields.estimatedTotal) }, fields);
+  const done = withAttachments(context, submitted, attachments);
+  return done.ok ? applyResult(context, done) : done;
+}

@@ -26,9 +26,11 @@ import {
 } from '../finance/payment-actions';
 import type { ActionContext, Guard } from '../model/action-context';
 import type { CommentInput } from '../model/action-inputs';
-import type { Effect } from '../model/action-result';
-import { hasRoomFor, hasRoomToCorrect, isNotVoided } from '../model/entries';
-import type { ActionName, ItemKind, Stage } from '../model/vocabulary';
+import { actionResult, type Effect } from '../model/action-result';
+import { isNotVoided } from '../model/entries';
+import { hasRoomFor, hasRoomToCorrect } from '../model/entry-limits';
+import type { Stage } from '../model/stages-and-statuses';
+import type { ActionName, ItemKind } from '../model/vocabulary';
 import {
   aChangeWaits,
   approveChange,
@@ -54,7 +56,7 @@ import {
 import type { ConfirmationInput, EndOrderInput, OrderChangeInput, OrderInput } from '../orders/schemas';
 import { holds, type Role } from '../people/person';
 import type { Linking } from '../requests/linked-requests';
-import { cancel, resubmit, type RequestContent } from '../requests/request-actions';
+import { resubmit, type RequestContent } from '../requests/submit-request';
 import {
   awaitedOrUndelivered,
   inviteSuppliers,
@@ -162,6 +164,9 @@ const onceApproved = (mayAct: ActorCheck) => ({ delivery: mayAct, finance: mayAc
 const invitationUpkeep = { by: { offer: buyer }, on: 'invitations' } as const;
 const offerUpkeep = { by: whileSourcing(buyer), on: 'offers' } as const;
 const laterDecision = { by: onceApproved(finalApprover), decides: true } as const;
+
+const cancel: Effect<CommentInput> = (_, { comment }) =>
+  actionResult({ kind: 'cancelled', comment }, { status: 'cancelled' });
 
 /** The whole workflow. It guards every write and yields every button. */
 export const TRANSITIONS: { [Name in ActionName]: Transition<ActionInputs[Name]> } = {

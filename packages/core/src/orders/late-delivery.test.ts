@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { sourcingStory } from '../../../../test/support/sourcing-story';
-import { daysLate } from './order';
+import { daysLate } from './late-delivery';
 
 /** Due on 17 March. */
 function ordered() {

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { caseless, fold, referenceKey } from './text';
+import { caseless, fold, referenceKey } from './text-matching';
 
 test.each([
   ['Café CRÈME', 'cafe creme'],

@@ -3,18 +3,8 @@ import { DAY, type Instant } from '../calendar';
 import type { ActionContext } from '../model/action-context';
 import type { NewNotification } from '../model/notification';
 import { notificationsFor } from '../notifications/recipients';
-import type { Person, Role } from '../people/person';
-import { refuse, type CheckResult } from '../refusal';
 import { assign } from '../workflow/assignment';
 import { openTasks } from '../workflow/tasks';
-
-export const REPORT_ROLES: readonly Role[] = ['buyer', 'final_approver', 'finance', 'admin'];
-
-export function checkSeesReports({ roles }: Pick<Person, 'roles'>): CheckResult {
-  return roles.some((role) => REPORT_ROLES.includes(role)) ? undefined : refuse('not_allowed');
-}
-
-export const LONG_WAIT_DAYS = 3;
 
 /** People are reminded of a request once a day at most, unless it has since come to wait for something else. */
 export function isFreshReminder(remindedAt: Instant, waitingSince: Instant, now: Instant): boolean {

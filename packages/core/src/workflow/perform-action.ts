@@ -1,14 +1,10 @@
-import type { ActionContext, RuleData } from '../model/action-context';
-import { actionResult, applyResult, type Change } from '../model/action-result';
+import type { ActionContext } from '../model/action-context';
+import { applyResult, type Change } from '../model/action-result';
 import type { ActionName } from '../model/vocabulary';
-import { toAmount } from '../money/money';
-import { holds } from '../people/person';
 import { refuse, type Refusal } from '../refusal';
 import { withAttachments, type Attachments } from '../requests/attachments';
-import { newPurchase } from '../requests/new-purchase';
-import { checkContent, submittedFields, type RequestContent } from '../requests/request-actions';
-import { permission } from './permission';
-import { TRANSITIONS, type ActionInputs, type Transition } from './transitions';
+import { permission } from './check-action';
+import { TRANSITIONS, type ActionInputs, type Transition } from './transitions-and-permissions';
 import { isStale, type SeenState } from './version-conflict';
 
 export interface Command<Name extends ActionName> extends SeenState {
@@ -46,24 +42,4 @@ export function perform<Name extends ActionName>(
     event: { ...done.event, ...shown },
     set: { ...done.set, ...evidence, version: version + 1 },
   });
-}
-
-export interface Submission {
-  id: string;
-  number: string;
-  content: RequestContent;
-  attachments?: Attachments;
-}
-
-export function submit(data: RuleData, { id, number, content, attachments = [] }: Submission): Change | Refusal {
-  const { requester } = data;
-  const refusal = holds(requester, 'requester') ? checkContent(content, data) : refuse('not_allowed');
-  if (refusal) return refusal;
-
-  const fields = submittedFields(content, requester, data);
-  const draft = newPurchase({ ...fields, id, number, requesterId: requester.id }, data);
-  const context = { purchase: draft, actor: requester, data };
-  const submitted = actionResult({ kind: 'submitted', amount: toAmount(fields.estimatedTotal) }, fields);
-  const done = withAttachments(context, submitted, attachments);
-  return done.ok ? applyResult(context, done) : done;
 }

@@ -1,6 +1,5 @@
 import type { Message } from '@countersign/messages';
 import type MimeNode from 'nodemailer/lib/mime-node';
-import { Connection, type MailServer } from './smtp-connection';
 import { mailMsg, type FailedTry } from './failures';
 import type {
   CloseOptions,
@@ -10,8 +9,9 @@ import type {
   MailFailureReport,
   MailOutcome,
   MailWatcher,
-} from './mailer';
+} from './mail-types';
 import { pauseAfter, type Pace } from './pace';
+import { Connection, type MailServer } from './smtp-connection';
 
 const MINUTE = 60_000;
 /** Microsoft 365 allows no more. The first is kept for sign-in codes. */

@@ -1,6 +1,6 @@
 import { parentPort, workerData } from 'node:worker_threads';
 import type { Message } from '@countersign/messages';
-import type { CloseOptions, DeliveryOptions, Mail, MailOutcome } from './mailer';
+import type { CloseOptions, DeliveryOptions, Mail, MailOutcome } from './mail-types';
 import { smtpQueue, type SmtpQueueSettings } from './smtp-queue';
 
 export type ToMailThread =

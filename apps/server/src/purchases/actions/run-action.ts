@@ -2,30 +2,21 @@ import {
   expectedDelivery,
   isDecision,
   perform,
-  submit,
-  yearOf,
   type ActionName,
   type Command,
   type ExpectedDelivery,
   type RequestDetail,
-  type RequestInput,
   type SelectionInput,
   type VersionedDecision,
 } from '@countersign/core';
 import type { Caller } from '../../company/caller';
-import { lookUpCostCentre } from '../../company/cost-centres';
 import { claimKey, type Once } from '../../company/idempotency';
 import { loadSuppliers } from '../../company/suppliers';
-import { accepted } from '../../platform/http/refused';
-import { newId } from '../../platform/ids';
 import { t } from '../../platform/messages';
 import type { RequestWithActor, Services } from '../services';
 import { claimFiles } from '../store/file-records';
-import { loadVisible, type GoodsInRequest } from '../store/load-purchase';
-import { nextNumber } from '../store/request-counter';
-import { insertPurchase } from '../store/save-purchase';
+import type { GoodsInRequest } from '../store/load-purchase';
 import { lockIfLinked } from './linking';
-import { react } from './react';
 import { commitChange, detailOf, openForChange, openForGoodsIn, writeAs } from './transactions';
 
 /** The fields that mean the same in any action's body. */
@@ -103,29 +94,4 @@ const GOODS_IN: Access<RequestDetail | ExpectedDelivery> = {
 /** Like `act`, but a receiver may take it on a request that they do not see, and then gets its expected delivery. */
 export function actOnGoods<Name extends ActionName>(services: Services, signedIn: Caller, action: Action<Name>) {
   return runAction(services, signedIn, action, GOODS_IN);
-}
-
-export function submitRequest(
-  services: Services,
-  signedIn: Caller,
-  input: RequestInput,
-  key?: string,
-): Promise<RequestDetail> {
-  const { db } = services;
-  return writeAs(services, signedIn, async (caller) => {
-    const { person, company } = caller;
-    const id = newId();
-    const earlierId = await claimKey(db, caller, { key, operation: 'submit' }, id);
-    if (earlierId) return detailOf(services, await loadVisible(db, caller, earlierId));
-
-    const data = { ...company, requester: person, suppliers: [], storedTasks: [], newId };
-    const content = { ...input, costCentres: await lookUpCostCentre(db, input.costCentre) };
-    const attachments = await claimFiles(db, person, input.fileIds);
-    const number = await nextNumber(db, yearOf(company.today));
-    const { purchase, event } = accepted(submit(data, { id, number, content, attachments }));
-
-    const seq = await insertPurchase(db, purchase);
-    await react(services, { seq, data, purchase, event, before: [] });
-    return detailOf(services, { seq, data, purchase, actor: person });
-  });
 }

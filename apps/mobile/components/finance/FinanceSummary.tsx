@@ -8,8 +8,8 @@ import { EXCESS_ICONS, STAGE_ICONS, type TonedIcon } from '@/components/ui/statu
 import { useToday } from '@/context/account';
 import { useLayout } from '@/context/layout';
 import { dotted } from '@/i18n/format';
-import { balanceOf, showDue, showExcess, showUninvoiced } from './finance-labels';
 import type { FinanceProps } from './InvoicesAndPayments';
+import { balanceOf, showDue, showExcess, showUninvoiced } from './finance-labels';
 
 function summariesOf(financeProps: FinanceProps, today: Day): { title: string; note: string; tonedIcon: TonedIcon }[] {
   const { finance } = financeProps;
@@ -32,7 +32,7 @@ function summariesOf(financeProps: FinanceProps, today: Day): { title: string; n
 }
 
 /** On a request: what is left to settle or, if something stands in the way, why. It leads to the Finance screen. */
-export function OpenBalance(financeProps: FinanceProps) {
+export function FinanceSummary(financeProps: FinanceProps) {
   const navigation = useAppNavigation();
   const { stacked } = useLayout();
   const summaries = summariesOf(financeProps, useToday());

@@ -1,0 +1,38 @@
+import { submit, yearOf, type RequestDetail, type RequestInput } from '@countersign/core';
+import type { Caller } from '../../company/caller';
+import { lookUpCostCentre } from '../../company/cost-centres';
+import { claimKey } from '../../company/idempotency';
+import { accepted } from '../../platform/http/refused';
+import { newId } from '../../platform/ids';
+import type { Services } from '../services';
+import { claimFiles } from '../store/file-records';
+import { loadVisible } from '../store/load-purchase';
+import { nextNumber } from '../store/request-counter';
+import { insertPurchase } from '../store/save-purchase';
+import { react } from './run-reactions';
+import { detailOf, writeAs } from './transactions';
+
+export function submitRequest(
+  services: Services,
+  signedIn: Caller,
+  input: RequestInput,
+  key?: string,
+): Promise<RequestDetail> {
+  const { db } = services;
+  return writeAs(services, signedIn, async (caller) => {
+    const { person, company } = caller;
+    const id = newId();
+    const earlierId = await claimKey(db, caller, { key, operation: 'submit' }, id);
+    if (earlierId) return detailOf(services, await loadVisible(db, caller, earlierId));
+
+    const data = { ...company, requester: person, suppliers: [], storedTasks: [], newId };
+    const content = { ...input, costCentres: await lookUpCostCentre(db, input.costCentre) };
+    const attachments = await claimFiles(db, person, input.fileIds);
+    const number = await nextNumber(db, yearOf(company.today));
+    const { purchase, event } = accepted(submit(data, { id, number, content, attachments }));
+
+    const seq = await insertPurchase(db, purchase);
+    await react(services, { seq, data, purchase, event, before: [] });
+    return detailOf(services, { seq, data, purchase, actor: person });
+  });
+}

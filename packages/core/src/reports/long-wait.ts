@@ -1,0 +1,1 @@
+export const LONG_WAIT_DAYS = 3;
