@@ -31,6 +31,14 @@ test('the supplier is told what is cancelled and why, but only if the buyer asks
   expect(mail.to(supplier.email)).toHaveLength(1);
 });
 
+test('after a change that was never sent, it cancels all that the supplier still means to deliver', async () => {
+  const { buyer, supplier, approved, mail } = await startStory();
+  const request = await buyer.requests.markOrdered(await approved(), {});
+  const lines = request.lines.map(({ id }, index) => ({ lineId: id, quantity: ['1', '0'][index] }));
+  await buyer.requests.endOrder(await buyer.requests.changeOrder(request, { amount: '250', lines, ...BECAUSE }), TELL);
+  expect((await mail.waitFor(supplier.email)).text).toContain('• Vice: 3 pcs\n• Soft jaws: 5 pairs\n');
+});
+
 test('a cancellation never overtakes its order', async () => {
   const { buyer, supplier, approved, mail } = await startStory();
   await buyer.requests.endOrder(await buyer.requests.sendOrder(await approved(), { deliverTo: 'Gate 2' }), TELL);

@@ -1,10 +1,13 @@
 import {
+  hasUnsentRevision,
   lineProgress,
   missingLines,
   quantityOf,
   reportLostCancellation,
   selectedOffer,
   supplierOf,
+  type Purchase,
+  type PurchaseOrder,
 } from '@countersign/core';
 import { newId } from '../../platform/ids';
 import type { Mail, MailOutcome } from '../../platform/mail/mail-types';
@@ -14,14 +17,24 @@ import { changeUnattended, commitChange } from '../../purchases/actions/transact
 import type { LoadedRequest, RequestWithActor, Services } from '../../purchases/services';
 import { readTimeline } from '../../purchases/store/timeline';
 import { sendNotifications } from '../notifications/notify';
+import { readRevision } from './revisions';
 import type { SupplierMailer } from './supplier-mailer';
 
-function cancellationMail({ purchase, data, actor }: RequestWithActor, reason: string): Mail {
+/** A supplier who was never sent the last change still goes by the quantities of the revision that it has. */
+function cancelledLines(purchase: Purchase, lastSent?: PurchaseOrder) {
+  const lines = lineProgress(purchase);
+  const known = new Map(lastSent?.lines.map(({ lineId, quantity }) => [lineId, quantity]));
+  const owed = missingLines(
+    lines.map((line) => ({ ...line, orderedQty: known.get(line.id) ?? '0', expectedQty: line.receivedQty })),
+  );
+  return owed.length > 0 ? owed : missingLines(lines);
+}
+
+function cancellationMail({ purchase, data, actor }: RequestWithActor, reason: string, lastSent?: PurchaseOrder): Mail {
   const { number, title } = purchase;
   const supplier = supplierOf(selectedOffer(purchase), data);
-  const lines = lineProgress(purchase);
-  const extent = lines.every(({ receivedQty }) => receivedQty === '0') ? 'all' : 'rest';
-  const cancelled = missingLines(lines).map((line) => {
+  const extent = lineProgress(purchase).every(({ receivedQty }) => receivedQty === '0') ? 'all' : 'rest';
+  const cancelled = cancelledLines(purchase, lastSent).map((line) => {
     const about = { description: line.description, quantity: quantityOf(line) };
     if (line.quantity === line.orderedQty) return t('orderMail.cancellation.wholeLine', about);
     const ordered = quantityOf({ ...line, quantity: line.orderedQty });
@@ -66,7 +79,9 @@ export async function mailCancellation(services: Services, mailSupplier: Supplie
   const ending = (await readTimeline(db, seq)).findLast(({ kind }) => kind === 'order_ended');
   if (!ending?.tellSupplier) return;
 
-  const mail = cancellationMail(request, ending.comment ?? '');
+  const { order } = purchase;
+  const lastSent = order && hasUnsentRevision(order) ? await readRevision(db, seq, order.sentRevision) : undefined;
+  const mail = cancellationMail(request, ending.comment ?? '', lastSent?.order);
   const id = newId();
   await db.query
     .insertInto('cancellationMails')
