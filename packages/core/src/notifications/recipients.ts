@@ -49,10 +49,11 @@ export function isMailed({ kind }: NewNotification): boolean {
   return kind !== 'stage_changed';
 }
 
-function callToAction({ action, stage, signedBy }: Task, purchase: Purchase): Message {
+function callToAction({ action, stage, signedBy }: Task, purchase: Purchase, cause?: TimelineKind): Message {
   if (signedBy.length > 0) return msg('notification.needed.secondSignature');
   if (action === 'add_offer' && stage === 'final_approval') return msg('notification.needed.validOffer');
-  if (action === 'record_delivery' && purchase.deliveryReopened) return msg('notification.needed.correctedDelivery');
+  if (action === 'record_delivery' && purchase.deliveryReopened)
+    return msg(`notification.needed.${cause === 'delivery_voided' ? 'correctedDelivery' : 'moreGoods'}`);
   if (action === 'record_payment' && invoiceBalance(purchase).outstanding.minor < 0)
     return msg('notification.needed.refund');
   if (action === 'ask_approver' && purchase.returns.length > 0) return msg('notification.needed.refundForReturn');
@@ -94,7 +95,7 @@ function toNewAssignees({ purchase, data, event, before, after }: PurchaseUpdate
     const earlier =
       before.find((old) => isSameWork(event ? old.task : { ...old.task, amount: task.amount }, task))?.people ?? [];
     if (!changesHands(earlier, people)) return [];
-    const title = callToAction(task, purchase);
+    const title = callToAction(task, purchase, event?.kind);
     const body = msg('notification.body.requestedBy', {
       title: purchase.title,
       amount: (task.amount && purchase.groupId ? nextToSign(purchase)?.total : task.amount) ?? totalOf(purchase),

@@ -208,3 +208,11 @@ test('an order that is cut to what has arrived does not turn late', () => {
   expect(order.complete([0, 0], { comment: undefined })).toBe('ok');
   expect(order.detail()).toMatchObject({ stage: 'finance', order: { daysLate: 0 } });
 });
+
+test('a larger quantity that is approved after the delivery is not announced as a voided delivery', () => {
+  const { change, complete, act, told } = approvedPurchase();
+  change('1200', [[12]]);
+  complete([10]);
+  act(ARON, 'approve_change');
+  expect(told()).toContain('Rita: Goods are outstanding again');
+});

@@ -65,6 +65,7 @@ export const notification = {
     secondSignature: 'Second signature needed',
     validOffer: 'The selected offer is no longer valid',
     correctedDelivery: 'A delivery was voided, and goods are outstanding',
+    moreGoods: 'Goods are outstanding again',
     refund: 'Refund due',
     edit: 'Changes needed',
     pre_approve: 'Pre-approval needed',
