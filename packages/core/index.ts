@@ -148,4 +148,4 @@ export { checkDelivery } from './src/deliveries/delivery-actions';
 export { checkClosingReason } from './src/finance/close-finance';
 export { checkSplit } from './src/sourcing/split';
 export { checkReturn } from './src/deliveries/return-actions';
-export { checkEndingReason, missingLines } from './src/order-changes/end-order';
+export { checkEndingReason, linesToReorder, missingLines } from './src/order-changes/end-order';

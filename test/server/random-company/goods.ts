@@ -50,8 +50,13 @@ export function inTheEnd(request) {
   return missing(request).map((count, line) => count + kept[line]);
 }
 
-export const neverComing = (request) =>
-  inTheEnd(request).map((count, line) => Math.max(0, ordered(request)[line] - count));
+/** What only filled a pack is not needed, but what a change added is. */
+export const stillNeeded = (request) =>
+  inTheEnd(request).map((count, line) => {
+    const quantity = ordered(request)[line];
+    const wasRaised = quantity > asOffered(request).lines[line].quantity;
+    return Math.max(0, (wasRaised ? quantity : Math.min(quantity, request.lines[line].quantity)) - count);
+  });
 
 export const awaitsGoods = (request) =>
   request.stage === 'delivery' ||

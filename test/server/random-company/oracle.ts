@@ -7,7 +7,7 @@ import {
   here,
   isAny,
   isDeliveryOpen,
-  neverComing,
+  stillNeeded,
   notVoided,
   order,
   ordered,
@@ -264,7 +264,7 @@ export const MAY = {
   reorder(scene) {
     const { request } = scene;
     const hasEnded = request.ended && !(isDeliveryOpen(request) && awaitsGoods(request));
-    return buys(scene) && hasEnded && !request.reordered && isAny(neverComing(request));
+    return buys(scene) && hasEnded && !request.reordered && isAny(stillNeeded(request));
   },
   record_delivery: (scene) => receives(scene) && (isDeliveryOpen(scene.request) || awaitsGoods(scene.request)),
   void_delivery: (scene) =>

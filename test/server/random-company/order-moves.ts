@@ -5,7 +5,7 @@ import {
   awaitsGoods,
   here,
   isAny,
-  neverComing,
+  stillNeeded,
   order,
   ordered,
   selection,
@@ -153,7 +153,7 @@ const reorder = (scene) => ({
   call: ['reorder', {}],
   apply({ order: { reorderId } }) {
     const { request } = scene;
-    const lines = neverComing(request).flatMap((quantity, line) =>
+    const lines = stillNeeded(request).flatMap((quantity, line) =>
       quantity > 0 ? { ...request.lines[line], quantity } : [],
     );
     request.reordered = true;

@@ -1,4 +1,4 @@
-import { missingLines } from '@countersign/core';
+import { linesToReorder } from '@countersign/core';
 import { t } from 'i18next';
 import { View } from 'react-native';
 import { availabilityOf } from '@/components/actions/action-availability';
@@ -16,6 +16,7 @@ import type { OrderProps } from './order-labels';
 export function ReorderSheet({ request, order, onClose }: OrderProps & { onClose: () => void }) {
   const navigation = useAppNavigation();
   const send = useRequestWrite<undefined>(request, useApi().requests.reorder);
+  const offer = request.offers.find(({ status }) => status === 'selected');
   const submission = useAttempt(async () => {
     const id = (await send(undefined)).order?.reorderId;
     onClose();
@@ -32,7 +33,7 @@ export function ReorderSheet({ request, order, onClose }: OrderProps & { onClose
     >
       <Panel>
         <View className="py-3">
-          <GoodsList title={request.title} lines={missingLines(request.lines)} />
+          <GoodsList title={request.title} lines={linesToReorder(request.lines, offer?.lines)} />
         </View>
       </Panel>
     </FormSheet>

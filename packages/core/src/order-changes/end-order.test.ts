@@ -89,3 +89,25 @@ test('nothing is ordered again while a voided delivery waits to be put right', (
   reorder(0);
   expect(detail(1).estimatedTotal).toBe('5000.00');
 });
+
+test.each([
+  { received: '4', needed: '6' },
+  { received: '10', needed: undefined },
+  { received: '4', changedTo: '8', needed: '4' },
+  { received: '4', changedTo: '48', needed: '44' },
+])('what only filled a pack of 24 is not requested again: %o', ({ received, changedTo, needed }) => {
+  const { offer, select, approve, act, reorder, purchase, data } = linkedStory([[10, 5]]);
+  const lineId = purchase(0).lines[0].id;
+  offer(0, 'Alder', '96', [[4, 24]]);
+  select(0, 'Alder');
+  approve(0, JO);
+  if (changedTo) {
+    act(0, BEA, 'change_order', { amount: '192', lines: [{ lineId, quantity: changedTo }], comment: 'As agreed' });
+    act(0, JO, 'approve_change');
+  }
+  const lines = [{ lineId, receivedQty: received }];
+  act(0, BEA, 'record_delivery', { deliveredOn: data.today, status: 'partial', lines });
+  act(0, BEA, 'end_order');
+  expect(reorder(0)).toBe(needed ? 'ok' : 'wrong_stage');
+  if (needed) expect(purchase(1).lines).toMatchObject([{ quantity: needed }]);
+});

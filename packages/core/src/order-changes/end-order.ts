@@ -7,7 +7,7 @@ import type { Guard } from '../model/action-context';
 import type { CommentInput } from '../model/action-inputs';
 import { actionResult, type Effect } from '../model/action-result';
 import { checkHasEmail, requireComment } from '../model/input-checks';
-import { isPastFinance, type Purchase } from '../model/purchase';
+import { isPastFinance, selectedOffer, type OfferLine, type Purchase } from '../model/purchase';
 import { goodsMayCome } from '../orders/goods-received';
 import { isDeliveryOpen, lineProgress, outstandingQty, type OrderedLine } from '../orders/line-progress';
 import { orderedFrom } from '../orders/order-actions';
@@ -69,10 +69,10 @@ export const endOrder: Effect<EndOrderInput> = (context, { comment, tellSupplier
   );
 };
 
+type Quantities = Pick<OrderedLine, 'id' | 'quantity' | 'orderedQty' | 'expectedQty'>;
+
 /** The lines of an ended order that fell short, each with the quantity that will not come. */
-export function missingLines<Ordered extends Pick<OrderedLine, 'id' | 'quantity' | 'orderedQty' | 'expectedQty'>>(
-  lines: readonly Ordered[],
-): Ordered[] {
+export function missingLines<Ordered extends Quantities>(lines: readonly Ordered[]): Ordered[] {
   return lines
     .map((line) => ({
       ...line,
@@ -81,17 +81,34 @@ export function missingLines<Ordered extends Pick<OrderedLine, 'id' | 'quantity'
     .filter(({ quantity }) => quantity !== '0');
 }
 
+/** What the requester still lacks. Nobody asked for the extra that the offer added to fill its supplier's packs. */
+export function linesToReorder<Ordered extends Quantities>(
+  lines: readonly Ordered[],
+  offered: readonly OfferLine[] | null | undefined,
+): Ordered[] {
+  const packed = new Map(offered?.map(({ lineId, quantity }) => [lineId, quantity]));
+  return missingLines(
+    lines.map((line) => {
+      const ordered = new Big(line.orderedQty);
+      const onlyFillsPacks = ordered.gt(line.quantity) && ordered.lte(packed.get(line.id) ?? 0);
+      return onlyFillsPacks ? { ...line, orderedQty: line.quantity } : line;
+    }),
+  );
+}
+
+const stillNeeded = (purchase: Purchase) => linesToReorder(lineProgress(purchase), selectedOffer(purchase).lines);
+
 export const somethingToReorder: Guard = ({ purchase }) => {
   if (purchase.reorderId) return refuse('already_exists', { message: msg('ordering.alreadyReordered') });
   // While a voided delivery is being put right, nobody knows what is missing.
   const hasEnded = purchase.orderEndedOn && !(isDeliveryOpen(purchase) && goodsMayCome(purchase));
-  if (hasEnded && missingLines(lineProgress(purchase)).length > 0) return undefined;
+  if (hasEnded && stillNeeded(purchase).length > 0) return undefined;
   return refuse('wrong_stage', { message: msg('ordering.nothingToReorder') });
 };
 
 export const reorder: Effect<Linking> = (context, { numbers, timeline }) => {
   const { purchase, data } = context;
-  const lines = missingLines(lineProgress(purchase)).map(({ description, quantity, unit, estUnitPrice }) => ({
+  const lines = stillNeeded(purchase).map(({ description, quantity, unit, estUnitPrice }) => ({
     id: data.newId(),
     description,
     quantity,
