@@ -26,6 +26,11 @@ export interface Translator<Catalogue> {
 /** A character that Unicode reserves for a program's own use. */
 const ELEMENT_MARK = '\uFDD0';
 
+/** `{{name}}` or `{{name, format}}`. */
+const PLACEHOLDER = /\{\{(\w+),? ?(\w*)\}\}/g;
+
+const MOST_KNOWN_SENTENCES = 5000;
+
 const isMessage = (value: unknown): value is Message => typeof value === 'object' && value !== null && 'code' in value;
 
 const listFormats = (language: string) => ({
@@ -51,38 +56,32 @@ export function createTranslator<Catalogue extends SharedCatalogue>(
     interpolation: { escapeValue: false },
   });
 
-  // i18next would hide a format's error and write the raw value, which must not pass for an amount in a mail or a document.
-  const failures: unknown[] = [];
-  for (const [name, format] of Object.entries({ ...formats, ...listFormats(language) })) {
-    i18next.services.formatter?.add(name, (value) => {
-      try {
-        return format(value as never);
-      } catch (failure) {
-        failures.push(failure);
-        throw failure;
-      }
-    });
-  }
+  const allFormats: Record<string, (value: never) => string> = { ...formats, ...listFormats(language) };
+  for (const [name, format] of Object.entries(allFormats))
+    i18next.services.formatter?.add(name, (value) => format(value as never));
 
-  const lookUp = i18next.t as (code: string, options?: object) => string;
-  // An export asks for the same few labels in every row.
-  const labels = new Map<string, string>();
+  const lookUp = i18next.t as (code: string, options: object) => string;
+  const knownSentences = new Map<string, string>();
+
+  function sentenceFor(code: string, count?: number): string {
+    const key = count === undefined ? code : `${code} ${count}`;
+    if (knownSentences.size > MOST_KNOWN_SENTENCES) knownSentences.clear();
+    if (!knownSentences.has(key)) knownSentences.set(key, lookUp(code, { count, skipInterpolation: true }));
+    return knownSentences.get(key) ?? code;
+  }
 
   function inWords(param: unknown): unknown {
     if (Array.isArray(param)) return param.map(inWords);
-    return isMessage(param) ? translate(param) : param;
+    return isMessage(param) ? translate(param) : (param ?? '');
   }
 
-  function translate({ code, params }: { code: string; params?: object }): string {
-    if (!params) {
-      if (!labels.has(code)) labels.set(code, lookUp(code));
-      return labels.get(code) ?? code;
-    }
-    const replace = Object.fromEntries(Object.entries(params).map(([name, param]) => [name, inWords(param)]));
-    failures.length = 0;
-    const text = lookUp(code, { count: replace.count, replace });
-    if (failures.length > 0) throw new Error(`The message ${code} has a faulty parameter`, { cause: failures[0] });
-    return text;
+  // i18next only chooses the sentence. Its own filling-in is slow, and it hides a format's error by writing the raw value,
+  // which must not pass for an amount in a mail or a document.
+  function translate({ code, params = {} }: { code: string; params?: object }): string {
+    const values = params as Record<string, unknown> & { count?: number };
+    return sentenceFor(code, values.count).replace(PLACEHOLDER, (_, name: string, format: string) =>
+      (allFormats[format] ?? String)(inWords(values[name]) as never),
+    );
   }
 
   function parts(code: string, elements: Record<string, unknown>, params?: object) {
