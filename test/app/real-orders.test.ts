@@ -104,7 +104,7 @@ test('12 items are split among three suppliers, who confirm, raise a price and c
     await expect(group(bea, 'New request 2')).toHaveText(/Birch Supplies€1,500.00.*Pipette.*Beaker/);
     await bea.press('Split into 3 requests');
     await bea.finish('Split request');
-    await bea.sees('Linked requests');
+    await bea.sees('Linked requests', 'All its lines were split off');
   });
 
   const [clothing, glassware] = (await current(equipment)).linked;
@@ -122,6 +122,7 @@ test('12 items are split among three suppliers, who confirm, raise a price and c
 
     // 2,520 + 720 + 1,500 is within the limit of 5,000.
     await aron.sees('this comes to €4,740.00');
+    expect((await current(equipment)).warnings).toEqual([]);
     await aron.press('Final approve');
     await aron.sheet.sees('this comes to €4,740.00');
     await aron.confirm('Final approve');
@@ -160,11 +161,12 @@ test('12 items are split among three suppliers, who confirm, raise a price and c
     await bea.sees('Mailed to sales@birch.test');
     await bea.press('More actions');
     await bea.finish('Change order');
+    await expect(bea.field('Unit price: Flask')).toHaveValue('12.50');
     await bea.fill({ 'Unit price: Pipette': '95', Reason: 'The maker raised its price' });
     // 1,500 + 10 × 15.
     await expect(bea.field('New total')).toHaveValue('1650.00');
     await bea.press('Save change');
-    await bea.sees('A change waits for approval');
+    await bea.sees('A change waits for approval', '3 lines stay the same');
     expect((await current(glassware)).total.amount).toBe('1500.00');
 
     await aron.press(new RegExp(`^${glassware.number}`));
@@ -200,7 +202,7 @@ test('12 items are split among three suppliers, who confirm, raise a price and c
     const wim = await openApp(receiver, '/goods-in');
     await expect(wim.button(/On its way/)).toHaveCount(2);
     await wim.seesNo('Cedar Safety');
-    await wim.press(/Alder Lab/);
+    await wim.press(/Alder Lab.*Vortex mixer/);
     await wim.press('Record delivery');
     await wim.fill({ 'Delivery-note number': 'A-1' });
     await wim.press('Save delivery');
@@ -217,6 +219,8 @@ test('12 items are split among three suppliers, who confirm, raise a price and c
     // Two mixers are 200 of Alder's 2,400, so 210 of its 2,520. It bills them anyway, and then credits them.
     const billed = await company.invoice(await current(equipment), '2520');
     expect(billed.finance).toMatchObject({ held: true, payable: '0.00' });
+    await aron.visit(pathOf(equipment, '/finance'));
+    await aron.sees('what is left is worth €2,310.00', '€210.00 short after returns', 'the supplier’s credit note');
     await company.invoice(billed, '-210', { creditsInvoiceId: billed.finance.invoices[0].id });
     await company.invoice(await current(glassware), '1650');
     expect(await Promise.all([equipment, glassware, clothing].map(current))).toMatchObject([
@@ -231,6 +235,7 @@ test('12 items are split among three suppliers, who confirm, raise a price and c
     await expect(bea.button(new RegExp(clothing.number))).toContainText('Order ended');
     await expect(bea.button(new RegExp(glassware.number))).toContainText('€1,650.00');
     await bea.press(new RegExp(equipment.number));
+    await expect(bea.button(new RegExp(`^${clothing.number} Evaluation Order ended`))).toBeVisible();
     // Of 10,000, Alder's 2,310 are paid and Birch's 1,650 committed.
     await expect(group(bea, 'Lab budget')).toContainText('Spent€2,310.00Committed€1,650.00Left€6,040.00');
   });

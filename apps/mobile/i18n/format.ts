@@ -1,4 +1,5 @@
 import {
+  currencyDigits,
   DAY,
   dayAndTimeIn,
   formatAmount,
@@ -36,6 +37,10 @@ export const showPercent = (share: number) => t('common.percent', { percent: Str
 
 /** Keeps every digit and groups none, as fields and scores need. */
 export const toTyped = (value: Decimal) => toTypedNumber(value, separator);
+
+/** A unit price of 12.5 reads "12.50". Whole and finer prices stay as they are. */
+export const toTypedPrice = (price: Decimal, currency: string) =>
+  toTyped(price.replace(/\.\d+$/, (fraction) => fraction.padEnd(currencyDigits(currency) + 1, '0')));
 
 /** What is not a number is passed on as it is, for the schema to refuse. */
 export const fromTyped = (text: string) => readTypedNumber(text, separator) ?? text.trim();

@@ -39,7 +39,9 @@ export function PaymentHolds(props: PaymentHoldsProps) {
   );
 }
 
-function showNext({ kind, waitsForApprover }: ExcessView, { orderState }: FinanceProps['request']): string {
+function showNext({ kind, waitsForApprover }: ExcessView, { orderState, returns }: FinanceProps['request']): string {
+  const hasFewerGoods = orderState === 'ended' || returns.some(({ voided, replacement }) => !voided && !replacement);
+  if (kind === 'overrun' && hasFewerGoods) return t('finance.excess.overrun.creditOrAccept');
   if (kind === 'overrun' || waitsForApprover) return t('finance.withApprovers');
   const goodsMayCome = orderState !== null && orderState !== 'ended';
   return kind === 'loss' && goodsMayCome

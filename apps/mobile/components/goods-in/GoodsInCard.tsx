@@ -26,7 +26,9 @@ function showItem({ quantity, unit, description, outstandingQty }: GoodsLine, mo
 function firstItems(lines: GoodsLine[], search: string): GoodsLine[] {
   const rank = ({ description, outstandingQty }: GoodsLine) =>
     (search && matchesSearch(fold(description), search) ? 0 : 2) + (outstandingQty === '0' ? 1 : 0);
-  return [...lines].sort((a, b) => rank(a) - rank(b)).slice(0, ITEMS_SHOWN);
+  const ranked = [...lines].sort((a, b) => rank(a) - rank(b));
+  // One more item takes no more room than the note that would count it.
+  return ranked.length > ITEMS_SHOWN + 1 ? ranked.slice(0, ITEMS_SHOWN) : ranked;
 }
 
 interface GoodsInCardProps {

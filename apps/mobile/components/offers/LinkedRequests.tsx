@@ -37,6 +37,7 @@ export function LinkedRequests({ request: { linked, linkedTotal } }: { request: 
               <Badges className="pt-1">
                 <StageBadge stage={other.stage} stopped={isStopped(other)} />
                 {isStopped(other) && <StatusBadge status={other.status} />}
+                {other.orderEndedOn && <StatusBadge status="ended" />}
               </Badges>
             </Row>
           ))}

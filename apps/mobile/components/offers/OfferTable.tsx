@@ -14,7 +14,7 @@ import { SidewaysScroll } from '@/device/SidewaysScroll';
 import { showAmount, showShortDay, toTyped } from '@/i18n/format';
 import { useColumnWidths } from './column-widths';
 import { LinePriceRows } from './LinePriceRows';
-import { hasLinePrices, showConverted, showFreight } from './offer-labels';
+import { hasLinePrices, showConverted, showFreight, showLinesPriced } from './offer-labels';
 import { OfferBadges } from './OfferBadges';
 
 interface OfferTableProps {
@@ -71,7 +71,7 @@ function useFigures({
             recoverableTax && t('comparison.taxBack', { amount: showAmount({ ...offer, amount: recoverableTax }) }),
             aboveCheapest && !offer.cheapest && t('comparison.more', { amount: showAmount(aboveCheapest) }),
           ],
-          caution: offer.incomplete && t('offer.linesPriced', { priced: offer.lines.length, count: lines.length }),
+          caution: showLinesPriced(offer, lines),
         };
       },
     },

@@ -13,7 +13,7 @@ import { Note, Text } from '@/components/ui/Text';
 import { useUser } from '@/context/account';
 import { dotted, showAmount, showShortDay } from '@/i18n/format';
 import { BestPriceLink } from './BestPriceLink';
-import { showAdvance, showConverted, showNoOffers } from './offer-labels';
+import { showAdvance, showConverted, showLinesPriced, showNoOffers } from './offer-labels';
 import { OfferBadges } from './OfferBadges';
 import { OfferMenu } from './OfferMenu';
 
@@ -70,7 +70,7 @@ function OfferRow({ request, offer }: { request: RequestDetail; offer: OfferView
         <Text>{dotted(showAmount(offer), showConverted(offer, currency))}</Text>
         <Note>
           {dotted(
-            offer.incomplete && t('offer.linesPriced', { priced: offer.lines.length, count: request.lines.length }),
+            showLinesPriced(offer, request.lines),
             t('offer.days', { count: offer.leadTimeDays }),
             t('offer.validUntilDay', { day: showShortDay(offer.validUntil) }),
             showAdvance(offer),

@@ -15,6 +15,15 @@ export function showAdvance({ advancePercent }: OfferView): string | undefined {
 export const hasLinePrices = ({ offers }: Pick<RequestDetail, 'offers'>) =>
   offers.some(({ lines }) => lines.length > 0);
 
+/** A split took away every line that it had a price for. */
+export const hasMovedAway = ({ incomplete, lines }: OfferView) => incomplete && lines.length === 0;
+
+/** "8 of 12 lines", for an offer that leaves some out. */
+export function showLinesPriced(offer: OfferView, requested: LineView[]): string | undefined {
+  if (hasMovedAway(offer)) return t('offer.linesMoved');
+  return offer.incomplete ? t('offer.linesPriced', { priced: offer.lines.length, count: requested.length }) : undefined;
+}
+
 export const hasLargerQuantity = (price: OfferLineView, line: LineView) =>
   Number(price.quantity) > Number(line.quantity);
 

@@ -19,7 +19,7 @@ import {
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import type { ValidatedForm } from '@/components/form/validated-form';
-import { fromTyped, toTyped } from '@/i18n/format';
+import { fromTyped, toTyped, toTypedPrice } from '@/i18n/format';
 import { hasLargerQuantity } from './offer-labels';
 
 /** By line id, so that an error finds its field although the lines without a price are not sent. */
@@ -36,7 +36,8 @@ export function typedPrices(lines: LineView[], offer?: OfferView): TypedPrices {
     lines.map((line) => {
       const price = offer?.lines.find(({ lineId }) => lineId === line.id);
       const quantity = price && hasLargerQuantity(price, line) ? price.quantity : '';
-      return [line.id, { unitPrice: toTyped(price?.unitPrice ?? ''), quantity: toTyped(quantity) }];
+      const unitPrice = offer && price ? toTypedPrice(price.unitPrice, offer.currency) : '';
+      return [line.id, { unitPrice, quantity: toTyped(quantity) }];
     }),
   );
 }

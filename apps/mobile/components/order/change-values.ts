@@ -10,7 +10,7 @@ import {
   type Money,
   type OrderContent,
 } from '@countersign/core';
-import { fromTyped, toTyped } from '@/i18n/format';
+import { fromTyped, toTyped, toTypedPrice } from '@/i18n/format';
 
 export interface ChangeValues {
   lines: { lineId: string; quantity: string; unitPrice: string }[];
@@ -31,7 +31,7 @@ export function startValues({ lines, amount, recoverableTax }: OrderContent): Ch
     lines: lines.map(({ lineId, quantity, unitPrice }) => ({
       lineId,
       quantity: toTyped(quantity),
-      unitPrice: unitPrice === null ? '' : toTyped(unitPrice),
+      unitPrice: unitPrice === null ? '' : toTypedPrice(unitPrice, amount.currency),
     })),
     amount: typed(amount),
     recoverableTax: typed(recoverableTax),

@@ -1,3 +1,4 @@
+import type { Day } from '../calendar';
 import type { Money } from '../money/money';
 import type { Stage, Status } from './stages-and-statuses';
 
@@ -14,6 +15,7 @@ export interface LinkedRequest {
   stage: Stage;
   status: Status;
   total: Money;
+  orderEndedOn: Day | null;
   /** Null once it is rejected or cancelled. */
   countsAs: CountedAmount | null;
 }

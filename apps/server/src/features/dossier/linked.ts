@@ -19,11 +19,15 @@ export function linkedRequests({ linked, timeline }: RequestDetail): Block[] {
     table(linked, [
       {
         title: t('dossier.request.title'),
-        width: 46,
+        width: 44,
         cell: ({ id, number }) => [number, quiet(howLinked(timeline, id))],
       },
       { title: t('dossier.summary.stage'), width: 18, cell: ({ stage }) => t(`stage.${stage}`) },
-      { title: t('dossier.summary.status'), width: 14, cell: ({ status }) => statusName(status) },
+      {
+        title: t('dossier.summary.status'),
+        width: 16,
+        cell: ({ status, orderEndedOn }) => (orderEndedOn ? t('timelineTitle.order_ended') : statusName(status)),
+      },
       { title: t('dossier.total'), width: 22, align: 'right', cell: ({ total }) => formatAmount(total) },
     ]),
   ];

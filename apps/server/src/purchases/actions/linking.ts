@@ -42,8 +42,8 @@ export async function prepareLinking(db: Database, { seq, data }: LoadedRequest,
 }
 
 function asLinked(purchase: Purchase): LinkedRequest {
-  const { id, number, stage, status } = purchase;
-  return { id, number, stage, status, total: totalOf(purchase), countsAs: countedAmount(purchase) };
+  const { id, number, stage, status, orderEndedOn } = purchase;
+  return { id, number, stage, status, orderEndedOn, total: totalOf(purchase), countsAs: countedAmount(purchase) };
 }
 
 /** If a change created requests, updates `linked` on the original and on each new one to list the rest of the group. */

@@ -7,7 +7,7 @@ import type { Row } from '../../platform/database/tables';
 const membersOf = prepared((query, groupIds: Given<string[]>) =>
   query
     .selectFrom('requests')
-    .select(['id', 'groupId', 'number', 'stage', 'status', 'total', 'totalCurrency', 'countsAs'])
+    .select(['id', 'groupId', 'number', 'stage', 'status', 'total', 'totalCurrency', 'orderEndedOn', 'countsAs'])
     .where('groupId', 'in', groupIds)
     .orderBy('seq'),
 );

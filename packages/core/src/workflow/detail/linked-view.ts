@@ -24,12 +24,13 @@ export function linkedView(context: ActionContext): Pick<RequestDetail, 'linked'
   const visible = sees(purchase) ? purchase.linked.filter(sees) : purchase.linked;
   const toSign = nextToSign(purchase);
   return {
-    linked: visible.map(({ id, number, stage, status, total }) => ({
+    linked: visible.map(({ id, number, stage, status, total, orderEndedOn }) => ({
       id,
       number,
       stage,
       status,
       total: toAmount(total),
+      orderEndedOn,
     })),
     linkedTotal: toSign ? linkedTotalView(context, toSign.total) : null,
   };

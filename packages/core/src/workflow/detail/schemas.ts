@@ -31,7 +31,11 @@ export type WaitingFor = z.infer<typeof WaitingFor>;
 
 export const RequestDetail = ListedRequest.extend({
   /** The other requests of a split or a reorder that the viewer may see. */
-  linked: z.array(RequestRow.pick({ id: true, number: true, stage: true, status: true, total: true })),
+  linked: z.array(
+    RequestRow.pick({ id: true, number: true, stage: true, status: true, total: true }).extend({
+      orderEndedOn: z.string().nullable(),
+    }),
+  ),
   /** While something waits to be signed: its total together with the linked requests, which is what a limit must cover. */
   linkedTotal: AmountSchema.nullable(),
   department: z.string(),

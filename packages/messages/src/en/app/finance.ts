@@ -28,7 +28,10 @@ export const finance = {
   payments: 'Payments',
   noPayments: 'Nothing has been paid yet.',
   excess: {
-    overrun: { title: 'Payments are held' },
+    overrun: {
+      title: 'Payments are held',
+      creditOrAccept: 'Finance records the supplier’s credit note, or a final approver accepts the overrun.',
+    },
     early: {
       title: '{{amount}} waits for the goods',
       next: 'Each delivery frees more.',

@@ -18,6 +18,7 @@ export const offer = {
   referenceIs: 'no. {{reference}}',
   noRate: 'There is no company rate for {{currency}} yet. Ask an administrator to enter one.',
   incomplete: 'Incomplete',
+  linesMoved: 'All its lines were split off',
   linesPriced_one: '{{priced, number}} of {{count}} line',
   linesPriced_other: '{{priced, number}} of {{count}} lines',
   withdrawn: 'Withdrawn',
