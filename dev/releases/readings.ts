@@ -25,7 +25,7 @@ export async function readEverything(read: (call: Call) => Promise<unknown>, peo
   for (const person of people) for (const path of EVERYONES) await note(person, path);
   for (const path of THE_COMPANYS) await note('admin', path);
   for (const [list, part] of Object.entries(OF_EACH)) {
-    const { items } = (await note('admin', list)) as Page<{ id: string }>;
+    const { items } = (await note('admin', `${list}?limit=100`)) as Page<{ id: string }>;
     for (const { id } of items) await note('admin', `${list}/${id}${part}`);
   }
   await note('receiver', '/expected-deliveries');

@@ -146,6 +146,5 @@ export { checkInvoice } from './src/finance/invoice-actions';
 export { checkPayment } from './src/finance/payment-actions';
 export { checkDelivery } from './src/deliveries/delivery-actions';
 export { checkClosingReason } from './src/finance/close-finance';
-export { checkSplit } from './src/sourcing/split';
 export { checkReturn } from './src/deliveries/return-actions';
 export { checkEndingReason, linesToReorder, missingLines } from './src/order-changes/end-order';

@@ -28,7 +28,7 @@ function keptBy(release) {
       .match(/^{.*/gm)
       .map((line) => JSON.parse(line));
   const readings = lines('readings.jsonl').map((reading) => asAnsweredToday(release, reading));
-  const requests = readings.find((reading) => reading.path === '/requests').answer.items;
+  const requests = readings.find((reading) => /^\/requests(\?limit=\d+)?$/.test(reading.path)).answer.items;
   return { ...JSON.parse(text('outside.json')), path, text, readings, requests, steps: lines('steps.jsonl') };
 }
 

@@ -15,8 +15,7 @@ export const DELIVERY_STATUSES = ['partial', 'complete'] as const;
 export type DeliveryStatus = (typeof DELIVERY_STATUSES)[number];
 
 /** `dropped` means that the order was ended while the change waited. */
-export const CHANGE_STATUSES = ['waiting', 'applied', 'rejected', 'withdrawn', 'dropped'] as const;
-export type ChangeStatus = (typeof CHANGE_STATUSES)[number];
+export type ChangeStatus = 'waiting' | 'applied' | 'rejected' | 'withdrawn' | 'dropped';
 
 /** What lists say of an order whose goods have not all come. */
 export const ORDER_STATES = ['not_ordered', 'on_its_way', 'late', 'ended'] as const;

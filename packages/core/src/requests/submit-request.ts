@@ -15,13 +15,13 @@ export interface RequestContent extends RequestInput {
   costCentres: { listed: boolean; activeCode: string | undefined };
 }
 
-export function checkContent({ neededBy, costCentres }: RequestContent, { today }: RuleData): CheckResult {
+function checkContent({ neededBy, costCentres }: RequestContent, { today }: RuleData): CheckResult {
   if (costCentres.listed && !costCentres.activeCode) return refuse('unknown_cost_centre', { path: 'costCentre' });
   return checkNotPast('neededBy', neededBy, today);
 }
 
 /** The fields that submitting sets, the first time and after a return alike. */
-export function submittedFields(content: RequestContent, requester: Person, { newId, now }: RuleData) {
+function submittedFields(content: RequestContent, requester: Person, { newId, now }: RuleData) {
   return {
     title: content.title,
     department: requester.department,

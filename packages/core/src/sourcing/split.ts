@@ -19,7 +19,7 @@ export interface SplitContent extends SplitInput, Linking {}
 export const hasLinesToSplit: Guard = ({ purchase }) =>
   purchase.lines.length > 1 ? undefined : invalid('parts', msg('sourcing.oneLineStays'));
 
-export function checkSplit(lines: readonly Pick<Line, 'id'>[], { parts }: SplitInput): CheckResult {
+function checkSplit(lines: readonly Pick<Line, 'id'>[], { parts }: SplitInput): CheckResult {
   const staying = new Set(lines.map(({ id }) => id));
   const stray = parts.findIndex(({ lineIds }) => !lineIds.every((id) => staying.delete(id)));
   if (stray >= 0) return invalid(`parts.${stray}.lineIds`, msg('receiving.unknownLine'));

@@ -11,7 +11,7 @@ type Missing = false | null | undefined;
 /** Paragraphs one below another. Those that are missing or empty take no room. */
 export type Passage = string | Paragraph | Missing | Passage[];
 
-export interface Column {
+interface Column {
   title: string;
   /** A share of the table's width. */
   width: number;
