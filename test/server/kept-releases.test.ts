@@ -32,9 +32,9 @@ function keptBy(release) {
   return { ...JSON.parse(text('outside.json')), path, text, readings, requests, steps: lines('steps.jsonl') };
 }
 
-async function expectVerified(place, { requests }) {
+async function expectVerified(place, count) {
   const { exitCode, stdout, stderr } = await place.run(['verify']);
-  expect([exitCode, stdout + stderr]).toEqual([0, expect.stringContaining(`${requests.length} requests`)]);
+  expect([exitCode, stdout + stderr]).toEqual([0, expect.stringContaining(`${count} requests`)]);
 }
 
 async function expectCountsToMatchLists(read, { readings }) {
@@ -56,7 +56,7 @@ async function expectWhole(place, kept) {
   const { url } = await startInstallation({ db, fileStore, secretKey, webhookNetwork, now: () => now });
   const { read, take } = callerOf(url, kept.tokens);
 
-  await expectVerified(place, kept);
+  await expectVerified(place, kept.requests.length);
   for (const { answer, ...call } of kept.readings)
     expect.soft(await read(call), `${call.path} for ${call.by}`).toMatchObject(answer);
   await expectCountsToMatchLists(read, kept);
@@ -68,7 +68,8 @@ async function expectWhole(place, kept) {
     receiver.messages.find((message) => message.headers['webhook-id'] === undelivered),
   );
   expect(headers['webhook-signature']).toBe(new Webhook(secret).sign(undelivered, new Date(now), body));
-  await expectVerified(place, kept);
+  const splitOff = kept.steps.flatMap((step) => step.body?.parts ?? []);
+  await expectVerified(place, kept.requests.length + splitOff.length);
 }
 
 testOnce('this release is kept with every stage and status, and a step for each open purchase', () => {
