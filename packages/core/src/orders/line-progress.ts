@@ -100,23 +100,46 @@ export interface OrderedLine extends Line, Required<LineProgress> {
   returnedQty: Decimal;
 }
 
+/** Many rules ask for this in one view or write, and a purchase is never altered in place. */
+const knownProgress = new WeakMap<Purchase, readonly OrderedLine[]>();
+
 /** Each of the request's lines, with what was ordered, received and returned of it. */
-export function lineProgress(purchase: Purchase): OrderedLine[] {
+export function lineProgress(purchase: Purchase): readonly OrderedLine[] {
+  const lines = knownProgress.get(purchase) ?? countLines(purchase);
+  knownProgress.set(purchase, lines);
+  return lines;
+}
+
+function countLines(purchase: Purchase): OrderedLine[] {
   const ordered = new Map(
     purchase.selectedOfferId ? orderContent(purchase).lines.map((line) => [line.lineId, line]) : [],
   );
+  const received = new Map(totalReceipts([receiptsOf(purchase)]).map((line) => [line.lineId, line.receivedQty]));
   const returned = returnedByLine(purchase);
   const onlyReplacementsCome =
     !isDeliveryOpen(purchase) && (purchase.orderEndedOn !== null || awaitsReplacement(purchase));
 
-  return afterReceiving(purchase.lines.map(notReceived), receiptsOf(purchase)).map((line) => {
-    const { quantity: orderedQty, unitPrice = null } = ordered.get(line.id) ?? { quantity: line.quantity };
-    const { all, forGood, awaited } = returned.get(line.id) ?? NOTHING_RETURNED;
+  return purchase.lines.map(({ id, description, quantity, unit, estUnitPrice }) => {
+    const { quantity: orderedQty, unitPrice = null } = ordered.get(id) ?? { quantity };
+    const receivedQty = received.get(id) ?? '0';
+    const { all, forGood, awaited } = returned.get(id) ?? NOTHING_RETURNED;
+    const returnedQty = all.toFixed();
     // Goods that went back for good were delivered once, and will not come again.
-    const undelivered = onlyReplacementsCome ? '0' : excess(orderedQty, forGood.plus(line.receivedQty).toFixed());
+    const undelivered = onlyReplacementsCome ? '0' : excess(orderedQty, forGood.plus(receivedQty).toFixed());
     const toCome = awaited.gt(undelivered) ? awaited : new Big(undelivered);
-    const expectedQty = smaller(toCome.plus(line.receivedQty).toFixed(), orderedQty);
-    return { ...line, orderedQty, unitPrice, returnedQty: all.toFixed(), expectedQty };
+    const expectedQty = smaller(toCome.plus(receivedQty).toFixed(), orderedQty);
+    return {
+      id,
+      description,
+      quantity,
+      unit,
+      estUnitPrice,
+      receivedQty,
+      orderedQty,
+      unitPrice,
+      returnedQty,
+      expectedQty,
+    };
   });
 }
 

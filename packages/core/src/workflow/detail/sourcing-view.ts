@@ -38,7 +38,9 @@ export function offerView(
     ...toAmount(offer.amount),
     recoverableTax: offer.recoverableTax && toDecimal(offer.recoverableTax),
     lines: (offer.lines ?? []).map((line) => ({
-      ...line,
+      lineId: line.lineId,
+      quantity: line.quantity,
+      unitPrice: line.unitPrice,
       total: toDecimal(priceTimesQuantity(line, offer.amount.currency)),
       lowest: comparison.lowest.has(line),
     })),
