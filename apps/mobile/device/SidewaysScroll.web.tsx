@@ -7,7 +7,7 @@ export function SidewaysScroll(props: Pick<ScrollViewProps, 'children' | 'onLayo
 
 export function PinnedLeft({ width, children }: PropsWithChildren<{ width: number }>) {
   return (
-    <View className="sticky left-0" style={{ width }}>
+    <View className="sticky left-0 z-10" style={{ width }}>
       {children}
     </View>
   );

@@ -1,6 +1,6 @@
 import { convert, money, type LineView, type OfferLineView, type OfferView } from '@countersign/core';
 import { t } from 'i18next';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, Text as NativeText, View, type ViewStyle } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { STATUS_ICONS } from '@/components/ui/status-icons';
 import { Note, Text } from '@/components/ui/Text';
@@ -9,34 +9,64 @@ import { useUser } from '@/context/account';
 import { useTheme } from '@/context/theme';
 import { PinnedLeft } from '@/device/SidewaysScroll';
 import { showAmount, showMoney, showQuantity } from '@/i18n/format';
+import type { Theme } from '@/theme/theme';
 import { hasLargerQuantity } from './offer-labels';
 
 /** A row's padding and its badge, beside its four lines of text. */
-const AROUND_TEXT = 56;
+const AROUND_TEXT = 57;
 
-interface Columns {
+/** For the views in a row. A browser otherwise stacks each as a layer of its own, which costs time in every frame. */
+const UNLAYERED = 'web:static web:z-auto';
+
+interface LinePriceRowsProps {
+  lines: LineView[];
   offers: OfferView[];
   cellStyle: (offer: OfferView, best: boolean) => ViewStyle;
   /** How much of the table is in sight. */
   visibleWidth: number;
 }
 
+/** What the cells of one offer share. There may be a thousand cells, so they use no hooks and only plain text. */
+interface Column {
+  offer: OfferView;
+  prices: Map<string, OfferLineView>;
+  companyCurrency: string;
+  cell: Record<'usual' | 'lowest', ViewStyle[]>;
+  text: ReturnType<typeof textStyles>;
+}
+
+const textStyles = ({ fonts, textColour }: Theme, { expired, status }: OfferView) => ({
+  price: [fonts.body, styles.strong, styles.centred, textColour(expired || status === 'declined' ? 'muted' : 'text')],
+  noPrice: [fonts.body, styles.centred, textColour('muted')],
+  packs: [fonts.caption, styles.strong, styles.centred, textColour('amber')],
+  note: [fonts.caption, styles.centred, textColour('muted')],
+});
+
 /** The comparison's row for each line of the request. */
-export function LinePriceRows({ lines, ...columns }: Columns & { lines: LineView[] }) {
-  const { body, small, caption } = useTheme().fonts;
+export function LinePriceRows({ lines, offers, cellStyle, visibleWidth }: LinePriceRowsProps) {
+  const theme = useTheme();
+  const { company } = useUser();
+  const { body, small, caption } = theme.fonts;
+  const columns = offers.map((offer): Column => ({
+    offer,
+    prices: new Map(offer.lines.map((price) => [price.lineId, price])),
+    companyCurrency: company.currency,
+    cell: { usual: [styles.cell, cellStyle(offer, false)], lowest: [styles.cell, cellStyle(offer, true)] },
+    text: textStyles(theme, offer),
+  }));
   return (
     <WindowedRows usualHeight={small.lineHeight + body.lineHeight + 2 * caption.lineHeight + AROUND_TEXT}>
       {lines.map((line) => (
-        <LinePriceRow key={line.id} line={line} {...columns} />
+        <LinePriceRow key={line.id} line={line} columns={columns} visibleWidth={visibleWidth} />
       ))}
     </WindowedRows>
   );
 }
 
-function LinePriceRow({ line, offers, cellStyle, visibleWidth }: Columns & { line: LineView }) {
+function LinePriceRow({ line, columns, visibleWidth }: { line: LineView; columns: Column[]; visibleWidth: number }) {
   return (
-    <View role="row">
-      <View role="rowheader" className="border-t border-line bg-field">
+    <View role="row" className={`web:block ${UNLAYERED}`}>
+      <View role="rowheader" className={`border-t border-line bg-field ${UNLAYERED}`}>
         <PinnedLeft width={visibleWidth}>
           <Text strong variant="small" className="px-3 py-1.5">
             {line.description}
@@ -44,59 +74,59 @@ function LinePriceRow({ line, offers, cellStyle, visibleWidth }: Columns & { lin
           </Text>
         </PinnedLeft>
       </View>
-      <View className="flex-row">
-        {offers.map((offer) => {
-          const price = offer.lines.find(({ lineId }) => lineId === line.id);
-          return (
-            <View key={offer.id} role="cell" style={[styles.cell, cellStyle(offer, price?.lowest ?? false)]}>
-              {/* The column's heading is out of sight by now. */}
-              <Note variant="caption" numberOfLines={1}>
-                {offer.supplier.name}
-              </Note>
-              {price ? (
-                <Price line={line} offer={offer} price={price} />
-              ) : (
-                <Text colour="muted">{offer.incomplete ? t('comparison.noPrice') : t('comparison.totalOnly')}</Text>
-              )}
-            </View>
-          );
-        })}
+      <View className={`flex-row ${UNLAYERED}`}>
+        {columns.map((column) => (
+          <PriceCell key={column.offer.id} line={line} column={column} />
+        ))}
       </View>
     </View>
   );
 }
 
-function Price({ line, offer, price }: { line: LineView; offer: OfferView; price: OfferLineView }) {
-  const { company } = useUser();
-  const { currency, rate, expired, status } = offer;
-  const converted =
-    currency !== company.currency &&
-    rate !== null &&
-    convert(money(price.total, currency), company.currency, { [company.currency]: '1', [currency]: rate });
+function showLineTotal({ total }: OfferLineView, { offer: { currency, rate }, companyCurrency }: Column): string {
+  const inAll = t('comparison.lineTotal', { amount: showAmount({ amount: total, currency }) });
+  if (currency === companyCurrency || rate === null) return inAll;
+  const converted = convert(money(total, currency), companyCurrency, { [companyCurrency]: '1', [currency]: rate });
+  return converted ? `${inAll}\n≈\u00a0${showMoney(converted)}` : inAll;
+}
+
+function PriceCell({ line, column }: { line: LineView; column: Column }) {
+  const { offer, prices, cell, text } = column;
+  const price = prices.get(line.id);
   return (
-    <>
-      <Text strong colour={expired || status === 'declined' ? 'muted' : 'text'} style={styles.centred}>
-        {showAmount({ amount: price.unitPrice, currency })}
-      </Text>
-      {hasLargerQuantity(price, line) && (
-        <Text strong variant="caption" colour="amber" style={styles.centred}>
-          {t('comparison.inPacks', { quantity: showQuantity(price.quantity, line.unit) })}
-        </Text>
+    <View role="cell" className={UNLAYERED} style={price?.lowest ? cell.lowest : cell.usual}>
+      {/* The column's heading is out of sight by now. */}
+      <NativeText numberOfLines={1} className="web:!overflow-clip" style={text.note}>
+        {offer.supplier.name}
+      </NativeText>
+      {price ? (
+        <>
+          <NativeText style={text.price}>
+            {showAmount({ amount: price.unitPrice, currency: offer.currency })}
+          </NativeText>
+          {hasLargerQuantity(price, line) && (
+            <NativeText style={text.packs}>
+              {t('comparison.inPacks', { quantity: showQuantity(price.quantity, line.unit) })}
+            </NativeText>
+          )}
+          <NativeText style={text.note}>{showLineTotal(price, column)}</NativeText>
+        </>
+      ) : (
+        <NativeText style={text.noPrice}>
+          {offer.incomplete ? t('comparison.noPrice') : t('comparison.totalOnly')}
+        </NativeText>
       )}
-      <Note variant="caption" style={styles.centred}>
-        {t('comparison.lineTotal', { amount: showAmount({ amount: price.total, currency }) })}
-        {converted && `\n≈\u00a0${showMoney(converted)}`}
-      </Note>
-      {price.lowest && (
-        <View className="pt-1">
+      {price?.lowest && (
+        <View className={`items-center pt-1 ${UNLAYERED}`}>
           <Badge {...STATUS_ICONS.cheapest} label={t('comparison.lowest')} />
         </View>
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  cell: { alignItems: 'center', paddingHorizontal: 4, paddingVertical: 8 },
+  cell: { paddingHorizontal: 4, paddingVertical: 8 },
   centred: { textAlign: 'center' },
+  strong: { fontWeight: '600' },
 });

@@ -43,6 +43,7 @@ export function OfferEditorScreen({ route: { params } }: ScreenProps<'OfferEdito
 function OfferForm({ request, offer }: { request: RequestDetail; offer?: OfferView }) {
   const { t } = useTranslation();
   const today = useToday();
+  const { company } = useUser();
   const { requests } = useApi();
   const { stacked } = useLayout();
   const uploads = useUploads({ request });
@@ -85,7 +86,7 @@ function OfferForm({ request, offer }: { request: RequestDetail; offer?: OfferVi
         </SideBySide>
         {!stacked && <Note className="px-1">{t('common.totalPayable')}</Note>}
       </View>
-      <Conversion form={form} currency={currency} />
+      {currency !== company.currency && <Conversion form={form} currency={currency} />}
       <SideBySide shares={[3, 4]}>
         <TextField
           form={form}
@@ -129,7 +130,6 @@ function Conversion({ form: { control }, currency }: { form: OfferFormState; cur
   const { company } = useUser();
   const { rates, entered } = useRates();
   const typed = useWatch({ control, name: 'amount' });
-  if (currency === company.currency) return null;
 
   const rate = entered.find((candidate) => candidate.currency === currency);
   if (!rate) {

@@ -81,20 +81,23 @@ function NumberInput({ controller, input, caption, errorId, ...options }: Number
       <Note aria-hidden variant="caption" className="px-4 text-right">
         {caption}
       </Note>
-      <TextInput
-        {...options}
-        ref={input}
-        aria-invalid={error !== undefined}
-        aria-describedby={error && errorId}
-        value={value}
-        onChangeText={onChange}
-        inputMode="decimal"
-        autoComplete="off"
-        placeholderTextColor={colours.muted}
-        selectionColor={colours.soft}
-        className="min-h-touch w-full rounded-sheet border border-line bg-field px-4 focus:border-2 focus:border-ink focus:bg-card web:h-11 web:[contain:strict]"
-        style={{ ...inputFont, textAlign: 'right', ...(error && { borderWidth: 2, borderColor: colour('red') }) }}
-      />
+      {/* In a box of its own size, a key does not make a browser lay out every line again. */}
+      <View className="web:block">
+        <TextInput
+          {...options}
+          ref={input}
+          aria-invalid={error !== undefined}
+          aria-describedby={error && errorId}
+          value={value}
+          onChangeText={onChange}
+          inputMode="decimal"
+          autoComplete="off"
+          placeholderTextColor={colours.muted}
+          selectionColor={colours.soft}
+          className="min-h-touch w-full rounded-sheet border border-line bg-field px-4 focus:border-2 focus:border-ink focus:bg-card web:block web:h-11 web:[contain:strict]"
+          style={{ ...inputFont, textAlign: 'right', ...(error && { borderWidth: 2, borderColor: colour('red') }) }}
+        />
+      </View>
     </View>
   );
 }

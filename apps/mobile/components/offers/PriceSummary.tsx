@@ -16,7 +16,7 @@ import { Panel } from '@/components/ui/Card';
 import { LabelledValue } from '@/components/ui/Row';
 import { showMoney, toTyped } from '@/i18n/format';
 import { showFreight } from './offer-labels';
-import { pricesSoFar, typedMoney, type OfferFormState } from './offer-values';
+import { createPriceReader, typedMoney, type OfferFormState, type PricesSoFar } from './offer-values';
 
 const PAUSE_MS = 300;
 
@@ -46,7 +46,8 @@ export function PriceSummary({ form, lines, offer }: PriceSummaryProps) {
   const { control } = form;
   const prices = useWatch({ control, name: 'prices' });
   const [typedAmount, typedTax, currency] = useWatch({ control, name: ['amount', 'recoverableTax', 'currency'] });
-  const { priced, sum } = useMemo(() => pricesSoFar(lines, prices, currency), [lines, prices, currency]);
+  const readPrices = useMemo(() => createPriceReader(lines, currency), [lines, currency]);
+  const { priced, sum } = useMemo(() => readPrices(prices), [readPrices, prices]);
   const figures = useMemo(
     () => ({ priced, sum, amount: typedMoney(typedAmount, currency), recoverableTax: typedMoney(typedTax, currency) }),
     [priced, sum, typedAmount, typedTax, currency],
@@ -64,7 +65,7 @@ export function PriceSummary({ form, lines, offer }: PriceSummaryProps) {
   return <Figures {...shown} lineCount={lines.length} />;
 }
 
-interface FiguresProps extends ReturnType<typeof pricesSoFar> {
+interface FiguresProps extends PricesSoFar {
   amount: Money | null;
   recoverableTax: Money | null;
   lineCount: number;

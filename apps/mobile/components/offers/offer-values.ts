@@ -7,12 +7,14 @@ import {
   money,
   OfferInput,
   OfferLineInput,
+  sum,
   toBig,
   toOfferLines,
   type CheckResult,
   type Decimal,
   type LineView,
   type Money,
+  type OfferLine,
   type OfferView,
   type RequestDetail,
 } from '@countersign/core';
@@ -86,16 +88,38 @@ export function checkPrices(lines: LineView[], { prices, currency }: OfferWithPr
 const TypedAmount = field.notNegative('');
 
 export function typedMoney(typed: string, currency: string): Money | null {
-  const amount = TypedAmount.safeParse(fromTyped(typed)).data;
+  const amount = typed && TypedAmount.safeParse(fromTyped(typed)).data;
   return amount && !amountProblem(amount, currency) ? money(amount, currency) : null;
 }
 
 /** The prices that can be read so far, and their sum unless it is too large. */
-export function pricesSoFar(lines: LineView[], prices: TypedPrices, currency: string) {
-  const readable = readPrices(lines, prices).flatMap((price) => OfferLineInput.safeParse(price).data ?? []);
-  const priced = toOfferLines(lines, readable) ?? [];
-  const sum = linesTotal(priced, currency);
-  return { priced, sum: priced.length > 0 && !amountProblem(toBig(sum), currency) ? sum : undefined };
+export interface PricesSoFar {
+  priced: OfferLine[];
+  sum: Money | undefined;
+}
+
+/** The reader runs after every key, so it reads only the lines that have changed. */
+export function createPriceReader(lines: LineView[], currency: string): (prices: TypedPrices) => PricesSoFar {
+  const known = new Map<string, { typed: string; priced: OfferLine[]; total: Money }>();
+
+  function readLine(line: LineView, prices: TypedPrices) {
+    const typed = JSON.stringify(prices[line.id]);
+    const earlier = known.get(line.id);
+    if (earlier && earlier.typed === typed) return earlier;
+    const readable = readPrices([line], prices).flatMap((price) => OfferLineInput.safeParse(price).data ?? []);
+    const priced = toOfferLines([line], readable) ?? [];
+    const read = { typed, priced, total: linesTotal(priced, currency) };
+    known.set(line.id, read);
+    return read;
+  }
+
+  return (prices) => {
+    const read = lines.map((line) => readLine(line, prices));
+    const priced = read.flatMap((line) => line.priced);
+    const totals = read.map((line) => line.total);
+    const total = sum(totals, currency);
+    return { priced, sum: priced.length > 0 && !amountProblem(toBig(total), currency) ? total : undefined };
+  };
 }
 
 /** Fills downwards from the first of `lines`. A line whose cell is empty is left out of the offer. */

@@ -1,5 +1,6 @@
 import {
   createContext,
+  memo,
   startTransition,
   use,
   useCallback,
@@ -29,7 +30,9 @@ export function useScrollListeners() {
 }
 
 /** How far above and below the window rows are drawn, in windows. */
-const AHEAD = 0.75;
+const AHEAD = 1.25;
+/** A row that is missing this close to the window is drawn at once. The others are drawn between frames. */
+const URGENT = 0.5;
 /** So few are drawn all at once, which lets a browser search and print them. */
 const FEW_ROWS = 15;
 
@@ -64,14 +67,26 @@ function ManyRows({ usualHeight, children: rows }: WindowedRowsProps) {
   const container = useRef<View>(null);
   const measured = useRef<number[]>([]);
   const [range, setRange] = useState({ first: 0, end: 0, above: 0, below: count * usualHeight });
+  const drawn = useRef(range);
+  useEffect(() => {
+    drawn.current = range;
+  }, [range]);
+
+  const noteHeight = useCallback((index: number, height: number) => {
+    if (height > 0) measured.current[index] = height;
+  }, []);
 
   const update = useCallback(() => {
     container.current?.measureInWindow((_left, top, width) => {
       // A screen that lies under another has no size.
       if (!width) return;
       const heights = Array.from({ length: count }, (_, index) => measured.current[index] ?? usualHeight);
-      const next = rangeWithin(heights, -top - AHEAD * windowHeight, -top + (1 + AHEAD) * windowHeight);
-      startTransition(() => setRange((shown) => (JSON.stringify(shown) === JSON.stringify(next) ? shown : next)));
+      const within = (windows: number) =>
+        rangeWithin(heights, -top - windows * windowHeight, -top + (1 + windows) * windowHeight);
+      const [next, urgent] = [within(AHEAD), within(URGENT)];
+      const draw = () => setRange((shown) => (JSON.stringify(shown) === JSON.stringify(next) ? shown : next));
+      if (urgent.first < drawn.current.first || urgent.end > drawn.current.end) draw();
+      else startTransition(draw);
     });
   }, [count, usualHeight, windowHeight]);
 
@@ -82,20 +97,32 @@ function ManyRows({ usualHeight, children: rows }: WindowedRowsProps) {
   }, [listeners, update]);
 
   return (
-    <View ref={container} collapsable={false} onLayout={update}>
+    <View ref={container} collapsable={false} className="web:block" onLayout={update}>
       <View style={{ height: range.above }} />
       {rows.slice(range.first, range.end).map((row, offset) => (
-        <View
-          key={row.key}
-          className="web:[contain:content]"
-          onLayout={({ nativeEvent: { layout } }) => {
-            if (layout.height > 0) measured.current[range.first + offset] = layout.height;
-          }}
-        >
-          {row}
-        </View>
+        <MeasuredRow key={row.key} row={row} index={range.first + offset} onMeasure={noteHeight} />
       ))}
       <View style={{ height: range.below }} />
     </View>
   );
 }
+
+interface MeasuredRowProps {
+  row: ReactElement;
+  index: number;
+  onMeasure: (index: number, height: number) => void;
+}
+
+/** Measures its row after each render. In a browser, that is far cheaper than `onLayout`. */
+const MeasuredRow = memo(function MeasuredRow({ row, index, onMeasure }: MeasuredRowProps) {
+  const view = useRef<View>(null);
+  useEffect(() => {
+    view.current?.measureInWindow((_left, _top, _width, height) => onMeasure(index, height));
+  }, [row, index, onMeasure]);
+  // With a layer for each row, a browser need not paint the others again when one is added.
+  return (
+    <View ref={view} collapsable={false} className="web:block web:will-change-transform web:[contain:content]">
+      {row}
+    </View>
+  );
+});
