@@ -1,14 +1,4 @@
-import {
-  createContext,
-  memo,
-  startTransition,
-  use,
-  useCallback,
-  useEffect,
-  useRef,
-  useState,
-  type ReactElement,
-} from 'react';
+import { createContext, memo, use, useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 
 /** What a screen's body calls as it scrolls. */
@@ -31,8 +21,6 @@ export function useScrollListeners() {
 
 /** How far above and below the window rows are drawn, in windows. */
 const AHEAD = 1.25;
-/** A row that is missing this close to the window is drawn at once. The others are drawn between frames. */
-const URGENT = 0.5;
 /** So few are drawn all at once, which lets a browser search and print them. */
 const FEW_ROWS = 15;
 
@@ -67,10 +55,6 @@ function ManyRows({ usualHeight, children: rows }: WindowedRowsProps) {
   const container = useRef<View>(null);
   const measured = useRef<number[]>([]);
   const [range, setRange] = useState({ first: 0, end: 0, above: 0, below: count * usualHeight });
-  const drawn = useRef(range);
-  useEffect(() => {
-    drawn.current = range;
-  }, [range]);
 
   const noteHeight = useCallback((index: number, height: number) => {
     if (height > 0) measured.current[index] = height;
@@ -81,12 +65,9 @@ function ManyRows({ usualHeight, children: rows }: WindowedRowsProps) {
       // A screen that lies under another has no size.
       if (!width) return;
       const heights = Array.from({ length: count }, (_, index) => measured.current[index] ?? usualHeight);
-      const within = (windows: number) =>
-        rangeWithin(heights, -top - windows * windowHeight, -top + (1 + windows) * windowHeight);
-      const [next, urgent] = [within(AHEAD), within(URGENT)];
-      const draw = () => setRange((shown) => (JSON.stringify(shown) === JSON.stringify(next) ? shown : next));
-      if (urgent.first < drawn.current.first || urgent.end > drawn.current.end) draw();
-      else startTransition(draw);
+      const next = rangeWithin(heights, -top - AHEAD * windowHeight, -top + (1 + AHEAD) * windowHeight);
+      // A transition would fall behind a fast swipe on a slow phone, and leave gaps.
+      setRange((shown) => (JSON.stringify(shown) === JSON.stringify(next) ? shown : next));
     });
   }, [count, usualHeight, windowHeight]);
 
