@@ -57,7 +57,7 @@ test('an administrator matches columns, sees problems first and imports the good
   await expect(rowsOf(page, 'Suppliers')).toHaveCount(1);
   await press(page, 'Export');
   const exported = await downloaded(page, () => page.getByRole('menuitem', { name: 'CSV' }).click());
-  expect(String(exported).split('\r\n').slice(1)).toEqual(['"Ash",,"Wood",,"Yes"', '']);
+  expect(String(exported).split('\r\n').slice(1)).toEqual(['"Ash",,"Wood",,"Yes",,,,,', '']);
 });
 
 test('a long staff list is paged, survives a lost connection, and ends with the welcome mail on offer', async ({

@@ -23,15 +23,15 @@ test('a fault in a list or a page loses neither the console nor what was typed',
   await expect(page.getByText('This part could not be shown')).toBeVisible();
   await expect(name).toHaveValue('Nina New');
 
-  // The page's heading counts people, which it cannot do without plural rules.
+  // The page's heading counts people, which it cannot do without formatting a number.
   await page.evaluate(() => {
-    window.select = Object.getOwnPropertyDescriptor(Intl.PluralRules.prototype, 'select');
-    delete Intl.PluralRules.prototype.select;
+    window.format = Object.getOwnPropertyDescriptor(Intl.NumberFormat.prototype, 'format');
+    delete Intl.NumberFormat.prototype.format;
   });
   await loadAgain();
   await expect(page.getByText('This page could not be shown')).toBeVisible();
   await expect(page.getByRole('navigation', { name: 'Console' })).toBeVisible();
-  await page.evaluate(() => void Object.defineProperty(Intl.PluralRules.prototype, 'select', window.select));
+  await page.evaluate(() => void Object.defineProperty(Intl.NumberFormat.prototype, 'format', window.format));
   await page.getByRole('link', { name: 'Try again' }).click();
   await press(page, 'Add user');
   await expect(name).toHaveValue('Nina New');
