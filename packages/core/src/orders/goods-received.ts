@@ -81,8 +81,7 @@ export function valueOfGoods(purchase: Purchase, receipts: readonly ReceivedLine
   return { ...signed, share: new Big(signed.value.minor).div(content.amount.minor) };
 }
 
-const hasOutstandingGoods = (purchase: Purchase) =>
-  lineProgress(purchase).some((line) => outstandingQty(line) !== '0');
+const hasOutstandingGoods = (purchase: Purchase) => lineProgress(purchase).some((line) => outstandingQty(line) !== '0');
 
 export function goodsMayCome(purchase: Purchase): boolean {
   if (purchase.stage === 'delivery') return true;
