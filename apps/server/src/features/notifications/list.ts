@@ -1,9 +1,29 @@
 import { toTimestamp, type Notification, type NotificationQuery, type Page } from '@countersign/core';
 import type { Database } from '../../platform/database/database';
+import { prepared, type Given } from '../../platform/database/prepared';
 import { readCursor, sequence, toPage } from '../../platform/http/paging';
 import { t } from '../../platform/messages';
 import { fromStoredWording } from './stored-wording';
 import { readUnreadCount } from './unread-counts';
+
+interface Filter {
+  userId: string;
+  before: number;
+  readUpTo: number;
+  unread: boolean;
+  limit: number;
+}
+
+const newestOf = prepared((query, { userId, before, readUpTo, unread, limit }: Given<Filter>) =>
+  query
+    .selectFrom('notifications')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where('seq', '<', before)
+    .$if(unread, (all) => all.where('read', '=', 0).where('seq', '>', readUpTo))
+    .orderBy('seq', 'desc')
+    .limit(limit),
+);
 
 export async function listNotifications(
   db: Database,
@@ -11,15 +31,8 @@ export async function listNotifications(
   query: NotificationQuery,
 ): Promise<Page<Notification>> {
   const { readUpTo } = await readUnreadCount(db, userId);
-  const rows = await db.query
-    .selectFrom('notifications')
-    .selectAll()
-    .where('userId', '=', userId)
-    .where('seq', '<', readCursor(query, sequence) ?? Number.MAX_SAFE_INTEGER)
-    .$if(query.unread === true, (all) => all.where('read', '=', 0).where('seq', '>', readUpTo))
-    .orderBy('seq', 'desc')
-    .limit(query.limit + 1)
-    .execute();
+  const before = readCursor(query, sequence) ?? Number.MAX_SAFE_INTEGER;
+  const rows = await newestOf(db, { userId, before, readUpTo, unread: query.unread === true, limit: query.limit + 1 });
   return toPage(
     rows,
     query,
