@@ -35,9 +35,9 @@ const SUITES = [
 
 /** One after another, since two of Expo's commands cannot share a checkout. */
 const CHECKS = [
-  { name: 'the formatting, types and lint rules', command: 'nice npm run --silent check' },
-  { name: 'the phone projects', command: 'nice npm run --silent check:native --workspace apps/mobile' },
-  { name: 'the phone bundles', command: 'nice npm run --silent build:native --workspace apps/mobile' },
+  { name: 'the formatting, types and lint rules', command: 'npm run --silent check' },
+  { name: 'the phone projects', command: 'npm run --silent check:native --workspace apps/mobile' },
+  { name: 'the phone bundles', command: 'npm run --silent build:native --workspace apps/mobile' },
 ];
 
 const LAST_OUTPUT_MS = 5000;
@@ -82,7 +82,7 @@ async function runSuites() {
   }
 }
 
-/** At low priority, they use the cores that the suites leave idle. */
+/** They run beside the suites. At a lower priority, they would be left to finish alone on one core. */
 async function runChecks() {
   const results = [];
   for (const check of CHECKS) results.push(await runStep(check, { live: false }));

@@ -94,6 +94,9 @@ export async function mailCancellation(services: Services, mailSupplier: Supplie
       return mail;
     },
     record: (outcome) =>
-      changeUnattended(services, purchase.id, async (ended) => void (await settle(services, ended, outcome, id))),
+      changeUnattended(services, purchase.id, async (ended) => {
+        await settle(services, ended, outcome, id);
+        return undefined;
+      }),
   });
 }
