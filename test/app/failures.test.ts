@@ -15,7 +15,8 @@ async function refusalOf({ page }, status, act) {
 test('a 401 leads to Sign-in, and signing in leads back', async ({ company, openApp }) => {
   const hugo = await openApp(company.head, pathOf(await company.submitted()), BEHIND);
   await hugo.sees('Bench vices');
-  company.clock.advance(31 * DAY);
+  // Only once the old page is gone, or one of its calls could meet the 401 first.
+  hugo.page.once('framenavigated', () => company.clock.advance(31 * DAY));
   await hugo.page.reload();
 
   await hugo.sees('Your session has ended');
