@@ -44,7 +44,12 @@ export async function insertNewLines<Table extends LineTable>(
   { before, after }: Parents<Omit<Row<Table>, 'requestSeq' | 'position' | (typeof PARENT_COLUMNS)[Table]>>,
 ): Promise<void> {
   for (const { id, lines } of before === after ? [] : withOtherLines(after, before)) {
-    const rows = lines?.map((line, position) => ({ ...line, requestSeq: seq, position, [PARENT_COLUMNS[table]]: id }));
+    const rows = lines?.map((line: object, position) => ({
+      ...line,
+      requestSeq: seq,
+      position,
+      [PARENT_COLUMNS[table]]: id,
+    }));
     await INSERTS[table](db, ...(rows as never[]));
   }
 }
