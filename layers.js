@@ -19,7 +19,7 @@ export const LAYERS = {
     ],
     ['setup', 'people', 'suppliers', 'cost-centres', 'exchange-rates', 'audit-log'],
     ['notifications', 'sign-in', 'api-docs', 'api-keys', 'webhooks', 'administration'],
-    ['budgets', 'figures', 'documents', 'files'],
+    ['invoice-reading', 'budgets', 'figures', 'documents', 'files'],
   ].flat(),
   'apps/server/src/features/documents': ['*', 'typesetting'],
   'apps/server/src/purchases': ['actions', 'listing', 'store', 'tasks', '*'],
@@ -28,7 +28,7 @@ export const LAYERS = {
 
   'packages/core/src': [
     ['spreadsheets', 'reports', 'reminders', 'integrations', 'notifications', 'warnings', 'administration'],
-    ['workflow'],
+    ['incoming-invoices', 'workflow'],
     ['evaluation', 'order-changes', 'deliveries', 'finance', 'orders', 'approval', 'sourcing', 'requests', 'budgets'],
     ['model', 'people', 'schemas', 'money', '*'],
   ].flat(),

@@ -18,6 +18,7 @@ const { metafile } = await build({
   entryPoints: {
     countersign: 'src/main.ts',
     'mail-thread': 'src/platform/mail/mail-thread.ts',
+    'memory-watch-thread': 'src/platform/workers/memory-watch-thread.ts',
     'worker-thread': 'src/wiring/worker-thread.ts',
     'worker-process': 'src/wiring/worker-process.ts',
   },

@@ -1,5 +1,6 @@
 import type { Database } from '../database/database';
 import type { JobOwner } from '../fair-queue';
+import { withinMemory, type JobLimits } from './limits';
 
 /**
  * Work that would hold up other calls. Its input and result are plain data, since they may cross threads.
@@ -13,6 +14,8 @@ export interface Job<Context, Input, Result> {
   inChildProcess?: boolean;
   /** Its worker is ended if the caller leaves. That is not safe for a job that uses the database. */
   stoppable?: boolean;
+  /** For reading outsiders' files. It runs in a child process, and fails with `OverLimit` if it passes one. */
+  limits?: JobLimits;
   /** If so, its worker is ended afterwards to give the memory back. */
   usedMuchMemory?: (result: Result) => boolean;
 }
@@ -35,10 +38,10 @@ export function inThisThread<Context>(context: Context): Workers<Context> {
 
 /** What a worker's entry file exports: it runs the job that each task names. */
 export function jobRunner<Context>(jobs: Pick<Job<Context, never, unknown>, 'name' | 'run'>[], context: Context) {
-  return ({ name, input }: { name: string; input: never }) => {
+  return ({ name, input, limits }: { name: string; input: never; limits?: JobLimits }) => {
     const job = jobs.find((each) => each.name === name);
     if (!job) throw new Error(`The worker has no job named ${name}`);
-    return job.run(context, input);
+    return limits ? withinMemory(limits, () => job.run(context, input)) : job.run(context, input);
   };
 }
 

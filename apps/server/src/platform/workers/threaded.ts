@@ -3,6 +3,7 @@ import type { Location } from '../database/connect';
 import { FairQueue, type JobOwner, type Limits } from '../fair-queue';
 import { WORKER_PROCESS, WORKER_THREAD } from '../paths';
 import type { Workers } from './jobs';
+import { withinLimits } from './limits';
 import { WorkerPool } from './pool';
 
 const THE_SERVER: JobOwner = { personId: 'the server' };
@@ -52,10 +53,11 @@ export function inOtherThreads<Context>({ databaseUrl, dataDir }: Location): Wor
   const processes = queuedPool(PROCESS, { total: 2, perPerson: 1 });
 
   return {
-    run({ name, inChildProcess, stoppable, usedMuchMemory }, input, { large, owner = THE_SERVER } = {}) {
-      const { pool, queue } = inChildProcess ? processes : large ? oneOffThreads : threads;
+    run({ name, inChildProcess, stoppable, limits, usedMuchMemory }, input, { large, owner = THE_SERVER } = {}) {
+      const { pool, queue } = inChildProcess || limits ? processes : large ? oneOffThreads : threads;
+      const keepWorker = (result: never) => !large && !usedMuchMemory?.(result);
       const work = (signal?: AbortSignal) =>
-        pool.run<never>({ name, input }, { signal, keepWorker: (result) => !large && !usedMuchMemory?.(result) });
+        withinLimits(limits, signal, (stop) => pool.run<never>({ name, input, limits }, { signal: stop, keepWorker }));
       return queue.run(owner, () => (stoppable ? stopSoonAfter(owner.signal, work) : work()));
     },
     async close() {

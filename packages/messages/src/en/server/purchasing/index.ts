@@ -3,6 +3,7 @@ export * from './daily-mail';
 export * from './dossier';
 export * from './http-problem';
 export * from './invitation-mail';
+export * from './invoice-file';
 export * from './manual-reminder';
 export * from './notification-mail';
 export * from './order-mail';

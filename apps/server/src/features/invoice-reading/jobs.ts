@@ -1,0 +1,24 @@
+import type { Message } from '@countersign/messages';
+import type { Job } from '../../platform/workers/jobs';
+import type { FileType, Reading } from './documents';
+import { MEGABYTE, problemOf } from './unreadable';
+
+export const READING_LIMITS = { seconds: 20, megabytes: 768 };
+
+interface ReadResult {
+  outcome: (Reading & { type: FileType }) | { problem: Message };
+  megabytesInUse: number;
+}
+
+export const readInvoiceFile: Job<unknown, Uint8Array, ReadResult> = {
+  name: 'readInvoiceFile',
+  stoppable: true,
+  limits: READING_LIMITS,
+  // What one file leaves behind must not count against the next.
+  usedMuchMemory: ({ megabytesInUse }) => megabytesInUse > READING_LIMITS.megabytes / 2,
+  async run(_, bytes) {
+    const { readFile } = await import('./read-file');
+    const outcome = await readFile(bytes).catch(problemOf);
+    return { outcome, megabytesInUse: process.memoryUsage.rss() / MEGABYTE };
+  },
+};

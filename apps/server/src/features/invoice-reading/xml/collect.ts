@@ -1,0 +1,84 @@
+import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import { SaxesParser, type SaxesTagNS } from 'saxes';
+import { msg } from '../../../platform/messages';
+import { Unreadable } from '../unreadable';
+import type { PathNode } from './path-table';
+
+const MAX_DEPTH = 100;
+/** More lines than a valid invoice of 25 MB can hold. */
+const MAX_RECORDS = 150_000;
+
+/** A declaration that can be read byte by byte is not in UTF-16, whatever it says. */
+const DECLARED_ENCODING = /^\s*<\?xml[^>]*\sencoding\s*=\s*["'](?!utf-16)([\w.:-]+)/i;
+
+interface Found {
+  [name: string]: string | Found[] | undefined;
+}
+
+interface OpenElement {
+  node: PathNode;
+  record: Found;
+  text: string;
+}
+
+function decode(bytes: Uint8Array): string {
+  const start = String.fromCharCode(...bytes.subarray(0, 200));
+  const encoding = getBOMEncoding(bytes) ?? DECLARED_ENCODING.exec(start)?.[1] ?? 'UTF-8';
+  try {
+    return new TextDecoder(encoding, { fatal: true }).decode(bytes).trimStart();
+  } catch {
+    throw new Unreadable(msg('invoiceFile.xml.encoding', { encoding }));
+  }
+}
+
+/**
+ * Streams through a file and keeps only what a tree of paths names. `treeFor` is asked about each element until it gives
+ * one. The result has the shape of that tree's table, or is undefined if there was none.
+ */
+export function collect(bytes: Uint8Array, treeFor: (tag: SaxesTagNS, depth: number) => PathNode | undefined): unknown {
+  const parser = new SaxesParser({ xmlns: true });
+  /** An element that no path leads through is undefined. */
+  const open: (OpenElement | undefined)[] = [];
+  let found: Found | undefined;
+  let records = 0;
+
+  function enter(node: PathNode, parent: Found = {}): OpenElement {
+    if (!node.starts) return { node, record: parent, text: '' };
+    if (++records > MAX_RECORDS) throw new Unreadable(msg('invoiceFile.xml.tooManyEntries', { max: MAX_RECORDS }));
+    const record: Found = Object.fromEntries(node.starts.lists.map((name) => [name, []]));
+    const list = parent[node.starts.list];
+    if (Array.isArray(list)) list.push(record);
+    found ??= record;
+    return { node, record, text: '' };
+  }
+  function addText(text: string) {
+    const element = open.at(-1);
+    if (element?.node.fields.length) element.text += text;
+  }
+
+  parser.on('error', () => {
+    throw new Unreadable(msg('invoiceFile.xml.damaged', { line: parser.line }));
+  });
+  parser.on('doctype', () => {
+    throw new Unreadable(msg('invoiceFile.xml.doctype'));
+  });
+  parser.on('opentag', (tag) => {
+    if (open.length === MAX_DEPTH) throw new Unreadable(msg('invoiceFile.xml.tooDeep', { max: MAX_DEPTH }));
+    const parent = open.at(-1);
+    const node = found ? parent?.node.children.get(tag.local) : treeFor(tag, open.length);
+    open.push(node && enter(node, parent?.record));
+  });
+  parser.on('text', addText);
+  parser.on('cdata', addText);
+  parser.on('closetag', ({ attributes }) => {
+    const element = open.pop();
+    if (!element) return;
+    for (const { name, attribute } of element.node.fields) {
+      const value = (attribute ? attributes[attribute]?.value : element.text)?.trim();
+      if (value) element.record[name] ??= value;
+    }
+  });
+
+  parser.write(decode(bytes)).close();
+  return found;
+}

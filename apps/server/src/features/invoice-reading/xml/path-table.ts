@@ -1,0 +1,58 @@
+/**
+ * Elements' names without their prefixes, such as `Price/PriceAmount`. A path may end in an `@attribute`, and `.` is the
+ * element itself. Of several paths, the one that comes first in the file counts. An empty list finds nothing.
+ */
+type Path = string | string[];
+
+interface Repeated<Table> {
+  each: Path;
+  fields: Table;
+}
+
+/** Says where each text of a record stands in an XML file, and which elements make up each of its lists. */
+export type PathTable<Found> = {
+  [Name in keyof Found]-?: Found[Name] extends (infer Item)[] ? Repeated<PathTable<Item>> : Path;
+};
+
+interface AnyTable {
+  [name: string]: Path | Repeated<AnyTable>;
+}
+
+/** What to do at one element. */
+export interface PathNode {
+  children: Map<string, PathNode>;
+  /** The fields that take its text or an attribute. */
+  fields: { name: string; attribute?: string }[];
+  /** Set if it starts a new record: the list that this joins, and the record's own lists. */
+  starts?: { list: string; lists: string[] };
+}
+
+const newNode = (): PathNode => ({ children: new Map(), fields: [] });
+
+function nodeAt(from: PathNode, path: string): PathNode {
+  let node = from;
+  for (const name of path.split('/').filter((step) => step && step !== '.')) {
+    const child = node.children.get(name) ?? newNode();
+    node.children.set(name, child);
+    node = child;
+  }
+  return node;
+}
+
+function addRecord(node: PathNode, list: string, table: AnyTable): PathNode {
+  const lists: string[] = [];
+  for (const [name, entry] of Object.entries(table)) {
+    if (typeof entry === 'string' || Array.isArray(entry)) {
+      for (const [path = '', attribute] of [entry].flat().map((each) => each.split('@')))
+        nodeAt(node, path).fields.push({ name, attribute });
+    } else {
+      lists.push(name);
+      for (const path of [entry.each].flat()) addRecord(nodeAt(node, path), name, entry.fields);
+    }
+  }
+  node.starts = { list, lists };
+  return node;
+}
+
+/** Turns a table into a tree that a parser can follow with one look-up for each element. */
+export const pathTree = (table: AnyTable) => addRecord(newNode(), 'documents', table);

@@ -1,0 +1,32 @@
+export const invoiceFile = {
+  empty: 'This file is empty.',
+  tooLarge: 'This file is larger than {{megabytes}} MB. Ask the supplier for a smaller one.',
+  otherType: 'This file is not a PDF, an XML invoice, a photo or a ZIP. Save the invoice as a PDF and add that.',
+  tooSlow: 'Reading this file took more than {{seconds}} seconds. Ask the supplier for a new copy.',
+  tooMuchMemory: 'Reading this file took too much memory. Ask the supplier for a new copy.',
+  xml: {
+    damaged: 'The XML is damaged or cut off at line {{line, number}}. Ask the supplier for a new copy.',
+    encoding: 'The XML cannot be read in its encoding, {{encoding}}. Ask the supplier for a copy in UTF-8.',
+    doctype: 'The XML has a DOCTYPE, which is unsafe to read. Ask the supplier for a copy without one.',
+    tooDeep: 'The XML is nested more than {{max}} levels deep. Ask the supplier for a new copy.',
+    tooManyEntries: 'The XML has more than {{max, number}} lines and other entries. Ask the supplier to split it.',
+    noInvoice: 'The XML is not an invoice or a credit note in UBL or CII. Its first element is “{{root}}”.',
+    emptyEnvelope: 'This Peppol envelope holds no invoice or credit note.',
+    noTotal: 'The e-invoice states no total that can be read. Ask the supplier for a corrected one.',
+  },
+  pdf: {
+    damaged: 'This PDF is damaged. Ask the supplier for a new copy.',
+    encrypted: 'This PDF is encrypted. Open it with its password, save a copy without one and add that.',
+    tooDeep: 'This PDF is nested too deeply to be read. Ask the supplier for a new copy.',
+  },
+  zip: {
+    damaged: 'This ZIP is damaged or cut off. Pack the files again.',
+    damagedFile: 'This file is damaged inside its ZIP. Pack it again.',
+    empty: 'This ZIP holds no files.',
+    encrypted: 'This file is encrypted inside its ZIP. Unpack it with the password and add it by itself.',
+    otherMethod: 'This file is packed with a method that cannot be read here. Unpack it and add it by itself.',
+    nested: 'This is a ZIP inside a ZIP. Unpack the outer one and add this one by itself.',
+    tooManyFiles: 'This ZIP holds more than {{max, number}} files and folders. Split it into smaller ones.',
+    tooLarge: 'This ZIP unpacks to more than {{megabytes}} MB. Split it into smaller ones.',
+  },
+} as const;
