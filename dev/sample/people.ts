@@ -26,6 +26,8 @@ export const MAYA = person('Maya Lindqvist', 'Operations', ['pre_approver', 'fin
 
 export const PIET = person('Piet Jansen', 'Warehouse', ['receiver']);
 
+const AUDITOR: SamplePerson = { ...person('Ulla Brandt', 'External audit'), roles: ['auditor'] };
+
 export const PEOPLE = [
   NOOR,
   MAYA,
@@ -43,4 +45,5 @@ export const PEOPLE = [
   person('Henrik Dahl', 'Management', ['final_approver'], '10000'),
   person('Tomas Varga', 'Management', ['final_approver'], null),
   ADMINISTRATOR,
+  AUDITOR,
 ];

@@ -70,6 +70,7 @@ export * from './src/orders/order-for-supplier';
 export * from './src/orders/order-mail-outcome';
 export * from './src/orders/order-state';
 export * from './src/orders/schemas';
+export * from './src/people/auditors';
 export * from './src/people/deputies';
 export * from './src/people/deputy-schemas';
 export * from './src/people/person';

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { expect, test, vi } from 'vitest';
 import { startCompanyWithRoutes, SUBJECTS } from '../support/routes';
 import { fileForm } from '../support/sample-files';
@@ -115,4 +116,71 @@ test('on every route, a receiver gets only goods-in and what anyone gets, and no
   expect((await receiver.notifications.list()).items).toEqual([]);
   const mailed = mails.mock.calls.map(([{ to }]) => to.email);
   expect([mailed.includes(requester.email), mailed.includes(receiver.email)]).toEqual([true, false]);
+});
+
+/** All that an auditor may change. Nothing else that is not a GET may succeed for them. */
+const OWN_AFFAIRS = /^(DELETE \/sessions|PUT \/(me\/[\w-]+|device-token)$|POST \/notifications\/)/;
+
+test('on every route, an auditor reads what any role reads, and changes nothing but their own sessions and preferences', async () => {
+  const { routes, services, hire } = await startCompanyWithRoutes();
+  const [auditor, alsoRequests] = await Promise.all([
+    hire('Ulla Auditor', ['auditor']),
+    hire('Uwe Auditor', ['requester', 'auditor']),
+  ]);
+  // Every change to a request extends its timeline, and every change to the company moves its revision.
+  const history = async () => {
+    const { rows } = await sql`select revision,
+      (select count(*) from timeline) as entries,
+      (select count(*) from files) as files from company`.execute(services.db.query);
+    return rows;
+  };
+
+  for (const { name, method, prepare, send } of routes.filter((route) => route.name in DECLARED)) {
+    const call = await prepare();
+    const answerTo = (as) => send({ ...call, as }).then(({ status }) => (status < 300 ? 'ok' : String(status)));
+    const declared = DECLARED[name].split(' ');
+    const [forRequesters] = declared;
+    if (method === 'GET' && !name.includes('/imports/')) {
+      expect.soft(await answerTo(auditor), name).toBe(declared.includes('ok') ? 'ok' : forRequesters);
+    } else if (OWN_AFFAIRS.test(name)) {
+      expect.soft(await answerTo(auditor), name).toBe(forRequesters);
+    } else {
+      const before = await history();
+      expect.soft(await answerTo(auditor), name).toMatch(/^40[34]$/);
+      if (forRequesters !== 'ok') expect.soft(await answerTo(alsoRequests), name).toMatch(/^40[34]$/);
+      expect.soft(await history(), name).toEqual(before);
+      if (forRequesters === 'ok') expect.soft(await answerTo(alsoRequests), name).toBe('ok');
+    }
+  }
+});
+
+test('an auditor gets no secret and no button, and another role keeps its rights only where it reaches', async () => {
+  const { routes, admin, hire, submitted, approved } = await startCompanyWithRoutes();
+  const auditor = await hire('Ulla Auditor', ['pre_approver']);
+  const [pending, order] = [await submitted(), await approved()];
+  const ownFile = await auditor.files.upload(fileForm({ requestId: pending.id }));
+  await admin.users.update(auditor.id, { roles: ['auditor'] });
+  await admin.integrations.createWebhook({ url: 'https://ledger.test/hook?token=t0ps3cret' });
+
+  for (const { name, method, url, fetch } of routes.filter((route) => route.name in DECLARED))
+    if (method === 'GET' && !/[:.]|^\/events/.test(url))
+      expect
+        .soft(await (await fetch({ as: auditor })).text(), name)
+        .not.toMatch(/t0ps3cret|"enabled":|"mayRemind":true/);
+  expect(await auditor.requests.get(pending.id)).toMatchObject({
+    readOnly: true,
+    actions: [],
+    files: [{ actions: [] }],
+  });
+  await expect(auditor.files.remove(ownFile.id)).rejects.toMatchObject({ status: 403 });
+  await expect(auditor.files.upload(fileForm())).rejects.toMatchObject({ status: 403 });
+
+  await admin.users.update(auditor.id, { roles: ['finance', 'auditor'] });
+  expect(await auditor.requests.comment(order, { text: 'Seen' })).toMatchObject({ readOnly: false });
+  await expect(auditor.requests.comment(pending, { text: 'Seen' })).rejects.toMatchObject({ status: 403 });
+  await expect(auditor.reports.remind(pending.id)).rejects.toMatchObject({ status: 403 });
+  expect((await auditor.reports.waiting({})).items).toMatchObject([
+    { id: pending.id, mayRemind: false },
+    { id: order.id, mayRemind: true },
+  ]);
 });

@@ -8,6 +8,7 @@ import { ExportButton } from '../ui/ExportButton';
 import { Icon } from '../ui/Icon';
 import { FilterChip } from '../ui/filters';
 import { t } from '../ui/messages';
+import { UnlessReadOnly, useReadOnly } from '../ui/read-only';
 import { EmptyState } from '../ui/states';
 import type { ParamChanges } from '../ui/useUrlParams';
 
@@ -24,17 +25,19 @@ export function ListActions({ kind, filters, addLabel, onAdd }: ActionProps) {
   return (
     <>
       <ExportButton name={kind} filters={filters} />
-      <Button
-        component={Link}
-        to={`/import?kind=${kind}`}
-        variant="outline"
-        leftSection={<Icon path={mdiTrayArrowUp} />}
-      >
-        {t('companyList.import')}
-      </Button>
-      <Button leftSection={<Icon path={mdiPlus} />} onClick={onAdd}>
-        {addLabel}
-      </Button>
+      <UnlessReadOnly>
+        <Button
+          component={Link}
+          to={`/import?kind=${kind}`}
+          variant="outline"
+          leftSection={<Icon path={mdiTrayArrowUp} />}
+        >
+          {t('companyList.import')}
+        </Button>
+        <Button leftSection={<Icon path={mdiPlus} />} onClick={onAdd}>
+          {addLabel}
+        </Button>
+      </UnlessReadOnly>
     </>
   );
 }
@@ -71,7 +74,14 @@ export function ActiveField<Values extends FieldValues, Input>({
 }: ActiveProps<Values, Input>) {
   const { value, ...field } = useController({ control, name }).field;
   return (
-    <Checkbox {...field} mt={8} checked={Boolean(value)} label={t('statusBadge.active')} description={description} />
+    <Checkbox
+      {...field}
+      disabled={useReadOnly()}
+      mt={8}
+      checked={Boolean(value)}
+      label={t('statusBadge.active')}
+      description={description}
+    />
   );
 }
 

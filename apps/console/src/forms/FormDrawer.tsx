@@ -7,6 +7,7 @@ import { ErrorBoundary } from '../ui/ErrorBoundary';
 import { Icon } from '../ui/Icon';
 import { IconDisc } from '../ui/IconDisc';
 import { t } from '../ui/messages';
+import { UnlessReadOnly, useReadOnly } from '../ui/read-only';
 import classes from './FormDrawer.module.css';
 import { FormProblem } from './FormProblem';
 import { confirmDiscard, useLeaveGuard } from './useLeaveGuard';
@@ -38,6 +39,7 @@ function useCovered(dialogOpen: boolean) {
 
 /** Open for as long as it is rendered. */
 export function FormDrawer({ title, subtitle, icon, picture, form, submitLabel, onClose, children }: Props) {
+  const readOnly = useReadOnly();
   const dialogOpen = useModals().modals.length > 0;
   const covered = useCovered(useMe().ended ?? dialogOpen);
   const [opener] = useState(document.activeElement);
@@ -59,7 +61,7 @@ export function FormDrawer({ title, subtitle, icon, picture, form, submitLabel, 
     <Drawer.Root opened position="right" size={420} onClose={close} returnFocus={false}>
       <Drawer.Overlay className={classes.overlay} backgroundOpacity={0.5} />
       <Drawer.Content classNames={{ content: classes.sheet }}>
-        <form className={classes.form} noValidate onSubmit={form.submit}>
+        <form className={classes.form} noValidate onSubmit={readOnly ? (event) => event.preventDefault() : form.submit}>
           <Group gap={12} wrap="nowrap">
             {picture ?? <IconDisc icon={icon} size={48} />}
             <Box flex={1} style={{ overflowWrap: 'anywhere' }}>
@@ -80,14 +82,16 @@ export function FormDrawer({ title, subtitle, icon, picture, form, submitLabel, 
               <ErrorBoundary>{part}</ErrorBoundary>
             ))}
           </div>
-          <Group grow gap={8}>
-            <Button variant="default" onClick={close}>
-              {t('common.cancel')}
-            </Button>
-            <Button type="submit" loading={form.busy && !dialogOpen} leftSection={<Icon path={mdiCheck} />}>
-              {submitLabel}
-            </Button>
-          </Group>
+          <UnlessReadOnly>
+            <Group grow gap={8}>
+              <Button variant="default" onClick={close}>
+                {t('common.cancel')}
+              </Button>
+              <Button type="submit" loading={form.busy && !dialogOpen} leftSection={<Icon path={mdiCheck} />}>
+                {submitLabel}
+              </Button>
+            </Group>
+          </UnlessReadOnly>
         </form>
       </Drawer.Content>
     </Drawer.Root>

@@ -6,6 +6,7 @@ import { get, useController, type Control, type FieldValues, type Path } from 'r
 import { Icon } from '../ui/Icon';
 import { DECIMAL_SEPARATOR, formatForTyping } from '../ui/format';
 import { t } from '../ui/messages';
+import { useReadOnly } from '../ui/read-only';
 
 export interface FieldProps<Values extends FieldValues, Input> {
   control: Control<Values, unknown, Input>;
@@ -31,6 +32,7 @@ export function useField<Values extends FieldValues, Input>(
   formatStored: (stored: string) => string | undefined = (stored) => stored,
 ) {
   const { field, fieldState, formState } = useController({ control, name });
+  const readOnly = useReadOnly();
   const stored = asText(get(formState.defaultValues, name));
   const [initiallyStored] = useState(stored);
   const value = asText(field.value);
@@ -41,9 +43,10 @@ export function useField<Values extends FieldValues, Input>(
     ...field,
     ...shown,
     value,
+    readOnly,
     error: fieldState.error?.message,
     description: changedByOther ? warning : description,
-    'data-autofocus': first === true || undefined,
+    'data-autofocus': (first === true && !readOnly) || undefined,
     autoComplete: 'off',
   };
 }

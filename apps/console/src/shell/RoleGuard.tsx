@@ -1,7 +1,14 @@
 import { useMe } from '../services/session';
+import { ReadOnlyContext } from '../ui/read-only';
 import { ForbiddenPage } from './error-pages';
-import { mayOpen, type ConsolePage } from './pages';
+import { mayOpen, mayUse, type ConsolePage } from './pages';
 
 export function RoleGuard({ page }: { page: ConsolePage }) {
-  return mayOpen(useMe(), page) ? <page.component /> : <ForbiddenPage />;
+  const me = useMe();
+  if (!mayOpen(me, page)) return <ForbiddenPage />;
+  return (
+    <ReadOnlyContext value={!mayUse(me, page)}>
+      <page.component />
+    </ReadOnlyContext>
+  );
 }

@@ -1,4 +1,4 @@
-import { REPORT_ROLES, type Me, type Role } from '@countersign/core';
+import { mayRead, REPORT_ROLES, type Me, type Role } from '@countersign/core';
 import type { Message } from '@countersign/messages';
 import * as icons from '@mdi/js';
 import type { ComponentType } from 'react';
@@ -25,8 +25,10 @@ export interface ConsolePage {
   component: ComponentType;
   /** Its entry in the side bar. A page without one is reached only by links. */
   entry?: [title: Message, icon: string];
-  /** Any one of these roles opens the page. The server still checks every call. */
+  /** Any one of these roles opens the page. An auditor opens it read-only. The server still checks every call. */
   roles: readonly Role[];
+  /** There is nothing on it to read, so auditors do not get it. */
+  onlyChanges?: true;
 }
 
 const openTo = (roles: readonly Role[], pages: Omit<ConsolePage, 'roles'>[]) =>
@@ -56,7 +58,12 @@ export const PAGES: ConsolePage[] = [
         entry: [msg('sideBar.costCentres'), icons.mdiWalletOutline],
       },
       { path: '/exchange-rates', component: RatesPage, entry: [msg('sideBar.exchangeRates'), icons.mdiSwapHorizontal] },
-      { path: '/import', component: ImportPage, entry: [msg('sideBar.import'), icons.mdiTrayArrowUp] },
+      {
+        path: '/import',
+        component: ImportPage,
+        entry: [msg('sideBar.import'), icons.mdiTrayArrowUp],
+        onlyChanges: true,
+      },
       {
         path: '/integrations',
         component: IntegrationsPage,
@@ -69,4 +76,8 @@ export const PAGES: ConsolePage[] = [
   ),
 ];
 
-export const mayOpen = (me: Me, { roles }: Pick<ConsolePage, 'roles'>) => roles.some((role) => me.roles.includes(role));
+type PageAccess = Pick<ConsolePage, 'roles' | 'onlyChanges'>;
+
+export const mayUse = (me: Me, { roles }: PageAccess) => roles.some((role) => me.roles.includes(role));
+
+export const mayOpen = (me: Me, page: PageAccess) => (page.onlyChanges ? mayUse(me, page) : mayRead(me, page.roles));

@@ -1,10 +1,12 @@
 import { ActionIcon, Box, Group, Text, Title } from '@mantine/core';
 import { useDocumentTitle } from '@mantine/hooks';
-import { mdiChevronLeft } from '@mdi/js';
+import { mdiChevronLeft, mdiEyeOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 import { Icon } from './Icon';
+import { Badge } from './badges';
 import { t } from './messages';
+import { useReadOnly } from './read-only';
 
 interface Props {
   title: string;
@@ -16,6 +18,7 @@ interface Props {
 
 export function PageHeader({ title, subtitle, back, children }: Props) {
   useDocumentTitle(t('common.documentTitle', { title }));
+  const readOnly = useReadOnly();
   return (
     <Group gap={12}>
       {back && (
@@ -29,7 +32,10 @@ export function PageHeader({ title, subtitle, back, children }: Props) {
           {subtitle}
         </Text>
       </Box>
-      <Group gap={8}>{children}</Group>
+      <Group gap={8}>
+        {readOnly && <Badge tone="grey" icon={mdiEyeOutline} label={t('common.viewOnly')} />}
+        {children}
+      </Group>
     </Group>
   );
 }

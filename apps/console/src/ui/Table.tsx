@@ -4,6 +4,7 @@ import type { MouseEvent, ReactNode } from 'react';
 import { Icon } from './Icon';
 import classes from './Table.module.css';
 import { t } from './messages';
+import { useReadOnly } from './read-only';
 
 export interface Column<Row> {
   header: string;
@@ -16,6 +17,8 @@ export interface Column<Row> {
   nowrap?: true;
   /** Left out where the table is narrow. */
   minor?: true;
+  /** It holds buttons that change something, so a read-only page leaves it out. */
+  changes?: true;
   width?: number | string;
 }
 
@@ -52,7 +55,9 @@ function Heading<Row>({ column, sorting }: { column: Column<Row> } & Pick<TableP
 const isOnControl = ({ target }: MouseEvent) => target instanceof Element && target.closest('a, button, input, label');
 
 /** Put it in a `<Card flush>`. */
-export function Table<Row>({ label, columns, rows, rowKey, open, isSelected, sorting }: TableProps<Row>) {
+export function Table<Row>({ label, columns: all, rows, rowKey, open, isSelected, sorting }: TableProps<Row>) {
+  const readOnly = useReadOnly();
+  const columns = all.filter(({ changes }) => !(changes && readOnly));
   return (
     <div className={classes.scroller} role="group" aria-label={label} tabIndex={0}>
       <table className={classes.table} aria-label={label}>

@@ -117,9 +117,13 @@ function RequestFiles({ request, summary }: { request: RequestDetail; summary: s
         ))}
       </Divided>
       <FieldError message={uploads.problem} />
-      <Attach uploads={uploads}>
-        {(open) => <LinkButton icon="paperclip" label={t('files.attachOne')} disabled={!online} onPress={open} />}
-      </Attach>
+      {request.readOnly ? (
+        request.files.length === 0 && <Note>{t('files.empty')}</Note>
+      ) : (
+        <Attach uploads={uploads}>
+          {(open) => <LinkButton icon="paperclip" label={t('files.attachOne')} disabled={!online} onPress={open} />}
+        </Attach>
+      )}
     </Collapsible>
   );
 }

@@ -105,7 +105,7 @@ export function Timeline({ request, visibleRows }: TimelineProps) {
   const [now, ...later] = isStopped(request) ? [] : WORKING_STAGES.slice(STAGES.indexOf(request.stage));
 
   return (
-    <Section title={t('timeline.title')} aside={<AddComment request={request} />}>
+    <Section title={t('timeline.title')} aside={!request.readOnly && <AddComment request={request} />}>
       {entries.length < timeline.length && (
         <View className="-my-2 items-start px-1">
           <LinkButton

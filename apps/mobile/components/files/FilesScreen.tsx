@@ -1,4 +1,4 @@
-import type { ListedFile } from '@countersign/core';
+import { onlyAudits, type ListedFile } from '@countersign/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -15,6 +15,7 @@ import { PagedList } from '@/components/ui/Loaded';
 import { Chevron, Row } from '@/components/ui/Row';
 import { Column, Screen } from '@/components/ui/Screen';
 import { SearchPill } from '@/components/ui/SearchPill';
+import { useUser } from '@/context/account';
 import { useOnline } from '@/context/online';
 import { useFiles } from '@/queries/files';
 import { SourceSheet } from './Attach';
@@ -35,6 +36,7 @@ export function FilesScreen() {
     disabled: !online,
     onPress: () => setChoosing(true),
   } as const;
+  const mayUpload = !onlyAudits(useUser());
   const nothingYet = !q && files.data?.length === 0;
 
   return (
@@ -61,7 +63,12 @@ export function FilesScreen() {
           q ? (
             <NoMatches onClear={() => setQ('')} />
           ) : (
-            <EmptyState icon="paperclip" title={t('files.empty')} text={t('files.emptyText')} action={upload} />
+            <EmptyState
+              icon="paperclip"
+              title={t('files.empty')}
+              text={t('files.emptyText')}
+              action={mayUpload ? upload : undefined}
+            />
           )
         }
       >
@@ -73,7 +80,7 @@ export function FilesScreen() {
           />
         )}
       </PagedList>
-      {!nothingYet && <FloatingButton {...upload} />}
+      {mayUpload && !nothingYet && <FloatingButton {...upload} />}
       {choosing && (
         <SourceSheet title={t('files.uploadTitle')} uploads={uploads} onClose={() => setChoosing(false)}>
           <Banner tone="ink" icon="lock-outline">

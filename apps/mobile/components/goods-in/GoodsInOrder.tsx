@@ -1,4 +1,4 @@
-import type { ExpectedDelivery } from '@countersign/core';
+import { mayRead, type ExpectedDelivery } from '@countersign/core';
 import { t } from 'i18next';
 import { View } from 'react-native';
 import { ACTIONS } from '@/components/actions/action-table';
@@ -69,7 +69,7 @@ function Overview({ order }: OrderProps) {
 function Destination({ order: { id, requester, deliverTo } }: OrderProps) {
   const navigation = useAppNavigation();
   const user = useUser();
-  const seesRequest = user.id === requester.id || user.roles.includes('buyer');
+  const seesRequest = user.id === requester.id || mayRead(user, ['buyer']);
   return (
     <RowsCard>
       <Row leading={<Icon name="account-outline" />} title={t('goodsIn.forPerson', { name: requester.name })} />

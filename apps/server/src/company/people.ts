@@ -1,4 +1,4 @@
-import { holds, ROLES, toDecimal, type Person, type User } from '@countersign/core';
+import { readsEverything, ROLES, toDecimal, type Person, type User } from '@countersign/core';
 import type { Database } from '../platform/database/database';
 import { prepared, type Given } from '../platform/database/prepared';
 import { only } from '../platform/database/rows';
@@ -32,7 +32,7 @@ export function toUser(row: Row<'users'>): User {
 }
 
 export function userSeenBy(viewer: Person, row: Row<'users'>): User {
-  return toUser(viewer.id === row.id || holds(viewer, 'admin') ? row : { ...row, phone: null });
+  return toUser(viewer.id === row.id || readsEverything(viewer) ? row : { ...row, phone: null });
 }
 
 export function findUser(db: Database, by: 'id' | 'email', value: string): Promise<Row<'users'> | undefined> {

@@ -17,7 +17,11 @@ export interface LoadedRequest extends StoredPurchase {
 }
 
 /** A purchase that was loaded for one person to read or to act on. */
-export type RequestWithActor = LoadedRequest & ActionContext;
+export type RequestWithActor = LoadedRequest &
+  ActionContext & {
+    /** They see it only as an auditor. */
+    readOnly?: boolean;
+  };
 
 /** A purchase that has just been saved, or whose approvers or rates have just changed. */
 export interface SavedChange extends PurchaseUpdate {

@@ -1,7 +1,16 @@
 import { msg } from '@countersign/messages';
 import type { Money } from '../money/money';
 
-export const ROLES = ['requester', 'pre_approver', 'buyer', 'final_approver', 'receiver', 'finance', 'admin'] as const;
+export const ROLES = [
+  'requester',
+  'pre_approver',
+  'buyer',
+  'final_approver',
+  'receiver',
+  'finance',
+  'auditor',
+  'admin',
+] as const;
 export type Role = (typeof ROLES)[number];
 
 export const roleName = (role: Role) => msg(`role.${role}`);
@@ -26,7 +35,9 @@ export function isRoleHolder(person: Pick<Person, 'active' | 'roles'>): boolean 
   return person.active && person.roles.some((role) => role !== 'requester');
 }
 
+const WORKING_ROLES: readonly Role[] = ['pre_approver', 'buyer', 'final_approver', 'finance'];
+
 /** The roles for which other people's requests can wait. */
 export function workingRoles({ roles }: Pick<Person, 'roles'>): Role[] {
-  return roles.filter((role) => role !== 'requester' && role !== 'receiver' && role !== 'admin');
+  return roles.filter((role) => WORKING_ROLES.includes(role));
 }

@@ -108,6 +108,8 @@ export type RequestsReport = z.infer<typeof RequestsReport>;
 export const WaitingRequest = ReportedRequest.extend({
   waitingFor: WaitingFor,
   daysWaiting: count,
+  /** False for someone who sees this only as an auditor. */
+  mayRemind: z.boolean(),
   /** Whether a reminder went out too recently for another. */
   reminded: z.boolean(),
 });

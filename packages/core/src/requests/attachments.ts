@@ -4,7 +4,8 @@ import { actionResult, applyResult, type ActionResult, type Change } from '../mo
 import { checkRequestFileCount } from '../model/file-limits';
 import type { StoredFile } from '../model/files';
 import type { Purchase } from '../model/purchase';
-import { holds, type Person } from '../people/person';
+import { readsEverything } from '../people/auditors';
+import type { Person } from '../people/person';
 import { invalid, type Refusal } from '../refusal';
 import type { Named } from '../schemas/common';
 
@@ -14,7 +15,7 @@ export type Attachments = readonly (StoredFile | undefined)[];
 export const fingerprint = ({ id, name, sha256 }: StoredFile) => ({ id, name, sha256 });
 
 export function seesHiddenFiles(person: Person): boolean {
-  return holds(person, 'admin');
+  return readsEverything(person);
 }
 
 export function filesSeenBy(person: Person, { files }: Purchase): readonly StoredFile[] {
@@ -44,7 +45,7 @@ export function withAttachments(
   );
 }
 
-/** Anyone who sees a request may attach to it. The version stays, so nobody's open form goes stale. */
+/** Anyone with a part in a request may attach to it. The version stays, so nobody's open form goes stale. */
 export function attachFile(context: ActionContext, file: StoredFile): Change | Refusal {
   const done = withAttachments(context, actionResult({ kind: 'file_attached' }, {}), [file]);
   return done.ok ? applyResult(context, done) : done;

@@ -1,4 +1,5 @@
 import { isApproved, type Purchase } from '../model/purchase';
+import { readsEverything } from '../people/auditors';
 import { capacitiesOf, type DeputySchedule } from '../people/deputies';
 import { holds, workingRoles, type Person } from '../people/person';
 import { caseless } from '../text-matching';
@@ -21,7 +22,7 @@ export interface Scope {
 }
 
 function reachesSeenBy(person: Person): readonly Reach[] {
-  if (holds(person, 'admin')) return REACHES;
+  if (readsEverything(person)) return REACHES;
   if (holds(person, 'buyer') || holds(person, 'final_approver')) return ['sourced', 'approved'];
   return holds(person, 'finance') ? ['approved'] : [];
 }
@@ -40,13 +41,13 @@ export function scopeOf(person: Person, schedule: DeputySchedule): Scope {
 /** People who are only requesters or receivers see no budgets, nor the warnings, which speak of budgets and of other requests. */
 export function seesBudgets(person: Person, schedule: DeputySchedule): boolean {
   return capacitiesOf(person, schedule).some(
-    (actor) => holds(actor, 'admin') || (actor.active && workingRoles(actor).length > 0),
+    (actor) => readsEverything(actor) || (actor.active && workingRoles(actor).length > 0),
   );
 }
 
 /** They see the goods of every approved request. That alone shows nothing else of it. */
 export function seesGoodsIn(person: Person): boolean {
-  return holds(person, 'receiver') || holds(person, 'buyer') || holds(person, 'admin');
+  return holds(person, 'receiver') || holds(person, 'buyer') || readsEverything(person);
 }
 
 export function seesGoodsOf(person: Person, { reach }: Pick<Audience, 'reach'>): boolean {

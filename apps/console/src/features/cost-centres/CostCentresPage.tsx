@@ -15,6 +15,7 @@ import { StatusBadge } from '../../ui/badges';
 import { FilterBar, SearchBox } from '../../ui/filters';
 import { EMPTY_CELL, formatDay, formatMoney } from '../../ui/format';
 import { t } from '../../ui/messages';
+import { useEditLabel } from '../../ui/read-only';
 import { EmptyState } from '../../ui/states';
 import { usePagedList } from '../../ui/usePagedList';
 import { CostCentreDrawer } from './CostCentreDrawer';
@@ -37,6 +38,7 @@ export function CostCentresPage() {
   });
   const counts = useSummary().data?.costCentres;
   const { data: year } = useQuery({ queryKey: ['cost-centre-budgets'], queryFn: () => api.reports.budgets({}) });
+  const editLabel = useEditLabel();
   const [editing, setEditing] = useState<{ centre?: CostCentre }>();
 
   const budgets = new Map(year?.items.map((budget) => [caseless(budget.code), budget]));
@@ -105,7 +107,7 @@ export function CostCentresPage() {
           list={list}
           columns={columns}
           rowKey={({ id }) => id}
-          open={{ label: ({ name }) => t('common.editNamed', { name }), run: (centre) => setEditing({ centre }) }}
+          open={{ label: editLabel, run: (centre) => setEditing({ centre }) }}
           isSelected={({ id }) => id === editing?.centre?.id}
           empty={counts?.total === 0 ? <NoCostCentres /> : <NothingMatches />}
         />

@@ -20,6 +20,7 @@ import { FilterBar } from '../../ui/filters';
 import { EMPTY_CELL, formatDays } from '../../ui/format';
 import { linkTo } from '../../ui/link-to';
 import { t } from '../../ui/messages';
+import { UnlessReadOnly } from '../../ui/read-only';
 import { EmptyState } from '../../ui/states';
 import { toast } from '../../ui/toast';
 import { useAction } from '../../ui/useAction';
@@ -72,7 +73,13 @@ const deputyColumns = (): Column<DelegationView>[] => [
   { header: t('deputiesPage.days'), cell: ({ startsOn, endsOn }) => formatDays(startsOn, endsOn) },
   { header: t('deputiesPage.standsInAs'), cell: (delegation) => <CoveredRoles {...delegation} /> },
   { header: t('common.status'), cell: (delegation) => <DeputyStatus {...delegation} /> },
-  { header: t('deputiesPage.end'), heading: null, align: 'right', cell: (delegation) => <EndButton {...delegation} /> },
+  {
+    header: t('deputiesPage.end'),
+    heading: null,
+    changes: true,
+    align: 'right',
+    cell: (delegation) => <EndButton {...delegation} />,
+  },
 ];
 
 export function DeputiesPage() {
@@ -94,9 +101,11 @@ export function DeputiesPage() {
     <>
       <PageHeader title={t('deputiesPage.title')} subtitle={t('deputiesPage.subtitle')}>
         <FormatMenu label={t('exportMenu.label')} urlOf={(format) => linkTo(`/delegations.${format}`, { userId })} />
-        <Button leftSection={<Icon path={mdiPlus} />} onClick={() => setAdding(true)}>
-          {t('deputiesPage.addDeputy')}
-        </Button>
+        <UnlessReadOnly>
+          <Button leftSection={<Icon path={mdiPlus} />} onClick={() => setAdding(true)}>
+            {t('deputiesPage.addDeputy')}
+          </Button>
+        </UnlessReadOnly>
       </PageHeader>
       {userId && (
         <FilterBar>

@@ -13,6 +13,7 @@ import { useMe } from '../../services/session';
 import { confirm } from '../../ui/confirm';
 import { formatAgo } from '../../ui/format-ago';
 import { t } from '../../ui/messages';
+import { UnlessReadOnly } from '../../ui/read-only';
 import { toast } from '../../ui/toast';
 import { toneProps } from '../../ui/tones';
 import { RemoveRate } from './RemoveRate';
@@ -128,7 +129,7 @@ export function RateDrawer({ opened, onClose }: { opened: ExchangeRate | undefin
       <div aria-live="polite">
         {currencyRate && <RateBothWays companyCurrency={companyCurrency} currencyRate={currencyRate} />}
       </div>
-      {stored && <RemoveRate currency={stored.currency} onRemoved={onClose} />}
+      <UnlessReadOnly>{stored && <RemoveRate currency={stored.currency} onRemoved={onClose} />}</UnlessReadOnly>
       {stored && <HistoryLink subjectId={stored.currency} />}
     </FormDrawer>
   );

@@ -13,6 +13,7 @@ import { Badge } from '../../ui/badges';
 import { FilterBar, SearchBox } from '../../ui/filters';
 import { formatDateTime } from '../../ui/format';
 import { t } from '../../ui/messages';
+import { useEditLabel } from '../../ui/read-only';
 import { EmptyState } from '../../ui/states';
 import { usePagedList } from '../../ui/usePagedList';
 import { RateDrawer } from './RateDrawer';
@@ -26,6 +27,7 @@ export function RatesPage() {
     defaults: { sort: 'currency', total: 'true' },
     fetch: api.exchangeRates.list,
   });
+  const editLabel = useEditLabel();
   const [editing, setEditing] = useState<{ rate?: ExchangeRate }>();
 
   const columns: Column<ExchangeRate>[] = [
@@ -87,7 +89,7 @@ export function RatesPage() {
           columns={columns}
           rowKey={({ currency }) => currency}
           open={{
-            label: ({ currency }) => t('common.editNamed', { name: currency }),
+            label: ({ currency }) => editLabel({ name: currency }),
             run: (rate) => setEditing({ rate }),
           }}
           isSelected={({ currency }) => currency === editing?.rate?.currency}

@@ -10,6 +10,7 @@ import { Table, type Column } from '../../ui/Table';
 import { confirm } from '../../ui/confirm';
 import { formatAgo } from '../../ui/format-ago';
 import { t } from '../../ui/messages';
+import { UnlessReadOnly } from '../../ui/read-only';
 import { EmptyState, Loaded, RowsSkeleton } from '../../ui/states';
 import { toast } from '../../ui/toast';
 import { useAction } from '../../ui/useAction';
@@ -91,6 +92,7 @@ const keyColumns = (): Column<ApiKey>[] => [
   {
     header: t('common.actions'),
     heading: null,
+    changes: true,
     align: 'right',
     cell: (key) => (
       <Group gap={8} justify="end" wrap="nowrap">
@@ -105,9 +107,11 @@ export function KeysCard() {
   const keys = useQuery({ queryKey: ['api-keys'], queryFn: api.integrations.listKeys });
   const [adding, setAdding] = useState(false);
   const add = (
-    <SmallButton icon={mdiPlus} onClick={() => setAdding(true)}>
-      {t('apiKeysCard.newKey')}
-    </SmallButton>
+    <UnlessReadOnly>
+      <SmallButton icon={mdiPlus} onClick={() => setAdding(true)}>
+        {t('apiKeysCard.newKey')}
+      </SmallButton>
+    </UnlessReadOnly>
   );
 
   return (

@@ -76,6 +76,7 @@ export function WebhookDeliveries({ webhookId }: { webhookId: string }) {
     {
       header: t('common.actions'),
       heading: null,
+      changes: true,
       align: 'right',
       width: 130,
       cell: (delivery) => <RetryButton webhookId={webhookId} delivery={delivery} />,

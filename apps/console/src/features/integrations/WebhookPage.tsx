@@ -9,6 +9,7 @@ import { PageHeader } from '../../ui/PageHeader';
 import { SmallButton } from '../../ui/SmallButton';
 import { confirm } from '../../ui/confirm';
 import { t } from '../../ui/messages';
+import { UnlessReadOnly, useReadOnly } from '../../ui/read-only';
 import { Loaded, PageSkeleton } from '../../ui/states';
 import { toast } from '../../ui/toast';
 import { useAction } from '../../ui/useAction';
@@ -17,6 +18,7 @@ import { hostOf, ResumeButton, useRetryAll, useTest, useWebhooks } from './webho
 
 function Details({ webhook }: { webhook: Webhook }) {
   const { id, url, paused, undelivered } = webhook;
+  const readOnly = useReadOnly();
   const [test, retry] = [useTest(webhook), useRetryAll(webhook)];
   const remove = useAction(
     () => api.integrations.deleteWebhook(id).then(() => toast(t('webhookPage.deleted'))),
@@ -41,26 +43,28 @@ function Details({ webhook }: { webhook: Webhook }) {
         subtitle={url}
         back={{ to: '/integrations', label: t('webhookPage.allIntegrations') }}
       >
-        <Button
-          variant="outline"
-          color="red"
-          leftSection={<Icon path={mdiTrashCanOutline} />}
-          loading={remove.busy}
-          onClick={remove.run}
-        >
-          {t('webhookPage.delete')}
-        </Button>
-        <Button leftSection={<Icon path={test.icon} />} loading={test.busy} onClick={test.run}>
-          {t('webhookPage.test')}
-        </Button>
+        <UnlessReadOnly>
+          <Button
+            variant="outline"
+            color="red"
+            leftSection={<Icon path={mdiTrashCanOutline} />}
+            loading={remove.busy}
+            onClick={remove.run}
+          >
+            {t('webhookPage.delete')}
+          </Button>
+          <Button leftSection={<Icon path={test.icon} />} loading={test.busy} onClick={test.run}>
+            {t('webhookPage.test')}
+          </Button>
+        </UnlessReadOnly>
       </PageHeader>
       {paused && (
-        <Banner tone="amber" action={<ResumeButton webhook={webhook} />}>
+        <Banner tone="amber" action={!readOnly && <ResumeButton webhook={webhook} />}>
           {t('webhookPage.paused')}
         </Banner>
       )}
       {!paused && undelivered > 0 && (
-        <Banner tone="amber" action={retryAll}>
+        <Banner tone="amber" action={!readOnly && retryAll}>
           {t('webhookPage.undelivered', { count: undelivered })}
         </Banner>
       )}

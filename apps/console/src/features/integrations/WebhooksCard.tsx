@@ -8,6 +8,7 @@ import { SmallButton } from '../../ui/SmallButton';
 import { Table, type Column } from '../../ui/Table';
 import { formatAgo } from '../../ui/format-ago';
 import { t } from '../../ui/messages';
+import { UnlessReadOnly } from '../../ui/read-only';
 import { EmptyState, Loaded, RowsSkeleton } from '../../ui/states';
 import { WebhookDrawer } from './WebhookDrawer';
 import { NameCell } from './cells';
@@ -45,7 +46,7 @@ const webhookColumns = (): Column<Webhook>[] => [
     header: t('webhooksCard.receiver'),
     cell: (webhook) => (
       <NameCell icon={mdiWebhook} name={hostOf(webhook)} paused={webhook.paused}>
-        {new URL(webhook.url).pathname}
+        {new URL(webhook.url).pathname.replace(/^\/$/, '')}
       </NameCell>
     ),
   },
@@ -62,7 +63,13 @@ const webhookColumns = (): Column<Webhook>[] => [
         t('webhooksCard.noneYet')
       ),
   },
-  { header: t('common.actions'), heading: null, align: 'right', cell: (webhook) => <Actions webhook={webhook} /> },
+  {
+    header: t('common.actions'),
+    heading: null,
+    changes: true,
+    align: 'right',
+    cell: (webhook) => <Actions webhook={webhook} />,
+  },
 ];
 
 export function WebhooksCard() {
@@ -70,9 +77,11 @@ export function WebhooksCard() {
   const navigate = useNavigate();
   const [adding, setAdding] = useState(false);
   const add = (
-    <SmallButton icon={mdiPlus} onClick={() => setAdding(true)}>
-      {t('webhooksCard.newWebhook')}
-    </SmallButton>
+    <UnlessReadOnly>
+      <SmallButton icon={mdiPlus} onClick={() => setAdding(true)}>
+        {t('webhooksCard.newWebhook')}
+      </SmallButton>
+    </UnlessReadOnly>
   );
 
   return (

@@ -77,6 +77,7 @@ function RemindButton({ request }: { request: WaitingRequest }) {
   });
   if (request.waitingFor.people.every(({ id }) => id === me.id)) return null;
   if (request.reminded) return <Badge tone="grey" icon={mdiCheck} label={t('waitingReport.reminded')} />;
+  if (!request.mayRemind) return null;
   return (
     <SmallButton
       aria-label={t('waitingReport.remindAbout', { number: request.number })}
@@ -105,6 +106,7 @@ export function waitingColumns(): Column<WaitingRequest>[] {
     {
       header: t('waitingReport.remind'),
       heading: null,
+      changes: true,
       align: 'right',
       width: 140,
       cell: (request) => <RemindButton request={request} />,

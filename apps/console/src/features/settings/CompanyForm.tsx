@@ -15,6 +15,7 @@ import { Icon } from '../../ui/Icon';
 import { confirm } from '../../ui/confirm';
 import { formatDay } from '../../ui/format';
 import { t } from '../../ui/messages';
+import { UnlessReadOnly } from '../../ui/read-only';
 import { toast } from '../../ui/toast';
 import { currencyName } from '../exchange-rates/format-rate';
 import { LogoField } from './LogoField';
@@ -97,11 +98,13 @@ export function CompanyForm({ newest, onSaved }: { newest: Company; onSaved: (co
         </SimpleGrid>
       </Card>
       <PolicyCards control={control} currency={currency} />
-      <ActionBar status={form.problem ? <FormProblem problem={form.problem} /> : progress}>
-        <Button type="submit" loading={form.busy} leftSection={<Icon path={mdiCheck} />}>
-          {t('common.saveChanges')}
-        </Button>
-      </ActionBar>
+      <UnlessReadOnly>
+        <ActionBar status={form.problem ? <FormProblem problem={form.problem} /> : progress}>
+          <Button type="submit" loading={form.busy} leftSection={<Icon path={mdiCheck} />}>
+            {t('common.saveChanges')}
+          </Button>
+        </ActionBar>
+      </UnlessReadOnly>
     </Stack>
   );
 }

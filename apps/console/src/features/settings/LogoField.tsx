@@ -7,6 +7,7 @@ import type { z } from 'zod';
 import { api } from '../../services/api';
 import { Icon } from '../../ui/Icon';
 import { t } from '../../ui/messages';
+import { UnlessReadOnly } from '../../ui/read-only';
 
 const LARGEST = { width: 560, height: 220 };
 
@@ -63,23 +64,25 @@ export function LogoField({ control, storedId }: Props) {
             <Icon path={mdiImageOutline} size={28} colour="var(--cs-outline)" />
           )}
         </Center>
-        <FileButton
-          key={shown}
-          accept="image/png,image/jpeg,image/webp,image/svg+xml"
-          inputProps={{ 'aria-label': t('settingsPage.logoFile') }}
-          onChange={choose}
-        >
-          {(opener) => (
-            <Button {...opener} size="xs" variant="outline">
-              {shown ? t('settingsPage.replaceLogo') : t('settingsPage.chooseLogo')}
+        <UnlessReadOnly>
+          <FileButton
+            key={shown}
+            accept="image/png,image/jpeg,image/webp,image/svg+xml"
+            inputProps={{ 'aria-label': t('settingsPage.logoFile') }}
+            onChange={choose}
+          >
+            {(opener) => (
+              <Button {...opener} size="xs" variant="outline">
+                {shown ? t('settingsPage.replaceLogo') : t('settingsPage.chooseLogo')}
+              </Button>
+            )}
+          </FileButton>
+          {shown && (
+            <Button size="xs" variant="subtle" color="red" onClick={() => field.onChange(null)}>
+              {t('settingsPage.removeLogo')}
             </Button>
           )}
-        </FileButton>
-        {shown && (
-          <Button size="xs" variant="subtle" color="red" onClick={() => field.onChange(null)}>
-            {t('settingsPage.removeLogo')}
-          </Button>
-        )}
+        </UnlessReadOnly>
       </Group>
     </Input.Wrapper>
   );

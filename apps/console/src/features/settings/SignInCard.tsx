@@ -9,6 +9,7 @@ import { Card } from '../../ui/Card';
 import { confirm } from '../../ui/confirm';
 import { formatAgo } from '../../ui/format-ago';
 import { t } from '../../ui/messages';
+import { UnlessReadOnly, useReadOnly } from '../../ui/read-only';
 import { Loaded, RowsSkeleton } from '../../ui/states';
 import { toast } from '../../ui/toast';
 import { useAction } from '../../ui/useAction';
@@ -25,7 +26,7 @@ function Section({ title, action, children }: { title: string; action?: ReactNod
         <Text component="h3" fw={600}>
           {title}
         </Text>
-        {action}
+        <UnlessReadOnly>{action}</UnlessReadOnly>
       </Group>
       {children}
     </Stack>
@@ -47,6 +48,7 @@ function LastTry({ problem, at }: SignInHealth) {
 }
 
 function AccountConflict({ id, name, at }: Provider['contested'][number]) {
+  const readOnly = useReadOnly();
   const unlink = useAction(
     () => api.signInMethods.unlink(id).then(() => toast(t('signInCard.unlinked', { name }))),
     () =>
@@ -69,7 +71,7 @@ function AccountConflict({ id, name, at }: Provider['contested'][number]) {
     </Button>
   );
   return (
-    <Banner tone="amber" action={button}>
+    <Banner tone="amber" action={!readOnly && button}>
       {t('signInCard.secondAccount', { name, ago: formatAgo(at) })}
     </Banner>
   );
@@ -105,7 +107,7 @@ const confirmCodesOff = () =>
 
 function Codes({ codeSignIn, provider }: SignInMethods) {
   const switched = codeSignIn ? t('signInCard.switchedOff') : t('signInCard.switchedOn');
-  const tooEarly = codeSignIn && !provider.worksForMe;
+  const tooEarly = !useReadOnly() && codeSignIn && !provider.worksForMe;
   const toggle = useAction(
     () => api.signInMethods.update({ codeSignIn: !codeSignIn }).then(() => toast(switched)),
     codeSignIn ? confirmCodesOff : undefined,

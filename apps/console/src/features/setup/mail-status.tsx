@@ -22,14 +22,14 @@ export function MailStatus({ state, problem, at }: MailHealth) {
 }
 
 export function TestMailButton({ state }: MailHealth) {
-  const { email } = useMe();
+  const { email, roles } = useMe();
   const test = useAction(async () => {
     const result = await api.company.sendTestMail();
     if (result.state === 'failing') throw new Error(t('mailStatus.testFailed'));
     if (result.problem) throw new Error(t('mailStatus.testRefused', { email, problem: result.problem }));
     toast(t('mailStatus.testSent', { email }));
   });
-  if (state === 'not_configured') return null;
+  if (state === 'not_configured' || !roles.includes('admin')) return null;
   return (
     <Button size="xs" variant="outline" loading={test.busy} onClick={test.run}>
       {t('mailStatus.sendTest')}

@@ -11,6 +11,7 @@ import { PageHeader } from '../../ui/PageHeader';
 import { StatusBadge } from '../../ui/badges';
 import { EMPTY_CELL } from '../../ui/format';
 import { t } from '../../ui/messages';
+import { UnlessReadOnly } from '../../ui/read-only';
 import { Loaded, PageSkeleton } from '../../ui/states';
 import { formatScore } from './Score';
 import { SupplierDrawer } from './SupplierDrawer';
@@ -109,9 +110,11 @@ export function SupplierPage() {
             subtitle={t('common.supplier')}
             back={{ to: '/suppliers', label: t('supplierPage.allSuppliers') }}
           >
-            <Button leftSection={<Icon path={mdiPencilOutline} />} onClick={() => setEditing(true)}>
-              {t('common.edit')}
-            </Button>
+            <UnlessReadOnly>
+              <Button leftSection={<Icon path={mdiPencilOutline} />} onClick={() => setEditing(true)}>
+                {t('common.edit')}
+              </Button>
+            </UnlessReadOnly>
           </PageHeader>
           <SimpleGrid type="container" cols={{ base: 1, '800px': 2 }}>
             <Card title={t('supplierPage.details')}>

@@ -7,6 +7,7 @@ import { Banner } from '../../ui/Banner';
 import { Icon } from '../../ui/Icon';
 import { confirm } from '../../ui/confirm';
 import { t } from '../../ui/messages';
+import { UnlessReadOnly } from '../../ui/read-only';
 import { toast } from '../../ui/toast';
 import { useAction } from '../../ui/useAction';
 import { ShortRequestList } from './ShortRequestList';
@@ -66,26 +67,28 @@ export function AccountActions({ user, activity, onToggleActive }: Props) {
       {user.active && activity?.sessions === 0 && activity.welcomeProblem && (
         <Banner tone="amber">{t('userAccount.welcomeProblem', { problem: activity.welcomeProblem })}</Banner>
       )}
-      {user.active ? (
-        <SimpleGrid cols={2} spacing={8}>
-          {activity?.sessions === 0 ? (
-            <Button {...small(mdiEmailOutline)} loading={welcome.busy} onClick={welcome.run}>
-              {activity.welcomedAt ? t('userAccount.resendWelcome') : t('userAccount.sendWelcomeMail')}
+      <UnlessReadOnly>
+        {user.active ? (
+          <SimpleGrid cols={2} spacing={8}>
+            {activity?.sessions === 0 ? (
+              <Button {...small(mdiEmailOutline)} loading={welcome.busy} onClick={welcome.run}>
+                {activity.welcomedAt ? t('userAccount.resendWelcome') : t('userAccount.sendWelcomeMail')}
+              </Button>
+            ) : (
+              <Button {...small(mdiLogout)} loading={signOut.busy} onClick={signOut.run}>
+                {t('userAccount.signOutEverywhere')}
+              </Button>
+            )}
+            <Button {...small(mdiAccountOffOutline)} color="red" onClick={onToggleActive}>
+              {t('userAccount.deactivate')}
             </Button>
-          ) : (
-            <Button {...small(mdiLogout)} loading={signOut.busy} onClick={signOut.run}>
-              {t('userAccount.signOutEverywhere')}
-            </Button>
-          )}
-          <Button {...small(mdiAccountOffOutline)} color="red" onClick={onToggleActive}>
-            {t('userAccount.deactivate')}
+          </SimpleGrid>
+        ) : (
+          <Button {...small(mdiAccountCheckOutline)} flex="none" onClick={onToggleActive}>
+            {t('userAccount.activate')}
           </Button>
-        </SimpleGrid>
-      ) : (
-        <Button {...small(mdiAccountCheckOutline)} flex="none" onClick={onToggleActive}>
-          {t('userAccount.activate')}
-        </Button>
-      )}
+        )}
+      </UnlessReadOnly>
     </>
   );
 }

@@ -5,6 +5,7 @@ import type { z } from 'zod';
 import { NumberField, SelectField } from '../../forms/fields';
 import { formatMoney } from '../../ui/format';
 import { t } from '../../ui/messages';
+import { useReadOnly } from '../../ui/read-only';
 
 const CURRENCY_CODES = CURRENCIES.map(({ code }) => ({ value: code, label: code }));
 
@@ -19,6 +20,7 @@ interface Props {
 export function RoleAndLimitFields({ control, stored }: Props) {
   const roles = useController({ control, name: 'roles' });
   const limit = useController({ control, name: 'approvalLimit' });
+  const readOnly = useReadOnly();
   const chosen = roles.field.value ?? [];
   const unlimited = limit.field.value === null;
 
@@ -39,7 +41,12 @@ export function RoleAndLimitFields({ control, stored }: Props) {
       >
         {ROLES.map((role) => (
           <Group key={role} justify="space-between" wrap="nowrap" mih={34}>
-            <Checkbox value={role} label={t(`role.${role}`)} fw={chosen.includes(role) ? 600 : 400} />
+            <Checkbox
+              disabled={readOnly}
+              value={role}
+              label={t(`role.${role}`)}
+              fw={chosen.includes(role) ? 600 : 400}
+            />
             <Text size="xs" c="dimmed">
               {t(`userDrawer.duties.${role}`)}
             </Text>
@@ -74,6 +81,7 @@ export function RoleAndLimitFields({ control, stored }: Props) {
             size="xs"
             mt={6}
             ml={4}
+            disabled={readOnly}
             checked={unlimited}
             onChange={({ target }) => limit.field.onChange(target.checked ? null : (stored?.approvalLimit ?? '0'))}
           />

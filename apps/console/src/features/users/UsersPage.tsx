@@ -12,6 +12,7 @@ import { RoleBadges, StatusBadge } from '../../ui/badges';
 import { FilterBar, FilterMenu, SearchBox } from '../../ui/filters';
 import { EMPTY_CELL } from '../../ui/format';
 import { t } from '../../ui/messages';
+import { UnlessReadOnly, useEditLabel } from '../../ui/read-only';
 import { usePagedList } from '../../ui/usePagedList';
 import { formatLimit } from './RoleAndLimitFields';
 import { UserDrawer } from './UserDrawer';
@@ -42,6 +43,7 @@ export function UsersPage() {
     fetch: api.users.list,
   });
   const counts = useSummary().data?.users;
+  const editLabel = useEditLabel();
   const [editing, setEditing] = useState<{ user?: User }>();
 
   return (
@@ -57,7 +59,9 @@ export function UsersPage() {
           onAdd={() => setEditing({})}
         />
       </PageHeader>
-      <WelcomeBanner />
+      <UnlessReadOnly>
+        <WelcomeBanner />
+      </UnlessReadOnly>
       <FilterBar>
         <SearchBox placeholder={t('usersPage.searchHint')} value={list.params.q} onChange={(q) => list.set({ q })} />
         <ActiveChips {...list} />
@@ -74,7 +78,7 @@ export function UsersPage() {
           list={list}
           columns={userColumns()}
           rowKey={({ id }) => id}
-          open={{ label: ({ name }) => t('common.editNamed', { name }), run: (user) => setEditing({ user }) }}
+          open={{ label: editLabel, run: (user) => setEditing({ user }) }}
           isSelected={({ id }) => id === editing?.user?.id}
           empty={<NothingMatches />}
         />

@@ -1,17 +1,14 @@
 import * as core from '@countersign/core';
+import { administratorsOnly } from '../../company/administrators-only';
 import { IdempotencyHeader } from '../../company/idempotency';
 import { onePage } from '../../platform/http/paging';
 import { ById } from '../../platform/http/params';
-import { enforce } from '../../platform/http/refused';
 import type { Http } from '../../platform/http/server';
 import type { Services } from '../../purchases/services';
 import { createApiKey, listApiKeys, resumeApiKey, revokeApiKey } from './api-keys';
 
 export function apiKeyRoutes(app: Http, services: Services): void {
-  app.addHook('preHandler', ({ caller }, _, done) => {
-    enforce(core.checkAdministrator(caller.person));
-    done();
-  });
+  administratorsOnly(app);
 
   app.get('/api-keys', { schema: { response: { 200: core.pageOf(core.ApiKey) } } }, async () =>
     onePage(await listApiKeys(services.db)),

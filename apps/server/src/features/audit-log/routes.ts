@@ -1,4 +1,4 @@
-import { AuditEntry, AuditQuery, checkAdministrator, pageOf } from '@countersign/core';
+import { AuditEntry, AuditQuery, checkMayRead, pageOf } from '@countersign/core';
 import { enforce } from '../../platform/http/refused';
 import type { Http } from '../../platform/http/server';
 import type { Services } from '../../purchases/services';
@@ -9,7 +9,7 @@ export function auditRoutes(app: Http, { db }: Services): void {
     '/audit',
     { schema: { querystring: AuditQuery, response: { 200: pageOf(AuditEntry) } } },
     ({ caller, query }) => {
-      enforce(checkAdministrator(caller.person));
+      enforce(checkMayRead(caller.person, ['admin']));
       return listAudit(db, caller, query);
     },
   );

@@ -1,7 +1,7 @@
 import type { Instant, RequestDetail } from '@countersign/core';
 import type { Caller } from '../../company/caller';
 import type { Link } from '../../company/seal-chain';
-import { detailOf, openForChange } from '../../purchases/actions/transactions';
+import { detailOf, openForReading } from '../../purchases/actions/transactions';
 import type { Services } from '../../purchases/services';
 
 /** A request as one person may see it, which is all that their dossier is made from. */
@@ -18,7 +18,7 @@ export function readRecord(services: Services, caller: Caller, requestId: string
   const { db } = services;
   const { name, address, timeZone, currency, now } = caller.company;
   return db.write(async () => {
-    const request = await openForChange(db, caller, requestId);
+    const request = await openForReading(db, caller, requestId);
     const head = await db.query
       .selectFrom('timeline')
       .select(['position', 'seal'])

@@ -1,14 +1,25 @@
-import { field, fileItem, seesHiddenFiles, type FileQuery, type ListedFile, type Page } from '@countersign/core';
+import {
+  field,
+  fileItem,
+  holds,
+  seesHiddenFiles,
+  withoutAuditorRole,
+  type FileQuery,
+  type ListedFile,
+  type Page,
+} from '@countersign/core';
 import { sql } from 'kysely';
 import { MAX } from 'uuid';
 import * as z from 'zod';
 import type { Caller } from '../../company/caller';
 import type { Database } from '../../platform/database/database';
 import { matchesAll } from '../../platform/database/dialects/dialect';
+import type { Bit } from '../../platform/database/tables/columns';
 import { readCursor, sequence, toPage } from '../../platform/http/paging';
 import { newestSeqs } from '../../purchases/listing/list-query';
 import { planListQuery } from '../../purchases/listing/plan-list-query';
 import { searchFor, textMatches } from '../../purchases/listing/search';
+import { isVisibleTo } from '../../purchases/listing/visibility-sql';
 import { selectFiles, toStoredFile } from '../../purchases/store/file-records';
 import { loadVisible } from '../../purchases/store/load-purchase';
 
@@ -24,9 +35,13 @@ export async function listFiles(db: Database, caller: Caller, query: FileQuery):
   const isWanted = sql<boolean>`(coalesce(files."requestSeq", ${PRIVATE}), files.id) < (${afterSeq}, ${afterId})
     and ${search ? sql`(${matchesAll('files.search', search.textPatterns)} or ${textMatches(search)})` : sql`true`}
     and ${seesHiddenFiles(person) ? sql`true` : sql`hidden = 0`}`;
+  const hasPart = holds(person, 'auditor')
+    ? isVisibleTo({ company: caller.company, person: withoutAuditorRole(person) })
+    : sql`true`;
 
   const wanted = selectFiles(db)
     .select(['number', 'title'])
+    .select(sql<Bit>`case when files."requestSeq" is null or ${hasPart} then 0 else 1 end`.as('readOnly'))
     .where(isWanted)
     // Adding 0 keeps PostgreSQL from scanning all files in this order.
     .orderBy(sql`files."requestSeq" + 0`, 'desc')
@@ -49,8 +64,8 @@ export async function listFiles(db: Database, caller: Caller, query: FileQuery):
     rows,
     query,
     ({ requestSeq, id }) => [requestSeq ?? PRIVATE, id],
-    ({ number, title, ...row }) => ({
-      ...fileItem(toStoredFile(row), person),
+    ({ number, title, readOnly, ...row }) => ({
+      ...fileItem(toStoredFile(row), person, { readOnly: readOnly === 1 }),
       request: row.requestId && number && title ? { id: row.requestId, number, title } : null,
     }),
   );

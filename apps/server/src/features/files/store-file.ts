@@ -1,4 +1,12 @@
-import { attachFile, checkPrivateFileCount, itemOf, refuse, type StoredFile } from '@countersign/core';
+import {
+  attachFile,
+  checkPrivateFileCount,
+  itemOf,
+  onlyAudits,
+  refuse,
+  refuseAuditor,
+  type StoredFile,
+} from '@countersign/core';
 import type { Caller } from '../../company/caller';
 import { claimKey } from '../../company/idempotency';
 import type { Database } from '../../platform/database/database';
@@ -26,6 +34,7 @@ function recordUpload(
   const { db } = services;
   return writeAs(services, asked, async (caller) => {
     const { person, company } = caller;
+    if (!requestId && onlyAudits(person)) enforce(refuseAuditor());
     const id = newId();
     const operation = `upload ${upload.sha256} to ${requestId ?? 'no request'}`;
     const earlierId = await claimKey(db, caller, { key, operation }, id);

@@ -1,5 +1,4 @@
 import {
-  checkAdministrator,
   checkAmount,
   checkPersonChange,
   money,
@@ -12,6 +11,7 @@ import {
   type Person,
   type User,
 } from '@countersign/core';
+import { administratorsOnly } from '../../company/administrators-only';
 import type { Caller } from '../../company/caller';
 import { findUser, toPerson, toUser } from '../../company/people';
 import { ById } from '../../platform/http/params';
@@ -53,10 +53,7 @@ export function accountRoutes(app: Http, services: Services): void {
   const { db } = services;
   const load = async (id: string) => found(await findUser(db, 'id', id));
 
-  app.addHook('preHandler', ({ caller }, _, done) => {
-    enforce(checkAdministrator(caller.person));
-    done();
-  });
+  administratorsOnly(app);
 
   app.get(
     '/users/:id/activity',

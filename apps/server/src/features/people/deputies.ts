@@ -3,8 +3,8 @@ import {
   checkDelegation,
   checkManagesDeputies,
   coveredRoles,
-  holds,
   invalid,
+  readsEverything,
   type Delegation,
   type DelegationInput,
   type DelegationView,
@@ -27,7 +27,7 @@ export function toDelegationView(delegation: Delegation): DelegationView {
 
 const involves = ({ from, to }: Delegation, userId: string) => from.id === userId || to.id === userId;
 
-const isSeenBy = (person: Person, delegation: Delegation) => holds(person, 'admin') || involves(delegation, person.id);
+const isSeenBy = (person: Person, delegation: Delegation) => readsEverything(person) || involves(delegation, person.id);
 
 /** Those in force or planned that the caller may see, or only one person's. */
 export function listDelegations({ person, company }: Caller, userId?: string): DelegationView[] {

@@ -1,4 +1,4 @@
-import { checkSeesReports, refuse, reminderNotifications, waitingFor, type Reminded } from '@countersign/core';
+import { refuse, reminderNotifications, sendsReminders, waitingFor, type Reminded } from '@countersign/core';
 import { verbatim } from '@countersign/messages';
 import type { Caller } from '../../company/caller';
 import { enforce } from '../../platform/http/refused';
@@ -11,7 +11,7 @@ import { wasJustReminded } from './waiting';
 export function remind(services: Services, asked: Caller, requestId: string): Promise<Reminded> {
   const { db } = services;
   return writeAs(services, asked, async (caller) => {
-    enforce(checkSeesReports(caller.person));
+    if (!sendsReminders(caller.person)) enforce(refuse('not_allowed'));
     const request = await openForChange(db, caller, requestId);
     const { seq, purchase, data } = request;
     const { since, stuck } = waitingFor(purchase, data, t);

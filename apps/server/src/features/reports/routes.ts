@@ -38,7 +38,7 @@ export function reportRoutes(app: Http, services: Services): void {
   const workFor = (call: FastifyRequest['call']) => forCall(services.workers, call);
 
   app.addHook('preHandler', ({ caller }, _, done) => {
-    enforce(core.checkSeesReports(caller.person));
+    enforce(core.checkMayRead(caller.person, core.REPORT_ROLES));
     done();
   });
 
@@ -88,7 +88,7 @@ export function reportRoutes(app: Http, services: Services): void {
 
   app.get('/reports/attention', { schema: { response: { 200: core.AttentionReport } } }, async ({ call, caller }) => ({
     ...(await workFor(call).run(REPORT_JOBS.attentionReport, asking(caller, {}))),
-    mailProblem: core.holds(caller.person, 'admin') ? (await mailHealth(services)).problem : null,
+    mailProblem: core.readsEverything(caller.person) ? (await mailHealth(services)).problem : null,
   }));
 
   app.get('/reports/requests', answering(core.PagedRequests, core.RequestsReport), ({ call, caller, query }) =>

@@ -1,9 +1,9 @@
-import { DAY, isFreshReminder, waitingFor, type WaitingRequest } from '@countersign/core';
+import { DAY, isFreshReminder, sendsReminders, waitingFor, type WaitingRequest } from '@countersign/core';
 import type { Caller } from '../../company/caller';
 import type { Database } from '../../platform/database/database';
 import { t } from '../../platform/messages';
 import { isVisibleTo } from '../../purchases/listing/visibility-sql';
-import { loadPurchase } from '../../purchases/store/load-purchase';
+import { loadPurchase, seesOnlyAsAuditor } from '../../purchases/store/load-purchase';
 import { isDueOn } from '../../purchases/tasks/reassigned-tasks';
 import type { Asked, Window } from './report-query';
 import { describeRequests } from './request-list';
@@ -49,6 +49,7 @@ export async function describeWaiting(db: Database, asked: Asked<number[]>): Pro
       ...request,
       waitingFor: waiting,
       daysWaiting: waiting.since ? Math.floor((now - Date.parse(waiting.since)) / DAY) : 0,
+      mayRemind: sendsReminders(asked.person) && !(await seesOnlyAsAuditor(db, asked, row)),
       reminded: await wasJustReminded(db, seq, waiting.since, now),
     });
   }

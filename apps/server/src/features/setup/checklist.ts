@@ -1,4 +1,4 @@
-import { caseless, checkAdministrator, CompanySummary, unstaffedRoles } from '@countersign/core';
+import { caseless, checkMayRead, CompanySummary, unstaffedRoles } from '@countersign/core';
 import { sql } from 'kysely';
 import { mailHealth } from '../../company/mail-health';
 import type { CompanySnapshot } from '../../company/snapshot';
@@ -47,7 +47,7 @@ async function summarise(services: Services, { roleHolders }: CompanySnapshot): 
 
 export function checklistRoute(app: Http, services: Services): void {
   app.get('/company/summary', { schema: { response: { 200: CompanySummary } } }, ({ caller }) => {
-    enforce(checkAdministrator(caller.person));
+    enforce(checkMayRead(caller.person, ['admin']));
     return summarise(services, caller.company);
   });
 }

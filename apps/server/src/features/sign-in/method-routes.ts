@@ -1,4 +1,5 @@
-import { checkAdministrator, refuse, SignInMethods, SignInMethodsChange, type Person } from '@countersign/core';
+import { refuse, SignInMethods, SignInMethodsChange, type Person } from '@countersign/core';
+import { administratorsOnly } from '../../company/administrators-only';
 import { loadPerson } from '../../company/people';
 import { ById } from '../../platform/http/params';
 import { enforce, Refused } from '../../platform/http/refused';
@@ -53,10 +54,7 @@ async function unlink({ services: { db }, audit, accessChanges }: Administration
 export function signInMethodRoutes(app: Http, services: Services): void {
   const response = { 200: SignInMethods };
 
-  app.addHook('preHandler', ({ caller }, _, done) => {
-    enforce(checkAdministrator(caller.person));
-    done();
-  });
+  administratorsOnly(app);
 
   app.get('/sign-in-methods', { schema: { response } }, ({ caller }) => methodsSeenBy(services, caller.person));
 

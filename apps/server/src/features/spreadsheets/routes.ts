@@ -1,7 +1,7 @@
 import {
-  checkAdministrator,
   checkImporter,
   checkImportSize,
+  checkMayRead,
   IMPORT_KINDS,
   ImportChoices,
   ImportQuery,
@@ -97,7 +97,7 @@ export function spreadsheetRoutes(app: Http, services: Services): void {
   // Not under /exports, all of which an API key may read.
   for (const format of SHEET_FORMATS) {
     app.get(`/audit.${format}`, ({ caller, query }, reply) => {
-      enforce(checkAdministrator(caller.person));
+      enforce(checkMayRead(caller.person, ['admin']));
       return sendTable(reply, format, auditTable(services.db, caller, query));
     });
     app.get(`/delegations.${format}`, ({ caller, query }, reply) =>
@@ -108,7 +108,7 @@ export function spreadsheetRoutes(app: Http, services: Services): void {
   for (const kind of LIST_KINDS) {
     for (const format of SHEET_FORMATS) {
       app.get(`/exports/${kind}.${format}`, ({ caller, query }, reply) => {
-        enforce(checkAdministrator(caller.person));
+        enforce(checkMayRead(caller.person, ['admin']));
         return sendTable(reply, format, listTable(services.db, caller, kind, query));
       });
     }

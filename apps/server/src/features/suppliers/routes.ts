@@ -1,5 +1,5 @@
 import {
-  checkAdministrator,
+  checkMayRead,
   countedPageOf,
   Supplier,
   SupplierChange,
@@ -37,7 +37,7 @@ export function supplierRoutes(app: Http, services: Services): void {
     '/suppliers/:id/scores',
     { schema: { params: ById, response: { 200: SupplierScores } } },
     async ({ caller, params }) => {
-      enforce(checkAdministrator(caller.person));
+      enforce(checkMayRead(caller.person, ['admin']));
       return found(await scoresOf(db, params.id));
     },
   );

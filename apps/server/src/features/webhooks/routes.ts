@@ -1,23 +1,20 @@
 import * as core from '@countersign/core';
+import { administratorsOnly } from '../../company/administrators-only';
 import { IdempotencyHeader } from '../../company/idempotency';
 import { onePage } from '../../platform/http/paging';
 import { ById, pathId } from '../../platform/http/params';
-import { enforce } from '../../platform/http/refused';
 import type { Http } from '../../platform/http/server';
 import type { Services } from '../../purchases/services';
 import { listDeliveries, retry, sendTest } from './history';
-import { createWebhook, deleteWebhook, listWebhooks, resumeWebhook } from './webhooks';
+import { createWebhook, deleteWebhook, listWebhooks, resumeWebhook, webhookSeenBy } from './webhooks';
 
 export function webhookRoutes(app: Http, services: Services): void {
   const { db } = services;
 
-  app.addHook('preHandler', ({ caller }, _, done) => {
-    enforce(core.checkAdministrator(caller.person));
-    done();
-  });
+  administratorsOnly(app);
 
-  app.get('/webhooks', { schema: { response: { 200: core.pageOf(core.Webhook) } } }, async () =>
-    onePage(await listWebhooks(services)),
+  app.get('/webhooks', { schema: { response: { 200: core.pageOf(core.Webhook) } } }, async ({ caller }) =>
+    onePage((await listWebhooks(services)).map((webhook) => webhookSeenBy(caller.person, webhook))),
   );
 
   app.post(

@@ -1,4 +1,13 @@
-import { invalid, MAX_WEBHOOKS, refuse, toTimestamp, type NewWebhook, type Webhook } from '@countersign/core';
+import {
+  holds,
+  invalid,
+  MAX_WEBHOOKS,
+  refuse,
+  toTimestamp,
+  type NewWebhook,
+  type Person,
+  type Webhook,
+} from '@countersign/core';
 import type { Caller } from '../../company/caller';
 import { enforce, found } from '../../platform/http/refused';
 import { newId } from '../../platform/ids';
@@ -26,6 +35,11 @@ export async function listWebhooks(services: Services): Promise<Webhook[]> {
       ...(await summarise(services, id)),
     });
   return webhooks;
+}
+
+/** A path or query may hold the receiver's own token, so an auditor gets only the host. */
+export function webhookSeenBy(viewer: Person, webhook: Webhook): Webhook {
+  return holds(viewer, 'admin') ? webhook : { ...webhook, url: new URL(webhook.url).origin };
 }
 
 /** The audit log is for ever, and a path or query may hold the receiver's own token, so it gets only the host. */

@@ -1,4 +1,4 @@
-import { checkAdministrator } from '@countersign/core';
+import { checkMayRead } from '@countersign/core';
 import { collectDefaultMetrics, Counter, Histogram, Registry } from 'prom-client';
 import { NEVER_SHED } from '../../platform/http/overload';
 import { enforce } from '../../platform/http/refused';
@@ -41,7 +41,7 @@ export function measureCalls(app: Http) {
 
   return function metricsRoute(signedIn: Http, services: Services): void {
     signedIn.get('/metrics', NEVER_SHED, async ({ caller }, reply) => {
-      enforce(checkAdministrator(caller.person));
+      enforce(checkMayRead(caller.person, ['admin']));
       const all = Registry.merge([await installationMetrics(services, caller.company), ofCalls, processMetrics()]);
       return reply.type(all.contentType).send(await all.metrics());
     });

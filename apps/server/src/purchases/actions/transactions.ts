@@ -1,8 +1,12 @@
 import {
   assign,
   openTasks,
+  reachOf,
   refuse,
+  refuseAuditor,
   requestDetail,
+  seesGoodsOf,
+  withoutAuditorRole,
   type Change,
   type Refusal,
   type RequestDetail,
@@ -65,16 +69,26 @@ export const changeUnattended = (
   work: (request: LoadedRequest) => Promise<void>,
 ) => writeOn(services.db, requestId, async () => work(await loadById(services, requestId)));
 
-/** Inside `writeAs`: loads a request that the caller sees, and keeps other writers off it. */
-export async function openForChange(db: Database, caller: Caller, requestId: string): Promise<RequestWithActor> {
+/** Inside a transaction: loads a request that the caller sees, and keeps other writers off it. */
+export async function openForReading(db: Database, caller: Caller, requestId: string): Promise<RequestWithActor> {
   await lockRequest(db, requestId);
   return loadVisible(db, caller, requestId);
+}
+
+/** Like `openForReading`, but refuses someone who sees the request only as an auditor. */
+export async function openForChange(db: Database, caller: Caller, requestId: string): Promise<RequestWithActor> {
+  const request = await openForReading(db, caller, requestId);
+  if (request.readOnly) throw new Refused(refuseAuditor());
+  return request;
 }
 
 /** Like `openForChange`, but a receiver reaches anyone's approved request. */
 export async function openForGoodsIn(db: Database, caller: Caller, requestId: string): Promise<GoodsInRequest> {
   await lockRequest(db, requestId);
-  return loadForGoodsIn(db, caller, requestId);
+  const request = await loadForGoodsIn(db, caller, requestId);
+  if (request.readOnly && !seesGoodsOf(withoutAuditorRole(caller.person), { reach: reachOf(request.purchase) }))
+    throw new Refused(refuseAuditor());
+  return request;
 }
 
 /** Saves the changed purchase and runs the reactions, or throws core's refusal. */

@@ -1,4 +1,4 @@
-import { isInScope, itemOf, scopeOf, seesGoodsOf, type Person } from '@countersign/core';
+import { holds, isInScope, itemOf, scopeOf, seesGoodsOf, withoutAuditorRole, type Person } from '@countersign/core';
 import type { Caller } from '../../company/caller';
 import { loadPerson } from '../../company/people';
 import type { CompanySnapshot } from '../../company/snapshot';
@@ -71,6 +71,15 @@ async function sees(db: Database, { person, company }: Caller, row: Row<'request
   );
 }
 
+/** For a request that the caller sees: whether they would not without the Auditor role. */
+export async function seesOnlyAsAuditor(
+  db: Database,
+  { person, company }: Caller,
+  row: Row<'requests'>,
+): Promise<boolean> {
+  return holds(person, 'auditor') && !(await sees(db, { person: withoutAuditorRole(person), company }, row));
+}
+
 const requestById = prepared((query, id: Given<string>) =>
   query.selectFrom('requests').selectAll().where('id', '=', id),
 );
@@ -79,7 +88,8 @@ const requestById = prepared((query, id: Given<string>) =>
 export async function loadVisible(db: Database, caller: Caller, id: string): Promise<RequestWithActor> {
   const [row] = await requestById(db, id);
   const visible = found(row && (await sees(db, caller, row)) ? row : undefined);
-  return { ...(await loadPurchase(db, visible, caller.company)), actor: caller.person };
+  const readOnly = await seesOnlyAsAuditor(db, caller, visible);
+  return { ...(await loadPurchase(db, visible, caller.company)), actor: caller.person, readOnly };
 }
 
 export interface GoodsInRequest extends RequestWithActor {
@@ -92,5 +102,6 @@ export async function loadForGoodsIn(db: Database, caller: Caller, id: string): 
   const row = found((await requestById(db, id))[0]);
   const goodsOnly = !(await sees(db, caller, row));
   const reached = found(!goodsOnly || seesGoodsOf(caller.person, row) ? row : undefined);
-  return { ...(await loadPurchase(db, reached, caller.company)), actor: caller.person, goodsOnly };
+  const readOnly = await seesOnlyAsAuditor(db, caller, reached);
+  return { ...(await loadPurchase(db, reached, caller.company)), actor: caller.person, goodsOnly, readOnly };
 }

@@ -7,6 +7,8 @@ import { offeredActions } from '../check-action';
 /** A purchase as one person looks at it, in their language. */
 export interface ViewContext extends ActionContext {
   t: Translate;
+  /** They see it only as an auditor. */
+  readOnly?: boolean;
 }
 
 export function buttons<Name extends ActionName>(names: readonly Name[], context: ViewContext): Button<Name>[] {

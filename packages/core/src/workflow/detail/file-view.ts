@@ -4,7 +4,7 @@ import type { Person } from '../../people/person';
 import { checkFileDeletion } from '../../requests/delete-file';
 import type { FileItem } from '../../requests/file-schemas';
 
-export function fileItem(file: StoredFile, viewer: Person): FileItem {
+export function fileItem(file: StoredFile, viewer: Person, { readOnly = false } = {}): FileItem {
   return {
     id: file.id,
     requestId: file.requestId,
@@ -17,6 +17,6 @@ export function fileItem(file: StoredFile, viewer: Person): FileItem {
     sha256: file.sha256,
     uploadedAt: toTimestamp(file.uploadedAt),
     hidden: file.hidden,
-    actions: checkFileDeletion(file, viewer) ? [] : [{ name: 'delete_file', enabled: true }],
+    actions: readOnly || checkFileDeletion(file, viewer) ? [] : [{ name: 'delete_file', enabled: true }],
   };
 }

@@ -53,7 +53,7 @@ export type DecisionContext = Pick<RequestDetail, 'budget' | 'warnings'> & Offer
 /** The purchase as one person sees it, with their buttons. */
 export function requestDetail(context: ViewContext, decision: DecisionContext): RequestDetail {
   const { timeline, budget, warnings } = decision;
-  const { purchase, actor, data } = context;
+  const { purchase, actor, data, readOnly = false } = context;
   const { id: requestId, evaluation } = purchase;
   const comparison = { ...compareOffers(purchase, data), lowest: lowestPrices(purchase, data) };
   const selected = findSelectedOffer(purchase);
@@ -78,11 +78,12 @@ export function requestDetail(context: ViewContext, decision: DecisionContext): 
     ...deliveryViews(context),
     finance: purchase.financeId === null ? null : financeView(context, purchase.financeId),
     evaluation: evaluation && { ...evaluation, requestId, average: tenthsToDecimal(evaluation.averageTenths) },
-    files: filesSeenBy(actor, purchase).map((file) => fileItem(file, actor)),
+    files: filesSeenBy(actor, purchase).map((file) => fileItem(file, actor, { readOnly })),
     timeline: seesBudgets(actor, data) ? timeline : timeline.map((entry) => ({ ...entry, warnings: undefined })),
     warnings,
     budget,
     actions: buttons(REQUEST_ACTIONS, context),
+    readOnly,
     waitingFor: waitingFor(purchase, data, context.t),
   };
 }

@@ -56,6 +56,8 @@ export const RequestDetail = ListedRequest.extend({
   files: z.array(FileItem),
   timeline: z.array(TimelineEntry),
   actions: buttonsNamed(REQUEST_ACTIONS),
+  /** The viewer sees it only as an auditor, and so can neither comment nor attach a file. */
+  readOnly: z.boolean(),
   waitingFor: WaitingFor,
   warnings: z.array(Warning),
   /** Null for people who are only requesters, and where the cost centre has none. */

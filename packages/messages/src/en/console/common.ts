@@ -22,6 +22,7 @@ export const common = {
   edit: 'Edit',
   editNamed: 'Edit {{name}}',
   openNamed: 'Open {{name}}',
+  viewOnly: 'View only',
   signOut: 'Sign out',
   openApp: 'Open the app',
   seeRequests: 'See the requests',

@@ -6,6 +6,7 @@ export const userDrawer = {
     final_approver: 'Approves the spend',
     receiver: 'Goods-in and returns, without prices',
     finance: 'Invoices and payments',
+    auditor: 'Reads everything, changes nothing',
     admin: 'Manages people and settings',
   },
   formerRoles: 'Was {{roles, list}}.',

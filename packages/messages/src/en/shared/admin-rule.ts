@@ -1,5 +1,6 @@
 export const adminRule = {
   onlyAdministrators: 'Only administrators can do this',
+  auditorsOnlyRead: 'As an auditor you can read this, but not change it',
   loosened: {
     secondSignatureOff: 'Second signature: now never; was above {{was, money}}.',
     secondSignatureRaised: 'Second signature: now above {{now, money}}; was above {{was, money}}.',

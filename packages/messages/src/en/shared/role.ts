@@ -4,6 +4,7 @@ export const role = {
   buyer: 'Buyer',
   final_approver: 'Final approver',
   finance: 'Finance',
+  auditor: 'Auditor',
   admin: 'Administrator',
   receiver: 'Receiver',
 } as const;
