@@ -1,5 +1,5 @@
 // The order of the folders, from top to bottom. A folder imports only from those listed after it, type imports included.
-// `*` stands for the files that lie directly in the parent folder. ESLint enforces this.
+// `*` stands for the files that lie directly in the parent folder. The linter enforces this.
 
 export const LAYERS = {
   'apps/server/src': ['*', 'commands', 'wiring', 'operations', 'features', 'purchases', 'company', 'platform'],

@@ -22,7 +22,7 @@ export function SkeletonShapes({ shapes }: { shapes: SkeletonShape[] }) {
       foregroundColor={colours.field}
     >
       {shapes.map(([x, y, width, tall]) => (
-        // eslint-disable-next-line @typescript-eslint/no-deprecated -- on a rectangle these are its own place, not the old transform
+        // oxlint-disable-next-line typescript/no-deprecated -- on a rectangle these are its own place, not the old transform
         <Rect key={`${x} ${y}`} x={x} y={y} width={width} height={tall} rx={Math.min(tall / 2, 20)} />
       ))}
     </ContentLoader>

@@ -25,7 +25,7 @@ function authentication(secret: string | undefined): client.ClientAuth {
 export async function discover({ issuer, clientId, clientSecret }: OidcSettings): Promise<client.Configuration> {
   const address = new URL(issuer);
   const execute = [client.enableNonRepudiationChecks];
-  // eslint-disable-next-line @typescript-eslint/no-deprecated -- The library marks it so only to make it stand out.
+  // oxlint-disable-next-line typescript/no-deprecated -- The library marks it so only to make it stand out.
   if (address.protocol === 'http:' && isSafeAddress(issuer)) execute.push(client.allowInsecureRequests);
   const configuration = await client.discovery(address, clientId, undefined, authentication(clientSecret), {
     execute,

@@ -13,7 +13,7 @@ async function requestToken({ tokenUrl, clientId, clientSecret, scope }: OAuthSe
   const client = await import('openid-client');
   const config = new client.Configuration({ issuer: tokenUrl, token_endpoint: tokenUrl }, clientId, clientSecret);
   config.timeout = TIMEOUT_SECONDS;
-  // eslint-disable-next-line @typescript-eslint/no-deprecated -- Marked so only to stand out. The settings allow http:// only on this machine.
+  // oxlint-disable-next-line typescript/no-deprecated -- Marked so only to stand out. The settings allow http:// only on this machine.
   if (new URL(tokenUrl).protocol === 'http:') client.allowInsecureRequests(config);
   try {
     return await client.clientCredentialsGrant(config, { scope });

@@ -7,12 +7,17 @@ import type { Row } from '../../platform/database/tables';
 const PARENT_COLUMNS = { offerLines: 'offerId', orderChangeLines: 'changeId', returnLines: 'returnId' } as const;
 type LineTable = keyof typeof PARENT_COLUMNS;
 
-interface Parents<Line> {
-  before: readonly { id: string; lines: readonly Line[] | null }[];
-  after: Parents<Line>['before'];
+interface Parent<Line> {
+  id: string;
+  lines: readonly Line[] | null;
 }
 
-const withOtherLines = <Line>(some: Parents<Line>['before'], others: Parents<Line>['before']) =>
+interface Parents<Line> {
+  before: readonly Parent<Line>[];
+  after: readonly Parent<Line>[];
+}
+
+const withOtherLines = <Line>(some: readonly Parent<Line>[], others: readonly Parent<Line>[]) =>
   some.filter(({ id, lines }) => lines && lines !== others.find((other) => other.id === id)?.lines);
 
 /** Removes the lines that have changed. It comes before anything that they refer to is deleted. */
