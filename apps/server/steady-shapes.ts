@@ -8,10 +8,13 @@ import ts from 'typescript';
  */
 export function withSteadyShapes(code: string): string {
   const cuts = [0];
-  ts.forEachChild(ts.createSourceFile('bundle.js', code, ts.ScriptTarget.Latest), function visit(node) {
+  // Minified libraries nest too deeply for recursion.
+  const waiting: ts.Node[] = [ts.createSourceFile('bundle.js', code, ts.ScriptTarget.Latest)];
+  for (let node = waiting.pop(); node; node = waiting.pop()) {
     const [first, second] = ts.isObjectLiteralExpression(node) ? node.properties : [];
     if (first && second && ts.isSpreadAssignment(first)) cuts.push(first.pos);
-    ts.forEachChild(node, visit);
-  });
+    ts.forEachChild(node, (child) => void waiting.push(child));
+  }
+  cuts.sort((a, b) => a - b);
   return cuts.map((start, index) => code.slice(start, cuts[index + 1])).join(' ...null,');
 }
