@@ -17,7 +17,7 @@ export const LAYERS = {
       'reports',
       'spreadsheets',
     ],
-    ['setup', 'people', 'suppliers', 'cost-centres', 'exchange-rates', 'audit-log'],
+    ['setup', 'people', 'suppliers', 'reviews', 'categories', 'cost-centres', 'exchange-rates', 'audit-log'],
     ['notifications', 'sign-in', 'api-docs', 'api-keys', 'webhooks', 'administration'],
     ['invoice-reading', 'budgets', 'figures', 'documents', 'files'],
   ].flat(),
@@ -29,7 +29,8 @@ export const LAYERS = {
   'packages/core/src': [
     ['spreadsheets', 'reports', 'reminders', 'integrations', 'notifications', 'warnings', 'administration'],
     ['incoming-invoices', 'workflow'],
-    ['evaluation', 'order-changes', 'deliveries', 'finance', 'orders', 'approval', 'sourcing', 'requests', 'budgets'],
+    ['evaluation', 'reviews', 'order-changes', 'deliveries', 'finance', 'orders'],
+    ['approval', 'sourcing', 'requests', 'budgets'],
     ['model', 'people', 'schemas', 'money', '*'],
   ].flat(),
   'packages/core/src/workflow': ['detail', '*'],

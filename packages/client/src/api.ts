@@ -78,6 +78,10 @@ export function createApi(connection: Connection) {
         call<core.RequestDetail>('POST', '/requests', { data, key }),
       resubmit: (target: WriteTarget, body: z.input<typeof core.RequestInput>) => write('PUT', target, '', body),
       decide: action<typeof core.DecisionInput>('/decisions'),
+      review: action<typeof core.ReviewInput>('/reviews'),
+      correctCategory: action<typeof core.CategoryCorrection>('/category'),
+      approvalPreview: (params: core.ApprovalPreviewQuery) =>
+        call<core.ApprovalPreview>('GET', '/approval-preview', { params }),
       cancel: action<typeof core.CommentInput>('/cancel'),
       comment: ({ id, key, fingerprint }: Omit<WriteTarget, 'version'>, data: core.NewCommentInput) =>
         call<core.RequestDetail>('POST', `${pathTo('/requests', id)}/comments`, { data, key, fingerprint }),
@@ -186,6 +190,18 @@ export function createApi(connection: Connection) {
       typeof core.CostCentreInput,
       typeof core.CostCentreChange
     >('/cost-centres'),
+    categories: resourceCalls<core.Category, core.CategoryQuery, typeof core.CategoryInput, typeof core.CategoryChange>(
+      '/categories',
+    ),
+    reviewRules: {
+      ...resourceCalls<
+        core.ReviewRuleView,
+        core.ReviewRuleQuery,
+        typeof core.ReviewRuleInput,
+        typeof core.ReviewRuleChange
+      >('/review-rules'),
+      remove: (id: string) => call<undefined>('DELETE', pathTo('/review-rules', id)),
+    },
     exchangeRates: {
       list: list<core.ExchangeRate, core.RateQuery>('/exchange-rates'),
       set: (currency: string, data: z.input<typeof core.RateChange>) =>

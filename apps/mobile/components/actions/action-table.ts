@@ -96,6 +96,11 @@ const changeDecision = (outcome: 'approved' | 'rejected', tone: Tone): Decision 
   call: (requests) => (target, input) => requests.decideChange(target, { ...input, outcome }),
 });
 
+const reviewDecision = (outcome: 'approved' | 'returned', tone: Tone): Decision => ({
+  ...approvalDecision(outcome, tone),
+  call: (requests) => (target, input) => requests.review(target, { ...input, outcome }),
+});
+
 const excessDecision = (kind: AcceptanceKind): Decision => ({
   tone: 'amber',
   call: (requests) => (target, input) => requests.acceptOverrun(target, { ...input, kind }),
@@ -125,6 +130,7 @@ const textsForLoss = (name: 'ask_approver' | 'withdraw_ask' | 'decline_ask') => 
 export const ACTIONS = {
   edit: { icon: 'pencil-outline', inBar: atStages('request'), screen: 'EditRequest' },
   pre_approve: { icon: 'check', inBar: atStages('pre_approval'), decision: approvalDecision('approved', 'green') },
+  approve_review: { icon: 'check', inBar: () => true, decision: reviewDecision('approved', 'green') },
   final_approve: { icon: 'check', inBar: atStages('final_approval'), decision: approvalDecision('approved', 'green') },
   extend_offer: {
     icon: 'calendar-arrow-right',
@@ -142,6 +148,20 @@ export const ACTIONS = {
     inBar: atStages('pre_approval'),
     decision: approvalDecision('returned', 'amber'),
   },
+  refuse_review: {
+    icon: 'undo-variant',
+    texts: (request) =>
+      whileSourcing(request)
+        ? textsNamingRequester('return')(request)
+        : {
+            label: t('action.reject_change.label'),
+            question: t('action.reject_change.question'),
+            effect: t('action.reject_change.effect'),
+          },
+    inBar: () => true,
+    decision: reviewDecision('returned', 'amber'),
+  },
+  correct_category: { icon: 'pencil-outline' },
   reject: {
     icon: 'close-circle-outline',
     danger: true,

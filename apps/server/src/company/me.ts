@@ -3,6 +3,6 @@ import type { Row } from '../platform/database/tables';
 import { toUser } from './people';
 import type { CompanySnapshot } from './snapshot';
 
-export function toMe(user: Row<'users'>, { name, currency, timeZone, today }: CompanySnapshot): Me {
-  return { ...toUser(user), company: { name, currency, timeZone, today } };
+export function toMe(user: Row<'users'>, { name, currency, timeZone, today, reviewers }: CompanySnapshot): Me {
+  return { ...toUser(user), isReviewer: reviewers.has(user.id), company: { name, currency, timeZone, today } };
 }

@@ -5,8 +5,11 @@ import { only } from '../platform/database/rows';
 import type { Row } from '../platform/database/tables';
 import type { Platform } from '../platform/installation/platform';
 import { toPerson } from './people';
+import { readReviewPolicy, type ReviewPolicy } from './review-policy';
 
-type Stored = Row<'company'> & Pick<CompanyData, 'roleHolders' | 'delegations' | 'rates' | 'ratesUpdatedAt'>;
+type Stored = Row<'company'> &
+  ReviewPolicy &
+  Pick<CompanyData, 'roleHolders' | 'delegations' | 'rates' | 'ratesUpdatedAt'>;
 
 /** The company's policy, role holders, deputies and rates as they are now. Nearly every call needs them. */
 export type CompanySnapshot = Stored & CompanyData;
@@ -53,6 +56,7 @@ async function readStored(db: Database, now: Instant): Promise<Stored> {
   const rates = await db.query.selectFrom('exchangeRates').selectAll().execute();
   return {
     ...company,
+    ...(await readReviewPolicy(db, company.currency)),
     roleHolders: roleHolders.map(toPerson),
     delegations: await readDelegations(db, dayIn(company.timeZone, now)),
     ratesUpdatedAt: Object.fromEntries(rates.map(({ currency, updatedAt }) => [currency, updatedAt])),

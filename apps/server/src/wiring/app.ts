@@ -4,6 +4,7 @@ import { companyRoutes, installationRoutes } from '../features/administration/ro
 import { describeApi } from '../features/api-docs/routes';
 import { apiKeyRoutes } from '../features/api-keys/routes';
 import { auditRoutes } from '../features/audit-log/routes';
+import { categoryRoutes } from '../features/categories/routes';
 import { costCentreRoutes } from '../features/cost-centres/routes';
 import { dossierRoute } from '../features/dossier/routes';
 import { exchangeRateRoutes } from '../features/exchange-rates/routes';
@@ -23,6 +24,8 @@ import { watchReminders } from '../features/reminders/schedule';
 import { reportRoutes } from '../features/reports/routes';
 import { homeRoute } from '../features/requests/home';
 import { requestRoutes } from '../features/requests/routes';
+import { reviewRoutes } from '../features/reviews/routes';
+import { reviewRuleRoutes } from '../features/reviews/rule-routes';
 import { checklistRoute } from '../features/setup/checklist';
 import { firstRunRoute } from '../features/setup/first-run';
 import { requireSession } from '../features/sign-in/authenticate';
@@ -56,9 +59,12 @@ const SIGNED_IN_ROUTES = [
   checklistRoute,
   exchangeRateRoutes,
   costCentreRoutes,
+  categoryRoutes,
+  reviewRuleRoutes,
   supplierRoutes,
   homeRoute,
   requestRoutes,
+  reviewRoutes,
   sourcingRoutes,
   orderRoutes,
   goodsInRoutes,

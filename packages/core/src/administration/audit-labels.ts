@@ -18,6 +18,7 @@ export interface AuditReader {
 const AUTOMATIC_FIELDS = ['authSubject', 'avgScore', 'evaluationCount'];
 
 const LABELLED_FIELDS = [
+  'above',
   'active',
   'address',
   'approvalLimit',
@@ -27,6 +28,7 @@ const LABELLED_FIELDS = [
   'code',
   'codeSignIn',
   'companyAccount',
+  'costCentre',
   'country',
   'currency',
   'department',
@@ -39,6 +41,7 @@ const LABELLED_FIELDS = [
   'lendsAuthority',
   'logoId',
   'name',
+  'owner',
   'paused',
   'paymentDays',
   'paymentTerms',
@@ -47,6 +50,7 @@ const LABELLED_FIELDS = [
   'rate',
   'receiver',
   'restoredBackup',
+  'reviewers',
   'roles',
   'seals',
   'secondApprovalAbove',
@@ -63,7 +67,7 @@ const LABELLED_FIELDS = [
 /** The fields in which null has a meaning of its own, such as an unlimited approval limit. */
 const NULLABLE_FIELDS = ['approvalLimit', 'secondApprovalAbove', 'escalateTo'] as const;
 
-const REMOVABLE_SUBJECTS = ['exchange_rate', 'api_key', 'webhook'] as const;
+const REMOVABLE_SUBJECTS = ['review_rule', 'exchange_rate', 'api_key', 'webhook'] as const;
 
 /** Search finds only the words that `auditVocabulary` knows, so list every new one here. */
 const WORDS = {
@@ -132,6 +136,7 @@ function inWords(field: string, values: Values, subjectId: string, { t, locale, 
     case 'startsOn':
     case 'endsOn':
       return formatsFor(locale).day.format(Date.parse(text));
+    case 'above':
     case 'budget':
     case 'secondApprovalAbove':
     case 'warnAbove':

@@ -8,6 +8,8 @@ export const AUDIT_SUBJECTS = [
   'user',
   'supplier',
   'cost_centre',
+  'category',
+  'review_rule',
   'exchange_rate',
   'delegation',
   'api_key',

@@ -1,6 +1,6 @@
 import { fieldError } from '@countersign/messages';
 import * as z from 'zod';
-import { flagParameter, PageQuery, searchParameter } from '../schemas/common';
+import { flagParameter, Named, PageQuery, searchParameter } from '../schemas/common';
 import * as field from '../schemas/fields';
 import { sortedBy } from '../schemas/lists';
 
@@ -9,6 +9,8 @@ export const CostCentre = z.object({
   code: z.string(),
   name: z.string(),
   department: z.string().nullable(),
+  ownerId: z.string().nullable(),
+  owner: Named.extend({ email: z.string() }).nullable(),
   /** This financial year's, in the company's currency. Null for people who are only requesters. */
   budget: z.string().nullable(),
   active: z.boolean(),
@@ -27,6 +29,7 @@ export const CostCentreInput = z.object({
   code: field.requiredLine(60, fieldError('adminField.enterCode')),
   name: field.requiredLine(120, fieldError('field.enterName')),
   department: field.clearable(field.line(80)),
+  ownerId: field.id().nullish().describe('The person who reviews every purchase that is charged to it.'),
   budget: field.notNegative(fieldError('adminField.enterBudget')).nullish(),
   active: field.flag.optional(),
 });

@@ -1,14 +1,16 @@
 import { msg, type Message } from '@countersign/messages';
 import Big from 'big.js';
 import { DAY, type Instant } from '../calendar';
+import type { ReviewRule } from '../model/review';
 import type { Decimal } from '../money/money';
 import { coveredRoles, type DeputySchedule } from '../people/deputies';
 import { holds, type Person } from '../people/person';
 import { refuse, type CheckResult } from '../refusal';
+import { catchesLess } from '../reviews/review-rules';
 import type { Company } from './company-schemas';
 import { isRateJump, RATE_JUMP_PERCENT } from './rate-jump';
 
-// The spending controls are the invoice tolerance, the second signature and the exchange rates.
+// The spending controls are the invoice tolerance, the second signature, the review rules and the exchange rates.
 // An administrator who also approves or pays must ask one who does not to loosen them.
 
 type ConflictOfInterest = 'approver' | 'finance' | 'deputy';
@@ -57,6 +59,16 @@ function toleranceLoosening({ invoiceTolerancePercent: was }: Policy, after: Pol
 
 export function policyLoosenings(before: Policy, after: Policy): Loosening[] {
   return [secondSignatureLoosening, toleranceLoosening].flatMap((find) => find(before, after) ?? []);
+}
+
+/** `after` is null for a rule that is removed. */
+export function ruleLoosening(before: ReviewRule, after: ReviewRule | null): Loosening | undefined {
+  if (after && !catchesLess(before, after)) return undefined;
+  return {
+    path: 'above',
+    refusalMessage: (conflict, names) => msg(`adminRule.askToLoosenRule.${conflict}`, { names }),
+    announcement: msg(`adminRule.loosened.${after ? 'ruleNarrowed' : 'ruleRemoved'}`, { name: before.name }),
+  };
 }
 
 const RATE_WINDOW_DAYS = 31;

@@ -24,6 +24,7 @@ export const User = z.object({
 export type User = z.infer<typeof User>;
 
 export const Me = User.extend({
+  isReviewer: z.boolean().describe('They own a cost centre, or a review rule names them.'),
   company: z.object({ name: z.string(), currency: z.string(), timeZone: z.string(), today: z.string() }),
 });
 export type Me = z.infer<typeof Me>;

@@ -6,7 +6,9 @@ import { ratesToKeep } from '../model/approval-rates';
 import { requireComment } from '../model/input-checks';
 import { selectedOffer } from '../model/purchase';
 import { totalOf } from '../model/purchase-total';
+import { sealedReviews } from '../model/timeline';
 import { toAmount } from '../money/money';
+import { actingName } from '../people/deputies';
 import type { CheckResult } from '../refusal';
 import { closedInvitations } from '../sourcing/invitations';
 import { aboutOffer, checkUsable, declined, offersAfterChoosing } from '../sourcing/offer-actions';
@@ -22,10 +24,14 @@ export function checkDecisionComment({ outcome, comment }: DecisionInput): Check
   );
 }
 
-export const preApprove: Effect<CommentInput> = ({ purchase }, { comment }) =>
+export const preApprove: Effect<CommentInput> = ({ purchase, actor }, { comment }) =>
   actionResult(
     { kind: 'pre_approved', comment, amount: toAmount(purchase.estimatedTotal) },
-    { stage: 'offer', reachedOffer: true },
+    {
+      stage: 'offer',
+      reachedOffer: true,
+      preApproval: { by: actingName(actor), amount: purchase.estimatedTotal, isPreApproval: true },
+    },
   );
 
 export const reject: Effect<CommentInput> = ({ purchase }, { comment }) =>
@@ -39,6 +45,8 @@ export const sendBack: Effect<CommentInput> = ({ purchase }, { comment }) =>
     {
       stage: 'request',
       status: 'draft',
+      preApproval: null,
+      reviews: [],
       selectedOfferId: null,
       firstSignatures: [],
       offers: purchase.offers.map(declined),
@@ -53,7 +61,12 @@ export const selectionStillUsable: Guard = ({ purchase, data }) => checkUsable(s
 export const finalApprove: Effect<CommentInput> = (context, { comment }) => {
   const { purchase, data } = context;
   const offer = selectedOffer(purchase);
-  const signed = { comment, ...aboutAuthority(context, offer.amount), ...aboutOffer(offer, data) };
+  const signed = {
+    comment,
+    ...aboutAuthority(context, offer.amount),
+    ...aboutOffer(offer, data),
+    ...sealedReviews(purchase.reviews),
+  };
   const firstSignature = firstOfTwo(context, selectionToSign(purchase));
   if (firstSignature) return actionResult({ kind: 'first_signed', ...signed }, { firstSignatures: [firstSignature] });
 

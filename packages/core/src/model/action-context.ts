@@ -4,7 +4,9 @@ import type { Decimal } from '../money/money';
 import type { Actor, DeputySchedule } from '../people/deputies';
 import type { Person } from '../people/person';
 import type { CheckResult } from '../refusal';
+import type { Named } from '../schemas/common';
 import type { Purchase } from './purchase';
+import type { ReviewRule } from './review';
 import type { Task } from './task';
 
 export interface SupplierData {
@@ -32,6 +34,10 @@ export interface CompanyData extends DeputySchedule {
   secondApprovalAbove: Decimal | null;
   warnAbove: Decimal;
   roleHolders: readonly Person[];
+  categories: ReadonlyMap<string, Named & { active: boolean }>;
+  reviewRules: readonly ReviewRule[];
+  /** Each cost centre's owner, by the caseless spelling of its code. */
+  ownerIds: ReadonlyMap<string, string>;
 }
 
 /** All that the rules need to know beyond the purchase, since they look nothing up. */

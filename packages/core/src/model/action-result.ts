@@ -56,6 +56,7 @@ export function applyResult(
 /** The timeline entries that are also kept as decision records. */
 export const DECISION_OUTCOMES: Partial<Record<TimelineKind, Outcome>> = {
   pre_approved: 'approved',
+  reviewed: 'approved',
   first_signed: 'approved',
   approved: 'approved',
   change_first_signed: 'approved',

@@ -4,6 +4,7 @@ import type { Acting } from '../schemas/common';
 import type { StoredFile } from './files';
 import type { LinkedRequest } from './linked-request';
 import type { MissedDate, Order, OrderChange, OrderLine } from './order';
+import type { Review, ReviewApproval } from './review';
 import type { Stage, Status } from './stages-and-statuses';
 import type {
   AcceptanceKind,
@@ -21,6 +22,8 @@ export interface Line {
   quantity: Decimal;
   unit: string;
   estUnitPrice: Decimal;
+  /** The web page on which the requester found it. */
+  link: string | null;
 }
 
 export interface OfferLine extends OrderLine {
@@ -181,6 +184,12 @@ export interface Purchase {
   /** The requester's department at the time of submitting. */
   department: string;
   costCentre: string;
+  categoryId: string | null;
+  /** The supplier that the requester named. It binds nobody. */
+  suggestedSupplierId: string | null;
+  /** For a contract: the day on which it renews, and how many days before that notice must be given. */
+  renewsOn: Day | null;
+  noticeDays: number | null;
   neededBy: Day;
   justification: string;
   estimatedTotal: Money;
@@ -189,6 +198,9 @@ export interface Purchase {
   stageSince: Instant;
   /** Whether it has ever reached the Offer stage. Stays true if the request is returned for changes. */
   reachedOffer: boolean;
+  /** This and the reviews are cleared when it is returned for changes. */
+  preApproval: ReviewApproval | null;
+  reviews: readonly Review[];
   selectedOfferId: string | null;
   /** At most one of each kind. */
   firstSignatures: readonly Signature[];

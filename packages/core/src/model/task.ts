@@ -9,6 +9,7 @@ export type TaskAction = Extract<
   RequestAction,
   | 'edit'
   | 'pre_approve'
+  | 'approve_review'
   | 'add_offer'
   | 'select_offer'
   | 'final_approve'
@@ -32,6 +33,8 @@ export interface Task {
   stage: WorkingStage;
   role: Role | null;
   personId: string | null;
+  /** A review has a task for each of its reviewers. This says which belong together, and is null for the owner's. */
+  ruleId: string | null;
   department: string | null;
   excludedId: string | null;
   /** While it needs a second signature: who gave the first, and whom they stood in for. */
@@ -60,6 +63,7 @@ export function isDue({ opensOn, closesAfter }: Task, today: Day): boolean {
 export function isSameWork(one: Task, other: Task): boolean {
   return (
     one.action === other.action &&
+    one.ruleId === other.ruleId &&
     one.signedBy.length === other.signedBy.length &&
     one.amount?.minor === other.amount?.minor
   );

@@ -1,5 +1,7 @@
 import * as z from 'zod';
-import { AmountSchema, Named } from '../schemas/common';
+import { toAmount } from '../money/money';
+import { Acting, AmountSchema, Named } from '../schemas/common';
+import type { Review } from './review';
 import { STAGES } from './stages-and-statuses';
 import { TIMELINE_KINDS } from './vocabulary';
 import { Warning } from './warning';
@@ -22,6 +24,12 @@ const SplitOffer = z.object({
   advancePercent: z.string(),
   /** The people who had entered or corrected the offer. */
   authors: z.array(Named),
+});
+
+export const ReviewApprovalView = z.object({
+  by: Acting,
+  amount: AmountSchema.describe('Without recoverable tax, and together with any linked requests.'),
+  isPreApproval: z.boolean(),
 });
 
 export const TimelineEntry = z.object({
@@ -53,6 +61,9 @@ export const TimelineEntry = z.object({
   offers: z.array(SplitOffer).optional(),
   /** The pre-approval that a linked request keeps from the one that it was made from. */
   preApproval: z.object({ actor: Named, onBehalfOf: Named.optional(), at: z.string() }).optional(),
+  category: Named.optional(),
+  /** The reviews that were given, that a signature relied on, or that a linked request keeps. */
+  reviews: z.array(ReviewApprovalView.extend({ ruleId: z.string().nullable(), name: z.string() })).optional(),
   /** The order's revision afterwards, if it is past the first. */
   revision: z.number().optional(),
   returned: z.array(z.object({ lineId: z.string(), quantity: z.string() })).optional(),
@@ -76,6 +87,14 @@ export const TimelineEntry = z.object({
   files: z.array(z.object({ id: z.string(), name: z.string(), sha256: z.string() })).optional(),
 });
 export type TimelineEntry = z.infer<typeof TimelineEntry>;
+
+/** The approved ones among these reviews, for a timeline entry. */
+export function sealedReviews(all: readonly Review[]): Pick<TimelineEntry, 'reviews'> {
+  const reviews = all.flatMap(({ ruleId, name, approval }) =>
+    approval ? { ruleId, name, ...approval, amount: toAmount(approval.amount) } : [],
+  );
+  return reviews.length > 0 ? { reviews } : {};
+}
 
 /** Those who entered or corrected an offer, here or on the request that it was split from. */
 export function offerAuthors(offerId: string | undefined, timeline: readonly TimelineEntry[]): Named[] {

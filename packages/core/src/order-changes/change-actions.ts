@@ -9,6 +9,7 @@ import type { CommentInput } from '../model/action-inputs';
 import { actionResult, type ActionResult, type Effect } from '../model/action-result';
 import type { OrderChange } from '../model/order';
 import { itemOf, replacing, waitingChange, type Purchase, type ToSign } from '../model/purchase';
+import { sealedReviews } from '../model/timeline';
 import { toAmount } from '../money/money';
 import { lineProgress } from '../orders/line-progress';
 import { orderContent, signedContent } from '../orders/order-content';
@@ -113,7 +114,12 @@ export const changeStillFits: Guard = (context) =>
 export const approveChange: Effect<CommentInput> = (context, { comment }) =>
   withWaitingChange(context, (change) => {
     const { purchase, data } = context;
-    const signed = { ...aboutChange(change), ...aboutAuthority(context, change.amount), comment };
+    const signed = {
+      ...aboutChange(change),
+      ...aboutAuthority(context, change.amount),
+      ...sealedReviews(purchase.reviews),
+      comment,
+    };
     const first = firstOfTwo(context, changeToSign(change));
     if (first)
       return actionResult(

@@ -108,12 +108,13 @@ export const somethingToReorder: Guard = ({ purchase }) => {
 
 export const reorder: Effect<Linking> = (context, { numbers, timeline }) => {
   const { purchase, data } = context;
-  const lines = stillNeeded(purchase).map(({ description, quantity, unit, estUnitPrice }) => ({
+  const lines = stillNeeded(purchase).map(({ description, quantity, unit, estUnitPrice, link }) => ({
     id: data.newId(),
     description,
     quantity,
     unit,
     estUnitPrice,
+    link,
   }));
   if (!estimateFits(lines, purchase.estimatedTotal.currency))
     return refuse('invalid', { message: msg('field.amountTooLarge') });

@@ -119,7 +119,7 @@ function countLines(purchase: Purchase): OrderedLine[] {
   const onlyReplacementsCome =
     !isDeliveryOpen(purchase) && (purchase.orderEndedOn !== null || awaitsReplacement(purchase));
 
-  return purchase.lines.map(({ id, description, quantity, unit, estUnitPrice }) => {
+  return purchase.lines.map(({ id, description, quantity, unit, estUnitPrice, link }) => {
     const { quantity: orderedQty, unitPrice = null } = ordered.get(id) ?? { quantity };
     const receivedQty = received.get(id) ?? '0';
     const { all, forGood, awaited } = returned.get(id) ?? NOTHING_RETURNED;
@@ -134,6 +134,7 @@ function countLines(purchase: Purchase): OrderedLine[] {
       quantity,
       unit,
       estUnitPrice,
+      link,
       receivedQty,
       orderedQty,
       unitPrice,

@@ -17,6 +17,8 @@ export interface Delegation {
 export interface DeputySchedule {
   today: Day;
   delegations: readonly Delegation[];
+  /** Everyone whom a review rule names or who owns a cost centre, by id. Some may be deactivated. */
+  reviewers: ReadonlyMap<string, Person>;
 }
 
 /** A person in their own right, or a deputy with the department, roles and limit that standing in gives them. */
@@ -34,12 +36,23 @@ export function coveredRoles({ from, to, lendsAuthority }: Omit<Delegation, 'id'
   return workingRoles(from).filter((role) => holds(to, role) || (lendsAuthority && isApproverRole(role)));
 }
 
+/** A review takes no role and no limit, so any deputy can give it. */
+export function coversReviews({ from, to }: Omit<Delegation, 'id'>, { reviewers }: DeputySchedule): boolean {
+  return from.active && to.active && reviewers.has(from.id);
+}
+
+export const coversAnything = (delegation: Omit<Delegation, 'id'>, schedule: DeputySchedule) =>
+  coveredRoles(delegation).length > 0 || coversReviews(delegation, schedule);
+
 export const isInForce = ({ startsOn, endsOn }: Delegation, day: Day) => startsOn <= day && day <= endsOn;
 
 /** The last day of a person's absence, if they are away today. Absences that follow each other count as one. */
-export function awayUntil(person: Pick<Person, 'id'>, { delegations, today }: DeputySchedule): Day | undefined {
+export function awayUntil(person: Pick<Person, 'id'>, schedule: DeputySchedule): Day | undefined {
+  const { delegations, today, reviewers } = schedule;
   const absence = delegations.find((delegation) => delegation.from.id === person.id && isInForce(delegation, today));
-  return absence && (awayUntil(person, { delegations, today: addDays(absence.endsOn, 1) }) ?? absence.endsOn);
+  return (
+    absence && (awayUntil(person, { delegations, reviewers, today: addDays(absence.endsOn, 1) }) ?? absence.endsOn)
+  );
 }
 
 export const isAway = (person: Pick<Person, 'id'>, schedule: DeputySchedule) =>
@@ -50,19 +63,29 @@ export function deputyWith(roles: readonly Role[], { from, to, lendsAuthority }:
   return { ...to, roles, approvalLimit, department: from.department, onBehalfOf: { id: from.id, name: from.name } };
 }
 
-/** A deputy takes over only approvers' roles. Any buyer or finance user can already do an absent colleague's work. */
-function asDeputy(delegation: Delegation, today: Day): Actor[] {
-  const roles = isInForce(delegation, today) ? coveredRoles(delegation).filter(isApproverRole) : [];
-  return roles.length > 0 ? [deputyWith(roles, delegation)] : [];
+/** A deputy takes over reviews and approvers' roles. Any buyer or finance user can already do a colleague's work. */
+function asDeputy(delegation: Delegation, schedule: DeputySchedule): Actor[] {
+  if (!isInForce(delegation, schedule.today)) return [];
+  const roles = coveredRoles(delegation).filter(isApproverRole);
+  return roles.length > 0 || coversReviews(delegation, schedule) ? [deputyWith(roles, delegation)] : [];
 }
 
-export function deputiesToday({ delegations, today }: DeputySchedule): Actor[] {
-  return delegations.flatMap((delegation) => asDeputy(delegation, today));
+export function deputiesToday(schedule: DeputySchedule): Actor[] {
+  return schedule.delegations.flatMap((delegation) => asDeputy(delegation, schedule));
+}
+
+/** A reviewer, followed by those who stand in for them today. */
+export function reviewerAndDeputies(id: string | null, schedule: DeputySchedule): Actor[] {
+  const reviewer = id && schedule.reviewers.get(id);
+  if (!reviewer) return [];
+  const absences = schedule.delegations.filter(({ from }) => from.id === id);
+  return [reviewer, ...absences.flatMap((delegation) => asDeputy(delegation, schedule))];
 }
 
 /** The ways in which a person can act today: first as themselves, then as deputy for each absent colleague. */
-export function capacitiesOf(person: Person, { delegations, today }: DeputySchedule): Actor[] {
-  return [person, ...deputiesToday({ today, delegations: delegations.filter(({ to }) => to.id === person.id) })];
+export function capacitiesOf(person: Person, schedule: DeputySchedule): Actor[] {
+  const delegations = schedule.delegations.filter(({ to }) => to.id === person.id);
+  return [person, ...delegations.flatMap((delegation) => asDeputy(delegation, schedule))];
 }
 
 export function actingName({ id, name, onBehalfOf }: Actor): Acting {
@@ -73,6 +96,9 @@ export function actingName({ id, name, onBehalfOf }: Actor): Acting {
 export function actorLabel({ name, onBehalfOf }: Acting): Message {
   return onBehalfOf ? msg('deputy.actingFor', { name, absent: onBehalfOf.name }) : verbatim(name);
 }
+
+/** The person in whose name someone acts: the absent colleague, or else they themselves. */
+export const principalId = ({ id, onBehalfOf }: Acting) => onBehalfOf?.id ?? id;
 
 /** A person and the deputy acting for them count as one. */
 export function representedIds({ id, onBehalfOf }: Acting): string[] {
@@ -91,12 +117,12 @@ function checkLending(actor: Person, deputy: Person): CheckResult {
 }
 
 /** A deputy who could do nothing would let work stall while everyone believes it covered. */
-function checkDeputy(delegation: Omit<Delegation, 'id'>): CheckResult {
+function checkDeputy(delegation: Omit<Delegation, 'id'>, schedule: DeputySchedule): CheckResult {
   const { from, to } = delegation;
   if (!from.active) return invalid('fromUserId', msg('deputy.deactivated', { name: from.name }));
   if (!to.active) return invalid('toUserId', msg('deputy.deactivated', { name: to.name }));
   if (to.id === from.id) return invalid('toUserId', msg('deputy.chooseSomeoneElse'));
-  if (coveredRoles(delegation).length > 0) return undefined;
+  if (coversAnything(delegation, schedule)) return undefined;
 
   const needed = workingRoles(from).map(roleName);
   return needed.length === 0
@@ -123,5 +149,5 @@ export function checkDelegation(
     });
   if (planned.length >= MOST_DELEGATIONS)
     return refuse('too_many_entries', { message: msg('deputy.tooManyAbsences', { max: MOST_DELEGATIONS }) });
-  return checkDeputy(delegation);
+  return checkDeputy(delegation, schedule);
 }

@@ -15,6 +15,7 @@ export const DelegationView = z.object({
   lendsAuthority: z.boolean(),
   /** The roles that it covers as the two people stand now. */
   roles: z.array(z.enum(ROLES)),
+  coversReviews: z.boolean(),
 });
 export type DelegationView = z.infer<typeof DelegationView>;
 

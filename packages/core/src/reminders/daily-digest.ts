@@ -3,7 +3,7 @@ import type { CompanyData } from '../model/action-context';
 import type { NewNotification } from '../model/notification';
 import { WORKING_STAGES } from '../model/stages-and-statuses';
 import { isMailed } from '../notifications/recipients';
-import { capacitiesOf, type Actor } from '../people/deputies';
+import { capacitiesOf, principalId, type Actor } from '../people/deputies';
 import { holds, type Person } from '../people/person';
 import { caseless } from '../text-matching';
 import { canDo } from '../workflow/assignment';
@@ -115,7 +115,7 @@ export class DailyDigest {
 
   private itemsFor(actor: Actor, topic: ReminderItem['topic']): FiledItem[] {
     const department = holds(actor, 'pre_approver') ? [caseless(actor.department)] : [];
-    return [actor.id, ...department, ...actor.roles].flatMap(
+    return [principalId(actor), ...department, ...actor.roles].flatMap(
       (addressee) => this.items.get(`${topic} ${addressee}`)?.filter(({ task }) => canDo(actor, task, this.data)) ?? [],
     );
   }

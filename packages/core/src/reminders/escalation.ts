@@ -2,7 +2,7 @@ import { msg, type Message } from '@countersign/messages';
 import { dayIn } from '../calendar';
 import type { CompanyData } from '../model/action-context';
 import { isDue, type Task } from '../model/task';
-import { actorLabel, capacitiesOf, coveredRoles, isAway, isInForce, type DeputySchedule } from '../people/deputies';
+import { actorLabel, capacitiesOf, coversAnything, isAway, isInForce, type DeputySchedule } from '../people/deputies';
 import { holds, type Person } from '../people/person';
 import { canDo, eachOnce, possibleAssignees } from '../workflow/assignment';
 import { TRANSITIONS } from '../workflow/transitions-and-permissions';
@@ -30,10 +30,10 @@ export function stalledDecision(task: Task, work: OpenWork, data: CompanyData): 
   return { task, workingDays, audience: work.audience, line };
 }
 
-export function deputiesOf({ id }: Person, { delegations, today }: DeputySchedule): Person[] {
-  return delegations
-    .filter((delegation) => delegation.from.id === id && isInForce(delegation, today))
-    .filter((delegation) => coveredRoles(delegation).length > 0)
+export function deputiesOf({ id }: Person, schedule: DeputySchedule): Person[] {
+  return schedule.delegations
+    .filter((delegation) => delegation.from.id === id && isInForce(delegation, schedule.today))
+    .filter((delegation) => coversAnything(delegation, schedule))
     .map(({ to }) => to);
 }
 
@@ -56,7 +56,7 @@ export function heldByOthers(stalled: readonly StalledDecision[], overseer: Pers
 }
 
 function heldBy({ task, workingDays }: StalledDecision, data: CompanyData): Message {
-  const people = eachOnce(possibleAssignees(data).filter((actor) => canDo(actor, task, data)));
+  const people = eachOnce(possibleAssignees(data, task).filter((actor) => canDo(actor, task, data)));
   const names = people.slice(0, MOST_NAMES).map(actorLabel);
   const more = people.length - names.length;
   if (names.length === 0) return msg('reminder.stalled.withNobody', { workingDays });

@@ -17,6 +17,7 @@ const BUYERS_TASK: Task = {
   stage: 'delivery',
   role: 'buyer',
   personId: null,
+  ruleId: null,
   department: null,
   excludedId: null,
   signedBy: [],

@@ -1,8 +1,9 @@
 import type { ActionContext } from '../model/action-context';
 import { actionResult, applyResult, type ActionResult, type Change } from '../model/action-result';
 import type { Purchase } from '../model/purchase';
-import type { TimelineEntry } from '../model/timeline';
+import { sealedReviews, type TimelineEntry } from '../model/timeline';
 import { toAmount } from '../money/money';
+import { aboutCategory } from './category';
 import { estimatedTotal } from './estimate';
 import { newPurchase } from './new-purchase';
 
@@ -25,7 +26,7 @@ export const aboutRequests = (requests: readonly Purchase[]) => ({
   requests: requests.map(({ id, number }) => ({ id, number })),
 });
 
-/** A request that keeps this one's requester and pre-approval, and starts at Offer. */
+/** A request that keeps this one's requester, pre-approval and reviews, and starts at Offer. */
 export function startLinkedRequest(
   context: ActionContext,
   { number, lines, offers }: Pick<Purchase, 'number' | 'lines' | 'offers'>,
@@ -33,15 +34,17 @@ export function startLinkedRequest(
   timeline: readonly TimelineEntry[],
 ): Change {
   const { purchase: origin, data } = context;
-  const { requesterId, title, department, costCentre, neededBy, justification } = origin;
+  const { requesterId, title, department, costCentre, categoryId, neededBy, justification, preApproval, reviews } =
+    origin;
   const estimate = estimatedTotal(lines, origin.estimatedTotal.currency);
-  const header = { requesterId, title, department, costCentre, neededBy, justification, estimatedTotal: estimate };
-  const draft = newPurchase({ ...header, id: data.newId(), number, lines }, data);
+  const header = { requesterId, title, department, costCentre, categoryId, neededBy, justification };
+  const draft = newPurchase({ ...header, id: data.newId(), number, lines, estimatedTotal: estimate }, data);
+  const kept = { preApproval: preApprovalIn(timeline), ...aboutCategory(categoryId, data), ...sealedReviews(reviews) };
   return applyResult(
     { ...context, purchase: { ...draft, stage: 'offer' } },
     actionResult(
-      { ...event, ...aboutRequests([origin]), amount: toAmount(estimate), preApproval: preApprovalIn(timeline) },
-      { status: 'pending', reachedOffer: true, groupId: groupIdOf(origin), offers },
+      { ...event, ...aboutRequests([origin]), amount: toAmount(estimate), ...kept },
+      { status: 'pending', reachedOffer: true, preApproval, reviews, groupId: groupIdOf(origin), offers },
     ),
   );
 }

@@ -9,6 +9,7 @@ type Header = Pick<
   | 'title'
   | 'department'
   | 'costCentre'
+  | 'categoryId'
   | 'neededBy'
   | 'justification'
   | 'lines'
@@ -20,10 +21,15 @@ export function newPurchase(header: Header, data: CompanyData): Purchase {
   const { now } = data;
   return {
     ...header,
+    suggestedSupplierId: null,
+    renewsOn: null,
+    noticeDays: null,
     stage: 'request',
     status: 'draft',
     stageSince: now,
     reachedOffer: false,
+    preApproval: null,
+    reviews: [],
     selectedOfferId: null,
     firstSignatures: [],
     approvedOn: null,

@@ -58,6 +58,7 @@ export const LineView = z.object({
   quantity: z.string(),
   unit: z.string(),
   estUnitPrice: z.string(),
+  link: z.string().nullable(),
   total: z.string(),
   /** It differs from `quantity` where the selected offer or a change to the order says so. */
   orderedQty: z.string(),

@@ -1,11 +1,13 @@
+import { msg } from '@countersign/messages';
 import type { RuleData } from '../model/action-context';
 import { actionResult, applyResult, type Change, type Effect } from '../model/action-result';
 import { checkNotPast } from '../model/input-checks';
 import type { Line, Offer } from '../model/purchase';
 import { toAmount } from '../money/money';
 import { holds, type Person } from '../people/person';
-import { refuse, type CheckResult, type Refusal } from '../refusal';
+import { invalid, refuse, type CheckResult, type Refusal } from '../refusal';
 import { withAttachments, type Attachments } from './attachments';
+import { aboutCategory, checkCategory } from './category';
 import { estimatedTotal } from './estimate';
 import { newPurchase } from './new-purchase';
 import type { RequestInput } from './request-validation';
@@ -15,9 +17,16 @@ export interface RequestContent extends RequestInput {
   costCentres: { listed: boolean; activeCode: string | undefined };
 }
 
-function checkContent({ neededBy, costCentres }: RequestContent, { today }: RuleData): CheckResult {
+function checkContent(content: RequestContent, data: RuleData): CheckResult {
+  const { neededBy, costCentres, categoryId, suggestedSupplierId, renewsOn } = content;
   if (costCentres.listed && !costCentres.activeCode) return refuse('unknown_cost_centre', { path: 'costCentre' });
-  return checkNotPast('neededBy', neededBy, today);
+  if (suggestedSupplierId && !data.suppliers.some(({ id, active }) => id === suggestedSupplierId && active))
+    return invalid('suggestedSupplierId', msg('request.chooseActiveSupplier'));
+  return (
+    checkCategory(categoryId, data) ??
+    checkNotPast('neededBy', neededBy, data.today) ??
+    (renewsOn ? checkNotPast('renewsOn', renewsOn, data.today) : undefined)
+  );
 }
 
 /** The fields that submitting sets, the first time and after a return alike. */
@@ -26,15 +35,27 @@ function submittedFields(content: RequestContent, requester: Person, { newId, no
     title: content.title,
     department: requester.department,
     costCentre: content.costCentres.activeCode ?? content.costCentre,
+    categoryId: content.categoryId ?? null,
+    suggestedSupplierId: content.suggestedSupplierId ?? null,
+    renewsOn: content.renewsOn ?? null,
+    noticeDays: content.renewsOn ? (content.noticeDays ?? 0) : null,
     neededBy: content.neededBy,
     justification: content.justification,
-    lines: content.lines.map((line) => ({ id: newId(), ...line })),
+    lines: content.lines.map((line) => ({ id: newId(), ...line, link: line.link ?? null })),
     estimatedTotal: estimatedTotal(content.lines, content.currency),
     stage: 'pre_approval',
     status: 'pending',
     submittedAt: now,
   } as const;
 }
+
+const aboutSubmission = (
+  { estimatedTotal: estimate, categoryId }: ReturnType<typeof submittedFields>,
+  data: RuleData,
+) => ({
+  amount: toAmount(estimate),
+  ...aboutCategory(categoryId, data),
+});
 
 /** A line that asks for the same as before keeps its id, and with it the prices that were offered for it. */
 function keepingIds(lines: readonly Line[], former: readonly Line[]): Line[] {
@@ -59,7 +80,7 @@ export const resubmit: Effect<RequestContent> = ({ purchase, actor, data }, cont
   const offers = purchase.offers.map((offer) => withoutStalePrices(offer, lines));
   return (
     checkContent(content, data) ??
-    actionResult({ kind: 'resubmitted', amount: toAmount(fields.estimatedTotal) }, { ...fields, lines, offers })
+    actionResult({ kind: 'resubmitted', ...aboutSubmission(fields, data) }, { ...fields, lines, offers })
   );
 };
 
@@ -78,7 +99,7 @@ export function submit(data: RuleData, { id, number, content, attachments = [] }
   const fields = submittedFields(content, requester, data);
   const draft = newPurchase({ ...fields, id, number, requesterId: requester.id }, data);
   const context = { purchase: draft, actor: requester, data };
-  const submitted = actionResult({ kind: 'submitted', amount: toAmount(fields.estimatedTotal) }, fields);
+  const submitted = actionResult({ kind: 'submitted', ...aboutSubmission(fields, data) }, fields);
   const done = withAttachments(context, submitted, attachments);
   return done.ok ? applyResult(context, done) : done;
 }

@@ -50,6 +50,13 @@ export const email = requiredLine(254, fieldError('field.enterEmail'))
   .toLowerCase()
   .refine((value) => value === '' || isAddress(value), fieldError('field.notAnEmail'));
 
+/** A web page's address. People often leave out the `https://`. No other scheme passes, since the link will be opened. */
+export const link = clearable(
+  line(2000)
+    .overwrite((text) => (text === '' || /^[a-z][a-z\d+-]*:/i.test(text) ? text : `https://${text}`))
+    .refine((text) => text === '' || z.httpUrl().safeParse(text).success, fieldError('field.notALink')),
+);
+
 /** Counts before it checks any item, so that an oversized list is refused at once. */
 export const list = <Item extends z.ZodType>(item: Item, max: number, messages: { missing: string; tooMany: string }) =>
   z.array(z.custom<z.input<Item>>(), messages.missing).max(max, messages.tooMany).pipe(z.array(item));

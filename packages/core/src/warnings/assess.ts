@@ -10,7 +10,7 @@ import { money } from '../money/money';
 import { isCheapest, isOpenOffer, type Comparison } from '../sourcing/compare-offers';
 import { permission } from '../workflow/check-action';
 import { nextToSign } from '../workflow/next-to-sign';
-import { seesBudgets } from '../workflow/visibility';
+import { seesBudgetOf } from '../workflow/visibility';
 import { aboveEstimate, arrivesLate, lowSupplierScore, notCheapest, quoteWithdrawn, singleOffer } from './offer-checks';
 import { oldRate, overBudget, possibleDuplicate, possibleSplit, samePerson } from './request-checks';
 import type { Check, WarningInputs } from './warning-context';
@@ -42,8 +42,9 @@ const CHECKS: Record<WarningCode, Check> = {
 };
 
 /** Warnings are shown while a decision is open. */
-export function isWarned({ purchase, actor, data }: ActionContext): boolean {
-  return seesBudgets(actor, data) && (purchase.status === 'pending' || nextToSign(purchase) !== undefined);
+export function isWarned(context: ActionContext): boolean {
+  const { purchase } = context;
+  return seesBudgetOf(context) && (purchase.status === 'pending' || nextToSign(purchase) !== undefined);
 }
 
 /** The selected offer or, before there is one, the only one that could be. */

@@ -1,15 +1,17 @@
 import { checkLimit } from '../approval/approval-limit';
 import { isInDepartment } from '../approval/pre-approvers';
 import type { CompanyData, RuleData } from '../model/action-context';
-import { isDue, type Task, type TaskAction } from '../model/task';
-import { deputiesToday, representedIds, type Actor } from '../people/deputies';
+import { isDue, type Task } from '../model/task';
+import { deputiesToday, principalId, representedIds, reviewerAndDeputies, type Actor } from '../people/deputies';
 import { holds, type Person } from '../people/person';
 import { blockerOf, type Blocker } from './blockers';
 
 export function isAddressedTo(person: Actor, task: Task): boolean {
+  // Of the tasks that name a person, only a review passes to their deputy.
+  const addressee = task.action === 'approve_review' ? principalId(person) : person.id;
   return (
     (task.role ? holds(person, task.role) : person.active) &&
-    (task.personId ?? person.id) === person.id &&
+    (task.personId ?? addressee) === addressee &&
     representedIds(person).every(
       (id) => id !== task.excludedId && !task.signedBy.includes(id) && !task.recordedBy.includes(id),
     ) &&
@@ -22,7 +24,8 @@ export function canDo(person: Actor, task: Task, { today, rates }: CompanyData):
 }
 
 /** Role holders come before deputies, so that a person who can act in their own right is found as such. */
-export function possibleAssignees(data: CompanyData): Actor[] {
+export function possibleAssignees(data: CompanyData, task?: Task): Actor[] {
+  if (task?.action === 'approve_review') return reviewerAndDeputies(task.personId, data);
   return [...data.roleHolders, ...deputiesToday(data)];
 }
 
@@ -40,13 +43,15 @@ export interface Assignment {
 
 export function assign(tasks: readonly Task[], data: CompanyData & Pick<RuleData, 'requester'>): Assignment[] {
   const candidates = [data.requester, ...possibleAssignees(data).filter(({ id }) => id !== data.requester.id)];
-  const byAction = new Map<TaskAction, { task: Task; assignees: Actor[] }>();
+  const byWork = new Map<string, { task: Task; assignees: Actor[] }>();
   for (const task of tasks.filter((each) => isDue(each, data.today))) {
-    const earlier = byAction.get(task.action)?.assignees ?? [];
-    const assignees = candidates.filter((person) => earlier.includes(person) || canDo(person, task, data));
-    byAction.set(task.action, { task, assignees });
+    const work = task.ruleId ?? task.action;
+    const earlier = byWork.get(work)?.assignees ?? [];
+    const among = task.action === 'approve_review' ? [...earlier, ...possibleAssignees(data, task)] : candidates;
+    const assignees = among.filter((person) => earlier.includes(person) || canDo(person, task, data));
+    byWork.set(work, { task, assignees });
   }
-  return Array.from(byAction.values(), ({ task, assignees }) => ({
+  return Array.from(byWork.values(), ({ task, assignees }) => ({
     task,
     people: eachOnce(assignees),
     blocker: blockerOf(task, assignees, data),

@@ -31,6 +31,7 @@ export function laterTasks({ stage, requesterId, tasks, amounts }: PurchaseOutli
     .filter((later) => STAGES.indexOf(later.stage) >= first && !(hasOffer && later.action === 'add_offer'))
     .map((later) => ({
       personId: null,
+      ruleId: null,
       department: null,
       excludedId: TRANSITIONS[later.action].decides ? requesterId : null,
       signedBy: tasks.find(({ action }) => action === later.action)?.signedBy ?? [],

@@ -3,6 +3,7 @@ import { applyResult, type Change } from '../model/action-result';
 import type { ActionName } from '../model/vocabulary';
 import { refuse, type Refusal } from '../refusal';
 import { withAttachments, type Attachments } from '../requests/attachments';
+import { withReviewsKept } from '../reviews/current-reviews';
 import { permission } from './check-action';
 import { TRANSITIONS, type ActionInputs, type Transition } from './transitions-and-permissions';
 import { isStale, type SeenState } from './version-conflict';
@@ -20,9 +21,10 @@ export function isDecision(name: ActionName): boolean {
 
 /** Refusals come in the order in which the API promises them: missing, stale, not yours, against a rule. */
 export function perform<Name extends ActionName>(
-  { purchase, actor, data }: ActionContext,
+  { purchase: stored, actor, data }: ActionContext,
   command: Command<Name>,
 ): Change | Refusal {
+  const purchase = withReviewsKept(stored, data);
   const { name, version, itemId, input, attachments = [], warnings = [], offerWarnings = warnings } = command;
   const { on, decides, effect }: Transition<ActionInputs[Name]> = TRANSITIONS[name];
   if (on && !purchase[on].some(({ id }) => id === itemId)) return refuse('not_found');
@@ -37,9 +39,10 @@ export function perform<Name extends ActionName>(
     files: purchase.files.map((file) => (file.decidedOn ? file : { ...file, decidedOn: true })),
   };
   const shown = offerWarnings.length > 0 && { warnings: offerWarnings.map(({ code, message }) => ({ code, message })) };
-  return applyResult(context, {
+  const change = applyResult(context, {
     ...done,
     event: { ...done.event, ...shown },
     set: { ...done.set, ...evidence, version: version + 1 },
   });
+  return { ...change, purchase: withReviewsKept(change.purchase, data) };
 }

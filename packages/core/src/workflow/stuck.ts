@@ -26,9 +26,11 @@ export function stuckTasks(assignments: readonly Assignment[]): StuckTask[] {
 /** A task that already lacked a second signer does not count as newly stuck when the only signer signs. */
 export function newlyStuckTask(before: readonly Assignment[], after: readonly Assignment[]): StuckTask | undefined {
   const known = stuckTasks(before);
-  return stuckTasks(after).find(
-    (step) => !known.some((old) => old.task.action === step.task.action && endsByItself(old) === endsByItself(step)),
-  );
+  const isSame = (one: StuckTask, other: StuckTask) =>
+    one.task.action === other.task.action &&
+    one.task.ruleId === other.task.ruleId &&
+    endsByItself(one) === endsByItself(other);
+  return stuckTasks(after).find((stuck) => !known.some((old) => isSame(old, stuck)));
 }
 
 interface Explanation {
@@ -41,9 +43,17 @@ const explainNoRate = (currency: string): Explanation => ({
   remedy: msg('stuck.remedy.enterRate', { currency }),
 });
 
+function explainNoReviewer({ ruleId }: Task, { reviewRules }: CompanyData): Explanation {
+  const rule = reviewRules.find(({ id }) => id === ruleId);
+  return rule
+    ? { cause: msg('stuck.cause.noReviewer', { name: rule.name }), remedy: msg('stuck.remedy.addReviewer') }
+    : { cause: msg('stuck.cause.ownerGone'), remedy: msg('stuck.remedy.nameOwner') };
+}
+
 function explainNobody(task: Task, data: CompanyData): Explanation {
   const { roleHolders, rates } = data;
   const { amount, role, excludedId } = task;
+  if (task.action === 'approve_review') return explainNoReviewer(task, data);
   if (!role || task.personId)
     return { cause: msg('stuck.cause.requesterGone'), remedy: msg('stuck.remedy.restoreAccess') };
   if (amount && !knownAmount(task)) return explainNoRate(amount.currency);

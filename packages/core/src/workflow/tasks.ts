@@ -13,6 +13,7 @@ import { isDue, isSameWork, type Task } from '../model/task';
 import { SIGNINGS } from '../model/vocabulary';
 import { changeToSign } from '../order-changes/change-actions';
 import { goodsMayCome } from '../orders/goods-received';
+import { openReviews } from '../reviews/current-reviews';
 import { isOpenOffer, supplierOf } from '../sourcing/compare-offers';
 import { lastReplyDay } from '../sourcing/invitations';
 import { coversAllLines } from '../sourcing/offer-lines';
@@ -101,6 +102,17 @@ function changeWork(purchase: Purchase, data: RuleData): TaskFields[] {
   return [{ action: 'approve_change', stage: 'delivery', since: change.proposedAt, ...signers }];
 }
 
+function reviewWork(purchase: Purchase, data: RuleData): TaskFields[] {
+  const reviewing = {
+    action: 'approve_review',
+    since: 0,
+    ...(isApproved(purchase) && { stage: 'delivery' as const }),
+  } as const;
+  return openReviews(purchase, data).flatMap(({ review: { ruleId }, reviewerIds }) =>
+    reviewerIds.map((personId) => ({ ...reviewing, ruleId, personId })),
+  );
+}
+
 /** Goods that are outstanding wait for their receivers at any stage after approval. */
 function deliveryWork(purchase: Purchase): TaskFields[] {
   if (!goodsMayCome(purchase)) return [];
@@ -147,15 +159,17 @@ function withWaitingTime(task: Task, { groupId }: Purchase, { storedTasks, today
   return { ...task, since: Math.max(start, earlier?.since ?? now) };
 }
 
-export function openTasks(purchase: Purchase, data: RuleData): Task[] {
+/** Includes the signatures that are not asked for yet, because a review is open. */
+export function tasksWithSignatures(purchase: Purchase, data: RuleData): Task[] {
   if (isStopped(purchase)) return [];
   const fulfilment = isApproved(purchase)
     ? [...changeWork(purchase, data), ...deliveryWork(purchase), ...financeWork(purchase, data)]
     : [];
-  const tasks = [...stageWork(purchase, data), ...fulfilment].map((terms): Task => ({
+  const tasks = [...reviewWork(purchase, data), ...stageWork(purchase, data), ...fulfilment].map((terms): Task => ({
     stage: purchase.stage === 'done' ? 'finance' : purchase.stage,
     role: null,
     personId: null,
+    ruleId: null,
     department: null,
     excludedId: TRANSITIONS[terms.action].decides ? purchase.requesterId : null,
     signedBy: [],
@@ -167,4 +181,10 @@ export function openTasks(purchase: Purchase, data: RuleData): Task[] {
     ...terms,
   }));
   return tasks.map((task) => withWaitingTime(task, purchase, data));
+}
+
+export function openTasks(purchase: Purchase, data: RuleData): Task[] {
+  const tasks = tasksWithSignatures(purchase, data);
+  if (!tasks.some(({ action }) => action === 'approve_review')) return tasks;
+  return tasks.filter(({ action }) => action !== 'final_approve' && action !== 'approve_change');
 }

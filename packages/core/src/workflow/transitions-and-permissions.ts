@@ -7,6 +7,7 @@ import {
   sendBack,
 } from '../approval/decisions';
 import { isInDepartment, preApprovingDepartment } from '../approval/pre-approvers';
+import { checkNotOwn } from '../approval/self-approval';
 import { canBeEnteredAgain, deliveryIsOpen, recordDelivery, voidDelivery } from '../deliveries/delivery-actions';
 import { goodsAreHere, leavesNoReturnBehind, returnGoods, voidReturn } from '../deliveries/return-actions';
 import type { DeliveryInput, ReturnInput } from '../deliveries/schemas';
@@ -55,8 +56,16 @@ import {
 } from '../orders/order-actions';
 import type { ConfirmationInput, EndOrderInput, OrderChangeInput, OrderInput } from '../orders/schemas';
 import { holds, type Role } from '../people/person';
+import { companyHasCategories, correctCategory, type CategoryCorrection } from '../requests/category';
 import type { Linking } from '../requests/linked-requests';
 import { resubmit, type RequestContent } from '../requests/submit-request';
+import {
+  approveReview,
+  isItsReviewer,
+  noReviewIsOpen,
+  refuseReview,
+  theirReviewIsOpen,
+} from '../reviews/review-actions';
 import {
   awaitedOrUndelivered,
   inviteSuppliers,
@@ -84,6 +93,9 @@ export interface ActionInputs {
   pre_approve: CommentInput;
   reject: CommentInput;
   return: CommentInput;
+  approve_review: CommentInput;
+  refuse_review: CommentInput;
+  correct_category: CategoryCorrection;
   invite_suppliers: InvitationInput;
   remind_supplier: unknown;
   revoke_invitation: unknown;
@@ -164,6 +176,11 @@ const onceApproved = (mayAct: ActorCheck) => ({ delivery: mayAct, finance: mayAc
 const invitationUpkeep = { by: { offer: buyer }, on: 'invitations' } as const;
 const offerUpkeep = { by: whileSourcing(buyer), on: 'offers' } as const;
 const laterDecision = { by: onceApproved(finalApprover), decides: true } as const;
+const reviewing = {
+  by: { ...whileSourcing(isItsReviewer), ...onceApproved(isItsReviewer) },
+  decides: true,
+  when: theirReviewIsOpen,
+} as const;
 
 const cancel: Effect<CommentInput> = (_, { comment }) =>
   actionResult({ kind: 'cancelled', comment }, { status: 'cancelled' });
@@ -183,6 +200,14 @@ export const TRANSITIONS: { [Name in ActionName]: Transition<ActionInputs[Name]>
     },
     decides: true,
     effect: sendBack,
+  },
+
+  approve_review: { ...reviewing, effect: approveReview },
+  refuse_review: { ...reviewing, effect: refuseReview },
+  correct_category: {
+    by: { pre_approval: itsPreApprover, ...whileSourcing((context) => buyer(context) || itsPreApprover(context)) },
+    when: (context) => checkNotOwn(context) ?? companyHasCategories(context),
+    effect: correctCategory,
   },
 
   invite_suppliers: { by: { offer: buyer }, guards: [hasRoomFor('invitations')], effect: inviteSuppliers },
@@ -218,7 +243,7 @@ export const TRANSITIONS: { [Name in ActionName]: Transition<ActionInputs[Name]>
   final_approve: {
     by: { final_approval: finalApprover },
     decides: true,
-    guards: [maySignSelection, selectionStillUsable],
+    guards: [maySignSelection, selectionStillUsable, noReviewIsOpen],
     effect: finalApprove,
   },
 
@@ -236,7 +261,7 @@ export const TRANSITIONS: { [Name in ActionName]: Transition<ActionInputs[Name]>
   approve_change: {
     ...laterDecision,
     when: aChangeWaits,
-    guards: [isNotOwnChange, maySignChange, changeStillFits],
+    guards: [isNotOwnChange, maySignChange, changeStillFits, noReviewIsOpen],
     effect: approveChange,
   },
   reject_change: { ...laterDecision, when: aChangeWaits, guards: [isNotOwnChange], effect: rejectChange },

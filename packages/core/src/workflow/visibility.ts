@@ -1,7 +1,9 @@
+import type { ActionContext } from '../model/action-context';
 import { isApproved, type Purchase } from '../model/purchase';
 import { readsEverything } from '../people/auditors';
-import { capacitiesOf, type DeputySchedule } from '../people/deputies';
+import { capacitiesOf, principalId, type DeputySchedule } from '../people/deputies';
 import { holds, workingRoles, type Person } from '../people/person';
+import { isItsReviewer } from '../reviews/review-actions';
 import { caseless } from '../text-matching';
 
 /** How far a request has ever come, which decides the roles that see it. */
@@ -16,8 +18,10 @@ export function reachOf(purchase: Pick<Purchase, 'status' | 'reachedOffer'>): Re
 /** What a person sees: their own requests, and those that match any other part. */
 export interface Scope {
   personId: string;
-  /** The pre-approvers whom the person is or stands in for. Each sees a department, and what was ever routed to them. */
-  preApprovers: readonly { id: string; departmentKey: string }[];
+  /** The departments of the pre-approvers whom the person is or stands in for. */
+  departmentKeys: readonly string[];
+  /** The pre-approvers and reviewers whom the person is or stands in for. Each sees what was ever routed to them. */
+  routedTo: readonly string[];
   reaches: readonly Reach[];
 }
 
@@ -31,9 +35,12 @@ export function scopeOf(person: Person, schedule: DeputySchedule): Scope {
   const capacities = capacitiesOf(person, schedule);
   return {
     personId: person.id,
-    preApprovers: capacities
+    departmentKeys: capacities
       .filter((actor) => holds(actor, 'pre_approver'))
-      .map(({ id, onBehalfOf, department }) => ({ id: onBehalfOf?.id ?? id, departmentKey: caseless(department) })),
+      .map(({ department }) => caseless(department)),
+    routedTo: capacities
+      .filter((actor) => holds(actor, 'pre_approver') || schedule.reviewers.has(principalId(actor)))
+      .map(principalId),
     reaches: [...new Set(capacities.flatMap(reachesSeenBy))],
   };
 }
@@ -43,6 +50,12 @@ export function seesBudgets(person: Person, schedule: DeputySchedule): boolean {
   return capacitiesOf(person, schedule).some(
     (actor) => readsEverything(actor) || (actor.active && workingRoles(actor).length > 0),
   );
+}
+
+/** A reviewer sees the budget and the warnings of the purchases that they review, whatever their roles. */
+export function seesBudgetOf(context: ActionContext): boolean {
+  const { actor: person, data } = context;
+  return seesBudgets(person, data) || capacitiesOf(person, data).some((actor) => isItsReviewer({ ...context, actor }));
 }
 
 /** They see the goods of every approved request. That alone shows nothing else of it. */
@@ -63,9 +76,7 @@ export interface Audience {
   routedTo: readonly string[];
 }
 
-export function isInScope({ personId, preApprovers, reaches }: Scope, audience: Audience): boolean {
+export function isInScope({ personId, departmentKeys, routedTo, reaches }: Scope, audience: Audience): boolean {
   if (audience.requesterId === personId || reaches.includes(audience.reach)) return true;
-  return preApprovers.some(
-    ({ id, departmentKey }) => audience.departmentKey === departmentKey || audience.routedTo.includes(id),
-  );
+  return departmentKeys.includes(audience.departmentKey) || routedTo.some((id) => audience.routedTo.includes(id));
 }

@@ -9,11 +9,13 @@ import {
 } from '@countersign/core';
 import { Flex, Group, Text, VisuallyHidden } from '@mantine/core';
 import {
+  mdiAccountCheckOutline,
   mdiAccountOutline,
   mdiAccountSwitchOutline,
   mdiCogOutline,
   mdiKeyOutline,
   mdiServerOutline,
+  mdiShapeOutline,
   mdiStoreOutline,
   mdiSwapHorizontal,
   mdiWalletOutline,
@@ -39,6 +41,8 @@ const ICONS: Record<AuditEntry['subject'], string> = {
   user: mdiAccountOutline,
   supplier: mdiStoreOutline,
   cost_centre: mdiWalletOutline,
+  category: mdiShapeOutline,
+  review_rule: mdiAccountCheckOutline,
   exchange_rate: mdiSwapHorizontal,
   delegation: mdiAccountSwitchOutline,
   api_key: mdiKeyOutline,

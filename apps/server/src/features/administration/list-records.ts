@@ -15,6 +15,9 @@ export function listedColumns({ id, name, active, version }: Listed, words: [str
   return { id, name, version, active: bit(active), sortKey: fold(words[0]), search: words.map(fold).join('\n') };
 }
 
+/** The audit log stores a person's name and address, since they may change later. */
+export const auditedPerson = ({ name, email }: { name: string; email: string }) => `${name} (${email})`;
+
 /** A change that names no version overwrites on purpose. */
 export function checkVersion(
   stored: { version: number },

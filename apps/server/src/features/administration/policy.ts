@@ -17,7 +17,7 @@ import { enforce } from '../../platform/http/refused';
 import { msg } from '../../platform/messages';
 import { renameBudgetYears } from '../budgets/financial-year';
 import type { Administration } from './administer';
-import { checkVersion } from './list-records';
+import { auditedPerson, checkVersion } from './list-records';
 
 type AuditedPolicy = Omit<Company, 'escalateToId'>;
 
@@ -25,10 +25,9 @@ export function auditedPolicy(before: AuditedPolicy | null, after: AuditedPolicy
   return { subject: 'company', subjectId: 'company', subjectName: after.name, before, after };
 }
 
-/** The audit log stores the person's name and address, since they may change later. */
 async function withNames(db: Database, { escalateToId, ...policy }: Company) {
   const person = escalateToId ? await findUser(db, 'id', escalateToId) : undefined;
-  return { ...policy, escalateTo: person ? `${person.name} (${person.email})` : null };
+  return { ...policy, escalateTo: person ? auditedPerson(person) : null };
 }
 
 function threshold(path: string, amount: Decimal, { currency }: Company): Decimal {

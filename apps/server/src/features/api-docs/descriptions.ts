@@ -22,6 +22,24 @@ export const SUBJECTS: Subject[] = [
     },
   },
   {
+    name: 'Reviews',
+    description: 'Who else must agree before final approval',
+    routes: {
+      'POST /requests/:id/reviews': 'Approve a review, or return the request',
+      'POST /requests/:id/category': 'Correct a request’s category',
+      'GET /approval-preview': 'Who would be asked about a request of mine',
+      'GET /categories': 'List categories',
+      'POST /categories': 'Add a category',
+      'GET /categories/:id': 'Read a category',
+      'PATCH /categories/:id': 'Rename or deactivate a category',
+      'GET /review-rules': 'List review rules',
+      'POST /review-rules': 'Add a review rule',
+      'GET /review-rules/:id': 'Read a review rule',
+      'PATCH /review-rules/:id': 'Change a review rule',
+      'DELETE /review-rules/:id': 'Remove a review rule, and its open reviews',
+    },
+  },
+  {
     name: 'Offers',
     description: 'Quotes from suppliers, and the choice among them',
     routes: {

@@ -26,6 +26,10 @@ const READABLE = new Set([
   '/suppliers/:id/scores',
   '/cost-centres',
   '/cost-centres/:id',
+  '/categories',
+  '/categories/:id',
+  '/review-rules',
+  '/review-rules/:id',
   '/exchange-rates',
   '/metrics',
 ]);

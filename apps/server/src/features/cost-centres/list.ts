@@ -6,7 +6,8 @@ import type { Database } from '../../platform/database/database';
 import { byNumber, byText, sortedPage } from '../administration/sorted-page';
 
 function seenBy({ person, company }: Caller, row: Parameters<typeof toCostCentre>[0]): CostCentre {
-  return toCostCentre(seesBudgets(person, company) ? row : { ...row, budget: null }, company);
+  const seesBudget = row.ownerId === person.id || seesBudgets(person, company);
+  return toCostCentre(seesBudget ? row : { ...row, budget: null }, company);
 }
 
 export function listCostCentres(

@@ -22,7 +22,7 @@ const hasArrivals = sql<boolean>`(select count(*) from deliveries join "delivery
   on lines."requestSeq" = deliveries."requestSeq" and "deliveryId" = deliveries.id
   where deliveries."requestSeq" = requests.seq and "voidedAt" is null and "receivedQty" <> '0') > 0`;
 
-const ALL_APPROVED: Scope = { personId: '', preApprovers: [], reaches: ['approved'] };
+const ALL_APPROVED: Scope = { personId: '', departmentKeys: [], routedTo: [], reaches: ['approved'] };
 
 interface Batch {
   arrived?: boolean;

@@ -3,11 +3,13 @@ import {
   checkDelegation,
   checkManagesDeputies,
   coveredRoles,
+  coversReviews,
   invalid,
   readsEverything,
   type Delegation,
   type DelegationInput,
   type DelegationView,
+  type DeputySchedule,
   type Person,
 } from '@countersign/core';
 import type { Audited } from '../../company/audit-log';
@@ -19,10 +21,15 @@ import { newId } from '../../platform/ids';
 import { msg, t } from '../../platform/messages';
 import type { Administration } from '../administration/administer';
 
-export function toDelegationView(delegation: Delegation): DelegationView {
+export function toDelegationView(delegation: Delegation, schedule: DeputySchedule): DelegationView {
   const { from, to } = delegation;
   const people = { fromUserId: from.id, from: actingName(from), toUserId: to.id, to: actingName(to) };
-  return { ...delegation, ...people, roles: coveredRoles(delegation) };
+  return {
+    ...delegation,
+    ...people,
+    roles: coveredRoles(delegation),
+    coversReviews: coversReviews(delegation, schedule),
+  };
 }
 
 const involves = ({ from, to }: Delegation, userId: string) => from.id === userId || to.id === userId;
@@ -33,7 +40,7 @@ const isSeenBy = (person: Person, delegation: Delegation) => readsEverything(per
 export function listDelegations({ person, company }: Caller, userId?: string): DelegationView[] {
   return company.delegations
     .filter((each) => each.endsOn >= company.today && isSeenBy(person, each) && (!userId || involves(each, userId)))
-    .map(toDelegationView);
+    .map((delegation) => toDelegationView(delegation, company));
 }
 
 function audited({ id, from, to, startsOn, endsOn, lendsAuthority }: Delegation, ended: boolean): Audited {

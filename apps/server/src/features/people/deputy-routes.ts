@@ -44,7 +44,7 @@ export function delegationRoutes(app: Http, services: Services): void {
           add: () => delegate(administration, actor, call.body),
           find: (id) => administration.company.delegations.find((each) => each.id === id),
         }),
-      ).then(toDelegationView),
+      ).then((delegation) => toDelegationView(delegation, call.caller.company)),
   );
 
   app.delete('/delegations/:id', { schema: { params: ById } }, async ({ caller, params }, reply) => {

@@ -87,7 +87,8 @@ async function applyConsequences(administration: Administration, edits: readonly
     if (holds(before, 'admin')) await endLapsedSessions(db, before, company.now);
     if (left || after.email !== before.email || after.phone !== before.phone) await cancelCodes(db, before);
     if (after.email !== before.email) await forgetLink(db, after.id);
-    if (caseless(after.department) !== caseless(before.department)) await keepRoutedVisible(db, before);
+    const lostRole = before.roles.includes('pre_approver') && !after.roles.includes('pre_approver');
+    if (lostRole || caseless(after.department) !== caseless(before.department)) await keepRoutedVisible(db, before);
     const rolesOrStatusChanged = before.active !== after.active || before.roles.join() !== after.roles.join();
     if (rolesOrStatusChanged && waiting.some((task) => task.queue === queue)) changed.people.push(before);
     const access = accessChange(before, after);

@@ -120,7 +120,8 @@ async function strandedAmong(
   const current = (person: Person) => byId.get(person.id) ?? person;
   const roleHolders = [...company.roleHolders.filter(({ id }) => !byId.has(id)), ...changed].filter(isRoleHolder);
   const delegations = company.delegations.map((each) => ({ ...each, from: current(each.from), to: current(each.to) }));
-  const after = { ...company, roleHolders, delegations };
+  const reviewers = new Map(Array.from(company.reviewers, ([id, reviewer]) => [id, current(reviewer)]));
+  const after = { ...company, roleHolders, delegations, reviewers };
 
   function stuckReasonOf(request: WaitingRequest): StuckReason | undefined {
     const afterwards = assignmentsOf({ ...request, requester: current(request.requester) }, after);

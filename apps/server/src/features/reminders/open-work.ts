@@ -20,6 +20,7 @@ function compact(task: Task): Task {
     stage: task.stage,
     role: task.role,
     personId: task.personId,
+    ruleId: task.ruleId,
     department: task.department,
     excludedId: task.excludedId,
     signedBy: task.signedBy,

@@ -23,6 +23,7 @@ async function doubtfulQueues(db: Database, company: CompanyData): Promise<strin
     'stage',
     'role',
     'personId',
+    'ruleId',
     'department',
     'signedBy',
     'recordedBy',
@@ -33,8 +34,8 @@ async function doubtfulQueues(db: Database, company: CompanyData): Promise<strin
     .selectFrom('tasks')
     .select((eb) => [...terms, excludedRoleHolder.as('roleHolderId'), eb.fn.max('amount').as('amount')])
     .where(isDueOn(company.today))
-    // A task that needs no role is always the buyers' too.
-    .where('role', 'is not', null)
+    // Any other task that needs no role is always the buyers' too.
+    .where((eb) => eb('role', 'is not', null).or('action', '=', 'approve_review'))
     .groupBy([...terms, 'roleHolderId'])
     .execute();
   const unassigned = kinds.filter((kind) => {

@@ -6,7 +6,7 @@ import {
   isWarned,
   offerUnderDecision,
   scopeOf,
-  seesBudgets,
+  seesBudgetOf,
   selectableOffers,
   type Assessment,
   type DecisionContext,
@@ -37,9 +37,9 @@ function linkHider(db: Database, { actor, data }: RequestWithActor) {
 
 /** The timeline, budget and warnings that go into a request's detail for this viewer. */
 export async function decisionContext(db: Database, request: RequestWithActor): Promise<DecisionContext> {
-  const { seq, purchase, actor, data } = request;
+  const { seq, purchase, data } = request;
   const timeline = await readTimeline(db, seq);
-  const budget = seesBudgets(actor, data)
+  const budget = seesBudgetOf(request)
     ? await costCentreBudget(db, data, purchase.costCentre, purchase.approvedOn ?? data.today)
     : null;
   if (!isWarned(request)) return { timeline, budget: budget && budgetWith(purchase, budget, data), warnings: [] };

@@ -70,7 +70,7 @@ export async function saveCreated(
   }
 }
 
-/** Updates the tasks of a changed request's linked requests, since the group's new total may need other approvers. */
+/** Updates the tasks of a changed request's linked requests, since the group's new total may need other approvers or reviews. */
 export async function updateLinked(
   services: WriteServices,
   { purchase: before, data }: LoadedRequest,
@@ -81,16 +81,18 @@ export async function updateLinked(
   if (ids.length === 0 || isDeepStrictEqual(asLinked(before), asLinked(after))) return;
   for (const requestId of ids) announce(db, { type: 'request', requestId });
 
-  const toSign = db.query
+  // Every request that can still be reviewed has a task for the buyers, for a reviewer or for a signer.
+  const reviewable = data.reviewers.size > 0 ? (['add_offer', 'approve_review'] as const) : [];
+  const affected = db.query
     .selectFrom('tasks')
     .select('requestSeq')
     .whereRef('requestSeq', '=', sql.ref('requests.seq'))
-    .where('amount', 'is not', null);
+    .where((eb) => eb.or([eb('amount', 'is not', null), ...reviewable.map((action) => eb('action', '=', action))]));
   const rows = await db.query
     .selectFrom('requests')
     .selectAll()
     .where('id', 'in', ids)
-    .where((eb) => eb.exists(toSign))
+    .where((eb) => eb.exists(affected))
     .execute();
   for (const row of rows) {
     const other = await loadPurchase(db, row, data);

@@ -7,6 +7,7 @@ import { inTurns } from '../../platform/event-loop-turns';
 import type { WriteServices } from '../services';
 import { loadPurchase } from '../store/load-purchase';
 import { addRoutings } from '../store/routings';
+import { withChangedReviews } from '../tasks/changed-reviews';
 import { reassignedTasks, type ReassignedTask } from '../tasks/reassigned-tasks';
 import { queueOf } from '../tasks/task-store';
 import { react } from './run-reactions';
@@ -60,6 +61,7 @@ async function withChangedTasks(db: Database, before: CompanyData, after: Compan
     await sourcedFrom(db, changed.supplierIds),
     await withOneSignature(db, before, after),
     await linkedAtOtherRates(db, before, after),
+    await withChangedReviews(db, before, after),
   ];
   const newlyAway = after.delegations
     .map(({ from }) => from)

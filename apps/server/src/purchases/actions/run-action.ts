@@ -22,6 +22,7 @@ import { commitChange, detailOf, openForChange, openForGoodsIn, writeAs } from '
 /** The fields that mean the same in any action's body. */
 export interface ActionBody extends VersionedDecision, Pick<SelectionInput, 'seenOfferWarnings'> {
   supplierId?: string;
+  suggestedSupplierId?: string | null;
   supplierIds?: string[];
   fileIds?: string[];
 }
@@ -53,7 +54,8 @@ function runAction<Name extends ActionName, Answer>(
   { open, viewOf }: Access<Answer>,
 ): Promise<Answer> {
   const { db } = services;
-  const { version, seenWarnings, supplierId, supplierIds = supplierId ? [supplierId] : [], fileIds } = action.body;
+  const { version, seenWarnings, supplierId, suggestedSupplierId, fileIds } = action.body;
+  const supplierIds = [action.body.supplierIds ?? supplierId ?? suggestedSupplierId ?? []].flat();
   async function work(caller: Caller) {
     const loaded = await open(db, caller, action.requestId);
     if (await claimKey(db, caller, action, action.requestId)) return viewOf(services, loaded);

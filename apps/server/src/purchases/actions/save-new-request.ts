@@ -2,6 +2,7 @@ import { submit, yearOf, type RequestDetail, type RequestInput } from '@counters
 import type { Caller } from '../../company/caller';
 import { lookUpCostCentre } from '../../company/cost-centres';
 import { claimKey } from '../../company/idempotency';
+import { loadSuppliers } from '../../company/suppliers';
 import { accepted } from '../../platform/http/refused';
 import { newId } from '../../platform/ids';
 import type { Services } from '../services';
@@ -25,7 +26,8 @@ export function submitRequest(
     const earlierId = await claimKey(db, caller, { key, operation: 'submit' }, id);
     if (earlierId) return detailOf(services, await loadVisible(db, caller, earlierId));
 
-    const data = { ...company, requester: person, suppliers: [], storedTasks: [], newId };
+    const suppliers = await loadSuppliers(db, input.suggestedSupplierId ? [input.suggestedSupplierId] : []);
+    const data = { ...company, requester: person, suppliers, storedTasks: [], newId };
     const content = { ...input, costCentres: await lookUpCostCentre(db, input.costCentre) };
     const attachments = await claimFiles(db, person, input.fileIds);
     const number = await nextNumber(db, yearOf(company.today));

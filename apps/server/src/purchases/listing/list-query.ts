@@ -46,6 +46,8 @@ interface Scan {
   seqColumn: string;
   /** The index's first column, where `order by` has to name it. */
   firstColumn?: string;
+  /** A request can have several rows, which must count as one towards the page. */
+  repeats?: boolean;
 }
 
 type Query = Bindable<ListQuery>;
@@ -84,10 +86,8 @@ const changedAndRoutedTo = (userId: Bindable<string>, state: StateFilter): Scan[
 const scopeScans = ({ scope, manyRouted }: Query, state: StateFilter): Scan[] => [
   byColumn('requesterId', scope.personId, state),
   ...scope.reaches.map((reach) => byColumn('reach', reach, state)),
-  ...scope.preApprovers.flatMap(({ id, departmentKey }) => [
-    byColumn('departmentKey', departmentKey, state),
-    ...(manyRouted ? changedAndRoutedTo(id, state) : [routedTo(id, state)]),
-  ]),
+  ...scope.departmentKeys.map((departmentKey) => byColumn('departmentKey', departmentKey, state)),
+  ...scope.routedTo.flatMap((id) => (manyRouted ? changedAndRoutedTo(id, state) : routedTo(id, state))),
 ];
 
 const taskScans = ({ status, stage, scope, onlyOwn }: Query, workQueue: Bindable<WorkQueue>): Scan[] =>
@@ -101,6 +101,7 @@ const taskScans = ({ status, stage, scope, onlyOwn }: Query, workQueue: Bindable
       onlyOwn && isVisible(scope),
     ),
     seqColumn: 'requestSeq',
+    repeats: true,
   }));
 
 /** The `seq` of the first `limit` wanted requests in one scan. */
@@ -120,7 +121,10 @@ function firstPageOf(scan: Scan, query: Query, condition?: RawBuilder<unknown>) 
   );
   const columns = [scan.firstColumn ?? [], changed ? ['requests.updatedAt', 'requests.seq'] : scan.seqColumn].flat();
   const order = sql.join(columns.map((column) => sql`${sql.ref(column)} ${sql.raw(changed ? 'asc' : 'desc')}`));
-  return sql`select seq from (select ${seq} as seq from ${scan.from} where ${where} order by ${order} limit ${limit}) as page`;
+  const once = scan.repeats
+    ? sql`group by ${sql.join([...new Set([...columns, scan.seqColumn])].map((column) => sql.ref(column)))}`
+    : sql``;
+  return sql`select seq from (select ${seq} as seq from ${scan.from} where ${where} ${once} order by ${order} limit ${limit}) as page`;
 }
 
 function firstPagesOfSearch(query: Query, condition?: RawBuilder<unknown>) {

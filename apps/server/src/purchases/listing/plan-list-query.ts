@@ -56,7 +56,7 @@ async function isIndexQuicker(db: Database, list: ListQuery, search: Search): Pr
   if (listed.share >= LARGE_SHARE) return true;
 
   const { before, withFiles } = list;
-  const scope = { ...list.scope, preApprovers: [], reaches: REACHES };
+  const scope = { ...list.scope, departmentKeys: [], routedTo: [], reaches: REACHES };
   const matches = await estimate(db, { useSearchIndex: true, states: [], search, scope, before, withFiles, limit: 20 });
   return matches.share * CANDIDATE_COST < listed.share;
 }
@@ -64,7 +64,10 @@ async function isIndexQuicker(db: Database, list: ListQuery, search: Search): Pr
 /** Chooses the quickest way to the requests that the caller sees and the filter matches. */
 export async function planListQuery(db: Database, caller: Caller, filter: ListFilter): Promise<ListQuery> {
   const { q, waiting, mine, status, stage, before, changed, withFiles, limit } = filter;
-  const scope = { ...scopeOf(caller.person, caller.company), ...(mine && { preApprovers: [], reaches: [] }) };
+  const scope = {
+    ...scopeOf(caller.person, caller.company),
+    ...(mine && { departmentKeys: [], routedTo: [], reaches: [] }),
+  };
   const list: ListQuery = { scope, status, stage, before, changed, withFiles, limit, states: statesFor(filter) };
   const tags = changed ? [] : searchTagsFor(filter);
   const search = searchFor(db, q, tags);
@@ -74,7 +77,7 @@ export async function planListQuery(db: Database, caller: Caller, filter: ListFi
     return { ...list, useSearchIndex: true, states: untagged, search };
   }
 
-  const routedIds = changed ? scope.preApprovers.map(({ id }) => id) : [];
+  const routedIds = changed ? [...scope.routedTo] : [];
   const manyRouted = routedIds.length > 0 && (await routingAfterFew(db, routedIds)).length > 0;
   return { ...list, search, manyRouted };
 }

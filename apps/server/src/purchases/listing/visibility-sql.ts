@@ -4,14 +4,14 @@ import type { Caller } from '../../company/caller';
 import type { Bindable } from '../../platform/database/prepared';
 
 /** Core's `isInScope` as a condition on `requests`. It uses no index, so it suits rows that were found some other way. */
-export function isVisible({ personId, preApprovers, reaches }: Bindable<Scope>): RawBuilder<boolean> {
+export function isVisible({ personId, departmentKeys, routedTo, reaches }: Bindable<Scope>): RawBuilder<boolean> {
   const ways = [
     sql`requests."requesterId" = ${personId}`,
     ...reaches.map((reach) => sql`requests.reach = ${reach}`),
-    ...preApprovers.flatMap(({ id, departmentKey }) => [
-      sql`requests."departmentKey" = ${departmentKey}`,
-      sql`exists (select 1 from routings where routings."requestSeq" = requests.seq and "userId" = ${id})`,
-    ]),
+    ...departmentKeys.map((departmentKey) => sql`requests."departmentKey" = ${departmentKey}`),
+    ...routedTo.map(
+      (id) => sql`exists (select 1 from routings where routings."requestSeq" = requests.seq and "userId" = ${id})`,
+    ),
   ];
   return sql`(${sql.join(ways, sql` or `)})`;
 }

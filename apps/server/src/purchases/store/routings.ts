@@ -21,8 +21,11 @@ export const addRoutings = prepared((query, routings: Given<Routing[]>) =>
     ),
 );
 
-/** A pre-approver can go on seeing every request that ever waited for them personally, or that they decided as a deputy. */
-export const recordRouting: Reaction = async ({ db }, { seq, event, after, purchase: { stage, status } }) => {
+/**
+ * Pre-approvers and reviewers can go on seeing every request that ever waited for them personally, or that they
+ * pre-approved as a deputy.
+ */
+export const recordRouting: Reaction = async ({ db }, { seq, event, tasks, after, purchase: { stage, status } }) => {
   // Once it is submitted again, it may come from another department.
   if (event?.kind === 'resubmitted') await updateRoutings(db, seq, { stage, status, fromElsewhere: 1 });
   else if (event?.kind !== 'submitted') await updateRoutings(db, seq, { stage, status });
@@ -31,7 +34,9 @@ export const recordRouting: Reaction = async ({ db }, { seq, event, after, purch
   const deputy = event?.onBehalfOf && event.stage === 'pre_approval' ? event.actor : undefined;
   const fromElsewhere = bit(typeof task?.department !== 'string');
   const routed = deputy ? [deputy] : people.filter(({ onBehalfOf }) => !onBehalfOf);
-  const routings = routed.map(({ id }) => ({ requestSeq: seq, userId: id, fromElsewhere, stage, status }));
+  const reviewerIds = tasks.flatMap(({ action, personId }) => (action === 'approve_review' && personId) || []);
+  const userIds = new Set([...routed.map(({ id }) => id), ...reviewerIds]);
+  const routings = Array.from(userIds, (userId) => ({ requestSeq: seq, userId, fromElsewhere, stage, status }));
   if (routings.length > 0) await addRoutings(db, routings);
 };
 

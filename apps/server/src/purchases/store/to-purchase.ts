@@ -5,6 +5,8 @@ import {
   type Person,
   type Purchase,
   type ReceivedLine,
+  type Review,
+  type ReviewApproval,
   type StoredFile,
 } from '@countersign/core';
 import { groupBy } from '../../platform/collections';
@@ -46,8 +48,8 @@ const toOrderLine = <Price>({ lineId, quantity, unitPrice }: OrderLine & { unitP
 export const signerIds = ({ signatures }: PurchaseRows) =>
   signatures.flatMap(({ signerId, onBehalfOfId }) => (onBehalfOfId ? [signerId, onBehalfOfId] : signerId));
 
-export const supplierIds = ({ offers, invitations }: PurchaseRows) =>
-  [...offers, ...invitations].map(({ supplierId }) => supplierId);
+export const supplierIds = ({ request, offers, invitations }: PurchaseRows) =>
+  [...offers, ...invitations].map(({ supplierId }) => supplierId).concat(request.suggestedSupplierId ?? []);
 
 export function toPurchase(rows: PurchaseRows, personOf: (id: string) => Person): Purchase {
   const { request } = rows;
@@ -62,6 +64,8 @@ export function toPurchase(rows: PurchaseRows, personOf: (id: string) => Person)
     deliveryReopened: request.deliveryReopened === 1,
     approvedOn: request.signedOn,
     reachedOffer: request.reach !== 'submitted',
+    preApproval: request.preApproval === null ? null : (JSON.parse(request.preApproval) as ReviewApproval),
+    reviews: request.reviews === null ? [] : (JSON.parse(request.reviews) as Review[]),
     lines: rows.requestLines,
     offers: rows.offers.map((offer) => ({
       ...offer,

@@ -48,8 +48,8 @@ export async function insertNewLines<Table extends LineTable>(
   seq: number,
   { before, after }: Parents<Omit<Row<Table>, 'requestSeq' | 'position' | (typeof PARENT_COLUMNS)[Table]>>,
 ): Promise<void> {
-  for (const { id, lines } of before === after ? [] : withOtherLines(after, before)) {
-    const rows = lines?.map((line: object, position) => ({
+  for (const { id, lines } of before === after ? [] : withOtherLines<object>(after, before)) {
+    const rows = lines?.map((line, position) => ({
       ...line,
       requestSeq: seq,
       position,

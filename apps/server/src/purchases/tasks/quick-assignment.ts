@@ -10,8 +10,15 @@ import {
   type Task,
 } from '@countersign/core';
 
-/** The first one or two role holders who can complete the task today, or undefined if there are too few. */
-export function enoughFor(task: Task, company: CompanyData, among = company.roleHolders): Person[] | undefined {
+const candidatesFor = ({ action, personId }: Task, { reviewers, roleHolders }: CompanyData): readonly Person[] =>
+  action === 'approve_review' ? [reviewers.get(personId ?? '') ?? []].flat() : roleHolders;
+
+/** The first one or two people who can complete the task today, or undefined if there are too few. */
+export function enoughFor(
+  task: Task,
+  company: CompanyData,
+  among = candidatesFor(task, company),
+): Person[] | undefined {
   const needed = needsTwoPeople(task, company) ? 2 : 1;
   const found = [];
   for (const holder of among) {

@@ -5,11 +5,9 @@ import type { Reaction } from '../services';
 import { updateTaskCounts } from './task-counts';
 import { saveWaitingSince } from './waiting-since';
 
-export function queueOf({
-  personId,
-  role,
-  department,
-}: Partial<Pick<Task, 'personId' | 'role' | 'department'>>): string {
+export function queueOf({ action, personId, role, department }: Partial<Task>): string {
+  // A deputy reads the absent person's reviews, and none of their other tasks.
+  if (action === 'approve_review') return ['review by', personId].join(' ');
   return personId ?? [role, department].filter((part) => typeof part === 'string').join(' in ');
 }
 

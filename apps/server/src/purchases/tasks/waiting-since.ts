@@ -13,13 +13,15 @@ const clearStarts = prepared((query, seq: Given<number>) =>
 const insertStarts = insertInto('waitingSince');
 
 export async function saveWaitingSince(db: Database, { seq, purchase, tasks, event }: SavedChange): Promise<void> {
-  const starts = new Map<Task['action'], Row<'waitingSince'>>();
-  for (const { action, since } of tasks)
-    if (since !== purchase.stageSince) starts.set(action, { requestSeq: seq, action, since });
+  const starts = new Map<string, Row<'waitingSince'>>();
+  for (const { action, ruleId, since } of tasks)
+    if (since !== purchase.stageSince)
+      starts.set(ruleId ?? action, { requestSeq: seq, action, ruleId: ruleId ?? '', since });
   if (!startsRequest(event?.kind)) await clearStarts(db, seq);
   await insertStarts(db, ...starts.values());
 }
 
 export function withWaitingSince(task: Task, { stageSince }: Purchase, starts: Row<'waitingSince'>[]): Task {
-  return { ...task, since: starts.find(({ action }) => action === task.action)?.since ?? stageSince };
+  const start = starts.find(({ action, ruleId }) => action === task.action && ruleId === (task.ruleId ?? ''));
+  return { ...task, since: start?.since ?? stageSince };
 }

@@ -2,6 +2,7 @@ import {
   approvalCeiling,
   capacitiesOf,
   caseless,
+  principalId,
   representedIds,
   workingRoles,
   type Actor,
@@ -13,9 +14,12 @@ import type { Database } from '../../platform/database/database';
 import type { Bindable } from '../../platform/database/prepared';
 import { queueOf } from './task-store';
 
-function queuesOf({ id, roles, department, onBehalfOf }: Actor): string[] {
+function queuesOf(actor: Actor, { reviewers }: CompanyData): string[] {
+  const { id, roles, department, onBehalfOf } = actor;
+  const personId = principalId(actor);
   return [
     ...(onBehalfOf ? [] : [queueOf({ personId: id })]),
+    ...(reviewers.has(personId) ? [queueOf({ action: 'approve_review', personId })] : []),
     ...workingRoles({ roles }).map((role) => queueOf({ role })),
     ...(roles.includes('pre_approver') ? [queueOf({ role: 'pre_approver', department: caseless(department) })] : []),
   ];
@@ -31,7 +35,7 @@ function ceilingsOf(actor: Actor, { rates }: CompanyData) {
 /** For the person, and for each colleague whom they stand in for: where their tasks are filed, and what they may do. */
 export function workQueuesOf({ person, company }: Caller) {
   return capacitiesOf(person, company).map((actor) => ({
-    queues: queuesOf(actor),
+    queues: queuesOf(actor, company),
     roles: actor.roles,
     representedIds: representedIds(actor),
     ceilings: ceilingsOf(actor, company),
@@ -48,7 +52,7 @@ function withinLimit({ ceilings }: Bindable<WorkQueue>): RawBuilder<boolean> {
 }
 
 export const holdsRole = ({ roles }: Bindable<WorkQueue>) =>
-  sql<boolean>`(role is null or role in (${sql.join(roles)}))`;
+  roles.length > 0 ? sql<boolean>`(role is null or role in (${sql.join(roles)}))` : sql<boolean>`role is null`;
 
 /** The part of core's `canDo` that also applies to running counts: the role, and that nobody decides their own request. */
 export function isAddressedTo(workQueue: Bindable<WorkQueue>): RawBuilder<boolean> {

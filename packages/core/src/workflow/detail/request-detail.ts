@@ -7,12 +7,14 @@ import { toAmount, toDecimal, type Money } from '../../money/money';
 import { lineProgress, outstandingQty } from '../../orders/line-progress';
 import { orderProgress, orderStateOn } from '../../orders/order-state';
 import { filesSeenBy } from '../../requests/attachments';
+import { categoryOf } from '../../requests/category';
 import { lineTotal } from '../../requests/estimate';
 import type { RequestRow } from '../../requests/schemas';
+import { reviewViews } from '../../reviews/review-views';
 import type { Named } from '../../schemas/common';
 import { compareOffers, lowestPrices, supplierOf } from '../../sourcing/compare-offers';
 import { nextToSign } from '../next-to-sign';
-import { seesBudgets } from '../visibility';
+import { seesBudgetOf } from '../visibility';
 import { buttons, type ViewContext } from './buttons';
 import { deliveryViews } from './delivery-view';
 import { fileItem } from './file-view';
@@ -63,6 +65,12 @@ export function requestDetail(context: ViewContext, decision: DecisionContext): 
     supplier: selected ? supplierOf(selected, data) : null,
     orderState: orderStateOn(data.today, orderProgress(purchase)),
     department: purchase.department,
+    categoryId: purchase.categoryId,
+    category: categoryOf(purchase.categoryId, data),
+    suggestedSupplierId: purchase.suggestedSupplierId,
+    suggestedSupplier: data.suppliers.find(({ id }) => id === purchase.suggestedSupplierId) ?? null,
+    renewsOn: purchase.renewsOn,
+    noticeDays: purchase.noticeDays,
     justification: purchase.justification,
     lines: lineProgress(purchase).map((line) => ({
       ...line,
@@ -73,13 +81,14 @@ export function requestDetail(context: ViewContext, decision: DecisionContext): 
     offers: purchase.offers.map((offer) => offerView(context, offer, comparison, decision)),
     missingRates: comparison.missingRates,
     quotes: quotesView(context),
+    reviews: reviewViews(purchase, data),
     signatures: signaturesView(context, nextToSign(purchase)),
     order: orderView(context),
     ...deliveryViews(context),
     finance: purchase.financeId === null ? null : financeView(context, purchase.financeId),
     evaluation: evaluation && { ...evaluation, requestId, average: tenthsToDecimal(evaluation.averageTenths) },
     files: filesSeenBy(actor, purchase).map((file) => fileItem(file, actor, { readOnly })),
-    timeline: seesBudgets(actor, data) ? timeline : timeline.map((entry) => ({ ...entry, warnings: undefined })),
+    timeline: seesBudgetOf(context) ? timeline : timeline.map((entry) => ({ ...entry, warnings: undefined })),
     warnings,
     budget,
     actions: buttons(REQUEST_ACTIONS, context),

@@ -12,6 +12,7 @@ import { OrderView } from '../../orders/schemas';
 import { ROLES } from '../../people/person';
 import { FileItem } from '../../requests/file-schemas';
 import { LineView, ListedRequest, RequestRow } from '../../requests/schemas';
+import { ReviewView } from '../../reviews/schemas';
 import { buttonsNamed } from '../../schemas/buttons';
 import { Acting, AmountSchema, Named } from '../../schemas/common';
 import { OfferView } from '../../sourcing/offer-schemas';
@@ -39,12 +40,19 @@ export const RequestDetail = ListedRequest.extend({
   /** While something waits to be signed: its total together with the linked requests, which is what a limit must cover. */
   linkedTotal: AmountSchema.nullable(),
   department: z.string(),
+  categoryId: z.string().nullable(),
+  category: Named.nullable(),
+  suggestedSupplierId: z.string().nullable(),
+  suggestedSupplier: Named.extend({ active: z.boolean() }).nullable(),
+  renewsOn: z.string().nullable(),
+  noticeDays: z.number().nullable(),
   justification: z.string(),
   lines: z.array(LineView),
   offers: z.array(OfferView),
   /** Currencies that lack a rate, so that no offer is marked as the cheapest. */
   missingRates: z.array(z.string()),
   quotes: QuotesView,
+  reviews: z.array(ReviewView),
   /** Null unless a final approval or an excess waits for two. */
   signatures: Signatures.nullable(),
   /** Null before final approval. */

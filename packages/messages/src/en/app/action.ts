@@ -24,6 +24,18 @@ export const action = {
     effect: '{{name}} can change it and submit it again, for a fresh pre-approval.',
   },
 
+  approve_review: {
+    label: 'Approve review',
+    question: 'Approve this review?',
+    effect: 'A final approver can decide once every review is in. You are asked again if it rises by more than 10%.',
+  },
+  refuse_review: {
+    label: 'Return',
+    question: 'Return this request?',
+    effect: '{{name}} can change it and submit it again, for a fresh pre-approval.',
+  },
+  correct_category: { label: 'Correct category' },
+
   add_offer: { label: 'Add offer' },
   select_offer: { label: 'Select offer' },
   split: { label: 'Split request' },

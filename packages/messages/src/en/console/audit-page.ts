@@ -3,6 +3,8 @@ export const auditPage = {
     user: 'Users',
     supplier: 'Suppliers',
     cost_centre: 'Cost centres',
+    category: 'Categories',
+    review_rule: 'Review rules',
     exchange_rate: 'Exchange rates',
     delegation: 'Deputies',
     api_key: 'API keys',

@@ -5,6 +5,8 @@ export const adminRule = {
     secondSignatureOff: 'Second signature: now never; was above {{was, money}}.',
     secondSignatureRaised: 'Second signature: now above {{now, money}}; was above {{was, money}}.',
     tolerance: 'Invoice tolerance: now {{now}}%; was {{was}}%.',
+    ruleNarrowed: 'Review rule “{{name}}”: it now catches fewer purchases.',
+    ruleRemoved: 'Review rule “{{name}}”: it was removed.',
     firstRate: 'Exchange rate for {{currency}}: now 1 {{own}} = {{now}} {{currency}}; there was none.',
     rate: 'Exchange rate for {{currency}}: now 1 {{own}} = {{now}} {{currency}}; was {{was}}.',
     rateInSmallMoves:
@@ -27,6 +29,12 @@ export const adminRule = {
     approver: 'You are a final approver, so ask {{names, or}} to raise the invoice tolerance',
     finance: 'You are in finance, so ask {{names, or}} to raise the invoice tolerance',
     deputy: 'A final approver’s authority is lent to you, so ask {{names, or}} to raise the invoice tolerance',
+  },
+  askToLoosenRule: {
+    approver: 'You are a final approver, so ask {{names, or}} to remove this rule or make it catch less',
+    finance: 'You are in finance, so ask {{names, or}} to remove this rule or make it catch less',
+    deputy:
+      'A final approver’s authority is lent to you, so ask {{names, or}} to remove this rule or make it catch less',
   },
   askToEnterRate: {
     approver: 'You are a final approver, so ask {{names, or}} to enter the first rate for {{currency}}',

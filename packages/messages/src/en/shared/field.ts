@@ -8,6 +8,7 @@ export const field = {
   required: 'Fill this in',
   notAnId: 'This is not a valid id',
   chooseDate: 'Choose a date',
+  notALink: 'Enter a web address, such as https://shop.example/item',
   notADate: 'Give a real date as YYYY-MM-DD',
   checkYear: 'Check the year',
   chooseCurrency: 'Choose a currency',

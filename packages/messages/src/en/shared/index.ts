@@ -20,6 +20,7 @@ export * from './refusal';
 export * from './reminder';
 export * from './request';
 export * from './restore-check';
+export * from './review';
 export * from './role';
 export * from './session-field';
 export * from './sheet-cell';

@@ -69,6 +69,7 @@ export const notification = {
     refund: 'Refund due',
     edit: 'Changes needed',
     pre_approve: 'Pre-approval needed',
+    approve_review: 'Review needed',
     add_offer: 'Offers needed',
     select_offer: 'Offer selection needed',
     final_approve: 'Final approval needed',

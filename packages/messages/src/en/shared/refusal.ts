@@ -14,6 +14,8 @@ export const refusal = {
   wrong_stage: 'This cannot be done at this stage',
   comment_required: 'Add a comment',
   unknown_cost_centre: 'Choose one of the company’s active cost centres',
+  review_open: 'A review is still open',
+  no_review: 'No review of yours is open on this request',
   no_offer: 'There is no offer to select yet',
   offer_expired: 'Offer expired',
   offer_locked: 'Only the validity date of a selected offer can change',

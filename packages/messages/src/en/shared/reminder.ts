@@ -2,6 +2,7 @@ export const reminder = {
   task: {
     edit: 'Returned for changes',
     pre_approve: 'Pre-approval',
+    approve_review: 'Review',
     add_offer: 'Offers',
     select_offer: 'Offer selection',
     final_approve: 'Final approval',

@@ -1,6 +1,8 @@
 export const stuck = {
   cause: {
     requesterGone: 'Its requester can no longer change it.',
+    ownerGone: 'The owner of its cost centre is deactivated.',
+    noReviewer: 'Everyone who could review it for “{{name}}” is deactivated.',
     recordedInvoice: '{{name}} recorded an invoice on this request, and so may not sign.',
     noSecondApprover: 'No other final approver can give the second signature.',
     onlyRequesterHasRole: 'Nobody but the requester has the role {{role}}.',
@@ -15,6 +17,8 @@ export const stuck = {
   },
   remedy: {
     restoreAccess: 'An administrator can restore their access or cancel the request.',
+    nameOwner: 'An administrator can give the cost centre another owner.',
+    addReviewer: 'An administrator can add a reviewer to that rule.',
     addApprover: 'An administrator can give someone else the role Final approver and a limit of {{amount, money}}.',
     addRoleHolder: 'An administrator can give someone else the role {{role}}.',
     giveRoleToAnother: 'An administrator can give it to someone else.',

@@ -2,6 +2,8 @@ export const timelineTitle = {
   submitted: 'Submitted',
   resubmitted: 'Submitted again',
   pre_approved: 'Pre-approved',
+  reviewed: 'Review approved',
+  category_corrected: 'Category corrected',
   rejected: 'Rejected',
   returned: 'Returned for changes',
   cancelled: 'Cancelled',

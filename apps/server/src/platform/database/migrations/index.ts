@@ -19,6 +19,7 @@ import { derivedTables } from './018-derived-tables';
 import { orders } from './019-orders';
 import { supplierDetails } from './020-supplier-details';
 import { orderDocuments } from './021-order-documents';
+import { reviews } from './022-reviews';
 import type { Migrations } from './tools';
 
 export const MIGRATIONS: Migrations = {
@@ -43,4 +44,5 @@ export const MIGRATIONS: Migrations = {
   '019-orders': orders,
   '020-supplier-details': supplierDetails,
   '021-order-documents': orderDocuments,
+  '022-reviews': reviews,
 };

@@ -87,8 +87,12 @@ export interface CompanyTables {
     nameSortKey: string;
     department: string | null;
     departmentMatch: string | null;
+    ownerId: string | null;
     departmentSortKey: string;
   };
+  categories: Listed;
+  reviewRules: Omit<Listed, 'active'> & { categoryId: string | null; costCentre: string | null; above: number | null };
+  ruleReviewers: { ruleId: string; userId: string; position: number };
   budgets: { costCentreId: string; year: number; amount: number };
   exchangeRates: { currency: string; rate: Decimal; updatedAt: Instant };
   /** Rates that were replaced lately. A new rate is compared with these too, so that small moves add up. */

@@ -8,6 +8,7 @@ import type {
   DeliveryStatus,
   Instant,
   Invitation,
+  Line,
   MissedDate,
   OfferLine,
   OfferStatus,
@@ -46,6 +47,10 @@ export interface RequestTables {
     departmentKey: string;
     costCentre: string;
     costCentreMatch: string;
+    categoryId: string | null;
+    suggestedSupplierId: string | null;
+    renewsOn: Day | null;
+    noticeDays: number | null;
     titleMatch: string;
     currency: string;
     neededBy: Day;
@@ -57,6 +62,9 @@ export interface RequestTables {
     status: Status;
     reach: Reach;
     stageSince: Instant;
+    /** This and `reviews` are JSON. Nothing refers to a review, and every action on the request reads them. */
+    preApproval: string | null;
+    reviews: string | null;
     selectedOfferId: string | null;
     selectedSupplierId: string | null;
     hasSignature: Bit;
@@ -93,7 +101,7 @@ export interface RequestTables {
   };
   /** The sync cursor: one row, once a connected system has caught up. No change can get an earlier `updatedAt`. */
   changeHorizon: { id: 1; at: Instant };
-  requestLines: OfRequest & { id: string; description: string; quantity: Decimal; unit: string; estUnitPrice: Decimal };
+  requestLines: OfRequest & Line;
   offers: OfRequest & {
     id: string;
     supplierId: string;

@@ -20,6 +20,7 @@ export interface WorkTables {
     stage: WorkingStage;
     role: Role | null;
     personId: string | null;
+    ruleId: string | null;
     department: string | null;
     excludedId: string | null;
     /** This and `recordedBy` are separated by spaces. */
@@ -33,8 +34,8 @@ export interface WorkTables {
     /** It is counted in `taskTallies`. */
     tallied: Bit;
   };
-  /** When a task came up, if that was not when its request entered the stage. */
-  waitingSince: { requestSeq: number; action: TaskAction; since: Instant };
+  /** When a task came up, if that was not when its request entered the stage. `ruleId` is empty for none. */
+  waitingSince: { requestSeq: number; action: TaskAction; ruleId: string; since: Instant };
   /** Running counts of the tasks that differ only in their request. */
   taskTallies: {
     queue: string;
@@ -48,7 +49,7 @@ export interface WorkTables {
   };
   /** Requests whose derived rows were worked out under an earlier release's rules. */
   outdatedRequests: { requestSeq: number };
-  /** Every pre-approver that a request has waited for. */
+  /** Every pre-approver and reviewer that a request has waited for. */
   routings: {
     requestSeq: number;
     userId: string;

@@ -1,0 +1,77 @@
+import { amountToCover, linkedTotal } from '../approval/linked-total';
+import type { CompanyData } from '../model/action-context';
+import { findSelectedOffer, isStopped, netOf, waitingChange, type Purchase } from '../model/purchase';
+import type { Review, ReviewApproval } from '../model/review';
+import { convert } from '../money/exchange';
+import type { Money } from '../money/money';
+import { representedIds } from '../people/deputies';
+import { reviewerIdsOf, reviewsCalledFor } from './review-rules';
+
+export const REVIEW_AGAIN_ABOVE_PERCENT = 10;
+
+export interface CurrentReview {
+  review: Review;
+  /** Any one of them can give it. The requester is never among them. */
+  reviewerIds: readonly string[];
+  open: boolean;
+}
+
+/** The estimate, the selected offer or a waiting change. At any other time there is nothing to review. */
+export function priceUnderReview(purchase: Purchase) {
+  if (isStopped(purchase)) return undefined;
+  if (purchase.stage === 'offer') return { amount: purchase.estimatedTotal, recoverableTax: null };
+  return purchase.stage === 'final_approval' ? findSelectedOffer(purchase) : waitingChange(purchase);
+}
+
+type Price = NonNullable<ReturnType<typeof priceUnderReview>>;
+
+/** Estimates leave recoverable tax out, so an offer that only adds the tax is no rise. */
+export const costToReview = (price: Price, purchase: Purchase, data: CompanyData) =>
+  linkedTotal(netOf(price), purchase, data).total;
+
+function covers({ amount }: ReviewApproval, cost: Money, { rates }: CompanyData): boolean {
+  const approved = convert(amount, cost.currency, rates);
+  return approved !== null && cost.minor - approved.minor <= (approved.minor * REVIEW_AGAIN_ABOVE_PERCENT) / 100;
+}
+
+/**
+ * The reviews that were asked earlier, and those that the rules call for now. A new rule, or a linked request that costs
+ * more, therefore holds up a final approval without any change to this purchase.
+ */
+export function currentReviews(purchase: Purchase, data: CompanyData): CurrentReview[] {
+  const { reviews: asked, preApproval } = purchase;
+  const price = priceUnderReview(purchase);
+  if (!price)
+    return asked
+      .filter(({ approval }) => approval)
+      .map((review) => ({ review, reviewerIds: reviewerIdsOf(review, purchase, data), open: false }));
+
+  const calledFor = reviewsCalledFor(purchase, amountToCover(price.amount, purchase, data), data);
+  const reviews = [...asked, ...calledFor.filter(({ ruleId }) => asked.every((review) => review.ruleId !== ruleId))];
+  if (reviews.length === 0) return [];
+
+  const cost = costToReview(price, purchase, data);
+  const approvals = [...asked.map(({ approval }) => approval), preApproval].filter((approval) => approval !== null);
+  return reviews.flatMap((review) => {
+    const reviewerIds = reviewerIdsOf(review, purchase, data);
+    // A person approves the purchase once, however many reviews they can give.
+    const byItsReviewers = approvals.filter(({ by }) => representedIds(by).some((id) => reviewerIds.includes(id)));
+    const candidates = review.approval ? [review.approval, ...byItsReviewers] : byItsReviewers;
+    const covering = candidates.find((approval) => covers(approval, cost, data));
+    const approval = covering ?? candidates[0] ?? null;
+    const open = !covering && reviewerIds.length > 0;
+    if (!open && !approval) return [];
+    return { review: approval === review.approval ? review : { ...review, approval }, reviewerIds, open };
+  });
+}
+
+export const openReviews = (purchase: Purchase, data: CompanyData) =>
+  currentReviews(purchase, data).filter(({ open }) => open);
+
+/** Keeps the current reviews on the purchase, so that a lower amount or another category cannot remove them. */
+export function withReviewsKept(purchase: Purchase, data: CompanyData): Purchase {
+  const reviews = currentReviews(purchase, data).map(({ review }) => review);
+  const areKept =
+    reviews.length === purchase.reviews.length && reviews.every((review, index) => review === purchase.reviews[index]);
+  return areKept ? purchase : { ...purchase, reviews };
+}
