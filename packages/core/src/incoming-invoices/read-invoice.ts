@@ -76,6 +76,14 @@ export const ReadInvoice = z
     notes: z.array(z.string()),
     attachmentNames: z.array(z.string()).describe('Files that are embedded in the XML.'),
     lines: z.array(ReadLine),
+
+    mentions: z
+      .object({
+        requestNumbers: z.array(z.string()).describe('Spelt as Countersign spells them.'),
+        taxNumbers: z.array(z.string()).describe('In capitals and without punctuation.'),
+        names: z.array(z.string()).describe('What could be the seller’s name, the likeliest first.'),
+      })
+      .describe('What the text of an ordinary PDF mentions. The buyer’s tax number and name can be among it.'),
   })
   .describe('What a document states, with null where it is silent. A credit note’s amounts are negated.');
 export type ReadInvoice = z.infer<typeof ReadInvoice>;
@@ -125,4 +133,5 @@ export const NOTHING_READ: ReadInvoice = {
   notes: [],
   attachmentNames: [],
   lines: [],
+  mentions: { requestNumbers: [], taxNumbers: [], names: [] },
 };

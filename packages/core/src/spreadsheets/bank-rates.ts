@@ -2,7 +2,7 @@ import { msg, type Message } from '@countersign/messages';
 import { RATE_DECIMALS } from '../administration/exchange-rate-schemas';
 import { isCurrency } from '../money/currency';
 import { rateBetween } from '../money/exchange';
-import { daysIn, pastDays } from './day-cells';
+import { daysInCell, pastDays } from './day-cells';
 import { numbersIn, separatorsShown } from './number-cells';
 import { HEADER_SEARCH_ROWS, type Cell, type SheetRow } from './sheet';
 import { columnAt, type Findings, type ReadingOptions } from './table';
@@ -37,7 +37,7 @@ export function listBankRates(
   if (!header) return rows;
   const days = rows.filter(({ row, cells }) => row > header.row && cells.some((cell) => numbersIn(cell).length > 0));
   const isDate = (cell: Cell, at: number) =>
-    !isCurrency(codeIn(cell)) && daysIn(cellText(days[0]?.cells[at])).length > 0;
+    !isCurrency(codeIn(cell)) && daysInCell(cellText(days[0]?.cells[at])).length > 0;
   const dateColumn = header.cells.findIndex((cell, at) => codeIn(cell) === 'DATE' || isDate(cell, at));
   const top = [
     ...rows.filter(({ row }) => row < header.row),

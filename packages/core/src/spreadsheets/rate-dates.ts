@@ -1,7 +1,7 @@
 import { msg } from '@countersign/messages';
 import { daysBetween, type Day } from '../calendar';
 import { OLD_RATE_DAYS } from '../money/exchange';
-import { daysIn, latestDay, pastDays } from './day-cells';
+import { daysInCell, latestDay, pastDays } from './day-cells';
 import type { SheetRow } from './sheet';
 import { cellOf, headingAt, textOf, type Findings, type ReadingOptions, type Table } from './table';
 import { cellText } from './text-cells';
@@ -16,7 +16,7 @@ export function withRateDates(
 ): Findings & { table: Table; date?: Day } {
   const position = table.positions.get('date');
   const headings = [headingAt(table, table.positions.get('rate') ?? 0), ...table.titles.map(textOf)];
-  const heading = (position === undefined ? headings.find((text) => daysIn(text).length > 0) : undefined) ?? '';
+  const heading = (position === undefined ? headings.find((text) => daysInCell(text).length > 0) : undefined) ?? '';
   const dateCell = (row: SheetRow) => cellOf(table, row, 'date') || heading;
   const { daysOf, openChoice } = pastDays(table.rows.map(dateCell), company.today, dateOrder);
   const [date, otherDate] = daysOf(heading);

@@ -4,7 +4,7 @@ import type { DecimalSeparator } from '../money/typed-number';
 import { ROLES } from '../people/person';
 import { taxKeyOf } from '../tax-number';
 import { referenceKey } from '../text-matching';
-import { daysIn } from './day-cells';
+import { daysInCell } from './day-cells';
 import type { SheetField } from './kinds';
 import { numbersIn, unambiguous } from './number-cells';
 import type { FieldValue, RowValues } from './schemas';
@@ -44,7 +44,7 @@ function readNumber(cell: Cell, separator: DecimalSeparator | undefined): Readin
 }
 
 function readDay(text: string): Reading {
-  const [value, other] = daysIn(text);
+  const [value, other] = daysInCell(text);
   if (value === undefined) return { message: msg('sheetProblem.notADate') };
   if (other === undefined) return { value };
   return {

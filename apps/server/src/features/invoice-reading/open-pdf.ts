@@ -1,3 +1,4 @@
+import type { TextItem } from '@countersign/core/invoice-text';
 import { getResolvedPDFJS } from 'unpdf';
 import { msg } from '../../platform/messages';
 import { Unreadable } from './unreadable';
@@ -5,17 +6,6 @@ import { Unreadable } from './unreadable';
 /** An invoice's number and date are at its start, and its total there or at its end. */
 const FIRST_PAGES = 4;
 const LAST_PAGES = 2;
-
-/** A run of text. Its baseline starts at `x` and `y`, in points from the top left corner of the page as it is shown. */
-interface TextItem {
-  text: string;
-  x: number;
-  y: number;
-  width: number;
-  height: number;
-  /** False for text that is turned, as in a margin. */
-  upright: boolean;
-}
 
 interface Attachment {
   filename: string;

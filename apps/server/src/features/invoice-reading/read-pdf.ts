@@ -1,4 +1,5 @@
 import { MAX_FILE_BYTES, NOTHING_READ, type ReadInvoice } from '@countersign/core';
+import { readInvoiceText } from '@countersign/core/invoice-text';
 import type { Message } from '@countersign/messages';
 import type { Reading } from './documents';
 import { withPdf, type Pdf } from './open-pdf';
@@ -39,7 +40,7 @@ export function readPdf(bytes: Uint8Array): Promise<Reading> {
     if (read) return { source: 'e_invoice', read };
 
     const pages = await pdf.text();
-    const source = pages.some((items) => items.length > 0) ? 'text' : 'scan';
-    return { source, read: NOTHING_READ, embeddedProblem };
+    if (pages.every((items) => items.length === 0)) return { source: 'scan', read: NOTHING_READ, embeddedProblem };
+    return { source: 'text', read: readInvoiceText(pages), embeddedProblem };
   });
 }

@@ -1,4 +1,4 @@
-import type { ReadInvoice } from '../read-invoice';
+import { NOTHING_READ, type ReadInvoice } from '../read-invoice';
 import { linesOf } from './lines';
 import { partiesOf } from './parties';
 import { paymentMeansOf } from './payment-means';
@@ -75,5 +75,6 @@ export function interpretEInvoice(stated: StatedInvoice, syntax: { creditNote: b
     notes: stated.notes.flatMap(({ text }) => proseOf(text?.replace(SUBJECT_CODE, '')) ?? []),
     attachmentNames: stated.attachments.flatMap(({ name }) => nameOf(name) ?? []),
     lines: linesOf(stated.lines, figures),
+    mentions: NOTHING_READ.mentions,
   };
 }
