@@ -16,6 +16,9 @@ const SERVER_TESTS = ['apps/server/**/*.test.ts', 'test/server/**/*.test.ts'];
 export const SQLITE_ONLY = [
   'apps/server/src/features/api-docs/routes.test.ts',
   'apps/server/src/features/documents/typesetting/typeset.test.ts',
+  'apps/server/src/features/invoice-reading/bad-files.test.ts',
+  'apps/server/src/features/invoice-reading/read-documents.test.ts',
+  'apps/server/src/features/invoice-reading/readable-pdf.test.ts',
   'apps/server/src/features/spreadsheets/open-file.test.ts',
   'apps/server/src/features/spreadsheets/send-table.test.ts',
   'apps/server/src/features/webhooks/address-guard.test.ts',

@@ -32,6 +32,7 @@ export * from './src/finance/uninvoiced';
 export * from './src/finance/view-schemas';
 export * from './src/incoming-invoices/e-invoice/interpret';
 export * from './src/incoming-invoices/e-invoice/stated-invoice';
+export * from './src/incoming-invoices/other-sums';
 export * from './src/incoming-invoices/read-invoice';
 export * from './src/integrations/api-key-schemas';
 export * from './src/integrations/webhook-events';

@@ -1,6 +1,6 @@
 import { drawContent } from '../features/documents/pdf-jobs';
 import { drawDossier } from '../features/dossier/job';
-import { readInvoiceFile } from '../features/invoice-reading/jobs';
+import { drawInvoiceXml, readInvoiceFile } from '../features/invoice-reading/jobs';
 import { jobRunner } from '../platform/workers/jobs';
 
-export default jobRunner([drawContent, drawDossier, readInvoiceFile], undefined);
+export default jobRunner([drawContent, drawDossier, drawInvoiceXml, readInvoiceFile], undefined);

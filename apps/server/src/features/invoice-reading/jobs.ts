@@ -1,5 +1,7 @@
+import type { Instant } from '@countersign/core';
 import type { Message } from '@countersign/messages';
 import type { Job } from '../../platform/workers/jobs';
+import { pdfJob } from '../documents/pdf-jobs';
 import type { FileType, Reading } from './documents';
 import { MEGABYTE, problemOf } from './unreadable';
 
@@ -22,3 +24,11 @@ export const readInvoiceFile: Job<unknown, Uint8Array, ReadResult> = {
     return { outcome, megabytesInUse: process.memoryUsage.rss() / MEGABYTE };
   },
 };
+
+export const drawInvoiceXml = pdfJob(
+  'drawInvoiceXml',
+  async ({ xml, madeAt }: { xml: Uint8Array; madeAt: Instant }) => {
+    const { invoiceDocument } = await import('./drawing/invoice-document');
+    return invoiceDocument(xml, madeAt);
+  },
+);

@@ -20,8 +20,9 @@ function accountsOf({ paymentMeans }: StatedInvoice): ReadInvoice['accounts'] {
 
 function isPrepaidInFull(stated: StatedInvoice): boolean {
   const [total, prepaid, payable] = [stated.total, stated.prepaid, stated.payable].map((text) => numberOf(text));
-  if (!prepaid || prepaid.eq(0)) return false;
-  return (payable ?? total?.minus(prepaid))?.eq(0) ?? false;
+  if (!total || total.eq(0) || prepaid?.eq(0)) return false;
+  // Factur-X's smallest profile has no prepaid amount, and ZUGFeRD 1 may have no payable one.
+  return (payable ?? total.minus(prepaid ?? 0)).eq(0);
 }
 
 export function paymentMeansOf(stated: StatedInvoice) {

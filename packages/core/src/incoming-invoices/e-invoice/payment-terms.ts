@@ -34,9 +34,13 @@ export function paymentTermsOf({ terms, issuedOn, dueDate }: StatedInvoice, figu
   });
   // The date in terms that grant a discount may be only the discount's last day.
   const dated = terms.filter((each) => each.dueDate);
-  const inFull = dated.find((each) => !numberOf(each.discountPercent)?.gt(0)) ?? dated.at(-1);
+  const inFull = dated.find((each) => !numberOf(each.discountPercent)?.gt(0))?.dueDate;
+  const latest = dated
+    .map((each) => each.dueDate)
+    .sort()
+    .at(-1);
   return {
-    dueDate: dayOf(dueDate ?? inFull?.dueDate),
+    dueDate: dayOf(dueDate ?? inFull ?? latest),
     paymentTerms: proseOf(terms.map(({ text = '' }) => text.replace(CODED_DISCOUNT, '')).join('\n')),
     discounts: discounts.sort((a, b) => Number(b.percent) - Number(a.percent)),
   };

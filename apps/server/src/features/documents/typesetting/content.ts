@@ -46,6 +46,8 @@ export interface Content {
   company: { name: string; address: string };
   madeAt: Instant;
   blocks: Block[];
+  /** A file that the PDF carries unchanged. */
+  attachment?: { name: string; mimeType: string; description: string; bytes: Uint8Array };
 }
 
 export interface TypesetInput {

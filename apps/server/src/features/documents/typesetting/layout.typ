@@ -208,5 +208,10 @@
 #show heading: set text(size: 11.5pt, fill: colour.ink)
 #show heading: set block(above: 24pt, below: 9pt)
 
+#if "attachment" in doc {
+  let (name, mimeType, description) = doc.attachment
+  pdf.attach(name, read("attachment", encoding: none), relationship: "source", mime-type: mimeType, description: description)
+}
+
 #letterhead
 #for part in doc.blocks { draw.at(part.kind)(part) }

@@ -15,6 +15,8 @@ const THEME = {
 const DIRECTION_OVERRIDES = /[\u202A-\u202E]/g;
 const ODD_SPACES = /[\t\p{Zl}\p{Zp}]/gu;
 
+const ATTACHMENT = join(TYPESETTING_FOLDER, 'attachment');
+
 const compiler = NodeCompiler.create({
   workspace: TYPESETTING_FOLDER,
   fontArgs: [{ fontPaths: [TYPESETTING_FOLDER] }],
@@ -27,11 +29,14 @@ const asDrawn = (_: string, value: unknown) =>
 
 // One call does it all: pages handed to JavaScript would hold much native memory until the next garbage collection.
 function draw(content: Content, hasLogo: boolean): Uint8Array {
-  const inputs = { content: JSON.stringify({ ...content, ...THEME, hasLogo }, asDrawn) };
+  const attachment = content.attachment && { ...content.attachment, bytes: undefined };
+  const inputs = { content: JSON.stringify({ ...content, ...THEME, hasLogo, attachment }, asDrawn) };
   const creationTimestamp = Math.floor(content.madeAt / 1000);
+  if (content.attachment) compiler.mapShadow(ATTACHMENT, Buffer.from(content.attachment.bytes));
   try {
     return compiler.pdf({ mainFilePath: join(TYPESETTING_FOLDER, 'layout.typ'), inputs }, { creationTimestamp });
   } finally {
+    if (attachment) compiler.unmapShadow(ATTACHMENT);
     compiler.evictCache(0);
   }
 }

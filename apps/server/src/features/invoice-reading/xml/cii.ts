@@ -25,6 +25,9 @@ const OLDER_NAMES: Names = {
   percent: 'ApplicablePercent',
 };
 
+/** The draft of ZUGFeRD 1 has no element inside a date's. */
+const date = (path: string) => [`${path}/DateTimeString`, path];
+
 const PARTY: PathTable<StatedParty> = {
   name: 'Name',
   tradingName: 'SpecifiedLegalOrganization/TradingBusinessName',
@@ -43,10 +46,10 @@ const PARTY: PathTable<StatedParty> = {
 
 const TERMS: PathTable<StatedTerms> = {
   text: 'Description',
-  dueDate: 'DueDateDateTime/DateTimeString',
+  dueDate: date('DueDateDateTime'),
   discountPercent: 'ApplicableTradePaymentDiscountTerms/CalculationPercent',
   discountBase: 'ApplicableTradePaymentDiscountTerms/BasisAmount',
-  discountFrom: 'ApplicableTradePaymentDiscountTerms/BasisDateTime/DateTimeString',
+  discountFrom: date('ApplicableTradePaymentDiscountTerms/BasisDateTime'),
   discountPeriod: 'ApplicableTradePaymentDiscountTerms/BasisPeriodMeasure',
   discountPeriodUnit: 'ApplicableTradePaymentDiscountTerms/BasisPeriodMeasure/@unitCode',
   discountUntil: [],
@@ -80,7 +83,7 @@ function invoiceTable(names: Names): PathTable<StatedInvoice> {
   return {
     number: `${document}/ID`,
     typeCode: `${document}/TypeCode`,
-    issuedOn: `${document}/IssueDateTime/DateTimeString`,
+    issuedOn: date(`${document}/IssueDateTime`),
     dueDate: [],
     currency: [`${settlement}/InvoiceCurrencyCode`, `${sums}/GrandTotalAmount/@currencyID`],
     notes: { each: `${document}/IncludedNote/Content`, fields: { text: '.' } },
@@ -116,14 +119,14 @@ function invoiceTable(names: Names): PathTable<StatedInvoice> {
     buyers: { each: `${agreement}/BuyerTradeParty`, fields: PARTY },
 
     orderReference: `${agreement}/BuyerOrderReferencedDocument/${documentId}`,
-    buyerReference: `${agreement}/BuyerReference`,
+    buyerReference: [`${agreement}/BuyerReference`, `${agreement}/BuyerReferenceID`],
     deliveryNote: [
       `${delivery}/DespatchAdviceReferencedDocument/${documentId}`,
       `${delivery}/DeliveryNoteReferencedDocument/${documentId}`,
     ],
-    deliveredOn: `${delivery}/ActualDeliverySupplyChainEvent/OccurrenceDateTime/DateTimeString`,
-    periodFrom: `${settlement}/BillingSpecifiedPeriod/StartDateTime/DateTimeString`,
-    periodTo: `${settlement}/BillingSpecifiedPeriod/EndDateTime/DateTimeString`,
+    deliveredOn: date(`${delivery}/ActualDeliverySupplyChainEvent/OccurrenceDateTime`),
+    periodFrom: date(`${settlement}/BillingSpecifiedPeriod/StartDateTime`),
+    periodTo: date(`${settlement}/BillingSpecifiedPeriod/EndDateTime`),
     earlierInvoices: {
       each: [
         `${settlement}/InvoiceReferencedDocument`,

@@ -17,7 +17,8 @@ interface Found {
 
 interface OpenElement {
   node: PathNode;
-  record: Found;
+  /** Those that it lies in, from the outermost. */
+  records: Found[];
   text: string;
 }
 
@@ -40,16 +41,17 @@ export function collect(bytes: Uint8Array, treeFor: (tag: SaxesTagNS, depth: num
   /** An element that no path leads through is undefined. */
   const open: (OpenElement | undefined)[] = [];
   let found: Found | undefined;
-  let records = 0;
+  let recordCount = 0;
 
-  function enter(node: PathNode, parent: Found = {}): OpenElement {
-    if (!node.starts) return { node, record: parent, text: '' };
-    if (++records > MAX_RECORDS) throw new Unreadable(msg('invoiceFile.xml.tooManyEntries', { max: MAX_RECORDS }));
-    const record: Found = Object.fromEntries(node.starts.lists.map((name) => [name, []]));
-    const list = parent[node.starts.list];
-    if (Array.isArray(list)) list.push(record);
+  function enter(node: PathNode, around: Found[] = []): OpenElement {
+    if (!node.starts) return { node, records: around, text: '' };
+    if (++recordCount > MAX_RECORDS) throw new Unreadable(msg('invoiceFile.xml.tooManyEntries', { max: MAX_RECORDS }));
+    const { level, list, lists } = node.starts;
+    const record: Found = Object.fromEntries(lists.map((name) => [name, []]));
+    const siblings = around[level - 1]?.[list];
+    if (Array.isArray(siblings)) siblings.push(record);
     found ??= record;
-    return { node, record, text: '' };
+    return { node, records: [...around.slice(0, level), record], text: '' };
   }
   function addText(text: string) {
     const element = open.at(-1);
@@ -66,16 +68,17 @@ export function collect(bytes: Uint8Array, treeFor: (tag: SaxesTagNS, depth: num
     if (open.length === MAX_DEPTH) throw new Unreadable(msg('invoiceFile.xml.tooDeep', { max: MAX_DEPTH }));
     const parent = open.at(-1);
     const node = found ? parent?.node.children.get(tag.local) : treeFor(tag, open.length);
-    open.push(node && enter(node, parent?.record));
+    open.push(node && enter(node, parent?.records));
   });
   parser.on('text', addText);
   parser.on('cdata', addText);
   parser.on('closetag', ({ attributes }) => {
     const element = open.pop();
     if (!element) return;
-    for (const { name, attribute } of element.node.fields) {
+    for (const { level, name, attribute } of element.node.fields) {
       const value = (attribute ? attributes[attribute]?.value : element.text)?.trim();
-      if (value) element.record[name] ??= value;
+      const record = element.records[level];
+      if (record && value) record[name] ??= value;
     }
   });
 

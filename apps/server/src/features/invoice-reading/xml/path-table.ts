@@ -18,13 +18,13 @@ interface AnyTable {
   [name: string]: Path | Repeated<AnyTable>;
 }
 
-/** What to do at one element. */
+/** What to do at one element. A `level` picks one of the records around it, and the outermost is 0. */
 export interface PathNode {
   children: Map<string, PathNode>;
   /** The fields that take its text or an attribute. */
-  fields: { name: string; attribute?: string }[];
+  fields: { level: number; name: string; attribute?: string }[];
   /** Set if it starts a new record: the list that this joins, and the record's own lists. */
-  starts?: { list: string; lists: string[] };
+  starts?: { level: number; list: string; lists: string[] };
 }
 
 const newNode = (): PathNode => ({ children: new Map(), fields: [] });
@@ -39,20 +39,20 @@ function nodeAt(from: PathNode, path: string): PathNode {
   return node;
 }
 
-function addRecord(node: PathNode, list: string, table: AnyTable): PathNode {
+function addRecord(node: PathNode, level: number, list: string, table: AnyTable): PathNode {
   const lists: string[] = [];
   for (const [name, entry] of Object.entries(table)) {
     if (typeof entry === 'string' || Array.isArray(entry)) {
       for (const [path = '', attribute] of [entry].flat().map((each) => each.split('@')))
-        nodeAt(node, path).fields.push({ name, attribute });
+        nodeAt(node, path).fields.push({ level, name, attribute });
     } else {
       lists.push(name);
-      for (const path of [entry.each].flat()) addRecord(nodeAt(node, path), name, entry.fields);
+      for (const path of [entry.each].flat()) addRecord(nodeAt(node, path), level + 1, name, entry.fields);
     }
   }
-  node.starts = { list, lists };
+  node.starts = { level, list, lists };
   return node;
 }
 
 /** Turns a table into a tree that a parser can follow with one look-up for each element. */
-export const pathTree = (table: AnyTable) => addRecord(newNode(), 'documents', table);
+export const pathTree = (table: AnyTable) => addRecord(newNode(), 0, 'documents', table);

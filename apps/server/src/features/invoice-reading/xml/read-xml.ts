@@ -14,6 +14,8 @@ const SYNTAXES = [
   { root: 'CreditNote', namespace: `${OASIS}:CreditNote-2`, tree: pathTree(UBL), creditNote: true },
   { root: 'CrossIndustryInvoice', namespace: `${UNECE}:CrossIndustryInvoice:100`, tree: pathTree(CII) },
   { root: 'CrossIndustryDocument', namespace: 'urn:ferd:CrossIndustryDocument:invoice:1p0', tree: pathTree(ZUGFERD_1) },
+  // The draft of ZUGFeRD 1.
+  { root: 'Invoice', namespace: `${UNECE}:CBFBUY:5`, tree: pathTree(ZUGFERD_1) },
 ];
 
 const PEPPOL_ENVELOPE = 'StandardBusinessDocument';

@@ -46,7 +46,7 @@ export const UBL: PathTable<StatedInvoice> = {
   issuedOn: 'IssueDate',
   dueDate: ['DueDate', 'PaymentMeans/PaymentDueDate'],
   currency: ['DocumentCurrencyCode', 'LegalMonetaryTotal/PayableAmount/@currencyID'],
-  notes: { each: 'Note', fields: { text: '.' } },
+  notes: { each: ['Note', 'Annotation/AnnotationContent'], fields: { text: '.' } },
 
   net: 'LegalMonetaryTotal/TaxExclusiveAmount',
   total: 'LegalMonetaryTotal/TaxInclusiveAmount',
@@ -79,7 +79,7 @@ export const UBL: PathTable<StatedInvoice> = {
   buyers: { each: 'AccountingCustomerParty/Party', fields: PARTY },
 
   orderReference: 'OrderReference/ID',
-  buyerReference: 'BuyerReference',
+  buyerReference: ['BuyerReference', 'BuyerAssignedReference/BuyerReference'],
   deliveryNote: 'DespatchDocumentReference/ID',
   deliveredOn: 'Delivery/ActualDeliveryDate',
   periodFrom: 'InvoicePeriod/StartDate',

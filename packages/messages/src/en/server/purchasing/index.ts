@@ -4,6 +4,7 @@ export * from './dossier';
 export * from './http-problem';
 export * from './invitation-mail';
 export * from './invoice-file';
+export * from './invoice-pdf';
 export * from './manual-reminder';
 export * from './notification-mail';
 export * from './order-mail';

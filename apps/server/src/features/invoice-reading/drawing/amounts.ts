@@ -1,0 +1,106 @@
+import { formatNumber, otherSumsOf, type ReadInvoice, type ReadLine } from '@countersign/core';
+import { t } from '../../../platform/messages';
+import { heading, notice, prose, quiet, table, type Block, type Passage } from '../../documents/typesetting/content';
+import { isolated } from '../../documents/typesetting/direction';
+import { amountText, excerpt, leftOut, MOST_LISTED, percentText, unitName } from './wording';
+
+const MOST_LINES = 300;
+const LONGEST_LINE_TEXT = 600;
+
+interface Row extends Partial<Pick<ReadLine, 'quantity' | 'unit' | 'unitPrice' | 'taxRate' | 'net'>> {
+  position?: string;
+  text: Passage;
+}
+
+function lineRow(line: ReadLine, index: number): Row {
+  const references = (['itemNumber', 'orderReference', 'orderLine'] as const).flatMap((name) => {
+    const number = excerpt(line[name], 100);
+    return number ? t(`invoicePdf.line.${name}`, { number: isolated(number) }) : [];
+  });
+  const text = [
+    excerpt(line.description, LONGEST_LINE_TEXT),
+    quiet(excerpt(line.details, LONGEST_LINE_TEXT)),
+    quiet(references.join(' · ')),
+  ];
+  return { ...line, position: String(index + 1), text };
+}
+
+function rowsOf({ lines, charges }: ReadInvoice): Row[] {
+  const rows: Row[] = [
+    { text: lines.length === 0 && quiet(t('invoicePdf.noLines')) },
+    ...lines.slice(0, MOST_LINES).map(lineRow),
+    { text: lines.length > MOST_LINES && quiet(t('invoicePdf.more', { count: lines.length - MOST_LINES })) },
+    ...charges.slice(0, MOST_LISTED).map(({ reason, net, taxRate }) => ({
+      text: excerpt(reason, LONGEST_LINE_TEXT) ?? t('invoicePdf.allowanceOrCharge'),
+      net,
+      taxRate,
+    })),
+    { text: leftOut(charges) },
+  ];
+  return rows.filter(({ text }) => text);
+}
+
+function totalOf(read: ReadInvoice) {
+  const { net, tax, total, prepaid, rounding, payable } = read;
+  const adjustments = { prepaid, rounding, otherSums: otherSumsOf(read) };
+  const adjusted = (['prepaid', 'rounding', 'otherSums'] as const).filter((name) => Number(adjustments[name]) !== 0);
+  const last = payable !== null && (adjusted.length > 0 || total === null) ? 'payable' : 'total';
+  const amounts = { net, tax, total, payable, ...adjustments };
+  const row = (name: keyof typeof amounts) => ({
+    label: t(`invoicePdf.sum.${name}`),
+    amount: amountText(read, amounts[name]),
+  });
+  const above = (['net', 'tax', 'total', ...adjusted] as const).filter(
+    (name) => name !== last && amounts[name] !== null,
+  );
+  return { ...row(last), sums: above.map(row) };
+}
+
+export function linesAndTotal(read: ReadInvoice): Block[] {
+  const counts = { shown: MOST_LINES, all: read.lines.length };
+  const cutShort = notice(t('invoicePdf.firstLines.title', counts), t('invoicePdf.firstLines.text'));
+  const right = { align: 'right' } as const;
+  const lines = table(
+    rowsOf(read),
+    [
+      { title: t('pdf.column.number'), width: 7, cell: (row) => row.position },
+      { title: t('pdf.column.description'), width: 58, cell: (row) => row.text },
+      {
+        title: t('pdf.column.quantity'),
+        width: 15,
+        ...right,
+        cell: (row) => row.quantity && formatNumber(row.quantity),
+      },
+      { title: t('pdf.column.unit'), width: 13, cell: (row) => unitName(row.unit ?? null) },
+      { title: t('invoicePdf.unitPrice'), width: 20, ...right, cell: (row) => amountText(read, row.unitPrice ?? null) },
+      { title: t('invoicePdf.taxRate'), width: 13, ...right, cell: (row) => percentText(row.taxRate ?? null) },
+      { title: t('invoicePdf.net'), width: 22, ...right, cell: (row) => amountText(read, row.net ?? null) },
+    ],
+    totalOf(read),
+  );
+  return counts.all > counts.shown ? [cutShort, lines] : [lines];
+}
+
+/** The codes of UNTDID 5305 that EN 16931 allows. */
+const TAX_CATEGORIES = ['S', 'Z', 'E', 'AE', 'K', 'G', 'O', 'L', 'M', 'B'] as const;
+
+function categoryName(code: string | null): string | null {
+  const known = TAX_CATEGORIES.find((category) => category === code);
+  return known ? t(`invoicePdf.taxCategory.${known}`) : code;
+}
+
+export function taxByRate(read: ReadInvoice): Block[] {
+  if (read.taxRates.length === 0) return [];
+  const rates = table(read.taxRates.slice(0, MOST_LISTED), [
+    {
+      title: t('invoicePdf.category'),
+      width: 88,
+      cell: ({ category, exemptionReason }) => [categoryName(category), quiet(excerpt(exemptionReason))],
+    },
+    { title: t('invoicePdf.taxRate'), width: 14, align: 'right', cell: ({ rate }) => percentText(rate) },
+    { title: t('invoicePdf.net'), width: 24, align: 'right', cell: ({ net }) => amountText(read, net) },
+    { title: t('invoicePdf.sum.tax'), width: 22, align: 'right', cell: ({ tax }) => amountText(read, tax) },
+  ]);
+  const more = leftOut(read.taxRates);
+  return [heading(t('invoicePdf.taxByRate')), rates, ...(more ? [prose(more)] : [])];
+}
