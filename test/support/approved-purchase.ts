@@ -41,7 +41,7 @@ export function companyData() {
     ownerIds: new Map(),
     reviewers: new Map(),
     requester: RITA,
-    suppliers: [{ id: 'birch', name: 'Birch', active: true }],
+    suppliers: [{ id: 'birch', name: 'Birch', active: true, paymentDays: null, dispute: null }],
     storedTasks: [],
     newId: () => `id${++serial}`,
   };
@@ -145,7 +145,7 @@ export function approvedPurchase({ amount = '1000', lines = [[10, 100]], prices,
       }),
     voidReturn: (index) => act(BEA, 'void_return', BECAUSE, purchase.returns[index].id),
     /** As in `loss 200.00`. */
-    excesses: () => core.payableOf(purchase).excesses.map((each) => `${each.kind} ${core.toDecimal(each.amount)}`),
+    excesses: () => core.excessesOf(purchase).map((each) => `${each.kind} ${core.toDecimal(each.amount)}`),
     /** In whole euros. */
     committed: () => core.ownFigures(purchase).ownCommitted / 100,
     invoice: (invoiceAmount, { by = FAY, ...fields } = {}) =>

@@ -46,8 +46,10 @@ export function createApi(connection: Connection) {
     (target: WriteTarget, body: z.input<Schema>) =>
       write('POST', target, path, body);
 
-  const voidAction = (path: string) => (target: WriteTarget, itemId: string, body: z.input<typeof core.CommentInput>) =>
-    write('POST', target, `${pathTo(path, itemId)}/void`, body);
+  const itemAction =
+    (path: string, verb: string) => (target: WriteTarget, itemId: string, body: z.input<typeof core.CommentInput>) =>
+      write('POST', target, `${pathTo(path, itemId)}/${verb}`, body);
+  const voidAction = (path: string) => itemAction(path, 'void');
 
   const resourceCalls = <Item, Query, Input extends z.ZodType, Change extends z.ZodType>(path: string) => ({
     list: list<Item, Query>(path),
@@ -113,6 +115,8 @@ export function createApi(connection: Connection) {
       voidReturn: voidAction('/returns'),
       recordInvoice: action<typeof core.InvoiceInput>('/invoices'),
       voidInvoice: voidAction('/invoices'),
+      holdInvoice: itemAction('/invoices', 'hold'),
+      releaseInvoice: itemAction('/invoices', 'release'),
       recordPayment: action<typeof core.PaymentInput>('/payments'),
       voidPayment: voidAction('/payments'),
       acceptOverrun: action<typeof core.AcceptanceInput>('/accept-overrun'),
@@ -183,6 +187,10 @@ export function createApi(connection: Connection) {
         '/suppliers',
       ),
       scores: (id: string) => call<core.SupplierScores>('GET', `${pathTo('/suppliers', id)}/scores`),
+      hold: (id: string, data: z.input<typeof core.CommentInput>) =>
+        call<core.SupplierHold>('POST', `${pathTo('/suppliers', id)}/hold`, { data }),
+      release: (id: string, data: z.input<typeof core.CommentInput>) =>
+        call<core.SupplierHold>('POST', `${pathTo('/suppliers', id)}/release`, { data }),
     },
     costCentres: resourceCalls<
       core.CostCentre,

@@ -13,6 +13,7 @@ export const ACCESS = `
   403 403 403 403 403 403 ok   GET /suppliers/:id/scores
   403 403 403 403 403 403 ok   POST /suppliers
   403 403 403 403 403 403 ok   PATCH /suppliers/:id
+  403 403 403 403 403 ok  403  POST /suppliers/:id/{hold,release}
   ok  ok  ok  ok  ok  ok  ok   GET /cost-centres
   ok  ok  ok  ok  ok  ok  ok   GET /cost-centres/:id
   403 403 403 403 403 403 ok   POST /cost-centres
@@ -34,11 +35,16 @@ export const ACCESS = `
   404 404 404 404 404 404 ok   DELETE /delegations/:id
 `;
 
-export function goodCalls({ requester, head, admin, supplier, day }) {
+export function goodCalls({ requester, head, finance, admin, supplier, day }) {
   let serial = 0;
   const person = () => ({ name: 'Kim', email: `kim${++serial}@aldergate.test`, roles: ['requester'] });
   const centre = () => ({ code: `C${++serial}`, name: 'Yard' });
   const onPerson = (body) => async () => ({ params: await admin.users.create(person()), body: body?.() });
+  const dispute = async () => ({
+    as: finance,
+    params: await admin.suppliers.create({ name: `Supplier ${++serial}` }),
+    body: { comment: 'In dispute' },
+  });
   async function absence() {
     const absent = await admin.users.create({ ...person(), roles: ['pre_approver'] });
     return { fromUserId: absent.id, toUserId: head.id, startsOn: day(5), endsOn: day(9), lendsAuthority: false };
@@ -54,6 +60,8 @@ export function goodCalls({ requester, head, admin, supplier, day }) {
     'POST /welcome-mails': () => ({ body: { to: [requester.id] } }),
     'GET /suppliers/:id/scores': () => ({ params: supplier }),
     'GET /suppliers/:id': () => ({ params: supplier }),
+    'POST /suppliers/:id/hold': dispute,
+    'POST /suppliers/:id/release': dispute,
     'POST /suppliers': () => ({ body: { name: `Supplier ${++serial}` } }),
     'PATCH /suppliers/:id': async () => ({
       params: await admin.suppliers.create({ name: `Supplier ${++serial}` }),

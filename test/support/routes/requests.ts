@@ -18,7 +18,7 @@ export const ACCESS = `
   404 404 403 ok  403 403 403  POST /requests/:id/deliveries
   404 404 403 ok  403 403 403  POST /requests/:id/deliveries/:itemId/void
   404 404 403 403 403 ok  403  POST /requests/:id/invoices
-  404 404 403 403 403 ok  403  POST /requests/:id/invoices/:itemId/void
+  404 404 403 403 403 ok  403  POST /requests/:id/invoices/:itemId/{void,hold,release}
   404 404 403 403 ok  403 403  POST /requests/:id/accept-overrun
   404 404 403 403 403 ok  403  POST /requests/:id/ask-approver
   404 404 403 403 403 ok  403  POST /requests/:id/withdraw-ask
@@ -63,6 +63,8 @@ export function goodCalls(company) {
   const partPaid = async () => pay(await invoiced(), '100');
   const prepaid = async () => deliver(await pay(await invoice(await approved(IN_ADVANCE), '1000'), '1000'));
   const billedEarly = async () => invoice(await approved(), '1000');
+  const onHold = () =>
+    invoiced().then((request) => finance.requests.holdInvoice(request, request.finance.invoices[0].id, comment));
   const asked = async () => finance.requests.askApprover(await billedEarly(), comment);
   const invited = async () => buyer.requests.inviteSuppliers(await preApproved(), invitation);
   async function onFile() {
@@ -86,6 +88,8 @@ export function goodCalls(company) {
       dueDate: day(9),
     })),
     'POST /requests/:id/invoices/:itemId/void': on(invoiced, finance, comment, (request) => request.finance.invoices),
+    'POST /requests/:id/invoices/:itemId/hold': on(invoiced, finance, comment, (request) => request.finance.invoices),
+    'POST /requests/:id/invoices/:itemId/release': on(onHold, finance, comment, (request) => request.finance.invoices),
     'POST /requests/:id/accept-overrun': on(overInvoiced, approver, comment),
     'POST /requests/:id/ask-approver': on(billedEarly, finance, comment),
     'POST /requests/:id/withdraw-ask': on(asked, finance, comment),

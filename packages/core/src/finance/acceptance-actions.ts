@@ -12,7 +12,7 @@ import { refuse, type CheckResult, type Refusal } from '../refusal';
 import { invoiceRecorders } from './acceptances';
 import { withSettlement } from './close-finance';
 import { bills } from './open-invoices';
-import { findExcess, shareSignedFor, type Excess } from './payable';
+import { findExcess, shareSignedFor, type Excess } from './excesses';
 
 export function checkAcceptanceReason(kind: AcceptanceKind, { comment }: CommentInput): CheckResult {
   return requireComment(comment, msg(`excess.${kind}.sayWhy`));

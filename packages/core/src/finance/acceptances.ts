@@ -1,7 +1,7 @@
 import type { Acceptance, Purchase } from '../model/purchase';
 import { bills, billsInForce } from './open-invoices';
-import { invoiceBalance } from './outstanding-balance';
-import { payableOf } from './payable';
+import { balanceBeforeDiscounts, invoiceBalance } from './outstanding-balance';
+import { excessesOf } from './excesses';
 
 /** Those who may not accept an excess on this purchase, because they recorded one of its invoices. */
 export function invoiceRecorders({ invoices }: Purchase): string[] {
@@ -9,7 +9,7 @@ export function invoiceRecorders({ invoices }: Purchase): string[] {
 }
 
 export function endAcceptances(purchase: Purchase, ends: (acceptance: Acceptance) => boolean): Acceptance[] {
-  const { paid } = invoiceBalance(purchase);
+  const { paid } = balanceBeforeDiscounts(purchase);
   return purchase.acceptances.map((each) =>
     !each.paidWhenEnded && ends(each) ? { ...each, paidWhenEnded: paid } : each,
   );
@@ -42,7 +42,7 @@ export function withLapsedDecisions(purchase: Purchase, change: Partial<Purchase
   const isUndone = purchase.invoicingClosedOn && hasNothingInvoicedOrPaid(after) && !hasNothingInvoicedOrPaid(purchase);
   const set = isUndone ? { invoicingClosedOn: null, ...change } : change;
   if (!after.askedFor && after.firstSignatures.length === 0) return set;
-  const { excesses } = payableOf(after);
+  const excesses = excessesOf(after);
   return {
     ...set,
     askedFor: excesses.some(({ kind }) => kind === after.askedFor) ? after.askedFor : null,

@@ -8,13 +8,14 @@ import { goodsReceived } from '../orders/goods-received';
 import { lineProgress } from '../orders/line-progress';
 import { permission } from '../workflow/check-action';
 import { invoiceBalance } from './outstanding-balance';
-import { findExcess, payableOf } from './payable';
+import { findExcess } from './excesses';
+import { payableOf } from './payable';
 
 const some = (entries, pick, act) => entries.length > 0 && act(pick % entries.length);
 
-function settle({ purchase, pay }) {
+function settle({ purchase, data, pay }) {
   const { outstanding } = invoiceBalance(purchase());
-  const due = outstanding.minor < 0 ? outstanding : payableOf(purchase()).amount;
+  const due = outstanding.minor < 0 ? outstanding : payableOf(purchase(), data).amount;
   return due.minor !== 0 && pay(toDecimal(due));
 }
 
@@ -87,7 +88,7 @@ test('in any order of events, nothing gets stuck and only goods or a signature f
         expect(lossGrowth, kind).toBeLessThanOrEqual(0);
       if (['goods_returned', 'order_changed', 'order_ended'].includes(kind))
         expect(
-          growth((purchase) => payableOf(purchase).amount.minor),
+          growth((purchase) => payableOf(purchase, order.data).amount.minor),
           kind,
         ).toBeLessThanOrEqual(0);
     }

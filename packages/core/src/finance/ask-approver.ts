@@ -6,10 +6,10 @@ import { requireComment } from '../model/input-checks';
 import type { Purchase } from '../model/purchase';
 import { toAmount } from '../money/money';
 import { refuse, type CheckResult } from '../refusal';
-import { findExcess, payableOf } from './payable';
+import { excessesOf, findExcess } from './excesses';
 
 /** Finance can ask for an early release, or that a loss be accepted. Where there are both, the loss comes first. */
-const askableExcess = (purchase: Purchase) => payableOf(purchase).excesses.findLast(({ kind }) => kind !== 'overrun');
+const askableExcess = (purchase: Purchase) => excessesOf(purchase).findLast(({ kind }) => kind !== 'overrun');
 
 export const somethingToAsk: Guard = ({ purchase }) => {
   const excess = askableExcess(purchase);

@@ -7,7 +7,7 @@ import { isPastFinance, type Purchase } from '../model/purchase';
 import { refuse, type CheckResult } from '../refusal';
 import { withLapsedDecisions } from './acceptances';
 import { invoiceBalance } from './outstanding-balance';
-import { findExcess } from './payable';
+import { findExcess } from './excesses';
 import { uninvoicedRest } from './uninvoiced';
 
 function checkSettled(purchase: Purchase): CheckResult {

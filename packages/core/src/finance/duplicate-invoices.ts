@@ -27,7 +27,7 @@ function matchWithout(ignored: RegExp, one: string, other: string): boolean {
   return spellings(one, ignored).some((spelling, index) => spelling === others[index]);
 }
 
-const isSameNumber = (one: string, other: string) => matchWithout(/[^\p{L}\p{N}]/gu, one, other);
+export const isSameNumber = (one: string, other: string) => matchWithout(/[^\p{L}\p{N}]/gu, one, other);
 const hasSameDigits = (one: string, other: string) => /\d/.test(fold(one)) && matchWithout(/\D/g, one, other);
 const isSameAmount = (one: Money, other: Money) => one.minor === other.minor && one.currency === other.currency;
 

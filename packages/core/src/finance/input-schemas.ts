@@ -9,7 +9,7 @@ export const InvoiceInput = z.object({
   invoiceNumber: field.requiredLine(80, fieldError('invoicing.enterNumber')),
   invoiceAmount: field.notZero(fieldError('field.enterAmount')),
   issuedOn: field.day().optional().describe('The invoice’s own date. Today if left out.'),
-  dueDate: field.day(),
+  dueDate: field.day().optional().describe('If left out, it follows from the supplier’s payment days.'),
   recoverableTax: field.decimal(fieldError('field.enterTax')).nullish(),
   creditsInvoiceId: field
     .id(fieldError('invoicing.chooseInvoice'))
@@ -18,6 +18,12 @@ export const InvoiceInput = z.object({
   differentInvoice: field.flag.optional().describe('Says that an invoice which looks like a duplicate is not one.'),
   sharedInvoice: field.flag.optional().describe('Says that the invoice covers several orders. It needs `sharedTotal`.'),
   sharedTotal: field.notZero(fieldError('invoicing.enterSharedTotal')).nullish(),
+  alreadyPaid: field.flag
+    .optional()
+    .describe('Records its payment too, on the invoice’s date, as for a card purchase.'),
+  directDebit: field.flag.optional().describe('The supplier collects it, so it enters no payment run.'),
+  discountPercent: field.percent.nullish().describe('An early-payment discount. It needs `discountUntil`.'),
+  discountUntil: field.day().nullish().describe('The last day on which a payment earns the discount.'),
   backdated,
   fileIds,
 });
@@ -34,6 +40,12 @@ export const PaymentInput = z.object({
   amount: field.notZero(fieldError('field.enterAmount')),
   reference: field.line(140).default(''),
   invoiceIds: InvoiceIds.optional().describe('The invoices that it pays. Those due first if left out.'),
+  discount: field
+    .notNegative(fieldError('field.enterAmount'))
+    .nullish()
+    .describe(
+      'The early-payment discount taken. If left out, it is taken when the amount falls short by exactly that.',
+    ),
   lastInvoice: field.flag.optional().describe('Says that no more invoices will come.'),
   backdated,
 });

@@ -1,17 +1,22 @@
 import { msg } from '@countersign/messages';
+import { addDays, type Day } from '../calendar';
 import type { ActionContext, Guard } from '../model/action-context';
 import type { CommentInput } from '../model/action-inputs';
-import { actionResult, type Effect } from '../model/action-result';
-import { checkVoidReason, entryDays, newEntry } from '../model/entries';
+import { actionResult, type ActionResult, type Effect } from '../model/action-result';
+import { checkVoidReason, entryDays, isNotVoided, newEntry } from '../model/entries';
 import { hasRoomFor } from '../model/entry-limits';
 import { checkAmount, checkEntryDate, checkRecoverableTax, type EntryDays } from '../model/input-checks';
-import { itemOf, replacing, selectedOffer, type Invoice, type Purchase } from '../model/purchase';
+import { itemOf, notVoided, replacing, selectedOffer, type Invoice, type Purchase } from '../model/purchase';
 import { orderPrice } from '../model/purchase-total';
-import { money, toAmount, toBig, toDecimal, type Money } from '../money/money';
+import { money, toAmount, toDecimal, type Money } from '../money/money';
 import { goodsReceived } from '../orders/goods-received';
 import { invalid, refuse, type CheckResult } from '../refusal';
+import { supplierOf } from '../sourcing/compare-offers';
 import { acceptancesWith, withLapsedDecisions } from './acceptances';
+import { bookPayment } from './book-payment';
 import { withSettlement } from './close-finance';
+import { checkDiscountTerms, taxCredited } from './discounts';
+import { inheritedDispute } from './disputes';
 import { checkNotDuplicate, duplicatesOf, type RecordedInvoice } from './duplicate-invoices';
 import type { InvoiceInput } from './input-schemas';
 import { bills, creditsByInvoice } from './open-invoices';
@@ -29,15 +34,30 @@ function checkSharedTotal({ sharedInvoice, sharedTotal, invoiceAmount }: Invoice
   return checkAmount('sharedTotal', sharedTotal, currency);
 }
 
+const PAYMENT_TERMS = ['alreadyPaid', 'directDebit', 'discountPercent'] as const;
+
+function checkPaymentTerms(input: InvoiceInput): CheckResult {
+  const stated = PAYMENT_TERMS.find((term) => input[term]);
+  if (stated && Number(input.invoiceAmount) < 0) return invalid(stated, msg('invoicing.notOnCreditNote'));
+  return input.alreadyPaid && input.directDebit
+    ? invalid('directDebit', msg('invoicing.paidOrDirectDebit'))
+    : undefined;
+}
+
 export function checkInvoice(input: InvoiceInput, currency: string, days: EntryDays): CheckResult {
   const { invoiceAmount, recoverableTax, issuedOn = days.today, backdated } = input;
   return (
     checkAmount('invoiceAmount', invoiceAmount, currency) ??
     checkRecoverableTax(recoverableTax, invoiceAmount, currency) ??
     checkSharedTotal(input, currency) ??
-    checkEntryDate('issuedOn', issuedOn, days, backdated)
+    checkEntryDate('issuedOn', issuedOn, days, backdated) ??
+    checkPaymentTerms(input) ??
+    checkDiscountTerms(input, issuedOn)
   );
 }
+
+const hasDiscountTaken = (invoices: readonly Invoice[], id: string) =>
+  notVoided(invoices).some(({ paymentId, creditsInvoiceId }) => paymentId && creditsInvoiceId === id);
 
 function checkCredited({ invoices }: Purchase, { creditsInvoiceId, amount }: Invoice): CheckResult {
   if (!creditsInvoiceId) return undefined;
@@ -47,7 +67,8 @@ function checkCredited({ invoices }: Purchase, { creditsInvoiceId, amount }: Inv
 
   const left = { ...amount, minor: credited.amount.minor - (creditsByInvoice(invoices).get(credited.id) ?? 0) };
   if (left.minor + amount.minor >= 0) return undefined;
-  const message = msg('invoicing.leftToCredit', { left, number: credited.number });
+  const code = hasDiscountTaken(invoices, credited.id) ? 'invoicing.leftAfterDiscount' : 'invoicing.leftToCredit';
+  const message = msg(code, { left, number: credited.number });
   return refuse('credit_exceeds_invoices', { path: 'invoiceAmount', message });
 }
 
@@ -74,11 +95,18 @@ function checkRoom(context: ActionContext, invoice: Invoice): CheckResult {
 function taxOf({ invoices }: Purchase, input: InvoiceInput, currency: string): Money | null {
   if (input.recoverableTax) return money(input.recoverableTax, currency);
   const credited = invoices.find(({ id }) => id === input.creditsInvoiceId);
-  if (!credited?.recoverableTax) return null;
-  return money(toBig(credited.recoverableTax).times(input.invoiceAmount).div(toBig(credited.amount)), currency);
+  return credited ? taxCredited(credited, money(input.invoiceAmount, currency)) : null;
 }
 
-function newInvoice(context: ActionContext, input: InvoiceInput, currency: string): Invoice {
+/** Undefined if there is something to pay, and the supplier has no payment days. */
+function usualDueDate({ purchase, data }: ActionContext, input: InvoiceInput): Day | undefined {
+  const { issuedOn = data.today, alreadyPaid, invoiceAmount } = input;
+  if (alreadyPaid || Number(invoiceAmount) < 0) return issuedOn;
+  const { paymentDays } = supplierOf(selectedOffer(purchase), data);
+  return paymentDays === null ? undefined : addDays(issuedOn, paymentDays);
+}
+
+function newInvoice(context: ActionContext, input: InvoiceInput & { dueDate: Day }, currency: string): Invoice {
   const sharedTotal = input.sharedTotal ? money(input.sharedTotal, currency) : null;
   return {
     ...newEntry(context),
@@ -90,8 +118,41 @@ function newInvoice(context: ActionContext, input: InvoiceInput, currency: strin
     creditsInvoiceId: input.creditsInvoiceId ?? null,
     shared: sharedTotal !== null,
     sharedTotal,
+    directDebit: input.directDebit ?? false,
+    discountPercent: input.discountPercent ?? null,
+    discountUntil: input.discountUntil ?? null,
+    paymentId: null,
+    dispute: Number(input.invoiceAmount) > 0 ? inheritedDispute(context.purchase, input.invoiceNumber) : null,
   };
 }
+
+/** What was paid on invoices that are now voided, and has not passed to another invoice or come back. */
+function paidOnVoided(purchase: Purchase): number {
+  const voided = new Set(purchase.invoices.flatMap(({ id, voidedAt }) => (voidedAt === null ? [] : id)));
+  const paid = notVoided(purchase.payments)
+    .filter(({ invoiceIds }) => invoiceIds.some((id) => voided.has(id)))
+    .reduce((total, { amount }) => total + amount.minor, 0);
+  return Math.max(0, Math.min(paid, -invoiceBalance(purchase).outstanding.minor));
+}
+
+/** The payment of an invoice that is already paid. One that replaces a voided invoice takes over what that was paid. */
+function paymentWith(context: ActionContext, invoice: Invoice, set: Partial<Purchase>): ActionResult | undefined {
+  const { purchase } = context;
+  const amount = { ...invoice.amount, minor: invoice.amount.minor - paidOnVoided(purchase) };
+  if (amount.minor <= 0) return undefined;
+  const made = { paidOn: invoice.issuedOn, amount, reference: '', invoiceIds: [invoice.id] };
+  return bookPayment({ ...context, purchase: { ...purchase, ...set } }, made);
+}
+
+function aboutPaymentWith({ event: { itemId, amount, beyondApproval, despite } }: ActionResult) {
+  return { payment: itemId && amount ? { id: itemId, amount } : undefined, beyondApproval, despite };
+}
+
+const aboutTerms = ({ directDebit, discountPercent, discountUntil, dispute }: Invoice) => ({
+  ...(directDebit && { directDebit }),
+  ...(discountPercent && discountUntil && { discountPercent, discountUntil }),
+  ...(dispute && { keepsHold: true, comment: dispute.reason }),
+});
 
 const aboutInvoice = ({ id, number, amount }: Invoice) => ({ itemId: id, subject: number, amount: toAmount(amount) });
 
@@ -100,8 +161,10 @@ export const recordInvoice: Effect<InvoiceContent> = (context, input) => {
   const { currency } = selectedOffer(purchase).amount;
   const malformed = checkInvoice(input, currency, entryDays(context));
   if (malformed) return malformed;
+  const dueDate = input.dueDate ?? usualDueDate(context, input);
+  if (!dueDate) return invalid('dueDate', msg('field.chooseDate'));
 
-  const invoice = newInvoice(context, input, currency);
+  const invoice = newInvoice(context, { ...input, dueDate }, currency);
   const invoices = [...purchase.invoices, invoice];
   const recorded = { ...invoice, requestNumber: purchase.number };
   const duplicates = duplicatesOf(recorded, input.similar);
@@ -114,6 +177,12 @@ export const recordInvoice: Effect<InvoiceContent> = (context, input) => {
 
   const { issuedOn, creditsInvoiceId, sharedTotal } = invoice;
   const awaitsInvoiceAgain = invoiceBalance({ ...purchase, invoices }).status === 'awaiting_invoice';
+  const set = {
+    invoices,
+    acceptances: acceptancesWith(purchase, invoices),
+    invoicingClosedOn: awaitsInvoiceAgain ? null : purchase.invoicingClosedOn,
+  };
+  const payment = input.alreadyPaid ? paymentWith(context, invoice, set) : undefined;
   return actionResult(
     {
       kind: invoice.amount.minor < 0 ? 'credit_note_recorded' : 'invoice_recorded',
@@ -123,12 +192,10 @@ export const recordInvoice: Effect<InvoiceContent> = (context, input) => {
       ...(sharedTotal
         ? { sharedInvoice: true, sharedTotal: toAmount(sharedTotal) }
         : duplicates.length > 0 && { differentInvoice: true }),
+      ...aboutTerms(invoice),
+      ...(payment && aboutPaymentWith(payment)),
     },
-    withSettlement(purchase, {
-      invoices,
-      acceptances: acceptancesWith(purchase, invoices),
-      invoicingClosedOn: awaitsInvoiceAgain ? null : purchase.invoicingClosedOn,
-    }),
+    payment ? { ...set, ...payment.set } : withSettlement(purchase, set),
   );
 };
 
@@ -139,8 +206,14 @@ export const voidInvoice: Effect<CommentInput> = ({ purchase, data, itemId }, { 
   return checkVoidReason(comment) ?? actionResult({ kind: 'invoice_voided', ...aboutInvoice(invoice), comment }, set);
 };
 
+export const canBeVoided: Guard = (context) =>
+  itemOf(context.purchase.invoices, context.itemId).paymentId
+    ? refuse('discount_taken')
+    : isNotVoided('invoices')(context);
+
 export const leavesNoCreditBehind: Guard = ({ purchase, itemId }) => {
   const { id, amount } = itemOf(purchase.invoices, itemId);
+  if (hasDiscountTaken(purchase.invoices, id)) return refuse('discount_taken');
   if (invoiceBalance(purchase).invoiced.minor >= amount.minor && !creditsByInvoice(purchase.invoices).has(id))
     return undefined;
   return refuse('credit_exceeds_invoices', { message: msg('invoicing.voidCreditNoteFirst') });

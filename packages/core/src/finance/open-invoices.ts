@@ -23,6 +23,7 @@ export function creditsByInvoice(invoices: readonly Invoice[]): Map<string | nul
 function deduct(open: Map<string, number>, minor: number, ids: readonly string[]): number {
   let left = minor;
   for (const id of ids) {
+    if (left <= 0) break;
     const part = Math.min(left, open.get(id) ?? 0);
     if (part <= 0) continue;
     open.set(id, (open.get(id) ?? 0) - part);
@@ -32,19 +33,40 @@ function deduct(open: Map<string, number>, minor: number, ids: readonly string[]
 }
 
 /**
- * The invoices that are not voided or fully credited. A credit note that names no invoice cancels an invoice of exactly
- * its amount, if there is one.
+ * What is left of each invoice after its credits, and what was left right after each discount. A credit note that names
+ * no invoice cancels an invoice of exactly its amount, if there is one.
  */
-export function billsInForce(invoices: readonly Invoice[]): Invoice[] {
-  const open = new Map<string, number>();
-  for (const { id, amount, creditsInvoiceId } of notVoided(invoices)) {
-    if (amount.minor > 0) open.set(id, amount.minor);
+function applyCredits(invoices: readonly Invoice[]) {
+  const dueFirst = idsOf(bills(invoices).sort(byDueDate));
+  const left = new Map<string, number>();
+  const discounts: { invoiceId: string; minor: number; leftThen: number }[] = [];
+  for (const { id, amount, creditsInvoiceId, paymentId } of notVoided(invoices)) {
+    if (amount.minor > 0) left.set(id, amount.minor);
     else {
-      const meant = creditsInvoiceId ?? [...open.keys()].findLast((each) => open.get(each) === -amount.minor);
-      deduct(open, -amount.minor, [...(meant ? [meant] : []), ...idsOf(bills(invoices).sort(byDueDate))]);
+      const meant = creditsInvoiceId ?? [...left.keys()].findLast((each) => left.get(each) === -amount.minor);
+      deduct(left, -amount.minor, [...(meant ? [meant] : []), ...dueFirst]);
+      if (paymentId && meant)
+        discounts.push({ invoiceId: meant, minor: -amount.minor, leftThen: left.get(meant) ?? 0 });
     }
   }
-  return invoices.filter(({ id }) => open.get(id));
+  return { left, discounts };
+}
+
+/** The invoices that are not voided or fully credited. */
+export function billsInForce(invoices: readonly Invoice[]): Invoice[] {
+  const { left } = applyCredits(invoices);
+  return invoices.filter(({ id }) => left.get(id));
+}
+
+/** The early-payment discounts taken, in minor units. A later credit note takes its share of a discount with it. */
+export function discountsTaken(invoices: readonly Invoice[]): number {
+  if (invoices.every(({ paymentId }) => !paymentId)) return 0;
+  const { left, discounts } = applyCredits(invoices);
+  return discounts.reduce(
+    (total, { invoiceId, minor, leftThen }) =>
+      total + (leftThen && Math.round(minor * ((left.get(invoiceId) ?? 0) / leftThen))),
+    0,
+  );
 }
 
 /** What the invoices in force come to before any part credit, in minor units. */

@@ -1,6 +1,7 @@
 import { notVoided, selectedOffer, type Purchase } from '../model/purchase';
 import type { FinanceStatus } from '../model/vocabulary';
 import { subtract, sum, type Money } from '../money/money';
+import { discountsTaken } from './open-invoices';
 
 export interface InvoiceBalance {
   invoiced: Money;
@@ -23,4 +24,15 @@ export function invoiceBalance(purchase: Purchase): InvoiceBalance {
   if (invoiced.minor === 0) status = 'awaiting_invoice';
   else if (outstanding.minor <= 0) status = 'paid';
   return { invoiced, paid, outstanding, status };
+}
+
+/**
+ * The sums as if each discount had been paid. Whatever is compared with the order uses these, so that a discount neither
+ * leaves goods uninvoiced nor makes room for a further invoice.
+ */
+export function balanceBeforeDiscounts(purchase: Purchase): InvoiceBalance {
+  const balance = invoiceBalance(purchase);
+  const discounts = discountsTaken(purchase.invoices);
+  const raised = ({ minor, currency }: Money) => ({ minor: minor + discounts, currency });
+  return { ...balance, invoiced: raised(balance.invoiced), paid: raised(balance.paid) };
 }

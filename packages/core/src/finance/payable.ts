@@ -1,237 +1,100 @@
-import { msg, type Message } from '@countersign/messages';
-import Big from 'big.js';
-import { appliedChange, notVoided, selectedOffer, type Acceptance, type Purchase } from '../model/purchase';
-import { orderPrice } from '../model/purchase-total';
-import type { AcceptanceKind } from '../model/vocabulary';
-import { scale, subtract, type Money } from '../money/money';
-import { goodsExpected, goodsReceived, wholeOrder, type GoodsReceived } from '../orders/goods-received';
-import { isDeliveryOpen } from '../orders/line-progress';
-import { totalBilled } from './open-invoices';
-import { invoiceBalance, type InvoiceBalance } from './outstanding-balance';
-
-/** What an acceptance covers, in minor units. */
-export const coveredBy = ({ total, paidWhenEnded }: Acceptance) =>
-  Math.min(total.minor, paidWhenEnded?.minor ?? Infinity);
-
-/** Money that is invoiced or paid beyond what the goods and the signatures cover. Final approvers can accept it. */
-export interface Excess {
-  kind: AcceptanceKind;
-  /** The amount that may not be paid yet. For a loss, the amount that was paid for goods that are not here. */
-  amount: Money;
-  /** The amount that an approver signs for: the invoiced total. For a loss, only the part of it that was paid. */
-  total: Money;
-  /** Why, in a sentence with its figures. */
-  reason: Message;
-  waitsForApprover: boolean;
-}
+import { msg } from '@countersign/messages';
+import type { Day } from '../calendar';
+import type { RuleData } from '../model/action-context';
+import type { Purchase } from '../model/purchase';
+import { subtract, type Money } from '../money/money';
+import { goodsReceived } from '../orders/goods-received';
+import { invalid, refuse, type CheckResult, type Refusal } from '../refusal';
+import { discountsEarned, type InvoiceDiscount } from './discounts';
+import { supplierDispute } from './disputes';
+import { excessesOf, type Excess } from './excesses';
+import { unpaidInvoices, type UnpaidInvoice } from './open-invoices';
+import { invoiceBalance } from './outstanding-balance';
 
 export interface Payable {
-  /** What may be paid now. It is never more than is outstanding. */
+  /** What may be transferred now. It leaves out disputed invoices and direct debits. */
   amount: Money;
-  /** Why the rest may not be paid, or why too much has been. An overrun comes first. */
+  /** The part of the balance that the goods and the signatures cover, whoever pays it. */
+  covered: Money;
+  /** Why the rest is not covered, or why too much has been paid. An overrun comes first. */
   excesses: Excess[];
 }
 
-interface PayableBasis extends InvoiceBalance {
-  purchase: Purchase;
-  goods: GoodsReceived;
-}
+const outstandingOn = (invoices: readonly UnpaidInvoice[]) =>
+  invoices.reduce((total, { outstanding }) => total + outstanding.minor, 0);
 
-function withTolerance({ minor }: Money, { tolerancePercent }: Purchase): number {
-  return new Big(tolerancePercent).plus(100).times(minor).div(100).round(0, Big.roundDown).toNumber();
-}
-
-const inForce = ({ acceptances }: Purchase, kind: AcceptanceKind) =>
-  acceptances.filter((acceptance) => acceptance.kind === kind && !acceptance.paidWhenEnded);
-
-const highestTotal = (acceptances: readonly Acceptance[]) =>
-  Math.max(0, ...acceptances.map(({ total }) => total.minor));
-
-/**
- * How much an acceptance allows for the goods, in minor units. With only half of the goods that it was signed for, that
- * is half of its total plus the tolerance. It is never more than was signed.
- */
-function acceptedCover(acceptance: Acceptance, { purchase, goods }: PayableBasis): number {
-  const { total, orderShare } = acceptance;
-  const most = coveredBy(acceptance);
-  if (goods.share.gte(orderShare)) return most;
-  return goods.canBeValued ? Math.min(most, withTolerance(scale(total, goods.share.div(orderShare)), purchase)) : 0;
-}
-
-/** The most that the goods received so far may cost, in minor units. */
-function goodsCover(basis: PayableBasis, acceptances: readonly Acceptance[]): number {
-  const accepted = acceptances.map((acceptance) => acceptedCover(acceptance, basis));
-  return Math.max(withTolerance(basis.goods.value, basis.purchase), ...accepted);
-}
-
-/** How a delivery that has ended falls short of the order. */
-function shortfall({ share, canBeValued }: GoodsReceived) {
-  if (share.eq(0)) return 'none';
-  return canBeValued ? 'short' : 'unvaluedShort';
-}
-
-const hasReturns = ({ returns }: Purchase) => notVoided(returns).length > 0;
-
-function invoicedAboveGoods({ purchase, goods, invoiced: total }: PayableBasis): Message {
-  const { share, canBeValued, value, moreMayCome } = goods;
-  if (canBeValued && hasReturns(purchase)) return msg('excess.invoiced.returned', { total, value });
-  if (!moreMayCome) return msg(`excess.invoiced.${shortfall(goods)}`, { total, value });
-  if (share.eq(0)) return msg('excess.invoiced.noneYet', { total });
-  return msg(canBeValued ? 'excess.invoiced.partSoFar' : 'excess.invoiced.unvaluedSoFar', { total, value });
-}
-
-/**
- * The goods that the supplier may invoice: the whole order while its delivery is open, and after that what is here or
- * being replaced. After an early release, goods returned without replacement are left out, so that the release does not
- * pay for them.
- */
-function goodsToInvoice({ purchase, goods }: PayableBasis): GoodsReceived {
-  if (!goods.moreMayCome) return goods;
-  const isWhole = isDeliveryOpen(purchase) && purchase.acceptances.every(({ kind }) => kind !== 'early');
-  return { ...goods, ...(isWhole ? wholeOrder(purchase) : goodsExpected(purchase)) };
-}
-
-function overrun(received: PayableBasis): Excess | undefined {
-  const basis = { ...received, goods: goodsToInvoice(received) };
-  const { purchase, goods, invoiced, outstanding } = basis;
-  const approved = orderPrice(purchase).amount;
-  const acceptances = inForce(purchase, 'overrun');
-  const accepted = { ...approved, minor: highestTotal(acceptances) };
-  if (outstanding.minor <= 0 || invoiced.minor <= goodsCover(basis, acceptances)) return undefined;
-
-  const aboveSigned =
-    accepted.minor > approved.minor
-      ? msg('excess.invoiced.aboveAccepted', { total: invoiced, accepted })
-      : msg('excess.invoiced.aboveApproved', { total: invoiced, approved });
-  const reason = goods.share.eq(1) ? aboveSigned : invoicedAboveGoods(basis);
-  return { kind: 'overrun', amount: outstanding, total: invoiced, reason, waitsForApprover: true };
-}
-
-/**
- * The goods that are expected in the end. If they cannot be valued while the delivery is open, they take their share of
- * the order's total, so that one return does not bring the value down to 0.
- */
-function goodsInTheEnd({ purchase, goods }: PayableBasis): GoodsReceived {
-  const expected = { ...goods, ...goodsExpected(purchase) };
-  if (expected.canBeValued || !isDeliveryOpen(purchase)) return expected;
-  return { ...expected, canBeValued: true, value: scale(orderPrice(purchase).amount, expected.share) };
-}
-
-/** What may be paid in advance: the offer's advance percentage of the value of the goods still to come. */
-function advanceDue(basis: PayableBasis): Money {
-  const { purchase, goods } = basis;
-  const expected = goods.moreMayCome && !purchase.orderEndedOn ? goodsInTheEnd(basis) : goods;
-  const toCome = { ...goods.value, minor: Math.max(0, expected.value.minor - goods.value.minor) };
-  return scale(toCome, new Big(selectedOffer(purchase).advancePercent).div(100));
-}
-
-function aheadOfGoods(basis: PayableBasis): Excess | undefined {
-  const { purchase, goods, invoiced, paid } = basis;
-  if (!goods.moreMayCome) return undefined;
-  const { advancePercent } = selectedOffer(purchase);
-  const advance = advanceDue(basis);
-  const earned = goodsCover(basis, inForce(purchase, 'overrun')) + advance.minor;
-  const minor = invoiced.minor - Math.max(earned, highestTotal(inForce(purchase, 'early')), paid.minor);
-  if (minor <= 0) return undefined;
-
-  const reason = invoicedAboveGoods(basis);
-  return {
-    kind: 'early',
-    amount: { ...invoiced, minor },
-    total: invoiced,
-    reason: advance.minor > 0 ? msg('excess.early.withAdvance', { reason, advancePercent }) : reason,
-    waitsForApprover: purchase.askedFor === 'early' || !goods.canBeValued,
-  };
-}
-
-/**
- * The accepted overruns and losses, ended ones included, since those still cover what was paid. Each is capped at what
- * is billed now, so that a voided or fully credited invoice no longer raises what may be paid.
- */
-function acceptedAsBilled({ acceptances, invoices }: Purchase): Acceptance[] {
-  return acceptances
-    .filter(({ kind }) => kind !== 'early')
-    .map((each) => ({ ...each, total: { ...each.total, minor: Math.min(each.total.minor, totalBilled(invoices)) } }));
-}
-
-/** Without a return or an order change, a loss can only come from a delivery that ended short. */
-const hasReturnsOrChanges = (purchase: Purchase) => hasReturns(purchase) || appliedChange(purchase) !== undefined;
-
-/** What may have been paid by now. An early release covers no more than the goods that are still expected. */
-function paymentsCover(basis: PayableBasis): number {
-  const { purchase, goods } = basis;
-  const overruns = acceptedAsBilled(purchase).filter(({ kind }) => kind === 'overrun');
-  const earned = goodsCover(basis, overruns) + advanceDue(basis).minor;
-  const releases = purchase.acceptances.filter(({ kind }) => kind === 'early');
-  if (!goods.moreMayCome || releases.length === 0) return earned;
-
-  const released = Math.max(...releases.map(coveredBy));
-  return Math.max(earned, Math.min(released, goodsCover({ ...basis, goods: goodsInTheEnd(basis) }, overruns)));
-}
-
-const coverWithoutTolerance = (basis: PayableBasis) =>
-  paymentsCover({ ...basis, purchase: { ...basis.purchase, tolerancePercent: '0' } });
-
-/** The amount that approvers have accepted as lost. It does not grow after they sign, so a later loss shows up anew. */
-function writtenOff(purchase: Purchase, paid: Money): number {
-  const losses = purchase.acceptances
-    .filter(({ kind }) => kind === 'loss')
-    .map(
-      (each) =>
-        Math.min(coveredBy(each), paid.minor) - scale(orderPrice(purchase).amount, new Big(each.orderShare)).minor,
-    );
-  return Math.max(0, ...losses);
-}
-
-/** If there is a loss, the part of `paid` that is not lost. Undefined if all of it is covered, within the tolerance. */
-function partCovered(basis: PayableBasis, paid: Money): Money | undefined {
-  const { purchase, goods } = basis;
-  if (hasReturnsOrChanges(purchase)) {
-    const accepted = writtenOff(purchase, paid);
-    if (paid.minor <= paymentsCover(basis) + accepted) return undefined;
-    return { ...paid, minor: coverWithoutTolerance(basis) + accepted };
-  }
-  if (goods.moreMayCome || goods.share.eq(1)) return undefined;
-  return paid.minor <= goodsCover(basis, acceptedAsBilled(purchase)) ? undefined : goods.value;
-}
-
-/** What is paid beyond the invoices is a refund due, so a loss is only what is both invoiced and paid. */
-function loss(basis: PayableBasis): Excess | undefined {
-  const { purchase, goods, invoiced, paid } = basis;
-  const total = paid.minor < invoiced.minor ? paid : invoiced;
-  const covered = partCovered(basis, total);
-  if (!covered) return undefined;
-  return {
-    kind: 'loss',
-    amount: subtract(total, covered),
-    total,
-    reason:
-      goods.moreMayCome || goods.share.eq(1) || hasReturns(purchase)
-        ? msg('excess.paid.reduced', { total, covered })
-        : msg(`excess.paid.${shortfall(goods)}`, { total, value: goods.value }),
-    waitsForApprover: purchase.askedFor === 'loss',
-  };
-}
-
-/** The `orderShare` of an acceptance that is signed now. */
-export function shareSignedFor(purchase: Purchase, kind: AcceptanceKind): Big {
-  const basis = { ...invoiceBalance(purchase), purchase, goods: goodsReceived(purchase) };
-  if (kind !== 'loss' || !hasReturnsOrChanges(purchase)) return goodsToInvoice(basis).share;
-  return new Big(coverWithoutTolerance(basis)).div(orderPrice(purchase).amount.minor);
-}
+export const holdingExcess = (excesses: readonly Excess[]) => excesses.find(({ kind }) => kind !== 'loss');
 
 /** What may be paid on an approved purchase, and why not more. Every payment, task, screen and report asks here. */
-export function payableOf(purchase: Purchase): Payable {
-  const balance = invoiceBalance(purchase);
-  const { invoiced, outstanding } = balance;
-  if (invoiced.minor === 0) return { amount: invoiced, excesses: [] };
+export function payableOf(purchase: Purchase, data: RuleData): Payable {
+  const { outstanding } = invoiceBalance(purchase);
+  const excesses = excessesOf(purchase);
+  const covered = Math.max(0, outstanding.minor - (holdingExcess(excesses)?.amount.minor ?? 0));
 
-  const basis = { ...balance, purchase, goods: goodsReceived(purchase) };
-  const excesses = [overrun(basis), aheadOfGoods(basis), loss(basis)].filter((excess) => excess !== undefined);
-  const held = excesses.find(({ kind }) => kind !== 'loss')?.amount.minor ?? 0;
-  return { amount: { ...outstanding, minor: Math.max(0, outstanding.minor - held) }, excesses };
+  const unpaid = covered === 0 || supplierDispute(purchase, data) ? [] : unpaidInvoices(purchase);
+  const toTransfer = outstandingOn(unpaid.filter(({ invoice }) => !invoice.directDebit && !invoice.dispute));
+  // The supplier will collect its direct debits in any case, so they use up what is covered first.
+  const left = covered - outstandingOn(unpaid.filter(({ invoice }) => invoice.directDebit));
+  const minor = Math.max(0, Math.min(toTransfer, left));
+  return { amount: { ...outstanding, minor }, covered: { ...outstanding, minor: covered }, excesses };
 }
 
-export function findExcess(purchase: Purchase, kind: AcceptanceKind): Excess | undefined {
-  return payableOf(purchase).excesses.find((excess) => excess.kind === kind);
+/** Refuses a transfer to a supplier that is on hold, or for an invoice that is on hold or collected by direct debit. */
+export function checkTransferable(purchase: Purchase, data: RuleData, paid: readonly UnpaidInvoice[]): CheckResult {
+  const ofSupplier = supplierDispute(purchase, data);
+  if (ofSupplier) return refuse('payment_held', { message: msg('paying.supplierHeld', { reason: ofSupplier.reason }) });
+  for (const { number, dispute, directDebit } of paid.map(({ invoice }) => invoice)) {
+    if (dispute)
+      return refuse('payment_held', { message: msg('paying.invoiceHeld', { number, reason: dispute.reason }) });
+    if (directDebit) return refuse('direct_debit', { message: msg('paying.isDirectDebit', { number }) });
+  }
+  return undefined;
+}
+
+/** Refuses to settle more than the goods and the signatures allow. */
+export function checkCovered(purchase: Purchase, { amount, excesses }: Payable, minor: number): CheckResult {
+  const excess = holdingExcess(excesses);
+  if (!excess || minor <= amount.minor) return undefined;
+
+  const code = goodsReceived(purchase).moreMayCome ? 'not_received' : 'payment_held';
+  if (excess.kind === 'overrun') return { ...refuse('payment_held'), code };
+  return amount.minor > 0
+    ? refuse(code, { path: 'amount', message: msg('paying.partHeld', { amount }) })
+    : refuse(code, { message: msg('paying.allHeld') });
+}
+
+export interface PaymentProposal {
+  /** What settles each invoice that may be paid in full, after its discount. The earliest due date comes first. */
+  transfers: { invoiceId: string; amount: Money }[];
+  discounts: InvoiceDiscount[];
+  leftOut: { invoiceId: string; refusal: Refusal }[];
+}
+
+/** What may be transferred on `paidOn` to settle these invoices of an approved purchase. */
+export function proposePayment(
+  purchase: Purchase,
+  data: RuleData,
+  { invoiceIds, paidOn }: { invoiceIds: readonly string[]; paidOn: Day },
+): PaymentProposal {
+  const payable = payableOf(purchase, data);
+  const named = unpaidInvoices(purchase).filter(({ invoice }) => invoiceIds.includes(invoice.id));
+  const unused = new Set(named.map(({ invoice }) => invoice.id));
+  const leftOut = invoiceIds
+    .filter((id) => !unused.delete(id))
+    .map((invoiceId) => ({ invoiceId, refusal: invalid('invoiceIds', msg('paying.unknownInvoice')) }));
+
+  const paid: UnpaidInvoice[] = [];
+  for (const open of named) {
+    const refusal =
+      checkTransferable(purchase, data, [open]) ?? checkCovered(purchase, payable, outstandingOn([...paid, open]));
+    if (refusal) leftOut.push({ invoiceId: open.invoice.id, refusal });
+    else paid.push(open);
+  }
+
+  const discounts = discountsEarned(purchase, paid, paidOn);
+  const transfers = paid.map(({ invoice, outstanding }) => {
+    const discount = discounts.find(({ invoiceId }) => invoiceId === invoice.id);
+    return { invoiceId: invoice.id, amount: discount ? subtract(outstanding, discount.amount) : outstanding };
+  });
+  return { transfers, discounts, leftOut };
 }

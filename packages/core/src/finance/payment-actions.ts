@@ -2,19 +2,28 @@ import { msg } from '@countersign/messages';
 import type { ActionContext, Guard } from '../model/action-context';
 import type { CommentInput } from '../model/action-inputs';
 import { actionResult, type Effect } from '../model/action-result';
-import { checkVoidReason, entryDays, newEntry } from '../model/entries';
+import { checkVoidReason, entryDays } from '../model/entries';
 import { hasRoomFor, MOST_PER_REQUEST } from '../model/entry-limits';
 import { checkAmount, checkEntryDate, type EntryDays } from '../model/input-checks';
-import { itemOf, replacing, type Payment, type Purchase } from '../model/purchase';
-import { money, negate, toAmount, type Money } from '../money/money';
-import { goodsReceived } from '../orders/goods-received';
+import { itemOf, replacing, type Invoice, type Purchase } from '../model/purchase';
+import { money, negate, sum, type Money } from '../money/money';
 import { invalid, refuse, type CheckResult, type Refusal } from '../refusal';
 import { withLapsedDecisions } from './acceptances';
-import { withSettlement } from './close-finance';
+import { aboutPayment, bookPayment } from './book-payment';
+import { aboutDiscounts, spreadDiscount } from './discounts';
+import { isDisputed } from './disputes';
 import type { PaymentInput } from './input-schemas';
-import { unpaidInvoices } from './open-invoices';
+import { unpaidInvoices, type UnpaidInvoice } from './open-invoices';
 import { invoiceBalance } from './outstanding-balance';
-import { payableOf } from './payable';
+import { checkCovered, checkTransferable, payableOf } from './payable';
+
+const isDirectDebit = ({ invoice }: UnpaidInvoice) => invoice.directDebit;
+
+/** A payment that names no invoice goes to those that may be transferred, then to direct debits, and last to held ones. */
+function inOrderOfPaying(unpaid: readonly UnpaidInvoice[]): UnpaidInvoice[] {
+  const rank = ({ invoice }: UnpaidInvoice) => (invoice.dispute ? 2 : Number(invoice.directDebit));
+  return [...unpaid].sort((one, other) => rank(one) - rank(other));
+}
 
 export const notSettled: Guard = ({ purchase }) => {
   const { status, outstanding } = invoiceBalance(purchase);
@@ -22,22 +31,15 @@ export const notSettled: Guard = ({ purchase }) => {
   return refuse('overpayment', { path: 'amount', message: msg('paying.nothingOutstanding') });
 };
 
-/** Refuses a payment of money that is held back. A refund is negative, so it always passes. */
-function checkNotHeld(purchase: Purchase, minor: number): CheckResult {
-  const { amount, excesses } = payableOf(purchase);
-  const hold = excesses.find(({ kind }) => kind !== 'loss');
-  if (!hold || minor <= amount.minor) return undefined;
-
-  const code = goodsReceived(purchase).moreMayCome ? 'not_received' : 'payment_held';
-  if (hold.kind === 'overrun') return { ...refuse('payment_held'), code };
-  return amount.minor > 0
-    ? refuse(code, { path: 'amount', message: msg('paying.partHeld', { amount }) })
-    : refuse(code, { message: msg('paying.allHeld') });
-}
-
-export const somethingIsPayable: Guard = ({ purchase }) => {
-  const { status, outstanding } = invoiceBalance(purchase);
-  return status === 'awaiting_invoice' && outstanding.minor === 0 ? refuse('no_invoice') : checkNotHeld(purchase, 1);
+export const somethingIsPayable: Guard = ({ purchase, data }) => {
+  const { outstanding } = invoiceBalance(purchase);
+  if (outstanding.minor <= 0) return outstanding.minor === 0 ? refuse('no_invoice') : undefined;
+  const unpaid = unpaidInvoices(purchase);
+  if (unpaid.some(isDirectDebit)) return undefined;
+  return (
+    checkTransferable(purchase, data, inOrderOfPaying(unpaid).slice(0, 1)) ??
+    checkCovered(purchase, payableOf(purchase, data), 1)
+  );
 };
 
 /** A payment or a refund moves the balance towards 0 and never past it. */
@@ -53,22 +55,20 @@ function checkAgainstBalance(amount: Money, outstanding: Money): CheckResult {
   return refuse('overpayment', { path, message: msg('paying.aboveBalance', { outstanding }) });
 }
 
-/** The ids of the invoices that a payment goes to, earliest due date first. If it names invoices, only those count. */
-function invoicesPaid(purchase: Purchase, amount: Money, named: readonly string[]): string[] | Refusal {
-  if (amount.minor < 0) return [];
-  const unpaid = unpaidInvoices(purchase).filter(({ invoice }) => named.length === 0 || named.includes(invoice.id));
+/** The invoices that a payment goes to, earliest due date first. If it names invoices, only those count. */
+function invoicesPaid(purchase: Purchase, amount: Money, named: readonly string[]): UnpaidInvoice[] | Refusal {
+  const all = unpaidInvoices(purchase);
+  const unpaid = named.length === 0 ? inOrderOfPaying(all) : all.filter(({ invoice }) => named.includes(invoice.id));
   if (unpaid.length < named.length) return invalid('invoiceIds', msg('paying.unknownInvoice'));
 
-  const ids = [];
   let minor = 0;
-  for (const { invoice, outstanding } of unpaid) {
-    ids.push(invoice.id);
+  for (const [index, { outstanding }] of unpaid.entries()) {
     minor += outstanding.minor;
-    if (minor >= amount.minor) return ids;
+    if (minor >= amount.minor) return unpaid.slice(0, index + 1);
   }
   return refuse('overpayment', {
     path: 'amount',
-    message: msg('paying.aboveInvoices', { count: ids.length, outstanding: { ...amount, minor } }),
+    message: msg('paying.aboveInvoices', { count: unpaid.length, outstanding: { ...amount, minor } }),
   });
 }
 
@@ -77,22 +77,24 @@ function invoicesPaid(purchase: Purchase, amount: Money, named: readonly string[
  * already include this payment.
  */
 export function checkPayment(
-  { amount, paidOn, backdated }: PaymentInput,
+  { amount, discount, paidOn, backdated }: PaymentInput,
   currency: string,
   days: EntryDays,
 ): CheckResult {
-  return checkAmount('amount', amount, currency) ?? checkEntryDate('paidOn', paidOn, days, backdated);
+  if (Number(amount) < 0 && Number(discount) > 0) return invalid('discount', msg('paying.discountOnRefund'));
+  return (
+    checkAmount('amount', amount, currency) ??
+    checkAmount('discount', discount ?? '0', currency) ??
+    checkEntryDate('paidOn', paidOn, days, backdated)
+  );
 }
 
 /**
  * A request that has the most payments allowed still accepts one for all that is due, or finance could never finish.
  */
-function checkRoom(context: ActionContext, { minor }: Money): CheckResult {
-  const { purchase } = context;
+function checkRoom(context: ActionContext, { minor }: Money, due: Money): CheckResult {
   const full = hasRoomFor('payments')(context);
-  if (!full) return undefined;
-  const due = minor < 0 ? invoiceBalance(purchase).outstanding : payableOf(purchase).amount;
-  if (minor === due.minor) return undefined;
+  if (!full || minor === due.minor) return undefined;
   return {
     ...full,
     path: 'amount',
@@ -100,46 +102,55 @@ function checkRoom(context: ActionContext, { minor }: Money): CheckResult {
   };
 }
 
-const aboutPayment = ({ id, reference, amount }: Payment) => ({
-  itemId: id,
-  subject: reference || undefined,
-  amount: toAmount(amount),
-});
-
 export const recordPayment: Effect<PaymentInput> = (context, input) => {
   const { purchase, data } = context;
   const { outstanding } = invoiceBalance(purchase);
   const amount = money(input.amount, outstanding.currency);
-  const refusal =
-    checkPayment(input, outstanding.currency, entryDays(context)) ??
-    checkAgainstBalance(amount, outstanding) ??
-    checkNotHeld(purchase, amount.minor) ??
-    checkRoom(context, amount);
-  const invoiceIds = refusal ?? invoicesPaid(purchase, amount, input.invoiceIds ?? []);
-  if ('code' in invoiceIds) return invoiceIds;
+  const discount = input.discount ? money(input.discount, amount.currency) : undefined;
+  const settled = { ...amount, minor: amount.minor + (discount?.minor ?? 0) };
+  const malformed =
+    checkPayment(input, amount.currency, entryDays(context)) ?? checkAgainstBalance(settled, outstanding);
+  if (malformed) return malformed;
+  if (amount.minor < 0)
+    return checkRoom(context, amount, outstanding) ?? bookPayment(context, { ...input, amount, invoiceIds: [] });
 
-  const { paidOn, reference } = input;
-  const lastInvoice = input.lastInvoice === true && !purchase.invoicingClosedOn;
-  const payment: Payment = { ...newEntry(context), paidOn, amount, reference, invoiceIds, lastInvoice };
-  const kind = amount.minor < 0 ? 'refund_recorded' : 'payment_recorded';
-  return actionResult(
-    { kind, ...aboutPayment(payment), invoiceIds, ...(lastInvoice && { lastInvoice }) },
-    withSettlement(purchase, {
-      payments: [...purchase.payments, payment],
-      ...(input.lastInvoice && { invoicingClosedOn: purchase.invoicingClosedOn ?? data.today }),
-    }),
+  const paid = invoicesPaid(purchase, settled, input.invoiceIds ?? []);
+  if ('code' in paid) return paid;
+  const discounts = spreadDiscount(purchase, paid, { amount, discount, paidOn: input.paidOn });
+  if ('code' in discounts) return discounts;
+  const made = { ...input, amount, discounts, invoiceIds: paid.map(({ invoice }) => invoice.id) };
+  const total = sum([amount, ...discounts.map((each) => each.amount)], amount.currency);
+
+  // The supplier has taken the money whatever the rules say. To pass a dispute, the payment must name the invoice.
+  if (paid.every(isDirectDebit) && (input.invoiceIds?.length || !isDisputed(purchase, data, made.invoiceIds))) {
+    const due = sum(
+      paid.map((each) => each.outstanding),
+      amount.currency,
+    );
+    return checkRoom(context, total, due) ?? bookPayment(context, made);
+  }
+  const payable = payableOf(purchase, data);
+  return (
+    checkTransferable(purchase, data, paid) ??
+    checkCovered(purchase, payable, total.minor) ??
+    checkRoom(context, total, payable.amount) ??
+    bookPayment(context, made)
   );
 };
 
+/** The discounts that the payment took are voided with it. */
 export const voidPayment: Effect<CommentInput> = ({ purchase, data, itemId }, { comment }) => {
   const payment = { ...itemOf(purchase.payments, itemId), voidedAt: data.now };
+  const isItsDiscount = ({ paymentId }: Invoice) => paymentId === payment.id;
   const set = {
     payments: replacing(purchase.payments, payment),
+    invoices: purchase.invoices.map((each) => (isItsDiscount(each) ? { ...each, voidedAt: data.now } : each)),
     ...(payment.lastInvoice && { invoicingClosedOn: null }),
   };
+  const about = { ...aboutPayment(payment), ...aboutDiscounts(purchase.invoices.filter(isItsDiscount)) };
   return (
     checkVoidReason(comment) ??
-    actionResult({ kind: 'payment_voided', ...aboutPayment(payment), comment }, withLapsedDecisions(purchase, set))
+    actionResult({ kind: 'payment_voided', ...about, comment }, withLapsedDecisions(purchase, set))
   );
 };
 

@@ -3,7 +3,7 @@ import type { Purchase } from '../model/purchase';
 import { subtract, sum, type Money } from '../money/money';
 import { goodsReceived } from '../orders/goods-received';
 import { billsInForce } from './open-invoices';
-import { invoiceBalance } from './outstanding-balance';
+import { balanceBeforeDiscounts } from './outstanding-balance';
 
 /** Whether goods of this value are invoiced, to within the tolerance. A part credit lowers the price and leaves them invoiced. */
 export function isInvoicedInFull(
@@ -20,5 +20,5 @@ export function isInvoicedInFull(
 export function uninvoicedRest(purchase: Purchase): Money {
   const { value, moreMayCome } = goodsReceived(purchase);
   const expected = !moreMayCome && !purchase.invoicingClosedOn && !isInvoicedInFull(value, purchase);
-  return { ...value, minor: expected ? Math.max(0, value.minor - invoiceBalance(purchase).invoiced.minor) : 0 };
+  return { ...value, minor: expected ? Math.max(0, value.minor - balanceBeforeDiscounts(purchase).invoiced.minor) : 0 };
 }

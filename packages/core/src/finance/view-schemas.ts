@@ -1,8 +1,9 @@
 import * as z from 'zod';
 import { Signatures } from '../approval/schemas';
+import { Dispute } from '../model/dispute';
 import { ACCEPTANCE_KINDS, FINANCE_STATUSES, ITEM_ACTIONS } from '../model/vocabulary';
 import { buttonsNamed } from '../schemas/buttons';
-import { AmountSchema } from '../schemas/common';
+import { AmountSchema, Named } from '../schemas/common';
 
 export const InvoiceView = z.object({
   id: z.string(),
@@ -20,6 +21,15 @@ export const InvoiceView = z.object({
   sharedInvoice: z.boolean(),
   /** The total of an invoice that covers several orders. */
   sharedTotal: z.string().nullable(),
+  directDebit: z.boolean(),
+  discountPercent: z.string().nullable(),
+  discountUntil: z.string().nullable(),
+  /** What a payment that settles it saves, if that is dated `discountUntil` or earlier. */
+  discount: z.string().nullable(),
+  /** Set on the credit that records a discount: the payment that took it. */
+  paymentId: z.string().nullable(),
+  /** Set while finance holds this invoice and something is outstanding on it. */
+  dispute: Dispute.nullable(),
   voided: z.boolean(),
   actions: buttonsNamed(ITEM_ACTIONS.invoices),
 });
@@ -32,6 +42,8 @@ export const PaymentView = z.object({
   amount: z.string(),
   reference: z.string(),
   invoiceIds: z.array(z.string()),
+  /** The early-payment discount that it took. */
+  discount: z.string().nullable(),
   voided: z.boolean(),
   actions: buttonsNamed(ITEM_ACTIONS.payments),
 });
@@ -73,14 +85,22 @@ export const FinanceView = z.object({
   paid: z.string(),
   /** Below 0 when a refund is due. */
   outstanding: z.string(),
-  /** What may be paid now. */
+  /** The early-payment discounts taken. `invoiceAmount` is lower by this. */
+  discounts: z.string(),
+  /** What may be paid now. It leaves out disputed invoices and direct debits. */
   payable: z.string(),
   /** After the delivery is complete, the value received for which an invoice is still expected. */
   uninvoiced: z.string(),
   /** Whether an overrun holds all payments. */
   held: z.boolean(),
+  /** Set while finance holds all payments to the supplier. */
+  supplierDispute: Dispute.nullable(),
   excesses: z.array(ExcessView),
   invoices: z.array(InvoiceView),
   payments: z.array(PaymentView),
 });
 export type FinanceView = z.infer<typeof FinanceView>;
+
+/** A supplier, and why all payments to it are on hold, if they are. */
+export const SupplierHold = Named.extend({ dispute: Dispute.nullable() });
+export type SupplierHold = z.infer<typeof SupplierHold>;

@@ -5,6 +5,7 @@ import type { Actor, DeputySchedule } from '../people/deputies';
 import type { Person } from '../people/person';
 import type { CheckResult } from '../refusal';
 import type { Named } from '../schemas/common';
+import type { Dispute } from './dispute';
 import type { Purchase } from './purchase';
 import type { ReviewRule } from './review';
 import type { Task } from './task';
@@ -17,6 +18,8 @@ export interface SupplierData {
   active: boolean;
   avgScore: Decimal | null;
   evaluationCount: number;
+  /** Set while finance holds all payments to it. */
+  dispute: Dispute | null;
   /** Its payment days in words, if it has any. */
   paymentTerms?: string;
 }

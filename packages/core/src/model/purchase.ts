@@ -1,6 +1,7 @@
 import type { Day, Instant } from '../calendar';
 import { subtract, type Decimal, type Money } from '../money/money';
 import type { Acting } from '../schemas/common';
+import type { Dispute } from './dispute';
 import type { StoredFile } from './files';
 import type { LinkedRequest } from './linked-request';
 import type { MissedDate, Order, OrderChange, OrderLine } from './order';
@@ -155,6 +156,14 @@ export interface Invoice extends Entry {
   shared: boolean;
   /** That whole invoice's total, where it was stated. */
   sharedTotal: Money | null;
+  /** The supplier collects it, so nobody transfers it. */
+  directDebit: boolean;
+  /** Its early-payment discount. Both are set, or neither. */
+  discountPercent: Decimal | null;
+  discountUntil: Day | null;
+  /** Set on the credit that records a discount: the payment that took it. */
+  paymentId: string | null;
+  dispute: Dispute | null;
 }
 
 export interface Payment extends Entry {
@@ -165,6 +174,8 @@ export interface Payment extends Entry {
   invoiceIds: readonly string[];
   /** With this payment, finance said that no more invoices will come. */
   lastInvoice: boolean;
+  /** It was more than the goods and the signatures allowed, and was recorded because the money had left. */
+  beyondApproval: boolean;
 }
 
 export interface Evaluation extends Record<Criterion, number> {

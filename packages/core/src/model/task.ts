@@ -2,11 +2,14 @@ import type { Day, Instant } from '../calendar';
 import type { Money } from '../money/money';
 import type { Role } from '../people/person';
 import type { WorkingStage } from './stages-and-statuses';
-import type { RequestAction } from './vocabulary';
+import type { ActionName } from './vocabulary';
 
-/** The actions that a task can ask for. `ask_approver` means resolving a loss, which a credit note can do as well. */
+/**
+ * The actions that a task can ask for. `ask_approver` means resolving a loss, which a credit note can do as well.
+ * `release_invoice` means checking a dispute, after which the invoice or its supplier may also be kept on hold.
+ */
 export type TaskAction = Extract<
-  RequestAction,
+  ActionName,
   | 'edit'
   | 'pre_approve'
   | 'approve_review'
@@ -21,6 +24,7 @@ export type TaskAction = Extract<
   | 'accept_loss'
   | 'ask_approver'
   | 'record_payment'
+  | 'release_invoice'
   | 'evaluate'
 >;
 

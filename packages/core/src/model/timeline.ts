@@ -3,7 +3,7 @@ import { toAmount } from '../money/money';
 import { Acting, AmountSchema, Named } from '../schemas/common';
 import type { Review } from './review';
 import { STAGES } from './stages-and-statuses';
-import { TIMELINE_KINDS } from './vocabulary';
+import { HOLD_CAUSES, TIMELINE_KINDS } from './vocabulary';
 import { Warning } from './warning';
 
 export const Authority = z.object({
@@ -83,6 +83,20 @@ export const TimelineEntry = z.object({
   differentInvoice: z.boolean().optional(),
   /** Finance said that no more invoices will come. */
   lastInvoice: z.boolean().optional(),
+  directDebit: z.boolean().optional(),
+  discountPercent: z.string().optional(),
+  discountUntil: z.string().optional(),
+  /** The invoice keeps the hold of the voided one that it replaces. The comment is the reason. */
+  keepsHold: z.boolean().optional(),
+  /** The payment that was recorded with an invoice that was already paid. */
+  payment: z.object({ id: z.string(), amount: AmountSchema }).optional(),
+  /** What held a payment that was recorded all the same, because the money had left. */
+  despite: z.array(z.enum(HOLD_CAUSES)).optional(),
+  beyondApproval: z.boolean().optional(),
+  /** The credits for the discounts that a payment took. They are voided with it. */
+  discounts: z
+    .array(z.object({ id: z.string(), invoiceId: z.string(), number: z.string(), amount: AmountSchema }))
+    .optional(),
   average: z.string().optional(),
   files: z.array(z.object({ id: z.string(), name: z.string(), sha256: z.string() })).optional(),
 });

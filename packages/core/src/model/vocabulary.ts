@@ -29,6 +29,10 @@ export const ACCEPTANCE_KINDS = ['overrun', 'early', 'loss'] as const;
 export type AcceptanceKind = (typeof ACCEPTANCE_KINDS)[number];
 export type AskKind = Exclude<AcceptanceKind, 'overrun'>;
 
+/** What can hold a payment: an overrun, goods that have not arrived, or finance's dispute with the supplier. */
+export const HOLD_CAUSES = ['overrun', 'goods', 'dispute'] as const;
+export type HoldCause = (typeof HOLD_CAUSES)[number];
+
 export const CRITERIA = ['quality', 'timeliness', 'price', 'communication'] as const;
 export type Criterion = (typeof CRITERIA)[number];
 
@@ -89,7 +93,7 @@ export const ITEM_ACTIONS = {
   invitations: ['remind_supplier', 'revoke_invitation'],
   deliveries: ['void_delivery'],
   returns: ['void_return'],
-  invoices: ['void_invoice'],
+  invoices: ['void_invoice', 'hold_invoice', 'release_invoice'],
   payments: ['void_payment'],
 } as const;
 export type ItemKind = keyof typeof ITEM_ACTIONS;
@@ -152,6 +156,8 @@ export const TIMELINE_KINDS = [
   'invoice_recorded',
   'credit_note_recorded',
   'invoice_voided',
+  'invoice_held',
+  'invoice_released',
   'payment_recorded',
   'refund_recorded',
   'payment_voided',

@@ -1,5 +1,5 @@
 import { msg, type Message } from '@countersign/messages';
-import { findExcess } from '../finance/payable';
+import { findExcess } from '../finance/excesses';
 import { aboutRequest, type NewNotification } from '../model/notification';
 import type { Purchase } from '../model/purchase';
 import type { TimelineEntry } from '../model/timeline';

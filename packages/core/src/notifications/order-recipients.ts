@@ -1,6 +1,6 @@
 import { msg, type Message } from '@countersign/messages';
 import { invoiceBalance } from '../finance/outstanding-balance';
-import { findExcess } from '../finance/payable';
+import { findExcess } from '../finance/excesses';
 import { aboutRequest, type NewNotification } from '../model/notification';
 import { holds, type Person, type Role } from '../people/person';
 import { newlyStuckTask, whyStuck } from '../workflow/stuck';

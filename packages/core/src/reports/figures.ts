@@ -1,3 +1,4 @@
+import { discountsTaken } from '../finance/open-invoices';
 import { invoiceBalance } from '../finance/outstanding-balance';
 import { uninvoicedRest } from '../finance/uninvoiced';
 import { findSelectedOffer, isApproved, isPastFinance, netOf, notVoided, type Purchase } from '../model/purchase';
@@ -42,7 +43,8 @@ export function ownFigures(purchase: Purchase): OwnFigures {
   const [net, whole] = balance.invoiced.minor > 0 ? [invoiced, balance.invoiced] : [approved, price.amount];
   const spent = money(toBig(balance.paid).times(net.minor).div(whole.minor), approved.currency).minor;
 
-  const cost = Math.max(expectedCost(purchase, approved), invoiced.minor);
+  const saved = Math.round(discountsTaken(purchase.invoices) * (net.minor / whole.minor));
+  const cost = Math.max(Math.max(0, expectedCost(purchase, approved) - saved), invoiced.minor);
   const ownApproved = scale(approved, shareExpected(purchase)).minor;
   const ownEstimate = comparedEstimate(purchase).minor;
   return { ownPending: 0, ownApproved, ownSpent: spent, ownCommitted: cost - spent, ownEstimate };

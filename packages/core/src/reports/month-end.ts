@@ -1,4 +1,5 @@
 import type { Day } from '../calendar';
+import { discountsTaken } from '../finance/open-invoices';
 import { isInvoicedInFull } from '../finance/uninvoiced';
 import { notVoided, selectedOffer, type Purchase, type ReceivedLine } from '../model/purchase';
 import { valueOfGoods } from '../orders/goods-received';
@@ -41,11 +42,11 @@ export function balancePeriods(purchase: Purchase): BalancePeriod[] {
   const periods: BalancePeriod[] = [];
   let receipts: ReceivedLine[] = [];
   let received = { ...selectedOffer(purchase).amount, minor: 0 };
+  const issuedBy = (day: Day) => purchase.invoices.filter(({ issuedOn }) => issuedOn <= day);
   function expectsInvoice(day: Day): boolean {
     if (closedOn && closedOn <= day) return false;
     if (!settledOn || day < settledOn) return true;
-    const issued = purchase.invoices.filter(({ issuedOn }) => issuedOn <= day);
-    return !isInvoicedInFull(received, { invoices: issued, tolerancePercent });
+    return !isInvoicedInFull(received, { invoices: issuedBy(day), tolerancePercent });
   }
   for (const [index, since] of days.entries()) {
     if (goodsDays.has(since)) {
@@ -55,7 +56,8 @@ export function balancePeriods(purchase: Purchase): BalancePeriod[] {
     }
     const invoiced = sumUpTo(invoices, since);
     // `invoiced` is negative if a credit note is dated before its invoice. That must not raise the uninvoiced value.
-    const uninvoiced = expectsInvoice(since) ? Math.max(0, received.minor - Math.max(0, invoiced)) : 0;
+    const billed = Math.max(0, invoiced + discountsTaken(issuedBy(since)));
+    const uninvoiced = expectsInvoice(since) ? Math.max(0, received.minor - billed) : 0;
     const unpaid = invoiced - sumUpTo(payments, since);
     periods.push({ since, until: days[index + 1] ?? null, uninvoiced, unpaid });
   }

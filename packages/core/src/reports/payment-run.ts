@@ -1,6 +1,9 @@
 import { msg } from '@countersign/messages';
-import { unpaidInvoices } from '../finance/open-invoices';
-import { isApproved, type Purchase } from '../model/purchase';
+import Big from 'big.js';
+import type { Day } from '../calendar';
+import { proposePayment } from '../finance/payable';
+import type { ActionContext } from '../model/action-context';
+import { isApproved, selectedOffer } from '../model/purchase';
 import { money, sum, toAmount, toBig, type Amount, type Money } from '../money/money';
 import { invalid, refuse, type CheckResult } from '../refusal';
 import type { RequestDetail } from '../workflow/detail/schemas';
@@ -16,11 +19,12 @@ export function totalsPerCurrency(amounts: readonly (Money | Amount)[]): Amount[
   return [...totals].sort(([a], [b]) => a.localeCompare(b)).map(([currency, minor]) => toAmount({ minor, currency }));
 }
 
-/** Keeps each invoice that, with those kept before it, stays within what may be paid now on its request. */
+/** Keeps each invoice that may be transferred and, with those kept before it, stays within what its request allows. */
 export function withinPayable(invoices: readonly OpenInvoice[]): OpenInvoice[] {
   const minorOf = ({ amount, currency }: Amount) => money(amount, currency).minor;
   const totals = new Map<string, number>();
-  return invoices.filter(({ request, outstanding }) => {
+  return invoices.filter(({ request, outstanding, heldBy, directDebit }) => {
+    if (heldBy === 'dispute' || directDebit) return false;
     const total = (totals.get(request.id) ?? 0) + minorOf(outstanding);
     const fits = total <= minorOf(request.payable);
     if (fits) totals.set(request.id, total);
@@ -39,29 +43,54 @@ export function settledInvoices({ finance }: RequestDetail, invoiceIds: readonly
     });
 }
 
-/** One payment for each request, of all that is outstanding on those of its invoices that were paid. */
-export function runPayments(paid: readonly OpenInvoice[]): RunPayment[] {
+/** What settling an open invoice on this day saves, if anything. */
+export function discountOn({ discount }: OpenInvoice, day: Day): Amount | undefined {
+  return discount && day <= discount.until ? discount.amount : undefined;
+}
+
+/** An invoice that a run paid, with the discount that was taken on it. */
+export interface PaidInvoice extends OpenInvoice {
+  discountTaken?: Amount;
+}
+
+export function amountPaid({ outstanding, discountTaken }: PaidInvoice): Amount {
+  return toAmount(money(new Big(outstanding.amount).minus(discountTaken?.amount ?? 0), outstanding.currency));
+}
+
+/** One payment for each request, which settles those of its invoices that were paid. */
+export function runPayments(paid: readonly PaidInvoice[]): RunPayment[] {
   return [...new Set(paid.map(({ request }) => request.id))].flatMap((requestId) => {
     const invoices = paid.filter(({ request }) => request.id === requestId);
     const version = Math.min(...invoices.map(({ request }) => request.version));
     const invoiceIds = invoices.map(({ id }) => id);
-    const totals = totalsPerCurrency(invoices.map(({ outstanding }) => outstanding));
-    return totals.map(({ amount }) => ({ requestId, version, invoiceIds, amount }));
+    const [discount] = totalsPerCurrency(invoices.flatMap(({ discountTaken }) => discountTaken ?? []));
+    const totals = totalsPerCurrency(invoices.map(amountPaid));
+    return totals.map(({ amount }) => ({ requestId, version, invoiceIds, amount, discount: discount?.amount }));
   });
 }
 
-/** A run pays all that is outstanding on the invoices that it names. */
-export function checkRunPayment(purchase: Purchase, { version, invoiceIds, amount }: RunPayment): CheckResult {
+/** A run settles all the invoices that it names, and none of them may be on hold or a direct debit. */
+export function checkRunPayment({ purchase, data }: ActionContext, payment: RunPayment & { paidOn: Day }): CheckResult {
+  const { version, invoiceIds, amount, discount } = payment;
   if (version !== purchase.version) return refuse('stale_version');
-  const open = isApproved(purchase) ? unpaidInvoices(purchase) : [];
-  const named = open.filter(({ invoice }) => invoiceIds.includes(invoice.id));
-  const [first] = named;
-  if (!first || named.length < invoiceIds.length) return invalid('invoiceIds', msg('paying.unknownInvoice'));
+  if (!isApproved(purchase) || invoiceIds.length === 0) return invalid('invoiceIds', msg('paying.unknownInvoice'));
+  const { transfers, discounts, leftOut } = proposePayment(purchase, data, payment);
+  if (leftOut[0]) return leftOut[0].refusal;
 
-  const outstanding = sum(
-    named.map((each) => each.outstanding),
-    first.outstanding.currency,
-  );
-  if (toBig(outstanding).eq(amount)) return undefined;
+  const { currency } = selectedOffer(purchase).amount;
+  const totalOf = (parts: { amount: Money }[]) =>
+    sum(
+      parts.map((part) => part.amount),
+      currency,
+    );
+  const outstanding = totalOf([...transfers, ...discounts]);
+  const takesWholeDiscount = !discount && toBig(totalOf(transfers)).eq(amount);
+  if (
+    takesWholeDiscount ||
+    toBig(outstanding)
+      .minus(discount ?? 0)
+      .eq(amount)
+  )
+    return undefined;
   return invalid('amount', msg('paying.runAmountDiffers', { outstanding }));
 }

@@ -91,16 +91,16 @@ export const MOST_GROUPS = 100;
 
 const MOST_RUN_PAYMENTS = 500;
 
-const RunPayment = PaymentInput.pick({ lastInvoice: true, backdated: true }).extend({
+const RunPayment = PaymentInput.pick({ discount: true, lastInvoice: true, backdated: true }).extend({
   requestId: field.id(),
   version: field.version,
   invoiceIds: InvoiceIds,
-  /** All that is outstanding on those invoices. */
+  /** All that is outstanding on those invoices, less the discount. */
   amount: field.positive(fieldError('field.enterAmount')),
 });
 export type RunPayment = z.infer<typeof RunPayment>;
 
-export const PaymentRunInput = PaymentInput.omit({ amount: true, invoiceIds: true }).extend({
+export const PaymentRunInput = PaymentInput.omit({ amount: true, discount: true, invoiceIds: true }).extend({
   payments: field
     .list(RunPayment, MOST_RUN_PAYMENTS, {
       missing: fieldError('paying.tickPaidInvoices'),

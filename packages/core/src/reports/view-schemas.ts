@@ -1,9 +1,10 @@
 import * as z from 'zod';
 import { Budget } from '../budgets/schemas';
+import { Dispute } from '../model/dispute';
 import { STAGES, STATUSES } from '../model/stages-and-statuses';
 import { Supplier } from '../model/supplier';
 import { TimelineEntry } from '../model/timeline';
-import { ORDER_STATES } from '../model/vocabulary';
+import { ORDER_STATES, HOLD_CAUSES } from '../model/vocabulary';
 import { MissedDates } from '../orders/schemas';
 import { AmountSchema, Named, pageOf } from '../schemas/common';
 import { WaitingFor } from '../workflow/detail/schemas';
@@ -169,16 +170,29 @@ export const OpenInvoice = z.object({
   dueDate: day,
   amount: AmountSchema,
   outstanding: AmountSchema,
-  /** Whether more is outstanding on it than may be paid now. */
+  /** Whether it is in dispute, or more is to be transferred on it than may be paid now. */
   held: z.boolean(),
-  /** Why: an overrun, or goods that have not arrived. */
-  heldBy: z.enum(['overrun', 'goods']).nullable(),
+  /** Why: an overrun, goods that have not arrived, or a dispute. */
+  heldBy: z.enum(HOLD_CAUSES).nullable(),
+  /** Set while finance holds this invoice. */
+  dispute: Dispute.nullable(),
+  /** Set while finance holds all payments to its supplier. */
+  supplierDispute: Dispute.nullable(),
+  directDebit: z.boolean(),
+  /** What a payment that settles it saves, if that is dated `until` or earlier. */
+  discount: z.object({ amount: AmountSchema, percent: z.string(), until: day }).nullable(),
   /** The open invoice of the same request that is due just before this one. */
   follows: z.object({ id: z.string(), number: z.string() }).nullable(),
 });
 export type OpenInvoice = z.infer<typeof OpenInvoice>;
 
-export const OpenInvoicesReport = counted(OpenInvoice).extend({ outstanding: z.array(AmountSchema) });
+export const OpenInvoicesReport = counted(OpenInvoice).extend({
+  outstanding: z.array(AmountSchema),
+  /** What early-payment discounts can still save on the invoices that may be paid. */
+  discounts: z.array(AmountSchema),
+  /** All suppliers whose payments are on hold, whatever the filter. */
+  heldSuppliers: z.array(Named.extend({ dispute: Dispute })),
+});
 export type OpenInvoicesReport = z.infer<typeof OpenInvoicesReport>;
 
 const StoredPayment = z.object({ paidOn: day, reference: z.string() });

@@ -1,6 +1,6 @@
-import { coveredBy } from '../finance/payable';
+import { coveredBy, isPaidBeyondApproval } from '../finance/excesses';
 import type { CountedAmount } from '../model/linked-request';
-import { isApproved, isStopped, type Purchase } from '../model/purchase';
+import { isApproved, isStopped, type Acceptance, type Purchase } from '../model/purchase';
 import { totalOf } from '../model/purchase-total';
 import { scale, type Money } from '../money/money';
 import { shareExpected } from '../orders/goods-received';
@@ -14,7 +14,10 @@ function approvedAmount(purchase: Purchase): Money {
   const total = totalOf(purchase);
   // After a reorder, the missing goods count on the new request, so they are left out here.
   const ordered = purchase.reorderId ? scale(total, shareExpected(purchase)) : total;
-  const overruns = purchase.acceptances.filter(({ kind }) => kind === 'overrun').map(coveredBy);
+  // An overrun that was already paid is accepted as a loss.
+  const isPaidOverrun = (each: Acceptance) =>
+    each.kind === 'loss' && coveredBy(each) > total.minor && isPaidBeyondApproval(purchase);
+  const overruns = purchase.acceptances.filter((each) => each.kind === 'overrun' || isPaidOverrun(each)).map(coveredBy);
   return { ...total, minor: Math.max(ordered.minor, ...overruns) };
 }
 

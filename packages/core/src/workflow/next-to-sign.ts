@@ -1,5 +1,5 @@
 import { selectionToSign } from '../approval/second-signature';
-import { payableOf } from '../finance/payable';
+import { excessesOf } from '../finance/excesses';
 import { isApproved, isStopped, waitingChange, type Purchase, type ToSign } from '../model/purchase';
 import { changeToSign } from '../order-changes/change-actions';
 
@@ -7,6 +7,6 @@ import { changeToSign } from '../order-changes/change-actions';
 export function nextToSign(purchase: Purchase): ToSign | undefined {
   const change = waitingChange(purchase);
   if (change) return changeToSign(change);
-  if (isApproved(purchase)) return payableOf(purchase).excesses.find(({ waitsForApprover }) => waitsForApprover);
+  if (isApproved(purchase)) return excessesOf(purchase).find(({ waitsForApprover }) => waitsForApprover);
   return purchase.stage === 'final_approval' && !isStopped(purchase) ? selectionToSign(purchase) : undefined;
 }

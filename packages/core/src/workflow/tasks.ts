@@ -3,6 +3,7 @@ import { preApprovingDepartment } from '../approval/pre-approvers';
 import { selectionToSign, signedBy } from '../approval/second-signature';
 import { addDays, startOfDay, type Day } from '../calendar';
 import { invoiceRecorders } from '../finance/acceptances';
+import { holdCheckDay, supplierDispute } from '../finance/disputes';
 import { unpaidInvoices } from '../finance/open-invoices';
 import { invoiceBalance } from '../finance/outstanding-balance';
 import { payableOf } from '../finance/payable';
@@ -11,6 +12,7 @@ import type { RuleData } from '../model/action-context';
 import { isApproved, isStopped, selectedOffer, waitingChange, type Purchase, type ToSign } from '../model/purchase';
 import { isDue, isSameWork, type Task } from '../model/task';
 import { SIGNINGS } from '../model/vocabulary';
+import type { Money } from '../money/money';
 import { changeToSign } from '../order-changes/change-actions';
 import { goodsMayCome } from '../orders/goods-received';
 import { openReviews } from '../reviews/current-reviews';
@@ -123,10 +125,27 @@ function deliveryWork(purchase: Purchase): TaskFields[] {
   ];
 }
 
+/** A direct debit waits for finance only once its due date has passed, and a dispute only once its check is due. */
+function paymentWork(purchase: Purchase, payable: Money, data: RuleData): TaskFields[] {
+  const unpaid = unpaidInvoices(purchase).map(({ invoice }) => invoice);
+  const ofSupplier = supplierDispute(purchase, data);
+  const undisputed = ofSupplier ? [] : unpaid.filter(({ dispute }) => !dispute);
+  const debit = undisputed.find(({ directDebit }) => directDebit);
+  const disputes = [ofSupplier, ...unpaid.map(({ dispute }) => dispute)];
+  const [checkOn] = disputes.flatMap((dispute) => (dispute ? holdCheckDay(dispute) : [])).sort();
+
+  const work: TaskFields[] = [];
+  if (payable.minor > 0)
+    work.push({ action: 'record_payment', since: Math.min(...undisputed.map(({ recordedAt }) => recordedAt)) });
+  else if (debit) work.push({ action: 'record_payment', ...openingAfter(debit.dueDate, data) });
+  if (checkOn) work.push({ action: 'release_invoice', ...openingAfter(addDays(checkOn, -1), data) });
+  return work;
+}
+
 /** Unsettled invoices and payments wait at any stage after approval. A new stage does not restart their waiting time. */
 function financeWork(purchase: Purchase, data: RuleData): TaskFields[] {
   const { outstanding } = invoiceBalance(purchase);
-  const { amount: payable, excesses } = payableOf(purchase);
+  const { amount: payable, excesses } = payableOf(purchase, data);
   const work = excesses
     .filter(({ waitsForApprover }) => waitsForApprover)
     .map((excess): TaskFields => ({
@@ -136,10 +155,7 @@ function financeWork(purchase: Purchase, data: RuleData): TaskFields[] {
     }));
 
   if (outstanding.minor < 0) work.push({ action: 'record_payment' });
-  if (payable.minor > 0) {
-    const since = Math.min(...unpaidInvoices(purchase).map(({ invoice }) => invoice.recordedAt));
-    work.push({ action: 'record_payment', since });
-  }
+  if (outstanding.minor > 0) work.push(...paymentWork(purchase, payable, data));
   if (excesses.some(({ kind }) => kind === 'loss')) work.push({ action: 'ask_approver' });
   else if (outstanding.minor === 0 && (purchase.stage === 'finance' || uninvoicedRest(purchase).minor > 0))
     work.push({ action: 'record_invoice' });

@@ -16,8 +16,15 @@ import type { EvaluationInput } from '../evaluation/schemas';
 import { accepting } from '../finance/acceptance-actions';
 import { askApprover, declineAsk, somethingAsked, somethingToAsk, withdrawAsk } from '../finance/ask-approver';
 import { canBeClosed, closeFinance } from '../finance/close-finance';
+import { canBeHeld, canBeReleased, holdInvoice, releaseInvoice } from '../finance/disputes';
 import type { PaymentInput } from '../finance/input-schemas';
-import { leavesNoCreditBehind, recordInvoice, voidInvoice, type InvoiceContent } from '../finance/invoice-actions';
+import {
+  canBeVoided,
+  leavesNoCreditBehind,
+  recordInvoice,
+  voidInvoice,
+  type InvoiceContent,
+} from '../finance/invoice-actions';
 import {
   leavesNoRefundBehind,
   notSettled,
@@ -125,6 +132,8 @@ export interface ActionInputs {
   void_return: CommentInput;
   record_invoice: InvoiceContent;
   void_invoice: CommentInput;
+  hold_invoice: CommentInput;
+  release_invoice: CommentInput;
   accept_overrun: CommentInput;
   release_early: CommentInput;
   accept_loss: CommentInput;
@@ -288,10 +297,12 @@ export const TRANSITIONS: { [Name in ActionName]: Transition<ActionInputs[Name]>
   void_invoice: {
     by: onceApproved(finance),
     on: 'invoices',
-    when: isNotVoided('invoices'),
+    when: canBeVoided,
     guards: [leavesNoCreditBehind],
     effect: voidInvoice,
   },
+  hold_invoice: { by: onceApproved(finance), on: 'invoices', when: canBeHeld, effect: holdInvoice },
+  release_invoice: { by: onceApproved(finance), on: 'invoices', when: canBeReleased, effect: releaseInvoice },
   accept_overrun: { ...laterDecision, ...accepting('overrun') },
   release_early: { ...laterDecision, ...accepting('early') },
   accept_loss: { ...laterDecision, ...accepting('loss') },

@@ -87,6 +87,10 @@ export const SUBJECTS: Subject[] = [
     routes: {
       'POST /requests/:id/invoices': 'Record an invoice, or a credit note (negative)',
       'POST /requests/:id/invoices/:itemId/void': 'Void an invoice',
+      'POST /requests/:id/invoices/:itemId/hold': 'Put an invoice on hold, with a reason',
+      'POST /requests/:id/invoices/:itemId/release': 'Release an invoice that is on hold',
+      'POST /suppliers/:id/hold': 'Put all payments to a supplier on hold, with a reason',
+      'POST /suppliers/:id/release': 'Release the payments to a supplier',
       'POST /requests/:id/accept-overrun': 'Accept an overrun or a loss, or release a payment early',
       'POST /requests/:id/ask-approver': 'Ask the final approvers for an early release, or to accept a loss',
       'POST /requests/:id/withdraw-ask': 'Stop asking the final approvers',

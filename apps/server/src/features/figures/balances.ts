@@ -1,7 +1,14 @@
-import { balancePeriods, isApproved, payableOf, uninvoicedRest, unpaidInvoices } from '@countersign/core';
+import {
+  balancePeriods,
+  discountsOffered,
+  isApproved,
+  payableOf,
+  uninvoicedRest,
+  unpaidInvoices,
+} from '@countersign/core';
 import type { Database } from '../../platform/database/database';
 import { bit, type Row } from '../../platform/database/tables';
-import type { StoredPurchase } from '../../purchases/services';
+import type { LoadedRequest, StoredPurchase } from '../../purchases/services';
 import { replaceDerivedRows } from '../../purchases/store/derived-rows';
 
 /** What the month-end reports read. */
@@ -10,10 +17,11 @@ export function balanceRowsOf({ seq, purchase }: StoredPurchase): Row<'balanceSp
 }
 
 /** What the Open invoices report and the reminders read. */
-export function openInvoiceRowsOf({ seq, purchase }: StoredPurchase): Row<'openInvoices'>[] {
+export function openInvoiceRowsOf({ seq, purchase, data }: LoadedRequest): Row<'openInvoices'>[] {
   const unpaid = purchase.invoices.length > 0 ? unpaidInvoices(purchase) : [];
   if (unpaid.length === 0) return [];
-  const { amount, excesses } = payableOf(purchase);
+  const { amount, excesses } = payableOf(purchase, data);
+  const discounts = discountsOffered(purchase);
   const ofRequest = {
     requestSeq: seq,
     payable: amount.minor,
@@ -24,10 +32,11 @@ export function openInvoiceRowsOf({ seq, purchase }: StoredPurchase): Row<'openI
     ...ofRequest,
     invoiceId: invoice.id,
     outstanding: outstanding.minor,
+    discount: discounts.get(invoice.id)?.minor ?? 0,
   }));
 }
 
-export async function storeBalances(db: Database, request: StoredPurchase): Promise<void> {
+export async function storeBalances(db: Database, request: LoadedRequest): Promise<void> {
   await replaceDerivedRows(db, 'balanceSpells', request.seq, balanceRowsOf(request));
   if (request.purchase.invoices.length > 0)
     await replaceDerivedRows(db, 'openInvoices', request.seq, openInvoiceRowsOf(request));

@@ -3,7 +3,7 @@ import type { Database } from '../../platform/database/database';
 import { prepared, type Given } from '../../platform/database/prepared';
 
 /** Suppliers with the same tax number are one company that was entered twice. */
-const supplierAndTwins = prepared((query, id: Given<string>) =>
+export const supplierAndTwins = prepared((query, id: Given<string>) =>
   query
     .selectFrom('suppliers')
     .select('id')
@@ -22,6 +22,7 @@ const invoicesWithDigits = prepared((query, supplierIds: Given<string[]>, digits
     .where('supplierId', 'in', supplierIds)
     .where('digitsKey', '=', digitsKey)
     .where('voidedAt', 'is', null)
+    .where('paymentId', 'is', null)
     .orderBy('recordedAt'),
 );
 

@@ -1,4 +1,5 @@
 import * as core from '@countersign/core';
+import { ById } from '../../platform/http/params';
 import type { Http } from '../../platform/http/server';
 import {
   actionRouter,
@@ -9,7 +10,9 @@ import {
   versionAndWarnings,
 } from '../../purchases/actions/action-route';
 import type { Services } from '../../purchases/services';
+import { administer } from '../administration/administer';
 import { similarInvoices } from './find-similar-invoices';
+import { holdSupplier, releaseSupplier } from './supplier-hold';
 
 export function invoiceRoutes(app: Http, services: Services): void {
   const route = actionRouter(app, services);
@@ -19,6 +22,8 @@ export function invoiceRoutes(app: Http, services: Services): void {
     input: { ...input, similar: await similarInvoices(services.db, request, input.invoiceNumber) },
   }));
   route('POST', '/invoices/:itemId/void', CommentBody, onItem('void_invoice'));
+  route('POST', '/invoices/:itemId/hold', CommentBody, onItem('hold_invoice'));
+  route('POST', '/invoices/:itemId/release', CommentBody, onItem('release_invoice'));
   route('POST', '/close-finance', CommentBody, onRequest('close_finance'));
 
   route('POST', '/accept-overrun', core.AcceptanceInput.extend(versionAndWarnings), (input) => ({
@@ -28,4 +33,15 @@ export function invoiceRoutes(app: Http, services: Services): void {
   route('POST', '/ask-approver', CommentBody, onRequest('ask_approver'));
   route('POST', '/withdraw-ask', CommentBody, onRequest('withdraw_ask'));
   route('POST', '/decline-ask', CommentBody.extend(versionAndWarnings), onRequest('decline_ask'));
+
+  const schema = { params: ById, body: core.CommentInput, response: { 200: core.SupplierHold } };
+  for (const [path, change] of Object.entries({ hold: holdSupplier, release: releaseSupplier }))
+    app.post(`/suppliers/:id/${path}`, { schema }, ({ caller, params, body }) =>
+      administer(
+        services,
+        caller,
+        (administration) => change(administration, params.id, body),
+        core.checkMayHoldSupplier,
+      ),
+    );
 }

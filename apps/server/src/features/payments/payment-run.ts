@@ -33,8 +33,8 @@ async function recordPayment(
     key: key && `${key} ${requestId}`,
     operation: `${requestId}/payment-run/${version}/${amount}`,
     body: { version },
-    intent({ purchase }) {
-      enforce(checkRunPayment(purchase, payment));
+    intent(request) {
+      enforce(checkRunPayment(request, payment));
       return { name: 'record_payment', input: payment };
     },
   });

@@ -4,9 +4,13 @@ import {
   referenceKey,
   toAmount,
   totalsPerCurrency,
+  type Day,
+  type HoldCause,
   type OpenInvoice,
   type OpenInvoiceFilter,
 } from '@countersign/core';
+import { sql } from 'kysely';
+import { toDispute } from '../../company/suppliers';
 import { sumBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
 import { contains } from '../../platform/database/dialects/dialect';
@@ -59,6 +63,11 @@ export function findOpenInvoices(
   return (limit === undefined ? found : found.limit(limit).offset(offset)).execute();
 }
 
+function excessHolding(row: Row<'openInvoices'> & Pick<Row<'invoices'>, 'directDebit'>): HoldCause | null {
+  if (row.directDebit || row.outstanding <= row.payable) return null;
+  return row.overrun ? 'overrun' : 'goods';
+}
+
 export async function describeOpenInvoices(db: Database, asked: Asked<InvoiceKey[]>): Promise<OpenInvoice[]> {
   const requests = asked.query.map(({ requestSeq }) => requestSeq);
   if (requests.length === 0) return [];
@@ -67,6 +76,8 @@ export async function describeOpenInvoices(db: Database, asked: Asked<InvoiceKey
     .select(['invoices.id', 'invoices.number', 'invoices.amount', 'invoices.issuedOn', 'invoices.dueDate'])
     .select(['invoices.supplierId', 'suppliers.name', 'totalCurrency as currency'])
     .select(['requests.id as requestId', 'requests.number as requestNumber', 'title'])
+    .select(['directDebit', 'discountPercent', 'discountUntil', 'invoices.holdReason', 'invoices.heldOn'])
+    .select(['suppliers.holdReason as supplierHoldReason', 'suppliers.heldOn as supplierHeldOn'])
     .select(['requests.version', 'requests.createdAt'])
     .where('open.requestSeq', 'in', requests)
     .orderBy('open.requestSeq')
@@ -79,8 +90,10 @@ export async function describeOpenInvoices(db: Database, asked: Asked<InvoiceKey
     .flatMap(({ invoiceId }) => byId.get(invoiceId) ?? [])
     .map(({ id, number, issuedOn, dueDate, currency, earlier, ...row }): OpenInvoice => {
       const amountOf = (minor: number) => toAmount({ minor, currency });
-      const held = row.outstanding > row.payable;
-      const cause = row.overrun ? 'overrun' : 'goods';
+      const { discountPercent: percent, discountUntil: until } = row;
+      const dispute = toDispute(row);
+      const supplierDispute = toDispute({ holdReason: row.supplierHoldReason, heldOn: row.supplierHeldOn });
+      const heldBy = (dispute ?? supplierDispute) ? 'dispute' : excessHolding(row);
       return {
         id,
         number,
@@ -98,21 +111,48 @@ export async function describeOpenInvoices(db: Database, asked: Asked<InvoiceKey
         },
         amount: amountOf(row.amount),
         outstanding: amountOf(row.outstanding),
-        held,
-        heldBy: held ? cause : null,
+        held: heldBy !== null,
+        heldBy,
+        dispute,
+        supplierDispute,
+        directDebit: row.directDebit === 1,
+        discount: row.discount > 0 && percent && until ? { amount: amountOf(row.discount), percent, until } : null,
         follows: earlier?.requestSeq === row.requestSeq ? { id: earlier.id, number: earlier.number } : null,
       };
     });
 }
 
+async function heldSuppliers(db: Database) {
+  const rows = await db.query
+    .selectFrom('suppliers')
+    .select(['id', 'name', 'holdReason', 'heldOn'])
+    .where('heldOn', 'is not', null)
+    .orderBy('heldOn')
+    .orderBy('sortKey')
+    .execute();
+  return rows.flatMap(({ id, name, ...columns }) => {
+    const dispute = toDispute(columns);
+    return dispute ? { id, name, dispute } : [];
+  });
+}
+
+const discountsToTake = (today: Day) =>
+  sql<number>`sum(case when "discountUntil" >= ${today} and outstanding <= payable and "directDebit" = 0
+    and invoices."heldOn" is null then discount else 0 end)`;
+
 export async function openInvoicesReport(db: Database, asked: Asked<OpenInvoiceFilter & Window>) {
   const sums = await matching(db, asked)
     .select(['totalCurrency as currency', sumOf('outstanding').as('minor'), rowCount.as('count')])
+    .select(discountsToTake(asked.company.today).as('discount'))
     .groupBy('totalCurrency')
     .execute();
   return {
     total: sumBy(sums, ({ count }) => count),
     outstanding: totalsPerCurrency(sums),
+    discounts: totalsPerCurrency(
+      sums.flatMap(({ currency, discount }) => (discount > 0 ? { currency, minor: discount } : [])),
+    ),
+    heldSuppliers: await heldSuppliers(db),
     items: await describeOpenInvoices(db, { ...asked, query: await findOpenInvoices(db, asked) }),
   };
 }

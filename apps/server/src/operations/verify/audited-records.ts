@@ -13,7 +13,18 @@ type Values = Record<string, unknown>;
 /** The fields that decide who signs in as whom, what they may approve, and where the money goes. */
 const COMPARED = {
   user: ['name', 'email', 'phone', 'department', 'roles', 'approvalLimit', 'currency', 'active'],
-  supplier: ['name', 'taxNumber', 'email', 'street', 'postcode', 'town', 'country', 'paymentDays', 'active'],
+  supplier: [
+    'name',
+    'taxNumber',
+    'email',
+    'street',
+    'postcode',
+    'town',
+    'country',
+    'paymentDays',
+    'active',
+    'paymentHold',
+  ],
   company: ['taxNumber', 'currency', 'invoiceTolerancePercent', 'secondApprovalAbove'],
   exchange_rate: ['rate'],
   delegation: ['startsOn', 'endsOn', 'lendsAuthority'],
@@ -22,7 +33,7 @@ type Subject = keyof typeof COMPARED;
 
 /** The log says nothing of a field that an upgrade added until someone changes it, so it has the upgrade's value. */
 const ADDED_BY_UPGRADE: Partial<Record<Subject, Values>> = {
-  supplier: { ...NO_ADDRESS, paymentDays: null },
+  supplier: { ...NO_ADDRESS, paymentDays: null, paymentHold: null },
   company: { taxNumber: '' },
 };
 
@@ -35,7 +46,8 @@ async function* storedRecords(db: Database): AsyncGenerator<[Subject, id: string
   for await (const rows of inBatches<Row<'users'>>(db, 'users', ['id']))
     for (const row of rows) yield ['user', row.id, `${row.name} <${row.email}>`, toUser(row)];
   for await (const rows of inBatches<Row<'suppliers'>>(db, 'suppliers', ['id']))
-    for (const row of rows) yield ['supplier', row.id, row.name, flatSupplier(toSupplier(row))];
+    for (const row of rows)
+      yield ['supplier', row.id, row.name, { ...flatSupplier(toSupplier(row)), paymentHold: row.holdReason }];
   for (const row of await db.query.selectFrom('company').selectAll().execute())
     yield ['company', 'company', row.name, row];
   for (const row of await db.query.selectFrom('exchangeRates').selectAll().execute())

@@ -36,6 +36,27 @@ export function withSplitOffers(entries: TimelineEntry[]): TimelineEntry[] {
   });
 }
 
+/** The timeline with an entry for each payment that came with its invoice, and each discount that came with its payment. */
+export function withJointEntries(entries: TimelineEntry[]): TimelineEntry[] {
+  return entries.flatMap<TimelineEntry>((entry) => {
+    const { kind, stage, actor, at, itemId = '', payment, beyondApproval, discounts = [] } = entry;
+    const about = { stage, actor, at };
+    if (payment) {
+      const { id, amount } = payment;
+      return [entry, { ...about, kind: 'payment_recorded', itemId: id, amount, invoiceIds: [itemId], beyondApproval }];
+    }
+    const credits = discounts.map(({ id, invoiceId, number, amount }): TimelineEntry => ({
+      ...about,
+      kind: kind === 'payment_voided' ? 'invoice_voided' : 'credit_note_recorded',
+      itemId: id,
+      subject: number,
+      amount,
+      invoiceIds: [invoiceId],
+    }));
+    return [entry, ...credits];
+  });
+}
+
 export type ItemType = 'offer' | 'change' | 'delivery' | 'return' | 'invoice' | 'payment';
 
 /** As in "invoice 2 (R-17)". */

@@ -11,7 +11,7 @@ import {
 } from '@countersign/core';
 import type { Message } from '@countersign/messages';
 import { msg } from '../../platform/messages';
-import { itemName, lastOf, withSplitOffers, type Check, type ItemType } from './check';
+import { itemName, lastOf, withJointEntries, withSplitOffers, type Check, type ItemType } from './check';
 
 interface Item {
   id: string;
@@ -74,7 +74,7 @@ function* compareItems(type: ItemType, items: Item[], entries: TimelineEntry[]) 
 
 const checkItems: Check = function* (records, timeline) {
   const { request, offers, orderChanges, deliveries, returns, invoices, payments } = records;
-  const entries = withSplitOffers(timeline);
+  const entries = withJointEntries(withSplitOffers(timeline));
   const amountOf = (minor: number, currency = request.totalCurrency) => ({ minor, currency });
   const items = {
     offer: offers.map(({ id, amount, currency }) => ({ id, amount: amountOf(amount, currency) })),

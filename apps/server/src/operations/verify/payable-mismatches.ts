@@ -1,6 +1,6 @@
 import { money, SIGNINGS, waitingChange, type AcceptanceKind, type TimelineEntry } from '@countersign/core';
 import { msg } from '../../platform/messages';
-import { itemName, withSplitOffers, type Check } from './check';
+import { itemName, withJointEntries, withSplitOffers, type Check } from './check';
 
 // Entries that release 0.1.0 sealed hold no tolerance, invoice date or `invoiceIds`, so those are compared only if present.
 
@@ -64,7 +64,8 @@ const checkInvoices: Check = function* ({ invoices }, entries) {
   }
 };
 
-const checkInvoiceLinks: Check = function* ({ invoices, payments }, entries) {
+const checkInvoiceLinks: Check = function* ({ invoices, payments }, timeline) {
+  const entries = withJointEntries(timeline);
   const sealedFor = (id: string) => entries.find(({ itemId }) => itemId === id)?.invoiceIds?.join(' ') ?? '';
   for (const [index, { id, number, creditsInvoiceId }] of invoices.entries())
     if (sealedFor(id) !== (creditsInvoiceId ?? ''))
@@ -74,5 +75,39 @@ const checkInvoiceLinks: Check = function* ({ invoices, payments }, entries) {
       yield msg('verify.item.otherInvoices', { item: itemName('payment', index, reference) });
 };
 
+/** Changing any of these would let a held invoice or a direct debit be paid, or hide a loss. */
+const checkPaymentTerms: Check = function* ({ purchase }, timeline) {
+  const entries = withJointEntries(timeline);
+  for (const [index, invoice] of purchase.invoices.entries()) {
+    const history = entries.filter(({ itemId }) => itemId === invoice.id);
+    const item = itemName('invoice', index, invoice.number);
+    const [sealed] = history;
+    if (!sealed) continue;
+    const taker = timeline.find(({ discounts }) => discounts?.some(({ id }) => id === invoice.id));
+    const hasSameTerms =
+      invoice.directDebit === (sealed.directDebit ?? false) &&
+      invoice.discountPercent === (sealed.discountPercent ?? null) &&
+      invoice.discountUntil === (sealed.discountUntil ?? null) &&
+      invoice.paymentId === (taker?.itemId ?? null);
+    if (!hasSameTerms) yield msg('verify.item.otherTerms', { item });
+
+    const last = history.findLast(
+      ({ kind, keepsHold }) => kind === 'invoice_held' || kind === 'invoice_released' || keepsHold,
+    );
+    const reason = last?.kind === 'invoice_released' ? undefined : last?.comment;
+    if (invoice.dispute?.reason !== reason) yield msg('verify.item.otherHold', { item });
+  }
+  for (const [index, { id, reference, beyondApproval }] of purchase.payments.entries())
+    if (beyondApproval !== (entries.find(({ itemId }) => itemId === id)?.beyondApproval ?? false))
+      yield msg('verify.item.otherApproval', { item: itemName('payment', index, reference) });
+};
+
 /** These cover the records that decide what may be paid, and who may sign for more. */
-export const PAYABLE_CHECKS = [checkFirstSignatures, checkAcceptances, checkTerms, checkInvoices, checkInvoiceLinks];
+export const PAYABLE_CHECKS = [
+  checkFirstSignatures,
+  checkAcceptances,
+  checkTerms,
+  checkInvoices,
+  checkInvoiceLinks,
+  checkPaymentTerms,
+];

@@ -1,4 +1,5 @@
 import { invoiceDigitsKey, referenceKey, selectedOffer, type Entry, type Purchase } from '@countersign/core';
+import { holdColumns } from '../../company/suppliers';
 import type { Database } from '../../platform/database/database';
 import { insertInto } from '../../platform/database/prepared';
 import { bit } from '../../platform/database/tables';
@@ -98,8 +99,10 @@ export async function saveParts(
   await insertNewLines(db, 'returnLines', seq, returns);
   await writeParts(db, 'invoices', seq, {
     ...versions(({ invoices }) => invoices),
-    toRow: (invoice) => ({
+    toRow: ({ dispute, ...invoice }) => ({
       ...invoice,
+      ...holdColumns(dispute),
+      directDebit: bit(invoice.directDebit),
       supplierId: selectedOffer(purchase).supplierId,
       numberKey: referenceKey(invoice.number),
       digitsKey: invoiceDigitsKey(invoice.number),
@@ -117,6 +120,7 @@ export async function saveParts(
       amount: amount.minor,
       reference,
       lastInvoice: bit(lastInvoice),
+      beyondApproval: bit(entry.beyondApproval),
     }),
   });
   for (const { id: paymentId, invoiceIds } of added(({ payments }) => payments)) {

@@ -9,6 +9,7 @@ import {
   type ReviewApproval,
   type StoredFile,
 } from '@countersign/core';
+import { toDispute } from '../../company/suppliers';
 import { groupBy } from '../../platform/collections';
 import type { Row } from '../../platform/database/tables';
 import type { PartRows } from './read-parts';
@@ -116,6 +117,8 @@ export function toPurchase(rows: PurchaseRows, personOf: (id: string) => Person)
       amount: { minor: invoice.amount, currency },
       recoverableTax: optionalMoney(invoice.recoverableTax, currency),
       shared: invoice.shared === 1,
+      directDebit: invoice.directDebit === 1,
+      dispute: toDispute(invoice),
       sharedTotal: optionalMoney(invoice.sharedTotal, currency),
     })),
     payments: rows.payments.map((payment) => ({
@@ -123,6 +126,7 @@ export function toPurchase(rows: PurchaseRows, personOf: (id: string) => Person)
       amount: { minor: payment.amount, currency },
       invoiceIds: toIds(payment.invoiceIds),
       lastInvoice: payment.lastInvoice === 1,
+      beyondApproval: payment.beyondApproval === 1,
     })),
     acceptances: rows.acceptances.map((acceptance) => ({
       ...acceptance,

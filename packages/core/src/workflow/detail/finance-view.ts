@@ -1,23 +1,38 @@
-import { bills, creditsByInvoice, unpaidInvoices } from '../../finance/open-invoices';
+import { discountsOffered } from '../../finance/discounts';
+import { supplierDispute } from '../../finance/disputes';
+import { bills, creditsByInvoice, discountsTaken, unpaidInvoices } from '../../finance/open-invoices';
 import { invoiceBalance } from '../../finance/outstanding-balance';
 import { payableOf } from '../../finance/payable';
 import { uninvoicedRest } from '../../finance/uninvoiced';
 import type { FinanceView } from '../../finance/view-schemas';
+import type { Invoice } from '../../model/purchase';
 import { orderPrice } from '../../model/purchase-total';
 import { ITEM_ACTIONS } from '../../model/vocabulary';
-import { toDecimal } from '../../money/money';
+import { toDecimal, type Money } from '../../money/money';
 import { goodsReceived } from '../../orders/goods-received';
 import { buttons, type ViewContext } from './buttons';
 import { linkedTotalView } from './linked-view';
 import { signaturesView } from './signatures-view';
 
+const optionalDecimal = (amount: Money | undefined) => (amount ? toDecimal(amount) : null);
+
+function discountsByPayment(invoices: readonly Invoice[]): Map<string, Money> {
+  const taken = new Map<string, Money>();
+  for (const { paymentId, amount } of invoices)
+    if (paymentId) taken.set(paymentId, { ...amount, minor: (taken.get(paymentId)?.minor ?? 0) - amount.minor });
+  return taken;
+}
+
 export function financeView(context: ViewContext, financeId: string): FinanceView {
-  const { purchase } = context;
+  const { purchase, data } = context;
   const { invoiced, paid, outstanding, status } = invoiceBalance(purchase);
-  const { amount: payable, excesses } = payableOf(purchase);
+  const { amount: payable, excesses } = payableOf(purchase, data);
   const goods = goodsReceived(purchase);
   const unpaid = unpaidInvoices(purchase);
   const credits = creditsByInvoice(purchase.invoices);
+  const open = new Map(unpaid.map((each) => [each.invoice.id, each.outstanding]));
+  const offered = discountsOffered(purchase);
+  const taken = discountsByPayment(purchase.invoices);
   const nothing = { ...invoiced, minor: 0 };
   const latest = bills(purchase.invoices).at(-1);
   return {
@@ -35,9 +50,11 @@ export function financeView(context: ViewContext, financeId: string): FinanceVie
     tolerancePercent: purchase.tolerancePercent,
     paid: toDecimal(paid),
     outstanding: toDecimal(outstanding),
+    discounts: toDecimal({ ...invoiced, minor: discountsTaken(purchase.invoices) }),
     payable: toDecimal(payable),
     uninvoiced: toDecimal(uninvoicedRest(purchase)),
     held: excesses.some(({ kind }) => kind === 'overrun'),
+    supplierDispute: supplierDispute(purchase, data),
     excesses: excesses.map((excess) => ({
       ...excess,
       reason: context.t(excess.reason),
@@ -55,9 +72,15 @@ export function financeView(context: ViewContext, financeId: string): FinanceVie
       dueDate: invoice.dueDate,
       creditsInvoiceId: invoice.creditsInvoiceId,
       credited: toDecimal({ ...invoiced, minor: credits.get(invoice.id) ?? 0 }),
-      outstanding: toDecimal(unpaid.find((open) => open.invoice === invoice)?.outstanding ?? nothing),
+      outstanding: toDecimal(open.get(invoice.id) ?? nothing),
       sharedInvoice: invoice.shared,
       sharedTotal: invoice.sharedTotal && toDecimal(invoice.sharedTotal),
+      directDebit: invoice.directDebit,
+      discountPercent: invoice.discountPercent,
+      discountUntil: invoice.discountUntil,
+      discount: optionalDecimal(offered.get(invoice.id)),
+      paymentId: invoice.paymentId,
+      dispute: open.has(invoice.id) ? invoice.dispute : null,
       voided: invoice.voidedAt !== null,
       actions: buttons(ITEM_ACTIONS.invoices, { ...context, itemId: invoice.id }),
     })),
@@ -68,6 +91,7 @@ export function financeView(context: ViewContext, financeId: string): FinanceVie
       amount: toDecimal(amount),
       reference,
       invoiceIds: [...invoiceIds],
+      discount: optionalDecimal(taken.get(id)),
       voided: voidedAt !== null,
       actions: buttons(ITEM_ACTIONS.payments, { ...context, itemId: id }),
     })),

@@ -41,6 +41,8 @@ export const auditEntry = {
     name: 'Name',
     owner: 'Owner',
     paused: 'Paused',
+    paymentHold: 'Payment hold',
+    releaseComment: 'Release comment',
     paymentTerms: 'Payment terms',
     phone: 'Phone',
     rate: 'Rate',

@@ -36,6 +36,7 @@ export const excess = {
       '{{total, money}} is invoiced and paid, but the delivery was short, and what arrived is worth {{value, money}}.',
     unvaluedShort:
       '{{total, money}} is invoiced and paid, but the delivery was short, and what arrived cannot be valued, because a line is estimated at 0.',
+    aboveApproved: '{{total, money}} is invoiced and paid, but {{covered, money}} was approved.',
     reduced: '{{total, money}} is invoiced and paid, but after returns or changes only {{covered, money}} is covered.',
   },
 } as const;

@@ -14,4 +14,10 @@ export const invoicing = {
   chooseOwnInvoice: 'Choose one of this request’s invoices',
   voidCreditNoteFirst: 'Void its credit note first',
   leftToCredit: 'Only {{left, money}} of invoice {{number}} is left to credit',
+  leftAfterDiscount: 'Only {{left, money}} of invoice {{number}} is left to credit, because its discount was taken',
+  notOnCreditNote: 'A credit note cannot have this',
+  paidOrDirectDebit: 'An invoice is either already paid or collected by direct debit',
+  discountOutOfRange: 'Enter more than 0 and less than 100',
+  chooseDiscountDay: 'Choose the last day of the discount',
+  discountBeforeInvoice: 'The discount cannot end before the invoice’s date',
 } as const;

@@ -80,6 +80,7 @@ export const notification = {
     accept_loss: 'Loss decision needed',
     ask_approver: 'Paid for goods that did not come',
     record_payment: 'Payment needed',
+    release_invoice: 'Hold to release or keep',
     evaluate: 'Evaluation needed',
     approve_change: 'Change to an order needs approval',
     refundForReturn: 'Refund to chase for returned goods',

@@ -14,6 +14,7 @@ export const reminder = {
     accept_loss: 'Loss',
     ask_approver: 'Paid for goods that did not come',
     record_payment: 'Refund due',
+    release_invoice: 'On hold',
     evaluate: 'Evaluation',
     secondSignature: 'Second signature',
     replacement: 'Replacement for returned goods',

@@ -35,6 +35,8 @@ export const timelineTitle = {
   invoice_recorded: 'Invoice recorded',
   credit_note_recorded: 'Credit note recorded',
   invoice_voided: 'Invoice voided',
+  invoice_held: 'Invoice put on hold',
+  invoice_released: 'Invoice released',
   payment_recorded: 'Payment recorded',
   refund_recorded: 'Refund recorded',
   payment_voided: 'Payment voided',

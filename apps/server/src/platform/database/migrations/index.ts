@@ -20,6 +20,7 @@ import { orders } from './019-orders';
 import { supplierDetails } from './020-supplier-details';
 import { orderDocuments } from './021-order-documents';
 import { reviews } from './022-reviews';
+import { paymentTerms } from './024-payment-terms';
 import type { Migrations } from './tools';
 
 export const MIGRATIONS: Migrations = {
@@ -45,4 +46,5 @@ export const MIGRATIONS: Migrations = {
   '020-supplier-details': supplierDetails,
   '021-order-documents': orderDocuments,
   '022-reviews': reviews,
+  '024-payment-terms': paymentTerms,
 };

@@ -14,3 +14,9 @@ export interface ChainLink {
   text: string;
   seal: string;
 }
+
+/** A dispute. Both are set while finance holds an invoice or a supplier. */
+export interface HoldColumns {
+  holdReason: string | null;
+  heldOn: string | null;
+}

@@ -1,5 +1,5 @@
 import type { Day, Decimal, Instant } from '@countersign/core';
-import type { Bit, ChainLink } from './columns';
+import type { Bit, ChainLink, HoldColumns } from './columns';
 
 /** What administrators list, search and edit. */
 interface Listed {
@@ -61,26 +61,27 @@ export interface CompanyTables {
     /** Why the latest one failed. */
     problem: string | null;
   };
-  suppliers: Listed & {
-    taxNumber: string;
-    /** Null when the tax number has no digit. Suppliers that release 0.1.0 stored may share one. */
-    taxKey: string | null;
-    category: string;
-    categorySortKey: string;
-    email: string | null;
-    street: string;
-    postcode: string;
-    town: string;
-    country: string;
-    paymentDays: number | null;
-    evaluationCount: number;
-    /** This and the points are sums over all its evaluations. */
-    scoreTenths: number;
-    qualityPoints: number;
-    timelinessPoints: number;
-    pricePoints: number;
-    communicationPoints: number;
-  };
+  suppliers: Listed &
+    HoldColumns & {
+      taxNumber: string;
+      /** Null when the tax number has no digit. Suppliers that release 0.1.0 stored may share one. */
+      taxKey: string | null;
+      category: string;
+      categorySortKey: string;
+      email: string | null;
+      street: string;
+      postcode: string;
+      town: string;
+      country: string;
+      paymentDays: number | null;
+      evaluationCount: number;
+      /** This and the points are sums over all its evaluations. */
+      scoreTenths: number;
+      qualityPoints: number;
+      timelinessPoints: number;
+      pricePoints: number;
+      communicationPoints: number;
+    };
   costCentres: Listed & {
     code: string;
     codeKey: string;

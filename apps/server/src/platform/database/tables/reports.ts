@@ -33,11 +33,12 @@ export interface ReportTables {
   /** Each time that a request left a stage, with the tenths of a day that it had been there. */
   stageStays: { requestSeq: number; position: number; stage: Stage; leftAt: Instant; leftOn: Day; tenths: number };
   balanceSpells: BalancePeriod & { requestSeq: number };
-  /** `outstanding` is the invoice's own. The other amounts are those of its whole request. */
+  /** `outstanding` and `discount` are the invoice's own. The other amounts are those of its whole request. */
   openInvoices: {
     requestSeq: number;
     invoiceId: string;
     outstanding: number;
+    discount: number;
     payable: number;
     overrun: Bit;
     uninvoiced: number;

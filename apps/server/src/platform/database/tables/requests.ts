@@ -25,7 +25,7 @@ import type {
   ToSign,
 } from '@countersign/core';
 import type { Generated } from 'kysely';
-import type { Bit, ChainLink, OfRequest } from './columns';
+import type { Bit, ChainLink, HoldColumns, OfRequest } from './columns';
 
 interface Entry extends OfRequest {
   id: string;
@@ -151,20 +151,26 @@ export interface RequestTables {
   deliveryLines: OfRequest & { deliveryId: string; lineId: string; receivedQty: Decimal };
   returns: Entry & { returnedOn: Day; replacement: Bit; comment: string };
   returnLines: OfRequest & ReturnedLine & { returnId: string };
-  invoices: Entry & {
-    supplierId: string;
-    number: string;
-    numberKey: string;
-    digitsKey: string;
-    amount: number;
-    recoverableTax: number | null;
-    issuedOn: Day;
-    dueDate: Day;
-    creditsInvoiceId: string | null;
-    shared: Bit;
-    sharedTotal: number | null;
-  };
-  payments: Entry & { paidOn: Day; amount: number; reference: string; lastInvoice: Bit };
+  invoices: Entry &
+    HoldColumns & {
+      supplierId: string;
+      number: string;
+      numberKey: string;
+      digitsKey: string;
+      amount: number;
+      recoverableTax: number | null;
+      issuedOn: Day;
+      dueDate: Day;
+      creditsInvoiceId: string | null;
+      shared: Bit;
+      sharedTotal: number | null;
+      directDebit: Bit;
+      discountPercent: Decimal | null;
+      discountUntil: Day | null;
+      /** Set on the credit that records a discount. It has its invoice's number. */
+      paymentId: string | null;
+    };
+  payments: Entry & { paidOn: Day; amount: number; reference: string; lastInvoice: Bit; beyondApproval: Bit };
   /** The invoices that each payment is for. */
   paymentInvoices: OfRequest & { paymentId: string; invoiceId: string };
   /** `invoiceIds` are separated by spaces. */

@@ -1,0 +1,130 @@
+import { msg } from '@countersign/messages';
+import Big from 'big.js';
+import type { Day } from '../calendar';
+import type { ActionContext } from '../model/action-context';
+import { newEntry } from '../model/entries';
+import { notVoided, type Invoice, type Payment, type Purchase } from '../model/purchase';
+import type { TimelineEntry } from '../model/timeline';
+import { money, negate, scale, sum, toAmount, toBig, type Money } from '../money/money';
+import { invalid, refuse, type CheckResult, type Refusal } from '../refusal';
+import type { InvoiceInput } from './input-schemas';
+import { unpaidInvoices, type UnpaidInvoice } from './open-invoices';
+
+export interface InvoiceDiscount {
+  invoiceId: string;
+  amount: Money;
+}
+
+export function checkDiscountTerms({ discountPercent, discountUntil }: InvoiceInput, issuedOn: Day): CheckResult {
+  if (!discountPercent) return discountUntil ? invalid('discountPercent', msg('field.enterPercentage')) : undefined;
+  if (Number(discountPercent) <= 0 || Number(discountPercent) >= 100)
+    return invalid('discountPercent', msg('invoicing.discountOutOfRange'));
+  if (!discountUntil) return invalid('discountUntil', msg('invoicing.chooseDiscountDay'));
+  return discountUntil < issuedOn ? invalid('discountUntil', msg('invoicing.discountBeforeInvoice')) : undefined;
+}
+
+/**
+ * What settling each open invoice by its `discountUntil` saves, by its id. The percentage applies to the invoice less its
+ * credit notes. An invoice gives its discount once, and only while more than that is left to pay.
+ */
+export function discountsOffered(purchase: Pick<Purchase, 'invoices' | 'payments'>): Map<string, Money> {
+  const { invoices } = purchase;
+  const offered = new Map<string, Money>();
+  if (invoices.every(({ discountPercent }) => !discountPercent)) return offered;
+
+  const taken = new Set(notVoided(invoices).flatMap((credit) => (credit.paymentId ? credit.creditsInvoiceId : [])));
+  const unpaid = new Map(unpaidInvoices(purchase).map(({ invoice, outstanding }) => [invoice.id, outstanding.minor]));
+  for (const { invoice, outstanding: afterCredits } of unpaidInvoices({ invoices, payments: [] })) {
+    if (!invoice.discountPercent || taken.has(invoice.id)) continue;
+    const discount = scale(afterCredits, new Big(invoice.discountPercent).div(100));
+    if (discount.minor > 0 && discount.minor < (unpaid.get(invoice.id) ?? 0)) offered.set(invoice.id, discount);
+  }
+  return offered;
+}
+
+/** The discounts that a payment on this day earns by settling these invoices. */
+export function discountsEarned(purchase: Purchase, paid: readonly UnpaidInvoice[], paidOn: Day): InvoiceDiscount[] {
+  const offered = discountsOffered(purchase);
+  return paid.flatMap(({ invoice: { id, discountUntil } }) => {
+    const amount = offered.get(id);
+    return amount && discountUntil && paidOn <= discountUntil ? { invoiceId: id, amount } : [];
+  });
+}
+
+function whyNoDiscount(paid: readonly UnpaidInvoice[], paidOn: Day, earned: Money) {
+  if (earned.minor > 0) return msg('paying.aboveDiscount', { earned });
+  const lastDays = paid.flatMap(({ invoice }) => invoice.discountUntil ?? []);
+  const until = lastDays.find((day) => day < paidOn);
+  return until ? msg('paying.discountEnded', { until }) : undefined;
+}
+
+/**
+ * Spreads a payment's discount over the invoices that it pays. A payment that states none takes the whole discount if
+ * it falls short by exactly that.
+ */
+export function spreadDiscount(
+  purchase: Purchase,
+  paid: readonly UnpaidInvoice[],
+  { amount, discount, paidOn }: { amount: Money; discount: Money | undefined; paidOn: Day },
+): InvoiceDiscount[] | Refusal {
+  const discounts = discountsEarned(purchase, paid, paidOn);
+  const earned = sum(
+    discounts.map((each) => each.amount),
+    amount.currency,
+  );
+  let short = paid.reduce((total, { outstanding }) => total + outstanding.minor, -amount.minor);
+  if (!discount) return short === earned.minor ? discounts : [];
+  if (discount.minor === 0) return [];
+  if (discount.minor > earned.minor)
+    return refuse('no_discount', { path: 'discount', message: whyNoDiscount(paid, paidOn, earned) });
+  if (discount.minor !== short)
+    return refuse('no_discount', { path: 'amount', message: msg('paying.discountSettles') });
+
+  return discounts.flatMap((each) => {
+    const minor = Math.min(short, each.amount.minor);
+    short -= minor;
+    return minor > 0 ? { ...each, amount: { ...amount, minor } } : [];
+  });
+}
+
+/** The share of an invoice's tax that a credit takes back. */
+export function taxCredited({ amount, recoverableTax }: Invoice, credit: Money): Money | null {
+  return recoverableTax && money(toBig(recoverableTax).times(credit.minor).div(amount.minor), amount.currency);
+}
+
+/** A credit for each discount. An invoice that was voided or credited while the money was on its way gets none. */
+export function discountCredits(
+  context: ActionContext,
+  payment: Payment,
+  discounts: readonly InvoiceDiscount[],
+): Invoice[] {
+  if (discounts.length === 0) return [];
+  return unpaidInvoices(context.purchase).flatMap(({ invoice, outstanding }) => {
+    const discount = discounts.find(({ invoiceId }) => invoiceId === invoice.id)?.amount;
+    if (!discount || discount.minor > outstanding.minor) return [];
+    return {
+      ...newEntry(context),
+      number: invoice.number,
+      amount: negate(discount),
+      recoverableTax: taxCredited(invoice, negate(discount)),
+      issuedOn: payment.paidOn,
+      dueDate: payment.paidOn,
+      creditsInvoiceId: invoice.id,
+      paymentId: payment.id,
+      shared: false,
+      sharedTotal: null,
+      directDebit: false,
+      discountPercent: null,
+      discountUntil: null,
+      dispute: null,
+    };
+  });
+}
+
+/** What the timeline says of a payment's discounts. */
+export function aboutDiscounts(credits: readonly Invoice[]): Pick<TimelineEntry, 'discounts'> {
+  const discounts = credits.flatMap(({ id, creditsInvoiceId: invoiceId, number, amount }) =>
+    invoiceId ? { id, invoiceId, number, amount: toAmount(amount) } : [],
+  );
+  return discounts.length > 0 ? { discounts } : {};
+}
