@@ -7,8 +7,10 @@ export const LAYERS = {
   'apps/server/src/features': [
     [
       'requests',
+      'batch-approval',
       'sourcing',
       'orders',
+      'evaluation',
       'goods-in',
       'invoices',
       'payments',
@@ -28,7 +30,7 @@ export const LAYERS = {
 
   'packages/core/src': [
     ['spreadsheets', 'reports', 'reminders', 'integrations', 'notifications', 'warnings', 'administration'],
-    ['incoming-invoices', 'workflow'],
+    ['batch-approval', 'incoming-invoices', 'workflow'],
     ['evaluation', 'reviews', 'order-changes', 'deliveries', 'finance', 'orders'],
     ['approval', 'sourcing', 'requests', 'budgets'],
     ['model', 'people', 'schemas', 'money', '*'],

@@ -93,7 +93,7 @@ export async function createSampleCompany(installation: Services): Promise<void>
   await db.write(async () => {
     await db.query
       .updateTable('notifications')
-      .set({ read: 1 })
+      .set({ read: 1, forDailyMail: 0 })
       .where('createdAt', '<', end - 3 * DAY)
       .execute();
     await resetUnreadCounts(db);

@@ -63,6 +63,7 @@ export function createApi(connection: Connection) {
     setUp: (data: core.FirstRunInput) => call<core.Me>('POST', '/setup', { data }),
     me: () => call<core.Me>('GET', '/me'),
     home: () => call<core.Home>('GET', '/home'),
+    nextRequest: (skip: string[]) => call<core.NextRequest>('GET', '/home/next', { params: { skip: skip.join() } }),
 
     sessions: {
       open: (data: core.SessionInput) => call<core.SignedIn>('POST', '/auth/session', { data }),
@@ -125,6 +126,18 @@ export function createApi(connection: Connection) {
       declineAsk: action<typeof core.CommentInput>('/decline-ask'),
       closeFinance: action<typeof core.CommentInput>('/close-finance'),
       evaluate: action<typeof core.EvaluationInput>('/evaluation'),
+    },
+
+    approvals: {
+      list: list<core.WaitingApproval, core.ApprovalQuery>('/approvals'),
+      give: (data: core.ApprovalsInput, key?: string) =>
+        call<core.ApprovalsResult>('POST', '/approvals', { data, key }),
+    },
+
+    evaluations: {
+      waiting: list<core.WaitingEvaluation, core.WaitingEvaluationQuery>('/evaluations/waiting'),
+      give: (data: core.EvaluationsInput, key?: string) =>
+        call<core.EvaluationsResult>('POST', '/evaluations', { data, key }),
     },
 
     /** These writes answer with the expected delivery for a receiver who does not see the request, and otherwise with its detail. */

@@ -28,6 +28,8 @@ export interface SavedChange extends PurchaseUpdate {
   seq: number;
   data: RuleData & CompanySnapshot;
   tasks: readonly Task[];
+  /** Another step on the purchase follows in the same transaction. */
+  isInterim?: boolean;
 }
 
 /** Something that follows from a change to a purchase. It runs inside that change's transaction. */

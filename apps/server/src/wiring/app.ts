@@ -5,8 +5,10 @@ import { describeApi } from '../features/api-docs/routes';
 import { apiKeyRoutes } from '../features/api-keys/routes';
 import { auditRoutes } from '../features/audit-log/routes';
 import { categoryRoutes } from '../features/categories/routes';
+import { batchApprovalRoutes } from '../features/batch-approval/routes';
 import { costCentreRoutes } from '../features/cost-centres/routes';
 import { dossierRoute } from '../features/dossier/routes';
+import { evaluationRoutes } from '../features/evaluation/routes';
 import { exchangeRateRoutes } from '../features/exchange-rates/routes';
 import { fileRoutes } from '../features/files/routes';
 import { goodsInRoutes } from '../features/goods-in/routes';
@@ -22,7 +24,7 @@ import { delegationRoutes } from '../features/people/deputy-routes';
 import { peopleRoutes } from '../features/people/routes';
 import { watchReminders } from '../features/reminders/schedule';
 import { reportRoutes } from '../features/reports/routes';
-import { homeRoute } from '../features/requests/home';
+import { homeRoutes } from '../features/requests/home';
 import { requestRoutes } from '../features/requests/routes';
 import { reviewRoutes } from '../features/reviews/routes';
 import { reviewRuleRoutes } from '../features/reviews/rule-routes';
@@ -62,14 +64,16 @@ const SIGNED_IN_ROUTES = [
   categoryRoutes,
   reviewRuleRoutes,
   supplierRoutes,
-  homeRoute,
+  homeRoutes,
   requestRoutes,
   reviewRoutes,
+  batchApprovalRoutes,
   sourcingRoutes,
   orderRoutes,
   goodsInRoutes,
   invoiceRoutes,
   paymentRoutes,
+  evaluationRoutes,
   dossierRoute,
   fileRoutes,
   notificationRoutes,

@@ -10,6 +10,13 @@ import { recordRouting } from '../purchases/store/routings';
 import { appendToTimeline, recordDecision } from '../purchases/store/timeline';
 import { storeTasks } from '../purchases/tasks/task-store';
 
+/** Running totals are locked in a fixed order, which a second pass in one transaction would break. */
+const afterLastStep =
+  (reaction: Reaction): Reaction =>
+  async (services, saved) => {
+    if (!saved.isInterim) await reaction(services, saved);
+  };
+
 // Those with running totals come last, since a total stays locked from its change until the commit.
 export const REACTIONS: Reaction[] = [
   appendToTimeline,
@@ -20,7 +27,5 @@ export const REACTIONS: Reaction[] = [
   recordStageStay,
   scoreSupplier,
   recordWebhooks,
-  storeTasks,
-  notify,
-  storeFigures,
+  ...[storeTasks, notify, storeFigures].map(afterLastStep),
 ];

@@ -46,3 +46,8 @@ export function firstOfTwo({ purchase, actor, data }: ActionContext, toSign: ToS
     return undefined;
   return { kind, total, by: actingName(actor), at: data.now, linkedTotal: linkedTotal(total, purchase, data).total };
 }
+
+/** Whether a final approval of the selected offer would be only the first of two signatures. */
+export function givesFirstSignature(context: ActionContext): boolean {
+  return firstOfTwo(context, selectionToSign(context.purchase)) !== undefined;
+}

@@ -4,6 +4,7 @@ import type { Person } from '../people/person';
 import { flagParameter, PageQuery } from '../schemas/common';
 import type { Purchase } from './purchase';
 import { STAGES } from './stages-and-statuses';
+import type { TaskAction } from './task';
 
 const NOTIFICATION_KINDS = ['action_needed', 'decided', 'stage_changed'] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
@@ -46,6 +47,10 @@ export interface NewNotification {
   topic: NotificationTopic;
   title: Message;
   body: Message;
+  /** The step that it is about. It matters only while that step is open. */
+  action?: TaskAction;
+  /** It is not mailed at once, but kept for the person's next daily mail. */
+  forDailyMail?: boolean;
 }
 
 /** The usual body: one line of news, and under it the request's number and title. */

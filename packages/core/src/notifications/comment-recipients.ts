@@ -8,7 +8,7 @@ import { quoted } from './quoted-comment';
 
 /**
  * A comment goes to the `participants`, who have acted on the request or commented and still see it. It also goes to
- * those whom the request waits for, unless one of them wrote it and so has the matter in hand.
+ * everyone whom the request waits for.
  */
 export function commentNotifications(
   context: ActionContext,
@@ -17,9 +17,8 @@ export function commentNotifications(
 ): NewNotification[] {
   const { purchase, actor, data } = context;
   const awaited = assign(openTasks(purchase, data), data).flatMap(({ people }) => people);
-  const inHand = actor.id !== purchase.requesterId && awaited.some(({ id }) => id === actor.id);
   const told = new Set([actor.id]);
-  return [...participants, ...(inHand ? [] : awaited)]
+  return [...participants, ...awaited]
     .filter(({ id, active }) => active && !told.has(id) && told.add(id))
     .map((person) => ({
       person,

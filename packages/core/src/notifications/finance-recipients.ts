@@ -7,6 +7,7 @@ import { SIGNINGS, type TimelineKind } from '../model/vocabulary';
 import { representedIds } from '../people/deputies';
 import { holds, type Person } from '../people/person';
 import { scopeOf } from '../workflow/visibility';
+import { callsToAct } from './mailed-at-once';
 import type { PurchaseUpdate } from './purchase-update';
 import { quotedWithAuthor } from './quoted-comment';
 
@@ -20,19 +21,13 @@ const ANSWERS: Partial<Record<TimelineKind, Message>> = {
 const SIGNATURES: TimelineKind[] = Object.values(SIGNINGS).flatMap(({ first, last }) => [first, last]);
 
 /** The goods may be there already, with nobody having recorded them. */
-export function toReceivers({ purchase, event, after }: PurchaseUpdate): NewNotification[] {
+export function toReceivers(update: PurchaseUpdate, timeline: readonly TimelineEntry[]): NewNotification[] {
+  const { purchase, event, after } = update;
   const excess = event?.kind === 'invoice_recorded' && findExcess(purchase, 'early');
-  if (!excess) return [];
-  const body = aboutRequest(purchase, excess.reason);
-  return after
-    .flatMap(({ task, people }) => (task.action === 'record_delivery' ? people : []))
-    .map((person) => ({
-      person,
-      kind: 'action_needed',
-      topic: 'delivery',
-      title: msg('notification.invoiceWaitsForGoods'),
-      body,
-    }));
+  const receiving = after.find(({ task }) => task.action === 'record_delivery');
+  if (!excess || !receiving) return [];
+  const wording = { title: msg('notification.invoiceWaitsForGoods'), body: aboutRequest(purchase, excess.reason) };
+  return callsToAct(receiving, wording, update, timeline);
 }
 
 function tell(people: readonly Person[], title: Message, purchase: Purchase, event: TimelineEntry): NewNotification[] {

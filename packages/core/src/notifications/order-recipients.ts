@@ -2,8 +2,10 @@ import { msg, type Message } from '@countersign/messages';
 import { invoiceBalance } from '../finance/outstanding-balance';
 import { findExcess } from '../finance/excesses';
 import { aboutRequest, type NewNotification } from '../model/notification';
+import type { TimelineEntry } from '../model/timeline';
 import { holds, type Person, type Role } from '../people/person';
 import { newlyStuckTask, whyStuck } from '../workflow/stuck';
+import { buyersInCharge } from './mailed-at-once';
 import type { PurchaseUpdate } from './purchase-update';
 import { quoted, quotedWithAuthor } from './quoted-comment';
 
@@ -81,5 +83,12 @@ function toFinanceOnReturn(update: PurchaseUpdate): NewNotification[] {
   );
 }
 
-export const orderNotifications = (update: PurchaseUpdate) =>
-  [toProposer, toBuyers, toFinanceOnReturn].flatMap((address) => address(update));
+export function orderNotifications(update: PurchaseUpdate, timeline: readonly TimelineEntry[]): NewNotification[] {
+  const answers = toBuyers(update);
+  const inCharge = answers.length > 0 ? buyersInCharge(timeline, update.data) : [];
+  return [
+    ...toProposer(update),
+    ...answers.map((answer) => ({ ...answer, forDailyMail: !inCharge.includes(answer.person) })),
+    ...toFinanceOnReturn(update),
+  ];
+}

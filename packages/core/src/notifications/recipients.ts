@@ -16,15 +16,22 @@ import { canDo, changesHands, possibleAssignees, type Assignment } from '../work
 import { nextToSign } from '../workflow/next-to-sign';
 import { newlyStuckTask, whyStuck } from '../workflow/stuck';
 import { toApprovers, toFinance, toReceivers } from './finance-recipients';
+import { callsToAct } from './mailed-at-once';
 import { orderNotifications } from './order-recipients';
 import type { PurchaseUpdate } from './purchase-update';
 import { quoted, quotedWithAuthor } from './quoted-comment';
 
-type Headline = Pick<NewNotification, 'kind' | 'topic' | 'title'>;
+type Headline = Pick<NewNotification, 'kind' | 'topic' | 'title' | 'action' | 'forDailyMail'>;
 
 const EVENT_NEWS: Partial<Record<TimelineKind, Headline>> = {
   pre_approved: { kind: 'decided', topic: 'approved', title: msg('notification.news.pre_approved') },
-  offer_selected: { kind: 'decided', topic: 'offer', title: msg('notification.news.offer_selected') },
+  offer_selected: {
+    kind: 'decided',
+    topic: 'offer',
+    title: msg('notification.news.offer_selected'),
+    action: 'final_approve',
+    forDailyMail: true,
+  },
   first_signed: { kind: 'decided', topic: 'final_approval', title: msg('notification.news.first_signed') },
   approved: { kind: 'decided', topic: 'approved', title: msg('notification.news.approved') },
   overrun_accepted: { kind: 'decided', topic: 'finance', title: msg('notification.news.overrun_accepted') },
@@ -86,15 +93,20 @@ function toRequester({ purchase, data, event }: PurchaseUpdate): NewNotification
 }
 
 /**
- * Notifies a task's assignees only if the task is new, or none of them had it before. Someone who joins a team is
- * therefore not notified of its whole backlog.
+ * An assignment is new if its task is, or none of its people had it before. Someone who joins a team is therefore not
+ * notified of its whole backlog.
  */
-function toNewAssignees({ purchase, data, event, before, after }: PurchaseUpdate): NewNotification[] {
-  return after.flatMap(({ task, people }) => {
+function newAssignments({ event, before, after }: PurchaseUpdate): Assignment[] {
+  return after.filter(({ task, people }) => {
     // Without an event, the amount changed only through linked requests, which does not make the task new.
-    const earlier =
-      before.find((old) => isSameWork(event ? old.task : { ...old.task, amount: task.amount }, task))?.people ?? [];
-    if (!changesHands(earlier, people)) return [];
+    const earlier = before.find((old) => isSameWork(event ? old.task : { ...old.task, amount: task.amount }, task));
+    return changesHands(earlier?.people ?? [], people);
+  });
+}
+
+function toNewAssignees(update: PurchaseUpdate, timeline: readonly TimelineEntry[]): NewNotification[] {
+  const { purchase, data, event } = update;
+  return newAssignments(update).flatMap(({ task, people }) => {
     const title = callToAction(task, purchase, event?.kind);
     const body = msg('notification.body.requestedBy', {
       title: purchase.title,
@@ -102,12 +114,13 @@ function toNewAssignees({ purchase, data, event, before, after }: PurchaseUpdate
       number: purchase.number,
       name: data.requester.name,
     });
-    return people.map((person) => ({ person, kind: 'action_needed' as const, topic: task.stage, title, body }));
+    return callsToAct({ task, people }, { title, body }, update, timeline);
   });
 }
 
 /** Tells those who are about to sign of a competing offer. If nobody can sign, it tells all who may select an offer. */
-function toSigners({ purchase, data, event, after }: PurchaseUpdate): NewNotification[] {
+function toSigners(update: PurchaseUpdate, timeline: readonly TimelineEntry[]): NewNotification[] {
+  const { purchase, data, event, after } = update;
   if (event?.kind !== 'offer_added' && event?.kind !== 'offer_reinstated') return [];
   const competitor = itemOf(purchase.offers, event.itemId);
   const signing = after.find(({ task }) => task.action === 'final_approve');
@@ -120,8 +133,12 @@ function toSigners({ purchase, data, event, after }: PurchaseUpdate): NewNotific
       : possibleAssignees(data).filter((actor) => canDo(actor, selecting, data));
   const offer = { supplier: supplierOf(competitor, data).name, amount: competitor.amount };
   const body = aboutRequest(purchase, msg('notification.body.offer', offer));
-  const headline = { kind: 'action_needed', topic: 'final_approval', title: msg('notification.anotherOffer') } as const;
-  return people.map((person) => ({ ...headline, person, body }));
+  return callsToAct(
+    { task: signing.task, people },
+    { title: msg('notification.anotherOffer'), body },
+    update,
+    timeline,
+  );
 }
 
 const awaitsQuotes = (assignments: readonly Assignment[]) =>
@@ -166,17 +183,43 @@ function toAdministrators({ purchase, data, before, after }: PurchaseUpdate): Ne
     .map((person) => ({ person, kind: 'action_needed', topic: 'stuck', title, body }));
 }
 
+const NEED_TIMELINE: readonly TimelineKind[] = [
+  'supplier_confirmed',
+  'supplier_objected',
+  'invoice_recorded',
+  'payment_voided',
+];
+
+/** Whether `notificationsFor` reads the timeline, which says who signed and which buyer has the request. */
+export function needsTimeline(update: PurchaseUpdate): boolean {
+  return (
+    NEED_TIMELINE.some((kind) => kind === update.event?.kind) ||
+    newAssignments(update).some(({ task }) => task.role === 'buyer')
+  );
+}
+
+const mailedAtOnceFirst = (a: NewNotification, b: NewNotification) =>
+  Number(a.forDailyMail ?? false) - Number(b.forDailyMail ?? false);
+
 /** Each person gets one notification for a change. The actor gets none, unless nobody can act on the request now. */
 export function notificationsFor(update: PurchaseUpdate, timeline: readonly TimelineEntry[] = []): NewNotification[] {
   const told = new Set([update.event?.actor.id]);
   const news = toRequester(update);
-  const newWork = toNewAssignees(update);
-  const calls = [toSigners, toInviters, toReceivers, toFinance].flatMap((address) => address(update));
+  const newWork = toNewAssignees(update, timeline);
+  const calls = [toSigners, toInviters, toReceivers, toFinance].flatMap((address) => address(update, timeline));
   // Each person gets the first that applies to them: mailed news, then calls to act, then other news. After a complete
   // delivery, new work goes first.
   const first = update.event?.kind === 'delivered' ? newWork : [];
-  const personal = [...first, ...news.filter(isMailed), ...newWork, ...calls, ...news].filter(
-    ({ person }) => person.active && !told.has(person.id) && told.add(person.id),
-  );
-  return [...personal, ...orderNotifications(update), ...toApprovers(update, timeline), ...toAdministrators(update)];
+  const personal = [
+    ...first,
+    ...news.filter(isMailed),
+    ...[...newWork, ...calls].sort(mailedAtOnceFirst),
+    ...news,
+  ].filter(({ person }) => person.active && !told.has(person.id) && told.add(person.id));
+  return [
+    ...personal,
+    ...orderNotifications(update, timeline),
+    ...toApprovers(update, timeline),
+    ...toAdministrators(update),
+  ];
 }

@@ -1,8 +1,8 @@
 import { msg } from '@countersign/messages';
 import type { CompanyData } from '../model/action-context';
 import type { NewNotification } from '../model/notification';
+import type { Purchase } from '../model/purchase';
 import { WORKING_STAGES } from '../model/stages-and-statuses';
-import { isMailed } from '../notifications/recipients';
 import { capacitiesOf, principalId, type Actor } from '../people/deputies';
 import { holds, type Person } from '../people/person';
 import { caseless } from '../text-matching';
@@ -24,8 +24,10 @@ export interface ReminderSection {
 /** A notification that was kept for the daily mail, about a request that its reader still sees. */
 export interface UnmailedNotification extends NewNotification {
   requestId: string;
-  /** The request waits for the reader at the stage that the notification is about. */
+  /** The request waits for the reader, at the step or stage that the notification is about. */
   stillWaits: boolean;
+  /** Where the request stands now. */
+  request: Pick<Purchase, 'stage' | 'status'>;
 }
 
 /** A mail names a request once for each stage, however many of its tasks the reader can do. */
@@ -40,6 +42,10 @@ function section<Item>(topic: ReminderSection['topic'], items: Item[], toLine: (
 
 const isCallToAct = ({ kind, topic }: NewNotification) =>
   kind === 'action_needed' && WORKING_STAGES.some((stage) => stage === topic);
+
+/** That an offer was selected is old news once the request has been approved, returned or stopped. */
+const isOutdated = ({ action, request }: UnmailedNotification) =>
+  action === 'final_approve' && (request.stage !== 'final_approval' || request.status !== 'pending');
 
 function notificationLine({ requestId, title, body }: UnmailedNotification): ReminderLine {
   return { requestId, label: title, notes: [body] };
@@ -83,12 +89,12 @@ export class DailyDigest {
     const { data } = this;
     const stalled = this.overseerIds.has(person.id) ? heldByOthers(this.stalled, person, data) : [];
     return [
-      ...this.ownSections(person, notifications.filter(isMailed)),
+      ...this.ownSections(person, notifications),
       section('stalled', stalled, (decision) => stalledLine(decision, person, data)),
     ].filter(({ lines }) => lines.length > 0);
   }
 
-  private ownSections(person: Person, notifications: UnmailedNotification[]): ReminderSection[] {
+  private ownSections(person: Person, notifications: readonly UnmailedNotification[]): ReminderSection[] {
     const mentioned = new Set<string>();
     const isFirstMention = (key: string) => !mentioned.has(key) && mentioned.add(key);
     const capacities = capacitiesOf(person, this.data);
@@ -109,7 +115,7 @@ export class DailyDigest {
     const newWork = notifications
       .filter((notification) => isCallToAct(notification) && notification.stillWaits)
       .filter(({ requestId, topic }) => isFirstMention(taskKey(requestId, topic)));
-    const news = notifications.filter((notification) => !isCallToAct(notification));
+    const news = notifications.filter((notification) => !isCallToAct(notification) && !isOutdated(notification));
     return [...reminders, section('new_work', newWork, notificationLine), section('news', news, notificationLine)];
   }
 

@@ -11,13 +11,14 @@ export function isFreshReminder(remindedAt: Instant, waitingSince: Instant, now:
   return remindedAt >= waitingSince && now - remindedAt < DAY;
 }
 
-/** Notifies again everyone whom the request waits for, except the person who sends the reminder. */
+/** Notifies and mails everyone whom the request waits for, except the person who sends the reminder. */
 export function reminderNotifications({ purchase, actor, data }: ActionContext): NewNotification[] {
   const after = assign(openTasks(purchase, data), data).map(({ task, people }) => ({ task, people }));
   return notificationsFor({ purchase, data, before: [], after })
     .filter(({ person }) => person.id !== actor.id)
     .map((notification) => ({
       ...notification,
+      forDailyMail: false,
       title: msg('notification.reminderFrom', { name: actor.name, title: notification.title }),
     }));
 }

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { Assessment } from '../budgets/schemas';
 import { comment, fileIds, MAX_LINES, tooManyLines, warningCodes } from '../model/action-inputs';
 import { ITEM_ACTIONS, OFFER_STATUSES } from '../model/vocabulary';
-import { buttonsNamed } from '../schemas/buttons';
+import { Availability, buttonsNamed } from '../schemas/buttons';
 import { AmountSchema, Named } from '../schemas/common';
 import * as field from '../schemas/fields';
 
@@ -48,6 +48,8 @@ export type OfferChange = z.infer<typeof OfferChange>;
 export const SelectionInput = z.object({
   offerId: field.id(fieldError('sourcing.chooseOffer')),
   reason: comment,
+  approve: field.flag.optional().describe('Gives the final approval too. If that is refused, nothing is selected.'),
+  comment: comment.describe('For that final approval.'),
   seenOfferWarnings: warningCodes.describe('Like `seenWarnings`, for the warnings in the offer’s `ifSelected`'),
 });
 export type SelectionInput = z.infer<typeof SelectionInput>;
@@ -117,6 +119,10 @@ export const OfferView = z.object({
   withdrawn: z.boolean(),
   /** The request's budget and warnings with this offer. Null unless the viewer can select it. */
   ifSelected: Assessment.nullable(),
+  /** Whether the viewer could give the final approval as they select it. Null unless they can select it. */
+  approvalIfSelected: Availability.extend({ firstOfTwo: z.boolean() }).nullable(),
+  /** There is no other offer to compare it with, and no invited supplier has yet to answer. */
+  sole: z.boolean(),
   actions: buttonsNamed(ITEM_ACTIONS.offers),
 });
 export type OfferView = z.infer<typeof OfferView>;

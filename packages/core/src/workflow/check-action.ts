@@ -25,7 +25,7 @@ function checkOffered(name: ActionName, context: ActionContext): CheckResult {
   return mayAct ? when?.(context) : refuse('wrong_stage');
 }
 
-interface Permission {
+export interface Permission {
   context: ActionContext;
   /** Whether the button is shown. */
   offered: boolean;

@@ -11,11 +11,14 @@ export const SUBJECTS: Subject[] = [
     description: 'Find, submit and decide them',
     routes: {
       'GET /home': 'What waits for me',
+      'GET /home/next': 'The request that has waited longest for me',
       'GET /requests': 'List requests, or catch up on changes',
       'POST /requests': 'Submit a request',
       'GET /requests/:id': 'Read a request',
       'PUT /requests/:id': 'Submit a returned request again',
       'POST /requests/:id/decisions': 'Approve, reject or return',
+      'GET /approvals': 'List the approvals that wait for me, with their budgets and warnings',
+      'POST /approvals': 'Approve several requests together',
       'POST /requests/:id/cancel': 'Cancel',
       'POST /requests/:id/comments': 'Comment',
       'GET /requests/:id/dossier.pdf': 'Download the whole record',
@@ -67,6 +70,8 @@ export const SUBJECTS: Subject[] = [
       'POST /requests/:id/end-order': 'End an order whose outstanding goods will not come',
       'POST /requests/:id/reorder': 'Start a linked request for what an ended order left missing',
       'POST /requests/:id/evaluation': 'Evaluate the supplier and close the request',
+      'GET /evaluations/waiting': 'List the purchases that wait for my evaluation',
+      'POST /evaluations': 'Give several purchases the same scores',
     },
   },
   {

@@ -20,6 +20,7 @@ import { updateBudgetTotals } from './budget-totals';
 
 type Figures = Row<'figures'>;
 
+// `first_signed` is not among them, since the offer may have been selected in the same transaction.
 const CHANGES_NO_FIGURE = new Set<TimelineKind>([
   'pre_approved',
   'offer_added',
@@ -29,7 +30,6 @@ const CHANGES_NO_FIGURE = new Set<TimelineKind>([
   'offer_unshortlisted',
   'offer_declined',
   'offer_reinstated',
-  'first_signed',
   'change_proposed',
   'change_first_signed',
   'change_withdrawn',

@@ -26,7 +26,7 @@ export function chooseMail(db: Database, userId: string, choice: MailChoice): Pr
     else
       await db.query
         .insertInto('dailyReaders')
-        .values({ userId, toldUpTo: await lastNotificationSeq(db) })
+        .values({ userId })
         .onConflict((conflict) => conflict.doNothing())
         .execute();
     return choice;

@@ -1,5 +1,6 @@
-import { isMailed, notificationsFor, type NewNotification, type Purchase } from '@countersign/core';
+import { isMailed, needsTimeline, notificationsFor, type NewNotification, type Purchase } from '@countersign/core';
 import { announce } from '../../company/announcements';
+import { bit } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import type { Mail } from '../../platform/mail/mail-types';
 import { t } from '../../platform/messages';
@@ -35,28 +36,31 @@ async function storeAndMail(
 ): Promise<void> {
   if (notifications.length === 0) return;
 
+  const urgent = notifications.filter((each) => isMailed(each) && !each.forDailyMail);
+  const dailyReaders = await dailyReadersAmong(
+    db,
+    urgent.map(({ person }) => person.id),
+  );
+  const atOnce = new Set(urgent.filter(({ person }) => !dailyReaders.has(person.id)));
+
   const about = { requestId: purchase.id, requestNumber: purchase.number, read: 0, createdAt: data.now } as const;
-  const rows = notifications.map(({ person, ...notification }) => ({
-    ...notification,
+  const rows = notifications.map((notification) => ({
     ...about,
     ...toStoredWording(notification),
     id: newId(),
-    userId: person.id,
+    userId: notification.person.id,
+    kind: notification.kind,
+    topic: notification.topic,
+    action: notification.action ?? null,
+    forDailyMail: bit(isMailed(notification) && !atOnce.has(notification)),
   }));
   await storeNotifications(db, rows);
-
-  const mailed = notifications.filter(isMailed);
-  const toldDaily = await dailyReadersAmong(
-    db,
-    mailed.map(({ person }) => person.id),
-  );
   db.afterCommit(() => {
-    for (const notification of mailed)
-      if (!toldDaily.has(notification.person.id)) mailer?.send(toMail(notification, purchase, data.name, publicUrl));
+    for (const notification of atOnce) mailer?.send(toMail(notification, purchase, data.name, publicUrl));
   });
 }
 
-/** Stores notifications about a request, mails those that go by mail too, and tells open screens that it changed. */
+/** Stores notifications about a request, mails those that cannot wait, and tells open screens that it changed. */
 export const sendNotifications: typeof storeAndMail = (services, request, notifications) => {
   announce(services.db, { type: 'request', requestId: request.purchase.id });
   return storeAndMail(services, request, notifications);
@@ -64,6 +68,6 @@ export const sendNotifications: typeof storeAndMail = (services, request, notifi
 
 /** Without an event, the company changed and not the request. Open screens are told of that once, not for each request. */
 export const notify: Reaction = async (services, saved) => {
-  const timeline = saved.event?.kind === 'payment_voided' ? await readTimeline(services.db, saved.seq) : [];
+  const timeline = needsTimeline(saved) ? await readTimeline(services.db, saved.seq) : [];
   await (saved.event ? sendNotifications : storeAndMail)(services, saved, notificationsFor(saved, timeline));
 };

@@ -48,8 +48,6 @@ export function orderRoutes(app: Http, services: Services): void {
     { startsRequests: true },
   );
 
-  route('POST', '/evaluation', core.EvaluationInput.extend(version), onRequest('evaluate'));
-
   app.get(
     '/requests/:id/order.pdf',
     { schema: { params: ById, querystring: core.OrderDocumentQuery } },

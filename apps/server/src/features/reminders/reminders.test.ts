@@ -33,6 +33,8 @@ async function mailsAfter({ passDays, services }, days) {
   return Object.fromEntries(mails.map(({ to, sections }) => [to.name.split(' ')[0], sections.flatMap(linesOf)]));
 }
 
+const SELECTED = expect.stringContaining('Since your last mail | An offer was selected');
+
 const titled = (title, offer) => ({ request: { title }, offer });
 
 test('each person hears of what has waited two days, and of offers, deliveries and invoices as they fall due', async () => {
@@ -50,7 +52,7 @@ test('each person hears of what has waited two days, and of offers, deliveries a
   });
   await story.pay(invoiced, '400');
 
-  expect(await mailsAfter(story, 1)).toEqual({});
+  expect(await mailsAfter(story, 1)).toEqual({ Rita: [SELECTED] });
   expect(await mailsAfter(story, 1)).toEqual({
     Hugo: ['Waiting for your decision | Files | Pre-approval · €1,000.00 · waiting for 2 days'],
     Aron: ['Offers about to expire | Saws | Final approval · €1,000.00 · the offer from Birch Supplies ends in 2 days'],
@@ -197,6 +199,7 @@ test('someone who is away is still reminded of what their deputy cannot do', asy
   await story.selected(titled('Saws'));
 
   expect(await mailsAfter(story, 2)).toEqual({
+    Rita: [SELECTED, SELECTED],
     Jo: [expect.stringContaining('Files')],
     Aron: [expect.stringContaining('Saws')],
   });
@@ -217,7 +220,7 @@ test('a decision has waited only since it came up, however old its offer or invo
   await buyer.requests.revokeInvitation(quoted, quoted.quotes.invitations[0].id);
   await buyer.requests.changeOffer(lapsing, lapsing.selectedOfferId, { validUntil: day(30) });
   await story.deliver(invoiced, { lines: [], ...BECAUSE });
-  expect(Object.keys(await mailsAfter(story, 1))).toEqual(['Bea']);
+  expect(await mailsAfter(story, 1)).toEqual({ Rita: [SELECTED], Bea: expect.any(Array) });
 
   await buyer.requests.comment(lapsing, { text: 'Any news?' });
   expect((await mailsAfter(story, 6)).Ada).toEqual([
@@ -255,6 +258,27 @@ test('whoever chooses the daily mail gets no other, and finds in it what is new,
   await requester.notifications.chooseMail({ timing: 'at_once' });
   await head.requests.comment(open, { text: 'And how many?' });
   expect(send.mock.calls).toMatchObject([[{ to: { email: requester.email }, heading: 'Hugo Head commented' }]]);
+});
+
+test('what was not mailed at once is in the next daily mail, if it still matters', async () => {
+  const story = await startStory();
+  await story.hire('Sia Senior', ['final_approver'], { approvalLimit: null });
+  await story.hire('Bob Buyer', ['buyer']);
+  await story.selected(titled('Files'));
+  await story.approved(titled('Saws'));
+  await story.delivered(titled('Drills'));
+  await story.invoiced(titled('Clamps'));
+  await story.paid(titled('Gloves'));
+
+  const about = (news, title) => expect.stringContaining(`${news} | ${title}`);
+  expect(await mailsAfter(story, 1)).toEqual({
+    Rita: [about('Since your last mail | An offer was selected', 'Files')],
+    Sia: [about('New for you to do | Final approval needed', 'Files')],
+    Bea: [about('Evaluation needed', 'Gloves')],
+    Bob: [about('Evaluation needed', 'Gloves'), about('Approved and awaiting delivery', 'Saws')],
+    Fay: [about('Invoice needed', 'Drills')],
+  });
+  expect(JSON.stringify(await mailsAfter(story, 1))).not.toMatch(/New for you|Since your last/);
 });
 
 test('what a failed daily mail would have told is in the next one', async () => {

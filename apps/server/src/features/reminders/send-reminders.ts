@@ -9,7 +9,7 @@ import type { Services, WriteServices } from '../../purchases/services';
 import { lastNotificationSeq } from '../notifications/mail-choice';
 import { dailyMail } from './daily-mail';
 import { allOpenWork } from './open-work';
-import { unmailedNotifications } from './unmailed-notifications';
+import { markMailed, unmailedNotifications, withUnmailed } from './unmailed-notifications';
 
 interface Round {
   company: CompanySnapshot;
@@ -39,24 +39,22 @@ async function prepareRound(db: Database, company: CompanySnapshot): Promise<Rou
 }
 
 async function draftMails({ db, publicUrl }: WriteServices, { company, digest, lastSeq }: Round, userIds: string[]) {
-  const users = await db.query
-    .selectFrom('users')
-    .leftJoin('dailyReaders', 'userId', 'id')
-    .selectAll('users')
-    .select('toldUpTo')
-    .where('id', 'in', userIds)
-    .execute();
+  const users = await db.query.selectFrom('users').selectAll().where('id', 'in', userIds).execute();
+  const notified = await withUnmailed(db, userIds, lastSeq);
 
   const drafts: MailDraft[] = [];
-  for await (const { toldUpTo, ...user } of inTurns(users.filter(({ active }) => active))) {
+  const withOnlyOutdated: string[] = [];
+  for await (const user of inTurns(users.filter(({ active }) => active))) {
     const reader = { person: toPerson(user), company };
     // What happens during an absence is kept for the first mail after it.
-    const coversNotifications = toldUpTo !== null && toldUpTo < lastSeq && !isAway(reader.person, company);
-    const notifications = coversNotifications ? await unmailedNotifications(db, reader, toldUpTo, lastSeq) : [];
+    const coversNotifications = notified.has(user.id) && !isAway(reader.person, company);
+    const notifications = coversNotifications ? await unmailedNotifications(db, reader, lastSeq) : [];
     const sections = digest.sectionsFor(reader.person, notifications);
     if (sections.length > 0)
       drafts.push({ userId: user.id, mail: dailyMail(reader, sections, publicUrl), coversNotifications });
+    else if (coversNotifications) withOnlyOutdated.push(user.id);
   }
+  await markMailed(db, withOnlyOutdated, lastSeq);
   return drafts;
 }
 
@@ -83,15 +81,7 @@ async function sendWithNotifications(
   lastSeq: number,
 ): Promise<void> {
   const outcome = await mailer?.deliver(mail);
-  if (outcome?.state !== 'sent') return;
-  await db.write(() =>
-    db.query
-      .updateTable('dailyReaders')
-      .set({ toldUpTo: lastSeq })
-      .where('userId', '=', userId)
-      .where('toldUpTo', '<', lastSeq)
-      .execute(),
-  );
+  if (outcome?.state === 'sent') await markMailed(db, [userId], lastSeq);
 }
 
 export async function markReminded(db: Database, day: Day): Promise<void> {

@@ -33,7 +33,10 @@ export function sourcingRoutes(app: Http, services: Services): void {
     }),
     { startsRequests: true },
   );
-  route('POST', '/select-offer', core.SelectionInput.extend(versionAndWarnings), (input) =>
-    onItem('select_offer')(input, input.offerId),
-  );
+  route('POST', '/select-offer', core.SelectionInput.extend(versionAndWarnings), (input) => ({
+    name: 'select_offer',
+    input,
+    itemId: input.offerId,
+    thenApprove: input.approve ? input : undefined,
+  }));
 }

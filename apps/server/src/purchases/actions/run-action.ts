@@ -1,9 +1,13 @@
 import {
+  approveAfter,
   expectedDelivery,
   isDecision,
   perform,
   type ActionName,
+  type CheckResult,
   type Command,
+  type CommentInput,
+  type DecisionContext,
   type ExpectedDelivery,
   type RequestDetail,
   type SelectionInput,
@@ -12,6 +16,7 @@ import {
 import type { Caller } from '../../company/caller';
 import { claimKey, type Once } from '../../company/idempotency';
 import { loadSuppliers } from '../../company/suppliers';
+import { accepted, enforce } from '../../platform/http/refused';
 import { t } from '../../platform/messages';
 import type { RequestWithActor, Services } from '../services';
 import { claimFiles } from '../store/file-records';
@@ -28,7 +33,10 @@ export interface ActionBody extends VersionedDecision, Pick<SelectionInput, 'see
 }
 
 /** Which of core's actions a body asks for, with whatever has to be looked up for it. */
-export type Intent<Name extends ActionName> = Pick<Command<Name>, 'name' | 'itemId' | 'input'>;
+export interface Intent<Name extends ActionName> extends Pick<Command<Name>, 'name' | 'itemId' | 'input'> {
+  /** The final approval follows with this input. If it is refused, the first step is not taken either. */
+  thenApprove?: CommentInput;
+}
 
 export interface Action<Name extends ActionName> extends Once {
   requestId: string;
@@ -36,6 +44,8 @@ export interface Action<Name extends ActionName> extends Once {
   /** It starts linked requests. */
   startsRequests?: boolean;
   intent: (request: RequestWithActor) => Intent<Name> | Promise<Intent<Name>>;
+  /** For a decision: a further check of its budget and warnings. */
+  checkDecision?: (request: RequestWithActor, decision: DecisionContext) => CheckResult;
   /** Runs in the same transaction, unless the call repeats an earlier one. */
   followUp?: (changed: RequestWithActor) => Promise<void>;
 }
@@ -73,7 +83,11 @@ function runAction<Name extends ActionName, Answer>(
       offerWarnings: intent.itemId ? decision?.ifSelected?.get(intent.itemId)?.warnings : undefined,
       attachments: await claimFiles(db, caller.person, fileIds),
     };
-    const changed = await commitChange(services, request, perform(request, command));
+    const first = accepted(perform(request, command));
+    if (decision) enforce(action.checkDecision?.(request, decision));
+    const changed = intent.thenApprove
+      ? await commitChange(services, request, approveAfter(request, first, command, intent.thenApprove), first)
+      : await commitChange(services, request, first);
     await action.followUp?.(changed);
     return viewOf(services, changed);
   }

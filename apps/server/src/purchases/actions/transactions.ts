@@ -91,16 +91,25 @@ export async function openForGoodsIn(db: Database, caller: Caller, requestId: st
   return request;
 }
 
-/** Saves the changed purchase and runs the reactions, or throws core's refusal. */
+/**
+ * Saves the changed purchase and runs the reactions, or throws core's refusal. `interim` is a step that was taken just
+ * before. It is recorded too, but people are told only how things stand after both.
+ */
 export async function commitChange<Open extends LoadedRequest>(
   services: Services,
   request: Open,
   outcome: Change | Refusal,
+  interim?: Change,
 ): Promise<Open> {
   const { purchase, event, created } = withNewLinks(accepted(outcome));
   const { seq, data } = request;
-  await updatePurchase(services.db, seq, request.purchase, { purchase, event });
-  await react(services, { seq, data, purchase, event, before: assign(openTasks(request.purchase, data), data) });
+  const before = assign(openTasks(request.purchase, data), data);
+  if (interim) {
+    await updatePurchase(services.db, seq, request.purchase, interim);
+    await react(services, { seq, data, purchase: interim.purchase, event: interim.event, before, isInterim: true });
+  }
+  await updatePurchase(services.db, seq, (interim ?? request).purchase, { purchase, event });
+  await react(services, { seq, data, purchase, event, before });
   await saveCreated(services, request, created);
   await updateLinked(services, request, purchase);
   return { ...request, purchase };

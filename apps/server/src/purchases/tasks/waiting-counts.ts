@@ -1,4 +1,4 @@
-import { toTimestamp, WORKING_STAGES, type Home, type Instant, type WorkingStage } from '@countersign/core';
+import { WORKING_STAGES, type Home, type WorkingStage } from '@countersign/core';
 import { sql } from 'kysely';
 import type { Caller } from '../../company/caller';
 import type { Database } from '../../platform/database/database';
@@ -6,9 +6,8 @@ import { prepared, type Given } from '../../platform/database/prepared';
 import { canBeDoneFrom, holdsRole, inAnyOf, isAddressedTo, workQueuesOf, type WorkQueue } from './work-queues';
 
 interface StageCount {
-  stage: WorkingStage | null;
+  stage: WorkingStage;
   requests: number;
-  since: Instant | null;
 }
 
 const isUncounted: typeof canBeDoneFrom = (workQueue) => sql`tallied = 0 and ${canBeDoneFrom(workQueue)}`;
@@ -21,21 +20,14 @@ const isRelevantCount: typeof canBeDoneFrom = (workQueue) =>
 const signedCount = (workQueues: Given<WorkQueue[]>) =>
   sql`case when "excludedId" = '' then requests when ${inAnyOf(workQueues, isAddressedTo)} then 0 else -requests end`;
 
-/** Counts the tasks that are in no running count, adds up the running counts, and finds each queue's oldest counted task. */
-const countByStage = prepared((_, workQueues: Given<WorkQueue[]>) => {
-  const oldest = workQueues.flatMap((workQueue) =>
-    workQueue.queues.map(
-      (queue) => sql`select null, 0,
-        (select since from tasks where queue = ${queue} and tallied = 1 and ${isAddressedTo(workQueue)} order by since limit 1)`,
-    ),
-  );
-  return sql<StageCount>`
-    select stage, count(distinct "requestSeq") as requests, min(since) as since
+/** Counts the tasks that are in no running count, and adds up the running counts. */
+const countByStage = prepared(
+  (_, workQueues: Given<WorkQueue[]>) => sql<StageCount>`
+    select stage, count(distinct "requestSeq") as requests
       from tasks where ${inAnyOf(workQueues, isUncounted)} group by stage
-    union all select stage, sum(${signedCount(workQueues)}), null
-      from "taskTallies" where ${inAnyOf(workQueues, isRelevantCount)} group by stage
-    union all ${sql.join(oldest, sql` union all `)}`;
-});
+    union all select stage, sum(${signedCount(workQueues)})
+      from "taskTallies" where ${inAnyOf(workQueues, isRelevantCount)} group by stage`,
+);
 
 const waitingInSeveralStages = prepared((query, workQueues: Given<WorkQueue[]>) =>
   query
@@ -46,17 +38,16 @@ const waitingInSeveralStages = prepared((query, workQueues: Given<WorkQueue[]>) 
     .having(sql<boolean>`min(stage) <> max(stage)`),
 );
 
-export async function countWaiting(db: Database, caller: Caller): Promise<Omit<Home, 'recent' | 'unread' | 'budget'>> {
+export async function countWaiting(db: Database, caller: Caller): Promise<Pick<Home, 'waiting' | 'waitingTotal'>> {
   const workQueues = workQueuesOf(caller);
   const waiting = Object.fromEntries(WORKING_STAGES.map((stage) => [stage, 0])) as Home['waiting'];
-  let [total, oldest] = [0, caller.company.now];
-  for (const { stage, requests, since } of await countByStage(db, workQueues)) {
-    if (stage) waiting[stage] += requests;
+  let total = 0;
+  for (const { stage, requests } of await countByStage(db, workQueues)) {
+    waiting[stage] += requests;
     total += requests;
-    oldest = Math.min(oldest, since ?? oldest);
   }
   // Only after final approval can one request have work in several stages.
   if ([waiting.delivery, waiting.finance, waiting.evaluation].filter(Boolean).length > 1)
     for (const { stages } of await waitingInSeveralStages(db, workQueues)) total -= stages - 1;
-  return { waiting, waitingTotal: total, oldestWaitingSince: total > 0 ? toTimestamp(oldest) : null };
+  return { waiting, waitingTotal: total };
 }

@@ -68,10 +68,25 @@ test('Home shows a person’s own five latest requests, and since when work has 
   expect(await head.home()).toMatchObject({
     waitingTotal: 6,
     oldestWaitingSince: oldest.createdAt,
+    oldestWaiting: { id: oldest.id },
     recent: [],
     unread: 6,
   });
 
   await requester.requests.cancel(oldest, {});
   expect(await head.home()).toMatchObject({ waitingTotal: 5, oldestWaitingSince: latest[4].createdAt });
+});
+
+test('the next request is the one that has waited longest for this person, whatever its stage or number', async () => {
+  const { hire, clock, submitted, preApproved, selected, offer } = await startStory();
+  const maya = await hire('Maya Manager', ['pre_approver', 'final_approver'], { approvalLimit: '1000' });
+  const sourcing = await preApproved();
+  await selected({ offer: { amount: '1001' } });
+  const waiting = [];
+  for (const reach of [selected, submitted, () => offer(sourcing)]) {
+    clock.advance(60_000);
+    waiting.push((await reach()).id);
+  }
+  for (const skipped of [0, 1, 2, 3])
+    expect((await maya.nextRequest(waiting.slice(0, skipped))).request?.id).toBe(waiting[skipped]);
 });

@@ -1,8 +1,8 @@
 import type { Translate } from '@countersign/messages';
 import type { ActionContext } from '../../model/action-context';
 import type { ActionName } from '../../model/vocabulary';
-import type { Button } from '../../schemas/buttons';
-import { offeredActions } from '../check-action';
+import type { Availability, Button } from '../../schemas/buttons';
+import { offeredActions, type Permission } from '../check-action';
 
 /** A purchase as one person looks at it, in their language. */
 export interface ViewContext extends ActionContext {
@@ -11,11 +11,14 @@ export interface ViewContext extends ActionContext {
   readOnly?: boolean;
 }
 
-export function buttons<Name extends ActionName>(names: readonly Name[], context: ViewContext): Button<Name>[] {
-  return offeredActions(names, context).map(({ name, refusal, context: { actor } }) => ({
-    name,
+export function availability({ refusal, context: { actor } }: Permission, t: Translate): Availability {
+  return {
     enabled: !refusal,
-    ...(refusal && { code: refusal.code, reason: context.t(refusal.message) }),
+    ...(refusal && { code: refusal.code, reason: t(refusal.message) }),
     ...(actor.onBehalfOf && { onBehalfOf: actor.onBehalfOf }),
-  }));
+  };
+}
+
+export function buttons<Name extends ActionName>(names: readonly Name[], context: ViewContext): Button<Name>[] {
+  return offeredActions(names, context).map((offered) => ({ name: offered.name, ...availability(offered, context.t) }));
 }

@@ -1,3 +1,4 @@
+import { fieldError } from '@countersign/messages';
 import * as z from 'zod';
 import { Signatures } from '../../approval/schemas';
 import { NamedBudget, RequestBudget } from '../../budgets/schemas';
@@ -14,7 +15,8 @@ import { FileItem } from '../../requests/file-schemas';
 import { LineView, ListedRequest, RequestRow } from '../../requests/schemas';
 import { ReviewView } from '../../reviews/schemas';
 import { buttonsNamed } from '../../schemas/buttons';
-import { Acting, AmountSchema, Named } from '../../schemas/common';
+import { Acting, AmountSchema, Named, parameter } from '../../schemas/common';
+import * as field from '../../schemas/fields';
 import { OfferView } from '../../sourcing/offer-schemas';
 import { QuotesView } from '../../sourcing/quote-schemas';
 
@@ -79,9 +81,27 @@ export const Home = z.object({
   /** Counts a request once even if it needs this person for two things. */
   waitingTotal: z.number(),
   oldestWaitingSince: z.string().nullable(),
+  /** The request that has waited longest for this person. */
+  oldestWaiting: ListedRequest.nullable(),
   recent: z.array(ListedRequest),
   unread: z.number(),
   /** Of the cost centres of the person's department, together. */
   budget: NamedBudget.nullable(),
 });
 export type Home = z.infer<typeof Home>;
+
+export const MAX_SKIPPED = 50;
+
+const SkippedIds = z.array(field.id()).max(MAX_SKIPPED, fieldError('batch.tooLarge', { max: MAX_SKIPPED }));
+
+export const NextRequestQuery = z.object({
+  skip: parameter(
+    z
+      .string()
+      .transform((ids) => ids.split(','))
+      .pipe(SkippedIds),
+  ).describe('The ids of requests to pass over, separated by commas.'),
+});
+
+export const NextRequest = z.object({ request: ListedRequest.nullable() });
+export type NextRequest = z.infer<typeof NextRequest>;

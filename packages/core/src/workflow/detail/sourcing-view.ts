@@ -1,3 +1,4 @@
+import { givesFirstSignature } from '../../approval/second-signature';
 import type { Assessment } from '../../budgets/schemas';
 import { toTimestamp } from '../../calendar';
 import { ratesOf } from '../../model/approval-rates';
@@ -11,13 +12,20 @@ import { awaitedInvitations, isLive, isWithdrawn } from '../../sourcing/invitati
 import { coversAllLines, freightOf, priceTimesQuantity } from '../../sourcing/offer-lines';
 import type { OfferView } from '../../sourcing/offer-schemas';
 import type { QuotesView } from '../../sourcing/quote-schemas';
-import { buttons, type ViewContext } from './buttons';
+import { soleOffer } from '../../sourcing/sole-offer';
+import { approvalAfterSelecting } from '../select-and-approve';
+import { availability, buttons, type ViewContext } from './buttons';
 import { linkedTotalView } from './linked-view';
 
 export interface OfferContext {
   timeline: TimelineEntry[];
   /** By the id of each offer that the viewer can select. */
   ifSelected?: ReadonlyMap<string, Assessment>;
+}
+
+function approvalView(context: ViewContext, offer: Offer): OfferView['approvalIfSelected'] {
+  const approval = isOpenOffer(offer) && approvalAfterSelecting(context, offer);
+  return approval ? { ...availability(approval, context.t), firstOfTwo: givesFirstSignature(approval.context) } : null;
 }
 
 export function offerView(
@@ -62,6 +70,8 @@ export function offerView(
     expired: !isApproved(purchase) && isExpired(offer, data.today),
     withdrawn: isWithdrawn(offer, purchase, timeline),
     ifSelected: ifSelected?.get(offer.id) ?? null,
+    approvalIfSelected: approvalView(context, offer),
+    sole: offer === soleOffer(purchase, data),
     actions: buttons(ITEM_ACTIONS.offers, { ...context, itemId: offer.id }),
   };
 }

@@ -16,6 +16,7 @@ export const refusal = {
   unknown_cost_centre: 'Choose one of the company’s active cost centres',
   review_open: 'A review is still open',
   no_review: 'No review of yours is open on this request',
+  not_routine: 'This request needs a closer look. Decide on it by itself',
   no_offer: 'There is no offer to select yet',
   offer_expired: 'Offer expired',
   offer_locked: 'Only the validity date of a selected offer can change',

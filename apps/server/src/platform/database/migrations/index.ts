@@ -21,6 +21,7 @@ import { supplierDetails } from './020-supplier-details';
 import { orderDocuments } from './021-order-documents';
 import { reviews } from './022-reviews';
 import { paymentTerms } from './024-payment-terms';
+import { dailyNotifications } from './025-daily-notifications';
 import type { Migrations } from './tools';
 
 export const MIGRATIONS: Migrations = {
@@ -47,4 +48,5 @@ export const MIGRATIONS: Migrations = {
   '021-order-documents': orderDocuments,
   '022-reviews': reviews,
   '024-payment-terms': paymentTerms,
+  '025-daily-notifications': dailyNotifications,
 };

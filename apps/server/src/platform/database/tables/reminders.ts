@@ -7,6 +7,6 @@ export interface ReminderTables {
   dailyMails: { userId: string; day: Day };
   /** The days on which everyone's daily mail has been seen to. */
   remindedDays: { day: Day };
-  /** The people who chose the daily mail alone, and the `seq` of the last notification that mail has covered. */
-  dailyReaders: { userId: string; toldUpTo: number };
+  /** The people who chose the daily mail alone. */
+  dailyReaders: { userId: string };
 }

@@ -86,6 +86,10 @@ export interface WorkTables {
     requestNumber: string;
     kind: NotificationKind;
     topic: NotificationTopic;
+    /** The step that it is about, if it is about one. */
+    action: TaskAction | null;
+    /** Set until a daily mail has covered it. */
+    forDailyMail: Bit;
     /** This and `body` are messages as JSON. */
     title: string;
     body: string;

@@ -1,0 +1,46 @@
+import {
+  checkRoutine,
+  isFinalApproval,
+  refuse,
+  soleOffer,
+  waitingChange,
+  type ApprovalsInput,
+  type ApprovalsResult,
+  type BatchApproval,
+  type BudgetClaim,
+} from '@countersign/core';
+import type { Caller } from '../../company/caller';
+import { Refused } from '../../platform/http/refused';
+import { actOnEach } from '../../purchases/actions/act-on-each';
+import { act, type Intent } from '../../purchases/actions/run-action';
+import type { RequestWithActor, Services } from '../../purchases/services';
+
+function intentOf(name: BatchApproval, version: number, { purchase, data }: RequestWithActor): Intent<BatchApproval> {
+  const offer = soleOffer(purchase, data);
+  if (name === 'select_offer' && offer) return { name, input: {}, itemId: offer.id, thenApprove: {} };
+  if (name !== 'select_offer' && !waitingChange(purchase)) return { name, input: {} };
+  throw new Refused(refuse(version === purchase.version ? 'not_routine' : 'stale_version'));
+}
+
+export async function approveTogether(
+  services: Services,
+  caller: Caller,
+  { requests }: ApprovalsInput,
+  batchKey: string | undefined,
+): Promise<ApprovalsResult> {
+  // A budget counts a request only from its final approval on. Until then, this batch keeps count of it here.
+  const claims: BudgetClaim[] = [];
+  const { done, refused } = await actOnEach(requests, batchKey, async ({ requestId, version, action }, key) => {
+    const { costCentre, budget, status } = await act(services, caller, {
+      requestId,
+      key,
+      operation: `${requestId}/approvals/${version}/${action}`,
+      body: { version },
+      intent: (request) => intentOf(action, version, request),
+      checkDecision: ({ purchase }, decision) => checkRoutine({ ...decision, costCentre: purchase.costCentre }, claims),
+    });
+    claims.push({ costCentre, budget });
+    return { requestId, awaitsSecondSignature: isFinalApproval(action) && status === 'pending' };
+  });
+  return { approved: done, refused };
+}
