@@ -24,6 +24,9 @@ export type CostCentreCode = (typeof COST_CENTRES)[number]['code'];
 /** This year's budget is set to little more than it has used. */
 export const NEARLY_SPENT: CostCentreCode = 'CC-310';
 
+/** The only cost centre that has a budget for next year yet. */
+export const PLANNED_AHEAD: CostCentreCode = 'CC-410';
+
 /** By category. Each quotes in euros unless its name is followed by a currency. */
 const SUPPLIERS_BY_CATEGORY = {
   'IT hardware': ['Kestrel IT', 'Brightline Systems/USD', 'Alder & Finch/GBP', 'Nordbyte'],

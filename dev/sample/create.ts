@@ -11,7 +11,7 @@ import { buildApp } from '../../apps/server/src/wiring/app';
 import { actAs } from '../act-as';
 import { resetUnreadCounts } from '../reset-unread-counts';
 import { seededChance } from './chance';
-import { COMPANY, COST_CENTRES, NEARLY_SPENT, POLICY, SUPPLIERS } from './company';
+import { COMPANY, COST_CENTRES, NEARLY_SPENT, PLANNED_AHEAD, POLICY, SUPPLIERS } from './company';
 import { ADMINISTRATOR, PEOPLE } from './people';
 import type { World } from './plot';
 import { enterRates, playYear } from './year';
@@ -26,11 +26,13 @@ const NO_MAIL: Mailer = {
 async function setBudgets({ company, costCentres, reports }: Api, now: Instant): Promise<void> {
   const nextQuarter = (Math.floor(new Date(now + DAY).getUTCMonth() / 3) + 1) % 4;
   await company.update({ financialYearStartMonth: nextQuarter * 3 + 1 });
-  const tight = (await reports.budgets({})).items.find(({ code }) => code === NEARLY_SPENT);
+  const { year, items } = await reports.budgets({});
+  const tight = items.find(({ code }) => code === NEARLY_SPENT);
   const justEnough = Math.ceil((Number(tight?.spent) + Number(tight?.committed)) / 1000 + 1) * 1000;
   for (const { id, code } of (await costCentres.list()).items) {
     const planned = COST_CENTRES.find((costCentre) => costCentre.code === code)?.budget;
     await costCentres.update(id, { budget: code === NEARLY_SPENT ? justEnough : planned });
+    if (code === PLANNED_AHEAD) await costCentres.update(id, { year: year + 1, budget: '70000' });
   }
 }
 

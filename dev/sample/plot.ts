@@ -30,6 +30,7 @@ export interface Twists {
   cheapest?: string;
   dearerWins?: boolean;
   leadTimeDays?: number;
+  neededInDays?: number;
   talk?: [question: string, answer: string];
 }
 

@@ -24,9 +24,9 @@ async function* discuss(world: World, request: RequestDetail, { talk, requesterI
 export async function* story(world: World, plot: Plot): Chapter<unknown> {
   const { chance, today, as } = world;
   const { need, requesterId, buyerId, ending, dearerWins = false } = plot;
-  let request = await (
-    await as(requesterId)
-  ).requests.submit({ ...need, currency: COMPANY.currency, neededBy: addDays(today(), chance.pick([40, 50, 60])) });
+  const usualDays = chance.pick([40, 50, 60]);
+  const neededBy = addDays(today(), plot.neededInDays ?? usualDays);
+  let request = await (await as(requesterId)).requests.submit({ ...need, currency: COMPANY.currency, neededBy });
   yield* discuss(world, request, plot);
   if (ending === 'submitted') return;
 

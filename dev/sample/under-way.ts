@@ -28,7 +28,8 @@ const PLANS: Plan[] = [
   [8.5, 'selected', 'Conveyor, second section', { cheapest: 'Norvik Handling', by: 'Owen Pryce' }],
   [8, 'approved', 'CAD licences', { leadTimeDays: 14 }],
   [7.8, 'invoiced early', 'Network switches', { leadTimeDays: 21 }],
-  [7.5, 'selected', 'Remote support licences'],
+  // For the next financial year.
+  [7.5, 'selected', 'Remote support licences', { neededInDays: 120 }],
   [7, 'offered', 'Label printers', { by: 'Owen Pryce' }],
   [6.5, 'offered', 'Antistatic benches'],
   [6, 'rejected', 'Chairs for the meeting rooms'],

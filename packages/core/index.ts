@@ -19,6 +19,7 @@ export * from './src/batch-approval/checks';
 export * from './src/batch-approval/schemas';
 export * from './src/batch-approval/waiting-approval';
 export * from './src/budgets/budget-balance';
+export * from './src/budgets/budget-day';
 export * from './src/budgets/schemas';
 export * from './src/calendar';
 export * from './src/deliveries/schemas';

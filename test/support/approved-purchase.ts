@@ -33,6 +33,8 @@ export function companyData() {
     rates: { EUR: '1' },
     ratesUpdatedAt: {},
     invoiceTolerancePercent: '5',
+    financialYearStartMonth: 1,
+    laterBudgets: new Map(),
     secondApprovalAbove: null,
     roleHolders: [ADA, ARON, BEA, FAY],
     delegations: [],

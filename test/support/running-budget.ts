@@ -7,7 +7,7 @@ export async function runningBudget(services, code, inYear) {
   const company = await currentSnapshot(services);
   const period = financialYear(company, inYear);
   const budget = await costCentreBudget(services.db, company, code, period.from);
-  if (!budget) return budgetBalance(null, await readUses(services.db, period, [caseless(code)]), company);
+  if (!budget) return budgetBalance(null, await readUses(services.db, company, period, [caseless(code)]), company);
   const { name, year, yearName, ...figures } = budget;
   return figures;
 }

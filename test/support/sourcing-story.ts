@@ -21,6 +21,8 @@ export function sourcingStory({ estimate = '1000', currency = 'EUR', rates = {} 
     rates: { EUR: '1', ...rates },
     ratesUpdatedAt: {},
     invoiceTolerancePercent: '5',
+    financialYearStartMonth: 1,
+    laterBudgets: new Map(),
     secondApprovalAbove: null,
     warnAbove: '1000',
     roleHolders: [head, buyer, approver],

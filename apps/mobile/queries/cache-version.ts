@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 /** Every kind of answer that is kept on the device. */
 const CACHED_SCHEMAS = [
-  core.CostCentre,
+  core.ListedCostCentre,
   core.DelegationView,
   core.ExchangeRate,
   core.ExpectedDelivery,

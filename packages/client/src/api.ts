@@ -205,12 +205,18 @@ export function createApi(connection: Connection) {
       release: (id: string, data: z.input<typeof core.CommentInput>) =>
         call<core.SupplierHold>('POST', `${pathTo('/suppliers', id)}/release`, { data }),
     },
-    costCentres: resourceCalls<
-      core.CostCentre,
-      core.CostCentreQuery,
-      typeof core.CostCentreInput,
-      typeof core.CostCentreChange
-    >('/cost-centres'),
+    costCentres: {
+      ...resourceCalls<
+        core.CostCentre,
+        core.CostCentreQuery,
+        typeof core.CostCentreInput,
+        typeof core.CostCentreChange
+      >('/cost-centres'),
+      list: list<core.ListedCostCentre, core.CostCentreQuery>('/cost-centres'),
+      get: (id: string, params: Partial<core.YearQuery> = {}) =>
+        call<core.CostCentre>('GET', pathTo('/cost-centres', id), { params }),
+      copyBudgets: (data: core.BudgetCopyInput) => call<core.BudgetsCopied>('POST', '/budgets/copy', { data }),
+    },
     categories: resourceCalls<core.Category, core.CategoryQuery, typeof core.CategoryInput, typeof core.CategoryChange>(
       '/categories',
     ),

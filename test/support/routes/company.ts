@@ -18,6 +18,7 @@ export const ACCESS = `
   ok  ok  ok  ok  ok  ok  ok   GET /cost-centres/:id
   403 403 403 403 403 403 ok   POST /cost-centres
   403 403 403 403 403 403 ok   PATCH /cost-centres/:id
+  403 403 403 403 403 403 ok   POST /budgets/copy
   ok  ok  ok  ok  ok  ok  ok   GET /exchange-rates
   403 403 403 403 403 403 ok   PUT /exchange-rates/:currency
   403 403 403 403 403 403 ok   DELETE /exchange-rates/:currency
@@ -73,6 +74,7 @@ export function goodCalls({ requester, head, finance, admin, supplier, day }) {
     'GET /cost-centres/:id': async () => ({ params: await admin.costCentres.create(centre()) }),
     'POST /cost-centres': () => ({ body: centre() }),
     'PATCH /cost-centres/:id': async () => ({ params: await admin.costCentres.create(centre()), body: centre() }),
+    'POST /budgets/copy': () => ({ body: { fromYear: 2030, toYear: 2031 } }),
     'PUT /exchange-rates/:currency': () => ({ params: { currency: 'USD' }, body: { rate: '1.1' } }),
     'DELETE /exchange-rates/:currency': async () => ({ params: await admin.exchangeRates.set('NOK', { rate: '11' }) }),
     'PATCH /company': () => ({ body: { name: 'Aldergate' } }),

@@ -1,4 +1,5 @@
 import type { ButtonProps } from '@mantine/core';
+import type { ReactNode } from 'react';
 import { api } from '../services/api';
 import { FormatMenu } from './FormatMenu';
 import { t } from './messages';
@@ -9,6 +10,7 @@ interface Props extends Pick<ButtonProps, 'variant' | 'size'> {
   /** The list's or report's own query. Its paging is left out. */
   filters?: object;
   label?: string;
+  children?: ReactNode;
 }
 
 export function ExportButton({ name, filters, label = t('exportMenu.label'), ...button }: Props) {

@@ -1,7 +1,7 @@
 import type { SheetFormat } from '@countersign/core';
 import { Button, Menu, type ButtonProps } from '@mantine/core';
 import { mdiFileDelimitedOutline, mdiFileTableOutline, mdiTrayArrowDown } from '@mdi/js';
-import type { MouseEvent } from 'react';
+import type { MouseEvent, ReactNode } from 'react';
 import { api, isSessionEnd } from '../services/api';
 import { Icon } from './Icon';
 import { download } from './download';
@@ -16,6 +16,8 @@ const FORMATS = [
 interface Props extends Pick<ButtonProps, 'variant' | 'size'> {
   label: string;
   urlOf: (format: SheetFormat) => string;
+  /** Further `DownloadItem`s. */
+  children?: ReactNode;
 }
 
 /** The browser does not report a failed download, so the session and the connection are checked first. */
@@ -31,8 +33,30 @@ function checkAndDownload(event: MouseEvent<HTMLAnchorElement>) {
   );
 }
 
-/** The choices are plain links, so the browser streams the file to disk and shows its progress. */
-export function FormatMenu({ label, urlOf, variant = 'outline', size }: Props) {
+interface ItemProps {
+  href: string;
+  icon: string;
+  disabled?: boolean;
+  children: ReactNode;
+}
+
+/** A plain link, so the browser streams the file to disk and shows its progress. */
+export function DownloadItem({ href, icon, disabled, children }: ItemProps) {
+  const leftSection = <Icon path={icon} />;
+  if (disabled)
+    return (
+      <Menu.Item disabled leftSection={leftSection}>
+        {children}
+      </Menu.Item>
+    );
+  return (
+    <Menu.Item component="a" href={href} download leftSection={leftSection} onClick={checkAndDownload}>
+      {children}
+    </Menu.Item>
+  );
+}
+
+export function FormatMenu({ label, urlOf, variant = 'outline', size, children }: Props) {
   return (
     <Menu position="bottom-end" withinPortal={false} withInitialFocusPlaceholder={false}>
       <Menu.Target>
@@ -42,17 +66,11 @@ export function FormatMenu({ label, urlOf, variant = 'outline', size }: Props) {
       </Menu.Target>
       <Menu.Dropdown miw={180}>
         {FORMATS.map(({ format, icon }) => (
-          <Menu.Item
-            key={format}
-            component="a"
-            href={urlOf(format)}
-            download
-            leftSection={<Icon path={icon} />}
-            onClick={checkAndDownload}
-          >
+          <DownloadItem key={format} href={urlOf(format)} icon={icon}>
             {t(`exportMenu.${format}`)}
-          </Menu.Item>
+          </DownloadItem>
         ))}
+        {children}
       </Menu.Dropdown>
     </Menu>
   );

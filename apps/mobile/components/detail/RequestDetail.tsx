@@ -7,6 +7,7 @@ import { RequestActionBar } from '@/components/actions/RequestActionBar';
 import { requestBarActions } from '@/components/actions/action-display';
 import type { UiAction } from '@/components/actions/action-table';
 import { BudgetEffect } from '@/components/budget/BudgetEffect';
+import { LaterBudgetNote } from '@/components/budget/LaterBudgetNote';
 import { Signatures } from '@/components/decisions/Signatures';
 import { useStartAction } from '@/components/decisions/start-action';
 import { FinanceSummary } from '@/components/finance/FinanceSummary';
@@ -110,6 +111,7 @@ function Overview({ request }: { request: RequestDetail }) {
       <View>
         <Note>{dotted(requester.name, t('detail.neededBy', { day: showDay(neededBy) }))}</Note>
         <Note>{dotted(department, t('detail.costCentre', { code: costCentre }))}</Note>
+        {request.laterBudgetYear && <LaterBudgetNote yearName={request.laterBudgetYear} />}
       </View>
       <View className="flex-row flex-wrap items-baseline gap-x-2">
         <MainAmount>{showAmount(total)}</MainAmount>

@@ -28,6 +28,7 @@ import { useToday } from '@/context/account';
 import { showMoney } from '@/i18n/format';
 import { useCostCentres } from '@/queries/company';
 import type { Draft, DraftValues } from '@/queries/drafts';
+import { BudgetYearHint } from './BudgetYearHint';
 import { useDraftAutosave, type HeaderValues, type RequestFormState } from './draft-autosave';
 import { Lines } from './Lines';
 import { checkRepeatedSubmit } from './repeated-submit';
@@ -127,6 +128,7 @@ export function RequestForm({ id, original, draft, returned, send }: RequestForm
           <CurrencyField form={form} name="currency" />
         </SideBySide>
         <CostCentreField form={form} />
+        <BudgetYearHint form={form} />
         <TextField
           form={form}
           name="justification"

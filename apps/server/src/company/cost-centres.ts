@@ -17,12 +17,14 @@ export function withBudgets(db: Database, company: CompanySnapshot, year = budge
 
 export function toCostCentre(
   row: Row<'costCentres'> & { budget: number | null },
-  { currency, reviewers }: CompanySnapshot,
+  company: CompanySnapshot,
+  year = budgetYear(company),
 ): CostCentre {
+  const { currency, reviewers } = company;
   const { id, code, name, department, ownerId, version } = row;
   const owner = (ownerId && reviewers.get(ownerId)) || null;
   const budget = row.budget === null ? null : toDecimal({ minor: row.budget, currency });
-  return { id, code, name, department, ownerId, owner, budget, active: row.active === 1, version };
+  return { id, code, name, department, ownerId, owner, year, budget, active: row.active === 1, version };
 }
 
 const centreByKey = prepared((query, codeKey: Given<string>) =>

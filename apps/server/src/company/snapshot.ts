@@ -1,4 +1,12 @@
-import { dayIn, itemOf, type CompanyData, type Day, type Delegation, type Instant } from '@countersign/core';
+import {
+  dayIn,
+  financialYearOf,
+  itemOf,
+  type CompanyData,
+  type Day,
+  type Delegation,
+  type Instant,
+} from '@countersign/core';
 import type { Database } from '../platform/database/database';
 import { prepared } from '../platform/database/prepared';
 import { only } from '../platform/database/rows';
@@ -9,7 +17,7 @@ import { readReviewPolicy, type ReviewPolicy } from './review-policy';
 
 type Stored = Row<'company'> &
   ReviewPolicy &
-  Pick<CompanyData, 'roleHolders' | 'delegations' | 'rates' | 'ratesUpdatedAt'>;
+  Pick<CompanyData, 'roleHolders' | 'delegations' | 'rates' | 'ratesUpdatedAt' | 'laterBudgets'>;
 
 /** The company's policy, role holders, deputies and rates as they are now. Nearly every call needs them. */
 export type CompanySnapshot = Stored & CompanyData;
@@ -45,6 +53,19 @@ async function readDelegations(db: Database, today: Day): Promise<Delegation[]> 
   }));
 }
 
+async function readLaterBudgets(db: Database, thisYear: number): Promise<CompanyData['laterBudgets']> {
+  const budgets = await db.query
+    .selectFrom('budgets')
+    .innerJoin('costCentres', 'id', 'costCentreId')
+    .select(['codeKey', 'year'])
+    .where('year', '>', thisYear)
+    .orderBy('year')
+    .execute();
+  const years = new Map<string, number[]>();
+  for (const { codeKey, year } of budgets) years.set(codeKey, [...(years.get(codeKey) ?? []), year]);
+  return years;
+}
+
 async function readStored(db: Database, now: Instant): Promise<Stored> {
   const company = await db.query.selectFrom('company').selectAll().executeTakeFirstOrThrow();
   const roleHolders = await db.query
@@ -54,11 +75,13 @@ async function readStored(db: Database, now: Instant): Promise<Stored> {
     .orderBy('sortKey')
     .execute();
   const rates = await db.query.selectFrom('exchangeRates').selectAll().execute();
+  const today = dayIn(company.timeZone, now);
   return {
     ...company,
     ...(await readReviewPolicy(db, company.currency)),
     roleHolders: roleHolders.map(toPerson),
-    delegations: await readDelegations(db, dayIn(company.timeZone, now)),
+    delegations: await readDelegations(db, today),
+    laterBudgets: await readLaterBudgets(db, financialYearOf(today, company.financialYearStartMonth)),
     ratesUpdatedAt: Object.fromEntries(rates.map(({ currency, updatedAt }) => [currency, updatedAt])),
     rates: { [company.currency]: '1', ...Object.fromEntries(rates.map(({ currency, rate }) => [currency, rate])) },
   };

@@ -1,6 +1,6 @@
 import { fieldError } from '@countersign/messages';
 import * as z from 'zod';
-import { flagParameter, Named, PageQuery, searchParameter } from '../schemas/common';
+import { flagParameter, Named, PageQuery, parameter, searchParameter } from '../schemas/common';
 import * as field from '../schemas/fields';
 import { sortedBy } from '../schemas/lists';
 
@@ -11,14 +11,23 @@ export const CostCentre = z.object({
   department: z.string().nullable(),
   ownerId: z.string().nullable(),
   owner: Named.extend({ email: z.string() }).nullable(),
-  /** This financial year's, in the company's currency. Null for people who are only requesters. */
+  /** The financial year that `budget` is for. */
+  year: z.number(),
+  /** In the company's currency. Null for people who are only requesters. */
   budget: z.string().nullable(),
   active: z.boolean(),
   version: z.number(),
 });
 export type CostCentre = z.infer<typeof CostCentre>;
 
+export const ListedCostCentre = CostCentre.extend({
+  /** The later financial years in which it has a budget. A purchase that is needed in one counts against it. */
+  laterBudgets: z.array(z.object({ yearName: z.string(), from: z.string(), to: z.string() })),
+});
+export type ListedCostCentre = z.infer<typeof ListedCostCentre>;
+
 export const CostCentreQuery = PageQuery.extend({
+  year: parameter(field.yearInQuery),
   q: searchParameter,
   active: flagParameter,
   ...sortedBy('code', 'name', 'department', 'budget'),
@@ -30,6 +39,7 @@ export const CostCentreInput = z.object({
   name: field.requiredLine(120, fieldError('field.enterName')),
   department: field.clearable(field.line(80)),
   ownerId: field.id().nullish().describe('The person who reviews every purchase that is charged to it.'),
+  year: field.year.optional().describe('The financial year that `budget` is for. The current one if it is left out.'),
   budget: field.notNegative(fieldError('adminField.enterBudget')).nullish(),
   active: field.flag.optional(),
 });
@@ -37,3 +47,14 @@ export type CostCentreInput = z.infer<typeof CostCentreInput>;
 
 export const CostCentreChange = CostCentreInput.extend({ version: field.version }).partial();
 export type CostCentreChange = z.infer<typeof CostCentreChange>;
+
+export const BudgetCopyInput = z
+  .object({ fromYear: field.year, toYear: field.year })
+  .refine(({ fromYear, toYear }) => fromYear !== toYear, {
+    path: ['toYear'],
+    error: fieldError('adminField.chooseAnotherYear'),
+  });
+export type BudgetCopyInput = z.infer<typeof BudgetCopyInput>;
+
+export const BudgetsCopied = z.object({ copied: z.number() });
+export type BudgetsCopied = z.infer<typeof BudgetsCopied>;

@@ -1,4 +1,5 @@
 import { msg } from '@countersign/messages';
+import { usesLaterBudget } from '../budgets/budget-day';
 import type { Guard } from '../model/action-context';
 import type { CommentInput } from '../model/action-inputs';
 import { actionResult, type Effect } from '../model/action-result';
@@ -71,14 +72,17 @@ export const finalApprove: Effect<CommentInput> = (context, { comment }) => {
   if (firstSignature) return actionResult({ kind: 'first_signed', ...signed }, { firstSignatures: [firstSignature] });
 
   const tolerancePercent = data.invoiceTolerancePercent;
+  const countsWhenNeeded = usesLaterBudget(purchase, data);
+  const laterBudget = countsWhenNeeded && { budgetDay: purchase.neededBy };
   return actionResult(
-    { kind: 'approved', ...signed, tolerancePercent, ...(offer.lines && { lines: [...offer.lines] }) },
+    { kind: 'approved', ...signed, tolerancePercent, ...laterBudget, ...(offer.lines && { lines: [...offer.lines] }) },
     {
       stage: 'delivery',
       status: 'approved',
       firstSignatures: [],
       approvedOn: data.today,
       approvedAt: data.now,
+      countsWhenNeeded,
       tolerancePercent,
       financeId: data.newId(),
       offers: offersAfterChoosing(offer, purchase, data),

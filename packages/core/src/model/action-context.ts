@@ -36,6 +36,9 @@ export interface CompanyData extends DeputySchedule {
   invoiceTolerancePercent: Decimal;
   secondApprovalAbove: Decimal | null;
   warnAbove: Decimal;
+  financialYearStartMonth: number;
+  /** From a cost centre's caseless code to the coming years in which it has a budget. */
+  laterBudgets: ReadonlyMap<string, readonly number[]>;
   roleHolders: readonly Person[];
   categories: ReadonlyMap<string, Named & { active: boolean }>;
   reviewRules: readonly ReviewRule[];

@@ -217,6 +217,8 @@ export interface Purchase {
   firstSignatures: readonly Signature[];
   approvedOn: Day | null;
   approvedAt: Instant | null;
+  /** It was approved against the budget of the later financial year in which it is needed. */
+  countsWhenNeeded: boolean;
   /** The company's invoice tolerance at final approval, and 0 until then. */
   tolerancePercent: Decimal;
   /** Null until a buyer has confirmed its terms. */

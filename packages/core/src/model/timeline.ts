@@ -74,6 +74,8 @@ export const TimelineEntry = z.object({
   warnings: z.array(Warning.pick({ code: true, message: true })).optional(),
   advancePercent: z.string().optional(),
   tolerancePercent: z.string().optional(),
+  /** On a final approval against a later year's budget: the day on which the purchase is needed. */
+  budgetDay: z.string().optional(),
   issuedOn: z.string().optional(),
   /** Those that a payment, a credit note or an acceptance is for. */
   invoiceIds: z.array(z.string()).optional(),

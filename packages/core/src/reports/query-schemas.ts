@@ -6,13 +6,11 @@ import { ORDER_STATES } from '../model/vocabulary';
 import { flagParameter, PageQuery, parameter, searchParameter } from '../schemas/common';
 import * as field from '../schemas/fields';
 
-const YEARS = fieldError('field.year');
 const day = parameter(field.day());
 const order = parameter(z.enum(['asc', 'desc']));
 
-/** A financial year goes by the calendar year in which it starts. */
 export const YearQuery = z.object({
-  year: parameter(z.coerce.number(YEARS).int(YEARS).min(2000, YEARS).max(2198, YEARS)),
+  year: parameter(field.yearInQuery),
 });
 export type YearQuery = z.infer<typeof YearQuery>;
 
@@ -47,9 +45,10 @@ export type RequestSort = (typeof REQUEST_SORTS)[number];
 export const RequestFilter = PeriodQuery.safeExtend({
   /**
    * Which day must lie between `from` and `to`: that of submitting, of final approval, or of leaving a stage.
-   * With `late`, any day on which the delivery was overdue.
+   * With `late`, any day on which the delivery was overdue. With `budget`, the day on which an approved purchase
+   * counts against its budget.
    */
-  dated: parameter(z.enum(['submitted', 'approved', ...TIMED_STAGES, 'late'])),
+  dated: parameter(z.enum(['submitted', 'approved', 'budget', ...TIMED_STAGES, 'late'])),
   q: searchParameter,
   status: parameter(z.enum([...STATUSES, 'open'])),
   stage: parameter(z.enum(STAGES)),
@@ -88,6 +87,9 @@ export type Paged<Filter> = Filter & PageQuery;
 
 /** A report names this many suppliers, departments or cost centres at most. Its totals and its export cover all. */
 export const MOST_GROUPS = 100;
+
+/** One ZIP holds the dossiers and files of this many requests at most. */
+export const MOST_DOSSIERS = 10_000;
 
 const MOST_RUN_PAYMENTS = 500;
 

@@ -88,6 +88,8 @@ export const ReportedRequest = RequestName.extend({
   submittedOn: day,
   neededBy: day,
   approvedOn: day.nullable(),
+  /** The name of the financial year whose budget it counts against. Null unless it is pending or approved. */
+  budgetYear: z.string().nullable(),
   dueOn: day.nullable(),
   /** Null for an order that was ended, whatever had arrived by then. */
   deliveredOn: day.nullable(),

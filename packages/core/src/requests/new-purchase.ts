@@ -34,6 +34,7 @@ export function newPurchase(header: Header, data: CompanyData): Purchase {
     firstSignatures: [],
     approvedOn: null,
     approvedAt: null,
+    countsWhenNeeded: false,
     tolerancePercent: '0',
     order: null,
     orderChanges: [],

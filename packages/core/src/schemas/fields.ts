@@ -68,6 +68,12 @@ export const version = z
   .min(0)
   .max(2 ** 31 - 1);
 
+const YEAR = fieldError('field.year');
+
+/** A financial year goes by the calendar year in which it starts. */
+export const year = z.int(YEAR).min(2000, YEAR).max(2198, YEAR);
+export const yearInQuery = z.coerce.number(YEAR).pipe(year);
+
 const DECIMAL = /^-?\d{1,30}(\.\d{1,30})?$/;
 
 /** Takes a string or a number, and gives the shortest exact spelling. */

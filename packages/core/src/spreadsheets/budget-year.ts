@@ -1,7 +1,8 @@
 import { msg, verbatim, type Message } from '@countersign/messages';
 import { isCurrency } from '../money/currency';
 import { financialYear, financialYearName } from '../periods';
-import type { OfferedChoice } from './choices';
+import type { ColumnChoices, OfferedChoice } from './choices';
+import { furtherBudgetFields, furtherBudgetName } from './further-budgets';
 import { isHeaderOf, YEARS } from './headers';
 import { BUDGET } from './kinds';
 import type { ImportNote } from './schemas';
@@ -47,7 +48,29 @@ function unreadBudgets({ headers, positions }: Table): ImportNote<Message>[] {
   return [{ code: 'no_budgets', row: null, message }];
 }
 
-/** Finds the financial year that the budgets are for: in their heading, a Year column, a title or the sheet's name. */
+const namesBothEnds = (text: string) => Boolean(YEARS.exec(text)?.[3]);
+
+/** From each year to its column: those that the headings give, unless the person has matched another or none. */
+function furtherColumns({ headers }: Table, headed: [year: number, at: number][], columns: ColumnChoices) {
+  // Of two columns for one year, the first counts.
+  const positions = new Map([...headed].reverse());
+  for (const { name, year } of furtherBudgetFields('cost-centres', Object.keys(columns))) {
+    const at = headers.indexOf(columns[name] ?? '');
+    if (at < 0) positions.delete(year);
+    else positions.set(year, at);
+  }
+  return positions;
+}
+
+function withFurtherYears(table: Table, further: Map<number, number>): Table {
+  const added = [...further].map(([year, at]) => [furtherBudgetName(year), at] as const);
+  return { ...table, positions: new Map([...table.positions, ...added]) };
+}
+
+/**
+ * Finds the financial year that the budgets are for: in their heading, a Year column, a title or the sheet's name.
+ * Columns for other years are read too, unless the person has picked one column or one year.
+ */
 export function withBudgetYear(
   found: Table,
   sheet: Sheet,
@@ -60,8 +83,18 @@ export function withBudgetYear(
   const above = (at: number) => textAbove(found, at);
   const headingOf = (at: number) => `${headingAt(found, at)} ${above(at).replace(YEARS, '') ? '' : above(at)}`.trim();
   const budgets = 'budget' in columns ? [] : budgetColumns(found);
-  const position = likeliest(budgets, headingOf, chosen ?? thisYear) ?? found.positions.get('budget');
-  if (position === undefined) return { table: found, notes: 'budget' in columns ? [] : unreadBudgets(found) };
+  // Companies name a year that runs from April to March after the year in which it starts, or the one in which it ends.
+  const hasTwoMeanings = (text: string) => company.financialYearStartMonth > 1 && !namesBothEnds(text);
+  const meaningsOf = (text: string, year = yearIn(text)) =>
+    year && year !== thisYear && hasTwoMeanings(text) ? [year - 1, year] : [];
+  const nearest = likeliest(budgets, headingOf, thisYear);
+  // A year that answers the question below is not a wish for that year alone.
+  const picksYear = chosen !== undefined && !(nearest !== undefined && meaningsOf(headingOf(nearest)).includes(chosen));
+  const position = (picksYear ? likeliest(budgets, headingOf, chosen) : nearest) ?? found.positions.get('budget');
+  if (position === undefined) {
+    const table = withFurtherYears(found, furtherColumns(found, [], columns));
+    return { table, notes: 'budget' in columns ? [] : unreadBudgets(table) };
+  }
   const table = { ...found, positions: new Map(found.positions).set('budget', position) };
 
   const years = table.positions.has('year')
@@ -74,10 +107,9 @@ export function withBudgetYear(
     [headingOf(position), likeliest(years, String, chosen ?? thisYear) ?? '', ...titles].find(yearIn) ?? '';
   const writtenYear = yearIn(source);
 
-  // Companies name a year that runs from April to March after the year in which it starts, or the one in which it ends.
   let openChoice: OfferedChoice<Message> | undefined;
-  if (writtenYear && writtenYear !== thisYear && company.financialYearStartMonth > 1 && !YEARS.exec(source)?.[3]) {
-    const options = [writtenYear - 1, writtenYear].map((year) => ({
+  if (writtenYear && meaningsOf(source).length > 0) {
+    const options = meaningsOf(source).map((year) => ({
       value: String(year),
       label: verbatim(nameOf(year)),
     }));
@@ -91,12 +123,28 @@ export function withBudgetYear(
   }
 
   const budgetYear = chosen ?? writtenYear ?? thisYear;
-  const message = msg('sheetNote.otherYear', { year: nameOf(budgetYear), thisYear: nameOf(thisYear) });
-  return {
-    table,
-    openChoice,
-    budgetYear,
-    writtenYear,
-    notes: budgetYear === thisYear ? [] : [{ code: 'other_year', row: null, message }],
-  };
+  // The other headings name their years in the same way as this one, where it shows a way.
+  const shift = writtenYear && hasTwoMeanings(source) ? budgetYear - writtenYear : undefined;
+  const headed: [number, number][] = [];
+  const notes: ImportNote<Message>[] = [];
+  const note = (message: Message) => notes.push({ code: 'other_year', row: null, message });
+  for (const at of picksYear ? [] : budgets) {
+    const written = yearIn(headingOf(at));
+    const offset = hasTwoMeanings(headingOf(at)) ? shift : 0;
+    if (!written || at === position) continue;
+    if (offset === undefined) note(msg('sheetNote.unclearYear', { header: headingOf(at), example: nameOf(written) }));
+    else if (written + offset !== budgetYear) headed.push([written + offset, at]);
+  }
+
+  const further = furtherColumns(table, headed, columns);
+  if ((further.get(budgetYear) ?? position) !== position) {
+    const message = msg('sheetProblem.twoBudgetColumns', { year: nameOf(budgetYear) });
+    return { table, openChoice, problem: { row: table.header.row, message } };
+  }
+
+  const read = [...new Set([budgetYear, ...further.keys()])].sort((a, b) => a - b);
+  const names = read.map(nameOf);
+  if (!read.includes(thisYear)) note(msg('sheetNote.otherYears', { years: names, thisYear: nameOf(thisYear) }));
+  else if (read.length > 1) note(msg('sheetNote.severalYears', { years: names }));
+  return { table: withFurtherYears(table, further), openChoice, budgetYear, writtenYear, notes };
 }

@@ -3,7 +3,8 @@ import { currencyDigits, isCurrency } from '../money/currency';
 import type { DecimalSeparator } from '../money/typed-number';
 import type { OfferedChoice } from './choices';
 import { currencyMarkAt } from './currency-marks';
-import { SHEET_LAYOUTS, type SheetField } from './kinds';
+import { layoutWith } from './further-budgets';
+import type { AnyField } from './kinds';
 import { totalColumns } from './line-columns';
 import { numbersIn, separatorsShown } from './number-cells';
 import type { Cell, SheetRow } from './sheet';
@@ -25,7 +26,7 @@ const isAmbiguous = (cell: Cell = '') =>
   typeof cell === 'string' && /[.,]\d{3}/.test(cell) && numbersIn(cell).length > 1;
 
 /** Whether the separator must mean thousands, as in `€50,000`. Unit prices can have three decimals, so need more evidence. */
-function showsThousands({ type }: SheetField, row: SheetRow, position: number, currency: string): boolean {
+function showsThousands({ type }: AnyField, row: SheetRow, position: number, currency: string): boolean {
   if (!isCurrency(currency) || currencyDigits(currency) > 2) return false;
   const [text, mark] = [cellText(row.cells[position]), currencyMarkAt(row, position)];
   if (type === 'amount' || type === 'limit') return mark !== undefined || /0\D*$/.test(text);
@@ -37,7 +38,9 @@ function showsThousands({ type }: SheetField, row: SheetRow, position: number, c
 export function decimalMarksOf(table: Table, options: ReadingOptions): Findings & { marks: DecimalMarks } {
   const { kind, decimalMark } = options;
   const fields = new Map(
-    SHEET_LAYOUTS[kind].fields.filter(isNumeric).map((field) => [table.positions.get(field.name), field]),
+    layoutWith(kind, table.positions.keys())
+      .fields.filter(isNumeric)
+      .map((field) => [table.positions.get(field.name), field]),
   );
   const positions = [...fields.keys(), ...(kind === 'lines' ? totalColumns(table) : [])].filter(
     (at) => at !== undefined,

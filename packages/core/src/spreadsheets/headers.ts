@@ -1,7 +1,7 @@
 import { msg, type Message } from '@countersign/messages';
 import { isCurrency } from '../money/currency';
 import type { ColumnChoices } from './choices';
-import type { SheetField } from './kinds';
+import type { AnyField, SheetField } from './kinds';
 import { HEADER_SEARCH_ROWS, type Cell, type SheetRow } from './sheet';
 import type { Positions, Table } from './table';
 import { cellText, matchKey } from './text-cells';
@@ -102,10 +102,11 @@ export function matchingProblem(
   fields: readonly SheetField[],
   table: Table,
   choices: ColumnChoices,
+  further: readonly AnyField[] = [],
 ): Message | undefined {
   const { positions } = table;
   for (const [name, header] of Object.entries(choices)) {
-    if (fields.every((field) => field.name !== name))
+    if ([...fields, ...further].every((field) => field.name !== name))
       return msg('sheetProblem.unknownField', { name, fields: fields.map((field) => field.name) });
     if (header && !positions.has(name)) return msg('sheetProblem.unknownColumn', { header });
   }

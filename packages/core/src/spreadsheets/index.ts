@@ -9,6 +9,7 @@ export {
 } from './choices';
 export { currencyNamedIn } from './currency-marks';
 export * from './formats';
+export { furtherBudgetFields, furtherBudgetName, type FurtherBudgets } from './further-budgets';
 export * from './kinds';
 export * from './read-sheet';
 export { problemAt, type GoodRow } from './rows';

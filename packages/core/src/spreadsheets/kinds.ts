@@ -35,6 +35,9 @@ export interface SheetField {
   aliases: string[];
 }
 
+/** A field of a layout, or the budget of a further year. */
+export type AnyField = Omit<SheetField, 'name'> & { name: string };
+
 export interface SheetLayout {
   fields: SheetField[];
   /** The same schema that checks an edit. */
@@ -134,7 +137,8 @@ export const SHEET_LAYOUTS: Record<ImportKind, SheetLayout> = {
     ],
   },
   'cost-centres': {
-    schema: CostCentreInput,
+    // A Year column is text, and is read for the sheet as a whole.
+    schema: CostCentreInput.omit({ year: true }),
     maxRows: MAX_IMPORT_ROWS,
     fields: [
       required(

@@ -64,28 +64,55 @@ describe('a budget', () => {
 
 describe('a budget’s year', () => {
   test.each([
-    [['Code|Name|Budget 2026|Budget 2027|Budget 2028', '1|Lab|1|5|9'], 2027],
+    [['Code|Name|Budget 2026|Budget 2027|Budget 2028', '1|Lab|1|5|9'], 2027, { budget2026: '1', budget2028: '9' }],
     [['Code|Name|Budget|Budget FY27', '1|Lab|1|5'], 2027],
-    [['||2026|2027', 'Code|Name|Budget|Budget', '1|Lab|1|5'], 2027],
-    [['Code|Name|Budget|Budget', '||2026|2027', '1|Lab|1|5'], 2027],
+    [['||2026|2027', 'Code|Name|Budget|Budget', '1|Lab|1|5'], 2027, { budget2026: '1' }],
+    [['Code|Name|Budget|Budget', '||2026|2027', '1|Lab|1|5'], 2027, { budget2026: '1' }],
     [['Code|Name|Budget (as of 2026-12-30)', '1|Lab|5'], 2027],
     [['Budgets, printed 30 December 2026', 'Code|Name|Budget', '1|Lab|5'], 2027],
     [['Code|Name|Budget 2028', '1|Lab|5'], 2028],
     [["Code|Name|Budget '28", '1|Lab|5'], 2028],
-    [['Code|Name|Budget ’26|Budget ’27', '1|Lab|1|5'], 2027],
+    [['Code|Name|Budget ’26|Budget ’27', '1|Lab|1|5'], 2027, { budget2026: '1' }],
     [['Code|Name|FY28 budget', '1|Lab|5'], 2028],
     [['Code|Name|FY’28 budget', '1|Lab|5'], 2028],
     [['Code|Name|fy_28_budget', '1|Lab|5'], 2028],
-    [[['Code', 'Name', 2026, 2027, 2028], '1|Lab|1|5|9'], 2027],
+    [[['Code', 'Name', 2026, 2027, 2028], '1|Lab|1|5|9'], 2027, { budget2026: '1', budget2028: '9' }],
     [['Code|Name|FY28 (EUR)', '1|Lab|5'], 2028],
     [['Code|Name|2027|Budget 2028', '1|Lab|1|5'], 2028],
     [['||Actual|Budget', 'Code|Name|2027|2028', '1|Lab|1|5'], 2028],
-    [['Code|Name|budget_2026|budget_2028', '1|Lab|1|5'], 2028],
+    [['Code|Name|budget_2026|budget_2028', '1|Lab|1|5'], 2028, { budget2026: '1' }],
     [['Budget plan 2028', 'Code|Name|Budget', '1|Lab|5'], 2028],
     [['Code|Name|Year|Budget', '1|Lab|2026|5'], 2026],
-  ])('in %j is %i', (rows, budgetYear) => {
-    const notes = budgetYear === 2027 ? [] : [`These budgets are for ${budgetYear}. Those for 2027 stay as they are`];
-    expect(centres(rows)).toMatchObject({ budgets: ['5'], budgetYear, notes });
+  ])('in %j is %i', (rows, budgetYear, further = {}) => {
+    const years = [String(budgetYear), ...Object.keys(further).map((name) => name.slice(-4))].sort();
+    const ending = budgetYear === 2027 ? '' : '. Those for 2027 stay as they are';
+    const note = expect.stringMatching(`^These budgets are for ${years.join('(,| and|, and) ')}${ending}$`);
+    const reading = centres(rows);
+    expect(reading).toMatchObject({ budgetYear, notes: years.join() === '2027' ? [] : [note] });
+    expect(reading.values).toEqual([{ code: '1', name: 'Lab', budget: '5', ...further }]);
+  });
+
+  test('a further year’s column is checked like the first, and can be left out or matched', () => {
+    const top = 'Code|Name|Budget 2027|Budget 2028';
+    expect(centres([top, '1|Lab|5|-1', '2|Yard|5|£9', '3|Shop|5|50,000'])).toMatchObject({
+      values: [{ budget2028: '50000' }],
+      problems: [2, 3].map((row) => [row, 'Budget 2028', expect.any(String)]),
+    });
+    expect(centres([`${top} (in thousands)`, '1|Lab|5|9']).problem.message).toContain('not in single units');
+
+    const given = (options) => centres([top, '1|Lab|5|9'], options);
+    const lab = { code: '1', name: 'Lab' };
+    expect(given({ columns: { budget2028: null } }).values).toEqual([{ ...lab, budget: '5' }]);
+    expect(given({ budgetYear: 2028 }).values).toEqual([{ ...lab, budget: '9' }]);
+    expect(given({ columns: { budget: 'Budget 2027', budget2029: 'Budget 2028' } }).values).toEqual([
+      { ...lab, budget: '5', budget2029: '9' },
+    ]);
+    expect(given({ columns: { budget: null, budget2028: 'Budget 2028' } }).values).toEqual([
+      { ...lab, budget2028: '9' },
+    ]);
+    expect(given({ columns: { budget: 'Budget 2028', budget2028: 'Budget 2027' } }).problem.message).toContain(
+      'Two columns',
+    );
   });
 
   test.each(['Budget 28', 'Approved budget', 'Plan 2028', '2027 (actual)'])(
@@ -125,6 +152,11 @@ describe('a budget’s year', () => {
       choice: 'budgetYear',
     });
     expect(under('Budget 2027', { budgetYear: 2026 })).toMatchObject({ budgets: ['5'], budgetYear: 2026 });
+
+    const beside = (headers, options) => centres([`Code|Name|${headers}`, '1|Lab|5|9'], { company, ...options });
+    expect(beside('FY27|FY28', { budgetYear: 2026 }).values).toMatchObject([{ budget: '5', budget2027: '9' }]);
+    expect(beside('FY27|FY28', { budgetYear: 2027 }).values).toMatchObject([{ budget: '5', budget2028: '9' }]);
+    expect(beside('Budget|Budget 2028').notes).toEqual([expect.stringContaining('so it is left out')]);
   });
 });
 

@@ -4,6 +4,7 @@ import { withBudgetYear } from './budget-year';
 import type { OfferedChoice } from './choices';
 import { decimalMarksOf } from './decimal-marks';
 import { checkEncoding } from './encoding';
+import { furtherBudgetFields, layoutWith } from './further-budgets';
 import { findTable, matchingProblem } from './headers';
 import { SHEET_LAYOUTS, type ImportKind } from './kinds';
 import { totalColumns, withUnitPrice } from './line-columns';
@@ -94,7 +95,7 @@ function mergeFindings(findings: (Findings | undefined)[]) {
 
 /** Finds the table in a sheet, and reads its rows as records of the given kind. */
 export function readSheet(sheet: Sheet, options: ReadingOptions, words: SheetWords): SheetReading<Message> {
-  const { kind } = options;
+  const { kind, columns = {} } = options;
   const { fields } = SHEET_LAYOUTS[kind];
   const unread = { headers: [], samples: [], columns: {}, rows: [] };
 
@@ -116,11 +117,11 @@ export function readSheet(sheet: Sheet, options: ReadingOptions, words: SheetWor
   const table = { ...whole, rows: summed?.rows ?? whole.rows };
 
   const outline = outlineOf(table);
-  const unmatched = matchingProblem(fields, table, options.columns ?? {});
+  const unmatched = matchingProblem(fields, table, columns, furtherBudgetFields(kind, Object.keys(columns)));
   const { problem, notes, choices } = mergeFindings([
     { problem: unmatched ? { row: table.header.row, message: unmatched } : sizeProblem(kind, table, sheet) },
     checkEncoding(sheet, table, options),
-    { problem: scaleProblem(fields, table) },
+    { problem: scaleProblem(layoutWith(kind, table.positions.keys()).fields, table) },
     hiddenCells(sheet, listed === sheet.rows ? table : undefined),
     budgets,
     rates,

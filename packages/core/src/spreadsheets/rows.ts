@@ -9,7 +9,8 @@ import { yearIn } from './budget-year';
 import { canMean, currencyMarkAt, currencyNamedIn, namesCurrency } from './currency-marks';
 import { latestDay } from './day-cells';
 import type { DecimalMarks } from './decimal-marks';
-import { SHEET_LAYOUTS, type SheetField } from './kinds';
+import { layoutWith } from './further-budgets';
+import type { AnyField } from './kinds';
 import { numbersIn } from './number-cells';
 import type { ImportProblem, RejectedRow, RowValues, SheetOutline } from './schemas';
 import type { Cell, ReadProblem, SheetProblem, SheetRow } from './sheet';
@@ -45,7 +46,7 @@ export function problemAt<Text>(
   return { row, column: (field && (columns[field] ?? parts)) ?? null, field, message, ...(choice && { choice }) };
 }
 
-function decimalsOf({ name, type }: SheetField, currency: string): number {
+function decimalsOf({ name, type }: AnyField, currency: string): number {
   if (name === 'rate') return RATE_DECIMALS;
   return (type === 'amount' || type === 'limit') && isCurrency(currency) ? currencyDigits(currency) : FINE_DECIMALS;
 }
@@ -84,7 +85,7 @@ export function* readRows(
 ): Generator<GoodRow | RejectedRow<Message>> {
   const { kind } = options;
   const currency = currencyOf(options);
-  const { fields, schema } = SHEET_LAYOUTS[kind];
+  const { fields, schema } = layoutWith(kind, table.positions.keys());
   const columns = fields.flatMap((field) => {
     const position = table.positions.get(field.name);
     if (position === undefined) return [];

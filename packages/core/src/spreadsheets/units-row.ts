@@ -1,7 +1,7 @@
 import { msg } from '@countersign/messages';
 import { currencyNamedIn } from './currency-marks';
 import { YEARS } from './headers';
-import type { SheetField } from './kinds';
+import type { AnyField } from './kinds';
 import type { SheetProblem } from './sheet';
 import { cellOf, headingAt, type Table } from './table';
 import { cellText, meansNothing } from './text-cells';
@@ -12,11 +12,11 @@ const SCALE =
   /\b(thousands?|millions?|tsd|mio|mn)\b|\b[kTM] ?(EUR|USD|GBP|CHF|[€$£])|[€$£] ?[km]\b|(^|[^\d.,])000s?\b|\b(per|in|je|pro|x) ?1[., ]?00+\b/i;
 
 /** Takes a row of units, such as `pcs` and `EUR`, from under the header and makes it part of the headings. */
-export function withUnitsRow(fields: readonly SheetField[], table: Table): Table {
+export function withUnitsRow(fields: readonly AnyField[], table: Table): Table {
   const [first] = table.rows;
   if (!first || first === table.header) return table;
   const matched = fields.filter(({ name }) => table.positions.has(name));
-  const textAt = ({ name }: SheetField) => cellText(cellOf(table, first, name));
+  const textAt = ({ name }: AnyField) => cellText(cellOf(table, first, name));
   const isRemark = (text: string) => meansNothing(text) || BRACKETED.test(text) || /^text$/i.test(text);
   const names = matched.filter((field) => !isNumeric(field) && (field.use === 'required' || field.use === 'part'));
   const units = matched.filter(isNumeric).map(textAt).filter(Boolean);
@@ -33,7 +33,7 @@ export function withUnitsRow(fields: readonly SheetField[], table: Table): Table
 }
 
 /** Figures in thousands, or for a hundred pieces, must not be taken at face value. */
-export function scaleProblem(fields: readonly SheetField[], table: Table): SheetProblem | undefined {
+export function scaleProblem(fields: readonly AnyField[], table: Table): SheetProblem | undefined {
   const scaled = fields
     .filter((field) => isMoney(field) || field.name === 'rate')
     .flatMap(({ name }) => table.positions.get(name) ?? [])

@@ -5,7 +5,7 @@ import { ROLES } from '../people/person';
 import { taxKeyOf } from '../tax-number';
 import { referenceKey } from '../text-matching';
 import { daysInCell } from './day-cells';
-import type { SheetField } from './kinds';
+import type { AnyField } from './kinds';
 import { numbersIn, unambiguous } from './number-cells';
 import type { FieldValue, RowValues } from './schemas';
 import { UNCALCULATED, type Cell, type ReadProblem } from './sheet';
@@ -17,11 +17,11 @@ export const UNLIMITED = /^(unlimited|∞|unbegrenzt|illimitée?)$/i;
 const FORMULA_ERROR = /^#(N\/A|NV|DIV\/0!|[A-Z]{3,8}[!?])$/;
 const SHORTENED = /^\d[.,]\d+E\+\d+$/;
 
-export const isMoney = ({ type }: SheetField) => type === 'price' || type === 'amount' || type === 'limit';
-export const isNumeric = (field: SheetField) => field.type === 'number' || isMoney(field);
+export const isMoney = ({ type }: AnyField) => type === 'price' || type === 'amount' || type === 'limit';
+export const isNumeric = (field: AnyField) => field.type === 'number' || isMoney(field);
 
 /** What an empty cell gives. Where that is undefined, the field is left alone. */
-function emptyValue({ name, type, use }: SheetField): FieldValue | undefined {
+function emptyValue({ name, type, use }: AnyField): FieldValue | undefined {
   if (type === 'limit') return '0';
   if (type === 'amount' || type === 'terms') return null;
   return type === 'flag' || type === 'roles' || name === 'currency' || use === 'required' || use === 'extra'
@@ -54,7 +54,7 @@ function readDay(text: string): Reading {
 }
 
 export function readCell(
-  field: SheetField,
+  field: AnyField,
   cell: Cell,
   separator: DecimalSeparator | undefined,
   words: SheetWords,
@@ -87,7 +87,7 @@ export function readCell(
 }
 
 /** A value as an export writes it, which `readCell` reads back. */
-export function writeCell(field: SheetField, value: FieldValue | undefined, words: SheetWords): string {
+export function writeCell(field: AnyField, value: FieldValue | undefined, words: SheetWords): string {
   if (value === null && field.type === 'limit') return words.unlimited;
   if (value === null || value === undefined) return '';
   if (typeof value === 'boolean') return value ? words.yes : words.no;
@@ -95,7 +95,7 @@ export function writeCell(field: SheetField, value: FieldValue | undefined, word
   return words.roles.flatMap(({ role, label }) => (value.includes(role) ? label : [])).join(', ');
 }
 
-function comparable(field: SheetField, value: FieldValue | undefined): string {
+function comparable(field: AnyField, value: FieldValue | undefined): string {
   if (typeof value !== 'string') return String(value ?? '');
   if (isNumeric(field)) return new Big(value).toFixed();
   const text = tidyText(value);
@@ -108,8 +108,8 @@ function comparable(field: SheetField, value: FieldValue | undefined): string {
 export const valuesOf = (record: object) => record as RowValues;
 
 /** The fields in which a row differs from its record. Another spelling of a value, such as 5.0 for 5, is no change. */
-export function changedFields(fields: readonly SheetField[], record: RowValues, values: RowValues): string[] {
-  const differs = (field: SheetField, value = values[field.name], stored = record[field.name]) =>
+export function changedFields(fields: readonly AnyField[], record: RowValues, values: RowValues): string[] {
+  const differs = (field: AnyField, value = values[field.name], stored = record[field.name]) =>
     value !== undefined && value !== stored && comparable(field, value) !== comparable(field, stored);
   return fields.filter((field) => differs(field)).map(({ name }) => name);
 }

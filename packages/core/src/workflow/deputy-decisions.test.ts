@@ -39,6 +39,8 @@ function story({ absent = ann, requester = rita, others = [cy] } = {}) {
     currency: 'EUR',
     rates: { EUR: '1' },
     invoiceTolerancePercent: '5',
+    financialYearStartMonth: 1,
+    laterBudgets: new Map(),
     secondApprovalAbove: '5000',
     roleHolders: [...new Set([head, buyer, absent, bob, ...others])],
     delegations: [{ from: absent, to: bob, startsOn: TODAY, endsOn: TODAY, lendsAuthority: false }],

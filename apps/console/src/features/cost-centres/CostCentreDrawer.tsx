@@ -1,5 +1,6 @@
-import { CostCentreInput, type CostCentre } from '@countersign/core';
+import { CostCentreInput, financialYear, financialYearName, type CostCentre } from '@countersign/core';
 import { mdiWalletOutline } from '@mdi/js';
+import { useCalendar } from '../../company/financial-years';
 import { ActiveField, HistoryLink } from '../../company/list-parts';
 import { useSummary } from '../../company/queries';
 import { useRecordEditor } from '../../company/useRecordEditor';
@@ -10,10 +11,19 @@ import { api } from '../../services/api';
 import { useMe } from '../../services/session';
 import { t } from '../../ui/messages';
 
-export function CostCentreDrawer({ opened, onClose }: { opened: CostCentre | undefined; onClose: () => void }) {
+interface Props {
+  opened: CostCentre | undefined;
+  /** The financial year whose budget is edited. The current one if it is left out. */
+  year: number | undefined;
+  onClose: () => void;
+}
+
+export function CostCentreDrawer({ opened, year, onClose }: Props) {
+  const period = financialYear(useCalendar(), year);
   const { currency } = useMe().company;
   const departments = useSummary().data?.departments ?? [];
-  const { stored: centre, save, reload } = useRecordEditor(api.costCentres, opened);
+  const calls = { ...api.costCentres, get: (id: string) => api.costCentres.get(id, { year }) };
+  const { stored: centre, save, reload } = useRecordEditor(calls, opened);
   const form = useSavingForm({
     schema: CostCentreInput,
     values: {
@@ -23,7 +33,7 @@ export function CostCentreDrawer({ opened, onClose }: { opened: CostCentre | und
       budget: centre?.budget ?? null,
       active: centre?.active ?? true,
     },
-    save: (input) => save(input).then(onClose),
+    save: (input) => save({ ...input, year }).then(onClose),
     reload,
   });
   const { control } = form;
@@ -49,7 +59,11 @@ export function CostCentreDrawer({ opened, onClose }: { opened: CostCentre | und
       <NumberField
         control={control}
         name="budget"
-        label={t('costCentresPage.budget')}
+        label={
+          period.current
+            ? t('costCentresPage.budget')
+            : t('costCentresPage.budgetFor', { year: financialYearName(period) })
+        }
         unit={currency}
         whenEmpty={null}
         description={t('costCentresPage.budgetHint')}

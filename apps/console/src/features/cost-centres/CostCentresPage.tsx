@@ -1,8 +1,10 @@
-import { caseless, CostCentreQuery, type CostCentre, type Decimal } from '@countersign/core';
+import { caseless, CostCentreQuery, financialYear, type CostCentre, type Decimal } from '@countersign/core';
 import { Group, Text } from '@mantine/core';
 import { mdiWalletOutline } from '@mdi/js';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { YearMenu } from '../../company/YearMenu';
+import { useCalendar } from '../../company/financial-years';
 import { ActiveChips, ListActions, NothingMatches } from '../../company/list-parts';
 import { useSummary } from '../../company/queries';
 import { api } from '../../services/api';
@@ -15,9 +17,10 @@ import { StatusBadge } from '../../ui/badges';
 import { FilterBar, SearchBox } from '../../ui/filters';
 import { EMPTY_CELL, formatDay, formatMoney } from '../../ui/format';
 import { t } from '../../ui/messages';
-import { useEditLabel } from '../../ui/read-only';
+import { UnlessReadOnly, useEditLabel } from '../../ui/read-only';
 import { EmptyState } from '../../ui/states';
 import { usePagedList } from '../../ui/usePagedList';
+import { CopyBudgets } from './CopyBudgets';
 import { CostCentreDrawer } from './CostCentreDrawer';
 
 function NoCostCentres() {
@@ -37,7 +40,12 @@ export function CostCentresPage() {
     fetch: api.costCentres.list,
   });
   const counts = useSummary().data?.costCentres;
-  const { data: year } = useQuery({ queryKey: ['cost-centre-budgets'], queryFn: () => api.reports.budgets({}) });
+  const chosen = { year: list.params.year };
+  const { data: year } = useQuery({
+    queryKey: ['cost-centre-budgets', chosen],
+    queryFn: () => api.reports.budgets(chosen),
+  });
+  const shownYear = financialYear(useCalendar(), chosen.year).year;
   const editLabel = useEditLabel();
   const [editing, setEditing] = useState<{ centre?: CostCentre }>();
 
@@ -100,6 +108,14 @@ export function CostCentresPage() {
           onChange={(q) => list.set({ q })}
         />
         <ActiveChips {...list} />
+        <Group gap={8} ml="auto">
+          {counts?.total !== 0 && (
+            <UnlessReadOnly>
+              <CopyBudgets toYear={shownYear} />
+            </UnlessReadOnly>
+          )}
+          <YearMenu {...chosen} onChange={list.set} />
+        </Group>
       </FilterBar>
       <Card flush>
         <PagedTable
@@ -112,7 +128,13 @@ export function CostCentresPage() {
           empty={counts?.total === 0 ? <NoCostCentres /> : <NothingMatches />}
         />
       </Card>
-      {editing && <CostCentreDrawer opened={editing.centre} onClose={() => setEditing(undefined)} />}
+      {editing && (
+        <CostCentreDrawer
+          opened={editing.centre}
+          year={editing.centre?.year ?? chosen.year}
+          onClose={() => setEditing(undefined)}
+        />
+      )}
     </>
   );
 }

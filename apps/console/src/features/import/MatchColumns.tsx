@@ -1,6 +1,7 @@
-import { matchableFields, type SheetField } from '@countersign/core';
+import { furtherBudgetFields, matchableFields, type AnyField } from '@countersign/core';
 import { Button, Group, NativeSelect, Text } from '@mantine/core';
 import { mdiChevronDown } from '@mdi/js';
+import { useYearName } from '../../company/financial-years';
 import { ActionBar } from '../../ui/ActionBar';
 import { Banner } from '../../ui/Banner';
 import { Card } from '../../ui/Card';
@@ -12,22 +13,33 @@ import { t } from '../../ui/messages';
 import { ReadingNotes } from './ReadingNotes';
 import { ignoredHeaders, sheetProblem, type ImportStepProps } from './useImport';
 
+type LabelledField = AnyField & { label: string };
+
 export function MatchColumns({ kind, importState, result }: ImportStepProps) {
   const { matching, picked, pick, goTo, startOver } = importState;
   const { headers, samples, columns } = result.preview;
-  const fields = matchableFields(kind, { ...columns, ...picked.columns });
+  const yearName = useYearName();
+  const named = { ...columns, ...picked.columns };
+  const further = furtherBudgetFields(kind, Object.keys(named)).map((field) => ({
+    ...field,
+    label: t('sheetCell.budgetFor', { year: yearName(field.year) }),
+  }));
+  const fields = matchableFields(kind, named).flatMap((field): LabelledField[] => [
+    { ...field, label: t(`sheetColumn.${field.name}`) },
+    ...(field.name === 'budget' ? further : []),
+  ]);
   const chosen = { ...Object.fromEntries(fields.map(({ name }) => [name, columns[name] ?? null])), ...picked.columns };
   const problem = sheetProblem(result);
   const ignored = ignoredHeaders(result);
-  const isJoined = ({ name }: SheetField) => name === 'name' && !chosen.name && (chosen.firstName ?? chosen.lastName);
+  const isJoined = ({ name }: AnyField) => name === 'name' && !chosen.name && (chosen.firstName ?? chosen.lastName);
 
-  const table: Column<SheetField>[] = [
+  const table: Column<LabelledField>[] = [
     {
       header: t('importPage.columns.field'),
       width: 220,
       cell: (field) => (
         <Group gap={8} wrap="nowrap">
-          <Text fw={600}>{t(`sheetColumn.${field.name}`)}</Text>
+          <Text fw={600}>{field.label}</Text>
           {field.use === 'required' && !isJoined(field) && (
             <Badge tone={chosen[field.name] ? 'violet' : 'red'} label={t('importPage.needed')} />
           )}
@@ -39,7 +51,7 @@ export function MatchColumns({ kind, importState, result }: ImportStepProps) {
       width: 300,
       cell: (field) => (
         <NativeSelect
-          aria-label={t('importPage.columns.columnFor', { field: t(`sheetColumn.${field.name}`) })}
+          aria-label={t('importPage.columns.columnFor', { field: field.label })}
           miw={180}
           data={[
             {

@@ -1,16 +1,17 @@
 import {
+  furtherBudgetFields,
   isNumeric,
   isRateJump,
   RATE_JUMP_PERCENT,
   recordFields,
   sheetWords,
   writeCell,
+  type AnyField,
   type FieldValue,
   type ListKind,
   type RejectedRow,
   type RowOutcome,
   type RowValues,
-  type SheetField,
   type SheetOutline,
 } from '@countersign/core';
 import { Text } from '@mantine/core';
@@ -30,13 +31,13 @@ export type PreviewRow = (ReadRow | (RejectedRow & { outcome: 'rejected' })) & {
 export const rateJumps = ({ before, values }: ReadRow) =>
   typeof before?.rate === 'string' && isRateJump(before.rate, String(values.rate));
 
-function formatValue(field: SheetField, value: FieldValue | undefined): string {
+function formatValue(field: AnyField, value: FieldValue | undefined): string {
   if (typeof value !== 'string' || !isNumeric(field)) return writeCell(field, value, sheetWords(t));
   // Every decimal that was read is shown, however many a rate has.
   return value.includes('.') ? formatForTyping(value) : formatDecimal(value);
 }
 
-function readCell(field: SheetField, { values, before = {} }: ReadRow): ReactNode {
+function readCell(field: AnyField, { values, before = {} }: ReadRow): ReactNode {
   const now = formatValue(field, values[field.name]);
   if (!(field.name in before))
     return (
@@ -61,7 +62,7 @@ function readCell(field: SheetField, { values, before = {} }: ReadRow): ReactNod
 }
 
 function rejectedCell(
-  { name }: SheetField,
+  { name }: AnyField,
   { cells, problems }: RejectedRow,
   { headers, columns }: SheetOutline,
 ): ReactNode {
@@ -109,7 +110,18 @@ const rateMeaningColumn = (): Column<PreviewRow> => ({
 });
 
 export function previewColumns(kind: ListKind, outline: SheetOutline, rows: PreviewRow[]): Column<PreviewRow>[] {
-  const fields = recordFields(kind).filter(({ name, use }) => use === 'required' || outline.columns[name]);
+  const further = furtherBudgetFields(kind, Object.keys(outline.columns));
+  const fields = recordFields(kind)
+    .filter(({ name, use }) => use === 'required' || outline.columns[name])
+    .flatMap((field): (AnyField & { header: string })[] =>
+      // The file's own headings tell several years' budgets apart.
+      field.name === 'budget' && further.length > 0
+        ? outline.headers.flatMap((header) => {
+            const budget = [field, ...further].find(({ name }) => outline.columns[name] === header);
+            return budget ? { ...budget, header } : [];
+          })
+        : [{ ...field, header: t(`sheetColumn.${field.name}`) }],
+    );
   const notes: Column<PreviewRow> = { header: t('importPage.table.note'), cell: (row) => noteOn(row, kind) };
   return [
     { header: t('importPage.table.row'), width: 64, nowrap: true, cell: ({ row }) => <Text c="dimmed">{row}</Text> },
@@ -121,7 +133,7 @@ export function previewColumns(kind: ListKind, outline: SheetOutline, rows: Prev
     // Ahead of the file's own columns, which can be wider than the screen.
     ...(rows.some((row) => Boolean(notes.cell(row))) ? [notes] : []),
     ...fields.map((field, position): Column<PreviewRow> => ({
-      header: t(`sheetColumn.${field.name}`),
+      header: field.header,
       align: isNumeric(field) ? 'right' : undefined,
       cell: (row) => (
         <Text fw={position === 0 ? 600 : undefined}>

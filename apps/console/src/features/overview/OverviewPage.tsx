@@ -1,6 +1,7 @@
 import { YearQuery } from '@countersign/core';
 import { Anchor, Grid } from '@mantine/core';
 import { Link } from 'react-router';
+import { YearMenu } from '../../company/YearMenu';
 import { api } from '../../services/api';
 import { useMe } from '../../services/session';
 import { useReport } from '../../services/useReport';
@@ -14,7 +15,6 @@ import { t } from '../../ui/messages';
 import { Loaded } from '../../ui/states';
 import { useUrlParams } from '../../ui/useUrlParams';
 import { BudgetMissingRateBanners } from '../reports/MissingRateBanners';
-import { YearMenu } from '../reports/PeriodMenus';
 import { BudgetChart, BudgetLegend } from '../reports/charts/BudgetChart';
 import { StageTimesCard } from '../reports/charts/StageTimesCard';
 import { ChartSkeleton } from '../reports/charts/parts';

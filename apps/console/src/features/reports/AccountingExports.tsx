@@ -1,13 +1,14 @@
 import { PeriodQuery, reportPeriod } from '@countersign/core';
 import { Box, Group, Text, Title } from '@mantine/core';
 import { mdiCashMultiple, mdiReceiptTextOutline } from '@mdi/js';
+import { useCalendar } from '../../company/financial-years';
 import { Card } from '../../ui/Card';
 import { ExportButton } from '../../ui/ExportButton';
 import { IconDisc } from '../../ui/IconDisc';
 import { FilterBar } from '../../ui/filters';
 import { t } from '../../ui/messages';
 import { useUrlParams } from '../../ui/useUrlParams';
-import { PeriodMenu, useCalendar } from './PeriodMenus';
+import { PeriodMenu } from './PeriodMenus';
 import { ReportHeader } from './ReportHeader';
 
 const EXPORTS = [

@@ -1,5 +1,6 @@
 import { MOST_GROUPS, YearQuery, type BudgetReport } from '@countersign/core';
 import { Text } from '@mantine/core';
+import { YearMenu } from '../../company/YearMenu';
 import { api } from '../../services/api';
 import { useReport } from '../../services/useReport';
 import { Card } from '../../ui/Card';
@@ -12,7 +13,6 @@ import { Loaded } from '../../ui/states';
 import { useMoney } from '../../ui/useMoney';
 import { useUrlParams } from '../../ui/useUrlParams';
 import { BudgetMissingRateBanners } from './MissingRateBanners';
-import { YearMenu } from './PeriodMenus';
 import { ReportHeader } from './ReportHeader';
 import { BudgetChart, BudgetLegend } from './charts/BudgetChart';
 import { ChartSkeleton, Note } from './charts/parts';

@@ -1,63 +1,8 @@
-import {
-  addMonths,
-  daysOfMonths,
-  financialYear,
-  financialYearName,
-  monthOf,
-  reportPeriod,
-  type PeriodQuery,
-  type YearQuery,
-} from '@countersign/core';
-import { Button, Menu } from '@mantine/core';
-import { mdiCalendarMonthOutline, mdiCheck, mdiChevronDown } from '@mdi/js';
-import { useQuery } from '@tanstack/react-query';
-import { api } from '../../services/api';
-import { useMe } from '../../services/session';
+import { addMonths, daysOfMonths, financialYear, monthOf, reportPeriod, type PeriodQuery } from '@countersign/core';
+import { useCalendar } from '../../company/financial-years';
 import { DayRange } from '../../ui/DayFilter';
-import { Icon } from '../../ui/Icon';
 import { FilterMenu } from '../../ui/filters';
 import { t } from '../../ui/messages';
-
-const EARLIER_YEARS = 5;
-
-export function useCalendar() {
-  const { data } = useQuery({ queryKey: ['company'], queryFn: api.company.get });
-  return { today: useMe().company.today, financialYearStartMonth: data?.financialYearStartMonth ?? 1 };
-}
-
-export function YearMenu({ year, onChange }: YearQuery & { onChange: (query: YearQuery) => void }) {
-  const calendar = useCalendar();
-  const thisYear = financialYear(calendar).year;
-  const chosen = year ?? thisYear;
-  const years = Array.from({ length: 1 + EARLIER_YEARS }, (_, back) => thisYear - back);
-
-  const nameOf = (each: number) =>
-    each === thisYear ? t('filters.thisYear') : financialYearName(financialYear(calendar, each));
-  return (
-    <Menu position="bottom-end" withinPortal={false} withInitialFocusPlaceholder={false}>
-      <Menu.Target>
-        <Button
-          variant="outline"
-          leftSection={<Icon path={mdiCalendarMonthOutline} />}
-          rightSection={<Icon path={mdiChevronDown} />}
-        >
-          {nameOf(chosen)}
-        </Button>
-      </Menu.Target>
-      <Menu.Dropdown miw={180}>
-        {years.map((each) => (
-          <Menu.Item
-            key={each}
-            rightSection={each === chosen && <Icon path={mdiCheck} size={16} />}
-            onClick={() => onChange({ year: each === thisYear ? undefined : each })}
-          >
-            {nameOf(each)}
-          </Menu.Item>
-        ))}
-      </Menu.Dropdown>
-    </Menu>
-  );
-}
 
 /** A menu of the usual periods, and two date fields for any other. */
 export function PeriodMenu({ from, to, onChange }: PeriodQuery & { onChange: (period: PeriodQuery) => void }) {

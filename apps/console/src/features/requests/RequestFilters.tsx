@@ -16,6 +16,7 @@ const stageOptions = () => STAGES.map((value) => ({ value, label: t(`stage.${val
 const orderStateOptions = () => ORDER_STATES.map((value) => ({ value, label: t(`statusBadge.${value}`) }));
 const dateOptions = () => [
   { value: 'approved', label: t('requestsPage.givenFinalApproval') },
+  { value: 'budget', label: t('requestsPage.countedAgainstBudget') },
   { value: 'late', label: t('requestsPage.deliveryOverdue') },
   ...TIMED_STAGES.map((value) => ({ value, label: t('requestsPage.movedOnFrom', { stage: t(`stage.${value}`) }) })),
 ];

@@ -14,6 +14,7 @@ import { t } from '../../ui/messages';
 import { EmptyState } from '../../ui/states';
 import { useMoney } from '../../ui/useMoney';
 import { usePagedList } from '../../ui/usePagedList';
+import { DossiersItem } from './DossiersItem';
 import { RequestFilters } from './RequestFilters';
 import { REQUEST_ROW_PROPS, requestColumns, RequestLink } from './request-columns';
 
@@ -88,7 +89,9 @@ export function RequestsPage() {
           })
         }
       >
-        <ExportButton name="requests" filters={list.params} variant="filled" />
+        <ExportButton name="requests" filters={list.params} variant="filled">
+          <DossiersItem filter={list.params} total={sums?.total} />
+        </ExportButton>
       </PageHeader>
       <RequestFilters filter={list.params} set={list.set} />
       <Card flush>

@@ -22,6 +22,7 @@ export const SUBJECTS: Subject[] = [
       'POST /requests/:id/cancel': 'Cancel',
       'POST /requests/:id/comments': 'Comment',
       'GET /requests/:id/dossier.pdf': 'Download the whole record',
+      'GET /dossiers.zip': 'Download the dossiers and files of a list of requests',
     },
   },
   {
@@ -184,6 +185,7 @@ export const SUBJECTS: Subject[] = [
       'POST /cost-centres': 'Add a cost centre',
       'GET /cost-centres/:id': 'Read a cost centre',
       'PATCH /cost-centres/:id': 'Change a cost centre or its budget',
+      'POST /budgets/copy': 'Copy a year’s budgets to the active cost centres that have none in another',
       'GET /exchange-rates': 'List exchange rates',
       'PUT /exchange-rates/:currency': 'Set how many units one of the company’s currency buys',
       'DELETE /exchange-rates/:currency': 'Remove an exchange rate',

@@ -58,6 +58,7 @@ const ANSWERS = [
   [/\.csv$/, content('text/csv', TEXT)],
   [/\.xlsx$/, content('application/vnd.openxmlformats-officedocument.spreadsheetml.sheet', BYTES)],
   [/\.pdf$/, content('application/pdf', BYTES)],
+  [/\.zip$/, content('application/zip', BYTES)],
   [/^GET \/files\/:id$/, content('*/*', BYTES)],
   [/^GET \/company\/logo$/, content('image/*', BYTES)],
   [/^GET \/events$/, content('text/event-stream', TEXT)],

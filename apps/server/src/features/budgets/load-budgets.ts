@@ -6,6 +6,7 @@ import {
   financialYearOf,
   isBudgetClosed,
   monthOf,
+  pendingBudgetYear,
   seesBudgets,
   sumBudgets,
   type Budget,
@@ -14,13 +15,12 @@ import {
   type FinancialYear,
   type NamedBudget,
 } from '@countersign/core';
-import type { Kysely } from 'kysely';
+import { sql, type Kysely } from 'kysely';
 import type { Caller } from '../../company/caller';
 import type { CompanySnapshot } from '../../company/snapshot';
 import type { Database } from '../../platform/database/database';
 import { prepared, type Given } from '../../platform/database/prepared';
 import type { Tables } from '../../platform/database/tables';
-import { UNDECIDED } from '../figures/budget-totals';
 
 const budgetsIn = (query: Kysely<Tables>, year: Given<number>) =>
   query
@@ -37,26 +37,39 @@ const budgetsOfDepartment = prepared((query, year: Given<number>, departmentKey:
   budgetsIn(query, year).where('departmentMatch', '=', departmentKey),
 );
 
-const totalsOf = prepared(
-  (query, codeKeys: Given<string[]>, months: Given<{ from: string; to: string; current: boolean }>) =>
-    query
-      .selectFrom('budgetTotals')
-      .select(({ fn }) => [
-        'currency',
-        fn.sum<number>('spent').as('spent'),
-        fn.sum<number>('committed').as('committed'),
-        fn.sum<number>('pending').as('pending'),
-      ])
-      .where('costCentreKey', 'in', codeKeys)
-      .where((eb) =>
-        eb.or([eb.between('month', months.from, months.to), ...(months.current ? [eb('month', '=', UNDECIDED)] : [])]),
-      )
-      .groupBy('currency'),
-);
+const totalsOf = prepared((query, codeKeys: Given<string[]>, from: Given<string>, to: Given<string>) => {
+  const isInYear = sql<boolean>`month between ${from} and ${to}`;
+  const ifPending = (column: string) => sql<string | null>`case when pending <> 0 then ${sql.ref(column)} end`;
+  return query
+    .selectFrom('budgetTotals')
+    .select([
+      'currency',
+      ifPending('costCentreKey').as('pendingFor'),
+      ifPending('month').as('neededIn'),
+      sql<number>`sum(case when ${isInYear} then spent else 0 end)`.as('spent'),
+      sql<number>`sum(case when ${isInYear} then committed else 0 end)`.as('committed'),
+      sql<number>`sum(pending)`.as('pending'),
+    ])
+    .where('costCentreKey', 'in', codeKeys)
+    .where(sql<boolean>`(${isInYear} or pending <> 0)`)
+    .groupBy(['currency', 'pendingFor', 'neededIn']);
+});
 
-/** What these cost centres have used in a financial year. It is cheap, since it reads monthly running totals. */
-export function readUses(db: Database, { current, from, to }: FinancialYear, codeKeys: string[]): Promise<BudgetUse[]> {
-  return totalsOf(db, codeKeys, { from: monthOf(from), to: monthOf(to), current });
+/**
+ * What these cost centres have used in a financial year. It is cheap, since it reads monthly running totals.
+ * Pending amounts get their year only here, so they follow a new budget or a new year at once.
+ */
+export async function readUses(
+  db: Database,
+  company: CompanySnapshot,
+  { year, from, to }: FinancialYear,
+  codeKeys: string[],
+): Promise<BudgetUse[]> {
+  const totals = await totalsOf(db, codeKeys, monthOf(from), monthOf(to));
+  return totals.map(({ currency, spent, committed, pending, pendingFor, neededIn }) => {
+    const counts = neededIn !== null && pendingBudgetYear(pendingFor ?? '', neededIn, company) === year;
+    return { currency, spent, committed, pending: counts ? pending : 0 };
+  });
 }
 
 interface Budgeted {
@@ -74,7 +87,7 @@ async function budgetOf(
 ) {
   const amount = centres.reduce((total, centre) => total + centre.amount, 0);
   const codeKeys = centres.map(({ codeKey }) => codeKey);
-  const uses = await readUses(db, year, codeKeys);
+  const uses = await readUses(db, company, year, codeKeys);
   return budgetBalance(amount, uses, company, isBudgetClosed(active, year, company.today));
 }
 

@@ -39,13 +39,14 @@ function summary(request: RequestDetail): Block[] {
 
 function requestDetails(request: RequestDetail, formatTime: FormatTime): Block[] {
   const money = (amount: string) => formatAmount({ amount, currency: request.currency });
+  const laterBudget = request.laterBudgetYear && t('dossier.request.laterBudget', { year: request.laterBudgetYear });
   const wasSubmitted = request.timeline[0]?.kind === 'submitted';
   return [
     heading(t('dossier.request.title')),
     fields([
       [t('dossier.request.requestedBy'), [request.requester.name, request.department]],
       [t(wasSubmitted ? 'dossier.request.submitted' : 'dossier.request.started'), formatTime(request.createdAt)],
-      [t('dossier.request.costCentre'), request.costCentre],
+      [t('dossier.request.costCentre'), [request.costCentre, laterBudget]],
       [t('dossier.request.neededBy'), formatDay(request.neededBy)],
     ]),
     fields([[t('dossier.request.justification'), request.justification]], { across: 1 }),

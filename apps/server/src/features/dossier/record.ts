@@ -1,4 +1,4 @@
-import type { Instant, RequestDetail } from '@countersign/core';
+import { filesSeenBy, type Instant, type RequestDetail } from '@countersign/core';
 import type { Caller } from '../../company/caller';
 import type { Link } from '../../company/seal-chain';
 import { detailOf, openForReading } from '../../purchases/actions/transactions';
@@ -13,8 +13,8 @@ export interface DossierRecord {
   madeAt: Instant;
 }
 
-/** The request is locked meanwhile, so that the seal covers exactly what is shown. */
-export function readRecord(services: Services, caller: Caller, requestId: string): Promise<DossierRecord> {
+/** Gives the record and the files that it lists. The request is locked meanwhile, so that the seal covers exactly what is shown. */
+export function readRecord(services: Services, caller: Caller, requestId: string) {
   const { db } = services;
   const { name, address, timeZone, currency, now } = caller.company;
   return db.write(async () => {
@@ -27,6 +27,8 @@ export function readRecord(services: Services, caller: Caller, requestId: string
       .limit(1)
       .executeTakeFirstOrThrow();
     const company = { name, address, timeZone, currency };
-    return { request: await detailOf(services, request), head, company, viewer: caller.person.name, madeAt: now };
+    const detail = await detailOf(services, request);
+    const record: DossierRecord = { request: detail, head, company, viewer: caller.person.name, madeAt: now };
+    return { record, files: filesSeenBy(caller.person, request.purchase) };
   });
 }

@@ -7,13 +7,10 @@ import type { Row } from '../../platform/database/tables';
 type Figures = Row<'figures'>;
 type Total = Row<'budgetTotals'>;
 
-/** Stands for the month of requests that have no final approval yet. */
-export const UNDECIDED = '';
-
 function shareOf(figures: Figures, companyCurrency: string): Total {
   return {
     costCentreKey: figures.costCentreKey,
-    month: figures.approvedOn ? monthOf(figures.approvedOn) : UNDECIDED,
+    month: monthOf(figures.budgetDay),
     currency: figures.rate === null ? figures.currency : companyCurrency,
     spent: figures.spent ?? figures.ownSpent,
     committed: figures.committed ?? figures.ownCommitted,

@@ -1,5 +1,6 @@
 import {
   approvedRate,
+  budgetDayOf,
   caseless,
   companyFigures,
   deliveredOn,
@@ -51,6 +52,7 @@ export function figuresOf({ seq, purchase, data }: LoadedRequest): Figures {
     supplierId: findSelectedOffer(purchase)?.supplierId ?? null,
     submittedOn: purchase.createdOn,
     approvedOn: purchase.approvedOn,
+    budgetDay: purchase.approvedOn ? budgetDayOf(purchase, data) : purchase.neededBy,
     approvalTenths: approvedAt === null || !wasSubmitted ? null : tenthsOfDays(approvedAt - createdAt),
     dueOn: deliveryDueOn(purchase),
     deliveredOn: deliveredOn(purchase),

@@ -2,6 +2,7 @@ import {
   budgetBalance,
   financialYear,
   isBudgetClosed,
+  pendingBudgetYear,
   sumBudgets,
   type BudgetReport,
   type YearQuery,
@@ -9,27 +10,27 @@ import {
 import { sql } from 'kysely';
 import { groupBy, sumBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
-import { inCompanyCurrency, sumOf, within, type Asked } from './report-query';
+import { inCompanyCurrency, sumOf, usesBudgetOf, type Asked } from './report-query';
 
 /** A budget is the same for all who see it, so this also counts undecided requests that the caller cannot open. */
 export async function budgetReport(db: Database, asked: Asked<YearQuery>): Promise<BudgetReport> {
   const { company } = asked;
-  const { current, ...period } = financialYear(company, asked.query.year);
-  const approved = within('approvedOn', period);
+  const { current: _, ...period } = financialYear(company, asked.query.year);
   const sums = await db.query
     .selectFrom('figures')
     .crossJoin('requests')
     .whereRef('requests.seq', '=', 'figures.requestSeq')
-    .where(current ? sql<boolean>`(${approved} or "ownPending" <> 0)` : approved)
+    .where(sql<boolean>`(${usesBudgetOf(period)} or "ownPending" <> 0)`)
     .select((eb) => [
       'costCentreKey',
       sql<string | null>`case when rate is null then figures.currency end`.as('ownCurrency'),
+      sql<string | null>`case when "ownPending" <> 0 then substr("budgetDay", 1, 7) end`.as('neededIn'),
       eb.fn.min('costCentre').as('typed'),
       sql<number>`sum(coalesce(spent, "ownSpent"))`.as('spent'),
       sql<number>`sum(coalesce(committed, "ownCommitted"))`.as('committed'),
       sumOf('ownPending').as('pending'),
     ])
-    .groupBy(['costCentreKey', 'ownCurrency'])
+    .groupBy(['costCentreKey', 'ownCurrency', 'neededIn'])
     .execute();
   const listed = await db.query
     .selectFrom('costCentres')
@@ -37,7 +38,11 @@ export async function budgetReport(db: Database, asked: Asked<YearQuery>): Promi
     .select(['codeKey', 'code', 'name', 'active', 'amount'])
     .execute();
 
-  const uses = sums.map((use) => ({ ...use, currency: use.ownCurrency ?? company.currency }));
+  const uses = sums
+    .filter(
+      ({ costCentreKey, neededIn }) => !neededIn || pendingBudgetYear(costCentreKey, neededIn, company) === period.year,
+    )
+    .map((use) => ({ ...use, currency: use.ownCurrency ?? company.currency }));
   const usesOf = groupBy(uses, ({ costCentreKey }) => costCentreKey);
   const budgeted = listed.filter(({ amount }) => amount !== null);
   const centres = new Map(listed.map((centre) => [centre.codeKey, centre]));
@@ -45,7 +50,13 @@ export async function budgetReport(db: Database, asked: Asked<YearQuery>): Promi
     const centre = centres.get(key);
     const closed = isBudgetClosed(centre?.active !== 0, period, company.today);
     return {
-      code: centre?.code ?? usesOf.get(key)?.[0].typed ?? key,
+      code:
+        centre?.code ??
+        usesOf
+          .get(key)
+          ?.map(({ typed }) => typed)
+          .sort()[0] ??
+        key,
       name: centre?.name ?? null,
       ...budgetBalance(centre?.amount ?? null, usesOf.get(key) ?? [], company, closed),
     };

@@ -48,6 +48,7 @@ export const requests = (currency: string): Columns<core.ReportedRequest> => [
   date(msg('reportExport.column.firstMissedDate'), (row) => row.missedDates[0]?.dueOn),
   text(msg('reportExport.column.orderState'), (row) => row.orderState, 14),
   date(msg('reportExport.column.orderEnded'), (row) => row.orderEndedOn),
+  text(msg('reportExport.column.budgetYear'), (row) => row.budgetYear, 12),
 ];
 
 export const waiting: Columns<core.WaitingRequest> = [

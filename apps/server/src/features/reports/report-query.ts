@@ -36,6 +36,10 @@ export function within(column: string, { from, to }: Period): RawBuilder<boolean
   return sql`${sql.ref(column)} between ${from} and ${to}`;
 }
 
+/** Approved purchases that count against the budget on one of the period's days. */
+export const usesBudgetOf = (period: Period) =>
+  sql<boolean>`("approvedOn" is not null and ${within('budgetDay', period)})`;
+
 export const periodOf = ({ company, query }: Asked<PeriodQuery>) => reportPeriod(company, query);
 
 /** For lists, in which a missing end is open. */

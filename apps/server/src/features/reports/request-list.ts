@@ -3,9 +3,14 @@ import {
   CURRENCIES,
   currencyDigits,
   daysLate,
+  financialYear,
+  financialYearName,
+  monthOf,
   orderStateOn,
+  pendingBudgetYear,
   STAGES,
   toAmount,
+  yearNameOn,
   type Day,
   type OrderState,
   type ReportedRequest,
@@ -24,6 +29,7 @@ import {
   rowCount,
   seenFigures,
   sumOf,
+  usesBudgetOf,
   within,
   type Asked,
   type Window,
@@ -34,6 +40,7 @@ export const isOpen = sql<boolean>`requests.status in ('draft', 'pending', 'appr
 function isDated({ company, query: { dated = 'submitted', ...query } }: Asked<RequestFilter>): RawBuilder<boolean> {
   const period = openPeriod(query);
   if (dated === 'submitted' || dated === 'approved') return within(`${dated}On`, period);
+  if (dated === 'budget') return usesBudgetOf(period);
   if (dated === 'late') return wasOverdueIn(period, company.today);
   // Not `exists`: SQLite would walk the stage's whole index once for each request.
   return sql`requests.seq in (select "requestSeq" from "stageStays" as stays
@@ -108,6 +115,14 @@ export async function findRequests(db: Database, asked: Asked<RequestFilter & Pa
   return (await found.orderBy('requestSeq', order).execute()).map(({ requestSeq }) => requestSeq);
 }
 
+type Budgeted = Pick<ReportedRequest, 'status' | 'costCentre' | 'approvedOn'> & { budgetDay: Day };
+
+function budgetYearName({ status, costCentre, approvedOn, budgetDay }: Budgeted, company: CompanySnapshot) {
+  if (approvedOn) return yearNameOn(budgetDay, company);
+  if (status !== 'pending') return null;
+  return financialYearName(financialYear(company, pendingBudgetYear(costCentre, monthOf(budgetDay), company)));
+}
+
 /** In the order in which they are named. */
 export async function describeRequests(db: Database, asked: Asked<number[]>): Promise<Map<number, ReportedRequest>> {
   if (asked.query.length === 0) return new Map();
@@ -116,7 +131,7 @@ export async function describeRequests(db: Database, asked: Asked<number[]>): Pr
     .leftJoin('suppliers', 'suppliers.id', 'supplierId')
     .select(['requestSeq', 'requests.id', 'number', 'title', 'requests.department', 'costCentre', 'stage', 'status'])
     .select(['requesterId', 'users.name as requesterName', 'supplierId', 'suppliers.name as supplierName'])
-    .select(['submittedOn', 'neededBy', 'approvedOn', 'dueOn', 'deliveredOn'])
+    .select(['submittedOn', 'neededBy', 'approvedOn', 'budgetDay', 'dueOn', 'deliveredOn'])
     .select(['orderProgress', 'goodsDueOn', 'orderEndedOn'])
     .select(['total', 'totalCurrency', 'ownEstimate', 'estimate', 'approved', 'spent', 'committed'])
     .where('requestSeq', 'in', asked.query)
@@ -151,6 +166,7 @@ export async function describeRequests(db: Database, asked: Asked<number[]>): Pr
         submittedOn: row.submittedOn,
         neededBy: row.neededBy,
         approvedOn: row.approvedOn,
+        budgetYear: budgetYearName(row, asked.company),
         dueOn: row.dueOn,
         deliveredOn: row.orderEndedOn ? null : row.deliveredOn,
         // Voiding a delivery opens even an ended order again.

@@ -1,5 +1,6 @@
 import {
   assess,
+  budgetDayOf,
   budgetWith,
   compareOffers,
   isInScope,
@@ -40,7 +41,7 @@ export async function decisionContext(db: Database, request: RequestWithActor): 
   const { seq, purchase, data } = request;
   const timeline = await readTimeline(db, seq);
   const budget = seesBudgetOf(request)
-    ? await costCentreBudget(db, data, purchase.costCentre, purchase.approvedOn ?? data.today)
+    ? await costCentreBudget(db, data, purchase.costCentre, budgetDayOf(purchase, data))
     : null;
   if (!isWarned(request)) return { timeline, budget: budget && budgetWith(purchase, budget, data), warnings: [] };
 

@@ -4,6 +4,8 @@ import {
   AuditQuery,
   CostCentreQuery,
   DelegationQuery,
+  financialYear,
+  financialYearName,
   isNumeric,
   RateQuery,
   recordFields,
@@ -22,7 +24,7 @@ import {
   type PageQuery,
   type RejectedRow,
 } from '@countersign/core';
-import { verbatim } from '@countersign/messages';
+import { verbatim, type Message } from '@countersign/messages';
 import type { z } from 'zod';
 import type { Caller } from '../../company/caller';
 import type { Database } from '../../platform/database/database';
@@ -65,17 +67,24 @@ const LISTS: Record<ListKind, Rows> = {
   'exchange-rates': everyPage(RateQuery, (db, _, query) => listRates(db, query)),
 };
 
-function columnsOf(kind: ImportKind): Column<object>[] {
+function columnsOf(kind: ImportKind, headers: Partial<Record<string, Message>> = {}): Column<object>[] {
   const words = sheetWords(t);
   return recordFields(kind).map((field) => ({
-    header: msg(`sheetColumn.${field.name}`),
+    header: headers[field.name] ?? msg(`sheetColumn.${field.name}`),
     type: isNumeric(field) ? 'number' : 'text',
     value: (record) => writeCell(field, valuesOf(record)[field.name], words),
   }));
 }
 
+/** Another year's budgets say so in their header, so that importing them again leaves this year's alone. */
+function budgetHeader({ company }: Caller, filters: unknown): Message | undefined {
+  const year = financialYear(company, CostCentreQuery.parse(filters).year);
+  return year.current ? undefined : msg('sheetCell.budgetFor', { year: financialYearName(year) });
+}
+
 export function listTable(db: Database, caller: Caller, kind: ListKind, filters: unknown): Table<object> {
-  return { name: `${kind}-${caller.company.today}`, columns: columnsOf(kind), rows: LISTS[kind](db, caller, filters) };
+  const columns = columnsOf(kind, kind === 'cost-centres' ? { budget: budgetHeader(caller, filters) } : {});
+  return { name: `${kind}-${caller.company.today}`, columns, rows: LISTS[kind](db, caller, filters) };
 }
 
 const auditEntries = everyPage(AuditQuery, listAudit);

@@ -1,6 +1,7 @@
 import {
   changedFields,
   dayIn,
+  furtherBudgetFields,
   invalid,
   problemAt,
   recordFields,
@@ -43,7 +44,10 @@ export interface SheetImport {
 const EDITORS: Record<ListKind, (sheet: PackedSheet) => OpenListEditor<object, object>> = {
   users: () => userEditor,
   suppliers: () => supplierEditor,
-  'cost-centres': ({ budgetYear }) => costCentreEditorFor(budgetYear),
+  'cost-centres': ({ budgetYear, columns }) => {
+    const furtherYears = furtherBudgetFields('cost-centres', Object.keys(columns)).map(({ year }) => year);
+    return costCentreEditorFor(budgetYear, furtherYears);
+  },
   'exchange-rates': () => rateEditor,
 };
 
@@ -82,7 +86,7 @@ function replacesNewerRate({ company }: EditContext, { currency, date }: RowValu
 /** Checks a sheet's rows against the stored records and each other, and yields the edits. It saves nothing. */
 export function checkRows(context: EditContext, { kind, sheet, stepDown }: SheetImport) {
   const editor = EDITORS[kind](sheet)(context);
-  const fields = recordFields(kind);
+  const fields = [...recordFields(kind), ...furtherBudgetFields(kind, Object.keys(sheet.columns))];
   const results: RowResults = { rows: [], outcomes: [], rejected: [], notes: [] };
   const outdated: string[] = [];
   const rowOf = new Map<object, number>();

@@ -63,7 +63,7 @@ function toStringCell(text: string): string {
   return (text.startsWith("'") ? guardFormula(text) : text).replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_');
 }
 
-async function toXlsx<Row>(table: Table<Row>): Promise<Readable> {
+export async function toXlsx<Row>(table: Table<Row>): Promise<Readable> {
   const { writeXlsxStream } = await import('hucre/xlsx');
   const cells = cellsOf<Row, string | number | Date>(table, {
     text: toStringCell,

@@ -20,6 +20,8 @@ export const checkDays: Check = function* ({ request }, entries, { dayAt }) {
   const approvedAt = request.approvedAt === null ? undefined : toTimestamp(request.approvedAt);
   if (approvedAt !== approval?.at || request.signedOn !== dayOf(approval))
     yield msg('verify.request.otherApprovalDate');
+  if (approval?.budgetDay !== (request.countsWhenNeeded ? request.neededBy : undefined))
+    yield msg('verify.request.otherBudgetYear');
 
   const settlement = entries.find((_, index) => (entries[index + 1] ?? request).stage === 'evaluation');
   if (request.settledOn !== dayOf(settlement)) yield msg('verify.request.otherSettlementDate');

@@ -70,6 +70,7 @@ function toRow(purchase: Purchase): RequestColumns {
     ...summaryColumns(purchase),
     signedOn: purchase.approvedOn,
     approvedAt: purchase.approvedAt,
+    countsWhenNeeded: bit(purchase.countsWhenNeeded),
     settledOn: purchase.settledOn,
     financeId: purchase.financeId,
     tolerancePercent: purchase.tolerancePercent,

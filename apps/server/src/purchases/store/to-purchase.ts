@@ -64,6 +64,7 @@ export function toPurchase(rows: PurchaseRows, personOf: (id: string) => Person)
     estimatedTotal: { minor: request.estimatedTotal, currency: request.currency },
     deliveryReopened: request.deliveryReopened === 1,
     approvedOn: request.signedOn,
+    countsWhenNeeded: request.countsWhenNeeded === 1,
     reachedOffer: request.reach !== 'submitted',
     preApproval: request.preApproval === null ? null : (JSON.parse(request.preApproval) as ReviewApproval),
     reviews: request.reviews === null ? [] : (JSON.parse(request.reviews) as Review[]),

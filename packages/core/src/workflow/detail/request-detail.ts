@@ -1,3 +1,4 @@
+import { usesLaterBudget, yearNameOn } from '../../budgets/budget-day';
 import { toTimestamp } from '../../calendar';
 import { tenthsToDecimal } from '../../evaluation/scores';
 import { findSelectedOffer, type Purchase } from '../../model/purchase';
@@ -91,6 +92,7 @@ export function requestDetail(context: ViewContext, decision: DecisionContext): 
     timeline: seesBudgetOf(context) ? timeline : timeline.map((entry) => ({ ...entry, warnings: undefined })),
     warnings,
     budget,
+    laterBudgetYear: usesLaterBudget(purchase, data) ? yearNameOn(purchase.neededBy, data) : null,
     actions: buttons(REQUEST_ACTIONS, context),
     readOnly,
     waitingFor: waitingFor(purchase, data, context.t),

@@ -72,6 +72,8 @@ export const RequestDetail = ListedRequest.extend({
   warnings: z.array(Warning),
   /** Null for people who are only requesters, and where the cost centre has none. */
   budget: RequestBudget.nullable(),
+  /** The name of the financial year that it counts against, if that is because it is needed then. */
+  laterBudgetYear: z.string().nullable(),
 });
 export type RequestDetail = z.infer<typeof RequestDetail>;
 

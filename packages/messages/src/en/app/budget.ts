@@ -2,6 +2,7 @@ export const budget = {
   title: '{{name}} budget',
   titleWithYear: '{{name}} budget {{year}}',
   inYear: '{{amount}} in {{year}}',
+  countsLater: 'Counts against the budget for {{year}}',
   used: '{{share}} used',
   leftOf: '{{amount}} left of {{budget}}',
   overOf: 'Over by {{amount}}, on {{budget}}',

@@ -5,6 +5,7 @@ export const costCentresPage = {
   code: 'Code',
   codeHint: 'It cannot change once a request uses it.',
   budget: 'Budget for this financial year',
+  budgetFor: 'Budget for {{year}}',
   budgetHint: 'Leave it empty for none. A budget never blocks a purchase.',
   activeHint: 'New requests cannot use a deactivated cost centre.',
   emptyTitle: 'No cost centres yet',
@@ -12,4 +13,14 @@ export const costCentresPage = {
   subtitle: 'Budgets for {{from}} to {{to}}',
   title: 'Cost centres',
   searchHint: 'Code or name',
+  copy: {
+    label: 'Copy budgets',
+    from: 'From {{from}}',
+    title: 'Copy the budgets of {{from}} to {{to}}?',
+    body: 'Each active cost centre that has no budget for {{to}} gets its budget of {{from}}. No budget is replaced.',
+    confirm: 'Copy',
+    done_one: '{{count, number}} budget is copied',
+    done_other: '{{count, number}} budgets are copied',
+    nothing: '{{from}} has no budget that {{to}} lacks',
+  },
 } as const;

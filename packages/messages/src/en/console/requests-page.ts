@@ -1,6 +1,7 @@
 export const requestsPage = {
   open: 'Open',
   givenFinalApproval: 'Given final approval',
+  countedAgainstBudget: 'Counted against a budget',
   deliveryOverdue: 'Delivery overdue',
   movedOnFrom: 'Moved on from {{stage}}',
   searchHint: 'Number, title, item, name or invoice',
@@ -16,6 +17,8 @@ export const requestsPage = {
   noMatchHint: 'Try other words, or fewer filters.',
   emptyTitle: 'No requests yet',
   emptyHint: 'People raise requests in the app. Those that you may see are listed here.',
+  dossiers: 'Dossiers and files (ZIP)',
+  tooManyDossiers: 'Filter the list to {{max, number}} requests or fewer.',
   saving: 'Saving',
   title: 'Requests',
   totals_one: '{{count, number}} request · {{spent}} spent · {{committed}} committed',

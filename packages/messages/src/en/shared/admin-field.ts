@@ -11,6 +11,7 @@ export const adminField = {
   paymentDays: 'Enter a whole number of days from 0 to 365',
   addressParts: 'Give the address as street, postcode, town and country',
   enterCode: 'Enter a code',
+  chooseAnotherYear: 'Choose another year than the one that you copy from',
   enterBudget: 'Enter a budget',
   enterRate: 'Enter a rate',
   sendLastRate: 'Send the rate that you last loaded',

@@ -2,5 +2,6 @@ export const sheetCell = {
   yes: 'Yes',
   no: 'No',
   unlimited: 'Unlimited',
+  budgetFor: 'Budget {{year}}',
   unnamedColumn: 'Column {{number}}',
 } as const;

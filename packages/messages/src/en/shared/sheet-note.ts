@@ -1,6 +1,8 @@
 export const sheetNote = {
   noBudgets: 'No budgets are imported. If “{{header}}” has them, match that column to Budget',
-  otherYear: 'These budgets are for {{year}}. Those for {{thisYear}} stay as they are',
+  severalYears: 'These budgets are for {{years, and}}',
+  unclearYear: '“{{header}}” could mean two financial years, so it is left out. Write its year like {{example}}',
+  otherYears: 'These budgets are for {{years, and}}. Those for {{thisYear}} stay as they are',
   encoding: 'The file is read as Western European text. If “{{text}}” looks wrong, choose another encoding',
   oldRates: 'Rates of {{date, day}} are more than {{days}} days old, so they are marked as old',
   hiddenRows_one: '{{count, number}} hidden row is left out',

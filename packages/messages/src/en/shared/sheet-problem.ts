@@ -3,6 +3,7 @@ export const sheetProblem = {
   rateRowsNeedDates: 'There are several rows of rates, so keep one or date each as YYYY-MM-DD',
   extraRateCells: 'This row has more cells than the header, so its rates cannot be told apart',
   noOwnRate: 'These rates cannot be converted without a clear rate for {{currency}}',
+  twoBudgetColumns: 'Two columns are matched to the budget for {{year}}. Leave one out',
   ambiguousYear: '“{{text}}” could mean {{earlier}} or {{later}}. Choose the financial year',
   wrongLetters:
     '“{{text}}” may have wrong letters, because the file does not name its encoding. Choose the encoding, or save the file as CSV UTF-8',

@@ -56,7 +56,7 @@ export function BudgetChart({ report, most }: { report: BudgetReport; most?: num
     parts: spendParts(item),
     outOf: item.amount === null ? undefined : Number(item.amount),
     value: <ShareUsed budget={item} />,
-    to: groupLink('costCentre', item.code, report),
+    to: groupLink('costCentre', item.code, report, { dated: 'budget' }),
   }));
   return <BarChart label={t('budgetsReport.chartTitle')} bars={bars} />;
 }

@@ -20,6 +20,7 @@ import { orders } from './019-orders';
 import { supplierDetails } from './020-supplier-details';
 import { orderDocuments } from './021-order-documents';
 import { reviews } from './022-reviews';
+import { budgetYears } from './023-budget-years';
 import { paymentTerms } from './024-payment-terms';
 import { dailyNotifications } from './025-daily-notifications';
 import type { Migrations } from './tools';
@@ -47,6 +48,7 @@ export const MIGRATIONS: Migrations = {
   '020-supplier-details': supplierDetails,
   '021-order-documents': orderDocuments,
   '022-reviews': reviews,
+  '023-budget-years': budgetYears,
   '024-payment-terms': paymentTerms,
   '025-daily-notifications': dailyNotifications,
 };

@@ -20,6 +20,8 @@ export interface ReportTables {
       supplierId: string | null;
       submittedOn: Day;
       approvedOn: Day | null;
+      /** The day on which it counts against its budget. Until final approval, the day on which it is needed. */
+      budgetDay: Day;
       /** Tenths of a day from submitting to final approval. Null for a request that a split or a reorder started. */
       approvalTenths: number | null;
       dueOn: Day | null;
@@ -28,7 +30,7 @@ export interface ReportTables {
       /** The day on which the Finance stage ended. */
       settledOn: Day | null;
     };
-  /** Running sums of `figures`. They go by month, so they hold whenever the financial year starts. */
+  /** Running sums of `figures`. They go by the month of `budgetDay`, so they hold whenever the financial year starts. */
   budgetTotals: BudgetUse & { costCentreKey: string; month: Month };
   /** Each time that a request left a stage, with the tenths of a day that it had been there. */
   stageStays: { requestSeq: number; position: number; stage: Stage; leftAt: Instant; leftOn: Day; tenths: number };

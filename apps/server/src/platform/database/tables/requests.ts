@@ -81,6 +81,7 @@ export interface RequestTables {
     /** The day of final approval. */
     signedOn: Day | null;
     approvedAt: Instant | null;
+    countsWhenNeeded: Bit;
     settledOn: Day | null;
     financeId: string | null;
     tolerancePercent: Decimal;

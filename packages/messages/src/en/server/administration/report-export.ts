@@ -22,6 +22,7 @@ export const reportExport = {
     firstMissedDate: 'First missed date',
     orderState: 'Order state',
     orderEnded: 'Order ended',
+    budgetYear: 'Budget year',
     whoHasIt: 'Who has it',
     daysWaiting: 'Days waiting',
     balance: 'Balance',

@@ -98,6 +98,7 @@ Examples:
     otherDecisions: 'its decisions are not those of its timeline',
     otherTolerance: 'its tolerance is not the one that was approved',
     otherSubmissionDate: 'it was submitted at another time than the timeline says',
+    otherBudgetYear: 'it counts against another year’s budget than the timeline says',
     otherApprovalDate: 'it was approved at another time than the timeline says',
     otherSettlementDate: 'its Finance stage ended on another day than the timeline says',
     otherRate: 'its rate for {{currency}} is not the one that it was approved at',

@@ -17,6 +17,7 @@ export const dossier = {
     submitted: 'Submitted',
     started: 'Started',
     costCentre: 'Cost centre',
+    laterBudget: 'Budget for {{year}}',
     neededBy: 'Needed by',
     justification: 'Justification',
     unitPrice: 'Est. unit price',

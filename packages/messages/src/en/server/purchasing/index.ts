@@ -1,6 +1,7 @@
 export * from './api-key';
 export * from './daily-mail';
 export * from './dossier';
+export * from './dossier-archive';
 export * from './http-problem';
 export * from './invitation-mail';
 export * from './invoice-file';

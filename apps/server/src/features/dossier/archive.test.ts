@@ -1,0 +1,78 @@
+import { createHash } from 'node:crypto';
+import { rm, writeFile } from 'node:fs/promises';
+import { buffer } from 'node:stream/consumers';
+import { readXlsx } from 'hucre/xlsx';
+import { expect, test } from 'vitest';
+import { fromBufferPromise } from 'yauzl';
+import { readPdf } from '../../../../../test/support/documents';
+import { fileForm, SAMPLES } from '../../../../../test/support/sample-files';
+import { startCompany } from '../../../../../test/support/server';
+import { folderNamer } from './entry-names';
+
+const sha256 = (bytes) => createHash('sha256').update(bytes).digest('hex');
+
+async function download(person, query = '') {
+  const reply = await person.fetch('GET', `/dossiers.zip?${query}`);
+  const zip = await fromBufferPromise(Buffer.from(await reply.arrayBuffer()));
+  const files = {};
+  for await (const entry of zip.eachEntry())
+    files[entry.fileName] = await buffer(await zip.openReadStreamPromise(entry));
+  const [headers, ...rows] = (await readXlsx(files['Index.xlsx'])).sheets[0].rows;
+  return { files, index: rows.map((row) => Object.fromEntries(headers.map((header, at) => [header, row[at]]))) };
+}
+
+test('the ZIP has what the caller sees of the filtered list, with an index that names a missing or changed file', async () => {
+  const { services, requester, head, finance, hire, submitted, approved } = await startCompany();
+  const auditor = await hire('Ulla Auditor', ['auditor']);
+  const order = await approved();
+  const pending = await submitted({ request: { title: '=Clamps' } });
+  const upload = (name) => requester.files.upload(fileForm({ name, requestId: pending.id }));
+  const [first, second, withdrawn] = [await upload('Ölçü.pdf'), await upload('ölçü.PDF'), await upload('old.pdf')];
+  await head.requests.decide(pending, { outcome: 'approved' });
+  await requester.files.remove(withdrawn.id);
+  const paths = [`Dossier ${pending.number}.pdf`, 'Ölçü.pdf', 'ölçü (2).PDF', 'old.pdf'].map(
+    (name) => `${pending.number}/${name}`,
+  );
+
+  const { files, index } = await download(auditor, 'status=pending');
+  expect(Object.keys(files)).toEqual([...paths, 'Index.xlsx']);
+  expect(index).toMatchObject(paths.map((Path) => ({ Path, Title: '=Clamps', 'SHA-256': sha256(files[Path]) })));
+  expect(files[paths[1]]).toEqual(SAMPLES.pdf);
+  expect((await readPdf(files[paths[0]])).text).toContain('=Clamps');
+  expect((await download(finance)).index).toMatchObject([{ Number: order.number }]);
+  const buyer = await hire('Bo Buyer', ['buyer']);
+  expect((await download(buyer, 'status=pending')).index.map(({ Path }) => Path)).toEqual(paths.slice(0, 3));
+
+  const stored = await services.db.query.selectFrom('files').selectAll().execute();
+  const placeOf = (file) => services.fileStore.locate(stored.find(({ id }) => id === file.id).storagePath);
+  await rm(placeOf(first));
+  await writeFile(placeOf(second), 'something else');
+  const damaged = await download(auditor, 'status=pending');
+  expect(damaged.index.map(({ Note }) => Note?.split(/\W/)[0])).toEqual([undefined, 'Missing', 'Changed', 'Deleted']);
+  expect(String(damaged.files['MISSING OR CHANGED FILES.txt'])).toMatch(
+    /^2 files.*Ölçü.pdf: Missing.*\(2\).PDF: Changed/s,
+  );
+});
+
+test('names are safe on every system, and unique in their folder', () => {
+  const wanted = [
+    '../../a.pdf',
+    'C:\\b?.pdf',
+    'NUL.pdf',
+    'x\u202efdp.txt',
+    'é.pdf',
+    'e\u0301.pdf',
+    'É (2).pdf',
+    `${'字'.repeat(200)}.pdf`,
+  ];
+  expect(wanted.map(folderNamer())).toEqual([
+    '_._.._a.pdf',
+    'C__b_.pdf',
+    '_NUL.pdf',
+    'x_fdp.txt',
+    'é.pdf',
+    'é (2).pdf',
+    'É (2) (2).pdf',
+    `${'字'.repeat(40)}.pdf`,
+  ]);
+});
