@@ -139,7 +139,7 @@ export function withBudgetYear(
   const further = furtherColumns(table, headed, columns);
   if ((further.get(budgetYear) ?? position) !== position) {
     const message = msg('sheetProblem.twoBudgetColumns', { year: nameOf(budgetYear) });
-    return { table, openChoice, problem: { row: table.header.row, message } };
+    return { table: withFurtherYears(table, further), openChoice, problem: { row: table.header.row, message } };
   }
 
   const read = [...new Set([budgetYear, ...further.keys()])].sort((a, b) => a - b);

@@ -22,7 +22,10 @@ async function startInDecember() {
 
 test('pending purchases follow next year’s budget at once, and approved ones stay where they are', async () => {
   const { admin, requester, head, approver, services, clock, centre, approved, selected } = await startInDecember();
-  const inFebruary = (amount) => ({ request: { neededBy: '2028-02-10' }, offer: { amount } });
+  const inFebruary = (amount) => ({
+    request: { title: `Tools for ${amount}`, neededBy: '2028-02-10' },
+    offer: { amount },
+  });
   const setNextYear = (budget) => admin.costCentres.update(centre.id, { year: 2028, budget });
   async function used(year) {
     const { committed, pending } = await runningBudget(services, 'WS', year);
