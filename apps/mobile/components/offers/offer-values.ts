@@ -100,15 +100,15 @@ export interface PricesSoFar {
 
 /** The reader runs after every key, so it reads only the lines that have changed. */
 export function createPriceReader(lines: LineView[], currency: string): (prices: TypedPrices) => PricesSoFar {
-  const known = new Map<string, { typed: string; priced: OfferLine[]; total: Money }>();
+  const known = new Map<string, { unitPrice?: string; quantity?: string; priced: OfferLine[]; total: Money }>();
 
   function readLine(line: LineView, prices: TypedPrices) {
-    const typed = JSON.stringify(prices[line.id]);
+    const { unitPrice, quantity } = prices[line.id] ?? {};
     const earlier = known.get(line.id);
-    if (earlier && earlier.typed === typed) return earlier;
+    if (earlier && earlier.unitPrice === unitPrice && earlier.quantity === quantity) return earlier;
     const readable = readPrices([line], prices).flatMap((price) => OfferLineInput.safeParse(price).data ?? []);
     const priced = toOfferLines([line], readable) ?? [];
-    const read = { typed, priced, total: linesTotal(priced, currency) };
+    const read = { unitPrice, quantity, priced, total: linesTotal(priced, currency) };
     known.set(line.id, read);
     return read;
   }
