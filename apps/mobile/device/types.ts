@@ -130,3 +130,22 @@ export type DatePicker =
   | { kind: 'input'; Input: (props: BrowserDateInputProps) => ReactNode };
 
 export type DocumentViewer = ((props: { uri: string; name: string }) => ReactNode) | null;
+
+export interface TableCellProps {
+  style: { width: number; backgroundColor?: string };
+  children: ReactNode;
+}
+
+export interface CellTextProps {
+  style: {
+    fontFamily?: string;
+    fontSize: number;
+    fontWeight: '400' | '600';
+    lineHeight: number;
+    textAlign: 'center';
+    color: string;
+  };
+  /** Ends in an ellipsis where it would otherwise wrap. */
+  oneLine?: boolean;
+  children: string;
+}

@@ -1,6 +1,6 @@
 import { convert, money, type LineView, type OfferLineView, type OfferView } from '@countersign/core';
 import { t } from 'i18next';
-import { StyleSheet, Text as NativeText, View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { STATUS_ICONS } from '@/components/ui/status-icons';
 import { Note, Text } from '@/components/ui/Text';
@@ -8,8 +8,10 @@ import { WindowedRows } from '@/components/ui/WindowedRows';
 import { useUser } from '@/context/account';
 import { useTheme } from '@/context/theme';
 import { PinnedLeft } from '@/device/SidewaysScroll';
+import { CellText, TableCell } from '@/device/TableCell';
+import type { TableCellProps } from '@/device/types';
 import { showAmount, showMoney, showQuantity } from '@/i18n/format';
-import type { Theme } from '@/theme/theme';
+import type { Colour, Theme } from '@/theme/theme';
 import { hasLargerQuantity } from './offer-labels';
 
 /** A row's padding and its badge, beside its four lines of text. */
@@ -21,7 +23,7 @@ const UNLAYERED = 'web:static web:z-auto';
 interface LinePriceRowsProps {
   lines: LineView[];
   offers: OfferView[];
-  cellStyle: (offer: OfferView, best: boolean) => ViewStyle;
+  cellStyle: (offer: OfferView, best: boolean) => TableCellProps['style'];
   /** How much of the table is in sight. */
   visibleWidth: number;
 }
@@ -31,16 +33,20 @@ interface Column {
   offer: OfferView;
   prices: Map<string, OfferLineView>;
   companyCurrency: string;
-  cell: Record<'usual' | 'lowest', ViewStyle[]>;
+  cell: Record<'usual' | 'lowest', TableCellProps['style']>;
   text: ReturnType<typeof textStyles>;
 }
 
-const textStyles = ({ fonts, textColour }: Theme, { expired, status }: OfferView) => ({
-  price: [fonts.body, styles.strong, styles.centred, textColour(expired || status === 'declined' ? 'muted' : 'text')],
-  noPrice: [fonts.body, styles.centred, textColour('muted')],
-  packs: [fonts.caption, styles.strong, styles.centred, textColour('amber')],
-  note: [fonts.caption, styles.centred, textColour('muted')],
-});
+function textStyles({ fonts, colour }: Theme, { expired, status }: OfferView) {
+  const style = (variant: 'body' | 'caption', name: Colour, fontWeight: '400' | '600' = '400') =>
+    ({ ...fonts[variant], color: colour(name), fontWeight, textAlign: 'center' }) as const;
+  return {
+    price: style('body', expired || status === 'declined' ? 'muted' : 'text', '600'),
+    noPrice: style('body', 'muted'),
+    packs: style('caption', 'amber', '600'),
+    note: style('caption', 'muted'),
+  };
+}
 
 /** The comparison's row for each line of the request. */
 export function LinePriceRows({ lines, offers, cellStyle, visibleWidth }: LinePriceRowsProps) {
@@ -51,7 +57,7 @@ export function LinePriceRows({ lines, offers, cellStyle, visibleWidth }: LinePr
     offer,
     prices: new Map(offer.lines.map((price) => [price.lineId, price])),
     companyCurrency: company.currency,
-    cell: { usual: [styles.cell, cellStyle(offer, false)], lowest: [styles.cell, cellStyle(offer, true)] },
+    cell: { usual: cellStyle(offer, false), lowest: cellStyle(offer, true) },
     text: textStyles(theme, offer),
   }));
   return (
@@ -74,7 +80,7 @@ function LinePriceRow({ line, columns, visibleWidth }: { line: LineView; columns
           </Text>
         </PinnedLeft>
       </View>
-      <View className={`flex-row ${UNLAYERED}`}>
+      <View className={`flex-row ${UNLAYERED} web:[&_*]:static web:[&_*]:z-auto`}>
         {columns.map((column) => (
           <PriceCell key={column.offer.id} line={line} column={column} />
         ))}
@@ -94,39 +100,31 @@ function PriceCell({ line, column }: { line: LineView; column: Column }) {
   const { offer, prices, cell, text } = column;
   const price = prices.get(line.id);
   return (
-    <View role="cell" className={UNLAYERED} style={price?.lowest ? cell.lowest : cell.usual}>
+    <TableCell style={price?.lowest ? cell.lowest : cell.usual}>
       {/* The column's heading is out of sight by now. */}
-      <NativeText numberOfLines={1} className="web:!overflow-clip" style={text.note}>
+      <CellText oneLine style={text.note}>
         {offer.supplier.name}
-      </NativeText>
+      </CellText>
       {price ? (
         <>
-          <NativeText style={text.price}>
-            {showAmount({ amount: price.unitPrice, currency: offer.currency })}
-          </NativeText>
+          <CellText style={text.price}>{showAmount({ amount: price.unitPrice, currency: offer.currency })}</CellText>
           {hasLargerQuantity(price, line) && (
-            <NativeText style={text.packs}>
+            <CellText style={text.packs}>
               {t('comparison.inPacks', { quantity: showQuantity(price.quantity, line.unit) })}
-            </NativeText>
+            </CellText>
           )}
-          <NativeText style={text.note}>{showLineTotal(price, column)}</NativeText>
+          <CellText style={text.note}>{showLineTotal(price, column)}</CellText>
         </>
       ) : (
-        <NativeText style={text.noPrice}>
+        <CellText style={text.noPrice}>
           {offer.incomplete ? t('comparison.noPrice') : t('comparison.totalOnly')}
-        </NativeText>
+        </CellText>
       )}
       {price?.lowest && (
-        <View className={`items-center pt-1 ${UNLAYERED}`}>
+        <View className="items-center pt-1">
           <Badge {...STATUS_ICONS.cheapest} label={t('comparison.lowest')} />
         </View>
       )}
-    </View>
+    </TableCell>
   );
 }
-
-const styles = StyleSheet.create({
-  cell: { paddingHorizontal: 4, paddingVertical: 8 },
-  centred: { textAlign: 'center' },
-  strong: { fontWeight: '600' },
-});

@@ -1,6 +1,6 @@
 import { addDays, advanceOf, type OfferView, type RequestDetail } from '@countersign/core';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View, type ViewStyle } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { availabilityOf } from '@/components/actions/action-availability';
 import { StatusBadge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
@@ -116,7 +116,7 @@ export function OfferTable({ request, pickedId, onPick }: OfferTableProps) {
   const { widthOf, overflowing, availableWidth, setAvailableWidth, measuringViews } = useColumnWidths(offers);
   const pickedAt = offers.findIndex(({ id }) => id === pickedId);
 
-  function cellStyle(offer: OfferView, best = offer.cheapest): ViewStyle {
+  function cellStyle(offer: OfferView, best = offer.cheapest) {
     const width = widthOf([offer]);
     if (best) return { width, backgroundColor: `${fill('green')}80` };
     return { width, backgroundColor: offer.id === pickedId ? colours.tint : undefined };

@@ -5,7 +5,7 @@ import { useWindowDimensions, View, type NativeScrollEvent, type NativeSynthetic
 export const ScrollListenersContext = createContext<Set<() => void> | null>(null);
 
 /** In points. Measuring after every frame would cost more than drawing the rows. */
-const SCROLL_STEP = 200;
+const SCROLL_STEP = 350;
 
 /** A scroll view takes `scrollProps`, and provides `listeners` to its content. */
 export function useScrollListeners() {
@@ -16,7 +16,7 @@ export function useScrollListeners() {
     lastOffset.current = contentOffset.y;
     listeners.forEach((listener) => listener());
   }
-  return { listeners, scrollProps: { onScroll, scrollEventThrottle: 16 } };
+  return { listeners, scrollProps: { onScroll, scrollEventThrottle: 50 } };
 }
 
 /** How far above and below the window rows are drawn, in windows. */
