@@ -23,8 +23,8 @@ const WITH_TAX = anyOf(
   `(including|inclusive of|inclusief|incl?|with|after|inklusive|inkl|mit|avec|con|met) ${TAX}, ${TAX} (included|incluidos?|incl|inc|comprise|incluses?), incl, ttc, tvac, gross, brutto`,
 );
 const TO_PAY = anyOf(
-  '(due)? payable, due (now)?, to pay, to be paid, owing, outstanding, balance (due)?, please pay, payment due',
-  '(noch)? zu (be)? zahlen(der)?, zahl(ungs)? betrag, (falliger|offener|ausstehender|rest|uberweisungs) betrag',
+  '(due)? payable, due (now)?, to pay, to be paid, owing, outstanding, balance (due)?, please pay, payment due, residual',
+  '(noch)? zu (be)? zahlen(der)?, zahl(ungs)? betrag, (falliger|offener|ausstehender|rest|uberweisungs) betrag, (verbleibender?)? rest (forderung|betrag)',
   '(net|reste|solde)? a (payer|regler), (restant|solde|montant|total) du',
   'a (pagar|abonar|ingresar), pagar, saldo (adeudado|pendiente), pendiente',
   '(nog)? te (betalen|voldoen), openstaand',
@@ -45,7 +45,8 @@ const KINDS: [AmountKind, RegExp][] = [
     'paid',
     exactly(
       `(less)? ${WORDS} (already|bereits|deja|ya|reeds|al)? (paid|prepaid|received|[bg]ezahlt|paye|regle|pagado|betaald|voldaan) (to date)? ${WORDS}`,
-      '(less)? (payments? (made|received)|payments|deposit), (erhaltene)? anzahlung(en)?, acomptes? (verses?)?, anticipo, aanbetaling',
+      '(less)? (payments? (made|received)|payments|deposit), acomptes? (verses?)?, anticipo, aanbetaling',
+      `(abzuglich|abzgl|summe)? ((geleistete|erhaltene)r? (an|abschlags)?|an|abschlags) zahlung(en)? ${WITH_TAX}?`,
     ),
   ],
   [

@@ -27,7 +27,7 @@ const ISSUED = containing(
   'datum (van)? (de)? (factuur|uitgifte)$, nota datum$',
 );
 const DUE = containing(
-  'due (date|on|by|to)?$, (pay|payable|paid|remit) (by|before|until)$',
+  'due (date|on|by|to)?$, (pay|payable|payment|paid|remit) (by|(on or)? before|until)$',
   'fallig, zahlbar bis, zahlungs (ziel|termin), (uberweise|zahlen|ohne abzug).* bis (zum|spatestens)?$',
   'echeance, date limite, (payer|regler|payable) (avant|d ici)? le$',
   'vencimiento, ^vence, (fecha|^f) vto$, fecha limite',

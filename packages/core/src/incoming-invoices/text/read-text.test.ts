@@ -55,7 +55,7 @@ describe('a whole invoice', () => {
       mentions: {
         requestNumbers: ['PR-2027-0023'],
         taxNumbers: ['GB123456789'],
-        names: ['Harbour Tools Ltd', 'Your order'],
+        names: ['Harbour Tools Ltd'],
       },
     });
   });
@@ -185,6 +185,11 @@ test.each([
   ['Total   JPY 12,000', { total: '12000', currency: 'JPY' }],
   ['Total   119.00\nTotal   80.00', { total: null }],
   ['Subtotal   100.00', { total: null }],
+  ['Total before discount: €120.00\nPlease transfer the amount of €96.00', { total: null }],
+  [
+    'Brutto   900,00\nSumme geleisteter Zahlungen   400,00\nRestforderung   500,00',
+    { total: '900.00', prepaid: '400.00', payable: '500.00' },
+  ],
   ['Total   12.50 kg', { total: null }],
   ['Description   Total\nDrill         80.00\nSaw           20.00', { total: null }],
   [

@@ -16,7 +16,7 @@ const BUYER = exactly(
 const NO_NAME = containing(
   INVOICE,
   CREDIT_NOTE,
-  `^(page|seite|pagina|original|copy|receipt|summary|totals?|${NUMBER})$, ^date, date$, datum$, ^fecha, bank`,
+  `^(page|seite|pagina|original|copy|receipt|summary|totals?|${NUMBER})$, ^date, date$, datum$, ^fecha, bank, ^your order`,
   SELLER.source,
   BUYER.source,
 );

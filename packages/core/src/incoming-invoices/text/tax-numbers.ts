@@ -31,7 +31,7 @@ export function taxNumbersIn(lines: readonly string[]): string[] {
   const found = lines.flatMap((row) => [
     ...Array.from(row.matchAll(VAT_START)).flatMap(([, text = '']) => vatNumberAtStartOf(text)),
     ...Array.from(row.matchAll(LABELLED), ({ groups }) => groups?.number ?? '').filter(
-      (text) => !/^[\d ]+\.\d\d$/.test(text),
+      (text) => !/^[\d ]+\.\d+$/.test(text),
     ),
   ]);
   return [...new Set(found.flatMap((text) => taxKeyOf(text)?.toUpperCase() ?? []))];

@@ -95,7 +95,9 @@ export function totalsOf(cells: readonly Cell[]): Totals {
     if (total && (!due || paid || isOwedOrPaid(total) || isProven(total))) return total;
     if (due && (isProven(due) || (!paid && due.size >= (total?.size ?? 0)))) return due;
     if (plain.length > 0 || !greatest) return undefined;
-    const isNamed = ofKind('net', 'payable').length === 0 && ofKind('vague').includes(greatest);
+    const isNamed =
+      ofKind('net', 'payable').length === 0 &&
+      theOne(ofKind('vague').filter(({ isMoney }) => isMoney))?.size === largest;
     return isNamed || isProven(greatest) || (paid && isOwedOrPaid(greatest)) ? greatest : undefined;
   }
 
