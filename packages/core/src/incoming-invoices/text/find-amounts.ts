@@ -24,6 +24,9 @@ const FIGURE =
 const MAX_AMOUNTS_IN_ROW = 10;
 const UNIT = /^ (kg|g|h|hrs|hours|std|stunden|heures|horas|uur|min|kwh|km|pcs|stk|items?)\b/;
 
+/** A quick look for a figure with cents. */
+export const hasAmount = (text: string) => /\d[.,]\d\d(?!\.?\d)/.test(text);
+
 /** A cell's words and figures, with `¤` for each character of a currency, and with dates and percentages blanked out. */
 function figuresOf(cell: Cell): string {
   let text = withoutDates(cell).replace(/\d[\d.,]{0,6} ?%/g, (rate) => '~'.repeat(rate.length));

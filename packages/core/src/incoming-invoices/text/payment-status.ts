@@ -1,4 +1,5 @@
 import { rightOf, rowTexts, type Cell } from './cells';
+import { hasAmount } from './find-amounts';
 import { exactly, keyOf, phrases } from './labels';
 
 const STAMP = exactly(
@@ -29,10 +30,10 @@ const says = (rows: readonly string[], phrase: RegExp) => rows.some((row) => phr
 
 /** Beside or above an amount, "paid" is a label, and the amount may be a part or nothing. */
 export function saysPaid(cells: readonly Cell[]): boolean {
-  const headings = new Set(cells.filter(({ text }) => /\d[.,]\d\d\b(?!\.)/.test(text)).map(({ above }) => above));
+  const headings = new Set(cells.filter(({ text }) => hasAmount(text)).map(({ above }) => above));
   const isStamp = (cell: Cell) =>
     STAMP.test(keyOf(cell.folded)) && !/[\d?]|:$/.test(cell.text) && !rightOf(cell) && !headings.has(cell);
-  const sentences = rowTexts(cells, 'folded').filter((row) => !/\d[.,]\d\d(?![.\d])|\p{Sc}/u.test(row));
+  const sentences = rowTexts(cells, 'folded').filter((row) => !hasAmount(row) && !/\p{Sc}/u.test(row));
   return cells.some(isStamp) || says(sentences, PAID);
 }
 

@@ -196,7 +196,7 @@ test.each([
     'Gutschrift Nr. 9\nNetto   100,00\nUSt.   19,00\nBrutto   119,00',
     { creditNote: true, total: '-119.00', tax: '-19.00' },
   ],
-  ['Avoir A-9\nTotal TTC   -119,00 €', { creditNote: true, total: '-119.00' }],
+  ['Avoir A-9 du 08.01.27\nTotal TTC   -119,00 €', { creditNote: true, total: '-119.00' }],
   ['Gutschrift Nr. 9\nim Gutschriftverfahren\nBrutto   119,00', { creditNote: false, total: '119.00' }],
   ['Credit note   20.00\nTotal   99.00', { creditNote: false, total: '99.00' }],
 ])('the amounts in %j', (text, amounts) => {

@@ -1,4 +1,5 @@
 import type { Cell } from './cells';
+import { hasAmount } from './find-amounts';
 import { containing, CREDIT_NOTE, exactly, INVOICE, isLinesHeading, keyOf, NUMBER } from './labels';
 
 const MAX_NAMES = 6;
@@ -21,6 +22,7 @@ const NO_NAME = containing(
   BUYER.source,
 );
 
+const isInTable = (cell: Cell) => isLinesHeading(cell) || cell.row.some(({ text }) => hasAmount(text));
 const isUnder = ({ above }: Cell, label: RegExp) => above !== undefined && label.test(keyOf(above.folded));
 
 /** A sender's line goes on with the address, as in `Nordlicht GmbH · Hafenweg 2`. */
@@ -38,7 +40,7 @@ function nameIn({ text, folded }: Cell): { name: string; hasLegalForm: boolean }
 /** The few texts that could be the seller's name, the likeliest first. The buyer's can be among them. */
 export function sellerNamesOf(cells: readonly Cell[]): string[] {
   const found = cells.flatMap((cell) => {
-    const name = cell.page === cells[0]?.page && !isLinesHeading(cell) ? nameIn(cell) : undefined;
+    const name = cell.page === cells[0]?.page && !isInTable(cell) ? nameIn(cell) : undefined;
     return name ? { ...name, cell } : [];
   });
   const buyers = new Set(found.filter(({ cell }) => isUnder(cell, BUYER)).map(({ name }) => name));
