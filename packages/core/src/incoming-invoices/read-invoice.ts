@@ -6,6 +6,8 @@ const decimal = z.string().regex(/^-?\d+(\.\d+)?$/);
 const figure = decimal.nullable();
 const day = z.iso.date().nullable();
 
+const charges = z.array(z.object({ reason: text, net: figure, taxRate: figure }));
+
 const ReadLine = z.object({
   description: text,
   details: text,
@@ -14,6 +16,7 @@ const ReadLine = z.object({
   unit: text.describe('A code of UN/ECE Recommendation 20 or 21, such as `H87` for a piece.'),
   unitPrice: figure.describe('For one unit, without tax. A credit note’s keeps its sign.'),
   net: figure.describe('After the line’s own allowances and charges, without tax.'),
+  charges: charges.describe('The line’s own. An allowance is negative.'),
   taxRate: figure,
   orderLine: text,
   orderReference: text.describe('Only where the line names an order of its own.'),
@@ -38,9 +41,7 @@ export const ReadInvoice = z
     rounding: figure,
     payable: figure,
     taxRates: z.array(z.object({ rate: figure, category: text, net: figure, tax: figure, exemptionReason: text })),
-    charges: z
-      .array(z.object({ reason: text, net: figure, taxRate: figure }))
-      .describe('Those on the whole invoice, such as freight. An allowance is negative.'),
+    charges: charges.describe('Those on the whole invoice, such as freight. An allowance is negative.'),
 
     sellerName: text,
     sellerTradingName: text,

@@ -42,7 +42,7 @@ const FORMATS = Object.entries({
 });
 
 test.for(FORMATS)('an invoice and a credit note in %s are read in full', async ([, build]) => {
-  const line = { details: null, itemNumber: null, orderLine: null, orderReference: null };
+  const line = { charges: [], details: null, itemNumber: null, orderLine: null, orderReference: null };
   const { source, read, original } = await documentIn(build(VALUES));
   expect(source).toBe('e_invoice');
   expect(original.bytes.equals(Buffer.from(build(VALUES)))).toBe(true);
@@ -88,6 +88,27 @@ test.for(FORMATS)('an invoice and a credit note in %s are read in full', async (
     payable: '-997.01',
     lines: [{ quantity: '-4', unit: 'H87', net: '-1000.00' }, { net: '-100.01' }],
   });
+});
+
+test('a line’s allowances are kept apart from those on the whole invoice', async () => {
+  const inUbl = (isCharge, net) =>
+    `<cac:AllowanceCharge><cbc:ChargeIndicator>${isCharge}</cbc:ChargeIndicator><cbc:Amount>${net}</cbc:Amount></cac:AllowanceCharge>`;
+  const inCii = (isCharge, net) =>
+    `<ram:SpecifiedTradeAllowanceCharge><ram:ChargeIndicator><udt:Indicator>${isCharge}</udt:Indicator></ram:ChargeIndicator>
+     <ram:ActualAmount>${net}</ram:ActualAmount></ram:SpecifiedTradeAllowanceCharge>`;
+  const files = [
+    String(ublInvoice())
+      .replace('<cac:TaxTotal>', `${inUbl(true, 9)}$&`)
+      .replace('<cac:Item>', `${inUbl(false, 5)}$&`),
+    String(ciiInvoice())
+      .replace('<ram:SpecifiedTradeSettlementHeader', `${inCii(true, 9)}$&`)
+      .replace('<ram:SpecifiedTradeSettlementLine', `${inCii(false, 5)}$&`),
+  ];
+  for (const file of files)
+    expect((await documentIn(file)).read).toMatchObject({
+      charges: [{ net: '9.00' }],
+      lines: [{ charges: [{ net: '-5.00' }] }],
+    });
 });
 
 test('encodings, prefixes, CDATA and a Peppol envelope make no difference', async () => {

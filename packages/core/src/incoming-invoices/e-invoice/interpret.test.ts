@@ -6,7 +6,8 @@ import { interpretEInvoice } from './interpret';
 const LISTS = 'sellers buyers taxTotals taxRates charges earlierInvoices paymentMeans terms notes attachments lines';
 const SILENT = Object.fromEntries(LISTS.split(' ').map((name) => [name, []]));
 
-const read = (stated, creditNote = false) => interpretEInvoice({ ...SILENT, ...stated }, { creditNote });
+const read = ({ lines = [], ...stated }, creditNote = false) =>
+  interpretEInvoice({ ...SILENT, ...stated, lines: lines.map((line) => ({ charges: [], ...line })) }, { creditNote });
 
 test('nothing is invented for a silent document', () => {
   expect(read({})).toEqual(NOTHING_READ);

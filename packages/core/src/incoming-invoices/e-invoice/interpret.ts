@@ -1,5 +1,5 @@
 import { NOTHING_READ, type ReadInvoice } from '../read-invoice';
-import { linesOf } from './lines';
+import { chargesOf, linesOf } from './lines';
 import { partiesOf } from './parties';
 import { paymentMeansOf } from './payment-means';
 import { paymentTermsOf } from './payment-terms';
@@ -12,7 +12,8 @@ const CREDIT_NOTES = ['81', '83', '261', '262', '296', '308', '381', '396', '420
 /** UBL puts a note's subject code before its text. */
 const SUBJECT_CODE = /^#[A-Z]{3}#/;
 
-function amountsOf(stated: StatedInvoice, { amount, deduction }: Figures) {
+function amountsOf(stated: StatedInvoice, figures: Figures) {
+  const { amount } = figures;
   // Tax may be stated a second time, in the currency in which the seller accounts for it.
   const inOwnCurrency = ({ currency = stated.currency }: { currency?: string }) => currency === stated.currency;
   return {
@@ -29,11 +30,7 @@ function amountsOf(stated: StatedInvoice, { amount, deduction }: Figures) {
       tax: amount(tax),
       exemptionReason: proseOf(exemptionReason),
     })),
-    charges: stated.charges.map(({ isCharge, reason, net, taxRate }) => ({
-      reason: proseOf(reason),
-      net: isCharge === 'false' || isCharge === '0' ? deduction(net) : amount(net),
-      taxRate: decimalOf(taxRate),
-    })),
+    charges: chargesOf(stated.charges, figures),
   };
 }
 

@@ -1,5 +1,5 @@
 import type { ReadLine } from '../read-invoice';
-import type { StatedLine } from './stated-invoice';
+import type { StatedCharge, StatedLine } from './stated-invoice';
 import { decimalOf, nameOf, numberOf, proseOf, referenceOf, type Figures } from './values';
 
 /** A price for three pieces may not divide evenly. */
@@ -25,6 +25,13 @@ function unitPriceOf({ price, pricePer, grossPricePer }: StatedLine) {
   return per?.gt(0) && !per.eq(1) ? numberOf(price)?.div(per).round(DIVIDED_DECIMALS) : numberOf(price);
 }
 
+export const chargesOf = (charges: StatedCharge[], { amount, deduction }: Figures) =>
+  charges.map(({ isCharge, reason, net, taxRate }) => ({
+    reason: proseOf(reason),
+    net: isCharge === 'false' || isCharge === '0' ? deduction(net) : amount(net),
+    taxRate: decimalOf(taxRate),
+  }));
+
 export function linesOf(lines: StatedLine[], figures: Figures): ReadLine[] {
   return billedLines(lines).map((line) => {
     const [description, ...details] = new Set([line.name, line.description, line.note].filter(Boolean));
@@ -36,6 +43,7 @@ export function linesOf(lines: StatedLine[], figures: Figures): ReadLine[] {
       unit: nameOf(line.unit),
       unitPrice: figures.price(unitPriceOf(line)),
       net: figures.amount(line.net),
+      charges: chargesOf(line.charges, figures),
       taxRate: decimalOf(line.taxRate),
       orderLine: referenceOf(line.orderLine),
       orderReference: referenceOf(line.orderReference),

@@ -1,3 +1,4 @@
+import { normalIban } from '../../money/iban';
 import type { ReadInvoice } from '../read-invoice';
 import type { StatedInvoice } from './stated-invoice';
 import { distinctBy, nameOf, numberOf } from './values';
@@ -12,7 +13,7 @@ function accountsOf({ paymentMeans }: StatedInvoice): ReadInvoice['accounts'] {
   const accounts = paymentMeans.flatMap(({ account, holder, bic }) => {
     const number = nameOf(account);
     if (!number) return [];
-    const iban = IBAN.exec(number.replace(/[ .-]/g, '').toUpperCase())?.[1];
+    const iban = IBAN.exec(normalIban(number))?.[1];
     return { number: iban ?? number, isIban: Boolean(iban), holder: nameOf(holder), bic: nameOf(bic) };
   });
   return distinctBy(accounts, ({ number }) => number);

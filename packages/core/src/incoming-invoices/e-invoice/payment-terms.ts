@@ -36,7 +36,7 @@ export function paymentTermsOf({ terms, issuedOn, dueDate }: StatedInvoice, figu
   const dated = terms.filter((each) => each.dueDate);
   const inFull = dated.find((each) => !numberOf(each.discountPercent)?.gt(0))?.dueDate;
   const latest = dated
-    .map((each) => each.dueDate)
+    .flatMap((each) => each.dueDate ?? [])
     .sort()
     .at(-1);
   return {

@@ -19,6 +19,8 @@ export type StatedTerms = Texts<
   | 'discountUntil'
 >;
 
+export type StatedCharge = Texts<'isCharge' | 'reason' | 'net' | 'taxRate'>;
+
 export type StatedLine = Texts<
   | 'id'
   | 'parentId'
@@ -36,7 +38,7 @@ export type StatedLine = Texts<
   | 'taxRate'
   | 'orderLine'
   | 'orderReference'
->;
+> & { charges: StatedCharge[] };
 
 export type StatedInvoice = Texts<
   | 'number'
@@ -62,7 +64,7 @@ export type StatedInvoice = Texts<
   buyers: StatedParty[];
   taxTotals: Texts<'tax' | 'currency'>[];
   taxRates: Texts<'rate' | 'category' | 'net' | 'tax' | 'currency' | 'exemptionReason'>[];
-  charges: Texts<'isCharge' | 'reason' | 'net' | 'taxRate'>[];
+  charges: StatedCharge[];
   earlierInvoices: Texts<'number' | 'issuedOn'>[];
   paymentMeans: Texts<'code' | 'account' | 'holder' | 'bic'>[];
   terms: StatedTerms[];

@@ -12,23 +12,33 @@ interface Row extends Partial<Pick<ReadLine, 'quantity' | 'unit' | 'unitPrice' |
   text: Passage;
 }
 
-function lineRow(line: ReadLine, index: number): Row {
+function lineRow(read: ReadInvoice, line: ReadLine, index: number): Row {
   const references = (['itemNumber', 'orderReference', 'orderLine'] as const).flatMap((name) => {
     const number = excerpt(line[name], 100);
     return number ? t(`invoicePdf.line.${name}`, { number: isolated(number) }) : [];
   });
+  const charges = line.charges
+    .slice(0, MOST_LISTED)
+    .map(({ reason, net }) =>
+      t('invoicePdf.lineCharge', {
+        reason: isolated(excerpt(reason, 100) ?? t('invoicePdf.allowanceOrCharge')),
+        amount: amountText(read, net),
+      }),
+    );
   const text = [
     excerpt(line.description, LONGEST_LINE_TEXT),
     quiet(excerpt(line.details, LONGEST_LINE_TEXT)),
     quiet(references.join(' · ')),
+    quiet(excerpt(charges.join('\n'), LONGEST_LINE_TEXT)),
   ];
   return { ...line, position: String(index + 1), text };
 }
 
-function rowsOf({ lines, charges }: ReadInvoice): Row[] {
+function rowsOf(read: ReadInvoice): Row[] {
+  const { lines, charges } = read;
   const rows: Row[] = [
     { text: lines.length === 0 && quiet(t('invoicePdf.noLines')) },
-    ...lines.slice(0, MOST_LINES).map(lineRow),
+    ...lines.slice(0, MOST_LINES).map((line, index) => lineRow(read, line, index)),
     { text: lines.length > MOST_LINES && quiet(t('invoicePdf.more', { count: lines.length - MOST_LINES })) },
     ...charges.slice(0, MOST_LISTED).map(({ reason, net, taxRate }) => ({
       text: excerpt(reason, LONGEST_LINE_TEXT) ?? t('invoicePdf.allowanceOrCharge'),

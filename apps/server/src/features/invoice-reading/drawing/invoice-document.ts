@@ -20,6 +20,20 @@ const MOST_IDENTIFIERS = 4;
 
 const vatLine = (number: string | null) => number && t('invoicePdf.id.vat', { number: isolated(number) });
 
+/** By their codes in UNTDID 1001. */
+const KINDS = new Map<string | null, 'partial' | 'corrected' | 'advance' | 'selfBilled' | 'final'>([
+  ['326', 'partial'],
+  ['384', 'corrected'],
+  ['386', 'advance'],
+  ['389', 'selfBilled'],
+  ['875', 'partial'],
+  ['876', 'partial'],
+  ['877', 'final'],
+]);
+
+const titleOf = ({ creditNote, typeCode }: ReadInvoice) =>
+  t(`invoicePdf.title.${creditNote ? 'creditNote' : (KINDS.get(typeCode) ?? 'invoice')}`);
+
 function letterheadOf(read: ReadInvoice): Content['company'] {
   const lines = [
     read.sellerTradingName !== read.sellerName && read.sellerTradingName,
@@ -95,9 +109,8 @@ const unlessEmpty = (block: Block, title?: string): Block[] => {
 
 export function invoiceDocument(xml: Uint8Array, madeAt: Instant): Content {
   const read = readXml(xml);
-  const name = t(read.creditNote ? 'invoicePdf.creditNote' : 'invoicePdf.invoice');
   return {
-    ...titleAndFooter(name, excerpt(read.invoiceNumber, 60) ?? ''),
+    ...titleAndFooter(titleOf(read), excerpt(read.invoiceNumber, 60) ?? ''),
     company: letterheadOf(read),
     madeAt,
     attachment: { name: 'invoice.xml', mimeType: 'application/xml', description: t('invoicePdf.original'), bytes: xml },

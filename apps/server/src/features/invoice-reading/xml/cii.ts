@@ -1,4 +1,4 @@
-import type { StatedInvoice, StatedLine, StatedParty, StatedTerms } from '@countersign/core';
+import type { StatedCharge, StatedInvoice, StatedLine, StatedParty, StatedTerms } from '@countersign/core';
 import type { PathTable } from './path-table';
 
 const NAMES = {
@@ -55,6 +55,13 @@ const TERMS: PathTable<StatedTerms> = {
   discountUntil: [],
 };
 
+const chargeTable = (percent: string): PathTable<StatedCharge> => ({
+  isCharge: ['ChargeIndicator/Indicator', 'ChargeIndicator/IndicatorString'],
+  reason: ['Reason', 'Description'],
+  net: ['ActualAmount', 'AppliedAmount'],
+  taxRate: [`CategoryTradeTax/${percent}`, `AppliedTradeTax/${percent}`],
+});
+
 const lineTable = ({ lineTrade, lineSums, documentId, percent }: Names): PathTable<StatedLine> => ({
   id: 'AssociatedDocumentLineDocument/LineID',
   parentId: 'AssociatedDocumentLineDocument/ParentLineID',
@@ -69,6 +76,7 @@ const lineTable = ({ lineTrade, lineSums, documentId, percent }: Names): PathTab
   pricePer: `${lineTrade}Agreement/NetPriceProductTradePrice/BasisQuantity`,
   grossPricePer: `${lineTrade}Agreement/GrossPriceProductTradePrice/BasisQuantity`,
   net: `${lineTrade}Settlement/${lineSums}/LineTotalAmount`,
+  charges: { each: `${lineTrade}Settlement/SpecifiedTradeAllowanceCharge`, fields: chargeTable(percent) },
   taxRate: `${lineTrade}Settlement/ApplicableTradeTax/${percent}`,
   orderLine: `${lineTrade}Agreement/BuyerOrderReferencedDocument/LineID`,
   orderReference: `${lineTrade}Agreement/BuyerOrderReferencedDocument/${documentId}`,
@@ -107,12 +115,7 @@ function invoiceTable(names: Names): PathTable<StatedInvoice> {
     },
     charges: {
       each: [`${settlement}/SpecifiedTradeAllowanceCharge`, `${settlement}/SpecifiedLogisticsServiceCharge`],
-      fields: {
-        isCharge: ['ChargeIndicator/Indicator', 'ChargeIndicator/IndicatorString'],
-        reason: ['Reason', 'Description'],
-        net: ['ActualAmount', 'AppliedAmount'],
-        taxRate: [`CategoryTradeTax/${percent}`, `AppliedTradeTax/${percent}`],
-      },
+      fields: chargeTable(percent),
     },
 
     sellers: { each: `${agreement}/SellerTradeParty`, fields: PARTY },

@@ -1,4 +1,4 @@
-import type { StatedInvoice, StatedLine, StatedParty } from '@countersign/core';
+import type { StatedCharge, StatedInvoice, StatedLine, StatedParty } from '@countersign/core';
 import type { PathTable } from './path-table';
 
 const PARTY: PathTable<StatedParty> = {
@@ -19,6 +19,13 @@ const PARTY: PathTable<StatedParty> = {
   country: 'PostalAddress/Country/IdentificationCode',
 };
 
+const CHARGE: PathTable<StatedCharge> = {
+  isCharge: 'ChargeIndicator',
+  reason: 'AllowanceChargeReason',
+  net: 'Amount',
+  taxRate: 'TaxCategory/Percent',
+};
+
 /** A line's amount includes its `SubInvoiceLine`s, so those are not read. */
 const LINE: PathTable<StatedLine> = {
   id: 'ID',
@@ -34,6 +41,7 @@ const LINE: PathTable<StatedLine> = {
   pricePer: 'Price/BaseQuantity',
   grossPricePer: [],
   net: 'LineExtensionAmount',
+  charges: { each: 'AllowanceCharge', fields: CHARGE },
   taxRate: 'Item/ClassifiedTaxCategory/Percent',
   orderLine: 'OrderLineReference/LineID',
   orderReference: 'OrderLineReference/OrderReference/ID',
@@ -65,15 +73,7 @@ export const UBL: PathTable<StatedInvoice> = {
       exemptionReason: 'TaxCategory/TaxExemptionReason',
     },
   },
-  charges: {
-    each: 'AllowanceCharge',
-    fields: {
-      isCharge: 'ChargeIndicator',
-      reason: 'AllowanceChargeReason',
-      net: 'Amount',
-      taxRate: 'TaxCategory/Percent',
-    },
-  },
+  charges: { each: 'AllowanceCharge', fields: CHARGE },
 
   sellers: { each: 'AccountingSupplierParty/Party', fields: PARTY },
   buyers: { each: 'AccountingCustomerParty/Party', fields: PARTY },

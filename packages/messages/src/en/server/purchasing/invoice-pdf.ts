@@ -1,6 +1,13 @@
 export const invoicePdf = {
-  invoice: 'Invoice',
-  creditNote: 'Credit note',
+  title: {
+    invoice: 'Invoice',
+    creditNote: 'Credit note',
+    partial: 'Partial invoice',
+    corrected: 'Corrected invoice',
+    advance: 'Advance invoice',
+    selfBilled: 'Self-billed invoice',
+    final: 'Final invoice',
+  },
   madeFromXml:
     'Countersign made these pages from the supplier’s e-invoice. The original XML is attached to this PDF, unchanged.',
   original: 'The original e-invoice',
@@ -21,6 +28,7 @@ export const invoicePdf = {
   order: 'Order',
   buyerReference: 'Buyer’s reference',
   line: { itemNumber: 'Item {{number}}', orderReference: 'Order {{number}}', orderLine: 'Order line {{number}}' },
+  lineCharge: '{{reason}}: {{amount}}',
   noLines: 'The e-invoice lists no lines.',
   firstLines: {
     title: 'The first {{shown, number}} of {{all, number}} lines',
