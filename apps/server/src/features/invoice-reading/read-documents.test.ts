@@ -147,6 +147,14 @@ test('the invoice in a PDF is found among other attachments, and never swapped f
   });
 });
 
+test('an ordinary PDF is read from its text', async () => {
+  const pdf = plainPdf(['Invoice no. 412', 'Date: 8 January 2027', 'Total EUR 119.00', 'Your order PR 2027/23']);
+  expect(await documentIn(pdf)).toMatchObject({
+    source: 'text',
+    read: { invoiceNumber: '412', issuedOn: '2027-01-08', total: '119.00', orderReference: 'PR-2027-0023' },
+  });
+});
+
 test('a ZIP gives each of its files by its content, and skips what is no document', async () => {
   const archive = zip({
     'March/': '',
