@@ -44,7 +44,7 @@ export const LAYERS = {
   'apps/mobile/components': [
     ['navigation', 'home', 'profile', 'notifications', 'sign-in', 'goods-in', 'detail', 'editor'],
     ['evaluation', 'finance', 'delivery', 'decisions', 'order', 'offers', 'quotes'],
-    ['requests', 'documents', 'files', 'actions', 'suppliers', 'people', 'budget', 'warnings'],
+    ['requests', 'batch-approval', 'documents', 'files', 'actions', 'suppliers', 'people', 'budget', 'warnings'],
     ['form', 'Skeleton', 'ui', '*'],
   ].flat(),
 

@@ -94,7 +94,7 @@ test('the sample company’s tour takes a purchase through all seven stages', as
   await step(8, async (evaluate) => {
     await noor.press(evaluate);
     await score(noor, { Quality: 5, 'Delivery time': 4, Price: 4, Communication: 4 });
-    await noor.press('Save and close request');
+    await noor.press(/^Save and close/);
     await noor.sees(/^Done$/, /^Closed$/, /^€720\.00$/);
     await expect(noor.timeline).toHaveText([
       /Submitted.*Noor Haddad/,

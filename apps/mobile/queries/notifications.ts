@@ -25,14 +25,14 @@ export function useMarkRead() {
   });
 }
 
-/** Marks a request's notifications as read after acting on it. If this fails, they stay unread. */
+/** Marks requests' notifications as read after acting on them. If this fails, they stay unread. */
 export function useMarkReadAbout() {
   const { notifications } = useApi();
   const queryClient = useQueryClient();
-  return (requestId: string) => {
+  return (...requestIds: string[]) => {
     const { queryKey } = pagedQuery(NOTIFICATIONS_KEY, notifications.list, {});
     const known = queryClient.getQueryData(queryKey);
-    const unread = known ? itemsOf(known).filter((each) => each.requestId === requestId && !each.read) : [];
+    const unread = known ? itemsOf(known).filter((each) => requestIds.includes(each.requestId) && !each.read) : [];
     if (unread.length > 0)
       void Promise.allSettled(unread.map(({ id }) => notifications.markRead(id))).then(() => showRead(queryClient));
   };

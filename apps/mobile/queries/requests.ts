@@ -53,14 +53,29 @@ export function useRequest(id: string) {
   return useQuery({ ...detailQuery(useApi(), id), refetchOnMount: 'always' });
 }
 
+function refreshListsAndCounts(queryClient: QueryClient): void {
+  for (const queryKey of [requestKeys.lists, goodsInKeys.lists, HOME_KEY, NOTIFICATIONS_KEY])
+    void queryClient.invalidateQueries({ queryKey });
+}
+
 /** Every write answers with all that the person sees of the request, and may change any list or count. */
 function showChanged(queryClient: QueryClient, request: ShownRequest): void {
   const ownKey = keyOf(request);
   void queryClient.cancelQueries({ queryKey: ownKey });
   queryClient.setQueryData(ownKey, request);
   void queryClient.invalidateQueries(detailsLinkedTo(request.id));
-  for (const queryKey of [requestKeys.lists, goodsInKeys.lists, HOME_KEY, NOTIFICATIONS_KEY])
-    void queryClient.invalidateQueries({ queryKey });
+  refreshListsAndCounts(queryClient);
+}
+
+/** A batch answers only with the ids of the requests that it changed, so whatever shows them is fetched again. */
+export function useShowBatchResult() {
+  const queryClient = useQueryClient();
+  const markReadAbout = useMarkReadAbout();
+  return (changed: { requestId: string }[]) => {
+    void queryClient.invalidateQueries({ queryKey: requestKeys.details });
+    refreshListsAndCounts(queryClient);
+    markReadAbout(...changed.map(({ requestId }) => requestId));
+  };
 }
 
 /** The draft's id is the idempotency key, so one draft never becomes two requests. */

@@ -13,6 +13,7 @@ import { REQUEST_FORMS } from './request-forms';
  * - `submit`: the button that saves it, or a function where none does. `confirm` is that of a second step.
  * - `stored`: part of the request once it is saved, and `shows`: texts that are on screen then. A form that
  *   deletes its own row names the text that it `removes`.
+ * - `steps`: how many entries it adds to the timeline, if more than one.
  * - `edit`: what to change after a lost reply. It is required if the form has fields and sends them.
  *   `afterEdit` is for a form that can go on to save that change too.
  * - `conflict`, if the form starts from stored values: a colleague's `change`, the `fields` that must follow it, the

@@ -183,6 +183,36 @@ export const REQUEST_FORMS = {
     shows: ['Aron Approver: “Known to us”'],
   }),
 
+  SelectAndApproveSheet: ({ approver, offered }) => ({
+    by: approver,
+    prepare: offered,
+    open: ['Select and approve'],
+    fill: { 'Comment (optional)': 'Known to us' },
+    edit: { 'Comment (optional)': 'Close by' },
+    submit: 'Select and approve',
+    steps: 2,
+    stored: { status: 'approved' },
+    shows: ['Known to us'],
+  }),
+
+  ApproveTogetherSheet: ({ head, requester, submitted }) => ({
+    by: head,
+    prepare: () => Promise.all([1, 2].map(() => submitted({ request: { title: crypto.randomUUID() } }))),
+    path: () => '/requests?waiting=true',
+    async choose(app) {
+      await app.page.getByRole('checkbox', { name: 'Tick all 2' }).click();
+      await app.press('Approve 2');
+    },
+    submit: 'Approve 2',
+    read: (both) => Promise.all(both.map(async ({ id }) => (await head.requests.get(id)).timeline.length)),
+    stored: [2, 2],
+    shows: ['No matching requests'],
+    race: {
+      change: (both) => Promise.all(both.map((request) => requester.requests.cancel(request, {}))),
+      refused: 'Nothing was approved',
+    },
+  }),
+
   OrderForm: ({ buyer, approved, day }) => ({
     by: buyer,
     prepare: approved,

@@ -69,7 +69,11 @@ export function trialsOf(form, company, openApp) {
     for (const [label, value] of Object.entries(values)) await expect(app.field(label)).toHaveValue(value);
   }
 
-  async function expectSavedOnce(before, { stored = form.stored, shows = form.shows ?? [] } = {}, steps = 1) {
+  async function expectSavedOnce(
+    before,
+    { stored = form.stored, shows = form.shows ?? [] } = {},
+    steps = form.steps ?? 1,
+  ) {
     await expect(app.sheet.locator).toHaveCount(0);
     if (removes) await app.seesNo(removes);
     for (const label of Object.keys(fill)) await expect(app.field(label)).toHaveCount(0);

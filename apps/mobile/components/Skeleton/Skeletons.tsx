@@ -16,11 +16,11 @@ const ICON_ROW: SkeletonShape[] = [
 
 const COUNTS: SkeletonShape[] = [
   [0, 10, '35%', 16],
-  ...[38, 106, 174, 242].flatMap((top): SkeletonShape[] => [
-    [0, top, '48%', 60],
-    ['52%', top, '48%', 60],
-  ]),
-  [0, 322, '45%', 16],
+  [0, 38, '100%', 88],
+  [0, 138, '48%', 60],
+  ['52%', 138, '48%', 60],
+  [0, 210, '85%', 32],
+  [0, 262, '45%', 16],
 ];
 
 const DETAIL: SkeletonShape[] = [

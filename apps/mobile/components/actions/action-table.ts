@@ -31,7 +31,8 @@ import { availabilityOf } from './action-availability';
 export const ORDER_MENU_ACTIONS = ['confirm_order', 'change_order', 'withdraw_change', 'reorder', 'end_order'] as const;
 
 /** What a request's action bar and ⋯ menu can start. `place_order` only opens the order's form. */
-export type UiAction = RequestAction | (typeof ORDER_MENU_ACTIONS)[number] | 'place_order' | 'extend_offer';
+export type UiAction =
+  RequestAction | (typeof ORDER_MENU_ACTIONS)[number] | 'place_order' | 'extend_offer' | 'select_and_approve';
 
 /** An action whose only input is a comment. It opens the decision sheet. */
 export interface Decision {
@@ -65,7 +66,7 @@ interface ActionEntry {
   decision?: Decision;
   /** Opens this sheet on the Finance screen. */
   financeSheet?: StackRoutes['Finance']['record'];
-  offerSheet?: 'validity';
+  offerSheet?: 'validity' | 'approval';
   orderSheet?: 'confirmation' | 'ending' | 'reorder';
   /** Saves this status on the offer. */
   offerStatus?: OfferChange['status'];
@@ -138,6 +139,12 @@ export const ACTIONS = {
     isOffered: ({ offers }) =>
       offers.some((offer) => offer.expired && offer.supplier.active && availabilityOf(offer, 'extend_offer').enabled),
     offerSheet: 'validity',
+  },
+  select_and_approve: {
+    icon: 'check',
+    inBar: atStages('offer'),
+    isOffered: ({ offers }) => offers.some(({ sole, approvalIfSelected }) => sole && approvalIfSelected?.enabled),
+    offerSheet: 'approval',
   },
   select_offer: { icon: 'tag-check-outline', inBar: whileSourcing, screen: 'OfferComparison' },
   add_offer: { icon: 'plus', inBar: whileSourcing, screen: 'OfferEditor' },

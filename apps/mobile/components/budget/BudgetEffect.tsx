@@ -24,10 +24,12 @@ const WIDTH_PER_CHARACTER = 9.7;
 
 interface BudgetEffectProps {
   request: Pick<RequestDetail, 'budget' | 'status'> & Partial<Pick<RequestDetail, 'order'>>;
+  /** Names the hatched part, where that is not one request's. */
+  shareLabel?: string;
 }
 
 /** Where the cost centre's budget stands, and what an undecided request or change would do to it. */
-export function BudgetEffect({ request: { budget, status, order } }: BudgetEffectProps) {
+export function BudgetEffect({ request: { budget, status, order }, shareLabel }: BudgetEffectProps) {
   if (!budget) return null;
 
   const { currency, thisRequest, leftAfter, pending } = budget;
@@ -35,7 +37,7 @@ export function BudgetEffect({ request: { budget, status, order } }: BudgetEffec
   const sized = (amount: Decimal) => ({ shown: show(amount), size: Math.max(0, Number(amount)) });
   const left = leftAfter ?? budget.left;
   const { over, shown } = remainderOf(left, currency);
-  const ownLabel = order?.change ? t('budget.thisChange') : t('budget.thisRequest');
+  const ownLabel = shareLabel ?? (order?.change ? t('budget.thisChange') : t('budget.thisRequest'));
   const own: Part[] = thisRequest ? [{ label: ownLabel, paint: 'hatched', ...sized(thisRequest) }] : [];
   const parts: Part[] = [
     { label: t('budget.spent'), paint: 'start', ...sized(budget.spent) },

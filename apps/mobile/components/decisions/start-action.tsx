@@ -2,6 +2,7 @@ import type { RequestDetail } from '@countersign/core';
 import { useCallback, useState } from 'react';
 import { actionHas, ACTIONS, type ActionWith, type UiAction } from '@/components/actions/action-table';
 import { ValiditySheet } from '@/components/offers/OfferMenu';
+import { SelectAndApproveSheet } from '@/components/offers/SelectAndApproveSheet';
 import { ORDER_SHEETS } from '@/components/order/order-sheets';
 import { useAppNavigation } from '@/components/routes';
 import { selectedOfferOf } from '@/queries/request-selectors';
@@ -31,6 +32,7 @@ export function useStartAction(id: string) {
       const OrderSheet = ORDER_SHEETS[ACTIONS[open].orderSheet];
       return request.order && <OrderSheet request={request} order={request.order} onClose={close} />;
     }
+    if (ACTIONS[open].offerSheet === 'approval') return <SelectAndApproveSheet request={request} onClose={close} />;
     const offer = selectedOfferOf(request);
     return offer && <ValiditySheet request={request} offer={offer} onClose={close} />;
   }

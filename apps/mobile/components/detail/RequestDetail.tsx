@@ -1,10 +1,8 @@
 import { hasUnsentRevision, isStopped, type RequestDetail } from '@countersign/core';
 import { t } from 'i18next';
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { RequestDetailSkeleton } from '@/components/Skeleton/Skeletons';
-import { RequestActionBar } from '@/components/actions/RequestActionBar';
-import { requestBarActions } from '@/components/actions/action-display';
 import type { UiAction } from '@/components/actions/action-table';
 import { BudgetEffect } from '@/components/budget/BudgetEffect';
 import { LaterBudgetNote } from '@/components/budget/LaterBudgetNote';
@@ -27,6 +25,7 @@ import { WarningChips } from '@/components/warnings/Warnings';
 import { useUser } from '@/context/account';
 import { dotted, showAmount, showDay } from '@/i18n/format';
 import { estimateOf, selectedOfferOf } from '@/queries/request-selectors';
+import { DetailActionBar } from './DetailActionBar';
 import { OffersCard } from './OffersCard';
 import { RequestLines } from './RequestLines';
 import { RequestMenu } from './RequestMenu';
@@ -34,12 +33,20 @@ import { RequestSections } from './RequestSections';
 import { Timeline } from './Timeline';
 import { WaitingFor } from './WaitingFor';
 
-export function RequestDetailScreen({ route }: ScreenProps<'RequestDetail'>) {
+export function RequestDetailScreen({ route, navigation }: ScreenProps<'RequestDetail'>) {
   const { id } = route.params;
   const { start, actionSheet } = useStartAction(id);
+  const [passedIds, setPassedIds] = useState<string[]>([]);
+
+  /** It takes this request's place, so that Back still leads to where the person came from. */
+  function openNext(nextId: string) {
+    setPassedIds([...passedIds, id]);
+    navigation.setParams({ id: nextId });
+  }
 
   return (
     <RequestScreen
+      key={id}
       id={id}
       skeleton={<RequestDetailSkeleton />}
       control={(request) => <RequestMenu request={request} onStart={start} />}
@@ -47,7 +54,7 @@ export function RequestDetailScreen({ route }: ScreenProps<'RequestDetail'>) {
       {(request) => (
         <>
           <Contents request={request} onStart={start} />
-          <RequestActionBar request={request} actions={requestBarActions(request)} onStart={start} />
+          <DetailActionBar request={request} passedIds={passedIds} onStart={start} onNext={openNext} />
           {actionSheet(request)}
         </>
       )}

@@ -4,9 +4,12 @@ import {
   daysBetween,
   EvaluationInput,
   matchGaps,
+  ratedAlike,
   tenthsToDecimal,
   type RequestDetail,
+  type WaitingEvaluation,
 } from '@countersign/core';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -22,10 +25,14 @@ import { Badge, Badges } from '@/components/ui/Badge';
 import { Card, Panel, RowsCard } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { useToast } from '@/components/ui/Toast';
 import { useApi } from '@/context/services';
 import { showMoney, toTyped } from '@/i18n/format';
+import { useEvaluateTogether, useWaitingEvaluations } from '@/queries/evaluations';
 import { notVoided, selectedOfferOf } from '@/queries/request-selectors';
-import { SCORES, Stars } from './Stars';
+import type { RequestWrite } from '@/queries/requests';
+import { OtherPurchases } from './OtherPurchases';
+import { AllStars, SCORES, Stars } from './Stars';
 
 export function EvaluationFormScreen({ route }: ScreenProps<'EvaluationForm'>) {
   const { t } = useTranslation();
@@ -44,14 +51,39 @@ function EvaluationForm({ request }: { request: RequestDetail }) {
     schema: EvaluationInput,
   });
   const scores = EvaluationInput.safeParse({ ...useWatch({ control: form.control }), comment: null }).data;
+
+  const toast = useToast();
+  const evaluateTogether = useEvaluateTogether();
+  const waiting = useWaitingEvaluations(request.supplier?.id);
+  const others = waiting.filter(({ id }) => id !== request.id);
+  const [chosen, setChosen] = useState<WaitingEvaluation[]>();
+  const ticked = chosen ?? ratedAlike(request.id, waiting);
+  const count = ticked.length + 1;
+
+  // A retry repeats both calls with the same key, and so takes up where the first try stopped.
+  const write: RequestWrite<EvaluationInput> = async (target, input) => {
+    const saved = await requests.evaluate(target, input);
+    if (ticked.length === 0) return saved;
+    const numbers = (await evaluateTogether(ticked, input, target.key)).map(({ number }) => number);
+    toast(numbers.length > 0 ? t('evaluation.notRated', { numbers }) : t('evaluation.closed', { count }));
+    return saved;
+  };
+
   return (
     <ActionForm
       request={request}
       form={form}
-      write={requests.evaluate}
-      submit={{ label: t('evaluation.save'), icon: 'check-all', availability: availabilityOf(request, 'evaluate') }}
+      write={write}
+      submit={{
+        label: count > 1 ? t('evaluation.saveSeveral', { count }) : t('evaluation.save'),
+        icon: 'check-all',
+        availability: availabilityOf(request, 'evaluate'),
+      }}
     >
       <TrackRecord request={request} />
+      <Panel>
+        <AllStars form={form} />
+      </Panel>
       <RowsCard>
         {CRITERIA.map((criterion) => (
           <Stars key={criterion} form={form} criterion={criterion} />
@@ -73,6 +105,9 @@ function EvaluationForm({ request }: { request: RequestDetail }) {
         />
       </Panel>
       <TextField form={form} name="comment" label={t('common.comment')} multiline />
+      {request.supplier && others.length > 0 && (
+        <OtherPurchases supplier={request.supplier.name} purchases={others} ticked={ticked} onChange={setChosen} />
+      )}
     </ActionForm>
   );
 }
@@ -103,7 +138,7 @@ function TrackRecord({ request }: { request: RequestDetail }) {
         {ended && <Badge tone="amber" icon="cancel" label={t('timelineTitle.order_ended')} />}
         {returned && <Badge tone="amber" icon="undo-variant" label={t('timelineTitle.goods_returned')} />}
         {undelivered && !ended && !returned && (
-          <Badge tone="amber" icon="alert-outline" label={t('evaluation.short')} />
+          <Badge tone="amber" icon="alert-outline" label={t('evaluation.problems.short')} />
         )}
         {overInvoiced && (
           <Badge tone="amber" icon="alert-outline" label={t('evaluation.over', { amount: showMoney(overInvoiced) })} />

@@ -1,7 +1,6 @@
-import type { Criterion } from '@countersign/core';
+import { CRITERIA, type Criterion } from '@countersign/core';
 import { t } from 'i18next';
-import { useController, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
 import { FieldError } from '@/components/form/Field';
 import { Icon } from '@/components/ui/Icon';
@@ -18,26 +17,47 @@ export function showScore(value: number): string {
   return score ? dotted(String(score), t(`evaluation.scores.${score}`)) : t('evaluation.unscored');
 }
 
-export function Stars({
-  form: { control },
-  criterion,
-}: {
+interface ScoresProps {
   form: UseFormReturn<Record<Criterion, number> & { comment: string }>;
-  criterion: Criterion;
-}) {
-  const { t } = useTranslation();
+}
+
+/** Sets every score at once. It shows a score for as long as all four agree. */
+export function AllStars({ form }: ScoresProps) {
+  const [first = 0, ...others] = useWatch({ control: form.control, name: CRITERIA });
+  const value = others.every((score) => score === first) ? first : 0;
+  function setAll(score: number) {
+    for (const criterion of CRITERIA) form.setValue(criterion, score, { shouldDirty: true });
+    form.clearErrors(CRITERIA);
+  }
+  const note = value ? showScore(value) : t('evaluation.allFourHint');
+  return <StarRow label={t('evaluation.allFour')} note={note} value={value} onChange={setAll} />;
+}
+
+export function Stars({ form: { control }, criterion }: ScoresProps & { criterion: Criterion }) {
   const {
     field: { value, onChange },
     fieldState: { error },
   } = useController({ control, name: criterion });
-  const { stacked } = useLayout();
   const label = t(`evaluation.criteria.${criterion}`);
+  return <StarRow label={label} note={showScore(value)} value={value} error={error?.message} onChange={onChange} />;
+}
+
+interface StarRowProps {
+  label: string;
+  note: string;
+  value: number;
+  error?: string;
+  onChange: (score: number) => void;
+}
+
+function StarRow({ label, note, value, error, onChange }: StarRowProps) {
+  const { stacked } = useLayout();
   return (
     <View className="py-2.5">
       <View className="flex-row flex-wrap items-center justify-between">
         <View className={stacked ? 'w-full' : 'min-w-[116px]'}>
           <Text strong>{label}</Text>
-          <Note>{showScore(value)}</Note>
+          <Note>{note}</Note>
         </View>
         <View role="radiogroup" aria-label={label} className="-mx-2 flex-row">
           {SCORES.map((score) => (
@@ -58,7 +78,7 @@ export function Stars({
           ))}
         </View>
       </View>
-      <FieldError message={error?.message} />
+      <FieldError message={error} />
     </View>
   );
 }

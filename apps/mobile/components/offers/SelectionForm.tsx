@@ -8,14 +8,14 @@ import { FormSheet } from '@/components/form/FormSheet';
 import { FieldErrorCount, SubmitControl, TotalRow } from '@/components/form/SubmitControl';
 import { TextField } from '@/components/form/TextField';
 import { useSubmission, useValidatedForm } from '@/components/form/validated-form';
-import { showActor } from '@/components/people/person-labels';
-import { awaitedSuppliers, showNames } from '@/components/quotes/invited-suppliers';
 import { ReturnToRequest } from '@/components/requests/ActionForm';
+import { Button } from '@/components/ui/Button';
 import { Panel } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { ActionBar, FormBody } from '@/components/ui/Screen';
 import { WarningChips, WarningList } from '@/components/warnings/Warnings';
 import { useLayout } from '@/context/layout';
+import { useOnline } from '@/context/online';
 import { useApi } from '@/context/services';
 import { showAmount } from '@/i18n/format';
 import { useRequestWrite } from '@/queries/requests';
@@ -25,6 +25,8 @@ import { IncompleteOffers } from './IncompleteOffers';
 import { LinkedTotalBanner } from './LinkedTotalBanner';
 import { hasLinePrices } from './offer-labels';
 import { OfferTable } from './OfferTable';
+import { SelectAndApproveSheet } from './SelectAndApproveSheet';
+import { selectionQuestion } from './selection-question';
 
 interface SelectionFormProps {
   request: RequestDetail;
@@ -35,34 +37,14 @@ interface SelectionFormProps {
   children: ReactNode;
 }
 
-/** Selecting ends every invitation and drops a first signature, so it asks first where either would be lost. */
-function useQuestion(request: RequestDetail) {
-  const { t } = useTranslation();
-  const signer = request.stage === 'final_approval' ? request.signatures?.signed[0] : undefined;
-  if (signer) {
-    return {
-      title: t('comparison.dropTitle'),
-      text: t('comparison.dropText', { name: showActor(signer.name, signer.onBehalfOf) }),
-      icon: 'draw-pen',
-      label: t('comparison.dropConfirm'),
-    } as const;
-  }
-  const awaited = awaitedSuppliers(request);
-  if (awaited.length === 0) return undefined;
-  return {
-    title: t('quotes.earlyTitle'),
-    text: t('quotes.earlyText', { count: awaited.length, names: showNames(awaited) }),
-    icon: 'clock-outline',
-    label: t('quotes.selectNow'),
-  } as const;
-}
-
 export function SelectionForm({ request, initialOfferId, footnotes, children }: SelectionFormProps) {
   const { t } = useTranslation();
   const selectable = request.offers.filter((offer) => availabilityOf(offer, 'select_offer').enabled);
   const first = selectable.length === 1 ? selectable[0] : selectable.find(({ id }) => id === initialOfferId);
   const [offerId, setOfferId] = useState(first?.id);
   const [asking, setAsking] = useState(false);
+  const [approving, setApproving] = useState(false);
+  const online = useOnline();
   const [saved, setSaved] = useState(false);
   const form = useValidatedForm({ start: { reason: '' }, extraValues: { offerId }, schema: SelectionInput });
   const { isDirty } = useFormState({ control: form.control });
@@ -76,10 +58,12 @@ export function SelectionForm({ request, initialOfferId, footnotes, children }: 
   const submission = useSubmission(form, (input) => send(input).then(() => setSaved(true)));
 
   const needsReason = picked !== undefined && !picked.cheapest;
-  const question = useQuestion(request);
+  const question = selectionQuestion(request);
   const overall = availabilityOf(request, 'select_offer');
   const unpicked = overall.enabled ? { enabled: false, reason: t('comparison.pickOne') } : overall;
   const availability = picked ? availabilityOf(picked, 'select_offer') : unpicked;
+  const mayApprove = picked?.approvalIfSelected?.enabled === true;
+  const busy = submission.busy || saved;
   // A link would open its request underneath the sheet.
   const unlinkedWarnings = warnings.map((warning) => ({ ...warning, request: undefined }));
   const linkedTotal = picked && <LinkedTotalBanner request={request} total={picked.linkedTotal} />;
@@ -94,13 +78,13 @@ export function SelectionForm({ request, initialOfferId, footnotes, children }: 
   }
 
   // Nobody should confirm a selection only to have it refused.
-  function ask() {
-    if (!needsReason || form.getValues('reason').trim()) void form.handleSubmit(() => setAsking(true))();
+  function confirmIn(openSheet: (open: boolean) => void) {
+    if (!needsReason || form.getValues('reason').trim()) void form.handleSubmit(() => openSheet(true))();
     else form.setError('reason', { message: t('refusal.reason_required') }, { shouldFocus: true });
   }
 
   function select() {
-    if (question && !asking) return ask();
+    if (question && !asking) return confirmIn(setAsking);
     setAsking(false);
     submission.run();
   }
@@ -130,15 +114,33 @@ export function SelectionForm({ request, initialOfferId, footnotes, children }: 
         {noticesInBar && <WarningChips request={{ warnings }} />}
         <FieldErrorCount form={form} />
         <SubmitControl
-          icon="check"
+          icon={mayApprove ? undefined : 'check'}
+          look={mayApprove ? 'outline' : 'primary'}
           label={t('action.select_offer.label')}
           availability={availability}
           beside={picked && <TotalRow label={picked.supplier.name} value={showAmount(picked)} />}
-          submission={{ ...submission, run: select, busy: submission.busy || saved }}
+          submission={{ ...submission, run: select, busy }}
           onShowSaved={() => setSaved(true)}
         />
+        {mayApprove && (
+          <Button
+            icon="check"
+            label={t('action.select_and_approve.label')}
+            disabled={!online || busy}
+            onPress={() => confirmIn(setApproving)}
+          />
+        )}
       </ActionBar>
       <ReturnToRequest id={request.id} saved={saved} edited={isDirty} unanswered={submission.unanswered} />
+      {approving && picked && (
+        <SelectAndApproveSheet
+          request={request}
+          offerId={picked.id}
+          reason={form.getValues('reason').trim()}
+          onSaved={() => setSaved(true)}
+          onClose={() => setApproving(false)}
+        />
+      )}
       {asking && picked && question && (
         <FormSheet
           title={question.title}

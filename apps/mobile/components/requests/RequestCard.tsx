@@ -1,10 +1,14 @@
-import { isApproved, isStopped, type ListedRequest } from '@countersign/core';
+import { isApproved, isStopped, type ListedRequest, type Warning } from '@countersign/core';
 import { t } from 'i18next';
 import { memo } from 'react';
+import { View } from 'react-native';
 import { Badges, StageBadge, StatusBadge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
+import { CheckMark } from '@/components/ui/Choices';
 import { SpaceBetween } from '@/components/ui/Row';
 import { Note, Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { WarningBadges } from '@/components/warnings/Warnings';
 import { useUser } from '@/context/account';
 import { dotted, showAge, showAmount } from '@/i18n/format';
 
@@ -13,14 +17,38 @@ interface RequestCardProps {
   /** Leaves out the requester, where all rows are one person's. */
   anonymous?: boolean;
   chosen?: boolean;
+  /** Gives it a check box, for approving it together with others. */
+  tick?: { on: boolean; onPress: () => void };
+  warnings?: Warning[];
   onOpen?: (id: string) => void;
 }
 
-export function RequestCard({ request, anonymous, chosen, onOpen }: RequestCardProps) {
+export function RequestCard({ request, anonymous, chosen, tick, warnings = [], onOpen }: RequestCardProps) {
   return (
-    <Card chosen={chosen} onPress={onOpen && (() => onOpen(request.id))} className="gap-0.5 px-4 py-3">
-      <Contents request={request} anonymous={anonymous} />
-    </Card>
+    <View>
+      <Card
+        chosen={chosen}
+        onPress={onOpen && (() => onOpen(request.id))}
+        className={`gap-0.5 py-3 pr-4 ${tick ? 'pl-12' : 'pl-4'}`}
+      >
+        <Contents request={request} anonymous={anonymous} />
+        {warnings.length > 0 && <WarningBadges request={{ warnings }} className="pt-1" />}
+      </Card>
+      {/* It lies over the card, because one control cannot be inside another. */}
+      {tick && (
+        <View className="absolute inset-y-0 left-0 w-12">
+          <Touchable
+            role="checkbox"
+            aria-checked={tick.on}
+            aria-label={t('approvals.tick', { number: request.number })}
+            onPress={tick.onPress}
+            className="grow items-center justify-center rounded-l-card"
+          >
+            <CheckMark on={tick.on} />
+          </Touchable>
+        </View>
+      )}
+    </View>
   );
 }
 

@@ -1,5 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ApprovalBar } from '@/components/batch-approval/ApprovalBar';
+import { useTickedApprovals } from '@/components/batch-approval/ticked-approvals';
 import { FilterParams, useAppNavigation, type TabProps } from '@/components/routes';
 import { RequestListSkeleton } from '@/components/Skeleton/Skeletons';
 import { LastUpdatedBanner } from '@/components/ui/LastUpdatedBanner';
@@ -22,6 +25,7 @@ export function RequestListScreen({ route, navigation: tab }: TabProps<'Requests
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { wide } = useLayout();
+  const focused = useIsFocused();
   // In a wide window `WideLayout` draws the list, so this screen only asks the person to choose a request.
   return (
     <Screen onAccent={!wide}>
@@ -29,6 +33,7 @@ export function RequestListScreen({ route, navigation: tab }: TabProps<'Requests
         <EmptyState icon="arrow-left" title={t('list.choose')} text={t('list.chooseText')} />
       ) : (
         <RequestList
+          inSight={focused}
           filter={FilterParams.parse(route.params)}
           onFilter={(filter) => tab.replaceParams(filter)}
           onOpen={(id) => navigation.navigate('RequestDetail', { id })}
@@ -40,12 +45,15 @@ export function RequestListScreen({ route, navigation: tab }: TabProps<'Requests
 
 interface RequestListProps extends FilterProps {
   openId?: string;
+  /** False while another screen covers it. */
+  inSight?: boolean;
   onOpen: (id: string) => void;
 }
 
-export function RequestList({ filter, onFilter, openId, onOpen }: RequestListProps) {
+export function RequestList({ filter, onFilter, openId, inSight = true, onOpen }: RequestListProps) {
   const { t } = useTranslation();
   const { requests, partial } = useListedRequests(filter);
+  const approvals = useTickedApprovals(filter, requests.data ?? [], inSight);
   const newRequest = useNewRequest();
   const filtered = Object.values(filter).some(Boolean);
   const nothingYet = !filtered && requests.data?.length === 0;
@@ -88,11 +96,19 @@ export function RequestList({ filter, onFilter, openId, onOpen }: RequestListPro
       >
         {(request) => (
           <View className="pb-3">
-            <RequestCard request={request} chosen={request.id === openId} onOpen={onOpen} />
+            <RequestCard
+              request={request}
+              chosen={request.id === openId}
+              onOpen={onOpen}
+              {...approvals.rowProps(request.id)}
+            />
           </View>
         )}
       </PagedList>
-      {newRequest && requests.data?.length !== 0 && <FloatingButton {...newRequest} />}
+      <ApprovalBar approvals={approvals} onOpen={onOpen} />
+      {newRequest && requests.data?.length !== 0 && approvals.tickable.length === 0 && (
+        <FloatingButton {...newRequest} />
+      )}
     </>
   );
 }

@@ -1,4 +1,5 @@
 // Built on Paper's ripple. Its own chip, check box and segments do not tell a browser whether they are checked.
+import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { Icon } from './Icon';
 import { Note, Text } from './Text';
@@ -31,7 +32,16 @@ export function Chip({ label, on, onPress }: ToggleProps) {
   );
 }
 
-export function Checkbox({ label, note, on, disabled, onPress }: ToggleProps & { note?: string; disabled?: boolean }) {
+export function CheckMark({ on }: Pick<ToggleProps, 'on'>) {
+  return <Icon name={on ? 'checkbox-marked' : 'checkbox-blank-outline'} size={24} colour={on ? 'ink' : 'outline'} />;
+}
+
+interface CheckboxProps extends ToggleProps, PropsWithChildren {
+  note?: string;
+  disabled?: boolean;
+}
+
+export function Checkbox({ label, note, on, disabled, onPress, children }: CheckboxProps) {
   return (
     <Touchable
       disabled={disabled}
@@ -40,10 +50,11 @@ export function Checkbox({ label, note, on, disabled, onPress }: ToggleProps & {
       onPress={onPress}
       className="-mx-2 min-h-touch flex-row items-center gap-2.5 rounded-banner px-2 py-1.5"
     >
-      <Icon name={on ? 'checkbox-marked' : 'checkbox-blank-outline'} size={24} colour={on ? 'ink' : 'outline'} />
+      <CheckMark on={on} />
       <View className="flex-1">
         <Text colour={disabled ? 'muted' : 'text'}>{label}</Text>
         {note ? <Note>{note}</Note> : null}
+        {children}
       </View>
     </Touchable>
   );

@@ -68,7 +68,7 @@ export function FormBody({ children }: PropsWithChildren) {
 /** Sticks to the bottom of a screen. */
 export function ActionBar({ children }: PropsWithChildren) {
   const { shadows, mode } = useTheme();
-  const { bottom } = useSafeAreaInsets();
+  const bottom = useBottomInset();
   return (
     <View
       className={`rounded-t-sheet bg-card ${mode === 'dark' ? 'border-t border-line' : ''}`}

@@ -29,6 +29,16 @@ interface WarningsProps {
   request: Pick<RequestDetail, 'warnings'>;
 }
 
+export function WarningBadges({ request, className }: WarningsProps & { className?: string }) {
+  return (
+    <Badges className={className}>
+      {request.warnings.map(({ code, title }) => (
+        <Badge key={code} tone="amber" icon={ICONS[code]} label={title} />
+      ))}
+    </Badges>
+  );
+}
+
 /** The warnings in a few words each. Pressing them unfolds their sentences. */
 export function WarningChips({ request }: WarningsProps) {
   const [open, setOpen] = useState(false);
@@ -41,11 +51,7 @@ export function WarningChips({ request }: WarningsProps) {
         ripple="none"
         className="min-h-touch flex-row items-center gap-2 rounded-banner py-2.5"
       >
-        <Badges className="flex-1">
-          {request.warnings.map(({ code, title }) => (
-            <Badge key={code} tone="amber" icon={ICONS[code]} label={title} />
-          ))}
-        </Badges>
+        <WarningBadges request={request} className="flex-1" />
         <Icon name={open ? 'chevron-up' : 'chevron-down'} colour="amber" />
       </Touchable>
       {open && <WarningList request={request} />}

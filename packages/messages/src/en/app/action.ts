@@ -38,6 +38,11 @@ export const action = {
 
   add_offer: { label: 'Add offer' },
   select_offer: { label: 'Select offer' },
+  select_and_approve: {
+    label: 'Select and approve',
+    question: 'Select this offer and approve?',
+    confirmFirstSignature: 'Select and sign',
+  },
   split: { label: 'Split request' },
   correct_offer: { label: 'Correct offer' },
   extend_offer: {

@@ -9,6 +9,7 @@ export const budget = {
   spent: 'Spent',
   committed: 'Committed',
   thisRequest: 'This request',
+  theseRequests: 'Together',
   thisChange: 'This change',
   left: 'Left',
   leftAfter: 'Left after',

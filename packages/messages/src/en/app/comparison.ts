@@ -5,6 +5,7 @@ export const comparison = {
   pickOne: 'Pick an offer in the table',
   reason: 'Reason for this choice',
   reasonNeeded: 'Required, as this offer is not marked as the cheapest.',
+  noLongerCheapest: 'Another offer costs less now. Go back and compare them',
   dropTitle: 'Drop the first signature?',
   dropText: '{{name}} has signed for the selected offer. That signature does not count for another offer.',
   dropConfirm: 'Select anyway',

@@ -22,4 +22,5 @@ export const detail = {
   compare: 'Compare',
   lines: 'Lines',
   notOffered: 'This step is not open to you now',
+  next: 'Next request',
 } as const;

@@ -12,5 +12,6 @@ export const home = {
   allClear: 'Nothing is waiting for you',
   waiting: 'Waiting for me',
   oldest: 'Oldest: {{duration}}',
+  seeAllWaiting: 'See all {{count, number}}',
   count: '{{name}}: {{count}} waiting',
 } as const;

@@ -1,5 +1,6 @@
 export * from './action';
 export * from './alerts';
+export * from './approvals';
 export * from './away';
 export * from './budget';
 export * from './camera';

@@ -4,7 +4,7 @@ export const mail = {
     daily: 'Daily only',
   },
   effects: {
-    at_once: 'A mail whenever a request needs you or one of yours is decided, and a daily reminder of what has waited.',
+    at_once: 'A mail when it is your turn or one of your requests is decided. The rest comes in one daily mail.',
     daily: 'At most one mail each working day, with everything in it. The app still tells you at once.',
   },
   title: 'Mail',

@@ -3,5 +3,5 @@ export const batch = {
   tooLarge: 'Name at most {{max}} requests at a time',
   repeatedRequest: 'Name each request once',
   hasWarnings: 'Decide on it by itself: {{warnings, list}}',
-  overBudget: 'With the others, it would take the {{name}} budget {{over, money}} over',
+  overBudget: 'Together with the others, it is {{over, money}} over the {{name}} budget',
 } as const;
