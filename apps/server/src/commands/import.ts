@@ -35,7 +35,7 @@ const sentence = (text: string) => t('importCommand.sentence', { text });
 
 const optionFor = (choice: PropertyKey = '') => `--${String(choice).replace(/[A-Z]/g, '-$&').toLowerCase()}`;
 
-async function readAtMost(path: string): Promise<Buffer> {
+async function readAtMost(path: string): Promise<Buffer<ArrayBuffer>> {
   // `end` is inclusive, so this reads one byte more than the limit if the file is too large.
   const bytes = await usingSetting(path, () => buffer(createReadStream(path, { end: MAX_FILE_BYTES })));
   if (bytes.length > MAX_FILE_BYTES) throw new OperatorError(sentence(t('refusal.file_too_large')));

@@ -19,7 +19,8 @@ const LARGE_FILE_BYTES = 256 * 1024;
 
 interface ImportJob extends Omit<ImportQuery, 'preview'> {
   kind: ImportKind;
-  bytes: Uint8Array;
+  /** They move to the thread that reads them, so they must share their buffer with nothing else. */
+  bytes: Uint8Array<ArrayBuffer>;
   choices: ImportChoices;
   /** From 0 to 1. */
   onProgress?: (share: number) => void;
@@ -64,7 +65,9 @@ export async function importFile(services: Services, actor: Person | null, job: 
     company: { currency, today, financialYearStartMonth },
   };
   const size = { large: bytes.length > LARGE_FILE_BYTES };
-  const sheet = accepted(await services.workers.run(readSpreadsheet, reading, size));
+  const sheet = accepted(
+    await services.workers.run(readSpreadsheet, reading, { ...size, transferList: [bytes.buffer] }),
+  );
   if (kind === 'lines' || sheet.problem) return resultOf(sheet, await unsavedResults(sheet));
 
   let batchesDone = 0;

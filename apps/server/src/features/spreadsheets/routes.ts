@@ -16,7 +16,7 @@ import {
 import multipart from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import { inTurns } from '../../platform/event-loop-turns';
-import { leastFileBytes, limitBytesAtOnce } from '../../platform/http/bytes-at-once';
+import { leastFileBytes, limitBytesAtOnce, mostBytes } from '../../platform/http/bytes-at-once';
 import { enforce, Refused } from '../../platform/http/refused';
 import type { Http } from '../../platform/http/server';
 import { msg } from '../../platform/messages';
@@ -36,20 +36,23 @@ const formFor = (kind: ImportKind) => ({
 /** An import is held in memory until it is answered. */
 const MAX_BYTES_AT_ONCE = 2 * MAX_FILE_BYTES;
 
-async function readInTurns(file: AsyncIterable<Buffer>): Promise<Buffer> {
-  const chunks = [];
-  for await (const chunk of inTurns(file)) chunks.push(chunk);
-  return Buffer.concat(chunks);
+/** Copies each chunk as it comes. Uploads that start together end together, and joining them only then holds up other calls. */
+async function readInTurns(file: AsyncIterable<Buffer>, most: number): Promise<Buffer<ArrayBuffer>> {
+  const bytes = Buffer.allocUnsafeSlow(most);
+  let length = 0;
+  for await (const chunk of inTurns(file)) length += chunk.copy(bytes, length);
+  return bytes.subarray(0, length);
 }
 
 async function readForm(request: FastifyRequest, kind: ImportKind) {
   const malformed = new Refused(invalid('file', msg('importFile.malformedForm')));
   const fields: Record<string, unknown> = {};
-  let bytes: Buffer | undefined;
+  const form = formFor(kind);
+  let bytes: Buffer<ArrayBuffer> | undefined;
   try {
-    for await (const part of request.parts(formFor(kind))) {
+    for await (const part of request.parts(form)) {
       if (part.type === 'field') fields[part.fieldname] = part.value;
-      else bytes = await readInTurns(part.file);
+      else bytes = await readInTurns(part.file, mostBytes(request, form.limits.fileSize));
     }
   } catch {
     throw malformed;

@@ -13,6 +13,10 @@ const declaredBytes = ({ headers }: FastifyRequest) =>
 export const leastFileBytes = (request: FastifyRequest) =>
   Math.max(1, (declaredBytes(request) ?? 0) - FORM_OVERHEAD_BYTES);
 
+/** The size that a call's body has at most, if no more than `largest` is read. */
+export const mostBytes = (request: FastifyRequest, largest: number) =>
+  Math.min(declaredBytes(request) ?? largest, largest);
+
 /** Limits how much each person may be sending at once. A body that does not state its length counts as the `largest`. */
 export function limitBytesAtOnce(most: number, message: Message) {
   const underWay = new Map<string, number>();
@@ -20,7 +24,7 @@ export function limitBytesAtOnce(most: number, message: Message) {
 
   return async <Result>(request: FastifyRequest, largest: number, receive: () => Promise<Result>): Promise<Result> => {
     const { personId } = request.call;
-    const bytes = Math.min(declaredBytes(request) ?? largest, largest);
+    const bytes = mostBytes(request, largest);
     if (of(personId) + bytes > most) enforce(refuse('too_many_calls', { message }));
     underWay.set(personId, of(personId) + bytes);
     request.call.stepAside();

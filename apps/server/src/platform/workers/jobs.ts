@@ -23,6 +23,8 @@ export interface Job<Context, Input, Result> {
 interface JobOptions {
   /** It needs much memory, so it gets a thread that ends with it. */
   large?: boolean;
+  /** Buffers of the input that move to the job's thread without being copied. The caller can no longer read them. */
+  transferList?: ArrayBuffer[];
   /** Missing for the server's own work. Routes name it through `forCall`. */
   owner?: JobOwner;
 }

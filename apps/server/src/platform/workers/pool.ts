@@ -1,18 +1,22 @@
 import { Tinypool, type Options } from 'tinypool';
 
-interface RunOptions<Result> {
+interface TaskOptions {
   /** Aborting ends the worker. */
   signal?: AbortSignal;
+  transferList?: ArrayBuffer[];
+}
+
+interface RunOptions<Result> extends TaskOptions {
   /** Whether the worker stays for the next task. */
   keepWorker: (result: Result) => boolean;
 }
 
 /** Tinypool reports a worker that cannot start as an event, and would leave its task waiting for ever. */
-function runOn(worker: Tinypool, task: unknown, signal: AbortSignal | undefined): Promise<unknown> {
+function runOn(worker: Tinypool, task: unknown, options: TaskOptions): Promise<unknown> {
   return new Promise((resolve, reject) => {
     worker.on('error', reject);
     void worker
-      .run(task, { signal })
+      .run(task, options)
       .then(resolve, reject)
       .finally(() => worker.off('error', reject));
   });
@@ -28,12 +32,12 @@ export class WorkerPool {
 
   constructor(private readonly options: Options) {}
 
-  async run<Result>(task: unknown, { signal, keepWorker }: RunOptions<Result>): Promise<Result> {
+  async run<Result>(task: unknown, { keepWorker, ...options }: RunOptions<Result>): Promise<Result> {
     const worker = this.idle.pop() ?? this.newWorker();
     let keep = false;
     this.busy.add(worker);
     try {
-      const result = (await runOn(worker, task, signal)) as Result;
+      const result = (await runOn(worker, task, options)) as Result;
       keep = keepWorker(result);
       return result;
     } finally {

@@ -53,11 +53,14 @@ export function inOtherThreads<Context>({ databaseUrl, dataDir }: Location): Wor
   const processes = queuedPool(PROCESS, { total: 2, perPerson: 1 });
 
   return {
-    run({ name, inChildProcess, stoppable, limits, usedMuchMemory }, input, { large, owner = THE_SERVER } = {}) {
+    run({ name, inChildProcess, stoppable, limits, usedMuchMemory }, input, options = {}) {
+      const { large, transferList, owner = THE_SERVER } = options;
       const { pool, queue } = inChildProcess || limits ? processes : large ? oneOffThreads : threads;
       const keepWorker = (result: never) => !large && !usedMuchMemory?.(result);
       const work = (signal?: AbortSignal) =>
-        withinLimits(limits, signal, (stop) => pool.run<never>({ name, input, limits }, { signal: stop, keepWorker }));
+        withinLimits(limits, signal, (stop) =>
+          pool.run<never>({ name, input, limits }, { signal: stop, transferList, keepWorker }),
+        );
       return queue.run(owner, () => (stoppable ? stopSoonAfter(owner.signal, work) : work()));
     },
     async close() {
