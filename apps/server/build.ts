@@ -1,6 +1,7 @@
 import { cp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
-import { build } from 'esbuild';
+import { build, type BuildOptions } from 'esbuild';
+import { splitCoreIndex } from './split-core-index';
 import { FONTS } from './src/features/documents/typesetting/fonts';
 import { TYPESETTING_FOLDER } from './src/platform/paths';
 import { withSteadyShapes } from './steady-shapes';
@@ -13,18 +14,20 @@ const NEVER_LOADED = [
   '@fastify/fast-json-stringify-compiler',
 ];
 
-const { metafile } = await build({
+const ENTRY_POINTS = {
+  countersign: 'src/main.ts',
+  'mail-thread': 'src/platform/mail/mail-thread.ts',
+  'memory-watch-thread': 'src/platform/workers/memory-watch-thread.ts',
+  'worker-thread': 'src/wiring/worker-thread.ts',
+  'worker-process': 'src/wiring/worker-process.ts',
+};
+
+const OPTIONS = {
   metafile: true,
-  entryPoints: {
-    countersign: 'src/main.ts',
-    'mail-thread': 'src/platform/mail/mail-thread.ts',
-    'memory-watch-thread': 'src/platform/workers/memory-watch-thread.ts',
-    'worker-thread': 'src/wiring/worker-thread.ts',
-    'worker-process': 'src/wiring/worker-process.ts',
-  },
   outdir: 'dist',
   bundle: true,
   splitting: true,
+  plugins: [splitCoreIndex],
   platform: 'node',
   format: 'esm',
   target: 'node20',
@@ -38,12 +41,19 @@ const { metafile } = await build({
     js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
   },
   logLevel: 'warning',
-});
+} satisfies BuildOptions;
 
-for (const path of Object.keys(metafile.outputs)) await writeFile(path, withSteadyShapes(await readFile(path, 'utf8')));
+// Each is built by itself. Sharing would cut the code into many more files, and make each worker load what others need.
+const outputs = new Set<string>();
+for (const [name, source] of Object.entries(ENTRY_POINTS)) {
+  const { metafile } = await build({ ...OPTIONS, entryPoints: { [name]: source } });
+  for (const path of Object.keys(metafile.outputs)) outputs.add(path);
+}
+
+for (const path of outputs) await writeFile(path, withSteadyShapes(await readFile(path, 'utf8')));
 
 for (const name of await readdir('dist'))
-  if (name !== basename(TYPESETTING_FOLDER) && !(`dist/${name}` in metafile.outputs)) await rm(`dist/${name}`);
+  if (name !== basename(TYPESETTING_FOLDER) && !outputs.has(`dist/${name}`)) await rm(`dist/${name}`);
 
 // Font packages hold every weight. Only those in use are shipped.
 await cp('src/features/documents/typesetting/layout.typ', join(TYPESETTING_FOLDER, 'layout.typ'));

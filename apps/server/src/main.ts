@@ -9,8 +9,6 @@ import { OperatorError } from './platform/operator-error';
 
 const [commandName = ''] = process.argv.slice(2);
 
-growHeapSlowly();
-
 const examples = (...lines: string[]) =>
   ['', t('commandHelp.examples'), ...lines.map((line) => `  ${line}`)].join('\n');
 
@@ -50,6 +48,8 @@ const program = new Command('countersign')
 const named = Object.entries(COMMANDS).filter(([name]) => name === commandName);
 for (const [, load] of named.length > 0 ? named : Object.entries(COMMANDS)) program.addCommand(await load());
 
+// Only now, because once a V8 flag has changed, Node compiles its own modules anew instead of using their cached code.
+growHeapSlowly();
 // These commands make short-lived objects for every row, so they need a large young heap.
 if (!['backup', 'restore', 'verify', 'rebuild'].includes(commandName)) limitYoungHeap();
 

@@ -1,5 +1,4 @@
 import { invalid } from '@countersign/core';
-import { fileTypeFromBuffer } from 'file-type';
 import type { Database } from '../platform/database/database';
 import { Refused } from '../platform/http/refused';
 import { msg } from '../platform/messages';
@@ -14,6 +13,7 @@ export interface Logo {
 }
 
 export async function readLogo(base64: string): Promise<Logo> {
+  const { fileTypeFromBuffer } = await import('file-type');
   const content = Buffer.from(base64, 'base64');
   const detected = await fileTypeFromBuffer(content).catch(() => undefined);
   if (!detected || !PICTURES.includes(detected.mime)) throw new Refused(invalid('logo', msg('upload.logoType')));

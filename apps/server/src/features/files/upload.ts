@@ -12,7 +12,6 @@ import type { FileStore, SavedContent } from '../../platform/file-store';
 import { leastFileBytes } from '../../platform/http/bytes-at-once';
 import { enforce, Refused } from '../../platform/http/refused';
 import { msg } from '../../platform/messages';
-import { contentMatches } from './content-check';
 
 export type Upload = SavedContent & UploadFields & { mimeType: string };
 
@@ -76,6 +75,7 @@ export async function checkedUpload(
   const upload = { ...file, ...UploadFields.parse({ name: file.name, ...fields }) };
   enforce(checkUpload(upload));
 
+  const { contentMatches } = await import('./content-check');
   const extension = allowedExtension(upload.name);
   if (!extension || !(await contentMatches(store.locate(file.storagePath), extension))) {
     throw new Refused(refuse('file_type_not_allowed', { path: 'file', message: msg('upload.wrongContent') }));
