@@ -35,6 +35,8 @@ export interface ListQuery extends Partial<State> {
   states: Partial<State>[];
   /** Scans the search index, for the states that `states` leaves out. */
   useSearchIndex?: boolean;
+  /** For a sample: the search index need not be scanned further back than this `seq`. */
+  sampleAfter?: number;
   /** Routings have no index by time of change, so where a person has many, the changed requests are scanned instead. */
   manyRouted?: boolean;
 }
@@ -48,6 +50,8 @@ interface Scan {
   firstColumn?: string;
   /** A request can have several rows, which must count as one towards the page. */
   repeats?: boolean;
+  /** Its rows are likely to match the search, so their text is checked last. Otherwise it is checked before `requests` is read. */
+  isSearchIndex?: boolean;
 }
 
 type Query = Bindable<ListQuery>;
@@ -116,7 +120,7 @@ function firstPageOf(scan: Scan, query: Query, condition?: RawBuilder<unknown>) 
     changed && sql`requests."updatedAt" < ${changed.syncCursor}`,
     // PostgreSQL drops `= 1` because the partial index implies it. The second condition lets it still seek to `before`.
     withFiles && sql`"hasFiles" = 1 and "hasFiles" <= (select 1)`,
-    search && !withFiles && textMatches(search),
+    search && !withFiles && textMatches(search, scan.isSearchIndex ? 'requests.seq' : scan.seqColumn),
     condition,
   );
   const columns = [scan.firstColumn ?? [], changed ? ['requests.updatedAt', 'requests.seq'] : scan.seqColumn].flat();
@@ -128,13 +132,13 @@ function firstPageOf(scan: Scan, query: Query, condition?: RawBuilder<unknown>) 
 }
 
 function firstPagesOfSearch(query: Query, condition?: RawBuilder<unknown>) {
-  const { search, useSearchIndex, scope, withFiles, before, changed, limit } = query;
+  const { search, useSearchIndex, scope, withFiles, sampleAfter: after, before, changed, limit } = query;
   if (!search || !useSearchIndex) return [];
   const where = allOf(sql`requests.seq = candidates.seq`, isIn(query), isVisible(scope));
   return (withFiles ? Object.values(SEARCH_INDEXES) : [SEARCH_INDEXES.requests]).map((index) => {
-    const pages = search.findCandidates(index, search.indexPatterns, before).map((candidates) => {
+    const pages = search.findCandidates(index, search.indexPatterns, { after, before }).map((candidates) => {
       const from = sql`${candidates} as candidates cross join requests`;
-      return firstPageOf({ from, where, seqColumn: 'candidates.seq' }, query, condition);
+      return firstPageOf({ from, where, seqColumn: 'candidates.seq', isSearchIndex: true }, query, condition);
     });
     // With the limit, older candidates are looked up only if the newer ones do not fill the page.
     return changed ? unionOf(pages) : sql`select seq from (${unionOf(pages)} limit ${limit}) as pages`;

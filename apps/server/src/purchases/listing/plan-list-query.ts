@@ -16,6 +16,7 @@ const FEW_ROUTINGS = 500;
 const CANDIDATE_COST = 4;
 /** For someone who sees this share of all requests, a few hundred matches are enough to fill a page. */
 const LARGE_SHARE = 0.1;
+const SAMPLED_MATCHES = 20;
 
 const STATES = STATUSES.flatMap((status) => STAGES_BY_STATUS[status].map((stage) => ({ status, stage })));
 
@@ -40,24 +41,28 @@ const sampleOf = prepared(
 /** Guesses a list's length, and its share of all requests, from how close together its newest `limit` are. */
 async function estimate(db: Database, list: ListQuery) {
   const [sample] = await sampleOf(db, { ...list, changed: undefined });
-  if (!sample) return { length: 0, share: 0 };
+  if (!sample) return { length: 0, share: 0, newest: 0 };
   const share = list.limit / (sample.newest - sample.oldest + 1);
-  return { length: share * sample.newest, share };
+  return { length: share * sample.newest, share, newest: sample.newest };
 }
 
 /** A search can read the person's list and keep the matches, or ask the index for all matches and keep the visible. */
 async function isIndexQuicker(db: Database, list: ListQuery, search: Search): Promise<boolean> {
   const states = list.states.filter(includesEnded);
   if (states.length === 0) return false;
-  const seesMost = list.scope.reaches.length > 0 && !(list.changed && (list.status ?? list.stage));
-  if (seesMost) return true;
+  // A buyer, for one, sees most requests but few of the rejected ones.
+  const seesMost = list.scope.reaches.length >= (searchTagsFor(list).length > 0 ? REACHES.length : 1);
+  if (seesMost && !(list.changed && (list.status ?? list.stage))) return true;
   const listed = await estimate(db, { ...list, states, limit: 200 });
   if (listed.length <= FEW_REQUESTS) return false;
   if (listed.share >= LARGE_SHARE) return true;
 
   const { before, withFiles } = list;
   const scope = { ...list.scope, departmentKeys: [], routedTo: [], reaches: REACHES };
-  const matches = await estimate(db, { useSearchIndex: true, states: [], search, scope, before, withFiles, limit: 20 });
+  // If the sample is not full by this far back, the matches are rare enough whatever comes before.
+  const sampleAfter = Math.max(0, Math.floor(listed.newest - (SAMPLED_MATCHES * CANDIDATE_COST) / listed.share));
+  const sample = { search, scope, sampleAfter, before, withFiles, limit: SAMPLED_MATCHES };
+  const matches = await estimate(db, { ...sample, useSearchIndex: true, states: [] });
   return matches.share * CANDIDATE_COST < listed.share;
 }
 

@@ -28,17 +28,15 @@ export function searchFor(
   if (words.length === 0) return undefined;
   return {
     textPatterns: likePatterns(words),
-    indexPatterns: [...tags.map((tag) => [tag]), ...trigramTerms(words)].map((terms) =>
-      terms.map(trigramIndex.pattern),
-    ),
+    indexPatterns: trigramIndex.patterns([...tags.map((tag) => [tag]), ...trigramTerms(words)]),
     findCandidates: trigramIndex.find,
   };
 }
 
 /** Core's `matchesSearch` as a condition on `requests`. It uses no index, so it suits rows that were found some other way. */
-export function textMatches({ textPatterns }: Bindable<Search>): RawBuilder<boolean> {
+export function textMatches({ textPatterns }: Bindable<Search>, seqColumn = 'requests.seq'): RawBuilder<boolean> {
   return sql`(select ${matchesAll('texts.text', textPatterns)}
-    from "requestSearchTexts" as texts where texts.seq = requests.seq)`;
+    from "requestSearchTexts" as texts where texts.seq = ${sql.ref(seqColumn)})`;
 }
 
 /** A condition on `requests` for a report, which counts and sorts all its matches. It does not check who sees them. */

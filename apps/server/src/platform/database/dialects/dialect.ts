@@ -10,15 +10,17 @@ import {
 /** A row matches if it matches at least one pattern of every group. */
 export type Patterns<Pattern = string> = readonly (readonly Pattern[])[];
 
+type SeqRange = Partial<Record<'after' | 'before', unknown>>;
+
 /** The database's own index for finding part of a text. It holds a `trigramRow` for each text. */
 export interface TrigramIndex {
   create: (table: string) => string[];
   /** Adds rows, or replaces them. */
   put: (table: string, rows: readonly Record<'seq' | 'text', unknown>[]) => RawBuilder<unknown>;
-  /** The pattern that finds one of the `trigramTerms`. */
-  pattern: (term: string) => string;
-  /** The matching rows as subqueries, each older than the one before. Those from `before` on may be left out. */
-  find: (table: string, patterns: Patterns<unknown>, before?: unknown) => RawBuilder<{ seq: number }>[];
+  /** Turns `trigramTerms` into what `find` takes. */
+  patterns: (terms: Patterns) => Patterns;
+  /** The matching rows as subqueries, each older than the one before. Those outside `range` may be left out. */
+  find: (table: string, patterns: Patterns<unknown>, range: SeqRange) => RawBuilder<{ seq: number }>[];
 }
 
 /** What a channel's listeners hear in place of messages that may have been lost. */

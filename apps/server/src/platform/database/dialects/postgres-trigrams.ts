@@ -23,8 +23,8 @@ export const postgresTrigrams: TrigramIndex = {
     const values = rows.map(({ seq, text }) => sql`(${seq}, ${text})`);
     return sql`insert into ${sql.table(table)} values ${sql.join(values)} on conflict (seq) do update set text = excluded.text`;
   },
-  pattern: (term) => `%${term}%`,
-  find(table, patterns, before) {
+  patterns: (terms) => terms.map((choices) => choices.map((term) => `%${term}%`)),
+  find(table, patterns, { before }) {
     const fromNewest = (value: string) => sql`(select ${sql.raw(value)}
       from (select least(max(seq), ${before ?? sql`null`}) as newest from ${sql.table(table)}) as top)`;
     const inNewestTwo = (bits: number) =>
