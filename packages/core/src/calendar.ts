@@ -86,7 +86,10 @@ export function toTimestamp(instant: Instant): string {
   return new Date(instant).toISOString();
 }
 
+let longDayFormat: Intl.DateTimeFormat | undefined;
+
 /** As mails and documents write it: 9 April 2027. */
 export function formatDay(day: Day): string {
-  return new Date(day).toLocaleDateString('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
+  longDayFormat ??= new Intl.DateTimeFormat('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
+  return longDayFormat.format(new Date(day));
 }

@@ -27,7 +27,18 @@ export interface Translator<Catalogue> {
 const ELEMENT_MARK = '\uFDD0';
 
 /** `{{name}}` or `{{name, format}}`. */
-const PLACEHOLDER = /\{\{(\w+),? ?(\w*)\}\}/g;
+const PLACEHOLDER = /\{\{(\w+(?:, ?\w+)?)\}\}/;
+
+/** A sentence's own text, or one of its placeholders. */
+type Piece = string | Record<'name' | 'format', string>;
+
+function piecesOf(sentence: string): Piece[] {
+  return sentence.split(PLACEHOLDER).map((part, index) => {
+    if (index % 2 === 0) return part;
+    const [name = '', format = ''] = part.split(/, ?/);
+    return { name, format };
+  });
+}
 
 const MOST_KNOWN_SENTENCES = 5000;
 
@@ -61,13 +72,14 @@ export function createTranslator<Catalogue extends SharedCatalogue>(
     i18next.services.formatter?.add(name, (value) => format(value as never));
 
   const lookUp = i18next.t as (code: string, options: object) => string;
-  const knownSentences = new Map<string, string>();
+  const knownSentences = new Map<string, Piece[]>();
 
-  function sentenceFor(code: string, count?: number): string {
+  function sentenceFor(code: string, count?: number): Piece[] {
     const key = count === undefined ? code : `${code} ${count}`;
     if (knownSentences.size > MOST_KNOWN_SENTENCES) knownSentences.clear();
-    if (!knownSentences.has(key)) knownSentences.set(key, lookUp(code, { count, skipInterpolation: true }));
-    return knownSentences.get(key) ?? code;
+    let pieces = knownSentences.get(key);
+    if (!pieces) knownSentences.set(key, (pieces = piecesOf(lookUp(code, { count, skipInterpolation: true }))));
+    return pieces;
   }
 
   function inWords(param: unknown): unknown {
@@ -79,9 +91,11 @@ export function createTranslator<Catalogue extends SharedCatalogue>(
   // which must not pass for an amount in a mail or a document.
   function translate({ code, params = {} }: { code: string; params?: object }): string {
     const values = params as Record<string, unknown> & { count?: number };
-    return sentenceFor(code, values.count).replace(PLACEHOLDER, (_, name: string, format: string) =>
-      (allFormats[format] ?? String)(inWords(values[name]) as never),
-    );
+    let text = '';
+    for (const piece of sentenceFor(code, values.count))
+      text +=
+        typeof piece === 'string' ? piece : (allFormats[piece.format] ?? String)(inWords(values[piece.name]) as never);
+    return text;
   }
 
   function parts(code: string, elements: Record<string, unknown>, params?: object) {

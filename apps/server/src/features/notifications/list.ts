@@ -17,7 +17,8 @@ interface Filter {
 const newestOf = prepared((query, { userId, before, readUpTo, unread, limit }: Given<Filter>) =>
   query
     .selectFrom('notifications')
-    .selectAll()
+    .select(['seq', 'id', 'requestId', 'requestNumber', 'kind', 'topic'])
+    .select(['title', 'body', 'isPlainText', 'read', 'createdAt'])
     .where('userId', '=', userId)
     .where('seq', '<', before)
     .$if(unread, (all) => all.where('read', '=', 0).where('seq', '>', readUpTo))
@@ -38,9 +39,15 @@ export async function listNotifications(
     query,
     ({ seq }) => seq,
     (row) => {
+      const { id, requestId, requestNumber, kind, topic } = row;
       const { title, body } = fromStoredWording(row);
       return {
-        ...row,
+        id,
+        userId,
+        requestId,
+        requestNumber,
+        kind,
+        topic,
         title: t(title),
         body: t(body),
         read: row.read === 1 || row.seq <= readUpTo,

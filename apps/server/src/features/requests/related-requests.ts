@@ -8,6 +8,7 @@ import {
   type Money,
   type Offer,
   type Related,
+  type RuleData,
 } from '@countersign/core';
 import type { InferResult } from 'kysely';
 import type { Database } from '../../platform/database/database';
@@ -68,6 +69,12 @@ const relatedOrders = prepared((query, window: SearchWindow, supplierId: Given<s
     .where((eb) => eb.or({ requesterId, costCentreMatch: window.costCentreMatch })),
 );
 
+/**
+ * By supplier, for as long as one request stays loaded. A decision needs them before it is taken and again for its answer,
+ * and it changes none of them.
+ */
+const knownOrders = new WeakMap<RuleData, Map<string, Related[]>>();
+
 /** Other orders that may be parts of one split purchase. Looked up only if there is a limit that a split could avoid. */
 export async function findRelatedOrders(
   db: Database,
@@ -75,8 +82,12 @@ export async function findRelatedOrders(
   offers: readonly Offer[],
 ): Promise<Related[]> {
   if (offers.length === 0 || splitThresholds(request).length === 0) return [];
-  const found = [];
-  for (const supplierId of new Set(offers.map((offer) => offer.supplierId)))
-    found.push(await relatedOrders(db, windowAround(request), supplierId, request.purchase.requesterId));
-  return found.flat().map(toRelated);
+  const known = knownOrders.get(request.data) ?? new Map<string, Related[]>();
+  knownOrders.set(request.data, known);
+  const supplierIds = [...new Set(offers.map((offer) => offer.supplierId))];
+  for (const supplierId of supplierIds.filter((id) => !known.has(id))) {
+    const rows = await relatedOrders(db, windowAround(request), supplierId, request.purchase.requesterId);
+    known.set(supplierId, rows.map(toRelated));
+  }
+  return supplierIds.flatMap((id) => known.get(id) ?? []);
 }

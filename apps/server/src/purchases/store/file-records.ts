@@ -1,12 +1,13 @@
 import { fold, type Attachments, type Person, type StoredFile } from '@countersign/core';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database/database';
+import { prepared, type Given } from '../../platform/database/prepared';
 import { bit, type Row } from '../../platform/database/tables';
 
 const ownerName = sql<string>`coalesce(users.name, (select name from suppliers where suppliers.id = files."ownerId"))`;
 
-export const selectFiles = (db: Database) =>
-  db.query
+export const selectFiles = ({ query }: Pick<Database, 'query'>) =>
+  query
     .selectFrom('files')
     .leftJoin('users', 'users.id', 'ownerId')
     .leftJoin('requests', 'requests.seq', 'files.requestSeq')
@@ -22,8 +23,12 @@ export async function findFile(db: Database, id: string): Promise<StoredFile | u
   return row && toStoredFile(row);
 }
 
+const filesOf = prepared((query, seq: Given<number>) =>
+  selectFiles({ query }).where('files.requestSeq', '=', seq).orderBy('files.id'),
+);
+
 export async function filesOfRequest(db: Database, seq: number): Promise<StoredFile[]> {
-  return (await selectFiles(db).where('files.requestSeq', '=', seq).orderBy('files.id').execute()).map(toStoredFile);
+  return (await filesOf(db, seq)).map(toStoredFile);
 }
 
 /** Keeps a person's unattached files from being attached twice, deleted while attached, or miscounted. */

@@ -1,6 +1,7 @@
 import { caseless, type Audience, type Person } from '@countersign/core';
 import type { Database } from '../../platform/database/database';
 import { prepared, type Given } from '../../platform/database/prepared';
+import { only } from '../../platform/database/rows';
 import { bit, type Row } from '../../platform/database/tables';
 import type { Reaction, StoredPurchase } from '../services';
 
@@ -62,12 +63,12 @@ export async function routedTo(db: Database, seq: number): Promise<string[]> {
   return (await routingsOf(db, seq)).map(({ userId }) => userId);
 }
 
+const audienceOf = prepared((query, id: Given<string>) =>
+  query.selectFrom('requests').select(['seq', 'requesterId', 'departmentKey', 'reach']).where('id', '=', id),
+);
+
 export async function loadAudience(db: Database, requestId: string): Promise<Audience> {
-  const { seq, ...request } = await db.query
-    .selectFrom('requests')
-    .select(['seq', 'requesterId', 'departmentKey', 'reach'])
-    .where('id', '=', requestId)
-    .executeTakeFirstOrThrow();
+  const { seq, ...request } = only(await audienceOf(db, requestId));
   return { ...request, routedTo: await routedTo(db, seq) };
 }
 

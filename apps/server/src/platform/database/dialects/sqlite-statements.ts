@@ -9,8 +9,9 @@ const withCastLimits = (text: string) => text.replaceAll('limit ?', 'limit cast(
 
 type Statement = SqliteStatement & Pick<Sqlite.Statement, 'readonly'>;
 
-function toRow(names: string[], values: unknown[]): object {
-  const row: Record<string, unknown> = {};
+/** Starts from a blank row. An object that gains 20 columns one by one becomes a hash table, ten times as slow to copy. */
+function toRow(blank: object, names: string[], values: unknown[]): object {
+  const row: Record<string, unknown> = { ...blank };
   names.forEach((name, index) => (row[name] = values[index]));
   return row;
 }
@@ -18,11 +19,15 @@ function toRow(names: string[], values: unknown[]): object {
 /** Measured: when the driver makes the row objects itself, a list or a detail takes about 20% more processor time. */
 function withNamedRows(statement: Sqlite.Statement<unknown[], unknown[]>): Statement {
   let names: string[] = [];
+  let blank = {};
   function all(parameters: readonly unknown[]) {
     const rows = statement.all(parameters);
     // Another connection may have added a column.
-    if (rows[0] && rows[0].length !== names.length) names = statement.columns().map(({ name }) => name);
-    return rows.map((values) => toRow(names, values));
+    if (rows[0] && rows[0].length !== names.length) {
+      names = statement.columns().map(({ name }) => name);
+      blank = Object.fromEntries(names.map((name) => [name, null]));
+    }
+    return rows.map((values) => toRow(blank, names, values));
   }
   statement.raw();
   return {
