@@ -49,7 +49,7 @@ async function borrowDatabase() {
 /** Lasts as long as the test that starts it. A test that alters tables must bring its own `databaseUrl`. */
 export async function startInstallation(parts = {}) {
   const installation = await openTestInstallation({
-    databaseUrl: parts.databaseUrl ?? (await borrowDatabase()),
+    databaseUrl: parts.db || parts.databaseUrl ? undefined : await borrowDatabase(),
     ...parts,
   });
   onTestFinished(installation.close);
