@@ -1,5 +1,5 @@
 import { chromium, defineConfig } from '@playwright/test';
-import { findChromium } from './test/support/programs';
+import { findChromium, findHeadlessShell } from './test/support/programs';
 
 /** Chromium heeds only the last such list, so this one repeats those of Playwright's that keep it quiet and steady. */
 const UNWANTED_FEATURES = [
@@ -9,6 +9,16 @@ const UNWANTED_FEATURES = [
   ['HttpsUpgrades', 'HttpsFirstBalancedModeAutoEnable', 'PaintHolding', 'ThirdPartyStoragePartitioning'],
   ['AvoidCorsURLLoaderRestartOnRedirect', 'AvoidUnnecessaryBeforeUnloadCheckSync', 'DestroyProfileOnBrowserClose'],
 ].flat();
+
+const wholeBrowser = {
+  executablePath: findChromium(chromium.executablePath()),
+  args: [`--disable-features=${UNWANTED_FEATURES.join()}`],
+};
+
+/** The headless shell cannot install an app, show alerts or print a PDF, so there the app offers none of these. */
+const NEED_WHOLE_BROWSER = ['every-screen', 'installing', 'live-updates', 'ordering'].map((name) => `${name}.test.ts`);
+
+const PHONE = { viewport: { width: 390, height: 844 }, reducedMotion: 'reduce' };
 
 export default defineConfig({
   fullyParallel: true,
@@ -21,16 +31,19 @@ export default defineConfig({
   use: {
     locale: 'en-GB',
     actionTimeout: 30_000,
-    launchOptions: {
-      executablePath: findChromium(chromium.executablePath()),
-      args: [`--disable-features=${UNWANTED_FEATURES.join()}`],
-    },
+    launchOptions: { ...wholeBrowser, executablePath: findHeadlessShell() ?? wholeBrowser.executablePath },
     screenshot: 'only-on-failure',
     // A service worker would answer in the server's place, out of sight of a test that cuts the network.
     serviceWorkers: 'block',
   },
   projects: [
-    { name: 'app', testDir: 'test/app', use: { viewport: { width: 390, height: 844 }, reducedMotion: 'reduce' } },
+    {
+      name: 'app-in-whole-browser',
+      testDir: 'test/app',
+      testMatch: NEED_WHOLE_BROWSER,
+      use: { ...PHONE, launchOptions: wholeBrowser },
+    },
+    { name: 'app', testDir: 'test/app', testIgnore: NEED_WHOLE_BROWSER, use: PHONE },
     { name: 'console', testDir: 'test/console', use: { viewport: { width: 1440, height: 900 } } },
   ],
 });

@@ -1,4 +1,5 @@
 import { defaultExclude, defineConfig } from 'vitest/config';
+import { BaseSequencer } from 'vitest/node';
 
 const shared = {
   // These limits only end a test that hangs. A busy machine must not reach them.
@@ -30,8 +31,29 @@ export const SQLITE_ONLY = [
   'test/server/package.test.ts',
 ];
 
+/** Each takes a minute or so. Started late, it would be left to finish alone on one core. */
+export const SLOWEST = [
+  'test/server/access.test.ts',
+  'test/server/malformed-input.test.ts',
+  'test/server/random-company/random-company.test.ts',
+  'test/server/crashes/crashes.test.ts',
+  'test/server/report-totals.test.ts',
+];
+
+const isSlow = ({ moduleId }) => Number(SLOWEST.some((path) => moduleId.endsWith(path)));
+
+/** In a fresh clone Vitest has no timings, and goes by size. A project's files stay together, to share processes. */
+class SlowestFirst extends BaseSequencer {
+  async sort(files) {
+    return (await super.sort(files)).sort(
+      (one, other) => one.project.name.localeCompare(other.project.name) || isSlow(other) - isSlow(one),
+    );
+  }
+}
+
 export default defineConfig({
   test: {
+    sequence: { sequencer: SlowestFirst },
     maxWorkers: '100%',
     projects: [
       { test: { ...shared, name: 'packages', include: ['{packages,dev}/**/*.test.ts', 'test/*.test.ts'] } },

@@ -1,9 +1,11 @@
 // Installs and builds whatever is missing or out of date. It is plain JavaScript because it runs before anything is installed.
-import { spawnSync } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { createHash } from 'node:crypto';
+import { once } from 'node:events';
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
 
 process.chdir(join(import.meta.dirname, '..'));
 
@@ -27,42 +29,59 @@ function fingerprint(paths) {
   return hash.digest('hex');
 }
 
-function npm(command) {
+async function npm(command) {
   const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
-  const { status } = spawnSync(`npm ${command}`, { shell: true, stdio: 'inherit', env });
-  if (status !== 0) process.exit(status ?? 1);
+  const [status] = await once(spawn(`npm ${command}`, { shell: true, stdio: 'inherit', env }), 'exit');
+  if (status !== 0) throw new Error(`“npm ${command}” failed.`);
 }
+
+const COMPRESSIONS = {
+  gz: (content) => promisify(gzip)(content, { level: 9 }),
+  br: (content) => promisify(brotliCompress)(content, { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } }),
+};
 
 /** The server sends these copies to browsers that take them. */
 function compress(folder) {
-  for (const name of readdirSync(folder, { recursive: true }).filter((each) => /\.(js|css|ttf|svg)$/.test(each))) {
-    const file = join(folder, name);
-    const content = readFileSync(file);
-    writeFileSync(`${file}.gz`, gzipSync(content, { level: 9 }));
-    writeFileSync(`${file}.br`, brotliCompressSync(content, { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } }));
-  }
+  const names = readdirSync(folder, { recursive: true }).filter((name) => /\.(js|css|ttf|svg)$/.test(name));
+  return Promise.all(
+    names.map(async (name) => {
+      const file = join(folder, name);
+      for (const [ending, pack] of Object.entries(COMPRESSIONS))
+        writeFileSync(`${file}.${ending}`, await pack(readFileSync(file)));
+    }),
+  );
 }
 
-function unlessCurrent(output, sources, message, make) {
+async function unlessCurrent(output, sources, message, make) {
   const stamp = join(output, '.made-from');
   const current = fingerprint(sources);
   if (existsSync(stamp) && readFileSync(stamp, 'utf8') === current) return;
   console.log(`\n${message}…`);
-  make();
+  await make();
   writeFileSync(stamp, current);
 }
 
-unlessCurrent('node_modules', ['package-lock.json'], 'Installing packages (a few minutes the first time)', () =>
-  npm(`${existsSync('node_modules') ? 'install' : 'ci'} --include=dev --no-audit --no-fund --loglevel=error`),
-);
+const install = () =>
+  unlessCurrent('node_modules', ['package-lock.json'], 'Installing packages (a few minutes the first time)', () =>
+    npm(`${existsSync('node_modules') ? 'install' : 'ci'} --include=dev --no-audit --no-fund --loglevel=error`),
+  );
 
-// With no argument everything is built; `none` builds nothing, and `server` only that workspace.
-const wanted = process.argv.slice(2);
-for (const { workspace, what, served } of BUILDS) {
-  if (wanted.length > 0 && !wanted.some((name) => workspace === `apps/${name}`)) continue;
+function build({ workspace, what, served }) {
   const output = join(workspace, 'dist');
-  unlessCurrent(output, ['package-lock.json', 'packages', workspace], `Building ${what}`, () => {
-    npm(`run --silent build --workspace ${workspace}`);
-    if (served) compress(output);
+  return unlessCurrent(output, ['package-lock.json', 'packages', workspace], `Building ${what}`, async () => {
+    await npm(`run --silent build --workspace ${workspace}`);
+    if (served) await compress(output);
   });
 }
+
+/** Lets every step finish before it gives up, so that none is left running. */
+async function finish(steps) {
+  const failures = (await Promise.allSettled(steps)).filter(({ status }) => status === 'rejected');
+  for (const { reason } of failures) console.error(reason.message);
+  if (failures.length > 0) process.exit(1);
+}
+
+// With no argument everything is built; `none` builds nothing, and `server` only that workspace.
+const wanted = process.argv.slice(2).map((name) => `apps/${name}`);
+await finish([install()]);
+await finish(BUILDS.filter(({ workspace }) => wanted.length === 0 || wanted.includes(workspace)).map(build));

@@ -29,9 +29,10 @@ const CHROMIUM = {
 const SUITES = [
   { name: 'the rules, and the server on SQLite', command: 'vitest run --project packages --project sqlite' },
   { name: 'the server on PostgreSQL', command: 'vitest run --project postgres', needs: POSTGRES },
-  { name: 'the phones’ own code', command: 'npm test --workspace apps/mobile' },
   { name: 'the browser tests', command: 'playwright test', needs: CHROMIUM },
 ];
+
+const PHONE_TESTS = { name: 'the phones’ own code', command: 'npm test --workspace apps/mobile' };
 
 /** One after another, since two of Expo's commands cannot share a checkout. */
 const CHECKS = [
@@ -46,6 +47,7 @@ const failed = [];
 const leftOut = [];
 
 async function runStep(step, { live }) {
+  const start = Date.now();
   const child = spawn(step.command, { shell: true, stdio: ['ignore', 'pipe', 'pipe'] });
   const streams = [child.stdout, child.stderr];
   let output = '';
@@ -60,7 +62,8 @@ async function runStep(step, { live }) {
   await Promise.race([closed, sleep(LAST_OUTPUT_MS, undefined, { ref: false })]);
   for (const stream of streams) stream.destroy();
 
-  const result = { ...step, output, passed: status === 0, ending: signal ?? `status ${status}` };
+  const seconds = Math.round((Date.now() - start) / 1000);
+  const result = { ...step, output, seconds, passed: status === 0, ending: signal ?? `status ${status}` };
   if (!result.passed) failed.push(result);
   return result;
 }
@@ -82,16 +85,17 @@ async function runSuites() {
   }
 }
 
-/** They run beside the suites. At a lower priority, they would be left to finish alone on one core. */
-async function runChecks() {
+/** None of these fills every core, so they run beside the suites. At a lower priority, they would finish alone. */
+async function runAlongside(steps) {
   const results = [];
-  for (const check of CHECKS) results.push(await runStep(check, { live: false }));
+  for (const step of steps) results.push(await runStep(step, { live: false }));
   return results;
 }
 
-const [checks] = await Promise.all([process.argv.includes('--checks') ? runChecks() : [], runSuites()]);
-for (const { name, output, passed } of checks)
-  console.log(passed ? `Checked ${name}.` : `\nChecking ${name}…\n${output}`);
+const alongside = [...(process.argv.includes('--checks') ? CHECKS : []), PHONE_TESTS];
+const [results] = await Promise.all([runAlongside(alongside), runSuites()]);
+for (const { name, output, passed, seconds } of results)
+  console.log(passed ? `Checked ${name} in ${seconds} s.` : `\nChecking ${name}…\n${output}`);
 
 console.log(['', ...leftOut, ...summariseFailures(failed)].join('\n'));
 const incomplete = process.argv.includes('--all') && leftOut.length > 0;

@@ -11,4 +11,11 @@ const project = (platform) => ({
   ],
 });
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 180_000, maxWorkers: 2 };
+module.exports = {
+  projects: [project('ios'), project('android')],
+  testTimeout: 180_000,
+  // In a fresh clone, every worker would put the same 2,000 files through Babel at the same time.
+  maxWorkers: 1,
+  // Each test file leaves memory behind, so the worker is replaced when it has grown to this.
+  workerIdleMemoryLimit: '1500MB',
+};

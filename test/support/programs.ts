@@ -16,6 +16,10 @@ export function findPostgres() {
 /** Where `test/install-exim.sh` puts it. */
 export const findExim = () => ['/usr/local/lib/countersign-test/exim4'].find(existsSync);
 
+/** Chromium without its windows, which takes less processor time. A browser named in CHROMIUM is used in its place. */
+export const findHeadlessShell = () =>
+  process.env.CHROMIUM ? undefined : onPath('chromium-headless-shell').find(existsSync);
+
 export function findChromium(playwrightsOwn: string) {
   const installed = ['chromium', 'chromium-browser', 'google-chrome'].flatMap(onPath);
   const onMac = '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome';
