@@ -41,6 +41,9 @@ const CHECKS = [
   { name: 'the phone bundles', command: 'npm run --silent build:native --workspace apps/mobile' },
 ];
 
+/** With more room for short-lived objects, Node spends less time collecting them. */
+const env = { ...process.env, NODE_OPTIONS: `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}` };
+
 const LAST_OUTPUT_MS = 5000;
 
 const failed = [];
@@ -48,7 +51,7 @@ const leftOut = [];
 
 async function runStep(step, { live }) {
   const start = Date.now();
-  const child = spawn(step.command, { shell: true, stdio: ['ignore', 'pipe', 'pipe'] });
+  const child = spawn(step.command, { shell: true, env, stdio: ['ignore', 'pipe', 'pipe'] });
   const streams = [child.stdout, child.stderr];
   let output = '';
   for (const stream of streams)
