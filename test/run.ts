@@ -88,16 +88,19 @@ async function runSuites() {
   }
 }
 
-/** None of these fills every core, so they run beside the suites. At a lower priority, they would finish alone. */
-async function runAlongside(steps) {
+async function runChecks() {
   const results = [];
-  for (const step of steps) results.push(await runStep(step, { live: false }));
+  for (const check of CHECKS) results.push(await runStep(check, { live: false }));
   return results;
 }
 
-const alongside = [...(process.argv.includes('--checks') ? CHECKS : []), PHONE_TESTS];
-const [results] = await Promise.all([runAlongside(alongside), runSuites()]);
-for (const { name, output, passed, seconds } of results)
+// Neither the checks nor the phones' tests fill every core. At a lower priority, they would be left to finish alone.
+const [checks, phoneTests] = await Promise.all([
+  process.argv.includes('--checks') ? runChecks() : [],
+  runStep(PHONE_TESTS, { live: false }),
+  runSuites(),
+]);
+for (const { name, output, passed, seconds } of [...checks, phoneTests])
   console.log(passed ? `Checked ${name} in ${seconds} s.` : `\nChecking ${name}…\n${output}`);
 
 console.log(['', ...leftOut, ...summariseFailures(failed)].join('\n'));
