@@ -12,10 +12,11 @@ export const LAYERS = {
       'orders',
       'evaluation',
       'goods-in',
+      'reminders',
+      'incoming-invoices',
       'invoices',
       'payments',
       'dossier',
-      'reminders',
       'reports',
       'spreadsheets',
     ],
@@ -50,7 +51,7 @@ export const LAYERS = {
 
   'apps/console/src': ['*', 'shell', 'features', 'company', 'forms', 'ui', 'services', 'theme'],
   'apps/console/src/features': [
-    ['overview', 'settings', 'setup', 'import', 'deputies', 'suppliers', 'invoices', 'reports'],
+    ['overview', 'settings', 'setup', 'import', 'deputies', 'suppliers', 'incoming-invoices', 'invoices', 'reports'],
     ['audit-log', 'cost-centres', 'integrations', 'exchange-rates', 'users', 'requests', 'sign-in'],
   ].flat(),
   'apps/console/src/features/reports': ['*', 'charts'],

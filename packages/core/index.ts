@@ -41,8 +41,17 @@ export * from './src/finance/uninvoiced';
 export * from './src/finance/view-schemas';
 export * from './src/incoming-invoices/e-invoice/interpret';
 export * from './src/incoming-invoices/e-invoice/stated-invoice';
+export * from './src/incoming-invoices/findings';
+export * from './src/incoming-invoices/form-values';
+export * from './src/incoming-invoices/invoice-context';
+export * from './src/incoming-invoices/invoice-values';
+export * from './src/incoming-invoices/match-parties';
+export * from './src/incoming-invoices/order-numbers';
+export * from './src/incoming-invoices/order-views';
 export * from './src/incoming-invoices/other-sums';
 export * from './src/incoming-invoices/read-invoice';
+export * from './src/incoming-invoices/request-lines';
+export * from './src/incoming-invoices/schemas';
 export * from './src/integrations/api-key-schemas';
 export * from './src/integrations/webhook-events';
 export * from './src/integrations/webhook-schemas';
@@ -161,7 +170,7 @@ export { DECISION_OUTCOMES, type Change } from './src/model/action-result';
 export * as field from './src/schemas/fields';
 export type { CompanyData, RuleData, ActionContext } from './src/model/action-context';
 export type { ActionInputs } from './src/workflow/transitions-and-permissions';
-export { submit, type RequestContent } from './src/requests/submit-request';
+export { submit, type RequestContent, type Submission } from './src/requests/submit-request';
 
 // Checks that a form can run before it sends anything.
 export * from './src/model/input-checks';

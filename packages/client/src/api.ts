@@ -1,5 +1,6 @@
 import type * as core from '@countersign/core';
 import type { z } from 'zod';
+import { incomingInvoiceCalls } from './incoming-invoices';
 import { integrationCalls } from './integrations';
 import { reportCalls } from './reports';
 import { signInMethodCalls } from './sign-in-methods';
@@ -175,6 +176,7 @@ export function createApi(connection: Connection) {
       streamEndpoint: () => endpoint('/events'),
     },
 
+    incomingInvoices: incomingInvoiceCalls(transport),
     integrations: integrationCalls(transport),
     reports: reportCalls(transport),
     signInMethods: signInMethodCalls(transport),

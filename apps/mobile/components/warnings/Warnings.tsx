@@ -23,6 +23,7 @@ const ICONS: Record<WarningCode, IconName> = {
   possible_duplicate: 'content-copy',
   possible_split: 'call-split',
   quote_withdrawn: 'undo-variant',
+  already_invoiced: 'receipt-text-outline',
 };
 
 interface WarningsProps {

@@ -21,6 +21,7 @@ import { threadedMailer } from '../platform/mail/threaded-mailer';
 import { t } from '../platform/messages';
 import { OperatorError, usingSetting } from '../platform/operator-error';
 import { openInstallation } from '../wiring/installation';
+import { importInvoicesCommand } from './import-invoices';
 import { clearProgress, say, showProgress } from './terminal';
 
 interface Options {
@@ -78,6 +79,7 @@ export const importCommand = () =>
     .option('--keep-rows <rows>', t('importCommand.help.keepRows'))
     .option('--json', t('importCommand.help.json'))
     .addHelpText('after', t('importCommand.help.examples'))
+    .addCommand(importInvoicesCommand())
     .action(async (kind: ListKind, path: string, options: Options) => {
       const { data: choices, error } = ImportChoices.safeParse(options);
       if (error)

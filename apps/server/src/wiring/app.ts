@@ -12,6 +12,7 @@ import { evaluationRoutes } from '../features/evaluation/routes';
 import { exchangeRateRoutes } from '../features/exchange-rates/routes';
 import { fileRoutes } from '../features/files/routes';
 import { goodsInRoutes } from '../features/goods-in/routes';
+import { incomingInvoiceRoutes } from '../features/incoming-invoices/routes';
 import { invoiceRoutes } from '../features/invoices/routes';
 import { eventStreamRoute } from '../features/notifications/event-stream';
 import { mailChoiceRoutes } from '../features/notifications/mail-choice-routes';
@@ -72,6 +73,7 @@ const SIGNED_IN_ROUTES = [
   orderRoutes,
   goodsInRoutes,
   invoiceRoutes,
+  incomingInvoiceRoutes,
   paymentRoutes,
   evaluationRoutes,
   dossierRoute,

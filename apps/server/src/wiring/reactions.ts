@@ -1,5 +1,6 @@
 import { storeFigures } from '../features/figures/request-figures';
 import { recordStageStay } from '../features/figures/stage-times';
+import { reopenVoided } from '../features/incoming-invoices/change-status';
 import { notify } from '../features/notifications/notify';
 import { storeOrderRevision } from '../features/orders/revisions';
 import { scoreSupplier } from '../features/suppliers/scores';
@@ -26,6 +27,7 @@ export const REACTIONS: Reaction[] = [
   indexForSearch,
   recordStageStay,
   scoreSupplier,
+  reopenVoided,
   recordWebhooks,
   ...[storeTasks, notify, storeFigures].map(afterLastStep),
 ];

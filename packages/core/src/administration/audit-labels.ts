@@ -41,6 +41,7 @@ const LABELLED_FIELDS = [
   'lendsAuthority',
   'logoId',
   'name',
+  'onlyAddsInvoices',
   'owner',
   'paused',
   'paymentDays',

@@ -30,7 +30,7 @@ interface PayableBasis extends InvoiceBalance {
   goods: GoodsReceived;
 }
 
-function withTolerance({ minor }: Money, { tolerancePercent }: Purchase): number {
+export function withTolerance({ minor }: Money, { tolerancePercent }: Purchase): number {
   return new Big(tolerancePercent).plus(100).times(minor).div(100).round(0, Big.roundDown).toNumber();
 }
 

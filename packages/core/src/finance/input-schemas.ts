@@ -21,6 +21,10 @@ export const InvoiceInput = z.object({
   alreadyPaid: field.flag
     .optional()
     .describe('Records its payment too, on the invoice’s date, as for a card purchase.'),
+  prepaid: field
+    .positive(fieldError('field.enterAmount'))
+    .nullish()
+    .describe('A part that was paid in advance and is not recorded yet. Records that payment too.'),
   directDebit: field.flag.optional().describe('The supplier collects it, so it enters no payment run.'),
   discountPercent: field.percent.nullish().describe('An early-payment discount. It needs `discountUntil`.'),
   discountUntil: field.day().nullish().describe('The last day on which a payment earns the discount.'),

@@ -8,6 +8,7 @@ import { hasRoomFor } from '../model/entry-limits';
 import { checkAmount, checkEntryDate, checkRecoverableTax, type EntryDays } from '../model/input-checks';
 import { itemOf, notVoided, replacing, selectedOffer, type Invoice, type Purchase } from '../model/purchase';
 import { orderPrice } from '../model/purchase-total';
+import type { TimelineEntry } from '../model/timeline';
 import { money, toAmount, toDecimal, type Money } from '../money/money';
 import { goodsReceived } from '../orders/goods-received';
 import { invalid, refuse, type CheckResult } from '../refusal';
@@ -26,6 +27,8 @@ import { isInvoicedInFull } from './uninvoiced';
 export interface InvoiceContent extends InvoiceInput {
   /** This supplier's invoices that have the same `invoiceDigitsKey`. */
   similar: readonly RecordedInvoice[];
+  /** The incoming invoice that it is recorded from. */
+  original?: TimelineEntry['original'];
 }
 
 function checkSharedTotal({ sharedInvoice, sharedTotal, invoiceAmount }: InvoiceInput, currency: string): CheckResult {
@@ -34,7 +37,7 @@ function checkSharedTotal({ sharedInvoice, sharedTotal, invoiceAmount }: Invoice
   return checkAmount('sharedTotal', sharedTotal, currency);
 }
 
-const PAYMENT_TERMS = ['alreadyPaid', 'directDebit', 'discountPercent'] as const;
+const PAYMENT_TERMS = ['alreadyPaid', 'prepaid', 'directDebit', 'discountPercent'] as const;
 
 function checkPaymentTerms(input: InvoiceInput): CheckResult {
   const stated = PAYMENT_TERMS.find((term) => input[term]);
@@ -42,6 +45,12 @@ function checkPaymentTerms(input: InvoiceInput): CheckResult {
   return input.alreadyPaid && input.directDebit
     ? invalid('directDebit', msg('invoicing.paidOrDirectDebit'))
     : undefined;
+}
+
+function checkPrepaid({ prepaid, invoiceAmount }: InvoiceInput, currency: string): CheckResult {
+  if (!prepaid) return undefined;
+  if (Number(prepaid) > Number(invoiceAmount)) return invalid('prepaid', msg('invoicing.prepaidAboveAmount'));
+  return checkAmount('prepaid', prepaid, currency);
 }
 
 export function checkInvoice(input: InvoiceInput, currency: string, days: EntryDays): CheckResult {
@@ -52,6 +61,7 @@ export function checkInvoice(input: InvoiceInput, currency: string, days: EntryD
     checkSharedTotal(input, currency) ??
     checkEntryDate('issuedOn', issuedOn, days, backdated) ??
     checkPaymentTerms(input) ??
+    checkPrepaid(input, currency) ??
     checkDiscountTerms(input, issuedOn)
   );
 }
@@ -135,10 +145,15 @@ function paidOnVoided(purchase: Purchase): number {
   return Math.max(0, Math.min(paid, -invoiceBalance(purchase).outstanding.minor));
 }
 
-/** The payment of an invoice that is already paid. One that replaces a voided invoice takes over what that was paid. */
-function paymentWith(context: ActionContext, invoice: Invoice, set: Partial<Purchase>): ActionResult | undefined {
+/** The payment for what is already paid of an invoice. One that replaces a voided invoice takes over what that was paid. */
+function paymentWith(
+  context: ActionContext,
+  invoice: Invoice,
+  paid: Money,
+  set: Partial<Purchase>,
+): ActionResult | undefined {
   const { purchase } = context;
-  const amount = { ...invoice.amount, minor: invoice.amount.minor - paidOnVoided(purchase) };
+  const amount = { ...paid, minor: paid.minor - paidOnVoided(purchase) };
   if (amount.minor <= 0) return undefined;
   const made = { paidOn: invoice.issuedOn, amount, reference: '', invoiceIds: [invoice.id] };
   return bookPayment({ ...context, purchase: { ...purchase, ...set } }, made);
@@ -182,7 +197,8 @@ export const recordInvoice: Effect<InvoiceContent> = (context, input) => {
     acceptances: acceptancesWith(purchase, invoices),
     invoicingClosedOn: awaitsInvoiceAgain ? null : purchase.invoicingClosedOn,
   };
-  const payment = input.alreadyPaid ? paymentWith(context, invoice, set) : undefined;
+  const paid = input.alreadyPaid ? invoice.amount : input.prepaid && money(input.prepaid, currency);
+  const payment = paid ? paymentWith(context, invoice, paid, set) : undefined;
   return actionResult(
     {
       kind: invoice.amount.minor < 0 ? 'credit_note_recorded' : 'invoice_recorded',
@@ -193,6 +209,7 @@ export const recordInvoice: Effect<InvoiceContent> = (context, input) => {
         ? { sharedInvoice: true, sharedTotal: toAmount(sharedTotal) }
         : duplicates.length > 0 && { differentInvoice: true }),
       ...aboutTerms(invoice),
+      ...(input.original && { original: input.original }),
       ...(payment && aboutPaymentWith(payment)),
     },
     payment ? { ...set, ...payment.set } : withSettlement(purchase, set),

@@ -192,6 +192,8 @@ export interface Purchase {
   number: string;
   title: string;
   requesterId: string;
+  /** The finance user who started it from an invoice, for someone else. Like the requester, they decide nothing on it. */
+  enteredById: string | null;
   /** The requester's department at the time of submitting. */
   department: string;
   costCentre: string;

@@ -43,7 +43,7 @@ export interface Task {
   excludedId: string | null;
   /** While it needs a second signature: who gave the first, and whom they stood in for. */
   signedBy: string[];
-  /** Those who may not sign, because they recorded an invoice or proposed the change. */
+  /** Those who may not decide, because they recorded an invoice, proposed the change or entered the request. */
   recordedBy: string[];
   /** What the person's limit must cover. */
   amount: Money | null;

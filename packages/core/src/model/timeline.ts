@@ -32,6 +32,8 @@ export const ReviewApprovalView = z.object({
   isPreApproval: z.boolean(),
 });
 
+const SealedFile = z.object({ id: z.string(), name: z.string(), sha256: z.string() });
+
 export const TimelineEntry = z.object({
   kind: z.enum(TIMELINE_KINDS),
   /** The stage in which it happened. */
@@ -100,7 +102,12 @@ export const TimelineEntry = z.object({
     .array(z.object({ id: z.string(), invoiceId: z.string(), number: z.string(), amount: AmountSchema }))
     .optional(),
   average: z.string().optional(),
-  files: z.array(z.object({ id: z.string(), name: z.string(), sha256: z.string() })).optional(),
+  files: z.array(SealedFile).optional(),
+  original: SealedFile.optional().describe('The incoming invoice that it was recorded or started from.'),
+  /** On a request that finance started from an invoice, and on the parts of its split. */
+  alreadyInvoiced: z.object({ seller: z.string().nullable(), total: AmountSchema }).optional(),
+  /** On a first entry: whoever entered the request for its requester. */
+  enteredById: z.string().optional(),
 });
 export type TimelineEntry = z.infer<typeof TimelineEntry>;
 

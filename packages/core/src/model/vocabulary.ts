@@ -195,6 +195,7 @@ export const SIGNINGS = {
 } as const satisfies Record<string, { action: RequestAction; first: TimelineKind; last: TimelineKind }>;
 
 export const WARNING_CODES = [
+  'already_invoiced',
   'not_cheapest',
   'single_offer',
   'above_estimate',

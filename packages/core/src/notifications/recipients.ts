@@ -24,6 +24,8 @@ import { quoted, quotedWithAuthor } from './quoted-comment';
 type Headline = Pick<NewNotification, 'kind' | 'topic' | 'title' | 'action' | 'forDailyMail'>;
 
 const EVENT_NEWS: Partial<Record<TimelineKind, Headline>> = {
+  // Nobody is told of their own action, so this is only for a request that finance entered for them.
+  submitted: { kind: 'decided', topic: 'pre_approval', title: msg('notification.news.submitted') },
   pre_approved: { kind: 'decided', topic: 'approved', title: msg('notification.news.pre_approved') },
   offer_selected: {
     kind: 'decided',

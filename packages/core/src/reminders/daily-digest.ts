@@ -15,7 +15,7 @@ import { REMINDER_TOPICS, reminderItemFor, type ReminderItem } from './reminder-
 const MOST_LINES = 10;
 
 export interface ReminderSection {
-  topic: ReminderItem['topic'] | 'stalled' | 'new_work' | 'news';
+  topic: ReminderItem['topic'] | 'incoming' | 'stalled' | 'new_work' | 'news';
   lines: ReminderLine[];
   /** How many lines were left out. */
   more: number;

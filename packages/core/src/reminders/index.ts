@@ -1,5 +1,5 @@
 export * from './daily-digest';
 export { ESCALATE_AFTER_WORKING_DAYS } from './escalation';
 export * from './manual-reminder';
-export type { OpenWork } from './open-work';
+export type { OpenWork, ReminderLine } from './open-work';
 export { isReminderTime } from './working-days';

@@ -43,6 +43,8 @@ export interface OpenWork {
 export interface ReminderLine {
   /** Null for a request that the reader may not see. */
   requestId: string | null;
+  /** Set in its place for an incoming invoice. */
+  incomingId?: string;
   label: Message;
   notes: Message[];
 }

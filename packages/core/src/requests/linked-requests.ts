@@ -40,11 +40,14 @@ export function startLinkedRequest(
   const header = { requesterId, title, department, costCentre, categoryId, neededBy, justification };
   const draft = newPurchase({ ...header, id: data.newId(), number, lines, estimatedTotal: estimate }, data);
   const kept = { preApproval: preApprovalIn(timeline), ...aboutCategory(categoryId, data), ...sealedReviews(reviews) };
+  const { enteredById } = origin;
+  const alreadyInvoiced = event.kind === 'split_off' && timeline[0]?.alreadyInvoiced;
+  const fromInvoice = { ...(enteredById && { enteredById }), ...(alreadyInvoiced && { alreadyInvoiced }) };
   return applyResult(
     { ...context, purchase: { ...draft, stage: 'offer' } },
     actionResult(
-      { ...event, ...aboutRequests([origin]), amount: toAmount(estimate), ...kept },
-      { status: 'pending', reachedOffer: true, preApproval, reviews, groupId: groupIdOf(origin), offers },
+      { ...event, ...aboutRequests([origin]), amount: toAmount(estimate), ...kept, ...fromInvoice },
+      { status: 'pending', reachedOffer: true, enteredById, preApproval, reviews, groupId: groupIdOf(origin), offers },
     ),
   );
 }

@@ -21,6 +21,7 @@ export function newPurchase(header: Header, data: CompanyData): Purchase {
   const { now } = data;
   return {
     ...header,
+    enteredById: null,
     suggestedSupplierId: null,
     renewsOn: null,
     noticeDays: null,

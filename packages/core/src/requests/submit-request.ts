@@ -3,7 +3,9 @@ import type { RuleData } from '../model/action-context';
 import { actionResult, applyResult, type Change, type Effect } from '../model/action-result';
 import { checkNotPast } from '../model/input-checks';
 import type { Line, Offer } from '../model/purchase';
+import type { TimelineEntry } from '../model/timeline';
 import { toAmount } from '../money/money';
+import { actingName } from '../people/deputies';
 import { holds, type Person } from '../people/person';
 import { invalid, refuse, type CheckResult, type Refusal } from '../refusal';
 import { withAttachments, type Attachments } from './attachments';
@@ -84,22 +86,32 @@ export const resubmit: Effect<RequestContent> = ({ purchase, actor, data }, cont
   );
 };
 
-interface Submission {
+export interface Submission {
   id: string;
   number: string;
   content: RequestContent;
   attachments?: Attachments;
+  /** Finance starts it from an incoming invoice, in the requester's name. */
+  fromInvoice?: Pick<TimelineEntry, 'original' | 'alreadyInvoiced'> & { by: Person };
 }
 
-export function submit(data: RuleData, { id, number, content, attachments = [] }: Submission): Change | Refusal {
+export function submit(
+  data: RuleData,
+  { id, number, content, attachments = [], fromInvoice }: Submission,
+): Change | Refusal {
   const { requester } = data;
+  const { by, ...aboutInvoice } = fromInvoice ?? { by: requester };
   const refusal = holds(requester, 'requester') ? checkContent(content, data) : refuse('not_allowed');
   if (refusal) return refusal;
 
   const fields = submittedFields(content, requester, data);
   const draft = newPurchase({ ...fields, id, number, requesterId: requester.id }, data);
-  const context = { purchase: draft, actor: requester, data };
-  const submitted = actionResult({ kind: 'submitted', ...aboutSubmission(fields, data) }, fields);
+  const entered = by.id !== requester.id && { enteredById: by.id };
+  const context = { purchase: draft, actor: entered ? { ...by, onBehalfOf: actingName(requester) } : by, data };
+  const submitted = actionResult(
+    { kind: 'submitted', ...aboutSubmission(fields, data), ...aboutInvoice, ...entered },
+    { ...fields, ...entered },
+  );
   const done = withAttachments(context, submitted, attachments);
   return done.ok ? applyResult(context, done) : done;
 }

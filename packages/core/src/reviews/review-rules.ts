@@ -30,11 +30,11 @@ export function reviewsCalledFor(
  */
 export function reviewerIdsOf(
   { ruleId }: Pick<Review, 'ruleId'>,
-  { costCentre, requesterId }: Pick<Purchase, 'costCentre' | 'requesterId'>,
+  { costCentre, requesterId, enteredById }: Pick<Purchase, 'costCentre' | 'requesterId' | 'enteredById'>,
   { reviewRules, ownerIds }: CompanyData,
 ): string[] {
   const named = ruleId ? reviewRules.find(({ id }) => id === ruleId)?.reviewerIds : ownerIds.get(caseless(costCentre));
-  return [named ?? []].flat().filter((id) => id !== requesterId);
+  return [named ?? []].flat().filter((id) => id !== requesterId && id !== enteredById);
 }
 
 /** Whether a changed rule lets through a purchase that it caught before. */

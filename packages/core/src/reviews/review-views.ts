@@ -26,7 +26,7 @@ export function approvalPreview(
   draft: Pick<Purchase, 'costCentre' | 'categoryId'> & { estimate: Money },
   data: CompanyData,
 ): ApprovalPreview {
-  const request = { ...draft, requesterId: requester.id, department: requester.department };
+  const request = { ...draft, requesterId: requester.id, enteredById: null, department: requester.department };
   const department = preApprovingDepartment(request, data.roleHolders);
   return {
     preApprovers: data.roleHolders

@@ -12,7 +12,7 @@ import { permission } from '../workflow/check-action';
 import { nextToSign } from '../workflow/next-to-sign';
 import { seesBudgetOf } from '../workflow/visibility';
 import { aboveEstimate, arrivesLate, lowSupplierScore, notCheapest, quoteWithdrawn, singleOffer } from './offer-checks';
-import { oldRate, overBudget, possibleDuplicate, possibleSplit, samePerson } from './request-checks';
+import { alreadyInvoiced, oldRate, overBudget, possibleDuplicate, possibleSplit, samePerson } from './request-checks';
 import type { Check, WarningInputs } from './warning-context';
 
 export { splitThresholds } from './request-checks';
@@ -28,6 +28,7 @@ const unlessRoutine =
   };
 
 const CHECKS: Record<WarningCode, Check> = {
+  already_invoiced: alreadyInvoiced,
   not_cheapest: notCheapest,
   single_offer: unlessRoutine(singleOffer),
   above_estimate: aboveEstimate,

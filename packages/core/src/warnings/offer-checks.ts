@@ -41,8 +41,8 @@ export const aboveEstimate: Check = ({ offer, purchase, rates }) => {
   };
 };
 
-export const arrivesLate: Check = ({ offer, purchase, data }) => {
-  if (!offer || isApproved(purchase)) return undefined;
+export const arrivesLate: Check = ({ offer, purchase, data, timeline }) => {
+  if (!offer || isApproved(purchase) || timeline[0]?.alreadyInvoiced) return undefined;
   const late = daysBetween(purchase.neededBy, addDays(data.today, offer.leadTimeDays));
   if (late <= 0) return undefined;
   return {

@@ -76,7 +76,7 @@ export const samePerson: Check = (context) => {
 
   for (const { id, name } of offerAuthors(offer?.id, timeline)) {
     const decided = decisions.find(({ by, what }) => what && by.id === id)?.what;
-    const other = id === purchase.requesterId ? 'requested' : decided;
+    const other = id === purchase.requesterId || id === purchase.enteredById ? 'requested' : decided;
     if (other) return { title, message: msg(`warning.same_person.${other}`, { name }) };
     if (
       id === actor.id &&
@@ -150,4 +150,15 @@ export const possibleSplit: Check = (context) => {
     };
   }
   return undefined;
+};
+
+export const alreadyInvoiced: Check = ({ purchase, timeline: [first] }) => {
+  if (!first?.alreadyInvoiced || purchase.status !== 'pending') return undefined;
+  const { seller, total } = first.alreadyInvoiced;
+  return {
+    title: msg('warning.already_invoiced.title'),
+    message: seller
+      ? msg('warning.already_invoiced.text', { seller, total })
+      : msg('warning.already_invoiced.unknownSeller', { total }),
+  };
 };

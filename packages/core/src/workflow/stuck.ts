@@ -50,6 +50,11 @@ function explainNoReviewer({ ruleId }: Task, { reviewRules }: CompanyData): Expl
     : { cause: msg('stuck.cause.ownerGone'), remedy: msg('stuck.remedy.nameOwner') };
 }
 
+function whyBarred({ action, stage, recordedBy: [first] }: Task, { id }: Person) {
+  if (action === 'approve_change' && id === first) return 'proposedChange';
+  return stage === 'finance' ? 'recordedInvoice' : 'enteredRequest';
+}
+
 function explainNobody(task: Task, data: CompanyData): Explanation {
   const { roleHolders, rates } = data;
   const { amount, role, excludedId } = task;
@@ -61,15 +66,13 @@ function explainNobody(task: Task, data: CompanyData): Explanation {
   const recorder = roleHolders.find(
     (holder) => task.recordedBy.includes(holder.id) && canDo(holder, { ...task, recordedBy: [] }, data),
   );
-  if (recorder && amount) {
-    const remedy = msg('stuck.remedy.addApprover', { amount });
+  if (recorder)
     return {
-      cause: msg(task.action === 'approve_change' ? 'stuck.cause.proposedChange' : 'stuck.cause.recordedInvoice', {
-        name: recorder.name,
-      }),
-      remedy,
+      cause: msg(`stuck.cause.${whyBarred(task, recorder)}`, { name: recorder.name }),
+      remedy: amount
+        ? msg('stuck.remedy.addApprover', { amount })
+        : msg('stuck.remedy.addRoleHolder', { role: roleName(role) }),
     };
-  }
 
   const addressed = roleHolders.filter((holder) => isAddressedTo(holder, task));
   const isSecond = task.signedBy.length > 0;

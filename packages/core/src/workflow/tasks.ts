@@ -175,6 +175,10 @@ function withWaitingTime(task: Task, { groupId }: Purchase, { storedTasks, today
   return { ...task, since: Math.max(start, earlier?.since ?? now) };
 }
 
+/** Whoever entered a request for someone else takes none of its decisions. */
+export const barredAsEnterer = ({ action }: Pick<Task, 'action'>, { enteredById }: Pick<Purchase, 'enteredById'>) =>
+  enteredById && TRANSITIONS[action].decides ? [enteredById] : [];
+
 /** Includes the signatures that are not asked for yet, because a review is open. */
 export function tasksWithSignatures(purchase: Purchase, data: RuleData): Task[] {
   if (isStopped(purchase)) return [];
@@ -189,12 +193,12 @@ export function tasksWithSignatures(purchase: Purchase, data: RuleData): Task[] 
     department: null,
     excludedId: TRANSITIONS[terms.action].decides ? purchase.requesterId : null,
     signedBy: [],
-    recordedBy: [],
     amount: null,
     opensOn: null,
     closesAfter: null,
     since: purchase.stageSince,
     ...terms,
+    recordedBy: [...(terms.recordedBy ?? []), ...barredAsEnterer(terms, purchase)],
   }));
   return tasks.map((task) => withWaitingTime(task, purchase, data));
 }

@@ -108,6 +108,24 @@ export const SUBJECTS: Subject[] = [
     },
   },
   {
+    name: 'Incoming invoices',
+    description: 'Suppliers’ files, read, matched to their orders and checked',
+    routes: {
+      'POST /incoming-invoices': 'Add a PDF, an XML invoice, a picture or a ZIP of them',
+      'GET /incoming-invoices': 'List incoming invoices, with their findings',
+      'GET /incoming-invoices/overview': 'Which open invoices are ready to record, and which need checking',
+      'POST /incoming-invoices/record': 'Record several e-invoices that have no finding',
+      'GET /incoming-invoices/:id': 'Read an incoming invoice',
+      'GET /incoming-invoices/:id/original': 'Download the file as it came',
+      'GET /incoming-invoices/:id/document': 'Download it for reading: XML is drawn as a PDF',
+      'POST /incoming-invoices/:id/match': 'Choose its order',
+      'POST /incoming-invoices/:id/record': 'Record it, or a share of it, on an order',
+      'POST /incoming-invoices/:id/start-request': 'Start a request for an invoice that has no order',
+      'POST /incoming-invoices/:id/dismiss': 'Dismiss it, with a reason',
+      'POST /incoming-invoices/:id/reopen': 'Bring back a dismissed invoice',
+    },
+  },
+  {
     name: 'Files',
     description: 'Attachments',
     routes: {

@@ -33,6 +33,7 @@ const IMPORT_CHOICES: Record<keyof ImportChoices, string> = {
 
 const UPLOADS = [
   [/^POST \/files$/, form({ requestId: 'Without one the file is private', name: 'Replaces the file’s own name' })],
+  [/^POST \/incoming-invoices$/, form({})],
   [/^POST \/imports\//, form(IMPORT_CHOICES)],
 ] as const;
 
@@ -60,6 +61,7 @@ const ANSWERS = [
   [/\.pdf$/, content('application/pdf', BYTES)],
   [/\.zip$/, content('application/zip', BYTES)],
   [/^GET \/files\/:id$/, content('*/*', BYTES)],
+  [/^GET \/incoming-invoices\/:id\/(original|document)$/, content('*/*', BYTES)],
   [/^GET \/company\/logo$/, content('image/*', BYTES)],
   [/^GET \/events$/, content('text/event-stream', TEXT)],
   [/^GET \/metrics$/, content('text/plain', TEXT)],

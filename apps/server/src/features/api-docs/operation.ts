@@ -1,3 +1,4 @@
+import { KEY_PURPOSES } from '@countersign/core';
 import type { ZodType } from 'zod';
 import { isOpenToKeys } from '../api-keys/key-access';
 import { entryOf } from './descriptions';
@@ -40,7 +41,9 @@ export function operationOf(route: ServedRoute) {
   if (!needsToken && !answer) return undefined;
 
   const body = schema.body ? json(inputSchema(schema.body)) : uploadOf(name);
-  const bearers = isOpenToKeys(method, url) ? ['apiKey', 'session'] : ['session'];
+  const bearers = KEY_PURPOSES.some((purpose) => isOpenToKeys(method, url, purpose))
+    ? ['apiKey', 'session']
+    : ['session'];
   return {
     ...entryOf(name),
     operationId: operationIdOf(route),

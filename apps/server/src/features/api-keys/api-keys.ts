@@ -1,4 +1,4 @@
-import { MAX_API_KEYS, refuse, toTimestamp, type ApiKey, type NewApiKey } from '@countersign/core';
+import { MAX_API_KEYS, refuse, toTimestamp, type ApiKey, type ApiKeyInput, type NewApiKey } from '@countersign/core';
 import type { Caller } from '../../company/caller';
 import type { Database } from '../../platform/database/database';
 import type { Row } from '../../platform/database/tables';
@@ -15,6 +15,7 @@ function toApiKey(row: Row<'apiKeys'>, creatorName: string): ApiKey {
   return {
     id: row.id,
     name: row.name,
+    purpose: row.purpose,
     ending: row.ending,
     createdBy: { id: row.createdBy, name: creatorName },
     createdAt: toTimestamp(row.createdAt),
@@ -39,7 +40,7 @@ const storedFormOf = (key: string) => ({ digest: digest(key), ending: key.slice(
 async function addApiKey(
   { services: { db, now }, audit }: Administration,
   caller: Caller,
-  name: string,
+  { name, purpose = 'read' }: ApiKeyInput,
 ): Promise<NewApiKey> {
   if ((await listApiKeys(db)).length >= MAX_API_KEYS)
     enforce(refuse('too_many_entries', { message: msg('apiKey.tooMany', { max: MAX_API_KEYS }) }));
@@ -49,13 +50,15 @@ async function addApiKey(
     ...storedFormOf(key),
     id,
     name,
+    purpose,
     createdBy: caller.person.id,
     createdAt: now(),
     lastUsedAt: null,
     pausedAt: null,
   };
   await db.query.insertInto('apiKeys').values(row).execute();
-  await audit({ subject: 'api_key', subjectId: id, subjectName: name, before: null, after: { name } });
+  const after = { name, ...(purpose === 'add_invoices' && { onlyAddsInvoices: true }) };
+  await audit({ subject: 'api_key', subjectId: id, subjectName: name, before: null, after });
   return { ...toApiKey(row, caller.person.name), key };
 }
 
@@ -69,11 +72,11 @@ async function reissueApiKey(db: Database, id: string): Promise<NewApiKey> {
   return { ...earlier, ending: stored.ending, key };
 }
 
-export function createApiKey(services: Services, call: RepeatableCall, name: string): Promise<NewApiKey> {
+export function createApiKey(services: Services, call: RepeatableCall, input: ApiKeyInput): Promise<NewApiKey> {
   return administer(services, call.caller, (administration) =>
     addOnce(services.db, call, {
       operation: 'add API key',
-      add: () => addApiKey(administration, call.caller, name),
+      add: () => addApiKey(administration, call.caller, input),
       find: (id) => reissueApiKey(services.db, id),
     }),
   );

@@ -1,4 +1,4 @@
-import { refuse, type Person } from '@countersign/core';
+import { refuse, type ApiKey, type KeyPurpose, type Person, type Role } from '@countersign/core';
 import type { FastifyRequest } from 'fastify';
 import type { CompanySnapshot } from '../../company/snapshot';
 import type { Database } from '../../platform/database/database';
@@ -36,40 +36,49 @@ const READABLE = new Set([
 const REPORT_OR_EXPORT = /^\/(reports|exports)\/[\w.-]+$/;
 
 /** Takes a route's pattern, never the address that was asked for. */
-export function isOpenToKeys(method: string, route: string): boolean {
+export function isOpenToKeys(method: string, route: string, purpose: KeyPurpose): boolean {
+  if (purpose === 'add_invoices') return method === 'POST' && route === '/incoming-invoices';
   return (method === 'GET' || method === 'HEAD') && (READABLE.has(route) || REPORT_OR_EXPORT.test(route));
 }
 
-const notForKeys = () => new Refused(refuse('not_allowed', { message: msg('apiKey.onlyReads') }));
+const notForKeys = (purpose: KeyPurpose) =>
+  new Refused(refuse('not_allowed', { message: msg(`apiKey.only.${purpose}`) }));
 
-export async function admitKey(db: Database, { method, routeOptions, params }: FastifyRequest): Promise<void> {
-  if (!isOpenToKeys(method, routeOptions.url ?? '')) throw notForKeys();
+export async function admitKey(
+  db: Database,
+  { method, routeOptions, params }: FastifyRequest,
+  purpose: KeyPurpose,
+): Promise<void> {
+  if (!isOpenToKeys(method, routeOptions.url ?? '', purpose)) throw notForKeys(purpose);
   if (routeOptions.url === '/files/:id' && (await findFile(db, ById.parse(params).id))?.hidden)
     throw new Refused(refuse('not_found'));
 }
 
-/** Sees what an administrator sees, but has no account or session. A route that asks for either is refused. */
+/** A key that reads sees what an administrator sees. No key has an account or a session, so a route that asks for either is refused. */
 export class KeyCaller {
   readonly person: Person;
+  private readonly purpose: KeyPurpose;
 
   constructor(
-    { id, name }: Pick<Person, 'id' | 'name'>,
+    { id, name, purpose }: Pick<ApiKey, 'id' | 'name' | 'purpose'>,
     readonly company: CompanySnapshot,
   ) {
     const approvalLimit = { minor: 0, currency: company.currency };
-    this.person = { id, name, email: '', department: '', roles: ['admin'], approvalLimit, active: true };
+    this.purpose = purpose;
+    const roles: Role[] = purpose === 'read' ? ['admin'] : [];
+    this.person = { id, name, email: '', department: '', roles, approvalLimit, active: true };
   }
 
   get user(): never {
-    throw notForKeys();
+    throw notForKeys(this.purpose);
   }
 
   get sessionId(): never {
-    throw notForKeys();
+    throw notForKeys(this.purpose);
   }
 
   get token(): never {
-    throw notForKeys();
+    throw notForKeys(this.purpose);
   }
 }
 

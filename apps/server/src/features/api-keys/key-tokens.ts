@@ -13,7 +13,7 @@ export const isApiKey = (token: string) => /^csk_[\w-]{43}$/.test(token);
 export function findApiKey(db: Database, token: string) {
   return db.query
     .selectFrom('apiKeys')
-    .select(['id', 'name', 'lastUsedAt', 'pausedAt'])
+    .select(['id', 'name', 'purpose', 'lastUsedAt', 'pausedAt'])
     .select((eb) => eb.selectFrom('company').select('revision').$asScalar().$notNull().as('revision'))
     .where('digest', '=', digest(token))
     .executeTakeFirst();

@@ -17,7 +17,7 @@ export function apiKeyRoutes(app: Http, services: Services): void {
   app.post(
     '/api-keys',
     { schema: { headers: IdempotencyHeader, body: core.ApiKeyInput, response: { 200: core.NewApiKey } } },
-    (call) => createApiKey(services, call, call.body.name),
+    (call) => createApiKey(services, call, call.body),
   );
 
   app.delete('/api-keys/:id', { schema: { params: ById } }, async ({ caller, params }, reply) => {

@@ -12,7 +12,11 @@ const bytesUploaded = prepared((query, ownerId: Given<string>, after: Given<numb
     .select(sql<number>`cast(coalesce(sum("sizeBytes"), 0) as bigint)`.as('bytes'))
     .where('ownerId', '=', ownerId)
     .where('uploadedAt', '>', after)
-    .where('uploadedAt', '<', before),
+    .where('uploadedAt', '<', before)
+    // The documents that the server attaches to recorded invoices were counted when they came in.
+    .where((eb) =>
+      eb.not(eb.exists(eb.selectFrom('incomingEntries').select('fileId').whereRef('fileId', '=', 'files.id'))),
+    ),
 );
 
 /** Counts what is still on disk: a deleted file that is kept as evidence, but not one that was erased. */

@@ -4,7 +4,11 @@ import { create as attachmentNamed } from 'content-disposition';
 import type { FastifyReply } from 'fastify';
 import type { FileStore } from '../../platform/file-store';
 
-export async function sendStoredFile(reply: FastifyReply, store: FileStore, file: StoredFile): Promise<void> {
+export async function sendStoredFile(
+  reply: FastifyReply,
+  store: FileStore,
+  file: Pick<StoredFile, 'name' | 'mimeType' | 'sizeBytes' | 'storagePath'>,
+): Promise<void> {
   const content = await open(store.locate(file.storagePath));
   await reply
     .headers({

@@ -36,6 +36,10 @@ export async function similarInvoices(
   if (!supplierId) return [];
   const supplierIds = (await supplierAndTwins(db, supplierId)).map(({ id }) => id);
   await db.lock(`invoices of ${supplierIds.join()}`);
+  return invoicesLike(db, supplierIds, number);
+}
+
+export async function invoicesLike(db: Database, supplierIds: string[], number: string): Promise<RecordedInvoice[]> {
   return (await invoicesWithDigits(db, supplierIds, invoiceDigitsKey(number))).map(({ currency, ...row }) => ({
     ...row,
     amount: { minor: row.amount, currency },

@@ -66,7 +66,7 @@ async function loadWaiting(db: Database, seqs: number[]): Promise<WaitingRequest
     .selectFrom('requests')
     .innerJoin('users', 'users.id', 'requesterId')
     .selectAll('users')
-    .select(['seq', 'stage', 'total', 'totalCurrency', 'requests.department as origin'])
+    .select(['seq', 'stage', 'enteredById', 'total', 'totalCurrency', 'requests.department as origin'])
     .where('seq', 'in', seqs)
     .orderBy('seq')
     .execute();
@@ -79,19 +79,20 @@ async function loadWaiting(db: Database, seqs: number[]): Promise<WaitingRequest
     .execute();
   const tasksOf = groupBy(tasks, ({ requestSeq }) => requestSeq);
   const offersOf = groupBy(offers.filter(isOpenOffer), ({ seq }) => seq);
-  return requests.map(({ seq, stage, total, totalCurrency, origin, ...requester }) => ({
+  return requests.map(({ seq, stage, total, totalCurrency, origin, enteredById, ...requester }) => ({
     seq,
     stage,
     department: origin,
     requesterId: requester.id,
+    enteredById,
     requester: toPerson(requester),
     tasks: tasksOf.get(seq)?.map(toTask) ?? [],
     amounts: offersOf.get(seq) ?? [{ minor: total, currency: totalCurrency }],
   }));
 }
 
-function assignmentsOf({ tasks, department, requester }: WaitingRequest, company: CompanyData) {
-  const origin = { department, requesterId: requester.id };
+function assignmentsOf({ tasks, department, requester, enteredById }: WaitingRequest, company: CompanyData) {
+  const origin = { department, requesterId: requester.id, enteredById };
   const routed = tasks.map((task) =>
     task.action === 'pre_approve' ? { ...task, department: preApprovingDepartment(origin, company.roleHolders) } : task,
   );

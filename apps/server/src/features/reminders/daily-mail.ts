@@ -7,7 +7,7 @@ const WAITING = 'requests?waiting=true';
 const MOST_IN_SUBJECT = 3;
 
 /** The screen of the app that has each topic's whole list. */
-const FULL_LISTS: Record<ReminderSection['topic'], string> = {
+const FULL_LISTS: Record<Exclude<ReminderSection['topic'], 'incoming'>, string> = {
   expiring: 'requests?status=pending',
   decision: WAITING,
   unordered: `${WAITING}&stage=delivery`,
@@ -31,13 +31,15 @@ function subjectOf(sections: ReminderSection[]): string {
 
 export function dailyMail({ person, company }: Caller, sections: ReminderSection[], publicUrl: string): Mail {
   const app = `${publicUrl}/app/`;
+  const incoming = `${publicUrl}/console/incoming-invoices`;
   function listed({ topic, lines, more }: ReminderSection) {
-    const items = lines.map(({ requestId, label, notes }) => ({
+    const items = lines.map(({ requestId, incomingId, label, notes }) => ({
       label: t(label),
       note: notes.flatMap((note) => t(note).split('\n')).join(' · '),
-      url: requestId ? `${app}requests/${requestId}` : app,
+      url: incomingId ? `${incoming}/${incomingId}` : app + (requestId ? `requests/${requestId}` : ''),
     }));
-    if (more > 0) items.push({ label: t('dailyMail.more', { more }), note: '', url: app + FULL_LISTS[topic] });
+    const fullList = topic === 'incoming' ? incoming : app + FULL_LISTS[topic];
+    if (more > 0) items.push({ label: t('dailyMail.more', { more }), note: '', url: fullList });
     return { heading: t(`dailyMail.section.${topic}`), items };
   }
 

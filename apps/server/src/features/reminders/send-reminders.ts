@@ -1,4 +1,4 @@
-import { DailyDigest, isAway, isReminderTime, type Day } from '@countersign/core';
+import { DailyDigest, holds, isAway, isReminderTime, type Day, type ReminderSection } from '@countersign/core';
 import { loadPerson, toPerson } from '../../company/people';
 import { COMPANY_LOCK, companyName, currentSnapshot, type CompanySnapshot } from '../../company/snapshot';
 import type { Database } from '../../platform/database/database';
@@ -6,6 +6,7 @@ import { batchesOf, inTurns } from '../../platform/event-loop-turns';
 import type { Mail } from '../../platform/mail/mail-types';
 import type { MailTracker } from '../../platform/mail/tracking';
 import type { Services, WriteServices } from '../../purchases/services';
+import { unrecordedInvoices } from '../incoming-invoices/reminder';
 import { lastNotificationSeq } from '../notifications/mail-choice';
 import { dailyMail } from './daily-mail';
 import { allOpenWork } from './open-work';
@@ -14,6 +15,8 @@ import { markMailed, unmailedNotifications, withUnmailed } from './unmailed-noti
 interface Round {
   company: CompanySnapshot;
   digest: DailyDigest;
+  /** For finance. */
+  incoming: ReminderSection[];
   /** The last notification that today's mails cover. */
   lastSeq: number;
 }
@@ -35,10 +38,14 @@ async function prepareRound(db: Database, company: CompanySnapshot): Promise<Rou
   const escalateTo = company.escalateToId ? await loadPerson(db, company.escalateToId) : undefined;
   const digest = new DailyDigest(company, escalateTo);
   for await (const work of allOpenWork(db)) digest.add(work);
-  return { company, digest, lastSeq };
+  return { company, digest, incoming: await unrecordedInvoices(db, company), lastSeq };
 }
 
-async function draftMails({ db, publicUrl }: WriteServices, { company, digest, lastSeq }: Round, userIds: string[]) {
+async function draftMails(
+  { db, publicUrl }: WriteServices,
+  { company, digest, incoming, lastSeq }: Round,
+  userIds: string[],
+) {
   const users = await db.query.selectFrom('users').selectAll().where('id', 'in', userIds).execute();
   const notified = await withUnmailed(db, userIds, lastSeq);
 
@@ -50,6 +57,7 @@ async function draftMails({ db, publicUrl }: WriteServices, { company, digest, l
     const coversNotifications = notified.has(user.id) && !isAway(reader.person, company);
     const notifications = coversNotifications ? await unmailedNotifications(db, reader, lastSeq) : [];
     const sections = digest.sectionsFor(reader.person, notifications);
+    if (holds(reader.person, 'finance') && !isAway(reader.person, company)) sections.push(...incoming);
     if (sections.length > 0)
       drafts.push({ userId: user.id, mail: dailyMail(reader, sections, publicUrl), coversNotifications });
     else if (coversNotifications) withOnlyOutdated.push(user.id);

@@ -24,7 +24,7 @@ async function keyCaller(services: Services, request: FastifyRequest, reply: Fas
   if (key.pausedAt !== null) throw notSignedIn(reply, { message: msg('apiKey.paused') });
 
   await noteUse(services, key);
-  await admitKey(services.db, request);
+  await admitKey(services.db, request, key.purpose);
   return new KeyCaller(key, await snapshotAt(services, key.revision));
 }
 

@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { DAY, HOUR } from '@countersign/core';
 import { sweepOrderLinks } from '../../features/orders/order-links';
 import { sweepSignIn } from '../../features/sign-in/clean-up';
+import { FILE_TABLES } from '../../platform/database/tables';
 import { batchesOf } from '../../platform/event-loop-turns';
 import { repeatWhileServing } from '../../platform/http/repeat-while-serving';
 import type { Http } from '../../platform/http/server';
@@ -27,8 +28,11 @@ async function sweepIdempotencyKeys({ db, now }: Services): Promise<void> {
 
 /** An empty database, or another installation's, has no record of any file in the store, and must not delete them. */
 async function databaseMatchesStore({ db, fileStore }: Services): Promise<boolean> {
-  const latest = await db.query.selectFrom('files').select('storagePath').orderBy('id', 'desc').limit(1).execute();
-  return latest.some(({ storagePath }) => existsSync(fileStore.locate(storagePath)));
+  for (const table of FILE_TABLES) {
+    const latest = await db.query.selectFrom(table).select('storagePath').orderBy('id', 'desc').limit(1).execute();
+    if (latest.some(({ storagePath }) => existsSync(fileStore.locate(storagePath)))) return true;
+  }
+  return false;
 }
 
 /** Removes abandoned uploads. It looks only at unconfirmed content, so a file that once had a record is never removed. */
@@ -36,11 +40,11 @@ export async function sweepUploads(services: Services): Promise<void> {
   const { db, fileStore, now } = services;
   for (const uploads of batchesOf(await fileStore.unconfirmed())) {
     const paths = uploads.map(({ storagePath }) => storagePath);
-    const records = await db.query
-      .selectFrom('files')
-      .select('storagePath')
-      .where('storagePath', 'in', paths)
-      .execute();
+    const records = [];
+    for (const table of FILE_TABLES)
+      records.push(
+        ...(await db.query.selectFrom(table).select('storagePath').where('storagePath', 'in', paths).execute()),
+      );
     const mayRemove = await databaseMatchesStore(services);
     for (const { storagePath, savedAt } of uploads) {
       if (records.some((record) => record.storagePath === storagePath)) await fileStore.confirm(storagePath);

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import type { Row } from '../../platform/database/tables';
+import { FILE_TABLES, type Row } from '../../platform/database/tables';
 import { countRows, inBatches } from '../../platform/database/tables/batches';
 import { reasonOf } from '../../platform/failure-reason';
 import { t } from '../../platform/messages';
@@ -26,20 +26,23 @@ async function reportFile({ db, fileStore, report }: VerifyContext, { id, storag
     .select(['requests.number', 'files.name'])
     .where('files.id', '=', id)
     .executeTakeFirst();
-  if (!record) return;
-  report(record.number ?? t('verify.place.privateFiles'), describeFault(content, { name: record.name, path }));
+  if (record)
+    report(record.number ?? t('verify.place.privateFiles'), describeFault(content, { name: record.name, path }));
+  const incoming = await db.query.selectFrom('incomingInvoices').select('name').where('id', '=', id).executeTakeFirst();
+  if (incoming) report(t('verify.place.incomingInvoices'), describeFault(content, { ...incoming, path }));
 }
 
 export async function verifyFiles(context: VerifyContext): Promise<number> {
   const { db, fileStore, progress } = context;
-  const total = await countRows(db, 'files');
-  let done = 0;
+  let [done, total] = [0, 0];
+  for (const table of FILE_TABLES) total += await countRows(db, table);
 
   async function* storedFiles() {
-    for await (const files of inBatches<StoredFile>(db, 'files', ['id'], { only: ['sha256', 'storagePath'] })) {
-      yield* files;
-      progress(t('verify.progress.files'), (done += files.length) / total);
-    }
+    for (const table of FILE_TABLES)
+      for await (const files of inBatches<StoredFile>(db, table, ['id'], { only: ['sha256', 'storagePath'] })) {
+        yield* files;
+        progress(t('verify.progress.files'), (done += files.length) / total);
+      }
   }
 
   for await (const [file, content] of readingAhead(storedFiles(), ({ storagePath }) => fileStore.locate(storagePath))) {

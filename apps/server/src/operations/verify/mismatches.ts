@@ -172,7 +172,12 @@ const checkFiles: Check = function* ({ files }, entries) {
   for (const { name, gone } of latest.values()) if (!gone) yield msg('verify.file.recordMissing', { name });
 };
 
+const checkEnteredBy: Check = function* ({ request }, [first]) {
+  if (first && request.enteredById !== (first.enteredById ?? null)) yield msg('verify.request.otherEnterer');
+};
+
 export const RECORD_CHECKS = [
+  checkEnteredBy,
   checkEnd,
   checkApproval,
   checkDecisions,

@@ -4,6 +4,7 @@ import {
   isDecision,
   perform,
   type ActionName,
+  type Attachments,
   type CheckResult,
   type Command,
   type CommentInput,
@@ -36,6 +37,8 @@ export interface ActionBody extends VersionedDecision, Pick<SelectionInput, 'see
 export interface Intent<Name extends ActionName> extends Pick<Command<Name>, 'name' | 'itemId' | 'input'> {
   /** The final approval follows with this input. If it is refused, the first step is not taken either. */
   thenApprove?: CommentInput;
+  /** Files that the server has stored for this action. They are attached like those that the body names. */
+  newFiles?: Attachments;
 }
 
 export interface Action<Name extends ActionName> extends Once {
@@ -81,7 +84,7 @@ function runAction<Name extends ActionName, Answer>(
       warnings: decision?.warnings,
       seenOfferWarnings: action.body.seenOfferWarnings,
       offerWarnings: intent.itemId ? decision?.ifSelected?.get(intent.itemId)?.warnings : undefined,
-      attachments: await claimFiles(db, caller.person, fileIds),
+      attachments: [...(await claimFiles(db, caller.person, fileIds)), ...(intent.newFiles ?? [])],
     };
     const first = accepted(perform(request, command));
     if (decision) enforce(action.checkDecision?.(request, decision));

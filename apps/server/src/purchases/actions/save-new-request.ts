@@ -1,17 +1,36 @@
-import { submit, yearOf, type RequestDetail, type RequestInput } from '@countersign/core';
+import { submit, yearOf, type RequestDetail, type RequestInput, type Submission } from '@countersign/core';
 import type { Caller } from '../../company/caller';
 import { lookUpCostCentre } from '../../company/cost-centres';
 import { claimKey } from '../../company/idempotency';
 import { loadSuppliers } from '../../company/suppliers';
 import { accepted } from '../../platform/http/refused';
 import { newId } from '../../platform/ids';
-import type { Services } from '../services';
+import type { LoadedRequest, Services } from '../services';
 import { claimFiles } from '../store/file-records';
 import { loadVisible } from '../store/load-purchase';
 import { nextNumber } from '../store/request-counter';
 import { insertPurchase } from '../store/save-purchase';
 import { react } from './run-reactions';
 import { detailOf, writeAs } from './transactions';
+
+/** Inside a transaction: submits a request of which `person` is the requester. */
+export async function saveNewRequest(
+  services: Services,
+  { person, company }: Caller,
+  input: RequestInput,
+  submission: Omit<Submission, 'number' | 'content'>,
+): Promise<LoadedRequest> {
+  const { db } = services;
+  const suppliers = await loadSuppliers(db, input.suggestedSupplierId ? [input.suggestedSupplierId] : []);
+  const data = { ...company, requester: person, suppliers, storedTasks: [], newId };
+  const content = { ...input, costCentres: await lookUpCostCentre(db, input.costCentre) };
+  const number = await nextNumber(db, yearOf(company.today));
+  const { purchase, event } = accepted(submit(data, { ...submission, number, content }));
+
+  const seq = await insertPurchase(db, purchase);
+  await react(services, { seq, data, purchase, event, before: [] });
+  return { seq, data, purchase };
+}
 
 export function submitRequest(
   services: Services,
@@ -21,20 +40,13 @@ export function submitRequest(
 ): Promise<RequestDetail> {
   const { db } = services;
   return writeAs(services, signedIn, async (caller) => {
-    const { person, company } = caller;
+    const { person } = caller;
     const id = newId();
     const earlierId = await claimKey(db, caller, { key, operation: 'submit' }, id);
     if (earlierId) return detailOf(services, await loadVisible(db, caller, earlierId));
 
-    const suppliers = await loadSuppliers(db, input.suggestedSupplierId ? [input.suggestedSupplierId] : []);
-    const data = { ...company, requester: person, suppliers, storedTasks: [], newId };
-    const content = { ...input, costCentres: await lookUpCostCentre(db, input.costCentre) };
     const attachments = await claimFiles(db, person, input.fileIds);
-    const number = await nextNumber(db, yearOf(company.today));
-    const { purchase, event } = accepted(submit(data, { id, number, content, attachments }));
-
-    const seq = await insertPurchase(db, purchase);
-    await react(services, { seq, data, purchase, event, before: [] });
-    return detailOf(services, { seq, data, purchase, actor: person });
+    const saved = await saveNewRequest(services, caller, input, { id, attachments });
+    return detailOf(services, { ...saved, actor: person });
   });
 }

@@ -39,6 +39,7 @@ function toRow(purchase: Purchase): RequestColumns {
     title: purchase.title,
     search: fold(`${purchase.number} ${purchase.title}`),
     requesterId: purchase.requesterId,
+    enteredById: purchase.enteredById,
     department: purchase.department,
     departmentKey: caseless(purchase.department),
     costCentre: purchase.costCentre,

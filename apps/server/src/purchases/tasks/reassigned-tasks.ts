@@ -86,12 +86,16 @@ class Assignees {
     return !keepsOne && changesHands(...this.assigneesOf(task));
   }
 
-  preApproval(task: Task, origin: { requesterId: string; department: string }): Reassignment {
+  preApproval(
+    task: Task,
+    origin: { requesterId: string; enteredById: string | null; department: string },
+  ): Reassignment {
     // A department's requests all go the same way, unless a pre-approver raised them.
     const key = JSON.stringify([
       origin.department,
       task.department,
       this.ids.has(origin.requesterId) && origin.requesterId,
+      origin.enteredById,
     ]);
     const reassignment = this.byOrigin.get(key) ?? {
       moves: preApprovingDepartment(origin, this.after.roleHolders) !== task.department || this.moves(task),
@@ -140,7 +144,7 @@ export async function reassignedTasks(
       .crossJoin('requests')
       .whereRef('seq', '=', 'requestSeq')
       .selectAll('tasks')
-      .select(['requesterId', 'requests.department as origin'])
+      .select(['requesterId', 'enteredById', 'requests.department as origin'])
       .where('requestSeq', 'in', seqs)
       .execute();
     for (const row of rows) {
@@ -149,7 +153,11 @@ export async function reassignedTasks(
       const task = toTask(row);
       const { moves, newcomerIds } =
         task.action === 'pre_approve'
-          ? ofRole.preApproval(task, { requesterId: row.requesterId, department: row.origin })
+          ? ofRole.preApproval(task, {
+              requesterId: row.requesterId,
+              enteredById: row.enteredById,
+              department: row.origin,
+            })
           : { moves: ofRole.moves(task), newcomerIds: [] };
       if (moves || newcomerIds.length > 0)
         changed.push({ requestSeq: row.requestSeq, department: task.department, moves, newcomerIds });

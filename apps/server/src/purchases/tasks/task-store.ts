@@ -20,7 +20,8 @@ export function toTask({ amount, currency, signedBy, recordedBy, ...row }: Row<'
   };
 }
 
-const isUnconditional = ({ amount, opensOn, closesAfter }: Task) => !amount && !opensOn && !closesAfter;
+const isUnconditional = ({ amount, opensOn, closesAfter, recordedBy }: Task) =>
+  !amount && !opensOn && !closesAfter && recordedBy.length === 0;
 
 export const toTaskRows = (seq: number, tasks: readonly Task[]): Row<'tasks'>[] =>
   tasks.map((task, position) => ({

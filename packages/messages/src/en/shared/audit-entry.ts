@@ -39,6 +39,7 @@ export const auditEntry = {
     lendsAuthority: 'Lends authority',
     logoId: 'Logo',
     name: 'Name',
+    onlyAddsInvoices: 'Only adds invoices',
     owner: 'Owner',
     paused: 'Paused',
     paymentHold: 'Payment hold',

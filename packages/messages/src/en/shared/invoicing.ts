@@ -16,6 +16,7 @@ export const invoicing = {
   leftToCredit: 'Only {{left, money}} of invoice {{number}} is left to credit',
   leftAfterDiscount: 'Only {{left, money}} of invoice {{number}} is left to credit, because its discount was taken',
   notOnCreditNote: 'A credit note cannot have this',
+  prepaidAboveAmount: 'This cannot be more than the invoice',
   paidOrDirectDebit: 'An invoice is either already paid or collected by direct debit',
   discountOutOfRange: 'Enter more than 0 and less than 100',
   chooseDiscountDay: 'Choose the last day of the discount',

@@ -35,6 +35,7 @@ export const notification = {
   },
   commented: '{{name}} commented',
   news: {
+    submitted: 'Finance raised a request in your name, for an invoice',
     released_early: 'The payment was released early',
     release_declined: 'The early release was declined',
     loss_accepted: 'The loss was accepted',

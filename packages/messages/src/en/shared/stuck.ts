@@ -4,6 +4,7 @@ export const stuck = {
     ownerGone: 'The owner of its cost centre is deactivated.',
     noReviewer: 'Everyone who could review it for “{{name}}” is deactivated.',
     recordedInvoice: '{{name}} recorded an invoice on this request, and so may not sign.',
+    enteredRequest: '{{name}} entered this request, and so may not decide on it.',
     noSecondApprover: 'No other final approver can give the second signature.',
     onlyRequesterHasRole: 'Nobody but the requester has the role {{role}}.',
     nobodyHasRole: 'Nobody has the role {{role}}.',

@@ -1,4 +1,9 @@
 export const warning = {
+  already_invoiced: {
+    title: 'Already invoiced',
+    text: 'This was bought before it was approved. {{seller}} has invoiced {{total, money}} for it.',
+    unknownSeller: 'This was bought before it was approved. The supplier has invoiced {{total, money}} for it.',
+  },
   not_cheapest: {
     title: 'Not the cheapest offer',
     text: '{{supplier}} offered it for {{extra, money}} less.',

@@ -23,6 +23,7 @@ import { reviews } from './022-reviews';
 import { budgetYears } from './023-budget-years';
 import { paymentTerms } from './024-payment-terms';
 import { dailyNotifications } from './025-daily-notifications';
+import { incomingInvoices } from './026-incoming-invoices';
 import type { Migrations } from './tools';
 
 export const MIGRATIONS: Migrations = {
@@ -51,4 +52,5 @@ export const MIGRATIONS: Migrations = {
   '023-budget-years': budgetYears,
   '024-payment-terms': paymentTerms,
   '025-daily-notifications': dailyNotifications,
+  '026-incoming-invoices': incomingInvoices,
 };

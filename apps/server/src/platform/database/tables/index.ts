@@ -1,5 +1,6 @@
 import type { Selectable } from 'kysely';
 import type { CompanyTables } from './company';
+import type { IncomingInvoiceTables } from './incoming-invoices';
 import type { IntegrationTables } from './integrations';
 import type { OrderDocumentTables } from './order-documents';
 import type { QuoteTables } from './quotes';
@@ -20,6 +21,10 @@ export type Tables = CompanyTables &
   ReportTables &
   QuoteTables &
   OrderDocumentTables &
+  IncomingInvoiceTables &
   ReminderTables &
   IntegrationTables;
 export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;
+
+/** The tables whose rows each have content in the file store. */
+export const FILE_TABLES = ['files', 'incomingInvoices'] as const;

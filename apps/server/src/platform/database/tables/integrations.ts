@@ -1,9 +1,10 @@
-import type { Instant, WebhookDelivery } from '@countersign/core';
+import type { Instant, KeyPurpose, WebhookDelivery } from '@countersign/core';
 
 export interface IntegrationTables {
   apiKeys: {
     id: string;
     name: string;
+    purpose: KeyPurpose;
     digest: string;
     ending: string;
     createdBy: string;

@@ -43,6 +43,7 @@ export interface RequestTables {
     title: string;
     search: string;
     requesterId: string;
+    enteredById: string | null;
     department: string;
     departmentKey: string;
     costCentre: string;

@@ -20,6 +20,15 @@ export const importCommand = {
   invalidOption: '{{option}}: {{problem}}.',
   mailFailed: 'A mail could not be sent: {{reason}}',
   noCompany: 'This installation is empty. Create the company first:\n\n  {{example}}',
+  invoices: {
+    description: 'add suppliers’ invoices, for finance to record in the console',
+    files: 'PDFs, XML invoices, pictures, or ZIPs of them',
+    options: '\nIt takes --dry-run and --json. The exit code is 1 when a file cannot be read.',
+    problem: '{{name}}: {{message}}',
+    noFinding: '{{name}}: no finding.',
+    status: { recorded: '{{name}}: recorded before.', dismissed: '{{name}}: dismissed before.' },
+    summary: '{{read, number}} read, {{repeated, number}} here already, {{unreadable, number}} unreadable.',
+  },
   help: {
     description: 'add or update people, suppliers, cost centres or exchange rates from a spreadsheet',
     kind: 'what the file lists',
@@ -40,6 +49,7 @@ Examples:
   countersign import suppliers vendors.csv --columns '{"name": "Creditor"}'
   countersign import cost-centres plan.xlsx --sheet Budgets
   countersign import exchange-rates eurofxref.zip --json
+  countersign import invoices inbox/*.pdf week.zip
 
 The exit code is 1 when there are problems.`,
   },

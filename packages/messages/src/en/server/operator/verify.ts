@@ -28,6 +28,7 @@ Examples:
   place: {
     auditLog: 'Audit log',
     privateFiles: 'Private files',
+    incomingInvoices: 'Incoming invoices',
     deputy: '{{name}}’s deputy',
     numbers: '{{first}} to {{last}}',
     budgetTotals: 'Budget totals',
@@ -86,6 +87,7 @@ Examples:
     severalMissing: 'these requests are missing',
     unreadable: 'its records cannot be read: {{reason}}',
     notApproved: 'it counts as approved, but its timeline has no final approval',
+    otherEnterer: 'its timeline says otherwise about who entered it',
     otherOffer: 'its selected offer is not the one that was approved',
     otherStatus: {
       approved: 'its status is {{status}}, but the timeline says that it was approved',

@@ -3,6 +3,7 @@ export * from './daily-mail';
 export * from './dossier';
 export * from './dossier-archive';
 export * from './http-problem';
+export * from './incoming-invoice';
 export * from './invitation-mail';
 export * from './invoice-file';
 export * from './invoice-pdf';

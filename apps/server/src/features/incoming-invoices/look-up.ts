@@ -1,0 +1,168 @@
+import {
+  bareName,
+  findSupplier,
+  isApproved,
+  nearestOrders,
+  selectedOffer,
+  sellerClues,
+  type InvoiceContext,
+  type Money,
+  type OrderSummary,
+  type ReadInvoice,
+} from '@countersign/core';
+import { sql } from 'kysely';
+import type { Caller } from '../../company/caller';
+import { loadSuppliers } from '../../company/suppliers';
+import type { Database } from '../../platform/database/database';
+import { prepared, type Given } from '../../platform/database/prepared';
+import { only } from '../../platform/database/rows';
+import type { LoadedRequest } from '../../purchases/services';
+import { loadPurchase } from '../../purchases/store/load-purchase';
+import { invoicesLike, supplierAndTwins } from '../invoices/find-similar-invoices';
+import { entriesOf, namedOrders, selectInvoices, toStoredInvoice, type StoredInvoice } from './stored-invoices';
+
+// Each query here reads a few rows from an index, so matching does not slow down as the company grows.
+
+type Company = Caller['company'];
+
+const MAX_ROWS = 25;
+const LAST_CHARACTER = '\u{10FFFF}';
+const SUPPLIER = ['id', 'name', 'taxNumber', 'active'] as const;
+
+const suppliersByTaxKey = prepared((query, keys: Given<string[]>) =>
+  query.selectFrom('suppliers').select(SUPPLIER).where('taxKey', 'in', keys),
+);
+
+const suppliersBetween = prepared((query, from: Given<string>, to: Given<string>) =>
+  query
+    .selectFrom('suppliers')
+    .select(SUPPLIER)
+    .where('sortKey', '>=', from)
+    .where('sortKey', '<', to)
+    .orderBy('sortKey')
+    .limit(sql.lit(MAX_ROWS)),
+);
+
+async function lookUpSupplier(db: Database, read: ReadInvoice, company: Company) {
+  const { taxKeys, names } = sellerClues(read, company);
+  const rows = taxKeys.length > 0 ? await suppliersByTaxKey(db, taxKeys) : [];
+  for (const start of names.map(bareName).filter(Boolean))
+    rows.push(...(await suppliersBetween(db, start, start + LAST_CHARACTER)));
+  const candidates = new Map(rows.map((row) => [row.id, { ...row, active: row.active === 1 }]));
+  return findSupplier(read, [...candidates.values()], company);
+}
+
+const requestByNumber = prepared((query, number: Given<string>) =>
+  query.selectFrom('requests').selectAll().where('number', '=', number),
+);
+
+/** Everyone who sees incoming invoices sees approved requests. Any other is treated as if it did not exist. */
+async function approvedRequests(db: Database, numbers: Iterable<string>) {
+  const rows = [];
+  for (const number of numbers) rows.push(...(await requestByNumber(db, number)));
+  return rows.filter(isApproved);
+}
+
+export const requestState = prepared((query, id: Given<string>) =>
+  query.selectFrom('requests').select(['id', 'number', 'stage', 'status']).where('id', '=', id),
+);
+
+function earlierWithSame(column: 'digitsKey' | 'orderNumber', order: 'asc' | 'desc') {
+  const find = prepared((query, value: Given<string>, id: Given<string>) =>
+    selectInvoices(query)
+      .where('status', '=', sql.lit('open'))
+      .where(column, '=', value)
+      .where('id', '<', id)
+      .orderBy('id', order)
+      .limit(sql.lit(MAX_ROWS)),
+  );
+  return async (
+    db: Database,
+    { id }: StoredInvoice,
+    value: string | null | undefined,
+    unsaved: readonly StoredInvoice[],
+  ) => {
+    if (value === null || value === undefined) return [];
+    const sameBatch = unsaved.filter((other) => other[column] === value && other.id < id).slice(0, MAX_ROWS);
+    return [...(await find(db, value, id)).map(toStoredInvoice), ...sameBatch];
+  };
+}
+
+const earlierWithDigits = earlierWithSame('digitsKey', 'desc');
+const earlierForOrder = earlierWithSame('orderNumber', 'asc');
+
+async function recordedLike(db: Database, { invoiceNumber }: ReadInvoice, supplierId: string | undefined) {
+  if (!invoiceNumber || !supplierId) return [];
+  const supplierIds = (await supplierAndTwins(db, supplierId)).map(({ id }) => id);
+  return invoicesLike(db, supplierIds, invoiceNumber);
+}
+
+export interface Known {
+  /** The approved request to check it against, in place of its own match. */
+  request?: LoadedRequest;
+  /** The invoices of a dry run, which the database does not have. */
+  unsaved?: readonly StoredInvoice[];
+}
+
+/** Finds an invoice's supplier, its order and all else that its checks need, as they are now. */
+export async function lookUpContext(db: Database, company: Company, invoice: StoredInvoice, known: Known = {}) {
+  const { read, orderNumber, startedRequestId } = invoice;
+  const { unsaved = [] } = known;
+  const orderNumbers = namedOrders(invoice);
+  const shares = await entriesOf(db, invoice.id);
+
+  // An order that a person chose takes the place of a single one that the invoice names.
+  const first = known.request?.purchase.number ?? orderNumber;
+  const wanted = new Set([first ?? [], orderNumbers.length > 1 ? orderNumbers : []].flat());
+  for (const { requestNumber } of shares) wanted.delete(requestNumber);
+  const rows = await approvedRequests(db, wanted);
+  const request = known.request ?? (rows[0] && (await loadPurchase(db, rows[0], company)));
+  const order = request && {
+    ...request,
+    // The checks only try out what recording would do, and that is the same whoever does it.
+    actor: request.data.requester,
+    supplier: only(await loadSuppliers(db, [selectedOffer(request.purchase).supplierId])),
+  };
+
+  const supplier = await lookUpSupplier(db, read, company);
+  return {
+    ...invoice,
+    company,
+    orderNumbers,
+    supplier,
+    order,
+    furtherOrders: rows.map(({ number }) => number).filter((number) => number !== order?.purchase.number),
+    started: startedRequestId ? only(await requestState(db, startedRequestId)) : undefined,
+    shares,
+    similar: await recordedLike(db, read, (supplier ?? order?.supplier)?.id),
+    earlierWithDigits: await earlierWithDigits(db, invoice, invoice.digitsKey, unsaved),
+    earlierForOrder: await earlierForOrder(db, invoice, order?.purchase.number, unsaved),
+  } satisfies InvoiceContext;
+}
+
+const ordersBeside = prepared(
+  (query, supplierId: Given<string>, { minor, currency }: Given<Money>, above: Given<boolean>) =>
+    query
+      .selectFrom('requests')
+      .select(['id', 'number', 'title', 'total', 'totalCurrency as currency'])
+      .select(
+        sql<number>`(select cast(coalesce(sum(amount), 0) as bigint) from invoices
+        where "requestSeq" = seq and "voidedAt" is null and "paymentId" is null)`.as('invoiced'),
+      )
+      .where('status', '=', sql.lit('approved'))
+      .where('selectedSupplierId', '=', supplierId)
+      .where('totalCurrency', '=', currency)
+      .where('total', above ? '>=' : '<', minor)
+      .orderBy('total', above ? 'asc' : 'desc')
+      .limit(sql.lit(MAX_ROWS)),
+);
+
+export async function suggestOrders(db: Database, supplierId: string, amount: Money): Promise<OrderSummary[]> {
+  const size = { ...amount, minor: Math.abs(amount.minor) };
+  const orders = [
+    ...(await ordersBeside(db, supplierId, size, true)),
+    ...(await ordersBeside(db, supplierId, size, false)),
+  ];
+  const open = orders.filter(({ total, invoiced }) => (amount.minor < 0 ? invoiced > 0 : invoiced < total));
+  return nearestOrders(open, amount.minor);
+}

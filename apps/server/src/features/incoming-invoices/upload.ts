@@ -1,0 +1,80 @@
+import { DAY, HOUR, invalid, MAX_FILE_BYTES, refuse, type AddInvoicesQuery, type RefusalCode } from '@countersign/core';
+import type { FastifyRequest } from 'fastify';
+import { sql } from 'kysely';
+import type { Caller } from '../../company/caller';
+import type { Database } from '../../platform/database/database';
+import { prepared, type Given } from '../../platform/database/prepared';
+import { only } from '../../platform/database/rows';
+import { leastFileBytes } from '../../platform/http/bytes-at-once';
+import { enforce, Refused } from '../../platform/http/refused';
+import { msg } from '../../platform/messages';
+import { forCall } from '../../platform/workers/for-call';
+import type { Services } from '../../purchases/services';
+import { KeyCaller } from '../api-keys/key-access';
+import type { NamedFile } from '../invoice-reading/documents';
+import { isZip } from '../invoice-reading/zip';
+import { approvedNumber } from './change-status';
+import { InvoiceIntake } from './intake';
+
+/** Enough for thousands of scans. It keeps a key that has leaked, or a script in a loop, from filling the disk. */
+const DAILY_GIGABYTES = 10;
+
+const REFUSALS: Partial<Record<string, RefusalCode>> = {
+  'invoiceFile.tooLarge': 'file_too_large',
+  'invoiceFile.otherType': 'file_type_not_allowed',
+};
+
+const bytesAdded = prepared((query, id: Given<string>, after: Given<number>, before: Given<number>) =>
+  query
+    .selectFrom('incomingInvoices')
+    .select(sql<number>`cast(coalesce(sum("sizeBytes"), 0) as bigint)`.as('bytes'))
+    .where('addedById', '=', id)
+    .where('addedAt', '>', after)
+    .where('addedAt', '<', before),
+);
+
+async function checkDailyLimit(db: Database, { person, company: { now } }: Caller) {
+  const { bytes } = only(await bytesAdded(db, person.id, now - DAY, now + HOUR));
+  if (bytes < DAILY_GIGABYTES * 2 ** 30) return undefined;
+  return refuse('daily_upload_limit', { message: msg('incomingInvoice.dailyLimit', { gigabytes: DAILY_GIGABYTES }) });
+}
+
+/** Reads one byte more than the limit, so that the reader can tell a file that is too large. */
+async function receiveFile(request: FastifyRequest): Promise<NamedFile> {
+  const limits = { fileSize: MAX_FILE_BYTES + 1, files: 1, fields: 10, fieldSize: 1024 };
+  async function readForm() {
+    let file: NamedFile | undefined;
+    for await (const part of request.files({ limits, throwFileSizeLimit: false }))
+      file = { name: part.filename || '', bytes: await part.toBuffer() };
+    return file;
+  }
+  // If the caller has disconnected, reading their form would wait for ever.
+  request.call.signal.throwIfAborted();
+  const file = await readForm().catch(() => undefined);
+  if (!file) throw new Refused(invalid('file', msg('upload.malformed')));
+  return file;
+}
+
+export async function addUpload(services: Services, request: FastifyRequest, { dryRun, requestId }: AddInvoicesQuery) {
+  const { db } = services;
+  const { caller, call } = request;
+  const isKey: boolean = caller instanceof KeyCaller;
+  if (leastFileBytes(request) > MAX_FILE_BYTES) enforce(refuse('file_too_large', { path: 'file' }));
+  if (isKey && requestId) enforce(refuse('not_allowed', { message: msg('apiKey.only.add_invoices') }));
+  if (!dryRun) enforce(await checkDailyLimit(db, caller));
+
+  const orderNumber = requestId && (await approvedNumber(db, caller, requestId));
+  const intake = new InvoiceIntake(
+    { ...services, workers: forCall(services.workers, call) },
+    { company: caller.company, by: caller.person, dryRun, orderNumber },
+  );
+  const file = await receiveFile(request);
+  await intake.add(file);
+
+  const [first] = intake.problems;
+  const isOfWholeFile =
+    first && (!isZip(file) || (first.name === file.name && first.problem.code !== 'invoiceFile.zip.nested'));
+  if (isOfWholeFile)
+    enforce(refuse(REFUSALS[first.problem.code] ?? 'invalid', { path: 'file', message: first.problem }));
+  return intake.result({ readingsOnly: isKey });
+}

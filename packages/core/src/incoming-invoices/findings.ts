@@ -1,0 +1,201 @@
+import { fromFieldError, msg, type Message } from '@countersign/messages';
+import { duplicatesOf, type RecordedInvoice } from '../finance/duplicate-invoices';
+import { InvoiceInput } from '../finance/input-schemas';
+import { recordInvoice } from '../finance/invoice-actions';
+import { sum } from '../money/money';
+import { shortened } from '../shortened';
+import { invoicesNamedBy } from './amount-to-record';
+import type { Finding, InvoiceContext, InvoiceDocument } from './invoice-context';
+import { amountsOf, invoiceValuesOf, linesForOrder, recordingCurrency } from './invoice-values';
+import { lineFindings } from './line-findings';
+import { findSupplier, hasNameOf, haveSameSeller, otherBuyerSign } from './match-parties';
+import type { FindingCode, InvoiceValues } from './schemas';
+import { totalFindings } from './total-findings';
+
+type Check = (context: InvoiceContext, values: InvoiceValues) => Message | undefined;
+
+/** The code of UNTDID 1001 for an invoice that takes an earlier one's place. */
+const CORRECTED_INVOICE = '384';
+
+const brief = (text: string | null) => shortened(text ?? '', 120);
+
+function asRecorded(context: InvoiceContext, { read }: InvoiceDocument): RecordedInvoice {
+  const { now, today } = context.company;
+  return {
+    number: read.invoiceNumber ?? '',
+    // An unknown amount equals no other.
+    amount: amountsOf({ ...context, read, order: undefined })?.amount ?? { minor: NaN, currency: '' },
+    issuedOn: read.issuedOn ?? today,
+    recordedAt: now,
+    shared: false,
+    sharedTotal: null,
+    requestNumber: '',
+  };
+}
+
+const duplicate: Check = (context) => {
+  const { read, source, supplier, company, shares, similar, earlierWithDigits } = context;
+  if (!read.invoiceNumber || shares.length > 0) return undefined;
+  const own = asRecorded(context, context);
+  const [first, ...others] = duplicatesOf(own, similar);
+  if (first) {
+    const requests = [...new Set([first, ...others].map(({ requestNumber }) => requestNumber))];
+    return msg('finding.recordedBefore', { number: first.number, amount: first.sharedTotal ?? first.amount, requests });
+  }
+
+  const isFromSameSeller = (other: InvoiceDocument) =>
+    haveSameSeller(read, other.read, company) ||
+    (supplier && findSupplier(other.read, [supplier], company)) ||
+    // An ordinary PDF may show its seller only in a logo.
+    ([source, other.source].includes('text') && read.total !== null && Number(read.total) === Number(other.read.total));
+  const twin = earlierWithDigits.find(
+    (other) => duplicatesOf(own, [asRecorded(context, other)]).length > 0 && isFromSameSeller(other),
+  );
+  return twin && msg('finding.addedBefore', { number: brief(twin.read.invoiceNumber), name: twin.name });
+};
+
+const otherBuyer: Check = ({ read, company }) => {
+  const sign = otherBuyerSign(read, company);
+  const stated = { name: read.buyerName, taxNumber: read.buyerTaxNumber };
+  return sign && msg(`finding.otherBuyer.${sign}`, { stated: brief(stated[sign]), own: company[sign] });
+};
+
+const noOrder: Check = ({ order, started, shares, orderNumbers: [named], read, source }) => {
+  if (order || shares.length > 0) return undefined;
+  if (started) {
+    const { number, status } = started;
+    return msg(`finding.started.${status === 'rejected' || status === 'cancelled' ? status : 'waiting'}`, { number });
+  }
+  const reference = named ?? read.orderReference;
+  if (reference) return msg('finding.unknownOrder', { reference: brief(reference) });
+  return msg(source === 'scan' ? 'finding.noOrderChosen' : 'finding.noOrder');
+};
+
+const severalOrders: Check = ({ order, furtherOrders, shares }) => {
+  const total = shares[0]?.sharedTotal;
+  if (total) {
+    const amounts = shares.map(({ amount }) => ({ ...total, minor: amount.minor }));
+    const requests = shares.map(({ requestNumber }) => requestNumber);
+    return msg('finding.partlyRecorded', { recorded: sum(amounts, total.currency), total, requests });
+  }
+  if (!order || furtherOrders.length === 0) return undefined;
+  return msg('finding.severalOrders', { requests: [order.purchase.number, ...furtherOrders] });
+};
+
+const otherSupplier: Check = ({ read, order, supplier, company }) => {
+  if (!order) return undefined;
+  const ours = order.supplier;
+  const candidates = supplier && supplier.name !== ours.name ? [ours, supplier] : [ours];
+  if (
+    findSupplier(
+      read,
+      candidates.map(({ name, taxNumber }) => ({ name, taxNumber })),
+      company,
+    )?.name === ours.name
+  )
+    return undefined;
+  if (read.sellerTaxNumber && ours.taxNumber && hasNameOf(read, ours, company))
+    return msg('finding.otherTaxNumber', {
+      stated: brief(read.sellerTaxNumber),
+      name: ours.name,
+      known: ours.taxNumber,
+    });
+  const seller = supplier?.name ?? read.sellerName ?? read.sellerTaxNumber;
+  if (!seller) return undefined;
+  return msg('finding.otherSupplier', { seller: brief(seller), number: order.purchase.number, name: ours.name });
+};
+
+const otherCurrency: Check = (context) => {
+  const { read, order } = context;
+  const currency = recordingCurrency(context);
+  if (!order || !read.currency || read.currency === currency) return undefined;
+  return msg('finding.otherCurrency', { stated: brief(read.currency), number: order.purchase.number, currency });
+};
+
+const replacesInvoice: Check = ({ read, order }) => {
+  const [replaced] = invoicesNamedBy(read, order?.purchase);
+  if (!replaced || read.typeCode !== CORRECTED_INVOICE || Number(read.total) <= 0) return undefined;
+  return msg('finding.replaces', { number: replaced.number, amount: replaced.amount });
+};
+
+const advance: Check = (context, values) => {
+  const amounts = amountsOf(context);
+  if (!context.order || !amounts) return undefined;
+  const { deducted, prepaid, isCertain } = amounts;
+  if (values.prepaid) return msg('finding.advanceNotRecorded', { prepaid });
+  return isCertain ? undefined : msg('finding.advanceAssumed', { deducted });
+};
+
+const alreadyPaid: Check = (_, values) =>
+  values.alreadyPaid && values.invoiceAmount ? msg('finding.alreadyPaid') : undefined;
+
+const otherSums: Check = (context) => {
+  const extra = amountsOf(context)?.otherSums;
+  return extra?.minor ? msg('finding.otherSums', { extra }) : undefined;
+};
+
+/** Whatever else the rules for a typed invoice would refuse. */
+const cannotRecord: Check = (context, values) => {
+  const amounts = amountsOf(context);
+  if (amounts?.amount.minor === 0)
+    return amounts.deducted.minor > 0
+      ? msg('finding.coveredByAdvances', { deducted: amounts.deducted })
+      : msg('finding.zeroTotal');
+  if (!context.order || !values.invoiceNumber || !values.invoiceAmount) return undefined;
+
+  const { data: input, error } = InvoiceInput.safeParse({
+    ...values,
+    dueDate: values.dueDate ?? context.company.today,
+  });
+  const result = input && recordInvoice(context.order, { ...input, similar: [] });
+  if (result?.ok) return undefined;
+  return msg('finding.refused', { reason: result?.message ?? fromFieldError(error?.issues[0]?.message ?? '') });
+};
+
+const incomplete: Check = (context) => {
+  const { read, source, embeddedProblem } = context;
+  if (embeddedProblem) return msg('finding.embeddedProblem', { problem: embeddedProblem });
+  if (source === 'scan') return msg('finding.scan');
+  const hasTotal = amountsOf({ ...context, order: undefined, read: { ...read, currency: null } });
+  const missing = [
+    read.invoiceNumber ? [] : msg('finding.part.number'),
+    read.issuedOn ? [] : msg('finding.part.date'),
+    hasTotal ? [] : msg('finding.part.total'),
+  ].flat();
+  return missing.length > 0 ? msg('finding.incomplete', { missing }) : undefined;
+};
+
+function orderFindings(context: InvoiceContext, { invoiceAmount }: InvoiceValues): Finding[] {
+  const { order } = context;
+  if (!order || !invoiceAmount || Number(invoiceAmount) < 0) return [];
+  const ofTotal = totalFindings(context, order, invoiceAmount);
+  const ofLines = lineFindings(linesForOrder(context), order.purchase);
+  // Before the first delivery, one sentence says it all.
+  const repeatsTotal = ({ code }: Finding) =>
+    code === 'not_received' && order.purchase.deliveries.length === 0 && ofTotal.some((each) => each.code === code);
+  return [...ofLines.filter((finding) => !repeatsTotal(finding)), ...ofTotal];
+}
+
+/** What recording an incoming invoice would enter, and all that a person should know first. Findings block nothing. */
+export function checkIncomingInvoice(context: InvoiceContext): { values: InvoiceValues; findings: Finding[] } {
+  const values = invoiceValuesOf(context);
+  const run = (checks: Partial<Record<FindingCode, Check>>) =>
+    Object.entries(checks).flatMap(([code, check]) => {
+      const message = check(context, values);
+      return message ? { code: code as FindingCode, message } : [];
+    });
+  const asDuplicate = run({ duplicate });
+  const findings = [
+    ...asDuplicate,
+    ...run({ incomplete, other_buyer: otherBuyer, no_order: noOrder, several_orders: severalOrders }),
+    ...run({ other_supplier: otherSupplier, other_currency: otherCurrency, replaces_invoice: replacesInvoice }),
+    // A duplicate would exceed the order only because it is counted twice.
+    ...(asDuplicate.length > 0 && context.similar.length > 0 ? [] : orderFindings(context, values)),
+    ...run({ advance, already_paid: alreadyPaid, other_sums: otherSums, cannot_record: cannotRecord }),
+  ];
+  return { values, findings };
+}
+
+/** Whether it may be recorded together with others, with nobody looking at it. */
+export const isReadyToRecord = ({ source, findings }: { source: string; findings: readonly unknown[] }) =>
+  source === 'e_invoice' && findings.length === 0;

@@ -1,0 +1,41 @@
+import type { Message } from '@countersign/messages';
+import type { Day, Instant } from '../calendar';
+import type { RecordedInvoice } from '../finance/duplicate-invoices';
+import type { ActionContext } from '../model/action-context';
+import type { Purchase } from '../model/purchase';
+import type { Party } from './match-parties';
+import type { InvoiceSource, ReadInvoice } from './read-invoice';
+import type { FindingCode } from './schemas';
+
+export interface InvoiceDocument {
+  name: string;
+  source: InvoiceSource;
+  read: ReadInvoice;
+}
+
+/** An incoming invoice with all that has to be looked up before it can be checked. */
+export interface InvoiceContext extends InvoiceDocument {
+  company: Party & { currency: string; today: Day; now: Instant };
+  orderNumbers: readonly string[];
+  /** Why the e-invoice inside a PDF could not be used. */
+  embeddedProblem?: Message;
+  supplier?: Party;
+  /** The approved purchase that it is matched to. */
+  order?: ActionContext & { supplier: Party };
+  /** The numbers of the other orders that it names, and that have no share of it yet. */
+  furtherOrders: readonly string[];
+  /** The request that was started from it. */
+  started?: Pick<Purchase, 'id' | 'number' | 'stage' | 'status'>;
+  /** What is already recorded of it, if it is spread over several orders. */
+  shares: readonly RecordedInvoice[];
+  /** The supplier's recorded invoices that have the same `invoiceDigitsKey`. */
+  similar: readonly RecordedInvoice[];
+  /** Open invoices that came in before it: those with the same `invoiceDigitsKey`, and those for the same order. */
+  earlierWithDigits: readonly InvoiceDocument[];
+  earlierForOrder: readonly InvoiceDocument[];
+}
+
+export interface Finding {
+  code: FindingCode;
+  message: Message;
+}

@@ -1,0 +1,135 @@
+import Big from 'big.js';
+import { addDays, type Day } from '../calendar';
+import type { InvoiceInput } from '../finance/input-schemas';
+import { balanceBeforeDiscounts } from '../finance/outstanding-balance';
+import { selectedOffer } from '../model/purchase';
+import { orderPrice } from '../model/purchase-total';
+import { isCurrency } from '../money/currency';
+import { money, scale, toBig, toDecimal, type Money } from '../money/money';
+import { supplierOf } from '../sourcing/compare-offers';
+import { amountToRecord, invoicesNamedBy } from './amount-to-record';
+import type { InvoiceContext } from './invoice-context';
+import { orderNumbersOfLine } from './order-numbers';
+import type { ReadLine } from './read-invoice';
+import { MAX_CHECKED_LINES, type InvoiceValues } from './schemas';
+
+/** The currency in which it would be recorded. */
+export function recordingCurrency({ read, order, company }: InvoiceContext): string {
+  if (order) return orderPrice(order.purchase).amount.currency;
+  return read.currency && isCurrency(read.currency) ? read.currency : company.currency;
+}
+
+/** Undefined where the invoice is in another currency, so that its figures are never taken for the order's. */
+export function amountsOf(context: InvoiceContext) {
+  const { read, order } = context;
+  const currency = recordingCurrency(context);
+  return (read.currency ?? currency) === currency ? amountToRecord(read, currency, order?.purchase) : undefined;
+}
+
+export const isSpread = ({ furtherOrders, shares }: InvoiceContext) => furtherOrders.length + shares.length > 0;
+
+/** The lines that are for the matched order. Of an invoice for several, those are the ones that name it. */
+export function linesForOrder(context: InvoiceContext): ReadLine[] {
+  const { read, order } = context;
+  if (!order || read.lines.length > MAX_CHECKED_LINES) return [];
+  if (!isSpread(context)) return read.lines;
+  return read.lines.filter((line) => orderNumbersOfLine(line)[0] === order.purchase.number);
+}
+
+const netOfLines = (lines: readonly ReadLine[]) => lines.reduce((sum, { net }) => sum.plus(net ?? 0), new Big(0));
+
+/** The last order takes the rest. Any other takes its lines' part, or else what is not invoiced on it yet. */
+function shareOf(context: InvoiceContext, whole: Money): Money {
+  const { read, order, shares, furtherOrders } = context;
+  const rest = shares.reduce((left, { amount }) => left - amount.minor, whole.minor);
+  if (!order || furtherOrders.length === 0) return { ...whole, minor: rest };
+
+  const [own, all] = [netOfLines(linesForOrder(context)), netOfLines(read.lines)];
+  const uninvoiced = orderPrice(order.purchase).amount.minor - balanceBeforeDiscounts(order.purchase).invoiced.minor;
+  const share = own.eq(0) || all.eq(0) ? uninvoiced : scale(whole, own.div(all)).minor;
+  return { ...whole, minor: share / rest > 0 && share / rest < 1 ? share : rest };
+}
+
+/** An e-invoice that sets no term is due at once. Any other may have a term that was not read. */
+function dueDateOf({ read: { dueDate, issuedOn }, source, order }: InvoiceContext): Day | undefined {
+  if (dueDate || !issuedOn) return dueDate ?? undefined;
+  const days = order && supplierOf(selectedOffer(order.purchase), order.data).paymentDays;
+  if (typeof days === 'number') return addDays(issuedOn, days);
+  return order && source === 'e_invoice' ? issuedOn : undefined;
+}
+
+/** The best discount that can still be had. One on a part of the invoice becomes a smaller one on all of it. */
+function discountOf({ read, company }: InvoiceContext, whole: Money): InvoiceValues {
+  const usable = read.discounts.flatMap(({ percent, until, base }) => {
+    const part = base && toBig(whole).gt(base) ? new Big(base).div(toBig(whole)) : 1;
+    const onWhole = new Big(percent).times(part).round(2, Big.roundDown);
+    const isValid = until && until >= (read.issuedOn ?? until) && onWhole.gt(0) && onWhole.lt(100);
+    return isValid ? { discountPercent: onWhole.toFixed(), discountUntil: until } : [];
+  });
+  return usable.find(({ discountUntil }) => discountUntil >= company.today) ?? usable.at(-1) ?? {};
+}
+
+function paymentTermsOf(context: InvoiceContext, whole: Money, amount: Money, prepaid: Money): InvoiceValues {
+  const { read, shares } = context;
+  // What was prepaid goes to the first shares.
+  const left = shares.reduce((minor, share) => minor - share.amount.minor, prepaid.minor);
+  if (read.alreadyPaid || left >= amount.minor) return { alreadyPaid: true };
+  return {
+    ...(left > 0 && { prepaid: toDecimal({ ...prepaid, minor: left }) }),
+    ...(read.directDebit && { directDebit: true }),
+    ...discountOf(context, whole),
+  };
+}
+
+/** What recording an incoming invoice enters. A field that cannot be told is left out. */
+export function invoiceValuesOf(context: InvoiceContext): InvoiceValues {
+  const { read, order, started, shares } = context;
+  const [firstShare] = shares;
+  const header = {
+    invoiceNumber: firstShare?.number ?? read.invoiceNumber ?? undefined,
+    issuedOn: firstShare?.issuedOn ?? read.issuedOn ?? undefined,
+    dueDate: dueDateOf(context),
+    // A request that was started from an invoice is always younger than it.
+    ...(started && started.id === order?.purchase.id && { backdated: true }),
+  };
+  const amounts = amountsOf(context);
+  const whole = firstShare?.sharedTotal ?? amounts?.amount;
+  if (!whole?.minor || whole.currency !== recordingCurrency(context))
+    return { ...header, alreadyPaid: read.alreadyPaid, directDebit: read.directDebit && !read.alreadyPaid };
+
+  const amount = shareOf(context, whole);
+  // A company that can recover tax says so on its orders.
+  const tax = order && orderPrice(order.purchase).recoverableTax?.minor ? amounts?.tax : undefined;
+  const [credited, another] = invoicesNamedBy(read, order?.purchase);
+  return {
+    ...header,
+    invoiceAmount: toDecimal(amount),
+    ...(tax && { recoverableTax: toDecimal(scale(tax, new Big(amount.minor).div(whole.minor))) }),
+    ...(amount.minor !== whole.minor && { sharedInvoice: true, sharedTotal: toDecimal(whole) }),
+    ...(amount.minor > 0
+      ? paymentTermsOf(context, whole, amount, amounts?.prepaid ?? { ...whole, minor: 0 })
+      : credited && !another && { creditsInvoiceId: credited.id }),
+  };
+}
+
+/** Lays a caller's fields over the values, and adjusts those values that depend on them. */
+export function withOverrides(values: InvoiceValues, given: Partial<InvoiceInput>, currency: string) {
+  const { invoiceAmount: proposed, recoverableTax: tax } = values;
+  const isCredit = Number(given.invoiceAmount ?? proposed) < 0;
+  const dependent: Partial<InvoiceInput> = {
+    ...(given.invoiceAmount &&
+      proposed &&
+      tax && { recoverableTax: toDecimal(money(new Big(tax).times(given.invoiceAmount).div(proposed), currency)) }),
+    ...(given.sharedInvoice !== undefined && {
+      sharedTotal: given.sharedInvoice ? (values.sharedTotal ?? proposed) : null,
+    }),
+    ...((isCredit || given.directDebit) && { alreadyPaid: false }),
+    ...((isCredit || given.alreadyPaid) && { directDebit: false }),
+    ...((isCredit || given.alreadyPaid !== undefined || Number(given.invoiceAmount) < Number(proposed)) && {
+      prepaid: null,
+    }),
+    ...((isCredit || given.discountPercent === null) && { discountPercent: null, discountUntil: null }),
+    ...(!isCredit && { creditsInvoiceId: null }),
+  };
+  return { ...values, ...dependent, ...given };
+}
