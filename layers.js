@@ -9,6 +9,7 @@ export const LAYERS = {
       'requests',
       'batch-approval',
       'sourcing',
+      'suggestions',
       'orders',
       'evaluation',
       'goods-in',
@@ -44,7 +45,7 @@ export const LAYERS = {
   ].flat(),
   'apps/mobile/components': [
     ['navigation', 'home', 'profile', 'notifications', 'sign-in', 'goods-in', 'detail', 'editor'],
-    ['evaluation', 'finance', 'delivery', 'decisions', 'order', 'offers', 'quotes'],
+    ['evaluation', 'finance', 'delivery', 'decisions', 'reviews', 'order', 'offers', 'quotes'],
     ['requests', 'batch-approval', 'documents', 'files', 'actions', 'suppliers', 'people', 'budget', 'warnings'],
     ['form', 'Skeleton', 'ui', '*'],
   ].flat(),

@@ -108,6 +108,7 @@ export * from './src/requests/comments';
 export * from './src/requests/delete-file';
 export * from './src/requests/estimate';
 export * from './src/requests/file-schemas';
+export * from './src/requests/line-suggestions';
 export * from './src/requests/request-number';
 export * from './src/requests/request-validation';
 export * from './src/requests/schemas';

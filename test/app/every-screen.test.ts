@@ -95,7 +95,7 @@ test('the request editor, the detail and the first decisions', async ({ company,
   await app.sheet.press('Keep editing');
   await app.finish('Save line');
   await app.press('Submit');
-  await app.sees('Check the 3 marked fields');
+  await app.sees('Check the marked field');
   await inspect(app, 'The editor with faults');
 
   await app.visit(pathOf(own));

@@ -20,7 +20,7 @@ import { proposedServer } from '@/environment/server-address';
 import '@/i18n';
 import { useAlerts } from '@/queries/alerts';
 import { createQueryClient, openCache } from '@/queries/offline-cache';
-import { useCostCentres } from '@/queries/company';
+import { useCategories, useCostCentres } from '@/queries/company';
 import { useRemoveOutdatedDrafts } from '@/queries/drafts';
 import { useLiveUpdates } from '@/queries/live-updates';
 import { useFreshUser } from '@/queries/people';
@@ -99,6 +99,7 @@ function DataSync() {
   usePrefetchForOffline();
   useRemoveOutdatedDrafts();
   useCostCentres();
+  useCategories();
   useLiveUpdates();
   useAlerts();
   useDeviceRegistration();

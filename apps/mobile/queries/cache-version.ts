@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 /** Every kind of answer that is kept on the device. */
 const CACHED_SCHEMAS = [
+  core.Category,
   core.ListedCostCentre,
   core.DelegationView,
   core.ExchangeRate,

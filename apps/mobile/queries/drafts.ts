@@ -8,7 +8,15 @@ import type { LocalFile } from '@/device/types';
 import { NOT_PERSISTED } from './offline-cache';
 import { requestKeys } from './requests';
 
-export type DraftValues = Omit<RequestInput, 'fileIds'>;
+export interface DraftValues extends Omit<RequestInput, 'fileIds'> {
+  categoryId: string;
+  suggestedSupplierId: string;
+  /** Kept so that the draft can show it offline. */
+  suggestedSupplierName: string;
+}
+
+/** Also fills in the drafts of an earlier release, which lack these fields. */
+export const NOTHING_CHOSEN = { categoryId: '', suggestedSupplierId: '', suggestedSupplierName: '' };
 
 /** A line whose sheet is still open, exactly as typed. An index past the last line means a new line. */
 export interface OpenLine {
@@ -69,7 +77,9 @@ export function useStoredDraft(id: string) {
   const key = prefixFor(useUser()) + id;
   async function open() {
     const draft = await read(key);
-    return draft && { ...draft, files: await Promise.all(draft.files.map(draftFiles.reopen)) };
+    if (!draft) return null;
+    const files = await Promise.all(draft.files.map(draftFiles.reopen));
+    return { ...draft, values: { ...NOTHING_CHOSEN, ...draft.values }, files };
   }
   return useQuery({
     queryKey: ['drafts', 'opened', id],
@@ -125,13 +135,18 @@ export function useRemoveDrafts() {
   return () => enqueue(async () => Promise.all((await keysUnder(prefix)).map((key) => write(key, null))));
 }
 
-export function draftValuesOf({
-  title,
-  neededBy,
-  costCentre,
-  currency,
-  justification,
-  lines,
-}: RequestDetail): DraftValues {
-  return { title, neededBy, costCentre, currency, justification, lines: lines.map((line) => LineInput.parse(line)) };
+export function draftValuesOf(request: RequestDetail): DraftValues {
+  const { title, neededBy, costCentre, currency, justification } = request;
+  const supplier = request.suggestedSupplier?.active ? request.suggestedSupplier : undefined;
+  return {
+    categoryId: request.categoryId ?? '',
+    suggestedSupplierId: supplier?.id ?? '',
+    suggestedSupplierName: supplier?.name ?? '',
+    title,
+    neededBy,
+    costCentre,
+    currency,
+    justification,
+    lines: request.lines.map((line) => LineInput.parse(line)),
+  };
 }

@@ -1,3 +1,4 @@
+import type { UserQuery } from '@countersign/core';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useAccount } from '@/context/account';
@@ -5,8 +6,11 @@ import { useApi } from '@/context/services';
 import { NOT_PERSISTED } from './offline-cache';
 import { pagedQuery } from './paging';
 
-export function usePeople(q: string) {
-  return useInfiniteQuery({ ...pagedQuery(['people'], useApi().users.list, { q }), placeholderData: keepPreviousData });
+export function usePeople(filter: Pick<UserQuery, 'q' | 'active'>) {
+  return useInfiniteQuery({
+    ...pagedQuery(['people'], useApi().users.list, filter),
+    placeholderData: keepPreviousData,
+  });
 }
 
 /** Follows changes to this person's roles, limit and company. */

@@ -86,6 +86,8 @@ export function createApi(connection: Connection) {
       correctCategory: action<typeof core.CategoryCorrection>('/category'),
       approvalPreview: (params: core.ApprovalPreviewQuery) =>
         call<core.ApprovalPreview>('GET', '/approval-preview', { params }),
+      lineSuggestions: (params: core.LineSuggestionQuery) =>
+        call<core.LineSuggestions>('GET', '/line-suggestions', { params }),
       cancel: action<typeof core.CommentInput>('/cancel'),
       comment: ({ id, key, fingerprint }: Omit<WriteTarget, 'version'>, data: core.NewCommentInput) =>
         call<core.RequestDetail>('POST', `${pathTo('/requests', id)}/comments`, { data, key, fingerprint }),
@@ -201,6 +203,7 @@ export function createApi(connection: Connection) {
       ...resourceCalls<core.Supplier, core.SupplierQuery, typeof core.SupplierInput, typeof core.SupplierChange>(
         '/suppliers',
       ),
+      leadTime: (id: string) => call<core.LastLeadTime>('GET', `${pathTo('/suppliers', id)}/lead-time`),
       scores: (id: string) => call<core.SupplierScores>('GET', `${pathTo('/suppliers', id)}/scores`),
       hold: (id: string, data: z.input<typeof core.CommentInput>) =>
         call<core.SupplierHold>('POST', `${pathTo('/suppliers', id)}/hold`, { data }),

@@ -46,8 +46,8 @@ export const OTHER_FORMS = {
 
   LineSheet: ({ requester }) => ({
     ...addingLines(requester),
-    open: ['Add line'],
-    fill: { Description: 'File', Quantity: '3', 'Estimated unit price': '10' },
+    open: ['Add line', 'Add a link'],
+    fill: { Description: 'File', Quantity: '3', 'Estimated unit price': '10', Link: 'birch.test/file' },
     submit: 'Save line',
   }),
 

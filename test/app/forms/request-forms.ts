@@ -46,6 +46,22 @@ export const REQUEST_FORMS = {
     shows: ['Hugo Head: “Wrong figures”'],
   }),
 
+  CategorySheet: ({ admin, head, submitted }) => ({
+    by: head,
+    async prepare() {
+      if ((await admin.categories.list()).items.length === 0) await admin.categories.create({ name: 'Tools' });
+      return submitted();
+    },
+    open: ['More actions', 'Correct category', 'Category', 'Tools'],
+    submit: 'Save category',
+    stored: { category: { name: 'Tools' } },
+    shows: ['Category corrected', 'cost centre WS · Tools'],
+    race: {
+      change: (request) => head.requests.decide(request, { outcome: 'approved' }),
+      refused: 'Changed by someone else',
+    },
+  }),
+
   AddCommentSheet: ({ requester, head, submitted }) => ({
     by: requester,
     prepare: submitted,

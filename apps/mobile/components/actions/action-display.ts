@@ -24,8 +24,19 @@ function awaitedActions(request: RequestDetail): Button<UiAction>[] {
   return buttons.filter((button) => actionEntry(button.name).isAwaited?.(request, button) ?? true);
 }
 
+export const isReview = (name: string) => name === 'approve_review' || name === 'refuse_review';
+
+export const isAskedToReview = ({ actions }: RequestDetail) => actions.some(({ name }) => isReview(name));
+
+/** A review has the bar to itself. What the reviewer can do in other roles is in the menu until they have given it. */
 export function requestBarActions(request: RequestDetail): Button<UiAction>[] {
-  return awaitedActions(request).filter(({ name }) => actionEntry(name).inBar?.(request));
+  const inBar = awaitedActions(request).filter(({ name }) => actionEntry(name).inBar?.(request));
+  return isAskedToReview(request) ? inBar.filter(({ name }) => isReview(name)) : inBar;
+}
+
+export function menuActions(request: RequestDetail): Button<UiAction>[] {
+  const inBar = new Set<UiAction | undefined>(requestBarActions(request).map(({ name }) => name));
+  return listedActions(request).filter(({ name }) => !inBar.has(name) && !inBar.has(actionEntry(name).sameAs));
 }
 
 export function financeBarActions(request: RequestDetail): Button<UiAction>[] {

@@ -61,12 +61,16 @@ interface ActionEntry {
   /** Adds a button that the server lists on the order or an offer, and not on the request. */
   isOffered?: (request: RequestDetail) => boolean;
 
+  /** It is left out while this other action, which does the same, is offered too. */
+  sameAs?: UiAction;
+
   // What a press does. Each action has one of these.
   screen?: RequestScreenName;
   decision?: Decision;
   /** Opens this sheet on the Finance screen. */
   financeSheet?: StackRoutes['Finance']['record'];
   offerSheet?: 'validity' | 'approval';
+  requestSheet?: 'category';
   orderSheet?: 'confirmation' | 'ending' | 'reorder';
   /** Saves this status on the offer. */
   offerStatus?: OfferChange['status'];
@@ -131,7 +135,18 @@ const textsForLoss = (name: 'ask_approver' | 'withdraw_ask' | 'decline_ask') => 
 export const ACTIONS = {
   edit: { icon: 'pencil-outline', inBar: atStages('request'), screen: 'EditRequest' },
   pre_approve: { icon: 'check', inBar: atStages('pre_approval'), decision: approvalDecision('approved', 'green') },
-  approve_review: { icon: 'check', inBar: () => true, decision: reviewDecision('approved', 'green') },
+  approve_review: {
+    icon: 'check',
+    texts: (request) =>
+      whileSourcing(request)
+        ? undefined
+        : {
+            question: t('action.approve_review.forChange.question'),
+            effect: t('action.approve_review.forChange.effect'),
+          },
+    inBar: () => true,
+    decision: reviewDecision('approved', 'green'),
+  },
   final_approve: { icon: 'check', inBar: atStages('final_approval'), decision: approvalDecision('approved', 'green') },
   extend_offer: {
     icon: 'calendar-arrow-right',
@@ -153,6 +168,7 @@ export const ACTIONS = {
     icon: 'undo-variant',
     texts: textsNamingRequester('return'),
     inBar: atStages('pre_approval'),
+    sameAs: 'refuse_review',
     decision: approvalDecision('returned', 'amber'),
   },
   refuse_review: {
@@ -168,7 +184,7 @@ export const ACTIONS = {
     inBar: () => true,
     decision: reviewDecision('returned', 'amber'),
   },
-  correct_category: { icon: 'pencil-outline' },
+  correct_category: { icon: 'label-outline', requestSheet: 'category' },
   reject: {
     icon: 'close-circle-outline',
     danger: true,
@@ -189,6 +205,7 @@ export const ACTIONS = {
     danger: true,
     inBar: onceApproved,
     isAwaited: isOthersChange,
+    sameAs: 'refuse_review',
     decision: changeDecision('rejected', 'red'),
   },
   change_order: { icon: 'pencil-outline', screen: 'ChangeOrder' },

@@ -9,6 +9,7 @@ import { LinkedTotalBanner } from '@/components/offers/LinkedTotalBanner';
 import { showConvertedTotal } from '@/components/order/order-labels';
 import { Proposal } from '@/components/order/WaitingChange';
 import { showActor } from '@/components/people/person-labels';
+import { OwnReviews } from '@/components/reviews/Reviews';
 import { Banner } from '@/components/ui/Banner';
 import { EXCESS_ICONS } from '@/components/ui/status-icons';
 import { Note } from '@/components/ui/Text';
@@ -69,6 +70,7 @@ export function DecisionSheet({ request, decision, onClose }: DecisionSheetProps
         </Banner>
       )}
       {isSigning(decision) && <LinkedTotalBanner request={request} total={(excess ?? request).linkedTotal} />}
+      {decision === 'approve_review' && <OwnReviews request={request} />}
       {change && request.order && <Proposal request={request} order={request.order} />}
       {decision === 'approve_change' && offer && <AdvanceBanner offer={{ ...offer, amount: total.amount }} />}
       {decision === 'final_approve' && offer && <AdvanceBanner offer={offer} />}

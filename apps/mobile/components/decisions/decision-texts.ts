@@ -1,6 +1,6 @@
 import { SIGNINGS, type ExcessView, type RequestDetail } from '@countersign/core';
 import { t } from 'i18next';
-import { actionLabel } from '@/components/actions/action-display';
+import { actionLabel, isReview } from '@/components/actions/action-display';
 import { actionEntry, ACTIONS, type ActionWith } from '@/components/actions/action-table';
 import { showActor } from '@/components/people/person-labels';
 import { STAGE_ICONS } from '@/components/ui/status-icons';
@@ -22,7 +22,7 @@ export function excessFor(decision: DecisionName, request: RequestDetail): Exces
 /** The waiting change, if the decision is about it. */
 export function changeFor(decision: DecisionName, { order }: RequestDetail) {
   const isAboutChange = decision === 'approve_change' || decision === 'reject_change' || decision === 'withdraw_change';
-  return isAboutChange ? order?.change : undefined;
+  return isAboutChange || isReview(decision) ? order?.change : undefined;
 }
 
 export function signaturesFor(decision: DecisionName, request: RequestDetail) {

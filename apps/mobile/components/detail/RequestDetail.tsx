@@ -16,6 +16,7 @@ import { WaitingChange } from '@/components/order/WaitingChange';
 import { showConvertedTotal, showEnding } from '@/components/order/order-labels';
 import { OutcomeBanner } from '@/components/requests/OutcomeBanner';
 import { RequestScreen } from '@/components/requests/RequestScreen';
+import { Reviews } from '@/components/reviews/Reviews';
 import type { ScreenProps } from '@/components/routes';
 import { Badges, StageBadge, StatusBadge } from '@/components/ui/Badge';
 import { RenderGradually } from '@/components/ui/RenderGradually';
@@ -67,7 +68,7 @@ interface ContentsProps {
   onStart: (name: UiAction) => void;
 }
 
-/** The order and the budget are above the timeline only while the next action depends on them. */
+/** The order, the reviews and the budget are above the timeline only while the next action depends on them. */
 const Contents = memo(function Contents({ request, onStart }: ContentsProps) {
   const { stage, status, order, finance } = request;
   const orderMatters = stage === 'delivery' || (order !== null && (order.endedOn !== null || hasUnsentRevision(order)));
@@ -76,6 +77,7 @@ const Contents = memo(function Contents({ request, onStart }: ContentsProps) {
     Boolean(order?.change) ||
     finance?.excesses.some(({ waitsForApprover }) => waitsForApprover);
   const orderCard = order && <OrderStatus request={request} order={order} onStart={onStart} />;
+  const reviewsCard = request.reviews.length > 0 && <Reviews request={request} />;
   const budgetCard = request.budget && <BudgetEffect request={request} />;
   return (
     <Body>
@@ -85,6 +87,7 @@ const Contents = memo(function Contents({ request, onStart }: ContentsProps) {
       {isSigner(request) && <LinkedTotalBanner request={request} total={request.linkedTotal} />}
       <WarningChips request={request} />
       {order && <WaitingChange request={request} order={order} onStart={onStart} />}
+      {awaitingDecision && reviewsCard}
       <Signatures request={request} />
       {orderMatters && orderCard}
       {finance && <FinanceSummary request={request} finance={finance} />}
@@ -96,6 +99,7 @@ const Contents = memo(function Contents({ request, onStart }: ContentsProps) {
       <RenderGradually>
         <RequestSections request={request} />
         {!orderMatters && orderCard}
+        {!awaitingDecision && reviewsCard}
         {!awaitingDecision && budgetCard}
       </RenderGradually>
     </Body>
@@ -117,7 +121,10 @@ function Overview({ request }: { request: RequestDetail }) {
       </Heading>
       <View>
         <Note>{dotted(requester.name, t('detail.neededBy', { day: showDay(neededBy) }))}</Note>
-        <Note>{dotted(department, t('detail.costCentre', { code: costCentre }))}</Note>
+        <Note>{dotted(department, t('detail.costCentre', { code: costCentre }), request.category?.name)}</Note>
+        {request.suggestedSupplier && !request.order && (
+          <Note>{t('detail.suggestedSupplier', { name: request.suggestedSupplier.name })}</Note>
+        )}
         {request.laterBudgetYear && <LaterBudgetNote yearName={request.laterBudgetYear} />}
       </View>
       <View className="flex-row flex-wrap items-baseline gap-x-2">

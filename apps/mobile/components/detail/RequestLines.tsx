@@ -1,5 +1,6 @@
 import { estimatedTotal, lineTotal, type LineView, type RequestDetail } from '@countersign/core';
 import { t } from 'i18next';
+import { isAskedToReview } from '@/components/actions/action-display';
 import { LineReceipts } from '@/components/delivery/LineReceipts';
 import { expectsGoods } from '@/components/delivery/ordered-lines';
 import { showLinePrice } from '@/components/requests/LineRow';
@@ -8,6 +9,7 @@ import { Collapsible } from '@/components/ui/Collapsible';
 import { Row } from '@/components/ui/Row';
 import { Note, Text } from '@/components/ui/Text';
 import { dotted, showMoney, showQuantity } from '@/i18n/format';
+import { LineLink } from './LineLink';
 
 const LINES_SHOWN_AT_FIRST = 10;
 
@@ -19,7 +21,7 @@ const asOrdered = (line: LineView): LineView => ({
 
 /**
  * What is being bought: at the order's prices where it has them, and otherwise at the estimates.
- * A short list starts open until the request is pre-approved.
+ * A short list starts open until the request is pre-approved, for a reviewer, and while a buyer needs its links.
  */
 export function RequestLines({ request }: { request: RequestDetail }) {
   const { stage, lines, order, orderState, deliveries } = request;
@@ -29,13 +31,15 @@ export function RequestLines({ request }: { request: RequestDetail }) {
   const showsReceipts =
     (deliveries.length > 0 || orderState === 'ended') &&
     lines.some((line) => line.receivedQty !== line.orderedQty || line.returnedQty !== '0');
+  const linksMatter = (stage === 'offer' || orderState === 'not_ordered') && lines.some(({ link }) => link);
+  const linesMatter = stage === 'request' || stage === 'pre_approval' || isAskedToReview(request) || linksMatter;
   return (
     <RowsCard>
       <Collapsible
         icon="format-list-bulleted"
         title={t('detail.lines')}
         summary={dotted(String(lines.length), showMoney(estimatedTotal(lines.map(shown), currency)))}
-        openAtFirst={(stage === 'request' || stage === 'pre_approval') && lines.length <= LINES_SHOWN_AT_FIRST}
+        openAtFirst={linesMatter && lines.length <= LINES_SHOWN_AT_FIRST}
       >
         <Divided>
           {lines.map((line) => (
@@ -47,6 +51,7 @@ export function RequestLines({ request }: { request: RequestDetail }) {
             >
               {order && line.orderedQty !== line.quantity && <OtherQuantity line={line} priced={priced} />}
               {showsReceipts && <LineReceipts line={asOrdered(line)} moreMayCome={expectsGoods(request)} />}
+              {line.link && <LineLink line={line} />}
             </Row>
           ))}
         </Divided>

@@ -1,7 +1,7 @@
 import type { RequestDetail } from '@countersign/core';
 import { t } from 'i18next';
 import { useState } from 'react';
-import { actionLabel, listedActions, requestBarActions } from '@/components/actions/action-display';
+import { actionLabel, menuActions } from '@/components/actions/action-display';
 import { actionEntry, ACTIONS, type UiAction } from '@/components/actions/action-table';
 import { DOCUMENT_ICONS, DocumentSheet } from '@/components/documents/DocumentSheet';
 import { useOrderAgain } from '@/components/requests/new-request';
@@ -42,7 +42,6 @@ function MenuSheet({ request, onStart, onDocument, onClose }: MenuSheetProps) {
   const online = useOnline();
   const { refresh } = useRefresh();
   const orderAgain = useOrderAgain(request);
-  const inBar = requestBarActions(request);
   const documents: DocumentKind[] = request.order ? ['order', 'dossier'] : ['dossier'];
   const closingAfter = (work: () => void) => () => {
     work();
@@ -51,19 +50,17 @@ function MenuSheet({ request, onStart, onDocument, onClose }: MenuSheetProps) {
   return (
     <Sheet title={request.number} text={request.title} onClose={onClose}>
       <Menu>
-        {listedActions(request)
-          .filter((action) => !inBar.includes(action))
-          .map(({ name, enabled, reason }) => (
-            <MenuItem
-              key={name}
-              icon={ACTIONS[name].icon}
-              label={actionLabel(name, request)}
-              note={reason}
-              danger={actionEntry(name).danger}
-              disabled={!enabled || !online}
-              onPress={closingAfter(() => onStart(name))}
-            />
-          ))}
+        {menuActions(request).map(({ name, enabled, reason }) => (
+          <MenuItem
+            key={name}
+            icon={ACTIONS[name].icon}
+            label={actionLabel(name, request)}
+            note={reason}
+            danger={actionEntry(name).danger}
+            disabled={!enabled || !online}
+            onPress={closingAfter(() => onStart(name))}
+          />
+        ))}
         {orderAgain && (
           <MenuItem
             icon="repeat"

@@ -35,6 +35,7 @@ const ENTRY_ICONS: Partial<Record<TimelineKind, TonedIcon>> = {
   invitation_unconfirmed: { icon: 'help', tone: 'amber' },
   rejected: { icon: 'close', tone: 'red' },
   returned: { icon: 'undo-variant', tone: 'amber' },
+  category_corrected: { icon: 'label-outline', tone: 'grey' },
   cancelled: { icon: 'cancel', tone: 'grey' },
   invitation_revoked: { icon: 'cancel', tone: 'grey' },
   quote_declined: { icon: 'close', tone: 'grey' },
@@ -62,8 +63,9 @@ const ENTRY_ICONS: Partial<Record<TimelineKind, TonedIcon>> = {
   file_deleted: { icon: 'trash-can-outline', tone: 'grey' },
 };
 
-/** These change what is bought, so a shortened timeline keeps them. */
+/** These change what is bought or who agreed to it, so a shortened timeline keeps them. */
 const ALWAYS_SHOWN: TimelineKind[] = [
+  'reviewed',
   'split',
   'split_off',
   'reordered',

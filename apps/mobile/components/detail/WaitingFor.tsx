@@ -1,7 +1,8 @@
 import { STAGES, WORKING_STAGES, type Named, type RequestDetail } from '@countersign/core';
 import { t } from 'i18next';
 import { availabilityOf } from '@/components/actions/action-availability';
-import { showActor } from '@/components/people/person-labels';
+import { isAskedToReview } from '@/components/actions/action-display';
+import { allOf, anyOf, showActor } from '@/components/people/person-labels';
 import { Avatar } from '@/components/ui/Avatar';
 import { Banner } from '@/components/ui/Banner';
 import { Panel } from '@/components/ui/Card';
@@ -10,23 +11,19 @@ import { Row } from '@/components/ui/Row';
 import { useUser } from '@/context/account';
 import { dotted, isJustNow, showAmount, showDuration } from '@/i18n/format';
 
-const MAX_NAMES = 3;
-
-/** "A", "A or B", "A, B or C", and then "A, B or 4 others". Hermes, the phones' engine, has no `Intl.ListFormat`. */
-function anyOf(names: string[]): string {
-  const first = names.slice(0, Math.min(names.length, MAX_NAMES) - 1);
-  const [last = '', ...more] = names.slice(first.length);
-  if (more.length > 0) return t('waitingFor.namesOrMore', { first, count: more.length + 1 });
-  return first.length > 0 ? t('waitingFor.namesOrLast', { first, last }) : last;
-}
+const countOpen = (reviews: RequestDetail['reviews']) => reviews.filter(({ status }) => status === 'open').length;
 
 function showWithMe(absent: Named | undefined, duration: string | false): string {
   if (absent) return dotted(t('waitingFor.youAsDeputy', { absent: absent.name }), duration);
   return duration ? t('waitingFor.youSince', { duration }) : t('waitingFor.you');
 }
 
-function showWithOthers(people: RequestDetail['waitingFor']['people'], duration: string | false): string {
-  const names = anyOf(people.map(({ name, onBehalfOf }) => showActor(name, onBehalfOf)));
+function showWithOthers(
+  people: RequestDetail['waitingFor']['people'],
+  duration: string | false,
+  list: typeof anyOf,
+): string {
+  const names = list(people.map(({ name, onBehalfOf }) => showActor(name, onBehalfOf)));
   // "With Bea for Aron for 2 days" would be hard to read.
   if (duration && people.every(({ onBehalfOf }) => !onBehalfOf))
     return t('waitingFor.othersSince', { names, duration });
@@ -34,7 +31,7 @@ function showWithOthers(people: RequestDetail['waitingFor']['people'], duration:
 }
 
 /** Who has the request, and for how long: this person, or else those who can act, by name. */
-export function useWaitingFor({ waitingFor: { people, since } }: RequestDetail) {
+export function useWaitingFor({ waitingFor: { people, since }, reviews, stage }: RequestDetail) {
   const user = useUser();
   if (!since || people.length === 0) return undefined;
 
@@ -43,9 +40,13 @@ export function useWaitingFor({ waitingFor: { people, since } }: RequestDetail) 
   const hasDeputy = ({ id }: Named) => people.some(({ onBehalfOf }) => onBehalfOf?.id === id);
   const assignees = me ? [me] : people.filter((person) => person.onBehalfOf ?? !hasDeputy(person));
   const duration = !isJustNow(since) && showDuration(since);
+  // Each review waits for someone, and at the Offer stage the buyers work meanwhile.
+  const severalMustAct = countOpen(reviews) + Number(stage === 'offer') > 1;
   return {
     person: assignees.length === 1 ? assignees[0]?.name : undefined,
-    sentence: me ? showWithMe(me.onBehalfOf, duration) : showWithOthers(assignees, duration),
+    sentence: me
+      ? showWithMe(me.onBehalfOf, duration)
+      : showWithOthers(assignees, duration, severalMustAct ? allOf : anyOf),
   };
 }
 
@@ -70,6 +71,7 @@ function AssigneePanel({ request }: { request: RequestDetail }) {
 
   const step = STAGES.indexOf(request.stage) + 1;
   const finalApproval = availabilityOf(request, request.order?.change ? 'approve_change' : 'final_approve');
+  const openReviews = countOpen(request.reviews);
   // A deputy may be acting with a lent limit.
   const limit = finalApproval.onBehalfOf
     ? t('waitingFor.withinDeputyLimit')
@@ -88,6 +90,9 @@ function AssigneePanel({ request }: { request: RequestDetail }) {
         title={waiting.sentence}
         note={dotted(
           request.stage !== 'done' && t('waitingFor.step', { step, steps: WORKING_STAGES.length }),
+          isAskedToReview(request)
+            ? t('waitingFor.yourReview')
+            : openReviews > 0 && t('waitingFor.reviews', { count: openReviews }),
           finalApproval.enabled && limit,
           request.finance?.held && t('waitingFor.held'),
         )}

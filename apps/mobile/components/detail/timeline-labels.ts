@@ -8,6 +8,7 @@ import {
 import { t } from 'i18next';
 import { inBrief, showGoods, showOrderLine } from '@/components/order/order-labels';
 import { showActor } from '@/components/people/person-labels';
+import { showReviewName } from '@/components/reviews/review-labels';
 import { dotted, labelled, showAmount, showDate, showShortDay, toTyped } from '@/i18n/format';
 import { selectedOfferOf } from '@/queries/request-selectors';
 
@@ -40,12 +41,22 @@ function showEntryAmount(entry: TimelineEntry, request: RequestDetail): string |
     : shown;
 }
 
+/** What an entry is about: its reviews, its category, or the supplier, number or reference of its item. */
+function showEntrySubject(entry: TimelineEntry, request: RequestDetail): string | false | undefined {
+  const { kind, actor, subject, category, reviews = [] } = entry;
+  if (kind === 'reviewed') return dotted(...reviews.map(showReviewName));
+  const before =
+    kind === 'category_corrected' && earlierThan(entry, request).findLast((each) => each.category)?.category;
+  if (before && category) return t('timeline.totalChanged', { before: before.name, after: category.name });
+  return subject !== actor.name && !entry.requests && subject;
+}
+
 /** An entry's figures, for one line. */
 export function showEntryDetails(entry: TimelineEntry, request: RequestDetail): string {
-  const { kind, actor, subject, average, validUntil, dueOn, linkedTotal, revision, files = [] } = entry;
+  const { kind, average, validUntil, dueOn, linkedTotal, revision, files = [] } = entry;
   const dueText = entry.stage === 'offer' || entry.stage === 'final_approval' ? 'timeline.replyBy' : 'timeline.dueOn';
   return dotted(
-    subject !== actor.name && !entry.requests && subject,
+    showEntrySubject(entry, request),
     showEntryAmount(entry, request),
     linkedTotal && t('timeline.linkedTotal', { amount: showAmount(linkedTotal) }),
     average && t('evaluation.outOfFive', { score: toTyped(average) }),

@@ -1,16 +1,27 @@
-import { estimateFits, invalid, LineInput, lineTotal, type PricedLine } from '@countersign/core';
+import {
+  estimateFits,
+  invalid,
+  LineInput,
+  lineTotal,
+  unitPriceIn,
+  type LineSuggestion,
+  type PricedLine,
+} from '@countersign/core';
 import { msg } from '@countersign/messages';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FormSheet } from '@/components/form/FormSheet';
+import { OptionalField } from '@/components/form/OptionalField';
 import { TextField } from '@/components/form/TextField';
 import { useSubmission, useValidatedForm } from '@/components/form/validated-form';
 import { LinkButton } from '@/components/ui/Button';
 import { LabelledValue } from '@/components/ui/Row';
 import { SideBySide } from '@/components/ui/Section';
-import { fromTyped, showMoney, toTyped } from '@/i18n/format';
+import { fromTyped, showAmount, showMoney, toTyped, toTypedPrice } from '@/i18n/format';
+import { useRates } from '@/queries/company';
+import { LineSuggestions } from './LineSuggestions';
 
 interface LineSheetProps {
   /** Undefined for a new one. */
@@ -19,7 +30,7 @@ interface LineSheetProps {
   entered?: LineInput;
   currency: string;
   onType: (typed: LineInput) => void;
-  onSave: (line: LineInput) => void;
+  onSave: (line: LineInput, filledFrom?: LineSuggestion) => void;
   onRemove: () => void;
   onClose: () => void;
 }
@@ -31,13 +42,18 @@ const readNumbers = ({ quantity, estUnitPrice }: PricedLine) => ({
   estUnitPrice: fromTyped(estUnitPrice),
 });
 
+const withLinkText = (line: LineInput) => ({ ...line, link: line.link ?? '' });
+
 export function LineSheet({ line, entered, currency, onType, onSave, onRemove, onClose }: LineSheetProps) {
   const { t } = useTranslation();
-  const form = useValidatedForm<LineInput, LineInput>({
+  const { rates } = useRates();
+  const [describing, setDescribing] = useState(false);
+  const [picked, setPicked] = useState<LineSuggestion>();
+  const form = useValidatedForm<ReturnType<typeof withLinkText>, LineInput>({
     start: line
-      ? { ...line, quantity: toTyped(line.quantity), estUnitPrice: toTyped(line.estUnitPrice) }
-      : { description: '', quantity: '1', unit: t('line.usualUnit'), estUnitPrice: '' },
-    entered,
+      ? { ...withLinkText(line), quantity: toTyped(line.quantity), estUnitPrice: toTyped(line.estUnitPrice) }
+      : { description: '', quantity: '1', unit: t('line.usualUnit'), estUnitPrice: '', link: '' },
+    entered: entered && withLinkText(entered),
     focus: line ? undefined : 'description',
     read: (values) => ({ ...values, ...readNumbers(values) }),
     schema: LineInput,
@@ -53,9 +69,32 @@ export function LineSheet({ line, entered, currency, onType, onSave, onRemove, o
       }),
     [subscribe, onType],
   );
-  const submission = useSubmission(form, onSave);
-  const [quantity, estUnitPrice] = useWatch({ control: form.control, name: ['quantity', 'estUnitPrice'] });
+  const [description, quantity, estUnitPrice] = useWatch({
+    control: form.control,
+    name: ['description', 'quantity', 'estUnitPrice'],
+  });
+  const filledFrom = picked && description.includes(picked.description) ? picked : undefined;
+  const submission = useSubmission(form, (input) => onSave(input, filledFrom));
   const priced = Priced.safeParse(readNumbers({ quantity, estUnitPrice })).data;
+
+  const priceOf = ({ unitPrice }: LineSuggestion) =>
+    toTypedPrice(unitPriceIn(currency, unitPrice, rates) ?? '', currency);
+
+  function fillFrom(suggestion: LineSuggestion) {
+    const values = { ...suggestion, estUnitPrice: priceOf(suggestion), link: suggestion.link ?? '' };
+    for (const name of ['description', 'unit', 'estUnitPrice', 'link'] as const)
+      form.setValue(name, values[name], { shouldDirty: true });
+    form.clearErrors();
+    onType(form.getValues());
+    setPicked(suggestion);
+    setDescribing(false);
+  }
+
+  function priceHint() {
+    if (!filledFrom || filledFrom.unitPrice.currency === currency || estUnitPrice !== priceOf(filledFrom))
+      return undefined;
+    return t(estUnitPrice ? 'line.converted' : 'line.notConverted', { price: showAmount(filledFrom.unitPrice) });
+  }
 
   return (
     <FormSheet
@@ -65,7 +104,8 @@ export function LineSheet({ line, entered, currency, onType, onSave, onRemove, o
       onClose={onClose}
       submit={{ label: t('line.save'), icon: 'check', local: true, submission }}
     >
-      <TextField form={form} name="description" label={t('line.description')} />
+      <TextField form={form} name="description" label={t('line.description')} onTyped={() => setDescribing(true)} />
+      {describing && <LineSuggestions typed={description} onPick={fillFrom} />}
       <SideBySide>
         <TextField form={form} name="quantity" label={t('line.quantity')} inputMode="decimal" />
         <TextField form={form} name="unit" label={t('line.unit')} autoCapitalize="none" />
@@ -74,8 +114,20 @@ export function LineSheet({ line, entered, currency, onType, onSave, onRemove, o
         form={form}
         name="estUnitPrice"
         label={t('line.price')}
+        hint={priceHint()}
         inputMode="decimal"
         unit={currency}
+        onSubmitEditing={submission.run}
+      />
+      <OptionalField
+        form={form}
+        name="link"
+        prompt={t('line.addLink')}
+        label={t('line.link')}
+        hint={t('line.linkHint')}
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
         onSubmitEditing={submission.run}
       />
       <View className="px-1">

@@ -1,4 +1,4 @@
-import { MAX_LINES, type LineInput } from '@countersign/core';
+import { MAX_LINES, type LineInput, type LineSuggestion } from '@countersign/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -25,9 +25,11 @@ interface LinesProps {
   openLine?: OpenLine;
   onChange: (lines: LineInput[]) => void;
   onOpenLineChange: (line: OpenLine | undefined) => void;
+  /** A line that was filled in from an earlier purchase has been saved. */
+  onSuggestionUsed: (suggestion: LineSuggestion) => void;
 }
 
-export function Lines({ lines, currency, error, openLine, onChange, onOpenLineChange }: LinesProps) {
+export function Lines({ lines, currency, error, openLine, onChange, onOpenLineChange, onSuggestionUsed }: LinesProps) {
   const { t } = useTranslation();
   // An index past the last line means a new line.
   const [editing, setEditing] = useState(openLine?.index);
@@ -95,7 +97,10 @@ export function Lines({ lines, currency, error, openLine, onChange, onOpenLineCh
           line={lines[editing]}
           entered={entered}
           currency={currency}
-          onSave={(line) => replace(editing, line)}
+          onSave={(line, suggestion) => {
+            replace(editing, line);
+            if (suggestion) onSuggestionUsed(suggestion);
+          }}
           onRemove={() => replace(editing)}
           onType={(typed) => onOpenLineChange({ index: editing, typed })}
           onClose={close}

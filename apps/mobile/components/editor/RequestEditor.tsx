@@ -1,14 +1,15 @@
-import { caseless, type RequestDetail } from '@countersign/core';
+import { addDays, caseless, type RequestDetail } from '@countersign/core';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequestScreen } from '@/components/requests/RequestScreen';
 import type { ScreenProps } from '@/components/routes';
 import { Screen } from '@/components/ui/Screen';
-import { useUser } from '@/context/account';
+import { useToday, useUser } from '@/context/account';
 import { useApi } from '@/context/services';
 import { randomId } from '@/device/random';
 import { useCostCentres } from '@/queries/company';
-import { draftValuesOf, useStoredDraft } from '@/queries/drafts';
+import { draftValuesOf, NOTHING_CHOSEN, useStoredDraft } from '@/queries/drafts';
+import { useHome } from '@/queries/home';
 import { useRequestWrite, useSubmitRequest } from '@/queries/requests';
 import { RequestForm } from './RequestForm';
 
@@ -21,22 +22,32 @@ export function NewRequestScreen({ route, navigation }: ScreenProps<'NewRequest'
   return <Screen>{id && <NewRequest key={id} id={id} />}</Screen>;
 }
 
-/** The code of the department's cost centre, if it has just one. */
-function useOwnCostCentre(): string {
+const USUAL_DAYS_AHEAD = 14;
+
+/** The department's cost centre if it has just one, and otherwise that of the person's last request. */
+function useUsualCostCentre(): string {
   const own = caseless(useUser().department);
-  const { data: centres = [] } = useCostCentres();
-  const [first, second] = centres.filter(
-    ({ active, department }) => active && department && caseless(department) === own,
-  );
-  return first && !second ? first.code : '';
+  const centres = useCostCentres().data?.filter(({ active }) => active) ?? [];
+  const last = useHome().data?.recent[0]?.costCentre;
+  const [first, second] = centres.filter(({ department }) => department && caseless(department) === own);
+  return (first && !second ? first : centres.find(({ code }) => code === last))?.code ?? '';
 }
 
 function NewRequest({ id }: { id: string }) {
   const { currency } = useUser().company;
-  const costCentre = useOwnCostCentre();
+  const neededBy = addDays(useToday(), USUAL_DAYS_AHEAD);
+  const costCentre = useUsualCostCentre();
   const draft = useStoredDraft(id);
   const send = useSubmitRequest(id);
-  const [blank] = useState({ title: '', neededBy: '', costCentre, currency, justification: '', lines: [] });
+  const [blank] = useState({
+    ...NOTHING_CHOSEN,
+    title: '',
+    neededBy,
+    costCentre,
+    currency,
+    justification: '',
+    lines: [],
+  });
   if (draft.isPending) return null;
 
   return <RequestForm id={id} original={blank} draft={draft.data} send={send} />;

@@ -1,4 +1,13 @@
-import { checkNotPast, estimatedTotal, RequestInput, type LineInput, type RequestDetail } from '@countersign/core';
+import {
+  checkNotPast,
+  estimatedTotal,
+  MAX_TITLE_LENGTH,
+  RequestInput,
+  type Category,
+  type LineInput,
+  type LineSuggestion,
+  type RequestDetail,
+} from '@countersign/core';
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,11 +18,12 @@ import { CurrencyField } from '@/components/form/CurrencyField';
 import { DateField } from '@/components/form/DateField';
 import { ConfirmSheet } from '@/components/form/FormSheet';
 import { useLeaveWhen } from '@/components/form/leave-when-done';
-import { OptionList, PickerField } from '@/components/form/PickerField';
 import { FieldErrorCount, SubmitControl } from '@/components/form/SubmitControl';
+import { useSuggestedValue } from '@/components/form/suggested-value';
 import { TextField } from '@/components/form/TextField';
 import { useSubmission, useValidatedForm } from '@/components/form/validated-form';
 import { OutcomeBanner } from '@/components/requests/OutcomeBanner';
+import { CategoryField } from '@/components/reviews/CategoryField';
 import { useAppNavigation } from '@/components/routes';
 import { Banner } from '@/components/ui/Banner';
 import { Button, LinkButton } from '@/components/ui/Button';
@@ -25,13 +35,17 @@ import { SideBySide } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useToast } from '@/components/ui/Toast';
 import { useToday } from '@/context/account';
+import { useLayout } from '@/context/layout';
 import { showMoney } from '@/i18n/format';
-import { useCostCentres } from '@/queries/company';
+import { useCategories } from '@/queries/company';
 import type { Draft, DraftValues } from '@/queries/drafts';
 import { BudgetYearHint } from './BudgetYearHint';
-import { useDraftAutosave, type HeaderValues, type RequestFormState } from './draft-autosave';
+import { CostCentreField } from './CostCentreField';
+import { useDraftAutosave, type HeaderValues } from './draft-autosave';
 import { Lines } from './Lines';
 import { checkRepeatedSubmit } from './repeated-submit';
+import { nameSupplier, SuggestedSupplierField } from './SuggestedSupplierField';
+import { WhoIsAsked } from './WhoIsAsked';
 
 interface RequestFormProps {
   /** The draft's id. */
@@ -45,11 +59,22 @@ interface RequestFormProps {
 
 const headerOf = ({ lines: _, ...header }: DraftValues) => header;
 
+const titleFrom = ([first]: LineInput[]) => first?.description.slice(0, MAX_TITLE_LENGTH) ?? '';
+
+/** Null where none is needed. One that has been deactivated counts as not chosen, which the schema refuses. */
+function readCategory(categoryId: string, listed: Category[] | undefined): string | null {
+  if (!listed) return categoryId || null;
+  if (listed.length === 0) return null;
+  return listed.some(({ id }) => id === categoryId) ? categoryId : '';
+}
+
 export function RequestForm({ id, original, draft, returned, send }: RequestFormProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const toast = useToast();
   const today = useToday();
+  const { stacked } = useLayout();
+  const categories = useCategories().data;
   // Until they are edited, the lines follow the stored request as the fields do.
   const [editedLines, setLines] = useState(draft?.values.lines);
   const lines = editedLines ?? original.lines;
@@ -63,12 +88,20 @@ export function RequestForm({ id, original, draft, returned, send }: RequestForm
     start: headerOf(original),
     entered: draft ? headerOf(draft.values) : undefined,
     extraValues: { lines },
+    read: (values) => ({
+      ...values,
+      categoryId: readCategory(values.categoryId, categories),
+      suggestedSupplierId: values.suggestedSupplierId || null,
+    }),
     schema: RequestInput,
     check: ({ neededBy }) => checkNotPast('neededBy', neededBy, today),
   });
   const autosave = useDraftAutosave({ id, returned, original, draft, form, lines, files: uploads.files });
   const currency = useWatch({ control: form.control, name: 'currency' });
   const { errors } = useFormState({ control: form.control, name: 'lines' });
+  useSuggestedValue(form, 'title', titleFrom(lines));
+  const total = estimatedTotal(lines, currency);
+  const whoIsAsked = lines.length > 0 && <WhoIsAsked form={form} total={total} />;
 
   const submission = useSubmission(form, async (input) => {
     const request = await send({ ...input, fileIds: await uploads.sendAll() });
@@ -102,6 +135,12 @@ export function RequestForm({ id, original, draft, returned, send }: RequestForm
     form.clearErrors('lines');
   }
 
+  function fillFrom({ supplier, categoryId }: LineSuggestion) {
+    if (supplier && !form.getValues('suggestedSupplierId')) nameSupplier(form, supplier);
+    if (categoryId && !form.getValues('categoryId'))
+      form.setValue('categoryId', categoryId, { shouldValidate: form.getFieldState('categoryId').invalid });
+  }
+
   return (
     <>
       {!returned && (
@@ -129,6 +168,7 @@ export function RequestForm({ id, original, draft, returned, send }: RequestForm
         </SideBySide>
         <CostCentreField form={form} />
         <BudgetYearHint form={form} />
+        {Boolean(categories?.length) && <CategoryField form={form} name="categoryId" />}
         <TextField
           form={form}
           name="justification"
@@ -143,8 +183,11 @@ export function RequestForm({ id, original, draft, returned, send }: RequestForm
           openLine={draft?.openLine}
           onChange={changeLines}
           onOpenLineChange={autosave.keepOpenLine}
+          onSuggestionUsed={fillFrom}
         />
+        <SuggestedSupplierField form={form} />
         <FileChips uploads={uploads} />
+        {stacked && whoIsAsked}
         {returned && autosave.stored && (
           <LinkButton
             icon="undo-variant"
@@ -157,8 +200,9 @@ export function RequestForm({ id, original, draft, returned, send }: RequestForm
       <ActionBar>
         <SpaceBetween className="px-1">
           <Text colour="muted">{t('editor.total')}</Text>
-          <Text variant="title">{showMoney(estimatedTotal(lines, currency))}</Text>
+          <Text variant="title">{showMoney(total)}</Text>
         </SpaceBetween>
+        {!stacked && whoIsAsked}
         {autosave.failed && (
           <Banner urgent tone="red" icon="alert-circle-outline">
             {t('drafts.notSaved')}
@@ -193,31 +237,5 @@ export function RequestForm({ id, original, draft, returned, send }: RequestForm
         />
       )}
     </>
-  );
-}
-
-/** Free text while the company lists no cost centres. */
-function CostCentreField({ form }: { form: RequestFormState }) {
-  const { t } = useTranslation();
-  const { data: centres, isPending } = useCostCentres();
-  const label = t('editor.costCentre');
-  if (!isPending && !centres?.length) return <TextField form={form} name="costCentre" label={label} />;
-
-  const options = (centres ?? [])
-    .filter(({ active }) => active)
-    .map(({ code, name, department }) => ({
-      id: code,
-      title: `${code} ${name}`,
-      note: department === name ? '' : (department ?? ''),
-    }));
-  return (
-    <PickerField
-      form={form}
-      name="costCentre"
-      label={label}
-      nameOf={(code) => options.find(({ id }) => id === code)?.title ?? code}
-    >
-      {(picking) => <OptionList {...picking} options={options} searchHint={t('common.codeOrName')} />}
-    </PickerField>
   );
 }

@@ -1,18 +1,19 @@
 import { isWorthRetrying } from '@countersign/client';
-import { caseless, LineInput, type RequestDetail } from '@countersign/core';
+import { caseless, LineInput, type RequestDetail, type RequestInput } from '@countersign/core';
 import { t } from 'i18next';
 import type { Uploads } from '@/components/files/uploads';
-import type { DraftValues } from '@/queries/drafts';
 import { SavedEarlier } from '@/queries/failures';
 
-const contentOf = ({ title, neededBy, costCentre, currency, justification, lines }: DraftValues) =>
+const contentOf = (request: Omit<RequestInput, 'fileIds'>) =>
   JSON.stringify([
-    title,
-    neededBy,
-    caseless(costCentre),
-    currency,
-    justification,
-    lines.map((line) => LineInput.parse(line)),
+    request.title,
+    request.neededBy,
+    caseless(request.costCentre),
+    request.categoryId,
+    request.suggestedSupplierId,
+    request.currency,
+    request.justification,
+    request.lines.map((line) => LineInput.parse({ ...line, link: line.link ?? null })),
   ]);
 
 type Content = { name: string; sha256: string };
@@ -24,7 +25,7 @@ const isAmong = (files: Content[], { name, sha256 }: Content) =>
  * A draft that is sent again returns the request that the first try created, without any edits made
  * since. This attaches the files added since, and throws `SavedEarlier` to tell the person of any other difference.
  */
-export async function checkRepeatedSubmit(request: RequestDetail, sent: DraftValues, uploads: Uploads): Promise<void> {
+export async function checkRepeatedSubmit(request: RequestDetail, sent: RequestInput, uploads: Uploads): Promise<void> {
   const submitted = request.timeline.find(({ kind }) => kind === 'submitted')?.files ?? [];
   const wanted = await uploads.sendEach();
   let complete = contentOf(request) === contentOf(sent);

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
+import { LinkButton } from '@/components/ui/Button';
 import { NoMatches } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
 import type { IconName } from '@/components/ui/icon-set';
@@ -22,6 +23,8 @@ export interface PickerListProps {
 
 interface PickerFieldProps<Values extends FieldValues> extends FieldProps<Values> {
   icon?: IconName;
+  /** For a field that most people leave empty: a link with these words stands in for it while it is. */
+  prompt?: string;
   nameOf: (value: string) => string;
   /** The list, which opens in a sheet. */
   children: (picking: PickerListProps) => ReactNode;
@@ -33,6 +36,7 @@ export function PickerField<Values extends FieldValues>({
   label,
   hint,
   icon = 'chevron-down',
+  prompt,
   nameOf,
   children,
 }: PickerFieldProps<Values>) {
@@ -49,6 +53,19 @@ export function PickerField<Values extends FieldValues>({
     setOpen(false);
   }
 
+  const sheet = open && (
+    <Sheet tall title={label} onClose={() => setOpen(false)}>
+      {children({ value, onPick })}
+    </Sheet>
+  );
+  if (prompt && value === '') {
+    return (
+      <View className="-my-1.5 items-start px-1">
+        <LinkButton icon="plus-circle-outline" label={prompt} onPress={() => setOpen(true)} />
+        {sheet}
+      </View>
+    );
+  }
   return (
     <Field label={label} hint={hint} error={error?.message} change={showChange(form.changes?.fields[name], nameOf)}>
       <Touchable
@@ -59,11 +76,7 @@ export function PickerField<Values extends FieldValues>({
       >
         <PickedValue value={shown} placeholder={t('common.choose')} icon={icon} />
       </Touchable>
-      {open && (
-        <Sheet tall title={label} onClose={() => setOpen(false)}>
-          {children({ value, onPick })}
-        </Sheet>
-      )}
+      {sheet}
     </Field>
   );
 }

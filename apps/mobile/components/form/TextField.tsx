@@ -8,7 +8,14 @@ import { Field, type FieldProps } from './Field';
 
 type InputOptions = Pick<
   TextInputProps,
-  'placeholder' | 'multiline' | 'inputMode' | 'autoCapitalize' | 'autoCorrect' | 'autoFocus' | 'onSubmitEditing'
+  | 'placeholder'
+  | 'multiline'
+  | 'inputMode'
+  | 'autoCapitalize'
+  | 'autoCorrect'
+  | 'autoFocus'
+  | 'selectTextOnFocus'
+  | 'onSubmitEditing'
 >;
 
 export interface TextFieldProps<Values extends FieldValues> extends FieldProps<Values>, InputOptions {

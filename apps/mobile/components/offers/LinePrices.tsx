@@ -17,6 +17,8 @@ interface LinePricesProps {
   lines: LineView[];
   /** The offer that is being corrected. */
   offer?: OfferView;
+  /** The amount that a new offer started with, which the prices replace. */
+  estimate?: string;
 }
 
 /** Whether a column of fields is on show. It is once it was asked for, or any of them holds something. */
@@ -32,7 +34,7 @@ function useUnfolded({ control }: OfferFormState, column: 'unitPrice' | 'quantit
 }
 
 /** The offer editor's optional prices by line. */
-export function LinePrices({ form, lines, offer }: LinePricesProps) {
+export function LinePrices({ form, lines, offer, estimate }: LinePricesProps) {
   const { control, changes, setValue, setError, clearErrors, setFocus } = form;
   const [open, setOpen] = useUnfolded(form, 'unitPrice');
   const [withPacks, setWithPacks] = useUnfolded(form, 'quantity');
@@ -100,7 +102,7 @@ export function LinePrices({ form, lines, offer }: LinePricesProps) {
           />
         ))}
       </RowsCard>
-      <PriceSummary form={form} lines={lines} offer={offer} />
+      <PriceSummary form={form} lines={lines} offer={offer} estimate={estimate} />
       <View className="-my-1.5 items-start px-1">
         <LinkButton icon="trash-can-outline" colour="red" label={t('prices.remove')} onPress={removeAll} />
       </View>

@@ -1,4 +1,5 @@
 import { checkNotPast, checkRecoverableTax, convert, type OfferView, type RequestDetail } from '@countersign/core';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,6 +10,7 @@ import { useUploads } from '@/components/files/uploads';
 import { CurrencyField } from '@/components/form/CurrencyField';
 import { DateField } from '@/components/form/DateField';
 import { OptionalField } from '@/components/form/OptionalField';
+import { useSuggestedValue } from '@/components/form/suggested-value';
 import { TaxField } from '@/components/form/TaxField';
 import { TextField } from '@/components/form/TextField';
 import { useValidatedForm } from '@/components/form/validated-form';
@@ -22,11 +24,22 @@ import { Note } from '@/components/ui/Text';
 import { useToday, useUser } from '@/context/account';
 import { useLayout } from '@/context/layout';
 import { useApi } from '@/context/services';
-import { showMoney } from '@/i18n/format';
+import { showAmount, showMoney } from '@/i18n/format';
 import { useRates } from '@/queries/company';
+import { estimateOf } from '@/queries/request-selectors';
+import { useLastLeadTime } from '@/queries/suggestions';
+import { useSupplier } from '@/queries/suppliers';
 import { LinePrices } from './LinePrices';
 import { showRate } from './offer-labels';
-import { checkPrices, offerValues, OfferWithPrices, readOffer, typedMoney, type OfferFormState } from './offer-values';
+import {
+  checkPrices,
+  newOfferValues,
+  offerValues,
+  OfferWithPrices,
+  readOffer,
+  typedMoney,
+  type OfferFormState,
+} from './offer-values';
 
 export function OfferEditorScreen({ route: { params } }: ScreenProps<'OfferEditor'>) {
   const { t } = useTranslation();
@@ -45,10 +58,11 @@ function OfferForm({ request, offer }: { request: RequestDetail; offer?: OfferVi
   const today = useToday();
   const { company } = useUser();
   const { requests } = useApi();
-  const { stacked } = useLayout();
   const uploads = useUploads({ request });
+  const [suggested] = useState(offer ? undefined : newOfferValues(request, today));
+  const suggestedSupplier = useSupplier(suggested?.supplierId).data;
   const form = useValidatedForm({
-    start: offerValues(request, offer),
+    start: { ...offerValues(request, offer), ...suggested },
     read: (values) => readOffer(request.lines, values),
     schema: OfferWithPrices,
     check: (input) =>
@@ -72,32 +86,14 @@ function OfferForm({ request, offer }: { request: RequestDetail; offer?: OfferVi
         availability: offer ? availabilityOf(offer, 'correct_offer') : availabilityOf(request, 'add_offer'),
       }}
     >
-      <SupplierField form={form} name="supplierId" start={offer?.supplier} />
-      <View className="gap-1">
-        <SideBySide shares={[5, 3]}>
-          <TextField
-            form={form}
-            name="amount"
-            label={t('common.amount')}
-            hint={stacked ? t('common.totalPayable') : undefined}
-            inputMode="decimal"
-          />
-          <CurrencyField form={form} name="currency" />
-        </SideBySide>
-        {!stacked && <Note className="px-1">{t('common.totalPayable')}</Note>}
-      </View>
+      <SupplierField form={form} name="supplierId" start={offer?.supplier ?? suggestedSupplier} />
+      <AmountFields form={form} request={request} estimate={suggested?.amount} />
       {currency !== company.currency && <Conversion form={form} currency={currency} />}
       <SideBySide shares={[3, 4]}>
-        <TextField
-          form={form}
-          name="leadTimeDays"
-          label={t('offer.leadTime')}
-          unit={t('offer.dayUnit')}
-          inputMode="numeric"
-        />
+        <LeadTimeField form={form} isNew={!offer} />
         <DateField form={form} name="validUntil" label={t('offer.validUntil')} earliest={today} />
       </SideBySide>
-      <LinePrices form={form} lines={request.lines} offer={offer} />
+      <LinePrices form={form} lines={request.lines} offer={offer} estimate={suggested?.amount} />
       <TextField form={form} name="notes" label={t('offer.notes')} multiline />
       <FileField label={t('offer.quotation')} prompt={t('offer.attach')} uploads={uploads}>
         {offer && <FilesOf request={request} itemId={offer.id} />}
@@ -121,6 +117,64 @@ function OfferForm({ request, offer }: { request: RequestDetail; offer?: OfferVi
         autoCorrect={false}
       />
     </ActionForm>
+  );
+}
+
+/** `estimate` is what the amount started as. The hint says so until it is changed. */
+function AmountFields({
+  form,
+  request,
+  estimate,
+}: {
+  form: OfferFormState;
+  request: RequestDetail;
+  estimate?: string;
+}) {
+  const { t } = useTranslation();
+  const { stacked } = useLayout();
+  const isEstimate = useWatch({
+    control: form.control,
+    name: 'amount',
+    compute: (amount) => amount !== '' && amount === estimate,
+  });
+  const hint = isEstimate
+    ? t('offer.fromEstimate', { amount: showAmount(estimateOf(request)) })
+    : t('common.totalPayable');
+  return (
+    <View className="gap-1">
+      <SideBySide shares={[5, 3]}>
+        <TextField
+          form={form}
+          name="amount"
+          label={t('common.amount')}
+          hint={stacked ? hint : undefined}
+          inputMode="decimal"
+          selectTextOnFocus={isEstimate}
+        />
+        <CurrencyField form={form} name="currency" />
+      </SideBySide>
+      {!stacked && <Note className="px-1">{hint}</Note>}
+    </View>
+  );
+}
+
+/** In a new offer it follows the chosen supplier's last one, until the buyer types another. */
+function LeadTimeField({ form, isNew }: { form: OfferFormState; isNew: boolean }) {
+  const { t } = useTranslation();
+  const [supplierId, typed] = useWatch({ control: form.control, name: ['supplierId', 'leadTimeDays'] });
+  const last = String(useLastLeadTime(isNew ? supplierId : '') ?? '');
+  useSuggestedValue(form, 'leadTimeDays', last);
+  const isSuggested = last !== '' && typed === last;
+  return (
+    <TextField
+      form={form}
+      name="leadTimeDays"
+      label={t('offer.leadTime')}
+      hint={isSuggested ? t('offer.asLastTime') : undefined}
+      unit={t('offer.dayUnit')}
+      inputMode="numeric"
+      selectTextOnFocus={isSuggested}
+    />
   );
 }
 

@@ -24,12 +24,13 @@ interface PriceSummaryProps {
   form: OfferFormState;
   lines: LineView[];
   offer?: OfferView;
+  estimate?: string;
 }
 
 /** Keeps `suggestion` in the Amount field, until the buyer types another amount there. */
-function useSuggestedAmount(form: OfferFormState, suggestion: string, offer?: OfferView) {
+function useSuggestedAmount(form: OfferFormState, suggestion: string, estimate: string, offer?: OfferView) {
   // A saved amount that is just the sum of its lines goes on following them.
-  const last = useRef(offer?.freight && Number(offer.freight) === 0 ? toTyped(offer.amount) : '');
+  const last = useRef(offer?.freight && Number(offer.freight) === 0 ? toTyped(offer.amount) : estimate);
   const suggest = useEffectEvent(() => {
     const amount = form.getValues('amount');
     const colleaguePriced = Object.keys(form.changes.fields).some((name) => name.startsWith('prices.'));
@@ -42,7 +43,7 @@ function useSuggestedAmount(form: OfferFormState, suggestion: string, offer?: Of
 }
 
 /** How the prices add up to the offer's amount, and whether any line is left out. */
-export function PriceSummary({ form, lines, offer }: PriceSummaryProps) {
+export function PriceSummary({ form, lines, offer, estimate = '' }: PriceSummaryProps) {
   const { control } = form;
   const prices = useWatch({ control, name: 'prices' });
   const [typedAmount, typedTax, currency] = useWatch({ control, name: ['amount', 'recoverableTax', 'currency'] });
@@ -54,7 +55,7 @@ export function PriceSummary({ form, lines, offer }: PriceSummaryProps) {
   );
   const { recoverableTax } = figures;
   const withTax = sum && recoverableTax ? add([sum, recoverableTax], currency) : sum;
-  useSuggestedAmount(form, withTax ? toTyped(toDecimal(withTax)) : '', offer);
+  useSuggestedAmount(form, withTax ? toTyped(toDecimal(withTax)) : estimate, estimate, offer);
 
   // New text makes a browser lay out every line again, so it waits for a pause in the typing.
   const [shown, setShown] = useState(figures);

@@ -1,4 +1,5 @@
 import {
+  addDays,
   advanceOf,
   amountProblem,
   checkOfferLines,
@@ -11,6 +12,7 @@ import {
   toBig,
   toOfferLines,
   type CheckResult,
+  type Day,
   type Decimal,
   type LineView,
   type Money,
@@ -56,6 +58,18 @@ export const offerValues = (request: RequestDetail, offer?: OfferView) => ({
   notes: offer?.notes ?? '',
   prices: typedPrices(request.lines, offer),
 });
+
+const USUAL_VALIDITY_DAYS = 30;
+
+/** Only the first offer starts from the requester's supplier and estimate, so that no later one looks like a copy of it. */
+export function newOfferValues({ offers, suggestedSupplier, estimatedTotal }: RequestDetail, today: Day) {
+  const isFirst = offers.length === 0;
+  return {
+    supplierId: isFirst && suggestedSupplier?.active ? suggestedSupplier.id : '',
+    amount: isFirst && Number(estimatedTotal) > 0 ? toTyped(estimatedTotal) : '',
+    validUntil: addDays(today, USUAL_VALIDITY_DAYS),
+  };
+}
 
 /** Only the lines in which something is typed. */
 function readPrices(lines: LineView[], prices: TypedPrices) {

@@ -2,6 +2,7 @@ import { addressLines, type Supplier, type User } from '@countersign/core';
 import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showLimit } from '@/components/people/person-labels';
+import { ReviewPolicy } from '@/components/reviews/ReviewPolicy';
 import { RowsSkeleton } from '@/components/Skeleton/Skeletons';
 import { showPaymentDays, showSupplierScore } from '@/components/suppliers/supplier-labels';
 import { Avatar } from '@/components/ui/Avatar';
@@ -32,14 +33,19 @@ export function CompanyScreen() {
   const [q, setQ] = useState('');
   const shared = {
     skeleton: <RowsSkeleton />,
-    header: <Note className="px-1 pb-3">{t('company.readOnly')}</Note>,
+    header: (
+      <>
+        <Note className="px-1 pb-3">{t('company.readOnly')}</Note>
+        <ReviewPolicy />
+      </>
+    ),
     empty: q ? (
       <NoMatches onClear={() => setQ('')} />
     ) : (
       <EmptyState icon="store-outline" title={t('company.noSuppliers')} text={t('offer.noSupplierText')} />
     ),
   };
-  const people = usePeople(q);
+  const people = usePeople({ q });
   const suppliers = useSuppliers({ q });
 
   return (

@@ -2,7 +2,7 @@ import type { DelegationView } from '@countersign/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/form/FormSheet';
-import { showRoles } from '@/components/people/person-labels';
+import { showDuties } from '@/components/people/person-labels';
 import { LinkButton } from '@/components/ui/Button';
 import { RowsCard } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/Icon';
@@ -35,7 +35,7 @@ function DelegationRow({ delegation }: { delegation: DelegationView }) {
   const { stacked } = useLayout();
   const { end } = useDelegationCalls();
   const [ending, setEnding] = useState(false);
-  const { id, from, to, startsOn, endsOn, roles, lendsAuthority } = delegation;
+  const { id, from, to, startsOn, endsOn, roles, coversReviews, lendsAuthority } = delegation;
   const mine = from.id === useUser().id;
   const period =
     startsOn === endsOn
@@ -47,7 +47,11 @@ function DelegationRow({ delegation }: { delegation: DelegationView }) {
       <Row
         leading={!stacked && <IconTile icon={mine ? 'beach' : 'account-switch-outline'} tone="ink" />}
         title={mine ? t('away.mine', { name: to.name }) : t('away.theirs', { name: from.name })}
-        note={dotted(period, showRoles(roles), lendsAuthority && roles.includes('final_approver') && lentLimit)}
+        note={dotted(
+          period,
+          showDuties(roles, coversReviews),
+          lendsAuthority && roles.includes('final_approver') && lentLimit,
+        )}
         control={
           mine && (
             <LinkButton
@@ -60,7 +64,7 @@ function DelegationRow({ delegation }: { delegation: DelegationView }) {
           )
         }
       >
-        {roles.length === 0 && <Note colour="amber">{t('away.noRoles')}</Note>}
+        {roles.length === 0 && !coversReviews && <Note colour="amber">{t('away.noRoles')}</Note>}
       </Row>
       {ending && (
         <ConfirmSheet

@@ -19,7 +19,7 @@ export function ProfileLinks() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const user = useUser();
-  const hasWork = workingRoles(user).length > 0;
+  const hasWork = workingRoles(user).length > 0 || user.isReviewer;
   const { themeMode, accent } = usePreferences().preferences;
   const sessions = useSessions().data;
   const mail = useMailChoice().data;

@@ -37,6 +37,7 @@ import { sessionRoutes } from '../features/sign-in/session-routes';
 import { quotePageRoutes } from '../features/sourcing/quote-page-routes';
 import { sourcingRoutes } from '../features/sourcing/routes';
 import { spreadsheetRoutes } from '../features/spreadsheets/routes';
+import { suggestionRoutes } from '../features/suggestions/routes';
 import { supplierRoutes } from '../features/suppliers/routes';
 import { deliverWebhooks } from '../features/webhooks/delivery';
 import { webhookRoutes } from '../features/webhooks/routes';
@@ -67,6 +68,7 @@ const SIGNED_IN_ROUTES = [
   supplierRoutes,
   homeRoutes,
   requestRoutes,
+  suggestionRoutes,
   reviewRoutes,
   batchApprovalRoutes,
   sourcingRoutes,

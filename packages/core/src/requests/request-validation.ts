@@ -14,12 +14,13 @@ export const LineInput = z.object({
 });
 export type LineInput = z.infer<typeof LineInput>;
 
+export const MAX_TITLE_LENGTH = 120;
 const MAX_NOTICE_DAYS = 730;
 const noticeRange = fieldError('request.noticeRange', { max: MAX_NOTICE_DAYS });
 
 export const RequestInput = z
   .object({
-    title: field.line(120, fieldError('request.enterTitle')).min(3, fieldError('request.titleTooShort')),
+    title: field.line(MAX_TITLE_LENGTH, fieldError('request.enterTitle')).min(3, fieldError('request.titleTooShort')),
     neededBy: field.day(),
     costCentre: field.requiredLine(60, fieldError('request.enterCostCentre')),
     categoryId: field.id(fieldError('request.chooseCategory')).nullish(),

@@ -45,6 +45,11 @@ export const OfferChange = OfferFields.partial().extend({
 });
 export type OfferChange = z.infer<typeof OfferChange>;
 
+export const LastLeadTime = z.object({
+  leadTimeDays: z.number().nullable().describe('Null if the supplier has never made an offer.'),
+});
+export type LastLeadTime = z.infer<typeof LastLeadTime>;
+
 export const SelectionInput = z.object({
   offerId: field.id(fieldError('sourcing.chooseOffer')),
   reason: comment,

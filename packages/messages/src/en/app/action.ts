@@ -28,6 +28,10 @@ export const action = {
     label: 'Approve review',
     question: 'Approve this review?',
     effect: 'A final approver can decide once every review is in. You are asked again if it rises by more than 10%.',
+    forChange: {
+      question: 'Approve your review of this change?',
+      effect: 'The current order holds until every review is in and a final approver has approved the change.',
+    },
   },
   refuse_review: {
     label: 'Return',

@@ -12,6 +12,7 @@ export const detail = {
   more: 'More actions',
   neededBy: 'needed by {{day}}',
   costCentre: 'cost centre {{code}}',
+  suggestedSupplier: 'Suggested supplier: {{name}}',
   estimateWas: 'estimate {{amount}}',
   estimated: 'estimated',
   selectedFrom_one: 'The only offer',

@@ -36,6 +36,7 @@ export * from './prices';
 export * from './profile';
 export * from './quotes';
 export * from './returns';
+export * from './reviews';
 export * from './server';
 export * from './sessions';
 export * from './sign-in';

@@ -2,6 +2,8 @@ export const offer = {
   validUntilDay: 'valid until {{day}}',
   save: 'Save offer',
   leadTime: 'Lead time',
+  asLastTime: 'As last time',
+  fromEstimate: 'This is the estimate, {{amount}}. Enter the total payable, with tax and freight.',
   dayUnit: 'days',
   notes: 'Notes',
   quotation: 'Quotation file',

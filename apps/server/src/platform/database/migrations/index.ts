@@ -24,6 +24,7 @@ import { budgetYears } from './023-budget-years';
 import { paymentTerms } from './024-payment-terms';
 import { dailyNotifications } from './025-daily-notifications';
 import { incomingInvoices } from './026-incoming-invoices';
+import { offersBySupplier } from './027-offers-by-supplier';
 import type { Migrations } from './tools';
 
 export const MIGRATIONS: Migrations = {
@@ -53,4 +54,5 @@ export const MIGRATIONS: Migrations = {
   '024-payment-terms': paymentTerms,
   '025-daily-notifications': dailyNotifications,
   '026-incoming-invoices': incomingInvoices,
+  '027-offers-by-supplier': offersBySupplier,
 };

@@ -1,0 +1,23 @@
+export const reviews = {
+  title: 'Reviews',
+  given: '{{given, number}} of {{total, number}} approved',
+  ofOwner: 'Owner of {{name}}',
+  reviewersFor: '{{names}} ({{name}})',
+  waitsFor: 'Waits for {{names}}',
+  waitsForYou: 'Waits for you',
+  approved: 'Approved by {{name}} at {{amount}}',
+  preApproved: 'Pre-approved by {{name}} at {{amount}}',
+  askedAgain:
+    'Asked again, since it now costs over {{percent, number}}% more than the {{amount}} that {{name}} approved.',
+  askedAgainWithoutRate: 'Asked again, since no exchange rate compares it with the {{amount}} that {{name}} approved.',
+  category: 'Category',
+  saveCategory: 'Save category',
+  categoryEffect: 'It can bring in other reviewers. Reviews that were already asked stay.',
+  policy: 'Who reviews what',
+  owners: 'Owners of cost centres',
+  rules: 'Review rules',
+  categories: 'Categories',
+  everyPurchase: 'Every purchase',
+  above: 'above {{amount}}',
+  reviewer: 'Reviewer',
+} as const;
