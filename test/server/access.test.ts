@@ -121,6 +121,12 @@ test('on every route, a receiver gets only goods-in and what anyone gets, and no
 /** All that an auditor may change. Nothing else that is not a GET may succeed for them. */
 const OWN_AFFAIRS = /^(DELETE \/sessions|PUT \/(me\/[\w-]+|device-token)$|POST \/notifications\/)/;
 
+/** A route that acts on many requests answers 200, and lists those that it refused. */
+async function isRefused(reply) {
+  const answer = await reply.text();
+  return reply.ok ? /"refused":\[{.*"code":"not_allowed"/.test(answer) : [403, 404].includes(reply.status);
+}
+
 test('on every route, an auditor reads what any role reads, and changes nothing but their own sessions and preferences', async () => {
   const { routes, services, hire } = await startCompanyWithRoutes();
   const [auditor, alsoRequests] = await Promise.all([
@@ -135,7 +141,7 @@ test('on every route, an auditor reads what any role reads, and changes nothing 
     return rows;
   };
 
-  for (const { name, method, prepare, send } of routes.filter((route) => route.name in DECLARED)) {
+  for (const { name, method, prepare, fetch, send } of routes.filter((route) => route.name in DECLARED)) {
     const call = await prepare();
     const answerTo = (as) => send({ ...call, as }).then(({ status }) => (status < 300 ? 'ok' : String(status)));
     const declared = DECLARED[name].split(' ');
@@ -146,10 +152,11 @@ test('on every route, an auditor reads what any role reads, and changes nothing 
       expect.soft(await answerTo(auditor), name).toBe(forRequesters);
     } else {
       const before = await history();
-      expect.soft(await answerTo(auditor), name).toMatch(/^40[34]$/);
-      if (forRequesters !== 'ok') expect.soft(await answerTo(alsoRequests), name).toMatch(/^40[34]$/);
+      const requestersMay = forRequesters === 'ok' && !declared.every((answer) => answer === 'ok');
+      for (const as of requestersMay ? [auditor] : [auditor, alsoRequests])
+        expect.soft(await isRefused(await fetch({ ...call, as })), name).toBe(true);
       expect.soft(await history(), name).toEqual(before);
-      if (forRequesters === 'ok') expect.soft(await answerTo(alsoRequests), name).toBe('ok');
+      if (requestersMay) expect.soft(await answerTo(alsoRequests), name).toBe('ok');
     }
   }
 });

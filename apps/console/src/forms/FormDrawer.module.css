@@ -24,6 +24,16 @@
   overflow-y: auto;
 }
 
+/* A check box can only be disabled, not read-only, and must still be easy to read. */
+.form[data-read-only] {
+  --mantine-color-disabled: var(--cs-tint);
+  --mantine-color-disabled-color: var(--cs-ink);
+
+  & label[data-disabled] {
+    color: var(--cs-text);
+  }
+}
+
 /* Where there is room, the list stays in view beside its drawer. */
 @media (width >= 1380px) {
   .overlay {

@@ -61,7 +61,12 @@ export function FormDrawer({ title, subtitle, icon, picture, form, submitLabel, 
     <Drawer.Root opened position="right" size={420} onClose={close} returnFocus={false}>
       <Drawer.Overlay className={classes.overlay} backgroundOpacity={0.5} />
       <Drawer.Content classNames={{ content: classes.sheet }}>
-        <form className={classes.form} noValidate onSubmit={readOnly ? (event) => event.preventDefault() : form.submit}>
+        <form
+          className={classes.form}
+          data-read-only={readOnly || undefined}
+          noValidate
+          onSubmit={readOnly ? (event) => event.preventDefault() : form.submit}
+        >
           <Group gap={12} wrap="nowrap">
             {picture ?? <IconDisc icon={icon} size={48} />}
             <Box flex={1} style={{ overflowWrap: 'anywhere' }}>

@@ -44,6 +44,7 @@ export function useField<Values extends FieldValues, Input>(
     ...shown,
     value,
     readOnly,
+    'data-read-only': readOnly || undefined,
     error: fieldState.error?.message,
     description: changedByOther ? warning : description,
     'data-autofocus': (first === true && !readOnly) || undefined,

@@ -50,6 +50,11 @@
     padding-block: 10px;
   }
 
+  /* A list that cannot open has no arrow. */
+  &[data-read-only][aria-haspopup] + [data-position='right'] {
+    display: none;
+  }
+
   &:focus,
   &:focus-within,
   &[data-error] {
