@@ -1,4 +1,4 @@
-import type { PassThrough, Readable } from 'node:stream';
+import { PassThrough, type Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 
 export interface ZipEntry {
@@ -14,13 +14,13 @@ export interface ZipEntry {
 export async function zipStream(entries: AsyncIterable<ZipEntry>, signal: AbortSignal): Promise<Readable> {
   const { default: yazl } = await import('yazl');
   const zip = new yazl.ZipFile();
-  const output = zip.outputStream as PassThrough;
+  const output = zip.outputStream.pipe(new PassThrough());
 
   // yazl keeps what it is given until the end, so it gets each stream through a queue that forgets it.
   const waiting: Readable[] = [];
-  function handOver(use: (failure: null, content: Readable) => void) {
+  function handOver(take: (failure: null, content: Readable) => void) {
     const content = waiting.shift();
-    if (content) use(null, content);
+    if (content) take(null, content);
   }
 
   async function fill() {
