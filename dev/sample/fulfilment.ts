@@ -37,7 +37,34 @@ export async function* askForRelease(world: World, request: RequestDetail): Chap
   });
 }
 
+const WITH_TERMS: Ending[] = ['on hold', 'direct debit', 'discount offered', 'discount taken', 'paid by card'];
+
+async function* invoiceWithTerms(
+  { as, chance, financeIds, today }: World,
+  start: RequestDetail,
+  ending: Ending,
+): Chapter {
+  yield 1;
+  const { requests } = await as(chance.pick(financeIds));
+  const request = await requests.recordInvoice(start, {
+    invoiceNumber: invoiceNumberFor(start),
+    invoiceAmount: start.total.amount,
+    alreadyPaid: ending === 'paid by card',
+    directDebit: ending === 'direct debit',
+    ...(ending.startsWith('discount') && { discountPercent: 2, discountUntil: addDays(today(), 14) }),
+  });
+  const [invoice] = request.finance?.invoices ?? [];
+  if (invoice && ending === 'on hold')
+    return await requests.holdInvoice(request, invoice.id, {
+      comment: 'They billed list prices. A credit note is promised.',
+    });
+  if (!invoice || ending !== 'discount taken') return request;
+  const amount = (Number(invoice.outstanding) - Number(invoice.discount)).toFixed(2);
+  return await requests.recordPayment(request, { paidOn: today(), amount, discount: invoice.discount });
+}
+
 export async function* settle(world: World, start: RequestDetail, ending: Ending): Chapter {
+  if (WITH_TERMS.includes(ending)) return yield* invoiceWithTerms(world, start, ending);
   const { chance, today } = world;
   const financeId = chance.pick(world.financeIds);
   const pay = async (request: RequestDetail, amount: number) =>

@@ -106,3 +106,18 @@ export const QUOTED_BY_LINE = {
   monitors: need('CC-410', 'IT hardware', 'Second monitors', 'Agents need the ticket and the manual side by side.',
     [8, 'pcs', '27-inch monitor', 270], [8, 'pcs', 'DisplayPort cable', 12]),
 };
+
+/** Each is bought once, to show one of the ways of settling an invoice. */
+// prettier-ignore
+export const ONE_OFFS = [
+  need('CC-110', 'Tooling', 'Soldering stations', 'Two no longer hold their temperature.',
+    [4, 'pcs', 'Soldering station, 90 W', 310]),
+  need('CC-210', 'Print and events', 'Handbook of tolerances', 'Our copy describes the withdrawn standard.',
+    [1, 'pcs', 'Handbook, current edition', 40]),
+  need('CC-120', 'Software', 'Backup storage', 'The off-site copy has outgrown its plan.',
+    [1, 'year', 'Storage, 10 TB', 840]),
+  need('CC-410', 'Furniture', 'Desk screens', 'The support desks stand close together.',
+    [8, 'pcs', 'Desk screen, 160 cm', 145]),
+  need('CC-110', 'Warehouse', 'Storage bins', 'Small parts are still kept in cartons.',
+    [200, 'pcs', 'Stacking bin, 300 mm', 7.5]),
+];

@@ -1,4 +1,4 @@
-import { CONVEYORS, NEEDS } from './needs';
+import { CONVEYORS, NEEDS, ONE_OFFS } from './needs';
 import { MAYA, NOOR } from './people';
 import type { Ending, Twists } from './plot';
 
@@ -8,8 +8,13 @@ type Plan = [daysAgo: number, ending: Ending, title: string, twists?: Twists & {
 const PLANS: Plan[] = [
   [31, 'paid', 'Packaging film', { by: MAYA.name }],
   [29, 'paid', 'Calibration service', { cheapest: 'Messwerk Jena' }],
+  [28.5, 'discount taken', 'Soldering stations'],
+  [28, 'paid by card', 'Handbook of tolerances'],
   [27, 'part paid', 'Network switches'],
   [24, 'overrun', 'Safety boots'],
+  [23.5, 'direct debit', 'Backup storage'],
+  [23, 'on hold', 'Desk screens'],
+  [22.5, 'discount offered', 'Storage bins'],
   [22, 'delivered', 'Standing desks for support'],
   [19, 'part delivered', 'Trade fair stand, Hanover', { leadTimeDays: 21 }],
   // Late.
@@ -47,7 +52,7 @@ const PLANS: Plan[] = [
 
 /** The latest purchases. Between them they wait at every stage, and a few raise warnings. */
 export const UNDER_WAY = PLANS.map(([daysAgo, ending, title, twists]) => {
-  const need = [...NEEDS, ...CONVEYORS].find((each) => each.title === title);
+  const need = [...NEEDS, ...CONVEYORS, ...ONE_OFFS].find((each) => each.title === title);
   if (!need) throw new RangeError(`No need is called ${title}`);
   return { daysAgo, ending, need, ...twists };
 });

@@ -183,6 +183,24 @@ export const FORMS = {
       told: /Not recorded: R-5.*Last change: Payment recorded, by Fay Finance/,
     };
   },
+  HoldDrawer: ({ page, url, finance, delivered, invoice }) => {
+    const requests = [];
+    const disputeOn = async ({ id }) => (await finance.requests.get(id)).finance.invoices[0].dispute;
+    return {
+      async open(round) {
+        requests.unshift(await invoice(await delivered(), '1000', { invoiceNumber: `H-${round}` }));
+        await openConsole(page, { url }, finance, `/invoices?q=${requests[0].number}`);
+      },
+      opener: /^Hold H-/,
+      typed: (round) => ({ Reason: `Trial ${round}` }),
+      submit: 'Put on hold',
+      adds: () => Promise.all(requests.map(disputeOn)),
+      keepsFirst: 'This is already on hold: “Trial 3”',
+      conflict: () =>
+        finance.requests.holdInvoice(requests[0], requests[0].finance.invoices[0].id, { comment: 'Late' }),
+      told: 'This is already on hold: “Late”',
+    };
+  },
   ImportPage: ({ admin, other }) => ({
     path: '/import?kind=cost-centres',
     typed: (round) => ({ 'Choose a file': { csv: `Code,Name\nT${round},Trial ${round}` } }),

@@ -140,3 +140,36 @@ test('closing the tab or signing out asks about ticks, also from another page', 
   await page.close({ runBeforeUnload: true });
   await expect.poll(() => page.isClosed()).toBe(true);
 });
+
+test('a run takes discounts, and leaves out direct debits and what is on hold', async ({ page, company }) => {
+  const { finance, delivered, invoice, day } = company;
+  const billed = async (invoiceNumber, terms) => invoice(await delivered(), '1000', { invoiceNumber, ...terms });
+  const discount = { discountPercent: '2', discountUntil: day(3) };
+  const early = await billed('Early', discount);
+  await billed('Full', discount);
+  await billed('Debit', { directDebit: true });
+
+  await openConsole(page, company, finance, '/invoices');
+  await expect(page.getByText('Paying early can still save €40.00.')).toBeVisible();
+  await tickAll(page);
+  await expect(tick(page, 'Debit')).toBeDisabled();
+  await expect(page.getByText('2 invoices ticked · €1,960.00 after discounts')).toBeVisible();
+
+  await press(page, 'Hold Early');
+  await page.getByRole('radio', { name: /^All invoices from/ }).check();
+  await page.getByLabel('Reason').fill('New bank details in doubt');
+  await press(page, 'Put on hold');
+  await expect(page.getByRole('alert')).toContainText('“New bank details in doubt”');
+  await expect(tick(page, 'Full')).toBeDisabled();
+  await expectAccessibleInBothModes(page);
+  await press(page, /^Release Birch/);
+  await press(page.getByRole('dialog'), 'Release');
+  await expect(tick(page, 'Full')).toBeChecked();
+
+  await press(page, 'Record payments');
+  await page.getByLabel('Discount of €20.00 taken on Full').uncheck();
+  await press(page, 'Record as paid');
+  await expect(page.getByText('Recorded €1,980.00 for 2 invoices:')).toBeVisible();
+  await expect(rowsOf(page, 'Open invoices')).toContainText(['Debit Direct debit']);
+  expect((await finance.requests.get(early.id)).finance).toMatchObject({ paid: '980.00', outstanding: '0.00' });
+});

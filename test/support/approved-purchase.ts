@@ -36,6 +36,7 @@ export function companyData() {
     financialYearStartMonth: 1,
     laterBudgets: new Map(),
     secondApprovalAbove: null,
+    warnAbove: '1000',
     roleHolders: [ADA, ARON, BEA, FAY],
     delegations: [],
     categories: new Map(),

@@ -315,6 +315,17 @@ export const REQUEST_FORMS = {
     shows: ['BS-1', '€600.00'],
   }),
 
+  HoldSheet: ({ finance, invoiced }) => ({
+    ...COMMENT,
+    by: finance,
+    prepare: invoiced,
+    screen: '/finance',
+    open: [/^Hold invoice/],
+    submit: 'Put on hold',
+    stored: { finance: { payable: '0.00' } },
+    shows: ['€1,000.00 on hold', '“Wrong figures”'],
+  }),
+
   PaymentSheet: ({ finance, invoiced }) => ({
     by: finance,
     prepare: invoiced,

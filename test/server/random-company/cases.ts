@@ -1,11 +1,12 @@
 import { awaitsGoods, isDeliveryOpen, selection } from './goods';
-import { balance, canBeValued, paid, toAccept, uninvoiced, valueReceived } from './money';
+import { balance, canBeValued, isOnHold, paid, toAccept, uninvoiced, valueReceived } from './money';
 
 /** Cases that the moves must come to, or the rules about them would go untested. Each is asked after every move. */
 export const CASES = {
   'an advance is paid': ({ kind, request }) =>
     kind === 'payment_recorded' &&
     request.acceptances.length === 0 &&
+    !request.payments.at(-1).hadLeft &&
     selection(request).advance > 0 &&
     paid(request) > 1.2 * valueReceived(request),
   'an early release is paid': ({ kind, request }) =>
@@ -19,6 +20,11 @@ export const CASES = {
   'a delivery is voided after its stage': ({ name, request }) =>
     name === 'void_delivery' && request.stage !== 'delivery',
   'a payment names its invoice': ({ body }) => body.invoiceIds,
+  'an overrun is already paid': ({ body, request }) => body.alreadyPaid && toAccept(request, 'loss'),
+  'a direct debit is collected': ({ kind, request }) => kind === 'payment_recorded' && request.payments.at(-1).hadLeft,
+  'a discount is taken': ({ body }) => Number(body.discount) > 0,
+  'a supplier on hold has an open invoice': ({ request }) =>
+    balance(request) > 0 && isOnHold(selection(request).supplier),
   'a credit note names its invoice': ({ body }) => body.creditsInvoiceId,
   'a payment is for the last invoice': ({ body }) => body.lastInvoice,
   'a part delivery is valued at its prices': ({ kind, request }) =>

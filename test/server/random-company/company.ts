@@ -3,6 +3,7 @@ import { signIn } from '../../support/signing-in';
 import { outcome, startStory } from '../../support/stories';
 import { randomAmount, RATES, written } from './amounts';
 import { selection } from './goods';
+import { isOnHold } from './money';
 
 export const BUDGET = 1_500_000;
 
@@ -84,6 +85,18 @@ async function changeSupplier({ admin, suppliers }, dice) {
   return `${supplier.name} is ${supplier.active ? 'active' : 'inactive'}`;
 }
 
+async function holdOrReleaseSupplier({ people, suppliers, today }, dice) {
+  const present = people.filter(({ active }) => active);
+  const person = (dice.chance(85) && present.find(({ roles }) => roles.includes('finance'))) || dice.pick(present);
+  const supplier = suppliers.find(isOnHold) ?? dice.pick(suppliers);
+  const verb = isOnHold(supplier) ? 'release' : 'hold';
+  const allowed = person.roles.includes('finance');
+  const reply = person.api.suppliers[verb](supplier.id, { comment: 'In dispute' });
+  expect(await outcome(reply)).toBe(allowed ? 'ok' : '403 not_allowed');
+  if (allowed) supplier.heldOn = verb === 'hold' ? today : undefined;
+  return `${person.name} ${allowed ? 'does' : 'cannot'} ${verb} ${supplier.name}`;
+}
+
 async function changeTolerance(company, dice) {
   company.tolerance = dice.pick([0, 5, 20]);
   await company.admin.company.update({ invoiceTolerancePercent: company.tolerance });
@@ -104,6 +117,7 @@ export const EVENTS = [
   { weight: 3, happen: changeSecondSignature },
   { weight: 3, happen: changeRate },
   { weight: 2, happen: changeSupplier },
+  { weight: 3, happen: holdOrReleaseSupplier },
   { weight: 3, happen: changeTolerance },
   { weight: 5, happen: passDay },
 ];

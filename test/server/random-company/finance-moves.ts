@@ -1,23 +1,35 @@
 import { expect } from 'vitest';
 import { toMinor, written } from './amounts';
 import { dayPassed, explained } from './fulfilment-moves';
-import { notVoided, selection } from './goods';
+import { notVoided, selection, total } from './goods';
 import {
   afterCredits,
   balance,
+  charged,
+  covered,
   endAcceptances,
   invoiced,
   isApproved,
+  isDisputed,
   mostToInvoice,
   mostToPay,
+  openInvoices,
+  openOn,
   payable,
   shareToAccept,
   toAccept,
+  totalOpen,
 } from './money';
 import { ACCEPTS, askable, sign, whyNotPayable } from './oracle';
 
 const currencyOf = (request) => selection(request)?.currency ?? 'EUR';
 const billsOf = (request) => notVoided(request.invoices).filter((each) => afterCredits(request, each) > 0);
+
+const idsOf = ({ id, invoiceIds }) => ({ id, invoiceIds });
+
+// The test's record cannot say which invoice an unnamed credit note lowers, so no request gets one and a discount too.
+const hasUnnamedCredit = ({ invoices }) => invoices.some(({ minor, credits }) => minor < 0 && !credits);
+const offersDiscount = ({ until }) => until !== undefined;
 
 export const invoicesShown = (finance) =>
   (finance?.invoices ?? []).map(({ id, outstanding }) => ({ id, outstanding: toMinor(outstanding) }));
@@ -51,17 +63,39 @@ function expectOnlyReduced({ shownInvoices }, finance, named, minor) {
 /** Invoices often reach a limit exactly, or miss it by one. */
 function randomBill(request, dice) {
   if (!isApproved(request)) return { minor: 100 };
-  const [toPay, toInvoice] = [mostToPay, mostToInvoice].map((most) => Math.max(0, most(request) - invoiced(request)));
+  const [toPay, toInvoice] = [mostToPay, mostToInvoice].map((most) => Math.max(0, most(request) - charged(request)));
   if (billsOf(request).length === 0 || dice.chance(65))
     return {
       minor: dice.pick([toPay || 30_000, toPay + 1, toInvoice, toInvoice + 1, toInvoice + 9000, 20_000, 40_000]),
     };
 
-  if (dice.chance(10)) return { minor: -invoiced(request) - dice.below(2) };
+  if (!request.invoices.some(offersDiscount) && dice.chance(15)) return { minor: -invoiced(request) - dice.below(2) };
   const credits = dice.pick(billsOf(request));
   const rest = afterCredits(request, credits);
-  const excess = Math.min(rest, Math.max(1, invoiced(request) - mostToInvoice(request)));
+  const excess = Math.min(rest, Math.max(1, charged(request) - mostToInvoice(request)));
   return { minor: -dice.pick([rest, rest, excess, excess, 5000, rest + 1]), credits };
+}
+
+function randomTerms({ today }, request, dice) {
+  const way = dice.pick(['card', 'debit', ...Array(5).fill('transfer')]);
+  return {
+    card: way === 'card',
+    debit: way === 'debit',
+    until: !hasUnnamedCredit(request) && dice.chance(40) ? today : undefined,
+  };
+}
+
+/** A card payment takes over what was paid on voided invoices, since it is the same money. */
+function payByCard(request, minor, { payments }) {
+  const isForVoided = ({ invoiceIds }) => request.invoices.some(({ id, voided }) => voided && invoiceIds.includes(id));
+  const onVoided = total(
+    notVoided(request.payments)
+      .filter(isForVoided)
+      .map((payment) => payment.minor),
+  );
+  const rest = minor - Math.max(0, Math.min(onVoided, minor - balance(request)));
+  if (rest > 0)
+    request.payments.push({ ...idsOf(payments.at(-1)), minor: rest, hadLeft: true, beyond: rest > covered(request) });
 }
 
 function recordInvoice({ company, person, request }, dice) {
@@ -73,10 +107,15 @@ function recordInvoice({ company, person, request }, dice) {
       selection(other).supplier === selection(request)?.supplier,
   );
   const fits = invoiced(request) + minor >= 0 && (!credits || afterCredits(request, credits) + minor >= 0);
+  const { card, debit, until } = minor > 0 ? randomTerms(company, request, dice) : {};
+  const due = company.today + (debit ? dice.below(3) - 1 : dice.below(30));
   const bill = {
     invoiceNumber: dice.pick(['RE ', 're', '#RE-0']) + number,
     invoiceAmount: written(minor, currencyOf(request)),
-    dueDate: company.date(company.today + dice.below(30)),
+    dueDate: company.date(due),
+    alreadyPaid: card,
+    directDebit: debit,
+    ...(offersDiscount({ until }) && { discountPercent: '2', discountUntil: company.date(until) }),
   };
   return {
     malformed: minor === 0,
@@ -85,40 +124,91 @@ function recordInvoice({ company, person, request }, dice) {
     call: ['recordInvoice', { ...bill, differentInvoice, creditsInvoiceId: credits?.id }],
     apply({ finance }) {
       if (credits) expectOnlyReduced(request, finance, credits, -minor);
-      request.invoices.push({ id: finance.invoices.at(-1).id, minor, number, credits, by: person });
+      const earlier = request.invoices.findLast((other) => other.number === number && other.minor > 0);
+      const heldOn = minor > 0 && earlier?.voided ? earlier.heldOn : undefined;
+      request.invoices.push({
+        id: finance.invoices.at(-1).id,
+        minor,
+        number,
+        credits,
+        by: person,
+        debit,
+        due,
+        until,
+        heldOn,
+      });
       if (invoiced(request) === 0) request.noMoreInvoices = false;
       endAcceptancesOfCancelledInvoices(request);
+      if (card) payByCard(request, minor, finance);
       leaveFinanceIfSettled(request);
     },
   };
 }
 
+/** The most that one payment can settle, and whether it is one that the supplier collected. */
+function limitOf(request, named) {
+  if (balance(request) <= 0) return { most: balance(request) };
+  if (named?.debit) return { most: openOn(request, named), hadLeft: true };
+  if (named) return { most: isDisputed(request, named) ? 0 : Math.min(payable(request), openOn(request, named)) };
+  const isUndisputed = (invoice) => !isDisputed(request, invoice);
+  const hadLeft = openInvoices(request)
+    .filter(isUndisputed)
+    .every(({ debit }) => debit);
+  return { most: hadLeft ? totalOpen(request, isUndisputed) : payable(request), hadLeft };
+}
+
+function discountOf(request, invoice) {
+  const isTaken = notVoided(request.invoices).some(({ takenBy, credits }) => takenBy && credits === invoice);
+  const minor = offersDiscount(invoice) && !isTaken ? Math.round(afterCredits(request, invoice) / 50) : 0;
+  return minor < openOn(request, invoice) ? minor : 0;
+}
+
 function recordPayment({ company, request }, dice) {
   const due = balance(request);
-  const open = request.shownInvoices.filter(({ outstanding }) => outstanding > 0);
-  const named = open.length > 0 && dice.chance(50) ? dice.pick(open) : undefined;
-  const most = Math.min((due > 0 && payable(request)) || due, named?.outstanding ?? Infinity);
-  const minor = dice.pick([most, most, most, most, most, due, Math.trunc(most / 2), most + 1, most - 1, -due]);
+  const open = openInvoices(request);
+  const named = open.length > 0 && dice.chance(60) ? dice.pick(open) : undefined;
+  const { most, hadLeft } = limitOf(request, named);
+  const offered = named && dice.chance(70) ? discountOf(request, named) : 0;
+  const discount = offered && offered + dice.pick([0, 0, 0, -1, 1]);
+  const usual = most || due;
+  const settles = offered
+    ? openOn(request, named)
+    : dice.pick([usual, usual, usual, usual, usual, due, Math.trunc(usual / 2), usual + 1, usual - 1, -due]);
+  const minor = settles - discount;
   const day = dayPassed(company, dice);
   const lastInvoice = minor > 0 && dice.chance(25);
   const plausible = day <= company.today && minor * due > 0;
+  const isEarned = discount === 0 || (discount <= offered && day <= named.until);
+  const touched = settles <= most ? [] : open.filter((invoice) => invoice === (named ?? invoice));
   const objections = [
-    minor > (named?.outstanding ?? due) && 'overpayment',
-    minor > payable(request) && minor <= due && whyNotPayable(request),
+    settles > (named ? openOn(request, named) : due) && 'overpayment',
+    settles > payable(request) && settles <= due && whyNotPayable(request),
+    !isEarned && 'no_discount',
+    touched.some((invoice) => isDisputed(request, invoice)) && 'payment_held',
+    touched.some(({ debit }) => debit) && 'direct_debit',
   ];
-  const payment = { paidOn: company.date(day), amount: written(minor, currencyOf(request)), reference: 'Transfer' };
+  const [amount, taken] = [minor, discount].map((each) => written(each, currencyOf(request)));
+  const payment = { paidOn: company.date(day), amount, discount: taken, reference: 'Transfer' };
   return {
     malformed: minor === 0,
-    valid: plausible && Math.abs(minor) <= Math.abs(most),
+    valid: plausible && isEarned && Math.abs(settles) <= Math.abs(most),
     refusal: plausible && minor > 0 ? objections.filter(Boolean).join('|') : undefined,
     call: ['recordPayment', { ...payment, lastInvoice, invoiceIds: named && [named.id] }],
     apply({ finance }) {
-      if (named) expectOnlyReduced(request, finance, named, minor);
-      request.payments.push({
-        id: finance.payments.at(-1).id,
+      if (named) expectOnlyReduced(request, finance, named, settles);
+      const saidLast = lastInvoice && !request.noMoreInvoices;
+      const takenBy = {
+        ...idsOf(finance.payments.at(-1)),
         minor,
-        saidLast: lastInvoice && !request.noMoreInvoices,
-      });
+        saidLast,
+        hadLeft,
+        beyond: settles > covered(request),
+      };
+      request.payments.push(takenBy);
+      if (discount > 0) {
+        const leftThen = afterCredits(request, named) - discount;
+        request.invoices.push({ id: finance.invoices.at(-1).id, minor: -discount, credits: named, takenBy, leftThen });
+      }
       if (lastInvoice) request.noMoreInvoices = true;
       else awaitInvoiceIfAllIsUndone(request);
       leaveFinanceIfSettled(request);
@@ -134,8 +224,17 @@ const voidInvoice = explained('voidInvoice', ({ request, item }) => {
 
 const voidPayment = explained('voidPayment', ({ request, item }) => {
   item.voided = true;
+  for (const credit of request.invoices.filter(({ takenBy }) => takenBy === item)) credit.voided = true;
   if (item.saidLast) request.noMoreInvoices = false;
   awaitInvoiceIfAllIsUndone(request);
+});
+
+const holdInvoice = explained('holdInvoice', ({ company, item }) => (item.heldOn = company.today));
+
+const releaseInvoice = ({ item }) => ({
+  valid: true,
+  call: ['releaseInvoice', item.id, {}],
+  apply: () => (item.heldOn = undefined),
 });
 
 const accepting = (kind) =>
@@ -176,6 +275,8 @@ const closeFinance = explained('closeFinance', ({ request }) => {
 export const FINANCE_MOVES = [
   { name: 'record_invoice', weight: 25, attempt: recordInvoice },
   { name: 'void_invoice', weight: 4, on: 'invoices', attempt: voidInvoice },
+  { name: 'hold_invoice', weight: 8, on: 'invoices', attempt: holdInvoice },
+  { name: 'release_invoice', weight: 15, on: 'invoices', attempt: releaseInvoice },
   ...Object.entries(ACCEPTS).map(([name, kind]) => ({ name, weight: 30, attempt: accepting(kind) })),
   { name: 'ask_approver', weight: 20, attempt: ask },
   { name: 'withdraw_ask', weight: 8, attempt: withdrawAsk },

@@ -24,6 +24,33 @@ export const balance = (request) => invoiced(request) - paid(request);
 export const afterCredits = ({ invoices }, invoice) =>
   amountOf(invoices.filter((each) => each === invoice || each.credits === invoice));
 
+/** A later credit note takes its share of a discount with it. */
+const saved = (request) =>
+  total(
+    notVoided(request.invoices)
+      .filter(({ takenBy }) => takenBy)
+      .map(({ minor, credits, leftThen }) => Math.round((-minor * afterCredits(request, credits)) / leftThen)),
+  );
+/** Against the order, a discount counts as if it had been paid. */
+export const charged = (request) => invoiced(request) + saved(request);
+const settled = (request) => paid(request) + saved(request);
+
+/** Which invoice a payment covers is taken from the product. The moves check that separately. */
+export const openOn = ({ shownInvoices }, invoice) =>
+  shownInvoices.find(({ id }) => id === invoice.id)?.outstanding ?? 0;
+export const openInvoices = (request) => request.invoices.filter((invoice) => openOn(request, invoice) > 0);
+export const totalOpen = (request, isMeant) =>
+  total(
+    openInvoices(request)
+      .filter(isMeant)
+      .map((invoice) => openOn(request, invoice)),
+  );
+
+/** For an invoice or a supplier. */
+export const isOnHold = ({ heldOn }) => heldOn !== undefined;
+export const isDisputed = (request, invoice) => isOnHold(invoice) || isOnHold(selection(request).supplier);
+export const isPaidBeyond = ({ payments }) => notVoided(payments).some(({ beyond }) => beyond);
+
 export const valueReceived = (request) => goodsOf(request).value;
 export const canBeValued = (request) => goodsOf(request).canBeValued;
 
@@ -85,7 +112,8 @@ const wasReduced = ({ returns, changes }) => notVoided(returns).length + changes
 /** The most that may stay paid after a return or a change. */
 function mostToKeep(request) {
   const worth = (goods) => worthOf(request, goods, asBilled(request, 'overrun'));
-  const releases = awaitsGoods(request) ? accepted(request, 'early') : [];
+  const prepaid = isPaidBeyond(request) && notVoided(request.returns).length === 0 ? [{ minor: settled(request) }] : [];
+  const releases = awaitsGoods(request) ? [...accepted(request, 'early'), ...prepaid] : [];
   return Math.max(
     worth(goodsOf(request)) + advanceDue(request),
     ...releases.map((each) => Math.min(coveredBy(each), worth(finalGoods(request)))),
@@ -101,9 +129,9 @@ function isLoss(request, gone) {
     return gone - Math.max(0, ...writtenOff) > mostToKeep(request);
   }
   const goods = goodsOf(request);
-  return (
-    !awaitsGoods(request) && goods.share < 1 && gone > worthOf(request, goods, asBilled(request, 'overrun', 'loss'))
-  );
+  const exceeds = (some) => gone > worthOf(request, some, asBilled(request, 'overrun', 'loss'));
+  if (!awaitsGoods(request) && goods.share < 1) return exceeds(goods);
+  return isPaidBeyond(request) && exceeds(partOfOrder(request, 1));
 }
 
 export const shareToAccept = (request, kind) =>
@@ -114,31 +142,35 @@ export const shareToAccept = (request, kind) =>
 /** The total that an approver would sign for to accept each kind of excess, or false while there is none. */
 export function toAccept(request, kind) {
   if (!isApproved(request)) return false;
-  if (kind === 'overrun')
-    return balance(request) > 0 && invoiced(request) > mostToInvoice(request) && invoiced(request);
+  if (kind === 'overrun') return balance(request) > 0 && charged(request) > mostToInvoice(request) && charged(request);
   if (kind === 'early')
-    return balance(request) > 0 && awaitsGoods(request) && invoiced(request) > mostToPay(request) && invoiced(request);
-  const gone = Math.min(paid(request), invoiced(request));
+    return balance(request) > 0 && awaitsGoods(request) && charged(request) > mostToPay(request) && charged(request);
+  const gone = Math.min(settled(request), charged(request));
   return isLoss(request, gone) && gone;
 }
 
 export const isHeld = (request) => toAccept(request, 'overrun') !== false;
 
-export const payable = (request) =>
+export const covered = (request) =>
   balance(request) <= 0 || isHeld(request)
     ? 0
-    : Math.max(0, Math.min(invoiced(request), mostToPay(request)) - paid(request));
+    : Math.max(0, Math.min(charged(request), mostToPay(request)) - settled(request));
+
+export function payable(request) {
+  const toTransfer = totalOpen(request, (invoice) => !invoice.debit && !isDisputed(request, invoice));
+  return Math.max(0, Math.min(toTransfer, covered(request) - totalOpen(request, ({ debit }) => debit)));
+}
 
 /** Goods that have arrived and still await their invoice. A credit note for part of an invoice is a discount. */
 export function uninvoiced(request) {
   if (!isApproved(request) || awaitsGoods(request) || request.noMoreInvoices) return 0;
   const discounts = -amountOf(request.invoices.filter(({ credits }) => credits && afterCredits(request, credits) > 0));
   const value = valueReceived(request);
-  return value - invoiced(request) - discounts > percentOf(value, request.tolerance) ? value - invoiced(request) : 0;
+  return value - invoiced(request) - discounts > percentOf(value, request.tolerance) ? value - charged(request) : 0;
 }
 
 export function endAcceptances(request, isEnded) {
-  for (const each of request.acceptances.filter(isEnded)) each.paidByEnd ??= paid(request);
+  for (const each of request.acceptances.filter(isEnded)) each.paidByEnd ??= settled(request);
 }
 
 /** All that is still expected counts until finance is done with it. From then on, what is invoiced or still awaits its invoice. */
@@ -147,7 +179,7 @@ function cost(request) {
   const financeIsDone = stage !== 'delivery' && (noMoreInvoices || (stage !== 'finance' && !awaitsGoods(request)));
   return financeIsDone
     ? invoiced(request) + uninvoiced(request)
-    : Math.max(invoiced(request), stillExpected(request).value);
+    : Math.max(invoiced(request), stillExpected(request).value - saved(request));
 }
 
 /** In euro cents, each purchase at the rate of its approval, or else at the first one entered after it. */

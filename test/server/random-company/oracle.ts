@@ -23,6 +23,11 @@ import {
   coveredBy,
   invoiced,
   isApproved,
+  isDisputed,
+  isOnHold,
+  isPaidBeyond,
+  openInvoices,
+  openOn,
   paid,
   payable,
   toAccept,
@@ -107,7 +112,12 @@ function amountsOf(request) {
   const { lines, offers, reordered } = request;
   if (selection(request)) {
     const minor = reordered ? stillExpected(request).value : order(request).minor;
-    return [{ ...selection(request), minor: Math.max(minor, ...accepted(request, 'overrun').map(coveredBy)) }];
+    const losses = isPaidBeyond(request) ? accepted(request, 'loss').map(coveredBy) : [];
+    const overruns = [
+      ...accepted(request, 'overrun').map(coveredBy),
+      ...losses.filter((loss) => loss > order(request).minor),
+    ];
+    return [{ ...selection(request), minor: Math.max(minor, ...overruns) }];
   }
   const estimate = inMinorUnits(total(lines.map(({ quantity, price }) => quantity * price)), request.currency);
   return [estimate, ...offers.filter((offer) => isOpen(offer) && isComplete(request, offer))];
@@ -211,7 +221,12 @@ export function dropWhatIsSettled(request) {
     if (request.signatures[kind]?.minor !== toAccept(request, kind)) request.signatures[kind] = undefined;
 }
 
-export const whyNotPayable = (request) => (awaitsGoods(request) ? 'not_received' : 'payment_held');
+export const whyNotPayable = (request) =>
+  awaitsGoods(request) && openInvoices(request).some((invoice) => !isDisputed(request, invoice))
+    ? 'not_received'
+    : 'payment_held';
+
+export const isDueForCheck = ({ today }, { heldOn }) => heldOn + 7 <= today;
 
 /** When each button is enabled. */
 export const MAY = {
@@ -277,8 +292,14 @@ export const MAY = {
   void_invoice: (scene) =>
     books(scene) &&
     !scene.item.voided &&
+    !scene.item.takenBy &&
     invoiced(scene.request) >= scene.item.minor &&
     afterCredits(scene.request, scene.item) === scene.item.minor,
+  hold_invoice: (scene) =>
+    books(scene) &&
+    openOn(scene.request, scene.item) > 0 &&
+    (!isOnHold(scene.item) || isDueForCheck(scene.company, scene.item)),
+  release_invoice: (scene) => books(scene) && openOn(scene.request, scene.item) > 0 && isOnHold(scene.item),
   accept_overrun: accepts('overrun'),
   release_early: accepts('early'),
   accept_loss: accepts('loss'),
@@ -288,7 +309,11 @@ export const MAY = {
   },
   withdraw_ask: (scene) => books(scene) && isAsked(scene.request),
   decline_ask: (scene) => decidesAs(scene, 'final_approver') && isAsked(scene.request),
-  record_payment: (scene) => books(scene) && (balance(scene.request) < 0 || payable(scene.request) > 0),
+  record_payment: (scene) =>
+    books(scene) &&
+    (balance(scene.request) < 0 ||
+      payable(scene.request) > 0 ||
+      openInvoices(scene.request).some(({ debit }) => debit)),
   void_payment: (scene) => books(scene) && !scene.item.voided && paid(scene.request) >= scene.item.minor,
   close_finance: (scene) =>
     books(scene) &&

@@ -1,8 +1,8 @@
 // What must hold after any move, said as simply as possible. A mistake that the oracle shares with the product shows here.
 import { expect } from 'vitest';
 import { converted, toMinor } from './amounts';
-import { here, selection, signedOrder, total, valueUnder } from './goods';
-import { isApproved } from './money';
+import { awaitsGoods, here, selection, signedOrder, total, valueUnder } from './goods';
+import { isApproved, isDisputed } from './money';
 import { holds } from './oracle';
 
 /** The goods at the prices that were signed, with the tolerance and the advance, and a cent for rounding. */
@@ -16,11 +16,19 @@ function mostWithoutAcceptance(request) {
 function checkPaid({ company, request }, { finance, timeline, waitingFor }) {
   const most = (acceptances) => Math.max(mostWithoutAcceptance(request), ...acceptances.map(({ minor }) => minor));
   const paid = toMinor(finance.paid);
-  if (timeline.at(-1).kind === 'payment_recorded') {
-    const inForce = request.acceptances.filter(({ kind, paidByEnd }) => kind !== 'loss' && paidByEnd === undefined);
+  const { kind, invoiceIds } = timeline.at(-1);
+  if (kind === 'payment_recorded' && !request.payments.at(-1).hadLeft) {
+    const untouchable = request.invoices.filter((invoice) => invoice.debit || isDisputed(request, invoice));
+    expect(
+      untouchable.filter(({ id }) => invoiceIds.includes(id)),
+      'what a transfer must not pay',
+    ).toEqual([]);
+    const inForce = request.acceptances.filter((each) => each.kind !== 'loss' && each.paidByEnd === undefined);
     expect(paid, 'what is paid after a payment').toBeLessThanOrEqual(most(inForce));
   }
   if (paid <= most(request.acceptances)) return;
+  const wholeOrder = signedOrder(request).minor * (1 + request.tolerance / 100);
+  if (request.payments.some(({ hadLeft }) => hadLeft) && awaitsGoods(request) && paid <= wholeOrder) return;
   const chasers = company.people.filter((person) => holds(person, 'finance')).map(({ id }) => id);
   expect(
     waitingFor.people.map(({ id }) => id),

@@ -1,6 +1,6 @@
 // Whom a request waits for, when it is stuck, and in whose name a deputy decides.
 import { awaitsGoods, selection } from './goods';
-import { balance, isApproved, payable, toAccept, uninvoiced } from './money';
+import { balance, isApproved, isDisputed, openInvoices, payable, toAccept, uninvoiced } from './money';
 import {
   ACCEPTS,
   at,
@@ -9,6 +9,7 @@ import {
   hatsOf,
   isAwaited,
   isComplete,
+  isDueForCheck,
   isOpen,
   isPutToApprovers,
   isUsable,
@@ -18,18 +19,22 @@ import {
 } from './oracle';
 
 /** A change that deliveries have overtaken still waits for its signers, who can only reject it. */
-const IS_CALLED = { ...MAY, approve_change: signsChange };
+const IS_CALLED = { ...MAY, approve_change: signsChange, check_hold: MAY.record_invoice };
 
-function financeSteps(request) {
+function financeSteps(company, request) {
   if (!isApproved(request)) return [];
   const signings = Object.entries(ACCEPTS)
     .map(([name, kind]) => ({ name, signs: { kind, minor: toAccept(request, kind) } }))
     .filter(({ signs }) => signs.minor && isPutToApprovers(request, signs.kind));
   const awaitsEntry =
     toAccept(request, 'loss') || (balance(request) === 0 && (request.stage === 'finance' || uninvoiced(request) > 0));
+  const open = openInvoices(request);
+  const isCollected = (invoice) => invoice.debit && invoice.due < company.today && !isDisputed(request, invoice);
+  const mayBeHeld = open.length > 0 ? [...open, selection(request).supplier] : [];
   return [
     ...signings,
-    (balance(request) < 0 || payable(request) > 0) && { name: 'record_payment' },
+    mayBeHeld.some((each) => isDueForCheck(company, each)) && { name: 'check_hold' },
+    (balance(request) < 0 || payable(request) > 0 || open.some(isCollected)) && { name: 'record_payment' },
     awaitsEntry && { name: 'record_invoice' },
   ].flatMap((step) => (step ? { ...step, stage: 'finance' } : []));
 }
@@ -56,7 +61,7 @@ function openSteps(company, request) {
       signs: { kind: 'change', minor: request.change.minor },
     },
     awaitsGoods(request) && { name: 'record_delivery', stage: 'delivery' },
-    ...financeSteps(request),
+    ...financeSteps(company, request),
   ].filter(Boolean);
 }
 

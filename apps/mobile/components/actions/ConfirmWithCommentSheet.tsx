@@ -21,6 +21,8 @@ interface ConfirmWithCommentSheetProps<Answer> extends Pick<
   /** Core's rule, where a comment is required. */
   check?: (input: CommentInput) => CheckResult;
   placeholder?: string;
+  /** Says where the comment is kept, if that is not the timeline. */
+  footnote?: string;
   write: RequestWrite<CommentInput, Answer>;
   submit: Pick<SubmitControlProps, 'label' | 'look' | 'availability'>;
   onSaved?: (request: Answer) => void;
@@ -32,6 +34,7 @@ export function ConfirmWithCommentSheet<Answer extends ShownRequest>({
   summary,
   check,
   placeholder,
+  footnote,
   write,
   submit,
   onSaved,
@@ -60,7 +63,7 @@ export function ConfirmWithCommentSheet<Answer extends ShownRequest>({
         label={requirement ? t('comment.required') : t('comment.optional')}
         placeholder={placeholder}
       />
-      <PermanenceNote />
+      <PermanenceNote text={footnote} />
     </FormSheet>
   );
 }

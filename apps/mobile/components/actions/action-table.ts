@@ -7,6 +7,7 @@ import {
   hasUnsentRevision,
   isPastFinance,
   isRefundDue,
+  onlyDirectDebitIsDue,
   type AcceptanceKind,
   type ActionName,
   type Button,
@@ -278,7 +279,10 @@ export const ACTIONS = {
   record_payment: {
     icon: 'plus',
     // While a refund is due, the only payment that can be recorded is that refund.
-    texts: ({ finance }) => (finance && isRefundDue(finance) ? { label: t('payment.kinds.refund.title') } : undefined),
+    texts({ finance }) {
+      if (finance && isRefundDue(finance)) return { label: t('payment.kinds.refund.title') };
+      return finance && onlyDirectDebitIsDue(finance) ? { label: t('payment.recordDebit') } : undefined;
+    },
     inBar: onceApproved,
     financeBarRank: 1,
     isAwaited: (_, { code }) => code !== 'no_invoice',

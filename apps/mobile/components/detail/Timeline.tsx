@@ -54,6 +54,7 @@ const ENTRY_ICONS: Partial<Record<TimelineKind, TonedIcon>> = {
   return_voided: { icon: 'cancel', tone: 'grey' },
   delivery_voided: { icon: 'cancel', tone: 'grey' },
   invoice_voided: { icon: 'cancel', tone: 'grey' },
+  invoice_held: { icon: 'pause-circle-outline', tone: 'amber' },
   payment_voided: { icon: 'cancel', tone: 'grey' },
   release_declined: { icon: 'close', tone: 'red' },
   release_withdrawn: { icon: 'undo-variant', tone: 'grey' },

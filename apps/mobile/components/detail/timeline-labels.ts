@@ -1,6 +1,9 @@
 import {
   changedLines,
+  money,
+  negate,
   orderedAfter,
+  totalsPerCurrency,
   type RequestDetail,
   type TimelineEntry,
   type TimelineKind,
@@ -54,6 +57,7 @@ function showEntrySubject(entry: TimelineEntry, request: RequestDetail): string 
 /** An entry's figures, for one line. */
 export function showEntryDetails(entry: TimelineEntry, request: RequestDetail): string {
   const { kind, average, validUntil, dueOn, linkedTotal, revision, files = [] } = entry;
+  const { discounts = [], despite = [] } = entry;
   const dueText = entry.stage === 'offer' || entry.stage === 'final_approval' ? 'timeline.replyBy' : 'timeline.dueOn';
   return dotted(
     showEntrySubject(entry, request),
@@ -67,6 +71,13 @@ export function showEntryDetails(entry: TimelineEntry, request: RequestDetail): 
     entry.tellSupplier && t('timeline.supplierTold'),
     entry.sharedInvoice && t('invoice.shared'),
     entry.differentInvoice && t('invoice.confirmedDifferent'),
+    entry.payment && t('invoice.alreadyPaid'),
+    entry.directDebit && t('invoice.directDebit'),
+    entry.keepsHold && t('dispute.onHold'),
+    ...totalsPerCurrency(discounts.map(({ amount }) => negate(money(amount.amount, amount.currency)))).map((discount) =>
+      t('payment.afterDiscount', { amount: showAmount(discount) }),
+    ),
+    ...despite.map((cause) => t(`paying.despite.${cause}`)),
     entry.lastInvoice && t('finance.noMoreInvoices'),
     ...files.map(({ name }) => name),
   );

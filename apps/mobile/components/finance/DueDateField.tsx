@@ -13,10 +13,12 @@ export function suggestedDueDate(issuedOn: string, paymentDays: number | null): 
 interface DueDateFieldProps {
   form: UseFormReturn<InvoiceValues>;
   paymentDays: number | null;
+  /** It goes on following the invoice's date while it is hidden. */
+  hidden: boolean;
 }
 
 /** It follows the invoice's date until the person picks another day. */
-export function DueDateField({ form, paymentDays }: DueDateFieldProps) {
+export function DueDateField({ form, paymentDays, hidden }: DueDateFieldProps) {
   const { control, getValues, setValue } = form;
   const suggested = suggestedDueDate(useWatch({ control, name: 'issuedOn' }), paymentDays);
   const lastSuggested = useRef(suggested);
@@ -26,6 +28,7 @@ export function DueDateField({ form, paymentDays }: DueDateFieldProps) {
     lastSuggested.current = suggested;
   }, [suggested, getValues, setValue]);
 
+  if (hidden) return null;
   const usual = paymentDays ? t('invoice.dueAfter', { count: paymentDays }) : t('invoice.dueAtOnce');
   return (
     <DateField

@@ -18,6 +18,10 @@ export interface InvoiceValues {
   differentInvoice: boolean;
   sharedInvoice: boolean;
   sharedTotal: string;
+  alreadyPaid: boolean;
+  directDebit: boolean;
+  discountPercent: string;
+  discountUntil: Day;
 }
 
 export interface Duplicate {

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequestActionBar } from '@/components/actions/RequestActionBar';
 import { financeBarActions } from '@/components/actions/action-display';
@@ -9,6 +10,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { RefreshButton } from '@/components/ui/Header';
 import { Body } from '@/components/ui/Screen';
 import { Balance } from './Balance';
+import { Disputes, HoldSheet, type HoldChange } from './Disputes';
 import { InvoiceSheet } from './InvoiceSheet';
 import { Invoices, Payments } from './InvoicesAndPayments';
 import { PaymentHolds } from './PaymentHolds';
@@ -18,6 +20,7 @@ import { ThreeWayMatch } from './ThreeWayMatch';
 export function FinanceScreen({ route: { params }, navigation }: ScreenProps<'Finance'>) {
   const { t } = useTranslation();
   const { start, actionSheet } = useStartAction(params.id);
+  const [holdChange, setHoldChange] = useState<HoldChange>();
   const closeEntry = () => navigation.replaceParams({ id: params.id });
 
   return (
@@ -32,15 +35,17 @@ export function FinanceScreen({ route: { params }, navigation }: ScreenProps<'Fi
           <>
             <Body>
               <Balance {...financeProps} />
+              <Disputes {...financeProps} onChange={setHoldChange} />
               <PaymentHolds {...financeProps} onStart={start} />
               {toSign && <Signatures request={toSign} />}
               <ThreeWayMatch {...financeProps} />
-              <Invoices {...financeProps} />
+              <Invoices {...financeProps} onHold={(invoiceId) => setHoldChange({ verb: 'hold', invoiceId })} />
               <Payments {...financeProps} />
             </Body>
             <RequestActionBar request={request} actions={financeBarActions(request)} onStart={start} />
             {params.record === 'invoice' && <InvoiceSheet {...financeProps} onClose={closeEntry} />}
             {params.record === 'payment' && <PaymentSheet {...financeProps} onClose={closeEntry} />}
+            {holdChange && <HoldSheet {...financeProps} {...holdChange} onClose={() => setHoldChange(undefined)} />}
             {actionSheet(request)}
           </>
         );

@@ -1,15 +1,15 @@
-import { amountToSettle, type Day } from '@countersign/core';
+import { amountToSettle, briefReason, type Day } from '@countersign/core';
 import { t } from 'i18next';
 import { useAppNavigation } from '@/components/routes';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/Icon';
 import { Chevron, Row } from '@/components/ui/Row';
-import { EXCESS_ICONS, STAGE_ICONS, type TonedIcon } from '@/components/ui/status-icons';
+import { EXCESS_ICONS, ON_HOLD_ICON, STAGE_ICONS, type TonedIcon } from '@/components/ui/status-icons';
 import { useToday } from '@/context/account';
 import { useLayout } from '@/context/layout';
 import { dotted } from '@/i18n/format';
 import type { FinanceProps } from './InvoicesAndPayments';
-import { balanceOf, showDue, showExcess, showUninvoiced } from './finance-labels';
+import { balanceOf, disputesOf, showDue, showExcess, showUninvoiced } from './finance-labels';
 
 function summariesOf(financeProps: FinanceProps, today: Day): { title: string; note: string; tonedIcon: TonedIcon }[] {
   const { finance } = financeProps;
@@ -35,7 +35,12 @@ function summariesOf(financeProps: FinanceProps, today: Day): { title: string; n
 export function FinanceSummary(financeProps: FinanceProps) {
   const navigation = useAppNavigation();
   const { stacked } = useLayout();
-  const summaries = summariesOf(financeProps, useToday());
+  const disputes = disputesOf(financeProps).map((dispute) => ({
+    title: dispute.title,
+    note: briefReason(dispute),
+    tonedIcon: ON_HOLD_ICON,
+  }));
+  const summaries = [...disputes, ...summariesOf(financeProps, useToday())];
   if (summaries.length === 0) return null;
 
   return (

@@ -1,7 +1,7 @@
 import { ApiError } from '@countersign/client';
 import { checkInvoice, TypedInvoice, type InvoiceInput } from '@countersign/core';
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { availabilityOf } from '@/components/actions/action-availability';
 import { FileField } from '@/components/files/FileFields';
@@ -21,6 +21,7 @@ import { useRequestWrite } from '@/queries/requests';
 import { DueDateField, suggestedDueDate } from './DueDateField';
 import { DuplicateQuestion, type Duplicate, type InvoiceValues } from './DuplicateQuestion';
 import type { FinanceProps } from './InvoicesAndPayments';
+import { DiscountFields, InvoiceShortcuts } from './InvoiceTerms';
 
 const KINDS = ['invoice', 'credit'] as const;
 
@@ -56,18 +57,28 @@ export function InvoiceSheet({ request, finance, onClose }: FinanceProps & { onC
       differentInvoice: false,
       sharedInvoice: false,
       sharedTotal: '',
+      alreadyPaid: false,
+      directDebit: false,
+      discountPercent: '',
+      discountUntil: '',
     },
     read(values) {
       const credit = values.kind === 'credit';
       // An answer holds only for the number that was asked about.
       const asked = duplicate?.number === values.invoiceNumber;
       const sharedInvoice = asked && values.sharedInvoice;
+      const nothingToPay = credit || values.alreadyPaid;
+      const discountPercent = nothingToPay ? null : fromTyped(values.discountPercent) || null;
       return {
         ...values,
         credit,
         invoiceAmount: fromTyped(values.invoiceAmount),
         recoverableTax: fromTyped(values.recoverableTax) || null,
-        dueDate: credit ? values.issuedOn : values.dueDate,
+        dueDate: nothingToPay ? values.issuedOn : values.dueDate,
+        alreadyPaid: !credit && values.alreadyPaid,
+        directDebit: !credit && values.directDebit,
+        discountPercent,
+        discountUntil: discountPercent && values.discountUntil,
         creditsInvoiceId: credit ? values.creditsInvoiceId : null,
         differentInvoice: asked && values.differentInvoice,
         sharedInvoice,
@@ -90,6 +101,8 @@ export function InvoiceSheet({ request, finance, onClose }: FinanceProps & { onC
     onClose();
   });
   const { value: kind, onChange: setKind } = useController({ control: form.control, name: 'kind' }).field;
+  const alreadyPaid = useWatch({ control: form.control, name: 'alreadyPaid' });
+  const isToPay = kind === 'invoice' && !alreadyPaid;
 
   return (
     <FormSheet
@@ -142,12 +155,14 @@ export function InvoiceSheet({ request, finance, onClose }: FinanceProps & { onC
           {(picking) => <OptionList {...picking} options={creditable} searchHint={t('invoice.kinds.invoice.number')} />}
         </PickerField>
       ) : (
-        <DueDateField form={form} paymentDays={paymentDays} />
+        <InvoiceShortcuts form={form} request={request} finance={finance} />
       )}
+      <DueDateField form={form} paymentDays={paymentDays} hidden={!isToPay} />
       <DateField form={form} name="issuedOn" label={t(`invoice.kinds.${kind}.date`)} latest={days.today} />
       <ConfirmEarlyDate form={form} name="backdated" of="issuedOn" days={days} />
       <FileField label={t('invoice.file')} prompt={t('files.attachOne')} uploads={uploads} />
       <TaxField form={form} name="recoverableTax" currency={currency} />
+      {isToPay && <DiscountFields form={form} />}
     </FormSheet>
   );
 }

@@ -1,16 +1,23 @@
-import { isNegative, money, type FinanceView, type InvoiceView, type RequestDetail } from '@countersign/core';
+import { isNegative, money, negate, type FinanceView, type InvoiceView, type RequestDetail } from '@countersign/core';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { availabilityOf } from '@/components/actions/action-availability';
 import { VoidButton } from '@/components/actions/VoidButton';
 import { FilesOf } from '@/components/files/FileChips';
 import { Badge, Badges, StatusBadge } from '@/components/ui/Badge';
+import { LinkButton } from '@/components/ui/Button';
 import { Card, RowsCard } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/Icon';
 import { LabelledValue, Row, SpaceBetween } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
-import { STATUS_ICONS } from '@/components/ui/status-icons';
+import { ON_HOLD_ICON, STATUS_ICONS } from '@/components/ui/status-icons';
 import { Note } from '@/components/ui/Text';
+import { useToday } from '@/context/account';
 import { useLayout } from '@/context/layout';
-import { dotted, showAmount, showDay, showMoney } from '@/i18n/format';
+import { useOnline } from '@/context/online';
+import { dotted, showAmount, showDay, showMoney, toTyped } from '@/i18n/format';
+import { notVoided } from '@/queries/request-selectors';
+import { showSaving } from './finance-labels';
 
 /** A request that has passed final approval, with its finance record. */
 export interface FinanceProps {
@@ -21,9 +28,14 @@ export interface FinanceProps {
 const titleWithCount = (title: string, entries: unknown[]) =>
   dotted(title, entries.length > 0 && String(entries.length));
 
-export function Invoices(financeProps: FinanceProps) {
+interface InvoicesProps extends FinanceProps {
+  onHold: (invoiceId: string) => void;
+}
+
+export function Invoices(financeProps: InvoicesProps) {
   const { t } = useTranslation();
-  const { invoices } = financeProps.finance;
+  // A discount shows on its invoice's card.
+  const invoices = financeProps.finance.invoices.filter(({ paymentId }) => !paymentId);
   return (
     <Section title={titleWithCount(t('finance.invoices'), invoices)}>
       {invoices.map((invoice) => (
@@ -40,8 +52,10 @@ const numbersOf = ({ invoices }: FinanceView, ids: (string | null)[]) =>
     .map(({ invoiceNumber }) => invoiceNumber)
     .join(', ');
 
-function InvoiceCard({ request, finance, invoice }: FinanceProps & { invoice: InvoiceView }) {
+function InvoiceCard({ request, finance, invoice, onHold }: InvoicesProps & { invoice: InvoiceView }) {
   const { t } = useTranslation();
+  const online = useOnline();
+  const saving = showSaving(invoice, finance, useToday());
   const { currency } = finance;
   const { invoiceNumber, invoiceAmount, recoverableTax, issuedOn, dueDate, sharedInvoice, sharedTotal, voided } =
     invoice;
@@ -61,30 +75,63 @@ function InvoiceCard({ request, finance, invoice }: FinanceProps & { invoice: In
       {kind === 'invoice' && <LabelledValue label={t('invoice.dueDate')} value={showDay(dueDate)} />}
       {credited !== '' && <LabelledValue label={t('invoice.credits')} value={credited} />}
       <LabelledValue label={t(`invoice.kinds.${kind}.date`)} value={showDay(issuedOn)} />
+      <DiscountRows finance={finance} invoice={invoice} />
       <FilesOf request={request} itemId={invoice.id} />
       <SpaceBetween>
         <Badges className="py-1.5">
-          <InvoiceStatusBadge invoice={invoice} currency={currency} />
+          <InvoiceStatusBadge invoice={invoice} finance={finance} />
           {sharedInvoice && <Badge tone="blue" icon="call-split" label={t('invoice.shared')} />}
+          {invoice.directDebit && <Badge tone="blue" icon="bank-outline" label={t('invoice.directDebit')} />}
+          {saving && <Badge tone="green" icon="tag-outline" label={saving} />}
         </Badges>
-        <VoidButton
-          request={request}
-          action="void_invoice"
-          entry={invoice}
-          summary={{ title: invoiceNumber, note: showDay(issuedOn), value }}
-        />
+        <View className="ml-auto flex-row gap-x-4">
+          {!invoice.dispute && availabilityOf(invoice, 'hold_invoice').enabled && (
+            <LinkButton
+              label={t('dispute.hold.label')}
+              spokenLabel={t('dispute.hold.spokenLabel', { number: invoiceNumber })}
+              disabled={!online}
+              onPress={() => onHold(invoice.id)}
+            />
+          )}
+          <VoidButton
+            request={request}
+            action="void_invoice"
+            entry={invoice}
+            summary={{ title: invoiceNumber, note: showDay(issuedOn), value }}
+          />
+        </View>
       </SpaceBetween>
     </Card>
   );
 }
 
-function InvoiceStatusBadge({
-  invoice: { voided, invoiceAmount, credited, outstanding },
-  currency,
-}: {
+interface InvoicePartProps {
   invoice: InvoiceView;
-  currency: string;
-}) {
+  finance: FinanceView;
+}
+
+function DiscountRows({ invoice: { id, discountPercent, discountUntil }, finance }: InvoicePartProps) {
+  const { t } = useTranslation();
+  if (!discountPercent || !discountUntil) return null;
+  const taken = notVoided(finance.invoices).find((credit) => credit.paymentId && credit.creditsInvoiceId === id);
+  const terms = t('invoice.discountTerms', { percent: toTyped(discountPercent), day: showDay(discountUntil) });
+  return (
+    <>
+      <LabelledValue label={t('invoice.discountOffered')} value={terms} />
+      {taken && (
+        <LabelledValue
+          label={t('invoice.discountTaken')}
+          value={showMoney(negate(money(taken.invoiceAmount, finance.currency)))}
+        />
+      )}
+    </>
+  );
+}
+
+function InvoiceStatusBadge({
+  invoice: { voided, invoiceAmount, credited, outstanding, dispute, directDebit },
+  finance: { currency, supplierDispute },
+}: InvoicePartProps) {
   const { t } = useTranslation();
   if (voided) return <StatusBadge status="voided" />;
   if (isNegative(invoiceAmount))
@@ -92,13 +139,16 @@ function InvoiceStatusBadge({
   if (credited === invoiceAmount) return <Badge tone="grey" icon="cash-refund" label={t('invoice.credited')} />;
   const open = money(outstanding, currency);
   if (open.minor === 0) return <StatusBadge status="paid" />;
-  return <Badge {...STATUS_ICONS.pending} label={t('invoice.open', { amount: showMoney(open) })} />;
+  const amount = showMoney(open);
+  if (dispute ?? supplierDispute) return <Badge {...ON_HOLD_ICON} label={t('invoice.onHold', { amount })} />;
+  return <Badge {...STATUS_ICONS.pending} label={t(directDebit ? 'invoice.toCollect' : 'invoice.open', { amount })} />;
 }
 
 export function Payments({ request, finance }: FinanceProps) {
   const { t } = useTranslation();
   const { payments, invoices, currency } = finance;
   const { stacked } = useLayout();
+  const hasSeveral = invoices.filter(({ paymentId }) => !paymentId).length > 1;
   return (
     <Section title={titleWithCount(t('finance.payments'), payments)}>
       {payments.length === 0 ? (
@@ -113,7 +163,9 @@ export function Payments({ request, finance }: FinanceProps) {
                 refund && t('payment.refund'),
                 showDay(payment.paidOn),
                 payment.reference,
-                invoices.length > 1 && numbersOf(finance, payment.invoiceIds),
+                hasSeveral && numbersOf(finance, payment.invoiceIds),
+                payment.discount &&
+                  t('payment.afterDiscount', { amount: showAmount({ amount: payment.discount, currency }) }),
               ),
             };
             return (

@@ -1,4 +1,4 @@
-import { SIGNINGS, type ExcessView, type RequestAction } from '@countersign/core';
+import { matchGaps, SIGNINGS, type ExcessView, type RequestAction } from '@countersign/core';
 import { t } from 'i18next';
 import { View } from 'react-native';
 import { actionLabel } from '@/components/actions/action-display';
@@ -39,12 +39,13 @@ export function PaymentHolds(props: PaymentHoldsProps) {
   );
 }
 
-function showNext({ kind, waitsForApprover }: ExcessView, { orderState, returns }: FinanceProps['request']): string {
+function showNext({ kind, waitsForApprover }: ExcessView, { request, finance }: FinanceProps): string {
+  const { orderState, returns } = request;
   const hasFewerGoods = orderState === 'ended' || returns.some(({ voided, replacement }) => !voided && !replacement);
   if (kind === 'overrun' && hasFewerGoods) return t('finance.excess.overrun.creditOrAccept');
   if (kind === 'overrun' || waitsForApprover) return t('finance.withApprovers');
   const goodsMayCome = orderState !== null && orderState !== 'ended';
-  return kind === 'loss' && goodsMayCome
+  return kind === 'loss' && goodsMayCome && !matchGaps(finance).overInvoiced
     ? t('finance.excess.loss.nextWhileGoodsCome')
     : t(`finance.excess.${kind}.next`);
 }
@@ -52,7 +53,7 @@ function showNext({ kind, waitsForApprover }: ExcessView, { orderState, returns 
 function Excess({ request, finance, excess, onStart }: PaymentHoldsProps & { excess: ExcessView }) {
   const online = useOnline();
   const { kind, reason, waitsForApprover } = excess;
-  const next = showNext(excess, request);
+  const next = showNext(excess, { request, finance });
   const payNow = kind !== 'loss' && showPayable(finance);
   // What waits for this person is in the action bar. These actions are optional.
   const ask = waitsForApprover ? 'withdraw_ask' : 'ask_approver';

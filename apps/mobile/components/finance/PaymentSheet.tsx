@@ -3,8 +3,11 @@ import {
   amountToPay,
   amountToSettle,
   checkPayment,
+  discountTakenBy,
   isRefundDue,
+  onlyDirectDebitIsDue,
   settlesBalance,
+  subtract,
   toDecimal,
   TypedPayment,
   type Day,
@@ -14,7 +17,7 @@ import {
 } from '@countersign/core';
 import { t } from 'i18next';
 import { useState } from 'react';
-import { useController, type UseFormReturn } from 'react-hook-form';
+import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
 import { availabilityOf } from '@/components/actions/action-availability';
 import { DateField } from '@/components/form/DateField';
@@ -23,15 +26,16 @@ import { FieldError, FieldLabel } from '@/components/form/Field';
 import { FormSheet } from '@/components/form/FormSheet';
 import { TextField } from '@/components/form/TextField';
 import { useSubmission, useValidatedForm } from '@/components/form/validated-form';
+import { Banner } from '@/components/ui/Banner';
 import { Panel } from '@/components/ui/Card';
 import { Checkbox, Segmented } from '@/components/ui/Choices';
 import { Row } from '@/components/ui/Row';
 import { Note } from '@/components/ui/Text';
 import { useApi } from '@/context/services';
-import { dotted, fromTyped, labelled, showAmount, showDay, showShortDay, toTyped } from '@/i18n/format';
+import { dotted, fromTyped, labelled, showAmount, showDay, showMoney, showShortDay, toTyped } from '@/i18n/format';
 import { findExcess, selectedOfferOf } from '@/queries/request-selectors';
 import { useRequestWrite } from '@/queries/requests';
-import { balanceOf, showPayable } from './finance-labels';
+import { balanceOf, invoicesToPay, showPayable } from './finance-labels';
 import type { FinanceProps } from './InvoicesAndPayments';
 
 const MORE_INVOICES = ['yes', 'no'] as const;
@@ -50,8 +54,12 @@ interface PartProps {
   finance: FinanceView;
 }
 
-const unpaid = ({ invoices }: FinanceView) => invoices.filter(({ outstanding }) => Number(outstanding) > 0);
 const typed = (amount: Money) => (amount.minor === 0 ? '' : toTyped(toDecimal(amount)));
+
+function typedAfterDiscount(invoiceIds: string[], paidOn: Day, finance: FinanceView): string {
+  const { full, discount } = amountToPay(invoiceIds, paidOn, finance);
+  return typed(subtract(full, discount));
+}
 
 export function PaymentSheet({ request, finance, onClose }: FinanceProps & { onClose: () => void }) {
   const days = useEntryDays(request);
@@ -60,12 +68,12 @@ export function PaymentSheet({ request, finance, onClose }: FinanceProps & { onC
   const [settling, setSettling] = useState<PaymentInput>();
   const send = useRequestWrite(request, useApi().requests.recordPayment);
   const { currency } = finance;
-  const [only, another] = unpaid(finance);
+  const [only, another] = invoicesToPay(finance);
   const invoiceIds = only && !another ? [only.id] : [];
 
   const form = useValidatedForm<PaymentValues, PaymentInput>({
     start: {
-      amount: typed(kind === 'refund' ? amountToSettle(finance) : amountToPay(invoiceIds, finance)),
+      amount: kind === 'refund' ? typed(amountToSettle(finance)) : typedAfterDiscount(invoiceIds, days.today, finance),
       paidOn: days.today,
       backdated: false,
       reference: '',
@@ -82,7 +90,7 @@ export function PaymentSheet({ request, finance, onClose }: FinanceProps & { onC
     check: (input) => checkPayment(input, currency, days),
   });
   const submission = useSubmission(form, async (input, { repeated }) => {
-    if (!settling && !repeated && settlesBalance(input.amount, finance)) return setSettling(input);
+    if (!settling && !repeated && settlesBalance(input, finance)) return setSettling(input);
     try {
       await send(input);
       onClose();
@@ -98,6 +106,7 @@ export function PaymentSheet({ request, finance, onClose }: FinanceProps & { onC
   if (settling) {
     const movesOn =
       request.stage === 'finance' && finance.status !== 'awaiting_invoice' && !findExcess(request, 'loss');
+    const discount = discountTakenBy(settling, finance);
     return (
       <FormSheet
         title={t('payment.settleTitle')}
@@ -109,7 +118,11 @@ export function PaymentSheet({ request, finance, onClose }: FinanceProps & { onC
         <Panel>
           <Row
             title={selectedOfferOf(request)?.supplier.name ?? request.title}
-            note={dotted(showDay(settling.paidOn), settling.reference)}
+            note={dotted(
+              showDay(settling.paidOn),
+              settling.reference,
+              discount.minor > 0 && t('payment.afterDiscount', { amount: showMoney(discount) }),
+            )}
             value={showAmount({ amount: settling.amount, currency })}
           />
         </Panel>
@@ -119,7 +132,7 @@ export function PaymentSheet({ request, finance, onClose }: FinanceProps & { onC
   }
   return (
     <FormSheet
-      title={t(`payment.kinds.${kind}.title`)}
+      title={onlyDirectDebitIsDue(finance) ? t('payment.recordDebit') : t(`payment.kinds.${kind}.title`)}
       text={dotted(labelled(balance.label, balance.value), showPayable(finance))}
       titleIcon={{ icon: 'bank-outline', tone: 'ink' }}
       edited={isDirty}
@@ -127,7 +140,9 @@ export function PaymentSheet({ request, finance, onClose }: FinanceProps & { onC
       submit={{ ...submit, label: t(`payment.kinds.${kind}.save`) }}
     >
       {kind === 'payment' && <PaidInvoices form={form} finance={finance} />}
+      {kind === 'payment' && <DirectDebitNote form={form} finance={finance} />}
       <TextField form={form} name="amount" label={t('common.amount')} unit={currency} inputMode="decimal" />
+      {kind === 'payment' && <Discount form={form} finance={finance} />}
       <DateField form={form} name="paidOn" label={t(`payment.kinds.${kind}.date`)} latest={days.today} />
       <ConfirmEarlyDate form={form} name="backdated" of="paidOn" days={days} />
       <TextField form={form} name="reference" label={t('payment.reference')} autoCorrect={false} />
@@ -141,19 +156,21 @@ function PaidInvoices({ form, finance }: PartProps) {
     field: { value: ticked, onChange },
     fieldState: { error },
   } = useController({ control: form.control, name: 'invoiceIds' });
-  const invoices = unpaid(finance);
+  const invoices = invoicesToPay(finance);
   if (invoices.length < 2 && invoices.every(({ id }) => ticked.join() === id)) return null;
 
-  function toggle(toggled: string) {
-    const ids = invoices.map(({ id }) => id).filter((id) => ticked.includes(id) !== (id === toggled));
+  function toggle(toggled: string, isDebit: boolean) {
+    // One payment is either a transfer or a direct debit.
+    const alike = invoices.filter(({ directDebit }) => directDebit === isDebit);
+    const ids = alike.map(({ id }) => id).filter((id) => ticked.includes(id) !== (id === toggled));
     onChange(ids);
-    form.setValue('amount', typed(amountToPay(ids, finance)));
+    form.setValue('amount', typedAfterDiscount(ids, form.getValues('paidOn'), finance));
     form.clearErrors('amount');
   }
   return (
     <View role="group" aria-label={t('payment.invoices')}>
       <FieldLabel>{t('payment.invoices')}</FieldLabel>
-      {invoices.map(({ id, invoiceNumber, outstanding, dueDate }) => (
+      {invoices.map(({ id, invoiceNumber, outstanding, dueDate, directDebit }) => (
         <Checkbox
           key={id}
           label={dotted(
@@ -161,12 +178,48 @@ function PaidInvoices({ form, finance }: PartProps) {
             showAmount({ amount: outstanding, currency: finance.currency }),
             t('timeline.dueOn', { day: showShortDay(dueDate) }),
           )}
+          note={directDebit ? t('invoice.directDebit') : undefined}
           on={ticked.includes(id)}
-          onPress={() => toggle(id)}
+          onPress={() => toggle(id, directDebit)}
         />
       ))}
       <FieldError message={error?.message} />
     </View>
+  );
+}
+
+/** Ticking it takes the discount off the amount. It follows the payment's date. */
+function Discount({ form, finance }: PartProps) {
+  const [amount, invoiceIds, paidOn] = useWatch({ control: form.control, name: ['amount', 'invoiceIds', 'paidOn'] });
+  const { full, discount } = amountToPay(invoiceIds, paidOn, finance);
+  if (discount.minor === 0) {
+    const until = finance.invoices.find((each) => each.discount && invoiceIds.includes(each.id))?.discountUntil;
+    if (!until || paidOn <= until) return null;
+    return <Note className="px-1">{t('payment.discountEnded', { day: showDay(until) })}</Note>;
+  }
+
+  const reduced = subtract(full, discount);
+  const isTaken = Number(fromTyped(amount)) === Number(toDecimal(reduced));
+  function toggle() {
+    form.setValue('amount', typed(isTaken ? full : reduced), { shouldDirty: true });
+    form.clearErrors('amount');
+  }
+  return <Checkbox label={t('payment.discountTaken', { amount: showMoney(discount) })} on={isTaken} onPress={toggle} />;
+}
+
+function DirectDebitNote({ form, finance }: PartProps) {
+  const invoiceIds = useWatch({ control: form.control, name: 'invoiceIds' });
+  const debits = finance.invoices.filter(({ id, directDebit }) => directDebit && invoiceIds.includes(id));
+  if (debits.length === 0) return null;
+  const isHeld = finance.supplierDispute !== null || debits.some(({ dispute }) => dispute);
+  return isHeld ? (
+    <Banner tone="amber" icon="pause-circle-outline">
+      {t('dispute.paidAnyway')}
+    </Banner>
+  ) : (
+    <Banner tone="blue" icon="bank-outline">
+      {t('payment.directDebitHint')}
+    </Banner>
   );
 }
 

@@ -19,7 +19,8 @@ export function ThreeWayMatch({ request, finance }: FinanceProps) {
   const { fill } = useTheme();
   const { undelivered, overInvoiced } = matchGaps(finance);
   const show = (amount: Decimal) => showAmount({ amount, currency: finance.currency });
-  const invoiceCount = notVoided(finance.invoices).length;
+  const invoiceCount = notVoided(finance.invoices).filter(({ paymentId }) => !paymentId).length;
+  const documents = invoiceCount > 0 ? t('finance.documents', { count: invoiceCount }) : t('detail.none');
 
   const cells = [
     {
@@ -40,7 +41,7 @@ export function ThreeWayMatch({ request, finance }: FinanceProps) {
       icon: 'receipt-text-outline',
       label: t('finance.invoiced'),
       value: show(finance.invoiceAmount),
-      note: invoiceCount > 0 ? t('finance.documents', { count: invoiceCount }) : t('detail.none'),
+      note: Number(finance.discounts) > 0 ? t('finance.saved', { amount: show(finance.discounts) }) : documents,
       gap: overInvoiced && t('finance.over', { amount: showMoney(overInvoiced) }),
     },
   ] as const;

@@ -6,10 +6,11 @@ import {
   type Day,
   type ExcessView,
   type FinanceView,
+  type InvoiceView,
   type Money,
 } from '@countersign/core';
 import { t } from 'i18next';
-import { showAmount, showMoney } from '@/i18n/format';
+import { showAmount, showMoney, showShortDay } from '@/i18n/format';
 import type { FinanceProps } from './InvoicesAndPayments';
 
 /** The order ended with nothing received, invoiced or paid, so no invoice is awaited. */
@@ -57,9 +58,41 @@ export function showShortfall({ orderState, lines }: FinanceProps['request'], un
   return t(hasReturns ? 'finance.shortAfterReturns' : 'finance.short', { amount });
 }
 
-export function showDue({ nextDueDate }: FinanceView, today: Day): string | undefined {
-  if (!nextDueDate) return undefined;
-  const days = daysBetween(today, nextDueDate);
+const isOpen = ({ outstanding }: InvoiceView) => Number(outstanding) > 0;
+
+/** The invoices for which a payment can be recorded. A supplier can collect a direct debit even while it is on hold. */
+export const invoicesToPay = ({ invoices, supplierDispute }: FinanceView) =>
+  invoices.filter((invoice) => isOpen(invoice) && (invoice.directDebit || !(invoice.dispute ?? supplierDispute)));
+
+/** Each hold that is in force: the supplier's, and then those of single invoices. */
+export function disputesOf({ request, finance }: FinanceProps) {
+  const title = t('dispute.supplierHeld', { supplier: request.supplier?.name ?? '' });
+  const ofSupplier = finance.supplierDispute ? [{ ...finance.supplierDispute, title, invoiceId: undefined }] : [];
+  const ofInvoices = finance.invoices.flatMap(({ id, invoiceNumber, dispute }) =>
+    dispute ? { ...dispute, title: t('dispute.invoiceHeld', { number: invoiceNumber }), invoiceId: id } : [],
+  );
+  return [...ofSupplier, ...ofInvoices];
+}
+
+/** What paying in time still saves on an invoice that is not on hold. */
+export function showSaving(
+  { discount, discountUntil, dispute }: InvoiceView,
+  { currency, supplierDispute }: FinanceView,
+  today: Day,
+): string | false {
+  if (!discount || !discountUntil || discountUntil < today || (dispute ?? supplierDispute)) return false;
+  return t('invoice.saving', { amount: showAmount({ amount: discount, currency }), day: showShortDay(discountUntil) });
+}
+
+/** When the next invoice is due. One that is on hold is not called overdue, and neither is a direct debit. */
+export function showDue({ invoices, supplierDispute }: FinanceView, today: Day): string | undefined {
+  const open = invoices.filter(isOpen).sort((a, b) => a.dueDate.localeCompare(b.dueDate));
+  if (open.length === 0) return undefined;
+  const undisputed = supplierDispute ? [] : open.filter(({ dispute }) => !dispute);
+  const next = undisputed.find(({ directDebit }) => !directDebit) ?? undisputed[0];
+  if (!next) return t('dispute.onHold');
+  if (next.directDebit) return t('finance.debitOn', { day: showShortDay(next.dueDate) });
+  const days = daysBetween(today, next.dueDate);
   if (days === 0) return t('finance.dueToday');
   return days > 0 ? t('finance.dueIn', { count: days }) : t('finance.overdue', { count: -days });
 }

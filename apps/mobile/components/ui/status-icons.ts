@@ -77,3 +77,5 @@ export const EXCESS_ICONS: Record<AcceptanceKind, IconName> = {
   early: 'truck-outline',
   loss: 'cash-refund',
 };
+
+export const ON_HOLD_ICON: TonedIcon = { tone: 'amber', icon: 'pause-circle-outline' };

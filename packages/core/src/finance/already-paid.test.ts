@@ -39,6 +39,7 @@ describe('an invoice that is already paid', () => {
     order.change('900');
     order.invoice('900', PAID);
     expect([order.timeline.at(-1).despite, order.tasks()]).toEqual([['goods'], ['record_delivery']]);
+    expect(order.told()).toEqual(['Aron: Paid before the goods arrived']);
     order.end();
     expect([order.excesses(), order.tasks()]).toEqual([['loss 900.00'], ['ask_approver']]);
   });
@@ -51,7 +52,10 @@ describe('an invoice that is already paid', () => {
       expect(order.finance().excesses).toMatchObject([
         { kind: 'loss', amount: '5000.00', reason: '€6,000.00 is invoiced and paid, but €1,000.00 was approved.' },
       ]);
-      expect(order.tasks()).toContain('ask_approver');
+      expect(order.told()).toEqual([
+        'Fay: Paid more than was approved',
+        'Aron: Paid although the invoices exceed the approval',
+      ]);
       expect(order.act(FAY, 'close_finance')).not.toBe('ok');
       expect([MAX, JO, ARON].map((person) => order.act(person, 'accept_loss'))).toEqual([
         'own_entry',

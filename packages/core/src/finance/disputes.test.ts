@@ -67,6 +67,7 @@ test('a supplier’s hold stops every transfer, but neither a refund nor the rec
   order.invoice('10', { directDebit: true });
   expect([order.pay('10'), order.pay('10', { invoiceIds: [order.invoiceId(2)] })]).toEqual(['payment_held', 'ok']);
   expect(order.timeline.at(-1).despite).toEqual(['dispute']);
+  expect(order.told()).toEqual(['Aron: Paid although it was on hold']);
   order.invoice('-950');
   expect(order.pay('-50')).toBe('ok');
 });

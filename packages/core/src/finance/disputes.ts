@@ -18,6 +18,14 @@ export const CHECK_HOLD_AFTER_DAYS = 7;
 /** From this day on a hold waits for finance, who release it or keep it. */
 export const holdCheckDay = ({ heldOn }: Dispute): Day => addDays(heldOn, CHECK_HOLD_AFTER_DAYS);
 
+const BRIEF_REASON_LENGTH = 80;
+
+/** The start of a dispute's reason, for a sentence that must stay short. */
+export function briefReason({ reason }: Dispute): string {
+  const letters = Array.from(reason.replace(/\s+/g, ' '));
+  return letters.slice(0, BRIEF_REASON_LENGTH).join('') + (letters.length > BRIEF_REASON_LENGTH ? '…' : '');
+}
+
 export const supplierDispute = (purchase: Purchase, data: RuleData) =>
   supplierOf(selectedOffer(purchase), data).dispute;
 
@@ -40,7 +48,7 @@ export function checkHoldReason({ comment }: CommentInput): CheckResult {
 /** What is on hold can be held anew only once its check is due. */
 export function checkCanBeHeld(dispute: Dispute | null, today: Day): CheckResult {
   if (!dispute || holdCheckDay(dispute) <= today) return undefined;
-  return refuse('already_held', { message: msg('paying.alreadyHeld', { reason: dispute.reason }) });
+  return refuse('already_held', { message: msg('paying.alreadyHeld', { reason: briefReason(dispute) }) });
 }
 
 export function checkMayHoldSupplier(person: Person): CheckResult {

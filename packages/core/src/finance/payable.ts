@@ -6,7 +6,7 @@ import { subtract, type Money } from '../money/money';
 import { goodsReceived } from '../orders/goods-received';
 import { invalid, refuse, type CheckResult, type Refusal } from '../refusal';
 import { discountsEarned, type InvoiceDiscount } from './discounts';
-import { supplierDispute } from './disputes';
+import { briefReason, supplierDispute } from './disputes';
 import { excessesOf, type Excess } from './excesses';
 import { unpaidInvoices, type UnpaidInvoice } from './open-invoices';
 import { invoiceBalance } from './outstanding-balance';
@@ -42,10 +42,11 @@ export function payableOf(purchase: Purchase, data: RuleData): Payable {
 /** Refuses a transfer to a supplier that is on hold, or for an invoice that is on hold or collected by direct debit. */
 export function checkTransferable(purchase: Purchase, data: RuleData, paid: readonly UnpaidInvoice[]): CheckResult {
   const ofSupplier = supplierDispute(purchase, data);
-  if (ofSupplier) return refuse('payment_held', { message: msg('paying.supplierHeld', { reason: ofSupplier.reason }) });
+  if (ofSupplier)
+    return refuse('payment_held', { message: msg('paying.supplierHeld', { reason: briefReason(ofSupplier) }) });
   for (const { number, dispute, directDebit } of paid.map(({ invoice }) => invoice)) {
     if (dispute)
-      return refuse('payment_held', { message: msg('paying.invoiceHeld', { number, reason: dispute.reason }) });
+      return refuse('payment_held', { message: msg('paying.invoiceHeld', { number, reason: briefReason(dispute) }) });
     if (directDebit) return refuse('direct_debit', { message: msg('paying.isDirectDebit', { number }) });
   }
   return undefined;

@@ -28,6 +28,8 @@ const WEBHOOK_TYPE_BY_EVENT: Partial<Record<TimelineKind, WebhookType>> = {
   order_ended: 'request.order_ended',
   delivered: 'request.delivered',
   goods_returned: 'request.goods_returned',
+  invoice_held: 'request.invoice_held',
+  invoice_released: 'request.invoice_released',
   evaluated: 'request.closed',
 };
 

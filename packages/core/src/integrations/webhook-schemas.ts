@@ -24,6 +24,8 @@ export const WEBHOOK_TYPES = [
   'request.order_ended',
   'request.delivered',
   'request.goods_returned',
+  'request.invoice_held',
+  'request.invoice_released',
   'request.paid',
   'request.closed',
 ] as const;

@@ -15,7 +15,7 @@ import type { PurchaseUpdate } from './purchase-update';
 
 // Everyone who can take a step is notified. These rules say which of them are also mailed at once.
 
-const NEVER_URGENT: readonly TaskAction[] = ['record_invoice', 'evaluate'];
+const NEVER_URGENT: readonly TaskAction[] = ['record_invoice', 'release_invoice', 'evaluate'];
 
 /** The step that someone usually goes on to take themselves. */
 const NEXT_STEP: Partial<Record<TimelineKind, TaskAction>> = {
@@ -91,6 +91,8 @@ function mailedAtOnce(assignment: Assignment, update: PurchaseUpdate, timeline: 
   const { task, people } = assignment;
   const { event, data } = update;
   if (NEVER_URGENT.includes(task.action)) return [];
+  // Releasing a supplier frees many payments at once, and a direct debit only has to be recorded.
+  if (task.action === 'record_payment' && (!event || task.opensOn)) return [];
 
   const firstIds = new Set(firstInLine(assignment, update, timeline).map(({ id }) => id));
   const actorGoesOn = event && NEXT_STEP[event.kind] === task.action && firstIds.has(event.actor.id);

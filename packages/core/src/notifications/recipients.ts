@@ -1,4 +1,5 @@
 import { msg, type Message } from '@countersign/messages';
+import { isPaidBeyondApproval } from '../finance/excesses';
 import { invoiceBalance } from '../finance/outstanding-balance';
 import { THE_SERVER } from '../model/action-result';
 import { aboutRequest, type NewNotification } from '../model/notification';
@@ -15,7 +16,7 @@ import { coversAllLines } from '../sourcing/offer-lines';
 import { canDo, changesHands, possibleAssignees, type Assignment } from '../workflow/assignment';
 import { nextToSign } from '../workflow/next-to-sign';
 import { newlyStuckTask, whyStuck } from '../workflow/stuck';
-import { toApprovers, toFinance, toReceivers } from './finance-recipients';
+import { oversteps, toApprovers, toFinance, toReceivers } from './finance-recipients';
 import { callsToAct } from './mailed-at-once';
 import { orderNotifications } from './order-recipients';
 import type { PurchaseUpdate } from './purchase-update';
@@ -58,13 +59,20 @@ export function isMailed({ kind }: NewNotification): boolean {
   return kind !== 'stage_changed';
 }
 
-function callToAction({ action, stage, signedBy }: Task, purchase: Purchase, cause?: TimelineKind): Message {
+function callToAction({ action, stage, signedBy, opensOn }: Task, purchase: Purchase, cause?: TimelineKind): Message {
   if (signedBy.length > 0) return msg('notification.needed.secondSignature');
   if (action === 'add_offer' && stage === 'final_approval') return msg('notification.needed.validOffer');
   if (action === 'record_delivery' && purchase.deliveryReopened)
     return msg(`notification.needed.${cause === 'delivery_voided' ? 'correctedDelivery' : 'moreGoods'}`);
   if (action === 'record_payment' && invoiceBalance(purchase).outstanding.minor < 0)
     return msg('notification.needed.refund');
+  if (action === 'record_payment' && opensOn) return msg('notification.needed.directDebit');
+  if (
+    action === 'ask_approver' &&
+    invoiceBalance(purchase).paid.minor > totalOf(purchase).minor &&
+    isPaidBeyondApproval(purchase)
+  )
+    return msg('notification.needed.paidOverrun');
   if (action === 'ask_approver' && purchase.returns.length > 0) return msg('notification.needed.refundForReturn');
   return msg(`notification.needed.${action}`);
 }
@@ -196,6 +204,7 @@ const NEED_TIMELINE: readonly TimelineKind[] = [
 export function needsTimeline(update: PurchaseUpdate): boolean {
   return (
     NEED_TIMELINE.some((kind) => kind === update.event?.kind) ||
+    (update.event !== undefined && oversteps(update.event)) ||
     newAssignments(update).some(({ task }) => task.role === 'buyer')
   );
 }

@@ -1,5 +1,6 @@
 import type { Message } from '@countersign/messages';
 import type { Day, Instant } from '../calendar';
+import type { Dispute } from '../model/dispute';
 import type { Order } from '../model/order';
 import type { Task } from '../model/task';
 import type { OfferStatus } from '../model/vocabulary';
@@ -22,6 +23,20 @@ interface OpenOrder {
   record: Order | undefined;
 }
 
+export interface InvoiceToSettle {
+  number: string;
+  dueDate: Day;
+  outstanding: Money;
+  /** What may be paid now on all of the request's invoices together. */
+  payable: Money;
+  directDebit: boolean;
+  /** What settling it by `discountUntil` saves. */
+  discount: Money;
+  discountUntil: Day | null;
+  /** Its own, or else its supplier's. */
+  dispute: Dispute | null;
+}
+
 /** The little that reminders need to know of a purchase, so that none has to be loaded whole. */
 export interface OpenWork {
   id: string;
@@ -36,8 +51,7 @@ export interface OpenWork {
   offers: { supplier: string; status: OfferStatus; validUntil: Day; incomplete: boolean }[];
   /** From final approval on. */
   order: OpenOrder | null;
-  /** `payable` is what may be paid now on all of them together. */
-  openInvoices: { number: string; dueDate: Day; outstanding: Money; payable: Money }[];
+  openInvoices: InvoiceToSettle[];
 }
 
 export interface ReminderLine {

@@ -2,9 +2,9 @@ import { msg, verbatim } from '@countersign/messages';
 import { DAY, type Instant } from '../calendar';
 import type { CompanyData } from '../model/action-context';
 import type { Task } from '../model/task';
-import { sum } from '../money/money';
 import { isOpenOffer } from '../sourcing/compare-offers';
 import { TRANSITIONS } from '../workflow/transitions-and-permissions';
+import { holdReminder, paymentReminder } from './invoice-reminders';
 import type { OpenWork, ReminderLine } from './open-work';
 import { amountNote, amountNotes, lineAbout, relativeDay, taskName } from './reminder-labels';
 import { nextWorkingDay } from './working-days';
@@ -21,6 +21,9 @@ export const REMINDER_TOPICS = [
   'unconfirmed',
   'delivery',
   'invoice',
+  'discount',
+  'debit',
+  'hold',
   'step',
 ] as const;
 
@@ -101,31 +104,9 @@ const unordered: Rule = (task, work, data) => {
   return { topic: 'unordered', task, at: task.since, line };
 };
 
-const dueInvoices: Rule = (task, work, { today }) => {
-  const due = work.openInvoices
-    .filter(({ dueDate }) => dueDate <= nextWorkingDay(today))
-    .sort((a, b) => a.dueDate.localeCompare(b.dueDate));
-  const [first] = due;
-  if (!first || !work.order) return undefined;
-
-  const owed = sum(
-    due.map(({ outstanding }) => outstanding),
-    first.outstanding.currency,
-  );
-  const when = relativeDay(first.dueDate, today);
-  const line = lineAbout(
-    work,
-    verbatim(work.order.supplier),
-    owed.minor > first.payable.minor ? msg('reminder.partPayable', { payable: first.payable, owed }) : amountNote(owed),
-    due.length > 1
-      ? msg('reminder.invoicesDue', { invoices: due.length, when })
-      : msg('reminder.invoiceDue', { number: first.number, when }),
-  );
-  return { topic: 'invoice', task, at: Date.parse(first.dueDate), line };
-};
-
 export const reminderItemFor: Rule = (...about) => {
-  const [task, work] = about;
+  const [task, work, { today }] = about;
+  const forTask = (item?: Omit<ReminderItem, 'task'>) => item && { ...item, task };
   switch (task.action) {
     case 'add_offer':
     case 'select_offer':
@@ -134,7 +115,9 @@ export const reminderItemFor: Rule = (...about) => {
     case 'record_delivery':
       return work.order?.inDelivery ? (dueDelivery(...about) ?? unordered(...about)) : longWait(...about);
     case 'record_payment':
-      return work.openInvoices.length > 0 ? dueInvoices(...about) : longWait(...about);
+      return work.openInvoices.length > 0 ? forTask(paymentReminder(work, today)) : longWait(...about);
+    case 'release_invoice':
+      return forTask(holdReminder(work, today));
     default:
       return longWait(...about);
   }

@@ -5,26 +5,24 @@ import type { ActionContext } from '../model/action-context';
 import { ratesOf } from '../model/approval-rates';
 import { findSelectedOffer, type Offer } from '../model/purchase';
 import { WARNING_CODES, type WarningCode } from '../model/vocabulary';
-import { convert } from '../money/exchange';
-import { money } from '../money/money';
 import { isCheapest, isOpenOffer, type Comparison } from '../sourcing/compare-offers';
 import { permission } from '../workflow/check-action';
 import { nextToSign } from '../workflow/next-to-sign';
 import { seesBudgetOf } from '../workflow/visibility';
 import { aboveEstimate, arrivesLate, lowSupplierScore, notCheapest, quoteWithdrawn, singleOffer } from './offer-checks';
 import { alreadyInvoiced, oldRate, overBudget, possibleDuplicate, possibleSplit, samePerson } from './request-checks';
+import { isRoutine } from './routine';
 import type { Check, WarningInputs } from './warning-context';
 
 export { splitThresholds } from './request-checks';
 export { RELATED_WITHIN_DAYS, type Related } from './warning-context';
 
-/** Skips a warning for an offer of up to `warnAbove`. An offer whose exchange rate is missing is always checked. */
+/** Skips a warning for a routine offer. */
 const unlessRoutine =
   (check: Check): Check =>
   (context) => {
-    const { currency, warnAbove } = context.data;
-    const amount = context.offer && convert(context.offer.amount, currency, context.rates);
-    return amount && amount.minor <= money(warnAbove, currency).minor ? undefined : check(context);
+    const { offer, data, rates } = context;
+    return offer && isRoutine(offer.amount, data, rates) ? undefined : check(context);
   };
 
 const CHECKS: Record<WarningCode, Check> = {

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { api } from '../../services/api';
 import { useMe } from '../../services/session';
 import { ActionBar } from '../../ui/ActionBar';
+import { Banner } from '../../ui/Banner';
 import { Card } from '../../ui/Card';
 import { DayFilter } from '../../ui/DayFilter';
 import { ExportButton } from '../../ui/ExportButton';
@@ -15,9 +16,10 @@ import { FilterBar, SearchBox } from '../../ui/filters';
 import { t } from '../../ui/messages';
 import { EmptyState } from '../../ui/states';
 import { usePagedList } from '../../ui/usePagedList';
-import { outstandingOn, PaymentRunDrawer } from './PaymentRunDrawer';
+import { PaymentRunDrawer, totalPaid, withDiscounts } from './PaymentRunDrawer';
 import { PaymentRunOutcome, type PaymentRun } from './PaymentRunOutcome';
 import { formatAmounts } from './format-lists';
+import { HeldSuppliers, holdColumn, HoldDrawer } from './holds';
 import { invoiceColumns, tickColumn } from './invoice-columns';
 import { useTicks } from './useTicks';
 
@@ -53,18 +55,26 @@ export function OpenInvoicesPage() {
   // A copy of the ticked invoices, so that a retry sends the same payments even if the list has changed.
   const [recording, setRecording] = useState<OpenInvoice[]>();
   const [lastRun, setLastRun] = useState<PaymentRun>();
+  const [holding, setHolding] = useState<OpenInvoice>();
 
   const { ticked } = ticks;
   const mayPay = roles.includes('finance');
-  const columns = [...(mayPay ? [tickColumn(ticks, onPage)] : []), ...invoiceColumns(company.today, ticks)];
+  const described = invoiceColumns(company.today, ticks);
+  const columns = mayPay ? [tickColumn(ticks, onPage), ...described, holdColumn(setHolding)] : described;
   const subtitle =
     report &&
     (report.total > 0
       ? t('invoicesPage.countAndOutstanding', { count: report.total, amounts: formatAmounts(report.outstanding) })
       : t('invoicesPage.count', { count: report.total }));
+  const paidToday = withDiscounts(ticked, company.today);
   const tickedSum = (
     <Text span fw={600} c="var(--cs-text)">
-      {t('invoicesPage.ticked', { count: ticked.length, amounts: outstandingOn(ticked) })}
+      {t(
+        paidToday.some(({ discountTaken }) => discountTaken)
+          ? 'invoicesPage.tickedAfterDiscounts'
+          : 'invoicesPage.ticked',
+        { count: ticked.length, amounts: totalPaid(paidToday) },
+      )}
     </Text>
   );
 
@@ -74,6 +84,10 @@ export function OpenInvoicesPage() {
         <ExportButton name="open-invoices" filters={list.params} variant={mayPay ? 'outline' : 'filled'} />
       </PageHeader>
       {lastRun && <PaymentRunOutcome {...lastRun} />}
+      {report && <HeldSuppliers suppliers={report.heldSuppliers} />}
+      {report && report.discounts.length > 0 && (
+        <Banner>{t('invoicesPage.canSave', { amounts: formatAmounts(report.discounts) })}</Banner>
+      )}
       <FilterBar>
         <SearchBox placeholder={t('invoicesPage.searchHint')} value={list.params.q} onChange={(q) => list.set({ q })} />
         <DayFilter
@@ -108,6 +122,7 @@ export function OpenInvoicesPage() {
           </Button>
         </ActionBar>
       )}
+      {holding && <HoldDrawer invoice={holding} onClose={() => setHolding(undefined)} />}
       {recording && (
         <PaymentRunDrawer
           invoices={recording}

@@ -1,15 +1,18 @@
 import {
+  amountPaid,
+  discountOn,
   isBackdated,
   PaymentRunInput,
   runPayments,
   totalsPerCurrency,
   type Day,
   type OpenInvoice,
+  type PaidInvoice,
 } from '@countersign/core';
-import { Box, Divider, Group, Radio, Stack, Text } from '@mantine/core';
+import { Box, Checkbox, Divider, Group, Radio, Stack, Text } from '@mantine/core';
 import { mdiCashMultiple } from '@mdi/js';
 import { useState } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController, useWatch, type Control } from 'react-hook-form';
 import { z } from 'zod';
 import { FormDrawer } from '../../forms/FormDrawer';
 import { TextField } from '../../forms/fields';
@@ -26,12 +29,18 @@ import { firstFew, formatAmounts } from './format-lists';
 const RunDetails = PaymentRunInput.pick({ paidOn: true, reference: true }).extend({
   /** The requests for which no more invoices will come. */
   fullyInvoicedIds: z.array(z.string()),
+  /** The invoices that were paid in full although they offered a discount. */
+  undiscountedIds: z.array(z.string()),
 });
 
 type PaidRequest = OpenInvoice['request'];
 
-export const outstandingOn = (invoices: OpenInvoice[]) =>
-  formatAmounts(totalsPerCurrency(invoices.map(({ outstanding }) => outstanding)));
+export const totalPaid = (invoices: PaidInvoice[]) => formatAmounts(totalsPerCurrency(invoices.map(amountPaid)));
+
+export const withDiscounts = (invoices: OpenInvoice[], paidOn: Day, undiscountedIds: string[] = []): PaidInvoice[] =>
+  invoices.map((invoice) =>
+    undiscountedIds.includes(invoice.id) ? invoice : { ...invoice, discountTaken: discountOn(invoice, paidOn) },
+  );
 
 const confirmEarlyDate = (paidOn: Day, later: PaidRequest[]) =>
   confirm({
@@ -77,14 +86,14 @@ export function PaymentRunDrawer({ invoices, onRecorded, onClose }: Props) {
   const requests = [...new Map(invoices.map(({ request }) => [request.id, request])).values()];
   const form = useSavingForm({
     schema: RunDetails,
-    values: { paidOn: today, reference: '', fullyInvoicedIds: [] },
-    async save({ paidOn, reference, fullyInvoicedIds }) {
+    values: { paidOn: today, reference: '', fullyInvoicedIds: [], undiscountedIds: [] },
+    async save({ paidOn, reference, fullyInvoicedIds, undiscountedIds }) {
       // Asks before sending, because the server would accept a wrong date for the older requests in the run.
       const later = requests.filter(({ submittedOn }) => isBackdated(paidOn, { submittedOn, today }));
       const backdated = later.length > 0;
       if (backdated && !(await confirmEarlyDate(paidOn, later))) return;
 
-      const payments = runPayments(invoices).map((payment) => ({
+      const payments = runPayments(withDiscounts(invoices, paidOn, undiscountedIds)).map((payment) => ({
         ...payment,
         lastInvoice: fullyInvoicedIds.includes(payment.requestId),
       }));
@@ -92,10 +101,13 @@ export function PaymentRunDrawer({ invoices, onRecorded, onClose }: Props) {
       onRecorded({ ...result, paidOn, reference, invoices });
     },
   });
+  const day = useWatch({ control: form.control, name: 'paidOn' });
+  const { value: undiscounted, onChange } = useController({ control: form.control, name: 'undiscountedIds' }).field;
+  const paid = withDiscounts(invoices, day, undiscounted);
   return (
     <FormDrawer
       title={t('paymentRun.title')}
-      subtitle={t('paymentRun.subtitle', { count: invoices.length, amounts: outstandingOn(invoices) })}
+      subtitle={t('paymentRun.subtitle', { count: invoices.length, amounts: totalPaid(paid) })}
       icon={mdiCashMultiple}
       form={form}
       submitLabel={t('paymentRun.submit')}
@@ -115,14 +127,30 @@ export function PaymentRunDrawer({ invoices, onRecorded, onClose }: Props) {
           <MoreInvoicesQuestion key={request.id} control={form.control} request={request} disabled={form.maybeSaved} />
         ))}
       <Divider color="var(--cs-line)" />
-      {invoices.map(({ id, number, supplier, request, outstanding }) => (
-        <Group key={id} wrap="nowrap" fz="sm">
-          <Box flex={1} style={{ overflowWrap: 'anywhere' }}>
-            <TwoLines main={supplier.name} below={`${number} · ${request.number}`} />
-          </Box>
-          <Text fw={600}>{formatMoney(outstanding)}</Text>
-        </Group>
-      ))}
+      {paid.map((invoice) => {
+        const { id, number, supplier, request } = invoice;
+        const discount = discountOn(invoice, day);
+        return (
+          <Stack key={id} gap={6}>
+            <Group wrap="nowrap" fz="sm">
+              <Box flex={1} style={{ overflowWrap: 'anywhere' }}>
+                <TwoLines main={supplier.name} below={`${number} · ${request.number}`} />
+              </Box>
+              <Text fw={600}>{formatMoney(amountPaid(invoice))}</Text>
+            </Group>
+            {discount && (
+              <Checkbox
+                label={t('paymentRun.discountTaken', { discount, number })}
+                checked={!undiscounted.includes(id)}
+                disabled={form.maybeSaved}
+                onChange={({ target }) =>
+                  onChange(target.checked ? undiscounted.filter((other) => other !== id) : [...undiscounted, id])
+                }
+              />
+            )}
+          </Stack>
+        );
+      })}
     </FormDrawer>
   );
 }

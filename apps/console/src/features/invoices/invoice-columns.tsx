@@ -1,6 +1,6 @@
-import { daysBetween, type Day, type OpenInvoice } from '@countersign/core';
+import { briefReason, daysBetween, discountOn, type Day, type OpenInvoice } from '@countersign/core';
 import { Checkbox, Text } from '@mantine/core';
-import { mdiPauseCircleOutline } from '@mdi/js';
+import { mdiBankOutline, mdiPauseCircleOutline } from '@mdi/js';
 import type { Column } from '../../ui/Table';
 import { TwoLines } from '../../ui/TwoLines';
 import { Badge } from '../../ui/badges';
@@ -23,6 +23,9 @@ function dueIn(days: number) {
 function blockerOf(invoice: OpenInvoice, ticks: Ticks): string | undefined {
   const { payable } = invoice.request;
   if (ticks.has(invoice) || ticks.canAdd(invoice)) return undefined;
+  if (invoice.dispute) return t('invoicesPage.heldFor', { reason: briefReason(invoice.dispute) });
+  if (invoice.supplierDispute) return t('invoicesPage.heldWithSupplier');
+  if (invoice.directDebit) return t('invoicesPage.collected');
   if (invoice.heldBy === 'overrun') return t('invoicesPage.heldForOverrun');
   if (Number(payable.amount) === 0) return t('invoicesPage.heldForGoods');
   return t('invoicesPage.partlyPayable', { payable });
@@ -33,6 +36,8 @@ function InvoiceName({ invoice, ticks }: { invoice: OpenInvoice; ticks: Ticks })
     <>
       {invoice.number}{' '}
       {invoice.held && <Badge tone="amber" icon={mdiPauseCircleOutline} label={t('invoicesPage.held')} />}
+      {invoice.held && invoice.directDebit && ' '}
+      {invoice.directDebit && <Badge tone="blue" icon={mdiBankOutline} label={t('invoicesPage.directDebit')} />}
     </>
   );
   const skipped = ticks.has(invoice) && invoice.follows && !ticks.has(invoice.follows) ? invoice.follows : undefined;
@@ -41,6 +46,24 @@ function InvoiceName({ invoice, ticks }: { invoice: OpenInvoice; ticks: Ticks })
       main={name}
       below={blockerOf(invoice, ticks) ?? (skipped && t('invoicesPage.earlierStaysOpen', { number: skipped.number }))}
     />
+  );
+}
+
+function Outstanding({ invoice, today }: { invoice: OpenInvoice; today: Day }) {
+  const { amount, outstanding, discount } = invoice;
+  const saving = invoice.heldBy !== 'dispute' && discountOn(invoice, today);
+  return (
+    <>
+      <TwoLines
+        main={<b>{formatMoney(outstanding)}</b>}
+        below={amount.amount !== outstanding.amount && t('invoicesPage.ofAmount', { amount })}
+      />
+      {saving && discount && (
+        <Text size="xs" fw={600} c="var(--cs-green-text)" style={{ whiteSpace: 'normal' }}>
+          {t('invoicesPage.saving', { saving, until: formatDay(discount.until) })}
+        </Text>
+      )}
+    </>
   );
 }
 
@@ -61,17 +84,15 @@ export const invoiceColumns = (today: Day, ticks: Ticks): Column<OpenInvoice>[] 
     header: t('invoicesPage.due'),
     sort: 'dueDate',
     nowrap: true,
-    cell: ({ dueDate }) => <TwoLines main={formatDay(dueDate)} below={dueIn(daysBetween(today, dueDate))} />,
+    cell({ dueDate, heldBy, directDebit }) {
+      const isToTransfer = heldBy !== 'dispute' && !directDebit;
+      return <TwoLines main={formatDay(dueDate)} below={isToTransfer && dueIn(daysBetween(today, dueDate))} />;
+    },
   },
   {
     header: t('invoicesPage.outstanding'),
     align: 'right',
-    cell: ({ amount, outstanding }) => (
-      <TwoLines
-        main={<b>{formatMoney(outstanding)}</b>}
-        below={amount.amount !== outstanding.amount && t('invoicesPage.ofAmount', { amount })}
-      />
-    ),
+    cell: (invoice) => <Outstanding invoice={invoice} today={today} />,
   },
 ];
 

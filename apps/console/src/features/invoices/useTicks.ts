@@ -25,7 +25,8 @@ interface Listed {
 function updated(ticked: OpenInvoice, { invoices, complete }: Listed): OpenInvoice[] {
   const listed = invoices.find(({ id }) => id === ticked.id);
   if (!listed) return complete ? [] : [ticked];
-  const newer = listed.request.version > ticked.request.version;
+  // A supplier's hold changes an invoice without a new version of its request.
+  const newer = listed.request.version >= ticked.request.version;
   return [newer && listed.outstanding.amount === ticked.outstanding.amount ? listed : ticked];
 }
 

@@ -25,6 +25,8 @@ const SENT_WHEN: Record<WebhookType, string> = {
   'request.order_ended': 'The order was ended, so its outstanding goods will not come',
   'request.delivered': 'The delivery is complete. It is never sent for an ended order',
   'request.goods_returned': 'Goods were sent back to the supplier',
+  'request.invoice_held': 'Finance put an invoice on hold',
+  'request.invoice_released': 'Finance released an invoice',
   'request.paid': 'The finance step has ended and nothing is owed',
   'request.closed': 'The supplier was evaluated',
 };

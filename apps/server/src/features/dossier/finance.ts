@@ -1,4 +1,12 @@
-import { formatAmount, type FinanceView, type InvoiceView, type RequestDetail } from '@countersign/core';
+import {
+  formatAmount,
+  matchGaps,
+  type Dispute,
+  type FinanceView,
+  type InvoiceView,
+  type PaymentView,
+  type RequestDetail,
+} from '@countersign/core';
 import { t } from '../../platform/messages';
 import {
   fields,
@@ -24,15 +32,19 @@ function forInvoices({ invoices }: FinanceView, ids: (string | null)[]): string 
 }
 
 function notesOn(invoice: InvoiceView, { timeline }: RequestDetail, finance: FinanceView) {
-  const { id, invoiceAmount, creditsInvoiceId, sharedInvoice, sharedTotal } = invoice;
+  const { id, invoiceAmount, creditsInvoiceId, sharedInvoice, sharedTotal, discountPercent, discountUntil } = invoice;
   const isDifferent = timeline.some(({ itemId, differentInvoice }) => itemId === id && differentInvoice);
   const shared = sharedTotal
     ? t('dossier.finance.sharedWithTotal', { total: amountIn(finance, sharedTotal) })
     : t('dossier.finance.shared');
   return [
-    Number(invoiceAmount) < 0 && t('dossier.finance.creditNote'),
+    Number(invoiceAmount) < 0 && t(invoice.paymentId ? 'dossier.finance.discountTaken' : 'dossier.finance.creditNote'),
     forInvoices(finance, [creditsInvoiceId]),
     sharedInvoice && shared,
+    invoice.directDebit && t('dossier.finance.directDebit'),
+    discountPercent &&
+      discountUntil &&
+      t('dossier.finance.discountTerms', { percent: discountPercent, until: shortDay(discountUntil) }),
     isDifferent && t('dossier.finance.notADuplicate'),
   ].map(quiet);
 }
@@ -65,6 +77,25 @@ function invoiceTable(request: RequestDetail, finance: FinanceView): Block {
   ]);
 }
 
+function notesOnPayment({ id, discount }: PaymentView, { timeline }: RequestDetail, finance: FinanceView) {
+  const recording = timeline.find(({ itemId, payment }) => (payment?.id ?? itemId) === id);
+  return [
+    quiet(recording?.payment !== undefined && t('dossier.finance.alreadyPaid')),
+    quiet(discount && t('dossier.finance.withDiscount', { amount: amountIn(finance, discount) })),
+    ...(recording?.despite ?? []).map((cause) => warning(t(`paying.despite.${cause}`))),
+  ];
+}
+
+function disputes({ supplierDispute, invoices }: FinanceView): string[] {
+  const about = ({ reason, heldOn }: Dispute) => ({ reason: isolated(reason), day: shortDay(heldOn) });
+  return [
+    ...(supplierDispute ? [t('dossier.finance.supplierHeld', about(supplierDispute))] : []),
+    ...invoices.flatMap(({ dispute, invoiceNumber }) =>
+      dispute ? t('dossier.finance.invoiceHeld', { ...about(dispute), number: isolated(invoiceNumber) }) : [],
+    ),
+  ];
+}
+
 function paymentTable(request: RequestDetail, finance: FinanceView): Block {
   return table(finance.payments, [
     {
@@ -73,6 +104,7 @@ function paymentTable(request: RequestDetail, finance: FinanceView): Block {
       cell: (each) => [
         unlessVoided(each, each.reference),
         quiet(Number(each.amount) < 0 ? t('dossier.finance.refund') : forInvoices(finance, each.invoiceIds)),
+        notesOnPayment(each, request, finance),
         whyVoided(request, each),
       ],
     },
@@ -107,11 +139,15 @@ function balance(request: RequestDetail, finance: FinanceView): Block[] {
       ],
     ],
   ];
-  const wasReduced = wasChanged(request) || request.returns.some(({ voided }) => !voided);
+  const isOverpaid =
+    wasChanged(request) || request.returns.some(({ voided }) => !voided) || matchGaps(finance).overInvoiced !== null;
   const reasons = excesses.map(({ kind, amount, reason }) =>
-    t(`dossier.finance.excess.${kind === 'loss' && wasReduced ? 'overpaid' : kind}`, { amount: shown(amount), reason }),
+    t(`dossier.finance.excess.${kind === 'loss' && isOverpaid ? 'overpaid' : kind}`, { amount: shown(amount), reason }),
   );
-  return [fields(figures, { boxed: true }), ...reasons.map((reason) => prose(warning(reason)))];
+  return [
+    fields(figures, { boxed: true }),
+    ...[...reasons, ...disputes(finance)].map((reason) => prose(warning(reason))),
+  ];
 }
 
 export function invoicesAndPayments(request: RequestDetail): Block[] {

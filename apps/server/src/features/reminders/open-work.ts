@@ -1,5 +1,6 @@
 import type { OpenWork, Task } from '@countersign/core';
 import { sql } from 'kysely';
+import { toDispute } from '../../company/suppliers';
 import { groupBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
 import { batchesOf, inTurns } from '../../platform/event-loop-turns';
@@ -52,6 +53,8 @@ function readRequests({ query }: Database, seqs: number[]) {
       'orderEndedOn',
       'dueOn',
       'suppliers.name as supplier',
+      'holdReason',
+      'heldOn',
     ])
     .where('seq', 'in', seqs)
     .execute();
@@ -89,6 +92,7 @@ async function readOpenWork(db: Database, seqs: number[]): Promise<OpenWork[]> {
       .whereRef('invoices.requestSeq', '=', 'open.requestSeq')
       .whereRef('invoices.id', '=', 'open.invoiceId')
       .select(['open.requestSeq', 'number', 'dueDate', 'outstanding', 'payable'])
+      .select(['directDebit', 'discount', 'discountUntil', 'holdReason', 'heldOn'])
       .where('open.requestSeq', 'in', seqs)
       .orderBy('position'),
   );
@@ -118,6 +122,9 @@ async function readOpenWork(db: Database, seqs: number[]): Promise<OpenWork[]> {
         ...invoice,
         outstanding: { minor: invoice.outstanding, currency },
         payable: { minor: invoice.payable, currency },
+        directDebit: invoice.directDebit === 1,
+        discount: { minor: invoice.discount, currency },
+        dispute: toDispute(invoice) ?? toDispute(row),
       })),
     };
   });

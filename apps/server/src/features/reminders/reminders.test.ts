@@ -338,3 +338,22 @@ test('two processes and a restart send one mail between them, from seven in the 
   expect(text.match(/Bench vices/g)).toHaveLength(10);
   expect(text).toMatch(/14 March 2031.*PR-2031-0001.*and 2 more\s+\S+\/app\/requests\?waiting=true/s);
 });
+
+test('finance hears of discounts while they last, of direct debits once due, and of holds after a week', async () => {
+  const story = await startStory();
+  const { finance, day } = story;
+  const billed = async (title, terms) =>
+    story.invoice(await story.delivered(titled(title)), '1000', { invoiceNumber: title[0], dueDate: day(1), ...terms });
+  await billed('Saws', { dueDate: day(30), discountPercent: '2', discountUntil: day(1) });
+  await billed('Power', { directDebit: true });
+  const wrong = await billed('Drills');
+  await finance.requests.holdInvoice(wrong, wrong.finance.invoices[0].id, { comment: 'Wrong price' });
+
+  expect((await mailsAfter(story, 1)).Fay).toEqual([
+    expect.stringMatching(/^Discounts for paying early \| Saws \| Birch.* · pay by .* to save €20.00$/),
+  ]);
+  expect((await mailsAfter(story, 6)).Fay).toEqual([
+    expect.stringMatching(/^Direct debits to record \| Power \| Birch.* · €1,000.00 · P due 6 days ago$/),
+    expect.stringMatching(/^Holds to release or keep \| Drills \| .* put on hold 7 days ago: “Wrong price”$/),
+  ]);
+});

@@ -34,15 +34,21 @@ function purchases(db: Database, asked: Asked<Batch>) {
     .orderBy('figures.requestSeq');
 }
 
+function kindOfDocument(amount: number, paymentId: string | null): 'invoice' | 'creditNote' | 'discount' {
+  if (paymentId) return 'discount';
+  return amount < 0 ? 'creditNote' : 'invoice';
+}
+
 export async function bookedInvoices(db: Database, asked: Asked<Batch>) {
   const rows = await purchases(db, asked)
     .innerJoin('invoices', 'invoices.requestSeq', 'seq')
-    .select(['invoices.number', 'amount', 'recoverableTax', 'issuedOn', 'dueDate', 'recordedAt'])
+    .select(['invoices.number', 'amount', 'recoverableTax', 'issuedOn', 'dueDate', 'recordedAt', 'paymentId'])
     .where(countsInPeriod('invoices', asked.query))
     .orderBy('position')
     .execute();
-  return rows.map(({ amount, recoverableTax, recordedAt, ...row }) => ({
+  return rows.map(({ amount, recoverableTax, recordedAt, paymentId, ...row }) => ({
     ...row,
+    kind: kindOfDocument(amount, paymentId),
     recordedOn: dayIn(asked.company.timeZone, recordedAt),
     amount: toDecimal({ minor: amount, currency: row.currency }),
     tax: toDecimal({ minor: recoverableTax ?? 0, currency: row.currency }),

@@ -120,6 +120,10 @@ export const openInvoices: Columns<core.OpenInvoice> = [
   text(msg('reportExport.column.request'), (row) => row.request.number, 16),
   text(msg('reportExport.column.title'), (row) => row.request.title, 40),
   date(msg('reportExport.column.invoiceDate'), (row) => row.issuedOn),
+  text(msg('reportExport.column.holdReason'), (row) => (row.dispute ?? row.supplierDispute)?.reason, 40),
+  text(msg('reportExport.column.directDebit'), (row) => t(row.directDebit ? 'sheetCell.yes' : 'sheetCell.no'), 12),
+  number(msg('reportExport.column.discount'), (row) => row.discount?.amount.amount),
+  date(msg('reportExport.column.discountUntil'), (row) => row.discount?.until),
 ];
 
 const whichPurchase = (currency: string): Columns<BookedInvoice | BookedPayment> => [
@@ -142,6 +146,7 @@ export const invoices = (currency: string): Columns<BookedInvoice> => [
   number(msg('reportExport.column.amount'), (row) => row.amount),
   ...whichPurchase(currency),
   date(msg('reportExport.column.invoiceDate'), (row) => row.issuedOn),
+  text(msg('reportExport.column.kind'), (row) => t(`reportExport.document.${row.kind}`), 14),
 ];
 
 export const payments = (currency: string): Columns<BookedPayment> => [

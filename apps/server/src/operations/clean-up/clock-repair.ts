@@ -1,4 +1,4 @@
-import { HOUR, MINUTE, type Day, type Instant } from '@countersign/core';
+import { addDays, CHECK_HOLD_AFTER_DAYS, HOUR, MINUTE, type Day, type Instant } from '@countersign/core';
 import { sql, type RawBuilder } from 'kysely';
 import { companyName, currentSnapshot } from '../../company/snapshot';
 import { administer } from '../../features/administration/administer';
@@ -48,6 +48,15 @@ function repairsAt(now: Instant, today: Day): Repair[] {
     const wrong = isAhead(column, bounds);
     return { table, wrong, statement: sql`update ${sql.table(table)} set ${sql.ref(column)} = ${now} where ${wrong}` };
   }
+  function cap<Table extends keyof Tables>(
+    table: Table,
+    column: keyof Tables[Table] & string,
+    day: Day,
+    among = sql`1 = 1`,
+  ): Repair {
+    const wrong = sql`${sql.ref(column)} > ${day} and ${among}`;
+    return { table, wrong, statement: sql`update ${sql.table(table)} set ${sql.ref(column)} = ${day} where ${wrong}` };
+  }
   const openRequests = sql`(select "requestSeq" from tasks)`;
 
   return [
@@ -60,6 +69,9 @@ function repairsAt(now: Instant, today: Day): Repair[] {
     }),
     reset('tasks', 'since', { among: sql`coalesce("opensOn", ${today}) <= ${today}` }),
     reset('requests', 'stageSince', { among: sql`seq in ${openRequests}` }),
+    cap('invoices', 'heldOn', today, sql`"requestSeq" in ${openRequests}`),
+    cap('suppliers', 'heldOn', today),
+    cap('tasks', 'opensOn', addDays(today, CHECK_HOLD_AFTER_DAYS), sql`action = 'release_invoice'`),
 
     drop('signInAttempts', 'createdAt'),
     drop('providerAttempts', 'createdAt'),

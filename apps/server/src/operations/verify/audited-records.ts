@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { flatSupplier, NO_ADDRESS, type AuditEntry } from '@countersign/core';
 import { toUser } from '../../company/people';
-import { toSupplier } from '../../company/suppliers';
+import { toDispute, toSupplier } from '../../company/suppliers';
 import type { Database } from '../../platform/database/database';
 import type { Row } from '../../platform/database/tables';
 import { inBatches } from '../../platform/database/tables/batches';
@@ -47,7 +47,12 @@ async function* storedRecords(db: Database): AsyncGenerator<[Subject, id: string
     for (const row of rows) yield ['user', row.id, `${row.name} <${row.email}>`, toUser(row)];
   for await (const rows of inBatches<Row<'suppliers'>>(db, 'suppliers', ['id']))
     for (const row of rows)
-      yield ['supplier', row.id, row.name, { ...flatSupplier(toSupplier(row)), paymentHold: row.holdReason }];
+      yield [
+        'supplier',
+        row.id,
+        row.name,
+        { ...flatSupplier(toSupplier(row)), paymentHold: toDispute(row)?.reason ?? null },
+      ];
   for (const row of await db.query.selectFrom('company').selectAll().execute())
     yield ['company', 'company', row.name, row];
   for (const row of await db.query.selectFrom('exchangeRates').selectAll().execute())

@@ -8,6 +8,8 @@ export const finance = {
   dueIn_other: 'Due in {{count}} days',
   overdue_one: '{{count}} day overdue',
   overdue_other: '{{count}} days overdue',
+  debitOn: 'Direct debit on {{day}}',
+  saved: '{{amount}} saved',
   paidOf: '{{paid}} of {{invoiced}} paid',
   ordered: 'Ordered',
   lines_one: '{{count}} line',

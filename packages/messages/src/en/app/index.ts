@@ -11,6 +11,7 @@ export * from './comparison';
 export * from './connection';
 export * from './delivery';
 export * from './detail';
+export * from './dispute';
 export * from './documents';
 export * from './drafts';
 export * from './editor';

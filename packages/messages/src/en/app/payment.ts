@@ -27,4 +27,9 @@ export const payment = {
   settleMoves: 'Nothing will be outstanding, and the request moves on to Evaluation.',
   settleStays: 'Nothing will be outstanding after this.',
   reference: 'Reference',
+  recordDebit: 'Record direct debit',
+  directDebitHint: 'Record this once the supplier has collected it. Do not transfer it.',
+  discountTaken: 'Discount of {{amount}} taken',
+  discountEnded: 'The discount was for payments until {{day}}.',
+  afterDiscount: '{{amount}} discount',
 } as const;

@@ -15,6 +15,7 @@ export * from './error-page';
 export * from './export-menu';
 export * from './filters';
 export * from './form';
+export * from './holds';
 export * from './import-page';
 export * from './integrations-page';
 export * from './invoices-page';

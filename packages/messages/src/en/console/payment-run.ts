@@ -17,6 +17,7 @@ export const paymentRun = {
   paidOn: 'Paid on',
   reference: 'Reference',
   referenceHint: 'Optional, such as the bank’s number for the run.',
+  discountTaken: 'Discount of {{discount, money}} taken on {{number}}',
   withReference: 'on {{day}} with the reference “{{reference}}”',
   withoutReference: 'on {{day}} with no reference',
   recorded: '{{heading}} {{numbers, and}}.',

@@ -17,6 +17,8 @@ export const webhookPage = {
       order_ended: '{{number}}: order ended',
       delivered: '{{number}} delivered',
       goods_returned: '{{number}}: goods returned',
+      invoice_held: 'Invoice put on hold',
+      invoice_released: 'Invoice released',
       paid: '{{number}} paid',
       closed: '{{number}} closed',
     },

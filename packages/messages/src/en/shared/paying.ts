@@ -12,6 +12,11 @@ export const paying = {
   invoiceHeld: 'Invoice {{number}} is on hold: “{{reason}}”',
   supplierHeld: 'All payments to this supplier are on hold: “{{reason}}”',
   isDirectDebit: 'The supplier collects invoice {{number}} by direct debit. Record that by itself once it has happened',
+  despite: {
+    overrun: 'Paid although the invoices exceed the approval',
+    goods: 'Paid before the goods arrived',
+    dispute: 'Paid although it was on hold',
+  },
   aboveDiscount: 'The discount is at most {{earned, money}}',
   discountEnded: 'The discount ended on {{until, day}}',
   discountSettles: 'Only a payment that settles its invoices earns the discount',

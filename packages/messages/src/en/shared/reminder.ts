@@ -12,7 +12,7 @@ export const reminder = {
     accept_overrun: 'Overrun',
     release_early: 'Early release',
     accept_loss: 'Loss',
-    ask_approver: 'Paid for goods that did not come',
+    ask_approver: 'Money to get back',
     record_payment: 'Refund due',
     release_invoice: 'On hold',
     evaluate: 'Evaluation',
@@ -44,6 +44,8 @@ export const reminder = {
   partPayable: '{{payable, money}} of {{owed, money}} can be paid',
   invoicesDue: '{{invoices}} invoices, the first due {{when}}',
   invoiceDue: '{{number}} due {{when}}',
+  saving: 'pay by {{until, day}} to save {{saving, money}}',
+  held: 'put on hold {{when}}: “{{reason}}”',
   stalled: {
     withNobody: '{{workingDays}} working days with nobody',
     withMany: '{{workingDays}} working days with {{names, list}} and {{more}} more',

@@ -1,0 +1,33 @@
+export const dispute = {
+  onHold: 'On hold',
+  invoiceHeld: 'Invoice {{number}} is on hold',
+  supplierHeld: 'All payments to {{supplier}} are on hold',
+  checkOn: '“{{reason}}” Finance checks it again on {{day}}.',
+  checkDue: '“{{reason}}” Finance now releases it, or keeps it on hold.',
+  wholeSupplier: 'Hold all payments to {{supplier}}',
+  allInvoices: 'All invoices, on every request',
+  inAuditLog: 'Goes in the audit log and cannot be edited.',
+  paidAnyway: 'This is on hold. Record it only if the money has left. Finance and the approvers will be told.',
+  hold: {
+    label: 'Hold',
+    spokenLabel: 'Hold invoice {{number}}',
+    invoiceQuestion: 'Hold this invoice?',
+    supplierQuestion: 'Hold all payments?',
+    effect_one: 'Payment waits until you release it. You are reminded after {{count}} day.',
+    effect_other: 'Payment waits until you release it. You are reminded after {{count}} days.',
+    confirm: 'Put on hold',
+  },
+  keep: {
+    label: 'Keep on hold',
+    invoiceQuestion: 'Keep this invoice on hold?',
+    supplierQuestion: 'Keep all payments on hold?',
+    confirm: 'Keep on hold',
+  },
+  release: {
+    label: 'Release',
+    invoiceQuestion: 'Release this invoice?',
+    supplierQuestion: 'Release the payments?',
+    effect: 'The usual rules then decide what may be paid.',
+    confirm: 'Release',
+  },
+} as const;

@@ -1,0 +1,23 @@
+export const holds = {
+  title: 'Put on hold',
+  subtitle_one: 'Finance is reminded after {{count}} day.',
+  subtitle_other: 'Finance is reminded after {{count}} days.',
+  submit: 'Put on hold',
+  scope: 'What must not be paid?',
+  thisInvoice: 'Invoice {{number}}',
+  wholeSupplier: 'All invoices from {{supplier}}, also new ones',
+  reason: 'Reason',
+  reasonHint: 'Everyone who sees the request can read this.',
+  hold: 'Hold',
+  holdNamed: 'Hold {{name}}',
+  keep: 'Keep',
+  keepNamed: 'Keep {{name}} on hold',
+  kept: '{{name}} stays on hold',
+  release: 'Release',
+  releaseNamed: 'Release {{name}}',
+  releaseQuestion: 'Release {{name}}?',
+  releaseEffect:
+    'The reason for the hold was “{{reason}}”. Once it is released, the usual rules decide what may be paid.',
+  released: '{{name}} is released',
+  supplierHeld: 'All payments to {{name}} were put on hold on {{day}}: “{{reason}}”',
+} as const;
