@@ -23,7 +23,7 @@ interface ScoresProps {
 
 /** Sets every score at once. It shows a score for as long as all four agree. */
 export function AllStars({ form }: ScoresProps) {
-  const [first = 0, ...others] = useWatch({ control: form.control, name: CRITERIA });
+  const [first, ...others] = useWatch({ control: form.control, name: CRITERIA });
   const value = others.every((score) => score === first) ? first : 0;
   function setAll(score: number) {
     for (const criterion of CRITERIA) form.setValue(criterion, score, { shouldDirty: true });

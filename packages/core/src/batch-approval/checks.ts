@@ -1,9 +1,19 @@
 import { msg } from '@countersign/messages';
 import type { RequestBudget } from '../budgets/schemas';
 import { money, negate, subtract, sum, toDecimal } from '../money/money';
+import { capacitiesOf, principalId, type DeputySchedule } from '../people/deputies';
+import { holds, type Person } from '../people/person';
 import { refuse, type CheckResult, type Refusal } from '../refusal';
 import { caseless } from '../text-matching';
 import type { WaitingApproval } from './schemas';
+
+export function checkIsApproverOrReviewer(person: Person, schedule: DeputySchedule): CheckResult {
+  const approves = capacitiesOf(person, schedule).some(
+    (actor) =>
+      holds(actor, 'pre_approver') || holds(actor, 'final_approver') || schedule.reviewers.has(principalId(actor)),
+  );
+  return approves ? undefined : refuse('not_allowed');
+}
 
 /** What a request would take from its cost centre's budget. */
 export type BudgetClaim = Pick<WaitingApproval, 'costCentre' | 'budget'>;

@@ -20,7 +20,7 @@ function permissionTo(action: BatchApproval, context: ActionContext): Permission
 }
 
 /** The approval that this person can give now with nothing to compare. A changed order's review is never one. */
-export function waitingApproval(viewer: ActionContext, { budget, warnings }: Assessment): WaitingApproval | undefined {
+export function waitingApproval(viewer: ActionContext): Omit<WaitingApproval, keyof Assessment> | undefined {
   if (isApproved(viewer.purchase)) return undefined;
   for (const action of BATCH_APPROVALS) {
     const allowed = permissionTo(action, viewer);
@@ -32,8 +32,6 @@ export function waitingApproval(viewer: ActionContext, { budget, warnings }: Ass
     return {
       ...requestRow(viewer.purchase, data.requester, totalOf(purchase)),
       action,
-      budget,
-      warnings,
       linkedTotal: linkedTotalView(allowed.context, totalOf(purchase)),
       offer: offer ? { supplier: supplierOf(offer, data), advancePercent: offer.advancePercent } : null,
       firstOfTwo: isFinalApproval(action) && givesFirstSignature(allowed.context),

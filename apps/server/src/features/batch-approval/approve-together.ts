@@ -1,4 +1,5 @@
 import {
+  checkIsApproverOrReviewer,
   checkRoutine,
   isFinalApproval,
   refuse,
@@ -10,7 +11,7 @@ import {
   type BudgetClaim,
 } from '@countersign/core';
 import type { Caller } from '../../company/caller';
-import { Refused } from '../../platform/http/refused';
+import { enforce, Refused } from '../../platform/http/refused';
 import { actOnEach } from '../../purchases/actions/act-on-each';
 import { act, type Intent } from '../../purchases/actions/run-action';
 import type { RequestWithActor, Services } from '../../purchases/services';
@@ -28,6 +29,8 @@ export async function approveTogether(
   { requests }: ApprovalsInput,
   batchKey: string | undefined,
 ): Promise<ApprovalsResult> {
+  enforce(checkIsApproverOrReviewer(caller.person, caller.company));
+
   // A budget counts a request only from its final approval on. Until then, this batch keeps count of it here.
   const claims: BudgetClaim[] = [];
   const { done, refused } = await actOnEach(requests, batchKey, async ({ requestId, version, action }, key) => {

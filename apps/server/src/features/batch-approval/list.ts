@@ -43,8 +43,10 @@ export async function listApprovals(
   const items: WaitingApproval[] = [];
   for await (const row of inTurns(page.items)) {
     const request = { ...(await loadPurchase(db, row, caller.company)), actor: caller.person };
-    const approval = waitingApproval(request, await decisionContext(db, request));
-    if (approval) items.push(approval);
+    const approval = waitingApproval(request);
+    if (!approval) continue;
+    const { budget, warnings } = await decisionContext(db, request);
+    items.push({ ...approval, budget, warnings });
   }
   return { ...page, items };
 }

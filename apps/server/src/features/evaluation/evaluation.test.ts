@@ -47,7 +47,7 @@ test('a supplier’s purchases are rated together, with the late, short and retu
   expect((await finance.evaluations.waiting()).items).toEqual([]);
 
   const input = { ...SCORES, requests: [first, second, third].map(({ id, version }) => ({ requestId: id, version })) };
-  expect((await finance.evaluations.give(input)).evaluated).toEqual([]);
+  expect(await outcome(finance.evaluations.give(input))).toBe('403 not_allowed');
   await buyer.evaluations.give(input, 'once');
   expect(await buyer.evaluations.give(input, 'once')).toMatchObject({
     evaluated: [{ requestId: first.id }, { requestId: second.id }],

@@ -1,6 +1,7 @@
 import * as core from '@countersign/core';
 import type { Caller } from '../../company/caller';
 import { IdempotencyHeader } from '../../company/idempotency';
+import { Refused } from '../../platform/http/refused';
 import type { Http } from '../../platform/http/server';
 import { actOnEach } from '../../purchases/actions/act-on-each';
 import { actionRouter, onRequest, version } from '../../purchases/actions/action-route';
@@ -14,6 +15,7 @@ async function evaluateTogether(
   { requests, ...input }: core.EvaluationsInput,
   batchKey: string | undefined,
 ): Promise<core.EvaluationsResult> {
+  if (!core.holds(caller.person, 'buyer')) throw new Refused(core.refuse('not_allowed'));
   const { done, refused } = await actOnEach(requests, batchKey, async ({ requestId, ...body }, key) => {
     const operation = `${requestId}/evaluations/${body.version}`;
     await act(services, caller, { requestId, key, operation, body, intent: () => ({ name: 'evaluate', input }) });
