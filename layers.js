@@ -53,7 +53,7 @@ export const LAYERS = {
   'apps/console/src': ['*', 'shell', 'features', 'company', 'forms', 'ui', 'services', 'theme'],
   'apps/console/src/features': [
     ['overview', 'settings', 'setup', 'import', 'deputies', 'suppliers', 'incoming-invoices', 'invoices', 'reports'],
-    ['audit-log', 'cost-centres', 'integrations', 'exchange-rates', 'users', 'requests', 'sign-in'],
+    ['audit-log', 'reviews', 'cost-centres', 'integrations', 'exchange-rates', 'users', 'requests', 'sign-in'],
   ].flat(),
   'apps/console/src/features/reports': ['*', 'charts'],
 };

@@ -40,6 +40,22 @@ const SUPPLIERS_BY_CATEGORY = {
 };
 export type Category = keyof typeof SUPPLIERS_BY_CATEGORY;
 
+/** Requests have the same categories as suppliers. */
+export const CATEGORIES = Object.keys(SUPPLIERS_BY_CATEGORY);
+
+/** The tour's cost centre has no owner, so that the tour needs only two people. */
+export const OWNERS: Partial<Record<CostCentreCode, string>> = {
+  'CC-210': 'Amara Okafor',
+  'CC-220': 'Kenji Mori',
+  'CC-310': 'Claire Dubois',
+};
+
+export const REVIEW_RULES = [
+  { name: 'IT', category: 'Software', above: '1000', reviewers: ['Iris Calder', 'Emre Yıldız'] },
+  { name: 'Health and safety', category: 'Safety', above: '1500', reviewers: ['Piet Jansen', 'Lena Fischer'] },
+  { name: 'Controlling', costCentre: 'CC-310', above: '15000', reviewers: ['Greta Sørensen'] },
+];
+
 export const SUPPLIERS = Object.entries(SUPPLIERS_BY_CATEGORY)
   .flatMap(([category, entries]) => entries.map((entry) => ({ category, entry })))
   .map(({ category, entry }, index) => {

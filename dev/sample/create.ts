@@ -11,9 +11,10 @@ import { buildApp } from '../../apps/server/src/wiring/app';
 import { actAs } from '../act-as';
 import { resetUnreadCounts } from '../reset-unread-counts';
 import { seededChance } from './chance';
-import { COMPANY, COST_CENTRES, NEARLY_SPENT, PLANNED_AHEAD, POLICY, SUPPLIERS } from './company';
+import { CATEGORIES, COMPANY, COST_CENTRES, NEARLY_SPENT, PLANNED_AHEAD, POLICY, SUPPLIERS } from './company';
 import { ADMINISTRATOR, PEOPLE } from './people';
 import type { World } from './plot';
+import { enterCostCentresAndRules } from './reviews';
 import { enterRates, playYear } from './year';
 
 const NO_MAIL: Mailer = {
@@ -69,13 +70,14 @@ export async function createSampleCompany(installation: Services): Promise<void>
     ),
   );
   await admin.company.update({ ...POLICY, logo: await readFile(new URL('logo.png', import.meta.url), 'base64') });
-  for (const costCentre of COST_CENTRES) await admin.costCentres.create(costCentre);
+  const categories = [];
+  for (const name of CATEGORIES) categories.push(await admin.categories.create({ name }));
   const suppliers = [];
   for (const supplier of SUPPLIERS) suppliers.push({ ...supplier, ...(await admin.suppliers.create(supplier)) });
 
   const byLimit = people.toSorted((a, b) => Number(a.approvalLimit ?? 1e12) - Number(b.approvalLimit ?? 1e12));
   const holders = (role: Role) => byLimit.filter(({ roles }) => roles.includes(role)).map(({ id }) => id);
-  const ids = new Map([...people, ...suppliers].map(({ name, id }) => [name, id]));
+  const ids = new Map([...people, ...suppliers, ...categories].map(({ name, id }) => [name, id]));
   const world: World = {
     chance: seededChance(20_270_107),
     today: () => dayIn(COMPANY.timeZone, clock.now),
@@ -87,6 +89,7 @@ export async function createSampleCompany(installation: Services): Promise<void>
     approverIds: holders('final_approver'),
     suppliers,
   };
+  await enterCostCentresAndRules(world);
   await playYear(world, people, clock, end);
 
   clock.now = end;

@@ -89,6 +89,15 @@ export const CONVEYORS = [
     [11, 'm', 'Driven roller conveyor', 1050], [1, 'pcs', 'Curve, 90°', 2100]),
 ];
 
+/** Product design needs it, and charges it to Marketing. */
+// prettier-ignore
+export const CONFIGURATOR = need('CC-310', 'Software', 'Product configurator', 'Customers could put their own instrument together on the web shop.',
+  [12, 'months', 'Configurator, hosted', 900]);
+
+// prettier-ignore
+export const GUARD_RAILS = need('CC-110', 'Safety', 'Guard rails for the loading dock', 'People and forklifts share the same lane.',
+  [18, 'm', 'Guard rail, bolted', 135]);
+
 /** Each is needed once, in the stories of orders.ts. */
 // prettier-ignore
 export const QUOTED_BY_LINE = {

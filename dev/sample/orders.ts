@@ -2,7 +2,8 @@ import { addDays, groupByBestPrice, linesTotal, money, sum, toDecimal, type Requ
 import { COMPANY } from './company';
 import { QUOTED_BY_LINE, type Need } from './needs';
 import { NOOR, PIET } from './people';
-import { approverOf, type Chapter, type World } from './plot';
+import { approverOf, raise, type Chapter, type World } from './plot';
+import { giveReviews } from './reviews';
 
 // These stories leave nothing to chance, since dev/README.md describes them.
 
@@ -17,8 +18,7 @@ const asBuyer = async ({ as, idOf }: World) => (await as(idOf(NOOR.name))).reque
 async function* quoted(world: World, requester: string, need: Need, quotes: Quotes): Chapter {
   const { as, idOf, today } = world;
   const { currency } = COMPANY;
-  const { requests } = await as(idOf(requester));
-  let request = await requests.submit({ ...need, currency, neededBy: addDays(today(), 50) });
+  let request = await raise(world, idOf(requester), need, 50);
   yield 0.3;
   const head = await as(String(request.waitingFor.people[0]?.id));
   request = await head.requests.decide(request, { outcome: 'approved' });
@@ -47,7 +47,7 @@ async function* selectCheapest(world: World, { id }: { id: string }): Chapter {
   yield 0.4;
   const request = await (await asBuyer(world)).get(id);
   const offerId = String(request.offers.find(({ cheapest }) => cheapest)?.id);
-  return (await approverOf(world, request)).requests.selectOffer(request, { offerId });
+  return giveReviews(world, await (await approverOf(world, request)).requests.selectOffer(request, { offerId }));
 }
 
 async function* orderCheapest(world: World, offered: { id: string }): Chapter {

@@ -1,6 +1,7 @@
 import type { Api } from '@countersign/client';
-import { itemOf, type Day, type RequestDetail } from '@countersign/core';
+import { addDays, itemOf, type Day, type RequestDetail } from '@countersign/core';
 import type { Chance } from './chance';
+import { COMPANY } from './company';
 import type { Need } from './needs';
 
 /** Where a story stops. The last three are endings; the others leave the request waiting. */
@@ -50,7 +51,7 @@ export interface World {
   chance: Chance;
   today: () => Day;
   as: (personId: string) => Promise<Api>;
-  /** Of a person or a supplier. */
+  /** Of a person, a supplier or a category. */
   idOf: (name: string) => string;
   administratorId: string;
   buyerIds: string[];
@@ -62,6 +63,15 @@ export interface World {
 
 /** A part of a story. It yields the days that pass before its next step. */
 export type Chapter<Result = RequestDetail> = AsyncGenerator<number, Result>;
+
+export async function raise({ as, idOf, today }: World, requesterId: string, need: Need, neededInDays: number) {
+  const terms = {
+    categoryId: idOf(need.category),
+    currency: COMPANY.currency,
+    neededBy: addDays(today(), neededInDays),
+  };
+  return (await as(requesterId)).requests.submit({ ...need, ...terms });
+}
 
 /** Of those for whom the request waits, the one with the lowest limit, or at -1 the highest. */
 export function approverOf(

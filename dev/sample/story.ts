@@ -1,7 +1,7 @@
-import { addDays, type RequestDetail } from '@countersign/core';
-import { COMPANY } from './company';
+import type { RequestDetail } from '@countersign/core';
 import { askForRelease, deliver, settle } from './fulfilment';
-import { approverOf, type Chapter, type Plot, type World } from './plot';
+import { approverOf, raise, type Chapter, type Plot, type World } from './plot';
+import { giveReviews } from './reviews';
 import { collectOffers, inviteSuppliers } from './sourcing';
 
 const PRAISE = ['Well packed and on time.', 'Good quality, though slow to answer.', 'Exactly as quoted.', null, null];
@@ -22,11 +22,10 @@ async function* discuss(world: World, request: RequestDetail, { talk, requesterI
 }
 
 export async function* story(world: World, plot: Plot): Chapter<unknown> {
-  const { chance, today, as } = world;
+  const { chance, as } = world;
   const { need, requesterId, buyerId, ending, dearerWins = false } = plot;
   const usualDays = chance.pick([40, 50, 60]);
-  const neededBy = addDays(today(), plot.neededInDays ?? usualDays);
-  let request = await (await as(requesterId)).requests.submit({ ...need, currency: COMPANY.currency, neededBy });
+  let request = await raise(world, requesterId, need, plot.neededInDays ?? usualDays);
   yield* discuss(world, request, plot);
   if (ending === 'submitted') return;
 
@@ -55,6 +54,7 @@ export async function* story(world: World, plot: Plot): Chapter<unknown> {
   const offer = request.offers.find(({ cheapest }) => cheapest !== dearerWins) ?? chance.pick(request.offers);
   const reason = offer.cheapest ? null : 'They have never let us down on a date.';
   request = await (await approverOf(world, request)).requests.selectOffer(request, { offerId: offer.id, reason });
+  request = await giveReviews(world, request);
   if (ending === 'selected') return;
 
   while (request.stage === 'final_approval') {

@@ -4,6 +4,7 @@ import { COMPANY, COST_CENTRES, RATES } from './company';
 import { NEEDS } from './needs';
 import { ORDER_STORIES } from './orders';
 import type { Chapter, Plot, World } from './plot';
+import { reviewBesideSourcing, waitingReviews } from './reviews';
 import { story } from './story';
 import { ABSENCES, UNDER_WAY } from './under-way';
 
@@ -67,6 +68,8 @@ export async function playYear(world: World, people: User[], clock: { now: Insta
   const running = [
     ...purchases,
     ...ORDER_STORIES.map(({ daysAgo, tell }) => ({ at: end - daysAgo * DAY, steps: tell(world) })),
+    { at: end - 5.5 * DAY, steps: waitingReviews(world) },
+    { at: end - 2.5 * DAY, steps: reviewBesideSourcing(world) },
     { at: clock.now, steps: keepRatesFresh(world) },
     { at: end - 21 * DAY, steps: arrangeDeputies(world, people, dayIn(COMPANY.timeZone, end)) },
   ];

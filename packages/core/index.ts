@@ -13,6 +13,7 @@ export * from './src/administration/sign-in-schemas';
 export * from './src/administration/spending-controls';
 export * from './src/administration/user-schemas';
 export * from './src/approval/approval-limit';
+export { amountToCover } from './src/approval/linked-total';
 export * from './src/approval/pre-approvers';
 export * from './src/approval/schemas';
 export * from './src/batch-approval/checks';

@@ -36,6 +36,7 @@ test('the sample company’s tour takes a purchase through all seven stages', as
     await noor.press(newRequest);
     await noor.fill({ Title: 'Torque screwdrivers', 'Needed by': day(30), Justification: 'For the new bench' });
     await expect(noor.button('Cost centre: CC-110 Operations')).toBeVisible();
+    await noor.pick('Category', 'Tooling');
     await noor.press(addLine);
     await expect(noor.sheet.field('Description')).toBeFocused();
     await noor.sheet.fill({ Description: 'Screwdriver', Quantity: '3', 'Estimated unit price': '250' });

@@ -10,6 +10,7 @@ test('an auditor opens every page with no button that changes anything, and down
 }) => {
   const { admin } = company;
   await admin.costCentres.create({ code: 'WS', name: 'Workshop', budget: '1500' });
+  await admin.reviewRules.create({ name: 'Board', reviewerIds: [admin.id], above: '9000' });
   await admin.exchangeRates.set('USD', { rate: '1.1' });
   await admin.integrations.createKey({ name: 'Ledger' });
   await company.invoiced();

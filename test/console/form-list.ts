@@ -91,6 +91,28 @@ export const FORMS = {
       merged: { budget: '990.00' },
     };
   },
+  CategoryDrawer: ({ admin, other }) => ({
+    path: '/reviews/categories',
+    opener: 'Add category',
+    typed: (round) => ({ Name: `Trial ${round}` }),
+    submit: 'Add category',
+    adds: () => admin.categories.list({ active: true }),
+    conflict: (round) => other.categories.create({ name: `Trial ${round}`, active: false }),
+    told: 'There is already a category of this name',
+  }),
+  RuleDrawer: async ({ admin, other, buyer, finance }) => {
+    const { id } = await admin.reviewRules.create({ name: 'IT', reviewerIds: [buyer.id] });
+    return {
+      path: '/reviews',
+      opener: /^Edit Every purchase/,
+      typed: (round) => ({ Name: `Trial ${round}`, Above: '500' }),
+      submit: 'Save changes',
+      edits: () => admin.reviewRules.get(id),
+      conflict: () => other.reviewRules.update(id, { reviewerIds: [finance.id] }),
+      told: /Otto Other changed Reviewers from Bea Buyer .* to Fay Finance/,
+      merged: { reviewerIds: [finance.id], above: '500.00' },
+    };
+  },
   'RateDrawer, adding': ({ admin, other }) => ({
     path: '/exchange-rates',
     opener: 'Add rate',

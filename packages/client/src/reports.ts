@@ -20,6 +20,7 @@ export function reportCalls({ call }: Transport) {
     attention: report<core.AttentionReport>('attention'),
     requests: report<core.RequestsReport, core.Paged<core.RequestFilter>>('requests'),
     filters: report<core.FilterChoices>('filters'),
+    rulePreview: report<core.RulePreview, core.RulePreviewQuery>('rule-preview'),
     waiting: report<core.WaitingReport, core.PageQuery>('waiting'),
     openInvoices: report<core.OpenInvoicesReport, core.Paged<core.OpenInvoiceFilter>>('open-invoices'),
 

@@ -4,7 +4,7 @@ import { fileForm } from '../sample-files';
 export const ACCESS = `
   req oth pre buy app fin adm
   403 403 403 ok  ok  ok  ok   GET /reports/{overview,attention,requests,waiting,budgets,spend,savings}
-  403 403 403 ok  ok  ok  ok   GET /reports/{stage-times,late-deliveries,filters}
+  403 403 403 ok  ok  ok  ok   GET /reports/{stage-times,late-deliveries,filters,rule-preview}
   403 403 403 ok  ok  ok  ok   GET /reports/{open-invoices,received-not-invoiced,invoiced-not-paid}
   403 403 403 ok  ok  ok  ok   GET /exports/{requests,waiting,budgets,spend,savings}.{csv,xlsx}
   403 403 403 ok  ok  ok  ok   GET /exports/{stage-times,late-deliveries,invoices,payments}.{csv,xlsx}
@@ -12,12 +12,12 @@ export const ACCESS = `
   403 403 403 404 404 404 ok   POST /reports/waiting/:id/remind
   403 403 403 403 403 ok  403  POST /payment-runs
 
-  403 403 403 403 403 403 ok   GET /exports/{users,suppliers,cost-centres,exchange-rates}.{csv,xlsx}
+  403 403 403 403 403 403 ok   GET /exports/{users,suppliers,cost-centres,exchange-rates,categories,review-rules}.{csv,xlsx}
   403 403 403 403 403 403 ok   GET /audit.{csv,xlsx}
   ok  ok  ok  ok  ok  ok  ok   GET /delegations.{csv,xlsx}
-  403 403 403 403 403 403 ok   POST /imports/{users,suppliers,cost-centres,exchange-rates}
-  403 403 403 403 403 403 ok   POST /imports/{users,suppliers,cost-centres,exchange-rates}/problems.{csv,xlsx}
-  403 403 403 403 403 403 ok   GET /imports/{users,suppliers,cost-centres,exchange-rates}/template.{csv,xlsx}
+  403 403 403 403 403 403 ok   POST /imports/{users,suppliers,cost-centres,exchange-rates,categories,review-rules}
+  403 403 403 403 403 403 ok   POST /imports/{users,suppliers,cost-centres,exchange-rates,categories,review-rules}/problems.{csv,xlsx}
+  403 403 403 403 403 403 ok   GET /imports/{users,suppliers,cost-centres,exchange-rates,categories,review-rules}/template.{csv,xlsx}
   ok  403 403 403 403 403 403  POST /imports/lines
   ok  403 403 403 403 403 403  POST /imports/lines/problems.{csv,xlsx}
   ok  403 403 403 403 403 403  GET /imports/lines/template.{csv,xlsx}
@@ -28,6 +28,8 @@ const SHEETS = {
   suppliers: 'name\nCedar Tools',
   'cost-centres': 'code,name\nLAB,Laboratory',
   'exchange-rates': 'currency,rate\nGBP,0.85',
+  categories: 'name\nBooks',
+  'review-rules': 'name,reviewers,above\nFinance,Fay Finance,900000',
   lines: 'description,quantity,unit,estUnitPrice\nVice,1,pcs,250',
 };
 

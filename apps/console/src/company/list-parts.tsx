@@ -14,6 +14,10 @@ import type { ParamChanges } from '../ui/useUrlParams';
 
 // What the lists of people, suppliers, cost centres and rates have in common.
 
+const LIST_PATHS: Partial<Record<ListKind, string>> = { 'review-rules': '/reviews', categories: '/reviews/categories' };
+
+export const listPath = (kind: ListKind) => LIST_PATHS[kind] ?? `/${kind}`;
+
 interface ActionProps {
   kind: ListKind;
   filters: object;

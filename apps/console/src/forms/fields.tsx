@@ -103,7 +103,7 @@ function bestFirst(options: ComboboxItem[], search: string): ComboboxItem[] {
 }
 
 interface Choices {
-  options: readonly { value: string | number; label: string }[];
+  options: readonly { value: string | number | null; label: string }[];
   searchable?: boolean;
 }
 
@@ -112,7 +112,7 @@ export function SelectField<Values extends FieldValues, Input>({
   searchable,
   ...props
 }: FieldProps<Values, Input> & Choices) {
-  const data = options.map(({ value, label }) => ({ value: String(value), label }));
+  const data = options.map(({ value, label }) => ({ value: asText(value), label }));
   const field = useField(props, (stored) => data.find(({ value }) => value === stored)?.label);
   // Leaving the field selects the best match only if something was typed.
   const [typing, setTyping] = useState(false);
@@ -132,7 +132,7 @@ export function SelectField<Values extends FieldValues, Input>({
       allowDeselect={false}
       nothingFoundMessage={t('common.nothingMatches')}
       onFocus={({ target }) => searchable && target.select()}
-      onChange={(chosen) => field.onChange(options.find(({ value }) => String(value) === chosen)?.value)}
+      onChange={(chosen) => field.onChange(options.find(({ value }) => asText(value) === chosen)?.value)}
     />
   );
 }

@@ -30,6 +30,11 @@ export const isSessionEnd = (failure: unknown) => failure instanceof ApiError &&
 export const isUnanswered = (failure: unknown): failure is ApiError =>
   failure instanceof ApiError && (failure.status === 0 || failure.status >= 500);
 
+/** Someone else may have removed the record, or an earlier attempt whose answer was lost. */
+export function unlessAlreadyGone(failure: unknown): void {
+  if (!(failure instanceof ApiError && failure.status === 404)) throw failure;
+}
+
 /** For a secret or an idempotency key. `randomUUID` is missing on plain HTTP. */
 export const randomText = () =>
   Array.from(crypto.getRandomValues(new Uint8Array(32)), (byte) => byte.toString(16).padStart(2, '0')).join('');

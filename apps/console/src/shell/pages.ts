@@ -13,6 +13,8 @@ import { OpenInvoicesPage } from '../features/invoices/OpenInvoicesPage';
 import { OverviewPage } from '../features/overview/OverviewPage';
 import { ReportsPage } from '../features/reports/ReportsPage';
 import { RequestsPage } from '../features/requests/RequestsPage';
+import { CategoriesPage } from '../features/reviews/CategoriesPage';
+import { RulesPage } from '../features/reviews/RulesPage';
 import { SettingsPage } from '../features/settings/SettingsPage';
 import { SupplierPage } from '../features/suppliers/SupplierPage';
 import { SuppliersPage } from '../features/suppliers/SuppliersPage';
@@ -57,6 +59,8 @@ export const PAGES: ConsolePage[] = [
         component: CostCentresPage,
         entry: [msg('sideBar.costCentres'), icons.mdiWalletOutline],
       },
+      { path: '/reviews', component: RulesPage, entry: [msg('sideBar.reviews'), icons.mdiAccountCheckOutline] },
+      { path: '/reviews/categories', component: CategoriesPage },
       { path: '/exchange-rates', component: RatesPage, entry: [msg('sideBar.exchangeRates'), icons.mdiSwapHorizontal] },
       {
         path: '/import',

@@ -1,8 +1,12 @@
-import type { Me } from '@countersign/core';
+import { isReviewer, type Me } from '@countersign/core';
 import type { Row } from '../platform/database/tables';
 import { toUser } from './people';
 import type { CompanySnapshot } from './snapshot';
 
 export function toMe(user: Row<'users'>, { name, currency, timeZone, today, reviewers }: CompanySnapshot): Me {
-  return { ...toUser(user), isReviewer: reviewers.has(user.id), company: { name, currency, timeZone, today } };
+  return {
+    ...toUser(user),
+    isReviewer: isReviewer(user.id, { reviewers }),
+    company: { name, currency, timeZone, today },
+  };
 }

@@ -39,6 +39,11 @@ export function findUser(db: Database, by: 'id' | 'email', value: string): Promi
   return db.query.selectFrom('users').selectAll().where(by, '=', value).executeTakeFirst();
 }
 
+export async function loadPeople(db: Database, ids: readonly string[]): Promise<Person[]> {
+  if (ids.length === 0) return [];
+  return (await db.query.selectFrom('users').selectAll().where('id', 'in', ids).execute()).map(toPerson);
+}
+
 const userById = prepared((query, id: Given<string>) => query.selectFrom('users').selectAll().where('id', '=', id));
 
 export async function loadPerson(db: Database, id: string): Promise<Person> {

@@ -17,6 +17,9 @@ export interface AuditReader {
 /** The server sets these on a new record, so they are not shown. */
 const AUTOMATIC_FIELDS = ['authSubject', 'avgScore', 'evaluationCount'];
 
+/** These are logged for `verify`, each beside a field that says the same in words. */
+const ID_FIELDS = ['categoryId', 'ownerId', 'reviewerIds'];
+
 const LABELLED_FIELDS = [
   'above',
   'active',
@@ -181,7 +184,7 @@ export function changesInWords(
 ): ChangeInWords[] {
   const none = reader.t(WORDS.none);
   return Object.keys(after).flatMap((field): ChangeInWords[] => {
-    if (before?.[field] === after[field]) return [];
+    if (before?.[field] === after[field] || ID_FIELDS.includes(field)) return [];
     const [label, now] = [labelOf(field, reader.t), inWords(field, after, subjectId, reader)];
     if (before) return [{ field, label, was: inWords(field, before, subjectId, reader) ?? none, now: now ?? none }];
     const isObvious =

@@ -1,8 +1,9 @@
 import { fieldError } from '@countersign/messages';
 import * as z from 'zod';
-import { flagParameter, Named, PageQuery, parameter, searchParameter } from '../schemas/common';
+import { flagParameter, PageQuery, parameter, searchParameter } from '../schemas/common';
 import * as field from '../schemas/fields';
 import { sortedBy } from '../schemas/lists';
+import { Reviewer } from './review-rule-schemas';
 
 export const CostCentre = z.object({
   id: z.string(),
@@ -10,7 +11,7 @@ export const CostCentre = z.object({
   name: z.string(),
   department: z.string().nullable(),
   ownerId: z.string().nullable(),
-  owner: Named.extend({ email: z.string() }).nullable(),
+  owner: Reviewer.nullable(),
   /** The financial year that `budget` is for. */
   year: z.number(),
   /** In the company's currency. Null for people who are only requesters. */

@@ -1,17 +1,23 @@
 import { fieldError } from '@countersign/messages';
 import * as z from 'zod';
+import { money } from '../money/money';
+import type { RuleConditions } from '../reviews/review-rules';
 import { Named, PageQuery, searchParameter } from '../schemas/common';
 import * as field from '../schemas/fields';
 import { sortedBy } from '../schemas/lists';
+import { caseless } from '../text-matching';
 
 export const MAX_REVIEW_RULES = 1000;
-const MAX_REVIEWERS = 50;
+export const MAX_REVIEWERS = 50;
+
+export const Reviewer = Named.extend({ email: z.string(), active: z.boolean() });
+export type Reviewer = z.infer<typeof Reviewer>;
 
 export const ReviewRuleView = z.object({
   id: z.string(),
   name: z.string(),
   reviewerIds: z.array(z.string()),
-  reviewers: z.array(Named.extend({ email: z.string(), active: z.boolean() })),
+  reviewers: z.array(Reviewer),
   categoryId: z.string().nullable(),
   category: Named.nullable(),
   costCentre: z.string().nullable(),
@@ -45,3 +51,12 @@ export type ReviewRuleInput = z.infer<typeof ReviewRuleInput>;
 
 export const ReviewRuleChange = ReviewRuleInput.extend({ version: field.version }).partial();
 export type ReviewRuleChange = z.infer<typeof ReviewRuleChange>;
+
+export const conditionsOf = (
+  { categoryId, costCentre, above }: Pick<ReviewRuleInput, 'categoryId' | 'costCentre' | 'above'>,
+  currency: string,
+): RuleConditions => ({
+  categoryId: categoryId ?? null,
+  costCentreKey: costCentre ? caseless(costCentre) : null,
+  above: above ? money(above, currency) : null,
+});

@@ -31,6 +31,8 @@ export const CompanySummary = z.object({
   }),
   suppliers: Counts,
   costCentres: Counts,
+  /** How many review rules, categories of requests and cost centres with an owner there are. */
+  reviews: z.object({ rules: z.number(), categories: z.number(), owners: z.number() }),
   unstaffedRoles: z.array(z.enum(ROLES)),
   hasRequests: z.boolean(),
   /** The departments in use, for forms to suggest. */

@@ -6,11 +6,12 @@ import type { Decimal } from '../money/money';
 import { coveredRoles, type DeputySchedule } from '../people/deputies';
 import { holds, type Person } from '../people/person';
 import { refuse, type CheckResult } from '../refusal';
-import { catchesLess } from '../reviews/review-rules';
+import { narrowedField } from '../reviews/review-rules';
 import type { Company } from './company-schemas';
+import type { CostCentre } from './cost-centre-schemas';
 import { isRateJump, RATE_JUMP_PERCENT } from './rate-jump';
 
-// The spending controls are the invoice tolerance, the second signature, the review rules and the exchange rates.
+// The spending controls are the invoice tolerance, the second signature, the reviews and the exchange rates.
 // An administrator who also approves or pays must ask one who does not to loosen them.
 
 type ConflictOfInterest = 'approver' | 'finance' | 'deputy';
@@ -61,14 +62,39 @@ export function policyLoosenings(before: Policy, after: Policy): Loosening[] {
   return [secondSignatureLoosening, toleranceLoosening].flatMap((find) => find(before, after) ?? []);
 }
 
-/** `after` is null for a rule that is removed. */
-export function ruleLoosening(before: ReviewRule, after: ReviewRule | null): Loosening | undefined {
-  if (after && !catchesLess(before, after)) return undefined;
-  return {
-    path: 'above',
-    refusalMessage: (conflict, names) => msg(`adminRule.askToLoosenRule.${conflict}`, { names }),
-    announcement: msg(`adminRule.loosened.${after ? 'ruleNarrowed' : 'ruleRemoved'}`, { name: before.name }),
-  };
+const askToChangeReviewers: Loosening['refusalMessage'] = (conflict, names) =>
+  msg(`adminRule.askToChangeReviewers.${conflict}`, { names });
+
+/** `after` is null for a rule that is removed. Whoever joins a rule's reviewers can pass its reviews alone. */
+export function ruleLoosening(
+  before: ReviewRule,
+  after: ReviewRule | null,
+  actor: Person | null,
+): Loosening | undefined {
+  const { name } = before;
+  const path = after ? narrowedField(before, after) : 'name';
+  if (path)
+    return {
+      path,
+      refusalMessage: (conflict, names) => msg(`adminRule.askToLoosenRule.${conflict}`, { names }),
+      announcement: msg(`adminRule.loosened.${after ? 'ruleNarrowed' : 'ruleRemoved'}`, { name }),
+    };
+  if (!actor || before.reviewerIds.includes(actor.id) || !after?.reviewerIds.includes(actor.id)) return undefined;
+  const announcement = msg('adminRule.loosened.joinedRule', { name, actor: actor.name });
+  return { path: 'reviewerIds', refusalMessage: askToChangeReviewers, announcement };
+}
+
+/** Removing a cost centre's owner, or taking their place, does away with the reviews that they would give. */
+export function ownerLoosening(
+  { before, after: { code, ownerId } }: { before: CostCentre | null; after: CostCentre },
+  actor: Person | null,
+): Loosening | undefined {
+  if (!before?.owner || ownerId === before.ownerId) return undefined;
+  const loosening = { path: 'ownerId', refusalMessage: askToChangeReviewers };
+  const was = before.owner.name;
+  if (ownerId === null) return { ...loosening, announcement: msg('adminRule.loosened.ownerRemoved', { code, was }) };
+  if (ownerId !== actor?.id) return undefined;
+  return { ...loosening, announcement: msg('adminRule.loosened.tookOwnership', { code, was, actor: actor.name }) };
 }
 
 const RATE_WINDOW_DAYS = 31;

@@ -7,6 +7,7 @@ import type { TimelineEntry } from '../model/timeline';
 import type { TimelineKind } from '../model/vocabulary';
 import { toAmount, toDecimal } from '../money/money';
 import { lineProgress } from '../orders/line-progress';
+import { categoryOf } from '../requests/category';
 import { lineTotal } from '../requests/estimate';
 import { deliveryViews } from '../workflow/detail/delivery-view';
 import { financeView } from '../workflow/detail/finance-view';
@@ -67,6 +68,8 @@ export function webhookData(
     ...lookedUp,
     actor: { ...event.actor, onBehalfOf: event.onBehalfOf },
     department: purchase.department,
+    categoryId: purchase.categoryId,
+    category: categoryOf(purchase.categoryId, data),
     approvedOn: purchase.approvedOn,
     lines: lineProgress(purchase).map((line) => ({
       ...line,

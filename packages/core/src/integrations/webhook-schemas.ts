@@ -86,6 +86,8 @@ export const WebhookData = RequestRow.extend({
   url: z.string(),
   actor: Acting,
   department: z.string(),
+  categoryId: RequestDetail.shape.categoryId,
+  category: RequestDetail.shape.category,
   approvedOn: z.string().nullable(),
   lines: z.array(LineView.omit({ requestId: true, outstandingQty: true })),
   supplier: Supplier.pick({ id: true, name: true, taxNumber: true, address: true, paymentDays: true }).nullable(),

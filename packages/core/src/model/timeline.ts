@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { toAmount } from '../money/money';
 import { Acting, AmountSchema, Named } from '../schemas/common';
-import type { Review } from './review';
+import type { Review, ReviewApproval } from './review';
 import { STAGES } from './stages-and-statuses';
 import { HOLD_CAUSES, TIMELINE_KINDS } from './vocabulary';
 import { Warning } from './warning';
@@ -62,10 +62,16 @@ export const TimelineEntry = z.object({
   /** The offers to which a split gave a new total. */
   offers: z.array(SplitOffer).optional(),
   /** The pre-approval that a linked request keeps from the one that it was made from. */
-  preApproval: z.object({ actor: Named, onBehalfOf: Named.optional(), at: z.string() }).optional(),
+  preApproval: z
+    .object({ actor: Named, onBehalfOf: Named.optional(), at: z.string(), amount: AmountSchema.optional() })
+    .optional(),
   category: Named.optional(),
   /** The reviews that were given, that a signature relied on, or that a linked request keeps. */
   reviews: z.array(ReviewApprovalView.extend({ ruleId: z.string().nullable(), name: z.string() })).optional(),
+  /** All that the request keeps afterwards, open or given, if that has changed since the entry before. */
+  askedReviews: z
+    .array(z.object({ ruleId: z.string().nullable(), name: z.string(), approval: ReviewApprovalView.nullable() }))
+    .optional(),
   /** The order's revision afterwards, if it is past the first. */
   revision: z.number().optional(),
   returned: z.array(z.object({ lineId: z.string(), quantity: z.string() })).optional(),
@@ -111,10 +117,15 @@ export const TimelineEntry = z.object({
 });
 export type TimelineEntry = z.infer<typeof TimelineEntry>;
 
+export const approvalView = (approval: ReviewApproval) => ({ ...approval, amount: toAmount(approval.amount) });
+
+export const toAskedReviews = (reviews: readonly Review[]) =>
+  reviews.map(({ ruleId, name, approval }) => ({ ruleId, name, approval: approval && approvalView(approval) }));
+
 /** The approved ones among these reviews, for a timeline entry. */
 export function sealedReviews(all: readonly Review[]): Pick<TimelineEntry, 'reviews'> {
   const reviews = all.flatMap(({ ruleId, name, approval }) =>
-    approval ? { ruleId, name, ...approval, amount: toAmount(approval.amount) } : [],
+    approval ? { ruleId, name, ...approvalView(approval) } : [],
   );
   return reviews.length > 0 ? { reviews } : {};
 }

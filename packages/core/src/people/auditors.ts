@@ -1,5 +1,5 @@
 import { msg } from '@countersign/messages';
-import { refuse, type CheckResult } from '../refusal';
+import { invalid, refuse, type CheckResult } from '../refusal';
 import { holds, type Person, type Role } from './person';
 
 /** Whether the person holds one of the roles. An auditor may read whatever any role may. */
@@ -19,5 +19,13 @@ export function withoutAuditorRole<Holder extends Pick<Person, 'roles'>>(person:
 }
 
 export const onlyAudits = ({ roles }: Pick<Person, 'roles'>) => roles.length === 1 && roles.includes('auditor');
+
+/** Reviews and deputies' work need no role, but someone who is only an auditor may change nothing. */
+export const canTakeWork = (person: Pick<Person, 'active' | 'roles'>) => person.active && !onlyAudits(person);
+
+export function checkCanTakeWork(path: string, person: Person): CheckResult {
+  if (canTakeWork(person)) return undefined;
+  return invalid(path, msg(person.active ? 'adminRule.onlyAnAuditor' : 'deputy.deactivated', { name: person.name }));
+}
 
 export const refuseAuditor = () => refuse('not_allowed', { message: msg('adminRule.auditorsOnlyRead') });

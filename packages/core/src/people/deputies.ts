@@ -2,6 +2,7 @@ import { msg, verbatim, type Message } from '@countersign/messages';
 import { addDays, type Day } from '../calendar';
 import { invalid, refuse, type CheckResult } from '../refusal';
 import type { Acting, Named } from '../schemas/common';
+import { canTakeWork, checkCanTakeWork } from './auditors';
 import { holds, roleName, workingRoles, type Person, type Role } from './person';
 
 export interface Delegation {
@@ -32,13 +33,19 @@ const isApproverRole = (role: Role) => role === 'pre_approver' || role === 'fina
 
 /** Only roles that the absent person holds themselves count, so a delegation is never passed on. */
 export function coveredRoles({ from, to, lendsAuthority }: Omit<Delegation, 'id'>): Role[] {
-  if (!from.active || !to.active) return [];
+  if (!from.active || !canTakeWork(to)) return [];
   return workingRoles(from).filter((role) => holds(to, role) || (lendsAuthority && isApproverRole(role)));
 }
 
+/** Whether the person owns a cost centre or is named in a rule, and can give reviews. */
+export function isReviewer(id: string, { reviewers }: Pick<DeputySchedule, 'reviewers'>): boolean {
+  const reviewer = reviewers.get(id);
+  return reviewer !== undefined && canTakeWork(reviewer);
+}
+
 /** A review takes no role and no limit, so any deputy can give it. */
-export function coversReviews({ from, to }: Omit<Delegation, 'id'>, { reviewers }: DeputySchedule): boolean {
-  return from.active && to.active && reviewers.has(from.id);
+export function coversReviews({ from, to }: Omit<Delegation, 'id'>, schedule: DeputySchedule): boolean {
+  return isReviewer(from.id, schedule) && canTakeWork(to);
 }
 
 export const coversAnything = (delegation: Omit<Delegation, 'id'>, schedule: DeputySchedule) =>
@@ -120,7 +127,8 @@ function checkLending(actor: Person, deputy: Person): CheckResult {
 function checkDeputy(delegation: Omit<Delegation, 'id'>, schedule: DeputySchedule): CheckResult {
   const { from, to } = delegation;
   if (!from.active) return invalid('fromUserId', msg('deputy.deactivated', { name: from.name }));
-  if (!to.active) return invalid('toUserId', msg('deputy.deactivated', { name: to.name }));
+  const unfit = checkCanTakeWork('toUserId', to);
+  if (unfit) return unfit;
   if (to.id === from.id) return invalid('toUserId', msg('deputy.chooseSomeoneElse'));
   if (coversAnything(delegation, schedule)) return undefined;
 

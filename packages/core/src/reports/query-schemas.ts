@@ -20,7 +20,7 @@ export const PeriodQuery = z.object({ from: day, to: day }).refine(({ from, to }
 });
 export type PeriodQuery = z.infer<typeof PeriodQuery>;
 
-export const SPEND_GROUPINGS = ['month', 'costCentre', 'department', 'supplier'] as const;
+export const SPEND_GROUPINGS = ['month', 'costCentre', 'department', 'supplier', 'category'] as const;
 export type SpendGrouping = (typeof SPEND_GROUPINGS)[number];
 
 export const SpendQuery = PeriodQuery.safeExtend({ by: parameter(z.enum(SPEND_GROUPINGS)) });
@@ -33,6 +33,7 @@ const REQUEST_SORTS = [
   'title',
   'requester',
   'costCentre',
+  'category',
   'supplier',
   'stage',
   'total',
@@ -56,6 +57,8 @@ export const RequestFilter = PeriodQuery.safeExtend({
   costCentre: parameter(field.line(60)),
   department: parameter(field.line(80)),
   noDepartment: flagParameter,
+  categoryId: parameter(field.id()),
+  noCategory: flagParameter,
   supplierId: parameter(field.id()),
   /** Only requests with an amount that waits for this currency's rate. */
   unrated: parameter(field.currency),
@@ -63,6 +66,14 @@ export const RequestFilter = PeriodQuery.safeExtend({
   order,
 });
 export type RequestFilter = z.infer<typeof RequestFilter>;
+
+/** The conditions of a review rule, which need not be saved. */
+export const RulePreviewQuery = z.object({
+  categoryId: parameter(field.id()),
+  costCentre: parameter(field.line(60)),
+  above: parameter(field.notNegative(fieldError('field.notANumber'))),
+});
+export type RulePreviewQuery = z.infer<typeof RulePreviewQuery>;
 
 export const BALANCE_REPORTS = ['received-not-invoiced', 'invoiced-not-paid'] as const;
 export type BalanceReportName = (typeof BALANCE_REPORTS)[number];

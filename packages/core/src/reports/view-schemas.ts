@@ -45,8 +45,16 @@ export type OverviewReport = z.infer<typeof OverviewReport>;
 const group = { key: z.string(), name: z.string() };
 
 /** What the requests that someone sees can be narrowed to. */
-export const FilterChoices = z.object({ costCentres: z.array(z.object(group)), departments: z.array(z.object(group)) });
+export const FilterChoices = z.object({
+  costCentres: z.array(z.object(group)),
+  departments: z.array(z.object(group)),
+  categories: z.array(z.object(group)),
+});
 export type FilterChoices = z.infer<typeof FilterChoices>;
+
+/** How many requests were submitted in the last twelve months, and how many of them a review rule would have caught. */
+export const RulePreview = z.object({ ...period, requests: count, caught: count });
+export type RulePreview = z.infer<typeof RulePreview>;
 
 const Spend = z.object({ requests: count, spent: decimal, committed: decimal, total: decimal });
 
@@ -80,6 +88,7 @@ export const ReportedRequest = RequestName.extend({
   requester: Named,
   department: z.string(),
   costCentre: z.string(),
+  category: Named.nullable(),
   supplier: Named.nullable(),
   stage: z.enum(STAGES),
   status: z.enum(STATUSES),

@@ -1,7 +1,7 @@
 import type { ActionContext } from '../model/action-context';
 import { actionResult, applyResult, type ActionResult, type Change } from '../model/action-result';
 import type { Purchase } from '../model/purchase';
-import { sealedReviews, type TimelineEntry } from '../model/timeline';
+import { sealedReviews, toAskedReviews, type TimelineEntry } from '../model/timeline';
 import { toAmount } from '../money/money';
 import { aboutCategory } from './category';
 import { estimatedTotal } from './estimate';
@@ -14,9 +14,14 @@ export interface Linking {
   timeline: readonly TimelineEntry[];
 }
 
-function preApprovalIn(timeline: readonly TimelineEntry[]): TimelineEntry['preApproval'] {
+function preApprovalOf(
+  { preApproval: stored }: Purchase,
+  timeline: readonly TimelineEntry[],
+): TimelineEntry['preApproval'] {
   const entry = timeline.findLast(({ kind, preApproval }) => kind === 'pre_approved' || preApproval);
-  return entry && (entry.preApproval ?? { actor: entry.actor, onBehalfOf: entry.onBehalfOf, at: entry.at });
+  if (!entry) return undefined;
+  const { actor, onBehalfOf, at } = entry.preApproval ?? entry;
+  return { actor, onBehalfOf, at, ...(stored && { amount: toAmount(stored.amount) }) };
 }
 
 export const groupIdOf = ({ id, groupId }: Purchase) => groupId ?? id;
@@ -39,7 +44,12 @@ export function startLinkedRequest(
   const estimate = estimatedTotal(lines, origin.estimatedTotal.currency);
   const header = { requesterId, title, department, costCentre, categoryId, neededBy, justification };
   const draft = newPurchase({ ...header, id: data.newId(), number, lines, estimatedTotal: estimate }, data);
-  const kept = { preApproval: preApprovalIn(timeline), ...aboutCategory(categoryId, data), ...sealedReviews(reviews) };
+  const kept = {
+    preApproval: preApprovalOf(origin, timeline),
+    ...aboutCategory(categoryId, data),
+    ...sealedReviews(reviews),
+    ...(reviews.length > 0 && { askedReviews: toAskedReviews(reviews) }),
+  };
   const { enteredById } = origin;
   const alreadyInvoiced = event.kind === 'split_off' && timeline[0]?.alreadyInvoiced;
   const fromInvoice = { ...(enteredById && { enteredById }), ...(alreadyInvoiced && { alreadyInvoiced }) };

@@ -1,7 +1,9 @@
 import { amountToCover, linkedTotal } from '../approval/linked-total';
 import type { CompanyData } from '../model/action-context';
+import type { Change } from '../model/action-result';
 import { findSelectedOffer, isStopped, netOf, waitingChange, type Purchase } from '../model/purchase';
 import type { Review, ReviewApproval } from '../model/review';
+import { toAskedReviews } from '../model/timeline';
 import { convert } from '../money/exchange';
 import type { Money } from '../money/money';
 import { representedIds } from '../people/deputies';
@@ -68,10 +70,18 @@ export function currentReviews(purchase: Purchase, data: CompanyData): CurrentRe
 export const openReviews = (purchase: Purchase, data: CompanyData) =>
   currentReviews(purchase, data).filter(({ open }) => open);
 
+const areSame = (some: readonly Review[], others: readonly Review[]) =>
+  some.length === others.length && some.every((review, index) => review === others[index]);
+
 /** Keeps the current reviews on the purchase, so that a lower amount or another category cannot remove them. */
 export function withReviewsKept(purchase: Purchase, data: CompanyData): Purchase {
   const reviews = currentReviews(purchase, data).map(({ review }) => review);
-  const areKept =
-    reviews.length === purchase.reviews.length && reviews.every((review, index) => review === purchase.reviews[index]);
-  return areKept ? purchase : { ...purchase, reviews };
+  return areSame(reviews, purchase.reviews) ? purchase : { ...purchase, reviews };
+}
+
+/** Keeps the reviews after an action. Its timeline entry lists them if they have changed, so that `verify` can check them. */
+export function withReviewsSealed(change: Change, stored: Purchase, data: CompanyData): Change {
+  const purchase = withReviewsKept(change.purchase, data);
+  if (areSame(purchase.reviews, stored.reviews)) return { ...change, purchase };
+  return { ...change, purchase, event: { ...change.event, askedReviews: toAskedReviews(purchase.reviews) } };
 }

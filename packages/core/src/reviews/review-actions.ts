@@ -8,7 +8,7 @@ import type { Review } from '../model/review';
 import { sealedReviews } from '../model/timeline';
 import { toAmount } from '../money/money';
 import { rejectChange } from '../order-changes/change-actions';
-import { actingName, principalId } from '../people/deputies';
+import { actingName, isReviewer, principalId } from '../people/deputies';
 import { refuse } from '../refusal';
 import { costToReview, currentReviews, openReviews, priceUnderReview } from './current-reviews';
 
@@ -16,7 +16,7 @@ export const reviewName = ({ ruleId, name }: Pick<Review, 'ruleId' | 'name'>) =>
   msg(ruleId ? 'review.byRule' : 'review.byOwner', { name });
 
 const reviewsBy = ({ purchase, actor, data }: ActionContext) =>
-  data.reviewers.has(principalId(actor))
+  isReviewer(principalId(actor), data)
     ? currentReviews(purchase, data).filter(({ reviewerIds }) => reviewerIds.includes(principalId(actor)))
     : [];
 

@@ -5,22 +5,35 @@ import { convert } from '../money/exchange';
 import type { Money } from '../money/money';
 import { caseless } from '../text-matching';
 
-/** The owner's review and one for each rule that matches. An amount that has no exchange rate is above every threshold. */
-export function reviewsCalledFor(
+export type RuleConditions = Pick<ReviewRule, 'categoryId' | 'costCentreKey' | 'above'>;
+
+/** Gives a test of whether a rule catches this purchase. An amount that has no exchange rate is above every threshold. */
+export function ruleMatcher(
   { costCentre, categoryId }: Pick<Purchase, 'costCentre' | 'categoryId'>,
   amount: Money,
-  { reviewRules, ownerIds, currency, rates }: CompanyData,
-): Review[] {
-  if (reviewRules.length === 0 && ownerIds.size === 0) return [];
+  { currency, rates }: CompanyData,
+) {
   const costCentreKey = caseless(costCentre);
   const minor = convert(amount, currency, rates)?.minor ?? Infinity;
-  const matches = (rule: ReviewRule) =>
+  return (rule: RuleConditions) =>
     (rule.above === null || minor > rule.above.minor) &&
     (rule.categoryId === null || rule.categoryId === categoryId) &&
     (rule.costCentreKey === null || rule.costCentreKey === costCentreKey);
+}
+
+/** The owner's review and one for each rule that matches. */
+export function reviewsCalledFor(
+  purchase: Pick<Purchase, 'costCentre' | 'categoryId'>,
+  amount: Money,
+  data: CompanyData,
+): Review[] {
+  const { reviewRules, ownerIds } = data;
+  if (reviewRules.length === 0 && ownerIds.size === 0) return [];
+  const { costCentre } = purchase;
+  const matching = reviewRules.filter(ruleMatcher(purchase, amount, data));
   return [
-    ...(ownerIds.has(costCentreKey) ? [{ ruleId: null, name: costCentre, approval: null }] : []),
-    ...reviewRules.filter(matches).map(({ id, name }) => ({ ruleId: id, name, approval: null })),
+    ...(ownerIds.has(caseless(costCentre)) ? [{ ruleId: null, name: costCentre, approval: null }] : []),
+    ...matching.map(({ id, name }) => ({ ruleId: id, name, approval: null })),
   ];
 }
 
@@ -37,11 +50,9 @@ export function reviewerIdsOf(
   return [named ?? []].flat().filter((id) => id !== requesterId && id !== enteredById);
 }
 
-/** Whether a changed rule lets through a purchase that it caught before. */
-export function catchesLess(before: ReviewRule, after: ReviewRule): boolean {
-  return (
-    (after.above?.minor ?? -1) > (before.above?.minor ?? -1) ||
-    (after.categoryId !== null && after.categoryId !== before.categoryId) ||
-    (after.costCentreKey !== null && after.costCentreKey !== before.costCentreKey)
-  );
+/** The field, if any, by which a changed rule lets through a purchase that it caught before. */
+export function narrowedField(before: RuleConditions, after: RuleConditions) {
+  if ((after.above?.minor ?? -1) > (before.above?.minor ?? -1)) return 'above';
+  if (after.categoryId !== null && after.categoryId !== before.categoryId) return 'categoryId';
+  return after.costCentreKey !== null && after.costCentreKey !== before.costCentreKey ? 'costCentre' : undefined;
 }

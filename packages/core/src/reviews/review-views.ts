@@ -1,7 +1,8 @@
 import { isInDepartment, preApprovingDepartment } from '../approval/pre-approvers';
 import type { CompanyData } from '../model/action-context';
 import type { Purchase } from '../model/purchase';
-import { toAmount, type Money } from '../money/money';
+import { approvalView } from '../model/timeline';
+import type { Money } from '../money/money';
 import { actingName } from '../people/deputies';
 import { holds, type Person } from '../people/person';
 import { currentReviews } from './current-reviews';
@@ -17,7 +18,7 @@ export function reviewViews(purchase: Purchase, data: CompanyData): ReviewView[]
     name,
     reviewers: namedReviewers(reviewerIds, data),
     status: open ? 'open' : 'approved',
-    approval: approval && { ...approval, amount: toAmount(approval.amount) },
+    approval: approval && approvalView(approval),
   }));
 }
 

@@ -12,6 +12,7 @@ export * from './formats';
 export { furtherBudgetFields, furtherBudgetName, type FurtherBudgets } from './further-budgets';
 export * from './kinds';
 export * from './read-sheet';
+export { costCentreToRow, peopleCell, ruleToRow } from './review-rows';
 export { problemAt, type GoodRow } from './rows';
 export * from './schemas';
 export { HEADER_SEARCH_ROWS, UNCALCULATED, type Cell, type ReadProblem, type Sheet, type SheetRow } from './sheet';

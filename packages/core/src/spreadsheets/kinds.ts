@@ -1,18 +1,27 @@
 import type { SharedCatalogue } from '@countersign/messages';
 import type { z } from 'zod';
-import { CostCentreInput } from '../administration/cost-centre-schemas';
+import { CategoryInput, MAX_CATEGORIES } from '../administration/category-schemas';
 import { CurrencyParameter, RateInput } from '../administration/exchange-rate-schemas';
 import { checkAdministrator } from '../administration/person-changes';
+import { MAX_REVIEW_RULES } from '../administration/review-rule-schemas';
 import { UserInput } from '../administration/user-schemas';
 import { MAX_LINES } from '../model/action-inputs';
 import { holds, type Person } from '../people/person';
 import { refuse, type CheckResult } from '../refusal';
 import { LineInput } from '../requests/request-validation';
 import * as field from '../schemas/fields';
+import { CostCentreRow, ReviewRuleRow } from './review-rows';
 import { SupplierRow } from './supplier-rows';
 
 /** The lists that administrators import and export. */
-export const LIST_KINDS = ['users', 'suppliers', 'cost-centres', 'exchange-rates'] as const;
+export const LIST_KINDS = [
+  'users',
+  'suppliers',
+  'cost-centres',
+  'exchange-rates',
+  'categories',
+  'review-rules',
+] as const;
 export type ListKind = (typeof LIST_KINDS)[number];
 
 export const IMPORT_KINDS = [...LIST_KINDS, 'lines'] as const;
@@ -28,7 +37,7 @@ export function checkImporter(person: Person, kind: ImportKind): CheckResult {
 export interface SheetField {
   /** The catalogue has its header under this name. */
   name: keyof SharedCatalogue['sheetColumn'];
-  type: 'text' | 'code' | 'number' | 'price' | 'amount' | 'limit' | 'day' | 'terms' | 'flag' | 'roles';
+  type: 'text' | 'code' | 'number' | 'price' | 'amount' | 'limit' | 'day' | 'terms' | 'flag' | 'roles' | 'link';
   /** A `part` is joined into the name, and an `extra` says what the other columns mean. Neither is exported. */
   use: 'required' | 'optional' | 'part' | 'extra';
   /** Other headers that an import recognises, the likeliest first. */
@@ -137,8 +146,7 @@ export const SHEET_LAYOUTS: Record<ImportKind, SheetLayout> = {
     ],
   },
   'cost-centres': {
-    // A Year column is text, and is read for the sheet as a whole.
-    schema: CostCentreInput.omit({ year: true }),
+    schema: CostCentreRow,
     maxRows: MAX_IMPORT_ROWS,
     fields: [
       required(
@@ -155,6 +163,12 @@ export const SHEET_LAYOUTS: Record<ImportKind, SheetLayout> = {
       department,
       BUDGET,
       active,
+      optional(
+        'owner',
+        'text',
+        `owner email, owner e-mail address, budget owner, cost centre owner, cost center owner, budget holder, owner name,
+         person responsible, responsible, kostenstellenverantwortlicher, verantwortlicher, verantwortlich, responsable`,
+      ),
       amountsIn,
       extra('year', 'text', 'budget year, financial year, fiscal year, fy, jahr, geschäftsjahr, exercice'),
     ],
@@ -174,6 +188,30 @@ export const SHEET_LAYOUTS: Record<ImportKind, SheetLayout> = {
       extra('base', 'text', 'base currency, from currency, basiswährung'),
     ],
   },
+  categories: {
+    schema: CategoryInput,
+    maxRows: MAX_CATEGORIES,
+    fields: [
+      required(
+        'name',
+        'text',
+        'category name, category, spend category, product category, commodity, warengruppe, kategorie, catégorie, categoría',
+      ),
+      active,
+    ],
+  },
+  'review-rules': {
+    schema: ReviewRuleRow,
+    maxRows: MAX_REVIEW_RULES,
+    fields: [
+      required('name', 'text', 'rule name, rule, review, team, regel, règle, regla'),
+      required('reviewers', 'text', 'reviewer, reviewed by, reviewer emails, approvers, approver, prüfer'),
+      optional('category', 'text', 'category name, spend category, warengruppe, kategorie, catégorie, categoría'),
+      optional('costCentre', 'code', 'cost centre code, cost center code, cost center, kostenstelle'),
+      optional('above', 'amount', 'above amount, threshold, over, more than, amount, limit, wertgrenze, betrag'),
+      amountsIn,
+    ],
+  },
   lines: {
     schema: LineInput,
     maxRows: MAX_LINES,
@@ -191,6 +229,11 @@ export const SHEET_LAYOUTS: Record<ImportKind, SheetLayout> = {
         'price',
         `unit price, estimated unit price, price per unit, price each, unit cost, cost each, einzelpreis, stückpreis, prix unitaire,
          price, preis, each`,
+      ),
+      optional(
+        'link',
+        'link',
+        'url, product link, product url, item link, item url, product page, web link, hyperlink',
       ),
       amountsIn,
       extra('discount', 'text', 'disc, discount percent, discount amount, line discount, rebate, rabatt, remise'),

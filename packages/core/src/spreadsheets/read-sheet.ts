@@ -14,7 +14,7 @@ import { readRows, type GoodRow } from './rows';
 import type { ImportNote, RejectedRow, SheetOutline } from './schemas';
 import { HEADER_SEARCH_ROWS, type Sheet, type SheetProblem, type SheetRow } from './sheet';
 import { differenceNotes } from './stated-totals';
-import { currencyOf, type Findings, type ReadingOptions, type Table } from './table';
+import { cellOf, currencyOf, type Findings, type ReadingOptions, type Table } from './table';
 import { cellText } from './text-cells';
 import { withoutTotalRows } from './total-rows';
 import { scaleProblem, withUnitsRow } from './units-row';
@@ -84,6 +84,12 @@ function tableIn(rows: SheetRow[], { kind, columns = {} }: ReadingOptions, words
   return pasted ? withUnitPrice(pasted, columns) : headed;
 }
 
+function linkNotes(lines: GoodRow[], table: Table): ImportNote<Message>[] {
+  const unread = new Set(lines.flatMap(({ row, values }) => (values.link === undefined ? row : [])));
+  const { length: count } = table.rows.filter((each) => unread.has(each.row) && cellOf(table, each, 'link') !== '');
+  return count > 0 ? [{ code: 'links_left_out', row: null, message: msg('sheetNote.linksLeftOut', { count }) }] : [];
+}
+
 /** Only the first problem is reported, so pass the findings in the order in which a person should fix them. */
 function mergeFindings(findings: (Findings | undefined)[]) {
   return {
@@ -112,8 +118,9 @@ export function readSheet(sheet: Sheet, options: ReadingOptions, words: SheetWor
   const whole = (budgets ?? rates)?.table ?? found;
   const decimals = decimalMarksOf(whole, options);
   const figures = { marks: decimals.marks, totalColumns: kind === 'lines' ? totalColumns(whole) : [] };
-  // A list of suppliers has nothing to add up, and one of them may be called Total.
-  const summed = fields.some(isNumeric) ? withoutTotalRows(whole, figures, options) : undefined;
+  // A supplier may be called Total, and one rule's amount may be the sum of two others.
+  const hasTotals = kind !== 'review-rules' && fields.some(isNumeric);
+  const summed = hasTotals ? withoutTotalRows(whole, figures, options) : undefined;
   const table = { ...whole, rows: summed?.rows ?? whole.rows };
 
   const outline = outlineOf(table);
@@ -140,15 +147,6 @@ export function readSheet(sheet: Sheet, options: ReadingOptions, words: SheetWor
 
   const lines = [...rows];
   const stated = { ...figures, table, totals: summed?.totals ?? [], currency: currencyOf(options) };
-  return {
-    ...reading,
-    notes: [
-      ...notes,
-      ...differenceNotes(
-        lines.filter((row) => 'values' in row),
-        stated,
-      ),
-    ],
-    rows: lines,
-  };
+  const good = lines.filter((row) => 'values' in row);
+  return { ...reading, notes: [...notes, ...differenceNotes(good, stated), ...linkNotes(good, table)], rows: lines };
 }

@@ -39,6 +39,7 @@ export const ImportNote = z.object({
     'possible_total',
     'total_differs',
     'discount',
+    'links_left_out',
     'other_currency',
     'other_year',
     'no_budgets',

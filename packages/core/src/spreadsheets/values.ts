@@ -2,6 +2,7 @@ import { msg, type Message } from '@countersign/messages';
 import Big from 'big.js';
 import type { DecimalSeparator } from '../money/typed-number';
 import { ROLES } from '../people/person';
+import { link } from '../schemas/fields';
 import { taxKeyOf } from '../tax-number';
 import { referenceKey } from '../text-matching';
 import { daysInCell } from './day-cells';
@@ -72,6 +73,9 @@ export function readCell(
       return { value: text };
     case 'code':
       return or(SHORTENED.test(text) ? undefined : text, msg('sheetProblem.digitsCutOff'));
+    case 'link':
+      // A hyperlink's cell often holds only words such as “View”, which must not cost the line.
+      return { value: link.safeParse(text).data };
     case 'day':
       return readDay(text);
     case 'terms':

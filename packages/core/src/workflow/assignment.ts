@@ -2,13 +2,16 @@ import { checkLimit } from '../approval/approval-limit';
 import { isInDepartment } from '../approval/pre-approvers';
 import type { CompanyData, RuleData } from '../model/action-context';
 import { isDue, type Task } from '../model/task';
+import { canTakeWork } from '../people/auditors';
 import { deputiesToday, principalId, representedIds, reviewerAndDeputies, type Actor } from '../people/deputies';
 import { holds, type Person } from '../people/person';
 import { blockerOf, type Blocker } from './blockers';
 
 export function isAddressedTo(person: Actor, task: Task): boolean {
+  const isReview = task.action === 'approve_review';
+  if (isReview && !canTakeWork(person)) return false;
   // Of the tasks that name a person, only a review passes to their deputy.
-  const addressee = task.action === 'approve_review' ? principalId(person) : person.id;
+  const addressee = isReview ? principalId(person) : person.id;
   return (
     (task.role ? holds(person, task.role) : person.active) &&
     (task.personId ?? addressee) === addressee &&

@@ -1,6 +1,7 @@
 import type { ActionContext, CompanyData } from '../model/action-context';
 import { isDue, type Task } from '../model/task';
 import type { ActionName } from '../model/vocabulary';
+import { canTakeWork } from '../people/auditors';
 import {
   coveredRoles,
   deputyWith,
@@ -28,7 +29,7 @@ function usesUpBothSigners(deputy: Actor, task: Task, data: CompanyData): boolea
 /** The person as the deputy of each absent colleague for whom the task waits, in the role that it asks for. */
 function deputiesOn(task: Task, name: ActionName, person: Person, data: CompanyData): Actor[] {
   return delegationsTo(person, data)
-    .filter(({ from }) => canDo(from, task, data))
+    .filter(({ from, to }) => canTakeWork(to) && canDo(from, task, data))
     .map((delegation) =>
       deputyWith(
         coveredRoles(delegation).filter((role) => role === task.role),

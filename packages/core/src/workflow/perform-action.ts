@@ -3,7 +3,7 @@ import { applyResult, type Change } from '../model/action-result';
 import type { ActionName } from '../model/vocabulary';
 import { refuse, type Refusal } from '../refusal';
 import { withAttachments, type Attachments } from '../requests/attachments';
-import { withReviewsKept } from '../reviews/current-reviews';
+import { withReviewsKept, withReviewsSealed } from '../reviews/current-reviews';
 import { permission } from './check-action';
 import { TRANSITIONS, type ActionInputs, type Transition } from './transitions-and-permissions';
 import { isStale, type SeenState } from './version-conflict';
@@ -44,5 +44,5 @@ export function perform<Name extends ActionName>(
     event: { ...done.event, ...shown },
     set: { ...done.set, ...evidence, version: version + 1 },
   });
-  return { ...change, purchase: withReviewsKept(change.purchase, data) };
+  return withReviewsSealed(change, stored, data);
 }

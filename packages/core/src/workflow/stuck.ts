@@ -95,6 +95,7 @@ function explainNobody(task: Task, data: CompanyData): Explanation {
 }
 
 function remedyForAbsence({ action, role, personId }: Task, absent: Person, takesTwo: boolean): Message {
+  if (action === 'approve_review') return msg('stuck.remedy.nameDeputy');
   if (!role || personId) return msg('stuck.remedy.cancel');
   if (!TRANSITIONS[action].decides) return msg('stuck.remedy.addRoleHolder', { role: roleName(role) });
   return takesTwo

@@ -1,7 +1,7 @@
 import type { ActionContext } from '../model/action-context';
 import { isApproved, type Purchase } from '../model/purchase';
 import { readsEverything } from '../people/auditors';
-import { capacitiesOf, principalId, type DeputySchedule } from '../people/deputies';
+import { capacitiesOf, isReviewer, principalId, type DeputySchedule } from '../people/deputies';
 import { holds, workingRoles, type Person } from '../people/person';
 import { isItsReviewer } from '../reviews/review-actions';
 import { caseless } from '../text-matching';
@@ -39,7 +39,7 @@ export function scopeOf(person: Person, schedule: DeputySchedule): Scope {
       .filter((actor) => holds(actor, 'pre_approver'))
       .map(({ department }) => caseless(department)),
     routedTo: capacities
-      .filter((actor) => holds(actor, 'pre_approver') || schedule.reviewers.has(principalId(actor)))
+      .filter((actor) => holds(actor, 'pre_approver') || isReviewer(principalId(actor), schedule))
       .map(principalId),
     reaches: [...new Set(capacities.flatMap(reachesSeenBy))],
   };

@@ -10,6 +10,7 @@ import { useSavingForm } from '../../forms/useSavingForm';
 import { api } from '../../services/api';
 import { useMe } from '../../services/session';
 import { t } from '../../ui/messages';
+import { PersonField } from '../users/PersonField';
 
 interface Props {
   opened: CostCentre | undefined;
@@ -31,6 +32,7 @@ export function CostCentreDrawer({ opened, year, onClose }: Props) {
       name: centre?.name ?? '',
       department: centre?.department ?? '',
       budget: centre?.budget ?? null,
+      ownerId: centre?.ownerId ?? null,
       active: centre?.active ?? true,
     },
     save: (input) => save({ ...input, year }).then(onClose),
@@ -67,6 +69,14 @@ export function CostCentreDrawer({ opened, year, onClose }: Props) {
         unit={currency}
         whenEmpty={null}
         description={t('costCentresPage.budgetHint')}
+      />
+      <PersonField
+        control={control}
+        name="ownerId"
+        label={t('costCentresPage.owner')}
+        placeholder={t('costCentresPage.noOwner')}
+        description={t('costCentresPage.ownerHint')}
+        optional
       />
       {centre && (
         <>

@@ -3,6 +3,7 @@ import { Group, Text } from '@mantine/core';
 import { mdiWalletOutline } from '@mdi/js';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { ReviewerNames } from '../../company/ReviewerNames';
 import { YearMenu } from '../../company/YearMenu';
 import { useCalendar } from '../../company/financial-years';
 import { ActiveChips, ListActions, NothingMatches } from '../../company/list-parts';
@@ -39,7 +40,7 @@ export function CostCentresPage() {
     defaults: { active: 'true', sort: 'code', total: 'true' },
     fetch: api.costCentres.list,
   });
-  const counts = useSummary().data?.costCentres;
+  const { costCentres: counts, reviews } = useSummary().data ?? {};
   const chosen = { year: list.params.year };
   const { data: year } = useQuery({
     queryKey: ['cost-centre-budgets', chosen],
@@ -61,6 +62,11 @@ export function CostCentresPage() {
       <b>{money(amount)}</b>
     );
 
+  const ownerColumn: Column<CostCentre> = {
+    header: t('costCentresPage.owner'),
+    minor: true,
+    cell: ({ owner }) => (owner ? <ReviewerNames reviewers={[owner]} /> : EMPTY_CELL),
+  };
   const columns: Column<CostCentre>[] = [
     {
       header: t('costCentresPage.code'),
@@ -84,6 +90,7 @@ export function CostCentresPage() {
       minor: true,
       cell: ({ department }) => department ?? EMPTY_CELL,
     },
+    ...(reviews?.owners ? [ownerColumn] : []),
     { header: t('budgetFigure.amount'), sort: 'budget', align: 'right', cell: ({ budget }) => money(budget) },
     { header: t('budgetFigure.spent'), align: 'right', cell: (centre) => money(budgetOf(centre)?.spent) },
     { header: t('budgetFigure.committed'), align: 'right', cell: (centre) => money(budgetOf(centre)?.committed) },

@@ -28,18 +28,20 @@ import { usePagedList } from '../../ui/usePagedList';
 import { useUser } from '../users/queries';
 import { DeputyDrawer } from './DeputyDrawer';
 
-function DeputyStatus({ startsOn, roles }: DelegationView) {
+function DeputyStatus({ startsOn, roles, coversReviews }: DelegationView) {
   const { today } = useMe().company;
-  if (roles.length === 0) return <Badge tone="red" icon={mdiAlertOutline} label={t('deputiesPage.noRoleInCommon')} />;
+  if (roles.length === 0 && !coversReviews)
+    return <Badge tone="red" icon={mdiAlertOutline} label={t('deputiesPage.noRoleInCommon')} />;
   if (startsOn > today) return <Badge tone="blue" icon={mdiCalendarOutline} label={t('deputiesPage.planned')} />;
   return <Badge tone="green" icon={mdiCheck} label={t('deputiesPage.inForce')} />;
 }
 
-function CoveredRoles({ roles, lendsAuthority }: DelegationView) {
-  if (roles.length === 0) return EMPTY_CELL;
+function CoveredRoles({ roles, coversReviews, lendsAuthority }: DelegationView) {
+  const reviewer = coversReviews ? [t('review.reviewer')] : [];
+  if (roles.length === 0) return reviewer[0] ?? EMPTY_CELL;
   return (
     <TwoLines
-      main={t('common.commaList', { items: roles.map((role) => t(`role.${role}`)) })}
+      main={t('common.commaList', { items: [...roles.map((role) => t(`role.${role}`)), ...reviewer] })}
       below={lendsAuthority ? t('deputiesPage.withLentAuthority') : t('deputiesPage.withTheirOwnAuthority')}
     />
   );

@@ -61,14 +61,14 @@ export function DeputyDrawer({ absentId = '', onClose }: { absentId: string | un
         control={control}
         name="fromUserId"
         label={t('deputyDrawer.whoIsAway')}
-        placeholder={t('deputyDrawer.typeAName')}
+        placeholder={t('personField.typeAName')}
         first={!absentId}
       />
       <PersonField
         control={control}
         name="toUserId"
         label={t('deputyDrawer.deputy')}
-        placeholder={t('deputyDrawer.typeAName')}
+        placeholder={t('personField.typeAName')}
         first={Boolean(absentId)}
       />
       <SimpleGrid cols={2} spacing={8}>

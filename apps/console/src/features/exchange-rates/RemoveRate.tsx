@@ -1,17 +1,11 @@
-import { ApiError } from '@countersign/client';
 import { mdiTrashCanOutline } from '@mdi/js';
-import { api } from '../../services/api';
+import { api, unlessAlreadyGone } from '../../services/api';
 import { useMe } from '../../services/session';
 import { SmallButton } from '../../ui/SmallButton';
 import { confirm } from '../../ui/confirm';
 import { t } from '../../ui/messages';
 import { toast } from '../../ui/toast';
 import { useAction } from '../../ui/useAction';
-
-/** Someone else may have removed the rate, or an earlier attempt whose answer was lost. */
-function unlessAlreadyGone(failure: unknown): void {
-  if (!(failure instanceof ApiError && failure.status === 404)) throw failure;
-}
 
 export function RemoveRate({ currency, onRemoved }: { currency: string; onRemoved: () => void }) {
   const approvesOrPays = useMe().roles.some((role) => role === 'final_approver' || role === 'finance');

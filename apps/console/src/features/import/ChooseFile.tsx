@@ -1,13 +1,16 @@
-import { LIST_KINDS, MAX_IMPORT_ROWS, recordFields, type ListKind } from '@countersign/core';
+import { LIST_KINDS, recordFields, SHEET_LAYOUTS, type ListKind } from '@countersign/core';
 import { Button, Center, Grid, Group, Radio, SimpleGrid, Stack, Text } from '@mantine/core';
 import {
+  mdiAccountCheckOutline,
   mdiAccountMultipleOutline,
+  mdiShapeOutline,
   mdiStoreOutline,
   mdiSwapHorizontal,
   mdiTrayArrowUp,
   mdiWalletOutline,
 } from '@mdi/js';
 import { useState } from 'react';
+import { useSummary } from '../../company/queries';
 import { Banner } from '../../ui/Banner';
 import { Card } from '../../ui/Card';
 import { IconDisc } from '../../ui/IconDisc';
@@ -23,9 +26,22 @@ const ICONS: Record<ListKind, string> = {
   suppliers: mdiStoreOutline,
   'cost-centres': mdiWalletOutline,
   'exchange-rates': mdiSwapHorizontal,
+  categories: mdiShapeOutline,
+  'review-rules': mdiAccountCheckOutline,
 };
 
-function DropArea({ onFile }: { onFile: (file: File) => void }) {
+const isForReviews = (kind: ListKind) => kind === 'categories' || kind === 'review-rules';
+
+/** A company that has no reviews or categories is offered their imports only if it comes from their page. */
+function useOfferedKinds(chosen: ListKind): readonly ListKind[] {
+  const [cameFromReviews] = useState(isForReviews(chosen));
+  const inUse = Object.values(useSummary().data?.reviews ?? {}).some(Boolean);
+  return inUse || cameFromReviews || isForReviews(chosen)
+    ? LIST_KINDS
+    : LIST_KINDS.filter((kind) => !isForReviews(kind));
+}
+
+function DropArea({ kind, onFile }: { kind: ListKind; onFile: (file: File) => void }) {
   const [dragging, setDragging] = useState(false);
   return (
     <div className={classes.drop} data-dragging={dragging || undefined}>
@@ -36,7 +52,7 @@ function DropArea({ onFile }: { onFile: (file: File) => void }) {
       >
         {t('importPage.file.formats')}
         <br />
-        {t('importPage.file.limits', { rows: MAX_IMPORT_ROWS })}
+        {t('importPage.file.limits', { rows: SHEET_LAYOUTS[kind].maxRows })}
       </EmptyState>
       <input
         type="file"
@@ -100,11 +116,12 @@ interface Props {
 }
 
 export function ChooseFile({ kind, importState: { opening, open, uploaded }, onKind }: Props) {
+  const kinds = useOfferedKinds(kind);
   return (
     <>
       <Radio.Group aria-label={t('importPage.file.whatToImport')} value={kind} onChange={onKind}>
-        <SimpleGrid cols={{ base: 1, xs: 2, md: 4 }}>
-          {LIST_KINDS.map((each) => (
+        <SimpleGrid cols={{ base: 1, xs: 2, md: kinds.length > 4 ? 3 : 4 }}>
+          {kinds.map((each) => (
             <Radio.Card key={each} value={each} radius="lg" className={classes.kind} disabled={opening.isPending}>
               <Group gap={12} wrap="nowrap">
                 <IconDisc icon={ICONS[each]} tone={each === kind ? 'ink' : 'grey'} />
@@ -139,7 +156,7 @@ export function ChooseFile({ kind, importState: { opening, open, uploaded }, onK
               />
             </Center>
           ) : (
-            <DropArea onFile={open} />
+            <DropArea kind={kind} onFile={open} />
           )}
         </Grid.Col>
         <Grid.Col span={{ base: 12, md: 4 }} display="grid">

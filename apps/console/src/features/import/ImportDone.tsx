@@ -1,6 +1,7 @@
 import { Button, Group, Stack, Text, Title } from '@mantine/core';
 import { mdiCheck } from '@mdi/js';
 import { Link } from 'react-router';
+import { listPath } from '../../company/list-parts';
 import { Card } from '../../ui/Card';
 import { IconDisc } from '../../ui/IconDisc';
 import { t } from '../../ui/messages';
@@ -47,7 +48,7 @@ export function ImportDone({
                 {t('importPage.downloadProblems')}
               </Button>
             )}
-            <Button component={Link} to={`/${kind}`}>
+            <Button component={Link} to={listPath(kind)}>
               {t(`importPage.kind.${kind}.see`)}
             </Button>
           </Group>

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { Link, useSearchParams } from 'react-router';
+import { useSearchParams } from 'react-router';
 import { ExportButton } from '../../ui/ExportButton';
 import { PageHeader } from '../../ui/PageHeader';
+import { TabLinks } from '../../ui/TabLinks';
 import { linkTo } from '../../ui/link-to';
 import { msg, t } from '../../ui/messages';
-import classes from './ReportHeader.module.css';
 
 const REPORTS = [
   { name: 'budgets', label: msg('reportsPage.tab.budgets') },
@@ -40,13 +40,14 @@ export function ReportHeader({ subtitle, filters }: Props) {
       <PageHeader title={t('reportsPage.title')} subtitle={subtitle}>
         {filters && <ExportButton name={shown} filters={filters} variant="filled" />}
       </PageHeader>
-      <nav className={classes.tabs} aria-label={t('reportsPage.title')}>
-        {REPORTS.map(({ name, label }) => (
-          <Link key={name} to={linkTo('/reports', { show: name, ...period })} aria-current={name === shown && 'page'}>
-            {t(label)}
-          </Link>
-        ))}
-      </nav>
+      <TabLinks
+        label={t('reportsPage.title')}
+        tabs={REPORTS.map(({ name, label }) => ({
+          to: linkTo('/reports', { show: name, ...period }),
+          label: t(label),
+          current: name === shown,
+        }))}
+      />
     </>
   );
 }

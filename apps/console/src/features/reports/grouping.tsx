@@ -1,6 +1,7 @@
 import { MOST_GROUPS, SPEND_GROUPINGS, type SpendGrouping, type SpendQuery } from '@countersign/core';
 import { Group, Text } from '@mantine/core';
 import { mdiChartBoxOutline } from '@mdi/js';
+import { useHasCategories } from '../../company/queries';
 import { FilterBar, FilterChip } from '../../ui/filters';
 import { formatMonth } from '../../ui/format';
 import { t } from '../../ui/messages';
@@ -9,14 +10,15 @@ import type { ParamChanges } from '../../ui/useUrlParams';
 import { PeriodMenu } from './PeriodMenus';
 
 export const groupName = (by: SpendGrouping, name: string) =>
-  by === 'month' ? formatMonth(name) : name || t('common.noDepartment');
+  by === 'month' ? formatMonth(name) : name || t(by === 'category' ? 'common.noCategory' : 'common.noDepartment');
 
 export function GroupingFilters({ params, set }: { params: SpendQuery; set: (changes: ParamChanges) => void }) {
+  const hasCategories = useHasCategories();
   return (
     <FilterBar>
       <PeriodMenu from={params.from} to={params.to} onChange={set} />
       <Group gap={8} ml="auto">
-        {SPEND_GROUPINGS.map((by) => (
+        {SPEND_GROUPINGS.filter((by) => by !== 'category' || hasCategories).map((by) => (
           <FilterChip
             key={by}
             label={t(`reportsPage.groupBy.${by}`)}

@@ -6,6 +6,7 @@ import { RemovableFilter } from '../../ui/RemovableFilter';
 import { FilterBar, FilterMenu, SearchBox } from '../../ui/filters';
 import { t } from '../../ui/messages';
 import type { ParamChanges } from '../../ui/useUrlParams';
+import { CategoryMenu } from './CategoryMenu';
 import { SupplierFilter } from './SupplierFilter';
 
 const statusOptions = () => [
@@ -80,9 +81,19 @@ export function RequestFilters({ filter, set }: { filter: RequestFilter; set: (c
           onChange={(dated) => set({ dated })}
         />
         <DayRange from={filter.from} to={filter.to} onChange={set} />
+        {choices && (choices.categories.length > 0 || filter.categoryId) && (
+          <CategoryMenu
+            used={choices.categories}
+            id={filter.categoryId}
+            onChange={(categoryId) => set({ categoryId, noCategory: undefined })}
+          />
+        )}
         {filter.supplierId && <SupplierFilter id={filter.supplierId} onClear={() => set({ supplierId: undefined })} />}
         {filter.noDepartment && (
           <RemovableFilter label={t('common.noDepartment')} onClear={() => set({ noDepartment: undefined })} />
+        )}
+        {filter.noCategory && (
+          <RemovableFilter label={t('common.noCategory')} onClear={() => set({ noCategory: undefined })} />
         )}
         {filter.unrated && (
           <RemovableFilter

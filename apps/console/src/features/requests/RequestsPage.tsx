@@ -2,6 +2,7 @@ import { PagedRequests, type ReportedRequest } from '@countersign/core';
 import { Button } from '@mantine/core';
 import { mdiClipboardTextOutline, mdiMagnify } from '@mdi/js';
 import { Link, useLocation } from 'react-router';
+import { useHasCategories } from '../../company/queries';
 import { api } from '../../services/api';
 import { Card } from '../../ui/Card';
 import { ExportButton } from '../../ui/ExportButton';
@@ -60,7 +61,8 @@ export function RequestsPage() {
     fetch: api.reports.requests,
   });
   const sums = list.query.data;
-  const { number, title, requester, costCentre, supplier, stage, total } = requestColumns();
+  const { number, title, requester, costCentre, category, supplier, stage, total } = requestColumns();
+  const chargedTo = useHasCategories() ? [costCentre, category] : [costCentre];
   const numberAndDay: Column<ReportedRequest> = {
     ...number,
     cell: (request) => <TwoLines main={<RequestLink request={request} />} below={formatDay(request.submittedOn)} />,
@@ -73,8 +75,8 @@ export function RequestsPage() {
   };
   const columns: Column<ReportedRequest>[] =
     list.params.sort === 'saving'
-      ? [numberAndDay, title, costCentre, supplier, stage, total, saving]
-      : [numberAndDay, title, { ...requester, minor: true }, costCentre, supplier, stage, total];
+      ? [numberAndDay, title, ...chargedTo, supplier, stage, total, saving]
+      : [numberAndDay, title, { ...requester, minor: true, width: 130 }, ...chargedTo, supplier, stage, total];
 
   return (
     <>

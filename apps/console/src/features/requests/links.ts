@@ -14,6 +14,8 @@ export function groupLink(by: SpendGrouping, key: string, { from, to }: Period, 
       return linkWith({ costCentre: key });
     case 'department':
       return linkWith(key ? { department: key } : { noDepartment: true });
+    case 'category':
+      return linkWith(key ? { categoryId: key } : { noCategory: true });
     case 'supplier':
       return linkWith({ supplierId: key });
     case 'month': {

@@ -54,6 +54,12 @@ export const requestColumns = () =>
       minor: true,
       cell: ({ costCentre }) => costCentre,
     },
+    category: {
+      header: t('common.category'),
+      sort: 'category',
+      minor: true,
+      cell: ({ category }) => category?.name ?? EMPTY_CELL,
+    },
     supplier: { header: t('common.supplier'), sort: 'supplier', cell: ({ supplier }) => supplier?.name ?? EMPTY_CELL },
     stage: {
       header: t('requestColumn.stage'),

@@ -1,4 +1,4 @@
-import type { Refusal, SomeRequests } from '@countersign/core';
+import type { CheckResult, Refusal, SomeRequests } from '@countersign/core';
 import { sql } from 'kysely';
 import { accepted } from '../../platform/http/refused';
 import type { Administration, EditContext } from './administer';
@@ -18,6 +18,8 @@ interface ListEditor<Item, Input> {
   load(inputs: readonly Input[]): Promise<void>;
   /** The record that an imported row means. */
   find(input: Input): Item | null;
+  /** Refuses an imported row that could mean several records. */
+  checkUnambiguous?(input: Input): CheckResult;
   /** Once an edit is accepted, later ones are judged as if it were saved. */
   propose(before: Item | null, input: Input): Edit<Item> | Refusal;
   /** For records whose date is updated even when an imported row changes nothing, such as exchange rates. */

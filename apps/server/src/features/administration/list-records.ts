@@ -1,5 +1,6 @@
-import { fold, refuse, type CheckResult } from '@countersign/core';
+import { checkCanTakeWork, fold, invalid, refuse, type CheckResult, type Person } from '@countersign/core';
 import { bit } from '../../platform/database/tables';
+import { msg } from '../../platform/messages';
 
 // What people, suppliers and cost centres have in common: they are listed, searched and edited alike.
 
@@ -17,6 +18,10 @@ export function listedColumns({ id, name, active, version }: Listed, words: [str
 
 /** The audit log stores a person's name and address, since they may change later. */
 export const auditedPerson = ({ name, email }: { name: string; email: string }) => `${name} (${email})`;
+
+export function checkNewReviewer(path: string, person: Person | undefined): CheckResult {
+  return person ? checkCanTakeWork(path, person) : invalid(path, msg('companyEdit.chooseActivePerson'));
+}
 
 /** A change that names no version overwrites on purpose. */
 export function checkVersion(

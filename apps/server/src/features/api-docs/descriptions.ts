@@ -141,6 +141,7 @@ export const SUBJECTS: Subject[] = [
     name: 'Reports',
     description: 'Figures over the requests that the caller sees',
     routes: {
+      'GET /reports/rule-preview': 'How many of the last twelve months’ requests a review rule would have caught',
       'GET /reports/filters': 'The values that reports can be filtered by',
       'GET /reports/*': 'The $1 report',
       'POST /reports/waiting/:id/remind': 'Remind those whom a request waits for',

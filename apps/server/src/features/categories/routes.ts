@@ -1,13 +1,12 @@
 import { Category, CategoryChange, CategoryInput, CategoryQuery, countedPageOf } from '@countersign/core';
 import { IdempotencyHeader } from '../../company/idempotency';
-import { toCategory } from '../../company/review-policy';
 import { ById } from '../../platform/http/params';
 import { found } from '../../platform/http/refused';
 import type { Http } from '../../platform/http/server';
 import type { Services } from '../../purchases/services';
 import { addOnce } from '../administration/add-once';
 import { administer } from '../administration/administer';
-import { sortedPage } from '../administration/sorted-page';
+import { listCategories } from './list';
 import { changeCategory, createCategory } from './save';
 
 export function categoryRoutes(app: Http, services: Services): void {
@@ -17,7 +16,7 @@ export function categoryRoutes(app: Http, services: Services): void {
   app.get(
     '/categories',
     { schema: { querystring: CategoryQuery, response: { 200: countedPageOf(Category) } } },
-    ({ query }) => sortedPage(db.query.selectFrom('categories').selectAll(), query, undefined, toCategory),
+    ({ query }) => listCategories(db, query),
   );
 
   app.get('/categories/:id', { schema: { params: ById, response } }, ({ caller, params }) =>

@@ -31,7 +31,7 @@ async function save({ services, audit }: Administration, edits: readonly Edit<Ca
   );
 }
 
-const categoryEditor: OpenListEditor<Category, CategoryInput> = ({ company }) => {
+export const categoryEditor: OpenListEditor<Category, CategoryInput> = ({ company }) => {
   const byName = new Map(Array.from(company.categories.values(), (category) => [caseless(category.name), category]));
   return {
     save,

@@ -1,26 +1,26 @@
 import {
   caseless,
   checkAmount,
+  checkLoosening,
   fold,
   furtherBudgetName,
-  invalid,
   money,
+  ownerLoosening,
   refuse,
   toDecimal,
   type CostCentre,
   type CostCentreChange,
   type CostCentreInput,
   type FurtherBudgets,
-  type Person,
 } from '@countersign/core';
 import { budgetYear, toCostCentre, withBudgets } from '../../company/cost-centres';
-import { toPerson } from '../../company/people';
+import { loadPeople } from '../../company/people';
 import { enforce, found } from '../../platform/http/refused';
 import { newId } from '../../platform/ids';
 import { msg } from '../../platform/messages';
 import type { Administration } from '../administration/administer';
 import { overwriting, saveOne, type Edit, type OpenListEditor } from '../administration/list-editor';
-import { auditedPerson, checkVersion, listedColumns } from '../administration/list-records';
+import { auditedPerson, checkNewReviewer, checkVersion, listedColumns } from '../administration/list-records';
 import { auditSubject, changeBudgets, readFurtherBudgets, storeBudgets } from './budgets';
 
 /** A sheet can set the budgets of several years at once. */
@@ -31,7 +31,11 @@ async function loadCostCentre({ services, company }: Administration, id: string,
   return toCostCentre(found(row), company, year);
 }
 
-const audited = ({ ownerId: _, owner, ...centre }: CostCentre) => ({ ...centre, owner: owner && auditedPerson(owner) });
+/** The log says nothing of owners unless the cost centre has or had one. */
+const audited = ({ owner, ownerId, ...centre }: CostCentre, before?: CostCentre | null) => ({
+  ...centre,
+  ...((owner ?? before?.owner) && { ownerId, owner: owner && auditedPerson(owner) }),
+});
 
 async function save(
   administration: Administration,
@@ -39,8 +43,9 @@ async function save(
   year: number,
   furtherYears: number[],
 ): Promise<void> {
-  const { services, company, audit } = administration;
+  const { services, actor, company, audit, loosenedControls } = administration;
   const { query } = services.db;
+  loosenedControls.push(...edits.flatMap((edit) => ownerLoosening(edit, actor)?.announcement ?? []));
   const rows = edits.map(({ after }) => {
     const { code, name, department, ownerId } = after;
     return {
@@ -67,13 +72,13 @@ async function save(
   );
 
   const unlogged = new Set<string>(['year', ...furtherYears.map(furtherBudgetName)]);
-  const logged = (centre: CostCentre) =>
-    Object.fromEntries(Object.entries(audited(centre)).filter(([name]) => !unlogged.has(name)));
+  const logged = (centre: CostCentre, before?: CostCentre | null) =>
+    Object.fromEntries(Object.entries(audited(centre, before)).filter(([name]) => !unlogged.has(name)));
   await audit(
     ...edits.map(({ before, after }) => ({
       ...auditSubject(after, company, after.budget === (before?.budget ?? null) ? undefined : year),
       before: before && logged(before),
-      after: logged(after),
+      after: logged(after, before),
     })),
   );
 
@@ -94,11 +99,11 @@ async function save(
 export const costCentreEditorFor =
   (namedYear?: number, furtherYears: number[] = []): OpenListEditor<EditedCentre, CostCentreInput> =>
   (context) => {
-    const { services, company } = context;
+    const { services, actor, company } = context;
     const year = namedYear ?? budgetYear(company);
     const budgetNames = ['budget', ...furtherYears.map(furtherBudgetName)] as const;
     const byCode = new Map<string, EditedCentre>();
-    const owners = new Map<string, Person>();
+    const owners = new Map(company.reviewers);
     return {
       save: (administration, edits) => save(administration, edits, year, furtherYears),
       async load(inputs) {
@@ -113,13 +118,7 @@ export const costCentreEditorFor =
           if (!byCode.has(row.codeKey))
             byCode.set(row.codeKey, { ...toCostCentre(row, company, year), ...furtherBudgetsOf(row.id) });
         const ownerIds = inputs.flatMap(({ ownerId }) => ownerId ?? []);
-        if (ownerIds.length > 0)
-          for (const row of await services.db.query
-            .selectFrom('users')
-            .selectAll()
-            .where('id', 'in', ownerIds)
-            .execute())
-            owners.set(row.id, toPerson(row));
+        for (const person of await loadPeople(services.db, ownerIds)) owners.set(person.id, person);
       },
       find: ({ code }) => byCode.get(caseless(code)) ?? null,
       propose(before, input) {
@@ -149,11 +148,14 @@ export const costCentreEditorFor =
             message: msg('companyEdit.codeTaken', { name: holder.name }),
           });
 
-        if (after.ownerId !== (before?.ownerId ?? null)) {
-          const owner = owners.get(after.ownerId ?? '');
-          if (after.ownerId && !owner?.active) return invalid('ownerId', msg('companyEdit.chooseActivePerson'));
-          after.owner = owner ?? null;
-        }
+        const owner = owners.get(after.ownerId ?? '');
+        after.owner = owner ?? null;
+        const isNewOwner = after.ownerId !== null && after.ownerId !== before?.ownerId;
+        const badOwner =
+          (isNewOwner ? checkNewReviewer('ownerId', owner) : undefined) ??
+          checkLoosening(actor, ownerLoosening({ before, after }, actor), company);
+        if (badOwner) return badOwner;
+
         byCode.set(caseless(after.code), after);
         return { ok: true, before, after };
       },

@@ -3,6 +3,7 @@ import { t } from '../../platform/messages';
 import {
   fields,
   heading,
+  quiet,
   strong,
   table,
   title,
@@ -20,6 +21,7 @@ import { linkedRequests } from './linked';
 import { order } from './order';
 import { orderChanges, wasChanged } from './order-changes';
 import type { DossierRecord } from './record';
+import { reviews } from './reviews';
 import { invitations, offers } from './sourcing';
 
 function summary(request: RequestDetail): Block[] {
@@ -37,6 +39,9 @@ function summary(request: RequestDetail): Block[] {
   return [title(request.title), fields(overview, { boxed: true })];
 }
 
+const renewal = ({ renewsOn, noticeDays }: RequestDetail) =>
+  renewsOn && [formatDay(renewsOn), noticeDays ? t('dossier.request.notice', { count: noticeDays }) : undefined];
+
 function requestDetails(request: RequestDetail, formatTime: FormatTime): Block[] {
   const money = (amount: string) => formatAmount({ amount, currency: request.currency });
   const laterBudget = request.laterBudgetYear && t('dossier.request.laterBudget', { year: request.laterBudgetYear });
@@ -48,13 +53,16 @@ function requestDetails(request: RequestDetail, formatTime: FormatTime): Block[]
       [t(wasSubmitted ? 'dossier.request.submitted' : 'dossier.request.started'), formatTime(request.createdAt)],
       [t('dossier.request.costCentre'), [request.costCentre, laterBudget]],
       [t('dossier.request.neededBy'), formatDay(request.neededBy)],
+      [t('dossier.request.category'), request.category?.name],
+      [t('dossier.request.suggestedSupplier'), request.suggestedSupplier?.name],
+      [t('dossier.request.renewsOn'), renewal(request)],
     ]),
     fields([[t('dossier.request.justification'), request.justification]], { across: 1 }),
     table(
       request.lines,
       [
         { title: t('pdf.column.number'), width: 6, cell: (_, index) => String(index + 1) },
-        { title: t('pdf.column.description'), width: 41, cell: (line) => line.description },
+        { title: t('pdf.column.description'), width: 41, cell: (line) => [line.description, quiet(line.link)] },
         { title: t('pdf.column.quantity'), width: 11, align: 'right', cell: (line) => formatNumber(line.quantity) },
         { title: t('pdf.column.unit'), width: 10, cell: (line) => line.unit },
         { title: t('dossier.request.unitPrice'), width: 16, align: 'right', cell: (line) => money(line.estUnitPrice) },
@@ -75,6 +83,7 @@ export function dossierDocument(record: DossierRecord): Content {
     invitations,
     () => offers(request, company.currency),
     linePrices,
+    reviews,
     decisions,
     order,
     orderChanges,

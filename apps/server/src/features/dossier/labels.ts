@@ -13,7 +13,7 @@ import { isolated } from '../documents/typesetting/direction';
 export const statusName = (status: Status | OfferStatus | Exclude<InvitationStatus, 'invited'> | DeliveryStatus) =>
   t(`dossier.status.${status}`);
 
-export const whoActed = ({ actor, onBehalfOf }: TimelineEntry) =>
+export const whoActed = ({ actor, onBehalfOf }: Pick<TimelineEntry, 'actor' | 'onBehalfOf'>) =>
   onBehalfOf ? t('dossier.asDeputy', { deputy: isolated(actor.name), absent: isolated(onBehalfOf.name) }) : actor.name;
 
 export const quoted = (comment: string | undefined) => comment && t('dossier.comment', { comment: isolated(comment) });

@@ -1,4 +1,5 @@
 import {
+  canTakeWork,
   caseless,
   checkAmount,
   checkPersonChange,
@@ -164,7 +165,7 @@ export const userEditor: OpenListEditor<User, UserInput> = ({ services: { db }, 
       byEmail.set(after.email, after);
       if (holds(person, 'admin')) administrators.set(person.id, person);
       else administrators.delete(person.id);
-      const mayLoseWork = before !== null && (isRoleHolder(before) || !after.active);
+      const mayLoseWork = before !== null && (isRoleHolder(before) || !canTakeWork(after));
       if (mayLoseWork || isRoleHolder(person)) reassigned.push(person);
       mayStrand ||= mayLoseWork;
       return { ok: true, before, after };

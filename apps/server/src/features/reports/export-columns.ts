@@ -17,6 +17,7 @@ const GROUP_HEADERS: Record<core.SpendGrouping, Message> = {
   costCentre: msg('reportExport.column.costCentre'),
   department: msg('reportExport.column.department'),
   supplier: msg('reportExport.column.supplier'),
+  category: msg('reportExport.column.category'),
 };
 
 const whichRequest: Columns<core.ReportedRequest> = [
@@ -31,6 +32,13 @@ const whichRequest: Columns<core.ReportedRequest> = [
   number(msg('reportExport.column.total'), (row) => row.total.amount),
   text(msg('reportExport.column.currency'), (row) => row.total.currency, 10),
 ];
+
+/** It comes last, and only in a company that has categories. */
+export const withCategory = <Row extends core.ReportedRequest>(
+  columns: Columns<Row>,
+  { categories }: core.CompanyData,
+): Columns<Row> =>
+  categories.size > 0 ? [...columns, text(msg('reportExport.column.category'), (row) => row.category?.name)] : columns;
 
 export const requests = (currency: string): Columns<core.ReportedRequest> => [
   ...whichRequest,

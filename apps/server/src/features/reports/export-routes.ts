@@ -34,7 +34,7 @@ export function exportRoutes(app: Http, services: Services): void {
   async function requestTable(name: string, asked: Asked<core.RequestFilter>, workers: Workers<JobContext>) {
     const found = await workers.run(REPORT_JOBS.findRequests, asked);
     const rows = inBatches(found, (batch) => workers.run(REPORT_JOBS.describeRequests, asking(asked, batch)));
-    return { name, columns: columns.requests(asked.company.currency), rows };
+    return { name, columns: columns.withCategory(columns.requests(asked.company.currency), asked.company), rows };
   }
 
   offer('requests', core.RequestFilter, (asked, workers) => requestTable('requests', asked, workers));
@@ -76,7 +76,11 @@ export function exportRoutes(app: Http, services: Services): void {
   offer('waiting', z.object({}), async (asked, workers) => {
     const found = await workers.run(REPORT_JOBS.findWaiting, asked);
     const rows = inBatches(found, (batch) => workers.run(REPORT_JOBS.describeWaiting, asking(asked, batch)));
-    return { name: named('waiting', asked.company.today), columns: columns.waiting, rows };
+    return {
+      name: named('waiting', asked.company.today),
+      columns: columns.withCategory(columns.waiting, asked.company),
+      rows,
+    };
   });
 
   for (const report of core.BALANCE_REPORTS) {
@@ -84,7 +88,11 @@ export function exportRoutes(app: Http, services: Services): void {
       const { currency, today } = asked.company;
       const found = await workers.run(REPORT_JOBS.findBalances, asking(asked, { ...asked.query, report }));
       const rows = inBatches(found, (batch) => workers.run(REPORT_JOBS.describeBalances, asking(asked, batch)));
-      return { name: named(report, asked.query.asOf ?? today), columns: columns.balances(currency), rows };
+      return {
+        name: named(report, asked.query.asOf ?? today),
+        columns: columns.withCategory(columns.balances(currency), asked.company),
+        rows,
+      };
     });
   }
 

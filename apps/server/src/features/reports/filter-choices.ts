@@ -18,5 +18,9 @@ export async function filterChoices(db: Database, caller: Caller): Promise<Filte
       .execute();
     return used.sort((a, b) => a.name.localeCompare(b.name));
   }
-  return { costCentres: await choices(GROUPINGS.costCentre), departments: await choices(GROUPINGS.department) };
+  return {
+    costCentres: await choices(GROUPINGS.costCentre),
+    departments: await choices(GROUPINGS.department),
+    categories: caller.company.categories.size > 0 ? await choices(GROUPINGS.category) : [],
+  };
 }

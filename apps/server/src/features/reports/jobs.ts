@@ -8,6 +8,7 @@ import { lateDeliveriesReport } from './late-deliveries';
 import { describeOpenInvoices, findOpenInvoices, openInvoicesReport } from './open-invoices';
 import { overviewReport } from './overview';
 import { describeRequests, findRequests, requestsReport } from './request-list';
+import { rulePreview } from './rule-preview';
 import { savingsReport, spendReport } from './spend';
 import { stageTimesReport } from './stage-times';
 import { describeWaiting, findWaiting, waitingReport } from './waiting';
@@ -21,6 +22,7 @@ export const REPORT_JOBS = queryJobs({
   openInvoicesReport,
   overviewReport,
   requestsReport,
+  rulePreview,
   savingsReport,
   spendReport,
   stageTimesReport,

@@ -1,5 +1,6 @@
 import {
   caseless,
+  categoryOf,
   CURRENCIES,
   currencyDigits,
   daysLate,
@@ -62,6 +63,7 @@ function hasOrderState(state: OrderState, today: Day): RawBuilder<boolean> {
 
 function matching(db: Database, asked: Asked<RequestFilter>) {
   const { q, status, stage, orderState, costCentre, department, noDepartment, supplierId, unrated } = asked.query;
+  const { categoryId, noCategory } = asked.query;
   const conditions = [
     isDated(asked),
     q && isFoundBy(q),
@@ -71,6 +73,8 @@ function matching(db: Database, asked: Asked<RequestFilter>) {
     costCentre && sql`"costCentreKey" = ${caseless(costCentre)}`,
     department && sql`"departmentKey" = ${caseless(department)}`,
     noDepartment && sql`"departmentKey" = ''`,
+    categoryId && sql`"categoryId" = ${categoryId}`,
+    noCategory && sql`"categoryId" is null`,
     supplierId && sql`"supplierId" = ${supplierId}`,
     unrated && awaitsRateOf(unrated, asked.company),
   ].filter(Boolean);
@@ -97,6 +101,7 @@ const SORT_KEYS: Record<Exclude<RequestSort, 'number' | 'total'>, RawBuilder<unk
   title: sql`substr(requests.search, length(requests.number) + 2)`,
   requester: sql`(select "sortKey" from users where users.id = "requesterId")`,
   costCentre: sql`"costCentreKey"`,
+  category: sql`(select "sortKey" from categories where categories.id = "categoryId")`,
   supplier: sql`(select "sortKey" from suppliers where suppliers.id = "supplierId")`,
   stage: sql`case requests.stage ${sql.join(STAGE_ORDER, sql` `)} end`,
   approvedOn: sql`"approvedOn"`,
@@ -132,7 +137,7 @@ export async function describeRequests(db: Database, asked: Asked<number[]>): Pr
     .select(['requestSeq', 'requests.id', 'number', 'title', 'requests.department', 'costCentre', 'stage', 'status'])
     .select(['requesterId', 'users.name as requesterName', 'supplierId', 'suppliers.name as supplierName'])
     .select(['submittedOn', 'neededBy', 'approvedOn', 'budgetDay', 'dueOn', 'deliveredOn'])
-    .select(['orderProgress', 'goodsDueOn', 'orderEndedOn'])
+    .select(['orderProgress', 'goodsDueOn', 'orderEndedOn', 'categoryId'])
     .select(['total', 'totalCurrency', 'ownEstimate', 'estimate', 'approved', 'spent', 'committed'])
     .where('requestSeq', 'in', asked.query)
     .execute();
@@ -158,6 +163,7 @@ export async function describeRequests(db: Database, asked: Asked<number[]>): Pr
         requester: { id: row.requesterId, name: row.requesterName },
         department: row.department,
         costCentre: row.costCentre,
+        category: categoryOf(row.categoryId, asked.company),
         supplier: row.supplierId && row.supplierName ? { id: row.supplierId, name: row.supplierName } : null,
         stage: row.stage,
         status: row.status,

@@ -99,6 +99,11 @@ export function reportRoutes(app: Http, services: Services): void {
     workFor(call).run(REPORT_JOBS.filterChoices, asking(caller, {})),
   );
 
+  app.get('/reports/rule-preview', answering(core.RulePreviewQuery, core.RulePreview), ({ call, caller, query }) => {
+    enforce(core.checkAmount('above', query.above ?? '0', caller.company.currency));
+    return workFor(call).run(REPORT_JOBS.rulePreview, asking(caller, query));
+  });
+
   app.get('/reports/waiting', answering(core.PageQuery, core.WaitingReport), ({ call, caller, query }) =>
     paged(query, (window) => workFor(call).run(REPORT_JOBS.waitingReport, asking(caller, window))),
   );

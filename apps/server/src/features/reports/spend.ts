@@ -22,6 +22,10 @@ export const GROUPINGS: Record<SpendGrouping, Record<'key' | 'name', RawBuilder<
   },
   department: { key: sql`"departmentKey"`, name: sql`min(department)` },
   supplier: { key: sql`"supplierId"`, name: sql`(select name from suppliers where suppliers.id = "supplierId")` },
+  category: {
+    key: sql`coalesce("categoryId", '')`,
+    name: sql`coalesce(min((select name from categories where categories.id = "categoryId")), '')`,
+  },
 };
 
 const NOTHING = { requests: 0, spent: 0, committed: 0, estimate: 0, approved: 0 };

@@ -32,6 +32,10 @@ export function listRules(
   return sortedPage(allRules(db), query, ranking, (row) => toRuleView(row, company));
 }
 
+export async function everyRule(db: Database, company: CompanySnapshot): Promise<ReviewRuleView[]> {
+  return (await allRules(db).execute()).map((row) => toRuleView(row, company));
+}
+
 export async function findRule(
   db: Database,
   company: CompanySnapshot,

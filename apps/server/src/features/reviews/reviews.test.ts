@@ -1,21 +1,8 @@
 import { expect, test } from 'vitest';
-import { APPROVE, listed, outcome, RETURN, startStory, told, waitingFor } from '../../../../../test/support/stories';
-
-/** Mona owns Marketing, and software above €500 needs Ines or Ivo. None of them has a role beyond Requester. */
-async function startReviews() {
-  const company = await startStory();
-  const { admin, hire } = company;
-  const [mona, ines, ivo] = await Promise.all(
-    ['Mona Marketing', 'Ines It', 'Ivo It'].map((name) => hire(name, ['requester'], { department: 'Elsewhere' })),
-  );
-  const centre = await admin.costCentres.create({ code: 'MKT', name: 'Marketing', ownerId: mona.id, budget: '20000' });
-  await admin.costCentres.create({ code: 'WS', name: 'Workshop' });
-  const software = await admin.categories.create({ name: 'Software' });
-  const terms = { name: 'Software', reviewerIds: [ines.id, ivo.id], categoryId: software.id, above: '500' };
-  const rule = await admin.reviewRules.create(terms);
-  const licences = { request: { costCentre: 'mkt', categoryId: software.id } };
-  return { ...company, mona, ines, ivo, centre, software, rule, licences };
-}
+import { readDocument } from '../../../../../test/support/documents';
+import { startReviews } from '../../../../../test/support/review-story';
+import { APPROVE, listed, outcome, RETURN, told, waitingFor } from '../../../../../test/support/stories';
+import { sendReminders } from '../reminders/send-reminders';
 
 test('final approval waits for the budget’s owner and for one of IT, while the buyer works', async () => {
   const { mona, ines, ivo, approver, finance, selected, submitted, licences } = await startReviews();
@@ -123,4 +110,110 @@ test('the requester sees who will be asked', async () => {
     ['Hugo Head'],
     ['Ivo It'],
   ]);
+});
+
+test('someone who is only an auditor gives no review, and one that waits for them is reported', async () => {
+  const { admin, mona, ines, hire, centre, rule, day, preApproved } = await startReviews();
+  const ulla = await hire('Ulla Auditor', ['auditor']);
+  const absence = { startsOn: day(), endsOn: day(2) };
+  expect(await outcome(admin.costCentres.update(centre.id, { ownerId: ulla.id }))).toBe('422 invalid ownerId');
+  expect(await outcome(admin.reviewRules.update(rule.id, { reviewerIds: [ulla.id] }))).toBe('422 invalid reviewerIds');
+  expect(await outcome(mona.delegations.create({ toUserId: ulla.id, ...absence }))).toBe('422 invalid toUserId');
+
+  await mona.delegations.create({ toUserId: ines.id, ...absence });
+  const request = await preApproved({ request: { costCentre: 'MKT' } });
+  for (const [person, reason] of [
+    [ines, /Mona Marketing is away.*give the reviewer a deputy/],
+    [mona, /only an auditor/],
+  ]) {
+    expect(JSON.stringify(await admin.users.previewChange(person.id, { roles: ['auditor'] }))).toMatch(reason);
+    await admin.users.update(person.id, { roles: ['auditor'] });
+    expect((await admin.reports.attention()).stuck).toMatchObject([{ reason: expect.stringMatching(reason) }]);
+    expect(await listed(person, { waiting: true })).toEqual([]);
+    expect(await outcome(person.requests.review(request, APPROVE))).toBe('403 not_allowed');
+  }
+  expect(await told(admin, request)).toHaveLength(2);
+});
+
+test('a new rate asks again for a review that was given for an earlier offer in that currency', async () => {
+  const { admin, approver, mona, offer, selected } = await startReviews();
+  await admin.exchangeRates.set('USD', { rate: '1' });
+  let request = await selected({ request: { costCentre: 'MKT' }, offer: { amount: '1000', currency: 'USD' } });
+  request = await offer(await mona.requests.review(request, APPROVE), { amount: '1100' });
+  request = await approver.requests.selectOffer(request, { offerId: request.offers[1].id, reason: 'Sooner' });
+  expect(await listed(mona, { waiting: true })).toEqual([]);
+  await admin.exchangeRates.set('USD', { rate: '1.01' });
+  expect(await listed(mona, { waiting: true })).toEqual([request.id]);
+});
+
+test('an administrator who also approves cannot do away with a review alone', async () => {
+  const { admin, ines, ivo, centre, rule, hire } = await startReviews();
+  const { id, costCentres, reviewRules } = await hire('Bo Both', ['admin', 'final_approver']);
+  const books = await admin.categories.create({ name: 'Books' });
+  expect([
+    await outcome(costCentres.update(centre.id, { ownerId: null })),
+    await outcome(costCentres.update(centre.id, { ownerId: id })),
+    await outcome(reviewRules.update(rule.id, { reviewerIds: [ines.id, id] })),
+    await outcome(reviewRules.update(rule.id, { categoryId: books.id })),
+    await outcome(reviewRules.remove(rule.id)),
+  ]).toEqual(['ownerId', 'ownerId', 'reviewerIds', 'categoryId', 'name'].map((path) => `403 own_authority ${path}`));
+  expect(await outcome(costCentres.update(centre.id, { ownerId: ivo.id }))).toBe('ok');
+  expect(await outcome(reviewRules.update(rule.id, { above: '100' }))).toBe('ok');
+});
+
+test('reports go by category, and a rule’s preview counts estimates, offers and splits', async () => {
+  const { admin, buyer, software, submitted, preApproved, selected, approved } = await startReviews();
+  const books = await admin.categories.create({ name: 'Books' });
+  const ofBooks = { request: { categoryId: books.id } };
+  const whole = await preApproved(ofBooks);
+  await buyer.requests.split(whole, { parts: [{ lineIds: [whole.lines[1].id] }] });
+  await selected({ ...ofBooks, offer: { amount: '1500' } });
+  await approved({ ...ofBooks, offer: { amount: '800' } });
+  const [plain, licence] = [
+    await approved(),
+    await submitted({ request: { categoryId: software.id, costCentre: 'MKT' } }),
+  ];
+
+  const caught = async (rule) => (await admin.reports.rulePreview(rule)).caught;
+  expect(await admin.reports.rulePreview()).toMatchObject({ requests: 6, caught: 6 });
+  expect(await caught({ categoryId: books.id, above: '999.99' })).toBe(4);
+  expect([await caught({ above: '1000' }), await caught({ costCentre: 'mkt' })]).toEqual([1, 1]);
+
+  expect((await admin.reports.spend({ by: 'category' })).items).toMatchObject([
+    { key: '', total: '1000.00' },
+    { key: books.id, name: 'Books', total: '800.00' },
+  ]);
+  expect((await admin.reports.filters()).categories.map(({ name }) => name)).toEqual(['Books', 'Software']);
+  const found = async (filter) => (await admin.reports.requests(filter)).items;
+  expect(await found({ categoryId: software.id })).toMatchObject([{ id: licence.id, category: { name: 'Software' } }]);
+  expect(await found({ noCategory: true })).toMatchObject([{ id: plain.id }]);
+  expect((await found({ sort: 'category', order: 'desc' }))[0].id).toBe(licence.id);
+});
+
+test('the daily mail lists an open review, and the dossier shows each with the request’s terms', async () => {
+  const { mona, supplier, services, day, passDays, preApproved, licences } = await startReviews();
+  const line = { description: 'Seat', quantity: '10', unit: 'pcs', estUnitPrice: '100', link: 'shop.example/seat' };
+  const terms = { lines: [line], suggestedSupplierId: supplier.id, renewsOn: day(366), noticeDays: 90 };
+  const request = await mona.requests.review(
+    await preApproved({ request: { ...licences.request, ...terms } }),
+    APPROVE,
+  );
+
+  await passDays(3);
+  const [mails, underWay] = [[], []];
+  const send = (mail) => (mails.push(mail), { state: 'sent' });
+  await sendReminders({ ...services, mailer: { send, deliver: send } }, (mail) => underWay.push(mail.send()));
+  await Promise.all(underWay);
+  expect(mails.map(({ to }) => to.name).sort()).toEqual(['Bea Buyer', 'Ines It', 'Ivo It']);
+
+  const { text } = await readDocument(mona, request, 'dossier');
+  for (const part of [
+    'Category Software',
+    'Suggested supplier Birch Supplies',
+    'Renews on 10 March 2032 90 days’ notice',
+    'Seat https://shop.example/seat',
+    'Owner of MKT Approved by Mona Marketing €1,000.00',
+    'Software Waits for Ines It or Ivo It',
+  ])
+    expect(text).toContain(part);
 });

@@ -29,13 +29,15 @@ async function wordsInUse(db: Database, table: 'users' | 'suppliers', column: 'd
   return [...spellings.values()].sort((one, other) => one.localeCompare(other));
 }
 
-async function summarise(services: Services, { roleHolders }: CompanySnapshot): Promise<CompanySummary> {
+async function summarise(services: Services, company: CompanySnapshot): Promise<CompanySummary> {
+  const { roleHolders, reviewRules, categories, ownerIds } = company;
   const { db, publicUrl } = services;
   return {
     mail: await mailHealth(services),
     users: { ...(await count(db, 'users')), ...(await countWelcomes(services)) },
     suppliers: await count(db, 'suppliers'),
     costCentres: await count(db, 'costCentres'),
+    reviews: { rules: reviewRules.length, categories: categories.size, owners: ownerIds.size },
     unstaffedRoles: unstaffedRoles(roleHolders),
     hasRequests: (await db.query.selectFrom('requests').select('seq').limit(1).execute()).length > 0,
     departments: await wordsInUse(db, 'users', 'department'),

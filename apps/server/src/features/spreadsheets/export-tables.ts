@@ -2,13 +2,17 @@ import {
   auditActorName,
   auditNullMeaning,
   AuditQuery,
+  CategoryQuery,
   CostCentreQuery,
+  costCentreToRow,
   DelegationQuery,
   financialYear,
   financialYearName,
   isNumeric,
   RateQuery,
   recordFields,
+  ReviewRuleQuery,
+  ruleToRow,
   sheetWords,
   SupplierQuery,
   supplierToRow,
@@ -23,6 +27,7 @@ import {
   type Page,
   type PageQuery,
   type RejectedRow,
+  type SheetField,
 } from '@countersign/core';
 import { verbatim, type Message } from '@countersign/messages';
 import type { z } from 'zod';
@@ -30,10 +35,12 @@ import type { Caller } from '../../company/caller';
 import type { Database } from '../../platform/database/database';
 import { msg, t } from '../../platform/messages';
 import { listAudit } from '../audit-log/list';
+import { listCategories } from '../categories/list';
 import { listCostCentres } from '../cost-centres/list';
 import { listRates } from '../exchange-rates/list';
 import { listDelegations } from '../people/deputies';
 import { listUsers } from '../people/list';
+import { listRules } from '../reviews/list-rules';
 import { listSuppliers } from '../suppliers/list';
 import type { Column, Table } from './send-table';
 
@@ -57,19 +64,24 @@ function everyPage<Query extends PageQuery, Row>(
   return (db, caller, filters) => rows(db, caller, schema.parse(filters));
 }
 
+const asRows = <Item>(page: Page<Item>, toRow: (item: Item) => object) => ({ ...page, items: page.items.map(toRow) });
+
 const LISTS: Record<ListKind, Rows> = {
   users: everyPage(UserQuery, listUsers),
-  suppliers: everyPage(SupplierQuery, async (db, _, query) => {
-    const page = await listSuppliers(db, query);
-    return { ...page, items: page.items.map(supplierToRow) };
-  }),
-  'cost-centres': everyPage(CostCentreQuery, listCostCentres),
+  suppliers: everyPage(SupplierQuery, async (db, _, query) => asRows(await listSuppliers(db, query), supplierToRow)),
+  'cost-centres': everyPage(CostCentreQuery, async (db, caller, query) =>
+    asRows(await listCostCentres(db, caller, query), costCentreToRow),
+  ),
   'exchange-rates': everyPage(RateQuery, (db, _, query) => listRates(db, query)),
+  categories: everyPage(CategoryQuery, (db, _, query) => listCategories(db, query)),
+  'review-rules': everyPage(ReviewRuleQuery, async (db, { company }, query) =>
+    asRows(await listRules(db, company, query), ruleToRow),
+  ),
 };
 
-function columnsOf(kind: ImportKind, headers: Partial<Record<string, Message>> = {}): Column<object>[] {
+function columnsOf(fields: SheetField[], headers: Partial<Record<string, Message>> = {}): Column<object>[] {
   const words = sheetWords(t);
-  return recordFields(kind).map((field) => ({
+  return fields.map((field) => ({
     header: headers[field.name] ?? msg(`sheetColumn.${field.name}`),
     type: isNumeric(field) ? 'number' : 'text',
     value: (record) => writeCell(field, valuesOf(record)[field.name], words),
@@ -83,7 +95,8 @@ function budgetHeader({ company }: Caller, filters: unknown): Message | undefine
 }
 
 export function listTable(db: Database, caller: Caller, kind: ListKind, filters: unknown): Table<object> {
-  const columns = columnsOf(kind, kind === 'cost-centres' ? { budget: budgetHeader(caller, filters) } : {});
+  const fields = recordFields(kind).filter(({ name }) => name !== 'owner' || caller.company.ownerIds.size > 0);
+  const columns = columnsOf(fields, kind === 'cost-centres' ? { budget: budgetHeader(caller, filters) } : {});
   return { name: `${kind}-${caller.company.today}`, columns, rows: LISTS[kind](db, caller, filters) };
 }
 
@@ -128,7 +141,8 @@ export function deputyTable(caller: Caller, filters: unknown): Table<DelegationV
       { header: msg('listExport.deputies.lastDay'), type: 'date', value: ({ endsOn }) => endsOn },
       {
         header: msg('listExport.deputies.roles'),
-        value: ({ roles }) => roles.map((role) => t(`role.${role}`)).join(', '),
+        value: ({ roles, coversReviews }) =>
+          [...roles.map((role) => t(`role.${role}`)), ...(coversReviews ? [t('review.reviewer')] : [])].join(', '),
       },
       {
         header: msg('listExport.deputies.lentAuthority'),
@@ -140,7 +154,7 @@ export function deputyTable(caller: Caller, filters: unknown): Table<DelegationV
 
 /** It has no example row, which would end up being imported. */
 export function templateTable(kind: ImportKind): Table<object> {
-  return { name: `${kind}-template`, columns: columnsOf(kind), rows: [] };
+  return { name: `${kind}-template`, columns: columnsOf(recordFields(kind)), rows: [] };
 }
 
 /** The rows as they were, so that they can be corrected and imported again. */

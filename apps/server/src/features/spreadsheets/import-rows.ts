@@ -1,20 +1,24 @@
 import {
   changedFields,
+  costCentreToRow,
   dayIn,
   furtherBudgetFields,
   invalid,
   problemAt,
   recordFields,
   rowToSupplierInput,
+  ruleToRow,
   supplierToRow,
   taxKeyOf,
   valuesOf,
+  type CostCentre,
   type GoodRow,
   type ImportNote,
   type ListKind,
   type ReadProblem,
   type Refusal,
   type RejectedRow,
+  type ReviewRuleView,
   type RowOutcome,
   type RowValues,
   type SheetReading,
@@ -24,10 +28,13 @@ import { msg, t } from '../../platform/messages';
 import { unpackInTurns, type Packed } from '../../platform/packed-lists';
 import type { EditContext } from '../administration/administer';
 import type { Edit, OpenListEditor } from '../administration/list-editor';
+import { categoryEditor } from '../categories/save';
 import { costCentreEditorFor } from '../cost-centres/save';
 import { rateEditor } from '../exchange-rates/save';
 import { userEditor } from '../people/save';
+import { ruleEditor } from '../reviews/save-rule';
 import { supplierEditor } from '../suppliers/save';
+import { referenceResolver, REFERRING_FIELDS, type ResolvedRow } from './references';
 
 export interface PackedSheet extends Omit<SheetReading, 'rows'> {
   rows: Packed<GoodRow | RejectedRow>;
@@ -49,6 +56,8 @@ const EDITORS: Record<ListKind, (sheet: PackedSheet) => OpenListEditor<object, o
     return costCentreEditorFor(budgetYear, furtherYears);
   },
   'exchange-rates': () => rateEditor,
+  categories: () => categoryEditor,
+  'review-rules': () => ruleEditor,
 };
 
 /** The field by which a row was matched to its record. */
@@ -57,6 +66,8 @@ const MATCHED_BY: Record<ListKind, (values: RowValues) => string> = {
   suppliers: ({ taxNumber = '' }) => (taxKeyOf(String(taxNumber)) ? 'taxNumber' : 'name'),
   'cost-centres': () => 'code',
   'exchange-rates': () => 'currency',
+  categories: () => 'name',
+  'review-rules': () => 'name',
 };
 
 /** What became of a sheet's rows. */
@@ -67,8 +78,13 @@ export interface RowResults {
   notes: ImportNote[];
 }
 
-const rowOfRecord = (kind: ListKind, record: object) =>
-  valuesOf(kind === 'suppliers' ? supplierToRow(record as Supplier) : record);
+const TO_ROW: Partial<Record<ListKind, (record: object) => object>> = {
+  suppliers: (record) => supplierToRow(record as Supplier),
+  'cost-centres': (record) => costCentreToRow(record as CostCentre),
+  'review-rules': (record) => ruleToRow(record as ReviewRuleView),
+};
+
+const rowOfRecord = (kind: ListKind, record: object) => valuesOf(TO_ROW[kind]?.(record) ?? record);
 const inputOfRow = (kind: ListKind, values: RowValues) => (kind === 'suppliers' ? rowToSupplierInput(values) : values);
 
 const pick = (values: RowValues, names: string[]) => Object.fromEntries(names.map((name) => [name, values[name]]));
@@ -86,14 +102,17 @@ function replacesNewerRate({ company }: EditContext, { currency, date }: RowValu
 /** Checks a sheet's rows against the stored records and each other, and yields the edits. It saves nothing. */
 export function checkRows(context: EditContext, { kind, sheet, stepDown }: SheetImport) {
   const editor = EDITORS[kind](sheet)(context);
+  const references = referenceResolver(context, kind);
   const fields = [...recordFields(kind), ...furtherBudgetFields(kind, Object.keys(sheet.columns))];
   const results: RowResults = { rows: [], outcomes: [], rejected: [], notes: [] };
   const outdated: string[] = [];
   const rowOf = new Map<object, number>();
   const edits: Edit<object>[] = [];
 
-  function checkRow({ row, values }: GoodRow): (Refusal & Pick<ReadProblem, 'choice'>) | undefined {
-    const record = editor.find(values);
+  function checkRow({ row, values, ids }: GoodRow & ResolvedRow): (Refusal & Pick<ReadProblem, 'choice'>) | undefined {
+    const ambiguity = editor.checkUnambiguous?.({ ...values, ...ids });
+    if (ambiguity) return ambiguity;
+    const record = editor.find({ ...values, ...ids });
     const earlier = record && rowOf.get(record);
     if (earlier) return invalid(MATCHED_BY[kind](values), msg(`importRow.repeated.${kind}`, { row: earlier }));
 
@@ -113,7 +132,7 @@ export function checkRows(context: EditContext, { kind, sheet, stepDown }: Sheet
           choice: 'stepDown',
         };
       }
-      const edit = editor.propose(record, inputOfRow(kind, input));
+      const edit = editor.propose(record, { ...inputOfRow(kind, input), ...ids });
       if (!edit.ok) return edit;
       if (losesRole) results.notes.push({ code: 'step_down', row, message: t('importRow.stepDown', { row }) });
       if (replacesNewerRate(context, values)) outdated.push(String(values.currency));
@@ -128,15 +147,26 @@ export function checkRows(context: EditContext, { kind, sheet, stepDown }: Sheet
   }
 
   function reject({ row, cells }: GoodRow, { message, path, choice }: Refusal & Pick<ReadProblem, 'choice'>): void {
-    results.rejected.push({ row, cells, problems: [problemAt(sheet, { row, message: t(message), choice }, path)] });
+    const field = path && (REFERRING_FIELDS[path] ?? path);
+    results.rejected.push({ row, cells, problems: [problemAt(sheet, { row, message: t(message), choice }, field)] });
+  }
+
+  async function withReferences(rows: GoodRow[]): Promise<(GoodRow & ResolvedRow)[]> {
+    await references.load(rows.map(({ values }) => values));
+    return rows.flatMap((row) => {
+      const resolved = references.resolve(row.values);
+      if (resolved.ok) return { ...row, ...resolved };
+      reject(row, resolved);
+      return [];
+    });
   }
 
   async function* batchesOfEdits(): AsyncGenerator<Edit<object>[]> {
-    const postponed: GoodRow[] = [];
+    const postponed: (GoodRow & ResolvedRow)[] = [];
     for await (const rows of unpackInTurns(sheet.rows)) {
-      const good = rows.filter((row) => 'values' in row);
+      const good = await withReferences(rows.filter((row) => 'values' in row));
       results.rejected.push(...rows.filter((row) => 'problems' in row));
-      if (good.length > 0) await editor.load(good.map(({ values }) => values));
+      if (good.length > 0) await editor.load(good.map(({ values, ids }) => ({ ...values, ...ids })));
       for (const row of good) {
         const refusal = checkRow(row);
         // A later row may make someone else an administrator.

@@ -33,7 +33,7 @@ test('lists are for administrators, and lines for requesters', async () => {
 });
 
 test('an export keeps text as text, and imports again unchanged', async () => {
-  const { admin, supplier } = await startCompany();
+  const { admin, buyer, supplier } = await startCompany();
   const awkward = ['=1+1', "'=quoted", '＠wide', '-5.00', 'Ölçü "1"; <b>&, 😀', 'a_x0041_b', '007'];
   for (const name of awkward) await admin.suppliers.create({ name, category: '-', active: name !== '007' });
   const address = { street: 'Hof 2, Birkenweg 4', postcode: '01067', town: 'Dresden', country: 'DE' };
@@ -47,10 +47,14 @@ test('an export keeps text as text, and imports again unchanged', async () => {
   });
   await admin.users.create({ name: 'Kai', email: 'kai@b.test', approvalLimit: '1.234', currency: 'KWD' });
   await admin.costCentres.create({ code: '0070', name: 'Lab', budget: '999999999999.99' });
-  await admin.costCentres.create({ code: '80', name: 'Yard' });
+  await admin.costCentres.create({ code: '80', name: 'Yard', ownerId: buyer.id });
+  const { id: categoryId } = await admin.categories.create({ name: '=Software' });
+  const rule = { name: 'IT', reviewerIds: [buyer.id, admin.id] };
+  for (const terms of [{}, { above: '1000' }, { categoryId, costCentre: '0070' }])
+    await admin.reviewRules.create({ ...rule, ...terms });
   await admin.exchangeRates.set('CZK', { rate: '24.378' });
 
-  const sizes = { users: 8, suppliers: 8, 'cost-centres': 2, 'exchange-rates': 1 };
+  const sizes = { users: 8, suppliers: 8, 'cost-centres': 2, 'exchange-rates': 1, categories: 1, 'review-rules': 3 };
   for (const kind of LIST_KINDS) {
     for (const format of SHEET_FORMATS) {
       const result = await importing(admin, kind, await download(admin, `/exports/${kind}.${format}`));
@@ -73,7 +77,7 @@ test('an export keeps text as text, and imports again unchanged', async () => {
     'Yes',
     ...Array(5).fill(null),
   ]);
-  expect((await rowsOf('/exports/cost-centres.xlsx'))[1]).toEqual(['0070', 'Lab', null, 999999999999.99, 'Yes']);
+  expect((await rowsOf('/exports/cost-centres.xlsx'))[1]).toEqual(['0070', 'Lab', null, 999999999999.99, 'Yes', null]);
 });
 
 test('an export follows its list’s filters and order through every page', async () => {

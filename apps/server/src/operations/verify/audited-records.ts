@@ -1,7 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
-import { flatSupplier, NO_ADDRESS, type AuditEntry } from '@countersign/core';
+import { flatSupplier, NO_ADDRESS, toDecimal, type AuditEntry } from '@countersign/core';
 import { toUser } from '../../company/people';
+import { toCategory } from '../../company/review-policy';
 import { toDispute, toSupplier } from '../../company/suppliers';
+import { groupBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
 import type { Row } from '../../platform/database/tables';
 import { inBatches } from '../../platform/database/tables/batches';
@@ -28,6 +30,9 @@ const COMPARED = {
   company: ['taxNumber', 'currency', 'invoiceTolerancePercent', 'secondApprovalAbove'],
   exchange_rate: ['rate'],
   delegation: ['startsOn', 'endsOn', 'lendsAuthority'],
+  cost_centre: ['code', 'ownerId'],
+  category: ['name', 'active'],
+  review_rule: ['name', 'reviewerIds', 'categoryId', 'costCentre', 'above'],
 } as const;
 type Subject = keyof typeof COMPARED;
 
@@ -35,6 +40,7 @@ type Subject = keyof typeof COMPARED;
 const ADDED_BY_UPGRADE: Partial<Record<Subject, Values>> = {
   supplier: { ...NO_ADDRESS, paymentDays: null, paymentHold: null },
   company: { taxNumber: '' },
+  cost_centre: { ownerId: null },
 };
 
 const isCompared = (subject: AuditEntry['subject']): subject is Subject => subject in COMPARED;
@@ -42,7 +48,25 @@ const isCompared = (subject: AuditEntry['subject']): subject is Subject => subje
 const labelOf = (subject: Subject, field: (typeof COMPARED)[Subject][number]) =>
   subject === 'user' && field === 'currency' ? msg('verify.field.limitCurrency') : msg(`verify.field.${field}`);
 
-async function* storedRecords(db: Database): AsyncGenerator<[Subject, id: string, place: string, Values]> {
+type StoredRecords = AsyncGenerator<[Subject, id: string, place: string, Values]>;
+
+async function* storedReviewPolicy(db: Database): StoredRecords {
+  const { query } = db;
+  for await (const rows of inBatches<Row<'costCentres'>>(db, 'costCentres', ['id']))
+    for (const row of rows) yield ['cost_centre', row.id, `${row.code} ${row.name}`, row];
+  for (const row of await query.selectFrom('categories').selectAll().execute())
+    yield ['category', row.id, row.name, toCategory(row)];
+  const named = groupBy(await query.selectFrom('ruleReviewers').selectAll().execute(), ({ ruleId }) => ruleId);
+  const rules = query.selectFrom('reviewRules').crossJoin('company').selectAll('reviewRules').select('currency');
+  for (const { above: minor, currency, ...row } of await rules.execute()) {
+    const reviewerIds = named.get(row.id)?.map(({ userId }) => userId) ?? [];
+    const above = minor === null ? null : toDecimal({ minor, currency });
+    yield ['review_rule', row.id, row.name, { ...row, reviewerIds, above }];
+  }
+}
+
+async function* storedRecords(db: Database): StoredRecords {
+  yield* storedReviewPolicy(db);
   for await (const rows of inBatches<Row<'users'>>(db, 'users', ['id']))
     for (const row of rows) yield ['user', row.id, `${row.name} <${row.email}>`, toUser(row)];
   for await (const rows of inBatches<Row<'suppliers'>>(db, 'suppliers', ['id']))
@@ -68,14 +92,19 @@ async function* storedRecords(db: Database): AsyncGenerator<[Subject, id: string
 }
 
 const isRemoval = ({ subject, after }: AuditEntry) =>
-  (subject === 'delegation' && after.deputy === null) || (subject === 'exchange_rate' && after.rate === null);
+  (subject === 'delegation' && after.deputy === null) ||
+  (subject === 'review_rule' && after.active === false) ||
+  (subject === 'exchange_rate' && after.rate === null);
+
+/** Deleting one of these takes a control away. */
+const MISSED_IF_DELETED = ['exchange_rate', 'cost_centre', 'review_rule'] as const;
 
 const unordered = (value: unknown) => (Array.isArray(value) ? new Set(value) : value);
 
 /** Gathers what the audit log last said of each record, and then compares the records with that. */
 export function auditedRecords({ db, report }: VerifyContext) {
   const logged = new Map<string, Values>();
-  const loggedRates = new Set<string>();
+  const expected = new Map<string, { subject: (typeof MISSED_IF_DELETED)[number]; place: string }>();
 
   function replay(entry: AuditEntry): void {
     const { subject, subjectId, after } = entry;
@@ -84,7 +113,8 @@ export function auditedRecords({ db, report }: VerifyContext) {
     for (const field of COMPARED[subject]) if (field in after) values[field] = after[field];
     if (isRemoval(entry)) logged.delete(subjectId);
     else logged.set(subjectId, values);
-    if (subject === 'exchange_rate') loggedRates.add(subjectId);
+    const missed = MISSED_IF_DELETED.find((each) => each === subject);
+    if (missed) expected.set(subjectId, { subject: missed, place: entry.subjectName });
   }
 
   async function compare(): Promise<void> {
@@ -95,9 +125,10 @@ export function auditedRecords({ db, report }: VerifyContext) {
         .map((field) => labelOf(subject, field));
       if (fields.length > 0)
         report(place, values ? t('verify.auditLog.noChange', { fields }) : t(`verify.auditLog.noRecord.${subject}`));
-      loggedRates.delete(id);
+      expected.delete(id);
     }
-    for (const currency of loggedRates) if (logged.has(currency)) report(currency, t('verify.auditLog.noRateRemoval'));
+    for (const [id, { subject, place }] of expected)
+      if (logged.has(id)) report(place, t(`verify.auditLog.noRemoval.${subject}`));
   }
 
   return { replay, compare };

@@ -20,12 +20,14 @@ import { reportGaps } from './number-gaps';
 import { ORDER_CHECKS } from './order-mismatches';
 import { checkOrderRevisions } from './order-revisions';
 import { PAYABLE_CHECKS } from './payable-mismatches';
+import { REVIEW_CHECKS } from './review-mismatches';
 import type { VerifyContext } from './verify-context';
 
 const CHECKS = [
   ...RECORD_CHECKS,
   ...PAYABLE_CHECKS,
   ...ORDER_CHECKS,
+  ...REVIEW_CHECKS,
   checkDays,
   checkApprovalRates,
   checkMissedDates,

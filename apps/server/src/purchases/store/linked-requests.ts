@@ -12,11 +12,13 @@ const membersOf = prepared((query, groupIds: Given<string[]>) =>
     .orderBy('seq'),
 );
 
+type Member = Pick<Row<'requests'>, 'id' | 'groupId'>;
+
 /** Reads the groups of these requests in one query, and gives a function that hands out each one's linked requests. */
-export async function readLinked(db: Database, requests: readonly Row<'requests'>[]) {
+export async function readLinked(db: Database, requests: readonly Member[]) {
   const groupIds = [...new Set(requests.flatMap(({ groupId }) => groupId ?? []))];
   const groups = groupBy(groupIds.length > 0 ? await membersOf(db, groupIds) : [], ({ groupId }) => groupId);
-  return (request: Row<'requests'>): LinkedRequest[] =>
+  return (request: Member): LinkedRequest[] =>
     (groups.get(request.groupId) ?? [])
       .filter(({ id }) => id !== request.id)
       .map(({ total, totalCurrency, countsAs, ...row }) => ({

@@ -32,7 +32,7 @@ export const recordRouting: Reaction = async ({ db }, { seq, event, tasks, after
   else if (event?.kind !== 'submitted') await updateRoutings(db, seq, { stage, status });
 
   const { task, people = [] } = after.find((assignment) => assignment.task.action === 'pre_approve') ?? {};
-  const deputy = event?.onBehalfOf && event.stage === 'pre_approval' ? event.actor : undefined;
+  const deputy = !task && event?.onBehalfOf && event.stage === 'pre_approval' ? event.actor : undefined;
   const fromElsewhere = bit(typeof task?.department !== 'string');
   const routed = deputy ? [deputy] : people.filter(({ onBehalfOf }) => !onBehalfOf);
   const reviewerIds = tasks.flatMap(({ action, personId }) => (action === 'approve_review' && personId) || []);

@@ -1,5 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
-import { isAway, reviewerAndDeputies, reviewsCalledFor, unknownAmount, type CompanyData } from '@countersign/core';
+import {
+  isAway,
+  isReviewer,
+  reviewerAndDeputies,
+  reviewsCalledFor,
+  unknownAmount,
+  type CompanyData,
+  type Review,
+} from '@countersign/core';
 import type { Database } from '../../platform/database/database';
 
 /** Those that only one side has, which includes both versions of one that was edited. */
@@ -11,9 +19,9 @@ function differing<Item>(before: Iterable<Item>, after: Iterable<Item>): Item[] 
 }
 
 const attendanceOf = (data: CompanyData) =>
-  Array.from(data.reviewers.values(), ({ id, active }) => ({
+  Array.from(data.reviewers.keys(), (id) => ({
     id,
-    active,
+    reviews: isReviewer(id, data),
     away: isAway({ id }, data),
     people: reviewerAndDeputies(id, data).map((person) => [person.id, isAway(person, data)]),
   }));
@@ -28,6 +36,10 @@ const reviewable = (db: Database) =>
     .select(['requestSeq', 'personId', 'costCentre', 'categoryId', 'reviews', 'status', 'groupId'])
     .select(['requests.currency', 'total', 'totalCurrency'])
     .execute();
+
+/** A review may have been given for an earlier offer, in a currency that the request has no longer. */
+const reviewedCurrencies = (reviews: string | null) =>
+  (JSON.parse(reviews ?? '[]') as Review[]).flatMap(({ approval }) => approval?.amount.currency ?? []);
 
 /** The requests that may have other reviews, or other people for them, after a change in the company. */
 export async function withChangedReviews(db: Database, before: CompanyData, after: CompanyData) {
@@ -47,7 +59,9 @@ export async function withChangedReviews(db: Database, before: CompanyData, afte
       personIds.has(row.personId) ||
       reviewRules.some(({ id }) => row.reviews?.includes(id)) ||
       reviewsCalledFor(row, amount, onlyChanges).length > 0 ||
-      (ratesMoved && (row.groupId !== null || [row.currency, currency].some((each) => each !== after.currency)))
+      (ratesMoved &&
+        (row.groupId !== null ||
+          [row.currency, currency, ...reviewedCurrencies(row.reviews)].some((each) => each !== after.currency)))
     );
   });
 }

@@ -2,6 +2,7 @@ import {
   approvalCeiling,
   capacitiesOf,
   caseless,
+  isReviewer,
   principalId,
   representedIds,
   workingRoles,
@@ -14,12 +15,12 @@ import type { Database } from '../../platform/database/database';
 import type { Bindable } from '../../platform/database/prepared';
 import { queueOf } from './task-store';
 
-function queuesOf(actor: Actor, { reviewers }: CompanyData): string[] {
+function queuesOf(actor: Actor, company: CompanyData): string[] {
   const { id, roles, department, onBehalfOf } = actor;
   const personId = principalId(actor);
   return [
     ...(onBehalfOf ? [] : [queueOf({ personId: id })]),
-    ...(reviewers.has(personId) ? [queueOf({ action: 'approve_review', personId })] : []),
+    ...(isReviewer(personId, company) ? [queueOf({ action: 'approve_review', personId })] : []),
     ...workingRoles({ roles }).map((role) => queueOf({ role })),
     ...(roles.includes('pre_approver') ? [queueOf({ role: 'pre_approver', department: caseless(department) })] : []),
   ];

@@ -8,6 +8,8 @@ export const common = {
   timeZone: 'Time zone',
   supplier: 'Supplier',
   costCentre: 'Cost centre',
+  category: 'Category',
+  noCategory: 'No category',
   status: 'Status',
   actions: 'Actions',
   today: 'Today',

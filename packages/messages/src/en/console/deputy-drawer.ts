@@ -7,7 +7,6 @@ export const deputyDrawer = {
   subtitle: 'Also for work that is already waiting',
   submit: 'Save deputy',
   whoIsAway: 'Who is away',
-  typeAName: 'Type a name',
   deputy: 'Deputy',
   firstDay: 'First day',
   lastDay: 'Last day',

@@ -154,7 +154,7 @@ export const importPage = {
       source: 'With their budgets',
       matching:
         'A row with a known code updates that record. A field without a column stays as it is, and nothing is removed.',
-      hint: 'A budget is in the company’s currency, and for this financial year unless its heading names another.',
+      hint: 'A budget is in the company’s currency, and for this financial year unless its heading names another. Give an owner by e-mail address or name.',
       deactivated: 'Hidden from new requests',
     },
     'exchange-rates': {
@@ -165,6 +165,24 @@ export const importPage = {
       matching:
         'A row with a known currency updates that record. A field without a column stays as it is, and nothing is removed.',
       hint: 'A rate is how much of that currency one unit of yours buys. The European Central Bank’s CSV or ZIP file works as it is.',
+    },
+    categories: {
+      name: 'Categories',
+      title: 'Import categories',
+      see: 'See categories',
+      source: 'What your company buys',
+      matching: 'A row with a known name updates that record, and nothing is removed.',
+      hint: 'Once there are categories, requesters choose one for each request.',
+      deactivated: 'Hidden from new requests',
+    },
+    'review-rules': {
+      name: 'Review rules',
+      title: 'Import review rules',
+      see: 'See review rules',
+      source: 'Who else must agree',
+      matching:
+        'A row with a known name, category and cost centre updates that rule. A field without a column stays as it is, and nothing is removed.',
+      hint: 'Give reviewers by e-mail address or name, with commas between them. An empty category, cost centre or amount means any.',
     },
   },
 } as const;

@@ -4,6 +4,7 @@ export const reportsPage = {
     costCentre: 'By cost centre',
     department: 'By department',
     supplier: 'By supplier',
+    category: 'By category',
   },
   purchases_one: '{{count, number}} purchase',
   purchases_other: '{{count, number}} purchases',

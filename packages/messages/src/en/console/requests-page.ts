@@ -9,6 +9,7 @@ export const requestsPage = {
   anyStage: 'Any stage',
   anyOrderState: 'Any order state',
   anyCostCentre: 'Any cost centre',
+  anyCategory: 'Any category',
   anyDepartment: 'Any department',
   submitted: 'Submitted',
   noRateFor: 'No rate for {{currency}}',

@@ -4,6 +4,7 @@ export const savingsReport = {
     costCentre: 'Savings by cost centre',
     department: 'Savings by department',
     supplier: 'Savings by supplier',
+    category: 'Savings by category',
   },
   aboveTheEstimates: 'Above the estimates',
   saved: 'Saved',

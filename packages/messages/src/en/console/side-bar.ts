@@ -11,6 +11,7 @@ export const sideBar = {
   deputies: 'Deputies',
   suppliers: 'Suppliers',
   costCentres: 'Cost centres',
+  reviews: 'Reviews',
   exchangeRates: 'Exchange rates',
   import: 'Import',
   integrations: 'Integrations',

@@ -4,6 +4,7 @@ export const spendReport = {
     costCentre: 'Spend by cost centre',
     department: 'Spend by department',
     supplier: 'Spend by supplier',
+    category: 'Spend by category',
   },
   groupDetail_one: '{{count, number}} purchase · {{spent}} spent',
   groupDetail_other: '{{count, number}} purchases · {{spent}} spent',

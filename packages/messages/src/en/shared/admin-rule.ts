@@ -1,12 +1,16 @@
 export const adminRule = {
   onlyAdministrators: 'Only administrators can do this',
   auditorsOnlyRead: 'As an auditor you can read this, but not change it',
+  onlyAnAuditor: '{{name}} is only an auditor, and so cannot decide anything',
   loosened: {
     secondSignatureOff: 'Second signature: now never; was above {{was, money}}.',
     secondSignatureRaised: 'Second signature: now above {{now, money}}; was above {{was, money}}.',
     tolerance: 'Invoice tolerance: now {{now}}%; was {{was}}%.',
     ruleNarrowed: 'Review rule “{{name}}”: it now catches fewer purchases.',
     ruleRemoved: 'Review rule “{{name}}”: it was removed.',
+    joinedRule: 'Review rule “{{name}}”: {{actor}} made themselves a reviewer.',
+    ownerRemoved: 'Cost centre {{code}}: it has no owner now; {{was}} was its owner.',
+    tookOwnership: 'Cost centre {{code}}: {{actor}} made themselves its owner in place of {{was}}.',
     firstRate: 'Exchange rate for {{currency}}: now 1 {{own}} = {{now}} {{currency}}; there was none.',
     rate: 'Exchange rate for {{currency}}: now 1 {{own}} = {{now}} {{currency}}; was {{was}}.',
     rateInSmallMoves:
@@ -35,6 +39,11 @@ export const adminRule = {
     finance: 'You are in finance, so ask {{names, or}} to remove this rule or make it catch less',
     deputy:
       'A final approver’s authority is lent to you, so ask {{names, or}} to remove this rule or make it catch less',
+  },
+  askToChangeReviewers: {
+    approver: 'You are a final approver, so ask {{names, or}} to change who reviews these purchases',
+    finance: 'You are in finance, so ask {{names, or}} to change who reviews these purchases',
+    deputy: 'A final approver’s authority is lent to you, so ask {{names, or}} to change who reviews these purchases',
   },
   askToEnterRate: {
     approver: 'You are a final approver, so ask {{names, or}} to enter the first rate for {{currency}}',

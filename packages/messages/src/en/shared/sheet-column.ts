@@ -21,6 +21,10 @@ export const sheetColumn = {
   code: 'Code',
   budget: 'Budget',
   year: 'Year',
+  owner: 'Owner',
+  reviewers: 'Reviewers',
+  costCentre: 'Cost centre',
+  above: 'Above',
   rate: 'Rate',
   date: 'Date',
   units: 'Units',
@@ -29,5 +33,6 @@ export const sheetColumn = {
   quantity: 'Quantity',
   unit: 'Unit',
   estUnitPrice: 'Unit price',
+  link: 'Link',
   discount: 'Discount',
 } as const;

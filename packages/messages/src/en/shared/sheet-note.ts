@@ -7,6 +7,8 @@ export const sheetNote = {
   oldRates: 'Rates of {{date, day}} are more than {{days}} days old, so they are marked as old',
   hiddenRows_one: '{{count, number}} hidden row is left out',
   hiddenRows_other: '{{count, number}} hidden rows are left out',
+  linksLeftOut_one: '{{count, number}} link is not a web address, so its line is added without it',
+  linksLeftOut_other: '{{count, number}} links are not web addresses, so their lines are added without them',
   hiddenColumn: 'The hidden column “{{header}}” is read',
   rowsAndMore: 'rows {{rows, list}} and more',
   rows_one: 'row {{rows, list}}',

@@ -1,8 +1,8 @@
 export const stuck = {
   cause: {
     requesterGone: 'Its requester can no longer change it.',
-    ownerGone: 'The owner of its cost centre is deactivated.',
-    noReviewer: 'Everyone who could review it for “{{name}}” is deactivated.',
+    ownerGone: 'The owner of its cost centre is deactivated or only an auditor.',
+    noReviewer: 'Everyone who could review it for “{{name}}” is deactivated or only an auditor.',
     recordedInvoice: '{{name}} recorded an invoice on this request, and so may not sign.',
     enteredRequest: '{{name}} entered this request, and so may not decide on it.',
     noSecondApprover: 'No other final approver can give the second signature.',
@@ -20,6 +20,7 @@ export const stuck = {
     restoreAccess: 'An administrator can restore their access or cancel the request.',
     nameOwner: 'An administrator can give the cost centre another owner.',
     addReviewer: 'An administrator can add a reviewer to that rule.',
+    nameDeputy: 'An administrator can give the reviewer a deputy who can review it.',
     addApprover: 'An administrator can give someone else the role Final approver and a limit of {{amount, money}}.',
     addRoleHolder: 'An administrator can give someone else the role {{role}}.',
     giveRoleToAnother: 'An administrator can give it to someone else.',

@@ -30,7 +30,7 @@ export const importCommand = {
     summary: '{{read, number}} read, {{repeated, number}} here already, {{unreadable, number}} unreadable.',
   },
   help: {
-    description: 'add or update people, suppliers, cost centres or exchange rates from a spreadsheet',
+    description: 'add or update people, suppliers, cost centres or another list from a spreadsheet',
     kind: 'what the file lists',
     file: 'a CSV or XLSX file, or a ZIP of CSV files',
     dryRun: 'check the file and count the changes, but save nothing',

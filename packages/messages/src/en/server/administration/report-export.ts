@@ -4,6 +4,7 @@ export const reportExport = {
   column: {
     month: 'Month',
     costCentre: 'Cost centre',
+    category: 'Category',
     department: 'Department',
     supplier: 'Supplier',
     number: 'Number',

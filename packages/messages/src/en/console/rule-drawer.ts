@@ -1,0 +1,22 @@
+export const ruleDrawer = {
+  newTitle: 'New review rule',
+  subtitle: 'It applies to waiting requests too',
+  nameHint: 'What requests call these reviewers, such as IT or Legal.',
+  reviewersHint: 'One approval from any of them is enough.',
+  anyCategory: 'Any category',
+  noCategoriesHint: 'To choose one, first add it under Categories.',
+  anyCostCentre: 'Any cost centre',
+  above: 'Above',
+  anyAmount: 'Any amount',
+  counting: 'Counting the requests of the last twelve months…',
+  notCounted: 'The requests of the last twelve months could not be counted.',
+  nothingToCount: 'There were no requests in the last twelve months.',
+  caught_one: 'It would have caught {{caught, number}} of {{count, number}} request in the last twelve months.',
+  caught_other: 'It would have caught {{caught, number}} of {{count, number}} requests in the last twelve months.',
+  remove: 'Remove rule',
+  removeTitle: 'Remove the rule “{{name}}”?',
+  removeBody:
+    'Requests that wait for its review can then be approved without it. Reviews that were given stay on record.',
+  removeConfirm: 'Remove it',
+  removed: 'The rule “{{name}}” is removed',
+} as const;
