@@ -12,6 +12,7 @@ import { actAs } from '../act-as';
 import { resetUnreadCounts } from '../reset-unread-counts';
 import { seededChance } from './chance';
 import { CATEGORIES, COMPANY, COST_CENTRES, NEARLY_SPENT, PLANNED_AHEAD, POLICY, SUPPLIERS } from './company';
+import { addIncomingInvoices } from './incoming-invoices';
 import { ADMINISTRATOR, PEOPLE } from './people';
 import type { World } from './plot';
 import { enterCostCentresAndRules } from './reviews';
@@ -95,6 +96,7 @@ export async function createSampleCompany(installation: Services): Promise<void>
   clock.now = end;
   await enterRates(world);
   await setBudgets(await as(founder.id), end);
+  await addIncomingInvoices(world);
   await db.write(async () => {
     await db.query
       .updateTable('notifications')

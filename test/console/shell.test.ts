@@ -73,6 +73,7 @@ test('each role gets its own pages', async ({ page, company }) => {
     await expect(page.getByRole('navigation').getByRole('link')).toHaveText([
       'Overview',
       'Requests',
+      ...(person === company.finance ? ['Incoming invoices'] : []),
       'Open invoices',
       'Reports',
     ]);

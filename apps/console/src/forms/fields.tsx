@@ -1,5 +1,5 @@
 import { CURRENCIES, fold, readTypedNumber } from '@countersign/core';
-import { Autocomplete, Select, Textarea, TextInput, type ComboboxItem } from '@mantine/core';
+import { Autocomplete, Checkbox, Select, Textarea, TextInput, type ComboboxItem } from '@mantine/core';
 import { mdiChevronDown } from '@mdi/js';
 import { useState, type ReactNode } from 'react';
 import { get, useController, type Control, type FieldValues, type Path } from 'react-hook-form';
@@ -61,6 +61,22 @@ export function TextField<Values extends FieldValues, Input>({
 
 export function ParagraphField<Values extends FieldValues, Input>(props: FieldProps<Values, Input>) {
   return <Textarea {...useField(props)} rows={4} />;
+}
+
+export function CheckField<Values extends FieldValues, Input>({ control, name, label }: FieldProps<Values, Input>) {
+  const {
+    field: { value, ...field },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <Checkbox
+      {...field}
+      checked={Boolean(value)}
+      label={label}
+      error={fieldState.error?.message}
+      disabled={useReadOnly()}
+    />
+  );
 }
 
 /** Free text with suggestions. */

@@ -1,4 +1,4 @@
-import { mayRead, REPORT_ROLES, type Me, type Role } from '@countersign/core';
+import { INCOMING_INVOICE_ROLES, mayRead, REPORT_ROLES, type Me, type Role } from '@countersign/core';
 import type { Message } from '@countersign/messages';
 import * as icons from '@mdi/js';
 import type { ComponentType } from 'react';
@@ -7,6 +7,8 @@ import { CostCentresPage } from '../features/cost-centres/CostCentresPage';
 import { DeputiesPage } from '../features/deputies/DeputiesPage';
 import { RatesPage } from '../features/exchange-rates/RatesPage';
 import { ImportPage } from '../features/import/ImportPage';
+import { IncomingInvoicesPage } from '../features/incoming-invoices/IncomingInvoicesPage';
+import { InvoiceReviewPage } from '../features/incoming-invoices/InvoiceReviewPage';
 import { IntegrationsPage } from '../features/integrations/IntegrationsPage';
 import { WebhookPage } from '../features/integrations/WebhookPage';
 import { OpenInvoicesPage } from '../features/invoices/OpenInvoicesPage';
@@ -29,6 +31,8 @@ export interface ConsolePage {
   entry?: [title: Message, icon: string];
   /** Any one of these roles opens the page. An auditor opens it read-only. The server still checks every call. */
   roles: readonly Role[];
+  /** These open it read-only too. */
+  readers?: readonly Role[];
   /** There is nothing on it to read, so auditors do not get it. */
   onlyChanges?: true;
 }
@@ -40,6 +44,20 @@ export const PAGES: ConsolePage[] = [
   ...openTo(REPORT_ROLES, [
     { path: '/', component: OverviewPage, entry: [msg('sideBar.overview'), icons.mdiViewDashboardOutline] },
     { path: '/requests', component: RequestsPage, entry: [msg('sideBar.requests'), icons.mdiClipboardTextOutline] },
+  ]),
+  ...openTo(
+    ['finance'],
+    [
+      {
+        path: '/incoming-invoices',
+        component: IncomingInvoicesPage,
+        entry: [msg('sideBar.incomingInvoices'), icons.mdiInboxArrowDownOutline],
+        readers: INCOMING_INVOICE_ROLES,
+      },
+      { path: '/incoming-invoices/:id', component: InvoiceReviewPage, readers: INCOMING_INVOICE_ROLES },
+    ],
+  ),
+  ...openTo(REPORT_ROLES, [
     {
       path: '/invoices',
       component: OpenInvoicesPage,
@@ -80,8 +98,9 @@ export const PAGES: ConsolePage[] = [
   ),
 ];
 
-type PageAccess = Pick<ConsolePage, 'roles' | 'onlyChanges'>;
+type PageAccess = Pick<ConsolePage, 'roles' | 'readers' | 'onlyChanges'>;
 
 export const mayUse = (me: Me, { roles }: PageAccess) => roles.some((role) => me.roles.includes(role));
 
-export const mayOpen = (me: Me, page: PageAccess) => (page.onlyChanges ? mayUse(me, page) : mayRead(me, page.roles));
+export const mayOpen = (me: Me, page: PageAccess) =>
+  page.onlyChanges ? mayUse(me, page) : mayRead(me, [...page.roles, ...(page.readers ?? [])]);

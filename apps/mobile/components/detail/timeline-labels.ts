@@ -71,7 +71,10 @@ export function showEntryDetails(entry: TimelineEntry, request: RequestDetail): 
     entry.tellSupplier && t('timeline.supplierTold'),
     entry.sharedInvoice && t('invoice.shared'),
     entry.differentInvoice && t('invoice.confirmedDifferent'),
-    entry.payment && t('invoice.alreadyPaid'),
+    entry.payment &&
+      (entry.payment.amount.amount === entry.amount?.amount
+        ? t('invoice.alreadyPaid')
+        : t('invoice.partAlreadyPaid', { amount: showAmount(entry.payment.amount) })),
     entry.directDebit && t('invoice.directDebit'),
     entry.keepsHold && t('dispute.onHold'),
     ...totalsPerCurrency(discounts.map(({ amount }) => negate(money(amount.amount, amount.currency)))).map((discount) =>

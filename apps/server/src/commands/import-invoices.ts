@@ -15,7 +15,7 @@ import type { Services } from '../purchases/services';
 import { openInstallation } from '../wiring/installation';
 import { clearProgress, say, showProgress } from './terminal';
 
-function* report({ items, repeated, problems }: AddedInvoices, dryRun = false) {
+function* report({ items, added, repeated, problems }: AddedInvoices, dryRun = false) {
   for (const {
     file: { name },
     status,
@@ -26,7 +26,7 @@ function* report({ items, repeated, problems }: AddedInvoices, dryRun = false) {
     for (const { message } of findings) yield t('importCommand.invoices.problem', { name, message });
   }
   for (const problem of problems) yield t('importCommand.invoices.problem', problem);
-  yield t('importCommand.invoices.summary', { read: items.length, repeated, unreadable: problems.length });
+  yield t('importCommand.invoices.summary', { added, repeated, unreadable: problems.length });
   if (dryRun) yield t('importCommand.dryRun');
 }
 

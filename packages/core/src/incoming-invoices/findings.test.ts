@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { approvedPurchase, FAY } from '../../../../test/support/approved-purchase';
 import { t } from '../../../../test/support/english';
+import { DAY } from '../calendar';
 import { TypedInvoice } from '../finance/form-schemas';
 import { money } from '../money/money';
 import { checkIncomingInvoice } from './findings';
@@ -25,7 +26,7 @@ const reading = (fields) => ({
   buyerName: 'Aldergate Works Ltd, Purchasing',
   ...fields,
 });
-const waiting = (fields) => ({ name: 'earlier.xml', source: 'e_invoice', read: reading(fields) });
+const waiting = (fields) => ({ name: 'earlier.xml', source: 'e_invoice', addedAt: 0, read: reading(fields) });
 const line = (quantity, unitPrice, more) => ({
   description: 'Pipette',
   quantity: String(quantity),
@@ -53,7 +54,15 @@ function check(order, fields, { tax, ...context } = {}) {
     ...waiting(fields),
     company: { ...order.data, ...US },
     order: { purchase, data: order.data, actor: FAY, supplier: BIRCH },
-    ...{ orderNumbers: [], furtherOrders: [], shares: [], similar: [], earlierWithDigits: [], earlierForOrder: [] },
+    ...{
+      orderNumbers: [],
+      furtherOrders: [],
+      unknownOrders: [],
+      shares: [],
+      similar: [],
+      earlierWithDigits: [],
+      earlierForOrder: [],
+    },
     ...context,
   });
   return { values, codes: findings.map(({ code }) => code).join(' '), said: findings.map(({ message }) => t(message)) };
@@ -113,6 +122,7 @@ test('invoices that are still waiting count as twins, and towards the order if t
   ]);
   expect(beside(waiting({ invoiceNumber: 'R-69', total: '5000' }), waiting({ sellerName: 'Alder' })).codes).toBe('');
   expect(beside(waiting({ invoiceNumber: 'r 070', total: '600' })).codes).toBe('duplicate');
+  expect(beside({ ...waiting({ issuedOn: '2029-03-08' }), addedAt: -730 * DAY }).codes).toBe('');
   expect(beside({ ...waiting({ sellerName: null, total: '600.00' }), source: 'text' }).codes).toBe('duplicate');
 });
 
@@ -189,6 +199,7 @@ test('an invoice for several orders is shared by its lines, and the last order t
     codes: 'several_orders',
     values: { invoiceAmount: '595.00', recoverableTax: '95.00', sharedTotal: '1785.00' },
   });
+  expect(check(delivered(), {}, { unknownOrders: ['PR-2031-0009'] }).codes).toBe('several_orders');
   const shares = [
     { number: 'R-70', amount: money('1190', 'EUR'), sharedTotal: money('1785', 'EUR'), requestNumber: 'PR-2' },
   ];

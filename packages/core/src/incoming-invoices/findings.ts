@@ -19,14 +19,13 @@ const CORRECTED_INVOICE = '384';
 
 const brief = (text: string | null) => shortened(text ?? '', 120);
 
-function asRecorded(context: InvoiceContext, { read }: InvoiceDocument): RecordedInvoice {
-  const { now, today } = context.company;
+function asRecorded(context: InvoiceContext, { read, addedAt }: InvoiceDocument): RecordedInvoice {
   return {
     number: read.invoiceNumber ?? '',
     // An unknown amount equals no other.
     amount: amountsOf({ ...context, read, order: undefined })?.amount ?? { minor: NaN, currency: '' },
-    issuedOn: read.issuedOn ?? today,
-    recordedAt: now,
+    issuedOn: read.issuedOn ?? context.company.today,
+    recordedAt: addedAt,
     shared: false,
     sharedTotal: null,
     requestNumber: '',
@@ -71,13 +70,14 @@ const noOrder: Check = ({ order, started, shares, orderNumbers: [named], read, s
   return msg(source === 'scan' ? 'finding.noOrderChosen' : 'finding.noOrder');
 };
 
-const severalOrders: Check = ({ order, furtherOrders, shares }) => {
+const severalOrders: Check = ({ order, furtherOrders, unknownOrders, shares }) => {
   const total = shares[0]?.sharedTotal;
   if (total) {
     const amounts = shares.map(({ amount }) => ({ ...total, minor: amount.minor }));
     const requests = shares.map(({ requestNumber }) => requestNumber);
     return msg('finding.partlyRecorded', { recorded: sum(amounts, total.currency), total, requests });
   }
+  if (order && unknownOrders.length > 0) return msg('finding.alsoUnknownOrders', { requests: unknownOrders });
   if (!order || furtherOrders.length === 0) return undefined;
   return msg('finding.severalOrders', { requests: [order.purchase.number, ...furtherOrders] });
 };

@@ -1,3 +1,5 @@
+import * as z from 'zod';
+import { TypedInvoice } from '../finance/form-schemas';
 import type { IncomingInvoice } from './schemas';
 
 const unsigned = (amount: string | undefined) => amount?.replace('-', '') ?? null;
@@ -23,3 +25,18 @@ export function invoiceFormValues({ read, values }: Pick<IncomingInvoice, 'read'
     backdated: values.backdated ?? false,
   };
 }
+
+export type InvoiceFormValues = ReturnType<typeof invoiceFormValues>;
+
+/** Empty dates are left out, and so are the fields that the form's ticks hide. */
+export const ReviewedInvoice = z
+  .custom<InvoiceFormValues>()
+  .transform((form): z.input<typeof TypedInvoice> => ({
+    ...form,
+    dueDate: form.dueDate || undefined,
+    discountUntil: form.discountUntil === '' ? null : form.discountUntil,
+    ...(!form.sharedInvoice && { sharedTotal: null }),
+    ...(form.credit ? { alreadyPaid: false, directDebit: false } : { creditsInvoiceId: null }),
+    ...((form.credit || form.alreadyPaid) && { prepaid: null, discountPercent: null, discountUntil: null }),
+  }))
+  .pipe(TypedInvoice);

@@ -11,6 +11,7 @@ export interface InvoiceDocument {
   name: string;
   source: InvoiceSource;
   read: ReadInvoice;
+  addedAt: Instant;
 }
 
 /** An incoming invoice with all that has to be looked up before it can be checked. */
@@ -24,14 +25,17 @@ export interface InvoiceContext extends InvoiceDocument {
   order?: ActionContext & { supplier: Party };
   /** The numbers of the other orders that it names, and that have no share of it yet. */
   furtherOrders: readonly string[];
+  /** The numbers that it names beside others, and that no approved order has. */
+  unknownOrders: readonly string[];
   /** The request that was started from it. */
   started?: Pick<Purchase, 'id' | 'number' | 'stage' | 'status'>;
   /** What is already recorded of it, if it is spread over several orders. */
   shares: readonly RecordedInvoice[];
   /** The supplier's recorded invoices that have the same `invoiceDigitsKey`. */
   similar: readonly RecordedInvoice[];
-  /** Open invoices that came in before it: those with the same `invoiceDigitsKey`, and those for the same order. */
+  /** Incoming invoices with that key, from any seller, that came in before it or are recorded. */
   earlierWithDigits: readonly InvoiceDocument[];
+  /** Open invoices for the same order that came in before it. */
   earlierForOrder: readonly InvoiceDocument[];
 }
 

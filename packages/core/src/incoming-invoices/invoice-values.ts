@@ -5,7 +5,7 @@ import { balanceBeforeDiscounts } from '../finance/outstanding-balance';
 import { selectedOffer } from '../model/purchase';
 import { orderPrice } from '../model/purchase-total';
 import { isCurrency } from '../money/currency';
-import { money, scale, toBig, toDecimal, type Money } from '../money/money';
+import { money, scale, toBig, toDecimal, type Decimal, type Money } from '../money/money';
 import { supplierOf } from '../sourcing/compare-offers';
 import { amountToRecord, invoicesNamedBy } from './amount-to-record';
 import type { InvoiceContext } from './invoice-context';
@@ -112,14 +112,21 @@ export function invoiceValuesOf(context: InvoiceContext): InvoiceValues {
   };
 }
 
+export function taxInProportion(
+  { invoiceAmount, recoverableTax }: Partial<InvoiceInput>,
+  amount: Decimal,
+  currency: string,
+): Decimal | undefined {
+  if (!invoiceAmount || !recoverableTax) return undefined;
+  return toDecimal(money(new Big(recoverableTax).times(amount).div(invoiceAmount), currency));
+}
+
 /** Lays a caller's fields over the values, and adjusts those values that depend on them. */
 export function withOverrides(values: InvoiceValues, given: Partial<InvoiceInput>, currency: string) {
-  const { invoiceAmount: proposed, recoverableTax: tax } = values;
+  const proposed = values.invoiceAmount;
   const isCredit = Number(given.invoiceAmount ?? proposed) < 0;
   const dependent: Partial<InvoiceInput> = {
-    ...(given.invoiceAmount &&
-      proposed &&
-      tax && { recoverableTax: toDecimal(money(new Big(tax).times(given.invoiceAmount).div(proposed), currency)) }),
+    ...(given.invoiceAmount && { recoverableTax: taxInProportion(values, given.invoiceAmount, currency) }),
     ...(given.sharedInvoice !== undefined && {
       sharedTotal: given.sharedInvoice ? (values.sharedTotal ?? proposed) : null,
     }),

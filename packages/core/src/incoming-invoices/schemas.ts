@@ -86,6 +86,7 @@ export const IncomingInvoice = z.object({
   addedBy: z.string().nullable().describe('The name of a person or an API key. Null for the command line.'),
   supplier: Named.nullable(),
   order: MatchedOrder.nullable(),
+  matchedByHand: z.boolean(),
   suggestions: z.array(OrderSummary).describe('Without a match: the supplier’s open orders, nearest in amount first.'),
   values: InvoiceValues.describe('What recording it enters, unless the call overrides it.'),
   entries: z
@@ -107,6 +108,7 @@ export type AddedInvoice = z.infer<typeof AddedInvoice>;
 
 export const AddedInvoices = z.object({
   items: z.array(AddedInvoice),
+  added: z.number().describe('How many of them are new.'),
   repeated: z.number().describe('How many of the files were here already.'),
   problems: z.array(z.object({ name: z.string(), message: z.string() })).describe('A ZIP’s unreadable files.'),
 });

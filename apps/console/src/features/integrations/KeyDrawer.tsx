@@ -1,7 +1,8 @@
-import { ApiKeyInput } from '@countersign/core';
+import { ApiKeyInput, KEY_PURPOSES } from '@countersign/core';
 import { mdiKeyOutline } from '@mdi/js';
+import { useWatch } from 'react-hook-form';
 import { FormDrawer } from '../../forms/FormDrawer';
-import { TextField } from '../../forms/fields';
+import { SelectField, TextField } from '../../forms/fields';
 import { useCreateOnce } from '../../forms/useCreateOnce';
 import { useSavingForm } from '../../forms/useSavingForm';
 import { api } from '../../services/api';
@@ -13,7 +14,7 @@ export function KeyDrawer({ onClose }: { onClose: () => void }) {
   const add = useCreateOnce(api.integrations.createKey, { remove: api.integrations.revokeKey });
   const form = useSavingForm({
     schema: ApiKeyInput,
-    values: { name: '' },
+    values: { name: '', purpose: 'read' },
     async save(input) {
       const { key } = await add(input);
       onClose();
@@ -24,6 +25,7 @@ export function KeyDrawer({ onClose }: { onClose: () => void }) {
       });
     },
   });
+  const purpose = useWatch({ control: form.control, name: 'purpose' }) ?? 'read';
 
   return (
     <FormDrawer
@@ -41,7 +43,13 @@ export function KeyDrawer({ onClose }: { onClose: () => void }) {
         description={t('apiKeysCard.nameHint')}
         first
       />
-      <Banner>{t('apiKeysCard.scope')}</Banner>
+      <SelectField
+        control={form.control}
+        name="purpose"
+        label={t('apiKeysCard.purposeLabel')}
+        options={KEY_PURPOSES.map((value) => ({ value, label: t(`apiKeysCard.purpose.${value}`) }))}
+      />
+      <Banner>{t(`apiKeysCard.scope.${purpose}`)}</Banner>
     </FormDrawer>
   );
 }

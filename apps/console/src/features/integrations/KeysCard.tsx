@@ -72,6 +72,7 @@ const keyColumns = (): Column<ApiKey>[] => [
       </NameCell>
     ),
   },
+  { header: t('apiKeysCard.purposeLabel'), nowrap: true, cell: ({ purpose }) => t(`apiKeysCard.purpose.${purpose}`) },
   {
     header: t('apiKeysCard.created'),
     nowrap: true,

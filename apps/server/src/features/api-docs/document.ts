@@ -70,7 +70,7 @@ export function openApiDocument(routes: ServedRoute[], publicUrl: string): Stati
       },
       securitySchemes: {
         apiKey: bearer(
-          'An API key. It only reads: requests, expected deliveries, files, reports, exports and the company’s lists',
+          'An API key. It either adds incoming invoices, or reads requests, expected deliveries, files, reports, exports and the company’s lists',
         ),
         session: bearer('A person’s session token, from `POST /auth/session`'),
       },

@@ -175,6 +175,9 @@ test('amounts only suggest, a person matches, and an invoice is spread over two 
   await record(both, small);
   expect((await incoming.get(both.id)).status).toBe('recorded');
 
+  const credit = await add(undefined, { ...lumpSum('400'), creditNote: true, earlierInvoices: ['88123'] });
+  expect(credit).toMatchObject({ requestId: null, suggestions: [{ id: small.id }, { id: large.id }] });
+
   await finance.requests.voidInvoice(first, first.finance.invoices[0].id, BECAUSE);
   expect(await incoming.get(both.id)).toMatchObject({ requestId: large.id, values: { invoiceAmount: '1000.00' } });
 });

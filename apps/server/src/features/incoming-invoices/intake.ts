@@ -80,7 +80,7 @@ export class InvoiceIntake {
   readonly problems: { name: string; problem: Message }[] = [];
   /** By the hash of their content. */
   private readonly invoices = new Map<string, StoredInvoice>();
-  private repeated = 0;
+  private readonly counts = { added: 0, repeated: 0 };
 
   constructor(
     private readonly services: Services,
@@ -101,7 +101,7 @@ export class InvoiceIntake {
     const known = this.invoices.get(sha256) ?? (dryRun ? undefined : await findByContent(this.services.db, sha256));
     const fresh = this.describe(document, sha256);
     const kept = known ?? (dryRun ? fresh : await this.save(fresh, bytes));
-    if (kept.id !== fresh.id) this.repeated++;
+    this.counts[kept.id === fresh.id ? 'added' : 'repeated']++;
     this.invoices.set(sha256, { ...kept, read: fresh.read });
   }
 
@@ -162,6 +162,6 @@ export class InvoiceIntake {
       items.push(dryRun ? { ...item, id: null } : item);
     }
     const problems = this.problems.map(({ name, problem }) => ({ name, message: t(problem) }));
-    return { items, repeated: this.repeated, problems };
+    return { items, ...this.counts, problems };
   }
 }

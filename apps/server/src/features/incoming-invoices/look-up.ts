@@ -2,6 +2,7 @@ import {
   bareName,
   findSupplier,
   isApproved,
+  isSameNumber,
   nearestOrders,
   selectedOffer,
   sellerClues,
@@ -10,12 +11,13 @@ import {
   type OrderSummary,
   type ReadInvoice,
 } from '@countersign/core';
-import { sql } from 'kysely';
+import { sql, type Kysely } from 'kysely';
 import type { Caller } from '../../company/caller';
 import { loadSuppliers } from '../../company/suppliers';
 import type { Database } from '../../platform/database/database';
 import { prepared, type Given } from '../../platform/database/prepared';
 import { only } from '../../platform/database/rows';
+import type { Tables } from '../../platform/database/tables';
 import type { LoadedRequest } from '../../purchases/services';
 import { loadPurchase } from '../../purchases/store/load-purchase';
 import { invoicesLike, supplierAndTwins } from '../invoices/find-similar-invoices';
@@ -67,31 +69,50 @@ export const requestState = prepared((query, id: Given<string>) =>
   query.selectFrom('requests').select(['id', 'number', 'stage', 'status']).where('id', '=', id),
 );
 
-function earlierWithSame(column: 'digitsKey' | 'orderNumber', order: 'asc' | 'desc') {
-  const find = prepared((query, value: Given<string>, id: Given<string>) =>
-    selectInvoices(query)
-      .where('status', '=', sql.lit('open'))
-      .where(column, '=', value)
-      .where('id', '<', id)
-      .orderBy('id', order)
-      .limit(sql.lit(MAX_ROWS)),
-  );
-  return async (
-    db: Database,
-    { id }: StoredInvoice,
-    value: string | null | undefined,
-    unsaved: readonly StoredInvoice[],
-  ) => {
-    if (value === null || value === undefined) return [];
-    const sameBatch = unsaved.filter((other) => other[column] === value && other.id < id).slice(0, MAX_ROWS);
-    return [...(await find(db, value, id)).map(toStoredInvoice), ...sameBatch];
+const earlierWithDigits = prepared((query, digitsKey: Given<string>, id: Given<string>) =>
+  selectInvoices(query)
+    .where('digitsKey', '=', digitsKey)
+    .where('status', '<>', 'dismissed')
+    .where((eb) => eb('id', '<', id).or('status', '<>', 'open'))
+    .orderBy('id', 'desc')
+    .limit(sql.lit(MAX_ROWS)),
+);
+
+const earlierForOrder = prepared((query, orderNumber: Given<string>, id: Given<string>) =>
+  selectInvoices(query)
+    .where('status', '=', sql.lit('open'))
+    .where('orderNumber', '=', orderNumber)
+    .where('id', '<', id)
+    .orderBy('id')
+    .limit(sql.lit(MAX_ROWS)),
+);
+
+async function relatedInvoices(
+  db: Database,
+  { id, digitsKey }: StoredInvoice,
+  orderNumber: string | undefined,
+  unsaved: readonly StoredInvoice[] = [],
+) {
+  const sameBatch = unsaved.filter((other) => other.id < id);
+  return {
+    earlierWithDigits:
+      digitsKey === null
+        ? []
+        : [
+            ...(await earlierWithDigits(db, digitsKey, id)).map(toStoredInvoice),
+            ...sameBatch.filter((other) => other.digitsKey === digitsKey).slice(-MAX_ROWS),
+          ],
+    earlierForOrder:
+      orderNumber === undefined
+        ? []
+        : [
+            ...(await earlierForOrder(db, orderNumber, id)).map(toStoredInvoice),
+            ...sameBatch.filter((other) => other.orderNumber === orderNumber).slice(0, MAX_ROWS),
+          ],
   };
 }
 
-const earlierWithDigits = earlierWithSame('digitsKey', 'desc');
-const earlierForOrder = earlierWithSame('orderNumber', 'asc');
-
-async function recordedLike(db: Database, { invoiceNumber }: ReadInvoice, supplierId: string | undefined) {
+async function recordedLike(db: Database, invoiceNumber: string | null, supplierId: string | undefined) {
   if (!invoiceNumber || !supplierId) return [];
   const supplierIds = (await supplierAndTwins(db, supplierId)).map(({ id }) => id);
   return invoicesLike(db, supplierIds, invoiceNumber);
@@ -107,7 +128,6 @@ export interface Known {
 /** Finds an invoice's supplier, its order and all else that its checks need, as they are now. */
 export async function lookUpContext(db: Database, company: Company, invoice: StoredInvoice, known: Known = {}) {
   const { read, orderNumber, startedRequestId } = invoice;
-  const { unsaved = [] } = known;
   const orderNumbers = namedOrders(invoice);
   const shares = await entriesOf(db, invoice.id);
 
@@ -132,23 +152,28 @@ export async function lookUpContext(db: Database, company: Company, invoice: Sto
     supplier,
     order,
     furtherOrders: rows.map(({ number }) => number).filter((number) => number !== order?.purchase.number),
+    unknownOrders: [...wanted].filter(
+      (number) => orderNumbers.includes(number) && rows.every((row) => row.number !== number),
+    ),
     started: startedRequestId ? only(await requestState(db, startedRequestId)) : undefined,
     shares,
-    similar: await recordedLike(db, read, (supplier ?? order?.supplier)?.id),
-    earlierWithDigits: await earlierWithDigits(db, invoice, invoice.digitsKey, unsaved),
-    earlierForOrder: await earlierForOrder(db, invoice, order?.purchase.number, unsaved),
+    similar: await recordedLike(db, read.invoiceNumber, (supplier ?? order?.supplier)?.id),
+    ...(await relatedInvoices(db, invoice, order?.purchase.number, known.unsaved)),
   } satisfies InvoiceContext;
 }
 
+const selectOrders = (query: Kysely<Tables>) =>
+  query
+    .selectFrom('requests')
+    .select(['id', 'number', 'title', 'total', 'totalCurrency as currency'])
+    .select(
+      sql<number>`(select cast(coalesce(sum(amount), 0) as bigint) from invoices
+        where "requestSeq" = seq and "voidedAt" is null and "paymentId" is null)`.as('invoiced'),
+    );
+
 const ordersBeside = prepared(
   (query, supplierId: Given<string>, { minor, currency }: Given<Money>, above: Given<boolean>) =>
-    query
-      .selectFrom('requests')
-      .select(['id', 'number', 'title', 'total', 'totalCurrency as currency'])
-      .select(
-        sql<number>`(select cast(coalesce(sum(amount), 0) as bigint) from invoices
-        where "requestSeq" = seq and "voidedAt" is null and "paymentId" is null)`.as('invoiced'),
-      )
+    selectOrders(query)
       .where('status', '=', sql.lit('approved'))
       .where('selectedSupplierId', '=', supplierId)
       .where('totalCurrency', '=', currency)
@@ -157,7 +182,23 @@ const ordersBeside = prepared(
       .limit(sql.lit(MAX_ROWS)),
 );
 
-export async function suggestOrders(db: Database, supplierId: string, amount: Money): Promise<OrderSummary[]> {
+/** A credit note or a final invoice often names only the earlier invoice, whose order may be closed by now. */
+async function ordersOfEarlierInvoice(db: Database, { earlierInvoices: [earlier] }: ReadInvoice, supplierId: string) {
+  if (!earlier) return [];
+  const numbers = (await recordedLike(db, earlier.invoiceNumber, supplierId))
+    .filter(({ number }) => isSameNumber(number, earlier.invoiceNumber))
+    .map(({ requestNumber }) => requestNumber);
+  return numbers.length > 0 ? selectOrders(db.query).where('number', 'in', numbers).execute() : [];
+}
+
+export async function suggestOrders(
+  db: Database,
+  read: ReadInvoice,
+  supplierId: string,
+  amount: Money,
+): Promise<OrderSummary[]> {
+  const named = await ordersOfEarlierInvoice(db, read, supplierId);
+  if (named.length > 0) return nearestOrders(named, amount.minor);
   const size = { ...amount, minor: Math.abs(amount.minor) };
   const orders = [
     ...(await ordersBeside(db, supplierId, size, true)),

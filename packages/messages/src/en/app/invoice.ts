@@ -38,6 +38,7 @@ export const invoice = {
   sameAsOrder: 'Same as the order',
   restOfOrder: 'The rest of the order',
   alreadyPaid: 'Already paid',
+  partAlreadyPaid: '{{amount}} already paid',
   alreadyPaidHint: 'The payment is recorded too, on the invoice’s date.',
   paidAboveOrder:
     'That is {{amount}} more than the order. If it exceeds the tolerance, the approvers are told and finance chases the difference.',

@@ -6,8 +6,13 @@ export const apiKeysCard = {
   newSubtitle: 'Give each system its own',
   createKey: 'Create key',
   nameHint: 'The system that will use it',
-  scope:
-    'It reads every request with its files, all reports and exports, and the lists of people, suppliers, cost centres and rates. It changes nothing, and works until it is revoked.',
+  purposeLabel: 'What it may do',
+  purpose: { read: 'Read', add_invoices: 'Only add invoices' },
+  scope: {
+    add_invoices:
+      'It adds files to Incoming invoices, where finance records them. It reads nothing, and works until it is revoked.',
+    read: 'It reads every request with its files, all reports and exports, and the lists of people, suppliers, cost centres and rates. It changes nothing, and works until it is revoked.',
+  },
   revoked: 'The key for {{name}} is revoked',
   revokeTitle: 'Revoke the key for {{name}}?',
   revokeBody: 'It stops working at once. This cannot be undone.',
@@ -26,5 +31,6 @@ export const apiKeysCard = {
   newKey: 'New key',
   title: 'API keys',
   emptyTitle: 'No API keys yet',
-  emptyHint: 'With a key, another system can read requests, reports and exports. It can change nothing.',
+  emptyHint:
+    'With a key, another system can read requests, reports and exports. Or it can hand in suppliers’ invoices.',
 } as const;

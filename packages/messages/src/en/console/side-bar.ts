@@ -5,6 +5,7 @@ export const sideBar = {
   darkTheme: 'Dark theme',
   overview: 'Overview',
   requests: 'Requests',
+  incomingInvoices: 'Incoming invoices',
   openInvoices: 'Open invoices',
   reports: 'Reports',
   users: 'Users',

@@ -1,7 +1,7 @@
 export const finding = {
   recordedBefore:
     'Invoice {{number}} from this supplier, for {{amount, money}}, is already recorded on {{requests, and}}.',
-  addedBefore: 'Invoice {{number}} from this supplier is already waiting here, in the file “{{name}}”.',
+  addedBefore: 'Invoice {{number}} from this supplier came in before, in the file “{{name}}”.',
   otherBuyer: {
     name: 'It is addressed to {{stated}}, not to {{own}}.',
     taxNumber: 'It is addressed to a company with the tax number {{stated}}. Ours is {{own}}.',
@@ -15,6 +15,7 @@ export const finding = {
     cancelled: '{{number}} was started for it, and was cancelled.',
   },
   severalOrders: 'It names several orders: {{requests, and}}. Record each order’s share in turn.',
+  alsoUnknownOrders: 'It also names {{requests, and}}, for which there is no approved order.',
   partlyRecorded:
     '{{recorded, money}} of its {{total, money}} is recorded on {{requests, and}}. The rest is still open.',
   otherSupplier: 'It is from {{seller}}, but {{number}} was ordered from {{name}}.',

@@ -31,7 +31,7 @@ export const incomingInvoices: Migration = async ({ createTable, addColumn, addI
     indexes: [
       'status, id, search',
       'addedById, addedAt, sizeBytes',
-      `digitsKey, id where status = 'open'`,
+      'digitsKey, id',
       `orderNumber, id where status = 'open'`,
     ],
   });

@@ -27,7 +27,7 @@ export const importCommand = {
     problem: '{{name}}: {{message}}',
     noFinding: '{{name}}: no finding.',
     status: { recorded: '{{name}}: recorded before.', dismissed: '{{name}}: dismissed before.' },
-    summary: '{{read, number}} read, {{repeated, number}} here already, {{unreadable, number}} unreadable.',
+    summary: '{{added, number}} new, {{repeated, number}} here already, {{unreadable, number}} unreadable.',
   },
   help: {
     description: 'add or update people, suppliers, cost centres or another list from a spreadsheet',
