@@ -22,7 +22,7 @@ test('software waits for the budget’s owner and for IT, who are asked again wh
   await rita.press('Submit');
   await rita.sees('Choose a category', 'It goes to Hugo Head. It is then reviewed by Mona Marsh (MKT).');
   await rita.pick('Category', 'Software');
-  await rita.sees('reviewed by Mona Marsh (MKT), Ivo Ito (IT check).');
+  await rita.sees('reviewed by Mona Marsh (MKT) and Ivo Ito (IT check).');
   await rita.press('Submit');
   await rita.sees('cost centre MKT · Software');
 
@@ -54,7 +54,7 @@ test('software waits for the budget’s owner and for IT, who are asked again wh
   await buyer.requests.changeOrder(approved, { amount: '1300', comment: 'The price went up' });
   await it.sees('The price went up');
   await it.press('Approve review');
-  await it.sheet.sees('Approve your review of this change?', '€300.00 more');
+  await it.sheet.sees('Agree to this change?', '€300.00 more');
   await it.finish('Go back');
   await it.decide('Reject change', 'Stay with the old plan');
   await it.sees('Change rejected');

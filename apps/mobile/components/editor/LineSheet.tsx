@@ -81,7 +81,8 @@ export function LineSheet({ line, entered, currency, onType, onSave, onRemove, o
     toTypedPrice(unitPriceIn(currency, unitPrice, rates) ?? '', currency);
 
   function fillFrom(suggestion: LineSuggestion) {
-    const values = { ...suggestion, estUnitPrice: priceOf(suggestion), link: suggestion.link ?? '' };
+    const ownLink = picked ? '' : form.getValues('link');
+    const values = { ...suggestion, estUnitPrice: priceOf(suggestion), link: suggestion.link ?? ownLink };
     for (const name of ['description', 'unit', 'estUnitPrice', 'link'] as const)
       form.setValue(name, values[name], { shouldDirty: true });
     form.clearErrors();

@@ -59,7 +59,10 @@ interface RequestFormProps {
 
 const headerOf = ({ lines: _, ...header }: DraftValues) => header;
 
-const titleFrom = ([first]: LineInput[]) => first?.description.slice(0, MAX_TITLE_LENGTH) ?? '';
+const HALF_A_CHARACTER = /[\uD800-\uDBFF]$/;
+
+const titleFrom = ([first]: LineInput[]) =>
+  first?.description.slice(0, MAX_TITLE_LENGTH).replace(HALF_A_CHARACTER, '') ?? '';
 
 /** Null where none is needed. One that has been deactivated counts as not chosen, which the schema refuses. */
 function readCategory(categoryId: string, listed: Category[] | undefined): string | null {

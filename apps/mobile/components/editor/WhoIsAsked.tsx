@@ -1,7 +1,7 @@
 import { toAmount, type Money, type Named } from '@countersign/core';
 import { t } from 'i18next';
 import { useWatch } from 'react-hook-form';
-import { anyOf } from '@/components/people/person-labels';
+import { allOf, anyOf } from '@/components/people/person-labels';
 import { Note } from '@/components/ui/Text';
 import { useCostCentres } from '@/queries/company';
 import { useApprovalPreview } from '@/queries/suggestions';
@@ -26,7 +26,7 @@ export function WhoIsAsked({ form: { control }, total }: { form: RequestFormStat
   return (
     <Note variant="caption" className="px-1">
       {preApprovers.length > 0 ? t('editor.goesTo', { names: namesOf(preApprovers) }) : t('editor.goesToNobody')}
-      {reviews.length > 0 && ` ${t('editor.thenReviewed', { reviews })}`}
+      {reviews.length > 0 && ` ${t('editor.thenReviewed', { names: allOf(reviews) })}`}
     </Note>
   );
 }

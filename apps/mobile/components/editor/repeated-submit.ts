@@ -26,9 +26,11 @@ const isAmong = (files: Content[], { name, sha256 }: Content) =>
  * since. This attaches the files added since, and throws `SavedEarlier` to tell the person of any other difference.
  */
 export async function checkRepeatedSubmit(request: RequestDetail, sent: RequestInput, uploads: Uploads): Promise<void> {
-  const submitted = request.timeline.find(({ kind }) => kind === 'submitted')?.files ?? [];
+  const submission = request.timeline.find(({ kind }) => kind === 'submitted');
+  const submitted = submission?.files ?? [];
   const wanted = await uploads.sendEach();
-  let complete = contentOf(request) === contentOf(sent);
+  // Someone may have corrected the category since.
+  let complete = contentOf({ ...request, categoryId: submission?.category?.id }) === contentOf(sent);
 
   const attached: string[] = [];
   for (const { file, saved } of wanted.filter(({ saved }) => !isAmong([...submitted, ...request.files], saved))) {

@@ -29,7 +29,7 @@ export const action = {
     question: 'Approve this review?',
     effect: 'A final approver can decide once every review is in. You are asked again if it rises by more than 10%.',
     forChange: {
-      question: 'Approve your review of this change?',
+      question: 'Agree to this change?',
       effect: 'The current order holds until every review is in and a final approver has approved the change.',
     },
   },
