@@ -18,6 +18,7 @@ export const LAYERS = {
       'invoices',
       'payments',
       'dossier',
+      'renewals',
       'reports',
       'spreadsheets',
     ],
@@ -33,7 +34,7 @@ export const LAYERS = {
   'packages/core/src': [
     ['spreadsheets', 'reports', 'reminders', 'integrations', 'notifications', 'warnings', 'administration'],
     ['batch-approval', 'incoming-invoices', 'workflow'],
-    ['evaluation', 'reviews', 'order-changes', 'deliveries', 'finance', 'orders'],
+    ['renewals', 'evaluation', 'reviews', 'order-changes', 'deliveries', 'finance', 'orders'],
     ['approval', 'sourcing', 'requests', 'budgets'],
     ['model', 'people', 'schemas', 'money', '*'],
   ].flat(),
@@ -45,15 +46,25 @@ export const LAYERS = {
   ].flat(),
   'apps/mobile/components': [
     ['navigation', 'home', 'profile', 'notifications', 'sign-in', 'goods-in', 'detail', 'editor'],
-    ['evaluation', 'finance', 'delivery', 'decisions', 'reviews', 'order', 'offers', 'quotes'],
-    ['requests', 'batch-approval', 'documents', 'files', 'actions', 'suppliers', 'people', 'budget', 'warnings'],
+    ['renewals', 'evaluation', 'finance', 'delivery', 'decisions', 'reviews', 'order', 'offers', 'quotes'],
+    ['requests', 'batch-approval', 'documents', 'files', 'suppliers', 'actions', 'people', 'budget', 'warnings'],
     ['form', 'Skeleton', 'ui', '*'],
   ].flat(),
 
   'apps/console/src': ['*', 'shell', 'features', 'company', 'forms', 'ui', 'services', 'theme'],
   'apps/console/src/features': [
     ['overview', 'settings', 'setup', 'import', 'deputies', 'suppliers', 'incoming-invoices', 'invoices', 'reports'],
-    ['audit-log', 'reviews', 'cost-centres', 'integrations', 'exchange-rates', 'users', 'requests', 'sign-in'],
+    [
+      'audit-log',
+      'reviews',
+      'cost-centres',
+      'integrations',
+      'exchange-rates',
+      'users',
+      'renewals',
+      'requests',
+      'sign-in',
+    ],
   ].flat(),
   'apps/console/src/features/reports': ['*', 'charts'],
 };

@@ -3,6 +3,7 @@ import type { Api } from '@countersign/client';
 import { DAY, dayIn, type Instant, type Role } from '@countersign/core';
 import { markWelcomed } from '../../apps/server/src/features/people/welcome-mail';
 import { markReminded } from '../../apps/server/src/features/reminders/send-reminders';
+import { remindOfRenewals } from '../../apps/server/src/features/renewals/remind';
 import { createCompany } from '../../apps/server/src/features/setup/create-company';
 import { found } from '../../apps/server/src/platform/http/refused';
 import type { Mailer } from '../../apps/server/src/platform/mail/mail-types';
@@ -13,8 +14,10 @@ import { resetUnreadCounts } from '../reset-unread-counts';
 import { seededChance } from './chance';
 import { CATEGORIES, COMPANY, COST_CENTRES, NEARLY_SPENT, PLANNED_AHEAD, POLICY, SUPPLIERS } from './company';
 import { addIncomingInvoices } from './incoming-invoices';
+import { letOneEnd } from './contracts';
 import { ADMINISTRATOR, PEOPLE } from './people';
 import type { World } from './plot';
+import { proposeSupplier } from './proposal';
 import { enterCostCentresAndRules } from './reviews';
 import { enterRates, playYear } from './year';
 
@@ -97,6 +100,9 @@ export async function createSampleCompany(installation: Services): Promise<void>
   await enterRates(world);
   await setBudgets(await as(founder.id), end);
   await addIncomingInvoices(world);
+  await letOneEnd(world);
+  await remindOfRenewals(services);
+  await proposeSupplier(world);
   await db.write(async () => {
     await db.query
       .updateTable('notifications')

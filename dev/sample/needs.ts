@@ -1,4 +1,4 @@
-import type { LineInput } from '@countersign/core';
+import { addDays, type Day, type LineInput } from '@countersign/core';
 import type { Category, CostCentreCode } from './company';
 
 export interface Need {
@@ -7,6 +7,14 @@ export interface Need {
   category: Category;
   justification: string;
   lines: LineInput[];
+}
+
+/** The needs that are yearly contracts, each with its days of notice. */
+const NOTICE_DAYS: Partial<Record<string, number>> = { 'CAD licences': 90, 'Remote support licences': 60 };
+
+export function renewalTerms({ title }: Need, today: Day) {
+  const noticeDays = NOTICE_DAYS[title];
+  return noticeDays === undefined ? {} : { renewsOn: addDays(today, 365), noticeDays };
 }
 
 type Line = [quantity: number, unit: string, description: string, price: number];

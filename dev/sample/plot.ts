@@ -2,7 +2,7 @@ import type { Api } from '@countersign/client';
 import { addDays, itemOf, type Day, type RequestDetail } from '@countersign/core';
 import type { Chance } from './chance';
 import { COMPANY } from './company';
-import type { Need } from './needs';
+import { renewalTerms, type Need } from './needs';
 
 /** Where a story stops. The last three are endings; the others leave the request waiting. */
 export type Ending =
@@ -70,7 +70,7 @@ export async function raise({ as, idOf, today }: World, requesterId: string, nee
     currency: COMPANY.currency,
     neededBy: addDays(today(), neededInDays),
   };
-  return (await as(requesterId)).requests.submit({ ...need, ...terms });
+  return (await as(requesterId)).requests.submit({ ...need, ...terms, ...renewalTerms(need, today()) });
 }
 
 /** Of those for whom the request waits, the one with the lowest limit, or at -1 the highest. */

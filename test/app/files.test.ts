@@ -93,7 +93,7 @@ test('an offer, a delivery and an invoice each keep their file, and a photo is s
   await clerk.finish('Close');
 
   await fillInvoice(clerk, 'BS-1', '1000', company.day(14));
-  await clerk.sheet.press('Attach a file');
+  await clerk.sheet.press('Attach the invoice to fill this in');
   await clerk.sheet.pickFiles('Pick a file', { 'invoice.pdf': SAMPLES.pdf });
   await clerk.sees('invoice.pdf');
   await clerk.finish('Save invoice');

@@ -18,11 +18,30 @@ const CURRENCIES = { 1: 'AUD', 2: 'CAD', 3: 'CHF', 4: 'CHF', 5: 'DKK' };
 
 const shortDay = (day) => new Date(day).toLocaleDateString('en-GB', { dateStyle: 'medium', timeZone: 'UTC' });
 
+/** Each round answers a proposal of its own. The timelines say what was answered. */
+const answeringProposal = (company) => ({
+  async open() {
+    await company.buyer.supplierProposals.send(await company.preApproved(), { name: 'Cedar' });
+    await openConsole(company.page, company, company.admin, '/suppliers');
+  },
+  async adds() {
+    const { requests } = company.admin;
+    const all = await Promise.all((await requests.list()).items.map(({ id }) => requests.get(id)));
+    return all.flatMap(({ timeline }) => timeline);
+  },
+  async conflict() {
+    const [{ id, request }] = (await company.other.supplierProposals.list()).items[0].proposals;
+    await company.buyer.supplierProposals.discard(request.id, id);
+  },
+  told: 'already been answered or withdrawn',
+});
+
 /**
  * An entry's name starts with its component's. It is given the company, and `other`, a second administrator.
  *
  * - `path` and `opener`: the page, and the button that opens the form. `open(round)` can stand in for `path`.
  * - `typed(round)`: a value for each label. The first must be on screen after saving, unless there is `shown(round)`.
+ *   A form that leaves nothing on the page names its `toast`.
  * - `submit`, and `confirm(round)` if saving asks a question.
  * - `adds()` reads the records to which each round adds one, or `edits()` the one that each round changes. `stored()`
  *   gives the rounds that the server holds, where the records do not name them.
@@ -69,6 +88,32 @@ export const FORMS = {
     conflict: () => other.suppliers.update(supplier.id, { active: false, address: { town: 'Leeds' } }),
     told: /Otto Other changed Status from Active to Deactivated.*Otto Other changed Town from None to Leeds/,
     merged: { active: false, address: { town: 'Leeds' } },
+  }),
+  CorrectProposalDrawer: (company) => ({
+    ...answeringProposal(company),
+    opener: 'Correct Cedar',
+    typed: (round) => ({ Name: `Trial ${round}` }),
+    submit: 'Add supplier',
+    adds: () => company.admin.suppliers.list(),
+  }),
+  async ExistingSupplierDrawer(company) {
+    for (const round of [1, 2, 3, 4, 5]) await company.admin.suppliers.create({ name: `Trial ${round}` });
+    return {
+      ...answeringProposal(company),
+      opener: 'Use existing supplier for Cedar',
+      typed: (round) => ({ Supplier: [`Trial ${round}`] }),
+      submit: 'Use this supplier',
+      toast: /buyer has/,
+      keepsFirst: 'Your first answer had arrived',
+    };
+  },
+  DeclineProposalDrawer: (company) => ({
+    ...answeringProposal(company),
+    opener: 'Decline Cedar',
+    typed: (round) => ({ Reason: `Trial ${round}` }),
+    submit: 'Decline',
+    toast: /buyer has/,
+    keepsFirst: 'Your first answer had arrived',
   }),
   'CostCentreDrawer, adding': ({ admin, other }) => ({
     path: '/cost-centres',

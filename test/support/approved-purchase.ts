@@ -63,10 +63,17 @@ export function requestContent(lines, data) {
 }
 
 /** `prices` are the offer's unit prices, if it has any. Each action answers `ok` or its refusal's code. */
-export function approvedPurchase({ amount = '1000', lines = [[10, 100]], prices, advancePercent, ...company } = {}) {
+export function approvedPurchase({
+  amount = '1000',
+  lines = [[10, 100]],
+  prices,
+  advancePercent,
+  request,
+  ...company
+} = {}) {
   let serial = 0;
   const data = companyData();
-  const content = requestContent(lines, data);
+  const content = { ...requestContent(lines, data), ...request };
   let { purchase } = core.submit(data, { id: 'request', number: 'PR-1', content });
   let notifications = [];
   const timeline = [];

@@ -21,7 +21,7 @@ export type StackRoutes = {
   NewRequest: { draft?: string } | undefined;
   RequestDetail: { id: string };
   EditRequest: { id: string };
-  OfferEditor: { id: string; offer?: string };
+  OfferEditor: { id: string; offer?: string; proposal?: string };
   OfferComparison: { id: string; offer?: string };
   Split: { id: string; by?: 'best-price' };
   Order: { id: string };

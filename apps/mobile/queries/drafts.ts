@@ -1,4 +1,11 @@
-import { LineInput, type Instant, type Me, type RequestDetail, type RequestInput } from '@countersign/core';
+import {
+  LineInput,
+  type Instant,
+  type Me,
+  type NumberedRequest,
+  type RequestDetail,
+  type RequestInput,
+} from '@countersign/core';
 import { matchQuery, useQuery, useQueryClient, type Query } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useUser } from '@/context/account';
@@ -8,15 +15,25 @@ import type { LocalFile } from '@/device/types';
 import { NOT_PERSISTED } from './offline-cache';
 import { requestKeys } from './requests';
 
-export interface DraftValues extends Omit<RequestInput, 'fileIds'> {
+export interface DraftValues extends Omit<RequestInput, 'fileIds' | 'noticeDays'> {
   categoryId: string;
   suggestedSupplierId: string;
   /** Kept so that the draft can show it offline. */
   suggestedSupplierName: string;
+  renewsOn: string;
+  noticeDays: string;
+  /** The request that this one will renew. */
+  renewalOf?: NumberedRequest;
 }
 
 /** Also fills in the drafts of an earlier release, which lack these fields. */
-export const NOTHING_CHOSEN = { categoryId: '', suggestedSupplierId: '', suggestedSupplierName: '' };
+export const NOTHING_CHOSEN = {
+  categoryId: '',
+  suggestedSupplierId: '',
+  suggestedSupplierName: '',
+  renewsOn: '',
+  noticeDays: '',
+};
 
 /** A line whose sheet is still open, exactly as typed. An index past the last line means a new line. */
 export interface OpenLine {
@@ -142,6 +159,8 @@ export function draftValuesOf(request: RequestDetail): DraftValues {
     categoryId: request.categoryId ?? '',
     suggestedSupplierId: supplier?.id ?? '',
     suggestedSupplierName: supplier?.name ?? '',
+    renewsOn: request.renewsOn ?? '',
+    noticeDays: String(request.noticeDays ?? ''),
     title,
     neededBy,
     costCentre,

@@ -55,6 +55,8 @@ export function useFileCalls() {
     remove: async (file: FileItem, limit?: FileDeletion) => {
       await api.files.remove(file.id, limit).catch(ignoreNotFound);
       await showChanged(file.requestId);
+      // A private file may belong to the draft of an offer, which its request shows.
+      if (!file.requestId) await queryClient.invalidateQueries({ queryKey: requestKeys.details });
     },
   };
 }

@@ -79,11 +79,13 @@ export function useShowBatchResult() {
 }
 
 /** The draft's id is the idempotency key, so one draft never becomes two requests. */
-export function useSubmitRequest(draftId: string) {
+export function useSubmitRequest(draftId: string, renewalOfId?: string) {
   const api = useApi();
   const queryClient = useQueryClient();
   return async (input: RequestInput) => {
-    const request = await api.requests.submit(input, draftId);
+    const request = await (renewalOfId
+      ? api.requests.renew(renewalOfId, input, draftId)
+      : api.requests.submit(input, draftId));
     showChanged(queryClient, request);
     return request;
   };

@@ -5,6 +5,7 @@ import { integrationCalls } from './integrations';
 import { reportCalls } from './reports';
 import { signInMethodCalls } from './sign-in-methods';
 import { spreadsheetCalls } from './spreadsheets';
+import { supplierProposalCalls } from './supplier-proposals';
 import { createTransport, type Connection, type Idempotent } from './transport';
 import { upload, type UploadOptions } from './upload';
 
@@ -96,7 +97,8 @@ export function createApi(connection: Connection) {
         write('POST', target, `${pathTo('/quote-invitations', invitationId)}/remind`, {}),
       revokeInvitation: (target: WriteTarget, invitationId: string) =>
         write('POST', target, `${pathTo('/quote-invitations', invitationId)}/revoke`, {}),
-      addOffer: action<typeof core.OfferInput>('/offers'),
+      addOffer: (target: WriteTarget, body: z.input<typeof core.OfferInput> & core.FinishedProposal) =>
+        write('POST', target, '/offers', body),
       changeOffer: (target: WriteTarget, offerId: string, body: z.input<typeof core.OfferChange>) =>
         write('PATCH', target, pathTo('/offers', offerId), body),
       selectOffer: action<typeof core.SelectionInput>('/select-offer'),
@@ -129,6 +131,11 @@ export function createApi(connection: Connection) {
       declineAsk: action<typeof core.CommentInput>('/decline-ask'),
       closeFinance: action<typeof core.CommentInput>('/close-finance'),
       evaluate: action<typeof core.EvaluationInput>('/evaluation'),
+      /** Answers with the new request. */
+      renew: (id: string, data: z.input<typeof core.RequestInput>, key?: string) =>
+        call<core.RequestDetail>('POST', `${pathTo('/requests', id)}/renew`, { data, key }),
+      letEnd: action<typeof core.CommentInput>('/let-end'),
+      undoLetEnd: (target: WriteTarget) => write('POST', target, '/undo-let-end', {}),
     },
 
     approvals: {
@@ -183,6 +190,7 @@ export function createApi(connection: Connection) {
     reports: reportCalls(transport),
     signInMethods: signInMethodCalls(transport),
     spreadsheets: spreadsheetCalls(transport),
+    supplierProposals: supplierProposalCalls(transport),
 
     users: {
       ...resourceCalls<core.User, core.UserQuery, typeof core.UserInput, typeof core.UserChange>('/users'),

@@ -1,12 +1,13 @@
 import type * as core from '@countersign/core';
 import type { z } from 'zod';
 import type { Idempotent, Transport } from './transport';
-import type { UploadOptions } from './upload';
+import { upload, type UploadOptions } from './upload';
 
 /** The server answers only once it has read all of a ZIP, or drawn each invoice of a batch. */
 const LONG_WORK_MS = 10 * 60_000;
 
-export function incomingInvoiceCalls({ call, endpoint }: Transport) {
+export function incomingInvoiceCalls(transport: Transport) {
+  const { call, endpoint } = transport;
   const pathTo = (id: string, part = '') => `/incoming-invoices/${encodeURIComponent(id)}${part}`;
   const change =
     <Schema extends z.ZodType>(part: string) =>
@@ -31,6 +32,11 @@ export function incomingInvoiceCalls({ call, endpoint }: Transport) {
 
     record: (id: string, data: z.input<typeof core.RecordIncomingInput>, once: Idempotent = {}) =>
       call<core.RequestDetail>('POST', pathTo(id, '/record'), { data, ...once }),
+    /** The form holds the invoice's `file`. */
+    recordFile: (form: FormData, data: z.input<typeof core.RecordIncomingInput>, once: Idempotent = {}) => {
+      form.append('invoice', JSON.stringify(data));
+      return upload<core.RequestDetail>(transport, '/incoming-invoices/record-file', form, once);
+    },
     recordReady: (data: core.RecordReadyInput) =>
       call<core.RecordedReady>('POST', '/incoming-invoices/record', { data, timeout: LONG_WORK_MS }),
     match: change<typeof core.MatchInput>('/match'),

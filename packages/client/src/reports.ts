@@ -17,6 +17,7 @@ export function reportCalls({ call }: Transport) {
     lateDeliveries: report<core.LateDeliveriesReport, core.PeriodQuery>('late-deliveries'),
     receivedNotInvoiced: report<core.BalanceReport, core.Paged<core.BalanceFilter>>('received-not-invoiced'),
     invoicedNotPaid: report<core.BalanceReport, core.Paged<core.BalanceFilter>>('invoiced-not-paid'),
+    renewals: report<core.Page<core.ListedRenewal>, core.RenewalQuery>('renewals'),
     attention: report<core.AttentionReport>('attention'),
     requests: report<core.RequestsReport, core.Paged<core.RequestFilter>>('requests'),
     filters: report<core.FilterChoices>('filters'),

@@ -38,12 +38,13 @@ export function upload<Reply>(
   { call }: Transport,
   path: string,
   form: FormData,
-  options: UploadOptions & Pick<Idempotent, 'key'> = {},
+  options: UploadOptions & Idempotent = {},
 ) {
   return withStallTimeout(options, ({ signal, onProgress }) =>
     call<Reply>('POST', path, {
       data: form,
       key: options.key,
+      fingerprint: options.fingerprint,
       timeout: 0,
       signal,
       onUploadProgress: ({ progress = 0 }) => onProgress(progress),

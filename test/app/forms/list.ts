@@ -1,6 +1,8 @@
 import { ORDER_FORMS } from './order-forms';
 import { OTHER_FORMS } from './other-forms';
 import { PRICE_FORMS } from './price-forms';
+import { PROPOSAL_FORMS } from './proposal-forms';
+import { RENEWAL_FORMS } from './renewal-forms';
 import { REQUEST_FORMS } from './request-forms';
 
 /**
@@ -25,7 +27,14 @@ import { REQUEST_FORMS } from './request-forms';
  * A form that is about no request gives its `path` and a way to `read` what is stored. A `local` one sends nothing,
  * and one that is `keptAsDraft` does not ask before a reload.
  */
-export const FORMS = { ...REQUEST_FORMS, ...PRICE_FORMS, ...ORDER_FORMS, ...OTHER_FORMS };
+export const FORMS = {
+  ...REQUEST_FORMS,
+  ...PRICE_FORMS,
+  ...ORDER_FORMS,
+  ...PROPOSAL_FORMS,
+  ...RENEWAL_FORMS,
+  ...OTHER_FORMS,
+};
 
 /** What a function in the source uses if it is a form, or a part of one. */
 export const SIGN_OF_A_FORM =
@@ -38,4 +47,6 @@ export const NOT_TRIED = [
   'ServerForm',
   // Its button only opens `SplitSheet`.
   'SplitPlanner',
+  // A part of `InvoiceSheet`.
+  'useInvoiceFile',
 ];

@@ -7,7 +7,7 @@ export const ACCESS = `
   403 403 403 403 403 ok  403  POST /incoming-invoices
   403 403 403 403 403 ok  ok   GET /incoming-invoices
   403 403 403 403 403 ok  ok   GET /incoming-invoices/{overview,:id,:id/original,:id/document}
-  403 403 403 403 403 ok  403  POST /incoming-invoices/record
+  403 403 403 403 403 ok  403  POST /incoming-invoices/{record,record-file}
   403 403 403 403 403 ok  403  POST /incoming-invoices/:id/{match,record,start-request,dismiss,reopen}
 `;
 
@@ -25,6 +25,12 @@ export function goodCalls(company) {
 
   return {
     'POST /incoming-invoices': () => ({ as, body: invoiceForm(xmlFor()) }),
+    async 'POST /incoming-invoices/record-file'() {
+      const order = await delivered();
+      const body = invoiceForm(facturXInvoice(valuesFor(order)), 'invoice.pdf');
+      body.append('invoice', JSON.stringify({ requestId: order.id, version: order.version }));
+      return { as, body };
+    },
     'GET /incoming-invoices/:id': onOne(),
     'GET /incoming-invoices/:id/original': onOne(),
     'GET /incoming-invoices/:id/document': onOne(),

@@ -2,6 +2,7 @@ import { Tooltip, UnstyledButton, useComputedColorScheme, useMantineColorScheme 
 import { mdiCellphone, mdiLogout, mdiWeatherNight, mdiWhiteBalanceSunny } from '@mdi/js';
 import { NavLink } from 'react-router';
 import { useCompany } from '../company/queries';
+import { useHasRenewals } from '../features/renewals/useHasRenewals';
 import { useSignOut } from '../features/sign-in/useSignOut';
 import { api } from '../services/api';
 import { useMe } from '../services/session';
@@ -29,7 +30,10 @@ export function SideBar() {
   const signOut = useSignOut();
   const { toggleColorScheme } = useMantineColorScheme();
   const dark = useComputedColorScheme() === 'dark';
-  const pages = PAGES.flatMap(({ entry, ...page }) => (entry && mayOpen(me, page) ? { ...page, entry } : []));
+  const hasRenewals = useHasRenewals();
+  const pages = PAGES.filter(({ needsRenewals }) => hasRenewals || !needsRenewals).flatMap(({ entry, ...page }) =>
+    entry && mayOpen(me, page) ? { ...page, entry } : [],
+  );
 
   return (
     <header className={classes.bar}>

@@ -13,6 +13,7 @@ import { IntegrationsPage } from '../features/integrations/IntegrationsPage';
 import { WebhookPage } from '../features/integrations/WebhookPage';
 import { OpenInvoicesPage } from '../features/invoices/OpenInvoicesPage';
 import { OverviewPage } from '../features/overview/OverviewPage';
+import { RenewalsPage } from '../features/renewals/RenewalsPage';
 import { ReportsPage } from '../features/reports/ReportsPage';
 import { RequestsPage } from '../features/requests/RequestsPage';
 import { CategoriesPage } from '../features/reviews/CategoriesPage';
@@ -35,6 +36,8 @@ export interface ConsolePage {
   readers?: readonly Role[];
   /** There is nothing on it to read, so auditors do not get it. */
   onlyChanges?: true;
+  /** The side bar leaves it out until the company has a renewal. */
+  needsRenewals?: true;
 }
 
 const openTo = (roles: readonly Role[], pages: Omit<ConsolePage, 'roles'>[]) =>
@@ -62,6 +65,12 @@ export const PAGES: ConsolePage[] = [
       path: '/invoices',
       component: OpenInvoicesPage,
       entry: [msg('sideBar.openInvoices'), icons.mdiReceiptTextOutline],
+    },
+    {
+      path: '/renewals',
+      component: RenewalsPage,
+      entry: [msg('sideBar.renewals'), icons.mdiAutorenew],
+      needsRenewals: true,
     },
     { path: '/reports', component: ReportsPage, entry: [msg('sideBar.reports'), icons.mdiChartBoxOutline] },
   ]),

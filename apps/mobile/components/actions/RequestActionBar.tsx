@@ -11,7 +11,7 @@ import { actionEntry, ACTIONS, type UiAction } from './action-table';
 interface RequestActionBarProps extends PropsWithChildren {
   request: RequestDetail;
   actions: ActionButton<UiAction>[];
-  onStart: (name: UiAction) => void;
+  onStart: (name: UiAction, request: RequestDetail) => void;
 }
 
 /** The bar of this person's actions. The main one is the first that can move the request on. */
@@ -25,7 +25,7 @@ export function RequestActionBar({ request, actions, onStart, children }: Reques
   const button = ({ name, enabled }: typeof main) => ({
     label: actionLabel(name, request),
     disabled: !enabled || !online,
-    onPress: () => onStart(name),
+    onPress: () => onStart(name, request),
   });
 
   return (

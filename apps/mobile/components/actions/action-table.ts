@@ -33,7 +33,12 @@ export const ORDER_MENU_ACTIONS = ['confirm_order', 'change_order', 'withdraw_ch
 
 /** What a request's action bar and ⋯ menu can start. `place_order` only opens the order's form. */
 export type UiAction =
-  RequestAction | (typeof ORDER_MENU_ACTIONS)[number] | 'place_order' | 'extend_offer' | 'select_and_approve';
+  | RequestAction
+  | (typeof ORDER_MENU_ACTIONS)[number]
+  | 'place_order'
+  | 'extend_offer'
+  | 'finish_offer'
+  | 'select_and_approve';
 
 /** An action whose only input is a comment. It opens the decision sheet. */
 export interface Decision {
@@ -67,6 +72,8 @@ interface ActionEntry {
 
   // What a press does. Each action has one of these.
   screen?: RequestScreenName;
+  /** What that screen takes besides the request's id. */
+  screenParams?: (request: RequestDetail) => object;
   decision?: Decision;
   /** Opens this sheet on the Finance screen. */
   financeSheet?: StackRoutes['Finance']['record'];
@@ -87,6 +94,9 @@ const atStages =
     stages.includes(stage);
 const whileSourcing = atStages('offer', 'final_approval');
 const onceApproved = atStages('delivery', 'finance', 'evaluation', 'done');
+
+const offerToFinish = ({ supplierProposals }: RequestDetail) =>
+  supplierProposals.find(({ status }) => status === 'accepted');
 
 /** A buyer who is also a final approver is not asked about their own change. */
 const isOthersChange = (_: RequestDetail, { code }: Button<UiAction>) => code !== 'own_entry';
@@ -163,6 +173,13 @@ export const ACTIONS = {
     offerSheet: 'approval',
   },
   select_offer: { icon: 'tag-check-outline', inBar: whileSourcing, screen: 'OfferComparison' },
+  finish_offer: {
+    icon: 'pencil-outline',
+    inBar: whileSourcing,
+    isOffered: (request) => offerToFinish(request) !== undefined && availabilityOf(request, 'add_offer').enabled,
+    screen: 'OfferEditor',
+    screenParams: (request) => ({ proposal: offerToFinish(request)?.id }),
+  },
   add_offer: { icon: 'plus', inBar: whileSourcing, screen: 'OfferEditor' },
   split: { icon: 'call-split', screen: 'Split' },
   return: {

@@ -1,6 +1,6 @@
 import type { RequestDetail } from '@countersign/core';
 import { useCallback, useState } from 'react';
-import { actionHas, ACTIONS, type ActionWith, type UiAction } from '@/components/actions/action-table';
+import { actionEntry, actionHas, ACTIONS, type ActionWith, type UiAction } from '@/components/actions/action-table';
 import { ValiditySheet } from '@/components/offers/OfferMenu';
 import { SelectAndApproveSheet } from '@/components/offers/SelectAndApproveSheet';
 import { ORDER_SHEETS } from '@/components/order/order-sheets';
@@ -16,8 +16,9 @@ export function useStartAction(id: string) {
   const close = () => setOpen(undefined);
 
   const start = useCallback(
-    (name: UiAction) => {
-      if (actionHas(name, 'screen')) navigation.navigate(ACTIONS[name].screen, { id });
+    (name: UiAction, request?: RequestDetail) => {
+      const params = request && actionEntry(name).screenParams?.(request);
+      if (actionHas(name, 'screen')) navigation.navigate(ACTIONS[name].screen, { ...params, id });
       else if (actionHas(name, 'financeSheet'))
         navigation.navigate('Finance', { id, record: ACTIONS[name].financeSheet });
       else if (

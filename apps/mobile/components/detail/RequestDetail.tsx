@@ -14,10 +14,12 @@ import { isSigner, LinkedTotalBanner } from '@/components/offers/LinkedTotalBann
 import { OrderStatus } from '@/components/order/OrderStatus';
 import { WaitingChange } from '@/components/order/WaitingChange';
 import { showConvertedTotal, showEnding } from '@/components/order/order-labels';
+import { OtherTerm, RenewalCard } from '@/components/renewals/RenewalCard';
 import { OutcomeBanner } from '@/components/requests/OutcomeBanner';
 import { RequestScreen } from '@/components/requests/RequestScreen';
 import { Reviews } from '@/components/reviews/Reviews';
 import type { ScreenProps } from '@/components/routes';
+import { ProposalCard } from '@/components/suppliers/ProposalCard';
 import { Badges, StageBadge, StatusBadge } from '@/components/ui/Badge';
 import { RenderGradually } from '@/components/ui/RenderGradually';
 import { Body } from '@/components/ui/Screen';
@@ -70,7 +72,7 @@ interface ContentsProps {
 
 /** The order, the reviews and the budget are above the timeline only while the next action depends on them. */
 const Contents = memo(function Contents({ request, onStart }: ContentsProps) {
-  const { stage, status, order, finance } = request;
+  const { stage, status, order, finance, renewal } = request;
   const orderMatters = stage === 'delivery' || (order !== null && (order.endedOn !== null || hasUnsentRevision(order)));
   const awaitingDecision =
     status === 'pending' ||
@@ -78,12 +80,19 @@ const Contents = memo(function Contents({ request, onStart }: ContentsProps) {
     finance?.excesses.some(({ waitsForApprover }) => waitsForApprover);
   const orderCard = order && <OrderStatus request={request} order={order} onStart={onStart} />;
   const reviewsCard = request.reviews.length > 0 && <Reviews request={request} />;
+  const renewalCard = renewal && <RenewalCard request={request} renewal={renewal} />;
+  const renewalIsFarOff =
+    renewal?.status === 'awaiting_approval' || (renewal?.status === 'upcoming' && stage !== 'done');
   const budgetCard = request.budget && <BudgetEffect request={request} />;
   return (
     <Body>
       <Overview request={request} />
       <OutcomeBanner request={request} />
       <WaitingFor request={request} />
+      {!renewalIsFarOff && renewalCard}
+      {request.supplierProposals.map((proposal) => (
+        <ProposalCard key={proposal.id} request={request} proposal={proposal} />
+      ))}
       {isSigner(request) && <LinkedTotalBanner request={request} total={request.linkedTotal} />}
       <WarningChips request={request} />
       {order && <WaitingChange request={request} order={order} onStart={onStart} />}
@@ -93,6 +102,7 @@ const Contents = memo(function Contents({ request, onStart }: ContentsProps) {
       {finance && <FinanceSummary request={request} finance={finance} />}
       <OffersCard request={request} />
       <RequestLines request={request} />
+      {renewalIsFarOff && renewalCard}
       <LinkedRequests request={request} />
       {awaitingDecision && budgetCard}
       <Timeline request={request} visibleRows={awaitingDecision && budgetCard ? 3 : 6} />
@@ -126,6 +136,9 @@ function Overview({ request }: { request: RequestDetail }) {
           <Note>{t('detail.suggestedSupplier', { name: request.suggestedSupplier.name })}</Note>
         )}
         {request.laterBudgetYear && <LaterBudgetNote yearName={request.laterBudgetYear} />}
+        {request.renewalOf && (
+          <OtherTerm label={t('renewals.renewalOf', { number: request.renewalOf.number })} to={request.renewalOf} />
+        )}
       </View>
       <View className="flex-row flex-wrap items-baseline gap-x-2">
         <MainAmount>{showAmount(total)}</MainAmount>

@@ -38,7 +38,7 @@ function NewRequest({ id }: { id: string }) {
   const neededBy = addDays(useToday(), USUAL_DAYS_AHEAD);
   const costCentre = useUsualCostCentre();
   const draft = useStoredDraft(id);
-  const send = useSubmitRequest(id);
+  const send = useSubmitRequest(id, draft.data?.values.renewalOf?.id);
   const [blank] = useState({
     ...NOTHING_CHOSEN,
     title: '',

@@ -22,6 +22,8 @@ import { FieldErrorCount, SubmitControl } from '@/components/form/SubmitControl'
 import { useSuggestedValue } from '@/components/form/suggested-value';
 import { TextField } from '@/components/form/TextField';
 import { useSubmission, useValidatedForm } from '@/components/form/validated-form';
+import { RenewalDraftBanner } from '@/components/renewals/RenewalDraftBanner';
+import { checkRenewalDay, readRenewalTerms, RenewalFields } from '@/components/renewals/RenewalFields';
 import { OutcomeBanner } from '@/components/requests/OutcomeBanner';
 import { CategoryField } from '@/components/reviews/CategoryField';
 import { useAppNavigation } from '@/components/routes';
@@ -95,9 +97,10 @@ export function RequestForm({ id, original, draft, returned, send }: RequestForm
       ...values,
       categoryId: readCategory(values.categoryId, categories),
       suggestedSupplierId: values.suggestedSupplierId || null,
+      ...readRenewalTerms(values),
     }),
     schema: RequestInput,
-    check: ({ neededBy }) => checkNotPast('neededBy', neededBy, today),
+    check: (input) => checkNotPast('neededBy', input.neededBy, today) ?? checkRenewalDay(input, today),
   });
   const autosave = useDraftAutosave({ id, returned, original, draft, form, lines, files: uploads.files });
   const currency = useWatch({ control: form.control, name: 'currency' });
@@ -164,6 +167,9 @@ export function RequestForm({ id, original, draft, returned, send }: RequestForm
       )}
       <FormBody>
         {returned && <OutcomeBanner request={returned} />}
+        {draft?.values.renewalOf && (
+          <RenewalDraftBanner renewalOf={draft.values.renewalOf} sent={form.sending !== 'unsaved'} />
+        )}
         <TextField form={form} name="title" label={t('editor.title')} placeholder={t('editor.titleHint')} />
         <SideBySide shares={[4, 3]}>
           <DateField form={form} name="neededBy" label={t('editor.neededBy')} earliest={today} />
@@ -189,6 +195,7 @@ export function RequestForm({ id, original, draft, returned, send }: RequestForm
           onSuggestionUsed={fillFrom}
         />
         <SuggestedSupplierField form={form} />
+        <RenewalFields form={form} day="renewsOn" notice="noticeDays" />
         <FileChips uploads={uploads} />
         {stacked && whoIsAsked}
         {returned && autosave.stored && (

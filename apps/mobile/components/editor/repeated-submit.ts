@@ -11,6 +11,8 @@ const contentOf = (request: Omit<RequestInput, 'fileIds'>) =>
     caseless(request.costCentre),
     request.categoryId,
     request.suggestedSupplierId,
+    request.renewsOn,
+    request.noticeDays ?? 0,
     request.currency,
     request.justification,
     request.lines.map((line) => LineInput.parse({ ...line, link: line.link ?? null })),

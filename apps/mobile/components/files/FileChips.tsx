@@ -102,8 +102,8 @@ function FileChip({ file }: { file: FileItem }) {
   );
 }
 
-/** The files that belong to one offer, delivery, return or invoice. */
-export function FilesOf({ request, itemId }: { request: Pick<RequestDetail, 'files'>; itemId: string }) {
+/** The files that belong to one offer, delivery, return or invoice, or with null to none. */
+export function FilesOf({ request, itemId }: { request: Pick<RequestDetail, 'files'>; itemId: string | null }) {
   const files = request.files.filter(({ attachedTo }) => attachedTo === itemId);
   if (files.length === 0) return null;
   return (

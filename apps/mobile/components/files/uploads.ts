@@ -1,4 +1,10 @@
-import { checkRequestFileCount, checkUpload, type FileItem, type RequestDetail } from '@countersign/core';
+import {
+  checkRequestFileCount,
+  checkUpload,
+  type CheckResult,
+  type FileItem,
+  type RequestDetail,
+} from '@countersign/core';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCrashRecovery } from '@/components/form/crash-recovery';
@@ -25,10 +31,12 @@ interface UploadsOptions {
   start?: LocalFile[];
   /** Sends each file as it is picked. Otherwise files stay on the device until their form is sent. */
   atOnce?: boolean;
+  /** Says whether a file may join those picked so far. */
+  check?: (file: LocalFile, picked: LocalFile[]) => CheckResult;
 }
 
 /** Files on their way from this device to the server. */
-export function useUploads({ request, start = [], atOnce }: UploadsOptions) {
+export function useUploads({ request, start = [], atOnce, check = checkUpload }: UploadsOptions) {
   const { t } = useTranslation();
   const calls = useFileCalls();
   const { recovered, keep } = useCrashRecovery<LocalFile[]>(atOnce ? 'uploads' : 'attachments');
@@ -76,7 +84,9 @@ export function useUploads({ request, start = [], atOnce }: UploadsOptions) {
     const accepted: LocalFile[] = [];
     const refusals: string[] = [];
     for (const file of picked) {
-      const refusal = checkUpload(file) ?? (limited ? checkRequestFileCount(count + accepted.length + 1) : undefined);
+      const refusal =
+        check(file, [...files, ...accepted]) ??
+        (limited ? checkRequestFileCount(count + accepted.length + 1) : undefined);
       if (refusal) refusals.push(labelled(file.name, showMessage(refusal.message)));
       else accepted.push(file);
     }
@@ -91,8 +101,9 @@ export function useUploads({ request, start = [], atOnce }: UploadsOptions) {
     return calls.remove(saved, { onlyPrivate: true }).catch(() => undefined);
   }
 
-  async function sendEach() {
-    const results = await Promise.all(files.map(async (file) => ({ file, saved: await send(file) })));
+  async function sendEach(except?: LocalFile) {
+    const wanted = files.filter(({ id }) => id !== except?.id);
+    const results = await Promise.all(wanted.map(async (file) => ({ file, saved: await send(file) })));
     return results.map(({ file, saved }) => {
       if (!saved) throw new Error(t('files.notAllSent'));
       return { file, saved };
@@ -117,8 +128,8 @@ export function useUploads({ request, start = [], atOnce }: UploadsOptions) {
       drop(file);
     },
 
-    /** Returns the ids to name in the form's `fileIds`. */
-    sendAll: async () => (await sendEach()).map(({ saved }) => saved.id),
+    /** Returns the ids to name in the form's `fileIds`. `except` is a file that the form sends by itself. */
+    sendAll: async (except?: LocalFile) => (await sendEach(except)).map(({ saved }) => saved.id),
     sendEach,
 
     /** Attaches a file that was picked for a retry, when it turns out that the first try was already saved. */

@@ -15,18 +15,21 @@ interface DueDateFieldProps {
   paymentDays: number | null;
   /** It goes on following the invoice's date while it is hidden. */
   hidden: boolean;
+  /** The day that the invoice's file states. */
+  stated?: string;
 }
 
 /** It follows the invoice's date until the person picks another day. */
-export function DueDateField({ form, paymentDays, hidden }: DueDateFieldProps) {
+export function DueDateField({ form, paymentDays, hidden, stated }: DueDateFieldProps) {
   const { control, getValues, setValue } = form;
   const suggested = suggestedDueDate(useWatch({ control, name: 'issuedOn' }), paymentDays);
   const lastSuggested = useRef(suggested);
   useEffect(() => {
     if (suggested === '' || suggested === lastSuggested.current) return;
-    if (getValues('dueDate') === lastSuggested.current) setValue('dueDate', suggested);
+    if (getValues('dueDate') === lastSuggested.current && stated !== lastSuggested.current)
+      setValue('dueDate', suggested);
     lastSuggested.current = suggested;
-  }, [suggested, getValues, setValue]);
+  }, [suggested, stated, getValues, setValue]);
 
   if (hidden) return null;
   const usual = paymentDays ? t('invoice.dueAfter', { count: paymentDays }) : t('invoice.dueAtOnce');

@@ -19,6 +19,8 @@ export interface InvoiceValues {
   sharedInvoice: boolean;
   sharedTotal: string;
   alreadyPaid: boolean;
+  /** Confirms the advance that the invoice's file states. */
+  prepaid: boolean;
   directDebit: boolean;
   discountPercent: string;
   discountUntil: Day;

@@ -4,8 +4,6 @@ import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { availabilityOf } from '@/components/actions/action-availability';
-import { FileField } from '@/components/files/FileFields';
-import { useUploads } from '@/components/files/uploads';
 import { DateField } from '@/components/form/DateField';
 import { ConfirmEarlyDate, useEntryDays } from '@/components/form/EntryDate';
 import { FormSheet } from '@/components/form/FormSheet';
@@ -14,12 +12,14 @@ import { TaxField } from '@/components/form/TaxField';
 import { TextField } from '@/components/form/TextField';
 import { useSubmission, useValidatedForm } from '@/components/form/validated-form';
 import { Segmented } from '@/components/ui/Choices';
-import { useApi } from '@/context/services';
 import { dotted, fromTyped, showAmount, showDay } from '@/i18n/format';
+import { useRecordInvoice } from '@/queries/invoice-files';
 import { findExcess, notVoided, selectedOfferOf } from '@/queries/request-selectors';
 import { useRequestWrite } from '@/queries/requests';
 import { DueDateField, suggestedDueDate } from './DueDateField';
 import { DuplicateQuestion, type Duplicate, type InvoiceValues } from './DuplicateQuestion';
+import { useFillFromFile, useInvoiceFile } from './invoice-file';
+import { InvoiceFileField } from './InvoiceFileField';
 import type { FinanceProps } from './InvoicesAndPayments';
 import { DiscountFields, InvoiceShortcuts } from './InvoiceTerms';
 
@@ -29,8 +29,10 @@ export function InvoiceSheet({ request, finance, onClose }: FinanceProps & { onC
   const { t } = useTranslation();
   const { currency } = finance;
   const days = useEntryDays(request);
-  const uploads = useUploads({ request });
-  const send = useRequestWrite(request, useApi().requests.recordInvoice);
+  const invoiceFile = useInvoiceFile(request);
+  const { uploads, reading, file } = invoiceFile;
+  const stated = reading.data?.values ?? {};
+  const send = useRequestWrite(request, useRecordInvoice(file));
   const [duplicate, setDuplicate] = useState<Duplicate>();
   const creditable = notVoided(finance.invoices)
     .filter(({ invoiceAmount, credited }) => Number(invoiceAmount) > Number(credited))
@@ -58,6 +60,7 @@ export function InvoiceSheet({ request, finance, onClose }: FinanceProps & { onC
       sharedInvoice: false,
       sharedTotal: '',
       alreadyPaid: false,
+      prepaid: false,
       directDebit: false,
       discountPercent: '',
       discountUntil: '',
@@ -66,7 +69,7 @@ export function InvoiceSheet({ request, finance, onClose }: FinanceProps & { onC
       const credit = values.kind === 'credit';
       // An answer holds only for the number that was asked about.
       const asked = duplicate?.number === values.invoiceNumber;
-      const sharedInvoice = asked && values.sharedInvoice;
+      const sharedInvoice = (asked || stated.sharedInvoice === true) && values.sharedInvoice;
       const nothingToPay = credit || values.alreadyPaid;
       const discountPercent = nothingToPay ? null : fromTyped(values.discountPercent) || null;
       return {
@@ -76,6 +79,7 @@ export function InvoiceSheet({ request, finance, onClose }: FinanceProps & { onC
         recoverableTax: fromTyped(values.recoverableTax) || null,
         dueDate: nothingToPay ? values.issuedOn : values.dueDate,
         alreadyPaid: !credit && values.alreadyPaid,
+        prepaid: values.prepaid && !nothingToPay ? (stated.prepaid ?? null) : null,
         directDebit: !credit && values.directDebit,
         discountPercent,
         discountUntil: discountPercent && values.discountUntil,
@@ -88,9 +92,10 @@ export function InvoiceSheet({ request, finance, onClose }: FinanceProps & { onC
     schema: TypedInvoice,
     check: (input) => checkInvoice(input, currency, days),
   });
+  useFillFromFile(form, reading.data, paymentDays);
   const submission = useSubmission(form, async (input) => {
     const number = form.getValues('invoiceNumber');
-    await send({ ...input, fileIds: await uploads.sendAll() }).catch((failure: unknown) => {
+    await send({ ...input, fileIds: await uploads.sendAll(file) }).catch((failure: unknown) => {
       if (failure instanceof ApiError && failure.code === 'duplicate_invoice' && duplicate?.number !== number) {
         const here = failure.errors.some(({ path }) => path === 'invoiceNumber');
         setDuplicate({ number, elsewhere: here ? undefined : failure.message });
@@ -120,6 +125,7 @@ export function InvoiceSheet({ request, finance, onClose }: FinanceProps & { onC
         submission,
       }}
     >
+      <InvoiceFileField form={form} currency={currency} invoiceFile={invoiceFile} />
       {(creditable.length > 0 || kind === 'credit') && (
         <Segmented
           label={t('invoice.kind')}
@@ -157,10 +163,9 @@ export function InvoiceSheet({ request, finance, onClose }: FinanceProps & { onC
       ) : (
         <InvoiceShortcuts form={form} request={request} finance={finance} />
       )}
-      <DueDateField form={form} paymentDays={paymentDays} hidden={!isToPay} />
+      <DueDateField form={form} paymentDays={paymentDays} hidden={!isToPay} stated={stated.dueDate} />
       <DateField form={form} name="issuedOn" label={t(`invoice.kinds.${kind}.date`)} latest={days.today} />
       <ConfirmEarlyDate form={form} name="backdated" of="issuedOn" days={days} />
-      <FileField label={t('invoice.file')} prompt={t('files.attachOne')} uploads={uploads} />
       <TaxField form={form} name="recoverableTax" currency={currency} />
       {isToPay && <DiscountFields form={form} />}
     </FormSheet>

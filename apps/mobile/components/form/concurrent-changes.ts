@@ -24,7 +24,15 @@ export interface ConcurrentChanges {
 /** How a form's last try ended. */
 export type SendingState = 'unsaved' | 'unanswered' | 'saved';
 
-const NEVER_IN_CONFLICT: TimelineKind[] = ['commented', 'file_attached', 'file_deleted'];
+const NEVER_IN_CONFLICT: TimelineKind[] = [
+  'commented',
+  'file_attached',
+  'file_deleted',
+  'supplier_proposed',
+  'proposal_accepted',
+  'proposal_declined',
+  'proposal_withdrawn',
+];
 
 const isSame = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(b);
 

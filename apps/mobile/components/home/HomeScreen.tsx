@@ -3,6 +3,7 @@ import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DepartmentBudget } from '@/components/budget/DepartmentBudget';
+import { DueRenewals } from '@/components/renewals/DueRenewals';
 import { Drafts } from '@/components/requests/Drafts';
 import { RequestCard } from '@/components/requests/RequestCard';
 import { useAppNavigation } from '@/components/routes';
@@ -30,15 +31,19 @@ export function HomeScreen() {
   const { stacked, short } = useLayout();
   const budget = home.data?.budget && <DepartmentBudget budget={home.data.budget} />;
   const { roles } = useUser();
+  const renewals = home.data?.renewals.length ?? 0;
   const isReceiver = roles.includes('receiver');
   // They have no counts or requests to show, unless they stand in for someone or once had another role.
-  const onlyReceives = isReceiver && roles.length === 1 && !home.data?.waitingTotal && !home.data?.recent.length;
+  const onlyReceives =
+    isReceiver && roles.length === 1 && !home.data?.waitingTotal && !renewals && !home.data?.recent.length;
   const pinned = !stacked && !short;
   const open = (id: string) => navigation.navigate('RequestDetail', { id });
   const seeAll = () => navigation.navigate('Tabs', { screen: 'Requests', params: { mine: true } });
   return (
     <Screen>
-      <Greeting waiting={onlyReceives ? undefined : home.data?.waitingTotal}>{pinned && budget}</Greeting>
+      <Greeting waiting={onlyReceives ? undefined : home.data?.waitingTotal} renewals={renewals}>
+        {pinned && budget}
+      </Greeting>
       <LastUpdatedBanner query={home} />
       <Body>
         {isReceiver && <GoodsInEntry />}
@@ -50,6 +55,7 @@ export function HomeScreen() {
               <>
                 <WaitingCounts home={data} />
                 {!isReceiver && roles.includes('buyer') && <GoodsInLink />}
+                {data.renewals.length > 0 && <DueRenewals renewals={data.renewals} />}
                 {!pinned && budget}
                 <Drafts />
                 <Section
@@ -80,7 +86,7 @@ function partOfDay() {
   return hour < 18 ? 'afternoon' : 'evening';
 }
 
-function Greeting({ waiting, children }: PropsWithChildren<{ waiting?: number }>) {
+function Greeting({ waiting, renewals, children }: PropsWithChildren<{ waiting?: number; renewals: number }>) {
   const navigation = useAppNavigation();
   const { name, company } = useUser();
   const { shadows, mode } = useTheme();
@@ -92,7 +98,8 @@ function Greeting({ waiting, children }: PropsWithChildren<{ waiting?: number }>
     label: t('files.title'),
     onPress: () => navigation.navigate('Files'),
   } as const;
-  const workload = waiting ? t('home.needYou', { count: waiting }) : t('home.allClear');
+  const otherwise = renewals > 0 ? t('renewals.needYou', { count: renewals }) : t('home.allClear');
+  const workload = waiting ? t('home.needYou', { count: waiting }) : otherwise;
   return (
     <View
       className={`z-10 mb-3 rounded-b-sheet bg-card ${mode === 'dark' ? 'border-b border-line' : ''}`}

@@ -30,6 +30,8 @@ const TOPIC_ICONS: Record<NotificationTopic, TonedIcon> = {
   cancelled: STATUS_ICONS.cancelled,
   returned: { icon: 'undo-variant', tone: 'amber' },
   comment: { icon: 'comment-text-outline', tone: 'grey' },
+  renewal: { icon: 'repeat', tone: 'amber' },
+  supplier_proposal: { icon: 'store-outline', tone: 'blue' },
   stuck: { icon: 'account-alert-outline', tone: 'amber' },
 };
 

@@ -30,6 +30,7 @@ import { estimateOf } from '@/queries/request-selectors';
 import { useLastLeadTime } from '@/queries/suggestions';
 import { useSupplier } from '@/queries/suppliers';
 import { LinePrices } from './LinePrices';
+import { ownProposals, useOfferDraft, withDraft } from './offer-draft';
 import { showRate } from './offer-labels';
 import {
   checkPrices,
@@ -40,6 +41,7 @@ import {
   typedMoney,
   type OfferFormState,
 } from './offer-values';
+import { KeepForLater, OfferSupplier } from './OfferSupplier';
 
 export function OfferEditorScreen({ route: { params } }: ScreenProps<'OfferEditor'>) {
   const { t } = useTranslation();
@@ -47,13 +49,20 @@ export function OfferEditorScreen({ route: { params } }: ScreenProps<'OfferEdito
     <RequestScreen id={params.id} title={params.offer ? t('action.correct_offer.label') : t('action.add_offer.label')}>
       {(request) => {
         const offer = request.offers.find(({ id }) => id === params.offer);
-        return <OfferForm key={offer?.id} request={request} offer={offer} />;
+        return <OfferForm key={offer?.id} request={request} offer={offer} proposalId={params.proposal} />;
       }}
     </RequestScreen>
   );
 }
 
-function OfferForm({ request, offer }: { request: RequestDetail; offer?: OfferView }) {
+interface OfferFormProps {
+  request: RequestDetail;
+  offer?: OfferView;
+  /** Of the proposed supplier whose offer is being finished. */
+  proposalId?: string;
+}
+
+function OfferForm({ request, offer, proposalId }: OfferFormProps) {
   const { t } = useTranslation();
   const today = useToday();
   const { company } = useUser();
@@ -61,8 +70,11 @@ function OfferForm({ request, offer }: { request: RequestDetail; offer?: OfferVi
   const uploads = useUploads({ request });
   const [suggested] = useState(offer ? undefined : newOfferValues(request, today));
   const suggestedSupplier = useSupplier(suggested?.supplierId).data;
+  const start = { ...offerValues(request, offer), ...suggested };
+  const resumed = ownProposals(request).find(({ id }) => id === proposalId);
   const form = useValidatedForm({
-    start: { ...offerValues(request, offer), ...suggested },
+    start,
+    entered: resumed && withDraft(start, request.lines, resumed),
     read: (values) => readOffer(request.lines, values),
     schema: OfferWithPrices,
     check: (input) =>
@@ -70,7 +82,9 @@ function OfferForm({ request, offer }: { request: RequestDetail; offer?: OfferVi
       checkRecoverableTax(input.recoverableTax, input.amount, input.currency) ??
       checkPrices(request.lines, input),
   });
-  const currency = useWatch({ control: form.control, name: 'currency' });
+  const [currency, supplierId] = useWatch({ control: form.control, name: ['currency', 'supplierId'] });
+  const draft = useOfferDraft({ request, form, uploads, proposalId });
+  const awaitsSupplier = draft.proposal?.status === 'waiting' && supplierId === '';
 
   return (
     <ActionForm
@@ -79,14 +93,22 @@ function OfferForm({ request, offer }: { request: RequestDetail; offer?: OfferVi
       uploads={uploads}
       write={(target, { prices, ...terms }) => {
         const input = { ...terms, lines: Object.values(prices) };
-        return offer ? requests.changeOffer(target, offer.id, input) : requests.addOffer(target, input);
+        if (offer) return requests.changeOffer(target, offer.id, input);
+        const fileIds = [...draft.earlierFiles.map(({ id }) => id), ...(terms.fileIds ?? [])];
+        return requests.addOffer(target, { ...input, fileIds, proposalId: draft.proposal?.id });
       }}
+      kept={draft.proposal && !draft.failed}
+      instead={awaitsSupplier ? <KeepForLater request={request} draft={draft} /> : undefined}
       submit={{
         label: t('offer.save'),
         availability: offer ? availabilityOf(offer, 'correct_offer') : availabilityOf(request, 'add_offer'),
       }}
     >
-      <SupplierField form={form} name="supplierId" start={offer?.supplier ?? suggestedSupplier} />
+      {offer ? (
+        <SupplierField form={form} name="supplierId" start={offer.supplier} />
+      ) : (
+        <OfferSupplier request={request} form={form} draft={draft} suggested={suggestedSupplier} />
+      )}
       <AmountFields form={form} request={request} estimate={suggested?.amount} />
       {currency !== company.currency && <Conversion form={form} currency={currency} />}
       <SideBySide shares={[3, 4]}>
@@ -97,6 +119,7 @@ function OfferForm({ request, offer }: { request: RequestDetail; offer?: OfferVi
       <TextField form={form} name="notes" label={t('offer.notes')} multiline />
       <FileField label={t('offer.quotation')} prompt={t('offer.attach')} uploads={uploads}>
         {offer && <FilesOf request={request} itemId={offer.id} />}
+        <FilesOf request={{ files: draft.earlierFiles }} itemId={null} />
       </FileField>
       <TaxField form={form} name="recoverableTax" currency={currency} />
       <OptionalField

@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import type { Uploads } from '@/components/files/uploads';
 import { useLeaveWhen } from '@/components/form/leave-when-done';
@@ -17,6 +17,10 @@ interface ActionFormProps<Values extends FieldValues, Input> extends PropsWithCh
   uploads?: Uploads;
   write: RequestWrite<Input, ShownRequest>;
   submit: Omit<SubmitControlProps, 'submission' | 'onShowSaved'>;
+  /** What is entered is kept as a draft, so leaving does not ask. */
+  kept?: boolean;
+  /** Takes the place of the button that saves, while the form cannot be saved yet. */
+  instead?: ReactNode;
 }
 
 /** A full-screen form for one action on a request. */
@@ -26,6 +30,8 @@ export function ActionForm<Values extends FieldValues, Input>({
   uploads,
   write,
   submit,
+  kept,
+  instead,
   children,
 }: ActionFormProps<Values, Input>) {
   const send = useRequestWrite(request, write);
@@ -47,18 +53,20 @@ export function ActionForm<Values extends FieldValues, Input>({
       <FormBody>{children}</FormBody>
       <ActionBar>
         <FieldErrorCount form={form} />
-        <SubmitControl
-          icon="check"
-          {...submit}
-          submission={{ ...submission, busy: submission.busy || saved }}
-          onShowSaved={showSaved}
-        />
+        {instead ?? (
+          <SubmitControl
+            icon="check"
+            {...submit}
+            submission={{ ...submission, busy: submission.busy || saved }}
+            onShowSaved={showSaved}
+          />
+        )}
       </ActionBar>
       <ReturnToRequest
         id={request.id}
         atGoodsIn={!isDetail(request)}
         saved={saved}
-        edited={isDirty || Boolean(uploads?.items.length)}
+        edited={!kept && (isDirty || Boolean(uploads?.items.length))}
         unanswered={submission.unanswered}
       />
     </>

@@ -7,10 +7,20 @@ import { OptionRow, PickerField } from '@/components/form/PickerField';
 import { showSupplierNote } from './supplier-labels';
 import { SupplierList } from './SupplierList';
 
+interface SupplierFieldProps<Values extends FieldValues> extends Pick<FieldProps<Values>, 'form' | 'name'> {
+  start?: OfferView['supplier'];
+  /** Shown while the field is empty, for a supplier that is not listed yet. */
+  proposedName?: string;
+  /** Takes what was looked for in the list. */
+  onPropose?: (searched: string) => void;
+}
+
 export function SupplierField<Values extends FieldValues>({
   start,
+  proposedName = '',
+  onPropose,
   ...props
-}: Pick<FieldProps<Values>, 'form' | 'name'> & { start?: OfferView['supplier'] }) {
+}: SupplierFieldProps<Values>) {
   const { t } = useTranslation();
   // The value also changes when someone else corrects the offer.
   const [known, setKnown] = useState(start ? [start] : []);
@@ -23,10 +33,18 @@ export function SupplierField<Values extends FieldValues>({
       label={t('offer.supplier')}
       icon="magnify"
       hint={chosen && showSupplierNote(chosen)}
-      nameOf={(id) => find(id)?.name ?? ''}
+      nameOf={(id) => find(id)?.name ?? proposedName}
     >
       {({ value, onPick }) => (
-        <SupplierList>
+        <SupplierList
+          onPropose={
+            onPropose &&
+            ((searched) => {
+              onPick(value);
+              onPropose(searched);
+            })
+          }
+        >
           {(supplier) => (
             <OptionRow
               option={{ id: supplier.id, title: supplier.name, note: showSupplierNote(supplier) }}

@@ -24,6 +24,7 @@ import { accountRoutes } from '../features/people/account-routes';
 import { delegationRoutes } from '../features/people/deputy-routes';
 import { peopleRoutes } from '../features/people/routes';
 import { watchReminders } from '../features/reminders/schedule';
+import { renewalRoutes } from '../features/renewals/routes';
 import { reportRoutes } from '../features/reports/routes';
 import { homeRoutes } from '../features/requests/home';
 import { requestRoutes } from '../features/requests/routes';
@@ -38,6 +39,7 @@ import { quotePageRoutes } from '../features/sourcing/quote-page-routes';
 import { sourcingRoutes } from '../features/sourcing/routes';
 import { spreadsheetRoutes } from '../features/spreadsheets/routes';
 import { suggestionRoutes } from '../features/suggestions/routes';
+import { supplierProposalRoutes } from '../features/suppliers/proposal-routes';
 import { supplierRoutes } from '../features/suppliers/routes';
 import { deliverWebhooks } from '../features/webhooks/delivery';
 import { webhookRoutes } from '../features/webhooks/routes';
@@ -66,6 +68,7 @@ const SIGNED_IN_ROUTES = [
   categoryRoutes,
   reviewRuleRoutes,
   supplierRoutes,
+  supplierProposalRoutes,
   homeRoutes,
   requestRoutes,
   suggestionRoutes,
@@ -78,6 +81,7 @@ const SIGNED_IN_ROUTES = [
   incomingInvoiceRoutes,
   paymentRoutes,
   evaluationRoutes,
+  renewalRoutes,
   dossierRoute,
   fileRoutes,
   notificationRoutes,

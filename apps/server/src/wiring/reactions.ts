@@ -3,6 +3,7 @@ import { recordStageStay } from '../features/figures/stage-times';
 import { reopenVoided } from '../features/incoming-invoices/change-status';
 import { notify } from '../features/notifications/notify';
 import { storeOrderRevision } from '../features/orders/revisions';
+import { noteRenewalAnswer, reopenRenewed } from '../features/renewals/reactions';
 import { scoreSupplier } from '../features/suppliers/scores';
 import { recordWebhooks } from '../features/webhooks/events';
 import { indexForSearch } from '../purchases/listing/search-index';
@@ -23,6 +24,8 @@ export const REACTIONS: Reaction[] = [
   appendToTimeline,
   recordDecision,
   recordRouting,
+  noteRenewalAnswer,
+  reopenRenewed,
   storeOrderRevision,
   indexForSearch,
   recordStageStay,

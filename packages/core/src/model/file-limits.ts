@@ -45,8 +45,11 @@ export function allowedExtension(name: string): FileExtension | undefined {
   return isAllowed(extension) ? extension : undefined;
 }
 
-export function checkUpload({ name, sizeBytes }: { name: string; sizeBytes: number }): CheckResult {
-  if (!allowedExtension(name)) return refuse('file_type_not_allowed', { path: 'file' });
+export function checkUpload(file: { name: string; sizeBytes: number }): CheckResult {
+  return allowedExtension(file.name) ? checkFileSize(file) : refuse('file_type_not_allowed', { path: 'file' });
+}
+
+export function checkFileSize({ sizeBytes }: { sizeBytes: number }): CheckResult {
   if (sizeBytes > MAX_FILE_BYTES) return refuse('file_too_large', { path: 'file' });
   return sizeBytes === 0 ? invalid('file', msg('file.empty')) : undefined;
 }

@@ -10,7 +10,17 @@ const NOTIFICATION_KINDS = ['action_needed', 'decided', 'stage_changed'] as cons
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 
 /** What it is about, for choosing an icon: a stage, or how things turned out. */
-const NOTIFICATION_TOPICS = [...STAGES, 'approved', 'rejected', 'returned', 'cancelled', 'stuck', 'comment'] as const;
+const NOTIFICATION_TOPICS = [
+  ...STAGES,
+  'approved',
+  'rejected',
+  'returned',
+  'cancelled',
+  'stuck',
+  'comment',
+  'renewal',
+  'supplier_proposal',
+] as const;
 export type NotificationTopic = (typeof NOTIFICATION_TOPICS)[number];
 
 export const Notification = z.object({

@@ -203,6 +203,12 @@ export interface Purchase {
   /** For a contract: the day on which it renews, and how many days before that notice must be given. */
   renewsOn: Day | null;
   noticeDays: number | null;
+  /** The request that this one renews. */
+  renewalOfId: string | null;
+  /** The request that renews this one, unless that has fallen through. */
+  renewalId: string | null;
+  /** The day on which someone chose not to renew it. */
+  letEndOn: Day | null;
   neededBy: Day;
   justification: string;
   estimatedTotal: Money;

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { toAmount } from '../money/money';
 import { Acting, AmountSchema, Named } from '../schemas/common';
+import type { Purchase } from './purchase';
 import type { Review, ReviewApproval } from './review';
 import { STAGES } from './stages-and-statuses';
 import { HOLD_CAUSES, TIMELINE_KINDS } from './vocabulary';
@@ -33,6 +34,8 @@ export const ReviewApprovalView = z.object({
 });
 
 const SealedFile = z.object({ id: z.string(), name: z.string(), sha256: z.string() });
+export const NumberedRequest = z.object({ id: z.string(), number: z.string() });
+export type NumberedRequest = z.infer<typeof NumberedRequest>;
 
 export const TimelineEntry = z.object({
   kind: z.enum(TIMELINE_KINDS),
@@ -58,7 +61,13 @@ export const TimelineEntry = z.object({
   /** The quantities and prices that were approved or changed. */
   lines: z.array(OrderLineView).optional(),
   /** The requests that a split or a reorder made, or the one that this was made from. */
-  requests: z.array(z.object({ id: z.string(), number: z.string() })).optional(),
+  requests: z.array(NumberedRequest).optional(),
+  renewsOn: z.string().optional(),
+  noticeDays: z.number().optional(),
+  /** On a first entry: the request that this one renews. */
+  renewalOf: NumberedRequest.optional(),
+  /** The request that was submitted to renew this one. */
+  renewedAs: NumberedRequest.optional(),
   /** The offers to which a split gave a new total. */
   offers: z.array(SplitOffer).optional(),
   /** The pre-approval that a linked request keeps from the one that it was made from. */
@@ -128,6 +137,11 @@ export function sealedReviews(all: readonly Review[]): Pick<TimelineEntry, 'revi
     approval ? { ruleId, name, ...approvalView(approval) } : [],
   );
   return reviews.length > 0 ? { reviews } : {};
+}
+
+/** A contract's renewal terms, for a timeline entry. */
+export function sealedRenewalTerms({ renewsOn, noticeDays }: Pick<Purchase, 'renewsOn' | 'noticeDays'>) {
+  return renewsOn === null ? {} : { renewsOn, noticeDays: noticeDays ?? 0 };
 }
 
 /** Those who entered or corrected an offer, here or on the request that it was split from. */

@@ -78,6 +78,7 @@ export const ORDER_ACTIONS = [
   'reorder',
 ] as const;
 export const QUOTE_ACTIONS = ['invite_suppliers'] as const;
+export const RENEWAL_ACTIONS = ['renew', 'let_end', 'undo_let_end'] as const;
 
 /** The buttons of one offer, invitation, delivery, invoice or payment. */
 export const ITEM_ACTIONS = {
@@ -102,6 +103,7 @@ export type ActionName =
   | RequestAction
   | (typeof ORDER_ACTIONS)[number]
   | (typeof QUOTE_ACTIONS)[number]
+  | (typeof RENEWAL_ACTIONS)[number]
   | (typeof ITEM_ACTIONS)[ItemKind][number];
 
 export const TIMELINE_KINDS = [
@@ -119,6 +121,10 @@ export const TIMELINE_KINDS = [
   'invitation_unconfirmed',
   'invitation_revoked',
   'quote_declined',
+  'supplier_proposed',
+  'proposal_accepted',
+  'proposal_declined',
+  'proposal_withdrawn',
   'offer_added',
   'offer_corrected',
   'offer_extended',
@@ -175,6 +181,10 @@ export const TIMELINE_KINDS = [
   'loss_accepted',
   'finance_closed',
   'evaluated',
+  'renewed',
+  'renewal_fell_through',
+  'let_end',
+  'let_end_undone',
   'commented',
   'file_attached',
   'file_deleted',

@@ -25,6 +25,7 @@ const NEXT_STEP: Partial<Record<TimelineKind, TaskAction>> = {
 
 const BUYERS_WORK: readonly TimelineKind[] = [
   'suppliers_invited',
+  'supplier_proposed',
   'offer_added',
   'offer_corrected',
   'offer_extended',

@@ -21,6 +21,7 @@ import { callsToAct } from './mailed-at-once';
 import { orderNotifications } from './order-recipients';
 import type { PurchaseUpdate } from './purchase-update';
 import { quoted, quotedWithAuthor } from './quoted-comment';
+import { toRenewalPeople } from './renewal-notifications';
 
 type Headline = Pick<NewNotification, 'kind' | 'topic' | 'title' | 'action' | 'forDailyMail'>;
 
@@ -217,7 +218,9 @@ export function notificationsFor(update: PurchaseUpdate, timeline: readonly Time
   const told = new Set([update.event?.actor.id]);
   const news = toRequester(update);
   const newWork = toNewAssignees(update, timeline);
-  const calls = [toSigners, toInviters, toReceivers, toFinance].flatMap((address) => address(update, timeline));
+  const calls = [toSigners, toInviters, toReceivers, toFinance, toRenewalPeople].flatMap((address) =>
+    address(update, timeline),
+  );
   // Each person gets the first that applies to them: mailed news, then calls to act, then other news. After a complete
   // delivery, new work goes first.
   const first = update.event?.kind === 'delivered' ? newWork : [];

@@ -5,9 +5,11 @@ import type { Purchase } from '../model/purchase';
 import { WORKING_STAGES } from '../model/stages-and-statuses';
 import { capacitiesOf, principalId, type Actor } from '../people/deputies';
 import { holds, type Person } from '../people/person';
+import type { WaitingSupplier } from '../sourcing/proposal-schemas';
 import { caseless } from '../text-matching';
 import { canDo } from '../workflow/assignment';
 import { deputiesOf, heldByOthers, overseers, stalledDecision, stalledLine, type StalledDecision } from './escalation';
+import { proposalLine, readersOf, renewalLine, type DueRenewal } from './open-questions';
 import type { OpenWork, ReminderLine } from './open-work';
 import { orderFollowUp } from './order-follow-up';
 import { REMINDER_TOPICS, reminderItemFor, type ReminderItem } from './reminder-items';
@@ -15,7 +17,7 @@ import { REMINDER_TOPICS, reminderItemFor, type ReminderItem } from './reminder-
 const MOST_LINES = 10;
 
 export interface ReminderSection {
-  topic: ReminderItem['topic'] | 'incoming' | 'stalled' | 'new_work' | 'news';
+  topic: ReminderItem['topic'] | 'renewal' | 'proposal' | 'incoming' | 'stalled' | 'new_work' | 'news';
   lines: ReminderLine[];
   /** How many lines were left out. */
   more: number;
@@ -43,6 +45,10 @@ function section<Item>(topic: ReminderSection['topic'], items: Item[], toLine: (
 const isCallToAct = ({ kind, topic }: NewNotification) =>
   kind === 'action_needed' && WORKING_STAGES.some((stage) => stage === topic);
 
+/** The mail lists these in sections of their own, for as long as they are open. */
+const isOpenQuestion = ({ kind, topic }: NewNotification) =>
+  kind === 'action_needed' && (topic === 'renewal' || topic === 'supplier_proposal');
+
 /** That an offer was selected is old news once the request has been approved, returned or stopped. */
 const isOutdated = ({ action, request }: UnmailedNotification) =>
   action === 'final_approve' && (request.stage !== 'final_approval' || request.status !== 'pending');
@@ -56,11 +62,14 @@ export class DailyDigest {
   /** Keyed by topic and by the task's person, department or role, so that one reader's items are quick to find. */
   private readonly items = new Map<string, FiledItem[]>();
   private readonly stalled: StalledDecision[] = [];
+  /** By the id of each reader. */
+  private readonly renewals = new Map<string, DueRenewal[]>();
   private readonly overseerIds: Set<string>;
 
   constructor(
     private readonly data: CompanyData,
     escalateTo: Person | undefined,
+    private readonly waitingSuppliers: WaitingSupplier[] = [],
   ) {
     this.overseerIds = new Set(overseers(escalateTo, data).map(({ id }) => id));
   }
@@ -73,6 +82,10 @@ export class DailyDigest {
       this.file(reminderItemFor(task, work, this.data), work);
     }
     this.file(orderFollowUp(work, this.data), work);
+  }
+
+  addRenewal(renewal: DueRenewal): void {
+    for (const id of readersOf(renewal, this.data)) this.renewals.set(id, [...(this.renewals.get(id) ?? []), renewal]);
   }
 
   private file(item: ReminderItem | undefined, work: OpenWork): void {
@@ -89,9 +102,21 @@ export class DailyDigest {
     const { data } = this;
     const stalled = this.overseerIds.has(person.id) ? heldByOthers(this.stalled, person, data) : [];
     return [
+      this.renewalSection(person, notifications),
       ...this.ownSections(person, notifications),
+      section('proposal', holds(person, 'admin') ? this.waitingSuppliers : [], proposalLine),
       section('stalled', stalled, (decision) => stalledLine(decision, person, data)),
     ].filter(({ lines }) => lines.length > 0);
+  }
+
+  /** A renewal is left out on the day on which it had a mail of its own. */
+  private renewalSection({ id }: Person, notifications: readonly UnmailedNotification[]): ReminderSection {
+    const { today } = this.data;
+    const unmailed = new Set(notifications.filter(isOpenQuestion).map(({ requestId }) => requestId));
+    const due = this.renewals
+      .get(id)
+      ?.filter((renewal) => renewal.remindedOn(id) !== today || unmailed.has(renewal.id));
+    return section('renewal', due ?? [], (renewal) => renewalLine(renewal, today));
   }
 
   private ownSections(person: Person, notifications: readonly UnmailedNotification[]): ReminderSection[] {
@@ -115,7 +140,9 @@ export class DailyDigest {
     const newWork = notifications
       .filter((notification) => isCallToAct(notification) && notification.stillWaits)
       .filter(({ requestId, topic }) => isFirstMention(taskKey(requestId, topic)));
-    const news = notifications.filter((notification) => !isCallToAct(notification) && !isOutdated(notification));
+    const news = notifications.filter(
+      (notification) => !isCallToAct(notification) && !isOpenQuestion(notification) && !isOutdated(notification),
+    );
     return [...reminders, section('new_work', newWork, notificationLine), section('news', news, notificationLine)];
   }
 

@@ -1,7 +1,7 @@
 import type { ActionContext } from '../model/action-context';
 import { actionResult, applyResult, type ActionResult, type Change } from '../model/action-result';
 import type { Purchase } from '../model/purchase';
-import { sealedReviews, toAskedReviews, type TimelineEntry } from '../model/timeline';
+import { sealedRenewalTerms, sealedReviews, toAskedReviews, type TimelineEntry } from '../model/timeline';
 import { toAmount } from '../money/money';
 import { aboutCategory } from './category';
 import { estimatedTotal } from './estimate';
@@ -31,7 +31,7 @@ export const aboutRequests = (requests: readonly Purchase[]) => ({
   requests: requests.map(({ id, number }) => ({ id, number })),
 });
 
-/** A request that keeps this one's requester, pre-approval and reviews, and starts at Offer. */
+/** A request that keeps this one's requester, pre-approval, reviews and renewal terms, and starts at Offer. */
 export function startLinkedRequest(
   context: ActionContext,
   { number, lines, offers }: Pick<Purchase, 'number' | 'lines' | 'offers'>,
@@ -48,13 +48,14 @@ export function startLinkedRequest(
     preApproval: preApprovalOf(origin, timeline),
     ...aboutCategory(categoryId, data),
     ...sealedReviews(reviews),
+    ...sealedRenewalTerms(origin),
     ...(reviews.length > 0 && { askedReviews: toAskedReviews(reviews) }),
   };
   const { enteredById } = origin;
   const alreadyInvoiced = event.kind === 'split_off' && timeline[0]?.alreadyInvoiced;
   const fromInvoice = { ...(enteredById && { enteredById }), ...(alreadyInvoiced && { alreadyInvoiced }) };
   return applyResult(
-    { ...context, purchase: { ...draft, stage: 'offer' } },
+    { ...context, purchase: { ...draft, ...sealedRenewalTerms(origin), stage: 'offer' } },
     actionResult(
       { ...event, ...aboutRequests([origin]), amount: toAmount(estimate), ...kept, ...fromInvoice },
       { status: 'pending', reachedOffer: true, enteredById, preApproval, reviews, groupId: groupIdOf(origin), offers },

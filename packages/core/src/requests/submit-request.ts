@@ -3,7 +3,7 @@ import type { RuleData } from '../model/action-context';
 import { actionResult, applyResult, type Change, type Effect } from '../model/action-result';
 import { checkNotPast } from '../model/input-checks';
 import type { Line, Offer } from '../model/purchase';
-import type { TimelineEntry } from '../model/timeline';
+import { sealedRenewalTerms, type TimelineEntry } from '../model/timeline';
 import { toAmount } from '../money/money';
 import { actingName } from '../people/deputies';
 import { holds, type Person } from '../people/person';
@@ -51,12 +51,10 @@ function submittedFields(content: RequestContent, requester: Person, { newId, no
   } as const;
 }
 
-const aboutSubmission = (
-  { estimatedTotal: estimate, categoryId }: ReturnType<typeof submittedFields>,
-  data: RuleData,
-) => ({
-  amount: toAmount(estimate),
-  ...aboutCategory(categoryId, data),
+const aboutSubmission = (fields: ReturnType<typeof submittedFields>, data: RuleData) => ({
+  amount: toAmount(fields.estimatedTotal),
+  ...aboutCategory(fields.categoryId, data),
+  ...sealedRenewalTerms(fields),
 });
 
 /** A line that asks for the same as before keeps its id, and with it the prices that were offered for it. */
@@ -86,7 +84,7 @@ export const resubmit: Effect<RequestContent> = ({ purchase, actor, data }, cont
   );
 };
 
-export interface Submission {
+export interface Submission extends Pick<TimelineEntry, 'renewalOf'> {
   id: string;
   number: string;
   content: RequestContent;
@@ -97,7 +95,7 @@ export interface Submission {
 
 export function submit(
   data: RuleData,
-  { id, number, content, attachments = [], fromInvoice }: Submission,
+  { id, number, content, attachments = [], fromInvoice, renewalOf }: Submission,
 ): Change | Refusal {
   const { requester } = data;
   const { by, ...aboutInvoice } = fromInvoice ?? { by: requester };
@@ -109,8 +107,8 @@ export function submit(
   const entered = by.id !== requester.id && { enteredById: by.id };
   const context = { purchase: draft, actor: entered ? { ...by, onBehalfOf: actingName(requester) } : by, data };
   const submitted = actionResult(
-    { kind: 'submitted', ...aboutSubmission(fields, data), ...aboutInvoice, ...entered },
-    { ...fields, ...entered },
+    { kind: 'submitted', ...aboutSubmission(fields, data), ...aboutInvoice, ...entered, renewalOf },
+    { ...fields, ...entered, renewalOfId: renewalOf?.id ?? null },
   );
   const done = withAttachments(context, submitted, attachments);
   return done.ok ? applyResult(context, done) : done;

@@ -38,7 +38,11 @@ export function offersAfterChoosing(chosen: Offer, purchase: Purchase, data: Rul
   });
 }
 
-export function checkSupplier(supplierId: string, { suppliers }: RuleData, path = 'supplierId'): CheckResult {
+export function checkSupplier(
+  supplierId: string,
+  { suppliers }: Pick<RuleData, 'suppliers'>,
+  path = 'supplierId',
+): CheckResult {
   const supplier = suppliers.find(({ id }) => id === supplierId);
   if (!supplier) return invalid(path, msg('sourcing.unknownSupplier'));
   if (supplier.active) return undefined;

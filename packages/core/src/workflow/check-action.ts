@@ -56,6 +56,9 @@ export function permission(name: ActionName, context: ActionContext): Permission
     .reduce((best, other) => (other.progress > best.progress ? other : best));
 }
 
+/** Whoever may add an offer may propose its supplier. */
+export const checkMayProposeSupplier = (context: ActionContext) => permission('add_offer', context).refusal;
+
 /** Those of the actions whose buttons this person is shown, enabled or not. */
 export function offeredActions<Name extends ActionName>(names: readonly Name[], context: ActionContext) {
   return names

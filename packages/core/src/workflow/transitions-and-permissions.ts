@@ -38,6 +38,7 @@ import { actionResult, type Effect } from '../model/action-result';
 import { isNotVoided } from '../model/entries';
 import { hasRoomFor, hasRoomToCorrect } from '../model/entry-limits';
 import type { Stage } from '../model/stages-and-statuses';
+import type { NumberedRequest } from '../model/timeline';
 import type { ActionName, ItemKind } from '../model/vocabulary';
 import {
   aChangeWaits,
@@ -63,6 +64,15 @@ import {
 } from '../orders/order-actions';
 import type { ConfirmationInput, EndOrderInput, OrderChangeInput, OrderInput } from '../orders/schemas';
 import { holds, type Role } from '../people/person';
+import {
+  answersForRenewal,
+  isEnding,
+  letEnd,
+  mayRaiseRequests,
+  renew,
+  renewalIsOpen,
+  undoLetEnd,
+} from '../renewals/renewal-actions';
 import { companyHasCategories, correctCategory, type CategoryCorrection } from '../requests/category';
 import type { Linking } from '../requests/linked-requests';
 import { resubmit, type RequestContent } from '../requests/submit-request';
@@ -144,6 +154,9 @@ export interface ActionInputs {
   void_payment: CommentInput;
   close_finance: CommentInput;
   evaluate: EvaluationInput;
+  renew: NumberedRequest;
+  let_end: CommentInput;
+  undo_let_end: unknown;
 }
 
 type ActorCheck = (context: ActionContext) => boolean;
@@ -325,4 +338,8 @@ export const TRANSITIONS: { [Name in ActionName]: Transition<ActionInputs[Name]>
   close_finance: { by: { finance, evaluation: finance, done: finance }, when: canBeClosed, effect: closeFinance },
 
   evaluate: { by: { evaluation: buyer }, effect: evaluate },
+
+  renew: { by: onceApproved(answersForRenewal), when: renewalIsOpen, guards: [mayRaiseRequests], effect: renew },
+  let_end: { by: onceApproved(answersForRenewal), when: renewalIsOpen, effect: letEnd },
+  undo_let_end: { by: onceApproved(answersForRenewal), when: isEnding, effect: undoLetEnd },
 };

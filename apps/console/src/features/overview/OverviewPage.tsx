@@ -21,6 +21,7 @@ import { ChartSkeleton } from '../reports/charts/parts';
 import { NothingWaiting, waitingColumns } from '../reports/waiting-columns';
 import { REQUEST_ROW_PROPS } from '../requests/request-columns';
 import { Checklist } from '../setup/Checklist';
+import { ProposedSuppliers } from '../suppliers/ProposedSuppliers';
 import { KeyFigures, KeyFiguresSkeleton } from './KeyFigures';
 import { NeedsAttention } from './NeedsAttention';
 
@@ -59,6 +60,7 @@ export function OverviewPage() {
         )}
       </Loaded>
       <NeedsAttention />
+      <ProposedSuppliers />
       <Grid>
         <Grid.Col span={{ base: 12, lg: 6, xl: 7 }} display="grid">
           <Card title={t('budgetsReport.chartTitle')} aside={<BudgetLegend />}>

@@ -17,6 +17,7 @@ import { EMPTY_CELL } from '../../ui/format';
 import { t } from '../../ui/messages';
 import { EmptyState } from '../../ui/states';
 import { usePagedList } from '../../ui/usePagedList';
+import { ProposedSuppliers } from './ProposedSuppliers';
 import { Score } from './Score';
 import { SupplierDrawer } from './SupplierDrawer';
 
@@ -68,6 +69,7 @@ export function SuppliersPage() {
           onAdd={() => setAdding(true)}
         />
       </PageHeader>
+      <ProposedSuppliers />
       <FilterBar>
         <SearchBox
           placeholder={t('suppliersPage.searchHint')}

@@ -22,6 +22,7 @@ import { order } from './order';
 import { orderChanges, wasChanged } from './order-changes';
 import type { DossierRecord } from './record';
 import { reviews } from './reviews';
+import { renewalTerms } from './renewal';
 import { invitations, offers } from './sourcing';
 
 function summary(request: RequestDetail): Block[] {
@@ -90,6 +91,7 @@ export function dossierDocument(record: DossierRecord): Content {
     deliveries,
     invoicesAndPayments,
     evaluation,
+    renewalTerms,
     files,
     history,
   ];

@@ -73,6 +73,7 @@ export async function recordIncoming(
   id: string,
   { requestId, version, ...overrides }: RecordIncomingInput,
   once: Once = { key: undefined, operation: '' },
+  { evenIfClosed = false } = {},
 ): Promise<RequestDetail> {
   const { db } = services;
   const stored = await loadInvoice(db, id);
@@ -84,7 +85,8 @@ export async function recordIncoming(
       body: { version, fileIds: overrides.fileIds },
       async intent(request) {
         const invoice = await lockInvoice(db, id);
-        enforce(checkOpen(invoice) ?? (isApproved(request.purchase) ? undefined : refuse('wrong_stage')));
+        if (!evenIfClosed) enforce(checkOpen(invoice));
+        if (!isApproved(request.purchase)) enforce(refuse('wrong_stage'));
         const input = inputFor(await lookUpContext(db, request.data, invoice, { request }), overrides);
         return {
           name: 'record_invoice',

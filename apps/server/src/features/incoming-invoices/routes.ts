@@ -15,9 +15,10 @@ import { checkIsFinance, dismissInvoice, matchInvoice, reopenInvoice } from './c
 import { loadForDownload, sendReadable } from './document';
 import { listInvoices, overviewOf } from './list';
 import { recordIncoming, recordReady } from './record';
+import { recordFile } from './record-file';
 import { startRequest } from './start-request';
 import { loadWithAllLines } from './stored-invoices';
-import { addUpload } from './upload';
+import { addUpload, receiveForm } from './upload';
 import { viewOf } from './view';
 
 /** An upload is held in memory until it has been read. */
@@ -44,7 +45,10 @@ export function incomingInvoiceRoutes(app: Http, services: Services): void {
   app.post(
     '/incoming-invoices',
     { onRequest: finance, schema: { querystring: core.AddInvoicesQuery, response: { 200: core.AddedInvoices } } },
-    (request) => withinLimit(request, core.MAX_FILE_BYTES, () => addUpload(services, request, request.query)),
+    (request) =>
+      withinLimit(request, core.MAX_FILE_BYTES, async () =>
+        addUpload(services, request, (await receiveForm(request)).file, request.query),
+      ),
   );
 
   app.get(
@@ -81,6 +85,12 @@ export function incomingInvoiceRoutes(app: Http, services: Services): void {
     '/incoming-invoices/record',
     { onRequest: finance, schema: { body: core.RecordReadyInput, response: { 200: core.RecordedReady } } },
     (request) => recordReady(ownShare(request), request.caller, request.body),
+  );
+
+  app.post(
+    '/incoming-invoices/record-file',
+    { onRequest: finance, schema: { headers: FingerprintedHeaders, response: { 200: core.RequestDetail } } },
+    (request) => withinLimit(request, core.MAX_FILE_BYTES, () => recordFile(services, request, request.headers)),
   );
 
   app.post(

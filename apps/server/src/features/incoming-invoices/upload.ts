@@ -40,26 +40,35 @@ async function checkDailyLimit(db: Database, { person, company: { now } }: Calle
 }
 
 /** Reads one byte more than the limit, so that the reader can tell a file that is too large. */
-async function receiveFile(request: FastifyRequest): Promise<NamedFile> {
-  const limits = { fileSize: MAX_FILE_BYTES + 1, files: 1, fields: 10, fieldSize: 1024 };
+export async function receiveForm(request: FastifyRequest) {
+  if (leastFileBytes(request) > MAX_FILE_BYTES) enforce(refuse('file_too_large', { path: 'file' }));
+  const fields = new Map<string, string>();
+  const limits = { fileSize: MAX_FILE_BYTES + 1, files: 1, fields: 10, fieldSize: 4096 };
+  const options = { limits, throwFileSizeLimit: false };
   async function readForm() {
     let file: NamedFile | undefined;
-    for await (const part of request.files({ limits, throwFileSizeLimit: false }))
-      file = { name: part.filename || '', bytes: await part.toBuffer() };
+    for await (const part of request.parts(options)) {
+      if (part.type === 'file') file = { name: part.filename || '', bytes: await part.toBuffer() };
+      else if (typeof part.value === 'string') fields.set(part.fieldname, part.value);
+    }
     return file;
   }
   // If the caller has disconnected, reading their form would wait for ever.
   request.call.signal.throwIfAborted();
   const file = await readForm().catch(() => undefined);
   if (!file) throw new Refused(invalid('file', msg('upload.malformed')));
-  return file;
+  return { file: { ...file, name: fields.get('name') ?? file.name }, fields };
 }
 
-export async function addUpload(services: Services, request: FastifyRequest, { dryRun, requestId }: AddInvoicesQuery) {
+export async function addUpload(
+  services: Services,
+  request: FastifyRequest,
+  file: NamedFile,
+  { dryRun, requestId }: AddInvoicesQuery,
+) {
   const { db } = services;
   const { caller, call } = request;
   const isKey: boolean = caller instanceof KeyCaller;
-  if (leastFileBytes(request) > MAX_FILE_BYTES) enforce(refuse('file_too_large', { path: 'file' }));
   if (isKey && requestId) enforce(refuse('not_allowed', { message: msg('apiKey.only.add_invoices') }));
   if (!dryRun) enforce(await checkDailyLimit(db, caller));
 
@@ -68,7 +77,6 @@ export async function addUpload(services: Services, request: FastifyRequest, { d
     { ...services, workers: forCall(services.workers, call) },
     { company: caller.company, by: caller.person, dryRun, orderNumber },
   );
-  const file = await receiveFile(request);
   await intake.add(file);
 
   const [first] = intake.problems;

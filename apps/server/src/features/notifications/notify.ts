@@ -15,6 +15,13 @@ function whyMailed({ person, kind, topic }: NewNotification, { requesterId }: Pu
   return person.id === requesterId ? 'requester' : 'involved';
 }
 
+/** Administrators answer a proposed supplier in the console. */
+function linkFor({ kind, topic }: NewNotification, { id }: Purchase, publicUrl: string): Mail['link'] {
+  return kind === 'action_needed' && topic === 'supplier_proposal'
+    ? { label: t('notificationMail.openConsole'), url: `${publicUrl}/console/suppliers` }
+    : { label: t('notificationMail.open'), url: `${publicUrl}/app/requests/${id}` };
+}
+
 function toMail(notification: NewNotification, purchase: Purchase, company: string, publicUrl: string): Mail {
   const { person } = notification;
   const title = t(notification.title);
@@ -24,7 +31,7 @@ function toMail(notification: NewNotification, purchase: Purchase, company: stri
     sender: company,
     heading: title,
     paragraphs: t(notification.body).split('\n'),
-    link: { label: t('notificationMail.open'), url: `${publicUrl}/app/requests/${purchase.id}` },
+    link: linkFor(notification, purchase, publicUrl),
     footnote: t(`notificationMail.footnote.${whyMailed(notification, purchase)}`),
   };
 }

@@ -1,4 +1,4 @@
-import { formatDay, type ReminderSection } from '@countersign/core';
+import { formatDay, type ReminderLine, type ReminderSection } from '@countersign/core';
 import type { Caller } from '../../company/caller';
 import type { Mail } from '../../platform/mail/mail-types';
 import { t } from '../../platform/messages';
@@ -7,7 +7,8 @@ const WAITING = 'requests?waiting=true';
 const MOST_IN_SUBJECT = 3;
 
 /** The screen of the app that has each topic's whole list. */
-const FULL_LISTS: Record<Exclude<ReminderSection['topic'], 'incoming'>, string> = {
+const FULL_LISTS: Record<Exclude<ReminderSection['topic'], 'incoming' | 'proposal'>, string> = {
+  renewal: '',
   expiring: 'requests?status=pending',
   decision: WAITING,
   unordered: `${WAITING}&stage=delivery`,
@@ -35,13 +36,20 @@ function subjectOf(sections: ReminderSection[]): string {
 export function dailyMail({ person, company }: Caller, sections: ReminderSection[], publicUrl: string): Mail {
   const app = `${publicUrl}/app/`;
   const incoming = `${publicUrl}/console/incoming-invoices`;
+  const proposal = `${publicUrl}/console/suppliers`;
   function listed({ topic, lines, more }: ReminderSection) {
-    const items = lines.map(({ requestId, incomingId, label, notes }) => ({
-      label: t(label),
-      note: notes.flatMap((note) => t(note).split('\n')).join(' · '),
-      url: incomingId ? `${incoming}/${incomingId}` : app + (requestId ? `requests/${requestId}` : ''),
+    const inConsole = topic === 'incoming' || topic === 'proposal';
+    const fullList = inConsole ? { incoming, proposal }[topic] : app + FULL_LISTS[topic];
+    function urlOf({ requestId, incomingId }: ReminderLine): string {
+      if (incomingId) return `${incoming}/${incomingId}`;
+      if (requestId) return `${app}requests/${requestId}`;
+      return inConsole ? fullList : app;
+    }
+    const items = lines.map((line) => ({
+      label: t(line.label),
+      note: line.notes.flatMap((note) => t(note).split('\n')).join(' · '),
+      url: urlOf(line),
     }));
-    const fullList = topic === 'incoming' ? incoming : app + FULL_LISTS[topic];
     if (more > 0) items.push({ label: t('dailyMail.more', { more }), note: '', url: fullList });
     return { heading: t(`dailyMail.section.${topic}`), items };
   }

@@ -5,33 +5,15 @@ import { MINUTE } from '@countersign/core';
 import { pino } from 'pino';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { startStandIn } from '../../../../../dev/stand-in';
+import { mailsAfter, roundOf } from '../../../../../test/support/daily-mails';
 import { mailOrder } from '../../../../../test/support/priced-order';
 import { post } from '../../../../../test/support/quoting';
 import { newDatabaseUrl } from '../../../../../test/support/server';
 import { BECAUSE, REJECT, startStory } from '../../../../../test/support/stories';
 import { connect } from '../../platform/database/connect';
 import { mailText } from '../../platform/mail/layout';
-import { sendReminders } from './send-reminders';
 
 // Every story begins on a Monday, at ten in Berlin.
-
-async function roundOf(services, { state = 'sent' } = {}) {
-  const mails = [];
-  const underWay = [];
-  const send = (mail) => (mails.push(mail), { state });
-  await sendReminders({ ...services, mailer: { send, deliver: send } }, (mail) => underWay.push(mail.send()));
-  await Promise.all(underWay);
-  return mails;
-}
-
-/** By first name, the lines of each mail that is sent so many days on. */
-async function mailsAfter({ passDays, services }, days) {
-  await passDays(days);
-  const linesOf = ({ heading, items }) =>
-    items.map(({ label, note }) => [heading, label.replace(/^PR-\S+ · /, ''), note].join(' | '));
-  const mails = await roundOf(services);
-  return Object.fromEntries(mails.map(({ to, sections }) => [to.name.split(' ')[0], sections.flatMap(linesOf)]));
-}
 
 const SELECTED = expect.stringContaining('Since your last mail | An offer was selected');
 

@@ -3,6 +3,7 @@ import { repeatWhileServing } from '../../platform/http/repeat-while-serving';
 import type { Http } from '../../platform/http/server';
 import { mailTracker } from '../../platform/mail/tracking';
 import type { Services } from '../../purchases/services';
+import { remindOfRenewals } from '../renewals/remind';
 import { sendReminders } from './send-reminders';
 
 export function watchReminders(app: Http, services: Services): void {
@@ -13,5 +14,12 @@ export function watchReminders(app: Http, services: Services): void {
     done();
   });
   const track = mailTracker(app, services.mailer);
-  repeatWhileServing(app, MINUTE, () => sendReminders(services, track, stopping.signal));
+  // Renewals go first, so that the daily mail knows of those that have just had a mail of their own.
+  repeatWhileServing(app, MINUTE, async () => {
+    try {
+      await remindOfRenewals(services);
+    } finally {
+      await sendReminders(services, track, stopping.signal);
+    }
+  });
 }

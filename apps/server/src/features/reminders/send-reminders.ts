@@ -8,6 +8,8 @@ import type { MailTracker } from '../../platform/mail/tracking';
 import type { Services, WriteServices } from '../../purchases/services';
 import { unrecordedInvoices } from '../incoming-invoices/reminder';
 import { lastNotificationSeq } from '../notifications/mail-choice';
+import { dueRenewals } from '../renewals/list';
+import { waitingSuppliers } from '../suppliers/proposal-views';
 import { dailyMail } from './daily-mail';
 import { allOpenWork } from './open-work';
 import { markMailed, unmailedNotifications, withUnmailed } from './unmailed-notifications';
@@ -36,7 +38,8 @@ async function prepareRound(db: Database, company: CompanySnapshot): Promise<Rou
   // The lock waits out writes that are under way, so no notification can turn up later with a lower number.
   const lastSeq = await db.write(() => db.lock(COMPANY_LOCK).then(() => lastNotificationSeq(db)));
   const escalateTo = company.escalateToId ? await loadPerson(db, company.escalateToId) : undefined;
-  const digest = new DailyDigest(company, escalateTo);
+  const digest = new DailyDigest(company, escalateTo, await waitingSuppliers(db));
+  for (const renewal of await dueRenewals(db, company)) digest.addRenewal(renewal);
   for await (const work of allOpenWork(db)) digest.add(work);
   return { company, digest, incoming: await unrecordedInvoices(db, company), lastSeq };
 }

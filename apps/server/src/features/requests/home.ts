@@ -6,6 +6,7 @@ import { longestWaiting } from '../../purchases/tasks/longest-waiting';
 import { countWaiting } from '../../purchases/tasks/waiting-counts';
 import { departmentBudget } from '../budgets/load-budgets';
 import { countUnread } from '../notifications/unread-counts';
+import { renewalsDueFor } from '../renewals/list';
 
 const RECENT_REQUESTS = 5;
 
@@ -18,6 +19,7 @@ export function homeRoutes(app: Http, { db }: Services): void {
       ...counts,
       oldestWaitingSince: oldest ? toTimestamp(Math.min(oldest.since, now)) : null,
       oldestWaiting: oldest ? await listedRequest(db, oldest.requestSeq, today) : null,
+      renewals: await renewalsDueFor(db, caller),
       recent: (await listRequests(db, caller, { mine: true, limit: RECENT_REQUESTS })).items,
       unread: await countUnread(db, caller.person.id),
       budget: await departmentBudget(db, caller),

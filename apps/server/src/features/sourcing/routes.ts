@@ -3,6 +3,7 @@ import type { Http } from '../../platform/http/server';
 import { actionRouter, onItem, onRequest, version, versionAndWarnings } from '../../purchases/actions/action-route';
 import { prepareLinking } from '../../purchases/actions/linking';
 import type { Services } from '../../purchases/services';
+import { removeProposal } from '../suppliers/propose';
 import { invitationMailing } from './invitation-mail';
 
 export function sourcingRoutes(app: Http, services: Services): void {
@@ -17,7 +18,15 @@ export function sourcingRoutes(app: Http, services: Services): void {
   });
   route('POST', '/quote-invitations/:itemId/revoke', core.Versioned, onItem('revoke_invitation'));
 
-  route('POST', '/offers', core.OfferInput.safeExtend(version), onRequest('add_offer'));
+  route(
+    'POST',
+    '/offers',
+    core.OfferInput.safeExtend({ ...version, ...core.FinishedProposal.shape }),
+    onRequest('add_offer'),
+    {
+      followUp: (request, { proposalId }) => removeProposal(services, request, proposalId),
+    },
+  );
   route('PATCH', '/offers/:itemId', core.OfferChange.extend(version), (input, itemId, request) => ({
     name: core.offerAction(request, itemId, input),
     input,

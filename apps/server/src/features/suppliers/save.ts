@@ -14,13 +14,13 @@ import { indexNewNames } from '../../purchases/listing/search-index';
 import type { Administration } from '../administration/administer';
 import { overwriting, saveOne, type Edit, type OpenListEditor } from '../administration/list-editor';
 import { checkVersion, listedColumns } from '../administration/list-records';
+import { answerProposalsOf } from './answer-proposals';
 import { SupplierMatcher } from './matching';
 import { NO_SCORES } from './scores';
 
-async function save(
-  { services: { db }, audit, changed }: Administration,
-  edits: readonly Edit<Supplier>[],
-): Promise<void> {
+async function save(administration: Administration, edits: readonly Edit<Supplier>[]): Promise<void> {
+  const { audit, changed } = administration;
+  const { db } = administration.services;
   const rows = edits.map(({ after }) => {
     const { name, taxNumber, category, email, address, paymentDays } = after;
     return {
@@ -50,6 +50,10 @@ async function save(
       before: before && flatSupplier(before),
       after: flatSupplier(after),
     })),
+  );
+  await answerProposalsOf(
+    administration,
+    edits.map(({ after }) => after),
   );
 }
 

@@ -62,6 +62,8 @@ function repairsAt(now: Instant, today: Day): Repair[] {
   return [
     deleting('remindedDays', sql`day > ${today}`),
     deleting('dailyMails', sql`day > ${today}`),
+    deleting('renewalReminders', sql`"remindedOn" > ${today}`),
+    reset('supplierProposals', 'proposedAt'),
     drop('manualReminders', 'remindedAt'),
     reset('invitations', 'remindedAt', { among: sql`"requestSeq" in ${openRequests}` }),
     reset('waitingSince', 'since', {

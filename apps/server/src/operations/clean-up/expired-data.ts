@@ -3,6 +3,7 @@ import { DAY, HOUR } from '@countersign/core';
 import { sweepOrderLinks } from '../../features/orders/order-links';
 import { sweepSignIn } from '../../features/sign-in/clean-up';
 import { FILE_TABLES } from '../../platform/database/tables';
+import { sweepProposals } from '../../features/suppliers/proposal-store';
 import { batchesOf } from '../../platform/event-loop-turns';
 import { repeatWhileServing } from '../../platform/http/repeat-while-serving';
 import type { Http } from '../../platform/http/server';
@@ -54,7 +55,7 @@ export async function sweepUploads(services: Services): Promise<void> {
 }
 
 /** Each is safe to run in several processes at once. */
-const SWEEPS = [sweepSignIn, sweepSetupLinks, sweepOrderLinks, sweepIdempotencyKeys, sweepUploads];
+const SWEEPS = [sweepSignIn, sweepSetupLinks, sweepOrderLinks, sweepProposals, sweepIdempotencyKeys, sweepUploads];
 
 export function sweepWhileServing(app: Http, services: Services): void {
   for (const sweep of SWEEPS) repeatWhileServing(app, HOUR, () => sweep(services));

@@ -21,6 +21,7 @@ import { ORDER_CHECKS } from './order-mismatches';
 import { checkOrderRevisions } from './order-revisions';
 import { PAYABLE_CHECKS } from './payable-mismatches';
 import { REVIEW_CHECKS } from './review-mismatches';
+import { checkRenewal } from './renewal-mismatches';
 import type { VerifyContext } from './verify-context';
 
 const CHECKS = [
@@ -32,6 +33,7 @@ const CHECKS = [
   checkApprovalRates,
   checkMissedDates,
   checkOrderRevisions,
+  checkRenewal,
 ];
 
 async function readHistory(db: Database, company: CompanySnapshot): Promise<CompanyHistory> {

@@ -35,6 +35,12 @@ export const onItem =
   <Name extends ActionName>(name: Name) =>
   (input: ActionInputs[Name], itemId: string) => ({ name, input, itemId });
 
+interface RouteOptions<Body> extends Pick<Action<ActionName>, 'startsRequests'> {
+  openToReceivers?: boolean;
+  /** Runs in the same transaction, unless the call repeats an earlier one. */
+  followUp?: (changed: RequestWithActor, body: Body) => Promise<void>;
+}
+
 /** Gives a function that adds one action's route under `/requests/:id`. */
 export function actionRouter(app: Http, services: Services) {
   return function route<Body extends ActionBody, Name extends ActionName>(
@@ -42,7 +48,7 @@ export function actionRouter(app: Http, services: Services) {
     path: string,
     schema: z.ZodType<Body>,
     intent: (input: Body, itemId: string, request: RequestWithActor) => Intent<Name> | Promise<Intent<Name>>,
-    options?: Pick<Action<Name>, 'followUp' | 'startsRequests'> & { openToReceivers?: boolean },
+    options?: RouteOptions<NoInfer<Body>>,
   ) {
     const response = { 200: options?.openToReceivers ? GoodsInAnswer : RequestDetail };
     const run: typeof actOnGoods = options?.openToReceivers ? actOnGoods : act;
@@ -58,7 +64,8 @@ export function actionRouter(app: Http, services: Services) {
           ...onceOf(call.headers, id + path.replace(':itemId', itemId)),
           body,
           intent: (request) => intent(body, itemId, request),
-          ...options,
+          startsRequests: options?.startsRequests,
+          followUp: async (changed) => options?.followUp?.(changed, body),
         });
       },
     });

@@ -22,16 +22,20 @@ import { insertPurchase } from '../store/save-purchase';
 import { readTimeline } from '../store/timeline';
 import { react } from './run-reactions';
 
-const groupOf = prepared((query, id: Given<string>) =>
-  query.selectFrom('requests').select('groupId').where('id', '=', id),
+const linkOf = prepared((query, id: Given<string>) =>
+  query
+    .selectFrom('requests')
+    .select((eb) => eb.fn.coalesce('groupId', 'renewalOfId').as('otherId'))
+    .where('id', '=', id),
 );
 
 /**
  * A write to a linked request reads and updates its whole group, so it runs alone. Two parts could otherwise be approved
- * at once, each against the other's old total. Call it first in the transaction.
+ * at once, each against the other's old total. A write to a renewal runs alone too, since it can reopen the request that
+ * it renews. Call it first in the transaction.
  */
 export async function lockIfLinked(db: Database, requestId: string, startsRequests = false): Promise<void> {
-  if (db.dialect.lock && (startsRequests || (await groupOf(db, requestId))[0]?.groupId)) await db.lock(COMPANY_LOCK);
+  if (db.dialect.lock && (startsRequests || (await linkOf(db, requestId))[0]?.otherId)) await db.lock(COMPANY_LOCK);
 }
 
 /** What an action needs in order to start this many linked requests. A refusal gives the numbers back. */

@@ -17,7 +17,7 @@ import { COMPANY_LOCK, currentSnapshot } from '../../company/snapshot';
 import type { Database } from '../../platform/database/database';
 import { accepted, Refused } from '../../platform/http/refused';
 import { t } from '../../platform/messages';
-import type { LoadedRequest, RequestWithActor, Services } from '../services';
+import type { LoadedRequest, RequestWithActor, Services, WriteServices } from '../services';
 import { loadForGoodsIn, loadPurchase, loadVisible, type GoodsInRequest } from '../store/load-purchase';
 import { updatePurchase } from '../store/save-purchase';
 import { lockIfLinked, saveCreated, updateLinked, withNewLinks } from './linking';
@@ -57,7 +57,7 @@ export function writeOn<Result>(db: Database, requestId: string, work: () => Pro
 }
 
 /** Inside `writeOn`: loads the request, whoever may see it. */
-export async function loadById(services: Services, requestId: string): Promise<LoadedRequest> {
+export async function loadById(services: WriteServices, requestId: string): Promise<LoadedRequest> {
   const { db } = services;
   const row = await db.query.selectFrom('requests').selectAll().where('id', '=', requestId).executeTakeFirstOrThrow();
   return loadPurchase(db, row, await currentSnapshot(services));
@@ -96,7 +96,7 @@ export async function openForGoodsIn(db: Database, caller: Caller, requestId: st
  * before. It is recorded too, but people are told only how things stand after both.
  */
 export async function commitChange<Open extends LoadedRequest>(
-  services: Services,
+  services: WriteServices,
   request: Open,
   outcome: Change | Refusal,
   interim?: Change,

@@ -3,7 +3,7 @@ import type { Database } from '../../platform/database/database';
 import { prepared, type Given } from '../../platform/database/prepared';
 import { only } from '../../platform/database/rows';
 import { bit, type Row } from '../../platform/database/tables';
-import type { Reaction, StoredPurchase } from '../services';
+import type { LoadedRequest, Reaction, StoredPurchase } from '../services';
 
 type Routing = Row<'routings'>;
 
@@ -40,6 +40,13 @@ export const recordRouting: Reaction = async ({ db }, { seq, event, tasks, after
   const routings = Array.from(userIds, (userId) => ({ requestSeq: seq, userId, fromElsewhere, stage, status }));
   if (routings.length > 0) await addRoutings(db, routings);
 };
+
+/** Shows the request to its cost centre's owner, who may have taken over since it was reviewed. */
+export async function routeToOwner(db: Database, { seq, purchase, data }: LoadedRequest): Promise<void> {
+  const { costCentre, stage, status } = purchase;
+  const userId = data.ownerIds.get(caseless(costCentre));
+  if (userId) await addRoutings(db, [{ requestSeq: seq, userId, fromElsewhere: 1, stage, status }]);
+}
 
 /** Lets a pre-approver who leaves a department still find the requests that were sent to them there. */
 export async function keepRoutedVisible(db: Database, { id, department }: Person): Promise<void> {

@@ -3,6 +3,7 @@ import {
   countedAmount,
   findSelectedOffer,
   fold,
+  noticeDueOn,
   orderProgress,
   reachOf,
   totalOf,
@@ -27,6 +28,7 @@ export function summaryColumns(purchase: Purchase) {
     hasOrderChanges: bit(purchase.orderChanges.length > 0),
     hasReturns: bit(purchase.returns.length > 0),
     countsAs: countsAs ? JSON.stringify(countsAs) : null,
+    noticeDueOn: noticeDueOn(purchase),
     ...orderProgress(purchase),
   };
 }
@@ -48,6 +50,9 @@ function toRow(purchase: Purchase): RequestColumns {
     suggestedSupplierId: purchase.suggestedSupplierId,
     renewsOn: purchase.renewsOn,
     noticeDays: purchase.noticeDays,
+    renewalOfId: purchase.renewalOfId,
+    renewalId: purchase.renewalId,
+    letEndOn: purchase.letEndOn,
     titleMatch: fold(purchase.title),
     currency: purchase.estimatedTotal.currency,
     neededBy: purchase.neededBy,

@@ -22,6 +22,7 @@ import { fileItem } from './file-view';
 import { financeView } from './finance-view';
 import { linkedView } from './linked-view';
 import { orderView } from './order-view';
+import { renewalView, type RenewalContext } from './renewal-view';
 import type { RequestDetail } from './schemas';
 import { signaturesView } from './signatures-view';
 import { offerView, quotesView, type OfferContext } from './sourcing-view';
@@ -51,7 +52,10 @@ export function requestRow(header: Header, requester: Named, total: Money): Requ
 }
 
 /** The parts of a detail that have to be looked up. */
-export type DecisionContext = Pick<RequestDetail, 'budget' | 'warnings'> & OfferContext;
+export type DecisionContext = Pick<RequestDetail, 'budget' | 'warnings'> &
+  Partial<Pick<RequestDetail, 'supplierProposals'>> &
+  OfferContext &
+  RenewalContext;
 
 /** The purchase as one person sees it, with their buttons. */
 export function requestDetail(context: ViewContext, decision: DecisionContext): RequestDetail {
@@ -72,6 +76,7 @@ export function requestDetail(context: ViewContext, decision: DecisionContext): 
     suggestedSupplier: data.suppliers.find(({ id }) => id === purchase.suggestedSupplierId) ?? null,
     renewsOn: purchase.renewsOn,
     noticeDays: purchase.noticeDays,
+    ...renewalView(context, decision),
     justification: purchase.justification,
     lines: lineProgress(purchase).map((line) => ({
       ...line,
@@ -82,6 +87,7 @@ export function requestDetail(context: ViewContext, decision: DecisionContext): 
     offers: purchase.offers.map((offer) => offerView(context, offer, comparison, decision)),
     missingRates: comparison.missingRates,
     quotes: quotesView(context),
+    supplierProposals: decision.supplierProposals ?? [],
     reviews: reviewViews(purchase, data),
     signatures: signaturesView(context, nextToSign(purchase)),
     order: orderView(context),

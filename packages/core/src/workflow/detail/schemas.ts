@@ -11,6 +11,7 @@ import { REQUEST_ACTIONS } from '../../model/vocabulary';
 import { Warning } from '../../model/warning';
 import { OrderView } from '../../orders/schemas';
 import { ROLES } from '../../people/person';
+import { ListedRenewal, RenewalLink, RenewalView } from '../../renewals/schemas';
 import { FileItem } from '../../requests/file-schemas';
 import { LineView, ListedRequest, RequestRow } from '../../requests/schemas';
 import { ReviewView } from '../../reviews/schemas';
@@ -18,6 +19,7 @@ import { buttonsNamed } from '../../schemas/buttons';
 import { Acting, AmountSchema, Named, parameter } from '../../schemas/common';
 import * as field from '../../schemas/fields';
 import { OfferView } from '../../sourcing/offer-schemas';
+import { SupplierProposal } from '../../sourcing/proposal-schemas';
 import { QuotesView } from '../../sourcing/quote-schemas';
 
 export const WaitingFor = z.object({
@@ -48,12 +50,15 @@ export const RequestDetail = ListedRequest.extend({
   suggestedSupplier: Named.extend({ active: z.boolean() }).nullable(),
   renewsOn: z.string().nullable(),
   noticeDays: z.number().nullable(),
+  renewal: RenewalView.nullable().describe('Null for a purchase that does not renew.'),
+  renewalOf: RenewalLink.nullable().describe('The request that this one renews.'),
   justification: z.string(),
   lines: z.array(LineView),
   offers: z.array(OfferView),
   /** Currencies that lack a rate, so that no offer is marked as the cheapest. */
   missingRates: z.array(z.string()),
   quotes: QuotesView,
+  supplierProposals: z.array(SupplierProposal).describe('The viewer’s own. Administrators also get those that wait.'),
   reviews: z.array(ReviewView),
   /** Null unless a final approval or an excess waits for two. */
   signatures: Signatures.nullable(),
@@ -85,6 +90,7 @@ export const Home = z.object({
   oldestWaitingSince: z.string().nullable(),
   /** The request that has waited longest for this person. */
   oldestWaiting: ListedRequest.nullable(),
+  renewals: z.array(ListedRenewal).describe('Those that are due for this person to answer, the earliest notice first.'),
   recent: z.array(ListedRequest),
   unread: z.number(),
   /** Of the cost centres of the person's department, together. */

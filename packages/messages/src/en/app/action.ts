@@ -41,6 +41,7 @@ export const action = {
   correct_category: { label: 'Correct category' },
 
   add_offer: { label: 'Add offer' },
+  finish_offer: { label: 'Finish offer' },
   select_offer: { label: 'Select offer' },
   select_and_approve: {
     label: 'Select and approve',

@@ -7,6 +7,7 @@ export const sideBar = {
   requests: 'Requests',
   incomingInvoices: 'Incoming invoices',
   openInvoices: 'Open invoices',
+  renewals: 'Renewals',
   reports: 'Reports',
   users: 'Users',
   deputies: 'Deputies',

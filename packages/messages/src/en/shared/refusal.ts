@@ -58,6 +58,9 @@ export const refusal = {
   already_exists: 'This already exists',
   idempotency_key_reused: 'This Idempotency-Key was already used for another action',
   offer_incomplete: 'This offer leaves lines out. A buyer can complete it, or split the request',
+  no_renewal: 'This purchase does not renew',
+  already_renewed: 'It has already been renewed',
+  already_ending: 'Someone has already chosen to let it end',
   no_change: 'No change is waiting on this order',
   change_waiting: 'Another change is waiting for approval. Withdraw it first',
 } as const;

@@ -25,6 +25,7 @@ import { paymentTerms } from './024-payment-terms';
 import { dailyNotifications } from './025-daily-notifications';
 import { incomingInvoices } from './026-incoming-invoices';
 import { offersBySupplier } from './027-offers-by-supplier';
+import { renewalsAndProposals } from './028-renewals-and-proposals';
 import type { Migrations } from './tools';
 
 export const MIGRATIONS: Migrations = {
@@ -55,4 +56,5 @@ export const MIGRATIONS: Migrations = {
   '025-daily-notifications': dailyNotifications,
   '026-incoming-invoices': incomingInvoices,
   '027-offers-by-supplier': offersBySupplier,
+  '028-renewals-and-proposals': renewalsAndProposals,
 };

@@ -9,4 +9,6 @@ export interface ReminderTables {
   remindedDays: { day: Day };
   /** The people who chose the daily mail alone. */
   dailyReaders: { userId: string };
+  /** Who has been notified that a renewal is due. The rows go once it is answered. */
+  renewalReminders: { requestSeq: number; userId: string; remindedOn: Day };
 }

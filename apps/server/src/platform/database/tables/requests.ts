@@ -22,6 +22,7 @@ import type {
   ReturnedLine,
   Stage,
   Status,
+  SupplierProposal,
   ToSign,
 } from '@countersign/core';
 import type { Generated } from 'kysely';
@@ -52,6 +53,11 @@ export interface RequestTables {
     suggestedSupplierId: string | null;
     renewsOn: Day | null;
     noticeDays: number | null;
+    /** Set only on a purchase that does renew, so that an index holds just those. */
+    noticeDueOn: Day | null;
+    renewalOfId: string | null;
+    renewalId: string | null;
+    letEndOn: Day | null;
     titleMatch: string;
     currency: string;
     neededBy: Day;
@@ -124,6 +130,19 @@ export interface RequestTables {
   offerLines: OfRequest & OfferLine & { offerId: string };
   /** `fileIds` are separated by spaces. */
   invitations: OfRequest & Omit<Invitation, 'fileIds' | 'closed'> & { fileIds: string; closed: Bit };
+  /** A missing supplier, with the offer that its buyer has typed. The row goes once that offer is saved or discarded. */
+  supplierProposals: {
+    id: string;
+    requestSeq: number;
+    proposedById: string;
+    proposedAt: Instant;
+    /** This and `draft` are JSON. */
+    details: string;
+    status: SupplierProposal['status'];
+    supplierId: string | null;
+    comment: string | null;
+    draft: string;
+  };
   /** A first signature that awaits its second. */
   signatures: OfRequest & {
     kind: ToSign['kind'];

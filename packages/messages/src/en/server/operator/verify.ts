@@ -114,6 +114,8 @@ Examples:
     otherReviews: 'its reviews are not those of its timeline',
     otherPreApproval: 'its pre-approval is not that of its timeline',
     otherCategory: 'its category is not that of its timeline',
+    otherRenewalTerms: 'its renewal day or notice is not that of its timeline',
+    otherRenewal: 'whether it renews another, was renewed or is to end is not as its timeline says',
     otherTolerance: 'its tolerance is not the one that was approved',
     otherSubmissionDate: 'it was submitted at another time than the timeline says',
     otherBudgetYear: 'it counts against another year’s budget than the timeline says',
@@ -181,7 +183,7 @@ Examples:
     unreadable: 'the file “{{name}}” at {{path}} cannot be read: {{reason}}',
   },
   derived: {
-    summary: 'its order state, or what it adds to its linked requests, differs from its records',
+    summary: 'its order state, or what it adds to its linked requests, or its notice day, differs from its records',
     figures: 'its report figures differ from its records',
     stageStays: 'its times per stage differ from its records',
     balanceSpells: 'its month-end balances differ from its records',

@@ -218,6 +218,19 @@ export const dossier = {
     name: 'Name and SHA-256',
     attachedBy: 'Attached by',
   },
+  renewal: {
+    title: 'Renewal',
+    renewsOn: 'Renews on',
+    noticeDue: 'Notice due by',
+    renewalOf: 'Renewal of',
+    status: {
+      awaiting_approval: 'Not approved yet',
+      upcoming: 'Not due yet',
+      due: 'Waiting for an answer',
+      renewed: 'Renewal requested',
+      ending: 'Not to be renewed',
+    },
+  },
   timeline: {
     title: 'Timeline and comments',
     advance: 'advance {{percent, number}}%',

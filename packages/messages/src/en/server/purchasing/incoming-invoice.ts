@@ -1,4 +1,6 @@
 export const incomingInvoice = {
+  sendInvoiceField: 'Send the request’s id and version as JSON in the form’s “invoice” field',
+  oneFile: 'Send one invoice as a PDF, an XML file or a picture',
   unnamed: 'Invoice',
   dailyLimit: 'You can add at most {{gigabytes}} GB of invoices in 24 hours. Try again tomorrow',
   closed: {

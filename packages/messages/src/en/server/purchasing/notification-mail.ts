@@ -7,4 +7,5 @@ export const notificationMail = {
   },
   subject: '{{title}}: {{number}} {{request}}',
   open: 'Open the request',
+  openConsole: 'Answer in the console',
 } as const;
