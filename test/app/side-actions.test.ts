@@ -152,10 +152,10 @@ test('an overrun holds payments until a final approver accepts it', async ({ com
   await expect(fay.button('Record payment')).toBeEnabled();
 });
 
-test('finance closes its step on a prepaid purchase', async ({ company, openApp }) => {
+test('finance closes its step on a prepaid purchase, and types nothing', async ({ company, openApp }) => {
   const prepaid = await company.pay(await company.invoice(await company.approved(IN_ADVANCE), '1000'), '1000');
   const fay = await openApp(company.finance, pathOf(await company.deliver(prepaid)));
   await fay.isAtStage('Finance');
-  await fay.decide('Close finance', 'Paid in advance');
+  await fay.decide('Close finance');
   await fay.isAtStage('Evaluation');
 });

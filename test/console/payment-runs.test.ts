@@ -173,3 +173,21 @@ test('a run takes discounts, and leaves out direct debits and what is on hold', 
   await expect(rowsOf(page, 'Open invoices')).toContainText(['Debit Direct debit']);
   expect((await finance.requests.get(early.id)).finance).toMatchObject({ paid: '980.00', outstanding: '0.00' });
 });
+
+test('finance holds a supplier from its page before any invoice, and an administrator sees it', async ({
+  page,
+  company,
+}) => {
+  const { finance, admin, supplier } = company;
+  await openConsole(page, company, finance, '/suppliers');
+  await page.getByText(supplier.name).click();
+  await press(page, 'Hold payments');
+  await page.getByLabel('Reason').fill('New bank details in doubt');
+  await press(page, 'Put on hold');
+  await expect(page.getByRole('alert').getByRole('button')).toHaveText(['Release']);
+  await expect(page.getByRole('button', { name: /^(Edit|Hold payments)$/ })).toHaveCount(0);
+
+  await openConsole(page, company, admin, `/suppliers/${supplier.id}`);
+  await expect(page.getByRole('alert')).toContainText('“New bank details in doubt”');
+  await expect(page.getByRole('alert').getByRole('button')).toHaveCount(0);
+});

@@ -213,6 +213,7 @@ export function createApi(connection: Connection) {
       ),
       leadTime: (id: string) => call<core.LastLeadTime>('GET', `${pathTo('/suppliers', id)}/lead-time`),
       scores: (id: string) => call<core.SupplierScores>('GET', `${pathTo('/suppliers', id)}/scores`),
+      getHold: (id: string) => call<core.SupplierHold>('GET', `${pathTo('/suppliers', id)}/hold`),
       hold: (id: string, data: z.input<typeof core.CommentInput>) =>
         call<core.SupplierHold>('POST', `${pathTo('/suppliers', id)}/hold`, { data }),
       release: (id: string, data: z.input<typeof core.CommentInput>) =>

@@ -11,6 +11,8 @@ import {
   invoiced,
   isApproved,
   isDisputed,
+  isPaidInFull,
+  isSetAside,
   mostToInvoice,
   mostToPay,
   openInvoices,
@@ -87,13 +89,17 @@ function randomTerms({ today }, request, dice) {
 
 /** A card payment takes over what was paid on voided invoices, since it is the same money. */
 function payByCard(request, minor, { payments }) {
-  const isForVoided = ({ invoiceIds }) => request.invoices.some(({ id, voided }) => voided && invoiceIds.includes(id));
-  const onVoided = total(
-    notVoided(request.payments)
-      .filter(isForVoided)
-      .map((payment) => payment.minor),
+  const sumOf = (entries) => total(entries.map((entry) => entry.minor));
+  const standing = notVoided(request.payments);
+  const paidOn = (some) => sumOf(standing.filter(({ invoiceIds }) => some.some(({ id }) => invoiceIds.includes(id))));
+  const voided = request.invoices.filter((invoice) => invoice.voided && invoice.minor > 0);
+  const billsSince = ({ voidedAfter }) =>
+    notVoided(request.invoices.slice(voidedAfter)).filter((each) => each.minor > 0);
+  const replaced = voided.filter(
+    (old) => billsSince(old).length === 1 && (old.minor === minor || old.number === request.invoices.at(-1).number),
   );
-  const rest = minor - Math.max(0, Math.min(onVoided, minor - balance(request)));
+  const passedOn = Math.min(paidOn(replaced), sumOf(replaced)) + sumOf(standing.filter((each) => each.minor < 0));
+  const rest = minor - Math.max(0, Math.min(paidOn(voided), minor - balance(request)), passedOn);
   if (rest > 0)
     request.payments.push({ ...idsOf(payments.at(-1)), minor: rest, hadLeft: true, beyond: rest > covered(request) });
 }
@@ -218,6 +224,7 @@ function recordPayment({ company, request }, dice) {
 
 const voidInvoice = explained('voidInvoice', ({ request, item }) => {
   item.voided = true;
+  item.voidedAfter = request.invoices.length;
   endAcceptancesOfCancelledInvoices(request);
   awaitInvoiceIfAllIsUndone(request);
 });
@@ -250,7 +257,7 @@ const accepting = (kind) =>
       request.acceptances.push({
         kind,
         minor,
-        covers: billsOf(request),
+        covers: billsOf(request).filter((invoice) => kind === 'loss' || !isSetAside(request, invoice)),
         share: shareToAccept(request, kind),
       });
       leaveFinanceIfSettled(request);
@@ -267,10 +274,15 @@ function dropAsk({ request }) {
 
 const withdrawAsk = (scene) => ({ valid: true, call: ['withdrawAsk', {}], apply: () => dropAsk(scene) });
 
-const closeFinance = explained('closeFinance', ({ request }) => {
+const closeWithReason = explained('closeFinance', ({ request }) => {
   request.noMoreInvoices = true;
   if (request.stage === 'finance') request.stage = 'evaluation';
 });
+
+function closeFinance(scene, dice) {
+  const attempt = closeWithReason(scene, dice);
+  return { ...attempt, valid: attempt.valid || isPaidInFull(scene.request) };
+}
 
 export const FINANCE_MOVES = [
   { name: 'record_invoice', weight: 25, attempt: recordInvoice },

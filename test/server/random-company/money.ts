@@ -49,6 +49,13 @@ export const totalOpen = (request, isMeant) =>
 /** For an invoice or a supplier. */
 export const isOnHold = ({ heldOn }) => heldOn !== undefined;
 export const isDisputed = (request, invoice) => isOnHold(invoice) || isOnHold(selection(request).supplier);
+
+/** An invoice on hold is not compared with the order, unless the supplier collects it. */
+export const isSetAside = (request, invoice) => isOnHold(invoice) && !invoice.debit && openOn(request, invoice) > 0;
+const setAside = (request, among = request.invoices) =>
+  totalOpen(request, (invoice) => among.includes(invoice) && isSetAside(request, invoice));
+const undisputed = (request) => charged(request) - setAside(request);
+
 export const isPaidBeyond = ({ payments }) => notVoided(payments).some(({ beyond }) => beyond);
 
 export const valueReceived = (request) => goodsOf(request).value;
@@ -60,7 +67,10 @@ const withTolerance = ({ tolerance }, minor) => minor + percentOf(minor, toleran
 /** One that has ended covers no more than what was paid under it. */
 export const coveredBy = ({ minor, paidByEnd = Infinity }) => Math.min(minor, paidByEnd);
 export const accepted = ({ acceptances }, ...kinds) => acceptances.filter(({ kind }) => kinds.includes(kind));
-const inForce = (request, kind) => accepted(request, kind).filter(({ paidByEnd }) => paidByEnd === undefined);
+const inForce = (request, kind) =>
+  accepted(request, kind)
+    .filter(({ paidByEnd }) => paidByEnd === undefined)
+    .map((each) => ({ ...each, minor: each.minor - setAside(request, each.covers) }));
 
 /** A charge that was cancelled adds nothing to the value of the goods. */
 function asBilled(request, ...kinds) {
@@ -142,9 +152,9 @@ export const shareToAccept = (request, kind) =>
 /** The total that an approver would sign for to accept each kind of excess, or false while there is none. */
 export function toAccept(request, kind) {
   if (!isApproved(request)) return false;
-  if (kind === 'overrun') return balance(request) > 0 && charged(request) > mostToInvoice(request) && charged(request);
-  if (kind === 'early')
-    return balance(request) > 0 && awaitsGoods(request) && charged(request) > mostToPay(request) && charged(request);
+  const above = (most) => undisputed(request) > Math.max(settled(request), most) && undisputed(request);
+  if (kind === 'overrun') return above(mostToInvoice(request));
+  if (kind === 'early') return awaitsGoods(request) && above(mostToPay(request));
   const gone = Math.min(settled(request), charged(request));
   return isLoss(request, gone) && gone;
 }
@@ -154,7 +164,7 @@ export const isHeld = (request) => toAccept(request, 'overrun') !== false;
 export const covered = (request) =>
   balance(request) <= 0 || isHeld(request)
     ? 0
-    : Math.max(0, Math.min(charged(request), mostToPay(request)) - settled(request));
+    : Math.max(0, Math.min(undisputed(request), mostToPay(request)) - settled(request));
 
 export function payable(request) {
   const toTransfer = totalOpen(request, (invoice) => !invoice.debit && !isDisputed(request, invoice));
@@ -168,6 +178,12 @@ export function uninvoiced(request) {
   const value = valueReceived(request);
   return value - invoiced(request) - discounts > percentOf(value, request.tolerance) ? value - charged(request) : 0;
 }
+
+export const isPaidInFull = (request) =>
+  paid(request) > 0 &&
+  balance(request) === 0 &&
+  !awaitsGoods(request) &&
+  uninvoiced({ ...request, noMoreInvoices: false }) === 0;
 
 export function endAcceptances(request, isEnded) {
   for (const each of request.acceptances.filter(isEnded)) each.paidByEnd ??= settled(request);

@@ -82,8 +82,8 @@ async function act({ move, scene }, dice) {
   expect(scene.inNameOf, `acting for ${onBehalfOf?.name ?? 'nobody'}`).toBeDefined();
   await apply(detail);
   request.noMoreInvoicesSince = request.noMoreInvoices ? (request.noMoreInvoicesSince ?? company.today) : undefined;
-  dropWhatIsSettled(request);
   request.shownInvoices = invoicesShown(detail.finance);
+  dropWhatIsSettled(request);
   request.version++;
   if (request.plan[0] === move.name) request.plan.shift();
   checkDetail(scene, detail);

@@ -10,7 +10,8 @@ export const ACCESS = `
   403 403 403 403 403 403 ok   POST /welcome-mails
   ok  ok  ok  ok  ok  ok  ok   GET /suppliers
   ok  ok  ok  ok  ok  ok  ok   GET /suppliers/:id
-  403 403 403 403 403 403 ok   GET /suppliers/:id/scores
+  403 403 403 403 403 ok  ok   GET /suppliers/:id/scores
+  403 403 403 ok  ok  ok  ok   GET /suppliers/:id/hold
   403 403 403 403 403 403 ok   POST /suppliers
   403 403 403 403 403 403 ok   PATCH /suppliers/:id
   403 403 403 403 403 ok  403  POST /suppliers/:id/{hold,release}
@@ -61,6 +62,7 @@ export function goodCalls({ requester, head, finance, admin, supplier, day }) {
     'POST /welcome-mails': () => ({ body: { to: [requester.id] } }),
     'GET /suppliers/:id/scores': () => ({ params: supplier }),
     'GET /suppliers/:id': () => ({ params: supplier }),
+    'GET /suppliers/:id/hold': () => ({ params: supplier }),
     'POST /suppliers/:id/hold': dispute,
     'POST /suppliers/:id/release': dispute,
     'POST /suppliers': () => ({ body: { name: `Supplier ${++serial}` } }),

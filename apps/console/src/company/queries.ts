@@ -5,10 +5,11 @@ import { api } from '../services/api';
 export const useCompany = () => useQuery({ queryKey: ['company'], queryFn: api.company.get });
 
 /** For administrators only. */
-export const useSummary = () =>
+export const useSummary = ({ enabled = true } = {}) =>
   useQuery({
     queryKey: ['company', 'summary'],
     queryFn: api.company.summary,
+    enabled,
     // A welcome mail can still fail after the call that sent it.
     refetchInterval: ({ state }) => (state.data?.users.welcomesUnderWay ? 3000 : false),
   });

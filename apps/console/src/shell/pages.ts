@@ -79,8 +79,18 @@ export const PAGES: ConsolePage[] = [
     [
       { path: '/users', component: UsersPage, entry: [msg('sideBar.users'), icons.mdiAccountMultipleOutline] },
       { path: '/deputies', component: DeputiesPage, entry: [msg('sideBar.deputies'), icons.mdiAccountSwitchOutline] },
+    ],
+  ),
+  ...openTo(
+    ['admin', 'finance'],
+    [
       { path: '/suppliers', component: SuppliersPage, entry: [msg('sideBar.suppliers'), icons.mdiStoreOutline] },
       { path: '/suppliers/:id', component: SupplierPage },
+    ],
+  ),
+  ...openTo(
+    ['admin'],
+    [
       {
         path: '/cost-centres',
         component: CostCentresPage,

@@ -45,7 +45,7 @@ export interface Decision {
   tone: Tone;
   call: (requests: Api['requests']) => RequestWrite<CommentInput>;
   /** Core's rule, where a comment is required. */
-  check?: (input: CommentInput) => CheckResult;
+  check?: (input: CommentInput, request: RequestDetail) => CheckResult;
 }
 
 /** The label of a button, and the texts of its decision sheet. */
@@ -312,6 +312,7 @@ export const ACTIONS = {
     inBar: (request) =>
       !isPastFinance(request) || Number(request.finance?.uninvoiced) > 0 || findExcess(request, 'loss') !== undefined,
     financeBarRank: 2,
+    isAwaited: ({ stage, finance }) => !(stage === 'finance' && finance?.paidInFull && finance.excesses.length === 0),
     financeSheet: 'invoice',
   },
   close_finance: {
@@ -330,7 +331,11 @@ export const ACTIONS = {
     },
     inBar: atStages('finance', 'evaluation', 'done'),
     financeBarRank: 2,
-    decision: { tone: 'pink', call: (requests) => requests.closeFinance, check: checkClosingReason },
+    decision: {
+      tone: 'pink',
+      call: (requests) => requests.closeFinance,
+      check: (input, { finance }) => checkClosingReason(input, finance?.paidInFull ?? false),
+    },
   },
 
   // In an offer's menu.

@@ -47,7 +47,7 @@ export function DecisionSheet({ request, decision, onClose }: DecisionSheetProps
       {...texts}
       request={request}
       write={call(requests)}
-      check={check}
+      check={(input) => check?.(input, request)}
       summary={{
         title: request.title,
         note: dotted(

@@ -11,8 +11,7 @@ import { toAmount } from '../money/money';
 import { refuse, type CheckResult, type Refusal } from '../refusal';
 import { invoiceRecorders } from './acceptances';
 import { withSettlement } from './close-finance';
-import { bills } from './open-invoices';
-import { findExcess, shareSignedFor, type Excess } from './excesses';
+import { findExcess, invoicesSignedFor, shareSignedFor, type Excess } from './excesses';
 
 export function checkAcceptanceReason(kind: AcceptanceKind, { comment }: CommentInput): CheckResult {
   return requireComment(comment, msg(`excess.${kind}.sayWhy`));
@@ -36,7 +35,7 @@ function sign(context: ActionContext, excess: Excess, { comment }: CommentInput)
     return actionResult({ kind: SIGNINGS[kind].first, ...signed }, { firstSignatures: [...others, first], askedFor });
   }
 
-  const invoiceIds = bills(purchase.invoices).map(({ id }) => id);
+  const invoiceIds = invoicesSignedFor(purchase, kind);
   const orderShare = shareSignedFor(purchase, kind).toFixed();
   const acceptance: Acceptance = { kind, total, orderShare, invoiceIds, paidWhenEnded: null };
   return actionResult(

@@ -85,6 +85,29 @@ describe('an invoice that is already paid', () => {
     order.invoice('1000', PAID);
     expect(order.finance()).toMatchObject({ paid: '1000.00', outstanding: '0.00' });
   });
+
+  test('takes its payment back from the order’s other invoice when it is entered again', () => {
+    const order = delivered();
+    order.invoice('200', PAID);
+    order.invoice('600');
+    order.passDays(1);
+    order.voidInvoice(0);
+    order.invoice('200', PAID);
+    expect(order.finance()).toMatchObject({ paid: '200.00', payable: '600.00' });
+    order.invoice('200', PAID);
+    expect(order.finance()).toMatchObject({ paid: '400.00', payable: '600.00' });
+  });
+
+  test.each([
+    ['1000', 'Fay: Finance can be closed', 'ok'],
+    ['300', 'Fay: Invoice needed', 'comment_required'],
+  ])('for €%s of €1,000 lets Finance be closed without a reason only if nothing is left', (amount, told, closing) => {
+    const order = approvedPurchase();
+    order.invoice(amount, PAID);
+    order.complete([10]);
+    expect(order.told()).toContain(told);
+    expect([order.stage(), order.act(FAY, 'close_finance', {})]).toEqual(['finance', closing]);
+  });
 });
 
 describe('a direct debit', () => {

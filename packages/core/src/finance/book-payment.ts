@@ -22,7 +22,9 @@ export const aboutPayment = ({ id, reference, amount }: Payment) => ({
 
 /** Whether a payment goes beyond what is covered, and which holds it passes. */
 function overstepOf({ purchase, data }: ActionContext, { amount, invoiceIds, discounts = [] }: PaymentMade) {
-  const { covered, excesses } = payableOf(purchase, data);
+  // An invoice that is paid counts against the order, even if it is on hold.
+  const invoices = purchase.invoices.map((each) => (invoiceIds.includes(each.id) ? { ...each, dispute: null } : each));
+  const { covered, excesses } = payableOf({ ...purchase, invoices }, data);
   const settled = discounts.reduce((total, discount) => total + discount.amount.minor, amount.minor);
   const beyondApproval = settled > covered.minor;
   const excess = beyondApproval && holdingExcess(excesses);

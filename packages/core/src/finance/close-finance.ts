@@ -4,11 +4,12 @@ import type { CommentInput } from '../model/action-inputs';
 import { actionResult, type Effect } from '../model/action-result';
 import { requireComment } from '../model/input-checks';
 import { isPastFinance, type Purchase } from '../model/purchase';
+import { goodsReceived } from '../orders/goods-received';
 import { refuse, type CheckResult } from '../refusal';
 import { withLapsedDecisions } from './acceptances';
 import { invoiceBalance } from './outstanding-balance';
 import { findExcess } from './excesses';
-import { uninvoicedRest } from './uninvoiced';
+import { isInvoicedInFull, uninvoicedRest } from './uninvoiced';
 
 function checkSettled(purchase: Purchase): CheckResult {
   if (invoiceBalance(purchase).outstanding.minor !== 0) return refuse('balance_open');
@@ -33,12 +34,20 @@ export const canBeClosed: Guard = ({ purchase }) => {
   return refuse('wrong_stage', { message: msg('invoicing.noneExpected') });
 };
 
-export function checkClosingReason({ comment }: CommentInput): CheckResult {
-  return requireComment(comment, msg('invoicing.sayWhyNoMore'));
+/** Whether the goods have come, and nothing is left to invoice or to pay for them. */
+export function isPaidInFull(purchase: Purchase): boolean {
+  const { status, outstanding } = invoiceBalance(purchase);
+  if (status !== 'paid' || outstanding.minor !== 0) return false;
+  const { value, moreMayCome } = goodsReceived(purchase);
+  return !moreMayCome && isInvoicedInFull(value, purchase);
+}
+
+export function checkClosingReason({ comment }: CommentInput, paidInFull: boolean): CheckResult {
+  return paidInFull ? undefined : requireComment(comment, msg('invoicing.sayWhyNoMore'));
 }
 
 export const closeFinance: Effect<CommentInput> = ({ purchase, data }, { comment }) =>
-  checkClosingReason({ comment }) ??
+  checkClosingReason({ comment }, isPaidInFull(purchase)) ??
   actionResult(
     { kind: 'finance_closed', comment },
     {

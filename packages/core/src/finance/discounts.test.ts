@@ -117,3 +117,14 @@ test('goods that go back are credited and refunded at the price that was paid', 
   order.invoice('-882', { creditsInvoiceId: order.invoiceId(0) });
   expect([order.pay('-882'), order.excesses(), order.finance().paid]).toEqual(['ok', [], '98.00']);
 });
+
+test.each([
+  ['990', '0.00'],
+  ['980', '10.00'],
+  ['1000', '10.00'],
+  ['985', '25.00'],
+])('with a second invoice that is smaller than the discount, paying €%s leaves €%s', (amount, outstanding) => {
+  const order = invoiced();
+  order.invoice('10');
+  expect([order.pay(amount), order.finance().outstanding]).toEqual(['ok', outstanding]);
+});

@@ -8,7 +8,7 @@ import type { TimelineEntry } from '../model/timeline';
 import { money, negate, scale, sum, toAmount, toBig, type Money } from '../money/money';
 import { invalid, refuse, type CheckResult, type Refusal } from '../refusal';
 import type { InvoiceInput } from './input-schemas';
-import { unpaidInvoices, type UnpaidInvoice } from './open-invoices';
+import { outstandingOn, unpaidInvoices, type UnpaidInvoice } from './open-invoices';
 
 export interface InvoiceDiscount {
   invoiceId: string;
@@ -59,22 +59,39 @@ function whyNoDiscount(paid: readonly UnpaidInvoice[], paidOn: Day, earned: Mone
 }
 
 /**
- * Spreads a payment's discount over the invoices that it pays. A payment that states none takes the whole discount if
- * it falls short by exactly that.
+ * The discount of a payment that states none. Going through the invoices in order, it takes their whole discounts if it
+ * is exactly what settles them after those.
  */
+export function impliedDiscount(
+  purchase: Purchase,
+  unpaid: readonly UnpaidInvoice[],
+  amount: Money,
+  paidOn: Day,
+): Money {
+  const earned = new Map(discountsEarned(purchase, unpaid, paidOn).map((each) => [each.invoiceId, each.amount.minor]));
+  let [full, discount] = [0, 0];
+  for (const { invoice, outstanding } of unpaid) {
+    full += outstanding.minor;
+    discount += earned.get(invoice.id) ?? 0;
+    if (amount.minor === full) break;
+    if (amount.minor === full - discount) return { ...amount, minor: discount };
+  }
+  return { ...amount, minor: 0 };
+}
+
+/** Spreads a payment's discount over the invoices that it pays. */
 export function spreadDiscount(
   purchase: Purchase,
   paid: readonly UnpaidInvoice[],
-  { amount, discount, paidOn }: { amount: Money; discount: Money | undefined; paidOn: Day },
+  { amount, discount, paidOn }: { amount: Money; discount: Money; paidOn: Day },
 ): InvoiceDiscount[] | Refusal {
+  if (discount.minor === 0) return [];
   const discounts = discountsEarned(purchase, paid, paidOn);
   const earned = sum(
     discounts.map((each) => each.amount),
     amount.currency,
   );
-  let short = paid.reduce((total, { outstanding }) => total + outstanding.minor, -amount.minor);
-  if (!discount) return short === earned.minor ? discounts : [];
-  if (discount.minor === 0) return [];
+  let short = outstandingOn(paid) - amount.minor;
   if (discount.minor > earned.minor)
     return refuse('no_discount', { path: 'discount', message: whyNoDiscount(paid, paidOn, earned) });
   if (discount.minor !== short)

@@ -1,12 +1,12 @@
 import { expect, test } from 'vitest';
-import { approvedPurchase, BEA, FAY } from '../../../../test/support/approved-purchase';
+import { approvedPurchase, ARON, BEA, FAY } from '../../../../test/support/approved-purchase';
 
 const WHY = { comment: 'The price is wrong' };
 
-function withTwoInvoices() {
-  const order = approvedPurchase();
+function withTwoInvoices(first = '600', company = {}) {
+  const order = approvedPurchase(company);
   order.complete([10]);
-  order.invoice('600', { invoiceNumber: 'A-1' });
+  order.invoice(first, { invoiceNumber: 'A-1' });
   order.invoice('400', { dueDate: '2031-04-01' });
   return {
     ...order,
@@ -70,4 +70,51 @@ test('a supplier’s hold stops every transfer, but neither a refund nor the rec
   expect(order.told()).toEqual(['Aron: Paid although it was on hold']);
   order.invoice('-950');
   expect(order.pay('-50')).toBe('ok');
+});
+
+test('a held invoice above the order neither stops the others nor goes to the approvers, until it is released', () => {
+  const order = withTwoInvoices('900');
+  expect([order.finance().payable, order.tasks()]).toEqual(['0.00', ['accept_overrun']]);
+  order.hold(0);
+  expect([order.finance().payable, order.tasks()]).toEqual(['400.00', ['record_payment', 'release_invoice']]);
+  expect([order.act(ARON, 'accept_overrun'), order.pay('400')]).toEqual(['no_overrun', 'ok']);
+  order.release(0);
+  expect([order.pay('1'), order.excesses()]).toEqual(['payment_held', ['overrun 900.00']]);
+});
+
+test('a signature is for the invoices that are not on hold, and no other invoice can use it', () => {
+  const order = withTwoInvoices('1200');
+  order.hold(1);
+  expect(order.finance().excesses).toMatchObject([
+    { total: '1200.00', reason: expect.stringContaining('A further €400.00 is on hold') },
+  ]);
+  order.act(ARON, 'accept_overrun');
+  order.voidInvoice(1);
+  expect(order.finance().payable).toBe('1200.00');
+
+  order.hold(0);
+  order.invoice('1200');
+  expect([order.finance().payable, order.excesses()]).toEqual(['0.00', ['overrun 1200.00']]);
+});
+
+test('a hold drops a first signature for the overrun that it ends', () => {
+  const order = withTwoInvoices('900', { secondApprovalAbove: '500' });
+  order.act(ARON, 'accept_overrun');
+  expect(order.purchase().firstSignatures).toHaveLength(1);
+  order.hold(0);
+  expect(order.purchase().firstSignatures).toEqual([]);
+});
+
+test('what is paid of a held invoice still counts against the goods, and so does a held direct debit', () => {
+  const order = approvedPurchase();
+  const hold = (index) => order.act(FAY, 'hold_invoice', WHY, order.invoiceId(index));
+  order.receive([5]);
+  order.invoice('900');
+  order.pay('300');
+  hold(0);
+  order.invoice('500');
+  expect([order.finance().payable, order.pay('225.01')]).toEqual(['225.00', 'not_received']);
+  order.invoice('100', { directDebit: true });
+  hold(2);
+  expect(order.finance().payable).toBe('125.00');
 });

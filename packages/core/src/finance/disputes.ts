@@ -10,6 +10,7 @@ import { toAmount } from '../money/money';
 import { holds, type Person } from '../people/person';
 import { refuse, type CheckResult } from '../refusal';
 import { supplierOf } from '../sourcing/compare-offers';
+import { withLapsedDecisions } from './acceptances';
 import { isSameNumber } from './duplicate-invoices';
 import { unpaidInvoices } from './open-invoices';
 
@@ -70,11 +71,11 @@ export const canBeHeld: Guard = (context) =>
 export const canBeReleased: Guard = (context) =>
   itemOf(context.purchase.invoices, context.itemId).dispute ? isUnpaid(context) : refuse('not_held');
 
-function disputeResult({ invoices }: Purchase, invoice: Invoice, { comment }: CommentInput) {
+function disputeResult(purchase: Purchase, invoice: Invoice, { comment }: CommentInput) {
   const { id: itemId, number: subject, amount, dispute } = invoice;
   return actionResult(
     { kind: dispute ? 'invoice_held' : 'invoice_released', itemId, subject, amount: toAmount(amount), comment },
-    { invoices: replacing(invoices, invoice) },
+    withLapsedDecisions(purchase, { invoices: replacing(purchase.invoices, invoice) }),
   );
 }
 

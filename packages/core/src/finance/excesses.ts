@@ -6,7 +6,7 @@ import type { AcceptanceKind } from '../model/vocabulary';
 import { scale, subtract, type Money } from '../money/money';
 import { goodsExpected, goodsReceived, wholeOrder, type GoodsReceived } from '../orders/goods-received';
 import { isDeliveryOpen } from '../orders/line-progress';
-import { totalBilled } from './open-invoices';
+import { bills, invoicesSetAside, outstandingOn, totalBilled, type UnpaidInvoice } from './open-invoices';
 import { balanceBeforeDiscounts, type InvoiceBalance } from './outstanding-balance';
 
 /** What an acceptance covers, in minor units. */
@@ -18,7 +18,7 @@ export interface Excess {
   kind: AcceptanceKind;
   /** The amount that may not be paid yet. For a loss, the amount that was paid beyond what the goods are worth. */
   amount: Money;
-  /** The amount that an approver signs for: the invoiced total. For a loss, only the part of it that was paid. */
+  /** The amount that an approver signs for: what is invoiced and not on hold. For a loss, only what was paid. */
   total: Money;
   /** Why, in a sentence with its figures. */
   reason: Message;
@@ -232,12 +232,43 @@ export function shareSignedFor(purchase: Purchase, kind: AcceptanceKind): Big {
   return new Big(coverWithoutTolerance(basis)).div(orderPrice(purchase).amount.minor);
 }
 
+/** The invoices that an acceptance covers if it is signed now. A loss is money that was paid, whatever is on hold. */
+export function invoicesSignedFor(purchase: Purchase, kind: AcceptanceKind): string[] {
+  const setAside = kind === 'loss' ? [] : invoicesSetAside(purchase).map(({ invoice }) => invoice.id);
+  return bills(purchase.invoices)
+    .map(({ id }) => id)
+    .filter((id) => !setAside.includes(id));
+}
+
+/** Takes these invoices out of the sums. What was signed for them goes too, so that no other invoice can use it. */
+function without(setAside: readonly UnpaidInvoice[], basis: PayableBasis): PayableBasis {
+  const less = (amount: Money, some = setAside) => ({ ...amount, minor: amount.minor - outstandingOn(some) });
+  const acceptances = basis.purchase.acceptances.map((acceptance) => {
+    const signedFor = setAside.filter(({ invoice }) => acceptance.invoiceIds.includes(invoice.id));
+    return { ...acceptance, total: less(acceptance.total, signedFor) };
+  });
+  const purchase = { ...basis.purchase, acceptances };
+  return { ...basis, purchase, invoiced: less(basis.invoiced), outstanding: less(basis.outstanding) };
+}
+
+function unpaidExcesses(basis: PayableBasis): Excess[] {
+  const find = (among: PayableBasis) => [overrun(among), aheadOfGoods(among)].filter((excess) => excess !== undefined);
+  const setAside = invoicesSetAside(basis.purchase);
+  if (setAside.length === 0) return find(basis);
+
+  const held = { ...basis.invoiced, minor: outstandingOn(setAside) };
+  return find(without(setAside, basis)).map((excess) => ({
+    ...excess,
+    reason: msg('excess.withoutHeld', { reason: excess.reason, held }),
+  }));
+}
+
 /** Why not all of an approved purchase's balance may be paid, or why too much has been. An overrun comes first. */
 export function excessesOf(purchase: Purchase): Excess[] {
   const balance = balanceBeforeDiscounts(purchase);
   if (balance.invoiced.minor === 0) return [];
   const basis = { ...balance, purchase, goods: goodsReceived(purchase) };
-  return [overrun(basis), aheadOfGoods(basis), loss(basis)].filter((excess) => excess !== undefined);
+  return [...unpaidExcesses(basis), loss(basis)].filter((excess) => excess !== undefined);
 }
 
 export function findExcess(purchase: Purchase, kind: AcceptanceKind): Excess | undefined {

@@ -18,7 +18,7 @@ import { bookPayment } from './book-payment';
 import { withSettlement } from './close-finance';
 import { checkDiscountTerms, taxCredited } from './discounts';
 import { inheritedDispute } from './disputes';
-import { checkNotDuplicate, duplicatesOf, type RecordedInvoice } from './duplicate-invoices';
+import { checkNotDuplicate, duplicatesOf, isSameNumber, type RecordedInvoice } from './duplicate-invoices';
 import type { InvoiceInput } from './input-schemas';
 import { bills, creditsByInvoice } from './open-invoices';
 import { invoiceBalance } from './outstanding-balance';
@@ -136,13 +136,33 @@ function newInvoice(context: ActionContext, input: InvoiceInput & { dueDate: Day
   };
 }
 
-/** What was paid on invoices that are now voided, and has not passed to another invoice or come back. */
-function paidOnVoided(purchase: Purchase): number {
-  const voided = new Set(purchase.invoices.flatMap(({ id, voidedAt }) => (voidedAt === null ? [] : id)));
-  const paid = notVoided(purchase.payments)
-    .filter(({ invoiceIds }) => invoiceIds.some((id) => voided.has(id)))
-    .reduce((total, { amount }) => total + amount.minor, 0);
-  return Math.max(0, Math.min(paid, -invoiceBalance(purchase).outstanding.minor));
+/** The voided invoices that this one enters again: it is the first since their voiding, with the same number or amount. */
+function enteredAgainBy(invoice: Invoice, invoices: readonly Invoice[]): Invoice[] {
+  const lastRecordedAt = Math.max(...bills(invoices).map(({ recordedAt }) => recordedAt));
+  return invoices.filter(
+    ({ voidedAt, number, amount }) =>
+      voidedAt !== null &&
+      voidedAt > lastRecordedAt &&
+      amount.minor > 0 &&
+      (isSameNumber(number, invoice.number) || amount.minor === invoice.amount.minor),
+  );
+}
+
+/**
+ * What an invoice takes over of the money that was paid on voided ones: what is now a refund due or, if it enters one of
+ * them again, also what has passed to the order's other invoices meanwhile.
+ */
+function paidOnVoided(purchase: Purchase, invoice: Invoice): number {
+  const totalOf = (entries: { amount: Money }[]) => entries.reduce((total, { amount }) => total + amount.minor, 0);
+  const payments = notVoided(purchase.payments);
+  const paidOn = (some: Invoice[]) =>
+    totalOf(payments.filter(({ invoiceIds }) => some.some(({ id }) => invoiceIds.includes(id))));
+
+  const voided = purchase.invoices.filter(({ voidedAt }) => voidedAt !== null);
+  const refundDue = Math.min(paidOn(voided), -invoiceBalance(purchase).outstanding.minor);
+  const replaced = enteredAgainBy(invoice, purchase.invoices);
+  const refunded = -totalOf(payments.filter(({ amount }) => amount.minor < 0));
+  return Math.max(0, refundDue, Math.min(paidOn(replaced), totalOf(replaced)) - refunded);
 }
 
 /** The payment for what is already paid of an invoice. One that replaces a voided invoice takes over what that was paid. */
@@ -153,7 +173,7 @@ function paymentWith(
   set: Partial<Purchase>,
 ): ActionResult | undefined {
   const { purchase } = context;
-  const amount = { ...paid, minor: paid.minor - paidOnVoided(purchase) };
+  const amount = { ...paid, minor: paid.minor - paidOnVoided(purchase, invoice) };
   if (amount.minor <= 0) return undefined;
   const made = { paidOn: invoice.issuedOn, amount, reference: '', invoiceIds: [invoice.id] };
   return bookPayment({ ...context, purchase: { ...purchase, ...set } }, made);

@@ -101,3 +101,16 @@ export function unpaidInvoices({ invoices, payments }: Pick<Purchase, 'invoices'
     .map((invoice) => ({ invoice, outstanding: { ...invoice.amount, minor: open.get(invoice.id) ?? 0 } }))
     .filter(({ outstanding }) => outstanding.minor > 0);
 }
+
+/** In minor units. */
+export const outstandingOn = (invoices: readonly UnpaidInvoice[]) =>
+  invoices.reduce((total, { outstanding }) => total + outstanding.minor, 0);
+
+/**
+ * The invoices on hold, which are not compared with the order until they are released. A direct debit is never set
+ * aside, because a hold does not keep the supplier from collecting it.
+ */
+export function invoicesSetAside(purchase: Purchase): UnpaidInvoice[] {
+  if (purchase.invoices.every(({ dispute }) => !dispute)) return [];
+  return unpaidInvoices(purchase).filter(({ invoice }) => invoice.dispute && !invoice.directDebit);
+}

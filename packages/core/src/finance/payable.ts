@@ -8,20 +8,17 @@ import { invalid, refuse, type CheckResult, type Refusal } from '../refusal';
 import { discountsEarned, type InvoiceDiscount } from './discounts';
 import { briefReason, supplierDispute } from './disputes';
 import { excessesOf, type Excess } from './excesses';
-import { unpaidInvoices, type UnpaidInvoice } from './open-invoices';
+import { invoicesSetAside, outstandingOn, unpaidInvoices, type UnpaidInvoice } from './open-invoices';
 import { invoiceBalance } from './outstanding-balance';
 
 export interface Payable {
   /** What may be transferred now. It leaves out disputed invoices and direct debits. */
   amount: Money;
-  /** The part of the balance that the goods and the signatures cover, whoever pays it. */
+  /** The part of the balance that the goods and the signatures cover, whoever pays it. It leaves out what is set aside. */
   covered: Money;
   /** Why the rest is not covered, or why too much has been paid. An overrun comes first. */
   excesses: Excess[];
 }
-
-const outstandingOn = (invoices: readonly UnpaidInvoice[]) =>
-  invoices.reduce((total, { outstanding }) => total + outstanding.minor, 0);
 
 export const holdingExcess = (excesses: readonly Excess[]) => excesses.find(({ kind }) => kind !== 'loss');
 
@@ -29,7 +26,8 @@ export const holdingExcess = (excesses: readonly Excess[]) => excesses.find(({ k
 export function payableOf(purchase: Purchase, data: RuleData): Payable {
   const { outstanding } = invoiceBalance(purchase);
   const excesses = excessesOf(purchase);
-  const covered = Math.max(0, outstanding.minor - (holdingExcess(excesses)?.amount.minor ?? 0));
+  const undisputed = outstanding.minor - outstandingOn(invoicesSetAside(purchase));
+  const covered = Math.max(0, undisputed - (holdingExcess(excesses)?.amount.minor ?? 0));
 
   const unpaid = covered === 0 || supplierDispute(purchase, data) ? [] : unpaidInvoices(purchase);
   const toTransfer = outstandingOn(unpaid.filter(({ invoice }) => !invoice.directDebit && !invoice.dispute));

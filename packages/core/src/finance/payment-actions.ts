@@ -6,14 +6,14 @@ import { checkVoidReason, entryDays } from '../model/entries';
 import { hasRoomFor, MOST_PER_REQUEST } from '../model/entry-limits';
 import { checkAmount, checkEntryDate, type EntryDays } from '../model/input-checks';
 import { itemOf, replacing, type Invoice, type Purchase } from '../model/purchase';
-import { money, negate, sum, type Money } from '../money/money';
+import { money, negate, type Money } from '../money/money';
 import { invalid, refuse, type CheckResult, type Refusal } from '../refusal';
 import { withLapsedDecisions } from './acceptances';
 import { aboutPayment, bookPayment } from './book-payment';
-import { aboutDiscounts, spreadDiscount } from './discounts';
+import { aboutDiscounts, impliedDiscount, spreadDiscount } from './discounts';
 import { isDisputed } from './disputes';
 import type { PaymentInput } from './input-schemas';
-import { unpaidInvoices, type UnpaidInvoice } from './open-invoices';
+import { outstandingOn, unpaidInvoices, type UnpaidInvoice } from './open-invoices';
 import { invoiceBalance } from './outstanding-balance';
 import { checkCovered, checkTransferable, payableOf } from './payable';
 
@@ -55,12 +55,15 @@ function checkAgainstBalance(amount: Money, outstanding: Money): CheckResult {
   return refuse('overpayment', { path, message: msg('paying.aboveBalance', { outstanding }) });
 }
 
-/** The invoices that a payment goes to, earliest due date first. If it names invoices, only those count. */
-function invoicesPaid(purchase: Purchase, amount: Money, named: readonly string[]): UnpaidInvoice[] | Refusal {
+/** The invoices that a payment may go to, earliest due date first. If it names invoices, only those count. */
+function invoicesMeant(purchase: Purchase, named: readonly string[]): UnpaidInvoice[] | Refusal {
   const all = unpaidInvoices(purchase);
   const unpaid = named.length === 0 ? inOrderOfPaying(all) : all.filter(({ invoice }) => named.includes(invoice.id));
-  if (unpaid.length < named.length) return invalid('invoiceIds', msg('paying.unknownInvoice'));
+  return unpaid.length < named.length ? invalid('invoiceIds', msg('paying.unknownInvoice')) : unpaid;
+}
 
+/** As many of the invoices as the amount reaches. */
+function invoicesPaid(unpaid: readonly UnpaidInvoice[], amount: Money): UnpaidInvoice[] | Refusal {
   let minor = 0;
   for (const [index, { outstanding }] of unpaid.entries()) {
     minor += outstanding.minor;
@@ -106,27 +109,27 @@ export const recordPayment: Effect<PaymentInput> = (context, input) => {
   const { purchase, data } = context;
   const { outstanding } = invoiceBalance(purchase);
   const amount = money(input.amount, outstanding.currency);
-  const discount = input.discount ? money(input.discount, amount.currency) : undefined;
-  const settled = { ...amount, minor: amount.minor + (discount?.minor ?? 0) };
+  const stated = input.discount ? money(input.discount, amount.currency) : undefined;
+  const settledWith = (discount?: Money) => ({ ...amount, minor: amount.minor + (discount?.minor ?? 0) });
   const malformed =
-    checkPayment(input, amount.currency, entryDays(context)) ?? checkAgainstBalance(settled, outstanding);
+    checkPayment(input, amount.currency, entryDays(context)) ?? checkAgainstBalance(settledWith(stated), outstanding);
   if (malformed) return malformed;
   if (amount.minor < 0)
     return checkRoom(context, amount, outstanding) ?? bookPayment(context, { ...input, amount, invoiceIds: [] });
 
-  const paid = invoicesPaid(purchase, settled, input.invoiceIds ?? []);
+  const meant = invoicesMeant(purchase, input.invoiceIds ?? []);
+  if ('code' in meant) return meant;
+  const discount = stated ?? impliedDiscount(purchase, meant, amount, input.paidOn);
+  const total = settledWith(discount);
+  const paid = invoicesPaid(meant, total);
   if ('code' in paid) return paid;
   const discounts = spreadDiscount(purchase, paid, { amount, discount, paidOn: input.paidOn });
   if ('code' in discounts) return discounts;
   const made = { ...input, amount, discounts, invoiceIds: paid.map(({ invoice }) => invoice.id) };
-  const total = sum([amount, ...discounts.map((each) => each.amount)], amount.currency);
 
   // The supplier has taken the money whatever the rules say. To pass a dispute, the payment must name the invoice.
   if (paid.every(isDirectDebit) && (input.invoiceIds?.length || !isDisputed(purchase, data, made.invoiceIds))) {
-    const due = sum(
-      paid.map((each) => each.outstanding),
-      amount.currency,
-    );
+    const due = { ...amount, minor: outstandingOn(paid) };
     return checkRoom(context, total, due) ?? bookPayment(context, made);
   }
   const payable = payableOf(purchase, data);

@@ -91,6 +91,8 @@ export const FinanceView = z.object({
   payable: z.string(),
   /** After the delivery is complete, the value received for which an invoice is still expected. */
   uninvoiced: z.string(),
+  /** Whether the goods have come, and nothing is left to invoice or to pay. Closing Finance then needs no reason. */
+  paidInFull: z.boolean(),
   /** Whether an overrun holds all payments. */
   held: z.boolean(),
   /** Set while finance holds all payments to the supplier. */

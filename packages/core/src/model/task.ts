@@ -25,6 +25,7 @@ export type TaskAction = Extract<
   | 'ask_approver'
   | 'record_payment'
   | 'release_invoice'
+  | 'close_finance'
   | 'evaluate'
 >;
 

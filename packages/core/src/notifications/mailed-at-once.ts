@@ -15,7 +15,7 @@ import type { PurchaseUpdate } from './purchase-update';
 
 // Everyone who can take a step is notified. These rules say which of them are also mailed at once.
 
-const NEVER_URGENT: readonly TaskAction[] = ['record_invoice', 'release_invoice', 'evaluate'];
+const NEVER_URGENT: readonly TaskAction[] = ['record_invoice', 'release_invoice', 'close_finance', 'evaluate'];
 
 /** The step that someone usually goes on to take themselves. */
 const NEXT_STEP: Partial<Record<TimelineKind, TaskAction>> = {

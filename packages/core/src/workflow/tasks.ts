@@ -3,6 +3,7 @@ import { preApprovingDepartment } from '../approval/pre-approvers';
 import { selectionToSign, signedBy } from '../approval/second-signature';
 import { addDays, startOfDay, type Day } from '../calendar';
 import { invoiceRecorders } from '../finance/acceptances';
+import { isPaidInFull } from '../finance/close-finance';
 import { holdCheckDay, supplierDispute } from '../finance/disputes';
 import { unpaidInvoices } from '../finance/open-invoices';
 import { invoiceBalance } from '../finance/outstanding-balance';
@@ -158,7 +159,7 @@ function financeWork(purchase: Purchase, data: RuleData): TaskFields[] {
   if (outstanding.minor > 0) work.push(...paymentWork(purchase, payable, data));
   if (excesses.some(({ kind }) => kind === 'loss')) work.push({ action: 'ask_approver' });
   else if (outstanding.minor === 0 && (purchase.stage === 'finance' || uninvoicedRest(purchase).minor > 0))
-    work.push({ action: 'record_invoice' });
+    work.push({ action: isPaidInFull(purchase) ? 'close_finance' : 'record_invoice' });
   return work.map((terms) => ({ stage: 'finance', role: 'finance', since: 0, ...terms }));
 }
 

@@ -122,7 +122,7 @@ export function OpenInvoicesPage() {
           </Button>
         </ActionBar>
       )}
-      {holding && <HoldDrawer invoice={holding} onClose={() => setHolding(undefined)} />}
+      {holding && <HoldDrawer supplier={holding.supplier} invoice={holding} onClose={() => setHolding(undefined)} />}
       {recording && (
         <PaymentRunDrawer
           invoices={recording}

@@ -8,7 +8,7 @@ import {
   type OpenInvoicesReport,
 } from '@countersign/core';
 import { fieldError } from '@countersign/messages';
-import { Group, Radio, Stack, VisuallyHidden } from '@mantine/core';
+import { Group, Radio, Stack, Text, VisuallyHidden } from '@mantine/core';
 import { mdiPauseCircleOutline } from '@mdi/js';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
@@ -38,14 +38,22 @@ async function holdInvoice({ id, request }: OpenInvoice, comment: string): Promi
   if (dispute?.reason !== comment) await api.requests.holdInvoice(current, id, { comment });
 }
 
-export function HoldDrawer({ invoice, onClose }: { invoice: OpenInvoice; onClose: () => void }) {
-  const { number, supplier } = invoice;
+interface HoldDrawerProps {
+  supplier: OpenInvoice['supplier'];
+  /** Without one, only the whole supplier can be held. */
+  invoice?: OpenInvoice;
+  onClose: () => void;
+}
+
+export function HoldDrawer({ supplier, invoice, onClose }: HoldDrawerProps) {
   const form = useSavingForm({
     schema: HoldInput,
     values: { scope: 'invoice', comment: '' },
     async save({ scope, comment }): Promise<void> {
       try {
-        await (scope === 'invoice' ? holdInvoice(invoice, comment) : api.suppliers.hold(supplier.id, { comment }));
+        await (invoice && scope === 'invoice'
+          ? holdInvoice(invoice, comment)
+          : api.suppliers.hold(supplier.id, { comment }));
       } catch (failure) {
         // An earlier try was saved after all, and its reason stays.
         if (!(form.maybeSaved && failure instanceof ApiError && failure.code === 'already_held')) throw failure;
@@ -64,21 +72,25 @@ export function HoldDrawer({ invoice, onClose }: { invoice: OpenInvoice; onClose
       submitLabel={t('holds.submit')}
       onClose={onClose}
     >
-      <Radio.Group label={t('holds.scope')} value={value} onChange={onChange}>
-        <Stack gap={8} mt={8} px={4}>
-          <Radio value="invoice" label={t('holds.thisInvoice', { number })} />
-          <Radio
-            value="supplier"
-            label={t('holds.wholeSupplier', { supplier: supplier.name })}
-            disabled={invoice.supplierDispute !== null}
-          />
-        </Stack>
-      </Radio.Group>
+      {invoice ? (
+        <Radio.Group label={t('holds.scope')} value={value} onChange={onChange}>
+          <Stack gap={8} mt={8} px={4}>
+            <Radio value="invoice" label={t('holds.thisInvoice', { number: invoice.number })} />
+            <Radio
+              value="supplier"
+              label={t('holds.wholeSupplier', { supplier: supplier.name })}
+              disabled={invoice.supplierDispute !== null}
+            />
+          </Stack>
+        </Radio.Group>
+      ) : (
+        <Text>{t('holds.supplierEffect', { supplier: supplier.name })}</Text>
+      )}
       <TextField
         control={form.control}
         name="comment"
         label={t('holds.reason')}
-        description={t('holds.reasonHint')}
+        description={t(invoice && value === 'invoice' ? 'holds.reasonHint' : 'holds.supplierReasonHint')}
         first
       />
     </FormDrawer>

@@ -1,18 +1,19 @@
 import { addressLines, CRITERIA, type Supplier } from '@countersign/core';
 import { Anchor, Button, Group, Progress, SimpleGrid, Skeleton, Stack, Text } from '@mantine/core';
-import { mdiPencilOutline } from '@mdi/js';
+import { mdiPauseCircleOutline, mdiPencilOutline } from '@mdi/js';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useParams } from 'react-router';
 import { api } from '../../services/api';
+import { useMe } from '../../services/session';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { PageHeader } from '../../ui/PageHeader';
 import { StatusBadge } from '../../ui/badges';
 import { EMPTY_CELL } from '../../ui/format';
 import { t } from '../../ui/messages';
-import { UnlessReadOnly } from '../../ui/read-only';
 import { Loaded, PageSkeleton } from '../../ui/states';
+import { HeldSuppliers, HoldDrawer } from '../invoices/holds';
 import { formatScore } from './Score';
 import { SupplierDrawer } from './SupplierDrawer';
 import { SupplierPurchases } from './SupplierPurchases';
@@ -96,26 +97,43 @@ function Details({ active, category, taxNumber, email, address, paymentDays }: S
   );
 }
 
+async function loadWithHold(id: string) {
+  const [supplier, { dispute }] = await Promise.all([api.suppliers.get(id), api.suppliers.getHold(id)]);
+  return { supplier, dispute };
+}
+
 export function SupplierPage() {
   const { id = '' } = useParams();
-  const query = useQuery({ queryKey: ['supplier', id], queryFn: () => api.suppliers.get(id) });
+  const query = useQuery({ queryKey: ['supplier-with-hold', id], queryFn: () => loadWithHold(id) });
+  const { roles } = useMe();
+  const [holding, setHolding] = useState(false);
   const [editing, setEditing] = useState(false);
 
   return (
     <Loaded query={query} skeleton={<PageSkeleton />}>
-      {(supplier) => (
+      {({ supplier, dispute }) => (
         <>
           <PageHeader
             title={supplier.name}
             subtitle={t('common.supplier')}
             back={{ to: '/suppliers', label: t('supplierPage.allSuppliers') }}
           >
-            <UnlessReadOnly>
+            {roles.includes('finance') && !dispute && (
+              <Button
+                variant="outline"
+                leftSection={<Icon path={mdiPauseCircleOutline} />}
+                onClick={() => setHolding(true)}
+              >
+                {t('holds.holdPayments')}
+              </Button>
+            )}
+            {roles.includes('admin') && (
               <Button leftSection={<Icon path={mdiPencilOutline} />} onClick={() => setEditing(true)}>
                 {t('common.edit')}
               </Button>
-            </UnlessReadOnly>
+            )}
           </PageHeader>
+          {dispute && <HeldSuppliers suppliers={[{ ...supplier, dispute }]} />}
           <SimpleGrid type="container" cols={{ base: 1, '800px': 2 }}>
             <Card title={t('supplierPage.details')}>
               <Details {...supplier} />
@@ -132,6 +150,7 @@ export function SupplierPage() {
             </Card>
           </SimpleGrid>
           <SupplierPurchases supplierId={supplier.id} />
+          {holding && <HoldDrawer supplier={supplier} onClose={() => setHolding(false)} />}
           {editing && <SupplierDrawer opened={supplier} onClose={() => setEditing(false)} />}
         </>
       )}

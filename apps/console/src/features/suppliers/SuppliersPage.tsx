@@ -1,4 +1,4 @@
-import { SupplierQuery, type Supplier } from '@countersign/core';
+import { mayRead, SupplierQuery, type Supplier } from '@countersign/core';
 import { Group } from '@mantine/core';
 import { mdiStoreOutline } from '@mdi/js';
 import { useState } from 'react';
@@ -6,6 +6,7 @@ import { useNavigate } from 'react-router';
 import { ActiveChips, ListActions, NothingMatches } from '../../company/list-parts';
 import { useSummary } from '../../company/queries';
 import { api } from '../../services/api';
+import { useMe } from '../../services/session';
 import { Card } from '../../ui/Card';
 import { PageHeader } from '../../ui/PageHeader';
 import { PagedTable } from '../../ui/PagedTable';
@@ -15,6 +16,7 @@ import { StatusBadge } from '../../ui/badges';
 import { FilterBar, SearchBox } from '../../ui/filters';
 import { EMPTY_CELL } from '../../ui/format';
 import { t } from '../../ui/messages';
+import { ReadOnlyContext } from '../../ui/read-only';
 import { EmptyState } from '../../ui/states';
 import { usePagedList } from '../../ui/usePagedList';
 import { ProposedSuppliers } from './ProposedSuppliers';
@@ -52,7 +54,10 @@ export function SuppliersPage() {
     defaults: { active: 'true', sort: 'name', total: 'true' },
     fetch: api.suppliers.list,
   });
-  const counts = useSummary().data?.suppliers;
+  const me = useMe();
+  // Finance comes here only to find a supplier and hold its payments.
+  const administers = mayRead(me, ['admin']);
+  const counts = useSummary({ enabled: administers }).data?.suppliers;
   const navigate = useNavigate();
   const [adding, setAdding] = useState(false);
 
@@ -62,12 +67,16 @@ export function SuppliersPage() {
         title={t('suppliersPage.title')}
         subtitle={counts && t('suppliersPage.counts', { count: counts.total, active: counts.active })}
       >
-        <ListActions
-          kind="suppliers"
-          filters={list.params}
-          addLabel={t('suppliersPage.addSupplier')}
-          onAdd={() => setAdding(true)}
-        />
+        {administers && (
+          <ReadOnlyContext value={!me.roles.includes('admin')}>
+            <ListActions
+              kind="suppliers"
+              filters={list.params}
+              addLabel={t('suppliersPage.addSupplier')}
+              onAdd={() => setAdding(true)}
+            />
+          </ReadOnlyContext>
+        )}
       </PageHeader>
       <ProposedSuppliers />
       <FilterBar>

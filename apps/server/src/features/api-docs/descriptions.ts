@@ -100,6 +100,7 @@ export const SUBJECTS: Subject[] = [
       'POST /requests/:id/invoices/:itemId/void': 'Void an invoice',
       'POST /requests/:id/invoices/:itemId/hold': 'Put an invoice on hold, with a reason',
       'POST /requests/:id/invoices/:itemId/release': 'Release an invoice that is on hold',
+      'GET /suppliers/:id/hold': 'Whether payments to a supplier are on hold, and why',
       'POST /suppliers/:id/hold': 'Put all payments to a supplier on hold, with a reason',
       'POST /suppliers/:id/release': 'Release the payments to a supplier',
       'POST /requests/:id/accept-overrun': 'Accept an overrun or a loss, or release a payment early',

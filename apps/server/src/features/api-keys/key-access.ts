@@ -24,6 +24,7 @@ const READABLE = new Set([
   '/suppliers',
   '/suppliers/:id',
   '/suppliers/:id/scores',
+  '/suppliers/:id/hold',
   '/cost-centres',
   '/cost-centres/:id',
   '/categories',

@@ -1,8 +1,9 @@
 import { createHash } from 'node:crypto';
 import { rm, writeFile } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
+import { MOST_DOSSIERS } from '@countersign/core';
 import { readXlsx } from 'hucre/xlsx';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { fromBufferPromise } from 'yauzl';
 import { readPdf } from '../../../../../test/support/documents';
 import { fileForm, SAMPLES } from '../../../../../test/support/sample-files';
@@ -52,6 +53,18 @@ test('the ZIP has what the caller sees of the filtered list, with an index that 
   expect(String(damaged.files['MISSING OR CHANGED FILES.txt'])).toMatch(
     /^2 files.*Ölçü.pdf: Missing.*\(2\).PDF: Changed/s,
   );
+});
+
+test('a list above the limit is refused, and not cut short', async () => {
+  const { services, admin } = await startCompany();
+  const asManyAsAsked = async (_, { query }) =>
+    Array.from({ length: Math.min(query.limit, 2 * MOST_DOSSIERS) }, () => 1);
+  vi.spyOn(services.workers, 'run').mockImplementationOnce(asManyAsAsked);
+  const reply = await admin.fetch('GET', '/dossiers.zip');
+  expect([reply.status, await reply.json()]).toMatchObject([
+    422,
+    { code: 'too_many_entries', detail: expect.stringContaining('10,000') },
+  ]);
 });
 
 test('names are safe on every system, and unique in their folder', () => {

@@ -1,4 +1,6 @@
+import { parse } from 'csv-parse/sync';
 import { expect, test } from 'vitest';
+import { readDocument } from '../../../../../test/support/documents';
 import { findingsIn } from '../../../../../test/support/rebuilding';
 import { outcome, startStory } from '../../../../../test/support/stories';
 
@@ -94,4 +96,36 @@ test('a run takes a discount and pays around nothing, and verify notices changed
     'payment hold',
   ])
     expect(findings).toContain(fault);
+});
+
+test('the dossier and the exports show card payments, discounts, direct debits and holds', async () => {
+  const { finance, supplier, approved, deliver, invoice, pay, day } = await startStory();
+  const discount = { discountPercent: '2', discountUntil: day(8) };
+  let request = await deliver(await invoice(await approved(), '100', { invoiceNumber: 'Card', alreadyPaid: true }));
+  request = await pay(await invoice(request, '500', { invoiceNumber: 'Early', ...discount }), '490');
+  request = await invoice(request, '150', { invoiceNumber: 'Debit', directDebit: true });
+  request = await invoice(request, '900', { invoiceNumber: 'Wrong', ...discount });
+  await finance.requests.holdInvoice(request, request.finance.invoices.at(-1).id, { comment: '=Too dear' });
+  await finance.suppliers.hold(supplier.id, WHY);
+
+  const { text } = await readDocument(finance, request, 'dossier');
+  for (const note of [
+    'as already paid',
+    'Paid before the goods arrived',
+    '2% discount until',
+    'Early-payment discount',
+    'After a discount of €10.00',
+    'Direct debit',
+    '=Too dear',
+    WHY.comment,
+  ])
+    expect(text).toContain(note);
+
+  const exported = async (name) =>
+    parse(await (await finance.fetch('GET', `/exports/${name}.csv`)).text(), { columns: true, bom: true });
+  expect(await exported('open-invoices')).toMatchObject([
+    { 'Direct debit': 'Yes', 'Reason for hold': WHY.comment, Discount: '' },
+    { 'Direct debit': 'No', 'Reason for hold': "'=Too dear", Discount: '18.00', 'Discount until': day(8) },
+  ]);
+  expect((await exported('invoices')).map(({ Kind }) => Kind).join()).toBe('Invoice,Invoice,Discount,Invoice,Invoice');
 });

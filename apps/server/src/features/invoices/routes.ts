@@ -1,5 +1,7 @@
 import * as core from '@countersign/core';
+import { loadSuppliers } from '../../company/suppliers';
 import { ById } from '../../platform/http/params';
+import { enforce, found } from '../../platform/http/refused';
 import type { Http } from '../../platform/http/server';
 import {
   actionRouter,
@@ -34,7 +36,13 @@ export function invoiceRoutes(app: Http, services: Services): void {
   route('POST', '/withdraw-ask', CommentBody, onRequest('withdraw_ask'));
   route('POST', '/decline-ask', CommentBody.extend(versionAndWarnings), onRequest('decline_ask'));
 
-  const schema = { params: ById, body: core.CommentInput, response: { 200: core.SupplierHold } };
+  const reading = { params: ById, response: { 200: core.SupplierHold } };
+  app.get('/suppliers/:id/hold', { schema: reading }, async ({ caller, params }) => {
+    enforce(core.checkMayRead(caller.person, core.REPORT_ROLES));
+    return found((await loadSuppliers(services.db, [params.id]))[0]);
+  });
+
+  const schema = { ...reading, body: core.CommentInput };
   for (const [path, change] of Object.entries({ hold: holdSupplier, release: releaseSupplier }))
     app.post(`/suppliers/:id/${path}`, { schema }, ({ caller, params, body }) =>
       administer(

@@ -37,7 +37,7 @@ export function supplierRoutes(app: Http, services: Services): void {
     '/suppliers/:id/scores',
     { schema: { params: ById, response: { 200: SupplierScores } } },
     async ({ caller, params }) => {
-      enforce(checkMayRead(caller.person, ['admin']));
+      enforce(checkMayRead(caller.person, ['admin', 'finance']));
       return found(await scoresOf(db, params.id));
     },
   );

@@ -30,7 +30,13 @@ test('each milestone is sent once, in order, and the reference library accepts i
   const { admin, requester, head, buyer, approver, finance, invoice, pay, deliver, receiver, webhook } = company;
   await admin.suppliers.update(company.supplier.id, { taxNumber: 'DE123' });
 
-  await pay(await invoice(await company.delivered(), '1000'), '400');
+  const partPaid = await pay(await invoice(await company.delivered(), '1000'), '400');
+  const [{ id: invoiceId }] = partPaid.finance.invoices;
+  await finance.requests.releaseInvoice(
+    await finance.requests.holdInvoice(partPaid, invoiceId, BECAUSE),
+    invoiceId,
+    {},
+  );
   await finance.requests.closeFinance(await company.delivered(), BECAUSE);
   const returned = await head.requests.decide(await company.submitted(), RETURN);
   await head.requests.decide(
@@ -54,12 +60,18 @@ test('each milestone is sent once, in order, and the reference library accepts i
   for (const { type, data } of events)
     (stories[data.id] ??= []).push(type === 'request.paid' ? `paid ${data.finance.paid}` : type.slice(8));
   expect(Object.values(stories).map((story) => story.join(', '))).toEqual([
-    'submitted, approved, delivered',
+    'submitted, approved, delivered, invoice_held, invoice_released',
     'submitted, approved, delivered',
     'submitted, submitted, rejected',
     'submitted, cancelled',
     'submitted, approved, delivered, paid 1000.00',
     'submitted, approved, delivered, paid 1000.00, closed, paid 1030.00',
+  ]);
+  expect(
+    events.filter(({ type }) => type.startsWith('request.invoice_')).map(({ data }) => data.finance),
+  ).toMatchObject([
+    { payable: '0.00', invoices: [{ dispute: { reason: BECAUSE.comment } }] },
+    { payable: '600.00', invoices: [{ dispute: null }] },
   ]);
   expect(events.findLast(({ type }) => type === 'request.approved').data.actor.name).toBe('Sam Second');
   expect(events.find(({ type }) => type === 'request.paid').data).toMatchObject({

@@ -1,6 +1,7 @@
 import { DAY } from '@countersign/core';
 import { expect, onTestFinished, test } from 'vitest';
 import { eventually } from '../../../../../test/support/mailbox';
+import { findingsIn } from '../../../../../test/support/rebuilding';
 import { askForCode, signIn, withSession } from '../../../../../test/support/signing-in';
 import { APPROVE, ids, outcome, startStory } from '../../../../../test/support/stories';
 import { openReceiver } from '../../../../../test/support/webhook-receiver';
@@ -102,4 +103,20 @@ test('a failed webhook message is tried again, and a rate ages from now', async 
   expect((await story.admin.integrations.listWebhooks()).items).toMatchObject([{ undelivered: 1, latest: null }]);
   const { ratesUpdatedAt, now } = await currentSnapshot(story.services);
   expect(ratesUpdatedAt.CHF).toBeLessThanOrEqual(now);
+});
+
+test('a hold on an invoice or a supplier comes back to finance after a week', async () => {
+  const story = await startStory();
+  const other = await story.admin.suppliers.create({ name: 'Cedar Tools' });
+  const request = await story.invoiced();
+  await story.invoiced({ offer: { supplierId: other.id } });
+  const finance = await withClockAhead(story, async () => {
+    const session = await withSession(story, story.finance);
+    await session.requests.holdInvoice(request, request.finance.invoices[0].id, { comment: 'Wrong price' });
+    await session.suppliers.hold(other.id, { comment: 'Bank details in doubt' });
+    return session;
+  });
+  expect([(await finance.home()).waiting.finance, await findingsIn(story.services)]).toEqual([0, []]);
+  await story.passDays(7);
+  expect((await finance.home()).waiting.finance).toBe(2);
 });

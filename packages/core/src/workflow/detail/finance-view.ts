@@ -1,3 +1,4 @@
+import { isPaidInFull } from '../../finance/close-finance';
 import { discountsOffered } from '../../finance/discounts';
 import { supplierDispute } from '../../finance/disputes';
 import { bills, creditsByInvoice, discountsTaken, unpaidInvoices } from '../../finance/open-invoices';
@@ -53,6 +54,7 @@ export function financeView(context: ViewContext, financeId: string): FinanceVie
     discounts: toDecimal({ ...invoiced, minor: discountsTaken(purchase.invoices) }),
     payable: toDecimal(payable),
     uninvoiced: toDecimal(uninvoicedRest(purchase)),
+    paidInFull: isPaidInFull(purchase),
     held: excesses.some(({ kind }) => kind === 'overrun'),
     supplierDispute: supplierDispute(purchase, data),
     excesses: excesses.map((excess) => ({

@@ -13,6 +13,7 @@ export const excess = {
     sayWhy: 'Say why the money will not come back',
     settleFirst: '{{reason}} Record a credit note and the refund, or ask a final approver to accept the loss',
   },
+  withoutHeld: '{{reason}} A further {{held, money}} is on hold, and is not counted.',
   recordedByAbsent: 'The person you stand in for recorded an invoice on this request',
   nothingToAsk: 'There is no early payment or loss to ask about',
   sayWhy: 'Say why',

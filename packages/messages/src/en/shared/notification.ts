@@ -85,6 +85,7 @@ export const notification = {
     ask_approver: 'Paid for goods that did not come',
     record_payment: 'Payment needed',
     release_invoice: 'Hold to release or keep',
+    close_finance: 'Finance can be closed',
     evaluate: 'Evaluation needed',
     approve_change: 'Change to an order needs approval',
     refundForReturn: 'Refund to chase for returned goods',

@@ -15,6 +15,7 @@ export const reminder = {
     ask_approver: 'Money to get back',
     record_payment: 'Refund due',
     release_invoice: 'On hold',
+    close_finance: 'Finance to close',
     evaluate: 'Evaluation',
     secondSignature: 'Second signature',
     replacement: 'Replacement for returned goods',
