@@ -1,6 +1,7 @@
 import { randomAmount, written } from './amounts';
 import { selection } from './goods';
-import { inTheRunning, isAwaited, isCheapest, sign } from './oracle';
+import { inTheRunning, isAwaited, isCheapest, MAY, sign } from './oracle';
+import { estimateOf, keepReviews, noteApproval } from './reviews';
 
 /** Nearly always today or a little later. */
 const dayAhead = ({ today }, dice) => today + (dice.chance(8) ? -1 : dice.pick([0, 0, 1, 5]));
@@ -10,17 +11,19 @@ export const isGiven = (text) => Boolean(text?.trim());
 
 /** What submitting sends, and how it leaves the request, the first time and after a return alike. */
 export function randomSubmission({ company, person }, dice) {
-  const neededBy = dayAhead(company, dice);
+  const neededBy = dice.chance(50) ? company.today + 30 : dayAhead(company, dice);
+  const category = dice.pick([...company.categories, undefined]);
   const estimates = [1 + dice.below(90), dice.pick([0, 0, 1, 2, 50]), ...(dice.chance(30) ? [20] : [])];
   const lines = estimates.map((price) => ({ quantity: dice.below(20), price }));
   const { currency } = randomAmount(dice);
   return {
     malformed: lines.some(({ quantity }) => quantity === 0),
-    valid: neededBy >= company.today,
+    valid: neededBy >= company.today && category?.active !== false,
     body: {
       title: 'Bench vices',
       neededBy: company.date(neededBy),
       costCentre: 'WS',
+      categoryId: category?.id,
       currency,
       lines: lines.map(({ quantity, price }) => ({ description: 'Vice', quantity, unit: 'pcs', estUnitPrice: price })),
     },
@@ -28,6 +31,7 @@ export function randomSubmission({ company, person }, dice) {
       stage: 'pre_approval',
       status: 'pending',
       department: person.department,
+      category,
       currency,
       lines: lines.map((line, index) => ({ ...line, id: detail.lines[index].id })),
     }),
@@ -51,6 +55,32 @@ function endRound(request, chosen, rivals = []) {
     Object.assign(offer, { status: offer === chosen ? 'selected' : 'declined', passedOver: rivals.includes(offer) });
   for (const invitation of request.invitations) invitation.ended = true;
   request.signatures = {};
+}
+
+export function sendBack(request) {
+  Object.assign(request, {
+    stage: 'request',
+    status: 'draft',
+    reviews: new Map(),
+    approvals: [],
+    preApproval: undefined,
+  });
+  endRound(request, undefined);
+}
+
+function select({ company, request, item }) {
+  request.stage = 'final_approval';
+  endRound(request, item, inTheRunning(company, request));
+}
+
+/** The scene as it would be with its offer selected. The record stays as it is. */
+export function onceSelected({ company, person, request, item }) {
+  const copy = { ...request, invitations: [], offers: request.offers.map((offer) => ({ ...offer })) };
+  copy.group = request.group.map((other) => (other === request ? copy : other));
+  const scene = { company, person, request: copy };
+  keepReviews(scene);
+  select({ ...scene, item: copy.offers[request.offers.indexOf(item)] });
+  return scene;
 }
 
 const decision = (outcome, effect) => (scene, dice) => {
@@ -96,20 +126,16 @@ export const APPROVAL_MOVES = [
     name: 'pre_approve',
     weight: 30,
     fits: ({ request }) => request.stage !== 'final_approval',
-    attempt: decision('approved', (request, { person }) => {
-      Object.assign(request, { stage: 'offer', reachedOffer: true });
-      request.routedTo.add(person);
+    attempt: decision('approved', (request, scene) => {
+      Object.assign(request, {
+        stage: 'offer',
+        reachedOffer: true,
+        preApproval: noteApproval(scene, estimateOf(request)),
+      });
     }),
   },
   { name: 'reject', weight: 1, attempt: decision('rejected', (request) => (request.status = 'rejected')) },
-  {
-    name: 'return',
-    weight: 2,
-    attempt: decision('returned', (request) => {
-      Object.assign(request, { stage: 'request', status: 'draft' });
-      endRound(request, undefined);
-    }),
-  },
+  { name: 'return', weight: 2, attempt: decision('returned', sendBack) },
   {
     name: 'invite_suppliers',
     weight: 8,
@@ -204,15 +230,17 @@ export const APPROVAL_MOVES = [
     name: 'select_offer',
     weight: 30,
     on: 'offers',
-    attempt({ company, request, item }, dice) {
-      const reason = dice.chance(60) ? 'Arrives sooner' : undefined;
+    attempt(scene, dice) {
+      const { company, request, item } = scene;
+      const [reason, approve] = [
+        dice.chance(60) ? 'Arrives sooner' : undefined,
+        dice.chance(MAY.final_approve(onceSelected(scene)) ? 60 : 20),
+      ];
       return {
         valid: isGiven(reason) || isCheapest(company, request, item),
-        call: ['selectOffer', { offerId: item.id, reason }],
-        apply() {
-          request.stage = 'final_approval';
-          endRound(request, item, inTheRunning(company, request));
-        },
+        approves: approve,
+        call: ['selectOffer', { offerId: item.id, reason, approve }],
+        apply: () => select(scene),
       };
     },
   },

@@ -1,5 +1,14 @@
 import { awaitsGoods, isDeliveryOpen, selection } from './goods';
 import { balance, canBeValued, isOnHold, paid, toAccept, uninvoiced, valueReceived } from './money';
+import { amountUnderReview, catches, openReviews } from './reviews';
+
+/** Whether a review is open whose rule would not catch the request, were its amount this part of what is under review. */
+function isOpenBeyond(part, { company, request }) {
+  const amount = amountUnderReview(company, request);
+  return openReviews(company, request).some(
+    ({ rule }) => !catches(rule, request, { ...amount, minor: amount[part] }, company.rates),
+  );
+}
 
 /** Cases that the moves must come to, or the rules about them would go untested. Each is asked after every move. */
 export const CASES = {
@@ -36,6 +45,16 @@ export const CASES = {
   'a changed order is paid': ({ kind, request }) => kind === 'payment_recorded' && request.changes.length > 0,
   'a return leaves a refund to chase': ({ kind, request }) => kind === 'goods_returned' && toAccept(request, 'loss'),
   'a replacement is awaited after the delivery': ({ request }) => awaitsGoods(request) && !isDeliveryOpen(request),
+  'a review is asked again': ({ detail }) =>
+    detail.reviews.some(({ status, approval }) => status === 'open' && approval),
+  'a pre-approval counts as a review': ({ detail }) =>
+    detail.reviews.some(({ status, approval }) => status === 'approved' && approval.isPreApproval),
+  'a review outlasts what called for it': (scene) => isOpenBeyond('minor', scene),
+  'a linked total calls for a review': (scene) => isOpenBeyond('own', scene) && !isOpenBeyond('minor', scene),
+  'a change is reviewed': ({ name, request }) => name === 'approve_review' && request.change,
+  'a reviewer refuses a change': ({ name, kind }) => name === 'refuse_review' && kind === 'change_rejected',
+  'an offer is selected and approved': ({ body }) => body.approve,
+  'a review is stuck': ({ detail }) => /review|owner/.test(detail.waitingFor.stuck),
   'a request is stuck': ({ detail }) => detail.waitingFor.stuck && !detail.waitingFor.away,
   'a request waits for someone who is away': ({ detail }) => detail.waitingFor.away,
 };

@@ -7,6 +7,7 @@ import { here, missing, order, ordered, selection } from './goods';
 import { budgetUse, invoiced, isApproved, isHeld, paid, payable, toAccept, uninvoiced, valueReceived } from './money';
 import { MOVES, scenesFor } from './moves';
 import { ACCEPTS, hatsOf, MAY, sees, sends } from './oracle';
+import { reviewsOf } from './reviews';
 import { stuckUntil, waitsUnder } from './waiting';
 
 function enabledButtons({ id, actions, offers, quotes, order: placed, deliveries, returns, finance }) {
@@ -40,8 +41,11 @@ function dueButtons(company, person, request) {
 const assignees = (company, request) =>
   company.people.filter((person) => waitsUnder(company, person, request).length > 0);
 
-function checkBudget(company, person, budget) {
-  const onlyRequests = hatsOf(company, person).every(({ roles }) => roles.every((role) => role === 'requester'));
+function checkBudget({ company, person, request }, budget) {
+  const reviewers = reviewsOf(company, request).flatMap((review) => review.reviewers);
+  const onlyRequests = hatsOf(company, person).every(
+    ({ roles, of }) => roles.every((role) => role === 'requester') && !reviewers.includes(of),
+  );
   if (onlyRequests) return expect(budget).toBeNull();
   const [amount, spent, committed, left] = ['amount', 'spent', 'committed', 'left'].map((part) =>
     Math.round(budget[part] * 100),
@@ -74,6 +78,12 @@ export function checkDetail({ company, person, request }, detail) {
     status,
     version,
     selectedOfferId: selection(request)?.id ?? null,
+    categoryId: request.category?.id ?? null,
+    reviews: reviewsOf(company, request).map(({ rule, reviewers, open }) => ({
+      ruleId: rule.id,
+      reviewers: reviewers.map(({ id }) => ({ id })),
+      status: open ? 'open' : 'approved',
+    })),
     offers: offers.map((offer) => ({ status: offer.status, amount: written(offer.minor, offer.currency) })),
     lines: request.lines.map((_, line) => ({
       orderedQty: String(ordered(request)[line]),
@@ -84,7 +94,7 @@ export function checkDetail({ company, person, request }, detail) {
   });
   expect(STAGES_BY_STATUS[status]).toContain(stage);
   expect(detail.timeline).toHaveLength(version);
-  checkBudget(company, person, detail.budget);
+  checkBudget({ company, person, request }, detail.budget);
   expect(enabledButtons(detail).sort(), `${person.name}’s buttons on ${number}`).toEqual(
     dueButtons(company, person, request).sort(),
   );

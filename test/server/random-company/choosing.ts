@@ -1,7 +1,9 @@
 import { selection } from './goods';
-import { balance, isApproved, paid, toAccept } from './money';
+import { balance, isApproved, paid, payable, toAccept } from './money';
 import { MOVES, scenesFor } from './moves';
-import { ACCEPTS, holds, isComplete, isOpen, MAY, recorders, whyNotPayable } from './oracle';
+import { ACCEPTS, holds, isReviewed, MAY, recorders, signsSelection, whyNotPayable } from './oracle';
+import { isComplete, isOpen } from './requests';
+import { namesFor } from './waiting';
 
 export const present = ({ people }) => people.filter(({ active }) => active);
 
@@ -16,6 +18,7 @@ export function ruleRefusal(name, scene) {
     return '422 offer_expired';
   if (name === 'select_offer' && MAY[name]({ ...scene, item: { ...scene.item, lines: undefined } }))
     return '422 offer_incomplete';
+  if (name === 'final_approve' && signsSelection(scene)) return '422 review_open';
   if (name === 'record_payment' && holds(person, 'finance') && balance(request) > 0)
     return `422 ${whyNotPayable(request)}`;
   const couldAccept = name in ACCEPTS && holds(person, 'final_approver') && toAccept(request, ACCEPTS[name]);
@@ -35,12 +38,15 @@ export const PLANS = [
 ];
 
 /** Urgent requests take the shortest way to approval, through their plan and to their advance. */
-function nextStepOf(request) {
+function nextStepOf(company, request) {
   const { stage, offers, plan, change } = request;
   const offer = offers.findLast((each) => isOpen(each) && isComplete(request, each));
   if (stage === 'offer' && plan[0] === 'split') return offer?.lines ? 'split' : 'add_offer';
   if (stage === 'offer') return offer ? 'select_offer' : 'add_offer';
+  if (!isReviewed({ company, request }))
+    return change && !company.reached.has('a reviewer refuses a change') ? 'refuse_review' : 'approve_review';
   if (change) return 'approve_change';
+  if (request.acceptances.at(-1)?.kind === 'early' && payable(request) > 0) return 'record_payment';
   if (isApproved(request) && plan.length > 0) return plan[0];
   if (stage === 'delivery' && selection(request).advance > 0 && paid(request) === 0)
     return balance(request) > 0 ? 'record_payment' : 'record_invoice';
@@ -59,7 +65,8 @@ export function chooseMove(company, request, dice) {
   const missing = (nearly) => (move, scene) => !isAllowed(move, scene) && nearly(move, scene);
   const anything = () => true;
 
-  const movesOn = (move, scene) => request.urgent && move.name === nextStepOf(request) && isAllowed(move, scene);
+  const nextStep = request.urgent && nextStepOf(company, request);
+  const movesOn = (move, scene) => move.name === nextStep && isAllowed(move, scene);
 
   const wishes = dice.chance(request.urgent ? 85 : 55)
     ? [movesOn, isAllowed]
@@ -75,6 +82,11 @@ export function chooseMove(company, request, dice) {
   }
 }
 
+const BY_DEPUTIES = ['pre_approve', 'approve_review', 'final_approve'];
+
+const successOf = (name, scene) =>
+  BY_DEPUTIES.includes(name) && !namesFor(name, scene).includes(scene.person) ? `${name} as a deputy` : name;
+
 /** A try that would give a success or a refusal that no company has had yet, if any request allows one. */
 export function chooseNewMove(company, dice) {
   const tries = company.requests
@@ -82,7 +94,7 @@ export function chooseNewMove(company, dice) {
       MOVES.flatMap((move) => scenesFor(move, company, present(company), request).map((scene) => ({ move, scene }))),
     )
     .filter(({ move: { name }, scene }) => {
-      const ending = MAY[name](scene) ? name : ruleRefusal(name, scene)?.split(' ')[1];
+      const ending = MAY[name](scene) ? successOf(name, scene) : ruleRefusal(name, scene)?.split(' ')[1];
       return ending && !company.reached.has(ending);
     });
   return tries.length > 0 ? dice.pick(tries) : undefined;

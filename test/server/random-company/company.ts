@@ -4,6 +4,8 @@ import { outcome, startStory } from '../../support/stories';
 import { randomAmount, RATES, written } from './amounts';
 import { selection } from './goods';
 import { isOnHold } from './money';
+import { REVIEW_EVENTS, setUpReviews } from './review-events';
+import { isNamed, openReviews } from './reviews';
 
 export const BUDGET = 1_500_000;
 
@@ -28,7 +30,10 @@ async function changePerson({ admin }, dice, person) {
 /** At most one person is away at a time. */
 async function leaveOrReturn(company, dice) {
   const { admin, people, installation } = company;
-  const person = people.find(({ active }) => !active) ?? dice.pick(people);
+  const open = company.requests.flatMap((request) => openReviews(company, request));
+  const soleReviewers = open.flatMap(({ reviewers }) => (reviewers.length === 1 ? reviewers : []));
+  const leavers = soleReviewers.length > 0 && !company.reached.has('a review is stuck') ? soleReviewers : people;
+  const person = people.find(({ active }) => !active) ?? dice.pick(leavers);
   person.active = !person.active;
   await admin.users.update(person.id, { active: person.active });
   company.delegations = company.delegations.filter(({ from, to }) => from.active && to.active);
@@ -36,12 +41,14 @@ async function leaveOrReturn(company, dice) {
   return `${person.name} ${person.active ? 'comes back' : 'leaves'}`;
 }
 
-async function nameDeputy({ admin, people, delegations, today, date }, dice) {
+async function nameDeputy(company, dice) {
+  const { admin, people, delegations, today, date } = company;
   const [from, to, lends] = [dice.pick(people), dice.pick(people), dice.chance(60)];
   const startsOn = today + dice.pick([0, 0, 1]);
   const endsOn = startsOn + dice.below(3);
   const passes = (role) => to.roles.includes(role) || (lends && role.endsWith('approver'));
-  const useful = from.roles.some((role) => !['requester', 'admin'].includes(role) && passes(role));
+  const useful =
+    isNamed(company, from) || from.roles.some((role) => !['requester', 'admin'].includes(role) && passes(role));
   const repeats = delegations.some(
     (other) => other.from === from && other.to === to && other.endsOn >= startsOn && other.startsOn <= endsOn,
   );
@@ -111,7 +118,7 @@ async function passDay(company) {
 /** What happens around the requests. Each changes the server and the test's record alike, and says what it did. */
 export const EVENTS = [
   { weight: 4, happen: (company, dice) => changePerson(company, dice, dice.pick(company.people)) },
-  { weight: 1, happen: leaveOrReturn },
+  { weight: 3, happen: leaveOrReturn },
   { weight: 6, happen: nameDeputy },
   { weight: 1, happen: dismissDeputy },
   { weight: 3, happen: changeSecondSignature },
@@ -120,6 +127,7 @@ export const EVENTS = [
   { weight: 3, happen: holdOrReleaseSupplier },
   { weight: 3, happen: changeTolerance },
   { weight: 5, happen: passDay },
+  ...REVIEW_EVENTS,
 ];
 
 /** A real installation, and the test's own record of it, in which days are counted from the first. */
@@ -141,6 +149,8 @@ export async function startRandomCompany(dice, reached) {
     tolerance: 5,
     secondAbove: null,
     delegations: [],
+    costCentre: await admin.costCentres.create({ code: 'WS', name: 'Workshop', budget: written(BUDGET, 'EUR') }),
+    rules: [{ id: null, reviewers: [], everNamed: [] }],
     rates: { EUR: 10_000 },
     people: staff.map((api, index) => ({
       api,
@@ -159,8 +169,10 @@ export async function startRandomCompany(dice, reached) {
     reached,
   };
   for (const person of company.people) company.history.push(await changePerson(company, dice, person));
+  // So that some offers raise no warning, and can be approved together.
+  await admin.company.update({ warnAbove: '100000' });
+  await setUpReviews(company, dice);
   for (const happen of [changeRate, changeSecondSignature, nameDeputy, nameDeputy, nameDeputy])
     company.history.push(await happen(company, dice));
-  await admin.costCentres.create({ code: 'WS', name: 'Workshop', budget: written(BUDGET, 'EUR') });
   return company;
 }

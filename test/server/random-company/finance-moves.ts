@@ -63,10 +63,10 @@ function expectOnlyReduced({ shownInvoices }, finance, named, minor) {
 }
 
 /** Invoices often reach a limit exactly, or miss it by one. */
-function randomBill(request, dice) {
+function randomBill({ reached }, request, dice) {
   if (!isApproved(request)) return { minor: 100 };
   const [toPay, toInvoice] = [mostToPay, mostToInvoice].map((most) => Math.max(0, most(request) - charged(request)));
-  if (billsOf(request).length === 0 || dice.chance(65))
+  if (billsOf(request).length === 0 || dice.chance(reached.has('a credit note names its invoice') ? 65 : 30))
     return {
       minor: dice.pick([toPay || 30_000, toPay + 1, toInvoice, toInvoice + 1, toInvoice + 9000, 20_000, 40_000]),
     };
@@ -105,8 +105,11 @@ function payByCard(request, minor, { payments }) {
 }
 
 function recordInvoice({ company, person, request }, dice) {
-  const { minor, credits } = randomBill(request, dice);
-  const [number, differentInvoice] = [1 + dice.below(40), dice.chance(30)];
+  const { minor, credits } = randomBill(company, request, dice);
+  const [number, differentInvoice] = [
+    1 + dice.below(company.reached.has('duplicate_invoice') ? 40 : 2),
+    dice.chance(30),
+  ];
   const isDuplicate = company.requests.some(
     (other) =>
       notVoided(other.invoices).some((invoice) => invoice.number === number) &&
@@ -174,7 +177,7 @@ function recordPayment({ company, request }, dice) {
   const open = openInvoices(request);
   const named = open.length > 0 && dice.chance(60) ? dice.pick(open) : undefined;
   const { most, hadLeft } = limitOf(request, named);
-  const offered = named && dice.chance(70) ? discountOf(request, named) : 0;
+  const offered = named && dice.chance(85) ? discountOf(request, named) : 0;
   const discount = offered && offered + dice.pick([0, 0, 0, -1, 1]);
   const usual = most || due;
   const settles = offered

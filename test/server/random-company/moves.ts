@@ -2,6 +2,7 @@ import { APPROVAL_MOVES } from './approval-moves';
 import { FINANCE_MOVES } from './finance-moves';
 import { FULFILMENT_MOVES } from './fulfilment-moves';
 import { ORDER_MOVES } from './order-moves';
+import { REVIEW_MOVES } from './review-moves';
 
 /**
  * One move for each button. `on` names the list that holds its item, and `fits` rules out the scenes in which its call
@@ -9,7 +10,7 @@ import { ORDER_MOVES } from './order-moves';
  * rules, the code of its `refusal` where only one fits, the client's `call`, and how to `apply` a success to the test's
  * record.
  */
-export const MOVES = [...APPROVAL_MOVES, ...FULFILMENT_MOVES, ...ORDER_MOVES, ...FINANCE_MOVES];
+export const MOVES = [...APPROVAL_MOVES, ...REVIEW_MOVES, ...FULFILMENT_MOVES, ...ORDER_MOVES, ...FINANCE_MOVES];
 
 /** Every way in which these people could try a move on a request. */
 export function scenesFor({ on, fits = () => true }, company, people, request) {

@@ -1,31 +1,17 @@
 // The rules, said a second time over the test's own record of the company. Nothing here asks the product.
 // A scene is `{ company, person, request, item }`, where the item is an offer, delivery, invoice or payment.
 // With `inNameOf`, the person may wear only that colleague's hat, or their own.
-import { converted, inMinorUnits } from './amounts';
+import { converted } from './amounts';
+import { awaitsGoods, here, isAny, isDeliveryOpen, stillNeeded, notVoided, ordered, selection } from './goods';
+import { withLinked } from './linked';
 import {
-  awaitsGoods,
-  here,
-  isAny,
-  isDeliveryOpen,
-  stillNeeded,
-  notVoided,
-  order,
-  ordered,
-  selection,
-  stillExpected,
-  total,
-} from './goods';
-import {
-  accepted,
   afterCredits,
   balance,
   canBeValued,
-  coveredBy,
   invoiced,
   isApproved,
   isDisputed,
   isOnHold,
-  isPaidBeyond,
   openInvoices,
   openOn,
   paid,
@@ -33,13 +19,12 @@ import {
   toAccept,
   uninvoiced,
 } from './money';
+import { isComplete, isOpen, isStopped } from './requests';
+import { isNamed, openReviews } from './reviews';
 
 export const holds = (person, role) => person.active && person.roles.includes(role);
 
-const isStopped = ({ status }) => status === 'rejected' || status === 'cancelled';
-export const isOpen = ({ status }) => status === 'received' || status === 'shortlisted';
 export const isUsable = ({ today }, offer) => offer.validUntil >= today && offer.supplier.active;
-export const isComplete = (request, { lines = request.lines }) => lines.length === request.lines.length;
 export const isAwaited = ({ today }, { ended, replyBy, supplier }) => !ended && replyBy >= today && supplier.active;
 const sameDepartment = (person, request) => person.department.toLowerCase() === request.department.toLowerCase();
 
@@ -73,6 +58,7 @@ export function sees(company, person, request) {
   return hatsOf(company, person).some((hat) => {
     if (person === request.owner || holds(hat, 'admin')) return true;
     if (holds(hat, 'pre_approver') && (sameDepartment(hat, request) || request.routedTo.has(hat.of))) return true;
+    if (isNamed(company, hat.of) && request.routedTo.has(hat.of)) return true;
     if (request.reachedOffer && (holds(hat, 'buyer') || holds(hat, 'final_approver'))) return true;
     return holds(hat, 'finance') && isApproved(request);
   });
@@ -106,33 +92,6 @@ const decidingHats = (scene, role) =>
         (hat) => holds(hat, role) && hat.of !== scene.request.owner && hat.of === (scene.inNameOf ?? hat.of),
       );
 const decidesAs = (scene, role) => decidingHats(scene, role).length > 0;
-
-/** A linked request counts at the first of these amounts, or at the cheapest of the others if that is higher. */
-function amountsOf(request) {
-  const { lines, offers, reordered } = request;
-  if (selection(request)) {
-    const minor = reordered ? stillExpected(request).value : order(request).minor;
-    const losses = isPaidBeyond(request) ? accepted(request, 'loss').map(coveredBy) : [];
-    const overruns = [
-      ...accepted(request, 'overrun').map(coveredBy),
-      ...losses.filter((loss) => loss > order(request).minor),
-    ];
-    return [{ ...selection(request), minor: Math.max(minor, ...overruns) }];
-  }
-  const estimate = inMinorUnits(total(lines.map(({ quantity, price }) => quantity * price)), request.currency);
-  return [estimate, ...offers.filter((offer) => isOpen(offer) && isComplete(request, offer))];
-}
-
-/** An amount together with the linked requests. It is not a number while a rate is missing; `known` is what has one. */
-function withLinked({ company: { rates }, request }, minor) {
-  const { currency } = selection(request);
-  const others = request.group
-    .filter((other) => other !== request && !isStopped(other))
-    .map((other) => amountsOf(other).map((amount) => converted(amount, currency, rates)));
-  const counted = ([first, ...offers]) => Math.max(first ?? 0, offers.length > 0 ? Math.min(...offers) || 0 : 0);
-  const known = minor + total(others.map(counted));
-  return { minor: others.flat().includes(undefined) ? NaN : known, currency, known };
-}
 
 function needsTwo(scene, minor) {
   const { secondAbove, rates } = scene.company;
@@ -171,17 +130,36 @@ export function sign(scene, signed) {
 }
 
 export const at = ({ request }, ...stages) => !isStopped(request) && stages.includes(request.stage);
-const preApproves = (scene) =>
-  at(scene, 'pre_approval') &&
+const isItsPreApprover = (scene) =>
   decidingHats(scene, 'pre_approver').some((hat) => preApprovesFor(scene.company, hat, scene.request));
+const preApproves = (scene) => at(scene, 'pre_approval') && isItsPreApprover(scene);
 const invites = (scene) => at(scene, 'offer') && actsAs(scene, 'buyer');
 const sources = (scene) => at(scene, 'offer', 'final_approval') && actsAs(scene, 'buyer');
-const reviews = (scene) => at(scene, 'offer', 'final_approval') && decidesAs(scene, 'final_approver');
+const selects = (scene) => at(scene, 'offer', 'final_approval') && decidesAs(scene, 'final_approver');
 const orders = (scene) => at(scene, 'delivery') && actsAs(scene, 'buyer');
 const buys = (scene) => isApproved(scene.request) && actsAs(scene, 'buyer');
 export const sends = (scene) => orders(scene) || (buys(scene) && Boolean(scene.request.unsent) && !scene.request.ended);
 const receives = (scene) => isApproved(scene.request) && (owns(scene) || actsAs(scene, 'buyer'));
 const books = (scene) => isApproved(scene.request) && actsAs(scene, 'finance');
+
+/** With a rule as the item, only that rule's review counts. */
+function givesReview({ company, person, request, item, inNameOf }) {
+  const open = openReviews(company, request).filter(({ rule }) => rule === (item ?? rule));
+  const givesFor = (reviewer) =>
+    reviewer === (inNameOf ?? reviewer) && hatsOf(company, person).some(({ of }) => of === reviewer);
+  return person !== request.owner && open.some(({ reviewers }) => reviewers.some(givesFor));
+}
+
+export const isReviewed = ({ company, request }) => openReviews(company, request).length === 0;
+
+export function signsSelection(scene) {
+  const offer = selection(scene.request);
+  return (
+    at(scene, 'final_approval') &&
+    isUsable(scene.company, offer) &&
+    signsFor(scene, { kind: 'approval', minor: offer.minor })
+  );
+}
 
 const accepts = (kind) => (scene) => {
   const minor = decidesAs(scene, 'final_approver') && toAccept(scene.request, kind);
@@ -199,6 +177,8 @@ export const DECISIONS = [
   'pre_approve',
   'reject',
   'return',
+  'approve_review',
+  'refuse_review',
   'select_offer',
   'final_approve',
   'approve_change',
@@ -233,8 +213,14 @@ export const MAY = {
   edit: (scene) => at(scene, 'request') && owns(scene) && actsAs(scene, 'requester'),
   cancel: (scene) => ['draft', 'pending'].includes(scene.request.status) && (owns(scene) || actsAs(scene, 'admin')),
   pre_approve: preApproves,
-  reject: (scene) => preApproves(scene) || reviews(scene),
-  return: (scene) => preApproves(scene) || reviews(scene) || (at(scene, 'offer') && decidesAs(scene, 'buyer')),
+  reject: (scene) => preApproves(scene) || selects(scene),
+  return: (scene) => preApproves(scene) || selects(scene) || (at(scene, 'offer') && decidesAs(scene, 'buyer')),
+  approve_review: givesReview,
+  refuse_review: givesReview,
+  correct_category: (scene) =>
+    scene.company.categories.some(({ active }) => active) &&
+    ((sources(scene) && !owns(scene)) ||
+      (at(scene, 'pre_approval', 'offer', 'final_approval') && isItsPreApprover(scene))),
   invite_suppliers: invites,
   remind_supplier: (scene) =>
     invites(scene) && isAwaited(scene.company, scene.item) && scene.item.remindedOn !== scene.company.today,
@@ -247,25 +233,19 @@ export const MAY = {
   decline_offer: (scene) => sources(scene) && isOpen(scene.item),
   reinstate_offer: (scene) => sources(scene) && scene.item.status === 'declined' && scene.item.supplier.active,
   select_offer: (scene) =>
-    reviews(scene) &&
+    selects(scene) &&
     isOpen(scene.item) &&
     isUsable(scene.company, scene.item) &&
     isComplete(scene.request, scene.item),
   split: (scene) => invites(scene) && scene.request.lines.length > 1,
-  final_approve(scene) {
-    const offer = selection(scene.request);
-    return (
-      at(scene, 'final_approval') &&
-      isUsable(scene.company, offer) &&
-      signsFor(scene, { kind: 'approval', minor: offer.minor })
-    );
-  },
+  final_approve: (scene) => signsSelection(scene) && isReviewed(scene),
   mark_ordered: (scene) => sends(scene) && (!scene.request.ordered || scene.request.unsent),
   update_order: orders,
   confirm_order: (scene) => orders(scene) && scene.request.ordered && !scene.request.confirmed,
   change_order: (scene) => orders(scene) && !scene.request.change,
   withdraw_change: (scene) => buys(scene) && scene.request.change,
-  approve_change: (scene) => signsChange(scene) && !isBelowReceived(scene.request, scene.request.change.lines),
+  approve_change: (scene) =>
+    signsChange(scene) && !isBelowReceived(scene.request, scene.request.change.lines) && isReviewed(scene),
   reject_change(scene) {
     const proposer = scene.request.change?.by;
     return (

@@ -15,14 +15,14 @@ import {
   valueUnder,
 } from './goods';
 import { endAcceptances, invoiced, paid } from './money';
-import { isBelowReceived, isOpen, sign } from './oracle';
-import { newRequest } from './requests';
+import { isBelowReceived, sign } from './oracle';
+import { isOpen, newRequest } from './requests';
 
 /** Records the next of the requests that the server says it has started. */
 async function startLinked({ company, request }, { id }, lines, offers) {
   const detail = await company.admin.requests.get(id);
   const withIds = (items, shown) => items.map((item, index) => ({ ...item, id: shown[index].id }));
-  const { owner, department, currency, urgent, group } = request;
+  const { owner, department, currency, urgent, group, category, preApproval, approvals } = request;
   return newRequest(company, {
     id,
     owner,
@@ -30,6 +30,10 @@ async function startLinked({ company, request }, { id }, lines, offers) {
     currency,
     urgent,
     group,
+    category,
+    preApproval,
+    approvals,
+    reviews: new Map(request.reviews),
     stage: 'offer',
     status: 'pending',
     reachedOffer: true,
@@ -94,13 +98,17 @@ function randomLine({ quantity, price }, kept, dice) {
   return { quantity: dice.pick([kept, dice.below(quantity + 1)]), price };
 }
 
-function changeOrder({ person, request }, dice) {
+function changeOrder({ company, person, request }, dice) {
   const before = order(request);
   const lines = before.lines.map((line, index) => randomLine(line, here(request)[index], dice));
   const quantities = lines.map(({ quantity }) => quantity);
   const costUnder = (terms) => valueUnder(terms, request, quantities).value;
   const cost = costUnder(before) || 50_000;
-  const minor = dice.pick([cost, cost, cost + 1, Math.ceil(cost / 2), before.minor ?? cost, cost + 30_000]);
+  const wantsRise = ['a change is reviewed', 'change_first_signed'].some((name) => !company.reached.has(name));
+  const minor =
+    wantsRise && before.minor && dice.chance(60)
+      ? 2 * before.minor
+      : dice.pick([cost, cost, cost + 1, Math.ceil(cost / 2), before.minor ?? cost, cost + 30_000]);
   const comment = randomComment(dice);
 
   const rises = (old, now) =>
@@ -131,7 +139,7 @@ const approveChange = (scene) => ({
   },
 });
 
-function dropChange({ request }) {
+export function dropChange({ request }) {
   request.change = undefined;
   request.signatures.change = undefined;
 }
@@ -164,7 +172,11 @@ const reorder = (scene) => ({
 function returnGoods({ company, request }, dice) {
   const kept = here(request);
   const quantities = kept.map((count) => (dice.chance(5) ? count + 1 : dice.pick([count, dice.below(count + 1)])));
-  const [day, replacement, comment] = [company.today + Number(dice.chance(5)), dice.chance(50), randomComment(dice)];
+  const [day, replacement, comment] = [
+    company.today + Number(dice.chance(5)),
+    dice.chance(request.stage === 'delivery' ? 50 : 70),
+    randomComment(dice),
+  ];
   const lines = request.lines.map(({ id }, line) => ({ lineId: id, quantity: quantities[line] }));
   return {
     valid:

@@ -4,6 +4,7 @@ import { converted, toMinor } from './amounts';
 import { awaitsGoods, here, selection, signedOrder, total, valueUnder } from './goods';
 import { isApproved, isDisputed } from './money';
 import { holds } from './oracle';
+import { catches } from './reviews';
 
 /** The goods at the prices that were signed, with the tolerance and the advance, and a cent for rounding. */
 function mostWithoutAcceptance(request) {
@@ -54,7 +55,27 @@ function checkAuthority({ company: { rates, secondAbove } }, detail) {
   expect(new Set(signers.map(({ actor }) => actor.id)).size, 'how many signed').toBe(2);
 }
 
+/** Each rule that catches what was signed has had, since the last return, the word of someone whom it named, for nearly as much. */
+function checkReviewed({ company: { rules, rates }, request }, { reviews, timeline }) {
+  const { amount, currency } = timeline.at(-1).amount;
+  const signed = { minor: toMinor(amount), currency };
+  const asking = rules.filter(({ reviewers }) => reviewers.some((person) => person !== request.owner));
+  for (const { everNamed } of asking.filter((rule) => catches(rule, request, signed, rates))) {
+    const approved = request.approvals
+      .filter(({ people }) => !people.includes(request.owner) && people.some((person) => everNamed.includes(person)))
+      .map((approval) => converted(approval, currency, rates) ?? 0);
+    expect(11 * Math.max(0, ...approved), 'the most that was reviewed').toBeGreaterThanOrEqual(10 * signed.minor);
+  }
+  expect(
+    reviews.filter(({ status }) => status === 'open'),
+    'the reviews that a signature passed',
+  ).toEqual([]);
+}
+
+const SIGNATURES = ['first_signed', 'approved', 'change_first_signed', 'change_approved'];
+
 export function checkPromises(scene, detail) {
+  if (SIGNATURES.includes(detail.timeline.at(-1).kind)) checkReviewed(scene, detail);
   if (!isApproved(detail)) return;
   checkPaid(scene, detail);
   // A reorder takes the place of goods that were approved, so it does not add to the whole.

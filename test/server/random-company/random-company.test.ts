@@ -32,6 +32,7 @@ const REFUSALS = [
   'payment_held',
   'not_received',
   'own_entry',
+  'review_open',
 ];
 
 const EVERYTHING = [
@@ -51,8 +52,10 @@ const EVERYTHING = [
     'released_early',
     'loss_accepted',
     'pre_approve as a deputy',
+    'approve_review as a deputy',
     'final_approve as a deputy',
   ],
+  ...['pre_approve', 'approve_review', 'final_approve', 'review_open'].map((name) => `${name} in a batch`),
   ...Object.keys(CASES),
   ...REFUSALS,
 ];

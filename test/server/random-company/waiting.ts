@@ -8,15 +8,15 @@ import {
   DECISIONS,
   hatsOf,
   isAwaited,
-  isComplete,
   isDueForCheck,
-  isOpen,
   isPutToApprovers,
   isUsable,
   lacksBothSignatures,
   MAY,
   signsChange,
 } from './oracle';
+import { isComplete, isOpen } from './requests';
+import { openReviews } from './reviews';
 
 /** A change that deliveries have overtaken still waits for its signers, who can only reject it. */
 const IS_CALLED = { ...MAY, approve_change: signsChange, check_hold: MAY.record_invoice };
@@ -48,18 +48,22 @@ function openSteps(company, request) {
     request.offers.some(({ status }) => status === 'shortlisted') ||
     !request.invitations.some((each) => isAwaited(company, each));
   const offer = request.offers.find((each) => isOpen(each) && isUsable(company, each) && isComplete(request, each));
+  const reviews = openReviews(company, request);
+  const isReviewed = reviews.length === 0;
   return [
+    ...reviews.map(({ rule }) => ({ name: 'approve_review', item: rule, stage: request.change && 'delivery' })),
     isAt('request') && { name: 'edit' },
     isAt('pre_approval') && { name: 'pre_approve' },
     sourcing && { name: 'add_offer' },
     sourcing && ripe && offer && { name: 'select_offer', item: offer },
-    signable && { name: 'final_approve', signs: { kind: 'approval', minor: selection(request).minor } },
+    signable && isReviewed && { name: 'final_approve', signs: { kind: 'approval', minor: selection(request).minor } },
     isAt('evaluation') && { name: 'evaluate' },
-    request.change && {
-      name: 'approve_change',
-      stage: 'delivery',
-      signs: { kind: 'change', minor: request.change.minor },
-    },
+    request.change &&
+      isReviewed && {
+        name: 'approve_change',
+        stage: 'delivery',
+        signs: { kind: 'change', minor: request.change.minor },
+      },
     awaitsGoods(request) && { name: 'record_delivery', stage: 'delivery' },
     ...financeSteps(company, request),
   ].filter(Boolean);
@@ -113,7 +117,9 @@ export function namesFor(name, scene) {
   const possible = hatsOf(company, person)
     .map(({ of }) => of)
     .filter((inNameOf) => MAY[name]({ ...scene, inNameOf }));
-  const open = openSteps(company, request);
+  const ownIfPossible = possible.includes(person) ? [person] : possible;
+  if (!DECISIONS.includes(name)) return ownIfPossible;
+  const open = openSteps(company, request).filter((step) => step.name !== 'approve_review' || name.endsWith('_review'));
   const answered = open.some((step) => step.name === name)
     ? open.filter((step) => step.name === name)
     : open.filter(
@@ -138,6 +144,5 @@ export function namesFor(name, scene) {
       );
     });
   const absent = possible.filter((other) => other !== person && waitedFor(other));
-  if (absent.length > 0) return absent;
-  return possible.includes(person) ? [person] : possible;
+  return absent.length > 0 ? absent : ownIfPossible;
 }

@@ -1,0 +1,34 @@
+// Brings the test's record up to date after a call has succeeded.
+import { expect } from 'vitest';
+import { MOVES } from './moves';
+import { preApprovers } from './oracle';
+import { keepReviews, openReviews } from './reviews';
+import { namesFor } from './waiting';
+
+export function noteRouting(company) {
+  for (const request of company.requests) {
+    const waits = request.stage === 'pre_approval' && request.status === 'pending';
+    const reviewers = openReviews(company, request).flatMap((review) => review.reviewers);
+    for (const person of waits ? preApprovers(company, request) : reviewers) request.routedTo.add(person);
+  }
+}
+
+const attemptOf = (name, scene, dice) => MOVES.find((move) => move.name === name).attempt(scene, dice);
+
+/** Checks in whose name the timeline has the request's next step, and applies that step. */
+export async function recordStep(name, apply, scene, detail) {
+  const { person, request } = scene;
+  const { onBehalfOf } = detail.timeline[request.version];
+  scene.inNameOf = namesFor(name, scene).find(({ id }) => id === (onBehalfOf ?? person).id);
+  expect(scene.inNameOf, `acting for ${onBehalfOf?.name ?? 'nobody'}`).toBeDefined();
+  if (request.stage === 'pre_approval' && onBehalfOf && name !== 'correct_category') request.routedTo.add(person);
+  keepReviews(scene);
+  const linked = request.group.filter((other) => other !== request);
+  await apply(detail);
+  // What a split's new parts call for is kept only from the next action on.
+  keepReviews(scene, linked);
+  request.version++;
+}
+
+export const recordApproval = (name, scene, detail, dice) =>
+  recordStep(name, attemptOf(name, scene, dice).apply, scene, detail);
