@@ -70,6 +70,7 @@ export function DecisionSheet({ request, decision, onClose }: DecisionSheetProps
         </Banner>
       )}
       {isSigning(decision) && <LinkedTotalBanner request={request} total={(excess ?? request).linkedTotal} />}
+      {decision === 'approve_review' && <LinkedTotalBanner forReview request={request} total={request.linkedTotal} />}
       {decision === 'approve_review' && <OwnReviews request={request} />}
       {change && request.order && <Proposal request={request} order={request.order} />}
       {decision === 'approve_change' && offer && <AdvanceBanner offer={{ ...offer, amount: total.amount }} />}

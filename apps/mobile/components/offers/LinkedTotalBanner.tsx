@@ -15,13 +15,22 @@ function showNumbers(numbers: string[]): string {
 export const isSigner = ({ actions }: RequestDetail) =>
   actions.some(({ name }) => Object.values(SIGNINGS).some(({ action }) => action === name));
 
-/** Tells an approver why their limit is tested on more than this request's own amount. */
-export function LinkedTotalBanner({ request, total }: { request: RequestDetail; total: Amount | null }) {
+interface LinkedTotalBannerProps {
+  request: RequestDetail;
+  total: Amount | null;
+  forReview?: boolean;
+}
+
+/** Tells an approver or a reviewer that they decide on more than this request's own amount. */
+export function LinkedTotalBanner({ request, total, forReview }: LinkedTotalBannerProps) {
   const counted = request.linked.filter((other) => !isStopped(other));
   if (!total || counted.length === 0) return null;
   return (
     <Banner tone="blue" icon="call-split">
-      {t('linked.together', { requests: showNumbers(counted.map(({ number }) => number)), total: showAmount(total) })}
+      {t(forReview ? 'linked.reviewedTogether' : 'linked.together', {
+        requests: showNumbers(counted.map(({ number }) => number)),
+        total: showAmount(total),
+      })}
     </Banner>
   );
 }

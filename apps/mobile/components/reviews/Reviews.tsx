@@ -22,8 +22,8 @@ const REVIEW_ICONS = {
 /** Tells whether this person can give a review now, themselves or as a deputy. */
 function useIsMine(request: RequestDetail) {
   const user = useUser();
-  const reviewer = availabilityOf(request, 'approve_review').onBehalfOf ?? user;
-  return ({ status, reviewers }: ReviewView) => status === 'open' && reviewers.some(({ id }) => id === reviewer.id);
+  const ids = [user.id, availabilityOf(request, 'approve_review').onBehalfOf?.id];
+  return ({ status, reviewers }: ReviewView) => status === 'open' && reviewers.some(({ id }) => ids.includes(id));
 }
 
 export function Reviews({ request }: { request: RequestDetail }) {

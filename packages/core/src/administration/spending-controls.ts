@@ -3,7 +3,7 @@ import Big from 'big.js';
 import { DAY, type Instant } from '../calendar';
 import type { ReviewRule } from '../model/review';
 import type { Decimal } from '../money/money';
-import { coveredRoles, type DeputySchedule } from '../people/deputies';
+import { coveredRoles, coversReviews, type Delegation, type DeputySchedule } from '../people/deputies';
 import { holds, type Person } from '../people/person';
 import { refuse, type CheckResult } from '../refusal';
 import { narrowedField } from '../reviews/review-rules';
@@ -95,6 +95,17 @@ export function ownerLoosening(
   if (ownerId === null) return { ...loosening, announcement: msg('adminRule.loosened.ownerRemoved', { code, was }) };
   if (ownerId !== actor?.id) return undefined;
   return { ...loosening, announcement: msg('adminRule.loosened.tookOwnership', { code, was, actor: actor.name }) };
+}
+
+/** A deputy gives the absent person's reviews, so naming yourself as one is like taking the reviewer's place. */
+export function deputyLoosening(
+  delegation: Delegation,
+  actor: Person,
+  schedule: DeputySchedule,
+): Loosening | undefined {
+  if (delegation.to.id !== actor.id || !coversReviews(delegation, schedule)) return undefined;
+  const announcement = msg('adminRule.loosened.becameDeputy', { name: delegation.from.name, actor: actor.name });
+  return { path: 'toUserId', refusalMessage: askToChangeReviewers, announcement };
 }
 
 const RATE_WINDOW_DAYS = 31;

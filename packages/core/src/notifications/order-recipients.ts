@@ -20,14 +20,14 @@ function tell(
 
 const holdersOf = (role: Role, { data }: PurchaseUpdate) => data.roleHolders.filter((person) => holds(person, role));
 
-/** The proposer hears how their change was decided, or that nobody can sign it. */
+/** The proposer hears how their change was decided, or that it is stuck. */
 function toProposer(update: PurchaseUpdate): NewNotification[] {
   const { purchase, data, event, before, after } = update;
   const change = purchase.orderChanges.at(-1);
   if (!change) return [];
   const proposer = holdersOf('buyer', update).filter(({ id }) => id === change.proposedBy);
   const stuck = newlyStuckTask(before, after);
-  if (stuck?.task.action === 'approve_change') {
+  if (stuck?.task.action === 'approve_change' || stuck?.task.action === 'approve_review') {
     const title = msg('notification.order.changeStuck');
     return tell(proposer, update, { kind: 'action_needed', topic: 'stuck', title }, whyStuck(stuck, data));
   }

@@ -213,23 +213,23 @@ export function needsTimeline(update: PurchaseUpdate): boolean {
 const mailedAtOnceFirst = (a: NewNotification, b: NewNotification) =>
   Number(a.forDailyMail ?? false) - Number(b.forDailyMail ?? false);
 
-/** Each person gets one notification for a change. The actor gets none, unless nobody can act on the request now. */
+/** Keeps each person's first notification, and none for the actor. */
+function oneEach(notifications: NewNotification[], { event }: PurchaseUpdate): NewNotification[] {
+  const told = new Set([event?.actor.id]);
+  return notifications.filter(({ person }) => person.active && !told.has(person.id) && told.add(person.id));
+}
+
+/** The actor is not notified, unless nobody can act on the request now. */
 export function notificationsFor(update: PurchaseUpdate, timeline: readonly TimelineEntry[] = []): NewNotification[] {
-  const told = new Set([update.event?.actor.id]);
   const news = toRequester(update);
-  const newWork = toNewAssignees(update, timeline);
-  const calls = [toSigners, toInviters, toReceivers, toFinance, toRenewalPeople].flatMap((address) =>
-    address(update, timeline),
-  );
-  // Each person gets the first that applies to them: mailed news, then calls to act, then other news. After a complete
-  // delivery, new work goes first.
-  const first = update.event?.kind === 'delivered' ? newWork : [];
-  const personal = [
-    ...first,
-    ...news.filter(isMailed),
-    ...[...newWork, ...calls].sort(mailedAtOnceFirst),
-    ...news,
-  ].filter(({ person }) => person.active && !told.has(person.id) && told.add(person.id));
+  const calls = [toNewAssignees, toSigners, toInviters, toReceivers, toFinance, toRenewalPeople]
+    .flatMap((address) => address(update, timeline))
+    .sort(mailedAtOnceFirst);
+  // A requester whose goods are in may also have the next step, and neither notification implies the other.
+  const personal =
+    update.event?.kind === 'delivered'
+      ? [...oneEach(news, update), ...oneEach(calls, update)]
+      : oneEach([...news.filter(isMailed), ...calls, ...news], update);
   return [
     ...personal,
     ...orderNotifications(update, timeline),

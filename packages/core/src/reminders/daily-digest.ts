@@ -8,7 +8,7 @@ import { holds, type Person } from '../people/person';
 import type { WaitingSupplier } from '../sourcing/proposal-schemas';
 import { caseless } from '../text-matching';
 import { canDo } from '../workflow/assignment';
-import { deputiesOf, heldByOthers, overseers, stalledDecision, stalledLine, type StalledDecision } from './escalation';
+import { deputiesOf, heldByOthers, overseers, stalledDecisions, stalledLine, type StalledDecision } from './escalation';
 import { proposalLine, readersOf, renewalLine, type DueRenewal } from './open-questions';
 import type { OpenWork, ReminderLine } from './open-work';
 import { orderFollowUp } from './order-follow-up';
@@ -75,12 +75,8 @@ export class DailyDigest {
   }
 
   add(work: OpenWork): void {
-    for (const task of work.tasks) {
-      const stalled = stalledDecision(task, work, this.data);
-      if (stalled) this.stalled.push(stalled);
-
-      this.file(reminderItemFor(task, work, this.data), work);
-    }
+    this.stalled.push(...stalledDecisions(work, this.data));
+    for (const task of work.tasks) this.file(reminderItemFor(task, work, this.data), work);
     this.file(orderFollowUp(work, this.data), work);
   }
 

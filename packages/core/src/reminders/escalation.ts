@@ -1,7 +1,7 @@
 import { msg, type Message } from '@countersign/messages';
-import { dayIn } from '../calendar';
+import { dayIn, type Instant } from '../calendar';
 import type { CompanyData } from '../model/action-context';
-import { isDue, type Task } from '../model/task';
+import { isDue, isSameWork, type Task } from '../model/task';
 import { actorLabel, capacitiesOf, coversAnything, isAway, isInForce, type DeputySchedule } from '../people/deputies';
 import { holds, type Person } from '../people/person';
 import { canDo, eachOnce, possibleAssignees } from '../workflow/assignment';
@@ -15,19 +15,23 @@ export const ESCALATE_AFTER_WORKING_DAYS = 5;
 const MOST_NAMES = 3;
 
 export interface StalledDecision {
-  task: Task;
+  /** A review has one for each of its reviewers. */
+  tasks: Task[];
+  since: Instant;
   workingDays: number;
   audience: Audience;
   line: ReminderLine;
 }
 
-export function stalledDecision(task: Task, work: OpenWork, data: CompanyData): StalledDecision | undefined {
-  const { today, timeZone } = data;
-  if (!TRANSITIONS[task.action].decides || !isDue(task, today)) return undefined;
-  const workingDays = workingDaysBetween(dayIn(timeZone, task.since), today);
-  if (workingDays < ESCALATE_AFTER_WORKING_DAYS) return undefined;
-  const line = lineAbout(work, taskName(task, work), ...amountNotes(task, work));
-  return { task, workingDays, audience: work.audience, line };
+export function stalledDecisions(work: OpenWork, { today, timeZone }: CompanyData): StalledDecision[] {
+  const deciding = work.tasks.filter((task) => TRANSITIONS[task.action].decides && isDue(task, today));
+  return deciding.flatMap((task) => {
+    const tasks = deciding.filter((other) => isSameWork(task, other));
+    const workingDays = workingDaysBetween(dayIn(timeZone, task.since), today);
+    if (task !== tasks[0] || workingDays < ESCALATE_AFTER_WORKING_DAYS) return [];
+    const line = lineAbout(work, taskName(task, work), ...amountNotes(task, work));
+    return { tasks, since: task.since, workingDays, audience: work.audience, line };
+  });
 }
 
 export function deputiesOf({ id }: Person, schedule: DeputySchedule): Person[] {
@@ -51,12 +55,14 @@ export function overseers(named: Person | undefined, data: CompanyData): Person[
 export function heldByOthers(stalled: readonly StalledDecision[], overseer: Person, data: CompanyData) {
   const capacities = isAway(overseer, data) ? [] : capacitiesOf(overseer, data);
   return stalled
-    .filter(({ task }) => !capacities.some((actor) => canDo(actor, task, data)))
-    .sort((a, b) => a.task.since - b.task.since);
+    .filter(({ tasks }) => !capacities.some((actor) => tasks.some((task) => canDo(actor, task, data))))
+    .sort((a, b) => a.since - b.since);
 }
 
-function heldBy({ task, workingDays }: StalledDecision, data: CompanyData): Message {
-  const people = eachOnce(possibleAssignees(data, task).filter((actor) => canDo(actor, task, data)));
+function heldBy({ tasks, workingDays }: StalledDecision, data: CompanyData): Message {
+  const people = eachOnce(
+    tasks.flatMap((task) => possibleAssignees(data, task).filter((actor) => canDo(actor, task, data))),
+  );
   const names = people.slice(0, MOST_NAMES).map(actorLabel);
   const more = people.length - names.length;
   if (names.length === 0) return msg('reminder.stalled.withNobody', { workingDays });

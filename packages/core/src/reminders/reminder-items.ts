@@ -112,6 +112,8 @@ export const reminderItemFor: Rule = (...about) => {
     case 'select_offer':
     case 'final_approve':
       return expiringOffer(...about) ?? longWait(...about);
+    case 'approve_review':
+      return (task.stage === 'delivery' ? undefined : expiringOffer(...about)) ?? longWait(...about);
     case 'record_delivery':
       return work.order?.inDelivery ? (dueDelivery(...about) ?? unordered(...about)) : longWait(...about);
     case 'record_payment':

@@ -3,6 +3,7 @@ import { addDays, type Day } from '../calendar';
 import type { CompanyData } from '../model/action-context';
 import { isApproved, isStopped, type Purchase } from '../model/purchase';
 import { lineProgress } from '../orders/line-progress';
+import { canTakeWork } from '../people/auditors';
 import { actorLabel, reviewerAndDeputies, type Actor } from '../people/deputies';
 import { holds, type Person } from '../people/person';
 import { caseless } from '../text-matching';
@@ -39,11 +40,13 @@ export function renewalStatus(
 
 /**
  * Those who are reminded of a renewal, and may answer: the requester, and the cost centre's owner with today's deputies.
- * If none of them is active, it is the administrators.
+ * If none of them can answer, it is the administrators.
  */
 export function renewalPeople(costCentre: string, requester: Person, data: CompanyData): Actor[] {
   const owners = reviewerAndDeputies(data.ownerIds.get(caseless(costCentre)) ?? null, data);
-  const people = [requester, ...owners.filter(({ id }) => id !== requester.id)].filter(({ active }) => active);
+  const people = [requester, ...owners.filter((owner) => owner.id !== requester.id && canTakeWork(owner))].filter(
+    ({ active }) => active,
+  );
   return people.length > 0 ? people : data.roleHolders.filter((holder) => holds(holder, 'admin'));
 }
 

@@ -27,6 +27,7 @@ test('the requester and the owner answer, and the administrators only once both 
   expect(asked(owning(RITA))).toEqual(['Rita']);
   expect(asked({ ...owning(MONA), requester: left(RITA) })).toEqual(['Mona']);
   expect(asked({ ...owning(left(MONA)), requester: left(RITA) })).toEqual(['Ada']);
+  expect(asked({ ...owning({ ...MONA, roles: ['auditor'] }), requester: left(RITA) })).toEqual(['Ada']);
 
   expect([ADA, BEA, MONA].map((actor) => contract(owning(MONA)).act(actor, 'let_end'))).toEqual([
     'not_allowed',

@@ -10,6 +10,8 @@ import { representedIds } from '../people/deputies';
 import { reviewerIdsOf, reviewsCalledFor } from './review-rules';
 
 export const REVIEW_AGAIN_ABOVE_PERCENT = 10;
+/** Above the usual rates of VAT. Without a bound, any rise could be entered as tax. */
+const MOST_TAX_PERCENT = 30;
 
 export interface CurrentReview {
   review: Review;
@@ -28,8 +30,13 @@ export function priceUnderReview(purchase: Purchase) {
 type Price = NonNullable<ReturnType<typeof priceUnderReview>>;
 
 /** Estimates leave recoverable tax out, so an offer that only adds the tax is no rise. */
+function withoutTax(price: Price): Money {
+  const least = Math.floor(price.amount.minor / (1 + MOST_TAX_PERCENT / 100));
+  return { ...price.amount, minor: Math.max(netOf(price).minor, least) };
+}
+
 export const costToReview = (price: Price, purchase: Purchase, data: CompanyData) =>
-  linkedTotal(netOf(price), purchase, data).total;
+  linkedTotal(withoutTax(price), purchase, data).total;
 
 function covers({ amount }: ReviewApproval, cost: Money, { rates }: CompanyData): boolean {
   const approved = convert(amount, cost.currency, rates);

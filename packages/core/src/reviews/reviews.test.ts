@@ -72,6 +72,7 @@ test.each([
   ['1100', {}, []],
   ['1100.01', {}, ['IT']],
   ['1190', { recoverableTax: '190' }, []],
+  ['4800', { recoverableTax: '3800' }, ['IT']],
   ['2201', { currency: 'USD' }, ['IT']],
 ])('a review of €1,000 and then an offer of %s %o', (amount, terms, expected) => {
   const story = software('1000');

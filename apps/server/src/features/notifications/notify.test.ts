@@ -105,7 +105,11 @@ test('a requester who is also next to act is called, not merely kept informed', 
   const request = await paid();
 
   const calls = ['Invoice needed', 'Payment needed', 'Evaluation needed'];
-  expect((await told(requester, request)).slice(2)).toEqual(['Your request was approved', ...calls]);
+  expect((await told(requester, request)).slice(2)).toEqual([
+    'Your request was approved',
+    'Your goods are in',
+    ...calls,
+  ]);
 });
 
 test('finance is called when a balance turns into a refund', async () => {

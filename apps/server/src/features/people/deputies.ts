@@ -1,9 +1,11 @@
 import {
   actingName,
   checkDelegation,
+  checkLoosening,
   checkManagesDeputies,
   coveredRoles,
   coversReviews,
+  deputyLoosening,
   invalid,
   readsEverything,
   type Delegation,
@@ -77,7 +79,8 @@ export async function delegate(
   actor: Person,
   input: DelegationInput,
 ): Promise<Delegation> {
-  const { db } = administration.services;
+  const { services, company, loosenedControls } = administration;
+  const { db } = services;
   const { fromUserId = actor.id, toUserId, startsOn, endsOn, lendsAuthority = false } = input;
   async function named(path: string, id: string): Promise<Person> {
     const user = await findUser(db, 'id', id);
@@ -87,7 +90,9 @@ export async function delegate(
 
   const terms = { id: newId(), startsOn, endsOn, lendsAuthority };
   const delegation = { ...terms, from: await named('fromUserId', fromUserId), to: await named('toUserId', toUserId) };
-  enforce(checkDelegation(actor, delegation, administration.company));
+  const loosening = deputyLoosening(delegation, actor, company);
+  enforce(checkDelegation(actor, delegation, company) ?? checkLoosening(actor, loosening, company));
+  if (loosening) loosenedControls.push(loosening.announcement);
   await db.query
     .insertInto('delegations')
     .values({ ...terms, fromUserId, toUserId, lendsAuthority: bit(lendsAuthority) })

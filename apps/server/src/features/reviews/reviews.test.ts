@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
+import { mailsAfter } from '../../../../../test/support/daily-mails';
 import { readDocument } from '../../../../../test/support/documents';
 import { startReviews } from '../../../../../test/support/review-story';
 import { APPROVE, listed, outcome, RETURN, told, waitingFor } from '../../../../../test/support/stories';
-import { sendReminders } from '../reminders/send-reminders';
 
 test('final approval waits for the budget’s owner and for one of IT, while the buyer works', async () => {
   const { mona, ines, ivo, approver, finance, selected, submitted, licences } = await startReviews();
@@ -147,8 +147,8 @@ test('a new rate asks again for a review that was given for an earlier offer in 
 });
 
 test('an administrator who also approves cannot do away with a review alone', async () => {
-  const { admin, ines, ivo, centre, rule, hire } = await startReviews();
-  const { id, costCentres, reviewRules } = await hire('Bo Both', ['admin', 'final_approver']);
+  const { admin, ines, ivo, centre, rule, hire, day } = await startReviews();
+  const { id, costCentres, reviewRules, delegations } = await hire('Bo Both', ['admin', 'final_approver']);
   const books = await admin.categories.create({ name: 'Books' });
   expect([
     await outcome(costCentres.update(centre.id, { ownerId: null })),
@@ -156,7 +156,10 @@ test('an administrator who also approves cannot do away with a review alone', as
     await outcome(reviewRules.update(rule.id, { reviewerIds: [ines.id, id] })),
     await outcome(reviewRules.update(rule.id, { categoryId: books.id })),
     await outcome(reviewRules.remove(rule.id)),
-  ]).toEqual(['ownerId', 'ownerId', 'reviewerIds', 'categoryId', 'name'].map((path) => `403 own_authority ${path}`));
+    await outcome(delegations.create({ fromUserId: ines.id, toUserId: id, startsOn: day(), endsOn: day() })),
+  ]).toEqual(
+    ['ownerId', 'ownerId', 'reviewerIds', 'categoryId', 'name', 'toUserId'].map((path) => `403 own_authority ${path}`),
+  );
   expect(await outcome(costCentres.update(centre.id, { ownerId: ivo.id }))).toBe('ok');
   expect(await outcome(reviewRules.update(rule.id, { above: '100' }))).toBe('ok');
 });
@@ -199,12 +202,7 @@ test('the daily mail lists an open review, and the dossier shows each with the r
     APPROVE,
   );
 
-  await passDays(3);
-  const [mails, underWay] = [[], []];
-  const send = (mail) => (mails.push(mail), { state: 'sent' });
-  await sendReminders({ ...services, mailer: { send, deliver: send } }, (mail) => underWay.push(mail.send()));
-  await Promise.all(underWay);
-  expect(mails.map(({ to }) => to.name).sort()).toEqual(['Bea Buyer', 'Ines It', 'Ivo It']);
+  expect(Object.keys(await mailsAfter({ passDays, services }, 3)).sort()).toEqual(['Bea', 'Ines', 'Ivo']);
 
   const { text } = await readDocument(mona, request, 'dossier');
   for (const part of [
@@ -216,4 +214,13 @@ test('the daily mail lists an open review, and the dossier shows each with the r
     'Software Waits for Ines It or Ivo It',
   ])
     expect(text).toContain(part);
+});
+
+test('a stalled review is reported once, and its reviewers hear that the offer is about to expire', async () => {
+  const { services, day, passDays, selected, licences } = await startReviews();
+  await selected({ ...licences, offer: { validUntil: day(8) } });
+  expect(await mailsAfter({ passDays, services }, 7)).toMatchObject({
+    Ada: [expect.stringMatching(/with Mona Marketing$/), expect.stringMatching(/with Ines It.+Ivo It$/)],
+    Ines: ['Offers about to expire | Bench vices | Review · €1,000.00 · the offer from Birch Supplies ends tomorrow'],
+  });
 });

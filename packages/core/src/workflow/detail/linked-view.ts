@@ -2,6 +2,7 @@ import { linkedTotal } from '../../approval/linked-total';
 import type { ActionContext } from '../../model/action-context';
 import type { Purchase } from '../../model/purchase';
 import { toAmount, type Amount, type Money } from '../../money/money';
+import { openReviews, priceUnderReview } from '../../reviews/current-reviews';
 import { caseless } from '../../text-matching';
 import { nextToSign } from '../next-to-sign';
 import { isInScope, reachOf, scopeOf } from '../visibility';
@@ -22,7 +23,8 @@ export function linkedView(context: ActionContext): Pick<RequestDetail, 'linked'
     isInScope(scope, { ...group, reach: reachOf({ status, reachedOffer: true }) });
   // Otherwise the viewer sees this request only because it was routed to them, which covers its linked requests too.
   const visible = sees(purchase) ? purchase.linked.filter(sees) : purchase.linked;
-  const toSign = nextToSign(purchase);
+  const underReview = openReviews(purchase, data).length > 0 ? priceUnderReview(purchase)?.amount : undefined;
+  const toDecide = nextToSign(purchase)?.total ?? underReview;
   return {
     linked: visible.map(({ id, number, stage, status, total, orderEndedOn }) => ({
       id,
@@ -32,6 +34,6 @@ export function linkedView(context: ActionContext): Pick<RequestDetail, 'linked'
       total: toAmount(total),
       orderEndedOn,
     })),
-    linkedTotal: toSign ? linkedTotalView(context, toSign.total) : null,
+    linkedTotal: toDecide ? linkedTotalView(context, toDecide) : null,
   };
 }

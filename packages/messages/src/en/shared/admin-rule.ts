@@ -11,6 +11,7 @@ export const adminRule = {
     joinedRule: 'Review rule “{{name}}”: {{actor}} made themselves a reviewer.',
     ownerRemoved: 'Cost centre {{code}}: it has no owner now; {{was}} was its owner.',
     tookOwnership: 'Cost centre {{code}}: {{actor}} made themselves its owner in place of {{was}}.',
+    becameDeputy: 'Reviews by {{name}}: {{actor}} made themselves the deputy who gives them.',
     firstRate: 'Exchange rate for {{currency}}: now 1 {{own}} = {{now}} {{currency}}; there was none.',
     rate: 'Exchange rate for {{currency}}: now 1 {{own}} = {{now}} {{currency}}; was {{was}}.',
     rateInSmallMoves:
