@@ -24,7 +24,7 @@ import { toPerson } from '../../company/people';
 import type { Database } from '../../platform/database/database';
 import { prepared, type Bindable, type Given } from '../../platform/database/prepared';
 import { readCursor, sequence, toPage } from '../../platform/http/paging';
-import { isVisible, isVisibleTo } from '../../purchases/listing/visibility-sql';
+import { isVisible } from '../../purchases/listing/visibility-sql';
 
 /** Every purchase that renews, with its requester's whole row, the earliest notice first. */
 const selectRenewals = ({ query }: Pick<Database, 'query'>) =>
@@ -64,6 +64,9 @@ function toRenewal(row: RenewalRow, company: CompanyData): ListedRenewal {
   };
 }
 
+/** Without `coalesce`, SQLite would walk every request that the person sees, and not the few that renew. */
+const isSeenIn = (scope: Bindable<Scope>) => sql<boolean>`coalesce(${isVisible(scope)}, false)`;
+
 const isUnanswered = sql<boolean>`(requests."renewalId" is null and requests."letEndOn" is null)`;
 const isDueBy = (lastNoticeDay: Bindable<Day>) =>
   sql<boolean>`${isUnanswered} and requests."noticeDueOn" <= ${lastNoticeDay}`;
@@ -79,9 +82,9 @@ function hasStatus(status: RenewalStatus, today: Day): RawBuilder<boolean> {
 }
 
 export async function listRenewals(db: Database, caller: Caller, query: RenewalQuery): Promise<Page<ListedRenewal>> {
-  const { company } = caller;
+  const { person, company } = caller;
   const after = readCursor(query, z.tuple([z.iso.date(), sequence]));
-  let wanted = selectRenewals(db).where(isVisibleTo(caller));
+  let wanted = selectRenewals(db).where(isSeenIn(scopeOf(person, company)));
   if (query.status) wanted = wanted.where(hasStatus(query.status, company.today));
   if (!query.past) wanted = wanted.where(sql<boolean>`(${isUnanswered} or requests."renewsOn" >= ${company.today})`);
   if (after) wanted = wanted.where(sql<boolean>`(requests."noticeDueOn", requests.seq) > (${sql.join(after)})`);
@@ -132,7 +135,7 @@ const candidatesFor = prepared((query, { lastNoticeDay, scope, ownerIds, ofLeave
         ...(ofLeavers ? [eb('users.active', '=', 0)] : []),
       ]),
     )
-    .where(isVisible(scope)),
+    .where(isSeenIn(scope)),
 );
 
 /** Those that are due, and that the caller is asked to answer. */
