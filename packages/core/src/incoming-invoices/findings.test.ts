@@ -32,6 +32,7 @@ const line = (quantity, unitPrice, more) => ({
   quantity: String(quantity),
   unitPrice: String(unitPrice),
   net: String(quantity * unitPrice),
+  charges: [],
   ...more,
 });
 
@@ -74,6 +75,16 @@ test.for([
   ['', { sellerName: 'Birch Trading', sellerTaxNumber: 'DE 111 111 111' }],
   ['', { buyerName: 'AW Purchasing', buyerTaxNumber: 'DE999999999' }],
   ['', { lines: [line(10, 110, { net: '1000' })] }],
+  ['', { lines: [line(10, 100, { net: '1040', charges: [{ net: '40' }] })], total: '1040' }],
+  ['', { lines: [line(2, 500, { unit: 'XBX' })] }],
+  ['', { lines: [line(1000, 1)] }],
+  ['', { lines: [line(1, 1000)] }],
+  ['', { lines: [line(1, 1040, { description: 'Goods and freight' })], total: '1040' }],
+  ['', { lines: [line(1, 300, { description: 'Advance for pipette' })], total: '300', typeCode: '386' }],
+  ['above_order', { lines: [line(5, 200, { unit: 'H87' })] }],
+  ['above_order', { lines: [line(2, 510, { unit: 'XBX' })], total: '1020' }],
+  ['above_order', { lines: [line(1100, 1)] }],
+  ['replaces_invoice', { typeCode: '384', earlierInvoices: [{ invoiceNumber: 'R-69' }] }],
   ['above_order', { total: '1050.01' }],
   ['above_order', { lines: [line(10, 102)], total: '1020' }],
   ['above_order', { lines: [line(6, 90), line(5, 90)], total: '990' }],
@@ -110,6 +121,26 @@ test('findings state their figures, and follow the goods and the agreed advance'
   order.end();
   expect(check(order, {}).codes).toBe('not_received');
   expect(check(approvedPurchase({ advancePercent: '30' }), { lines: [line(10, 30)], total: '300' }).codes).toBe('');
+});
+
+test('without agreed prices, the estimate tells pieces of a pack from too many', () => {
+  expect(check(delivered(), { lines: [line(1000, 0.84)] }).codes).toBe('');
+  expect(check(delivered(), { lines: [line(20, 84)] }).codes).toBe('above_order');
+});
+
+test('a person looks at a voided invoice, a late advance invoice and a credit for an unrecorded invoice', () => {
+  const order = delivered();
+  order.invoice('1000', { invoiceNumber: 'R-70' });
+  order.act(FAY, 'void_invoice', undefined, order.invoiceId(0));
+  expect(check(order, {}).codes).toBe('voided');
+
+  order.invoice('600', { invoiceNumber: 'R-71', prepaid: '300' });
+  expect(check(order, { invoiceNumber: 'A-1', total: '300' }).said).toEqual([
+    expect.stringContaining('R-71 is recorded with €300.00 paid in advance'),
+  ]);
+  expect(check(order, { invoiceNumber: 'R-72', total: '400' }).codes).toBe('');
+  const credit = { invoiceNumber: 'C-1', total: '-100', earlierInvoices: [{ invoiceNumber: 'R-70' }] };
+  expect(check(order, credit).codes).toBe('replaces_invoice');
 });
 
 test('invoices that are still waiting count as twins, and towards the order if they agree with it', () => {
@@ -221,11 +252,13 @@ test('a supplier is found by tax number, or else by a name that only one has', (
     { name: 'Alder S.A.', taxNumber: '222222222' },
     { name: 'Elm AG', taxNumber: '' },
     { name: 'Elm Ltd', taxNumber: '' },
+    { name: 'Fir', taxNumber: 'CHE-123.456.789' },
     US,
   ];
   const found = (fields) => findSupplier(reading(fields), suppliers, US)?.name;
   const mentioning = (taxNumbers, names) => ({ sellerName: null, mentions: { taxNumbers, names } });
   expect(found({ sellerTaxNumber: 'FR222222222' })).toBe('Alder S.A.');
+  expect(found({ sellerTaxNumber: 'CHE123456789MWST' })).toBe('Fir');
   expect(found({ sellerName: 'ALDER' })).toBe('Alder S.A.');
   expect(found({ sellerName: 'Elm AG' })).toBe('Elm AG');
   expect(found({ sellerName: 'Elm' })).toBeUndefined();

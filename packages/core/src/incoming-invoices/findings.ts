@@ -1,21 +1,25 @@
-import { fromFieldError, msg, type Message } from '@countersign/messages';
+import { fromFieldError, msg } from '@countersign/messages';
 import { duplicatesOf, type RecordedInvoice } from '../finance/duplicate-invoices';
 import { InvoiceInput } from '../finance/input-schemas';
 import { recordInvoice } from '../finance/invoice-actions';
 import { sum } from '../money/money';
 import { shortened } from '../shortened';
-import { invoicesNamedBy } from './amount-to-record';
-import type { Finding, InvoiceContext, InvoiceDocument } from './invoice-context';
+import {
+  advanceAssumed,
+  advanceCounted,
+  advanceNotRecorded,
+  correction,
+  voidedBefore,
+} from './earlier-invoice-findings';
+import type { Check, Finding, InvoiceContext, InvoiceDocument } from './invoice-context';
 import { amountsOf, invoiceValuesOf, linesForOrder, recordingCurrency } from './invoice-values';
 import { lineFindings } from './line-findings';
 import { findSupplier, hasNameOf, haveSameSeller, otherBuyerSign } from './match-parties';
 import type { FindingCode, InvoiceValues } from './schemas';
 import { totalFindings } from './total-findings';
 
-type Check = (context: InvoiceContext, values: InvoiceValues) => Message | undefined;
-
-/** The code of UNTDID 1001 for an invoice that takes an earlier one's place. */
-const CORRECTED_INVOICE = '384';
+/** The code of UNTDID 1001 for an invoice whose lines ask for a part of the price, and bill no goods. */
+const ADVANCE_INVOICE = '386';
 
 const brief = (text: string | null) => shortened(text ?? '', 120);
 
@@ -86,14 +90,9 @@ const otherSupplier: Check = ({ read, order, supplier, company }) => {
   if (!order) return undefined;
   const ours = order.supplier;
   const candidates = supplier && supplier.name !== ours.name ? [ours, supplier] : [ours];
-  if (
-    findSupplier(
-      read,
-      candidates.map(({ name, taxNumber }) => ({ name, taxNumber })),
-      company,
-    )?.name === ours.name
-  )
-    return undefined;
+  // Leaves out which of them is active, since the order's supplier may have been retired since.
+  const parties = candidates.map(({ name, taxNumber }) => ({ name, taxNumber }));
+  if (findSupplier(read, parties, company)?.name === ours.name) return undefined;
   if (read.sellerTaxNumber && ours.taxNumber && hasNameOf(read, ours, company))
     return msg('finding.otherTaxNumber', {
       stated: brief(read.sellerTaxNumber),
@@ -110,20 +109,6 @@ const otherCurrency: Check = (context) => {
   const currency = recordingCurrency(context);
   if (!order || !read.currency || read.currency === currency) return undefined;
   return msg('finding.otherCurrency', { stated: brief(read.currency), number: order.purchase.number, currency });
-};
-
-const replacesInvoice: Check = ({ read, order }) => {
-  const [replaced] = invoicesNamedBy(read, order?.purchase);
-  if (!replaced || read.typeCode !== CORRECTED_INVOICE || Number(read.total) <= 0) return undefined;
-  return msg('finding.replaces', { number: replaced.number, amount: replaced.amount });
-};
-
-const advance: Check = (context, values) => {
-  const amounts = amountsOf(context);
-  if (!context.order || !amounts) return undefined;
-  const { deducted, prepaid, isCertain } = amounts;
-  if (values.prepaid) return msg('finding.advanceNotRecorded', { prepaid });
-  return isCertain ? undefined : msg('finding.advanceAssumed', { deducted });
 };
 
 const alreadyPaid: Check = (_, values) =>
@@ -166,10 +151,10 @@ const incomplete: Check = (context) => {
 };
 
 function orderFindings(context: InvoiceContext, { invoiceAmount }: InvoiceValues): Finding[] {
-  const { order } = context;
+  const { read, order } = context;
   if (!order || !invoiceAmount || Number(invoiceAmount) < 0) return [];
   const ofTotal = totalFindings(context, order, invoiceAmount);
-  const ofLines = lineFindings(linesForOrder(context), order.purchase);
+  const ofLines = read.typeCode === ADVANCE_INVOICE ? [] : lineFindings(linesForOrder(context), order.purchase);
   // Before the first delivery, one sentence says it all.
   const repeatsTotal = ({ code }: Finding) =>
     code === 'not_received' && order.purchase.deliveries.length === 0 && ofTotal.some((each) => each.code === code);
@@ -188,10 +173,12 @@ export function checkIncomingInvoice(context: InvoiceContext): { values: Invoice
   const findings = [
     ...asDuplicate,
     ...run({ incomplete, other_buyer: otherBuyer, no_order: noOrder, several_orders: severalOrders }),
-    ...run({ other_supplier: otherSupplier, other_currency: otherCurrency, replaces_invoice: replacesInvoice }),
+    ...run({ other_supplier: otherSupplier, other_currency: otherCurrency }),
+    ...run({ voided: voidedBefore, replaces_invoice: correction }),
     // A duplicate would exceed the order only because it is counted twice.
     ...(asDuplicate.length > 0 && context.similar.length > 0 ? [] : orderFindings(context, values)),
-    ...run({ advance, already_paid: alreadyPaid, other_sums: otherSums, cannot_record: cannotRecord }),
+    ...[advanceAssumed, advanceNotRecorded, advanceCounted].flatMap((advance) => run({ advance })),
+    ...run({ already_paid: alreadyPaid, other_sums: otherSums, cannot_record: cannotRecord }),
   ];
   return { values, findings };
 }

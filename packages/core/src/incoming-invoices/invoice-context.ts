@@ -5,7 +5,7 @@ import type { ActionContext } from '../model/action-context';
 import type { Purchase } from '../model/purchase';
 import type { Party } from './match-parties';
 import type { InvoiceSource, ReadInvoice } from './read-invoice';
-import type { FindingCode } from './schemas';
+import type { FindingCode, InvoiceValues } from './schemas';
 
 export interface InvoiceDocument {
   name: string;
@@ -38,6 +38,9 @@ export interface InvoiceContext extends InvoiceDocument {
   /** Open invoices for the same order that came in before it. */
   earlierForOrder: readonly InvoiceDocument[];
 }
+
+/** Gives a finding's sentence, or undefined if there is nothing to say. */
+export type Check = (context: InvoiceContext, values: InvoiceValues) => Message | undefined;
 
 export interface Finding {
   code: FindingCode;

@@ -10,6 +10,10 @@ import type { Finding } from './invoice-context';
 import type { ReadLine } from './read-invoice';
 
 const MAX_FINDINGS = 10;
+/** A line's sum may be off by this many minor units. */
+const ROUNDING = 1;
+/** The packages of UN/ECE Recommendation 21, of which `XPP` is a piece, and then pairs, sets, dozens, hundreds and thousands. */
+const PACK_UNIT = /^(X(?!PP)\w\w|BX|CT|PK|PR|SET|DZN|CEN|MIL)$/;
 
 const wordsOf = (text: string | null) => ` ${(fold(text ?? '').match(/[\p{L}\p{N}]+/gu) ?? []).join(' ')} `;
 
@@ -31,19 +35,55 @@ function pairLines(billed: readonly ReadLine[], ordered: readonly OrderedLine[])
     if (!match || another || pairs.has(match)) continue;
     if (loose.filter((other) => other.like.includes(match)).length === 1) pairs.set(match, [line]);
   }
-  // One of something is often a lump sum, which the supplier may bill in hours or pieces.
+  // One of something is often a lump sum, which the other side may count in hours or pieces.
   const [sole] = ordered;
-  if (sole && sole.orderedQty !== '1' && ordered.length === 1 && billed.length === 1) pairs.set(sole, [...billed]);
+  const isLumpSum = [sole?.orderedQty, billed[0]?.quantity].includes('1');
+  if (sole && !isLumpSum && ordered.length === 1 && billed.length === 1) pairs.set(sole, [...billed]);
   return pairs;
 }
 
-/** The price that is charged after the line's own allowances, if it makes the line dearer than agreed. */
-function priceAbove(agreed: string, { unitPrice, net, quantity }: ReadLine, currency: string): string | undefined {
-  const costAt = (price: string) => money(new Big(price).times(quantity ?? 0), currency).minor;
-  const cost = net === null ? costAt(unitPrice ?? '0') : money(net, currency).minor;
-  if (cost <= costAt(agreed) + 1) return undefined;
-  const price = unitPrice && costAt(unitPrice) === cost ? new Big(unitPrice) : new Big(net ?? 0).div(quantity ?? 1);
-  return price.round(FINE_DECIMALS).toFixed();
+/** What a line's goods cost after its allowances. Its charges, such as freight, count only towards the total. */
+function costOf({ net, unitPrice, quantity, charges }: ReadLine): Big {
+  if (net === null) return new Big(unitPrice ?? 0).times(quantity ?? 0);
+  return charges.reduce((cost, charge) => (Number(charge.net) > 0 ? cost.minus(charge.net ?? 0) : cost), new Big(net));
+}
+
+/** In minor units. */
+const costAbove = (cost: Big, price: string, quantity: Big, currency: string) =>
+  money(cost, currency).minor - money(quantity.times(price), currency).minor;
+
+/**
+ * A line's quantity in the order's unit. Units are free text on our side, so the price tells: 10 boxes at 50 are 1,000
+ * pieces that were ordered at 0.50, and the other way round.
+ */
+function quantityAsOrdered(billed: ReadLine, line: OrderedLine, currency: string): Big {
+  const [stated, cost] = [new Big(billed.quantity ?? 0), costOf(billed)];
+  const { unitPrice: agreed, orderedQty, receivedQty, estUnitPrice } = line;
+  const offBy = (price: string, quantity: Big) => Math.abs(costAbove(cost, price, quantity, currency));
+  if (!agreed || Number(agreed) === 0) {
+    const asPacks = [receivedQty, orderedQty]
+      .map((quantity) => new Big(quantity))
+      .filter((packs) => packs.gt(0) && stated.gt(orderedQty) && stated.mod(packs).eq(0));
+    return asPacks.reduce(
+      (best, each) => (offBy(estUnitPrice, each) < offBy(estUnitPrice, best) ? each : best),
+      stated,
+    );
+  }
+
+  const paidFor = cost.div(agreed).round();
+  if (paidFor.lt(1) || offBy(agreed, stated) <= ROUNDING || offBy(agreed, paidFor) > ROUNDING) return stated;
+  const inPieces = stated.mod(paidFor).eq(0);
+  const inPacks = PACK_UNIT.test(billed.unit ?? '') && paidFor.mod(stated).eq(0);
+  const asLumpSum = stated.eq(1) && paidFor.eq(orderedQty);
+  return inPieces || inPacks || asLumpSum ? paidFor : stated;
+}
+
+/** The price of one, if it makes the line dearer than agreed. */
+function priceAbove(agreed: string, billed: ReadLine, quantity: Big, currency: string): string | undefined {
+  const [cost, { unitPrice }] = [costOf(billed), billed];
+  if (costAbove(cost, agreed, quantity, currency) <= ROUNDING) return undefined;
+  const isAsStated = unitPrice && costAbove(cost, unitPrice, quantity, currency) === 0;
+  return (isAsStated ? new Big(unitPrice) : cost.div(quantity)).round(FINE_DECIMALS).toFixed();
 }
 
 function* findingsOn(line: OrderedLine, billed: ReadLine[], purchase: Purchase): Generator<Finding> {
@@ -52,13 +92,14 @@ function* findingsOn(line: OrderedLine, billed: ReadLine[], purchase: Purchase):
   const { unitPrice: agreed, orderedQty: ordered, receivedQty: received } = line;
   const item = shortened(line.description, 60);
 
-  const [price] = billed.flatMap((each) => (agreed ? (priceAbove(agreed, each, currency) ?? []) : []));
+  const quantityOf = (each: ReadLine) => quantityAsOrdered(each, line, currency);
+  const [price] = billed.flatMap((each) => (agreed && priceAbove(agreed, each, quantityOf(each), currency)) ?? []);
   if (price && agreed) {
     const prices = { price: { amount: price, currency }, agreed: { amount: agreed, currency } };
     yield { code: 'above_order', message: msg('finding.priceAbove', { item, ...prices }) };
   }
 
-  const total = billed.reduce((sum, each) => sum.plus(each.quantity ?? 0), new Big(0));
+  const total = billed.reduce((sum, each) => sum.plus(quantityOf(each)), new Big(0));
   const quantity = total.toFixed();
   if (total.gt(ordered))
     yield { code: 'above_order', message: msg('finding.quantityAbove', { item, quantity, ordered }) };

@@ -38,9 +38,14 @@ function isSameName(one: string, other: string): boolean {
 
 const withoutCountry = (key: string) => key.replace(/^[a-z]{2}/, '');
 
-/** People often store a VAT number without its country. */
+/** People often store a VAT number without its country, or without the word that ends a Norwegian or Swiss one. */
+function spellingsOf(key: string): string[] {
+  const short = key.replace(/(mva|mwst|tva|iva)$/, '');
+  return [key, short, withoutCountry(key), withoutCountry(short)];
+}
+
 const isSameTaxKey = (one: string, other: string | null) =>
-  other !== null && (one === other || withoutCountry(one) === other || one === withoutCountry(other));
+  other !== null && (spellingsOf(one).includes(other) || spellingsOf(other).includes(one));
 
 /** A company has both a VAT number and a national one, so only two of the same form prove two companies. */
 function contradicts(stated: string | null, known: string): boolean {
@@ -59,7 +64,7 @@ export function sellerClues(read: ReadInvoice, company: Party): { taxKeys: strin
   ].slice(0, MAX_TAX_NUMBERS);
   const mentioned = read.mentions.names.filter((name) => !isSameName(name, company.name));
   return {
-    taxKeys: [...new Set([...taxKeys, ...taxKeys.map(withoutCountry)])],
+    taxKeys: [...new Set([...taxKeys, ...taxKeys.flatMap(spellingsOf)])],
     names: [read.sellerName ?? [], read.sellerTradingName ?? [], mentioned].flat().slice(0, MAX_NAMES),
   };
 }

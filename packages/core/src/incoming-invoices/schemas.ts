@@ -28,6 +28,7 @@ const FINDING_CODES = [
   'other_currency',
   'above_order',
   'not_received',
+  'voided',
   'replaces_invoice',
   'advance',
   'already_paid',

@@ -17,6 +17,7 @@ const STYLES: Record<FindingCode, { tone: AnyTone; icon: string }> = {
   other_currency: { tone: 'amber', icon: icons.mdiSwapHorizontal },
   above_order: { tone: 'amber', icon: icons.mdiTrendingUp },
   not_received: { tone: 'amber', icon: icons.mdiTruckAlertOutline },
+  voided: { tone: 'amber', icon: icons.mdiUndo },
   replaces_invoice: { tone: 'amber', icon: icons.mdiFileReplaceOutline },
   other_sums: { tone: 'amber', icon: icons.mdiCashPlus },
   several_orders: { tone: 'blue', icon: icons.mdiCallSplit },

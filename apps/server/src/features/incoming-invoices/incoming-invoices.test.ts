@@ -51,21 +51,25 @@ test('an e-invoice is checked as of now, recorded with its document, and comes b
   order = await deliver(order);
   expect(await incoming.get(invoice.id)).toMatchObject({ status: 'open', findings: [], read: { total: '1000.00' } });
 
+  const tryOut = async () => codes((await incoming.add(invoiceForm(xml), { dryRun: true })).items[0]);
+  expect(await tryOut()).toEqual([]);
   expect(await outcome(record(invoice, stale))).toBe('409 stale_version');
   order = await record(invoice, order);
   const [entry] = order.finance.invoices;
   expect(order.files).toMatchObject([{ name: 'invoice.pdf', mimeType: 'application/pdf', attachedTo: entry.id }]);
   expect(await outcome(record(invoice, order, { differentInvoice: true }))).toBe('422 duplicate_invoice');
   expect(await storedFiles()).toHaveLength(2);
+  expect(await tryOut()).toEqual(['duplicate']);
 
   await finance.files.remove(order.files[0].id);
   expect(await download(requester, invoice)).toEqual(xml);
   expect(await download(await hire('Remy Requester', ['requester']), invoice)).toBe(403);
 
   order = await finance.requests.voidInvoice(order, entry.id, BECAUSE);
+  expect(await incoming.overview()).toEqual({ ready: [], toCheck: [invoice.id] });
   expect(await outcome(incoming.dismiss(invoice.id, {}))).toBe('422 comment_required comment');
   expect(await incoming.dismiss(invoice.id, BECAUSE)).toMatchObject({ closed: { by: 'Fay Finance', ...BECAUSE } });
-  expect(await incoming.reopen(invoice.id)).toMatchObject({ status: 'open', findings: [] });
+  expect(await incoming.reopen(invoice.id)).toMatchObject({ status: 'open', findings: [{ code: 'voided' }] });
 
   for (let count = 0; count < 20; count++) await requester.files.upload(fileForm({ requestId: order.id }));
   expect((await record(invoice, order)).files).toHaveLength(20);
@@ -194,6 +198,9 @@ test('a key for invoices adds them and learns nothing, and a key that reads cann
     { status: 'received', requestId: null, findings: [], order: null, supplier: null },
   ]);
   expect((await incoming.list()).items).toMatchObject([{ requestId: order.id, addedBy: 'Mailbox' }]);
+  const known = xmlFor();
+  await incoming.add(invoiceForm(known, 'looks forged.xml'));
+  expect((await adding.incomingInvoices.add(invoiceForm(known))).items[0].file.name).toBe('invoice.xml');
   const refused = [
     adding.incomingInvoices.list(),
     adding.incomingInvoices.add(invoiceForm(xmlFor()), { requestId: order.id }),

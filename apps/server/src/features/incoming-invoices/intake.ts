@@ -34,6 +34,8 @@ interface Options {
   dryRun?: boolean;
   /** The order that a person says the invoices are for. */
   orderNumber?: string;
+  /** Nothing is matched, so the answer tells nothing of the company's orders or of an earlier upload. */
+  readingsOnly?: boolean;
 }
 
 const LONGEST_TEXT = 200;
@@ -97,12 +99,20 @@ export class InvoiceIntake {
   private async keep(document: ReadDocument): Promise<void> {
     const { bytes } = document.original;
     const sha256 = Buffer.from(await subtle.digest('SHA-256', new Uint8Array(bytes))).toString('hex');
-    const { dryRun } = this.options;
-    const known = this.invoices.get(sha256) ?? (dryRun ? undefined : await findByContent(this.services.db, sha256));
+    const { dryRun, orderNumber, readingsOnly } = this.options;
+    const known = this.invoices.get(sha256) ?? (await this.findStored(sha256));
     const fresh = this.describe(document, sha256);
     const kept = known ?? (dryRun ? fresh : await this.save(fresh, bytes));
     this.counts[kept.id === fresh.id ? 'added' : 'repeated']++;
-    this.invoices.set(sha256, { ...kept, read: fresh.read });
+    const shown = { ...kept, read: fresh.read, ...(dryRun && orderNumber && { orderNumber }) };
+    this.invoices.set(sha256, readingsOnly ? { ...fresh, id: kept.id } : shown);
+  }
+
+  /** A dry run checks a file that is recorded or dismissed as if it were new. One that is waiting is no duplicate of itself. */
+  private async findStored(sha256: string): Promise<StoredInvoice | undefined> {
+    const { dryRun, readingsOnly } = this.options;
+    const stored = await findByContent(this.services.db, sha256);
+    return dryRun && (readingsOnly === true || stored?.status !== 'open') ? undefined : stored;
   }
 
   private describe({ name, original, ...reading }: ReadDocument, sha256: string): StoredInvoice {
@@ -150,9 +160,8 @@ export class InvoiceIntake {
     return isNew ? invoice : found(await findByContent(db, invoice.sha256));
   }
 
-  /** With `readingsOnly`, nothing is matched, so the answer tells nothing of the company's orders. */
-  async result({ readingsOnly = false } = {}): Promise<AddedInvoices> {
-    const { company, dryRun } = this.options;
+  async result(): Promise<AddedInvoices> {
+    const { company, dryRun, readingsOnly } = this.options;
     const invoices = [...this.invoices.values()];
     const items: AddedInvoice[] = [];
     for await (const invoice of inTurns(invoices)) {

@@ -129,7 +129,8 @@ export interface Known {
 export async function lookUpContext(db: Database, company: Company, invoice: StoredInvoice, known: Known = {}) {
   const { read, orderNumber, startedRequestId } = invoice;
   const orderNumbers = namedOrders(invoice);
-  const shares = await entriesOf(db, invoice.id);
+  // The entries of one that is recorded in full are no shares of a further entry, but its duplicates.
+  const shares = invoice.status === 'recorded' ? [] : await entriesOf(db, invoice.id);
 
   // An order that a person chose takes the place of a single one that the invoice names.
   const first = known.request?.purchase.number ?? orderNumber;

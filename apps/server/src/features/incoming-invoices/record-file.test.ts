@@ -10,7 +10,7 @@ test('a file is recorded in one call, and no refusal leaves it among the incomin
   const statuses = async () => (await finance.incomingInvoices.list()).items.map(({ status }) => status);
   const record = (xml, { id, version }, key) =>
     finance.incomingInvoices.recordFile(invoiceForm(xml), { requestId: id, version, invoiceAmount: '990' }, { key });
-  const order = await delivered();
+  const order = await delivered({ offer: { recoverableTax: '160' } });
   const xml = xmlFor(order);
 
   expect(await outcome(record(xml, { ...order, version: 1 }))).toBe('409 stale_version');
@@ -21,6 +21,7 @@ test('a file is recorded in one call, and no refusal leaves it among the incomin
   expect(recorded).toMatchObject({ finance: { invoiceAmount: '990.00' }, files: [{ mimeType: 'application/pdf' }] });
   const original = await finance.fetch('GET', `/incoming-invoices/${recorded.timeline.at(-1).original.id}/original`);
   expect(await original.text()).toBe(String(xml));
+  expect(await outcome(record(xml, recorded))).toBe('422 duplicate_invoice invoiceNumber');
 
   const other = await delivered();
   const known = xmlFor(other);

@@ -1,4 +1,5 @@
 import {
+  checkAmount,
   holds,
   invalid,
   invoiceValuesOf,
@@ -60,6 +61,7 @@ export async function startRequest(
       const { read, supplier } = context;
       const { amount = invoiceValuesOf(context).invoiceAmount, currency = recordingCurrency(context) } = input;
       if (!amount) throw new Refused(invalid('amount', msg('field.enterAmount')));
+      enforce(checkAmount('amount', amount, currency));
       const content = RequestInput.parse({
         ...input,
         currency,

@@ -75,7 +75,7 @@ export async function addUpload(
   const orderNumber = requestId && (await approvedNumber(db, caller, requestId));
   const intake = new InvoiceIntake(
     { ...services, workers: forCall(services.workers, call) },
-    { company: caller.company, by: caller.person, dryRun, orderNumber },
+    { company: caller.company, by: caller.person, dryRun, orderNumber, readingsOnly: isKey },
   );
   await intake.add(file);
 
@@ -84,5 +84,5 @@ export async function addUpload(
     first && (!isZip(file) || (first.name === file.name && first.problem.code !== 'invoiceFile.zip.nested'));
   if (isOfWholeFile)
     enforce(refuse(REFUSALS[first.problem.code] ?? 'invalid', { path: 'file', message: first.problem }));
-  return intake.result({ readingsOnly: isKey });
+  return intake.result();
 }

@@ -63,6 +63,7 @@ export const incomingPage = {
     other_currency: 'Another currency',
     above_order: 'Above the order',
     not_received: 'Not received',
+    voided: 'Voided before',
     replaces_invoice: 'Correction',
     advance: 'Advance',
     already_paid: 'Already paid',

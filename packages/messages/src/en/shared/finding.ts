@@ -35,6 +35,15 @@ export const finding = {
   withWaiting_other: '{{finding}} That includes invoices {{waiting, and}}, which are also waiting here.',
   replaces:
     'It corrects invoice {{number}}, which is recorded at {{amount, money}}. If it replaces that one, void it first.',
+  replacesUnrecorded:
+    'It corrects invoice {{number}}, which is not recorded on this order. If it replaces that one, record only this one.',
+  replacesUnnamed:
+    'It corrects an earlier invoice without naming it. If it replaces that one, only this one may be recorded.',
+  creditsUnrecorded:
+    'It credits invoice {{number}}, which is not recorded on this order. Record that one first, or dismiss both.',
+  voided: 'It was recorded on {{request}} at {{amount, money}}, and then voided. Correct it, or dismiss it.',
+  advanceCounted:
+    'Invoice {{number}} is recorded with {{prepaid, money}} paid in advance. If this invoice is for that advance, it is counted already, so dismiss it.',
   advanceNotRecorded:
     'It deducts {{prepaid, money}} as paid in advance, which is not recorded on this order. Record the advance invoice first, or confirm here that this part was paid.',
   advanceAssumed:
