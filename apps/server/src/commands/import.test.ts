@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { openCommandFolder, SETUP_ARGUMENTS } from '../../../../test/support/command';
 import { FOUNDING } from '../../../../test/support/company';
+import { ublInvoice } from '../../../../test/support/e-invoices';
 import { SAMPLES } from '../../../../test/support/sample-files';
 import { newDatabaseUrl } from '../../../../test/support/server';
 import { signIn } from '../../../../test/support/signing-in';
@@ -50,6 +51,15 @@ test('the command imports beside a running server, and answers as the route does
   );
   const chosen = await importUsers(polish, '--encoding', 'windows-1250', '--decimal-mark', '.', '--dry-run', '--json');
   expect(JSON.parse(chosen.stdout).rows).toMatchObject([{ name: 'Małgorzata', approvalLimit: '1234' }]);
+
+  await writeFile(join(folder, 'bill.xml'), ublInvoice());
+  expect(await run(['import', 'invoices', 'bill.xml', 'staff.csv', 'bill.xml'])).toMatchObject({
+    exitCode: 1,
+    stdout: expect.stringMatching(
+      /^bill.xml: It names no order.*staff.csv: This file is not.*1 new, 1 here already, 1 unreadable/s,
+    ),
+  });
+  expect((await admin.incomingInvoices.list()).items).toMatchObject([{ file: { name: 'bill.xml' }, addedBy: null }]);
 
   await writeFile(join(folder, 'rates.csv'), 'Currency,Rate\nUSD,1.1\nGBP,0.8');
   expect(await run(['import', 'exchange-rates', 'rates.csv'])).toMatchObject({ exitCode: 0 });

@@ -2,6 +2,7 @@ import { isBackdated, type IncomingInvoice, type InvoiceFormValues, type Invoice
 import { Button, SimpleGrid } from '@mantine/core';
 import { mdiPlus } from '@mdi/js';
 import { useState } from 'react';
+import { flushSync } from 'react-dom';
 import { useFormState, useWatch, type Control } from 'react-hook-form';
 import { CheckField, NumberField, SelectField, TextField } from '../../forms/fields';
 import { useMe } from '../../services/session';
@@ -68,7 +69,10 @@ export function InvoiceFields({ invoice: { order, read, findings }, control }: P
             w="fit-content"
             flex="none"
             leftSection={<Icon path={mdiPlus} size={16} />}
-            onClick={showMore}
+            onClick={({ currentTarget: { form } }) => {
+              flushSync(showMore);
+              form?.querySelector<HTMLElement>('[name=recoverableTax]')?.focus();
+            }}
           >
             {t('invoiceReview.form.more')}
           </Button>
