@@ -1,9 +1,8 @@
 import { expect } from '@playwright/test';
-import { plainPdf } from '../../dev/plain-pdf';
 import { test } from '../support/browser';
 import { expectAccessibleInBothModes, openConsole, press, rowsOf } from '../support/console';
 import { facturXInvoice } from '../support/e-invoices';
-import { invoicing } from '../support/incoming-invoices';
+import { invoicing, lumpSum } from '../support/incoming-invoices';
 
 test.use({ reducedMotion: 'reduce' });
 
@@ -19,18 +18,16 @@ test('finance adds a batch, records what agrees with one click, and does the res
 }) => {
   const { finance, admin, delivered, day } = company;
   const { valuesFor, xmlFor } = invoicing(company);
-  const [first, second, third] = [await delivered(), await delivered(), await delivered({ offer: { amount: '400' } })];
+  const [first, second, third] = [
+    await delivered(),
+    await delivered(),
+    await delivered({ offer: { amount: '400', recoverableTax: '40' } }),
+  ];
   const agreeing = valuesFor(first);
   const files = {
     'agrees.pdf': facturXInvoice(agreeing),
     'broken.xml': xmlFor().subarray(0, 300),
-    'two orders.pdf': plainPdf([
-      'Birch Supplies GmbH',
-      'Invoice number: 88123',
-      `Invoice date: ${day()}`,
-      `Due date: ${day(9)}`,
-      'Total: EUR 1,400.00',
-    ]),
+    'two orders.pdf': facturXInvoice(valuesFor(undefined, { ...lumpSum('1250'), taxRate: '12', number: '88123' })),
   };
   const choose = (chosen) =>
     page
@@ -57,6 +54,7 @@ test('finance adds a batch, records what agrees with one click, and does the res
   await expectAccessibleInBothModes(page);
   await field('For several orders').press('Space');
   await field('This order’s share').fill('400');
+  await expect(field('Recoverable tax')).toHaveValue('42.86');
   await keyboard.press('Enter');
 
   await page.getByRole('button', { name: new RegExp(`${second.number}.*Same amount`) }).press('Enter');
