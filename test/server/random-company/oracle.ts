@@ -58,7 +58,7 @@ export function sees(company, person, request) {
   return hatsOf(company, person).some((hat) => {
     if (person === request.owner || holds(hat, 'admin')) return true;
     if (holds(hat, 'pre_approver') && (sameDepartment(hat, request) || request.routedTo.has(hat.of))) return true;
-    if (isNamed(company, hat.of) && request.routedTo.has(hat.of)) return true;
+    if (isNamed(company, hat.of) && request.askedToReview.has(hat.of)) return true;
     if (request.reachedOffer && (holds(hat, 'buyer') || holds(hat, 'final_approver'))) return true;
     return holds(hat, 'finance') && isApproved(request);
   });

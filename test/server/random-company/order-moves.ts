@@ -38,6 +38,7 @@ async function startLinked({ company, request }, { id }, lines, offers) {
     status: 'pending',
     reachedOffer: true,
     routedTo: new Set(request.routedTo),
+    askedToReview: new Set(request.askedToReview),
     lines: withIds(lines, detail.lines),
     offers: withIds(offers, detail.offers),
   });

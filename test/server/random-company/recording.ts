@@ -10,6 +10,7 @@ export function noteRouting(company) {
     const waits = request.stage === 'pre_approval' && request.status === 'pending';
     const reviewers = openReviews(company, request).flatMap((review) => review.reviewers);
     for (const person of waits ? preApprovers(company, request) : reviewers) request.routedTo.add(person);
+    for (const person of reviewers) request.askedToReview.add(person);
   }
 }
 

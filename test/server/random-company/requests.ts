@@ -12,6 +12,7 @@ export function newRequest(company, fields) {
     group: [],
     plan: [],
     routedTo: new Set(),
+    askedToReview: new Set(),
     signatures: {},
     reviews: new Map(),
     approvals: [],

@@ -7,8 +7,8 @@ const approveReview = (scene) => ({
   call: ['review', { outcome: 'approved' }],
   apply() {
     const { company, request, inNameOf } = scene;
-    const { known: minor, currency } = amountUnderReview(company, request);
-    const approval = noteApproval(scene, { minor, currency });
+    const { known: minor, own, currency } = amountUnderReview(company, request);
+    const approval = noteApproval(scene, { minor, own, currency });
     for (const { rule, reviewers } of openReviews(company, request))
       if (reviewers.includes(inNameOf)) request.reviews.set(rule, approval);
   },

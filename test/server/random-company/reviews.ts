@@ -31,7 +31,11 @@ export function reviewsOf(company, request) {
   if (!amount && request.reviews.size === 0) return [];
   const calledFor = amount ? rules.filter((rule) => catches(rule, request, amount, rates)) : [];
   const given = [...request.reviews.values(), request.preApproval].filter(Boolean);
-  const stillHolds = (approval) => !amount || 10 * amount.known <= 11 * converted(approval, amount.currency, rates);
+  function stillHolds({ minor, own, currency }) {
+    if (!amount) return true;
+    const [whole, part] = [minor, own].map((each) => converted({ minor: each, currency }, amount.currency, rates));
+    return 10 * (amount.known - whole) <= whole && 10 * (amount.own - part) <= whole;
+  }
 
   return [...new Set([...request.reviews.keys(), ...calledFor])].flatMap((rule) => {
     const reviewers = rule.reviewers.filter((person) => person !== request.owner);
@@ -50,8 +54,8 @@ export function keepReviews({ company, request }, group = request.group.filter((
   request.reviews = new Map(reviewsOf(company, { ...request, group }).map(({ rule, approval }) => [rule, approval]));
 }
 
-export function noteApproval({ person, inNameOf, request }, { minor, currency }) {
-  const approval = { people: [person, inNameOf], minor, currency };
+export function noteApproval({ person, inNameOf, request }, { minor, own = minor, currency }) {
+  const approval = { people: [person, inNameOf], minor, own, currency };
   request.approvals = [...request.approvals, approval];
   return approval;
 }

@@ -15,8 +15,10 @@ export interface ReviewRule {
 
 export interface ReviewApproval {
   by: Acting;
-  /** What the purchase cost then, without recoverable tax. */
+  /** What the purchase cost then, without recoverable tax and together with its linked requests. */
   amount: Money;
+  /** The reviewed request's share of that, if linked requests added to it. */
+  ownAmount?: Money;
   /** It was this person's pre-approval, which counts as their review of the estimate. */
   isPreApproval: boolean;
 }

@@ -30,6 +30,7 @@ const SplitOffer = z.object({
 export const ReviewApprovalView = z.object({
   by: Acting,
   amount: AmountSchema.describe('Without recoverable tax, and together with any linked requests.'),
+  ownAmount: AmountSchema.optional().describe('The same without the linked requests, if they added to it.'),
   isPreApproval: z.boolean(),
 });
 
@@ -126,7 +127,11 @@ export const TimelineEntry = z.object({
 });
 export type TimelineEntry = z.infer<typeof TimelineEntry>;
 
-export const approvalView = (approval: ReviewApproval) => ({ ...approval, amount: toAmount(approval.amount) });
+export const approvalView = ({ amount, ownAmount, ...approval }: ReviewApproval) => ({
+  ...approval,
+  amount: toAmount(amount),
+  ...(ownAmount && { ownAmount: toAmount(ownAmount) }),
+});
 
 export const toAskedReviews = (reviews: readonly Review[]) =>
   reviews.map(({ ruleId, name, approval }) => ({ ruleId, name, approval: approval && approvalView(approval) }));

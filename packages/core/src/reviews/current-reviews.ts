@@ -35,12 +35,23 @@ function withoutTax(price: Price): Money {
   return { ...price.amount, minor: Math.max(netOf(price).minor, least) };
 }
 
-export const costToReview = (price: Price, purchase: Purchase, data: CompanyData) =>
-  linkedTotal(withoutTax(price), purchase, data).total;
+type Cost = Pick<ReviewApproval, 'amount' | 'ownAmount'>;
 
-function covers({ amount }: ReviewApproval, cost: Money, { rates }: CompanyData): boolean {
-  const approved = convert(amount, cost.currency, rates);
-  return approved !== null && cost.minor - approved.minor <= (approved.minor * REVIEW_AGAIN_ABOVE_PERCENT) / 100;
+export function costToReview(price: Price, purchase: Purchase, data: CompanyData): Cost {
+  const ownAmount = withoutTax(price);
+  const amount = linkedTotal(ownAmount, purchase, data).total;
+  return amount.minor > ownAmount.minor ? { amount, ownAmount } : { amount };
+}
+
+const ownPartOf = ({ amount, ownAmount = amount }: Cost) => ownAmount;
+
+/** The request's own rise counts in full. It could otherwise grow into the room that a cancelled linked request leaves. */
+function covers(approval: ReviewApproval, cost: Cost, { rates }: CompanyData): boolean {
+  const approved = convert(approval.amount, cost.amount.currency, rates);
+  const approvedOwn = convert(ownPartOf(approval), cost.amount.currency, rates);
+  if (!approved || !approvedOwn) return false;
+  const rise = Math.max(cost.amount.minor - approved.minor, ownPartOf(cost).minor - approvedOwn.minor);
+  return rise <= (approved.minor * REVIEW_AGAIN_ABOVE_PERCENT) / 100;
 }
 
 /**

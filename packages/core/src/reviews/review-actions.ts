@@ -36,7 +36,7 @@ export const approveReview: Effect<CommentInput> = (context, { comment }) => {
   const price = priceUnderReview(purchase);
   if (!price) return refuse('no_review');
 
-  const approval = { by: actingName(actor), amount: costToReview(price, purchase, data), isPreApproval: false };
+  const approval = { by: actingName(actor), ...costToReview(price, purchase, data), isPreApproval: false };
   const given = reviewsBy(context).flatMap(({ review, open }) => (open ? { ...review, approval } : []));
   return actionResult(
     { kind: 'reviewed', comment, amount: toAmount(price.amount), ...sealedReviews(given) },

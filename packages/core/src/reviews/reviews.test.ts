@@ -111,6 +111,15 @@ test('the parts of a split are tested on their total, and keep the reviews that 
   expect([story.open(beside('200')), story.open(beside('301'))]).toEqual([[], ['LAB', 'IT']]);
 });
 
+test('a part that was reviewed on its own cannot grow into the room that a cancelled part leaves', () => {
+  const story = software('100');
+  const large = { countsAs: { amount: core.money('4000', 'EUR'), offers: [] } };
+  story.purchase.linked = [large];
+  expect(story.act(INES, 'approve_review')).toBe('ok');
+  large.countsAs = null;
+  expect([story.select('510').open(), story.select('511').open()]).toEqual([[], ['IT']]);
+});
+
 test('small changes to an order add up, and a refusal rejects only the change', () => {
   const story = software('1000');
   story.act(INES, 'approve_review');

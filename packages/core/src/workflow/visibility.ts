@@ -20,8 +20,11 @@ export interface Scope {
   personId: string;
   /** The departments of the pre-approvers whom the person is or stands in for. */
   departmentKeys: readonly string[];
-  /** The pre-approvers and reviewers whom the person is or stands in for. Each sees what was ever routed to them. */
-  routedTo: readonly string[];
+  /**
+   * The pre-approvers and reviewers whom the person is or stands in for. Each sees what was ever routed to them.
+   * Without the pre-approver's role, that is only what came for review.
+   */
+  routedTo: readonly { userId: string; onlyReviews: boolean }[];
   reaches: readonly Reach[];
 }
 
@@ -40,7 +43,7 @@ export function scopeOf(person: Person, schedule: DeputySchedule): Scope {
       .map(({ department }) => caseless(department)),
     routedTo: capacities
       .filter((actor) => holds(actor, 'pre_approver') || isReviewer(principalId(actor), schedule))
-      .map(principalId),
+      .map((actor) => ({ userId: principalId(actor), onlyReviews: !holds(actor, 'pre_approver') })),
     reaches: [...new Set(capacities.flatMap(reachesSeenBy))],
   };
 }
@@ -73,10 +76,13 @@ export interface Audience {
   /** In its caseless spelling. */
   departmentKey: string;
   reach: Reach;
-  routedTo: readonly string[];
+  routedTo: readonly { userId: string; forReview: boolean }[];
 }
 
 export function isInScope({ personId, departmentKeys, routedTo, reaches }: Scope, audience: Audience): boolean {
   if (audience.requesterId === personId || reaches.includes(audience.reach)) return true;
-  return departmentKeys.includes(audience.departmentKey) || routedTo.some((id) => audience.routedTo.includes(id));
+  if (departmentKeys.includes(audience.departmentKey)) return true;
+  return routedTo.some(({ userId, onlyReviews }) =>
+    audience.routedTo.some((routing) => routing.userId === userId && (routing.forReview || !onlyReviews)),
+  );
 }

@@ -4,6 +4,7 @@ import { toDispute } from '../../company/suppliers';
 import { groupBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
 import { batchesOf, inTurns } from '../../platform/event-loop-turns';
+import { toRouting } from '../../purchases/store/routings';
 import { toTask } from '../../purchases/tasks/task-store';
 
 async function byRequest<Part extends { requestSeq: number }>(query: { execute: () => Promise<Part[]> }) {
@@ -64,7 +65,7 @@ async function readOpenWork(db: Database, seqs: number[]): Promise<OpenWork[]> {
   const { query } = db;
   const tasks = await byRequest(query.selectFrom('tasks').selectAll().where('requestSeq', 'in', seqs));
   const routings = await byRequest(
-    query.selectFrom('routings').select(['requestSeq', 'userId']).where('requestSeq', 'in', seqs),
+    query.selectFrom('routings').select(['requestSeq', 'userId', 'forReview']).where('requestSeq', 'in', seqs),
   );
   const deliveries = await byRequest(
     query
@@ -114,7 +115,7 @@ async function readOpenWork(db: Database, seqs: number[]): Promise<OpenWork[]> {
       title,
       total: { minor: row.total, currency },
       isLinked: row.groupId !== null,
-      audience: { requesterId, departmentKey, reach, routedTo: routings(seq).map(({ userId }) => userId) },
+      audience: { requesterId, departmentKey, reach, routedTo: routings(seq).map(toRouting) },
       tasks: tasks(seq).map(toTask).map(compact),
       offers: offers(seq).map((offer) => ({ ...offer, incomplete: offer.linesLeftOut > 0 })),
       order: supplier !== null && dueOn !== null ? { supplier, dueOn, record, ...progress } : null,

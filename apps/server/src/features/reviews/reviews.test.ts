@@ -87,6 +87,18 @@ test('a deputy reviews for someone who is away, and only on those days', async (
   });
 });
 
+test('a deputy who takes over only reviews sees nothing that came for pre-approval', async () => {
+  const { admin, head, ivo, requester, centre, day, draft, approved, selected } = await startReviews();
+  await admin.costCentres.update(centre.id, { ownerId: head.id });
+  await head.delegations.create({ toUserId: ivo.id, startsOn: day(), endsOn: day() });
+  const unreviewed = await approved();
+  const dearer = await selected({ request: { costCentre: 'MKT' }, offer: { amount: '2000' } });
+  await requester.requests.resubmit(await ivo.requests.review(dearer, RETURN), draft());
+
+  expect(await outcome(ivo.requests.get(unreviewed.id))).toBe('404 not_found');
+  expect([await listed(ivo), await listed(ivo, { q: 'vices' })]).toEqual([[dearer.id], [dearer.id]]);
+});
+
 test('a list of waiting work has no gaps where a request waits twice for one person', async () => {
   const { admin, ines, centre, preApproved, licences } = await startReviews();
   await admin.costCentres.update(centre.id, { ownerId: ines.id });

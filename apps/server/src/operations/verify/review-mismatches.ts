@@ -5,8 +5,8 @@ import { lastOf, type Check } from './check';
 type Reviews = NonNullable<TimelineEntry['askedReviews']>;
 type Approval = Partial<NonNullable<Reviews[number]['approval']>>;
 
-const approvalKey = ({ by, amount, isPreApproval }: Approval) =>
-  JSON.stringify([by?.id, by?.name, by?.onBehalfOf?.id, amount?.amount, amount?.currency, isPreApproval]);
+const approvalKey = ({ by, amount, ownAmount: own, isPreApproval }: Approval) =>
+  JSON.stringify([by?.id, by?.name, by?.onBehalfOf?.id, amount?.amount, amount?.currency, own?.amount, isPreApproval]);
 
 const reviewsKey = (reviews: Reviews) =>
   JSON.stringify(reviews.map(({ ruleId, name, approval }) => [ruleId, name, approval && approvalKey(approval)]));

@@ -78,6 +78,7 @@ async function showToNewcomers(db: Database, { requestSeq, department, newcomerI
     stage: 'pre_approval',
     status: 'pending',
     fromElsewhere: bit(department === null),
+    forReview: 0,
   } as const;
   await addRoutings(
     db,

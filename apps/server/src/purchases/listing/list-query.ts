@@ -4,7 +4,7 @@ import type { Bindable } from '../../platform/database/prepared';
 import { canBeDoneFrom, type WorkQueue } from '../tasks/work-queues';
 import { textMatches, type Search } from './search';
 import { SEARCH_INDEXES } from './search-index';
-import { isVisible } from './visibility-sql';
+import { isRoutedTo, isVisible, type Recipient } from './visibility-sql';
 
 // A person sees a request for one of several reasons: it is their own, their department's, was routed to them, or has come
 // far enough for their role. Each reason has its own index. A list scans each index until it has one page, and merges the
@@ -74,16 +74,16 @@ const byColumn = (column: string, value: Bindable<string>, state: StateFilter): 
   firstColumn: column,
 });
 
-const routedTo = (userId: Bindable<string>, state: StateFilter): Scan => ({
+const routedTo = (to: Recipient, state: StateFilter): Scan => ({
   from: sql`routings cross join requests`,
-  where: sql`seq = "requestSeq" and "userId" = ${userId} and "fromElsewhere" = 1 and ${isIn(state, 'routings')}`,
+  where: sql`seq = "requestSeq" and ${isRoutedTo(to)} and "fromElsewhere" = 1 and ${isIn(state, 'routings')}`,
   seqColumn: 'requestSeq',
 });
 
-const changedAndRoutedTo = (userId: Bindable<string>, state: StateFilter): Scan[] =>
+const changedAndRoutedTo = (to: Recipient, state: StateFilter): Scan[] =>
   REACHES.map((reach) => ({
     from: sql`requests`,
-    where: sql`reach = ${reach} and (select count(*) from routings where ${routedTo(userId, state).where}) > 0`,
+    where: sql`reach = ${reach} and (select count(*) from routings where ${routedTo(to, state).where}) > 0`,
     seqColumn: 'requests.seq',
   }));
 
@@ -91,7 +91,7 @@ const scopeScans = ({ scope, manyRouted }: Query, state: StateFilter): Scan[] =>
   byColumn('requesterId', scope.personId, state),
   ...scope.reaches.map((reach) => byColumn('reach', reach, state)),
   ...scope.departmentKeys.map((departmentKey) => byColumn('departmentKey', departmentKey, state)),
-  ...scope.routedTo.flatMap((id) => (manyRouted ? changedAndRoutedTo(id, state) : routedTo(id, state))),
+  ...scope.routedTo.flatMap((to) => (manyRouted ? changedAndRoutedTo(to, state) : routedTo(to, state))),
 ];
 
 const taskScans = ({ status, stage, scope, onlyOwn }: Query, workQueue: Bindable<WorkQueue>): Scan[] =>

@@ -82,7 +82,7 @@ export async function planListQuery(db: Database, caller: Caller, filter: ListFi
     return { ...list, useSearchIndex: true, states: untagged, search };
   }
 
-  const routedIds = changed ? [...scope.routedTo] : [];
+  const routedIds = changed ? scope.routedTo.map(({ userId }) => userId) : [];
   const manyRouted = routedIds.length > 0 && (await routingAfterFew(db, routedIds)).length > 0;
   return { ...list, search, manyRouted };
 }

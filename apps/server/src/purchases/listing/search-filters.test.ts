@@ -38,7 +38,7 @@ async function withLongHistory() {
       const batch = copies.slice(start, start + 200);
       await db.query.insertInto('requests').values(batch).execute();
     }
-    const sent = { userId: story.head.id, fromElsewhere: 1 };
+    const sent = { userId: story.head.id, fromElsewhere: 1, forReview: 0 };
     const routings = routed.map(({ seq, status, stage }) => ({ ...sent, requestSeq: seq, status, stage }));
     await db.query.insertInto('routings').values(routings).execute();
     for (const { seq } of copies) await indexRequest(db, seq);

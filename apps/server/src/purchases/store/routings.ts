@@ -16,9 +16,11 @@ export const addRoutings = prepared((query, routings: Given<Routing[]>) =>
     .insertInto('routings')
     .values(routings)
     .onConflict((conflict) =>
-      conflict
-        .columns(['requestSeq', 'userId'])
-        .doUpdateSet((eb) => ({ fromElsewhere: eb.ref('excluded.fromElsewhere') })),
+      conflict.columns(['requestSeq', 'userId']).doUpdateSet((eb) => ({
+        // A reviewer's deputy finds it only here, so it stays listed.
+        fromElsewhere: eb('excluded.fromElsewhere', '|', eb.ref('routings.forReview')),
+        forReview: eb('excluded.forReview', '|', eb.ref('routings.forReview')),
+      })),
     ),
 );
 
@@ -37,7 +39,14 @@ export const recordRouting: Reaction = async ({ db }, { seq, event, tasks, after
   const routed = deputy ? [deputy] : people.filter(({ onBehalfOf }) => !onBehalfOf);
   const reviewerIds = tasks.flatMap(({ action, personId }) => (action === 'approve_review' && personId) || []);
   const userIds = new Set([...routed.map(({ id }) => id), ...reviewerIds]);
-  const routings = Array.from(userIds, (userId) => ({ requestSeq: seq, userId, fromElsewhere, stage, status }));
+  const routings = Array.from(userIds, (userId) => ({
+    requestSeq: seq,
+    userId,
+    fromElsewhere,
+    forReview: bit(reviewerIds.includes(userId)),
+    stage,
+    status,
+  }));
   if (routings.length > 0) await addRoutings(db, routings);
 };
 
@@ -45,7 +54,7 @@ export const recordRouting: Reaction = async ({ db }, { seq, event, tasks, after
 export async function routeToOwner(db: Database, { seq, purchase, data }: LoadedRequest): Promise<void> {
   const { costCentre, stage, status } = purchase;
   const userId = data.ownerIds.get(caseless(costCentre));
-  if (userId) await addRoutings(db, [{ requestSeq: seq, userId, fromElsewhere: 1, stage, status }]);
+  if (userId) await addRoutings(db, [{ requestSeq: seq, userId, fromElsewhere: 1, forReview: 1, stage, status }]);
 }
 
 /** Lets a pre-approver who leaves a department still find the requests that were sent to them there. */
@@ -63,11 +72,16 @@ export async function keepRoutedVisible(db: Database, { id, department }: Person
 }
 
 const routingsOf = prepared((query, seq: Given<number>) =>
-  query.selectFrom('routings').select('userId').where('requestSeq', '=', seq),
+  query.selectFrom('routings').select(['userId', 'forReview']).where('requestSeq', '=', seq),
 );
 
-export async function routedTo(db: Database, seq: number): Promise<string[]> {
-  return (await routingsOf(db, seq)).map(({ userId }) => userId);
+export const toRouting = ({ userId, forReview }: Pick<Routing, 'userId' | 'forReview'>) => ({
+  userId,
+  forReview: forReview === 1,
+});
+
+export async function routedTo(db: Database, seq: number): Promise<Audience['routedTo']> {
+  return (await routingsOf(db, seq)).map(toRouting);
 }
 
 const audienceOf = prepared((query, id: Given<string>) =>

@@ -43,6 +43,7 @@ export const reviews: Migration = async ({ addColumn, createTable, rebuildTable,
   await addColumn('requestLines', 'link', 'text?');
   await convert(keepPreApprovals);
 
+  await addColumn('routings', 'forReview', 'bit', 0);
   await addColumn('tasks', 'ruleId', 'text?');
   await rebuildTable(
     'waitingSince',

@@ -55,6 +55,8 @@ export interface WorkTables {
     userId: string;
     /** The person's own department may not show it, so their list has to look here. */
     fromElsewhere: Bit;
+    /** It came to them as a reviewer or an owner, and not only as a pre-approver. */
+    forReview: Bit;
     /** The request's, repeated so that a filtered list has an index. */
     stage: Stage;
     status: Status;
