@@ -75,7 +75,7 @@ function ReviewRow({ request, review }: { request: RequestDetail; review: Review
             ? t(approval.isPreApproval ? 'reviews.preApproved' : 'reviews.approved', whoAndHowMuch(approval))
             : waits}
         </Note>
-        {status === 'open' && approval && <AskedAgain approval={approval} currency={request.total.currency} />}
+        {status === 'open' && approval && <AskedAgain approval={approval} request={request} />}
       </View>
     </View>
   );
@@ -83,18 +83,19 @@ function ReviewRow({ request, review }: { request: RequestDetail; review: Review
 
 type Approval = NonNullable<ReviewView['approval']>;
 
-const whoAndHowMuch = ({ by, amount }: Approval) => ({
+const whoAndHowMuch = ({ by, amount, ownAmount = amount }: Approval) => ({
   name: showActor(by.name, by.onBehalfOf),
-  amount: showAmount(amount),
+  amount: showAmount(ownAmount),
 });
 
-function AskedAgain({ approval, currency }: { approval: Approval; currency: string }) {
+function AskedAgain({ approval, request }: { approval: Approval; request: RequestDetail }) {
   const { rates } = useRates();
-  const comparable = rateBetween(approval.amount.currency, currency, rates) !== null;
+  const comparable = rateBetween(approval.amount.currency, request.total.currency, rates) !== null;
+  const risen = request.linked.length > 0 ? 'reviews.askedAgainWithLinked' : 'reviews.askedAgain';
   return (
     <Note variant="caption" colour="amber">
       {comparable
-        ? t('reviews.askedAgain', { ...whoAndHowMuch(approval), percent: REVIEW_AGAIN_ABOVE_PERCENT })
+        ? t(risen, { ...whoAndHowMuch(approval), percent: REVIEW_AGAIN_ABOVE_PERCENT })
         : t('reviews.askedAgainWithoutRate', whoAndHowMuch(approval))}
     </Note>
   );

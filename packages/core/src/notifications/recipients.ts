@@ -16,6 +16,7 @@ import { coversAllLines } from '../sourcing/offer-lines';
 import { canDo, changesHands, possibleAssignees, type Assignment } from '../workflow/assignment';
 import { nextToSign } from '../workflow/next-to-sign';
 import { newlyStuckTask, whyStuck } from '../workflow/stuck';
+import { reviewComment } from './comment-recipients';
 import { oversteps, toApprovers, toFinance, toReceivers } from './finance-recipients';
 import { callsToAct } from './mailed-at-once';
 import { orderNotifications } from './order-recipients';
@@ -195,6 +196,7 @@ function toAdministrators({ purchase, data, before, after }: PurchaseUpdate): Ne
 }
 
 const NEED_TIMELINE: readonly TimelineKind[] = [
+  'reviewed',
   'supplier_confirmed',
   'supplier_objected',
   'invoice_recorded',
@@ -232,6 +234,7 @@ export function notificationsFor(update: PurchaseUpdate, timeline: readonly Time
       : oneEach([...news.filter(isMailed), ...calls, ...news], update);
   return [
     ...personal,
+    ...reviewComment(update, timeline),
     ...orderNotifications(update, timeline),
     ...toApprovers(update, timeline),
     ...toAdministrators(update),

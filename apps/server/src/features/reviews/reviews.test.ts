@@ -32,6 +32,14 @@ test('final approval waits for the budget’s owner and for one of IT, while the
   ]);
 });
 
+test('a comment on a review reaches the requester, the buyer and those whom the request waits for', async () => {
+  const { mona, ines, requester, buyer, approver, selected, licences } = await startReviews();
+  const request = await mona.requests.review(await selected(licences), APPROVE);
+  await ines.requests.review(request, { ...APPROVE, comment: 'Only the yearly plan' });
+  for (const person of [requester, buyer, approver])
+    expect((await told(person, request)).filter((title) => title.endsWith('commented'))).toEqual(['Ines It commented']);
+});
+
 test('a return clears the reviews, and the reviewer still sees the request', async () => {
   const { mona, ines, requester, head, preApproved, draft, licences } = await startReviews();
   let request = await mona.requests.review(await preApproved(licences), APPROVE);

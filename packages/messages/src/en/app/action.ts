@@ -27,7 +27,8 @@ export const action = {
   approve_review: {
     label: 'Approve review',
     question: 'Approve this review?',
-    effect: 'A final approver can decide once every review is in. You are asked again if it rises by more than 10%.',
+    effect:
+      'A final approver can decide once every review is in. You are asked again if the cost rises by more than 10%.',
     forChange: {
       question: 'Agree to this change?',
       effect: 'The current order holds until every review is in and a final approver has approved the change.',

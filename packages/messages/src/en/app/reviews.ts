@@ -9,6 +9,7 @@ export const reviews = {
   preApproved: 'Pre-approved by {{name}} at {{amount}}',
   askedAgain:
     'Asked again, since it now costs over {{percent, number}}% more than the {{amount}} that {{name}} approved.',
+  askedAgainWithLinked: 'Asked again, since it or a linked request costs more than when {{name}} approved it.',
   askedAgainWithoutRate: 'Asked again, since no exchange rate compares it with the {{amount}} that {{name}} approved.',
   category: 'Category',
   saveCategory: 'Save category',
