@@ -1,5 +1,6 @@
 import { createReadStream } from 'node:fs';
-import { basename } from 'node:path';
+import { readdir } from 'node:fs/promises';
+import { basename, join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { MAX_FILE_BYTES, type AddedInvoices } from '@countersign/core';
 import { Command } from 'commander';
@@ -30,7 +31,15 @@ function* report({ items, added, repeated, problems }: AddedInvoices, dryRun = f
   if (dryRun) yield t('importCommand.dryRun');
 }
 
-async function addFiles(services: Services, paths: string[], dryRun?: boolean): Promise<AddedInvoices> {
+/** A folder stands for the files in it, apart from hidden ones. Anything else is tried as a file. */
+async function filesAt(path: string): Promise<string[]> {
+  const entries = await readdir(path, { withFileTypes: true }).catch(() => undefined);
+  const files = entries?.filter((entry) => !entry.isDirectory() && !entry.name.startsWith('.'));
+  return files?.map(({ name }) => join(path, name)) ?? [path];
+}
+
+async function addFiles(services: Services, given: string[], dryRun?: boolean): Promise<AddedInvoices> {
+  const paths = (await Promise.all(given.map(filesAt))).flat();
   const intake = new InvoiceIntake(services, { company: await currentSnapshot(services), dryRun });
   const unopened = [];
   for (const [index, path] of paths.entries()) {

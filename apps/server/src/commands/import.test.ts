@@ -1,4 +1,4 @@
-import { writeFile } from 'node:fs/promises';
+import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { openCommandFolder, SETUP_ARGUMENTS } from '../../../../test/support/command';
@@ -52,8 +52,9 @@ test('the command imports beside a running server, and answers as the route does
   const chosen = await importUsers(polish, '--encoding', 'windows-1250', '--decimal-mark', '.', '--dry-run', '--json');
   expect(JSON.parse(chosen.stdout).rows).toMatchObject([{ name: 'Małgorzata', approvalLimit: '1234' }]);
 
-  await writeFile(join(folder, 'bill.xml'), ublInvoice());
-  expect(await run(['import', 'invoices', 'bill.xml', 'staff.csv', 'bill.xml'])).toMatchObject({
+  await mkdir(join(folder, 'inbox'));
+  await writeFile(join(folder, 'inbox/bill.xml'), ublInvoice());
+  expect(await run(['import', 'invoices', 'inbox', 'staff.csv', 'inbox/bill.xml'])).toMatchObject({
     exitCode: 1,
     stdout: expect.stringMatching(
       /^bill.xml: It names no order.*staff.csv: This file is not.*1 new, 1 here already, 1 unreadable/s,

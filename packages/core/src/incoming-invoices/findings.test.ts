@@ -118,6 +118,9 @@ test('findings state their figures, and follow the goods and the agreed advance'
   expect(check(order, { lines: [line(3, 120)], total: '360' }).said).toEqual([
     '“Pipette” is billed at €120.00 each, but was ordered at €100.00.',
   ]);
+  expect(check(delivered(), { dueDate: '9999-12-31' }).said).toEqual([
+    'Its due date cannot be recorded as it stands. Check the year.',
+  ]);
   order.end();
   expect(check(order, {}).codes).toBe('not_received');
   expect(check(approvedPurchase({ advancePercent: '30' }), { lines: [line(10, 30)], total: '300' }).codes).toBe('');

@@ -119,6 +119,9 @@ const otherSums: Check = (context) => {
   return extra?.minor ? msg('finding.otherSums', { extra }) : undefined;
 };
 
+/** A field's error is written to stand under that field, so a finding has to name it. */
+const NAMED_FIELDS = ['invoiceNumber', 'issuedOn', 'dueDate'] as const;
+
 /** Whatever else the rules for a typed invoice would refuse. */
 const cannotRecord: Check = (context, values) => {
   const amounts = amountsOf(context);
@@ -134,7 +137,9 @@ const cannotRecord: Check = (context, values) => {
   });
   const result = input && recordInvoice(context.order, { ...input, similar: [] });
   if (result?.ok) return undefined;
-  return msg('finding.refused', { reason: result?.message ?? fromFieldError(error?.issues[0]?.message ?? '') });
+  const [issue] = error?.issues ?? [];
+  const field = NAMED_FIELDS.find((name) => name === (result?.path ?? issue?.path[0])) ?? 'other';
+  return msg(`finding.refused.${field}`, { reason: result?.message ?? fromFieldError(issue?.message ?? '') });
 };
 
 const incomplete: Check = (context) => {

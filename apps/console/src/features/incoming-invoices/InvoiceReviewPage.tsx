@@ -64,7 +64,7 @@ function Review({ invoice }: { invoice: IncomingInvoice }) {
             {t('invoiceReview.position', { position: toCheck.indexOf(id) + 1, total: toCheck.length })}
           </Text>
         )}
-        {!closed && (
+        {(!closed || toCheck.length > 0) && (
           <>
             <ActionIcon
               size={40}

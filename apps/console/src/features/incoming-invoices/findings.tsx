@@ -28,24 +28,31 @@ const STYLES: Record<FindingCode, { tone: AnyTone; icon: string }> = {
 
 const codesOf = ({ findings }: IncomingInvoice) => [...new Set(findings.map(({ code }) => code))];
 
+const NoFindingBadge = ({ source }: IncomingInvoice) =>
+  source === 'e_invoice' ? (
+    <Badge tone="green" icon={icons.mdiCheck} label={t('incomingPage.ready')} />
+  ) : (
+    <Badge tone="violet" icon={icons.mdiEyeOutline} label={t('incomingPage.compare')} />
+  );
+
 export function FindingBadges({ invoice }: { invoice: IncomingInvoice }) {
   const [first] = invoice.findings;
-  if (!first)
-    return invoice.source === 'e_invoice' ? (
-      <Badge tone="green" icon={icons.mdiCheck} label={t('incomingPage.ready')} />
-    ) : (
-      <Badge tone="violet" icon={icons.mdiEyeOutline} label={t('incomingPage.compare')} />
-    );
   return (
     <Stack gap={2} py={4}>
       <Group gap={4}>
+        {!first && <NoFindingBadge {...invoice} />}
         {codesOf(invoice).map((code) => (
           <Badge key={code} label={t(`incomingPage.finding.${code}`)} {...STYLES[code]} />
         ))}
+        {invoice.values.directDebit && (
+          <Badge tone="blue" icon={icons.mdiBankOutline} label={t('invoicesPage.directDebit')} />
+        )}
       </Group>
-      <Text size="xs" c="dimmed" lineClamp={2} style={{ overflowWrap: 'anywhere' }}>
-        {first.message}
-      </Text>
+      {first && (
+        <Text size="xs" c="dimmed" lineClamp={2} style={{ overflowWrap: 'anywhere' }}>
+          {first.message}
+        </Text>
+      )}
     </Stack>
   );
 }

@@ -30,10 +30,15 @@ test.for([
 test.for([
   ['20310310', '2031-03-10'],
   ['2031-03-10+01:00', '2031-03-10'],
+  ['9999-12-31', '9999-12-31'],
   ['20310229', null],
   ['10.03.2031', null],
 ])('the date %s is %s', ([issuedOn, expected]) => {
   expect(read({ issuedOn }).issuedOn).toBe(expected);
+});
+
+test('a name cannot reverse the sentence that it stands in', () => {
+  expect(read({ number: 'R\u202e-1', payeeName: '\u202e' })).toMatchObject({ invoiceNumber: 'R-1', payeeName: null });
 });
 
 test('a credit note is negated, and a correction or self-billing keeps its sign', () => {

@@ -23,7 +23,7 @@ function lastDayOf(terms: StatedTerms, issuedOn: string | undefined): Day | null
   if (!discountPeriod) return dayOf(discountUntil ?? discountFrom ?? dueDate);
   const from = dayOf(discountFrom ?? issuedOn);
   const days = Number(discountPeriod) * (DAYS_IN_UNIT.get(discountPeriodUnit) ?? NaN);
-  return from && days >= 0 && days < 1000 ? addDays(from, days) : null;
+  return from && days >= 0 && days < 1000 ? dayOf(addDays(from, days)) : null;
 }
 
 export function paymentTermsOf({ terms, issuedOn, dueDate }: StatedInvoice, figures: Figures) {

@@ -8,14 +8,15 @@ import { shortened } from '../../shortened';
 const LONGEST_NAME = 500;
 const XML_DECIMAL = /^[+-]?(\d{1,40}(\.\d{0,60})?|\.\d{1,60})$/;
 /** UBL writes `2031-03-10`, perhaps with a time zone, and CII `20310310`, perhaps with a time. */
-const XML_DATE = /^([12]\d{3})-?(\d\d)-?(\d\d)/;
+const XML_DATE = /^(\d{4})-?(\d\d)-?(\d\d)/;
 /** UBL cannot name the seller's order without the buyer's, so sellers fill that in. */
 const FILLER = /^(n\/?a|n\.a\.|-+)$/i;
 
 const IsoDate = z.iso.date();
 
-/** A name or an identifier, on one line. */
-export const nameOf = (text: string | undefined) => (text ? shortened(text.replace(/\s+/g, ' '), LONGEST_NAME) : null);
+/** A name or an identifier, on one line. It loses the invisible marks that could reverse a sentence around it. */
+export const nameOf = (text = '') =>
+  shortened(text.replace(/\p{Bidi_Control}/gu, '').replace(/\s+/g, ' '), LONGEST_NAME) || null;
 
 export const referenceOf = (text = '') => (FILLER.test(text) ? null : nameOf(text));
 

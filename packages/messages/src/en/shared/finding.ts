@@ -52,7 +52,12 @@ export const finding = {
   otherSums: 'It asks for {{extra, money}} more than its total, which is included in the amount.',
   coveredByAdvances: 'The recorded advances of {{deducted, money}} cover all of it, so there is nothing to record.',
   zeroTotal: 'Its total is 0, so there is nothing to record.',
-  refused: 'It cannot be recorded as it stands. {{reason}}.',
+  refused: {
+    invoiceNumber: 'Its number cannot be recorded as it stands. {{reason}}.',
+    issuedOn: 'Its date cannot be recorded as it stands. {{reason}}.',
+    dueDate: 'Its due date cannot be recorded as it stands. {{reason}}.',
+    other: 'It cannot be recorded as it stands. {{reason}}.',
+  },
   scan: 'This is a scan or a photo, so nothing could be read from it.',
   embeddedProblem:
     'The e-invoice inside this PDF could not be used, so check each field against its pages. {{problem}}',

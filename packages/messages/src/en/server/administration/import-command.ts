@@ -22,7 +22,7 @@ export const importCommand = {
   noCompany: 'This installation is empty. Create the company first:\n\n  {{example}}',
   invoices: {
     description: 'add suppliers’ invoices, for finance to record in the console',
-    files: 'PDFs, XML invoices, pictures, or ZIPs of them',
+    files: 'PDFs, XML invoices, pictures, or ZIPs or folders of them',
     options: '\nIt takes --dry-run and --json. The exit code is 1 when a file cannot be read.',
     problem: '{{name}}: {{message}}',
     noFinding: '{{name}}: no finding.',
