@@ -1,5 +1,6 @@
 import { defaultExclude, defineConfig } from 'vitest/config';
 import { BaseSequencer } from 'vitest/node';
+import { findPostgres } from './test/support/programs';
 
 const shared = {
   // These limits only end a test that hangs. A busy machine must not reach them.
@@ -13,22 +14,29 @@ const shared = {
 
 const SERVER_TESTS = ['apps/server/**/*.test.ts', 'test/server/**/*.test.ts'];
 
-/** The database plays no part in what these test, so they run on SQLite alone. */
+const features = (...names) => names.map((name) => `apps/server/src/features/${name}.test.ts`);
+const wholeServer = (...names) => names.map((name) => `test/server/${name}.test.ts`);
+
 export const SQLITE_ONLY = [
-  'apps/server/src/features/api-docs/routes.test.ts',
-  'apps/server/src/features/documents/typesetting/typeset.test.ts',
-  'apps/server/src/features/invoice-reading/bad-files.test.ts',
-  'apps/server/src/features/invoice-reading/read-documents.test.ts',
-  'apps/server/src/features/invoice-reading/readable-pdf.test.ts',
-  'apps/server/src/features/spreadsheets/open-file.test.ts',
-  'apps/server/src/features/spreadsheets/send-table.test.ts',
-  'apps/server/src/features/webhooks/address-guard.test.ts',
+  // The database plays no part in what these test.
   'apps/server/src/platform/installation/settings.test.ts',
   'apps/server/src/platform/mail/mail.test.ts',
-  'test/server/access.test.ts',
-  'test/server/mail-providers.test.ts',
-  'test/server/oversized.test.ts',
-  'test/server/package.test.ts',
+  ...features('api-docs/examples', 'api-docs/routes', 'documents/typesetting/typeset', 'webhooks/address-guard'),
+  ...features('invoice-reading/bad-files', 'invoice-reading/read-documents', 'invoice-reading/readable-pdf'),
+  ...features('spreadsheets/choices', 'spreadsheets/open-file', 'spreadsheets/send-table'),
+  ...wholeServer('access', 'mail-providers', 'oversized', 'package'),
+  // These test rules and wording. They store purchases as the random company does, which runs on PostgreSQL.
+  ...features('dossier/dossier', 'invoices/overruns', 'payments/finance', 'people/deputies', 'sourcing/offers'),
+  ...features('orders/cancellation-mail', 'orders/deliveries', 'orders/order', 'orders/order-terms'),
+  ...features('requests/decisions', 'requests/limits', 'requests/second-signature', 'requests/warnings'),
+];
+
+/** PostgreSQL is the stricter of the two. These run on SQLite only where it is missing. */
+export const POSTGRES_ONLY = [
+  ...wholeServer('random-company/random-company'),
+  // The browser tests take these features through SQLite.
+  ...features('files/upload', 'goods-in/goods-in', 'orders/order-page', 'people/account-routes', 'sourcing/quotes'),
+  ...features('sign-in/codes', 'sign-in/provider', 'spreadsheets/import-file'),
 ];
 
 /** Each takes a minute or so. Started late, it would be left to finish alone on one core. */
@@ -57,7 +65,14 @@ export default defineConfig({
     maxWorkers: '100%',
     projects: [
       { test: { ...shared, name: 'packages', include: ['{packages,dev}/**/*.test.ts', 'test/*.test.ts'] } },
-      { test: { ...shared, name: 'sqlite', include: SERVER_TESTS } },
+      {
+        test: {
+          ...shared,
+          name: 'sqlite',
+          include: SERVER_TESTS,
+          exclude: [...defaultExclude, ...(findPostgres() ? POSTGRES_ONLY : [])],
+        },
+      },
       {
         test: {
           ...shared,

@@ -73,7 +73,7 @@ const TAMPERINGS = {
   'update invoices set "creditsInvoiceId" = id': '0001: invoice 1 (R-1) is for other invoices than the timeline says',
   'delete from "paymentInvoices"; delete from payments where position = 1':
     '0001: the payment “Transfer” of 400.00 EUR is in the timeline, but its record is missing',
-  [`insert into payments select "requestSeq", 2, 'forged', "recordedBy", "recordedAt", "voidedAt", "paidOn", amount, reference, "lastInvoice" from payments where position = 1`]:
+  [`insert into payments select "requestSeq", 2, 'forged', "recordedBy", "recordedAt", "voidedAt", "paidOn", amount, reference, "lastInvoice", "beyondApproval" from payments where position = 1`]:
     '0001: payment 3 (Transfer) is not in the timeline',
   [`update requests set status = 'approved', stage = 'delivery' where seq = 2`]:
     '0002: it counts as approved, but its timeline has no final approval',

@@ -118,7 +118,7 @@ test('a crash stays in its screen, which gives back what was entered', async ({ 
   await fay.signIn(company.finance);
   await fay.press('Record invoice');
   await fay.sheet.fill({ 'Invoice number': 'BS-1', 'Invoice amount': '600', 'Due date': company.day(14) });
-  await fay.sheet.press('Attach a file');
+  await fay.sheet.press('Attach the invoice to fill this in');
   await fay.sheet.pickFiles('Pick a file', { 'invoice.pdf': SAMPLES.pdf });
   await fay.sees('invoice.pdf');
 

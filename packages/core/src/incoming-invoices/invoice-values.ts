@@ -26,7 +26,7 @@ export function amountsOf(context: InvoiceContext) {
   return (read.currency ?? currency) === currency ? amountToRecord(read, currency, order?.purchase) : undefined;
 }
 
-export const isSpread = ({ furtherOrders, shares }: InvoiceContext) => furtherOrders.length + shares.length > 0;
+const isSpread = ({ furtherOrders, shares }: InvoiceContext) => furtherOrders.length + shares.length > 0;
 
 /** The lines that are for the matched order. Of an invoice for several, those are the ones that name it. */
 export function linesForOrder(context: InvoiceContext): ReadLine[] {

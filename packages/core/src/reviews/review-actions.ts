@@ -12,7 +12,7 @@ import { actingName, isReviewer, principalId } from '../people/deputies';
 import { refuse } from '../refusal';
 import { costToReview, currentReviews, openReviews, priceUnderReview } from './current-reviews';
 
-export const reviewName = ({ ruleId, name }: Pick<Review, 'ruleId' | 'name'>) =>
+const reviewName = ({ ruleId, name }: Pick<Review, 'ruleId' | 'name'>) =>
   msg(ruleId ? 'review.byRule' : 'review.byOwner', { name });
 
 const reviewsBy = ({ purchase, actor, data }: ActionContext) =>

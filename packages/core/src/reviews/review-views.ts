@@ -9,7 +9,7 @@ import { currentReviews } from './current-reviews';
 import { reviewerIdsOf, reviewsCalledFor } from './review-rules';
 import type { ApprovalPreview, ReviewView } from './schemas';
 
-export const namedReviewers = (ids: readonly string[], { reviewers }: CompanyData) =>
+const namedReviewers = (ids: readonly string[], { reviewers }: CompanyData) =>
   ids.flatMap((id) => reviewers.get(id) ?? []).map(actingName);
 
 export function reviewViews(purchase: Purchase, data: CompanyData): ReviewView[] {

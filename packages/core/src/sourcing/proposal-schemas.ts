@@ -21,7 +21,7 @@ export const OfferDraft = z
     leadTimeDays: typed,
     validUntil: typed,
     reference: typed,
-    notes: field.paragraph(10_000),
+    notes: field.paragraph(4000),
     prices: z.array(TypedPrice),
   })
   .partial();
@@ -32,7 +32,9 @@ export const OfferDraftInput = z.object({
     prices: field
       .list(TypedPrice, MAX_LINES, { missing: fieldError('sourcing.listPrices'), tooMany: tooManyLines })
       .optional(),
-  }).optional(),
+  })
+    .strict()
+    .optional(),
   fileIds: fileIds.describe('The buyer’s own files. They stay private until the offer is saved.'),
 });
 export type OfferDraftInput = z.infer<typeof OfferDraftInput>;

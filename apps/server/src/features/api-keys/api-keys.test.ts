@@ -36,9 +36,9 @@ test('a key reads requests, files, reports, exports and the company’s lists, a
   const as = await keyOf(company);
   const isPublic = (name) => SUBJECTS.some((subject) => subject.PUBLIC?.includes(name));
   const READS = [
-    /^GET \/(requests|expected-deliveries|files|users|suppliers|cost-centres)(\/:id)?$/,
+    /^GET \/(requests|expected-deliveries|files|users|suppliers|cost-centres|categories|review-rules)(\/:id)?$/,
     /^GET \/(reports|exports)\//,
-    /^GET \/(requests\/:id\/\w+\.pdf|suppliers\/:id\/scores|exchange-rates|company|company\/logo|metrics)$/,
+    /^GET \/(requests\/:id\/\w+\.pdf|suppliers\/:id\/(scores|hold)|exchange-rates|company|company\/logo|metrics)$/,
   ];
   const file = await company.requester.files.upload(fileForm({ requestId: (await company.submitted()).id }));
 

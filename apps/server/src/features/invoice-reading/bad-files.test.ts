@@ -107,7 +107,11 @@ const FULL = {
   discount: { percent: '2', days: 7 },
 };
 
-const expectSound = ({ problem, read }) => expect(problem ?? ReadInvoice.parse(read)).toBeTruthy();
+function expectSound({ problem, read }) {
+  // That sentence stands for a fault in a reader.
+  if (problem) expect(problem).not.toContain('This file could not be read');
+  else expect(ReadInvoice.parse(read)).toBeTruthy();
+}
 
 test('a file with changed, dropped or repeated bytes is read soundly or refused', async () => {
   const files = [

@@ -3,7 +3,7 @@ import type { Message } from '@countersign/messages';
 import type { Job } from '../../platform/workers/jobs';
 import { pdfJob } from '../documents/pdf-jobs';
 import type { FileType, Reading } from './documents';
-import { MEGABYTE, problemOf } from './unreadable';
+import { anyProblemOf, MEGABYTE } from './unreadable';
 
 export const READING_LIMITS = { seconds: 20, megabytes: 768 };
 
@@ -20,7 +20,7 @@ export const readInvoiceFile: Job<unknown, Uint8Array, ReadResult> = {
   usedMuchMemory: ({ megabytesInUse }) => megabytesInUse > READING_LIMITS.megabytes / 2,
   async run(_, bytes) {
     const { readFile } = await import('./read-file');
-    const outcome = await readFile(bytes).catch(problemOf);
+    const outcome = await readFile(bytes).catch(anyProblemOf);
     return { outcome, megabytesInUse: process.memoryUsage.rss() / MEGABYTE };
   },
 };

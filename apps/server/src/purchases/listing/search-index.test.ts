@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { fileForm } from '../../../../../test/support/sample-files';
 import { REJECT, startStory } from '../../../../../test/support/stories';
+import { batchesOf } from '../../platform/event-loop-turns';
 import { newId } from '../../platform/ids';
 import { indexRequest } from './search-index';
 
@@ -23,7 +24,7 @@ test('in a history too long to read, search finds every match once, newest first
     return { ...first, seq, id: newId(), number, title, status };
   });
   await db.write(async () => {
-    await db.query.insertInto('requests').values(copies).execute();
+    for (const batch of batchesOf(copies)) await db.query.insertInto('requests').values(batch).execute();
     for (const { seq } of copies) await indexRequest(db, seq);
   });
 

@@ -17,14 +17,12 @@ function lineRow(read: ReadInvoice, line: ReadLine, index: number): Row {
     const number = excerpt(line[name], 100);
     return number ? t(`invoicePdf.line.${name}`, { number: isolated(number) }) : [];
   });
-  const charges = line.charges
-    .slice(0, MOST_LISTED)
-    .map(({ reason, net }) =>
-      t('invoicePdf.lineCharge', {
-        reason: isolated(excerpt(reason, 100) ?? t('invoicePdf.allowanceOrCharge')),
-        amount: amountText(read, net),
-      }),
-    );
+  const charges = line.charges.slice(0, MOST_LISTED).map(({ reason, net }) =>
+    t('invoicePdf.lineCharge', {
+      reason: isolated(excerpt(reason, 100) ?? t('invoicePdf.allowanceOrCharge')),
+      amount: amountText(read, net),
+    }),
+  );
   const text = [
     excerpt(line.description, LONGEST_LINE_TEXT),
     quiet(excerpt(line.details, LONGEST_LINE_TEXT)),

@@ -4,6 +4,7 @@ export const invoiceFile = {
   otherType: 'This file is not a PDF, an XML invoice, a photo or a ZIP. Save the invoice as a PDF and add that.',
   tooSlow: 'Reading this file took more than {{seconds}} seconds. Ask the supplier for a new copy.',
   tooMuchMemory: 'Reading this file took too much memory. Ask the supplier for a new copy.',
+  unreadable: 'This file could not be read ({{reason}}). Ask the supplier for a new copy.',
   xml: {
     damaged: 'The XML is damaged or cut off at line {{line, number}}. Ask the supplier for a new copy.',
     encoding: 'The XML cannot be read in its encoding, {{encoding}}. Ask the supplier for a copy in UTF-8.',
