@@ -34,15 +34,16 @@ export async function withinLimits<Result>(
 }
 
 let memoryWatch: Worker | undefined;
+const memoryLimit = new Int32Array(new SharedArrayBuffer(4));
 
 /** The child process's side. The job may never yield, so another thread watches and ends the process. */
 export async function withinMemory<Result>({ megabytes }: JobLimits, work: () => Promise<Result>): Promise<Result> {
-  memoryWatch ??= new Worker(MEMORY_WATCH_THREAD);
+  memoryWatch ??= new Worker(MEMORY_WATCH_THREAD, { workerData: memoryLimit });
   memoryWatch.unref();
-  memoryWatch.postMessage(megabytes);
+  Atomics.store(memoryLimit, 0, megabytes);
   try {
     return await work();
   } finally {
-    memoryWatch.postMessage(null);
+    Atomics.store(memoryLimit, 0, 0);
   }
 }

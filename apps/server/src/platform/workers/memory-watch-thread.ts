@@ -1,14 +1,9 @@
-// Ends its own process when that takes more megabytes than the last message allows. Null lifts the limit.
-import { parentPort } from 'node:worker_threads';
+// Ends its own process when that takes more megabytes than the shared limit. A limit of 0 means none.
+import { workerData } from 'node:worker_threads';
 
 const EVERY_MS = 20;
 
-let timer: NodeJS.Timeout | undefined;
-
-parentPort?.on('message', (megabytes: number | null) => {
-  clearInterval(timer);
-  if (megabytes === null) return;
-  timer = setInterval(() => {
-    if (process.memoryUsage.rss() > megabytes * 1024 * 1024) process.kill(process.pid, 'SIGKILL');
-  }, EVERY_MS);
-});
+setInterval(() => {
+  const megabytes = Atomics.load(workerData as Int32Array, 0);
+  if (megabytes > 0 && process.memoryUsage.rss() > megabytes * 1024 * 1024) process.kill(process.pid, 'SIGKILL');
+}, EVERY_MS);

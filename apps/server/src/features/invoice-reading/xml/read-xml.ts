@@ -23,7 +23,7 @@ const PEPPOL_ENVELOPE = 'StandardBusinessDocument';
 /** A byte order mark and white space may come before the first tag. In UTF-16, every other byte is 0. */
 const XML_START = /^(\xef\xbb\xbf|\xff\xfe|\xfe\xff\0)?(\s\0?)*</;
 
-export const isXml = (bytes: Uint8Array) => XML_START.test(String.fromCharCode(...bytes.subarray(0, 1024)));
+export const isXml = (bytes: Uint8Array) => XML_START.test(Buffer.from(bytes.subarray(0, 1024)).toString('latin1'));
 
 export function readXml(bytes: Uint8Array): ReadInvoice {
   let creditNote = false;
