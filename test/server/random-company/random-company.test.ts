@@ -82,7 +82,7 @@ async function runCompany(seed, reached, isEnough) {
   }
 }
 
-test('whatever people try in a changing company, the server agrees with the rules', { timeout: 300_000 }, async () => {
+test('whatever people try in a changing company, the server agrees with the rules', async () => {
   const reached = new Set();
 
   const unreached = () => EVERYTHING.filter((name) => !reached.has(name));
