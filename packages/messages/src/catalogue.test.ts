@@ -2,6 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import * as app from './en/app';
+import * as commands from './en/commands';
 import * as consolePages from './en/console';
 import * as server from './en/server';
 import * as shared from './en/shared';
@@ -27,6 +28,7 @@ const entriesOf = (tree, prefix = '') =>
 const PARTS = [
   { name: 'shared', part: shared, usedIn: ['packages/core', 'packages/client', 'packages/messages', 'apps'] },
   { name: 'server', part: server, usedIn: ['apps/server'] },
+  { name: 'commands', part: commands, usedIn: ['apps/server'] },
   { name: 'console', part: consolePages, usedIn: ['apps/console'] },
   { name: 'app', part: app, usedIn: ['apps/mobile'] },
 ];

@@ -1,9 +1,10 @@
 import { messageFormats } from '@countersign/core';
 import { createTranslator, messageMaker } from '@countersign/messages';
+import * as commands from '@countersign/messages/en/commands';
 import * as server from '@countersign/messages/en/server';
 import * as shared from '@countersign/messages/en/shared';
 
-const catalogue = { ...shared, ...server };
+const catalogue = { ...shared, ...server, ...commands };
 
 /** Makes a message, to be put into words where it leaves the server. */
 export const msg = messageMaker<typeof catalogue>();

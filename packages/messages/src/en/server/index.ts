@@ -1,3 +1,2 @@
 export * from './administration';
-export * from './operator';
 export * from './purchasing';
