@@ -26,6 +26,7 @@ import { dailyNotifications } from './025-daily-notifications';
 import { incomingInvoices } from './026-incoming-invoices';
 import { offersBySupplier } from './027-offers-by-supplier';
 import { renewalsAndProposals } from './028-renewals-and-proposals';
+import { bankAccounts } from './029-bank-accounts';
 import type { Migrations } from './tools';
 
 export const MIGRATIONS: Migrations = {
@@ -57,4 +58,5 @@ export const MIGRATIONS: Migrations = {
   '026-incoming-invoices': incomingInvoices,
   '027-offers-by-supplier': offersBySupplier,
   '028-renewals-and-proposals': renewalsAndProposals,
+  '029-bank-accounts': bankAccounts,
 };

@@ -1,4 +1,4 @@
-import type { Day, Decimal, Instant } from '@countersign/core';
+import type { Day, Decimal, Instant, SupplierAccount } from '@countersign/core';
 import type { Bit, ChainLink, HoldColumns } from './columns';
 
 /** What administrators list, search and edit. */
@@ -26,6 +26,10 @@ export interface CompanyTables {
     warnAbove: Decimal;
     escalateToId: string | null;
     paymentTerms: string;
+    /** The company's own account. The IBAN and the holder are set together. */
+    iban: string | null;
+    bic: string | null;
+    accountHolder: string | null;
     version: number;
     /** Changes with every act of administration. */
     revision: string;
@@ -82,6 +86,11 @@ export interface CompanyTables {
       pricePoints: number;
       communicationPoints: number;
     };
+  supplierAccounts: Omit<SupplierAccount, 'enteredByIds' | 'enteredByAdministrator'> & {
+    /** Separated by spaces. */
+    enteredByIds: string;
+    enteredByAdministrator: Bit;
+  };
   costCentres: Listed & {
     code: string;
     codeKey: string;
