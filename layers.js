@@ -34,7 +34,7 @@ export const LAYERS = {
   'packages/core/src': [
     ['spreadsheets', 'reports', 'reminders', 'integrations', 'notifications', 'warnings', 'administration'],
     ['batch-approval', 'incoming-invoices', 'workflow'],
-    ['renewals', 'evaluation', 'reviews', 'order-changes', 'deliveries', 'finance', 'orders'],
+    ['renewals', 'evaluation', 'reviews', 'order-changes', 'deliveries', 'finance', 'coding', 'orders'],
     ['approval', 'sourcing', 'requests', 'budgets'],
     ['model', 'people', 'schemas', 'money', '*'],
   ].flat(),

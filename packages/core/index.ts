@@ -27,6 +27,8 @@ export * from './src/deliveries/schemas';
 export * from './src/evaluation/rating-together';
 export * from './src/evaluation/schemas';
 export * from './src/evaluation/scores';
+export * from './src/coding/invoice-coding';
+export * from './src/model/coding';
 export * from './src/finance/book-payment';
 export * from './src/finance/discounts';
 export * from './src/finance/disputes';

@@ -42,6 +42,8 @@ export function companyData() {
     categories: new Map(),
     reviewRules: [],
     ownerIds: new Map(),
+    ledgerAccounts: new Map(),
+    taxCodes: new Map(),
     reviewers: new Map(),
     requester: RITA,
     suppliers: [{ id: 'birch', name: 'Birch', active: true, paymentDays: null, dispute: null }],

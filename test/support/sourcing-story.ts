@@ -30,6 +30,8 @@ export function sourcingStory({ estimate = '1000', currency = 'EUR', rates = {} 
     categories: new Map(),
     reviewRules: [],
     ownerIds: new Map(),
+    ledgerAccounts: new Map(),
+    taxCodes: new Map(),
     reviewers: new Map(),
     requester: person('Rita', 'requester'),
     suppliers: ['Alder', 'Birch', 'Cedar'].map((name) => ({ id: name, name, active: true, avgScore: null })),

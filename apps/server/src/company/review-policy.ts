@@ -8,9 +8,10 @@ export interface ReviewPolicy extends Pick<CompanyData, 'reviewRules' | 'ownerId
   categories: ReadonlyMap<string, Category>;
 }
 
-export const toCategory = ({ id, name, active, version }: Row<'categories'>): Category => ({
+export const toCategory = ({ id, name, ledgerAccountId, active, version }: Row<'categories'>): Category => ({
   id,
   name,
+  ledgerAccountId,
   active: active === 1,
   version,
 });

@@ -2,6 +2,7 @@ import {
   dayIn,
   financialYearOf,
   itemOf,
+  type CodingLists,
   type CompanyData,
   type Day,
   type Delegation,
@@ -12,11 +13,13 @@ import { prepared } from '../platform/database/prepared';
 import { only } from '../platform/database/rows';
 import type { Row } from '../platform/database/tables';
 import type { Platform } from '../platform/installation/platform';
+import { readCodingLists } from './coding-lists';
 import { toPerson } from './people';
 import { readReviewPolicy, type ReviewPolicy } from './review-policy';
 
 type Stored = Row<'company'> &
   ReviewPolicy &
+  CodingLists &
   Pick<CompanyData, 'roleHolders' | 'delegations' | 'rates' | 'ratesUpdatedAt' | 'laterBudgets'>;
 
 /** The company's policy, role holders, deputies and rates as they are now. Nearly every call needs them. */
@@ -79,6 +82,7 @@ async function readStored(db: Database, now: Instant): Promise<Stored> {
   return {
     ...company,
     ...(await readReviewPolicy(db, company.currency)),
+    ...(await readCodingLists(db)),
     roleHolders: roleHolders.map(toPerson),
     delegations: await readDelegations(db, today),
     laterBudgets: await readLaterBudgets(db, financialYearOf(today, company.financialYearStartMonth)),

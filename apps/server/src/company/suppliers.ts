@@ -15,6 +15,7 @@ export function toSupplier(row: Row<'suppliers'>): Supplier {
     email,
     address: { street, postcode, town, country },
     paymentDays,
+    creditorNumber: row.creditorNumber,
     active: row.active === 1,
     avgScore: supplierScore(row.scoreTenths, evaluationCount),
     evaluationCount,

@@ -6,7 +6,13 @@ import { sortedBy } from '../schemas/lists';
 
 export const MAX_CATEGORIES = 2000;
 
-export const Category = z.object({ id: z.string(), name: z.string(), active: z.boolean(), version: z.number() });
+export const Category = z.object({
+  id: z.string(),
+  name: z.string(),
+  ledgerAccountId: z.string().nullable().describe('The account that its invoices are booked to.'),
+  active: z.boolean(),
+  version: z.number(),
+});
 export type Category = z.infer<typeof Category>;
 
 export const CategoryQuery = PageQuery.extend({ q: searchParameter, active: flagParameter, ...sortedBy('name') });

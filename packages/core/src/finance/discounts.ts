@@ -134,6 +134,7 @@ export function discountCredits(
       discountPercent: null,
       discountUntil: null,
       dispute: null,
+      codings: [],
     };
   });
 }

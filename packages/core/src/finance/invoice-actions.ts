@@ -132,6 +132,7 @@ function newInvoice(context: ActionContext, input: InvoiceInput & { dueDate: Day
     discountPercent: input.discountPercent ?? null,
     discountUntil: input.discountUntil ?? null,
     paymentId: null,
+    codings: [],
     dispute: Number(input.invoiceAmount) > 0 ? inheritedDispute(context.purchase, input.invoiceNumber) : null,
   };
 }

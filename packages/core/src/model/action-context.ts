@@ -5,6 +5,7 @@ import type { Actor, DeputySchedule } from '../people/deputies';
 import type { Person } from '../people/person';
 import type { CheckResult } from '../refusal';
 import type { Named } from '../schemas/common';
+import type { CodingLists } from './coding';
 import type { Dispute } from './dispute';
 import type { Purchase } from './purchase';
 import type { ReviewRule } from './review';
@@ -25,7 +26,7 @@ export interface SupplierData {
 }
 
 /** The company's people, rates and policy at one moment. */
-export interface CompanyData extends DeputySchedule {
+export interface CompanyData extends DeputySchedule, CodingLists {
   now: Instant;
   timeZone: string;
   address: string;
@@ -40,7 +41,7 @@ export interface CompanyData extends DeputySchedule {
   /** From a cost centre's caseless code to the coming years in which it has a budget. */
   laterBudgets: ReadonlyMap<string, readonly number[]>;
   roleHolders: readonly Person[];
-  categories: ReadonlyMap<string, Named & { active: boolean }>;
+  categories: ReadonlyMap<string, Named & { active: boolean; ledgerAccountId: string | null }>;
   reviewRules: readonly ReviewRule[];
   /** Each cost centre's owner, by the caseless spelling of its code. */
   ownerIds: ReadonlyMap<string, string>;

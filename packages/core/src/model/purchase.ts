@@ -1,6 +1,7 @@
 import type { Day, Instant } from '../calendar';
 import { subtract, type Decimal, type Money } from '../money/money';
 import type { Acting } from '../schemas/common';
+import type { Coding } from './coding';
 import type { Dispute } from './dispute';
 import type { StoredFile } from './files';
 import type { LinkedRequest } from './linked-request';
@@ -163,6 +164,8 @@ export interface Invoice extends Entry {
   discountUntil: Day | null;
   /** Set on the credit that records a discount: the payment that took it. */
   paymentId: string | null;
+  /** Empty if it was recorded without rows and never corrected. Read it through `codingsOf` or `codingRowsOf`. */
+  codings: readonly Coding[];
   dispute: Dispute | null;
 }
 

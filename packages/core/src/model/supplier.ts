@@ -24,6 +24,7 @@ export const Supplier = z.object({
   email: z.string().nullable(),
   address: PostalAddress,
   paymentDays: z.number().nullable().describe('How many days after its date an invoice of theirs is usually due.'),
+  creditorNumber: z.string().describe('Its account in the company’s ledger. Empty if it has none.'),
   active: z.boolean(),
   avgScore: z.string().nullable(),
   evaluationCount: z.number(),

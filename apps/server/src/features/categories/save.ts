@@ -14,7 +14,10 @@ import { overwriting, saveOne, type Edit, type OpenListEditor } from '../adminis
 import { checkVersion, listedColumns } from '../administration/list-records';
 
 async function save({ services, audit }: Administration, edits: readonly Edit<Category>[]): Promise<void> {
-  const rows = edits.map(({ after }) => listedColumns(after, [after.name]));
+  const rows = edits.map(({ after }) => ({
+    ...listedColumns(after, [after.name]),
+    ledgerAccountId: after.ledgerAccountId,
+  }));
   await services.db.query
     .insertInto('categories')
     .values(rows)
@@ -41,7 +44,7 @@ export const categoryEditor: OpenListEditor<Category, CategoryInput> = ({ compan
     propose(before, input) {
       const after = before
         ? { ...before, ...input, version: before.version + 1 }
-        : { id: newId(), active: true, version: 1, ...input };
+        : { id: newId(), ledgerAccountId: null, active: true, version: 1, ...input };
       const holder = byName.get(caseless(after.name));
       if (holder && holder.id !== after.id)
         return refuse('already_exists', { path: 'name', message: msg('companyEdit.categoryNameTaken') });

@@ -31,6 +31,7 @@ async function save(administration: Administration, edits: readonly Edit<Supplie
       email,
       ...address,
       paymentDays,
+      creditorNumber: after.creditorNumber,
       ...listedColumns(after, [name, taxNumber, category]),
     };
   });
@@ -66,6 +67,7 @@ function blankSupplier(): Supplier {
     email: null,
     address: NO_ADDRESS,
     paymentDays: null,
+    creditorNumber: '',
     active: true,
     avgScore: null,
     evaluationCount: 0,

@@ -110,6 +110,7 @@ export async function saveParts(
       recoverableTax: invoice.recoverableTax?.minor ?? null,
       shared: bit(invoice.shared),
       sharedTotal: invoice.sharedTotal?.minor ?? null,
+      codings: invoice.codings.length > 0 ? JSON.stringify(invoice.codings) : null,
     }),
   });
   await writeParts(db, 'payments', seq, {

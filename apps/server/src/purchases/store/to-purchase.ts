@@ -1,5 +1,6 @@
 import {
   actingName,
+  type Coding,
   type LinkedRequest,
   type OrderLine,
   type Person,
@@ -22,6 +23,8 @@ export interface PurchaseRows extends PartRows {
 }
 
 const optionalMoney = (minor: number | null, currency: string) => (minor === null ? null : { minor, currency });
+
+export const toCodings = (stored: string | null) => (stored === null ? [] : (JSON.parse(stored) as Coding[]));
 
 const toIds = (joined: string | null) => (joined ? joined.split(' ') : []);
 
@@ -120,6 +123,7 @@ export function toPurchase(rows: PurchaseRows, personOf: (id: string) => Person)
       shared: invoice.shared === 1,
       directDebit: invoice.directDebit === 1,
       dispute: toDispute(invoice),
+      codings: toCodings(invoice.codings),
       sharedTotal: optionalMoney(invoice.sharedTotal, currency),
     })),
     payments: rows.payments.map((payment) => ({

@@ -27,6 +27,7 @@ import { incomingInvoices } from './026-incoming-invoices';
 import { offersBySupplier } from './027-offers-by-supplier';
 import { renewalsAndProposals } from './028-renewals-and-proposals';
 import { bankAccounts } from './029-bank-accounts';
+import { coding } from './032-coding';
 import type { Migrations } from './tools';
 
 export const MIGRATIONS: Migrations = {
@@ -59,4 +60,5 @@ export const MIGRATIONS: Migrations = {
   '027-offers-by-supplier': offersBySupplier,
   '028-renewals-and-proposals': renewalsAndProposals,
   '029-bank-accounts': bankAccounts,
+  '032-coding': coding,
 };

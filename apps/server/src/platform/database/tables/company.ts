@@ -78,6 +78,7 @@ export interface CompanyTables {
       town: string;
       country: string;
       paymentDays: number | null;
+      creditorNumber: string;
       evaluationCount: number;
       /** This and the points are sums over all its evaluations. */
       scoreTenths: number;
@@ -100,7 +101,9 @@ export interface CompanyTables {
     ownerId: string | null;
     departmentSortKey: string;
   };
-  categories: Listed;
+  categories: Listed & { ledgerAccountId: string | null };
+  ledgerAccounts: Listed & { code: string };
+  taxCodes: Listed & { code: string; rate: Decimal; reverseCharge: Bit; taxAccount: string };
   reviewRules: Omit<Listed, 'active'> & { categoryId: string | null; costCentre: string | null; above: number | null };
   ruleReviewers: { ruleId: string; userId: string; position: number };
   budgets: { costCentreId: string; year: number; amount: number };

@@ -190,6 +190,8 @@ export interface RequestTables {
       discountUntil: Day | null;
       /** Set on the credit that records a discount. It has its invoice's number. */
       paymentId: string | null;
+      /** Core's `Coding[]` as JSON, or null if there are none. It only ever grows. */
+      codings: string | null;
     };
   payments: Entry & { paidOn: Day; amount: number; reference: string; lastInvoice: Bit; beyondApproval: Bit };
   /** The invoices that each payment is for. */
