@@ -14,6 +14,7 @@ export const LAYERS = {
       'evaluation',
       'goods-in',
       'reminders',
+      'bank-files',
       'incoming-invoices',
       'invoices',
       'payments',
@@ -33,7 +34,7 @@ export const LAYERS = {
 
   'packages/core/src': [
     ['spreadsheets', 'reports', 'reminders', 'integrations', 'notifications', 'warnings', 'administration'],
-    ['batch-approval', 'incoming-invoices', 'workflow'],
+    ['bank-files', 'batch-approval', 'incoming-invoices', 'workflow'],
     ['renewals', 'evaluation', 'reviews', 'order-changes', 'deliveries', 'finance', 'coding', 'orders'],
     ['approval', 'sourcing', 'requests', 'budgets'],
     ['model', 'people', 'schemas', 'money', '*'],

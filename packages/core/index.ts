@@ -16,6 +16,7 @@ export * from './src/approval/approval-limit';
 export { amountToCover } from './src/approval/linked-total';
 export * from './src/approval/pre-approvers';
 export * from './src/approval/schemas';
+export * from './src/bank-files';
 export * from './src/batch-approval/checks';
 export * from './src/batch-approval/schemas';
 export * from './src/batch-approval/waiting-approval';

@@ -1,5 +1,6 @@
 import type * as core from '@countersign/core';
 import type { z } from 'zod';
+import { bankFileCalls } from './bank-files';
 import { incomingInvoiceCalls } from './incoming-invoices';
 import { integrationCalls } from './integrations';
 import { reportCalls } from './reports';
@@ -185,6 +186,7 @@ export function createApi(connection: Connection) {
       streamEndpoint: () => endpoint('/events'),
     },
 
+    bankFiles: bankFileCalls(transport),
     incomingInvoices: incomingInvoiceCalls(transport),
     integrations: integrationCalls(transport),
     reports: reportCalls(transport),

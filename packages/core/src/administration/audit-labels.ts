@@ -28,6 +28,7 @@ const LABELLED_FIELDS = [
   'budget',
   'category',
   'checkedAfterRestore',
+  'bankCheckedAfterRestore',
   'code',
   'codeSignIn',
   'companyAccount',

@@ -1,5 +1,5 @@
 import type { Acceptance, Purchase } from '../model/purchase';
-import { bills, billsInForce } from './open-invoices';
+import { amountAtBank, bills, billsInForce } from './open-invoices';
 import { balanceBeforeDiscounts, invoiceBalance } from './outstanding-balance';
 import { excessesOf } from './excesses';
 
@@ -8,11 +8,11 @@ export function invoiceRecorders({ invoices }: Purchase): string[] {
   return [...new Set(bills(invoices).map(({ recordedBy }) => recordedBy))];
 }
 
+/** What is at the bank was sent while they held, so they go on covering it. */
 export function endAcceptances(purchase: Purchase, ends: (acceptance: Acceptance) => boolean): Acceptance[] {
   const { paid } = balanceBeforeDiscounts(purchase);
-  return purchase.acceptances.map((each) =>
-    !each.paidWhenEnded && ends(each) ? { ...each, paidWhenEnded: paid } : each,
-  );
+  const paidWhenEnded = { ...paid, minor: paid.minor + amountAtBank(purchase) };
+  return purchase.acceptances.map((each) => (!each.paidWhenEnded && ends(each) ? { ...each, paidWhenEnded } : each));
 }
 
 /**

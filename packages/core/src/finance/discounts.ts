@@ -27,14 +27,17 @@ export function checkDiscountTerms({ discountPercent, discountUntil }: InvoiceIn
  * What settling each open invoice by its `discountUntil` saves, by its id. The percentage applies to the invoice less its
  * credit notes. An invoice gives its discount once, and only while more than that is left to pay.
  */
-export function discountsOffered(purchase: Pick<Purchase, 'invoices' | 'payments'>): Map<string, Money> {
+export function discountsOffered(
+  purchase: Pick<Purchase, 'invoices' | 'payments' | 'transferItems'>,
+): Map<string, Money> {
   const { invoices } = purchase;
   const offered = new Map<string, Money>();
   if (invoices.every(({ discountPercent }) => !discountPercent)) return offered;
 
   const taken = new Set(notVoided(invoices).flatMap((credit) => (credit.paymentId ? credit.creditsInvoiceId : [])));
-  const unpaid = new Map(unpaidInvoices(purchase).map(({ invoice, outstanding }) => [invoice.id, outstanding.minor]));
-  for (const { invoice, outstanding: afterCredits } of unpaidInvoices({ invoices, payments: [] })) {
+  const toPay = unpaidInvoices(purchase).filter(({ atBank }) => !atBank);
+  const unpaid = new Map(toPay.map(({ invoice, outstanding }) => [invoice.id, outstanding.minor]));
+  for (const { invoice, outstanding: afterCredits } of unpaidInvoices({ invoices, payments: [], transferItems: [] })) {
     if (!invoice.discountPercent || taken.has(invoice.id)) continue;
     const discount = scale(afterCredits, new Big(invoice.discountPercent).div(100));
     if (discount.minor > 0 && discount.minor < (unpaid.get(invoice.id) ?? 0)) offered.set(invoice.id, discount);

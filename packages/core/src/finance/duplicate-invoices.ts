@@ -36,7 +36,7 @@ export function invoiceDigitsKey(number: string): string {
   return fold(number).replace(/[^1-9]/g, '');
 }
 
-function isSameInvoice(one: RecordedInvoice, other: RecordedInvoice): boolean {
+export function isSameInvoice(one: RecordedInvoice, other: RecordedInvoice): boolean {
   const daysApart = Math.min(
     Math.abs(daysBetween(one.issuedOn, other.issuedOn)),
     Math.abs(one.recordedAt - other.recordedAt) / DAY,

@@ -14,13 +14,14 @@ import { goodsReceived } from '../orders/goods-received';
 import { invalid, refuse, type CheckResult } from '../refusal';
 import { supplierOf } from '../sourcing/compare-offers';
 import { acceptancesWith, withLapsedDecisions } from './acceptances';
+import { checkLeavesWhatIsAtBank, refuseAtBank } from './at-bank';
 import { bookPayment } from './book-payment';
 import { withSettlement } from './close-finance';
 import { checkDiscountTerms, taxCredited } from './discounts';
 import { inheritedDispute } from './disputes';
 import { checkNotDuplicate, duplicatesOf, isSameNumber, type RecordedInvoice } from './duplicate-invoices';
 import type { InvoiceInput } from './input-schemas';
-import { bills, creditsByInvoice } from './open-invoices';
+import { bills, creditsByInvoice, itemsAtBank } from './open-invoices';
 import { invoiceBalance } from './outstanding-balance';
 import { isInvoicedInFull } from './uninvoiced';
 
@@ -208,6 +209,7 @@ export const recordInvoice: Effect<InvoiceContent> = (context, input) => {
     checkNotDuplicate(recorded, duplicates, input.differentInvoice) ??
     checkCredited(purchase, invoice) ??
     checkInvoicedSum({ ...purchase, invoices }) ??
+    checkLeavesWhatIsAtBank(purchase, -invoice.amount.minor, 'invoiceAmount') ??
     checkRoom(context, invoice);
   if (refusal) return refusal;
 
@@ -248,6 +250,12 @@ export const canBeVoided: Guard = (context) =>
   itemOf(context.purchase.invoices, context.itemId).paymentId
     ? refuse('discount_taken')
     : isNotVoided('invoices')(context);
+
+export const invoiceNeedNotWaitForBank: Guard = ({ purchase, itemId }) => {
+  const invoice = itemOf(purchase.invoices, itemId);
+  if (itemsAtBank(purchase).some(({ invoiceId }) => invoiceId === itemId)) return refuseAtBank(invoice);
+  return checkLeavesWhatIsAtBank(purchase, invoice.amount.minor);
+};
 
 export const leavesNoCreditBehind: Guard = ({ purchase, itemId }) => {
   const { id, amount } = itemOf(purchase.invoices, itemId);

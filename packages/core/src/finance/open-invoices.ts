@@ -1,4 +1,4 @@
-import { notVoided, type Invoice, type Purchase } from '../model/purchase';
+import { notVoided, type Invoice, type Purchase, type TransferItem } from '../model/purchase';
 import type { Money } from '../money/money';
 
 const totalOf = (entries: readonly { amount: Money }[]) =>
@@ -72,21 +72,36 @@ export function discountsTaken(invoices: readonly Invoice[]): number {
 /** What the invoices in force come to before any part credit, in minor units. */
 export const totalBilled = (invoices: readonly Invoice[]) => totalOf(billsInForce(invoices));
 
+export const itemsAtBank = ({ transferItems }: Pick<Purchase, 'transferItems'>) =>
+  transferItems.filter(({ status }) => status === 'sent');
+
+const settledBy = ({ amount, discount }: TransferItem) => amount.minor + discount.minor;
+
+/** What the transfers that are at the bank will settle, with their discounts, in minor units. */
+export const amountAtBank = (purchase: Pick<Purchase, 'transferItems'>) =>
+  itemsAtBank(purchase).reduce((total, item) => total + settledBy(item), 0);
+
 export interface UnpaidInvoice {
   invoice: Invoice;
   outstanding: Money;
+  /** Set while it is in a bank file that is neither confirmed nor cancelled. */
+  atBank?: TransferItem;
 }
 
 /**
  * The invoices with money outstanding, earliest due date first. Credit notes and payments go to the invoices that they
  * name, or else to those due first. If a paid invoice was later voided or credited, its payment goes to the newest
- * invoice, which is usually the replacement.
+ * invoice, which is usually the replacement. An invoice that is at the bank stays open for what was sent, and the others
+ * are as they will be once that is paid.
  */
-export function unpaidInvoices({ invoices, payments }: Pick<Purchase, 'invoices' | 'payments'>): UnpaidInvoice[] {
+export function unpaidInvoices(purchase: Pick<Purchase, 'invoices' | 'payments' | 'transferItems'>): UnpaidInvoice[] {
+  const { invoices, payments } = purchase;
+  const sent = itemsAtBank(purchase);
   const dueFirst = bills(invoices).sort(byDueDate);
   const open = new Map(dueFirst.map(({ id, amount }) => [id, amount.minor]));
   // Refunds lower this, so the invoice that was covered last is open again.
-  let toCover = totalOf(dueFirst) - totalOf(notVoided(invoices)) + totalOf(notVoided(payments));
+  let toCover =
+    totalOf(dueFirst) - totalOf(notVoided(invoices)) + totalOf(notVoided(payments)) + amountAtBank(purchase);
   const schedule = (minor: number, ids: readonly string[]) => (toCover -= deduct(open, Math.min(minor, toCover), ids));
 
   const credits = creditsByInvoice(invoices);
@@ -94,11 +109,17 @@ export function unpaidInvoices({ invoices, payments }: Pick<Purchase, 'invoices'
   const unnamed = (credits.get(null) ?? 0) + totalOf(paid.filter(({ invoiceIds }) => invoiceIds.length === 0));
   for (const [id, minor] of credits) if (id) schedule(minor, [id]);
   for (const { amount, invoiceIds } of paid) schedule(amount.minor, invoiceIds);
+  for (const item of sent) schedule(settledBy(item), [item.invoiceId]);
   schedule(unnamed, idsOf(dueFirst));
   schedule(toCover, idsOf(bills(invoices)).reverse());
 
+  const sentFor = new Map(sent.map((item) => [item.invoiceId, item]));
   return dueFirst
-    .map((invoice) => ({ invoice, outstanding: { ...invoice.amount, minor: open.get(invoice.id) ?? 0 } }))
+    .map((invoice): UnpaidInvoice => {
+      const atBank = sentFor.get(invoice.id);
+      const minor = (open.get(invoice.id) ?? 0) + (atBank ? settledBy(atBank) : 0);
+      return { invoice, outstanding: { ...invoice.amount, minor }, atBank };
+    })
     .filter(({ outstanding }) => outstanding.minor > 0);
 }
 
@@ -107,10 +128,10 @@ export const outstandingOn = (invoices: readonly UnpaidInvoice[]) =>
   invoices.reduce((total, { outstanding }) => total + outstanding.minor, 0);
 
 /**
- * The invoices on hold, which are not compared with the order until they are released. A direct debit is never set
- * aside, because a hold does not keep the supplier from collecting it.
+ * The invoices on hold, which are not compared with the order until they are released. A direct debit or an invoice
+ * at the bank is never set aside, because a hold does not keep its money from leaving.
  */
 export function invoicesSetAside(purchase: Purchase): UnpaidInvoice[] {
   if (purchase.invoices.every(({ dispute }) => !dispute)) return [];
-  return unpaidInvoices(purchase).filter(({ invoice }) => invoice.dispute && !invoice.directDebit);
+  return unpaidInvoices(purchase).filter(({ invoice, atBank }) => invoice.dispute && !invoice.directDebit && !atBank);
 }

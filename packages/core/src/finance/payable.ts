@@ -5,16 +5,17 @@ import type { Purchase } from '../model/purchase';
 import { subtract, type Money } from '../money/money';
 import { goodsReceived } from '../orders/goods-received';
 import { invalid, refuse, type CheckResult, type Refusal } from '../refusal';
+import { refuseAtBank } from './at-bank';
 import { discountsEarned, type InvoiceDiscount } from './discounts';
 import { briefReason, supplierDispute } from './disputes';
 import { excessesOf, type Excess } from './excesses';
-import { invoicesSetAside, outstandingOn, unpaidInvoices, type UnpaidInvoice } from './open-invoices';
+import { amountAtBank, invoicesSetAside, outstandingOn, unpaidInvoices, type UnpaidInvoice } from './open-invoices';
 import { invoiceBalance } from './outstanding-balance';
 
 export interface Payable {
-  /** What may be transferred now. It leaves out disputed invoices and direct debits. */
+  /** What may be transferred now. It leaves out disputed invoices, direct debits and what is at the bank. */
   amount: Money;
-  /** The part of the balance that the goods and the signatures cover, whoever pays it. It leaves out what is set aside. */
+  /** The part of the balance that the goods and the signatures cover, whoever pays it, less what is set aside or at the bank. */
   covered: Money;
   /** Why the rest is not covered, or why too much has been paid. An overrun comes first. */
   excesses: Excess[];
@@ -27,18 +28,22 @@ export function payableOf(purchase: Purchase, data: RuleData): Payable {
   const { outstanding } = invoiceBalance(purchase);
   const excesses = excessesOf(purchase);
   const undisputed = outstanding.minor - outstandingOn(invoicesSetAside(purchase));
-  const covered = Math.max(0, undisputed - (holdingExcess(excesses)?.amount.minor ?? 0));
+  const covered = Math.max(0, undisputed - amountAtBank(purchase) - (holdingExcess(excesses)?.amount.minor ?? 0));
 
   const unpaid = covered === 0 || supplierDispute(purchase, data) ? [] : unpaidInvoices(purchase);
-  const toTransfer = outstandingOn(unpaid.filter(({ invoice }) => !invoice.directDebit && !invoice.dispute));
+  const toTransfer = outstandingOn(
+    unpaid.filter(({ invoice, atBank }) => !invoice.directDebit && !invoice.dispute && !atBank),
+  );
   // The supplier will collect its direct debits in any case, so they use up what is covered first.
   const left = covered - outstandingOn(unpaid.filter(({ invoice }) => invoice.directDebit));
   const minor = Math.max(0, Math.min(toTransfer, left));
   return { amount: { ...outstanding, minor }, covered: { ...outstanding, minor: covered }, excesses };
 }
 
-/** Refuses a transfer to a supplier that is on hold, or for an invoice that is on hold or collected by direct debit. */
+/** Refuses a transfer to a supplier that is on hold, or for an invoice that is at the bank, on hold or a direct debit. */
 export function checkTransferable(purchase: Purchase, data: RuleData, paid: readonly UnpaidInvoice[]): CheckResult {
+  const sent = paid.find(({ atBank }) => atBank);
+  if (sent) return refuseAtBank(sent.invoice);
   const ofSupplier = supplierDispute(purchase, data);
   if (ofSupplier)
     return refuse('payment_held', { message: msg('paying.supplierHeld', { reason: briefReason(ofSupplier) }) });

@@ -1,7 +1,7 @@
 import { msg } from '@countersign/messages';
 import type { ActionContext, Guard } from '../model/action-context';
 import type { CommentInput } from '../model/action-inputs';
-import { actionResult, type Effect } from '../model/action-result';
+import { actionResult, type ActionResult, type Effect } from '../model/action-result';
 import { checkVoidReason, entryDays } from '../model/entries';
 import { hasRoomFor, MOST_PER_REQUEST } from '../model/entry-limits';
 import { checkAmount, checkEntryDate, type EntryDays } from '../model/input-checks';
@@ -9,6 +9,7 @@ import { itemOf, replacing, type Invoice, type Purchase } from '../model/purchas
 import { money, negate, type Money } from '../money/money';
 import { invalid, refuse, type CheckResult, type Refusal } from '../refusal';
 import { withLapsedDecisions } from './acceptances';
+import { checkLeavesWhatIsAtBank } from './at-bank';
 import { aboutPayment, bookPayment } from './book-payment';
 import { aboutDiscounts, impliedDiscount, spreadDiscount } from './discounts';
 import { isDisputed } from './disputes';
@@ -19,9 +20,9 @@ import { checkCovered, checkTransferable, payableOf } from './payable';
 
 const isDirectDebit = ({ invoice }: UnpaidInvoice) => invoice.directDebit;
 
-/** A payment that names no invoice goes to those that may be transferred, then to direct debits, and last to held ones. */
+/** A payment that names no invoice goes to those that may be transferred, then to direct debits, and last to any other. */
 function inOrderOfPaying(unpaid: readonly UnpaidInvoice[]): UnpaidInvoice[] {
-  const rank = ({ invoice }: UnpaidInvoice) => (invoice.dispute ? 2 : Number(invoice.directDebit));
+  const rank = ({ invoice, atBank }: UnpaidInvoice) => (atBank ? 3 : invoice.dispute ? 2 : Number(invoice.directDebit));
   return [...unpaid].sort((one, other) => rank(one) - rank(other));
 }
 
@@ -142,7 +143,7 @@ export const recordPayment: Effect<PaymentInput> = (context, input) => {
 };
 
 /** The discounts that the payment took are voided with it. */
-export const voidPayment: Effect<CommentInput> = ({ purchase, data, itemId }, { comment }) => {
+export function paymentVoided({ purchase, data, itemId }: ActionContext, { comment }: CommentInput): ActionResult {
   const payment = { ...itemOf(purchase.payments, itemId), voidedAt: data.now };
   const isItsDiscount = ({ paymentId }: Invoice) => paymentId === payment.id;
   const set = {
@@ -151,11 +152,15 @@ export const voidPayment: Effect<CommentInput> = ({ purchase, data, itemId }, { 
     ...(payment.lastInvoice && { invoicingClosedOn: null }),
   };
   const about = { ...aboutPayment(payment), ...aboutDiscounts(purchase.invoices.filter(isItsDiscount)) };
-  return (
-    checkVoidReason(comment) ??
-    actionResult({ kind: 'payment_voided', ...about, comment }, withLapsedDecisions(purchase, set))
-  );
-};
+  return actionResult({ kind: 'payment_voided', ...about, comment }, withLapsedDecisions(purchase, set));
+}
+
+export const voidPayment: Effect<CommentInput> = (context, input) =>
+  checkVoidReason(input.comment) ?? paymentVoided(context, input);
+
+/** Voiding a refund lowers the balance. */
+export const paymentNeedNotWaitForBank: Guard = ({ purchase, itemId }) =>
+  checkLeavesWhatIsAtBank(purchase, -itemOf(purchase.payments, itemId).amount.minor);
 
 export const leavesNoRefundBehind: Guard = ({ purchase, itemId }) => {
   if (invoiceBalance(purchase).paid.minor >= itemOf(purchase.payments, itemId).amount.minor) return undefined;

@@ -30,6 +30,8 @@ export const InvoiceView = z.object({
   paymentId: z.string().nullable(),
   /** Set while finance holds this invoice and something is outstanding on it. */
   dispute: Dispute.nullable(),
+  /** Set while it is in a bank file that is neither confirmed nor cancelled. */
+  sentToBank: z.object({ fileId: z.string(), executeOn: z.string(), amount: z.string() }).nullable(),
   voided: z.boolean(),
   actions: buttonsNamed(ITEM_ACTIONS.invoices),
 });
@@ -87,8 +89,10 @@ export const FinanceView = z.object({
   outstanding: z.string(),
   /** The early-payment discounts taken. `invoiceAmount` is lower by this. */
   discounts: z.string(),
-  /** What may be paid now. It leaves out disputed invoices and direct debits. */
+  /** What may be paid now. It leaves out disputed invoices, direct debits and what is at the bank. */
   payable: z.string(),
+  /** The part of `outstanding` that bank files are about to settle, with its discounts. */
+  atBank: z.string(),
   /** After the delivery is complete, the value received for which an invoice is still expected. */
   uninvoiced: z.string(),
   /** Whether the goods have come, and nothing is left to invoice or to pay. Closing Finance then needs no reason. */

@@ -16,6 +16,7 @@ import type {
   InvitationStatus,
   MailState,
   OfferStatus,
+  TransferStatus,
 } from './vocabulary';
 
 export interface Line {
@@ -181,6 +182,20 @@ export interface Payment extends Entry {
   beyondApproval: boolean;
 }
 
+/** An invoice's part in a transfer of a bank file. While its status is `sent`, the money is at the bank. */
+export interface TransferItem {
+  invoiceId: string;
+  fileId: string;
+  endToEndId: string;
+  executeOn: Day;
+  /** What is transferred. With the discount, it is all that was outstanding on the invoice. */
+  amount: Money;
+  discount: Money;
+  status: TransferStatus;
+  /** The payment that was recorded when the bank paid. Voiding that does not change the status. */
+  paymentId: string | null;
+}
+
 export interface Evaluation extends Record<Criterion, number> {
   id: string;
   supplierId: string;
@@ -270,6 +285,7 @@ export interface Purchase {
   returns: readonly GoodsReturn[];
   invoices: readonly Invoice[];
   payments: readonly Payment[];
+  transferItems: readonly TransferItem[];
   evaluation: Evaluation | null;
   files: readonly StoredFile[];
 }

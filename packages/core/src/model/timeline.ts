@@ -117,6 +117,15 @@ export const TimelineEntry = z.object({
   discounts: z
     .array(z.object({ id: z.string(), invoiceId: z.string(), number: z.string(), amount: AmountSchema }))
     .optional(),
+  bankFile: z
+    .object({ id: z.string(), messageId: z.string(), sha256: z.string() })
+    .optional()
+    .describe('The file that invoices were sent in. The digest covers its content and the accounts that it pays.'),
+  transferItems: z
+    .array(z.object({ invoiceId: z.string(), endToEndId: z.string(), amount: AmountSchema, discount: AmountSchema }))
+    .optional(),
+  /** The transfer that the bank has paid, or has not. */
+  endToEndId: z.string().optional(),
   average: z.string().optional(),
   files: z.array(SealedFile).optional(),
   original: SealedFile.optional().describe('The incoming invoice that it was recorded or started from.'),

@@ -33,6 +33,10 @@ export type AskKind = Exclude<AcceptanceKind, 'overrun'>;
 export const HOLD_CAUSES = ['overrun', 'goods', 'dispute'] as const;
 export type HoldCause = (typeof HOLD_CAUSES)[number];
 
+/** A transfer in a bank file. `failed` is one that the bank did not make, and `returned` one whose money came back. */
+export const TRANSFER_STATUSES = ['sent', 'paid', 'cancelled', 'failed', 'returned'] as const;
+export type TransferStatus = (typeof TRANSFER_STATUSES)[number];
+
 export const CRITERIA = ['quality', 'timeliness', 'price', 'communication'] as const;
 export type Criterion = (typeof CRITERIA)[number];
 
@@ -164,6 +168,10 @@ export const TIMELINE_KINDS = [
   'invoice_voided',
   'invoice_held',
   'invoice_released',
+  'sent_to_bank',
+  'transfer_cancelled',
+  'transfer_failed',
+  'transfer_returned',
   'payment_recorded',
   'refund_recorded',
   'payment_voided',

@@ -59,6 +59,8 @@ export interface ReminderLine {
   requestId: string | null;
   /** Set in its place for an incoming invoice. */
   incomingId?: string;
+  /** Set in its place for a bank file. */
+  bankFileId?: string;
   label: Message;
   notes: Message[];
 }

@@ -23,8 +23,8 @@ export function totalsPerCurrency(amounts: readonly (Money | Amount)[]): Amount[
 export function withinPayable(invoices: readonly OpenInvoice[]): OpenInvoice[] {
   const minorOf = ({ amount, currency }: Amount) => money(amount, currency).minor;
   const totals = new Map<string, number>();
-  return invoices.filter(({ request, outstanding, heldBy, directDebit }) => {
-    if (heldBy === 'dispute' || directDebit) return false;
+  return invoices.filter(({ request, outstanding, heldBy, directDebit, bankFileId }) => {
+    if (heldBy === 'dispute' || directDebit || bankFileId) return false;
     const total = (totals.get(request.id) ?? 0) + minorOf(outstanding);
     const fits = total <= minorOf(request.payable);
     if (fits) totals.set(request.id, total);

@@ -190,6 +190,8 @@ export const OpenInvoice = z.object({
   /** Set while finance holds all payments to its supplier. */
   supplierDispute: Dispute.nullable(),
   directDebit: z.boolean(),
+  /** Set while it is in a bank file that is neither confirmed nor cancelled. */
+  bankFileId: z.string().nullable(),
   /** What a payment that settles it saves, if that is dated `until` or earlier. */
   discount: z.object({ amount: AmountSchema, percent: z.string(), until: day }).nullable(),
   /** The open invoice of the same request that is due just before this one. */

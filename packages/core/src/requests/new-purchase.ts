@@ -50,6 +50,7 @@ export function newPurchase(header: Header, data: CompanyData): Purchase {
     deliveryReopened: false,
     askedFor: null,
     acceptances: [],
+    transferItems: [],
     invoicingClosedOn: null,
     settledOn: null,
     version: 1,

@@ -126,9 +126,13 @@ function deliveryWork(purchase: Purchase): TaskFields[] {
   ];
 }
 
-/** A direct debit waits for finance only once its due date has passed, and a dispute only once its check is due. */
+/**
+ * A direct debit waits for finance only once its due date has passed, and a dispute only once its check is due. An invoice
+ * at the bank waits for nobody: finance is reminded of its whole file.
+ */
 function paymentWork(purchase: Purchase, payable: Money, data: RuleData): TaskFields[] {
-  const unpaid = unpaidInvoices(purchase).map(({ invoice }) => invoice);
+  const unpaid = unpaidInvoices(purchase).flatMap(({ invoice, atBank }) => (atBank ? [] : invoice));
+  if (unpaid.length === 0) return [];
   const ofSupplier = supplierDispute(purchase, data);
   const undisputed = ofSupplier ? [] : unpaid.filter(({ dispute }) => !dispute);
   const debit = undisputed.find(({ directDebit }) => directDebit);

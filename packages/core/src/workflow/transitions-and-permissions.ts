@@ -20,6 +20,7 @@ import { canBeHeld, canBeReleased, holdInvoice, releaseInvoice } from '../financ
 import type { PaymentInput } from '../finance/input-schemas';
 import {
   canBeVoided,
+  invoiceNeedNotWaitForBank,
   leavesNoCreditBehind,
   recordInvoice,
   voidInvoice,
@@ -28,6 +29,7 @@ import {
 import {
   leavesNoRefundBehind,
   notSettled,
+  paymentNeedNotWaitForBank,
   recordPayment,
   somethingIsPayable,
   voidPayment,
@@ -311,7 +313,7 @@ export const TRANSITIONS: { [Name in ActionName]: Transition<ActionInputs[Name]>
     by: onceApproved(finance),
     on: 'invoices',
     when: canBeVoided,
-    guards: [leavesNoCreditBehind],
+    guards: [invoiceNeedNotWaitForBank, leavesNoCreditBehind],
     effect: voidInvoice,
   },
   hold_invoice: { by: onceApproved(finance), on: 'invoices', when: canBeHeld, effect: holdInvoice },
@@ -332,7 +334,7 @@ export const TRANSITIONS: { [Name in ActionName]: Transition<ActionInputs[Name]>
     by: onceApproved(finance),
     on: 'payments',
     when: isNotVoided('payments'),
-    guards: [leavesNoRefundBehind, hasRoomToCorrect('payments')],
+    guards: [leavesNoRefundBehind, paymentNeedNotWaitForBank, hasRoomToCorrect('payments')],
     effect: voidPayment,
   },
   close_finance: { by: { finance, evaluation: finance, done: finance }, when: canBeClosed, effect: closeFinance },

@@ -114,6 +114,24 @@ export const SUBJECTS: Subject[] = [
     },
   },
   {
+    name: 'Bank files',
+    description: 'SEPA credit transfers for open invoices',
+    routes: {
+      'POST /bank-files/preview': 'See what a file would pay and leave out, without making it',
+      'POST /bank-files': 'Make a file, and mark its invoices as sent to the bank',
+      'GET /bank-files': 'List bank files, the newest first',
+      'GET /bank-files/:id': 'Read a file’s transfers',
+      'GET /bank-files/:id/pain.001.xml': 'Download the file for the bank, the same bytes each time',
+      'GET /bank-files/:id/by-hand.csv': 'Download the transfers that SEPA cannot carry, as CSV',
+      'GET /bank-files/:id/by-hand.xlsx': 'Download the transfers that SEPA cannot carry, as a workbook',
+      'POST /bank-files/:id/confirm': 'Record that the bank has paid, leaving out any transfer that failed',
+      'POST /bank-files/:id/cancel': 'Cancel a file. One that may be at the bank needs a comment',
+      'POST /bank-files/:id/transfers/:endToEndId/return': 'Record that a transfer’s money came back',
+      'GET /bank-status': 'Whether bank files can be made',
+      'POST /bank-status/checked': 'Say that the bank has been checked after a restore',
+    },
+  },
+  {
     name: 'Incoming invoices',
     description: 'Suppliers’ files, read, matched to their orders and checked',
     routes: {

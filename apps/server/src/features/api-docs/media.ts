@@ -62,6 +62,7 @@ const Imported: z.ZodType<Omit<ImportResult, 'rows'>> = z.object({
 const ANSWERS = [
   [/\.csv$/, content('text/csv', TEXT)],
   [/\.xlsx$/, content('application/vnd.openxmlformats-officedocument.spreadsheetml.sheet', BYTES)],
+  [/\.xml$/, content('application/xml', TEXT)],
   [/\.pdf$/, content('application/pdf', BYTES)],
   [/\.zip$/, content('application/zip', BYTES)],
   [/^GET \/files\/:id$/, content('*/*', BYTES)],

@@ -28,11 +28,12 @@ export function openInvoiceRowsOf({ seq, purchase, data }: LoadedRequest): Row<'
     overrun: bit(excesses.some(({ kind }) => kind === 'overrun')),
     uninvoiced: uninvoicedRest(purchase).minor,
   };
-  return unpaid.map(({ invoice, outstanding }) => ({
+  return unpaid.map(({ invoice, outstanding, atBank }) => ({
     ...ofRequest,
     invoiceId: invoice.id,
     outstanding: outstanding.minor,
     discount: discounts.get(invoice.id)?.minor ?? 0,
+    bankFileId: atBank?.fileId ?? null,
   }));
 }
 

@@ -7,7 +7,7 @@ const WAITING = 'requests?waiting=true';
 const MOST_IN_SUBJECT = 3;
 
 /** The screen of the app that has each topic's whole list. */
-const FULL_LISTS: Record<Exclude<ReminderSection['topic'], 'incoming' | 'proposal'>, string> = {
+const FULL_LISTS: Record<Exclude<ReminderSection['topic'], 'incoming' | 'proposal' | 'bank_file'>, string> = {
   renewal: '',
   expiring: 'requests?status=pending',
   decision: WAITING,
@@ -37,11 +37,13 @@ export function dailyMail({ person, company }: Caller, sections: ReminderSection
   const app = `${publicUrl}/app/`;
   const incoming = `${publicUrl}/console/incoming-invoices`;
   const proposal = `${publicUrl}/console/suppliers`;
+  const bankFiles = `${publicUrl}/console/bank`;
   function listed({ topic, lines, more }: ReminderSection) {
-    const inConsole = topic === 'incoming' || topic === 'proposal';
-    const fullList = inConsole ? { incoming, proposal }[topic] : app + FULL_LISTS[topic];
-    function urlOf({ requestId, incomingId }: ReminderLine): string {
+    const inConsole = topic === 'incoming' || topic === 'proposal' || topic === 'bank_file';
+    const fullList = inConsole ? { incoming, proposal, bank_file: bankFiles }[topic] : app + FULL_LISTS[topic];
+    function urlOf({ requestId, incomingId, bankFileId }: ReminderLine): string {
       if (incomingId) return `${incoming}/${incomingId}`;
+      if (bankFileId) return `${bankFiles}/files/${bankFileId}`;
       if (requestId) return `${app}requests/${requestId}`;
       return inConsole ? fullList : app;
     }

@@ -95,6 +95,7 @@ async function readOpenWork(db: Database, seqs: number[]): Promise<OpenWork[]> {
       .select(['open.requestSeq', 'number', 'dueDate', 'outstanding', 'payable'])
       .select(['directDebit', 'discount', 'discountUntil', 'holdReason', 'heldOn'])
       .where('open.requestSeq', 'in', seqs)
+      .where('bankFileId', 'is', null)
       .orderBy('position'),
   );
 

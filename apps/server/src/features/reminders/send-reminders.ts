@@ -6,6 +6,7 @@ import { batchesOf, inTurns } from '../../platform/event-loop-turns';
 import type { Mail } from '../../platform/mail/mail-types';
 import type { MailTracker } from '../../platform/mail/tracking';
 import type { Services, WriteServices } from '../../purchases/services';
+import { unconfirmedFiles } from '../bank-files/reminder';
 import { unrecordedInvoices } from '../incoming-invoices/reminder';
 import { lastNotificationSeq } from '../notifications/mail-choice';
 import { dueRenewals } from '../renewals/list';
@@ -17,8 +18,7 @@ import { markMailed, unmailedNotifications, withUnmailed } from './unmailed-noti
 interface Round {
   company: CompanySnapshot;
   digest: DailyDigest;
-  /** For finance. */
-  incoming: ReminderSection[];
+  forFinance: ReminderSection[];
   /** The last notification that today's mails cover. */
   lastSeq: number;
 }
@@ -41,12 +41,13 @@ async function prepareRound(db: Database, company: CompanySnapshot): Promise<Rou
   const digest = new DailyDigest(company, escalateTo, await waitingSuppliers(db));
   for (const renewal of await dueRenewals(db, company)) digest.addRenewal(renewal);
   for await (const work of allOpenWork(db)) digest.add(work);
-  return { company, digest, incoming: await unrecordedInvoices(db, company), lastSeq };
+  const forFinance = [...(await unconfirmedFiles(db, company.today)), ...(await unrecordedInvoices(db, company))];
+  return { company, digest, forFinance, lastSeq };
 }
 
 async function draftMails(
   { db, publicUrl }: WriteServices,
-  { company, digest, incoming, lastSeq }: Round,
+  { company, digest, forFinance, lastSeq }: Round,
   userIds: string[],
 ) {
   const users = await db.query.selectFrom('users').selectAll().where('id', 'in', userIds).execute();
@@ -60,7 +61,7 @@ async function draftMails(
     const coversNotifications = notified.has(user.id) && !isAway(reader.person, company);
     const notifications = coversNotifications ? await unmailedNotifications(db, reader, lastSeq) : [];
     const sections = digest.sectionsFor(reader.person, notifications);
-    if (holds(reader.person, 'finance') && !isAway(reader.person, company)) sections.push(...incoming);
+    if (holds(reader.person, 'finance') && !isAway(reader.person, company)) sections.push(...forFinance);
     if (sections.length > 0)
       drafts.push({ userId: user.id, mail: dailyMail(reader, sections, publicUrl), coversNotifications });
     else if (coversNotifications) withOnlyOutdated.push(user.id);

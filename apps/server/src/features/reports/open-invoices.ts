@@ -64,7 +64,7 @@ export function findOpenInvoices(
 }
 
 function excessHolding(row: Row<'openInvoices'> & Pick<Row<'invoices'>, 'directDebit'>): HoldCause | null {
-  if (row.directDebit || row.outstanding <= row.payable) return null;
+  if (row.directDebit || row.bankFileId || row.outstanding <= row.payable) return null;
   return row.overrun ? 'overrun' : 'goods';
 }
 
@@ -116,6 +116,7 @@ export async function describeOpenInvoices(db: Database, asked: Asked<InvoiceKey
         dispute,
         supplierDispute,
         directDebit: row.directDebit === 1,
+        bankFileId: row.bankFileId,
         discount: row.discount > 0 && percent && until ? { amount: amountOf(row.discount), percent, until } : null,
         follows: earlier?.requestSeq === row.requestSeq ? { id: earlier.id, number: earlier.number } : null,
       };

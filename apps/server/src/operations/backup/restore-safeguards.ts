@@ -2,6 +2,7 @@ import { formatNumberRanges, numbersToSkip, type Instant } from '@countersign/co
 import { audit } from '../../company/audit-log';
 import { currentSnapshot, type CompanySnapshot } from '../../company/snapshot';
 import { saveRestoreNotice } from '../../features/administration/restore-notice';
+import { requireBankCheck } from '../../features/bank-files/restore-check';
 import { endAllLinks } from '../../features/sourcing/end-quote-links';
 import type { Database } from '../../platform/database/database';
 import type { WriteServices } from '../../purchases/services';
@@ -48,6 +49,7 @@ export async function applySafeguards(services: WriteServices, manifest: Manifes
   await db.query.deleteFrom('orderLinks').execute();
   const requestsToInviteAgain = await endAllLinks(services, company);
   const skippedNumbers = await skipNumbers(db, company, takenAt);
+  await requireBankCheck(db, takenAt);
 
   await saveRestoreNotice(db, { takenAt, restoredAt: company.now, skippedNumbers });
   await audit(services, null, {

@@ -12,6 +12,7 @@ import { auditEntriesAbout, readCalendar } from '../rebuild/company-history';
 import type { Discrepancy } from '../rebuild/discrepancy';
 import { parseRequest, readWithDerivedRows, requestDiscrepancies, type StoredRequest } from '../rebuild/request-rows';
 import { TOTALS_CHECKS } from '../rebuild/running-totals';
+import { checkTransferItems } from './bank-files';
 import { chainChecker } from './chains';
 import type { CompanyHistory, RequestRecords } from './check';
 import { checkApprovalRates, checkDays, checkMissedDates } from './dates-and-rates';
@@ -34,6 +35,7 @@ const CHECKS = [
   checkMissedDates,
   checkOrderRevisions,
   checkRenewal,
+  checkTransferItems,
 ];
 
 async function readHistory(db: Database, company: CompanySnapshot): Promise<CompanyHistory> {

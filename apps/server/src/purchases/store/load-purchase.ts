@@ -40,6 +40,7 @@ async function readRows(db: Database, request: Row<'requests'>, company: Company
     returnLines: request.hasReturns ? await readParts(db, 'returnLines', seq) : [],
     invoices: approved ? await readParts(db, 'invoices', seq) : [],
     payments: approved ? await readParts(db, 'payments', seq) : [],
+    transferItems: request.hasTransfers ? await readParts(db, 'transferItems', seq) : [],
     acceptances: request.hasAcceptances ? await readParts(db, 'acceptances', seq) : [],
     evaluations: request.stage === 'done' ? await readParts(db, 'evaluations', seq) : [],
     files: request.hasFiles ? await filesOfRequest(db, seq) : [],

@@ -21,6 +21,7 @@ export const PART_TABLES = [
   'returnLines',
   'invoices',
   'payments',
+  'transferItems',
   'acceptances',
   'evaluations',
   'tasks',

@@ -128,6 +128,10 @@ export async function saveParts(
     const links = invoiceIds.map((invoiceId, position) => ({ requestSeq: seq, paymentId, invoiceId, position }));
     await insertPaymentInvoices(db, ...links);
   }
+  await writeParts(db, 'transferItems', seq, {
+    ...versions(({ transferItems }) => transferItems),
+    toRow: (item) => ({ ...item, amount: item.amount.minor, discount: item.discount.minor }),
+  });
   await writeParts(db, 'acceptances', seq, {
     ...versions(({ acceptances }) => acceptances),
     toRow: (acceptance) => ({

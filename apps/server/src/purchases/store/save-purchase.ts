@@ -27,6 +27,7 @@ export function summaryColumns(purchase: Purchase) {
   return {
     hasOrderChanges: bit(purchase.orderChanges.length > 0),
     hasReturns: bit(purchase.returns.length > 0),
+    hasTransfers: bit(purchase.transferItems.length > 0),
     countsAs: countsAs ? JSON.stringify(countsAs) : null,
     noticeDueOn: noticeDueOn(purchase),
     ...orderProgress(purchase),

@@ -133,6 +133,11 @@ export function toPurchase(rows: PurchaseRows, personOf: (id: string) => Person)
       lastInvoice: payment.lastInvoice === 1,
       beyondApproval: payment.beyondApproval === 1,
     })),
+    transferItems: rows.transferItems.map((item) => ({
+      ...item,
+      amount: { minor: item.amount, currency },
+      discount: { minor: item.discount, currency },
+    })),
     acceptances: rows.acceptances.map((acceptance) => ({
       ...acceptance,
       total: { minor: acceptance.total, currency },

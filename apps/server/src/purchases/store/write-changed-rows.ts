@@ -17,6 +17,7 @@ const KEYS = {
   orders: 'position',
   approvalRates: 'position',
   missedDates: 'position',
+  transferItems: 'position',
   acceptances: 'position',
   evaluations: 'position',
 } as const;

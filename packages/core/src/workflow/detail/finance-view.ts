@@ -1,7 +1,14 @@
 import { isPaidInFull } from '../../finance/close-finance';
 import { discountsOffered } from '../../finance/discounts';
 import { supplierDispute } from '../../finance/disputes';
-import { bills, creditsByInvoice, discountsTaken, unpaidInvoices } from '../../finance/open-invoices';
+import {
+  amountAtBank,
+  bills,
+  creditsByInvoice,
+  discountsTaken,
+  itemsAtBank,
+  unpaidInvoices,
+} from '../../finance/open-invoices';
 import { invoiceBalance } from '../../finance/outstanding-balance';
 import { payableOf } from '../../finance/payable';
 import { uninvoicedRest } from '../../finance/uninvoiced';
@@ -34,6 +41,12 @@ export function financeView(context: ViewContext, financeId: string): FinanceVie
   const open = new Map(unpaid.map((each) => [each.invoice.id, each.outstanding]));
   const offered = discountsOffered(purchase);
   const taken = discountsByPayment(purchase.invoices);
+  const sent = new Map(
+    itemsAtBank(purchase).map(({ invoiceId, fileId, executeOn, amount }) => [
+      invoiceId,
+      { fileId, executeOn, amount: toDecimal(amount) },
+    ]),
+  );
   const nothing = { ...invoiced, minor: 0 };
   const latest = bills(purchase.invoices).at(-1);
   return {
@@ -53,6 +66,7 @@ export function financeView(context: ViewContext, financeId: string): FinanceVie
     outstanding: toDecimal(outstanding),
     discounts: toDecimal({ ...invoiced, minor: discountsTaken(purchase.invoices) }),
     payable: toDecimal(payable),
+    atBank: toDecimal({ ...invoiced, minor: amountAtBank(purchase) }),
     uninvoiced: toDecimal(uninvoicedRest(purchase)),
     paidInFull: isPaidInFull(purchase),
     held: excesses.some(({ kind }) => kind === 'overrun'),
@@ -83,6 +97,7 @@ export function financeView(context: ViewContext, financeId: string): FinanceVie
       discount: optionalDecimal(offered.get(invoice.id)),
       paymentId: invoice.paymentId,
       dispute: open.has(invoice.id) ? invoice.dispute : null,
+      sentToBank: sent.get(invoice.id) ?? null,
       voided: invoice.voidedAt !== null,
       actions: buttons(ITEM_ACTIONS.invoices, { ...context, itemId: invoice.id }),
     })),

@@ -116,6 +116,7 @@ Examples:
     otherCategory: 'its category is not that of its timeline',
     otherRenewalTerms: 'its renewal day or notice is not that of its timeline',
     otherRenewal: 'whether it renews another, was renewed or is to end is not as its timeline says',
+    otherTransfers: 'its invoices in bank files are not as the timeline has them',
     otherTolerance: 'its tolerance is not the one that was approved',
     otherSubmissionDate: 'it was submitted at another time than the timeline says',
     otherBudgetYear: 'it counts against another year’s budget than the timeline says',
@@ -134,6 +135,7 @@ Examples:
       loss: 'it counts a loss as accepted that its timeline does not',
     },
   },
+  bankFileChanged: 'the bank file is not as the timelines of its requests have it',
   noAmount: 'nothing',
   item: {
     offer: 'offer {{position}}',

@@ -24,6 +24,7 @@ export const auditEntry = {
     budget: 'Budget',
     category: 'Category',
     checkedAfterRestore: 'Checked after restore',
+    bankCheckedAfterRestore: 'Bank checked after restore',
     code: 'Code',
     codeSignIn: 'Sign-in by code',
     companyAccount: 'Company account',

@@ -27,6 +27,7 @@ import { incomingInvoices } from './026-incoming-invoices';
 import { offersBySupplier } from './027-offers-by-supplier';
 import { renewalsAndProposals } from './028-renewals-and-proposals';
 import { bankAccounts } from './029-bank-accounts';
+import { bankFiles } from './030-bank-files';
 import { coding } from './032-coding';
 import type { Migrations } from './tools';
 
@@ -60,5 +61,6 @@ export const MIGRATIONS: Migrations = {
   '027-offers-by-supplier': offersBySupplier,
   '028-renewals-and-proposals': renewalsAndProposals,
   '029-bank-accounts': bankAccounts,
+  '030-bank-files': bankFiles,
   '032-coding': coding,
 };

@@ -1,4 +1,5 @@
 import type { Selectable } from 'kysely';
+import type { BankFileTables } from './bank-files';
 import type { CompanyTables } from './company';
 import type { IncomingInvoiceTables } from './incoming-invoices';
 import type { IntegrationTables } from './integrations';
@@ -22,6 +23,7 @@ export type Tables = CompanyTables &
   QuoteTables &
   OrderDocumentTables &
   IncomingInvoiceTables &
+  BankFileTables &
   ReminderTables &
   IntegrationTables;
 export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;

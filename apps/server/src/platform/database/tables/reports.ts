@@ -41,6 +41,8 @@ export interface ReportTables {
     invoiceId: string;
     outstanding: number;
     discount: number;
+    /** Set while the invoice is at the bank. */
+    bankFileId: string | null;
     payable: number;
     overrun: Bit;
     uninvoiced: number;

@@ -78,6 +78,7 @@ export interface RequestTables {
     hasInvitations: Bit;
     hasOrderChanges: Bit;
     hasReturns: Bit;
+    hasTransfers: Bit;
     groupId: string | null;
     /** What it adds to its group's total, as JSON, so that a linked request need not load it whole. */
     countsAs: string | null;

@@ -1,0 +1,66 @@
+import {
+  checkCancellation,
+  checkConfirmation,
+  checkFileIsOpen,
+  checkReturnReason,
+  refuse,
+  type BankFile,
+  type CommentInput,
+  type ConfirmBankFileInput,
+  type TransferOutcome,
+} from '@countersign/core';
+import type { Caller } from '../../company/caller';
+import { claimKey, type Once } from '../../company/idempotency';
+import { enforce, found } from '../../platform/http/refused';
+import type { Services } from '../../purchases/services';
+import { settleTransfers } from './settle-transfers';
+import { writeWithBank } from './transactions';
+import { readFile } from './views';
+
+/** What finance says has become of a file's transfers. It throws a refusal. */
+type Report = (file: BankFile, caller: Caller) => { outcomes: TransferOutcome[]; comment?: string | null };
+
+const stillAtBank = ({ transfers }: BankFile) => transfers.filter(({ status }) => status === 'sent');
+
+export const confirming =
+  (input: ConfirmBankFileInput): Report =>
+  (file, { company }) => {
+    enforce(checkFileIsOpen(file) ?? checkConfirmation(input, file, company.today));
+    const failed = new Set(input.failed);
+    const outcomes = stillAtBank(file).map(({ endToEndId }): TransferOutcome =>
+      failed.has(endToEndId) ? { endToEndId, status: 'failed' } : { endToEndId, status: 'paid', paidOn: input.paidOn },
+    );
+    // Failures come first, so that the payments are not judged as if that money were still on its way.
+    return { outcomes: outcomes.sort((a, b) => Number(a.status === 'paid') - Number(b.status === 'paid')) };
+  };
+
+export const cancelling =
+  ({ comment }: CommentInput): Report =>
+  (file) => {
+    enforce(checkFileIsOpen(file) ?? checkCancellation(comment, file));
+    return {
+      comment,
+      outcomes: stillAtBank(file).map(({ endToEndId }) => ({ endToEndId, status: 'cancelled', comment })),
+    };
+  };
+
+export const returning =
+  (endToEndId: string, { comment }: CommentInput): Report =>
+  ({ transfers }) => {
+    const { status } = found(transfers.find((transfer) => transfer.endToEndId === endToEndId));
+    enforce(status === 'paid' ? checkReturnReason(comment) : refuse('transfer_not_paid'));
+    return { outcomes: [{ endToEndId, status: 'returned', comment }] };
+  };
+
+/** Records it, unless the call repeats an earlier one, and gives the file. */
+export async function recordOutcomes(services: Services, signedIn: Caller, id: string, once: Once, report: Report) {
+  const { db } = services;
+  await writeWithBank(services, signedIn, async (caller) => {
+    const file = await readFile(db, id);
+    if (await claimKey(db, caller, once, id)) return;
+    const { outcomes, comment } = report(file, caller);
+    await settleTransfers(services, caller, outcomes);
+    if (comment) await db.query.updateTable('bankFiles').set({ comment }).where('id', '=', id).execute();
+  });
+  return readFile(db, id);
+}
