@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { formatAmount } from '@countersign/core';
-import { t } from '../apps/server/src/platform/messages';
+import { t } from '../apps/server/src/platform/english';
 import { COMPANY } from './sample/company';
 import { PEOPLE, type SamplePerson } from './sample/people';
 

@@ -1,5 +1,7 @@
 import { cp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
+import { LANGUAGES } from '@countersign/messages';
+import { CATALOGUES_FOLDER, serverCatalogueFiles } from '@countersign/messages/server-catalogue';
 import { build, type BuildOptions } from 'esbuild';
 import { splitCoreIndex } from './split-core-index';
 import { FONTS } from './src/features/documents/typesetting/fonts';
@@ -53,7 +55,10 @@ for (const [name, source] of Object.entries(ENTRY_POINTS)) {
 for (const path of outputs) await writeFile(path, withSteadyShapes(await readFile(path, 'utf8')));
 
 for (const name of await readdir('dist'))
-  if (name !== basename(TYPESETTING_FOLDER) && !outputs.has(`dist/${name}`)) await rm(`dist/${name}`);
+  if (name !== basename(TYPESETTING_FOLDER) && !outputs.has(`dist/${name}`)) await rm(`dist/${name}`, { recursive: true });
+
+for (const file of LANGUAGES.slice(1).flatMap(serverCatalogueFiles))
+  await cp(join(CATALOGUES_FOLDER, file), join('dist', file));
 
 // Font packages hold every weight. Only those in use are shipped.
 await cp('src/features/documents/typesetting/layout.typ', join(TYPESETTING_FOLDER, 'layout.typ'));

@@ -1,5 +1,5 @@
 import { readDocuments } from '../../apps/server/src/features/invoice-reading/read-documents';
-import { t } from '../../apps/server/src/platform/messages';
+import { t } from '../../apps/server/src/platform/english';
 import { inThisThread } from '../../apps/server/src/platform/workers/jobs';
 
 /** All the documents in a file, with each problem in English. */

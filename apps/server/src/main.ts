@@ -3,8 +3,8 @@ import { existsSync } from 'node:fs';
 import { Command } from 'commander';
 import { version } from '../package.json';
 import { clearProgress } from './commands/terminal';
+import { t } from './platform/english';
 import { growHeapSlowly, limitYoungHeap } from './platform/heap';
-import { t } from './platform/messages';
 import { OperatorError } from './platform/operator-error';
 
 const [commandName = ''] = process.argv.slice(2);

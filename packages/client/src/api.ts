@@ -65,6 +65,7 @@ export function createApi(connection: Connection) {
     installation: () => call<core.Installation>('GET', '/installation'),
     setUp: (data: core.FirstRunInput) => call<core.Me>('POST', '/setup', { data }),
     me: () => call<core.Me>('GET', '/me'),
+    chooseLanguage: (data: core.LanguageChoice) => call<core.Me>('PUT', '/me/language', { data }),
     home: () => call<core.Home>('GET', '/home'),
     nextRequest: (skip: string[]) => call<core.NextRequest>('GET', '/home/next', { params: { skip: skip.join() } }),
 

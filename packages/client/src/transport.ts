@@ -8,6 +8,8 @@ export interface Connection {
   serverUrl: () => string;
   /** Null when signed out, and in a browser, whose session is a cookie. */
   token: () => string | null;
+  /** The language on screen, in which the server then answers. */
+  language?: () => string;
   /** Called after each call, with no error on success. This is how a 401 or a lost server is noticed. */
   onOutcome?: (error?: ApiError) => void;
 }
@@ -41,12 +43,12 @@ function toApiError(failure: unknown): ApiError {
   return failure.code === 'ETIMEDOUT' ? ApiError.timeout() : ApiError.unreachable();
 }
 
-export function createTransport({ serverUrl, token, onOutcome }: Connection) {
+export function createTransport({ serverUrl, token, language, onOutcome }: Connection) {
   const http = create({ timeout: TIMEOUT_MS, transitional: { clarifyTimeoutError: true } });
 
   function endpoint(path: string): Endpoint {
     const bearer = token();
-    const headers = { [SAME_SITE_HEADER]: 'countersign', ...(bearer && { authorization: `Bearer ${bearer}` }) };
+    const headers = { [SAME_SITE_HEADER]: 'countersign', ...(bearer && { authorization: `Bearer ${bearer}` }), ...(language && { 'accept-language': language() }) };
     return { url: serverUrl() + path, headers };
   }
 

@@ -86,10 +86,10 @@ export function toTimestamp(instant: Instant): string {
   return new Date(instant).toISOString();
 }
 
-let longDayFormat: Intl.DateTimeFormat | undefined;
+const longDayFormats: Record<string, Intl.DateTimeFormat> = {};
 
 /** As mails and documents write it: 9 April 2027. */
-export function formatDay(day: Day): string {
-  longDayFormat ??= new Intl.DateTimeFormat('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
-  return longDayFormat.format(new Date(day));
+export function formatDay(day: Day, locale = 'en-GB'): string {
+  const format = (longDayFormats[locale] ??= new Intl.DateTimeFormat(locale, { dateStyle: 'long', timeZone: 'UTC' }));
+  return format.format(new Date(day));
 }

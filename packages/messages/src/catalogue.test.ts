@@ -37,7 +37,7 @@ test.for(PARTS)('the $name catalogue uses only known formats, and has both forms
   const entries = entriesOf(part);
   const codes = new Set(entries.map(([code]) => code));
   const unreadable = entries.filter(([, text]) =>
-    /{{|}}/.test(text.replace(/{{\w+(, (money|number|day|list|and|or|dotted))?}}/g, '')),
+    /{{|}}/.test(text.replace(/{{\w+(, (money|number|decimal|quantity|day|list|and|or|dotted))?}}/g, '')),
   );
   const unpaired = [...codes].filter(
     (code) => !codes.has(code.replace(/_one$/, '_other')) || !codes.has(code.replace(/_other$/, '_one')),

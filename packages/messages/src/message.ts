@@ -15,6 +15,8 @@ type Param = string | number | MoneyParam | Message | readonly (string | Message
 interface ValueByFormat {
   money: MoneyParam;
   number: string | number;
+  decimal: string | number;
+  quantity: string;
   day: string;
   list: readonly (string | Message)[];
   and: readonly (string | Message)[];

@@ -12,12 +12,19 @@ const sample = {
   help: 'Ask {{name}}, or read {{link}} first.',
 };
 const formats = { money: ({ amount }) => `€${amount}`, number: (value) => value.toLocaleString('de'), day: String };
-const t = createTranslator({ ...shared, sample }, formats);
+const t = createTranslator({ ...shared, sample }, () => formats);
 
 test('a count chooses the plural, and figures take the region’s formats', () => {
   const total = { amount: '5', currency: 'EUR' };
   expect(t('sample.lines', { count: 1, total })).toBe('1 line for €5');
   expect(t('sample.lines', { count: 1200, total })).toBe('1.200 lines for €5');
+});
+
+test('a plural category that the catalogue leaves out reads like the general one', () => {
+  const sample = { lines_one: '{{count}} ligne', lines_other: '{{count}} lignes' };
+  const french = createTranslator({ general: { language: 'fr-FR' }, sample }, () => formats);
+  const lines = [0, 2, 1_000_000].map((count) => french('sample.lines', { count }));
+  expect(lines).toEqual(['0 ligne', '2 lignes', '1000000 lignes']);
 });
 
 test('a list may hold messages', () => {

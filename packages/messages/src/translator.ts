@@ -2,17 +2,23 @@ import { createInstance, type i18n } from 'i18next';
 import type { CodeOf, Placeholders } from './catalogue-types';
 import type { Message, MoneyParam, ParamsArgument, SharedCatalogue } from './message';
 
-/** How the reader's region writes amounts, numbers and dates. */
+/** How the reader writes amounts, numbers and dates. */
 export interface Formats {
   money: (amount: MoneyParam) => string;
   number: (value: string | number) => string;
+  /** Every digit as it is, with only the reader's decimal mark. For rates, scores and percentages. */
+  decimal: (value: string | number) => string;
+  /** Grouped by spaces, which no supplier can take for a decimal mark. */
+  quantity: (value: string) => string;
   day: (day: string) => string;
 }
 
 /** Puts a message into words. */
 export type Translate = (message: Message) => string;
 
-export interface Translator<Catalogue> {
+export interface Translator<Catalogue> extends Formats {
+  /** The catalogue's language tag, such as `de-DE`. */
+  locale: string;
   <Code extends CodeOf<Catalogue>>(code: Code, ...params: ParamsArgument<Placeholders<Catalogue>[Code]>): string;
   (message: Message): string;
   /** For a sentence with a link or other markup in it. Each element takes the place of the placeholder of its name. */
@@ -54,10 +60,11 @@ const listFormats = (language: string) => ({
 /** The app passes the i18next instance that its components use. */
 export function createTranslator<Catalogue extends SharedCatalogue>(
   catalogue: Catalogue,
-  formats: Formats,
+  formatsFor: (locale: string) => Formats,
   i18next: i18n = createInstance(),
 ): Translator<Catalogue> {
   const language = catalogue.general.language;
+  const formats = formatsFor(language);
   void i18next.init({
     lng: language,
     fallbackLng: false,
@@ -71,14 +78,18 @@ export function createTranslator<Catalogue extends SharedCatalogue>(
   for (const [name, format] of Object.entries(allFormats))
     i18next.services.formatter?.add(name, (value) => format(value as never));
 
-  const lookUp = i18next.t as (code: string, options: object) => string;
+  const lookUp = i18next.t as (codes: string[], options: object) => string;
   const knownSentences = new Map<string, Piece[]>();
 
   function sentenceFor(code: string, count?: number): Piece[] {
     const key = count === undefined ? code : `${code} ${count}`;
     if (knownSentences.size > MOST_KNOWN_SENTENCES) knownSentences.clear();
     let pieces = knownSentences.get(key);
-    if (!pieces) knownSentences.set(key, (pieces = piecesOf(lookUp(code, { count, skipInterpolation: true }))));
+    if (!pieces) {
+      // A plural category that the catalogue leaves out, such as the French `many` for millions, reads like `other`.
+      const codes = count === undefined ? [code] : [code, `${code}_other`];
+      knownSentences.set(key, (pieces = piecesOf(lookUp(codes, { count, skipInterpolation: true }))));
+    }
     return pieces;
   }
 
@@ -108,5 +119,5 @@ export function createTranslator<Catalogue extends SharedCatalogue>(
 
   const t = (message: string | Message, params?: object) =>
     translate(typeof message === 'string' ? { code: message, params } : message);
-  return Object.assign(t, { parts }) as Translator<Catalogue>;
+  return Object.assign(t, formats, { parts, locale: language }) as Translator<Catalogue>;
 }

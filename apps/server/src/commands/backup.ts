@@ -1,10 +1,11 @@
 import { stat } from 'node:fs/promises';
 import { Command } from 'commander';
 import { backUp } from '../operations/backup/back-up';
+import { t } from '../platform/english';
 import { reasonOf } from '../platform/failure-reason';
 import { readSettings } from '../platform/installation/settings';
 import { withStoredData } from '../platform/installation/stored-data';
-import { msg, t } from '../platform/messages';
+import { msg } from '../platform/messages';
 import { OperatorError } from '../platform/operator-error';
 import { say, sayAtMost, showProgress } from './terminal';
 

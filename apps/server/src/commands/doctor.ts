@@ -8,10 +8,10 @@ import { checkMail } from '../operations/doctor/mail';
 import { checkProvider } from '../operations/doctor/provider';
 import { checkDatabase, checkFileStore } from '../operations/doctor/storage';
 import type { Database } from '../platform/database/database';
+import { t } from '../platform/english';
 import { reasonOf } from '../platform/failure-reason';
 import { readSettings } from '../platform/installation/settings';
 import { withStoredData } from '../platform/installation/stored-data';
-import { t } from '../platform/messages';
 import { OperatorError } from '../platform/operator-error';
 import { say, showProgress } from './terminal';
 

@@ -3,8 +3,8 @@ import { pino } from 'pino';
 import { companyName } from '../company/snapshot';
 import { administer } from '../features/administration/administer';
 import { switchCodesOn } from '../features/sign-in/code-switch';
+import { t } from '../platform/english';
 import { readSettings } from '../platform/installation/settings';
-import { t } from '../platform/messages';
 import { OperatorError } from '../platform/operator-error';
 import { openInstallation } from '../wiring/installation';
 

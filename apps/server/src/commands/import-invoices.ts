@@ -6,10 +6,10 @@ import { MAX_FILE_BYTES, type AddedInvoices } from '@countersign/core';
 import { Command } from 'commander';
 import { companyName, currentSnapshot } from '../company/snapshot';
 import { InvoiceIntake } from '../features/incoming-invoices/intake';
+import { t } from '../platform/english';
 import { reasonOf } from '../platform/failure-reason';
 import { readSettings } from '../platform/installation/settings';
 import { commandLog } from '../platform/installation/stored-data';
-import { t } from '../platform/messages';
 import { OperatorError } from '../platform/operator-error';
 import { inOtherThreads } from '../platform/workers/threaded';
 import type { Services } from '../purchases/services';
@@ -40,7 +40,7 @@ async function filesAt(path: string): Promise<string[]> {
 
 async function addFiles(services: Services, given: string[], dryRun?: boolean): Promise<AddedInvoices> {
   const paths = (await Promise.all(given.map(filesAt))).flat();
-  const intake = new InvoiceIntake(services, { company: await currentSnapshot(services), dryRun });
+  const intake = new InvoiceIntake(services, { company: await currentSnapshot(services), dryRun, language: 'en' });
   const unopened = [];
   for (const [index, path] of paths.entries()) {
     showProgress(t('importCommand.importing'), index / paths.length);

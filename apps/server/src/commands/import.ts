@@ -14,11 +14,11 @@ import { Argument, Command } from 'commander';
 import { companyName } from '../company/snapshot';
 import { importFile } from '../features/spreadsheets/import-file';
 import { jsonStream } from '../features/spreadsheets/json-stream';
+import { t } from '../platform/english';
 import { Refused } from '../platform/http/refused';
 import { readSettings } from '../platform/installation/settings';
 import { commandLog } from '../platform/installation/stored-data';
 import { threadedMailer } from '../platform/mail/threaded-mailer';
-import { t } from '../platform/messages';
 import { OperatorError, usingSetting } from '../platform/operator-error';
 import { openInstallation } from '../wiring/installation';
 import { importInvoicesCommand } from './import-invoices';
@@ -102,6 +102,7 @@ export const importCommand = () =>
           throw new OperatorError(t('importCommand.noCompany', { example: t('setupCommand.example') }));
         showProgress(t('importCommand.reading'));
         const { preview, ...result } = await importFile(services, null, {
+ language: 'en',
           ...options,
           kind,
           bytes,

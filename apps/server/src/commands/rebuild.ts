@@ -1,9 +1,9 @@
 import { Command } from 'commander';
 import { rebuildEverything } from '../operations/rebuild';
 import { countRows } from '../platform/database/tables/batches';
+import { t } from '../platform/english';
 import { readSettings } from '../platform/installation/settings';
 import { requireCurrent, usingDatabase, withStoredData } from '../platform/installation/stored-data';
-import { t } from '../platform/messages';
 import { OperatorError } from '../platform/operator-error';
 import { say, showProgress } from './terminal';
 

@@ -1,9 +1,9 @@
 import { Command } from 'commander';
 import { issueSetupLink } from '../features/setup/first-run';
+import { t } from '../platform/english';
 import { readSettings } from '../platform/installation/settings';
 import { serverLog } from '../platform/log';
 import { threadedMailer } from '../platform/mail/threaded-mailer';
-import { t } from '../platform/messages';
 import { usingSetting } from '../platform/operator-error';
 import { inOtherThreads } from '../platform/workers/threaded';
 import { buildApp } from '../wiring/app';

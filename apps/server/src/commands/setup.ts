@@ -1,10 +1,10 @@
 import { SetupInput } from '@countersign/core';
-import { fromFieldError } from '@countersign/messages';
+import { fromFieldError, LANGUAGES } from '@countersign/messages';
 import { Command } from 'commander';
 import { createCompany } from '../features/setup/create-company';
+import { t } from '../platform/english';
 import { readSettings } from '../platform/installation/settings';
 import { commandLog } from '../platform/installation/stored-data';
-import { t } from '../platform/messages';
 import { OperatorError } from '../platform/operator-error';
 import { openInstallation } from '../wiring/installation';
 
@@ -16,6 +16,7 @@ export const setupCommand = () =>
     .requiredOption('--time-zone <zone>', t('setupCommand.option.timeZone'))
     .requiredOption('--admin-name <name>', t('setupCommand.option.adminName'))
     .requiredOption('--admin-email <address>', t('setupCommand.option.adminEmail'))
+    .option('--language <code>', t('setupCommand.option.language', { codes: LANGUAGES }))
     .addHelpText('after', t('setupCommand.help', { example: t('setupCommand.example') }))
     .action(async (options: unknown, command: Command) => {
       const { data: input, error } = SetupInput.safeParse(options);

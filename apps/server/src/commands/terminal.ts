@@ -1,4 +1,4 @@
-import { t } from '../platform/messages';
+import { t } from '../platform/english';
 import type { Progress } from '../platform/progress';
 
 const MOST_LINES = 50;

@@ -3,9 +3,10 @@ import { requireFittingKey } from '../company/seal-key';
 import { verifyEverything } from '../operations/verify';
 import { HEAD } from '../operations/verify/audit-log';
 import { countRows } from '../platform/database/tables/batches';
+import { t } from '../platform/english';
 import { readSettings } from '../platform/installation/settings';
 import { requireCurrent, usingDatabase, withStoredData } from '../platform/installation/stored-data';
-import { msg, t } from '../platform/messages';
+import { msg } from '../platform/messages';
 import { OperatorError } from '../platform/operator-error';
 import { say, showProgress } from './terminal';
 

@@ -1,4 +1,5 @@
 import type { Person } from '@countersign/core';
+import type { Language } from '@countersign/messages';
 import type { Row } from '../platform/database/tables';
 import type { CompanySnapshot } from './snapshot';
 
@@ -6,6 +7,8 @@ import type { CompanySnapshot } from './snapshot';
 export interface Caller {
   person: Person;
   company: CompanySnapshot;
+  /** Of the answer, which the call asks for. Mail follows `person.language` instead. */
+  language: Language;
 }
 
 declare module 'fastify' {

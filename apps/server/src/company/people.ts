@@ -14,11 +14,12 @@ export function toPerson(row: Row<'users'>): Person {
     roles: ROLES.filter((role) => held.includes(role)),
     approvalLimit: row.approvalLimit === null ? null : { minor: row.approvalLimit, currency: row.currency },
     active: row.active === 1,
+    language: row.language,
   };
 }
 
 export function toUser(row: Row<'users'>): User {
-  const { roles, approvalLimit, ...person } = toPerson(row);
+  const { roles, approvalLimit, language: _, ...person } = toPerson(row);
   const { authSubject, phone, currency, version } = row;
   return {
     ...person,

@@ -1,6 +1,6 @@
 import type { Database } from '../platform/database/database';
+import { t } from '../platform/english';
 import type { Settings } from '../platform/installation/settings';
-import { t } from '../platform/messages';
 import { OperatorError } from '../platform/operator-error';
 import { keyFileIn } from '../platform/secrets';
 import { ADMINISTRATION_CHAIN, sealOf, type Link } from './seal-chain';

@@ -3,7 +3,7 @@ import type { Database } from '../platform/database/database';
 import { prepared, type Given } from '../platform/database/prepared';
 import type { Row } from '../platform/database/tables';
 import type { HoldColumns } from '../platform/database/tables/columns';
-import { t } from '../platform/messages';
+import { translatorFor, type Reader } from '../platform/messages';
 
 export function toSupplier(row: Row<'suppliers'>): Supplier {
   const { id, name, taxNumber, category, email, street, postcode, town, country, paymentDays, evaluationCount } = row;
@@ -16,6 +16,7 @@ export function toSupplier(row: Row<'suppliers'>): Supplier {
     address: { street, postcode, town, country },
     paymentDays,
     creditorNumber: row.creditorNumber,
+    language: row.language,
     active: row.active === 1,
     avgScore: supplierScore(row.scoreTenths, evaluationCount),
     evaluationCount,
@@ -40,9 +41,10 @@ export async function loadSuppliers(db: Database, ids: string[]): Promise<(Suppl
   return rows.map((row) => ({ ...toSupplier(row), dispute: toDispute(row) }));
 }
 
-/** An order keeps its payment terms as text, and the rules word nothing themselves. */
-export function withPaymentTerms(supplier: Supplier & SupplierHold) {
+/** An order keeps its payment terms as text in its supplier's language, and the rules word nothing themselves. */
+export function withPaymentTerms(supplier: Supplier & SupplierHold, company: Reader) {
   const { paymentDays: count } = supplier;
   if (count === null) return supplier;
+  const t = translatorFor(supplier, company);
   return { ...supplier, paymentTerms: count === 0 ? t('orderPdf.dueOnReceipt') : t('orderPdf.paymentDays', { count }) };
 }

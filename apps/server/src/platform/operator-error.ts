@@ -1,5 +1,5 @@
+import { t } from './english';
 import { reasonOf } from './failure-reason';
-import { t } from './messages';
 
 /** Something that whoever runs the server can put right. The command prints its one sentence and no stack. */
 export class OperatorError extends Error {}

@@ -1,6 +1,8 @@
+import type { Message } from '@countersign/messages';
 import { reasonOf } from './failure-reason';
 import type { Log } from './log';
-import { t } from './messages';
+import { msg } from './messages';
+import { WordedError } from './stored-messages';
 
 export interface Texter {
   /** Rejects, with a sentence fit for administrators, unless the gateway took the text. */
@@ -24,7 +26,7 @@ async function isWebPage(body: AsyncIterable<Uint8Array> | null): Promise<boolea
 }
 
 /** Gives the reason if the gateway did not take the text. */
-async function trySending({ url, token }: Gateway, to: string, text: string): Promise<string | undefined> {
+async function trySending({ url, token }: Gateway, to: string, text: string): Promise<Message | undefined> {
   const signal = AbortSignal.timeout(TIME_LIMIT_SECONDS * 1000);
   try {
     const { ok, status, body } = await fetch(url, {
@@ -36,11 +38,11 @@ async function trySending({ url, token }: Gateway, to: string, text: string): Pr
     });
     // The answer itself is never quoted, since it may repeat the code.
     const page = await isWebPage(body);
-    if (!ok) return t([401, 403].includes(status) ? 'smsFailure.unauthorised' : 'smsFailure.refused', { status });
-    return page ? t('smsFailure.webPage') : undefined;
+    if (!ok) return msg([401, 403].includes(status) ? 'smsFailure.unauthorised' : 'smsFailure.refused', { status });
+    return page ? msg('smsFailure.webPage') : undefined;
   } catch (failure) {
-    if (signal.aborted) return t('smsFailure.timedOut', { seconds: TIME_LIMIT_SECONDS });
-    return t('smsFailure.unreachable', { reason: reasonOf((failure instanceof Error && failure.cause) || failure) });
+    if (signal.aborted) return msg('smsFailure.timedOut', { seconds: TIME_LIMIT_SECONDS });
+    return msg('smsFailure.unreachable', { reason: reasonOf((failure instanceof Error && failure.cause) || failure) });
   }
 }
 
@@ -49,8 +51,9 @@ export function gatewayTexter(gateway: Gateway, log: Log): Texter {
     async send(to, text) {
       const reason = await trySending(gateway, to, text);
       if (!reason) return;
-      log.warn({ reason }, 'A text could not be sent');
-      throw new Error(reason);
+      const failure = new WordedError(reason);
+      log.warn({ reason: failure.message }, 'A text could not be sent');
+      throw failure;
     },
   };
 }

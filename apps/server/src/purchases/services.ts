@@ -1,8 +1,10 @@
 import type { ActionContext, DecisionContext, Purchase, PurchaseUpdate, RuleData, Task } from '@countersign/core';
+import type { Caller } from '../company/caller';
 import type { CompanySnapshot } from '../company/snapshot';
 import type { Database } from '../platform/database/database';
 import type { Platform } from '../platform/installation/platform';
 import type { Mailer } from '../platform/mail/mail-types';
+import type { Reader } from '../platform/messages';
 import type { Workers } from '../platform/workers/jobs';
 
 export interface StoredPurchase {
@@ -18,10 +20,14 @@ export interface LoadedRequest extends StoredPurchase {
 
 /** A purchase that was loaded for one person to read or to act on. */
 export type RequestWithActor = LoadedRequest &
-  ActionContext & {
+  ActionContext &
+  Reader & {
     /** They see it only as an auditor. */
     readOnly?: boolean;
   };
+
+/** Makes a loaded request the caller's to read or to act on. */
+export const actingAs = ({ person, language }: Caller) => ({ actor: person, language });
 
 /** A purchase that has just been saved, or whose approvers or rates have just changed. */
 export interface SavedChange extends PurchaseUpdate {

@@ -1,4 +1,4 @@
-import { msg, type Message, type Translate } from '@countersign/messages';
+import { LANGUAGE_NAMES, msg, type Message, type Translate } from '@countersign/messages';
 import { formatAmount, formatNumber } from '../money/format';
 import { ROLES } from '../people/person';
 import { AUDIT_SUBJECTS, type AuditEntry } from './audit-schemas';
@@ -42,6 +42,7 @@ const LABELLED_FIELDS = [
   'escalateTo',
   'financialYearStartMonth',
   'invoiceTolerancePercent',
+  'language',
   'lendsAuthority',
   'logoId',
   'name',
@@ -84,6 +85,7 @@ const WORDS = {
   none: msg('auditEntry.value.none'),
   active: msg('auditEntry.value.active'),
   deactivated: msg('auditEntry.value.deactivated'),
+  linked: msg('auditEntry.value.linked'),
   signedOut: msg('auditEntry.value.signedOut'),
 };
 const picture = (id: string) => msg('auditEntry.value.picture', { id });
@@ -152,6 +154,10 @@ function inWords(field: string, values: Values, subjectId: string, { t, locale, 
       return `${formatNumber(text, locale)}%`;
     case 'financialYearStartMonth':
       return monthName(Number(value), t);
+    case 'language':
+      return Object.entries(LANGUAGE_NAMES).find(([code]) => code === value)?.[1] ?? text;
+    case 'companyAccount':
+      return t(WORDS.linked);
     case 'logoId':
       return t(picture(text.slice(0, 6)));
     case 'sessions':
@@ -214,6 +220,7 @@ export function auditVocabulary({ t, locale, currency }: AuditReader): string[] 
     ...messages.map((message) => t(message)),
     ...LABELLED_FIELDS.filter((field) => !isStored(field)).map((field) => labelOf(field, t)),
     ...months.flatMap((month) => [monthName(month, t), formatsFor(locale).day.format(Date.UTC(2000, month - 1))]),
+    ...Object.values(LANGUAGE_NAMES),
     `1 ${currency}`,
     formatAmount({ amount: '1', currency }, locale),
   ];

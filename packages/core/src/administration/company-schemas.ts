@@ -14,6 +14,7 @@ export const SetupInput = z.object({
   timeZone,
   adminName: field.requiredLine(120, fieldError('field.enterName')),
   adminEmail: field.email,
+  language: field.language.optional().describe('The company’s. If left out, that of `Accept-Language`.'),
 });
 export type SetupInput = z.infer<typeof SetupInput>;
 
@@ -25,6 +26,7 @@ export const Company = z.object({
   logoId: z.string().nullable(),
   currency: z.string(),
   timeZone: z.string(),
+  language: field.language.describe('For the people and suppliers who have none of their own.'),
   invoiceTolerancePercent: z.string(),
   financialYearStartMonth: z.number(),
   /** Above it, final approval takes two signatures. Null is off. */
@@ -55,6 +57,7 @@ export const CompanyChange = z
         .max(Math.ceil((MAX_LOGO_KB * 1024) / 3) * 4, fieldError('adminField.logoTooLarge', { kilobytes: MAX_LOGO_KB }))
         .nullable(),
       timeZone,
+      language: field.language,
       invoiceTolerancePercent: field.percent,
       financialYearStartMonth: z.int(MONTHS).min(1, MONTHS).max(12, MONTHS),
       secondApprovalAbove: field.notNegative(fieldError('adminField.enterAmount')).nullable(),

@@ -25,9 +25,16 @@ export type User = z.infer<typeof User>;
 
 export const Me = User.extend({
   isReviewer: z.boolean().describe('They own a cost centre, or a review rule names them.'),
-  company: z.object({ name: z.string(), currency: z.string(), timeZone: z.string(), today: z.string() }),
+  language: field.language.nullable().describe('Of their mail. While it is null, they get the company’s.'),
+  company: z.object({ name: z.string(), currency: z.string(), timeZone: z.string(), today: z.string(), language: field.language }),
 });
 export type Me = z.infer<typeof Me>;
+
+export const LanguageChoice = z.object({
+  language: field.language,
+  ifUnset: field.flag.optional().describe('For a device that offers its own language. It never replaces a stored one.'),
+});
+export type LanguageChoice = z.infer<typeof LanguageChoice>;
 
 export const UserQuery = PageQuery.extend({
   q: searchParameter,

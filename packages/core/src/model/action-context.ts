@@ -1,3 +1,4 @@
+import type { Language } from '@countersign/messages';
 import type { Instant } from '../calendar';
 import type { Rates } from '../money/exchange';
 import type { Decimal } from '../money/money';
@@ -16,6 +17,8 @@ export interface SupplierData {
   name: string;
   email: string | null;
   paymentDays: number | null;
+  /** Null is the company's. */
+  language: Language | null;
   active: boolean;
   avgScore: Decimal | null;
   evaluationCount: number;
@@ -29,6 +32,7 @@ export interface SupplierData {
 export interface CompanyData extends DeputySchedule, CodingLists {
   now: Instant;
   timeZone: string;
+  language: Language;
   address: string;
   paymentTerms: string;
   currency: string;

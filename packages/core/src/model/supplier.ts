@@ -25,6 +25,7 @@ export const Supplier = z.object({
   address: PostalAddress,
   paymentDays: z.number().nullable().describe('How many days after its date an invoice of theirs is usually due.'),
   creditorNumber: z.string().describe('Its account in the company’s ledger. Empty if it has none.'),
+  language: field.language.nullable().describe('Of its mails, pages and orders. Null is the company’s.'),
   active: z.boolean(),
   avgScore: z.string().nullable(),
   evaluationCount: z.number(),
@@ -68,6 +69,7 @@ export const SupplierInput = z.object({
     .pipe(z.int(PAYMENT_DAYS).min(0, PAYMENT_DAYS).max(365, PAYMENT_DAYS))
     .nullish()
     .describe('From 0 to 365. Null clears it.'),
+  language: field.language.nullish().describe('Null is the company’s.'),
   active: field.flag.optional(),
 });
 export type SupplierInput = z.infer<typeof SupplierInput>;

@@ -1,3 +1,4 @@
+import type { Message, Translate } from '@countersign/messages';
 import * as z from 'zod';
 import { toAmount } from '../money/money';
 import { Acting, AmountSchema, Named } from '../schemas/common';
@@ -134,7 +135,19 @@ export const TimelineEntry = z.object({
   /** On a first entry: whoever entered the request for its requester. */
   enteredById: z.string().optional(),
 });
-export type TimelineEntry = z.infer<typeof TimelineEntry>;
+
+/** A sentence of ours is sealed as text and as a message, so that each reader gets it in their own language. */
+export type TimelineEntry = Omit<z.infer<typeof TimelineEntry>, 'warnings'> & {
+  commentWording?: Message;
+  warnings?: Pick<Warning, 'code' | 'message' | 'wording'>[];
+};
+
+export function entryInWords(entry: TimelineEntry, t: Translate): TimelineEntry {
+  const { commentWording, warnings } = entry;
+  if (commentWording) return { ...entry, comment: t(commentWording) };
+  if (!warnings) return entry;
+  return { ...entry, warnings: warnings.map(({ code, message, wording }) => ({ code, message: wording ? t(wording) : message })) };
+}
 
 export const approvalView = ({ amount, ownAmount, ...approval }: ReviewApproval) => ({
   ...approval,

@@ -1,3 +1,4 @@
+import type { Message } from '@countersign/messages';
 import * as z from 'zod';
 import { WARNING_CODES } from './vocabulary';
 
@@ -10,4 +11,7 @@ export const Warning = z.object({
   /** The other request concerned, if the viewer may see it. */
   request: z.object({ id: z.string(), number: z.string() }).optional(),
 });
-export type Warning = z.infer<typeof Warning>;
+export type Warning = z.infer<typeof Warning> & {
+  /** The message in no language, for the timeline. The API leaves it out. */
+  wording?: Message;
+};

@@ -1,5 +1,5 @@
 import { currencyDigits } from './currency';
-import { toAmount, type Amount, type Decimal, type Money } from './money';
+import type { Amount, Decimal } from './money';
 
 /** Quantities and unit prices take this many decimals. */
 export const FINE_DECIMALS = 6;
@@ -21,8 +21,6 @@ function numberFormat(locale: string, currency?: string): Intl.NumberFormat {
 export function formatAmount({ amount, currency }: Amount, locale = 'en-GB'): string {
   return numberFormat(locale, currency).format(Number(amount));
 }
-
-export const formatMoney = (amount: Money) => formatAmount(toAmount(amount));
 
 export function formatNumber(value: Decimal, locale = 'en-GB'): string {
   return numberFormat(locale).format(Number(value));

@@ -1,4 +1,4 @@
-import { fieldError } from '@countersign/messages';
+import { fieldError, type Language } from '@countersign/messages';
 import * as z from 'zod';
 import type { Day } from '../calendar';
 import type { RuleData } from '../model/action-context';
@@ -26,6 +26,8 @@ export interface PurchaseOrder extends Pick<Order, 'deliverTo' | 'deliverBy' | '
   revisedOn: Day;
   /** The last earlier revision that the supplier was sent. */
   replaces: number | null;
+  /** The supplier's when the revision was stored. Those of earlier releases have none, and are in English. */
+  language?: Language;
   company: { name: string; address: string; taxNumber: string };
   supplier: Pick<Supplier, 'name' | 'email' | 'taxNumber' | 'address'>;
   /** The buyer who last confirmed the terms. */
@@ -40,7 +42,7 @@ export interface PurchaseOrder extends Pick<Order, 'deliverTo' | 'deliverBy' | '
 export function purchaseOrder(
   purchase: Purchase,
   data: RuleData & PurchaseOrder['company'],
-  { name, email, taxNumber, address }: Supplier,
+  { name, email, taxNumber, address, language }: Supplier,
   timeline: readonly TimelineEntry[],
 ): PurchaseOrder {
   const { amount, recoverableTax, lines } = orderContent(purchase);
@@ -54,6 +56,7 @@ export function purchaseOrder(
     revision,
     revisedOn: data.today,
     replaces: sentRevisions(timeline).findLast((sent) => sent < revision) ?? null,
+    language: language ?? data.language,
     company: { name: data.name, address: data.address, taxNumber: data.taxNumber },
     supplier: { name, email, taxNumber, address },
     contact: buyer && { name: buyer.name, email: buyer.email },

@@ -113,7 +113,7 @@ export function withdrawMailing(
   { purchase, data }: Omit<ActionContext, 'actor'>,
   timeline: readonly TimelineEntry[],
   { position, buyerId, to }: Mailing,
-  { state, reason }: MailProblem,
+  { state, reason, wording }: MailProblem,
 ): { change: Change; notifications: NewNotification[] } {
   const itemId = mailingId(position);
   const proofs = proofsOfSending(timeline, [itemId, ...timeline.map((entry) => entry.itemId)]);
@@ -125,7 +125,7 @@ export function withdrawMailing(
   };
   const isSettled = isOvertaken(position, timeline) || timeline.slice(position).some(isOrderAnswer);
   const { kind, title, advice } = explain(to, state);
-  const done = actionResult({ kind, itemId, subject: to, comment: reason }, { order });
+  const done = actionResult({ kind, itemId, subject: to, comment: reason, commentWording: wording }, { order });
 
   const body = aboutRequest(purchase, advice);
   const told = isSettled ? [] : data.roleHolders.filter(({ id, active }) => active && id === buyerId);
@@ -139,9 +139,9 @@ export function withdrawMailing(
 export function reportLostCancellation(
   { purchase, data }: Omit<ActionContext, 'actor'>,
   { buyerId, to }: Pick<Mailing, 'buyerId' | 'to'>,
-  { state, reason }: MailProblem,
+  { state, reason, wording }: MailProblem,
 ): { change: Change; notifications: NewNotification[] } {
-  const done = actionResult({ kind: 'cancellation_not_sent', subject: to, comment: reason }, {});
+  const done = actionResult({ kind: 'cancellation_not_sent', subject: to, comment: reason, commentWording: wording }, {});
   const title = msg(`orderRevision.cancellation.${state}`);
   const body = aboutRequest(purchase, msg(`orderRevision.cancellation.advice.${state}`, { to }));
   const told = data.roleHolders.filter(({ id, active }) => active && id === buyerId);

@@ -1,4 +1,4 @@
-import { msg } from '@countersign/messages';
+import { msg, type Language } from '@countersign/messages';
 import type { Money } from '../money/money';
 
 export const ROLES = [
@@ -24,6 +24,8 @@ export interface Person {
   /** Null is unlimited. */
   approvalLimit: Money | null;
   active: boolean;
+  /** Of their mail. Null is the company's. */
+  language: Language | null;
 }
 
 export function holds(person: Person, role: Role): boolean {

@@ -1,4 +1,4 @@
-import { fieldError, toFieldError } from '@countersign/messages';
+import { fieldError, LANGUAGES, toFieldError } from '@countersign/messages';
 import Big from 'big.js';
 import * as z from 'zod';
 import { isCurrency } from '../money/currency';
@@ -120,3 +120,5 @@ export function amountsInCurrency<Field extends string>(...fields: Field[]) {
     }
   };
 }
+
+export const language = z.enum(LANGUAGES, fieldError('field.useOneOf', { values: LANGUAGES }));

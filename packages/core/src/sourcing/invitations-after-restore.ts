@@ -18,7 +18,7 @@ export function revokeInvitationsAfterRestore(
   if (open.length === 0 || isStopped(purchase)) return undefined;
 
   const subject = open.map((invitation) => supplierOf(invitation, data).name).join(', ');
-  const comment = t(msg('quote.endedByRestore'));
+  const commentWording = msg('quote.endedByRestore');
   const invitations = purchase.invitations.map((each): Invitation =>
     open.includes(each) ? { ...each, status: 'revoked' } : each,
   );
@@ -27,7 +27,7 @@ export function revokeInvitationsAfterRestore(
   return {
     ...applyResult(
       { purchase, data, actor: THE_SERVER },
-      actionResult({ kind: 'invitation_revoked', subject, comment }, { invitations }),
+      actionResult({ kind: 'invitation_revoked', subject, comment: t(commentWording), commentWording }, { invitations }),
     ),
     notifications: invitersOf(open, data).map((person) => ({
       person,

@@ -1,12 +1,10 @@
 import { msg, type Message } from '@countersign/messages';
 import type { Line, OfferLine } from '../model/purchase';
-import { formatNumber } from '../money/format';
 import { money, type Amount, type Decimal, type Money } from '../money/money';
 import { freightOf, linesTotal } from './offer-lines';
 
-/** Grouped by spaces, since many suppliers would read 1,500 as one and a half. */
 export const quantityOf = ({ quantity, unit }: Pick<Line, 'quantity' | 'unit'>) =>
-  `${formatNumber(quantity).replaceAll(',', '\u00a0')} ${unit}`.trim();
+  unit ? msg('sourcing.quantityWithUnit', { quantity, unit }) : msg('sourcing.quantity', { quantity });
 
 /** The rows that lead from priced lines to their total, as a supplier reads them. There are none if the two are equal. */
 export function priceBreakdown(

@@ -8,12 +8,13 @@ import { batchesOf, inTurns } from '../../platform/event-loop-turns';
 import { enforce } from '../../platform/http/refused';
 import { newId } from '../../platform/ids';
 import type { Mail } from '../../platform/mail/mail-types';
+import type { Reader } from '../../platform/messages';
 import { reroute, type Changed } from '../../purchases/actions/reroute';
 import type { WriteServices } from '../../purchases/services';
 import { accessMails, type AccessChange } from './access-mail';
 import { controlMails } from './control-mail';
 
-export interface EditContext {
+export interface EditContext extends Reader {
   services: WriteServices;
   /** Null for the server's own commands and jobs. */
   actor: Person | null;
@@ -38,7 +39,7 @@ async function sendMails({ mailer }: WriteServices, ...groups: Iterable<Mail>[])
 /** The one way to change people, deputies, suppliers, rates or policy. Open tasks are reassigned in the same transaction. */
 export async function administer<Result>(
   services: WriteServices,
-  caller: { person: Person } | null,
+  caller: ({ person: Person } & Reader) | null,
   work: (administration: Administration) => Promise<Result>,
   checkActor: (actor: Person) => CheckResult = checkAdministrator,
 ): Promise<Result> {
@@ -57,6 +58,7 @@ export async function administer<Result>(
       services,
       actor,
       company: before,
+      language: caller?.language ?? 'en',
       changed,
       accessChanges,
       loosenedControls,

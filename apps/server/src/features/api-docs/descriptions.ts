@@ -267,6 +267,7 @@ export const SUBJECTS: Subject[] = [
       'POST /notifications/read-all': 'Mark all as read',
       'GET /events': 'Follow the ids of what changes',
       'PUT /device-token': 'Register this device',
+      'PUT /me/language': 'Choose the language of my mail',
       'GET /me/mail': 'When I am mailed',
       'PUT /me/mail': 'Choose mail at once or daily',
     },

@@ -1,4 +1,5 @@
 import { refuse, type ApiKey, type KeyPurpose, type Person, type Role } from '@countersign/core';
+import type { Language } from '@countersign/messages';
 import type { FastifyRequest } from 'fastify';
 import type { CompanySnapshot } from '../../company/snapshot';
 import type { Database } from '../../platform/database/database';
@@ -63,11 +64,12 @@ export class KeyCaller {
   constructor(
     { id, name, purpose }: Pick<ApiKey, 'id' | 'name' | 'purpose'>,
     readonly company: CompanySnapshot,
+    readonly language: Language,
   ) {
     const approvalLimit = { minor: 0, currency: company.currency };
     this.purpose = purpose;
     const roles: Role[] = purpose === 'read' ? ['admin'] : [];
-    this.person = { id, name, email: '', department: '', roles, approvalLimit, active: true };
+    this.person = { id, name, email: '', department: '', roles, approvalLimit, active: true, language: null };
   }
 
   get user(): never {

@@ -14,14 +14,14 @@ import type { Caller } from '../../company/caller';
 import type { Database } from '../../platform/database/database';
 import { ITEMS_PER_TURN } from '../../platform/event-loop-turns';
 import { readCursor, sequence, toPage } from '../../platform/http/paging';
-import { t } from '../../platform/messages';
+import { translatorFor } from '../../platform/messages';
 
 const storedWords = ({ subjectName, before, after }: AuditEntry) =>
   [subjectName, ...Object.values(before ?? {}), ...Object.values(after)].filter((value) => typeof value === 'string');
 
 const shownWords = (entry: AuditEntry, reader: AuditReader) => [
-  auditActorName(entry, t),
-  t(auditEventName(entry)),
+  auditActorName(entry, reader.t),
+  reader.t(auditEventName(entry)),
   ...changesInWords(entry, reader).map(({ label, was, now }) => `${label}: ${was ? `${was} → ` : ''}${now}`),
 ];
 
@@ -52,8 +52,9 @@ function prefilter({ q = '', subjectId = '' }: AuditQuery, reader: AuditReader) 
 }
 
 /** Newest first. It searches the sealed text itself, because an index beside it could be altered to hide an entry. */
-export async function listAudit(db: Database, { company }: Caller, query: AuditQuery): Promise<Page<AuditEntry>> {
-  const reader = { t, currency: company.currency, locale: query.locale ?? t('general.language') };
+export async function listAudit(db: Database, caller: Caller, query: AuditQuery): Promise<Page<AuditEntry>> {
+const t = translatorFor(caller);
+  const reader = { t, currency: caller.company.currency, locale: query.locale ?? t.locale };
   const [mayMatch, matches] = [prefilter(query, reader), matcher(query, reader)];
   const found: { position: number; entry: AuditEntry }[] = [];
   let before: number | undefined = readCursor(query, sequence) ?? Number.MAX_SAFE_INTEGER;

@@ -12,6 +12,7 @@ import {
 } from '@countersign/core';
 import type { Caller } from '../../company/caller';
 import { enforce, Refused } from '../../platform/http/refused';
+import { translatorFor } from '../../platform/messages';
 import { actOnEach } from '../../purchases/actions/act-on-each';
 import { act, type Intent } from '../../purchases/actions/run-action';
 import type { RequestWithActor, Services } from '../../purchases/services';
@@ -29,11 +30,12 @@ export async function approveTogether(
   { requests }: ApprovalsInput,
   batchKey: string | undefined,
 ): Promise<ApprovalsResult> {
+const t = translatorFor(caller);
   enforce(checkIsApproverOrReviewer(caller.person, caller.company));
 
   // A budget counts a request only from its final approval on. Until then, this batch keeps count of it here.
   const claims: BudgetClaim[] = [];
-  const { done, refused } = await actOnEach(requests, batchKey, async ({ requestId, version, action }, key) => {
+  const { done, refused } = await actOnEach(t, requests, batchKey, async ({ requestId, version, action }, key) => {
     const { costCentre, budget, status } = await act(services, caller, {
       requestId,
       key,

@@ -9,7 +9,7 @@ import { sql } from 'kysely';
 import type { Caller } from '../../company/caller';
 import { inTurns } from '../../platform/event-loop-turns';
 import { readCursor, sequence, toPage } from '../../platform/http/paging';
-import type { Services } from '../../purchases/services';
+import { actingAs, type Services } from '../../purchases/services';
 import { loadPurchase } from '../../purchases/store/load-purchase';
 import { tasksWaitingFor } from '../../purchases/tasks/work-queues';
 
@@ -42,7 +42,7 @@ export async function listApprovals(
 
   const items: WaitingApproval[] = [];
   for await (const row of inTurns(page.items)) {
-    const request = { ...(await loadPurchase(db, row, caller.company)), actor: caller.person };
+    const request = { ...(await loadPurchase(db, row, caller.company)), ...actingAs(caller) };
     const approval = waitingApproval(request);
     if (!approval) continue;
     const { budget, warnings } = await decisionContext(db, request);

@@ -14,7 +14,7 @@ import { budgetYear, withBudgets } from '../../company/cost-centres';
 import type { CompanySnapshot } from '../../company/snapshot';
 import { groupBy } from '../../platform/collections';
 import { batchesOf, inTurns } from '../../platform/event-loop-turns';
-import { t } from '../../platform/messages';
+import { translatorFor } from '../../platform/messages';
 import type { Administration, EditContext } from '../administration/administer';
 
 type Centre = Pick<CostCentre, 'id' | 'code' | 'name'>;
@@ -25,12 +25,12 @@ interface BudgetChange {
   after: CostCentre['budget'];
 }
 
-/** The audit log names the year of a budget, unless it is the current one. */
+/** The audit log names the year of a budget, unless it is the current one. The log is sealed, and in the company's language. */
 export function auditSubject({ id, code, name }: Centre, company: CompanySnapshot, year = budgetYear(company)) {
   const otherYear =
     year === budgetYear(company)
       ? ''
-      : ` (${t('companyEdit.budgetForYear', { year: financialYearName(financialYear(company, year)) })})`;
+      : ` (${translatorFor(company)('companyEdit.budgetForYear', { year: financialYearName(financialYear(company, year)) })})`;
   return { subject: 'cost_centre', subjectId: id, subjectName: `${code} ${name}${otherYear}` } as const;
 }
 

@@ -1,5 +1,5 @@
 import type { FileItem, RequestDetail } from '@countersign/core';
-import { msg, t } from '../../platform/messages';
+import { msg, type Translator } from '../../platform/messages';
 import type { Table } from '../spreadsheets/send-table';
 
 type IndexedRequest = Pick<RequestDetail, 'number' | 'title' | 'status' | 'total'> & { supplier?: string };
@@ -16,12 +16,12 @@ export interface IndexRow {
   problem?: 'missing' | 'changed';
 }
 
-function noteOn({ problem, file }: IndexRow): string | undefined {
+function noteOn(t: Translator, { problem, file }: IndexRow): string | undefined {
   if (problem) return t(`dossierArchive.problem.${problem}`);
   return file?.hidden ? t('dossierArchive.hidden') : undefined;
 }
 
-export const indexTable = (rows: IndexRow[]): Table<IndexRow> => ({
+export const indexTable = (t: Translator, rows: IndexRow[]): Table<IndexRow> => ({
   name: t('dossierArchive.indexName'),
   rows,
   columns: [
@@ -32,7 +32,7 @@ export const indexTable = (rows: IndexRow[]): Table<IndexRow> => ({
     { header: msg('reportExport.column.total'), type: 'number', value: ({ request }) => request.total.amount },
     { header: msg('reportExport.column.currency'), width: 10, value: ({ request }) => request.total.currency },
     { header: msg('dossierArchive.column.path'), width: 50, value: ({ path }) => path },
-    { header: msg('dossierArchive.column.note'), value: noteOn },
+    { header: msg('dossierArchive.column.note'), value: (row) => noteOn(t, row) },
     { header: msg('dossierArchive.column.uploadedAs'), value: ({ file }) => file?.name },
     { header: msg('dossierArchive.column.uploadedBy'), value: ({ file }) => file?.ownerName },
     { header: msg('dossierArchive.column.uploadedOn'), type: 'date', value: ({ file }) => file?.uploadedOn },
@@ -42,7 +42,7 @@ export const indexTable = (rows: IndexRow[]): Table<IndexRow> => ({
 });
 
 /** Undefined if every file is there and unchanged. */
-export function problemReport(rows: IndexRow[]): string | undefined {
+export function problemReport(t: Translator, rows: IndexRow[]): string | undefined {
   const lines = rows.flatMap(({ path, problem }) =>
     problem ? `${path}: ${t(`dossierArchive.problem.${problem}`)}` : [],
   );

@@ -20,10 +20,10 @@ import { drawDossier } from './job';
 import { readRecord } from './record';
 
 /** A download can last many minutes, and must not outlast the session or the role that began it. */
-async function callerNow(services: Services, token: string): Promise<Caller> {
+async function callerNow(services: Services, { token, language }: FastifyRequest['caller']): Promise<Caller> {
   const session = await findSession(services, token);
   if (!session) throw new Refused(refuse('not_signed_in'));
-  return { person: toPerson(session), company: await snapshotAt(services, session.revision) };
+  return { person: toPerson(session), company: await snapshotAt(services, session.revision), language };
 }
 
 async function* drawn(services: Services, { call, caller }: Pick<FastifyRequest, 'call' | 'caller'>, seqs: number[]) {
@@ -34,7 +34,7 @@ async function* drawn(services: Services, { call, caller }: Pick<FastifyRequest,
         .select('id')
         .where('seq', '=', seq)
         .executeTakeFirstOrThrow();
-      const { record, files } = await readRecord(services, await callerNow(services, caller.token), id);
+      const { record, files } = await readRecord(services, await callerNow(services, caller), id);
       return {
         request: record.request,
         files,
@@ -54,7 +54,7 @@ export function archiveRoute(app: Http, services: Services): void {
     if (seqs.length > MOST_DOSSIERS)
       enforce(refuse('too_many_entries', { message: msg('dossierArchive.tooMany', { max: MOST_DOSSIERS }) }));
 
-    const entries = archiveEntries(services, caller.company, drawn(services, request, seqs));
+    const entries = archiveEntries(services, caller, drawn(services, request, seqs));
     await reply
       .headers({
         'content-type': 'application/zip',

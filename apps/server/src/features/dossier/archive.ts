@@ -2,8 +2,8 @@ import { createHash } from 'node:crypto';
 import { open } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 import { dayIn, type RequestDetail, type StoredFile } from '@countersign/core';
-import type { CompanySnapshot } from '../../company/snapshot';
-import { t } from '../../platform/messages';
+import type { Caller } from '../../company/caller';
+import { translatorFor } from '../../platform/messages';
 import type { ZipEntry } from '../../platform/zip-stream';
 import type { Services } from '../../purchases/services';
 import type { PdfFile } from '../documents/pdf-jobs';
@@ -55,9 +55,11 @@ async function* checkedFile(
 /** A folder for each request, and then the index, which can by then say what is wrong with a file. */
 export async function* archiveEntries(
   services: Services,
-  { now, timeZone }: CompanySnapshot,
+  caller: Caller,
   requests: AsyncIterable<ArchivedRequest>,
 ): AsyncGenerator<ZipEntry> {
+const t = translatorFor(caller);
+  const { now, timeZone } = caller.company;
   const modifiedAt = new Date(now);
   const rows: IndexRow[] = [];
   for await (const { request: detail, dossier, files } of requests) {
@@ -80,9 +82,9 @@ export async function* archiveEntries(
     }
   }
 
-  const problems = problemReport(rows);
+  const problems = problemReport(t, rows);
   if (problems)
     yield { path: `${t('dossierArchive.problemsName')}.txt`, content: streamOf(Buffer.from(problems)), modifiedAt };
-  const index = indexTable(rows);
-  yield { path: `${index.name}.xlsx`, content: await toXlsx(index), modifiedAt };
+  const index = indexTable(t, rows);
+  yield { path: `${index.name}.xlsx`, content: await toXlsx(t, index), modifiedAt };
 }

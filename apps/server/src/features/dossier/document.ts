@@ -1,5 +1,5 @@
-import { formatAmount, formatDay, formatNumber, type RequestDetail } from '@countersign/core';
-import { t } from '../../platform/messages';
+import type { RequestDetail } from '@countersign/core';
+import { translatorFor, type Translator } from '../../platform/messages';
 import {
   fields,
   heading,
@@ -25,26 +25,26 @@ import { reviews } from './reviews';
 import { renewalTerms } from './renewal';
 import { invitations, offers } from './sourcing';
 
-function summary(request: RequestDetail): Block[] {
+function summary(t: Translator, request: RequestDetail): Block[] {
   const { stage, supplier, orderState } = request;
   const agreed = wasChanged(request) ? t('dossier.summary.changedOrder') : t('dossier.summary.selectedOffer');
   const overview: Field[] = [
-    [t('dossier.summary.status'), strong(statusName(request.status))],
+    [t('dossier.summary.status'), strong(statusName(t, request.status))],
     [
       t('dossier.summary.stage'),
       [t(`stage.${stage}`), strong(orderState === 'ended' && t('timelineTitle.order_ended'))],
     ],
-    [supplier ? agreed : t('dossier.estimate'), strong(formatAmount(request.total))],
+    [supplier ? agreed : t('dossier.estimate'), strong(t.money(request.total))],
     [t('dossier.supplier'), supplier?.name],
   ];
   return [title(request.title), fields(overview, { boxed: true })];
 }
 
-const renewal = ({ renewsOn, noticeDays }: RequestDetail) =>
-  renewsOn && [formatDay(renewsOn), noticeDays ? t('dossier.request.notice', { count: noticeDays }) : undefined];
+const renewal = (t: Translator, { renewsOn, noticeDays }: RequestDetail) =>
+  renewsOn && [t.day(renewsOn), noticeDays ? t('dossier.request.notice', { count: noticeDays }) : undefined];
 
-function requestDetails(request: RequestDetail, formatTime: FormatTime): Block[] {
-  const money = (amount: string) => formatAmount({ amount, currency: request.currency });
+function requestDetails(t: Translator, request: RequestDetail, formatTime: FormatTime): Block[] {
+  const money = (amount: string) => t.money({ amount, currency: request.currency });
   const laterBudget = request.laterBudgetYear && t('dossier.request.laterBudget', { year: request.laterBudgetYear });
   const wasSubmitted = request.timeline[0]?.kind === 'submitted';
   return [
@@ -53,10 +53,10 @@ function requestDetails(request: RequestDetail, formatTime: FormatTime): Block[]
       [t('dossier.request.requestedBy'), [request.requester.name, request.department]],
       [t(wasSubmitted ? 'dossier.request.submitted' : 'dossier.request.started'), formatTime(request.createdAt)],
       [t('dossier.request.costCentre'), [request.costCentre, laterBudget]],
-      [t('dossier.request.neededBy'), formatDay(request.neededBy)],
+      [t('dossier.request.neededBy'), t.day(request.neededBy)],
       [t('dossier.request.category'), request.category?.name],
       [t('dossier.request.suggestedSupplier'), request.suggestedSupplier?.name],
-      [t('dossier.request.renewsOn'), renewal(request)],
+      [t('dossier.request.renewsOn'), renewal(t, request)],
     ]),
     fields([[t('dossier.request.justification'), request.justification]], { across: 1 }),
     table(
@@ -64,7 +64,7 @@ function requestDetails(request: RequestDetail, formatTime: FormatTime): Block[]
       [
         { title: t('pdf.column.number'), width: 6, cell: (_, index) => String(index + 1) },
         { title: t('pdf.column.description'), width: 41, cell: (line) => [line.description, quiet(line.link)] },
-        { title: t('pdf.column.quantity'), width: 11, align: 'right', cell: (line) => formatNumber(line.quantity) },
+        { title: t('pdf.column.quantity'), width: 11, align: 'right', cell: (line) => t.number(line.quantity) },
         { title: t('pdf.column.unit'), width: 10, cell: (line) => line.unit },
         { title: t('dossier.request.unitPrice'), width: 16, align: 'right', cell: (line) => money(line.estUnitPrice) },
         { title: t('dossier.estimate'), width: 17, align: 'right', cell: (line) => money(line.total) },
@@ -76,13 +76,14 @@ function requestDetails(request: RequestDetail, formatTime: FormatTime): Block[]
 
 export function dossierDocument(record: DossierRecord): Content {
   const { request, company, madeAt } = record;
-  const formatTime = timeFormatter(company.timeZone);
-  const sections = [
+  const t = translatorFor(record);
+  const formatTime = timeFormatter(t, company.timeZone);
+  const sections: ((t: Translator, request: RequestDetail, formatTime: FormatTime) => Block[])[] = [
     summary,
     requestDetails,
     linkedRequests,
     invitations,
-    () => offers(request, company.currency),
+    () => offers(t, request, company.currency),
     linePrices,
     reviews,
     decisions,
@@ -96,9 +97,9 @@ export function dossierDocument(record: DossierRecord): Content {
     history,
   ];
   return {
-    ...titleAndFooter(t('dossier.name'), request.number),
+    ...titleAndFooter(t, t('dossier.name'), request.number),
     company,
     madeAt,
-    blocks: [...sections.flatMap((section) => section(request, formatTime)), ...seal(record, formatTime)],
+    blocks: [...sections.flatMap((section) => section(t, request, formatTime)), ...seal(t, record, formatTime)],
   };
 }

@@ -1,21 +1,12 @@
-import {
-  formatMoney,
-  missingLines,
-  money,
-  subtract,
-  type DeliveryView,
-  type LineView,
-  type RequestDetail,
-  type ReturnView,
-} from '@countersign/core';
-import { t } from '../../platform/messages';
+import { missingLines, money, subtract, type DeliveryView, type LineView, type RequestDetail, type ReturnView } from '@countersign/core';
+import type { Translator } from '../../platform/messages';
 import { fields, heading, quiet, strong, table, type Block, type Field } from '../documents/typesetting/content';
 import { isolated } from '../documents/typesetting/direction';
 import { shortDay, statusName } from './labels';
 import { unlessVoided, whyVoided } from './voided';
 
 /** "Line 1: 3 pcs; Line 2: 5 pairs", without the lines whose quantity is 0. */
-function listQuantities(lines: LineView[], quantityOf: (line: LineView) => string): string {
+function listQuantities(t: Translator, lines: LineView[], quantityOf: (line: LineView) => string): string {
   const listed = lines.map((line, index) => {
     const quantity = quantityOf(line);
     return (
@@ -26,25 +17,25 @@ function listQuantities(lines: LineView[], quantityOf: (line: LineView) => strin
   return listed.filter(Boolean).join('; ');
 }
 
-function received({ lines }: RequestDetail, delivery: DeliveryView): string {
+function received(t: Translator, { lines }: RequestDetail, delivery: DeliveryView): string {
   const quantities = new Map(delivery.lines.map(({ lineId, receivedQty }) => [lineId, receivedQty]));
-  return listQuantities(lines, ({ id }) => quantities.get(id) ?? '0') || t('dossier.deliveries.nothing');
+  return listQuantities(t, lines, ({ id }) => quantities.get(id) ?? '0') || t('dossier.deliveries.nothing');
 }
 
-function valueReceived({ lines, deliveries: all, finance, orderState }: RequestDetail): Block[] {
+function valueReceived(t: Translator, { lines, deliveries: all, finance, orderState }: RequestDetail): Block[] {
   if (!finance) return [];
   const { currency, canBeValued } = finance;
   const [ordered, value] = [money(finance.approved, currency), money(finance.received, currency)];
-  const outstanding = listQuantities(lines, ({ outstandingQty }) => outstandingQty);
-  const cancelled = listQuantities(lines, (line) => missingLines([line])[0]?.quantity ?? '0');
+  const outstanding = listQuantities(t, lines, ({ outstandingQty }) => outstandingQty);
+  const cancelled = listQuantities(t, lines, (line) => missingLines([line])[0]?.quantity ?? '0');
   // The difference is the value of outstanding and cancelled goods together, so it is left out if there are both.
-  const difference = strong(canBeValued && !(outstanding && cancelled) && formatMoney(subtract(ordered, value)));
+  const difference = strong(canBeValued && !(outstanding && cancelled) && t.money(subtract(ordered, value)));
   const isComplete = orderState === null && all.some(({ status, voided }) => status === 'complete' && !voided);
   const figures: Field[] = [
-    [t('dossier.deliveries.valueOrdered'), formatMoney(ordered)],
+    [t('dossier.deliveries.valueOrdered'), t.money(ordered)],
     [
       t('dossier.deliveries.valueReceived'),
-      canBeValued ? strong(formatMoney(value)) : t('dossier.deliveries.valueUnknown'),
+      canBeValued ? strong(t.money(value)) : t('dossier.deliveries.valueUnknown'),
     ],
     [
       isComplete ? t('dossier.deliveries.shortfall') : t('dossier.deliveries.stillToCome'),
@@ -55,11 +46,11 @@ function valueReceived({ lines, deliveries: all, finance, orderState }: RequestD
   return [fields(figures, { across: 3, boxed: true })];
 }
 
-function returns(request: RequestDetail): Block[] {
+function returns(t: Translator, request: RequestDetail): Block[] {
   if (request.returns.length === 0) return [];
   function listOf({ lines }: ReturnView, figure: 'quantity' | 'awaitedQty'): string {
     const quantities = new Map(lines.map((line) => [line.lineId, line[figure]]));
-    return listQuantities(request.lines, ({ id }) => quantities.get(id) ?? '0');
+    return listQuantities(t, request.lines, ({ id }) => quantities.get(id) ?? '0');
   }
   function replacementCell(each: ReturnView) {
     if (each.voided) return t('dossier.deliveries.voided');
@@ -72,19 +63,19 @@ function returns(request: RequestDetail): Block[] {
       {
         title: t('dossier.returns.returnedOn'),
         width: 15,
-        cell: (each) => unlessVoided(each, shortDay(each.returnedOn)),
+        cell: (each) => unlessVoided(each, shortDay(t, each.returnedOn)),
       },
       {
         title: t('dossier.returns.goods'),
         width: 68,
-        cell: (each) => [unlessVoided(each, listOf(each, 'quantity')), quiet(each.comment), whyVoided(request, each)],
+        cell: (each) => [unlessVoided(each, listOf(each, 'quantity')), quiet(each.comment), whyVoided(t, request, each)],
       },
       { title: t('dossier.returns.replacement'), width: 17, cell: replacementCell },
     ]),
   ];
 }
 
-export function deliveries(request: RequestDetail): Block[] {
+export function deliveries(t: Translator, request: RequestDetail): Block[] {
   if (request.deliveries.length === 0) return [];
   return [
     heading(t('dossier.deliveries.title')),
@@ -92,26 +83,26 @@ export function deliveries(request: RequestDetail): Block[] {
       {
         title: t('dossier.deliveries.deliveredOn'),
         width: 15,
-        cell: (each) => unlessVoided(each, shortDay(each.deliveredOn)),
+        cell: (each) => unlessVoided(each, shortDay(t, each.deliveredOn)),
       },
       { title: t('dossier.deliveries.note'), width: 20, cell: (each) => unlessVoided(each, each.noteNumber) },
       {
         title: t('dossier.deliveries.received'),
         width: 51,
-        cell: (each) => [unlessVoided(each, received(request, each)), quiet(each.comment), whyVoided(request, each)],
+        cell: (each) => [unlessVoided(each, received(t, request, each)), quiet(each.comment), whyVoided(t, request, each)],
       },
       {
         title: t('dossier.deliveries.status'),
         width: 14,
-        cell: ({ voided, status }) => (voided ? t('dossier.deliveries.voided') : statusName(status)),
+        cell: ({ voided, status }) => (voided ? t('dossier.deliveries.voided') : statusName(t, status)),
       },
     ]),
-    ...returns(request),
-    ...valueReceived(request),
+    ...returns(t, request),
+    ...valueReceived(t, request),
   ];
 }
 
-export function evaluation({ evaluation: scores }: RequestDetail): Block[] {
+export function evaluation(t: Translator, { evaluation: scores }: RequestDetail): Block[] {
   if (!scores) return [];
   return [
     heading(t('dossier.evaluation.title')),

@@ -1,14 +1,6 @@
-import {
-  formatAmount,
-  itemOf,
-  type Amount,
-  type OrderLine,
-  type RequestDetail,
-  type TimelineEntry,
-  type TimelineKind,
-} from '@countersign/core';
+import { itemOf, type Amount, type OrderLine, type RequestDetail, type TimelineEntry, type TimelineKind } from '@countersign/core';
 import { groupBy } from '../../platform/collections';
-import { t } from '../../platform/messages';
+import type { Translator } from '../../platform/messages';
 import { fields, heading, quiet, strong, table, type Block, type Field } from '../documents/typesetting/content';
 import { quantityAtPrice, quoted, whoActed, type FormatTime } from './labels';
 
@@ -35,18 +27,18 @@ function asApproved({ offers, selectedOfferId, lines }: RequestDetail): Ordered 
 }
 
 /** The lines that differ, and the total. */
-function oldAndNew({ lines }: RequestDetail, before: Ordered, after: Ordered): Block {
+function oldAndNew(t: Translator, { lines }: RequestDetail, before: Ordered, after: Ordered): Block {
   function lineIn({ amount, lines: ordered }: Ordered, id: string) {
     const line = ordered.find(({ lineId }) => lineId === id);
-    return line && quantityAtPrice(line, amount.currency);
+    return line && quantityAtPrice(t, line, amount.currency);
   }
   const changed = lines
     .map(({ id, description }) => ({ what: description, old: lineIn(before, id), new: lineIn(after, id) }))
     .filter((row) => row.old !== row.new);
   const total = {
     what: strong(t('dossier.total')),
-    old: formatAmount(before.amount),
-    new: strong(formatAmount(after.amount)),
+    old: t.money(before.amount),
+    new: strong(t.money(after.amount)),
   };
   return table(
     [...changed, total],
@@ -59,13 +51,13 @@ function oldAndNew({ lines }: RequestDetail, before: Ordered, after: Ordered): B
 }
 
 /** Every change that was made or proposed, each beside the order that held at the time. */
-export function orderChanges(request: RequestDetail, formatTime: FormatTime): Block[] {
+export function orderChanges(t: Translator, request: RequestDetail, formatTime: FormatTime): Block[] {
   const entries = request.timeline.filter(({ kind }) => kind in OUTCOMES);
   if (entries.length === 0) return [];
 
   const stepField = (entry: TimelineEntry): Field => [
     t(`timelineTitle.${entry.kind}`),
-    [whoActed(entry), quiet(formatTime(entry.at)), quoted(entry.comment)],
+    [whoActed(t, entry), quiet(formatTime(entry.at)), quoted(t, entry.comment)],
   ];
   let before = asApproved(request);
   return [...groupBy(entries, ({ itemId }) => itemId)].flatMap(([id, steps], index) => {
@@ -74,7 +66,7 @@ export function orderChanges(request: RequestDetail, formatTime: FormatTime): Bl
     const outcome = recorded === 'waiting' && request.order?.change?.id !== id ? 'dropped' : recorded;
     const blocks = [
       heading(t(`dossier.changes.title.${outcome}`, { number: index + 1 })),
-      oldAndNew(request, before, { amount, lines }),
+      oldAndNew(t, request, before, { amount, lines }),
       fields(steps.map(stepField), { across: 3 }),
     ];
     if (outcome === 'applied') before = { amount, lines };

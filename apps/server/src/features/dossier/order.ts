@@ -1,21 +1,21 @@
-import { formatDay, hasUnsentRevision, type OrderView, type RequestDetail } from '@countersign/core';
-import { t } from '../../platform/messages';
+import { hasUnsentRevision, type OrderView, type RequestDetail } from '@countersign/core';
+import type { Translator } from '../../platform/messages';
 import { fields, heading, quiet, strong, warning, type Block, type Field } from '../documents/typesetting/content';
 import { isolated } from '../documents/typesetting/direction';
 import { inDays, quoted, shortDay, whoActed, type FormatTime } from './labels';
 
-function terms(order: OrderView): Field[] {
+function terms(t: Translator, order: OrderView): Field[] {
   const unplaced = order.notOrderedYet ? t('dossier.order.notOrdered') : t('dossier.order.notRecorded');
   return [
-    [t('dossier.order.placedOn'), order.placedOn ? formatDay(order.placedOn) : unplaced],
+    [t('dossier.order.placedOn'), order.placedOn ? t.day(order.placedOn) : unplaced],
     [t('dossier.order.mailedTo'), order.mailedTo],
-    [t('dossier.order.dueOn'), formatDay(order.dueOn)],
+    [t('dossier.order.dueOn'), t.day(order.dueOn)],
     [
       t('dossier.order.late'),
       order.daysLate > 0 && [
-        strong(inDays(order.daysLate)),
+        strong(inDays(t, order.daysLate)),
         order.missedDates.map(({ dueOn, movedOn }) =>
-          quiet(t('dossier.order.moved', { dueOn: shortDay(dueOn), movedOn: shortDay(movedOn) })),
+          quiet(t('dossier.order.moved', { dueOn: shortDay(t, dueOn), movedOn: shortDay(t, movedOn) })),
         ),
       ],
     ],
@@ -30,22 +30,22 @@ function terms(order: OrderView): Field[] {
   ];
 }
 
-export function order({ order: view, timeline }: RequestDetail, formatTime: FormatTime): Block[] {
+export function order(t: Translator, { order: view, timeline }: RequestDetail, formatTime: FormatTime): Block[] {
   if (!view) return [];
   const { confirmedDeliveryOn, supplierProblem, endedOn } = view;
   function whoAndWhy(kind: 'supplier_confirmed' | 'supplier_objected' | 'order_ended') {
     const entry = timeline.findLast((each) => each.kind === kind);
     if (!entry) return undefined;
-    const byAndWhen = t('dossier.order.byAndWhen', { name: isolated(whoActed(entry)), time: formatTime(entry.at) });
-    return [quoted(entry.comment), quiet(byAndWhen)];
+    const byAndWhen = t('dossier.order.byAndWhen', { name: isolated(whoActed(t, entry)), time: formatTime(entry.at) });
+    return [quoted(t, entry.comment), quiet(byAndWhen)];
   }
   const outcomes: Field[] = [
     [
       t('dossier.order.confirmedFor'),
-      confirmedDeliveryOn && [formatDay(confirmedDeliveryOn), whoAndWhy('supplier_confirmed')],
+      confirmedDeliveryOn && [t.day(confirmedDeliveryOn), whoAndWhy('supplier_confirmed')],
     ],
     [t('timelineTitle.supplier_objected'), supplierProblem && whoAndWhy('supplier_objected')],
-    [t('timelineTitle.order_ended'), endedOn && [strong(formatDay(endedOn)), whoAndWhy('order_ended')]],
+    [t('timelineTitle.order_ended'), endedOn && [strong(t.day(endedOn)), whoAndWhy('order_ended')]],
   ];
-  return [heading(t('dossier.order.title')), fields([...terms(view), ...outcomes], { across: 3 })];
+  return [heading(t('dossier.order.title')), fields([...terms(t, view), ...outcomes], { across: 3 })];
 }

@@ -1,11 +1,12 @@
 import { filesSeenBy, type Instant, type RequestDetail } from '@countersign/core';
 import type { Caller } from '../../company/caller';
 import type { Link } from '../../company/seal-chain';
+import type { Reader } from '../../platform/messages';
 import { detailOf, openForReading } from '../../purchases/actions/transactions';
 import type { Services } from '../../purchases/services';
 
 /** A request as one person may see it, which is all that their dossier is made from. */
-export interface DossierRecord {
+export interface DossierRecord extends Reader {
   request: RequestDetail;
   head: Pick<Link, 'position' | 'seal'>;
   company: { name: string; address: string; timeZone: string; currency: string };
@@ -28,7 +29,7 @@ export function readRecord(services: Services, caller: Caller, requestId: string
       .executeTakeFirstOrThrow();
     const company = { name, address, timeZone, currency };
     const detail = await detailOf(services, request);
-    const record: DossierRecord = { request: detail, head, company, viewer: caller.person.name, madeAt: now };
+    const record: DossierRecord = { request: detail, head, company, viewer: caller.person.name, madeAt: now, language: caller.language };
     return { record, files: filesSeenBy(caller.person, request.purchase) };
   });
 }

@@ -1,11 +1,11 @@
-import { formatAmount, type RequestDetail, type ReviewView } from '@countersign/core';
-import { t } from '../../platform/messages';
+import type { RequestDetail, ReviewView } from '@countersign/core';
+import type { Translator } from '../../platform/messages';
 import { heading, quiet, strong, table, type Block, type Passage } from '../documents/typesetting/content';
 import { isolated } from '../documents/typesetting/direction';
 import { whoActed } from './labels';
 
-function outcomeOf({ status, reviewers, approval }: ReviewView): Passage {
-  const name = approval && isolated(whoActed({ actor: approval.by, onBehalfOf: approval.by.onBehalfOf }));
+function outcomeOf(t: Translator, { status, reviewers, approval }: ReviewView): Passage {
+  const name = approval && isolated(whoActed(t, { actor: approval.by, onBehalfOf: approval.by.onBehalfOf }));
   if (status === 'open')
     return [
       strong(t('dossier.reviews.waitsFor', { names: reviewers.map((reviewer) => isolated(reviewer.name)) })),
@@ -17,7 +17,7 @@ function outcomeOf({ status, reviewers, approval }: ReviewView): Passage {
   ];
 }
 
-export function reviews(request: RequestDetail): Block[] {
+export function reviews(t: Translator, request: RequestDetail): Block[] {
   if (request.reviews.length === 0) return [];
   return [
     heading(t('dossier.reviews.title')),
@@ -27,12 +27,12 @@ export function reviews(request: RequestDetail): Block[] {
         width: 28,
         cell: ({ ruleId, name }) => (ruleId ? name : t('dossier.reviews.ofOwner', { name: isolated(name) })),
       },
-      { title: t('dossier.summary.status'), width: 47, cell: outcomeOf },
+      { title: t('dossier.summary.status'), width: 47, cell: (each) => outcomeOf(t, each) },
       {
         title: t('dossier.reviews.amount'),
         width: 25,
         align: 'right',
-        cell: ({ approval }) => approval && formatAmount(approval.amount),
+        cell: ({ approval }) => approval && t.money(approval.amount),
       },
     ]),
   ];

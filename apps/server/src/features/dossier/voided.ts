@@ -1,5 +1,5 @@
 import type { RequestDetail } from '@countersign/core';
-import { t } from '../../platform/messages';
+import type { Translator } from '../../platform/messages';
 import { struck, warning } from '../documents/typesetting/content';
 import { isolated } from '../documents/typesetting/direction';
 import { whoActed } from './labels';
@@ -12,9 +12,9 @@ interface Voidable {
 export const unlessVoided = ({ voided }: Voidable, text: string) => (voided ? struck(text) : text);
 
 /** Nothing happens to a record after it is voided, so its last timeline entry holds the reason. */
-export function whyVoided({ timeline }: RequestDetail, { id, voided }: Voidable) {
+export function whyVoided(t: Translator, { timeline }: RequestDetail, { id, voided }: Voidable) {
   const entry = voided && timeline.findLast(({ itemId }) => itemId === id);
   return (
-    entry && warning(t('dossier.voidedBy', { name: isolated(whoActed(entry)), reason: isolated(entry.comment ?? '') }))
+    entry && warning(t('dossier.voidedBy', { name: isolated(whoActed(t, entry)), reason: isolated(entry.comment ?? '') }))
   );
 }

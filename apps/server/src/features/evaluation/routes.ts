@@ -3,6 +3,7 @@ import type { Caller } from '../../company/caller';
 import { IdempotencyHeader } from '../../company/idempotency';
 import { Refused } from '../../platform/http/refused';
 import type { Http } from '../../platform/http/server';
+import { translatorFor } from '../../platform/messages';
 import { actOnEach } from '../../purchases/actions/act-on-each';
 import { actionRouter, onRequest, version } from '../../purchases/actions/action-route';
 import { act } from '../../purchases/actions/run-action';
@@ -15,8 +16,9 @@ async function evaluateTogether(
   { requests, ...input }: core.EvaluationsInput,
   batchKey: string | undefined,
 ): Promise<core.EvaluationsResult> {
+const t = translatorFor(caller);
   if (!core.holds(caller.person, 'buyer')) throw new Refused(core.refuse('not_allowed'));
-  const { done, refused } = await actOnEach(requests, batchKey, async ({ requestId, ...body }, key) => {
+  const { done, refused } = await actOnEach(t, requests, batchKey, async ({ requestId, ...body }, key) => {
     const operation = `${requestId}/evaluations/${body.version}`;
     await act(services, caller, { requestId, key, operation, body, intent: () => ({ name: 'evaluate', input }) });
     return { requestId };

@@ -13,7 +13,7 @@ import { groupBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
 import { inTurns, ITEMS_PER_TURN } from '../../platform/event-loop-turns';
 import { readCursor, sequence, toPage } from '../../platform/http/paging';
-import { t } from '../../platform/messages';
+import { translatorFor } from '../../platform/messages';
 import { newestSeqs } from '../../purchases/listing/list-query';
 import { searchFor, textMatches, type Search } from '../../purchases/listing/search';
 import { readPurchases } from '../../purchases/store/load-many';
@@ -107,7 +107,7 @@ async function findOrders(db: Database, query: ExpectedDeliveryQuery): Promise<n
 
 export async function listExpectedDeliveries(
   db: Database,
-  { person, company }: Caller,
+  { person, company, language }: Caller,
   query: ExpectedDeliveryQuery,
 ): Promise<Page<ExpectedDelivery>> {
   const { items: seqs, nextCursor } = toPage(
@@ -126,6 +126,6 @@ export async function listExpectedDeliveries(
     .execute();
   const items: ExpectedDelivery[] = [];
   for await (const { load } of inTurns(await readPurchases(db, rows, company)))
-    items.push(expectedDelivery({ ...load(), actor: person, t }));
+    items.push(expectedDelivery({ ...load(), actor: person, t: translatorFor({ language }) }));
   return { items, nextCursor };
 }

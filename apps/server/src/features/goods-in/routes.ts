@@ -3,7 +3,7 @@ import type { Caller } from '../../company/caller';
 import { ById } from '../../platform/http/params';
 import { enforce, found } from '../../platform/http/refused';
 import type { Http } from '../../platform/http/server';
-import { t } from '../../platform/messages';
+import { translatorFor } from '../../platform/messages';
 import { actionRouter, CommentBody, onItem, onRequest, version } from '../../purchases/actions/action-route';
 import type { Services } from '../../purchases/services';
 import { loadForGoodsIn } from '../../purchases/store/load-purchase';
@@ -29,7 +29,7 @@ export function goodsInRoutes(app: Http, services: Services): void {
     async ({ caller, params }) => {
       enforce(checkGoodsIn(caller));
       const request = await loadForGoodsIn(db, caller, params.id);
-      return core.expectedDelivery({ ...found(core.isApproved(request.purchase) ? request : undefined), t });
+      return core.expectedDelivery({ ...found(core.isApproved(request.purchase) ? request : undefined), t: translatorFor(caller) });
     },
   );
 

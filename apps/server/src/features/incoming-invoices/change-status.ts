@@ -35,7 +35,7 @@ export function changeInvoice(
   const { db } = services;
   return writeAs(services, signedIn, async (caller) => {
     enforce(checkIsFinance(caller.person));
-    return viewOf(db, caller.company, await change(await lockInvoice(db, id), caller));
+    return viewOf(db, caller, await change(await lockInvoice(db, id), caller));
   });
 }
 

@@ -1,19 +1,13 @@
 import { readFile } from 'node:fs/promises';
 import { Readable } from 'node:stream';
-import {
-  checkMayRead,
-  INCOMING_INVOICE_ROLES,
-  isInScope,
-  scopeOf,
-  type Person,
-  type StoredFile,
-} from '@countersign/core';
+import { checkMayRead, INCOMING_INVOICE_ROLES, isInScope, scopeOf, type StoredFile } from '@countersign/core';
 import { create as attachmentNamed } from 'content-disposition';
 import type { FastifyReply } from 'fastify';
 import type { Caller } from '../../company/caller';
 import type { Database } from '../../platform/database/database';
 import { enforce } from '../../platform/http/refused';
 import { newId } from '../../platform/ids';
+import type { Reader } from '../../platform/messages';
 import type { Services } from '../../purchases/services';
 import { findFile } from '../../purchases/store/file-records';
 import { loadAudience } from '../../purchases/store/routings';
@@ -25,10 +19,10 @@ import { entriesOf, loadInvoice, type StoredInvoice } from './stored-invoices';
 const isXml = ({ mimeType }: StoredInvoice) => mimeType === 'application/xml';
 
 /** The file as it came, or a PDF of it if it is XML. */
-async function readableCopy({ fileStore, workers }: Services, invoice: StoredInvoice) {
+async function readableCopy({ fileStore, workers }: Services, invoice: StoredInvoice, reader: Reader) {
   const { name, mimeType, storagePath, addedAt } = invoice;
   const bytes = await readFile(fileStore.locate(storagePath));
-  if (isXml(invoice)) return readablePdf(workers, { name, bytes }, addedAt);
+  if (isXml(invoice)) return readablePdf(workers, { name, bytes }, addedAt, reader.language);
   return { filename: name, contentType: mimeType, content: bytes };
 }
 
@@ -45,9 +39,9 @@ export async function loadForDownload(db: Database, caller: Caller, id: string):
   return loadInvoice(db, id);
 }
 
-export async function sendReadable(services: Services, reply: FastifyReply, invoice: StoredInvoice): Promise<void> {
+export async function sendReadable(services: Services, reply: FastifyReply, reader: Reader, invoice: StoredInvoice): Promise<void> {
   if (!isXml(invoice)) return sendStoredFile(reply, services.fileStore, invoice);
-  const pdf = await inDocumentQueue(services, reply.request.call, (ownShare) => readableCopy(ownShare, invoice));
+  const pdf = await inDocumentQueue(services, reply.request.call, (ownShare) => readableCopy(ownShare, invoice, reader));
   await reply.type(pdf.contentType).header('content-disposition', attachmentNamed(pdf.filename)).send(pdf.content);
 }
 
@@ -57,12 +51,13 @@ export async function sendReadable(services: Services, reply: FastifyReply, invo
  */
 export async function withAttachableCopy<Result>(
   services: Services,
-  owner: Person,
+  { person: owner, company }: Caller,
   invoice: StoredInvoice,
   attach: (file: StoredFile) => Promise<Result>,
 ): Promise<Result> {
   const { db, fileStore, now } = services;
-  const { filename, contentType, content } = await readableCopy(services, invoice);
+  // Everyone who sees the request reads this one copy.
+  const { filename, contentType, content } = await readableCopy(services, invoice, company);
   const file: StoredFile = {
     ...(await fileStore.save(Readable.from([content]))),
     id: newId(),

@@ -18,7 +18,7 @@ import type { Row } from '../../platform/database/tables';
 import { inTurns } from '../../platform/event-loop-turns';
 import { found } from '../../platform/http/refused';
 import { newId } from '../../platform/ids';
-import { t } from '../../platform/messages';
+import { translatorFor, type Reader } from '../../platform/messages';
 import type { Services } from '../../purchases/services';
 import type { FileType, IncomingDocument, NamedFile, Reading } from '../invoice-reading/documents';
 import { readDocuments } from '../invoice-reading/read-documents';
@@ -27,7 +27,7 @@ import { viewOf, viewOfFile } from './view';
 
 type ReadDocument = Extract<IncomingDocument, Reading>;
 
-interface Options {
+interface Options extends Reader {
   company: CompanySnapshot;
   /** A person or an API key. Left out for the command line. */
   by?: Named;
@@ -44,8 +44,8 @@ const tidy = (text: string | null) =>
   shortened((text ?? '').replace(/[\p{Cc}\p{Bidi_Control}]/gu, '').trim(), LONGEST_TEXT);
 
 /** A download is saved under this name, so it leads into no other folder, and its extension fits its content. */
-function fileNameOf(given: string, { extension, mimeType }: FileType): string {
-  const name = tidy(given).replace(/[/\\]/g, '_') || t('incomingInvoice.unnamed');
+function fileNameOf(given: string, { extension, mimeType }: FileType, company: Reader): string {
+  const name = tidy(given).replace(/[/\\]/g, '_') || translatorFor(company)('incomingInvoice.unnamed');
   const stated = allowedExtension(name);
   const fits = stated ? FILE_TYPES[stated] === mimeType : name.toLowerCase().endsWith(`.${extension}`);
   return fits ? name : `${name}.${extension}`;
@@ -123,7 +123,7 @@ export class InvoiceIntake {
       ...reading,
       id: newId(),
       status: 'open',
-      name: fileNameOf(name, original),
+      name: fileNameOf(name, original, this.options.company),
       mimeType: original.mimeType,
       sizeBytes: original.bytes.length,
       sha256,
@@ -161,13 +161,14 @@ export class InvoiceIntake {
   }
 
   async result(): Promise<AddedInvoices> {
-    const { company, dryRun, readingsOnly } = this.options;
+    const { dryRun, readingsOnly } = this.options;
+    const t = translatorFor(this.options);
     const invoices = [...this.invoices.values()];
     const items: AddedInvoice[] = [];
     for await (const invoice of inTurns(invoices)) {
       const item: AddedInvoice = readingsOnly
         ? { ...viewOfFile(invoice), status: 'received' }
-        : await viewOf(this.services.db, company, invoice, { unsaved: dryRun ? invoices : [] });
+        : await viewOf(this.services.db, this.options, invoice, { unsaved: dryRun ? invoices : [] });
       items.push(dryRun ? { ...item, id: null } : item);
     }
     const problems = this.problems.map(({ name, problem }) => ({ name, message: t(problem) }));

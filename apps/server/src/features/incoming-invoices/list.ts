@@ -9,6 +9,7 @@ import {
   type IncomingOverview,
 } from '@countersign/core';
 import { sql } from 'kysely';
+import type { Caller } from '../../company/caller';
 import type { CompanySnapshot } from '../../company/snapshot';
 import type { Database } from '../../platform/database/database';
 import { containsWords } from '../../platform/database/dialects/dialect';
@@ -23,7 +24,7 @@ const MAX_IN_OVERVIEW = 2000;
 
 export async function listInvoices(
   db: Database,
-  company: CompanySnapshot,
+  caller: Caller,
   query: IncomingInvoiceQuery,
 ): Promise<CountedPage<IncomingInvoice>> {
   const { status, q, order = 'desc' } = query;
@@ -39,7 +40,7 @@ export async function listInvoices(
     .execute();
   const page = toPage(rows, query, ({ id }) => id, toStoredInvoice);
   const items = [];
-  for await (const invoice of inTurns(page.items)) items.push(await viewOf(db, company, invoice));
+  for await (const invoice of inTurns(page.items)) items.push(await viewOf(db, caller, invoice));
 
   const counting = matching.clearSelect().select(sql<number>`count(*)`.as('total'));
   return { ...page, items, ...(query.total && (await counting.executeTakeFirst())) };

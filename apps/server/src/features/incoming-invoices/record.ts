@@ -23,7 +23,7 @@ import type { Database } from '../../platform/database/database';
 import { only } from '../../platform/database/rows';
 import { inTurns } from '../../platform/event-loop-turns';
 import { enforce, Refused } from '../../platform/http/refused';
-import { msg, t } from '../../platform/messages';
+import { msg, translatorFor } from '../../platform/messages';
 import { act } from '../../purchases/actions/run-action';
 import type { RequestWithActor, Services } from '../../purchases/services';
 import { similarInvoices } from '../invoices/find-similar-invoices';
@@ -78,7 +78,7 @@ export async function recordIncoming(
   const { db } = services;
   const stored = await loadInvoice(db, id);
   const original = { id, name: stored.name, sha256: stored.sha256 };
-  return withAttachableCopy(services, caller.person, stored, (document) =>
+  return withAttachableCopy(services, caller, stored, (document) =>
     act(services, caller, {
       ...once,
       requestId,
@@ -115,6 +115,7 @@ async function recordIfReady(services: Services, caller: Caller, id: string, req
 
 /** Each is checked again just before its turn, against what the earlier ones have left of its order. */
 export async function recordReady(services: Services, caller: Caller, { invoices }: RecordReadyInput) {
+const t = translatorFor(caller);
   const result: RecordedReady = { recorded: [], refused: [] };
   for await (const { id, requestId } of inTurns(invoices)) {
     try {

@@ -57,7 +57,7 @@ export function incomingInvoiceRoutes(app: Http, services: Services): void {
       onRequest: readers,
       schema: { querystring: core.IncomingInvoiceQuery, response: { 200: core.countedPageOf(core.IncomingInvoice) } },
     },
-    ({ caller, query }) => listInvoices(db, caller.company, query),
+    ({ caller, query }) => listInvoices(db, caller, query),
   );
 
   app.get(
@@ -70,7 +70,7 @@ export function incomingInvoiceRoutes(app: Http, services: Services): void {
   );
 
   app.get('/incoming-invoices/:id', { onRequest: readers, schema: onOne }, async ({ caller, params }) =>
-    viewOf(db, caller.company, await loadWithAllLines(db, params.id)),
+    viewOf(db, caller, await loadWithAllLines(db, params.id)),
   );
 
   app.get('/incoming-invoices/:id/original', { schema: { params: ById } }, async ({ caller, params }, reply) =>
@@ -78,7 +78,7 @@ export function incomingInvoiceRoutes(app: Http, services: Services): void {
   );
 
   app.get('/incoming-invoices/:id/document', { schema: { params: ById } }, async ({ caller, params }, reply) =>
-    sendReadable(services, reply, await loadForDownload(db, caller, params.id)),
+    sendReadable(services, reply, caller, await loadForDownload(db, caller, params.id)),
   );
 
   app.post(

@@ -51,7 +51,7 @@ export async function startRequest(
   key?: string,
 ): Promise<IncomingInvoice> {
   const { db } = services;
-  return withAttachableCopy(services, signedIn.person, await loadInvoice(db, id), (document) =>
+  return withAttachableCopy(services, signedIn, await loadInvoice(db, id), (document) =>
     changeInvoice(services, signedIn, id, async (invoice, caller) => {
       if (await claimKey(db, caller, { key, operation: `${id}/start-request` }, id)) return invoice;
       const { company } = caller;

@@ -75,7 +75,7 @@ export async function addUpload(
   const orderNumber = requestId && (await approvedNumber(db, caller, requestId));
   const intake = new InvoiceIntake(
     { ...services, workers: forCall(services.workers, call) },
-    { company: caller.company, by: caller.person, dryRun, orderNumber, readingsOnly: isKey },
+    { company: caller.company, language: caller.language, by: caller.person, dryRun, orderNumber, readingsOnly: isKey },
   );
   await intake.add(file);
 

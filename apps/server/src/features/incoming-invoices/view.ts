@@ -7,9 +7,9 @@ import {
   toTimestamp,
   type IncomingInvoice,
 } from '@countersign/core';
-import type { CompanySnapshot } from '../../company/snapshot';
+import type { Caller } from '../../company/caller';
 import type { Database } from '../../platform/database/database';
-import { t } from '../../platform/messages';
+import { translatorFor } from '../../platform/messages';
 import { lookUpContext, suggestOrders, type Known } from './look-up';
 import { entriesOf, type StoredInvoice } from './stored-invoices';
 
@@ -46,10 +46,11 @@ const entryViews = (entries: Awaited<ReturnType<typeof entriesOf>>) =>
 /** An open invoice is matched and checked anew each time, since goods arrive and orders change. */
 export async function viewOf(
   db: Database,
-  company: CompanySnapshot,
+  caller: Pick<Caller, 'company' | 'language'>,
   invoice: StoredInvoice,
   known?: Known,
 ): Promise<IncomingInvoice> {
+const t = translatorFor(caller);
   const { status, addedBy, closedAt, closedBy, comment } = invoice;
   const view = { ...viewOfFile(invoice), status, addedBy };
   if (status !== 'open') {
@@ -58,7 +59,7 @@ export async function viewOf(
     return { ...view, requestId: entries[0]?.requestId ?? null, entries, closed };
   }
 
-  const context = await lookUpContext(db, company, invoice, known);
+  const context = await lookUpContext(db, caller.company, invoice, known);
   const { order, supplier, started } = context;
   const { values, findings } = checkIncomingInvoice(context);
   const amount = money(values.invoiceAmount ?? '0', recordingCurrency(context));

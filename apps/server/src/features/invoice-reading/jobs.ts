@@ -1,5 +1,6 @@
 import type { Instant } from '@countersign/core';
 import type { Message } from '@countersign/messages';
+import type { Reader } from '../../platform/messages';
 import type { Job } from '../../platform/workers/jobs';
 import { pdfJob } from '../documents/pdf-jobs';
 import type { FileType, Reading } from './documents';
@@ -27,8 +28,8 @@ export const readInvoiceFile: Job<unknown, Uint8Array, ReadResult> = {
 
 export const drawInvoiceXml = pdfJob(
   'drawInvoiceXml',
-  async ({ xml, madeAt }: { xml: Uint8Array; madeAt: Instant }) => {
+  async ({ xml, madeAt, ...reader }: { xml: Uint8Array; madeAt: Instant } & Reader) => {
     const { invoiceDocument } = await import('./drawing/invoice-document');
-    return invoiceDocument(xml, madeAt);
+    return invoiceDocument(xml, madeAt, reader);
   },
 );

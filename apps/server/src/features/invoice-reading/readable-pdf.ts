@@ -1,4 +1,5 @@
 import type { Instant } from '@countersign/core';
+import type { Language } from '@countersign/messages';
 import type { Workers } from '../../platform/workers/jobs';
 import type { PdfFile } from '../documents/pdf-jobs';
 import type { NamedFile } from './documents';
@@ -12,8 +13,9 @@ export async function readablePdf(
   workers: Workers<unknown>,
   { name, bytes }: NamedFile,
   madeAt: Instant,
+  language: Language,
 ): Promise<PdfFile> {
   // It is the supplier's document, so it does not get the company's logo.
-  const pdf = await workers.run(drawInvoiceXml, { source: { xml: bytes, madeAt }, logo: undefined });
+  const pdf = await workers.run(drawInvoiceXml, { source: { xml: bytes, madeAt, language }, logo: undefined });
   return { ...pdf, filename: `${name.replace(/\.(xml|pdf)$/i, '')}.pdf` };
 }

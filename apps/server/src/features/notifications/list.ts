@@ -2,7 +2,7 @@ import { toTimestamp, type Notification, type NotificationQuery, type Page } fro
 import type { Database } from '../../platform/database/database';
 import { prepared, type Given } from '../../platform/database/prepared';
 import { readCursor, sequence, toPage } from '../../platform/http/paging';
-import { t } from '../../platform/messages';
+import type { Translator } from '../../platform/messages';
 import { fromStoredWording } from './stored-wording';
 import { readUnreadCount } from './unread-counts';
 
@@ -26,7 +26,7 @@ const newestOf = prepared((query, { userId, before, readUpTo, unread, limit }: G
     .limit(limit),
 );
 
-export async function listNotifications(
+export async function listNotifications(t: Translator, 
   db: Database,
   userId: string,
   query: NotificationQuery,

@@ -1,9 +1,10 @@
 import { isMailed, needsTimeline, notificationsFor, type NewNotification, type Purchase } from '@countersign/core';
 import { announce } from '../../company/announcements';
+import type { CompanySnapshot } from '../../company/snapshot';
 import { bit } from '../../platform/database/tables';
 import { newId } from '../../platform/ids';
 import type { Mail } from '../../platform/mail/mail-types';
-import { t } from '../../platform/messages';
+import { translatorFor, type Translator } from '../../platform/messages';
 import type { Reaction, SavedChange, WriteServices } from '../../purchases/services';
 import { readTimeline } from '../../purchases/store/timeline';
 import { dailyReadersAmong } from './mail-choice';
@@ -16,22 +17,24 @@ function whyMailed({ person, kind, topic }: NewNotification, { requesterId }: Pu
 }
 
 /** Administrators answer a proposed supplier in the console. */
-function linkFor({ kind, topic }: NewNotification, { id }: Purchase, publicUrl: string): Mail['link'] {
+function linkFor(t: Translator, { kind, topic }: NewNotification, { id }: Purchase, publicUrl: string): Mail['link'] {
   return kind === 'action_needed' && topic === 'supplier_proposal'
     ? { label: t('notificationMail.openConsole'), url: `${publicUrl}/console/suppliers` }
     : { label: t('notificationMail.open'), url: `${publicUrl}/app/requests/${id}` };
 }
 
-function toMail(notification: NewNotification, purchase: Purchase, company: string, publicUrl: string): Mail {
+function toMail(notification: NewNotification, purchase: Purchase, company: CompanySnapshot, publicUrl: string): Mail {
   const { person } = notification;
+  const t = translatorFor(person, company);
   const title = t(notification.title);
   return {
     to: { name: person.name, email: person.email },
+    locale: t.locale,
     subject: t('notificationMail.subject', { title, number: purchase.number, request: purchase.title }),
-    sender: company,
+    sender: company.name,
     heading: title,
     paragraphs: t(notification.body).split('\n'),
-    link: linkFor(notification, purchase, publicUrl),
+    link: linkFor(t, notification, purchase, publicUrl),
     footnote: t(`notificationMail.footnote.${whyMailed(notification, purchase)}`),
   };
 }
@@ -63,7 +66,7 @@ async function storeAndMail(
   }));
   await storeNotifications(db, rows);
   db.afterCommit(() => {
-    for (const notification of atOnce) mailer?.send(toMail(notification, purchase, data.name, publicUrl));
+    for (const notification of atOnce) mailer?.send(toMail(notification, purchase, data, publicUrl));
   });
 }
 

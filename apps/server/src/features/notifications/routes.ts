@@ -1,6 +1,7 @@
 import { Notification, NotificationQuery, pageOf } from '@countersign/core';
 import { ById } from '../../platform/http/params';
 import type { Http } from '../../platform/http/server';
+import { translatorFor } from '../../platform/messages';
 import type { Services } from '../../purchases/services';
 import { listNotifications } from './list';
 import { markAllRead, markRead } from './unread-counts';
@@ -9,7 +10,7 @@ export function notificationRoutes(app: Http, { db }: Services): void {
   app.get(
     '/notifications',
     { schema: { querystring: NotificationQuery, response: { 200: pageOf(Notification) } } },
-    ({ caller, query }) => listNotifications(db, caller.person.id, query),
+    ({ caller, query }) => listNotifications(translatorFor(caller), db, caller.person.id, query),
   );
 
   app.post('/notifications/:id/read', { schema: { params: ById } }, async ({ caller, params }, reply) => {

@@ -12,7 +12,7 @@ import {
 import { newId } from '../../platform/ids';
 import type { Mail, MailOutcome } from '../../platform/mail/mail-types';
 import { LOST_MAIL } from '../../platform/mail/tracking';
-import { t } from '../../platform/messages';
+import { translatorFor } from '../../platform/messages';
 import { changeUnattended, commitChange } from '../../purchases/actions/transactions';
 import type { LoadedRequest, RequestWithActor, Services } from '../../purchases/services';
 import { readTimeline } from '../../purchases/store/timeline';
@@ -33,6 +33,7 @@ function cancelledLines(purchase: Purchase, lastSent?: PurchaseOrder) {
 function cancellationMail({ purchase, data, actor }: RequestWithActor, reason: string, lastSent?: PurchaseOrder): Mail {
   const { number, title } = purchase;
   const supplier = supplierOf(selectedOffer(purchase), data);
+  const t = translatorFor(supplier, data);
   const extent = lineProgress(purchase).every(({ receivedQty }) => receivedQty === '0') ? 'all' : 'rest';
   const cancelled = cancelledLines(purchase, lastSent).map((line) => {
     const about = { description: line.description, quantity: quantityOf(line) };
@@ -42,6 +43,7 @@ function cancellationMail({ purchase, data, actor }: RequestWithActor, reason: s
   });
   return {
     to: { name: supplier.name, email: supplier.email ?? '' },
+    locale: t.locale,
     replyTo: { name: actor.name, email: actor.email },
     subject: t(`orderMail.cancellation.${extent}.subject`, { number, company: data.name }),
     sender: data.name,

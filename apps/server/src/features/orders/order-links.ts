@@ -2,6 +2,7 @@ import { canAnswerOrder, HOUR, ownOrderAnswer, selectedOffer, supplierOf, type T
 import { sql } from 'kysely';
 import { currentSnapshot } from '../../company/snapshot';
 import type { Row } from '../../platform/database/tables';
+import type { Reader } from '../../platform/messages';
 import { digest, newSecret } from '../../platform/secrets';
 import type { LoadedRequest, WriteServices } from '../../purchases/services';
 import { loadPurchase } from '../../purchases/store/load-purchase';
@@ -9,7 +10,7 @@ import { readTimeline } from '../../purchases/store/timeline';
 import { readRevision, type OrderRevision } from './revisions';
 
 /** What a working link leads to. */
-export interface OrderLink extends LoadedRequest {
+export interface OrderLink extends LoadedRequest, Reader {
   token: string;
   stored: OrderRevision;
   ownAnswer: TimelineEntry | undefined;
@@ -50,10 +51,13 @@ export async function openOrderLink(services: WriteServices, token: string): Pro
   const { revision, ...row } = linked;
   const request = await loadPurchase(db, row, await currentSnapshot(services));
   const { seq, purchase, data } = request;
-  if (!canAnswerOrder(purchase, revision) || !supplierOf(selectedOffer(purchase), data).active) return undefined;
+  if (!canAnswerOrder(purchase, revision)) return undefined;
+  const supplier = supplierOf(selectedOffer(purchase), data);
+  if (!supplier.active) return undefined;
+  const language = supplier.language ?? data.language;
 
   const ownAnswer = ownOrderAnswer(purchase, revision, await readTimeline(db, seq));
-  return { ...request, token, stored: await readRevision(db, seq, revision), ownAnswer };
+  return { ...request, token, language, stored: await readRevision(db, seq, revision), ownAnswer };
 }
 
 /** A request never comes back to Delivery, so its links cannot work again. */

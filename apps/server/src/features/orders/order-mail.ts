@@ -1,6 +1,6 @@
 import { advanceLabel } from '@countersign/core';
 import type { Mail } from '../../platform/mail/mail-types';
-import { t } from '../../platform/messages';
+import type { Translator } from '../../platform/messages';
 import { changesOf } from './order-wording';
 import type { OrderRevision } from './revisions';
 
@@ -10,14 +10,15 @@ interface Envelope extends Pick<Mail, 'replyTo' | 'attachment'> {
   url: string | undefined;
 }
 
-export function orderMail(stored: OrderRevision, { email, url, replyTo, attachment }: Envelope): Mail {
+export function orderMail(t: Translator, stored: OrderRevision, { email, url, replyTo, attachment }: Envelope): Mail {
   const { order } = stored;
   const { number, title, revision, company, supplier, quoteReference } = order;
   const advance = advanceLabel({ ...order.total, advancePercent: order.advancePercent });
-  const changed = changesOf(stored);
+  const changed = changesOf(t, stored);
   const about = { number, company: company.name };
   return {
     to: { name: supplier.name, email },
+    locale: t.locale,
     replyTo,
     subject: changed ? t('orderMail.revised.subject', { ...about, revision }) : t('orderMail.subject', about),
     sender: company.name,

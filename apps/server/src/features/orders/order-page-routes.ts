@@ -11,9 +11,10 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import { loadLogo } from '../../company/logo';
 import { formProblems } from '../../platform/http/form-problems';
+import { translatorForCall } from '../../platform/http/language';
 import { found, Refused } from '../../platform/http/refused';
 import type { Http } from '../../platform/http/server';
-import { t } from '../../platform/messages';
+import { translatorFor } from '../../platform/messages';
 import { sendPage } from '../../platform/pages/page';
 import { admitPost, keepAddressSecret } from '../../platform/pages/secret-links';
 import { commitChange, writeOn } from '../../purchases/actions/transactions';
@@ -27,7 +28,7 @@ const PAGE = orderPath(':token');
 const schema = { params: z.object({ token: z.string() }) };
 
 const sendDeadLink = (reply: FastifyReply, unsent?: TypedOrderAnswer) =>
-  sendPage(reply, 404, deadOrderLinkPage(unsent));
+  sendPage(reply, 404, deadOrderLinkPage(translatorForCall(reply.request), unsent));
 
 function prefilled(link: OrderLink): TypedOrderAnswer {
   const { confirmedDeliveryOn } = answerTo(link);
@@ -52,6 +53,7 @@ async function answerPost(services: Services, token: string, request: FastifyReq
   const link = await openOrderLink(services, token);
   if (!link) return sendDeadLink(reply, posted);
 
+  const t = translatorFor(link);
   const { report, problem } = posted;
   const typed = report ? { ...prefilled(link), report, problem } : posted;
   if (!(await admitPost(services.db, 'orderPosts', link.purchase.id, services.now()))) {
@@ -62,7 +64,7 @@ async function answerPost(services: Services, token: string, request: FastifyReq
     await saveAnswer(services, link, readOrderAnswer(posted));
   } catch (failure) {
     if (failure instanceof Refused && failure.refusal.code === 'not_found') return sendDeadLink(reply, posted);
-    const { status, ...faults } = formProblems(failure);
+    const { status, ...faults } = formProblems(t, failure);
     return sendPage(reply, status, orderPage(link, { typed, ...faults }));
   }
   return reply.redirect(services.publicUrl + orderPath(token), 303);

@@ -1,14 +1,6 @@
 /** @jsxRuntime automatic @jsxImportSource preact */
-import {
-  formatAmount,
-  formatDay,
-  formatMoney,
-  priceTimesQuantity,
-  quantityOf,
-  type PurchaseOrder,
-  type TypedOrderAnswer,
-} from '@countersign/core';
-import { t } from '../../platform/messages';
+import { priceTimesQuantity, quantityOf, type PurchaseOrder, type TypedOrderAnswer } from '@countersign/core';
+import { translatorFor, type Translator } from '../../platform/messages';
 import { Field, NotSent, UnsentAnswer, type FormState } from '../../platform/pages/form';
 import { Page } from '../../platform/pages/page';
 import { PriceTable } from '../../platform/pages/price-table';
@@ -26,6 +18,7 @@ export function answerTo({ purchase: { order }, stored }: OrderLink) {
 }
 
 function SavedAnswer({ link }: { link: OrderLink }) {
+const t = translatorFor(link);
   const { confirmedDeliveryOn: deliveryOn, supplierProblem } = answerTo(link);
   if (!deliveryOn && !supplierProblem) return null;
   return (
@@ -38,11 +31,11 @@ function SavedAnswer({ link }: { link: OrderLink }) {
   );
 }
 
-function Terms({ order }: { order: PurchaseOrder }) {
+function Terms({ t, order }: { t: Translator; order: PurchaseOrder }) {
   const terms = [
-    { label: t('orderPdf.deliverBy'), value: formatDay(order.deliverBy) },
+    { label: t('orderPdf.deliverBy'), value: t.day(order.deliverBy) },
     { label: t('orderPdf.deliverTo'), value: order.deliverTo },
-    { label: t('orderPdf.paymentTerms'), value: paymentTermsOf(order).join('\n') },
+    { label: t('orderPdf.paymentTerms'), value: paymentTermsOf(t, order).join('\n') },
     { label: t('orderPdf.quotation'), value: order.quoteReference },
   ];
   return (
@@ -59,24 +52,25 @@ function Terms({ order }: { order: PurchaseOrder }) {
   );
 }
 
-function OrderedItems({ order }: { order: PurchaseOrder }) {
+function OrderedItems({ t, order }: { t: Translator; order: PurchaseOrder }) {
   const { currency } = order.total;
   const lines = numberedLines(order);
   const hasPrices = lines.some(({ unitPrice }) => unitPrice);
   const rows = lines.map(({ position, unitPrice, ...line }) => {
     const description = t('orderPage.item', { position, description: line.description });
-    const quantity = quantityOf(line);
+    const quantity = t(quantityOf(line));
     if (!unitPrice) return hasPrices ? { description, note: quantity, figure: '' } : { description, figure: quantity };
     const note = t('supplierForm.atPrice', { quantity, price: { amount: unitPrice, currency } });
-    return { description, note, figure: formatMoney(priceTimesQuantity({ ...line, unitPrice }, currency)) };
+    return { description, note, figure: t.money(priceTimesQuantity({ ...line, unitPrice }, currency)) };
   });
-  const sums = [...sumsOf(order), { label: t('supplierForm.total'), amount: formatAmount(order.total) }];
+  const sums = [...sumsOf(t, order), { label: t('supplierForm.total'), amount: t.money(order.total) }];
   return (
-    <PriceTable rows={rows} figures={t(hasPrices ? 'supplierForm.amount' : 'supplierForm.quantity')} sums={sums} />
+    <PriceTable t={t} rows={rows} figures={t(hasPrices ? 'supplierForm.amount' : 'supplierForm.quantity')} sums={sums} />
   );
 }
 
 function AnswerForms({ link, formState }: { link: OrderLink; formState: OrderFormState }) {
+const t = translatorFor(link);
   const action = orderPath(link.token);
   const { confirmedDeliveryOn } = answerTo(link);
   const about = (name: (typeof FIELDS)[number]) => ({
@@ -88,10 +82,10 @@ function AnswerForms({ link, formState }: { link: OrderLink; formState: OrderFor
   return (
     <section id="answer">
       <h2>{confirmedDeliveryOn ? t('orderPage.changeAnswer') : t('orderPage.confirm.title')}</h2>
-      <NotSent formState={formState} />
+      <NotSent t={t} formState={formState} />
       <form method="post" action={action}>
-        <Field {...about('deliveryOn')}>{(field) => <input {...field} type="date" min={link.data.today} />}</Field>
-        <Field {...about('comment')} optional>
+        <Field t={t} {...about('deliveryOn')}>{(field) => <input {...field} type="date" min={link.data.today} />}</Field>
+        <Field t={t} {...about('comment')} optional>
           {(field) => <textarea {...field} rows={2} />}
         </Field>
         <button>{confirmedDeliveryOn ? t('orderPage.confirm.again') : t('orderPage.confirm.submit')}</button>
@@ -99,7 +93,7 @@ function AnswerForms({ link, formState }: { link: OrderLink; formState: OrderFor
       <details open={formState.typed.report !== ''}>
         <summary>{t('orderPage.report.open')}</summary>
         <form method="post" action={action}>
-          <Field {...about('problem')}>{(field) => <textarea {...field} rows={3} />}</Field>
+          <Field t={t} {...about('problem')}>{(field) => <textarea {...field} rows={3} />}</Field>
           <button name="report" value="yes">
             {t('orderPage.report.submit')}
           </button>
@@ -110,12 +104,13 @@ function AnswerForms({ link, formState }: { link: OrderLink; formState: OrderFor
 }
 
 export function orderPage(link: OrderLink, formState: OrderFormState) {
+const t = translatorFor(link);
   const { order } = link.stored;
   const { number, revision, contact } = order;
-  const changed = changesOf(link.stored);
+  const changed = changesOf(t, link.stored);
   const refused = formState.problems ?? formState.formProblem;
   return (
-    <Page title={t('orderPdf.name')} brand={order.company.name} styles={SUPPLIER_STYLES}>
+    <Page t={t} title={t('orderPdf.name')} brand={order.company.name} styles={SUPPLIER_STYLES}>
       <p>
         {t.parts(
           'supplierForm.numberForSupplier',
@@ -132,10 +127,10 @@ export function orderPage(link: OrderLink, formState: OrderFormState) {
           ))}
         </section>
       )}
-      <Terms order={order} />
+      <Terms t={t} order={order} />
       <section>
         <h2>{order.title}</h2>
-        <OrderedItems order={order} />
+        <OrderedItems t={t} order={order} />
         <ul>
           <li>
             <a href={`${orderPath(link.token)}/document`}>{t('orderPage.download')}</a>
@@ -153,13 +148,13 @@ export function orderPage(link: OrderLink, formState: OrderFormState) {
 }
 
 /** A link that has ended and one that never existed get the same page. */
-export function deadOrderLinkPage(unsent?: TypedOrderAnswer) {
+export function deadOrderLinkPage(t: Translator, unsent?: TypedOrderAnswer) {
   return (
-    <Page title={t('orderPage.deadLink.title')} styles={SUPPLIER_STYLES}>
+    <Page t={t} title={t('orderPage.deadLink.title')} styles={SUPPLIER_STYLES}>
       <p>{t('orderPage.deadLink.why')}</p>
       <p>{t('orderPage.deadLink.advice')}</p>
       {unsent && (
-        <UnsentAnswer fields={FIELDS.map((name) => ({ label: t(`orderPage.label.${name}`), value: unsent[name] }))} />
+        <UnsentAnswer t={t} fields={FIELDS.map((name) => ({ label: t(`orderPage.label.${name}`), value: unsent[name] }))} />
       )}
     </Page>
   );

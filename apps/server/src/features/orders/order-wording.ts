@@ -1,12 +1,5 @@
-import {
-  advanceLabel,
-  formatMoney,
-  orderDifferences,
-  priceBreakdown,
-  pricedLines,
-  type PurchaseOrder,
-} from '@countersign/core';
-import { t } from '../../platform/messages';
+import { advanceLabel, orderDifferences, priceBreakdown, pricedLines, type PurchaseOrder } from '@countersign/core';
+import type { Translator } from '../../platform/messages';
 import { isolated } from '../documents/typesetting/direction';
 import type { OrderRevision } from './revisions';
 
@@ -17,18 +10,18 @@ export const numberedLines = ({ lines }: PurchaseOrder) =>
   lines.map((line, index) => ({ ...line, position: index + 1 })).filter(({ quantity }) => quantity !== '0');
 
 /** The rows between the lines and the total. */
-export function sumsOf(order: PurchaseOrder): { label: string; amount: string }[] {
+export function sumsOf(t: Translator, order: PurchaseOrder): { label: string; amount: string }[] {
   const priced = pricedLines(numberedLines(order));
   const rows = priced ? priceBreakdown(order.total, order.recoverableTax, priced) : [];
-  return rows.map(({ label, amount }) => ({ label: t(label), amount: formatMoney(amount) }));
+  return rows.map(({ label, amount }) => ({ label: t(label), amount: t.money(amount) }));
 }
 
-export function paymentTermsOf({ total, advancePercent, paymentTerms }: PurchaseOrder): string[] {
+export function paymentTermsOf(t: Translator, { total, advancePercent, paymentTerms }: PurchaseOrder): string[] {
   const advance = advanceLabel({ ...total, advancePercent });
   return [advance ? t('orderPdf.advance', { advance }) : '', paymentTerms].filter(Boolean);
 }
 
-export function changesOf({ order, replaced }: OrderRevision): { heading: string; changes: string[] } | undefined {
+export function changesOf(t: Translator, { order, replaced }: OrderRevision): { heading: string; changes: string[] } | undefined {
   if (!replaced) return undefined;
   const changes = Array.from(orderDifferences(replaced, order, isolated), (change) => t(change));
   return {

@@ -1,5 +1,6 @@
-import { canAnswerOrder, isOvertaken, mailingUnderWay, orderOf } from '@countersign/core';
+import { canAnswerOrder, isOvertaken, mailingUnderWay, orderOf, selectedOffer, supplierOf } from '@countersign/core';
 import { found } from '../../platform/http/refused';
+import { translatorFor } from '../../platform/messages';
 import type { RequestWithActor, Services } from '../../purchases/services';
 import { readTimeline } from '../../purchases/store/timeline';
 import { drawPdf } from '../documents/draw-pdf';
@@ -20,6 +21,7 @@ export async function mailOrder(
   const { seq, purchase, data, actor } = request;
   const { revision } = orderOf(purchase, data);
   const stored = await readRevision(db, seq, revision);
+  const t = translatorFor(supplierOf(selectedOffer(purchase), data), data);
   const mailing = found(mailingUnderWay(request, await readTimeline(db, seq)));
   const url = canAnswerOrder(purchase, revision)
     ? await issueOrderLink(services, { requestSeq: seq, revision, mailedTo: mailing.to })
@@ -28,7 +30,7 @@ export async function mailOrder(
   await mailSupplier(purchase, {
     async write() {
       const attachment = await drawPdf(services, orderDocument(stored, now()));
-      return orderMail(stored, {
+      return orderMail(t, stored, {
         email: mailing.to,
         url,
         replyTo: { name: actor.name, email: actor.email },

@@ -3,8 +3,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Purchase } from '@countersign/core';
 import type { Http } from '../../platform/http/server';
 import type { Mail, MailOutcome } from '../../platform/mail/mail-types';
-import { mailTracker } from '../../platform/mail/tracking';
-import { t } from '../../platform/messages';
+import { mailFailure, mailTracker } from '../../platform/mail/tracking';
+import { msg } from '../../platform/messages';
 import { mailHeartbeat, noteMailing } from '../../purchases/actions/mail-heartbeat';
 import type { Services } from '../../purchases/services';
 
@@ -34,7 +34,7 @@ export function supplierMailer(app: Http, services: Services): SupplierMailer {
 
   async function keepTrying(mail: Mail, { isStillWanted }: SupplierMail): Promise<MailOutcome> {
     const { mailer } = services;
-    if (!mailer) return { state: 'failed', reason: t('orderMail.noMailServer') };
+    if (!mailer) return mailFailure('failed', msg('orderMail.noMailServer'));
     const tryOnce = () => mailer.deliver(mail, { urgent: true, once: true });
     let outcome = await tryOnce();
     for (const pause of PAUSES_MS) {
@@ -52,7 +52,7 @@ export function supplierMailer(app: Http, services: Services): SupplierMailer {
       .then((written) => keepTrying(written, mail))
       .catch((err: unknown): MailOutcome => {
         services.log.error({ err }, `${number} could not be mailed`);
-        return { state: 'failed', reason: t('orderMail.serverError') };
+        return mailFailure('failed', msg('orderMail.serverError'));
       });
     lastUnderWay.set(id, sending);
     const outcome = await sending;

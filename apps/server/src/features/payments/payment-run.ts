@@ -14,7 +14,7 @@ import {
 } from '@countersign/core';
 import type { Caller } from '../../company/caller';
 import { enforce, Refused } from '../../platform/http/refused';
-import { t } from '../../platform/messages';
+import { translatorFor } from '../../platform/messages';
 import { act } from '../../purchases/actions/run-action';
 import { detailOf } from '../../purchases/actions/transactions';
 import type { Services } from '../../purchases/services';
@@ -57,6 +57,7 @@ async function describeRefusal(
   { requestId, invoiceIds }: RunPayment,
   refusal: Refusal,
 ) {
+const t = translatorFor(caller);
   const refused = { requestId, code: refusal.code, detail: t(refusal.message), alreadyPaid: [] };
   if (refusal.code !== 'stale_version' && refusal.code !== 'idempotency_key_reused') return refused;
 

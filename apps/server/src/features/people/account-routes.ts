@@ -38,14 +38,14 @@ async function activityOf(services: Services, holder: Caller): Promise<UserActiv
   return {
     sessions: sessions.length,
     lastActiveAt: sessions[0] ? toTimestamp(sessions[0].lastActiveAt) : null,
-    ...(await welcomeOf(services, person.id)),
+    ...(await welcomeOf(services, person.id, holder)),
     waiting: await workloadOf(db, holder),
   };
 }
 
 function asPerson({ approvalLimit, currency, ...user }: User): Person {
   enforce(checkAmount('approvalLimit', approvalLimit ?? '0', currency));
-  return { ...user, approvalLimit: approvalLimit === null ? null : money(approvalLimit, currency) };
+  return { ...user, language: null, approvalLimit: approvalLimit === null ? null : money(approvalLimit, currency) };
 }
 
 /** What administrators see of, and do to, someone's account besides editing it. */
@@ -58,19 +58,19 @@ export function accountRoutes(app: Http, services: Services): void {
   app.get(
     '/users/:id/activity',
     { schema: { params: ById, response: { 200: UserActivity } } },
-    async ({ caller, params }) =>
-      activityOf(services, { person: toPerson(await load(params.id)), company: caller.company }),
+    async ({ caller: { company, language }, params }) =>
+      activityOf(services, { person: toPerson(await load(params.id)), company, language }),
   );
 
   app.post(
     '/users/:id/preview',
     { schema: { params: ById, body: UserChange, response: { 200: SomeRequests } } },
-    async ({ caller: { person: actor, company }, params, body }) => {
+    async ({ caller: { person: actor, company, language }, params, body }) => {
       const stored = await load(params.id);
       enforce(checkVersion(stored, body));
       const [before, after] = [toPerson(stored), asPerson({ ...toUser(stored), ...body })];
       enforce(checkPersonChange({ ...company, actorId: actor.id, before, after }));
-      return strandedBy(db, { person: before, company }, after);
+      return strandedBy(db, { person: before, company, language }, after);
     },
   );
 

@@ -20,7 +20,7 @@ import { findUser, toPerson } from '../../company/people';
 import { bit } from '../../platform/database/tables';
 import { enforce, found, Refused } from '../../platform/http/refused';
 import { newId } from '../../platform/ids';
-import { msg, t } from '../../platform/messages';
+import { msg, translatorFor } from '../../platform/messages';
 import type { Administration } from '../administration/administer';
 
 export function toDelegationView(delegation: Delegation, schedule: DeputySchedule): DelegationView {
@@ -55,18 +55,20 @@ function audited({ id, from, to, startsOn, endsOn, lendsAuthority }: Delegation,
 function mailBoth({ services, actor, company }: Administration, delegation: Delegation, ended: boolean): void {
   const { from, to, startsOn, endsOn, lendsAuthority } = delegation;
   const params = { deputy: to.name, absent: from.name, startsOn, endsOn };
-  const heading = t(ended ? 'deputyMail.endedHeading' : 'deputyMail.heading', params);
+  const heading = msg(ended ? 'deputyMail.endedHeading' : 'deputyMail.heading', params);
   const sentence = ended
-    ? t('deputyMail.ended', params)
-    : t(lendsAuthority ? 'deputyMail.withLentAuthority' : 'deputyMail.withOwnAuthority', params);
-  for (const { name, email } of [from, to].filter(({ id }) => id !== actor?.id)) {
+    ? msg('deputyMail.ended', params)
+    : msg(lendsAuthority ? 'deputyMail.withLentAuthority' : 'deputyMail.withOwnAuthority', params);
+  for (const person of [from, to].filter(({ id }) => id !== actor?.id)) {
+ const t = translatorFor(person, company);
     services.db.afterCommit(() =>
       services.mailer?.send({
-        to: { name, email },
-        subject: heading,
+        to: { name: person.name, email: person.email },
+ locale: t.locale,
+        subject: t(heading),
         sender: company.name,
-        heading,
-        paragraphs: [sentence],
+        heading: t(heading),
+        paragraphs: [t(sentence)],
         link: { label: t('deputyMail.open'), url: `${services.publicUrl}/app/` },
         footnote: actor ? t('deputyMail.changedBy', { name: actor.name }) : t('deputyMail.changedOnServer'),
       }),

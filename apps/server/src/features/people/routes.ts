@@ -1,4 +1,4 @@
-import { countedPageOf, Me, User, UserChange, UserInput, UserQuery } from '@countersign/core';
+import { countedPageOf, LanguageChoice, Me, User, UserChange, UserInput, UserQuery } from '@countersign/core';
 import { IdempotencyHeader } from '../../company/idempotency';
 import { toMe } from '../../company/me';
 import { findUser, toUser, userSeenBy } from '../../company/people';
@@ -8,11 +8,16 @@ import type { Http } from '../../platform/http/server';
 import type { Services } from '../../purchases/services';
 import { addOnce } from '../administration/add-once';
 import { administer } from '../administration/administer';
+import { chooseLanguage } from './language';
 import { listUsers } from './list';
 import { changeUser, createUser } from './save';
 
 export function peopleRoutes(app: Http, services: Services): void {
   app.get('/me', { schema: { response: { 200: Me } } }, ({ caller }) => toMe(caller.user, caller.company));
+
+  app.put('/me/language', { schema: { body: LanguageChoice, response: { 200: Me } } }, ({ caller, body }) =>
+    chooseLanguage(services, caller.user.id, body),
+  );
 
   app.get(
     '/users',

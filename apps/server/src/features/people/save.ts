@@ -15,11 +15,11 @@ import {
   type UserChange,
   type UserInput,
 } from '@countersign/core';
-import { findUser, toUser } from '../../company/people';
+import { findUser, loadPerson, toUser } from '../../company/people';
 import { bit, type Row } from '../../platform/database/tables';
 import { enforce, found } from '../../platform/http/refused';
 import { newId } from '../../platform/ids';
-import { msg } from '../../platform/messages';
+import { msg, translatorFor } from '../../platform/messages';
 import { indexNewNames } from '../../purchases/listing/search-index';
 import { keepRoutedVisible } from '../../purchases/store/routings';
 import { queueOf } from '../../purchases/tasks/task-store';
@@ -34,9 +34,10 @@ import { endDelegationsOf } from './deputies';
 import { strandedByAll } from './workload';
 
 const limitOf = ({ approvalLimit, currency }: User) => (approvalLimit === null ? null : money(approvalLimit, currency));
-const personOf = (user: User): AccountHolder => ({ ...user, approvalLimit: limitOf(user) });
+const personOf = (user: User): AccountHolder => ({ ...user, approvalLimit: limitOf(user), language: null });
 
-function toRow(user: User): Row<'users'> {
+/** A person's language is their own to change. */
+function toRow(user: User): Omit<Row<'users'>, 'language'> {
   const { authSubject, email, phone, department, currency } = user;
   return {
     authSubject,
@@ -93,7 +94,7 @@ async function applyConsequences(administration: Administration, edits: readonly
     const rolesOrStatusChanged = before.active !== after.active || before.roles.join() !== after.roles.join();
     if (rolesOrStatusChanged && waiting.some((task) => task.queue === queue)) changed.people.push(before);
     const access = accessChange(before, after);
-    if (access) accessChanges.push(access);
+    if (access) accessChanges.push({ ...access, person: await loadPerson(db, after.id) });
   }
   await endDelegationsOf(
     administration,
@@ -124,7 +125,7 @@ async function save(administration: Administration, edits: readonly Edit<User>[]
   );
 }
 
-export const userEditor: OpenListEditor<User, UserInput> = ({ services: { db }, actor, company }) => {
+export const userEditor: OpenListEditor<User, UserInput> = ({ services: { db }, actor, company, language }) => {
   const byEmail = new Map<string, User>();
   const originalAdministrators = company.roleHolders.filter((holder) => holds(holder, 'admin'));
   const administrators = new Map(originalAdministrators.map((person) => [person.id, person]));
@@ -146,7 +147,7 @@ export const userEditor: OpenListEditor<User, UserInput> = ({ services: { db }, 
         if (!byEmail.has(row.email)) byEmail.set(row.email, toUser(row));
     },
     find: ({ email }) => byEmail.get(email) ?? null,
-    stranded: () => (mayStrand ? strandedByAll(db, company, reassigned) : undefined),
+    stranded: () => (mayStrand ? strandedByAll(translatorFor({ language }), db, company, reassigned) : undefined),
     propose(before, input) {
       const after = before ? { ...before, ...input, version: before.version + 1 } : newUser(input, company.currency);
       const badLimit = checkAmount('approvalLimit', after.approvalLimit ?? '0', after.currency);

@@ -10,7 +10,8 @@ import { enforce } from '../../platform/http/refused';
 import type { Http } from '../../platform/http/server';
 import type { Mail, Mailer, MailOutcome } from '../../platform/mail/mail-types';
 import { hasLapsed, LOST_MAIL, mailTracker, type TrackedMail } from '../../platform/mail/tracking';
-import { msg, t } from '../../platform/messages';
+import { msg, translatorFor, type Reader } from '../../platform/messages';
+import { mailFailureWording, readStoredReason, toStoredReason } from '../../platform/stored-messages';
 import type { Services } from '../../purchases/services';
 
 const FAILURES_NAMED = 5;
@@ -54,7 +55,8 @@ export async function countWelcomes(services: Services) {
   return { ...outstanding, ...underWay, failedAddresses: failed.map(({ email }) => email) };
 }
 
-export async function welcomeOf({ db, now }: Services, userId: string) {
+export async function welcomeOf({ db, now }: Services, userId: string, reader: Reader) {
+  const t = translatorFor(reader);
   const welcome = await db.query
     .selectFrom('welcomes')
     .select(['sentAt', 'problem', hasLapsed(now()).as('lost')])
@@ -62,7 +64,7 @@ export async function welcomeOf({ db, now }: Services, userId: string) {
     .executeTakeFirst();
   return {
     welcomedAt: welcome?.sentAt ? toTimestamp(welcome.sentAt) : null,
-    welcomeProblem: welcome?.lost ? LOST_MAIL.reason : (welcome?.problem ?? null),
+    welcomeProblem: welcome?.lost ? t(mailFailureWording(LOST_MAIL)) : readStoredReason(welcome?.problem ?? null, t),
   };
 }
 
@@ -84,12 +86,16 @@ function recordOutcome(services: Services, userId: string, outcome: MailOutcome)
   return writeWelcomes(services.db, () =>
     outcome.state === 'sent'
       ? markWelcomed(services, [userId])
-      : saveWelcomes(services.db, [userId], { mailingAt: null, problem: outcome.reason }),
+      : saveWelcomes(services.db, [userId], { mailingAt: null, problem: toStoredReason(mailFailureWording(outcome)) }),
   );
 }
 
-const welcomeMail = ({ name, email, roles }: Person, { person: sender, company }: Caller, publicUrl: string): Mail => ({
+function welcomeMail(person: Person, { person: sender, company }: Caller, publicUrl: string): Mail {
+ const { name, email, roles } = person;
+ const t = translatorFor(person, company);
+ return {
   to: { name, email },
+ locale: t.locale,
   subject: t('welcomeMail.subject', { company: company.name }),
   sender: company.name,
   heading: t('welcomeMail.heading', { name }),
@@ -100,7 +106,8 @@ const welcomeMail = ({ name, email, roles }: Person, { person: sender, company }
   ],
   link: { label: t('welcomeMail.open'), url: `${publicUrl}/app/` },
   footnote: t('welcomeMail.sentBy', { name: sender.name, email: sender.email }),
-});
+};
+}
 
 function welcomeMails(services: Services, mailer: Mailer, caller: Caller, people: Person[]): TrackedMail {
   const { db, now, publicUrl } = services;
@@ -129,7 +136,7 @@ export function welcomeSender(
   const track = mailTracker(app, mailer);
   return (caller, { to }) =>
     writeWelcomes(db, async () => {
-      const { problem } = await mailHealth(services);
+      const { problem } = await mailHealth(services, caller);
       if (problem && (!mailer || to === 'new'))
         enforce(
           refuse('invalid', {

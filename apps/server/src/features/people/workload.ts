@@ -21,7 +21,7 @@ import { groupBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
 import type { Row } from '../../platform/database/tables';
 import { batchesOf, inTurns } from '../../platform/event-loop-turns';
-import { t } from '../../platform/messages';
+import { translatorFor, type Translator } from '../../platform/messages';
 import { assignQuickly, enoughFor } from '../../purchases/tasks/quick-assignment';
 import { toTask } from '../../purchases/tasks/task-store';
 import { tasksWaitingFor } from '../../purchases/tasks/work-queues';
@@ -111,7 +111,7 @@ function stuckLater(request: WaitingRequest, before: CompanyData, after: Company
 /** Today's absences may be over by the time that a future task comes up. */
 const withEveryoneAtWork = (company: CompanyData): CompanyData => ({ ...company, delegations: [] });
 
-async function strandedAmong(
+async function strandedAmong(t: Translator, 
   db: Database,
   company: CompanyData,
   seqs: number[],
@@ -159,14 +159,15 @@ function hasPeers(person: Person, { roleHolders }: CompanyData): boolean {
 /** The requests that would be stuck, at once or at a later stage, if the person became `changed`. */
 export async function strandedBy(db: Database, holder: Caller, changed: Person): Promise<SomeRequests> {
   const { person, company } = holder;
+  const t = translatorFor(holder);
   return hasPeers(person, company)
-    ? strandedAmong(db, company, await waitingFor(db, holder), [changed])
-    : strandedByAll(db, company, [changed]);
+    ? strandedAmong(t, db, company, await waitingFor(db, holder), [changed])
+    : strandedByAll(t, db, company, [changed]);
 }
 
 /** The same for changes that are made together, so that one person can take over from another. */
-export async function strandedByAll(db: Database, company: CompanyData, changed: Person[]): Promise<SomeRequests> {
+export async function strandedByAll(t: Translator, db: Database, company: CompanyData, changed: Person[]): Promise<SomeRequests> {
   const open = await db.query.selectFrom('tasks').select('requestSeq').distinct().orderBy('requestSeq').execute();
   const seqs = open.map(({ requestSeq }) => requestSeq);
-  return strandedAmong(db, company, seqs, changed);
+  return strandedAmong(t, db, company, seqs, changed);
 }

@@ -1,7 +1,7 @@
-import { formatDay, type ReminderLine, type ReminderSection } from '@countersign/core';
+import type { ReminderLine, ReminderSection } from '@countersign/core';
 import type { Caller } from '../../company/caller';
 import type { Mail } from '../../platform/mail/mail-types';
-import { t } from '../../platform/messages';
+import { translatorFor, type Translator } from '../../platform/messages';
 
 const WAITING = 'requests?waiting=true';
 const MOST_IN_SUBJECT = 3;
@@ -26,7 +26,7 @@ const FULL_LISTS: Record<Exclude<ReminderSection['topic'], 'incoming' | 'proposa
   stalled: 'requests?status=pending',
 };
 
-function subjectOf(sections: ReminderSection[]): string {
+function subjectOf(t: Translator, sections: ReminderSection[]): string {
   const counts = sections
     .slice(0, MOST_IN_SUBJECT)
     .map(({ topic, lines, more }) => t(`dailyMail.count.${topic}`, { count: lines.length + more }));
@@ -34,6 +34,7 @@ function subjectOf(sections: ReminderSection[]): string {
 }
 
 export function dailyMail({ person, company }: Caller, sections: ReminderSection[], publicUrl: string): Mail {
+  const t = translatorFor(person, company);
   const app = `${publicUrl}/app/`;
   const incoming = `${publicUrl}/console/incoming-invoices`;
   const proposal = `${publicUrl}/console/suppliers`;
@@ -58,10 +59,11 @@ export function dailyMail({ person, company }: Caller, sections: ReminderSection
 
   return {
     to: { name: person.name, email: person.email },
-    subject: subjectOf(sections),
+    locale: t.locale,
+    subject: subjectOf(t, sections),
     sender: company.name,
     heading: t('dailyMail.heading'),
-    paragraphs: [formatDay(company.today)],
+    paragraphs: [t.day(company.today)],
     sections: sections.map(listed),
     link: { label: t('dailyMail.open'), url: app },
     footnote: t('dailyMail.footnote'),

@@ -56,7 +56,7 @@ async function draftMails(
   const drafts: MailDraft[] = [];
   const withOnlyOutdated: string[] = [];
   for await (const user of inTurns(users.filter(({ active }) => active))) {
-    const reader = { person: toPerson(user), company };
+    const reader = { person: toPerson(user), company, language: user.language ?? company.language };
     // What happens during an absence is kept for the first mail after it.
     const coversNotifications = notified.has(user.id) && !isAway(reader.person, company);
     const notifications = coversNotifications ? await unmailedNotifications(db, reader, lastSeq) : [];

@@ -1,5 +1,5 @@
 import { actorLabel, type ListedRenewal } from '@countersign/core';
-import { msg, t } from '../../platform/messages';
+import { msg } from '../../platform/messages';
 import type { Column } from '../spreadsheets/send-table';
 
 export const RENEWAL_COLUMNS: Column<ListedRenewal>[] = [
@@ -12,7 +12,7 @@ export const RENEWAL_COLUMNS: Column<ListedRenewal>[] = [
   {
     header: msg('reportExport.column.whoDecides'),
     width: 32,
-    value: ({ people }) => people.map((person) => t(actorLabel(person))).join(', '),
+    value: ({ people }, t) => people.map((person) => t(actorLabel(person))).join(', '),
   },
   { header: msg('reportExport.column.total'), type: 'number', value: ({ total }) => total.amount },
   { header: msg('reportExport.column.currency'), width: 10, value: ({ total }) => total.currency },

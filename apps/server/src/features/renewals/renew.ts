@@ -5,7 +5,7 @@ import { COMPANY_LOCK } from '../../company/snapshot';
 import { newId } from '../../platform/ids';
 import { saveNewRequest } from '../../purchases/actions/save-new-request';
 import { commitChange, detailOf, openForChange, writeAs } from '../../purchases/actions/transactions';
-import type { Services } from '../../purchases/services';
+import { actingAs, type Services } from '../../purchases/services';
 import { claimFiles } from '../../purchases/store/file-records';
 import { loadVisible } from '../../purchases/store/load-purchase';
 
@@ -35,7 +35,7 @@ export function renewRequest(
       renewalOf: { id: requestId, number },
     });
     await commitChange(services, old, perform(old, { name: 'renew', input: renewal.purchase, version }));
-    return detailOf(services, { ...renewal, actor: caller.person });
+    return detailOf(services, { ...renewal, ...actingAs(caller) });
   }
   // It writes to two requests, so it runs alone.
   return db.write(() => db.lock(COMPANY_LOCK).then(() => writeAs(services, signedIn, work)));

@@ -4,7 +4,7 @@ import type { Caller } from '../../company/caller';
 import { toPerson } from '../../company/people';
 import { groupBy, sumBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
-import { t } from '../../platform/messages';
+import { translatorFor } from '../../platform/messages';
 import { assignQuickly, enoughFor } from '../../purchases/tasks/quick-assignment';
 import { isDueOn } from '../../purchases/tasks/reassigned-tasks';
 import { toTask } from '../../purchases/tasks/task-store';
@@ -46,6 +46,7 @@ async function doubtfulQueues(db: Database, company: CompanyData): Promise<strin
 }
 
 async function stuckRequests(db: Database, caller: Caller): Promise<AttentionReport['stuck']> {
+const t = translatorFor(caller);
   const { company } = caller;
   const queues = await doubtfulQueues(db, company);
   if (queues.length === 0) return [];

@@ -1,6 +1,6 @@
 import * as core from '@countersign/core';
 import type { Message } from '@countersign/messages';
-import { msg, t } from '../../platform/messages';
+import { msg, type Translator } from '../../platform/messages';
 import type { Column } from '../spreadsheets/send-table';
 import type { BookedInvoice, BookedPayment } from './accounting-export';
 
@@ -63,7 +63,7 @@ export const waiting: Columns<core.WaitingRequest> = [
   ...whichRequest,
   text(
     msg('reportExport.column.whoHasIt'),
-    ({ waitingFor }) => waitingFor.stuck ?? waitingFor.people.map((actor) => t(core.actorLabel(actor))).join(', '),
+    ({ waitingFor }, t) => waitingFor.stuck ?? waitingFor.people.map((actor) => t(core.actorLabel(actor))).join(', '),
     40,
   ),
   number(msg('reportExport.column.daysWaiting'), (row) => row.daysWaiting),
@@ -83,14 +83,14 @@ export const budgets = (currency: string): Columns<ItemOf<core.BudgetReport>> =>
   number(msg('reportExport.inCurrency.committed', { currency }), (row) => row.committed),
   number(msg('reportExport.inCurrency.left', { currency }), (row) => row.left),
   number(msg('reportExport.inCurrency.pending', { currency }), (row) => row.pending),
-  text(msg('reportExport.column.withNoExchangeRate'), ({ unrated }) =>
+  text(msg('reportExport.column.withNoExchangeRate'), ({ unrated }, t) =>
     unrated.map((use) => t('reportExport.unratedUse', use)).join('; '),
   ),
   number(msg('reportExport.inCurrency.unusedWhenDeactivated', { currency }), (row) => row.withdrawn),
 ];
 
 /** A last row for each amount that the sums leave out, with nothing in the columns that get added up. */
-export const withUnrated = <Item>({ items, unrated }: { items: Item[]; unrated: core.Amount[] }) => [
+export const withUnrated = <Item>(t: Translator, { items, unrated }: { items: Item[]; unrated: core.Amount[] }) => [
   ...items,
   ...unrated.map(({ amount, currency }) => ({ name: t('reportExport.notCounted', { amount, currency }) })),
 ];
@@ -124,12 +124,12 @@ export const openInvoices: Columns<core.OpenInvoice> = [
   number(msg('reportExport.column.amount'), (row) => row.amount.amount),
   number(msg('reportExport.column.outstanding'), (row) => row.outstanding.amount),
   text(msg('reportExport.column.currency'), (row) => row.amount.currency, 10),
-  text(msg('reportExport.column.held'), (row) => t(row.held ? 'sheetCell.yes' : 'sheetCell.no'), 8),
+  text(msg('reportExport.column.held'), (row, t) => t(row.held ? 'sheetCell.yes' : 'sheetCell.no'), 8),
   text(msg('reportExport.column.request'), (row) => row.request.number, 16),
   text(msg('reportExport.column.title'), (row) => row.request.title, 40),
   date(msg('reportExport.column.invoiceDate'), (row) => row.issuedOn),
   text(msg('reportExport.column.holdReason'), (row) => (row.dispute ?? row.supplierDispute)?.reason, 40),
-  text(msg('reportExport.column.directDebit'), (row) => t(row.directDebit ? 'sheetCell.yes' : 'sheetCell.no'), 12),
+  text(msg('reportExport.column.directDebit'), (row, t) => t(row.directDebit ? 'sheetCell.yes' : 'sheetCell.no'), 12),
   number(msg('reportExport.column.discount'), (row) => row.discount?.amount.amount),
   date(msg('reportExport.column.discountUntil'), (row) => row.discount?.until),
 ];
@@ -154,7 +154,7 @@ export const invoices = (currency: string): Columns<BookedInvoice> => [
   number(msg('reportExport.column.amount'), (row) => row.amount),
   ...whichPurchase(currency),
   date(msg('reportExport.column.invoiceDate'), (row) => row.issuedOn),
-  text(msg('reportExport.column.kind'), (row) => t(`reportExport.document.${row.kind}`), 14),
+  text(msg('reportExport.column.kind'), (row, t) => t(`reportExport.document.${row.kind}`), 14),
 ];
 
 export const payments = (currency: string): Columns<BookedPayment> => [

@@ -1,6 +1,7 @@
 import * as core from '@countersign/core';
 import * as z from 'zod';
 import type { Http } from '../../platform/http/server';
+import { translatorFor } from '../../platform/messages';
 import { forCall } from '../../platform/workers/for-call';
 import type { Workers } from '../../platform/workers/jobs';
 import type { JobContext, Services } from '../../purchases/services';
@@ -55,7 +56,7 @@ export function exportRoutes(app: Http, services: Services): void {
     return {
       name: named('spend', report.from, report.to),
       columns: columns.spend(asked.company.currency, asked.query.by ?? 'month'),
-      rows: columns.withUnrated(report),
+      rows: columns.withUnrated(translatorFor(asked), report),
     };
   });
 
@@ -64,7 +65,7 @@ export function exportRoutes(app: Http, services: Services): void {
     return {
       name: named('savings', report.from, report.to),
       columns: columns.savings(asked.company.currency, asked.query.by ?? 'month'),
-      rows: columns.withUnrated(report),
+      rows: columns.withUnrated(translatorFor(asked), report),
     };
   });
 

@@ -2,7 +2,7 @@ import { refuse, reminderNotifications, sendsReminders, waitingFor, type Reminde
 import { verbatim } from '@countersign/messages';
 import type { Caller } from '../../company/caller';
 import { enforce } from '../../platform/http/refused';
-import { msg, t } from '../../platform/messages';
+import { msg, translatorFor } from '../../platform/messages';
 import { openForChange, writeAs } from '../../purchases/actions/transactions';
 import type { Services } from '../../purchases/services';
 import { sendNotifications } from '../notifications/notify';
@@ -11,6 +11,7 @@ import { wasJustReminded } from './waiting';
 export function remind(services: Services, asked: Caller, requestId: string): Promise<Reminded> {
   const { db } = services;
   return writeAs(services, asked, async (caller) => {
+const t = translatorFor(caller);
     if (!sendsReminders(caller.person)) enforce(refuse('not_allowed'));
     const request = await openForChange(db, caller, requestId);
     const { seq, purchase, data } = request;

@@ -9,8 +9,8 @@ export interface Asked<Query> extends Caller {
   query: Query;
 }
 
-export function asking<Query>({ person, company }: Caller, query: Query): Asked<Query> {
-  return { person, company, query };
+export function asking<Query>({ person, company, language }: Caller, query: Query): Asked<Query> {
+  return { person, company, language, query };
 }
 
 /** One page of a sorted list. */

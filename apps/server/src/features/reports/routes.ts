@@ -88,7 +88,7 @@ export function reportRoutes(app: Http, services: Services): void {
 
   app.get('/reports/attention', { schema: { response: { 200: core.AttentionReport } } }, async ({ call, caller }) => ({
     ...(await workFor(call).run(REPORT_JOBS.attentionReport, asking(caller, {}))),
-    mailProblem: core.readsEverything(caller.person) ? (await mailHealth(services)).problem : null,
+    mailProblem: core.readsEverything(caller.person) ? (await mailHealth(services, caller)).problem : null,
   }));
 
   app.get('/reports/requests', answering(core.PagedRequests, core.RequestsReport), ({ call, caller, query }) =>

@@ -1,7 +1,7 @@
 import { DAY, isFreshReminder, sendsReminders, waitingFor, type WaitingRequest } from '@countersign/core';
 import type { Caller } from '../../company/caller';
 import type { Database } from '../../platform/database/database';
-import { t } from '../../platform/messages';
+import { translatorFor } from '../../platform/messages';
 import { isVisibleTo } from '../../purchases/listing/visibility-sql';
 import { loadPurchase, seesOnlyAsAuditor } from '../../purchases/store/load-purchase';
 import { isDueOn } from '../../purchases/tasks/reassigned-tasks';
@@ -39,6 +39,7 @@ export async function wasJustReminded(db: Database, seq: number, since: string |
 }
 
 export async function describeWaiting(db: Database, asked: Asked<number[]>): Promise<WaitingRequest[]> {
+const t = translatorFor(asked);
   const { now } = asked.company;
   const items = [];
   for (const [seq, request] of await describeRequests(db, asked)) {

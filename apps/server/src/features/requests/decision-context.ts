@@ -14,7 +14,7 @@ import {
   type Offer,
 } from '@countersign/core';
 import type { Database } from '../../platform/database/database';
-import { t } from '../../platform/messages';
+import { translatorFor } from '../../platform/messages';
 import type { RequestWithActor } from '../../purchases/services';
 import { loadAudience } from '../../purchases/store/routings';
 import { readTimeline } from '../../purchases/store/timeline';
@@ -71,7 +71,7 @@ export async function decisionContext(db: Database, request: RequestWithActor): 
   );
   const hideLinks = linkHider(db, request);
   const assessWith = (offer: Offer | undefined) =>
-    hideLinks(assess(request, { timeline, comparison, budget, duplicate, relatedOrders }, offer, t));
+    hideLinks(assess(request, { timeline, comparison, budget, duplicate, relatedOrders }, offer, translatorFor(request)));
 
   const current = await assessWith(underDecision);
   const ifSelected = new Map<string, Assessment>();

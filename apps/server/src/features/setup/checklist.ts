@@ -1,7 +1,7 @@
 import { caseless, checkMayRead, CompanySummary, unstaffedRoles } from '@countersign/core';
 import { sql } from 'kysely';
+import type { Caller } from '../../company/caller';
 import { mailHealth } from '../../company/mail-health';
-import type { CompanySnapshot } from '../../company/snapshot';
 import type { Database } from '../../platform/database/database';
 import { enforce } from '../../platform/http/refused';
 import type { Http } from '../../platform/http/server';
@@ -29,11 +29,12 @@ async function wordsInUse(db: Database, table: 'users' | 'suppliers', column: 'd
   return [...spellings.values()].sort((one, other) => one.localeCompare(other));
 }
 
-async function summarise(services: Services, company: CompanySnapshot): Promise<CompanySummary> {
+async function summarise(services: Services, caller: Caller): Promise<CompanySummary> {
+  const { company } = caller;
   const { roleHolders, reviewRules, categories, ownerIds } = company;
   const { db, publicUrl } = services;
   return {
-    mail: await mailHealth(services),
+    mail: await mailHealth(services, caller),
     users: { ...(await count(db, 'users')), ...(await countWelcomes(services)) },
     suppliers: await count(db, 'suppliers'),
     costCentres: await count(db, 'costCentres'),
@@ -50,6 +51,6 @@ async function summarise(services: Services, company: CompanySnapshot): Promise<
 export function checklistRoute(app: Http, services: Services): void {
   app.get('/company/summary', { schema: { response: { 200: CompanySummary } } }, ({ caller }) => {
     enforce(checkMayRead(caller.person, ['admin']));
-    return summarise(services, caller.company);
+    return summarise(services, caller);
   });
 }

@@ -9,7 +9,7 @@ import { createUser } from '../people/save';
 /** Creates the company and gives its first administrator, or nothing if there already is a company. */
 export function createCompany(services: Services, input: SetupInput): Promise<User | undefined> {
   const { db, now } = services;
-  const { company: name, currency, timeZone } = input;
+  const { company: name, currency, timeZone, language = 'en' } = input;
   return db.write(async () => {
     await db.lock(COMPANY_LOCK);
     if (await companyName(db)) return undefined;
@@ -21,6 +21,7 @@ export function createCompany(services: Services, input: SetupInput): Promise<Us
       logoId: null,
       currency,
       timeZone,
+      language,
       invoiceTolerancePercent: '5',
       financialYearStartMonth: 1,
       secondApprovalAbove: null,

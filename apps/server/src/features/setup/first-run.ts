@@ -2,9 +2,10 @@ import { FirstRunInput, HOUR, Me, refuse } from '@countersign/core';
 import { toMe } from '../../company/me';
 import { findUser } from '../../company/people';
 import { companyName, currentSnapshot } from '../../company/snapshot';
+import { answerLanguage } from '../../platform/http/language';
 import { found, Refused } from '../../platform/http/refused';
 import type { Http } from '../../platform/http/server';
-import { msg, t } from '../../platform/messages';
+import { msg, translatorFor, type Reader } from '../../platform/messages';
 import { digest, newSecret } from '../../platform/secrets';
 import type { Services } from '../../purchases/services';
 import { markWelcomed } from '../people/welcome-mail';
@@ -31,7 +32,7 @@ export async function issueSetupLink({ db, now, publicUrl }: Services): Promise<
 }
 
 /** The link shows that its holder can read the server's terminal, so they are signed in without a mailed code. */
-function setUp(services: Services, { secret, ...input }: FirstRunInput) {
+function setUp(services: Services, { secret, ...input }: FirstRunInput & Reader) {
   const { db, now } = services;
   return db.write(async () => {
     const link = await db.query
@@ -49,7 +50,7 @@ function setUp(services: Services, { secret, ...input }: FirstRunInput) {
     await markWelcomed(services, [userId]);
     const { token } = await openSession(services, {
       userId,
-      deviceName: t('companySetup.deviceName'),
+      deviceName: translatorFor(input)('companySetup.deviceName'),
       platform: 'web',
       inBrowser: 1,
     });
@@ -60,9 +61,10 @@ function setUp(services: Services, { secret, ...input }: FirstRunInput) {
 export function firstRunRoute(app: Http, services: Services): void {
   const cookie = sessionCookie(services.publicUrl);
 
-  app.post('/setup', { schema: { body: FirstRunInput, response: { 200: Me } } }, async ({ body, ip, log }, reply) => {
+  app.post('/setup', { schema: { body: FirstRunInput, response: { 200: Me } } }, async (request, reply) => {
+    const { body, ip, log } = request;
     if (await companyName(services.db)) throw new Refused(ALREADY_SET_UP);
-    const { userId, token } = await setUp(services, body);
+    const { userId, token } = await setUp(services, { ...body, language: body.language ?? answerLanguage(request) });
     log.info({ ip, userId }, 'Set the company up, and signed in');
     void reply.setCookie(cookie.name, token, cookie.options);
     return toMe(found(await findUser(services.db, 'id', userId)), await currentSnapshot(services));

@@ -3,6 +3,7 @@ import type { Message } from '@countersign/messages';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { toPerson } from '../../company/people';
 import { snapshotAt } from '../../company/snapshot';
+import { answerLanguage } from '../../platform/http/language';
 import { Refused } from '../../platform/http/refused';
 import type { Http } from '../../platform/http/server';
 import { msg } from '../../platform/messages';
@@ -25,7 +26,7 @@ async function keyCaller(services: Services, request: FastifyRequest, reply: Fas
 
   await noteUse(services, key);
   await admitKey(services.db, request, key.purpose);
-  return new KeyCaller(key, await snapshotAt(services, key.revision));
+  return new KeyCaller(key, await snapshotAt(services, key.revision), answerLanguage(request));
 }
 
 async function sessionCaller(services: Services, request: FastifyRequest, token: string, { inCookie = false } = {}) {
@@ -40,7 +41,10 @@ async function sessionCaller(services: Services, request: FastifyRequest, token:
 
   await noteActivity(services, session.sessionId, session.lastActiveAt);
   const company = await snapshotAt(services, session.revision);
-  return { person: toPerson(session), company, user: session, sessionId: session.sessionId, token };
+  // A browser that follows a link to a download names its own language, and not the one on screen.
+  const chosen = inCookie && !headers[SAME_SITE_HEADER] ? session.language : null;
+  const language = chosen ?? answerLanguage(request);
+  return { person: toPerson(session), company, language, user: session, sessionId: session.sessionId, token };
 }
 
 /** Lets in people with a session, and API keys on the routes that are open to them. */

@@ -1,10 +1,11 @@
-import { refuse, SignInMethods, SignInMethodsChange, type Person } from '@countersign/core';
+import { refuse, SignInMethods, SignInMethodsChange } from '@countersign/core';
 import { administratorsOnly } from '../../company/administrators-only';
+import type { Caller } from '../../company/caller';
 import { loadPerson } from '../../company/people';
 import { ById } from '../../platform/http/params';
 import { enforce, Refused } from '../../platform/http/refused';
 import type { Http } from '../../platform/http/server';
-import { msg, t } from '../../platform/messages';
+import { msg, translatorFor } from '../../platform/messages';
 import type { Services } from '../../purchases/services';
 import { administer, type Administration } from '../administration/administer';
 import { codesAreOn, switchCodesOff, switchCodesOn } from './code-switch';
@@ -15,16 +16,17 @@ import { CALLBACK_PATH } from './provider-proofs';
 import { sendText } from './send-code';
 import { endSessions } from './sessions';
 
-async function methodsSeenBy(services: Services, viewer: Person): Promise<SignInMethods> {
+async function methodsSeenBy(services: Services, caller: Caller): Promise<SignInMethods> {
+const t = translatorFor(caller);
   const { db, oidc, publicUrl } = services;
   return {
     codeSignIn: await codesAreOn(services),
-    sms: await healthOf(services, 'sms'),
+    sms: await healthOf(t, services, 'sms'),
     provider: {
-      ...(await healthOf(services, 'provider')),
+      ...(await healthOf(t, services, 'provider')),
       issuer: oidc?.issuer ?? null,
       redirectUri: publicUrl + CALLBACK_PATH,
-      worksForMe: oidc ? await isLinked(db, oidc.issuer, viewer.id) : false,
+      worksForMe: oidc ? await isLinked(db, oidc.issuer, caller.person.id) : false,
       contested: oidc ? await contestedLinks(db, oidc.issuer) : [],
     },
   };
@@ -39,7 +41,7 @@ async function unlink({ services: { db }, audit, accessChanges }: Administration
   accessChanges.push({
     person,
     formerEmail: person.email,
-    sentences: [t('signIn.unlinked', { email: person.email })],
+    sentences: [msg('signIn.unlinked', { email: person.email })],
   });
   await audit({
     subject: 'user',
@@ -56,19 +58,19 @@ export function signInMethodRoutes(app: Http, services: Services): void {
 
   administratorsOnly(app);
 
-  app.get('/sign-in-methods', { schema: { response } }, ({ caller }) => methodsSeenBy(services, caller.person));
+  app.get('/sign-in-methods', { schema: { response } }, ({ caller }) => methodsSeenBy(services, caller));
 
   app.patch('/sign-in-methods', { schema: { body: SignInMethodsChange, response } }, async ({ caller, body }) => {
     if (body.codeSignIn) await administer(services, caller, switchCodesOn);
     else await administer(services, caller, (administration) => switchCodesOff(administration, services.oidc));
-    return methodsSeenBy(services, caller.person);
+    return methodsSeenBy(services, caller);
   });
 
   app.post('/sign-in-methods/test-text', { schema: { response } }, async ({ caller }) => {
     const { phone } = caller.user;
-    if (phone) await sendText(services, phone, t('signIn.testSms'));
+    if (phone) await sendText(services, phone, translatorFor(caller.person, caller.company)('signIn.testSms'));
     else if (services.texter) enforce(refuse('invalid', { message: msg('signIn.addPhoneFirst') }));
-    return methodsSeenBy(services, caller.person);
+    return methodsSeenBy(services, caller);
   });
 
   app.delete('/sign-in-methods/links/:id', { schema: { params: ById } }, async ({ caller, params }, reply) => {

@@ -1,10 +1,11 @@
 import { field } from '@countersign/core';
+import type { Message } from '@countersign/messages';
 import * as client from 'openid-client';
 import * as z from 'zod';
-import { reasonOf } from '../../platform/failure-reason';
 import type { OidcSettings } from '../../platform/installation/platform';
-import { t } from '../../platform/messages';
+import { msg } from '../../platform/messages';
 import { isSafeAddress } from '../../platform/safe-address';
+import { WordedError, wordingOf } from '../../platform/stored-messages';
 import type { ProviderIdentity } from './provider-accounts';
 import type { Proofs } from './provider-proofs';
 
@@ -35,14 +36,14 @@ export async function discover({ issuer, clientId, clientSecret }: OidcSettings)
   const found = configuration.serverMetadata();
   // The library lets some shared hosts name any tenant as the issuer.
   if (new URL(found.issuer).href !== address.href)
-    throw new Error(t('signIn.provider.otherIssuer', { issuer: found.issuer }));
+    throw new WordedError(msg('signIn.provider.otherIssuer', { issuer: found.issuer }));
   const endpoints = [
     found.authorization_endpoint,
     found.token_endpoint,
     found.jwks_uri,
     found.userinfo_endpoint ?? issuer,
   ];
-  if (!endpoints.every((endpoint) => isSafeAddress(endpoint))) throw new Error(t('signIn.provider.badEndpoint'));
+  if (!endpoints.every((endpoint) => isSafeAddress(endpoint))) throw new WordedError(msg('signIn.provider.badEndpoint'));
   return configuration;
 }
 
@@ -92,7 +93,7 @@ export async function identify(oidc: OidcSettings, cameBackTo: URL, proofs: Proo
     pkceCodeVerifier: proofs.codeVerifier,
   });
   const claims = tokens.claims();
-  if (!claims || !/^\P{C}{1,255}$/u.test(claims.sub)) throw new Error(t('signIn.provider.noSubject'));
+  if (!claims || !/^\P{C}{1,255}$/u.test(claims.sub)) throw new WordedError(msg('signIn.provider.noSubject'));
 
   const details = await claimsWithAddress(configuration, claims, tokens.access_token);
   return {
@@ -109,18 +110,18 @@ function rootOf(failure: unknown): unknown {
 }
 
 /** One sentence for administrators and the log. */
-export function explain(failure: unknown): string {
+export function explain(failure: unknown): Message {
   const named = failure instanceof client.ResponseBodyError || failure instanceof client.AuthorizationResponseError;
   if (failure instanceof client.WWWAuthenticateChallengeError || (named && failure.error === 'invalid_client'))
-    return t('signIn.provider.clientRefused');
+    return msg('signIn.provider.clientRefused');
   // Anyone can write an error into the address that they come back to, so no free text is passed on.
   if (named)
     return /^[a-z_]{1,40}$/.test(failure.error)
-      ? t('signIn.provider.refused', { reason: failure.error })
-      : t('signIn.provider.refusedWithoutReason');
+      ? msg('signIn.provider.refused', { reason: failure.error })
+      : msg('signIn.provider.refusedWithoutReason');
   const root = rootOf(failure);
   if (root instanceof Error && root.name === 'TimeoutError')
-    return t('signIn.provider.timedOut', { seconds: TIME_LIMIT_SECONDS });
+    return msg('signIn.provider.timedOut', { seconds: TIME_LIMIT_SECONDS });
   const unreached = failure instanceof TypeError && root !== failure;
-  return t(unreached ? 'signIn.provider.unreachable' : 'signIn.provider.badAnswer', { reason: reasonOf(root) });
+  return msg(unreached ? 'signIn.provider.unreachable' : 'signIn.provider.badAnswer', { reason: wordingOf(root) });
 }

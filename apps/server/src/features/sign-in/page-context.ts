@@ -1,6 +1,7 @@
 import type { FastifyReply } from 'fastify';
 import * as z from 'zod';
 import { companyName } from '../../company/snapshot';
+import { translatorForCall } from '../../platform/http/language';
 import { sendPage } from '../../platform/pages/page';
 import type { Services } from '../../purchases/services';
 import { codesAreOn } from './code-switch';
@@ -36,8 +37,9 @@ export async function pageContextFor(
 
 /** With a destination, the page has a button back to the sign-in page. */
 export function refuseSignIn(reply: FastifyReply, problem: SignInProblem, destination?: Destination): FastifyReply {
+const t = translatorForCall(reply.request);
   reply.log.info({ ip: reply.request.ip, outcome: problem }, 'A sign-in was refused');
-  return sendPage(reply, SIGN_IN_PROBLEMS[problem].status, problemPage(problem, destination));
+  return sendPage(reply, SIGN_IN_PROBLEMS[problem].status, problemPage(t, problem, destination));
 }
 
 const LONGEST_ADDRESS = 47;

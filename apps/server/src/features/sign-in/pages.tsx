@@ -1,5 +1,5 @@
 /** @jsxRuntime automatic @jsxImportSource preact */
-import { t } from '../../platform/messages';
+import type { Translator } from '../../platform/messages';
 import { Page } from '../../platform/pages/page';
 import { CODE_DIGITS, CODE_MINUTES, type CodeChannel } from './codes';
 import type { Destination } from './hand-off';
@@ -50,9 +50,9 @@ export interface PageContext {
   byProvider: boolean;
 }
 
-export function signInPage({ company, destination, byCode, byProvider }: PageContext, invalidInput?: InvalidInput) {
+export function signInPage(t: Translator, { company, destination, byCode, byProvider }: PageContext, invalidInput?: InvalidInput) {
   return (
-    <Page title={t('signInPage.title', { company })} styles={CHOICE_STYLES}>
+    <Page t={t} title={t('signInPage.title', { company })} styles={CHOICE_STYLES}>
       <p>{byProvider ? t('signInPage.introWithProvider') : t('signInPage.introWithCode')}</p>
       {byProvider && (
         <form method="post" action="/auth/company">
@@ -83,7 +83,7 @@ export function signInPage({ company, destination, byCode, byProvider }: PageCon
   );
 }
 
-function BackToSignIn({ destination }: { destination: Destination }) {
+function BackToSignIn({ t, destination }: { t: Translator; destination: Destination }) {
   return (
     <form method="get" action="/auth/sign-in">
       <Hidden fields={asFields(destination)} />
@@ -102,7 +102,7 @@ interface CodePrompt {
   repeated?: boolean;
 }
 
-function NewCodeForm({ destination, email, delivery, quiet }: CodePrompt & { quiet?: boolean }) {
+function NewCodeForm({ t, destination, email, delivery, quiet }: CodePrompt & { quiet?: boolean } & { t: Translator }) {
   return (
     <form method="post" action="/auth/sign-in">
       <Hidden fields={{ ...asFields(destination), email }} />
@@ -118,7 +118,7 @@ function NewCodeForm({ destination, email, delivery, quiet }: CodePrompt & { qui
   );
 }
 
-function CodeForm({ attempt, invalidInput }: { attempt: string; invalidInput?: InvalidInput }) {
+function CodeForm({ t, attempt, invalidInput }: { t: Translator; attempt: string; invalidInput?: InvalidInput }) {
   return (
     <form method="post" action="/auth/code">
       <Hidden fields={{ attempt }} />
@@ -142,7 +142,7 @@ function CodeForm({ attempt, invalidInput }: { attempt: string; invalidInput?: I
 const signInPageUrl = (destination: Destination) =>
   `/auth/sign-in?${new URLSearchParams(asFields(destination)).toString()}`;
 
-function OtherAddress({ destination }: { destination: Destination }) {
+function OtherAddress({ t, destination }: { t: Translator; destination: Destination }) {
   return (
     <p class="footnote">
       {t.parts('signInPage.wrongAddress', {
@@ -152,15 +152,15 @@ function OtherAddress({ destination }: { destination: Destination }) {
   );
 }
 
-export function codePage(attempt: string, prompt: CodePrompt, invalidInput?: InvalidInput) {
+export function codePage(t: Translator, attempt: string, prompt: CodePrompt, invalidInput?: InvalidInput) {
   const { destination, email, delivery, linking, repeated } = prompt;
   const intro = linking
     ? 'signInPage.linking.sent'
     : (`signInPage.sent.${delivery}.${repeated ? 'again' : 'first'}` as const);
   return (
-    <Page title={t(linking ? 'signInPage.linking.title' : `signInPage.sent.${delivery}.title`)}>
+    <Page t={t} title={t(linking ? 'signInPage.linking.title' : `signInPage.sent.${delivery}.title`)}>
       <p>{t.parts(intro, { email: <strong>{email}</strong> }, { digits: CODE_DIGITS, minutes: CODE_MINUTES })}</p>
-      <CodeForm attempt={attempt} invalidInput={invalidInput} />
+      <CodeForm t={t} attempt={attempt} invalidInput={invalidInput} />
       {linking ? (
         <p class="footnote">
           {t.parts('signInPage.linking.noMail', {
@@ -169,41 +169,41 @@ export function codePage(attempt: string, prompt: CodePrompt, invalidInput?: Inv
         </p>
       ) : (
         <>
-          <NewCodeForm {...prompt} quiet />
-          <OtherAddress destination={destination} />
+          <NewCodeForm t={t} {...prompt} quiet />
+          <OtherAddress t={t} destination={destination} />
         </>
       )}
     </Page>
   );
 }
 
-export function noMoreCodesPage(attempt: string, { destination, email }: CodePrompt) {
+export function noMoreCodesPage(t: Translator, attempt: string, { destination, email }: CodePrompt) {
   return (
-    <Page title={t('signInPage.noMoreCodes.title')}>
+    <Page t={t} title={t('signInPage.noMoreCodes.title')}>
       <p>{t.parts('signInPage.noMoreCodes.text', { email: <strong>{email}</strong> })}</p>
-      <CodeForm attempt={attempt} />
-      <OtherAddress destination={destination} />
+      <CodeForm t={t} attempt={attempt} />
+      <OtherAddress t={t} destination={destination} />
     </Page>
   );
 }
 
-export function spentCodePage(prompt: CodePrompt) {
+export function spentCodePage(t: Translator, prompt: CodePrompt) {
   return (
-    <Page title={t('signInPage.spentCode.title')}>
+    <Page t={t} title={t('signInPage.spentCode.title')}>
       <p>{t('signInPage.spentCode.text')}</p>
-      {prompt.linking ? <BackToSignIn {...prompt} /> : <NewCodeForm {...prompt} />}
+      {prompt.linking ? <BackToSignIn t={t} {...prompt} /> : <NewCodeForm t={t} {...prompt} />}
     </Page>
   );
 }
 
-export function problemPage(problem: SignInProblem, destination?: Destination) {
+export function problemPage(t: Translator, problem: SignInProblem, destination?: Destination) {
   const { offersOtherAccount }: ProblemResponse = SIGN_IN_PROBLEMS[problem];
   return (
-    <Page title={t(`signInProblem.${problem}.title`)}>
+    <Page t={t} title={t(`signInProblem.${problem}.title`)}>
       <p class="banner" role="alert">
         {t(`signInProblem.${problem}.text`)}
       </p>
-      {destination && <BackToSignIn destination={destination} />}
+      {destination && <BackToSignIn t={t} destination={destination} />}
       {destination && offersOtherAccount && (
         <form method="post" action="/auth/company">
           <Hidden fields={{ ...asFields(destination), account: 'another' }} />

@@ -1,6 +1,8 @@
 import type { FastifyReply } from 'fastify';
 import * as z from 'zod';
 import { currentSnapshot } from '../../company/snapshot';
+import { t as english } from '../../platform/english';
+import { acceptedLanguage, translatorForCall } from '../../platform/http/language';
 import type { Http } from '../../platform/http/server';
 import { sendPage } from '../../platform/pages/page';
 import { newSecret } from '../../platform/secrets';
@@ -26,7 +28,7 @@ async function askProvider<Answer>(services: Services, ask: (openId: typeof Open
     return await ask(openId);
   } catch (failure) {
     const reason = openId.explain(failure);
-    services.log.warn({ reason }, 'Company sign-in failed');
+    services.log.warn({ reason: english(reason) }, 'Company sign-in failed');
     await noteHealth(services, 'provider', reason);
     return undefined;
   }
@@ -49,14 +51,16 @@ export function providerRoutes(app: Http, services: Services): void {
   if (oidc) letFormsReach(app, oidc.issuer);
 
   async function confirmByMail(reply: FastifyReply, destination: Destination, account: Account, email: string) {
+const t = translatorForCall(reply.request);
     if (!mailer) return refuseSignIn(reply, 'cannot_confirm', destination);
-    const company = (await currentSnapshot(services)).name;
+    const company = await currentSnapshot(services);
+    const asked = acceptedLanguage(reply.request);
     const ip = ipWithoutPort(reply.request.ip);
     const issued = await issueCode(services, { ...destination, ...account, email, ip, delivery: 'mail' });
     if (!issued) return refuseSignIn(reply, 'flooded', destination);
     const { attempt, recipient, code } = issued;
-    if (recipient) setImmediate(() => mailer.send(linkingMail({ recipient, code, company })));
-    return sendPage(reply, 200, codePage(attempt, { destination, email, delivery: 'mail', linking: true }));
+    if (recipient) setImmediate(() => mailer.send(linkingMail({ recipient, code, company, asked })));
+    return sendPage(reply, 200, codePage(t, attempt, { destination, email, delivery: 'mail', linking: true }));
   }
 
   app.post('/auth/company', async ({ body, headers, cookies, ip }, reply) => {

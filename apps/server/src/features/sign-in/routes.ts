@@ -4,9 +4,9 @@ import * as z from 'zod';
 import { toMe } from '../../company/me';
 import { findUser } from '../../company/people';
 import { currentSnapshot } from '../../company/snapshot';
+import { acceptedLanguage, translatorForCall } from '../../platform/http/language';
 import { found, Refused } from '../../platform/http/refused';
 import type { Http } from '../../platform/http/server';
-import { t } from '../../platform/messages';
 import { sendPage } from '../../platform/pages/page';
 import type { Services } from '../../purchases/services';
 import { issueCode, openAttempts, redeemCode, type CodeChannel } from './codes';
@@ -36,19 +36,21 @@ export function signInRoutes(app: Http, services: Services): void {
   providerRoutes(app, services);
 
   app.get('/auth/sign-in', async ({ query }, reply) => {
+const t = translatorForCall(reply.request);
     const pageContext = await pageContextFor(services, query);
     if ('problem' in pageContext) return refuseSignIn(reply, pageContext.problem);
-    return sendPage(reply, 200, signInPage(pageContext));
+    return sendPage(reply, 200, signInPage(t, pageContext));
   });
 
   app.post('/auth/sign-in', { schema: { body: EmailForm } }, async (request, reply) => {
+const t = translatorForCall(reply.request);
     const { body, ip, log } = request;
     const pageContext = await pageContextFor(services, body);
     if ('problem' in pageContext) return refuseSignIn(reply, pageContext.problem);
-    const { company, destination, byCode } = pageContext;
+    const { destination, byCode } = pageContext;
     if (!byCode) return refuseSignIn(reply, 'codes_off', destination);
     const askAgain = (status: number, problem: string) =>
-      sendPage(reply, status, signInPage(pageContext, { typed: body.email, problem }));
+      sendPage(reply, status, signInPage(t, pageContext, { typed: body.email, problem }));
 
     const { data: email } = field.email.safeParse(body.email);
     if (!email) return askAgain(422, t('signInPage.notAnEmail'));
@@ -59,16 +61,18 @@ export function signInRoutes(app: Http, services: Services): void {
     const issued = await issueCode(services, { ...destination, email, delivery, ip: ipWithoutPort(ip) });
     if (!issued) {
       log.warn({ ip }, 'Too many sign-in codes were asked for');
-      if (earlier) return sendPage(reply, 429, noMoreCodesPage(earlier.secret, prompt));
+      if (earlier) return sendPage(reply, 429, noMoreCodesPage(t, earlier.secret, prompt));
       return askAgain(429, t('signInPage.tooManyCodes'));
     }
     const { attempt, recipient, code } = issued;
-    if (recipient) sendCode(delivery, { recipient, code, company });
+    const company = await currentSnapshot(services);
+    if (recipient) sendCode(delivery, { recipient, code, company, asked: acceptedLanguage(request) });
     attempts.add(reply, attempt);
-    return sendPage(reply, 200, codePage(attempt, { ...prompt, repeated: earlier !== undefined }));
+    return sendPage(reply, 200, codePage(t, attempt, { ...prompt, repeated: earlier !== undefined }));
   });
 
   app.post('/auth/code', { schema: { body: CodeForm } }, async (request, reply) => {
+const t = translatorForCall(reply.request);
     const { body, ip, log } = request;
     const result = await redeemCode(services, body.attempt, attempts.read(request), body.code);
     if (result.outcome === 'right') {
@@ -83,7 +87,7 @@ export function signInRoutes(app: Http, services: Services): void {
     const { email, delivery, subject } = attempt;
     const prompt = { destination: attempt, email, delivery, linking: subject !== null };
     const mistake = { typed: body.code, problem: t('signInPage.wrongCode') };
-    return sendPage(reply, 422, outcome === 'spent' ? spentCodePage(prompt) : codePage(body.attempt, prompt, mistake));
+    return sendPage(reply, 422, outcome === 'spent' ? spentCodePage(t, prompt) : codePage(t, body.attempt, prompt, mistake));
   });
 
   app.post(

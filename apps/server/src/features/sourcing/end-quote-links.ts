@@ -1,6 +1,6 @@
 import { assign, openTasks, revokeInvitationsAfterRestore } from '@countersign/core';
 import type { CompanySnapshot } from '../../company/snapshot';
-import { t } from '../../platform/messages';
+import { t } from '../../platform/english';
 import { react } from '../../purchases/actions/run-reactions';
 import type { WriteServices } from '../../purchases/services';
 import { loadPurchase } from '../../purchases/store/load-purchase';

@@ -13,7 +13,7 @@ import { Refused } from '../../platform/http/refused';
 import type { Http } from '../../platform/http/server';
 import type { Mail } from '../../platform/mail/mail-types';
 import { mailTracker } from '../../platform/mail/tracking';
-import { msg, t } from '../../platform/messages';
+import { msg, translatorFor, type Translator } from '../../platform/messages';
 import { mailHeartbeat, noteMailing } from '../../purchases/actions/mail-heartbeat';
 import { changeUnattended } from '../../purchases/actions/transactions';
 import type { RequestWithActor, Services } from '../../purchases/services';
@@ -31,7 +31,7 @@ interface Mailing {
 /** The quote page must be the mail's first link, so text that holds another is left for the page to show. */
 const containsLink = (text: string) => /:\/\/|www\./i.test(text);
 
-function listLines(lines: readonly Line[]): string[] {
+function listLines(t: Translator, lines: readonly Line[]): string[] {
   const listed = lines
     .map((line) => t('invitationMail.line', { description: line.description, quantity: quantityOf(line) }))
     .filter((text) => !containsLink(text))
@@ -39,14 +39,14 @@ function listLines(lines: readonly Line[]): string[] {
   return listed.length < lines.length ? [...listed, t('invitationMail.moreLines')] : listed;
 }
 
-function buyerMessage(message: string | null, buyer: Person): string[] {
+function buyerMessage(t: Translator, message: string | null, buyer: Person): string[] {
   if (!message) return [];
   return containsLink(message)
     ? [t('invitationMail.messageOnPage', { buyer: buyer.name })]
     : t('invitationMail.message', { message }).split(/\n+/);
 }
 
-function wording(
+function wording(t: Translator, 
   { purchase, data }: RequestWithActor,
   { invitation, occasion }: Mailing,
   buyer: Person,
@@ -54,14 +54,15 @@ function wording(
   const unanswered = occasion === 'first' ? 'first' : 'again';
   const variant = invitation.status === 'quoted' ? 'quoted' : unanswered;
   return {
+    locale: t.locale,
     replyTo: { name: buyer.name, email: buyer.email },
     subject: t(`invitationMail.subject.${occasion}`, { company: data.name, number: purchase.number }),
     sender: data.name,
     heading: t(`invitationMail.heading.${variant}`, { replyBy: invitation.replyBy }),
     paragraphs: [
       t(`invitationMail.intro.${variant}`, { buyer: buyer.name, company: data.name }),
-      ...listLines(purchase.lines),
-      ...buyerMessage(invitation.message, buyer),
+      ...listLines(t, purchase.lines),
+      ...buyerMessage(t, invitation.message, buyer),
     ],
     footnote: t('invitationMail.footnote', { buyer: buyer.name }),
   };
@@ -99,11 +100,13 @@ export function invitationMailing(app: Http, services: Services): (request: Requ
 
     for (const due of await mailingsDue(db, request, (await readTimeline(db, seq)).at(-1))) {
       const { invitation, occasion } = due;
-      const { name, email } = supplierOf(invitation, data);
+      const supplier = supplierOf(invitation, data);
+      const { name, email } = supplier;
       if (!email) continue;
+      const t = translatorFor(supplier, data);
       const link = await issueLink(services, purchase.id, invitation);
       const mail = {
-        ...wording(request, due, itemOf(data.roleHolders, actor.id)),
+        ...wording(t, request, due, itemOf(data.roleHolders, actor.id)),
         to: { name, email },
         link: {
           label: invitation.status === 'quoted' ? t('invitationMail.seeQuote') : t('invitationMail.sendQuote'),

@@ -10,7 +10,7 @@ import {
   type Line,
   type TypedAnswer,
 } from '@countersign/core';
-import { t } from '../../platform/messages';
+import { translatorFor, type Translator } from '../../platform/messages';
 import { attributesOf, Field, FieldNote, type FieldProps, type FormState } from '../../platform/pages/form';
 import { quotePath, type OpenLink } from './quote-links';
 
@@ -40,7 +40,7 @@ const ACCEPTED_FILES = Object.keys(FILE_TYPES)
   .join();
 
 /** Every field with its label. After a link has ended, nothing more of its request may be shown. */
-export function labelledFields(typed: FormState['typed']) {
+export function labelledFields(t: Translator, typed: FormState['typed']) {
   const ofLines = Array.from({ length: MAX_LINES }, (_, index) =>
     LINE_FIGURES.map((figure) => ({
       label: t(`quotePage.prices.unsent.${figure}`, { position: index + 1 }),
@@ -51,15 +51,15 @@ export function labelledFields(typed: FormState['typed']) {
 }
 
 function QuoteField(field: Omit<FieldProps, 'label'> & { name: (typeof FIELDS)[number] }) {
-  return <Field {...field} label={t(`quotePage.label.${field.name}`)} />;
+  return <Field {...field} label={field.t(`quotePage.label.${field.name}`)} />;
 }
 
-function LinePrice({ line, index, formState }: { line: Line; index: number; formState: QuoteFormState }) {
+function LinePrice({ t, line, index, formState }: { t: Translator; line: Line; index: number; formState: QuoteFormState }) {
   return (
     <fieldset>
       <legend>
         {t('quotePage.prices.item', { position: index + 1, description: line.description })}
-        <span>{quantityOf(line)}</span>
+        <span>{t(quantityOf(line))}</span>
       </legend>
       <div class="pair">
         {LINE_FIGURES.map((figure) => {
@@ -79,7 +79,7 @@ function LinePrice({ line, index, formState }: { line: Line; index: number; form
   );
 }
 
-function LinePrices({ link: { purchase }, formState }: FormProps) {
+function LinePrices({ t, link: { purchase }, formState }: FormProps & { t: Translator }) {
   const { typed } = formState;
   const inUse =
     typed.pastedPrices !== '' ||
@@ -91,58 +91,60 @@ function LinePrices({ link: { purchase }, formState }: FormProps) {
       <summary>{inUse ? t('quotePage.prices.title') : t('quotePage.prices.open')}</summary>
       <p class="hint">{t('quotePage.prices.hint')}</p>
       {(purchase.lines.length > 1 || pasted) && (
-        <QuoteField formState={formState} name="pastedPrices" hint={t('quotePage.hint.pastedPrices')} optional>
+        <QuoteField t={t} formState={formState} name="pastedPrices" hint={t('quotePage.hint.pastedPrices')} optional>
           {(field) => <textarea {...field} value={pasted} rows={3} />}
         </QuoteField>
       )}
       {purchase.lines.map((line, index) => (
-        <LinePrice line={line} index={index} formState={formState} />
+        <LinePrice t={t} line={line} index={index} formState={formState} />
       ))}
     </details>
   );
 }
 
 export function QuoteForm({ link, formState }: FormProps) {
+const t = translatorFor(link);
   const attached = ownQuotation(link);
+  const currencyNames = new Intl.DisplayNames(t.locale, { type: 'currency', fallback: 'none' });
   return (
     <form method="post" action={quotePath(link.token)} enctype="multipart/form-data">
       <div class="pair">
-        <QuoteField formState={formState} name="amount">
+        <QuoteField t={t} formState={formState} name="amount">
           {(field) => <input {...field} inputmode="decimal" autocomplete="off" />}
         </QuoteField>
-        <QuoteField formState={formState} name="currency">
+        <QuoteField t={t} formState={formState} name="currency">
           {(field) => (
             <select {...field}>
               {CURRENCIES.map(({ code, name }) => (
-                <option value={code}>{`${code} · ${name}`}</option>
+                <option value={code}>{`${code} · ${currencyNames.of(code) ?? name}`}</option>
               ))}
             </select>
           )}
         </QuoteField>
       </div>
       <p class="hint">{t('quotePage.hint.amount')}</p>
-      <LinePrices link={link} formState={formState} />
+      <LinePrices t={t} link={link} formState={formState} />
       <div class="pair">
-        <QuoteField formState={formState} name="leadTimeDays">
+        <QuoteField t={t} formState={formState} name="leadTimeDays">
           {(field) => <input {...field} inputmode="numeric" autocomplete="off" />}
         </QuoteField>
-        <QuoteField formState={formState} name="validUntil">
+        <QuoteField t={t} formState={formState} name="validUntil">
           {(field) => <input {...field} type="date" min={link.data.today} />}
         </QuoteField>
       </div>
-      <QuoteField formState={formState} name="recoverableTax" hint={t('quotePage.hint.recoverableTax')} optional>
+      <QuoteField t={t} formState={formState} name="recoverableTax" hint={t('quotePage.hint.recoverableTax')} optional>
         {(field) => <input {...field} inputmode="decimal" autocomplete="off" />}
       </QuoteField>
-      <QuoteField formState={formState} name="advancePercent" hint={t('quotePage.hint.advancePercent')} optional>
+      <QuoteField t={t} formState={formState} name="advancePercent" hint={t('quotePage.hint.advancePercent')} optional>
         {(field) => <input {...field} inputmode="decimal" autocomplete="off" />}
       </QuoteField>
-      <QuoteField formState={formState} name="reference" optional>
+      <QuoteField t={t} formState={formState} name="reference" optional>
         {(field) => <input {...field} autocomplete="off" />}
       </QuoteField>
-      <QuoteField formState={formState} name="notes" optional>
+      <QuoteField t={t} formState={formState} name="notes" optional>
         {(field) => <textarea {...field} rows={3} />}
       </QuoteField>
-      <QuoteField
+      <QuoteField t={t}
         formState={formState}
         name="file"
         hint={attached ? t('quotePage.hint.replaceFile', { name: attached.name }) : t('quotePage.hint.file')}
@@ -155,13 +157,13 @@ export function QuoteForm({ link, formState }: FormProps) {
   );
 }
 
-export function DeclineForm({ link: { token, invitation }, formState }: FormProps) {
+export function DeclineForm({ t, link: { token, invitation }, formState }: FormProps & { t: Translator }) {
   const quoted = invitation.status === 'quoted';
   return (
     <details open={formState.typed.decline !== ''}>
       <summary>{quoted ? t('quotePage.withdraw.open') : t('quotePage.decline.open')}</summary>
       <form method="post" action={quotePath(token)}>
-        <QuoteField formState={formState} name="reason" optional>
+        <QuoteField t={t} formState={formState} name="reason" optional>
           {(field) => <textarea {...field} rows={2} />}
         </QuoteField>
         <button name="decline" value="yes">

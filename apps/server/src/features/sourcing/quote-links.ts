@@ -1,12 +1,13 @@
-import { isLive, itemOf, type Invitation, type Purchase, type Quote } from '@countersign/core';
+import { isLive, itemOf, supplierOf, type Invitation, type Purchase, type Quote } from '@countersign/core';
 import { currentSnapshot } from '../../company/snapshot';
 import type { Database } from '../../platform/database/database';
+import type { Reader } from '../../platform/messages';
 import { digest, newSecret } from '../../platform/secrets';
 import type { LoadedRequest, WriteServices } from '../../purchases/services';
 import { loadPurchase } from '../../purchases/store/load-purchase';
 
 /** What a working link leads to. */
-export interface OpenLink extends LoadedRequest {
+export interface OpenLink extends LoadedRequest, Reader {
   token: string;
   invitation: Invitation;
   lastQuote: Quote | undefined;
@@ -59,5 +60,6 @@ export async function openLink(services: WriteServices, token: string): Promise<
   const invitation = itemOf(loaded.purchase.invitations, invitationId);
   if (!isLive(invitation, loaded.purchase, loaded.data)) return undefined;
 
-  return { ...loaded, token, invitation, lastQuote: await lastQuoteFor(db, loaded.purchase, invitation) };
+  const language = supplierOf(invitation, loaded.data).language ?? loaded.data.language;
+  return { ...loaded, token, language, invitation, lastQuote: await lastQuoteFor(db, loaded.purchase, invitation) };
 }

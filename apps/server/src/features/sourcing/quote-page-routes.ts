@@ -12,9 +12,10 @@ import multipart from '@fastify/multipart';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import { formProblems } from '../../platform/http/form-problems';
+import { translatorForCall } from '../../platform/http/language';
 import { Refused } from '../../platform/http/refused';
 import type { Http } from '../../platform/http/server';
-import { t } from '../../platform/messages';
+import { translatorFor } from '../../platform/messages';
 import { sendPage } from '../../platform/pages/page';
 import { admitPost, keepAddressSecret } from '../../platform/pages/secret-links';
 import type { Services } from '../../purchases/services';
@@ -35,7 +36,7 @@ const MOST_READ_BYTES = 10 * MAX_FILE_BYTES;
 /** A file's name, and a sum of lines that is too large, have no field of their own. */
 const BLAMED_FIELDS = { name: 'file', lines: 'amount' };
 
-const sendDeadLink = (reply: FastifyReply, unsent?: TypedAnswer) => sendPage(reply, 404, deadLinkPage(unsent));
+const sendDeadLink = (reply: FastifyReply, unsent?: TypedAnswer) => sendPage(reply, 404, deadLinkPage(translatorForCall(reply.request), unsent));
 
 function initialFormState({ lastQuote, purchase }: OpenLink): QuoteFormState {
   const { currency } = purchase.estimatedTotal;
@@ -62,6 +63,7 @@ async function answerLatePost(services: Services, request: FastifyRequest, reply
 }
 
 async function answerPost(services: Services, link: OpenLink, request: FastifyRequest, reply: FastifyReply) {
+const t = translatorFor(link);
   const admitted = await admitPost(services.db, 'quotePosts', link.invitation.id, services.now());
   const formState = initialFormState(link);
 
@@ -83,7 +85,7 @@ async function answerPost(services: Services, link: OpenLink, request: FastifyRe
     await saveAnswer(services, link, form);
   } catch (failure) {
     if (failure instanceof Refused && failure.refusal.code === 'not_found') return sendDeadLink(reply, formState.typed);
-    const { status, ...faults } = formProblems(failure, BLAMED_FIELDS);
+    const { status, ...faults } = formProblems(t, failure, BLAMED_FIELDS);
     return sendPage(reply, status, quotePage(link, { ...formState, ...faults }));
   }
   return reply.redirect(services.publicUrl + quotePath(link.token), 303);

@@ -1,21 +1,6 @@
 /** @jsxRuntime automatic @jsxImportSource preact */
-import {
-  advanceLabel,
-  formatAmount,
-  formatDay,
-  formatMoney,
-  ownQuotation,
-  priceBreakdown,
-  priceTimesQuantity,
-  quantityOf,
-  sharedFiles,
-  supplierOf,
-  toOfferLines,
-  type Line,
-  type Quote,
-  type TypedAnswer,
-} from '@countersign/core';
-import { t } from '../../platform/messages';
+import { advanceLabel, ownQuotation, priceBreakdown, priceTimesQuantity, quantityOf, sharedFiles, supplierOf, toOfferLines, type Line, type Quote, type TypedAnswer } from '@countersign/core';
+import { translatorFor, type Translator } from '../../platform/messages';
 import { NotSent, UnsentAnswer } from '../../platform/pages/form';
 import { Page } from '../../platform/pages/page';
 import { PriceTable } from '../../platform/pages/price-table';
@@ -25,7 +10,7 @@ import { quotePath, type OpenLink } from './quote-links';
 
 const MOST_LINES_SHOWN = 20;
 
-function SavedPrices({ quote, requested }: { quote: Quote; requested: readonly Line[] }) {
+function SavedPrices({ t, quote, requested }: { t: Translator; quote: Quote; requested: readonly Line[] }) {
   const lines = toOfferLines(requested, quote.lines);
   if (!lines) return null;
   const { currency } = quote;
@@ -34,13 +19,13 @@ function SavedPrices({ quote, requested }: { quote: Quote; requested: readonly L
     if (!line) return { description, figure: t('quotePage.prices.notOffered') };
     const price = { amount: line.unitPrice, currency };
     const note = t('supplierForm.atPrice', { quantity: quantityOf({ ...line, unit }), price });
-    return { description, note, figure: formatMoney(priceTimesQuantity(line, currency)) };
+    return { description, note, figure: t.money(priceTimesQuantity(line, currency)) };
   });
   const sums = priceBreakdown(quote, quote.recoverableTax, lines).map(({ label, amount }) => ({
     label: t(label),
-    amount: formatMoney(amount),
+    amount: t.money(amount),
   }));
-  const total = { label: t('supplierForm.total'), amount: formatAmount(quote) };
+  const total = { label: t('supplierForm.total'), amount: t.money(quote) };
   return (
     <>
       {lines.length < requested.length && (
@@ -48,7 +33,7 @@ function SavedPrices({ quote, requested }: { quote: Quote; requested: readonly L
       )}
       <details open={requested.length <= MOST_LINES_SHOWN}>
         <summary>{t('quotePage.prices.check')}</summary>
-        <PriceTable rows={rows} figures={t('supplierForm.amount')} sums={[...sums, total]} />
+        <PriceTable t={t} rows={rows} figures={t('supplierForm.amount')} sums={[...sums, total]} />
       </details>
     </>
   );
@@ -56,6 +41,7 @@ function SavedPrices({ quote, requested }: { quote: Quote; requested: readonly L
 
 /** The supplier's answer as it was understood. */
 function SavedAnswer({ link }: { link: OpenLink }) {
+const t = translatorFor(link);
   const { invitation, lastQuote } = link;
   if (invitation.status === 'declined') {
     return (
@@ -79,9 +65,9 @@ function SavedAnswer({ link }: { link: OpenLink }) {
   return (
     <section class="panel received" role="status">
       <h2>{t('quotePage.received.title')}</h2>
-      <p class="amount">{formatAmount(lastQuote)}</p>
+      <p class="amount">{t.money(lastQuote)}</p>
       <p>{terms.filter(Boolean).join(' · ')}</p>
-      <SavedPrices quote={lastQuote} requested={link.purchase.lines} />
+      <SavedPrices t={t} quote={lastQuote} requested={link.purchase.lines} />
       <p>
         {t.parts('quotePage.received.notMeant', { link: <a href="#quote">{t('quotePage.received.correctIt')}</a> })}
       </p>
@@ -90,6 +76,7 @@ function SavedAnswer({ link }: { link: OpenLink }) {
 }
 
 function RequestedItems({ link }: { link: OpenLink }) {
+const t = translatorFor(link);
   const files = sharedFiles(link);
   return (
     <section>
@@ -105,7 +92,7 @@ function RequestedItems({ link }: { link: OpenLink }) {
           {link.purchase.lines.map((line) => (
             <tr>
               <td>{line.description}</td>
-              <td>{quantityOf(line)}</td>
+              <td>{t(quantityOf(line))}</td>
             </tr>
           ))}
         </tbody>
@@ -124,11 +111,12 @@ function RequestedItems({ link }: { link: OpenLink }) {
 }
 
 export function quotePage(link: OpenLink, formState: QuoteFormState) {
+const t = translatorFor(link);
   const { purchase, data, invitation } = link;
   const buyer = data.roleHolders.find(({ id }) => id === invitation.invitedBy);
   const refused = formState.problems ?? formState.formProblem;
   return (
-    <Page title={t('quotePage.title')} brand={data.name} styles={SUPPLIER_STYLES}>
+    <Page t={t} title={t('quotePage.title')} brand={data.name} styles={SUPPLIER_STYLES}>
       <p>
         {t.parts(
           'supplierForm.numberForSupplier',
@@ -140,11 +128,11 @@ export function quotePage(link: OpenLink, formState: QuoteFormState) {
       <dl class="panel pair">
         <div>
           <dt>{t('quotePage.replyBy')}</dt>
-          <dd>{formatDay(invitation.replyBy)}</dd>
+          <dd>{t.day(invitation.replyBy)}</dd>
         </div>
         <div>
           <dt>{t('quotePage.neededBy')}</dt>
-          <dd>{formatDay(purchase.neededBy)}</dd>
+          <dd>{t.day(purchase.neededBy)}</dd>
         </div>
       </dl>
       {invitation.message && (
@@ -157,10 +145,10 @@ export function quotePage(link: OpenLink, formState: QuoteFormState) {
       <section id="quote">
         <h2>{invitation.status === 'quoted' ? t('quotePage.correctQuote') : t('quotePage.yourQuote')}</h2>
         {invitation.status === 'invited' && invitation.offerId && <p>{t('quotePage.replacesEarlier')}</p>}
-        <NotSent formState={formState} />
+        <NotSent t={t} formState={formState} />
         <QuoteForm link={link} formState={formState} />
       </section>
-      {invitation.status !== 'declined' && <DeclineForm link={link} formState={formState} />}
+      {invitation.status !== 'declined' && <DeclineForm t={t} link={link} formState={formState} />}
       <p class="footnote">{t('quotePage.deadline', { replyBy: invitation.replyBy, timeZone: data.timeZone })}</p>
       {buyer && (
         <p class="footnote">
@@ -172,12 +160,12 @@ export function quotePage(link: OpenLink, formState: QuoteFormState) {
 }
 
 /** A link that has ended and one that never existed get the same page. */
-export function deadLinkPage(unsent?: TypedAnswer) {
+export function deadLinkPage(t: Translator, unsent?: TypedAnswer) {
   return (
-    <Page title={t('quotePage.deadLink.title')} styles={SUPPLIER_STYLES}>
+    <Page t={t} title={t('quotePage.deadLink.title')} styles={SUPPLIER_STYLES}>
       <p>{t('quotePage.deadLink.why')}</p>
       <p>{t('quotePage.deadLink.advice')}</p>
-      {unsent && <UnsentAnswer fields={labelledFields(unsent)} />}
+      {unsent && <UnsentAnswer t={t} fields={labelledFields(t, unsent)} />}
     </Page>
   );
 }

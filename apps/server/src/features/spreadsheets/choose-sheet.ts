@@ -8,7 +8,7 @@ import {
   type ReadingOptions,
   type SheetReading,
 } from '@countersign/core';
-import { msg, t } from '../../platform/messages';
+import { msg, type Translator } from '../../platform/messages';
 import { openFile, type OpenSheet } from './open-file';
 
 const quoted = (sheets: OpenSheet[]) => sheets.map(({ name }) => msg('sheetProblem.quoted', { text: name }));
@@ -21,7 +21,7 @@ async function notEmpty(sheets: OpenSheet[]): Promise<OpenSheet[]> {
 }
 
 /** Reads the chosen sheet, or else the first. If the first has no list and exactly one other has, it reads that one. */
-export async function readChosenSheet(bytes: Buffer, options: ReadingOptions): Promise<SheetReading> {
+export async function readChosenSheet(t: Translator, bytes: Buffer, options: ReadingOptions): Promise<SheetReading> {
   const all = await openFile(bytes, options);
   const sheets = all.length > 1 ? await notEmpty(all) : all;
   const [first = all[0], ...later] = sheets;

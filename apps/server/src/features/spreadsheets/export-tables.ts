@@ -33,7 +33,7 @@ import { verbatim, type Message } from '@countersign/messages';
 import type { z } from 'zod';
 import type { Caller } from '../../company/caller';
 import type { Database } from '../../platform/database/database';
-import { msg, t } from '../../platform/messages';
+import { msg, translatorFor, type Translator } from '../../platform/messages';
 import { listAudit } from '../audit-log/list';
 import { listCategories } from '../categories/list';
 import { listCostCentres } from '../cost-centres/list';
@@ -79,7 +79,7 @@ const LISTS: Record<ListKind, Rows> = {
   ),
 };
 
-function columnsOf(fields: SheetField[], headers: Partial<Record<string, Message>> = {}): Column<object>[] {
+function columnsOf(t: Translator, fields: SheetField[], headers: Partial<Record<string, Message>> = {}): Column<object>[] {
   const words = sheetWords(t);
   return fields.map((field) => ({
     header: headers[field.name] ?? msg(`sheetColumn.${field.name}`),
@@ -95,8 +95,9 @@ function budgetHeader({ company }: Caller, filters: unknown): Message | undefine
 }
 
 export function listTable(db: Database, caller: Caller, kind: ListKind, filters: unknown): Table<object> {
+const t = translatorFor(caller);
   const fields = recordFields(kind).filter(({ name }) => name !== 'owner' || caller.company.ownerIds.size > 0);
-  const columns = columnsOf(fields, kind === 'cost-centres' ? { budget: budgetHeader(caller, filters) } : {});
+  const columns = columnsOf(t, fields, kind === 'cost-centres' ? { budget: budgetHeader(caller, filters) } : {});
   return { name: `${kind}-${caller.company.today}`, columns, rows: LISTS[kind](db, caller, filters) };
 }
 
@@ -108,13 +109,14 @@ async function* fieldChanges(entries: AsyncIterable<AuditEntry>): AsyncGenerator
   for await (const entry of entries) for (const field of Object.keys(entry.after)) yield { ...entry, field };
 }
 
-function asLogged(field: string, values: AuditEntry['before']): string | undefined {
+function asLogged(t: Translator, field: string, values: AuditEntry['before']): string | undefined {
   const value = values?.[field];
   if (value === null) return auditNullMeaning(field, t);
   return value === undefined || typeof value === 'string' ? value : JSON.stringify(value);
 }
 
 export function auditTable(db: Database, caller: Caller, filters: unknown): Table<FieldChange> {
+const t = translatorFor(caller);
   return {
     name: `audit-log-${caller.company.today}`,
     rows: fieldChanges(auditEntries(db, caller, filters)),
@@ -124,13 +126,14 @@ export function auditTable(db: Database, caller: Caller, filters: unknown): Tabl
       { header: msg('listExport.audit.kind'), value: ({ subject }) => subject },
       { header: msg('listExport.audit.record'), value: ({ subjectName }) => subjectName },
       { header: msg('listExport.audit.field'), value: ({ field }) => field },
-      { header: msg('listExport.audit.oldValue'), value: ({ before, field }) => asLogged(field, before) },
-      { header: msg('listExport.audit.newValue'), value: ({ after, field }) => asLogged(field, after) },
+      { header: msg('listExport.audit.oldValue'), value: ({ before, field }) => asLogged(t, field, before) },
+      { header: msg('listExport.audit.newValue'), value: ({ after, field }) => asLogged(t, field, after) },
     ],
   };
 }
 
 export function deputyTable(caller: Caller, filters: unknown): Table<DelegationView> {
+const t = translatorFor(caller);
   return {
     name: `deputies-${caller.company.today}`,
     rows: listDelegations(caller, DelegationQuery.parse(filters).userId),
@@ -153,8 +156,8 @@ export function deputyTable(caller: Caller, filters: unknown): Table<DelegationV
 }
 
 /** It has no example row, which would end up being imported. */
-export function templateTable(kind: ImportKind): Table<object> {
-  return { name: `${kind}-template`, columns: columnsOf(recordFields(kind)), rows: [] };
+export function templateTable(t: Translator, kind: ImportKind): Table<object> {
+  return { name: `${kind}-template`, columns: columnsOf(t, recordFields(kind)), rows: [] };
 }
 
 /** The rows as they were, so that they can be corrected and imported again. */

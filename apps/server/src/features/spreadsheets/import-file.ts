@@ -10,6 +10,7 @@ import {
 import { announce } from '../../company/announcements';
 import { currentSnapshot } from '../../company/snapshot';
 import { accepted } from '../../platform/http/refused';
+import type { Reader } from '../../platform/messages';
 import { unpack, unpackInTurns } from '../../platform/packed-lists';
 import type { Services } from '../../purchases/services';
 import { checkRows, type PackedSheet, type RowResults } from './import-rows';
@@ -17,7 +18,7 @@ import { readSpreadsheet, saveSpreadsheet } from './jobs';
 
 const LARGE_FILE_BYTES = 256 * 1024;
 
-interface ImportJob extends Omit<ImportQuery, 'preview'> {
+interface ImportJob extends Omit<ImportQuery, 'preview'>, Reader {
   kind: ImportKind;
   /** They move to the thread that reads them, so they must share their buffer with nothing else. */
   bytes: Uint8Array<ArrayBuffer>;
@@ -54,13 +55,14 @@ async function unsavedResults(sheet: PackedSheet): Promise<RowResults> {
 
 /** The one way in which a file is imported. The actor is null for the server's own command. */
 export async function importFile(services: Services, actor: Person | null, job: ImportJob): Promise<PreviewedImport> {
-  const { kind, bytes, choices, dryRun, skipProblems, onProgress } = job;
+  const { kind, bytes, choices, dryRun, skipProblems, onProgress, language } = job;
   const { stepDown } = choices;
   const { currency, today, financialYearStartMonth } = await currentSnapshot(services);
   const reading = {
     ...choices,
     kind,
     bytes,
+    language,
     currency: job.currency,
     company: { currency, today, financialYearStartMonth },
   };
@@ -75,7 +77,7 @@ export async function importFile(services: Services, actor: Person | null, job: 
 
   if (dryRun) {
     const { editor, results, batches } = checkRows(
-      { services, actor, company: await currentSnapshot(services) },
+      { services, actor, language, company: await currentSnapshot(services) },
       { kind, sheet, stepDown },
     );
     while (!(await batches.next()).done) onBatch?.();
@@ -84,7 +86,7 @@ export async function importFile(services: Services, actor: Person | null, job: 
   }
 
   const { db, mailer, secretKey, publicUrl } = services;
-  const saving = { kind, sheet, stepDown, actor, skipProblems, onBatch, secretKey, publicUrl, at: services.now() };
+  const saving = { kind, sheet, stepDown, actor, language, skipProblems, onBatch, secretKey, publicUrl, at: services.now() };
   const { saved, results, mails } = accepted(await services.workers.run(saveSpreadsheet, saving, size));
   if (saved) announce(db, { type: 'everything' });
   for await (const batch of unpackInTurns(mails)) for (const mail of batch) mailer?.send(mail);

@@ -24,7 +24,7 @@ import {
   type SheetReading,
   type Supplier,
 } from '@countersign/core';
-import { msg, t } from '../../platform/messages';
+import { msg, translatorFor } from '../../platform/messages';
 import { unpackInTurns, type Packed } from '../../platform/packed-lists';
 import type { EditContext } from '../administration/administer';
 import type { Edit, OpenListEditor } from '../administration/list-editor';
@@ -101,6 +101,7 @@ function replacesNewerRate({ company }: EditContext, { currency, date }: RowValu
 
 /** Checks a sheet's rows against the stored records and each other, and yields the edits. It saves nothing. */
 export function checkRows(context: EditContext, { kind, sheet, stepDown }: SheetImport) {
+  const t = translatorFor(context);
   const editor = EDITORS[kind](sheet)(context);
   const references = referenceResolver(context, kind);
   const fields = [...recordFields(kind), ...furtherBudgetFields(kind, Object.keys(sheet.columns))];

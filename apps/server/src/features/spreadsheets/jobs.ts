@@ -1,5 +1,6 @@
 import type { ReadingOptions, Refusal } from '@countersign/core';
 import { Refused } from '../../platform/http/refused';
+import { translatorFor, type Reader } from '../../platform/messages';
 import { pack } from '../../platform/packed-lists';
 import type { JobContext } from '../../purchases/services';
 import type { PackedSheet } from './import-rows';
@@ -7,11 +8,11 @@ import { saveSheet } from './save-sheet';
 
 async function readFile(
   _: JobContext,
-  { bytes, ...options }: ReadingOptions & { bytes: Uint8Array },
+  { bytes, language, ...options }: ReadingOptions & Reader & { bytes: Uint8Array },
 ): Promise<PackedSheet> {
   const { readChosenSheet } = await import('./choose-sheet');
   const content = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-  const { rows, ...outline } = await readChosenSheet(content, options);
+  const { rows, ...outline } = await readChosenSheet(translatorFor({ language }), content, options);
   return { ...outline, rows: pack(rows) };
 }
 

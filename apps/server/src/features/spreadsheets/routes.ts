@@ -19,7 +19,7 @@ import { inTurns } from '../../platform/event-loop-turns';
 import { leastFileBytes, limitBytesAtOnce, mostBytes } from '../../platform/http/bytes-at-once';
 import { enforce, Refused } from '../../platform/http/refused';
 import type { Http } from '../../platform/http/server';
-import { msg } from '../../platform/messages';
+import { msg, translatorFor } from '../../platform/messages';
 import { forCall } from '../../platform/workers/for-call';
 import type { Services } from '../../purchases/services';
 import { auditTable, deputyTable, listTable, problemTable, templateTable } from './export-tables';
@@ -67,12 +67,12 @@ export function spreadsheetRoutes(app: Http, services: Services): void {
   const withinLimit = limitBytesAtOnce(MAX_BYTES_AT_ONCE, msg('importFile.busy'));
 
   async function importUpload(request: FastifyRequest, kind: ImportKind, query: ImportQuery) {
-    const { person } = request.caller;
+    const { person, language } = request.caller;
     enforce(checkImporter(person, kind));
     enforce(checkImportSize(kind, leastFileBytes(request)));
     const workers = forCall(services.workers, request.call);
     return withinLimit(request, maxImportBytes(kind), async () =>
-      importFile({ ...services, workers }, person, { ...query, ...(await readForm(request, kind)), kind }),
+      importFile({ ...services, workers }, person, { ...query, ...(await readForm(request, kind)), kind, language }),
     );
   }
 
@@ -86,11 +86,13 @@ export function spreadsheetRoutes(app: Http, services: Services): void {
 
     for (const format of SHEET_FORMATS) {
       app.get(`/imports/${kind}/template.${format}`, ({ caller }, reply) => {
+const t = translatorFor(caller);
         enforce(checkImporter(caller.person, kind));
-        return sendTable(reply, format, templateTable(kind));
+        return sendTable(reply, format, templateTable(t, kind));
       });
 
       app.post(`/imports/${kind}/problems.${format}`, async (request, reply) => {
+        const t = translatorFor(request.caller);
         const { preview } = await importUpload(request, kind, { ...querystring.parse(request.query), dryRun: true });
         return sendTable(reply, format, problemTable(kind, preview));
       });

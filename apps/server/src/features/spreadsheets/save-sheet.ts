@@ -1,11 +1,12 @@
 import type { Instant, Person } from '@countersign/core';
 import type { Mail } from '../../platform/mail/mail-types';
+import type { Reader } from '../../platform/messages';
 import { pack, type Packed } from '../../platform/packed-lists';
 import type { JobContext, WriteServices } from '../../purchases/services';
 import { administer } from '../administration/administer';
 import { checkRows, type RowResults, type SheetImport } from './import-rows';
 
-export interface SaveJob extends SheetImport, Pick<WriteServices, 'secretKey' | 'publicUrl'> {
+export interface SaveJob extends SheetImport, Reader, Pick<WriteServices, 'secretKey' | 'publicUrl'> {
   actor: Person | null;
   at: Instant;
   skipProblems?: boolean;
@@ -28,7 +29,7 @@ function packed({ rows, outcomes, rejected, notes }: RowResults): PackedRowResul
 
 /** Saves a whole sheet or nothing of it, and leaves the mail that this causes to the caller. */
 export async function saveSheet({ db, reactions }: JobContext, job: SaveJob) {
-  const { actor, at, skipProblems, onBatch, secretKey, publicUrl } = job;
+  const { actor, language, at, skipProblems, onBatch, secretKey, publicUrl } = job;
   const mails: Mail[] = [];
   const services: WriteServices = {
     db,
@@ -39,7 +40,7 @@ export async function saveSheet({ db, reactions }: JobContext, job: SaveJob) {
     mailer: { send: (mail) => mails.push(mail) },
   };
   try {
-    const saved = await administer(services, actor && { person: actor }, async (administration) => {
+    const saved = await administer(services, actor && { person: actor, language }, async (administration) => {
       const { editor, results, batches } = checkRows(administration, job);
       const stopped = () => results.rejected.length > 0 && !skipProblems;
       for await (const edits of batches) {

@@ -17,6 +17,7 @@ const columns = ['text', 'number', 'date'].map((type, position) => ({
 async function fetchTable(format, rows) {
   const app = Fastify({ forceCloseConnections: true });
   onTestFinished(() => app.close());
+  app.decorateRequest('caller', { getter: () => ({ language: 'en' }) });
   app.get('/', (_, reply) => sendTable(reply, format, { name: 'table', columns, rows }));
   return fetch(await app.listen({ host: '127.0.0.1', port: 0 }));
 }

@@ -5,7 +5,7 @@ import type { Message } from '@countersign/messages';
 import { create as attachmentNamed } from 'content-disposition';
 import type { FastifyReply } from 'fastify';
 import { ITEMS_PER_TURN } from '../../platform/event-loop-turns';
-import { t } from '../../platform/messages';
+import { translatorFor, type Translator } from '../../platform/messages';
 
 /** A number may be a decimal such as `"80.00"`, and a date is `YYYY-MM-DD`. */
 type Value = string | number | null | undefined;
@@ -16,7 +16,7 @@ export interface Column<Row> {
   type?: 'text' | 'number' | 'date';
   /** In characters. */
   width?: number;
-  value: (row: Row) => Value;
+  value: (row: Row, t: Translator) => Value;
 }
 
 export interface Table<Row> {
@@ -30,21 +30,21 @@ export interface Table<Row> {
 /** Whatever is not spelled as its column's type, such as “Unlimited” among numbers, is written as text. */
 const SPELLINGS = { text: /^/, number: /^-?\d+(\.\d+)?$/, date: /^\d{4}-\d\d-\d\d$/ };
 
-async function* cellsOf<Row, Cell>(
+async function* cellsOf<Row, Cell>(t: Translator, 
   { columns, rows }: Table<Row>,
   toCell: Record<'text' | 'number' | 'date', (value: string) => Cell>,
 ) {
   let count = 0;
   for await (const row of rows) {
     yield columns.map(({ type = 'text', value }) => {
-      const text = String(value(row) ?? '');
+      const text = String(value(row, t) ?? '');
       return text === '' ? null : toCell[SPELLINGS[type].test(text) ? type : 'text'](text);
     });
     if (++count % ITEMS_PER_TURN === 0) await otherCalls();
   }
 }
 
-async function toCsv<Row>(table: Table<Row>): Promise<Readable> {
+async function toCsv<Row>(t: Translator, table: Table<Row>): Promise<Readable> {
   const { stringify } = await import('csv-stringify');
   const csv = stringify({
     // Without the mark, Excel does not read the file as UTF-8.
@@ -55,7 +55,7 @@ async function toCsv<Row>(table: Table<Row>): Promise<Readable> {
     record_delimiter: 'windows',
   });
   // A failure destroys the stream that is returned, which is how its reader hears of it.
-  return pipeline(cellsOf(table, { text: guardFormula, number: String, date: String }), csv, () => undefined);
+  return pipeline(cellsOf(t, table, { text: guardFormula, number: String, date: String }), csv, () => undefined);
 }
 
 /** XLSX has string cells and needs no guard. Only what would be read back as a guard or an escape is protected. */
@@ -63,9 +63,9 @@ function toStringCell(text: string): string {
   return (text.startsWith("'") ? guardFormula(text) : text).replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_');
 }
 
-export async function toXlsx<Row>(table: Table<Row>): Promise<Readable> {
+export async function toXlsx<Row>(t: Translator, table: Table<Row>): Promise<Readable> {
   const { writeXlsxStream } = await import('hucre/xlsx');
-  const cells = cellsOf<Row, string | number | Date>(table, {
+  const cells = cellsOf<Row, string | number | Date>(t, table, {
     text: toStringCell,
     number: Number,
     date: (day) => new Date(day),
@@ -92,5 +92,5 @@ export async function sendTable<Row>(reply: FastifyReply, format: SheetFormat, t
       'content-disposition': attachmentNamed(`${table.name}.${format}`),
       'content-security-policy': "sandbox; default-src 'none'",
     })
-    .send(await write(table));
+    .send(await write(translatorFor(reply.request.caller), table));
 }

@@ -2,7 +2,6 @@
 import { posix } from 'node:path';
 import { currencyNamedIn, UNCALCULATED, type Cell, type SheetRow } from '@countersign/core';
 import { isDateFormat, parseCellRef, serialToDate } from 'hucre';
-import { t } from '../../platform/messages';
 import type { Archive, Element } from './archive';
 import type { SheetInfo, SheetSource } from './sheet-source';
 import { noSpreadsheet } from './unreadable';
@@ -141,7 +140,7 @@ export async function workbookSheets(archive: Archive): Promise<SheetSource[]> {
   const names = new Map<string, string>();
   for (const { attributes } of elements.slice(0, MAX_SHEETS)) {
     const [, id] = Object.entries(attributes).find(([name]) => name.endsWith(':id')) ?? [];
-    const { state = 'visible', name = t('importFile.unnamedSheet', { number: names.size + 1 }) } = attributes;
+    const { state = 'visible', name = String(names.size + 1) } = attributes;
     if (id && state === 'visible') names.set(partOf(id), name.slice(0, 100));
   }
   return [...names].map(([path, name]) => ({

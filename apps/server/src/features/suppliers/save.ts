@@ -22,7 +22,7 @@ async function save(administration: Administration, edits: readonly Edit<Supplie
   const { audit, changed } = administration;
   const { db } = administration.services;
   const rows = edits.map(({ after }) => {
-    const { name, taxNumber, category, email, address, paymentDays } = after;
+    const { name, taxNumber, category, email, address, paymentDays, language } = after;
     return {
       taxNumber,
       taxKey: taxKeyOf(taxNumber),
@@ -31,6 +31,7 @@ async function save(administration: Administration, edits: readonly Edit<Supplie
       email,
       ...address,
       paymentDays,
+      language,
       creditorNumber: after.creditorNumber,
       ...listedColumns(after, [name, taxNumber, category]),
     };
@@ -67,6 +68,7 @@ function blankSupplier(): Supplier {
     email: null,
     address: NO_ADDRESS,
     paymentDays: null,
+    language: null,
     creditorNumber: '',
     active: true,
     avgScore: null,

@@ -1,6 +1,8 @@
 import { expect, onTestFinished, test } from 'vitest';
 import { outcome, startStory } from '../../../../../test/support/stories';
 import { fakeNetwork, openReceiver, PUBLIC_ADDRESS } from '../../../../../test/support/webhook-receiver';
+import { t } from '../../platform/english';
+import { readStoredReason } from '../../platform/stored-messages';
 import { openConnection } from './connection';
 
 const NOT_PUBLIC = `0.0.0.0 10.1.2.3 100.64.0.1 127.0.0.1 169.254.1.1 172.16.0.1 192.168.1.1 198.18.0.1 224.0.0.1
@@ -10,7 +12,7 @@ const NOT_PUBLIC = `0.0.0.0 10.1.2.3 100.64.0.1 127.0.0.1 169.254.1.1 172.16.0.1
 
 async function sendOver(webhookNetwork, url) {
   const line = openConnection({ webhookNetwork, secretKey: 'key', now: Date.now }, { id: 'webhook', url });
-  return (await line.send({ id: 'message', body: '{}' }).finally(line.close)).sentence;
+  return readStoredReason((await line.send({ id: 'message', body: '{}' }).finally(line.close)).reason, t);
 }
 
 test('nothing is dialled for an address that is not public, however it is spelled or hidden among others', async () => {

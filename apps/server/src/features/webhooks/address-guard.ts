@@ -1,17 +1,13 @@
 import { addAbortListener } from 'node:events';
 import { isIP } from 'node:net';
-import type { Message } from '@countersign/messages';
 import ipaddr from 'ipaddr.js';
-import { msg, t } from '../../platform/messages';
+import { msg } from '../../platform/messages';
+import { WordedError } from '../../platform/stored-messages';
 import type { WebhookNetwork } from '../../platform/webhook-network';
 
 type Address = ipaddr.IPv4 | ipaddr.IPv6;
 
-export class ForbiddenAddress extends Error {
-  constructor(readonly reason: Message) {
-    super(t(reason));
-  }
-}
+export class ForbiddenAddress extends WordedError {}
 
 const GLOBAL_IPV6 = ipaddr.parseCIDR('2000::/3');
 

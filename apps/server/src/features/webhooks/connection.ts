@@ -2,7 +2,7 @@ import http from 'node:http';
 import https from 'node:https';
 import { isIP } from 'node:net';
 import tls from 'node:tls';
-import { t } from '../../platform/messages';
+import { msg } from '../../platform/messages';
 import type { Services } from '../../purchases/services';
 import { checkedAddresses, hostOf } from './address-guard';
 import { resultOfAnswer, resultOfFailure, undelivered, type SendResult } from './results';
@@ -58,7 +58,7 @@ export function openConnection(
       return resultOfAnswer(await statusOf(request(url, { method: 'POST', agent, headers, signal }).end(message.body)));
     } catch (failure) {
       return signal.aborted
-        ? undelivered(t('webhook.result.timedOut', { seconds: network.timeLimitMs / 1000 }))
+        ? undelivered(msg('webhook.result.timedOut', { seconds: network.timeLimitMs / 1000 }))
         : resultOfFailure(failure);
     } finally {
       clearTimeout(limit);

@@ -2,8 +2,8 @@ import { findSelectedOffer, webhookData, webhookTypeOf, type WebhookEvent } from
 import { sql } from 'kysely';
 import { loadSuppliers } from '../../company/suppliers';
 import type { Database } from '../../platform/database/database';
+import { t } from '../../platform/english';
 import { newId } from '../../platform/ids';
-import { t } from '../../platform/messages';
 import type { Reaction } from '../../purchases/services';
 import { sendSoon } from './delivery';
 

@@ -14,6 +14,8 @@ import type { Row } from '../../platform/database/tables';
 import { readCursor, toPage } from '../../platform/http/paging';
 import { found } from '../../platform/http/refused';
 import { newId } from '../../platform/ids';
+import type { Translator } from '../../platform/messages';
+import { readStoredReason } from '../../platform/stored-messages';
 import type { Services } from '../../purchases/services';
 import { openConnection } from './connection';
 import { sendSoon } from './delivery';
@@ -26,9 +28,10 @@ export async function loadWebhook(db: Database, id: string): Promise<Row<'webhoo
   return found(await db.query.selectFrom('webhooks').selectAll().where('id', '=', id).executeTakeFirst());
 }
 
-function toDelivery(row: Row<'webhookDeliveries'> & Omit<Row<'webhookMessages'>, 'body'>): WebhookDelivery {
+function toDelivery(t: Translator, row: Row<'webhookDeliveries'> & Omit<Row<'webhookMessages'>, 'body'>): WebhookDelivery {
   return {
     ...row,
+    result: readStoredReason(row.result, t),
     createdAt: toTimestamp(row.createdAt),
     lastTriedAt: row.lastTriedAt === null ? null : toTimestamp(row.lastTriedAt),
     nextTryAt: row.dueAt === null ? null : toTimestamp(row.dueAt),
@@ -43,7 +46,7 @@ const deliveriesTo = (db: Database, webhookId: string) =>
     .select(['id', 'type', 'requestNumber', 'createdAt'])
     .where('webhookId', '=', webhookId);
 
-export async function listDeliveries(
+export async function listDeliveries(t: Translator, 
   db: Database,
   webhookId: string,
   query: WebhookDeliveryQuery,
@@ -55,10 +58,10 @@ export async function listDeliveries(
     .limit(query.limit + 1);
   if (before) newest = newest.where('messageId', '<', before);
   if (query.status) newest = newest.where('status', '=', query.status);
-  return toPage(await newest.execute(), query, ({ id }) => id, toDelivery);
+  return toPage(await newest.execute(), query, ({ id }) => id, (row) => toDelivery(t, row));
 }
 
-export async function summarise(
+export async function summarise(t: Translator, 
   { db, now }: Services,
   webhookId: string,
 ): Promise<Pick<Webhook, 'undelivered' | 'latest'>> {
@@ -75,18 +78,18 @@ export async function summarise(
     .orderBy('messageId', 'desc')
     .limit(1)
     .executeTakeFirst();
-  return { undelivered, latest: latest ? toDelivery(latest) : null };
+  return { undelivered, latest: latest ? toDelivery(t, latest) : null };
 }
 
 /** Goes out at once, past any backlog, and is not tried again. */
-export async function sendTest(services: Services, webhookId: string): Promise<WebhookDelivery> {
+export async function sendTest(t: Translator, services: Services, webhookId: string): Promise<WebhookDelivery> {
   const { db, now } = services;
   const at = now();
   const body = JSON.stringify({ type: WEBHOOK_TEST, timestamp: toTimestamp(at), data: {} });
   const message = { id: newId(), type: WEBHOOK_TEST, requestNumber: null, createdAt: at, body } as const;
 
   const connection = openConnection(services, await loadWebhook(db, webhookId));
-  const { delivered, sentence } = await connection.send(message).finally(connection.close);
+  const { delivered, reason } = await connection.send(message).finally(connection.close);
   const delivery: Row<'webhookDeliveries'> = {
     webhookId,
     messageId: message.id,
@@ -95,7 +98,7 @@ export async function sendTest(services: Services, webhookId: string): Promise<W
     tries: 1,
     firstTriedAt: at,
     lastTriedAt: at,
-    result: sentence,
+    result: reason,
   };
   await db.write(async () => {
     await db.lock(WEBHOOKS_LOCK);
@@ -103,7 +106,7 @@ export async function sendTest(services: Services, webhookId: string): Promise<W
     await db.query.insertInto('webhookMessages').values(message).execute();
     await db.query.insertInto('webhookDeliveries').values(delivery).execute();
   });
-  return toDelivery({ ...message, ...delivery });
+  return toDelivery(t, { ...message, ...delivery });
 }
 
 /** Makes a webhook's undelivered messages due now: all of them, or one. Those that were given up get one more try. */

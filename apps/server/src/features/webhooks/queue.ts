@@ -61,7 +61,7 @@ export function readDue({ db, now }: WriteServices, webhookId: string) {
     .execute();
 }
 
-function stateAfter({ delivered, sentence: result, tries, firstTriedAt }: Tried, now: Instant) {
+function stateAfter({ delivered, reason: result, tries, firstTriedAt }: Tried, now: Instant) {
   if (delivered) return { result, status: 'delivered', dueAt: null } as const;
   if (now - (firstTriedAt ?? now) >= DAY) return { result, status: 'failed', dueAt: null } as const;
   return { result, status: 'waiting', dueAt: now + (FIRST_PAUSES[tries] ?? LONGEST_PAUSE) } as const;

@@ -1,20 +1,22 @@
 import { STATUS_CODES } from 'node:http';
 import type { Message } from '@countersign/messages';
-import { msg, t } from '../../platform/messages';
+import { msg } from '../../platform/messages';
+import { toStoredReason } from '../../platform/stored-messages';
 import { ForbiddenAddress } from './address-guard';
 
-/** How one try ended. The sentence holds nothing that the receiver wrote. */
+/** How one try ended. The reason holds nothing that the receiver wrote. */
 export interface SendResult {
   delivered: boolean;
-  sentence: string;
+  /** As it is stored. */
+  reason: string;
 }
 
-export const undelivered = (sentence: string): SendResult => ({ delivered: false, sentence });
+export const undelivered = (reason: Message): SendResult => ({ delivered: false, reason: toStoredReason(reason) });
 
 export function resultOfAnswer(status: number): SendResult {
   const answer = { status: `${status} ${STATUS_CODES[status] ?? ''}`.trim() };
-  if (status >= 300 && status < 400) return undelivered(t('webhook.result.redirected', answer));
-  return { delivered: status >= 200 && status < 300, sentence: t('webhook.result.answered', answer) };
+  if (status >= 300 && status < 400) return undelivered(msg('webhook.result.redirected', answer));
+  return { delivered: status >= 200 && status < 300, reason: toStoredReason(msg('webhook.result.answered', answer)) };
 }
 
 const REASONS_BY_CODE: [RegExp, Message][] = [
@@ -27,8 +29,8 @@ const REASONS_BY_CODE: [RegExp, Message][] = [
 ];
 
 export function resultOfFailure(failure: unknown): SendResult {
-  if (failure instanceof ForbiddenAddress) return undelivered(failure.message);
+  if (failure instanceof ForbiddenAddress) return undelivered(failure.reason);
   const code = failure instanceof Error && 'code' in failure ? String(failure.code) : '';
   const reason = REASONS_BY_CODE.find(([codes]) => codes.test(code))?.[1];
-  return undelivered(t(reason ?? msg('webhook.result.unreachable')));
+  return undelivered(reason ?? msg('webhook.result.unreachable'));
 }

@@ -4,6 +4,7 @@ import { IdempotencyHeader } from '../../company/idempotency';
 import { onePage } from '../../platform/http/paging';
 import { ById, pathId } from '../../platform/http/params';
 import type { Http } from '../../platform/http/server';
+import { translatorFor } from '../../platform/messages';
 import type { Services } from '../../purchases/services';
 import { listDeliveries, retry, sendTest } from './history';
 import { createWebhook, deleteWebhook, listWebhooks, resumeWebhook, webhookSeenBy } from './webhooks';
@@ -14,13 +15,13 @@ export function webhookRoutes(app: Http, services: Services): void {
   administratorsOnly(app);
 
   app.get('/webhooks', { schema: { response: { 200: core.pageOf(core.Webhook) } } }, async ({ caller }) =>
-    onePage((await listWebhooks(services)).map((webhook) => webhookSeenBy(caller.person, webhook))),
+    onePage((await listWebhooks(translatorFor(caller), services)).map((webhook) => webhookSeenBy(caller.person, webhook))),
   );
 
   app.post(
     '/webhooks',
     { schema: { headers: IdempotencyHeader, body: core.WebhookInput, response: { 200: core.NewWebhook } } },
-    (call) => createWebhook(services, call, call.body.url),
+    (call) => createWebhook(translatorFor(call.caller), services, call, call.body.url),
   );
 
   app.delete('/webhooks/:id', { schema: { params: ById } }, async ({ caller, params }, reply) => {
@@ -33,8 +34,8 @@ export function webhookRoutes(app: Http, services: Services): void {
     return reply.code(204).send();
   });
 
-  app.post('/webhooks/:id/test', { schema: { params: ById, response: { 200: core.WebhookDelivery } } }, ({ params }) =>
-    sendTest(services, params.id),
+  app.post('/webhooks/:id/test', { schema: { params: ById, response: { 200: core.WebhookDelivery } } }, ({ caller, params }) =>
+    sendTest(translatorFor(caller), services, params.id),
   );
 
   app.get(
@@ -46,7 +47,7 @@ export function webhookRoutes(app: Http, services: Services): void {
         response: { 200: core.pageOf(core.WebhookDelivery) },
       },
     },
-    ({ params, query }) => listDeliveries(db, params.id, query),
+    ({ caller, params, query }) => listDeliveries(translatorFor(caller), db, params.id, query),
   );
 
   app.post('/webhooks/:id/retry', { schema: { params: ById } }, async ({ params }, reply) => {

@@ -11,7 +11,7 @@ import {
 import type { Caller } from '../../company/caller';
 import { enforce, found } from '../../platform/http/refused';
 import { newId } from '../../platform/ids';
-import { msg } from '../../platform/messages';
+import { msg, type Translator } from '../../platform/messages';
 import type { Services } from '../../purchases/services';
 import { addOnce, type RepeatableCall } from '../administration/add-once';
 import { administer, type Administration } from '../administration/administer';
@@ -23,7 +23,7 @@ import { asSecret, signingKey } from './signature';
 
 const LONGEST_LOOKUP_MS = 3000;
 
-export async function listWebhooks(services: Services): Promise<Webhook[]> {
+export async function listWebhooks(t: Translator, services: Services): Promise<Webhook[]> {
   const rows = await services.db.query.selectFrom('webhooks').selectAll().orderBy('id').execute();
   const webhooks = [];
   for (const { id, url, createdAt, pausedAt } of rows)
@@ -32,7 +32,7 @@ export async function listWebhooks(services: Services): Promise<Webhook[]> {
       url,
       createdAt: toTimestamp(createdAt),
       paused: pausedAt !== null,
-      ...(await summarise(services, id)),
+      ...(await summarise(t, services, id)),
     });
   return webhooks;
 }
@@ -57,7 +57,7 @@ async function addWebhook({ services: { db, now }, audit }: Administration, url:
   return { id, url, createdAt: toTimestamp(createdAt), paused: false, undelivered: 0, latest: null };
 }
 
-export async function createWebhook(services: Services, call: RepeatableCall, url: string): Promise<NewWebhook> {
+export async function createWebhook(t: Translator, services: Services, call: RepeatableCall, url: string): Promise<NewWebhook> {
   const { db, secretKey, webhookNetwork } = services;
   // An early warning only, since each send is checked again. A name that does not resolve yet may do so later.
   await checkedAddresses(webhookNetwork, new URL(url), AbortSignal.timeout(LONGEST_LOOKUP_MS)).catch(
@@ -70,7 +70,7 @@ export async function createWebhook(services: Services, call: RepeatableCall, ur
     addOnce(db, call, {
       operation: 'add webhook',
       add: () => addWebhook(administration, url),
-      find: async (id) => (await listWebhooks(services)).find((each) => each.id === id),
+      find: async (id) => (await listWebhooks(t, services)).find((each) => each.id === id),
     }),
   );
   return { ...webhook, secret: asSecret(signingKey(secretKey, webhook.id)) };

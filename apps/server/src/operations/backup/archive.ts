@@ -6,8 +6,8 @@ import { pipeline } from 'node:stream/promises';
 import { promisify } from 'node:util';
 import { createGunzip, gzip } from 'node:zlib';
 import { extract, pack } from 'tar-stream';
+import { t } from '../../platform/english';
 import { reasonOf } from '../../platform/failure-reason';
-import { t } from '../../platform/messages';
 import { OperatorError, usingSetting } from '../../platform/operator-error';
 
 // A gzipped tar whose last entry is the hash of all before it, so that it shows when it was cut or repacked.

@@ -1,5 +1,5 @@
 import type { Link } from '../../company/seal-chain';
-import { t } from '../../platform/messages';
+import { t } from '../../platform/english';
 import type { Progress } from '../../platform/progress';
 import { damaged, readArchive } from './archive';
 import { KEY_ENTRY, Manifest, MANIFEST_ENTRY, recordsEntry, storagePathIn, tableIn } from './format';

@@ -2,7 +2,7 @@ import { existsSync, mkdirSync, readdirSync, renameSync, rmSync, writeFileSync }
 import { dirname, join } from 'node:path';
 import type { Database } from '../../platform/database/database';
 import type { Outline } from '../../platform/database/migrations/outline';
-import { t } from '../../platform/messages';
+import { t } from '../../platform/english';
 import type { Progress } from '../../platform/progress';
 import { namedFiles } from './records';
 

@@ -17,9 +17,9 @@ import {
 } from '../../platform/database/migrations/runner';
 import { serialsOf, type Migrations } from '../../platform/database/migrations/tools';
 import { countRows, inBatches } from '../../platform/database/tables/batches';
+import { t } from '../../platform/english';
 import type { Settings } from '../../platform/installation/settings';
 import { filesFolderIn, openDatabase, usingDatabase } from '../../platform/installation/stored-data';
-import { t } from '../../platform/messages';
 import { OperatorError, usingSetting } from '../../platform/operator-error';
 import type { Progress } from '../../platform/progress';
 import { newSecret, readStoredKey, replaceStoredKey } from '../../platform/secrets';

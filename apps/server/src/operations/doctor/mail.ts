@@ -1,9 +1,10 @@
 import type { Message } from '@countersign/messages';
+import { t } from '../../platform/english';
 import type { Settings } from '../../platform/installation/settings';
 import type { SmtpSettings } from '../../platform/mail/mail-types';
 import { senderAddress, smtpQueue } from '../../platform/mail/smtp-queue';
 import { failureText } from '../../platform/mail/translated-mailer';
-import { msg, t } from '../../platform/messages';
+import { msg } from '../../platform/messages';
 import { fix, ok } from './finding';
 
 const TIMEOUT_MS = 60_000;
@@ -53,9 +54,10 @@ export async function* checkMail({ smtp }: Settings, recipient: string | undefin
     return;
   }
   const email = recipient ?? senderAddress(smtp);
-  const mailer = smtpQueue({ ...smtp, language: t('general.language') }, () => undefined);
+  const mailer = smtpQueue(smtp, () => undefined);
   const mail = {
     to: { name: '', email },
+    locale: t.locale,
     subject: t('testMail.subject'),
     sender: 'Countersign',
     heading: t('testMail.heading'),

@@ -39,7 +39,7 @@ export async function installationMetrics(services: Services, company: CompanySn
     longest.set({ stage }, Math.max(0, Math.floor((company.now - since) / 1000)));
   }
 
-  const { problem } = await mailHealth(services);
+  const { problem } = await mailHealth(services, { language: 'en' });
   new Gauge(named('mail_failing', '1 if the mail server fails or hangs, or none is named.')).set(problem ? 1 : 0);
   const free = await fileStore.freeBytes().catch(() => 0);
   new Gauge(named('files_free_bytes', 'Room for uploads, which is 0 while their folder is gone.')).set(free);

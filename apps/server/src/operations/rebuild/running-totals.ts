@@ -5,8 +5,9 @@ import { NO_SCORES, sumEvaluations } from '../../features/suppliers/scores';
 import type { Database } from '../../platform/database/database';
 import type { Row } from '../../platform/database/tables';
 import { inBatches } from '../../platform/database/tables/batches';
+import { t } from '../../platform/english';
 import { batchesOf } from '../../platform/event-loop-turns';
-import { msg, t } from '../../platform/messages';
+import { msg } from '../../platform/messages';
 import { taskCounter } from '../../purchases/tasks/task-counts';
 import { sameRows, type Discrepancy } from './discrepancy';
 

@@ -1,7 +1,7 @@
 import { parseNumberRanges, type AuditEntry, type NumberRange } from '@countersign/core';
 import { ADMINISTRATION_CHAIN, type Link } from '../../company/seal-chain';
 import { inBatches } from '../../platform/database/tables/batches';
-import { t } from '../../platform/messages';
+import { t } from '../../platform/english';
 import { auditedRecords } from './audited-records';
 import { chainChecker } from './chains';
 import type { VerifyContext } from './verify-context';

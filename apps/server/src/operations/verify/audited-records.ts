@@ -7,7 +7,8 @@ import { groupBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
 import type { Row } from '../../platform/database/tables';
 import { inBatches } from '../../platform/database/tables/batches';
-import { msg, t } from '../../platform/messages';
+import { t } from '../../platform/english';
+import { msg } from '../../platform/messages';
 import type { VerifyContext } from './verify-context';
 
 type Values = Record<string, unknown>;

@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
 import { FILE_TABLES, type Row } from '../../platform/database/tables';
 import { countRows, inBatches } from '../../platform/database/tables/batches';
+import { t } from '../../platform/english';
 import { reasonOf } from '../../platform/failure-reason';
-import { t } from '../../platform/messages';
 import { readingAhead, type Content } from '../../platform/reading-ahead';
 import type { VerifyContext } from './verify-context';
 

@@ -1,5 +1,5 @@
 import { requestNumber, type NumberRange } from '@countersign/core';
-import { t } from '../../platform/messages';
+import { t } from '../../platform/english';
 import type { VerifyContext } from './verify-context';
 
 /** Only a restore skips numbers, so any other gap is a request that was deleted whole. */

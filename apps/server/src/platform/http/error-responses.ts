@@ -1,13 +1,14 @@
 import { STATUS_CODES } from 'node:http';
 import { Writable } from 'node:stream';
 import type { Problem, RefusalCode } from '@countersign/core';
-import { fromFieldError } from '@countersign/messages';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ZodError } from 'zod';
-import { t } from '../messages';
+import type { Translator } from '../messages';
 import { Outage, outageBehind } from '../outages';
 import { sendPage } from '../pages/page';
 import { errorPage } from './error-page';
+import { issueText } from './issue-text';
+import { translatorForCall } from './language';
 import { Refused } from './refused';
 
 /** Any other refusal is a 422. */
@@ -36,7 +37,7 @@ function fieldOf(issue: ZodError['issues'][number]): string {
   return [...issue.path, ...(issue.code === 'unrecognized_keys' ? issue.keys.slice(0, 1) : [])].join('.');
 }
 
-function describe(failure: FastifyError | Refused | ZodError): Problem {
+function describe(t: Translator, failure: FastifyError | Refused | ZodError): Problem {
   if (failure instanceof Refused) {
     const { code, path } = failure.refusal;
     const message = t(failure.refusal.message);
@@ -45,14 +46,14 @@ function describe(failure: FastifyError | Refused | ZodError): Problem {
   if (failure instanceof ZodError) {
     const errors = failure.issues
       .slice(0, MOST_ERRORS)
-      .map((issue) => ({ path: fieldOf(issue), message: t(fromFieldError(issue.message)) }));
+      .map((issue) => ({ path: fieldOf(issue), message: issueText(t, issue) }));
     const [detail = ''] = errors.map(({ path, message }) => (path ? `${message} (${path})` : message));
     return { status: 422, code: 'invalid', detail, errors };
   }
   const status = failure.statusCode ?? 500;
   if (status === 413) return { status, code: 'too_large', detail: t('httpProblem.tooLarge') };
   if (status === 415) return { status, code: 'unsupported_type', detail: t('httpProblem.notJson') };
-  if (status < 500) return { status: 422, code: 'invalid', detail: failure.message };
+  if (status < 500) return { status: 422, code: 'invalid', detail: t.language === 'en' ? failure.message : t('httpProblem.malformed') };
   const code = outageBehind(failure);
   if (code) return { status: code === 'disk_full' ? 507 : 503, detail: t(`httpProblem.outage.${code}`), code };
   return { status: 500, code: 'server_error', detail: t('httpProblem.serverError') };
@@ -69,7 +70,8 @@ export function sendProblem(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const problem = describe(failure);
+  const t = translatorForCall(request);
+  const problem = describe(t, failure);
   request.problemCode = problem.code;
   // A browser reads no answer until it has sent the whole of its upload.
   if (!request.raw.complete) request.raw.unpipe().pipe(discarding());
@@ -82,7 +84,7 @@ export function sendProblem(
   const passesSoon = problem.status === 503 || problem.code === 'too_many_calls';
   if (passesSoon) void reply.header('retry-after', RETRY_AFTER_SECONDS);
   if ((passesSoon || problem.status >= 500) && request.headers.accept?.startsWith('text/html'))
-    return void sendPage(reply, problem.status, errorPage(problem.detail));
+    return void sendPage(reply, problem.status, errorPage(t, problem.detail));
   void reply
     .code(problem.status)
     .header('x-request-id', request.id)

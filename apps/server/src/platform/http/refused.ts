@@ -1,5 +1,5 @@
 import { refuse, type CheckResult, type Refusal } from '@countersign/core';
-import { t } from '../messages';
+import { t } from '../english';
 
 /** Carries a refusal out of its transaction, which undoes whatever was written before it. */
 export class Refused extends Error {

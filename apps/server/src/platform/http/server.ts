@@ -42,7 +42,7 @@ export function createHttpServer({ log, trustedProxies, formTargets }: HttpSetti
   http.setNotFoundHandler((request, reply) => sendProblem(new Refused(refuse('not_found')), request, reply));
 
   http.addHook('onRequest', (_, reply, done) => {
-    void reply.header('cache-control', 'no-store');
+    void reply.header('cache-control', 'no-store').header('vary', 'accept-language');
     done();
   });
   const calls = followCalls(http);

@@ -1,8 +1,9 @@
 import { resolve } from 'node:path';
 import { fromFieldError, toFieldError } from '@countersign/messages';
 import * as z from 'zod';
+import { t } from '../english';
 import type { SmtpSettings } from '../mail/mail-types';
-import { msg, t } from '../messages';
+import { msg } from '../messages';
 import { OperatorError } from '../operator-error';
 import { isSafeAddress } from '../safe-address';
 import { SHORTEST_KEY } from '../secrets';

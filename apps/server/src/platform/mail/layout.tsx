@@ -24,11 +24,10 @@ const styles = {
 };
 
 export function mailHtml(
-  { subject, sender, heading, paragraphs, code, sections = [], link, footnote }: Mail,
-  language: string,
+  { locale, subject, sender, heading, paragraphs, code, sections = [], link, footnote }: Mail,
 ): string {
   return `<!doctype html>${renderToString(
-    <html lang={language}>
+    <html lang={locale}>
       <head>
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>{subject}</title>

@@ -1,7 +1,7 @@
 import { parentPort, workerData } from 'node:worker_threads';
 import type { Message } from '@countersign/messages';
-import type { CloseOptions, DeliveryOptions, Mail, MailOutcome } from './mail-types';
-import { smtpQueue, type SmtpQueueSettings } from './smtp-queue';
+import type { CloseOptions, DeliveryOptions, Mail, MailOutcome, SmtpSettings } from './mail-types';
+import { smtpQueue } from './smtp-queue';
 
 export type ToMailThread =
   | { type: 'send'; mail: Mail }
@@ -16,7 +16,7 @@ export type FromMailThread =
 
 const tell = (message: FromMailThread) => parentPort?.postMessage(message);
 
-const mailer = smtpQueue(workerData as SmtpQueueSettings, (reason) => tell({ type: 'failure', reason }));
+const mailer = smtpQueue(workerData as SmtpSettings, (reason) => tell({ type: 'failure', reason }));
 mailer.watch?.((problem) => tell({ type: 'health', problem }));
 
 async function handle(message: ToMailThread): Promise<void> {

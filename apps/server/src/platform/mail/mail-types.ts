@@ -1,6 +1,10 @@
+import type { Message } from '@countersign/messages';
+
 /** What a mail says. Every part is plain text; the layout is added when it is sent. */
 export interface Mail {
   to: { name: string; email: string };
+  /** The language tag of what it says, which is the translator's `locale`. */
+  locale: string;
   subject: string;
   /** Who it comes from, shown beside the logo. */
   sender: string;
@@ -21,6 +25,8 @@ export interface MailFailure<Reason = string> {
   /** `unconfirmed` means that the whole message went out and no answer came, so it may have arrived. */
   state: 'failed' | 'unconfirmed';
   reason: Reason;
+  /** Beside a reason in English text: the same as a message, unless it is in the mail server's own words. */
+  wording?: Message;
   /** It certainly did not arrive, and a later try may succeed. */
   temporary?: boolean;
   /** The mail server refused this address or this message, which says nothing about other mail. */
@@ -44,7 +50,7 @@ export interface CloseOptions {
 }
 
 /** Called with the reason why mail is not going out, or with null when it is. */
-export type MailWatcher<Reason> = (problem: Reason | null) => void;
+export type MailWatcher<Reason> = (problem: Reason | null, wording?: Message) => void;
 
 export interface Mailer<Reason = string> {
   /** Returns at once and never throws: mail must not fail or slow what caused it. */

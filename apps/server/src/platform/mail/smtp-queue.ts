@@ -43,11 +43,9 @@ function serverOf(settings: SmtpSettings): MailServer {
   };
 }
 
-export type SmtpQueueSettings = SmtpSettings & { language: string };
-
 /** Runs in the mail thread, which has no translator, so it gives its reasons as messages. */
-export function smtpQueue(settings: SmtpQueueSettings, report: MailFailureReport<Message>): Mailer<Message> {
-  const { from, mailsPerMinute, language } = settings;
+export function smtpQueue(settings: SmtpSettings, report: MailFailureReport<Message>): Mailer<Message> {
+  const { from, mailsPerMinute } = settings;
   const logo = { cid: LOGO_CID, filename: 'countersign.png', content: readFileSync(LOGO_IMAGE) };
 
   const compose = (mail: Mail) =>
@@ -56,7 +54,7 @@ export function smtpQueue(settings: SmtpQueueSettings, report: MailFailureReport
       to: { name: mail.to.name, address: mail.to.email },
       subject: mail.subject,
       text: mailText(mail),
-      html: mailHtml(mail, language),
+      html: mailHtml(mail),
       replyTo: mail.replyTo && { name: mail.replyTo.name, address: mail.replyTo.email },
       attachments: mail.attachment
         ? [logo, { ...mail.attachment, content: Buffer.from(mail.attachment.content) }]

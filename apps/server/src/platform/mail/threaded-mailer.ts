@@ -3,11 +3,10 @@ import { verbatim, type Message } from '@countersign/messages';
 import { msg } from '../messages';
 import { MAIL_THREAD } from '../paths';
 import type { CloseOptions, Mailer, MailFailureReport, MailOutcome, MailWatcher, SmtpSettings } from './mail-types';
-import type { SmtpQueueSettings } from './smtp-queue';
 import type { FromMailThread, ToMailThread } from './mail-thread';
 import { translatedMailer } from './translated-mailer';
 
-function threadedQueue(settings: SmtpQueueSettings, report: MailFailureReport<Message>): Mailer<Message> {
+function threadedQueue(settings: SmtpSettings, report: MailFailureReport<Message>): Mailer<Message> {
   const awaited = new Map<number, (outcome: MailOutcome<Message>) => void>();
   let thread: Worker | undefined;
   let watcher: MailWatcher<Message> | undefined;

@@ -1,8 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE, type Instant } from '@countersign/core';
+import type { Message } from '@countersign/messages';
 import { sql } from 'kysely';
+import { t } from '../english';
 import type { Http } from '../http/server';
-import { t } from '../messages';
+import { msg } from '../messages';
 import type { Mailer, MailFailure } from './mail-types';
 
 /** Mail whose process has shown no sign of life for this long was lost with that process. */
@@ -12,12 +14,16 @@ export const MAIL_LOST_AFTER = 5 * MINUTE;
 export const hasLapsed = (now: Instant) =>
   sql<boolean>`("mailingAt" is not null and "mailingAt" not between ${now - MAIL_LOST_AFTER} and ${now + MAIL_LOST_AFTER})`;
 
-export const LOST_MAIL: MailFailure = {
-  state: 'unconfirmed',
+/** A failure that the server itself finds, and not the mail queue. */
+export const mailFailure = (state: MailFailure['state'], wording: Message): MailFailure => ({
+  state,
+  wording,
   get reason() {
-    return t('mailFailure.lost');
+    return t(wording);
   },
-};
+});
+
+export const LOST_MAIL = mailFailure('unconfirmed', msg('mailFailure.lost'));
 
 export interface TrackedMail {
   /** Sends it, and records the outcome on the thing that it is about. */

@@ -1,6 +1,6 @@
 /** @jsxRuntime automatic @jsxImportSource preact */
 import type { ComponentChildren } from 'preact';
-import { t } from '../messages';
+import type { Translator } from '../messages';
 
 /** What was typed into a page's form, and what is wrong with it. */
 export interface FormState<Typed = Partial<Record<string, string>>> {
@@ -14,6 +14,7 @@ export interface FormState<Typed = Partial<Record<string, string>>> {
 }
 
 export interface FieldProps {
+  t: Translator;
   name: string;
   label: string;
   hint?: string;
@@ -22,7 +23,7 @@ export interface FieldProps {
   children: (attributes: ReturnType<typeof attributesOf>) => ComponentChildren;
 }
 
-export function attributesOf({ name, hint, optional, formState }: Omit<FieldProps, 'label' | 'children'>) {
+export function attributesOf({ name, hint, optional, formState }: Omit<FieldProps, 't' | 'label' | 'children'>) {
   const { typed, problems = {} } = formState;
   return {
     id: name,
@@ -46,7 +47,7 @@ export function FieldNote({ name, hint, formState }: Pick<FieldProps, 'name' | '
   );
 }
 
-export function Field({ label, children, ...field }: FieldProps) {
+export function Field({ t, label, children, ...field }: FieldProps) {
   return (
     <div>
       <label for={field.name}>
@@ -59,7 +60,7 @@ export function Field({ label, children, ...field }: FieldProps) {
   );
 }
 
-export function NotSent({ formState: { problems, formProblem, fileDropped } }: { formState: FormState }) {
+export function NotSent({ t, formState: { problems, formProblem, fileDropped } }: { t: Translator; formState: FormState }) {
   if (!problems && !formProblem) return null;
   return (
     <p class="banner" role="alert" tabindex={-1} autofocus={formProblem !== undefined}>
@@ -74,7 +75,7 @@ export function NotSent({ formState: { problems, formProblem, fileDropped } }: {
 }
 
 /** What was posted to a link that has ended. It is in a field, so that it is easy to copy and cannot pass for our own words. */
-export function UnsentAnswer({ fields }: { fields: { label: string; value: string | undefined }[] }) {
+export function UnsentAnswer({ t, fields }: { t: Translator; fields: { label: string; value: string | undefined }[] }) {
   const lines = fields.flatMap(({ label, value }) =>
     value ? t('supplierForm.notSent.typedLine', { label, value }) : [],
   );

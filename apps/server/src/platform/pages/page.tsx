@@ -3,7 +3,7 @@ import { LOGO, palette } from '@countersign/design';
 import type { FastifyReply } from 'fastify';
 import type { ComponentChildren, VNode } from 'preact';
 import { renderToString } from 'preact-render-to-string';
-import { t } from '../messages';
+import type { Translator } from '../messages';
 import { PAGE_STYLES } from './styles';
 
 function Logo({ colour }: { colour: string }) {
@@ -33,9 +33,9 @@ interface PageProps {
 }
 
 /** The frame of the pages that the server draws. They work without script. */
-export function Page({ title, brand = 'Countersign', styles = '', children }: PageProps) {
+export function Page({ t, title, brand = 'Countersign', styles = '', children }: PageProps & { t: Translator }) {
   return (
-    <html lang={t('general.language')}>
+    <html lang={t.locale}>
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />

@@ -1,5 +1,6 @@
+import type { Translator } from '../messages';
+
 /** @jsxRuntime automatic @jsxImportSource preact */
-import { t } from '../messages';
 
 interface PriceTableProps {
   rows: { description: string; note?: string; figure: string }[];
@@ -9,7 +10,7 @@ interface PriceTableProps {
   sums: { label: string; amount: string }[];
 }
 
-export function PriceTable({ rows, figures, sums }: PriceTableProps) {
+export function PriceTable({ t, rows, figures, sums }: PriceTableProps & { t: Translator }) {
   return (
     <table>
       <thead>

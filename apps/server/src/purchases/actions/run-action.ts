@@ -18,7 +18,7 @@ import type { Caller } from '../../company/caller';
 import { claimKey, type Once } from '../../company/idempotency';
 import { loadSuppliers } from '../../company/suppliers';
 import { accepted, enforce } from '../../platform/http/refused';
-import { t } from '../../platform/messages';
+import { translatorFor } from '../../platform/messages';
 import type { RequestWithActor, Services } from '../services';
 import { claimFiles } from '../store/file-records';
 import type { GoodsInRequest } from '../store/load-purchase';
@@ -107,7 +107,7 @@ export function act<Name extends ActionName>(services: Services, signedIn: Calle
 const GOODS_IN: Access<RequestDetail | ExpectedDelivery> = {
   open: openForGoodsIn,
   viewOf: (services, request) =>
-    request.goodsOnly ? expectedDelivery({ ...request, t }) : detailOf(services, request),
+    request.goodsOnly ? expectedDelivery({ ...request, t: translatorFor(request) }) : detailOf(services, request),
 };
 
 /** Like `act`, but a receiver may take it on a request that they do not see, and then gets its expected delivery. */

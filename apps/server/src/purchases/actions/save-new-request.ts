@@ -5,7 +5,7 @@ import { claimKey } from '../../company/idempotency';
 import { loadSuppliers } from '../../company/suppliers';
 import { accepted } from '../../platform/http/refused';
 import { newId } from '../../platform/ids';
-import type { LoadedRequest, Services } from '../services';
+import { actingAs, type LoadedRequest, type Services } from '../services';
 import { claimFiles } from '../store/file-records';
 import { loadVisible } from '../store/load-purchase';
 import { nextNumber } from '../store/request-counter';
@@ -16,7 +16,7 @@ import { detailOf, writeAs } from './transactions';
 /** Inside a transaction: submits a request of which `person` is the requester. */
 export async function saveNewRequest(
   services: Services,
-  { person, company }: Caller,
+  { person, company }: Pick<Caller, 'person' | 'company'>,
   input: RequestInput,
   submission: Omit<Submission, 'number' | 'content'>,
 ): Promise<LoadedRequest> {
@@ -47,6 +47,6 @@ export function submitRequest(
 
     const attachments = await claimFiles(db, person, input.fileIds);
     const saved = await saveNewRequest(services, caller, input, { id, attachments });
-    return detailOf(services, { ...saved, actor: person });
+    return detailOf(services, { ...saved, ...actingAs(caller) });
   });
 }

@@ -16,7 +16,7 @@ import { loadPerson } from '../../company/people';
 import { COMPANY_LOCK, currentSnapshot } from '../../company/snapshot';
 import type { Database } from '../../platform/database/database';
 import { accepted, Refused } from '../../platform/http/refused';
-import { t } from '../../platform/messages';
+import { translatorFor } from '../../platform/messages';
 import type { LoadedRequest, RequestWithActor, Services, WriteServices } from '../services';
 import { loadForGoodsIn, loadPurchase, loadVisible, type GoodsInRequest } from '../store/load-purchase';
 import { updatePurchase } from '../store/save-purchase';
@@ -24,7 +24,7 @@ import { lockIfLinked, saveCreated, updateLinked, withNewLinks } from './linking
 import { react } from './run-reactions';
 
 export async function detailOf({ db, decisionContext }: Services, request: RequestWithActor): Promise<RequestDetail> {
-  return requestDetail({ ...request, t }, await decisionContext(db, request));
+  return requestDetail({ ...request, t: translatorFor(request) }, await decisionContext(db, request));
 }
 
 /** Opens a transaction and reads the caller's roles and limit again. No administrator can change them until it ends. */
@@ -40,7 +40,7 @@ export function writeAs<Result>(
     const person =
       company.roleHolders.find(({ id }) => id === signedIn.person.id) ?? (await loadPerson(db, signedIn.person.id));
     if (!person.active) throw new Refused(refuse('not_signed_in'));
-    return work({ person, company });
+    return work({ person, company, language: signedIn.language });
   });
 }
 

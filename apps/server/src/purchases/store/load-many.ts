@@ -51,7 +51,7 @@ export async function readPurchases(
     async (ids) => (await db.query.selectFrom('users').selectAll().where('id', 'in', ids).execute()).map(toPerson),
   );
   const supplierOf = await lookUp(all.flatMap(supplierIds), async (ids) =>
-    (await loadSuppliers(db, ids)).map(withPaymentTerms),
+    (await loadSuppliers(db, ids)).map((supplier) => withPaymentTerms(supplier, company)),
   );
   function load(rows: PurchaseRows): LoadedRequest {
     const { seq, requesterId } = rows.request;

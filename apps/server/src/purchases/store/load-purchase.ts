@@ -8,7 +8,7 @@ import { prepared, type Given } from '../../platform/database/prepared';
 import type { Row } from '../../platform/database/tables';
 import { found } from '../../platform/http/refused';
 import { newId } from '../../platform/ids';
-import type { LoadedRequest, RequestWithActor } from '../services';
+import { actingAs, type LoadedRequest, type RequestWithActor } from '../services';
 import { toTask } from '../tasks/task-store';
 import { filesOfRequest } from './file-records';
 import { readLinked } from './linked-requests';
@@ -60,7 +60,7 @@ export async function loadPurchase(
   for (const id of signerIds(rows)) signers.push(await loadPerson(db, id));
   const purchase = toPurchase(rows, (id) => itemOf(signers, id));
   const requester = await loadPerson(db, row.requesterId);
-  const suppliers = (await loadSuppliers(db, supplierIds(rows))).map(withPaymentTerms);
+  const suppliers = (await loadSuppliers(db, supplierIds(rows))).map((supplier) => withPaymentTerms(supplier, company));
   const storedTasks = rows.tasks.map(toTask);
   return { seq: row.seq, purchase, data: { ...company, requester, suppliers, storedTasks, newId } };
 }
@@ -75,10 +75,11 @@ async function sees(db: Database, { person, company }: Caller, row: Row<'request
 /** For a request that the caller sees: whether they would not without the Auditor role. */
 export async function seesOnlyAsAuditor(
   db: Database,
-  { person, company }: Caller,
+  caller: Caller,
   row: Row<'requests'>,
 ): Promise<boolean> {
-  return holds(person, 'auditor') && !(await sees(db, { person: withoutAuditorRole(person), company }, row));
+  const { person } = caller;
+  return holds(person, 'auditor') && !(await sees(db, { ...caller, person: withoutAuditorRole(person) }, row));
 }
 
 const requestById = prepared((query, id: Given<string>) =>
@@ -90,7 +91,7 @@ export async function loadVisible(db: Database, caller: Caller, id: string): Pro
   const [row] = await requestById(db, id);
   const visible = found(row && (await sees(db, caller, row)) ? row : undefined);
   const readOnly = await seesOnlyAsAuditor(db, caller, visible);
-  return { ...(await loadPurchase(db, visible, caller.company)), actor: caller.person, readOnly };
+  return { ...(await loadPurchase(db, visible, caller.company)), ...actingAs(caller), readOnly };
 }
 
 export interface GoodsInRequest extends RequestWithActor {
@@ -104,5 +105,5 @@ export async function loadForGoodsIn(db: Database, caller: Caller, id: string): 
   const goodsOnly = !(await sees(db, caller, row));
   const reached = found(!goodsOnly || seesGoodsOf(caller.person, row) ? row : undefined);
   const readOnly = await seesOnlyAsAuditor(db, caller, reached);
-  return { ...(await loadPurchase(db, reached, caller.company)), actor: caller.person, goodsOnly, readOnly };
+  return { ...(await loadPurchase(db, reached, caller.company)), ...actingAs(caller), goodsOnly, readOnly };
 }

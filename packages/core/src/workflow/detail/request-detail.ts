@@ -3,6 +3,7 @@ import { toTimestamp } from '../../calendar';
 import { tenthsToDecimal } from '../../evaluation/scores';
 import { findSelectedOffer, type Purchase } from '../../model/purchase';
 import { totalOf } from '../../model/purchase-total';
+import { entryInWords } from '../../model/timeline';
 import { REQUEST_ACTIONS } from '../../model/vocabulary';
 import { toAmount, toDecimal, type Money } from '../../money/money';
 import { lineProgress, outstandingQty } from '../../orders/line-progress';
@@ -95,7 +96,7 @@ export function requestDetail(context: ViewContext, decision: DecisionContext): 
     finance: purchase.financeId === null ? null : financeView(context, purchase.financeId),
     evaluation: evaluation && { ...evaluation, requestId, average: tenthsToDecimal(evaluation.averageTenths) },
     files: filesSeenBy(actor, purchase).map((file) => fileItem(file, actor, { readOnly })),
-    timeline: seesBudgetOf(context) ? timeline : timeline.map((entry) => ({ ...entry, warnings: undefined })),
+    timeline: (seesBudgetOf(context) ? timeline : timeline.map((entry) => ({ ...entry, warnings: undefined }))).map((entry) => entryInWords(entry, context.t)),
     warnings,
     budget,
     laterBudgetYear: usesLaterBudget(purchase, data) ? yearNameOn(purchase.neededBy, data) : null,

@@ -6,6 +6,7 @@ export const setupCommand = {
     company: 'the company’s name',
     currency: 'its currency, such as EUR; this cannot be changed later',
     timeZone: 'the time zone in which its days begin, such as Europe/Berlin',
+    language: 'the company’s language: {{codes, or}} (default: en)',
     adminName: 'the first administrator’s name',
     adminEmail: 'the address to which their sign-in codes go',
   },

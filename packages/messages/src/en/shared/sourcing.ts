@@ -1,6 +1,8 @@
 export const sourcing = {
   supplierHasNoEmail: '{{name}} has no e-mail address. An administrator can add one',
   advance: '{{percent, number}}% ({{advance, money}})',
+  quantity: '{{quantity, quantity}}',
+  quantityWithUnit: '{{quantity, quantity}} {{unit}}',
   unknownSupplier: 'Choose a supplier from the list',
   supplierInactive: '{{name}} is no longer an active supplier',
   is: {

@@ -1,5 +1,5 @@
 import type { Instant } from '@countersign/core';
-import { t } from '../../../platform/messages';
+import type { Translator } from '../../../platform/messages';
 
 export interface Paragraph {
   text: string;
@@ -55,12 +55,12 @@ export interface TypesetInput {
   logo: Buffer | undefined;
 }
 
-export function titleAndFooter(name: string, number: string): Pick<Content, 'name' | 'number' | 'language' | 'footer'> {
+export function titleAndFooter(t: Translator, name: string, number: string): Pick<Content, 'name' | 'number' | 'language' | 'footer'> {
   const pageNumbers = { page: { page: 'current' }, pages: { page: 'last' } } as const;
   return {
     name,
     number,
-    language: new Intl.Locale(t('general.language')).language,
+    language: t.language,
     footer: t.parts('pdf.footer', pageNumbers, { name, number }),
   };
 }

@@ -1,5 +1,5 @@
-import { formatAmount, formatNumber, isCurrency, shortened, type Decimal, type ReadInvoice } from '@countersign/core';
-import { t } from '../../../platform/messages';
+import { isCurrency, shortened, type Decimal, type ReadInvoice } from '@countersign/core';
+import type { Translator } from '../../../platform/messages';
 import { quiet, type Passage } from '../../documents/typesetting/content';
 
 // A file may hold any amount of text, and typesetting is slow.
@@ -28,25 +28,25 @@ const UNITS = [
   ] as const),
 ];
 
-export function unitName(code: string | null): string | null {
+export function unitName(t: Translator, code: string | null): string | null {
   const known = UNITS.find((unit) => unit === code);
   return known ? t(`invoicePdf.unit.${known}`) : code;
 }
 
 export const excerpt = (text: string | null, longest = LONGEST_TEXT) => text && shortened(text, longest);
 
-export const percentText = (rate: Decimal | null) => rate && t('invoicePdf.percent', { rate });
+export const percentText = (t: Translator, rate: Decimal | null) => rate && t('invoicePdf.percent', { rate });
 
 /** The currency may be one that is no longer in use. */
-export function amountText({ currency }: ReadInvoice, amount: Decimal | null): string {
+export function amountText(t: Translator, { currency }: ReadInvoice, amount: Decimal | null): string {
   if (amount === null) return '';
-  if (currency && isCurrency(currency)) return formatAmount({ amount, currency });
-  return [excerpt(currency, 10), formatNumber(amount)].filter(Boolean).join(' ');
+  if (currency && isCurrency(currency)) return t.money({ amount, currency });
+  return [excerpt(currency, 10), t.number(amount)].filter(Boolean).join(' ');
 }
 
-export const leftOut = ({ length }: unknown[]) =>
+export const leftOut = (t: Translator, { length }: unknown[]) =>
   length > MOST_LISTED && quiet(t('invoicePdf.more', { count: length - MOST_LISTED }));
 
-export function listed<Item>(items: Item[], show: (item: Item) => Passage): Passage {
-  return [items.slice(0, MOST_LISTED).map(show), leftOut(items)];
+export function listed<Item>(t: Translator, items: Item[], show: (item: Item) => Passage): Passage {
+  return [items.slice(0, MOST_LISTED).map(show), leftOut(t, items)];
 }

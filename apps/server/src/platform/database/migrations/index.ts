@@ -29,6 +29,7 @@ import { renewalsAndProposals } from './028-renewals-and-proposals';
 import { bankAccounts } from './029-bank-accounts';
 import { bankFiles } from './030-bank-files';
 import { coding } from './032-coding';
+import { languages } from './034-languages';
 import type { Migrations } from './tools';
 
 export const MIGRATIONS: Migrations = {
@@ -63,4 +64,5 @@ export const MIGRATIONS: Migrations = {
   '029-bank-accounts': bankAccounts,
   '030-bank-files': bankFiles,
   '032-coding': coding,
+  '034-languages': languages,
 };

@@ -1,6 +1,6 @@
 import { sql, type Kysely } from 'kysely';
+import { t } from '../../english';
 import { reasonOf } from '../../failure-reason';
-import { t } from '../../messages';
 import { OperatorError } from '../../operator-error';
 import type { Dialect } from '../dialects/dialect';
 import type { Tables } from '../tables';

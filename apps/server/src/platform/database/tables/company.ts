@@ -1,4 +1,5 @@
 import type { Day, Decimal, Instant, SupplierAccount } from '@countersign/core';
+import type { Language } from '@countersign/messages';
 import type { Bit, ChainLink, HoldColumns } from './columns';
 
 /** What administrators list, search and edit. */
@@ -20,6 +21,7 @@ export interface CompanyTables {
     logoId: string | null;
     currency: string;
     timeZone: string;
+    language: Language;
     invoiceTolerancePercent: Decimal;
     financialYearStartMonth: number;
     secondApprovalAbove: Decimal | null;
@@ -52,6 +54,7 @@ export interface CompanyTables {
     /** Separated by spaces. */
     roles: string;
     officer: Bit;
+    language: Language | null;
     approvalLimit: number | null;
     currency: string;
   };
@@ -78,6 +81,7 @@ export interface CompanyTables {
       town: string;
       country: string;
       paymentDays: number | null;
+      language: Language | null;
       creditorNumber: string;
       evaluationCount: number;
       /** This and the points are sums over all its evaluations. */

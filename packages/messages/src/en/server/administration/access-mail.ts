@@ -1,5 +1,6 @@
 export const accessMail = {
   unlimited: 'unlimited',
+  roles: '{{roles, list}}',
   noPhone: 'none',
   changed: {
     roles: 'Roles: now {{now}}; was {{was}}.',

@@ -13,5 +13,4 @@ export const importFile = {
   busy: 'Your other imports are still being read. Try again in a moment',
   malformedForm: 'Send one file as the part “file” of a multipart form',
   notASpreadsheet: 'This file is not a spreadsheet in CSV or XLSX format',
-  unnamedSheet: 'Sheet {{number}}',
 } as const;
