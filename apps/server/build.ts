@@ -55,7 +55,8 @@ for (const [name, source] of Object.entries(ENTRY_POINTS)) {
 for (const path of outputs) await writeFile(path, withSteadyShapes(await readFile(path, 'utf8')));
 
 for (const name of await readdir('dist'))
-  if (name !== basename(TYPESETTING_FOLDER) && !outputs.has(`dist/${name}`)) await rm(`dist/${name}`, { recursive: true });
+  if (name !== basename(TYPESETTING_FOLDER) && !outputs.has(`dist/${name}`))
+    await rm(`dist/${name}`, { recursive: true });
 
 for (const file of LANGUAGES.slice(1).flatMap(serverCatalogueFiles))
   await cp(join(CATALOGUES_FOLDER, file), join('dist', file));

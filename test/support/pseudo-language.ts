@@ -31,7 +31,10 @@ function pseudoSentence(sentence) {
 
 const pseudoTree = (tree) =>
   Object.fromEntries(
-    Object.entries(tree).map(([key, value]) => [key, typeof value === 'string' ? pseudoSentence(value) : pseudoTree(value)]),
+    Object.entries(tree).map(([key, value]) => [
+      key,
+      typeof value === 'string' ? pseudoSentence(value) : pseudoTree(value),
+    ]),
   );
 
 /** What `shared.json`, `app.json`, `console.json` or `server.json` would hold. */

@@ -48,7 +48,11 @@ export function createTransport({ serverUrl, token, language, onOutcome }: Conne
 
   function endpoint(path: string): Endpoint {
     const bearer = token();
-    const headers = { [SAME_SITE_HEADER]: 'countersign', ...(bearer && { authorization: `Bearer ${bearer}` }), ...(language && { 'accept-language': language() }) };
+    const headers = {
+      [SAME_SITE_HEADER]: 'countersign',
+      ...(bearer && { authorization: `Bearer ${bearer}` }),
+      ...(language && { 'accept-language': language() }),
+    };
     return { url: serverUrl() + path, headers };
   }
 

@@ -55,7 +55,14 @@ test.for(LANGUAGES.slice(1))('%s has every message of the English catalogue, wit
 
 test('the comparison names each kind of fault, and allows the plural forms that a language has', () => {
   const original = { a: 'A', b: 'For {{total, money}}', c: 'C', n_one: '{{count}} day', n_other: '{{count}} days' };
-  const polish = { b: 'Za {{total}}', c: ' ', d: 'D', n_one: 'Dzień', n_few: '{{count}} dni', n_other: '{{count}} dni' };
+  const polish = {
+    b: 'Za {{total}}',
+    c: ' ',
+    d: 'D',
+    n_one: 'Dzień',
+    n_few: '{{count}} dni',
+    n_other: '{{count}} dni',
+  };
   expect(faultsOf({ ...polish, n_two: 'Dwa dni' }, original, 'pl')).toEqual([
     'a is missing',
     'b has other parameters',

@@ -5,4 +5,7 @@ export const ACCESS = `
   ok  ok  ok  ok  ok  ok  ok   PUT /me/language
 `;
 
-export const goodCalls = () => ({ 'PUT /me/mail': () => ({ body: { timing: 'at_once' } }), 'PUT /me/language': () => ({ body: { language: 'en' } }) });
+export const goodCalls = () => ({
+  'PUT /me/mail': () => ({ body: { timing: 'at_once' } }),
+  'PUT /me/language': () => ({ body: { language: 'en' } }),
+});

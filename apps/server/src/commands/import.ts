@@ -102,7 +102,7 @@ export const importCommand = () =>
           throw new OperatorError(t('importCommand.noCompany', { example: t('setupCommand.example') }));
         showProgress(t('importCommand.reading'));
         const { preview, ...result } = await importFile(services, null, {
- language: 'en',
+          language: 'en',
           ...options,
           kind,
           bytes,

@@ -9,7 +9,11 @@ import type { Caller } from './caller';
 /** Shorter than a client waits for its answer. */
 const TEST_TIMEOUT_MS = 13_500;
 
-const notConfigured = (reader: Reader): MailHealth => ({ state: 'not_configured', problem: translatorFor(reader)('testMail.noMailServer'), at: null });
+const notConfigured = (reader: Reader): MailHealth => ({
+  state: 'not_configured',
+  problem: translatorFor(reader)('testMail.noMailServer'),
+  at: null,
+});
 
 /** Whether mail last worked or is failing, and why. `problem` is null while nothing needs attention. */
 export async function mailHealth({ db, mailer }: Pick<Platform, 'db' | 'mailer'>, reader: Reader): Promise<MailHealth> {

@@ -3,7 +3,10 @@ import type { Row } from '../platform/database/tables';
 import { toUser } from './people';
 import type { CompanySnapshot } from './snapshot';
 
-export function toMe(user: Row<'users'>, { name, currency, timeZone, today, language, reviewers }: CompanySnapshot): Me {
+export function toMe(
+  user: Row<'users'>,
+  { name, currency, timeZone, today, language, reviewers }: CompanySnapshot,
+): Me {
   return {
     ...toUser(user),
     isReviewer: isReviewer(user.id, { reviewers }),

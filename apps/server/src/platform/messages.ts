@@ -20,7 +20,7 @@ const translators = new Map<Language, Translator>();
 function load(language: Language): Translator {
   const t =
     language === 'en' ? english : createTranslator({ ...ENGLISH, ...readServerCatalogue(language) }, messageFormats());
-  const translator = Object.assign(t, { language }) as Translator;
+  const translator: Translator = Object.assign(t, { language });
   translators.set(language, translator);
   return translator;
 }

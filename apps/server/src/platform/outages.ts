@@ -1,6 +1,5 @@
 import { t } from './english';
 
-
 /** A temporary failure of the server that is neither the caller's mistake nor a bug. */
 type OutageCode = 'disk_full' | 'files_unavailable' | 'database_unavailable' | 'overloaded' | 'stopping';
 

@@ -19,7 +19,8 @@ export function inOneLineEach({ code, params = {} }: Message): Message {
 
 export const toStoredReason = (reason: Message) => toFieldError(inOneLineEach(reason));
 
-export const mailFailureWording = ({ reason, wording }: { reason: string; wording?: Message }) => wording ?? verbatim(reason);
+export const mailFailureWording = ({ reason, wording }: { reason: string; wording?: Message }) =>
+  wording ?? verbatim(reason);
 
 /** Earlier releases stored English text, which stays as it is. */
 export const readStoredReason = (stored: string | null, t: Translate) => stored && inOneLine(t(fromFieldError(stored)));

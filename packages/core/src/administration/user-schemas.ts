@@ -26,7 +26,13 @@ export type User = z.infer<typeof User>;
 export const Me = User.extend({
   isReviewer: z.boolean().describe('They own a cost centre, or a review rule names them.'),
   language: field.language.nullable().describe('Of their mail. While it is null, they get the company’s.'),
-  company: z.object({ name: z.string(), currency: z.string(), timeZone: z.string(), today: z.string(), language: field.language }),
+  company: z.object({
+    name: z.string(),
+    currency: z.string(),
+    timeZone: z.string(),
+    today: z.string(),
+    language: field.language,
+  }),
 });
 export type Me = z.infer<typeof Me>;
 

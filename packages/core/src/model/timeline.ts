@@ -146,7 +146,10 @@ export function entryInWords(entry: TimelineEntry, t: Translate): TimelineEntry 
   const { commentWording, warnings } = entry;
   if (commentWording) return { ...entry, comment: t(commentWording) };
   if (!warnings) return entry;
-  return { ...entry, warnings: warnings.map(({ code, message, wording }) => ({ code, message: wording ? t(wording) : message })) };
+  return {
+    ...entry,
+    warnings: warnings.map(({ code, message, wording }) => ({ code, message: wording ? t(wording) : message })),
+  };
 }
 
 export const approvalView = ({ amount, ownAmount, ...approval }: ReviewApproval) => ({

@@ -141,7 +141,10 @@ export function reportLostCancellation(
   { buyerId, to }: Pick<Mailing, 'buyerId' | 'to'>,
   { state, reason, wording }: MailProblem,
 ): { change: Change; notifications: NewNotification[] } {
-  const done = actionResult({ kind: 'cancellation_not_sent', subject: to, comment: reason, commentWording: wording }, {});
+  const done = actionResult(
+    { kind: 'cancellation_not_sent', subject: to, comment: reason, commentWording: wording },
+    {},
+  );
   const title = msg(`orderRevision.cancellation.${state}`);
   const body = aboutRequest(purchase, msg(`orderRevision.cancellation.advice.${state}`, { to }));
   const told = data.roleHolders.filter(({ id, active }) => active && id === buyerId);

@@ -48,7 +48,10 @@ export function recordInvitationMail(
 
   const { name } = supplierOf(invitation, data);
   const kind = outcome.state === 'failed' ? 'invitation_not_sent' : 'invitation_unconfirmed';
-  const done = actionResult({ kind, itemId: invitationId, subject: name, comment: outcome.reason, commentWording: outcome.wording }, changing(change));
+  const done = actionResult(
+    { kind, itemId: invitationId, subject: name, comment: outcome.reason, commentWording: outcome.wording },
+    changing(change),
+  );
   const title = msg(`notification.${isReminder ? 'reminderMail' : 'invitationMail'}.${outcome.state}`, { name });
   const body = aboutRequest(purchase, msg(`notification.invitationMail.advice.${outcome.state}`));
   const buyers = invitersOf([{ ...invitation, invitedBy: buyerId }], data);

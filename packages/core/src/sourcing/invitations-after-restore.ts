@@ -27,7 +27,10 @@ export function revokeInvitationsAfterRestore(
   return {
     ...applyResult(
       { purchase, data, actor: THE_SERVER },
-      actionResult({ kind: 'invitation_revoked', subject, comment: t(commentWording), commentWording }, { invitations }),
+      actionResult(
+        { kind: 'invitation_revoked', subject, comment: t(commentWording), commentWording },
+        { invitations },
+      ),
     ),
     notifications: invitersOf(open, data).map((person) => ({
       person,

@@ -75,7 +75,9 @@ export function assess(
   const warningContext = { ...context, ...inputs, offer, budget, rates: ratesOf(purchase, data) };
   const warnings = WARNING_CODES.flatMap((code) => {
     const warning = CHECKS[code](warningContext);
-    return warning ? { code, ...warning, title: t(warning.title), message: t(warning.message), wording: warning.message } : [];
+    return warning
+      ? { code, ...warning, title: t(warning.title), message: t(warning.message), wording: warning.message }
+      : [];
   });
   return { budget, warnings };
 }

@@ -38,7 +38,9 @@ export function perform<Name extends ActionName>(
   const evidence = decides && {
     files: purchase.files.map((file) => (file.decidedOn ? file : { ...file, decidedOn: true })),
   };
-  const shown = offerWarnings.length > 0 && { warnings: offerWarnings.map(({ code, message, wording }) => ({ code, message, wording })) };
+  const shown = offerWarnings.length > 0 && {
+    warnings: offerWarnings.map(({ code, message, wording }) => ({ code, message, wording })),
+  };
   const change = applyResult(context, {
     ...done,
     event: { ...done.event, ...shown },

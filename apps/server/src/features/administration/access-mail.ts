@@ -12,7 +12,8 @@ const ACCESS_FIELDS = ['roles', 'approvalLimit', 'email', 'phone'] as const;
 
 const DESCRIBE: Record<(typeof ACCESS_FIELDS)[number], (person: AccountHolder) => string | Message> = {
   roles: ({ roles }) => msg('accessMail.roles', { roles: roles.map(roleName) }),
-  approvalLimit: ({ approvalLimit }) => (approvalLimit ? msg('general.amount', { amount: approvalLimit }) : msg('accessMail.unlimited')),
+  approvalLimit: ({ approvalLimit }) =>
+    approvalLimit ? msg('general.amount', { amount: approvalLimit }) : msg('accessMail.unlimited'),
   email: ({ email }) => email,
   phone: ({ phone }) => phone ?? msg('accessMail.noPhone'),
 };
@@ -46,10 +47,15 @@ export function newAuthority(person: AccountHolder): AccessChange[] {
 function wordingOf(t: Translator, changes: readonly AccessChange[]): Pick<Mail, 'heading' | 'paragraphs'> {
   const [first, second] = changes;
   if (first && !second)
-    return { heading: t('accessMail.heading', { name: first.person.name }), paragraphs: first.sentences.map((each) => t(each)) };
+    return {
+      heading: t('accessMail.heading', { name: first.person.name }),
+      paragraphs: first.sentences.map((each) => t(each)),
+    };
   const paragraphs = changes
     .slice(0, MAX_LISTED)
-    .map(({ person, sentences }) => t('accessMail.person', { name: person.name, changes: sentences.map((each) => t(each)).join(' ') }));
+    .map(({ person, sentences }) =>
+      t('accessMail.person', { name: person.name, changes: sentences.map((each) => t(each)).join(' ') }),
+    );
   if (changes.length > MAX_LISTED) paragraphs.push(t('accessMail.others'));
   return { heading: t('accessMail.headingForMany', { count: changes.length }), paragraphs };
 }
@@ -64,10 +70,17 @@ export function* accessMails(
   company: CompanySnapshot,
 ): Generator<Mail> {
   const mail = (person: Person, about: readonly AccessChange[], email = person.email): Mail => {
- const t = translatorFor(person, company);
- const footnote = actor ? t('accessMail.changedBy', { name: actor.name }) : t('accessMail.changedOnServer');
+    const t = translatorFor(person, company);
+    const footnote = actor ? t('accessMail.changedBy', { name: actor.name }) : t('accessMail.changedOnServer');
     const wording = wordingOf(t, about);
-    return { ...wording, to: { name: person.name, email }, locale: t.locale, subject: wording.heading, sender: company.name, footnote };
+    return {
+      ...wording,
+      to: { name: person.name, email },
+      locale: t.locale,
+      subject: wording.heading,
+      sender: company.name,
+      footnote,
+    };
   };
 
   for (const admin of company.roleHolders.filter((holder) => holds(holder, 'admin'))) {

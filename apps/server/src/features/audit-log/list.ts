@@ -53,7 +53,7 @@ function prefilter({ q = '', subjectId = '' }: AuditQuery, reader: AuditReader) 
 
 /** Newest first. It searches the sealed text itself, because an index beside it could be altered to hide an entry. */
 export async function listAudit(db: Database, caller: Caller, query: AuditQuery): Promise<Page<AuditEntry>> {
-const t = translatorFor(caller);
+  const t = translatorFor(caller);
   const reader = { t, currency: caller.company.currency, locale: query.locale ?? t.locale };
   const [mayMatch, matches] = [prefilter(query, reader), matcher(query, reader)];
   const found: { position: number; entry: AuditEntry }[] = [];

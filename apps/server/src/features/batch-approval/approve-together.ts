@@ -30,7 +30,7 @@ export async function approveTogether(
   { requests }: ApprovalsInput,
   batchKey: string | undefined,
 ): Promise<ApprovalsResult> {
-const t = translatorFor(caller);
+  const t = translatorFor(caller);
   enforce(checkIsApproverOrReviewer(caller.person, caller.company));
 
   // A budget counts a request only from its final approval on. Until then, this batch keeps count of it here.

@@ -58,7 +58,7 @@ export async function* archiveEntries(
   caller: Caller,
   requests: AsyncIterable<ArchivedRequest>,
 ): AsyncGenerator<ZipEntry> {
-const t = translatorFor(caller);
+  const t = translatorFor(caller);
   const { now, timeZone } = caller.company;
   const modifiedAt = new Date(now);
   const rows: IndexRow[] = [];

@@ -39,7 +39,11 @@ export function decisions(t: Translator, { timeline }: RequestDetail, formatTime
   return [
     heading(t('dossier.decisions.title')),
     table(decided, [
-      { title: t('dossier.decisions.by'), width: 28, cell: (entry) => [whoActed(t, entry), quiet(formatTime(entry.at))] },
+      {
+        title: t('dossier.decisions.by'),
+        width: 28,
+        cell: (entry) => [whoActed(t, entry), quiet(formatTime(entry.at))],
+      },
       {
         title: t('dossier.decisions.decision'),
         width: 47,

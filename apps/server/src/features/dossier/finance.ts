@@ -1,4 +1,11 @@
-import { matchGaps, type Dispute, type FinanceView, type InvoiceView, type PaymentView, type RequestDetail } from '@countersign/core';
+import {
+  matchGaps,
+  type Dispute,
+  type FinanceView,
+  type InvoiceView,
+  type PaymentView,
+  type RequestDetail,
+} from '@countersign/core';
 import type { Translator } from '../../platform/messages';
 import {
   fields,
@@ -69,7 +76,12 @@ function invoiceTable(t: Translator, request: RequestDetail, finance: FinanceVie
   ]);
 }
 
-function notesOnPayment(t: Translator, { id, discount }: PaymentView, { timeline }: RequestDetail, finance: FinanceView) {
+function notesOnPayment(
+  t: Translator,
+  { id, discount }: PaymentView,
+  { timeline }: RequestDetail,
+  finance: FinanceView,
+) {
   const recording = timeline.find(({ itemId, payment }) => (payment?.id ?? itemId) === id);
   return [
     quiet(recording?.payment !== undefined && t('dossier.finance.alreadyPaid')),

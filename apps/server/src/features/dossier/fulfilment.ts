@@ -1,4 +1,12 @@
-import { missingLines, money, subtract, type DeliveryView, type LineView, type RequestDetail, type ReturnView } from '@countersign/core';
+import {
+  missingLines,
+  money,
+  subtract,
+  type DeliveryView,
+  type LineView,
+  type RequestDetail,
+  type ReturnView,
+} from '@countersign/core';
 import type { Translator } from '../../platform/messages';
 import { fields, heading, quiet, strong, table, type Block, type Field } from '../documents/typesetting/content';
 import { isolated } from '../documents/typesetting/direction';
@@ -68,7 +76,11 @@ function returns(t: Translator, request: RequestDetail): Block[] {
       {
         title: t('dossier.returns.goods'),
         width: 68,
-        cell: (each) => [unlessVoided(each, listOf(each, 'quantity')), quiet(each.comment), whyVoided(t, request, each)],
+        cell: (each) => [
+          unlessVoided(each, listOf(each, 'quantity')),
+          quiet(each.comment),
+          whyVoided(t, request, each),
+        ],
       },
       { title: t('dossier.returns.replacement'), width: 17, cell: replacementCell },
     ]),
@@ -89,7 +101,11 @@ export function deliveries(t: Translator, request: RequestDetail): Block[] {
       {
         title: t('dossier.deliveries.received'),
         width: 51,
-        cell: (each) => [unlessVoided(each, received(t, request, each)), quiet(each.comment), whyVoided(t, request, each)],
+        cell: (each) => [
+          unlessVoided(each, received(t, request, each)),
+          quiet(each.comment),
+          whyVoided(t, request, each),
+        ],
       },
       {
         title: t('dossier.deliveries.status'),

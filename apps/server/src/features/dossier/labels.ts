@@ -10,13 +10,16 @@ import type {
 import type { Translator } from '../../platform/messages';
 import { isolated } from '../documents/typesetting/direction';
 
-export const statusName = (t: Translator, status: Status | OfferStatus | Exclude<InvitationStatus, 'invited'> | DeliveryStatus) =>
-  t(`dossier.status.${status}`);
+export const statusName = (
+  t: Translator,
+  status: Status | OfferStatus | Exclude<InvitationStatus, 'invited'> | DeliveryStatus,
+) => t(`dossier.status.${status}`);
 
 export const whoActed = (t: Translator, { actor, onBehalfOf }: Pick<TimelineEntry, 'actor' | 'onBehalfOf'>) =>
   onBehalfOf ? t('dossier.asDeputy', { deputy: isolated(actor.name), absent: isolated(onBehalfOf.name) }) : actor.name;
 
-export const quoted = (t: Translator, comment: string | undefined) => comment && t('dossier.comment', { comment: isolated(comment) });
+export const quoted = (t: Translator, comment: string | undefined) =>
+  comment && t('dossier.comment', { comment: isolated(comment) });
 
 export const quantityAtPrice = (t: Translator, { quantity, unitPrice }: OrderLine, currency: string) =>
   unitPrice === null

@@ -34,7 +34,10 @@ export function linkedRequests(t: Translator, { linked, timeline }: RequestDetai
 }
 
 /** The pre-approval that a linked request keeps, as an entry to list among its decisions. */
-export function keptPreApproval(t: Translator, { preApproval, subject = '' }: TimelineEntry): TimelineEntry | undefined {
+export function keptPreApproval(
+  t: Translator,
+  { preApproval, subject = '' }: TimelineEntry,
+): TimelineEntry | undefined {
   if (!preApproval) return undefined;
   const keptFrom = t('dossier.linked.keptFrom', { number: subject });
   return { ...preApproval, kind: 'pre_approved', stage: 'pre_approval', subject: keptFrom };

@@ -1,4 +1,11 @@
-import { itemOf, type Amount, type OrderLine, type RequestDetail, type TimelineEntry, type TimelineKind } from '@countersign/core';
+import {
+  itemOf,
+  type Amount,
+  type OrderLine,
+  type RequestDetail,
+  type TimelineEntry,
+  type TimelineKind,
+} from '@countersign/core';
 import { groupBy } from '../../platform/collections';
 import type { Translator } from '../../platform/messages';
 import { fields, heading, quiet, strong, table, type Block, type Field } from '../documents/typesetting/content';

@@ -29,7 +29,14 @@ export function readRecord(services: Services, caller: Caller, requestId: string
       .executeTakeFirstOrThrow();
     const company = { name, address, timeZone, currency };
     const detail = await detailOf(services, request);
-    const record: DossierRecord = { request: detail, head, company, viewer: caller.person.name, madeAt: now, language: caller.language };
+    const record: DossierRecord = {
+      request: detail,
+      head,
+      company,
+      viewer: caller.person.name,
+      madeAt: now,
+      language: caller.language,
+    };
     return { record, files: filesSeenBy(caller.person, request.purchase) };
   });
 }

@@ -15,6 +15,7 @@ export const unlessVoided = ({ voided }: Voidable, text: string) => (voided ? st
 export function whyVoided(t: Translator, { timeline }: RequestDetail, { id, voided }: Voidable) {
   const entry = voided && timeline.findLast(({ itemId }) => itemId === id);
   return (
-    entry && warning(t('dossier.voidedBy', { name: isolated(whoActed(t, entry)), reason: isolated(entry.comment ?? '') }))
+    entry &&
+    warning(t('dossier.voidedBy', { name: isolated(whoActed(t, entry)), reason: isolated(entry.comment ?? '') }))
   );
 }

@@ -16,7 +16,7 @@ async function evaluateTogether(
   { requests, ...input }: core.EvaluationsInput,
   batchKey: string | undefined,
 ): Promise<core.EvaluationsResult> {
-const t = translatorFor(caller);
+  const t = translatorFor(caller);
   if (!core.holds(caller.person, 'buyer')) throw new Refused(core.refuse('not_allowed'));
   const { done, refused } = await actOnEach(t, requests, batchKey, async ({ requestId, ...body }, key) => {
     const operation = `${requestId}/evaluations/${body.version}`;

@@ -29,7 +29,10 @@ export function goodsInRoutes(app: Http, services: Services): void {
     async ({ caller, params }) => {
       enforce(checkGoodsIn(caller));
       const request = await loadForGoodsIn(db, caller, params.id);
-      return core.expectedDelivery({ ...found(core.isApproved(request.purchase) ? request : undefined), t: translatorFor(caller) });
+      return core.expectedDelivery({
+        ...found(core.isApproved(request.purchase) ? request : undefined),
+        t: translatorFor(caller),
+      });
     },
   );
 

@@ -39,9 +39,16 @@ export async function loadForDownload(db: Database, caller: Caller, id: string):
   return loadInvoice(db, id);
 }
 
-export async function sendReadable(services: Services, reply: FastifyReply, reader: Reader, invoice: StoredInvoice): Promise<void> {
+export async function sendReadable(
+  services: Services,
+  reply: FastifyReply,
+  reader: Reader,
+  invoice: StoredInvoice,
+): Promise<void> {
   if (!isXml(invoice)) return sendStoredFile(reply, services.fileStore, invoice);
-  const pdf = await inDocumentQueue(services, reply.request.call, (ownShare) => readableCopy(ownShare, invoice, reader));
+  const pdf = await inDocumentQueue(services, reply.request.call, (ownShare) =>
+    readableCopy(ownShare, invoice, reader),
+  );
   await reply.type(pdf.contentType).header('content-disposition', attachmentNamed(pdf.filename)).send(pdf.content);
 }
 

@@ -115,7 +115,7 @@ async function recordIfReady(services: Services, caller: Caller, id: string, req
 
 /** Each is checked again just before its turn, against what the earlier ones have left of its order. */
 export async function recordReady(services: Services, caller: Caller, { invoices }: RecordReadyInput) {
-const t = translatorFor(caller);
+  const t = translatorFor(caller);
   const result: RecordedReady = { recorded: [], refused: [] };
   for await (const { id, requestId } of inTurns(invoices)) {
     try {

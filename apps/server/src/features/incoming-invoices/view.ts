@@ -50,7 +50,7 @@ export async function viewOf(
   invoice: StoredInvoice,
   known?: Known,
 ): Promise<IncomingInvoice> {
-const t = translatorFor(caller);
+  const t = translatorFor(caller);
   const { status, addedBy, closedAt, closedBy, comment } = invoice;
   const view = { ...viewOfFile(invoice), status, addedBy };
   if (status !== 'open') {

@@ -6,7 +6,7 @@ import { documentIn } from '../../../../../test/support/invoice-reading';
 import { inThisThread } from '../../platform/workers/jobs';
 import { readablePdf } from './readable-pdf';
 
-const draw = (content) => readablePdf(inThisThread(), { name: 'March.xml', bytes: Buffer.from(content) }, 0);
+const draw = (content) => readablePdf(inThisThread(), { name: 'March.xml', bytes: Buffer.from(content) }, 0, 'en');
 const textOf = async (content) => (await readPdf((await draw(content)).content)).text;
 
 test('the PDF shows the invoice, carries the original unchanged and reads as the same invoice', async () => {

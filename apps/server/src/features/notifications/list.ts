@@ -26,7 +26,8 @@ const newestOf = prepared((query, { userId, before, readUpTo, unread, limit }: G
     .limit(limit),
 );
 
-export async function listNotifications(t: Translator, 
+export async function listNotifications(
+  t: Translator,
   db: Database,
   userId: string,
   query: NotificationQuery,

@@ -18,7 +18,7 @@ export function answerTo({ purchase: { order }, stored }: OrderLink) {
 }
 
 function SavedAnswer({ link }: { link: OrderLink }) {
-const t = translatorFor(link);
+  const t = translatorFor(link);
   const { confirmedDeliveryOn: deliveryOn, supplierProblem } = answerTo(link);
   if (!deliveryOn && !supplierProblem) return null;
   return (
@@ -65,12 +65,17 @@ function OrderedItems({ t, order }: { t: Translator; order: PurchaseOrder }) {
   });
   const sums = [...sumsOf(t, order), { label: t('supplierForm.total'), amount: t.money(order.total) }];
   return (
-    <PriceTable t={t} rows={rows} figures={t(hasPrices ? 'supplierForm.amount' : 'supplierForm.quantity')} sums={sums} />
+    <PriceTable
+      t={t}
+      rows={rows}
+      figures={t(hasPrices ? 'supplierForm.amount' : 'supplierForm.quantity')}
+      sums={sums}
+    />
   );
 }
 
 function AnswerForms({ link, formState }: { link: OrderLink; formState: OrderFormState }) {
-const t = translatorFor(link);
+  const t = translatorFor(link);
   const action = orderPath(link.token);
   const { confirmedDeliveryOn } = answerTo(link);
   const about = (name: (typeof FIELDS)[number]) => ({
@@ -84,7 +89,9 @@ const t = translatorFor(link);
       <h2>{confirmedDeliveryOn ? t('orderPage.changeAnswer') : t('orderPage.confirm.title')}</h2>
       <NotSent t={t} formState={formState} />
       <form method="post" action={action}>
-        <Field t={t} {...about('deliveryOn')}>{(field) => <input {...field} type="date" min={link.data.today} />}</Field>
+        <Field t={t} {...about('deliveryOn')}>
+          {(field) => <input {...field} type="date" min={link.data.today} />}
+        </Field>
         <Field t={t} {...about('comment')} optional>
           {(field) => <textarea {...field} rows={2} />}
         </Field>
@@ -93,7 +100,9 @@ const t = translatorFor(link);
       <details open={formState.typed.report !== ''}>
         <summary>{t('orderPage.report.open')}</summary>
         <form method="post" action={action}>
-          <Field t={t} {...about('problem')}>{(field) => <textarea {...field} rows={3} />}</Field>
+          <Field t={t} {...about('problem')}>
+            {(field) => <textarea {...field} rows={3} />}
+          </Field>
           <button name="report" value="yes">
             {t('orderPage.report.submit')}
           </button>
@@ -104,7 +113,7 @@ const t = translatorFor(link);
 }
 
 export function orderPage(link: OrderLink, formState: OrderFormState) {
-const t = translatorFor(link);
+  const t = translatorFor(link);
   const { order } = link.stored;
   const { number, revision, contact } = order;
   const changed = changesOf(t, link.stored);
@@ -154,7 +163,10 @@ export function deadOrderLinkPage(t: Translator, unsent?: TypedOrderAnswer) {
       <p>{t('orderPage.deadLink.why')}</p>
       <p>{t('orderPage.deadLink.advice')}</p>
       {unsent && (
-        <UnsentAnswer t={t} fields={FIELDS.map((name) => ({ label: t(`orderPage.label.${name}`), value: unsent[name] }))} />
+        <UnsentAnswer
+          t={t}
+          fields={FIELDS.map((name) => ({ label: t(`orderPage.label.${name}`), value: unsent[name] }))}
+        />
       )}
     </Page>
   );

@@ -40,8 +40,7 @@ function linesTable(t: Translator, order: PurchaseOrder): Block {
       title: t('orderPdf.lineTotal'),
       width: 24,
       align: 'right',
-      cell: ({ quantity, unitPrice }) =>
-        unitPrice && t.money(priceTimesQuantity({ quantity, unitPrice }, currency)),
+      cell: ({ quantity, unitPrice }) => unitPrice && t.money(priceTimesQuantity({ quantity, unitPrice }, currency)),
     },
   ];
   return table(
@@ -69,7 +68,10 @@ export function orderDocument(stored: OrderRevision, madeAt: Instant): Content {
   const changed = changesOf(t, stored);
   return {
     ...titleAndFooter(t, t('orderPdf.name'), revision > 1 ? t('orderPdf.revised', { number, revision }) : number),
-    company: { name: company.name, address: [company.address, taxLine(t, company.taxNumber)].filter(Boolean).join('\n') },
+    company: {
+      name: company.name,
+      address: [company.address, taxLine(t, company.taxNumber)].filter(Boolean).join('\n'),
+    },
     madeAt,
     blocks: [
       ...notices(t, stored),

@@ -21,7 +21,10 @@ export function paymentTermsOf(t: Translator, { total, advancePercent, paymentTe
   return [advance ? t('orderPdf.advance', { advance }) : '', paymentTerms].filter(Boolean);
 }
 
-export function changesOf(t: Translator, { order, replaced }: OrderRevision): { heading: string; changes: string[] } | undefined {
+export function changesOf(
+  t: Translator,
+  { order, replaced }: OrderRevision,
+): { heading: string; changes: string[] } | undefined {
   if (!replaced) return undefined;
   const changes = Array.from(orderDifferences(replaced, order, isolated), (change) => t(change));
   return {

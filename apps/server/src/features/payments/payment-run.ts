@@ -57,7 +57,7 @@ async function describeRefusal(
   { requestId, invoiceIds }: RunPayment,
   refusal: Refusal,
 ) {
-const t = translatorFor(caller);
+  const t = translatorFor(caller);
   const refused = { requestId, code: refusal.code, detail: t(refusal.message), alreadyPaid: [] };
   if (refusal.code !== 'stale_version' && refusal.code !== 'idempotency_key_reused') return refused;
 

@@ -60,11 +60,11 @@ function mailBoth({ services, actor, company }: Administration, delegation: Dele
     ? msg('deputyMail.ended', params)
     : msg(lendsAuthority ? 'deputyMail.withLentAuthority' : 'deputyMail.withOwnAuthority', params);
   for (const person of [from, to].filter(({ id }) => id !== actor?.id)) {
- const t = translatorFor(person, company);
+    const t = translatorFor(person, company);
     services.db.afterCommit(() =>
       services.mailer?.send({
         to: { name: person.name, email: person.email },
- locale: t.locale,
+        locale: t.locale,
         subject: t(heading),
         sender: company.name,
         heading: t(heading),

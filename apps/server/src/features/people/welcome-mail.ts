@@ -91,22 +91,22 @@ function recordOutcome(services: Services, userId: string, outcome: MailOutcome)
 }
 
 function welcomeMail(person: Person, { person: sender, company }: Caller, publicUrl: string): Mail {
- const { name, email, roles } = person;
- const t = translatorFor(person, company);
- return {
-  to: { name, email },
- locale: t.locale,
-  subject: t('welcomeMail.subject', { company: company.name }),
-  sender: company.name,
-  heading: t('welcomeMail.heading', { name }),
-  paragraphs: [
-    t('welcomeMail.introduction', { company: company.name }),
-    t('welcomeMail.roles', { count: roles.length, roles: roles.map((role) => msg(`role.${role}`)) }),
-    t('welcomeMail.signIn', { email }),
-  ],
-  link: { label: t('welcomeMail.open'), url: `${publicUrl}/app/` },
-  footnote: t('welcomeMail.sentBy', { name: sender.name, email: sender.email }),
-};
+  const { name, email, roles } = person;
+  const t = translatorFor(person, company);
+  return {
+    to: { name, email },
+    locale: t.locale,
+    subject: t('welcomeMail.subject', { company: company.name }),
+    sender: company.name,
+    heading: t('welcomeMail.heading', { name }),
+    paragraphs: [
+      t('welcomeMail.introduction', { company: company.name }),
+      t('welcomeMail.roles', { count: roles.length, roles: roles.map((role) => msg(`role.${role}`)) }),
+      t('welcomeMail.signIn', { email }),
+    ],
+    link: { label: t('welcomeMail.open'), url: `${publicUrl}/app/` },
+    footnote: t('welcomeMail.sentBy', { name: sender.name, email: sender.email }),
+  };
 }
 
 function welcomeMails(services: Services, mailer: Mailer, caller: Caller, people: Person[]): TrackedMail {

@@ -111,7 +111,8 @@ function stuckLater(request: WaitingRequest, before: CompanyData, after: Company
 /** Today's absences may be over by the time that a future task comes up. */
 const withEveryoneAtWork = (company: CompanyData): CompanyData => ({ ...company, delegations: [] });
 
-async function strandedAmong(t: Translator, 
+async function strandedAmong(
+  t: Translator,
   db: Database,
   company: CompanyData,
   seqs: number[],
@@ -166,7 +167,12 @@ export async function strandedBy(db: Database, holder: Caller, changed: Person):
 }
 
 /** The same for changes that are made together, so that one person can take over from another. */
-export async function strandedByAll(t: Translator, db: Database, company: CompanyData, changed: Person[]): Promise<SomeRequests> {
+export async function strandedByAll(
+  t: Translator,
+  db: Database,
+  company: CompanyData,
+  changed: Person[],
+): Promise<SomeRequests> {
   const open = await db.query.selectFrom('tasks').select('requestSeq').distinct().orderBy('requestSeq').execute();
   const seqs = open.map(({ requestSeq }) => requestSeq);
   return strandedAmong(t, db, company, seqs, changed);

@@ -46,7 +46,7 @@ async function doubtfulQueues(db: Database, company: CompanyData): Promise<strin
 }
 
 async function stuckRequests(db: Database, caller: Caller): Promise<AttentionReport['stuck']> {
-const t = translatorFor(caller);
+  const t = translatorFor(caller);
   const { company } = caller;
   const queues = await doubtfulQueues(db, company);
   if (queues.length === 0) return [];

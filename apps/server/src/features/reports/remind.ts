@@ -11,7 +11,7 @@ import { wasJustReminded } from './waiting';
 export function remind(services: Services, asked: Caller, requestId: string): Promise<Reminded> {
   const { db } = services;
   return writeAs(services, asked, async (caller) => {
-const t = translatorFor(caller);
+    const t = translatorFor(caller);
     if (!sendsReminders(caller.person)) enforce(refuse('not_allowed'));
     const request = await openForChange(db, caller, requestId);
     const { seq, purchase, data } = request;

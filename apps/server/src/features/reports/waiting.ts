@@ -39,7 +39,7 @@ export async function wasJustReminded(db: Database, seq: number, since: string |
 }
 
 export async function describeWaiting(db: Database, asked: Asked<number[]>): Promise<WaitingRequest[]> {
-const t = translatorFor(asked);
+  const t = translatorFor(asked);
   const { now } = asked.company;
   const items = [];
   for (const [seq, request] of await describeRequests(db, asked)) {

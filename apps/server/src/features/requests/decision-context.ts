@@ -71,7 +71,9 @@ export async function decisionContext(db: Database, request: RequestWithActor): 
   );
   const hideLinks = linkHider(db, request);
   const assessWith = (offer: Offer | undefined) =>
-    hideLinks(assess(request, { timeline, comparison, budget, duplicate, relatedOrders }, offer, translatorFor(request)));
+    hideLinks(
+      assess(request, { timeline, comparison, budget, duplicate, relatedOrders }, offer, translatorFor(request)),
+    );
 
   const current = await assessWith(underDecision);
   const ifSelected = new Map<string, Assessment>();

@@ -11,7 +11,11 @@ export async function healthOf(t: Translator, { db, texter, oidc }: Services, pa
   if (!{ sms: texter, provider: oidc }[part]) return { state: 'not_configured', problem: null, at: null };
   const last = await db.query.selectFrom('signInHealth').selectAll().where('part', '=', part).executeTakeFirst();
   if (!last) return { state: 'untried', problem: null, at: null };
-  return { state: last.problem === null ? 'working' : 'failing', problem: readStoredReason(last.problem, t), at: toTimestamp(last.at) };
+  return {
+    state: last.problem === null ? 'working' : 'failing',
+    problem: readStoredReason(last.problem, t),
+    at: toTimestamp(last.at),
+  };
 }
 
 export async function noteHealth({ db, now }: Services, part: Part, problem: Message | null): Promise<void> {

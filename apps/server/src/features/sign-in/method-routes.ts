@@ -17,7 +17,7 @@ import { sendText } from './send-code';
 import { endSessions } from './sessions';
 
 async function methodsSeenBy(services: Services, caller: Caller): Promise<SignInMethods> {
-const t = translatorFor(caller);
+  const t = translatorFor(caller);
   const { db, oidc, publicUrl } = services;
   return {
     codeSignIn: await codesAreOn(services),

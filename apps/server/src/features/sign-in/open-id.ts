@@ -43,7 +43,8 @@ export async function discover({ issuer, clientId, clientSecret }: OidcSettings)
     found.jwks_uri,
     found.userinfo_endpoint ?? issuer,
   ];
-  if (!endpoints.every((endpoint) => isSafeAddress(endpoint))) throw new WordedError(msg('signIn.provider.badEndpoint'));
+  if (!endpoints.every((endpoint) => isSafeAddress(endpoint)))
+    throw new WordedError(msg('signIn.provider.badEndpoint'));
   return configuration;
 }
 

@@ -37,7 +37,7 @@ export async function pageContextFor(
 
 /** With a destination, the page has a button back to the sign-in page. */
 export function refuseSignIn(reply: FastifyReply, problem: SignInProblem, destination?: Destination): FastifyReply {
-const t = translatorForCall(reply.request);
+  const t = translatorForCall(reply.request);
   reply.log.info({ ip: reply.request.ip, outcome: problem }, 'A sign-in was refused');
   return sendPage(reply, SIGN_IN_PROBLEMS[problem].status, problemPage(t, problem, destination));
 }

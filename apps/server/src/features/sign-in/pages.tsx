@@ -50,7 +50,11 @@ export interface PageContext {
   byProvider: boolean;
 }
 
-export function signInPage(t: Translator, { company, destination, byCode, byProvider }: PageContext, invalidInput?: InvalidInput) {
+export function signInPage(
+  t: Translator,
+  { company, destination, byCode, byProvider }: PageContext,
+  invalidInput?: InvalidInput,
+) {
   return (
     <Page t={t} title={t('signInPage.title', { company })} styles={CHOICE_STYLES}>
       <p>{byProvider ? t('signInPage.introWithProvider') : t('signInPage.introWithCode')}</p>

@@ -51,7 +51,7 @@ export function providerRoutes(app: Http, services: Services): void {
   if (oidc) letFormsReach(app, oidc.issuer);
 
   async function confirmByMail(reply: FastifyReply, destination: Destination, account: Account, email: string) {
-const t = translatorForCall(reply.request);
+    const t = translatorForCall(reply.request);
     if (!mailer) return refuseSignIn(reply, 'cannot_confirm', destination);
     const company = await currentSnapshot(services);
     const asked = acceptedLanguage(reply.request);

@@ -36,14 +36,14 @@ export function signInRoutes(app: Http, services: Services): void {
   providerRoutes(app, services);
 
   app.get('/auth/sign-in', async ({ query }, reply) => {
-const t = translatorForCall(reply.request);
+    const t = translatorForCall(reply.request);
     const pageContext = await pageContextFor(services, query);
     if ('problem' in pageContext) return refuseSignIn(reply, pageContext.problem);
     return sendPage(reply, 200, signInPage(t, pageContext));
   });
 
   app.post('/auth/sign-in', { schema: { body: EmailForm } }, async (request, reply) => {
-const t = translatorForCall(reply.request);
+    const t = translatorForCall(reply.request);
     const { body, ip, log } = request;
     const pageContext = await pageContextFor(services, body);
     if ('problem' in pageContext) return refuseSignIn(reply, pageContext.problem);
@@ -72,7 +72,7 @@ const t = translatorForCall(reply.request);
   });
 
   app.post('/auth/code', { schema: { body: CodeForm } }, async (request, reply) => {
-const t = translatorForCall(reply.request);
+    const t = translatorForCall(reply.request);
     const { body, ip, log } = request;
     const result = await redeemCode(services, body.attempt, attempts.read(request), body.code);
     if (result.outcome === 'right') {
@@ -87,7 +87,11 @@ const t = translatorForCall(reply.request);
     const { email, delivery, subject } = attempt;
     const prompt = { destination: attempt, email, delivery, linking: subject !== null };
     const mistake = { typed: body.code, problem: t('signInPage.wrongCode') };
-    return sendPage(reply, 422, outcome === 'spent' ? spentCodePage(t, prompt) : codePage(t, body.attempt, prompt, mistake));
+    return sendPage(
+      reply,
+      422,
+      outcome === 'spent' ? spentCodePage(t, prompt) : codePage(t, body.attempt, prompt, mistake),
+    );
   });
 
   app.post(

@@ -38,7 +38,8 @@ function codeMail(issued: IssuedCode, kind: 'codeMail' | 'linkingMail' = 'codeMa
 
 export const linkingMail = (issued: IssuedCode) => codeMail(issued, 'linkingMail');
 
-const codeText = (issued: IssuedCode) => translatorOf(issued)('signIn.codeSms', { code: issued.code, minutes: CODE_MINUTES });
+const codeText = (issued: IssuedCode) =>
+  translatorOf(issued)('signIn.codeSms', { code: issued.code, minutes: CODE_MINUTES });
 
 /** Says whether the gateway took it, and notes that for administrators. */
 export async function sendText(services: Services, phone: string, text: string): Promise<boolean> {

@@ -46,7 +46,8 @@ function buyerMessage(t: Translator, message: string | null, buyer: Person): str
     : t('invitationMail.message', { message }).split(/\n+/);
 }
 
-function wording(t: Translator, 
+function wording(
+  t: Translator,
   { purchase, data }: RequestWithActor,
   { invitation, occasion }: Mailing,
   buyer: Person,

@@ -54,7 +54,17 @@ function QuoteField(field: Omit<FieldProps, 'label'> & { name: (typeof FIELDS)[n
   return <Field {...field} label={field.t(`quotePage.label.${field.name}`)} />;
 }
 
-function LinePrice({ t, line, index, formState }: { t: Translator; line: Line; index: number; formState: QuoteFormState }) {
+function LinePrice({
+  t,
+  line,
+  index,
+  formState,
+}: {
+  t: Translator;
+  line: Line;
+  index: number;
+  formState: QuoteFormState;
+}) {
   return (
     <fieldset>
       <legend>
@@ -103,7 +113,7 @@ function LinePrices({ t, link: { purchase }, formState }: FormProps & { t: Trans
 }
 
 export function QuoteForm({ link, formState }: FormProps) {
-const t = translatorFor(link);
+  const t = translatorFor(link);
   const attached = ownQuotation(link);
   const currencyNames = new Intl.DisplayNames(t.locale, { type: 'currency', fallback: 'none' });
   return (
@@ -144,7 +154,8 @@ const t = translatorFor(link);
       <QuoteField t={t} formState={formState} name="notes" optional>
         {(field) => <textarea {...field} rows={3} />}
       </QuoteField>
-      <QuoteField t={t}
+      <QuoteField
+        t={t}
         formState={formState}
         name="file"
         hint={attached ? t('quotePage.hint.replaceFile', { name: attached.name }) : t('quotePage.hint.file')}

@@ -36,7 +36,8 @@ const MOST_READ_BYTES = 10 * MAX_FILE_BYTES;
 /** A file's name, and a sum of lines that is too large, have no field of their own. */
 const BLAMED_FIELDS = { name: 'file', lines: 'amount' };
 
-const sendDeadLink = (reply: FastifyReply, unsent?: TypedAnswer) => sendPage(reply, 404, deadLinkPage(translatorForCall(reply.request), unsent));
+const sendDeadLink = (reply: FastifyReply, unsent?: TypedAnswer) =>
+  sendPage(reply, 404, deadLinkPage(translatorForCall(reply.request), unsent));
 
 function initialFormState({ lastQuote, purchase }: OpenLink): QuoteFormState {
   const { currency } = purchase.estimatedTotal;
@@ -63,7 +64,7 @@ async function answerLatePost(services: Services, request: FastifyRequest, reply
 }
 
 async function answerPost(services: Services, link: OpenLink, request: FastifyRequest, reply: FastifyReply) {
-const t = translatorFor(link);
+  const t = translatorFor(link);
   const admitted = await admitPost(services.db, 'quotePosts', link.invitation.id, services.now());
   const formState = initialFormState(link);
 

@@ -1,5 +1,17 @@
 /** @jsxRuntime automatic @jsxImportSource preact */
-import { advanceLabel, ownQuotation, priceBreakdown, priceTimesQuantity, quantityOf, sharedFiles, supplierOf, toOfferLines, type Line, type Quote, type TypedAnswer } from '@countersign/core';
+import {
+  advanceLabel,
+  ownQuotation,
+  priceBreakdown,
+  priceTimesQuantity,
+  quantityOf,
+  sharedFiles,
+  supplierOf,
+  toOfferLines,
+  type Line,
+  type Quote,
+  type TypedAnswer,
+} from '@countersign/core';
 import { translatorFor, type Translator } from '../../platform/messages';
 import { NotSent, UnsentAnswer } from '../../platform/pages/form';
 import { Page } from '../../platform/pages/page';
@@ -41,7 +53,7 @@ function SavedPrices({ t, quote, requested }: { t: Translator; quote: Quote; req
 
 /** The supplier's answer as it was understood. */
 function SavedAnswer({ link }: { link: OpenLink }) {
-const t = translatorFor(link);
+  const t = translatorFor(link);
   const { invitation, lastQuote } = link;
   if (invitation.status === 'declined') {
     return (
@@ -76,7 +88,7 @@ const t = translatorFor(link);
 }
 
 function RequestedItems({ link }: { link: OpenLink }) {
-const t = translatorFor(link);
+  const t = translatorFor(link);
   const files = sharedFiles(link);
   return (
     <section>
@@ -111,7 +123,7 @@ const t = translatorFor(link);
 }
 
 export function quotePage(link: OpenLink, formState: QuoteFormState) {
-const t = translatorFor(link);
+  const t = translatorFor(link);
   const { purchase, data, invitation } = link;
   const buyer = data.roleHolders.find(({ id }) => id === invitation.invitedBy);
   const refused = formState.problems ?? formState.formProblem;

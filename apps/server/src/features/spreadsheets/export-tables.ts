@@ -79,7 +79,11 @@ const LISTS: Record<ListKind, Rows> = {
   ),
 };
 
-function columnsOf(t: Translator, fields: SheetField[], headers: Partial<Record<string, Message>> = {}): Column<object>[] {
+function columnsOf(
+  t: Translator,
+  fields: SheetField[],
+  headers: Partial<Record<string, Message>> = {},
+): Column<object>[] {
   const words = sheetWords(t);
   return fields.map((field) => ({
     header: headers[field.name] ?? msg(`sheetColumn.${field.name}`),
@@ -95,7 +99,7 @@ function budgetHeader({ company }: Caller, filters: unknown): Message | undefine
 }
 
 export function listTable(db: Database, caller: Caller, kind: ListKind, filters: unknown): Table<object> {
-const t = translatorFor(caller);
+  const t = translatorFor(caller);
   const fields = recordFields(kind).filter(({ name }) => name !== 'owner' || caller.company.ownerIds.size > 0);
   const columns = columnsOf(t, fields, kind === 'cost-centres' ? { budget: budgetHeader(caller, filters) } : {});
   return { name: `${kind}-${caller.company.today}`, columns, rows: LISTS[kind](db, caller, filters) };
@@ -116,7 +120,7 @@ function asLogged(t: Translator, field: string, values: AuditEntry['before']): s
 }
 
 export function auditTable(db: Database, caller: Caller, filters: unknown): Table<FieldChange> {
-const t = translatorFor(caller);
+  const t = translatorFor(caller);
   return {
     name: `audit-log-${caller.company.today}`,
     rows: fieldChanges(auditEntries(db, caller, filters)),
@@ -133,7 +137,7 @@ const t = translatorFor(caller);
 }
 
 export function deputyTable(caller: Caller, filters: unknown): Table<DelegationView> {
-const t = translatorFor(caller);
+  const t = translatorFor(caller);
   return {
     name: `deputies-${caller.company.today}`,
     rows: listDelegations(caller, DelegationQuery.parse(filters).userId),

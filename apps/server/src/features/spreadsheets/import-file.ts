@@ -86,7 +86,18 @@ export async function importFile(services: Services, actor: Person | null, job: 
   }
 
   const { db, mailer, secretKey, publicUrl } = services;
-  const saving = { kind, sheet, stepDown, actor, language, skipProblems, onBatch, secretKey, publicUrl, at: services.now() };
+  const saving = {
+    kind,
+    sheet,
+    stepDown,
+    actor,
+    language,
+    skipProblems,
+    onBatch,
+    secretKey,
+    publicUrl,
+    at: services.now(),
+  };
   const { saved, results, mails } = accepted(await services.workers.run(saveSpreadsheet, saving, size));
   if (saved) announce(db, { type: 'everything' });
   for await (const batch of unpackInTurns(mails)) for (const mail of batch) mailer?.send(mail);

@@ -86,13 +86,12 @@ export function spreadsheetRoutes(app: Http, services: Services): void {
 
     for (const format of SHEET_FORMATS) {
       app.get(`/imports/${kind}/template.${format}`, ({ caller }, reply) => {
-const t = translatorFor(caller);
+        const t = translatorFor(caller);
         enforce(checkImporter(caller.person, kind));
         return sendTable(reply, format, templateTable(t, kind));
       });
 
       app.post(`/imports/${kind}/problems.${format}`, async (request, reply) => {
-        const t = translatorFor(request.caller);
         const { preview } = await importUpload(request, kind, { ...querystring.parse(request.query), dryRun: true });
         return sendTable(reply, format, problemTable(kind, preview));
       });

@@ -30,7 +30,8 @@ export interface Table<Row> {
 /** Whatever is not spelled as its column's type, such as “Unlimited” among numbers, is written as text. */
 const SPELLINGS = { text: /^/, number: /^-?\d+(\.\d+)?$/, date: /^\d{4}-\d\d-\d\d$/ };
 
-async function* cellsOf<Row, Cell>(t: Translator, 
+async function* cellsOf<Row, Cell>(
+  t: Translator,
   { columns, rows }: Table<Row>,
   toCell: Record<'text' | 'number' | 'date', (value: string) => Cell>,
 ) {

@@ -28,7 +28,10 @@ export async function loadWebhook(db: Database, id: string): Promise<Row<'webhoo
   return found(await db.query.selectFrom('webhooks').selectAll().where('id', '=', id).executeTakeFirst());
 }
 
-function toDelivery(t: Translator, row: Row<'webhookDeliveries'> & Omit<Row<'webhookMessages'>, 'body'>): WebhookDelivery {
+function toDelivery(
+  t: Translator,
+  row: Row<'webhookDeliveries'> & Omit<Row<'webhookMessages'>, 'body'>,
+): WebhookDelivery {
   return {
     ...row,
     result: readStoredReason(row.result, t),
@@ -46,7 +49,8 @@ const deliveriesTo = (db: Database, webhookId: string) =>
     .select(['id', 'type', 'requestNumber', 'createdAt'])
     .where('webhookId', '=', webhookId);
 
-export async function listDeliveries(t: Translator, 
+export async function listDeliveries(
+  t: Translator,
   db: Database,
   webhookId: string,
   query: WebhookDeliveryQuery,
@@ -58,10 +62,16 @@ export async function listDeliveries(t: Translator,
     .limit(query.limit + 1);
   if (before) newest = newest.where('messageId', '<', before);
   if (query.status) newest = newest.where('status', '=', query.status);
-  return toPage(await newest.execute(), query, ({ id }) => id, (row) => toDelivery(t, row));
+  return toPage(
+    await newest.execute(),
+    query,
+    ({ id }) => id,
+    (row) => toDelivery(t, row),
+  );
 }
 
-export async function summarise(t: Translator, 
+export async function summarise(
+  t: Translator,
   { db, now }: Services,
   webhookId: string,
 ): Promise<Pick<Webhook, 'undelivered' | 'latest'>> {

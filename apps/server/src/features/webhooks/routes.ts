@@ -15,7 +15,9 @@ export function webhookRoutes(app: Http, services: Services): void {
   administratorsOnly(app);
 
   app.get('/webhooks', { schema: { response: { 200: core.pageOf(core.Webhook) } } }, async ({ caller }) =>
-    onePage((await listWebhooks(translatorFor(caller), services)).map((webhook) => webhookSeenBy(caller.person, webhook))),
+    onePage(
+      (await listWebhooks(translatorFor(caller), services)).map((webhook) => webhookSeenBy(caller.person, webhook)),
+    ),
   );
 
   app.post(
@@ -34,8 +36,10 @@ export function webhookRoutes(app: Http, services: Services): void {
     return reply.code(204).send();
   });
 
-  app.post('/webhooks/:id/test', { schema: { params: ById, response: { 200: core.WebhookDelivery } } }, ({ caller, params }) =>
-    sendTest(translatorFor(caller), services, params.id),
+  app.post(
+    '/webhooks/:id/test',
+    { schema: { params: ById, response: { 200: core.WebhookDelivery } } },
+    ({ caller, params }) => sendTest(translatorFor(caller), services, params.id),
   );
 
   app.get(

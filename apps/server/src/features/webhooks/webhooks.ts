@@ -57,7 +57,12 @@ async function addWebhook({ services: { db, now }, audit }: Administration, url:
   return { id, url, createdAt: toTimestamp(createdAt), paused: false, undelivered: 0, latest: null };
 }
 
-export async function createWebhook(t: Translator, services: Services, call: RepeatableCall, url: string): Promise<NewWebhook> {
+export async function createWebhook(
+  t: Translator,
+  services: Services,
+  call: RepeatableCall,
+  url: string,
+): Promise<NewWebhook> {
   const { db, secretKey, webhookNetwork } = services;
   // An early warning only, since each send is checked again. A name that does not resolve yet may do so later.
   await checkedAddresses(webhookNetwork, new URL(url), AbortSignal.timeout(LONGEST_LOOKUP_MS)).catch(

@@ -53,7 +53,8 @@ function describe(t: Translator, failure: FastifyError | Refused | ZodError): Pr
   const status = failure.statusCode ?? 500;
   if (status === 413) return { status, code: 'too_large', detail: t('httpProblem.tooLarge') };
   if (status === 415) return { status, code: 'unsupported_type', detail: t('httpProblem.notJson') };
-  if (status < 500) return { status: 422, code: 'invalid', detail: t.language === 'en' ? failure.message : t('httpProblem.malformed') };
+  if (status < 500)
+    return { status: 422, code: 'invalid', detail: t.language === 'en' ? failure.message : t('httpProblem.malformed') };
   const code = outageBehind(failure);
   if (code) return { status: code === 'disk_full' ? 507 : 503, detail: t(`httpProblem.outage.${code}`), code };
   return { status: 500, code: 'server_error', detail: t('httpProblem.serverError') };

@@ -11,7 +11,8 @@ const FILE_STATUSES: Partial<Record<RefusalCode, number>> = { file_too_large: 41
  * Turns a validation error or a refusal into problems to show on a page's form, and throws anything else again.
  * `fields` maps an error's path to its form field, where the two differ.
  */
-export function formProblems(t: Translator, 
+export function formProblems(
+  t: Translator,
   failure: unknown,
   fields: Partial<Record<string, string>> = {},
 ): { status: number } & Pick<FormState, 'problems' | 'formProblem'> {

@@ -23,9 +23,17 @@ const styles = {
   quiet: `font-size:13px;line-height:18px;font-weight:400;color:${colours.muted}`,
 };
 
-export function mailHtml(
-  { locale, subject, sender, heading, paragraphs, code, sections = [], link, footnote }: Mail,
-): string {
+export function mailHtml({
+  locale,
+  subject,
+  sender,
+  heading,
+  paragraphs,
+  code,
+  sections = [],
+  link,
+  footnote,
+}: Mail): string {
   return `<!doctype html>${renderToString(
     <html lang={locale}>
       <head>

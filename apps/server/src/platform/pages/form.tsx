@@ -60,7 +60,13 @@ export function Field({ t, label, children, ...field }: FieldProps) {
   );
 }
 
-export function NotSent({ t, formState: { problems, formProblem, fileDropped } }: { t: Translator; formState: FormState }) {
+export function NotSent({
+  t,
+  formState: { problems, formProblem, fileDropped },
+}: {
+  t: Translator;
+  formState: FormState;
+}) {
   if (!problems && !formProblem) return null;
   return (
     <p class="banner" role="alert" tabindex={-1} autofocus={formProblem !== undefined}>

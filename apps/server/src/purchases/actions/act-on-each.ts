@@ -7,7 +7,8 @@ import type { Translator } from '../../platform/messages';
  * Takes a step on each request in turn, so that one refusal holds up none of the others. Each gets an idempotency key of
  * its own, so a repeated batch takes only the steps that the first did not.
  */
-export async function actOnEach<Item extends BatchItem, Result>(t: Translator, 
+export async function actOnEach<Item extends BatchItem, Result>(
+  t: Translator,
   items: readonly Item[],
   key: string | undefined,
   step: (item: Item, key: string | undefined) => Promise<Result>,

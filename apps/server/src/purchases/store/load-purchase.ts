@@ -73,11 +73,7 @@ async function sees(db: Database, { person, company }: Caller, row: Row<'request
 }
 
 /** For a request that the caller sees: whether they would not without the Auditor role. */
-export async function seesOnlyAsAuditor(
-  db: Database,
-  caller: Caller,
-  row: Row<'requests'>,
-): Promise<boolean> {
+export async function seesOnlyAsAuditor(db: Database, caller: Caller, row: Row<'requests'>): Promise<boolean> {
   const { person } = caller;
   return holds(person, 'auditor') && !(await sees(db, { ...caller, person: withoutAuditorRole(person) }, row));
 }

@@ -96,7 +96,9 @@ export function requestDetail(context: ViewContext, decision: DecisionContext): 
     finance: purchase.financeId === null ? null : financeView(context, purchase.financeId),
     evaluation: evaluation && { ...evaluation, requestId, average: tenthsToDecimal(evaluation.averageTenths) },
     files: filesSeenBy(actor, purchase).map((file) => fileItem(file, actor, { readOnly })),
-    timeline: (seesBudgetOf(context) ? timeline : timeline.map((entry) => ({ ...entry, warnings: undefined }))).map((entry) => entryInWords(entry, context.t)),
+    timeline: (seesBudgetOf(context) ? timeline : timeline.map((entry) => ({ ...entry, warnings: undefined }))).map(
+      (entry) => entryInWords(entry, context.t),
+    ),
     warnings,
     budget,
     laterBudgetYear: usesLaterBudget(purchase, data) ? yearNameOn(purchase.neededBy, data) : null,

@@ -55,7 +55,11 @@ export interface TypesetInput {
   logo: Buffer | undefined;
 }
 
-export function titleAndFooter(t: Translator, name: string, number: string): Pick<Content, 'name' | 'number' | 'language' | 'footer'> {
+export function titleAndFooter(
+  t: Translator,
+  name: string,
+  number: string,
+): Pick<Content, 'name' | 'number' | 'language' | 'footer'> {
   const pageNumbers = { page: { page: 'current' }, pages: { page: 'last' } } as const;
   return {
     name,

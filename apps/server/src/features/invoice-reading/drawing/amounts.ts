@@ -80,7 +80,12 @@ export function linesAndTotal(t: Translator, read: ReadInvoice): Block[] {
         cell: (row) => row.quantity && t.number(row.quantity),
       },
       { title: t('pdf.column.unit'), width: 13, cell: (row) => unitName(t, row.unit ?? null) },
-      { title: t('invoicePdf.unitPrice'), width: 20, ...right, cell: (row) => amountText(t, read, row.unitPrice ?? null) },
+      {
+        title: t('invoicePdf.unitPrice'),
+        width: 20,
+        ...right,
+        cell: (row) => amountText(t, read, row.unitPrice ?? null),
+      },
       { title: t('invoicePdf.taxRate'), width: 13, ...right, cell: (row) => percentText(t, row.taxRate ?? null) },
       { title: t('invoicePdf.net'), width: 22, ...right, cell: (row) => amountText(t, read, row.net ?? null) },
     ],

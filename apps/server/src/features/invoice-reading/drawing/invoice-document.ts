@@ -18,7 +18,8 @@ import { amountText, excerpt, listed, percentText } from './wording';
 
 const MOST_IDENTIFIERS = 4;
 
-const vatLine = (t: Translator, number: string | null) => number && t('invoicePdf.id.vat', { number: isolated(number) });
+const vatLine = (t: Translator, number: string | null) =>
+  number && t('invoicePdf.id.vat', { number: isolated(number) });
 
 /** By their codes in UNTDID 1001. */
 const KINDS = new Map<string | null, 'partial' | 'corrected' | 'advance' | 'selfBilled' | 'final'>([
@@ -61,7 +62,10 @@ function buyerAndReferences(t: Translator, read: ReadInvoice): Block {
   ]);
   return fields(
     [
-      [t('invoicePdf.buyer'), [strong(buyerName), addressLines(buyerAddress ?? NO_ADDRESS), vatLine(t, buyerTaxNumber)]],
+      [
+        t('invoicePdf.buyer'),
+        [strong(buyerName), addressLines(buyerAddress ?? NO_ADDRESS), vatLine(t, buyerTaxNumber)],
+      ],
       [t('invoicePdf.delivery'), delivery],
       [t('invoicePdf.earlierInvoices'), earlier],
     ],
