@@ -3,7 +3,7 @@ import type { ApiError, Connection } from '@countersign/client';
 type Listener = (error?: ApiError) => void;
 
 /** What the API client reads before each call and reports to after it. The app sets the address and the token. */
-export interface AppConnection extends Required<Connection> {
+export interface AppConnection extends Required<Omit<Connection, 'language'>> {
   setServerUrl: (url: string) => void;
   setToken: (token: string | null) => void;
   /** The listener is told how each call ended. Returns the function that stops listening. */
