@@ -1,7 +1,6 @@
 import { cp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
-import { LANGUAGES } from '@countersign/messages';
-import { CATALOGUES_FOLDER, serverCatalogueFiles } from '@countersign/messages/server-catalogue';
+import { CATALOGUES_FOLDER, SERVER_FILES } from '@countersign/messages/server-catalogue';
 import { build, type BuildOptions } from 'esbuild';
 import { splitCoreIndex } from './split-core-index';
 import { FONTS } from './src/features/documents/typesetting/fonts';
@@ -58,8 +57,8 @@ for (const name of await readdir('dist'))
   if (name !== basename(TYPESETTING_FOLDER) && !outputs.has(`dist/${name}`))
     await rm(`dist/${name}`, { recursive: true });
 
-for (const file of LANGUAGES.slice(1).flatMap(serverCatalogueFiles))
-  await cp(join(CATALOGUES_FOLDER, file), join('dist', file));
+for (const file of await readdir(CATALOGUES_FOLDER, { recursive: true }))
+  if (SERVER_FILES.includes(basename(file))) await cp(join(CATALOGUES_FOLDER, file), join('dist', file));
 
 // Font packages hold every weight. Only those in use are shipped.
 await cp('src/features/documents/typesetting/layout.typ', join(TYPESETTING_FOLDER, 'layout.typ'));

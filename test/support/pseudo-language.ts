@@ -7,7 +7,7 @@ import * as app from '@countersign/messages/en/app';
 import * as consolePages from '@countersign/messages/en/console';
 import * as server from '@countersign/messages/en/server';
 import * as shared from '@countersign/messages/en/shared';
-import { CATALOGUES_FOLDER, serverCatalogueFiles } from '@countersign/messages/server-catalogue';
+import { CATALOGUES_FOLDER, SERVER_FILES } from '@countersign/messages/server-catalogue';
 import { translatorFor } from '../../apps/server/src/platform/messages';
 
 /** The product does not know of it, so it takes the place of a real language. */
@@ -49,7 +49,7 @@ export function pseudoCatalogue(part) {
  * A process reads them once, so a test that calls this needs a worker in which nobody has asked for real Spanish.
  */
 export function teachServerPseudoLanguage() {
-  const files = serverCatalogueFiles(PSEUDO_LANGUAGE).map((file) => join(CATALOGUES_FOLDER, file));
+  const files = SERVER_FILES.map((file) => join(CATALOGUES_FOLDER, PSEUDO_LANGUAGE, file));
   const { readFileSync } = fs;
   fs.readFileSync = (path, ...options) =>
     files.includes(path) ? JSON.stringify(pseudoCatalogue(basename(path, '.json'))) : readFileSync(path, ...options);

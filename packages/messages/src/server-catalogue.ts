@@ -4,14 +4,13 @@ import { dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import type { Language } from './languages';
 
-/** The server's build copies the files, so that they lie beside the bundle as they lie beside this source. */
-export const serverCatalogueFiles = (language: Language) =>
-  ['shared', 'server'].map((part) => join(language, `${part}.json`));
-
+/** The server's build copies the languages' folders, so that they lie beside the bundle as they lie beside this source. */
 export const CATALOGUES_FOLDER = dirname(fileURLToPath(import.meta.url));
+
+export const SERVER_FILES = ['shared.json', 'server.json'];
 
 /** Reads a translation from disk, so that a server pays nothing for the languages that nobody uses. */
 export function readServerCatalogue(language: Exclude<Language, 'en'>): object {
-  const read = (file: string) => JSON.parse(readFileSync(join(CATALOGUES_FOLDER, file), 'utf8')) as object;
-  return Object.fromEntries(serverCatalogueFiles(language).flatMap((file) => Object.entries(read(file))));
+  const read = (file: string) => JSON.parse(readFileSync(join(CATALOGUES_FOLDER, language, file), 'utf8')) as object;
+  return Object.fromEntries(SERVER_FILES.flatMap((file) => Object.entries(read(file))));
 }
