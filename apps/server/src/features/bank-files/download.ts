@@ -3,7 +3,7 @@ import { create as attachmentNamed } from 'content-disposition';
 import type { FastifyReply } from 'fastify';
 import { COMPANY_LOCK } from '../../company/snapshot';
 import { enforce, found } from '../../platform/http/refused';
-import { msg, t } from '../../platform/messages';
+import { msg } from '../../platform/messages';
 import type { Services } from '../../purchases/services';
 import { sendTable } from '../spreadsheets/send-table';
 
@@ -44,7 +44,7 @@ export function sendByHandList(reply: FastifyReply, format: SheetFormat, file: B
       { header: msg('bankFile.column.reference'), width: 40, value: ({ reference }) => reference },
       { header: msg('bankFile.column.executeOn'), type: 'date', value: () => file.executeOn },
       { header: msg('bankFile.column.endToEndId'), width: 28, value: ({ endToEndId }) => endToEndId },
-      { header: msg('bankFile.column.byHand'), value: ({ byHand }) => byHand && t(`bankFile.byHand.${byHand}`) },
+      { header: msg('bankFile.column.byHand'), value: ({ byHand }, t) => byHand && t(`bankFile.byHand.${byHand}`) },
     ],
   });
 }

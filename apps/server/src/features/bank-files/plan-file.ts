@@ -17,7 +17,7 @@ import { confirmedAccounts, ownAccountOf } from '../../company/bank-accounts';
 import type { Caller } from '../../company/caller';
 import type { Database } from '../../platform/database/database';
 import { enforce, Refused } from '../../platform/http/refused';
-import { msg, t } from '../../platform/messages';
+import { msg, translatorFor } from '../../platform/messages';
 import type { RequestWithActor } from '../../purchases/services';
 import { isNewAccount, paymentReferences, refundsDue, voidedPaidInvoices } from './look-up';
 import { uncheckedSince } from './restore-check';
@@ -29,6 +29,7 @@ type PlannedInvoice = InvoiceToTransfer & { request: RequestWithActor };
 const forTransfer = ({ iban, bic, holder }: BankAccount) => ({ iban, bic, holder, sepaName: sepaText(holder, 70) });
 
 async function chooseInvoices(db: Database, caller: Caller, { executeOn, payments }: BankFileInput) {
+  const t = translatorFor(caller);
   const requestIds = payments.map(({ requestId }) => requestId);
   const loaded = await loadApproved(db, caller, 'id', requestIds);
   const requests = new Map(loaded.map((request) => [request.purchase.id, request]));

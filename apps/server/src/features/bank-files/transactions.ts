@@ -31,7 +31,7 @@ export async function writeWithBank<Result>(
 /** The approved ones among these requests. Finance sees them all. */
 export async function loadApproved(
   db: Database,
-  { person, company }: Caller,
+  { person, company, language }: Caller,
   column: 'id' | 'seq',
   keys: Iterable<string | number>,
 ): Promise<RequestWithActor[]> {
@@ -40,7 +40,8 @@ export async function loadApproved(
     const rows = await db.query.selectFrom('requests').selectAll().where(column, 'in', batch).execute();
     const approved = rows.filter(({ reach }) => reach === 'approved');
     if (approved.length === 0) continue;
-    for (const { load } of await readPurchases(db, approved, company)) requests.push({ ...load(), actor: person });
+    for (const { load } of await readPurchases(db, approved, company))
+      requests.push({ ...load(), actor: person, language });
   }
   return requests;
 }

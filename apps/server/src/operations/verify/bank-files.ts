@@ -2,7 +2,8 @@ import { bankFileStatus, toDecimal, type TimelineEntry, type TransferStatus } fr
 import { fileDigest } from '../../features/bank-files/file-digest';
 import type { Row } from '../../platform/database/tables';
 import { inBatches } from '../../platform/database/tables/batches';
-import { msg, t } from '../../platform/messages';
+import { t } from '../../platform/english';
+import { msg } from '../../platform/messages';
 import { readTimeline } from '../../purchases/store/timeline';
 import type { Check } from './check';
 import type { VerifyContext } from './verify-context';
