@@ -151,7 +151,7 @@ function inWords(field: string, values: Values, subjectId: string, { t, locale, 
     case 'warnAbove':
       return formatAmount({ amount: text, currency }, locale);
     case 'invoiceTolerancePercent':
-      return `${formatNumber(text, locale)}%`;
+      return t(msg('auditEntry.value.percent', { percent: formatNumber(text, locale) }));
     case 'financialYearStartMonth':
       return monthName(Number(value), t);
     case 'language':

@@ -1,4 +1,4 @@
-import { fromFieldError, msg } from '@countersign/messages';
+import { fromFieldError, msg, type SharedCatalogue } from '@countersign/messages';
 import { duplicatesOf, type RecordedInvoice } from '../finance/duplicate-invoices';
 import { InvoiceInput } from '../finance/input-schemas';
 import { recordInvoice } from '../finance/invoice-actions';
@@ -147,12 +147,9 @@ const incomplete: Check = (context) => {
   if (embeddedProblem) return msg('finding.embeddedProblem', { problem: embeddedProblem });
   if (source === 'scan') return msg('finding.scan');
   const hasTotal = amountsOf({ ...context, order: undefined, read: { ...read, currency: null } });
-  const missing = [
-    read.invoiceNumber ? [] : msg('finding.part.number'),
-    read.issuedOn ? [] : msg('finding.part.date'),
-    hasTotal ? [] : msg('finding.part.total'),
-  ].flat();
-  return missing.length > 0 ? msg('finding.incomplete', { missing }) : undefined;
+  const parts = [read.invoiceNumber ? [] : 'number', read.issuedOn ? [] : 'date', hasTotal ? [] : 'total'].flat();
+  const missing = parts.join('_') as keyof SharedCatalogue['finding']['incomplete'] | '';
+  return missing ? msg(`finding.incomplete.${missing}`) : undefined;
 };
 
 function orderFindings(context: InvoiceContext, { invoiceAmount }: InvoiceValues): Finding[] {

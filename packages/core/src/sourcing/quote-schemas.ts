@@ -188,15 +188,20 @@ export const quoteFor = (requested: readonly RequestedLine[]) =>
 export const Declining = z.object({ reason: field.clearable(field.paragraph()) });
 
 /** A quote as it should stand in the form again, so that sending it untouched changes nothing. */
-export function toTypedAnswer(quote: Quote, requested: readonly RequestedLine[]): TypedAnswer {
+export function toTypedAnswer(
+  quote: Quote,
+  requested: readonly RequestedLine[],
+  withMark = (decimal: string) => decimal,
+): TypedAnswer {
   function spell(value: Decimal, leastDecimals = currencyDigits(quote.currency)) {
     const text = new Big(value).round(leastDecimals).eq(value) ? new Big(value).toFixed(leastDecimals) : value;
-    return readsTwoWays(text) ? `${text}0` : text;
+    return withMark(readsTwoWays(text) ? `${text}0` : text);
   }
   const typed: TypedAnswer = TypedAnswer.parse({
     ...quote,
     amount: spell(quote.amount),
     recoverableTax: quote.recoverableTax && spell(quote.recoverableTax),
+    advancePercent: quote.advancePercent && spell(quote.advancePercent, 0),
     leadTimeDays: String(quote.leadTimeDays),
   });
   for (const [index, { id }] of requested.entries()) {

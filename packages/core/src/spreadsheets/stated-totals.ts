@@ -24,11 +24,10 @@ type Line = SheetRow & { total: Money };
 
 const MAX_ROWS_NAMED = 5;
 
-function rowList(lines: Line[]): Message {
+/** The rows that a note names, and which of its sentences fits them. */
+function rowList(lines: Line[]) {
   const rows = lines.slice(0, MAX_ROWS_NAMED).map(({ row }) => String(row));
-  return lines.length > rows.length
-    ? msg('sheetNote.rowsAndMore', { rows })
-    : msg('sheetNote.rows', { rows, count: rows.length });
+  return { variant: lines.length > rows.length ? 'manyRows' : 'rows', rows, count: rows.length } as const;
 }
 
 const totalOf = (lines: Line[], currency: string) =>
@@ -57,9 +56,10 @@ function* columnDifferences(
     const differing = lines.filter((line) => statedFor(line).minor !== line.total.minor);
     if (!differing[0]) continue;
     const { direction, amounts } = compare(sum(differing.map(statedFor), currency), totalOf(differing, currency));
-    const message = msg(`sheetNote.columnDiffers.${direction}`, {
+    const { variant, ...rows } = rowList(differing);
+    const message = msg(`sheetNote.columnDiffers.${direction}.${variant}`, {
       ...amounts,
-      rows: rowList(differing),
+      ...rows,
       heading: headingAt(table, position),
     });
     yield { code: 'total_differs', row: differing[0].row, message };
@@ -88,7 +88,8 @@ function* rowDifferences(
     const stated = [...amountsAt(elsewhere), ...amountsAt(moneyColumns)].at(-1);
     if (!stated || stated.minor === calculated.minor || stated.minor === section.minor) continue;
     const { direction, amounts } = compare(stated, calculated);
-    const message = msg(`sheetNote.rowDiffers.${direction}`, { ...amounts, row: rowName(total) });
+    const { variant, ...row } = rowName(total);
+    const message = msg(`sheetNote.rowDiffers.${direction}.${variant}`, { ...amounts, ...row });
     yield { code: 'total_differs', row: total.row, message };
   }
 }
@@ -115,11 +116,11 @@ function* discounts(lines: Line[], { table, marks, totalColumns, currency }: Fig
     return (isAmount ? amountOf(figureOf(line), currency) : undefined) ?? [];
   });
   const quoted = discounted.slice(0, MAX_ROWS_NAMED).map((line) => textAt(line).slice(0, 20));
-  const where = { heading, rows: rowList(discounted) };
+  const { variant, ...where } = { heading, ...rowList(discounted) };
   const message =
     amounts.length === discounted.length
-      ? msg('sheetNote.discountTotal', { ...where, total: sum(amounts, currency) })
-      : msg('sheetNote.discountCells', { ...where, cells: quoted });
+      ? msg(`sheetNote.discountTotal.${variant}`, { ...where, total: sum(amounts, currency) })
+      : msg(`sheetNote.discountCells.${variant}`, { ...where, cells: quoted });
   yield { code: 'discount', row: discounted[0].row, message };
 }
 

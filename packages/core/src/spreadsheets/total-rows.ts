@@ -34,9 +34,10 @@ export const isCalledTotal = (row: SheetRow) =>
   mentionsTotal(row) &&
   wordsOf(row).every((word) => TOTAL_WORD.test(word) || BESIDE_TOTAL.test(word) || isCurrencyMark(word.toUpperCase()));
 
-export function rowName(row: SheetRow): Message {
+/** How a note names a row, and which of its sentences fits that. */
+export function rowName(row: SheetRow) {
   const label = labelOf(row);
-  return label ? msg('sheetNote.labelledRow', { row: row.row, label }) : msg('sheetNote.row', { row: row.row });
+  return { variant: label ? 'labelled' : 'plain', row: row.row, label: label ?? '' } as const;
 }
 
 /** Each note on a row that may be a total, with the code that it has in the API. */
@@ -152,12 +153,10 @@ export function withoutTotalRows(
   let [all, section] = [noSums(), noSums()];
   for (const [index, row] of table.rows.entries()) {
     const [own, complete] = [figuresOf(row), isComplete(row)];
-    const note = (name: keyof typeof NOTE_CODES) =>
-      notes.push({
-        code: NOTE_CODES[name],
-        row: row.row,
-        message: msg(`sheetNote.${name}`, { row: rowName(titleOf(row)) }),
-      });
+    function note(name: keyof typeof NOTE_CODES) {
+      const { variant, ...named } = rowName(titleOf(row));
+      notes.push({ code: NOTE_CODES[name], row: row.row, message: msg(`sheetNote.${name}.${variant}`, named) });
+    }
     const nameDecides = kind === 'lines' || !complete || index >= table.rows.length - CLOSING_ROWS;
 
     if (isTotal(row, own, all, section) || (nameDecides && isCalledTotal(titleOf(row)))) {

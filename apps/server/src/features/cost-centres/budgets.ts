@@ -27,11 +27,15 @@ interface BudgetChange {
 
 /** The audit log names the year of a budget, unless it is the current one. The log is sealed, and in the company's language. */
 export function auditSubject({ id, code, name }: Centre, company: CompanySnapshot, year = budgetYear(company)) {
-  const otherYear =
+  const subjectName =
     year === budgetYear(company)
-      ? ''
-      : ` (${translatorFor(company)('companyEdit.budgetForYear', { year: financialYearName(financialYear(company, year)) })})`;
-  return { subject: 'cost_centre', subjectId: id, subjectName: `${code} ${name}${otherYear}` } as const;
+      ? `${code} ${name}`
+      : translatorFor(company)('companyEdit.budgetForYear', {
+          code,
+          name,
+          year: financialYearName(financialYear(company, year)),
+        });
+  return { subject: 'cost_centre', subjectId: id, subjectName } as const;
 }
 
 export async function storeBudgets(

@@ -128,7 +128,7 @@ export function evaluation(t: Translator, { evaluation: scores }: RequestDetail)
         [t('dossier.evaluation.timeliness'), t('dossier.evaluation.score', { score: scores.timeliness })],
         [t('dossier.evaluation.price'), t('dossier.evaluation.score', { score: scores.price })],
         [t('dossier.evaluation.communication'), t('dossier.evaluation.score', { score: scores.communication })],
-        [t('dossier.evaluation.average'), strong(scores.average)],
+        [t('dossier.evaluation.average'), strong(t.decimal(scores.average))],
       ],
       { across: 5 },
     ),

@@ -39,9 +39,14 @@ const BLAMED_FIELDS = { name: 'file', lines: 'amount' };
 const sendDeadLink = (reply: FastifyReply, unsent?: TypedAnswer) =>
   sendPage(reply, 404, deadLinkPage(translatorForCall(reply.request), unsent));
 
-function initialFormState({ lastQuote, purchase }: OpenLink): QuoteFormState {
+function initialFormState(link: OpenLink): QuoteFormState {
+  const { lastQuote, purchase } = link;
   const { currency } = purchase.estimatedTotal;
-  return { typed: lastQuote ? toTypedAnswer(lastQuote, purchase.lines) : TypedAnswer.parse({ currency }) };
+  return {
+    typed: lastQuote
+      ? toTypedAnswer(lastQuote, purchase.lines, translatorFor(link).decimal)
+      : TypedAnswer.parse({ currency }),
+  };
 }
 
 async function readPost(

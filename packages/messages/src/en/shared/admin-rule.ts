@@ -5,17 +5,17 @@ export const adminRule = {
   loosened: {
     secondSignatureOff: 'Second signature: now never; was above {{was, money}}.',
     secondSignatureRaised: 'Second signature: now above {{now, money}}; was above {{was, money}}.',
-    tolerance: 'Invoice tolerance: now {{now}}%; was {{was}}%.',
+    tolerance: 'Invoice tolerance: now {{now, decimal}}%; was {{was, decimal}}%.',
     ruleNarrowed: 'Review rule “{{name}}”: it now catches fewer purchases.',
     ruleRemoved: 'Review rule “{{name}}”: it was removed.',
     joinedRule: 'Review rule “{{name}}”: {{actor}} made themselves a reviewer.',
     ownerRemoved: 'Cost centre {{code}}: it has no owner now; {{was}} was its owner.',
     tookOwnership: 'Cost centre {{code}}: {{actor}} made themselves its owner in place of {{was}}.',
     becameDeputy: 'Reviews by {{name}}: {{actor}} made themselves the deputy who gives them.',
-    firstRate: 'Exchange rate for {{currency}}: now 1 {{own}} = {{now}} {{currency}}; there was none.',
-    rate: 'Exchange rate for {{currency}}: now 1 {{own}} = {{now}} {{currency}}; was {{was}}.',
+    firstRate: 'Exchange rate for {{currency}}: now 1 {{own}} = {{now, decimal}} {{currency}}; there was none.',
+    rate: 'Exchange rate for {{currency}}: now 1 {{own}} = {{now, decimal}} {{currency}}; was {{was, decimal}}.',
     rateInSmallMoves:
-      'Exchange rate for {{currency}}: now 1 {{own}} = {{now}} {{currency}}; was {{was}}, and {{earlier}} within the last {{days}} days.',
+      'Exchange rate for {{currency}}: now 1 {{own}} = {{now, decimal}} {{currency}}; was {{was, decimal}}, and {{earlier, decimal}} within the last {{days}} days.',
     oversight:
       '{{name}} can now change the invoice tolerance, the second signature and exchange rates without asking {{other}}.',
   },
@@ -54,10 +54,10 @@ export const adminRule = {
   },
   askToMoveRate: {
     approver:
-      'You are a final approver, so ask {{names, or}} to move {{currency}} by more than {{percent}}% within {{days}} days (from {{from}})',
+      'You are a final approver, so ask {{names, or}} to move {{currency}} by more than {{percent}}% within {{days}} days (from {{from, decimal}})',
     finance:
-      'You are in finance, so ask {{names, or}} to move {{currency}} by more than {{percent}}% within {{days}} days (from {{from}})',
+      'You are in finance, so ask {{names, or}} to move {{currency}} by more than {{percent}}% within {{days}} days (from {{from, decimal}})',
     deputy:
-      'A final approver’s authority is lent to you, so ask {{names, or}} to move {{currency}} by more than {{percent}}% within {{days}} days (from {{from}})',
+      'A final approver’s authority is lent to you, so ask {{names, or}} to move {{currency}} by more than {{percent}}% within {{days}} days (from {{from, decimal}})',
   },
 } as const;

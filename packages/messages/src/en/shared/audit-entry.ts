@@ -8,6 +8,7 @@ export const auditEntry = {
     deactivated: 'Deactivated',
     linked: 'Linked',
     signedOut: 'Signed out everywhere',
+    percent: '{{percent}}%',
     picture: 'Picture {{id}}',
     sessions_one: '{{count}} session',
     sessions_other: '{{count}} sessions',

@@ -61,6 +61,13 @@ export const finding = {
   scan: 'This is a scan or a photo, so nothing could be read from it.',
   embeddedProblem:
     'The e-invoice inside this PDF could not be used, so check each field against its pages. {{problem}}',
-  incomplete: 'Its {{missing, and}} could not be read.',
-  part: { number: 'number', date: 'date', total: 'total' },
+  incomplete: {
+    number: 'Its number could not be read.',
+    date: 'Its date could not be read.',
+    total: 'Its total could not be read.',
+    number_date: 'Its number and date could not be read.',
+    number_total: 'Its number and total could not be read.',
+    date_total: 'Its date and total could not be read.',
+    number_date_total: 'Its number, date and total could not be read.',
+  },
 } as const;

@@ -10,24 +10,64 @@ export const sheetNote = {
   linksLeftOut_one: '{{count, number}} link is not a web address, so its line is added without it',
   linksLeftOut_other: '{{count, number}} links are not web addresses, so their lines are added without them',
   hiddenColumn: 'The hidden column “{{header}}” is read',
-  rowsAndMore: 'rows {{rows, list}} and more',
-  rows_one: 'row {{rows, list}}',
-  rows_other: 'rows {{rows, list}}',
   columnDiffers: {
-    more: 'In {{rows}}, “{{heading}}” says {{stated, money}}, but quantity × unit price comes to {{calculated, money}}, which is {{difference, money}} more',
-    less: 'In {{rows}}, “{{heading}}” says {{stated, money}}, but quantity × unit price comes to {{calculated, money}}, which is {{difference, money}} less',
+    more: {
+      rows_one:
+        'In row {{rows, list}}, “{{heading}}” says {{stated, money}}, but quantity × unit price comes to {{calculated, money}}, which is {{difference, money}} more',
+      rows_other:
+        'In rows {{rows, list}}, “{{heading}}” says {{stated, money}}, but quantity × unit price comes to {{calculated, money}}, which is {{difference, money}} more',
+      manyRows:
+        'In rows {{rows, list}} and more, “{{heading}}” says {{stated, money}}, but quantity × unit price comes to {{calculated, money}}, which is {{difference, money}} more',
+    },
+    less: {
+      rows_one:
+        'In row {{rows, list}}, “{{heading}}” says {{stated, money}}, but quantity × unit price comes to {{calculated, money}}, which is {{difference, money}} less',
+      rows_other:
+        'In rows {{rows, list}}, “{{heading}}” says {{stated, money}}, but quantity × unit price comes to {{calculated, money}}, which is {{difference, money}} less',
+      manyRows:
+        'In rows {{rows, list}} and more, “{{heading}}” says {{stated, money}}, but quantity × unit price comes to {{calculated, money}}, which is {{difference, money}} less',
+    },
   },
   rowDiffers: {
-    more: '{{row}} says {{stated, money}}, but quantity × unit price comes to {{calculated, money}}, which is {{difference, money}} more',
-    less: '{{row}} says {{stated, money}}, but quantity × unit price comes to {{calculated, money}}, which is {{difference, money}} less',
+    more: {
+      plain:
+        'Row {{row}} says {{stated, money}}, but quantity × unit price comes to {{calculated, money}}, which is {{difference, money}} more',
+      labelled:
+        'Row {{row}} (“{{label}}”) says {{stated, money}}, but quantity × unit price comes to {{calculated, money}}, which is {{difference, money}} more',
+    },
+    less: {
+      plain:
+        'Row {{row}} says {{stated, money}}, but quantity × unit price comes to {{calculated, money}}, which is {{difference, money}} less',
+      labelled:
+        'Row {{row}} (“{{label}}”) says {{stated, money}}, but quantity × unit price comes to {{calculated, money}}, which is {{difference, money}} less',
+    },
   },
-  discountTotal: '“{{heading}}” ({{total, money}} in {{rows}}) is not taken off the unit prices',
-  discountCells: '“{{heading}}” ({{cells, list}} in {{rows}}) is not taken off the unit prices',
+  discountTotal: {
+    rows_one: '“{{heading}}” ({{total, money}} in row {{rows, list}}) is not taken off the unit prices',
+    rows_other: '“{{heading}}” ({{total, money}} in rows {{rows, list}}) is not taken off the unit prices',
+    manyRows: '“{{heading}}” ({{total, money}} in rows {{rows, list}} and more) is not taken off the unit prices',
+  },
+  discountCells: {
+    rows_one: '“{{heading}}” ({{cells, list}} in row {{rows, list}}) is not taken off the unit prices',
+    rows_other: '“{{heading}}” ({{cells, list}} in rows {{rows, list}}) is not taken off the unit prices',
+    manyRows: '“{{heading}}” ({{cells, list}} in rows {{rows, list}} and more) is not taken off the unit prices',
+  },
   otherCurrency: 'The file has amounts in {{other}}, and they are not converted to {{currency}}',
-  labelledRow: 'Row {{row}} (“{{label}}”)',
-  row: 'Row {{row}}',
-  totalLeftOut: '{{row}} looks like a total, so it is left out',
-  totalKept: '{{row}} looks like a total, but is kept',
-  possibleBudgetTotal: '{{row}} has the sum of the other budgets. If it is a total, take it out of the file',
-  possibleLineTotal: '{{row}} may be the total of the line above. It is added as a line, so remove it if it is a total',
+  totalLeftOut: {
+    plain: 'Row {{row}} looks like a total, so it is left out',
+    labelled: 'Row {{row}} (“{{label}}”) looks like a total, so it is left out',
+  },
+  totalKept: {
+    plain: 'Row {{row}} looks like a total, but is kept',
+    labelled: 'Row {{row}} (“{{label}}”) looks like a total, but is kept',
+  },
+  possibleBudgetTotal: {
+    plain: 'Row {{row}} has the sum of the other budgets. If it is a total, take it out of the file',
+    labelled: 'Row {{row}} (“{{label}}”) has the sum of the other budgets. If it is a total, take it out of the file',
+  },
+  possibleLineTotal: {
+    plain: 'Row {{row}} may be the total of the line above. It is added as a line, so remove it if it is a total',
+    labelled:
+      'Row {{row}} (“{{label}}”) may be the total of the line above. It is added as a line, so remove it if it is a total',
+  },
 } as const;

@@ -20,7 +20,7 @@ export const warning = {
   },
   low_supplier_score: {
     title: 'Low supplier score',
-    text: '{{supplier}} scored {{score}} out of 5 in earlier purchases.',
+    text: '{{supplier}} scored {{score, decimal}} out of 5 in earlier purchases.',
   },
   quote_withdrawn: {
     title: 'Withdrawn by the supplier',

@@ -11,6 +11,6 @@ export const companyEdit = {
   tooManyCategories: 'A company can have at most {{max, number}} categories',
   tooManyRules: 'A company can have at most {{max, number}} review rules',
   codeTaken: '{{name}} already has this code',
-  budgetForYear: 'budget for {{year}}',
+  budgetForYear: '{{code}} {{name}} (budget for {{year}})',
   ownCurrency: '{{currency}} is the company’s own currency',
 } as const;

@@ -1,6 +1,6 @@
 export const reportExport = {
-  unratedUse: '{{currency}}: {{spent}} spent, {{committed}} committed, {{pending}} pending',
-  notCounted: 'Not counted, no exchange rate: {{amount}} {{currency}}',
+  unratedUse: '{{currency}}: {{spent, decimal}} spent, {{committed, decimal}} committed, {{pending, decimal}} pending',
+  notCounted: 'Not counted, no exchange rate: {{amount, decimal}} {{currency}}',
   column: {
     month: 'Month',
     costCentre: 'Cost centre',

@@ -47,7 +47,7 @@ export const dossier = {
   asDeputy: '{{deputy}} for {{absent}}',
   days_one: '{{count}} day',
   days_other: '{{count}} days',
-  exchanged: '{{converted, money}} at\n1 {{companyCurrency}} = {{rate}} {{currency}}',
+  exchanged: '{{converted, money}} at\n1 {{companyCurrency}} = {{rate, decimal}} {{currency}}',
   voidedBy: 'Voided by {{name}}: {{reason}}',
   linked: {
     title: 'Linked requests',
@@ -238,7 +238,7 @@ export const dossier = {
     validUntil: 'valid until {{day}}',
     due: 'due {{day}}',
     lastInvoice: 'no more invoices will come',
-    average: 'average {{average}}',
+    average: 'average {{average, decimal}}',
     when: 'When',
     who: 'Who',
     what: 'What',
