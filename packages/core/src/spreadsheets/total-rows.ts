@@ -37,7 +37,7 @@ export const isCalledTotal = (row: SheetRow) =>
 /** How a note names a row, and which of its sentences fits that. */
 export function rowName(row: SheetRow) {
   const label = labelOf(row);
-  return { variant: label ? 'labelled' : 'plain', row: row.row, label: label ?? '' } as const;
+  return { variant: label ? 'labelled' : 'plain', row: row.row, label } as const;
 }
 
 /** Each note on a row that may be a total, with the code that it has in the API. */
