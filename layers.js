@@ -23,7 +23,7 @@ export const LAYERS = {
       'reports',
       'spreadsheets',
     ],
-    ['setup', 'people', 'suppliers', 'reviews', 'categories', 'cost-centres', 'exchange-rates', 'audit-log'],
+    ['bank-accounts', 'setup', 'people', 'suppliers', 'reviews', 'categories', 'cost-centres', 'exchange-rates', 'audit-log'],
     ['notifications', 'sign-in', 'api-docs', 'api-keys', 'webhooks', 'administration'],
     ['invoice-reading', 'budgets', 'figures', 'documents', 'files'],
   ].flat(),
@@ -36,7 +36,7 @@ export const LAYERS = {
     ['spreadsheets', 'reports', 'reminders', 'integrations', 'notifications', 'warnings', 'administration'],
     ['bank-files', 'batch-approval', 'incoming-invoices', 'workflow'],
     ['renewals', 'evaluation', 'reviews', 'order-changes', 'deliveries', 'finance', 'coding', 'orders'],
-    ['approval', 'sourcing', 'requests', 'budgets'],
+    ['approval', 'sourcing', 'requests', 'budgets', 'bank-accounts'],
     ['model', 'people', 'schemas', 'money', '*'],
   ].flat(),
   'packages/core/src/workflow': ['detail', '*'],
@@ -46,7 +46,7 @@ export const LAYERS = {
     ['app', 'components', 'queries', 'context', 'environment', 'theme', 'device', 'i18n', 'assets'],
   ].flat(),
   'apps/mobile/components': [
-    ['navigation', 'home', 'profile', 'notifications', 'sign-in', 'goods-in', 'detail', 'editor'],
+    ['navigation', 'home', 'profile', 'notifications', 'sign-in', 'goods-in', 'bank-accounts', 'detail', 'editor'],
     ['renewals', 'evaluation', 'finance', 'delivery', 'decisions', 'reviews', 'order', 'offers', 'quotes'],
     ['requests', 'batch-approval', 'documents', 'files', 'suppliers', 'actions', 'people', 'budget', 'warnings'],
     ['form', 'Skeleton', 'ui', '*'],
@@ -56,6 +56,7 @@ export const LAYERS = {
   'apps/console/src/features': [
     ['overview', 'settings', 'setup', 'import', 'deputies', 'suppliers', 'incoming-invoices', 'invoices', 'reports'],
     [
+      'bank-accounts',
       'audit-log',
       'reviews',
       'cost-centres',

@@ -7,6 +7,7 @@ import { openConsole } from '../support/console';
 import { openTestInstallation } from '../support/installation';
 import { clientFor } from '../support/signing-in';
 import { fakeNetwork } from '../support/webhook-receiver';
+import { ACCOUNT_FORMS } from './account-forms';
 import { INCOMING_FORMS } from './incoming-forms';
 
 /** The numbers of the rounds that left "Trial 2" or "trial-2" anywhere in the data. */
@@ -269,6 +270,7 @@ export const FORMS = {
       told: 'This is already on hold: “Late”',
     };
   },
+  ...ACCOUNT_FORMS,
   ...INCOMING_FORMS,
   ImportPage: ({ admin, other }) => ({
     path: '/import?kind=cost-centres',

@@ -10,6 +10,7 @@ import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { BankAccountsScreen } from '@/components/bank-accounts/BankAccountsScreen';
 import { DeliveryEditorScreen } from '@/components/delivery/DeliveryEditor';
 import { ReturnEditorScreen } from '@/components/delivery/ReturnEditor';
 import { RequestDetailScreen } from '@/components/detail/RequestDetail';
@@ -147,6 +148,7 @@ export function Screens({ firstLink }: { firstLink: string | null }) {
           options={{ title: t('action.return_goods.label') }}
         />
         <Stack.Screen name="Files" component={FilesScreen} options={{ title: t('files.title') }} />
+        <Stack.Screen name="BankAccounts" component={BankAccountsScreen} options={{ title: t('bankAccounts.title') }} />
         <Stack.Screen name="Sessions" component={SessionsScreen} options={{ title: t('sessions.title') }} />
         <Stack.Screen name="Theme" component={ThemeScreen} options={{ title: t('theme.title') }} />
         <Stack.Screen name="Company" component={CompanyScreen} options={{ title: t('company.title') }} />

@@ -28,6 +28,7 @@ const config: LinkingOptions<StackRoutes>['config'] = {
     GoodsInDelivery: 'goods-in/:orderId/delivery',
     GoodsInReturn: 'goods-in/:orderId/return-goods',
     Files: 'files',
+    BankAccounts: 'bank-accounts',
     Sessions: 'sessions',
     Theme: 'theme',
     Company: 'company',

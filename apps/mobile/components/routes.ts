@@ -35,6 +35,7 @@ export type StackRoutes = {
   GoodsInDelivery: { orderId: string };
   GoodsInReturn: { orderId: string };
   Files: undefined;
+  BankAccounts: undefined;
   Sessions: undefined;
   Theme: undefined;
   Company: undefined;

@@ -1,5 +1,6 @@
 import type * as core from '@countersign/core';
 import type { z } from 'zod';
+import { bankAccountCalls } from './bank-accounts';
 import { bankFileCalls } from './bank-files';
 import { incomingInvoiceCalls } from './incoming-invoices';
 import { integrationCalls } from './integrations';
@@ -193,6 +194,7 @@ export function createApi(connection: Connection) {
     reports: reportCalls(transport),
     signInMethods: signInMethodCalls(transport),
     spreadsheets: spreadsheetCalls(transport),
+    bankAccounts: bankAccountCalls(transport),
     supplierProposals: supplierProposalCalls(transport),
 
     users: {

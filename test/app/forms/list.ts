@@ -1,3 +1,4 @@
+import { ACCOUNT_FORMS } from './account-forms';
 import { ORDER_FORMS } from './order-forms';
 import { OTHER_FORMS } from './other-forms';
 import { PRICE_FORMS } from './price-forms';
@@ -33,6 +34,7 @@ export const FORMS = {
   ...ORDER_FORMS,
   ...PROPOSAL_FORMS,
   ...RENEWAL_FORMS,
+  ...ACCOUNT_FORMS,
   ...OTHER_FORMS,
 };
 

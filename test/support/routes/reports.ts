@@ -30,6 +30,7 @@ const SHEETS = {
   'exchange-rates': 'currency,rate\nGBP,0.85',
   categories: 'name\nBooks',
   'review-rules': 'name,reviewers,above\nFinance,Fay Finance,900000',
+  'bank-accounts': 'name,iban\nBirch Supplies,DE89370400440532013000',
   lines: 'description,quantity,unit,estUnitPrice\nVice,1,pcs,250',
 };
 

@@ -12,14 +12,15 @@ export interface StoredChange extends ChangeInWords {
   own: boolean;
 }
 
-/** The audit log keeps this person's name in place of their id. */
-const LOGGED_AS: Record<string, string> = { escalateToId: 'escalateTo' };
+/** The audit log has other names for these. It keeps a person's name in place of their id. */
+const LOGGED_AS: Record<string, string> = { escalateToId: 'escalateTo', holder: 'accountHolder' };
 
 type Fields = Record<string, unknown>;
 
-/** The audit log has a field for each part of a supplier's address. */
-const asLogged = ({ address, ...fields }: Fields): Fields => ({
+/** The audit log has a field for each part of a supplier's address, and of the company's bank account. */
+const asLogged = ({ address, bankAccount, ...fields }: Fields): Fields => ({
   ...fields,
+  ...(typeof bankAccount === 'object' && bankAccount),
   ...(typeof address === 'object' ? address : { address }),
 });
 

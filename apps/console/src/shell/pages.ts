@@ -1,12 +1,13 @@
-import { INCOMING_INVOICE_ROLES, mayRead, REPORT_ROLES, type Me, type Role } from '@countersign/core';
+import { BANK_ACCOUNT_ROLES, CONFIRMING_ROLES, INCOMING_INVOICE_ROLES, mayRead, REPORT_ROLES, type Me, type Role } from '@countersign/core';
 import type { Message } from '@countersign/messages';
 import * as icons from '@mdi/js';
 import type { ComponentType } from 'react';
 import { AuditPage } from '../features/audit-log/AuditPage';
+import { BankAccountsPage } from '../features/bank-accounts/BankAccountsPage';
 import { CostCentresPage } from '../features/cost-centres/CostCentresPage';
 import { DeputiesPage } from '../features/deputies/DeputiesPage';
 import { RatesPage } from '../features/exchange-rates/RatesPage';
-import { ImportPage } from '../features/import/ImportPage';
+import { ImportAccountsPage, ImportPage } from '../features/import/ImportPage';
 import { IncomingInvoicesPage } from '../features/incoming-invoices/IncomingInvoicesPage';
 import { InvoiceReviewPage } from '../features/incoming-invoices/InvoiceReviewPage';
 import { IntegrationsPage } from '../features/integrations/IntegrationsPage';
@@ -88,6 +89,8 @@ export const PAGES: ConsolePage[] = [
       { path: '/suppliers/:id', component: SupplierPage },
     ],
   ),
+  ...openTo(CONFIRMING_ROLES, [{ path: '/bank-accounts', component: BankAccountsPage }]),
+  ...openTo(BANK_ACCOUNT_ROLES, [{ path: '/bank-accounts/import', component: ImportAccountsPage, onlyChanges: true }]),
   ...openTo(
     ['admin'],
     [

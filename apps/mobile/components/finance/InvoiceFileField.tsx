@@ -28,6 +28,7 @@ function otherOrderNamed({ read, order }: AddedInvoice): string[] {
 function Findings({ form: { control }, currency, invoice }: FormProps & { invoice: AddedInvoice }) {
   const { source, values } = invoice;
   const findings = [...otherOrderNamed(invoice), ...invoice.findings.map(({ message }) => message)];
+  const mayBeFraud = invoice.findings.find(({ code }) => code === 'other_bank_account')?.message;
   const prepaid = useController({ control, name: 'prepaid' }).field;
   const shared = useController({ control, name: 'sharedInvoice' }).field;
   const show = (amount: string) => showAmount({ amount, currency });
@@ -39,7 +40,7 @@ function Findings({ form: { control }, currency, invoice }: FormProps & { invoic
         </Banner>
       )}
       {findings.map((message) => (
-        <Banner key={message} tone="amber" icon="alert-outline">
+        <Banner key={message} tone={message === mayBeFraud ? 'red' : 'amber'} icon="alert-outline">
           {message}
         </Banner>
       ))}

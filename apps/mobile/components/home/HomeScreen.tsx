@@ -22,6 +22,7 @@ import { useLayout } from '@/context/layout';
 import { useTheme } from '@/context/theme';
 import { firstName } from '@/i18n/format';
 import { useHome } from '@/queries/home';
+import { AccountsToConfirm } from './AccountsToConfirm';
 import { GoodsInEntry, GoodsInLink, NewestOrders } from './GoodsInEntry';
 import { WaitingCounts } from './WaitingCounts';
 
@@ -32,6 +33,7 @@ export function HomeScreen() {
   const budget = home.data?.budget && <DepartmentBudget budget={home.data.budget} />;
   const { roles } = useUser();
   const renewals = home.data?.renewals.length ?? 0;
+  const accounts = home.data?.accountsToConfirm ?? 0;
   const isReceiver = roles.includes('receiver');
   // They have no counts or requests to show, unless they stand in for someone or once had another role.
   const onlyReceives =
@@ -41,7 +43,7 @@ export function HomeScreen() {
   const seeAll = () => navigation.navigate('Tabs', { screen: 'Requests', params: { mine: true } });
   return (
     <Screen>
-      <Greeting waiting={onlyReceives ? undefined : home.data?.waitingTotal} renewals={renewals}>
+      <Greeting waiting={onlyReceives ? undefined : home.data?.waitingTotal} renewals={renewals} accounts={accounts}>
         {pinned && budget}
       </Greeting>
       <LastUpdatedBanner query={home} />
@@ -53,6 +55,7 @@ export function HomeScreen() {
           <Loaded query={home} skeleton={<HomeSkeleton />}>
             {(data) => (
               <>
+                {accounts > 0 && <AccountsToConfirm count={accounts} />}
                 <WaitingCounts home={data} />
                 {!isReceiver && roles.includes('buyer') && <GoodsInLink />}
                 {data.renewals.length > 0 && <DueRenewals renewals={data.renewals} />}
@@ -86,7 +89,13 @@ function partOfDay() {
   return hour < 18 ? 'afternoon' : 'evening';
 }
 
-function Greeting({ waiting, renewals, children }: PropsWithChildren<{ waiting?: number; renewals: number }>) {
+interface GreetingProps extends PropsWithChildren {
+  waiting?: number;
+  renewals: number;
+  accounts: number;
+}
+
+function Greeting({ waiting, renewals, accounts, children }: GreetingProps) {
   const navigation = useAppNavigation();
   const { name, company } = useUser();
   const { shadows, mode } = useTheme();
@@ -98,7 +107,8 @@ function Greeting({ waiting, renewals, children }: PropsWithChildren<{ waiting?:
     label: t('files.title'),
     onPress: () => navigation.navigate('Files'),
   } as const;
-  const otherwise = renewals > 0 ? t('renewals.needYou', { count: renewals }) : t('home.allClear');
+  const last = accounts > 0 ? t('bankAccounts.toConfirm', { count: accounts }) : t('home.allClear');
+  const otherwise = renewals > 0 ? t('renewals.needYou', { count: renewals }) : last;
   const workload = waiting ? t('home.needYou', { count: waiting }) : otherwise;
   return (
     <View

@@ -24,6 +24,9 @@ import { openInstallation } from '../wiring/installation';
 import { importInvoicesCommand } from './import-invoices';
 import { clearProgress, say, showProgress } from './terminal';
 
+/** A bank account is entered under someone's name, so that they cannot also confirm it. */
+const KINDS = LIST_KINDS.filter((kind) => kind !== 'bank-accounts');
+
 interface Options {
   dryRun?: boolean;
   skipProblems?: boolean;
@@ -66,7 +69,7 @@ function* report(result: ImportResult, { headers, columns, choices }: ImportPrev
 export const importCommand = () =>
   new Command('import')
     .description(t('importCommand.help.description'))
-    .addArgument(new Argument('<kind>', t('importCommand.help.kind')).choices(LIST_KINDS))
+    .addArgument(new Argument('<kind>', t('importCommand.help.kind')).choices(KINDS))
     .argument('<file>', t('importCommand.help.file'))
     .option('--dry-run', t('importCommand.help.dryRun'))
     .option('--skip-problems', t('importCommand.help.skipProblems'))

@@ -1,17 +1,26 @@
-import type { BankAccount, SupplierAccount } from '@countersign/core';
+import type { BankAccount, EnteredBy, SupplierAccount } from '@countersign/core';
 import type { Database } from '../platform/database/database';
 import type { Row } from '../platform/database/tables';
+
+export const CURRENT_STATUSES = ['waiting', 'confirmed'] as const;
 
 /** The account from which the company pays, or null. Pass the company's snapshot. */
 export function ownAccountOf({ iban, bic, accountHolder: holder }: Row<'company'>): BankAccount | null {
   return iban === null || holder === null ? null : { iban, bic, holder };
 }
 
-export const toSupplierAccount = (row: Row<'supplierAccounts'>): SupplierAccount => ({
-  ...row,
+export const ownAccountColumns = (account: BankAccount | null) => ({
+  iban: account?.iban ?? null,
+  bic: account?.bic ?? null,
+  accountHolder: account?.holder ?? null,
+});
+
+export const toEnteredBy = (row: Pick<Row<'supplierAccounts'>, keyof EnteredBy>): EnteredBy => ({
   enteredByIds: row.enteredByIds.split(' '),
   enteredByAdministrator: row.enteredByAdministrator === 1,
 });
+
+export const toSupplierAccount = (row: Row<'supplierAccounts'>): SupplierAccount => ({ ...row, ...toEnteredBy(row) });
 
 /** Each supplier's account that waits or is confirmed, by the supplier's id. */
 export async function currentAccounts(
@@ -23,7 +32,7 @@ export async function currentAccounts(
     .selectFrom('supplierAccounts')
     .selectAll()
     .where('supplierId', 'in', [...new Set(supplierIds)])
-    .where('endedAt', 'is', null)
+    .where('status', 'in', CURRENT_STATUSES)
     .orderBy('position')
     .execute();
   return new Map(rows.map((row) => [row.supplierId, toSupplierAccount(row)]));

@@ -4,6 +4,7 @@ import { companyRoutes, installationRoutes } from '../features/administration/ro
 import { describeApi } from '../features/api-docs/routes';
 import { apiKeyRoutes } from '../features/api-keys/routes';
 import { auditRoutes } from '../features/audit-log/routes';
+import { bankAccountRoutes } from '../features/bank-accounts/routes';
 import { bankFileRoutes } from '../features/bank-files/routes';
 import { categoryRoutes } from '../features/categories/routes';
 import { batchApprovalRoutes } from '../features/batch-approval/routes';
@@ -70,6 +71,7 @@ const SIGNED_IN_ROUTES = [
   reviewRuleRoutes,
   supplierRoutes,
   supplierProposalRoutes,
+  bankAccountRoutes,
   homeRoutes,
   requestRoutes,
   suggestionRoutes,

@@ -1,4 +1,5 @@
 import { LANGUAGE_NAMES, msg, type Message, type Translate } from '@countersign/messages';
+import { ACCOUNT_STATUSES } from '../model/bank-account';
 import { formatAmount, formatNumber } from '../money/format';
 import { ROLES } from '../people/person';
 import { AUDIT_SUBJECTS, type AuditEntry } from './audit-schemas';
@@ -18,13 +19,16 @@ export interface AuditReader {
 const AUTOMATIC_FIELDS = ['authSubject', 'avgScore', 'evaluationCount'];
 
 /** These are logged for `verify`, each beside a field that says the same in words. */
-const ID_FIELDS = ['categoryId', 'ownerId', 'reviewerIds'];
+const ID_FIELDS = ['categoryId', 'ownerId', 'reviewerIds', 'supplierId', 'enteredByIds', 'enteredByAdministrator', 'confirmedById'];
 
 const LABELLED_FIELDS = [
   'above',
+  'accountHolder',
+  'accountStatus',
   'active',
   'address',
   'approvalLimit',
+  'bic',
   'budget',
   'category',
   'checkedAfterRestore',
@@ -41,6 +45,7 @@ const LABELLED_FIELDS = [
   'endsOn',
   'escalateTo',
   'financialYearStartMonth',
+  'iban',
   'invoiceTolerancePercent',
   'language',
   'lendsAuthority',
@@ -55,6 +60,7 @@ const LABELLED_FIELDS = [
   'phone',
   'postcode',
   'rate',
+  'reason',
   'receiver',
   'releaseComment',
   'restoredBackup',
@@ -135,6 +141,10 @@ function inWords(field: string, values: Values, subjectId: string, { t, locale, 
         .join(', ');
     case 'active':
       return t(value === true ? WORDS.active : WORDS.deactivated);
+    case 'accountStatus': {
+      const status = ACCOUNT_STATUSES.find((each) => each === value);
+      return status && t(msg(`bankAccount.status.${status}`));
+    }
     case 'approvalLimit':
       return formatAmount(
         { amount: text, currency: typeof values.currency === 'string' ? values.currency : currency },
@@ -209,6 +219,7 @@ export function auditVocabulary({ t, locale, currency }: AuditReader): string[] 
     picture(''),
     ...COUNT_OF_EACH_PLURAL_FORM.map(sessions),
     ...NULLABLE_FIELDS.map((field) => msg(`auditEntry.whenNull.${field}`)),
+    ...ACCOUNT_STATUSES.map((status) => msg(`bankAccount.status.${status}`)),
     ...ROLES.map((role) => msg(`role.${role}`)),
     ...AUDIT_SUBJECTS.flatMap((subject) => [msg(`auditEntry.added.${subject}`), msg(`auditEntry.changed.${subject}`)]),
     ...REMOVABLE_SUBJECTS.map((subject) => msg(`auditEntry.removed.${subject}`)),

@@ -7,6 +7,7 @@ export const AUDIT_SUBJECTS = [
   'company',
   'user',
   'supplier',
+  'bank_account',
   'cost_centre',
   'category',
   'review_rule',

@@ -1,6 +1,8 @@
 import { fieldError } from '@countersign/messages';
 import * as z from 'zod';
+import { BankAccountInput } from '../bank-accounts/schemas';
 import { isTimeZone } from '../calendar';
+import { BankAccount } from '../model/bank-account';
 import * as field from '../schemas/fields';
 
 const companyName = field.requiredLine(120, fieldError('adminField.enterCompanyName'));
@@ -22,6 +24,7 @@ export const Company = z.object({
   name: z.string(),
   address: z.string(),
   taxNumber: z.string(),
+  bankAccount: BankAccount.nullable().describe('The one that the company pays from. Only administrators, finance and auditors get it.'),
   /** Changes with the picture at `/company/logo`. Null while there is none. */
   logoId: z.string().nullable(),
   currency: z.string(),
@@ -51,6 +54,8 @@ export const CompanyChange = z
       name: companyName,
       address: field.paragraph(400),
       taxNumber: field.line(40),
+      /** Null removes it. */
+      bankAccount: BankAccountInput.nullable(),
       /** Null removes it. */
       logo: z
         .base64(fieldError('adminField.logoFormat'))

@@ -4,6 +4,7 @@ import { InvoiceInput } from '../finance/input-schemas';
 import { recordInvoice } from '../finance/invoice-actions';
 import { sum } from '../money/money';
 import { shortened } from '../shortened';
+import { otherBankAccount } from './account-findings';
 import {
   advanceAssumed,
   advanceCounted,
@@ -91,7 +92,7 @@ const otherSupplier: Check = ({ read, order, supplier, company }) => {
   const ours = order.supplier;
   const candidates = supplier && supplier.name !== ours.name ? [ours, supplier] : [ours];
   // Leaves out which of them is active, since the order's supplier may have been retired since.
-  const parties = candidates.map(({ name, taxNumber }) => ({ name, taxNumber }));
+  const parties = candidates.map(({ name, taxNumber, iban }) => ({ name, taxNumber, iban }));
   if (findSupplier(read, parties, company)?.name === ours.name) return undefined;
   if (read.sellerTaxNumber && ours.taxNumber && hasNameOf(read, ours, company))
     return msg('finding.otherTaxNumber', {
@@ -173,6 +174,7 @@ export function checkIncomingInvoice(context: InvoiceContext): { values: Invoice
     });
   const asDuplicate = run({ duplicate });
   const findings = [
+    ...run({ other_bank_account: otherBankAccount }),
     ...asDuplicate,
     ...run({ incomplete, other_buyer: otherBuyer, no_order: noOrder, several_orders: severalOrders }),
     ...run({ other_supplier: otherSupplier, other_currency: otherCurrency }),

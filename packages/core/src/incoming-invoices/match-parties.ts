@@ -6,6 +6,8 @@ import type { ReadInvoice } from './read-invoice';
 export interface Party {
   name: string;
   taxNumber: string;
+  /** A supplier's counts only once it is confirmed. */
+  iban?: string | null;
 }
 
 const LEGAL_FORMS = new Set(
@@ -17,6 +19,7 @@ const LEGAL_FORMS = new Set(
 const LONGEST_NAME = 200;
 const MAX_NAMES = 4;
 const MAX_TAX_NUMBERS = 10;
+const MAX_ACCOUNTS = 10;
 
 const lettersOf = (text: string) => text.replace(/[^\p{L}\p{N}]/gu, '');
 
@@ -72,7 +75,16 @@ export function sellerClues(read: ReadInvoice, company: Party): { taxKeys: strin
 export const hasNameOf = (read: ReadInvoice, supplier: Party, company: Party) =>
   sellerClues(read, company).names.some((name) => isSameName(name, supplier.name));
 
-/** The supplier with the seller's tax number, or else the only one with its name. An active one comes first. */
+/** The IBANs to which an invoice asks us to pay. A credit note or a direct debit asks for no transfer. */
+export function accountsToPay({ accounts, creditNote, directDebit }: ReadInvoice, company: Party) {
+  if (creditNote || directDebit) return [];
+  return accounts.filter(({ number, isIban }) => isIban && number !== company.iban).slice(0, MAX_ACCOUNTS);
+}
+
+/**
+ * The supplier with the seller's tax number, or else the only one with its name, or else the only one with its IBAN.
+ * The IBAN comes last because a factoring company's serves many suppliers. An active one comes first.
+ */
 export function findSupplier<Supplier extends Party & { active?: boolean }>(
   read: ReadInvoice,
   suppliers: readonly Supplier[],
@@ -86,11 +98,13 @@ export function findSupplier<Supplier extends Party & { active?: boolean }>(
     if (holder) return holder;
   }
   const possible = suppliers.filter(({ taxNumber }) => !contradicts(read.sellerTaxNumber, taxNumber));
+  const ibans = accountsToPay(read, company).map(({ number }) => number);
   return names
     .flatMap((name) => [
       possible.filter((supplier) => fold(supplier.name) === fold(name)),
       possible.filter((supplier) => isSameName(supplier.name, name)),
     ])
+    .concat([possible.filter(({ iban }) => iban && ibans.includes(iban))])
     .map(preferActive)
     .find((namesakes) => namesakes.length === 1)?.[0];
 }

@@ -1,6 +1,7 @@
 import { fieldError } from '@countersign/messages';
 import * as z from 'zod';
 import { InvoiceInput } from '../finance/input-schemas';
+import { BankAccount } from '../model/bank-account';
 import { STAGES, STATUSES } from '../model/stages-and-statuses';
 import type { Role } from '../people/person';
 import { RequestInput } from '../requests/request-validation';
@@ -20,6 +21,7 @@ export const INCOMING_STATUSES = ['open', 'recorded', 'dismissed'] as const;
 export type IncomingStatus = (typeof INCOMING_STATUSES)[number];
 
 const FINDING_CODES = [
+  'other_bank_account',
   'duplicate',
   'other_buyer',
   'no_order',
@@ -87,6 +89,7 @@ export const IncomingInvoice = z.object({
   addedBy: z.string().nullable().describe('The name of a person or an API key. Null for the command line.'),
   supplier: Named.nullable(),
   order: MatchedOrder.nullable(),
+  accountToEnter: BankAccount.nullable().describe('The account that it states, if its supplier does not have that.'),
   matchedByHand: z.boolean(),
   suggestions: z.array(OrderSummary).describe('Without a match: the supplier’s open orders, nearest in amount first.'),
   values: InvoiceValues.describe('What recording it enters, unless the call overrides it.'),

@@ -31,3 +31,9 @@ export function isValidIban(text: string): boolean {
   const digits = (iban.slice(4) + iban.slice(0, 4)).replace(/[A-Z]/g, (letter) => String(parseInt(letter, 36)));
   return BigInt(digits) % 97n === 1n;
 }
+
+/** In groups of four, as on a letterhead. */
+export const formatIban = (iban: string): string => iban.replace(/.{4}(?=.)/g, '$& ');
+
+/** Enough for its owner to recognise, such as `DE…3000`. Mails have no more than this. */
+export const shortIban = (iban: string): string => `${iban.slice(0, 2)}…${iban.slice(-4)}`;

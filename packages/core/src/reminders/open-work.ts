@@ -61,6 +61,8 @@ export interface ReminderLine {
   incomingId?: string;
   /** Set in its place for a bank file. */
   bankFileId?: string;
+  /** Set in its place for anything else that has a page, below the server's address. */
+  path?: string;
   label: Message;
   notes: Message[];
 }

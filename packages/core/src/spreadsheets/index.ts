@@ -7,6 +7,7 @@ export {
   type OfferedChoice,
   type PickedChoices,
 } from './choices';
+export * from './bank-account-rows';
 export { currencyNamedIn } from './currency-marks';
 export * from './formats';
 export { furtherBudgetFields, furtherBudgetName, type FurtherBudgets } from './further-budgets';

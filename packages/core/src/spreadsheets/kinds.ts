@@ -5,11 +5,13 @@ import { CurrencyParameter, RateInput } from '../administration/exchange-rate-sc
 import { checkAdministrator } from '../administration/person-changes';
 import { MAX_REVIEW_RULES } from '../administration/review-rule-schemas';
 import { UserInput } from '../administration/user-schemas';
+import { checkEntersAccounts } from '../bank-accounts/two-people';
 import { MAX_LINES } from '../model/action-inputs';
 import { holds, type Person } from '../people/person';
 import { refuse, type CheckResult } from '../refusal';
 import { LineInput } from '../requests/request-validation';
 import * as field from '../schemas/fields';
+import { BankAccountRow } from './bank-account-rows';
 import { CostCentreRow, ReviewRuleRow } from './review-rows';
 import { SupplierRow } from './supplier-rows';
 
@@ -21,6 +23,7 @@ export const LIST_KINDS = [
   'exchange-rates',
   'categories',
   'review-rules',
+  'bank-accounts',
 ] as const;
 export type ListKind = (typeof LIST_KINDS)[number];
 
@@ -30,6 +33,7 @@ export type ImportKind = (typeof IMPORT_KINDS)[number];
 export const MAX_IMPORT_ROWS = 50_000;
 
 export function checkImporter(person: Person, kind: ImportKind): CheckResult {
+  if (kind === 'bank-accounts') return checkEntersAccounts(person);
   if (kind !== 'lines') return checkAdministrator(person);
   return holds(person, 'requester') ? undefined : refuse('not_allowed');
 }
@@ -69,6 +73,18 @@ const EMAIL = 'e-mail address, work email, business email, primary email, mail, 
 const CURRENCY = 'currency code, ccy, curr, crcy, währung, devise, moneda, valuta, waluta';
 const department = optional('department', 'text', 'dept, department name, division, team, abteilung');
 const active = optional('active', 'flag', 'activated, is active, enabled, account enabled, status, aktiv');
+const supplierName = required(
+  'name',
+  'text',
+  `supplier name, vendor name, company name, business name, legal name, supplier, vendor, company, organisation,
+   organization, display name, lieferant, firma, fournisseur`,
+);
+const taxNumber = optional(
+  'taxNumber',
+  'code',
+  `tax id, tax no, vat number, vat id, vat no, vat registration number, vat reg no, vat, tin, ein, abn, gstin,
+   ust-idnr, ust-id, steuernummer`,
+);
 const amountsIn = extra('currency', 'text', CURRENCY);
 export const BUDGET = optional('budget', 'amount', 'annual budget, yearly budget, budget amount, jahresbudget');
 
@@ -93,18 +109,8 @@ export const SHEET_LAYOUTS: Record<ImportKind, SheetLayout> = {
     schema: SupplierRow,
     maxRows: MAX_IMPORT_ROWS,
     fields: [
-      required(
-        'name',
-        'text',
-        `supplier name, vendor name, company name, business name, legal name, supplier, vendor, company, organisation,
-         organization, display name, lieferant, firma, fournisseur`,
-      ),
-      optional(
-        'taxNumber',
-        'code',
-        `tax id, tax no, vat number, vat id, vat no, vat registration number, vat reg no, vat, tin, ein, abn, gstin,
-         ust-idnr, ust-id, steuernummer`,
-      ),
+      supplierName,
+      taxNumber,
       optional('category', 'text', 'supplier category, supplier group, group, industry, kategorie'),
       optional('email', 'text', `${EMAIL}, order email, contact email`),
       active,
@@ -210,6 +216,26 @@ export const SHEET_LAYOUTS: Record<ImportKind, SheetLayout> = {
       optional('costCentre', 'code', 'cost centre code, cost center code, cost center, kostenstelle'),
       optional('above', 'amount', 'above amount, threshold, over, more than, amount, limit, wertgrenze, betrag'),
       amountsIn,
+    ],
+  },
+  'bank-accounts': {
+    schema: BankAccountRow,
+    maxRows: MAX_IMPORT_ROWS,
+    fields: [
+      supplierName,
+      taxNumber,
+      required(
+        'iban',
+        'code',
+        'iban number, iban no, iban code, bank account, bank account number, account number, bankverbindung, cuenta bancaria',
+      ),
+      optional('bic', 'code', 'swift, swift code, bic code, swift/bic, bic/swift, swift-bic'),
+      optional(
+        'holder',
+        'text',
+        `holder, account holder name, account name, bank account name, beneficiary, beneficiary name, payee, kontoinhaber,
+         zahlungsempfänger, titulaire, titular`,
+      ),
     ],
   },
   lines: {

@@ -3,6 +3,7 @@ import { Button, Center, Grid, Group, Radio, SimpleGrid, Stack, Text } from '@ma
 import {
   mdiAccountCheckOutline,
   mdiAccountMultipleOutline,
+  mdiBankOutline,
   mdiShapeOutline,
   mdiStoreOutline,
   mdiSwapHorizontal,
@@ -17,6 +18,7 @@ import { IconDisc } from '../../ui/IconDisc';
 import { Badge } from '../../ui/badges';
 import { t } from '../../ui/messages';
 import { EmptyState } from '../../ui/states';
+import { useAccountSummary } from '../bank-accounts/queries';
 import classes from './Import.module.css';
 import { UploadProgress } from './UploadProgress';
 import { ACCEPTED_FILES, type ImportState } from './useImport';
@@ -28,17 +30,18 @@ const ICONS: Record<ListKind, string> = {
   'exchange-rates': mdiSwapHorizontal,
   categories: mdiShapeOutline,
   'review-rules': mdiAccountCheckOutline,
+  'bank-accounts': mdiBankOutline,
 };
 
 const isForReviews = (kind: ListKind) => kind === 'categories' || kind === 'review-rules';
 
 /** A company that has no reviews or categories is offered their imports only if it comes from their page. */
-function useOfferedKinds(chosen: ListKind): readonly ListKind[] {
+function useOfferedKinds(chosen: ListKind, offersOthers: boolean): readonly ListKind[] {
   const [cameFromReviews] = useState(isForReviews(chosen));
-  const inUse = Object.values(useSummary().data?.reviews ?? {}).some(Boolean);
-  return inUse || cameFromReviews || isForReviews(chosen)
-    ? LIST_KINDS
-    : LIST_KINDS.filter((kind) => !isForReviews(kind));
+  const inUse = Object.values(useSummary({ enabled: offersOthers }).data?.reviews ?? {}).some(Boolean);
+  const withReviews = inUse || cameFromReviews || isForReviews(chosen);
+  const withAccounts = useAccountSummary()?.inUse === true || chosen === 'bank-accounts';
+  return LIST_KINDS.filter((kind) => (isForReviews(kind) ? withReviews : kind !== 'bank-accounts' || withAccounts));
 }
 
 function DropArea({ kind, onFile }: { kind: ListKind; onFile: (file: File) => void }) {
@@ -112,14 +115,14 @@ function ExpectedColumns({ kind }: { kind: ListKind }) {
 interface Props {
   kind: ListKind;
   importState: ImportState;
-  onKind: (kind: string) => void;
+  onKind?: (kind: string) => void;
 }
 
 export function ChooseFile({ kind, importState: { opening, open, uploaded }, onKind }: Props) {
-  const kinds = useOfferedKinds(kind);
+  const kinds = useOfferedKinds(kind, onKind !== undefined);
   return (
     <>
-      <Radio.Group aria-label={t('importPage.file.whatToImport')} value={kind} onChange={onKind}>
+      {onKind && (<Radio.Group aria-label={t('importPage.file.whatToImport')} value={kind} onChange={onKind}>
         <SimpleGrid cols={{ base: 1, xs: 2, md: kinds.length > 4 ? 3 : 4 }}>
           {kinds.map((each) => (
             <Radio.Card key={each} value={each} radius="lg" className={classes.kind} disabled={opening.isPending}>
@@ -136,7 +139,7 @@ export function ChooseFile({ kind, importState: { opening, open, uploaded }, onK
             </Radio.Card>
           ))}
         </SimpleGrid>
-      </Radio.Group>
+      </Radio.Group>)}
       {opening.error && (
         <Banner tone="red">
           {t.parts(

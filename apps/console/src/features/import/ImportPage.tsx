@@ -1,4 +1,4 @@
-import { LIST_KINDS, type PreviewedImport } from '@countersign/core';
+import { LIST_KINDS, type ListKind, type PreviewedImport } from '@countersign/core';
 import { z } from 'zod';
 import { api } from '../../services/api';
 import { FormatMenu } from '../../ui/FormatMenu';
@@ -22,9 +22,8 @@ function summaryOf({ rows, preview }: PreviewedImport): string {
   return rowCount > 0 ? t('importPage.file.summary', { count: rowCount, matched }) : matched;
 }
 
-export function ImportPage() {
-  const { params, set } = useUrlParams(Params);
-  const { kind } = params;
+/** Without `onKind`, no other kind is offered. */
+function ImportSteps({ kind, onKind }: { kind: ListKind; onKind?: (kind: string) => void }) {
   const importState = useImport(kind);
   const { step, previewed, saving, open } = importState;
   const LaterStep = step !== 'file' && LATER_STEPS[step];
@@ -52,8 +51,16 @@ export function ImportPage() {
       {previewed && LaterStep ? (
         <LaterStep kind={kind} importState={importState} result={previewed.result} />
       ) : (
-        <ChooseFile kind={kind} importState={importState} onKind={(chosen) => set({ kind: chosen })} />
+        <ChooseFile kind={kind} importState={importState} onKind={onKind} />
       )}
     </>
   );
 }
+
+export function ImportPage() {
+  const { params, set } = useUrlParams(Params);
+  return <ImportSteps kind={params.kind} onKind={(kind) => set({ kind })} />;
+}
+
+/** A page of its own, since finance may import these. */
+export const ImportAccountsPage = () => <ImportSteps kind="bank-accounts" />;

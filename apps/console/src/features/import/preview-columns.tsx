@@ -94,7 +94,7 @@ function noteOn(row: PreviewRow, kind: ListKind): ReactNode {
     ));
   if (rateJumps(row))
     return <Badge tone="amber" label={t('importPage.table.rateJump', { percent: RATE_JUMP_PERCENT })} />;
-  if (kind === 'exchange-rates' || kind === 'review-rules' || row.before?.active !== true) return null;
+  if (kind === 'exchange-rates' || kind === 'review-rules' || kind === 'bank-accounts' || row.before?.active !== true) return null;
   return <Text c="dimmed">{t(`importPage.kind.${kind}.deactivated`)}</Text>;
 }
 
@@ -112,7 +112,7 @@ const rateMeaningColumn = (): Column<PreviewRow> => ({
 export function previewColumns(kind: ListKind, outline: SheetOutline, rows: PreviewRow[]): Column<PreviewRow>[] {
   const further = furtherBudgetFields(kind, Object.keys(outline.columns));
   const fields = recordFields(kind)
-    .filter(({ name, use }) => use === 'required' || outline.columns[name])
+    .filter(({ name, use }) => use === 'required' || name === 'holder' || outline.columns[name])
     .flatMap((field): (AnyField & { header: string })[] =>
       // The file's own headings tell several years' budgets apart.
       field.name === 'budget' && further.length > 0

@@ -1,9 +1,12 @@
 import {
+  formatIban,
   invoiceFormValues,
   isStopped,
   ReviewedInvoice,
+  type BankAccount,
   type IncomingInvoice,
   type InvoiceFormValues,
+  type Named,
 } from '@countersign/core';
 import { Button } from '@mantine/core';
 import { mdiCheck } from '@mdi/js';
@@ -13,11 +16,13 @@ import { FormProblem } from '../../forms/FormProblem';
 import { confirmDiscard, useLeaveGuard } from '../../forms/useLeaveGuard';
 import { useSavingForm, type FormState } from '../../forms/useSavingForm';
 import { api, queryClient, refreshAll } from '../../services/api';
+import { Banner } from '../../ui/Banner';
 import { Icon } from '../../ui/Icon';
 import { SmallButton } from '../../ui/SmallButton';
 import { t } from '../../ui/messages';
 import { useReadOnly } from '../../ui/read-only';
 import { toast } from '../../ui/toast';
+import { InvoiceAccountDrawer } from '../bank-accounts/InvoiceAccountDrawer';
 import { DismissDrawer } from './DismissDrawer';
 import { InvoiceFields } from './InvoiceFields';
 import { MatchedOrder } from './MatchedOrder';
@@ -45,9 +50,12 @@ function submitLabel({ credit, sharedInvoice, alreadyPaid, prepaid }: Partial<In
 }
 
 export function RecordForm({ invoice, onDone }: { invoice: IncomingInvoice; onDone: (message: string) => void }) {
-  const { id, order, startedRequest } = invoice;
+  const { id, order, startedRequest, accountToEnter } = invoice;
+  const payee = order?.supplier ?? invoice.supplier;
   const readOnly = useReadOnly();
-  const [drawer, setDrawer] = useState<'dismiss' | 'start'>();
+  const [drawer, setDrawer] = useState<'dismiss' | 'start' | 'account'>();
+  // Kept, because the invoice stops offering its account as soon as that is saved.
+  const [stated, setStated] = useState<{ supplier: Named; stated: BankAccount }>();
   const [changingOrder, setChangingOrder] = useState(false);
   const [orderMissed, setOrderMissed] = useState(false);
   const element = useRef<HTMLFormElement>(null);
@@ -82,6 +90,11 @@ export function RecordForm({ invoice, onDone }: { invoice: IncomingInvoice; onDo
       setChangingOrder(false);
     });
 
+  function enterAccount(offered: typeof stated) {
+    setStated(offered);
+    setDrawer('account');
+  }
+
   function submit(event: SubmitEvent) {
     event.preventDefault();
     setOrderMissed(!order);
@@ -105,6 +118,17 @@ export function RecordForm({ invoice, onDone }: { invoice: IncomingInvoice; onDo
       <form ref={element} className={classes.panel} noValidate onSubmit={submit} onKeyDown={ignoreStrayEnter}>
         <div className={classes.fields}>
           <FindingList invoice={invoice} />
+          {!readOnly && accountToEnter && payee && (
+            <Banner
+              action={
+                <SmallButton flex="none" onClick={() => enterAccount({ supplier: payee, stated: accountToEnter })}>
+                  {t('bankAccounts.enter')}
+                </SmallButton>
+              }
+            >
+              {t('bankAccounts.onInvoice', { iban: formatIban(accountToEnter.iban), name: payee.name })}
+            </Banner>
+          )}
           {order && (
             <MatchedOrder order={order}>
               {!readOnly && invoice.matchedByHand && (
@@ -157,6 +181,7 @@ export function RecordForm({ invoice, onDone }: { invoice: IncomingInvoice; onDo
       </form>
       {drawer === 'dismiss' && <DismissDrawer {...drawerProps} />}
       {drawer === 'start' && mayStart && <StartRequestDrawer {...drawerProps} amount={typed.invoiceAmount ?? ''} />}
+      {drawer === 'account' && stated && <InvoiceAccountDrawer {...stated} onClose={drawerProps.onClose} />}
       {!drawer && <LeaveGuard form={form} />}
     </>
   );

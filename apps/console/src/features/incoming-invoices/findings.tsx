@@ -9,6 +9,7 @@ import { toneProps, type AnyTone } from '../../ui/tones';
 
 /** Red is likely not to be paid at all, amber differs from the order, and blue needs only a confirmation or typing. */
 const STYLES: Record<FindingCode, { tone: AnyTone; icon: string }> = {
+  other_bank_account: { tone: 'red', icon: icons.mdiBankRemove },
   duplicate: { tone: 'red', icon: icons.mdiContentCopy },
   other_buyer: { tone: 'red', icon: icons.mdiDomainOff },
   other_supplier: { tone: 'red', icon: icons.mdiStoreAlertOutline },

@@ -14,6 +14,7 @@ import { linkTo } from '../../ui/link-to';
 import { t } from '../../ui/messages';
 import { Loaded } from '../../ui/states';
 import { useUrlParams } from '../../ui/useUrlParams';
+import { WaitingAccounts } from '../bank-accounts/links';
 import { BudgetMissingRateBanners } from '../reports/MissingRateBanners';
 import { BudgetChart, BudgetLegend } from '../reports/charts/BudgetChart';
 import { StageTimesCard } from '../reports/charts/StageTimesCard';
@@ -59,6 +60,7 @@ export function OverviewPage() {
           </>
         )}
       </Loaded>
+      <WaitingAccounts />
       <NeedsAttention />
       <ProposedSuppliers />
       <Grid>

@@ -1,4 +1,4 @@
-import { CompanyChange, financialYear, financialYearName, type Company, type FinancialYear } from '@countersign/core';
+import { financialYear, financialYearName, type Company, type FinancialYear } from '@countersign/core';
 import { Button, SimpleGrid, Stack, TextInput } from '@mantine/core';
 import { mdiCheck, mdiLockOutline } from '@mdi/js';
 import { monthOptions, timeZoneOptions } from '../../company/options';
@@ -18,8 +18,10 @@ import { t } from '../../ui/messages';
 import { UnlessReadOnly } from '../../ui/read-only';
 import { toast } from '../../ui/toast';
 import { currencyName } from '../exchange-rates/format-rate';
+import { BankAccountCard } from './BankAccountCard';
 import { LogoField } from './LogoField';
 import { PolicyCards } from './PolicyCards';
+import { accountValues, changeOf, SettingsForm } from './settings-form';
 
 const confirmYearChange = (year: FinancialYear) =>
   confirm({
@@ -40,12 +42,12 @@ export function CompanyForm({ newest, onSaved }: { newest: Company; onSaved: (co
   const { secondApprovalAbove, warnAbove, escalateToId, paymentTerms } = company;
   const policy = { secondApprovalAbove, warnAbove, escalateToId, paymentTerms, invoiceTolerancePercent };
   const form = useSavingForm({
-    schema: CompanyChange,
-    values: { name, address, taxNumber, timeZone, financialYearStartMonth, ...policy, logo: undefined },
+    schema: SettingsForm,
+    values: { name, address, taxNumber, timeZone, financialYearStartMonth, ...policy, ...accountValues(company), logo: undefined },
     async save(change) {
       const year = financialYear({ today, financialYearStartMonth, ...change });
       if (change.financialYearStartMonth !== financialYearStartMonth && !(await confirmYearChange(year))) return;
-      onSaved(await api.company.update({ ...change, version }));
+      onSaved(await api.company.update({ ...changeOf(change), version }));
       toast(t('settingsPage.saved'));
     },
     reload: () => reloadWithChanges('company', api.company.get()),
@@ -98,6 +100,7 @@ export function CompanyForm({ newest, onSaved }: { newest: Company; onSaved: (co
         </SimpleGrid>
       </Card>
       <PolicyCards control={control} currency={currency} />
+      <BankAccountCard control={control} />
       <UnlessReadOnly>
         <ActionBar status={form.problem ? <FormProblem problem={form.problem} /> : progress}>
           <Button type="submit" loading={form.busy} leftSection={<Icon path={mdiCheck} />}>

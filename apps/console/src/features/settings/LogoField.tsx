@@ -1,13 +1,12 @@
-import type { CompanyChange } from '@countersign/core';
 import { Button, Center, FileButton, Group, Image, Input } from '@mantine/core';
 import { mdiImageOutline } from '@mdi/js';
 import { useState } from 'react';
-import { useController, type Control } from 'react-hook-form';
-import type { z } from 'zod';
+import { useController } from 'react-hook-form';
 import { api } from '../../services/api';
 import { Icon } from '../../ui/Icon';
 import { t } from '../../ui/messages';
 import { UnlessReadOnly } from '../../ui/read-only';
+import type { SettingsControl } from './settings-form';
 
 const LARGEST = { width: 560, height: 220 };
 
@@ -26,7 +25,7 @@ async function shrink(file: File): Promise<string> {
 }
 
 interface Props {
-  control: Control<z.input<typeof CompanyChange>, unknown, CompanyChange>;
+  control: SettingsControl;
   storedId: string | null;
 }
 

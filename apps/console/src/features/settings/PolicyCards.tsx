@@ -1,14 +1,13 @@
-import { ESCALATE_AFTER_WORKING_DAYS, type CompanyChange } from '@countersign/core';
+import { ESCALATE_AFTER_WORKING_DAYS } from '@countersign/core';
 import { SimpleGrid, Stack } from '@mantine/core';
-import type { Control } from 'react-hook-form';
-import type { z } from 'zod';
 import { NumberField, TextField } from '../../forms/fields';
 import { Card } from '../../ui/Card';
 import { t } from '../../ui/messages';
 import { PersonField } from '../users/PersonField';
+import type { SettingsControl } from './settings-form';
 
 interface Props {
-  control: Control<z.input<typeof CompanyChange>, unknown, CompanyChange>;
+  control: SettingsControl;
   currency: string;
 }
 

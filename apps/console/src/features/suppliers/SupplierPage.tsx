@@ -13,6 +13,7 @@ import { StatusBadge } from '../../ui/badges';
 import { EMPTY_CELL } from '../../ui/format';
 import { t } from '../../ui/messages';
 import { Loaded, PageSkeleton } from '../../ui/states';
+import { SupplierAccountCard } from '../bank-accounts/SupplierAccountCard';
 import { HeldSuppliers, HoldDrawer } from '../invoices/holds';
 import { formatScore } from './Score';
 import { SupplierDrawer } from './SupplierDrawer';
@@ -149,6 +150,7 @@ export function SupplierPage() {
               <Scores {...supplier} />
             </Card>
           </SimpleGrid>
+          <SupplierAccountCard supplier={supplier} />
           <SupplierPurchases supplierId={supplier.id} />
           {holding && <HoldDrawer supplier={supplier} onClose={() => setHolding(false)} />}
           {editing && <SupplierDrawer opened={supplier} onClose={() => setEditing(false)} />}

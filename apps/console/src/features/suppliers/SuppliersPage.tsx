@@ -19,6 +19,7 @@ import { t } from '../../ui/messages';
 import { ReadOnlyContext } from '../../ui/read-only';
 import { EmptyState } from '../../ui/states';
 import { usePagedList } from '../../ui/usePagedList';
+import { BankAccountsLink, WaitingAccounts } from '../bank-accounts/links';
 import { ProposedSuppliers } from './ProposedSuppliers';
 import { Score } from './Score';
 import { SupplierDrawer } from './SupplierDrawer';
@@ -55,7 +56,7 @@ export function SuppliersPage() {
     fetch: api.suppliers.list,
   });
   const me = useMe();
-  // Finance comes here only to find a supplier and hold its payments.
+  // Finance comes here only to find a supplier, enter its bank account or hold its payments.
   const administers = mayRead(me, ['admin']);
   const counts = useSummary({ enabled: administers }).data?.suppliers;
   const navigate = useNavigate();
@@ -67,6 +68,7 @@ export function SuppliersPage() {
         title={t('suppliersPage.title')}
         subtitle={counts && t('suppliersPage.counts', { count: counts.total, active: counts.active })}
       >
+        <BankAccountsLink />
         {administers && (
           <ReadOnlyContext value={!me.roles.includes('admin')}>
             <ListActions
@@ -78,6 +80,7 @@ export function SuppliersPage() {
           </ReadOnlyContext>
         )}
       </PageHeader>
+      <WaitingAccounts />
       <ProposedSuppliers />
       <FilterBar>
         <SearchBox

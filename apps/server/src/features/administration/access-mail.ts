@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { holds, roleName, type Person, type User } from '@countersign/core';
+import { CONFIRMING_ROLES, holds, roleName, type Person, type User } from '@countersign/core';
 import type { Message } from '@countersign/messages';
 import type { CompanySnapshot } from '../../company/snapshot';
 import type { Mail } from '../../platform/mail/mail-types';
@@ -35,9 +35,9 @@ export function accessChange(before: AccountHolder, after: AccountHolder): Acces
   return sentences.length > 0 ? { person: after, formerEmail: before.email, sentences } : undefined;
 }
 
-/** A new administrator or final approver is announced, so that nobody can secretly give themselves a second account. */
+/** Anyone new who can approve or confirm is announced, so that nobody can secretly give themselves a second account. */
 export function newAuthority(person: AccountHolder): AccessChange[] {
-  if (!holds(person, 'admin') && !holds(person, 'final_approver')) return [];
+  if (!CONFIRMING_ROLES.some((role) => holds(person, role))) return [];
   const given = ACCESS_FIELDS.filter((field) => field !== 'phone' || person.phone !== null).map((field) =>
     msg(`accessMail.given.${field}`, { value: DESCRIBE[field](person) }),
   );

@@ -29,6 +29,8 @@ export interface Administration extends EditContext {
   accessChanges: AccessChange[];
   /** A message for each control that was loosened. Mailed after the commit. */
   loosenedControls: Message[];
+  /** Further mails. They are read and sent after the commit. */
+  mails: Iterable<Mail>[];
 }
 
 async function sendMails({ mailer }: WriteServices, ...groups: Iterable<Mail>[]): Promise<void> {
@@ -54,6 +56,7 @@ export async function administer<Result>(
     const changed: Changed = { people: [], supplierIds: [] };
     const accessChanges: AccessChange[] = [];
     const loosenedControls: Message[] = [];
+    const mails: Iterable<Mail>[] = [];
     const result = await work({
       services,
       actor,
@@ -62,6 +65,7 @@ export async function administer<Result>(
       changed,
       accessChanges,
       loosenedControls,
+      mails,
       audit: (...changes) => audit(services, actor, ...changes),
     });
 
@@ -74,6 +78,7 @@ export async function administer<Result>(
         services,
         controlMails(loosenedControls, actor, after),
         accessMails(accessChanges, actor, before),
+        ...mails,
       );
     });
 

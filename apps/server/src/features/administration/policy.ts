@@ -5,11 +5,13 @@ import {
   invalid,
   money,
   policyLoosenings,
+  shortIban,
   toDecimal,
   type CompanyChange,
   type Decimal,
 } from '@countersign/core';
 import type { Audited } from '../../company/audit-log';
+import { ownAccountColumns, ownAccountOf } from '../../company/bank-accounts';
 import { replaceLogo, type Logo } from '../../company/logo';
 import { findUser } from '../../company/people';
 import type { Database } from '../../platform/database/database';
@@ -19,15 +21,15 @@ import { renameBudgetYears } from '../budgets/financial-year';
 import type { Administration } from './administer';
 import { auditedPerson, checkVersion } from './list-records';
 
-type AuditedPolicy = Omit<Company, 'escalateToId'>;
+type AuditedPolicy = Omit<Company, 'escalateToId' | 'bankAccount'>;
 
 export function auditedPolicy(before: AuditedPolicy | null, after: AuditedPolicy): Audited {
   return { subject: 'company', subjectId: 'company', subjectName: after.name, before, after };
 }
 
-async function withNames(db: Database, { escalateToId, ...policy }: Company) {
+async function withNames(db: Database, { escalateToId, bankAccount, ...policy }: Company) {
   const person = escalateToId ? await findUser(db, 'id', escalateToId) : undefined;
-  return { ...policy, escalateTo: person ? auditedPerson(person) : null };
+  return { ...policy, ...ownAccountColumns(bankAccount), escalateTo: person ? auditedPerson(person) : null };
 }
 
 function threshold(path: string, amount: Decimal, { currency }: Company): Decimal {
@@ -37,12 +39,13 @@ function threshold(path: string, amount: Decimal, { currency }: Company): Decima
 
 export async function changePolicy(
   { services, actor, company, audit, loosenedControls }: Administration,
-  { logo, ...change }: Omit<CompanyChange, 'logo'> & { logo?: Logo | null },
+  { logo, bankAccount: account, ...change }: Omit<CompanyChange, 'logo'> & { logo?: Logo | null },
 ): Promise<Company> {
   enforce(checkVersion(company, change));
-  const before = Company.parse(company);
+  const before = Company.parse({ ...company, bankAccount: ownAccountOf(company) });
+  const bankAccount = account === undefined ? before.bankAccount : account && { ...account, bic: account.bic ?? null };
   const logoId = logo === undefined ? before.logoId : await replaceLogo(services.db, logo);
-  const after = { ...before, ...change, logoId, version: before.version + 1 };
+  const after = { ...before, ...change, logoId, bankAccount, version: before.version + 1 };
   after.warnAbove = threshold('warnAbove', after.warnAbove, after);
   after.secondApprovalAbove &&= threshold('secondApprovalAbove', after.secondApprovalAbove, after);
   if (
@@ -55,7 +58,12 @@ export async function changePolicy(
     enforce(checkLoosening(actor, loosening, company));
     loosenedControls.push(loosening.announcement);
   }
-  await services.db.query.updateTable('company').set(after).execute();
+  if (before.bankAccount && before.bankAccount.iban !== bankAccount?.iban)
+    loosenedControls.push(
+      bankAccount ? msg('accountMail.ownChanged', { iban: shortIban(bankAccount.iban) }) : msg('accountMail.ownRemoved'),
+    );
+  const { bankAccount: ownAccount, ...columns } = after;
+  await services.db.query.updateTable('company').set({ ...columns, ...ownAccountColumns(ownAccount) }).execute();
   await renameBudgetYears(services.db, company, after.financialYearStartMonth);
   await audit(auditedPolicy(await withNames(services.db, before), await withNames(services.db, after)));
   return after;

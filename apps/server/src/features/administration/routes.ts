@@ -1,4 +1,5 @@
-import { checkAdministrator, Company, CompanyChange, Installation, MailHealth, RestoreNotice } from '@countersign/core';
+import { BANK_ACCOUNT_ROLES, checkAdministrator, Company, CompanyChange, Installation, MailHealth, mayRead, RestoreNotice } from '@countersign/core';
+import { ownAccountOf } from '../../company/bank-accounts';
 import { loadLogo, readLogo } from '../../company/logo';
 import { sendTestMail } from '../../company/mail-health';
 import { companyName } from '../../company/snapshot';
@@ -18,7 +19,10 @@ export function installationRoutes(app: Http, { db, publicUrl }: Services): void
 }
 
 export function companyRoutes(app: Http, services: Services): void {
-  app.get('/company', { schema: { response: { 200: Company } } }, ({ caller }) => caller.company);
+  app.get('/company', { schema: { response: { 200: Company } } }, ({ caller: { person, company } }) => ({
+    ...company,
+    bankAccount: mayRead(person, BANK_ACCOUNT_ROLES) ? ownAccountOf(company) : null,
+  }));
 
   app.patch('/company', { schema: { body: CompanyChange, response: { 200: Company } } }, async ({ caller, body }) => {
     enforce(checkAdministrator(caller.person));

@@ -36,10 +36,12 @@ const READABLE = new Set([
   '/metrics',
 ]);
 const REPORT_OR_EXPORT = /^\/(reports|exports)\/[\w.-]+$/;
+const ACCOUNT_NUMBERS = /^\/exports\/bank-accounts\./;
 
 /** Takes a route's pattern, never the address that was asked for. */
 export function isOpenToKeys(method: string, route: string, purpose: KeyPurpose): boolean {
   if (purpose === 'add_invoices') return method === 'POST' && route === '/incoming-invoices';
+  if (ACCOUNT_NUMBERS.test(route)) return false;
   return (method === 'GET' || method === 'HEAD') && (READABLE.has(route) || REPORT_OR_EXPORT.test(route));
 }
 
@@ -87,11 +89,16 @@ export class KeyCaller {
 
 const isRecord = (value: unknown): value is Record<string, unknown> => typeof value === 'object' && value !== null;
 
-/** Removes the actions and the hidden files from an administrator's answer, at any depth. */
+const WITHHELD = new Map<string, unknown>([
+  ['actions', []],
+  ['bankAccount', null],
+]);
+
+/** Removes the actions, the hidden files and the company's bank account from an administrator's answer, at any depth. */
 export function asSeenByKey(answer: unknown): unknown {
   if (Array.isArray(answer)) return answer.filter((item) => !(isRecord(item) && item.hidden)).map(asSeenByKey);
   if (!isRecord(answer)) return answer;
   return Object.fromEntries(
-    Object.entries(answer).map(([name, value]) => [name, name === 'actions' ? [] : asSeenByKey(value)]),
+    Object.entries(answer).map(([name, value]) => [name, WITHHELD.has(name) ? WITHHELD.get(name) : asSeenByKey(value)]),
   );
 }

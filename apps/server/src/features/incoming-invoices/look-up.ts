@@ -1,4 +1,5 @@
 import {
+  accountsToPay,
   bareName,
   findSupplier,
   isApproved,
@@ -12,6 +13,7 @@ import {
   type ReadInvoice,
 } from '@countersign/core';
 import { sql, type Kysely } from 'kysely';
+import { toSupplierAccount } from '../../company/bank-accounts';
 import type { Caller } from '../../company/caller';
 import { loadSuppliers } from '../../company/suppliers';
 import type { Database } from '../../platform/database/database';
@@ -45,11 +47,30 @@ const suppliersBetween = prepared((query, from: Given<string>, to: Given<string>
     .limit(sql.lit(MAX_ROWS)),
 );
 
+const suppliersByIban = prepared((query, ibans: Given<string[]>) =>
+  query
+    .selectFrom('supplierAccounts')
+    .innerJoin('suppliers', 'suppliers.id', 'supplierId')
+    .select(['suppliers.id', 'name', 'taxNumber', 'active', 'iban'])
+    .where('iban', 'in', ibans)
+    .where('status', '=', sql.lit('confirmed'))
+    .limit(sql.lit(MAX_ROWS)),
+);
+
+const accountsOfSupplier = prepared((query, id: Given<string>) =>
+  query.selectFrom('supplierAccounts').selectAll().where('supplierId', '=', id),
+);
+
+const accountsOf = async (db: Database, supplierId: string | undefined) =>
+  supplierId ? (await accountsOfSupplier(db, supplierId)).map(toSupplierAccount) : [];
+
 async function lookUpSupplier(db: Database, read: ReadInvoice, company: Company) {
   const { taxKeys, names } = sellerClues(read, company);
   const rows = taxKeys.length > 0 ? await suppliersByTaxKey(db, taxKeys) : [];
   for (const start of names.map(bareName).filter(Boolean))
     rows.push(...(await suppliersBetween(db, start, start + LAST_CHARACTER)));
+  const ibans = accountsToPay(read, company).map(({ number }) => number);
+  if (ibans.length > 0) rows.push(...(await suppliersByIban(db, ibans)));
   const candidates = new Map(rows.map((row) => [row.id, { ...row, active: row.active === 1 }]));
   return findSupplier(read, [...candidates.values()], company);
 }
@@ -138,20 +159,24 @@ export async function lookUpContext(db: Database, company: Company, invoice: Sto
   for (const { requestNumber } of shares) wanted.delete(requestNumber);
   const rows = await approvedRequests(db, wanted);
   const request = known.request ?? (rows[0] && (await loadPurchase(db, rows[0], company)));
+  const supplier = await lookUpSupplier(db, read, company);
+  const orderedFromId = request && selectedOffer(request.purchase).supplierId;
+  const supplierAccounts = await accountsOf(db, orderedFromId ?? supplier?.id);
+  const iban = supplierAccounts.find(({ status }) => status === 'confirmed')?.iban;
   const order = request && {
     ...request,
     // The checks only try out what recording would do, and that is the same whoever does it.
     actor: request.data.requester,
-    supplier: only(await loadSuppliers(db, [selectedOffer(request.purchase).supplierId])),
+    supplier: { ...only(await loadSuppliers(db, [selectedOffer(request.purchase).supplierId])), iban },
   };
 
-  const supplier = await lookUpSupplier(db, read, company);
   return {
     ...invoice,
     company,
     orderNumbers,
     supplier,
     order,
+    supplierAccounts,
     furtherOrders: rows.map(({ number }) => number).filter((number) => number !== order?.purchase.number),
     unknownOrders: [...wanted].filter(
       (number) => orderNumbers.includes(number) && rows.every((row) => row.number !== number),

@@ -1,4 +1,5 @@
 import {
+  accountToEnter,
   checkIncomingInvoice,
   matchedOrderView,
   money,
@@ -26,6 +27,7 @@ export function viewOfFile({ id, source, read, name, mimeType, sizeBytes, addedA
     findings: [],
     supplier: null,
     order: null,
+    accountToEnter: null,
     matchedByHand: false,
     suggestions: [],
     values: {},
@@ -69,6 +71,7 @@ export async function viewOf(
     findings: findings.map(({ code, message }) => ({ code, message: t(message) })),
     supplier: supplier ? { id: supplier.id, name: supplier.name } : null,
     order: order ? matchedOrderView(order) : null,
+    accountToEnter: accountToEnter(context) ?? null,
     matchedByHand: Boolean(order) && ![...context.orderNumbers, started?.number].includes(order?.purchase.number),
     suggestions: supplier && !order ? await suggestOrders(db, invoice.read, supplier.id, amount) : [],
     values,

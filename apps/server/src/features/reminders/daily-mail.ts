@@ -9,6 +9,7 @@ const MOST_IN_SUBJECT = 3;
 /** The screen of the app that has each topic's whole list. */
 const FULL_LISTS: Record<Exclude<ReminderSection['topic'], 'incoming' | 'proposal' | 'bank_file'>, string> = {
   renewal: '',
+  account: 'bank-accounts',
   expiring: 'requests?status=pending',
   decision: WAITING,
   unordered: `${WAITING}&stage=delivery`,
@@ -42,7 +43,8 @@ export function dailyMail({ person, company }: Caller, sections: ReminderSection
   function listed({ topic, lines, more }: ReminderSection) {
     const inConsole = topic === 'incoming' || topic === 'proposal' || topic === 'bank_file';
     const fullList = inConsole ? { incoming, proposal, bank_file: bankFiles }[topic] : app + FULL_LISTS[topic];
-    function urlOf({ requestId, incomingId, bankFileId }: ReminderLine): string {
+    function urlOf({ requestId, incomingId, bankFileId, path }: ReminderLine): string {
+      if (path) return `${publicUrl}/${path}`;
       if (incomingId) return `${incoming}/${incomingId}`;
       if (bankFileId) return `${bankFiles}/files/${bankFileId}`;
       if (requestId) return `${app}requests/${requestId}`;

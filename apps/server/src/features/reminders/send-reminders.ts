@@ -1,4 +1,4 @@
-import { DailyDigest, holds, isAway, isReminderTime, type Day, type ReminderSection } from '@countersign/core';
+import { DailyDigest, holds, isAway, isReminderTime, type Day, type Person, type ReminderSection } from '@countersign/core';
 import { loadPerson, toPerson } from '../../company/people';
 import { COMPANY_LOCK, companyName, currentSnapshot, type CompanySnapshot } from '../../company/snapshot';
 import type { Database } from '../../platform/database/database';
@@ -6,6 +6,7 @@ import { batchesOf, inTurns } from '../../platform/event-loop-turns';
 import type { Mail } from '../../platform/mail/mail-types';
 import type { MailTracker } from '../../platform/mail/tracking';
 import type { Services, WriteServices } from '../../purchases/services';
+import { unconfirmedAccounts } from '../bank-accounts/reminder';
 import { unconfirmedFiles } from '../bank-files/reminder';
 import { unrecordedInvoices } from '../incoming-invoices/reminder';
 import { lastNotificationSeq } from '../notifications/mail-choice';
@@ -19,6 +20,7 @@ interface Round {
   company: CompanySnapshot;
   digest: DailyDigest;
   forFinance: ReminderSection[];
+  accountsFor: (person: Person) => ReminderSection[];
   /** The last notification that today's mails cover. */
   lastSeq: number;
 }
@@ -42,12 +44,12 @@ async function prepareRound(db: Database, company: CompanySnapshot): Promise<Rou
   for (const renewal of await dueRenewals(db, company)) digest.addRenewal(renewal);
   for await (const work of allOpenWork(db)) digest.add(work);
   const forFinance = [...(await unconfirmedFiles(db, company.today)), ...(await unrecordedInvoices(db, company))];
-  return { company, digest, forFinance, lastSeq };
+  return { company, digest, forFinance, accountsFor: await unconfirmedAccounts(db, company), lastSeq };
 }
 
 async function draftMails(
   { db, publicUrl }: WriteServices,
-  { company, digest, forFinance, lastSeq }: Round,
+  { company, digest, forFinance, accountsFor, lastSeq }: Round,
   userIds: string[],
 ) {
   const users = await db.query.selectFrom('users').selectAll().where('id', 'in', userIds).execute();
@@ -61,6 +63,7 @@ async function draftMails(
     const coversNotifications = notified.has(user.id) && !isAway(reader.person, company);
     const notifications = coversNotifications ? await unmailedNotifications(db, reader, lastSeq) : [];
     const sections = digest.sectionsFor(reader.person, notifications);
+    sections.push(...accountsFor(reader.person));
     if (holds(reader.person, 'finance') && !isAway(reader.person, company)) sections.push(...forFinance);
     if (sections.length > 0)
       drafts.push({ userId: user.id, mail: dailyMail(reader, sections, publicUrl), coversNotifications });

@@ -4,6 +4,7 @@ import { listedRequest, listRequests } from '../../purchases/listing/list-reques
 import type { Services } from '../../purchases/services';
 import { longestWaiting } from '../../purchases/tasks/longest-waiting';
 import { countWaiting } from '../../purchases/tasks/waiting-counts';
+import { countOf, groupsToConfirm } from '../bank-accounts/waiting';
 import { departmentBudget } from '../budgets/load-budgets';
 import { countUnread } from '../notifications/unread-counts';
 import { renewalsDueFor } from '../renewals/list';
@@ -20,6 +21,7 @@ export function homeRoutes(app: Http, { db }: Services): void {
       oldestWaitingSince: oldest ? toTimestamp(Math.min(oldest.since, now)) : null,
       oldestWaiting: oldest ? await listedRequest(db, oldest.requestSeq, today) : null,
       renewals: await renewalsDueFor(db, caller),
+      accountsToConfirm: countOf(await groupsToConfirm(db, caller)),
       recent: (await listRequests(db, caller, { mine: true, limit: RECENT_REQUESTS })).items,
       unread: await countUnread(db, caller.person.id),
       budget: await departmentBudget(db, caller),

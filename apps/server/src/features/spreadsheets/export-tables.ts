@@ -2,6 +2,7 @@ import {
   auditActorName,
   auditNullMeaning,
   AuditQuery,
+  BankAccountQuery,
   CategoryQuery,
   CostCentreQuery,
   costCentreToRow,
@@ -35,6 +36,7 @@ import type { Caller } from '../../company/caller';
 import type { Database } from '../../platform/database/database';
 import { msg, translatorFor, type Translator } from '../../platform/messages';
 import { listAudit } from '../audit-log/list';
+import { listForExport } from '../bank-accounts/list';
 import { listCategories } from '../categories/list';
 import { listCostCentres } from '../cost-centres/list';
 import { listRates } from '../exchange-rates/list';
@@ -74,6 +76,7 @@ const LISTS: Record<ListKind, Rows> = {
   ),
   'exchange-rates': everyPage(RateQuery, (db, _, query) => listRates(db, query)),
   categories: everyPage(CategoryQuery, (db, _, query) => listCategories(db, query)),
+  'bank-accounts': everyPage(BankAccountQuery, listForExport),
   'review-rules': everyPage(ReviewRuleQuery, async (db, { company }, query) =>
     asRows(await listRules(db, company, query), ruleToRow),
   ),

@@ -28,6 +28,8 @@ import { msg, translatorFor } from '../../platform/messages';
 import { unpackInTurns, type Packed } from '../../platform/packed-lists';
 import type { EditContext } from '../administration/administer';
 import type { Edit, OpenListEditor } from '../administration/list-editor';
+import { accountEditor } from '../bank-accounts/enter';
+import { accountRowResolver } from '../bank-accounts/sheet-rows';
 import { categoryEditor } from '../categories/save';
 import { costCentreEditorFor } from '../cost-centres/save';
 import { rateEditor } from '../exchange-rates/save';
@@ -58,6 +60,7 @@ const EDITORS: Record<ListKind, (sheet: PackedSheet) => OpenListEditor<object, o
   'exchange-rates': () => rateEditor,
   categories: () => categoryEditor,
   'review-rules': () => ruleEditor,
+  'bank-accounts': () => accountEditor,
 };
 
 /** The field by which a row was matched to its record. */
@@ -68,6 +71,7 @@ const MATCHED_BY: Record<ListKind, (values: RowValues) => string> = {
   'exchange-rates': () => 'currency',
   categories: () => 'name',
   'review-rules': () => 'name',
+  'bank-accounts': () => 'name',
 };
 
 /** What became of a sheet's rows. */
@@ -87,6 +91,9 @@ const TO_ROW: Partial<Record<ListKind, (record: object) => object>> = {
 const rowOfRecord = (kind: ListKind, record: object) => valuesOf(TO_ROW[kind]?.(record) ?? record);
 const inputOfRow = (kind: ListKind, values: RowValues) => (kind === 'suppliers' ? rowToSupplierInput(values) : values);
 
+/** An account's row names its supplier, which is no part of the record and cannot be changed by it. */
+const identity = (kind: ListKind, { name, taxNumber }: RowValues) => (kind === 'bank-accounts' ? { name, taxNumber } : {});
+
 const pick = (values: RowValues, names: string[]) => Object.fromEntries(names.map((name) => [name, values[name]]));
 
 function stepsDown({ actor }: EditContext, { id, roles, active }: RowValues): boolean {
@@ -103,7 +110,7 @@ function replacesNewerRate({ company }: EditContext, { currency, date }: RowValu
 export function checkRows(context: EditContext, { kind, sheet, stepDown }: SheetImport) {
   const t = translatorFor(context);
   const editor = EDITORS[kind](sheet)(context);
-  const references = referenceResolver(context, kind);
+  const references = kind === 'bank-accounts' ? accountRowResolver(context) : referenceResolver(context, kind);
   const fields = [...recordFields(kind), ...furtherBudgetFields(kind, Object.keys(sheet.columns))];
   const results: RowResults = { rows: [], outcomes: [], rejected: [], notes: [] };
   const outdated: string[] = [];
@@ -117,7 +124,7 @@ export function checkRows(context: EditContext, { kind, sheet, stepDown }: Sheet
     const earlier = record && rowOf.get(record);
     if (earlier) return invalid(MATCHED_BY[kind](values), msg(`importRow.repeated.${kind}`, { row: earlier }));
 
-    const stored = record && rowOfRecord(kind, record);
+    const stored = record && { ...identity(kind, values), ...rowOfRecord(kind, record) };
     const changed = stored ? changedFields(fields, stored, values) : [];
     if (record && changed.length === 0) {
       rowOf.set(record, row);

@@ -52,9 +52,10 @@ test('an export keeps text as text, and imports again unchanged', async () => {
   const rule = { name: 'IT', reviewerIds: [buyer.id, admin.id] };
   for (const terms of [{}, { above: '1000' }, { categoryId, costCentre: '0070' }])
     await admin.reviewRules.create({ ...rule, ...terms });
+  await admin.bankAccounts.confirm(await finance.bankAccounts.enter(supplier.id, { iban: 'BE68539007547034', holder: '=Birch' }));
   await admin.exchangeRates.set('CZK', { rate: '24.378' });
 
-  const sizes = { users: 8, suppliers: 8, 'cost-centres': 2, 'exchange-rates': 1, categories: 1, 'review-rules': 3 };
+  const sizes = { users: 8, suppliers: 8, 'cost-centres': 2, 'exchange-rates': 1, categories: 1, 'review-rules': 3, 'bank-accounts': 1 };
   for (const kind of LIST_KINDS) {
     for (const format of SHEET_FORMATS) {
       const result = await importing(admin, kind, await download(admin, `/exports/${kind}.${format}`));

@@ -1,4 +1,5 @@
 import {
+  BANK_ACCOUNT_ROLES,
   checkImporter,
   checkImportSize,
   checkMayRead,
@@ -112,7 +113,7 @@ export function spreadsheetRoutes(app: Http, services: Services): void {
   for (const kind of LIST_KINDS) {
     for (const format of SHEET_FORMATS) {
       app.get(`/exports/${kind}.${format}`, ({ caller, query }, reply) => {
-        enforce(checkMayRead(caller.person, ['admin']));
+        enforce(checkMayRead(caller.person, kind === 'bank-accounts' ? BANK_ACCOUNT_ROLES : ['admin']));
         return sendTable(reply, format, listTable(services.db, caller, kind, query));
       });
     }

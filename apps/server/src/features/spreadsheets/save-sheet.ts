@@ -1,4 +1,4 @@
-import type { Instant, Person } from '@countersign/core';
+import { checkImporter, type Instant, type Person } from '@countersign/core';
 import type { Mail } from '../../platform/mail/mail-types';
 import type { Reader } from '../../platform/messages';
 import { pack, type Packed } from '../../platform/packed-lists';
@@ -49,7 +49,7 @@ export async function saveSheet({ db, reactions }: JobContext, job: SaveJob) {
       }
       if (stopped()) throw new NothingSaved(results);
       return results;
-    });
+    }, (person) => checkImporter(person, job.kind));
     return { saved: true, results: packed(saved), mails: pack(mails) };
   } catch (failure) {
     if (failure instanceof NothingSaved) return { saved: false, results: packed(failure.results), mails: pack(mails) };

@@ -1,8 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
-import { flatSupplier, NO_ADDRESS, toDecimal, type AuditEntry } from '@countersign/core';
+import { flatSupplier, NO_ADDRESS, shortIban, toDecimal, type AuditEntry } from '@countersign/core';
+import { toSupplierAccount } from '../../company/bank-accounts';
 import { toUser } from '../../company/people';
 import { toCategory } from '../../company/review-policy';
-import { toDispute, toSupplier } from '../../company/suppliers';
+import { loadSuppliers, toDispute, toSupplier } from '../../company/suppliers';
+import { auditedAccount } from '../../features/bank-accounts/store';
 import { groupBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
 import type { Row } from '../../platform/database/tables';
@@ -28,7 +30,8 @@ const COMPARED = {
     'active',
     'paymentHold',
   ],
-  company: ['taxNumber', 'currency', 'invoiceTolerancePercent', 'secondApprovalAbove'],
+  bank_account: ['supplierId', 'iban', 'bic', 'accountHolder', 'accountStatus', 'enteredByIds', 'enteredByAdministrator', 'confirmedById'],
+  company: ['taxNumber', 'iban', 'bic', 'accountHolder', 'currency', 'invoiceTolerancePercent', 'secondApprovalAbove'],
   exchange_rate: ['rate'],
   delegation: ['startsOn', 'endsOn', 'lendsAuthority'],
   cost_centre: ['code', 'ownerId'],
@@ -40,7 +43,7 @@ type Subject = keyof typeof COMPARED;
 /** The log says nothing of a field that an upgrade added until someone changes it, so it has the upgrade's value. */
 const ADDED_BY_UPGRADE: Partial<Record<Subject, Values>> = {
   supplier: { ...NO_ADDRESS, paymentDays: null, paymentHold: null },
-  company: { taxNumber: '' },
+  company: { taxNumber: '', iban: null, bic: null, accountHolder: null },
   cost_centre: { ownerId: null },
 };
 
@@ -66,8 +69,19 @@ async function* storedReviewPolicy(db: Database): StoredRecords {
   }
 }
 
+async function* storedAccounts(db: Database): StoredRecords {
+  for await (const rows of inBatches<Row<'supplierAccounts'>>(db, 'supplierAccounts', ['id'])) {
+    const suppliers = await loadSuppliers(db, rows.map(({ supplierId }) => supplierId));
+    for (const row of rows) {
+      const name = suppliers.find(({ id }) => id === row.supplierId)?.name ?? row.supplierId;
+      yield ['bank_account', row.id, `${name} (${shortIban(row.iban)})`, auditedAccount(toSupplierAccount(row))];
+    }
+  }
+}
+
 async function* storedRecords(db: Database): StoredRecords {
   yield* storedReviewPolicy(db);
+  yield* storedAccounts(db);
   for await (const rows of inBatches<Row<'users'>>(db, 'users', ['id']))
     for (const row of rows) yield ['user', row.id, `${row.name} <${row.email}>`, toUser(row)];
   for await (const rows of inBatches<Row<'suppliers'>>(db, 'suppliers', ['id']))
@@ -98,7 +112,7 @@ const isRemoval = ({ subject, after }: AuditEntry) =>
   (subject === 'exchange_rate' && after.rate === null);
 
 /** Deleting one of these takes a control away. */
-const MISSED_IF_DELETED = ['exchange_rate', 'cost_centre', 'review_rule'] as const;
+const MISSED_IF_DELETED = ['exchange_rate', 'cost_centre', 'review_rule', 'bank_account'] as const;
 
 const unordered = (value: unknown) => (Array.isArray(value) ? new Set(value) : value);
 

@@ -91,6 +91,7 @@ export const Home = z.object({
   /** The request that has waited longest for this person. */
   oldestWaiting: ListedRequest.nullable(),
   renewals: z.array(ListedRenewal).describe('Those that are due for this person to answer, the earliest notice first.'),
+  accountsToConfirm: z.number().describe('How many suppliers’ bank accounts this person may confirm.'),
   recent: z.array(ListedRequest),
   unread: z.number(),
   /** Of the cost centres of the person's department, together. */

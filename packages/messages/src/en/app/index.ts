@@ -2,6 +2,7 @@ export * from './action';
 export * from './alerts';
 export * from './approvals';
 export * from './away';
+export * from './bank-accounts';
 export * from './budget';
 export * from './camera';
 export * from './comment';

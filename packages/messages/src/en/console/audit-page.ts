@@ -2,6 +2,7 @@ export const auditPage = {
   subject: {
     user: 'Users',
     supplier: 'Suppliers',
+    bank_account: 'Bank accounts',
     cost_centre: 'Cost centres',
     category: 'Categories',
     review_rule: 'Review rules',

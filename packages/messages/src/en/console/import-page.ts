@@ -27,6 +27,7 @@ export const importPage = {
     rowsSkipped_one: '{{count, number}} row was skipped. The download says what to fix.',
     rowsSkipped_other: '{{count, number}} rows were skipped. The download says what to fix.',
     inEffect: 'The changes are in effect now.',
+    toConfirm: 'New and changed accounts now wait for a second person to confirm them.',
     another: 'Import another file',
     subtitle: 'Every change is in the audit log.',
   },
@@ -174,6 +175,15 @@ export const importPage = {
       matching: 'A row with a known name updates that record, and nothing is removed.',
       hint: 'Once there are categories, requesters choose one for each request.',
       deactivated: 'Hidden from new requests',
+    },
+    'bank-accounts': {
+      name: 'Bank accounts',
+      title: 'Import bank accounts',
+      see: 'See bank accounts',
+      source: 'Of your suppliers',
+      matching:
+        'Each row names a listed supplier by tax number or name. A new or changed account waits for a second person, and an unchanged one stays as it is.',
+      hint: 'Each supplier with a new or changed account is told by mail. Without an account holder, the supplier’s name is taken.',
     },
     'review-rules': {
       name: 'Review rules',

@@ -55,6 +55,7 @@ export const incomingPage = {
   notRecorded_other: '{{count, number}} invoices were left out.',
   openIt: 'Open it',
   finding: {
+    other_bank_account: 'Another bank account',
     duplicate: 'Duplicate',
     other_buyer: 'For another company',
     no_order: 'No order',

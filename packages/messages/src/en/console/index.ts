@@ -3,6 +3,7 @@ export * from './api-keys-card';
 export * from './app-address';
 export * from './audit-page';
 export * from './balances-report';
+export * from './bank-accounts';
 export * from './budget-figure';
 export * from './budgets-report';
 export * from './categories-page';

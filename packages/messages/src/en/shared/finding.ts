@@ -19,6 +19,10 @@ export const finding = {
   partlyRecorded:
     '{{recorded, money}} of its {{total, money}} is recorded on {{requests, and}}. The rest is still open.',
   otherSupplier: 'It is from {{seller}}, but {{number}} was ordered from {{name}}.',
+  otherAccount:
+    'It asks for payment to {{stated}}, but the confirmed account of {{name}} is {{known}}. This is how payment fraud often begins.',
+  unconfirmedAccount: 'It asks for payment to {{stated}}, but {{name}} has a new account that is not confirmed yet.',
+  refusedAccount: 'It asks for payment to {{stated}}, which was refused as the account of {{name}}.',
   otherTaxNumber: 'It states the seller’s tax number as {{stated}}, but {{name}} has {{known}}.',
   otherCurrency: 'It is in {{stated}}, but {{number}} was ordered in {{currency}}. Enter its amount in {{currency}}.',
   priceAbove: '“{{item}}” is billed at {{price, money}} each, but was ordered at {{agreed, money}}.',

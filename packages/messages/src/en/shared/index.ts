@@ -2,6 +2,7 @@ export * from './admin-field';
 export * from './admin-rule';
 export * from './approval';
 export * from './audit-entry';
+export * from './bank-account';
 export * from './bank-file';
 export * from './batch';
 export * from './deputy';

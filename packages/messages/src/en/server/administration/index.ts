@@ -1,4 +1,5 @@
 export * from './access-mail';
+export * from './account-mail';
 export * from './company-edit';
 export * from './company-setup';
 export * from './control-mail';

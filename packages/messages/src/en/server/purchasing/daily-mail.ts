@@ -24,6 +24,7 @@ export const dailyMail = {
     new_work: 'New for you to do',
     news: 'Since your last mail',
     proposal: 'Suppliers to add',
+    account: 'Bank accounts to confirm',
     stalled: 'Stalled with others',
   },
   count: {
@@ -63,6 +64,8 @@ export const dailyMail = {
     news_other: '{{count, number}} updates',
     proposal_one: '{{count, number}} supplier to add',
     proposal_other: '{{count, number}} suppliers to add',
+    account_one: '{{count, number}} bank account to confirm',
+    account_other: '{{count, number}} bank accounts to confirm',
     stalled_one: '{{count, number}} stalled decision',
     stalled_other: '{{count, number}} stalled decisions',
   },

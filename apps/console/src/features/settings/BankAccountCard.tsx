@@ -1,0 +1,29 @@
+import { SimpleGrid, Stack } from '@mantine/core';
+import { useWatch } from 'react-hook-form';
+import { TextField } from '../../forms/fields';
+import { Card } from '../../ui/Card';
+import { t } from '../../ui/messages';
+import type { SettingsControl } from './settings-form';
+
+export function BankAccountCard({ control }: { control: SettingsControl }) {
+  const [iban, name] = useWatch({ control, name: ['iban', 'name'] });
+  return (
+    <Card title={t('bankAccounts.form.title')}>
+      <Stack gap={12}>
+        <TextField control={control} name="iban" label={t('bankAccount.iban')} description={t('bankAccounts.ownHint')} />
+        {iban.trim() !== '' && (
+          <SimpleGrid cols={{ base: 1, xs: 2 }} spacing={12}>
+            <TextField
+              control={control}
+              name="accountHolder"
+              label={t('bankAccount.holder')}
+              placeholder={name}
+              description={t('bankAccounts.form.holderHint')}
+            />
+            <TextField control={control} name="bic" label={t('bankAccount.bic')} description={t('bankAccounts.form.bicHint')} />
+          </SimpleGrid>
+        )}
+      </Stack>
+    </Card>
+  );
+}
