@@ -11,6 +11,7 @@ import type { Services } from '../../apps/server/src/purchases/services';
 import { buildApp } from '../../apps/server/src/wiring/app';
 import { actAs } from '../act-as';
 import { resetUnreadCounts } from '../reset-unread-counts';
+import { changeOneAccount, enterBankAccounts } from './bank-accounts';
 import { seededChance } from './chance';
 import { CATEGORIES, COMPANY, COST_CENTRES, NEARLY_SPENT, PLANNED_AHEAD, POLICY, SUPPLIERS } from './company';
 import { addIncomingInvoices } from './incoming-invoices';
@@ -94,6 +95,7 @@ export async function createSampleCompany(installation: Services): Promise<void>
     suppliers,
   };
   await enterCostCentresAndRules(world);
+  await enterBankAccounts(world);
   await playYear(world, people, clock, end);
 
   clock.now = end;
@@ -103,6 +105,7 @@ export async function createSampleCompany(installation: Services): Promise<void>
   await letOneEnd(world);
   await remindOfRenewals(services);
   await proposeSupplier(world);
+  await changeOneAccount(world);
   await db.write(async () => {
     await db.query
       .updateTable('notifications')

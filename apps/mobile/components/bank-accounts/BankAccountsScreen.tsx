@@ -1,5 +1,6 @@
 import { hasStatus } from '@countersign/client';
 import { dayIn, isRoutineAccount, type SupplierAccountView } from '@countersign/core';
+import { msg } from '@countersign/messages';
 import { t } from 'i18next';
 import { useState } from 'react';
 import { RowsSkeleton } from '@/components/Skeleton/Skeletons';
@@ -14,6 +15,7 @@ import { ActionBar, Body, Screen } from '@/components/ui/Screen';
 import { Note, Text } from '@/components/ui/Text';
 import { useUser } from '@/context/account';
 import { useOnline } from '@/context/online';
+import { showMessage } from '@/i18n';
 import { useAccountsToConfirm } from '@/queries/bank-accounts';
 import { ConfirmAccountsSheet, RefuseAccountSheet, type Mishap } from './account-sheets';
 import { AccountDetails } from './AccountDetails';
@@ -29,7 +31,7 @@ function AccountCard({ account, onDecide }: { account: SupplierAccountView; onDe
   return (
     <Card className="gap-3 p-4">
       <AccountDetails account={account} />
-      <Note>{t('bankAccount.enteredBy', entered)}</Note>
+      <Note>{showMessage(msg('bankAccount.enteredBy', entered))}</Note>
       <ButtonRow>
         <Button
           look="danger"

@@ -7,8 +7,10 @@ import { TextField } from '@/components/form/TextField';
 import { useAttempt, useSubmission, useValidatedForm } from '@/components/form/validated-form';
 import { Panel } from '@/components/ui/Card';
 import { useToast } from '@/components/ui/Toast';
+import { useUser } from '@/context/account';
+import { dotted } from '@/i18n/format';
 import { useAccountDecisions } from '@/queries/bank-accounts';
-import { messageOf } from '@/queries/failures';
+import { messageOf, SavedEarlier } from '@/queries/failures';
 import { AccountDetails } from './AccountDetails';
 
 /** An account was changed while its sheet was open. The list shows this above the account as it is now. */
@@ -36,7 +38,7 @@ export function ConfirmAccountsSheet({ accounts, onClose, onMishap }: SheetProps
   const submission = useAttempt(async () => {
     const { confirmed, refused } = await confirm(accounts);
     const names = accounts.flatMap(({ id, supplier }) => (confirmed.includes(id) ? [] : supplier.name));
-    if (refused[0]) onMishap({ lead: t('bankAccounts.leftOut', { names }), text: refused[0].detail });
+    if (refused[0]) onMishap({ lead: t('bankAccounts.leftOut', { names: dotted(...names) }), text: refused[0].detail });
     if (confirmed.length > 0) toast(t('bankAccounts.confirmed', { count: confirmed.length }));
     onClose();
   });
@@ -57,11 +59,13 @@ export function ConfirmAccountsSheet({ accounts, onClose, onMishap }: SheetProps
 
 export function RefuseAccountSheet({ account, onClose, onMishap }: SheetProps & { account: SupplierAccountView }) {
   const toast = useToast();
+  const { id } = useUser();
   const { refuse } = useAccountDecisions();
   const form = useValidatedForm({ start: { comment: '' }, schema: RefusalReason });
   const submission = useSubmission(form, async (reason) => {
     try {
-      await refuse(account, reason);
+      const { comment, ended } = await refuse(account, reason);
+      if (ended?.by.id === id && comment !== reason.comment) throw new SavedEarlier();
       toast(t('bankAccounts.refused'));
     } catch (failure) {
       if (!hasStatus(failure, 409)) throw failure;

@@ -10,12 +10,14 @@ export const BANK_ACCOUNT_ROLES: readonly Role[] = ['admin', 'finance'];
 
 export const CONFIRMING_ROLES: readonly Role[] = [...BANK_ACCOUNT_ROLES, 'final_approver'];
 
-const checkHoldsAny = (person: Person, roles: readonly Role[]): CheckResult =>
-  roles.some((role) => holds(person, role)) ? undefined : refuse('not_allowed');
+type RoleHolder = Pick<Person, 'active' | 'roles'>;
 
-export const checkEntersAccounts = (person: Person) => checkHoldsAny(person, BANK_ACCOUNT_ROLES);
+const checkHoldsAny = ({ active, roles }: RoleHolder, wanted: readonly Role[]): CheckResult =>
+  active && wanted.some((role) => roles.includes(role)) ? undefined : refuse('not_allowed');
 
-export const checkConfirmsAccounts = (person: Person) => checkHoldsAny(person, CONFIRMING_ROLES);
+export const checkEntersAccounts = (person: RoleHolder) => checkHoldsAny(person, BANK_ACCOUNT_ROLES);
+
+export const checkConfirmsAccounts = (person: RoleHolder) => checkHoldsAny(person, CONFIRMING_ROLES);
 
 export type EnteredBy = Pick<SupplierAccount, 'enteredByIds' | 'enteredByAdministrator'>;
 

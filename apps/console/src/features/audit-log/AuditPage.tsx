@@ -12,6 +12,7 @@ import {
   mdiAccountCheckOutline,
   mdiAccountOutline,
   mdiAccountSwitchOutline,
+  mdiBankOutline,
   mdiCogOutline,
   mdiKeyOutline,
   mdiServerOutline,
@@ -40,6 +41,7 @@ import { usePagedList } from '../../ui/usePagedList';
 const ICONS: Record<AuditEntry['subject'], string> = {
   user: mdiAccountOutline,
   supplier: mdiStoreOutline,
+  bank_account: mdiBankOutline,
   cost_centre: mdiWalletOutline,
   category: mdiShapeOutline,
   review_rule: mdiAccountCheckOutline,

@@ -43,8 +43,8 @@ export function AccountDrawer({ supplier, current, stated, onClose }: Props) {
       // The form may save again at once, and must name the newest account by then.
       flushSync(() => setReplaced(account));
       const author = account ? account.enteredBy.at(-1) : earlier[0]?.ended?.by;
-      const shown = (each: BankAccount | null) => (each ? formatIban(each.iban) : t('auditEntry.value.none'));
-      const change = { field: 'account', label: t('bankAccount.iban'), was: shown(replaced), now: shown(account) };
+      const shown = (each: BankAccount | null) => (each ? t('common.dottedList', { items: [formatIban(each.iban), each.holder] }) : t('auditEntry.value.none'));
+      const change = { field: 'account', label: t('bankAccounts.form.title'), was: shown(replaced), now: shown(account) };
       return author ? [{ ...change, author: author.name, own: author.id === me.id }] : [];
     },
   });

@@ -8,7 +8,7 @@ import { api } from '../../services/api';
 import { SmallButton } from '../../ui/SmallButton';
 import { confirm } from '../../ui/confirm';
 import { t } from '../../ui/messages';
-import { toast } from '../../ui/toast';
+import { toast, toastFailure } from '../../ui/toast';
 import { useAction } from '../../ui/useAction';
 import { AccountNumber, AccountWarnings } from './account-parts';
 
@@ -22,8 +22,9 @@ export function RefuseAccountDrawer({ account, onClose }: Props & { onClose: () 
     schema: RefusalReason,
     values: { comment: '' },
     async save(reason) {
-      await api.bankAccounts.refuse(account, reason);
-      toast(t('bankAccounts.refuse.done', { name }));
+      const { comment } = await api.bankAccounts.refuse(account, reason);
+      if (comment !== reason.comment) toastFailure({ message: t('bankAccounts.refuse.before') });
+      else toast(t('bankAccounts.refuse.done', { name }));
       onClose();
     },
   });

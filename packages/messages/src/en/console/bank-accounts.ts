@@ -66,6 +66,7 @@ export const bankAccounts = {
     title: 'Refuse this account',
     reason: 'Reason',
     hint: 'Finance and whoever entered the account are told.',
+    before: 'This account was already refused, and the first reason stays',
     done: 'The account of {{name}} was refused',
   },
   remove: {
