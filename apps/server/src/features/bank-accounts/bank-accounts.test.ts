@@ -33,7 +33,7 @@ test('nobody redirects a payment alone or unseen, and verify notices an edited r
     await mail.waitFor(address, ({ text }) => text.includes('BE…7034'));
   expect(JSON.stringify(mail.all)).not.toMatch(/5390 ?0754|3704 ?0044/);
 
-  const line = 'Bank accounts to confirm | Birch Supplies | Entered by Ada Admin on 10 Mar 2031';
+  const line = 'Bank accounts to confirm | Birch Supplies | Entered by Ada Admin on 10 March 2031';
   expect(await mailsAfter(story, 1)).toEqual({ Aron: [line], Fay: [line] });
   await approver.bankAccounts.refuse(second, { comment: 'Birch knows nothing of it' });
   await mail.waitFor(finance.email, ({ text }) => text.includes('Birch knows nothing of it'));
