@@ -14,7 +14,9 @@ export async function enterBankAccounts({ as, administratorId, financeIds, suppl
   await administrator.company.update({ bankAccount: { iban: sampleIban(100_200), holder: COMPANY.company } });
   const accountIds = [];
   for (const [index, { id, name }] of suppliers.entries())
-    accountIds.push((await finance.bankAccounts.enter(id, { iban: sampleIban(4_711_003 * (index + 7)), holder: name })).id);
+    accountIds.push(
+      (await finance.bankAccounts.enter(id, { iban: sampleIban(4_711_003 * (index + 7)), holder: name })).id,
+    );
   await administrator.bankAccounts.confirmMany(accountIds);
 }
 

@@ -6,12 +6,18 @@ import { inspect } from './inspection';
 
 const [OLD, NEW, OURS] = ['DE89370400440532013000', 'BE68539007547034', 'NL91ABNA0417164300'];
 
-test('imported accounts are confirmed together, and a forged one is refused on the phone', async ({ company, openApp, page }) => {
+test('imported accounts are confirmed together, and a forged one is refused on the phone', async ({
+  company,
+  openApp,
+  page,
+}) => {
   const { admin, finance, approver, supplier, delivered } = company;
   await openConsole(page, company, admin, '/settings');
   await page.getByLabel('IBAN').fill(OURS);
   await press(page, 'Save changes');
-  await expect.poll(async () => (await admin.company.get()).bankAccount).toEqual({ iban: OURS, bic: null, holder: 'Aldergate Works' });
+  await expect
+    .poll(async () => (await admin.company.get()).bankAccount)
+    .toEqual({ iban: OURS, bic: null, holder: 'Aldergate Works' });
 
   await openConsole(page, company, finance, '/suppliers');
   await page.getByRole('link', { name: 'Bank accounts' }).click();
@@ -31,7 +37,12 @@ test('imported accounts are confirmed together, and a forged one is refused on t
   await expect(page.getByText('Nothing to confirm')).toBeVisible();
 
   const forged = await invoicing(company).add(await delivered(), { iban: NEW });
-  await openConsole(page, company, await company.hire('Otto Other', ['admin', 'finance']), `/incoming-invoices/${forged.id}`);
+  await openConsole(
+    page,
+    company,
+    await company.hire('Otto Other', ['admin', 'finance']),
+    `/incoming-invoices/${forged.id}`,
+  );
   await expect(page.getByText('Another bank account')).toBeVisible();
   await press(page, 'Enter account');
   await expect(page.getByRole('dialog').getByLabel('IBAN')).toHaveValue('BE68 5390 0754 7034');

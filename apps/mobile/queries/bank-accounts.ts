@@ -23,7 +23,9 @@ export function useAccountDecisions() {
     for (const queryKey of [ACCOUNTS_KEY, HOME_KEY]) void queryClient.invalidateQueries({ queryKey });
   };
   return {
-    confirm: (accounts: SupplierAccountView[]) => bankAccounts.confirmMany(accounts.map(({ id }) => id)).finally(refresh),
-    refuse: (account: SupplierAccountView, reason: { comment: string }) => bankAccounts.refuse(account, reason).finally(refresh),
+    confirm: (accounts: SupplierAccountView[]) =>
+      bankAccounts.confirmMany(accounts.map(({ id }) => id)).finally(refresh),
+    refuse: (account: SupplierAccountView, reason: { comment: string }) =>
+      bankAccounts.refuse(account, reason).finally(refresh),
   };
 }

@@ -7,7 +7,9 @@ type ShownAccount = Pick<core.SupplierAccountView, 'id' | 'iban' | 'supplier'>;
 export function bankAccountCalls({ call }: Transport) {
   const pathOf = (supplierId: string) => `/suppliers/${encodeURIComponent(supplierId)}/bank-account`;
   const decide = (verb: string, { id, iban, supplier }: ShownAccount, more = {}) =>
-    call<core.SupplierAccountView>('POST', `${pathOf(supplier.id)}/${verb}`, { data: { iban, accountId: id, ...more } });
+    call<core.SupplierAccountView>('POST', `${pathOf(supplier.id)}/${verb}`, {
+      data: { iban, accountId: id, ...more },
+    });
 
   return {
     list: (params: Partial<core.BankAccountQuery> = {}) =>

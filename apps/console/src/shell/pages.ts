@@ -1,4 +1,12 @@
-import { BANK_ACCOUNT_ROLES, CONFIRMING_ROLES, INCOMING_INVOICE_ROLES, mayRead, REPORT_ROLES, type Me, type Role } from '@countersign/core';
+import {
+  BANK_ACCOUNT_ROLES,
+  CONFIRMING_ROLES,
+  INCOMING_INVOICE_ROLES,
+  mayRead,
+  REPORT_ROLES,
+  type Me,
+  type Role,
+} from '@countersign/core';
 import type { Message } from '@countersign/messages';
 import * as icons from '@mdi/js';
 import type { ComponentType } from 'react';

@@ -6,7 +6,11 @@ import { ShrinkToFitText } from '@/components/ui/ShrinkToFitText';
 import { Note, Text } from '@/components/ui/Text';
 import { labelled } from '@/i18n/format';
 
-export function AccountDetails({ account: { supplier, iban, bic, holder, warnings } }: { account: SupplierAccountView }) {
+export function AccountDetails({
+  account: { supplier, iban, bic, holder, warnings },
+}: {
+  account: SupplierAccountView;
+}) {
   return (
     <View className="gap-2">
       <View className="gap-0.5">

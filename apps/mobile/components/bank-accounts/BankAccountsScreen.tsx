@@ -27,7 +27,10 @@ function AccountCard({ account, onDecide }: { account: SupplierAccountView; onDe
   const online = useOnline();
   const { timeZone } = useUser().company;
   const { name } = account.supplier;
-  const entered = { names: account.enteredBy.map((each) => each.name), day: dayIn(timeZone, Date.parse(account.enteredAt)) };
+  const entered = {
+    names: account.enteredBy.map((each) => each.name),
+    day: dayIn(timeZone, Date.parse(account.enteredAt)),
+  };
   return (
     <Card className="gap-3 p-4">
       <AccountDetails account={account} />

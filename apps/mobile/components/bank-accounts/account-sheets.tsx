@@ -32,7 +32,11 @@ const Shown = ({ account }: { account: SupplierAccountView }) => (
   </Panel>
 );
 
-export function ConfirmAccountsSheet({ accounts, onClose, onMishap }: SheetProps & { accounts: SupplierAccountView[] }) {
+export function ConfirmAccountsSheet({
+  accounts,
+  onClose,
+  onMishap,
+}: SheetProps & { accounts: SupplierAccountView[] }) {
   const toast = useToast();
   const { confirm } = useAccountDecisions();
   const submission = useAttempt(async () => {

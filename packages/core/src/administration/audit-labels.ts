@@ -19,7 +19,15 @@ export interface AuditReader {
 const AUTOMATIC_FIELDS = ['authSubject', 'avgScore', 'evaluationCount'];
 
 /** These are logged for `verify`, each beside a field that says the same in words. */
-const ID_FIELDS = ['categoryId', 'ownerId', 'reviewerIds', 'supplierId', 'enteredByIds', 'enteredByAdministrator', 'confirmedById'];
+const ID_FIELDS = [
+  'categoryId',
+  'ownerId',
+  'reviewerIds',
+  'supplierId',
+  'enteredByIds',
+  'enteredByAdministrator',
+  'confirmedById',
+];
 
 const LABELLED_FIELDS = [
   'above',

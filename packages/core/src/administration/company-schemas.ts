@@ -24,7 +24,9 @@ export const Company = z.object({
   name: z.string(),
   address: z.string(),
   taxNumber: z.string(),
-  bankAccount: BankAccount.nullable().describe('The one that the company pays from. Only administrators, finance and auditors get it.'),
+  bankAccount: BankAccount.nullable().describe(
+    'The one that the company pays from. Only administrators, finance and auditors get it.',
+  ),
   /** Changes with the picture at `/company/logo`. Null while there is none. */
   logoId: z.string().nullable(),
   currency: z.string(),

@@ -23,7 +23,8 @@ export function accountWarnings({ iban, status }: SupplierAccount, { history, sh
 
   const refused = history.findLast((earlier) => earlier.status === 'refused' && earlier.iban === iban);
   if (refused) warnings.push(msg('bankAccount.warning.refusedBefore', { reason: refused.comment ?? '' }));
-  if (sharedWith.length > 0) warnings.push(msg('bankAccount.warning.shared', { names: sharedWith.slice(0, MAX_NAMED) }));
+  if (sharedWith.length > 0)
+    warnings.push(msg('bankAccount.warning.shared', { names: sharedWith.slice(0, MAX_NAMED) }));
   return warnings;
 }
 

@@ -126,7 +126,10 @@ test('an invoice gets a finding unless it names the confirmed account, or asks f
     supplierAccounts: birch.history,
   });
   const finding = (...stated) => otherBankAccount(context(...stated))?.code;
-  expect([finding([NEW]), accountToEnter(context([OURS, NEW]))]).toEqual([undefined, { iban: NEW, bic: null, holder: 'Birch' }]);
+  expect([finding([NEW]), accountToEnter(context([OURS, NEW]))]).toEqual([
+    undefined,
+    { iban: NEW, bic: null, holder: 'Birch' },
+  ]);
   expect(accountToEnter({ ...context([NEW]), company: { ...US, iban: null } })).toBeUndefined();
 
   birch.enter(ADA, OLD);
@@ -147,5 +150,8 @@ test('an IBAN finds its supplier only if nothing else says who the seller is', (
   const cedar = { name: 'Cedar', taxNumber: '' };
   const find = (more, suppliers = [birch, cedar]) => findSupplier(stating([OLD], more), suppliers, US);
   expect([find({ sellerName: 'B. Trading' }), find({ sellerName: 'Cedar' })]).toEqual([birch, cedar]);
-  expect([find({ sellerTaxNumber: 'DE222222222' }), find({}, [birch, { ...cedar, iban: OLD }])]).toEqual([undefined, undefined]);
+  expect([find({ sellerTaxNumber: 'DE222222222' }), find({}, [birch, { ...cedar, iban: OLD }])]).toEqual([
+    undefined,
+    undefined,
+  ]);
 });

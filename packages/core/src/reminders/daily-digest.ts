@@ -17,7 +17,16 @@ import { REMINDER_TOPICS, reminderItemFor, type ReminderItem } from './reminder-
 const MOST_LINES = 10;
 
 export interface ReminderSection {
-  topic: ReminderItem['topic'] | 'renewal' | 'proposal' | 'account' | 'incoming' | 'bank_file' | 'stalled' | 'new_work' | 'news';
+  topic:
+    | ReminderItem['topic']
+    | 'renewal'
+    | 'proposal'
+    | 'account'
+    | 'incoming'
+    | 'bank_file'
+    | 'stalled'
+    | 'new_work'
+    | 'news';
   lines: ReminderLine[];
   /** How many lines were left out. */
   more: number;

@@ -1,4 +1,10 @@
-import { BankAccountInput, formatIban, type BankAccount, type Named, type SupplierAccountView } from '@countersign/core';
+import {
+  BankAccountInput,
+  formatIban,
+  type BankAccount,
+  type Named,
+  type SupplierAccountView,
+} from '@countersign/core';
 import { Text } from '@mantine/core';
 import { mdiBankOutline } from '@mdi/js';
 import { useState } from 'react';
@@ -43,8 +49,14 @@ export function AccountDrawer({ supplier, current, stated, onClose }: Props) {
       // The form may save again at once, and must name the newest account by then.
       flushSync(() => setReplaced(account));
       const author = account ? account.enteredBy.at(-1) : earlier[0]?.ended?.by;
-      const shown = (each: BankAccount | null) => (each ? t('common.dottedList', { items: [formatIban(each.iban), each.holder] }) : t('auditEntry.value.none'));
-      const change = { field: 'account', label: t('bankAccounts.form.title'), was: shown(replaced), now: shown(account) };
+      const shown = (each: BankAccount | null) =>
+        each ? t('common.dottedList', { items: [formatIban(each.iban), each.holder] }) : t('auditEntry.value.none');
+      const change = {
+        field: 'account',
+        label: t('bankAccounts.form.title'),
+        was: shown(replaced),
+        now: shown(account),
+      };
       return author ? [{ ...change, author: author.name, own: author.id === me.id }] : [];
     },
   });
@@ -65,8 +77,18 @@ export function AccountDrawer({ supplier, current, stated, onClose }: Props) {
         </Banner>
       )}
       <TextField control={control} name="iban" label={t('bankAccount.iban')} first />
-      <TextField control={control} name="holder" label={t('bankAccount.holder')} description={t('bankAccounts.form.holderHint')} />
-      <TextField control={control} name="bic" label={t('bankAccount.bic')} description={t('bankAccounts.form.bicHint')} />
+      <TextField
+        control={control}
+        name="holder"
+        label={t('bankAccount.holder')}
+        description={t('bankAccounts.form.holderHint')}
+      />
+      <TextField
+        control={control}
+        name="bic"
+        label={t('bankAccount.bic')}
+        description={t('bankAccounts.form.bicHint')}
+      />
       {replaced && <Banner>{t('bankAccounts.form.replaces', { iban: formatIban(replaced.iban) })}</Banner>}
       <Text fz={13} c="dimmed">
         {t(me.roles.includes('admin') ? 'bankAccounts.form.next' : 'bankAccounts.form.nextForFinance')}

@@ -97,7 +97,9 @@ function ConfirmTicked({ ids }: { ids: string[] }) {
       const { confirmed, refused } = await api.bankAccounts.confirmMany(ids);
       if (confirmed.length > 0) toast(t('bankAccounts.confirm.done', { count: confirmed.length }));
       if (refused[0])
-        toastFailure({ message: t('bankAccounts.confirm.leftOut', { count: refused.length, reason: refused[0].detail }) });
+        toastFailure({
+          message: t('bankAccounts.confirm.leftOut', { count: refused.length, reason: refused[0].detail }),
+        });
     },
     () =>
       confirm({
@@ -149,7 +151,12 @@ export function BankAccountsPage() {
       >
         {seesAll && <ExportButton name="bank-accounts" filters={{ q }} label={t('bankAccounts.exportConfirmed')} />}
         {!checkEntersAccounts(me) && (
-          <Button component={Link} to="/bank-accounts/import" variant="outline" leftSection={<Icon path={mdiTrayArrowUp} />}>
+          <Button
+            component={Link}
+            to="/bank-accounts/import"
+            variant="outline"
+            leftSection={<Icon path={mdiTrayArrowUp} />}
+          >
             {t('companyList.import')}
           </Button>
         )}

@@ -35,7 +35,13 @@ function RemoveButton({ account }: { account: SupplierAccountView }) {
   );
 }
 
-function Account({ account, onRefuse }: { account: SupplierAccountView; onRefuse?: (account: SupplierAccountView) => void }) {
+function Account({
+  account,
+  onRefuse,
+}: {
+  account: SupplierAccountView;
+  onRefuse?: (account: SupplierAccountView) => void;
+}) {
   const { canConfirm, waitsFor, status } = account;
   return (
     <Stack gap={8}>
@@ -68,7 +74,9 @@ export function SupplierAccountCard({ supplier }: { supplier: Named }) {
   const buttons = mayEnter && query.data && (
     <Group gap={8}>
       {current && <RemoveButton account={current} />}
-      <SmallButton onClick={() => setEntering(true)}>{t(current ? 'bankAccounts.change' : 'bankAccounts.enter')}</SmallButton>
+      <SmallButton onClick={() => setEntering(true)}>
+        {t(current ? 'bankAccounts.change' : 'bankAccounts.enter')}
+      </SmallButton>
     </Group>
   );
   return (
@@ -77,7 +85,11 @@ export function SupplierAccountCard({ supplier }: { supplier: Named }) {
         <Loaded query={query} skeleton={<RowsSkeleton rows={1} />}>
           {({ account, earlier }) => (
             <Stack gap={12}>
-              {account ? <Account account={account} onRefuse={setRefusing} /> : <Text c="dimmed">{t('bankAccounts.none')}</Text>}
+              {account ? (
+                <Account account={account} onRefuse={setRefusing} />
+              ) : (
+                <Text c="dimmed">{t('bankAccounts.none')}</Text>
+              )}
               {earlier.length > 0 && <Divider label={t('bankAccounts.earlier')} labelPosition="left" />}
               {earlier.map((each) => (
                 <Account key={each.id} account={each} />

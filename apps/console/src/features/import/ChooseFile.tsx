@@ -122,24 +122,26 @@ export function ChooseFile({ kind, importState: { opening, open, uploaded }, onK
   const kinds = useOfferedKinds(kind, onKind !== undefined);
   return (
     <>
-      {onKind && (<Radio.Group aria-label={t('importPage.file.whatToImport')} value={kind} onChange={onKind}>
-        <SimpleGrid cols={{ base: 1, xs: 2, md: kinds.length > 4 ? 3 : 4 }}>
-          {kinds.map((each) => (
-            <Radio.Card key={each} value={each} radius="lg" className={classes.kind} disabled={opening.isPending}>
-              <Group gap={12} wrap="nowrap">
-                <IconDisc icon={ICONS[each]} tone={each === kind ? 'ink' : 'grey'} />
-                <div>
-                  <Text fw={600}>{t(`importPage.kind.${each}.name`)}</Text>
-                  <Text size="xs" c="dimmed">
-                    {t(`importPage.kind.${each}.source`)}
-                  </Text>
-                </div>
-                <Radio.Indicator ml="auto" visibleFrom="xl" />
-              </Group>
-            </Radio.Card>
-          ))}
-        </SimpleGrid>
-      </Radio.Group>)}
+      {onKind && (
+        <Radio.Group aria-label={t('importPage.file.whatToImport')} value={kind} onChange={onKind}>
+          <SimpleGrid cols={{ base: 1, xs: 2, md: kinds.length > 4 ? 3 : 4 }}>
+            {kinds.map((each) => (
+              <Radio.Card key={each} value={each} radius="lg" className={classes.kind} disabled={opening.isPending}>
+                <Group gap={12} wrap="nowrap">
+                  <IconDisc icon={ICONS[each]} tone={each === kind ? 'ink' : 'grey'} />
+                  <div>
+                    <Text fw={600}>{t(`importPage.kind.${each}.name`)}</Text>
+                    <Text size="xs" c="dimmed">
+                      {t(`importPage.kind.${each}.source`)}
+                    </Text>
+                  </div>
+                  <Radio.Indicator ml="auto" visibleFrom="xl" />
+                </Group>
+              </Radio.Card>
+            ))}
+          </SimpleGrid>
+        </Radio.Group>
+      )}
       {opening.error && (
         <Banner tone="red">
           {t.parts(

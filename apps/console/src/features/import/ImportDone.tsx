@@ -36,7 +36,9 @@ export function ImportDone({
               {t('importPage.done.imported', { count: rowsToSave(kind, result) })}
             </Title>
             <Text c="dimmed">
-              {rejected > 0 ? t('importPage.done.rowsSkipped', { count: rejected }) : t(kind === 'bank-accounts' ? 'importPage.done.toConfirm' : 'importPage.done.inEffect')}
+              {rejected > 0
+                ? t('importPage.done.rowsSkipped', { count: rejected })
+                : t(kind === 'bank-accounts' ? 'importPage.done.toConfirm' : 'importPage.done.inEffect')}
             </Text>
           </div>
           <Group gap={8} justify="center" mt={16}>

@@ -10,7 +10,12 @@ export function BankAccountCard({ control }: { control: SettingsControl }) {
   return (
     <Card title={t('bankAccounts.form.title')}>
       <Stack gap={12}>
-        <TextField control={control} name="iban" label={t('bankAccount.iban')} description={t('bankAccounts.ownHint')} />
+        <TextField
+          control={control}
+          name="iban"
+          label={t('bankAccount.iban')}
+          description={t('bankAccounts.ownHint')}
+        />
         {iban.trim() !== '' && (
           <SimpleGrid cols={{ base: 1, xs: 2 }} spacing={12}>
             <TextField
@@ -20,7 +25,12 @@ export function BankAccountCard({ control }: { control: SettingsControl }) {
               placeholder={name}
               description={t('bankAccounts.form.holderHint')}
             />
-            <TextField control={control} name="bic" label={t('bankAccount.bic')} description={t('bankAccounts.form.bicHint')} />
+            <TextField
+              control={control}
+              name="bic"
+              label={t('bankAccount.bic')}
+              description={t('bankAccounts.form.bicHint')}
+            />
           </SimpleGrid>
         )}
       </Stack>

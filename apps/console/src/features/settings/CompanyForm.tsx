@@ -43,7 +43,16 @@ export function CompanyForm({ newest, onSaved }: { newest: Company; onSaved: (co
   const policy = { secondApprovalAbove, warnAbove, escalateToId, paymentTerms, invoiceTolerancePercent };
   const form = useSavingForm({
     schema: SettingsForm,
-    values: { name, address, taxNumber, timeZone, financialYearStartMonth, ...policy, ...accountValues(company), logo: undefined },
+    values: {
+      name,
+      address,
+      taxNumber,
+      timeZone,
+      financialYearStartMonth,
+      ...policy,
+      ...accountValues(company),
+      logo: undefined,
+    },
     async save(change) {
       const year = financialYear({ today, financialYearStartMonth, ...change });
       if (change.financialYearStartMonth !== financialYearStartMonth && !(await confirmYearChange(year))) return;

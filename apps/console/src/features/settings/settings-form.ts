@@ -4,9 +4,17 @@ import { z } from 'zod';
 
 /** The account's parts are fields of their own, so that each is merged by itself. An empty IBAN means no account. */
 export const SettingsForm = CompanyChange.omit({ bankAccount: true }).extend({
-  iban: z.string().trim().transform((text) => text || null).pipe(BankAccountInput.shape.iban.nullable()),
+  iban: z
+    .string()
+    .trim()
+    .transform((text) => text || null)
+    .pipe(BankAccountInput.shape.iban.nullable()),
   bic: BankAccountInput.shape.bic,
-  accountHolder: z.string().trim().transform((text) => text || null).pipe(BankAccountInput.shape.holder.nullable()),
+  accountHolder: z
+    .string()
+    .trim()
+    .transform((text) => text || null)
+    .pipe(BankAccountInput.shape.holder.nullable()),
 });
 type SettingsForm = z.infer<typeof SettingsForm>;
 

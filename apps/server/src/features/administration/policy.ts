@@ -60,10 +60,15 @@ export async function changePolicy(
   }
   if (before.bankAccount && before.bankAccount.iban !== bankAccount?.iban)
     loosenedControls.push(
-      bankAccount ? msg('accountMail.ownChanged', { iban: shortIban(bankAccount.iban) }) : msg('accountMail.ownRemoved'),
+      bankAccount
+        ? msg('accountMail.ownChanged', { iban: shortIban(bankAccount.iban) })
+        : msg('accountMail.ownRemoved'),
     );
   const { bankAccount: ownAccount, ...columns } = after;
-  await services.db.query.updateTable('company').set({ ...columns, ...ownAccountColumns(ownAccount) }).execute();
+  await services.db.query
+    .updateTable('company')
+    .set({ ...columns, ...ownAccountColumns(ownAccount) })
+    .execute();
   await renameBudgetYears(services.db, company, after.financialYearStartMonth);
   await audit(auditedPolicy(await withNames(services.db, before), await withNames(services.db, after)));
   return after;

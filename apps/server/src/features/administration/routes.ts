@@ -1,4 +1,13 @@
-import { BANK_ACCOUNT_ROLES, checkAdministrator, Company, CompanyChange, Installation, MailHealth, mayRead, RestoreNotice } from '@countersign/core';
+import {
+  BANK_ACCOUNT_ROLES,
+  checkAdministrator,
+  Company,
+  CompanyChange,
+  Installation,
+  MailHealth,
+  mayRead,
+  RestoreNotice,
+} from '@countersign/core';
 import { ownAccountOf } from '../../company/bank-accounts';
 import { loadLogo, readLogo } from '../../company/logo';
 import { sendTestMail } from '../../company/mail-health';

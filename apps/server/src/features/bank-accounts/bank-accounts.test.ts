@@ -24,7 +24,13 @@ test('nobody redirects a payment alone or unseen, and verify notices an edited r
 
   await admin.suppliers.update(supplier.id, { email: 'thief@example.test' });
   await admin.suppliers.update(supplier.id, { email: 'other-thief@example.test' });
-  await admin.delegations.create({ fromUserId: approver.id, toUserId: head.id, startsOn: day(), endsOn: day(), lendsAuthority: true });
+  await admin.delegations.create({
+    fromUserId: approver.id,
+    toUserId: head.id,
+    startsOn: day(),
+    endsOn: day(),
+    lendsAuthority: true,
+  });
   const key = clientFor(url, (await admin.integrations.createKey({ name: 'Ledger' })).key);
   const second = await admin.bankAccounts.enter(supplier.id, account(NEW));
   const tries = await Promise.all([admin, head, key].map((each) => outcome(each.bankAccounts.confirm(second))));
@@ -37,7 +43,9 @@ test('nobody redirects a payment alone or unseen, and verify notices an edited r
   expect(await mailsAfter(story, 1)).toEqual({ Aron: [line], Fay: [line] });
   await approver.bankAccounts.refuse(second, { comment: 'Birch knows nothing of it' });
   await mail.waitFor(finance.email, ({ text }) => text.includes('Birch knows nothing of it'));
-  expect((await admin.company.audit({ subject: 'bank_account', q: 'refused' })).items).toMatchObject([{ actor: { id: approver.id } }]);
+  expect((await admin.company.audit({ subject: 'bank_account', q: 'refused' })).items).toMatchObject([
+    { actor: { id: approver.id } },
+  ]);
   expect([await payable(), await findingsIn(services)]).toEqual([undefined, []]);
 
   const { db } = services;
@@ -78,16 +86,25 @@ test('an import confirms nothing and undoes no confirmation, and its accounts ar
   await admin.bankAccounts.confirm(await finance.bankAccounts.enter(supplier.id, { ...account(OLD), bic: 'COBADEFF' }));
   const file = `Vendor;VAT no;IBAN;SWIFT;Kontoinhaber\nBIRCH supplies;;de89 3704 0044 0532 0130 00;;\nCedar GmbH;DE123;${NEW};;`;
   const faulty = await importing(finance, 'bank-accounts', `${file}\nCedar;;${OLD};;\nElm;;${NEW};;\nCedar;;DE00;;`);
-  expect([faulty.saved, faulty.problems.map(({ row, field }) => `${row} ${field}`)]).toEqual([false, ['4 name', '5 name', '6 iban']]);
+  expect([faulty.saved, faulty.problems.map(({ row, field }) => `${row} ${field}`)]).toEqual([
+    false,
+    ['4 name', '5 name', '6 iban'],
+  ]);
   expect(await importing(finance, 'bank-accounts', file)).toMatchObject({ created: 1, updated: 0, unchanged: 1 });
   expect(await importing(admin, 'bank-accounts', file)).toMatchObject({ created: 0, updated: 0, unchanged: 2 });
   expect(await (await finance.fetch('GET', '/exports/bank-accounts.csv')).text()).not.toContain(NEW);
   await mail.waitFor(admin.email, ({ text }) => text.includes('Cedar: BE…7034'));
 
   expect(await importing(finance, 'bank-accounts', `Name,IBAN\nBirch Supplies,${OURS}`)).toMatchObject({ updated: 1 });
-  const { items: [birch], nextCursor: cursor } = await admin.bankAccounts.list({ mine: true, limit: 1 });
+  const {
+    items: [birch],
+    nextCursor: cursor,
+  } = await admin.bankAccounts.list({ mine: true, limit: 1 });
   const seen = [birch, ...(await admin.bankAccounts.list({ mine: true, cursor })).items];
-  expect(seen).toMatchObject([{ iban: OURS, bic: null }, { holder: 'Cedar', warnings: [] }]);
+  expect(seen).toMatchObject([
+    { iban: OURS, bic: null },
+    { holder: 'Cedar', warnings: [] },
+  ]);
   await finance.bankAccounts.enter(supplier.id, { iban: OURS, holder: 'Someone else' });
   expect(await admin.bankAccounts.confirmMany(ids(seen))).toMatchObject({
     confirmed: [seen[1].id],

@@ -54,7 +54,11 @@ export async function decideOne(
 }
 
 /** An id stands for exactly the IBAN, BIC and holder that were shown with it. Each is confirmed or refused on its own. */
-export async function confirmMany(administration: Administration, accountIds: string[], t: Translator): Promise<ConfirmedAccounts> {
+export async function confirmMany(
+  administration: Administration,
+  accountIds: string[],
+  t: Translator,
+): Promise<ConfirmedAccounts> {
   const answer: ConfirmedAccounts = { confirmed: [], refused: [] };
   if (accountIds.length === 0) return answer;
   const rows = await administration.services.db.query

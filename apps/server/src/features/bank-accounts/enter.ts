@@ -64,13 +64,18 @@ export const accountEditor: OpenListEditor<SupplierAccount, Entry> = (context) =
       });
       await saveAccounts(
         administration,
-        entered.flatMap(({ changes, supplier }) => changes.map((change) => ({ ...change, supplierName: supplier.name }))),
+        entered.flatMap(({ changes, supplier }) =>
+          changes.map((change) => ({ ...change, supplierName: supplier.name })),
+        ),
       );
 
       if (!addresses) {
         addresses = await formerAddresses(services.db, company.now);
         // These are read after the commit, when `news` has the rows of every batch.
-        administration.mails.push(staffMails({ ...context, actor }, 'waiting', news), supplierMails({ ...context, actor }, news));
+        administration.mails.push(
+          staffMails({ ...context, actor }, 'waiting', news),
+          supplierMails({ ...context, actor }, news),
+        );
       }
       for (const { supplier, account, changes } of entered) {
         const replaced = changes[0]?.before ?? undefined;

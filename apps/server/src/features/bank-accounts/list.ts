@@ -30,7 +30,9 @@ async function accountPage(db: Database, caller: Caller, query: BankAccountQuery
     matching = matching.where(waitsInOneOf(await groupsToConfirm(db, caller)));
   if (q) {
     const digits = /^[A-Z\d]+$/.exec(normalIban(q))?.[0];
-    matching = matching.where((eb) => eb.or([containsWords('search', q), ...(digits ? [eb('iban', 'like', `%${digits}%`)] : [])]));
+    matching = matching.where((eb) =>
+      eb.or([containsWords('search', q), ...(digits ? [eb('iban', 'like', `%${digits}%`)] : [])]),
+    );
   }
 
   const after = readCursor(query, Position);
@@ -42,7 +44,12 @@ async function accountPage(db: Database, caller: Caller, query: BankAccountQuery
     .orderBy('supplierId')
     .limit(limit + 1)
     .execute();
-  const page = toPage(rows, query, ({ sortKey, supplierId }) => [sortKey, supplierId], (row) => row);
+  const page = toPage(
+    rows,
+    query,
+    ({ sortKey, supplierId }) => [sortKey, supplierId],
+    (row) => row,
+  );
   const counting = matching.select(sql<number>`count(*)`.as('total'));
   return { ...page, ...(query.total && (await counting.executeTakeFirst())) };
 }

@@ -25,10 +25,16 @@ export interface AccountNews {
 type NewStatus = Exclude<AccountStatus, 'replaced'>;
 type MailContext = EditContext & { actor: Person };
 
-function describe(t: Translator, { supplier, account, replaced, formerAddresses = [] }: AccountNews, roleHolders: readonly Person[]) {
+function describe(
+  t: Translator,
+  { supplier, account, replaced, formerAddresses = [] }: AccountNews,
+  roleHolders: readonly Person[],
+) {
   const about = { supplier: supplier.name, iban: shortIban(account.iban), holder: account.holder };
   const sentences = [
-    replaced ? t('accountMail.replacing', { ...about, former: shortIban(replaced.iban) }) : t('accountMail.account', about),
+    replaced
+      ? t('accountMail.replacing', { ...about, former: shortIban(replaced.iban) })
+      : t('accountMail.account', about),
   ];
   if (account.comment) sentences.push(t('accountMail.reason', { reason: account.comment }));
   if (account.status !== 'waiting') return sentences.join(' ');

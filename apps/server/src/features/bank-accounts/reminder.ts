@@ -41,7 +41,10 @@ async function linesOf(db: Database, company: CompanySnapshot, group: WaitingGro
     requestId: null,
     path: stuck ? 'console/bank-accounts?status=waiting' : 'app/bank-accounts',
     label: verbatim(name),
-    notes: [msg('bankAccount.enteredBy', { names, day: dayIn(company.timeZone, enteredAt) }), ...(stuck ? [stuck] : [])],
+    notes: [
+      msg('bankAccount.enteredBy', { names, day: dayIn(company.timeZone, enteredAt) }),
+      ...(stuck ? [stuck] : []),
+    ],
   }));
 }
 

@@ -33,7 +33,12 @@ export function bankAccountRoutes(app: Http, services: Services): void {
     '/bank-accounts/confirm',
     { schema: { body: core.ConfirmAccountsInput, response: { 200: core.ConfirmedAccounts } } },
     ({ caller, body }) =>
-      administer(services, caller, (work) => confirmMany(work, body.accountIds, translatorFor(caller)), core.checkConfirmsAccounts),
+      administer(
+        services,
+        caller,
+        (work) => confirmMany(work, body.accountIds, translatorFor(caller)),
+        core.checkConfirmsAccounts,
+      ),
   );
 
   app.get(
@@ -49,8 +54,8 @@ export function bankAccountRoutes(app: Http, services: Services): void {
     '/suppliers/:id/bank-account',
     { schema: { ...onSupplier, body: core.SupplierAccountInput } },
     ({ caller, params, body }) =>
-      administer(services, caller, (work) => enterOne(work, params.id, body), core.checkEntersAccounts).then((account) =>
-        accountView(db, caller, account),
+      administer(services, caller, (work) => enterOne(work, params.id, body), core.checkEntersAccounts).then(
+        (account) => accountView(db, caller, account),
       ),
   );
 

@@ -29,7 +29,11 @@ export function accountRowResolver(context: EditContext) {
     if (!supplier) return invalid('name', msg('importRow.unknownSupplier', { text: row.name }));
     // The preview shows whose account it will be, whatever the file calls them.
     const { id, name, taxNumber } = supplier;
-    return { ok: true, values: { name, taxNumber, ...accountInRow(row, name, accounts.get(id)) }, ids: { supplierId: id } };
+    return {
+      ok: true,
+      values: { name, taxNumber, ...accountInRow(row, name, accounts.get(id)) },
+      ids: { supplierId: id },
+    };
   }
 
   return { load, resolve };

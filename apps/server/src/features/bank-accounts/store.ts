@@ -41,7 +41,10 @@ export interface NamedChange extends AccountChange {
   supplierName: string;
 }
 
-export async function saveAccounts({ services, audit }: Administration, changes: readonly NamedChange[]): Promise<void> {
+export async function saveAccounts(
+  { services, audit }: Administration,
+  changes: readonly NamedChange[],
+): Promise<void> {
   if (changes.length === 0) return;
   const rows = changes.map(({ after }) => ({
     ...after,

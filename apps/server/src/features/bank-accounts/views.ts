@@ -51,7 +51,9 @@ export async function accountViews(
     db,
     accounts.flatMap(({ status, iban }) => (status === 'waiting' ? iban : [])),
   );
-  const personIds = accounts.flatMap((each) => [each.enteredByIds, each.confirmedById ?? [], each.endedById ?? []].flat());
+  const personIds = accounts.flatMap((each) =>
+    [each.enteredByIds, each.confirmedById ?? [], each.endedById ?? []].flat(),
+  );
   const people = await loadPeople(db, [...new Set(personIds)]);
   const byWhom = (id: string | null, at: Instant | null) =>
     id === null || at === null ? null : { by: named(itemOf(people, id)), at: toTimestamp(at) };
@@ -60,7 +62,9 @@ export async function accountViews(
     const { id, supplierId, iban, bic, holder, status, comment } = account;
     const waits = status === 'waiting';
     const stuck = waits && whyNobodyConfirms(account, roleHolders);
-    const sharedWith = (holders.get(iban) ?? []).flatMap((other) => (other.supplierId === supplierId ? [] : other.name));
+    const sharedWith = (holders.get(iban) ?? []).flatMap((other) =>
+      other.supplierId === supplierId ? [] : other.name,
+    );
     return {
       id,
       supplier: named(itemOf(suppliers, supplierId)),
@@ -76,7 +80,9 @@ export async function accountViews(
       canConfirm: waits && mayConfirmAccount(person, account),
       waitsFor: waits ? confirmersOf(account, roleHolders).map(named) : [],
       stuck: stuck ? t(stuck) : null,
-      warnings: accountWarnings(account, { history: histories.get(supplierId) ?? [], sharedWith }).map((each) => t(each)),
+      warnings: accountWarnings(account, { history: histories.get(supplierId) ?? [], sharedWith }).map((each) =>
+        t(each),
+      ),
     };
   });
 }

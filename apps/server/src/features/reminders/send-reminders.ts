@@ -1,4 +1,12 @@
-import { DailyDigest, holds, isAway, isReminderTime, type Day, type Person, type ReminderSection } from '@countersign/core';
+import {
+  DailyDigest,
+  holds,
+  isAway,
+  isReminderTime,
+  type Day,
+  type Person,
+  type ReminderSection,
+} from '@countersign/core';
 import { loadPerson, toPerson } from '../../company/people';
 import { COMPANY_LOCK, companyName, currentSnapshot, type CompanySnapshot } from '../../company/snapshot';
 import type { Database } from '../../platform/database/database';

@@ -92,7 +92,8 @@ const rowOfRecord = (kind: ListKind, record: object) => valuesOf(TO_ROW[kind]?.(
 const inputOfRow = (kind: ListKind, values: RowValues) => (kind === 'suppliers' ? rowToSupplierInput(values) : values);
 
 /** An account's row names its supplier, which is no part of the record and cannot be changed by it. */
-const identity = (kind: ListKind, { name, taxNumber }: RowValues) => (kind === 'bank-accounts' ? { name, taxNumber } : {});
+const identity = (kind: ListKind, { name, taxNumber }: RowValues) =>
+  kind === 'bank-accounts' ? { name, taxNumber } : {};
 
 const pick = (values: RowValues, names: string[]) => Object.fromEntries(names.map((name) => [name, values[name]]));
 

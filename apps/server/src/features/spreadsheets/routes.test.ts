@@ -27,7 +27,14 @@ test('lists are for administrators, and lines for requesters', async () => {
       expect(
         replies.map(({ status }) => status),
         call[1],
-      ).toEqual([...(kind === 'lines' ? [403, 200] : [200, 403]), 403, 403, 403, kind === 'bank-accounts' ? 200 : 403, 401]);
+      ).toEqual([
+        ...(kind === 'lines' ? [403, 200] : [200, 403]),
+        403,
+        403,
+        403,
+        kind === 'bank-accounts' ? 200 : 403,
+        401,
+      ]);
     }
   }
 });
@@ -52,10 +59,20 @@ test('an export keeps text as text, and imports again unchanged', async () => {
   const rule = { name: 'IT', reviewerIds: [buyer.id, admin.id] };
   for (const terms of [{}, { above: '1000' }, { categoryId, costCentre: '0070' }])
     await admin.reviewRules.create({ ...rule, ...terms });
-  await admin.bankAccounts.confirm(await finance.bankAccounts.enter(supplier.id, { iban: 'BE68539007547034', holder: '=Birch' }));
+  await admin.bankAccounts.confirm(
+    await finance.bankAccounts.enter(supplier.id, { iban: 'BE68539007547034', holder: '=Birch' }),
+  );
   await admin.exchangeRates.set('CZK', { rate: '24.378' });
 
-  const sizes = { users: 8, suppliers: 8, 'cost-centres': 2, 'exchange-rates': 1, categories: 1, 'review-rules': 3, 'bank-accounts': 1 };
+  const sizes = {
+    users: 8,
+    suppliers: 8,
+    'cost-centres': 2,
+    'exchange-rates': 1,
+    categories: 1,
+    'review-rules': 3,
+    'bank-accounts': 1,
+  };
   for (const kind of LIST_KINDS) {
     for (const format of SHEET_FORMATS) {
       const result = await importing(admin, kind, await download(admin, `/exports/${kind}.${format}`));

@@ -40,16 +40,21 @@ export async function saveSheet({ db, reactions }: JobContext, job: SaveJob) {
     mailer: { send: (mail) => mails.push(mail) },
   };
   try {
-    const saved = await administer(services, actor && { person: actor, language }, async (administration) => {
-      const { editor, results, batches } = checkRows(administration, job);
-      const stopped = () => results.rejected.length > 0 && !skipProblems;
-      for await (const edits of batches) {
-        if (edits.length > 0 && !stopped()) await editor.save(administration, edits);
-        onBatch?.();
-      }
-      if (stopped()) throw new NothingSaved(results);
-      return results;
-    }, (person) => checkImporter(person, job.kind));
+    const saved = await administer(
+      services,
+      actor && { person: actor, language },
+      async (administration) => {
+        const { editor, results, batches } = checkRows(administration, job);
+        const stopped = () => results.rejected.length > 0 && !skipProblems;
+        for await (const edits of batches) {
+          if (edits.length > 0 && !stopped()) await editor.save(administration, edits);
+          onBatch?.();
+        }
+        if (stopped()) throw new NothingSaved(results);
+        return results;
+      },
+      (person) => checkImporter(person, job.kind),
+    );
     return { saved: true, results: packed(saved), mails: pack(mails) };
   } catch (failure) {
     if (failure instanceof NothingSaved) return { saved: false, results: packed(failure.results), mails: pack(mails) };

@@ -30,7 +30,16 @@ const COMPARED = {
     'active',
     'paymentHold',
   ],
-  bank_account: ['supplierId', 'iban', 'bic', 'accountHolder', 'accountStatus', 'enteredByIds', 'enteredByAdministrator', 'confirmedById'],
+  bank_account: [
+    'supplierId',
+    'iban',
+    'bic',
+    'accountHolder',
+    'accountStatus',
+    'enteredByIds',
+    'enteredByAdministrator',
+    'confirmedById',
+  ],
   company: ['taxNumber', 'iban', 'bic', 'accountHolder', 'currency', 'invoiceTolerancePercent', 'secondApprovalAbove'],
   exchange_rate: ['rate'],
   delegation: ['startsOn', 'endsOn', 'lendsAuthority'],
@@ -71,7 +80,10 @@ async function* storedReviewPolicy(db: Database): StoredRecords {
 
 async function* storedAccounts(db: Database): StoredRecords {
   for await (const rows of inBatches<Row<'supplierAccounts'>>(db, 'supplierAccounts', ['id'])) {
-    const suppliers = await loadSuppliers(db, rows.map(({ supplierId }) => supplierId));
+    const suppliers = await loadSuppliers(
+      db,
+      rows.map(({ supplierId }) => supplierId),
+    );
     for (const row of rows) {
       const name = suppliers.find(({ id }) => id === row.supplierId)?.name ?? row.supplierId;
       yield ['bank_account', row.id, `${name} (${shortIban(row.iban)})`, auditedAccount(toSupplierAccount(row))];

@@ -4,7 +4,10 @@ export const bankAccounts = {
   searchHint: 'Supplier or IBAN',
   mine: 'For me to confirm',
   exportConfirmed: 'Export confirmed',
-  empty: { title: 'No bank accounts yet', hint: 'Import them from a spreadsheet, or enter one on its supplier’s page.' },
+  empty: {
+    title: 'No bank accounts yet',
+    hint: 'Import them from a spreadsheet, or enter one on its supplier’s page.',
+  },
   nothingWaits: { title: 'Nothing to confirm', hint: 'A new or changed account will be listed here.' },
   ownHint: 'The account that the company pays from. Enter it to pay suppliers by bank file.',
 
@@ -36,7 +39,8 @@ export const bankAccounts = {
     holderHint: 'The name as the bank has it. The bank compares the two.',
     bicHint: 'Optional. Banks need it outside the European Economic Area.',
     fromInvoice: 'This account comes from the invoice, and invoices can be forged.',
-    replaces: 'This replaces {{iban}} at once. The supplier is then left out of bank files until the new account is confirmed.',
+    replaces:
+      'This replaces {{iban}} at once. The supplier is then left out of bank files until the new account is confirmed.',
     next: 'Another administrator, a finance user or a final approver must confirm it. Finance and the supplier are told by mail.',
     nextForFinance: 'An administrator must confirm it. Finance and the supplier are told by mail.',
     submit: 'Save account',
@@ -54,7 +58,8 @@ export const bankAccounts = {
     many_other: 'Confirm {{count, number}} accounts',
     questionForMany_one: 'Confirm {{count, number}} bank account?',
     questionForMany_other: 'Confirm {{count, number}} bank accounts?',
-    checkMany: 'Compare them with a source that you trust, such as your bank’s list of payees. The imported file is no proof.',
+    checkMany:
+      'Compare them with a source that you trust, such as your bank’s list of payees. The imported file is no proof.',
     done_one: '{{count, number}} bank account confirmed',
     done_other: '{{count, number}} bank accounts confirmed',
     leftOut_one: '{{count, number}} account was left out. {{reason}}',

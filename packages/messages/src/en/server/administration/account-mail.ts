@@ -31,7 +31,8 @@ export const accountMail = {
     heading: 'Your bank account at {{company}}',
     entered: '{{company}} has entered the account {{iban}}, held by {{holder}}, for its payments to {{supplier}}.',
     ifRight: 'If this is your account, you need do nothing.',
-    ifWrong: 'If it is not, call your usual contact at {{company}} at once. Someone may be trying to redirect your payments.',
+    ifWrong:
+      'If it is not, call your usual contact at {{company}} at once. Someone may be trying to redirect your payments.',
     footnote: 'This mail shows only the country and the last four characters of the IBAN.',
   },
 } as const;
