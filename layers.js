@@ -27,6 +27,7 @@ export const LAYERS = {
       'bank-accounts',
       'setup',
       'people',
+      'coding',
       'suppliers',
       'reviews',
       'categories',
@@ -64,6 +65,7 @@ export const LAYERS = {
 
   'apps/console/src': ['*', 'shell', 'features', 'company', 'forms', 'ui', 'services', 'theme'],
   'apps/console/src/features': [
+    ['coding', 'ledger'],
     ['overview', 'settings', 'setup', 'import', 'deputies', 'suppliers', 'incoming-invoices', 'invoices', 'reports'],
     [
       'bank-accounts',

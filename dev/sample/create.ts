@@ -13,6 +13,7 @@ import { actAs } from '../act-as';
 import { resetUnreadCounts } from '../reset-unread-counts';
 import { changeOneAccount, enterBankAccounts } from './bank-accounts';
 import { seededChance } from './chance';
+import { enterCodingLists } from './coding';
 import { CATEGORIES, COMPANY, COST_CENTRES, NEARLY_SPENT, PLANNED_AHEAD, POLICY, SUPPLIERS } from './company';
 import { addIncomingInvoices } from './incoming-invoices';
 import { letOneEnd } from './contracts';
@@ -96,6 +97,7 @@ export async function createSampleCompany(installation: Services): Promise<void>
   };
   await enterCostCentresAndRules(world);
   await enterBankAccounts(world);
+  await enterCodingLists(world);
   await playYear(world, people, clock, end);
 
   clock.now = end;

@@ -8,6 +8,7 @@ import { openTestInstallation } from '../support/installation';
 import { clientFor } from '../support/signing-in';
 import { fakeNetwork } from '../support/webhook-receiver';
 import { ACCOUNT_FORMS } from './account-forms';
+import { CODING_FORMS } from './coding-forms';
 import { INCOMING_FORMS } from './incoming-forms';
 
 /** The numbers of the rounds that left "Trial 2" or "trial-2" anywhere in the data. */
@@ -48,6 +49,7 @@ const answeringProposal = (company) => ({
  *   gives the rounds that the server holds, where the records do not name them.
  * - `conflict(round)`: what someone else does first, after which the page says `told`. With `merged`, saving again
  *   must keep both people's changes.
+ * - `takesAnyText`: its only field refuses nothing, and may be emptied.
  * - `keepsFirst`: what the page says where a try that was saved cannot be corrected. `once` means that the form
  *   is gone as soon as it is saved.
  */
@@ -272,6 +274,7 @@ export const FORMS = {
   },
   ...ACCOUNT_FORMS,
   ...INCOMING_FORMS,
+  ...CODING_FORMS,
   ImportPage: ({ admin, other }) => ({
     path: '/import?kind=cost-centres',
     typed: (round) => ({ 'Choose a file': { csv: `Code,Name\nT${round},Trial ${round}` } }),

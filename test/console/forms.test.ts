@@ -96,7 +96,8 @@ for (const [name, describe] of Object.entries(FORMS)) {
     const fields = await fieldsIn(scope).elementHandles();
     const shown = () => Promise.all(fields.map((field) => field.inputValue()));
     // Among several fields one always refuses the junk. A lone name takes anything but nothing.
-    for (const kind of fields.length > 1 || form.shown ? JUNK_TEXTS.keys() : [JUNK_TEXTS.length - 1]) {
+    const refused = fields.length > 1 || form.shown ? JUNK_TEXTS.keys() : [JUNK_TEXTS.length - 1];
+    for (const kind of form.takesAnyText ? [] : refused) {
       for (const field of fields) await field.fill(junkFor(await field.getAttribute('type'))[kind] ?? '');
       await page.locator(':focus').blur();
       const typed = await shown();

@@ -126,6 +126,8 @@ export function createApi(connection: Connection) {
       voidInvoice: voidAction('/invoices'),
       holdInvoice: itemAction('/invoices', 'hold'),
       releaseInvoice: itemAction('/invoices', 'release'),
+      correctCoding: (target: WriteTarget, invoiceId: string, body: z.input<typeof core.CodingCorrection>) =>
+        write('PUT', target, `${pathTo('/invoices', invoiceId)}/coding`, body),
       recordPayment: action<typeof core.PaymentInput>('/payments'),
       voidPayment: voidAction('/payments'),
       acceptOverrun: action<typeof core.AcceptanceInput>('/accept-overrun'),
@@ -218,6 +220,8 @@ export function createApi(connection: Connection) {
       ),
       leadTime: (id: string) => call<core.LastLeadTime>('GET', `${pathTo('/suppliers', id)}/lead-time`),
       scores: (id: string) => call<core.SupplierScores>('GET', `${pathTo('/suppliers', id)}/scores`),
+      setCreditorNumber: (id: string, data: core.CreditorNumberInput) =>
+        call<core.Supplier>('PUT', `${pathTo('/suppliers', id)}/creditor-number`, { data }),
       getHold: (id: string) => call<core.SupplierHold>('GET', `${pathTo('/suppliers', id)}/hold`),
       hold: (id: string, data: z.input<typeof core.CommentInput>) =>
         call<core.SupplierHold>('POST', `${pathTo('/suppliers', id)}/hold`, { data }),
@@ -239,6 +243,16 @@ export function createApi(connection: Connection) {
     categories: resourceCalls<core.Category, core.CategoryQuery, typeof core.CategoryInput, typeof core.CategoryChange>(
       '/categories',
     ),
+    ledgerAccounts: resourceCalls<
+      core.LedgerAccount,
+      core.CodingListQuery,
+      typeof core.LedgerAccountInput,
+      typeof core.LedgerAccountChange
+    >('/ledger-accounts'),
+    taxCodes: resourceCalls<core.TaxCode, core.CodingListQuery, typeof core.TaxCodeInput, typeof core.TaxCodeChange>(
+      '/tax-codes',
+    ),
+    codingChoices: () => call<core.CodingChoices>('GET', '/coding-choices'),
     reviewRules: {
       ...resourceCalls<
         core.ReviewRuleView,

@@ -315,6 +315,28 @@ export const REQUEST_FORMS = {
     shows: ['BS-1', '€600.00'],
   }),
 
+  CodingSheet: ({ finance, invoiced }) => ({
+    by: finance,
+    async prepare() {
+      const { items } = await finance.ledgerAccounts.list();
+      if (items.length === 0) await finance.ledgerAccounts.create({ code: '0650', name: 'Tools' });
+      return invoiced();
+    },
+    screen: '/finance',
+    open: [/^Correct the coding/, 'Add a row'],
+    async choose(app) {
+      await app.field('Amount with tax').first().fill('600');
+      await app.field('Amount with tax').last().fill('400');
+    },
+    submit: 'Save coding',
+    stored: {
+      finance: {
+        invoices: expect.arrayContaining([expect.objectContaining({ coding: [expect.anything(), expect.anything()] })]),
+      },
+    },
+    shows: ['€600.00', '€400.00'],
+  }),
+
   HoldSheet: ({ finance, invoiced }) => ({
     ...COMMENT,
     by: finance,

@@ -247,6 +247,13 @@ const releaseInvoice = ({ item }) => ({
   apply: () => (item.heldOn = undefined),
 });
 
+/** Each correction splits the invoice in a way that it has not been split before. */
+function correctCoding({ company, request, item }) {
+  const moved = Math.sign(item.minor) * (company.codings = (company.codings ?? 0) + 1);
+  const coding = [item.minor + moved, -moved].map((minor) => ({ amount: written(minor, currencyOf(request)) }));
+  return { valid: true, call: ['correctCoding', item.id, { coding }], apply: () => undefined };
+}
+
 const accepting = (kind) =>
   explained(
     'acceptOverrun',
@@ -292,6 +299,7 @@ export const FINANCE_MOVES = [
   { name: 'void_invoice', weight: 4, on: 'invoices', attempt: voidInvoice },
   { name: 'hold_invoice', weight: 8, on: 'invoices', attempt: holdInvoice },
   { name: 'release_invoice', weight: 15, on: 'invoices', attempt: releaseInvoice },
+  { name: 'correct_coding', weight: 2, on: 'invoices', attempt: correctCoding },
   ...Object.entries(ACCEPTS).map(([name, kind]) => ({ name, weight: 30, attempt: accepting(kind) })),
   { name: 'ask_approver', weight: 20, attempt: ask },
   { name: 'withdraw_ask', weight: 8, attempt: withdrawAsk },

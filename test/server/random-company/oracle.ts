@@ -280,6 +280,7 @@ export const MAY = {
     openOn(scene.request, scene.item) > 0 &&
     (!isOnHold(scene.item) || isDueForCheck(scene.company, scene.item)),
   release_invoice: (scene) => books(scene) && openOn(scene.request, scene.item) > 0 && isOnHold(scene.item),
+  correct_coding: (scene) => books(scene) && !scene.item.voided && !scene.item.takenBy,
   accept_overrun: accepts('overrun'),
   release_early: accepts('early'),
   accept_loss: accepts('loss'),

@@ -64,9 +64,10 @@ export const REVIEW_EVENTS = [
 export async function setUpReviews(company, dice) {
   const { admin } = company;
   await admin.costCentres.create({ code: 'LAB', name: 'Lab' });
+  const { id: ledgerAccountId } = await admin.ledgerAccounts.create({ code: '6820', name: 'Books' });
   company.categories = [
     await admin.categories.create({ name: 'Software' }),
-    await admin.categories.create({ name: 'Books' }),
+    await admin.categories.create({ name: 'Books', ledgerAccountId }),
   ];
   for (const happen of [changeOwner, saveRule, saveRule]) company.history.push(await happen(company, dice));
 }

@@ -18,6 +18,10 @@ export const ACCESS = `
   403 403 403 403 403 403 ok   POST /imports/{users,suppliers,cost-centres,exchange-rates,categories,review-rules}
   403 403 403 403 403 403 ok   POST /imports/{users,suppliers,cost-centres,exchange-rates,categories,review-rules}/problems.{csv,xlsx}
   403 403 403 403 403 403 ok   GET /imports/{users,suppliers,cost-centres,exchange-rates,categories,review-rules}/template.{csv,xlsx}
+  403 403 403 403 403 ok  ok   GET /exports/{ledger-accounts,tax-codes,creditor-numbers}.{csv,xlsx}
+  403 403 403 403 403 ok  ok   POST /imports/{ledger-accounts,tax-codes,creditor-numbers}
+  403 403 403 403 403 ok  ok   POST /imports/{ledger-accounts,tax-codes,creditor-numbers}/problems.{csv,xlsx}
+  403 403 403 403 403 ok  ok   GET /imports/{ledger-accounts,tax-codes,creditor-numbers}/template.{csv,xlsx}
   ok  403 403 403 403 403 403  POST /imports/lines
   ok  403 403 403 403 403 403  POST /imports/lines/problems.{csv,xlsx}
   ok  403 403 403 403 403 403  GET /imports/lines/template.{csv,xlsx}
@@ -31,6 +35,9 @@ const SHEETS = {
   categories: 'name\nBooks',
   'review-rules': 'name,reviewers,above\nFinance,Fay Finance,900000',
   'bank-accounts': 'name,iban\nBirch Supplies,DE89370400440532013000',
+  'ledger-accounts': 'code,name\n6815,Office supplies',
+  'tax-codes': 'code,name,rate\nV19,Input tax,19',
+  'creditor-numbers': 'name,creditorNumber\nBirch Supplies,70001',
   lines: 'description,quantity,unit,estUnitPrice\nVice,1,pcs,250',
 };
 

@@ -1,9 +1,10 @@
-import type { ListKind } from '@countersign/core';
+import { isCodingKind, mayRead, type ListKind } from '@countersign/core';
 import { Anchor, Button, Checkbox } from '@mantine/core';
 import { mdiMagnify, mdiPlus, mdiTrayArrowUp } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { Link } from 'react-router';
+import { useMe } from '../services/session';
 import { ExportButton } from '../ui/ExportButton';
 import { Icon } from '../ui/Icon';
 import { FilterChip } from '../ui/filters';
@@ -14,15 +15,22 @@ import type { ParamChanges } from '../ui/useUrlParams';
 
 // What the lists of people, suppliers, cost centres and rates have in common.
 
-const LIST_PATHS: Partial<Record<ListKind, string>> = { 'review-rules': '/reviews', categories: '/reviews/categories' };
+const LIST_PATHS: Partial<Record<ListKind, string>> = {
+  'review-rules': '/reviews',
+  categories: '/reviews/categories',
+  'ledger-accounts': '/ledger',
+  'tax-codes': '/ledger/tax-codes',
+  'creditor-numbers': '/ledger/creditor-numbers',
+};
 
 export const listPath = (kind: ListKind) => LIST_PATHS[kind] ?? `/${kind}`;
 
 interface ActionProps {
   kind: ListKind;
   filters: object;
-  addLabel: string;
-  onAdd: () => void;
+  /** Left out for a list that nothing is added to. */
+  addLabel?: string;
+  onAdd?: () => void;
 }
 
 export function ListActions({ kind, filters, addLabel, onAdd }: ActionProps) {
@@ -32,15 +40,17 @@ export function ListActions({ kind, filters, addLabel, onAdd }: ActionProps) {
       <UnlessReadOnly>
         <Button
           component={Link}
-          to={`/import?kind=${kind}`}
+          to={`${isCodingKind(kind) ? '/ledger' : ''}/import?kind=${kind}`}
           variant="outline"
           leftSection={<Icon path={mdiTrayArrowUp} />}
         >
           {t('companyList.import')}
         </Button>
-        <Button leftSection={<Icon path={mdiPlus} />} onClick={onAdd}>
-          {addLabel}
-        </Button>
+        {onAdd && (
+          <Button leftSection={<Icon path={mdiPlus} />} onClick={onAdd}>
+            {addLabel}
+          </Button>
+        )}
       </UnlessReadOnly>
     </>
   );
@@ -90,6 +100,7 @@ export function ActiveField<Values extends FieldValues, Input>({
 }
 
 export function HistoryLink({ subjectId }: { subjectId: string }) {
+  if (!mayRead(useMe(), ['admin'])) return null;
   return (
     <Anchor
       component={Link}

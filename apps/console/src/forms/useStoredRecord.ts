@@ -13,7 +13,11 @@ export interface StoredChange extends ChangeInWords {
 }
 
 /** The audit log has other names for these. It keeps a person's name in place of their id. */
-const LOGGED_AS: Record<string, string> = { escalateToId: 'escalateTo', holder: 'accountHolder' };
+const LOGGED_AS: Record<string, string> = {
+  escalateToId: 'escalateTo',
+  holder: 'accountHolder',
+  ledgerAccountId: 'ledgerAccount',
+};
 
 type Fields = Record<string, unknown>;
 

@@ -1,5 +1,6 @@
 import {
   BANK_ACCOUNT_ROLES,
+  CODING_ROLES,
   CONFIRMING_ROLES,
   INCOMING_INVOICE_ROLES,
   mayRead,
@@ -12,10 +13,13 @@ import * as icons from '@mdi/js';
 import type { ComponentType } from 'react';
 import { AuditPage } from '../features/audit-log/AuditPage';
 import { BankAccountsPage } from '../features/bank-accounts/BankAccountsPage';
+import { CreditorNumbersPage } from '../features/coding/CreditorNumbersPage';
+import { LedgerAccountsPage } from '../features/coding/LedgerAccountsPage';
+import { TaxCodesPage } from '../features/coding/TaxCodesPage';
 import { CostCentresPage } from '../features/cost-centres/CostCentresPage';
 import { DeputiesPage } from '../features/deputies/DeputiesPage';
 import { RatesPage } from '../features/exchange-rates/RatesPage';
-import { ImportAccountsPage, ImportPage } from '../features/import/ImportPage';
+import { CodingImportPage, ImportAccountsPage, ImportPage } from '../features/import/ImportPage';
 import { IncomingInvoicesPage } from '../features/incoming-invoices/IncomingInvoicesPage';
 import { InvoiceReviewPage } from '../features/incoming-invoices/InvoiceReviewPage';
 import { IntegrationsPage } from '../features/integrations/IntegrationsPage';
@@ -82,6 +86,12 @@ export const PAGES: ConsolePage[] = [
       needsRenewals: true,
     },
     { path: '/reports', component: ReportsPage, entry: [msg('sideBar.reports'), icons.mdiChartBoxOutline] },
+  ]),
+  ...openTo(CODING_ROLES, [
+    { path: '/ledger', component: LedgerAccountsPage, entry: [msg('sideBar.ledger'), icons.mdiBookOpenOutline] },
+    { path: '/ledger/tax-codes', component: TaxCodesPage },
+    { path: '/ledger/creditor-numbers', component: CreditorNumbersPage },
+    { path: '/ledger/import', component: CodingImportPage, onlyChanges: true },
   ]),
   ...openTo(
     ['admin'],

@@ -57,6 +57,7 @@ const ENTRY_ICONS: Partial<Record<TimelineKind, TonedIcon>> = {
   return_voided: { icon: 'cancel', tone: 'grey' },
   delivery_voided: { icon: 'cancel', tone: 'grey' },
   invoice_voided: { icon: 'cancel', tone: 'grey' },
+  coding_corrected: { icon: 'label-outline', tone: 'grey' },
   invoice_held: { icon: 'pause-circle-outline', tone: 'amber' },
   sent_to_bank: { icon: 'bank-outline', tone: 'blue' },
   transfer_cancelled: { icon: 'cancel', tone: 'grey' },

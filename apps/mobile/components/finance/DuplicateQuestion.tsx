@@ -13,6 +13,7 @@ export interface InvoiceValues {
   recoverableTax: string;
   issuedOn: Day;
   backdated: boolean;
+  ledgerAccountId: string;
   dueDate: Day;
   creditsInvoiceId: string;
   differentInvoice: boolean;

@@ -10,6 +10,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { RefreshButton } from '@/components/ui/Header';
 import { Body } from '@/components/ui/Screen';
 import { Balance } from './Balance';
+import { CodingSheet } from './CodingSheet';
 import { Disputes, HoldSheet, type HoldChange } from './Disputes';
 import { InvoiceSheet } from './InvoiceSheet';
 import { Invoices, Payments } from './InvoicesAndPayments';
@@ -21,6 +22,7 @@ export function FinanceScreen({ route: { params }, navigation }: ScreenProps<'Fi
   const { t } = useTranslation();
   const { start, actionSheet } = useStartAction(params.id);
   const [holdChange, setHoldChange] = useState<HoldChange>();
+  const [recodedId, setRecodedId] = useState<string>();
   const closeEntry = () => navigation.replaceParams({ id: params.id });
 
   return (
@@ -31,6 +33,7 @@ export function FinanceScreen({ route: { params }, navigation }: ScreenProps<'Fi
           return <EmptyState icon="cash-multiple" title={t('detail.notStarted')} text={t('finance.notYet')} />;
         const financeProps = { request, finance };
         const toSign = finance.excesses.find(({ waitsForApprover }) => waitsForApprover);
+        const recoded = finance.invoices.find(({ id }) => id === recodedId);
         return (
           <>
             <Body>
@@ -39,13 +42,18 @@ export function FinanceScreen({ route: { params }, navigation }: ScreenProps<'Fi
               <PaymentHolds {...financeProps} onStart={start} />
               {toSign && <Signatures request={toSign} />}
               <ThreeWayMatch {...financeProps} />
-              <Invoices {...financeProps} onHold={(invoiceId) => setHoldChange({ verb: 'hold', invoiceId })} />
+              <Invoices
+                {...financeProps}
+                onHold={(invoiceId) => setHoldChange({ verb: 'hold', invoiceId })}
+                onCorrectCoding={setRecodedId}
+              />
               <Payments {...financeProps} />
             </Body>
             <RequestActionBar request={request} actions={financeBarActions(request)} onStart={start} />
             {params.record === 'invoice' && <InvoiceSheet {...financeProps} onClose={closeEntry} />}
             {params.record === 'payment' && <PaymentSheet {...financeProps} onClose={closeEntry} />}
             {holdChange && <HoldSheet {...financeProps} {...holdChange} onClose={() => setHoldChange(undefined)} />}
+            {recoded && <CodingSheet {...financeProps} invoice={recoded} onClose={() => setRecodedId(undefined)} />}
             {actionSheet(request)}
           </>
         );

@@ -13,9 +13,11 @@ import { TextField } from '@/components/form/TextField';
 import { useSubmission, useValidatedForm } from '@/components/form/validated-form';
 import { Segmented } from '@/components/ui/Choices';
 import { dotted, fromTyped, showAmount, showDay } from '@/i18n/format';
+import { useCodingChoices } from '@/queries/coding';
 import { useRecordInvoice } from '@/queries/invoice-files';
 import { findExcess, notVoided, selectedOfferOf } from '@/queries/request-selectors';
 import { useRequestWrite } from '@/queries/requests';
+import { CodedPicker } from './CodedPicker';
 import { DueDateField, suggestedDueDate } from './DueDateField';
 import { DuplicateQuestion, type Duplicate, type InvoiceValues } from './DuplicateQuestion';
 import { useFillFromFile, useInvoiceFile } from './invoice-file';
@@ -33,6 +35,7 @@ export function InvoiceSheet({ request, finance, onClose }: FinanceProps & { onC
   const { uploads, reading, file } = invoiceFile;
   const stated = reading.data?.values ?? {};
   const send = useRequestWrite(request, useRecordInvoice(file));
+  const accounts = useCodingChoices().data?.ledgerAccounts ?? [];
   const [duplicate, setDuplicate] = useState<Duplicate>();
   const creditable = notVoided(finance.invoices)
     .filter(({ invoiceAmount, credited }) => Number(invoiceAmount) > Number(credited))
@@ -64,6 +67,7 @@ export function InvoiceSheet({ request, finance, onClose }: FinanceProps & { onC
       directDebit: false,
       discountPercent: '',
       discountUntil: '',
+      ledgerAccountId: '',
     },
     read(values) {
       const credit = values.kind === 'credit';
@@ -84,6 +88,7 @@ export function InvoiceSheet({ request, finance, onClose }: FinanceProps & { onC
         discountPercent,
         discountUntil: discountPercent && values.discountUntil,
         creditsInvoiceId: credit ? values.creditsInvoiceId : null,
+        ledgerAccountId: values.ledgerAccountId || null,
         differentInvoice: asked && values.differentInvoice,
         sharedInvoice,
         sharedTotal: sharedInvoice ? fromTyped(values.sharedTotal) : null,
@@ -168,6 +173,16 @@ export function InvoiceSheet({ request, finance, onClose }: FinanceProps & { onC
       <ConfirmEarlyDate form={form} name="backdated" of="issuedOn" days={days} />
       <TaxField form={form} name="recoverableTax" currency={currency} />
       {isToPay && <DiscountFields form={form} />}
+      {accounts.some(({ active }) => active) && (
+        <CodedPicker
+          form={form}
+          name="ledgerAccountId"
+          label={t('coding.account')}
+          prompt={t('invoice.coding.chooseAccount')}
+          list={accounts}
+          none={t('invoice.coding.automatic')}
+        />
+      )}
     </FormSheet>
   );
 }

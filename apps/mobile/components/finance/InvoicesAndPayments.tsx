@@ -17,6 +17,7 @@ import { useLayout } from '@/context/layout';
 import { useOnline } from '@/context/online';
 import { dotted, showAmount, showDay, showMoney, toTyped } from '@/i18n/format';
 import { notVoided } from '@/queries/request-selectors';
+import { CodingRows } from './CodingRows';
 import { showSaving } from './finance-labels';
 
 /** A request that has passed final approval, with its finance record. */
@@ -30,6 +31,7 @@ const titleWithCount = (title: string, entries: unknown[]) =>
 
 interface InvoicesProps extends FinanceProps {
   onHold: (invoiceId: string) => void;
+  onCorrectCoding: (invoiceId: string) => void;
 }
 
 export function Invoices(financeProps: InvoicesProps) {
@@ -52,7 +54,7 @@ const numbersOf = ({ invoices }: FinanceView, ids: (string | null)[]) =>
     .map(({ invoiceNumber }) => invoiceNumber)
     .join(', ');
 
-function InvoiceCard({ request, finance, invoice, onHold }: InvoicesProps & { invoice: InvoiceView }) {
+function InvoiceCard({ request, finance, invoice, onHold, onCorrectCoding }: InvoicesProps & { invoice: InvoiceView }) {
   const { t } = useTranslation();
   const online = useOnline();
   const saving = showSaving(invoice, finance, useToday());
@@ -76,6 +78,7 @@ function InvoiceCard({ request, finance, invoice, onHold }: InvoicesProps & { in
       {credited !== '' && <LabelledValue label={t('invoice.credits')} value={credited} />}
       <LabelledValue label={t(`invoice.kinds.${kind}.date`)} value={showDay(issuedOn)} />
       <DiscountRows finance={finance} invoice={invoice} />
+      <CodingRows invoice={invoice} currency={currency} onCorrect={() => onCorrectCoding(invoice.id)} />
       <FilesOf request={request} itemId={invoice.id} />
       <SpaceBetween>
         <Badges className="py-1.5">

@@ -7,6 +7,7 @@ import { auditRoutes } from '../features/audit-log/routes';
 import { bankAccountRoutes } from '../features/bank-accounts/routes';
 import { bankFileRoutes } from '../features/bank-files/routes';
 import { categoryRoutes } from '../features/categories/routes';
+import { codingRoutes } from '../features/coding/routes';
 import { batchApprovalRoutes } from '../features/batch-approval/routes';
 import { costCentreRoutes } from '../features/cost-centres/routes';
 import { dossierRoute } from '../features/dossier/routes';
@@ -68,6 +69,7 @@ const SIGNED_IN_ROUTES = [
   exchangeRateRoutes,
   costCentreRoutes,
   categoryRoutes,
+  codingRoutes,
   reviewRuleRoutes,
   supplierRoutes,
   supplierProposalRoutes,

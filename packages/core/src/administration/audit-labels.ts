@@ -1,5 +1,6 @@
 import { LANGUAGE_NAMES, msg, type Message, type Translate } from '@countersign/messages';
 import { ACCOUNT_STATUSES } from '../model/bank-account';
+import { isCurrency } from '../money/currency';
 import { formatAmount, formatNumber } from '../money/format';
 import { ROLES } from '../people/person';
 import { AUDIT_SUBJECTS, type AuditEntry } from './audit-schemas';
@@ -21,6 +22,7 @@ const AUTOMATIC_FIELDS = ['authSubject', 'avgScore', 'evaluationCount'];
 /** These are logged for `verify`, each beside a field that says the same in words. */
 const ID_FIELDS = [
   'categoryId',
+  'ledgerAccountId',
   'ownerId',
   'reviewerIds',
   'supplierId',
@@ -46,6 +48,7 @@ const LABELLED_FIELDS = [
   'companyAccount',
   'costCentre',
   'country',
+  'creditorNumber',
   'currency',
   'department',
   'deputy',
@@ -56,6 +59,7 @@ const LABELLED_FIELDS = [
   'iban',
   'invoiceTolerancePercent',
   'language',
+  'ledgerAccount',
   'lendsAuthority',
   'logoId',
   'name',
@@ -72,6 +76,7 @@ const LABELLED_FIELDS = [
   'receiver',
   'releaseComment',
   'restoredBackup',
+  'reverseCharge',
   'reviewers',
   'roles',
   'seals',
@@ -80,6 +85,7 @@ const LABELLED_FIELDS = [
   'skippedNumbers',
   'startsOn',
   'street',
+  'taxAccount',
   'taxNumber',
   'timeZone',
   'town',
@@ -159,6 +165,8 @@ function inWords(field: string, values: Values, subjectId: string, { t, locale, 
         locale,
       );
     case 'rate':
+      // A tax code has a rate too.
+      if (!isCurrency(subjectId)) return t(msg('auditEntry.value.percent', { percent: formatNumber(text, locale) }));
       return `1 ${currency} = ${formatsFor(locale).rate.format(Number(text))} ${subjectId}`;
     case 'startsOn':
     case 'endsOn':

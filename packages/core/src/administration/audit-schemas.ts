@@ -11,6 +11,8 @@ export const AUDIT_SUBJECTS = [
   'cost_centre',
   'category',
   'review_rule',
+  'ledger_account',
+  'tax_code',
   'exchange_rate',
   'delegation',
   'api_key',

@@ -1,5 +1,6 @@
 import { fieldError } from '@countersign/messages';
 import * as z from 'zod';
+import { ledgerAccountId } from '../coding/schemas';
 import { flagParameter, PageQuery, searchParameter } from '../schemas/common';
 import * as field from '../schemas/fields';
 import { sortedBy } from '../schemas/lists';
@@ -20,6 +21,7 @@ export type CategoryQuery = z.infer<typeof CategoryQuery>;
 
 export const CategoryInput = z.object({
   name: field.requiredLine(80, fieldError('field.enterName')),
+  ledgerAccountId,
   active: field.flag.optional(),
 });
 export type CategoryInput = z.infer<typeof CategoryInput>;

@@ -1,6 +1,8 @@
 import { msg } from '@countersign/messages';
 import Big from 'big.js';
 import type { Day } from '../calendar';
+import { discountCoding } from '../coding/code-invoice';
+import { sealedCodings } from '../coding/invoice-coding';
 import type { ActionContext } from '../model/action-context';
 import { newEntry } from '../model/entries';
 import { notVoided, type Invoice, type Payment, type Purchase } from '../model/purchase';
@@ -122,11 +124,11 @@ export function discountCredits(
   return unpaidInvoices(context.purchase).flatMap(({ invoice, outstanding }) => {
     const discount = discounts.find(({ invoiceId }) => invoiceId === invoice.id)?.amount;
     if (!discount || discount.minor > outstanding.minor) return [];
+    const amounts = { amount: negate(discount), recoverableTax: taxCredited(invoice, negate(discount)) };
     return {
       ...newEntry(context),
       number: invoice.number,
-      amount: negate(discount),
-      recoverableTax: taxCredited(invoice, negate(discount)),
+      ...amounts,
       issuedOn: payment.paidOn,
       dueDate: payment.paidOn,
       creditsInvoiceId: invoice.id,
@@ -137,15 +139,15 @@ export function discountCredits(
       discountPercent: null,
       discountUntil: null,
       dispute: null,
-      codings: [],
+      codings: discountCoding(context, invoice, amounts),
     };
   });
 }
 
 /** What the timeline says of a payment's discounts. */
-export function aboutDiscounts(credits: readonly Invoice[]): Pick<TimelineEntry, 'discounts'> {
+export function aboutDiscounts(credits: readonly Invoice[]): Pick<TimelineEntry, 'discounts' | 'codings'> {
   const discounts = credits.flatMap(({ id, creditsInvoiceId: invoiceId, number, amount }) =>
     invoiceId ? { id, invoiceId, number, amount: toAmount(amount) } : [],
   );
-  return discounts.length > 0 ? { discounts } : {};
+  return discounts.length > 0 ? { discounts, ...sealedCodings(credits) } : {};
 }

@@ -1,5 +1,6 @@
 import { fieldError } from '@countersign/messages';
 import Big from 'big.js';
+import { turnedIf } from '../coding/form-rows';
 import type { Decimal } from '../money/money';
 import * as field from '../schemas/fields';
 import { InvoiceInput, PaymentInput } from './input-schemas';
@@ -12,11 +13,12 @@ export const TypedInvoice = InvoiceInput.extend({
   invoiceAmount: field.positive(fieldError('field.enterAmount')),
   recoverableTax: field.notNegative(fieldError('field.enterTax')).nullish(),
   sharedTotal: field.positive(fieldError('invoicing.enterSharedTotal')).nullish(),
-}).transform(({ credit, invoiceAmount, recoverableTax, sharedTotal, ...invoice }): InvoiceInput => ({
+}).transform(({ credit, invoiceAmount, recoverableTax, sharedTotal, coding, ...invoice }): InvoiceInput => ({
   ...invoice,
   invoiceAmount: signed(invoiceAmount, credit),
   recoverableTax: recoverableTax && signed(recoverableTax, credit),
   sharedTotal: sharedTotal && signed(sharedTotal, credit),
+  ...(coding && { coding: coding.map((row) => ({ ...row, amount: turnedIf(credit, row.amount) })) }),
 }));
 
 /** People type a refund as a positive number too. A payment that is entered in the form must name its invoices. */

@@ -1,5 +1,6 @@
 import { fieldError } from '@countersign/messages';
 import * as z from 'zod';
+import { CodingRowsInput, ledgerAccountId } from '../coding/schemas';
 import { backdated, comment, fileIds } from '../model/action-inputs';
 import { ACCEPTANCE_KINDS } from '../model/vocabulary';
 import * as field from '../schemas/fields';
@@ -28,6 +29,8 @@ export const InvoiceInput = z.object({
   directDebit: field.flag.optional().describe('The supplier collects it, so it enters no payment run.'),
   discountPercent: field.percent.nullish().describe('An early-payment discount. It needs `discountUntil`.'),
   discountUntil: field.day().nullish().describe('The last day on which a payment earns the discount.'),
+  coding: CodingRowsInput.nullish().describe('Its rows of account, tax code and amount. Filled in if left out.'),
+  ledgerAccountId: ledgerAccountId.describe('The account for all the rows that are filled in. Ignored with `coding`.'),
   backdated,
   fileIds,
 });

@@ -1,5 +1,7 @@
 import { msg } from '@countersign/messages';
 import { addDays, type Day } from '../calendar';
+import { firstCoding, type CodingContent } from '../coding/code-invoice';
+import { sealedCodings } from '../coding/invoice-coding';
 import type { ActionContext, Guard } from '../model/action-context';
 import type { CommentInput } from '../model/action-inputs';
 import { actionResult, type ActionResult, type Effect } from '../model/action-result';
@@ -25,7 +27,7 @@ import { bills, creditsByInvoice, itemsAtBank } from './open-invoices';
 import { invoiceBalance } from './outstanding-balance';
 import { isInvoicedInFull } from './uninvoiced';
 
-export interface InvoiceContent extends InvoiceInput {
+export interface InvoiceContent extends InvoiceInput, Pick<CodingContent, 'statedRates' | 'ofSupplier'> {
   /** This supplier's invoices that have the same `invoiceDigitsKey`. */
   similar: readonly RecordedInvoice[];
   /** The incoming invoice that it is recorded from. */
@@ -103,7 +105,11 @@ function checkRoom(context: ActionContext, invoice: Invoice): CheckResult {
 }
 
 /** A credit note that states no tax takes back its share of the tax on the invoice that it names. */
-function taxOf({ invoices }: Purchase, input: InvoiceInput, currency: string): Money | null {
+export function taxOfInput(
+  { invoices }: Purchase,
+  input: Pick<InvoiceInput, 'invoiceAmount' | 'recoverableTax' | 'creditsInvoiceId'>,
+  currency: string,
+): Money | null {
   if (input.recoverableTax) return money(input.recoverableTax, currency);
   const credited = invoices.find(({ id }) => id === input.creditsInvoiceId);
   return credited ? taxCredited(credited, money(input.invoiceAmount, currency)) : null;
@@ -123,7 +129,7 @@ function newInvoice(context: ActionContext, input: InvoiceInput & { dueDate: Day
     ...newEntry(context),
     number: input.invoiceNumber,
     amount: money(input.invoiceAmount, currency),
-    recoverableTax: taxOf(context.purchase, input, currency),
+    recoverableTax: taxOfInput(context.purchase, input, currency),
     issuedOn: input.issuedOn ?? context.data.today,
     dueDate: input.dueDate,
     creditsInvoiceId: input.creditsInvoiceId ?? null,
@@ -201,7 +207,10 @@ export const recordInvoice: Effect<InvoiceContent> = (context, input) => {
   const dueDate = input.dueDate ?? usualDueDate(context, input);
   if (!dueDate) return invalid('dueDate', msg('field.chooseDate'));
 
-  const invoice = newInvoice(context, { ...input, dueDate }, currency);
+  const uncoded = newInvoice(context, { ...input, dueDate }, currency);
+  const codings = firstCoding(context, uncoded, input);
+  if (!Array.isArray(codings)) return codings;
+  const invoice = { ...uncoded, codings };
   const invoices = [...purchase.invoices, invoice];
   const recorded = { ...invoice, requestNumber: purchase.number };
   const duplicates = duplicatesOf(recorded, input.similar);
@@ -232,6 +241,7 @@ export const recordInvoice: Effect<InvoiceContent> = (context, input) => {
         ? { sharedInvoice: true, sharedTotal: toAmount(sharedTotal) }
         : duplicates.length > 0 && { differentInvoice: true }),
       ...aboutTerms(invoice),
+      ...sealedCodings([invoice]),
       ...(input.original && { original: input.original }),
       ...(payment && aboutPaymentWith(payment)),
     },

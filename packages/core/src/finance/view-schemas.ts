@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { Signatures } from '../approval/schemas';
+import { CodingRowView } from '../coding/schemas';
 import { Dispute } from '../model/dispute';
 import { ACCEPTANCE_KINDS, FINANCE_STATUSES, ITEM_ACTIONS } from '../model/vocabulary';
 import { buttonsNamed } from '../schemas/buttons';
@@ -32,6 +33,7 @@ export const InvoiceView = z.object({
   dispute: Dispute.nullable(),
   /** Set while it is in a bank file that is neither confirmed nor cancelled. */
   sentToBank: z.object({ fileId: z.string(), executeOn: z.string(), amount: z.string() }).nullable(),
+  coding: z.array(CodingRowView).optional().describe('Only in a company that has an active ledger account.'),
   voided: z.boolean(),
   actions: buttonsNamed(ITEM_ACTIONS.invoices),
 });

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import type { rowsToEdit } from '../coding/form-rows';
 import { TypedInvoice } from '../finance/form-schemas';
 import type { IncomingInvoice } from './schemas';
 
@@ -23,6 +24,8 @@ export function invoiceFormValues({ read, values }: Pick<IncomingInvoice, 'read'
     discountPercent: values.discountPercent ?? null,
     discountUntil: values.discountUntil ?? null,
     backdated: values.backdated ?? false,
+    /** Null leaves the rows to be filled in. */
+    coding: null as ReturnType<typeof rowsToEdit> | null,
   };
 }
 
@@ -34,6 +37,8 @@ export const ReviewedInvoice = z
   .transform((form): z.input<typeof TypedInvoice> => ({
     ...form,
     dueDate: form.dueDate || undefined,
+    // A single row has no amount of its own.
+    coding: form.coding?.map((row, _, { length }) => (length === 1 ? { ...row, amount: form.invoiceAmount } : row)),
     discountUntil: form.discountUntil === '' ? null : form.discountUntil,
     ...(!form.sharedInvoice && { sharedTotal: null }),
     ...(form.credit ? { alreadyPaid: false, directDebit: false } : { creditsInvoiceId: null }),

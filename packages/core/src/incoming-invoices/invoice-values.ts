@@ -26,7 +26,7 @@ export function amountsOf(context: InvoiceContext) {
   return (read.currency ?? currency) === currency ? amountToRecord(read, currency, order?.purchase) : undefined;
 }
 
-const isSpread = ({ furtherOrders, shares }: InvoiceContext) => furtherOrders.length + shares.length > 0;
+export const isSpread = ({ furtherOrders, shares }: InvoiceContext) => furtherOrders.length + shares.length > 0;
 
 /** The lines that are for the matched order. Of an invoice for several, those are the ones that name it. */
 export function linesForOrder(context: InvoiceContext): ReadLine[] {
@@ -36,7 +36,11 @@ export function linesForOrder(context: InvoiceContext): ReadLine[] {
   return read.lines.filter((line) => orderNumbersOfLine(line)[0] === order.purchase.number);
 }
 
-const netOfLines = (lines: readonly ReadLine[]) => lines.reduce((sum, { net }) => sum.plus(net ?? 0), new Big(0));
+const taxOfLines = (lines: readonly ReadLine[]) =>
+  lines.reduce((sum, { net, taxRate }) => sum.plus(new Big(net ?? 0).times(taxRate ?? 0).div(100)), new Big(0));
+
+export const withLineTax = (lines: readonly ReadLine[]) =>
+  lines.reduce((sum, { net }) => sum.plus(net ?? 0), taxOfLines(lines));
 
 /** The last order takes the rest. Any other takes its lines' part, or else what is not invoiced on it yet. */
 function shareOf(context: InvoiceContext, whole: Money): Money {
@@ -44,10 +48,21 @@ function shareOf(context: InvoiceContext, whole: Money): Money {
   const rest = shares.reduce((left, { amount }) => left - amount.minor, whole.minor);
   if (!order || furtherOrders.length === 0) return { ...whole, minor: rest };
 
-  const [own, all] = [netOfLines(linesForOrder(context)), netOfLines(read.lines)];
+  const [own, all] = [withLineTax(linesForOrder(context)), withLineTax(read.lines)];
   const uninvoiced = orderPrice(order.purchase).amount.minor - balanceBeforeDiscounts(order.purchase).invoiced.minor;
   const share = own.eq(0) || all.eq(0) ? uninvoiced : scale(whole, own.div(all)).minor;
   return { ...whole, minor: share / rest > 0 && share / rest < 1 ? share : rest };
+}
+
+/** A share's part of the tax. If the share is its own lines' part, their rates count, which may differ from the others'. */
+function taxShareOf(context: InvoiceContext, share: Money, whole: Money): Big {
+  const inProportion = new Big(share.minor).div(whole.minor);
+  if (share.minor === whole.minor) return inProportion;
+  const [own, all] = [linesForOrder(context), context.read.lines];
+  if (own.length === 0 || withLineTax(all).eq(0) || taxOfLines(all).eq(0)) return inProportion;
+  const byLines = scale(whole, withLineTax(own).div(withLineTax(all)));
+  const isOwnLines = Math.abs(byLines.minor - share.minor) <= context.shares.length;
+  return isOwnLines ? taxOfLines(own).div(taxOfLines(all)) : inProportion;
 }
 
 /** An e-invoice that sets no term is due at once. Any other may have a term that was not read. */
@@ -104,7 +119,7 @@ export function invoiceValuesOf(context: InvoiceContext): InvoiceValues {
   return {
     ...header,
     invoiceAmount: toDecimal(amount),
-    ...(tax && { recoverableTax: toDecimal(scale(tax, new Big(amount.minor).div(whole.minor))) }),
+    ...(tax && { recoverableTax: toDecimal(scale(tax, taxShareOf(context, amount, whole))) }),
     ...(amount.minor !== whole.minor && { sharedInvoice: true, sharedTotal: toDecimal(whole) }),
     ...(amount.minor > 0
       ? paymentTermsOf(context, whole, amount, amounts?.prepaid ?? { ...whole, minor: 0 })

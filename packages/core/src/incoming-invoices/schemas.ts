@@ -1,5 +1,6 @@
 import { fieldError } from '@countersign/messages';
 import * as z from 'zod';
+import { CodingRowView } from '../coding/schemas';
 import { InvoiceInput } from '../finance/input-schemas';
 import { BankAccount } from '../model/bank-account';
 import { STAGES, STATUSES } from '../model/stages-and-statuses';
@@ -93,6 +94,7 @@ export const IncomingInvoice = z.object({
   matchedByHand: z.boolean(),
   suggestions: z.array(OrderSummary).describe('Without a match: the supplier’s open orders, nearest in amount first.'),
   values: InvoiceValues.describe('What recording it enters, unless the call overrides it.'),
+  coding: z.array(CodingRowView).nullable().describe('The rows that those values would get, if there are accounts.'),
   entries: z
     .array(z.object({ requestId: z.string(), requestNumber: z.string(), number: z.string(), amount: AmountSchema }))
     .describe('Where it is recorded. Voided entries are left out.'),

@@ -57,6 +57,8 @@ export const PostalAddressInput = z
   )
   .partial();
 
+export const creditorNumber = field.line(40).describe('Empty text clears it.');
+
 export const SupplierInput = z.object({
   name: field.requiredLine(200, fieldError('field.enterName')),
   taxNumber: field.line(40).optional(),
@@ -70,6 +72,7 @@ export const SupplierInput = z.object({
     .nullish()
     .describe('From 0 to 365. Null clears it.'),
   language: field.language.nullish().describe('Null is the company’s.'),
+  creditorNumber: creditorNumber.optional(),
   active: field.flag.optional(),
 });
 export type SupplierInput = z.infer<typeof SupplierInput>;

@@ -35,6 +35,13 @@ export const ReviewApprovalView = z.object({
   isPreApproval: z.boolean(),
 });
 
+const SealedCodingRow = z.object({
+  ledgerAccountId: z.string().nullable(),
+  taxCodeId: z.string().nullable(),
+  amount: z.string(),
+  tax: z.string(),
+});
+
 const SealedFile = z.object({ id: z.string(), name: z.string(), sha256: z.string() });
 export const NumberedRequest = z.object({ id: z.string(), number: z.string() });
 export type NumberedRequest = z.infer<typeof NumberedRequest>;
@@ -127,6 +134,8 @@ export const TimelineEntry = z.object({
     .optional(),
   /** The transfer that the bank has paid, or has not. */
   endToEndId: z.string().optional(),
+  /** The coding rows that these invoices, credit notes and discounts have afterwards. */
+  codings: z.array(z.object({ invoiceId: z.string(), rows: z.array(SealedCodingRow) })).optional(),
   average: z.string().optional(),
   files: z.array(SealedFile).optional(),
   original: SealedFile.optional().describe('The incoming invoice that it was recorded or started from.'),

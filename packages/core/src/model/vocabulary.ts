@@ -98,7 +98,7 @@ export const ITEM_ACTIONS = {
   invitations: ['remind_supplier', 'revoke_invitation'],
   deliveries: ['void_delivery'],
   returns: ['void_return'],
-  invoices: ['void_invoice', 'hold_invoice', 'release_invoice'],
+  invoices: ['void_invoice', 'hold_invoice', 'release_invoice', 'correct_coding'],
   payments: ['void_payment'],
 } as const;
 export type ItemKind = keyof typeof ITEM_ACTIONS;
@@ -172,6 +172,7 @@ export const TIMELINE_KINDS = [
   'transfer_cancelled',
   'transfer_failed',
   'transfer_returned',
+  'coding_corrected',
   'payment_recorded',
   'refund_recorded',
   'payment_voided',

@@ -39,7 +39,7 @@ export const OfferDraftInput = z.object({
 });
 export type OfferDraftInput = z.infer<typeof OfferDraftInput>;
 
-export const ProposedSupplierInput = SupplierInput.omit({ active: true, category: true });
+export const ProposedSupplierInput = SupplierInput.omit({ active: true, category: true, creditorNumber: true });
 
 export const SupplierProposalInput = OfferDraftInput.extend({
   ...ProposedSupplierInput.shape,

@@ -1,19 +1,25 @@
 import type { SharedCatalogue } from '@countersign/messages';
 import type { z } from 'zod';
-import { CategoryInput, MAX_CATEGORIES } from '../administration/category-schemas';
+import { MAX_CATEGORIES } from '../administration/category-schemas';
 import { CurrencyParameter, RateInput } from '../administration/exchange-rate-schemas';
 import { checkAdministrator } from '../administration/person-changes';
 import { MAX_REVIEW_RULES } from '../administration/review-rule-schemas';
 import { UserInput } from '../administration/user-schemas';
 import { checkEntersAccounts } from '../bank-accounts/two-people';
+import { checkMayKeepCodingLists } from '../coding/access';
+import { LedgerAccountInput, MAX_LEDGER_ACCOUNTS, MAX_TAX_CODES, TaxCodeInput } from '../coding/schemas';
 import { MAX_LINES } from '../model/action-inputs';
 import { holds, type Person } from '../people/person';
 import { refuse, type CheckResult } from '../refusal';
 import { LineInput } from '../requests/request-validation';
 import * as field from '../schemas/fields';
 import { BankAccountRow } from './bank-account-rows';
-import { CostCentreRow, ReviewRuleRow } from './review-rows';
-import { SupplierRow } from './supplier-rows';
+import { CategoryRow, CostCentreRow, ReviewRuleRow } from './review-rows';
+import { CreditorNumberRow, SupplierRow } from './supplier-rows';
+
+/** The lists that finance imports and exports too. */
+export const CODING_KINDS = ['ledger-accounts', 'tax-codes', 'creditor-numbers'] as const;
+export const isCodingKind = (kind: string) => CODING_KINDS.some((each) => each === kind);
 
 /** The lists that administrators import and export. */
 export const LIST_KINDS = [
@@ -24,6 +30,7 @@ export const LIST_KINDS = [
   'categories',
   'review-rules',
   'bank-accounts',
+  ...CODING_KINDS,
 ] as const;
 export type ListKind = (typeof LIST_KINDS)[number];
 
@@ -34,6 +41,7 @@ export const MAX_IMPORT_ROWS = 50_000;
 
 export function checkImporter(person: Person, kind: ImportKind): CheckResult {
   if (kind === 'bank-accounts') return checkEntersAccounts(person);
+  if (isCodingKind(kind)) return checkMayKeepCodingLists(person);
   if (kind !== 'lines') return checkAdministrator(person);
   return holds(person, 'requester') ? undefined : refuse('not_allowed');
 }
@@ -41,7 +49,8 @@ export function checkImporter(person: Person, kind: ImportKind): CheckResult {
 export interface SheetField {
   /** The catalogue has its header under this name. */
   name: keyof SharedCatalogue['sheetColumn'];
-  type: 'text' | 'code' | 'number' | 'price' | 'amount' | 'limit' | 'day' | 'terms' | 'flag' | 'roles' | 'link';
+  type:
+    'text' | 'code' | 'number' | 'price' | 'amount' | 'limit' | 'day' | 'terms' | 'percent' | 'flag' | 'roles' | 'link';
   /** A `part` is joined into the name, and an `extra` says what the other columns mean. Neither is exported. */
   use: 'required' | 'optional' | 'part' | 'extra';
   /** Other headers that an import recognises, the likeliest first. */
@@ -87,6 +96,10 @@ const taxNumber = optional(
 );
 const amountsIn = extra('currency', 'text', CURRENCY);
 export const BUDGET = optional('budget', 'amount', 'annual budget, yearly budget, budget amount, jahresbudget');
+
+const CREDITOR = 'creditor no, creditor account, kreditorennummer, kreditorennr, kreditorenkonto, compte auxiliaire';
+const ACCOUNT = `account number, account no, account code, ledger account, gl account, nominal code, account, sachkonto,
+  kontonummer, konto, numéro de compte, compte, cuenta`;
 
 export const SHEET_LAYOUTS: Record<ImportKind, SheetLayout> = {
   users: {
@@ -149,6 +162,7 @@ export const SHEET_LAYOUTS: Record<ImportKind, SheetLayout> = {
         `net days, due days, credit days, days to pay, payment terms, payment term, terms of payment, terms, zahlungsziel,
          zahlungsfrist, zahlungsbedingungen, délai de paiement, plazo de pago, betalingstermijn`,
       ),
+      optional('creditorNumber', 'code', CREDITOR),
     ],
   },
   'cost-centres': {
@@ -195,7 +209,7 @@ export const SHEET_LAYOUTS: Record<ImportKind, SheetLayout> = {
     ],
   },
   categories: {
-    schema: CategoryInput,
+    schema: CategoryRow,
     maxRows: MAX_CATEGORIES,
     fields: [
       required(
@@ -204,6 +218,7 @@ export const SHEET_LAYOUTS: Record<ImportKind, SheetLayout> = {
         'category name, category, spend category, product category, commodity, warengruppe, kategorie, catégorie, categoría',
       ),
       active,
+      optional('ledgerAccount', 'code', `expense account, aufwandskonto, ${ACCOUNT}`),
     ],
   },
   'review-rules': {
@@ -235,6 +250,49 @@ export const SHEET_LAYOUTS: Record<ImportKind, SheetLayout> = {
         'text',
         `holder, account holder name, account name, bank account name, beneficiary, beneficiary name, payee, kontoinhaber,
          zahlungsempfänger, titulaire, titular`,
+      ),
+    ],
+  },
+  'ledger-accounts': {
+    schema: LedgerAccountInput,
+    maxRows: MAX_LEDGER_ACCOUNTS,
+    fields: [
+      required('code', 'code', `${ACCOUNT}, number, no, nr, nummer, numéro, número`),
+      required(
+        'name',
+        'text',
+        `account name, title, description, account, kontobezeichnung, kontenbeschriftung, beschriftung, bezeichnung,
+         libellé, intitulé, nombre, descripción`,
+      ),
+      active,
+    ],
+  },
+  'tax-codes': {
+    schema: TaxCodeInput,
+    maxRows: MAX_TAX_CODES,
+    fields: [
+      required(
+        'code',
+        'code',
+        'tax code, vat code, tax key, steuerschlüssel, bu-schlüssel, steuercode, code tva, código',
+      ),
+      required('name', 'text', 'tax name, description, title, bezeichnung, libellé, nombre, descripción'),
+      required('rate', 'percent', 'tax rate, vat rate, percentage, percent, steuersatz, satz, prozent, taux, tipo'),
+      optional('reverseCharge', 'flag', 'is reverse charge, autoliquidation, inversión del sujeto pasivo'),
+      optional('taxAccount', 'code', `vat account, input tax account, vorsteuerkonto, steuerkonto, ${ACCOUNT}`),
+      active,
+    ],
+  },
+  'creditor-numbers': {
+    schema: CreditorNumberRow,
+    maxRows: MAX_IMPORT_ROWS,
+    fields: [
+      supplierName,
+      taxNumber,
+      required(
+        'creditorNumber',
+        'code',
+        `${CREDITOR}, kreditor, supplier number, vendor number, vendor no, ${ACCOUNT}`,
       ),
     ],
   },
@@ -270,6 +328,12 @@ export const SHEET_LAYOUTS: Record<ImportKind, SheetLayout> = {
 /** The fields that a record has, in the order of an export. */
 export const recordFields = (kind: ImportKind) =>
   SHEET_LAYOUTS[kind].fields.filter(({ use }) => use === 'required' || use === 'optional');
+
+/** A company that codes no invoices is not shown coding's columns in its other lists. An import still reads them. */
+export const shownFields = (kind: ImportKind, codesInvoices: boolean) =>
+  recordFields(kind).filter(
+    ({ name }) => codesInvoices || isCodingKind(kind) || (name !== 'creditorNumber' && name !== 'ledgerAccount'),
+  );
 
 /** The fields that a person can match. An extra one shows only if the file has it, or the person has left it out. */
 export const matchableFields = (kind: ImportKind, columns: object) =>

@@ -1,4 +1,5 @@
 import { fieldError } from '@countersign/messages';
+import { CategoryInput } from '../administration/category-schemas';
 import { CostCentreInput, type CostCentre } from '../administration/cost-centre-schemas';
 import { ReviewRuleInput, type Reviewer, type ReviewRuleView } from '../administration/review-rule-schemas';
 import * as field from '../schemas/fields';
@@ -8,6 +9,10 @@ import * as field from '../schemas/fields';
 /** A Year column is text, and is read for the sheet as a whole. */
 export const CostCentreRow = CostCentreInput.omit({ year: true, ownerId: true }).extend({
   owner: field.clearable(field.line(400)),
+});
+
+export const CategoryRow = CategoryInput.omit({ ledgerAccountId: true }).extend({
+  ledgerAccount: field.clearable(field.line(40)),
 });
 
 export const ReviewRuleRow = ReviewRuleInput.omit({ reviewerIds: true, categoryId: true }).extend({

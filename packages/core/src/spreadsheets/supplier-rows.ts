@@ -12,6 +12,8 @@ export const SupplierRow = SupplierInput.omit({ address: true }).extend({
     .optional(),
 });
 
+export const CreditorNumberRow = SupplierInput.pick({ name: true, taxNumber: true, creditorNumber: true });
+
 export function supplierToRow(supplier: Supplier): object {
   return { ...flatSupplier(supplier), paymentDays: supplier.paymentDays?.toString() ?? null };
 }

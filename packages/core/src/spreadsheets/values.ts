@@ -1,5 +1,6 @@
 import { msg, type Message } from '@countersign/messages';
 import Big from 'big.js';
+import type { Decimal } from '../money/money';
 import type { DecimalSeparator } from '../money/typed-number';
 import { ROLES } from '../people/person';
 import { link } from '../schemas/fields';
@@ -44,6 +45,14 @@ function readNumber(cell: Cell, separator: DecimalSeparator | undefined): Readin
   };
 }
 
+/** A spreadsheet stores 19% as 0.19, so a number below 1 without a sign is taken for a fraction. */
+function readPercent(text: string): Decimal | undefined {
+  const [, digits, sign] = /^(\d{1,3}(?:[.,]\d{1,20})?) ?(%)?$/.exec(text) ?? [];
+  if (!digits) return undefined;
+  const number = new Big(digits.replace(',', '.'));
+  return (sign || number.gte(1) ? number : number.times(100)).toFixed();
+}
+
 function readDay(text: string): Reading {
   const [value, other] = daysInCell(text);
   if (value === undefined) return { message: msg('sheetProblem.notADate') };
@@ -80,6 +89,8 @@ export function readCell(
       return readDay(text);
     case 'terms':
       return or(readPaymentDays(text), msg('sheetProblem.notPaymentDays'));
+    case 'percent':
+      return or(readPercent(text), msg('field.enterPercentage'));
     case 'flag':
       return or(readFlag(text, words), msg('sheetProblem.notAFlag'));
     case 'roles':
@@ -95,6 +106,7 @@ export function writeCell(field: AnyField, value: FieldValue | undefined, words:
   if (value === null && field.type === 'limit') return words.unlimited;
   if (value === null || value === undefined) return '';
   if (typeof value === 'boolean') return value ? words.yes : words.no;
+  if (typeof value === 'string' && field.type === 'percent') return `${value}%`;
   if (typeof value === 'string') return isNumeric(field) ? unambiguous(value) : value;
   return words.roles.flatMap(({ role, label }) => (value.includes(role) ? label : [])).join(', ');
 }

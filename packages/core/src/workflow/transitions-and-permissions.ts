@@ -16,6 +16,8 @@ import type { EvaluationInput } from '../evaluation/schemas';
 import { accepting } from '../finance/acceptance-actions';
 import { askApprover, declineAsk, somethingAsked, somethingToAsk, withdrawAsk } from '../finance/ask-approver';
 import { canBeClosed, closeFinance } from '../finance/close-finance';
+import { canBeRecoded, correctCoding } from '../coding/code-invoice';
+import type { CodingCorrection } from '../coding/schemas';
 import { canBeHeld, canBeReleased, holdInvoice, releaseInvoice } from '../finance/disputes';
 import type { PaymentInput } from '../finance/input-schemas';
 import {
@@ -146,6 +148,7 @@ export interface ActionInputs {
   void_invoice: CommentInput;
   hold_invoice: CommentInput;
   release_invoice: CommentInput;
+  correct_coding: CodingCorrection;
   accept_overrun: CommentInput;
   release_early: CommentInput;
   accept_loss: CommentInput;
@@ -318,6 +321,7 @@ export const TRANSITIONS: { [Name in ActionName]: Transition<ActionInputs[Name]>
   },
   hold_invoice: { by: onceApproved(finance), on: 'invoices', when: canBeHeld, effect: holdInvoice },
   release_invoice: { by: onceApproved(finance), on: 'invoices', when: canBeReleased, effect: releaseInvoice },
+  correct_coding: { by: onceApproved(finance), on: 'invoices', when: canBeRecoded, effect: correctCoding },
   accept_overrun: { ...laterDecision, ...accepting('overrun') },
   release_early: { ...laterDecision, ...accepting('early') },
   accept_loss: { ...laterDecision, ...accepting('loss') },

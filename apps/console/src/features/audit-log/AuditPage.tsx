@@ -10,6 +10,8 @@ import {
 import { Flex, Group, Text, VisuallyHidden } from '@mantine/core';
 import {
   mdiAccountCheckOutline,
+  mdiBookOpenOutline,
+  mdiPercentOutline,
   mdiAccountOutline,
   mdiAccountSwitchOutline,
   mdiBankOutline,
@@ -45,6 +47,8 @@ const ICONS: Record<AuditEntry['subject'], string> = {
   cost_centre: mdiWalletOutline,
   category: mdiShapeOutline,
   review_rule: mdiAccountCheckOutline,
+  ledger_account: mdiBookOpenOutline,
+  tax_code: mdiPercentOutline,
   exchange_rate: mdiSwapHorizontal,
   delegation: mdiAccountSwitchOutline,
   api_key: mdiKeyOutline,

@@ -1,9 +1,11 @@
-import { LIST_KINDS, recordFields, SHEET_LAYOUTS, type ListKind } from '@countersign/core';
+import { isCodingKind, LIST_KINDS, SHEET_LAYOUTS, shownFields, type ListKind } from '@countersign/core';
 import { Button, Center, Grid, Group, Radio, SimpleGrid, Stack, Text } from '@mantine/core';
 import {
   mdiAccountCheckOutline,
   mdiAccountMultipleOutline,
   mdiBankOutline,
+  mdiBookOpenOutline,
+  mdiPercentOutline,
   mdiShapeOutline,
   mdiStoreOutline,
   mdiSwapHorizontal,
@@ -11,6 +13,7 @@ import {
   mdiWalletOutline,
 } from '@mdi/js';
 import { useState } from 'react';
+import { useCodesInvoices } from '../../company/coding-choices';
 import { useSummary } from '../../company/queries';
 import { Banner } from '../../ui/Banner';
 import { Card } from '../../ui/Card';
@@ -31,6 +34,9 @@ const ICONS: Record<ListKind, string> = {
   categories: mdiShapeOutline,
   'review-rules': mdiAccountCheckOutline,
   'bank-accounts': mdiBankOutline,
+  'ledger-accounts': mdiBookOpenOutline,
+  'tax-codes': mdiPercentOutline,
+  'creditor-numbers': mdiStoreOutline,
 };
 
 const isForReviews = (kind: ListKind) => kind === 'categories' || kind === 'review-rules';
@@ -41,7 +47,9 @@ function useOfferedKinds(chosen: ListKind, offersOthers: boolean): readonly List
   const inUse = Object.values(useSummary({ enabled: offersOthers }).data?.reviews ?? {}).some(Boolean);
   const withReviews = inUse || cameFromReviews || isForReviews(chosen);
   const withAccounts = useAccountSummary()?.inUse === true || chosen === 'bank-accounts';
-  return LIST_KINDS.filter((kind) => (isForReviews(kind) ? withReviews : kind !== 'bank-accounts' || withAccounts));
+  return LIST_KINDS.filter((kind) => !isCodingKind(kind)).filter((kind) =>
+    isForReviews(kind) ? withReviews : kind !== 'bank-accounts' || withAccounts,
+  );
 }
 
 function DropArea({ kind, onFile }: { kind: ListKind; onFile: (file: File) => void }) {
@@ -72,16 +80,17 @@ function DropArea({ kind, onFile }: { kind: ListKind; onFile: (file: File) => vo
 }
 
 function ExpectedColumns({ kind }: { kind: ListKind }) {
+  const shown = shownFields(kind, useCodesInvoices());
   const groups = [
     {
       title: t('importPage.needed'),
       tone: 'violet',
-      fields: recordFields(kind).filter(({ use }) => use === 'required'),
+      fields: shown.filter(({ use }) => use === 'required'),
     },
     {
       title: t('importPage.optional'),
       tone: 'grey',
-      fields: recordFields(kind).filter(({ use }) => use === 'optional'),
+      fields: shown.filter(({ use }) => use === 'optional'),
     },
   ] as const;
   return (

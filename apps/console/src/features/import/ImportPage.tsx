@@ -1,4 +1,4 @@
-import { LIST_KINDS, type ListKind, type PreviewedImport } from '@countersign/core';
+import { CODING_KINDS, LIST_KINDS, type ListKind, type PreviewedImport } from '@countersign/core';
 import { z } from 'zod';
 import { api } from '../../services/api';
 import { FormatMenu } from '../../ui/FormatMenu';
@@ -13,6 +13,7 @@ import { Preview } from './Preview';
 import { useImport } from './useImport';
 
 const Params = z.object({ kind: z.enum(LIST_KINDS).default('users') });
+const CodingParams = z.object({ kind: z.enum(CODING_KINDS).default('ledger-accounts') });
 
 const LATER_STEPS = { columns: MatchColumns, preview: Preview, done: ImportDone };
 
@@ -64,3 +65,6 @@ export function ImportPage() {
 
 /** A page of its own, since finance may import these. */
 export const ImportAccountsPage = () => <ImportSteps kind="bank-accounts" />;
+
+/** The same goes for the lists under Ledger. */
+export const CodingImportPage = () => <ImportSteps kind={useUrlParams(CodingParams).params.kind} />;

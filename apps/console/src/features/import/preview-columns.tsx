@@ -94,7 +94,13 @@ function noteOn(row: PreviewRow, kind: ListKind): ReactNode {
     ));
   if (rateJumps(row))
     return <Badge tone="amber" label={t('importPage.table.rateJump', { percent: RATE_JUMP_PERCENT })} />;
-  if (kind === 'exchange-rates' || kind === 'review-rules' || kind === 'bank-accounts' || row.before?.active !== true)
+  if (
+    kind === 'exchange-rates' ||
+    kind === 'review-rules' ||
+    kind === 'bank-accounts' ||
+    kind === 'creditor-numbers' ||
+    row.before?.active !== true
+  )
     return null;
   return <Text c="dimmed">{t(`importPage.kind.${kind}.deactivated`)}</Text>;
 }

@@ -23,6 +23,7 @@ import { t } from '../../ui/messages';
 import { useReadOnly } from '../../ui/read-only';
 import { toast } from '../../ui/toast';
 import { InvoiceAccountDrawer } from '../bank-accounts/InvoiceAccountDrawer';
+import { CodingFields } from './CodingFields';
 import { DismissDrawer } from './DismissDrawer';
 import { InvoiceFields } from './InvoiceFields';
 import { MatchedOrder } from './MatchedOrder';
@@ -43,7 +44,12 @@ function LeaveGuard({ form }: { form: FormState }) {
   return null;
 }
 
-function submitLabel({ credit, sharedInvoice, alreadyPaid, prepaid }: Partial<InvoiceFormValues>): string {
+function submitLabel({
+  credit,
+  sharedInvoice,
+  alreadyPaid,
+  prepaid,
+}: Partial<Omit<InvoiceFormValues, 'coding'>>): string {
   if (!credit && (alreadyPaid === true || prepaid)) return t('invoiceReview.form.recordPaid');
   if (sharedInvoice) return t('invoiceReview.form.recordShare');
   return t(credit ? 'invoiceReview.form.recordCredit' : 'invoiceReview.form.record');
@@ -151,6 +157,14 @@ export function RecordForm({ invoice, onDone }: { invoice: IncomingInvoice; onDo
             />
           )}
           <InvoiceFields invoice={invoice} control={form.control} />
+          {order && invoice.coding && (
+            <CodingFields
+              invoice={invoice}
+              proposed={invoice.coding}
+              currency={order.total.currency}
+              control={form.control}
+            />
+          )}
         </div>
         {!readOnly && (
           <div className={classes.buttons}>

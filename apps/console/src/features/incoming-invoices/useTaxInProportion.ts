@@ -10,7 +10,7 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 /** Until the person edits the tax, it follows the amount, so that a share of the invoice gets its share of the tax. */
 export function useTaxInProportion(
   invoice: IncomingInvoice,
-  typed: Partial<InvoiceFormValues>,
+  typed: Partial<Omit<InvoiceFormValues, 'coding'>>,
   setTax: (tax: string) => void,
 ) {
   const amount = field.positive('').safeParse(typed.invoiceAmount).data;

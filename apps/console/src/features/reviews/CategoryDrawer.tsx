@@ -1,9 +1,10 @@
 import { CategoryInput, type Category } from '@countersign/core';
 import { mdiShapeOutline } from '@mdi/js';
+import { codedOptions, useCodesInvoices, useCodingChoices } from '../../company/coding-choices';
 import { ActiveField, HistoryLink } from '../../company/list-parts';
 import { useRecordEditor } from '../../company/useRecordEditor';
 import { FormDrawer } from '../../forms/FormDrawer';
-import { TextField } from '../../forms/fields';
+import { SelectField, TextField } from '../../forms/fields';
 import { useSavingForm } from '../../forms/useSavingForm';
 import { api } from '../../services/api';
 import { t } from '../../ui/messages';
@@ -12,11 +13,17 @@ export function CategoryDrawer({ opened, onClose }: { opened: Category | undefin
   const { stored: category, save, reload } = useRecordEditor(api.categories, opened);
   const form = useSavingForm({
     schema: CategoryInput,
-    values: { name: category?.name ?? '', active: category?.active ?? true },
+    values: {
+      name: category?.name ?? '',
+      ledgerAccountId: category?.ledgerAccountId ?? null,
+      active: category?.active ?? true,
+    },
     save: (input) => save(input).then(onClose),
     reload,
   });
   const { control } = form;
+  const codesInvoices = useCodesInvoices();
+  const accounts = codedOptions(useCodingChoices()?.ledgerAccounts, category?.ledgerAccountId);
 
   return (
     <FormDrawer
@@ -28,6 +35,16 @@ export function CategoryDrawer({ opened, onClose }: { opened: Category | undefin
       onClose={onClose}
     >
       <TextField control={control} name="name" label={t('common.name')} first />
+      {codesInvoices && (
+        <SelectField
+          control={control}
+          name="ledgerAccountId"
+          label={t('coding.account')}
+          description={t('codingPage.categoryAccountHint')}
+          options={[{ value: null, label: t('codingPage.fromLastInvoice') }, ...accounts]}
+          searchable
+        />
+      )}
       {category && (
         <>
           <ActiveField control={control} name="active" description={t('categoriesPage.activeHint')} />

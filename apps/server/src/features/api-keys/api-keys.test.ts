@@ -37,6 +37,7 @@ test('a key reads requests, files, reports, exports and the company’s lists, a
   const isPublic = (name) => SUBJECTS.some((subject) => subject.PUBLIC?.includes(name));
   const READS = [
     /^GET \/(requests|expected-deliveries|files|users|suppliers|cost-centres|categories|review-rules)(\/:id)?$/,
+    /^GET \/(ledger-accounts|tax-codes)(\/:id)?$/,
     /^GET \/(reports|exports)\/(?!bank-accounts)/,
     /^GET \/(requests\/:id\/\w+\.pdf|suppliers\/:id\/(scores|hold)|exchange-rates|company|company\/logo|metrics)$/,
   ];

@@ -1,10 +1,12 @@
 import {
   caseless,
+  checkLedgerAccount,
   MAX_CATEGORIES,
   refuse,
   type Category,
   type CategoryChange,
   type CategoryInput,
+  type CodingLists,
 } from '@countersign/core';
 import { enforce, found } from '../../platform/http/refused';
 import { newId } from '../../platform/ids';
@@ -13,7 +15,12 @@ import type { Administration } from '../administration/administer';
 import { overwriting, saveOne, type Edit, type OpenListEditor } from '../administration/list-editor';
 import { checkVersion, listedColumns } from '../administration/list-records';
 
-async function save({ services, audit }: Administration, edits: readonly Edit<Category>[]): Promise<void> {
+/** The audit log and spreadsheets name its account by the number. */
+export function categoryToRow({ id, name, ledgerAccountId, active }: Category, { ledgerAccounts }: CodingLists) {
+  return { id, name, active, ledgerAccountId, ledgerAccount: ledgerAccounts.get(ledgerAccountId ?? '')?.code ?? null };
+}
+
+async function save({ services, audit, company }: Administration, edits: readonly Edit<Category>[]): Promise<void> {
   const rows = edits.map(({ after }) => ({
     ...listedColumns(after, [after.name]),
     ledgerAccountId: after.ledgerAccountId,
@@ -28,8 +35,8 @@ async function save({ services, audit }: Administration, edits: readonly Edit<Ca
       subject: 'category' as const,
       subjectId: after.id,
       subjectName: after.name,
-      before,
-      after,
+      before: before && categoryToRow(before, company),
+      after: categoryToRow(after, company),
     })),
   );
 }
@@ -45,6 +52,8 @@ export const categoryEditor: OpenListEditor<Category, CategoryInput> = ({ compan
       const after = before
         ? { ...before, ...input, version: before.version + 1 }
         : { id: newId(), ledgerAccountId: null, active: true, version: 1, ...input };
+      const refusal = checkLedgerAccount('ledgerAccountId', input.ledgerAccountId, company, [before?.ledgerAccountId]);
+      if (refusal) return refusal;
       const holder = byName.get(caseless(after.name));
       if (holder && holder.id !== after.id)
         return refuse('already_exists', { path: 'name', message: msg('companyEdit.categoryNameTaken') });

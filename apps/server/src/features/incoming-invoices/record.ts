@@ -8,6 +8,7 @@ import {
   isReadyToRecord,
   recordingCurrency,
   refuse,
+  statedRatesOf,
   withOverrides,
   type InvoiceContext,
   type Purchase,
@@ -26,6 +27,7 @@ import { enforce, Refused } from '../../platform/http/refused';
 import { msg, translatorFor } from '../../platform/messages';
 import { act } from '../../purchases/actions/run-action';
 import type { RequestWithActor, Services } from '../../purchases/services';
+import { lastCodingOfSupplier } from '../coding/last-coding';
 import { similarInvoices } from '../invoices/find-similar-invoices';
 import { closedNow } from './change-status';
 import { withAttachableCopy } from './document';
@@ -87,10 +89,12 @@ export async function recordIncoming(
         const invoice = await lockInvoice(db, id);
         if (!evenIfClosed) enforce(checkOpen(invoice));
         if (!isApproved(request.purchase)) enforce(refuse('wrong_stage'));
-        const input = inputFor(await lookUpContext(db, request.data, invoice, { request }), overrides);
+        const context = await lookUpContext(db, request.data, invoice, { request });
+        const input = inputFor(context, overrides);
+        const clues = { statedRates: statedRatesOf(context), ofSupplier: await lastCodingOfSupplier(db, request) };
         return {
           name: 'record_invoice',
-          input: { ...input, original, similar: await similarInvoices(db, request, input.invoiceNumber) },
+          input: { ...input, ...clues, original, similar: await similarInvoices(db, request, input.invoiceNumber) },
           newFiles: takesDocument(request.purchase, document, input) ? [document] : [],
         };
       },

@@ -3,6 +3,7 @@ import {
   checkIncomingInvoice,
   matchedOrderView,
   money,
+  proposedCodingOf,
   recordingCurrency,
   toAmount,
   toTimestamp,
@@ -11,6 +12,7 @@ import {
 import type { Caller } from '../../company/caller';
 import type { Database } from '../../platform/database/database';
 import { translatorFor } from '../../platform/messages';
+import { lastCodingOfSupplier } from '../coding/last-coding';
 import { lookUpContext, suggestOrders, type Known } from './look-up';
 import { entriesOf, type StoredInvoice } from './stored-invoices';
 
@@ -31,6 +33,7 @@ export function viewOfFile({ id, source, read, name, mimeType, sizeBytes, addedA
     matchedByHand: false,
     suggestions: [],
     values: {},
+    coding: null,
     entries: [],
     startedRequest: null,
     closed: null,
@@ -75,6 +78,7 @@ export async function viewOf(
     matchedByHand: Boolean(order) && ![...context.orderNumbers, started?.number].includes(order?.purchase.number),
     suggestions: supplier && !order ? await suggestOrders(db, invoice.read, supplier.id, amount) : [],
     values,
+    coding: proposedCodingOf(context, values, order && (await lastCodingOfSupplier(db, order))),
     entries: entryViews(context.shares),
     startedRequest: started ? { number: started.number, stage: started.stage, status: started.status } : null,
   };

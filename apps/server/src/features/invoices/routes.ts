@@ -13,6 +13,7 @@ import {
 } from '../../purchases/actions/action-route';
 import type { Services } from '../../purchases/services';
 import { administer } from '../administration/administer';
+import { lastCodingOfSupplier } from '../coding/last-coding';
 import { similarInvoices } from './find-similar-invoices';
 import { holdSupplier, releaseSupplier } from './supplier-hold';
 
@@ -21,7 +22,11 @@ export function invoiceRoutes(app: Http, services: Services): void {
 
   route('POST', '/invoices', core.InvoiceInput.extend(version), async (input, _, request) => ({
     name: 'record_invoice',
-    input: { ...input, similar: await similarInvoices(services.db, request, input.invoiceNumber) },
+    input: {
+      ...input,
+      similar: await similarInvoices(services.db, request, input.invoiceNumber),
+      ofSupplier: await lastCodingOfSupplier(services.db, request),
+    },
   }));
   route('POST', '/invoices/:itemId/void', CommentBody, onItem('void_invoice'));
   route('POST', '/invoices/:itemId/hold', CommentBody, onItem('hold_invoice'));

@@ -28,8 +28,9 @@ export async function findRequestsWithEntries(
 function purchases(db: Database, asked: Asked<Batch>) {
   return seenFigures(db, asked)
     .innerJoin('suppliers', 'suppliers.id', 'figures.supplierId')
+    .leftJoin('categories', 'categories.id', 'requests.categoryId')
     .select(['requests.number as request', 'title', 'costCentre', 'department', 'figures.currency', 'rate'])
-    .select(['suppliers.name as supplier', 'taxNumber'])
+    .select(['suppliers.name as supplier', 'taxNumber', 'categories.name as category'])
     .where('figures.requestSeq', 'in', asked.query.requests)
     .orderBy('figures.requestSeq');
 }

@@ -145,6 +145,9 @@ const whichPurchase = (currency: string): Columns<BookedInvoice | BookedPayment>
   text(msg('reportExport.column.title'), (row) => row.title, 40),
 ];
 
+/** Last, so that scripts which count columns keep working. */
+const category = text<BookedInvoice | BookedPayment>(msg('reportExport.column.category'), (row) => row.category);
+
 export const invoices = (currency: string): Columns<BookedInvoice> => [
   text(msg('reportExport.column.invoice'), (row) => row.number),
   date(msg('reportExport.column.recorded'), (row) => row.recordedOn),
@@ -155,6 +158,7 @@ export const invoices = (currency: string): Columns<BookedInvoice> => [
   ...whichPurchase(currency),
   date(msg('reportExport.column.invoiceDate'), (row) => row.issuedOn),
   text(msg('reportExport.column.kind'), (row, t) => t(`reportExport.document.${row.kind}`), 14),
+  category,
 ];
 
 export const payments = (currency: string): Columns<BookedPayment> => [
@@ -162,4 +166,5 @@ export const payments = (currency: string): Columns<BookedPayment> => [
   text(msg('reportExport.column.reference'), (row) => row.reference),
   number(msg('reportExport.column.amount'), (row) => row.amount),
   ...whichPurchase(currency),
+  category,
 ];

@@ -4,6 +4,8 @@ import {
   AuditQuery,
   BankAccountQuery,
   CategoryQuery,
+  codesInvoices,
+  CodingListQuery,
   CostCentreQuery,
   costCentreToRow,
   DelegationQuery,
@@ -11,10 +13,10 @@ import {
   financialYearName,
   isNumeric,
   RateQuery,
-  recordFields,
   ReviewRuleQuery,
   ruleToRow,
   sheetWords,
+  shownFields,
   SupplierQuery,
   supplierToRow,
   UserQuery,
@@ -38,6 +40,8 @@ import { msg, translatorFor, type Translator } from '../../platform/messages';
 import { listAudit } from '../audit-log/list';
 import { listForExport } from '../bank-accounts/list';
 import { listCategories } from '../categories/list';
+import { categoryToRow } from '../categories/save';
+import { LEDGER_ACCOUNTS, TAX_CODES } from '../coding/lists';
 import { listCostCentres } from '../cost-centres/list';
 import { listRates } from '../exchange-rates/list';
 import { listDelegations } from '../people/deputies';
@@ -75,7 +79,12 @@ const LISTS: Record<ListKind, Rows> = {
     asRows(await listCostCentres(db, caller, query), costCentreToRow),
   ),
   'exchange-rates': everyPage(RateQuery, (db, _, query) => listRates(db, query)),
-  categories: everyPage(CategoryQuery, (db, _, query) => listCategories(db, query)),
+  categories: everyPage(CategoryQuery, async (db, { company }, query) =>
+    asRows(await listCategories(db, query), (category) => categoryToRow(category, company)),
+  ),
+  'ledger-accounts': everyPage(CodingListQuery, (db, _, query) => LEDGER_ACCOUNTS.page(db, query)),
+  'tax-codes': everyPage(CodingListQuery, (db, _, query) => TAX_CODES.page(db, query)),
+  'creditor-numbers': everyPage(SupplierQuery, (db, _, query) => listSuppliers(db, query)),
   'bank-accounts': everyPage(BankAccountQuery, listForExport),
   'review-rules': everyPage(ReviewRuleQuery, async (db, { company }, query) =>
     asRows(await listRules(db, company, query), ruleToRow),
@@ -103,7 +112,9 @@ function budgetHeader({ company }: Caller, filters: unknown): Message | undefine
 
 export function listTable(db: Database, caller: Caller, kind: ListKind, filters: unknown): Table<object> {
   const t = translatorFor(caller);
-  const fields = recordFields(kind).filter(({ name }) => name !== 'owner' || caller.company.ownerIds.size > 0);
+  const fields = shownFields(kind, codesInvoices(caller.company)).filter(
+    ({ name }) => name !== 'owner' || caller.company.ownerIds.size > 0,
+  );
   const columns = columnsOf(t, fields, kind === 'cost-centres' ? { budget: budgetHeader(caller, filters) } : {});
   return { name: `${kind}-${caller.company.today}`, columns, rows: LISTS[kind](db, caller, filters) };
 }
@@ -163,8 +174,9 @@ export function deputyTable(caller: Caller, filters: unknown): Table<DelegationV
 }
 
 /** It has no example row, which would end up being imported. */
-export function templateTable(t: Translator, kind: ImportKind): Table<object> {
-  return { name: `${kind}-template`, columns: columnsOf(t, recordFields(kind)), rows: [] };
+export function templateTable(caller: Caller, kind: ImportKind): Table<object> {
+  const fields = shownFields(kind, codesInvoices(caller.company));
+  return { name: `${kind}-template`, columns: columnsOf(translatorFor(caller), fields), rows: [] };
 }
 
 /** The rows as they were, so that they can be corrected and imported again. */

@@ -11,6 +11,9 @@ import {
   supplierToRow,
   taxKeyOf,
   valuesOf,
+  type AnyField,
+  type Category,
+  type CompanyData,
   type CostCentre,
   type GoodRow,
   type ImportNote,
@@ -30,7 +33,9 @@ import type { EditContext } from '../administration/administer';
 import type { Edit, OpenListEditor } from '../administration/list-editor';
 import { accountEditor } from '../bank-accounts/enter';
 import { accountRowResolver } from '../bank-accounts/sheet-rows';
-import { categoryEditor } from '../categories/save';
+import { categoryEditor, categoryToRow } from '../categories/save';
+import { creditorNumberEditor } from '../coding/creditor-numbers';
+import { editorOf, LEDGER_ACCOUNTS, TAX_CODES } from '../coding/lists';
 import { costCentreEditorFor } from '../cost-centres/save';
 import { rateEditor } from '../exchange-rates/save';
 import { userEditor } from '../people/save';
@@ -61,6 +66,9 @@ const EDITORS: Record<ListKind, (sheet: PackedSheet) => OpenListEditor<object, o
   categories: () => categoryEditor,
   'review-rules': () => ruleEditor,
   'bank-accounts': () => accountEditor,
+  'ledger-accounts': () => editorOf(LEDGER_ACCOUNTS),
+  'tax-codes': () => editorOf(TAX_CODES),
+  'creditor-numbers': () => creditorNumberEditor,
 };
 
 /** The field by which a row was matched to its record. */
@@ -72,6 +80,9 @@ const MATCHED_BY: Record<ListKind, (values: RowValues) => string> = {
   categories: () => 'name',
   'review-rules': () => 'name',
   'bank-accounts': () => 'name',
+  'ledger-accounts': () => 'code',
+  'tax-codes': () => 'code',
+  'creditor-numbers': () => 'name',
 };
 
 /** What became of a sheet's rows. */
@@ -82,18 +93,24 @@ export interface RowResults {
   notes: ImportNote[];
 }
 
-const TO_ROW: Partial<Record<ListKind, (record: object) => object>> = {
+const TO_ROW: Partial<Record<ListKind, (record: object, company: CompanyData) => object>> = {
   suppliers: (record) => supplierToRow(record as Supplier),
   'cost-centres': (record) => costCentreToRow(record as CostCentre),
+  categories: (record, company) => categoryToRow(record as Category, company),
   'review-rules': (record) => ruleToRow(record as ReviewRuleView),
 };
 
-const rowOfRecord = (kind: ListKind, record: object) => valuesOf(TO_ROW[kind]?.(record) ?? record);
+const rowOfRecord = (kind: ListKind, record: object, { company }: EditContext) =>
+  valuesOf(TO_ROW[kind]?.(record, company) ?? record);
 const inputOfRow = (kind: ListKind, values: RowValues) => (kind === 'suppliers' ? rowToSupplierInput(values) : values);
 
 /** An account's row names its supplier, which is no part of the record and cannot be changed by it. */
 const identity = (kind: ListKind, { name, taxNumber }: RowValues) =>
   kind === 'bank-accounts' ? { name, taxNumber } : {};
+
+/** In a list of creditor numbers, the other columns only say which supplier is meant. */
+const writtenFields = (kind: ListKind, fields: AnyField[]) =>
+  kind === 'creditor-numbers' ? fields.filter(({ name }) => name === 'creditorNumber') : fields;
 
 const pick = (values: RowValues, names: string[]) => Object.fromEntries(names.map((name) => [name, values[name]]));
 
@@ -125,8 +142,8 @@ export function checkRows(context: EditContext, { kind, sheet, stepDown }: Sheet
     const earlier = record && rowOf.get(record);
     if (earlier) return invalid(MATCHED_BY[kind](values), msg(`importRow.repeated.${kind}`, { row: earlier }));
 
-    const stored = record && { ...identity(kind, values), ...rowOfRecord(kind, record) };
-    const changed = stored ? changedFields(fields, stored, values) : [];
+    const stored = record && { ...identity(kind, values), ...rowOfRecord(kind, record, context) };
+    const changed = stored ? changedFields(writtenFields(kind, fields), stored, values) : [];
     if (record && changed.length === 0) {
       rowOf.set(record, row);
       if (editor.renew) edits.push(editor.renew(record, values));

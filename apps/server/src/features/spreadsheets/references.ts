@@ -4,6 +4,7 @@ import {
   invalid,
   MAX_REVIEWERS,
   peopleCell,
+  referenceKey,
   type ListKind,
   type Refusal,
   type RowValues,
@@ -14,13 +15,14 @@ import { batchesOf } from '../../platform/event-loop-turns';
 import { msg } from '../../platform/messages';
 import type { EditContext } from '../administration/administer';
 
-// A sheet names people and categories in words. This finds the records that it means.
+// A sheet names people, categories and accounts in words. This finds the records that it means.
 
 /** From an editor's field to the sheet's field that fills it. */
 export const REFERRING_FIELDS: Partial<Record<string, string>> = {
   ownerId: 'owner',
   reviewerIds: 'reviewers',
   categoryId: 'category',
+  ledgerAccountId: 'ledgerAccount',
 };
 
 type Candidate = Pick<Row<'users'>, 'id' | 'email' | 'sortKey' | 'active'>;
@@ -47,6 +49,8 @@ const COMMAS = /,/;
 export function referenceResolver({ services: { db }, company }: EditContext, kind: ListKind) {
   const byKey = new Map<string, Candidate[]>();
   const categories = new Map(Array.from(company.categories.values(), (each) => [caseless(each.name), each]));
+
+  const accounts = new Map(Array.from(company.ledgerAccounts.values(), (each) => [referenceKey(each.code), each]));
 
   async function load(rows: readonly RowValues[]): Promise<void> {
     const entries = rows.flatMap(({ owner, reviewers }) => split(String(owner ?? reviewers ?? ''), ENTRIES));
@@ -98,7 +102,15 @@ export function referenceResolver({ services: { db }, company }: EditContext, ki
     return { ok: true, values: { ...values, category: name }, ids: { ...ids, categoryId } };
   }
 
+  function withAccount(values: RowValues): ResolvedRow | Refusal {
+    const text = String(values.ledgerAccount ?? '');
+    const { id: ledgerAccountId = null, code = null } = accounts.get(referenceKey(text)) ?? {};
+    if (text && !ledgerAccountId) return invalid('ledgerAccount', msg('coding.unknownAccount', { text }));
+    return { ok: true, values: { ...values, ledgerAccount: code }, ids: { ledgerAccountId } };
+  }
+
   function resolve(values: RowValues): ResolvedRow | Refusal {
+    if (values.ledgerAccount !== undefined) return withAccount(values);
     if (kind === 'review-rules') return withReviewersAndCategory(values);
     return values.owner === undefined ? { ok: true, values, ids: {} } : withOwner(values);
   }

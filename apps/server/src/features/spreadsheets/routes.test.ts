@@ -1,4 +1,4 @@
-import { IMPORT_KINDS, LIST_KINDS, SHEET_FORMATS } from '@countersign/core';
+import { IMPORT_KINDS, isCodingKind, LIST_KINDS, SHEET_FORMATS } from '@countersign/core';
 import { readXlsx } from 'hucre/xlsx';
 import { expect, test } from 'vitest';
 import { startCompany } from '../../../../../test/support/server';
@@ -8,7 +8,7 @@ import { importing, sheetForm } from '../../../../../test/support/spreadsheets';
 const download = async (person, path) => Buffer.from(await (await person.fetch('GET', path)).arrayBuffer());
 const linesOf = (bytes) => new TextDecoder().decode(bytes).trimEnd().split('\r\n');
 
-test('lists are for administrators, and lines for requesters', async () => {
+test('lists are for administrators, coding lists for finance too, and lines for requesters', async () => {
   const { url, hire, requester, buyer, approver, finance } = await startCompany();
   const [admin, head] = await Promise.all([hire('Otto Other', ['admin']), hire('Pia Pre', ['pre_approver'])]);
   const stranger = clientFor(url);
@@ -32,7 +32,7 @@ test('lists are for administrators, and lines for requesters', async () => {
         403,
         403,
         403,
-        kind === 'bank-accounts' ? 200 : 403,
+        kind === 'bank-accounts' || isCodingKind(kind) ? 200 : 403,
         401,
       ]);
     }
@@ -73,7 +73,7 @@ test('an export keeps text as text, and imports again unchanged', async () => {
     'review-rules': 3,
     'bank-accounts': 1,
   };
-  for (const kind of LIST_KINDS) {
+  for (const kind of LIST_KINDS.filter((each) => !isCodingKind(each))) {
     for (const format of SHEET_FORMATS) {
       const result = await importing(admin, kind, await download(admin, `/exports/${kind}.${format}`));
       expect(result, `${kind}.${format}`).toMatchObject({

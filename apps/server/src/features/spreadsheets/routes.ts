@@ -3,10 +3,12 @@ import {
   checkImporter,
   checkImportSize,
   checkMayRead,
+  CODING_ROLES,
   IMPORT_KINDS,
   ImportChoices,
   ImportQuery,
   invalid,
+  isCodingKind,
   LineImportQuery,
   LIST_KINDS,
   MAX_FILE_BYTES,
@@ -20,7 +22,7 @@ import { inTurns } from '../../platform/event-loop-turns';
 import { leastFileBytes, limitBytesAtOnce, mostBytes } from '../../platform/http/bytes-at-once';
 import { enforce, Refused } from '../../platform/http/refused';
 import type { Http } from '../../platform/http/server';
-import { msg, translatorFor } from '../../platform/messages';
+import { msg } from '../../platform/messages';
 import { forCall } from '../../platform/workers/for-call';
 import type { Services } from '../../purchases/services';
 import { auditTable, deputyTable, listTable, problemTable, templateTable } from './export-tables';
@@ -87,9 +89,8 @@ export function spreadsheetRoutes(app: Http, services: Services): void {
 
     for (const format of SHEET_FORMATS) {
       app.get(`/imports/${kind}/template.${format}`, ({ caller }, reply) => {
-        const t = translatorFor(caller);
         enforce(checkImporter(caller.person, kind));
-        return sendTable(reply, format, templateTable(t, kind));
+        return sendTable(reply, format, templateTable(caller, kind));
       });
 
       app.post(`/imports/${kind}/problems.${format}`, async (request, reply) => {
@@ -113,7 +114,8 @@ export function spreadsheetRoutes(app: Http, services: Services): void {
   for (const kind of LIST_KINDS) {
     for (const format of SHEET_FORMATS) {
       app.get(`/exports/${kind}.${format}`, ({ caller, query }, reply) => {
-        enforce(checkMayRead(caller.person, kind === 'bank-accounts' ? BANK_ACCOUNT_ROLES : ['admin']));
+        const readers = isCodingKind(kind) ? CODING_ROLES : (['admin'] as const);
+        enforce(checkMayRead(caller.person, kind === 'bank-accounts' ? BANK_ACCOUNT_ROLES : readers));
         return sendTable(reply, format, listTable(services.db, caller, kind, query));
       });
     }

@@ -1,6 +1,7 @@
 import { money, SIGNINGS, waitingChange, type AcceptanceKind, type TimelineEntry } from '@countersign/core';
 import { msg } from '../../platform/messages';
 import { itemName, withJointEntries, withSplitOffers, type Check } from './check';
+import { checkCodings } from './coding-mismatches';
 
 // Entries that release 0.1.0 sealed hold no tolerance, invoice date or `invoiceIds`, so those are compared only if present.
 
@@ -110,4 +111,5 @@ export const PAYABLE_CHECKS = [
   checkInvoices,
   checkInvoiceLinks,
   checkPaymentTerms,
+  checkCodings,
 ];

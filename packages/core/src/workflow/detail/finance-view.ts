@@ -1,3 +1,5 @@
+import { codesInvoices } from '../../coding/access';
+import { codingRowsOf, codingView } from '../../coding/invoice-coding';
 import { isPaidInFull } from '../../finance/close-finance';
 import { discountsOffered } from '../../finance/discounts';
 import { supplierDispute } from '../../finance/disputes';
@@ -98,6 +100,7 @@ export function financeView(context: ViewContext, financeId: string): FinanceVie
       paymentId: invoice.paymentId,
       dispute: open.has(invoice.id) ? invoice.dispute : null,
       sentToBank: sent.get(invoice.id) ?? null,
+      coding: codesInvoices(data) ? codingView(codingRowsOf(invoice), data) : undefined,
       voided: invoice.voidedAt !== null,
       actions: buttons(ITEM_ACTIONS.invoices, { ...context, itemId: invoice.id }),
     })),

@@ -51,4 +51,14 @@ export const invoice = {
   discountTerms: '{{percent}}% until {{day}}',
   discountTaken: 'Discount taken',
   saving: 'Save {{amount}} until {{day}}',
+  coding: {
+    chooseAccount: 'Choose the account',
+    automatic: 'From the category or the last invoice',
+    searchHint: 'Code or name',
+    correct: 'Correct',
+    correctSpoken: 'Correct the coding of {{number}}',
+    title: 'Correct coding',
+    tax: '{{amount}} tax',
+    save: 'Save coding',
+  },
 } as const;

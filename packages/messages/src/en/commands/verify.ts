@@ -165,6 +165,7 @@ Examples:
     otherAdvance: '{{item}} has another advance than the timeline says',
     otherDate: '{{item}} has another date than the timeline says',
     otherTerms: '{{item}} has other payment terms than the timeline says',
+    otherCoding: '{{item}} has other coding rows than its timeline says',
     otherHold: '{{item}} is on hold or released, and the timeline says otherwise',
     otherApproval: '{{item}} differs from the timeline in whether it went beyond the approval',
     otherRecorder: '{{item}} was recorded by someone else than it says',

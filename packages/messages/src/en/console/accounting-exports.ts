@@ -1,8 +1,7 @@
 export const accountingExports = {
   invoices: {
     title: 'Invoices and credit notes',
-    detail:
-      'Those recorded in the period, each with its net amount, recoverable tax, due date, supplier and cost centre.',
+    detail: 'Those dated in the period, each with its net amount, recoverable tax, due date, supplier and cost centre.',
     export: 'Export invoices',
   },
   payments: {

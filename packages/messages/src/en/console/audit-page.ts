@@ -6,6 +6,8 @@ export const auditPage = {
     cost_centre: 'Cost centres',
     category: 'Categories',
     review_rule: 'Review rules',
+    ledger_account: 'Ledger accounts',
+    tax_code: 'Tax codes',
     exchange_rate: 'Exchange rates',
     delegation: 'Deputies',
     api_key: 'API keys',

@@ -9,6 +9,7 @@ export const budgetsReport = {
   unlisted: 'Not a listed cost centre',
   deactivated: '{{code}} · Deactivated, so its unused {{amount}} is not counted',
   tableLabel: 'Budgets',
-  subtitle: 'Each purchase counts in the year of its final approval, without recoverable tax',
+  subtitle:
+    'A purchase counts without recoverable tax, in the year of its final approval or the later year in which it is needed',
   period: '{{from}} to {{to}}',
 } as const;

@@ -8,6 +8,7 @@ export * from './budget-figure';
 export * from './budgets-report';
 export * from './categories-page';
 export * from './checklist';
+export * from './coding-page';
 export * from './common';
 export * from './company-list';
 export * from './cost-centres-page';

@@ -45,6 +45,11 @@ export const invoiceReview = {
     partly: 'In part',
     invoiced: 'Invoiced so far',
   },
+  coding: {
+    change: 'Change coding',
+    reset: 'Fill in for me',
+    follows: 'The rows will follow the amount and the tax that you enter.',
+  },
   form: {
     number: 'Invoice number',
     amount: 'Amount',

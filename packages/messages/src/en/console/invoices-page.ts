@@ -6,7 +6,7 @@ export const invoicesPage = {
   noMatchTitle: 'No open invoice matches',
   noMatchHint: 'Try other words, or a later due date.',
   emptyTitle: 'No open invoices',
-  emptyHint: 'An invoice is listed here from when it is recorded in the app until it is paid.',
+  emptyHint: 'An invoice is listed here until it is paid. Record it under Incoming invoices or in the app.',
   ticked_one: '{{count, number}} invoice ticked · {{amounts}}',
   ticked_other: '{{count, number}} invoices ticked · {{amounts}}',
   tickedAfterDiscounts_one: '{{count, number}} invoice ticked · {{amounts}} after discount',

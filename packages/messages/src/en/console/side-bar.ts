@@ -8,6 +8,7 @@ export const sideBar = {
   incomingInvoices: 'Incoming invoices',
   openInvoices: 'Open invoices',
   renewals: 'Renewals',
+  ledger: 'Ledger',
   reports: 'Reports',
   users: 'Users',
   deputies: 'Deputies',

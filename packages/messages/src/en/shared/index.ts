@@ -5,6 +5,7 @@ export * from './audit-entry';
 export * from './bank-account';
 export * from './bank-file';
 export * from './batch';
+export * from './coding';
 export * from './deputy';
 export * from './entry';
 export * from './excess';

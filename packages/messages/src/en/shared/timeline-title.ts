@@ -40,6 +40,7 @@ export const timelineTitle = {
   credit_note_recorded: 'Credit note recorded',
   invoice_voided: 'Invoice voided',
   invoice_held: 'Invoice put on hold',
+  coding_corrected: 'Coding corrected',
   invoice_released: 'Invoice released',
   sent_to_bank: 'Sent to bank',
   transfer_cancelled: 'Bank file cancelled',

@@ -1,6 +1,6 @@
 import type { Migration } from './tools';
 
-export const coding: Migration = async ({ addColumn, createTable }) => {
+export const coding: Migration = async ({ addColumn, addIndex, createTable }) => {
   const listed = {
     id: 'text',
     code: 'text',
@@ -19,4 +19,5 @@ export const coding: Migration = async ({ addColumn, createTable }) => {
   await addColumn('categories', 'ledgerAccountId', 'text? -> ledgerAccounts.id');
   await addColumn('suppliers', 'creditorNumber', 'text', '');
   await addColumn('invoices', 'codings', 'text?');
+  await addIndex('invoices', 'supplierId, recordedAt, id where codings is not null');
 };

@@ -1,0 +1,31 @@
+export const codingPage = {
+  searchHint: 'Code or name',
+  asInLedger: 'As it is in your ledger',
+  activeHint: 'Once it is deactivated, it cannot be chosen for an invoice. Invoices that have it keep it.',
+  ledgerAccounts: {
+    subtitle: 'The accounts that invoices are booked to',
+    add: 'Add account',
+    newTitle: 'New account',
+    codeHint: 'The account’s number, such as 6815',
+    emptyTitle: 'No accounts yet',
+    emptyHint: 'Add or import your expense accounts. From then on, each invoice gets an account and a tax code.',
+  },
+  taxCodes: {
+    subtitle: 'An invoice’s tax rates choose among these',
+    add: 'Add tax code',
+    newTitle: 'New tax code',
+    rate: 'Tax rate',
+    percent: '{{rate}}%',
+    accountHint: 'The number of the account for its tax. If empty, the company’s usual one is used',
+    reverseCharge: 'Reverse charge: we owe the tax, and the invoice shows none',
+    emptyTitle: 'No tax codes yet',
+    emptyHint: 'Add or import the codes that your ledger uses for purchases, one for each tax rate.',
+  },
+  creditors: {
+    subtitle: 'Each supplier’s account in your ledger',
+    hint: 'The supplier’s account in your ledger, such as 70012',
+    someoneElse: 'Someone else',
+  },
+  categoryAccountHint: 'Invoices in this category are booked to it',
+  fromLastInvoice: 'As on the supplier’s last invoice',
+} as const;
