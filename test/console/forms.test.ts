@@ -1,12 +1,10 @@
 import { expect } from '@playwright/test';
-import { test } from '../support/browser';
+import { SWEEP, test } from '../support/browser';
 import { choose, openConsole, press } from '../support/console';
-import { doubleTap, dropReply, fieldsIn, findForms, JUNK_TEXTS, junkFor } from '../support/form-trials';
+import { doubleTap, dropReply, fieldsIn, fillAll, findForms, JUNK_TEXTS, junkFor } from '../support/form-trials';
 import { openTestInstallation, withCompany } from '../support/installation';
 import { openProvider, signInAtProvider, verified } from '../support/provider';
 import { FORMS, roundsIn } from './form-list';
-
-test.use({ reducedMotion: 'reduce' });
 
 /** The last kind is a button that changes a setting by itself. */
 const SIGN_OF_A_FORM = /useSavingForm[(<]|useImport\(|<form\b|component="form"|useAction\([^;]*\.update\(/;
@@ -32,11 +30,18 @@ function driver(page, company, form) {
   let saved = [];
   let confirm;
 
+  /** A drawer that has closed is opened again on the same page, which spares a page load. */
+  const canReopen = async () =>
+    form.opener &&
+    page.url() === `${company.url}/console${form.path}` &&
+    (await page.getByRole('dialog').count()) === 0;
+
   return {
     scope,
     records,
     async open(round, click = (target) => target.click()) {
-      await (form.open?.(round) ?? openConsole(page, company, company.admin, form.path));
+      if (form.open) await form.open(round);
+      else if (!(await canReopen())) await openConsole(page, company, company.admin, form.path);
       if (form.opener) await click(button(page, form.opener));
       await scope.locator('input').first().waitFor();
     },
@@ -68,7 +73,7 @@ function driver(page, company, form) {
 }
 
 for (const [name, describe] of Object.entries(FORMS)) {
-  test(`${name}: emptied fields and junk`, async ({ page, company }) => {
+  test(`${name}: emptied fields and junk`, SWEEP, async ({ page, company }) => {
     const form = await describe({ ...company, other: company.admin, page });
     const { scope, records, open, fill } = driver(page, company, form);
     const [[label, usual]] = Object.entries(form.typed(1));
@@ -94,14 +99,19 @@ for (const [name, describe] of Object.entries(FORMS)) {
     }
 
     const fields = await fieldsIn(scope).elementHandles();
-    const shown = () => Promise.all(fields.map((field) => field.inputValue()));
+    const types = await page.evaluate((all) => all.map(({ type }) => type), fields);
+    const shown = () => page.evaluate((all) => all.map(({ value }) => value), fields);
     // Among several fields one always refuses the junk. A lone name takes anything but nothing.
     const refused = fields.length > 1 || form.shown ? JUNK_TEXTS.keys() : [JUNK_TEXTS.length - 1];
     for (const kind of form.takesAnyText ? [] : refused) {
-      for (const field of fields) await field.fill(junkFor(await field.getAttribute('type'))[kind] ?? '');
+      await fillAll(
+        page,
+        fields.map((field, at) => [field, junkFor(types[at])[kind] ?? '']),
+      );
       await page.locator(':focus').blur();
       const typed = await shown();
-      await press(scope, form.submit);
+      // A click would first wait out the shield against double clicks.
+      await scope.getByRole('button', { name: form.submit, exact: true }).press('Enter');
       await expectRefused();
       expect(await shown()).toEqual(typed);
     }
@@ -121,7 +131,7 @@ for (const [name, describe] of Object.entries(FORMS)) {
     await expectShown(page, form, form.shown?.(2) ?? markup);
   });
 
-  test(`${name}: a double click, a lost reply and a conflict`, async ({ page, company }) => {
+  test(`${name}: a double click, a lost reply and a conflict`, SWEEP, async ({ page, company }) => {
     const other = await company.hire('Otto Other', ['admin']);
     const form = await describe({ ...company, other, page });
     const { scope, open, fill, submit, expectSaved, expectNothingNew } = driver(page, company, form);
@@ -190,7 +200,7 @@ const withProvider = test.extend({
   },
 });
 
-withProvider('Codes: a double click, a lost reply and a conflict', async ({ page, company }) => {
+withProvider('Codes: a double click, a lost reply and a conflict', SWEEP, async ({ page, company }) => {
   const { admin, provider, hire } = company;
   const other = await hire('Otto Other', ['admin']);
   provider.accounts = { ada: verified(admin.email), otto: verified(other.email) };

@@ -4,8 +4,6 @@ import { expectAccessibleInBothModes, openConsole, press, rowsOf } from '../supp
 import { facturXInvoice } from '../support/e-invoices';
 import { invoicing, lumpSum } from '../support/incoming-invoices';
 
-test.use({ reducedMotion: 'reduce' });
-
 const inkOn = (canvas) =>
   canvas
     .getContext('2d')

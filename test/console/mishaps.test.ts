@@ -3,8 +3,6 @@ import { test } from '../support/browser';
 import { choose, openConsole, press, rowsOf } from '../support/console';
 import { doubleTap, dropReply } from '../support/form-trials';
 
-test.use({ reducedMotion: 'reduce' });
-
 const signInButton = (page) => page.getByRole('button', { name: 'Sign in', exact: true });
 
 test('a fault in a list or a page loses neither the console nor what was typed', async ({ page, company }) => {

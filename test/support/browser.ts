@@ -2,6 +2,9 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 import { openTestInstallation, withCompany } from './installation';
 
+/** Marks a test as part of a sweep over every form. Like every-screen.test.ts, only `npm test -- --all` runs it. */
+export const SWEEP = { tag: '@sweep' };
+
 /** Each test gets a server and a company of its own, and fails if a page logs an error. */
 export const test = base.extend({
   company: async ({ browserName: _ }, run) => {

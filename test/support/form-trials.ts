@@ -33,6 +33,33 @@ const NOT_TYPED = '[type=checkbox], [type=radio], [type=file], [type=color], [ty
 /** The fields in a part of the page that can be typed in. */
 export const fieldsIn = (scope) => scope.locator(`:is(input, textarea):not(${NOT_TYPED}):visible`);
 
+/** Runs in the page. Types as `fill` does, and says for each field whether it was ready for that. */
+async function typeInPage(entries) {
+  const typed = [];
+  for (const [field, value] of entries) {
+    field.focus();
+    // Only text can be selected, and only a field that is on show and enabled takes the focus.
+    const isReady = field.selectionStart !== null && !field.readOnly && field === document.activeElement;
+    if (isReady) field.select();
+    typed.push(
+      isReady && (field.value === value || document.execCommand(value ? 'insertText' : 'delete', false, value)),
+    );
+    await Promise.resolve();
+  }
+  // React runs its effects after the page is drawn.
+  await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+  return typed;
+}
+
+/**
+ * Fills each `[handle, value]`. Where it can it does so in one call, since the page would draw itself after every
+ * `fill`. The rest are left to `fill`, which waits for them or fails.
+ */
+export async function fillAll(page, entries) {
+  const typed = await page.evaluate(typeInPage, entries);
+  for (const [at, [field, value]] of entries.entries()) if (!typed[at]) await field.fill(value);
+}
+
 /**
  * Fills every field with one kind of junk after another, and ends with all of them empty. `afterEach` runs while each
  * kind stands in them. Gives a function that types back what they held.
@@ -40,17 +67,18 @@ export const fieldsIn = (scope) => scope.locator(`:is(input, textarea):not(${NOT
 export async function typeJunk(scope, afterEach = () => undefined) {
   // Handles, so that a field which a crash took away fails here and is not passed over.
   const fields = await fieldsIn(scope).elementHandles();
-  const before = await Promise.all(fields.map((field) => field.evaluate(({ type, value }) => ({ type, value }))));
+  const page = scope.page?.() ?? scope;
+  const before = await page.evaluate((all) => all.map(({ type, value }) => ({ type, value })), fields);
+  const fillWith = (valueFor) =>
+    fillAll(
+      page,
+      fields.map((field, at) => [field, valueFor(before[at])]).filter(([, value]) => value !== undefined),
+    );
   for (const round of fields.length > 0 ? JUNK_TEXTS.keys() : []) {
-    for (const [at, field] of fields.entries()) {
-      const junk = junkFor(before[at].type)[round];
-      if (junk !== undefined) await field.fill(junk);
-    }
+    await fillWith(({ type }) => junkFor(type)[round]);
     await afterEach();
   }
-  return async () => {
-    for (const [at, field] of fields.entries()) await field.fill(before[at].value);
-  };
+  return () => fillWith(({ value }) => value);
 }
 
 /** Taps a button, and then the same spot again, whatever has come to lie there. */

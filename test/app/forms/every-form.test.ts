@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { test } from '../../support/app';
+import { SWEEP } from '../../support/browser';
 import { findForms } from '../../support/form-trials';
 import { FORMS, NOT_TRIED, SIGN_OF_A_FORM } from './list';
 import { trialsOf } from './trials';
@@ -10,7 +11,7 @@ test('every form in the source is on the list', () => {
 });
 
 for (const [name, describe] of Object.entries(FORMS)) {
-  test(`${name} crashes nothing, does nothing twice and shows what is stored`, async ({ company, openApp }) => {
+  test(`${name} crashes nothing, does nothing twice and shows what is stored`, SWEEP, async ({ company, openApp }) => {
     for (const [title, trial] of Object.entries(trialsOf(describe(company), company, openApp)))
       await test.step(title, trial);
   });
