@@ -5,6 +5,9 @@ import { resetPhone } from '../native/phone';
 
 configure({ asyncUtilTimeout: 30_000 });
 
+// React notes a stack for each element that it makes, and Jest would have those 100 calls deep.
+Error.stackTraceLimit = 10;
+
 let complaints = [];
 
 beforeEach(async () => {
