@@ -25,11 +25,19 @@ test('the link sets the company up and signs its administrator in, with no mail 
   });
   expect(await visitor.installation()).toMatchObject({ company: null });
 
-  const reply = await visitor.fetch('POST', '/setup', { ...FOUNDING, secret });
+  const reply = await visitor.fetch(
+    'POST',
+    '/setup',
+    { ...FOUNDING, secret },
+    { 'accept-language': 'de-AT, en;q=0.5' },
+  );
   const cookie = reply.headers.get('set-cookie');
   expect(cookie).toMatch(/HttpOnly; SameSite=Strict/);
   const me = await visitor.fetch('GET', '/me', undefined, { cookie: cookie.split(';')[0] });
-  expect(await me.json()).toMatchObject({ roles: ['requester', 'admin'], company: { name: FOUNDING.company } });
+  expect(await me.json()).toMatchObject({
+    roles: ['requester', 'admin'],
+    company: { name: FOUNDING.company, language: 'de' },
+  });
 
   await expect(visitor.setUp({ ...FOUNDING, secret })).rejects.toMatchObject({ status: 403 });
   expect(await issueSetupLink(services)).toBeUndefined();

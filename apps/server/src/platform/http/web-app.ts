@@ -32,6 +32,8 @@ export function serveWebApp(
         setHeaders(reply, path) {
           const forever = NEVER_CHANGES.test(path.slice(folder.length));
           void reply.header('cache-control', forever ? 'public, max-age=31536000, immutable' : 'no-cache');
+          // A file is the same in every language.
+          void reply.header('vary', 'accept-encoding');
         },
       });
       app.setNotFoundHandler(({ method, url }, reply) => {

@@ -73,7 +73,8 @@
 
 // Typst caches every call of a user function, so calling one for each word would cost memory.
 #let longest-words(paragraph) = {
-  let words = paragraph.text.split().rev().sorted(key: str.len).rev()
+  // Not at every kind of space: an amount such as 1 250,50 € holds spaces at which it cannot break.
+  let words = paragraph.text.replace("\n", " ").split(" ").rev().sorted(key: str.len).rev()
   let first = words.position(word => word.len() < 100)
   if first == none { return () }
   words.slice(first, calc.min(first + 3, words.len())).map(word => (word, paragraph.look))
@@ -102,8 +103,9 @@
   let widths = widened((width,) * part.across, range(part.across).map(index => room-needed(column(index).flatten())))
   let breakable = part.fields.any(each => is-tall(each.paragraphs))
   let field((index, each)) = grid.cell(breakable: breakable, {
-    block(below: 6.5pt, sticky: true, caption(each.label))
-    passage(each.paragraphs, widths.at(calc.rem(index, part.across)))
+    let room = widths.at(calc.rem(index, part.across))
+    block(below: 6.5pt, sticky: true, caption(fitted(each.label, room)))
+    passage(each.paragraphs, room)
   })
   block(
     fill: if part.boxed { colour.field },
