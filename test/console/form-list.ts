@@ -9,6 +9,7 @@ import { clientFor } from '../support/signing-in';
 import { fakeNetwork } from '../support/webhook-receiver';
 import { ACCOUNT_FORMS } from './account-forms';
 import { CODING_FORMS } from './coding-forms';
+import { BANK_FORMS } from './bank-forms';
 import { INCOMING_FORMS } from './incoming-forms';
 
 /** The numbers of the rounds that left "Trial 2" or "trial-2" anywhere in the data. */
@@ -275,6 +276,7 @@ export const FORMS = {
   ...ACCOUNT_FORMS,
   ...INCOMING_FORMS,
   ...CODING_FORMS,
+  ...BANK_FORMS,
   ImportPage: ({ admin, other }) => ({
     path: '/import?kind=cost-centres',
     typed: (round) => ({ 'Choose a file': { csv: `Code,Name\nT${round},Trial ${round}` } }),

@@ -1,6 +1,7 @@
 import { DAY } from '@countersign/core';
 import { expect, inject, onTestFinished, test } from 'vitest';
 import { freePort } from '../../dev/free-port';
+import { banking } from '../support/bank-files';
 import { HURRIED_CLOCK } from '../support/command';
 import { fileForm, SAMPLES } from '../support/sample-files';
 import { serveCompany } from '../support/served';
@@ -56,7 +57,13 @@ test.runIf(inject('postgresUrl'))('two processes on one database and one folder 
   const selected = await company.selected();
   const approvals = await onBoth(company.approver, ({ requests }) => outcome(requests.decide(selected, APPROVE)));
   expect(approvals.sort()).toEqual([...Array(3).fill('409 stale_version'), 'ok']);
-  const invoiced = await company.invoice(await company.deliver(await admin.requests.get(selected.id)), '1000');
+  const bank = banking(company);
+  await bank.open();
+  const toPay = await company.invoice(await company.deliver(await admin.requests.get(selected.id)), '1000');
+  const made = await onBoth(finance, ({ bankFiles }) => outcome(bankFiles.make(bank.inputFor(toPay))));
+  expect(made.sort()).toEqual([...Array(3).fill('422 nothing_to_send'), 'ok']);
+  await finance.bankFiles.cancel((await finance.bankFiles.list()).items[0].id, {});
+  const invoiced = await admin.requests.get(selected.id);
   const payment = { paidOn: day(), amount: '1000', reference: 'Transfer' };
   const paid = await onBoth(finance, ({ requests }) => requests.recordPayment({ ...invoiced, key: 'once' }, payment));
   expect(paid.map((request) => request.finance.payments.length)).toEqual([1, 1, 1, 1]);

@@ -9,6 +9,8 @@ import { webhookNetwork } from '../../apps/server/src/platform/webhook-network';
 import { findUnclaimed } from '../../apps/server/src/features/webhooks/queue';
 import { withStoredData } from '../../apps/server/src/platform/installation/stored-data';
 import { REACTIONS } from '../../apps/server/src/wiring/reactions';
+import { ownIdPrefix } from '../../apps/server/src/features/bank-files/own-ids';
+import { banking } from '../support/bank-files';
 import { eventually } from '../support/mailbox';
 import { linkMailedTo, visit } from '../support/quoting';
 import { newDatabaseUrl, startInstallation } from '../support/server';
@@ -121,4 +123,22 @@ test('a backup of the first release gets the same safeguards', async () => {
   });
   const { sessions, quoteLinks, restoreNotice } = await everyRow(await place.connect());
   expect([sessions, quoteLinks, restoreNotice.length, await faultsIn(place)]).toEqual([[], [], 1, []]);
+});
+
+test('after a restore, no bank file is made until finance has checked the bank', async () => {
+  const source = await newPlace();
+  const old = await startCompanyIn(source);
+  const bank = banking(old);
+  const [open, later] = [await bank.send(await bank.payable()), await bank.payable()];
+
+  const restored = await restoreElsewhere(source);
+  const lost = await bank.send(later);
+  const { bankFiles } = await withSession(restored, old.finance);
+  expect(await outcome(bankFiles.make(bank.inputFor(later)))).toBe('422 bank_not_checked');
+  // It may have been downloaded since the backup.
+  expect(await outcome(bankFiles.cancel(open.id, {}))).toBe('422 comment_required comment');
+  expect(lost.transfers[0].endToEndId).toMatch(await ownIdPrefix(restored.services.db));
+
+  expect(await bankFiles.markChecked()).toMatchObject({ uncheckedSince: null });
+  expect((await bankFiles.make(bank.inputFor(later))).messageId).not.toBe(lost.messageId);
 });

@@ -82,7 +82,10 @@ export function approvedPurchase({
 
   function act(actor, name, input = BECAUSE, itemId = undefined) {
     const change = core.perform({ purchase, actor, data }, { name, input, itemId, version: purchase.version });
-    if (!change.ok) return change.code;
+    return change.ok ? apply(change) : change.code;
+  }
+
+  function apply(change) {
     const before = core.assign(data.storedTasks, data);
     purchase = change.purchase;
     timeline.push(change.event);
@@ -122,6 +125,7 @@ export function approvedPurchase({
     data,
     timeline,
     act,
+    apply,
     detail,
     purchase: () => purchase,
     finance: () => detail().finance,

@@ -15,14 +15,8 @@ export function ibanOf(account, country = 'DE') {
 
 /** Short ways to pay the test company's suppliers by bank file. */
 export function banking({ admin, finance, supplier, invoiced, day }) {
-  async function call(person, method, path, body) {
-    const reply = await person.fetch(method, path, body);
-    if (!reply.ok) throw new Error(await reply.text());
-    await reply.arrayBuffer();
-  }
-  const enterAccount = ({ id, name }, account) =>
-    call(finance, 'PUT', `/suppliers/${id}/bank-account`, { holder: name, ...account });
-  const confirmAccount = ({ id }, { iban }) => call(admin, 'POST', `/suppliers/${id}/bank-account/confirm`, { iban });
+  const enterAccount = ({ id, name }, account) => finance.bankAccounts.enter(id, { holder: name, ...account });
+  const confirmAccount = (to, { iban }) => admin.bankAccounts.confirm({ supplier: to, iban });
   const giveAccount = (to, account) => enterAccount(to, account).then(() => confirmAccount(to, account));
   let opened;
   const open = () =>

@@ -1,6 +1,7 @@
 // `npm run crashes` runs this with more kills and restarts.
 import fc from 'fast-check';
 import { expect, inject, onTestFinished, test } from 'vitest';
+import { ibanOf, OWN_ACCOUNT, textsOf } from '../../support/bank-files';
 import { startCluster } from '../../support/postgres-cluster';
 import { serveCompany } from '../../support/served';
 import { ids } from '../../support/stories';
@@ -11,6 +12,21 @@ const RESTARTS = Number(process.env.RESTARTS ?? 2);
 const LONG = { timeout: 300_000 + (KILLS + RESTARTS) * 20_000 };
 
 const writesBetween = (numRuns) => fc.sample(fc.noBias(fc.integer({ min: 1, max: 30 })), { seed: 9, numRuns });
+
+async function expectOneBankFileEach(admin, told) {
+  const files = [];
+  for (let cursor; cursor !== null;) {
+    const page = await admin.bankFiles.list({ limit: 100, cursor });
+    files.push(...page.items);
+    cursor = page.nextCursor;
+  }
+  expect(ids(files).sort()).toEqual(ids([...told.bankFiles.values()]).sort());
+  expect(files).toMatchObject(told.purchases.map(() => ({ status: 'confirmed' })));
+  for (const { id, xml } of told.bankFiles.values()) {
+    expect(Buffer.from(await admin.bankFiles.xml(id)).toString()).toBe(xml);
+    expect([textsOf(xml, 'InstdAmt'), textsOf(xml, 'IBAN')]).toEqual([['400.00'], [OWN_ACCOUNT.iban, ibanOf(1)]]);
+  }
+}
 
 async function expectNothingLost({ admin, run }, { told, retried, finish }, what) {
   await finish();
@@ -37,6 +53,7 @@ async function expectNothingLost({ admin, run }, { told, retried, finish }, what
     const content = await (await admin.fetch('GET', `/files/${id}`)).arrayBuffer();
     expect(`${hashOf(Buffer.from(content))}.pdf`).toBe(name);
   }
+  await expectOneBankFileEach(admin, told);
   expect(await run(['verify'])).toMatchObject({ exitCode: 0 });
 
   if (process.env.KILLS)
@@ -49,7 +66,7 @@ async function expectNothingLost({ admin, run }, { told, retried, finish }, what
 
 test('a server that is killed amid writes and uploads loses nothing, and pays nothing twice', LONG, async () => {
   const company = await serveCompany();
-  const traffic = startTraffic(company);
+  const traffic = await startTraffic(company);
 
   let { server } = company;
   for (const writes of writesBetween(KILLS)) {
@@ -66,7 +83,7 @@ test.runIf(inject('postgresUrl'))('a server outlasts restarts and crashes of Pos
   onTestFinished(cluster.close);
   const company = await serveCompany({ DATABASE_URL: `${cluster.url}/postgres` });
   const health = async () => (await fetch(`${company.url}/health`)).status;
-  const traffic = startTraffic(company);
+  const traffic = await startTraffic(company);
 
   for (const [round, writes] of writesBetween(RESTARTS).entries()) {
     await traffic.afterWrites(writes);

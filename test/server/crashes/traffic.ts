@@ -1,6 +1,7 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expect } from 'vitest';
+import { banking } from '../../support/bank-files';
 import { fileForm, SAMPLES } from '../../support/sample-files';
 import { APPROVE, SCORES } from '../../support/stories';
 
@@ -10,10 +11,12 @@ const UPLOAD_BYTES = [2000, 150_000, 1_500_000];
 export const hashOf = (content) => createHash('sha256').update(content).digest('hex');
 
 /** Takes purchases from request to evaluation until told to finish, sending each call again until it is answered. */
-export function startTraffic(company) {
-  const { requester, head, buyer, approver } = company;
+export async function startTraffic(company) {
+  const { requester, head, buyer, approver, finance } = company;
+  const bank = banking(company);
+  await bank.open();
   /** All that the server has acknowledged: each purchase as last seen, and each file. */
-  const told = { purchases: [], files: [], writes: 0 };
+  const told = { purchases: [], files: [], bankFiles: new Map(), writes: 0 };
   const retried = { writes: 0, uploads: 0, alreadySaved: 0 };
   let finishing = false;
 
@@ -62,6 +65,19 @@ export function startTraffic(company) {
     told.files.push(file);
   }
 
+  async function sendToBank(request) {
+    const file = await finance.bankFiles.make(bank.inputFor(request), request.key);
+    const xml = await bank.xmlOf(file);
+    expect(told.bankFiles.get(request.id) ?? { id: file.id, xml }).toEqual({ id: file.id, xml });
+    told.bankFiles.set(request.id, { id: file.id, xml });
+    return finance.requests.get(request.id);
+  }
+
+  async function confirmPaid({ id, key }) {
+    await finance.bankFiles.confirm(told.bankFiles.get(id).id, { paidOn: company.day() }, { key });
+    return finance.requests.get(id);
+  }
+
   async function buy(index) {
     const title = `Purchase ${index}.`;
     const steps = [
@@ -72,7 +88,9 @@ export function startTraffic(company) {
       (request) => approver.requests.decide(request, APPROVE),
       (request) => company.deliver(request),
       (request) => company.invoice(request, '1000', { invoiceNumber: `R-${index}` }),
-      ...['300', '300', '400'].map((amount) => (request) => company.pay(request, amount)),
+      ...['300', '300'].map((amount) => (request) => company.pay(request, amount)),
+      sendToBank,
+      confirmPaid,
       (request) => buyer.requests.evaluate(request, SCORES),
     ];
     told.purchases[index] = { title, timeline: [] };

@@ -4,7 +4,18 @@ import { ids, listed, outcome } from '../../support/stories';
 import { written } from './amounts';
 import { BUDGET } from './company';
 import { here, missing, order, ordered, selection } from './goods';
-import { budgetUse, invoiced, isApproved, isHeld, paid, payable, toAccept, uninvoiced, valueReceived } from './money';
+import {
+  atBank,
+  budgetUse,
+  invoiced,
+  isApproved,
+  isHeld,
+  paid,
+  payable,
+  toAccept,
+  uninvoiced,
+  valueReceived,
+} from './money';
 import { MOVES, scenesFor } from './moves';
 import { ACCEPTS, hatsOf, MAY, sees, sends } from './oracle';
 import { reviewsOf } from './reviews';
@@ -62,6 +73,7 @@ function dueFinance(request) {
     paid: amount(paid(request)),
     received: amount(valueReceived(request)),
     payable: amount(payable(request)),
+    atBank: amount(atBank(request)),
     uninvoiced: amount(uninvoiced(request)),
     held: isHeld(request),
     excesses: Object.values(ACCEPTS)

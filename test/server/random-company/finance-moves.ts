@@ -22,7 +22,7 @@ import {
   toAccept,
   totalOpen,
 } from './money';
-import { ACCEPTS, askable, sign, whyNotPayable } from './oracle';
+import { ACCEPTS, askable, canFallBy, sign, whyNotPayable } from './oracle';
 
 const currencyOf = (request) => selection(request)?.currency ?? 'EUR';
 const billsOf = (request) => notVoided(request.invoices).filter((each) => afterCredits(request, each) > 0);
@@ -36,7 +36,7 @@ const offersDiscount = ({ until }) => until !== undefined;
 export const invoicesShown = (finance) =>
   (finance?.invoices ?? []).map(({ id, outstanding }) => ({ id, outstanding: toMinor(outstanding) }));
 
-function leaveFinanceIfSettled(request) {
+export function leaveFinanceIfSettled(request) {
   if (request.stage === 'finance' && balance(request) === 0 && invoiced(request) > 0 && !toAccept(request, 'loss'))
     request.stage = 'evaluation';
 }
@@ -128,11 +128,12 @@ function recordInvoice({ company, person, request }, dice) {
   };
   return {
     malformed: minor === 0,
-    valid: fits && (!isDuplicate || differentInvoice),
-    refusal: fits ? 'duplicate_invoice' : undefined,
+    valid: fits && (!isDuplicate || differentInvoice) && canFallBy(request, -minor),
+    refusal: fits ? (isDuplicate && !differentInvoice ? 'duplicate_invoice' : 'sent_to_bank') : undefined,
     call: ['recordInvoice', { ...bill, differentInvoice, creditsInvoiceId: credits?.id }],
     apply({ finance }) {
-      if (credits) expectOnlyReduced(request, finance, credits, -minor);
+      if (credits && !credits.sent) expectOnlyReduced(request, finance, credits, -minor);
+      if (minor < 0) for (const each of request.invoices) each.credited = true;
       const earlier = request.invoices.findLast((other) => other.number === number && other.minor > 0);
       const heldOn = minor > 0 && earlier?.voided ? earlier.heldOn : undefined;
       request.invoices.push({
@@ -157,18 +158,20 @@ function recordInvoice({ company, person, request }, dice) {
 /** The most that one payment can settle, and whether it is one that the supplier collected. */
 function limitOf(request, named) {
   if (balance(request) <= 0) return { most: balance(request) };
+  if (named?.sent) return { most: 0 };
   if (named?.debit) return { most: openOn(request, named), hadLeft: true };
   if (named) return { most: isDisputed(request, named) ? 0 : Math.min(payable(request), openOn(request, named)) };
-  const isUndisputed = (invoice) => !isDisputed(request, invoice);
+  const isUndisputed = (invoice) => !isDisputed(request, invoice) && !invoice.sent;
   const hadLeft = openInvoices(request)
     .filter(isUndisputed)
     .every(({ debit }) => debit);
   return { most: hadLeft ? totalOpen(request, isUndisputed) : payable(request), hadLeft };
 }
 
-function discountOf(request, invoice) {
+export function discountOf(request, invoice) {
   const isTaken = notVoided(request.invoices).some(({ takenBy, credits }) => takenBy && credits === invoice);
-  const minor = offersDiscount(invoice) && !isTaken ? Math.round(afterCredits(request, invoice) / 50) : 0;
+  const minor =
+    offersDiscount(invoice) && !isTaken && !invoice.sent ? Math.round(afterCredits(request, invoice) / 50) : 0;
   return minor < openOn(request, invoice) ? minor : 0;
 }
 
@@ -195,6 +198,7 @@ function recordPayment({ company, request }, dice) {
     !isEarned && 'no_discount',
     touched.some((invoice) => isDisputed(request, invoice)) && 'payment_held',
     touched.some(({ debit }) => debit) && 'direct_debit',
+    touched.some(({ sent }) => sent) && 'sent_to_bank',
   ];
   const [amount, taken] = [minor, discount].map((each) => written(each, currencyOf(request)));
   const payment = { paidOn: company.date(day), amount, discount: taken, reference: 'Transfer' };
@@ -232,12 +236,14 @@ const voidInvoice = explained('voidInvoice', ({ request, item }) => {
   awaitInvoiceIfAllIsUndone(request);
 });
 
-const voidPayment = explained('voidPayment', ({ request, item }) => {
+export function undoPayment({ request, item }) {
   item.voided = true;
   for (const credit of request.invoices.filter(({ takenBy }) => takenBy === item)) credit.voided = true;
   if (item.saidLast) request.noMoreInvoices = false;
   awaitInvoiceIfAllIsUndone(request);
-});
+}
+
+const voidPayment = explained('voidPayment', undoPayment);
 
 const holdInvoice = explained('holdInvoice', ({ company, item }) => (item.heldOn = company.today));
 

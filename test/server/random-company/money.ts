@@ -46,12 +46,15 @@ export const totalOpen = (request, isMeant) =>
       .map((invoice) => openOn(request, invoice)),
   );
 
+export const atBank = ({ invoices }) => total(invoices.map(({ sent }) => (sent ? sent.minor + sent.discount : 0)));
+
 /** For an invoice or a supplier. */
 export const isOnHold = ({ heldOn }) => heldOn !== undefined;
 export const isDisputed = (request, invoice) => isOnHold(invoice) || isOnHold(selection(request).supplier);
 
-/** An invoice on hold is not compared with the order, unless the supplier collects it. */
-export const isSetAside = (request, invoice) => isOnHold(invoice) && !invoice.debit && openOn(request, invoice) > 0;
+/** An invoice on hold is not compared with the order, unless its money leaves in any case. */
+export const isSetAside = (request, invoice) =>
+  isOnHold(invoice) && !invoice.debit && !invoice.sent && openOn(request, invoice) > 0;
 const setAside = (request, among = request.invoices) =>
   totalOpen(request, (invoice) => among.includes(invoice) && isSetAside(request, invoice));
 const undisputed = (request) => charged(request) - setAside(request);
@@ -164,10 +167,10 @@ export const isHeld = (request) => toAccept(request, 'overrun') !== false;
 export const covered = (request) =>
   balance(request) <= 0 || isHeld(request)
     ? 0
-    : Math.max(0, Math.min(undisputed(request), mostToPay(request)) - settled(request));
+    : Math.max(0, Math.min(undisputed(request), mostToPay(request)) - settled(request) - atBank(request));
 
 export function payable(request) {
-  const toTransfer = totalOpen(request, (invoice) => !invoice.debit && !isDisputed(request, invoice));
+  const toTransfer = totalOpen(request, (invoice) => !invoice.debit && !invoice.sent && !isDisputed(request, invoice));
   return Math.max(0, Math.min(toTransfer, covered(request) - totalOpen(request, ({ debit }) => debit)));
 }
 
@@ -186,7 +189,7 @@ export const isPaidInFull = (request) =>
   uninvoiced({ ...request, noMoreInvoices: false }) === 0;
 
 export function endAcceptances(request, isEnded) {
-  for (const each of request.acceptances.filter(isEnded)) each.paidByEnd ??= settled(request);
+  for (const each of request.acceptances.filter(isEnded)) each.paidByEnd ??= settled(request) + atBank(request);
 }
 
 /** All that is still expected counts until finance is done with it. From then on, what is invoiced or still awaits its invoice. */

@@ -6,6 +6,7 @@ import { awaitsGoods, here, isAny, isDeliveryOpen, stillNeeded, notVoided, order
 import { withLinked } from './linked';
 import {
   afterCredits,
+  atBank,
   balance,
   canBeValued,
   invoiced,
@@ -201,10 +202,17 @@ export function dropWhatIsSettled(request) {
     if (request.signatures[kind]?.minor !== toAccept(request, kind)) request.signatures[kind] = undefined;
 }
 
-export const whyNotPayable = (request) =>
-  awaitsGoods(request) && openInvoices(request).some((invoice) => !isDisputed(request, invoice))
+export function whyNotPayable(request) {
+  const open = openInvoices(request).filter(({ sent }) => !sent);
+  if (open.length === 0) return 'sent_to_bank';
+  return awaitsGoods(request) && open.some((invoice) => !isDisputed(request, invoice))
     ? 'not_received'
     : 'payment_held';
+}
+
+/** Whether the balance can fall by this much, and still cover what is at the bank. */
+export const canFallBy = (request, minor) =>
+  minor <= 0 || atBank(request) === 0 || balance(request) - minor >= atBank(request);
 
 export const isDueForCheck = ({ today }, { heldOn }) => heldOn + 7 <= today;
 
@@ -273,6 +281,8 @@ export const MAY = {
     books(scene) &&
     !scene.item.voided &&
     !scene.item.takenBy &&
+    !scene.item.sent &&
+    canFallBy(scene.request, scene.item.minor) &&
     invoiced(scene.request) >= scene.item.minor &&
     afterCredits(scene.request, scene.item) === scene.item.minor,
   hold_invoice: (scene) =>
@@ -295,7 +305,11 @@ export const MAY = {
     (balance(scene.request) < 0 ||
       payable(scene.request) > 0 ||
       openInvoices(scene.request).some(({ debit }) => debit)),
-  void_payment: (scene) => books(scene) && !scene.item.voided && paid(scene.request) >= scene.item.minor,
+  void_payment: (scene) =>
+    books(scene) &&
+    !scene.item.voided &&
+    paid(scene.request) >= scene.item.minor &&
+    canFallBy(scene.request, -scene.item.minor),
   close_finance: (scene) =>
     books(scene) &&
     (at(scene, 'finance')

@@ -2,7 +2,7 @@
 import { expect } from 'vitest';
 import { converted, toMinor } from './amounts';
 import { awaitsGoods, here, selection, signedOrder, total, valueUnder } from './goods';
-import { isApproved, isDisputed } from './money';
+import { atBank, isApproved, isDisputed } from './money';
 import { holds } from './oracle';
 import { catches } from './reviews';
 
@@ -19,14 +19,20 @@ function checkPaid({ company, request }, { finance, timeline, waitingFor }) {
   const paid = toMinor(finance.paid);
   const { kind, invoiceIds } = timeline.at(-1);
   if (kind === 'payment_recorded' && !request.payments.at(-1).hadLeft) {
-    const untouchable = request.invoices.filter((invoice) => invoice.debit || isDisputed(request, invoice));
+    const untouchable = request.invoices.filter(
+      (invoice) => invoice.debit || invoice.sent || isDisputed(request, invoice),
+    );
     expect(
       untouchable.filter(({ id }) => invoiceIds.includes(id)),
       'what a transfer must not pay',
     ).toEqual([]);
-    const inForce = request.acceptances.filter((each) => each.kind !== 'loss' && each.paidByEnd === undefined);
-    expect(paid, 'what is paid after a payment').toBeLessThanOrEqual(most(inForce));
   }
+  if (kind === 'sent_to_bank' || (kind === 'payment_recorded' && !request.payments.at(-1).hadLeft)) {
+    const inForce = request.acceptances.filter((each) => each.kind !== 'loss' && each.paidByEnd === undefined);
+    expect(paid + atBank(request), 'what is paid or sent').toBeLessThanOrEqual(most(inForce));
+  }
+  if (atBank(request) > 0)
+    expect(atBank(request), 'what is at the bank').toBeLessThanOrEqual(toMinor(finance.outstanding));
   if (paid <= most(request.acceptances)) return;
   const wholeOrder = signedOrder(request).minor * (1 + request.tolerance / 100);
   if (request.payments.some(({ hadLeft }) => hadLeft) && awaitsGoods(request) && paid <= wholeOrder) return;

@@ -1,6 +1,7 @@
 import { ITEM_ACTIONS, ORDER_ACTIONS, REQUEST_ACTIONS, STAGES, STATUSES } from '@countersign/core';
 import { expect, test } from 'vitest';
 import { findingsIn, rebuild, rowsThatCount } from '../../support/rebuilding';
+import { BANK_CASES, visitBank } from './bank';
 import { CASES } from './cases';
 import { startRandomCompany } from './company';
 import { diceFrom } from './dice';
@@ -57,6 +58,7 @@ const EVERYTHING = [
   ],
   ...['pre_approve', 'approve_review', 'final_approve', 'review_open'].map((name) => `${name} in a batch`),
   ...Object.keys(CASES),
+  ...BANK_CASES,
   ...REFUSALS,
 ];
 
@@ -72,7 +74,7 @@ async function runCompany(seed, reached, isEnough) {
   const company = await startRandomCompany(dice, reached);
   try {
     for (let turn = 0; turn < TURNS && !isEnough(); turn++)
-      for (const name of await takeTurn(company, dice)) reached.add(name);
+      for (const step of [takeTurn, visitBank]) for (const name of await step(company, dice)) reached.add(name);
     await checkViews(company, dice);
     await checkDerivedTables(company.installation.services);
   } catch (cause) {

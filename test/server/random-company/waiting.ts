@@ -1,6 +1,6 @@
 // Whom a request waits for, when it is stuck, and in whose name a deputy decides.
 import { awaitsGoods, selection } from './goods';
-import { balance, isApproved, isDisputed, openInvoices, payable, toAccept, uninvoiced } from './money';
+import { atBank, balance, isApproved, isDisputed, openInvoices, payable, toAccept, uninvoiced } from './money';
 import {
   ACCEPTS,
   at,
@@ -28,7 +28,7 @@ function financeSteps(company, request) {
     .filter(({ signs }) => signs.minor && isPutToApprovers(request, signs.kind));
   const awaitsEntry =
     toAccept(request, 'loss') || (balance(request) === 0 && (request.stage === 'finance' || uninvoiced(request) > 0));
-  const open = openInvoices(request);
+  const open = openInvoices(request).filter(({ sent }) => !sent);
   const isCollected = (invoice) => invoice.debit && invoice.due < company.today && !isDisputed(request, invoice);
   const mayBeHeld = open.length > 0 ? [...open, selection(request).supplier] : [];
   return [
@@ -69,7 +69,7 @@ function openSteps(company, request) {
   ].filter(Boolean);
 }
 
-export const isUnfinished = (company, request) => openSteps(company, request).length > 0;
+export const isUnfinished = (company, request) => openSteps(company, request).length > 0 || atBank(request) > 0;
 
 /** Each person who can take a step, once for each name in which they can. */
 const waysToTake = ({ name, item }, company, request) =>

@@ -2,6 +2,7 @@ import { Tooltip, UnstyledButton, useComputedColorScheme, useMantineColorScheme 
 import { mdiCellphone, mdiLogout, mdiWeatherNight, mdiWhiteBalanceSunny } from '@mdi/js';
 import { NavLink } from 'react-router';
 import { useCompany } from '../company/queries';
+import { useBankStatus } from '../features/bank-files/queries';
 import { useHasRenewals } from '../features/renewals/useHasRenewals';
 import { useSignOut } from '../features/sign-in/useSignOut';
 import { api } from '../services/api';
@@ -31,9 +32,10 @@ export function SideBar() {
   const { toggleColorScheme } = useMantineColorScheme();
   const dark = useComputedColorScheme() === 'dark';
   const hasRenewals = useHasRenewals();
-  const pages = PAGES.filter(({ needsRenewals }) => hasRenewals || !needsRenewals).flatMap(({ entry, ...page }) =>
-    entry && mayOpen(me, page) ? { ...page, entry } : [],
-  );
+  const usesBank = useBankStatus()?.inUse ?? false;
+  const pages = PAGES.filter(
+    ({ needsRenewals, needsBank }) => (hasRenewals || !needsRenewals) && (usesBank || !needsBank),
+  ).flatMap(({ entry, ...page }) => (entry && mayOpen(me, page) ? { ...page, entry } : []));
 
   return (
     <header className={classes.bar}>

@@ -1,6 +1,7 @@
 import {
   BANK_ACCOUNT_ROLES,
   CODING_ROLES,
+  BANK_FILE_READERS,
   CONFIRMING_ROLES,
   INCOMING_INVOICE_ROLES,
   mayRead,
@@ -16,6 +17,8 @@ import { BankAccountsPage } from '../features/bank-accounts/BankAccountsPage';
 import { CreditorNumbersPage } from '../features/coding/CreditorNumbersPage';
 import { LedgerAccountsPage } from '../features/coding/LedgerAccountsPage';
 import { TaxCodesPage } from '../features/coding/TaxCodesPage';
+import { BankFilePage } from '../features/bank-files/BankFilePage';
+import { BankFilesPage } from '../features/bank-files/BankFilesPage';
 import { CostCentresPage } from '../features/cost-centres/CostCentresPage';
 import { DeputiesPage } from '../features/deputies/DeputiesPage';
 import { RatesPage } from '../features/exchange-rates/RatesPage';
@@ -51,6 +54,8 @@ export interface ConsolePage {
   onlyChanges?: true;
   /** The side bar leaves it out until the company has a renewal. */
   needsRenewals?: true;
+  /** The side bar leaves it out until the company has its own bank account. */
+  needsBank?: true;
 }
 
 const openTo = (roles: readonly Role[], pages: Omit<ConsolePage, 'roles'>[]) =>
@@ -79,6 +84,21 @@ export const PAGES: ConsolePage[] = [
       component: OpenInvoicesPage,
       entry: [msg('sideBar.openInvoices'), icons.mdiReceiptTextOutline],
     },
+  ]),
+  ...openTo(
+    ['finance'],
+    [
+      {
+        path: '/bank',
+        component: BankFilesPage,
+        entry: [msg('sideBar.bank'), icons.mdiBankOutline],
+        readers: BANK_FILE_READERS,
+        needsBank: true,
+      },
+      { path: '/bank/files/:id', component: BankFilePage, readers: BANK_FILE_READERS },
+    ],
+  ),
+  ...openTo(REPORT_ROLES, [
     {
       path: '/renewals',
       component: RenewalsPage,

@@ -2,6 +2,7 @@ import { STAGES, WORKING_STAGES, type Named, type RequestDetail } from '@counter
 import { t } from 'i18next';
 import { availabilityOf } from '@/components/actions/action-availability';
 import { isAskedToReview } from '@/components/actions/action-display';
+import { showAtBank } from '@/components/finance/finance-labels';
 import { allOf, anyOf, showActor } from '@/components/people/person-labels';
 import { Avatar } from '@/components/ui/Avatar';
 import { Banner } from '@/components/ui/Banner';
@@ -52,6 +53,7 @@ export function useWaitingFor({ waitingFor: { people, since }, reviews, stage }:
 
 export function WaitingFor({ request }: { request: RequestDetail }) {
   const { stuck } = request.waitingFor;
+  const atBank = request.finance && showAtBank(request.finance);
   return (
     <>
       {stuck && (
@@ -60,6 +62,16 @@ export function WaitingFor({ request }: { request: RequestDetail }) {
         </Banner>
       )}
       <AssigneePanel request={request} />
+      {atBank && (
+        <Panel>
+          <Row
+            colour="ink"
+            leading={<IconTile icon="bank-outline" tone="ink" background="card" />}
+            title={t('invoice.sentToBank')}
+            note={atBank}
+          />
+        </Panel>
+      )}
     </>
   );
 }

@@ -77,6 +77,9 @@ function InvoiceCard({ request, finance, invoice, onHold, onCorrectCoding }: Inv
       {kind === 'invoice' && <LabelledValue label={t('invoice.dueDate')} value={showDay(dueDate)} />}
       {credited !== '' && <LabelledValue label={t('invoice.credits')} value={credited} />}
       <LabelledValue label={t(`invoice.kinds.${kind}.date`)} value={showDay(issuedOn)} />
+      {invoice.sentToBank && (
+        <LabelledValue label={t('invoice.bankPaysOn')} value={showDay(invoice.sentToBank.executeOn)} />
+      )}
       <DiscountRows finance={finance} invoice={invoice} />
       <CodingRows invoice={invoice} currency={currency} onCorrect={() => onCorrectCoding(invoice.id)} />
       <FilesOf request={request} itemId={invoice.id} />
@@ -132,7 +135,7 @@ function DiscountRows({ invoice: { id, discountPercent, discountUntil }, finance
 }
 
 function InvoiceStatusBadge({
-  invoice: { voided, invoiceAmount, credited, outstanding, dispute, directDebit },
+  invoice: { voided, invoiceAmount, credited, outstanding, dispute, directDebit, sentToBank },
   finance: { currency, supplierDispute },
 }: InvoicePartProps) {
   const { t } = useTranslation();
@@ -140,6 +143,7 @@ function InvoiceStatusBadge({
   if (isNegative(invoiceAmount))
     return <Badge tone="violet" icon="cash-refund" label={t('invoice.kinds.credit.name')} />;
   if (credited === invoiceAmount) return <Badge tone="grey" icon="cash-refund" label={t('invoice.credited')} />;
+  if (sentToBank) return <Badge tone="blue" icon="bank-outline" label={t('invoice.sentToBank')} />;
   const open = money(outstanding, currency);
   if (open.minor === 0) return <StatusBadge status="paid" />;
   const amount = showMoney(open);

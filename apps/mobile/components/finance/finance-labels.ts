@@ -38,6 +38,9 @@ export function showPayable({ payable, outstanding, currency }: FinanceView): st
   return isPart && t('finance.payable', { amount: showAmount({ amount: payable, currency }) });
 }
 
+export const showAtBank = ({ atBank, currency }: FinanceView) =>
+  Number(atBank) > 0 && t('finance.atBank', { amount: showAmount({ amount: atBank, currency }) });
+
 export function showExcess({ kind, amount }: ExcessView, { currency }: FinanceView): string {
   return t(`finance.excess.${kind}.title`, { amount: showAmount({ amount, currency }) });
 }
@@ -62,7 +65,10 @@ const isOpen = ({ outstanding }: InvoiceView) => Number(outstanding) > 0;
 
 /** The invoices for which a payment can be recorded. A supplier can collect a direct debit even while it is on hold. */
 export const invoicesToPay = ({ invoices, supplierDispute }: FinanceView) =>
-  invoices.filter((invoice) => isOpen(invoice) && (invoice.directDebit || !(invoice.dispute ?? supplierDispute)));
+  invoices.filter(
+    (invoice) =>
+      isOpen(invoice) && !invoice.sentToBank && (invoice.directDebit || !(invoice.dispute ?? supplierDispute)),
+  );
 
 /** Each hold that is in force: the supplier's, and then those of single invoices. */
 export function disputesOf({ request, finance }: FinanceProps) {
@@ -84,13 +90,13 @@ export function showSaving(
   return t('invoice.saving', { amount: showAmount({ amount: discount, currency }), day: showShortDay(discountUntil) });
 }
 
-/** When the next invoice is due. One that is on hold is not called overdue, and neither is a direct debit. */
+/** When the next invoice is due. One that is on hold, at the bank or a direct debit is not called overdue. */
 export function showDue({ invoices, supplierDispute }: FinanceView, today: Day): string | undefined {
   const open = invoices.filter(isOpen).sort((a, b) => a.dueDate.localeCompare(b.dueDate));
   if (open.length === 0) return undefined;
-  const undisputed = supplierDispute ? [] : open.filter(({ dispute }) => !dispute);
+  const undisputed = supplierDispute ? [] : open.filter(({ dispute, sentToBank }) => !dispute && !sentToBank);
   const next = undisputed.find(({ directDebit }) => !directDebit) ?? undisputed[0];
-  if (!next) return t('dispute.onHold');
+  if (!next) return t(open.some(({ sentToBank }) => sentToBank) ? 'invoice.sentToBank' : 'dispute.onHold');
   if (next.directDebit) return t('finance.debitOn', { day: showShortDay(next.dueDate) });
   const days = daysBetween(today, next.dueDate);
   if (days === 0) return t('finance.dueToday');

@@ -94,14 +94,16 @@ export const BankFileSummary = z.object({
 export type BankFileSummary = z.infer<typeof BankFileSummary>;
 export type BankFileStatus = BankFileSummary['status'];
 
+const LeftOutRequest = BatchRefusal.extend({ requestNumber: z.string().nullable() });
+
 export const BankFile = BankFileSummary.extend({
   iban: z.string().describe('The company’s account, from which it pays.'),
   transfers: z.array(BankTransfer),
-  refused: z.array(BatchRefusal).describe('The requests that were left out when it was made.'),
+  refused: z.array(LeftOutRequest).describe('The requests that were left out when it was made.'),
 });
 export type BankFile = z.infer<typeof BankFile>;
 
-export const BankFilePreview = z.object({ transfers: z.array(ProposedTransfer), refused: z.array(BatchRefusal) });
+export const BankFilePreview = z.object({ transfers: z.array(ProposedTransfer), refused: z.array(LeftOutRequest) });
 export type BankFilePreview = z.infer<typeof BankFilePreview>;
 
 export const BankStatus = z.object({

@@ -17,7 +17,7 @@ import { t } from '../../ui/messages';
 import { UnlessReadOnly } from '../../ui/read-only';
 import { EmptyState } from '../../ui/states';
 import { usePagedList } from '../../ui/usePagedList';
-import { formatAmounts } from '../invoices/format-lists';
+import { formatAmounts } from '../../ui/format-lists';
 import { DropZone } from './DropZone';
 import { incomingColumns } from './columns';
 import { invoicePath, nameOf } from './labels';

@@ -1,7 +1,8 @@
-import { PagedOpenInvoices, type OpenInvoice } from '@countersign/core';
+import { PagedOpenInvoices, type BankFile, type OpenInvoice } from '@countersign/core';
 import { Button, Text } from '@mantine/core';
-import { mdiCashMultiple, mdiCheckAll, mdiMagnify } from '@mdi/js';
+import { mdiBankTransferOut, mdiCashMultiple, mdiCheckAll, mdiMagnify } from '@mdi/js';
 import { useState } from 'react';
+import { Navigate } from 'react-router';
 import { api } from '../../services/api';
 import { useMe } from '../../services/session';
 import { ActionBar } from '../../ui/ActionBar';
@@ -16,9 +17,13 @@ import { FilterBar, SearchBox } from '../../ui/filters';
 import { t } from '../../ui/messages';
 import { EmptyState } from '../../ui/states';
 import { usePagedList } from '../../ui/usePagedList';
+import { MakeFileDrawer } from '../bank-files/MakeFileDrawer';
+import { RestoreCheckBanner } from '../bank-files/RestoreCheckBanner';
+import { bankFilePath, useBankStatus } from '../bank-files/queries';
 import { PaymentRunDrawer, totalPaid, withDiscounts } from './PaymentRunDrawer';
 import { PaymentRunOutcome, type PaymentRun } from './PaymentRunOutcome';
-import { formatAmounts } from './format-lists';
+import { formatAmounts } from '../../ui/format-lists';
+import { TickAllButton } from './TickAllButton';
 import { HeldSuppliers, holdColumn, HoldDrawer } from './holds';
 import { invoiceColumns, tickColumn } from './invoice-columns';
 import { useTicks } from './useTicks';
@@ -54,13 +59,18 @@ export function OpenInvoicesPage() {
   const ticks = useTicks({ invoices: onPage, complete });
   // A copy of the ticked invoices, so that a retry sends the same payments even if the list has changed.
   const [recording, setRecording] = useState<OpenInvoice[]>();
+  const [sending, setSending] = useState<OpenInvoice[]>();
+  const [made, setMade] = useState<BankFile>();
   const [lastRun, setLastRun] = useState<PaymentRun>();
   const [holding, setHolding] = useState<OpenInvoice>();
+  const bank = useBankStatus();
+  if (made) return <Navigate to={bankFilePath(made)} />;
 
+  const hasBank = bank?.hasAccount ?? false;
   const { ticked } = ticks;
   const mayPay = roles.includes('finance');
-  const described = invoiceColumns(company.today, ticks);
-  const columns = mayPay ? [tickColumn(ticks, onPage), ...described, holdColumn(setHolding)] : described;
+  const described = invoiceColumns(company.today, ticks, bank !== undefined);
+  const columns = mayPay ? [tickColumn(ticks, onPage, hasBank), ...described, holdColumn(setHolding)] : described;
   const subtitle =
     report &&
     (report.total > 0
@@ -83,6 +93,7 @@ export function OpenInvoicesPage() {
       <PageHeader title={t('invoicesPage.title')} subtitle={subtitle}>
         <ExportButton name="open-invoices" filters={list.params} variant={mayPay ? 'outline' : 'filled'} />
       </PageHeader>
+      <RestoreCheckBanner />
       {lastRun && <PaymentRunOutcome {...lastRun} />}
       {report && <HeldSuppliers suppliers={report.heldSuppliers} />}
       {report && report.discounts.length > 0 && (
@@ -107,22 +118,47 @@ export function OpenInvoicesPage() {
         />
       </Card>
       {mayPay && (ticked.length > 0 || Boolean(report?.total)) && (
-        <ActionBar status={ticked.length > 0 ? tickedSum : t('invoicesPage.tickHint')}>
+        <ActionBar
+          status={ticked.length > 0 ? tickedSum : t(hasBank ? 'invoicesPage.tickToPayHint' : 'invoicesPage.tickHint')}
+        >
+          {hasBank && report && report.total > onPage.length && (
+            <TickAllButton filter={list.params} total={report.total} ticks={ticks} />
+          )}
           {ticked.length > 0 && (
             <Button variant="default" onClick={ticks.clear}>
               {t('invoicesPage.clear')}
             </Button>
           )}
           <Button
+            variant={hasBank ? 'outline' : 'filled'}
             disabled={ticked.length === 0}
             leftSection={<Icon path={mdiCashMultiple} />}
             onClick={() => setRecording(ticked)}
           >
             {t('invoicesPage.recordPayments')}
           </Button>
+          {hasBank && (
+            <Button
+              disabled={ticked.length === 0 || Boolean(bank?.uncheckedSince)}
+              leftSection={<Icon path={mdiBankTransferOut} />}
+              onClick={() => setSending(ticked)}
+            >
+              {t('bankPage.make.title')}
+            </Button>
+          )}
         </ActionBar>
       )}
       {holding && <HoldDrawer supplier={holding.supplier} invoice={holding} onClose={() => setHolding(undefined)} />}
+      {sending && (
+        <MakeFileDrawer
+          invoices={sending}
+          onClose={() => setSending(undefined)}
+          onMade={(file) => {
+            ticks.clear();
+            setMade(file);
+          }}
+        />
+      )}
       {recording && (
         <PaymentRunDrawer
           invoices={recording}

@@ -24,7 +24,7 @@ import { confirm } from '../../ui/confirm';
 import { formatDay, formatMoney } from '../../ui/format';
 import { t } from '../../ui/messages';
 import type { PaymentRun } from './PaymentRunOutcome';
-import { firstFew, formatAmounts } from './format-lists';
+import { firstFew, formatAmounts } from '../../ui/format-lists';
 
 const RunDetails = PaymentRunInput.pick({ paidOn: true, reference: true }).extend({
   /** The requests for which no more invoices will come. */

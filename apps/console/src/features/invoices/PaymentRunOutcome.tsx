@@ -3,7 +3,7 @@ import { Stack } from '@mantine/core';
 import { Banner } from '../../ui/Banner';
 import { formatDay } from '../../ui/format';
 import { t } from '../../ui/messages';
-import { firstFew, formatAmounts } from './format-lists';
+import { firstFew, formatAmounts } from '../../ui/format-lists';
 
 interface PaymentDetails {
   paidOn: Day;

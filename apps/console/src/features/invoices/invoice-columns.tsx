@@ -1,11 +1,14 @@
 import { briefReason, daysBetween, discountOn, type Day, type OpenInvoice } from '@countersign/core';
-import { Checkbox, Text } from '@mantine/core';
+import { Anchor, Checkbox, Text } from '@mantine/core';
 import { mdiBankOutline, mdiPauseCircleOutline } from '@mdi/js';
+import { Link } from 'react-router';
 import type { Column } from '../../ui/Table';
 import { TwoLines } from '../../ui/TwoLines';
 import { Badge } from '../../ui/badges';
 import { formatDay, formatMoney } from '../../ui/format';
 import { t } from '../../ui/messages';
+import { bankFilePath } from '../bank-files/queries';
+import { BankBadge } from '../bank-files/transfer-parts';
 import { RequestLink } from '../requests/request-columns';
 import classes from './invoice-columns.module.css';
 import type { Ticks } from './useTicks';
@@ -31,15 +34,25 @@ function blockerOf(invoice: OpenInvoice, ticks: Ticks): string | undefined {
   return t('invoicesPage.partlyPayable', { payable });
 }
 
-function InvoiceName({ invoice, ticks }: { invoice: OpenInvoice; ticks: Ticks }) {
+function InvoiceName({ invoice, ticks, seesFiles }: { invoice: OpenInvoice; ticks: Ticks; seesFiles: boolean }) {
+  const { bankFileId } = invoice;
   const name = (
     <>
       {invoice.number}{' '}
       {invoice.held && <Badge tone="amber" icon={mdiPauseCircleOutline} label={t('invoicesPage.held')} />}
-      {invoice.held && invoice.directDebit && ' '}
+      {invoice.held && (invoice.directDebit || bankFileId) && ' '}
+      {bankFileId && <BankBadge status="sent" />}
       {invoice.directDebit && <Badge tone="blue" icon={mdiBankOutline} label={t('invoicesPage.directDebit')} />}
     </>
   );
+  if (bankFileId) {
+    const link = (
+      <Anchor component={Link} to={bankFilePath({ id: bankFileId })} inherit>
+        {t('invoicesPage.openBankFile')}
+      </Anchor>
+    );
+    return <TwoLines main={name} below={seesFiles && link} />;
+  }
   const skipped = ticks.has(invoice) && invoice.follows && !ticks.has(invoice.follows) ? invoice.follows : undefined;
   return (
     <TwoLines
@@ -67,13 +80,13 @@ function Outstanding({ invoice, today }: { invoice: OpenInvoice; today: Day }) {
   );
 }
 
-export const invoiceColumns = (today: Day, ticks: Ticks): Column<OpenInvoice>[] => [
+export const invoiceColumns = (today: Day, ticks: Ticks, seesFiles: boolean): Column<OpenInvoice>[] => [
   { header: t('common.supplier'), sort: 'supplier', cell: ({ supplier }) => <b>{supplier.name}</b> },
   {
     header: t('invoicesPage.invoice'),
     sort: 'number',
     width: '26%',
-    cell: (invoice) => <InvoiceName invoice={invoice} ticks={ticks} />,
+    cell: (invoice) => <InvoiceName invoice={invoice} ticks={ticks} seesFiles={seesFiles} />,
   },
   {
     header: t('invoicesPage.request'),
@@ -84,8 +97,8 @@ export const invoiceColumns = (today: Day, ticks: Ticks): Column<OpenInvoice>[] 
     header: t('invoicesPage.due'),
     sort: 'dueDate',
     nowrap: true,
-    cell({ dueDate, heldBy, directDebit }) {
-      const isToTransfer = heldBy !== 'dispute' && !directDebit;
+    cell({ dueDate, heldBy, directDebit, bankFileId }) {
+      const isToTransfer = heldBy !== 'dispute' && !directDebit && !bankFileId;
       return <TwoLines main={formatDay(dueDate)} below={isToTransfer && dueIn(daysBetween(today, dueDate))} />;
     },
   },
@@ -96,10 +109,10 @@ export const invoiceColumns = (today: Day, ticks: Ticks): Column<OpenInvoice>[] 
   },
 ];
 
-export function tickColumn(ticks: Ticks, onPage: OpenInvoice[]): Column<OpenInvoice> {
+export function tickColumn(ticks: Ticks, onPage: OpenInvoice[], hasBank: boolean): Column<OpenInvoice> {
   const [some, more] = [onPage.some(ticks.has), onPage.some(ticks.canAdd)];
   return {
-    header: t('invoicesPage.paid'),
+    header: t(hasBank ? 'invoicesPage.pay' : 'invoicesPage.paid'),
     width: 1,
     heading: (
       <Checkbox
@@ -114,7 +127,10 @@ export function tickColumn(ticks: Ticks, onPage: OpenInvoice[]): Column<OpenInvo
     cell: (invoice) => (
       <Checkbox
         className={classes.tick}
-        aria-label={t('invoicesPage.tick', { number: invoice.number, supplier: invoice.supplier.name })}
+        aria-label={t(hasBank ? 'invoicesPage.tickToPay' : 'invoicesPage.tick', {
+          number: invoice.number,
+          supplier: invoice.supplier.name,
+        })}
         checked={ticks.has(invoice)}
         disabled={!ticks.has(invoice) && !ticks.canAdd(invoice)}
         onChange={({ target }) => ticks.set([invoice], target.checked)}

@@ -56,11 +56,11 @@ export const returning =
 export async function recordOutcomes(services: Services, signedIn: Caller, id: string, once: Once, report: Report) {
   const { db } = services;
   await writeWithBank(services, signedIn, async (caller) => {
-    const file = await readFile(db, id);
+    const file = await readFile(db, caller, id);
     if (await claimKey(db, caller, once, id)) return;
     const { outcomes, comment } = report(file, caller);
     await settleTransfers(services, caller, outcomes);
     if (comment) await db.query.updateTable('bankFiles').set({ comment }).where('id', '=', id).execute();
   });
-  return readFile(db, id);
+  return readFile(db, signedIn, id);
 }

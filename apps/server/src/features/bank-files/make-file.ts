@@ -82,11 +82,11 @@ export async function makeFile(services: Services, signedIn: Caller, input: Bank
 
     const plan = await planFile(db, caller, input);
     if (plan.transfers.length === 0) {
-      const message = msg('bankFile.nothingToSend', { reason: plan.refused[0]?.detail ?? '' });
+      const message = msg('bankFile.nothingToSend', { reason: plan.refused[0]?.message ?? '' });
       throw new Refused(refuse('nothing_to_send', { message }));
     }
     await storeFile(services, caller, { id, executeOn: input.executeOn }, plan);
     return id;
   });
-  return readFile(db, madeId);
+  return readFile(db, signedIn, madeId);
 }

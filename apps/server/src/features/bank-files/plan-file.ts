@@ -9,7 +9,6 @@ import {
   type BankAccount,
   type BankFileInput,
   type BankFilePreview,
-  type BatchRefusal,
   type InvoiceToTransfer,
   type Refusal,
 } from '@countersign/core';
@@ -17,19 +16,19 @@ import { confirmedAccounts, ownAccountOf } from '../../company/bank-accounts';
 import type { Caller } from '../../company/caller';
 import type { Database } from '../../platform/database/database';
 import { enforce, Refused } from '../../platform/http/refused';
-import { msg, translatorFor } from '../../platform/messages';
+import { msg } from '../../platform/messages';
 import type { RequestWithActor } from '../../purchases/services';
 import { isNewAccount, paymentReferences, refundsDue, voidedPaidInvoices } from './look-up';
 import { uncheckedSince } from './restore-check';
 import { remittanceText, sepaAddress, sepaText } from './sepa-text';
 import { loadApproved } from './transactions';
+import { wordedFor, type LeftOut } from './views';
 
 type PlannedInvoice = InvoiceToTransfer & { request: RequestWithActor };
 
 const forTransfer = ({ iban, bic, holder }: BankAccount) => ({ iban, bic, holder, sepaName: sepaText(holder, 70) });
 
 async function chooseInvoices(db: Database, caller: Caller, { executeOn, payments }: BankFileInput) {
-  const t = translatorFor(caller);
   const requestIds = payments.map(({ requestId }) => requestId);
   const loaded = await loadApproved(db, caller, 'id', requestIds);
   const requests = new Map(loaded.map((request) => [request.purchase.id, request]));
@@ -53,10 +52,12 @@ async function chooseInvoices(db: Database, caller: Caller, { executeOn, payment
   }
 
   const invoices: PlannedInvoice[] = [];
-  const refused: BatchRefusal[] = [];
+  const refused: LeftOut[] = [];
   for (const payment of payments) {
     const chosen = choose(payment);
-    if ('code' in chosen) refused.push({ requestId: payment.requestId, code: chosen.code, detail: t(chosen.message) });
+    const { requestId } = payment;
+    const requestNumber = requests.get(requestId)?.purchase.number ?? null;
+    if ('code' in chosen) refused.push({ requestId, requestNumber, code: chosen.code, message: chosen.message });
     else invoices.push(...chosen);
   }
   return { invoices, refused };
@@ -89,7 +90,7 @@ export async function previewFile(db: Database, caller: Caller, input: BankFileI
   const supplierIds = transfers.map(({ supplier }) => supplier.id);
   const refundsOf = await refundsDue(db, supplierIds);
   return {
-    refused,
+    refused: wordedFor(caller, refused),
     transfers: transfers.map(
       ({ supplier, account: { iban, bic, holder }, amount, text, byHand, newAccount, items }) => ({
         supplier,

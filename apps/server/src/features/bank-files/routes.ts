@@ -75,8 +75,8 @@ export function bankFileRoutes(app: Http, services: Services): void {
     ({ query }) => listFiles(db, query),
   );
 
-  app.get('/bank-files/:id', { onRequest: readers, schema: { params: ById, response } }, ({ params }) =>
-    readFile(db, params.id),
+  app.get('/bank-files/:id', { onRequest: readers, schema: { params: ById, response } }, ({ caller, params }) =>
+    readFile(db, caller, params.id),
   );
 
   app.get('/bank-files/:id/pain.001.xml', { onRequest: readers, schema: { params: ById } }, ({ params }, reply) =>
@@ -87,7 +87,7 @@ export function bankFileRoutes(app: Http, services: Services): void {
     app.get(
       `/bank-files/:id/by-hand.${format}`,
       { onRequest: readers, schema: { params: ById } },
-      async ({ params }, reply) => sendByHandList(reply, format, await readFile(db, params.id)),
+      async ({ caller, params }, reply) => sendByHandList(reply, format, await readFile(db, caller, params.id)),
     );
 
   app.post(

@@ -5,10 +5,10 @@ import {
   type BankFile,
   type BankFileSummary,
   type BankTransfer,
-  type BatchRefusal,
   type Page,
   type PageQuery,
 } from '@countersign/core';
+import type { Message } from '@countersign/messages';
 import * as z from 'zod';
 import { confirmedAccounts } from '../../company/bank-accounts';
 import { groupBy } from '../../platform/collections';
@@ -16,9 +16,16 @@ import type { Database } from '../../platform/database/database';
 import type { Row } from '../../platform/database/tables';
 import { readCursor, toPage } from '../../platform/http/paging';
 import { found } from '../../platform/http/refused';
+import { translatorFor, type Reader } from '../../platform/messages';
 import { refundsDue } from './look-up';
 
 type FileRow = Omit<Row<'bankFiles'>, 'xml' | 'refused'>;
+
+/** A request that was left out of a file. Its reason is worded for whoever reads it. */
+export type LeftOut = Omit<BankFile['refused'][number], 'detail'> & { message: Message };
+
+export const wordedFor = (reader: Reader, refused: readonly LeftOut[]): BankFile['refused'] =>
+  refused.map(({ message, ...request }) => ({ ...request, detail: translatorFor(reader)(message) }));
 
 export const selectFiles = ({ query }: Database) =>
   query
@@ -85,7 +92,7 @@ async function readItems({ query }: Database, fileId: string) {
   return groupBy(items, ({ endToEndId }) => endToEndId);
 }
 
-export async function readFile(db: Database, id: string): Promise<BankFile> {
+export async function readFile(db: Database, reader: Reader, id: string): Promise<BankFile> {
   const { refused, ...file } = found(await selectFiles(db).select('refused').where('id', '=', id).executeTakeFirst());
   const rows = await db.query
     .selectFrom('bankTransfers')
@@ -121,5 +128,10 @@ export async function readFile(db: Database, id: string): Promise<BankFile> {
       })),
     };
   });
-  return { ...toSummary(file, rows), iban: file.iban, transfers, refused: JSON.parse(refused) as BatchRefusal[] };
+  return {
+    ...toSummary(file, rows),
+    iban: file.iban,
+    transfers,
+    refused: wordedFor(reader, JSON.parse(refused) as LeftOut[]),
+  };
 }

@@ -40,6 +40,7 @@ function notesOn(t: Translator, invoice: InvoiceView, { timeline }: RequestDetai
     Number(invoiceAmount) < 0 && t(invoice.paymentId ? 'dossier.finance.discountTaken' : 'dossier.finance.creditNote'),
     forInvoices(t, finance, [creditsInvoiceId]),
     sharedInvoice && shared,
+    invoice.sentToBank && t('timelineTitle.sent_to_bank'),
     invoice.directDebit && t('dossier.finance.directDebit'),
     discountPercent &&
       discountUntil &&

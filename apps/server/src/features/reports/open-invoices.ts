@@ -118,7 +118,10 @@ export async function describeOpenInvoices(db: Database, asked: Asked<InvoiceKey
         directDebit: row.directDebit === 1,
         bankFileId: row.bankFileId,
         discount: row.discount > 0 && percent && until ? { amount: amountOf(row.discount), percent, until } : null,
-        follows: earlier?.requestSeq === row.requestSeq ? { id: earlier.id, number: earlier.number } : null,
+        follows:
+          earlier?.requestSeq === row.requestSeq && !earlier.bankFileId
+            ? { id: earlier.id, number: earlier.number }
+            : null,
       };
     });
 }

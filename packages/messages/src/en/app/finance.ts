@@ -46,6 +46,7 @@ export const finance = {
     },
   },
   withApprovers: 'A final approver must decide.',
+  atBank: '{{amount}} will be settled once the payment is confirmed',
   payable: '{{amount}} can be paid now',
   uninvoiced: '{{amount}} is not invoiced yet',
   uninvoicedText: 'It stays committed until it is invoiced, or finance says that no more invoices will come.',

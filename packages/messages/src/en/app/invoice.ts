@@ -34,6 +34,8 @@ export const invoice = {
   file: 'File',
   open: '{{amount}} to pay',
   toCollect: '{{amount}} to be collected',
+  sentToBank: 'Sent to bank',
+  bankPaysOn: 'The bank pays on',
   onHold: '{{amount}} on hold',
   sameAsOrder: 'Same as the order',
   restOfOrder: 'The rest of the order',

@@ -4,6 +4,7 @@ export * from './app-address';
 export * from './audit-page';
 export * from './balances-report';
 export * from './bank-accounts';
+export * from './bank-page';
 export * from './budget-figure';
 export * from './budgets-report';
 export * from './categories-page';

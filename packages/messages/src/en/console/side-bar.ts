@@ -7,6 +7,7 @@ export const sideBar = {
   requests: 'Requests',
   incomingInvoices: 'Incoming invoices',
   openInvoices: 'Open invoices',
+  bank: 'Bank',
   renewals: 'Renewals',
   ledger: 'Ledger',
   reports: 'Reports',

@@ -1,6 +1,6 @@
 import type { Amount } from '@countersign/core';
-import { formatMoney } from '../../ui/format';
-import { t } from '../../ui/messages';
+import { formatMoney } from './format';
+import { t } from './messages';
 
 const MOST_NAMED = 5;
 

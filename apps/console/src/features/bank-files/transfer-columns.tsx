@@ -1,0 +1,75 @@
+import type { BankTransfer } from '@countersign/core';
+import { Anchor, Box, Text } from '@mantine/core';
+import { Fragment } from 'react';
+import { SmallButton } from '../../ui/SmallButton';
+import type { Column } from '../../ui/Table';
+import { TwoLines } from '../../ui/TwoLines';
+import { formatDay, formatMoney } from '../../ui/format';
+import { t } from '../../ui/messages';
+import { requestUrl } from '../requests/links';
+import { Account, BankBadge, discountNote, TransferNotes } from './transfer-parts';
+
+function Invoices({ transfer: { invoices, reference } }: { transfer: BankTransfer }) {
+  const isObvious = reference === invoices.map(({ number }) => number).join(', ');
+  return (
+    <Box style={{ overflowWrap: 'anywhere' }}>
+      {invoices.map(({ id, number, request }, index) => (
+        <Fragment key={id}>
+          {index > 0 && ', '}
+          <Anchor href={requestUrl(request)} title={request.number} inherit c="inherit">
+            {number}
+          </Anchor>
+        </Fragment>
+      ))}
+      <Text size="xs" c="dimmed">
+        {!isObvious && t('bankPage.reference', { reference })}
+      </Text>
+    </Box>
+  );
+}
+
+export const transferColumns = (): Column<BankTransfer>[] => [
+  {
+    header: t('common.supplier'),
+    width: '38%',
+    cell: (transfer) => (
+      <>
+        <b>{transfer.supplier.name}</b>
+        <Account transfer={transfer} />
+        <TransferNotes transfer={transfer} />
+      </>
+    ),
+  },
+  { header: t('bankPage.invoices'), cell: (transfer) => <Invoices transfer={transfer} /> },
+  {
+    header: t('bankFile.column.amount'),
+    align: 'right',
+    width: 160,
+    cell: (transfer) => <TwoLines main={<b>{formatMoney(transfer)}</b>} below={discountNote(transfer)} />,
+  },
+  {
+    header: t('bankPage.state'),
+    width: 140,
+    nowrap: true,
+    cell: ({ status, paidOn }) => (
+      <TwoLines main={<BankBadge status={status} />} below={status === 'paid' && paidOn && formatDay(paidOn)} />
+    ),
+  },
+];
+
+export const returnColumn = (onReturn: (transfer: BankTransfer) => void): Column<BankTransfer> => ({
+  header: t('bankPage.return.title'),
+  heading: null,
+  changes: true,
+  width: 1,
+  cell: (transfer) =>
+    transfer.status === 'paid' && (
+      <SmallButton
+        variant="subtle"
+        aria-label={t('bankPage.return.openFor', { supplier: transfer.supplier.name })}
+        onClick={() => onReturn(transfer)}
+      >
+        {t('bankPage.return.open')}
+      </SmallButton>
+    ),
+});

@@ -1,0 +1,30 @@
+import type { OpenInvoice, OpenInvoiceFilter } from '@countersign/core';
+import { Button } from '@mantine/core';
+import { api } from '../../services/api';
+import { t } from '../../ui/messages';
+import { useAction } from '../../ui/useAction';
+import type { Ticks } from './useTicks';
+
+/** One bank file or payment run takes this many requests. */
+const MOST_TICKS = 500;
+
+async function listed(filter: OpenInvoiceFilter): Promise<OpenInvoice[]> {
+  const invoices: OpenInvoice[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await api.reports.openInvoices({ ...filter, limit: 100, cursor });
+    invoices.push(...page.items);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor && invoices.length < MOST_TICKS);
+  return invoices;
+}
+
+/** Ticks what may be paid on all pages of the list. */
+export function TickAllButton({ filter, total, ticks }: { filter: OpenInvoiceFilter; total: number; ticks: Ticks }) {
+  const { run, busy } = useAction(async () => ticks.set(await listed(filter), true));
+  return (
+    <Button variant="default" loading={busy} onClick={run}>
+      {total > MOST_TICKS ? t('invoicesPage.tickFirst', { max: MOST_TICKS }) : t('invoicesPage.tickAllPages')}
+    </Button>
+  );
+}
