@@ -2,16 +2,10 @@ import { execFileSync } from 'node:child_process';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { ibanOf, OWN_ACCOUNT } from './ibans';
 import { ISO_SCHEMAS_JAR } from './programs';
 
-export const OWN_ACCOUNT = { iban: 'DE89370400440532013000', bic: 'COBADEFFXXX', holder: 'Aldergate Works GmbH' };
-
-/** A valid IBAN for an account number of that country. */
-export function ibanOf(account, country = 'DE') {
-  const bban = country === 'DE' ? `37040044${String(account).padStart(10, '0')}` : account;
-  const digits = `${bban}${country}00`.replace(/[A-Z]/g, (letter) => String(parseInt(letter, 36)));
-  return `${country}${String(98n - (BigInt(digits) % 97n)).padStart(2, '0')}${bban}`;
-}
+export { ibanOf, OWN_ACCOUNT };
 
 /** Short ways to pay the test company's suppliers by bank file. */
 export function banking({ admin, finance, supplier, invoiced, day }) {

@@ -5,7 +5,7 @@ import { TabLinks } from '../../ui/TabLinks';
 import { t } from '../../ui/messages';
 import { RestoreCheckBanner } from './RestoreCheckBanner';
 
-const TABS = { files: '/bank' } as const;
+const TABS = { files: '/bank' };
 
 export function BankHeader({ shown, children }: { shown: keyof typeof TABS; children?: ReactNode }) {
   const tabs = (Object.keys(TABS) as (keyof typeof TABS)[]).map((tab) => ({

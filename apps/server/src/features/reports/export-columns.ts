@@ -132,7 +132,7 @@ export const openInvoices: Columns<core.OpenInvoice> = [
   text(msg('reportExport.column.directDebit'), (row, t) => t(row.directDebit ? 'sheetCell.yes' : 'sheetCell.no'), 12),
   number(msg('reportExport.column.discount'), (row) => row.discount?.amount.amount),
   date(msg('reportExport.column.discountUntil'), (row) => row.discount?.until),
-  text(msg('timelineTitle.sent_to_bank'), (row) => t(row.bankFileId ? 'sheetCell.yes' : 'sheetCell.no'), 12),
+  text(msg('timelineTitle.sent_to_bank'), (row, t) => t(row.bankFileId ? 'sheetCell.yes' : 'sheetCell.no'), 12),
 ];
 
 const whichPurchase = (currency: string): Columns<BookedInvoice | BookedPayment> => [
