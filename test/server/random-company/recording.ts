@@ -28,6 +28,10 @@ export async function recordStep(name, apply, scene, detail) {
   await apply(detail);
   // What a split's new parts call for is kept only from the next action on.
   keepReviews(scene, linked);
+  // New parts are shown to whoever sees their origin, also through a review that only now came up on it.
+  for (const part of request.group.filter((other) => other !== request && !linked.includes(other)))
+    for (const reviewer of openReviews(scene.company, request).flatMap(({ reviewers }) => reviewers))
+      for (const readers of [part.routedTo, part.askedToReview]) readers.add(reviewer);
   request.version++;
 }
 

@@ -9,14 +9,15 @@ import { t } from '../../ui/messages';
 import { requestUrl } from '../requests/links';
 import { Account, BankBadge, discountNote, TransferNotes } from './transfer-parts';
 
-function Invoices({ transfer: { invoices, reference } }: { transfer: BankTransfer }) {
-  const isObvious = reference === invoices.map(({ number }) => number).join(', ');
+function Invoices({ transfer: { invoices, reference, byHand } }: { transfer: BankTransfer }) {
+  // Whoever enters a transfer by hand needs it in any case.
+  const isObvious = !byHand && invoices.some(({ number }) => reference.split(', ')[0] === number);
   return (
     <Box style={{ overflowWrap: 'anywhere' }}>
       {invoices.map(({ id, number, request }, index) => (
         <Fragment key={id}>
           {index > 0 && ', '}
-          <Anchor href={requestUrl(request)} title={request.number} inherit c="inherit">
+          <Anchor href={requestUrl(request)} title={request.number} fz="inherit" fw={400} c="inherit" display="inline-block">
             {number}
           </Anchor>
         </Fragment>
@@ -31,7 +32,7 @@ function Invoices({ transfer: { invoices, reference } }: { transfer: BankTransfe
 export const transferColumns = (): Column<BankTransfer>[] => [
   {
     header: t('common.supplier'),
-    width: '38%',
+    width: '34%',
     cell: (transfer) => (
       <>
         <b>{transfer.supplier.name}</b>
@@ -51,8 +52,8 @@ export const transferColumns = (): Column<BankTransfer>[] => [
     header: t('bankPage.state'),
     width: 140,
     nowrap: true,
-    cell: ({ status, paidOn }) => (
-      <TwoLines main={<BankBadge status={status} />} below={status === 'paid' && paidOn && formatDay(paidOn)} />
+    cell: ({ status, paidOn, byHand }) => (
+      <TwoLines main={<BankBadge status={byHand && status === 'sent' ? 'open' : status} />} below={status === 'paid' && paidOn && formatDay(paidOn)} />
     ),
   },
 ];

@@ -121,13 +121,13 @@ export function OpenInvoicesPage() {
         <ActionBar
           status={ticked.length > 0 ? tickedSum : t(hasBank ? 'invoicesPage.tickToPayHint' : 'invoicesPage.tickHint')}
         >
-          {hasBank && report && report.total > onPage.length && (
-            <TickAllButton filter={list.params} total={report.total} ticks={ticks} />
-          )}
           {ticked.length > 0 && (
             <Button variant="default" onClick={ticks.clear}>
               {t('invoicesPage.clear')}
             </Button>
+          )}
+          {hasBank && report && report.total > onPage.length && (
+            <TickAllButton filter={list.params} total={report.total} ticks={ticks} />
           )}
           <Button
             variant={hasBank ? 'outline' : 'filled'}
