@@ -277,7 +277,7 @@ export const FORMS = {
   ...INCOMING_FORMS,
   ...CODING_FORMS,
   ...BANK_FORMS,
-  ImportPage: ({ admin, other }) => ({
+  ImportSteps: ({ admin, other }) => ({
     path: '/import?kind=cost-centres',
     typed: (round) => ({ 'Choose a file': { csv: `Code,Name\nT${round},Trial ${round}` } }),
     shown: () => '1 row imported',

@@ -68,7 +68,7 @@ export function enterAccount(
     bic,
     holder,
     status: 'waiting',
-    enteredByIds: [...new Set([...(corrected?.enteredByIds ?? []), actor.id])],
+    enteredByIds: [...(corrected?.enteredByIds ?? []).filter((each) => each !== actor.id), actor.id],
     enteredByAdministrator: holds(actor, 'admin') && (corrected?.enteredByAdministrator ?? true),
     enteredAt: now,
     confirmedById: null,

@@ -19,7 +19,7 @@ export interface SupplierAccount extends BankAccount {
   /** Counts the supplier's accounts, from 0. */
   position: number;
   status: AccountStatus;
-  /** Whoever entered the IBAN, and then whoever corrected the BIC or the holder while it waited. */
+  /** Whoever entered the IBAN or corrected the BIC or the holder while it waited, the latest last. */
   enteredByIds: readonly string[];
   /** Whether each of them was an administrator at the time. */
   enteredByAdministrator: boolean;

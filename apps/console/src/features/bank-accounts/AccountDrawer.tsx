@@ -50,7 +50,9 @@ export function AccountDrawer({ supplier, current, stated, onClose }: Props) {
       flushSync(() => setReplaced(account));
       const author = account ? account.enteredBy.at(-1) : earlier[0]?.ended?.by;
       const shown = (each: BankAccount | null) =>
-        each ? t('common.dottedList', { items: [formatIban(each.iban), each.holder] }) : t('auditEntry.value.none');
+        each
+          ? t('common.dottedList', { items: [formatIban(each.iban), each.holder, each.bic ?? []].flat() })
+          : t('auditEntry.value.none');
       const change = {
         field: 'account',
         label: t('bankAccounts.form.title'),

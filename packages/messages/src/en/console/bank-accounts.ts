@@ -53,7 +53,7 @@ export const bankAccounts = {
     question: 'Is this the account of {{name}}?',
     tick: 'Tick the account of {{name}}',
     tickAll: 'Tick every first account on this page',
-    oneByOne: 'A changed account, or one with a warning, is confirmed by itself.',
+    oneByOne: 'A changed account, or one with a warning, must be confirmed separately.',
     many_one: 'Confirm {{count, number}} account',
     many_other: 'Confirm {{count, number}} accounts',
     questionForMany_one: 'Confirm {{count, number}} bank account?',
