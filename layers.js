@@ -18,6 +18,7 @@ export const LAYERS = {
       'incoming-invoices',
       'invoices',
       'payments',
+      'ledger',
       'dossier',
       'renewals',
       'reports',
@@ -44,7 +45,7 @@ export const LAYERS = {
   'apps/server/src/platform/database': ['*', 'migrations', 'dialects', 'tables'],
 
   'packages/core/src': [
-    ['spreadsheets', 'reports', 'reminders', 'integrations', 'notifications', 'warnings', 'administration'],
+    ['ledger', 'spreadsheets', 'reports', 'reminders', 'integrations', 'notifications', 'warnings', 'administration'],
     ['bank-files', 'batch-approval', 'incoming-invoices', 'workflow'],
     ['renewals', 'evaluation', 'reviews', 'order-changes', 'deliveries', 'finance', 'coding', 'orders'],
     ['approval', 'sourcing', 'requests', 'budgets', 'bank-accounts'],

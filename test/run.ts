@@ -6,7 +6,7 @@ import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { chromium } from '@playwright/test';
 import { summariseFailures } from './failure-summary';
-import { findChromium, findExim, findPostgres, hasIsoSchema } from './support/programs';
+import { findChromium, findExim, findHledger, findPostgres, hasIsoSchema } from './support/programs';
 
 const run = (command) => spawnSync(command, { shell: true, stdio: 'inherit' }).status === 0;
 const runsAll = process.argv.includes('--all');
@@ -86,6 +86,8 @@ async function runSuites() {
   if (!hasIsoSchema()) installFromDebian(`--no-install-recommends ${FOR_BANK_FILES}`);
   if (!hasIsoSchema())
     leftOut.push(`Left out: bank files against ISO’s schema. Run “sudo apt install ${FOR_BANK_FILES}”.`);
+  if (!findHledger()) installFromDebian('--no-install-recommends hledger');
+  if (!findHledger()) leftOut.push('Left out: the journal read by hledger. Run “sudo apt install hledger”.');
 
   for (const suite of SUITES) {
     const { name, needs } = suite;

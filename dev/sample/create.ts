@@ -17,6 +17,7 @@ import { enterCodingLists } from './coding';
 import { CATEGORIES, COMPANY, COST_CENTRES, NEARLY_SPENT, PLANNED_AHEAD, POLICY, SUPPLIERS } from './company';
 import { addIncomingInvoices } from './incoming-invoices';
 import { letOneEnd } from './contracts';
+import { exportEarlierMonths } from './ledger';
 import { ADMINISTRATOR, PEOPLE } from './people';
 import type { World } from './plot';
 import { proposeSupplier } from './proposal';
@@ -104,6 +105,7 @@ export async function createSampleCompany(installation: Services): Promise<void>
   await enterRates(world);
   await setBudgets(await as(founder.id), end);
   await addIncomingInvoices(world);
+  await exportEarlierMonths(world);
   await letOneEnd(world);
   await remindOfRenewals(services);
   await proposeSupplier(world);

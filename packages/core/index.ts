@@ -122,6 +122,7 @@ export * from './src/reminders';
 export * from './src/renewals/next-term';
 export * from './src/renewals/renewal-state';
 export * from './src/renewals/schemas';
+export * from './src/ledger';
 export * from './src/reports';
 export * from './src/requests/attachments';
 export * from './src/requests/category';

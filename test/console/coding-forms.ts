@@ -2,7 +2,7 @@
 
 export const CODING_FORMS = {
   LedgerAccountDrawer: ({ admin, other }) => ({
-    path: '/ledger',
+    path: '/ledger/accounts',
     opener: 'Add account',
     typed: (round) => ({ Name: `Trial ${round}`, Code: `600${round}` }),
     submit: 'Add account',

@@ -74,6 +74,18 @@ export const FORMS = {
     told: 'Otto Other changed Roles from Buyer to Requester, Buyer.',
     merged: { roles: ['requester', 'buyer'] },
   }),
+  FixedAccountsDrawer: ({ admin, other }) => ({
+    path: '/ledger',
+    opener: 'Account numbers',
+    typed: (round) => ({ Bank: `Trial ${round}` }),
+    takesAnyText: true,
+    submit: 'Save',
+    toast: 'Account numbers saved',
+    edits: () => admin.ledger.fixedAccounts(),
+    conflict: () => other.ledger.changeFixedAccounts({ card: '3610' }),
+    told: 'Changed by someone else',
+    merged: { card: '3610' },
+  }),
   'SupplierDrawer, adding': ({ admin, other }) => ({
     path: '/suppliers',
     opener: 'Add supplier',

@@ -13,7 +13,8 @@ test('every form in the source is on the list', () => {
   const inSource = findForms('apps/console/src', SIGN_OF_A_FORM);
   const listed = Object.keys(FORMS).map((name) => name.split(',')[0]);
   // `Codes` has no fields, and goes through its trials at the end of this file.
-  expect(inSource).toEqual([...new Set([...listed, 'Codes', 'FormDrawer'])].sort());
+  // The two for the ledger take only a day and cannot be corrected. Their trials are in ledger.test.ts.
+  expect(inSource).toEqual([...new Set([...listed, 'ClosingDrawer', 'ExportDrawer', 'Codes', 'FormDrawer'])].sort());
 });
 
 const isSaving = (request) => request.method() !== 'GET' && !/preview/.test(request.url());

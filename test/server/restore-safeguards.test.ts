@@ -11,6 +11,7 @@ import { withStoredData } from '../../apps/server/src/platform/installation/stor
 import { REACTIONS } from '../../apps/server/src/wiring/reactions';
 import { ownIdPrefix } from '../../apps/server/src/features/bank-files/own-ids';
 import { banking } from '../support/bank-files';
+import { journalOf, monthEnd } from '../support/ledger';
 import { eventually } from '../support/mailbox';
 import { linkMailedTo, visit } from '../support/quoting';
 import { newDatabaseUrl, startInstallation } from '../support/server';
@@ -113,6 +114,26 @@ test('a restore skips numbers and says so, and verify accepts no other gap', asy
   const text = JSON.stringify({ subject: 'company', after: { skippedNumbers: `${gap} to ${gap}` } });
   await db.write(() => db.query.insertInto('audit').values({ position, text, seal: 'none' }).execute());
   expect(await faultsIn(restored.place)).toContainEqual([gap, 'this request is missing']);
+});
+
+test('a restore keeps exports and closed months, and says that later ones are not known', async () => {
+  const source = await newPlace();
+  const old = await startCompanyIn(source);
+  const through = old.day(-1);
+  await old.invoice(await old.delivered(), '1000', { issuedOn: through });
+  const made = await old.finance.ledger.export({ through });
+  await old.finance.ledger.close({ through });
+  const books = async (person) => [await journalOf(person, made), await monthEnd(person, through)];
+  const restored = await restoreElsewhere(source);
+  const finance = await withSession(restored, old.finance);
+
+  expect(await books(finance)).toEqual(await books(old.finance));
+  expect((await finance.ledger.exports()).restoredBackupOf).toBe(
+    (await finance.company.restoreNotice()).restore.takenAt,
+  );
+  await finance.ledger.dismissRestoreNotice();
+  expect(await finance.ledger.exports()).toMatchObject({ items: [made], restoredBackupOf: null });
+  expect(await faultsIn(restored.place)).toEqual([]);
 });
 
 test('a backup of the first release gets the same safeguards', async () => {

@@ -4,6 +4,7 @@ import { bankAccountCalls } from './bank-accounts';
 import { bankFileCalls } from './bank-files';
 import { incomingInvoiceCalls } from './incoming-invoices';
 import { integrationCalls } from './integrations';
+import { ledgerCalls } from './ledger';
 import { reportCalls } from './reports';
 import { signInMethodCalls } from './sign-in-methods';
 import { spreadsheetCalls } from './spreadsheets';
@@ -193,6 +194,7 @@ export function createApi(connection: Connection) {
     bankFiles: bankFileCalls(transport),
     incomingInvoices: incomingInvoiceCalls(transport),
     integrations: integrationCalls(transport),
+    ledger: ledgerCalls(transport),
     reports: reportCalls(transport),
     signInMethods: signInMethodCalls(transport),
     spreadsheets: spreadsheetCalls(transport),

@@ -5,6 +5,7 @@ import { BANK_CASES, visitBank } from './bank';
 import { CASES } from './cases';
 import { startRandomCompany } from './company';
 import { diceFrom } from './dice';
+import { ledgerKeeper } from './ledger';
 import { checkViews, takeTurn } from './turns';
 
 /** Set `SEED` to try other companies. Each takes the next seed. */
@@ -12,6 +13,7 @@ const SEED = Number(process.env.SEED ?? 41);
 /** Beyond the fewest, companies run only while something has not been reached. */
 const COMPANIES = { fewest: 3, most: 8 };
 const TURNS = 200;
+const TURNS_BETWEEN_LEDGER_CHECKS = 25;
 
 const REFUSALS = [
   'not_found',
@@ -72,9 +74,12 @@ async function checkDerivedTables(services) {
 async function runCompany(seed, reached, isEnough) {
   const dice = diceFrom(seed);
   const company = await startRandomCompany(dice, reached);
+  const keepLedger = ledgerKeeper(company);
   try {
-    for (let turn = 0; turn < TURNS && !isEnough(); turn++)
+    for (let turn = 1; turn <= TURNS && !isEnough(); turn++) {
       for (const step of [takeTurn, visitBank]) for (const name of await step(company, dice)) reached.add(name);
+      if (turn % TURNS_BETWEEN_LEDGER_CHECKS === 0) await keepLedger();
+    }
     await checkViews(company, dice);
     await checkDerivedTables(company.installation.services);
   } catch (cause) {

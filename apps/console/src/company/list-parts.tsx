@@ -18,7 +18,7 @@ import type { ParamChanges } from '../ui/useUrlParams';
 const LIST_PATHS: Partial<Record<ListKind, string>> = {
   'review-rules': '/reviews',
   categories: '/reviews/categories',
-  'ledger-accounts': '/ledger',
+  'ledger-accounts': '/ledger/accounts',
   'tax-codes': '/ledger/tax-codes',
   'creditor-numbers': '/ledger/creditor-numbers',
 };

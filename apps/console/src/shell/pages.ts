@@ -28,6 +28,8 @@ import { InvoiceReviewPage } from '../features/incoming-invoices/InvoiceReviewPa
 import { IntegrationsPage } from '../features/integrations/IntegrationsPage';
 import { WebhookPage } from '../features/integrations/WebhookPage';
 import { OpenInvoicesPage } from '../features/invoices/OpenInvoicesPage';
+import { ClosingPage } from '../features/ledger/ClosingPage';
+import { ExportsPage } from '../features/ledger/ExportsPage';
 import { OverviewPage } from '../features/overview/OverviewPage';
 import { RenewalsPage } from '../features/renewals/RenewalsPage';
 import { ReportsPage } from '../features/reports/ReportsPage';
@@ -108,7 +110,9 @@ export const PAGES: ConsolePage[] = [
     { path: '/reports', component: ReportsPage, entry: [msg('sideBar.reports'), icons.mdiChartBoxOutline] },
   ]),
   ...openTo(CODING_ROLES, [
-    { path: '/ledger', component: LedgerAccountsPage, entry: [msg('sideBar.ledger'), icons.mdiBookOpenOutline] },
+    { path: '/ledger', component: ExportsPage, entry: [msg('sideBar.ledger'), icons.mdiBookOpenOutline] },
+    { path: '/ledger/closing', component: ClosingPage },
+    { path: '/ledger/accounts', component: LedgerAccountsPage },
     { path: '/ledger/tax-codes', component: TaxCodesPage },
     { path: '/ledger/creditor-numbers', component: CreditorNumbersPage },
     { path: '/ledger/import', component: CodingImportPage, onlyChanges: true },

@@ -16,6 +16,8 @@ const FORMATS = [
 interface Props extends Pick<ButtonProps, 'variant' | 'size'> {
   label: string;
   urlOf: (format: SheetFormat) => string;
+  /** Its menu is drawn outside the table, which would cut it off. */
+  inTable?: boolean;
   /** Further `DownloadItem`s. */
   children?: ReactNode;
 }
@@ -56,9 +58,9 @@ export function DownloadItem({ href, icon, disabled, children }: ItemProps) {
   );
 }
 
-export function FormatMenu({ label, urlOf, variant = 'outline', size, children }: Props) {
+export function FormatMenu({ label, urlOf, variant = 'outline', size, inTable = false, children }: Props) {
   return (
-    <Menu position="bottom-end" withinPortal={false} withInitialFocusPlaceholder={false}>
+    <Menu position="bottom-end" withinPortal={inTable} withInitialFocusPlaceholder={false}>
       <Menu.Target>
         <Button variant={variant} size={size} leftSection={<Icon path={mdiTrayArrowDown} />}>
           {label}

@@ -1,5 +1,6 @@
 import {
   checkVoidReason,
+  isClosed,
   type ActionName,
   type DeliveryView,
   type InvoiceView,
@@ -9,6 +10,8 @@ import {
 import { t } from 'i18next';
 import { useState } from 'react';
 import { LinkButton } from '@/components/ui/Button';
+import { Note } from '@/components/ui/Text';
+import { useUser } from '@/context/account';
 import { useOnline } from '@/context/online';
 import { useApi } from '@/context/services';
 import type { ShownRequest } from '@/context/shown-request';
@@ -24,10 +27,17 @@ interface VoidButtonProps {
   summary: { title: string; note: string; value?: string };
 }
 
+function dayOf(entry: VoidButtonProps['entry']) {
+  if ('issuedOn' in entry) return entry.issuedOn;
+  if ('paidOn' in entry) return entry.paidOn;
+  return 'returnedOn' in entry ? entry.returnedOn : entry.deliveredOn;
+}
+
 /** For a wrong delivery, return, invoice or payment, which is voided and entered again, never edited. */
 export function VoidButton({ request, action, entry, summary }: VoidButtonProps) {
   const online = useOnline();
   const { requests, goodsIn } = useApi();
+  const { closedThrough } = useUser().company;
   const [open, setOpen] = useState(false);
   const label = t(`action.${action}.label`);
   return (
@@ -56,7 +66,9 @@ export function VoidButton({ request, action, entry, summary }: VoidButtonProps)
           }
           submit={{ label, look: 'destructive', availability: availabilityOf<ActionName>(entry, action) }}
           onClose={() => setOpen(false)}
-        />
+        >
+          {isClosed(dayOf(entry), closedThrough) && <Note className="px-1">{t('ledger.lateVoid')}</Note>}
+        </ConfirmWithCommentSheet>
       )}
     </>
   );

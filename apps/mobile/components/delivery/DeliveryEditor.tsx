@@ -6,7 +6,7 @@ import { availabilityOf } from '@/components/actions/action-availability';
 import { PhotoField } from '@/components/files/FileFields';
 import { useUploads } from '@/components/files/uploads';
 import { DateField } from '@/components/form/DateField';
-import { ConfirmEarlyDate, useEntryDays } from '@/components/form/EntryDate';
+import { ConfirmEarlyDate, LateEntryHint, useEntryDays } from '@/components/form/EntryDate';
 import { FieldLabel } from '@/components/form/Field';
 import { LinesError } from '@/components/form/LinesError';
 import { TotalRow } from '@/components/form/SubmitControl';
@@ -94,6 +94,7 @@ export function DeliveryForm({ request }: { request: ShownRequest }) {
           autoCorrect={false}
         />
       </SideBySide>
+      <LateEntryHint form={form} of="deliveredOn" />
       <ConfirmEarlyDate form={form} name="backdated" of="deliveredOn" days={days} />
       <Section
         title={t('delivery.receivedNow')}

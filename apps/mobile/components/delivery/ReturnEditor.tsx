@@ -7,6 +7,7 @@ import { availabilityOf } from '@/components/actions/action-availability';
 import { PhotoField } from '@/components/files/FileFields';
 import { useUploads } from '@/components/files/uploads';
 import { DateField } from '@/components/form/DateField';
+import { LateEntryHint } from '@/components/form/EntryDate';
 import { FieldLabel } from '@/components/form/Field';
 import { LinesError } from '@/components/form/LinesError';
 import { TextField } from '@/components/form/TextField';
@@ -92,6 +93,7 @@ export function ReturnForm({ request }: { request: ShownRequest }) {
       submit={{ label: t('returns.save'), availability: availabilityOf<ActionName>(request, 'return_goods') }}
     >
       <DateField form={form} name="returnedOn" label={t('returns.date')} latest={today} />
+      <LateEntryHint form={form} of="returnedOn" />
       <Section title={t('returns.goingBack')}>
         {rows.length > 0 ? <RowsCard>{rows}</RowsCard> : <Note>{t('receiving.nothingToReturn')}</Note>}
         <LinesError form={form} />

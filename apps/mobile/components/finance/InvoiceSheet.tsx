@@ -5,7 +5,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { availabilityOf } from '@/components/actions/action-availability';
 import { DateField } from '@/components/form/DateField';
-import { ConfirmEarlyDate, useEntryDays } from '@/components/form/EntryDate';
+import { ConfirmEarlyDate, LateEntryHint, useEntryDays } from '@/components/form/EntryDate';
 import { FormSheet } from '@/components/form/FormSheet';
 import { OptionList, PickerField } from '@/components/form/PickerField';
 import { TaxField } from '@/components/form/TaxField';
@@ -170,6 +170,7 @@ export function InvoiceSheet({ request, finance, onClose }: FinanceProps & { onC
       )}
       <DueDateField form={form} paymentDays={paymentDays} hidden={!isToPay} stated={stated.dueDate} />
       <DateField form={form} name="issuedOn" label={t(`invoice.kinds.${kind}.date`)} latest={days.today} />
+      <LateEntryHint form={form} of="issuedOn" />
       <ConfirmEarlyDate form={form} name="backdated" of="issuedOn" days={days} />
       <TaxField form={form} name="recoverableTax" currency={currency} />
       {isToPay && <DiscountFields form={form} />}

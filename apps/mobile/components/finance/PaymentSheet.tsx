@@ -21,7 +21,7 @@ import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
 import { availabilityOf } from '@/components/actions/action-availability';
 import { DateField } from '@/components/form/DateField';
-import { ConfirmEarlyDate, useEntryDays } from '@/components/form/EntryDate';
+import { ConfirmEarlyDate, LateEntryHint, useEntryDays } from '@/components/form/EntryDate';
 import { FieldError, FieldLabel } from '@/components/form/Field';
 import { FormSheet } from '@/components/form/FormSheet';
 import { TextField } from '@/components/form/TextField';
@@ -144,6 +144,7 @@ export function PaymentSheet({ request, finance, onClose }: FinanceProps & { onC
       <TextField form={form} name="amount" label={t('common.amount')} unit={currency} inputMode="decimal" />
       {kind === 'payment' && <Discount form={form} finance={finance} />}
       <DateField form={form} name="paidOn" label={t(`payment.kinds.${kind}.date`)} latest={days.today} />
+      <LateEntryHint form={form} of="paidOn" />
       <ConfirmEarlyDate form={form} name="backdated" of="paidOn" days={days} />
       <TextField form={form} name="reference" label={t('payment.reference')} autoCorrect={false} />
     </FormSheet>

@@ -5,12 +5,12 @@ import type { CompanySnapshot } from './snapshot';
 
 export function toMe(
   user: Row<'users'>,
-  { name, currency, timeZone, today, language, reviewers }: CompanySnapshot,
+  { name, currency, timeZone, today, language, closedThrough, reviewers }: CompanySnapshot,
 ): Me {
   return {
     ...toUser(user),
     isReviewer: isReviewer(user.id, { reviewers }),
     language: user.language,
-    company: { name, currency, timeZone, today, language },
+    company: { name, currency, timeZone, today, language, closedThrough: closedThrough ?? undefined },
   };
 }

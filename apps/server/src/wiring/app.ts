@@ -17,6 +17,8 @@ import { fileRoutes } from '../features/files/routes';
 import { goodsInRoutes } from '../features/goods-in/routes';
 import { incomingInvoiceRoutes } from '../features/incoming-invoices/routes';
 import { invoiceRoutes } from '../features/invoices/routes';
+import { ledgerRoutes } from '../features/ledger/routes';
+import { watchLedger } from '../features/ledger/take-turns';
 import { eventStreamRoute } from '../features/notifications/event-stream';
 import { mailChoiceRoutes } from '../features/notifications/mail-choice-routes';
 import { notificationRoutes } from '../features/notifications/routes';
@@ -95,6 +97,7 @@ const SIGNED_IN_ROUTES = [
   eventStreamRoute,
   auditRoutes,
   reportRoutes,
+  ledgerRoutes,
   spreadsheetRoutes,
   apiKeyRoutes,
   webhookRoutes,
@@ -116,6 +119,7 @@ export function buildApp(services: Services) {
   watchClock(app, services);
   watchCalendar(app, services);
   watchReminders(app, services);
+  watchLedger(app, services);
   watchForLostMail(app, services);
   deliverWebhooks(app, services);
   sweepWhileServing(app, services);

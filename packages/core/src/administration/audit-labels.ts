@@ -21,6 +21,7 @@ const AUTOMATIC_FIELDS = ['authSubject', 'avgScore', 'evaluationCount'];
 
 /** These are logged for `verify`, each beside a field that says the same in words. */
 const ID_FIELDS = [
+  'closedDigest',
   'categoryId',
   'ledgerAccountId',
   'ownerId',
@@ -38,11 +39,14 @@ const LABELLED_FIELDS = [
   'active',
   'address',
   'approvalLimit',
+  'bankCheckedAfterRestore',
+  'bankInLedger',
   'bic',
   'budget',
+  'cardInLedger',
   'category',
   'checkedAfterRestore',
-  'bankCheckedAfterRestore',
+  'closedThrough',
   'code',
   'codeSignIn',
   'companyAccount',
@@ -52,20 +56,25 @@ const LABELLED_FIELDS = [
   'currency',
   'department',
   'deputy',
+  'discountsInLedger',
   'email',
   'endsOn',
   'escalateTo',
+  'expensesInLedger',
   'financialYearStartMonth',
   'iban',
+  'inputTaxInLedger',
   'invoiceTolerancePercent',
   'language',
   'ledgerAccount',
+  'ledgerCheckedAfterRestore',
   'lendsAuthority',
   'logoId',
   'name',
   'onlyAddsInvoices',
   'owner',
   'paused',
+  'payablesInLedger',
   'paymentDays',
   'paymentHold',
   'paymentTerms',
@@ -168,6 +177,7 @@ function inWords(field: string, values: Values, subjectId: string, { t, locale, 
       // A tax code has a rate too.
       if (!isCurrency(subjectId)) return t(msg('auditEntry.value.percent', { percent: formatNumber(text, locale) }));
       return `1 ${currency} = ${formatsFor(locale).rate.format(Number(text))} ${subjectId}`;
+    case 'closedThrough':
     case 'startsOn':
     case 'endsOn':
       return formatsFor(locale).day.format(Date.parse(text));

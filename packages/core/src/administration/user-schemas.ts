@@ -31,6 +31,7 @@ export const Me = User.extend({
     currency: z.string(),
     timeZone: z.string(),
     today: z.string(),
+    closedThrough: z.string().optional().describe('The last day of the closed period, if there is one.'),
     language: field.language,
   }),
 });

@@ -4,6 +4,7 @@ import { mdiPlus } from '@mdi/js';
 import { useState } from 'react';
 import { flushSync } from 'react-dom';
 import { useFormState, useWatch, type Control } from 'react-hook-form';
+import { LateEntryHint } from '../../company/LateEntryHint';
 import { CheckField, NumberField, SelectField, TextField } from '../../forms/fields';
 import { useMe } from '../../services/session';
 import { Icon } from '../../ui/Icon';
@@ -61,6 +62,7 @@ export function InvoiceFields({ invoice: { order, read, findings }, control }: P
           </>
         )}
       </SimpleGrid>
+      <LateEntryHint day={issuedOn} />
       {!showsMore && (
         <UnlessReadOnly>
           <Button

@@ -14,6 +14,7 @@ import { mdiCashMultiple } from '@mdi/js';
 import { useState } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { z } from 'zod';
+import { LateEntryHint } from '../../company/LateEntryHint';
 import { FormDrawer } from '../../forms/FormDrawer';
 import { TextField } from '../../forms/fields';
 import { useSavingForm } from '../../forms/useSavingForm';
@@ -114,6 +115,7 @@ export function PaymentRunDrawer({ invoices, onRecorded, onClose }: Props) {
       onClose={onClose}
     >
       <TextField control={form.control} name="paidOn" label={t('paymentRun.paidOn')} type="date" />
+      <LateEntryHint day={day} />
       <TextField
         control={form.control}
         name="reference"

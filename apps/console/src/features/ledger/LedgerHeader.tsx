@@ -10,7 +10,11 @@ import { t } from '../../ui/messages';
 /** The heading and the tabs that all pages under Ledger share. */
 export function LedgerHeader({ subtitle, children }: { subtitle: string; children?: ReactNode }) {
   const { pathname } = useLocation();
-  const tabs = CODING_KINDS.map((kind) => ({ to: listPath(kind), label: t(`importPage.kind.${kind}.name`) }));
+  const tabs = [
+    { to: '/ledger', label: t('ledgerPage.exports.tab') },
+    { to: '/ledger/closing', label: t('ledgerPage.closing.tab') },
+    ...CODING_KINDS.map((kind) => ({ to: listPath(kind), label: t(`importPage.kind.${kind}.name`) })),
+  ];
   return (
     <>
       <PageHeader title={t('sideBar.ledger')} subtitle={subtitle}>

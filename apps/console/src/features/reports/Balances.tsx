@@ -1,6 +1,6 @@
-import { addDays, monthOf, PagedBalances, type BalanceReportName, type OpenBalance } from '@countersign/core';
+import { isClosed, lastMonthEnd, PagedBalances, type BalanceReportName, type OpenBalance } from '@countersign/core';
 import { Text } from '@mantine/core';
-import { mdiCheckAll } from '@mdi/js';
+import { mdiCheckAll, mdiLockOutline } from '@mdi/js';
 import { api } from '../../services/api';
 import { useMe } from '../../services/session';
 import { Card } from '../../ui/Card';
@@ -8,6 +8,7 @@ import { DayFilter } from '../../ui/DayFilter';
 import { PagedTable } from '../../ui/PagedTable';
 import type { Column } from '../../ui/Table';
 import { TwoLines } from '../../ui/TwoLines';
+import { Badge } from '../../ui/badges';
 import { FilterBar, FilterChip } from '../../ui/filters';
 import { formatDay, formatMoney } from '../../ui/format';
 import { linkTo } from '../../ui/link-to';
@@ -41,12 +42,13 @@ function balanceColumns(): Column<OpenBalance>[] {
 }
 
 export function Balances({ name }: { name: BalanceReportName }) {
-  const { today } = useMe().company;
+  const { today, closedThrough } = useMe().company;
   const money = useMoney();
   const kind = KINDS[name];
   const list = usePagedList({ name, schema: PagedBalances, fetch: api.reports[kind] });
   const { asOf = today, supplierId } = list.params;
-  const lastMonthEnd = addDays(`${monthOf(today)}-01`, -1);
+  const monthEnd = lastMonthEnd(today);
+  const closed = isClosed(asOf, closedThrough);
   const report = list.query.data;
 
   const bars = (report?.suppliers ?? []).slice(0, SUPPLIERS_SHOWN).map((each): Bar => ({
@@ -86,10 +88,11 @@ export function Balances({ name }: { name: BalanceReportName }) {
         <FilterChip label={t('common.today')} on={asOf === today} onChange={() => list.set({ asOf: undefined })} />
         <FilterChip
           label={t('balancesReport.endOfLastMonth')}
-          on={asOf === lastMonthEnd}
-          onChange={() => list.set({ asOf: lastMonthEnd })}
+          on={asOf === monthEnd}
+          onChange={() => list.set({ asOf: monthEnd })}
         />
         {supplierId && <SupplierFilter id={supplierId} onClear={() => list.set({ supplierId: undefined })} />}
+        {closed && <Badge tone="grey" icon={mdiLockOutline} label={t('balancesReport.closed')} />}
       </FilterBar>
       <MissingRateBanners amounts={report?.unrated ?? []} />
       {bars.length > 0 && (

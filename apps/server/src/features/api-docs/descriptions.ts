@@ -149,6 +149,22 @@ export const SUBJECTS: Subject[] = [
     },
   },
   {
+    name: 'Ledger',
+    description: 'The journal for the accountant, and closed months',
+    routes: {
+      'GET /ledger-exports': 'List the exports',
+      'POST /ledger-exports': 'Export all that is new up to a day',
+      'DELETE /ledger-exports/restore-notice': 'Say that the ledger was checked after a restore',
+      'GET /ledger-exports/:id': 'Read an export',
+      'GET /ledger-exports/:id/journal.*': 'Download an export’s journal as $1',
+      'GET /ledger-exports/:id/documents.zip': 'Download an export’s journal with its invoices’ files',
+      'GET /closed-period': 'Read which days are closed',
+      'PUT /closed-period': 'Close every day up to one that has passed, for good',
+      'GET /fixed-accounts': 'Read the account numbers for payables, bank, card, tax, discounts and expenses',
+      'PATCH /fixed-accounts': 'Change those account numbers',
+    },
+  },
+  {
     name: 'Incoming invoices',
     description: 'Suppliers’ files, read, matched to their orders and checked',
     routes: {

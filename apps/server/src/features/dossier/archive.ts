@@ -20,9 +20,9 @@ export interface ArchivedRequest {
 const streamOf = (bytes: Uint8Array) => Readable.from([bytes], { objectMode: false });
 
 /** Yields the file's entry unless it is missing, and returns what is wrong with it. */
-async function* checkedFile(
+export async function* checkedFile(
   { fileStore, log }: Services,
-  file: StoredFile,
+  file: Pick<StoredFile, 'id' | 'storagePath' | 'sha256' | 'uploadedAt'>,
   path: string,
 ): AsyncGenerator<ZipEntry, IndexRow['problem']> {
   const handle = await open(fileStore.locate(file.storagePath)).catch((err: unknown) => {

@@ -1,27 +1,39 @@
-import { dayIn, toDecimal, type PeriodQuery } from '@countersign/core';
-import { sql } from 'kysely';
+import {
+  countsOn,
+  dayIn,
+  daysCounted,
+  negate,
+  netOf,
+  subtract,
+  toDecimal,
+  type Money,
+  type MoneyEntry,
+  type PeriodQuery,
+  type Posting,
+} from '@countersign/core';
 import type { Database } from '../../platform/database/database';
+import { readMoneyEntries } from '../../purchases/store/money-entries';
 import { openPeriod, seenFigures, within, type Asked } from './report-query';
 
 type EntryTable = 'invoices' | 'payments';
 type Batch = PeriodQuery & { requests: number[] };
 
-function countsInPeriod(table: EntryTable, query: PeriodQuery) {
-  return sql<boolean>`"voidedAt" is null and ${within(table === 'payments' ? 'paidOn' : 'issuedOn', openPeriod(query))}`;
-}
-
+/** The requests that may have an entry which counts in the period. */
 export async function findRequestsWithEntries(
   db: Database,
-  asked: Asked<PeriodQuery & { table: EntryTable }>,
+  { company: { closedThrough }, query }: Asked<PeriodQuery & { table: EntryTable }>,
 ): Promise<number[]> {
-  const { table } = asked.query;
-  const rows = await db.query
+  const { table } = query;
+  const period = openPeriod(query);
+  // Whatever is dated in the closed period may have been recorded or voided late.
+  const allTime = openPeriod({ to: period.to });
+  const hasFirstOpenDay = closedThrough && countsOn(allTime.from, closedThrough) >= period.from;
+  const dated = db.query
     .selectFrom(table)
     .select('requestSeq')
-    .distinct()
-    .where(countsInPeriod(table, asked.query))
-    .orderBy('requestSeq')
-    .execute();
+    .where(within(table === 'payments' ? 'paidOn' : 'issuedOn', hasFirstOpenDay ? allTime : period));
+  const posted = db.query.selectFrom('postings').select('requestSeq').where(within('postedOn', period));
+  const rows = await dated.union(posted).orderBy('requestSeq').execute();
   return rows.map(({ requestSeq }) => requestSeq);
 }
 
@@ -29,10 +41,25 @@ function purchases(db: Database, asked: Asked<Batch>) {
   return seenFigures(db, asked)
     .innerJoin('suppliers', 'suppliers.id', 'figures.supplierId')
     .leftJoin('categories', 'categories.id', 'requests.categoryId')
-    .select(['requests.number as request', 'title', 'costCentre', 'department', 'figures.currency', 'rate'])
+    .select(['seq', 'requests.number as request', 'title', 'costCentre', 'department', 'figures.currency', 'rate'])
     .select(['suppliers.name as supplier', 'taxNumber', 'categories.name as category'])
     .where('figures.requestSeq', 'in', asked.query.requests)
     .orderBy('figures.requestSeq');
+}
+
+async function withEntries(db: Database, asked: Asked<Batch>) {
+  const entriesOf = await readMoneyEntries(db, asked.query.requests);
+  return (await purchases(db, asked).execute()).map((purchase) => ({ purchase, ...entriesOf(purchase) }));
+}
+
+/** A row for each time that an entry counts in the period. A void of one in a closed month has the opposite sign. */
+function counted<Entry extends MoneyEntry>(entries: Entry[], posted: Posting[], { company, query }: Asked<Batch>) {
+  const { from, to } = openPeriod(query);
+  return entries.flatMap((entry) =>
+    daysCounted(entry, posted, company.closedThrough)
+      .filter(({ countsOn: day }) => from <= day && day <= to)
+      .map((row) => ({ ...row, entry, signed: (amount: Money) => toDecimal(row.reversal ? negate(amount) : amount) })),
+  );
 }
 
 function kindOfDocument(amount: number, paymentId: string | null): 'invoice' | 'creditNote' | 'discount' {
@@ -41,30 +68,32 @@ function kindOfDocument(amount: number, paymentId: string | null): 'invoice' | '
 }
 
 export async function bookedInvoices(db: Database, asked: Asked<Batch>) {
-  const rows = await purchases(db, asked)
-    .innerJoin('invoices', 'invoices.requestSeq', 'seq')
-    .select(['invoices.number', 'amount', 'recoverableTax', 'issuedOn', 'dueDate', 'recordedAt', 'paymentId'])
-    .where(countsInPeriod('invoices', asked.query))
-    .orderBy('position')
-    .execute();
-  return rows.map(({ amount, recoverableTax, recordedAt, paymentId, ...row }) => ({
-    ...row,
-    kind: kindOfDocument(amount, paymentId),
-    recordedOn: dayIn(asked.company.timeZone, recordedAt),
-    amount: toDecimal({ minor: amount, currency: row.currency }),
-    tax: toDecimal({ minor: recoverableTax ?? 0, currency: row.currency }),
-    net: toDecimal({ minor: amount - (recoverableTax ?? 0), currency: row.currency }),
-  }));
+  return (await withEntries(db, asked)).flatMap(({ purchase, invoices, posted }) =>
+    counted(invoices, posted, asked).map(({ entry, signed, ...when }) => ({
+      ...purchase,
+      ...when,
+      number: entry.number,
+      issuedOn: entry.issuedOn,
+      dueDate: entry.dueDate,
+      kind: kindOfDocument(entry.amount.minor, entry.paymentId),
+      recordedOn: dayIn(asked.company.timeZone, entry.recordedAt),
+      amount: signed(entry.amount),
+      tax: signed(subtract(entry.amount, netOf(entry))),
+      net: signed(netOf(entry)),
+    })),
+  );
 }
 
 export async function bookedPayments(db: Database, asked: Asked<Batch>) {
-  const rows = await purchases(db, asked)
-    .innerJoin('payments', 'payments.requestSeq', 'seq')
-    .select(['paidOn', 'amount', 'reference'])
-    .where(countsInPeriod('payments', asked.query))
-    .orderBy('position')
-    .execute();
-  return rows.map((row) => ({ ...row, amount: toDecimal({ minor: row.amount, currency: row.currency }) }));
+  return (await withEntries(db, asked)).flatMap(({ purchase, payments, posted }) =>
+    counted(payments, posted, asked).map(({ entry: { paidOn, reference, amount }, signed, ...when }) => ({
+      ...purchase,
+      ...when,
+      paidOn,
+      reference,
+      amount: signed(amount),
+    })),
+  );
 }
 
 export type BookedInvoice = Awaited<ReturnType<typeof bookedInvoices>>[number];

@@ -1,16 +1,19 @@
 import {
   atFixedRate,
+  isClosed,
   toAmount,
   totalsPerCurrency,
   type BalanceFilter,
   type BalanceReportName,
+  type Day,
   type Money,
   type OpenBalance,
+  type ReportedRequest,
 } from '@countersign/core';
 import { groupBy, sumBy } from '../../platform/collections';
 import type { Database } from '../../platform/database/database';
 import { isVisibleTo } from '../../purchases/listing/visibility-sql';
-import { inCompanyCurrency, type Asked, type Window } from './report-query';
+import { asking, inCompanyCurrency, type Asked, type Window } from './report-query';
 import { describeRequests } from './request-list';
 
 const COLUMNS = { 'received-not-invoiced': 'uninvoiced', 'invoiced-not-paid': 'unpaid' } as const;
@@ -20,14 +23,16 @@ type Query = BalanceFilter & { report: BalanceReportName };
 interface Balance extends Money {
   seq: number;
   converted: number | null;
+  /** The closing that has stored it, if its day is closed. */
+  through?: Day;
 }
 
-/** Largest first. */
-export async function findBalances(db: Database, asked: Asked<Query>) {
-  const { company, query } = asked;
-  const { report, supplierId, asOf = company.today } = query;
+type OnDay = Asked<Query & { asOf: Day }>;
+
+function openBalances(db: Database, asked: OnDay) {
+  const { report, supplierId, asOf } = asked.query;
   const column = COLUMNS[report];
-  const rows = await db.query
+  return db.query
     .selectFrom('balanceSpells')
     .crossJoin('figures')
     .crossJoin('requests')
@@ -43,13 +48,56 @@ export async function findBalances(db: Database, asked: Asked<Query>) {
     .select((eb) => ['seq', eb.ref(column).as('minor'), 'figures.currency', 'rate'])
     .select(['suppliers.id as supplierId', 'suppliers.name as supplierName'])
     .execute();
+}
+
+async function closedBalances(db: Database, asked: OnDay) {
+  const { report, supplierId, asOf } = asked.query;
+  const column = COLUMNS[report];
+  const closings = db.query.selectFrom('closings').select('through').where('through', '>=', asOf);
+  const { through } = await closings.orderBy('through').limit(1).executeTakeFirstOrThrow();
+  return db.query
+    .selectFrom('closedBalances')
+    .crossJoin('closedRequests')
+    .crossJoin('requests')
+    .where('closedBalances.through', '=', through)
+    .where('closedRequests.through', '=', through)
+    .whereRef('closedRequests.requestSeq', '=', 'closedBalances.requestSeq')
+    .whereRef('seq', '=', 'closedRequests.requestSeq')
+    .where(isVisibleTo(asked))
+    .where(column, '<>', 0)
+    .where('since', '<=', asOf)
+    .where('until', '>', asOf)
+    .where((eb) => eb.and({ supplierId }))
+    .select((eb) => ['seq', eb.ref(column).as('minor'), 'closedRequests.currency', 'rate'])
+    .select(['supplierId', 'supplierName', 'closedRequests.through'])
+    .execute();
+}
+
+/** Largest first. */
+export async function findBalances(db: Database, asked: Asked<Query>) {
+  const { company, query } = asked;
+  const { asOf = company.today } = query;
+  const find = isClosed(asOf, company.closedThrough) ? closedBalances : openBalances;
+  const rows = await find(db, asking(asked, { ...query, asOf }));
   return rows
     .map((row) => ({ ...row, converted: atFixedRate(row, row.rate, company.currency) }))
     .sort((a, b) => (b.converted ?? 0) - (a.converted ?? 0) || a.seq - b.seq);
 }
 
+async function describeAsClosed(db: Database, through: Day, seqs: number[]): Promise<Map<number, ReportedRequest>> {
+  const rows = await db.query
+    .selectFrom('closedRequests')
+    .select(['requestSeq', 'description'])
+    .where('through', '=', through)
+    .where('requestSeq', 'in', seqs)
+    .execute();
+  return new Map(rows.map(({ requestSeq, description }) => [requestSeq, JSON.parse(description) as ReportedRequest]));
+}
+
+/** All of them are of one day. */
 export async function describeBalances(db: Database, asked: Asked<Balance[]>): Promise<OpenBalance[]> {
-  const requests = await describeRequests(db, { ...asked, query: asked.query.map(({ seq }) => seq) });
+  const [through, seqs] = [asked.query[0]?.through, asked.query.map(({ seq }) => seq)];
+  const requests = await (through ? describeAsClosed(db, through, seqs) : describeRequests(db, asking(asked, seqs)));
   return asked.query.flatMap((balance) => {
     const request = requests.get(balance.seq);
     const converted = balance.converted === null ? null : inCompanyCurrency(asked)(balance.converted);

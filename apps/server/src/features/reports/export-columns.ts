@@ -149,6 +149,19 @@ const whichPurchase = (currency: string): Columns<BookedInvoice | BookedPayment>
 /** Last, so that scripts which count columns keep working. */
 const category = text<BookedInvoice | BookedPayment>(msg('reportExport.column.category'), (row) => row.category);
 
+/** These come last, and only once the company has closed a month. */
+export const withClosing = <Row extends BookedInvoice | BookedPayment>(
+  columns: Columns<Row>,
+  { closedThrough }: { closedThrough: core.Day | null },
+): Columns<Row> =>
+  closedThrough
+    ? [
+        ...columns,
+        date(msg('reportExport.column.countsOn'), (row) => row.countsOn),
+        text(msg('reportExport.column.reversal'), (row, t) => t(row.reversal ? 'sheetCell.yes' : 'sheetCell.no'), 10),
+      ]
+    : columns;
+
 export const invoices = (currency: string): Columns<BookedInvoice> => [
   text(msg('reportExport.column.invoice'), (row) => row.number),
   date(msg('reportExport.column.recorded'), (row) => row.recordedOn),

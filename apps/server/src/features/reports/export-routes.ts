@@ -111,7 +111,11 @@ export function exportRoutes(app: Http, services: Services): void {
     const rows = inBatches(found, (requests) =>
       workers.run(REPORT_JOBS.bookedInvoices, asking(caller, { ...query, requests })),
     );
-    return { name: named('invoices', query.from, query.to), columns: columns.invoices(caller.company.currency), rows };
+    return {
+      name: named('invoices', query.from, query.to),
+      columns: columns.withClosing(columns.invoices(caller.company.currency), caller.company),
+      rows,
+    };
   });
 
   offer('payments', core.PeriodQuery, async ({ query, ...caller }, workers) => {
@@ -122,6 +126,10 @@ export function exportRoutes(app: Http, services: Services): void {
     const rows = inBatches(found, (requests) =>
       workers.run(REPORT_JOBS.bookedPayments, asking(caller, { ...query, requests })),
     );
-    return { name: named('payments', query.from, query.to), columns: columns.payments(caller.company.currency), rows };
+    return {
+      name: named('payments', query.from, query.to),
+      columns: columns.withClosing(columns.payments(caller.company.currency), caller.company),
+      rows,
+    };
   });
 }

@@ -11,7 +11,8 @@ import { translatorFor, type Translator } from '../../platform/messages';
 type Value = string | number | null | undefined;
 
 export interface Column<Row> {
-  header: Message;
+  /** Plain text is for a file that programs read, whose columns have one name in every language. */
+  header: Message | string;
   /** Text unless it says otherwise. */
   type?: 'text' | 'number' | 'date';
   /** In characters. */
@@ -45,13 +46,15 @@ async function* cellsOf<Row, Cell>(
   }
 }
 
-async function toCsv<Row>(t: Translator, table: Table<Row>): Promise<Readable> {
+const headerOf = (t: Translator, header: Message | string) => (typeof header === 'string' ? header : t(header));
+
+export async function toCsv<Row>(t: Translator, table: Table<Row>): Promise<Readable> {
   const { stringify } = await import('csv-stringify');
   const csv = stringify({
     // Without the mark, Excel does not read the file as UTF-8.
     bom: true,
     header: true,
-    columns: table.columns.map(({ header }) => guardFormula(t(header))),
+    columns: table.columns.map(({ header }) => guardFormula(headerOf(t, header))),
     quoted: true,
     record_delimiter: 'windows',
   });
@@ -72,8 +75,8 @@ export async function toXlsx<Row>(t: Translator, table: Table<Row>): Promise<Rea
     date: (day) => new Date(day),
   });
   const columns = table.columns.map(({ header, type = 'text', width = type === 'text' ? 24 : 14 }) => ({
-    header: t(header),
-    width: Math.max(width, t(header).length + 2),
+    header: headerOf(t, header),
+    width: Math.max(width, headerOf(t, header).length + 2),
   }));
   const bytes = writeXlsxStream(cells, { name: 'Countersign', columns, freezePane: { rows: 1 } });
   return Readable.from(bytes, { objectMode: false });

@@ -3,6 +3,7 @@ import { audit } from '../../company/audit-log';
 import { currentSnapshot, type CompanySnapshot } from '../../company/snapshot';
 import { saveRestoreNotice } from '../../features/administration/restore-notice';
 import { requireBankCheck } from '../../features/bank-files/restore-check';
+import { noteRestoreForLedger } from '../../features/ledger/restore-notice';
 import { endAllLinks } from '../../features/sourcing/end-quote-links';
 import type { Database } from '../../platform/database/database';
 import type { WriteServices } from '../../purchases/services';
@@ -50,6 +51,7 @@ export async function applySafeguards(services: WriteServices, manifest: Manifes
   const requestsToInviteAgain = await endAllLinks(services, company);
   const skippedNumbers = await skipNumbers(db, company, takenAt);
   await requireBankCheck(db, takenAt);
+  await noteRestoreForLedger(db, takenAt);
 
   await saveRestoreNotice(db, { takenAt, restoredAt: company.now, skippedNumbers });
   await audit(services, null, {

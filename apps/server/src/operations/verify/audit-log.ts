@@ -4,6 +4,7 @@ import { inBatches } from '../../platform/database/tables/batches';
 import { t } from '../../platform/english';
 import { auditedRecords } from './audited-records';
 import { chainChecker } from './chains';
+import { auditedClosings } from './closings';
 import type { VerifyContext } from './verify-context';
 
 export const HEAD = /^\d+:[\w-]{43}$/;
@@ -21,6 +22,7 @@ export async function verifyAuditLog(context: VerifyContext, earlierHead?: strin
   const place = t('verify.place.auditLog');
   const checkLink = chainChecker(secretKey, ADMINISTRATION_CHAIN, 'auditLog');
   const records = auditedRecords(context);
+  const closings = auditedClosings(context);
   const skipped: NumberRange[] = [];
   let head: string | undefined;
   let [intact, passedEarlierHead] = [true, !earlierHead];
@@ -32,6 +34,7 @@ export async function verifyAuditLog(context: VerifyContext, earlierHead?: strin
       else {
         const entry = JSON.parse(link.text) as AuditEntry;
         records.replay(entry);
+        closings.replay(entry);
         skipped.push(...numbersSkippedBy(entry));
       }
       intact &&= !fault;
@@ -43,5 +46,6 @@ export async function verifyAuditLog(context: VerifyContext, earlierHead?: strin
   if (!passedEarlierHead) report(place, t('verify.auditLog.headMissing'));
   if (!head) report(place, t('verify.auditLog.empty'));
   else if (intact) await records.compare();
+  if (head && intact) await closings.compare();
   return { head, skipped };
 }

@@ -26,7 +26,7 @@ const optionalMoney = (minor: number | null, currency: string) => (minor === nul
 
 export const toCodings = (stored: string | null) => (stored === null ? [] : (JSON.parse(stored) as Coding[]));
 
-const toIds = (joined: string | null) => (joined ? joined.split(' ') : []);
+export const toIds = (joined: string | null) => (joined ? joined.split(' ') : []);
 
 /**
  * Reuses the id strings in `lineIds`. A new string for each line would slow garbage collection, lookups and JSON

@@ -59,6 +59,11 @@ Examples:
       review_rule: 'the audit log has no entry for this review rule',
     },
   },
+  closings: {
+    place: 'Closed months',
+    otherLastDay: 'the last closed day is not the one in the audit log',
+    altered: 'the balances that were closed through {{through}} were altered or removed',
+  },
   field: {
     name: 'name',
     email: 'e-mail address',

@@ -11,6 +11,7 @@ export const balancesReport = {
   noExchangeRate: 'No exchange rate',
   balance: 'Balance',
   emptyTitle: 'Nothing was open',
+  closed: 'Closed',
   asOf: 'As of',
   endOfLastMonth: 'End of last month',
   chartTitle: 'Largest by supplier',

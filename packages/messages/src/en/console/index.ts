@@ -26,6 +26,7 @@ export * from './integrations-page';
 export * from './invoice-review';
 export * from './invoices-page';
 export * from './late-deliveries-report';
+export * from './ledger-page';
 export * from './load-state';
 export * from './mail-status';
 export * from './missing-rate';

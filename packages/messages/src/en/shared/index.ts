@@ -16,6 +16,7 @@ export * from './general';
 export * from './incoming';
 export * from './integration';
 export * from './invoicing';
+export * from './ledger';
 export * from './notification';
 export * from './order-revision';
 export * from './ordering';

@@ -29,6 +29,7 @@ import { renewalsAndProposals } from './028-renewals-and-proposals';
 import { bankAccounts } from './029-bank-accounts';
 import { bankFiles } from './030-bank-files';
 import { coding } from './032-coding';
+import { ledger } from './033-ledger';
 import { languages } from './034-languages';
 import type { Migrations } from './tools';
 
@@ -64,5 +65,6 @@ export const MIGRATIONS: Migrations = {
   '029-bank-accounts': bankAccounts,
   '030-bank-files': bankFiles,
   '032-coding': coding,
+  '033-ledger': ledger,
   '034-languages': languages,
 };

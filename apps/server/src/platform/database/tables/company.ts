@@ -24,6 +24,8 @@ export interface CompanyTables {
     language: Language;
     invoiceTolerancePercent: Decimal;
     financialYearStartMonth: number;
+    /** The last day of the latest closing that is finished. */
+    closedThrough: Day | null;
     secondApprovalAbove: Decimal | null;
     warnAbove: Decimal;
     escalateToId: string | null;

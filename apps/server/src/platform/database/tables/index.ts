@@ -3,6 +3,7 @@ import type { BankFileTables } from './bank-files';
 import type { CompanyTables } from './company';
 import type { IncomingInvoiceTables } from './incoming-invoices';
 import type { IntegrationTables } from './integrations';
+import type { LedgerTables } from './ledger';
 import type { OrderDocumentTables } from './order-documents';
 import type { QuoteTables } from './quotes';
 import type { ReminderTables } from './reminders';
@@ -24,6 +25,7 @@ export type Tables = CompanyTables &
   OrderDocumentTables &
   IncomingInvoiceTables &
   BankFileTables &
+  LedgerTables &
   ReminderTables &
   IntegrationTables;
 export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;

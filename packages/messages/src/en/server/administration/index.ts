@@ -6,6 +6,7 @@ export * from './control-mail';
 export * from './deputy-mail';
 export * from './import-file';
 export * from './import-row';
+export * from './ledger-archive';
 export * from './list-export';
 export * from './mail-failure';
 export * from './report-export';

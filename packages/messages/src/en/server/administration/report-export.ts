@@ -47,6 +47,8 @@ export const reportExport = {
     discountUntil: 'Discount until',
     kind: 'Kind',
     request: 'Request',
+    countsOn: 'Counts on',
+    reversal: 'Reversal',
     invoiceDate: 'Invoice date',
     taxNumber: 'Tax number',
     recorded: 'Recorded',

@@ -1,0 +1,54 @@
+import { lastMonthEnd, ThroughInput, type LedgerExport } from '@countersign/core';
+import { Text } from '@mantine/core';
+import { mdiBookArrowRightOutline } from '@mdi/js';
+import { useState } from 'react';
+import { FormDrawer } from '../../forms/FormDrawer';
+import { TextField } from '../../forms/fields';
+import { useSavingForm } from '../../forms/useSavingForm';
+import { api, randomText } from '../../services/api';
+import { useMe } from '../../services/session';
+import { download } from '../../ui/download';
+import { formatDay } from '../../ui/format';
+import { t } from '../../ui/messages';
+import { toast } from '../../ui/toast';
+
+export function ExportDrawer({ latest, onClose }: { latest: LedgerExport | undefined; onClose: () => void }) {
+  const { today } = useMe().company;
+  const monthEnd = lastMonthEnd(today);
+  const [suggested] = useState(latest && latest.through >= monthEnd ? today : monthEnd);
+  const [key] = useState(randomText);
+  const form = useSavingForm({
+    schema: ThroughInput,
+    values: { through: suggested },
+    async save({ through }) {
+      const { id, number, entries } = await api.ledger.export({ through }, `${key} ${through}`);
+      if (number === null) toast(t('ledgerPage.exports.nothingNew', { through: formatDay(through) }));
+      else {
+        download(api.ledger.fileEndpoint(id, 'documents.zip').url);
+        toast(t('ledgerPage.exports.made', { number, count: entries }));
+      }
+      onClose();
+    },
+  });
+
+  return (
+    <FormDrawer
+      title={t('ledgerPage.exports.add')}
+      icon={mdiBookArrowRightOutline}
+      form={form}
+      submitLabel={t('ledgerPage.exports.submit')}
+      onClose={onClose}
+    >
+      <TextField
+        control={form.control}
+        name="through"
+        label={t('ledgerPage.exports.through')}
+        type="date"
+        // The export may already be made, so a retry must ask for the same one.
+        disabled={form.maybeSaved}
+        first
+      />
+      <Text c="dimmed">{t('ledgerPage.exports.drawerHint')}</Text>
+    </FormDrawer>
+  );
+}

@@ -1,0 +1,19 @@
+import type * as core from '@countersign/core';
+import type { Transport } from './transport';
+
+export function ledgerCalls({ call, endpoint }: Transport) {
+  return {
+    exports: (params: Partial<core.PageQuery> = {}) => call<core.LedgerExports>('GET', '/ledger-exports', { params }),
+    /** Send the same key again with a retry, and the answer is the same export. */
+    export: (data: core.ThroughInput, key?: string) =>
+      call<core.LedgerExport>('POST', '/ledger-exports', { data, key }),
+    fileEndpoint: (id: string, file: `journal.${core.SheetFormat}` | 'documents.zip') =>
+      endpoint(`/ledger-exports/${encodeURIComponent(id)}/${file}`),
+    dismissRestoreNotice: () => call<undefined>('DELETE', '/ledger-exports/restore-notice'),
+    closedPeriod: () => call<core.ClosedPeriod>('GET', '/closed-period'),
+    close: (data: core.ThroughInput) => call<core.ClosedPeriod>('PUT', '/closed-period', { data }),
+    fixedAccounts: () => call<core.FixedAccounts>('GET', '/fixed-accounts'),
+    changeFixedAccounts: (data: core.FixedAccountsChange) =>
+      call<core.FixedAccounts>('PATCH', '/fixed-accounts', { data }),
+  };
+}
