@@ -9,6 +9,7 @@ export const CODING_FORMS = {
     adds: () => admin.ledgerAccounts.list({ active: true }),
     conflict: (round) => other.ledgerAccounts.create({ code: `600${round}`, name: 'Rent', active: false }),
     told: '“Rent” already has this code',
+    takesAnyText: true,
   }),
   async TaxCodeDrawer({ admin, other }) {
     const { id } = await admin.taxCodes.create({ code: 'V19', name: 'Input tax', rate: '19' });
@@ -29,8 +30,8 @@ export const CODING_FORMS = {
     typed: (round) => ({ 'Creditor number': `Trial ${round}` }),
     submit: 'Save changes',
     edits: () => admin.suppliers.get(supplier.id),
-    conflict: () => other.suppliers.update(supplier.id, { creditorNumber: '70009' }),
-    told: /Someone else changed Creditor number from .* to 70009/,
-    takesAnyText: true,
+    conflict: () => other.suppliers.update(supplier.id, { creditorNumber: 'Trial 4, corrected' }),
+    told: 'Someone else changed Creditor number from Trial 4 to Trial 4, corrected',
+    mayBeEmpty: true,
   }),
 };

@@ -50,7 +50,7 @@ const answeringProposal = (company) => ({
  *   gives the rounds that the server holds, where the records do not name them.
  * - `conflict(round)`: what someone else does first, after which the page says `told`. With `merged`, saving again
  *   must keep both people's changes.
- * - `takesAnyText`: its only field refuses nothing, and may be emptied.
+ * - `takesAnyText`: its fields refuse nothing but being empty. One that `mayBeEmpty` does not refuse that either.
  * - `keepsFirst`: what the page says where a try that was saved cannot be corrected. `once` means that the form
  *   is gone as soon as it is saved.
  */

@@ -103,8 +103,9 @@ for (const [name, describe] of Object.entries(FORMS)) {
     const types = await page.evaluate((all) => all.map(({ type }) => type), fields);
     const shown = () => page.evaluate((all) => all.map(({ value }) => value), fields);
     // Among several fields one always refuses the junk. A lone name takes anything but nothing.
-    const refused = fields.length > 1 || form.shown ? JUNK_TEXTS.keys() : [JUNK_TEXTS.length - 1];
-    for (const kind of form.takesAnyText ? [] : refused) {
+    const refused =
+      (fields.length > 1 && !form.takesAnyText) || form.shown ? JUNK_TEXTS.keys() : [JUNK_TEXTS.length - 1];
+    for (const kind of form.mayBeEmpty ? [] : refused) {
       await fillAll(
         page,
         fields.map((field, at) => [field, junkFor(types[at])[kind] ?? '']),

@@ -12,7 +12,8 @@ import { REQUEST_FORMS } from './request-forms';
  * - `by`: who fills it in.
  * - `prepare`: makes a new request for it, once for each trial.
  * - `screen` of that request and the buttons that `open` the form.
- * - `fill`: what to type, by label. `choose` enters whatever is not typed.
+ * - `fill`: what to type, by label. `choose` enters whatever is not typed. With `chooseTypes`, it also types
+ *   in fields that share a label.
  * - `submit`: the button that saves it, or a function where none does. `confirm` is that of a second step.
  * - `stored`: part of the request once it is saved, and `shows`: texts that are on screen then. A form that
  *   deletes its own row names the text that it `removes`.

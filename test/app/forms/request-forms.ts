@@ -328,6 +328,7 @@ export const REQUEST_FORMS = {
       await app.field('Amount with tax').first().fill('600');
       await app.field('Amount with tax').last().fill('400');
     },
+    chooseTypes: true,
     submit: 'Save coding',
     stored: {
       finance: {

@@ -112,7 +112,7 @@ export function trialsOf(form, company, openApp) {
 
     await send(form.conflict?.submit);
     const banner = (await scope()).locator.getByRole('alert').filter({ hasText: 'Changed by someone else' });
-    await expect(banner).toContainText(hasFields ? COLLEAGUE : 'reloaded');
+    await expect(banner).toContainText(hasFields || form.chooseTypes ? COLLEAGUE : 'reloaded');
     await app.sees(...notes);
     await expectFields({ ...fill, ...fields });
     expect(await read()).toEqual(changed);
