@@ -78,7 +78,7 @@ export const FORMS = {
     path: '/ledger',
     opener: 'Account numbers',
     typed: (round) => ({ Bank: `Trial ${round}` }),
-    takesAnyText: true,
+    mayBeEmpty: true,
     submit: 'Save',
     toast: 'Account numbers saved',
     edits: () => admin.ledger.fixedAccounts(),
