@@ -1,11 +1,37 @@
+import type { permissions } from '@countersign/messages/en/app';
 import type { ExpoConfig } from 'expo/config';
 import { withEntitlementsPlist, withInfoPlist, type ConfigPlugin } from 'expo/config-plugins';
+import { require as requireSource } from 'tsx/cjs/api';
 
 /** Also the URL scheme, which the server knows as `APP_SCHEME`. */
 const APP_ID = 'app.countersign.mobile';
 const PURPLE = '#6E3DD1';
 const image = (name: string) => `./assets/images/${name}.png`;
-const cameraPermission = 'Countersign uses the camera to photograph deliveries and documents.';
+
+declare const __filename: string;
+
+// Expo compiles no TypeScript but this file.
+const MESSAGES = '../../packages/messages/src';
+const { LANGUAGES } = requireSource(`${MESSAGES}/languages.ts`, __filename) as { LANGUAGES: string[] };
+
+function permissionsIn(language: string) {
+  const file = language === 'en' ? 'en/app/permissions.ts' : `${language}/app.json`;
+  return (requireSource(`${MESSAGES}/${file}`, __filename) as { permissions: typeof permissions }).permissions;
+}
+
+const { camera: cameraPermission, photos: photosPermission, localNetwork } = permissionsIn('en');
+
+/** Android words its permission questions by itself. */
+function systemTexts(language: string) {
+  const texts = permissionsIn(language);
+  return {
+    ios: {
+      NSCameraUsageDescription: texts.camera,
+      NSPhotoLibraryUsageDescription: texts.photos,
+      NSLocalNetworkUsageDescription: texts.localNetwork,
+    },
+  };
+}
 
 /** Android's template and the libraries ask for these. Files and photos come through the system's pickers. */
 const UNUSED_PERMISSIONS = [
@@ -45,12 +71,14 @@ const config: ExpoConfig = {
   icon: image('icon'),
   primaryColor: PURPLE,
   userInterfaceStyle: 'automatic',
+  locales: Object.fromEntries(LANGUAGES.map((language) => [language, systemTexts(language)])),
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     infoPlist: {
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
-      NSLocalNetworkUsageDescription: 'Countersign connects to your company’s server on this network.',
+      NSLocalNetworkUsageDescription: localNetwork,
+      CFBundleAllowMixedLocalizations: true,
     },
   },
   android: {
@@ -72,7 +100,7 @@ const config: ExpoConfig = {
     './plugins/company-certificates',
     '@react-native-community/datetimepicker',
     'expo-background-task',
-    'expo-localization',
+    ['expo-localization', { supportedLocales: LANGUAGES }],
     'expo-sqlite',
     'expo-web-browser',
     // An app built with the iOS 27 SDK does not launch without scenes.
@@ -88,7 +116,7 @@ const config: ExpoConfig = {
       'expo-image-picker',
       {
         cameraPermission,
-        photosPermission: 'Countersign attaches the photos that you choose.',
+        photosPermission,
         microphonePermission: false,
       },
     ],

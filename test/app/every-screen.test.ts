@@ -1,8 +1,11 @@
-// Each screen and sheet is visited once, in the worst case: a small phone, large text, and the longest title.
+// Each screen and sheet is visited once, in the worst case: a small phone, large text, the longest title, and a
+// language that is 40% longer than English.
 import { expect } from '@playwright/test';
 import { pathOf, SMALL, test } from '../support/app';
+import { PSEUDO_LANGUAGE } from '../support/pseudo-language';
+import { chooseElsewhere, expectTranslatedAndWhole, servePseudoLanguage } from '../support/pseudo-screens';
 import { fileForm, SAMPLES } from '../support/sample-files';
-import { enter, inspect, openSheet, peek } from './inspection';
+import { enter, inspect, inspectInEnglish, openSheet, peek } from './inspection';
 import { score } from './steps';
 
 const TITLE =
@@ -53,6 +56,9 @@ test('Sign-in, the tabs and the screens behind Profile', async ({ company, openA
   await backToProfile();
   await enter(app, () => app.press(/^Theme/), '/theme', 'Theme');
   await backToProfile();
+  await peek(app, /^Language/, 'Language');
+  await peek(app, /^Mail/, 'Mail');
+  await peek(app, /^I’m away/, 'I’m away');
   await enter(app, () => app.press(/^Company/), '/company', 'Aldergate Works');
   await app.sees('Approval limit: €5,000.00');
   await app.choose('Suppliers');
@@ -73,7 +79,12 @@ test('Sign-in, the tabs and the screens behind Profile', async ({ company, openA
   await backToProfile();
   await app.press('Sign out');
   await app.sees('Aldergate Works');
-  await inspect(app, 'Sign-in');
+  await inspectInEnglish(app, 'Sign-in');
+
+  const abroad = await openApp(null, '/', { ...SMALL, locale: PSEUDO_LANGUAGE });
+  await servePseudoLanguage(abroad.page.context());
+  await abroad.page.reload();
+  await expectTranslatedAndWhole(abroad.page, company, 'Sign-in');
 });
 
 test('the request editor, the detail and the first decisions', async ({ company, openApp }) => {
@@ -113,7 +124,13 @@ test('the request editor, the detail and the first decisions', async ({ company,
   await peek(app, 'Cancel request', 'Cancel this request?');
   await app.page.context().setOffline(true);
   await app.sees('Last updated');
-  await inspect(app, 'Offline');
+  await inspectInEnglish(app, 'Offline');
+  await app.page.context().setOffline(false);
+  await chooseElsewhere(app.page, PSEUDO_LANGUAGE);
+  await expectTranslatedAndWhole(app.page, company, 'Online again');
+  await app.page.context().setOffline(true);
+  await app.sees('⟦Offlineñ');
+  await expectTranslatedAndWhole(app.page, company, 'Offline');
 });
 
 test('offers, final approval and delivery', async ({ company, openApp }) => {
@@ -200,6 +217,7 @@ test('inviting suppliers, importing lines and signing out with a draft', async (
 test('counts in the thousands', async ({ company, openApp }) => {
   const home = await company.head.home();
   const json = { ...home, unread: 20_000, waitingTotal: 5000, waiting: { ...home.waiting, pre_approval: 5000 } };
+  await company.head.chooseLanguage({ language: 'en' });
   const app = await openApp(company.head, '/', { ...SMALL, locale: 'de-DE' });
   await app.page.route(`${company.url}/home`, (route) => route.fulfill({ json }));
   await app.page.reload();

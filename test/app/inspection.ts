@@ -1,47 +1,13 @@
 import { expect } from '@playwright/test';
+import { typedInto } from '../support/app';
 import { findViolations } from '../support/browser';
-
-/** Runs in the page. Lists the texts that no scrolling would show whole, and amounts that break across lines. */
-function findCutOff() {
-  const AXES = [
-    { overflow: 'overflowX', from: 'left', to: 'right', size: 'width' },
-    { overflow: 'overflowY', from: 'top', to: 'bottom', size: 'height' },
-  ];
-  const SMALLEST_SCROLLER = 44;
-  const front = document.querySelector('[role=dialog]') ?? document.body;
-
-  function isCut(box, element, axis) {
-    const atTop = !front.contains(element);
-    const frame = atTop ? new DOMRect(0, 0, innerWidth, innerHeight) : element.getBoundingClientRect();
-    const overflow = atTop ? 'hidden' : getComputedStyle(element)[axis.overflow];
-    if (overflow === 'auto' || overflow === 'scroll')
-      return frame[axis.size] < SMALLEST_SCROLLER || isCut(frame, element.parentElement, axis);
-    const outside = box[axis.from] < frame[axis.from] - 1 || box[axis.to] > frame[axis.to] + 1;
-    return (outside && overflow !== 'visible') || (!atTop && isCut(box, element.parentElement, axis));
-  }
-
-  const faults = [];
-  const texts = document.createTreeWalker(front, NodeFilter.SHOW_TEXT);
-  for (let text = texts.nextNode(); text; text = texts.nextNode()) {
-    const element = text.parentElement;
-    if (!text.data.trim() || !element.checkVisibility({ visibilityProperty: true })) continue;
-    const range = new Range();
-    range.selectNode(text);
-    if (AXES.some((axis) => isCut(range.getBoundingClientRect(), element, axis))) faults.push(`Cut: ${text.data}`);
-    for (const { 0: amount, index } of text.data.matchAll(/\d[\d,.]+\d/g)) {
-      range.setStart(text, index);
-      range.setEnd(text, index + amount.length);
-      if (new Set([...range.getClientRects()].map(({ top }) => top)).size > 1) faults.push(`Broken: ${text.data}`);
-    }
-  }
-  return faults;
-}
+import { findCutOff, tryPseudoLanguage } from '../support/pseudo-screens';
 
 /** The two modes differ in nothing but colour. */
 const RULES = { dark: { runOnly: ['color-contrast', 'link-in-text-block'] }, light: {} };
 
 /** Holds what is on show to axe in light and dark, and finds nothing cut off. One fault does not hide the next. */
-export async function inspect({ page }, name) {
+export async function inspectInEnglish({ page }, name) {
   await expect(page.getByLabel('Loading', { exact: true }).filter({ visible: true })).toHaveCount(0);
   await expect
     .configure({ soft: true })
@@ -57,6 +23,11 @@ export async function inspect({ page }, name) {
     expect.soft(await findViolations(page, rules), `${name}, ${colorScheme}`).toEqual([]);
   }
   await page.setViewportSize(size);
+}
+
+export async function inspect(app, name) {
+  await inspectInEnglish(app, name);
+  await tryPseudoLanguage(app.page, app.company, name, { typed: typedInto(app.page) });
 }
 
 /**

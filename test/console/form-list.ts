@@ -262,7 +262,7 @@ export const FORMS = {
       shown: (round) => `: R-${round}`,
       submit: 'Record as paid',
       adds: () => Promise.all(requests.map(async ({ id }) => (await finance.requests.get(id)).finance.payments)),
-      keepsFirst: /Already recorded: R-3, as paid on .* with the reference “Trial 3”/,
+      keepsFirst: /Already recorded: R-3\. A payment was made on .* with the reference “Trial 3”/,
       conflict: () => pay(requests[0], '250'),
       told: /Not recorded: R-5.*Last change: Payment recorded, by Fay Finance/,
     };

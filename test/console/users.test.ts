@@ -41,6 +41,7 @@ test.describe(() => {
     page,
     company,
   }) => {
+    await company.admin.chooseLanguage({ language: 'en' });
     await openConsole(page, company, company.admin, '/users');
     await press(page, 'Add user');
     const drawer = page.getByRole('dialog', { name: 'New user' });

@@ -49,6 +49,11 @@ async function arriveSignedIn(page, company, { email }, path) {
   await page.getByRole('main').first().waitFor();
 }
 
+const typed = new WeakMap();
+
+/** All that `fill` has entered in a page, saved or not. */
+export const typedInto = (page) => typed.get(page) ?? [];
+
 /** Verbs for one part of the page. A name given as a string must match whole; a text may be part of a longer one. */
 function verbsIn(scope, page) {
   const role = (kind) => (name) => scope.getByRole(kind, { name, exact: true });
@@ -65,6 +70,7 @@ function verbsIn(scope, page) {
     press: (name) => button(name).click(),
     choose: (name) => radio(name).click(),
     async fill(values) {
+      typed.set(page, [...typedInto(page), ...Object.values(values)]);
       for (const [label, value] of Object.entries(values)) await field(label).fill(value);
     },
     async sees(...texts) {
@@ -96,6 +102,7 @@ export function drive(page, company) {
   return {
     ...screen,
     page,
+    company,
     sheet,
     finish,
     confirm,

@@ -13,9 +13,6 @@ import { queryClient } from './services/api';
 import { router } from './shell/router';
 import { cssVariables, theme } from './theme/theme';
 import { DoubleClickShield } from './ui/DoubleClickShield';
-import { t } from './ui/messages';
-
-document.documentElement.lang = t('general.language');
 
 createRoot(document.getElementById('root') ?? document.body).render(
   <StrictMode>

@@ -17,13 +17,13 @@ import { ThemeProvider } from '@/context/theme';
 import { useFontsReady } from '@/device/fonts';
 import { hideSplash } from '@/device/splash';
 import { proposedServer } from '@/environment/server-address';
-import '@/i18n';
+import { useLanguage } from '@/i18n';
 import { useAlerts } from '@/queries/alerts';
 import { createQueryClient, openCache } from '@/queries/offline-cache';
 import { useCategories, useCostCentres } from '@/queries/company';
 import { useRemoveOutdatedDrafts } from '@/queries/drafts';
 import { useLiveUpdates } from '@/queries/live-updates';
-import { useFreshUser } from '@/queries/people';
+import { useFreshUser, useRefreshInNewLanguage } from '@/queries/people';
 import { usePrefetchForOffline } from '@/queries/offline-prefetch';
 import { useDeviceRegistration } from '@/queries/push-registration';
 import { CrashGuard } from './CrashGuard';
@@ -55,6 +55,7 @@ function SignInGate() {
   const link = useLastLink();
   const ready = useFontsReady(IconSet.font) && !starting && link !== undefined;
   useConnectionWatch();
+  useLanguage();
 
   useLayoutEffect(() => {
     if (ready) hideSplash();
@@ -96,6 +97,7 @@ function SignedInApp({ user, link }: { user: Me; link: string | null }) {
 /** Loads the data needed offline and listens for changes on the server, whichever screen is open. */
 function DataSync() {
   useFreshUser();
+  useRefreshInNewLanguage();
   usePrefetchForOffline();
   useRemoveOutdatedDrafts();
   useCostCentres();

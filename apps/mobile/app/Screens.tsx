@@ -44,6 +44,7 @@ import { navigationTheme } from '@/theme/library-themes';
 import { ScreenGuard } from './CrashGuard';
 import { linkingFrom } from './linking';
 import { TappedAlerts } from './TappedAlerts';
+import { translated } from './translated';
 
 const Stack = createStackNavigator<StackRoutes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -62,10 +63,10 @@ function Tabs() {
         </TabScene>
       )}
     >
-      <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen name="Requests" component={RequestListScreen} />
-      <Tab.Screen name="Notifications" component={NotificationsScreen} />
-      <Tab.Screen name="Profile" component={ProfileScreen} />
+      <Tab.Screen name="Home" component={translated(HomeScreen)} />
+      <Tab.Screen name="Requests" component={translated(RequestListScreen)} />
+      <Tab.Screen name="Notifications" component={translated(NotificationsScreen)} />
+      <Tab.Screen name="Profile" component={translated(ProfileScreen)} />
     </Tab.Navigator>
   );
 }
@@ -103,55 +104,55 @@ export function Screens({ firstLink }: { firstLink: string | null }) {
         screenOptions={{ headerShown: false, cardStyle: { flex: 1 }, ...(reducedMotion && { animation: 'none' }) }}
       >
         <Stack.Screen name="Tabs" component={Tabs} />
-        <Stack.Screen name="NewRequest" component={NewRequestScreen} options={{ title: t('editor.new') }} />
-        <Stack.Screen name="RequestDetail" component={RequestDetailScreen} options={{ title: t('detail.title') }} />
-        <Stack.Screen name="EditRequest" component={EditRequestScreen} options={{ title: t('action.edit.label') }} />
-        <Stack.Screen name="OfferEditor" component={OfferEditorScreen} options={{ title: t('stage.offer') }} />
+        <Stack.Screen name="NewRequest" component={translated(NewRequestScreen)} options={{ title: t('editor.new') }} />
+        <Stack.Screen name="RequestDetail" component={translated(RequestDetailScreen)} options={{ title: t('detail.title') }} />
+        <Stack.Screen name="EditRequest" component={translated(EditRequestScreen)} options={{ title: t('action.edit.label') }} />
+        <Stack.Screen name="OfferEditor" component={translated(OfferEditorScreen)} options={{ title: t('stage.offer') }} />
         <Stack.Screen
           name="OfferComparison"
-          component={OfferComparisonScreen}
+          component={translated(OfferComparisonScreen)}
           options={{ title: t('comparison.title') }}
         />
-        <Stack.Screen name="Split" component={SplitScreen} options={{ title: t('action.split.label') }} />
-        <Stack.Screen name="Order" component={OrderScreen} options={{ title: t('order.title') }} />
+        <Stack.Screen name="Split" component={translated(SplitScreen)} options={{ title: t('action.split.label') }} />
+        <Stack.Screen name="Order" component={translated(OrderScreen)} options={{ title: t('order.title') }} />
         <Stack.Screen
           name="ChangeOrder"
-          component={ChangeOrderScreen}
+          component={translated(ChangeOrderScreen)}
           options={{ title: t('action.change_order.label') }}
         />
         <Stack.Screen
           name="DeliveryEditor"
-          component={DeliveryEditorScreen}
+          component={translated(DeliveryEditorScreen)}
           options={{ title: t('action.record_delivery.label') }}
         />
         <Stack.Screen
           name="ReturnEditor"
-          component={ReturnEditorScreen}
+          component={translated(ReturnEditorScreen)}
           options={{ title: t('action.return_goods.label') }}
         />
-        <Stack.Screen name="Finance" component={FinanceScreen} options={{ title: t('stage.finance') }} />
+        <Stack.Screen name="Finance" component={translated(FinanceScreen)} options={{ title: t('stage.finance') }} />
         <Stack.Screen
           name="EvaluationForm"
-          component={EvaluationFormScreen}
+          component={translated(EvaluationFormScreen)}
           options={{ title: t('evaluation.title') }}
         />
-        <Stack.Screen name="GoodsIn" component={GoodsInListScreen} options={{ title: t('goodsIn.title') }} />
-        <Stack.Screen name="GoodsInOrder" component={GoodsInOrderScreen} options={{ title: t('goodsIn.order') }} />
+        <Stack.Screen name="GoodsIn" component={translated(GoodsInListScreen)} options={{ title: t('goodsIn.title') }} />
+        <Stack.Screen name="GoodsInOrder" component={translated(GoodsInOrderScreen)} options={{ title: t('goodsIn.order') }} />
         <Stack.Screen
           name="GoodsInDelivery"
-          component={GoodsInDeliveryScreen}
+          component={translated(GoodsInDeliveryScreen)}
           options={{ title: t('action.record_delivery.label') }}
         />
         <Stack.Screen
           name="GoodsInReturn"
-          component={GoodsInReturnScreen}
+          component={translated(GoodsInReturnScreen)}
           options={{ title: t('action.return_goods.label') }}
         />
-        <Stack.Screen name="Files" component={FilesScreen} options={{ title: t('files.title') }} />
-        <Stack.Screen name="BankAccounts" component={BankAccountsScreen} options={{ title: t('bankAccounts.title') }} />
-        <Stack.Screen name="Sessions" component={SessionsScreen} options={{ title: t('sessions.title') }} />
-        <Stack.Screen name="Theme" component={ThemeScreen} options={{ title: t('theme.title') }} />
-        <Stack.Screen name="Company" component={CompanyScreen} options={{ title: t('company.title') }} />
+        <Stack.Screen name="Files" component={translated(FilesScreen)} options={{ title: t('files.title') }} />
+        <Stack.Screen name="BankAccounts" component={translated(BankAccountsScreen)} options={{ title: t('bankAccounts.title') }} />
+        <Stack.Screen name="Sessions" component={translated(SessionsScreen)} options={{ title: t('sessions.title') }} />
+        <Stack.Screen name="Theme" component={translated(ThemeScreen)} options={{ title: t('theme.title') }} />
+        <Stack.Screen name="Company" component={translated(CompanyScreen)} options={{ title: t('company.title') }} />
       </Stack.Navigator>
       {ready && <TappedAlerts navigation={navigation} />}
     </NavigationContainer>

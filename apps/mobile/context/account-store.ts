@@ -9,6 +9,7 @@ import { tokenVault } from '@/device/token-vault';
 import { transfers } from '@/device/transfers';
 import type { SignInReturn } from '@/device/types';
 import { loadServerAddress, readServerAddress, saveServerAddress } from '@/environment/server-address';
+import { languages } from '@/i18n';
 import { setCompanyTimeZone } from '@/i18n/format';
 import { createPendingSignOut, isSignOutPending, markSignOutPending } from './pending-sign-out';
 import type { Services } from './services';
@@ -37,6 +38,10 @@ async function wipe() {
   documents.forget();
 }
 
+export async function loadLastUser(): Promise<Me | null> {
+  return Me.safeParse(JSON.parse((await store.getItem(USER_KEY)) ?? 'null')).data ?? null;
+}
+
 const forgetUser = () => Promise.all([store.removeItem(USER_KEY), wipe()]);
 
 export const forgetOnDevice = () => Promise.all([tokenVault.save(null), forgetUser()]);
@@ -61,12 +66,13 @@ export function createAccountStore(services: Services) {
   function update(change: Partial<AccountState>) {
     state = { ...state, ...change };
     setCompanyTimeZone(state.user?.company.timeZone);
+    if (!state.starting) void languages.follow(state.user);
     listeners.forEach((listener) => listener());
   }
 
   /** A browser's tabs share one cookie, so the server may name someone other than who was here. */
   async function setUser(user: Me) {
-    if (user.id !== state.user?.id) await wipe();
+    if (user.id !== state.user?.id) await Promise.all([wipe(), languages.follow(user)]);
     update({ user });
     await store.setItem(USER_KEY, JSON.stringify(user));
   }
@@ -94,8 +100,7 @@ export function createAccountStore(services: Services) {
     }
   }
 
-  async function resume(lastUser: string | null, token: string | null) {
-    const user = Me.safeParse(JSON.parse(lastUser ?? 'null')).data;
+  async function resume(user: Me | null, token: string | null) {
     if (user && (token !== null || tokenVault.usesCookie)) {
       connection.setToken(token);
       update({ user });
@@ -109,14 +114,14 @@ export function createAccountStore(services: Services) {
     const [address, token, lastUser] = await Promise.all([
       loadServerAddress(),
       tokenVault.load(),
-      store.getItem(USER_KEY),
+      loadLastUser(),
     ]);
     if (!address) return;
     connection.setServerUrl(address);
     update({ serverUrl: address });
 
     const returned = await signInBrowser.takeReturn();
-    if (returned) await signInWith(returned);
+    if (returned) await languages.follow(lastUser).then(() => signInWith(returned));
 
     if (await isSignOutPending()) {
       await forgetUser();
@@ -135,10 +140,13 @@ export function createAccountStore(services: Services) {
     start: () => {
       void restore()
         .catch((failure: unknown) => update({ failure }))
+        .then(() => languages.follow(state.user))
         .finally(() => update({ starting: false }));
       const stopLinks = signInBrowser.onLateReturn?.(signInWith);
       const stopCalls = connection.subscribe((error) => {
         if (error?.status === 401 && state.user) void expire();
+        // A catalogue that could not be loaded offline gets another try.
+        if (!error && !state.starting && !state.signingIn) void languages.follow(state.user);
       });
       return () => {
         stopLinks?.();

@@ -1,6 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
+import { t } from 'i18next';
 import { Platform } from 'react-native';
 import type { CalendarProps, DatePicker, DatePickerProps } from './types';
 
@@ -11,11 +12,20 @@ const toNativeProps = ({ value, earliest, latest, onChange }: DatePickerProps) =
   onValueChange: (_: unknown, date: Date) => onChange(formatISO(date, { representation: 'date' })),
 });
 
-function Calendar({ mode, accentColour, ...props }: CalendarProps) {
-  return <DateTimePicker {...toNativeProps(props)} display="inline" themeVariant={mode} accentColor={accentColour} />;
+function Calendar({ mode, accentColour, locale, ...props }: CalendarProps) {
+  return <DateTimePicker {...toNativeProps(props)} display="inline" locale={locale} themeVariant={mode} accentColor={accentColour} />;
+}
+
+/** Android draws the calendar in the phone's language, and lets an app word only the buttons. */
+function openDialog(props: DatePickerProps) {
+  DateTimePickerAndroid.open({
+    ...toNativeProps(props),
+    positiveButton: { label: t('common.done') },
+    negativeButton: { label: t('common.goBack') },
+  });
 }
 
 export const datePicker: DatePicker =
   Platform.OS === 'ios'
     ? { kind: 'calendar', Calendar }
-    : { kind: 'dialog', open: (props) => DateTimePickerAndroid.open(toNativeProps(props)) };
+    : { kind: 'dialog', open: openDialog };

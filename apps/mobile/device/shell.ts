@@ -14,6 +14,9 @@ export function paintShell(look: { page: string; mode: ColourMode }): void {
   void setBackgroundColorAsync(look.page);
 }
 
+/** Tells a browser, and so its screen reader, which language the page is in. */
+export const declareLanguage: (locale: string) => void = () => undefined;
+
 /** Resets the address bar after signing out. A phone has none. */
 export const resetAddress: () => void = () => undefined;
 

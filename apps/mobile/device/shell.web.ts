@@ -12,6 +12,10 @@ export function paintShell({ page, mode }: { page: string; mode: ColourMode }): 
   Object.assign(document.documentElement.style, { backgroundColor: page, colorScheme: mode });
 }
 
+export function declareLanguage(locale: string): void {
+  document.documentElement.lang = locale;
+}
+
 export function resetAddress(): void {
   history.replaceState(null, '', `${BASE_PATH}/`);
   document.title = t('common.product');

@@ -114,6 +114,7 @@ export interface DatePickerProps {
 export interface CalendarProps extends DatePickerProps {
   mode: ColourMode;
   accentColour: string;
+  locale: string;
 }
 
 export interface BrowserDateInputProps extends DatePickerProps {

@@ -22,6 +22,7 @@ import { isToday } from 'date-fns/isToday';
 import { parseISO } from 'date-fns/parseISO';
 import { getLocales } from 'expo-localization';
 import { t } from 'i18next';
+import { currentLocale } from './index';
 
 type Moment = string | Instant;
 
@@ -47,17 +48,25 @@ export const fromTyped = (text: string) => readTypedNumber(text, separator) ?? t
 
 export const fromPastedColumn = (text: string) => readPastedPrices(text, separator);
 
-const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'] as const;
+const DATE_STYLES = {
+  day: { day: 'numeric', month: 'short' },
+  dayWithYear: { day: 'numeric', month: 'short', year: 'numeric' },
+  time: { hour: '2-digit', minute: '2-digit' },
+} as const;
 
-function dateParts(date: Date) {
-  const month = MONTHS[date.getMonth()] ?? 'jan';
-  return { day: String(date.getDate()), month: t(`time.months.${month}`), year: format(date, 'yyyy') };
+const dateFormats = new Map<string, Intl.DateTimeFormat>();
+
+/** By the device's clock. A kept format would stay in the zone that it was made in, so it is handed that time as UTC. */
+function inStyle(style: keyof typeof DATE_STYLES, date: Date): string {
+  const key = `${currentLocale()} ${style}`;
+  const made = dateFormats.get(key) ?? new Intl.DateTimeFormat(currentLocale(), { ...DATE_STYLES[style], timeZone: 'UTC' });
+  dateFormats.set(key, made);
+  return made.format(date.getTime() - date.getTimezoneOffset() * MINUTE);
 }
 
-export const showDay = (day: Day): string => t('time.dateWithYear', dateParts(parseISO(day)));
+export const showDay = (day: Day) => inStyle('dayWithYear', parseISO(day));
 export const showShortDay = (day: Day) => showDate(parseISO(day).getTime());
-export const showDate = (at: Moment): string =>
-  t(isThisYear(at) ? 'time.date' : 'time.dateWithYear', dateParts(new Date(at)));
+export const showDate = (at: Moment) => inStyle(isThisYear(at) ? 'day' : 'dayWithYear', new Date(at));
 export const showMoment = (at: Moment) => t('time.dateAndTime', { day: showDate(at), time: showTime(at) });
 export const showFileStamp = (at: Moment) => format(at, 'yyyy-MM-dd HH.mm.ss');
 
@@ -71,12 +80,13 @@ export function setCompanyTimeZone(timeZone: string | undefined): void {
 export function showTime(at: Moment): string {
   const sameClock =
     !companyTimeZone || dayAndTimeIn(companyTimeZone, new Date(at).getTime()) === format(at, 'yyyy-MM-dd HH:mm');
-  return format(at, sameClock ? 'HH:mm' : 'HH:mm O');
+  const time = inStyle('time', new Date(at));
+  return sameClock ? time : `${time} ${format(at, 'O')}`;
 }
 
-export function showWhen(at: Moment): string {
+export function showWhen(sentence: 'signatures.signed' | 'connection.lastUpdated', at: Moment): string {
   const time = showTime(at);
-  return isToday(at) ? t('time.todayAt', { time }) : t('time.dayAt', { day: showDate(at), time });
+  return isToday(at) ? t(`${sentence}.today`, { time }) : t(`${sentence}.earlier`, { day: showDate(at), time });
 }
 
 export const isJustNow = (at: Moment) => Date.now() - new Date(at).getTime() < MINUTE;
@@ -122,4 +132,4 @@ export const dotted = (...parts: (string | false | null | undefined)[]) => parts
 export const labelled = (label: string, value: string): string => t('common.labelled', { label, value });
 
 /** Adds the full stop to a title or an error that is followed by more text. */
-export const asSentence = (text: string): string => t('common.sentence', { text });
+export const asSentence = (text: string): string => (text.endsWith('.') ? text : t('common.sentence', { text }));

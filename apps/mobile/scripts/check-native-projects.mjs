@@ -12,7 +12,8 @@ const { default: plist } = require('@expo/plist');
 const { XML } = require('expo/config-plugins');
 
 const APP = join(import.meta.dirname, '..');
-const copy = mkdtempSync(join(tmpdir(), 'countersign-native-'));
+const root = mkdtempSync(join(tmpdir(), 'countersign-native-'));
+const copy = join(root, 'apps/mobile');
 
 const read = (path) => readFileSync(resolve(copy, path), 'utf8');
 const readPlist = (name) => plist.parse(read(`ios/Countersign/${name}`));
@@ -30,10 +31,11 @@ before(() => {
   for (const name of ['app.config.ts', 'package.json', 'assets', 'modules', 'plugins'])
     cpSync(join(APP, name), join(copy, name), { recursive: true });
   symlinkSync(join(APP, '../../node_modules'), join(copy, 'node_modules'), 'junction');
+  symlinkSync(join(APP, '../../packages'), join(root, 'packages'), 'junction');
   expo('cli', 'prebuild', '--no-install');
 });
 
-after(() => rmSync(copy, { recursive: true }));
+after(() => rmSync(root, { recursive: true }));
 
 test('the iOS app starts in a scene, as the iOS 27 SDK demands', () => {
   const scenes = readPlist('Info.plist').UIApplicationSceneManifest.UISceneConfigurations;
@@ -57,6 +59,12 @@ test('the iOS app asks only for what it uses, and for HTTPS', () => {
   assert.deepEqual(info.UIBackgroundModes, ['processing']);
   assert.deepEqual(Object.keys(readPlist('Countersign.entitlements')), []);
   assert.equal(info.NSAppTransportSecurity.NSAllowsArbitraryLoads, false);
+});
+
+test('both apps name their languages, and iOS asks for each permission in them', () => {
+  assert.ok(readPlist('Info.plist').CFBundleLocalizations.includes('de'));
+  assert.match(read('ios/Countersign/Supporting/de.lproj/InfoPlist.strings'), /NSCameraUsageDescription.*Kamera/);
+  assert.match(read('android/app/src/main/res/xml/locales_config.xml'), /android:name="de"/);
 });
 
 test('the Android app makes no backups', async () => {

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import * as shared from './en/shared';
 import { fieldError, fromFieldError } from './field-errors';
 import { msg, verbatim } from './message';
@@ -30,6 +30,13 @@ test('a plural category that the catalogue leaves out reads like the general one
 test('a list may hold messages', () => {
   const roles = [msg('role.buyer'), msg('role.finance'), 'Other'];
   expect(t('sample.roles', { roles })).toBe('Buyer, Finance, Other; Buyer, Finance and Other; Buyer, Finance or Other');
+});
+
+test('lists read the same on phones, which have no Intl.ListFormat', () => {
+  vi.stubGlobal('Intl', { PluralRules: Intl.PluralRules });
+  onTestFinished(() => vi.unstubAllGlobals());
+  expect(t('sample.roles', { roles: ['A', 'B', 'C'] })).toBe('A, B, C; A, B and C; A, B or C');
+  expect(t('sample.roles', { roles: ['A'] })).toBe('A; A; A');
 });
 
 test.for(['{{name}}', '{{- name}}', '$t(role.buyer)', '$& $1 $$', '<b>&amp;</b>', 'role.buyer', ''])(

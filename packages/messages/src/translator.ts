@@ -50,13 +50,6 @@ const MOST_KNOWN_SENTENCES = 5000;
 
 const isMessage = (value: unknown): value is Message => typeof value === 'object' && value !== null && 'code' in value;
 
-const listFormats = (language: string) => ({
-  list: (items: string[]) => items.join(', '),
-  and: (items: string[]) => new Intl.ListFormat(language).format(items),
-  or: (items: string[]) => new Intl.ListFormat(language, { type: 'disjunction' }).format(items),
-  dotted: (items: string[]) => items.join(' · '),
-});
-
 /** The app passes the i18next instance that its components use. */
 export function createTranslator<Catalogue extends SharedCatalogue>(
   catalogue: Catalogue,
@@ -74,7 +67,21 @@ export function createTranslator<Catalogue extends SharedCatalogue>(
     interpolation: { escapeValue: false },
   });
 
-  const allFormats: Record<string, (value: never) => string> = { ...formats, ...listFormats(language) };
+  function listOf(joint: 'and' | 'or', items: string[]): string {
+    if ('ListFormat' in Intl)
+      return new Intl.ListFormat(language, { type: joint === 'or' ? 'disjunction' : 'conjunction' }).format(items);
+    // Hermes, the phones' engine, has none.
+    const params = { others: items.slice(0, -1), last: items.at(-1) };
+    return items.length < 2 ? items.join() : translate({ code: `general.lists.${joint}`, params });
+  }
+
+  const allFormats: Record<string, (value: never) => string> = {
+    ...formats,
+    list: (items: string[]) => items.join(', '),
+    and: (items: string[]) => listOf('and', items),
+    or: (items: string[]) => listOf('or', items),
+    dotted: (items: string[]) => items.join(' · '),
+  };
   for (const [name, format] of Object.entries(allFormats))
     i18next.services.formatter?.add(name, (value) => format(value as never));
 

@@ -1,4 +1,4 @@
-import { CURRENCIES, fold, readTypedNumber } from '@countersign/core';
+import { fold, readTypedNumber } from '@countersign/core';
 import { Autocomplete, Checkbox, Select, Textarea, TextInput, type ComboboxItem } from '@mantine/core';
 import { mdiChevronDown } from '@mdi/js';
 import { useState, type ReactNode } from 'react';
@@ -152,5 +152,3 @@ export function SelectField<Values extends FieldValues, Input>({
     />
   );
 }
-
-export const CURRENCY_OPTIONS = CURRENCIES.map(({ code, name }) => ({ value: code, label: `${code} · ${name}` }));

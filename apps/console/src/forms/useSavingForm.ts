@@ -7,6 +7,7 @@ import { useForm, type DefaultValues, type FieldValues, type Path } from 'react-
 import type { z } from 'zod';
 import { isSessionEnd, isUnanswered, refreshAll } from '../services/api';
 import { useFormRecovery } from '../services/form-recovery';
+import { languages } from '../services/language';
 import { t } from '../ui/messages';
 import { useOneAtATime } from '../ui/useOneAtATime';
 import { mergeEdits } from './merge-edits';
@@ -40,7 +41,7 @@ export function useSavingForm<Values extends FieldValues, Input>({
   reload,
 }: Options<Values, Input>) {
   const form = useForm<Values, unknown, Input>({
-    resolver: zodResolver(withWordedErrors(schema, t)),
+    resolver: zodResolver(withWordedErrors(schema, (message) => t(message))),
     defaultValues: values as DefaultValues<Values>,
   });
   const [problem, setProblem] = useState<FormState['problem']>();
@@ -60,6 +61,14 @@ export function useSavingForm<Values extends FieldValues, Input>({
     form.reset(values);
     form.reset(merged, { keepDefaultValues: true });
   }, [form, values, unanswered]);
+
+  useEffect(() => {
+    function rewordErrors() {
+      const names = Object.keys(form.getValues()) as Path<Values>[];
+      void form.trigger(names.filter((name) => form.getFieldState(name).invalid));
+    }
+    return languages.subscribe(rewordErrors);
+  }, [form]);
 
   function show(failure: unknown) {
     const [first] = failure instanceof ApiError ? failure.errors : [];

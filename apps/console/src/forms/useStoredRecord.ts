@@ -2,8 +2,8 @@ import { auditActorName, changesInWords, type AuditEntry, type ChangeInWords } f
 import { useState } from 'react';
 import { flushSync } from 'react-dom';
 import { api } from '../services/api';
+import { LOCALE } from '../services/language';
 import { useMe } from '../services/session';
-import { LOCALE } from '../ui/format';
 import { t } from '../ui/messages';
 
 export interface StoredChange extends ChangeInWords {

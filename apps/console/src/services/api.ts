@@ -3,6 +3,7 @@ import type { Me } from '@countersign/core';
 import { modals } from '@mantine/modals';
 import { QueryClient } from '@tanstack/react-query';
 import { forgetSavedForms } from './form-recovery';
+import { languages } from './language';
 import { TICKS_KEY } from './ticked-invoices';
 import { hasUnsavedWork } from './unsaved-work';
 
@@ -19,6 +20,7 @@ export const queryClient = new QueryClient({
 export function forgetSession(): void {
   queryClient.setQueryData([SESSION_KEY], null);
   queryClient.removeQueries({ predicate: ({ queryKey, meta }) => queryKey[0] !== SESSION_KEY && !meta?.public });
+  void languages.follow(null);
   modals.closeAll();
   forgetSavedForms();
   sessionStorage.removeItem(TICKS_KEY);
@@ -47,6 +49,7 @@ function endSession(): void {
 export const api = createApi({
   serverUrl: () => location.origin,
   token: () => null,
+  language: languages.current,
   onOutcome(error) {
     if (isSessionEnd(error)) endSession();
   },
@@ -56,3 +59,6 @@ export const api = createApi({
 export function refreshAll(): Promise<void> {
   return queryClient.invalidateQueries();
 }
+
+// The server words warnings, refusals and the audit log, so its answers are fetched again in a new language.
+languages.subscribe(() => void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== SESSION_KEY }));

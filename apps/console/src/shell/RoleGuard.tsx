@@ -1,3 +1,4 @@
+import { useLanguage } from '../services/language';
 import { useMe } from '../services/session';
 import { ReadOnlyContext } from '../ui/read-only';
 import { ForbiddenPage } from './error-pages';
@@ -5,6 +6,7 @@ import { mayOpen, mayUse, type ConsolePage } from './pages';
 
 export function RoleGuard({ page }: { page: ConsolePage }) {
   const me = useMe();
+  useLanguage();
   if (!mayOpen(me, page)) return <ForbiddenPage />;
   return (
     <ReadOnlyContext value={!mayUse(me, page)}>

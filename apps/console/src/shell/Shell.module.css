@@ -178,3 +178,37 @@ button.disc:hover {
     padding-left: 0;
   }
 }
+
+/* On a phone the bar lies across the top, and scrolls sideways. */
+@media (width < 600px) {
+  .shell {
+    grid-template-columns: minmax(0, 1fr);
+  }
+
+  .content {
+    padding: 16px 12px;
+  }
+
+  .bar {
+    position: relative;
+    flex-direction: row;
+    align-items: center;
+    height: auto;
+    padding: 10px 12px;
+    overflow: auto hidden;
+    border-radius: 0 0 24px 24px;
+  }
+
+  .pages {
+    grid-auto-flow: column;
+    margin: 0 auto 0 8px;
+    padding: 0;
+  }
+
+  .account {
+    flex-direction: row;
+    margin: 0 0 0 8px;
+    padding: 0;
+    border: none;
+  }
+}

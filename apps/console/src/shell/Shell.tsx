@@ -5,6 +5,7 @@ import { useTicksGuard } from '../features/invoices/useTicksGuard';
 import { NoAccessPage } from '../features/sign-in/NoAccessPage';
 import { SessionEnded } from '../features/sign-in/SessionEnded';
 import { SignInPage } from '../features/sign-in/SignInPage';
+import { useLanguage } from '../services/language';
 import { MeContext, sessionQuery } from '../services/session';
 import { ErrorState } from '../ui/states';
 import { RestoreBanner } from './RestoreBanner';
@@ -15,6 +16,7 @@ import { mayOpen } from './pages';
 export function Shell() {
   const { data: me, error, refetch } = useQuery(sessionQuery);
   useTicksGuard();
+  useLanguage();
   if (me === undefined) return error && <ErrorState error={error} onRetry={refetch} />;
   if (me === null) return <SignInPage />;
 

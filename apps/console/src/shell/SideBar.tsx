@@ -1,5 +1,5 @@
 import { Tooltip, UnstyledButton, useComputedColorScheme, useMantineColorScheme } from '@mantine/core';
-import { mdiCellphone, mdiLogout, mdiWeatherNight, mdiWhiteBalanceSunny } from '@mdi/js';
+import { mdiCellphone, mdiLogout, mdiTranslate, mdiWeatherNight, mdiWhiteBalanceSunny } from '@mdi/js';
 import { NavLink } from 'react-router';
 import { useCompany } from '../company/queries';
 import { useBankStatus } from '../features/bank-files/queries';
@@ -11,6 +11,7 @@ import { Icon } from '../ui/Icon';
 import { Logo } from '../ui/Logo';
 import { Avatar } from '../ui/Person';
 import { t } from '../ui/messages';
+import { LanguageMenu } from './LanguageMenu';
 import classes from './Shell.module.css';
 import { mayOpen, PAGES } from './pages';
 
@@ -66,6 +67,11 @@ export function SideBar() {
           label={dark ? t('sideBar.lightTheme') : t('sideBar.darkTheme')}
         />
       </UnstyledButton>
+      <LanguageMenu>
+        <UnstyledButton className={classes.entry}>
+          <Entry icon={mdiTranslate} label={t('common.language')} />
+        </UnstyledButton>
+      </LanguageMenu>
       <div className={classes.account}>
         <Avatar name={me.name} size={36} />
         <div className={classes.label}>

@@ -3,6 +3,7 @@ import { mdiAlertCircleOutline, mdiLockOutline, mdiMapMarkerQuestionOutline } fr
 import { useLayoutEffect } from 'react';
 import { Link, useLocation } from 'react-router';
 import { saveOpenForms } from '../services/form-recovery';
+import { useLanguage } from '../services/language';
 import { t } from '../ui/messages';
 import { EmptyState } from '../ui/states';
 
@@ -23,6 +24,7 @@ export function ForbiddenPage() {
 }
 
 export function NotFoundPage() {
+  useLanguage();
   return (
     <EmptyState
       wholePage
@@ -37,6 +39,7 @@ export function NotFoundPage() {
 
 export function CrashedPage() {
   const { pathname, search, hash } = useLocation();
+  useLanguage();
   useLayoutEffect(() => saveOpenForms(), []);
   const retry = (
     <Button component={Link} to={{ pathname, search, hash }} replace>

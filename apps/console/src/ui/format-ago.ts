@@ -11,5 +11,6 @@ const UNITS = [
 export function formatAgo(timestamp: string): string {
   const elapsed = Date.now() - Date.parse(timestamp);
   const unit = UNITS.find(({ length }) => elapsed >= 2 * length);
-  return unit ? t(`timeAgo.${unit.name}`, { count: Math.floor(elapsed / unit.length) }) : t('timeAgo.justNow');
+  if (!unit) return t('common.justNow');
+  return new Intl.RelativeTimeFormat(t.locale).format(-Math.floor(elapsed / unit.length), unit.name);
 }

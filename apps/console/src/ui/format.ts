@@ -8,8 +8,7 @@ import {
   type Month,
   type Period,
 } from '@countersign/core';
-
-export const LOCALE = new Intl.NumberFormat().resolvedOptions().locale;
+import { LOCALE, t } from '../services/language';
 
 export const DECIMAL_SEPARATOR: DecimalSeparator = formatNumber('1.5', LOCALE).includes(',') ? ',' : '.';
 
@@ -26,33 +25,41 @@ export function formatForTyping(value: Decimal): string {
   return whole ? formatDecimal(whole) + DECIMAL_SEPARATOR + fraction : value;
 }
 
-const days = new Intl.DateTimeFormat(LOCALE, { dateStyle: 'medium', timeZone: 'UTC' });
+/** A date has words in it, so it follows the language. A browser in that language keeps its region's order. */
+const dateLocale = () => (LOCALE.split('-')[0] === t.locale.split('-')[0] ? LOCALE : t.locale);
 
-export const formatDay = (day: Day) => days.format(Date.parse(day));
+/** A format is slow to make, so it is kept until the language changes. */
+function dateFormat(options: Intl.DateTimeFormatOptions) {
+  const made: Record<string, Intl.DateTimeFormat> = {};
+  return () => (made[t.locale] ??= new Intl.DateTimeFormat(dateLocale(), { ...options, timeZone: 'UTC' }));
+}
 
-export const formatDays = (first: Day, last: Day) => days.formatRange(Date.parse(first), Date.parse(last));
+const days = dateFormat({ dateStyle: 'medium' });
+
+export const formatDay = (day: Day) => days().format(Date.parse(day));
+
+export const formatDays = (first: Day, last: Day) => days().formatRange(Date.parse(first), Date.parse(last));
 
 /** Give it the company's time zone, so that everyone reads the same time. A reader elsewhere is told the zone. */
 export function formatDateTime(timestamp: string, timeZone: string): string {
+  const locale = dateLocale();
   const moment = new Date(timestamp);
   const style = { dateStyle: 'medium', timeStyle: 'short' } as const;
-  const atCompany = moment.toLocaleString(LOCALE, { ...style, timeZone });
-  if (atCompany === moment.toLocaleString(LOCALE, style)) return atCompany;
+  const atCompany = moment.toLocaleString(locale, { ...style, timeZone });
+  if (atCompany === moment.toLocaleString(locale, style)) return atCompany;
 
-  const parts = new Intl.DateTimeFormat(LOCALE, { timeZone, timeZoneName: 'short' }).formatToParts(moment);
+  const parts = new Intl.DateTimeFormat(locale, { timeZone, timeZoneName: 'short' }).formatToParts(moment);
   return `${atCompany} ${parts.find(({ type }) => type === 'timeZoneName')?.value ?? timeZone}`;
 }
 
-const dateFormat = (options: Intl.DateTimeFormatOptions) =>
-  new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' });
 const longDays = dateFormat({ dateStyle: 'long' });
 const months = dateFormat({ month: 'short', year: 'numeric' });
 
-export const formatMonth = (month: Month) => months.format(Date.parse(month));
+export const formatMonth = (month: Month) => months().format(Date.parse(month));
 
 /** A period that has not ended yet is shown as ending today. */
 export const formatPeriod = ({ from, to }: Period, today: Day) =>
-  longDays.formatRange(Date.parse(from), Date.parse(from <= today && today < to ? today : to));
+  longDays().formatRange(Date.parse(from), Date.parse(from <= today && today < to ? today : to));
 
 export const formatTenths = (value: number) => value.toLocaleString(undefined, { minimumFractionDigits: 1 });
 

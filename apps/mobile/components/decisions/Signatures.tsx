@@ -38,7 +38,7 @@ export function Signatures({ request: { signatures } }: { request: Pick<RequestD
             key={id}
             tonedIcon={{ icon: 'check', tone: 'green' }}
             names={showActor(name, onBehalfOf)}
-            note={t('signatures.signedAt', { when: showWhen(at) })}
+            note={showWhen('signatures.signed', at)}
           />
         ))}
         <Signer

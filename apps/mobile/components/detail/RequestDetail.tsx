@@ -26,6 +26,7 @@ import { Body } from '@/components/ui/Screen';
 import { Heading, MainAmount, Note, Text } from '@/components/ui/Text';
 import { WarningChips } from '@/components/warnings/Warnings';
 import { useUser } from '@/context/account';
+import { useLanguage } from '@/i18n';
 import { dotted, showAmount, showDay } from '@/i18n/format';
 import { estimateOf, selectedOfferOf } from '@/queries/request-selectors';
 import { DetailActionBar } from './DetailActionBar';
@@ -72,6 +73,7 @@ interface ContentsProps {
 
 /** The order, the reviews and the budget are above the timeline only while the next action depends on them. */
 const Contents = memo(function Contents({ request, onStart }: ContentsProps) {
+  useLanguage();
   const { stage, status, order, finance, renewal } = request;
   const orderMatters = stage === 'delivery' || (order !== null && (order.endedOn !== null || hasUnsentRevision(order)));
   const awaitingDecision =

@@ -44,7 +44,7 @@ export function ColumnMatching({ outline: { headers, samples, columns }, picked,
         <Collapsible
           icon="table-column"
           title={t('lineImport.columns')}
-          summary={t('lineImport.used', { used: Object.keys(columns).length, all: headers.length })}
+          summary={t('lineImport.used', { count: Object.keys(columns).length, all: headers.length })}
           openAtFirst={neededAtFirst}
         >
           <Divided>

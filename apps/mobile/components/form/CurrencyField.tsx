@@ -1,7 +1,8 @@
-import { CURRENCIES } from '@countersign/core';
+import { currenciesIn } from '@countersign/core';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '@/context/account';
+import { currentLocale } from '@/i18n';
 import { useRates } from '@/queries/company';
 import type { FieldProps } from './Field';
 import { OptionList, PickerField } from './PickerField';
@@ -18,7 +19,7 @@ export function CurrencyField<Values extends FieldValues>(props: Pick<FieldProps
         <OptionList
           {...picking}
           searchHint={t('common.codeOrName')}
-          options={CURRENCIES.map(({ code, name }) => ({ id: code, title: code, note: name })).sort(
+          options={currenciesIn(currentLocale()).map(({ code, name }) => ({ id: code, title: code, note: name })).sort(
             (a, b) => rank(b.id) - rank(a.id) || a.id.localeCompare(b.id),
           )}
         />

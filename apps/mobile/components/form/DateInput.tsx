@@ -9,6 +9,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useTheme } from '@/context/theme';
 import { datePicker } from '@/device/date-picker';
 import type { BrowserDateInputProps } from '@/device/types';
+import { currentLocale } from '@/i18n';
 import { showDay } from '@/i18n/format';
 
 type DateInputProps = PropsWithChildren<Omit<BrowserDateInputProps, 'font'>>;
@@ -58,6 +59,7 @@ export function DateInput({ children, ...props }: DateInputProps) {
               earliest={earliest}
               latest={latest}
               mode={mode}
+              locale={currentLocale()}
               accentColour={colour('ink')}
               onChange={setDayInSheet}
             />

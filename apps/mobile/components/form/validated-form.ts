@@ -12,7 +12,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import { z } from 'zod';
-import { showMessage } from '@/i18n';
+import { languages, showMessage } from '@/i18n';
 import { SavedEarlier } from '@/queries/failures';
 import { useConcurrentChanges, type ConcurrentChanges, type SendingState } from './concurrent-changes';
 import { useRecoverableForm } from './crash-recovery';
@@ -69,7 +69,15 @@ export function useValidatedForm<Values extends FieldValues, Input>({
   const [sending, setSending] = useState<SendingState>('unsaved');
   const changes = useConcurrentChanges(form, start, sending);
 
-  const { setFocus } = form;
+  const { getFieldState, getValues, setFocus, trigger } = form;
+  useEffect(() => {
+    function rewordErrors() {
+      const names = Object.keys(getValues()) as FieldPath<Values>[];
+      void trigger(names.filter((name) => getFieldState(name).invalid));
+    }
+    return languages.subscribe(rewordErrors);
+  }, [getFieldState, getValues, trigger]);
+
   useEffect(() => {
     // A sheet's fields are drawn in the portal, just after the component that holds its form.
     if (focus) queueMicrotask(() => setFocus(focus));

@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { SpaceBetween } from '@/components/ui/Row';
 import { ShrinkToFitText } from '@/components/ui/ShrinkToFitText';
 import { Note, Text } from '@/components/ui/Text';
+import { useLanguage } from '@/i18n';
 import { dotted, showNumber, showQuantity } from '@/i18n/format';
 import { showTiming } from './goods-in-labels';
 
@@ -37,6 +38,7 @@ interface GoodsInCardProps {
 }
 
 export const GoodsInCard = memo(function GoodsInCard({ order, search = '' }: GoodsInCardProps) {
+  useLanguage();
   const navigation = useAppNavigation();
   const lines = order.lines.filter(({ quantity }) => quantity !== '0');
   const items = firstItems(lines, search).map((line) => showItem(line, expectsGoods(order)));

@@ -25,7 +25,7 @@ export function TabButton({ tab, active, onPress }: { tab: keyof TabRoutes; acti
       aria-label={count > 0 ? t('tabs.withUnread', { name, count }) : name}
       onPress={onPress}
       ripple="none"
-      className={`items-center gap-0.5 rounded-banner py-1 ${stacked ? 'grow' : 'w-20'}`}
+      className={`max-w-[120px] shrink items-center gap-0.5 rounded-banner py-1 ${stacked ? 'min-w-touch grow' : 'min-w-[72px]'}`}
     >
       <View className="h-10 w-10 items-center justify-center">
         {active && <Gradient radius={20} />}
@@ -51,5 +51,5 @@ export function TabButton({ tab, active, onPress }: { tab: keyof TabRoutes; acti
 
 const styles = StyleSheet.create({
   count: { position: 'absolute', left: 26, top: -2, fontSize: 11, fontWeight: '700' },
-  name: { maxWidth: 120 },
+  name: { maxWidth: '100%', textAlign: 'center' },
 });

@@ -18,7 +18,7 @@ import { Heading, Note, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useLayout } from '@/context/layout';
 import { useOnline } from '@/context/online';
-import { dotted, showDate, showTime, showWhen } from '@/i18n/format';
+import { dotted, showDate, showTime, showMoment } from '@/i18n/format';
 import { useHome } from '@/queries/home';
 import { useMarkRead, useNotifications } from '@/queries/notifications';
 import { AlertsPrompt } from './AlertsHint';
@@ -115,7 +115,7 @@ function NotificationRow({
   const { stacked } = useLayout();
   return (
     <Touchable
-      aria-label={dotted(!read && t('notifications.unread'), title, body, showWhen(createdAt))}
+      aria-label={dotted(!read && t('notifications.unread'), title, body, showMoment(createdAt))}
       onPress={onPress}
       className={`flex-row gap-3 rounded-card p-3 ${read ? '' : 'my-1 bg-tint'}`}
     >

@@ -1,15 +1,11 @@
 import { isStopped, SIGNINGS, type Amount, type RequestDetail } from '@countersign/core';
+import { msg } from '@countersign/messages';
 import { t } from 'i18next';
 import { Banner } from '@/components/ui/Banner';
+import { showMessage } from '@/i18n';
 import { showAmount } from '@/i18n/format';
 
 const MOST_NUMBERS = 3;
-
-function showNumbers(numbers: string[]): string {
-  if (numbers.length > MOST_NUMBERS) return t('linked.several', { count: numbers.length });
-  const [others, last = ''] = [numbers.slice(0, -1), numbers.at(-1)];
-  return others.length > 0 ? t('quotes.and', { others, last }) : last;
-}
 
 /** Whether this person has a button to sign with, even one that their limit disables. */
 export const isSigner = ({ actions }: RequestDetail) =>
@@ -25,12 +21,13 @@ interface LinkedTotalBannerProps {
 export function LinkedTotalBanner({ request, total, forReview }: LinkedTotalBannerProps) {
   const counted = request.linked.filter((other) => !isStopped(other));
   if (!total || counted.length === 0) return null;
+  const sentence = forReview ? 'linked.reviewedTogether' : 'linked.together';
+  const names = counted.map(({ number }) => number);
   return (
     <Banner tone="blue" icon="call-split">
-      {t(forReview ? 'linked.reviewedTogether' : 'linked.together', {
-        requests: showNumbers(counted.map(({ number }) => number)),
-        total: showAmount(total),
-      })}
+      {names.length > MOST_NUMBERS
+        ? t(`${sentence}Many`, { count: names.length, total: showAmount(total) })
+        : t(sentence, { requests: showMessage(msg('general.allOf', { names })), total: showAmount(total) })}
     </Banner>
   );
 }

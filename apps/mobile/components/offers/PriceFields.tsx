@@ -10,6 +10,7 @@ import { Note, Text } from '@/components/ui/Text';
 import { useTheme } from '@/context/theme';
 import { FieldGroup } from '@/device/FieldGroup';
 import { usePastedRows } from '@/device/pasted-rows';
+import { useLanguage } from '@/i18n';
 import { showQuantity, toTyped } from '@/i18n/format';
 import type { OfferFormState } from './offer-values';
 
@@ -22,6 +23,7 @@ interface PriceFieldsProps extends Pick<OfferFormState, 'control' | 'changes'> {
 
 /** One line in the offer editor. A key that is typed in it draws only that field again. */
 export const PriceFields = memo(function PriceFields(props: PriceFieldsProps) {
+  useLanguage();
   const { control, changes, line, withQuantity, onPaste, onNext } = props;
   const [price, quantity] = [`prices.${line.id}.unitPrice`, `prices.${line.id}.quantity`] as const;
   const errors = useFormState({ control, name: [price, quantity], exact: true }).errors.prices?.[line.id];

@@ -14,6 +14,7 @@ import { View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Panel } from '@/components/ui/Card';
 import { LabelledValue } from '@/components/ui/Row';
+import { useLanguage } from '@/i18n';
 import { showMoney, toTyped } from '@/i18n/format';
 import { showFreight } from './offer-labels';
 import { createPriceReader, typedMoney, type OfferFormState, type PricesSoFar } from './offer-values';
@@ -73,6 +74,7 @@ interface FiguresProps extends PricesSoFar {
 }
 
 const Figures = memo(function Figures({ priced, sum, amount, recoverableTax, lineCount }: FiguresProps) {
+  useLanguage();
   if (!sum) return null;
   const leftOut = lineCount - priced.length;
   return (

@@ -10,6 +10,7 @@ import { LinkButton } from '@/components/ui/Button';
 import { RowsCard } from '@/components/ui/Card';
 import { Section, SideBySide } from '@/components/ui/Section';
 import { Note, Text } from '@/components/ui/Text';
+import { useLanguage } from '@/i18n';
 import { dotted, labelled, showNumber } from '@/i18n/format';
 import type { ChangeValues } from './change-values';
 import { showOrderLine } from './order-labels';
@@ -27,6 +28,7 @@ interface ChangeLinesProps extends Pick<UseFormReturn<ChangeValues>, 'control' |
 }
 
 export const ChangeLines = memo(function ChangeLines({ lines, unchanged, getValues, ...shared }: ChangeLinesProps) {
+  useLanguage();
   const [pricesWanted, setPricesWanted] = useState(false);
   const typed = getValues('lines');
   const withPrices = pricesWanted || [...unchanged, ...typed].some(({ unitPrice }) => unitPrice !== '');

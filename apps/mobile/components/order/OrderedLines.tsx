@@ -11,6 +11,7 @@ import { Icon } from '@/components/ui/Icon';
 import { LabelledValue, Row, SpaceBetween } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { useLanguage } from '@/i18n';
 import { showAmount, showMoney } from '@/i18n/format';
 import { showOrderLine, type OrderProps } from './order-labels';
 
@@ -18,6 +19,7 @@ const LINES_SHOWN_AT_FIRST = 3;
 
 /** The lines, and how they add up to the total. A long list starts short, so that the terms stay within reach. */
 export const OrderedLines = memo(function OrderedLines({ request: { id, lines }, order }: OrderProps) {
+  useLanguage();
   const navigation = useAppNavigation();
   const [showAll, setShowAll] = useState(lines.length <= LINES_SHOWN_AT_FIRST + 1);
   const { price } = order;

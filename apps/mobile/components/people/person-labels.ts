@@ -1,5 +1,7 @@
 import type { Named, Role, User } from '@countersign/core';
+import { msg } from '@countersign/messages';
 import { t } from 'i18next';
+import { showMessage } from '@/i18n';
 import { dotted, showAmount } from '@/i18n/format';
 
 export function showLimit({ approvalLimit, currency }: User): string {
@@ -15,16 +17,15 @@ export function showActor(name: string, onBehalfOf: Named | undefined): string {
 
 const MAX_NAMES = 3;
 
-/** "A", "A or B", "A, B or C", and then "A, B or 4 others". Hermes, the phones' engine, has no `Intl.ListFormat`. */
-function listNames(names: string[], joint: 'Or' | 'And'): string {
-  const first = names.slice(0, Math.min(names.length, MAX_NAMES) - 1);
-  const [last = '', ...more] = names.slice(first.length);
-  if (more.length > 0) return t(`waitingFor.names${joint}More`, { first, count: more.length + 1 });
-  return first.length > 0 ? t(`waitingFor.names${joint}Last`, { first, last }) : last;
+/** "A", "A or B", "A, B or C", and then "A, B or 4 others". */
+function listNames(names: string[], joint: 'anyOf' | 'allOf'): string {
+  if (names.length <= MAX_NAMES) return showMessage(msg(`general.${joint}`, { names }));
+  const first = names.slice(0, MAX_NAMES - 1);
+  return t(`common.${joint}Many`, { first, count: names.length - first.length });
 }
 
-export const anyOf = (names: string[]) => listNames(names, 'Or');
-export const allOf = (names: string[]) => listNames(names, 'And');
+export const anyOf = (names: string[]) => listNames(names, 'anyOf');
+export const allOf = (names: string[]) => listNames(names, 'allOf');
 
 /** Reviewing is no role, but a deputy takes it over like one. */
 export function showDuties(roles: readonly Role[], withReviews: boolean): string {

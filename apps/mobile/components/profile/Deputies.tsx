@@ -57,7 +57,7 @@ function DelegationRow({ delegation }: { delegation: DelegationView }) {
             <LinkButton
               colour="red"
               label={t('away.end')}
-              spokenLabel={t('away.endNamed', { name: to.name, period })}
+              spokenLabel={t('away.endNamed', { name: to.name, day: showShortDay(startsOn) })}
               disabled={!online}
               onPress={() => setEnding(true)}
             />

@@ -1,4 +1,5 @@
 import { workingRoles } from '@countersign/core';
+import { LANGUAGE_NAMES } from '@countersign/messages';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '@/components/routes';
@@ -9,10 +10,12 @@ import { Note } from '@/components/ui/Text';
 import { useUser } from '@/context/account';
 import { useLayout } from '@/context/layout';
 import { usePreferences } from '@/context/theme';
+import { useLanguage } from '@/i18n';
 import { dotted } from '@/i18n/format';
 import { useMailChoice } from '@/queries/notifications';
 import { useSessions } from '@/queries/sessions';
 import { AwaySheet } from './AwaySheet';
+import { LanguageSheet } from './LanguageSheet';
 import { MailSheet } from './MailSheet';
 
 export function ProfileLinks() {
@@ -23,7 +26,8 @@ export function ProfileLinks() {
   const { themeMode, accent } = usePreferences().preferences;
   const sessions = useSessions().data;
   const mail = useMailChoice().data;
-  const [sheet, setSheet] = useState<'away' | 'mail'>();
+  const language = useLanguage();
+  const [sheet, setSheet] = useState<'away' | 'language' | 'mail'>();
   const close = () => setSheet(undefined);
   return (
     <>
@@ -44,6 +48,7 @@ export function ProfileLinks() {
           note={dotted(t(`theme.modes.${themeMode}`), t(`theme.accents.${accent}`))}
           onPress={() => navigation.navigate('Theme')}
         />
+        <Link icon="translate" label={t('profile.language')} note={LANGUAGE_NAMES[language]} onPress={() => setSheet('language')} />
         <Link
           icon="store-outline"
           label={t('company.title')}
@@ -61,6 +66,7 @@ export function ProfileLinks() {
         )}
       </Menu>
       {sheet === 'away' && <AwaySheet onClose={close} />}
+      {sheet === 'language' && <LanguageSheet onClose={close} />}
       {sheet === 'mail' && <MailSheet onClose={close} />}
     </>
   );

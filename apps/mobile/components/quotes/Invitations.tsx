@@ -49,7 +49,7 @@ export function Invitations({ request, readOnly }: { request: RequestDetail; rea
               {t('quotes.invited')}
             </Text>
             {asked.length > 0 && (
-              <Note>{t('quotes.answered', { answered: answered.length, count: asked.length })}</Note>
+              <Note>{t('quotes.answered', { count: answered.length, total: asked.length })}</Note>
             )}
           </SpaceBetween>
           <Divided>

@@ -1,5 +1,6 @@
 import type { InvitationView, Named, RequestDetail } from '@countersign/core';
-import { t } from 'i18next';
+import { msg } from '@countersign/messages';
+import { showMessage } from '@/i18n';
 
 /** Each supplier's latest invitation of the round that is under way. */
 export function currentInvitations({ quotes }: RequestDetail): InvitationView[] {
@@ -11,9 +12,5 @@ export function awaitedSuppliers({ quotes }: RequestDetail): Named[] {
   return quotes.invitations.filter(({ awaited }) => awaited).map(({ supplier }) => supplier);
 }
 
-/** "Birch, Cedar and Dogwood". Hermes, the phones' engine, has no `Intl.ListFormat`. */
-export function showNames(named: readonly Named[]): string {
-  const names = named.map(({ name }) => name);
-  const last = names.pop() ?? '';
-  return names.length === 0 ? last : t('quotes.and', { others: names, last });
-}
+/** "Birch, Cedar and Dogwood". */
+export const showNames = (named: readonly Named[]) => showMessage(msg('general.allOf', { names: named.map(({ name }) => name) }));

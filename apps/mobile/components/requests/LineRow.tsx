@@ -2,6 +2,7 @@ import { lineTotal, type LineInput } from '@countersign/core';
 import { memo } from 'react';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
+import { useLanguage } from '@/i18n';
 import { showAmount, showMoney, showQuantity } from '@/i18n/format';
 
 interface LineRowProps {
@@ -16,6 +17,7 @@ export const showLinePrice = ({ quantity, unit, estUnitPrice }: LineInput, curre
   `${showQuantity(quantity, unit)} × ${showAmount({ amount: estUnitPrice, currency })}`;
 
 export const LineRow = memo(function LineRow({ line, currency, index, onEdit }: LineRowProps) {
+  useLanguage();
   return (
     <Row
       title={line.description}

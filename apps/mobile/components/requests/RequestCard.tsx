@@ -10,6 +10,7 @@ import { Note, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { WarningBadges } from '@/components/warnings/Warnings';
 import { useUser } from '@/context/account';
+import { useLanguage } from '@/i18n';
 import { dotted, showAge, showAmount } from '@/i18n/format';
 
 interface RequestCardProps {
@@ -53,6 +54,7 @@ export function RequestCard({ request, anonymous, chosen, tick, warnings = [], o
 }
 
 const Contents = memo(function Contents({ request, anonymous }: Pick<RequestCardProps, 'request' | 'anonymous'>) {
+  useLanguage();
   const { number, title, requester, stage, status, total, createdAt } = request;
   const user = useUser();
   const who = requester.id === user.id ? t('common.you') : requester.name;

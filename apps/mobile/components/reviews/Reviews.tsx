@@ -36,7 +36,7 @@ export function Reviews({ request }: { request: RequestDetail }) {
           <Text strong>{t('reviews.title')}</Text>
           <Badge
             {...REVIEW_ICONS[given === reviews.length ? 'approved' : 'open']}
-            label={t('reviews.given', { given, total: reviews.length })}
+            label={t('reviews.given', { count: given, total: reviews.length })}
           />
         </SpaceBetween>
         {reviews.map((review) => (

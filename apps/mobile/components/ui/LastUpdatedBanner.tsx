@@ -25,7 +25,7 @@ export function LastUpdatedBanner({ query }: { query: Freshness }) {
         lead={online ? asSentence(messageOf(query.error)) : t('connection.offline')}
         action={{ label: t('common.retry'), onPress: refresh, busy: refreshing }}
       >
-        {t('connection.lastUpdated', { when: showWhen(query.dataUpdatedAt) })}
+        {showWhen('connection.lastUpdated', query.dataUpdatedAt)}
       </Banner>
     </Column>
   );

@@ -3,7 +3,7 @@ import type { Database } from '../platform/database/database';
 /** What the server's processes tell one another, so that each can update its own open streams. */
 export type Announcement =
   | { type: 'request'; requestId: string }
-  | { type: 'notifications' | 'sessions'; userId: string }
+  | { type: 'notifications' | 'sessions' | 'language'; userId: string }
   | { type: 'everything' };
 
 export function announce(db: Database, announcement: Announcement): void {

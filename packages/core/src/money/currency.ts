@@ -28,3 +28,10 @@ export const SIGN = String.raw`[a-z]{0,2}\p{Sc}|kr\.?|zł|kč|ft|fr\.?`;
 const ONLY_A_SIGN = new RegExp(`^(${SIGN})\\.?$`, 'iu');
 
 export const isCurrencySign = (word: string) => ONLY_A_SIGN.test(word);
+
+/** The standard's own names are English. Phones keep those, since their engine knows no others. */
+export function currenciesIn(locale: string): readonly Currency[] {
+  if (locale.startsWith('en') || !('DisplayNames' in Intl)) return CURRENCIES;
+  const names = new Intl.DisplayNames(locale, { type: 'currency', fallback: 'none' });
+  return CURRENCIES.map((currency) => ({ ...currency, name: names.of(currency.code) ?? currency.name }));
+}

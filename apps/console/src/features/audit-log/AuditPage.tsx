@@ -26,6 +26,7 @@ import {
 } from '@mdi/js';
 import { NothingMatches } from '../../company/list-parts';
 import { api } from '../../services/api';
+import { LOCALE } from '../../services/language';
 import { useMe } from '../../services/session';
 import { Card } from '../../ui/Card';
 import { FormatMenu } from '../../ui/FormatMenu';
@@ -35,7 +36,7 @@ import { PagedTable } from '../../ui/PagedTable';
 import { Person } from '../../ui/Person';
 import type { Column } from '../../ui/Table';
 import { FilterBar, FilterChip, FilterMenu, SearchBox } from '../../ui/filters';
-import { formatDateTime, LOCALE } from '../../ui/format';
+import { formatDateTime } from '../../ui/format';
 import { linkTo } from '../../ui/link-to';
 import { t } from '../../ui/messages';
 import { usePagedList } from '../../ui/usePagedList';

@@ -4,8 +4,9 @@ import { mdiSwapHorizontal } from '@mdi/js';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 import { HistoryLink } from '../../company/list-parts';
+import { currencyName, currencyOptions } from '../../company/options';
 import { FormDrawer } from '../../forms/FormDrawer';
-import { CURRENCY_OPTIONS, NumberField, SelectField } from '../../forms/fields';
+import { NumberField, SelectField } from '../../forms/fields';
 import { useSavingForm } from '../../forms/useSavingForm';
 import { useStoredRecord } from '../../forms/useStoredRecord';
 import { api } from '../../services/api';
@@ -17,7 +18,7 @@ import { UnlessReadOnly } from '../../ui/read-only';
 import { toast } from '../../ui/toast';
 import { toneProps } from '../../ui/tones';
 import { RemoveRate } from './RemoveRate';
-import { currencyName, formatRate } from './format-rate';
+import { formatRate } from './format-rate';
 
 const CurrencyRate = RateInput.extend(CurrencyParameter.shape);
 type CurrencyRate = z.infer<typeof CurrencyRate>;
@@ -112,7 +113,7 @@ export function RateDrawer({ opened, onClose }: { opened: ExchangeRate | undefin
           control={control}
           name="currency"
           label={t('common.currency')}
-          options={CURRENCY_OPTIONS.filter(({ value }) => value !== companyCurrency)}
+          options={currencyOptions().filter(({ value }) => value !== companyCurrency)}
           // The rate may already be saved under this currency, so a retry must use the same one.
           disabled={form.maybeSaved}
           searchable

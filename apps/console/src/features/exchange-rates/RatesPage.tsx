@@ -3,6 +3,7 @@ import { Group, Text } from '@mantine/core';
 import { mdiAlertOutline, mdiSwapHorizontal } from '@mdi/js';
 import { useState } from 'react';
 import { ListActions, NothingMatches } from '../../company/list-parts';
+import { currencyName } from '../../company/options';
 import { api } from '../../services/api';
 import { useMe } from '../../services/session';
 import { Card } from '../../ui/Card';
@@ -17,7 +18,7 @@ import { useEditLabel } from '../../ui/read-only';
 import { EmptyState } from '../../ui/states';
 import { usePagedList } from '../../ui/usePagedList';
 import { RateDrawer } from './RateDrawer';
-import { currencyName, formatRate } from './format-rate';
+import { formatRate } from './format-rate';
 
 export function RatesPage() {
   const { currency: companyCurrency, timeZone } = useMe().company;

@@ -1,9 +1,7 @@
-import { CURRENCIES, rateBetween, type Decimal } from '@countersign/core';
+import { rateBetween, type Decimal } from '@countersign/core';
 
 const asTyped = new Intl.NumberFormat(undefined, { maximumFractionDigits: 12 });
 const rounded = new Intl.NumberFormat(undefined, { maximumSignificantDigits: 6 });
-
-export const currencyName = (currency: string) => CURRENCIES.find(({ code }) => code === currency)?.name ?? currency;
 
 /** "1 EUR = 1.25 USD" and "1 USD = 0.8 EUR". */
 export function formatRate(companyCurrency: string, { currency, rate }: { currency: string; rate: Decimal }) {

@@ -2,8 +2,9 @@ import { isCurrency, shortened, StartRequestInput, type IncomingInvoice, type Pa
 import { SimpleGrid } from '@mantine/core';
 import { mdiClipboardPlusOutline } from '@mdi/js';
 import { useQuery } from '@tanstack/react-query';
+import { currencyOptions } from '../../company/options';
 import { FormDrawer } from '../../forms/FormDrawer';
-import { CURRENCY_OPTIONS, NumberField, ParagraphField, SelectField, TextField } from '../../forms/fields';
+import { NumberField, ParagraphField, SelectField, TextField } from '../../forms/fields';
 import { useSavingForm } from '../../forms/useSavingForm';
 import { api } from '../../services/api';
 import { useMe } from '../../services/session';
@@ -101,7 +102,7 @@ export function StartRequestDrawer({ invoice, amount, onDone, onClose }: DrawerP
           name="currency"
           label={t('common.currency')}
           searchable
-          options={CURRENCY_OPTIONS}
+          options={currencyOptions()}
         />
       </SimpleGrid>
       <ParagraphField control={control} name="justification" label={t('invoiceReview.start.justification')} />

@@ -25,7 +25,7 @@ function Orders({ invoice: { order, entries } }: { invoice: IncomingInvoice }) {
 }
 
 const closedColumn = (status: IncomingStatus, timeZone: string): Column<IncomingInvoice> => ({
-  header: t(`incomingPage.status.${status}`),
+  header: t(`incomingPage.closedColumn.${status === 'recorded' ? status : 'dismissed'}`),
   cell: ({ closed }) => {
     if (!closed) return null;
     const when = formatDateTime(closed.at, timeZone);

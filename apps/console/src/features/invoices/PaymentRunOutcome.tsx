@@ -19,8 +19,10 @@ const numbersOf = (invoices: OpenInvoice[]) => firstFew(invoices.map(({ number }
 
 const describeDetails = ({ paidOn, reference }: PaymentDetails) =>
   reference
-    ? t('paymentRun.withReference', { day: formatDay(paidOn), reference })
-    : t('paymentRun.withoutReference', { day: formatDay(paidOn) });
+    ? t('paymentRun.paidWithReference', { day: formatDay(paidOn), reference })
+    : t('paymentRun.paidWithoutReference', { day: formatDay(paidOn) });
+
+const MOST_PAYMENTS = 3;
 
 const boldHeading = (text: string) => ({ heading: <b key="heading">{text}</b> });
 
@@ -56,11 +58,8 @@ export function PaymentRunOutcome({ invoices, recorded, refused, paidOn, referen
       )}
       {paidEarlier.length > 0 && (
         <Banner tone="amber">
-          {t.parts(
-            'paymentRun.alreadyRecorded',
-            boldHeading(t('paymentRun.alreadyRecordedHeading', { numbers: numbersOf(paidEarlier) })),
-            { payments: firstFew([...new Set(earlier.map(describeDetails))]) },
-          )}
+          <b>{t('paymentRun.alreadyRecorded', { numbers: numbersOf(paidEarlier), count: paidEarlier.length })}</b>{' '}
+{[...new Set(earlier.map(describeDetails))].slice(0, MOST_PAYMENTS).join(' ')} {t('paymentRun.unchanged')}
         </Banner>
       )}
       {failures.length > 0 && (
@@ -80,6 +79,7 @@ export function PaymentRunOutcome({ invoices, recorded, refused, paidOn, referen
                   boldHeading(
                     t('paymentRun.refusedHeading', {
                       numbers: numbersOf(unpaid),
+count: unpaid.length,
                       request: unpaid[0]?.request.number ?? '',
                     }),
                   ),

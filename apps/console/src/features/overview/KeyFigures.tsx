@@ -56,7 +56,7 @@ export function KeyFigures({
       <FigureCard
         icon={mdiTimerOutline}
         label={t('overviewPage.submittedToApproved')}
-        value={days === null ? EMPTY_CELL : t('overviewPage.medianDays', { days: formatTenths(days) })}
+        value={days === null ? EMPTY_CELL : t('overviewPage.medianDays', { days: formatTenths(days), count: days })}
         note={days === null ? t('overviewPage.nothingApproved') : t('overviewPage.medianOf', { count })}
       />
     </SimpleGrid>

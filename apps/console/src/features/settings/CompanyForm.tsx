@@ -1,7 +1,7 @@
 import { financialYear, financialYearName, type Company, type FinancialYear } from '@countersign/core';
 import { Button, SimpleGrid, Stack, TextInput } from '@mantine/core';
 import { mdiCheck, mdiLockOutline } from '@mdi/js';
-import { monthOptions, timeZoneOptions } from '../../company/options';
+import { LANGUAGE_OPTIONS, currencyName, monthOptions, timeZoneOptions } from '../../company/options';
 import { FormProblem } from '../../forms/FormProblem';
 import { ParagraphField, SelectField, TextField } from '../../forms/fields';
 import { confirmDiscard, useLeaveGuard } from '../../forms/useLeaveGuard';
@@ -17,7 +17,6 @@ import { formatDay } from '../../ui/format';
 import { t } from '../../ui/messages';
 import { UnlessReadOnly } from '../../ui/read-only';
 import { toast } from '../../ui/toast';
-import { currencyName } from '../exchange-rates/format-rate';
 import { BankAccountCard } from './BankAccountCard';
 import { LogoField } from './LogoField';
 import { PolicyCards } from './PolicyCards';
@@ -39,7 +38,7 @@ export function CompanyForm({ newest, onSaved }: { newest: Company; onSaved: (co
   const { stored: company, setStored, reloadWithChanges } = useStoredRecord(newest);
   const { name, address, taxNumber, timeZone, financialYearStartMonth, invoiceTolerancePercent, currency, version } =
     company;
-  const { secondApprovalAbove, warnAbove, escalateToId, paymentTerms } = company;
+  const { secondApprovalAbove, warnAbove, escalateToId, paymentTerms, language } = company;
   const policy = { secondApprovalAbove, warnAbove, escalateToId, paymentTerms, invoiceTolerancePercent };
   const form = useSavingForm({
     schema: SettingsForm,
@@ -47,6 +46,7 @@ export function CompanyForm({ newest, onSaved }: { newest: Company; onSaved: (co
       name,
       address,
       taxNumber,
+      language,
       timeZone,
       financialYearStartMonth,
       ...policy,
@@ -79,6 +79,7 @@ export function CompanyForm({ newest, onSaved }: { newest: Company; onSaved: (co
             label={t('settingsPage.taxNumber')}
             description={t('settingsPage.taxNumberHint')}
           />
+          <SelectField control={control} name="language" label={t('settingsPage.language')} description={t('settingsPage.languageHint')} options={LANGUAGE_OPTIONS} />
           <LogoField control={control} storedId={company.logoId} />
         </Stack>
       </Card>

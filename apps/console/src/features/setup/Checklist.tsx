@@ -105,7 +105,7 @@ function ChecklistCard() {
   const items = checklistItems(summary);
   const progress = (
     <Text fz={13} c="dimmed">
-      {t('checklist.progress', { done: items.filter(({ done }) => done).length, total: items.length })}
+      {t('checklist.progress', { count: items.filter(({ done }) => done).length, total: items.length })}
     </Text>
   );
   return (

@@ -2,12 +2,13 @@ import { SetupInput } from '@countersign/core';
 import { Button, SimpleGrid, Stack } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import { Link, Navigate, useLocation } from 'react-router';
-import { timeZoneOptions } from '../../company/options';
+import { LANGUAGE_OPTIONS, currencyOptions, timeZoneOptions } from '../../company/options';
 import { FormProblem } from '../../forms/FormProblem';
-import { CURRENCY_OPTIONS, SelectField, TextField } from '../../forms/fields';
+import { SelectField, TextField } from '../../forms/fields';
 import { useSavingForm } from '../../forms/useSavingForm';
-import { api, queryClient } from '../../services/api';
-import { installationQuery, sessionQuery } from '../../services/session';
+import { api } from '../../services/api';
+import { useLanguage } from '../../services/language';
+import { installationQuery, setSession } from '../../services/session';
 import { t } from '../../ui/messages';
 import { SignInLayout } from '../sign-in/SignInLayout';
 
@@ -27,10 +28,11 @@ function AlreadySetUp({ company }: { company: string }) {
 export function SetupPage() {
   const secret = useLocation().hash.slice(1);
   const installation = useQuery(installationQuery);
+  const language = useLanguage();
   const { control, submit, busy, problem } = useSavingForm({
     schema: SetupInput,
-    values: { company: '', currency: '', timeZone, adminName: '', adminEmail: '' },
-    save: async (input) => queryClient.setQueryData(sessionQuery.queryKey, await api.setUp({ ...input, secret })),
+    values: { company: '', currency: '', timeZone, language, adminName: '', adminEmail: '' },
+    save: async (input) => setSession(await api.setUp({ ...input, secret })),
   });
   if (installation.isPending) return null;
   const company = installation.data?.company;
@@ -49,7 +51,7 @@ export function SetupPage() {
               name="currency"
               label={t('common.currency')}
               description={t('setupPage.currencyHint')}
-              options={CURRENCY_OPTIONS}
+              options={currencyOptions()}
               searchable
             />
             <SelectField
@@ -60,6 +62,7 @@ export function SetupPage() {
               searchable
             />
           </SimpleGrid>
+          <SelectField control={control} name="language" label={t('settingsPage.language')} description={t('settingsPage.languageHint')} options={LANGUAGE_OPTIONS} />
           <TextField control={control} name="adminName" label={t('setupPage.yourName')} />
           <TextField
             control={control}

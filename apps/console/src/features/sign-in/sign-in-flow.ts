@@ -1,8 +1,9 @@
 import { handOffCode, signInPageUrl } from '@countersign/client';
 import { replace, type LoaderFunctionArgs } from 'react-router';
 import { z } from 'zod';
-import { api, queryClient, randomText, refreshAll } from '../../services/api';
-import { sessionQuery } from '../../services/session';
+import { api, randomText, refreshAll } from '../../services/api';
+import { languages } from '../../services/language';
+import { setSession } from '../../services/session';
 import { t } from '../../ui/messages';
 
 const KEY = 'console-sign-in';
@@ -34,6 +35,7 @@ export function signInInNewTab(): void {
 
 /** Trades the sign-in page's code for the session cookie, and goes back to where the person was. */
 export async function finishSignIn({ request }: LoaderFunctionArgs): Promise<Response> {
+  await languages.follow(null);
   const attempt = SignInAttempt.parse(JSON.parse(sessionStorage.getItem(KEY) ?? 'null'));
   sessionStorage.removeItem(KEY);
   const code = handOffCode(location.origin, request.url, attempt);
@@ -45,7 +47,7 @@ export async function finishSignIn({ request }: LoaderFunctionArgs): Promise<Res
     deviceName: t('signInPage.deviceName'),
     platform: 'web',
   });
-  queryClient.setQueryData(sessionQuery.queryKey, user);
+  await setSession(user);
   otherTabs.postMessage('signed in');
   return replace(attempt.from);
 }

@@ -2,8 +2,9 @@ import { NO_ADDRESS, PostalAddressInput, SupplierInput, type Supplier } from '@c
 import { Grid } from '@mantine/core';
 import type { Control } from 'react-hook-form';
 import type { z } from 'zod';
+import { LANGUAGE_OPTIONS } from '../../company/options';
 import { useSummary } from '../../company/queries';
-import { NumberField, SuggestingField, TextField } from '../../forms/fields';
+import { SelectField, NumberField, SuggestingField, TextField } from '../../forms/fields';
 import { t } from '../../ui/messages';
 
 /** Each part of the address is a field of its own, so that two people's edits to different parts are both kept. */
@@ -21,6 +22,7 @@ export const supplierValues = (supplier: Partial<Supplier> = {}) => ({
   email: supplier.email ?? '',
   ...(supplier.address ?? NO_ADDRESS),
   paymentDays: supplier.paymentDays?.toString() ?? null,
+  language: supplier.language ?? null,
   active: supplier.active ?? true,
 });
 
@@ -46,6 +48,7 @@ export function SupplierFields({
         </Grid.Col>
       </Grid>
       <TextField control={control} name="country" label={t('suppliersPage.country')} />
+      <SelectField control={control} name="language" label={t('common.language')} description={t('suppliersPage.languageHint')} options={[{ value: null, label: t('suppliersPage.companyLanguage') }, ...LANGUAGE_OPTIONS]} />
       <NumberField
         control={control}
         name="paymentDays"

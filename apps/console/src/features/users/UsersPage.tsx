@@ -50,7 +50,7 @@ export function UsersPage() {
     <>
       <PageHeader
         title={t('usersPage.title')}
-        subtitle={counts && t('usersPage.counts', { count: counts.total, active: counts.active })}
+        subtitle={counts && t('common.dottedList', { items: [t('usersPage.counts', { count: counts.total }), t('usersPage.active', { count: counts.active })] })}
       >
         <ListActions
           kind="users"

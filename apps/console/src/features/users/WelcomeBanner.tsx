@@ -30,7 +30,7 @@ export function WelcomeBanner() {
   const failed =
     more > 0
       ? t('welcomeBanner.failedForMany', { addresses: failedAddresses, count: more })
-      : t('welcomeBanner.failedFor', { addresses: failedAddresses });
+      : t('welcomeBanner.failedFor', { addresses: failedAddresses, count: failedAddresses.length });
   const send = (
     <Button
       size="xs"

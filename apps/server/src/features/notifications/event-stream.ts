@@ -57,6 +57,8 @@ export function eventStreamRoute(app: Http, services: Services): void {
         return recheck(services, streams.of(announcement.userId));
       case 'notifications':
         return streams.send(streams.of(announcement.userId), lineOf({ type: 'notifications' }));
+      case 'language':
+        return streams.send(streams.of(announcement.userId), lineOf({ type: 'everything' }));
       case 'everything':
         await recheck(services, listeners);
         return streams.send(listeners, lineOf(announcement));

@@ -1,4 +1,5 @@
 import type { LanguageChoice, Me } from '@countersign/core';
+import { announce } from '../../company/announcements';
 import { toMe } from '../../company/me';
 import { findUser } from '../../company/people';
 import { COMPANY_LOCK, currentSnapshot } from '../../company/snapshot';
@@ -17,6 +18,7 @@ export function chooseLanguage(services: Services, userId: string, { language, i
     await db.query.updateTable('users').set({ language }).where('id', '=', userId).execute();
     // Role holders, reviewers and deputies are mailed from the company's snapshot.
     await db.query.updateTable('company').set({ revision: newId() }).execute();
+    if (!ifUnset) announce(db, { type: 'language', userId });
     return toMe({ ...user, language }, await currentSnapshot(services));
   });
 }

@@ -20,7 +20,7 @@ export const away = {
   lentMine: 'with your limit',
   noRoles: 'Covers nothing, since you no longer share a role.',
   end: 'End',
-  endNamed: 'End {{name}}’s cover, {{period}}',
+  endNamed: 'End {{name}}’s cover that starts on {{day}}',
   endTitle: 'End this cover?',
   endText: '{{name}} will be told, and will not stand in for you.',
   endConfirm: 'End cover',

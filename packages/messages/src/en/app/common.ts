@@ -36,6 +36,10 @@ export const common = {
   crashed: 'Your requests and drafts are safe.',
   labelled: '{{label}}: {{value}}',
   sentence: '{{text}}.',
+  anyOfMany_one: '{{first, list}} or {{count, number}} other',
+  anyOfMany_other: '{{first, list}} or {{count, number}} others',
+  allOfMany_one: '{{first, list}} and {{count, number}} other',
+  allOfMany_other: '{{first, list}} and {{count, number}} others',
   quoted: '“{{text}}”',
   percent: '{{percent}}%',
 } as const;

@@ -4,7 +4,7 @@ export const connection = {
   conflict: 'Changed by someone else.',
   reloaded: 'The request has been reloaded. Check it before you go on.',
   offline: 'Offline.',
-  lastUpdated: 'Last updated {{when}}',
+  lastUpdated: { today: 'Last updated today at {{time}}', earlier: 'Last updated {{day}} at {{time}}' },
   notFound: 'Not found',
   notFoundText: 'This does not exist, or is not yours to see.',
   loadFailed: 'This did not load',

@@ -36,6 +36,7 @@ export * from './order';
 export * from './order-change';
 export * from './order-end';
 export * from './payment';
+export * from './permissions';
 export * from './prices';
 export * from './profile';
 export * from './quotes';

@@ -27,7 +27,8 @@ export const order = {
   discount: 'Discount',
   lineRemoved: 'Taken off the order',
   showAllLines: 'Show all {{count}} lines',
-  moreLines: 'and {{count}} more lines',
+  moreLines_one: 'and {{count}} more line',
+  moreLines_other: 'and {{count}} more lines',
   reason: 'Reason',
 
   revision: 'Revision {{revision}}',

@@ -2,7 +2,10 @@ export const profile = {
   signOut: 'Sign out',
   department: 'Department',
   limit: 'Approval limit',
-  activeSessions: '{{count}} active',
+  activeSessions_one: '{{count}} active',
+  activeSessions_other: '{{count}} active',
+  language: 'Language',
+  languageText: 'For all your devices, and for your mail.',
   viewOnly: 'View only',
   unlimited: 'Unlimited',
 } as const;

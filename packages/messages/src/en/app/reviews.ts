@@ -1,6 +1,7 @@
 export const reviews = {
   title: 'Reviews',
-  given: '{{given, number}} of {{total, number}} approved',
+  given_one: '{{count, number}} of {{total, number}} approved',
+  given_other: '{{count, number}} of {{total, number}} approved',
   ofOwner: 'Owner of {{name}}',
   reviewersFor: '{{names}} ({{name}})',
   waitsFor: 'Waits for {{names}}',

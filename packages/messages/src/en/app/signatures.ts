@@ -1,7 +1,7 @@
 export const signatures = {
   title: 'Two signatures needed',
   given: '{{count}} of 2',
-  signedAt: 'Signed {{when}}',
+  signed: { today: 'Signed today at {{time}}', earlier: 'Signed {{day}} at {{time}}' },
   canSign: 'Can sign',
   canSignSecond: 'Can give the second',
   nobody: 'Nobody at present',

@@ -3,5 +3,6 @@ export const tabs = {
   Requests: 'Requests',
   Notifications: 'Notifications',
   Profile: 'Profile',
-  withUnread: '{{name}}, {{count}} unread',
+  withUnread_one: '{{name}}, {{count}} unread',
+  withUnread_other: '{{name}}, {{count}} unread',
 } as const;

@@ -1,6 +1,4 @@
 export const time = {
-  todayAt: 'today at {{time}}',
-  dayAt: '{{day}} at {{time}}',
   underMinute: 'under a minute',
   justNow: 'just now',
   duration: {
@@ -27,21 +25,5 @@ export const time = {
     years_one: '{{count}} year ago',
     years_other: '{{count}} years ago',
   },
-  date: '{{day}} {{month}}',
-  dateWithYear: '{{day}} {{month}} {{year}}',
   dateAndTime: '{{day}}, {{time}}',
-  months: {
-    jan: 'Jan',
-    feb: 'Feb',
-    mar: 'Mar',
-    apr: 'Apr',
-    may: 'May',
-    jun: 'Jun',
-    jul: 'Jul',
-    aug: 'Aug',
-    sep: 'Sep',
-    oct: 'Oct',
-    nov: 'Nov',
-    dec: 'Dec',
-  },
 } as const;

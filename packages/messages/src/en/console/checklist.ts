@@ -25,7 +25,8 @@ export const checklist = {
   firstRequest: 'The first request',
   firstRequestDone: 'Purchasing has begun.',
   firstRequestToDo: 'Pass on the app’s address, or send the welcome mail.',
-  progress: '{{done}} of {{total}} done',
+  progress_one: '{{count}} of {{total}} done',
+  progress_other: '{{count}} of {{total}} done',
   title: 'Get your company ready',
   listLabel: 'Set-up steps',
 } as const;

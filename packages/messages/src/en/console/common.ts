@@ -6,6 +6,8 @@ export const common = {
   currency: 'Currency',
   emailAddress: 'E-mail address',
   timeZone: 'Time zone',
+  language: 'Language',
+  justNow: 'just now',
   supplier: 'Supplier',
   costCentre: 'Cost centre',
   category: 'Category',

@@ -19,6 +19,7 @@ export const incomingPage = {
   leave: 'Stop and leave',
   stay: 'Stay',
   searchHint: 'Supplier, number or file',
+  closedColumn: { recorded: 'Recorded', dismissed: 'Dismissed' },
   status: { open: 'Open', recorded: 'Recorded', dismissed: 'Dismissed' },
   column: { invoice: 'Invoice', order: 'Order', total: 'Total', findings: 'Findings' },
   unknownSupplier: 'Unknown supplier',

@@ -60,7 +60,6 @@ export * from './status-badge';
 export * from './supplier-page';
 export * from './suppliers-page';
 export * from './table';
-export * from './time-ago';
 export * from './user-account';
 export * from './user-drawer';
 export * from './users-page';

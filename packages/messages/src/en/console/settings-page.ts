@@ -15,6 +15,8 @@ export const settingsPage = {
   taxNumber: 'Tax number',
   taxNumberHint: 'It is printed on purchase orders.',
   datesAndMoney: 'Dates and money',
+  language: 'Company language',
+  languageHint: 'For people and suppliers who have no language of their own.',
   timeZoneHint: 'Decides when a day begins and an offer expires.',
   yearStart: 'Financial year starts in',
   yearStartHint: 'Budgets run for one financial year.',

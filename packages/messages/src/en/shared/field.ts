@@ -6,6 +6,7 @@ export const field = {
   controlCharacters: 'Remove the invisible control characters',
   brokenCharacter: 'Remove the broken character',
   required: 'Fill this in',
+  invalid: 'Check this entry',
   notAnId: 'This is not a valid id',
   chooseDate: 'Choose a date',
   notALink: 'Enter a web address, such as https://shop.example/item',
