@@ -15,6 +15,22 @@
   }
 }
 
+/* On a phone a long label takes a second line, where Mantine would cut it off. */
+@media (width < 600px) {
+  .button {
+    height: auto;
+    min-height: var(--button-height, var(--button-height-sm));
+    max-width: 100%;
+  }
+
+  :not(td *).buttonLabel {
+    padding-block: 4px;
+    line-height: 1.2;
+    white-space: normal;
+    overflow-wrap: anywhere;
+  }
+}
+
 /* Mantine centres it by its transition, which is skipped when the person asks for less motion. */
 .buttonLoader {
   transform: translate(-50%, -50%);

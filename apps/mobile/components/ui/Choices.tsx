@@ -1,6 +1,7 @@
 // Built on Paper's ripple. Its own chip, check box and segments do not tell a browser whether they are checked.
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
+import { useLayout } from '@/context/layout';
 import { Icon } from './Icon';
 import { Note, Text } from './Text';
 import { Touchable } from './Touchable';
@@ -69,6 +70,8 @@ interface SegmentedProps<Value> {
 }
 
 export function Segmented<Value extends string>({ label, options, nameOf, value, onChange }: SegmentedProps<Value>) {
+  // Where room is short, a long word takes it from a shorter one.
+  const { stacked } = useLayout();
   return (
     <View role="radiogroup" aria-label={label} className="flex-row rounded-full bg-field p-0.5">
       {options.map((option) => {
@@ -79,7 +82,7 @@ export function Segmented<Value extends string>({ label, options, nameOf, value,
             role="radio"
             aria-checked={on}
             onPress={() => onChange(option)}
-            className="flex-1 rounded-full p-0.5"
+            className={`rounded-full p-0.5 ${stacked ? 'shrink grow' : 'flex-1'}`}
           >
             <View
               className={`min-h-10 grow flex-row items-center justify-center gap-1.5 rounded-full px-2 ${on ? 'bg-end' : ''}`}

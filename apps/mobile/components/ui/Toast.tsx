@@ -1,9 +1,10 @@
 import { RADII } from '@countersign/design';
-import { createContext, useState, type PropsWithChildren } from 'react';
+import { createContext, useEffect, useState, type PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRequiredContext } from '@/context/required-context';
+import { languages } from '@/i18n';
 import { Text } from './Text';
 
 /** At the bottom it would cover the buttons of a bar, whose height varies. */
@@ -17,6 +18,7 @@ export const useToast = () => useRequiredContext(ToastContext);
 export function ToastProvider({ children }: PropsWithChildren) {
   const [message, setMessage] = useState<string>();
   const { top } = useSafeAreaInsets();
+  useEffect(() => languages.subscribe(() => setMessage(undefined)), []);
   return (
     <ToastContext value={setMessage}>
       {children}
