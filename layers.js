@@ -55,7 +55,7 @@ export const LAYERS = {
 
   'apps/mobile': [
     ['test', 'scripts', '*', 'plugins', 'modules', 'public'],
-    ['app', 'components', 'queries', 'context', 'environment', 'theme', 'device', 'i18n', 'assets'],
+    ['app', 'components', 'queries', 'context', 'environment', 'theme', 'i18n', 'device', 'assets'],
   ].flat(),
   'apps/mobile/components': [
     ['navigation', 'home', 'profile', 'notifications', 'sign-in', 'goods-in', 'bank-accounts', 'detail', 'editor'],

@@ -3,11 +3,16 @@ import { test } from '../support/app';
 import { openConsole, press } from '../support/console';
 import { storedText } from './steps';
 
-test('a language starts as the device’s, changes on all devices at once, and is there offline', async ({ company, openApp, page }) => {
+test('a language starts as the device’s, changes on all devices at once, and is there offline', async ({
+  company,
+  openApp,
+  page,
+}) => {
   const { admin } = company;
   const app = await openApp(null, '/', { locale: 'de-AT', serviceWorkers: 'allow' });
   await expect(app.button('Anmelden')).toBeVisible();
-  const kept = () => app.page.evaluate(async () => (await (await caches.open('languages')).keys()).map(({ url }) => url));
+  const kept = () =>
+    app.page.evaluate(async () => (await (await caches.open('languages')).keys()).map(({ url }) => url));
   await expect.poll(kept).toEqual([`${company.url}/app/languages/de.json`]);
 
   await app.page.context().addCookies([{ name: 'countersign', value: admin.token, url: company.url, httpOnly: true }]);

@@ -17,7 +17,9 @@ const inspect = (page, company, name) =>
   });
 
 const linksIn = (scope) =>
-  scope.evaluateAll((links) => links.map(({ pathname, search }) => pathname + search).filter((to) => to.startsWith('/console')));
+  scope.evaluateAll((links) =>
+    links.map(({ pathname, search }) => pathname + search).filter((to) => to.startsWith('/console')),
+  );
 
 /** As a link would, which spares a page load. */
 async function goTo(page, address) {

@@ -102,7 +102,9 @@ test('ticks outlast a look at the request, and paying the last page leads to the
   await press(page, 'Cancel');
   await press(page, 'Record payments');
   await press(page, 'Record as paid');
-  await expect(page.getByRole('alert')).toHaveText(/^Already recorded: N-1\. A payment was made on .* with no reference/);
+  await expect(page.getByRole('alert')).toHaveText(
+    /^Already recorded: N-1\. A payment was made on .* with no reference/,
+  );
 
   await press(page, 'Next page');
   await expect(page.getByText('26–32 of 32')).toBeVisible();

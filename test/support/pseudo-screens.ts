@@ -11,7 +11,8 @@ export async function servePseudoLanguage(context) {
   if (speakers.has(context)) return;
   speakers.add(context);
   teachServerPseudoLanguage();
-  const answer = (part) => (route) => route.fulfill({ json: { ...pseudoCatalogue('shared'), ...pseudoCatalogue(part) } });
+  const answer = (part) => (route) =>
+    route.fulfill({ json: { ...pseudoCatalogue('shared'), ...pseudoCatalogue(part) } });
   await context.route('**/console/assets/*.json', answer('console'));
   await context.route(`**/app/languages/${PSEUDO_LANGUAGE}.json`, answer('app'));
 }
@@ -33,7 +34,10 @@ export function findCutOff() {
   const front = document.querySelector('[role=dialog]') ?? document.body;
   const pageScrolls = front === document.body && getComputedStyle(front).overflowY !== 'hidden';
   const isOnlySpoken = (element) =>
-    element !== null && (element.offsetWidth === 1 || getComputedStyle(element).clipPath === 'inset(50%)' || isOnlySpoken(element.parentElement));
+    element !== null &&
+    (element.offsetWidth === 1 ||
+      getComputedStyle(element).clipPath === 'inset(50%)' ||
+      isOnlySpoken(element.parentElement));
 
   function isCut(box, element, axis) {
     const atTop = !front.contains(element);
@@ -108,7 +112,9 @@ async function storedWords({ services: { db } }) {
 /** Every word of the pseudo-language ends in ñ. Initials, numbers and currencies are in capitals. */
 async function findUntranslated(page, company, alsoTyped) {
   const { texts, typed } = await page.evaluate(readTexts);
-  const known = new Set(wordsOf([...FROM_LIBRARIES, ...(await storedWords(company)), ...typed, ...alsoTyped].join(' ')));
+  const known = new Set(
+    wordsOf([...FROM_LIBRARIES, ...(await storedWords(company)), ...typed, ...alsoTyped].join(' ')),
+  );
   const isForeign = (word) => !word.endsWith('ñ') && word !== word.toUpperCase() && !known.has(word);
   return [...new Set(texts.filter((text) => wordsOf(text).some(isForeign)))].map((text) => `Untranslated: ${text}`);
 }
@@ -117,8 +123,14 @@ async function findUntranslated(page, company, alsoTyped) {
 export async function expectTranslatedAndWhole(page, company, name, alsoTyped = []) {
   await expect(page.locator('html')).toHaveAttribute('lang', 'es-ES');
   await expect(page.getByLabel(/^⟦Loadingñ+⟧$/).filter({ visible: true })).toHaveCount(0);
-  const faults = async () => [...(await findUntranslated(page, company, alsoTyped)), ...(await page.evaluate(findCutOff))];
-  await expect.configure({ soft: true }).poll(faults, { message: `${name}, in the pseudo-language` }).toEqual([]);
+  const faults = async () => [
+    ...(await findUntranslated(page, company, alsoTyped)),
+    ...(await page.evaluate(findCutOff)),
+  ];
+  await expect
+    .configure({ soft: true })
+    .poll(faults, { message: `${name}, in the pseudo-language` })
+    .toEqual([]);
 }
 
 /**

@@ -105,9 +105,21 @@ export function Screens({ firstLink }: { firstLink: string | null }) {
       >
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="NewRequest" component={translated(NewRequestScreen)} options={{ title: t('editor.new') }} />
-        <Stack.Screen name="RequestDetail" component={translated(RequestDetailScreen)} options={{ title: t('detail.title') }} />
-        <Stack.Screen name="EditRequest" component={translated(EditRequestScreen)} options={{ title: t('action.edit.label') }} />
-        <Stack.Screen name="OfferEditor" component={translated(OfferEditorScreen)} options={{ title: t('stage.offer') }} />
+        <Stack.Screen
+          name="RequestDetail"
+          component={translated(RequestDetailScreen)}
+          options={{ title: t('detail.title') }}
+        />
+        <Stack.Screen
+          name="EditRequest"
+          component={translated(EditRequestScreen)}
+          options={{ title: t('action.edit.label') }}
+        />
+        <Stack.Screen
+          name="OfferEditor"
+          component={translated(OfferEditorScreen)}
+          options={{ title: t('stage.offer') }}
+        />
         <Stack.Screen
           name="OfferComparison"
           component={translated(OfferComparisonScreen)}
@@ -136,8 +148,16 @@ export function Screens({ firstLink }: { firstLink: string | null }) {
           component={translated(EvaluationFormScreen)}
           options={{ title: t('evaluation.title') }}
         />
-        <Stack.Screen name="GoodsIn" component={translated(GoodsInListScreen)} options={{ title: t('goodsIn.title') }} />
-        <Stack.Screen name="GoodsInOrder" component={translated(GoodsInOrderScreen)} options={{ title: t('goodsIn.order') }} />
+        <Stack.Screen
+          name="GoodsIn"
+          component={translated(GoodsInListScreen)}
+          options={{ title: t('goodsIn.title') }}
+        />
+        <Stack.Screen
+          name="GoodsInOrder"
+          component={translated(GoodsInOrderScreen)}
+          options={{ title: t('goodsIn.order') }}
+        />
         <Stack.Screen
           name="GoodsInDelivery"
           component={translated(GoodsInDeliveryScreen)}
@@ -149,7 +169,11 @@ export function Screens({ firstLink }: { firstLink: string | null }) {
           options={{ title: t('action.return_goods.label') }}
         />
         <Stack.Screen name="Files" component={translated(FilesScreen)} options={{ title: t('files.title') }} />
-        <Stack.Screen name="BankAccounts" component={translated(BankAccountsScreen)} options={{ title: t('bankAccounts.title') }} />
+        <Stack.Screen
+          name="BankAccounts"
+          component={translated(BankAccountsScreen)}
+          options={{ title: t('bankAccounts.title') }}
+        />
         <Stack.Screen name="Sessions" component={translated(SessionsScreen)} options={{ title: t('sessions.title') }} />
         <Stack.Screen name="Theme" component={translated(ThemeScreen)} options={{ title: t('theme.title') }} />
         <Stack.Screen name="Company" component={translated(CompanyScreen)} options={{ title: t('company.title') }} />

@@ -111,11 +111,7 @@ export function createAccountStore(services: Services) {
   }
 
   async function restore() {
-    const [address, token, lastUser] = await Promise.all([
-      loadServerAddress(),
-      tokenVault.load(),
-      loadLastUser(),
-    ]);
+    const [address, token, lastUser] = await Promise.all([loadServerAddress(), tokenVault.load(), loadLastUser()]);
     if (!address) return;
     connection.setServerUrl(address);
     update({ serverUrl: address });

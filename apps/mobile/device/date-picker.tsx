@@ -13,7 +13,15 @@ const toNativeProps = ({ value, earliest, latest, onChange }: DatePickerProps) =
 });
 
 function Calendar({ mode, accentColour, locale, ...props }: CalendarProps) {
-  return <DateTimePicker {...toNativeProps(props)} display="inline" locale={locale} themeVariant={mode} accentColor={accentColour} />;
+  return (
+    <DateTimePicker
+      {...toNativeProps(props)}
+      display="inline"
+      locale={locale}
+      themeVariant={mode}
+      accentColor={accentColour}
+    />
+  );
 }
 
 /** Android draws the calendar in the phone's language, and lets an app word only the buttons. */
@@ -26,6 +34,4 @@ function openDialog(props: DatePickerProps) {
 }
 
 export const datePicker: DatePicker =
-  Platform.OS === 'ios'
-    ? { kind: 'calendar', Calendar }
-    : { kind: 'dialog', open: openDialog };
+  Platform.OS === 'ios' ? { kind: 'calendar', Calendar } : { kind: 'dialog', open: openDialog };

@@ -59,7 +59,8 @@ const dateFormats = new Map<string, Intl.DateTimeFormat>();
 /** By the device's clock. A kept format would stay in the zone that it was made in, so it is handed that time as UTC. */
 function inStyle(style: keyof typeof DATE_STYLES, date: Date): string {
   const key = `${currentLocale()} ${style}`;
-  const made = dateFormats.get(key) ?? new Intl.DateTimeFormat(currentLocale(), { ...DATE_STYLES[style], timeZone: 'UTC' });
+  const made =
+    dateFormats.get(key) ?? new Intl.DateTimeFormat(currentLocale(), { ...DATE_STYLES[style], timeZone: 'UTC' });
   dateFormats.set(key, made);
   return made.format(date.getTime() - date.getTimezoneOffset() * MINUTE);
 }

@@ -12,7 +12,13 @@ const { count, size, warnings } = await generateSW({
   maximumFileSizeToCacheInBytes: 10_000_000,
   navigateFallback: 'index.html',
   importScripts: ['alert-taps.js', 'renew-languages.js'],
-  runtimeCaching: [{ urlPattern: /\/languages\/\w+\.json$/, handler: 'CacheFirst', options: { cacheName: 'languages', matchOptions: { ignoreVary: true } } }],
+  runtimeCaching: [
+    {
+      urlPattern: /\/languages\/\w+\.json$/,
+      handler: 'CacheFirst',
+      options: { cacheName: 'languages', matchOptions: { ignoreVary: true } },
+    },
+  ],
   swDest: join(folder, 'service-worker.js'),
   inlineWorkboxRuntime: true,
   sourcemap: false,

@@ -7,9 +7,11 @@ export const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUA
 const currencies: Record<string, ReturnType<typeof currenciesIn>> = {};
 const namedCurrencies = () => (currencies[t.locale] ??= currenciesIn(t.locale));
 
-export const currencyName = (currency: string) => namedCurrencies().find(({ code }) => code === currency)?.name ?? currency;
+export const currencyName = (currency: string) =>
+  namedCurrencies().find(({ code }) => code === currency)?.name ?? currency;
 
-export const currencyOptions = () => namedCurrencies().map(({ code, name }) => ({ value: code, label: `${code} · ${name}` }));
+export const currencyOptions = () =>
+  namedCurrencies().map(({ code, name }) => ({ value: code, label: `${code} · ${name}` }));
 
 export const monthOptions = () =>
   Array.from({ length: 12 }, (_, index) => ({

@@ -61,4 +61,6 @@ export function refreshAll(): Promise<void> {
 }
 
 // The server words warnings, refusals and the audit log, so its answers are fetched again in a new language.
-languages.subscribe(() => void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== SESSION_KEY }));
+languages.subscribe(
+  () => void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== SESSION_KEY }),
+);

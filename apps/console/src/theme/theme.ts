@@ -104,7 +104,12 @@ export const theme = createTheme({
   components: {
     Button: {
       defaultProps: { radius: 'xl', size: 'sm', variant: 'filled' },
-      classNames: { root: classes.button, label: classes.buttonLabel, section: classes.buttonSection, loader: classes.buttonLoader },
+      classNames: {
+        root: classes.button,
+        label: classes.buttonLabel,
+        section: classes.buttonSection,
+        loader: classes.buttonLoader,
+      },
     },
     ActionIcon: { defaultProps: { radius: 'xl', size: 32, variant: 'default' } },
     Anchor: { defaultProps: { fw: 600 } },

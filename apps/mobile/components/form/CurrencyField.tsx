@@ -19,9 +19,9 @@ export function CurrencyField<Values extends FieldValues>(props: Pick<FieldProps
         <OptionList
           {...picking}
           searchHint={t('common.codeOrName')}
-          options={currenciesIn(currentLocale()).map(({ code, name }) => ({ id: code, title: code, note: name })).sort(
-            (a, b) => rank(b.id) - rank(a.id) || a.id.localeCompare(b.id),
-          )}
+          options={currenciesIn(currentLocale())
+            .map(({ code, name }) => ({ id: code, title: code, note: name }))
+            .sort((a, b) => rank(b.id) - rank(a.id) || a.id.localeCompare(b.id))}
         />
       )}
     </PickerField>

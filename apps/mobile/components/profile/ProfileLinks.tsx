@@ -48,7 +48,12 @@ export function ProfileLinks() {
           note={dotted(t(`theme.modes.${themeMode}`), t(`theme.accents.${accent}`))}
           onPress={() => navigation.navigate('Theme')}
         />
-        <Link icon="translate" label={t('profile.language')} note={LANGUAGE_NAMES[language]} onPress={() => setSheet('language')} />
+        <Link
+          icon="translate"
+          label={t('profile.language')}
+          note={LANGUAGE_NAMES[language]}
+          onPress={() => setSheet('language')}
+        />
         <Link
           icon="store-outline"
           label={t('company.title')}

@@ -48,9 +48,7 @@ export function Invitations({ request, readOnly }: { request: RequestDetail; rea
             <Text strong colour="ink">
               {t('quotes.invited')}
             </Text>
-            {asked.length > 0 && (
-              <Note>{t('quotes.answered', { count: answered.length, total: asked.length })}</Note>
-            )}
+            {asked.length > 0 && <Note>{t('quotes.answered', { count: answered.length, total: asked.length })}</Note>}
           </SpaceBetween>
           <Divided>
             {invitations.map((invitation) => (

@@ -13,4 +13,5 @@ export function awaitedSuppliers({ quotes }: RequestDetail): Named[] {
 }
 
 /** "Birch, Cedar and Dogwood". */
-export const showNames = (named: readonly Named[]) => showMessage(msg('general.allOf', { names: named.map(({ name }) => name) }));
+export const showNames = (named: readonly Named[]) =>
+  showMessage(msg('general.allOf', { names: named.map(({ name }) => name) }));

@@ -59,7 +59,7 @@ export function PaymentRunOutcome({ invoices, recorded, refused, paidOn, referen
       {paidEarlier.length > 0 && (
         <Banner tone="amber">
           <b>{t('paymentRun.alreadyRecorded', { numbers: numbersOf(paidEarlier), count: paidEarlier.length })}</b>{' '}
-{[...new Set(earlier.map(describeDetails))].slice(0, MOST_PAYMENTS).join(' ')} {t('paymentRun.unchanged')}
+          {[...new Set(earlier.map(describeDetails))].slice(0, MOST_PAYMENTS).join(' ')} {t('paymentRun.unchanged')}
         </Banner>
       )}
       {failures.length > 0 && (
@@ -79,7 +79,7 @@ export function PaymentRunOutcome({ invoices, recorded, refused, paidOn, referen
                   boldHeading(
                     t('paymentRun.refusedHeading', {
                       numbers: numbersOf(unpaid),
-count: unpaid.length,
+                      count: unpaid.length,
                       request: unpaid[0]?.request.number ?? '',
                     }),
                   ),

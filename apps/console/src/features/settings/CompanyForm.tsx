@@ -79,7 +79,13 @@ export function CompanyForm({ newest, onSaved }: { newest: Company; onSaved: (co
             label={t('settingsPage.taxNumber')}
             description={t('settingsPage.taxNumberHint')}
           />
-          <SelectField control={control} name="language" label={t('settingsPage.language')} description={t('settingsPage.languageHint')} options={LANGUAGE_OPTIONS} />
+          <SelectField
+            control={control}
+            name="language"
+            label={t('settingsPage.language')}
+            description={t('settingsPage.languageHint')}
+            options={LANGUAGE_OPTIONS}
+          />
           <LogoField control={control} storedId={company.logoId} />
         </Stack>
       </Card>

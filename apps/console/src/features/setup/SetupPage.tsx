@@ -62,7 +62,13 @@ export function SetupPage() {
               searchable
             />
           </SimpleGrid>
-          <SelectField control={control} name="language" label={t('settingsPage.language')} description={t('settingsPage.languageHint')} options={LANGUAGE_OPTIONS} />
+          <SelectField
+            control={control}
+            name="language"
+            label={t('settingsPage.language')}
+            description={t('settingsPage.languageHint')}
+            options={LANGUAGE_OPTIONS}
+          />
           <TextField control={control} name="adminName" label={t('setupPage.yourName')} />
           <TextField
             control={control}

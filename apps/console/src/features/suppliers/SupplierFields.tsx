@@ -48,7 +48,13 @@ export function SupplierFields({
         </Grid.Col>
       </Grid>
       <TextField control={control} name="country" label={t('suppliersPage.country')} />
-      <SelectField control={control} name="language" label={t('common.language')} description={t('suppliersPage.languageHint')} options={[{ value: null, label: t('suppliersPage.companyLanguage') }, ...LANGUAGE_OPTIONS]} />
+      <SelectField
+        control={control}
+        name="language"
+        label={t('common.language')}
+        description={t('suppliersPage.languageHint')}
+        options={[{ value: null, label: t('suppliersPage.companyLanguage') }, ...LANGUAGE_OPTIONS]}
+      />
       <NumberField
         control={control}
         name="paymentDays"

@@ -66,7 +66,15 @@ export function SuppliersPage() {
     <>
       <PageHeader
         title={t('suppliersPage.title')}
-        subtitle={counts && t('common.dottedList', { items: [t('suppliersPage.counts', { count: counts.total }), t('suppliersPage.active', { count: counts.active })] })}
+        subtitle={
+          counts &&
+          t('common.dottedList', {
+            items: [
+              t('suppliersPage.counts', { count: counts.total }),
+              t('suppliersPage.active', { count: counts.active }),
+            ],
+          })
+        }
       >
         <BankAccountsLink />
         {administers && (

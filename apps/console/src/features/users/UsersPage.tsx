@@ -50,7 +50,12 @@ export function UsersPage() {
     <>
       <PageHeader
         title={t('usersPage.title')}
-        subtitle={counts && t('common.dottedList', { items: [t('usersPage.counts', { count: counts.total }), t('usersPage.active', { count: counts.active })] })}
+        subtitle={
+          counts &&
+          t('common.dottedList', {
+            items: [t('usersPage.counts', { count: counts.total }), t('usersPage.active', { count: counts.active })],
+          })
+        }
       >
         <ListActions
           kind="users"
