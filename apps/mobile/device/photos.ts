@@ -1,7 +1,7 @@
 import { FILE_TYPES } from '@countersign/core';
+import { format } from 'date-fns/format';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { t } from 'i18next';
-import { showFileStamp } from '@/i18n/format';
 import { randomId } from './random';
 import { sizeOf } from './transfers';
 import type { LocalFile, Photo } from './types';
@@ -26,7 +26,8 @@ export async function shrinkPhoto({ uri, width, height, fileName, mimeType }: Ph
   editing.release();
   image.release();
 
-  const name = fileName?.replace(/\.\w+$/, '') ?? t('files.photoName', { time: showFileStamp(Date.now()) });
+  const name =
+    fileName?.replace(/\.\w+$/, '') ?? t('files.photoName', { time: format(Date.now(), 'yyyy-MM-dd HH.mm.ss') });
   return {
     id: randomId(),
     uri: saved.uri,

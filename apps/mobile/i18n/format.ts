@@ -69,7 +69,6 @@ export const showDay = (day: Day) => inStyle('dayWithYear', parseISO(day));
 export const showShortDay = (day: Day) => showDate(parseISO(day).getTime());
 export const showDate = (at: Moment) => inStyle(isThisYear(at) ? 'day' : 'dayWithYear', new Date(at));
 export const showMoment = (at: Moment) => t('time.dateAndTime', { day: showDate(at), time: showTime(at) });
-export const showFileStamp = (at: Moment) => format(at, 'yyyy-MM-dd HH.mm.ss');
 
 let companyTimeZone: string | undefined;
 

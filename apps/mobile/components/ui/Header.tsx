@@ -8,7 +8,8 @@ import { useRefresh } from '@/queries/offline-cache';
 import { Gradient } from './Gradient';
 import { IconButton } from './IconButton';
 import { Column } from './Screen';
-import { Heading, Note } from './Text';
+import { ShrinkToFitText } from './ShrinkToFitText';
+import { Heading, Note, type TextProps } from './Text';
 
 type Look = 'grey' | 'onAccent';
 
@@ -36,13 +37,15 @@ interface TitleProps {
   subtitle?: string;
 }
 
+const ScreenHeading = (props: TextProps) => <Heading level={1} {...props} />;
+
 function Title({ title, subtitle, look }: TitleProps & { look: Look }) {
   const white = look === 'onAccent';
   return (
     <View className="flex-1">
-      <Heading level={1} colour={white ? 'white' : 'ink'} className="text-center">
+      <ShrinkToFitText as={ScreenHeading} variant="title" colour={white ? 'white' : 'ink'} className="text-center">
         {title}
-      </Heading>
+      </ShrinkToFitText>
       {subtitle && (
         <Note variant="caption" colour={white ? 'white' : 'muted'} className="text-center">
           {subtitle}
