@@ -62,3 +62,7 @@ test.each([
 ])('%s %s is shown in %s as %s', (amount, currency, locale, shown) => {
   expect(formatAmount({ amount, currency }, locale).replace(/\s/g, ' ')).toBe(shown);
 });
+
+test('an exact half is rounded up, also where the share has no end', () => {
+  expect(toDecimal(scale(money('1000.01', 'EUR'), new Big(13).div(22)))).toBe('590.92');
+});

@@ -69,6 +69,7 @@ export function subtract(from: Money, amount: Money): Money {
   return sum([from, negate(amount)], from.currency);
 }
 
+/** A share such as 13/22 is cut off after 20 places. Rounding twice keeps that from turning an exact half into less. */
 export function scale(amount: Money, factor: Big): Money {
-  return money(toBig(amount).times(factor), amount.currency);
+  return money(toBig(amount).times(factor).round(9), amount.currency);
 }
