@@ -12,6 +12,7 @@ import { buildApp } from '../../apps/server/src/wiring/app';
 import { actAs } from '../act-as';
 import { resetUnreadCounts } from '../reset-unread-counts';
 import { changeOneAccount, enterBankAccounts } from './bank-accounts';
+import { sendToBank } from './bank-files';
 import { seededChance } from './chance';
 import { enterCodingLists } from './coding';
 import { CATEGORIES, COMPANY, COST_CENTRES, NEARLY_SPENT, PLANNED_AHEAD, POLICY, SUPPLIERS } from './company';
@@ -106,6 +107,7 @@ export async function createSampleCompany(installation: Services): Promise<void>
   await setBudgets(await as(founder.id), end);
   await addIncomingInvoices(world);
   await exportEarlierMonths(world);
+  await sendToBank(world);
   await letOneEnd(world);
   await remindOfRenewals(services);
   await proposeSupplier(world);

@@ -2,7 +2,7 @@
 import { expect } from 'vitest';
 import { banking, ibanOf, OWN_ACCOUNT, textsOf } from '../../support/bank-files';
 import { BECAUSE, outcome } from '../../support/stories';
-import { written } from './amounts';
+import { RATES, written } from './amounts';
 import { checkOpening } from './checks';
 import { discountOf, invoicesShown, leaveFinanceIfSettled, undoPayment } from './finance-moves';
 import { notVoided, selection, total } from './goods';
@@ -16,10 +16,27 @@ export const BANK_CASES = [
   'a transfer is to be entered by hand',
 ];
 
-export async function openBankAccounts(company) {
-  const { installation, suppliers } = company;
-  await company.admin.company.update({ bankAccount: OWN_ACCOUNT });
-  Object.assign(company, { files: [], accounts: suppliers.length });
+const ROLES = ['requester', 'pre_approver', 'buyer', 'final_approver', 'finance'];
+
+const PLANS = [
+  ['record_delivery', 'record_invoice', 'record_invoice', 'hold_invoice'],
+  ['record_delivery', 'record_invoice', 'return_goods', 'record_invoice'],
+  ['record_invoice', 'release_early', 'change_order', 'record_delivery'],
+];
+
+/** Opens the accounts, and clears the way to invoices, which most companies reach too seldom. */
+export async function startBanking(company) {
+  const { admin, installation, suppliers, people, rates } = company;
+  await admin.company.update({ bankAccount: OWN_ACCOUNT, secondApprovalAbove: null });
+  Object.assign(company, { files: [], accounts: suppliers.length, secondAbove: null, plans: PLANS });
+  for (const person of people) {
+    await admin.users.update(person.id, { roles: ROLES, approvalLimit: null });
+    Object.assign(person, { roles: ROLES, limit: null });
+  }
+  for (const [currency, [rate]] of Object.entries(RATES)) {
+    await admin.exchangeRates.set(currency, { rate: rate / 10_000 });
+    rates[currency] = rate;
+  }
   for (const [index, supplier] of suppliers.entries()) {
     supplier.account = { iban: ibanOf(index + 1), confirmed: true };
     await banking(installation).giveAccount(supplier, { iban: supplier.account.iban });
@@ -153,7 +170,7 @@ function recordPaid(part, { finance }) {
 
 async function closeFile(company, person, file, dice) {
   const cancels = dice.chance(30);
-  for (const transfer of file.transfers) transfer.status = cancels ? 'cancelled' : dice.chance(25) ? 'failed' : 'paid';
+  for (const transfer of file.transfers) transfer.status = cancels ? 'cancelled' : dice.chance(35) ? 'failed' : 'paid';
   const failed = file.transfers.filter(({ status }) => status === 'failed').map(({ endToEndId }) => endToEndId);
   const { bankFiles, requests } = person.api;
   await (cancels
@@ -165,7 +182,7 @@ async function closeFile(company, person, file, dice) {
     company.history.push(`The transfer for ${part.request.number} is ${status}`);
     for (const { invoice } of part.items) invoice.sent = undefined;
     if (status === 'paid') recordPaid(part, await requests.get(part.request.id));
-    if (status === 'paid' && dice.chance(40)) part.request.plan.unshift('void_payment');
+    if (status === 'paid' && dice.chance(60)) part.request.plan.unshift('void_payment');
     part.request.version++;
   }
   for (const [{ request }] of parts) await checkRequest(company, person, request);
@@ -194,8 +211,8 @@ export function visitBank(company, dice) {
   const [open, paid] = [withStatus('sent'), withStatus('paid')];
   const waiting = company.suppliers.find(({ account }) => !account.confirmed);
 
-  if (open.length > 0 && dice.chance(12)) return closeFile(company, person, dice.pick(open)[0], dice);
+  if (open.length > 0 && dice.chance(20)) return closeFile(company, person, dice.pick(open)[0], dice);
   if (paid.length > 0 && dice.chance(2)) return returnMoney(company, person, ...dice.pick(paid));
   if (dice.chance(waiting ? 10 : 5)) return changeAccount(company, person, waiting ?? dice.pick(company.suppliers));
-  return dice.chance(20) ? makeFile(company, person, dice) : [];
+  return dice.chance(50) ? makeFile(company, person, dice) : [];
 }

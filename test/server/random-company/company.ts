@@ -2,7 +2,6 @@ import { expect } from 'vitest';
 import { signIn } from '../../support/signing-in';
 import { outcome, startStory } from '../../support/stories';
 import { randomAmount, RATES, written } from './amounts';
-import { openBankAccounts } from './bank';
 import { selection } from './goods';
 import { isOnHold } from './money';
 import { REVIEW_EVENTS, setUpReviews } from './review-events';
@@ -169,7 +168,6 @@ export async function startRandomCompany(dice, reached) {
     history: [],
     reached,
   };
-  await openBankAccounts(company);
   for (const person of company.people) company.history.push(await changePerson(company, dice, person));
   // So that some offers raise no warning, and can be approved together.
   await admin.company.update({ warnAbove: '100000' });

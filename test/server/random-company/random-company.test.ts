@@ -1,7 +1,7 @@
 import { ITEM_ACTIONS, ORDER_ACTIONS, REQUEST_ACTIONS, STAGES, STATUSES } from '@countersign/core';
 import { expect, test } from 'vitest';
 import { findingsIn, rebuild, rowsThatCount } from '../../support/rebuilding';
-import { BANK_CASES, visitBank } from './bank';
+import { BANK_CASES, startBanking, visitBank } from './bank';
 import { CASES } from './cases';
 import { startRandomCompany } from './company';
 import { diceFrom } from './dice';
@@ -60,7 +60,6 @@ const EVERYTHING = [
   ],
   ...['pre_approve', 'approve_review', 'final_approve', 'review_open'].map((name) => `${name} in a batch`),
   ...Object.keys(CASES),
-  ...BANK_CASES,
   ...REFUSALS,
 ];
 
@@ -71,13 +70,14 @@ async function checkDerivedTables(services) {
   expect(await rowsThatCount(services.db)).toEqual(before);
 }
 
-async function runCompany(seed, reached, isEnough) {
+async function runCompany(seed, reached, isEnough, { start, steps = [takeTurn] } = {}) {
   const dice = diceFrom(seed);
   const company = await startRandomCompany(dice, reached);
   const keepLedger = ledgerKeeper(company);
   try {
+    await start?.(company);
     for (let turn = 1; turn <= TURNS && !isEnough(); turn++) {
-      for (const step of [takeTurn, visitBank]) for (const name of await step(company, dice)) reached.add(name);
+      for (const step of steps) for (const name of await step(company, dice)) reached.add(name);
       if (turn % TURNS_BETWEEN_LEDGER_CHECKS === 0) await keepLedger();
     }
     await checkViews(company, dice);
@@ -96,6 +96,17 @@ test('whatever people try in a changing company, the server agrees with the rule
 
   for (let count = 0; count < (unreached().length > 0 ? COMPANIES.most : COMPANIES.fewest); count++) {
     await runCompany(SEED + count, reached, () => count >= COMPANIES.fewest && unreached().length === 0);
+  }
+  expect(unreached(), 'what was never reached').toEqual([]);
+});
+
+test('with bank files under way, no invoice is paid twice, and none to an unconfirmed account', async () => {
+  const reached = new Set();
+  const unreached = () => BANK_CASES.filter((name) => !reached.has(name));
+
+  for (let count = 0; count < COMPANIES.most && unreached().length > 0; count++) {
+    const isEnough = () => count > 0 && unreached().length === 0;
+    await runCompany(SEED + count, reached, isEnough, { start: startBanking, steps: [takeTurn, visitBank] });
   }
   expect(unreached(), 'what was never reached').toEqual([]);
 });

@@ -29,7 +29,7 @@ async function submit(company, dice) {
   if (ending !== 'ok') return [];
 
   const detail = await reply;
-  const habits = dice.chance(75) && { urgent: true, plan: [...dice.pick(PLANS)] };
+  const habits = dice.chance(75) && { urgent: true, plan: [...dice.pick(company.plans ?? PLANS)] };
   const request = newRequest(company, { id: detail.id, owner: person, ...fields(detail), ...habits });
   checkDetail({ company, person, request }, detail);
   return [];

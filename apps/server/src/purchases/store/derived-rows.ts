@@ -1,8 +1,20 @@
 import type { Database } from '../../platform/database/database';
+import { insertInto, prepared, type Given } from '../../platform/database/prepared';
 import type { Row } from '../../platform/database/tables';
 
 /** These hold nothing that cannot be worked out again from a request's records, and no other table refers to them. */
-export type DerivedTable = 'figures' | 'stageStays' | 'balanceSpells' | 'openInvoices' | 'tasks';
+const DERIVED_TABLES = ['figures', 'stageStays', 'balanceSpells', 'openInvoices', 'tasks'] as const;
+export type DerivedTable = (typeof DERIVED_TABLES)[number];
+
+const queriesFor = (table: DerivedTable) => ({
+  remove: prepared((query, seq: Given<number>) => query.deleteFrom(table).where('requestSeq', '=', seq)),
+  insert: insertInto(table),
+});
+
+const QUERIES = Object.fromEntries(DERIVED_TABLES.map((table) => [table, queriesFor(table)])) as Record<
+  DerivedTable,
+  ReturnType<typeof queriesFor>
+>;
 
 export async function replaceDerivedRows<Table extends DerivedTable>(
   db: Database,
@@ -10,10 +22,6 @@ export async function replaceDerivedRows<Table extends DerivedTable>(
   seq: number,
   rows: readonly Row<Table>[],
 ): Promise<void> {
-  await db.query.deleteFrom<DerivedTable>(table).where('requestSeq', '=', seq).execute();
-  if (rows.length === 0) return;
-  await db.query
-    .insertInto(table)
-    .values(rows as never)
-    .execute();
+  await QUERIES[table].remove(db, seq);
+  await QUERIES[table].insert(db, ...(rows as never[]));
 }
