@@ -52,7 +52,7 @@ test('imported accounts are confirmed together, and a forged one is refused on t
   const aron = await openApp(approver, '/', SMALL);
   await aron.press(/^1 bank account to confirm/);
   await aron.sees('BE68 5390 0754 7034', 'The new account is in another country.');
-  await inspect(aron);
+  await inspect(aron, 'Bank accounts');
   await aron.press('Refuse the account of Birch Supplies');
   await aron.sheet.fill({ Reason: 'Birch knows nothing of it' });
   await aron.finish('Refuse');

@@ -25,9 +25,10 @@ export async function inspectInEnglish({ page }, name) {
   await page.setViewportSize(size);
 }
 
-export async function inspect(app, name) {
+/** `answered` is what the server said to an earlier write, which stays in the language that it came in. */
+export async function inspect(app, name, { answered = [] } = {}) {
   await inspectInEnglish(app, name);
-  await tryPseudoLanguage(app.page, app.company, name, { typed: typedInto(app.page) });
+  await tryPseudoLanguage(app.page, app.company, name, { typed: [...typedInto(app.page), ...answered] });
 }
 
 /**

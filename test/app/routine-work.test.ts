@@ -53,7 +53,7 @@ test('a batch leaves out what has a warning, is over the budget or has changed, 
   await buyer.requests.changeOffer(changed, changed.offers[0].id, { amount: '999' });
   await aron.sheet.press('Approve 2');
   await aron.sheet.sees('1 request approved', '1 was not approved');
-  await inspect(aron, 'The result');
+  await inspect(aron, 'The result', { answered: ['Changed by someone else'] });
   await aron.finish(/^Saws.*Changed by someone else/);
   await expect(aron.heading(changed.number)).toBeVisible();
 });

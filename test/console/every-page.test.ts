@@ -51,7 +51,7 @@ test('every page follows a change of language, and fits', SWEEP, async ({ page, 
     await goTo(page, address);
     await inspect(page, company, address);
     // A page's tabs join the walk.
-    for (const tab of await linksIn(page.locator('main nav a:not([aria-current])'))) addresses.add(tab);
+    for (const tab of await linksIn(page.locator('main nav a'))) addresses.add(tab);
   }
 });
 

@@ -102,7 +102,8 @@ async function storedWords({ services: { db } }) {
     if (OURS.test(name) || value === null) return [];
     if (typeof value === 'object') return Object.entries(value).flatMap(([key, each]) => textsIn(each, key));
     if (/^(\{"|\[["{])/.test(value)) return textsIn(JSON.parse(value), name);
-    return typeof value === 'string' && (/^(unit|ending)$/.test(name) || !/^[a-z_][\w.]*$/.test(value)) ? [value] : [];
+    const isCode = /^[a-z_][\w.]*$/.test(value) && !/^(unit|ending)$/.test(name) && !/\.(pdf|png|jpg|xml)$/.test(value);
+    return typeof value === 'string' && !isCode ? [value] : [];
   }
   const tables = (await db.query.introspection.getTables()).filter(({ name }) => !/search/i.test(name));
   const rows = await Promise.all(tables.map(({ name }) => db.query.selectFrom(name).selectAll().execute()));
@@ -137,7 +138,7 @@ export async function expectTranslatedAndWhole(page, company, name, alsoTyped = 
  * Changes the language under what is open, and back. This shows that it follows at once, fits a longer language, and
  * keeps what was typed. `notice` is what it takes for the page to hear of a change.
  */
-export async function tryPseudoLanguage(page, company, name, { typed, notice } = {}) {
+export async function tryPseudoLanguage(page, company, name, { typed, notice }) {
   await chooseElsewhere(page, PSEUDO_LANGUAGE);
   await notice?.();
   await expectTranslatedAndWhole(page, company, name, typed);

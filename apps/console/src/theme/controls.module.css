@@ -18,6 +18,7 @@
 /* On a phone a long label takes a second line, where Mantine would cut it off. */
 @media (width < 600px) {
   .button {
+    align-content: center;
     height: auto;
     min-height: var(--button-height, var(--button-height-sm));
     max-width: 100%;

@@ -26,7 +26,7 @@ export function PageHeader({ title, subtitle, back, children }: Props) {
           <Icon path={mdiChevronLeft} size={24} />
         </ActionIcon>
       )}
-      <Box flex="1 1 160px" style={{ overflowWrap: 'anywhere' }}>
+      <Box flex="1 1 240px" style={{ overflowWrap: 'anywhere' }}>
         <Title>{title}</Title>
         <Text c="dimmed" mih="1lh" component="div">
           {subtitle}

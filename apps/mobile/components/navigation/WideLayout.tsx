@@ -46,7 +46,7 @@ export function WideLayout({ state, children }: PropsWithChildren<{ state: Navig
           style={{ paddingTop: top + 20 }}
         >
           <Logo size={36} colour="ink" />
-          <View role="tablist" aria-orientation="vertical" className="gap-3">
+          <View role="tablist" aria-orientation="vertical" className="w-full gap-3 px-1">
             {TABS.map((tab) => (
               <TabButton
                 key={tab}

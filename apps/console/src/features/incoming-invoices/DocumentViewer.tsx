@@ -45,8 +45,8 @@ export function DocumentViewer({ invoice: { id, file } }: { invoice: IncomingInv
   const skeleton = <Skeleton className={classes.placeholder} role="status" aria-label={t('common.loading')} />;
   return (
     <section className={classes.viewer} aria-label={t('invoiceReview.document.label')}>
-      <Group gap={8} wrap="nowrap" px={16} py={8}>
-        <Text fw={600} truncate flex={1}>
+      <Group gap={8} px={16} py={8}>
+        <Text fw={600} truncate flex="1 1 120px">
           {file.name}
         </Text>
         <ActionIcon
@@ -72,7 +72,6 @@ export function DocumentViewer({ invoice: { id, file } }: { invoice: IncomingInv
           href={api.incomingInvoices.originalUrl(id)}
           download
           size="xs"
-          h={32}
           variant="outline"
           leftSection={<Icon path={mdiTrayArrowDown} size={16} />}
         >

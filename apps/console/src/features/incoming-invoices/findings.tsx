@@ -50,7 +50,7 @@ export function FindingBadges({ invoice }: { invoice: IncomingInvoice }) {
         )}
       </Group>
       {first && (
-        <Text size="xs" c="dimmed" lineClamp={2} style={{ overflowWrap: 'anywhere' }}>
+        <Text size="xs" c="dimmed" style={{ overflowWrap: 'anywhere' }}>
           {first.message}
         </Text>
       )}
