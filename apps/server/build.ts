@@ -1,6 +1,6 @@
 import { cp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
-import { CATALOGUES_FOLDER, SERVER_FILES } from '@countersign/messages/server-catalogue';
+import { CATALOGUES_FOLDER, IMPORTS_FILE, SERVER_FILES } from '@countersign/messages/server-catalogue';
 import { build, type BuildOptions } from 'esbuild';
 import { splitCoreIndex } from './split-core-index';
 import { FONTS } from './src/features/documents/typesetting/fonts';
@@ -58,7 +58,8 @@ for (const name of await readdir('dist'))
     await rm(`dist/${name}`, { recursive: true });
 
 for (const file of await readdir(CATALOGUES_FOLDER, { recursive: true }))
-  if (SERVER_FILES.includes(basename(file))) await cp(join(CATALOGUES_FOLDER, file), join('dist', file));
+  if ([...SERVER_FILES, IMPORTS_FILE].includes(basename(file)))
+    await cp(join(CATALOGUES_FOLDER, file), join('dist', file));
 
 // Font packages hold every weight. Only those in use are shipped.
 await cp('src/features/documents/typesetting/layout.typ', join(TYPESETTING_FOLDER, 'layout.typ'));

@@ -145,6 +145,7 @@ export * from './src/schemas/buttons';
 export * from './src/schemas/common';
 export * from './src/schemas/lists';
 export * from './src/schemas/worded-errors';
+export * from './src/schemas/issue-message';
 export * from './src/shortened';
 export * from './src/sourcing/advance';
 export * from './src/sourcing/best-price';

@@ -1,5 +1,7 @@
 import type { CodeOf, Placeholders } from './catalogue-types';
+import type * as imports from './en/imports';
 import type * as shared from './en/shared';
+import type { Language } from './languages';
 
 /** Something to say, in no language yet. It is plain data, so it can be stored and can cross threads. */
 export interface Message {
@@ -42,6 +44,11 @@ type MakeMessage<Catalogue> = <Code extends CodeOf<Catalogue>>(
 
 /** The part of the catalogue that core uses, and that every program has. */
 export type SharedCatalogue = typeof shared;
+
+/** What an import needs of one language: the words that its exports write, and the others that it recognises. */
+export type ImportCatalogue = typeof imports & { language: Language } & {
+  [Name in 'sheetColumn' | 'sheetCell' | 'role']: Record<keyof SharedCatalogue[Name], string>;
+};
 
 export function messageMaker<Catalogue>() {
   return ((code: string, params?: Message['params']) =>

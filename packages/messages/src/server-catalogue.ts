@@ -8,9 +8,12 @@ import type { Language } from './languages';
 export const CATALOGUES_FOLDER = dirname(fileURLToPath(import.meta.url));
 
 export const SERVER_FILES = ['shared.json', 'server.json'];
+export const IMPORTS_FILE = 'imports.json';
+
+export const readCatalogueFile = (language: Exclude<Language, 'en'>, file: string) =>
+  JSON.parse(readFileSync(join(CATALOGUES_FOLDER, language, file), 'utf8')) as object;
 
 /** Reads a translation from disk, so that a server pays nothing for the languages that nobody uses. */
 export function readServerCatalogue(language: Exclude<Language, 'en'>): object {
-  const read = (file: string) => JSON.parse(readFileSync(join(CATALOGUES_FOLDER, language, file), 'utf8')) as object;
-  return Object.fromEntries(SERVER_FILES.flatMap((file) => Object.entries(read(file))));
+  return Object.fromEntries(SERVER_FILES.flatMap((file) => Object.entries(readCatalogueFile(language, file))));
 }

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import * as app from './en/app';
 import * as consolePages from './en/console';
+import * as imports from './en/imports';
 import * as server from './en/server';
 import * as shared from './en/shared';
 import { LANGUAGES, preferredLanguage } from './languages';
@@ -51,6 +52,16 @@ test.for(LANGUAGES.slice(1))('%s has every message of the English catalogue, wit
     faultsOf(read(language, part), original, locale).map((fault) => `${part}: ${fault}`),
   );
   expect(faults).toEqual([]);
+});
+
+test.for(LANGUAGES.slice(1))('%s has every list of the words that imports recognise', (language) => {
+  const listsOf = ({ headers, roles, words }) =>
+    entriesOf({ headers, roles, words })
+      .map(([code]) => code)
+      .sort();
+  const catalogue = read(language, 'imports');
+  expect(listsOf(catalogue)).toEqual(listsOf(imports));
+  expect(catalogue.spellings).toBeTypeOf('object');
 });
 
 test('the comparison names each kind of fault, and allows the plural forms that a language has', () => {

@@ -1,8 +1,9 @@
-import { fromFieldError, msg, type SharedCatalogue } from '@countersign/messages';
+import { msg, type SharedCatalogue } from '@countersign/messages';
 import { duplicatesOf, type RecordedInvoice } from '../finance/duplicate-invoices';
 import { InvoiceInput } from '../finance/input-schemas';
 import { recordInvoice } from '../finance/invoice-actions';
 import { sum } from '../money/money';
+import { issueMessage } from '../schemas/issue-message';
 import { shortened } from '../shortened';
 import { otherBankAccount } from './account-findings';
 import {
@@ -140,7 +141,9 @@ const cannotRecord: Check = (context, values) => {
   if (result?.ok) return undefined;
   const [issue] = error?.issues ?? [];
   const field = NAMED_FIELDS.find((name) => name === (result?.path ?? issue?.path[0])) ?? 'other';
-  return msg(`finding.refused.${field}`, { reason: result?.message ?? fromFieldError(issue?.message ?? '') });
+  return msg(`finding.refused.${field}`, {
+    reason: result?.message ?? (issue ? issueMessage(issue) : msg('field.notValid')),
+  });
 };
 
 const incomplete: Check = (context) => {

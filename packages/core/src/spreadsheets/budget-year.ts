@@ -28,21 +28,23 @@ const textAbove = ({ titles, header }: Table, at: number) =>
 
 /** The columns that are called a budget, or else those with a year for a heading and no other word, such as “Actual”. */
 function budgetColumns(table: Table): number[] {
-  const called = table.headers.flatMap((header, at) => (isHeaderOf(BUDGET, header) ? at : []));
+  const called = table.headers.flatMap((header, at) => (isHeaderOf(BUDGET, header, table.words) ? at : []));
   if (table.positions.has('budget')) return called;
   const taken = [...table.positions.values()];
   return table.header.cells.flatMap((cell, at) => {
     if (taken.includes(at) || !yearIn(cellText(cell))) return [];
     const words = `${textAbove(table, at)} ${cellText(cell).replace(YEARS, '')}`;
-    return !matchKey(words) || isCurrency(matchKey(words).toUpperCase()) || isHeaderOf(BUDGET, words) ? at : [];
+    return !matchKey(words) || isCurrency(matchKey(words).toUpperCase()) || isHeaderOf(BUDGET, words, table.words)
+      ? at
+      : [];
   });
 }
 
 /** Budgets are optional, so there is a note only if an unmatched column looks like one. */
-function unreadBudgets({ headers, positions }: Table): ImportNote<Message>[] {
+function unreadBudgets({ headers, positions, words }: Table): ImportNote<Message>[] {
   const taken = [...positions.values()];
   const unread = headers.filter((_, at) => !taken.includes(at));
-  const header = unread.find((text) => /budget/i.test(text)) ?? unread.find(yearIn);
+  const header = unread.find((text) => words.budget.test(matchKey(text))) ?? unread.find(yearIn);
   if (!header) return [];
   const message = msg('sheetNote.noBudgets', { header });
   return [{ code: 'no_budgets', row: null, message }];
@@ -100,9 +102,10 @@ export function withBudgetYear(
   const years = table.positions.has('year')
     ? [...new Set(table.rows.map((row) => cellText(cellOf(table, row, 'year'))))]
     : [];
-  const titles = [...table.titles.map(textOf), sheet.name ?? ''].filter((text) =>
-    /^(\D*budget\D*|\s*)$/i.test(text.replace(YEARS, '')),
-  );
+  const titles = [...table.titles.map(textOf), sheet.name ?? ''].filter((text) => {
+    const rest = text.replace(YEARS, '').trim();
+    return rest === '' || (!/\d/.test(rest) && table.words.budget.test(matchKey(rest)));
+  });
   const source =
     [headingOf(position), likeliest(years, String, chosen ?? thisYear) ?? '', ...titles].find(yearIn) ?? '';
   const writtenYear = yearIn(source);

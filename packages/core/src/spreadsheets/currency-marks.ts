@@ -25,7 +25,7 @@ export const isCurrencyMark = (word: string) => isCurrency(word) || (isCurrencyS
 /** The code or sign in a heading: `Budget (USD)`, `price_usd` or `Price in €`. */
 export function currencyNamedIn(heading: string): string | undefined {
   // Many codes are words too, such as “all” and “top”, so small letters count only where no word would stand.
-  const small = /(?:_| in )([a-z]{3})$|\b(usd|eur|gbp|chf|jpy)\b/i.exec(heading) ?? [];
+  const small = /(?:_| [ie]n )([a-z]{3})$|\b(usd|eur|gbp|chf|jpy)\b/i.exec(heading) ?? [];
   const words = heading.match(/[\p{L}\p{Sc}]+/gu) ?? [];
   return [...words, (small[1] ?? small[2] ?? '').toUpperCase()].find(isCurrencyMark);
 }

@@ -5,6 +5,7 @@ import type { AnyField, SheetField } from './kinds';
 import { HEADER_SEARCH_ROWS, type Cell, type SheetRow } from './sheet';
 import type { Positions, Table } from './table';
 import { cellText, matchKey } from './text-cells';
+import type { FileWords, LanguageWords, Vocabulary } from './vocabulary';
 import type { SheetWords } from './words';
 
 /**
@@ -31,41 +32,79 @@ function withoutRemarks(header: string): string {
   return header
     .replace(/\(.*?\)|\[.*?\]/g, '')
     .replace(YEARS, '')
-    .replace(/(?: in)?[ _]([a-z]{3})\s*$/i, (remark, code: string) => (isCurrency(code.toUpperCase()) ? '' : remark));
+    .replace(/ [ie]n \p{Sc}\s*$/iu, '')
+    .replace(/(?: [ie]n)?[ _]([a-z]{3})\s*$/i, (remark, code: string) =>
+      isCurrency(code.toUpperCase()) ? '' : remark,
+    );
 }
 
 export const bareHeader = (header: string) => matchKey(withoutRemarks(header));
 
-export const isHeaderOf = ({ name, aliases }: SheetField, header: string) =>
-  [name, ...aliases].map(matchKey).includes(bareHeader(header));
+export const isHeaderOf = (field: SheetField, header: string, { languages }: Vocabulary) =>
+  languages.some(({ headers }) => headers.get(field)?.includes(bareHeader(header)));
 
+/** From each header's key to its positions: first as the headers are written, then without their remarks. */
+function spellingsOf(headers: string[]): Map<string, number[]>[] {
+  return [matchKey, bareHeader].map((keyOf) => {
+    const positions = new Map<string, number[]>();
+    for (const [position, key] of headers.map(keyOf).entries()) {
+      if (!positions.get(key)?.push(position)) positions.set(key, [position]);
+    }
+    return positions;
+  });
+}
+
+/** Gives each field the likeliest column that is still free, by one language after another. */
+function recognise(
+  fields: readonly SheetField[],
+  spellings: Map<string, number[]>[],
+  { languages, own }: Pick<FileWords, 'languages' | 'own'>,
+  positions: Positions = new Map(),
+): Positions {
+  const taken = new Set(positions.values());
+  const isFalseFriend = (key: string) => own.some(({ falseFriends }) => falseFriends.has(key));
+  for (const columns of spellings) {
+    for (const { headers } of languages) {
+      for (const field of fields.filter(({ name }) => !positions.has(name))) {
+        const keys = headers.get(field)?.filter((key) => columns.has(key) && !isFalseFriend(key)) ?? [];
+        const position = keys.flatMap((key) => columns.get(key) ?? []).find((at) => !taken.has(at));
+        if (position === undefined) continue;
+        positions.set(field.name, position);
+        taken.add(position);
+      }
+    }
+  }
+  return positions;
+}
+
+/** Puts the file's own language first, since `Nombre` is a name in Spanish and a quantity in French. */
+function wordsOfFile(fields: readonly SheetField[], spellings: Map<string, number[]>[], all: Vocabulary): FileWords {
+  const knownBy = (language: LanguageWords) => recognise(fields, spellings, { languages: [language], own: [] }).size;
+  const ranked = all.languages
+    .map((language) => ({ language, known: knownBy(language) }))
+    .sort((a, b) => b.known - a.known);
+  const own = ranked.filter(({ known }) => known === ranked[0]?.known);
+  return { ...all, languages: ranked.map(({ language }) => language), own: own.map(({ language }) => language) };
+}
+
+/** `usual` is how the columns would be matched if the person had chosen none. */
 export function matchColumns(
   fields: readonly SheetField[],
   headers: string[],
   choices: ColumnChoices,
-  words: SheetWords,
-): Positions {
-  const positions: Positions = new Map();
-  const spellings = [headers.map(matchKey), headers.map(bareHeader)] as const;
-
+  vocabulary: Vocabulary,
+): { positions: Positions; usual: Positions; words: FileWords } {
+  const spellings = spellingsOf(headers);
+  const words = wordsOfFile(fields, spellings, vocabulary);
+  const chosen: Positions = new Map();
   for (const { name } of fields) {
-    const chosen = choices[name];
-    if (!chosen) continue;
-    const position = headers.includes(chosen) ? headers.indexOf(chosen) : spellings[0].indexOf(matchKey(chosen));
-    if (position >= 0) positions.set(name, position);
+    const header = choices[name];
+    if (!header) continue;
+    const position = headers.includes(header) ? headers.indexOf(header) : spellings[0]?.get(matchKey(header))?.[0];
+    if (position !== undefined) chosen.set(name, position);
   }
-  for (const keys of spellings) {
-    for (const { name, aliases } of fields) {
-      if (name in choices || positions.has(name)) continue;
-      const taken = new Set(positions.values());
-      const position = [words.header(name), name, ...aliases]
-        .map(matchKey)
-        .map((alias) => keys.findIndex((key, at) => key === alias && !taken.has(at)))
-        .find((at) => at >= 0);
-      if (position !== undefined) positions.set(name, position);
-    }
-  }
-  return positions;
+  const open = fields.filter(({ name }) => !(name in choices));
+  return { positions: recognise(open, spellings, words, chosen), usual: recognise(fields, spellings, words), words };
 }
 
 /** Lists that were joined, or printed in pages, have their header more than once. */
@@ -78,18 +117,27 @@ export function findTable(
   fields: readonly SheetField[],
   rows: SheetRow[],
   choices: ColumnChoices,
-  words: SheetWords,
+  shown: SheetWords,
+  vocabulary: Vocabulary,
 ): Table | undefined {
   const extras: string[] = fields.filter(({ use }) => use === 'extra').map(({ name }) => name);
   const [best] = rows
     .slice(0, HEADER_SEARCH_ROWS)
     .map((header, index) => {
-      const headers = headersOf(header.cells, words);
-      const positions = matchColumns(fields, headers, choices, words);
+      const headers = headersOf(header.cells, shown);
+      const { positions, usual, words } = matchColumns(fields, headers, choices, vocabulary);
       // Leaving a column out must not make another row the header.
-      const matches = [...positions, ...matchColumns(fields, headers, {}, words)];
+      const matches = [...positions, ...usual];
       const named = new Set(matches.flatMap(([name, position]) => (extras.includes(name) ? [] : position))).size;
-      return { header, headers, positions, index, named, filled: header.cells.filter((cell) => cellText(cell)).length };
+      return {
+        header,
+        headers,
+        positions,
+        words,
+        index,
+        named,
+        filled: header.cells.filter((cell) => cellText(cell)).length,
+      };
     })
     .sort((a, b) => b.named - a.named || b.filled - a.filled);
   if (!best) return undefined;
@@ -113,7 +161,7 @@ export function matchingProblem(
   const hasParts = fields.some(({ name, use }) => use === 'part' && positions.has(name));
   const missing = fields
     .filter(({ name, use }) => use === 'required' && !positions.has(name) && !(name === 'name' && hasParts))
-    .map(({ name }) => msg('sheetProblem.quoted', { text: msg(`sheetColumn.${name}`) }));
+    .map(({ column }) => msg('sheetProblem.quoted', { text: msg(`sheetColumn.${column}`) }));
   if (missing.length === 0) return undefined;
   return msg('sheetProblem.missingColumns', { fields: missing, count: missing.length });
 }

@@ -22,4 +22,5 @@ export type { ReadingOptions } from './table';
 export { changedFields, isNumeric, valuesOf, writeCell } from './values';
 export * from './size-limits';
 export * from './translate-reading';
+export { importVocabulary } from './vocabulary';
 export { sheetWords } from './words';

@@ -3,11 +3,6 @@ import { bareHeader } from './headers';
 import { numbersIn } from './number-cells';
 import { columnAt, type Table } from './table';
 
-const TOTAL_HEADER =
-  /total|amount|^ext|^(line|net)?(price|cost|value)$|^(net|sum|summe|preis|importe)$|gesamt|betrag|montant/;
-const NO_TOTAL = /weight|gewicht|qty|quantity|units|items|pcs|pieces|^(total)?(tax|vat|disc|rabatt|saving)/;
-const UNIT_PRICE_HEADER = /unit|each|einzel|stuck/;
-
 /** Every pair of columns is tried, so a very wide sheet is looked at only this far. */
 const MAX_NUMBER_COLUMNS = 30;
 
@@ -50,7 +45,8 @@ function products(table: Table): { price: number; total: number }[] {
     return verdicts.length > 0 && verdicts.filter(Boolean).length * 2 >= verdicts.length;
   }
 
-  const mayBeTotal = ({ position }: NumberColumn) => !NO_TOTAL.test(bareHeader(headers[position] ?? ''));
+  const mayBeTotal = ({ position }: NumberColumn) =>
+    !table.words.notLineTotal.test(bareHeader(headers[position] ?? ''));
   return columns
     .filter(mayBeTotal)
     .flatMap((total) =>
@@ -63,7 +59,7 @@ function products(table: Table): { price: number; total: number }[] {
 /** A header such as Price can mean the line's total. The unit price is then the column that multiplies out to it. */
 export function withUnitPrice(table: Table, choices: ColumnChoices): Table {
   const matched = table.positions.get('estUnitPrice');
-  const isClear = matched !== undefined && UNIT_PRICE_HEADER.test(bareHeader(table.headers[matched] ?? ''));
+  const isClear = matched !== undefined && table.words.unitPrice.test(bareHeader(table.headers[matched] ?? ''));
   if ('estUnitPrice' in choices || isClear) return table;
   const pairs = products(table);
   if (pairs.some(({ price }) => price === matched)) return table;
@@ -80,7 +76,7 @@ export function withUnitPrice(table: Table, choices: ColumnChoices): Table {
 
 /** The columns that state a line's total, by their arithmetic or their header. */
 export function totalColumns(table: Table): number[] {
-  const { positions, headers } = table;
+  const { positions, headers, words } = table;
   const pairs = products(table);
   // A “Net price” that multiplies out is a second unit price.
   const taken = [...positions.values(), ...pairs.map(({ price }) => price)];
@@ -89,7 +85,9 @@ export function totalColumns(table: Table): number[] {
   const pasted = table.header === table.rows[0] ? Number(positions.get('estUnitPrice')) + 1 : undefined;
   return headers.map(bareHeader).flatMap((header, position) => {
     const isTotal =
-      multiplied.includes(position) || position === pasted || (TOTAL_HEADER.test(header) && !NO_TOTAL.test(header));
+      multiplied.includes(position) ||
+      position === pasted ||
+      (words.lineTotal.test(header) && !words.notLineTotal.test(header));
     return isTotal && !taken.includes(position) ? position : [];
   });
 }

@@ -14,11 +14,13 @@ import { readRows, type GoodRow } from './rows';
 import type { ImportNote, RejectedRow, SheetOutline } from './schemas';
 import { HEADER_SEARCH_ROWS, type Sheet, type SheetProblem, type SheetRow } from './sheet';
 import { differenceNotes } from './stated-totals';
-import { cellOf, currencyOf, type Findings, type ReadingOptions, type Table } from './table';
-import { cellText } from './text-cells';
+import { cellOf, columnAt, currencyOf, type Findings, type ReadingOptions, type Table } from './table';
+import { cellText, meansNothing } from './text-cells';
 import { withoutTotalRows } from './total-rows';
 import { scaleProblem, withUnitsRow } from './units-row';
 import { isNumeric } from './values';
+import type { Vocabulary } from './vocabulary';
+import { readLanguage } from './word-cells';
 import type { SheetWords } from './words';
 
 export interface SheetReading<Text = string> extends SheetOutline {
@@ -74,13 +76,18 @@ function hiddenCells({ hiddenRowCount = 0, hiddenColumns = [] }: Sheet, table?: 
   return { notes };
 }
 
-function tableIn(rows: SheetRow[], { kind, columns = {} }: ReadingOptions, words: SheetWords): Table | undefined {
+function tableIn(
+  rows: SheetRow[],
+  { kind, columns = {} }: ReadingOptions,
+  words: SheetWords,
+  vocabulary: Vocabulary,
+): Table | undefined {
   const { fields } = SHEET_LAYOUTS[kind];
-  const found = findTable(fields, rows, columns, words);
+  const found = findTable(fields, rows, columns, words, vocabulary);
   const table = found && withUnitsRow(fields, found);
   if (!table || kind !== 'lines') return table;
   const headed = withUnitPrice(table, columns);
-  const pasted = matchingProblem(fields, headed, columns) ? pastedLines(rows, columns, words) : undefined;
+  const pasted = matchingProblem(fields, headed, columns) ? pastedLines(rows, columns, words, vocabulary) : undefined;
   return pasted ? withUnitPrice(pasted, columns) : headed;
 }
 
@@ -88,6 +95,20 @@ function linkNotes(lines: GoodRow[], table: Table): ImportNote<Message>[] {
   const unread = new Set(lines.flatMap(({ row, values }) => (values.link === undefined ? row : [])));
   const { length: count } = table.rows.filter((each) => unread.has(each.row) && cellOf(table, each, 'link') !== '');
   return count > 0 ? [{ code: 'links_left_out', row: null, message: msg('sheetNote.linksLeftOut', { count }) }] : [];
+}
+
+const MAX_LANGUAGES_NAMED = 5;
+
+/** A supplier who speaks a language that we lack is still worth importing. */
+function unknownLanguages(table: Table): Findings {
+  const position = table.positions.get('language');
+  if (position === undefined) return {};
+  const names = [...new Set(columnAt(table, position).map((cell) => cellText(cell)))]
+    .filter((text) => !meansNothing(text) && !readLanguage(text, table.words))
+    .slice(0, MAX_LANGUAGES_NAMED)
+    .map((text) => msg('sheetProblem.quoted', { text: text.slice(0, 40) }));
+  if (names.length === 0) return {};
+  return { notes: [{ code: 'unknown_language', row: null, message: msg('sheetNote.unknownLanguages', { names }) }] };
 }
 
 /** Only the first problem is reported, so pass the findings in the order in which a person should fix them. */
@@ -99,15 +120,20 @@ function mergeFindings(findings: (Findings | undefined)[]) {
   };
 }
 
-/** Finds the table in a sheet, and reads its rows as records of the given kind. */
-export function readSheet(sheet: Sheet, options: ReadingOptions, words: SheetWords): SheetReading<Message> {
+/** Finds the table in a sheet, and reads its rows as records of the given kind. `words` are the reader's. */
+export function readSheet(
+  sheet: Sheet,
+  options: ReadingOptions,
+  words: SheetWords,
+  vocabulary: Vocabulary,
+): SheetReading<Message> {
   const { kind, columns = {} } = options;
   const { fields } = SHEET_LAYOUTS[kind];
   const unread = { headers: [], samples: [], columns: {}, rows: [] };
 
   const listed = kind === 'exchange-rates' ? listBankRates(sheet.rows, options, words) : sheet.rows;
   if (!Array.isArray(listed)) return { ...unread, hasList: true, ...mergeFindings([listed]) };
-  const found = tableIn(listed, options, words);
+  const found = tableIn(listed, options, words, vocabulary);
   if (!found) {
     const problem = { row: 1, message: sheet.hiddenRowCount ? msg('sheetProblem.allHidden') : msg('file.empty') };
     return { ...unread, hasList: false, ...mergeFindings([{ problem }, hiddenCells(sheet)]) };
@@ -134,13 +160,14 @@ export function readSheet(sheet: Sheet, options: ReadingOptions, words: SheetWor
     rates,
     decimals,
     summed,
+    unknownLanguages(table),
   ]);
   const reading = { ...outline, problem, notes, choices, hasList: !unmatched && table.rows.length > 0 };
   if (problem) return { ...reading, rows: [] };
 
   const rows = readRows(
     table,
-    { outline, words, marks: decimals.marks, writtenYear: budgets?.writtenYear, date: rates?.date },
+    { outline, marks: decimals.marks, writtenYear: budgets?.writtenYear, date: rates?.date },
     options,
   );
   if (kind !== 'lines') return { ...reading, budgetYear: budgets?.budgetYear, rows };

@@ -1,10 +1,11 @@
-import { fromFieldError, msg, type Message } from '@countersign/messages';
+import { msg, type Message } from '@countersign/messages';
 import Big from 'big.js';
 import { RATE_DECIMALS } from '../administration/exchange-rate-schemas';
 import type { Day } from '../calendar';
 import { currencyDigits, isCurrency } from '../money/currency';
 import { FINE_DECIMALS } from '../money/format';
 import type { Decimal } from '../money/money';
+import { issueMessage } from '../schemas/issue-message';
 import { yearIn } from './budget-year';
 import { canMean, currencyMarkAt, currencyNamedIn, namesCurrency } from './currency-marks';
 import { latestDay } from './day-cells';
@@ -14,11 +15,10 @@ import type { AnyField } from './kinds';
 import { numbersIn } from './number-cells';
 import type { ImportProblem, RejectedRow, RowValues, SheetOutline } from './schemas';
 import type { Cell, ReadProblem, SheetProblem, SheetRow } from './sheet';
-import { joinedStreet } from './supplier-rows';
+import { joinedStreet, joinedTaxNumber } from './supplier-rows';
 import { currencyOf, headingAt, type ReadingOptions, type Table } from './table';
 import { cellText } from './text-cells';
 import { isMoney, isNumeric, joinedName, readCell, valuesOf } from './values';
-import type { SheetWords } from './words';
 
 export interface GoodRow {
   row: number;
@@ -29,7 +29,6 @@ export interface GoodRow {
 /** What has been found out about the table as a whole. */
 interface TableContext {
   outline: SheetOutline;
-  words: SheetWords;
   marks: DecimalMarks;
   /** The year that the file gives its budgets. */
   writtenYear?: number;
@@ -109,7 +108,7 @@ export function* readRows(
     }
     const values: RowValues = context.date ? { date: context.date } : {};
     for (const { field, position, mark } of columns) {
-      const reading = readCell(field, cells[position] ?? '', mark, context.words);
+      const reading = readCell(field, cells[position] ?? '', mark, table.words);
       if ('message' in reading) problems.set(field.name, reading);
       else if (reading.value !== undefined) values[field.name] = reading.value;
     }
@@ -133,10 +132,12 @@ export function* readRows(
       problems.set('date', { message: msg('sheetProblem.futureRate', { date: values.date }) });
     if (joinsName) values.name = joinedName(values);
     if (values.street !== undefined) values.street = joinedStreet(values, table.positions);
+    if (values.taxNumber && values.taxCountry) values.taxNumber = joinedTaxNumber(values);
 
     const { data, error } = schema.safeParse(values);
-    for (const { path, message } of error?.issues ?? []) {
-      if (!problems.has(String(path[0]))) problems.set(String(path[0]), { message: fromFieldError(message) });
+    for (const issue of error?.issues ?? []) {
+      const name = String(issue.path[0]);
+      if (!problems.has(name)) problems.set(name, { message: issueMessage(issue) });
     }
     return data && problems.size === 0 ? valuesOf(data) : problems;
   }

@@ -40,6 +40,7 @@ export const ImportNote = z.object({
     'total_differs',
     'discount',
     'links_left_out',
+    'unknown_language',
     'other_currency',
     'other_year',
     'no_budgets',

@@ -8,7 +8,7 @@ import type { GoodRow } from './rows';
 import type { ImportNote } from './schemas';
 import type { SheetRow } from './sheet';
 import { cellOf, headingAt, type Table } from './table';
-import { cellText, meansNothing } from './text-cells';
+import { cellText, matchKey, meansNothing } from './text-cells';
 import { isCalledTotal, rowName } from './total-rows';
 
 interface Figures {
@@ -72,7 +72,7 @@ function* rowDifferences(
 ): Generator<ImportNote<Message>> {
   const moneyColumns = [table.positions.get('estUnitPrice'), ...totalColumns];
   let sectionStart = 0;
-  for (const total of [...table.titles.filter(isCalledTotal), ...totals]) {
+  for (const total of [...table.titles.filter((title) => isCalledTotal(title, table.words)), ...totals]) {
     const isTitle = total.row < table.header.row;
     const covered = isTitle ? lines : lines.filter(({ row }) => row < total.row);
     const calculated = totalOf(covered.length > 0 ? covered : lines, currency);
@@ -112,7 +112,8 @@ function* discounts(lines: Line[], { table, marks, totalColumns, currency }: Fig
   const amounts = discounted.flatMap((line) => {
     if (`${heading}${textAt(line)}`.includes('%'))
       return figureOf(line) <= 100 ? { minor: Math.round((line.total.minor * figureOf(line)) / 100), currency } : [];
-    const isAmount = currencyMarkAt(line, position) ?? currencyNamedIn(heading) ?? /amount/i.exec(heading);
+    const isAmount =
+      currencyMarkAt(line, position) ?? currencyNamedIn(heading) ?? table.words.lineTotal.exec(matchKey(heading));
     return (isAmount ? amountOf(figureOf(line), currency) : undefined) ?? [];
   });
   const quoted = discounted.slice(0, MAX_ROWS_NAMED).map((line) => textAt(line).slice(0, 20));

@@ -1,5 +1,4 @@
 import { flatSupplier, PostalAddressInput, SupplierInput, type Supplier } from '../model/supplier';
-import { fold } from '../text-matching';
 import type { RowValues } from './schemas';
 
 // A row has a column for each part of the address, and holds its payment days as text, like all its numbers.
@@ -42,15 +41,9 @@ export function joinedStreet(
     .replace(/,?\n/g, ', ');
 }
 
-const AT_ONCE =
-  /^((due |payable )?(up)?on receipt|(due )?immediate(ly| payment)?|sofort( fallig| netto)?|a reception|comptant)$/;
-
-/** With a leading zero, such as `0001`, it is a ledger's key for some terms and not a number of days. */
-const NET_DAYS =
-  /^(?:[\d.,]+ ?[%/]+ ?\d+,? (?=n))?(?:(?:netto|net|n)[ /]?)?(0|[1-9]\d*)(?:[.,]0+)? ?(?:d|days?|tagen?|jours?|dias|dagen)?(?: net(?:to|s)?)?$/;
-
-/** The days in terms such as `30`, `Net 30` or `2/10 net 30`. Terms that count from the month's end have none. */
-export function readPaymentDays(text: string): string | undefined {
-  const terms = fold(text);
-  return AT_ONCE.test(terms) ? '0' : NET_DAYS.exec(terms)?.[1];
+/** DATEV keeps the two letters that begin a VAT number in a column of their own. */
+export function joinedTaxNumber({ taxNumber, taxCountry }: RowValues): string {
+  const [number, country] = [String(taxNumber), String(taxCountry).toUpperCase()];
+  const lacksCountry = /^[A-Z]{2}$/.test(country) && /\d/.test(number) && !number.toUpperCase().startsWith(country);
+  return lacksCountry ? country + number : number;
 }

@@ -5,6 +5,7 @@ import type { ImportKind } from './kinds';
 import type { ImportNote } from './schemas';
 import type { Cell, SheetProblem, SheetRow } from './sheet';
 import { cellText } from './text-cells';
+import type { FileWords } from './vocabulary';
 
 export interface ReadingOptions extends ImportChoices {
   kind: ImportKind;
@@ -30,6 +31,7 @@ export interface Table {
   units?: Cell[];
   positions: Positions;
   rows: SheetRow[];
+  words: FileWords;
 }
 
 /** What one check of the table has to tell or ask the person. */

@@ -9,11 +9,7 @@ import { UNCALCULATED, type SheetRow } from './sheet';
 import { cellOf, type Findings, type ReadingOptions, type Table } from './table';
 import { cellText, meansNothing } from './text-cells';
 import { isMoney } from './values';
-
-const TOTAL_WORD =
-  /^((sub|grand)?tota+l[est]?|due|payable|sum|summa|suma|(zwischen|gesamt|end)?summe|gesamt(betrag)?|razem|celkem|toplam|итого)$/;
-const BESIDE_TOTAL =
-  /^(sub|sous|grand|order|basket|cart|quote|invoice|estimated|budget|amount|balance|price|cost|net|netto|gross|brutto|(in|ex)([ck]l?(uding)?)?|vat|tax|mwst|ht|ttc)$/;
+import type { Vocabulary } from './vocabulary';
 
 /** How near the end of a long list a row must be to be taken for a total by its name alone. */
 const CLOSING_ROWS = 3;
@@ -27,12 +23,14 @@ const labelOf = ({ cells }: SheetRow) =>
     .slice(0, 80);
 
 const wordsOf = (row: SheetRow): string[] => fold(labelOf(row)).match(/\p{L}+/gu) ?? [];
-const mentionsTotal = (row: SheetRow) => wordsOf(row).some((word) => TOTAL_WORD.test(word));
+const mentionsTotal = (row: SheetRow, { total }: Vocabulary) => wordsOf(row).some((word) => total.has(word));
 
 /** “Order total (EUR)” can be nothing else, while “Total station” is a thing to buy. */
-export const isCalledTotal = (row: SheetRow) =>
-  mentionsTotal(row) &&
-  wordsOf(row).every((word) => TOTAL_WORD.test(word) || BESIDE_TOTAL.test(word) || isCurrencyMark(word.toUpperCase()));
+export const isCalledTotal = (row: SheetRow, words: Vocabulary) =>
+  mentionsTotal(row, words) &&
+  wordsOf(row).every(
+    (word) => words.total.has(word) || words.besideTotal.has(word) || isCurrencyMark(word.toUpperCase()),
+  );
 
 /** How a note names a row, and which of its sentences fits that. */
 export function rowName(row: SheetRow) {
@@ -77,7 +75,7 @@ export function withoutTotalRows(
   { kind, keepRows = [] }: ReadingOptions,
 ): Findings & { rows: SheetRow[]; totals: SheetRow[] } {
   const { fields } = SHEET_LAYOUTS[kind];
-  const { positions } = table;
+  const { positions, words } = table;
   const priceColumn = positions.get(fields.find(isMoney)?.name ?? '');
   const needed = fields.filter(({ name, use }) => use === 'required' && positions.has(name));
   const isComplete = (row: SheetRow) =>
@@ -108,9 +106,9 @@ export function withoutTotalRows(
     if (!addsUp(own, above))
       return (
         equals(own.price, above.price, above) &&
-        (mentionsTotal(titleOf(row)) || (own.quantity === above.quantity && !multipliesOut))
+        (mentionsTotal(titleOf(row), words) || (own.quantity === above.quantity && !multipliesOut))
       );
-    if (mentionsTotal(titleOf(row))) return true;
+    if (mentionsTotal(titleOf(row), words)) return true;
     // Round budgets add up by chance too often, and a total has no code of its own.
     if (kind !== 'lines') return meansNothing(cellText(cellOf(table, row, 'code')));
     if (!isComplete(row)) return true;
@@ -159,9 +157,9 @@ export function withoutTotalRows(
     }
     const nameDecides = kind === 'lines' || !complete || index >= table.rows.length - CLOSING_ROWS;
 
-    if (isTotal(row, own, all, section) || (nameDecides && isCalledTotal(titleOf(row)))) {
+    if (isTotal(row, own, all, section) || (nameDecides && isCalledTotal(titleOf(row), words))) {
       if (!keepRows.includes(row.row)) {
-        if (complete || !isCalledTotal(titleOf(row))) note('totalLeftOut');
+        if (complete || !isCalledTotal(titleOf(row), words)) note('totalLeftOut');
         totals.push(row);
         section = noSums();
         continue;

@@ -1,15 +1,18 @@
 import { msg } from '@countersign/messages';
+import { fold } from '../text-matching';
 import { currencyNamedIn } from './currency-marks';
 import { YEARS } from './headers';
 import type { AnyField } from './kinds';
 import type { SheetProblem } from './sheet';
 import { cellOf, headingAt, type Table } from './table';
 import { cellText, meansNothing } from './text-cells';
-import { isMoney, isNumeric, UNLIMITED } from './values';
+import { isMoney, isNumeric } from './values';
+import { isUnlimited } from './word-cells';
 
 const BRACKETED = /^(\(.*\)|\[.*\])$/;
-const SCALE =
-  /\b(thousands?|millions?|tsd|mio|mn)\b|\b[kTM] ?(EUR|USD|GBP|CHF|[€$£])|[€$£] ?[km]\b|(^|[^\d.,])000s?\b|\b(per|in|je|pro|x) ?1[., ]?00+\b/i;
+const SCALE_SIGN = /\b[kTM] ?(EUR|USD|GBP|CHF|[€$£])|[€$£] ?[km]\b|(^|[^\d.,])000s?\b/i;
+
+const isScaled = (text: string, { words }: Table) => SCALE_SIGN.test(text) || words.scaled.test(fold(text));
 
 /** Takes a row of units, such as `pcs` and `EUR`, from under the header and makes it part of the headings. */
 export function withUnitsRow(fields: readonly AnyField[], table: Table): Table {
@@ -24,12 +27,14 @@ export function withUnitsRow(fields: readonly AnyField[], table: Table): Table {
   // A year under “Budget” belongs to the heading, but a price of 2027 does not.
   const withoutYear = (text: string) => (table.positions.has('budget') ? text.replace(YEARS, '') : text);
   const isUnit = (text: string) =>
-    BRACKETED.test(text) || SCALE.test(text) || !/[\d#]/.test(withoutYear(text)) || text === '#';
+    BRACKETED.test(text) || isScaled(text, table) || !/[\d#]/.test(withoutYear(text)) || text === '#';
   const hasUnits =
     units.length > 0 || first.cells.every((cell) => isRemark(cellText(cell)) || currencyNamedIn(cellText(cell)));
   const isUnitsRow = hasUnits && units.every(isUnit) && names.map(textAt).every(isRemark);
   const limit = cellText(cellOf(table, first, 'approvalLimit'));
-  return isUnitsRow && !UNLIMITED.test(limit) ? { ...table, units: first.cells, rows: table.rows.slice(1) } : table;
+  return isUnitsRow && !isUnlimited(limit, table.words)
+    ? { ...table, units: first.cells, rows: table.rows.slice(1) }
+    : table;
 }
 
 /** Figures in thousands, or for a hundred pieces, must not be taken at face value. */
@@ -38,7 +43,7 @@ export function scaleProblem(fields: readonly AnyField[], table: Table): SheetPr
     .filter((field) => isMoney(field) || field.name === 'rate')
     .flatMap(({ name }) => table.positions.get(name) ?? [])
     .map((position) => headingAt(table, position))
-    .find((heading) => SCALE.test(heading));
+    .find((heading) => isScaled(heading, table));
   if (!scaled) return undefined;
   return {
     row: table.header.row,

@@ -1,8 +1,7 @@
-import { msg, type Message } from '@countersign/messages';
+import { LANGUAGE_NAMES, msg, type Language, type Message } from '@countersign/messages';
 import Big from 'big.js';
 import type { Decimal } from '../money/money';
 import type { DecimalSeparator } from '../money/typed-number';
-import { ROLES } from '../people/person';
 import { link } from '../schemas/fields';
 import { taxKeyOf } from '../tax-number';
 import { referenceKey } from '../text-matching';
@@ -11,12 +10,13 @@ import type { AnyField } from './kinds';
 import { numbersIn, unambiguous } from './number-cells';
 import type { FieldValue, RowValues } from './schemas';
 import { UNCALCULATED, type Cell, type ReadProblem } from './sheet';
-import { readPaymentDays } from './supplier-rows';
-import { cellText, isWord, meansNothing, readFlag, readRoles, tidyText } from './text-cells';
+import { cellText, meansNothing, tidyText } from './text-cells';
+import type { FileWords } from './vocabulary';
+import { isUnlimited, readFlag, readLanguage, readPaymentDays, readRoles } from './word-cells';
 import type { SheetWords } from './words';
 
-export const UNLIMITED = /^(unlimited|∞|unbegrenzt|illimitée?)$/i;
-const FORMULA_ERROR = /^#(N\/A|NV|DIV\/0!|[A-Z]{3,8}[!?])$/;
+/** Spreadsheets translate these: `#REF!` is `#BEZUG!` in German and `#¡REF!` in Spanish. */
+const FORMULA_ERROR = /^#[¡¿]?(N\/[AD]|NV|DIV\/0!|\p{Lu}{3,12}[!?])$/u;
 const SHORTENED = /^\d[.,]\d+E\+\d+$/;
 
 export const isMoney = ({ type }: AnyField) => type === 'price' || type === 'amount' || type === 'limit';
@@ -25,13 +25,11 @@ export const isNumeric = (field: AnyField) => field.type === 'number' || isMoney
 /** What an empty cell gives. Where that is undefined, the field is left alone. */
 function emptyValue({ name, type, use }: AnyField): FieldValue | undefined {
   if (type === 'limit') return '0';
-  if (type === 'amount' || type === 'terms') return null;
+  if (type === 'amount' || type === 'terms' || type === 'language') return null;
   return type === 'flag' || type === 'roles' || name === 'currency' || use === 'required' || use === 'extra'
     ? undefined
     : '';
 }
-
-const UNKNOWN_ROLE = msg('sheetProblem.unknownRole', { roles: ROLES.map((role) => msg(`role.${role}`)) });
 
 type Reading = { value: FieldValue | undefined } | ReadProblem;
 
@@ -67,7 +65,7 @@ export function readCell(
   field: AnyField,
   cell: Cell,
   separator: DecimalSeparator | undefined,
-  words: SheetWords,
+  words: FileWords,
 ): Reading {
   const text = cellText(cell);
   const mayBeAName = field.use === 'required' && !isNumeric(field) && text !== '' && text !== 'NULL';
@@ -88,15 +86,17 @@ export function readCell(
     case 'day':
       return readDay(text);
     case 'terms':
-      return or(readPaymentDays(text), msg('sheetProblem.notPaymentDays'));
+      return or(readPaymentDays(text, words), msg('sheetProblem.notPaymentDays'));
     case 'percent':
       return or(readPercent(text), msg('field.enterPercentage'));
     case 'flag':
       return or(readFlag(text, words), msg('sheetProblem.notAFlag'));
     case 'roles':
-      return or(readRoles(text, words), UNKNOWN_ROLE);
+      return readRoles(text, words);
+    case 'language':
+      return { value: readLanguage(text, words) };
     default:
-      if (field.type === 'limit' && (UNLIMITED.test(text) || isWord(text, words.unlimited))) return { value: null };
+      if (field.type === 'limit' && isUnlimited(text, words)) return { value: null };
       return readNumber(cell, separator);
   }
 }
@@ -106,7 +106,8 @@ export function writeCell(field: AnyField, value: FieldValue | undefined, words:
   if (value === null && field.type === 'limit') return words.unlimited;
   if (value === null || value === undefined) return '';
   if (typeof value === 'boolean') return value ? words.yes : words.no;
-  if (typeof value === 'string' && field.type === 'percent') return `${value}%`;
+  if (typeof value === 'string' && field.type === 'percent') return `${words.decimal(value)}%`;
+  if (field.type === 'language') return LANGUAGE_NAMES[value as Language];
   if (typeof value === 'string') return isNumeric(field) ? unambiguous(value) : value;
   return words.roles.flatMap(({ role, label }) => (value.includes(role) ? label : [])).join(', ');
 }
@@ -131,8 +132,10 @@ export function changedFields(fields: readonly AnyField[], record: RowValues, va
 }
 
 /** A column called "Name" may hold the whole name, or be the other half of "First name" or "Surname". */
-export function joinedName({ name, firstName, lastName }: RowValues): string {
-  const [whole = '', first = '', last = ''] = [name, firstName, lastName].map((part) => String(part ?? ''));
+export function joinedName({ name, firstName, lastName, secondLastName }: RowValues): string {
+  const parts = [name, firstName, lastName, secondLastName].map((part) => String(part ?? ''));
+  const [whole = '', first = '', surname = '', second = ''] = parts;
+  const last = surname.endsWith(` ${second}`) ? surname : `${surname} ${second}`.trim();
   if (whole && firstName !== undefined && lastName !== undefined) return whole;
   const unlessSaid = (part: string) => (` ${whole.replace(',', ' ')} `.includes(` ${part} `) ? '' : part);
   return [unlessSaid(first), whole, unlessSaid(last)].filter(Boolean).join(' ');

@@ -104,8 +104,8 @@ function ExpectedColumns({ kind }: { kind: ListKind }) {
                 {title}
               </Text>
               <Group gap={6}>
-                {fields.map(({ name }) => (
-                  <Badge key={name} tone={tone} label={t(`sheetColumn.${name}`)} />
+                {fields.map(({ name, column }) => (
+                  <Badge key={name} tone={tone} label={t(`sheetColumn.${column}`)} />
                 ))}
               </Group>
             </div>

@@ -25,7 +25,7 @@ export function MatchColumns({ kind, importState, result }: ImportStepProps) {
     label: t('sheetCell.budgetFor', { year: yearName(field.year) }),
   }));
   const fields = matchableFields(kind, named).flatMap((field): LabelledField[] => [
-    { ...field, label: t(`sheetColumn.${field.name}`) },
+    { ...field, label: t(`sheetColumn.${field.column}`) },
     ...(field.name === 'budget' ? further : []),
   ]);
   const chosen = { ...Object.fromEntries(fields.map(({ name }) => [name, columns[name] ?? null])), ...picked.columns };

@@ -127,7 +127,7 @@ export function previewColumns(kind: ListKind, outline: SheetOutline, rows: Prev
             const budget = [field, ...further].find(({ name }) => outline.columns[name] === header);
             return budget ? { ...budget, header } : [];
           })
-        : [{ ...field, header: t(`sheetColumn.${field.name}`) }],
+        : [{ ...field, header: t(`sheetColumn.${field.column}`) }],
     );
   const notes: Column<PreviewRow> = { header: t('importPage.table.note'), cell: (row) => noteOn(row, kind) };
   return [

@@ -1,5 +1,6 @@
 import {
   HEADER_SEARCH_ROWS,
+  importVocabulary,
   maxRowsToRead,
   readSheet,
   sheetWords,
@@ -8,8 +9,12 @@ import {
   type ReadingOptions,
   type SheetReading,
 } from '@countersign/core';
+import { readImportCatalogues } from '@countersign/messages/import-catalogues';
 import { msg, type Translator } from '../../platform/messages';
 import { openFile, type OpenSheet } from './open-file';
+
+// This module is loaded for the first import, in the thread that reads it.
+const VOCABULARY = importVocabulary(readImportCatalogues());
 
 const quoted = (sheets: OpenSheet[]) => sheets.map(({ name }) => msg('sheetProblem.quoted', { text: name }));
 
@@ -26,7 +31,7 @@ export async function readChosenSheet(t: Translator, bytes: Buffer, options: Rea
   const sheets = all.length > 1 ? await notEmpty(all) : all;
   const [first = all[0], ...later] = sheets;
   const read = async (sheet: OpenSheet, maxRows = maxRowsToRead(options.kind)) =>
-    translateReading(readSheet(await sheet.read(maxRows), options, sheetWords(t)), t);
+    translateReading(readSheet(await sheet.read(maxRows), options, sheetWords(t), VOCABULARY), t);
   const sheetChoice = (value: string | null): OfferedChoice => ({
     name: 'sheet',
     options: sheets.map(({ name }) => ({ value: name, label: name })),

@@ -98,7 +98,7 @@ function columnsOf(
 ): Column<object>[] {
   const words = sheetWords(t);
   return fields.map((field) => ({
-    header: headers[field.name] ?? msg(`sheetColumn.${field.name}`),
+    header: headers[field.name] ?? msg(`sheetColumn.${field.column}`),
     type: isNumeric(field) ? 'number' : 'text',
     value: (record) => writeCell(field, valuesOf(record)[field.name], words),
   }));
@@ -110,9 +110,21 @@ function budgetHeader({ company }: Caller, filters: unknown): Message | undefine
   return year.current ? undefined : msg('sheetCell.budgetFor', { year: financialYearName(year) });
 }
 
-export function listTable(db: Database, caller: Caller, kind: ListKind, filters: unknown): Table<object> {
+/** The Language column appears once a supplier has a language, so that files stay as they were until then. */
+async function fieldsInUse(db: Database, { company }: Caller, kind: ImportKind): Promise<SheetField[]> {
+  const withLanguage = db.query.selectFrom('suppliers').select('id').where('language', 'is not', null).limit(1);
+  const hasLanguages = kind === 'suppliers' && (await withLanguage.executeTakeFirst()) !== undefined;
+  return shownFields(kind, codesInvoices(company)).filter(({ name }) => name !== 'language' || hasLanguages);
+}
+
+export async function listTable(
+  db: Database,
+  caller: Caller,
+  kind: ListKind,
+  filters: unknown,
+): Promise<Table<object>> {
   const t = translatorFor(caller);
-  const fields = shownFields(kind, codesInvoices(caller.company)).filter(
+  const fields = (await fieldsInUse(db, caller, kind)).filter(
     ({ name }) => name !== 'owner' || caller.company.ownerIds.size > 0,
   );
   const columns = columnsOf(t, fields, kind === 'cost-centres' ? { budget: budgetHeader(caller, filters) } : {});
@@ -174,8 +186,8 @@ export function deputyTable(caller: Caller, filters: unknown): Table<DelegationV
 }
 
 /** It has no example row, which would end up being imported. */
-export function templateTable(caller: Caller, kind: ImportKind): Table<object> {
-  const fields = shownFields(kind, codesInvoices(caller.company));
+export async function templateTable(db: Database, caller: Caller, kind: ImportKind): Promise<Table<object>> {
+  const fields = await fieldsInUse(db, caller, kind);
   return { name: `${kind}-template`, columns: columnsOf(translatorFor(caller), fields), rows: [] };
 }
 

@@ -1,6 +1,8 @@
-import { IMPORT_KINDS, isCodingKind, LIST_KINDS, SHEET_FORMATS } from '@countersign/core';
+import { IMPORT_KINDS, isCodingKind, ROLES, SHEET_FORMATS } from '@countersign/core';
+import { LANGUAGES } from '@countersign/messages';
 import { readXlsx } from 'hucre/xlsx';
 import { expect, test } from 'vitest';
+import { speaking } from '../../../../../test/support/languages';
 import { startCompany } from '../../../../../test/support/server';
 import { clientFor } from '../../../../../test/support/signing-in';
 import { importing, sheetForm } from '../../../../../test/support/spreadsheets';
@@ -39,8 +41,9 @@ test('lists are for administrators, coding lists for finance too, and lines for 
   }
 });
 
-test('an export keeps text as text, and imports again unchanged', async () => {
-  const { admin, buyer, finance, supplier } = await startCompany();
+test('an export keeps text as text, and imports again unchanged, whatever its language and its importer’s', async () => {
+  const company = await startCompany();
+  const { admin, buyer, requester, finance, supplier } = company;
   const awkward = ['=1+1', "'=quoted", '＠wide', '-5.00', 'Ölçü "1"; <b>&, 😀', 'a_x0041_b', '007'];
   for (const name of awkward) await admin.suppliers.create({ name, category: '-', active: name !== '007' });
   const address = { street: 'Hof 2, Birkenweg 4', postcode: '01067', town: 'Dresden', country: 'DE' };
@@ -49,10 +52,16 @@ test('an export keeps text as text, and imports again unchanged', async () => {
     name: 'Una',
     email: 'una@b.test',
     phone: '+49 30 123456',
-    roles: ['buyer', 'final_approver'],
+    roles: ROLES.filter((role) => role !== 'auditor'),
     approvalLimit: null,
   });
-  await admin.users.create({ name: 'Kai', email: 'kai@b.test', approvalLimit: '1.234', currency: 'KWD' });
+  await admin.users.create({
+    name: 'Kai',
+    email: 'kai@b.test',
+    roles: ['auditor'],
+    approvalLimit: '1.234',
+    currency: 'KWD',
+  });
   await admin.costCentres.create({ code: '0070', name: 'Lab', budget: '999999999999.99' });
   await admin.costCentres.create({ code: '80', name: 'Yard', ownerId: buyer.id });
   const { id: categoryId } = await admin.categories.create({ name: '=Software' });
@@ -63,27 +72,6 @@ test('an export keeps text as text, and imports again unchanged', async () => {
     await finance.bankAccounts.enter(supplier.id, { iban: 'BE68539007547034', holder: '=Birch' }),
   );
   await admin.exchangeRates.set('CZK', { rate: '24.378' });
-
-  const sizes = {
-    users: 8,
-    suppliers: 8,
-    'cost-centres': 2,
-    'exchange-rates': 1,
-    categories: 1,
-    'review-rules': 3,
-    'bank-accounts': 1,
-  };
-  for (const kind of LIST_KINDS.filter((each) => !isCodingKind(each))) {
-    for (const format of SHEET_FORMATS) {
-      const result = await importing(admin, kind, await download(admin, `/exports/${kind}.${format}`));
-      expect(result, `${kind}.${format}`).toMatchObject({
-        created: 0,
-        updated: 0,
-        unchanged: sizes[kind],
-        problems: [],
-      });
-    }
-  }
 
   expect(linesOf(await download(admin, '/exports/suppliers.csv?q=1%2B1'))[1]).toBe(`"'=1+1",,"'-",,"Yes",,,,,`);
   const rowsOf = async (path) => (await readXlsx(await download(admin, path))).sheets[0].rows;
@@ -96,6 +84,50 @@ test('an export keeps text as text, and imports again unchanged', async () => {
     ...Array(5).fill(null),
   ]);
   expect((await rowsOf('/exports/cost-centres.xlsx'))[1]).toEqual(['0070', 'Lab', null, 999999999999.99, 'Yes', null]);
+
+  await admin.suppliers.update(supplier.id, { language: 'fr', creditorNumber: '70001' });
+  const { id: ledgerAccountId } = await finance.ledgerAccounts.create({ code: '0650', name: 'Office; equipment' });
+  await admin.categories.update(categoryId, { ledgerAccountId });
+  await finance.taxCodes.create({ code: 'R', name: 'Reduced', rate: '5.5', reverseCharge: true, taxAccount: '1401' });
+  const sizes = { users: 8, suppliers: 8, 'cost-centres': 2, 'review-rules': 3, 'creditor-numbers': 8 };
+  const english = {};
+  for (const [index, language] of LANGUAGES.entries())
+    for (const kind of IMPORT_KINDS)
+      for (const format of SHEET_FORMATS) {
+        const person = kind === 'lines' ? requester : admin;
+        const [exporter, importer] = [language, LANGUAGES.at(index - 1)].map((each) => speaking(company, person, each));
+        const reimport = async (path) => importer.spreadsheets.preview(kind, sheetForm(await download(exporter, path)));
+        const name = `${kind}.${format} in ${language}`;
+
+        const { headers, columns } = (await reimport(`/imports/${kind}/template.${format}`)).preview;
+        const fields = headers.map((header) => Object.keys(columns).find((field) => columns[field] === header));
+        expect(fields, name).toEqual((english[`${kind} template`] ??= fields.filter(Boolean)));
+        if (kind === 'lines') continue;
+
+        const { rows, ...result } = await reimport(`/exports/${kind}.${format}`);
+        expect(result, name).toMatchObject({
+          created: 0,
+          updated: 0,
+          unchanged: sizes[kind] ?? 1,
+          problems: [],
+          notes: [],
+        });
+        // A column that was not recognised would change nothing either.
+        expect(rows, name).toEqual((english[kind] ??= rows));
+      }
+  expect(english.suppliers).toContainEqual(expect.objectContaining({ language: 'fr', creditorNumber: '70001' }));
+
+  const german = speaking(company, admin, 'de');
+  await admin.suppliers.update(supplier.id, { language: 'es' });
+  const list = await download(german, '/exports/suppliers.csv');
+  await importing(admin, 'suppliers', String(list).replace('Español', 'englisch'));
+  expect(await admin.suppliers.get(supplier.id)).toMatchObject({ language: 'en' });
+  expect(
+    await importing(admin, 'cost-centres', await download(german, '/exports/cost-centres.csv?year=2033')),
+  ).toMatchObject({
+    unchanged: 2,
+    notes: [{ code: 'other_year' }],
+  });
 });
 
 test('an export follows its list’s filters and order through every page', async () => {

@@ -88,9 +88,9 @@ export function spreadsheetRoutes(app: Http, services: Services): void {
     });
 
     for (const format of SHEET_FORMATS) {
-      app.get(`/imports/${kind}/template.${format}`, ({ caller }, reply) => {
+      app.get(`/imports/${kind}/template.${format}`, async ({ caller }, reply) => {
         enforce(checkImporter(caller.person, kind));
-        return sendTable(reply, format, templateTable(caller, kind));
+        return sendTable(reply, format, await templateTable(services.db, caller, kind));
       });
 
       app.post(`/imports/${kind}/problems.${format}`, async (request, reply) => {
@@ -113,10 +113,10 @@ export function spreadsheetRoutes(app: Http, services: Services): void {
 
   for (const kind of LIST_KINDS) {
     for (const format of SHEET_FORMATS) {
-      app.get(`/exports/${kind}.${format}`, ({ caller, query }, reply) => {
+      app.get(`/exports/${kind}.${format}`, async ({ caller, query }, reply) => {
         const readers = isCodingKind(kind) ? CODING_ROLES : (['admin'] as const);
         enforce(checkMayRead(caller.person, kind === 'bank-accounts' ? BANK_ACCOUNT_ROLES : readers));
-        return sendTable(reply, format, listTable(services.db, caller, kind, query));
+        return sendTable(reply, format, await listTable(services.db, caller, kind, query));
       });
     }
   }

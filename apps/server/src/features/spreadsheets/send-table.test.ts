@@ -14,11 +14,11 @@ const columns = ['text', 'number', 'date'].map((type, position) => ({
   value: (row) => row[position],
 }));
 
-async function fetchTable(format, rows) {
+async function fetchTable(format, rows, { language = 'en', ...table } = {}) {
   const app = Fastify({ forceCloseConnections: true });
   onTestFinished(() => app.close());
-  app.decorateRequest('caller', { getter: () => ({ language: 'en' }) });
-  app.get('/', (_, reply) => sendTable(reply, format, { name: 'table', columns, rows }));
+  app.decorateRequest('caller', { getter: () => ({ language }) });
+  app.get('/', (_, reply) => sendTable(reply, format, { name: 'table', columns, rows, ...table }));
   return fetch(await app.listen({ host: '127.0.0.1', port: 0 }));
 }
 
@@ -37,6 +37,20 @@ test('a formula stays text, in whichever column, and a negative amount stays a n
     ['\tx', '=2', null],
   ]);
 });
+
+test.each(['de', 'fr', 'es'])(
+  'a CSV in %s has the separators that Excel expects there, unless programs read it',
+  async (language) => {
+    const rows = [['1.5; a', '-1234.50', '2027-03-28']];
+    expect(await (await fetchTable('csv', rows, { language })).text()).toBe(
+      `"text";"number";"date"\r\n"1.5; a";"-1234,50";"2027-03-28"\r\n`,
+    );
+    const fixed = columns.map((column) => ({ ...column, header: column.type }));
+    expect(await (await fetchTable('csv', rows, { language, columns: fixed })).text()).toBe(
+      `"text","number","date"\r\n"1.5; a","-1234.50","2027-03-28"\r\n`,
+    );
+  },
+);
 
 test.each(SHEET_FORMATS)('%s rows are read only while someone takes the download', async (format) => {
   let [read, released] = [0, false];

@@ -11,7 +11,7 @@ import { translatorFor, type Translator } from '../../platform/messages';
 type Value = string | number | null | undefined;
 
 export interface Column<Row> {
-  /** Plain text is for a file that programs read, whose columns have one name in every language. */
+  /** Plain text is for a file that programs read, which is the same in every language. */
   header: Message | string;
   /** Text unless it says otherwise. */
   type?: 'text' | 'number' | 'date';
@@ -50,7 +50,11 @@ const headerOf = (t: Translator, header: Message | string) => (typeof header ===
 
 export async function toCsv<Row>(t: Translator, table: Table<Row>): Promise<Readable> {
   const { stringify } = await import('csv-stringify');
+  const isForPrograms = table.columns.every(({ header }) => typeof header === 'string');
+  const number = isForPrograms ? String : t.decimal;
   const csv = stringify({
+    // Where a comma marks decimals, Excel expects semicolons between the cells.
+    delimiter: number('0.5').includes(',') ? ';' : ',',
     // Without the mark, Excel does not read the file as UTF-8.
     bom: true,
     header: true,
@@ -59,7 +63,7 @@ export async function toCsv<Row>(t: Translator, table: Table<Row>): Promise<Read
     record_delimiter: 'windows',
   });
   // A failure destroys the stream that is returned, which is how its reader hears of it.
-  return pipeline(cellsOf(t, table, { text: guardFormula, number: String, date: String }), csv, () => undefined);
+  return pipeline(cellsOf(t, table, { text: guardFormula, number, date: String }), csv, () => undefined);
 }
 
 /** XLSX has string cells and needs no guard. Only what would be read back as a guard or an escape is protected. */

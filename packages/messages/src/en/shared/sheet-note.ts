@@ -9,6 +9,7 @@ export const sheetNote = {
   hiddenRows_other: '{{count, number}} hidden rows are left out',
   linksLeftOut_one: '{{count, number}} link is not a web address, so its line is added without it',
   linksLeftOut_other: '{{count, number}} links are not web addresses, so their lines are added without them',
+  unknownLanguages: 'Countersign does not know {{names, or}} as a language, so the language is left out in those rows',
   hiddenColumn: 'The hidden column “{{header}}” is read',
   columnDiffers: {
     more: {

@@ -40,4 +40,6 @@ export const sheetProblem = {
   notAFlag: 'Use Yes or No',
   notPaymentDays: 'Write the days from the invoice’s date, such as 30 or Net 30, or leave this column out',
   unknownRole: 'Use these roles: {{roles, list}}',
+  unclearRole:
+    '“{{text}}” means different things in different languages. If you mean the role {{role}}, write “{{word}}”',
 } as const;

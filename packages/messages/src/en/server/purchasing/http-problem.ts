@@ -4,12 +4,7 @@ export const httpProblem = {
   tooLarge: 'A body can be at most 1 MB',
   notJson: 'Send the body as application/json',
   malformed: 'This call could not be read',
-  value: {
-    wrongType: 'Send a value of the type “{{type}}”',
-    tooSmall: 'This is below the minimum of {{min}}',
-    tooBig: 'This is above the maximum of {{max}}',
-    other: 'This value is not valid',
-  },
+  wrongType: 'Send a value of the type “{{type}}”',
   serverError: 'Something went wrong on the server. Try again in a moment',
   outage: {
     disk_full: 'The server’s disk is full, so this was not saved. Tell an administrator, and try again later',
