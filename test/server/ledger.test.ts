@@ -58,6 +58,27 @@ test('each entry is exported once, a later void is reversed as it was exported, 
   expect((await admin.ledger.exports()).items.map(({ number }) => number)).toEqual([3, 2, 1]);
 });
 
+test('a corrected coding is exported as the reversal of the old rows and the new ones', async () => {
+  const { finance, day, delivered, invoice, passDays } = await startStory();
+  const [tools, repairs] = await Promise.all(
+    ['4985', '4805'].map((code) => finance.ledgerAccounts.create({ code, name: `Account ${code}` })),
+  );
+  const on = ({ id }, amount = '1000') => ({ ledgerAccountId: id, amount });
+  const recode = (request, coding) => finance.requests.correctCoding(request, request.finance.invoices[0].id, { coding });
+  const order = await recode(await invoice(await delivered(), '1000', { invoiceNumber: 'R', coding: [on(repairs)] }), [on(tools)]);
+  expect(brief(await exported(finance, day()))).toEqual([`2031-03-10 R 4985 / ${BIRCH} 1000.00`]);
+
+  await passDays(3);
+  await finance.ledger.close({ through: day(-2) });
+  await finance.ledgerAccounts.update(tools.id, { code: '4980' });
+  await recode(order, [on(tools, '700'), on(repairs, '300')]);
+  expect(brief(await exported(finance, day()))).toEqual([
+    `2031-03-12 R ${BIRCH} / 4985 1000.00`,
+    `2031-03-12 R 4980 / ${BIRCH} 700.00`,
+    `2031-03-12 R 4805 / ${BIRCH} 300.00`,
+  ]);
+});
+
 test('the ZIP has each invoice’s files under the names in its rows, and says which are lost', async () => {
   const company = await startStory();
   const { services, finance, day, delivered, invoice } = company;

@@ -1,7 +1,8 @@
 import { ConfirmBankFileInput, type BankFile } from '@countersign/core';
 import { Checkbox, Group, Stack, Text } from '@mantine/core';
 import { mdiBankCheck } from '@mdi/js';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
+import { LateEntryHint } from '../../company/LateEntryHint';
 import { FormDrawer } from '../../forms/FormDrawer';
 import { TextField } from '../../forms/fields';
 import { useSavingForm } from '../../forms/useSavingForm';
@@ -21,6 +22,7 @@ export function ConfirmFileDrawer({ file, onClose }: { file: BankFile; onClose: 
     save: (input) => record(input, (once) => api.bankFiles.confirm(file.id, input, once)),
   });
   const { field, fieldState } = useController({ control: form.control, name: 'failed' });
+  const paidOn = useWatch({ control: form.control, name: 'paidOn' });
   const failed = field.value ?? [];
   const open = file.transfers.filter(({ status }) => status === 'sent');
   const paid = open.filter(({ endToEndId }) => !failed.includes(endToEndId));
@@ -35,6 +37,7 @@ export function ConfirmFileDrawer({ file, onClose }: { file: BankFile; onClose: 
       onClose={onClose}
     >
       <TextField control={form.control} name="paidOn" label={t('paymentRun.paidOn')} type="date" />
+      <LateEntryHint day={paidOn} />
       <Checkbox.Group
         label={t('bankPage.confirm.paidTransfers')}
         description={t('bankPage.confirm.hint')}

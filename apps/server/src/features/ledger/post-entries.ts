@@ -80,7 +80,9 @@ export async function notePosted(db: Database, requests: (PostedRequest & { expo
       conflict.column('requestSeq').doUpdateSet((eb) => ({
         timelineLength: eb.ref('excluded.timelineLength'),
         exported: eb.ref('excluded.exported'),
-      })),
+      }))
+      // A closing does not undo the note that an unchanged request was exported.
+      .where(sql<boolean>`excluded.exported = 1 or excluded."timelineLength" <> "postedRequests"."timelineLength"`),
     )
     .execute();
 }
