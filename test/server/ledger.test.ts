@@ -64,8 +64,11 @@ test('a corrected coding is exported as the reversal of the old rows and the new
     ['4985', '4805'].map((code) => finance.ledgerAccounts.create({ code, name: `Account ${code}` })),
   );
   const on = ({ id }, amount = '1000') => ({ ledgerAccountId: id, amount });
-  const recode = (request, coding) => finance.requests.correctCoding(request, request.finance.invoices[0].id, { coding });
-  const order = await recode(await invoice(await delivered(), '1000', { invoiceNumber: 'R', coding: [on(repairs)] }), [on(tools)]);
+  const recode = (request, coding) =>
+    finance.requests.correctCoding(request, request.finance.invoices[0].id, { coding });
+  const order = await recode(await invoice(await delivered(), '1000', { invoiceNumber: 'R', coding: [on(repairs)] }), [
+    on(tools),
+  ]);
   expect(brief(await exported(finance, day()))).toEqual([`2031-03-10 R 4985 / ${BIRCH} 1000.00`]);
 
   await passDays(3);

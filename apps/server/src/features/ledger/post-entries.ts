@@ -77,12 +77,14 @@ export async function notePosted(db: Database, requests: (PostedRequest & { expo
     .insertInto('postedRequests')
     .values(rows)
     .onConflict((conflict) =>
-      conflict.column('requestSeq').doUpdateSet((eb) => ({
-        timelineLength: eb.ref('excluded.timelineLength'),
-        exported: eb.ref('excluded.exported'),
-      }))
-      // A closing does not undo the note that an unchanged request was exported.
-      .where(sql<boolean>`excluded.exported = 1 or excluded."timelineLength" <> "postedRequests"."timelineLength"`),
+      conflict
+        .column('requestSeq')
+        .doUpdateSet((eb) => ({
+          timelineLength: eb.ref('excluded.timelineLength'),
+          exported: eb.ref('excluded.exported'),
+        }))
+        // A closing does not undo the note that an unchanged request was exported.
+        .where(sql<boolean>`excluded.exported = 1 or excluded."timelineLength" <> "postedRequests"."timelineLength"`),
     )
     .execute();
 }

@@ -54,7 +54,11 @@ async function closedBalances(db: Database, asked: OnDay) {
   const { report, supplierId, asOf } = asked.query;
   const column = COLUMNS[report];
   const closings = db.query.selectFrom('closings').select('through').where('through', '>=', asOf);
-  const { through } = await closings.where('reachedSeq', 'is', null).orderBy('through').limit(1).executeTakeFirstOrThrow();
+  const { through } = await closings
+    .where('reachedSeq', 'is', null)
+    .orderBy('through')
+    .limit(1)
+    .executeTakeFirstOrThrow();
   return db.query
     .selectFrom('closedBalances')
     .crossJoin('closedRequests')
