@@ -19,7 +19,7 @@ test('finance exports and closes last month once, despite a double click and a l
   await expect(page.getByText('No exports yet')).toBeVisible();
   await press(page, 'New export');
   await expect(page.getByLabel('Entries up to')).toHaveValue(monthEnd);
-  expect(await dropReply(page, () => press(page, 'Export'))).toBe(201);
+  expect(await dropReply(page, () => press(page, 'Export'))).toBe(200);
   await expect(page.getByText('It is not known whether')).toBeVisible();
   const downloading = page.waitForEvent('download');
   await doubleTap(page.getByRole('button', { name: 'Export', exact: true }));

@@ -34,12 +34,12 @@ export function ledgerRoutes(app: Http, services: Services): void {
 
   app.post(
     '/ledger-exports',
-    { schema: { body: core.ThroughInput, headers: IdempotencyHeader, response: { 201: core.LedgerExport } } },
-    async ({ call, caller, body: { through }, headers }, reply) => {
+    { schema: { body: core.ThroughInput, headers: IdempotencyHeader, response: { 200: core.LedgerExport } } },
+    async ({ call, caller, body: { through }, headers }) => {
       call.stepAside();
       const once = onceOf(headers, `export to the ledger through ${through}`);
       const id = await inItsTurn(services, caller, (current) => beginExport(db, current, through, once));
-      return reply.code(201).send(await loadExport(db, id));
+      return loadExport(db, id);
     },
   );
 
