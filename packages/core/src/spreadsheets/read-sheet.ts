@@ -14,6 +14,7 @@ import { readRows, type GoodRow } from './rows';
 import type { ImportNote, RejectedRow, SheetOutline } from './schemas';
 import { HEADER_SEARCH_ROWS, type Sheet, type SheetProblem, type SheetRow } from './sheet';
 import { differenceNotes } from './stated-totals';
+import { withoutNumbersAsNames } from './supplier-rows';
 import { cellOf, columnAt, currencyOf, type Findings, type ReadingOptions, type Table } from './table';
 import { cellText, meansNothing } from './text-cells';
 import { withoutTotalRows } from './total-rows';
@@ -85,6 +86,7 @@ function tableIn(
   const { fields } = SHEET_LAYOUTS[kind];
   const found = findTable(fields, rows, columns, words, vocabulary);
   const table = found && withUnitsRow(fields, found);
+  if (table && kind === 'suppliers' && !columns.name) return withoutNumbersAsNames(table);
   if (!table || kind !== 'lines') return table;
   const headed = withUnitPrice(table, columns);
   const pasted = matchingProblem(fields, headed, columns) ? pastedLines(rows, columns, words, vocabulary) : undefined;

@@ -24,6 +24,14 @@ test.each([
   expect(read('suppliers', [`Name|${header}`, `Birch|${cells}`]).values).toEqual([{ name: 'Birch', street }]);
 });
 
+test('suppliers’ numbers are not taken for their names, unless the header or the person says so', () => {
+  const rows = ['Kreditor|USt-IdNr.', '70001|DE1'];
+  expect(read('suppliers', rows).problem.message).toContain('No column was found for “Name”');
+  expect(read('suppliers', rows, { columns: { name: 'Kreditor' } }).values).toMatchObject([{ name: '70001' }]);
+  expect(read('suppliers', ['Nom', '70001']).values).toEqual([{ name: '70001' }]);
+  expect(read('suppliers', ['Kreditor', 'Birke KG']).values).toEqual([{ name: 'Birke KG' }]);
+});
+
 const readTerms = (cell) => read('suppliers', ['Name|Terms', ['Birch', cell]]);
 
 test('payment terms are read where they name the days from the invoice’s date', () => {

@@ -1,5 +1,7 @@
 import { flatSupplier, PostalAddressInput, SupplierInput, type Supplier } from '../model/supplier';
 import type { RowValues } from './schemas';
+import { columnAt, type Table } from './table';
+import { cellText, matchKey } from './text-cells';
 
 // A row has a column for each part of the address, and holds its payment days as text, like all its numbers.
 
@@ -39,6 +41,15 @@ export function joinedStreet(
     .filter(Boolean)
     .join('\n')
     .replace(/,?\n/g, ', ');
+}
+
+/** A column called Vendor or Kreditor often holds the suppliers' numbers, which must not replace their names. */
+export function withoutNumbersAsNames(table: Table): Table {
+  const position = table.positions.get('name');
+  if (position === undefined || table.words.plainName.has(matchKey(table.headers[position] ?? ''))) return table;
+  const names = columnAt(table, position).flatMap((cell) => cellText(cell) || []);
+  if (names.length === 0 || names.some((name) => /\D/.test(name))) return table;
+  return { ...table, positions: new Map([...table.positions].filter(([field]) => field !== 'name')) };
 }
 
 /** DATEV keeps the two letters that begin a VAT number in a column of their own. */

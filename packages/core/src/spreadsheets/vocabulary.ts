@@ -88,6 +88,7 @@ export function importVocabulary(catalogues: readonly ImportCatalogue[]) {
   return {
     languages: catalogues.map(languageWords),
     languageNames: languageNames(catalogues),
+    plainName: new Set(catalogues.map(({ sheetColumn }) => matchKey(sheetColumn.name))),
     unlimited: new Set([...keysOf('unlimited'), ...catalogues.map(({ sheetCell }) => matchKey(sheetCell.unlimited))]),
     budget: new RegExp(catalogues.map(({ sheetColumn }) => matchKey(sheetColumn.budget)).join('|')),
     /** For folded text, where the others are for keys. */
