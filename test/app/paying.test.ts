@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { pathOf, test } from '../support/app';
+import { banking } from '../support/bank-files';
 
 const tick = ({ page }, name) => page.getByRole('checkbox', { name }).click();
 
@@ -47,4 +48,16 @@ test('finance holds a supplier, releases it, and pays in time for the discount',
   await fay.press('Save payment');
   await fay.finish('Confirm payment');
   await fay.sees('€20.00 saved', '€980.00 of €980.00 paid');
+});
+
+test('an invoice at the bank says so, and only the other one is offered for payment', async ({ company, openApp }) => {
+  const bank = banking(company);
+  await bank.open();
+  const first = await company.invoice(await company.delivered(), '600', { invoiceNumber: 'B-1' });
+  await bank.send(first);
+  await company.invoice(await company.finance.requests.get(first.id), '400', { invoiceNumber: 'B-2' });
+  const fay = await openApp(company.finance, pathOf(first));
+  await expect(fay.page.getByText('€600.00 will be settled once the payment is confirmed')).toBeVisible();
+  await fay.press('Record payment');
+  await expect(fay.page.getByRole('textbox', { name: 'Amount' })).toHaveValue('400.00');
 });

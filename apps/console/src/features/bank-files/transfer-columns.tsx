@@ -17,7 +17,14 @@ function Invoices({ transfer: { invoices, reference, byHand } }: { transfer: Ban
       {invoices.map(({ id, number, request }, index) => (
         <Fragment key={id}>
           {index > 0 && ', '}
-          <Anchor href={requestUrl(request)} title={request.number} fz="inherit" fw={400} c="inherit" display="inline-block">
+          <Anchor
+            href={requestUrl(request)}
+            title={request.number}
+            fz="inherit"
+            fw={400}
+            c="inherit"
+            display="inline-block"
+          >
             {number}
           </Anchor>
         </Fragment>
@@ -53,7 +60,10 @@ export const transferColumns = (): Column<BankTransfer>[] => [
     width: 140,
     nowrap: true,
     cell: ({ status, paidOn, byHand }) => (
-      <TwoLines main={<BankBadge status={byHand && status === 'sent' ? 'open' : status} />} below={status === 'paid' && paidOn && formatDay(paidOn)} />
+      <TwoLines
+        main={<BankBadge status={byHand && status === 'sent' ? 'open' : status} />}
+        below={status === 'paid' && paidOn && formatDay(paidOn)}
+      />
     ),
   },
 ];

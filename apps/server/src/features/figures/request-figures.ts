@@ -16,7 +16,8 @@ import { insertInto, prepared, type Given } from '../../platform/database/prepar
 import { changedColumns, only } from '../../platform/database/rows';
 import type { Row } from '../../platform/database/tables';
 import type { LoadedRequest, Reaction } from '../../purchases/services';
-import { storeBalances } from './balances';
+import { replaceDerivedRows } from '../../purchases/store/derived-rows';
+import { openInvoiceRowsOf, storeBalances } from './balances';
 import { updateBudgetTotals } from './budget-totals';
 
 type Figures = Row<'figures'>;
@@ -41,6 +42,8 @@ const CHANGES_NO_FIGURE = new Set<TimelineKind>([
   'file_attached',
   'file_deleted',
 ]);
+
+const ONLY_MARKS_INVOICES = new Set<TimelineKind>(['sent_to_bank', 'transfer_cancelled', 'transfer_failed']);
 
 export function figuresOf({ seq, purchase, data }: LoadedRequest): Figures {
   const { estimatedTotal, approvedAt, createdAt, groupId } = purchase;
@@ -78,6 +81,8 @@ const updateFigures = prepared((query, seq: Given<number>, changes: Given<Partia
 export const storeFigures: Reaction = async ({ db }, saved) => {
   const { seq, event, data } = saved;
   if (!event || CHANGES_NO_FIGURE.has(event.kind)) return;
+  // No money has moved, and one bank file takes this step on hundreds of requests.
+  if (ONLY_MARKS_INVOICES.has(event.kind)) return replaceDerivedRows(db, 'openInvoices', seq, openInvoiceRowsOf(saved));
 
   if (startsRequest(event.kind)) {
     const figures = figuresOf(saved);
