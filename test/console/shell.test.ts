@@ -76,7 +76,7 @@ test('each role gets its own pages', async ({ page, company }) => {
       ...(person === company.finance ? ['Incoming invoices'] : []),
       'Open invoices',
       'Reports',
-      ...(person === company.finance ? ['Suppliers'] : []),
+      ...(person === company.finance ? ['Ledger', 'Suppliers'] : []),
     ]);
     await expect(page.getByRole('heading', { name: 'Your roles do not open this page' })).toBeVisible();
   }
