@@ -16,6 +16,9 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 
+// The app's configuration reads TypeScript through tsx, and here Jest does that itself.
+jest.mock('tsx/cjs/api', () => ({ require: (path) => jest.requireActual(`../../${path}`) }));
+
 jest.mock('expo/fetch', () => ({ fetch: require('./network').fetch }));
 jest.mock('expo-sqlite', () => require('./storage').sqlite);
 jest.mock('expo-secure-store', () => require('./storage').secureStore);

@@ -103,10 +103,11 @@
 
 .columns {
   display: grid;
-  grid-auto-columns: minmax(64px, 1fr);
+  grid-auto-columns: minmax(min-content, 1fr);
   grid-auto-flow: column;
 
   & li {
+    min-width: 64px;
     /* Five rules, the lowest of which the columns stand on. */
     background: repeating-linear-gradient(var(--cs-line) 0 1px, transparent 1px 52px) 0 24px / 100% 209px no-repeat;
   }
@@ -114,6 +115,7 @@
   & a {
     display: block;
     height: 100%;
+    padding-inline: 3px;
     outline-offset: -2px;
     text-align: center;
   }
