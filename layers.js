@@ -14,6 +14,7 @@ export const LAYERS = {
       'evaluation',
       'goods-in',
       'reminders',
+      'bank-statements',
       'bank-files',
       'incoming-invoices',
       'invoices',
@@ -37,7 +38,7 @@ export const LAYERS = {
       'audit-log',
     ],
     ['notifications', 'sign-in', 'api-docs', 'api-keys', 'webhooks', 'administration'],
-    ['invoice-reading', 'budgets', 'figures', 'documents', 'files'],
+    ['remittance', 'invoice-reading', 'budgets', 'figures', 'documents', 'files'],
   ].flat(),
   'apps/server/src/features/documents': ['*', 'typesetting'],
   'apps/server/src/purchases': ['actions', 'listing', 'store', 'tasks', '*'],
@@ -46,7 +47,7 @@ export const LAYERS = {
 
   'packages/core/src': [
     ['ledger', 'spreadsheets', 'reports', 'reminders', 'integrations', 'notifications', 'warnings', 'administration'],
-    ['bank-files', 'batch-approval', 'incoming-invoices', 'workflow'],
+    ['bank-statements', 'bank-files', 'batch-approval', 'incoming-invoices', 'workflow'],
     ['renewals', 'evaluation', 'reviews', 'order-changes', 'deliveries', 'finance', 'coding', 'orders'],
     ['approval', 'sourcing', 'requests', 'budgets', 'bank-accounts'],
     ['model', 'people', 'schemas', 'money', '*'],

@@ -21,6 +21,7 @@ export * from './src/bank-accounts/account-warnings';
 export * from './src/bank-accounts/schemas';
 export * from './src/bank-accounts/two-people';
 export * from './src/bank-files';
+export * from './src/bank-statements';
 export * from './src/batch-approval/checks';
 export * from './src/batch-approval/schemas';
 export * from './src/batch-approval/waiting-approval';

@@ -2,6 +2,7 @@ import type * as core from '@countersign/core';
 import type { z } from 'zod';
 import { bankAccountCalls } from './bank-accounts';
 import { bankFileCalls } from './bank-files';
+import { bankStatementCalls } from './bank-statements';
 import { incomingInvoiceCalls } from './incoming-invoices';
 import { integrationCalls } from './integrations';
 import { ledgerCalls } from './ledger';
@@ -192,6 +193,7 @@ export function createApi(connection: Connection) {
     },
 
     bankFiles: bankFileCalls(transport),
+    bankStatements: bankStatementCalls(transport),
     incomingInvoices: incomingInvoiceCalls(transport),
     integrations: integrationCalls(transport),
     ledger: ledgerCalls(transport),

@@ -6,6 +6,7 @@ import { apiKeyRoutes } from '../features/api-keys/routes';
 import { auditRoutes } from '../features/audit-log/routes';
 import { bankAccountRoutes } from '../features/bank-accounts/routes';
 import { bankFileRoutes } from '../features/bank-files/routes';
+import { bankStatementRoutes } from '../features/bank-statements/routes';
 import { categoryRoutes } from '../features/categories/routes';
 import { codingRoutes } from '../features/coding/routes';
 import { batchApprovalRoutes } from '../features/batch-approval/routes';
@@ -88,6 +89,7 @@ const SIGNED_IN_ROUTES = [
   incomingInvoiceRoutes,
   paymentRoutes,
   bankFileRoutes,
+  bankStatementRoutes,
   evaluationRoutes,
   renewalRoutes,
   dossierRoute,

@@ -1,5 +1,6 @@
 import { pino } from 'pino';
 import { Tinypool } from 'tinypool';
+import { findMatches } from '../features/bank-statements/find-matches';
 import { REPORT_JOBS } from '../features/reports/jobs';
 import { readSpreadsheet, saveSpreadsheet } from '../features/spreadsheets/jobs';
 import { connect, type Location } from '../platform/database/connect';
@@ -9,7 +10,7 @@ import { REACTIONS } from './reactions';
 
 const db = await connect(Tinypool.workerData as Location, pino({ level: 'warn' }));
 
-export default jobRunner<JobContext>([...Object.values(REPORT_JOBS), readSpreadsheet, saveSpreadsheet], {
+export default jobRunner<JobContext>([...Object.values(REPORT_JOBS), findMatches, readSpreadsheet, saveSpreadsheet], {
   db,
   reactions: REACTIONS,
 });

@@ -81,6 +81,7 @@ const LABELLED_FIELDS = [
   'phone',
   'postcode',
   'rate',
+  'remittanceAdvice',
   'reason',
   'receiver',
   'releaseComment',

@@ -42,6 +42,7 @@ export const Company = z.object({
   escalateToId: z.string().nullable(),
   /** What purchase orders say unless the buyer changes it. */
   paymentTerms: z.string(),
+  remittanceAdvice: z.boolean().describe('Suppliers are mailed which of their invoices were paid.'),
   version: z.number(),
 });
 export type Company = z.infer<typeof Company>;
@@ -71,6 +72,7 @@ export const CompanyChange = z
       warnAbove: field.notNegative(fieldError('adminField.enterAmount')),
       escalateToId: field.id(fieldError('adminField.choosePerson')).nullable(),
       paymentTerms: field.line(200),
+      remittanceAdvice: field.flag,
       version: field.version,
     },
     // Unknown fields are refused, or the caller would believe that a misspelt setting is in force.

@@ -18,7 +18,7 @@ const FOLLOWS: Record<TransferOutcome['status'], readonly TransferStatus[]> = {
   paid: ['sent', 'cancelled', 'failed'],
   cancelled: ['sent'],
   failed: ['sent'],
-  returned: ['sent', 'paid'],
+  returned: ['sent', 'paid', 'cancelled', 'failed'],
 };
 
 export const canBecome = (status: TransferStatus, next: TransferOutcome['status']) => FOLLOWS[next].includes(status);

@@ -16,7 +16,7 @@ import { enforce, found } from '../../platform/http/refused';
 import type { Http } from '../../platform/http/server';
 import type { Services } from '../../purchases/services';
 import { administer } from './administer';
-import { changePolicy } from './policy';
+import { changePolicy, settingsOf } from './policy';
 import { dismissRestoreNotice, readRestoreNotice } from './restore-notice';
 
 export function installationRoutes(app: Http, { db, publicUrl }: Services): void {
@@ -29,7 +29,7 @@ export function installationRoutes(app: Http, { db, publicUrl }: Services): void
 
 export function companyRoutes(app: Http, services: Services): void {
   app.get('/company', { schema: { response: { 200: Company } } }, ({ caller: { person, company } }) => ({
-    ...company,
+    ...settingsOf(company),
     bankAccount: mayRead(person, BANK_ACCOUNT_ROLES) ? ownAccountOf(company) : null,
   }));
 

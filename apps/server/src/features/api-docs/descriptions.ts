@@ -149,6 +149,16 @@ export const SUBJECTS: Subject[] = [
     },
   },
   {
+    name: 'Bank statements',
+    description: 'What the bank has paid, from camt.053 and camt.054 files',
+    routes: {
+      'POST /bank-statements': 'Read a statement or a ZIP of them, and record the payments that it proves',
+      'POST /bank-statements/accept': 'Accept matches that a statement suggested',
+      'GET /bank-alerts': 'List debits that should not have been made, the open ones first',
+      'POST /bank-alerts/:id/resolve': 'Say what was done about an alert',
+    },
+  },
+  {
     name: 'Ledger',
     description: 'The journal for the accountant, and closed months',
     routes: {

@@ -33,7 +33,7 @@ const IMPORT_CHOICES: Record<keyof ImportChoices, string> = {
 
 const UPLOADS = [
   [/^POST \/files$/, form({ requestId: 'Without one the file is private', name: 'Replaces the file’s own name' })],
-  [/^POST \/incoming-invoices$/, form({})],
+  [/^POST \/(incoming-invoices|bank-statements)$/, form({})],
   [
     /^POST \/incoming-invoices\/record-file$/,
     form({ invoice: 'As JSON, the body of POST /incoming-invoices/{id}/record' }),

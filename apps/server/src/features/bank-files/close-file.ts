@@ -13,6 +13,7 @@ import type { Caller } from '../../company/caller';
 import { claimKey, type Once } from '../../company/idempotency';
 import { enforce, found } from '../../platform/http/refused';
 import type { Services } from '../../purchases/services';
+import { paymentsOfTransfers, sendRemittanceAdvice } from '../remittance/remittance-advice';
 import { settleTransfers } from './settle-transfers';
 import { writeWithBank } from './transactions';
 import { readFile } from './views';
@@ -59,7 +60,8 @@ export async function recordOutcomes(services: Services, signedIn: Caller, id: s
     const file = await readFile(db, caller, id);
     if (await claimKey(db, caller, once, id)) return;
     const { outcomes, comment } = report(file, caller);
-    await settleTransfers(services, caller, outcomes);
+    const changed = await settleTransfers(services, caller, outcomes);
+    await sendRemittanceAdvice(services, caller, await paymentsOfTransfers(db, changed));
     if (comment) await db.query.updateTable('bankFiles').set({ comment }).where('id', '=', id).execute();
   });
   return readFile(db, signedIn, id);

@@ -2,7 +2,8 @@ import { FILE_TYPES, NOTHING_READ, type FileExtension } from '@countersign/core'
 import { msg } from '../../platform/messages';
 import type { FileType, Reading } from './documents';
 import { Unreadable } from './unreadable';
-import { isXml, readXml } from './xml/read-xml';
+import { isXml } from './xml/collect';
+import { readXml } from './xml/read-xml';
 
 /** By the names that file-type gives them. */
 const IMAGES: Partial<Record<string, FileExtension>> = {

@@ -4,7 +4,8 @@ import type { Message } from '@countersign/messages';
 import type { Reading } from './documents';
 import { withPdf, type Pdf } from './open-pdf';
 import { problemOf, tooLarge } from './unreadable';
-import { isXml, readXml } from './xml/read-xml';
+import { isXml } from './xml/collect';
+import { readXml } from './xml/read-xml';
 
 const STANDARD_NAME = /^(factur-x|zugferd-invoice|xrechnung)\.xml$/i;
 

@@ -19,6 +19,7 @@ import { act } from '../../purchases/actions/run-action';
 import { detailOf } from '../../purchases/actions/transactions';
 import type { Services } from '../../purchases/services';
 import { loadVisible } from '../../purchases/store/load-purchase';
+import { sendRemittanceAdvice, type PaymentKey } from '../remittance/remittance-advice';
 
 /** Gives the payment as it is stored. After a repeated key, that is what the first call sent. */
 async function recordPayment(
@@ -26,6 +27,7 @@ async function recordPayment(
   caller: Caller,
   payment: RunPayment & Omit<PaymentRunInput, 'payments'>,
   key: string | undefined,
+  made: PaymentKey[],
 ) {
   const { requestId, version, amount, invoiceIds } = payment;
   const detail = await act(services, caller, {
@@ -36,6 +38,10 @@ async function recordPayment(
     intent(request) {
       enforce(checkRunPayment(request, payment));
       return { name: 'record_payment', input: payment };
+    },
+    followUp({ seq, purchase }) {
+      const payments = purchase.payments.slice(-1).map(({ id }) => ({ requestSeq: seq, paymentId: id }));
+      return Promise.resolve(services.db.afterCommit(() => made.push(...payments)));
     },
   });
   const [stored] = settledInvoices(detail, invoiceIds);
@@ -80,14 +86,17 @@ export async function recordPaymentRun(
   );
 
   const result: PaymentRunResult = { recorded: [], refused: [] };
+  // A repeated call makes no payment again, so no supplier is told twice.
+  const made: PaymentKey[] = [];
   for (const payment of payments) {
     try {
-      result.recorded.push(await recordPayment(services, caller, { ...common, ...payment }, key));
+      result.recorded.push(await recordPayment(services, caller, { ...common, ...payment }, key, made));
     } catch (error) {
       if (!(error instanceof Refused)) throw error;
       result.refused.push(await describeRefusal(services, caller, payment, error.refusal));
     }
     await otherCalls();
   }
+  await sendRemittanceAdvice(services, caller, made);
   return result;
 }

@@ -32,7 +32,7 @@ export function createCompany(services: Services, input: SetupInput): Promise<Us
     };
     await db.query
       .insertInto('company')
-      .values({ ...policy, id: 1, revision: newId() })
+      .values({ ...policy, id: 1, remittanceAdvice: 0, revision: newId() })
       .execute();
     await db.query
       .insertInto('routedDay')

@@ -65,6 +65,7 @@ export const auditEntry = {
     paymentTerms: 'Payment terms',
     phone: 'Phone',
     rate: 'Rate',
+    remittanceAdvice: 'Remittance advice',
     reason: 'Reason',
     receiver: 'Receiver',
     restoredBackup: 'Restored backup',

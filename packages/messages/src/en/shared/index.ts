@@ -39,6 +39,7 @@ export * from './sheet-note';
 export * from './sheet-problem';
 export * from './sourcing';
 export * from './stage';
+export * from './statement';
 export * from './stuck';
 export * from './timeline-title';
 export * from './warning';

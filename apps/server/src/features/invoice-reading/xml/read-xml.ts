@@ -2,7 +2,7 @@ import { interpretEInvoice, shortened, type ReadInvoice, type StatedInvoice } fr
 import { msg } from '../../../platform/messages';
 import { Unreadable } from '../unreadable';
 import { CII, ZUGFERD_1 } from './cii';
-import { collect } from './collect';
+import { collect, type XmlRules } from './collect';
 import { pathTree } from './path-table';
 import { UBL } from './ubl';
 
@@ -20,14 +20,21 @@ const SYNTAXES = [
 
 const PEPPOL_ENVELOPE = 'StandardBusinessDocument';
 
-/** A byte order mark and white space may come before the first tag. In UTF-16, every other byte is 0. */
-const XML_START = /^(\xef\xbb\xbf|\xff\xfe|\xfe\xff\0)?(\s\0?)*</;
-
-export const isXml = (bytes: Uint8Array) => XML_START.test(Buffer.from(bytes.subarray(0, 1024)).toString('latin1'));
+const INVOICE_RULES: XmlRules = {
+  // More lines than a valid invoice of 25 MB can hold.
+  maxRecords: 150_000,
+  problems: {
+    damaged: (line) => msg('invoiceFile.xml.damaged', { line }),
+    encoding: (encoding) => msg('invoiceFile.xml.encoding', { encoding }),
+    doctype: () => msg('invoiceFile.xml.doctype'),
+    tooDeep: (max) => msg('invoiceFile.xml.tooDeep', { max }),
+    tooManyEntries: (max) => msg('invoiceFile.xml.tooManyEntries', { max }),
+  },
+};
 
 export function readXml(bytes: Uint8Array): ReadInvoice {
   let creditNote = false;
-  const stated = collect(bytes, ({ local, uri }, depth) => {
+  const stated = collect(bytes, INVOICE_RULES, ({ local, uri }, depth) => {
     const syntax = SYNTAXES.find(({ root, namespace }) => root === local && namespace === uri);
     if (!syntax && depth === 0 && local !== PEPPOL_ENVELOPE)
       throw new Unreadable(msg('invoiceFile.xml.noInvoice', { root: shortened(local, 60) }));

@@ -28,6 +28,7 @@ import { offersBySupplier } from './027-offers-by-supplier';
 import { renewalsAndProposals } from './028-renewals-and-proposals';
 import { bankAccounts } from './029-bank-accounts';
 import { bankFiles } from './030-bank-files';
+import { bankStatements } from './031-bank-statements';
 import { coding } from './032-coding';
 import { ledger } from './033-ledger';
 import { languages } from './034-languages';
@@ -64,6 +65,7 @@ export const MIGRATIONS: Migrations = {
   '028-renewals-and-proposals': renewalsAndProposals,
   '029-bank-accounts': bankAccounts,
   '030-bank-files': bankFiles,
+  '031-bank-statements': bankStatements,
   '032-coding': coding,
   '033-ledger': ledger,
   '034-languages': languages,

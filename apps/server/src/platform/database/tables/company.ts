@@ -34,6 +34,7 @@ export interface CompanyTables {
     iban: string | null;
     bic: string | null;
     accountHolder: string | null;
+    remittanceAdvice: Bit;
     version: number;
     /** Changes with every act of administration. */
     revision: string;

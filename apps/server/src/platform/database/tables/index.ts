@@ -1,5 +1,6 @@
 import type { Selectable } from 'kysely';
 import type { BankFileTables } from './bank-files';
+import type { BankStatementTables } from './bank-statements';
 import type { CompanyTables } from './company';
 import type { IncomingInvoiceTables } from './incoming-invoices';
 import type { IntegrationTables } from './integrations';
@@ -25,6 +26,7 @@ export type Tables = CompanyTables &
   OrderDocumentTables &
   IncomingInvoiceTables &
   BankFileTables &
+  BankStatementTables &
   LedgerTables &
   ReminderTables &
   IntegrationTables;

@@ -1,4 +1,5 @@
 export * from './api-key';
+export * from './bank-statement';
 export * from './daily-mail';
 export * from './dossier';
 export * from './dossier-archive';
@@ -15,6 +16,7 @@ export * from './order-pdf';
 export * from './pdf';
 export * from './quote-page';
 export * from './sign-in';
+export * from './remittance-mail';
 export * from './sign-in-page';
 export * from './sign-in-problem';
 export * from './supplier-form';

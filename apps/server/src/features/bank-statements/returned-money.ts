@@ -1,0 +1,48 @@
+import { holds, shortened, type BankStatementResult, type Booking, type Person } from '@countersign/core';
+import type { Caller } from '../../company/caller';
+import type { Mail } from '../../platform/mail/mail-types';
+import { translatorFor, type Translator } from '../../platform/messages';
+import type { WriteServices } from '../../purchases/services';
+
+export type Return = Pick<Booking, 'bookedOn' | 'reversal'>;
+
+export type ReturnedTransfer = Omit<BankStatementResult['returned'][number], 'reason'> & Return;
+
+const EXPLAINED = ['AC01', 'AC04', 'AC06'] as const;
+
+export function returnReason(t: Translator, { bookedOn, reversal }: Return): string {
+  const code = EXPLAINED.find((each) => each === reversal?.code);
+  const reason = code ? t(`returnedMoney.code.${code}`) : (reversal?.text ?? reversal?.code);
+  return reason
+    ? t('returnedMoney.because', { bookedOn, reason: shortened(reason.replace(/\s+/g, ' '), 140) })
+    : t('returnedMoney.plain', { bookedOn });
+}
+
+function returnMail(to: Person, { person, company }: Caller, url: string, returned: readonly ReturnedTransfer[]): Mail {
+  const t = translatorFor(to, company);
+  const heading = t('returnedMoney.heading', { count: returned.length });
+  const items = returned.map((transfer) =>
+    t('returnedMoney.item', {
+      supplier: transfer.supplier.name,
+      amount: transfer,
+      numbers: transfer.invoices.map(({ number }) => number),
+      reason: returnReason(t, transfer),
+    }),
+  );
+  return {
+    to: { name: to.name, email: to.email },
+    locale: t.locale,
+    subject: heading,
+    sender: company.name,
+    heading,
+    paragraphs: [t('returnedMoney.intro'), ...items],
+    link: { label: t('returnedMoney.open'), url },
+    footnote: t('bankAlert.footnote', { name: person.name }),
+  };
+}
+
+export function tellOfReturns({ db, mailer, publicUrl }: WriteServices, caller: Caller, returned: readonly ReturnedTransfer[]): void {
+  if (returned.length === 0) return;
+  for (const to of caller.company.roleHolders.filter((holder) => holds(holder, 'finance')))
+    db.afterCommit(() => mailer?.send(returnMail(to, caller, `${publicUrl}/console/invoices`, returned)));
+}

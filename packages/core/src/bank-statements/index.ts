@@ -1,0 +1,13 @@
+export * from './accepted-bookings';
+export { bookingsIn, isReturn, type Booking } from './bookings';
+export { type InvoiceToMatch, type NamedInvoice, type PaymentToMatch, type TransferToMatch } from './candidates';
+export { ownIdFinder, type KnownTransfer } from './identify-transfers';
+export * from './prove-payments';
+export * from './record-debit';
+export * from './remittance';
+export * from './schemas';
+export type * from './stated-statement';
+export * from './statement-days';
+export * from './statement-warnings';
+export { statementsIn, type Statement } from './statements';
+export * from './suggest-matches';

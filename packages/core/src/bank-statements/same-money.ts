@@ -1,0 +1,87 @@
+import type { StatedDetail } from './stated-statement';
+import type { Entry, Statement } from './statements';
+
+export interface AccountEntry extends Entry {
+  statement: Statement;
+}
+
+const keyOf = ({ statement, direction, booked, bookedOn, amount }: AccountEntry, minor = amount.minor) =>
+  [statement.account, direction, booked, bookedOn, amount.currency, minor].join(' ');
+
+const differ = (one?: string, other?: string) => one !== undefined && other !== undefined && one !== other;
+
+const saysTheSame = (one: Entry, other: Entry) => JSON.stringify(one.stated) === JSON.stringify(other.stated);
+
+const sharesReference = ({ stated: { bankReference } }: Entry, other: Entry) =>
+  bankReference !== undefined && bankReference === other.stated.bankReference;
+
+/** For two entries of different statements, with the same account, day and amount. */
+function isSameMoney(one: AccountEntry, other: AccountEntry): boolean {
+  const [first, second] = [one.statement, other.statement];
+  if (first.source === second.source)
+    return sharesReference(one, other) || (first.id === second.id && first.page === second.page && saysTheSame(one, other));
+  const [[detail], [otherDetail]] = [one.stated.details, other.stated.details];
+  return (
+    sharesReference(one, other) ||
+    !(['endToEndId', 'creditorIban', 'debtorIban'] as const).some((name) => differ(detail?.[name], otherDetail?.[name]))
+  );
+}
+
+/** Pages each carry some of a batch's details. A notification carries all of them. */
+function joinedDetails(earlier: AccountEntry, later: AccountEntry): StatedDetail[] {
+  const [known, more] = [earlier.stated.details, later.stated.details];
+  const [first, second] = [earlier.statement, later.statement];
+  if (first.source === second.source && first.page !== second.page && !saysTheSame(earlier, later)) return [...known, ...more];
+  return more.length > known.length || (more.length === known.length && second.source === 'camt054') ? more : known;
+}
+
+/** A statement may book one sum for what a notification lists as entries of their own. */
+function withoutListedSums(entries: readonly AccountEntry[]): AccountEntry[] {
+  const sums = new Map<Statement, Map<string, AccountEntry[]>>();
+  for (const entry of entries.filter(({ statement }) => statement.source === 'camt054')) {
+    const days = sums.get(entry.statement) ?? new Map<string, AccountEntry[]>();
+    if (!days.get(keyOf(entry, 0))?.push(entry)) days.set(keyOf(entry, 0), [entry]);
+    sums.set(entry.statement, days);
+  }
+  const listed = new Set(
+    [...sums.values()]
+      .flatMap((days) => [...days.values()])
+      .flatMap(([first, ...others]) => {
+        if (!first || others.length === 0) return [];
+        return keyOf(
+          first,
+          others.reduce((total, { amount }) => total + amount.minor, first.amount.minor),
+        );
+      }),
+  );
+  const isSum = ({ statement, stated, direction }: AccountEntry) =>
+    statement.source === 'camt053' && stated.details.every(({ creditorIban, debtorIban }) => !(direction === 'out' ? creditorIban : debtorIban));
+  return entries.filter((entry) => !(listed.size > 0 && isSum(entry) && listed.delete(keyOf(entry))));
+}
+
+/** The entries of all statements in order, with each movement of money once, however many of them show it. */
+export function distinctEntries(statements: readonly Statement[]): AccountEntry[] {
+  const distinct: AccountEntry[] = [];
+  const earlier = new Map<string, AccountEntry[]>();
+  for (const statement of statements) {
+    const unpaired = new Map<string, Set<AccountEntry>>();
+    const added: AccountEntry[] = [];
+    for (const entry of statement.entries.map((each) => ({ ...each, statement }))) {
+      const key = keyOf(entry);
+      const alike = unpaired.get(key) ?? new Set(earlier.get(key));
+      unpaired.set(key, alike);
+      const same = [...alike].find((other) => isSameMoney(other, entry));
+      if (!same) added.push(entry);
+      else {
+        alike.delete(same);
+        const batches = same.stated.batches.length > 0 ? same.stated.batches : entry.stated.batches;
+        same.stated = { ...same.stated, batches, details: joinedDetails(same, entry) };
+      }
+    }
+    for (const entry of added) {
+      distinct.push(entry);
+      if (!earlier.get(keyOf(entry))?.push(entry)) earlier.set(keyOf(entry), [entry]);
+    }
+  }
+  return withoutListedSums(distinct);
+}
