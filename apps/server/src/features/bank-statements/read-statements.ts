@@ -54,6 +54,7 @@ export async function readStatements(file: NamedFile): Promise<ReadStatements> {
     else
       for (const statement of read) {
         statements.push(statement);
+        transactions += statement.unreadable;
         for (const { stated } of statement.entries) transactions += stated.details.length || 1;
       }
     if (transactions > MOST_TRANSACTIONS) throw new Unreadable(tooMuch());
