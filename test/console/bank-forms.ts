@@ -1,6 +1,7 @@
 // The forms of bank files, as entries of form-list.ts.
 import { daysBetween } from '@countersign/core';
 import { banking } from '../support/bank-files';
+import { statements } from '../support/bank-statements';
 import { openConsole } from '../support/console';
 
 const allFiles = async ({ bankFiles }) =>
@@ -73,4 +74,23 @@ export const BANK_FORMS = {
     typed: (round) => ({ 'How do you know that the bank will not pay?': `Trial ${round}` }),
     submit: 'Cancel file',
   }),
+  ResolveAlertDrawer({ page, ...company }) {
+    const { finance, admin } = company;
+    let alert;
+    return {
+      async open() {
+        for (const { id, resolved } of (await finance.bankStatements.alerts()).items)
+          if (!resolved) await admin.bankStatements.resolveAlert(id, { comment: 'Earlier' });
+        alert = await statements(company).alert();
+        await openConsole(page, company, finance, '/bank/statements');
+      },
+      opener: 'Mark as dealt with',
+      typed: (round) => ({ 'What was done about it?': `Trial ${round}` }),
+      submit: 'Save',
+      adds: () => finance.bankStatements.alerts(),
+      keepsFirst: 'Fay Finance had already dealt with it',
+      conflict: () => admin.bankStatements.resolveAlert(alert.id, { comment: 'Late' }),
+      told: 'Ada Admin had already dealt with it',
+    };
+  },
 };

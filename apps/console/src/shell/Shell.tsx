@@ -1,6 +1,7 @@
 import { REPORT_ROLES } from '@countersign/core';
 import { useQuery } from '@tanstack/react-query';
 import { Outlet, ScrollRestoration } from 'react-router';
+import { BankAlertBanners } from '../features/bank-statements/BankAlertBanners';
 import { useTicksGuard } from '../features/invoices/useTicksGuard';
 import { NoAccessPage } from '../features/sign-in/NoAccessPage';
 import { SessionEnded } from '../features/sign-in/SessionEnded';
@@ -27,6 +28,7 @@ export function Shell() {
           <SideBar />
           <main id="content" className={classes.content}>
             <RestoreBanner />
+            <BankAlertBanners />
             <Outlet />
           </main>
           <ScrollRestoration />

@@ -19,6 +19,7 @@ import { LedgerAccountsPage } from '../features/coding/LedgerAccountsPage';
 import { TaxCodesPage } from '../features/coding/TaxCodesPage';
 import { BankFilePage } from '../features/bank-files/BankFilePage';
 import { BankFilesPage } from '../features/bank-files/BankFilesPage';
+import { StatementsPage } from '../features/bank-statements/StatementsPage';
 import { CostCentresPage } from '../features/cost-centres/CostCentresPage';
 import { DeputiesPage } from '../features/deputies/DeputiesPage';
 import { RatesPage } from '../features/exchange-rates/RatesPage';
@@ -97,6 +98,7 @@ export const PAGES: ConsolePage[] = [
         readers: BANK_FILE_READERS,
         needsBank: true,
       },
+      { path: '/bank/statements', component: StatementsPage, readers: BANK_FILE_READERS },
       { path: '/bank/files/:id', component: BankFilePage, readers: BANK_FILE_READERS },
     ],
   ),

@@ -5,7 +5,7 @@ import { TabLinks } from '../../ui/TabLinks';
 import { t } from '../../ui/messages';
 import { RestoreCheckBanner } from './RestoreCheckBanner';
 
-const TABS = { files: '/bank' };
+const TABS = { files: '/bank', statements: '/bank/statements' };
 
 export function BankHeader({ shown, children }: { shown: keyof typeof TABS; children?: ReactNode }) {
   const tabs = (Object.keys(TABS) as (keyof typeof TABS)[]).map((tab) => ({
@@ -19,11 +19,10 @@ export function BankHeader({ shown, children }: { shown: keyof typeof TABS; chil
         {children}
       </PageHeader>
       <RestoreCheckBanner />
-      {tabs.length > 1 && (
+      
         <Box maw={360}>
           <TabLinks label={t('sideBar.bank')} tabs={tabs} />
         </Box>
-      )}
     </>
   );
 }

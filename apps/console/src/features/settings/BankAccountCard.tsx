@@ -1,12 +1,12 @@
 import { SimpleGrid, Stack } from '@mantine/core';
 import { useWatch } from 'react-hook-form';
-import { TextField } from '../../forms/fields';
+import { CheckField, TextField } from '../../forms/fields';
 import { Card } from '../../ui/Card';
 import { t } from '../../ui/messages';
 import type { SettingsControl } from './settings-form';
 
 export function BankAccountCard({ control }: { control: SettingsControl }) {
-  const [iban, name] = useWatch({ control, name: ['iban', 'name'] });
+  const [iban, name, advises] = useWatch({ control, name: ['iban', 'name', 'remittanceAdvice'] });
   return (
     <Card title={t('bankAccounts.form.title')}>
       <Stack gap={12}>
@@ -33,6 +33,7 @@ export function BankAccountCard({ control }: { control: SettingsControl }) {
             />
           </SimpleGrid>
         )}
+        {(iban.trim() !== '' || advises) && <CheckField control={control} name="remittanceAdvice" label={t('settingsPage.remittanceAdvice')} />}
       </Stack>
     </Card>
   );

@@ -38,7 +38,7 @@ export function CompanyForm({ newest, onSaved }: { newest: Company; onSaved: (co
   const { stored: company, setStored, reloadWithChanges } = useStoredRecord(newest);
   const { name, address, taxNumber, timeZone, financialYearStartMonth, invoiceTolerancePercent, currency, version } =
     company;
-  const { secondApprovalAbove, warnAbove, escalateToId, paymentTerms, language } = company;
+  const { secondApprovalAbove, warnAbove, escalateToId, paymentTerms, language, remittanceAdvice } = company;
   const policy = { secondApprovalAbove, warnAbove, escalateToId, paymentTerms, invoiceTolerancePercent };
   const form = useSavingForm({
     schema: SettingsForm,
@@ -50,6 +50,7 @@ export function CompanyForm({ newest, onSaved }: { newest: Company; onSaved: (co
       timeZone,
       financialYearStartMonth,
       ...policy,
+      remittanceAdvice,
       ...accountValues(company),
       logo: undefined,
     },

@@ -97,10 +97,11 @@ test('a cancelled file that the bank paid raises an alert, and its invoices cann
 });
 
 test('suggestions are recorded once, and an accepted debit is not suggested for the next invoice', async () => {
-  const { bank, read, finance, services, delivered, invoice, pay, paymentsOf, day } = await startBanking();
+  const { bank, read, admin, finance, services, delivered, invoice, pay, paymentsOf, day } = await startBanking();
   const { accept } = finance.bankStatements;
   const collected = () => delivered().then((request) => invoice(request, '1000', { directDebit: true }));
   const [first, second] = [await collected(), await collected()];
+  await admin.exchangeRates.set('USD', { rate: '1.1' });
   const inDollars = await bank.send(await bank.payable({ offer: { currency: 'USD', amount: '500' } }));
   const debit = { amount: '1000', name: 'BIRCH SUPPLIES LTD', mandate: 'M-1' };
   const entries = [SALARY, debit, debit, { amount: '461.20', iban: ibanOf(1), instructed: ['500', 'USD'] }];

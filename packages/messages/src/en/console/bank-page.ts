@@ -1,6 +1,6 @@
 export const bankPage = {
   subtitle: 'What was sent to the bank, and what it has paid',
-  tab: { files: 'Bank files' },
+  tab: { files: 'Bank files', statements: 'Statements' },
   payInvoices: 'Pay invoices',
   emptyTitle: 'No bank file yet',
   emptyHint: 'Tick invoices under Open invoices, and make one file for your bank from them.',

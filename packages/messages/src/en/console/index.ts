@@ -51,6 +51,7 @@ export * from './session-ended';
 export * from './settings-page';
 export * from './setup-page';
 export * from './side-bar';
+export * from './statements-page';
 export * from './sign-in-card';
 export * from './sign-in-page';
 export * from './sign-out';

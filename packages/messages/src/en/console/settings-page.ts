@@ -40,6 +40,7 @@ export const settingsPage = {
   escalateToDefault: 'The administrators',
   ordersAndInvoices: 'Orders and invoices',
   paymentTerms: 'Payment terms',
+  remittanceAdvice: 'Mail suppliers a remittance advice when their invoices are paid',
   paymentTermsHint: 'Such as “30 days net”. Purchase orders say this unless the buyer changes it.',
   invoiceTolerance: 'Invoice tolerance',
   invoiceToleranceHint:

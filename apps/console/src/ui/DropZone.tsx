@@ -2,17 +2,22 @@ import { Box, Button, Group, Progress, Text } from '@mantine/core';
 import { useWindowEvent } from '@mantine/hooks';
 import { mdiTrayArrowUp } from '@mdi/js';
 import { useState } from 'react';
-import { IconDisc } from '../../ui/IconDisc';
-import { t } from '../../ui/messages';
 import classes from './DropZone.module.css';
-import type { useUploads } from './useUploads';
+import { IconDisc } from './IconDisc';
+import { t } from './messages';
 
-const ACCEPTED_FILES = '.pdf,.xml,.zip,.jpg,.jpeg,.png,.gif,.webp,.heic,.tif,.tiff';
-
-type Props = Pick<ReturnType<typeof useUploads>, 'add' | 'busy' | 'done' | 'total' | 'share'>;
+interface Props {
+  title: string;
+  hint: string;
+  /** Extensions, as a file input takes them. */
+  accept: string;
+  add: (files: File[]) => void;
+  /** Set while files are being read. `share` runs from 0 to 1. */
+  progress: { label: string; share: number } | false;
+}
 
 /** Files can be dropped anywhere on the page. */
-export function DropZone({ add, busy, done, total, share }: Props) {
+export function DropZone({ title, hint, accept, add, progress }: Props) {
   const [dragging, setDragging] = useState(false);
   useWindowEvent('dragover', (event) => {
     if (!event.dataTransfer?.types.includes('Files')) return;
@@ -27,18 +32,17 @@ export function DropZone({ add, busy, done, total, share }: Props) {
     add([...event.dataTransfer.files]);
   });
 
-  const progress = t('incomingPage.reading', { done, count: total });
   return (
     <Group className={classes.zone} data-dragging={dragging || undefined} gap={16}>
       <IconDisc icon={mdiTrayArrowUp} size={48} />
       <Box flex="1 1 200px" role="status">
         <Text fw={600} size="lg">
-          {busy ? progress : t('incomingPage.drop')}
+          {progress ? progress.label : title}
         </Text>
-        {busy ? (
-          <Progress value={Math.max(2, share * 100)} animated radius="xl" my={6} aria-label={progress} />
+        {progress ? (
+          <Progress value={Math.max(2, progress.share * 100)} animated radius="xl" my={6} aria-label={progress.label} />
         ) : (
-          <Text c="dimmed">{t('incomingPage.formats')}</Text>
+          <Text c="dimmed">{hint}</Text>
         )}
       </Box>
       <Button component="span" variant="outline">
@@ -49,7 +53,7 @@ export function DropZone({ add, busy, done, total, share }: Props) {
         multiple
         aria-label={t('incomingPage.choose')}
         title=""
-        accept={ACCEPTED_FILES}
+        accept={accept}
         onChange={({ target }) => {
           add([...(target.files ?? [])]);
           target.value = '';
