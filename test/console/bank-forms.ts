@@ -86,7 +86,7 @@ export const BANK_FORMS = {
       },
       opener: 'Mark as dealt with',
       typed: (round) => ({ 'What was done about it?': `Trial ${round}` }),
-      submit: 'Save',
+      submit: 'Mark as dealt with',
       adds: () => finance.bankStatements.alerts(),
       keepsFirst: 'Fay Finance had already dealt with it',
       conflict: () => admin.bankStatements.resolveAlert(alert.id, { comment: 'Late' }),

@@ -41,7 +41,7 @@ test('finance drops a statement, sees what it paid, and deals with the rest', as
   await expect(main).not.toContainText('Erika');
   await expect(main).toContainText('which no transfer here has');
   await expectAccessibleInBothModes(page);
-  /*SHOT*/
+
   await press(page, 'Accept 2 ticked');
   await expect(main).toContainText('4 invoices marked as paid');
   await page.getByRole('link', { name: 'Open invoices' }).click();

@@ -2,10 +2,10 @@ import { setImmediate as otherCalls } from 'node:timers/promises';
 
 export const ITEMS_PER_TURN = 200;
 
-export function* batchesOf<Item>(items: Iterable<Item>, size = ITEMS_PER_TURN): Generator<Item[]> {
+export function* batchesOf<Item>(items: Iterable<Item>): Generator<Item[]> {
   let batch: Item[] = [];
   for (const item of items) {
-    if (batch.push(item) < size) continue;
+    if (batch.push(item) < ITEMS_PER_TURN) continue;
     yield batch;
     batch = [];
   }

@@ -1,30 +1,29 @@
 import type { Booking } from './bookings';
-import type { Direction } from './statements';
+
+const MARKS = ['iban', 'endToEndId', 'bankReference', 'name', 'text'] as const;
 
 /** What is kept of a booking that finance has accepted, to know it again. */
-export interface BookingMarks extends Pick<Booking, 'source' | 'account' | 'bookedOn' | 'iban' | 'bankReference' | 'text'> {
-  direction: Direction;
+export interface BookingMarks extends Pick<Booking, 'source' | 'account' | 'direction' | 'bookedOn' | (typeof MARKS)[number]> {
   amount: number;
   currency: string;
-  endToEndId: string | null;
 }
 
 export function marksOf(booking: Booking): BookingMarks {
-  const { source, account, direction, bookedOn, iban, bankReference, text, amount, endToEndIds } = booking;
-  const endToEndId = endToEndIds[0] ?? null;
-  return { source, account, direction, bookedOn, amount: amount.minor, currency: amount.currency, iban, bankReference, endToEndId, text };
+  const { source, account, direction, bookedOn, iban, endToEndId, bankReference, name, text } = booking;
+  const { minor: amount, currency } = booking.amount;
+  return { source, account, direction, bookedOn, amount, currency, iban, endToEndId, bankReference, name, text };
 }
 
 const keyOf = ({ account, direction, bookedOn, amount, currency }: BookingMarks) =>
   [account, direction, bookedOn, amount, currency].join(' ');
 
-/** How many marks agree, or -1 if one differs. A statement and a notification may word the same money differently. */
+/** Above 0 if they are the same money. A statement and a notification may word that differently. */
 function likeness(one: BookingMarks, other: BookingMarks): number {
-  const names = ['iban', 'endToEndId', 'bankReference', 'text'] as const;
-  const stated = names.filter((name) => one[name] && other[name]);
-  const differing = stated.filter((name) => one[name] !== other[name]);
-  const binding = one.source === other.source ? names : names.slice(0, 2);
-  return differing.some((name) => binding.includes(name)) ? -1 : stated.length - differing.length;
+  if (MARKS.every((mark) => one[mark] === other[mark])) return MARKS.length + 1;
+  const stated = MARKS.filter((mark) => one[mark] && other[mark]);
+  const differing = stated.filter((mark) => one[mark] !== other[mark]);
+  const isBinding = (mark: string) => one.source === other.source || mark === 'iban' || mark === 'endToEndId';
+  return differing.some(isBinding) ? 0 : stated.length - differing.length;
 }
 
 /** The bookings that were accepted earlier. Two debits may be alike in all, so each accepted one stands for one booking. */
@@ -37,7 +36,7 @@ export function acceptedAmong(bookings: readonly Booking[], accepted: readonly B
   });
   const [found, used] = [new Set<Booking>(), new Set<BookingMarks>()];
   for (const { booking, marks, score } of pairs.sort((one, other) => other.score - one.score)) {
-    if (score < 0 || found.has(booking) || used.has(marks)) continue;
+    if (score === 0 || found.has(booking) || used.has(marks)) continue;
     found.add(booking);
     used.add(marks);
   }

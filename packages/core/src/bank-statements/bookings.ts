@@ -17,7 +17,8 @@ export interface Booking {
   amount: Money;
   /** What may have been ordered: the amount, the amount apart from charges, or one in another currency. */
   ordered: Money[];
-  /** Several for a batch whose details do not add up. */
+  endToEndId: string | null;
+  /** Its own, or those of a batch's details that do not add up. */
   endToEndIds: string[];
   /** The entry that it is or is part of. */
   batch: { position: number; ids: string[]; count: number | null; ordered: Money[] };
@@ -118,6 +119,7 @@ function bookingsOf(entry: AccountEntry, position: number): Booking[] {
       bookedOn,
       amount,
       ordered,
+      endToEndId: idsOf([detail?.endToEndId])[0] ?? null,
       endToEndIds: idsOf(own.map(({ endToEndId }) => endToEndId)),
       batch: { ...batch, ids: idsOf([...batch.ids, ...own.flatMap(({ messageId, batchId }) => [messageId, batchId])]) },
       bankReference: (isWhole ? stated.bankReference : undefined) ?? detail?.bankReference ?? null,

@@ -8,6 +8,7 @@ import { api } from '../../services/api';
 import { useMe } from '../../services/session';
 import { ActionBar } from '../../ui/ActionBar';
 import { Card } from '../../ui/Card';
+import { DropZone } from '../../ui/DropZone';
 import { Icon } from '../../ui/Icon';
 import { PageHeader } from '../../ui/PageHeader';
 import { PagedTable } from '../../ui/PagedTable';
@@ -18,7 +19,6 @@ import { UnlessReadOnly } from '../../ui/read-only';
 import { EmptyState } from '../../ui/states';
 import { usePagedList } from '../../ui/usePagedList';
 import { formatAmounts } from '../../ui/format-lists';
-import { DropZone } from './DropZone';
 import { incomingColumns } from './columns';
 import { invoicePath, nameOf } from './labels';
 import { LastStepBanner, RecordingOutcome, UploadOutcome } from './outcomes';
@@ -32,6 +32,8 @@ function totalsOf(amounts: Amount[]): Amount[] {
     return toAmount(sum(parts, currency));
   });
 }
+
+const ACCEPTED_FILES = '.pdf,.xml,.zip,.jpg,.jpeg,.png,.gif,.webp,.heic,.tif,.tiff';
 
 const confirmLeaving = () =>
   confirm({
@@ -92,7 +94,7 @@ export function IncomingInvoicesPage() {
     <>
       <PageHeader title={t('incomingPage.title')} subtitle={overview && counts} />
       <UnlessReadOnly>
-        <DropZone {...uploads} add={add} />
+        <DropZone title={t('incomingPage.drop')} hint={t('incomingPage.formats')} accept={ACCEPTED_FILES} add={add} progress={uploads.busy && { label: t('incomingPage.reading', { done: uploads.done, count: uploads.total }), share: uploads.share }} />
       </UnlessReadOnly>
       {uploads.total === 0 && !run && <LastStepBanner />}
       {!uploads.busy && <UploadOutcome {...uploads} {...(run && { added: 0, repeated: 0 })} />}

@@ -14,7 +14,7 @@ export const statementsPage = {
   allDone: 'Nothing needs a look.',
   failed: '{{name}} was not read. {{problem}}',
   unanswered: 'No answer came for {{name}}. Drop it again, since reading it twice changes nothing.',
-  notProved: 'Not marked as paid',
+  notProved: 'Not recorded',
   openFile: 'Open file',
   cameBack: 'Came back, and open again',
   reason: 'Reason',

@@ -14,6 +14,7 @@ export const bankStatements: Migration = async ({ createTable, addColumn, addInd
       iban: 'text?',
       bankReference: 'text?',
       endToEndId: 'text?',
+      name: 'text',
       text: 'text',
       paymentIds: 'text',
     },

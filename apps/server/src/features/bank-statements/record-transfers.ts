@@ -1,0 +1,86 @@
+import { setImmediate as otherCalls } from 'node:timers/promises';
+import { daysToSearch, isReturn, ownIdFinder, paymentDay, provePayments, toAmount, type Booking, type Proof, type ProvenTransfer, type TransferOutcome } from '@countersign/core';
+import type { Caller } from '../../company/caller';
+import { groupBy } from '../../platform/collections';
+import type { Database } from '../../platform/database/database';
+import { translatorFor } from '../../platform/messages';
+import type { Services } from '../../purchases/services';
+import { ownIdPrefix } from '../bank-files/own-ids';
+import { settleTransfers } from '../bank-files/settle-transfers';
+import { writeWithBank } from '../bank-files/transactions';
+import { paymentsOfTransfers, sendRemittanceAdvice } from '../remittance/remittance-advice';
+import { raiseAlerts, withoutKnownAlerts } from './alerts';
+import { knownTransfers, withInvoices } from './look-up';
+import { returnReason, tellOfReturns, type ReturnedTransfer } from './returned-money';
+
+/** What a statement changes in the bank files. */
+type News = Omit<Proof, 'returned'> & { returned: ReturnedTransfer[] };
+
+/** Other writes wait for each transaction, so a large statement takes several. */
+const TRANSFERS_AT_ONCE = 8;
+
+async function newsIn(db: Database, ours: readonly Booking[], prefix: string): Promise<News> {
+  const idsOf = ownIdFinder(prefix);
+  const messageIds = ours.flatMap((booking) => idsOf(booking).messageIds);
+  const proof = provePayments(ours, await knownTransfers(db, messageIds, daysToSearch(ours.filter(isReturn))), prefix);
+  const cameBack = await withInvoices(db, proof.returned.map(({ transfer }) => transfer));
+  return {
+    ...proof,
+    alerts: await withoutKnownAlerts(db, proof.alerts),
+    returned: proof.returned.map(({ transfer: { endToEndId, fileId, supplier, amount }, booking: { bookedOn, reversal } }, index) => ({
+      endToEndId,
+      fileId,
+      supplier,
+      ...toAmount(amount),
+      invoices: cameBack[index]?.invoices ?? [],
+      bookedOn,
+      reversal,
+    })),
+  };
+}
+
+/** A supplier's transfers stay together, so that it gets one remittance advice. An alert goes with all that it is about. */
+function nextToPay({ paid, alerts }: News): ProvenTransfer[] {
+  if (alerts.length > 0) return paid;
+  const next: ProvenTransfer[] = [];
+  for (const ofSupplier of groupBy(paid, ({ transfer }) => transfer.supplier.id).values())
+    if (next.length < TRANSFERS_AT_ONCE) next.push(...ofSupplier);
+  return next;
+}
+
+/** Inside `writeWithBank`. Gives the transfers that it has marked as paid. */
+async function recordSome(services: Services, caller: Caller, news: News): Promise<ProvenTransfer[]> {
+  const { company } = caller;
+  const paid = nextToPay(news);
+  // Returns come first, so that the payments are not judged as if that money were still gone.
+  const changed = await settleTransfers(services, caller, [
+    ...news.returned.map((each): TransferOutcome => ({ endToEndId: each.endToEndId, status: 'returned', comment: returnReason(translatorFor(company), each) })),
+    ...paid.map(({ transfer, booking }): TransferOutcome => ({ endToEndId: transfer.endToEndId, status: 'paid', paidOn: paymentDay(booking.bookedOn, company.today) })),
+  ]);
+  await raiseAlerts(services, caller, news.alerts);
+  tellOfReturns(services, caller, news.returned);
+  await sendRemittanceAdvice(services, caller, await paymentsOfTransfers(services.db, changed));
+  return paid;
+}
+
+/** Each transaction works out afresh what is left to do, so others may confirm, cancel or read the same file in between. */
+export async function recordTransfers(services: Services, signedIn: Caller, bookings: readonly Booking[], dryRun: boolean): Promise<News> {
+  const { db } = services;
+  const prefix = await ownIdPrefix(db);
+  const idsOf = ownIdFinder(prefix);
+  const ours = bookings.filter((booking) => isReturn(booking) || idsOf(booking).messageIds.length > 0);
+  if (dryRun || ours.length === 0) return newsIn(db, ours, prefix);
+
+  const done: Pick<News, 'paid' | 'returned' | 'alerts'> = { paid: [], returned: [], alerts: [] };
+  for (;;) {
+    const { news, paid } = await writeWithBank(services, signedIn, async (caller) => {
+      const now = await newsIn(db, ours, prefix);
+      return { news: now, paid: await recordSome(services, caller, now) };
+    });
+    done.paid.push(...paid);
+    done.returned.push(...news.returned);
+    done.alerts.push(...news.alerts);
+    if (paid.length === news.paid.length) return { ...news, ...done };
+    await otherCalls();
+  }
+}
